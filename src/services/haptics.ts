@@ -1,0 +1,4 @@
+export interface Haptics {
+  right(): void;
+  wrong(): void;
+}

@@ -1,0 +1,3 @@
+export interface Lifecycle {
+  onForeground(listener: () => void): () => void;
+}

@@ -1,0 +1,6 @@
+export interface Links {
+  privacy?: string;
+  terms?: string;
+  version: string;
+  open(url: string): void;
+}

@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { languages } from '../../generated/packs';
+import type { Pack } from '../../src/course/pack';
+import type { Packs } from '../../src/services/packs';
+
+export function readPack(code: string): Pack {
+  return JSON.parse(readFileSync(join(__dirname, '../../generated/packs', `${code}.pack`), 'utf8')) as Pack;
+}
+
+/** The real course, read from the compiler's output. */
+export function testPacks(): Packs {
+  return { languages, load: async (code) => readPack(code) };
+}
