@@ -1,0 +1,22 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import type { MessageKey } from '../../generated/messages';
+
+export type { MessageKey };
+
+export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
+
+export function createTranslator(tag: string, messages: Record<string, string>): Translate {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: tag,
+    resources: { [tag]: { translation: messages } },
+    fallbackLng: false,
+    initAsync: false,
+    keySeparator: false,
+    nsSeparator: false,
+    // Nothing is rendered as markup, and what a learner typed must stay as typed.
+    interpolation: { escapeValue: false, skipOnVariables: true },
+  });
+  return (key, values) => i18n.t(key, { replace: values, count: values?.count as number | undefined });
+}
