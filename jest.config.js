@@ -41,11 +41,7 @@ function phoneProject(platform) {
     testMatch: ['**/*.test.tsx'],
     testPathIgnorePatterns: IGNORED,
     transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${UNCOMPILED.join('|')})`,
-      ...(preset.transformIgnorePatterns?.slice(1) ?? []),
-    ],
-    preset: 'jest-expo',
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, ...preset.transformIgnorePatterns.slice(1)],
     setupFilesAfterEnv: ['<rootDir>/test/setup/native-libraries.ts', '<rootDir>/test/setup/hermes.ts'],
   };
 }

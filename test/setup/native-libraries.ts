@@ -7,3 +7,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// moti reads React Native's deprecated SafeAreaView at import, which would warn in every test file.
+const { warn } = console;
+console.warn = (...args: unknown[]) => {
+  if (!String(args[0]).startsWith('SafeAreaView has been deprecated')) warn(...args);
+};
