@@ -74,7 +74,7 @@ imagining:
       say: S I=i | V wish=wish@wish-with(wish) | S2 I=i | V2 had=have+PAST | O2 a=INDEFINITE yacht=yacht | M2 instead_of=instead-of a=INDEFINITE restaurant=restaurant .
       clauses: 2=O
     story.3:
-      say: L2 if=if | S2 you=you | V2 had=have+PAST@past-form-for-unreal | O2 a=INDEFINITE yacht=yacht , | O what=what | V would=CONDITIONAL | S you=you | Vb do=do | T all=all day=day ?
+      say: L2 if=if | S2 you=you | V2 had=have+PAST@past-form-for-unreal | O2 a=INDEFINITE yacht=yacht , | O what=what | V@helper-before-verb would=CONDITIONAL | S you=you | Vb do=do | T all=all day=day ?
     story.4:
       say: S I=i | V would=CONDITIONAL@unreal-result-with(would) sail=sail | P to=to an=INDEFINITE island=island | L2 and=and | V2 cook=cook | O2 fish=fish stew=stew | R2 for=for the=DEFINITE villagers=villager .
       clauses: 2=main

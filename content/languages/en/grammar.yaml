@@ -550,7 +550,7 @@ notes:
   not-so-much-with: $1 weighs two descriptions and sets one aside for the more accurate one.
   # Constructions: C2
   double-negative: Two negatives cancel out here, making a positive that is cautious or pointed.
-  understatement-with: $1 words it drily and leaves the listener to understand something much stronger.
+  understatement-with: $1 words it dryly and leaves the listener to understand something much stronger.
   rhetorical-question: This question expects no answer. It makes a point by implying that the answer is obvious.
   parallel-halves: Both halves are built the same way, so the words that differ stand out.
   formal-duty-with: In formal texts, $1 lays down what someone is bound to do.

@@ -7,7 +7,7 @@ alphabet: a-z é
 quotes: “ ”
 readings: none
 dictionary: en
-accepted-words: Novak Anki
+accepted-words: Novak Anki else's locative jussive
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE: relative-word-first
