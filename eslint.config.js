@@ -13,7 +13,7 @@ const LAYERS = {
   storage: RULES,
   state: [...RULES, 'storage'],
   i18n: [],
-  ui: [],
+  ui: ['i18n'],
   activities: VIEW,
   screens: [...VIEW, 'activities'],
   app: ['screens'],

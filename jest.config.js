@@ -22,7 +22,7 @@ function nodeProject(displayName, testMatch, ignored = []) {
     transform: {
       '\\.tsx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform: 'web', isServer: true } },
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', isServer: true } },
       ],
     },
   };

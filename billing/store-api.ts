@@ -1,8 +1,6 @@
-import type * as Iap from 'expo-iap';
-
 /** All that the app uses of expo-iap. None of it calls a server other than the phone's own store. */
 export type StoreApi = Pick<
-  typeof Iap,
+  typeof import('expo-iap'),
   | 'deepLinkToSubscriptions'
   | 'fetchProducts'
   | 'finishTransaction'

@@ -6,5 +6,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repository];
 config.resolver.nodeModulesPaths = [path.join(repository, 'node_modules')];
 config.resolver.assetExts.push('pack');
+// The web build inlines the app's configuration, and Metro's cache would not notice a change to it.
+config.cacheVersion = JSON.stringify([require('../release.json'), require('../package.json').version]);
 
 module.exports = config;

@@ -28,7 +28,7 @@ export async function writeServiceWorker(site: string): Promise<void> {
     globDirectory: site,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
     // This also replaces the default, which would leave out the fonts under assets/node_modules.
-    globIgnores: ['404.html', 'pack-cache-*.js'],
+    globIgnores: ['404.html', 'pack-cache-*.js', '_expo/static/js/{ios,android}/**'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     importScripts: [writePackCache(site)],
     navigateFallback: '/index.html',

@@ -5,10 +5,10 @@ export const REPOSITORY = join(__dirname, '../..');
 
 export function runExpo(cwd: string, args: string[]): void {
   // Jest's variables would make Babel and Metro build for tests.
-  const { JEST_WORKER_ID, ...env } = process.env;
+  const env = { ...process.env, JEST_WORKER_ID: undefined, NODE_ENV: 'production' };
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
     stdio: 'pipe',
-    env: { ...env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }

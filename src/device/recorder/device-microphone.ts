@@ -24,9 +24,8 @@ function follow(recorder: AudioRecorder): Running<string> {
     recorder.addListener('recordingStatusUpdate', ({ isFinished, hasError, error, url }) => {
       if (!isFinished && !hasError) return;
       stop = () => {};
-      const uri = url ?? recorder.uri;
-      if (hasError || !uri) reject(new Error(error ?? 'Nothing was recorded'));
-      else resolve(uri);
+      if (hasError || !url) reject(new Error(error ?? 'Nothing was recorded'));
+      else resolve(url);
     });
     stop = () => {
       stop = () => {};
@@ -39,6 +38,7 @@ function follow(recorder: AudioRecorder): Running<string> {
 
 async function record(): Promise<Running<string>> {
   // The constructor takes the platform's options flattened, as `useAudioRecorder` passes them.
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, which the rule mistakes for a module.
   const recorder = new AudioModule.AudioRecorder({
     ...PRESET,
     ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android),
