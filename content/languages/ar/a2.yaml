@@ -450,10 +450,7 @@ health:
     must-do.4:
       say: X هل=QUESTION | V يجب=must@necessity-with(يجب) | Vb أن=LINKER نحجز{naḥjiza}=book-verb+we>make+we | O موعدًا=appointment ؟
     must-do.5:
-      say: V يجب=must@necessity-with(يجب) على=on | E جميع=all:جميع الزوار=visitor+PLURAL | Vb أن=LINKER يغسلوا=wash+SUBJUNCTIVE | O أيديهم{aydiyahum}=hand+PLURAL+their | M ب~=with:ب الصابون=soap .
-      also:
-        - جميع الزوار يجب أن يغسلوا أيديهم بالصابون
-        - على جميع الزوار أن يغسلوا أيديهم بالصابون
+      say: V [ يجب=must@necessity-with(يجب) ] | E على=on جميع=all:جميع الزوار=visitor+PLURAL | Vb أن=LINKER يغسلوا=wash+SUBJUNCTIVE | O أيديهم{aydiyahum}=hand+PLURAL+their | M ب~=with:ب الصابون=soap .
       not: يغسلوا > يغسلون / غسلوا @verb-form-after(أن,SUBJUNCTIVE) / تغسلي @verb-agrees
     giving-advice.1:
       say: V ينبغي=should@advice-with(ينبغي) | Vb أن=LINKER تذهب{tadhhaba}=go+you | P إلى=to طبيب_الأسنان=dentist .
