@@ -2074,3 +2074,120 @@
 不过: búguò
 发: fā
 呢: ne
+丢: diū
+一座: yí zuò
+街上: jiēshang
+空荡荡: kōngdàngdàng
+游客们: yóukèmen
+这条: zhè tiáo
+漂亮的: piàoliang de
+一个: yí ge
+连: lián
+这时: zhè shí
+过: guo
+一套: yí tào
+明年: míngnián
+留学: liúxué
+那个: nàge
+结婚: jiéhūn
+一顿: yí dùn
+蒜蓉酱: suànróngjiàng
+第二天: dì-èr tiān
+烧糊: shāohú
+位子: wèizi
+正: zhèng
+门口: ménkǒu
+正在: zhèngzài
+又: yòu
+地: de
+关上: guānshàng
+您的: nín de
+念: niàn
+下: xià
+帮忙: bāngmáng
+赶紧: gǎnjǐn
+舒舒服服: shūshū-fúfú
+一条: yì tiáo
+借: jiè
+一篮: yì lán
+这道: zhè dào
+多了: duō le
+这把: zhè bǎ
+这副: zhè fù
+那副: nà fù
+全国: quánguó
+来说: lái shuō
+那么: nàme
+这家: zhè jiā
+全城: quánchéng
+可是: kěshì
+另外: lìngwài
+十位: shí wèi
+一模一样: yìmú-yíyàng
+一件: yí jiàn
+得: děi
+留: liú
+敷: fū
+冰块: bīngkuài
+上班: shàngbān
+听我说: tīng wǒ shuō
+办: bàn
+休息: xiūxi
+笑了笑: xiàole xiào
+一面: yí miàn
+家里: jiāli
+顾客们: gùkèmen
+坏: huài
+吧: ba
+接: jiē
+挤: jǐ
+犯: fàn
+三个: sān ge
+打了电话: dǎle diànhuà
+被: bèi
+去年: qùnián
+大巴: dàbā
+横穿: héngchuān
+回到: huídào
+请问: qǐngwèn
+有点: yǒudiǎn
+再: zài
+另: lìng
+一位: yí wèi
+座位号: zuòwèihào
+那位: nà wèi
+对比: duìbǐ
+两人: liǎng rén
+车票: chēpiào
+南: nán
+这趟: zhè tàng
+北: běi
+推荐: tuījiàn
+一家: yì jiā
+从来: cónglái
+见: jiàn
+同: tóng
+留着: liúzhe
+一把: yì bǎ
+陪着: péizhe
+那天: nà tiān
+弹起: tánqǐ
+静静: jìngjìng
+转身: zhuǎnshēn
+进: jìn
+屋: wū
+一分钟: yì fēnzhōng
+拿着: názhe
+学会: xuéhuì
+这个: zhège
+一带: yídài
+有趣: yǒuqù
+那幅: nà fú
+一篇: yì piān
+读完: dúwán
+问起: wènqǐ
+可: kě
+总: zǒng
+啊: a
+三趟: sān tàng
+全: quán
