@@ -283,6 +283,7 @@ notes:
   infinitive-last: { claim: last, when: sub, manual: true }
   infinitive-first: { claim: first, when: sub, manual: true }
   reporting-verb-after-quote: { claim: before S, manual: true }
+  subject-after-particle: { args: word, claim: after L/X/V, manual: true }
   # Words: order inside a phrase
   adjective-before-noun: {}
   adjective-after-noun: {}
@@ -416,6 +417,15 @@ notes:
   time-from-context: {}
   impersonal-no-subject: {}
   no-linker-needed: {}
+  verb-singular-before-subject: {}
+  number-opposite-gender: {}
+  subjunctive-for-future: { args: word }
+  form-of-word: { args: word word }
+  person-ending-on: { args: word }
+  subject-as-owner: {}
+  neutral-degree-word: { args: word }
+  sums-up-before-verb: { args: word }
+  result-reachable: { args: word }
   # Words: general notes for mistakes
   word-needed: { args: word }
   word-not-needed: { args: word }

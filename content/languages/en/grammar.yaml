@@ -277,6 +277,7 @@ notes:
   infinitive-last: The infinitive closes its group, after all the words that belong to it.
   infinitive-first: This verb form needs no subject of its own. It opens its group, and the details follow.
   reporting-verb-after-quote: After quoted words, the verb of saying comes before the speaker.
+  subject-after-particle: $1 cannot be followed straight by a verb. The subject comes first, as a noun or an attached pronoun.
   # Words: order inside a phrase
   adjective-before-noun: A describing word goes before its noun.
   adjective-after-noun: The noun comes first, and the word that describes it follows.
@@ -410,6 +411,15 @@ notes:
   time-from-context: The verb does not change for time. Time words or the situation show when it happens.
   impersonal-no-subject: This sentence describes a situation with no one acting, so it has no subject.
   no-linker-needed: The clauses simply stand side by side. Their order and sense show how they connect.
+  verb-singular-before-subject: A verb that comes before its subject stays singular, however many are meant. It matches only the gender.
+  number-opposite-gender: The numbers three to ten take the feminine ending with a masculine noun, and drop it with a feminine one.
+  subjunctive-for-future: After $1, an event that is still to come takes the subjunctive, not the plain present or future.
+  form-of-word: "$1 has a form of its own for this use: $2."
+  person-ending-on: Here the ending that shows who is meant goes on $1.
+  subject-as-owner: In this kind of clause the subject is marked like an owner, and the verb takes the matching possessive ending.
+  neutral-degree-word: A describing word alone suggests a comparison. $1 makes it a plain statement, and need not mean very.
+  sums-up-before-verb: $1 gathers up all the people, things or cases named before it, and stands ahead of the verb.
+  result-reachable: Between an action and its result, $1 says whether that result can be reached.
   # Words: general notes for mistakes
   word-needed: This construction is incomplete without $1.
   word-not-needed: The other words already do the job, so $1 is one word too many.
