@@ -30,8 +30,11 @@ function writeIfChanged(path: string, text: string): void {
   if (!existsSync(path) || readFileSync(path, 'utf8') !== text) writeFileSync(path, text);
 }
 
-function stampOf({ language: { code, nativeName, englishName, tag, rtl }, ui }: Pack, hash: string): Stamp {
-  return { hash, entry: { code, nativeName, englishName, tag, rtl }, microphone: ui['speak.reason']! };
+function stampOf(
+  { language: { code, nativeName, englishName, tag, rtl, spellChecked }, ui }: Pack,
+  hash: string,
+): Stamp {
+  return { hash, entry: { code, nativeName, englishName, tag, rtl, spellChecked }, microphone: ui['speak.reason']! };
 }
 
 function writeIndex(stamps: Stamp[], content: Content, out: string): void {

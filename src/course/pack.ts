@@ -7,6 +7,7 @@ export interface LanguageEntry {
   englishName: string;
   tag: string;
   rtl: boolean;
+  spellChecked: boolean;
 }
 
 export interface Language extends LanguageEntry {
@@ -16,7 +17,6 @@ export interface Language extends LanguageEntry {
   hasReadings: boolean;
   /** How many independent model reviews it has had. */
   reviews: number;
-  spellChecked: boolean;
 }
 
 export interface NoteRef {

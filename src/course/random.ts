@@ -1,10 +1,16 @@
 /** Numbers in [0, 1), the same for the same seed. */
 export type Random = () => number;
 
+/** FNV-1a. */
+export function hashOf(text: string): number {
+  let hash = 2166136261;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 16777619);
+  return hash >>> 0;
+}
+
 /** Mulberry32, started from a hash of the seed's parts. */
 export function seeded(...seed: (string | number)[]): Random {
-  let state = 2166136261;
-  for (const character of seed.join(' ')) state = Math.imul(state ^ character.codePointAt(0)!, 16777619);
+  let state = hashOf(seed.join(' '));
   return () => {
     state = (state + 0x6d2b79f5) | 0;
     let mixed = Math.imul(state ^ (state >>> 15), state | 1);

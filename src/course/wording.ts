@@ -29,7 +29,7 @@ export function wordNote(route: Route, { id, args = [] }: NoteRef): string {
   });
 }
 
-export function glossOf({ source }: Route, { keys, sense }: Tile, t: Phrasebook): string {
+export function glossOf({ source }: Route, { keys, sense }: Pick<Tile, 'keys' | 'sense'>, t: Phrasebook): string {
   const word = (all: string[]): string => {
     const glosses = all.map((key) => (isLabel(key) ? source.labels[key] : source.words[conceptOf(key)]?.text));
     return [...new Set(glosses)].join(' · ');

@@ -85,3 +85,8 @@ export function xRay(route: Route, sentence: Sentence, order: Order, t: Phrasebo
     };
   });
 }
+
+/** A run with its punctuation, and the space after it. */
+export function writtenRun({ tokens }: Run): string {
+  return tokens.map(({ written, spaceAfter }) => written + (spaceAfter ? ' ' : '')).join('');
+}

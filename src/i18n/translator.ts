@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { MessageKey } from '../../generated/messages';
 

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Sentence } from '../../course/route';
+import { useTranslate } from '../../i18n/interface';
+import type { Build } from '../../learning/build';
+import { useRoute } from '../../state/hooks';
+import { Direction } from '../../ui/direction';
+import { layout } from '../../ui/layout';
+import { TileFace } from '../sentence/tile-face';
+import { Tile } from './tile';
+import type { TilePlaces } from './tile-places';
+
+interface Props {
+  sentence: Sentence;
+  build: Build;
+  places: TilePlaces;
+  onPlace: (tile: number) => void;
+}
+
+const styles = StyleSheet.create({
+  bank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+});
+
+/** A placed tile leaves a gap of its own size, so the bank never shifts under a finger. */
+export function Bank({ sentence, build, places, onPlace }: Props): ReactElement {
+  const t = useTranslate();
+  const { language } = useRoute().target;
+  return (
+    <Direction language={language} role="group" aria-label={t('build.bank')} testID="bank" style={styles.bank}>
+      {build.dealt.map((index) => {
+        const tile = sentence.target.tiles[index]!;
+        return build.placed.includes(index) ? (
+          <View key={index} aria-hidden style={layout.within}>
+            <TileFace text={tile.text} reading={tile.reading} look="gap" />
+          </View>
+        ) : (
+          <Tile key={index} index={index} tile={tile} text={tile.text} area="bank" places={places} onPress={onPlace} />
+        );
+      })}
+    </Direction>
+  );
+}

@@ -1,0 +1,23 @@
+/** The open-source works that ship in the app. */
+export const LICENCES: { work: string; terms: string }[] = [
+  { work: 'Nunito', terms: 'SIL Open Font License 1.1, © The Nunito Project Authors' },
+  { work: 'Lucide', terms: 'ISC License, © Lucide Icons and Contributors' },
+  { work: 'React, React Native', terms: 'MIT License, © Meta Platforms, Inc. and affiliates' },
+  { work: 'Expo', terms: 'MIT License, © 650 Industries, Inc.' },
+  { work: 'React Native for Web', terms: 'MIT License, © Nicolas Gallagher' },
+  { work: 'Reanimated, Worklets, Screens, Gesture Handler', terms: 'MIT License, © Software Mansion' },
+  { work: 'Moti', terms: 'MIT License, © Fernando Rojo' },
+  { work: 'react-native-mmkv, Nitro Modules', terms: 'MIT License, © Marc Rousavy' },
+  { work: 'MMKV', terms: 'BSD 3-Clause License, © Tencent' },
+  { work: 'react-native-svg', terms: 'MIT License, © Horcrux' },
+  { work: 'react-native-localize', terms: 'MIT License, © Mathieu Acthernoene' },
+  { work: 'react-native-safe-area-context', terms: 'MIT License, © Th3rd Wave' },
+  { work: 'FlashList', terms: 'MIT License, © Shopify Inc.' },
+  { work: 'expo-iap', terms: 'MIT License, © hyochan' },
+  { work: 'i18next', terms: 'MIT License, © i18next' },
+  { work: 'intl-pluralrules', terms: 'ISC License, © Eemeli Aro' },
+  { work: 'date-fns', terms: 'MIT License, © Sasha Koss and Lesha Koss' },
+  { work: 'ts-pattern', terms: 'MIT License, © Gabriel Vergnaud' },
+  { work: 'Valibot', terms: 'MIT License, © Fabian Hiller' },
+  { work: 'Zustand', terms: 'MIT License, © Paul Henschel' },
+];

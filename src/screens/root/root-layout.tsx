@@ -1,0 +1,73 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { InterfaceProvider } from '../../i18n/interface';
+import { createApp } from '../../state/app';
+import { AppContext, RouteContext, useAppState, useSetting } from '../../state/hooks';
+import { launch } from '../../state/launch';
+import { useServices } from '../../state/services';
+import { useVoiceFor, VoiceContext } from '../../state/voice';
+import { useFontsReady } from '../../ui/fonts';
+import { layout } from '../../ui/layout';
+import { ReducedMotionContext, useSystemReducedMotion } from '../../ui/reduced-motion';
+import { ThemeContext, themes } from '../../ui/theme';
+import { ScreenGuard } from './screen-guard';
+import { StorageWarning } from './storage-warning';
+import { NoLanguage, TroubleScreen } from './trouble';
+
+function Shell(): ReactElement | null {
+  const theme = themes[useSetting('theme')];
+  const spoken = useAppState((state) => state.spoken);
+  const route = useAppState((state) => state.route);
+  const trouble = useAppState((state) => state.trouble ?? (state.packFailed ? 'pack' : undefined));
+  const speak = useVoiceFor(route?.target.language.tag);
+  const reducedMotion = useSystemReducedMotion();
+  const fontsReady = useFontsReady();
+  useEffect(() => {
+    if (Platform.OS === 'web' && spoken) document.documentElement.lang = spoken.language.tag;
+  }, [spoken]);
+
+  return (
+    <ThemeContext value={theme}>
+      <View style={[layout.fill, { backgroundColor: theme.page }]}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        {!spoken && trouble && <NoLanguage />}
+        {spoken && fontsReady && (
+          <InterfaceProvider pack={spoken}>
+            <LocaleProvider direction={spoken.language.rtl ? 'rtl' : 'ltr'}>
+              <ReducedMotionContext value={reducedMotion}>
+                <RouteContext value={route}>
+                  <VoiceContext value={speak}>
+                    <Stack
+                      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.page } }}
+                      screenLayout={({ route: screen, children }) =>
+                        trouble ? (
+                          <TroubleScreen trouble={trouble} />
+                        ) : (
+                          <ScreenGuard name={screen.name}>{children}</ScreenGuard>
+                        )
+                      }
+                    />
+                    {!trouble && <StorageWarning />}
+                  </VoiceContext>
+                </RouteContext>
+              </ReducedMotionContext>
+            </LocaleProvider>
+          </InterfaceProvider>
+        )}
+      </View>
+    </ThemeContext>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const services = useServices();
+  const [app] = useState(() => createApp(services));
+  useEffect(() => launch(app), [app]);
+  return (
+    <AppContext value={app}>
+      <Shell />
+    </AppContext>
+  );
+}

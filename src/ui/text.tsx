@@ -1,0 +1,66 @@
+import type { ReactElement, Ref } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { type TextLanguage, useInterfaceLanguage } from '../i18n/interface';
+import { faceOf } from './fonts';
+import { useTheme } from './theme';
+
+// No line height is set: on Android one would clip Thai, Indic and Arabic letters.
+const sizes = StyleSheet.create({
+  caption: { fontSize: 13 },
+  small: { fontSize: 14 },
+  body: { fontSize: 16 },
+  large: { fontSize: 19 },
+  title: { fontSize: 22 },
+  sentence: { fontSize: 26 },
+});
+
+const styles = StyleSheet.create({
+  // On a phone "left" means the side on which the layout starts.
+  start: { textAlign: Platform.OS === 'web' ? undefined : 'left' },
+  centred: { textAlign: 'center' },
+});
+
+export interface Props extends TextProps {
+  size?: keyof typeof sizes;
+  bold?: boolean;
+  quiet?: boolean;
+  centred?: boolean;
+  color?: string;
+  /** The interface's language, unless given. */
+  language?: TextLanguage;
+  ref?: Ref<NativeText>;
+}
+
+export function Text({
+  size = 'body',
+  bold = false,
+  quiet,
+  centred,
+  color,
+  language,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
+  const theme = useTheme();
+  const spoken = useInterfaceLanguage();
+  const { tag, rtl } = language ?? spoken;
+  const web = Platform.OS === 'web';
+  return (
+    <NativeText
+      {...(web ? { lang: tag, dir: rtl ? 'rtl' : 'ltr' } : { accessibilityLanguage: tag })}
+      style={[
+        sizes[size],
+        faceOf(language ?? spoken, bold),
+        centred ? styles.centred : styles.start,
+        { color: color ?? (quiet ? theme.quiet : theme.text) },
+        style,
+      ]}
+      {...rest}
+    >
+      {/* A phone takes a paragraph's direction from its first letter, which may be a foreign one. */}
+      {rtl && !web ? '\u200f' : null}
+      {children}
+    </NativeText>
+  );
+}
