@@ -2191,3 +2191,122 @@
 啊: a
 三趟: sān tàng
 全: quán
+师傅: shīfu
+岛上: dǎo shàng
+两种: liǎng zhǒng
+一只: yì zhī
+整夜: zhěngyè
+个不停: ge bù tíng
+打不开: dǎbukāi
+发来: fālái
+戴: dài
+找不到: zhǎobudào
+这位: zhè wèi
+专: zhuān
+软: ruǎn
+三只: sān zhī
+小奶猫: xiǎo nǎimāo
+睡: shuì
+它们的: tāmen de
+享受: xiǎngshòu
+加重: jiāzhòng
+拿到: nádào
+急事: jíshì
+才: cái
+提前: tíqián
+那锅: nà guō
+爵士: juéshì
+向: xiàng
+道谢: dàoxiè
+过桥: guò qiáo
+爆炸声: bàozhàshēng
+先: xiān
+完: wán
+一会儿: yíhuìr
+查: chá
+加入: jiārù
+签字: qiānzì
+这份: zhè fèn
+叹了口气: tànle kǒu qì
+坐了下来: zuòle xiàlái
+起来: qǐlái
+减轻: jiǎnqīng
+爬上: páshàng
+以便: yǐbiàn
+所有内容: suǒyǒu nèiróng
+出来: chūlái
+拉上: lāshàng
+扶: fú
+免得: miǎnde
+摔下来: shuāi xiàlái
+一张: yì zhāng
+卖掉: màidiào
+开业: kāiyè
+停电: tíngdiàn
+亮着: liàngzhe
+电费: diànfèi
+将: jiāng
+晚点: wǎndiǎn
+是不是: shì bu shì
+美食: měishí
+每位: měi wèi
+一份: yí fèn
+当晚: dàngwǎn
+顺利: shùnlì
+哪位: nǎ wèi
+一场: yì chǎng
+学生们: xuéshengmen
+不要: búyào
+不是: bú shì
+送来: sònglái
+当: dāng
+一直: yìzhí
+点钟: diǎnzhōng
+每个: měi ge
+十张: shí zhāng
+图: tú
+却: què
+这块: zhè kuài
+点了点头: diǎnle diǎn tóu
+印子: yìnzi
+咖啡杯: kāfēibēi
+吹: chuī
+你们的: nǐmen de
+夜里: yèli
+一名: yì míng
+变得: biànde
+越来越: yuè lái yuè
+不再: bú zài
+年幼: niányòu
+跳起了舞: tiàoqǐle wǔ
+那座: nà zuò
+两名: liǎng míng
+男子: nánzǐ
+一种: yì zhǒng
+告知: gàozhī
+大量: dàliàng
+村庄: cūnzhuāng
+更多: gèng duō
+那些: nàxiē
+严肃: yánsù
+下不来: xiàbulái
+飞回: fēihuí
+成: chéng
+它们: tāmen
+到不了: dàobuliǎo
+上课: shàngkè
+讲: jiǎng
+一百万: yìbǎi wàn
+上面: shàngmiàn
+插: chā
+一根: yì gēn
+一块: yí kuài
+切不动: qiēbudòng
+而且: érqiě
+压力很大: yālì hěn dà
+热爱: rè'ài
+办不了: bànbuliǎo
+吵闹: chǎonào
+借出: jièchū
+跳不动: tiàobudòng
+一首: yì shǒu
