@@ -173,8 +173,12 @@ right-now:
         - sie ist langsam → sie spricht langsam
   sentences:
     in-progress.1:
-      say: S Tom=tom | V brät=fry@simple-form-for-progress | T [ gerade=just>now@progressive-with(gerade) ] | P in=in der=DEFINITE+DATIVE Küche=kitchen | O Zwiebeln=onion+PLURAL .
-      also: S V (T O P / P T O) / P V S T O / T V S (P O) / O V S T P
+      say: S Tom=tom | V brät=fry@simple-form-for-progress | T gerade=just>now@progressive-with(gerade) | P in=in der=DEFINITE+DATIVE Küche=kitchen | O Zwiebeln=onion+PLURAL .
+      also:
+        - S V (T O P / P T O) / P V S T O / T V S (P O) / O V S T P
+        - Tom brät in der Küche Zwiebeln.
+        - Tom brät Zwiebeln in der Küche.
+        - in der Küche brät Tom Zwiebeln.
       not: brät gerade > gerade brät @verb-second / ist gerade braten @simple-form-for-progress / braten gerade @verb-agrees
     in-progress.2:
       say: S ich=i | V warte=wait@simple-form-for-progress | T jetzt=now | P am=at+DEFINITE Eingang=entrance .
