@@ -20,6 +20,8 @@ order:
   X=wish: particle-first(काश)
   L=then,nevertheless,thus: correlative-opens-main($L)
   L=that-clause: content-after-verb
+  L=before,after,for,without,instead-of,despite,because-of: linker-last
+  X=whether: question-particle-last(या_नहीं)
   M=than: standard-before-adjective
   T=always,often,sometimes,ever,never,already,still,yet,usually,rarely,seldom: frequency-before-verb
   V=CONVERB: converb-before-main
