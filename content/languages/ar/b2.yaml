@@ -52,7 +52,7 @@ imagining:
     story.1:
       say: V يقشّر=peel | S توم=tom | O البطاطس=potato | P في=in مطبخه{maṭbakhihi}=kitchen+his الحار=hot:حار | M متعبًا=tired كئيبًا=gloomy .
     story.2:
-      say: X@particle-first(ليت) ليت=wish:ليت | E لديّ=at:لدى+i>have+i | S يختًا=yacht | M بدلًا_من=instead-of المطعم=restaurant .
+      say: X@particle-first(ليت) ليت=wish:ليت | E لديّ=at:لدى+i>have+i | S يختًا=yacht | M@instead-with(بدلًا_من) بدلًا_من=instead-of المطعم=restaurant .
     story.3:
       say: L2 لو=if:لو | V2 كان=be+PAST | E2 لديك=at:لدى+you>have+you | S2 يخت=yacht ، | O ماذا=what | V كنتَ=PAST+you ستفعل=do+FUTURE | T طوال=throughout>all اليوم=day ؟
     story.4:
