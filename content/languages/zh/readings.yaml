@@ -2310,3 +2310,165 @@
 借出: jièchū
 跳不动: tiàobudòng
 一首: yì shǒu
+要是: yàoshi
+一门: yì mén
+假如: jiǎrú
+种: zhǒng
+精神: jīngshen
+祝: zhù
+工作时间: gōngzuò shíjiān
+削: xiāo
+一艘: yì sōu
+整天: zhěngtiān
+驾船: jià chuán
+小岛: xiǎodǎo
+炖: dùn
+早点: zǎo diǎn
+出发: chūfā
+糊: hú
+另一条: lìng yì tiáo
+水手们: shuǐshǒumen
+本来: běnlái
+仔细: zǐxì
+这种: zhè zhǒng
+本该: běn gāi
+当初: dāngchū
+不该: bù gāi
+该: gāi
+有问题: yǒu wèntí
+长途: chángtú
+长满: zhǎngmǎn
+丢下不管: diūxià bù guǎn
+接着: jiēzhe
+这棵: zhè kē
+苗: miáo
+拔掉: bádiào
+获: huò
+如今: rújīn
+自称: zìchēng
+店里: diàn lǐ
+请人: qǐng rén
+下周: xià zhōu
+找人: zhǎo rén
+改: gǎi
+允许: yǔnxǔ
+这段: zhè duàn
+咬: yǎo
+送去: sòngqù
+干洗: gānxǐ
+腿: tuǐ
+别动: bié dòng
+不慌不忙: bùhuāng-bùmáng
+处: chù
+一朵: yì duǒ
+同事们: tóngshìmen
+显得: xiǎnde
+喝得下: hēdexià
+看不见: kànbujiàn
+以至于: yǐzhìyú
+每一句话: měi yí jù huà
+时: shí
+整整: zhěngzhěng
+一周: yì zhōu
+练: liàn
+越: yuè
+月供: yuègōng
+谁也: shéi yě
+够不着: gòubuzháo
+吓: xià
+动弹不得: dòngtan bù dé
+打了个哈欠: dǎle ge hāqian
+身上: shēnshang
+跨过去: kuà guòqù
+下树: xià shù
+搬来: bānlái
+漏水的地方: lòushuǐ de dìfang
+乘客们: chéngkèmen
+启动: qǐdòng
+绿: lǜ
+于是: yúshì
+哭着: kūzhe
+听到: tīngdào
+打印稿: dǎyìngǎo
+看懂: kàndǒng
+这套: zhè tào
+不但: búdàn
+太阳能: tàiyángnéng
+清洁: qīngjié
+不仅: bùjǐn
+亲密: qīnmì
+既: jì
+精力: jīnglì
+在线: zàixiàn
+发高烧: fā gāoshāo
+吃不下: chībuxià
+几个: jǐ ge
+当作: dàngzuò
+端了上来: duānle shànglái
+朋友们: péngyoumen
+一干二净: yìgān-èrjìng
+第一个: dì-yī ge
+获得: huòdé
+第一部: dì-yī bù
+哪个: nǎge
+空置: kōngzhì
+几十年: jǐ shí nián
+手工: shǒugōng
+旧书: jiùshū
+一本: yì běn
+女子: nǚzǐ
+那栋: nà dòng
+别人: biérén
+那本: nà běn
+还有: hái yǒu
+旧的: jiù de
+代替: dàitì
+这部: zhè bù
+一所: yì suǒ
+宁可: nìngkě
+愿: yuàn
+愿意: yuànyì
+比起: bǐqǐ
+亏: kuī
+聘请: pìnqǐng
+院长: yuànzhǎng
+一言不发: yìyán-bùfā
+打扫: dǎsǎo
+看病: kànbìng
+开会: kāihuì
+咱们: zánmen
+快乐: kuàilè
+弄丢: nòngdiū
+据说: jùshuō
+要求很高: yāoqiú hěn gāo
+据信: jù xìn
+据报道: jù bàodào
+两家: liǎng jiā
+据估计: jù gūjì
+活动: huódòng
+工人们: gōngrénmen
+等人: děng rén
+整: zhěng
+务必: wùbì
+走进: zǒujìn
+空无一人: kōng wú yì rén
+了解: liǎojiě
+每个月: měi ge yuè
+夜间: yèjiān
+跑完: pǎowán
+第一场: dì-yī chǎng
+遭遇: zāoyù
+几次: jǐ cì
+仍然: réngrán
+就算: jiùsuàn
+只能: zhǐ néng
+寒风: hánfēng
+刺骨: cìgǔ
+扛: káng
+一路: yílù
+发着牢骚: fāzhe láosāo
+透过: tòuguò
+一看: yí kàn
+两个: liǎng ge
+一心: yìxīn
+不肯: bù kěn
