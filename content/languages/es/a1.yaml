@@ -509,7 +509,7 @@ shopping:
       also: S Eb V E / Eb V (S E) / (E S) Eb V
       not: rojo > roja / rojos / rojas @adjective-agrees
     what-kind.5:
-      say: S [ ese=that ] | V es=be | C un=INDEFINITE buen=good@word-before-noun(buen) precio=price .
+      say: S [ ese=that ] | V es=be | C un=INDEFINITE buen=good@form-of-word(bueno,buen) precio=price .
       also: ese es buen precio.
     counting-and-amounts.1:
       say: S Tom=tom | V compra=buy | O tres=three tomates=tomato+PLURAL@plural-form .

@@ -301,12 +301,12 @@ gifts-and-messages:
       notes: subject-in-verb
     him-her-them.1:
       say: O lo=he@pronoun-before-verb | V invité=invite+PAST+i | P a=to la=DEFINITE boda=wedding .
-      not: lo invité > invité lo @pronoun-before-verb / invité él / él invité @object-case(OBJECT)
+      not: lo invité > invité lo @pronoun-before-verb / invité él / él invité @form-of-word(él,lo)
       notes: subject-in-verb
     him-her-them.2:
       say: S Leo=leo | O la=she@pronoun-before-verb | V abrazó=hug+PAST | P en=at el=DEFINITE aeropuerto=airport .
       also: P , S O V / O V S P / P O V S
-      not: la abrazó > abrazó la @pronoun-before-verb / abrazó ella / ella abrazó @object-case(OBJECT)
+      not: la abrazó > abrazó la @pronoun-before-verb / abrazó ella / ella abrazó @form-of-word(ella,la)
     him-her-them.3:
       say: S Nina=nina | V encontró=find+PAST | O un=INDEFINITE sobre=envelope | L2 y=and | O2 lo=it@word-agrees-with(lo,sobre) | V2 abrió=open+PAST .
       clauses: 2=main
@@ -314,7 +314,7 @@ gifts-and-messages:
     him-her-them.4:
       say: O los=they@pronoun-before-verb | V vimos=see+PAST+we | T ayer=yesterday | P en=at la=DEFINITE galería=gallery .
       also: (O-V T P)
-      not: los vimos > vimos los @pronoun-before-verb / vimos ellos / ellos vimos @object-case(OBJECT)
+      not: los vimos > vimos los @pronoun-before-verb / vimos ellos / ellos vimos @form-of-word(ellos,los)
       notes: subject-in-verb
     him-her-them.5:
       say: ¿ O me=i@pronoun-before-verb | V oyes=hear+you | M bien=well>clearly | T ahora=now ?

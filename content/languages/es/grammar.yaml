@@ -550,3 +550,13 @@ notes:
   respectively-with: "$1 empareja dos listas por orden: el primero con el primero y el segundo con el segundo."
   concede-return-with: $1 concede algo, y luego $2 vuelve a lo que de verdad se quiere decir.
   all-the-more-with: $1 dice que una razón concreta hace que algo sea aún más intenso de lo que sería sin ella.
+  subject-after-particle: Justo después de $1 no puede ir un verbo. Antes va el sujeto, como sustantivo o como pronombre unido.
+  verb-singular-before-subject: Si el verbo va antes de su sujeto, queda en singular aunque se hable de varios. Solo concuerda en género.
+  number-opposite-gender: Los números del tres al diez llevan la terminación femenina con un sustantivo masculino, y la pierden con uno femenino.
+  subjunctive-for-future: Después de $1, un hecho que está por ocurrir va en subjuntivo, no en presente de indicativo ni en futuro.
+  form-of-word: "$1 tiene una forma propia para este uso: $2."
+  person-ending-on: Aquí la terminación que indica la persona se añade a $1.
+  subject-as-owner: En este tipo de oración, el sujeto se marca como un poseedor, y el verbo lleva la terminación posesiva correspondiente.
+  neutral-degree-word: Un adjetivo solo sugiere una comparación. $1 lo convierte en una simple afirmación y no siempre significa «muy».
+  sums-up-before-verb: $1 abarca a todas las personas, cosas o casos nombrados antes, y va delante del verbo.
+  result-reachable: Entre una acción y su resultado, $1 dice si ese resultado se puede alcanzar.
