@@ -368,7 +368,7 @@ choosing:
       not: أرخص من > رخيصة من @form-needed(COMPARATIVE) / أرخصة من @word-never-changes(أرخص) / أرخص على @than-with(من)
     comparing-two.2:
       say: S هذا=this الكرسي=chair>armchair | C أكثر=more@comparative-with(أكثر) راحةً=comfortable+VERBAL_NOUN | M من=than الأريكة=sofa .
-      not: أكثر راحةً > أكثر مريح @form-needed(VERBAL_NOUN) / كثير راحةً / جدًا راحةً @comparative-with(أكثر)
+      not: أكثر راحةً > أكثر مريح @form-needed(VERBAL\_NOUN) / كثير راحةً / جدًا راحةً @comparative-with(أكثر)
       also: هذا الكرسي مريح أكثر من الأريكة
     comparing-two.3:
       say: S حركة_المرور{ḥarakat_al-murūr}=traffic | T اليوم=today | C أسوأ=bad+COMPARATIVE@comparative-with(أسوأ) | M من=than أمس=yesterday .
@@ -388,7 +388,7 @@ choosing:
       also: هذا الجسر الأقدم في البلد
     most-and-equal.2:
       say: S نينا=nina | C ب~=as:ب@equality-with(ب) طول=tall+VERBAL_NOUN | M أخيها_الأكبر=older-brother+her .
-      not: طول > طويلة @form-needed(VERBAL_NOUN) / الطول @construct-state / طول من @word-not-needed(من)
+      not: طول > طويلة @form-needed(VERBAL\_NOUN) / الطول @construct-state / طول من @word-not-needed(من)
     most-and-equal.3:
       say: S أي=which يوم=day | C [ هو=it ] الأنسب=convenient+most@superlative-with(الأنسب) | R لكِ=for:ل+you ؟
     most-and-equal.4:

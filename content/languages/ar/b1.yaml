@@ -216,7 +216,7 @@ what-happened:
       also:
         - (V O T / T V O) L2 V2 P2
         - L2 V2 P2 ، (V (O T) / T V O)
-      not: الذهاب > أذهب / سأذهب / ذهبتُ @verb-form-after(قبل,VERBAL_NOUN)
+      not: الذهاب > أذهب / سأذهب / ذهبتُ @verb-form-after(قبل,VERBAL\_NOUN)
     before-after-doing.4:
       say: L2 بعد=after@after-with(بعد_أن) أن=LINKER | V2 تذوب{tadhūba}=melt | S2 الزبدة=butter ، | V أضف=add+IMPERATIVE | O المكونات=ingredient+PLURAL الأخرى=other .
       also: V O L2 V2 S2
@@ -519,7 +519,7 @@ then-and-now:
     start-stop-become.2:
       say: X هل=QUESTION | V توقفت=stop-doing@start-stop-with(توقف) | S ابنتكما=daughter+your+DUAL | O عن=from:عن السعال=cough+VERBAL_NOUN | T ليلًا=night+at ؟
       also: X S V O T
-      not: عن السعال > عن تسعل @verb-form-after(عن,VERBAL_NOUN) / على السعال / السعال @verb-takes-preposition(توقف,عن)
+      not: عن السعال > عن تسعل @verb-form-after(عن,VERBAL\_NOUN) / على السعال / السعال @verb-takes-preposition(توقف,عن)
     start-stop-become.3:
       say: V تريد=want | S نينا=nina | Vb أن=LINKER تصبح{tuṣbiḥa}=become@become-with(أصبح) | C باحثة=researcher | T بعد=after التخرج=graduation .
       also:
@@ -535,7 +535,7 @@ then-and-now:
         - (V S) C P
         - S P V C
         - P (V S) C
-      not: أكثر جفافًا > أكثر جاف @form-needed(VERBAL_NOUN) / أكثر جفاف @form-needed(ACCUSATIVE) / إلى أكثر جفافًا @word-not-needed(إلى)
+      not: أكثر جفافًا > أكثر جاف @form-needed(VERBAL\_NOUN) / أكثر جفاف @form-needed(ACCUSATIVE) / إلى أكثر جفافًا @word-not-needed(إلى)
     story.1:
       say: V كان=PAST | S السيد_سيلفا=mr-silva | Vb يرقص=dance | M مع=with زوجته{zawjatihi}=wife+his | P بجانب=next-to النافورة=fountain .
     story.2:

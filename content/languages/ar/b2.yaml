@@ -161,19 +161,19 @@ getting-things-done:
       also:
         - T V O V2 O2
         - V (O T) V2 O2
-      not: ب~ طلاء > ب~ يطلي @verb-form-after(ب,VERBAL_NOUN) / على طلاء / عن طلاء @verb-takes-preposition(كلّف,ب)
+      not: ب~ طلاء > ب~ يطلي @verb-form-after(ب,VERBAL\_NOUN) / على طلاء / عن طلاء @verb-takes-preposition(كلّف,ب)
     having-things-done.3:
       say: P أين=where | V أجد=find+i>can+i | S2 مَن=RELATIVE@have-done-with(أجد_مَن) | V2 يترجم=translate | O2 شهادتي=diploma+my | M2 إلى=to>into الإنجليزية=english ؟
       clauses: 2=O
     having-things-done.4:
       say: V ينبغي=should | Vb أن=LINKER تكلّف{tukallifa}=ask-request:كلّف+you@have-done-with(كلّف) | O أحدًا=someone:أحد | V2 ب~=with:ب تنظيف=clean-verb+VERBAL_NOUN | O2 مدخنتك{madkhanatika}=chimney+your | T قبل=before الشتاء=winter .
       also: (T V) Vb O V2 O2
-      not: ب~ تنظيف > ب~ ينظف / ب~ نظيفة @verb-form-after(ب,VERBAL_NOUN) / على تنظيف @verb-takes-preposition(كلّف,ب)
+      not: ب~ تنظيف > ب~ ينظف / ب~ نظيفة @verb-form-after(ب,VERBAL\_NOUN) / على تنظيف @verb-takes-preposition(كلّف,ب)
     having-things-done.5:
       say: V طلبت=ask-for@have-done-with(طلب) | S السيدة_نوفاك=ms-novak | V2 طباعة{ṭibāʿat}=print+VERBAL_NOUN | O2 كتيّبات=brochure+PLURAL جديدة=new | M2 للمؤتمر=for:ل+conference .
       clauses: 2=O
       also: S V V2 O2 M2
-      not: طباعة > الطباعة @construct-state / مطبوعة / طبعت @form-needed(VERBAL_NOUN)
+      not: طباعة > الطباعة @construct-state / مطبوعة / طبعت @form-needed(VERBAL\_NOUN)
     making-and-letting.1:
       say: V جعلَنا=make:جعل+we@causative-with(جعل) | S العميل=client | Vb نغيّر=change | O التصميم=design | T ثلاث=three مرات=time-occasion+PLURAL .
       also: S V Vb O T
@@ -515,17 +515,17 @@ decisions:
       shape:
         - V O بدلًا_من V2 O2
         - V O دون V2 O2
-      notes: instead-with(بدلًا_من) without-doing-with(دون) form-needed(VERBAL_NOUN)
+      notes: instead-with(بدلًا_من) without-doing-with(دون) form-needed(VERBAL\_NOUN)
       forms: دون قراءة، دون أن يقرأ
     preferring-an-action:
       name: تفضيل فعل على آخر
       shape: أفضّل O على Ob
-      notes: preference-with(أفضّل) verb-takes-preposition(فضّل,على) form-needed(VERBAL_NOUN)
+      notes: preference-with(أفضّل) verb-takes-preposition(فضّل,على) form-needed(VERBAL\_NOUN)
   sentences:
     action-left-out.1:
       say: L2 بدلًا_من=instead-of@instead-with(بدلًا_من) | V2 شراء=buy+VERBAL_NOUN | O2 حاسوب_محمول=laptop جديد=new ، | V أصلحتُ=repair+i | O القديم=old .
       also: V O L2 V2 O2
-      not: شراء > أشتري / اشتريتُ @form-needed(VERBAL_NOUN) / الشراء @construct-state
+      not: شراء > أشتري / اشتريتُ @form-needed(VERBAL\_NOUN) / الشراء @construct-state
     action-left-out.2:
       say: V وقّع=sign+he | O عقد_الإيجار=lease | L2 دون=without@without-doing-with(دون_أن) أن=LINKER | V2 يستشير{yastashīra}=consult | O2 محاميًا=lawyer .
       also: L2 V2 O2 ، V O
@@ -538,10 +538,10 @@ decisions:
       also: L2 V2 O2 ، X V Vb O
     action-left-out.5:
       say: L2 بدلًا_من=instead-of@instead-with(بدلًا_من) | V2 بيع=sell+VERBAL_NOUN | O2 البيانو=piano ، | V تبرّعا=donate+they+DUAL | O به=with:ب+it | R لمدرسة=to:ل+school .
-      not: بيع > يبيعان / باعا @form-needed(VERBAL_NOUN) / البيع @construct-state
+      not: بيع > يبيعان / باعا @form-needed(VERBAL\_NOUN) / البيع @construct-state
     preferring-an-action.1:
       say: V أفضّل=prefer+i@preference-with(أفضّل) | O المشي=walk+VERBAL_NOUN | L2 على=on>than | V2 ركوب=take-transport+VERBAL_NOUN | O2 حافلة=bus مزدحمة=crowded .
-      not: على ركوب > من ركوب / إلى ركوب @verb-takes-preposition(فضّل,على) / على أركب @form-needed(VERBAL_NOUN)
+      not: على ركوب > من ركوب / إلى ركوب @verb-takes-preposition(فضّل,على) / على أركب @form-needed(VERBAL\_NOUN)
     preferring-an-action.2:
       say: X هل=QUESTION | V تفضّلين=prefer+you@preference-with(تفضّلين) | V2 تقطيع=chop+VERBAL_NOUN | O2 البصل=onion | L3 أم=or:أم | V3 تقشير=peel+VERBAL_NOUN | O3 البطاطس=potato ؟
       clauses: 2=O 3=beside-2
@@ -552,12 +552,12 @@ decisions:
     preferring-an-action.4:
       say: V نفضّل=prefer+we@preference-with(نفضّل) | V2 خسارة{khasārat}=lose:خسر+VERBAL_NOUN | O2 المال=money | L3 على=on>than | V3 خداع=deceive+VERBAL_NOUN | O3 عملائنا=client+PLURAL+our .
       clauses: 2=O
-      not: على خداع > من خداع / إلى خداع @verb-takes-preposition(فضّل,على) / على نخدع @form-needed(VERBAL_NOUN)
+      not: على خداع > من خداع / إلى خداع @verb-takes-preposition(فضّل,على) / على نخدع @form-needed(VERBAL\_NOUN)
     preferring-an-action.5:
       say: V تفضّل=prefer@preference-with(تفضّل) | S سارة=sara | V2 حل=solve+VERBAL_NOUN | O2 المشكلات=problem+PLURAL | L3 على=on>than | V3 الشكوى=complain+VERBAL_NOUN | O3 منها=from+they>about+they .
       clauses: 2=O
       also: S V V2 O2 L3 V3 O3
-      not: على الشكوى منها > إلى الشكوى منها @verb-takes-preposition(فضّل,على) / على تشتكي منها @form-needed(VERBAL_NOUN) / على الشكوى منهم @things-plural-as-singular
+      not: على الشكوى منها > إلى الشكوى منها @verb-takes-preposition(فضّل,على) / على تشتكي منها @form-needed(VERBAL\_NOUN) / على الشكوى منهم @things-plural-as-singular
     story.1:
       say: V يعرض=offer | S مستشفى=hospital مرموق=prestigious في=in كندا=canada | R على=on>to سارة=sara | O وظيفة{waẓīfat}=job مديرة=director | M براتب=with:ب+salary مجزٍ=well-paid .
     story.2:

@@ -265,7 +265,7 @@ saying-it-briefly:
       shape:
         - بعد V2 O2 ، V S O
         - بعدما V2 O2 ، V S O
-      notes: after-with(بعد) form-needed(VERBAL_NOUN) shared-subject
+      notes: after-with(بعد) form-needed(VERBAL\_NOUN) shared-subject
       forms: بعد أن جمعوا، بعد جمع
     accompanying-circumstance:
       name: الحال المصاحبة للفعل
@@ -278,7 +278,7 @@ saying-it-briefly:
     act-after-act.1:
       say: L2 بعد=after | V2 تدقيق=scrutinize+VERBAL_NOUN@shared-subject | O2 كل=every صفحة=page من=of العقد=contract ، | V وقّعته=sign+it | S السيدة_نوفاك=ms-novak | T أخيرًا=finally .
       also: L2 V2 O2 ، (T V S / V T S / S V T)
-      not: تدقيق > دققت / تدقق @verb-form-after(بعد,VERBAL_NOUN) / التدقيق @construct-state
+      not: تدقيق > دققت / تدقق @verb-form-after(بعد,VERBAL\_NOUN) / التدقيق @construct-state
     act-after-act.2:
       say: L2 بحكم=because-of:بحكم@reason-with(بحكم) | V2 نشأتي=grow-up+VERBAL_NOUN+my | P2 في=in كندا=canada ، | S أنا=i | C معتادة=accustomed | M على=on>to الشتاء=winter الطويل=long البارد=cold .
       also:
@@ -291,13 +291,13 @@ saying-it-briefly:
       also:
         - V E S M L2 V2 O2
         - V E L2 V2 O2 S M
-      not: ترميم > رممنا / نرمم @verb-form-after(بعد,VERBAL_NOUN) / الترميم @construct-state
+      not: ترميم > رممنا / نرمم @verb-form-after(بعد,VERBAL\_NOUN) / الترميم @construct-state
     act-after-act.4:
       say: L2 بعد=after | V2 جمع=collect+VERBAL_NOUN@shared-subject | O2 عينات=specimen+PLURAL كافية=enough:كافٍ ، | V عادت=return | S الباحثات=researcher+PLURAL+FEMININE | P إلى=to المختبر=laboratory .
       also:
         - V S P L2 V2 O2
         - V S L2 V2 O2 P
-      not: جمع > جمعن / يجمعن @verb-form-after(بعد,VERBAL_NOUN) / الجمع @construct-state
+      not: جمع > جمعن / يجمعن @verb-form-after(بعد,VERBAL\_NOUN) / الجمع @construct-state
     act-after-act.5:
       say: L2 بعد=after | V2 تعرّضه{taʿarruḍihi}=suffer:تعرّض+VERBAL_NOUN+his@shared-subject للغش=to:ل+cheat-swindle+VERBAL_NOUN | T2 مرة=once ، | V أصبح=become>be+now | S توم=tom | C حذرًا=wary | M من=of العروض=offer-noun+PLURAL الرخيصة=cheap على_غير_العادة=unusually .
       also:
@@ -363,21 +363,21 @@ reports:
     naming-an-action.1:
       say: V سيستغرق=take-time+FUTURE | S ترميم=restoration@action-as-noun-with(ترميم) الجسر=bridge القديم=old | O سنتين=year+two | M على_الأقل=at-least .
       also: (V S) (O M)
-      not: ترميم > الترميم @construct-state / يرمم @form-needed(VERBAL_NOUN) / ترميم من @word-not-needed(من)
+      not: ترميم > الترميم @construct-state / يرمم @form-needed(VERBAL\_NOUN) / ترميم من @word-not-needed(من)
     naming-an-action.2:
       say: V أثار=provoke | S هدم=demolition@action-as-noun-with(هدم) المسرح=theater | O موجة=wave من=of شكاوى=complaint+PLURAL السكان=resident+PLURAL المحليين=local .
       also:
         - S V O
         - أثار هدم المسرح موجة شكاوى من السكان المحليين
         - هدم المسرح أثار موجة شكاوى من السكان المحليين
-      not: هدم > الهدم @construct-state / يهدم / مهدوم @form-needed(VERBAL_NOUN)
+      not: هدم > الهدم @construct-state / يهدم / مهدوم @form-needed(VERBAL\_NOUN)
     naming-an-action.3:
       say: V يقلل=reduce:قلّل | S الفحص=inspection:فحص@action-as-noun-with(الفحص) المنتظم=regular للمعدات=of:ل+equipment | O احتمال=likelihood وقوع=happen:وقع+VERBAL_NOUN حادث=accident | M إلى_حد_كبير=substantially .
       also: (V S) (O M)
     naming-an-action.4:
       say: V أدّى=lead-to | S تعاوننا=collaboration+our مع=with الجامعة=university | O إلى=to اكتشاف=discovery@action-as-noun-with(اكتشاف) نوع=species جديد=new .
       also: S V O
-      not: اكتشاف > الاكتشاف @construct-state / نكتشف / اكتشفنا @form-needed(VERBAL_NOUN)
+      not: اكتشاف > الاكتشاف @construct-state / نكتشف / اكتشفنا @form-needed(VERBAL\_NOUN)
     naming-an-action.5:
       say: V ترك=leave-in-state | S تعليق=suspension@action-as-noun-with(تعليق) خدمة{khidmat}=service-transport العبّارات=ferry+PLURAL | O عدة{ʿiddat}=several>a-few قرى=village+PLURAL | C معزولة=isolated تمامًا=completely .
       also:
@@ -454,7 +454,7 @@ careful-claims:
       say: V أميل=tend+i@tendency-with(أميل_إلى) | V2 إلى=to الثقة=trust+VERBAL_NOUN | O2 بحدسي=with:ب+intuition+my | L3 عندما=when-link | V3 أضطر=must:اضطُرّ+i | V3b إلى=to اتخاذ_قرار=decide:اتخذ_قرارًا+VERBAL_NOUN | M3 بسرعة=quickly .
       clauses: 2=O
       also: L3 V3 V3b M3 ، V V2 O2
-      not: إلى الثقة > إلى أثق @form-needed(VERBAL_NOUN) / الثقة / في الثقة @verb-takes-preposition(مالَ,إلى)
+      not: إلى الثقة > إلى أثق @form-needed(VERBAL\_NOUN) / الثقة / في الثقة @verb-takes-preposition(مالَ,إلى)
     tendencies-and-appearances.4:
       say: V يبدو=seem@seeming-with(يبدو_أنّ) | L2 أنّ=that-clause | S2@subject-after-particle(أنّ) هذه=this اللوحة=painting | V2 تصوّر=portray | O2 عائلة=family من=of الفلاحين=peasant+PLURAL | V3@relative-after-noun عائدة=return+PARTICIPLE | P3 من=from الحقول=field+PLURAL .
       clauses: 2=S 3=in-O2
@@ -735,7 +735,7 @@ degrees:
     even-less-likely.1:
       say: V لا=not يكاد=almost:كاد>barely | S عمر=omar | Vb يستطيع=can سلق=boil:سلقَ+VERBAL_NOUN | O بيضة=egg ، | L2 فضلًا_عن=let-alone@let-alone-with(فضلًا_عن) | V2 إعداد=prepare+VERBAL_NOUN | O2 عشاء=dinner متقن=elaborate .
       also: S V Vb O ، L2 V2 O2
-      not: فضلًا_عن إعداد > فضلًا_عن يُعدّ @form-needed(VERBAL_NOUN) / فضلًا_إلى إعداد / فضلًا_في إعداد @fixed-expression(فضلًا_عن)
+      not: فضلًا_عن إعداد > فضلًا_عن يُعدّ @form-needed(VERBAL\_NOUN) / فضلًا_إلى إعداد / فضلًا_في إعداد @fixed-expression(فضلًا_عن)
     even-less-likely.2:
       say: V ليس=not:ليس | E لديّ=at:لدى+i>have+i | S وقت=time | V2 لقراءة{li-qirāʾat}=for:ل+read+VERBAL_NOUN | O2 الملخص=synopsis ، | O2b ناهيك_عن=let-alone:ناهيك_عن@let-alone-with(ناهيك_عن) السيناريو=screenplay كاملًا=whole .
     even-less-likely.3:

@@ -287,6 +287,7 @@ compare: قارن
 complain: اشتكى
 complicate: عقّد
 comply: امتثل
+concede: سلّم
 concentrate: ركّز
 conclude: استنتج
 condone: تغاضى
@@ -900,6 +901,7 @@ cook-noun: طباخ
 cookie: بسكويت
 cooking: طبخ
 copy: نسخة
+copy-imitation: نسخة مقلدة
 corner: زاوية
 corporation: مؤسسة
 correlation: ارتباط
@@ -2016,6 +2018,7 @@ gladly: بكل سرور
 happily: بسعادة
 hard-adv: بجد
 hardly: بالكاد
+hardly-ironic: ليس بالضبط
 heavily: بغزارة
 here: هنا
 high-adv: عاليًا
