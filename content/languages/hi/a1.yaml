@@ -125,7 +125,7 @@ daily-life:
     saying-where.5:
       say: S हम=we | P घर=home पर=at@place-marker(पर) | V हैं=be ।
       also: P S V
-      not: घर पर > पर घर @word-after-noun(पर) / घर को @place-marker(पर) / घर @word-needed(पर)
+      not: घर पर > पर घर @word-after-noun(पर) / घर को / घर ने @place-marker(पर)
     story.1:
       say: S उमर=omar | P एक=INDEFINITE स्कूल=school में=in>at | V काम=work करता=do है=AUXILIARY ।
     story.2:

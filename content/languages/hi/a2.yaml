@@ -43,7 +43,7 @@ yesterday:
       also: (S O) (X V)
       not: नहीं सुना > नहीं सुनी @verb-agrees-with-object / मत सुना @past-negation-with(नहीं) / नहीं सुनती @form-needed(PERFECTIVE)
     past-no-questions.2:
-      say: X [ क्या=QUESTION@question-with(क्या) ] | S तुमने=you+ERGATIVE | T आज=today>this सुबह=morning | P दरवाज़े=door पर=on | V ताला=lock लगाया=put:लगाना+PAST [ था=AUXILIARY ] ?
+      say: X [ क्या=QUESTION@question-with(क्या) ] | S तुमने=you+ERGATIVE | T आज=today>this सुबह=morning | P दरवाज़े=door पर=on | V ताला=lock लगाया=lock+PART [ था=AUXILIARY ] ?
       also: (X (S T P) V / S X T P V / (S T P) V X)
       not: तुमने > तुम / तुम्हें / तुमसे @ergative-doer
     past-no-questions.3:
@@ -361,7 +361,7 @@ choosing:
     story.5:
       say: E दस=ten दूसरे=other यात्रियों=passenger के_पास=near भी=also | S बिल्कुल=exactly वैसा_ही=same:वैसा_ही सूटकेस=suitcase | V था=be+PAST>have ।
     story.6:
-      say: P होटल=hotel में=in>at | S लियो=leo ने=ERGATIVE | O सूटकेस=suitcase | V खोला=open , | L2 तो=then:तो>and | S2 दुल्हन_का_जोड़ा=wedding-dress | V2 निकला=turn-out:निकलना>find ।
+      say: P होटल=hotel में=in>at | S लियो=leo ने=ERGATIVE | O सूटकेस=suitcase | V खोला=open , | L2 तो=then:तो>and | S2 दुल्हन_का_जोड़ा=wedding-dress | V2 निकला=come:निकलना>find ।
       clauses: 2=main
   questions:
     - लियो ने काला सूटकेस क्यों चुना? | वह सबसे लोकप्रिय था। | वह सबसे सस्ता था। | वह सबसे हल्का था।

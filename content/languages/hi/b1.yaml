@@ -139,7 +139,7 @@ arrangements:
     exception-or-requirement.2:
       say: S तुम=you | O मेरी=my वैन=van | V [ उधार=borrow ] ले=take>borrow सकती=may-allowed हो=AUXILIARY , | L2 बशर्ते=as-long-as@as-long-as-with(बशर्ते) | S2 [ तुम=you ] | M2 ध्यान_से=carefully | V2 चलाओ=drive:चलाना+SUBJUNCTIVE ।
       also: (O S V , L2 S2 M2 V2 / L2 S2 M2 V2 , S O V)
-      not: चलाओ > चलाने / चलाती @verb-form-after(बशर्ते,SUBJUNCTIVE) / चलाऊँ @verb-agrees
+      not: चलाओ > चलाने / चलाया @verb-form-after(बशर्ते,SUBJUNCTIVE) / चलाऊँ @verb-agrees
     exception-or-requirement.3:
       say: L2 जब_तक=until>unless@unless-with(जब_तक_…_न) | E2 [ हमारी=our>we ] | S2 बुकिंग=reservation | V2 न=not:न हो=be+SUBJUNCTIVE>have , | E हमें=we+DATIVE | S टेबल=table:टेबल | V नहीं=not मिलेगी=get:मिलना+FUTURE ।
       also: (E S V , L2 E2 S2 V2 / E2 S2 L2 V2 , E S V / L2 E2 S2 V2 , S E V)
@@ -493,7 +493,7 @@ then-and-now:
       also: ((X S T) O V / (S T) O V X)
       not: करती थीं > करता था @verb-agrees / करना थीं / कर थीं @past-habit-with(करती_थीं)
     past-habits.5:
-      say: S मेरे=my माता-पिता=parent | P [ अपने=own>their ] दरवाज़े=door पर=on | V ताला=lock नहीं=not लगाते=put:लगाना+HABITUAL@past-habit-with(लगाते_थे) थे=PAST ।
+      say: S मेरे=my माता-पिता=parent | P [ अपने=own>their ] दरवाज़े=door पर=on | V ताला=lock नहीं=not लगाते=lock+PART+HABITUAL@past-habit-with(लगाते_थे) थे=PAST ।
       also: P S V
     start-stop-become.1:
       say: S मिया=mia | P जिम=gym | V जाने=go+INFINITIVE | Vb लगी=start:लगना@start-stop-with(लगना) है=PERFECT ।
@@ -704,7 +704,7 @@ obstacles:
       say: X [ क्या=QUESTION ] | S आपका=your:आपका बेटा=son | C इतना=so-degree>enough@enough-with(इतना_…_कि) बड़ा=big>old | V है=be | L2@linker-first कि=that-clause | M2 अकेले=alone | V2 सफ़र=travel कर=do सके=can+SUBJUNCTIVE ?
       also: (S X C V / S C V X) L2 M2 V2
     against-expectation.1:
-      say: L2 [ हालाँकि=although@although-with(हालाँकि) ] | P2 रास्ते=path में=in | S2 खड़ी_चढ़ाई=steep:खड़ी_चढ़ाई_वाला | V2 थी=be+PAST , | L फिर_भी=nevertheless>although | S हम=we | P चोटी=top पर=on | V पहुँच=reach गए=PERFECTIVE ।
+      say: L2 [ हालाँकि=although@although-with(हालाँकि) ] | P2 रास्ते=path में=in | S2 खड़ी_चढ़ाई=steep | V2 थी=be+PAST , | L फिर_भी=nevertheless>although | S हम=we | P चोटी=top पर=on | V पहुँच=reach गए=PERFECTIVE ।
       also: (L2 P2) S2 V2 , (L S) P V
       not: फिर_भी > इसलिए / ताकि / बल्कि @fixed-pair(हालाँकि,फिर_भी)
     against-expectation.2:

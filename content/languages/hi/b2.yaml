@@ -279,7 +279,7 @@ cause-and-effect:
         - आप अपनी आँखें जितना ज़्यादा मलेंगे, उतनी ही खुजली होगी।
         - आप जितना ज़्यादा अपनी आँखें मलेंगे, उतनी ही खुजली होगी।
     growing-together.4:
-      say: S2 हम=we | M2 जितना=as:जितना@the-more-with(जितना,उतना) कम=less | O2 प्लास्टिक=plastic | V2 इस्तेमाल=use करेंगे=do+FUTURE , | R पर्यावरण=environment को=to | M उतना=so-degree:उतना [ ही=EMPHASIS ] कम=less | V नुकसान=harm-verb पहुँचाएँगे=deliver+FUTURE>harm-verb ।
+      say: S2 हम=we | M2 जितना=as:जितना@the-more-with(जितना,उतना) कम=less | O2 प्लास्टिक=plastic | V2 इस्तेमाल=use करेंगे=do+FUTURE , | R पर्यावरण=environment को=to | M उतना=so-degree:उतना [ ही=EMPHASIS ] कम=less | V नुकसान=harm-verb पहुँचाएँगे=harm-verb+PART+FUTURE ।
       also: (S2 M2 O2) V2 , (R M) V
       not: उतना > कितना / जितना / सबसे @the-more-with(जितना,उतना)
     growing-together.5:
@@ -653,7 +653,7 @@ in-a-meeting:
       clauses: 2=O
       also: M S V L2 S2 C2 V2
     recommending-and-insisting.3:
-      say: S मेरा=my>i सुझाव=suggest:सुझाव_देना | V है=be | L2 कि=that-clause | S2 हम=we | O2 विज्ञापन=advertising अभियान=campaign [ को=OBJECT ] | T2 वसंत=spring तक=until:तक | V2 टाल=postpone दें=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) ।
+      say: S मेरा=my>i सुझाव=proposal:सुझाव>suggest | V है=be | L2 कि=that-clause | S2 हम=we | O2 विज्ञापन=advertising अभियान=campaign [ को=OBJECT ] | T2 वसंत=spring तक=until:तक | V2 टाल=postpone दें=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) ।
       clauses: 2=C
       also: S V L2 (S2 O2 T2) V2
     recommending-and-insisting.4:

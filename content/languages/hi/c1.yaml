@@ -31,7 +31,7 @@ emphasis:
       say: O उसके=his सहकर्मियों=colleague को=to | S उसकी=his आलोचना=criticism नहीं=not , | Sb@focus-before-verb [ बल्कि=but-rather ] उसके=his कटाक्ष=sarcasm [ ही=FOCUS@single-out-with(ही) ] | V ठेस_पहुँचाते=offend हैं=AUXILIARY ।
       also: S , Sb O V
     leading-up.1:
-      say: E2 मुझे=i+DATIVE | S2 जो=RELATIVE>what@lead-up-with(जो) | V2 चाहिए=need:चाहिए , | S वह=it>what | V है=be | C@focus-last [ एक=INDEFINITE ] खुला-खुला=spacious [ और=and ] हवादार=ventilation:हवादार कमरा=room ।
+      say: E2 मुझे=i+DATIVE | S2 जो=RELATIVE>what@lead-up-with(जो) | V2 चाहिए=need:चाहिए , | S वह=it>what | V है=be | C@focus-last [ एक=INDEFINITE ] खुला-खुला=spacious [ और=and ] हवादार=with:दार+ventilation कमरा=room ।
       clauses: 2=in-S
       also:
         - (E2 S2) V2 , S (V C)
@@ -697,7 +697,7 @@ degrees:
       say: S2 अपने=own>his अक्षम्य=inexcusable व्यवहार=behavior के_लिए=for माफ़ी_माँगना=apologize | C2 तो_दूर=let-alone@let-alone-with(तो_दूर) , | S उसने=he+ERGATIVE | T कभी=ever>never | O पछतावा=remorse तक=even:तक | V नहीं=not दिखाया=show ।
       also: (S2 C2 , (S T O) V / S S2 C2 , T O V / S T O V , S2 C2)
     correcting-an-impression.1:
-      say: S2 दुश्मनी=hostile:दुश्मनी दिखाना=show>be | C2 तो_दूर=far-from@far-from-with(तो_दूर) , | S गाँववालों=villager ने=ERGATIVE | O हमें=we | M [ अपने=own>their ] साथ=with>share खाने=meal के_लिए=for | V बुलाया=invite ।
+      say: S2 दुश्मनी=hostile दिखाना=show>be | C2 तो_दूर=far-from@far-from-with(तो_दूर) , | S गाँववालों=villager ने=ERGATIVE | O हमें=we | M [ अपने=own>their ] साथ=with>share खाने=meal के_लिए=for | V बुलाया=invite ।
       also: (S S2 C2 , O M V / S2 C2 , S M O V)
       not: दिखाना > दिखाया / दिखाता / दिखाओ @verb-form-before(तो_दूर,INFINITIVE)
     correcting-an-impression.2:

@@ -346,7 +346,7 @@ diplomacy:
       notes: tactful-refusal-with(खेद_है) tactful-refusal-with(स्थिति_में_नहीं)
   sentences:
     softened-disagreement.1:
-      say: X गुस्ताखी_माफ़=with-all-due-respect , | S मैं=i | V सोच=wonder रही=PROGRESSIVE हूँ=AUXILIARY | L2 [ कि=that-clause ] | X2 कहीं=whether:कहीं@soften-with(कहीं_…_तो_नहीं) | S2 यह=this रणनीति=tactic | C2 कुछ=somewhat उल्टी=counterproductive:उल्टा | V2 तो=EMPHASIS नहीं=not पड़ेगी=turn-out:पड़ना+FUTURE>may+be ।
+      say: X गुस्ताखी_माफ़=with-all-due-respect , | S मैं=i | V सोच=wonder रही=PROGRESSIVE हूँ=AUXILIARY | L2 [ कि=that-clause ] | X2 कहीं=whether:कहीं@soften-with(कहीं_…_तो_नहीं) | S2 यह=this रणनीति=tactic | C2 कुछ=somewhat उल्टी=counterproductive | V2 तो=EMPHASIS नहीं=not पड़ेगी=turn-out:पड़ना+FUTURE>may+be ।
       clauses: 2=O
       also: X , S V L2 S2 X2 C2 V2
       not: कहीं > कहाँ / जहाँ / अगर @fixed-pair(कहीं,तो_नहीं)

@@ -1912,7 +1912,7 @@ spare: अतिरिक्त
 special: खास
 spicy: तीखा
 spontaneous: अचानक हुआ
-steep: खड़ा
+steep: खड़ी चढ़ाई वाला
 still-motionless: स्थिर
 strange: अजीब
 stray: आवारा
