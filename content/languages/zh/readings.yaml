@@ -2472,3 +2472,165 @@
 两个: liǎng ge
 一心: yìxīn
 不肯: bù kěn
+那块: nà kuài
+正是: zhèng shì
+如此: rúcǐ
+美丽: měilì
+良好: liánghǎo
+河流: héliú
+中: zhōng
+开完: kāiwán
+插头: chātóu
+一棵: yì kē
+敢肯定: gǎn kěndìng
+就是: jiù shì
+糟蹋: zāotà
+陪: péi
+守: shǒu
+一夜: yí yè
+竟: jìng
+一支: yì zhī
+大军: dàjūn
+多么: duōme
+不管: bùguǎn
+核实: héshí
+女性: nǚxìng
+随时: suíshí
+精巧的: jīngqiǎo de
+懂: dǒng
+喜不喜欢: xǐ bu xǐhuan
+几支: jǐ zhī
+两晚: liǎng wǎn
+有没有: yǒu méiyǒu
+十个: shí ge
+木勺: mùsháo
+分: fēn
+这场: zhè chǎng
+充了电: chōngle diàn
+穿: chuān
+做满: zuòmǎn
+那片: nà piàn
+险峻: xiǎnjùn
+一束: yí shù
+一整天: yì zhěng tiān
+逐页: zhú yè
+签了字: qiānle zì
+漫长: màncháng
+采集: cǎijí
+后: hòu
+报价: bàojià
+一手: yì shǒu
+奔跑: bēnpǎo
+末班车: mòbānchē
+冻: dòng
+两位: liǎng wèi
+窗外: chuāng wài
+汽车: qìchē
+按着喇叭: ànzhe lǎba
+没法: méifǎ
+一边: yìbiān
+长时间: cháng shíjiān
+走下: zǒuxià
+打烊: dǎyàng
+箱子: xiāngzi
+握: wò
+走去: zǒuqù
+每晚: měi wǎn
+账: zhàng
+一波: yì bō
+与: yǔ
+促成: cùchéng
+停运: tíngyùn
+好几个: hǎojǐ ge
+上周: shàng zhōu
+特此: tècǐ
+致函: zhìhán
+不得不: bùdébù
+相同: xiāngtóng
+而言: ér yán
+表明: biǎomíng
+镇上: zhèn shàng
+开辟: kāipì
+一片: yí piàn
+经费: jīngfèi
+有限: yǒuxiàn
+最多: zuì duō
+设: shè
+割: gē
+背痛: bèitòng
+似乎: sìhū
+相似: xiāngsì
+这幅: zhè fú
+田间: tiánjiān
+归来: guīlái
+并非: bìngfēi
+并: bìng
+谈谈: tántan
+倒: dào
+一章: yì zhāng
+不好: bù hǎo
+毕竟: bìjìng
+往下: wǎng xià
+极有: jí yǒu
+改成: gǎichéng
+以为: yǐwéi
+损失: sǔnshī
+不然: bùrán
+两倍: liǎng bèi
+精心: jīngxīn
+说辞: shuōcí
+好意: hǎoyì
+茶会: cháhuì
+约会: yuēhuì
+爬进: pájìn
+扑了过来: pūle guòlái
+上去: shàngqù
+收受: shōushòu
+温暖: wēnnuǎn
+只有: zhǐyǒu
+走到: zǒudào
+游回来: yóu huílái
+十分: shífēn
+跑来: pǎolái
+似的: shìde
+不得体的话: bù détǐ de huà
+那台: nà tái
+用起水来: yòng qǐ shuǐ lái
+地球: dìqiú
+侵蚀: qīnshí
+树木: shùmù
+就像: jiù xiàng
+阳光: yángguāng
+世界末日: shìjiè mòrì
+成长: chéngzhǎng
+一口: yì kǒu
+漆黑: qīhēi
+捧: pěng
+烧坏: shāohuài
+重新: chóngxīn
+两口: liǎng kǒu
+煮不好: zhǔbuhǎo
+买不起: mǎibuqǐ
+达不到: dábudào
+更何况: gèng hékuàng
+从未: cóngwèi
+表现出: biǎoxiàn chū
+村民们: cūnmínmen
+非但: fēidàn
+敌意: díyì
+反而: fǎn'ér
+吃饭: chīfàn
+这枚: zhè méi
+与其说: yǔqí shuō
+在于: zàiyú
+金钱: jīnqián
+不如说: bùrú shuō
+感情: gǎnqíng
+比如说: bǐrú shuō
+来自: láizì
+做不到: zuòbudào
+提问: tíwèn
+令: lìng
+整场: zhěng chǎng
+皱着眉: zhòuzhe méi
+举起: jǔqǐ
