@@ -1743,7 +1743,7 @@ famous: berühmt
 fascinating: faszinierend
 faulty: defekt
 favorite: liebste
-ferocious: angriffslustig
+ferocious: rabiat
 financial: finanziell
 fine-acceptable: in Ordnung
 first: erste
