@@ -30,7 +30,7 @@ first-sentences:
       not: 是 医生 > 医生 是 @complement-after-verb / 在 医生 @word-for-this-sense(是,在) / 很 医生 @be-for-identity(是)
     who-someone-is.2:
       say: S 我=i | V 是=be@be-for-identity(是) | C 学生=student 。
-      not: 是 学生 > 学生 是 @complement-after-verb / 在 学生 @word-for-this-sense(是,在) / 是 一 学生 @word-not-needed(一)
+      not: 是 学生 > 学生 是 @complement-after-verb / 在 学生 @word-for-this-sense(是,在) / 很 学生 @be-for-identity(是)
     who-someone-is.3:
       say: S 他=he | V 是=be@word-never-changes(是) | C 老师=teacher 。
       not: 是 老师 > 老师 是 @complement-after-verb / 很 老师 @be-for-identity(是) / 在 老师 @word-for-this-sense(是,在)
@@ -159,10 +159,10 @@ yes-and-no:
       also: S V ， X
     saying-no.4:
       say: S 我们=we | V 不{bú}=not@negation-before-verb 是=be | C 游客=tourist 。
-      not: 不{bú} 是 > 是 不 @negation-before-verb / 没 是 @negation-with(不) / 不 @word-needed(是)
+      not: 不{bú} 是 > 是 不{bù} @negation-before-verb / 没 是 @negation-with(不) / 不{bù} @word-needed(是)
     saying-no.5:
       say: S 手机=phone:手机 | V 不{bú}=not@negation-before-verb 在=be:在 | P 包=bag 里=in:里 。
-      not: 不{bú} 在 包 里 > 在 不 包 里 @negation-before-verb / 不 包 里 @word-needed(在) / 不{bú} 在 里 包 @word-after-noun(里)
+      not: 不{bú} 在 包 里 > 在 不{bù} 包 里 @negation-before-verb / 不{bù} 包 里 @word-needed(在) / 不{bú} 在 里 包 @word-after-noun(里)
     yes-no-questions.1:
       say: S 您=you:您+POLITE@polite-you(您) | V [ 会=can:会 ] 说=speak | O 英语=english | X 吗=QUESTION@question-with(吗) ？
       also: 您会英语吗
@@ -387,7 +387,7 @@ food:
     wanting-and-ordering.3:
       say: S 她=she | V 不{bú}=not 要=want:要@want-with(要) | O 米饭=rice 。
       also: O S V
-      not: 不{bú} 要 米饭 > 没 米饭 要 @negation-with(不) / 要 不 米饭 / 不 米饭 要 @negation-before-verb
+      not: 不{bú} 要 米饭 > 没 米饭 要 @negation-with(不) / 要 不{bù} 米饭 / 不{bù} 米饭 要 @negation-before-verb
     wanting-and-ordering.4:
       say: S 我=i | V [ 想=want:想@request-with(想) ] 要=want:要 | O [ 一{yí}=one 份=CLASSIFIER@classifier-for-noun(份,沙拉) ] 沙拉=salad ， | X@courtesy-last [ 谢谢=thank-you>please ] 。
       also:
@@ -659,7 +659,7 @@ free-time:
       say: S [ 你=you ] | V 会=can:会@ability-with(会) 跳舞=dance | X 吗=QUESTION ？
     being-able.4:
       say: S 我=i>my 爸爸=father | V 不{bú}=not 会=can:会@ability-with(会) 唱歌=sing 。
-      not: 不{bú} 会 唱歌 > 没 会 唱歌 @negation-with(不) / 不{bú} 唱歌 会 @helper-before-verb / 唱歌 会 不 @word-before-word(不,会)
+      not: 不{bú} 会 唱歌 > 没 会 唱歌 @negation-with(不) / 不{bú} 唱歌 会 @helper-before-verb / 唱歌 会 不{bù} @word-before-word(不,会)
     being-able.5:
       say: S 我们=we | T 明天=tomorrow | V 能=can@skill-or-possibility(会,能) 来=come 。
       also:

@@ -489,7 +489,6 @@ explaining-yourself:
     because.1:
       say: L2 因为=because@reason-with(因为) | S2 [ 我=i ] | V2 生病=sick 了=CHANGE_OF_STATE ， | L [ 所以=so ] | S 我=i | V 待=stay | P@destination-after-verb 在=at 家里=home:家里 。
       also:
-        - S2 L2 V2 ， L S V P
         - 我待在家里，因为我生病了
         - 因为我生病了，所以待在家里
         - 我因为生病了，所以待在家里

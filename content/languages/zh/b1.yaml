@@ -696,7 +696,7 @@ obstacles:
       say: S [ 这把=this+CLASSIFIER ] 刀=knife | C 不{bú}=not 够=enough@enough-with(够) 锋利=sharp ， | V2 切不动=can+not+cut@result-reachable(不) | O2 菠萝=pineapple 。
       clauses: 2=main
       also: S C ， O2 V2
-      not: 不{bú} 够 锋利 > 不 锋利 够 @word-before-word(够,锋利) / 够 不 锋利 @word-before-word(不,够) / 没 够 锋利 @negation-with(不)
+      not: 不{bú} 够 锋利 > 不{bù} 锋利 够 @word-before-word(够,锋利) / 够 不{bù} 锋利 @word-before-word(不,够) / 没 够 锋利 @negation-with(不)
     too-or-enough.3:
       say: S 我=i | V 没有=not+have | O 足够=enough:足够@enough-with(足够) [ 的=ATTRIBUTIVE ] 耐心=patience | Vb 下=play:下 | Ob 国际象棋=chess 。
       also: S Vb Ob V O

@@ -581,7 +581,7 @@ decisions:
     preferring-an-action.1:
       say: S 我=i | X 宁可=prefer:宁可@preference-with(宁可) | V 走路=walk ， | L2 也=also>than | V2 不{bú}=not [ 愿=want:愿 ] 坐=take-transport:坐 | O2 拥挤=crowded 的=ATTRIBUTIVE 公交车=bus 。
       clauses: 2=main
-      not: 也 不{bú} 愿 > 比 / 也 没 愿 / 不 也 愿 @fixed-pair(宁可,也不)
+      not: 也 不{bú} 愿 > 比 / 也 没 愿 / 不{bù} 也 愿 @fixed-pair(宁可,也不)
     preferring-an-action.2:
       say: S 你=you | V 更=more 愿意=want:愿意>prefer | Vb 切=cut>chop | O 洋葱=onion ， | L2 还是=or:还是@word-for-this-sense(还是,或者) | V2 削=peel:削 | O2 土豆=potato ？
       clauses: 2=main

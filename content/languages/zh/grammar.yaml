@@ -553,3 +553,10 @@ notes:
   neutral-degree-word: 形容词单用时带有比较的意味。加上$1就是一般的陈述，不一定表示程度高。
   sums-up-before-verb: $1总括前面提到的所有人、事物或情况，放在动词前面。
   result-reachable: $1放在动作和结果之间，表示这个结果能不能实现。
+  subject-after-particle: $1后面不能直接跟动词，要先说主语，可以是名词，也可以是附着的代词。
+  verb-singular-before-subject: 动词在主语前面时，不管主语有多少个都用单数，只在性上保持一致。
+  number-opposite-gender: 数词三到十与阳性名词连用时带阴性词尾，与阴性名词连用时则不带。
+  subjunctive-for-future: 在$1之后，尚未发生的事要用虚拟式，不用一般的现在时或将来时。
+  form-of-word: $1在这种用法中有专门的形式：$2。
+  person-ending-on: 在这里，表示人称的词尾加在$1上。
+  subject-as-owner: 在这类分句中，主语像所有者一样带标记，动词则带上相应的所属词尾。

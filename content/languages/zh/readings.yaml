@@ -2634,3 +2634,290 @@
 整场: zhěng chǎng
 皱着眉: zhòuzhe méi
 举起: jǔqǐ
+时候: shíhou
+不无: bùwú
+但: dàn
+时代: shídài
+毫无: háo wú
+对于: duìyú
+内: nèi
+三把: sān bǎ
+实在: shízài
+过人: guòrén
+算: suàn
+夹: jiā
+谈不上: tánbushàng
+谈: tán
+来看: lái kàn
+恐怕: kǒngpà
+最大: zuì dà
+两根: liǎng gēn
+晚餐: wǎncān
+满是: mǎn shì
+专业: zhuānyè
+通体: tōngtǐ
+倒也: dào yě
+全无: quán wú
+切下: qiēxià
+亲爱的: qīn'ài de
+不曾: bùcéng
+屈服于: qūfú yú
+拖延: tuōyán
+难事: nánshì
+倘若: tǎngruò
+挥霍掉: huīhuò diào
+如何: rúhé
+看待: kàndài
+作品: zuòpǐn
+再大: zài dà
+怎能: zěn néng
+难道: nándào
+清洁的: qīngjié de
+普通: pǔtōng
+多年: duō nián
+只需: zhǐ xū
+几秒: jǐ miǎo
+喧嚣: xuānxiāo
+宁静: níngjìng
+筹划: chóuhuà
+理解: lǐjiě
+相处: xiāngchǔ
+他人: tārén
+交: jiāo
+一分: yì fēn
+起身: qǐshēn
+发言: fāyán
+在座各位: zàizuò gèwèi
+小时候: xiǎoshíhou
+年少: niánshào
+支撑: zhīchēng
+年老: niánlǎo
+雷鸣般: léimíng bān
+过后: guòhòu
+制订: zhìdìng
+画好: huàhǎo
+精细: jīngxì
+使用: shǐyòng
+予以: yǔyǐ
+全体: quántǐ
+均: jūn
+须: xū
+我方: wǒfāng
+日: rì
+付清: fùqīng
+每笔: měi bǐ
+账款: zhàngkuǎn
+或: huò
+放弃: fàngqì
+享有: xiǎngyǒu
+匿名权: nìmíngquán
+如: rú
+立即: lìjí
+终止: zhōngzhǐ
+若: ruò
+万一: wànyī
+一万: yíwàn
+画作: huàzuò
+真伪: zhēnwěi
+全额: quán'é
+交易: jiāoyì
+托付: tuōfù
+于: yú
+供应: gōngyìng
+早餐: zǎocān
+醒来: xǐnglái
+即刻: jíkè
+照办: zhàobàn
+大为吃惊: dàwéi chījīng
+多大: duō dà
+尚: shàng
+噪声: zàoshēng
+程度上: chéngdù shàng
+自身: zìshēn
+预报: yùbào
+两件事: liǎng jiàn shì
+相关: xiāngguān
+另一件: lìng yí jiàn
+某个: mǒu ge
+代表: dàibiǎo
+等于: děngyú
+不能: bù néng
+产自: chǎn zì
+此地: cǐdì
+仅凭: jǐn píng
+看似: kànsì
+每只: měi zhī
+飞向: fēi xiàng
+蓝花: lán huā
+糖水: tángshuǐ
+发表: fābiǎo
+未必: wèibì
+出于: chūyú
+不必: búbì
+是对的: shì duì de
+会不会: huì bu huì
+此事: cǐ shì
+略有: lüè yǒu
+不足以: bùzú yǐ
+今年: jīnnián
+贵方: guìfāng
+为好: wéi hǎo
+只可惜: zhǐ kěxī
+排满: páimǎn
+可怜: kělián
+很遗憾: hěn yíhàn
+自认为: zì rènwéi
+主动提出: zhǔdòng tíchū
+心领: xīnlǐng
+不忍心: bù rěnxīn
+占用: zhànyòng
+唱哭: chàngkū
+几分钟: jǐ fēnzhōng
+湖水: húshuǐ
+波光粼粼: bōguāng línlín
+远处: yuǎnchù
+钟声: zhōngshēng
+立: lì
+一栋: yí dòng
+木楼梯: mù lóutī
+屋外: wū wài
+屋内: wū nèi
+旅人们: lǚrénmen
+围着: wéizhe
+摇曳: yáoyè
+烛火: zhúhuǒ
+沉睡: chénshuì
+高处: gāochù
+孤零零的: gūlínglíng de
+华丽的: huálì de
+铁艺: tiěyì
+弥漫: mímàn
+咸味: xiánwèi
+这件: zhè jiàn
+一生: yìshēng
+将会: jiāng huì
+其中的: qízhōng de
+料到: liàodào
+那场: nà cháng
+细雨: xìyǔ
+百年一遇: bǎinián yí yù
+共度: gòngdù
+终将: zhōng jiāng
+那晚: nà wǎn
+换来: huànlái
+河面: hémiàn
+笼罩: lǒngzhào
+雾气: wùqì
+那部: nà bù
+已: yǐ
+九家: jiǔ jiā
+退稿: tuìgǎo
+殊不知: shūbùzhī
+不出: bù chū
+捡到: jiǎndào
+附有: fùyǒu
+以及: yǐjí
+催要: cuīyào
+卖给: mài gěi
+这座: zhè zuò
+古董钟: gǔdǒng zhōng
+那个人: nàge rén
+全部: quánbù
+买下: mǎixià
+那一章: nà yì zhāng
+最爱: zuì'ài
+不得不说: bùdébù shuō
+仓促: cāngcù
+未经: wèi jīng
+长篇大论: chángpiān-dàlùn
+居然: jūrán
+将近: jiāngjìn
+那条: nà tiáo
+山路: shānlù
+母亲: mǔqīn
+毫不夸张地说: háo bù kuāzhāng de shuō
+简直: jiǎnzhí
+称之为: chēng zhī wéi
+的话: dehuà
+话: huà
+塑造: sùzào
+形象: xíngxiàng
+细致入微: xìzhì-rùwēi
+难相处: nán xiāngchǔ
+笔下: bǐxià
+随后: suíhòu
+半句: bàn jù
+列有: liè yǒu
+错别字: cuòbiézì
+要不是: yàobúshì
+要不然: yàobùrán
+那份: nà fèn
+洗碗: xǐ wǎn
+若非: ruòfēi
+输掉: shūdiào
+无非: wúfēi
+濒临: bīnlín
+之际: zhī jì
+替: tì
+还清: huánqīng
+鱼类: yúlèi
+正要: zhèng yào
+即将: jíjiāng
+差点: chàdiǎn
+哭出来: kū chūlái
+眼看就要: yǎnkàn jiù yào
+安抚不了: ānfǔ bu liǎo
+只好: zhǐhǎo
+来到: láidào
+滚烫: gǔntàng
+这只: zhè zhī
+视而不见: shì'érbújiàn
+望: wàng
+有些人: yǒuxiē rén
+另一些人: lìng yìxiē rén
+则: zé
+规划: guīhuà
+天赋: tiānfù
+第一位: dì-yī wèi
+第二位: dì-èr wèi
+煽情: shānqíng
+第三位: dì-sān wèi
+本可以: běn kěyǐ
+装病: zhuāngbìng
+躲开: duǒkāi
+懒散: lǎnsǎn
+主楼: zhǔlóu
+分开: fēnkāi
+区别: qūbié
+坦率的: tǎnshuài de
+选择: xuǎnzé
+攻读: gōngdú
+煲汤: bāo tāng
+信心十足: xìnxīn shízú
+一大批: yí dà pī
+珍稀: zhēnxī
+惊恐: jīngkǒng
+端: duān
+归: guī
+鲜花: xiānhuā
+固然: gùrán
+管用: guǎnyòng
+许多: xǔduō
+依然: yīrán
+孤僻: gūpì
+出言不逊: chūyán-búxùn
+借口: jièkǒu
+正因为: zhèng yīnwèi
+无人: wú rén
+屋里: wū lǐ
+格外: géwài
+因而: yīn'ér
+尤为: yóuwéi
+别的: biéde
+这一座: zhè yí zuò
+共进: gòng jìn
+各位: gèwèi
+久等: jiǔděng
+初来: chū lái
+调快: tiáokuài
+始终: shǐzhōng
