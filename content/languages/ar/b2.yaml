@@ -23,7 +23,10 @@ imagining:
       say: L2 لو=if:لو | V2 كان=be+PAST | S2 راتبانا=salary+DUAL+our | C2 أعلى=high:عالٍ+COMPARATIVE | V [ لَ~=CONDITIONAL@unreal-result-with(لَ) ] اشترينا=buy+we+PAST | O شقة=apartment أكبر=big+COMPARATIVE .
       not: اشترينا > نشتري / سنشتري / شراء @past-form-for-unreal
     unreal-condition.4:
-      say: L2 لو=if:لو@unreal-condition-with(لو) | V2 كانت=be+PAST>have | S2 إضاءة{iḍāʾat}=lighting هذا=this النفق=tunnel | C2 أفضل=good+COMPARATIVE | V [ لَ~=CONDITIONAL ] شعرَ=feel+PAST | S راكبو_الدراجات=cyclist+PLURAL | O بأمان=with:ب+safe+VERBAL_NOUN أكبر=big+COMPARATIVE .
+      say: L2 لو=if:لو@unreal-condition-with(لو) | V2 كانت=be+PAST>have | S2 إضاءة{iḍāʾat}=lighting هذا=this النفق=tunnel | C2 أفضل=good+COMPARATIVE | V لَ~=CONDITIONAL شعرَ=feel+PAST | S راكبو_الدراجات=cyclist+PLURAL | O بأمان=with:ب+safe+VERBAL_NOUN أكبر=big+COMPARATIVE .
+      also:
+        - V S O L2 V2 S2 C2
+        - لو كانت إضاءة هذا النفق أفضل شعرَ راكبو الدراجات بأمان أكبر
     unreal-condition.5:
       say: L2 لو=if:لو | V2 اختفى=disappear+PAST | S2 النحل=bee+PLURAL | V لَما=CONDITIONAL+not@unreal-result-with(لَما) نجت=survive+PAST | S أنواع=species+PLURAL كثيرة=many من=of النباتات=plant+PLURAL .
       not: لَما نجت > لن نجت / لم نجت @negation-with(لَما) / لَما نجوا @verb-singular-before-subject
@@ -88,7 +91,10 @@ regrets:
       say: L2 لو=if:لو@unreal-past-with(لو) | V2 اتبعتَ=follow:اتّبع+you | O2 الوصفة=recipe | V لَما=CONDITIONAL+not احترقت=burn-intransitive | S الفطائر=pancake+PLURAL .
       not: لَما > لن / لم / ليس @negation-with(لَما)
     unreal-past.3:
-      say: L2 لو=if:لو@unreal-past-with(لو) | V2 اخترنا=choose+we | O2 طريقًا=route آخر=other | V [ لَ~=CONDITIONAL ] وصلنا=arrive+we | T أبكر=early+COMPARATIVE>soon .
+      say: L2 لو=if:لو@unreal-past-with(لو) | V2 اخترنا=choose+we | O2 طريقًا=route آخر=other | V لَ~=CONDITIONAL وصلنا=arrive+we | T أبكر=early+COMPARATIVE>soon .
+      also:
+        - V T L2 V2 O2
+        - لو اخترنا طريقًا آخر وصلنا أبكر
     unreal-past.4:
       say: L2 لو=if:لو@unreal-past-with(لو) | V2 لم=not:لم تأتِ=come+JUSSIVE | S2 المروحية=helicopter | V [ لَ~=CONDITIONAL ] غرق=drown | S البحّارة=sailor+PLURAL .
       not: لم تأتِ > لم تأتي / لم أتت @verb-form-after(لم,JUSSIVE) / لن تأتي @past-negation-with(لم)
