@@ -219,7 +219,7 @@ what-happened:
     before-after-doing.1:
       say: V wasch=wash+IMPERATIVE | R [ dir=you+DATIVE>your ] | O die=DEFINITE Hände=hand+PLURAL , | L2 bevor=before:bevor@before-with(bevor) | S2 du=you | O2 die=DEFINITE Wunde=wound | V2 berührst=touch .
       also: L2 S2 O2 V2 , V R O / V R , L2 S2 O2 V2 , O
-      not: bevor > vor @word-for-this-sense(bevor,vor) / vorher @word-for-this-sense(bevor,vorher) / davor @word-for-this-sense(bevor,davor)
+      not: bevor du die Wunde berührst > vor du die Wunde berührst @word-for-this-sense(bevor,vor) / bevor du berührst die Wunde @verb-last-after(bevor) / bevor du die Wunde berühren @verb-agrees
     before-after-doing.2:
       say: L2 nachdem=after:nachdem@after-with(nachdem) | S2 Mia=mia | O2 ihren=her Koffer=suitcase | V2 ausgepackt=unpack+PARTICIPLE hatte=have>PAST_PERFECT , | V machte=make+PAST>take | S sie=she | O ein=INDEFINITE kurzes=short Nickerchen=nap .
       also:

@@ -284,30 +284,30 @@ cause-and-effect:
       say: S es=it>exist+PLACEHOLDER | V gab=exist+PAST | O so=so-degree@degree-result-with(so_…_dass) viele=many Bewerber=candidate+PLURAL , | L2 dass=that-clause | S2 die=DEFINITE Vorstellungsgespräche=job-interview+PLURAL | T2 die=DEFINITE ganze=whole>all Woche=week | V2 dauerten=last-verb+PAST .
       also: O V S , L2 S2 T2 V2
     growing-together.1:
-      say: L2 je=LINKER@the-more-with(je,desto) | M2@clause-before-main mehr=more | S2 ich=i | V2 übe=practice-verb , | M@correlative-opens-main(desto) desto=all-the-more:desto selbstbewusster=confidently+COMPARATIVE | V@verb-after-focus spreche=speak | S ich=i .
+      say: L2 je=LINKER@the-more-with(je,desto) | M2@comparison-first mehr=more | S2 ich=i | V2 übe=practice-verb , | M@comparison-first desto=all-the-more:desto selbstbewusster=confidently+COMPARATIVE | V@verb-after-focus spreche=speak | S ich=i .
       also: ich spreche desto selbstbewusster, je mehr ich übe.
       not: selbstbewusster spreche ich > selbstbewusster ich spreche @subject-after-verb-second / selbstbewusst spreche ich / mehr selbstbewusst spreche ich @comparative-with(-er)
     growing-together.2:
-      say: L2 je=LINKER@the-more-with(je,desto) | C2@clause-before-main größer=big+COMPARATIVE | S2 der=DEFINITE Kredit=loan | V2 ist=be , | C@correlative-opens-main(desto) desto=all-the-more:desto höher=high+COMPARATIVE | V@verb-after-focus sind=be | S die=DEFINITE monatlichen=monthly Raten=payment:die_Rate+PLURAL .
+      say: L2 je=LINKER@the-more-with(je,desto) | C2@comparison-first größer=big+COMPARATIVE | S2 der=DEFINITE Kredit=loan | V2 ist=be , | C@comparison-first desto=all-the-more:desto höher=high+COMPARATIVE | V@verb-after-focus sind=be | S die=DEFINITE monatlichen=monthly Raten=payment:die_Rate+PLURAL .
       also:
         - S V C , L2 C2 S2 V2
         - je größer der Kredit, desto höher die monatlichen Raten.
         - je größer der Kredit, desto höher sind die monatlichen Raten.
         - je größer der Kredit ist, desto höher die monatlichen Raten.
     growing-together.3:
-      say: L2 je=LINKER@the-more-with(je,desto) | M2@clause-before-main mehr=more | S2 Sie=you:Sie+POLITE | R2 [ sich=REFLEXIVE>your ] | O2 die=DEFINITE Augen=eye+PLURAL | V2 reiben=rub , | M@correlative-opens-main(desto) desto=all-the-more:desto mehr=more | V@verb-after-focus jucken=itch | S sie=they .
+      say: L2 je=LINKER@the-more-with(je,desto) | M2@comparison-first mehr=more | S2 Sie=you:Sie+POLITE | R2 [ sich=REFLEXIVE>your ] | O2 die=DEFINITE Augen=eye+PLURAL | V2 reiben=rub , | M@comparison-first desto=all-the-more:desto mehr=more | V@verb-after-focus jucken=itch | S sie=they .
       not: desto mehr jucken sie > desto mehr sie jucken @subject-after-verb-second / das mehr jucken sie @fixed-pair(je,desto) / desto jucken sie mehr @the-more-with(je_mehr,desto_mehr)
     growing-together.4:
-      say: L2 je=LINKER@the-more-with(je,desto) | O2@clause-before-main weniger=less Plastik=plastic | S2 wir=we | V2 benutzen=use , | M@correlative-opens-main(desto) desto=all-the-more:desto weniger=less | V@verb-after-focus schaden=harm-verb | S wir=we | O der=DEFINITE+DATIVE@verb-takes-case(schaden,DATIVE) Umwelt=environment .
+      say: L2 je=LINKER@the-more-with(je,desto) | O2@comparison-first weniger=less Plastik=plastic | S2 wir=we | V2 benutzen=use , | M@comparison-first desto=all-the-more:desto weniger=less | V@verb-after-focus schaden=harm-verb | S wir=we | O der=DEFINITE+DATIVE@verb-takes-case(schaden,DATIVE) Umwelt=environment .
       also: S V O M , L2 O2 S2 V2
     growing-together.5:
-      say: L2 je=LINKER@the-more-with(je,desto) | T2@clause-before-main länger=long-time+COMPARATIVE | S2 die=DEFINITE Dürre=drought | V2 dauerte=last-verb+PAST , | C@correlative-opens-main(desto) desto=all-the-more:desto teurer=expensive+COMPARATIVE | V@verb-after-focus wurde=become+PAST | S [ der=DEFINITE ] Weizen=wheat .
+      say: L2 je=LINKER@the-more-with(je,desto) | T2@comparison-first länger=long-time+COMPARATIVE | S2 die=DEFINITE Dürre=drought | V2 dauerte=last-verb+PAST , | C@comparison-first desto=all-the-more:desto teurer=expensive+COMPARATIVE | V@verb-after-focus wurde=become+PAST | S [ der=DEFINITE ] Weizen=wheat .
       also: S V C , L2 T2 S2 V2
       not: je länger die Dürre dauerte > je länger dauerte die Dürre @verb-last-after(je) / je lange die Dürre dauerte @form-needed(COMPARATIVE) / das länger die Dürre dauerte @fixed-pair(je,desto)
     story.1:
       say: S Herrn_Silvas=mr-silva+GENITIVE Katze=cat | V klettert=climb | M so=so-degree hoch=high-adv | P auf=on eine=INDEFINITE Kiefer=pine-tree , | L2 dass=that-clause | S2 niemand=nobody | O2 sie=she>it | V2 erreichen=reach kann=can .
     story.2:
-      say: L2 je=LINKER | M2@clause-before-main lauter=loudly+COMPARATIVE | S2 die=DEFINITE Nachbarn=neighbor+PLURAL | V2 rufen=shout , | M@correlative-opens-main(desto) desto=all-the-more:desto weiter=far+COMPARATIVE | V@verb-after-focus kriecht=crawl | S sie=she>it | P den=DEFINITE Ast=branch entlang=along .
+      say: L2 je=LINKER | M2@comparison-first lauter=loudly+COMPARATIVE | S2 die=DEFINITE Nachbarn=neighbor+PLURAL | V2 rufen=shout , | M@comparison-first desto=all-the-more:desto weiter=far+COMPARATIVE | V@verb-after-focus kriecht=crawl | S sie=she>it | P den=DEFINITE Ast=branch entlang=along .
     story.3:
       say: S Leo=leo | V klettert=climb | P auf=on den=DEFINITE Baum=tree , | V2 bekommt=get>become | L2 aber=but | O2 solche=such Angst=fear>scared , | L3 dass=that-clause | S3 er=he | O3 sich=REFLEXIVE+move | X3 nicht=not mehr=more | V3 bewegen=move kann=can .
       clauses: 2=main 3=under-2

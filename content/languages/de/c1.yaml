@@ -100,7 +100,7 @@ whatever-happens:
         - wohin → wohin auch immer
   sentences:
     no-matter-how.1:
-      say: L2 egal=no-matter@no-matter-with(egal_wie) | C2 wie=how müde=tired | S2 Sara=sara | V2 ist=be , | S sie=she | V ist=be | R zu=to>with ihren=her Patienten=patient+PLURAL | T immer=always | C taktvoll=tactful .
+      say: L2 egal=no-matter@no-matter-with(egal_wie) | C2@opener-first(wie) wie=how müde=tired | S2 Sara=sara | V2 ist=be , | S sie=she | V ist=be | R zu=to>with ihren=her Patienten=patient+PLURAL | T immer=always | C taktvoll=tactful .
       also:
         - L2 C2 S2 V2 , (S V T C R / R V S T C) / S V (R T C / T C R) , L2 C2 S2 V2
         - Sara ist immer taktvoll zu ihren Patienten, egal wie müde sie ist.
@@ -109,18 +109,18 @@ whatever-happens:
         - egal wie müde sie ist, Sara ist zu ihren Patienten immer taktvoll.
       not: wie müde Sara ist > wie müde ist Sara / wie Sara ist müde @verb-last-in-subclause / was müde Sara ist @no-matter-with(egal_wie)
     no-matter-how.2:
-      say: L2 egal=no-matter@no-matter-with(egal_wie) | M2 wie=how sehr=very>much | S2 du=you | O2 mir=i+DATIVE | V2 schmeichelst=flatter , | S ich=i | V leihe=lend | R dir=you+DATIVE | O mein=my Auto=car | X nicht=not .
+      say: L2 egal=no-matter@no-matter-with(egal_wie) | M2@opener-first(wie) wie=how sehr=very>much | S2 du=you | O2 mir=i+DATIVE | V2 schmeichelst=flatter , | S ich=i | V leihe=lend | R dir=you+DATIVE | O mein=my Auto=car | X nicht=not .
       also: L2 M2 S2 O2 V2 , (S V R X O / O V S R X) / (S V R (O X) / O V S R X) , L2 M2 S2 O2 V2
       not: du mir schmeichelst > du schmeichelst mir / schmeichelst du mir @verb-last-in-subclause / du mich schmeichelst @verb-takes-case(schmeicheln,DATIVE)
     no-matter-how.3:
-      say: L2 egal=no-matter@no-matter-with(egal_wie) | T2@clause-before-main wie=how oft=often | S2 wir=we | O2 den=DEFINITE+ACCUSATIVE Balkon=balcony | V2 putzen=clean-verb:putzen , | S die=DEFINITE Tauben=pigeon+PLURAL | V kommen=return | T immer=always | Vb zurück=return+PART .
+      say: L2 egal=no-matter@no-matter-with(egal_wie) | T2@opener-first(wie) wie=how oft=often | S2 wir=we | O2 den=DEFINITE+ACCUSATIVE Balkon=balcony | V2 putzen=clean-verb:putzen , | S die=DEFINITE Tauben=pigeon+PLURAL | V kommen=return | T immer=always | Vb zurück=return+PART .
       also: (S V T / T V S) Vb , L2 T2 S2 O2 V2 / L2 T2 S2 O2 V2 , T V S Vb / S V , L2 T2 S2 O2 V2 , T Vb
     no-matter-how.4:
-      say: S ein=INDEFINITE Journalist=journalist | V muss=must | O jedes=every Gerücht=rumor | Vb prüfen=check , | L2 egal=no-matter@no-matter-with(egal_wie) | C2 wie=how plausibel=plausible | S2 es=it | V2 klingt=sound-verb .
+      say: S ein=INDEFINITE Journalist=journalist | V muss=must | O jedes=every Gerücht=rumor | Vb prüfen=check , | L2 egal=no-matter@no-matter-with(egal_wie) | C2@opener-first(wie) wie=how plausibel=plausible | S2 es=it | V2 klingt=sound-verb .
       also: O V S Vb , L2 C2 S2 V2 / L2 C2 S2 V2 , S V O Vb / S V O , L2 C2 S2 V2 , Vb / O , L2 C2 S2 V2 , V S Vb
       not: plausibel es klingt > es klingt plausibel / plausibel klingt es @verb-last-in-subclause / plausibel er klingt @noun-gender(Gerücht,NEUTER)
     no-matter-how.5:
-      say: C2 so=so-degree>how entmutigend=daunting | S2 die=DEFINITE Aufgabe=task | X2 [ auch=also>no-matter@no-matter-with(so_…_auch) ] | V2 scheinen=seem mag=may:mögen , | S diese=this Frauen=woman+PLURAL | V werden=FUTURE | O sie=she>it | Vb zu_Ende_bringen=finish:zu_Ende_bringen .
+      say: C2@opener-first(so) so=so-degree>how entmutigend=daunting | S2 die=DEFINITE Aufgabe=task | X2 [ auch=also>no-matter@no-matter-with(so_…_auch) ] | V2 scheinen=seem mag=may:mögen , | S diese=this Frauen=woman+PLURAL | V werden=FUTURE | O sie=she>it | Vb zu_Ende_bringen=finish:zu_Ende_bringen .
       also:
         - diese Frauen werden die Aufgabe zu Ende bringen, so entmutigend sie auch scheinen mag.
         - diese Frauen werden die Aufgabe, so entmutigend sie auch scheinen mag, zu Ende bringen.
@@ -138,7 +138,7 @@ whatever-happens:
       also: (S V O / O V S) Vb , L2 (E2 S2) V2 X2 / L2 (E2 S2) V2 X2 , (S V O / O V S) Vb / S V , L2 (E2 S2) V2 X2 , O Vb
       not: ob > wenn @word-for-this-sense(ob,wenn) / entweder / dass @whether-or-not-with(ob_…_oder_nicht)
     covering-every-case.4:
-      say: P2@clause-before-main wohin=where-to>wherever | S2 Mia=mia | X2 auch=also>wherever@no-matter-with(wohin_…_auch) | V2 geht=go , | S sie=she | V nimmt=take:mitnehmen | O ein=INDEFINITE Skizzenbuch=sketchbook und=and ein_paar=a-few Bleistifte=pencil+PLURAL | Vb mit=take:mitnehmen+PART .
+      say: P2@opener-first(wohin) wohin=where-to>wherever | S2 Mia=mia | X2 auch=also>wherever@no-matter-with(wohin_…_auch) | V2 geht=go , | S sie=she | V nimmt=take:mitnehmen | O ein=INDEFINITE Skizzenbuch=sketchbook und=and ein_paar=a-few Bleistifte=pencil+PLURAL | Vb mit=take:mitnehmen+PART .
       also:
         - S V O Vb , P2 S2 X2 V2 / P2 S2 X2 V2 , V S O Vb
         - Mia nimmt ein Skizzenbuch und ein paar Bleistifte mit, wohin sie auch geht.
@@ -147,13 +147,13 @@ whatever-happens:
         - wohin Mia auch geht, sie nimmt ein paar Bleistifte und ein Skizzenbuch mit.
       not: Mia auch geht > geht Mia auch / Mia geht auch @verb-last-in-subclause / Mia auch gehen @verb-agrees
     covering-every-case.5:
-      say: O2 welche=which>whichever Reiseroute=itinerary | S2 Sie=you:Sie+POLITE | X2 auch=also>whichever@no-matter-with(welche_…_auch) | V2 wählen=choose , | S Sie=you:Sie+POLITE | V verbringen=spend-time | O zwei=two Nächte=night+PLURAL | P auf=on der=DEFINITE+DATIVE Halbinsel=peninsula .
+      say: O2@opener-first(welche) welche=which>whichever Reiseroute=itinerary | S2 Sie=you:Sie+POLITE | X2 auch=also>whichever@no-matter-with(welche_…_auch) | V2 wählen=choose , | S Sie=you:Sie+POLITE | V verbringen=spend-time | O zwei=two Nächte=night+PLURAL | P auf=on der=DEFINITE+DATIVE Halbinsel=peninsula .
       also: (S V (O P) / O V S P / P V S O) , O2 S2 X2 V2 / O2 S2 X2 V2 , (S V P O / O V S P / P V S O)
     story.1:
       say: S Omar=omar | V versprach=promise+PAST | R seiner=his+DATIVE Tochter=daughter , | P2 auf=on>at ihrer=her Party=party | O2 Gitarre=guitar | V2 zu=INFINITIVE spielen=play-music , | S3 was_auch_immer=whatever | V3 passieren=happen würde=CONDITIONAL .
       clauses: 2=O 3=under-2
     story.2:
-      say: T an=at jenem=that:jener Tag=day | V konnte=can+PAST | S er=he | O seine=his Gitarre=guitar | X nicht=not | Vb finden=find , | M2@clause-after-main sosehr=so-degree+very>how+hard-adv | S2 er=he | X2 auch=also>no-matter | V2 suchte=search+PAST .
+      say: T an=at jenem=that:jener Tag=day | V konnte=can+PAST | S er=he | O seine=his Gitarre=guitar | X nicht=not | Vb finden=find , | M2@opener-first(sosehr) sosehr=so-degree+very>how+hard-adv | S2 er=he | X2 auch=also>no-matter | V2 suchte=search+PAST .
     story.3:
       say: L2 ob=whether | S2 du=you | O2 ein=INDEFINITE Instrument=instrument | V2 hast=have | X2@negation-last oder=or nicht=not , | S zehn=ten Kinder=child+PLURAL | V erwarten=expect | O ein=INDEFINITE Konzert=concert .
     story.4:

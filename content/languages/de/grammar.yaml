@@ -152,13 +152,14 @@ notes:
   helper-after-verb: Zuerst wird die Handlung genannt. Das Hilfsverb folgt und ergänzt Zeit, Fähigkeit, Notwendigkeit oder Haltung.
   main-verb-before-helper: Das Verb, das die Handlung nennt, steht vor dem Hilfsverb.
   verbs-together: Die Teile des Verbs stehen nebeneinander und bilden eine Einheit.
-  verbs-in-time-order: "Gereihte Verben folgen dem Ablauf der Ereignisse: Was zuerst geschieht, wird zuerst gesagt."
+  verbs-in-time-order: "Mehrere Verben hintereinander folgen dem Ablauf der Ereignisse: Was zuerst geschieht, wird zuerst gesagt."
   result-after-verb: Erst kommt die Handlung, dann das Wort für ihr Ergebnis oder ihre Richtung.
   object-after-verb: "Das Objekt folgt auf das Verb: Erst nennt man die Handlung, dann, wen oder was sie betrifft."
   object-before-verb: "Das Objekt steht vor dem Verb: Erst sagt man, wer oder was betroffen ist, dann folgt die Handlung."
   object-between-verbs: Die beiden Teile des Verbs bilden eine Klammer, und das Objekt steht darin.
   object-after-subject: Wer handelt, wird normalerweise vor der betroffenen Person oder Sache genannt.
   object-after-receiver: Sag zuerst, wer etwas bekommt, und dann, was es ist.
+  object-before-receiver: Nenne erst, was gegeben wird, und dann, an wen oder wohin es geht.
   object-before-verb-with: $1 holt das Objekt vor das Verb. Das Verb sagt dann, was damit geschieht.
   receiver-before-object: Der Empfänger wird vor dem genannt, was man ihm gibt, zeigt oder sagt.
   receiver-after-object: Nenne erst die Sache und dann die Person, an die sie geht.
@@ -204,6 +205,7 @@ notes:
   manner-after-verb: Nenne erst die Handlung und ergänze dann, wie, warum, wie sehr oder mit wem.
   manner-before-verb: Wie, warum, wie sehr oder mit wem – das wird vor dem Verb gesagt.
   manner-after-object: Verb und Objekt bleiben zusammen. Die näheren Umstände kommen danach.
+  manner-after-subject: Fällt das Verb weg, folgt die Angabe zur Art und Weise direkt auf das Subjekt.
   manner-first: Ein Grund oder Umstand kann den Satz eröffnen, als Hintergrund für das Folgende.
   detail-before-description: Wörter, die eine Beschreibung abstufen oder eingrenzen, stehen vor ihr.
   detail-after-description: Erst kommt die Beschreibung, dann folgen die Wörter, die sie abstufen oder eingrenzen.
@@ -211,6 +213,7 @@ notes:
   coverb-before-verb: Die Wortgruppe mit $1 bereitet die Aussage vor. Deshalb steht sie vor der eigentlichen Handlung oder Beschreibung.
   standard-before-adjective: Sag erst, womit du vergleichst, und nenne dann die Eigenschaft.
   standard-after-adjective: Nenne erst die Eigenschaft und sag dann, womit du vergleichst.
+  comparison-first: Ändern sich zwei Dinge gemeinsam, beginnt jede Satzhälfte mit den Wörtern, die das Mehr oder Weniger ausdrücken.
   long-phrase-last: Ein langes Satzglied oder ein Nachtrag kann am Ende stehen. So bleibt der Kern des Satzes zusammen.
   question-word-first: Das Fragewort steht am Satzanfang. So ist sofort klar, wonach gefragt wird.
   question-word-in-place: Das Fragewort rückt nicht nach vorn. Es steht dort, wo auch die Antwort stehen würde.
@@ -254,6 +257,7 @@ notes:
   linker-takes-first-place: $1 besetzt die erste Stelle im Satz, deshalb folgt direkt das Verb.
   correlative-opens-main: $1 greift den Teilsatz davor auf und leitet ein, was daraus folgt.
   relative-word-first: Das Wort, das auf das Nomen zurückweist, eröffnet den Relativsatz, egal welche Rolle es dort spielt.
+  opener-first: $1 eröffnet seinen Teilsatz, egal welche Rolle es dort spielt, und nimmt die zugehörigen Wörter mit nach vorn.
   relative-after-noun: Nenne erst die Person oder Sache. Der Relativsatz, der sie beschreibt, folgt danach.
   relative-before-noun: Erst kommt der ganze Relativsatz, dann das Nomen, das er beschreibt.
   clause-before-main: Der Teilsatz mit dem Hintergrund kommt zuerst und führt zur Hauptaussage hin.
@@ -265,6 +269,7 @@ notes:
   infinitive-last: Der Infinitiv steht am Ende seiner Gruppe, nach allen Wörtern, die zu ihm gehören.
   infinitive-first: Diese Verbform braucht kein eigenes Subjekt. Sie eröffnet ihre Gruppe, und die näheren Angaben folgen.
   reporting-verb-after-quote: Nach wörtlicher Rede steht das Verb des Sagens vor der Person, die spricht.
+  subject-after-particle: Auf $1 kann nicht direkt ein Verb folgen. Erst kommt das Subjekt, als Nomen oder als angehängtes Pronomen.
   adjective-before-noun: Ein Adjektiv steht vor seinem Nomen.
   adjective-after-noun: Erst kommt das Nomen, dann das Wort, das es beschreibt.
   word-before-noun: $1 steht vor dem Nomen, zu dem es gehört.
@@ -362,6 +367,7 @@ notes:
   present-for-habit: Diese Verbform sagt, was regelmäßig geschieht oder allgemein gilt.
   present-for-future: Das Präsens steht für die Zukunft, wenn die Zeit aus dem übrigen Satz hervorgeht.
   present-for-continuing: Was früher begonnen hat und noch andauert, steht im Präsens.
+  perfect-for-continuing: Was früher begonnen hat und noch andauert, steht im Perfekt, nicht im Präsens.
   tense-matches-time: Die Zeitform des Verbs muss zu der Zeit passen, die der übrige Satz vorgibt.
   new-situation: "$1 zeigt, dass sich die Lage geändert hat: Jetzt ist es anders als vorher."
   lasting-state: $1 zeigt einen Zustand, der durch eine Handlung entstanden ist und danach anhält.
@@ -391,6 +397,15 @@ notes:
   time-from-context: Das Verb hat keine Zeitformen. Wann etwas geschieht, zeigen Zeitangaben oder die Situation.
   impersonal-no-subject: Dieser Satz beschreibt eine Situation, in der niemand handelt. Deshalb hat er kein Subjekt.
   no-linker-needed: Die Teilsätze stehen einfach nebeneinander. Reihenfolge und Sinn zeigen, wie sie zusammenhängen.
+  verb-singular-before-subject: Steht das Verb vor seinem Subjekt, bleibt es im Singular, egal wie viele gemeint sind. Es richtet sich nur nach dem Geschlecht.
+  number-opposite-gender: Die Zahlen drei bis zehn haben bei männlichen Nomen die weibliche Endung, bei weiblichen Nomen dagegen nicht.
+  subjunctive-for-future: Nach $1 steht ein Ereignis, das noch bevorsteht, im Konjunktiv, nicht im gewöhnlichen Präsens oder Futur.
+  form-of-word: "$1 hat für diese Verwendung eine eigene Form: $2."
+  person-ending-on: Die Endung, die zeigt, wer gemeint ist, wird hier an $1 angehängt.
+  subject-as-owner: In solchen Teilsätzen wird das Subjekt wie ein Besitzer gekennzeichnet, und das Verb bekommt die passende besitzanzeigende Endung.
+  neutral-degree-word: Ein Adjektiv allein klingt nach einem Vergleich. $1 macht daraus eine schlichte Aussage und muss nicht „sehr“ bedeuten.
+  sums-up-before-verb: $1 fasst alle zuvor genannten Personen, Dinge oder Fälle zusammen und steht vor dem Verb.
+  result-reachable: $1 steht zwischen einer Handlung und ihrem Ergebnis und sagt, ob sich dieses Ergebnis erreichen lässt.
   word-needed: Ohne $1 ist diese Konstruktion unvollständig.
   word-not-needed: Die anderen Wörter reichen schon aus, $1 ist hier also zu viel.
   fixed-pair: "$1 und $2 bilden ein Paar: Das eine verlangt das andere."
