@@ -53,7 +53,7 @@ first-sentences:
       not: somos vecinos > somos vecino / somos vecina @plural-form / soy vecinos @verb-agrees
       notes: subject-in-verb
     who-someone-is.5:
-      say: ¡ V eres=be+you@be-for-identity(ser) | C una=INDEFINITE artista=artist !
+      say: ¡ V eres=be+you@be-for-identity(ser) | C [ una=INDEFINITE ] artista=artist !
       not: eres una > estás una @be-for-identity(ser) / eres unas / eres unos @article-agrees
       notes: subject-in-verb
     story.1:
@@ -763,6 +763,7 @@ free-time:
         - (S T V / T S V / S V T) O P
         - P (S T V / T S V / S V T) O
         - S V O (T P) / S P (T V) O
+        - S T V P O
       not: escucha música > escucha a música / escucha de música @verb-takes-direct-object(escuchar) / escuchan música @verb-agrees
     how-often.5:
       say: S [ ellas=they+FEMININE ] | V juegan=play+they@present-for-habit | O [ al=to+DEFINITE ] tenis=tennis | T una=one vez=time-occasion>once por=every:por semana=week .

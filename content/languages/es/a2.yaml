@@ -22,7 +22,7 @@ yesterday:
         - cerraste → ¿cerraste?
   sentences:
     past-event.1:
-      say: S Mia=mia | V perdió=lose+PAST@past-with(perdió) | O su=her cartera=wallet | T ayer=yesterday .
+      say: S Mia=mia | V perdió=lose+PAST@past-with(perdió) | O su=her billetera=wallet | T ayer=yesterday .
       also: (T S V / S T V / S V T / T V S) O
       not: perdió > perdí / perdieron @verb-agrees / perderá @tense-matches-time
     past-event.2:
@@ -38,6 +38,9 @@ yesterday:
         - la semana pasada visitamos un antiguo castillo.
         - la pasada semana visitamos un castillo antiguo.
         - visitamos un castillo antiguo la pasada semana.
+        - visitamos la semana pasada un antiguo castillo.
+        - la pasada semana visitamos un antiguo castillo.
+        - visitamos un antiguo castillo la pasada semana.
       notes: subject-in-verb
     past-event.4:
       say: S Tom=tom | V compró=buy+PAST@past-with(compró) | O champiñones=mushroom+PLURAL frescos=fresh+PLURAL | P en=at el=DEFINITE mercado=market .
@@ -45,7 +48,9 @@ yesterday:
       not: compró > compro @past-with(compró) / compré / compraron @verb-agrees
     past-event.5:
       say: S las=DEFINITE calles=street+PLURAL | V estuvieron=be:estar+PAST@stem-changes(estar) | C vacías=empty+FEMININE+PLURAL | T durante=during la=DEFINITE tormenta=storm .
-      also: T , S V C / S T V C
+      also:
+        - T , S V C / S T V C
+        - T V C S
       not: estuvieron > estuvo / estuvimos @verb-agrees / fueron @be-for-state(estar)
     past-no-questions.1:
       say: X no=not@past-negation-with(no) | V oí=hear+PAST+i | O el=DEFINITE despertador=alarm-clock .
@@ -64,6 +69,7 @@ yesterday:
       also:
         - S P V O / P V O S
         - ¿dónde compró usted esta bonita bufanda?
+        - ¿usted dónde compró esta bonita bufanda?
     past-no-questions.5:
       say: S Nina=nina | X no=not@past-negation-with(no) | V estuvo=be:estar+PAST | P en=at la=DEFINITE universidad=university | T ayer=yesterday .
       also: (T S X V / S T X V / S X V T / T X V S) P
@@ -116,6 +122,8 @@ plans:
         - (T S V / S T V / S V T / T V S) P
         - Leo volverá de la India la semana próxima.
         - la semana próxima Leo volverá de la India.
+        - Leo volverá la semana próxima de la India.
+        - la semana próxima volverá Leo de la India.
       not: volverá > volvió @tense-matches-time / volveré / volverán @verb-agrees
     future-event.3:
       say: X probablemente=probably | V llegaremos=arrive+FUTURE+we@future-with(llegaremos) | T a=at:a medianoche=midnight .
@@ -141,6 +149,7 @@ plans:
         - (T S V Vb / S T V Vb / S V Vb T) P
         - Nina piensa estudiar en el extranjero el año próximo.
         - el año próximo Nina piensa estudiar en el extranjero.
+        - Nina piensa estudiar el año próximo en el extranjero.
       not: estudiar > estudia @one-verb-changes / de estudiar @word-not-needed(de) / estudiando @verb-form-after(pensar,INFINITIVE)
     planning-to.3:
       say: ¿ V quieres=want+you@want-with(querer) | Vb ver=see+INFINITIVE | O la=DEFINITE nueva=new+FEMININE exposición=exhibition ?
@@ -197,11 +206,11 @@ right-now:
     in-progress.1:
       say: S Tom=tom | V está=PROGRESSIVE@progressive-with(estar) | Vb friendo=fry+GERUND | O cebollas=onion+PLURAL | P en=in la=DEFINITE cocina=kitchen .
       also: P S V Vb O / S V (P Vb) O
-      not: está friendo > es friendo @progressive-with(estar) / está freír / está fríe @form-needed(GERUND)
+      not: está friendo > es friendo @progressive-with(estar) / está freír @form-needed(GERUND) / están friendo @verb-agrees
     in-progress.2:
       say: T ahora=now | V estoy=PROGRESSIVE+i@progressive-with(estar) | Vb esperando=wait+GERUND | P en=at la=DEFINITE entrada=entrance .
       also: T V P Vb / V (T Vb P)
-      not: estoy esperando > soy esperando @progressive-with(estar) / estoy esperar / estoy espero @form-needed(GERUND)
+      not: estoy esperando > soy esperando @progressive-with(estar) / estoy esperar / estoy esperado @form-needed(GERUND)
       notes: subject-in-verb
     in-progress.3:
       say: ¿ V está=PROGRESSIVE+you@progressive-with(estar) | Vb usando=use+GERUND | O la=DEFINITE impresora=printer | T ahora=now ?
@@ -210,7 +219,7 @@ right-now:
     in-progress.4:
       say: S los=DEFINITE niños=child+PLURAL | V están=PROGRESSIVE@progressive-with(estar) | Vb nadando=swim+GERUND | P en=in el=DEFINITE lago=lake .
       also: S V P Vb / P S V Vb / P V Vb S
-      not: están nadando > son nadando @progressive-with(estar) / está nadando @verb-agrees / están nadan @form-needed(GERUND)
+      not: están nadando > son nadando @progressive-with(estar) / está nadando @verb-agrees / están nadar @form-needed(GERUND)
     in-progress.5:
       say: T ahora=now | V estamos=PROGRESSIVE+we@progressive-with(estar) | Vb haciendo=make+GERUND>pack | O las=DEFINITE maletas=suitcase+PLURAL .
       also: V Vb (T O) / V T Vb O
@@ -232,7 +241,11 @@ right-now:
       also: S V (P Vb) M / P , S V Vb M
     in-what-way.5:
       say: V encontramos=find+PAST+we | M fácilmente=easily@adverb-with(-mente) | O el=DEFINITE camino=path:el_camino al=to+DEFINITE pueblo=village .
-      also: V O M / M V O
+      also:
+        - V O M / M V O
+        - encontramos con facilidad el camino al pueblo.
+        - encontramos el camino al pueblo con facilidad.
+        - con facilidad encontramos el camino al pueblo.
       not: fácilmente > facilidad / fáciles @adverb-with(-mente) / con fácilmente @word-not-needed(con)
       notes: subject-in-verb
     story.1:
@@ -371,7 +384,9 @@ choosing:
       not: más cómodo > muy cómodo / cómodo @comparative-with(más) / más cómoda @adjective-agrees
     comparing-two.3:
       say: T hoy=today | S el=DEFINITE tráfico=traffic | V está=be:estar | C peor=bad:peor+COMPARATIVE@comparative-with(peor) | M@standard-after-adjective que=than ayer=yesterday .
-      also: S (T V) C M / S V C T M / T V (C S) M
+      also:
+        - S (T V) C M / S V C T M / T V (C S) M
+        - el tráfico de hoy está peor que ayer.
       not: peor que > más peor que @word-not-needed(más) / peor de / peor como @than-with(que)
     comparing-two.4:
       say: S [ tú=you ] | V conduces=drive+you | M con=with más=more@comparative-with(más) cuidado=carefully | Mb@standard-after-adjective que=than@than-with(que) tu=your marido=husband .
@@ -383,13 +398,14 @@ choosing:
       also:
         - C V S
         - este puente es el más antiguo del país.
+        - este es el más antiguo puente del país.
       not: más antiguo > antiguo más @word-before-word(más,antiguo) / mucho antiguo @superlative-with(el_más) / más antigua @adjective-agrees
     most-and-equal.2:
       say: S Nina=nina | V es=be | C tan=as:tan@equality-with(tan) alta=tall+FEMININE | M@standard-after-adjective como=as su=her hermano_mayor=older-brother .
       not: tan alta como > tan alta que / como alta como @fixed-pair(tan,como) / tanto alta como @word-for-this-sense(tan,tanto)
     most-and-equal.3:
-      say: ¿ S qué=which:qué día=day | V es=be | C [ el=DEFINITE ] más=most@superlative-with(el_más) conveniente=convenient | R para=for usted=you:usted+POLITE ?
-      also: R S V C / S V R C
+      say: ¿ S qué=which:qué día=day | V es=be | C [ el=DEFINITE ] más=most@superlative-with(el_más) conveniente=convenient | M para=for usted=you:usted+POLITE ?
+      also: M , ¿ S V C / S V M C
     most-and-equal.4:
       say: S mi=my apartamento=apartment | X no=not | V es=be | C tan=as:tan@equality-with(tan) moderno=modern | M@standard-after-adjective como=as el=DEFINITE tuyo=your:tuyo .
       not: como > que / de / tan @fixed-pair(tan,como)
@@ -530,11 +546,15 @@ explaining-yourself:
       notes: subject-in-verb
     because.5:
       say: S los=DEFINITE clientes=customer+PLURAL | V se=REFLEXIVE quejaron=complain+PAST | L2 porque=because@reason-with(porque) | S2 la=DEFINITE sopa=soup | V2 estaba=be:estar+IMPERFECT | C2 fría=cold+FEMININE .
-      also: (S V) L2 (S2 V2-C2) / L2 S2 V2 C2 , S V
+      also:
+        - (S V) L2 (S2 V2-C2) / L2 S2 V2 C2 , S V
+        - los clientes se quejaron de la sopa porque estaba fría.
+        - los clientes se quejaron a causa de la sopa fría.
       not: porque > porque de @word-not-needed(de) / a_causa_de / para @reason-with(porque)
     but-so.1:
       say: S el=DEFINITE apartamento=apartment | V es=be | C bonito=nice , | L2 pero=but@contrast-with(pero) | S2 la=DEFINITE calle=street | V2 es=be | C2 ruidosa=noisy+FEMININE .
       clauses: 2=main
+      also: V C S , L2 S2 V2 C2
       not: pero la calle > sino la calle @word-for-this-sense(pero,sino) / la calle pero @linker-between-clauses / pero que la calle @word-not-needed(que)
     but-so.2:
       say: S el=DEFINITE ascensor=elevator | X no=not | V funciona=work-function , | L2 así_que=so@consequence-with(así_que) | V2 usa=use+IMPERATIVE | O2 las=DEFINITE escaleras=stairs .
@@ -600,13 +620,17 @@ travel:
       notes: subject-in-verb
     when-how-where.2:
       say: S Nina=nina | V va=go | P a=to la=DEFINITE universidad=university | M en=by:en@means-marker(en) tranvía=tram | T todas=all>every las=DEFINITE mañanas=morning+PLURAL .
-      also: (T S) V (P M) / S V (T P M)
+      also:
+        - (T S) V (P M) / S V (T P M)
+        - T V S (P M)
       not: en tranvía > a tranvía / tranvía / sobre tranvía @means-marker(en)
     when-how-where.3:
       say: T el=DEFINITE año=year pasado=last-previous | V viajé=travel+PAST+i | P por=across:por Canadá=canada | M en=by:en@means-marker(en) autobús=bus .
       also:
         - T V M P / V (T P M)
         - el pasado año viajé por Canadá en autobús.
+        - el pasado año viajé en autobús por Canadá.
+        - viajé por Canadá en autobús el pasado año.
       notes: subject-in-verb
     when-how-where.4:
       say: ¿ V irá=go+FUTURE+you | P al=to+DEFINITE aeropuerto=airport | M en=by:en@means-marker(en) taxi=taxi | T esta=this noche=night>tonight ?
@@ -624,6 +648,11 @@ travel:
         - V , X , Vb O / V Vb , X , O
         - ¿me podría traer la carta, por favor?
         - por favor, ¿me podría traer la carta?
+        - ¿me podría traer, por favor, la carta?
+        - ¿me podría, por favor, traer la carta?
+        - ¿me trae la carta, por favor?
+        - por favor, ¿me trae la carta?
+        - ¿me trae, por favor, la carta?
       not: traerme > me traer @pronoun-attached-after-verb / me trae @one-verb-changes / a traerme @word-not-needed(a)
       notes: subject-in-verb
     polite-requests.2:
@@ -697,12 +726,13 @@ experiences:
       notes: subject-in-verb
     ever-never.2:
       say: T nunca=never@experience-with(nunca) | V he=PERFECT+i visto=see+PARTICIPLE | O un=INDEFINITE elefante=elephant salvaje=wild .
+      also: nunca vi un elefante salvaje.
       not: he visto > he ver / he vi @verb-form-after(haber,PARTICIPLE) / soy visto @auxiliary-forms-tense(haber,PERFECT)
       notes: subject-in-verb
     ever-never.3:
       say: ¿ S Tom=tom | V ha=PERFECT ganado=win+PARTICIPLE | T alguna_vez=ever@experience-with(alguna_vez) | O un=INDEFINITE concurso=competition de=of cocina=cooking ?
       also: (S V T) O / (S V) O T
-      not: ha ganado > ha ganó / ha ganando @verb-form-after(haber,PARTICIPLE) / han ganado @verb-agrees
+      not: ha ganado > ha ganar / ha ganando @verb-form-after(haber,PARTICIPLE) / han ganado @verb-agrees
     ever-never.4:
       say: T nunca=never@experience-with(nunca) | V hemos=PERFECT+we estado=be:estar+PARTICIPLE | P en=in el=DEFINITE desierto=desert .
       also: P T V
@@ -710,7 +740,7 @@ experiences:
     ever-never.5:
       say: ¿ T alguna_vez=ever@experience-with(alguna_vez) | V han=PERFECT+you-plural comido=eat+PARTICIPLE | O pescado=fish crudo=raw ?
       also: V (T O)
-      not: comido > comidos @word-never-changes(comido) / comer / comieron @verb-form-after(haber,PARTICIPLE)
+      not: comido > comidos @word-never-changes(comido) / comer / comiendo @verb-form-after(haber,PARTICIPLE)
       notes: subject-in-verb
     already-still-yet.1:
       say: T ya=already@already-with(ya) | V he=PERFECT+i pagado=pay+PARTICIPLE | O la=DEFINITE cuenta=bill .
@@ -796,7 +826,10 @@ opinions:
       notes: subject-in-verb
     when-it-happens.1:
       say: V me=REFLEXIVE relajo=relax+i | L2 cuando=when-link@when-with(cuando) | V2 escucho=listen+i | O2 música=music .
-      also: L2 V2 O2 , V
+      also:
+        - L2 V2 O2 , V
+        - me relajo escuchando música.
+        - escuchando música me relajo.
       not: cuando escucho > cuándo escucho @word-for-this-sense(cuando,cuándo) / cuando escuchar / cuando escuchando @verb-agrees
       notes: subject-in-verb
     when-it-happens.2:
@@ -808,7 +841,9 @@ opinions:
       not: llegues > llegarás / llegar / llegarías @subjunctive-for-future(cuando)
     when-it-happens.4:
       say: L2 cuando=when-link@when-with(cuando) | V2 éramos=be+IMPERFECT+we | C2 niños=child+PLURAL , | V vivíamos=live+IMPERFECT+we@imperfective-for-ongoing | P en=in el=DEFINITE campo=countryside .
-      also: V P L2 V2 C2
+      also:
+        - V P L2 V2 C2
+        - cuando niños, vivíamos en el campo.
       not: éramos > somos / seremos / seamos @tense-matches-time
       notes: subject-in-verb
     when-it-happens.5:

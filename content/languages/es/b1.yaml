@@ -45,7 +45,9 @@ people-and-things:
     thing-acted-on.2:
       say: X no=not | V puedo=can+i | Vb abrir=open+INFINITIVE | O el=DEFINITE documento=document | O2 que=RELATIVE@relative-with(que) | S2 [ usted=you:usted+POLITE ] | V2 envió=send+PAST+you .
       clauses: 2=in-O
-      also: X V Vb O O2 V2 S2
+      also:
+        - X V Vb O O2 V2 S2
+        - el documento que usted envió no lo puedo abrir.
       not: documento que > documento @word-needed(que) / documento qué / documento lo que @relative-with(que)
     thing-acted-on.3:
       say: S Sara=sara | V lleva=wear | O el=DEFINITE collar=necklace | O2 que=RELATIVE@relative-with(que) | R2 le=she | V2 regaló=give:regalar+PAST | S2 Omar=omar .
@@ -104,7 +106,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 si=if@condition-with(si) | V2 llueve=rain-verb@present-for-future | T2 mañana=tomorrow , | V cancelaremos=cancel+FUTURE+we | O el=DEFINITE pícnic=picnic .
-      also: L2 T2 V2 , V O / V O L2 (V2 T2) / T2 , L2 V2 , V O
+      also:
+        - L2 T2 V2 , V O / V O L2 (V2 T2) / T2 , L2 V2 , V O
+        - V O T2 L2 V2
       not: llueve > lloverá / llueva / llovería @present-for-future
     real-condition.2:
       say: L2 si=if@condition-with(si) | V2 se=REFLEXIVE inscribe=register+you | T2 hoy=today , | V obtendrá=get:obtener+FUTURE+you | O un=INDEFINITE descuento=discount .
@@ -115,7 +119,9 @@ arrangements:
       also: V T L2 V2 S2 / L2 (S2 V2) , (V T)
     real-condition.4:
       say: L2 si=if@condition-with(si) | S2 Leo=leo | V2 consigue=get | O2 la=DEFINITE visa=visa , | V volará=fly+FUTURE+he | P a=to [ la=DEFINITE ] India=india .
-      also: V P L2 S2 V2 O2 / S2 V P L2 V2 O2 / L2 V2 O2 , S2 V P / S2 , L2 V2 O2 , V P
+      also:
+        - V P L2 S2 V2 O2 / S2 V P L2 V2 O2 / L2 V2 O2 , S2 V P / S2 , L2 V2 O2 , V P
+        - L2 V2 S2 O2 , V P
       not: consigue > conseguirá / consiga / conseguiría @present-for-future
     real-condition.5:
       say: ¿ V puedo=can+i | Vb obtener=get:obtener+INFINITIVE | O un=INDEFINITE reembolso=refund | L2 si=if@condition-with(si) | S2 las=DEFINITE sandalias=sandal+PLURAL | X2 no=not | E2 [ me=i ] | V2 quedan_bien=fit ?
@@ -187,7 +193,10 @@ what-happened:
       not: estaba planchando > estoy planchando @tense-matches-time / era planchando @progressive-with(estar) / estaba planchar @form-needed(GERUND)
     background-and-event.2:
       say: S Nina=nina | V se=REFLEXIVE lastimó=hurt-injure+PAST | O la=DEFINITE muñeca=wrist | L2 mientras=while | V2 jugaba=play+IMPERFECT+she@background-and-event(jugaba,se_lastimó) | O2 [ al=to+DEFINITE ] tenis=tennis .
-      also: L2 V2 O2 , S V O / L2 S V2 O2 , V O / S , L2 V2 O2 , V O
+      also:
+        - L2 V2 O2 , S V O / L2 S V2 O2 , V O / S , L2 V2 O2 , V O
+        - Nina se lastimó la muñeca jugando al tenis.
+        - jugando al tenis, Nina se lastimó la muñeca.
       not: jugaba > juega @tense-matches-time / jugando / jugado @form-needed(IMPERFECT)
     background-and-event.3:
       say: V estábamos=PROGRESSIVE+IMPERFECT+we@background-and-event(estábamos_cruzando,se_paró) | Vb cruzando=cross+GERUND | O el=DEFINITE puente=bridge | L2 cuando=when-link | V2 se=REFLEXIVE paró=stop:pararse+PAST | S2 el=DEFINITE motor=engine .
@@ -218,7 +227,9 @@ what-happened:
       also: L2 S2 V2 , V O / V O L2 (V2 S2)
     before-after-doing.5:
       say: V discutieron=discuss+PAST+they | O el=DEFINITE acuerdo=agreement | L2 antes=before@before-with(antes_de) de=of | V2 firmar=sign+INFINITIVE | O2 ~lo=it .
-      also: L2 V2 O2 , V O
+      also:
+        - L2 V2 O2 , V O
+        - antes de firmar el acuerdo, lo discutieron.
       not: de firmar ~lo > firmar ~lo @word-needed(de) / de lo firmar @pronoun-attached-after-verb / de lo firmaron @verb-form-after(de,INFINITIVE)
     story.1:
       say: S Leo=leo | V estaba=PROGRESSIVE+IMPERFECT | Vb esperando=wait+GERUND | P en=at el=DEFINITE aeropuerto=airport | M con=with Mia=mia | L2 cuando=when-link | V2 se_dio_cuenta=notice:darse_cuenta+PAST+he | O2 de=of un=INDEFINITE problema=problem .
@@ -275,7 +286,9 @@ goals:
       not: pueda > puedo / poder / podré @verb-form-after(para_que,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S Omar=omar | V cerró=close+PAST | O las=DEFINITE cortinas=curtain+PLURAL | L2 para=so-that@purpose-for-other-with(para_que) que=that-clause | S2 Sara=sara | V2 pudiera=can+PAST+SUBJUNCTIVE | V2b dormir=sleep+INFINITIVE .
-      also: S V O L2 V2 V2b S2 / L2 S2 V2 V2b , S V O
+      also:
+        - S V O L2 V2 V2b S2 / L2 S2 V2 V2b , S V O
+        - S , L2 S2 V2 V2b , V O / L2 V2 V2b S2 , S V O
       not: pudiera > podía / pudo / podría @verb-form-after(para_que,SUBJUNCTIVE)
     purpose-for-others.3:
       say: V sostendré=hold+FUTURE+i | O la=DEFINITE escalera=ladder | L2 para=so-that@purpose-for-other-with(para_que) que=that-clause | S2 [ usted=you:usted+POLITE ] | X2 no=not | V2 se=REFLEXIVE caiga=fall+SUBJUNCTIVE .
@@ -325,7 +338,9 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | V dijo=say+PAST | L2 que=that-clause | V2 estaba=be:estar+IMPERFECT+she@reported-tense-shifts | C2 agotada=exhausted+FEMININE .
       clauses: 2=O
-      also: V S L2 V2 C2
+      also:
+        - V S L2 V2 C2
+        - Sara dijo estar agotada.
       not: que estaba > estaba @word-needed(que) / de que estaba @word-not-needed(de) / que estar @reported-tense-shifts
     reporting-statements.2:
       say: S el=DEFINITE casero=landlord | R me=i | V dijo=tell+PAST | L2 que=that-clause | S2 el=DEFINITE alquiler=rent-noun | V2 incluía=include+IMPERFECT@reported-tense-shifts | O2 [ la=DEFINITE ] electricidad=electricity .
@@ -435,6 +450,7 @@ at-work:
         - S V T P / T , S V P / S T V P
         - hace seis años Sara trabaja en esta clínica.
         - Sara trabaja en esta clínica hace seis años.
+        - T V S P
       not: desde hace > desde @word-needed(hace) / desde hacen @word-never-changes(hace) / hace desde @word-before-word(desde,hace)
     how-long-since.2:
       say: ¿ T desde=since@since-with(desde) cuándo=when>how-long | V es=be@present-for-continuing | S [ usted=you:usted+POLITE ] | C periodista=journalist ?
@@ -449,7 +465,9 @@ at-work:
       not: desde que > desde @word-needed(que) / desde hace / hace que @since-with(desde_que)
     how-long-since.5:
       say: V llevo=spend-time:llevar+i@duration-with(llevar) | T@duration-after-verb tres=three horas=hour+PLURAL | Vb analizando=analyze+GERUND | O estos=this resultados=result+PLURAL .
-      also: V Vb (O T)
+      also:
+        - V Vb (O T)
+        - T V Vb O
       not: analizando > analizar / analizo / analizado @form-needed(GERUND)
     story.1:
       say: S la=DEFINITE señora_Novak=ms-novak | R le=she>mia | V pide=ask-request | Rb a=to Mia=mia | L2 que=that-clause | V2 diseñe=design-verb+SUBJUNCTIVE | O2 un=INDEFINITE logotipo=logo | R2 para=for una=INDEFINITE panadería=bakery .
@@ -502,7 +520,10 @@ then-and-now:
       not: diseñaba > usaba diseñar / diseñado @past-habit-with(diseñaba) / diseñaban @verb-agrees
     past-habits.3:
       say: V solíamos=HABITUAL+IMPERFECT+we@past-habit-with(solíamos) | Vb nadar=swim+INFINITIVE | P cerca=near de=of la=DEFINITE cascada=waterfall .
-      also: P V Vb
+      also:
+        - P V Vb
+        - nadábamos cerca de la cascada.
+        - cerca de la cascada nadábamos.
       not: nadar > nadábamos @one-verb-changes / a nadar @word-not-needed(a) / nadando @verb-form-after(soler,INFINITIVE)
     past-habits.4:
       say: ¿ S [ usted=you:usted+POLITE ] | V coleccionaba=collect+IMPERFECT@past-habit-with(coleccionaba) | O postales=postcard+PLURAL ?
@@ -567,7 +588,7 @@ the-news:
     what-was-done.1:
       say: S el=DEFINITE viejo=old puente=bridge | V fue=PASSIVE+PAST@passive-with(ser) dañado=damage-verb+PARTICIPLE | E@doer-after-verb por=by@agent-with(por) la=DEFINITE tormenta=storm .
       also: el puente viejo fue dañado por la tormenta.
-      not: dañado por > dañada por @word-agrees-with(dañado,puente) / dañó por @form-needed(PARTICIPLE) / dañado para @agent-with(por)
+      not: dañado por > dañada por @word-agrees-with(dañado,puente) / dañar por @form-needed(PARTICIPLE) / dañado para @agent-with(por)
     what-was-done.2:
       say: S dos=two hombres=man+PLURAL | V fueron=PASSIVE+PAST@passive-with(ser) detenidos=arrest+PARTICIPLE+PLURAL | T ayer=yesterday | P en=at la=DEFINITE frontera=border .
       also: (S V) (T P) / T (S V) P / T V P S / (T P) (S V) / P (S V) T / V T (S P)
@@ -579,6 +600,7 @@ the-news:
         - la biblioteca será reconstruida el año próximo.
         - el año próximo la biblioteca será reconstruida.
         - el año próximo será reconstruida la biblioteca.
+        - S T V
       not: reconstruida > reconstruido / reconstruidas @word-agrees-with(reconstruida,biblioteca) / reconstruir @form-needed(PARTICIPLE)
     what-was-done.4:
       say: S una=INDEFINITE araña=spider rara=rare+FEMININE | V ha=PERFECT sido=PASSIVE@passive-with(ser) descubierta=discover+PARTICIPLE+FEMININE | P en=in una=INDEFINITE cueva=cave .
@@ -591,9 +613,9 @@ the-news:
       say: X no=not | V fuimos=PASSIVE+PAST+we@passive-with(ser) advertidos=warn+PARTICIPLE+PLURAL | O de=about:de los=DEFINITE riesgos=risk+PLURAL .
       also: O X V
     people-in-general.1:
-      say: P en=in la=DEFINITE India=india | V se=IMPERSONAL>people@people-in-general-with(se) cocina=cook | M con=with muchas=many+FEMININE especias=spice+PLURAL diferentes=different+PLURAL .
+      say: P en=in [ la=DEFINITE ] India=india | V se=IMPERSONAL>people@people-in-general-with(se) cocina=cook | M con=with muchas=many+FEMININE especias=spice+PLURAL diferentes=different+PLURAL .
       also: V (M P)
-      not: se cocina > cocina se @pronoun-before-verb / se cocinar / gente cocina @people-in-general-with(se)
+      not: se cocina > cocina se @pronoun-before-verb / se cocinar / se cocinamos @people-in-general-with(se)
     people-in-general.2:
       say: V@verb-before-new-subject se=IMPERSONAL>people@people-in-general-with(se) desperdicia=waste | S una=INDEFINITE enorme=huge cantidad=amount de=of comida=food .
       also:
@@ -661,18 +683,24 @@ guessing:
         - V L2 S2 V2 O2 / S2 V L2 V2 O2
         - puede que tenga usted una leve infección.
         - puede que usted tenga una leve infección.
+        - usted puede que tenga una leve infección.
       not: tenga > tiene / tendrá / teniendo @verb-form-after(puede_que,SUBJUNCTIVE)
     what-may-be.3:
       say: V puede=may@possibility-with(puede_que) | L2 que=that-clause | V2 haya=exist+SUBJUNCTIVE | O2 una=INDEFINITE tormenta_de_nieve=snowstorm | T2 esta=this noche=night>tonight .
       clauses: 2=S
-      also: T2 V L2 V2 O2 / V L2 (T2 V2) O2
+      also:
+        - T2 V L2 V2 O2 / V L2 (T2 V2) O2
+        - V L2 V2 T2 O2
       not: haya > hay / habrá / hubo @verb-form-after(puede_que,SUBJUNCTIVE)
     what-may-be.4:
       say: X no=not | V coman=eat+IMPERATIVE+you-plural | O esos=that hongos=mushroom:el_hongo+PLURAL , | L2 porque=because | V2 podrían=may+CONDITIONAL+they@possibility-with(podrían) | V2b ser=be+INFINITIVE | C2 venenosos=poisonous+PLURAL .
+      also: no coman esos hongos; podrían ser venenosos.
     what-may-be.5:
       say: V puede=may@possibility-with(puede_que) | L2 que=that-clause | X2 no=not | V2 lleguemos=reach+SUBJUNCTIVE+we | P2 al=to+DEFINITE puerto=harbor | T2 antes=before del=of+DEFINITE atardecer=sunset .
       clauses: 2=S
-      also: V L2 (T2 X2-V2) P2 / T2 V L2 X2 V2 P2
+      also:
+        - V L2 (T2 X2-V2) P2 / T2 V L2 X2 V2 P2
+        - V L2 X2 V2 T2 P2
     must-or-seems.1:
       say: V debe=must-deduction+you@deduction-with(deber_de) | Vb [ de=LINKER ] estar=be:estar+INFINITIVE | C muy=very orgullosa=proud+FEMININE | M de=of su=your:su hija=daughter .
       not: estar > está / esté / estando @verb-form-after(deber_de,INFINITIVE)
@@ -741,6 +769,7 @@ obstacles:
       also:
         - L2 V2 O2 X V O
         - no tengo paciencia suficiente para jugar al ajedrez.
+        - para jugar al ajedrez no tengo paciencia suficiente.
     too-or-enough.4:
       say: V hay=exist | O demasiado=too+much@too-much-with(demasiado) plástico=plastic | P en=in el=DEFINITE océano=ocean .
       also: P V O
@@ -763,7 +792,14 @@ obstacles:
       also: (S E-V) , L2 (T2 V2 C2 / V2 (T2 C2)) / L2 (T2 V2 C2 / V2 (T2 C2)) , (S E-V) / L2 S (T2 V2 C2 / V2 (T2 C2)) , E V
     against-expectation.4:
       say: L2 aunque=although@although-with(aunque) | V2 discuten=argue+they | T2 a_menudo=often , | O@pronoun-before-verb se=RECIPROCAL>each-other | V respetan=respect-verb+they .
-      also: L2 T2 V2 , O V / O V , L2 (V2 T2)
+      also:
+        - L2 T2 V2 , O V / O V , L2 (V2 T2)
+        - a pesar de que discuten a menudo, se respetan.
+        - a pesar de que a menudo discuten, se respetan.
+        - a pesar de discutir a menudo, se respetan.
+        - se respetan, a pesar de que discuten a menudo.
+        - se respetan, a pesar de que a menudo discuten.
+        - se respetan a pesar de discutir a menudo.
       not: aunque discuten > a_pesar_de discuten @although-with(aunque) / aunque que discuten @word-not-needed(que) / aunque discutir @verb-agrees
     against-expectation.5:
       say: O me=i | V reconoció=recognize+PAST+he | L2 aunque=although@although-with(aunque) | S2 [ yo=i ] | V2 llevaba=wear+IMPERFECT | O2 casco=helmet .

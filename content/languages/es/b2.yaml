@@ -36,14 +36,20 @@ imagining:
       also: V O L2 (S2 V2-C2) / L2 V2 C2 S2 , V O
     unreal-condition.4:
       say: S los=DEFINITE ciclistas=cyclist+PLURAL | V se=REFLEXIVE sentirían=feel:sentirse+CONDITIONAL@unreal-result-with(se_sentirían) | C más=more seguros=safe+PLURAL | L2 si=if | S2 este=this túnel=tunnel | V2 tuviera=have+PAST+SUBJUNCTIVE@past-form-for-unreal | O2 mejor=good:mejor+COMPARATIVE iluminación=lighting .
-      also: L2 S2 V2 O2 , S V C
+      also:
+        - L2 S2 V2 O2 , S V C
+        - S , L2 S2 V2 O2 , V C / L2 S2 V2 O2 , V C S
     unreal-condition.5:
       say: L2 si=if | S2 las=DEFINITE abejas=bee+PLURAL | V2 desaparecieran=disappear+PAST+SUBJUNCTIVE@unreal-condition-with(si_desaparecieran) , | S muchas=many+FEMININE especies=species de=of plantas=plant+PLURAL | X no=not | V sobrevivirían=survive+CONDITIONAL .
-      also: L2 V2 S2 , S X V / S X V L2 (S2 V2)
+      also:
+        - L2 V2 S2 , S X V / S X V L2 (S2 V2)
+        - L2 (S2 V2) , X V S
       not: desaparecieran > desaparecerían / desaparezcan @unreal-condition-with(si_desaparecieran) / desapareciera @verb-agrees
     making-wishes.1:
       say: X@particle-first(ojalá) ojalá=wish:ojalá@wish-with(ojalá) | V tuviera=have+PAST+SUBJUNCTIVE+i@past-form-for-unreal | O más=more energía=energy | T por=in:por la=DEFINITE mañana=morning .
-      also: X (T V) O
+      also:
+        - X (T V) O
+        - X V T O / T , X V O
       not: tuviera > tenía / tendría / tuve @verb-form-after(ojalá,SUBJUNCTIVE)
     making-wishes.2:
       say: X@particle-first(ojalá) ojalá=wish:ojalá@wish-with(ojalá) | S mi=my compañera_de_cuarto=roommate+FEMININE | Xb no=not | V roncara=snore+PAST+SUBJUNCTIVE | M tan=so-degree fuerte=loudly .
@@ -56,6 +62,7 @@ imagining:
         - E Eb V L2 V2 C2 S2
         - a Sara le gustaría que su horario fuera más flexible en el hospital.
         - a Sara le gustaría que en el hospital su horario fuera más flexible.
+        - Eb V E L2 S2 V2 C2
       not: fuera > era / sería / es @subjunctive-for-unreal
     making-wishes.4:
       say: X@particle-first(ojalá) ojalá=wish:ojalá@wish-with(ojalá) | V pudieras=can+PAST+SUBJUNCTIVE+you | Vb ver=see+INFINITIVE | O este=this arcoíris=rainbow | M con=with nosotros=we .
@@ -181,6 +188,7 @@ getting-things-done:
         - R V (O T)
         - la semana próxima nos pintarán el techo de la cocina.
         - nos pintarán el techo de la cocina la semana próxima.
+        - nos pintarán la semana próxima el techo de la cocina.
     having-things-done.3:
       say: ¿ P dónde=where | V puedo=can+i | Vb mandar=CAUSATIVE@have-done-with(mandar) traducir=translate+INFINITIVE | O mi=my diploma=diploma | M al=into:a+DEFINITE inglés=english ?
       also: P V Vb M O
@@ -219,6 +227,9 @@ getting-things-done:
       also:
         - S (T V) L2 S2 V2 O2 / S V L2 S2 V2 O2 T
         - ayer Omar y Sara dejaron que su hija decorara el pastel.
+        - S V L2 S2 V2 T O2
+        - Omar y Sara dejaron que su hija decorara el pastel ayer.
+        - Omar y Sara dejaron ayer que su hija decorara el pastel.
     story.1:
       say: S Omar=omar | V manda=CAUSATIVE | Vb limpiar=clean-verb+INFINITIVE | O su=his único=only-adj traje=suit | M para=for el=DEFINITE concierto=concert de=of la=DEFINITE escuela=school .
     story.2:
@@ -278,6 +289,7 @@ cause-and-effect:
       also: V C L2 T2 V2
     degree-and-result.5:
       say: V había=exist+IMPERFECT | O tantos=so-degree:tanto+many@degree-result-with(tantos) candidatos=candidate+PLURAL | L2 que=that-clause | S2 las=DEFINITE entrevistas=job-interview+PLURAL | V2 duraron=last-verb+PAST | T2 toda=all la=DEFINITE semana=week .
+      also: O V L2 S2 V2 T2
       not: tantos > tan muchos / tan @word-for-this-sense(tantos,tan) / tantas @word-agrees-with(tantos,candidatos)
     growing-together.1:
       say: M2@comparison-first cuanto=as:cuanto@the-more-with(cuanto_más,más) más=more | V2@verb-after-opener practico=practice-verb+i , | M@comparison-first con=with más=more seguridad=confidently | V@verb-after-focus hablo=speak+i .
@@ -289,7 +301,9 @@ cause-and-effect:
       not: cuanto mayor > lo mayor @the-more-with(cuanto_mayor,más) / cuanto más mayor @word-not-needed(más) / cuánto mayor @word-for-this-sense(cuanto,cuánto)
     growing-together.3:
       say: M2@comparison-first cuanto=as:cuanto@the-more-with(cuanto_más,más) más=more | V2 se=REFLEXIVE frote=rub+SUBJUNCTIVE+you@subjunctive-for-future(cuanto_más) | O2 los=DEFINITE ojos=eye+PLURAL , | M@comparison-first más=more | E le=you+POLITE | V picarán=itch+FUTURE+they .
-      also: E V M M2 V2 O2 / M2 V2 , M E V O2
+      also:
+        - E V M M2 V2 O2 / M2 V2 , M E V O2
+        - M2 V2 O2 , E V M
     growing-together.4:
       say: O2@comparison-first cuanto=as:cuanto@the-more-with(cuanto_menos,menos) menos=less plástico=plastic | V2 usamos=use+we , | M@comparison-first menos=less | V dañamos=harm-verb:dañar+we | O el=DEFINITE medio_ambiente=environment .
       also: V M O O2 V2 / O2 V2 , V M O
@@ -414,6 +428,7 @@ making-a-case:
       also:
         - S V X C , Cb
         - este apartamento no es solo acogedor, sino también asequible.
+        - este apartamento no solo es acogedor, sino asequible también.
       not: sino > pero @word-for-this-sense(sino,pero) / y @fixed-pair(no_solo,sino) / si_no @word-for-this-sense(sino,si_no)
     adding-a-point.2:
       say: S la=DEFINITE energía=energy solar=solar | X no=not solo=only@not-only-with(no_solo,sino_también) | V es=be | C más=more limpia=clean+FEMININE | M@standard-after-adjective que=than el=DEFINITE carbón=coal , | Cb sino=but-rather>but [ también=also ] más=more barata=cheap+FEMININE .
@@ -424,7 +439,9 @@ making-a-case:
     adding-a-point.3:
       say: S [ usted=you:usted+POLITE ] | X no=not solo=only | V identificó=identify+PAST | O el=DEFINITE problema=problem , | L2 sino=but-rather>but@not-only-with(no_solo,sino_que) que=that-clause | X2 [ también=also ] | V2 encontró=find+PAST | O2 una=INDEFINITE solución=solution .
       clauses: 2=main
-      also: (S X V / X V S) O , L2 (X2 V2) O2
+      also:
+        - (S X V / X V S) O , L2 (X2 V2) O2
+        - usted no solo identificó el problema, también encontró una solución.
       not: sino que > pero que @word-for-this-sense(sino,pero) / que @fixed-pair(no_solo,sino_que) / si_no que @word-for-this-sense(sino,si_no)
     adding-a-point.4:
       say: S las=DEFINITE vacunas=vaccine+PLURAL | X no=not solo=only@not-only-with(no_solo,sino_también) | V protegen=protect | O a=OBJECT nuestros=our hijos=child:el_hijo+PLURAL , | Ob sino=but-rather>but [ también=also ] a=OBJECT toda=all>whole la=DEFINITE comunidad=community .
@@ -449,13 +466,18 @@ making-a-case:
         - no tengo energía ni tiempo para una discusión.
         - no tengo ni energía ni tiempo para una discusión.
         - ni tengo tiempo ni energía para una discusión.
+        - para una discusión no tengo tiempo ni energía.
       not: ni energía > no energía / y energía / o energía @neither-nor-with(ni)
     one-or-none.3:
       say: V puede=can+you | Vb presentar=submit+INFINITIVE | O su=your:su solicitud=application | M en_línea=online | Mb o=or@either-or-with(o) en_persona=in-person .
-      also: puede presentar su solicitud en persona o en línea.
+      also:
+        - puede presentar su solicitud en persona o en línea.
+        - V Vb M Mb O
     one-or-none.4:
       say: S ni=neither@neither-nor-with(ni) el=DEFINITE vendedor=seller ni=nor el=DEFINITE fabricante=manufacturer | V respondieron=answer:responder+PAST | O [ a=to ] mi=my queja=complaint .
-      also: ni el fabricante ni el vendedor respondieron a mi queja.
+      also:
+        - ni el fabricante ni el vendedor respondieron a mi queja.
+        - ni el vendedor ni tampoco el fabricante respondieron a mi queja.
       not: ni el fabricante > o el fabricante / y el fabricante / tampoco el fabricante @neither-nor-with(ni)
     one-or-none.5:
       say: L@linker-first o=either@either-or-with(o) | S este=this termómetro=thermometer | V está=be:estar | C defectuoso=faulty | L2 o=or | V2 tienes=have+you | O2 fiebre=fever alta=high+FEMININE .
@@ -463,6 +485,7 @@ making-a-case:
       also:
         - L V2 O2 L2 S V C / L V C S L2 V2 O2
         - este termómetro está defectuoso o tienes fiebre alta.
+        - tienes fiebre alta o este termómetro está defectuoso.
       not: o tienes > ni tienes / sino tienes @either-or-with(o) / u tienes @form-by-next-sound(o)
     story.1:
       say: S el=DEFINITE nuevo=new postre=dessert de=of Tom=tom | X no=not solo=only | V lleva=contain:llevar | O duraznos=peach+PLURAL , | Ob sino=but-rather>but también=also aceitunas=olive+PLURAL .
@@ -497,13 +520,15 @@ adding-detail:
       notes: extra-information relative-after-noun word-never-changes(que)
   sentences:
     owner-or-place.1:
-      say: V tengo=have+i | O una=INDEFINITE colega=colleague | S2 cuya=whose-link@whose-with(cuya) hija=daughter | V2 toca=play-music | O2 el=DEFINITE violonchelo=cello .
+      say: V tengo=have+i | O una=INDEFINITE colega=colleague | S2 cuya=whose-link@whose-with(cuya) hija=daughter | V2 toca=play-music | O2 [ el=DEFINITE ] violonchelo=cello .
       clauses: 2=in-O
       not: cuya > cuyo @word-agrees-with(cuya,hija) / cuya la @word-not-needed(la) / quien @whose-with(cuya)
     owner-or-place.2:
       say: S esta=this | V es=be | C la=DEFINITE casa_de_campo=cottage | P2 donde=where-link@where-clause-with(donde) | V2 pasamos=spend-time+PAST+we | O2 nuestro=our primer=first verano=summer | M2 juntos=together .
       clauses: 2=in-C
-      also: S V C P2 V2 M2 O2
+      also:
+        - S V C P2 V2 M2 O2
+        - S V C P2 M2 V2 O2 / C P2 V2 (O2 M2) V S
       not: donde > dónde @word-for-this-sense(donde,dónde) / que / cual @where-clause-with(donde)
     owner-or-place.3:
       say: S los=DEFINITE pasajeros=passenger+PLURAL | S2 cuyos=whose-link@whose-with(cuyos) vuelos=flight+PLURAL | V2 fueron=PASSIVE+PAST cancelados=cancel+PARTICIPLE | V recibirán=receive+FUTURE | O [ una=INDEFINITE ] indemnización=compensation .
@@ -519,6 +544,7 @@ adding-detail:
     extra-information.1:
       say: S mi=my vecino=neighbor , | S2 que=RELATIVE@extra-information | V2 es=be | C2 ingeniero=engineer jubilado=retired , | V reparó=repair+PAST | O mi=my telescopio=telescope .
       clauses: 2=in-S
+      also: mi vecino, ingeniero jubilado, reparó mi telescopio.
       not: que > quién @word-for-this-sense(que,quién) / cual @word-for-this-sense(que,cual) / cuyo @word-for-this-sense(que,cuyo)
     extra-information.2:
       say: S el=DEFINITE viejo=old molino=mill , | S2 que=RELATIVE@extra-information | V2 estuvo=be:estar+PAST | C2 vacío=empty | T2 durante=for-duration décadas=decade+PLURAL , | V es=be | T ahora=now | C un=INDEFINITE museo=museum .
@@ -528,13 +554,15 @@ adding-detail:
         - T S , S2 (V2-C2 T2) , V C
         - el molino viejo, que estuvo vacío durante décadas, es ahora un museo.
         - el molino viejo, que estuvo vacío durante décadas, ahora es un museo.
+        - el viejo molino, vacío durante décadas, es ahora un museo.
+        - el viejo molino, vacío durante décadas, ahora es un museo.
       not: que > quien @word-for-this-sense(que,quien) / cuál @word-for-this-sense(que,cuál) / lo que @word-not-needed(lo)
     extra-information.3:
       say: S la=DEFINITE señora_Novak=ms-novak , | S2 que=RELATIVE@extra-information | T2 rara_vez=seldom | V2 elogia=praise | O2 a=OBJECT alguien=someone>anyone , | V calificó=call-name:calificar+PAST | O mi=my boceto=sketch | C de=as:de obra_maestra=masterpiece .
       clauses: 2=in-S
       also: S , S2 (T2 V2) O2 , V (O C)
     extra-information.4:
-      say: S esta=this tela=fabric , | O2 que=RELATIVE@extra-information | V2@verb-after-opener compré=buy+PAST+i | P2 en=in la=DEFINITE India=india , | V fue=PASSIVE+PAST teñida=dye+PARTICIPLE+FEMININE | M a=by:a mano=hand .
+      say: S esta=this tela=fabric , | O2 que=RELATIVE@extra-information | V2@verb-after-opener compré=buy+PAST+i | P2 en=in [ la=DEFINITE ] India=india , | V fue=PASSIVE+PAST teñida=dye+PARTICIPLE+FEMININE | M a=by:a mano=hand .
       clauses: 2=in-S
       not: que compré > cual compré @word-for-this-sense(que,cual) / quien compré @word-for-this-sense(que,quien) / compré @word-needed(que)
     extra-information.5:
@@ -599,7 +627,6 @@ decisions:
       also:
         - donaron su piano a una escuela en vez de venderlo.
         - en vez de venderlo, donaron su piano a una escuela.
-        - O V R L2 V2 O2
     preferring-an-action.1:
       say: V prefiero=prefer+i@preference-with(preferir) | Vb caminar=walk+INFINITIVE | L2 antes_que=than:antes_que | V2 tomar=take-transport+INFINITIVE | O2 un=INDEFINITE autobús=bus lleno_de_gente=crowded .
       also: L2 V2 O2 , V Vb
@@ -659,6 +686,7 @@ in-a-meeting:
       also:
         - V L2 V2 C2 S2
         - se dice que la directora nueva es muy exigente.
+        - S2 V L2 V2 C2
       not: se dice que > es dice que @hearsay-with(se_dice_que) / se dice de que @word-not-needed(de) / dice se que @pronoun-before-verb
     said-or-believed.2:
       say: V se=IMPERSONAL espera=expect@hearsay-with(se_espera_que) | L2 que=that-clause | S2 nuestras=our ganancias=profit+PLURAL | V2 aumenten=rise+SUBJUNCTIVE@subjunctive-for-unreal | M2 considerablemente=significantly | T2 el=DEFINITE próximo=next año=year .
@@ -734,11 +762,15 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S Omar=omar | V es=be | C optimista=optimist , | L2 mientras_que=whereas@whereas-with(mientras_que) | S2 su=his esposa=wife | V2 es=be | C2 pesimista=pessimist .
-      also: L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+      also:
+        - L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+        - S2 V2 C2 , L2 S V C
       not: mientras_que > durante / sino / a_pesar_de @whereas-with(mientras_que)
     contrasting-facts.2:
       say: E@experiencer-first [ a=to mí=i+EMPHASIS ] | Eb me=i | V gusta=like | S la=DEFINITE arquitectura=architecture contemporánea=contemporary+FEMININE , | L2 mientras_que=whereas@whereas-with(mientras_que) | S2 mi=my hermano_mayor=older-brother | V2 prefiere=prefer | O2 los=DEFINITE castillos=castle+PLURAL medievales=medieval+PLURAL .
-      also: L2 E Eb V S , S2 V2 O2 / L2 S2 V2 O2 , E Eb V S / S2 V2 O2 , L2 E Eb V S
+      also:
+        - L2 E Eb V S , S2 V2 O2 / L2 S2 V2 O2 , E Eb V S / S2 V2 O2 , L2 E Eb V S
+        - E S Eb V , L2 S2 V2 O2
     contrasting-facts.3:
       say: S la=DEFINITE población=population urbana=urban+FEMININE | V crece=grow , | L2 mientras_que=whereas@whereas-with(mientras_que) | S2 la=DEFINITE rural=rural | V2 disminuye=shrink .
       also:
@@ -748,7 +780,9 @@ two-sides:
       not: disminuye > disminuya / disminuir / disminuyendo @form-needed(INDICATIVE)
     contrasting-facts.4:
       say: S [ tú=you ] | V tienes=have | O un=INDEFINITE sueldo=salary fijo=fixed , | L2 mientras_que=whereas@whereas-with(mientras_que) | S2 mis=my ingresos=income | V2 cambian=change-intransitive | T2 cada=every mes=month .
-      also: S V O , L2 T2 (S2 V2) / L2 S V O , S2 V2 T2 / L2 S2 V2 T2 , S V O / S2 V2 T2 , L2 S V O
+      also:
+        - S V O , L2 T2 (S2 V2) / L2 S V O , S2 V2 T2 / L2 S2 V2 T2 , S V O / S2 V2 T2 , L2 S V O
+        - S V O , L2 S2 T2 V2
     contrasting-facts.5:
       say: S los=DEFINITE búhos=owl+PLURAL | V suelen=usually:soler | Vb cazar=hunt+INFINITIVE | T de=at:de noche=night , | L2 mientras_que=whereas@whereas-with(mientras_que) | S2 las=DEFINITE águilas=eagle+PLURAL | V2 cazan=hunt | T2 de=in:de día=daytime .
       also: L2 S V Vb T , S2 V2 T2 / L2 S2 V2 T2 , S V Vb T / S2 V2 T2 , L2 S V Vb T
@@ -762,7 +796,10 @@ two-sides:
       not: a_pesar de > a_pesar @word-needed(de) / aunque @word-for-this-sense(a_pesar_de,aunque) / a_pesar de que @word-not-needed(que)
     despite-obstacles.2:
       say: V seguiré=continue+FUTURE+i | Vb escribiendo=write+GERUND | L2 aunque=even-if:aunque@even-if-with(aunque) | S2 nadie=nobody | V2 publique=publish+SUBJUNCTIVE@subjunctive-for-unreal | O2 mi=my novela=novel .
-      also: L2 S2 V2 O2 , V Vb
+      also:
+        - L2 S2 V2 O2 , V Vb
+        - seguiré escribiendo incluso aunque nadie publique mi novela.
+        - incluso aunque nadie publique mi novela, seguiré escribiendo.
       not: aunque > si / a_pesar_de / incluso @even-if-with(aunque)
     despite-obstacles.3:
       say: M a_pesar=despite@despite-with(a_pesar_de) de=of su=his modesta=modest-small+FEMININE pensión=pension , | T siempre=always | V ayuda=help+he | Mb generosamente=generously | O a=OBJECT sus=his vecinos=neighbor+PLURAL .
@@ -774,7 +811,7 @@ two-sides:
       say: V deben=must:deber+you-plural | Vb obedecer=obey+INFINITIVE | O las=DEFINITE normas=rule+PLURAL | L2 aunque=even-if:aunque@even-if-with(aunque) | V2 parezcan=seem+SUBJUNCTIVE+they | C2 absurdas=absurd+FEMININE+PLURAL .
       also: L2 V2 C2 , V Vb O / L2 O V2 C2 , V Vb
     despite-obstacles.5:
-      say: M a_pesar=despite@despite-with(a_pesar_de) de=of varios=several contratiempos=setback+PLURAL , | V seguimos=continue+we>still+we | Vb siendo=be+GERUND | C optimistas=optimistic+PLURAL | Mb sobre=about el=DEFINITE resultado=outcome .
+      say: M a_pesar=despite@despite-with(a_pesar_de) de=of varios=several contratiempos=setback+PLURAL , | V seguimos=continue+we>still+we | Vb [ siendo=be+GERUND ] | C optimistas=optimistic+PLURAL | Mb sobre=about el=DEFINITE resultado=outcome .
       also: V Vb C Mb M
       not: a_pesar de > a_pesar @word-needed(de) / aunque @word-for-this-sense(a_pesar_de,aunque) / sin_embargo @word-for-this-sense(a_pesar_de,sin_embargo)
     story.1:

@@ -26,6 +26,8 @@ emphasis:
       also:
         - (V C) S2 V2 (O2 P2) / S2 V2 O2 P2 V C
         - fue Nina quien encontró el fósil cerca del viejo puente.
+        - Nina fue quien encontró el fósil cerca del viejo puente.
+        - quien encontró el fósil cerca del viejo puente fue Nina.
       not: quien > quién @word-for-this-sense(quien,quién) / cual / cuya @single-out-with(fue_…_quien)
     singling-out.2:
       say: V es=be@single-out-with(es_…_lo_que) | C la=DEFINITE sencillez=simplicity de=of este=this diseño=design | S2 lo_que=RELATIVE | O2 lo=it | V2 hace=make | C2 tan=so-degree hermoso=beautiful .
@@ -51,6 +53,8 @@ emphasis:
       also:
         - C V O2 V2
         - lo que necesito es una amplia habitación con buena ventilación.
+        - V C O2 V2
+        - una amplia habitación con buena ventilación es lo que necesito.
       not: lo que > qué / que / lo cual @lead-up-with(lo_que)
     leading-up.2:
       say: O2@opener-first(lo_que) lo=DEFINITE que=RELATIVE>what@lead-up-with(lo_que) | M2 más=most | V2@verb-after-focus admiramos=admire+we | M2b de=about:de Nina=nina | V es=be | C su=her resiliencia=resilience en=in tiempos=times-period difíciles=difficult+PLURAL .
@@ -70,6 +74,8 @@ emphasis:
         - lo único que quiero después de una tediosa reunión es un refrescante paseo.
         - lo único que quiero después de una reunión tediosa es un refrescante paseo.
         - después de una tediosa reunión, lo único que quiero es un paseo refrescante.
+        - después de una tediosa reunión, lo único que quiero es un refrescante paseo.
+        - después de una reunión tediosa, lo único que quiero es un refrescante paseo.
     leading-up.5:
       say: S lo=DEFINITE primero=first-adv@lead-up-with(lo_primero_que) | O2 que=RELATIVE | V2@verb-after-opener debe=should+you | V2b hacer=do+INFINITIVE | V es=be | V3 desenchufar=unplug+INFINITIVE | O3 todos=all>every los=DEFINITE electrodomésticos=appliance+PLURAL de=of la=DEFINITE cocina=kitchen .
       clauses: 2=in-S 3=C
@@ -138,10 +144,13 @@ whatever-happens:
       also:
         - C2 S2 V2 , S O V / S O V , C2 V2 S2
         - estas mujeres terminarán la tarea, por muy abrumadora que parezca.
+        - por muy abrumadora que parezca, estas mujeres terminarán la tarea.
     covering-every-case.1:
       say: V2 pase=happen+SUBJUNCTIVE@no-matter-with(pase_lo_que_pase) | S3@opener-first(lo_que) lo_que=RELATIVE>whatever | V3 pase=happen+SUBJUNCTIVE | P3 en=at el=DEFINITE trabajo=work-noun , | T siempre=always | V puedes=can+you | Vb confiar=confide+INFINITIVE | O@object-after-verb en=in mí=i .
       clauses: 3=S2
-      also: V2 S3 V3 P3 , (V (T Vb) O / V Vb O T) / (T V Vb / V Vb T) O , V2 S3 V3 P3
+      also:
+        - V2 S3 V3 P3 , (V (T Vb) O / V Vb O T) / (T V Vb / V Vb T) O , V2 S3 V3 P3
+        - P3 , V2 S3 V3 , T V Vb O
       not: pase lo_que pase > pasa lo_que pasa / pase lo_que pasa / pasará lo_que pase @form-needed(SUBJUNCTIVE)
     covering-every-case.2:
       say: S2@opener-first(quienquiera_que) quienquiera=whoever@no-matter-with(quienquiera_que) que=LINKER | V2 diseñara=design-verb+PAST+SUBJUNCTIVE | O2 este=this ingenioso=ingenious mecanismo=mechanism | V sabía=know+IMPERFECT | O mucho=much | M de=about:de relojes=clock+PLURAL .
@@ -159,6 +168,11 @@ whatever-happens:
       also:
         - V2 P3 V3 S , V O / S , V2 P3 V3 , V O / S V O V2 P3 V3
         - vaya donde vaya, Mia lleva algunos lápices y un cuaderno de dibujo.
+        - V2 S P3 V3 , V O
+        - donde vaya, Mia lleva un cuaderno de dibujo y algunos lápices.
+        - donde va, Mia lleva un cuaderno de dibujo y algunos lápices.
+        - Mia lleva un cuaderno de dibujo y algunos lápices donde vaya.
+        - Mia lleva algunos lápices y un cuaderno de dibujo vaya donde vaya.
       not: vaya donde vaya > va donde vaya / vaya donde va / ir donde vaya @form-needed(SUBJUNCTIVE)
     covering-every-case.5:
       say: V2 elija=choose+SUBJUNCTIVE+you@no-matter-with(elija_el_que_elija) | O2 el=DEFINITE itinerario=itinerary | O3 que=RELATIVE>whichever | V3@verb-after-opener elija=choose+SUBJUNCTIVE+you , | V pasará=spend-time+FUTURE+you | O dos=two noches=night+PLURAL | P en=on la=DEFINITE península=peninsula .
@@ -214,6 +228,8 @@ hindsight:
         - L2 V2 O2 , X V (T O) / (T X V O / X V (T O)) L2 V2 O2
         - si hubieras llevado zapatos mejores, ahora no tendrías ampollas.
         - si hubieras llevado zapatos mejores, no tendrías ampollas ahora.
+        - ahora no tendrías ampollas si hubieras llevado zapatos mejores.
+        - no tendrías ampollas ahora si hubieras llevado zapatos mejores.
       not: tendrías > tendrás / tengas / tuviste @mixed-condition
     another-present.3:
       say: T hoy=today | V sería=be+CONDITIONAL+he@mixed-condition | C carpintero=carpenter | L2 si=if | V2 hubiera=PAST_PERFECT+SUBJUNCTIVE+he terminado=finish+PARTICIPLE | O2 su=his aprendizaje=apprenticeship .
@@ -240,7 +256,9 @@ hindsight:
     deducing-the-past.3:
       say: V puede=may@past-deduction-with(puede_que_haya) | L2 que=that-clause | V2 haya=PERFECT+SUBJUNCTIVE+i extraviado=misplace+PARTICIPLE | O2 el=DEFINITE recibo=receipt | L3 mientras=while | V3 ordenaba=tidy-verb+IMPERFECT+i | O3 la=DEFINITE oficina=office .
       clauses: 2=S 3=under-2
-      also: L3 V3 O3 , V L2 V2 O2 / V L2 , L3 V3 O3 , V2 O2
+      also:
+        - L3 V3 O3 , V L2 V2 O2 / V L2 , L3 V3 O3 , V2 O2
+        - habré extraviado el recibo mientras ordenaba la oficina.
       not: haya > he / haber / habré @verb-form-after(puede_que,SUBJUNCTIVE)
     deducing-the-past.4:
       say: S los=DEFINITE radiadores=radiator+PLURAL | V están=be:estar | C fríos=cold+PLURAL , | L2 así_que=so | S2 la=DEFINITE calefacción=heating | V2 debe=must-deduction@past-deduction-with(debe_de_haber) | V2b [ de=LINKER ] haberse=PERFECT+REFLEXIVE apagado=stop:apagarse+PARTICIPLE | T2 durante=during la=DEFINITE noche=night .
@@ -300,28 +318,42 @@ saying-it-briefly:
         - V C M , L2 V2 P2
         - al haber crecido en Canadá, estoy acostumbrada a los inviernos fríos y largos.
         - al haber crecido en Canadá, estoy acostumbrada a los largos y fríos inviernos.
-      not: haber crecido > he crecido / habiendo crecido @verb-form-after(al,INFINITIVE) / haber crecida @word-never-changes(crecido)
+        - al haber crecido en Canadá, estoy acostumbrada a los largos inviernos fríos.
+        - estoy acostumbrada a los largos y fríos inviernos, al haber crecido en Canadá.
+        - estoy acostumbrada a los inviernos fríos y largos, al haber crecido en Canadá.
+      not: haber crecido > he crecido @verb-form-after(al,INFINITIVE) / haber crecer @verb-form-after(haber,PARTICIPLE) / haber crecida @word-never-changes(crecido)
     act-after-act.3:
       say: L2 una_vez=once>after@after-with(una_vez) | V2@verb-before-subject-after(una_vez) remodelada=renovate+PARTICIPLE+FEMININE@word-agrees-with(remodelada,cocina) | S2 la=DEFINITE cocina=kitchen , | X no=not>none | E nos=we | V quedó=remain+PAST | S dinero=money | M para=for muebles=furniture nuevos=new+PLURAL .
       also:
         - X E V S M L2 V2 S2
         - una vez remodelada la cocina, no nos quedó dinero para nuevos muebles.
+        - remodelada la cocina, no nos quedó dinero para muebles nuevos.
+        - remodelada la cocina, no nos quedó dinero para nuevos muebles.
+        - no nos quedó dinero para nuevos muebles una vez remodelada la cocina.
       not: remodelada > remodelado @word-agrees-with(remodelada,cocina) / remodelar / remodelando @form-needed(PARTICIPLE)
     act-after-act.4:
       say: L2 tras=after:tras@after-with(tras) | V2 recoger=collect:recoger+INFINITIVE@shared-subject | O2 suficientes=enough ejemplares=specimen+PLURAL , | S las=DEFINITE investigadoras=researcher+FEMININE+PLURAL | V volvieron=return+PAST | P al=to+DEFINITE laboratorio=laboratory .
       also:
         - S V P L2 V2 O2 / S , L2 V2 O2 , V P
         - tras recoger ejemplares suficientes, las investigadoras volvieron al laboratorio.
+        - las investigadoras volvieron al laboratorio tras recoger ejemplares suficientes.
     act-after-act.5:
       say: L2 tras=after:tras@after-with(tras) | V2 haber=PERFECT+INFINITIVE sido=PASSIVE estafado=cheat-swindle+PARTICIPLE | T2 una_vez=once , | S Tom=tom | T ahora=now | V desconfía=wary:desconfiar | O de=of las=DEFINITE ofertas=offer-noun+PLURAL inusualmente=unusually baratas=cheap+FEMININE+PLURAL .
       also: L2 V2 T2 , (T S V / S V T) O / S , L2 V2 T2 , (T V) O / (T S V / S (T V)) O , L2 V2 T2
     accompanying-circumstance.1:
       say: S Leo=leo | V corrió=run+PAST | P por=along:por el=DEFINITE andén=platform | V2 apretando=clutch+GERUND@accompanying-with(apretando) | O2 el=DEFINITE boleto=ticket | P2 en=in una=one mano=hand .
-      also: S V P V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
+      also:
+        - S V P V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
+        - Leo corrió por el andén con el boleto apretado en una mano.
+        - con el boleto apretado en una mano, Leo corrió por el andén.
+        - Leo corrió por el andén apretando el boleto con una mano.
       not: apretando > apretar / apretado @form-needed(GERUND) / con apretando @word-not-needed(con)
     accompanying-circumstance.2:
       say: V esperamos=wait+PAST+we | O el=DEFINITE último=last autobús=bus | M con=with@accompanying-with(con) los=DEFINITE dedos=finger+PLURAL entumecidos=numb+PLURAL de=because-of frío=cold-noun .
-      also: M , V O
+      also:
+        - M , V O
+        - V , M , O
+        - esperamos el último autobús, los dedos entumecidos de frío.
       not: entumecidos > entumecido / entumecidas @adjective-agrees / entumecer @form-needed(PARTICIPLE)
     accompanying-circumstance.3:
       say: S los=DEFINITE dos=two ancianos=elderly+PLURAL amigos=friend+PLURAL | V estaban=be:estar+IMPERFECT sentados=sit+PLURAL | P en=in el=DEFINITE jardín=garden , | V2 rememorando=reminisce+GERUND@accompanying-with(rememorando) | O2 su=their juventud=youth .
@@ -329,6 +361,8 @@ saying-it-briefly:
         - V2 O2 , S V P / P (S V) , V2 O2
         - los dos amigos ancianos estaban sentados en el jardín, rememorando su juventud.
         - sentados en el jardín, los dos ancianos amigos estaban rememorando su juventud.
+        - S , V2 O2 , V P
+        - los dos ancianos amigos, sentados en el jardín, estaban rememorando su juventud.
     accompanying-circumstance.4:
       say: X no=not | V puedo=can+i | Vb concentrarme=concentrate+INFINITIVE | O en=on mi=my trabajo=work-noun | L2 con=with@accompanying-with(con) | S2 [ los=DEFINITE ] coches=car+PLURAL | V2@verb-after-subject tocando_la_bocina=honk+GERUND | P2 bajo=under:bajo>outside-of mi=my ventana=window .
       also: L2 S2 V2 P2 , X V Vb O / X V Vb O L2 S2 P2 V2
@@ -384,6 +418,9 @@ reports:
         - V T S
         - la restauración del puente viejo llevará al menos dos años.
         - la restauración del viejo puente llevará dos años al menos.
+        - restaurar el viejo puente llevará al menos dos años.
+        - restaurar el puente viejo llevará al menos dos años.
+        - la restauración del puente viejo llevará dos años al menos.
       not: la restauración > el restauración @noun-gender(restauración,FEMININE) / la restaurar / la restaurando @action-as-noun-with(-ción)
     naming-an-action.2:
       say: S la=DEFINITE demolición=demolition@action-as-noun-with(-ción) del=of+DEFINITE teatro=theater | V provocó=provoke+PAST | O una=INDEFINITE ola=wave de=of quejas=complaint+PLURAL de=from los=DEFINITE residentes=resident+PLURAL locales=local+PLURAL .
@@ -417,6 +454,7 @@ reports:
       also:
         - S V Vb O , M / S , M , V Vb O
         - de acuerdo con las normas nuevas, todos los solicitantes deben cumplir los mismos criterios.
+        - todos los solicitantes deben cumplir los mismos criterios, de acuerdo con las normas nuevas.
     formal-links.5:
       say: M en_cuanto=in-terms-of@formal-link-with(en_cuanto_a) al=to+DEFINITE costo=cost-noun , | S la=DEFINITE diferencia=difference entre=between las=DEFINITE dos=two opciones=option+PLURAL | V es=be | C insignificante=negligible .
       also:
@@ -503,6 +541,7 @@ careful-claims:
       also:
         - S O2 (S2 (V2 M2) V2b / V2 V2b (S2 M2) / M2 V2 V2b S2 / M2 S2 V2 V2b) V C
         - no es ético todo lo que una empresa puede hacer legalmente.
+        - S O2 S2 M2 V2 V2b V C
       not: todo lo que > todo que @word-needed(lo) / todos lo que @word-agrees-with(todo,lo) / todo lo qué @word-for-this-sense(que,qué)
     partial-denial.4:
       say: X no=not | V estamos=be:estar+we | M@detail-before-description del_todo=entirely@partial-denial-with(no_del_todo) | C convencidos=convinced+PLURAL | L2 de=LINKER que=that-clause | S2 las=DEFINITE ventajas=advantage+PLURAL | V2 superen=outweigh+SUBJUNCTIVE@subjunctive-for-unreal | O2 los=DEFINITE inconvenientes=drawback+PLURAL .
@@ -663,6 +702,8 @@ drama:
         - T S V V2 O2 / S V V2 O2 T / S (T V) V2 O2
         - el director solo admitió haber aceptado sobornos tras una larga investigación.
         - solo tras una investigación larga admitió el director haber aceptado sobornos.
+        - S V T V2 O2
+        - solo tras una investigación larga el director admitió haber aceptado sobornos.
     not-until-then.4:
       say: S estas=this semillas=seed+PLURAL | X no=not | V germinarán=sprout+FUTURE | L2 hasta=until@only-after-with(no_…_hasta_que) que=that-clause | S2 la=DEFINITE tierra=soil | V2 esté=be:estar+SUBJUNCTIVE | C2 lo_bastante=enough:lo_bastante caliente=warm:caliente .
       also: L2 S2 V2 C2 , (S X-V) / S X V L2 V2 C2 S2
@@ -712,7 +753,9 @@ likeness:
       not: fueran > eran / serían @verb-form-after(como_si,SUBJUNCTIVE) / sean @past-form-for-unreal
     imagined-likeness.2:
       say: V sonrió=smile+PAST+she | M con_suficiencia=smugly , | L2 como_si=as-if@as-if-with(como_si) | V2 hubiera=PAST_PERFECT+SUBJUNCTIVE+she sabido=know+PARTICIPLE | O2 la=DEFINITE respuesta=answer-noun | T2 desde=from:desde el=DEFINITE principio=beginning .
-      also: V M , L2 (T2 V2) O2 / L2 V2 O2 T2 , V M
+      also:
+        - V M , L2 (T2 V2) O2 / L2 V2 O2 T2 , V M
+        - V M , L2 V2 T2 O2
       not: hubiera > había / habría @verb-form-after(como_si,SUBJUNCTIVE) / haya @past-form-for-unreal
     imagined-likeness.3:
       say: ¿ M por_qué=why | O me=i | V miras=look+you | L2 como_si=as-if@as-if-with(como_si) | V2 hubiera=PAST_PERFECT+SUBJUNCTIVE+i dicho=say+PARTICIPLE | O2 algo=something desconsiderado=insensitive ?
@@ -722,6 +765,7 @@ likeness:
         - S V L2 (S2 V2 P2 / (V2 P2) S2)
         - la lavadora vieja retumba como si pasara un tren por la cocina.
         - la lavadora vieja retumba como si un tren pasara por la cocina.
+        - la lavadora vieja retumba como si por la cocina pasara un tren.
     imagined-likeness.5:
       say: V usamos=use+we | O [ el=DEFINITE ] agua=water | L2 como_si=as-if@as-if-with(como_si) | S2 los=DEFINITE recursos=resource+PLURAL de=of nuestro=our planeta=planet | V2 fueran=be+PAST+SUBJUNCTIVE | C2 ilimitados=limitless+PLURAL .
       also: V O L2 V2 C2 S2 / L2 S2 V2 C2 , V O
@@ -731,13 +775,16 @@ likeness:
       also:
         - S V O , L2 S2 V2 O2
         - como un corredor necesita resistencia, así un escritor necesita paciencia.
+        - un escritor necesita paciencia, como un corredor necesita resistencia.
       not: así como > así cómo @word-for-this-sense(como,cómo) / tan como / así cuanto @just-as-with(así_como)
     drawing-a-parallel.2:
       say: L2 así_como=just-as@just-as-with(así_como) | S2 una=INDEFINITE canción=song | V2 puede=can | V2b evocar=evoke+INFINITIVE | O2 recuerdos=memory-recollection+PLURAL , | X también=also>thus | V@verb-before-new-subject puede=can | Vb hacerlo=do+INFINITIVE+it@stand-in-word(hacerlo) | S@new-subject-last un=INDEFINITE olor=smell-noun familiar=familiar .
       also: L2 S2 V2 V2b O2 , ((S X) V Vb / S V Vb X / V Vb X S)
     drawing-a-parallel.3:
       say: L2 igual=just-as:igual_que@just-as-with(igual_que) que=just-as+PART | S2 los=DEFINITE parásitos=parasite+PLURAL | V2 debilitan=weaken | O2 un=INDEFINITE árbol=tree , | S el=DEFINITE engaño=deceit | V debilita=weaken | O una=INDEFINITE amistad=friendship .
-      also: S V O , L2 S2 V2 O2
+      also:
+        - S V O , L2 S2 V2 O2
+        - igual que los parásitos debilitan a un árbol, el engaño debilita una amistad.
       not: igual que > igual de / igual a / mismo que @just-as-with(igual_que)
     drawing-a-parallel.4:
       say: L2 así_como=just-as@just-as-with(así_como) | S2 [ yo=i ] | V2 aprendí=learn+PAST | M2 de=from mi=my predecesora=predecessor+FEMININE , | S usted=you:usted+POLITE | V aprenderá=learn+FUTURE | M de=from mí=i .
@@ -745,7 +792,9 @@ likeness:
       not: mí > yo / me @form-of-word(yo,mí) / mío @word-for-this-sense(mí,mío)
     drawing-a-parallel.5:
       say: S los=DEFINITE niños=child+PLURAL | V dependen=rely | O de=on:de sus=their padres=parent | L2 para=for | V2 sentir=feel+INFINITIVE>reassurance | O2 seguridad=reassurance , | L3 igual_que=just-as:igual_que@just-as-with(igual_que) | S3 las=DEFINITE plantas=plant+PLURAL | V3 dependen=rely | O3 de=on:de la=DEFINITE luz=light .
-      also: L3 S3 V3 O3 , S V O L2 V2 O2 / L2 V2 O2 , S V O , L3 S3 V3 O3
+      also:
+        - L3 S3 V3 O3 , S V O L2 V2 O2 / L2 V2 O2 , S V O , L3 S3 V3 O3
+        - los niños dependen de sus padres para sentir seguridad, igual que las plantas de la luz.
     story.1:
       say: S la=DEFINITE nueva=new+FEMININE aprendiza=apprentice+FEMININE de=of Tom=tom | V miraba_fijamente=stare+IMPERFECT | O su=her salsa=sauce quemada=burn+PARTICIPLE+FEMININE | L2 como_si=as-if | V2 se=REFLEXIVE hubiera=PAST_PERFECT+SUBJUNCTIVE acabado=end-verb:acabarse+PARTICIPLE | S2 el=DEFINITE mundo=world .
     story.2:
@@ -782,11 +831,13 @@ degrees:
       also:
         - Omar apenas sabe hervir un huevo, y mucho menos preparar una elaborada cena.
         - S V X Vb O , L2 V2 O2
+        - Omar apenas sabe hervir un huevo, y menos preparar una cena elaborada.
       not: mucho menos > muy menos @word-for-this-sense(mucho,muy) / menos mucho @word-before-word(mucho,menos) / mucho menor @let-alone-with(mucho_menos)
     even-less-likely.2:
       say: X no=not | V tengo=have+i | O tiempo=time | L2 de=LINKER | V2 leer=read+INFINITIVE | O2 la=DEFINITE sinopsis=synopsis , | O2b [ y=and ] mucho_menos=let-alone@let-alone-with(mucho_menos) el=DEFINITE guion=screenplay entero=whole .
     even-less-likely.3:
       say: X no=not | V podemos=can+we | Vb permitirnos=afford+INFINITIVE | O un=INDEFINITE apartamento=apartment en=in las=DEFINITE afueras=suburb>suburban , | Ob [ y=and ] mucho=let-alone@let-alone-with(mucho_menos) menos=let-alone+PART una=INDEFINITE casa=house frente_al_mar=waterfront:frente_al_mar .
+      also: no podemos permitirnos un apartamento en las afueras, y menos una casa frente al mar.
       not: mucho menos > mucha menos @word-never-changes(mucho) / muy menos @word-for-this-sense(mucho,muy) / menos mucho @word-before-word(mucho,menos)
     even-less-likely.4:
       say: S ni=not:ni [ siquiera=even:siquiera ] un=INDEFINITE profesional=professional-noun | V podría=can+CONDITIONAL | Vb trabajar=work+INFINITIVE | M con=with tal=such precisión=precision , | Sb@long-phrase-last [ y=and ] mucho_menos=let-alone@let-alone-with(mucho_menos) un=INDEFINITE aficionado=amateur .
@@ -806,6 +857,7 @@ degrees:
       not: ser > siendo / eran / sean @verb-form-after(lejos_de,INFINITIVE)
     correcting-an-impression.2:
       say: S el=DEFINITE valor=value de=of este=this anillo=ring | X no=not | V es=be | C tanto=so-degree:tanto+much@not-so-much-with(no_tanto_…_como) económico=financial | Cb como=as sentimental=sentimental .
+      also: S V X C Cb
       not: como > que / pero / de @fixed-pair(tanto,como)
     correcting-an-impression.3:
       say: L2 lejos=far-from@far-from-with(lejos_de) de=of | V2 ahorrar=save-economize+INFINITIVE | O2 tiempo=time , | S estos=this trámites=procedure+PLURAL burocráticos=bureaucratic+PLURAL | V complican=complicate | M enormemente=enormously | O nuestro=our trabajo=work-noun .
@@ -825,7 +877,7 @@ degrees:
     story.1:
       say: T antes=before de=of su=her primera=first+FEMININE conferencia=lecture pública=public+FEMININE , | S Nina=nina | X no=not | V podía=can+IMPERFECT | Vb relajarse=relax+INFINITIVE , | L2 y=and mucho_menos=let-alone | V2 dormir=sleep+INFINITIVE .
     story.2:
-      say: X no=not | E me=i | V da_miedo=afraid:dar_miedo | S tanto=so-degree:tanto+much hablar=speak+INFINITIVE | Sb como=as las=DEFINITE preguntas=question+PLURAL de=of ese=that profesor=professor tan=so-degree excéntrico=eccentric .
+      say: X no=not | E me=i | V da=give>be | O tanto=so-degree:tanto+much miedo=fear>afraid | S hablar=speak+INFINITIVE | Sb como=as las=DEFINITE preguntas=question+PLURAL de=of ese=that profesor=professor tan=so-degree excéntrico=eccentric .
     story.3:
       say: M para=for>to su=her consternación=dismay , | S el=DEFINITE profesor=professor | V frunció_el_ceño=frown+PAST | T durante=throughout toda=all la=DEFINITE conferencia=lecture | L2 y=and | T2 luego=then:luego | V2 levantó=raise:levantar+PAST | O2 la=DEFINITE mano=hand .
       clauses: 2=main

@@ -31,11 +31,13 @@ understatement:
       also:
         - X V C S , T
         - ni siquiera ahora es imposible una reconciliación entre las dos familias.
+        - una reconciliación entre las dos familias ni siquiera ahora es imposible.
     double-negative.4:
       say: X no=not | V puedo=can+i | Vb decir=say+INFINITIVE | L2 que=that-clause | X2 no=not>none@double-negative | V2 sienta=feel+SUBJUNCTIVE+i | O2 nostalgia=nostalgia de=of mis=my años=year+PLURAL de=as:de estudiante=student .
       clauses: 2=O
     double-negative.5:
       say: X no=not | V somos=be+we | C ajenos=unaware+PLURAL@double-negative | M a=to los=DEFINITE riesgos=risk+PLURAL de=of un=INDEFINITE viaje=journey tan=such:tan arduo=arduous .
+      also: no somos ajenos a los riesgos de tan arduo viaje.
       not: ajenos a > ajeno a @adjective-agrees / ajenos con / ajenos @word-needed(a)
     dry-irony.1:
       say: V2 perder=lose+INFINITIVE | O2 tres=three paraguas=umbrella+PLURAL | T2 en=in una=one semana=week | X no=not | V es=be | Xb precisamente=precisely>hardly-ironic@understatement-with(no_precisamente) | C prueba=proof de=of una=INDEFINITE memoria=memory infalible=infallible .
@@ -43,6 +45,8 @@ understatement:
       also:
         - V2 (O2 T2) X V Xb C / X V Xb C V2 O2 T2
         - perder tres paraguas en una semana no es precisamente una prueba de memoria infalible.
+        - V2 O2 T2 X V C , Xb
+        - perder tres paraguas en una semana no es prueba, precisamente, de una memoria infalible.
       not: perder > perdiendo / perdido / pierde @form-needed(INFINITIVE)
     dry-irony.2:
       say: S nuestro=our hotel=hotel , entre=between el=DEFINITE aeropuerto=airport y=and la=DEFINITE autopista=highway , | V era=be+IMPERFECT | C [ de=of ] todo=everything>anything-but@understatement-with(de_todo_menos) menos=less>anything-but tranquilo=tranquil .
@@ -57,6 +61,7 @@ understatement:
         - S X V C , Xb
         - una papa fría y dos zanahorias no son precisamente una cena opulenta.
         - dos zanahorias y una papa fría no son precisamente una opulenta cena.
+        - dos zanahorias y una papa fría no son una cena precisamente opulenta.
       not: son precisamente > están precisamente @be-for-identity(ser) / son precisas / son duramente @understatement-with(no_precisamente)
     dry-irony.5:
       say: S su=her explicación=explanation , llena=full+FEMININE de=of jerga=jargon técnica=technical+FEMININE , | V fue=be+PAST | C [ de=of ] todo=everything>anything-but@understatement-with(de_todo_menos) menos=less>anything-but útil=helpful | R para=for>to un=INDEFINITE principiante=beginner .
@@ -111,11 +116,16 @@ speeches:
     rhetorical-question.3:
       say: ¿ M de=of qué=what@rhetorical-question | V sirve=use-benefit:servir | S un=INDEFINITE gran=great-degree talento=talent | Mb sin=without la=DEFINITE tenacidad=tenacity | L2 para=so-that | V2 terminar=finish+INFINITIVE | O2 el=DEFINITE trabajo=work-noun ?
       clauses: 2=in-Mb
-      also: Mb L2 V2 O2 , ¿ M V S
+      also:
+        - Mb L2 V2 O2 , ¿ M V S
+        - S Mb L2 V2 O2 , ¿ M V
+        - ¿de qué sirve un gran talento sin tenacidad para terminar el trabajo?
+        - ¿para qué sirve un gran talento sin la tenacidad de terminar el trabajo?
       not: de qué > de cuál @word-for-this-sense(qué,cuál) / qué de @word-before-word(de,qué) / de que @word-for-this-sense(qué,que)
     rhetorical-question.4:
       say: ¿ M cómo=how@rhetorical-question | V podría=can+CONDITIONAL+i | Vb tolerar=condone+INFINITIVE | O un=INDEFINITE comportamiento=behavior tan=such:tan despiadado=callous | L2 y=and | V2 seguir=continue+INFINITIVE>nevertheless | V2b llamándome=call-name+GERUND+self | C2 médica=doctor+FEMININE ?
       clauses: 2=main
+      also: ¿cómo podría tolerar tan despiadado comportamiento y seguir llamándome médica?
     rhetorical-question.5:
       say: ¿ X@particle-first(acaso) acaso=really:acaso@rhetorical-question | V creen=believe+you-plural | L2 que=that-clause | S2 el=DEFINITE agua=water limpia=clean+FEMININE | V2 es=be | X2 solo=only | C2 una=INDEFINITE mercancía=commodity como=like-similar cualquier=any otra=other ?
       clauses: 2=O
@@ -133,6 +143,8 @@ speeches:
         - la fama es ruidosa y efímera, mientras que la amistad verdadera es silenciosa y duradera.
         - mientras que la fama es ruidosa y efímera, la amistad verdadera es silenciosa y duradera.
         - la fama es efímera y ruidosa, mientras que la verdadera amistad es duradera y silenciosa.
+        - la fama es efímera y ruidosa, mientras que la verdadera amistad es silenciosa y duradera.
+        - la fama es ruidosa y efímera, mientras que la verdadera amistad es duradera y silenciosa.
     balanced-opposites.3:
       say: X no=not | V hemos=PERFECT+we venido=come+PARTICIPLE | L2 a=so-that:a | V2 lamentar=lament+INFINITIVE | O2 el=DEFINITE pasado=past-noun , | L3 sino=but-rather@parallel-halves a=so-that:a | V3 prepararnos=prepare:prepararse+INFINITIVE | M3 para=for el=DEFINITE futuro=future .
       clauses: 3=beside-2
@@ -191,6 +203,7 @@ contracts:
     rights-and-duties.1:
       say: S el=DEFINITE inquilino=tenant | V tiene=have>be | O derecho=right-entitlement>entitled@formal-right-with(tener_derecho_a) | Vb a=LINKER usar=use+INFINITIVE | Ob el=DEFINITE jardín=garden | L2 y=and | V2 está=be:estar | C2 obligado=obliged@formal-duty-with(estar_obligado_a) | V2b a=LINKER mantenerlo=maintain+INFINITIVE+it .
       clauses: 2=main
+      also: el inquilino tiene derecho de usar el jardín y está obligado a mantenerlo.
       not: obligado a > obligado de / obligado @verb-takes-preposition(obligado,a) / obligada a @adjective-agrees
     rights-and-duties.2:
       say: S todos=all los=DEFINITE empleados=employee+PLURAL | V deberán=must:deber+FUTURE>require@formal-duty-with(deberán) | Vb atenerse=adhere+INFINITIVE | O a=to las=DEFINITE rigurosas=stringent+FEMININE+PLURAL normas=rule+PLURAL de=of seguridad=safety del=of+DEFINITE laboratorio=laboratory .
@@ -201,7 +214,9 @@ contracts:
     rights-and-duties.3:
       say: S el=DEFINITE contrato=contract | V estipula=stipulate | L2 que=that-clause | V2 debemos=must:deber+we@formal-duty-with(deber) | V2b pagar=pay+INFINITIVE | O2 cada=every factura=invoice | T2 en_un_plazo_de=within treinta=thirty días=day+PLURAL .
       clauses: 2=O
-      also: S V L2 (T2 V2-V2b) O2
+      also:
+        - S V L2 (T2 V2-V2b) O2
+        - S V L2 V2 V2b T2 O2
     rights-and-duties.4:
       say: M como=as única=sole+FEMININE beneficiaria=beneficiary+FEMININE , | S [ usted=you:usted+POLITE ] | V tiene=have | O derecho=right-entitlement@formal-right-with(tener_derecho_a) | Vb a=LINKER aceptar=accept+INFINITIVE o=or rechazar=reject+INFINITIVE>refuse | Ob la=DEFINITE herencia=inheritance .
       also:
@@ -215,7 +230,9 @@ contracts:
       also: S V O , O2 V2 O2b V2b S2
     remote-condition.1:
       say: L2 en_caso_de=if:en_caso_de@remote-condition-with(en_caso_de_que) que=that-clause | S2 alguna=some>any de=of las=DEFINITE partes=party-contract+PLURAL | V2 incumpla=fail-to:incumplir+fulfill+SUBJUNCTIVE | O2 sus=its obligaciones=obligation+PLURAL contractuales=contractual+PLURAL , | S el=DEFINITE acuerdo=agreement | V se=REFLEXIVE extinguirá=end-verb:extinguirse+FUTURE | T de_inmediato=immediately:de_inmediato .
-      also: S V T L2 S2 V2 O2 / L2 S2 V2 O2 , V (T S)
+      also:
+        - S V T L2 S2 V2 O2 / L2 S2 V2 O2 , V (T S)
+        - S , L2 S2 V2 O2 , V T
       not: incumpla > incumple / incumplirá / incumpliría @verb-form-after(en_caso_de_que,SUBJUNCTIVE)
     remote-condition.2:
       say: L2 de=if:de@remote-condition-with(de_no_devolver) | X2 no=not | V2 devolver=repay+INFINITIVE | O2 el=DEFINITE préstamo=loan | T2 a_tiempo=on-time , | V@verb-before-new-subject se=REFLEXIVE devengarán=accrue+FUTURE | S intereses=interest-money adicionales=additional+PLURAL .
@@ -227,6 +244,7 @@ contracts:
         - M , S V / (S V) M
         - en el caso improbable de una disputa, mediará una experta independiente.
         - en el caso improbable de una disputa, una experta independiente mediará.
+        - una experta independiente mediará en el caso improbable de una disputa.
     remote-condition.4:
       say: L2 de=if:de@remote-condition-with(de_surgir) | V2@verb-before-subject-after(de) surgir=arise+INFINITIVE | S2 alguna=some>any duda=doubt-noun sobre=about la=DEFINITE autenticidad=authenticity del=of+DEFINITE cuadro=painting , | V reembolsaremos=refund-verb+FUTURE+we | O el=DEFINITE precio=price íntegro=whole:íntegro .
       also:
@@ -292,7 +310,9 @@ research:
       also: V M2 V2 (S2 V2b-O2)
     to-what-extent.5:
       say: ¿ M en=to:en qué=which:qué medida=extent@extent-with(en_qué_medida) | V depende=depend | S la=DEFINITE exactitud=accuracy de=of sus=your:su pronósticos=forecast+PLURAL | O de=on:de los=DEFINITE datos=data meteorológicos=meteorological+PLURAL locales=local+PLURAL ?
-      also: M S V O / M V O S
+      also:
+        - M S V O / M V O S
+        - S , ¿ M V O
       not: qué medida depende > que medida depende @word-for-this-sense(qué,que) / qué medida dependen @verb-agrees / cuánto medida depende @extent-with(en_qué_medida)
     denying-an-inference.1:
       say: S una=INDEFINITE correlación=correlation entre=between dos=two cosas=thing+PLURAL | X no=not | V significa=mean@deny-inference-with(no_significa_que) | L2 que=that-clause | S2 una=one | V2 cause=cause+SUBJUNCTIVE@subjunctive-for-unreal | O2 la=DEFINITE otra=other .
@@ -370,7 +390,7 @@ diplomacy:
       clauses: 2=main 3=O2
       not: estoy seguro > soy seguro @be-for-state(estar) / estoy segura @form-matches-speaker / tengo seguro @word-for-this-sense(estar,tener)
     softened-disagreement.3:
-      say: V puede=may@concede-return-with(puede_que,pero) | L2 que=that-clause | V2 tengas=have+SUBJUNCTIVE+you>be+you | O2 razón=reason>right-person , | L3 pero=but ¿ | X3 no=not | O3 nos=we | V3 ayudaría=help+CONDITIONAL@soften-with(ayudaría) | M3 más=more | S3 un=INDEFINITE tono=tone más=more conciliador=conciliatory ?
+      say: V@verb-before-clause puede=may@concede-return-with(puede_que,pero) | L2 que=that-clause | V2 tengas=have+SUBJUNCTIVE+you>be+you | O2 razón=reason>right-person , | L3 pero=but ¿ | X3 no=not | O3 nos=we | V3 ayudaría=help+CONDITIONAL@soften-with(ayudaría) | M3 más=more | S3 un=INDEFINITE tono=tone más=more conciliador=conciliatory ?
       clauses: 2=S 3=main
       also: V L2 V2 O2 , L3 ¿ S3 X3 O3 V3 M3
       not: tengas > tienes / tendrás @verb-form-after(puede_que,SUBJUNCTIVE) / seas @fixed-expression(tener_razón)
@@ -380,6 +400,7 @@ diplomacy:
     softened-disagreement.5:
       say: X quizá=perhaps@soften-with(quizá) | V me=REFLEXIVE equivoque=mistaken:equivocarse+SUBJUNCTIVE+i , | L2 pero=but | S2 estas=this cifras=figure-number+PLURAL | X2 no=not | V2 parecen=seem | V2b respaldar=substantiate+INFINITIVE | O2 su=your:su afirmación=claim-noun .
       clauses: 2=main
+      also: X V , L2 S2 V2 X2 V2b O2
     tactful-refusal.1:
       say: L2 aunque=although | V2 agradezco=appreciate+i | O2 su=your:su generosa=generous+FEMININE propuesta=proposition , | V me=REFLEXIVE temo=fear-verb+i>regret+i@tactful-refusal-with(me_temo_que) | L3 que=that-clause | V3 debo=must:deber+i | V3b declinarla=decline+INFINITIVE+it .
       clauses: 3=O
@@ -407,6 +428,7 @@ diplomacy:
         - X Xb V Vb O , L2 X2 V2 C2 M2 / L2 X2 V2 C2 M2 , Xb V Vb O , X
         - aunque no somos reacios a una colaboración futura, lamentablemente no podemos aceptar estas condiciones.
         - lamentablemente no podemos aceptar estas condiciones, aunque no somos reacios a una colaboración futura.
+        - L2 X2 V2 C2 M2 , Xb V , X , Vb O
     story.1:
       say: S Omar=omar , | S2 que=RELATIVE | V2 se=REFLEXIVE>self consideraba=consider-regard+IMPERFECT | C2 un=INDEFINITE virtuoso=virtuoso de=of la=DEFINITE guitarra=guitar , | V se=REFLEXIVE ofreció=offer+PAST | Vb a=LINKER tocar=play-music+INFINITIVE | T todas=all>every las=DEFINITE noches=evening+PLURAL | P en=in el=DEFINITE restaurante=restaurant de=of Tom=tom .
       clauses: 2=in-S
@@ -466,7 +488,9 @@ literature:
       not: se alzaba > se alzaban @verb-agrees / se alzando @form-needed(IMPERFECT) / le alzaba @reflexive-verb(se)
     setting-a-scene.3:
       say: P fuera=outside-adv | V soplaba=blow+IMPERFECT@imperfective-for-ongoing | S@new-subject-last un=INDEFINITE vendaval=gale , | L2 mientras=while | P2 dentro=inside-adv | S2 los=DEFINITE viajeros=traveler+PLURAL | V2 se=REFLEXIVE acurrucaban=huddle+IMPERFECT | P2b alrededor=around de=of una=INDEFINITE vela=candle parpadeante=flicker:parpadeante .
-      also: (P (V S) / (V S) P) , L2 ((P2 S2) V2 / S2 V2 P2 / P2 V2 S2) P2b / L2 P V S , P2 S2 V2 P2b
+      also:
+        - (P (V S) / (V S) P) , L2 ((P2 S2) V2 / S2 V2 P2 / P2 V2 S2) P2b / L2 P V S , P2 S2 V2 P2b
+        - fuera soplaba un vendaval, mientras dentro los viajeros se acurrucaban alrededor de una parpadeante vela.
     setting-a-scene.4:
       say: P muy=very>high por_encima=over:por_encima de=of la=DEFINITE ciudad=town dormida=asleep+FEMININE>sleep , | S un=INDEFINITE búho=owl solitario=solitary | V permanecía=remain:permanecer+IMPERFECT@imperfective-for-ongoing posado=perch+PARTICIPLE | Pb en=on un=INDEFINITE balcón=balcony de=of hierro=iron labrado=ornate:labrado .
       also:
@@ -561,7 +585,7 @@ layers:
       say: S los=DEFINITE médicos=doctor+PLURAL | V advierten=warn | L2 que=that-clause | S2 las=DEFINITE personas=person+PLURAL>people | S3 que=RELATIVE@nested-clauses | V3 duermen=sleep | M3 demasiado=too poco=little-amount | V2 son=be | C2 más=more propensas=prone+FEMININE+PLURAL | M2 a=to [ las=DEFINITE ] infecciones=infection+PLURAL .
       clauses: 2=O 3=in-S2
     the-aside.1:
-      say: S la=DEFINITE decisión=decision , | O2@emphasis-first todo=everything@fixed-expression(todo_hay_que_decirlo) | V2 hay=must:haber_que que=must+PART | V2b decirlo=say+INFINITIVE+it , | V se=PASSIVE tomó=take+PAST>make | M demasiado=too rápido=quickly:rápido y=and sin=without consulta=consultation alguna=any:alguno .
+      say: S la=DEFINITE decisión=decision , | O2@emphasis-first [ todo=everything@fixed-expression(todo_hay_que_decirlo) ] | V2 hay=must:haber_que que=must+PART | V2b decirlo=say+INFINITIVE+it , | V se=PASSIVE tomó=take+PAST>make | M demasiado=too rápido=quickly:rápido y=and sin=without consulta=consultation alguna=any:alguno .
       also:
         - O2 V2 V2b , S V M / S V M , O2 V2 V2b / S V , O2 V2 V2b , M
         - la decisión, todo hay que decirlo, se tomó sin consulta alguna y demasiado rápido.
@@ -573,13 +597,16 @@ layers:
         - S , S2 V2 (X2 O2) , V T
         - mi hermano mayor, que por cierto aborrece los largos discursos, habló durante casi dos horas.
         - mi hermano mayor, que por cierto aborrece los discursos largos, habló casi durante dos horas.
+        - X2 , S , S2 V2 O2 , V T
     the-aside.3:
       say: S la=DEFINITE carretera=road de=of montaña=mountain , | L2 como=as@extra-information | X2 probablemente=probably | V2 recordará=remember+PRESUMPTIVE+you , | V tiene=have>be | O fama=fame>notoriously de=of traicionera=treacherous+FEMININE | T en=in invierno=winter .
       also: L2 (X2 V2) , (S V O T / T S V O) / S V O T , L2 X2 V2 / S , L2 V2 X2 , V O T / S , L2 X2 V2 , T V O / T S , L2 X2 V2 , V O
       not: como > cómo @word-for-this-sense(como,cómo) / tan @word-for-this-sense(como,tan) / como de @word-not-needed(de)
     the-aside.4:
       say: S el=DEFINITE parecido=resemblance con=with su=her madre=mother , | L2@linker-first y=and@extra-information | X2 no=not | V2 exagero=exaggerate+i , | V es=be | C realmente=really asombroso=uncanny .
-      also: S V C , L2 X2 V2 / S V , L2 X2 V2 , C / L2 X2 V2 , S V C
+      also:
+        - S V C , L2 X2 V2 / S V , L2 X2 V2 , C / L2 X2 V2 , S V C
+        - el parecido con su madre, y no exagero, realmente es asombroso.
     the-aside.5:
       say: S nuestro=our método=method , | L2 si=if [ es_que=EMPHASIS@extra-information ] | V2 puede=can+one-general | V2b llamarse=call-name+INFINITIVE+it | C2 método=method , | V era=be+IMPERFECT | C bastante=rather improvisado=haphazard | T al_principio=at-first .
       also: T , S , L2 V2 V2b C2 , V C / S , L2 V2 V2b C2 , (T V) C / (S V C T / T S V C) , L2 V2 V2b C2
@@ -634,13 +661,17 @@ near-misses:
       not: haber sido > había sido @verb-form-after(de,INFINITIVE) / haber estado @were-it-not-with(de_no_haber_sido_por) / sido @word-needed(haber)
     deciding-factor.3:
       say: L2 si=if@were-it-not-with(si_no_fuera_por) | X2 no=not | V2 fuera=be+PAST+SUBJUNCTIVE | M2 por=for:por el=DEFINITE suplicio=drudgery:el_suplicio diario=daily de=of lavar=wash+INFINITIVE [ los=DEFINITE ] platos=dishes , | S mi=my trabajo=job | V sería=be+CONDITIONAL | C perfecto=perfect .
-      also: S V C L2 X2 V2 M2 / S , L2 X2 V2 M2 , V C
+      also:
+        - S V C L2 X2 V2 M2 / S , L2 X2 V2 M2 , V C
+        - si no fuera por el diario suplicio de lavar los platos, mi trabajo sería perfecto.
+        - mi trabajo sería perfecto si no fuera por el diario suplicio de lavar los platos.
       not: fuera por > sería por / sea por @past-form-for-unreal / fuera para @were-it-not-with(si_no_fuera_por)
     deciding-factor.4:
       say: M sin=without@were-it-not-with(sin) la=DEFINITE notable=remarkable agilidad=agility de=of nuestra=our portera=goalkeeper+FEMININE , | V habríamos=PERFECT+CONDITIONAL+we perdido=lose-game+PARTICIPLE | O la=DEFINITE final=final-match .
       also:
         - V O M
         - sin la agilidad notable de nuestra portera, habríamos perdido la final.
+        - habríamos perdido la final sin la agilidad notable de nuestra portera.
     deciding-factor.5:
       say: L2 si=if@were-it-not-with(si_no_fuera_por) | X2 no=not | V2 fuera=be+PAST+SUBJUNCTIVE | M2 por=for:por su=his timidez=timidity , | S todos=everyone | V conocerían=know:conocer+CONDITIONAL | O su=his aptitud=aptitude para=for la=DEFINITE música=music .
       also: S V O L2 X2 V2 M2
@@ -722,6 +753,7 @@ economy:
     former-and-latter.1:
       say: "V tengo=have+i | O un=INDEFINITE gato=cat y=and un=INDEFINITE perro=dog : | S2 el=DEFINITE primero=former-first@former-latter-with(el_primero,el_segundo) , | C2 perezoso=lazy , | L3 y=and | S3 el=DEFINITE segundo=second>latter , | C3 enérgico=energetic ."
       clauses: 2=main 3=main
+      also: "tengo un perro y un gato: el primero, enérgico, y el segundo, perezoso."
       not: primero > primer @word-for-this-sense(primero,primer) / primera @word-agrees-with(primero,gato) / primero uno @word-not-needed(uno)
     former-and-latter.2:
       say: S el=DEFINITE edificio=building principal=main y=and el=DEFINITE anexo=annex | V tienen=have | O veinte=twenty y=and doce=twelve habitaciones=room+PLURAL , | M respectivamente=respectively@respectively-with(respectivamente) .
@@ -734,6 +766,8 @@ economy:
       also:
         - V O L2 V2 V2b O2
         - si debo elegir entre la adulación y la sincera crítica, prefiero esta última.
+        - si debo elegir entre adulación y crítica sincera, prefiero esta última.
+        - si debo elegir entre adulación y crítica sincera, prefiero la última.
       not: esta última > este último / esta último @word-agrees-with(última,crítica) / última esta @word-before-word(esta,última)
     former-and-latter.4:
       say: S su=their hijo=son y=and su=their hija=daughter | V estudian=study | O zoología=zoology y=and antropología=anthropology , | M respectivamente=respectively@respectively-with(respectivamente) .
@@ -786,7 +820,10 @@ the-last-word:
     conceding-then-returning.2:
       say: L2 si_bien=although:si_bien@although-with(si_bien) | V2 es=be | C2 cierto=true | L3 que=that-clause | S3 muchas=many+FEMININE tareas=task+PLURAL | V3 pueden=can | V3b automatizarse=automate+INFINITIVE+PASSIVE , | S el=DEFINITE criterio=judgment humano=human | V sigue=continue>remain | Vb siendo=be+GERUND>remain | C primordial=paramount .
       clauses: 3=S2
-      also: L2 V2 C2 L3 V3 V3b S3 , S V Vb C / S V Vb C , L2 V2 C2 L3 (S3 V3-V3b)
+      also:
+        - L2 V2 C2 L3 V3 V3b S3 , S V Vb C / S V Vb C , L2 V2 C2 L3 (S3 V3-V3b)
+        - si bien muchas tareas pueden automatizarse, el criterio humano sigue siendo primordial.
+        - es cierto que muchas tareas pueden automatizarse, si bien el criterio humano sigue siendo primordial.
       not: es cierto > sea cierto / ser cierto @verb-form-after(si_bien,INDICATIVE) / está cierto @be-for-identity(ser)
     conceding-then-returning.3:
       say: V será=be+PRESUMPTIVE+he>may+be+he@concede-return-with(será,pero) | C un=INDEFINITE ermitaño=recluse , | L2 pero=but | T2 nunca=never | V2 se=REFLEXIVE ha=PERFECT+he negado=refuse+PARTICIPLE | V2b a=LINKER ayudar=help+INFINITIVE | O2 a=OBJECT un=INDEFINITE vecino=neighbor .
@@ -803,10 +840,15 @@ the-last-word:
     all-the-more.1:
       say: S su=her éxito=success | V es=be | C tanto_más=all-the-more@all-the-more-with(tanto_más_…_cuanto_que) notable=remarkable | L2 cuanto_que=because:cuanto_que | X2 no=not | V2 tenía=have+IMPERFECT+she | O2 a=OBJECT nadie=nobody | O3 a=OBJECT quien=RELATIVE | V3@verb-after-opener emular=emulate+INFINITIVE .
       clauses: 3=in-O2
+      also:
+        - su éxito es tanto más notable cuanto que no tenía a quien emular.
+        - su éxito es tanto más notable cuanto que no tenía nadie a quien emular.
       not: tanto_más > tan_más / todo_más / muy @fixed-pair(tanto_más,cuanto_que)
     all-the-more.2:
       say: S el=DEFINITE silencio=silence | V era=be+IMPERFECT | C aún=even:aún>all-the-more@all-the-more-with(aún_más) más=more inquietante=unnerving | L2 porque=because | S2 la=DEFINITE casa=house | V2 estaba=be:estar+IMPERFECT | C2 llena=full+FEMININE de=of niños=child+PLURAL .
-      also: L2 S2 V2 C2 , S V C
+      also:
+        - L2 S2 V2 C2 , S V C
+        - el silencio era más inquietante aún porque la casa estaba llena de niños.
       not: aún más > muy más / todo más / tan más @all-the-more-with(aún_más)
     all-the-more.3:
       say: V valoro=value-verb+i | M aún_más=all-the-more:aún_más@all-the-more-with(aún_más) | O su=your:su visita=visit-noun | L2 porque=because | S2 [ usted=you:usted+POLITE ] | V2 está=be:estar | C2 muy=very>so-degree ocupada=busy+FEMININE .

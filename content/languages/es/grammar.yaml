@@ -189,8 +189,8 @@ notes:
   doer-before-verb: Quien realiza la acción va antes del verbo, aunque no sea su sujeto gramatical.
   time-first: Una expresión de tiempo puede abrir la oración y situar todo lo que sigue.
   time-before-verb: Primero se indica el momento, y luego qué ocurre o cómo están las cosas.
-  time-after-verb: El tiempo va después del verbo, salvo que se adelante para situar la escena.
-  time-after-subject: El tiempo se indica pronto, justo después de la persona o la cosa de la que se habla.
+  time-after-verb: La expresión de tiempo va después del verbo, salvo que se adelante para situar la escena.
+  time-after-subject: La expresión de tiempo va justo después de la persona o la cosa de la que se habla.
   time-before-place: Cuando aparecen los dos, el tiempo suele ir antes que el lugar.
   frequency-before-verb: Las palabras cortas como «siempre» o «ya» van antes del verbo principal.
   frequency-after-verb: Las palabras cortas como «siempre» o «ya» van después del verbo conjugado.
@@ -293,7 +293,7 @@ notes:
   plural-form: Se habla de más de uno, así que la palabra va en plural.
   plural-with: $1 indica que se habla de más de uno.
   word-never-changes: En este uso, $1 tiene una sola forma y no concuerda con otras palabras.
-  doubling: Repetir una palabra puede indicar variedad, o reforzar o atenuar su significado.
+  doubling: Duplicar una palabra puede indicar variedad o repetición, o reforzar o atenuar su significado.
   singular-after-number: El número o la palabra de cantidad ya dice cuántos son, así que el sustantivo queda en singular.
   number-takes-form: Con $1, lo que se cuenta o se mide toma la forma llamada $2.
   dual-for-two: Para dos personas o cosas hay una forma propia, distinta del plural.
@@ -383,7 +383,7 @@ notes:
   form-by-next-sound: La forma $1 se elige por el primer sonido de la palabra siguiente.
   form-by-previous-sound: La forma $1 se elige por el sonido que la precede.
   stem-changes: $1 cambia por dentro y no solo al final, así que aprende sus formas una por una.
-  contraction: Cuando $1 se encuentra con $2, se funden en una sola palabra.
+  contraction: Cuando $1 se junta con $2, se funden en una sola palabra.
   polite-you: $1 sirve para tratar con respeto a alguien, como a un desconocido o a una persona mayor.
   polite-ending: $1 expresa cortesía hacia el oyente sin cambiar el significado.
   honorific-form: $1 expresa respeto por la persona de quien se habla. No lo uses para hablar de ti.
@@ -557,6 +557,6 @@ notes:
   form-of-word: "$1 tiene una forma propia para este uso: $2."
   person-ending-on: Aquí la terminación que indica la persona se añade a $1.
   subject-as-owner: En este tipo de oración, el sujeto se marca como un poseedor, y el verbo lleva la terminación posesiva correspondiente.
-  neutral-degree-word: Un adjetivo solo sugiere una comparación. $1 lo convierte en una simple afirmación y no siempre significa «muy».
+  neutral-degree-word: Por sí solo, un adjetivo sugiere comparación. Con $1 es una simple afirmación, y esa palabra no siempre significa «muy».
   sums-up-before-verb: $1 abarca a todas las personas, cosas o casos nombrados antes, y va delante del verbo.
   result-reachable: Entre una acción y su resultado, $1 dice si ese resultado se puede alcanzar.

@@ -8,7 +8,7 @@ quotes: « »
 readings: none
 dictionary: es
 accepted-words: Mia Novak Anki Omar Tom Nina Cairo Tokio Premium MB champiñón champiñones ferri gatito gatitos pícnic yoga panqueque panqueques motoneta declinarla yusivo Apréndela Reintentar cancélala repasos Actualízala histéricamente
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

@@ -1608,7 +1608,7 @@ wage: el salario
 wait-noun: la espera
 waiter: el camarero
 walk-noun: el paseo
-wallet: la cartera
+wallet: la billetera
 warning: la advertencia
 washing-machine: la lavadora
 watch-noun: el reloj
