@@ -565,7 +565,7 @@ shopping:
       also: (E V S)
       not: яиц > яйцо / яйцам @number-takes-form(шесть,GENITIVE) / яйца @form-of-word(яйцо,яиц)
     counting-and-amounts.3:
-      say: V [ дайте=give:дать+IMPERATIVE>want ] | R [ мне=i+DATIVE ] , | X [ пожалуйста=please ] , | O две=two+FEMININE бутылки=bottle+GENITIVE@number-takes-form(две,GENITIVE) воды=water+of .
+      say: V [ дайте=give:дать+IMPERATIVE>want ] | R [ мне=i+DATIVE ] , | X пожалуйста=please , | O две=two+FEMININE бутылки=bottle+GENITIVE@number-takes-form(две,GENITIVE) воды=water+of .
       also:
         - (V R) O , X
         - X , (V R) O
@@ -573,6 +573,8 @@ shopping:
         - R V , X , O
         - R , X , V O
         - O V R , X
+        - дайте мне две бутылки воды.
+        - мне дайте две бутылки воды.
       not: две бутылки воды > два бутылки воды @noun-gender(бутылка,FEMININE) / две бутылка воды @number-takes-form(две,GENITIVE) / две бутылки вода @number-takes-form(бутылка,GENITIVE)
     counting-and-amounts.4:
       say: P на=on этой=this улице=street | S@new-subject-last много=many@number-takes-form(много,GENITIVE) магазинов=store+GENITIVE+PLURAL .

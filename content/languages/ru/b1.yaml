@@ -870,10 +870,13 @@ obstacles:
         - L2 V2 O2 , S C
       not: чтобы разрезать > для разрезать / что разрезать @fixed-pair(достаточно,чтобы) / чтобы разрежет @form-needed(INFINITIVE)
     too-or-enough.3:
-      say: E мне=i+DATIVE | V не=not хватает=suffice>have+enough@enough-with(хватает) | O терпения=patience+GENITIVE , | L2 [ чтобы=so-that ] | V2 играть=play | O2 в=in шахматы=chess .
+      say: E мне=i+DATIVE | V не=not хватает=suffice>have+enough@enough-with(хватает) | O терпения=patience+GENITIVE , | L2 чтобы=so-that | V2 играть=play | O2 в=in шахматы=chess .
       also:
         - (E V O) , L2 (V2 O2)
         - L2 (V2 O2) , E (V O)
+        - мне не хватает терпения играть в шахматы.
+        - мне терпения не хватает играть в шахматы.
+        - играть в шахматы мне не хватает терпения.
       not: терпения > терпение / терпению / терпением @verb-takes-case(хватать,GENITIVE)
     too-or-enough.4:
       say: P в=in океане=ocean | S@new-subject-last слишком=too@too-much-with(слишком) много=much пластика=plastic+GENITIVE .

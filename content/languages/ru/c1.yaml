@@ -871,11 +871,13 @@ degrees:
       clauses: 2=main
       also: (S (V T O) / T S (V O) / O S (V T) / (T O) (S V)) L2 V2 O2
     correcting-an-impression.1:
-      say: S жители_деревни=villager | X вовсе=far-from:вовсе@far-from-with(вовсе_не) | V не=not были=be | C враждебны=hostile , | L2 а=but-rather , [ наоборот=far-from:наоборот ] , | V2 пригласили=invite:пригласить | O2 нас=we | V2b разделить=share:разделить | M2 с=with ними=they>their | O2b трапезу=meal:трапеза .
+      say: S жители_деревни=villager | X вовсе=far-from:вовсе@far-from-with(вовсе_не) | V не=not были=be | C враждебны=hostile , | L2 а=but-rather , наоборот=far-from:наоборот , | V2 пригласили=invite:пригласить | O2 нас=we | V2b разделить=share:разделить | M2 с=with ними=they>their | O2b трапезу=meal:трапеза .
       clauses: 2=main
       also:
         - S X V C , L2 (V2 O2) V2b (M2 O2b)
         - жители деревни были вовсе не враждебны, а, наоборот, пригласили нас разделить с ними трапезу.
+        - жители деревни вовсе не были враждебны, а пригласили нас разделить с ними трапезу.
+        - жители деревни вовсе не были враждебны, наоборот, пригласили нас разделить с ними трапезу.
     correcting-an-impression.2:
       say: S ценность=value этого=this кольца=ring | C не=not столько=so-degree:столько+much@not-so-much-with(не_столько) материальная=financial:материальный , | Cb сколько=how-much>as сентиментальная=sentimental .
       not: сколько > чем / что / так @fixed-pair(не_столько,сколько)

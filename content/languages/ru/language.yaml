@@ -7,7 +7,11 @@ alphabet: а-я ё
 quotes: « »
 readings: automatic
 dictionary: ru
-accepted-words: Anki
+accepted-words: >-
+  Anki Мия Мии Мию Мией Лео Новак Силва Силвы Силве Силву Силвой Премиум МБ ИИ
+  хостел биоразнообразие биоразнообразия профинансирует профинансировать начислить контрпродуктивный контрпродуктивной
+  партитив абессив инессив элатив иллатив адессив аллатив суперессив сублатив делатив эссив транслатив терминатив
+  предпрошедшее юссив сказуемым
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
