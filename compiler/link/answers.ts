@@ -7,6 +7,7 @@ import type { Said } from '../notation/say';
 import { parseWrittenOrder } from '../notation/written-order';
 import { ContentError, type Source } from '../read/source';
 import { distractorsOf } from './distractors';
+import { checkNoteRef } from './note-refs';
 import type { Scope } from './scope';
 
 const LEAST_TILES = 3;
@@ -34,7 +35,8 @@ function checkMistake(
   scope: Scope,
 ): void {
   const tiles: Spelling[] = said.tiles.slice(0, said.say.tiles.length);
-  for (const { spellings } of versions) {
+  for (const { spellings, note } of versions) {
+    checkNoteRef(note, source, scope);
     const words = spellings.map(({ text }) => text).join(' ');
     if (accepted.has(keyOf(tiles.toSpliced(from, to - from, ...spellings)))) {
       source.fault(`the wrong version "${words}" gives an accepted answer`);

@@ -1,4 +1,4 @@
-import { isLabel } from '../../src/course/keys';
+import { conceptOf, isLabel } from '../../src/course/keys';
 import type { Mistake, PackSentence, Tile } from '../../src/course/pack';
 import type { Syllabus } from '../read/syllabus';
 
@@ -26,11 +26,11 @@ export function distractorsOf(mistakes: Mistake[], tiles: Tile[]): Tile[] {
       const added = spellings.filter(({ text }) => !span.some((tile) => tile.text === text));
       added.forEach((spelling, at) => {
         if ([...tiles, ...distractors].some((tile) => tile.text === spelling.text)) return;
-        const { phrase, keys, sense } =
+        const { phrase, keys } =
           gone.length > 0
             ? replacedTile(spelling.text, at, gone)
             : replacedTile(spelling.text, spellings.indexOf(spelling), span);
-        distractors.push({ ...spelling, phrase, keys, sense, wrong: note });
+        distractors.push({ ...spelling, phrase, keys, wrong: note });
       });
     }
   }
@@ -43,17 +43,23 @@ export function distractorsOf(mistakes: Mistake[], tiles: Tile[]): Tile[] {
  */
 export function glossDistractors(sentences: PackSentence[], { concepts }: Syllabus): void {
   const tiles = sentences.flatMap((sentence) => sentence.tiles);
-  const uses = new Map<string, string[][]>();
+  const distractors = tiles.filter(({ wrong }) => wrong);
+  const uses = new Map(distractors.map(({ text }) => [text, new Map<string, number>()]));
   for (const { text, keys, wrong } of tiles) {
-    if (!wrong) uses.set(text, [...(uses.get(text) ?? []).slice(0, 30), keys]);
+    const counts = wrong || keys.includes('PART') ? undefined : uses.get(text);
+    counts?.set(keys.join('\n'), (counts.get(keys.join('\n')) ?? 0) + 1);
   }
-  for (const tile of tiles.filter(({ wrong }) => wrong)) {
-    const words = tile.keys.filter((key) => !isLabel(key));
-    const content = words.filter((key) => concepts.get(key.replace(/:.*/, ''))?.pos !== 'other');
-    const core = [content, words, tile.keys].find((keys) => keys.length > 0)!;
-    const known = uses.get(tile.text) ?? [];
-    const sameWord = known.find((keys) => core.every((key) => keys.includes(key)));
-    tile.keys = sameWord ?? known[0] ?? core;
-    if (known.length > 0 && !sameWord) tile.sense = undefined;
+  const isContent = (key: string): boolean => !isLabel(key) && concepts.get(conceptOf(key))?.pos !== 'other';
+
+  for (const tile of distractors) {
+    const core = [tile.keys.filter(isContent), tile.keys.filter((key) => !isLabel(key)), tile.keys].find(
+      (keys) => keys.length > 0,
+    )!;
+    const commonest = [...uses.get(tile.text)!]
+      .sort((one, other) => other[1] - one[1])
+      .map(([keys]) => keys.split('\n'));
+    const sameWord = commonest.find((keys) => core.every((key) => keys.includes(key)));
+    const sameKind = commonest.find((keys) => keys.some(isContent) === core.some(isContent));
+    tile.keys = sameWord ?? sameKind ?? commonest[0] ?? core;
   }
 }

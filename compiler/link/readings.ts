@@ -7,6 +7,13 @@ import type { Source } from '../read/source';
 const NOT_LATIN = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
 const KANA = /^[\p{Script_Extensions=Hiragana}\p{Script_Extensions=Katakana}\P{L}]+$/u;
 
+/** Where wanakana gives what is typed on a keyboard (`kafye`), not what is said (`kafe`). */
+const HEPBURN = Object.fromEntries(
+  'を=o てぃ=ti でぃ=di とぅ=tu ふぁ=fa ふぃ=fi ふぇ=fe ふぉ=fo しぇ=she じぇ=je ちぇ=che うぃ=wi うぇ=we うぉ=wo'
+    .split(' ')
+    .map((pair) => pair.split('=')),
+);
+
 export class Readings {
   readonly missing = new Set<string>();
   private readonly written = new Map<string, string>();
@@ -35,7 +42,7 @@ export class Readings {
       if (!this.missing.has(spelling.text)) source.fault(`"${spelling.text}" has no reading in readings.yaml`);
       this.missing.add(spelling.text);
     } else if (this.kind === 'kana') {
-      spelling.reading = toRomaji(reading);
+      spelling.reading = toRomaji(reading, { customRomajiMapping: HEPBURN });
       if (reading !== spelling.text) spelling.kana = reading;
     } else {
       spelling.reading = reading;

@@ -23,7 +23,7 @@ function arrangementTokens(text: string): string[] {
 
 /** Whether an `also` entry is written in labels, and not as a plain sentence. */
 export function isArrangement(text: string): boolean {
-  return arrangementTokens(text).every((token) => token === JOIN || isMark(token) || /^[A-Z]\d?[b-h]?$/.test(token));
+  return arrangementTokens(text).every((token) => token === JOIN || isMark(token) || /^~?[A-Z]\d?[b-h]?$/.test(token));
 }
 
 /** How many orders it stands for, without making them. */
@@ -79,19 +79,22 @@ function parseGroups(tokens: string[], said: Said, gapOf: (marks: string[]) => s
   return choices.length > 1 ? { one: choices } : choices[0]!;
 }
 
-function checkLabelsUsed(arrangement: Arrangement, { phrases, tiles }: Said): void {
+function checkLabelsUsed(arrangement: Arrangement, dropped: string[], { phrases, tiles }: Said): void {
   const needed = new Set(tiles.filter((tile) => tile.optional === undefined).map((tile) => tile.phrase));
   for (const sequence of expand(arrangement)) {
     phrases.forEach(({ name }, phrase) => {
       const at = sequence.indexOf(phrase);
-      if (at < 0 && needed.has(phrase)) throw new ContentError(`this order leaves out ${name}`);
+      if (at < 0 && needed.has(phrase) && !dropped.includes(`~${name}`))
+        throw new ContentError(`this order leaves out ${name}`);
       if (at !== sequence.lastIndexOf(phrase)) throw new ContentError(`this order uses ${name} twice`);
     });
   }
 }
 
 export function parseArrangement(text: string, said: Said, settings: Settings): Arrangement {
-  const tokens = arrangementTokens(text);
+  const written = arrangementTokens(text);
+  const dropped = written.filter((token) => said.phrases.some(({ name }) => token === `~${name}`));
+  const tokens = written.filter((token) => !dropped.includes(token));
   if (tokens.length > MOST_TOKENS) throw new ContentError(`an entry has at most ${MOST_TOKENS} parts; split it`);
   const gapOf = gapWriter(settings);
   const isPart = (token: string): boolean => !isMark(token) || '()/'.includes(token);
@@ -104,6 +107,7 @@ export function parseArrangement(text: string, said: Said, settings: Settings): 
   const end = trailing.length > 0 ? gapOf(trailing, ANY_TILE, undefined) : closing;
 
   if (countOrders(middle) > MOST_ORDERS) throw new ContentError(`this stands for more than ${MOST_ORDERS} orders`);
-  checkLabelsUsed(middle, said);
+  if (new Set(dropped).size === said.phrases.length) throw new ContentError('this order leaves out every phrase');
+  checkLabelsUsed(middle, dropped, said);
   return [start, middle, end].flat().filter((part) => part !== '');
 }

@@ -43,7 +43,7 @@ export function parseSpelling(token: string): Spelling {
 export function parseNoteRef(token: string): NoteRef {
   const [, id, args] = /^@?([a-z][a-z0-9-]*)(?:\((.+)\))?$/.exec(token) ?? [];
   if (!id) throw new ContentError(`"${token}" is not a note; write id or id(argument,argument), with no spaces`);
-  return { id, args: args?.split(',').map(plain) };
+  return { id, args: args?.split(',').map((arg) => (/^[A-Z_]+$/.test(arg) ? arg : plain(arg))) };
 }
 
 export function parseNoteRefs(text: string): NoteRef[] {

@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { Fragment, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { seeded } from '../course/random';
 import { quote, wordNote } from '../course/wording';
 import { writtenTiles } from '../course/writing';
@@ -20,16 +20,21 @@ import { Heading } from '../ui/heading';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/notice';
 import { Body } from '../ui/screen';
-import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import type { ExerciseProps } from './exercise';
 import { LookUpProvider } from './sentence/look-up';
+import { Marks } from './sentence/marks';
 import { Prompt } from './sentence/prompt';
 import { RoleBands } from './sentence/role-bands';
 import { TileButton } from './sentence/tile-button';
 import { TileFace } from './sentence/tile-face';
 import { useMachine } from './use-machine';
 import { Verdict } from './verdict';
+
+const styles = StyleSheet.create({
+  faulty: { marginVertical: 20, rowGap: 10 },
+  withMarks: { flexDirection: 'row', gap: 4, maxWidth: '100%' },
+});
 
 export function Correct({ sentence, onAnswer, onContinue }: ExerciseProps): ReactElement {
   const t = useTranslate();
@@ -67,28 +72,24 @@ export function Correct({ sentence, onAnswer, onContinue }: ExerciseProps): Reac
             )}
           </>
         ) : (
-          <Direction language={language} testID="faulty" style={layout.wrap}>
-            {order.gaps.map((gap, at) => (
-              <Fragment key={at}>
-                {gap.trim() !== '' && (
-                  <Text size="title" bold language={language}>
-                    {gap.trim()}
-                  </Text>
-                )}
-                {spellings[at] && (
-                  <TileButton
-                    label={texts[at]!}
-                    word={sentence.target.tiles.find(({ text }) => text === spellings[at]!.text)}
-                    onPress={() => change((now) => tapTile(now, correction, at))}
-                  >
-                    <TileFace
-                      text={texts[at]!}
-                      reading={spellings[at].reading}
-                      look={located && at >= from && at < to ? 'wrong' : state.misses.includes(at) ? 'right' : 'plain'}
-                    />
-                  </TileButton>
-                )}
-              </Fragment>
+          <Direction language={language} testID="faulty" style={[layout.wrap, styles.faulty]}>
+            {spellings.map(({ text, reading }, at) => (
+              <View key={at} style={styles.withMarks}>
+                {at === 0 && <Marks gap={order.gaps[0]!} />}
+                <TileButton
+                  label={texts[at]!}
+                  word={sentence.target.tiles.find((tile) => tile.text === text)}
+                  style={layout.shrink}
+                  onPress={() => change((now) => tapTile(now, correction, at))}
+                >
+                  <TileFace
+                    text={texts[at]!}
+                    reading={reading}
+                    look={located && at >= from && at < to ? 'wrong' : state.misses.includes(at) ? 'right' : 'plain'}
+                  />
+                </TileButton>
+                <Marks gap={order.gaps[at + 1]!} />
+              </View>
             ))}
           </Direction>
         )}

@@ -51,6 +51,7 @@ export function Speak({ sentence, onContinue, onSkip }: Props): ReactElement {
         <Heading size="small" bold quiet>
           {t('speak.title')}
         </Heading>
+        <View style={layout.grow} />
         <SentenceText sentence={sentence} large />
         <Text quiet>{sentence.prompt}</Text>
         <View style={layout.buttons}>

@@ -43,23 +43,18 @@ function orderOf(sequence: Sequence, { tiles, say }: PackSentence, language: Lan
   return order;
 }
 
-function leaveOut(group: number, order: Order, { tiles }: PackSentence, language: Language): Order {
-  const kept: Order = { tiles: [], gaps: [order.gaps[0]!] };
-  let marks = '';
-  order.tiles.forEach((tile, at) => {
-    const gap = order.gaps[at]!;
-    if (gap.trim()) marks ||= gap;
-    if (tiles[tile]!.optional === group) return;
-    const previous = kept.tiles.at(-1);
-    if (previous !== undefined) {
-      const untouched = previous === order.tiles[at - 1];
-      kept.gaps.push(untouched ? gap : marks || spaceBetween(tiles[previous]!, tiles[tile]!, language));
-    }
-    kept.tiles.push(tile);
-    marks = '';
+function leaveOut(group: number, order: Order, { tiles, phrases }: PackSentence, language: Language): Order {
+  const kept = [...order.tiles.keys()].filter((at) => tiles[order.tiles[at]!]!.optional !== group);
+  const inner = kept.slice(1).map((to, at) => {
+    const gaps = order.gaps.slice(kept[at]! + 1, to + 1);
+    if (gaps.length === 1) return gaps[0]!;
+    const [left, right] = [tiles[order.tiles[kept[at]!]!]!, tiles[order.tiles[to]!]!];
+    const marks = gaps.filter((gap) => gap.trim());
+    // The two commas around an aside go with it. One between two clauses stays.
+    const wasAside = marks.length > 1 && phrases[left.phrase]!.clause === phrases[right.phrase]!.clause;
+    return (!wasAside && marks[0]) || spaceBetween(left, right, language);
   });
-  kept.gaps.push(order.gaps.at(-1)!);
-  return kept;
+  return { tiles: kept.map((at) => order.tiles[at]!), gaps: [order.gaps[0]!, ...inner, order.gaps.at(-1)!] };
 }
 
 /** Two sequences of tiles are the same answer when this is the same. */

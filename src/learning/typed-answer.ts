@@ -29,9 +29,16 @@ function looseReading(reading: string): string[] {
   return [withoutAccents(folded), withoutAccents(doubled), short, short.replaceAll('ou', 'o')];
 }
 
+/** Three kana are typed on a keyboard as they are spelled, not as they sound. */
+const AS_SPELLED = new Map([
+  ['は', 'ha'],
+  ['へ', 'he'],
+  ['を', 'wo'],
+]);
+
 function formsOf({ text, reading, kana }: Spelling, language: Language): Forms {
   const written = fold(text, language);
-  const readings = [...(kana ? [fold(kana)] : []), ...(reading ? looseReading(reading) : [])];
+  const readings = [fold(kana ?? ''), AS_SPELLED.get(text) ?? '', ...(reading ? looseReading(reading) : [])];
   // A Turkish "I" typed for "İ" folds to "ı", which is only an accent away.
   return { exact: [written], loose: [...new Set([withoutAccents(written), ...readings])].filter(Boolean) };
 }

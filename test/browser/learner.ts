@@ -4,7 +4,11 @@ import type { Level } from '../../src/course/levels';
 import type { Pack } from '../../src/course/pack';
 import { Route, type Sentence, type Unit } from '../../src/course/route';
 import { createTranslator, type MessageKey, type Translate } from '../../src/i18n/translator';
+import type { Progress, UnitRecord } from '../../src/learning/progress';
+import type { Settings } from '../../src/storage/formats';
+import { item, progressWith } from '../course/progress';
 import { expect } from './fixture';
+import { savedIn, storageEntries, store } from './saved';
 
 export function packOf(code: string): Pack {
   return JSON.parse(readFileSync(`generated/packs/${code}.pack`, 'utf8'));
@@ -12,7 +16,7 @@ export function packOf(code: string): Pack {
 
 type StepKind = 'match' | 'pattern' | 'build' | 'correct' | 'story' | 'question' | 'speak' | 'end';
 
-function labelsOf(buttons: Locator): Promise<string[]> {
+export function labelsOf(buttons: Locator): Promise<string[]> {
   return buttons.evaluateAll((all) => all.map((button) => button.getAttribute('aria-label')!));
 }
 
@@ -73,6 +77,27 @@ export class Learner {
     return this;
   }
 
+  /** Opens a link as someone who has used the app before. */
+  async resume(link: string, progress?: Progress, settings?: Partial<Settings>): Promise<this> {
+    await store(this.page, storageEntries([this.route.id], progress, settings));
+    await this.page.goto(link);
+    await expect(this.page.getByRole('heading').first()).toBeVisible();
+    return this;
+  }
+
+  /** Opens Review with these sentences due. */
+  review(ids: string[], box = 1, settings?: Partial<Settings>): Promise<this> {
+    return this.resume(
+      '/review',
+      progressWith(ids, (at) => item(box, at), { completedAt: 1 }),
+      settings,
+    );
+  }
+
+  async saved(unitId = this.route.units[0].id): Promise<UnitRecord> {
+    return (await savedIn(this.page)).routes[this.route.id].progress[unitId];
+  }
+
   openUnit(unit: Unit = this.route.units[0]): Promise<void> {
     return this.press(this.byId(`unit-${unit.id}`));
   }
@@ -97,6 +122,13 @@ export class Learner {
     const prompt = await this.byId('prompt').textContent();
     const ids = this.route.patterns.flatMap(({ sentenceIds }) => sentenceIds);
     return this.route.sentence(ids.find((id) => this.route.sentence(id).prompt === prompt)!);
+  }
+
+  longestSentence(): Sentence {
+    const lengthOf = (id: string): number =>
+      this.route.target.sentences[id].tiles.reduce((sum, { text }) => sum + text.length + 3, 0);
+    const ids = this.route.patterns.flatMap(({ sentenceIds }) => sentenceIds);
+    return this.route.sentence(ids.reduce((longest, id) => (lengthOf(id) > lengthOf(longest) ? id : longest)));
   }
 
   async place({ target }: Sentence, tiles = target.say.tiles): Promise<void> {

@@ -13,6 +13,7 @@ import { Direction } from '../../ui/direction';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TARGET, useTheme } from '../../ui/theme';
+import { Marks } from '../sentence/marks';
 import type { Guidance } from './guidance';
 import { Tile } from './tile';
 import type { TilePlaces } from './tile-places';
@@ -106,13 +107,6 @@ export function AnswerRow({
   ));
   if (guidance?.phrase !== undefined)
     parts.splice(guidance.at, 0, <Slot key="slot" role={roleOf(phrases[guidance.phrase]!.label)} />);
-  const [opening, closing] = [say.gaps[0], say.gaps.at(-1)].map((marks, side) =>
-    marks ? (
-      <Text key={side} size="title" bold language={language} style={styles.mark}>
-        {marks}
-      </Text>
-    ) : null,
-  );
   // The gap between two tiles is too narrow for some fingers and for a keyboard, so a button steps the caret back.
   const nextCaret = (caret ?? placed.length) - 1;
 
@@ -124,9 +118,9 @@ export function AnswerRow({
       testID="answer"
       style={[styles.row, { borderColor: theme.line }]}
     >
-      {opening}
+      <Marks gap={say.gaps[0]!} />
       {parts}
-      {closing}
+      <Marks gap={say.gaps.at(-1)!} />
       {placed.length > 0 && (
         <View style={styles.insert}>
           <IconButton

@@ -60,6 +60,12 @@ export function Question({ unit, number, onAnswer, onContinue }: Props): ReactEl
             {translation.text}
           </Heading>
         )}
+        {side === 'target' && !translated && (
+          <Button kind="text" icon={Languages} label={t('story.translate')} onPress={() => setTranslated(true)} />
+        )}
+        <Button kind="text" icon={BookOpen} label={t('story.reread')} onPress={() => setRereading(!rereading)} />
+        {rereading && <StoryLines unit={unit} />}
+        <View style={layout.grow} />
         <View testID="options" style={layout.stack}>
           {order.map((answer) => (
             <Touchable key={answer} onPress={() => pick((earlier) => earlier ?? answer)}>
@@ -82,11 +88,6 @@ export function Question({ unit, number, onAnswer, onContinue }: Props): ReactEl
             </Touchable>
           ))}
         </View>
-        {side === 'target' && !translated && (
-          <Button kind="text" icon={Languages} label={t('story.translate')} onPress={() => setTranslated(true)} />
-        )}
-        <Button kind="text" icon={BookOpen} label={t('story.reread')} onPress={() => setRereading(!rereading)} />
-        {rereading && <StoryLines unit={unit} />}
       </Body>
       {picked !== undefined && <Verdict kind={picked === RIGHT ? 'right' : 'wrong'} onContinue={onContinue} />}
     </>

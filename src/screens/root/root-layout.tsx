@@ -10,7 +10,7 @@ import { useServices } from '../../state/services';
 import { useVoiceFor, VoiceContext } from '../../state/voice';
 import { useFontsReady } from '../../ui/fonts';
 import { layout } from '../../ui/layout';
-import { ReducedMotionContext, useSystemReducedMotion } from '../../ui/reduced-motion';
+import { AnimatorContext, useLoadedAnimator } from '../../ui/animator';
 import { ThemeContext, themes } from '../../ui/theme';
 import { ScreenGuard } from './screen-guard';
 import { StorageWarning } from './storage-warning';
@@ -22,7 +22,7 @@ function Shell(): ReactElement | null {
   const route = useAppState((state) => state.route);
   const trouble = useAppState((state) => state.trouble ?? (state.packFailed ? 'pack' : undefined));
   const speak = useVoiceFor(route?.target.language.tag);
-  const reducedMotion = useSystemReducedMotion();
+  const animator = useLoadedAnimator();
   const fontsReady = useFontsReady();
   useEffect(() => {
     if (Platform.OS === 'web' && spoken) document.documentElement.lang = spoken.language.tag;
@@ -36,7 +36,7 @@ function Shell(): ReactElement | null {
         {spoken && fontsReady && (
           <InterfaceProvider pack={spoken}>
             <LocaleProvider direction={spoken.language.rtl ? 'rtl' : 'ltr'}>
-              <ReducedMotionContext value={reducedMotion}>
+              <AnimatorContext value={animator}>
                 <RouteContext value={route}>
                   <VoiceContext value={speak}>
                     <Stack
@@ -52,7 +52,7 @@ function Shell(): ReactElement | null {
                     {!trouble && <StorageWarning />}
                   </VoiceContext>
                 </RouteContext>
-              </ReducedMotionContext>
+              </AnimatorContext>
             </LocaleProvider>
           </InterfaceProvider>
         )}

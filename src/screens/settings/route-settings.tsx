@@ -22,7 +22,7 @@ export function RouteSettings(): ReactElement {
     <>
       <SectionTitle>{t('settings.routes')}</SectionTitle>
       <RowGroup>
-        <View role="radiogroup" aria-label={t('settings.routes')}>
+        <View testID={`routes-${route.id}`} role="radiogroup" aria-label={t('settings.routes')}>
           {routes.map(({ id }) => (
             <ChoiceRow key={id} chosen={id === route.id} onPress={() => void chooseRoute(app, id)}>
               <Text bold>{nameOf(id)}</Text>

@@ -1,0 +1,43 @@
+import { seeded } from '../../src/course/random';
+import { item, progressWith } from '../course/progress';
+import { expect, setVisibility, test } from './fixture';
+import { Learner } from './learner';
+import { savedIn } from './saved';
+
+for (const link of ['/', '/review', '/unit/daily-life']) {
+  test(`random taps, back, reload and background from ${link} raise no error`, async ({ page }) => {
+    const random = seeded(link);
+    const learner = new Learner(page);
+    const ids = learner.route.patterns.slice(0, 2).flatMap(({ sentenceIds }) => sentenceIds);
+    // The paywall links to the stores' pages, which are not the app.
+    await page.addInitScript(() => (window.open = () => null));
+    page.on('filechooser', () => {});
+    await learner.resume(
+      link,
+      progressWith(ids, (at) => item(at % 5, 0), { words: { tea: item(0, 0) } }),
+    );
+
+    for (let moves = 0; moves < 300; moves++) {
+      const roll = random();
+      if (roll < 0.01) await page.reload();
+      else if (roll < 0.03) await page.goBack();
+      else if (roll < 0.05) await setVisibility(page, 'hidden').then(() => setVisibility(page, 'visible'));
+      if (roll > 0.98 || page.url().endsWith('.json')) await page.goto(link);
+
+      const point = await page.waitForFunction((choice) => {
+        const points = [...document.querySelectorAll('button, [role=tab], [role=switch], [role=radio]')].flatMap(
+          (control) => {
+            const { x, y, width, height } = control.getBoundingClientRect();
+            const middle = [x + width / 2, y + height / 2];
+            return control.contains(document.elementFromPoint(...middle)) ? [middle] : [];
+          },
+        );
+        return points[Math.floor(Math.sqrt(choice) * points.length)];
+      }, random());
+      await page.mouse.click(...(await point.jsonValue()));
+    }
+    await page.goto('/');
+    await expect(learner.byId('power')).toBeVisible();
+    expect((await savedIn(page)).learner.routes[0].id).toBe('en-de');
+  });
+}
