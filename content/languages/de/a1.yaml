@@ -38,6 +38,7 @@ first-sentences:
       also:
         - O V S
         - Kinder essen die Äpfel.
+        - Kinder essen Äpfel.
     who-someone-is.1:
       say: S Sara=sara | V ist=be@be-for-identity(sein) | C Ärztin=doctor:die_Ärztin+FEMININE@no-article .
       also: C V S
@@ -128,6 +129,7 @@ daily-life:
       also:
         - P V S
         - ich wohne am Fluss.
+        - am Fluss wohne ich.
     saying-where.3:
       say: S die=DEFINITE Schlüssel=key+PLURAL | V liegen=lie>be | P auf=on@place-marker(auf) dem=DEFINITE+DATIVE@location-case(DATIVE) Tisch=table .
       also: P V S
@@ -434,7 +436,9 @@ food:
       not: mögen dieses > mag dieses @verb-agrees / mögen diese / mögen diesen @noun-gender(Restaurant,NEUTER)
     liking-things.5:
       say: S die=DEFINITE Kinder=child+PLURAL | V lieben=love@like-with(lieben) | O Eis=ice-cream .
-      also: O V S
+      also:
+        - O V S
+        - Kinder lieben Eis.
     wanting-and-ordering.1:
       say: S ich=i | V möchte=want:möchten@want-with(möchte) | O ein=INDEFINITE Sandwich=sandwich .
       also: O V S
@@ -448,12 +452,18 @@ food:
       also: Reis will sie keinen.
       not: will keinen > wollt keinen @stem-changes(wollen) / willst keinen @verb-agrees / will kein @object-case(ACCUSATIVE)
     wanting-and-ordering.4:
-      say: S ich=i | V hätte=have+SUBJUNCTIVE>want@request-with(hätte_gern) | X gern=gladly | O einen=INDEFINITE+ACCUSATIVE Salat=salad , | Xb [ bitte=please ] .
-      also: S V (X Xb) O / Xb , S V X O / O V S X , Xb
+      say: S ich=i | V hätte=have+SUBJUNCTIVE>want@request-with(hätte_gern) | X gern=gladly | O einen=INDEFINITE+ACCUSATIVE Salat=salad , | Xb bitte=please .
+      also:
+        - S V (X Xb) O / Xb , S V X O / O V S X , Xb
+        - X V S O , Xb / O V S Xb X
+        - O , Xb ~S ~V ~X
+        - (S V X O / O V S X / X V S O) ~Xb
       not: hätte gern einen > gern hätte einen @verb-second / hatte gern einen @request-with(hätte_gern) / hätte gern ein @object-case(ACCUSATIVE)
     wanting-and-ordering.5:
       say: S wir=we | V möchten=want:möchten@want-with(möchten) | X bitte=please | O Saft=juice .
-      also: (S V O / O V S) , X / X , S V O
+      also:
+        - (S V O / O V S) , X / X , S V O
+        - Saft, bitte.
     story.1:
       say: S Sara=sara | V hat=have>be | O Hunger=hunger>hungry | L2 und=and | V2 möchte=want:möchten | O2 Suppe=soup .
       clauses: 2=main
@@ -657,10 +667,16 @@ in-town:
       also: S V T P / P V S T
     going-and-coming.5:
       say: S ich=i | V gehe=go>walk | M zu_Fuß=on+foot>walk | P vom=from+DEFINITE@source-marker(von) Bahnhof=station | Pb zum=to+DEFINITE@destination-marker(zu) Büro=office .
-      also: S V P (M Pb) / P V S (M Pb) / P Pb V S M / M V S P Pb / Pb V S (P M)
+      also:
+        - S V P (M Pb) / P V S (M Pb) / P Pb V S M / M V S P Pb / Pb V S (P M)
+        - S V P Pb ~M
     giving-instructions.1:
       say: V öffnen=open+IMPERATIVE | S@subject-after-verb Sie=you:Sie+POLITE@polite-you(Sie) | X bitte=please | O die=DEFINITE Tür=door .
-      also: X V S O / V S O , X
+      also:
+        - X V S O / V S O , X
+        - bitte die Tür öffnen.
+        - die Tür bitte öffnen.
+        - die Tür öffnen, bitte.
       not: öffnen Sie > öffnen @word-needed(Sie) / öffne Sie / öffnet Sie @form-matches-listener
     giving-instructions.2:
       say: V biegen=turn+IMPERATIVE | S@subject-after-verb Sie=you:Sie+POLITE | P an=at der=DEFINITE+DATIVE Ecke=corner | Pb rechts=right-direction | Vb ab=turn+PART@split-verb(abbiegen) .
@@ -670,13 +686,17 @@ in-town:
       not: schau > schaust / schauen @command-form / schaut @form-matches-listener
     giving-instructions.4:
       say: V vergiss=forget+IMPERATIVE@command-form | O dein=your Ticket=ticket | X nicht=not@negative-command-with(nicht) !
-      also: V X O
+      also:
+        - V X O
+        - dein Ticket nicht vergessen!
       not: vergiss > vergesse @stem-changes(vergessen) / vergisst / vergessen @command-form
     giving-instructions.5:
       say: V warten=wait+IMPERATIVE | S@subject-after-verb Sie=you-plural:Sie+POLITE@polite-you(Sie) | X bitte=please | P hier=here .
       also:
         - X V S P / V S P , X
         - bitte hier warten.
+        - hier bitte warten.
+        - hier warten, bitte.
     story.1:
       say: S Mia=mia | V geht=go | M mit=with Toms=tom+GENITIVE Hund=dog | P in=into>to den=DEFINITE+ACCUSATIVE Park=park .
     story.2:
@@ -735,7 +755,9 @@ free-time:
       also: Vb V S X
     being-able.5:
       say: S wir=we | V können=can@ability-with(können) | T morgen=tomorrow | Vb kommen=come .
-      also: T V S Vb
+      also:
+        - T V S Vb
+        - Vb V S T
       not: können morgen kommen > können kommen morgen @second-verb-last / morgen können kommen @verb-second / kann morgen kommen @verb-agrees
     how-often.1:
       say: S Leo=leo | V reist=travel | T oft=often@frequency-after-verb .
@@ -747,11 +769,15 @@ free-time:
       not: jeden > jeder / jedem @time-case(ACCUSATIVE) / jede @noun-gender(Tag,MASCULINE)
     how-often.3:
       say: S wir=we | V schauen=watch:schauen | T manchmal=sometimes@frequency-after-verb | O alte=old Filme=movie+PLURAL .
-      also: T V S O / O V S T
+      also:
+        - T V S O / O V S T
+        - S V O T
       not: wir schauen manchmal > wir manchmal schauen @frequency-after-verb / manchmal wir schauen @verb-second / wir schaut manchmal @verb-agrees
     how-often.4:
       say: S sie=she | V hört=listen:hören | P im=in+DEFINITE Auto=car | T immer=always@frequency-after-verb | O Musik=music .
-      also: S V (T (P O) / O T P) / P V S T O / O V S T P / T V S (P O)
+      also:
+        - S V (T (P O) / O T P) / P V S T O / O V S T P / T V S (P O)
+        - O V S P T
     how-often.5:
       say: S sie=they | V spielen=play | T einmal=once pro=every:pro Woche=week | O Tennis=tennis .
       also: T V S O / O V S T / S V O T

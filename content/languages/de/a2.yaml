@@ -107,11 +107,15 @@ plans:
       also: (S V T / T V S) (P Vb) / P V S T Vb
     future-event.3:
       say: S wir=we | V werden=FUTURE@future-with(werden) | X wahrscheinlich=probably | T um=at:um Mitternacht=midnight | Vb ankommen=arrive .
-      also: (X V S T / T V S X) Vb
+      also:
+        - (X V S T / T V S X) Vb
+        - S V T X Vb
       not: ankommen > anzukommen @plain-verb-with(werden) / angekommen @form-needed(INFINITIVE) / ankommt @one-verb-changes
     future-event.4:
       say: V wirst=FUTURE@future-with(werden) | S du=you | O deine=your Chefin=boss:die_Chefin | P zur=to+DEFINITE Party=party | Vb einladen=invite ?
-      also: S V O P Vb
+      also:
+        - S V O P Vb
+        - V S P O Vb
       not: wirst > werdest @stem-changes(werden) / wird / werde @verb-agrees
     future-event.5:
       say: S diese=this Pflanzen=plant+PLURAL | V werden=FUTURE@future-with(werden) | M ohne=without Wasser=water | X nicht=not | Vb überleben=survive .
@@ -124,7 +128,9 @@ plans:
     planning-to.2:
       say: S Nina=nina | V plant=plan-verb@plan-with(planen) , | T2 nächstes=next Jahr=year | P2 im_Ausland=abroad | V2 zu=INFINITIVE@verb-linker(zu) studieren=study .
       clauses: 2=O
-      also: T2 V S P2 V2
+      also:
+        - T2 V S P2 V2
+        - S V , P2 T2 V2
       not: zu studieren > studieren @word-needed(zu) / studieren zu @word-before-word(zu,studieren) / zu studiert @verb-form-after(zu,INFINITIVE)
     planning-to.3:
       say: V willst=want@want-with(wollen) | S du=you | O die=DEFINITE neue=new Ausstellung=exhibition | Vb sehen=see ?
@@ -133,7 +139,9 @@ plans:
     planning-to.4:
       say: S wir=we | V planen=plan-verb@plan-with(planen) , | O2 eine=INDEFINITE Woche=week | P2 an=at der=DEFINITE+DATIVE Küste=coast | V2 zu=INFINITIVE@verb-linker(zu) verbringen=spend-time .
       clauses: 2=O
-      also: S V , P2 O2 V2
+      also:
+        - S V , P2 O2 V2
+        - O2 V S P2 V2 / P2 V S O2 V2
     planning-to.5:
       say: S sie=they | V wollen=want@want-with(wollen) | O ihre=their Möbel=furniture | X nicht=not | Vb verkaufen=sell .
       also: O V S X Vb / S V X O Vb / Vb V S O X
@@ -179,6 +187,7 @@ right-now:
         - Tom brät in der Küche Zwiebeln.
         - Tom brät Zwiebeln in der Küche.
         - in der Küche brät Tom Zwiebeln.
+        - Zwiebeln brät Tom in der Küche.
       not: brät gerade > gerade brät @verb-second / ist gerade braten @simple-form-for-progress / braten gerade @verb-agrees
     in-progress.2:
       say: S ich=i | V warte=wait@simple-form-for-progress | T jetzt=now | P am=at+DEFINITE Eingang=entrance .
@@ -190,7 +199,9 @@ right-now:
       not: benutzen Sie > sind Sie benutzen / sind Sie benutzend @simple-form-for-progress / benutzt Sie @verb-agrees
     in-progress.4:
       say: S die=DEFINITE Kinder=child+PLURAL | V schwimmen=swim@simple-form-for-progress | P im=in+DEFINITE See=lake .
-      also: P V S
+      also:
+        - P V S
+        - Kinder schwimmen im See.
     in-progress.5:
       say: S wir=we | V packen=pack | T gerade=just>now@progressive-with(gerade) | O unsere=our Koffer=suitcase+PLURAL .
       also: T V S O / S V O T / O V S T
@@ -209,7 +220,9 @@ right-now:
       not: richtig ausgesprochen > ausgesprochen richtig @second-verb-last / richtigen ausgesprochen / richtige ausgesprochen @word-never-changes(richtig)
     in-what-way.4:
       say: S die=DEFINITE Nachbarn=neighbor+PLURAL | V streiten=argue | M laut=loudly@word-never-changes(laut) | P auf=on dem=DEFINITE+DATIVE Balkon=balcony .
-      also: S V P M / P V (S M) / M V S P
+      also:
+        - S V P M / P V (S M) / M V S P
+        - S P V M
       not: streiten laut > laut streiten @verb-second / streiten laute / streiten lauten @word-never-changes(laut)
     in-what-way.5:
       say: S wir=we | V haben=have>PERFECT | O den=DEFINITE+ACCUSATIVE Weg=path zum=to+DEFINITE Dorf=village | M leicht=easily@word-never-changes(leicht) | Vb gefunden=find+PARTICIPLE .
@@ -255,14 +268,18 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: S Mia=mia | V hat=have>PERFECT | R ihrem=her+DATIVE@receiver-case(DATIVE) älteren_Bruder=older-brother | O einen=INDEFINITE+ACCUSATIVE Schal=scarf | Vb geschenkt=give:schenken+PARTICIPLE .
-      also: (R V S O / O V S R) Vb
+      also:
+        - (R V S O / O V S R) Vb
+        - S V O R Vb
       not: ihrem > ihren / ihr @receiver-case(DATIVE) / zu ihrem @word-not-needed(zu)
     giving-to.2:
       say: S ich=i | V schicke=send | R Frau_Novak=ms-novak@receiver-before-object | T morgen=tomorrow | O den=DEFINITE+ACCUSATIVE Bericht=report .
       also: S V (R T O) / T V S (R O) / O V S (R T) / R V S (T O)
     giving-to.3:
       say: S Tom=tom | V hat=have>PERFECT | R seiner=his+DATIVE@receiver-case(DATIVE) jüngeren_Schwester=younger-sister | O [ etwas=some:etwas ] Geld=money | Vb geliehen=lend+PARTICIPLE .
-      also: (R V S O / O V S R) Vb
+      also:
+        - (R V S O / O V S R) Vb
+        - S V O R Vb
       not: seiner > seine @receiver-case(DATIVE) / seinem @noun-gender(Schwester,FEMININE) / zu seiner @word-not-needed(zu)
     giving-to.4:
       say: S wir=we | V haben=have>PERFECT | R unseren=our+DATIVE Gästen=guest+PLURAL+DATIVE@receiver-case(DATIVE) | O Tee=tea und=and Nachtisch=dessert:der_Nachtisch | Vb angeboten=offer+PARTICIPLE .
@@ -270,6 +287,7 @@ gifts-and-messages:
         - (R V S O / O V S R) Vb
         - wir haben unseren Gästen Nachtisch und Tee angeboten.
         - unseren Gästen haben wir Nachtisch und Tee angeboten.
+        - S V O R Vb
     giving-to.5:
       say: V hast=have>PERFECT | S du=you | R der=DEFINITE+DATIVE@receiver-case(DATIVE) Geschäftsführerin=manager:die_Geschäftsführerin | O die=DEFINITE Quittung=receipt | Vb gezeigt=show+PARTICIPLE ?
       also: (V S) (R O) Vb
@@ -284,6 +302,7 @@ gifts-and-messages:
     him-her-them.3:
       say: S Nina=nina | V hat=have>PERFECT | O einen=INDEFINITE+ACCUSATIVE Umschlag=envelope | Vb gefunden=find+PARTICIPLE | L2 und=and | O2 ihn=he+ACCUSATIVE>it@noun-gender(Umschlag,MASCULINE) | V2@verb-after-object geöffnet=open+PARTICIPLE .
       clauses: 2=main
+      also: Nina hat einen Umschlag gefunden und geöffnet.
       not: ihn geöffnet > es geöffnet @noun-gender(Umschlag,MASCULINE) / er geöffnet @object-case(ACCUSATIVE) / geöffnet ihn @second-verb-last
     him-her-them.4:
       say: S wir=we | V haben=have>PERFECT | O sie=they+ACCUSATIVE@object-case(ACCUSATIVE) | T gestern=yesterday | P in=in der=DEFINITE+DATIVE Galerie=gallery | Vb gesehen=see+PARTICIPLE .
@@ -343,16 +362,22 @@ choosing:
       not: bequemer als > mehr bequem als @comparative-with(-er) / mehr bequemer als @word-not-needed(mehr) / bequemer von @than-with(als)
     comparing-two.3:
       say: T heute=today | V ist=be | S der=DEFINITE Verkehr=traffic | C schlimmer=bad:schlimm+COMPARATIVE@comparative-with(-er) | M als=than gestern=yesterday .
-      also: S V T C M
+      also:
+        - S V T C M
+        - S T V C M / C M V S T
     comparing-two.4:
       say: S du=you | V fährst=drive | M vorsichtiger=carefully+COMPARATIVE@comparative-with(-er) | Mb als=than dein=your Mann=husband:der_Mann .
+      also: M Mb V S
       not: vorsichtiger als > mehr vorsichtig als / vorsichtig als @comparative-with(-er) / vorsichtiger dass @than-with(als)
     comparing-two.5:
       say: V sind=be | S diese=this Handschuhe=glove+PLURAL | C wärmer=warm+COMPARATIVE@comparative-with(-er) | M als=than die_da=that+PLURAL ?
       also: S V C M
     most-and-equal.1:
-      say: S das=this:das | V ist=be | C die=DEFINITE älteste=old+SUPERLATIVE@superlative-with(-ste) Brücke=bridge | P im=in+DEFINITE Land=country .
-      also: C P V S / P V S C
+      say: S das=this:das | V ist=be | C die=DEFINITE älteste=old+SUPERLATIVE@superlative-with(-ste) Brücke=bridge im=in+DEFINITE Land=country .
+      also:
+        - C V S
+        - im Land ist das die älteste Brücke.
+        - das ist im Land die älteste Brücke.
       not: älteste > meist alte @superlative-with(-ste) / alteste @stem-changes(alt) / ältesten @adjective-ending-after(die)
     most-and-equal.2:
       say: S Nina=nina | V ist=be | C so=so-degree>as@equality-with(so_…_wie) groß=tall | M@standard-after-adjective wie=as ihr=her älterer_Bruder=older-brother .
@@ -366,10 +391,13 @@ choosing:
       say: S meine=my Wohnung=apartment | V ist=be | X nicht=not | C so=so-degree>as@equality-with(so_…_wie) modern=modern | M@standard-after-adjective wie=as deine=your .
       also: C M V S X
     most-and-equal.5:
-      say: S dieses=this Café=cafe | V hat=have | O die=DEFINITE besten=good+SUPERLATIVE@superlative-with(besten) Desserts=dessert+PLURAL | P [ in=in ] der=DEFINITE Stadt=town .
+      say: S dieses=this Café=cafe | V hat=have | O die=DEFINITE besten=good+SUPERLATIVE@superlative-with(besten) Desserts=dessert+PLURAL in=in der=DEFINITE+DATIVE Stadt=town .
       also:
-        - O P V S
+        - O V S
         - in der Stadt hat dieses Café die besten Desserts.
+        - dieses Café hat die besten Desserts der Stadt.
+        - die besten Desserts der Stadt hat dieses Café.
+        - dieses Café hat in der Stadt die besten Desserts.
     story.1:
       say: S Leo=leo | V brauchte=need+PAST | O einen=INDEFINITE neuen=new Koffer=suitcase | L2 und=and | V2 ist=be>PERFECT | M2 mit=with Mia=mia | V2b einkaufen_gegangen=go-shopping+PARTICIPLE .
       clauses: 2=main
@@ -487,23 +515,30 @@ explaining-yourself:
   sentences:
     because.1:
       say: S ich=i | V bleibe=stay | P zu_Hause=at+home , | L2 weil=because@reason-with(weil) | S2 ich=i | C2 krank=sick | V2 bin=be .
-      also: L2 S2 C2 V2 , V S P / P V S , L2 S2 C2 V2
+      also:
+        - L2 S2 C2 V2 , V S P / P V S , L2 S2 C2 V2
+        - S V , L2 S2 C2 V2 , P
       not: krank bin > bin krank @verb-last-after(weil) / krank ist / krank sein @verb-agrees
     because.2:
       say: S Nina=nina | V ist=be | C glücklich=happy , | L2 weil=because@reason-with(weil) | S2 sie=she | O2 ihre=her Prüfung=exam | V2 bestanden=pass-exam+PARTICIPLE hat=have>PERFECT .
       also:
         - L2 S2 O2 V2 , V S C / C V S , L2 S2 O2 V2
         - weil Nina ihre Prüfung bestanden hat, ist sie glücklich.
+        - S V , L2 S2 O2 V2 , C
       not: ihre Prüfung bestanden hat > hat ihre Prüfung bestanden @verb-last-after(weil) / ihre Prüfung hat bestanden @main-verb-before-helper / ihre Prüfung bestanden ist @auxiliary-choice(bestehen,haben)
     because.3:
       say: S wir=we | V kamen=come+PAST>be | T zu_spät=late , | L2 weil=because@reason-with(weil) | S2@subject-first es=it>exist+PLACEHOLDER | O2 einen=INDEFINITE+ACCUSATIVE Unfall=accident | V2 gab=exist+PAST .
-      also: L2 S2 O2 V2 , V S T / T V S , L2 S2 O2 V2
+      also:
+        - L2 S2 O2 V2 , V S T / T V S , L2 S2 O2 V2
+        - S V , L2 S2 O2 V2 , T
     because.4:
       say: V bist=be | S du=you | C verärgert=upset , | L2 weil=because@reason-with(weil) | S2 ich=i | X2 nicht=not | V2 geantwortet=reply+PARTICIPLE habe=have>PERFECT ?
       also: S V C , L2 S2 X2 V2
     because.5:
       say: S die=DEFINITE Gäste=guest+PLURAL>customer | V haben=have>PERFECT | O sich=REFLEXIVE+complain@reflexive-verb(sich) | Vb beschwert=complain+PARTICIPLE , | L2 weil=because@reason-with(weil) | S2 die=DEFINITE Suppe=soup | C2 kalt=cold | V2 war=be+PAST .
-      also: L2 S2 C2 V2 , V (S O) Vb
+      also:
+        - L2 S2 C2 V2 , V (S O) Vb
+        - S V O , L2 S2 C2 V2 , Vb
       not: die Suppe kalt war > die Suppe war kalt / war die Suppe kalt @verb-last-after(weil) / die Suppe kalt waren @verb-agrees
     but-so.1:
       say: S die=DEFINITE Wohnung=apartment | V ist=be | C schön=nice , | L2 aber=but@contrast-with(aber) | S2 die=DEFINITE Straße=street | V2 ist=be | C2 laut=noisy .
@@ -592,7 +627,9 @@ travel:
       not: bin ich > ich bin @subject-after-verb-second / habe ich @auxiliary-choice(reisen,sein) / ist ich @verb-agrees
     when-how-where.4:
       say: V fahren=go:fahren | S Sie=you:Sie+POLITE | T heute_Abend=tonight | M mit=with>by@means-marker(mit) dem=DEFINITE+DATIVE Taxi=taxi | P zum=to+DEFINITE Flughafen=airport ?
-      also: (V S) T (M P)
+      also:
+        - (V S) T (M P)
+        - (V S) M T P / T V S M P
     when-how-where.5:
       say: S sie=they | V sind=be>PERFECT | T am=at+DEFINITE Mittag=noon | M mit=with>by@means-marker(mit) dem=DEFINITE+DATIVE Boot=boat | P ins=into+DEFINITE Dorf=village | Vb zurückgekommen=return+PARTICIPLE .
       also: ((S V T / T V S) (M P) / P V S T M / M V S T P / S V M T P) Vb
@@ -606,7 +643,9 @@ travel:
       not: langsamer sprechen > sprechen langsamer @second-verb-last / langsamer zu sprechen @plain-verb-with(können) / langsamer spricht @one-verb-changes
     polite-requests.3:
       say: V könnte=can+SUBJUNCTIVE@request-with(könnte) | S ich=i | X [ bitte=please ] | O eine=INDEFINITE zusätzliche=extra Decke=blanket | Vb bekommen=get ?
-      also: V S O Vb , X / X , V S O Vb
+      also:
+        - V S O Vb , X / X , V S O Vb
+        - V S O X Vb
     polite-requests.4:
       say: V dürfen=may-allowed@permission-with(dürfen) | S wir=we | O unsere=our Koffer=suitcase+PLURAL | P hier=here | Vb stehen_lassen=leave-behind:stehen_lassen ?
       also: V S P O Vb
@@ -676,7 +715,9 @@ experiences:
       not: schon bezahlt > bezahlt schon @second-verb-last / schon bezahlen / schon gebezahlt @form-needed(PARTICIPLE)
     already-still-yet.2:
       say: S die=DEFINITE Kinder=child+PLURAL | V schlafen=sleep>be+asleep | P oben=upstairs | T noch=still@still-with(noch) .
-      also: S V T P / P V (S T) / T V S P
+      also:
+        - S V T P / P V (S T) / T V S P
+        - S P V T
     already-still-yet.3:
       say: S wir=we | V haben=have>PERFECT | O Ihren=your:Ihr+POLITE Brief=letter | T noch=yet@not-yet-with(noch_nicht) | X nicht=not | Vb erhalten=receive+PARTICIPLE .
       also: (O V S T X / T V S O X / S V T X O) Vb
@@ -762,7 +803,10 @@ opinions:
     thinking-that.5:
       say: S ich=i | V wusste=know+PAST | X nicht=not , | L2 dass=that-clause@that-clause-with(dass) | S2 sie=they | C2 verheiratet=married | V2 sind=be .
       clauses: 2=O
-      also: L2 S2 C2 V2 , V S X
+      also:
+        - L2 S2 C2 V2 , V S X
+        - dass sie verheiratet sind, das wusste ich nicht.
+        - sie sind verheiratet, das wusste ich nicht.
       not: dass sie verheiratet sind > dass sie sind verheiratet / dass sind sie verheiratet @verb-last-after(dass) / das sie verheiratet sind @word-for-this-sense(dass,das)
     when-it-happens.1:
       say: S ich=i | V entspanne=relax | O [ mich=REFLEXIVE+relax@reflexive-verb(mich) ] , | L2 wenn=when-link@when-with(wenn) | S2 ich=i | O2 Musik=music | V2 höre=listen:hören .
@@ -773,7 +817,9 @@ opinions:
       also: L2 S2 V2 , V S C / S V , L2 S2 V2 , C / C V S , L2 S2 V2
     when-it-happens.3:
       say: V ruf=call+IMPERATIVE | O mich=i+ACCUSATIVE | Vb an=call+PART , | L2 wenn=when-link@when-with(wenn) | S2 du=you | P2 im=in+DEFINITE Hotel=hotel | V2 ankommst=arrive>reach .
-      also: L2 S2 P2 V2 , V O Vb
+      also:
+        - L2 S2 P2 V2 , V O Vb
+        - V O , L2 S2 P2 V2 , Vb
     when-it-happens.4:
       say: L2 als=when-link:als@word-for-this-sense(als,wenn) | S2 wir=we | C2 Kinder=child+PLURAL | V2 waren=be+PAST , | V haben=have>PERFECT | S wir=we | P auf=on>in dem=DEFINITE+DATIVE Land=countryside | Vb gelebt=live+PARTICIPLE .
       also:

@@ -43,6 +43,7 @@ people-and-things:
     one-who-does.5:
       say: S meine=my Nachbarn=neighbor+PLURAL | V haben=have | O einen=INDEFINITE+ACCUSATIVE Welpen=puppy , | S2 der=RELATIVE+NOMINATIVE@relative-word-form | T2 die=DEFINITE ganze=whole>all Nacht=night | V2 bellt=bark .
       clauses: 2=in-O
+      also: O , S2 T2 V2 , V S
       not: der > den / dem / das @relative-word-form
     thing-acted-on.1:
       say: S der=DEFINITE Kuchen=pie , | O2 den=RELATIVE+ACCUSATIVE@relative-word-form | S2 Tom=tom | V2 gebacken=bake+PARTICIPLE hat=have>PERFECT , | V ist=be | C lecker=delicious .
@@ -52,7 +53,9 @@ people-and-things:
     thing-acted-on.2:
       say: S ich=i | V kann=can | O das=DEFINITE Dokument=document , | O2 das=RELATIVE@relative-with(das) | S2 Sie=you:Sie+POLITE | V2 geschickt=send+PARTICIPLE haben=have>PERFECT , | X nicht=not | Vb öffnen=open .
       clauses: 2=in-O
-      also: S V O X Vb , O2 S2 V2 / O , O2 S2 V2 , V S X Vb / S V X O Vb , O2 S2 V2
+      also:
+        - S V O X Vb , O2 S2 V2 / O , O2 S2 V2 , V S X Vb / S V X O Vb , O2 S2 V2
+        - O V S X Vb , O2 S2 V2
       not: das Sie geschickt haben > Sie geschickt haben @word-needed(das) / das Sie haben geschickt @verb-last-in-subclause / dass Sie geschickt haben @word-for-this-sense(das,dass)
     thing-acted-on.3:
       say: S Sara=sara | V trägt=wear | O die=DEFINITE Halskette=necklace , | O2 die=RELATIVE@relative-with(die) | S2 Omar=omar | R2 ihr=she+DATIVE | V2 geschenkt=give:schenken+PARTICIPLE hat=have>PERFECT .
@@ -61,7 +64,9 @@ people-and-things:
     thing-acted-on.4:
       say: S der=DEFINITE Buchhalter=accountant , | O2 den=RELATIVE+ACCUSATIVE@relative-word-form | S2 wir=we | V2 eingestellt=hire+PARTICIPLE haben=have>PERFECT , | V ist=be | C sehr=very zuverlässig=reliable .
       clauses: 2=in-S
-      also: C V S , O2 S2 V2
+      also:
+        - C V S , O2 S2 V2
+        - S V C , O2 S2 V2
       not: den > der / dem @relative-word-form / wen @word-for-this-sense(den,wen)
     thing-acted-on.5:
       say: P wo=where | V sind=be | S die=DEFINITE Souvenirs=souvenir+PLURAL , | O2 die=RELATIVE+PLURAL@relative-with(die) | S2 du=you | V2 gekauft=buy+PARTICIPLE hast=have>PERFECT ?
@@ -102,7 +107,10 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 wenn=if@condition-with(wenn) | S2 es=it+PLACEHOLDER | T2 morgen=tomorrow | V2 regnet=rain-verb , | V sagen=cancel | S wir=we | O das=DEFINITE Picknick=picnic | Vb ab=cancel+PART .
-      also: (S V O / O V S) Vb , L2 S2 T2 V2
+      also:
+        - (S V O / O V S) Vb , L2 S2 T2 V2
+        - S V O , L2 S2 T2 V2 , Vb / S V , L2 S2 T2 V2 , O Vb
+        - regnet es morgen, sagen wir das Picknick ab.
       not: sagen wir > wir sagen @verb-first-after-clause / sagt wir @verb-agrees / absagen wir @split-verb(absagen)
     real-condition.2:
       say: L2 wenn=if@condition-with(wenn) | S2 Sie=you:Sie+POLITE | O2 sich=REFLEXIVE+register | T2 heute=today | V2 anmelden=register , | V bekommen=get | S Sie=you:Sie+POLITE | O [ einen=INDEFINITE ] Rabatt=discount .
@@ -113,10 +121,11 @@ arrangements:
       also:
         - L2 S2 C2 V2 , V S O T Vb
         - werden die Schmerzen schlimmer, rufen Sie mich sofort an.
+        - V S O , L2 S2 C2 V2 , T Vb
     real-condition.4:
       say: L2 wenn=if@condition-with(wenn) | S2 Leo=leo | O2 sein=his Visum=visa | V2 bekommt=get , | V fliegt=fly | S er=he | P nach=to:nach Indien=india .
       also:
-        - S V P , L2 S2 O2 V2
+        - Leo fliegt, wenn er sein Visum bekommt, nach Indien.
         - Leo fliegt nach Indien, wenn er sein Visum bekommt.
         - wenn er sein Visum bekommt, fliegt Leo nach Indien.
         - nach Indien fliegt Leo, wenn er sein Visum bekommt.
@@ -124,7 +133,9 @@ arrangements:
       not: wenn > ob @word-for-this-sense(wenn,ob) / wann @word-for-this-sense(wenn,wann) / dass @condition-with(wenn)
     real-condition.5:
       say: V kann=can | S ich=i | O mein=my Geld=money>refund | Vb zurückbekommen=back+get , | L2 wenn=if@condition-with(wenn) | S2 die=DEFINITE Sandalen=sandal+PLURAL | X2 nicht=not | V2 passen=fit ?
-      also: L2 S2 X2 V2 , V S O Vb / V S , L2 S2 X2 V2 , O Vb
+      also:
+        - L2 S2 X2 V2 , V S O Vb / V S , L2 S2 X2 V2 , O Vb
+        - S V O Vb , L2 S2 X2 V2
     exception-or-requirement.1:
       say: S ich=i | V rufe=call | O dich=you+ACCUSATIVE | X nicht=not | Vb an=call+PART , | L2 es_sei_denn=unless@unless-with(es_sei_denn) , | S2 es=it | V2 ist=be | C2 dringend=urgent .
       clauses: 2=main
@@ -132,7 +143,9 @@ arrangements:
       not: es ist dringend > es dringend ist @verb-second / ist es dringend @linker-between-clauses / es sein dringend @verb-agrees
     exception-or-requirement.2:
       say: S du=you | V kannst=can>may-allowed | O meinen=my+ACCUSATIVE Lieferwagen=van | Vb ausleihen=borrow , | L2 solange=as-long-as@as-long-as-with(solange) | S2 du=you | M2 vorsichtig=carefully | V2 fährst=drive .
-      also: L2 S2 M2 V2 , V S O Vb / O V S Vb , L2 S2 M2 V2 / S V , L2 S2 M2 V2 , O Vb
+      also:
+        - L2 S2 M2 V2 , V S O Vb / O V S Vb , L2 S2 M2 V2 / S V , L2 S2 M2 V2 , O Vb
+        - S V O , L2 S2 M2 V2 , Vb
       not: vorsichtig fährst > fährst vorsichtig @verb-last-after(solange) / vorsichtig fahren @verb-agrees / vorsichtig fahrst @stem-changes(fahren)
     exception-or-requirement.3:
       say: S wir=we | V bekommen=get | O keinen=none Tisch=table , | L2 es_sei_denn=unless@unless-with(es_sei_denn) , | S2 wir=we | V2 haben=have | O2 eine=INDEFINITE Reservierung=reservation .
@@ -196,6 +209,8 @@ what-happened:
         - als ich gerade ein Hemd bügelte, klingelte das Telefon.
         - gerade als ich ein Hemd bügelte, klingelte das Telefon.
         - das Telefon klingelte, als ich gerade ein Hemd bügelte.
+        - das Telefon klingelte, als ich ein Hemd bügelte.
+        - das Telefon klingelte, gerade als ich ein Hemd bügelte.
       not: als das Telefon klingelte > wann das Telefon klingelte @word-for-this-sense(als,wann) / als klingelte das Telefon @verb-last-after(als) / als das Telefon klingelt @tense-matches-time
     background-and-event.2:
       say: S Nina=nina | V verletzte=hurt-injure+PAST | R sich=REFLEXIVE>her | O das=DEFINITE Handgelenk=wrist , | L2 während=while@background-and-event(während,verletzte) | S2 sie=she | O2 Tennis=tennis | V2 spielte=play+PAST .
@@ -209,9 +224,12 @@ what-happened:
         - L2 S2 V2 , V S (T O) / (T V S O / S V O T) , L2 S2 V2
         - wir überquerten die Brücke, als der Motor ausging.
         - als der Motor ausging, überquerten wir die Brücke.
+        - O V S T , L2 S2 V2
     background-and-event.4:
       say: L2 während=while@background-and-event(während,betrat) | S2 alle=everyone | V2 schliefen=sleep+PAST , | V betrat=enter+PAST | S ein=INDEFINITE Einbrecher=burglar | O das=DEFINITE Haus=house .
-      also: S V O , L2 S2 V2 / S V , L2 S2 V2 , O
+      also:
+        - S V O , L2 S2 V2 / S V , L2 S2 V2 , O
+        - O V S , L2 S2 V2
       not: betrat ein Einbrecher > ein Einbrecher betrat @verb-first-after-clause / betretete ein Einbrecher @stem-changes(betreten) / betrat einen Einbrecher @subject-case(NOMINATIVE)
     background-and-event.5:
       say: O was=what | V machten=do+PAST | S Sie=you:Sie+POLITE | T [ gerade=just>PROGRESSIVE@progressive-with(gerade) ] , | L2 als=when-link:als | S2 Sie=you:Sie+POLITE | O2 die=DEFINITE Explosion=explosion | V2 hörten=hear+PAST ?
@@ -282,7 +300,9 @@ goals:
       not: abzubauen > abbauen / abbaue @fixed-pair(um,zu) / zu abbauen @word-before-word(ab,zu)
     own-purpose.3:
       say: S Nina=nina | V lernt=learn>study | M fleißig=hard-adv , | L2 um=so-that:um_…_zu@purpose-with(um_…_zu) | O2 ein=INDEFINITE Stipendium=scholarship | V2 zu=INFINITIVE bekommen=get .
-      also: L2 O2 V2 , V S M / M V S , L2 O2 V2
+      also:
+        - L2 O2 V2 , V S M / M V S , L2 O2 V2
+        - S V , L2 O2 V2 , M
     own-purpose.4:
       say: S wir=we | V sind=be>PERFECT | P auf=on den=DEFINITE+ACCUSATIVE Hügel=hill | Vb gestiegen=climb:steigen+PARTICIPLE , | L2 um=so-that:um_…_zu@purpose-with(um_…_zu) | O2 den=DEFINITE+ACCUSATIVE Sonnenaufgang=sunrise | V2 zu=INFINITIVE sehen=see>watch .
       also: L2 O2 V2 , V S P Vb / P V S Vb , L2 O2 V2 / S V , L2 O2 V2 , P Vb
@@ -357,6 +377,8 @@ passing-it-on:
         - (S V R / R V S) Vb , L2 (S2 P2) V2 / L2 (S2 P2) V2 , V (S R) Vb
         - der Vermieter hat mir gesagt, Strom ist in der Miete enthalten.
         - der Vermieter hat mir gesagt, in der Miete ist Strom enthalten.
+        - Strom ist in der Miete enthalten, hat mir der Vermieter gesagt.
+        - Strom ist in der Miete enthalten, hat der Vermieter mir gesagt.
     reporting-statements.3:
       say: S Nina=nina | V sagt=say , | L2 dass=that-clause@that-clause-with(dass) | S2 sie=she | M2 gegen=against Erdnüsse=peanut+PLURAL | C2 allergisch=allergic | V2 ist=be .
       clauses: 2=O
@@ -364,6 +386,8 @@ passing-it-on:
         - S V , L2 S2 C2 (M2 V2) / L2 S2 (M2 C2) V2 , V S
         - Nina sagt, sie ist gegen Erdnüsse allergisch.
         - Nina sagt, sie ist allergisch gegen Erdnüsse.
+        - sie ist gegen Erdnüsse allergisch, sagt Nina.
+        - sie ist allergisch gegen Erdnüsse, sagt Nina.
       not: dass > das @word-for-this-sense(dass,das) / was / als @that-clause-with(dass)
     reporting-statements.4:
       say: S du=you | V hast=have>PERFECT | R mir=i+DATIVE | Vb gesagt=tell+PARTICIPLE , | L2 dass=that-clause | S2 die=DEFINITE Soße=sauce | X2 nicht=not | C2 scharf=spicy | V2 ist=be@reported-tense-stays !
@@ -371,6 +395,7 @@ passing-it-on:
       also:
         - R V S Vb , L2 S2 X2 C2 V2 / L2 S2 X2 C2 V2 , V S R Vb
         - du hast mir gesagt, die Soße ist nicht scharf!
+        - die Soße ist nicht scharf, hast du mir gesagt!
       not: nicht scharf ist > ist nicht scharf / nicht ist scharf @verb-last-after(dass) / nicht scharf sind @verb-agrees
     reporting-statements.5:
       say: S die=DEFINITE Fluggesellschaft=airline | V teilte=announce+PAST | Vb mit=announce+PART , | L2 dass=that-clause@that-clause-with(dass) | S2 der=DEFINITE Flug=flight | O2 Verspätung=delay>late | V2 haben=have>be werde=FUTURE+SUBJUNCTIVE@hearsay-with(werde) .
@@ -382,6 +407,7 @@ passing-it-on:
     question-inside.1:
       say: V wissen=know | S Sie=you:Sie+POLITE , | P2 wo=where | S2 die=DEFINITE nächste=near-adj+SUPERLATIVE Apotheke=pharmacy | V2 ist=be@indirect-question-order ?
       clauses: 2=O
+      also: S V , P2 S2 V2
       not: die nächste Apotheke ist > ist die nächste Apotheke @indirect-question-order / die nächste Apotheke @word-needed(ist) / die nächste Apotheke sind @verb-agrees
     question-inside.2:
       say: S Mia=mia | V hat=have>PERFECT | Vb gefragt=ask+PARTICIPLE , | L2 ob=whether@indirect-question-with(ob) | S2 die=DEFINITE Lieferung=delivery | C2 kostenlos=free-of-charge | V2 ist=be .
@@ -522,7 +548,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T früher=formerly+HABITUAL@past-habit-with(früher) | V habe=have>PERFECT | S ich=i | Tb jeden=every Tag=day | O Flöte=flute | Vb gespielt=play-music+PARTICIPLE .
-      also: (S V T Tb O / O V S T Tb / Tb V S T O) Vb
+      also:
+        - (S V T Tb O / O V S T Tb / Tb V S T O) Vb
+        - (T V S O Tb / S V T O Tb) Vb
       not: früher habe ich > früher ich habe @subject-after-verb-second / bevor habe ich @past-habit-with(früher) / früher bin ich @auxiliary-choice(spielen,haben)
     past-habits.2:
       say: S Herr_Silva=mr-silva | V entwarf=design-verb+PAST | T früher=formerly+HABITUAL@past-habit-with(früher) | O Motoren=engine+PLURAL für=for Schiffe=ship+PLURAL .
@@ -541,6 +569,7 @@ then-and-now:
     start-stop-become.1:
       say: S Mia=mia | V hat=have>PERFECT | Vb angefangen=start+PARTICIPLE@start-stop-with(anfangen) , | P2 ins=into+DEFINITE Fitnessstudio=gym | V2 zu=INFINITIVE gehen=go .
       clauses: 2=O
+      also: S V P2 V2 Vb
       not: zu gehen > gehen / gehend @verb-linker(zu) / zu geht @verb-form-after(zu,INFINITIVE)
     start-stop-become.2:
       say: V hat=have>PERFECT | S eure=your:euer Tochter=daughter | Vb aufgehört=stop-doing+PARTICIPLE@start-stop-with(aufhören) , | T2 nachts=at+night | V2 zu=INFINITIVE husten=cough ?
@@ -630,7 +659,9 @@ the-news:
       also: M V S (P T O)
     people-in-general.5:
       say: P in=in Küstendörfern=coast+village+PLURAL | V isst=eat | S man=one-general>people+one-general@people-in-general-with(man) | T in_der_Regel=generally | O mehr=more Fisch=fish .
-      also: S V (P T) O / T V S P O / O V S T P
+      also:
+        - S V (P T) O / T V S P O / O V S T P
+        - O V S P T
       not: isst man > essen man / esst man @verb-agrees / man isst @subject-after-verb-second
     story.1:
       say: O@emphasis-first Leos=leo+GENITIVE ernste=serious Artikel=article+PLURAL über=about die=DEFINITE Wirtschaft=economy | V lesen=read | S die=DEFINITE Leute=people | T nur=only selten=rarely .
@@ -673,7 +704,9 @@ guessing:
       not: in deinem Rucksack sein > in deinem Rucksack ist @one-verb-changes / in deinem Rucksack zu sein @plain-verb-with(können) / sein in deinem Rucksack @second-verb-last
     what-may-be.2:
       say: X vielleicht=perhaps>may@possibility-with(vielleicht) | V haben=have | S Sie=you:Sie+POLITE | O eine=INDEFINITE leichte=mild Infektion=infection .
-      also: S V X O
+      also:
+        - S V X O
+        - O V S X
       not: haben Sie > Sie haben @subject-after-verb-second / habt Sie / hast Sie @verb-agrees
     what-may-be.3:
       say: T heute_Abend=tonight | V könnte=may+SUBJUNCTIVE@possibility-with(könnte) | S es=it>exist+PLACEHOLDER | O einen=INDEFINITE+ACCUSATIVE Schneesturm=snowstorm | Vb geben=exist .
@@ -690,7 +723,9 @@ guessing:
       also: (S V (O X) / O V S X / X V S O) (Xb T) / (T V S O / S V O T / O V S T) X Xb / (X V S T / T V S X / S V (X T)) (Xb O) / (X V S / S V X) Xb T O
     must-or-seems.1:
       say: S Sie=you:Sie+POLITE | V müssen=must-deduction@deduction-with(müssen) | C sehr=very stolz=proud | M auf=on>of Ihre=your:Ihr+POLITE Tochter=daughter | Vb sein=be .
-      also: S V C Vb M / (S V M / M V S) C Vb
+      also:
+        - S V C Vb M / (S V M / M V S) C Vb
+        - C M V S Vb
     must-or-seems.2:
       say: S Frau_Novak=ms-novak | V scheint=seem@seeming-with(scheinen) | M mit=with meinen=my Fortschritten=progress+PLURAL | C zufrieden=satisfied | Vb [ zu=INFINITIVE sein=be ] .
       also: S V C (M Vb) / M V S C Vb
@@ -747,17 +782,23 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S diese=this Straße=street | V ist=be | C zu=too@too-much-with(zu) schmal=narrow | M für=for einen=INDEFINITE+ACCUSATIVE Bus=bus .
-      also: S V M C / M V S C / C M V S
+      also:
+        - S V M C / M V S C / C M V S
+        - C V S M
       not: zu schmal > schmal zu @word-before-word(zu,schmal) / zu mehr schmal @word-not-needed(mehr) / zu schmale @word-never-changes(schmal)
     too-or-enough.2:
       say: S das=DEFINITE Messer=knife | V ist=be | X nicht=not | C scharf=sharp genug=enough@enough-with(genug) , | L2 um=so-that:um_…_zu | O2 die=DEFINITE Ananas=pineapple | V2 zu=INFINITIVE schneiden=cut .
-      also: L2 O2 V2 , V S X C
+      also:
+        - L2 O2 V2 , V S X C
+        - C V S X , L2 O2 V2
+        - das Messer ist nicht scharf genug, die Ananas zu schneiden.
       not: scharf genug > genug scharf @word-before-word(scharf,genug) / scharfes genug / scharfe genug @word-never-changes(scharf)
     too-or-enough.3:
       say: S ich=i | V habe=have | X nicht=not | O genug=enough@enough-with(genug) Geduld=patience , | L2 [ um=so-that:um_…_zu ] | O2 Schach=chess | V2 zu=INFINITIVE spielen=play .
       also:
         - L2 O2 V2 , V S X O
         - ich habe nicht Geduld genug, um Schach zu spielen.
+        - O V S X , L2 O2 V2
     too-or-enough.4:
       say: P im=in+DEFINITE Ozean=ocean | V gibt=exist | S es=it>exist+PLACEHOLDER | O zu=too@too-much-with(zu) viel=much Plastik=plastic .
       also: S V (O P) / O V S P
@@ -767,7 +808,9 @@ obstacles:
       also: S V C , L2 M2 V2
     against-expectation.1:
       say: L2 obwohl=although@although-with(obwohl) | S2 der=DEFINITE Weg=path | C2 steil=steep | V2 war=be+PAST , | V haben=have>PERFECT | S wir=we | O den=DEFINITE+ACCUSATIVE Gipfel=top | Vb erreicht=reach+PARTICIPLE .
-      also: (S V O / O V S) Vb , L2 S2 C2 V2 / S V , L2 S2 C2 V2 , O Vb
+      also:
+        - (S V O / O V S) Vb , L2 S2 C2 V2 / S V , L2 S2 C2 V2 , O Vb
+        - S V O , L2 S2 C2 V2 , Vb
       not: steil war , haben wir > war steil , haben wir @verb-last-after(obwohl) / steil war , wir haben @verb-first-after-clause / steil war , sind wir @auxiliary-choice(erreichen,haben)
     against-expectation.2:
       say: L2 obwohl=although@although-with(obwohl) | S2 sie=she | C2 begabt=talented | V2 ist=be , | V hat=have | S sie=she | X nicht=not | O viel=much Selbstvertrauen=confidence .
@@ -778,7 +821,9 @@ obstacles:
       not: obwohl > trotz @word-for-this-sense(obwohl,trotz) / sogar @although-with(obwohl) / obwohl dass @word-not-needed(dass)
     against-expectation.4:
       say: L2 obwohl=although@although-with(obwohl) | S2 sie=they | T2 oft=often | V2 streiten=argue , | V respektieren=respect-verb | S sie=they | O einander=each-other .
-      also: S V O , L2 S2 T2 V2
+      also:
+        - S V O , L2 S2 T2 V2
+        - S V , L2 S2 T2 V2 , O
     against-expectation.5:
       say: S er=he | V hat=have>PERFECT | O mich=i+ACCUSATIVE | Vb erkannt=recognize+PARTICIPLE , | L2 obwohl=although@although-with(obwohl) | S2 ich=i | O2 einen=INDEFINITE+ACCUSATIVE Helm=helmet | V2 trug=wear+PAST .
       also: L2 S2 O2 V2 , V S O Vb / S V O , L2 S2 O2 V2 , Vb / O V S Vb , L2 S2 O2 V2

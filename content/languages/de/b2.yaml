@@ -24,7 +24,8 @@ imagining:
         - S V O Vb , L2 S2 O2 V2 / S V , L2 S2 O2 V2 , O Vb
         - hätte ich mehr Zeit, würde ich noch eine Sprache lernen.
         - ich würde noch eine Sprache lernen, hätte ich mehr Zeit.
-      not: hätte , würde ich > hatte , würde ich @subjunctive-for-unreal / hätte , ich würde @verb-first-after-clause / hätten , würde ich @verb-agrees
+        - O V S Vb , L2 S2 O2 V2
+      not: hätte , würde ich > hatte , würde ich @subjunctive-for-unreal / hätte , wurde ich @unreal-result-with(würde) / hätten , würde ich @verb-agrees
     unreal-condition.2:
       say: O was=what | V würdest=CONDITIONAL@unreal-result-with(würdest) | S du=you | Vb machen=do , | L2 wenn=if | S2 du=you | C2 Millionär=millionaire | V2 wärst=be+SUBJUNCTIVE@unreal-condition-with(wärst) ?
       also:
@@ -38,7 +39,7 @@ imagining:
         - (S V O / O V S) Vb , L2 S2 C2 V2 / S V , L2 S2 C2 V2 , O Vb
         - wären unsere Gehälter höher, würden wir eine größere Wohnung kaufen.
         - wir würden eine größere Wohnung kaufen, wären unsere Gehälter höher.
-      not: würden wir > wurden wir / werden wir @unreal-result-with(würden) / wir würden @verb-first-after-clause
+      not: würden wir > wurden wir / werden wir @unreal-result-with(würden) / würde wir @verb-agrees
     unreal-condition.4:
       say: S Radfahrer=cyclist+PLURAL | V würden=CONDITIONAL@unreal-result-with(würden) | O sich=REFLEXIVE+feel | C sicherer=safe+COMPARATIVE | Vb fühlen=feel , | L2 wenn=if | S2 dieser=this Tunnel=tunnel | O2 [ eine=INDEFINITE ] bessere=good+COMPARATIVE Beleuchtung=lighting | V2 hätte=have+SUBJUNCTIVE .
       also:
@@ -46,6 +47,7 @@ imagining:
         - hätte dieser Tunnel eine bessere Beleuchtung, würden sich Radfahrer sicherer fühlen.
         - hätte dieser Tunnel eine bessere Beleuchtung, würden Radfahrer sich sicherer fühlen.
         - Radfahrer würden sich sicherer fühlen, hätte dieser Tunnel eine bessere Beleuchtung.
+        - S V O , L2 S2 O2 V2 , C Vb
     unreal-condition.5:
       say: L2 wenn=if | S2 [ die=DEFINITE ] Bienen=bee+PLURAL | V2 verschwänden=disappear+SUBJUNCTIVE@subjunctive-for-unreal , | V würden=CONDITIONAL | S viele=many Pflanzenarten=plant+species+PLURAL | X nicht=not | Vb überleben=survive .
       also:
@@ -139,13 +141,16 @@ regrets:
         - L2 S2 R2 O2 V2 , V S Vb
         - hätte sie gekündigt, hätte ihr Arbeitgeber ihr mehr bezahlt?
         - V S Vb , L2 R2 S2 O2 V2
+        - L2 R2 S2 O2 V2 , V S Vb
     past-mistakes.1:
       say: S ich=i | V hätte=have+SUBJUNCTIVE>PERFECT | O den=DEFINITE+ACCUSATIVE Vertrag=contract | M sorgfältiger=carefully:sorgfältig+COMPARATIVE | Vb lesen=read sollen=should@should-have-with(hätte_…_sollen) .
       also: (O V S M / S V M O) Vb
       not: lesen sollen > lesen gesollt / gelesen sollen @should-have-with(hätte_…_sollen) / sollen lesen @word-before-word(lesen,sollen)
     past-mistakes.2:
       say: S Sie=you:Sie+POLITE | V hätten=have+SUBJUNCTIVE>PERFECT | O einen=INDEFINITE+ACCUSATIVE Arzt=doctor | Vb fragen=ask>consult sollen=should@should-have-with(hätten_…_sollen) , | L2 bevor=before:bevor | S2 Sie=you:Sie+POLITE | O2 dieses=this Medikament=medication | V2 eingenommen=take-medicine+PARTICIPLE haben=have>PERFECT .
-      also: L2 S2 O2 V2 , V S O Vb / S V , L2 S2 O2 V2 , O Vb
+      also:
+        - L2 S2 O2 V2 , V S O Vb / S V , L2 S2 O2 V2 , O Vb
+        - O V S Vb , L2 S2 O2 V2
     past-mistakes.3:
       say: S wir=we | V hätten=have+SUBJUNCTIVE>PERFECT | X nicht=not | O alle=all unsere=our Ersparnisse=savings | M für=for Möbel=furniture | Vb ausgeben=spend sollen=should@should-have-with(hätten_…_sollen) .
       also:
@@ -284,30 +289,32 @@ cause-and-effect:
       say: S es=it>exist+PLACEHOLDER | V gab=exist+PAST | O so=so-degree@degree-result-with(so_…_dass) viele=many Bewerber=candidate+PLURAL , | L2 dass=that-clause | S2 die=DEFINITE Vorstellungsgespräche=job-interview+PLURAL | T2 die=DEFINITE ganze=whole>all Woche=week | V2 dauerten=last-verb+PAST .
       also: O V S , L2 S2 T2 V2
     growing-together.1:
-      say: L2 je=LINKER@the-more-with(je,desto) | M2@comparison-first mehr=more | S2 ich=i | V2 übe=practice-verb , | M@comparison-first desto=all-the-more:desto selbstbewusster=confidently+COMPARATIVE | V@verb-after-focus spreche=speak | S ich=i .
+      say: L2 je=LINKER@the-more-with(je,desto) | M2@comparison-first mehr=more | S2 ich=i | V2 übe=practice-verb , | M@comparison-first desto=all-the-more:desto selbstbewusster=confidently+COMPARATIVE | V@verb-before-subject-after(desto) spreche=speak | S ich=i .
       also: ich spreche desto selbstbewusster, je mehr ich übe.
       not: selbstbewusster spreche ich > selbstbewusster ich spreche @subject-after-verb-second / selbstbewusst spreche ich / mehr selbstbewusst spreche ich @comparative-with(-er)
     growing-together.2:
-      say: L2 je=LINKER@the-more-with(je,desto) | C2@comparison-first größer=big+COMPARATIVE | S2 der=DEFINITE Kredit=loan | V2 ist=be , | C@comparison-first desto=all-the-more:desto höher=high+COMPARATIVE | V@verb-after-focus sind=be | S die=DEFINITE monatlichen=monthly Raten=payment:die_Rate+PLURAL .
+      say: L2 je=LINKER@the-more-with(je,desto) | C2@comparison-first größer=big+COMPARATIVE | S2 der=DEFINITE Kredit=loan | V2 ist=be , | C@comparison-first desto=all-the-more:desto höher=high+COMPARATIVE | V@verb-before-subject-after(desto) sind=be | S die=DEFINITE monatlichen=monthly Raten=payment:die_Rate+PLURAL .
       also:
         - S V C , L2 C2 S2 V2
         - je größer der Kredit, desto höher die monatlichen Raten.
         - je größer der Kredit, desto höher sind die monatlichen Raten.
         - je größer der Kredit ist, desto höher die monatlichen Raten.
     growing-together.3:
-      say: L2 je=LINKER@the-more-with(je,desto) | M2@comparison-first mehr=more | S2 Sie=you:Sie+POLITE | R2 [ sich=REFLEXIVE>your ] | O2 die=DEFINITE Augen=eye+PLURAL | V2 reiben=rub , | M@comparison-first desto=all-the-more:desto mehr=more | V@verb-after-focus jucken=itch | S sie=they .
+      say: L2 je=LINKER@the-more-with(je,desto) | M2@comparison-first mehr=more | S2 Sie=you:Sie+POLITE | R2 [ sich=REFLEXIVE>your ] | O2 die=DEFINITE Augen=eye+PLURAL | V2 reiben=rub , | M@comparison-first desto=all-the-more:desto mehr=more | V@verb-before-subject-after(desto) jucken=itch | S sie=they .
       not: desto mehr jucken sie > desto mehr sie jucken @subject-after-verb-second / das mehr jucken sie @fixed-pair(je,desto) / desto jucken sie mehr @the-more-with(je_mehr,desto_mehr)
     growing-together.4:
-      say: L2 je=LINKER@the-more-with(je,desto) | O2@comparison-first weniger=less Plastik=plastic | S2 wir=we | V2 benutzen=use , | M@comparison-first desto=all-the-more:desto weniger=less | V@verb-after-focus schaden=harm-verb | S wir=we | O der=DEFINITE+DATIVE@verb-takes-case(schaden,DATIVE) Umwelt=environment .
-      also: S V O M , L2 O2 S2 V2
+      say: L2 je=LINKER@the-more-with(je,desto) | O2@comparison-first weniger=less Plastik=plastic | S2 wir=we | V2 benutzen=use , | M@comparison-first desto=all-the-more:desto weniger=less | V@verb-before-subject-after(desto) schaden=harm-verb | S wir=we | O der=DEFINITE+DATIVE@verb-takes-case(schaden,DATIVE) Umwelt=environment .
+      also:
+        - S V O M , L2 O2 S2 V2
+        - je weniger wir Plastik benutzen, desto weniger schaden wir der Umwelt.
     growing-together.5:
-      say: L2 je=LINKER@the-more-with(je,desto) | T2@comparison-first länger=long-time+COMPARATIVE | S2 die=DEFINITE Dürre=drought | V2 dauerte=last-verb+PAST , | C@comparison-first desto=all-the-more:desto teurer=expensive+COMPARATIVE | V@verb-after-focus wurde=become+PAST | S [ der=DEFINITE ] Weizen=wheat .
+      say: L2 je=LINKER@the-more-with(je,desto) | T2@comparison-first länger=long-time+COMPARATIVE | S2 die=DEFINITE Dürre=drought | V2 dauerte=last-verb+PAST , | C@comparison-first desto=all-the-more:desto teurer=expensive+COMPARATIVE | V@verb-before-subject-after(desto) wurde=become+PAST | S [ der=DEFINITE ] Weizen=wheat .
       also: S V C , L2 T2 S2 V2
       not: je länger die Dürre dauerte > je länger dauerte die Dürre @verb-last-after(je) / je lange die Dürre dauerte @form-needed(COMPARATIVE) / das länger die Dürre dauerte @fixed-pair(je,desto)
     story.1:
       say: S Herrn_Silvas=mr-silva+GENITIVE Katze=cat | V klettert=climb | M so=so-degree hoch=high-adv | P auf=on eine=INDEFINITE Kiefer=pine-tree , | L2 dass=that-clause | S2 niemand=nobody | O2 sie=she>it | V2 erreichen=reach kann=can .
     story.2:
-      say: L2 je=LINKER | M2@comparison-first lauter=loudly+COMPARATIVE | S2 die=DEFINITE Nachbarn=neighbor+PLURAL | V2 rufen=shout , | M@comparison-first desto=all-the-more:desto weiter=far+COMPARATIVE | V@verb-after-focus kriecht=crawl | S sie=she>it | P den=DEFINITE Ast=branch entlang=along .
+      say: L2 je=LINKER | M2@comparison-first lauter=loudly+COMPARATIVE | S2 die=DEFINITE Nachbarn=neighbor+PLURAL | V2 rufen=shout , | M@comparison-first desto=all-the-more:desto weiter=far+COMPARATIVE | V@verb-before-subject-after(desto) kriecht=crawl | S sie=she>it | P den=DEFINITE Ast=branch entlang=along .
     story.3:
       say: S Leo=leo | V klettert=climb | P auf=on den=DEFINITE Baum=tree , | V2 bekommt=get>become | L2 aber=but | O2 solche=such Angst=fear>scared , | L3 dass=that-clause | S3 er=he | O3 sich=REFLEXIVE+move | X3 nicht=not mehr=more | V3 bewegen=move kann=can .
       clauses: 2=main 3=under-2
@@ -341,7 +348,7 @@ in-what-order:
     earlier-past.1:
       say: L2 als=when-link:als | S2 ich=i | O2 die=DEFINITE Botschaft=embassy | V2 erreichte=reach+PAST , | V hatte=have>PAST_PERFECT@earlier-past-with(hatte) | S sie=she>it | T schon=already | Vb geschlossen=close+PARTICIPLE .
       also:
-        - S V T Vb , L2 S2 O2 V2
+        - die Botschaft hatte, als ich sie erreichte, schon geschlossen.
         - die Botschaft hatte schon geschlossen, als ich sie erreichte.
         - als ich sie erreichte, hatte die Botschaft schon geschlossen.
       not: hatte sie > sie hatte @verb-first-after-clause / hätte sie @earlier-past-with(hatte) / hattest sie @verb-agrees
@@ -360,7 +367,9 @@ in-what-order:
       also: V S , L2 S2 O2 V2 , T O Vb / L2 S2 O2 V2 , V S T O Vb / V S T , L2 S2 O2 V2 , O Vb
     earlier-past.5:
       say: S die=DEFINITE Passagiere=passenger+PLURAL | V waren=be+PAST | C wütend=furious , | L2 weil=because | S2 ihre=their Sachen=belongings | V2 verschwunden=vanish+PARTICIPLE waren=be>PAST_PERFECT@earlier-past-with(waren) .
-      also: L2 S2 V2 , V S C / C V S , L2 S2 V2
+      also:
+        - L2 S2 V2 , V S C / C V S , L2 S2 V2
+        - S V , L2 S2 V2 , C
       not: verschwunden waren > verschwunden hatten @auxiliary-choice(verschwinden,sein) / waren verschwunden @verb-last-after(weil) / verschwinden waren @form-needed(PARTICIPLE)
     time-limits.1:
       say: S ich=i | V rufe=call | O dich=you+ACCUSATIVE | Vb an=call+PART , | L2 sobald=as-soon-as@as-soon-as-with(sobald) | S2 das=DEFINITE Seminar=seminar | V2 zu_Ende=end>end-verb ist=be .
@@ -385,7 +394,7 @@ in-what-order:
     story.1:
       say: S Nina=nina | V arbeitete=work+PAST | O an=at>on ihrer=her Abschlussarbeit=thesis , | L2 bis=until | S2 ihr=her Laptop=laptop | T2 im=in+DEFINITE Morgengrauen=dawn | M2 plötzlich=suddenly | V2 kaputtging=break-down+PAST .
     story.2:
-      say: S sie=she | V hatte=have>PAST_PERFECT | T nie=never | O eine=INDEFINITE Sicherungskopie=backup | Vb gemacht=make+PARTICIPLE , | L2 deshalb=so | V2 rief=call+PAST | S2 sie=she | M2 unter=under>in Tränen=tear+PLURAL | O2 Tom=tom | V2b an=call+PART .
+      say: S sie=she | V hatte=have>PAST_PERFECT | T nie=never | O eine=INDEFINITE Sicherungskopie=backup | Vb gemacht=make+PARTICIPLE , | L2 deshalb=so | V2 rief=call+PAST | S2 sie=she | O2 Tom=tom | M2 unter=under>in Tränen=tear+PLURAL | V2b an=call+PART .
       clauses: 2=main
     story.3:
       say: L2 sobald=as-soon-as | S2 er=he | O2 die=DEFINITE Nachricht=news | V2 gehört=hear+PARTICIPLE hatte=have>PAST_PERFECT , | V brachte=bring+PAST | S er=he | R ihr=she+DATIVE | O ein=INDEFINITE gedrucktes=print+PARTICIPLE Exemplar=copy .
@@ -415,7 +424,10 @@ making-a-case:
   sentences:
     adding-a-point.1:
       say: S diese=this Wohnung=apartment | V ist=be | C nicht=not nur=only gemütlich=cozy , | Cb sondern=but-rather>but@not-only-with(nicht_nur,sondern_auch) auch=also bezahlbar=affordable .
-      also: diese Wohnung ist nicht nur bezahlbar, sondern auch gemütlich.
+      also:
+        - diese Wohnung ist nicht nur bezahlbar, sondern auch gemütlich.
+        - C V S , Cb / C , Cb V S
+        - diese Wohnung ist nicht nur gemütlich, sondern bezahlbar.
       not: sondern auch > aber auch @word-for-this-sense(sondern,aber) / sondern also @word-for-this-sense(auch,also) / und auch @fixed-pair(nicht_nur,sondern_auch)
     adding-a-point.2:
       say: S Solarenergie=solar+energy | V ist=be | C nicht=not nur=only sauberer=clean+COMPARATIVE , | Cb sondern=but-rather>but@not-only-with(nicht_nur,sondern_auch) auch=also billiger=cheap+COMPARATIVE | M als=than Kohle=coal .
@@ -439,7 +451,9 @@ making-a-case:
     one-or-none.1:
       say: S wir=we | V können=can | O die=DEFINITE Konferenz=conference | L entweder=either@either-or-with(entweder_…_oder) | Vb verschieben=postpone | L2 oder=or | M2@manner-before-verb online=online | V2@verb-last abhalten=hold-event .
       clauses: 2=main
-      also: (S V L O / L (V S) O / O V S L) Vb L2 M2 V2 / (S V (O L) / O V S L) M2 V2 L2 Vb
+      also:
+        - (S V L O / L (V S) O / O V S L) Vb L2 M2 V2 / (S V (O L) / O V S L) M2 V2 L2 Vb
+        - wir können die Konferenz verschieben oder online abhalten.
       not: oder > noch / und / sondern @fixed-pair(entweder,oder)
     one-or-none.2:
       say: S ich=i | V habe=have | O weder=neither@neither-nor-with(weder_…_noch) Zeit=time noch=nor Energie=energy | M für=for [ einen=INDEFINITE ] Streit=argument-quarrel .
@@ -525,7 +539,9 @@ adding-detail:
     extra-information.1:
       say: S mein=my Nachbar=neighbor , | S2 der=RELATIVE@extra-information | C2 pensionierter=retired Ingenieur=engineer | V2 ist=be , | V hat=have>PERFECT | O mein=my Teleskop=telescope | Vb repariert=repair+PARTICIPLE .
       clauses: 2=in-S
-      also: O V S (Vb , S2 C2 V2 / , S2 C2 V2 , Vb)
+      also:
+        - O V S (Vb , S2 C2 V2 / , S2 C2 V2 , Vb)
+        - mein Nachbar, pensionierter Ingenieur, hat mein Teleskop repariert.
       not: der > wer @word-for-this-sense(der,wer) / den / das @relative-word-form
     extra-information.2:
       say: S die=DEFINITE alte=old Mühle=mill , | S2 die=RELATIVE@extra-information | T2 jahrzehntelang=decade+for-duration | C2 leer=empty | V2 stand=stand+PAST>be , | V ist=be | T jetzt=now | C ein=INDEFINITE Museum=museum .
@@ -587,6 +603,7 @@ decisions:
         - S V O Vb , L2 O2 V2 / S V , L2 O2 V2 , O Vb
         - ich habe den alten Laptop repariert, statt einen neuen zu kaufen.
         - statt einen neuen zu kaufen, habe ich den alten Laptop repariert.
+        - O V S Vb , L2 O2 V2
       not: zu kaufen > kaufen / kaufend @fixed-pair(statt,zu) / zu gekauft @verb-form-after(zu,INFINITIVE)
     action-left-out.2:
       say: S er=he | V unterschrieb=sign+PAST | O den=DEFINITE+ACCUSATIVE Mietvertrag=lease , | L2 ohne=without@without-doing-with(ohne_…_zu) | O2 einen=INDEFINITE+ACCUSATIVE Anwalt=lawyer | V2 zu=INFINITIVE konsultieren=consult .
@@ -597,12 +614,14 @@ decisions:
       also: L2 O2 V2 , V S Vb / S V , L2 O2 V2 , Vb
     action-left-out.4:
       say: V kannst=can | S du=you | O diesen=this Film=movie | Vb verstehen=understand , | L2 ohne=without@without-doing-with(ohne_…_zu) | O2 [ die=DEFINITE ] Untertitel=subtitle+PLURAL | V2 zu=INFINITIVE lesen=read ?
-      also: V S O , L2 O2 V2 , Vb / V S , L2 O2 V2 , O Vb / S V O Vb , L2 O2 V2
+      also:
+        - V S O , L2 O2 V2 , Vb / V S , L2 O2 V2 , O Vb / S V O Vb , L2 O2 V2
+        - L2 O2 V2 , V S O Vb
       not: zu lesen > lesen @fixed-pair(ohne,zu) / nicht zu lesen @single-negative(ohne) / zu liest @verb-form-after(zu,INFINITIVE)
     action-left-out.5:
       say: L2 statt=instead-of@instead-with(statt_…_zu) | O2 ihr=their Klavier=piano | V2 zu=INFINITIVE verkaufen=sell , | V spendeten=donate+PAST | S sie=they | O es=it | R einer=INDEFINITE+DATIVE Schule=school .
       also:
-        - S V O R , L2 O2 V2
+        - statt es zu verkaufen, spendeten sie einer Schule ihr Klavier.
         - sie spendeten ihr Klavier einer Schule, statt es zu verkaufen.
         - sie spendeten einer Schule ihr Klavier, statt es zu verkaufen.
         - statt es zu verkaufen, spendeten sie ihr Klavier einer Schule.
@@ -672,6 +691,7 @@ in-a-meeting:
       also:
         - X V Vb , L2 T2 S2 M2 V2
         - erwartet wird, dass unsere Gewinne nächstes Jahr deutlich steigen.
+        - dass unsere Gewinne nächstes Jahr deutlich steigen, wird erwartet.
       not: es wird erwartet > es wird erwarten @form-needed(PARTICIPLE) / es werden erwartet @verb-agrees / wird erwartet @word-needed(es)
     said-or-believed.3:
       say: S man=one-general | V vermutet=suspect>believe@hearsay-with(man_vermutet) , | L2 dass=that-clause | S2 ein=INDEFINITE defektes=faulty Kabel=cable | O2 den=DEFINITE+ACCUSATIVE Brand=fire-blaze | V2 verursacht=cause+PARTICIPLE hat=have>PERFECT .
@@ -679,6 +699,7 @@ in-a-meeting:
       also:
         - S V , L2 O2 S2 V2 / L2 S2 O2 V2 , V S
         - man vermutet, ein defektes Kabel hat den Brand verursacht.
+        - ein defektes Kabel hat den Brand verursacht, vermutet man.
     said-or-believed.4:
       say: S die=DEFINITE beiden=both>two Konzerne=corporation+PLURAL | V sollen=should>report-verb+EVIDENTIAL@hearsay-with(sollen) | O eine=INDEFINITE Fusion=merger | Vb planen=plan-verb .
       also: O V S Vb
@@ -689,6 +710,8 @@ in-a-meeting:
       also:
         - geschätzt wird, dass das Projekt ein Jahrzehnt dauern wird.
         - das Projekt wird geschätzt ein Jahrzehnt dauern.
+        - es wird geschätzt, das Projekt wird ein Jahrzehnt dauern.
+        - dass das Projekt ein Jahrzehnt dauern wird, wird geschätzt.
     recommending-and-insisting.1:
       say: S ich=i | V empfehle=recommend | R [ Ihnen=you:Sie+DATIVE ] , | O2 eine=INDEFINITE Sicherungskopie=backup Ihrer=your:Ihr+GENITIVE Daten=data | V2 zu=INFINITIVE@ask-someone-with(zu) machen=make .
       clauses: 2=O
@@ -701,7 +724,9 @@ in-a-meeting:
     recommending-and-insisting.3:
       say: S ich=i | V schlage=suggest | Vb vor=suggest+PART , | L2 dass=that-clause@that-clause-with(dass) | S2 wir=we | O2 die=DEFINITE Werbekampagne=advertising+campaign | T2 auf=on>until den=DEFINITE+ACCUSATIVE Frühling=spring | V2 verschieben=postpone .
       clauses: 2=O
-      also: ich schlage vor, wir verschieben die Werbekampagne auf den Frühling.
+      also:
+        - ich schlage vor, wir verschieben die Werbekampagne auf den Frühling.
+        - L2 S2 O2 T2 V2 , V S Vb
     recommending-and-insisting.4:
       say: S die=DEFINITE Arbeiter=worker+PLURAL | V verlangten=demand+PAST , | L2 dass=that-clause@ask-someone-with(dass) | S2 die=DEFINITE Firma=company | O2 ihre=their Löhne=wage+PLURAL | V2 erhöht=raise .
       clauses: 2=O

@@ -18,7 +18,10 @@ emphasis:
     singling-out.1:
       say: S es=it+PLACEHOLDER | V war=be+PAST@single-out-with(es_war) | C Nina=nina , | S2 die=RELATIVE | O2 das=DEFINITE Fossil=fossil | P2 bei=near:bei der=DEFINITE+DATIVE alten=old Brücke=bridge | V2 gefunden=find+PARTICIPLE hat=have>PERFECT .
       clauses: 2=in-C
-      also: (S V C / C V S) , S2 (O2 P2) V2
+      also:
+        - (S V C / C V S) , S2 (O2 P2) V2
+        - das Fossil bei der alten Brücke hat Nina gefunden.
+        - Nina hat das Fossil bei der alten Brücke gefunden.
       not: die > wer @word-for-this-sense(die,wer) / dass @relative-with(die) / was @relative-word-form
     singling-out.2:
       say: X@particle-before-focus(gerade) gerade=precisely:gerade+FOCUS@single-out-with(gerade) | S die=DEFINITE Schlichtheit=simplicity | V macht=make | O dieses=this Design=design | C so=so-degree schön=beautiful .
@@ -37,7 +40,10 @@ emphasis:
     singling-out.5:
       say: S es=it+PLACEHOLDER | V ist=be@single-out-with(es_ist) | C sein=his Sarkasmus=sarcasm , | S2 der=RELATIVE | O2 seine=his Kollegen=colleague+PLURAL | V2 kränkt=offend , | Cb@long-phrase-last nicht=not seine=his Kritik=criticism .
       clauses: 2=in-C
-      also: (S V C / C V S) , (S2 O2 V2 , Cb / Cb , S2 O2 V2) / C , Cb , V S , S2 O2 V2
+      also:
+        - (S V C / C V S) , (S2 O2 V2 , Cb / Cb , S2 O2 V2) / C , Cb , V S , S2 O2 V2
+        - sein Sarkasmus kränkt seine Kollegen, nicht seine Kritik.
+        - sein Sarkasmus, nicht seine Kritik, kränkt seine Kollegen.
       not: der > den / das @relative-word-form / dass @relative-with(der)
     leading-up.1:
       say: O2 was=what@lead-up-with(was) | S2@subject-before-verb ich=i | V2 brauche=need , | V ist=be | C ein=INDEFINITE geräumiges=spacious Zimmer=room mit=with guter=good Belüftung=ventilation .
@@ -102,11 +108,13 @@ whatever-happens:
     no-matter-how.1:
       say: L2 egal=no-matter@no-matter-with(egal_wie) | C2@opener-first(wie) wie=how müde=tired | S2 Sara=sara | V2 ist=be , | S sie=she | V ist=be | R zu=to>with ihren=her Patienten=patient+PLURAL | T immer=always | C taktvoll=tactful .
       also:
-        - L2 C2 S2 V2 , (S V T C R / R V S T C) / S V (R T C / T C R) , L2 C2 S2 V2
+        - L2 C2 S2 V2 , (S V T C R / R V S T C)
         - Sara ist immer taktvoll zu ihren Patienten, egal wie müde sie ist.
         - Sara ist zu ihren Patienten immer taktvoll, egal wie müde sie ist.
         - egal wie müde sie ist, Sara ist immer taktvoll zu ihren Patienten.
         - egal wie müde sie ist, Sara ist zu ihren Patienten immer taktvoll.
+        - Sara ist, egal wie müde sie ist, immer taktvoll zu ihren Patienten.
+        - Sara ist, egal wie müde sie ist, zu ihren Patienten immer taktvoll.
       not: wie müde Sara ist > wie müde ist Sara / wie Sara ist müde @verb-last-in-subclause / was müde Sara ist @no-matter-with(egal_wie)
     no-matter-how.2:
       say: L2 egal=no-matter@no-matter-with(egal_wie) | M2@opener-first(wie) wie=how sehr=very>much | S2 du=you | O2 mir=i+DATIVE | V2 schmeichelst=flatter , | S ich=i | V leihe=lend | R dir=you+DATIVE | O mein=my Auto=car | X nicht=not .
@@ -127,7 +135,9 @@ whatever-happens:
         - mag die Aufgabe auch entmutigend scheinen, diese Frauen werden sie zu Ende bringen.
     covering-every-case.1:
       say: S2 was_auch_immer=whatever@no-matter-with(was_auch_immer) | P2 bei=at:bei der=DEFINITE+DATIVE Arbeit=work-noun | V2 passiert=happen , | S du=you | V kannst=can | O dich=REFLEXIVE+confide | R mir=i+DATIVE | T jederzeit=always:jederzeit | Vb anvertrauen=confide .
-      also: S2 P2 V2 , (R V S O T / S V O T R) Vb / (S V O (R T) / R V S O T) Vb , S2 P2 V2
+      also:
+        - S2 P2 V2 , (R V S O T / S V O T R) Vb / (S V O (R T) / R V S O T) Vb , S2 P2 V2
+        - S2 P2 V2 , T V S O R Vb / T V S O R Vb , S2 P2 V2 / S V O R , S2 P2 V2 , T Vb
       not: bei der Arbeit passiert > bei die Arbeit passiert @preposition-takes-case(bei,DATIVE) / bei der Arbeit passieren / bei der Arbeit passierst @verb-agrees
     covering-every-case.2:
       say: S2 wer_auch_immer=whoever@no-matter-with(wer_auch_immer) | O2 diesen=this raffinierten=ingenious Mechanismus=mechanism | V2 entworfen=design-verb+PARTICIPLE hat=have>PERFECT , | V verstand=understand+PAST>know | O viel=much | Ob von=of>about Uhren=clock+PLURAL .
@@ -140,15 +150,18 @@ whatever-happens:
     covering-every-case.4:
       say: P2@opener-first(wohin) wohin=where-to>wherever | S2 Mia=mia | X2 auch=also>wherever@no-matter-with(wohin_…_auch) | V2 geht=go , | S sie=she | V nimmt=take:mitnehmen | O ein=INDEFINITE Skizzenbuch=sketchbook und=and ein_paar=a-few Bleistifte=pencil+PLURAL | Vb mit=take:mitnehmen+PART .
       also:
-        - S V O Vb , P2 S2 X2 V2 / P2 S2 X2 V2 , V S O Vb
+        - P2 S2 X2 V2 , V S O Vb
         - Mia nimmt ein Skizzenbuch und ein paar Bleistifte mit, wohin sie auch geht.
         - wohin sie auch geht, Mia nimmt ein Skizzenbuch und ein paar Bleistifte mit.
         - Mia nimmt, wohin sie auch geht, ein Skizzenbuch und ein paar Bleistifte mit.
         - wohin Mia auch geht, sie nimmt ein paar Bleistifte und ein Skizzenbuch mit.
+        - Mia nimmt ein paar Bleistifte und ein Skizzenbuch mit, wohin sie auch geht.
       not: Mia auch geht > geht Mia auch / Mia geht auch @verb-last-in-subclause / Mia auch gehen @verb-agrees
     covering-every-case.5:
       say: O2@opener-first(welche) welche=which>whichever Reiseroute=itinerary | S2 Sie=you:Sie+POLITE | X2 auch=also>whichever@no-matter-with(welche_…_auch) | V2 wählen=choose , | S Sie=you:Sie+POLITE | V verbringen=spend-time | O zwei=two Nächte=night+PLURAL | P auf=on der=DEFINITE+DATIVE Halbinsel=peninsula .
-      also: (S V (O P) / O V S P / P V S O) , O2 S2 X2 V2 / O2 S2 X2 V2 , (S V P O / O V S P / P V S O)
+      also:
+        - (S V (O P) / O V S P / P V S O) , O2 S2 X2 V2 / O2 S2 X2 V2 , (S V P O / O V S P / P V S O)
+        - S V , O2 S2 X2 V2 , O P
     story.1:
       say: S Omar=omar | V versprach=promise+PAST | R seiner=his+DATIVE Tochter=daughter , | P2 auf=on>at ihrer=her Party=party | O2 Gitarre=guitar | V2 zu=INFINITIVE spielen=play-music , | S3 was_auch_immer=whatever | V3 passieren=happen würde=CONDITIONAL .
       clauses: 2=O 3=under-2
@@ -192,6 +205,8 @@ hindsight:
         - L2 S2 O2 T2 V2 , V S O T X Vb / S V O T X Vb , L2 S2 (T2 O2) V2
         - hätte ich gestern Abend mein Handy aufgeladen, hätten wir uns jetzt nicht verirrt.
         - hätte ich mein Handy gestern Abend aufgeladen, hätten wir uns jetzt nicht verirrt.
+        - T V S O X Vb , L2 S2 (T2 O2) V2
+        - wir hätten uns jetzt nicht verirrt, hätte ich gestern Abend mein Handy aufgeladen.
     another-present.2:
       say: L2 wenn=if | S2 du=you | O2 bessere=good+COMPARATIVE Schuhe=shoe+PLURAL | V2 getragen=wear+PARTICIPLE hättest=have+SUBJUNCTIVE>PERFECT , | V hättest=have+SUBJUNCTIVE@mixed-condition | S du=you | T jetzt=now | O keine=none Blasen=blister+PLURAL .
       also:
@@ -205,6 +220,7 @@ hindsight:
         - (T V S C / C V S T) , L2 S2 O2 V2 / L2 S2 O2 V2 , V S T C
         - hätte er seine Lehre beendet, wäre er heute Tischler.
         - er wäre heute Tischler, hätte er seine Lehre beendet.
+        - S V , L2 S2 O2 V2 , T C
       not: wäre > war / ist @mixed-condition / wären @verb-agrees
     another-present.4:
       say: L2 wenn=if | S2 sie=they | O2 ihr=their Erbe=inheritance | X2 nicht=not | V2 verschleudert=squander+PARTICIPLE hätten=have+SUBJUNCTIVE>PERFECT , | V würden=CONDITIONAL@mixed-condition | S sie=they | O den=DEFINITE+ACCUSATIVE Obstgarten=orchard | T noch=still | Vb besitzen=own-verb .
@@ -220,16 +236,16 @@ hindsight:
         - L2 S2 X2 O2 V2 , V S T C
         - wäre Sara heute Ärztin, hätten ihre Eltern nicht so viel geopfert?
     deducing-the-past.1:
-      say: S jemand=someone | V muss=must-deduction@past-deduction-with(muss_…_haben) | O den=DEFINITE+ACCUSATIVE Kuchen=cake | Vb gegessen=eat+PARTICIPLE haben=have>PERFECT , | L2 denn=because:denn | P2 überall=everywhere | V2 liegen=lie>exist | S2 Krümel=crumb+PLURAL .
+      say: S jemand=someone | V muss=must-deduction@past-deduction-with(muss_…_haben) | O den=DEFINITE+ACCUSATIVE Kuchen=cake | Vb gegessen=eat+PARTICIPLE haben=have>PERFECT , | L2 [ denn=because:denn ] | P2 überall=everywhere | V2 liegen=lie>exist | S2 Krümel=crumb+PLURAL .
       clauses: 2=main
       also: (S V O / O V S) Vb , L2 (P2 V2 S2 / S2 V2 P2)
       not: gegessen haben > haben gegessen @main-verb-before-helper / gegessen hat @one-verb-changes / gegessen sein @auxiliary-choice(essen,haben)
     deducing-the-past.2:
-      say: S dein=your Pass=passport | V kann=can@past-deduction-with(kann_nicht_…_sein) | X nicht=not | Vb abgelaufen=expire+PARTICIPLE sein=be>PERFECT , | L2 [ denn=because:denn ] | S2 du=you | V2 hast=have>PERFECT | O2 ihn=he>it | T2 erst=only:erst letztes=last-previous Jahr=year | V2b erneuert=renew+PARTICIPLE .
+      say: S dein=your Pass=passport | V kann=can@past-deduction-with(kann_nicht_…_sein) | X nicht=not | Vb abgelaufen=expire+PARTICIPLE sein=be>PERFECT , | L2 [ denn=because:denn ] | S2 du=you | V2 hast=have>PERFECT | O2 ihn=he>it | T2 erst=only:erst letztes=last-previous Jahr=year | V2b verlängert=renew+PARTICIPLE .
       clauses: 2=main
       also:
         - S V X Vb , L2 T2 V2 S2 O2 V2b
-        - dein Pass kann nicht abgelaufen sein, denn du hast ihn letztes Jahr erst erneuert.
+        - dein Pass kann nicht abgelaufen sein, denn du hast ihn letztes Jahr erst verlängert.
       not: abgelaufen sein > abgelaufen haben @auxiliary-choice(ablaufen,sein) / abgelaufen ist @one-verb-changes / ablaufen sein @form-needed(PARTICIPLE)
     deducing-the-past.3:
       say: S ich=i | V könnte=may+SUBJUNCTIVE@past-deduction-with(könnte_…_haben) | O die=DEFINITE Quittung=receipt | Vb verlegt=misplace+PARTICIPLE haben=have>PERFECT , | L2 als=while:als | S2 ich=i | O2 das=DEFINITE Büro=office | V2 aufräumte=tidy-verb+PAST .
@@ -294,6 +310,7 @@ saying-it-briefly:
       also:
         - P2 V2 , V S C M / S V , P2 V2 , M C
         - in Kanada aufgewachsen, bin ich an kalte, lange Winter gewöhnt.
+        - V2 P2 , V S (M C) / S V , (P2 V2) , (M C)
     act-after-act.3:
       say: T nach=after@after-with(nach) der=DEFINITE+DATIVE Renovierung=renovate+VERBAL_NOUN der=DEFINITE+GENITIVE Küche=kitchen | V hatten=have+PAST | S wir=we | O kein=none Geld=money | M für=for neue=new Möbel=furniture | C übrig=remain:übrig_sein .
       also: (T V S / S V T) (O (M C) / M O C) / M V S T O C / S V O (M C) T
@@ -381,7 +398,9 @@ reports:
       also: S V (M C)
     formal-links.1:
       say: M angesichts=in-view-of@formal-link-with(angesichts) der=DEFINITE+GENITIVE baulichen=structural Schäden=damage+PLURAL | V bleibt=remain | S die=DEFINITE Bibliothek=library | T auf_unbestimmte_Zeit=indefinitely | C geschlossen=closed .
-      also: S V M T C / S V T C , M
+      also:
+        - S V M T C / S V T C , M
+        - S V T M C
       not: der baulichen > die baulichen / den baulichen @preposition-takes-case(angesichts,GENITIVE) / der bauliche @adjective-ending-after(der)
     formal-links.2:
       say: S ich=i | V schreibe=write | R [ Ihnen=you:Sie+DATIVE ] | M bezüglich=with-regard-to@formal-link-with(bezüglich) der=DEFINITE+GENITIVE Rechnung=invoice , | O2 die=RELATIVE | S2 Sie=you:Sie+POLITE | T2 letzte=last-previous Woche=week | V2 geschickt=send+PARTICIPLE haben=have>PERFECT .
@@ -475,11 +494,15 @@ careful-claims:
       say: X nicht=not@partial-denial-with(nicht_alles) | S alles=everything , | O2 was=RELATIVE | S2 eine=INDEFINITE Firma=company | M2 legal=legally | V2 tun=do:tun kann=can , | V ist=be | Xb [ auch=also ] | C ethisch_vertretbar=ethical:ethisch_vertretbar .
       clauses: 2=in-S
       not: nicht alles > kein alles @negation-with(nicht) / nichts alles @partial-denial-with(nicht_alles) / nicht alle @word-for-this-sense(alles,alle)
-      also: X S V Xb C , O2 S2 M2 V2
+      also:
+        - X S V Xb C , O2 S2 M2 V2
+        - C V X S , O2 S2 M2 V2
     partial-denial.4:
       say: S wir=we | V sind=be | X nicht=not | C ganz=entirely@partial-denial-with(nicht_ganz) überzeugt=convinced , | L2 dass=that-clause | S2 die=DEFINITE Vorteile=advantage+PLURAL | O2 die=DEFINITE Nachteile=drawback+PLURAL | V2 überwiegen=outweigh .
       clauses: 2=O
-      also: C V S X , L2 S2 O2 V2
+      also:
+        - C V S X , L2 S2 O2 V2
+        - X C V S , L2 S2 O2 V2
     partial-denial.5:
       say: S die=DEFINITE sachkundigsten=knowledgeable+SUPERLATIVE Experten=expert+PLURAL | V sind=be | X nicht=not@partial-denial-with(nicht_immer) | T immer=always | C die=DEFINITE besten=good+SUPERLATIVE Lehrer=teacher+PLURAL .
       also: X T V S C / C V X T S / C V S X T
@@ -632,7 +655,9 @@ drama:
       not: erst nachdem > zuerst nachdem @word-for-this-sense(erst,zuerst) / erst nach @word-for-this-sense(nachdem,nach) / erste nachdem @only-after-with(erst)
     not-until-then.2:
       say: X@particle-first(erst) erst=only:erst>not+until@only-after-with(erst) | L2 als=when-link:als | O2 sich=REFLEXIVE+clear-disperse | S2 der=DEFINITE Nebel=fog | V2 lichtete=clear-disperse+PAST , | V sahen=see+PAST | S wir=we | O die=DEFINITE Silhouette=silhouette der=DEFINITE+GENITIVE Burg=castle .
-      also: X L2 S2 O2 V2 , V S O / (S V O / O V S) X , L2 (O2 S2) V2
+      also:
+        - X L2 S2 O2 V2 , V S O / (S V O / O V S) X , L2 (O2 S2) V2
+        - S V X , L2 (O2 S2) V2 , O
       not: erst als > nicht bis @only-after-with(erst) / erst wann @word-for-this-sense(als,wann) / zuerst als @word-for-this-sense(erst,zuerst)
     not-until-then.3:
       say: T erst=only:erst@only-after-with(erst) nach=after langen=long Ermittlungen=investigation+PLURAL | V gab=admit+PAST | S der=DEFINITE Direktor=director | Vb zu=admit+PART , | O2 Schmiergeld=bribe | V2 angenommen=accept+PARTICIPLE>take zu=INFINITIVE haben=have>PERFECT .
@@ -721,7 +746,7 @@ likeness:
     drawing-a-parallel.5:
       say: S Kinder=child+PLURAL | V sind=be>rely | M auf=on den=DEFINITE+ACCUSATIVE Zuspruch=reassurance ihrer=their+GENITIVE Eltern=parent | C angewiesen=rely , | L2 so_wie=just-as@just-as-with(so_wie) | S2 Pflanzen=plant+PLURAL | M2@repeat-left-out auf=on Licht=light .
       also: L2 S2 M2 , V S M C / S V C M , L2 S2 M2
-      not: so_wie > so_als / als_ob / gleich @just-as-with(so_wie)
+      not: so_wie > so_als / als_ob / so_dass @just-as-with(so_wie)
     story.1:
       say: S Toms=tom+GENITIVE neue=new Auszubildende=apprentice:die_Auszubildende | V starrte=stare+PAST | P auf=on>at ihre=her angebrannte=burn:anbrennen+PARTICIPLE Soße=sauce , | L2 als=as-if:als | V2@verb-before-subject-after(als) wäre=be+SUBJUNCTIVE>PERFECT | S2 die=DEFINITE Welt=world | V2b untergegangen=end-verb:untergehen+PARTICIPLE .
     story.2:
@@ -783,6 +808,7 @@ degrees:
       not: sondern luden > sonst luden @word-for-this-sense(sondern,sonst) / sondern ladeten @stem-changes(einladen) / sondern lud @verb-agrees
     correcting-an-impression.2:
       say: S der=DEFINITE Wert=value dieses=this+GENITIVE Rings=ring | V ist=be | C weniger=less@not-so-much-with(weniger_…_als) finanziell=financial | M als=than [ vielmehr=but-rather:vielmehr ] ideell=sentimental:ideell .
+      also: C M V S
       not: weniger finanziell als > wenig finanziell als @form-needed(COMPARATIVE) / weniger finanziell wie / weniger finanziell dann @fixed-pair(weniger,als)
     correcting-an-impression.3:
       say: S diese=this bürokratischen=bureaucratic Verfahren=procedure+PLURAL | V sparen=save-economize | X keineswegs=far-from@far-from-with(keineswegs) | O Zeit=time , | L2 sondern=but-rather | V2 erschweren=complicate | O2 unsere=our Arbeit=work-noun | M2 enorm=enormously .

@@ -25,6 +25,7 @@ understatement:
         - (X V Xb C / C V X Xb) , L2 (S2 T2) V2 / (T2 V X / X V T2) Xb C , L2 S2 V2
         - dass die Preise zu dieser Jahreszeit schwanken, ist nicht ungewöhnlich.
         - dass zu dieser Jahreszeit die Preise schwanken, ist nicht ungewöhnlich.
+        - Xb C V X , L2 (S2 T2) V2
       not: nicht ungewöhnlich > kein ungewöhnlich @negation-with(nicht) / ungewöhnlich nicht @negation-before-denied / nicht ungewöhnliche @word-never-changes(ungewöhnlich)
     double-negative.2:
       say: S Ihr=your:Ihr+POLITE Vorschlag=proposal | V ist=be | X nicht=not@double-negative | C ohne=without Vorzüge=merit+PLURAL , | L2 aber=but | S2 [ er=he>it ] | V2 braucht=need | O2 ein=INDEFINITE realistischeres=realistic+COMPARATIVE Budget=budget .
@@ -129,13 +130,17 @@ speeches:
         - glauben Sie wirklich, sauberes Wasser ist nur eine Ware wie jede andere?
       not: wie jede > als jede @word-for-this-sense(wie,als) / wie jeder / wie jedes @noun-gender(Ware,FEMININE)
     balanced-opposites.1:
-      say: S Vertrauen=trust-noun | V wächst=grow>build | T über=over>during viele=many Jahre=year+PLURAL , | L2 aber=but@parallel-halves | S2 [ es=it ] | V2 geht=go>lose | T2 in=in Sekunden=second-time+PLURAL | V2b verloren=lose+PARTICIPLE .
+      say: S Vertrauen=trust-noun | V wächst=grow>build | T über=over>during viele=many Jahre=year+PLURAL , | L2 aber=but@parallel-halves | S2 es=it | V2 geht=go>lose | T2 in=in Sekunden=second-time+PLURAL | V2b verloren=lose+PARTICIPLE .
       clauses: 2=main
       also:
         - (S V T / T V S) , (L2 S2 V2 / S2 V2 L2) T2 V2b
         - Vertrauen wächst über viele Jahre, aber in Sekunden geht es verloren.
         - Vertrauen wächst über viele Jahre, aber verloren geht es in Sekunden.
         - über viele Jahre wächst Vertrauen, aber in Sekunden geht es verloren.
+        - (S V T / T V S) , T2 V2 S2 L2 V2b
+        - Vertrauen wächst über viele Jahre, geht aber in Sekunden verloren.
+        - Vertrauen wächst über viele Jahre, aber geht in Sekunden verloren.
+        - über viele Jahre wächst Vertrauen, geht aber in Sekunden verloren.
     balanced-opposites.2:
       say: S Ruhm=fame | V ist=be | C laut=loud und=and flüchtig=ephemeral , | S2 wahre=true>genuine Freundschaft=friendship | L2@linker-after-subject dagegen=whereas:dagegen@whereas-with(dagegen) | C2 leise=quiet:leise und=and beständig=lasting .
       clauses: 2=main
@@ -143,6 +148,8 @@ speeches:
       also:
         - S2 V C2 , S L2 C / C V S , C2 L2 S2
         - Ruhm ist flüchtig und laut, wahre Freundschaft dagegen beständig und leise.
+        - Ruhm ist flüchtig und laut, wahre Freundschaft dagegen leise und beständig.
+        - Ruhm ist laut und flüchtig, wahre Freundschaft dagegen beständig und leise.
     balanced-opposites.3:
       say: S wir=we | V sind=be>PERFECT | X nicht=not | Vb gekommen=come+PARTICIPLE , | L2 um=so-that:um_…_zu | O2 die=DEFINITE Vergangenheit=past-noun | V2 zu=INFINITIVE beklagen=lament , | L3 sondern=but-rather@parallel-halves um=so-that:um_…_zu | O3 uns=REFLEXIVE+prepare | O3b auf=on>for die=DEFINITE Zukunft=future | V3 vorzubereiten=prepare+INFINITIVE .
       clauses: 3=beside-2
@@ -170,7 +177,7 @@ speeches:
       say: T nach=after tosendem=resounding Beifall=applause | V fragte=ask+PAST | S jemand=someone , | T2 wie_lange=how-long | S2 die=DEFINITE Planung=plan-verb+VERBAL_NOUN der=DEFINITE+GENITIVE Reparaturen=repair-noun+PLURAL | V2 dauern=take-time würde=CONDITIONAL .
       clauses: 2=O
     story.5:
-      say: S Herr_Silva=mr-silva | V zog=pull+PAST>take | O die=DEFINITE akribischen=meticulous Bauzeichnungen=technical-drawing+PLURAL | P aus=from:aus seiner=his Tasche=bag , | O2 die=RELATIVE | S2 er=he | T2 zwanzig=twenty Jahre=year+PLURAL zuvor=earlier:zuvor | V2 fertiggestellt=finish:fertigstellen+PARTICIPLE hatte=have>PAST_PERFECT .
+      say: S Herr_Silva=mr-silva | V zog=pull+PAST>take | P aus=from:aus seiner=his Tasche=bag | O die=DEFINITE akribischen=meticulous Bauzeichnungen=technical-drawing+PLURAL , | O2 die=RELATIVE | S2 er=he | T2 zwanzig=twenty Jahre=year+PLURAL zuvor=earlier:zuvor | V2 fertiggestellt=finish:fertigstellen+PARTICIPLE hatte=have>PAST_PERFECT .
       clauses: 2=in-O
   questions:
     - Woran erinnerte Herr Silva seine Zuhörer? | Wie sie angeln gelernt hatten. | Wie sie zur Schule gegangen waren. | Wie das große Hochwasser kam.
@@ -301,11 +308,14 @@ research:
     denying-an-inference.2:
       say: L2 nur=only weil=because | S2 ein=INDEFINITE namhafter=eminent Professor=professor | O2 eine=INDEFINITE Theorie=theory | V2 vertritt=support:vertreten , | V heißt=mean:heißen@deny-inference-with(heißt_noch_nicht) | S das=that:das | X@negation-after-verb [ noch=yet ] nicht=not , | L3 dass=that-clause | S3 sie=she>it | C3 richtig=correct | V3 ist=be .
       clauses: 3=O
+      also:
+        - nur weil ein namhafter Professor eine Theorie vertritt, ist sie noch nicht richtig.
+        - eine Theorie ist noch nicht richtig, nur weil ein namhafter Professor sie vertritt.
     denying-an-inference.3:
       say: S die=DEFINITE Veränderung=change-noun | V ist=be | C fast=almost unmerklich=imperceptible , | L2 aber=but | M2 daraus=from+it>follow-logically | V2 folgt=follow-logically@deny-inference-with(daraus_folgt_nicht) | X2@negation-after-verb nicht=not , | L3 dass=that-clause | S3 wir=we | O3 sie=she>it | V3 ignorieren=ignore können=can .
       clauses: 2=main 3=S2
       also: S V C , M2 (V2 L2) X2 , L3 S3 O3 V3
-      not: daraus > dafür / damit / davon @verb-takes-preposition(folgen,aus)
+      not: daraus > dafür / darüber / davon @verb-takes-preposition(folgen,aus)
     denying-an-inference.4:
       say: S der=DEFINITE Fund=find+VERBAL_NOUN dieser=this+GENITIVE Artefakte=artifact+PLURAL an=at diesem=this Ort=place>here | V beweist=prove@deny-inference-with(beweist_nicht) | X@negation-after-verb nicht=not , | L2 dass=that-clause | S2 sie=they | P2 hier=here | V2 hergestellt=make:herstellen+PARTICIPLE wurden=PASSIVE+PAST .
       clauses: 2=O
@@ -381,19 +391,20 @@ diplomacy:
       also: S V , L2 S2 X2 C2 V2 , (O3 T2) V3
       not: in_der_Lage sind > sind in_der_Lage @verb-last-after(dass) / in_die_Lage sind / auf_der_Lage sind @fixed-expression(in_der_Lage_sein)
     tactful-refusal.3:
-      say: S ich=i | V bin=be | C gerührt=touched | M von=by:von eurem=your:euer Vertrauen=trust-noun , | L2 aber=but | S2 [ ich=i ] | V2 möchte=want:möchten>prefer | X2 lieber=gladly+COMPARATIVE>prefer@tactful-refusal-with(lieber_nicht) nicht=not | C2 als=as:als Vermittlerin=intermediary:die_Vermittlerin | V2b auftreten=act:auftreten .
+      say: S ich=i | V bin=be | C gerührt=touched | M von=by:von eurem=your:euer Vertrauen=trust-noun , | L2 aber=but | S2 ich=i | V2 möchte=want:möchten>prefer | X2 lieber=gladly+COMPARATIVE>prefer@tactful-refusal-with(lieber_nicht) nicht=not | C2 als=as:als Vermittlerin=intermediary:die_Vermittlerin | V2b auftreten=act:auftreten .
       clauses: 2=main
       also:
         - (S V (C M) / M V S C) , (L2 S2 V2 / S2 V2 L2) X2 C2 V2b
         - ich bin gerührt von eurem Vertrauen, aber als Vermittlerin möchte ich lieber nicht auftreten.
         - ich bin von eurem Vertrauen gerührt, aber als Vermittlerin möchte ich lieber nicht auftreten.
+        - S V (C M) , (L2 V2) X2 C2 V2b ~S2
     tactful-refusal.4:
       say: S ich=i | V würde=CONDITIONAL | O die=DEFINITE Anthologie=anthology | X gern=gladly | Vb herausgeben=edit:herausgeben , | L2 aber=but | X2 leider=unfortunately@tactful-refusal-with(leider) | V2 ist=be | S2 mein=my Terminplan=schedule | C2 voll=full .
       clauses: 2=main
       also: (S V (O X) / X V S O / O V S X) Vb , (L2 X2 V2 S2 / L2 S2 V2 X2 / S2 V2 L2 X2 / X2 V2 (S2 L2)) C2
       not: leider ist mein Terminplan > leider mein Terminplan ist @subject-after-verb-second / leid ist mein Terminplan @word-for-this-sense(leider,leid) / leider sind mein Terminplan @verb-agrees
     tactful-refusal.5:
-      say: L2 obwohl=although | S2 wir=we | O2 einer=INDEFINITE+DATIVE künftigen=future-adj Zusammenarbeit=collaboration | X2 nicht=not | C2 abgeneigt=averse | V2 sind=be , | V können=can | S wir=we | O diese=this Bedingungen=terms | X leider=unfortunately@tactful-refusal-with(leider) | Xb nicht=not | Vb annehmen=accept .
+      say: L2 obwohl=although | S2 wir=we | O2 einer=INDEFINITE+DATIVE künftigen=future-adj Zusammenarbeit=collaboration | X2 nicht=not | C2@complement-before-verb abgeneigt=averse | V2 sind=be , | V können=can | S wir=we | O diese=this Bedingungen=terms | X leider=unfortunately@tactful-refusal-with(leider) | Xb nicht=not | Vb annehmen=accept .
       also: L2 S2 O2 X2 C2 V2 , V S X O Xb Vb / (S V (O X) / X V S O / O V S X) Xb Vb , L2 S2 O2 X2 C2 V2
     story.1:
       say: S Omar=omar , | S2 der=RELATIVE | O2 sich=REFLEXIVE>self | C2 für=for einen=INDEFINITE Gitarrenvirtuosen=guitar+virtuoso | V2 hielt=consider-regard+PAST , | V bot=offer+PAST | Vb an=offer+PART , | T3 jeden=every Abend=evening | P3 in=in Toms=tom+GENITIVE Restaurant=restaurant | V3 zu=INFINITIVE spielen=play-music .
@@ -407,7 +418,7 @@ diplomacy:
       say: T schließlich=finally:schließlich | V gestand=confess+PAST | S Tom=tom , | L2 dass=that-clause | S2 Omars=omar+GENITIVE schwermütige=melancholy Lieder=song+PLURAL | T2 einmal=once | O2 zwei=two Gäste=guest+PLURAL>customer | V2 zum=to+DEFINITE Weinen=cry+VERBAL_NOUN gebracht=bring+PARTICIPLE>CAUSATIVE hatten=have>PAST_PERFECT .
       clauses: 2=O
     story.5:
-      say: T jetzt=now | V spielt=play-music | S Omar=omar | Tb nur=only noch=still zum=at+DEFINITE Feierabend=closing-time , | L2 und=and | S2 die=DEFINITE Gäste=guest+PLURAL | V2 zerstreuen=disperse sich=REFLEXIVE | T2 binnen=within:binnen Minuten=minute+PLURAL .
+      say: T jetzt=now | V spielt=play-music | S Omar=omar | Tb@time-after-verb nur=only noch=still kurz=short vor=before>at Feierabend=closing-time , | L2 und=and | S2 die=DEFINITE Gäste=guest+PLURAL | V2 zerstreuen=disperse sich=REFLEXIVE | T2 binnen=within:binnen Minuten=minute+PLURAL .
       clauses: 2=main
   questions:
     - Warum lehnte Tom zunächst ab? | Omars Lieder hatten Gäste zum Weinen gebracht. | Omar verlangte zu viel Geld. | Das Restaurant war zu klein.
@@ -707,6 +718,7 @@ economy:
       also:
         - S V O , L2 S2 O2 V2 / L2 S2 V2 O2 , V S O / S V , L2 S2 O2 V2 , O
         - muss ich zwischen Schmeichelei und ehrlicher Kritik wählen, bevorzuge ich Letzteres.
+        - O V S , L2 S2 O2 V2
       not: Letzteres > Letztes / Späteres @former-latter-with(Ersteres,Letzteres) / Letzterem @object-case(ACCUSATIVE)
     former-and-latter.4:
       say: S ihr=their Sohn=son und=and ihre=their Tochter=daughter | V studieren=study | O Zoologie=zoology beziehungsweise=respectively@respectively-with(beziehungsweise) Anthropologie=anthropology .

@@ -8,7 +8,7 @@ quotes: „ “
 readings: none
 dictionary: de
 accepted-words: Mia Novak Anki Adverbform Antippen App Cloud Geräuschs Hostel Höflichkeitswort Jussiv KI-Sprachmodellen Knoblauchsoße Kohlsuppe Kurator Kuratorin Kürbispflanze Leo Leos Lokativ Mias Nachbarskind Obliquus Omar Omars Partitiv Premium Präpositiv Restaurantkritiker Sagens Sara Saras Silva Silvas Store Store-Konto Supinum Tagträumen Toms Verlaufsform Verneinungsverb Verneinungswort Zitierwort abzureißen ausstecken auszustecken babysitten babysittest hierhergekommen kaputtging nebeneinanderzustellen offenbleiben quelloffenen sachkundigsten schiefgelaufen solar streunend streunendes tagträumen verschwänden versöhnlicherer wegfällt weiterlesen weiterläuft weiterschreiben wiederaufbauen zurückkam zurückließ
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first
@@ -20,7 +20,8 @@ order:
   Vb: second-verb-last verbs-together second-verb-follows
   O=REFLEXIVE,i,you,you-plural,he,she,it,we,they: pronoun-early
   O: object-after-receiver object-before-receiver object-between-verbs object-after-verb object-before-verb object-after-subject
-  R=REFLEXIVE,i,you,you-plural,he,she,we,they: receiver-before-object pronoun-early
+  R=REFLEXIVE: pronoun-early
+  R=i,you,you-plural,he,she,we,they: receiver-before-object pronoun-early
   R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
   C: complement-after-object complement-after-verb complement-before-verb complement-after-subject complement-first
   E: experiencer-first experiencer-after-verb experiencer-before-verb

@@ -187,7 +187,7 @@ speak.failed: Die Aufnahme hat nicht geklappt. Versuch es noch einmal.
 speak.no-voice: Dieses Gerät hat keine Stimme für diese Sprache. Du kannst in den Einstellungen zur Sprachausgabe eine hinzufügen.
 
 review.title: Training
-review.empty: Nichts fällig – nächstes Training um {{time}}
+review.empty: "Nichts fällig – nächstes Training: {{time}}"
 review.none-yet: Noch gibt es nichts zu wiederholen. Was du in einer Lektion lernst, taucht hier wieder auf.
 review.weakest: Schwächste Satzmuster üben
 review.done: Training geschafft!

@@ -559,7 +559,7 @@ remain: bleiben
 remember: sich erinnern
 reminisce: in Erinnerungen schwelgen
 remove: entfernen
-renew: erneuern
+renew: verlängern
 renovate: renovieren
 rent-verb: mieten
 repair: reparieren
