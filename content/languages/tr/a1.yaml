@@ -28,9 +28,11 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S Mia=mia | O çay=tea | V içiyor=drink@verb-agrees .
+      also: O V S
       not: içiyor > içiyorum / içiyorsun @verb-agrees / içmek @form-needed(PRESENT)
     who-does-what.2:
       say: S [ ben=i ] | O İngilizce=english | V konuşuyorum=speak+i@subject-in-verb .
+      also: O V S
       not: konuşuyorum > konuşuyor / konuşuyorsun @verb-agrees / konuşiyorum @vowel-harmony
     who-does-what.3:
       say: E bize=we+to@experiencer-case(DATIVE) | S [ bir=INDEFINITE ] taksi=taxi | V lazım=necessary:lazım>need .
@@ -40,9 +42,11 @@ first-sentences:
       not: bize > biz / bizi / bizden @experiencer-case(DATIVE)
     who-does-what.4:
       say: S Omar=omar | O ekmek=bread | V alıyor=buy@verb-agrees .
+      also: O V S
       not: alıyor > alıyorum / alıyoruz @verb-agrees / aliyor @vowel-harmony
     who-does-what.5:
       say: S çocuklar=child+PLURAL@plural-form | O elma=apple@specific-object-marked | V yiyor=eat .
+      also: O V S
       not: yiyor > yiyorum / yiyorsun @verb-agrees / yemek @form-needed(PRESENT)
     who-someone-is.1:
       say: S Sara=sara | C [ bir=INDEFINITE ] doktor=doctor+be@no-verb-be .
@@ -53,6 +57,7 @@ first-sentences:
       not: öğrenciyim > öğrencisin @word-agrees-with(öğrenciyim,ben) / öğrenciyum @vowel-harmony / öğrenciim @form-by-previous-sound(-yim)
     who-someone-is.3:
       say: S o=he | C [ bir=INDEFINITE ] öğretmen=teacher+be@no-verb-be .
+      also: C S
       not: bir öğretmen > öğretmen bir @word-before-noun(bir) / bir öğretmensin / bir öğretmeniz @word-agrees-with(öğretmen,o)
     who-someone-is.4:
       say: S [ biz=we ] | C komşuyuz=neighbor+be+we@person-ending-on(komşu) .
@@ -109,27 +114,37 @@ daily-life:
   sentences:
     saying-when.1:
       say: S Nina=nina | T sabahları=morning+PLURAL+in@time-marker(-ları) | V koşuyor=run .
-      also: T S V
+      also:
+        - T S V
+        - T V S
+        - S V T
       not: koşuyor > koşuyorum / koşuyorsun @verb-agrees / koşiyor @vowel-harmony
     saying-when.2:
       say: S [ ben=i ] | T bugün=today | V çalışıyorum=work+i@subject-in-verb .
       also:
         - T S V
         - T V S
+        - S V T
       not: bugün > bugünde / bugünü / bugünler @word-never-changes(bugün)
     saying-when.3:
       say: S banka=bank | T [ saat=oclock ] dokuzda=nine+at@time-marker(-da) | V açılıyor=open:açılmak .
-      also: T S V
+      also:
+        - T S V
+        - T V S
       not: saat dokuzda > saat dokuz @time-marker(-da) / saat dokuzde @vowel-harmony / dokuzda saat @word-before-word(saat,dokuzda)
     saying-when.4:
       say: S [ biz=we ] | T pazar=sunday günleri=day+PLURAL>on@time-marker(günleri) | O futbol=soccer | V oynuyoruz=play+we .
       also:
         - T S O V
         - T O V S
+        - S O V T
       not: pazar günleri > günleri pazar @word-before-word(pazar,günleri) / pazar günler @form-needed(POSSESSIVE) / pazar günları @vowel-harmony
     saying-when.5:
       say: S [ o=he ] | T geceleri=night+PLURAL+at@time-marker(-leri) | V yazıyor=write .
-      also: T S V
+      also:
+        - T S V
+        - T V S
+        - S V T
       not: geceleri yazıyor > geceları yazıyor @vowel-harmony / geceleri yazıyorum / geceleri yazıyorsun @verb-agrees
     saying-where.1:
       say: S Sara=sara | P [ bir=INDEFINITE ] hastanede=hospital+at@place-marker(-de) | V çalışıyor=work .
@@ -153,6 +168,7 @@ daily-life:
       also:
         - P S V
         - P V S
+        - S V P
       not: yatağın altında > altında yatağın @word-after-noun(altında) / yatakın altında @stem-changes(yatak) / yatağın altına @location-case(LOCATIVE)
     saying-where.5:
       say: S [ biz=we ] | P evdeyiz=home+at+be+we@person-ending-on(evde) .
@@ -208,7 +224,7 @@ yes-and-no:
     saying-no.2:
       say: S Mia=mia | O kahve=coffee | V içmiyor=drink+not@negative-in-verb .
       also: O V S
-      not: içmiyor > değil içmek @negative-in-verb / içmeyor @form-by-next-sound(-mi) / içmiyorum @verb-agrees
+      not: içmiyor > değil içmek @negative-in-verb / içmeyor @form-of-word(-me,-miyor) / içmiyorum @verb-agrees
     saying-no.3:
       say: X özür_dilerim=sorry , | V anlamıyorum=understand+not+i@negative-in-verb .
       also: V , X
@@ -235,6 +251,7 @@ yes-and-no:
       also:
         - P S V
         - P V S
+        - S V P
       not: duruyor mu > duruyor mi / duruyor mü @vowel-harmony / duruyor musun @verb-agrees
     yes-no-questions.4:
       say: S Leo=leo | P otelde=hotel+at+be mi=QUESTION@question-with(mi) ?
@@ -327,6 +344,7 @@ family:
       not: şemsiyen > şemsiyem / şemsiyesi / şemsiyemiz @possessive-ending
     whose-it-is.4:
       say: S [ onun=her ] annesi=mother+her@possessive-ending | C hemşire=nurse+be .
+      also: C S
       not: onun annesi > o annesi @owner-case(GENITIVE) / onun annem / onun anneyi @possessive-ending
     whose-it-is.5:
       say: E [ bizim=our ] anne_babamızın=parent+our+of@owner-case(GENITIVE) | S [ bir=INDEFINITE ] çiftliği=farm+their@possessive-ending | V var=exist>have .
@@ -397,7 +415,10 @@ at-home:
       not: rafta > rafda @form-by-previous-sound(-ta) / rafte @vowel-harmony / raf @location-case(LOCATIVE)
     what-is-there.3:
       say: P@place-first banyoda=bathroom+in | S@focus-before-verb duş=shower | V var=exist@existence-with(var) mı=QUESTION ?
-      also: S V P
+      also:
+        - S V P
+        - P V S
+        - S P V
     what-is-there.4:
       say: P@place-first buzdolabında=fridge+in | S@focus-before-verb süt=milk | V yok=exist+not@absence-with(yok) .
       also:
@@ -458,10 +479,13 @@ food:
       also:
         - O S V
         - O V S
+        - S V O
       not: çikolatayı > çikolataya / çikolatadan @verb-takes-case(sevmek,ACCUSATIVE) / çikolatayi @vowel-harmony
     liking-things.2:
       say: S [ sen=you ] | O peynir=cheese | V seviyor=like@like-with(sevmek) musun=QUESTION+you ?
-      also: O V S
+      also:
+        - O V S
+        - S V O
     liking-things.3:
       say: S [ benim=my ] kızım=daughter+my | O sebze=vegetable | V sevmiyor=like+not@like-with(sevmek) .
       also: O V S
@@ -475,6 +499,8 @@ food:
       also:
         - O S V
         - O V S
+        - S V O
+        - çocuklar dondurmayı seviyor.
       not: dondurmayı > dondurmaya / dondurmadan @verb-takes-case(sevmek,ACCUSATIVE) / dondurmaı @form-by-previous-sound(-yı)
     wanting-and-ordering.1:
       say: S [ ben=i ] | O [ bir=INDEFINITE ] sandviç=sandwich | V istiyorum=want+i@want-with(istemek) .
@@ -482,17 +508,22 @@ food:
       not: istiyorum > istiyor / istiyorsun @verb-agrees / isteyorum @stem-changes(istemek)
     wanting-and-ordering.2:
       say: O şeker=sugar | V ister=want@want-with(istemek) misiniz=QUESTION+you ?
+      also: V O
       not: ister misiniz > istersiniz mi @person-ending-on(mi) / ister musunuz @vowel-harmony / misiniz ister @question-particle-after-focus(mi)
     wanting-and-ordering.3:
       say: S [ o=she ] | O pilav=rice | V istemiyor=want+not@want-with(istemek) .
       also: O V S
       not: istemiyor > istemiyorum / istemiyorsun @verb-agrees / istemıyor @vowel-harmony
     wanting-and-ordering.4:
-      say: S [ ben=i ] | O [ bir=INDEFINITE ] salata=salad | V istiyorum=want+i@want-with(istemek) , | X lütfen=please .
-      also: (X S) O V
+      say: S [ ben=i ] | O [ bir=INDEFINITE ] salata=salad | V istiyorum=want+i@want-with(istemek) , | X [ lütfen=please ] .
+      also:
+        - (X S) O V
+        - O V S , X
     wanting-and-ordering.5:
-      say: S [ biz=we ] | O meyve_suyu=juice | V istiyoruz=want+we@want-with(istemek) , | X lütfen=please .
-      also: (X S) O V
+      say: S [ biz=we ] | O meyve_suyu=juice | V istiyoruz=want+we@want-with(istemek) , | X [ lütfen=please ] .
+      also:
+        - (X S) O V
+        - O V S , X
       not: istiyoruz > istiyorum / istiyorlar / istiyor @verb-agrees
     story.1:
       say: S Sara=sara | C aç=hungry+be | L2 ve=and | O2 çorba=soup | V2 istiyor=want .
@@ -548,6 +579,7 @@ shopping:
       also:
         - O E S V
         - O S V E
+        - E S V O
       not: yeni ayakkabılara > yeniler ayakkabılara / yeniye ayakkabılara / yenilere ayakkabılara @word-never-changes(yeni)
     what-kind.3:
       say: S büyük=big@adjective-before-noun [ bir=INDEFINITE ] kutunuz=box+your | V var=exist>have+you mı=QUESTION ?
@@ -556,7 +588,8 @@ shopping:
         - V S
     what-kind.4:
       say: O kırmızı=red@adjective-before-noun elbiseyi=dress+ACCUSATIVE | V beğeniyor=like:beğenmek+she .
-      not: kırmızı elbiseyi > kırmızıyı elbiseyi / kırmızıya elbiseyi / kırmızılar elbiseyi @word-never-changes(kırmızı)
+      also: V O
+      not: kırmızı elbiseyi > kırmızıyı elbiseyi / kırmızıya elbiseyi @word-never-changes(kırmızı) / kırmızı elbiseyı @vowel-harmony
     what-kind.5:
       say: S bu=this>that | C iyi=good@adjective-before-noun [ bir=INDEFINITE ] fiyat=price+be .
       also:
@@ -649,7 +682,9 @@ getting-to-know-you:
       not: nerede > nereye / nereden @location-case(LOCATIVE) / nereda @vowel-harmony
     asking-where-when.2:
       say: S parti=party | T ne_zaman=when@question-word-before-verb | V başlıyor=start ?
-      also: T V S
+      also:
+        - T V S
+        - T S V
       not: ne_zaman başlıyor > başlıyor ne_zaman @question-word-before-verb / ne_zaman başlıyor mu @word-not-needed(mu) / ne_zaman başlayor @stem-changes(başlamak)
     asking-where-when.3:
       say: S tuvalet=restroom | P nerede=where+be@question-word-in-place ?
@@ -657,7 +692,9 @@ getting-to-know-you:
       not: nerede > nereye / nereyi @location-case(LOCATIVE) / neredesin @word-agrees-with(nerede,tuvalet)
     asking-where-when.4:
       say: S kütüphane=library | T ne_zaman=when@question-word-before-verb | V kapanıyor=close:kapanmak ?
-      also: T V S
+      also:
+        - T V S
+        - T S V
       not: ne_zaman kapanıyor > kapanıyor ne_zaman @question-word-before-verb / ne_zaman kapanıyor mu @word-not-needed(mu) / ne_zaman kapaniyor @vowel-harmony
     asking-where-when.5:
       say: S [ bizim=our ] misafirlerimiz=guest+PLURAL+our | P nerede=where+be@question-word-in-place ?
@@ -730,6 +767,7 @@ in-town:
       also:
         - (S T P) V
         - (T P) V S
+        - S P V T
       not: plaja > plajda / plaj @destination-case(DATIVE) / plaje @vowel-harmony
     going-and-coming.5:
       say: S [ ben=i ] | P istasyondan=station+from@source-marker(-dan) | Pb ofise=office+to@destination-marker(-e) | V yürüyorum=walk+i .
@@ -737,7 +775,7 @@ in-town:
         - (S P Pb) V
         - P Pb V S
     giving-instructions.1:
-      say: X lütfen=please | O kapıyı=door+ACCUSATIVE | V açın=open+IMPERATIVE+POLITE@polite-ending(-ın) .
+      say: X [ lütfen=please ] | O kapıyı=door+ACCUSATIVE | V açın=open+IMPERATIVE+POLITE@polite-ending(-ın) .
       also: (X O V)
       not: açın > açmak @command-form / açin / açun @vowel-harmony
     giving-instructions.2:
@@ -755,7 +793,7 @@ in-town:
       also: V O
       not: unutma > unut değil / değil unut @negative-command-with(-ma) / unutme @vowel-harmony
     giving-instructions.5:
-      say: X lütfen=please | P burada=here | V bekleyin=wait+IMPERATIVE+PLURAL@command-form .
+      say: X [ lütfen=please ] | P burada=here | V bekleyin=wait+IMPERATIVE+PLURAL@command-form .
       also: (X P V)
       not: bekleyin > beklein @form-by-previous-sound(-yin) / bekleyın @vowel-harmony / beklemek @command-form
     story.1:
@@ -831,12 +869,14 @@ free-time:
       also:
         - T S V
         - T V S
+        - S V T
       not: eder > eter @stem-changes(etmek) / ederim / edersin @verb-agrees
     how-often.2:
       say: S [ ben=i ] | T her=every gün=day | O [ kitap=book>read ] | V okurum=read+HABITUAL+i@present-for-habit .
       also:
         - T S O V
         - T O V S
+        - S O V T
       not: her gün > gün her @word-before-noun(her) / her günler @singular-after-number / hep gün @word-for-this-sense(her,hep)
     how-often.3:
       say: S [ biz=we ] | T bazen=sometimes | O eski=old filmler=movie+PLURAL | V izleriz=watch+HABITUAL+we@present-for-habit .
@@ -850,11 +890,13 @@ free-time:
       also:
         - T P O V
         - T O V P
+        - P O V T
     how-often.5:
       say: S [ onlar=they ] | T haftada=week+in>week+every@time-case(LOCATIVE) bir=one>once [ kez=time-occasion>once ] | O tenis=tennis | V oynarlar=play+HABITUAL+they .
       also:
         - T S O V
         - T O V S
+        - S O V T
       not: haftada > hafta / haftayı @time-case(LOCATIVE) / haftade @vowel-harmony
     story.1:
       say: S Nina=nina | T sık_sık=often | P nehre=river+to | V gidiyor=go | L2 ama=but | V2 yüzemiyor=swim+can+not+she .

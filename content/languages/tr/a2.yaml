@@ -26,12 +26,15 @@ yesterday:
       also:
         - (S T O) V
         - S O V T
+        - (T O) V S
+        - (S T) V O
       not: kaybetti > kaybedecek @tense-matches-time / kaybetdi @form-by-previous-sound(-ti) / kaybettı @vowel-harmony
     past-event.2:
       say: T cumartesi=saturday [ günü=day>on ] | O bisikletimi=bicycle+my | V tamir=repair ettim=repair+PART+PAST+i@past-with(-ti) .
       also:
         - O T V
         - O V T
+        - T V O
       not: tamir ettim > tamir etdim @form-by-previous-sound(-ti) / tamirdim @light-verb(etmek) / tamir ettum @vowel-harmony
     past-event.3:
       say: T geçen=last-previous hafta=week | O antik=ancient bir=INDEFINITE kaleyi=castle | V ziyaret=visit ettik=visit+PART+PAST+we@past-with(-ti) .
@@ -39,17 +42,20 @@ yesterday:
         - O T V
         - O V T
         - geçen hafta bir antik kaleyi ziyaret ettik.
+        - bir antik kaleyi geçen hafta ziyaret ettik.
       not: ettik > ettiz @verb-agrees / edeceğiz @tense-matches-time / etdik @form-by-previous-sound(-ti)
     past-event.4:
       say: S Tom=tom | P pazardan=market+from | O taze=fresh mantar=mushroom | V aldı=buy+PAST@past-with(-dı) .
       also:
         - P S O V
         - S O V P
+        - P O V S
     past-event.5:
       say: T fırtına=storm sırasında=during | S sokaklar=street+PLURAL | C boştu=empty+be+PAST@past-with(-tu) .
       also:
         - S T C
         - S C T
+        - T C S
       not: boştu > boşdu @form-by-previous-sound(-tu) / boşti / boştı @vowel-harmony
     past-no-questions.1:
       say: O çalar_saati=alarm-clock+ACCUSATIVE | V duymadım=hear+not+PAST+i@past-negation-with(-madı) .
@@ -70,13 +76,16 @@ yesterday:
         - S V O
     past-no-questions.4:
       say: O bu=this güzel=beautiful atkıyı=scarf | P nereden=where-from>where | V aldınız=buy+PAST+you@past-with(-dı) ?
-      also: P V O
+      also:
+        - P V O
+        - P O V
       not: aldınız > aldınız mı @word-not-needed(mı) / aldısınız @verb-agrees / aldiniz @vowel-harmony
     past-no-questions.5:
       say: S Nina=nina | T dün=yesterday | P üniversitede=university+at | X değildi=not+be+PAST@past-negation-with(değildi) .
       also:
         - T S P X
         - S P X T
+        - T P X S
       not: değildi > değil @tense-matches-time / değildim @verb-agrees / değildı @vowel-harmony
     story.1:
       say: S Tom=tom | T dün=yesterday | R Nina=nina için=for | O bir=INDEFINITE pasta=cake | V yaptı=make>bake .
@@ -121,27 +130,37 @@ plans:
       also:
         - O T V
         - O V T
-      not: arayacağım > aradım @tense-matches-time / arayacakım @form-by-next-sound(-acağ) / arayeceğim @vowel-harmony
+        - T V O
+      not: arayacağım > aradım @tense-matches-time / arayacakım @form-of-word(-acak,-acağım) / arayeceğim @vowel-harmony
     future-event.2:
       say: S Leo=leo | T gelecek=next hafta=week | P Hindistan'dan=india+from | V dönecek=return+FUTURE@future-with(-ecek) .
-      also: (S T P) V
+      also:
+        - (S T P) V
+        - S P V T
+        - S T V P
+        - (T P) V S
       not: dönecek > döndü @tense-matches-time / dönacak @vowel-harmony / döneceğim @verb-agrees
     future-event.3:
       say: X muhtemelen=probably | T gece_yarısı=midnight | V varacağız=arrive+FUTURE+we@future-with(-acak) .
       also:
         - T X V
         - T V X
-      not: varacağız > varacakız @form-by-next-sound(-acağ) / vareceğiz / varacağiz @vowel-harmony
+      not: varacağız > varacakız @form-of-word(-acak,-acağız) / vareceğiz / varacağiz @vowel-harmony
     future-event.4:
       say: O patronunu=boss+your | P partiye=party+to | V davet=invite edecek=invite+PART+FUTURE@future-with(-ecek) misin=QUESTION+you ?
       also:
         - P O V
         - O V P
         - P V O
+        - patronunu partiye davet mi edeceksin?
+        - patronunu partiye mi davet edeceksin?
       not: edecek misin > edeceksin mi / edeceksin misin @person-ending-on(mi) / etecek misin @stem-changes(etmek)
     future-event.5:
       say: S bu=this bitkiler=plant+PLURAL | M su=water olmadan=without | V hayatta=life+in>survive kalamayacak=stay+can+not+FUTURE>survive+not@future-with(-acak) .
-      also: M S V
+      also:
+        - M S V
+        - S V M
+        - M V S
     planning-to.1:
       say: O küçük=small bir=INDEFINITE daire=apartment | V kiralamak=rent-verb+INFINITIVE@verb-form-before(istemek,INFINITIVE) | Vb istiyorum=want+i .
       also:
@@ -153,6 +172,8 @@ plans:
       also:
         - (S T P) V Vb
         - (S T-P-V) Vb
+        - S P V Vb T
+        - T P V Vb S
       not: okumayı > okumak / okumaya @verb-takes-case(planlamak,ACCUSATIVE) / okuyor @one-verb-changes
     planning-to.3:
       say: O yeni=new sergiyi=exhibition | V görmek=see+INFINITIVE@verb-form-before(istemek,INFINITIVE) | Vb ister=want misin=QUESTION+you ?
@@ -211,12 +232,14 @@ right-now:
       also:
         - P S O V
         - S O V P
+        - P O V S
       not: kızartıyor > kızartiyor @vowel-harmony / kızartyor @form-by-previous-sound(-ıyor) / kızartmak @progressive-with(-ıyor)
     in-progress.2:
       say: T şu_anda=now:şu_anda | P girişte=entrance+at | V bekliyorum=wait+PROGRESSIVE+i@progressive-with(-iyor) .
       also:
         - P T V
         - P V T
+        - T V P
       not: bekliyorum > bekleyorum / bekleiyorum @stem-changes(beklemek) / bekliyorim @vowel-harmony
     in-progress.3:
       say: T şu_anda=now:şu_anda | O yazıcıyı=printer | V kullanıyor=use+PROGRESSIVE@progressive-with(-ıyor) musunuz=QUESTION+you ?
@@ -229,12 +252,14 @@ right-now:
       also:
         - P S V
         - P V S
+        - S V P
       not: yüzüyor > yüziyor / yüzuyor @vowel-harmony / yüzüyör @word-never-changes(-yor)
     in-progress.5:
       say: T şimdi=now | O valizlerimizi=suitcase+PLURAL+our | V topluyoruz=pack+PROGRESSIVE+we@progressive-with(-uyor) .
       also:
         - O T V
         - O V T
+        - T V O
       not: topluyoruz > toplayoruz @stem-changes(toplamak) / topliyoruz / topluyoriz @vowel-harmony
     in-what-way.1:
       say: S Bayan_Novak=ms-novak | M yavaş=slowly@manner-before-verb ve=and net=clearly | V konuşuyor=speak .
@@ -243,7 +268,11 @@ right-now:
         - M V S
     in-what-way.2:
       say: S Sara=sara | O yatak_odasının=bedroom+of kapısını=door+its | M sessizce=quietly@adverb-with(-ce) | V kapattı=close .
-      also: (S O M) V
+      also:
+        - (S O M) V
+        - S M V O
+        - S O V M
+        - O M V S
       not: sessizce > sessizca @vowel-harmony / sessizçe @form-by-previous-sound(-ce) / sessizlik @adverb-with(-ce)
     in-what-way.3:
       say: O adınızı=name+your | M doğru=correctly@word-never-changes(doğru) | V telaffuz=pronounce ettim=pronounce+PART+i mi=QUESTION ?
@@ -251,12 +280,19 @@ right-now:
       not: doğru telaffuz ettim > telaffuz ettim doğru @manner-before-verb / doğruya telaffuz ettim / doğruyu telaffuz ettim @word-never-changes(doğru)
     in-what-way.4:
       say: S komşular=neighbor+PLURAL | P balkonda=balcony+at | M yüksek=high>loudly sesle=voice+with>loudly@adverb-with(-le) | V tartışıyor=argue .
-      also: (S P M) V
+      also:
+        - (S P M) V
+        - S M V P
+        - S P V M
+        - P M V S
       not: sesle > ses / sesten @adverb-with(-le) / sesla @vowel-harmony
     in-what-way.5:
       say: P2 köye=village+to | V2 giden=go+PARTICIPLE>to | O patikayı=path | M kolayca=easily@adverb-with(-ca) | V bulduk=find+we .
       clauses: 2=in-O
-      also: M P2 V2 O V
+      also:
+        - M P2 V2 O V
+        - M V P2 V2 O
+        - P2 V2 O V M
       not: kolayca > kolayce @vowel-harmony / kolayça @form-by-previous-sound(-ca) / kolaylık @adverb-with(-ca)
     story.1:
       say: S vakit=time:vakit>be | C gece_yarısı=midnight | L2 ve=and | S2 şiddetli=heavy-intense>heavily bir=INDEFINITE yağmur=rain>rain-verb | V2 yağıyor=rain-verb .
@@ -309,17 +345,25 @@ gifts-and-messages:
       also:
         - R S O V
         - S O V R
+        - R O V S
       not: ağabeyine > ağabeyini / ağabeyi @receiver-case(DATIVE) / ağabeyina @vowel-harmony
     giving-to.2:
       say: O raporu=report | T yarın=tomorrow | R Bayan_Novak'a=ms-novak+to@receiver-case(DATIVE) | V göndereceğim=send+FUTURE+i .
-      also: (O T R) V
+      also:
+        - (O T R) V
+        - (O T) V R
+        - (O R) V T
+        - (T R) V O
       not: Bayan_Novak'a > Bayan_Novak'ı / Bayan_Novak'ta @receiver-case(DATIVE) / Bayan_Novak'e @vowel-harmony
     giving-to.3:
-      say: S Tom=tom | R kız_kardeşine=younger-sister+his+to@receiver-case(DATIVE) | O biraz=some:biraz para=money | V ödünç=lend verdi=give>lend .
+      say: S Tom=tom | R kız_kardeşine=younger-sister+his+to@receiver-case(DATIVE) | O [ biraz=some:biraz ] para=money | V ödünç=lend verdi=give>lend .
       also:
         - R S O V
         - Tom kız kardeşine biraz ödünç para verdi.
         - Tom kız kardeşine ödünç biraz para verdi.
+        - S O V R
+        - R O V S
+        - kız kardeşine Tom biraz ödünç para verdi.
     giving-to.4:
       say: R misafirlerimize=guest+PLURAL+our+to@receiver-case(DATIVE) | O çay=tea ve=and tatlı=dessert | V ikram=offer:ikram_etmek ettik=offer:ikram_etmek+PART+we .
       also:
@@ -339,21 +383,29 @@ gifts-and-messages:
       also:
         - P O V
         - P V O
-      not: onu > ona / onda / ondan @object-case(ACCUSATIVE)
+        - O V P
+      not: onu > ona / onda / onun @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Leo=leo | P havalimanında=airport+at | O ona=she+DATIVE@verb-takes-case(sarılmak,DATIVE) | V sarıldı=hug .
       also:
         - (S P O) V
         - S P V O
-      not: ona > onu / o / ondan @verb-takes-case(sarılmak,DATIVE)
+        - S O V P
+        - (P O) V S
+      not: ona > onu / o / onun @verb-takes-case(sarılmak,DATIVE)
     him-her-them.3:
-      say: S Nina=nina | O bir=INDEFINITE zarf=envelope | V buldu=find | L2 ve=and | O2 [ onu=it+ACCUSATIVE@object-case(ACCUSATIVE) ] | V2 açtı=open .
+      say: S Nina=nina | O [ bir=INDEFINITE ] zarf=envelope | V buldu=find | L2 ve=and | O2 [ onu=it+ACCUSATIVE@object-case(ACCUSATIVE) ] | V2 açtı=open .
       clauses: 2=main
+      also:
+        - S O V L2 V2 O2
+        - Nina bir zarf buldu, onu açtı.
     him-her-them.4:
       say: O onları=they+ACCUSATIVE@object-case(ACCUSATIVE) | T dün=yesterday | P galeride=gallery+at | V gördük=see+we .
       also:
         - (O T P) V
         - (T P) V O
+        - (O P) V T
+        - (O T) V P
       not: onları > onlar / onlara / onların @object-case(ACCUSATIVE)
     him-her-them.5:
       say: T şimdi=now | O beni=i+ACCUSATIVE@object-case(ACCUSATIVE) | M net=clearly | V duyabiliyor=hear+can musun=QUESTION+you ?
@@ -403,16 +455,24 @@ choosing:
   sentences:
     comparing-two.1:
       say: S otobüs=bus | M trenden=train+than@than-with(-den) | C [ daha=more@comparative-with(daha) ] ucuz=cheap+be .
+      also:
+        - M C S
+        - M S C
       not: trenden > tren / trende @than-with(-den) / trendan @vowel-harmony
     comparing-two.2:
       say: S bu=this koltuk=armchair | M kanepeden=sofa+than@than-with(-den) | C [ daha=more ] rahat=comfortable+be .
-      also: M C S
+      also:
+        - M C S
+        - M S C
       not: daha rahat > rahat daha @word-before-word(daha,rahat) / en rahat @word-for-this-sense(daha,en) / daha rahatsın @word-agrees-with(rahat,koltuk)
     comparing-two.3:
       say: T bugün=today | S trafik=traffic | M dünden=yesterday+than@than-with(-den) | C [ daha=more ] kötü=bad+be .
-      also: S T M C
+      also:
+        - S T M C
+        - S M C T
+        - T M C S
     comparing-two.4:
-      say: S [ sen=you ] | M kocandan=husband+your+than@than-with(-dan) | Mb [ daha=more ] dikkatli=carefully | V araba=car>drive kullanıyorsun=use+you>drive+you .
+      say: S [ sen=you ] | M kocandan=husband+your+than@than-with(-dan) | Mb [ daha=more ] dikkatli=carefully | V [ araba=car>drive ] kullanıyorsun=use+you>drive+you .
       also: M Mb V S
       not: kocandan > kocana / kocanı @than-with(-dan) / kocanden @vowel-harmony
     comparing-two.5:
@@ -429,11 +489,13 @@ choosing:
       also: M C S
       not: ağabeyi kadar > kadar ağabeyi @word-after-noun(kadar) / ağabeyinden kadar / ağabeyini kadar @postposition-takes-case(kadar,NOMINATIVE)
     most-and-equal.3:
-      say: E sizin=you:siz için=for | S en=most@superlative-with(en) uygun=convenient gün=day | C hangisi=which+be ?
+      say: E sizin=you:siz için=for | S@subject-before-complement en=most@superlative-with(en) uygun=convenient gün=day | C hangisi=which+be ?
       also:
         - S E C
         - E C S
         - C E S
+        - S C E
+        - C S E
     most-and-equal.4:
       say: S [ benim=my ] dairem=apartment+my | M@standard-before-adjective seninki=your:seninki kadar=as:kadar@equality-with(kadar) | C modern=modern | X değil=not+be .
       also: M C X S
@@ -489,6 +551,7 @@ health:
       also:
         - T O V Vb
         - T V Vb O
+        - O V Vb T
       not: almak zorundayım > alıyorum zorundayım / almaya zorundayım / almayı zorundayım @verb-form-before(zorunda,INFINITIVE)
     must-do.2:
       say: O tuzdan=salt+from ve=and kızarmış=fried yiyeceklerden=food+PLURAL+from | V kaçınmalısınız=avoid+must+you@necessity-with(-malı) .
@@ -505,12 +568,15 @@ health:
       not: almamız gerekiyor > alıyoruz gerekiyor @verb-form-before(gerekiyor,VERBAL\_NOUN) / almak gerekiyoruz / almamız gerekiyoruz @person-ending-on(alma)
     must-do.5:
       say: S bütün=all ziyaretçiler=visitor+PLURAL | O ellerini=hand+PLURAL+their | M sabunla=soap+with | V yıkamak=wash | Vb zorunda=must@necessity-with(zorunda) .
-      also: (S O M) V Vb
+      also:
+        - (S O M) V Vb
+        - S M V Vb O
+        - O M V Vb S
     giving-advice.1:
       say: P dişçiye=dentist+to | V gitmelisin=go+should+you@advice-with(-meli) .
       not: gitmelisin > gitmalısın / gitmelisun @vowel-harmony / gitmeklisin @verb-form-before(-meli,STEM)
     giving-advice.2:
-      say: P ayak_bileğinize=ankle+your+to | O biraz=some:biraz buz=ice | V koymalısınız=put+should+you@advice-with(-malı) .
+      say: P ayak_bileğinize=ankle+your+to | O [ biraz=some:biraz ] buz=ice | V koymalısınız=put+should+you@advice-with(-malı) .
       also: O V P
     giving-advice.3:
       say: S Omar=omar | O ağır=heavy mobilya=furniture | V taşımamalı=carry+not+should@advice-with(-malı) .
@@ -518,6 +584,7 @@ health:
       not: taşımamalı > taşımalıma @word-before-word(-ma,-malı) / taşımemeli @vowel-harmony / taşımamalıyım @verb-agrees
     giving-advice.4:
       say: O doktorun=doctor+of tavsiyesine=advice+her+to | V uymalıyız=follow-advice+should+we@advice-with(-malı) .
+      also: V O
       not: uymalıyız > uymeliyiz @vowel-harmony / uymalıız @form-by-previous-sound(-yız) / uymaklıyız @verb-form-before(-malı,STEM)
     giving-advice.5:
       say: M karın_ağrısı=stomachache için=for | O ne=what | V almalıyım=take-medicine+should+i@advice-with(-malı) ?
@@ -579,13 +646,14 @@ explaining-yourself:
       say: V geç=late kaldık=stay+we>be+we | L2 çünkü=because@reason-with(çünkü) | S2 [ bir=INDEFINITE ] kaza=accident | V2 vardı=exist+PAST .
       also: V , S2 V2 L2
     because.4:
-      say: V2 cevap=reply vermediğim=reply+PART+not+i | L2 için=for>because@reason-with(-diği_için) mi=QUESTION@question-particle-after-focus(mi) | C kırgınsın=upset+be+you ?
-      not: vermediğim > vermedim / vermiyorum @verb-form-before(için,PARTICIPLE) / vermedikim @form-by-next-sound(-diğ)
+      say: V2 cevap=reply vermediğim=reply+PART+not+i | L2 için=for>because@reason-with(-diği_için) mi=QUESTION@question-particle-after-focus(mi) | C@verb-last kırgınsın=upset+be+you ?
+      not: vermediğim > vermedim / vermiyorum @verb-form-before(için,PARTICIPLE) / vermedikim @form-of-word(-dik,-diğim)
     because.5:
       say: S2 çorba=soup | C2 soğuk=cold | V2 olduğu=be+PARTICIPLE | L2 için=for>because@reason-with(-diği_için) | S müşteriler=customer+PLURAL | V şikâyet=complain etti=complain+PART .
       also:
         - S S2 C2 V2 L2 V
         - S V S2 C2 V2 L2
+        - S2 C2 V2 L2 V S
       not: olduğu için > için @word-needed(olduğu) / oldu için / olmak için @verb-form-before(için,PARTICIPLE)
     but-so.1:
       say: S daire=apartment | C güzel=nice+be | L2 ama=but@contrast-with(ama) | S2 sokak=street | C2 gürültülü=noisy+be .
@@ -595,10 +663,12 @@ explaining-yourself:
     but-so.2:
       say: S asansör=elevator | V çalışmıyor=work-function+not , | L2 bu_yüzden=so@consequence-with(bu_yüzden) | O2 merdivenleri=stairs | V2 kullan=use+IMPERATIVE .
       clauses: 2=main
+      also: S V , L2 V2 O2
       not: bu_yüzden > yüzden / bu_yüzde @fixed-expression(bu_yüzden) / için @word-for-this-sense(bu_yüzden,için)
     but-so.3:
       say: T iki=two>twice kez=time-occasion>twice | V aradım=call+i | L2 ama=but@contrast-with(ama) | V2 cevap=answer vermediniz=answer+PART+not+you .
       clauses: 2=main
+      also: V T L2 V2
     but-so.4:
       say: S otobüs=bus | C kalabalıktı=crowded+be+PAST , | L2 bu_yüzden=so@consequence-with(bu_yüzden) | V2 yürüdük=walk+we .
       clauses: 2=main
@@ -651,18 +721,24 @@ travel:
   sentences:
     when-how-where.1:
       say: T yarın=tomorrow | M trenle=train+with>train+by@means-marker(-le) | P Paris'e=paris+to | V gideceğiz=go+FUTURE+we .
-      also: (T M P) V
+      also:
+        - (T M P) V
+        - (M P) V T
+        - (T M) V P
+        - T P V M
       not: trenle > trenla @vowel-harmony / tren / treni @means-marker(-le)
     when-how-where.2:
       say: S Nina=nina | T her=every sabah=morning | P üniversiteye=university+to | M tramvayla=tram+with>tram+by@means-marker(-la) | V gider=go+HABITUAL .
-      also: (S T P M) V
+      also:
+        - (S T P M) V
+        - S (M P) V T
+        - S T M V P
       not: üniversiteye > üniversitede / üniversite / üniversiteyi @destination-case(DATIVE)
     when-how-where.3:
-      say: T geçen=last-previous yıl=year | O Kanada'yı=canada | M otobüsle=bus+with>bus+by@means-marker(-le) | P baştan_başa=across | V gezdim=travel:gezmek+i .
+      say: T geçen=last-previous yıl=year | O Kanada'yı=canada | M otobüsle=bus+with>bus+by@means-marker(-le) | P [ baştan_başa=across ] | V gezdim=travel:gezmek+i .
       also:
-        - (T O M) P V
-        - (T O-P M) V
-        - (T P-O M) V
+        - (T O M P) V
+        - (O M P) V T
     when-how-where.4:
       say: T bu_akşam=tonight | P havalimanına=airport+to | M taksiyle=taxi+with>taxi+by@means-marker(-yle) mi=QUESTION@question-particle-after-focus(mi) | V gideceksiniz=go+FUTURE+you ?
       also:
@@ -670,38 +746,47 @@ travel:
         - P M V T
         - T M V P
         - T M P V
+        - M V (T P)
     when-how-where.5:
       say: T öğlen=noon | M tekneyle=boat+with>boat+by@means-marker(-yle) | P köye=village+to | V döndüler=return+they .
-      also: (T M P) V
+      also:
+        - (T M P) V
+        - (M P) V T
+        - (T M) V P
+        - T P V M
       not: tekneyle > teknele @form-by-previous-sound(-yle) / tekneyla @vowel-harmony / tekneyi @means-marker(-yle)
     polite-requests.1:
-      say: R [ bana=i+to ] | O menüyü=menu | V getirebilir=bring+can misiniz=QUESTION+you@request-with(-ebilir_misiniz) , | X lütfen=please ?
+      say: R [ bana=i+to ] | O menüyü=menu | V getirebilir=bring+can misiniz=QUESTION+you@request-with(-ebilir_misiniz) , | X [ lütfen=please ] ?
       also:
         - (X R O) V
         - O R V , X
+        - O V R , X
       not: getirebilir misiniz > getirebilirsiniz mi / getirebilirsiniz misiniz @person-ending-on(mi) / getirebilir musunuz @vowel-harmony
     polite-requests.2:
-      say: M [ biraz=a-little ] daha=more yavaş=slowly | V konuşabilir=speak+can misiniz=QUESTION+you@request-with(-abilir_misiniz) , | X lütfen=please ?
+      say: M [ biraz=a-little ] daha=more yavaş=slowly | V konuşabilir=speak+can misiniz=QUESTION+you@request-with(-abilir_misiniz) , | X [ lütfen=please ] ?
       also: X M V
     polite-requests.3:
-      say: O fazladan=extra bir=INDEFINITE battaniye=blanket | V alabilir=get+can miyim=QUESTION+i@request-with(-abilir_miyim) , | X lütfen=please ?
+      say: O fazladan=extra bir=INDEFINITE battaniye=blanket | V alabilir=get+can miyim=QUESTION+i@request-with(-abilir_miyim) , | X [ lütfen=please ] ?
       also:
         - X O V
         - fazladan battaniye alabilir miyim, lütfen?
         - lütfen fazladan battaniye alabilir miyim?
         - bir battaniye fazladan alabilir miyim, lütfen?
+        - lütfen bir battaniye fazladan alabilir miyim?
       not: alabilir miyim > alabilirim mi / alabilirim miyim @person-ending-on(mi) / alabilir muyum @vowel-harmony
     polite-requests.4:
       say: O valizlerimizi=suitcase+PLURAL+our | P buraya=here:buraya | V bırakabilir=leave-behind+may-allowed@permission-with(-abilir) miyiz=QUESTION+we ?
       also:
         - P O V
         - P V O
+        - O V P
       not: bırakabilir miyiz > bırakabiliriz mi / bırakabiliriz miyiz @person-ending-on(mi) / bırakebilir miyiz @vowel-harmony
     polite-requests.5:
-      say: O gezi_rehberini=guidebook+your | R [ bana=i+to ] | V ödünç=lend verebilir=give+can>lend+can misin=QUESTION+you@request-with(-ebilir_misin) , | X lütfen=please ?
+      say: O gezi_rehberini=guidebook+your | R [ bana=i+to ] | V ödünç=lend verebilir=give+can>lend+can misin=QUESTION+you@request-with(-ebilir_misin) , | X [ lütfen=please ] ?
       also:
         - (X R O) V
         - R O V , X
+        - O V R , X
     story.1:
       say: S Omar=omar | T cuma=friday günü=day>on | M trenle=train+with | P sahile=coast+to | V gitti=go .
     story.2:
@@ -785,6 +870,8 @@ experiences:
       also:
         - (S T P) V
         - S P V T
+        - T P V S
+        - S T V P
       not: uyuyor > uyudu @tense-matches-time / uyuyorum / uyuyorsun @verb-agrees
     already-still-yet.3:
       say: O mektubunuzu=letter+your | T henüz=yet@not-yet-with(henüz) | V almadık=receive+not+we .
@@ -795,12 +882,15 @@ experiences:
       not: almadık > aldık değil / değil aldık @negative-in-verb / almedik @vowel-harmony
     already-still-yet.4:
       say: T hâlâ=still@still-with(hâlâ) | P aynı=same şirkette=company+at mi=QUESTION@question-particle-after-focus(mi) | V çalışıyorsun=work+you ?
-      also: P V T
+      also:
+        - P V T
+        - P T V
     already-still-yet.5:
       say: S Tokyo=tokyo uçağı=plane | T henüz=yet@not-yet-with(henüz) | V inmedi=land-verb+not .
       also:
         - T S V
         - S V T
+        - T V S
       not: inmedi > indi değil / değil indi @negative-in-verb / inmadı @vowel-harmony
     story.1:
       say: T hiç=ever | O müzik_aleti=musical-instrument | V çaldınız=play-music+you mı=QUESTION ?
@@ -810,7 +900,7 @@ experiences:
     story.3:
       say: T o=that akşam=evening | S Omar=omar | P bahçede=garden+in | O onun=her en_sevdiği=favorite şarkıyı=song | V çaldı=play-music .
     story.4:
-      say: S Bay_Silva=mr-silva | M sessizce=silently>silence | V dinledi=listen , | T2 sonra=then da=also>and | P2 eve=house+into | V2 girip=enter+CONVERB>disappear | V2b gözden_kayboldu=disappear:gözden_kaybolmak .
+      say: S Bay_Silva=mr-silva | M sessizce=silently>silence | V dinledi=listen , | T2 sonra=then da=also>and | P2 eve=house+into | V2 girip=enter+CONVERB>disappear | V2b@verbs-in-time-order gözden_kayboldu=disappear:gözden_kaybolmak .
       clauses: 2=main
     story.5:
       say: T bir=one dakika=minute sonra=later | M kemanıyla=violin+his+with | V geri=back döndü=return+he .
@@ -855,7 +945,7 @@ opinions:
       also:
         - O2 S2 V2 V
         - V S2 O2 V2
-      not: söylediğini > söyledin @that-clause-with(-diğini) / söylediğin @verb-takes-case(bilmek,ACCUSATIVE) / söylediğimi @subject-as-owner
+      not: söylediğini > söylemek @that-clause-with(-diğini) / söylediğin @verb-takes-case(bilmek,ACCUSATIVE) / söylediğimi @subject-as-owner
     thinking-that.3:
       say: S2 bu=this bölgenin=area+GENITIVE | C2 güvenli=safe | V2 olduğunu=be+that-clause@that-clause-with(-duğunu) | V düşünüyor=think musunuz=QUESTION+you ?
       clauses: 2=O
@@ -873,12 +963,13 @@ opinions:
       also: V O2 V2
       not: dinleyince > dinleince @form-by-previous-sound(-yince) / dinleyınca @vowel-harmony / dinleyincem @word-never-changes(dinleyince)
     when-it-happens.2:
-      say: S2 yağmur=rain>rain-verb | V2 yağdığında=rain-verb+when-link@when-with(-dığında) | S bu=this yol=road | C tehlikeli=dangerous | V oluyor=be .
+      say: S2 yağmur=rain>rain-verb | V2 yağdığında=rain-verb+when-link@when-with(-dığında) | S bu=this yol=road | C tehlikeli=dangerous | V [ oluyor=be ] .
       also:
         - S S2 V2 C V
         - S C V S2 V2
+        - S2 V2 C V S
     when-it-happens.3:
-      say: P2 otele=hotel+to | V2 varınca=reach:varmak+when-link@when-with(-ınca) | O beni=i | V ara=call+IMPERATIVE .
+      say: P2 otele=hotel+to | V2 varınca=reach:varmak+when-link@when-with(-ınca) | O [ beni=i ] | V ara=call+IMPERATIVE .
       also: (P2-V2 O V)
       not: varınca > varince @vowel-harmony / varıncan @word-never-changes(varınca) / varmak @when-with(-ınca)
     when-it-happens.4:
@@ -886,6 +977,7 @@ opinions:
       also:
         - (S T P) V
         - S P V T
+        - T P V S
       not: çocukken > çocukkan @word-never-changes(-ken) / çocukyken @form-by-previous-sound(-ken) / çocukunca @word-for-this-sense(-ken,-ince)
     when-it-happens.5:
       say: S Bayan_Novak=ms-novak | O2 çizimi=drawing | V2 görünce=see+when-link@when-with(-ünce) | V şaşırdı=surprised:şaşırmak+be .

@@ -28,11 +28,14 @@ people-and-things:
     one-who-does.1:
       say: O2 eski=old motosikletleri=motorcycle+PLURAL | V2 tamir=repair eden=repair+PART+PARTICIPLE@relative-by-verb-form(-en) | O bir=INDEFINITE tamirci=mechanic | V tanıyorum=know-person+i .
       clauses: 2=in-O
-      also: O V , O2 V2
+      also:
+        - O V , O2 V2
+        - eski motosikletleri tamir eden tamirci tanıyorum.
       not: eden > edan @vowel-harmony / eten @stem-changes(etmek) / etmek @relative-by-verb-form(-en)
     one-who-does.2:
       say: P2 üst_katta=upstairs | V2 oturan=live:oturmak+PARTICIPLE@relative-by-verb-form(-an) | S kadın=woman | C [ bir=INDEFINITE ] mimar=architect+be .
       clauses: 2=in-S
+      also: C P2 V2 S
       not: oturan kadın > kadın kim oturuyor @relative-before-noun / oturuyor kadın @relative-by-verb-form(-an) / oturen kadın @vowel-harmony
     one-who-does.3:
       say: P2 adaya=island+to | V2 giden=go+PARTICIPLE@relative-by-verb-form(-en) | S vapur=ferry | C bu=this+be mu=QUESTION ?
@@ -40,13 +43,13 @@ people-and-things:
       also:
         - C P2 V2 S
         - bu, adaya giden vapur mu?
-      not: giden > giten @stem-changes(gitmek) / gidan @vowel-harmony / gidiyor @relative-by-verb-form(-en)
+      not: giden > giten @stem-changes(gitmek) / gidan @vowel-harmony / gitmek @relative-by-verb-form(-en)
     one-who-does.4:
       say: O2 iki=two dili=language | M2 akıcı=fluently | V2 konuşan=speak+PARTICIPLE@relative-by-verb-form(-an) | O gönüllülere=volunteer+PLURAL+to | S ihtiyacımız=need+our>need+we | V var=exist>need .
       clauses: 2=in-O
       not: konuşan > konuşanlar / konuşanları @word-never-changes(konuşan) / konuşuyor @relative-by-verb-form(-an)
     one-who-does.5:
-      say: E komşularımın=neighbor+PLURAL+my+of | T2 bütün=all gece=night | V2 havlayan=bark+PARTICIPLE@relative-by-verb-form(-an) | S bir=INDEFINITE yavru_köpeği=puppy+their | V var=exist>have .
+      say: E komşularımın=neighbor+PLURAL+my+of | T2 bütün=all gece=night | V2 havlayan=bark+PARTICIPLE@relative-by-verb-form(-an) | S [ bir=INDEFINITE ] yavru_köpeği=puppy+their | V var=exist>have .
       clauses: 2=in-S
       also:
         - T2 V2 S V E
@@ -54,12 +57,13 @@ people-and-things:
     thing-acted-on.1:
       say: S2 Tom'un=tom+GENITIVE@subject-as-owner | V2 pişirdiği=bake:pişirmek+PARTICIPLE+he@relative-by-verb-form(-diği) | S turta=pie | C [ çok=very ] lezzetli=delicious+be .
       clauses: 2=in-S
+      also: C S2 V2 S
       not: Tom'un pişirdiği > Tom pişirdiği / Tom'un pişirdiğim @subject-as-owner / Tom'un pişirdi @relative-by-verb-form(-diği)
     thing-acted-on.2:
       say: V2 gönderdiğiniz=send+PARTICIPLE+you@relative-by-verb-form(-diğiniz) | O belgeyi=document | V açamıyorum=open+can+not+i .
       clauses: 2=in-O
       also: V V2 O
-      not: gönderdiğiniz > gönderdiniz @relative-by-verb-form(-diğiniz) / gönderdikiniz @form-by-next-sound(-diğ) / gönderdiğinizi @word-never-changes(gönderdiğiniz)
+      not: gönderdiğiniz > gönderdiniz @relative-by-verb-form(-diğiniz) / gönderdikiniz @form-of-word(-dik,-diğiniz) / gönderdiğinizi @word-never-changes(gönderdiğiniz)
     thing-acted-on.3:
       say: S Sara=sara , | S2 Omar'ın=omar+GENITIVE@subject-as-owner | R2 [ ona=she+to ] | V2 verdiği=give+PARTICIPLE+he@relative-by-verb-form(-diği) | O kolyeyi=necklace | V takıyor=wear:takmak .
       clauses: 2=in-O
@@ -70,6 +74,7 @@ people-and-things:
     thing-acted-on.4:
       say: V2 işe=job+to>hire aldığımız=take+PARTICIPLE+we>hire+we@relative-by-verb-form(-dığımız) | S muhasebeci=accountant | C çok=very güvenilir=reliable+be .
       clauses: 2=in-S
+      also: C V2 S
     thing-acted-on.5:
       say: V2 aldığın=buy+PARTICIPLE+you@relative-by-verb-form(-dığın) | S hediyelik_eşyalar=souvenir+PLURAL | P nerede=where+be ?
       clauses: 2=in-S
@@ -114,37 +119,45 @@ arrangements:
         - kullanmak → kullandığın sürece
   sentences:
     real-condition.1:
-      say: T2 yarın=tomorrow | S2 yağmur=rain>rain-verb | V2 yağarsa=rain-verb+if@condition-with(-sa) | O pikniği=picnic | V iptal=cancel ederiz=cancel+PART+we .
+      say: L2 [ eğer=if ] | T2 yarın=tomorrow | S2 yağmur=rain>rain-verb | V2 yağarsa=rain-verb+if@condition-with(-sa) | O pikniği=picnic | V iptal=cancel ederiz=cancel+PART+we .
       also:
-        - (T2-S2-V2 O V)
-        - S2 V2 (T2 O) V
-      not: yağarsa > yağarse @vowel-harmony / yağar eğer @condition-with(-sa) / yağarsak @verb-agrees
+        - ((L2 T2)-S2-V2 O V)
+        - L2 S2 V2 (T2 O) V
+        - L2 S2 T2 V2 O V
+        - T2 S2 V2 L2 O V
+      not: yağarsa > yağarse @vowel-harmony / yağar @condition-with(-sa) / yağarsak @verb-agrees
     real-condition.2:
       say: T2 bugün=today | V2 kaydolursanız=register+if+you@condition-with(-sa) | O indirim=discount | V alırsınız=get+you .
       also: O V T2 V2
       not: kaydolursanız > kaydolursunuzsa @word-before-word(-sa,-nız) / kaydolurseniz @vowel-harmony / kaydolmak @condition-with(-sa)
     real-condition.3:
-      say: S2 ağrı=pain | V2 kötüleşirse=bad+become+if@condition-with(-se) | T hemen=immediately | O beni=i | V arayın=call+IMPERATIVE .
+      say: S2 ağrı=pain | V2 kötüleşirse=bad+become+if@condition-with(-se) | T hemen=immediately | O [ beni=i ] | V arayın=call+IMPERATIVE .
       also:
         - (S2-V2 T O) V
         - (T O) V S2 V2
         - S2 V2 T V O
+        - S2 V2 O V T
       not: kötüleşirse > kötüleşirsa @vowel-harmony / kötüleşirseniz @verb-agrees / kötüleşseydi @word-for-this-sense(-irse,-seydi)
     real-condition.4:
       say: S Leo=leo | O2 vizesini=visa+his | V2 alırsa=get+if+he@condition-with(-sa) | P Hindistan'a=india+to | V uçacak=fly+FUTURE .
       also:
         - O2 V2 S P V
         - S P V O2 V2
+        - O2 V2 P V S
+        - O2 S V2 P V
+        - S P O2 V2 V
     real-condition.5:
       say: S2 sandaletler=sandal+PLURAL | V2 uymazsa=fit+not+if@condition-with(-sa) | O para_iadesi=refund | V alabilir=get+can miyim=QUESTION+i ?
       also: O V S2 V2
     exception-or-requirement.1:
-      say: C2 acil=urgent | V2 olmadıkça=be+unless@unless-with(-madıkça) | O seni=you | V aramayacağım=call+not+FUTURE+i .
+      say: C2 acil=urgent | V2 olmadıkça=be+unless@unless-with(-madıkça) | O [ seni=you ] | V aramayacağım=call+not+FUTURE+i .
       also: (C2-V2 O V)
       not: olmadıkça > olmadıkca @form-by-previous-sound(-ça) / olmedikçe @vowel-harmony / olmadığı @unless-with(-madıkça)
     exception-or-requirement.2:
-      say: M2 dikkatli=carefully | V2 kullandığın=drive:kullanmak+PARTICIPLE+you | L2 sürece=as-long-as@as-long-as-with(sürece) | O kamyonetimi=van+my | V ödünç=borrow alabilirsin=borrow+PART+may-allowed+you .
-      also: O (M2-V2-L2 V)
+      say: M2 dikkatli=carefully | V2 kullandığın=drive:kullanmak+PARTICIPLE+you | L2 sürece=as-long-as@as-long-as-with(sürece) | O kamyonetimi=van+my | V [ ödünç=borrow ] alabilirsin=borrow+PART+may-allowed+you .
+      also:
+        - O (M2-V2-L2 V)
+        - M2 V2 L2 V O
       not: kullandığın sürece > kullanıyorsun sürece / kullanmak sürece @verb-form-before(sürece,PARTICIPLE) / sürece kullandığın @linker-last
     exception-or-requirement.3:
       say: S2 rezervasyonumuz=reservation+our | V2 olmadıkça=be+unless>have+unless@unless-with(-madıkça) | O masa=table | V bulamayız=find+can+not+we>get+not+we .
@@ -155,7 +168,9 @@ arrangements:
       not: olduğu sürece > sürece @word-needed(olduğu) / olmak sürece / oluyor sürece @verb-form-before(sürece,PARTICIPLE)
     exception-or-requirement.5:
       say: S2 fırtına=storm | V2 çıkmadıkça=arise:çıkmak+unless>exist+unless@unless-with(-madıkça) | S orkestra=orchestra | P açık_havada=outdoors | V çalacak=play-music+FUTURE .
-      also: S (S2-V2 P-V)
+      also:
+        - S (S2-V2 P-V)
+        - S2 V2 P (S V)
     story.1:
       say: T2 cumartesi=saturday | V2 çocuğa=child+to>babysit bakarsan=look+if+you>babysit+if+you | R sana=you+to | O akşam_yemeği=dinner | V pişiririm=cook+i .
     story.2:
@@ -204,6 +219,7 @@ what-happened:
       also:
         - (S O2-V2 O) V
         - S O V O2 V2
+        - O2 V2 O V S
       not: oynarken > oynarkan @word-never-changes(-ken) / oynadıken / oynamakken @verb-form-before(-ken,HABITUAL)
     background-and-event.3:
       say: S2 motor=engine | V2 durduğunda=stop+when-link | P köprüden=bridge+from | V geçiyorduk=cross+IMPERFECT+we@background-and-event(geçiyorduk,durduğunda) .
@@ -230,19 +246,26 @@ what-happened:
       also:
         - O2 V2 L2 S O V
         - S O V O2 V2 L2
+        - O2 V2 L2 O V S
       not: boşalttıktan > boşaltmadan / boşalttı @fixed-pair(-dıktan,sonra) / boşalttıkdan @form-by-previous-sound(-tan)
     before-after-doing.3:
       say: P2 balığa=fish+to>fish-verb | V2 gitmeden=go+CONVERB | L2 önce=before@before-with(-meden_önce) | T her_zaman=always | O hava_tahminine=forecast+to | V bakarım=look+HABITUAL+i>check+i .
       also:
         - (P2-V2-L2 T O) V
         - (T O) V P2 V2 L2
+        - balığa gitmeden her zaman hava tahminine bakarım.
+        - P2 V2 L2 O V T
     before-after-doing.4:
       say: S2 tereyağı=butter | V2 eridikten=melt+CONVERB | L2 sonra=after@after-with(-dikten_sonra) | O diğer=other:diğer malzemeleri=ingredient+PLURAL | V ekle=add+IMPERATIVE .
-      also: O (S2-V2-L2 V)
+      also:
+        - O (S2-V2-L2 V)
+        - S2 V2 L2 V O
       not: eridikten > erimeden / erimek @fixed-pair(-dikten,sonra) / eridiktan @vowel-harmony
     before-after-doing.5:
       say: V2 imzalamadan=sign+CONVERB | L2 önce=before@before-with(-madan_önce) | O anlaşmayı=agreement | V görüştüler=discuss+they .
-      also: O (V2-L2 V)
+      also:
+        - O (V2-L2 V)
+        - V2 L2 V O
       notes: left-unsaid
     story.1:
       say: S Leo=leo | P2 havalimanında=airport+at | M2 Mia'yla=mia+with | V2 beklerken=wait+while | O bir=INDEFINITE sorun=problem | V fark=notice etti=notice+PART .
@@ -297,7 +320,9 @@ goals:
         - S M V O2 V2 L2
     own-purpose.4:
       say: O2 gün_doğumunu=sunrise | V2 izlemek=watch+INFINITIVE | L2 için=so-that@purpose-with(için) | P tepeye=hill+to | V tırmandık=climb+we .
-      also: P (O2-V2-L2 V)
+      also:
+        - P (O2-V2-L2 V)
+        - O2 V2 L2 V P
       not: izlemek > izledik / izlemeyi @verb-form-before(için,INFINITIVE) / izlemak @vowel-harmony
     own-purpose.5:
       say: O2 ödemeyi=payment | V2 onaylamak=confirm+INFINITIVE | L2 için=so-that@purpose-with(için) | O yeşil=green düğmeye=button+to@verb-takes-case(basmak,DATIVE) | V basın=press+IMPERATIVE .
@@ -305,16 +330,19 @@ goals:
     purpose-for-others.1:
       say: O2 her_şeyi=everything | V2 çevirebilmem=translate+can+VERBAL_NOUN+i | L2 için=so-that@purpose-for-other-with(için) | M yavaş=slowly | V konuşun=speak+IMPERATIVE .
       also: M V O2 V2 L2
-      not: çevirebilmem > çevirebilirim / çevirebiliyorum / çevireyim @verb-form-before(için,VERBAL\_NOUN)
+      not: çevirebilmem > çevirebilirim / çevirebiliyorum / çevirebilmemi @verb-form-before(için,VERBAL\_NOUN)
     purpose-for-others.2:
       say: S Omar=omar , | S2 Sara=sara | V2 uyuyabilsin=sleep+can+OPTATIVE | L2 diye=so-that:diye@purpose-for-other-with(diye) | O perdeleri=curtain+PLURAL | V kapattı=close .
       also:
         - (S S2-V2-L2 O) V
         - S O V S2 V2 L2
+        - S2 V2 L2 O V S
       not: uyuyabilsin > uyuyabilmek / uyuyabilmesi @fixed-pair(-sin,diye) / uyuyabilsın @vowel-harmony
     purpose-for-others.3:
       say: V2 düşmemeniz=fall+not+VERBAL_NOUN+you | L2 için=so-that@purpose-for-other-with(için) | O merdiveni=ladder | V tutacağım=hold+FUTURE+i .
-      also: O (V2-L2 V)
+      also:
+        - O (V2-L2 V)
+        - V2 L2 V O
     purpose-for-others.4:
       say: S2 çocuklar=child+PLURAL | O2 [ bizi=we ] | V2 duymasın=hear+not+OPTATIVE | L2 diye=so-that:diye@purpose-for-other-with(diye) | V fısıldıyoruz=whisper+we .
       also:
@@ -374,13 +402,15 @@ passing-it-on:
       also:
         - (S R S2-O2-V2) V
         - (S R O2-S2-V2) V
+        - S (S2 O2) V2 V R
+        - R S2 O2 V2 V S
     reporting-statements.3:
       say: S Nina=nina | O2 yer_fıstığına=peanut+to | S2 alerjisi=allergic:alerjisi_olmak+her | V2 olduğunu=be+that-clause@that-clause-with(-duğunu) | V söylüyor=say .
       clauses: 2=O
       also: O2 S2 V2 (S V)
       not: olduğunu > var @that-clause-with(-duğunu) / olduğuna @verb-takes-case(söylemek,ACCUSATIVE) / olduğumu @subject-as-owner
     reporting-statements.4:
-      say: R bana=i+to | S2 sosun=sauce+GENITIVE | C2 acı=spicy | V2 olmadığını=be+not+that-clause@that-clause-with(-dığını) | V söylemiştin=tell+PAST_PERFECT+you !
+      say: R [ bana=i+to ] | S2 sosun=sauce+GENITIVE | C2 acı=spicy | V2 olmadığını=be+not+that-clause@that-clause-with(-dığını) | V söylemiştin=tell+PAST_PERFECT+you !
       clauses: 2=O
       also: S2 C2 V2 (R V)
       not: olmadığını > değildiğini / değil @negation-with(olmadığını) / olmadığı @verb-takes-case(söylemek,ACCUSATIVE)
@@ -396,7 +426,9 @@ passing-it-on:
     question-inside.2:
       say: S Mia=mia | S2 teslimatın=delivery+GENITIVE | C2 ücretsiz=free-of-charge | V2 olup=be+CONVERB>be+whether olmadığını=be+not+PARTICIPLE>be+whether@indirect-question-with(olup_olmadığını) | V sordu=ask .
       clauses: 2=O
-      also: S2 C2 V2 (S V)
+      also:
+        - S2 C2 V2 (S V)
+        - S V S2 C2 V2
       not: olup olmadığını > olmadığını olup @word-before-word(olup,olmadığını) / eğer olduğunu / olup olduğunu @indirect-question-with(olup_olmadığını)
     question-inside.3:
       say: S2 sigortanın=insurance+GENITIVE | M2 ne_kadar=how-much | V2 tuttuğunu=cost+PARTICIPLE@indirect-question-with(-duğunu) | V hatırlayamıyorum=remember+can+not+i .
@@ -409,6 +441,7 @@ passing-it-on:
       also:
         - S M2 S2 V2 V
         - (S2 M2) V2 (S V)
+        - S V S2 M2 V2
     question-inside.5:
       say: S2 paketimin=package+my+GENITIVE | V2 gelip=come+CONVERB>arrive+whether gelmediğini=come+not+PARTICIPLE>arrive+whether@indirect-question-with(gelip_gelmediğini) | V kontrol=check edebilir=check+PART+can misiniz=QUESTION+you ?
       clauses: 2=O
@@ -463,12 +496,18 @@ at-work:
     asking-someone-to.1:
       say: S Bayan_Novak=ms-novak , | R Mia'dan=mia+from@verb-takes-case(istemek,ABLATIVE) | O2 [ bir=INDEFINITE ] sunum=presentation | V2 hazırlamasını=prepare+VERBAL_NOUN+she@ask-someone-with(-masını) | V istedi=ask-request:istemek .
       clauses: 2=O
-      also: (S R O2-V2) V
+      also:
+        - (S R O2-V2) V
+        - S O2 V2 V R
+        - R O2 V2 V S
       not: hazırlamasını > hazırlamak / hazırladığını @ask-someone-with(-masını) / hazırlaması @verb-takes-case(istemek,ACCUSATIVE)
     asking-someone-to.2:
       say: S patronum=boss+my | R [ bana=i+to ] | O2 web_sitesini=website | V2 güncellememi=update+VERBAL_NOUN+i@ask-someone-with(-memi) | V söyledi=tell-instruct .
       clauses: 2=O
-      also: (S R O2-V2) V
+      also:
+        - (S R O2-V2) V
+        - S O2 V2 V R
+        - R O2 V2 V S
       not: güncellememi > güncellemek / güncellemeye @ask-someone-with(-memi) / güncellemem @verb-takes-case(söylemek,ACCUSATIVE)
     asking-someone-to.3:
       say: O2 toplantıya=meeting+to | V2 katılmamı=attend+VERBAL_NOUN+i@ask-someone-with(-mamı) | V ister=want misiniz=QUESTION+you ?
@@ -479,10 +518,13 @@ at-work:
     asking-someone-to.4:
       say: S Omar=omar | R öğrencilerine=student+PLURAL+his+to | O2 sözünü=remark+his>he | V2 kesmemelerini=interrupt+not+VERBAL_NOUN+they@ask-someone-with(-melerini) | V söyledi=tell-instruct .
       clauses: 2=O
-      also: (S R O2-V2) V
+      also:
+        - (S R O2-V2) V
+        - S O2 V2 V R
+        - R O2 V2 V S
       not: kesmemelerini > kesmemek / kesmiyorlar @ask-someone-with(-melerini) / kesmemeleri @verb-takes-case(söylemek,ACCUSATIVE)
     asking-someone-to.5:
-      say: X lütfen=please | R onlardan=they+from | O2 malları=goods | T2 pazartesi=monday [ günü=day>on ] | V2 teslim=deliver etmelerini=deliver+PART+VERBAL_NOUN+they@ask-someone-with(-melerini) | V isteyin=ask-request:istemek+IMPERATIVE .
+      say: X [ lütfen=please ] | R [ onlardan=they+from ] | O2 malları=goods | T2 pazartesi=monday [ günü=day>on ] | V2 teslim=deliver etmelerini=deliver+PART+VERBAL_NOUN+they@ask-someone-with(-melerini) | V isteyin=ask-request:istemek+IMPERATIVE .
       clauses: 2=O
       also:
         - (X R (O2 T2)-V2) V
@@ -492,20 +534,25 @@ at-work:
       also:
         - (S T P) V
         - S P V T
+        - T P V S
       not: yıldır > yıldir @vowel-harmony / yıl için @duration-with(-dır) / yıl beri @postposition-takes-case(beri,ABLATIVE)
     how-long-since.2:
       say: T ne_zamandır=how-long:ne_zamandır@duration-with(-dır) | O gazetecilik=journalism>journalist | V yapıyorsunuz=do+you>be+you@present-for-continuing ?
     how-long-since.3:
       say: T salıdan=tuesday+from beri=since@since-with(beri) | O kararınızı=decision+your | V bekliyoruz=wait+we .
-      also: O (T V)
+      also:
+        - O (T V)
+        - T V O
       not: salıdan beri > salı beri / salıya beri @postposition-takes-case(beri,ABLATIVE) / beri salıdan @word-after-noun(beri)
     how-long-since.4:
-      say: S2 fabrika=factory | V2 kapandığından=close:kapanmak+PARTICIPLE+from | L2 beri=since@since-with(-dığından_beri) | C işsiz=unemployed+be+he .
+      say: S2 fabrika=factory | V2 kapandığından=close:kapanmak+PARTICIPLE+from | L2 beri=since@since-with(-dığından_beri) | C@verb-last işsiz=unemployed+be+he .
       also: C S2 V2 L2
       not: kapandığından > kapandı / kapandığı / kapandığında @postposition-takes-case(beri,ABLATIVE)
     how-long-since.5:
       say: T üç=three saattir=hour+for-duration@duration-with(-tir) | O bu=this sonuçları=result+PLURAL | V analiz=analyze ediyorum=analyze+PART+i@present-for-continuing .
-      also: O (T V)
+      also:
+        - O (T V)
+        - T V O
     story.1:
       say: S Bayan_Novak=ms-novak , | R Mia'dan=mia+from | R2 bir=INDEFINITE fırın=bakery için=for | O2 logo=logo | V2 tasarlamasını=design-verb+VERBAL_NOUN | V istiyor=ask-request:istemek .
       clauses: 2=O
@@ -552,13 +599,17 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ eskiden=formerly ] | Tb her=every gün=day | O flüt=flute | V çalardım=play-music+HABITUAL+PAST+i@past-habit-with(-ardı) .
-      also: Tb O V T
+      also:
+        - Tb O V T
+        - T O V Tb
+        - Tb T O V
       not: çalardım > çalarım @tense-matches-time / çalarımdı @word-before-word(-dı,-m) / çalerdim @vowel-harmony
     past-habits.2:
       say: S Bay_Silva=mr-silva | T [ eskiden=formerly ] | R gemiler=ship+PLURAL için=for | O motor=engine | V tasarlardı=design-verb+HABITUAL+PAST@past-habit-with(-rdı) .
       also:
         - (S T R) O V
         - S R O V T
+        - T R O V S
       not: tasarlardı > tasarlar / tasarlıyor @tense-matches-time / tasarlardım @verb-agrees
     past-habits.3:
       say: T [ eskiden=formerly ] | P şelalenin=waterfall+of yakınında=near | V yüzerdik=swim+HABITUAL+PAST+we@past-habit-with(-erdi) .
@@ -572,30 +623,39 @@ then-and-now:
       also:
         - (S T O) V
         - S O V T
+        - T O V S
     start-stop-become.1:
       say: S Mia=mia | P spor_salonuna=gym+to | V gitmeye=go+VERBAL_NOUN+DATIVE | Vb başladı=start@start-stop-with(başlamak) .
       also:
         - P V (S Vb)
         - P S V Vb
+        - S Vb P V
       not: gitmeye > gitmek / gitmeyi @verb-takes-case(başlamak,DATIVE) / gidiyor @one-verb-changes
     start-stop-become.2:
       say: S kızınız=daughter+your | T geceleri=night+PLURAL+at | V öksürmeyi=cough+VERBAL_NOUN+ACCUSATIVE | Vb bıraktı=stop-doing@start-stop-with(bırakmak) mı=QUESTION ?
       also:
         - T S V Vb
         - T V Vb S
+        - S Vb T V
+        - T V S Vb
       not: öksürmeyi > öksürmeye / öksürmek / öksürmekten @verb-takes-case(bırakmak,ACCUSATIVE)
     start-stop-become.3:
       say: S Nina=nina | T mezuniyetten=graduation+from sonra=after | C araştırmacı=researcher | V olmak=become@become-with(olmak) | Vb istiyor=want .
       also:
         - T S C V Vb
         - S C V Vb T
+        - T C V Vb S
     start-stop-become.4:
-      say: O2 sakal=beard | V2 uzatmak=grow:uzatmak | V2b istediğim=want+PARTICIPLE+i | L2 için=for>because | V tıraş=shave olmayı=shave+PART+ACCUSATIVE | Vb bıraktım=stop-doing+i@start-stop-with(bırakmak) .
-      also: V Vb O2 V2 V2b L2
+      say: O2 sakal=beard | V2 [ uzatmak=grow:uzatmak ] | V2b istediğim=want+PARTICIPLE+i | L2 için=for>because | V tıraş=shave olmayı=shave+PART+ACCUSATIVE | Vb bıraktım=stop-doing+i@start-stop-with(bırakmak) .
+      also:
+        - V Vb O2 V2 V2b L2
+        - V O2 V2 V2b L2 Vb
       not: olmayı > olmaya / olmak @verb-takes-case(bırakmak,ACCUSATIVE) / olmayi @vowel-harmony
     start-stop-become.5:
       say: P bu=this bölgede=region+in | S iklim=climate | M [ giderek=more:giderek ] | V kuraklaşıyor=dry:kurak+become@become-with(-laş) .
-      also: (P S M) V
+      also:
+        - (P S M) V
+        - S M V P
     story.1:
       say: S Bay_Silva=mr-silva | T eskiden=formerly | M eşiyle=wife+his+with | P fıskiyenin=fountain+of yanında=next-to | V dans=dance ederdi=dance+PART+HABITUAL+PAST .
     story.2:
@@ -641,25 +701,33 @@ the-news:
   sentences:
     what-was-done.1:
       say: S eski=old köprü=bridge | M fırtınadan=storm+from>storm+by | V hasar=damage>damage-verb gördü=see>damage-verb@passive-with(hasar_görmek) .
-      also: M S V
+      also:
+        - M S V
+        - M V S
+        - S V M
     what-was-done.2:
       say: T dün=yesterday | P sınırda=border+at | S iki=two adam=man | V tutuklandı=arrest+PASSIVE+PAST@passive-with(-n) .
       also:
         - (T P S) V
         - (P S) V T
+        - T S V P
       not: tutuklandı > tutuklaıldı / tutuklayıldı @form-by-previous-sound(-n) / tutuklandi @vowel-harmony
     what-was-done.3:
       say: S kütüphane=library | T gelecek=next yıl=year | V yeniden=again>rebuild inşa=build>rebuild edilecek=build+PART+PASSIVE+FUTURE>rebuild@passive-with(-il) .
       also:
         - T S V
         - S V T
+        - T V S
       not: edilecek > edecek @passive-with(-il) / etilecek @stem-changes(etmek) / edildi @tense-matches-time
     what-was-done.4:
-      say: P bir=INDEFINITE mağarada=cave+in | S nadir=rare bir=INDEFINITE örümcek=spider | V keşfedildi=discover+PASSIVE+PAST@passive-with(-il) .
-      also: S P V
+      say: P [ bir=INDEFINITE ] mağarada=cave+in | S nadir=rare bir=INDEFINITE örümcek=spider | V keşfedildi=discover+PASSIVE+PAST@passive-with(-il) .
+      also:
+        - S P V
+        - S V P
       not: keşfedildi > keşfetildi @stem-changes(keşfetmek) / keşfedindi @form-by-previous-sound(-il) / keşfedıldı @vowel-harmony
     what-was-done.5:
       say: M riskler=risk+PLURAL hakkında=about | V uyarılmadık=warn+PASSIVE+not+PAST+we@passive-with(-ıl) .
+      also: V M
       not: uyarılmadık > uyarmaıldık @word-before-word(-ıl,-ma) / uyarınmadık @form-by-previous-sound(-ıl) / uyarilmedik @vowel-harmony
     people-in-general.1:
       say: P Hindistan'da=india+in | S yemekler=meal+PLURAL>cook | M birçok=many farklı=different baharatla=spice+with | V pişirilir=cook+PASSIVE>cook+people@people-in-general-with(-ilir) .
@@ -667,6 +735,7 @@ the-news:
         - S P M V
         - Hindistan'da yemekler farklı birçok baharatla pişirilir.
         - P M S V
+        - S M V P
       not: pişirilir > pişirilmek @present-for-habit / pişirinir @form-by-previous-sound(-il) / pişirılır @vowel-harmony
     people-in-general.2:
       say: S insanlar=people@people-in-general-with(insanlar) | O çok_büyük=huge miktarda=amount+in yiyecek=food | V israf=waste ediyor=waste+PART .
@@ -687,6 +756,9 @@ the-news:
       also:
         - T P S V
         - P S V T
+        - kıyı köylerinde genellikle balık daha çok yenir.
+        - kıyı köylerinde balık genellikle daha çok yenir.
+        - genellikle kıyı köylerinde balık daha çok yenir.
     story.1:
       say: S insanlar=people | O Leo'nun=leo+of ekonomi=economy hakkındaki=about ciddi=serious makalelerini=article+PLURAL+his | T nadiren=rarely | V okuyor=read .
     story.2:
@@ -731,7 +803,7 @@ guessing:
       also: P V S
       not: olabilir > olebilir @vowel-harmony / olbilir @possibility-with(-abilir) / olabilirsin @verb-agrees
     what-may-be.2:
-      say: S hafif=mild bir=INDEFINITE enfeksiyonunuz=infection+your | V olabilir=be+may>have+may@possibility-with(-abilir) .
+      say: S hafif=mild [ bir=INDEFINITE ] enfeksiyonunuz=infection+your | V olabilir=be+may>have+may@possibility-with(-abilir) .
       not: olabilir > olabilirsiniz @verb-agrees / varabilir @word-for-this-sense(olabilir,varabilir) / olabilır @vowel-harmony
     what-may-be.3:
       say: T bu_gece=tonight:bu_gece | S kar_fırtınası=snowstorm | V olabilir=be+may>exist+may@possibility-with(-abilir) .
@@ -741,7 +813,9 @@ guessing:
       also: (O V) , (L2 C2-V2)
     what-may-be.5:
       say: T gün_batımından=sunset+from önce=before | P limana=harbor+to | V ulaşamayabiliriz=reach+can+not+may+we@possibility-with(-abilir) .
-      also: P (T V)
+      also:
+        - P (T V)
+        - T V P
       not: ulaşamayabiliriz > ulaşabiliriz değil / ulaşabilmeyiz @negation-with(-amayabilir) / ulaşamaabiliriz @form-by-previous-sound(-yabilir)
     must-or-seems.1:
       say: M kızınızla=daughter+your+with | Mb çok=very | V gurur=proud:gurur_duymak duyuyor=feel:duymak>proud | Vb olmalısınız=must-deduction+be+you@deduction-with(olmalı) .
@@ -752,6 +826,7 @@ guessing:
       also:
         - M S C V
         - S C V M
+        - M C V S
       not: görünüyor > görüyor @word-for-this-sense(görünmek,görmek) / bakıyor @word-for-this-sense(görünmek,bakmak) / görünüyorum @verb-agrees
     must-or-seems.3:
       say: P bu=this hesaplamalarda=calculation+PLURAL+in | S [ bir=INDEFINITE ] hata=mistake | V olmalı=must-deduction+exist@deduction-with(olmalı) .
@@ -761,8 +836,9 @@ guessing:
       also: C V S
       not: görünüyor > görüyor @word-for-this-sense(görünmek,görmek) / bakıyor @word-for-this-sense(görünmek,bakmak) / görüniyor @vowel-harmony
     must-or-seems.5:
-      say: S bu=this bilezik=bracelet | C çok=very ucuz=cheap+be , | L2 o_hâlde=so:o_hâlde | C2 sahte=fake | V2 olmalı=must-deduction+be@deduction-with(olmalı) .
+      say: S bu=this bilezik=bracelet | C çok=very ucuz=cheap+be , | L2 [ o_hâlde=so:o_hâlde ] | C2 sahte=fake | V2 olmalı=must-deduction+be@deduction-with(olmalı) .
       clauses: 2=main
+      also: S C , C2 V2 L2
     story.1:
       say: S Sara=sara | P eve=home+to | V geliyor=come | L2 ve=and | P2 masanın=table+of üstünde=on | O2 tuhaf=strange , siyah=black bir=INDEFINITE cisim=object | V2 buluyor=find .
       clauses: 2=main
@@ -807,10 +883,13 @@ obstacles:
       also:
         - M S C
         - S C M
+        - M C S
       not: fazla dar > dar fazla @word-before-word(fazla,dar) / fazlası dar / fazlaya dar @word-never-changes(fazla)
     too-or-enough.2:
       say: S bıçak=knife | O2 ananası=pineapple | V2 kesecek=cut+PARTICIPLE | L2 kadar=as:kadar>enough@enough-with(-ecek_kadar) | C keskin=sharp | X değil=not+be .
-      also: O2 V2 L2 C X S
+      also:
+        - O2 V2 L2 C X S
+        - S C X O2 V2 L2
       not: kesecek > kesmek / kesiyor / kesmeyi @fixed-pair(-ecek,kadar)
     too-or-enough.3:
       say: O2 satranç=chess | V2 oynayacak=play+PARTICIPLE | L2 [ kadar=as:kadar>enough@enough-with(-acak_kadar) ] | S sabrım=patience+my | V yok=exist+not>have+not+i .
@@ -824,7 +903,9 @@ obstacles:
         - okyanusta plastik çok fazla var.
     too-or-enough.5:
       say: S oğlunuz=son+your | M2 yalnız=alone | V2 seyahat=travel edecek=travel+PART+PARTICIPLE | L2 kadar=as:kadar>enough@enough-with(-ecek_kadar) | C büyük=big+be>old+be mü=QUESTION ?
-      also: M2 V2 L2 C S
+      also:
+        - M2 V2 L2 C S
+        - S C M2 V2 L2
     against-expectation.1:
       say: S2 patika=path | C2 dik=steep | V2 olmasına=be+VERBAL_NOUN+DATIVE | L2 rağmen=although@although-with(rağmen) | P tepeye=top+to | V ulaştık=reach+we .
       also: P (S2-C2-V2-L2 V)
@@ -841,10 +922,14 @@ obstacles:
         - O (T2-C2-V2-L2 V)
         - çoğu zaman stresli de olsa mesleğimi seviyorum.
         - mesleğimi çoğu zaman stresli de olsa seviyorum.
+        - mesleğimi seviyorum, çoğu zaman stresli de olsa.
+        - T2 C2 V2 L2 V O
       not: olsa da > olsa de @vowel-harmony / olse da @vowel-harmony / olmak da @fixed-pair(-sa,da)
     against-expectation.4:
       say: T2 sık_sık=often | V2 tartışmalarına=argue+VERBAL_NOUN+they | L2 rağmen=although@although-with(rağmen) | O birbirlerine=each-other+to | V saygı=respect-verb duyuyorlar=respect-verb+PART+they .
-      also: O (T2-V2-L2 V)
+      also:
+        - O (T2-V2-L2 V)
+        - T2 V2 L2 V O
     against-expectation.5:
       say: O2 kask=helmet | V2 taktığım=wear:takmak+PARTICIPLE+i | L2 hâlde=although:-diği_hâlde@although-with(-dığı_hâlde) | O beni=i | V tanıdı=recognize+he .
       also: (O2-V2-L2 O V)

@@ -20,24 +20,31 @@ imagining:
         - görebilmek → keşke görebilseydin
   sentences:
     unreal-condition.1:
-      say: S2 daha=more çok=much zamanım=time+my | V2 olsaydı=be+if>have+if@unreal-condition-with(-saydı) | O başka=other bir=INDEFINITE dil=language | V öğrenirdim=learn+i@unreal-result-with(-irdi) .
+      say: S2 daha=more çok=much zamanım=time+my | V2 olsaydı=be+if>have+if@unreal-condition-with(-saydı) | O başka=other [ bir=INDEFINITE ] dil=language | V öğrenirdim=learn+i@unreal-result-with(-irdi) .
       also:
         - O V S2 V2
         - daha çok zamanım olsaydı bir başka dil öğrenirdim.
+        - zamanım daha çok olsaydı başka bir dil öğrenirdim.
+        - zamanım daha çok olsaydı bir başka dil öğrenirdim.
       not: olsaydı > olsaydım @verb-agrees / olursa @word-for-this-sense(olsaydı,olursa) / olseydi @vowel-harmony
     unreal-condition.2:
       say: C2 milyoner=millionaire | V2 olsaydın=be+if+you@unreal-condition-with(-saydı) | O ne=what | V yapardın=do+you@unreal-result-with(-ardı) ?
       also: O V C2 V2
       not: yapardın > yaptın / yapıyorsun / yapacaksın @unreal-result-with(-ardı)
     unreal-condition.3:
-      say: S2 maaşlarımız=salary+PLURAL+our | C2 daha=more yüksek=high | V2 olsaydı=be+if@unreal-condition-with(-saydı) | O daha=more büyük=big bir=INDEFINITE daire=apartment | V alırdık=buy+we .
-      also: O V S2 C2 V2
+      say: S2 maaşlarımız=salary+PLURAL+our | C2 daha=more yüksek=high | V2 olsaydı=be+if@unreal-condition-with(-saydı) | O daha=more büyük=big [ bir=INDEFINITE ] daire=apartment | V alırdık=buy+we .
+      also:
+        - O V S2 C2 V2
+        - daha yüksek maaşlarımız olsaydı daha büyük bir daire alırdık.
       not: alırdık > aldık / alıyoruz @unreal-result-with(-ırdı) / alırdız @verb-agrees
     unreal-condition.4:
       say: S2 bu=this tünelin=tunnel+of aydınlatması=lighting+its | C2 daha=more iyi=good | V2 olsaydı=be+if>have+if@unreal-condition-with(-saydı) | S bisikletliler=cyclist+PLURAL | O [ kendilerini=self ] | C daha=more güvende=safe:güvende | V hissederdi=feel .
       also:
         - S S2 C2 V2 O C V
         - S O C V S2 C2 V2
+        - S2 C2 V2 O C V S
+        - bu tünelin daha iyi aydınlatması olsaydı bisikletliler kendilerini daha güvende hissederdi.
+        - bisikletliler, bu tünelin daha iyi aydınlatması olsaydı kendilerini daha güvende hissederdi.
     unreal-condition.5:
       say: S2 arılar=bee+PLURAL | V2 yok=disappear:yok_olmak olsaydı=disappear:yok_olmak+PART+if@unreal-condition-with(-saydı) | S birçok=many bitki=plant türü=species | V hayatta=life+in>survive kalamazdı=stay+can+not>survive+not .
       also: S (S2-V2 V)
@@ -46,6 +53,10 @@ imagining:
       also:
         - (X T S) V
         - (T S) V X
+        - X S V T
+        - keşke sabahları enerjim daha çok olsa.
+        - sabahları keşke enerjim daha çok olsa.
+        - keşke enerjim sabahları daha çok olsa.
       not: olsa > var / olur @verb-form-after(keşke,CONDITIONAL) / olsam @verb-agrees
     making-wishes.2:
       say: X keşke=wish:keşke+i@wish-with(keşke) | S oda_arkadaşım=roommate+my | M bu_kadar=so-degree:bu_kadar yüksek_sesle=loudly | V horlamasa=snore+not+CONDITIONAL .
@@ -62,9 +73,11 @@ imagining:
       also:
         - (X O M) V
         - (O M) V X
+        - X M V O
+        - X O V M
       not: görebilseydin > görebilirsin / görebildin / görebilmek @verb-form-after(keşke,CONDITIONAL)
     making-wishes.5:
-      say: T hiç=ever | P2 sakin=quiet:sakin bir=INDEFINITE banliyöde=suburb+in | V2 yaşamayı=live+VERBAL_NOUN | V2b dilediğiniz=wish+PARTICIPLE+you@wish-with(dilemek) | V oluyor=happen>ever mu=QUESTION ?
+      say: T [ hiç=ever ] | P2 sakin=quiet:sakin bir=INDEFINITE banliyöde=suburb+in | V2 yaşamayı=live+VERBAL_NOUN | V2b dilediğiniz=wish+PARTICIPLE+you@wish-with(dilemek) | V oluyor=happen>ever mu=QUESTION ?
       clauses: 2=S
       also:
         - P2 V2 V2b T V
@@ -109,21 +122,27 @@ regrets:
   sentences:
     unreal-past.1:
       say: T2 daha=more erken=early | V2 çıksaydım=leave:çıkmak+if+PAST+i@unreal-past-with(-saydı) | O trene=train+to | V yetişirdim=catch-transport+i .
-      also: O (T2-V2 V)
+      also:
+        - O (T2-V2 V)
+        - T2 V2 V O
       not: çıksaydım > çıkarsam @word-for-this-sense(çıksaydım,çıkarsam) / çıksamdı @word-before-word(-dı,-m) / çıkseydim @vowel-harmony
     unreal-past.2:
       say: O2 tarife=recipe+to | V2 uysaydın=follow:uymak+if+PAST+you@unreal-past-with(-saydı) | S krepler=pancake+PLURAL | V yanmazdı=burn-intransitive+not .
-      also: S (O2-V2 V)
+      also:
+        - S (O2-V2 V)
+        - O2 V2 V S
       not: yanmazdı > yanmadı / yanmıyor @unreal-result-with(-mazdı) / yanmazdın @verb-agrees
     unreal-past.3:
-      say: O2 başka=other bir=INDEFINITE güzergâh=route | V2 seçseydik=choose+if+PAST+we@unreal-past-with(-seydi) | T daha=more erken=early>soon | V varırdık=arrive+we .
+      say: O2 başka=other [ bir=INDEFINITE ] güzergâh=route | V2 seçseydik=choose+if+PAST+we@unreal-past-with(-seydi) | T daha=more erken=early>soon | V varırdık=arrive+we .
       also:
         - T V O2 V2
         - bir başka güzergâh seçseydik daha erken varırdık.
       not: seçseydik > seçersek @word-for-this-sense(seçseydik,seçersek) / seçseydiz @verb-agrees / seçsedik @form-by-previous-sound(-ydi)
     unreal-past.4:
       say: S2 helikopter=helicopter | V2 gelmeseydi=come+not+if+PAST@unreal-past-with(-seydi) | S denizciler=sailor+PLURAL | V boğulacaktı=drown@unreal-result-with(-acaktı) .
-      also: S (S2-V2 V)
+      also:
+        - S (S2-V2 V)
+        - S2 V2 V S
     unreal-past.5:
       say: S2 işvereni=employer+her | R2 [ ona=she+to ] | O2 daha=more çok=much [ para=money ] | V2 ödeseydi=pay+if+PAST@unreal-past-with(-seydi) | V istifa=resign eder=resign+PART miydi=QUESTION+PAST+she ?
       also:
@@ -135,14 +154,21 @@ regrets:
       not: okumalıydım > okumalıyımdı @word-before-word(-dı,-m) / okumalıdım @form-by-previous-sound(-ydı) / okudumalıyım @word-before-word(-malı,-dı)
     past-mistakes.2:
       say: O2 bu=this ilacı=medication | V2 almadan=take-medicine+CONVERB | L2 önce=before | O [ bir=INDEFINITE ] doktora=doctor+to | V danışmalıydınız=consult+should+PAST+you@should-have-with(-malıydı) .
-      also: O (O2-V2-L2 V)
+      also:
+        - O (O2-V2-L2 V)
+        - bu ilacı almadan bir doktora danışmalıydınız.
     past-mistakes.3:
       say: O bütün=all birikimimizi=savings+our | M mobilyaya=furniture+to | V harcamamalıydık=spend+not+should+PAST+we@should-have-with(-mamalıydı) .
-      also: M (O V)
+      also:
+        - M (O V)
+        - O V M
       not: harcamamalıydık > harcamalımadık @word-before-word(-ma,-malı) / harcamamalıydız @verb-agrees / harcamemeliydik @vowel-harmony
     past-mistakes.4:
       say: S üretici=manufacturer , | O müşterileri=customer+PLURAL | M arızalı=faulty kablolar=cable+PLURAL hakkında=about | V uyarmalıydı=warn+should+PAST@should-have-with(-malıydı) .
-      also: (S O M) V
+      also:
+        - (S O M) V
+        - S O V M
+        - S M V O
       not: uyarmalıydı > uyarmalıdı @form-by-previous-sound(-ydı) / uyardımalı @word-before-word(-malı,-dı) / uyarmeliydi @vowel-harmony
     past-mistakes.5:
       say: O [ onun=her ] eleştirisine=criticism+her+to | M daha=more sakin=calmly:sakin mi=QUESTION@question-particle-after-focus(mi) | V karşılık=respond vermeliydim=respond+PART+should+PAST+i@should-have-with(-meliydi) ?
@@ -161,7 +187,7 @@ regrets:
     story.4:
       say: P2 burada=here | V2 olsaydım=be+if+PAST+i | O bu=this bitkiyi=plant | M yabani_otlarla=weed+PLURAL+with birlikte=together | V sökerdim=remove:sökmek+i .
     story.5:
-      say: S bal_kabağı=pumpkin | O ödül=prize | V kazanıyor=win , | S2 Omar=omar da=also>and | T2 artık=now:artık | O2 kendine=self+to | M2 gururla=proudly | C2 bahçıvan=gardener | V2 diyor=call-name .
+      say: S bal_kabağı=pumpkin | O ödül=prize | V kazanıyor=win , | S2 Omar=omar da=also>and | T2 artık=now:artık | O2 kendine=self+to | M2@manner-before-verb gururla=proudly | C2 bahçıvan=gardener | V2 diyor=call-name .
       clauses: 2=main
   questions:
     - Bal kabağı nerede büyüyor? | Çitin arkasında. | Bahçe kapısının yanında. | Bir bankın altında.
@@ -198,25 +224,36 @@ getting-things-done:
       not: ettirdim > etdirdim @form-by-previous-sound(-tir) / ettırdım @vowel-harmony / edildim @have-done-with(-tir)
     having-things-done.2:
       say: T gelecek=next hafta=week | O mutfağın=kitchen+of tavanını=ceiling+its | V boyatıyoruz=paint+CAUSATIVE+we@have-done-with(-t) .
-      also: O (T V)
+      also:
+        - O (T V)
+        - T V O
       not: boyatıyoruz > boyadırıyoruz @form-by-previous-sound(-t) / boyanıyoruz @have-done-with(-t) / boyatiyoruz @vowel-harmony
     having-things-done.3:
       say: O diplomamı=diploma+my | M İngilizceye=english+into | P nerede=where | V çevirtebilirim=translate+CAUSATIVE+can+i@have-done-with(-t) ?
       also:
         - (O P) M V
         - P M V O
+        - M O P V
+        - M P V O
+        - O P V M
     having-things-done.4:
       say: T kıştan=winter+from önce=before | O bacanızı=chimney+your | V temizletmelisiniz=clean-verb+CAUSATIVE+should+you@have-done-with(-t) .
-      also: O (T V)
+      also:
+        - O (T V)
+        - T V O
       not: temizletmelisiniz > temizledirmelisiniz @form-by-previous-sound(-t) / temizlenmelisiniz @have-done-with(-t) / temizletmalısınız @vowel-harmony
     having-things-done.5:
       say: S Bayan_Novak=ms-novak | M konferans=conference için=for | O yeni=new broşürler=brochure+PLURAL | V bastırdı=print+CAUSATIVE@have-done-with(-tır) .
       also:
         - M S O V
         - S O V M
+        - M O V S
     making-and-letting.1:
       say: S müşteri=client | R bize=we+to | O tasarımı=design | T üç=three kez=time-occasion | V değiştirtti=change+CAUSATIVE@causative-with(-t) .
-      also: (S R O T) V
+      also:
+        - (S R O T) V
+        - S (O T) V R
+        - S R T V O
       not: bize > bizi / biz / bizden @verb-takes-case(değiştirtmek,DATIVE)
     making-and-letting.2:
       say: S ev_sahibim=landlady+my | O2 bisikletimi=bicycle+my | P2 bodrumda=cellar+in | V2 tutmama=keep-store+VERBAL_NOUN+i+DATIVE | V izin=let@permission-with(izin_vermek) veriyor=let+PART .
@@ -224,21 +261,25 @@ getting-things-done:
       also:
         - S P2 O2 V2 V
         - (O2 P2) V2 (S V)
+        - S V O2 P2 V2
       not: tutmama > tutmamı / tutmak / tutmam @verb-takes-case(izin_vermek,DATIVE)
     making-and-letting.3:
-      say: S bu=this melodi=melody | R bana=i+to | T hep=always:hep | O eşimi=wife+my | V hatırlatır=remember+CAUSATIVE>think@causative-with(-t) .
+      say: S bu=this melodi=melody | R [ bana=i+to ] | T hep=always:hep | O eşimi=wife+my | V hatırlatır=remember+CAUSATIVE>think@causative-with(-t) .
       also:
         - (S R T) O V
         - S R O (T V)
         - S T O V R
         - S T O R V
+        - S O R T V
+        - R T O V S
       not: hatırlatır > hatırlar @causative-with(-t) / hatırladırır @form-by-previous-sound(-t) / hatırlatırım @verb-agrees
     making-and-letting.4:
-      say: X lütfen=please | S2 köpeğinin=dog+your+GENITIVE@subject-as-owner | O2 halıyı=rug | V2 kemirmesine=chew:kemirmek+VERBAL_NOUN+DATIVE | V izin=let@permission-with(izin_vermek) verme=let+PART+not+IMPERATIVE .
+      say: X [ lütfen=please ] | S2 köpeğinin=dog+your+GENITIVE@subject-as-owner | O2 halıyı=rug | V2 kemirmesine=chew:kemirmek+VERBAL_NOUN+DATIVE | V izin=let@permission-with(izin_vermek) verme=let+PART+not+IMPERATIVE .
       clauses: 2=O
       also:
         - X O2 S2 V2 V
         - (S2 O2) V2 (X V)
+        - X V S2 O2 V2
     making-and-letting.5:
       say: S Sara=sara ile=and:ile Omar=omar | T dün=yesterday | S2 kızlarının=daughter+their+GENITIVE | O2 pastayı=cake | V2 süslemesine=decorate+VERBAL_NOUN+DATIVE | V izin=let@permission-with(izin_vermek) verdi=let+PART .
       clauses: 2=O
@@ -247,6 +288,7 @@ getting-things-done:
         - S S2 (T O2) V2 V
         - Omar ile Sara dün kızlarının pastayı süslemesine izin verdi.
         - dün Omar ile Sara kızlarının pastayı süslemesine izin verdi.
+        - S S2 O2 V2 V T
     story.1:
       say: S Omar=omar | M okul=school konseri=concert için=for | O tek=only-adj takım_elbisesini=suit+his | V temizletiyor=clean-verb+CAUSATIVE .
     story.2:
@@ -289,7 +331,9 @@ cause-and-effect:
       not: ki > için / kadar / göre @fixed-pair(o_kadar,ki)
     degree-and-result.2:
       say: S sis=fog | C o_kadar=so-degree yoğundu=dense+be+PAST | L2 ki=that-clause@degree-result-with(o_kadar_…_ki) | O2 köprüyü=bridge | V2 göremedik=see+can+not+we .
-      also: C L2 S , O2 V2
+      also:
+        - C L2 S , O2 V2
+        - S C L2 V2 O2
       not: ki > ku / kı @word-never-changes(ki) / için @fixed-pair(o_kadar,ki)
     degree-and-result.3:
       say: M o_kadar=so-degree kendinden_emin=confidently | V konuştu=speak+she | L2 ki=that-clause@degree-result-with(o_kadar_…_ki) | S2 yatırımcılar=investor+PLURAL | O2 her=every kelimesine=word+her+to | V2 inandı=believe .
@@ -305,7 +349,9 @@ cause-and-effect:
       not: yaparsam > yapıyorum / yapmak / yaptım @verb-form-after(ne_kadar,CONDITIONAL)
     growing-together.2:
       say: S2 kredi=loan | C2 ne_kadar=how-much büyük=big | V2 olursa=be+if | S aylık=monthly ödemeler=payment+PLURAL [ de=also ] | C o_kadar=so-degree@the-more-with(ne_kadar,o_kadar) yüksek=high | V olur=be .
-      also: kredi ne kadar yüksek olursa aylık ödemeler de o kadar büyük olur.
+      also:
+        - kredi ne kadar yüksek olursa aylık ödemeler de o kadar büyük olur.
+        - S2 C2 V2 C V S
       not: olursa > oluyor / olmak / olduğu @verb-form-after(ne_kadar,CONDITIONAL)
     growing-together.3:
       say: O2 gözlerinizi=eye+PLURAL+your | M2 ne_kadar=how-much>more [ çok=much>more ] | V2 ovuşturursanız=rub+if+you | M o_kadar=so-degree>more@the-more-with(ne_kadar,o_kadar) [ çok=much>more ] | V kaşınırlar=itch+they .
@@ -356,7 +402,7 @@ in-what-order:
         - olmak → olana kadar, oluncaya kadar
   sentences:
     earlier-past.1:
-      say: S2 [ ben=i ] | V2 vardığımda=reach:varmak+when-link+i | S büyükelçilik=embassy | T çoktan=already:çoktan | V kapanmıştı=close:kapanmak+PAST_PERFECT@earlier-past-with(-mıştı) .
+      say: S2 [ ben=i ] | V2 vardığımda=reach:varmak+when-link+i | S büyükelçilik=embassy | T [ çoktan=already:çoktan ] | V kapanmıştı=close:kapanmak+PAST_PERFECT@earlier-past-with(-mıştı) .
       also:
         - S (S2-V2 T-V)
         - S2 V2 T (S V)
@@ -366,24 +412,27 @@ in-what-order:
       clauses: 2=O
       also: O2 V2 (S V)
     earlier-past.3:
-      say: S2 tesisatçı=plumber | V2 geldiğinde=come+when-link>arrive+when-link | S [ biz=we ] | O sızıntıyı=leak-noun | T çoktan=already:çoktan | V gidermiştik=fix:gidermek+PAST_PERFECT+we@earlier-past-with(-mişti) .
+      say: S2 tesisatçı=plumber | V2 geldiğinde=come+when-link>arrive+when-link | S [ biz=we ] | O sızıntıyı=leak-noun | T [ çoktan=already:çoktan ] | V gidermiştik=fix:gidermek+PAST_PERFECT+we@earlier-past-with(-mişti) .
       also:
         - (S2-V2 S O) T V
         - (S2-V2 S) T O V
         - S (O T) V S2 V2
+        - S2 V2 S T V O
       not: gidermiştik > gidermişizdi @person-ending-on(-ti) / gidermişdik @form-by-previous-sound(-ti) / gidereceğiz @tense-matches-time
     earlier-past.4:
-      say: O2 biyoloji=biology | V2 okumaya=study | V2b başlamadan=start+CONVERB | L2 önce=before | T hiç=ever | O mikroskop=microscope | V kullanmış=use+PAST_PERFECT@earlier-past-with(-mış_mıydı) mıydın=QUESTION+PAST+you ?
+      say: O2 biyoloji=biology | V2 okumaya=study | V2b başlamadan=start+CONVERB | L2 önce=before | T [ hiç=ever ] | O mikroskop=microscope | V kullanmış=use+PAST_PERFECT@earlier-past-with(-mış_mıydı) mıydın=QUESTION+PAST+you ?
       also:
         - T O V O2 V2 V2b L2
         - O2 V2 V2b L2 O V T
         - T O2 V2 V2b L2 O V
+        - O2 V2 V2b L2 O T V
+        - biyoloji okumaya başlamadan hiç mikroskop kullanmış mıydın?
     earlier-past.5:
-      say: S yolcular=passenger+PLURAL | C çok=very>furious öfkeliydi=furious:öfkeli+be+PAST | L2 çünkü=because | S2 eşyaları=belongings+their | V2 [ ortadan=vanish+PART ] kaybolmuştu=vanish+PAST_PERFECT@earlier-past-with(-muştu) .
+      say: S yolcular=passenger+PLURAL | C [ çok=very>furious ] öfkeliydi=furious:öfkeli+be+PAST | L2 çünkü=because | S2 eşyaları=belongings+their | V2 [ ortadan=vanish+PART ] kaybolmuştu=vanish+PAST_PERFECT@earlier-past-with(-muştu) .
       also: S C , S2 V2 L2
       not: kaybolmuştu > kaybolmuşdu @form-by-previous-sound(-tu) / kaybolmıştı @vowel-harmony / kayboldumuş @word-before-word(-muş,-tu)
     time-limits.1:
-      say: S2 seminer=seminar | V2 biter=end-verb bitmez=end-verb+not>end-verb+as-soon-as@as-soon-as-with(biter_bitmez) | O seni=you | V arayacağım=call+FUTURE+i .
+      say: S2 seminer=seminar | V2 biter=end-verb bitmez=end-verb+not>end-verb+as-soon-as@as-soon-as-with(biter_bitmez) | O [ seni=you ] | V arayacağım=call+FUTURE+i .
       also: (S2-V2 O V)
       not: biter bitmez > bitmez biter @word-before-word(biter,bitmez) / bitti bitmez / biter bitmiyor @fixed-pair(-er,-mez)
     time-limits.2:
@@ -449,22 +498,27 @@ making-a-case:
         - güneş enerjisi sadece kömürden daha temiz değil, aynı zamanda daha ucuz.
         - güneş enerjisi sadece daha temiz değil, aynı zamanda kömürden daha ucuz.
         - güneş enerjisi kömürden sadece daha ucuz değil, aynı zamanda daha temiz.
+        - güneş enerjisi kömürden sadece daha temiz değil, daha ucuz aynı zamanda.
     adding-a-point.3:
-      say: O sorunu=problem | V tespit=identify etmekle=identify+PART+with | Vb kalmadınız=stay+not+you>not+only+you@not-only-with(-mekle_kalmadınız,de) , | O2 [ bir=INDEFINITE ] çözüm=solution de=also | V2 buldunuz=find+you .
+      say: O sorunu=problem | V tespit=identify etmekle=identify+PART+with | Vb kalmadınız=stay+not+you>not+only+you@not-only-with(-mekle_kalmadınız,de) , | O2 bir=INDEFINITE çözüm=solution [ de=also ] | V2 buldunuz=find+you .
       clauses: 2=main
-      also: sorunu tespit etmekle kalmadınız, bir de çözüm buldunuz.
-      not: etmekle > etmek / etmeyi / ettiniz @fixed-pair(-mekle,kalmamak)
+      also:
+        - sorunu tespit etmekle kalmadınız, bir de çözüm buldunuz.
+        - sorunu tespit etmekle kalmadınız, çözüm de buldunuz.
+      not: etmekle > etmek / etmeyi / etmeye @fixed-pair(-mekle,kalmamak)
     adding-a-point.4:
       say: S aşılar=vaccine+PLURAL | O sadece=only çocuklarımızı=child+PLURAL+our | X değil=not , | Ob bütün=whole toplumu=community [ da=also@not-only-with(sadece_…_değil,da) ] | V korur=protect .
-      also: O X , Ob V S
-      not: da > de @vowel-harmony / ta @form-by-previous-sound(da) / ki @not-only-with(sadece_…_değil,da)
+      also:
+        - O X , Ob V S
+        - O X , Ob S V
+      not: da > de @vowel-harmony / ta / ki @not-only-with(sadece_…_değil,da)
     adding-a-point.5:
       say: S [ o=she ] | C sadece=only iş_arkadaşım=colleague+my | X değil=not+be , | Cb aynı_zamanda=also:aynı_zamanda@not-only-with(sadece_…_değil,aynı_zamanda) en=most yakın=close-adj dostum=friend:dost+my .
       also:
         - o sadece iş arkadaşım değil, en yakın dostum aynı zamanda.
         - C X S , Cb
     one-or-none.1:
-      say: O konferansı=conference | L@linker-before-verb ya=either | V erteleyebilir=postpone+can | L2 ya_da=or@either-or-with(ya_…_ya_da) | M2 çevrim_içi=online | V2 düzenleyebiliriz=hold-event+can+we .
+      say: O konferansı=conference | L@linker-before-verb [ ya=either ] | V erteleyebilir=postpone+can | L2 ya_da=or@either-or-with(ya_…_ya_da) | M2 çevrim_içi=online | V2 düzenleyebiliriz=hold-event+can+we .
       clauses: 2=main
       also: L O V L2 M2 V2
       not: ya_da > ne_de / hem_de / ile @fixed-pair(ya,ya_da)
@@ -475,6 +529,7 @@ making-a-case:
         - S (Sb V) M
         - tartışmaya ne enerjim ne de zamanım var.
         - tartışmaya ne enerjim var ne de zamanım.
+        - S V M Sb
       not: ne_de > ya_da / hem_de / ve @fixed-pair(ne,ne_de)
     one-or-none.3:
       say: O başvurunuzu=application+your | M [ ya=either ] çevrim_içi=online | Mb ya_da=or@either-or-with(ya_…_ya_da) şahsen=in-person | V yapabilirsiniz=make+can+you>submit+can+you .
@@ -482,6 +537,7 @@ making-a-case:
         - M Mb O V
         - başvurunuzu ya şahsen ya da çevrim içi yapabilirsiniz.
         - O M V Mb
+        - M Mb V O
     one-or-none.4:
       say: O şikâyetime=complaint+my+to | S ne=neither@neither-nor-with(ne_…_ne_de) satıcı=seller | Sb ne_de=nor üretici=manufacturer | V cevap=answer verdi=answer+PART@single-negative(ne_…_ne_de) .
       also:
@@ -489,14 +545,17 @@ making-a-case:
         - (O S) V Sb
         - şikâyetime ne üretici ne de satıcı cevap verdi.
         - ne üretici ne de satıcı şikâyetime cevap verdi.
+        - S Sb V O
+        - şikâyetime ne üretici cevap verdi ne de satıcı.
       not: ne_de > ya_da / hem_de / değil @fixed-pair(ne,ne_de)
     one-or-none.5:
-      say: L@linker-first ya=either | S bu=this termometre=thermometer | C arızalı=faulty+be | L2 ya_da=or@either-or-with(ya_…_ya_da) | S2 yüksek=high ateşin=fever+your | V2 var=exist>have+you .
+      say: L@linker-first [ ya=either ] | S bu=this termometre=thermometer | C arızalı=faulty+be | L2 ya_da=or@either-or-with(ya_…_ya_da) | S2 yüksek=high ateşin=fever+your | V2 var=exist>have+you .
       clauses: 2=main
       also:
         - L S2 V2 L2 S C
         - ya bu termometre arızalı ya da ateşin yüksek.
         - S L C L2 S2 V2
+        - ya ateşin yüksek ya da bu termometre arızalı.
     story.1:
       say: S Tom'un=tom+of yeni=new tatlısı=dessert+his | O sadece=only şeftali=peach | X değil=not , | Ob zeytin=olive de=also | V içeriyor=contain .
     story.2:
@@ -536,7 +595,7 @@ adding-detail:
       forms: mühendis → mühendis olan komşum
   sentences:
     owner-or-place.1:
-      say: S2 kızı=daughter+her>daughter+whose-link | O2 çello=cello | V2 çalan=play-music+PARTICIPLE@whose-with(kızı_…_çalan) | S bir=INDEFINITE iş_arkadaşım=colleague+my | V var=exist>have+i .
+      say: S2 kızı=daughter+her>daughter+whose-link | O2 çello=cello | V2 çalan=play-music+PARTICIPLE@whose-with(kızı_…_çalan) | S [ bir=INDEFINITE ] iş_arkadaşım=colleague+my | V var=exist>have+i .
       clauses: 2=in-S
       not: çalan > çaldığı @word-for-this-sense(çalan,çaldığı) / çalmak @relative-by-verb-form(-an) / çalen @vowel-harmony
     owner-or-place.2:
@@ -549,6 +608,7 @@ adding-detail:
     owner-or-place.3:
       say: S2 uçuşları=flight+PLURAL+their>flight+whose-link | V2 iptal=cancel edilen=cancel+PART+PASSIVE+PARTICIPLE@whose-with(uçuşları_…_edilen) | S yolcular=passenger+PLURAL | O tazminat=compensation | V alacak=receive+FUTURE .
       clauses: 2=in-S
+      also: O V S2 V2 S
       not: edilen > edildiği @word-for-this-sense(edilen,edildiği) / edilmek @relative-by-verb-form(-en) / edilan @vowel-harmony
     owner-or-place.4:
       say: O2 skuter=scooter | V2 kiralayabileceğim=rent-verb+can+PARTICIPLE+i>rent-verb+can+i+where-link@where-clause-with(-eceğim) | O bir=INDEFINITE yer=place | V biliyor=know musunuz=QUESTION+you ?
@@ -566,6 +626,9 @@ adding-detail:
       also:
         - O C2 V2 S V
         - emekli mühendis komşum teleskobumu tamir etti.
+        - bir emekli mühendis olan komşum teleskobumu tamir etti.
+        - teleskobumu emekli mühendis komşum tamir etti.
+        - O V C2 V2 S
       not: olan > olduğu @word-for-this-sense(olan,olduğu) / kim / olmak @relative-by-verb-form(olan)
     extra-information.2:
       say: T2 onlarca=ten+PLURAL>decade yıl=year>decade | C2 boş=empty | V2 kalan=stay+PARTICIPLE>be@extra-information | S eski=old değirmen=mill | T şimdi=now | C [ bir=INDEFINITE ] müze=museum+be .
@@ -577,11 +640,17 @@ adding-detail:
     extra-information.3:
       say: O2 insanları=people>anyone | T2 nadiren=seldom | V2 öven=praise+PARTICIPLE@extra-information | S Bayan_Novak=ms-novak , | O eskizime=sketch+my+to | C başyapıt=masterpiece | V dedi=call-name .
       clauses: 2=in-S
-      also: T2 O2 V2 S , O C V
+      also:
+        - T2 O2 V2 S , O C V
+        - O , (O2 T2) V2 S C V
+        - O2 T2 V2 S C V O
     extra-information.4:
       say: P2 Hindistan'dan=india+from | V2 aldığım=buy+PARTICIPLE+i@extra-information | S bu=this kumaş=fabric | M elle=hand+by | V boyanmış=dye+PASSIVE .
       clauses: 2=in-S
-      not: aldığım > alan @word-for-this-sense(aldığım,alan) / almak @relative-by-verb-form(-dığım) / aldıkım @form-by-next-sound(-dığ)
+      also:
+        - bu Hindistan'dan aldığım kumaş elle boyanmış.
+        - M V P2 V2 S
+      not: aldığım > alan @word-for-this-sense(aldığım,alan) / almak @relative-by-verb-form(-dığım) / aldıkım @form-of-word(-dık,-dığım)
     extra-information.5:
       say: S Leo=leo , | T2 bir_zamanlar=once-formerly | O2 gazetecilik=journalism | V2 okuduğu=study+PARTICIPLE+he>study+he+where-link@extra-information | P Kahire'ye=cairo+to | T sık_sık=often | V döner=return .
       clauses: 2=in-P
@@ -644,13 +713,15 @@ decisions:
       say: O bu=this filmi=movie | O2 alt_yazıları=subtitle+PLURAL | V2 okumadan=read+without@without-doing-with(-madan) | V anlayabiliyor=understand+can musun=QUESTION+you ?
       also: (O O2-V2 V)
     action-left-out.5:
-      say: O piyanolarını=piano+their | V2 satmak=sell | L2 yerine=instead-of@instead-with(yerine) | R bir=INDEFINITE okula=school+to | V bağışladılar=donate+they .
+      say: O piyanolarını=piano+their | V2 satmak=sell | L2 yerine=instead-of@instead-with(yerine) | R [ bir=INDEFINITE ] okula=school+to | V bağışladılar=donate+they .
       also:
         - V2 L2 (O R) V
         - O R V V2 L2
     preferring-an-action.1:
       say: O2 kalabalık=crowded [ bir=INDEFINITE ] otobüse=bus+to | V2 binmektense=take-transport+than+CONVERB@preference-with(-mektense) | O yürümeyi=walk+VERBAL_NOUN | V tercih=prefer ederim=prefer+PART+i .
-      also: O V O2 V2
+      also:
+        - O V O2 V2
+        - O , O2 V2 V
       not: yürümeyi > yürümek / yürümeye / yürümekte @verb-takes-case(tercih_etmek,ACCUSATIVE)
     preferring-an-action.2:
       say: O soğanları=onion+PLURAL doğramayı=chop+VERBAL_NOUN mı=QUESTION | L@linker-before-verb [ yoksa=or:yoksa ] | Ob patatesleri=potato+PLURAL soymayı=peel+VERBAL_NOUN mı=QUESTION | V tercih=prefer@preference-with(tercih_etmek) edersin=prefer+PART+you ?
@@ -664,11 +735,14 @@ decisions:
       also:
         - S , T3 V3 P2 V2 V
         - P2 V2 T3 V3 (S V)
+        - P2 V2 S T3 V3 V
       not: çalışmayı > çalışmak / çalışmaya / çalışıyor @verb-takes-case(tercih_etmek,ACCUSATIVE)
     preferring-an-action.4:
       say: O2 müşterilerimizi=client+PLURAL+our | V2 aldatmaktansa=deceive+than+CONVERB@preference-with(-maktansa) | O3 para=money | V3 kaybetmeyi=lose+VERBAL_NOUN | V tercih=prefer ederiz=prefer+PART+we .
       clauses: 3=O
-      also: O3 V3 V O2 V2
+      also:
+        - O3 V3 V O2 V2
+        - O3 V3 , O2 V2 V
       not: aldatmaktansa > aldatmak / aldatmakta @preference-with(-maktansa) / aldatmektense @vowel-harmony
     preferring-an-action.5:
       say: S Sara=sara | O2 sorunlardan=problem+PLURAL+from | V2 şikâyet=complain etmektense=complain+PART+than+CONVERB@preference-with(-mektense) | O3 [ onları=they ] | V3 çözmeyi=solve+VERBAL_NOUN | V tercih=prefer eder=prefer+PART .
@@ -739,6 +813,7 @@ in-a-meeting:
     recommending-and-insisting.1:
       say: O2 verilerinizin=data+your+of yedeğini=backup+its | V2 almanızı=take+VERBAL_NOUN+you>make+you@demand-takes-form(VERBAL\_NOUN) | V tavsiye=recommend ederim=recommend+PART+i .
       clauses: 2=O
+      also: V O2 V2
       not: almanızı > aldığınızı / alıyorsunuz @demand-takes-form(VERBAL\_NOUN) / almanız @verb-takes-case(tavsiye_etmek,ACCUSATIVE)
     recommending-and-insisting.2:
       say: S Bayan_Novak=ms-novak | S2 her=every çalışanın=employee+GENITIVE | C2 dakik=punctual | V2 olmasında=be+VERBAL_NOUN+LOCATIVE@demand-takes-form(VERBAL\_NOUN) | V ısrar=insist ediyor=insist+PART .
@@ -752,7 +827,9 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: S işçiler=worker+PLURAL | R şirketten=company+from | O2 ücretlerini=wage+PLURAL+their | V2 artırmasını=raise+VERBAL_NOUN@demand-takes-form(VERBAL\_NOUN) | V talep=demand etti=demand+PART .
       clauses: 2=O
-      also: (S R O2-V2) V
+      also:
+        - (S R O2-V2) V
+        - S O2 V2 V R
       not: artırmasını > artırdığını @demand-takes-form(VERBAL\_NOUN) / artmasını @transitive-pair(artmak,artırmak) / artırmasına @verb-takes-case(talep_etmek,ACCUSATIVE)
     recommending-and-insisting.5:
       say: O2 başka=other [ bir=INDEFINITE ] tedarikçi=supplier | V2 aramamı=look-for+VERBAL_NOUN+i@demand-takes-form(VERBAL\_NOUN) | V tavsiye=recommend eder=recommend+PART misiniz=QUESTION+you ?
@@ -805,10 +882,14 @@ two-sides:
     contrasting-facts.2:
       say: S ben=i | O çağdaş=contemporary mimariyi=architecture | V severim=like+i , | S2 ağabeyim=older-brother+my | L2 ise=whereas@whereas-with(ise) | O2 Orta_Çağ=medieval kalelerini=castle+PLURAL | V2 tercih=prefer eder=prefer+PART .
       clauses: 2=main
-      also: S2 O2 V2 , S L2 O V
+      also:
+        - S2 O2 V2 , S L2 O V
+        - çağdaş mimariyi severim, ağabeyim ise Orta Çağ kalelerini tercih eder.
     contrasting-facts.3:
       say: S2 kentsel=urban nüfus=population | V2 artarken=rise+while>grow+whereas@whereas-with(-ken) | S kırsal=rural nüfus=population | V azalıyor=diminish>shrink .
-      also: S V S2 V2
+      also:
+        - S V S2 V2
+        - S , S2 V2 V
       not: artarken > artarkan @word-never-changes(-ken) / artken / artmakken @verb-form-before(-ken,HABITUAL)
     contrasting-facts.4:
       say: E senin=your>you | S sabit=fixed [ bir=INDEFINITE ] maaşın=salary+your | V var=exist>have , | S2 benim=my gelirim=income+my | L2 ise=whereas@whereas-with(ise) | T2 her=every ay=month | V2 değişiyor=change-intransitive .
@@ -816,6 +897,8 @@ two-sides:
       also:
         - S2 T2 V2 , E L2 S V
         - senin sabit bir maaşın var, benim ise gelirim her ay değişiyor.
+        - sabit bir maaşın var, benim gelirim ise her ay değişiyor.
+        - senin maaşın sabit, benim gelirim ise her ay değişiyor.
     contrasting-facts.5:
       say: S baykuşlar=owl+PLURAL | T genellikle=usually | Tb gece=night | V avlanır=hunt , | S2 kartallar=eagle+PLURAL | L2 ise=whereas@whereas-with(ise) | T2 gündüz=daytime | V2 [ avlanır=hunt ] .
       clauses: 2=main
@@ -826,7 +909,9 @@ two-sides:
       not: ise > rağmen @word-for-this-sense(ise,rağmen) / iken @word-for-this-sense(ise,iken) / isa @word-never-changes(ise)
     despite-obstacles.1:
       say: M şiddetli=heavy-intense yağmura=rain+DATIVE rağmen=despite@despite-with(rağmen) | O ilk=first maratonunu=marathon+her | V bitirdi=finish+she .
-      also: O (M V)
+      also:
+        - O (M V)
+        - M V O
       not: yağmura > yağmur / yağmurdan / yağmuru @postposition-takes-case(rağmen,DATIVE)
     despite-obstacles.2:
       say: O2 romanımı=novel+my | S2 kimse=nobody | V2 yayımlamasa=publish+not+CONDITIONAL | L2 bile=even>even-if@even-if-with(-sa_bile) | V yazmaya=write | Vb devam=continue edeceğim=continue+PART+FUTURE+i .
@@ -841,14 +926,20 @@ two-sides:
         - M T Mb O V
         - O M T Mb V
         - (O T) Mb V M
+        - (M O T) Mb V
+        - M T Mb V O
     despite-obstacles.4:
       say: C2 saçma=absurd | V2 görünseler=seem+CONDITIONAL+they | L2 bile=even>even-if@even-if-with(-se_bile) | O kurallara=rule+PLURAL+to | V uymak=obey | Vb zorundasınız=must+you-plural .
-      also: O (C2-V2-L2 V-Vb)
-    despite-obstacles.5:
-      say: M birkaç=several aksiliğe=setback+DATIVE rağmen=despite@despite-with(rağmen) | Mb sonuç=outcome konusunda=about:konusunda | T hâlâ=still | C@focus-last iyimseriz=optimistic+be+we .
       also:
-        - (M Mb T) C
-        - (Mb T) C M
+        - O (C2-V2-L2 V-Vb)
+        - saçma bile görünseler kurallara uymak zorundasınız.
+        - kurallara saçma bile görünseler uymak zorundasınız.
+    despite-obstacles.5:
+      say: M@manner-first birkaç=several aksiliğe=setback+DATIVE rağmen=despite@despite-with(rağmen) | S [ biz=we ] | Mb sonuç=outcome konusunda=about:konusunda | T hâlâ=still | C iyimseriz=optimistic+be+we .
+      also:
+        - (S M) (Mb T) C
+        - S (M Mb T) C
+        - S (Mb T) C M
       not: aksiliğe rağmen > aksilik rağmen / aksilikten rağmen @postposition-takes-case(rağmen,DATIVE) / rağmen aksiliğe @word-after-noun(rağmen)
     story.1:
       say: S Nina=nina | O yıldızları=star+PLURAL | V izlemek=watch | Vb istiyor=want , | S2 Leo=leo | L2 ise=whereas | P2 şöminenin=fireplace+of yanında=next-to | V2 kalmak=stay | V2b istiyor=want .

@@ -59,9 +59,11 @@ emphasis:
       also:
         - C S2 V2 S
         - ihtiyacım olan şey geniş, havalandırması iyi bir oda.
+        - ihtiyacım, iyi havalandırması olan geniş bir oda.
+        - ihtiyacım, havalandırması iyi olan geniş bir oda.
       not: olan > var / olmak @relative-by-verb-form(olan) / olduğum @word-for-this-sense(olan,olduğum)
     leading-up.2:
-      say: P2 Nina'da=nina+in | M2 en=most çok=much | V2 hayran=admire olduğumuz=admire+PART+PARTICIPLE+we | S şey=thing>what@lead-up-with(şey) , | C@focus-last zor=difficult dönemlerdeki=times-period+PLURAL+in dayanıklılığı=resilience+her+be .
+      say: P2 Nina'da=nina+in | M2 en=most [ çok=much ] | V2 hayran=admire olduğumuz=admire+PART+PARTICIPLE+we | S [ şey=thing>what@lead-up-with(şey) ] , | C@focus-last zor=difficult dönemlerdeki=times-period+PLURAL+in dayanıklılığı=resilience+her+be .
       clauses: 2=in-S
       also: C P2 M2 V2 S
       not: olduğumuz > olan @word-for-this-sense(olduğumuz,olan) / oluyoruz / olduk @relative-by-verb-form(-duğumuz)
@@ -74,13 +76,16 @@ emphasis:
       clauses: 2=in-S
       also:
         - V2 S , T2 C
-        - sıkıcı bir toplantıdan sonra istediğim tek şey ferahlatıcı bir yürüyüş. 
+        - sıkıcı bir toplantıdan sonra istediğim tek şey ferahlatıcı bir yürüyüş.
         - C T2 V2 S
-      not: istediğim > isteyen @word-for-this-sense(istediğim,isteyen) / istemek @relative-by-verb-form(-diğim) / istedikim @form-by-next-sound(-diğ)
+        - istediğim tek şey, sıkıcı bir toplantıdan sonra ferahlatıcı bir yürüyüş.
+      not: istediğim > isteyen @word-for-this-sense(istediğim,isteyen) / istemek @relative-by-verb-form(-diğim) / istedikim @form-of-word(-dik,-diğim)
     leading-up.5:
       say: T2 önce=first-adv | V2 yapmanız=do+VERBAL_NOUN+you | V2b gereken=should:gerekmek+PARTICIPLE | S [ şey=thing>what@lead-up-with(şey) ] , | O3 mutfaktaki=kitchen+in her=every cihazın=appliance+of | V3@focus-last fişini_çekmek=unplug+be .
       clauses: 2=in-S 3=C
-      also: V2 V2b S , T2 O3 V3
+      also:
+        - V2 V2b S , T2 O3 V3
+        - O3 V3 , T2 V2 V2b S
     story.1:
       say: S Bay_Silva=mr-silva | T her=every sabah=morning | P2 bahçesinden=garden+his+from | S2 bir=one fidenin=seedling+GENITIVE daha=more>other | V2 kaybolduğunu=disappear+that-clause | V görüyordu=see>discover .
       clauses: 2=O
@@ -129,13 +134,14 @@ whatever-happens:
         - S (R T) C , C2 V2
       not: olursa olsun > olsun olursa @word-before-word(olursa,olsun) / olursa olur / olur olsun @fixed-pair(olursa,olsun)
     no-matter-how.2:
-      say: O2 beni=i | M2 ne_kadar=how-much>how+much | V2 pohpohlarsan=flatter+if+you pohpohla=flatter+IMPERATIVE>no-matter@no-matter-with(pohpohlarsan_pohpohla) , | O arabamı=car+my | R sana=you+to | V ödünç=lend vermeyeceğim=lend+PART+not+FUTURE+i .
+      say: O2 beni=i | M2 ne_kadar=how-much>how+much | V2 pohpohlarsan=flatter+if+you pohpohla=flatter+IMPERATIVE>no-matter@no-matter-with(pohpohlarsan_pohpohla) , | O arabamı=car+my | R [ sana=you+to ] | V ödünç=lend vermeyeceğim=lend+PART+not+FUTURE+i .
       also:
         - (O2 M2) V2 , (O R) V
         - (O R) V , O2 M2 V2
+        - O2 M2 V2 , (O V R / R V O)
       not: pohpohla > pohpohlasın / pohpohlayalım @verb-agrees / pohpohlamak @form-needed(IMPERATIVE)
     no-matter-how.3:
-      say: O2 balkonu=balcony | T2 ne_kadar=how-much>how sık=often:sık | V2 temizlersek=clean-verb+if+we temizleyelim=clean-verb+OPTATIVE+we>no-matter@no-matter-with(temizlersek_temizleyelim) , | S güvercinler=pigeon+PLURAL | T hep=always:hep | V geri=back>return geliyor=come>return .
+      say: O2 balkonu=balcony | T2 ne_kadar=how-much>how [ sık=often:sık ] | V2 temizlersek=clean-verb+if+we temizleyelim=clean-verb+OPTATIVE+we>no-matter@no-matter-with(temizlersek_temizleyelim) , | S güvercinler=pigeon+PLURAL | T hep=always:hep | V geri=back>return geliyor=come>return .
       also:
         - (O2-T2-V2 S) T V
         - S T V , O2 T2 V2
@@ -157,6 +163,8 @@ whatever-happens:
       also:
         - P2 S2 V2 T (R V)
         - (R T) V , P2 S2 V2
+        - R , P2 S2 V2 , T V
+        - P2 S2 V2 R V T
       not: olursa olsun > olsun olursa / olur olsun / olursa ol @fixed-expression(ne_olursa_olsun)
     covering-every-case.2:
       say: O2 bu=this dâhiyane=ingenious mekanizmayı=mechanism | S2 [ her=every>whoever ] kim=who>whoever | V2 tasarladıysa=design-verb+PAST+if@no-matter-with(kim_…_-dıysa) | M saatler=clock+PLURAL hakkında=about | O çok=much şey=thing | V biliyormuş=know+EVIDENTIAL .
@@ -164,7 +172,10 @@ whatever-happens:
       also: S2 (O2 V2) M O V
     covering-every-case.3:
       say: O2 sonucu=result | V2 beğensek=like:beğenmek+CONDITIONAL+we de=also>whether beğenmesek=like:beğenmek+not+CONDITIONAL+we de=also>or@whether-or-not-with(-sek_de_…_-mesek_de) | O faturayı=invoice | V ödemek=pay | Vb zorundayız=must+we .
-      also: O (O2-V2 V-Vb)
+      also:
+        - O (O2-V2 V-Vb)
+        - sonucu beğenmesek de beğensek de faturayı ödemek zorundayız.
+        - sonucu beğensek beğenmesek faturayı ödemek zorundayız.
       not: beğenmesek > beğenmiyoruz / değil / hayır @whether-or-not-with(-sek_de_…_-mesek_de)
     covering-every-case.4:
       say: S Mia=mia | P2 nereye=where-to>wherever | V2 giderse=go+if gitsin=go+OPTATIVE@no-matter-with(nereye_giderse_gitsin) | P yanına=side:yan+her+to>take | O [ bir=INDEFINITE ] eskiz_defteri=sketchbook ve=and birkaç=a-few kalem=pencil | V alır=take .
@@ -172,6 +183,7 @@ whatever-happens:
         - (S P2-V2) (P O) V
         - S P O V , P2 V2
         - Mia nereye giderse gitsin yanına birkaç kalem ve bir eskiz defteri alır.
+        - nereye giderse gitsin Mia yanına birkaç kalem ve bir eskiz defteri alır.
       not: gitsin > git / gidelim @verb-agrees / gitmek @form-needed(OPTATIVE)
     covering-every-case.5:
       say: O2 hangi=which>whichever güzergâhı=itinerary | V2 seçerseniz=choose+if+you seçin=choose+IMPERATIVE@no-matter-with(seçerseniz_seçin) | P yarımadada=peninsula+at | O iki=two gece=night | V geçireceksiniz=spend-time+FUTURE+you .
@@ -233,6 +245,7 @@ hindsight:
       also:
         - T C V , O2 V2
         - O2 V2 C V T
+        - T , O2 V2 C V
       not: olurdu > oldu / olacak / oluyor @mixed-condition
     another-present.4:
       say: O2 miraslarını=inheritance+their | V2 çarçur=squander etmeselerdi=squander+PART+not+if+PAST+they | S meyve_bahçesi=orchard | T hâlâ=still | C onların=their>they+own-verb | V olurdu=be>own-verb@mixed-condition .
@@ -248,25 +261,44 @@ hindsight:
         - (S T) C V , S2 M2 V2
     deducing-the-past.1:
       say: O pastayı=cake | S biri=someone | V yemiş=eat+PERFECT | Vb olmalı=must-deduction@past-deduction-with(-miş_olmalı) | L2 çünkü=because | P2 her_yerde=everywhere | S2 kırıntı=crumb | V2 var=exist .
-      also: (O S) V Vb , (L2 P2-S2-V2)
+      also:
+        - (O S) V Vb , (L2 P2-S2-V2)
+        - (O S) V Vb L2 S2 V2 P2
+        - pastayı biri yemiş olmalı, her yerde kırıntı var.
+        - biri pastayı yemiş olmalı, her yerde kırıntı var.
+        - her yerde kırıntı var, biri pastayı yemiş olmalı.
+        - her yerde kırıntı var, pastayı biri yemiş olmalı.
       not: yemiş > yedi / yemişti / yediği @past-deduction-with(-miş_olmalı)
     deducing-the-past.2:
       say: S pasaportunun=passport+your+of süresi=time:süre+its | V dolmuş=expire+PERFECT | Vb@helper-after-verb olamaz=be+can+not@past-deduction-with(-muş_olamaz) | L2 çünkü=because | T2 daha=only:daha geçen=last-previous yıl=year | V2 yeniledin=renew+you .
-      also: S V Vb , T2 V2 L2
+      also:
+        - S V Vb , T2 V2 L2
+        - pasaportunun süresi dolmuş olamaz, daha geçen yıl yeniledin.
+        - daha geçen yıl yeniledin, pasaportunun süresi dolmuş olamaz.
       not: dolmuş olamaz > doldu olamaz / dolmak olamaz @past-deduction-with(-muş_olamaz) / dolmuş olabilmez @negation-with(olamaz)
     deducing-the-past.3:
       say: O2 ofisi=office | V2 toplarken=tidy-verb+while | O fişi=receipt | P yanlış_yere=misplace | V koymuş=put+PERFECT>misplace | Vb olabilirim=may+i@possibility-with(-muş_olabilir) .
-      also: O (O2-V2 P-V-Vb)
+      also:
+        - O (O2-V2 P-V-Vb)
+        - O P O2 V2 V Vb
+        - O2 V2 P V Vb O
       not: koymuş > koydum / koymuşum @one-verb-changes / koymak @possibility-with(-muş_olabilir)
     deducing-the-past.4:
       say: S radyatörler=radiator+PLURAL | C soğuk=cold+be , | L2 demek_ki=so:demek_ki | S2 kalorifer=heating | T2 gece=night | V2 sönmüş=stop:sönmek+PERFECT | V2b olmalı=must-deduction@past-deduction-with(-müş_olmalı) .
       clauses: 2=main
-      also: S C , (L2 S2 T2) V2 V2b
+      also:
+        - S C , (L2 S2 T2) V2 V2b
+        - S C , (S2 T2) V2 V2b L2
+        - radyatörler soğuk, kalorifer gece sönmüş olmalı.
+        - radyatörler soğuk, gece kalorifer sönmüş olmalı.
+        - radyatörler soğuk, demek ki kalorifer gece sönmüş.
+        - radyatörler soğuk, demek ki gece kalorifer sönmüş.
     deducing-the-past.5:
-      say: S dağcılar=mountaineer+PLURAL | M zorlu=difficult:zorlu arazi=terrain yüzünden=because-of | V geri=back dönmüş=turn-back+PERFECT | Vb olabilir=may@possibility-with(-müş_olabilir) .
+      say: S dağcılar=mountaineer+PLURAL | M zorlu=difficult:zorlu arazi=terrain yüzünden=because-of | V [ geri=back ] dönmüş=turn-back+PERFECT | Vb olabilir=may@possibility-with(-müş_olabilir) .
       also:
         - M S V Vb
         - S V Vb M
+        - M V Vb S
     story.1:
       say: S Mia=mia | P stüdyosunun=studio+her+of kapısında=door+its+at | O bir=INDEFINITE buket=bouquet menekşe=violet | V buldu=find | L2 ama=but | S2 not=note | V2 yoktu=exist+not+PAST .
       clauses: 2=main
@@ -307,16 +339,19 @@ saying-it-briefly:
         - uyuşmak → uyuşmuş hâlde
   sentences:
     act-after-act.1:
-      say: S Bayan_Novak=ms-novak | O2 sözleşmenin=contract+of her=every sayfasını=page+its | V2 titizlikle=carefully:titizlikle>scrutinize inceleyip=examine+CONVERB>scrutinize@linking-verb-form(-ip) | T sonunda=finally | V imzaladı=sign .
+      say: S Bayan_Novak=ms-novak | O2 sözleşmenin=contract+of her=every sayfasını=page+its | V2 [ titizlikle=carefully:titizlikle>scrutinize ] inceleyip=examine+CONVERB>scrutinize@linking-verb-form(-ip) | T sonunda=finally | V imzaladı=sign .
       also:
         - Bayan Novak titizlikle sözleşmenin her sayfasını inceleyip sonunda imzaladı.
         - O2 V2 T V S
+        - O2 V2 S T V
+        - (S T) O2 V2 V
       not: inceleyip > inceleip @form-by-previous-sound(-yip) / inceleyıp @vowel-harmony / incelemek @linking-verb-form(-ip)
     act-after-act.2:
-      say: P2 Kanada'da=canada+in | V2 büyüdüğümden=grow-up+CONVERB+i@reason-with(-düğümden) | O uzun=long , soğuk=cold kışlara=winter+PLURAL+to | C@focus-last alışkınım=accustomed+be+i .
+      say: S [ ben=i ] | P2 Kanada'da=canada+in | V2 büyüdüğümden=grow-up+CONVERB+i@reason-with(-düğümden) | O uzun=long , soğuk=cold kışlara=winter+PLURAL+to | C@complement-after-subject alışkınım=accustomed+be+i .
       also:
-        - O (P2-V2 C)
-        - Kanada'da büyüdüğümden soğuk, uzun kışlara alışkınım.
+        - S O (P2-V2 C)
+        - P2 V2 S O C
+        - ben Kanada'da büyüdüğümden soğuk, uzun kışlara alışkınım.
       not: büyüdüğümden > büyüdüğüm / büyümek @reason-with(-düğümden) / büyüdüğümdan @vowel-harmony
     act-after-act.3:
       say: O2 mutfağı=kitchen | V2 yenileyince=renovate+CONVERB@after-with(-ince) | M yeni=new mobilyalara=furniture+PLURAL+to | S paramız=money+our | V kalmadı=remain+not .
@@ -327,12 +362,15 @@ saying-it-briefly:
     act-after-act.4:
       say: O2 yeterince=enough örnek=specimen | V2 toplayan=collect:toplamak+PARTICIPLE@relative-by-verb-form(-an) | S araştırmacılar=researcher+PLURAL | P laboratuvara=laboratory+to | V döndü=return .
       clauses: 2=in-S
+      also: P V O2 V2 S
     act-after-act.5:
       say: T2 bir_kez=once | V2 dolandırılmış=cheat-swindle+PASSIVE+PERFECT [ olan=be+PARTICIPLE@relative-by-verb-form(-mış_olan) ] | S Tom=tom , | T artık=now:artık | O olağan_dışı=unusually ucuz=cheap tekliflere=offer-noun+PLURAL+to karşı=against | C@complement-after-subject temkinli=wary+be .
       clauses: 2=in-S
-      also: T2 V2 S , O (T C)
+      also:
+        - T2 V2 S , O (T C)
+        - T , T2 V2 S O C
     accompanying-circumstance.1:
-      say: S Leo=leo , | O2 biletini=ticket+his | P2 bir=one elinde=hand+his+in | V2 sımsıkı=clutch tutarak=hold+CONVERB>clutch@accompanying-with(-arak) | P peron=platform boyunca=along | V koştu=run .
+      say: S Leo=leo , | O2 biletini=ticket+his | P2 bir=one elinde=hand+his+in | V2 [ sımsıkı=clutch ] tutarak=hold+CONVERB>clutch@accompanying-with(-arak) | P peron=platform boyunca=along | V koştu=run .
       also:
         - (S (O2 P2)-V2 P) V
         - S P V , (O2 P2) V2
@@ -348,6 +386,7 @@ saying-it-briefly:
         - (S O2-V2 P) V
         - S P V , O2 V2
         - yaşlı iki arkadaş gençliklerini yâd ederek bahçede oturuyordu.
+        - yaşlı iki arkadaş bahçede gençliklerini yâd ederek oturuyordu.
       not: ederek > eterek @stem-changes(etmek) / edarak @vowel-harmony / etmek @accompanying-with(-erek)
     accompanying-circumstance.4:
       say: P2 penceremin=window+my+of önünde=in-front>outside-of | S2 arabalar=car+PLURAL | V2 korna=honk çalarken=honk+PART+while@accompanying-with(-ken) | O işime=work-noun+my+to | V odaklanamıyorum=concentrate+can+not+i .
@@ -409,25 +448,31 @@ reports:
       not: restorasyonu > restorasyon @possessive-ending / restorasyonunu @subject-case(NOMINATIVE) / restorasyonsu @form-by-previous-sound(-u)
     naming-an-action.2:
       say: S tiyatronun=theater+of yıkılması=demolish+PASSIVE+VERBAL_NOUN>demolition@action-as-noun-with(-ması) | P mahalle=neighborhood>local sakinleri=resident+PLURAL arasında=among | O [ bir=INDEFINITE ] şikâyet=complaint dalgasına=wave+to | V yol_açtı=provoke .
-      also: P S O V
+      also:
+        - P S O V
+        - S O V P
       not: yıkılması > yıkılmak / yıkıldı @action-as-noun-with(-ması) / yıkılma @possessive-ending
     naming-an-action.3:
       say: S ekipmanın=equipment+of düzenli=regular [ olarak=as ] denetlenmesi=oversee+PASSIVE+VERBAL_NOUN>inspection@action-as-noun-with(-mesi) | O kaza=accident olasılığını=likelihood | M büyük_ölçüde=substantially | V azaltır=reduce .
       also:
         - S M O V
         - düzenli olarak ekipmanın denetlenmesi kaza olasılığını büyük ölçüde azaltır.
+        - O S M V
       not: denetlenmesi > denetlenmek / denetlenir @action-as-noun-with(-mesi) / denetlenme @possessive-ending
     naming-an-action.4:
       say: S üniversiteyle=university+with iş_birliğimiz=collaboration+our | O yeni=new bir=INDEFINITE türün=species+of keşfine=discovery+its+to@action-as-noun-with(keşif) | V yol_açtı=lead-to .
       also: O S V
     naming-an-action.5:
       say: S vapur=ferry seferlerinin=service-transport+PLURAL+of askıya_alınması=suspension@action-as-noun-with(-ması) | O birkaç=a-few köyü=village | P dünyadan=world+from>isolated | M tamamen=completely | V kopardı=cut:koparmak>leave-in-state+isolated .
-      also: S (O P M) V
+      also:
+        - S (O P M) V
+        - O S (P M) V
     formal-links.1:
-      say: M yapısal=structural hasar=damage göz_önüne_alınarak=in-view-of@formal-link-with(göz_önüne_alınarak) | S kütüphane=library | T süresiz_olarak=indefinitely | C kapalı=closed | V tutulacaktır=hold+PASSIVE+FUTURE>remain .
+      say: M@manner-first yapısal=structural hasar=damage göz_önüne_alınarak=in-view-of@formal-link-with(göz_önüne_alınarak) | S kütüphane=library | T süresiz_olarak=indefinitely | C kapalı=closed | V tutulacaktır=hold+PASSIVE+FUTURE>remain .
       also:
         - S , M T C V
         - M T S C V
+        - S T C V , M
     formal-links.2:
       say: T2 geçen=last-previous hafta=week | V2 gönderdiğiniz=send+PARTICIPLE+you | M faturaya=invoice+DATIVE ilişkin=with-regard-to@formal-link-with(ilişkin) [ olarak=as ] | V yazıyorum=write+i .
       clauses: 2=in-M
@@ -437,18 +482,21 @@ reports:
       also:
         - O M V Vb
         - bir teknik arıza nedeniyle randevunuzu ertelemek zorunda kaldık.
+        - O V Vb M
       not: arıza > arızaya / arızadan / arızayı @postposition-takes-case(nedeniyle,NOMINATIVE)
     formal-links.4:
       say: M yeni=new kurallar=rule+PLURAL uyarınca=in-accordance-with@formal-link-with(uyarınca) | S bütün=all başvuru_sahipleri=applicant+PLURAL | O aynı=same ölçütleri=criterion+PLURAL | V karşılamalıdır=meet-satisfy+must .
       also:
         - S , M O V
         - M O S V
-      not: kurallar uyarınca > kurallara uyarınca / kurallardan uyarınca / kuralları uyarınca @postposition-takes-case(uyarınca,NOMINATIVE)
+        - S O M V
+        - S O V M
+      not: kurallar uyarınca > kurallara uyarınca / kurallardan uyarınca / kurallarda uyarınca @postposition-takes-case(uyarınca,NOMINATIVE)
     formal-links.5:
-      say: M maliyet=cost-noun açısından=in-terms-of@formal-link-with(açısından) | S iki=two seçenek=option arasındaki=between fark=difference | C önemsizdir=negligible+be .
+      say: M@manner-first maliyet=cost-noun açısından=in-terms-of@formal-link-with(açısından) | S iki=two seçenek=option arasındaki=between fark=difference | C önemsizdir=negligible+be .
       also:
         - S M C
-        - iki seçenek arasındaki maliyet açısından fark önemsizdir.
+        - S C M
     story.1:
       say: S Nina'nın=nina+of raporu=report+her , | S2 yabani=wild bitki_örtüsünün=vegetation+of kaldırılmasının=removal+GENITIVE | R2 şehrin=town+of arıları=bee+PLURAL için=for | C2 zararlı=detrimental | V2 olduğunu=be+that-clause | V gösterdi=show .
       clauses: 2=O
@@ -494,7 +542,10 @@ careful-claims:
       not: çekme > çeker / çekmeyi / çekiyor @fixed-pair(-me,eğiliminde)
     tendencies-and-appearances.2:
       say: S yeni=new ilaç=medicine , | O2 ciddi=serious yan_etkilere=side-effect+PLURAL+to | V2 yol_açmadan=cause+without | O ağrıyı=pain | V hafifletiyor=alleviate | Vb [ gibi=like-similar ] görünüyor=seem@seeming-with(gibi_görünüyor) .
-      also: (S O2-V2 O) V Vb
+      also:
+        - (S O2-V2 O) V Vb
+        - yeni ilaç, ciddi yan etkilere yol açmadan ağrıyı hafifletiyor gibi.
+        - yeni ilaç, ağrıyı ciddi yan etkilere yol açmadan hafifletiyor gibi.
       not: hafifletiyor > hafifletmek / hafifletmeye @seeming-with(-iyor_gibi_görünüyor) / hafifliyor @transitive-pair(hafiflemek,hafifletmek)
     tendencies-and-appearances.3:
       say: M2 çabuk=quickly:çabuk | V2 karar=decide vermem=decide+PART+i | V2b gerektiğinde=must:gerekmek+when-link | O sezgilerime=intuition+PLURAL+my+to | V güvenme=trust+VERBAL_NOUN | Vb eğilimindeyim=tend+i@tendency-with(eğiliminde) .
@@ -503,7 +554,9 @@ careful-claims:
     tendencies-and-appearances.4:
       say: S bu=this tablo=painting , | P2 tarladan=field+from | V2 dönen=return+PARTICIPLE | O bir=INDEFINITE köylü=peasant ailesini=family | V betimliyor=portray | Vb [ gibi=like-similar ] görünüyor=seem@seeming-with(gibi_görünüyor) .
       clauses: 2=in-O
-      also: P2 V2 O V Vb S
+      also:
+        - P2 V2 O V Vb S
+        - bu tablo, tarladan dönen bir köylü ailesini betimliyor gibi.
     tendencies-and-appearances.5:
       say: S2 dersler=lesson+PLURAL | C2 uzun=long ve=and tekdüze=monotonous | V2 olduğunda=be+when-link | S3 öğrencilerin=student+PLURAL+GENITIVE | V3@verb-last hayallere_dalması=daydream+VERBAL_NOUN | C daha=more olasıdır=likely+be@tendency-with(daha_olası) .
       clauses: 3=S
@@ -523,7 +576,7 @@ careful-claims:
       also: C2 V2 X ; O3 S3 V3 X3
       not: değil > yok / hayır / değilim @partial-denial-with(-duğumdan_değil)
     partial-denial.3:
-      say: S2 bir=INDEFINITE şirketin=company+GENITIVE | M2 yasal_olarak=legally | V2 yapabileceği=do+can+PARTICIPLE | S her_şey=everything | C etik=ethical | X değildir=not+be@partial-denial-with(her_şey_…_değil) .
+      say: S2 [ bir=INDEFINITE ] şirketin=company+GENITIVE | M2 yasal_olarak=legally | V2 yapabileceği=do+can+PARTICIPLE | S her_şey=everything | C etik=ethical | X değildir=not+be@partial-denial-with(her_şey_…_değil) .
       clauses: 2=in-S
       also: M2 S2 V2 S C X
     partial-denial.4:
@@ -547,7 +600,7 @@ careful-claims:
       say: S Sara=sara | V okumaya=read | Vb devam=continue etti=continue+PART | L2 ve=and | E3 kahramanın=heroine:kahraman+of | S3 gitarlı=guitar+with , unutkan=forgetful bir=INDEFINITE kocası=husband+her | V3 olduğunu=be+that-clause>have+that-clause | V2 keşfetti=discover .
       clauses: 2=main 3=O2
     story.5:
-      say: X şimdi=now düşününce=on-reflection , | C engin=immense sabırlı=patience+with , sezgileri=intuition+PLURAL+her>perceptive çok=very güçlü=strength+with>perceptive bir=INDEFINITE kadın=woman | V gibi=like-similar görünüyor=seem+she .
+      say: X şimdi=now düşününce=on-reflection , | C engin=immense bir=INDEFINITE sabra=patience+to sahip=have>with , sezgileri=intuition+PLURAL+her>perceptive çok=very güçlü=strength+with>perceptive bir=INDEFINITE kadın=woman | V gibi=like-similar görünüyor=seem+she .
   questions:
     - Sara başta neyi eleştiriyor? | Kahramanın alaycılığını. | Olay örgüsünün yavaşlığını. | Uzun betimlemeleri.
     - Sara neden fikrini değiştiriyor? | Kahramanda kendini görüyor. | Leo bölümü yeniden yazıyor. | Omar kitabı övüyor.
@@ -579,24 +632,24 @@ negotiating:
     setting-terms.1:
       say: O2 su_tesisatını=plumbing | V2 tamir=repair etmeniz=repair+PART+VERBAL_NOUN+you | L2 şartıyla=on-condition-that@provided-with(şartıyla) | O sözleşmeyi=contract | V imzalayacağız=sign+FUTURE+we .
       also: O (O2-V2-L2 V)
-      not: etmeniz > edersiniz / ederseniz / etmenizi @fixed-pair(-meniz,şartıyla)
+      not: etmeniz > edersiniz / ediyorsunuz / etmenizi @fixed-pair(-meniz,şartıyla)
     setting-terms.2:
       say: R2 müdüre=manager+to | T2 önceden=beforehand | V2 haber=news>tell vermen=give+VERBAL_NOUN+you>tell+you | L2 koşuluyla=provided-that@provided-with(koşuluyla) | M seninle=you+with | O vardiya=shift | V değişirim=swap:değişmek+i .
       also:
         - ((R2 T2)-V2-L2 M) O V
         - M O V , (R2 T2) V2 L2
-      not: vermen > verirsen / verirsin / vermeni @fixed-pair(-men,koşuluyla)
+      not: vermen > veriyorsun / verirsin / vermeni @fixed-pair(-men,koşuluyla)
     setting-terms.3:
       say: S ziyaretçiler=visitor+PLURAL | O2 güvenlik=safety kurallarına=rule+PLURAL+to | V2 uymaları=comply+VERBAL_NOUN+they | L2 şartıyla=on-condition-that@provided-with(şartıyla) | P laboratuvara=laboratory+to | V girebilir=enter+may-allowed .
       also:
         - (S O2-V2-L2 P) V
         - S P V , O2 V2 L2
     setting-terms.4:
-      say: O evini=house+her , | C2 kütüphane=library | V2 olması=become+VERBAL_NOUN+it | L2 şartıyla=on-condition-that@provided-with(şartıyla) | R şehre=town+to | V miras=inheritance>bequeath bıraktı=leave-behind+she>bequeath+she .
+      say: O evini=house+her , | C2 kütüphane=library | V2 olması=become+VERBAL_NOUN+it | L2 şartıyla=on-condition-that@provided-with(şartıyla) | R şehre=town+to | V [ miras=inheritance>bequeath ] bıraktı=leave-behind+she>bequeath+she .
       also:
         - (O C2-V2-L2 R) V
         - O R V , C2 V2 L2
-      not: olması > olur / olursa / olmasına @fixed-pair(-ması,şartıyla)
+      not: olması > olur / oluyor / olmasına @fixed-pair(-ması,şartıyla)
     setting-terms.5:
       say: S banka=bank , | S2 deneyimli=experienced bir=INDEFINITE mühendisin=engineer+GENITIVE | V2 denetlemesi=oversee+VERBAL_NOUN | L2 koşuluyla=provided-that@provided-with(koşuluyla) | O projeyi=project | V finanse=finance-verb edecek=finance-verb+PART+FUTURE .
       also:
@@ -611,7 +664,7 @@ negotiating:
       say: O rezervasyonu=booking | T bugün=today | V onaylamalıyız=confirm+must+we , | L2 yoksa=otherwise@otherwise-with(yoksa) | O2 kaporamızı=deposit+our | V2 kaybederiz=forfeit+we .
       clauses: 2=main
       also: (O T) V , (L2 O2-V2)
-      not: yoksa > varsa @word-for-this-sense(yoksa,varsa) / yok @word-for-this-sense(yoksa,yok) / yokse @vowel-harmony
+      not: yoksa > yoksak @word-never-changes(yoksa) / yok @word-for-this-sense(yoksa,yok) / yokse @vowel-harmony
     taking-precautions.3:
       say: S2 müşteriler=client+PLURAL | O2 renkleri=color+PLURAL | V2 karşılaştırmak=compare | V2b ister=want | L2 diye=in-case:diye@in-case-with(diye) | O birkaç=a-few numune=sample | V getirdim=bring+i .
       also:
@@ -623,9 +676,11 @@ negotiating:
       clauses: 2=main
       also: (P V) , (L2 O2-V2)
     taking-precautions.5:
-      say: X lütfen=please | O gereksinimlerinizi=requirement+PLURAL+your | M açıkça=clearly:açıkça | V ifade=formulate edin=formulate+PART+IMPERATIVE ; | L2 aksi_takdirde=otherwise:aksi_takdirde@otherwise-with(aksi_takdirde) | T2 daha_baştan=outset:baş+from | S2 yanlış_anlaşılmalar=misunderstanding+PLURAL | V2 olur=be>exist .
+      say: X [ lütfen=please ] | O gereksinimlerinizi=requirement+PLURAL+your | M açıkça=clearly:açıkça | V ifade=formulate edin=formulate+PART+IMPERATIVE ; | L2 aksi_takdirde=otherwise:aksi_takdirde@otherwise-with(aksi_takdirde) | T2 daha_baştan=outset:baş+from | S2 yanlış_anlaşılmalar=misunderstanding+PLURAL | V2 olur=be>exist .
       clauses: 2=main
-      also: (X O M V / X M O V / O X M V / O M V X) ; L2 (T2 S2) V2
+      also:
+        - (X O M V / X M O V / O X M V / O M V X) ; L2 (T2 S2) V2
+        - O M X V ; L2 (T2 S2) V2
     story.1:
       say: S Mia=mia , | O Bay_Silva'nın=mr-silva+of boş=empty atölyesini=workshop+his | V kiralamak=rent-verb | Vb istiyordu=want | L2 ama=but | S3 fiyatın=price+GENITIVE | C3 fahiş=prohibitive | V3 olacağından=be+FUTURE | V2 korkuyordu=fear-verb .
       clauses: 2=main 3=O2
@@ -666,7 +721,10 @@ drama:
   sentences:
     instant-succession.1:
       say: S2 [ biz=we ] | V2 biner=climb:binmek binmez=climb:binmek+not>climb+no-sooner@as-soon-as-with(biner_binmez) | S kano=canoe | V batmaya=sink-verb | Vb başladı=begin .
-      also: S (S2-V2 V-Vb)
+      also:
+        - S (S2-V2 V-Vb)
+        - S2 V2 S Vb V
+        - S2 V2 V Vb S
       not: biner binmez > binmez biner @word-before-word(biner,binmez) / bineriz binmeyiz @word-never-changes(biner_binmez) / bindik binmez @fixed-pair(-er,-mez)
     instant-succession.2:
       say: S2 fırtına=storm | P2 şehre=town+to | V2 ulaşır=reach ulaşmaz=reach+not>reach+no-sooner@as-soon-as-with(ulaşır_ulaşmaz) | S ışıklar=light-lamp+PLURAL | V titremeye=flicker | Vb başladı=begin .
@@ -675,7 +733,7 @@ drama:
         - S V Vb S2 P2 V2
       not: ulaşmaz > ulaşmadı / ulaşmıyor @fixed-pair(-ır,-maz) / ulaşmez @vowel-harmony
     instant-succession.3:
-      say: O bahçe_kapısını=gate | T daha_yeni=hardly | V açmıştım=open+PAST_PERFECT+i | L2 ki=that-clause>when-link@as-soon-as-with(-mıştım_ki) | S2 azgın=ferocious bir=INDEFINITE kaz=goose | O2 bana=i+to | V2 saldırdı=attack .
+      say: O bahçe_kapısını=gate | T daha_yeni=hardly | V açmıştım=open+PAST_PERFECT+i | L2 ki=that-clause>when-link@as-soon-as-with(-mıştım_ki) | S2 azgın=ferocious bir=INDEFINITE kaz=goose | O2 [ bana=i+to ] | V2 saldırdı=attack .
       also: (O T) V L2 (S2 O2 V2 / O2 S2 V2 / S2 V2 O2)
       not: açmıştım > açarım / açacağım / açmak @earlier-past-with(-mıştı)
     instant-succession.4:
@@ -688,19 +746,28 @@ drama:
       also:
         - (S O P T) V L2 S2 P2 V2
         - S O P T V L2 (P2 S2 V2 / S2 V2 P2)
+        - (S O P T) V L2 P2 S2 V2
     not-until-then.1:
       say: C3 ne_kadar=how-much>how saf=naive | V3 olduğumu=be+PARTICIPLE+i | X2@particle-before-focus(ancak) ancak=only:ancak@only-after-with(ancak) | V2 ödedikten=pay+CONVERB | L2 sonra=after | V fark=realize ettim=realize+PART+i .
       clauses: 3=O
-      also: X2 V2 L2 (C3-V3 V)
+      also:
+        - X2 V2 L2 (C3-V3 V)
+        - (C3-V3 V2-L2) X2 V
+        - V2 L2 X2 V C3 V3
       not: ödedikten > ödemeden / ödedim / ödemek @fixed-pair(-dikten,sonra)
     not-until-then.2:
       say: O kalenin=castle+of silüetini=silhouette+its | X2@particle-before-focus(ancak) ancak=only:ancak>not+until@only-after-with(ancak) | S2 sis=fog | V2 dağılınca=clear-disperse+when-link | V gördük=see+we .
-      also: X2 S2 V2 (O V)
+      also:
+        - X2 S2 V2 (O V)
+        - (O S2-V2) X2 V
       not: dağılınca > dağılince @vowel-harmony / dağılmak / dağıldığı @when-with(-ınca)
     not-until-then.3:
       say: S müdür=director | O2 rüşvet=bribe | V2 aldığını=take+that-clause | T ancak=only:ancak@only-after-with(ancak) uzun=long bir=INDEFINITE soruşturmadan=investigation+from sonra=after | V itiraf=admit etti=admit+PART .
       clauses: 2=O
-      also: (S O2-V2 T) V
+      also:
+        - (S O2-V2 T) V
+        - S T V O2 V2
+        - müdür rüşvet aldığını uzun bir soruşturmadan sonra ancak itiraf etti.
       not: soruşturmadan > soruşturmaya / soruşturmayı / soruşturmada @postposition-takes-case(sonra,ABLATIVE)
     not-until-then.4:
       say: S bu=this tohumlar=seed+PLURAL | S2 toprak=soil | M2 yeterince=enough | V2 ısınmadan=warm:ısınmak+without>warm+be+until@only-after-with(-madan_…_-mez) | V filizlenmez=sprout+not .
@@ -709,7 +776,9 @@ drama:
         - S V S2 M2 V2
     not-until-then.5:
       say: O bütün=whole manzarayı=panorama | X2@particle-before-focus(ancak) ancak=only:ancak@only-after-with(ancak) | P2 zirveye=summit+to | V2 ulaştığınızda=reach+when-link+you-plural | V göreceksiniz=see+FUTURE+you-plural .
-      also: X2 P2 V2 (O V)
+      also:
+        - X2 P2 V2 (O V)
+        - (O P2-V2) X2 V
     story.1:
       say: S Leo=leo | P2 köprüye=bridge+to | V2 varır=reach:varmak varmaz=reach:varmak+not>reach+no-sooner | P nehirde=river+in | O küçük=small bir=INDEFINITE el=hand | V gördü=see .
     story.2:
@@ -750,16 +819,20 @@ likeness:
       also:
         - L2 (M C2-L2b) V
         - M C2 L2b V L2
+        - M V , L2 C2 L2b
       not: astlarıymış > astlarıydı / astlarıysa @as-if-with(-mış_gibi) / astlarımış @form-by-previous-sound(-ymış)
     imagined-likeness.2:
-      say: L2 [ sanki=as-if ] | O2 cevabı=answer-noun | T2 baştan=beginning+from [ beri=since ] | V2 biliyormuş=know+EVIDENTIAL+she | L2b gibi=like-similar>as-if@as-if-with(-muş_gibi) | M kibirle=smugly:kibirle | V gülümsedi=smile+she .
+      say: L2 [ sanki=as-if ] | O2 cevabı=answer-noun | T2 baştan=beginning:baş+from [ beri=since ] | V2 biliyormuş=know+EVIDENTIAL+she | L2b gibi=like-similar>as-if@as-if-with(-muş_gibi) | M kibirle=smugly:kibirle | V gülümsedi=smile+she .
       also:
         - (L2 O2 T2) V2 L2b M V
         - M V , L2 (O2 T2) V2 L2b
+        - M , L2 (O2 T2) V2 L2b V
       not: biliyormuş > bilseydi / bilmek @as-if-with(-muş_gibi) / biliyormiş @vowel-harmony
     imagined-likeness.3:
       say: M@manner-first neden=why | O bana=i+to | L2 [ sanki=as-if ] | O2 düşüncesizce=insensitive bir_şey=something | V2 söylemişim=say+EVIDENTIAL+i | L2b gibi=like-similar>as-if@as-if-with(-mişim_gibi) | V bakıyorsun=look+you ?
-      also: (M O L2-O2-V2-L2b) V
+      also:
+        - (M O L2-O2-V2-L2b) V
+        - (M O) V , L2 O2 V2 L2b
       not: söylemişim > söyleseydim / söylemek / söyledimmiş @as-if-with(-mişim_gibi)
     imagined-likeness.4:
       say: S eski=old çamaşır_makinesi=washing-machine , | L2 [ sanki=as-if ] | P2 mutfaktan=kitchen+through | S2 [ bir=INDEFINITE ] tren=train | V2 geçiyormuş=pass+EVIDENTIAL | L2b gibi=like-similar>as-if@as-if-with(-muş_gibi) | V gümbürdüyor=rumble .
@@ -772,23 +845,24 @@ likeness:
       also:
         - L2 S2 C2 L2b (O V)
         - (O S2-L2-C2-L2b) V
+        - O V , L2 S2 C2 L2b
     drawing-a-parallel.1:
       say: L2 nasıl_ki=just-as@just-as-with(nasıl_ki) | E2 [ bir=INDEFINITE ] koşucuya=runner+to | S2 dayanıklılık=stamina | V2 gerekiyorsa=need:gerekmek+CONDITIONAL , | E [ bir=INDEFINITE ] yazara=writer+to da=also>thus | S sabır=patience | V gerekir=need:gerekmek .
       also: E2 L2 S2 V2 , E S V
-      not: da > de @vowel-harmony / ta @form-by-previous-sound(da) / gibi @fixed-pair(nasıl_ki,da)
+      not: da > de @vowel-harmony / ta / gibi @fixed-pair(nasıl_ki,da)
     drawing-a-parallel.2:
-      say: L2 nasıl_ki=just-as@just-as-with(nasıl_ki) | S2 bir=INDEFINITE şarkı=song | O2 anıları=memory-recollection+PLURAL | V2 canlandırabiliyorsa=evoke+can+CONDITIONAL , | S@subject-first tanıdık=familiar bir=INDEFINITE koku=smell-noun da=also>thus | V canlandırabilir=evoke+can .
+      say: L2 nasıl_ki=just-as@just-as-with(nasıl_ki) | S2 [ bir=INDEFINITE ] şarkı=song | O2 anıları=memory-recollection+PLURAL | V2 canlandırabiliyorsa=evoke+can+CONDITIONAL , | S@subject-first tanıdık=familiar bir=INDEFINITE koku=smell-noun da=also>thus | V canlandırabilir=evoke+can .
       also: (L2 S2 O2) V2 , S V
     drawing-a-parallel.3:
       say: L2 nasıl_ki=just-as@just-as-with(nasıl_ki) | S2 parazitler=parasite+PLURAL | O2 ağacı=tree | V2 zayıflatırsa=weaken+CONDITIONAL , | S yalan_dolan=deceit da=also>thus | O dostluğu=friendship | M [ öyle=thus ] | V zayıflatır=weaken .
       also: (L2 S2 O2 / S2 L2 O2 / S2 O2 L2) V2 , S (O M) V
       not: zayıflatırsa > zayıflatmak / zayıflatan @verb-form-after(nasıl_ki,CONDITIONAL) / zayıflarsa @transitive-pair(zayıflamak,zayıflatmak)
     drawing-a-parallel.4:
-      say: L2 nasıl_ki=just-as@just-as-with(nasıl_ki) | S2 ben=i | M2 selefimden=predecessor+my+from | V2 öğrendiysem=learn+PAST+CONDITIONAL , | S siz=you:siz de=also>thus | M benden=i+from | V öğreneceksiniz=learn+FUTURE .
+      say: L2 nasıl_ki=just-as@just-as-with(nasıl_ki) | S2 [ ben=i ] | M2 selefimden=predecessor+my+from | V2 öğrendiysem=learn+PAST+CONDITIONAL , | S siz=you:siz de=also>thus | M benden=i+from | V öğreneceksiniz=learn+FUTURE .
       also: S2 (L2 M2) V2 , S M V
       not: öğrendiysem > öğrendiyse / öğrendiysen @verb-agrees / öğrenmek @verb-form-after(nasıl_ki,CONDITIONAL)
     drawing-a-parallel.5:
-      say: S2 bitkilerin=plant+PLURAL+GENITIVE | O2 ışığa=light+to | V2 muhtaç=rely olduğu=rely+PART+PARTICIPLE | L2 gibi=like-similar>just-as@just-as-with(-duğu_gibi) , | S çocuklar=child+PLURAL da=also | M teselli=reassurance için=for | O anne_babalarına=parent+their+to | V muhtaçtır=rely .
+      say: S2 bitkilerin=plant+PLURAL+GENITIVE | O2 ışığa=light+to | V2 muhtaç=rely olduğu=rely+PART+PARTICIPLE | L2 gibi=like-similar>just-as@just-as-with(-duğu_gibi) , | S çocuklar=child+PLURAL [ da=also ] | M teselli=reassurance için=for | O anne_babalarına=parent+their+to | V muhtaçtır=rely .
       also:
         - S2 O2 V2 L2 , S O M V
         - S (M O) V , S2 O2 V2 L2
@@ -833,33 +907,33 @@ degrees:
         - şans → şanstan çok
   sentences:
     even-less-likely.1:
-      say: S Omar=omar , | L2 bırakın=let-alone@let-alone-with(bırakın) | O2 özenli=elaborate bir=INDEFINITE akşam_yemeği=dinner | V2 hazırlamayı=prepare+ACCUSATIVE , | O yumurtayı=egg bile=even | M zar_zor=barely | V haşlayabiliyor=boil+can .
+      say: S Omar=omar , | L2 bırakın=let-alone@let-alone-with(bırakın) | O2 özenli=elaborate bir=INDEFINITE akşam_yemeği=dinner | V2 hazırlamayı=prepare+ACCUSATIVE , | O yumurtayı=egg [ bile=even ] | M zar_zor=barely | V haşlayabiliyor=boil+can .
       also:
         - (S (L2 O2-V2)) , O M V
         - S O M V , L2 O2 V2
       not: hazırlamayı > hazırlamaya / hazırlıyor / hazırlamaktan @verb-takes-case(bırakın,ACCUSATIVE)
     even-less-likely.2:
-      say: L2 bırakın=let-alone@let-alone-with(bırakın) | O2@repeat-left-out bütün=whole senaryoyu=screenplay , | O3 özeti=synopsis | V3 okumaya=read+DATIVE bile=even | S zamanım=time+my | V yok=exist+not>have+not+i .
+      say: L2 bırakın=let-alone@let-alone-with(bırakın) | O2@repeat-left-out bütün=whole senaryoyu=screenplay , | O3 özeti=synopsis | V3 okumaya=read+DATIVE [ bile=even ] | S zamanım=time+my | V yok=exist+not>have+not+i .
       also:
         - O2 L2 , O3 V3 S V
         - O3 V3 S V , L2 O2
         - bırakın bütün senaryoyu, özeti bile okumaya zamanım yok.
         - bütün senaryoyu bırakın, özeti bile okumaya zamanım yok.
-      not: senaryoyu > senaryoya / senaryodan / senaryoda @object-case(ACCUSATIVE)
+      not: senaryoyu > senaryonun / senaryodan / senaryoda @object-case(ACCUSATIVE)
     even-less-likely.3:
-      say: L2 bırak=let-alone@let-alone-with(bırak) | O2@repeat-left-out deniz_kenarında=waterfront+at bir=INDEFINITE evi=house , | O banliyöde=suburb+in>suburban bir=INDEFINITE daireye=apartment+to bile=even | S paramız=money+our>afford+we | V yetmez=suffice+not>afford+can+not .
+      say: L2 bırak=let-alone@let-alone-with(bırak) | O2@repeat-left-out deniz_kenarında=waterfront+at bir=INDEFINITE evi=house , | O banliyöde=suburb+in>suburban bir=INDEFINITE daireye=apartment+to [ bile=even ] | S paramız=money+our>afford+we | V yetmez=suffice+not>afford+can+not .
       also:
         - O2 L2 , O S V
         - O S V , L2 O2
         - (L2 O2) , S O V
         - S , L2 O2 , O V
     even-less-likely.4:
-      say: L2 bırakın=let-alone@let-alone-with(bırakın) | O2@repeat-left-out [ bir=INDEFINITE ] amatörü=amateur , | S@subject-first bir=INDEFINITE profesyonel=professional-noun bile=even | M böyle=such bir=INDEFINITE hassasiyetle=precision+with | V çalışamazdı=work+can+not .
+      say: L2 bırakın=let-alone@let-alone-with(bırakın) | O2@repeat-left-out [ bir=INDEFINITE ] amatörü=amateur , | S@subject-first [ bir=INDEFINITE ] profesyonel=professional-noun bile=even | M böyle=such [ bir=INDEFINITE ] hassasiyetle=precision+with | V çalışamazdı=work+can+not .
       also:
         - (L2 O2) , (S M) V
         - (S M) V , L2 O2
     even-less-likely.5:
-      say: M2 affedilmez=inexcusable davranışı=behavior+his için=for | V2 özür=apologize dilemek=apologize+PART | L2 şöyle_dursun=let-alone:şöyle_dursun@let-alone-with(şöyle_dursun) , | T hiç=never | O pişmanlık=remorse [ bile=even ] | V göstermedi=show+not+he .
+      say: M2 affedilmez=inexcusable davranışı=behavior+his için=for | V2 özür=apologize dilemek=apologize+PART | L2 şöyle_dursun=let-alone:şöyle_dursun@let-alone-with(şöyle_dursun) , | T [ hiç=never ] | O pişmanlık=remorse [ bile=even ] | V göstermedi=show+not+he .
       also:
         - T O V , M2 V2 L2
         - affedilmez davranışı için özür dilemek şöyle dursun, hiç pişmanlık göstermedi bile.
@@ -874,7 +948,9 @@ degrees:
       not: olmaktan > olmak / olmaya / olmakta @not-so-much-with(-tan_çok)
     correcting-an-impression.3:
       say: S bu=this bürokratik=bureaucratic işlemler=procedure+PLURAL | O2 zaman=time | V2 kazandırmak=win+CAUSATIVE>save-economize | L2 şöyle_dursun=far-from@far-from-with(şöyle_dursun) , | O işimizi=work-noun+our | M son_derece=enormously | V zorlaştırıyor=complicate .
-      also: O2 V2 L2 , S O M V
+      also:
+        - O2 V2 L2 , S O M V
+        - (S O2-V2-L2) , M O V
     correcting-an-impression.4:
       say: S [ onun=her ] başarısı=success+her | M şanstan=luck+than çok=much@not-so-much-with(-tan_çok) , | Mb özenli=conscientious çalışmadan=work-noun:çalışma+from | V geliyor=come .
       also: M , Mb V S

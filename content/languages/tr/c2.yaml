@@ -43,7 +43,7 @@ understatement:
         - böyle bir çetin yolculuğun risklerinden habersiz değiliz.
       not: habersiz değiliz > habersiziz değil / habersiziz değiliz @person-ending-on(değil) / habersiz yokuz @negation-with(değil)
     dry-irony.1:
-      say: T2 bir=one haftada=week+in | O2 üç=three şemsiye=umbrella | V2@infinitive-last kaybetmek=lose | X pek=much:pek>hardly-ironic | C şaşmaz=infallible bir=INDEFINITE hafızanın=memory+of kanıtı=proof+its | V sayılmaz=consider-regard+PASSIVE+not>be+hardly-ironic@understatement-with(pek_…_sayılmaz) .
+      say: T2 bir=one haftada=week+in | O2 üç=three şemsiye=umbrella | V2@infinitive-last kaybetmek=lose | X [ pek=much:pek>hardly-ironic ] | C şaşmaz=infallible bir=INDEFINITE hafızanın=memory+of kanıtı=proof+its | V sayılmaz=consider-regard+PASSIVE+not>be+hardly-ironic@understatement-with(pek_…_sayılmaz) .
       clauses: 2=S
       also: T2 O2 V2 C (X V)
       not: sayılmaz > saymaz @passive-with(-ıl) / sayılmez @vowel-harmony / sayılmazsın @verb-agrees
@@ -54,19 +54,19 @@ understatement:
         - Xb C X S
       not: huzurlu değildi > huzurluydu @negative-concord(hiç_de) / huzurlu yoktu @negation-with(değildi) / değildi huzurlu @negation-after-denied
     dry-irony.3:
-      say: M mesajına=message+your+to bakılırsa=judging-by | S kısa=short>brevity yazmak=write>brevity | X pek=much:pek>exactly | C en=most güçlü_yanın=strong-point+your | V sayılmaz=consider-regard+PASSIVE+not>be+not@understatement-with(pek_…_sayılmaz) .
+      say: M@manner-first mesajına=message+your+to bakılırsa=judging-by | S kısa=short>brevity yazmak=write>brevity | X [ pek=much:pek>exactly ] | C en=most güçlü_yanın=strong-point+your | V sayılmaz=consider-regard+PASSIVE+not>be+not@understatement-with(pek_…_sayılmaz) .
       also:
         - (M S) (X C V / C X V / C V X)
         - S X C V , M
       not: mesajına > mesajını / mesajından / mesajın @verb-takes-case(bakılırsa,DATIVE)
     dry-irony.4:
-      say: S iki=two havuç=carrot ve=and soğuk=cold bir=INDEFINITE patates=potato | X pek=much:pek>hardly-ironic | C mükellef=opulent bir=INDEFINITE akşam_yemeği=dinner | V sayılmaz=consider-regard+PASSIVE+not>be+hardly-ironic@understatement-with(pek_…_sayılmaz) .
+      say: S iki=two havuç=carrot ve=and soğuk=cold bir=INDEFINITE patates=potato | X [ pek=much:pek>hardly-ironic ] | C mükellef=opulent bir=INDEFINITE akşam_yemeği=dinner | V sayılmaz=consider-regard+PASSIVE+not>be+hardly-ironic@understatement-with(pek_…_sayılmaz) .
       also:
         - S C (X V)
         - iki havuç ve bir soğuk patates pek mükellef bir akşam yemeği sayılmaz.
         - soğuk bir patates ve iki havuç pek mükellef bir akşam yemeği sayılmaz.
     dry-irony.5:
-      say: S teknik=technical jargonla=jargon+with dolu=full açıklaması=explanation+her , | R bir=INDEFINITE acemi=beginner için=for | Xb hiç_de=anything-but@understatement-with(hiç_de_…_değil) | C yararlı=helpful | X değildi=not+be+PAST .
+      say: S teknik=technical jargonla=jargon+with dolu=full açıklaması=explanation+her , | R [ bir=INDEFINITE ] acemi=beginner için=for | Xb hiç_de=anything-but@understatement-with(hiç_de_…_değil) | C yararlı=helpful | X değildi=not+be+PAST .
       also:
         - R S Xb C X
         - S Xb (R C-X)
@@ -130,6 +130,7 @@ speeches:
       also:
         - O2 V2 (O T M) C V
         - M O2 V2 (O T) C V
+        - O2 M V2 (O T) C V
     rhetorical-question.5:
       say: S2 temiz=clean suyun=water+GENITIVE | M2 diğerleri=other:diğer+PLURAL gibi=like-similar | X2 sadece=only | C2 bir=INDEFINITE meta=commodity | V2 olduğuna=be+that-clause | X gerçekten=really | V inanıyor=believe musunuz=QUESTION+you-plural@rhetorical-question ?
       clauses: 2=O
@@ -137,13 +138,16 @@ speeches:
         - (S2-(M2 X2)-C2-V2 X) V
         - S2 (M2 X2) C2 V2 V X
         - X V S2 (M2 X2) C2 V2
+        - S2 X (M2 X2) C2 V2 V
     balanced-opposites.1:
-      say: S güven=trust-noun | T uzun=long>many yıllar=year+PLURAL içinde=in:içinde | V inşa=build edilir=build+PART+PASSIVE | L2 ama=but@parallel-halves | T2 saniyeler=second-time+PLURAL içinde=in:içinde | V2 kaybedilir=lose+PASSIVE .
+      say: S güven=trust-noun | T [ uzun=long>many ] yıllar=year+PLURAL içinde=in:içinde | V inşa=build edilir=build+PART+PASSIVE | L2 ama=but@parallel-halves | T2 saniyeler=second-time+PLURAL içinde=in:içinde | V2 kaybedilir=lose+PASSIVE .
       clauses: 2=main
-      also: T V S L2 T2 V2
+      also:
+        - T V S L2 T2 V2
+        - güven uzun yıllar içinde inşa edilir, saniyeler içinde kaybedilir.
       not: kaybedilir > kaybeder / kaybedilmek / kaybedilen @parallel-halves
     balanced-opposites.2:
-      say: S şöhret=fame | C gürültülü=loud ve=and geçicidir=ephemeral+be , | S2 gerçek=genuine dostluk=friendship | L2 ise=whereas@parallel-halves | C2 sessiz=quiet ve=and kalıcıdır=lasting+be .
+      say: S şöhret=fame | C gürültülü=loud ve=and geçicidir=ephemeral+be , | S2 gerçek=genuine dostluk=friendship | L2 [ ise=whereas@parallel-halves ] | C2 sessiz=quiet ve=and kalıcıdır=lasting+be .
       clauses: 2=main
       also: S2 C2 , S L2 C
     balanced-opposites.3:
@@ -156,6 +160,7 @@ speeches:
       also:
         - O P V , O2 L2 P2 V2
         - yalnızlıkta kendimi, arkadaşlıkta ise başkalarını anlamayı öğrendim.
+        - P O V2 , P2 L2 O2
     balanced-opposites.5:
       say: M her=every yeni=new dostla=friend:dost+with | S kederlerimiz=sorrow+PLURAL+our | V azalır=diminish , | S2 sevinçlerimiz=joy+PLURAL+our | V2 çoğalır=multiply@parallel-halves .
       clauses: 2=main
@@ -220,7 +225,10 @@ contracts:
         - (O2 T2) V2 S V
     rights-and-duties.4:
       say: M tek=sole mirasçı=beneficiary olarak=as | O mirası=inheritance kabul=accept veya=or:veya reddetme=refuse+VERBAL_NOUN hakkına=right-entitlement+to@formal-right-with(hakkına_sahipsiniz) | V sahipsiniz=have+you .
-      also: O M V
+      also:
+        - O M V
+        - mirası, tek mirasçı olarak, kabul veya reddetme hakkına sahipsiniz.
+        - O V M
       not: hakkına > hakkını / hakkı / hakkından @verb-takes-case(sahip,DATIVE)
     rights-and-duties.5:
       say: S her=every katılımcı=participant , | S2 araştırmacıların=researcher+PLURAL+GENITIVE | V2 korumakla=protect+with | V2b yükümlü=obliged>duty@formal-duty-with(yükümlü) olduğu=be+PARTICIPLE | O [ bir=INDEFINITE ] anonimlik=anonymity hakkına=right-entitlement+to | V sahiptir=have .
@@ -228,19 +236,23 @@ contracts:
       also: S2 V2 V2b O S V
     remote-condition.1:
       say: S2 taraflardan=party-contract+PLURAL+from birinin=one+GENITIVE>any | O2 sözleşmeden_doğan=contractual yükümlülüklerini=obligation+PLURAL+its | V2 yerine_getirmemesi=fulfill+not+VERBAL_NOUN>fulfill+fail-to | L2 hâlinde=if:hâlinde@remote-condition-with(hâlinde) | S anlaşma=agreement | T derhâl=immediately:derhâl | V sona_erer=end-verb:sona_ermek .
-      also: (S (S2 O2)-V2-L2) T V
+      also:
+        - (S (S2 O2)-V2-L2) T V
+        - S2 O2 V2 L2 T S V
+        - S T V , S2 O2 V2 L2
       not: yerine_getirmemesi > yerine_getirmezse / yerine_getirmemek / yerine_getirmez @subject-as-owner
     remote-condition.2:
-      say: O2 krediyi=loan | T2 zamanında=on-time | V2 geri=back ödememeniz=repay+not+VERBAL_NOUN+you>repay+fail-to+you | L2 hâlinde=if:hâlinde@remote-condition-with(hâlinde) | S ek=additional faiz=interest-money | V tahakkuk=accrue edecektir=accrue+PART+FUTURE .
+      say: O2 krediyi=loan | T2 zamanında=on-time | V2 [ geri=back ] ödememeniz=repay+not+VERBAL_NOUN+you>repay+fail-to+you | L2 hâlinde=if:hâlinde@remote-condition-with(hâlinde) | S ek=additional faiz=interest-money | V tahakkuk=accrue edecektir=accrue+PART+FUTURE .
       also:
         - T2 O2 V2 L2 S V
         - S , (O2 T2) V2 L2 V
+        - S V , O2 T2 V2 L2
       not: ödememeniz > ödemezsiniz / ödememenizi / ödemediniz @fixed-pair(-meniz,hâlinde)
     remote-condition.3:
       say: X2@comment-first düşük=low>unlikely bir=INDEFINITE ihtimal=possibility:ihtimal>unlikely+case de=also olsa=be+CONDITIONAL | S2 [ bir=INDEFINITE ] uyuşmazlık=dispute | V2 çıkması=arise:çıkmak+VERBAL_NOUN>dispute | L2 hâlinde=if:hâlinde>case@remote-condition-with(hâlinde) | S bağımsız=independent bir=INDEFINITE uzman=expert | V ara_buluculuk=mediate yapacaktır=mediate+PART+FUTURE .
       also: S , X2 S2 V2 L2 V
     remote-condition.4:
-      say: M2 tablonun=painting+of orijinalliği=authenticity+its hakkında=about | S2 herhangi_bir=any şüphe=doubt-noun | V2 doğması=arise+VERBAL_NOUN | L2 hâlinde=if:hâlinde@remote-condition-with(hâlinde) | O bedelin=price:bedel+of tamamını=whole:tamamı | V iade=refund-verb ederiz=refund-verb+PART+we .
+      say: M2 tablonun=painting+of orijinalliği=authenticity+its hakkında=about | S2 [ herhangi_bir=any ] şüphe=doubt-noun | V2 doğması=arise+VERBAL_NOUN | L2 hâlinde=if:hâlinde@remote-condition-with(hâlinde) | O bedelin=price:bedel+of tamamını=whole:tamamı | V iade=refund-verb ederiz=refund-verb+PART+we .
       also: O (M2-S2-V2-L2 V)
       not: doğması > doğar / doğmak / doğmasına @fixed-pair(-ması,hâlinde)
     remote-condition.5:
@@ -298,7 +310,7 @@ research:
         - S2 O2 M2 V2 V T
       not: ölçüde > ölçü / ölçüye / ölçüden @fixed-expression(ne_ölçüde)
     to-what-extent.3:
-      say: S bir=INDEFINITE hipotez=hypothesis | X2@particle-before-focus(ancak) ancak=only:ancak | V2 sınanabildiği=test-verb+PASSIVE+can+PARTICIPLE | L2 ölçüde=extent+in@extent-with(-diği_ölçüde) | C yararlıdır=useful+be .
+      say: S [ bir=INDEFINITE ] hipotez=hypothesis | X2@particle-before-focus(ancak) ancak=only:ancak | V2 sınanabildiği=test-verb+PASSIVE+can+PARTICIPLE | L2 ölçüde=extent+in@extent-with(-diği_ölçüde) | C yararlıdır=useful+be .
       also: X2 V2 L2 (S C)
       not: sınanabildiği > sınanabilmek / sınanabildi / sınanabiliyor @fixed-pair(-diği,ölçüde)
     to-what-extent.4:
@@ -312,6 +324,7 @@ research:
       also:
         - S M O V
         - O M V S
+        - O S M V
     denying-an-inference.1:
       say: S iki=two şey=thing arasındaki=between korelasyon=correlation , | S2 birinin=one+GENITIVE | O2 diğerine=other:diğer+to | V2 yol_açtığı=cause+that-clause | V anlamına=meaning+to>mean gelmez=come+not>mean+not@deny-inference-with(anlamına_gelmez) .
       clauses: 2=O
@@ -322,7 +335,7 @@ research:
       also: O2 S2 V2 , S3 C3 V3 V
       not: olduğu > olduğunu / olduğuna / oldu @fixed-pair(-duğu,anlamına_gelmez)
     denying-an-inference.3:
-      say: S değişim=change-noun | C neredeyse=almost fark_edilmez=imperceptible düzeyde=degree:düzey+at+be | L2 ama=but | M2 bundan=this+from | O3 onu=it | V3 görmezden_gelebileceğimiz=ignore+can+that-clause+we | S2 sonucu=result>follow-logically | V2 çıkmaz=exit+not>follow-logically+not@deny-inference-with(sonucu_çıkmaz) .
+      say: S değişim=change-noun | C neredeyse=almost fark_edilmez=imperceptible [ düzeyde=degree:düzey+at+be ] | L2 ama=but | M2 bundan=this+from | O3 [ onu=it ] | V3 görmezden_gelebileceğimiz=ignore+can+that-clause+we | S2 sonucu=result>follow-logically | V2 çıkmaz=exit+not>follow-logically+not@deny-inference-with(sonucu_çıkmaz) .
       clauses: 2=main 3=in-S2
       also: S C L2 O3 V3 S2 (M2 V2)
     denying-an-inference.4:
@@ -372,7 +385,7 @@ diplomacy:
         - hazırlamak → seve seve hazırlardım ama
   sentences:
     softened-disagreement.1:
-      say: V saygısızlık_etmek_istemem=with-all-due-respect | L2 ama=but | X2 acaba=wonder:acaba@soften-with(acaba) | S2 bu=this taktik=tactic | M2 biraz=somewhat | V2 ters_tepmez=counterproductive:ters_tepmek+not mi=QUESTION>whether ?
+      say: V saygısızlık_etmek_istemem=with-all-due-respect | L2 ama=but | X2 [ acaba=wonder:acaba@soften-with(acaba) ] | S2 bu=this taktik=tactic | M2 biraz=somewhat | V2 ters_tepmez=counterproductive:ters_tepmek+not mi=QUESTION>whether ?
       clauses: 2=main
       also: V L2 S2 (X2 M2-V2)
       not: mi > mı / mu @vowel-harmony / misiniz @verb-agrees
@@ -382,17 +395,19 @@ diplomacy:
       also: O V L2 C2 X2 S3 M3 V3
       not: davrandığından > davrandığını / davrandığı / davrandı @verb-takes-case(emin,ABLATIVE)
     softened-disagreement.3:
-      say: X pekâlâ=quite-possibly | C haklı=right-person | V olabilirsin=be+may+you@soften-with(olabilirsin) | L2 ama=but | S2 daha=more uzlaşmacı=conciliatory bir=INDEFINITE üslup=tone | R2 bize=we+to | M2 daha=more çok=much | V2 yardımcı=help:yardımcı_olmak olmaz=help:yardımcı_olmak+PART+not mı=QUESTION ?
+      say: X [ pekâlâ=quite-possibly ] | C haklı=right-person | V olabilirsin=be+may+you@soften-with(olabilirsin) | L2 ama=but | S2 daha=more uzlaşmacı=conciliatory bir=INDEFINITE üslup=tone | R2 bize=we+to | M2 daha=more çok=much | V2 yardımcı=help:yardımcı_olmak olmaz=help:yardımcı_olmak+PART+not mı=QUESTION ?
       clauses: 2=main
       also:
         - X C V L2 R2 S2 M2 V2
         - X C V L2 S2 M2 V2 R2
+        - C V X L2 S2 R2 M2 V2
       not: mı > mi / mu @vowel-harmony / mıyız @verb-agrees
     softened-disagreement.4:
       say: S [ biz=we ] | O konuya=matter+to | M biraz=slightly farklı=differently@soften-with(biraz) | V bakıyoruz=look+we>see | L2 çünkü=because | S2 tek=sole kaygımız=concern+our | C2 kârlılık=profitability | X2 değil=not+be .
       also:
         - (S O) M V L2 (S2 C2) X2
         - (S O) M V , (S2 C2) X2 L2
+        - biz konuya biraz farklı bakıyoruz, tek kaygımız kârlılık değil.
     softened-disagreement.5:
       say: X belki=perhaps@soften-with(belki) | V yanılıyorum=mistaken:yanılmak+be+i | L2 ama=but | S2 bu=this rakamlar=figure-number+PLURAL | O2 iddianızı=claim-noun+your | V2 doğruluyor=substantiate | V2b [ gibi=like-similar ] görünmüyor=seem+not .
       clauses: 2=main
@@ -401,7 +416,9 @@ diplomacy:
         - V X L2 S2 O2 V2 V2b
     tactful-refusal.1:
       say: M2 cömert=generous teklifiniz=proposition+your için=for | V2 minnettar=appreciate olmakla=appreciate+PART+with | L2 birlikte=together>although | X ne_yazık_ki=unfortunately:ne_yazık_ki>regret@tactful-refusal-with(ne_yazık_ki) | O [ onu=it ] | V geri_çevirmek=decline | Vb zorundayım=must+i .
-      also: M2 V2 L2 O (X V-Vb)
+      also:
+        - M2 V2 L2 O (X V-Vb)
+        - X , M2 V2 L2 O V Vb
       not: olmakla > olmak / olmaya / olmaktan @fixed-pair(-makla,birlikte)
     tactful-refusal.2:
       say: T2 bu=this yıl=year | R2 festivalinize=festival+your+to | V2 mali_destek=subsidize sağlayacak=subsidize+PART+PARTICIPLE | V2b durumda=situation+in>able olmadığımızı=be+not+that-clause+we | M üzülerek=regret+CONVERB@tactful-refusal-with(üzülerek) | V bildiririz=report-verb+we>regret+we .
@@ -418,7 +435,9 @@ diplomacy:
       also: (O M) V L2 (X2 S2 C2 / S2 X2 C2 / S2 C2 X2)
     tactful-refusal.5:
       say: T2 gelecekte=future+in>future-adj | O2 iş_birliğine=collaboration+to | V2 karşı=averse olmamakla=be+not+with | L2 birlikte=together>although | O bu=this koşulları=terms | X maalesef=unfortunately@tactful-refusal-with(maalesef) | V kabul=accept edemiyoruz=accept+PART+can+not+we .
-      also: T2 O2 V2 L2 (X O-V)
+      also:
+        - T2 O2 V2 L2 (X O-V)
+        - X , T2 O2 V2 L2 O V
       not: olmamakla > olmamak / değiliz / olmamaya @fixed-pair(-makla,birlikte)
     story.1:
       say: O2 kendini=self | C2 gitar=guitar virtüözü=virtuoso | V2 sayan=consider-regard+PARTICIPLE | S Omar=omar , | T3 her=every akşam=evening | P3 Tom'un=tom+of restoranında=restaurant+his+in | V3 çalmayı=play-music | V teklif=offer etti=offer+PART .
@@ -570,9 +589,10 @@ layers:
     nested-clauses.4:
       say: S3 editörümün=editor+my+GENITIVE | C3 gereksiz=superfluous | V3 bulduğu=find+PARTICIPLE>consider-regard@nested-clauses | S2 bölümün=chapter+GENITIVE | C2 okurların=reader+PLURAL+of gözdesi=favorite:gözde | V2 olmasına=become+VERBAL_NOUN+that-clause | V seviniyorum=glad:sevinmek+be+i .
       clauses: 2=O 3=in-S2
+      also: V S3 C3 V3 S2 C2 V2
       not: bulduğu > bulan @word-for-this-sense(bulduğu,bulan) / buldu / bulduğum @subject-as-owner
     nested-clauses.5:
-      say: S doktorlar=doctor+PLURAL , | M3 çok=very>too az=little-amount | V3 uyuyan=sleep+PARTICIPLE@nested-clauses | S2 insanların=people+GENITIVE | M2 enfeksiyonlara=infection+PLURAL+to | C2 daha=more yatkın=prone | V2 olduğu=be+that-clause | L2 konusunda=about:konusunda>that-clause | V uyarıyor=warn .
+      say: S doktorlar=doctor+PLURAL , | M3 [ çok=very>too ] az=little-amount | V3 uyuyan=sleep+PARTICIPLE@nested-clauses | S2 insanların=people+GENITIVE | M2 enfeksiyonlara=infection+PLURAL+to | C2 daha=more yatkın=prone | V2 olduğu=be+that-clause | L2 konusunda=about:konusunda>that-clause | V uyarıyor=warn .
       clauses: 2=O 3=in-S2
       also: M3 V3 S2 M2 C2 V2 L2 (S V)
     the-aside.1:
@@ -594,6 +614,8 @@ layers:
       also:
         - X2 V2 L2 , S T C V
         - S T C V , X2 V2 L2
+        - (S T) , X2 V2 L2 , C V
+        - X2 V2 L2 , T S C V
       not: hatırlayacağınız > hatırlayacaksınız / hatırlamak / hatırlayacağınızı @verb-form-before(gibi,PARTICIPLE)
     the-aside.4:
       say: S annesine=mother+her+to benzerliği=resemblance+her , | V2@extra-information abartmıyorum=exaggerate+not+i@negative-in-verb , | X gerçekten=really | C ürkütücü=uncanny+be .
@@ -602,7 +624,7 @@ layers:
         - S X C , V2
         - S X , V2 , C
     the-aside.5:
-      say: S yöntemimiz=method+our , | L2 [ eğer=if ] | O2 buna=this+to>it | C2 yöntem=method | V2@verb-last denebilirse=call-name+PASSIVE+can+if@extra-information , | T başlangıçta=at-first | C oldukça=rather gelişigüzeldi=haphazard+be+PAST .
+      say: S yöntemimiz=method+our , | L2 [ eğer=if ] | O2 [ buna=this+to>it ] | C2 yöntem=method | V2@verb-last denebilirse=call-name+PASSIVE+can+if@extra-information , | T başlangıçta=at-first | C oldukça=rather gelişigüzeldi=haphazard+be+PAST .
       also:
         - L2 O2 C2 V2 , (S T) C
         - (S T) , L2 O2 C2 V2 , C
@@ -670,7 +692,7 @@ near-misses:
       also:
         - S2 P2 O S V
         - S , S2 P2 O V
-      not: çöküşün > çöküşe / çöküşten / çöküşü @postposition-takes-case(eşiğinde,GENITIVE)
+      not: çöküşün > çöküşe / çöküşten / çöküşte @postposition-takes-case(eşiğinde,GENITIVE)
     on-the-verge.2:
       say: S bu=this nehirler=river+PLURAL | T eskiden=formerly , | T2 şimdi=now | P2 yok_olmanın=extinction+of eşiğinde=verge+at@on-the-verge-with(eşiğinde) | V2 olan=be+PARTICIPLE | M balıklarla=fish+PLURAL+with | V kaynardı=teem .
       clauses: 2=in-M
@@ -678,12 +700,14 @@ near-misses:
         - T S , T2 P2 V2 M V
         - S , T2 P2 V2 M (T V)
     on-the-verge.3:
-      say: O2 asistanımı=assistant+my | V2 azarlamak=rebuke | V2b üzereyken=about-to+when-link>verge+be+when-link@on-the-verge-with(üzere) | O kendi=own hatamı=mistake+my | V fark=notice ettim=notice+PART+i .
+      say: O2 asistanımı=assistant+my | V2 azarlamak=rebuke | V2b üzereyken=about-to+when-link>verge+be+when-link@on-the-verge-with(üzere) | O [ kendi=own ] hatamı=mistake+my | V fark=notice ettim=notice+PART+i .
       also: O (O2-V2-V2b V)
       not: azarlamak > azarlamaya / azarlamayı / azarlıyorum @verb-form-before(üzere,INFINITIVE)
     on-the-verge.4:
       say: T yıllar=year+PLURAL süren=last-verb+PARTICIPLE varsayımların=conjecture+PLURAL+of ardından=after:ardından | S bilim_insanları=scientist+PLURAL | O gizemi=mystery | V çözmek=unravel | Vb üzere=about-to>verge+be@on-the-verge-with(üzere) .
-      also: (T S O) V Vb
+      also:
+        - (T S O) V Vb
+        - S O V Vb T
       not: çözmek > çözmeye / çözmenin / çözmeyi @verb-form-before(üzere,INFINITIVE)
     on-the-verge.5:
       say: O habere=news+to | M o_kadar=so-degree | V sevinmişti=elated:sevinmek+be+she | L2 ki=that-clause | V2 ağlamak=cry>tear | V2b üzereydi=about-to+PAST>verge+be@on-the-verge-with(üzere) .
@@ -724,12 +748,12 @@ economy:
         - ikinci → ikincisi, ikincisini
   sentences:
     leaving-out-repeats.1:
-      say: S bazı=some insanlar=people | O mutluluğu=happiness | P kendiliğindenlikte=spontaneity+in | V bulur=find , | S2 diğerleri=other:diğer+PLURAL | L2 ise=whereas>and@repeat-left-out | P2 özenle=carefully:özenle planlanmış=plan-verb+PASSIVE bir=INDEFINITE rutinde=routine+in .
+      say: S bazı=some insanlar=people | O mutluluğu=happiness | P kendiliğindenlikte=spontaneity+in | V bulur=find , | S2 diğerleri=other:diğer+PLURAL | L2 [ ise=whereas>and@repeat-left-out ] | P2 özenle=carefully:özenle planlanmış=plan-verb+PASSIVE bir=INDEFINITE rutinde=routine+in .
       clauses: 2=main
       also:
         - (S O) P , S2 L2 P2 V
         - O S P V , S2 L2 P2
-      not: rutinde > rutin / rutine / rutini @parallel-halves
+      not: rutinde > rutine / rutinin @parallel-halves / rutinda @vowel-harmony
     leaving-out-repeats.2:
       say: E kız_kardeşimin=younger-sister+my+of | O bilime=science+to | S yeteneği=knack+her | V var=exist>have , | E2 benim=my>i de=also>and@repeat-left-out | O2 aşçılığa=cooking+to .
       clauses: 2=main
@@ -752,7 +776,10 @@ economy:
     former-and-latter.1:
       say: S bir=INDEFINITE kedim=cat+my ve=and bir=INDEFINITE köpeğim=dog+my | V var=exist>have+i ; | S2 ilki=former-first@former-latter-with(ilki,ikincisi) | C2 tembel=lazy , | S3 ikincisi=latter | L3 [ ise=whereas>and ] | C3 enerjik=energetic .
       clauses: 2=main 3=main
-      also: bir köpeğim ve bir kedim var; ilki enerjik, ikincisi ise tembel.
+      also:
+        - bir köpeğim ve bir kedim var; ilki enerjik, ikincisi ise tembel.
+        - bir kedim, bir köpeğim var; ilki tembel, ikincisi ise enerjik.
+        - bir kedim ve köpeğim var; ilki tembel, ikincisi ise enerjik.
       not: ilki > ilk @possessive-ending / ilkini @subject-case(NOMINATIVE) / ilksi @form-by-previous-sound(-i)
     former-and-latter.2:
       say: P ana=main binada=building+in ve=and ek_binada=annex+in | M sırasıyla=respectively@respectively-with(sırasıyla) | S yirmi=twenty ve=and on_iki=twelve oda=room | V var=exist>have .
@@ -761,6 +788,7 @@ economy:
         - ek binada ve ana binada sırasıyla on iki ve yirmi oda var.
     former-and-latter.3:
       say: M2 dalkavukluk=flattery ile=and:ile samimi=candid eleştiri=criticism arasında=between | V2 seçim_yapmam=choose:seçim_yapmak+i | V2b gerekirse=must:gerekmek+if | O ikincisini=latter+ACCUSATIVE@former-latter-with(ilki,ikincisi) | V tercih=prefer ederim=prefer+PART+i .
+      also: O V , M2 V2 V2b
       not: ikincisini > ikincisi / ikinci / ikincisinden @verb-takes-case(tercih_etmek,ACCUSATIVE)
     former-and-latter.4:
       say: S oğulları=son+their ve=and kızları=daughter+their | M sırasıyla=respectively@respectively-with(sırasıyla) | O zooloji=zoology ve=and antropoloji=anthropology | V okuyor=study .
@@ -778,7 +806,7 @@ economy:
       say: S Tom=tom | O muazzam=formidable bir=INDEFINITE nadir=rare baharat=spice koleksiyonu=collection | V getirdi=bring , | S2 Omar=omar | L2 ise=whereas>and | O2 tek=sole bir=INDEFINITE soğan=onion .
       clauses: 2=main
     story.3:
-      say: M herkesin=everyone+of hayret=amazement dolu=full bakışları=look+VERBAL_NOUN+PLURAL arasında=among | S aşçı=cook-noun ile=and:ile öğretmen=teacher | Mb sırasıyla=respectively | C ikinci=second ve=and birinci=first:birinci | V oldu=become>finish-rank .
+      say: M@manner-first herkesin=everyone+of hayret=amazement dolu=full bakışları=look+VERBAL_NOUN+PLURAL arasında=among | S aşçı=cook-noun ile=and:ile öğretmen=teacher | Mb@manner-before-verb sırasıyla=respectively | C ikinci=second ve=and birinci=first:birinci | V oldu=become>finish-rank .
     story.4:
       say: S Omar=omar , | R3 jüri_üyelerine=judge-contest+PLURAL+to | O3 Tom'un=tom+of yedek=spare tenceresini=pot+his | V3 götürdüğünü=carry:götürmek+that-clause+he | V2 anlayınca=understand+when-link>discover | V dehşete_düştü=aghast:dehşete_düşmek+be .
       clauses: 3=O2
@@ -840,7 +868,11 @@ the-last-word:
       not: daha_da > daha_de @vowel-harmony / en_da / daha_ta @fixed-expression(daha_da)
     all-the-more.3:
       say: C2 bu_kadar=so-degree:bu_kadar meşgul=busy | V2 olduğunuz=be+PARTICIPLE+you | L2 için=for>because | O ziyaretinize=visit-noun+your+to | M daha_da=all-the-more@all-the-more-with(daha_da) [ çok=much ] | V değer=value-verb veriyorum=value-verb+PART+i .
-      also: O (C2-V2-L2 M-V)
+      also:
+        - O (C2-V2-L2 M-V)
+        - çok meşgul olduğunuz için ziyaretinize daha da değer veriyorum.
+        - ziyaretinize çok meşgul olduğunuz için daha da değer veriyorum.
+        - bu kadar çok meşgul olduğunuz için ziyaretinize daha da değer veriyorum.
       not: olduğunuz > oldunuz / oluyorsunuz / olduğunuzu @verb-form-before(için,PARTICIPLE)
     all-the-more.4:
       say: S hata=mistake , | P2 doğruluk=accuracy hakkındaki=about bir=INDEFINITE kitapta=book+in | V2 yer_aldığı=appear:yer_almak+PARTICIPLE+it | L2 için=for>because | C daha_da=all-the-more@all-the-more-with(daha_da) ironik=ironic+be .

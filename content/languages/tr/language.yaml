@@ -17,10 +17,10 @@ accepted-words: >-
   fiilinkiyle fırınladı gelişigüzeldi gidermiştik güncellememi güzergâh güzergâhı haşlayabiliyor hikâye hikâyeyi
   horlamasa hostel hâl hâlde hâldeki hâli hâlinde hâline hâlini ikil ilerlememden imkânsız isimleştirici
   içerleyeceğinden kaporamızı kaydolursanız kendiliğindenlik kendiliğindenlikte kilitlemezdi kiralayabileceğim
-  konuşurları kârlılık kâse kıkırdadığında medikçe meli mez mücevhermiş niteleneni otomatikleştirilebileceği
+  kârlılık kâse kıkırdadığında medikçe meli mez mücevhermiş niteleneni otomatikleştirilebileceği
   ovuşturursanız pekâlâ pişirebilsin pohpohlarsan resmî rüzgâr rüzgâra se skuter supinum talepkâr ucuzlardan varsayar
   web yâd zekâ çatıyormuş çevirtebilirim öznesiyse ütülüyordum Şikâyetime şikâyet şikâyetini
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much: question-word-before-verb question-word-in-place
   S=INDEFINITE: thing-after-experiencer focus-before-verb

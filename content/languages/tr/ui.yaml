@@ -222,7 +222,7 @@ progress.studied: "Çalışılan gün sayısı: {{number}}"
 paywall.title: Kursun tamamını açın
 paywall.levels: A1’den C2’ye bütün üniteler
 paywall.routes: Her dilden her dile
-paywall.offline: Çevrimdışı, reklamsız, hesap gerektirmez
+paywall.offline: Çevrim dışı, reklamsız, hesap gerektirmez
 paywall.plan: Premium, yıllık
 paywall.price: Yıllık {{price}}
 paywall.trial_one: "{{count}} gün ücretsiz, sonra yıllık {{price}}."
@@ -287,7 +287,7 @@ about.version: Sürüm {{version}}
 about.privacy: Gizlilik
 about.privacy-text: Hesap, reklam ya da kullanım takibi yoktur. İlerlemeniz ve kayıtlarınız bu cihazda kalır, bulut yedeklerine girmez. İlerlemenizi taşımak için Ayarlar’dan bir yedeği dışa aktarın.
 about.course: Kurs nasıl hazırlandı?
-about.course-text: Kursu yapay zekâ dil modelleri yazdı ve gözden geçirdi. Ana dili konuşurları incelemediği için hatalar içerebilir.
+about.course-text: Kursu yapay zekâ dil modelleri yazdı ve gözden geçirdi. Bu dilleri ana dili olarak konuşanlar incelemediği için hatalar içerebilir.
 about.checked: Hangi dil ne kadar denetlendi?
 about.reviews: "Bağımsız model incelemesi: {{number}}"
 about.blind-solve: Alıştırmaların bir bölümünü başka bir model, cevapları görmeden çözdü.

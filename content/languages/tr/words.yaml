@@ -784,7 +784,7 @@ bed: yatak
 bedroom: yatak odası
 bee: arı
 beginner: acemi
-beginning: baş
+beginning: başlangıç
 behavior: davranış
 bell: çan
 belongings: eşya
@@ -1853,7 +1853,7 @@ ornate: süslü
 outmoded: demode
 painstaking: zahmetli
 paramount: en önemli
-perceptive: sezgili
+perceptive: sezgisi güçlü
 perfect: mükemmel
 phenomenal: olağanüstü
 plain: sade
