@@ -6,6 +6,9 @@ import type { Scope } from './link/scope';
 import { ContentError, type Fault, openSource } from './read/source';
 import { readSyllabus, type Syllabus } from './read/syllabus';
 
+/** English, which every language is checked against, and the last few others. */
+const LANGUAGES_KEPT = 4;
+
 export function describeFaults(faults: Fault[]): string {
   const sorted = [...faults].sort((one, other) => one.file.localeCompare(other.file) || one.line - other.line);
   return [...new Set(sorted.map(({ file, line, cause }) => `${file}:${line}: ${cause}`))].join('\n');
@@ -36,20 +39,31 @@ export class Content {
     return join(this.root, 'languages', code);
   }
 
+  /** One value of a `language.yaml`, without reading the rest of the language. */
+  setting(code: string, name: string): string | undefined {
+    return openSource(join(this.folderOf(code), 'language.yaml'), [])
+      .at(name)
+      .peek();
+  }
+
+  /** The named languages or, where none is named, the released ones. */
+  selected(named: string[]): string[] {
+    const unknown = named.find((code) => !this.codes.includes(code));
+    if (unknown !== undefined)
+      throw new ContentError(`unknown language "${unknown}"; there are ${this.codes.join(' ')}`);
+    return named.length > 0 ? named : this.released();
+  }
+
   /** The languages that are not drafts. */
   released(): string[] {
-    const draftOf = (code: string): string | undefined =>
-      openSource(join(this.folderOf(code), 'language.yaml'), [])
-        .at('draft')
-        .peek();
-    return this.codes.filter((code) => draftOf(code)?.toLowerCase() !== 'true');
+    return this.codes.filter((code) => this.setting(code, 'draft')?.toLowerCase() !== 'true');
   }
 
   language(code: string): LinkedLanguage {
-    if (!this.codes.includes(code))
-      throw new ContentError(`unknown language "${code}"; there are ${this.codes.join(' ')}`);
+    this.selected([code]);
     if (!this.languages.has(code)) {
       const english = code === 'en' ? undefined : this.language('en').linked?.pack;
+      if (this.languages.size === LANGUAGES_KEPT) this.languages.delete([...this.languages.keys()][1]!);
       this.languages.set(
         code,
         linkLanguage({ folder: this.folderOf(code), code, allCodes: this.codes, syllabus: this.syllabus, english }),

@@ -1,6 +1,7 @@
-import { basename } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { LEVELS } from '../../src/course/levels';
 import { type Content, describeFaults } from '../content';
+import { forEachLanguage } from '../parallel';
 import { ContentError, type Fault } from '../read/source';
 import { levelFile } from '../read/syllabus';
 
@@ -12,15 +13,14 @@ export function refuseFaults(faults: Fault[]): void {
 }
 
 /** `names` are language codes and levels. With no code, every language that is not a draft is checked. */
-export function check(content: Content, names: string[]): string {
+export async function check(content: Content, names: string[]): Promise<string> {
   const levels = LEVELS.filter((level) => names.includes(level.toLowerCase()));
   const named = names.filter((name) => !levels.some((level) => level.toLowerCase() === name));
-  const codes = named.length > 0 ? named : content.released();
+  const codes = content.selected(named);
   const files = ['language.yaml', 'readings.yaml', ...levels.map(levelFile)];
-  const faults = codes.flatMap((code) => content.language(code).faults);
-  refuseFaults([
-    ...content.syllabusFaults,
-    ...faults.filter(({ file }) => levels.length === 0 || files.includes(basename(file))),
-  ]);
+  const faults = (await forEachLanguage(content, codes, 'check')).flatMap((result) => result.faults);
+  const concerns = (file: string): boolean =>
+    levels.length === 0 || files.includes(basename(file)) || basename(dirname(file)) === 'syllabus';
+  refuseFaults(faults.filter(({ file }) => concerns(file)));
   return `No faults in ${[...codes, ...levels].join(' ')}`;
 }

@@ -32,9 +32,10 @@ function joinedShare(target: Pack, sources: Pack[]): string {
 
 export function coverage(content: Content, named: string[]): string {
   const codes = named.length > 0 ? named : content.codes;
-  const packs = [...new Set(['en', ...codes])].flatMap((code) => content.language(code).linked?.pack ?? []);
+  const languages = new Map(['en', ...codes].map((code) => [code, content.language(code)]));
+  const packs = [...languages.values()].flatMap(({ linked }) => linked?.pack ?? []);
   const rows = codes.map((code) => {
-    const { faults, linked } = content.language(code);
+    const { faults, linked } = languages.get(code)!;
     if (!linked) return [code, '', 'unreadable'];
     const { pack, scope } = linked;
     const sentences = Object.values(pack.sentences);

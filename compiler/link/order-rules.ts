@@ -8,6 +8,9 @@ import { checkNoteRef } from './note-refs';
 import type { Scope } from './scope';
 
 interface Entry {
+  name: string;
+  /** Whether a note takes a phrase of the sentence as an argument. */
+  binds: boolean;
   label: string;
   keys?: string[];
   notes: NoteRef[];
@@ -34,6 +37,7 @@ export class OrderRules {
   readonly lists: NoteRef[][] = [];
   private readonly indexes = new Map<string, number>();
   private readonly entries: Entry[];
+  private readonly entriesByKey = new Map<string, Entry[]>();
 
   constructor(source: Source, scope: Pick<Scope, 'syllabus' | 'text'>) {
     const { concepts, labels, notes: catalogue } = scope.syllabus;
@@ -51,27 +55,33 @@ export class OrderRules {
         if (manual || !claim)
           entry.fault(`"${id}" is not a general order rule; use it by @note, or in an entry with keys`);
       }
-      return { label, keys, notes };
+      return { name, label, keys, notes, binds: notes.some(({ args }) => args?.some((arg) => arg.startsWith('$'))) };
     });
+    for (const entry of this.entries) {
+      for (const key of entry.keys ?? []) this.entriesByKey.set(key, [...(this.entriesByKey.get(key) ?? []), entry]);
+    }
   }
 
   /** The index in `lists` of the rules to try for a phrase, by priority. */
   listFor(phrase: number, said: Said): number {
     const { label, clause } = said.phrases[phrase]!;
     const role = label[0]!;
-    const keys = tilesOf(phrase, said).flatMap((tile) => [...tile.keys, ...(tile.sense ?? [])].map(conceptOf));
-    const entries = [
-      ...this.entries.filter(
-        (entry) => ['any', label, role].includes(entry.label) && entry.keys?.some((key) => keys.includes(key)),
-      ),
-      // A third verb or object follows the rules of the second.
-      ...[...new Set([label, label.replace(/[c-h]/, 'b'), role, 'any'])].flatMap((wanted) =>
-        this.entries.filter((entry) => entry.label === wanted && !entry.keys),
-      ),
-    ];
-    const list = entries.flatMap((entry) => entry.notes).flatMap((note) => bind(note, clause, said));
-    const key = JSON.stringify(list);
-    if (!this.indexes.has(key)) this.indexes.set(key, this.lists.push(list) - 1);
+    const keyed = new Set<Entry>();
+    for (const { keys, sense = [] } of tilesOf(phrase, said)) {
+      for (const key of keys.concat(sense)) {
+        for (const entry of this.entriesByKey.get(conceptOf(key)) ?? [])
+          if (['any', label, role].includes(entry.label)) keyed.add(entry);
+      }
+    }
+    const entries = this.entries.filter((entry) => keyed.has(entry));
+    // A third verb or object follows the rules of the second.
+    for (const wanted of new Set([label, label.replace(/[c-h]/, 'b'), role, 'any'])) {
+      entries.push(...this.entries.filter((entry) => !entry.keys && entry.label === wanted));
+    }
+    const bound = (some: Entry[]): NoteRef[] =>
+      some.flatMap(({ notes }) => notes).flatMap((note) => bind(note, clause, said));
+    const key = entries.map((entry) => (entry.binds ? JSON.stringify(bound([entry])) : entry.name)).join();
+    if (!this.indexes.has(key)) this.indexes.set(key, this.lists.push(bound(entries)) - 1);
     return this.indexes.get(key)!;
   }
 }

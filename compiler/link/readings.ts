@@ -66,7 +66,9 @@ export class Readings {
     }
     if (this.kind !== 'automatic') return undefined;
     const lower = text.toLowerCase();
-    const reading = transliterate(lower, { replace: this.letters });
+    const reading = transliterate(
+      this.letters.reduce((left, [letters, latin]) => left.replaceAll(letters, latin), lower),
+    );
     return lower === text ? reading : reading.replace(/^./, (letter) => letter.toUpperCase());
   }
 }

@@ -2,22 +2,22 @@ import type { Settings } from '../read/settings';
 import type { Source } from '../read/source';
 
 /** Words, with the apostrophes, hyphens and joiners inside them. */
-export function wordsIn(text: string): string[] {
+function wordsIn(text: string): string[] {
   const words = text.replace(/\{\{\w+\}\}|\$\d/g, '0').match(/[\p{L}\p{M}\d]+(?:['’·\u200c\u200d-][\p{L}\p{M}\d]+)*/gu);
   return words ?? [];
 }
 
-/** Checks that text is in the language, and remembers each word's first place for the spelling check. */
+/** Checks that text is in the language, and keeps it for the spelling check. */
 export class TextCheck {
-  readonly words = new Map<string, Source>();
+  private readonly texts: [string, Source][] = [];
 
   constructor(private readonly settings: Settings) {}
 
   /** For what need not be a word: endings, and forms that are wrong on purpose. */
   letters(text: string, source: Source): void {
-    const { foreignLetter, acceptedWords, language } = this.settings;
+    const { foreignLetter, acceptedWords } = this.settings;
     const foreignIn = (part: string): string | undefined =>
-      foreignLetter.exec(part.toLocaleLowerCase(language.tag))?.[0];
+      foreignLetter.exec(part.replaceAll('İ', 'i').toLowerCase())?.[0];
     if (!foreignIn(text)) return;
     const rest = [...acceptedWords].reduce((left, word) => left.replaceAll(word, ''), text);
     const letter = foreignIn(rest.replace(/\{\{\w+\}\}|[ABC][12]/g, ''));
@@ -25,11 +25,18 @@ export class TextCheck {
   }
 
   prose(text: string, source: Source, english?: string): void {
-    const words = wordsIn(text);
-    if (text === english && words.filter((word) => !/\d/.test(word)).length >= 3)
+    if (text === english && wordsIn(text).filter((word) => !/\d/.test(word)).length >= 3)
       source.fault(`"${text}" is still in English`);
     else this.letters(text, source);
-    for (const word of words) if (!this.words.has(word)) this.words.set(word, source);
+    this.texts.push([text, source]);
+  }
+
+  /** Each word of the prose, with the place where it first stands. */
+  words(): Map<string, Source> {
+    const words = new Map<string, Source>();
+    for (const [text, source] of this.texts)
+      for (const word of wordsIn(text)) if (!words.has(word)) words.set(word, source);
+    return words;
   }
 
   /** Reads a value that learners see as it is written. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { written } from '../../test/course/written';
 
 const TEA = 'S Mia=mia | V drinks=drink | O tea=tea | T today=today .';

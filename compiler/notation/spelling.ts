@@ -16,6 +16,7 @@ export function tokensOf(text: string): string[] {
 
 /** A token as the learner reads it. */
 export function plain(token: string): string {
+  if (!/[~_\ue020-\ue07e]/.test(token)) return token;
   return token
     .replace(/^~|~$/g, '')
     .replaceAll('_', ' ')

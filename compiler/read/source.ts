@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { FAILSAFE_SCHEMA, load, type YAMLException } from 'js-yaml';
 import { type Document, isMap, isNode, isScalar, isSeq, LineCounter, parseDocument } from 'yaml';
 import type { ZodType } from 'zod';
 
@@ -119,6 +120,16 @@ function offsetOf(document: Document, keys: (string | number)[]): number {
   return offset;
 }
 
+/** The parser that knows positions is ten times slower, so it reads only a file that has a fault. */
+function lineFinder(text: string): SourceFile['lineOf'] {
+  const lineCounter = new LineCounter();
+  let document: Document | undefined;
+  return (keys) => {
+    document ??= parseDocument(text, { schema: 'failsafe', lineCounter, uniqueKeys: false });
+    return lineCounter.linePos(offsetOf(document, keys)).line;
+  };
+}
+
 export function openSource(path: string, faults: Fault[], { anyUnicodeForm = false } = {}): Source {
   // One fault says it all for a file that cannot be read, so those of its parts go nowhere.
   const unreadable = new Source({ path, faults: [], lineOf: () => 1 }, undefined);
@@ -131,18 +142,11 @@ export function openSource(path: string, faults: Fault[], { anyUnicodeForm = fal
     if (!anyUnicodeForm && line !== line.normalize('NFC'))
       faults.push({ file: path, line: at + 1, cause: 'the text is not in Unicode NFC' });
   });
-  const lineCounter = new LineCounter();
-  const document = parseDocument(text, { schema: 'failsafe', lineCounter, prettyErrors: false });
-  for (const { pos, message } of document.errors) {
-    faults.push({ file: path, line: lineCounter.linePos(pos[0]).line, cause: `not valid YAML: ${message}` });
-  }
-  if (document.errors.length > 0) return unreadable;
-  const lineOf = (keys: (string | number)[]): number => lineCounter.linePos(offsetOf(document, keys)).line;
   try {
-    return new Source({ path, faults, lineOf }, document.toJS());
+    return new Source({ path, faults, lineOf: lineFinder(text) }, load(text, { schema: FAILSAFE_SCHEMA }));
   } catch (error) {
-    const line = lineCounter.linePos(Math.max(0, text.search(/[:-] \*/))).line;
-    faults.push({ file: path, line, cause: `not valid YAML: ${(error as Error).message}` });
+    const { mark, reason } = error as YAMLException;
+    faults.push({ file: path, line: (mark?.line ?? 0) + 1, cause: `not valid YAML: ${reason}` });
     return unreadable;
   }
 }

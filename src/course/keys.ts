@@ -7,7 +7,8 @@ export function isLabel(key: string): boolean {
 }
 
 export function conceptOf(wordId: string): string {
-  return wordId.split(':', 1)[0]!;
+  const colon = wordId.indexOf(':');
+  return colon < 0 ? wordId : wordId.slice(0, colon);
 }
 
 /** The nouns, verbs, adjectives and adverbs of a sentence. */

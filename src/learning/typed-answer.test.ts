@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { routeOf } from '../../test/course/routes';
 import { written } from '../../test/course/written';
 import { nearestOrder } from './build';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { newLearner, playUnit, reopen, stored } from '../../test/course/player';
 import { testBilling } from '../../test/stand-ins/billing';
 import { dueSentenceIds } from '../learning/due';

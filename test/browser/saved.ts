@@ -38,7 +38,7 @@ export async function store(page: Page, entries: [string, string][]): Promise<vo
 export async function savedIn(page: Page): Promise<Everything> {
   const storage = memoryStorage();
   for (const [name, value] of await page.evaluate(() => Object.entries(localStorage))) {
-    const [id, key] = name.split('\\');
+    const [id = '', key = ''] = name.split('\\');
     storage.values(id).set(key, value);
   }
   return new SavedData(storage).everything();
