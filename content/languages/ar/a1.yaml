@@ -22,9 +22,11 @@ first-sentences:
       not: تشرب > يشرب @verb-agrees-gender / أشرب / نشرب @verb-agrees
     who-does-what.2:
       say: S [ أنا=i ] | V أتكلم=speak+i@subject-in-verb | O الإنجليزية=english .
+      also: V S O
       not: أتكلم > يتكلم / تتكلم / نتكلم @verb-agrees
     who-does-what.3:
       say: S [ نحن=we ] | V نحتاج=need+we@subject-in-verb | O [ إلى=to@verb-takes-preposition(احتاج,إلى) ] سيارة_أجرة{sayyārat_ujra}=taxi .
+      also: V S O
     who-does-what.4:
       say: V يشتري=buy@verb-agrees-gender | S عمر=omar | O خبزًا=bread+ACCUSATIVE@object-case(ACCUSATIVE) .
       also: S V O
@@ -92,29 +94,41 @@ daily-life:
       also:
         - (V S / S V) T
         - T (V S)
+        - S T V
       not: في الصباح > الصباح في @word-before-noun(في) / على الصباح @time-marker(في) / في الصباحًا @preposition-takes-case(في,GENITIVE)
     saying-when.2:
       say: S [ أنا=i ] | V أعمل=work+i | T اليوم=today .
       also:
         - T S V
         - S T V
+        - V S T
     saying-when.3:
-      say: V يفتح=open | S البنك=bank | T [ في=in>at@time-marker(في) ] الساعة=oclock التاسعة=nine:تاسع+FEMININE@adjective-after-noun .
+      say: V يفتح=open | S البنك=bank | T في=in>at@time-marker(في) الساعة=oclock التاسعة=nine:تاسع+FEMININE@adjective-after-noun .
       also:
         - S V T
         - T (V S)
         - يفتح البنك في التاسعة
         - البنك يفتح في التاسعة
+        - في التاسعة يفتح البنك
+        - في التاسعة البنك يفتح
+        - يفتح البنك الساعة التاسعة
+        - البنك يفتح الساعة التاسعة
+        - الساعة التاسعة يفتح البنك
       not: الساعة التاسعة > الساعة التاسع @adjective-agrees / التاسعة الساعة @adjective-after-noun / الساعة تاسعة @definite-repeated
     saying-when.4:
       say: S [ نحن=we ] | V نلعب=play+we | O كرة_القدم{kurat_al-qadam}=soccer | T أيام=day+PLURAL@construct-state الأحد=sunday .
       also:
         - T S V O
         - S V T O
+        - S T V O
+        - V S (O T)
       not: أيام الأحد > الأيام الأحد / الأحد أيام @construct-state / على أيام الأحد @word-not-needed(على)
     saying-when.5:
       say: S [ هو=he ] | V يكتب=write+he | T في=in>at@time-marker(في) الليل=night .
-      also: T S V
+      also:
+        - T S V
+        - S T V
+        - V S T
       not: في الليل > الليل في @word-before-noun(في) / على الليل @time-marker(في) / في الليلًا @preposition-takes-case(في,GENITIVE)
     saying-where.1:
       say: V تعمل=work | S سارة=sara | P في=in>at@place-marker(في) مستشفى=hospital .
@@ -124,7 +138,9 @@ daily-life:
       not: في مستشفى > مستشفى في @word-before-noun(في) / مستشفى @word-needed(في) / إلى مستشفى @place-marker(في)
     saying-where.2:
       say: S [ أنا=i ] | V أسكن=live:سكنَ+i | P قرب=near@position-noun(قرب) النهر=river .
-      also: P V
+      also:
+        - P V
+        - V S P
     saying-where.3:
       say: S المفاتيح=key+PLURAL | P على=on@place-marker(على) الطاولة=table .
       notes: no-verb-be
@@ -135,6 +151,8 @@ daily-life:
       also:
         - S V P
         - P V S
+        - (S P) V
+        - V P S
       not: تحت السرير > السرير تحت @word-before-noun(تحت) / تحت من السرير @word-not-needed(من) / في تحت السرير @word-not-needed(في)
     saying-where.5:
       say: S نحن=we | P في=in>at@place-marker(في) البيت=home .
@@ -179,6 +197,7 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S [ أنا=i ] | V لا=not@negation-with(لا) آكل=eat+i | O اللحم=meat .
+      also: V S O
       not: لا آكل > آكل لا @negation-before-verb / لا يأكل @verb-agrees / ليست آكل @negation-with(لا)
     saying-no.2:
       say: V لا=not@negation-with(لا) تشرب=drink | S ميا=mia | O القهوة=coffee .
@@ -189,6 +208,7 @@ yes-and-no:
       also:
         - S V ، X
         - أنا آسف، لا أفهم
+        - لا أفهم، أنا آسف
     saying-no.4:
       say: S [ نحن=we ] | V لسنا=not:ليس+we@negative-verb(ليس) | C سياحًا=tourist+PLURAL@complement-case(ACCUSATIVE) .
       not: لسنا سياحًا > لا سياحًا @negation-with(ليس) / ليس سياحًا @verb-agrees / لسنا سياح @complement-case(ACCUSATIVE)
@@ -260,13 +280,14 @@ family:
       say: E لي=for:ل+i>have+i@have-as-existence(ل) | S أخ=older-brother أكبر=big+COMPARATIVE@adjective-after-noun .
       not: أخ أكبر > أخًا أكبر @subject-case(NOMINATIVE) / أخ كبرى / أخ الأكبر @adjective-agrees
     having-something.3:
-      say: X هل=QUESTION | E عندكِ=at+you>have+you@have-as-existence(عند) | S أطفال=child+PLURAL ؟
+      say: X [ هل=QUESTION ] | E عندكِ=at+you>have+you@have-as-existence(عند) | S أطفال=child+PLURAL ؟
     having-something.4:
       say: E عندهما=at+they+DUAL>have+they@have-as-existence(عند) | S ابنة=daughter .
       also: هما عندهما ابنة
       not: عندهما > عند هما @pronoun-in-word / عندها @dual-for-two / عند @pronoun-in-word
     having-something.5:
       say: V ليس=not:ليس@absence-with(ليس) | E عندنا=at+we>have+we@have-as-existence(عند) | S سيارة=car .
+      also: لا سيارة عندنا
       not: ليس عندنا > لا عندنا @negation-with(ليس) / لسنا عندنا @absence-with(ليس) / عندنا ليس @negation-first
     whose-it-is.1:
       say: S هذه=this+FEMININE | C عائلتي=family+my@possessive-ending .
@@ -277,7 +298,7 @@ family:
       also: C X S
       not: زوج سارة > سارة زوج @owner-after-thing / الزوج سارة @construct-state / زوج من سارة @word-not-needed(من)
     whose-it-is.3:
-      say: X هل=QUESTION | S هذه=this+FEMININE | C مظلتك=umbrella+your@possessive-ending ؟
+      say: X [ هل=QUESTION ] | S هذه=this+FEMININE | C مظلتك=umbrella+your@possessive-ending ؟
     whose-it-is.4:
       say: S أمها=mother+her@possessive-ending | C ممرضة=nurse+FEMININE .
       not: أمها > أمّ هي / الأمها / ها أمّ @possessive-ending
@@ -286,7 +307,7 @@ family:
     story.1:
       say: V تجد=find | S ميا=mia | O صورة=photo | P في=in كتاب=book السيد_سيلفا=mr-silva .
     story.2:
-      say: P في=in الصورة=photo | S@existence-with(في) رجل=man شاب=young | Pb على=on دراجة_نارية=motorcycle .
+      say: P في=in الصورة=photo | S@no-verb-be رجل=man شاب=young | Pb على=on دراجة_نارية=motorcycle .
     story.3:
       say: X هل=QUESTION | S هذا=this | C ابنك=son+your ؟
     story.4:
@@ -331,25 +352,27 @@ at-home:
       also: C S
       not: جميل > جميلة / جميلات @adjective-agrees / جميلًا @form-needed(NOMINATIVE)
     describing-things.4:
-      say: X هل=QUESTION | S المناشف=towel+PLURAL | C نظيفة=clean+FEMININE@things-plural-as-singular ؟
+      say: X [ هل=QUESTION ] | S المناشف=towel+PLURAL | C نظيفة=clean+FEMININE@things-plural-as-singular ؟
       not: نظيفة > نظيفون / نظيفين @things-plural-as-singular / نظيف @form-needed(FEMININE)
     describing-things.5:
       say: S أنا=i | C متعبة=tired+FEMININE@form-matches-speaker جدًا=very@word-before-word(متعبة,جدًا) .
     what-is-there.1:
-      say: V [ توجد=exist@existence-with(توجد) ] | P في=in الحديقة=garden | S@new-subject-last شجرة=tree .
+      say: V توجد=exist@existence-with(توجد) | S شجرة=tree | P في=in الحديقة=garden .
       also:
-        - V S P
-        - P V S
+        - (V P) S
+        - P S ~V
       not: توجد > توجدين / يوجدون @verb-agrees / عند @word-for-this-sense(توجد,عند)
     what-is-there.2:
-      say: V [ توجد=exist@existence-with(توجد) ] | P على=on الرف=shelf | S@new-subject-last أكواب=cup+PLURAL .
+      say: V توجد=exist@existence-with(توجد) | S أكواب=cup+PLURAL | P على=on الرف=shelf .
       also:
-        - V S P
-        - P V S
+        - (V P) S
+        - P S ~V
       not: توجد > يوجدون / يوجدان @verb-singular-before-subject / نوجد @verb-agrees
     what-is-there.3:
-      say: X هل=QUESTION | V يوجد=exist@existence-with(يوجد) | S دش=shower | P في=in الحمّام=bathroom ؟
-      also: X (V P) S
+      say: X [ هل=QUESTION ] | V يوجد=exist@existence-with(يوجد) | S دش=shower | P في=in الحمّام=bathroom ؟
+      also:
+        - X (V P) S
+        - X P S ~V
     what-is-there.4:
       say: V لا=not>none@absence-with(لا_يوجد) يوجد=exist | S حليب=milk | P في=in الثلاجة=fridge .
       also:
@@ -357,10 +380,10 @@ at-home:
         - لا حليب في الثلاجة
       not: لا يوجد > يوجد لا @negation-before-verb / لا توجد @verb-agrees-gender / غير يوجد @negation-with(لا)
     what-is-there.5:
-      say: V [ يوجد=exist@existence-with(يوجد) ] | P في=in غرفتي=room+my | S@new-subject-last فأر=mouse !
+      say: V يوجد=exist@existence-with(يوجد) | S فأر=mouse | P في=in غرفتي=room+my !
       also:
-        - V S P
-        - P V S
+        - (V P) S
+        - P S ~V
     story.1:
       say: S شقة{shaqqat}=apartment ميا=mia | C لطيفة=nice ، | L2 لكن=but:لكن | V2 لا=not>none توجد=exist | P2 فيها=in+it | S2 كراسٍ=chair+PLURAL .
       clauses: 2=main
@@ -403,15 +426,19 @@ food:
   sentences:
     liking-things.1:
       say: S [ أنا=i ] | V أحب=like+i@like-with(أحب) | O الشوكولاتة=chocolate@definite-for-general .
+      also: V S O
       not: أحب الشوكولاتة > أحب شوكولاتة @definite-for-general / يحب الشوكولاتة @verb-agrees / أحب إلى الشوكولاتة @verb-takes-direct-object(أحب)
     liking-things.2:
-      say: X هل=QUESTION | V تحبين=like+you+FEMININE@like-with(تحبين) | O الجبن=cheese@definite-for-general ؟
+      say: X [ هل=QUESTION ] | V تحبين=like+you+FEMININE@like-with(تحبين) | O الجبن=cheese@definite-for-general ؟
       not: تحبين الجبن > تحبين جبن @definite-for-general / تحب الجبن / تحبان الجبن @form-matches-listener
     liking-things.3:
       say: S ابنتي=daughter+my | V لا=not تحب=like@like-with(تحب) | O الخضراوات=vegetable .
       also: V S O
     liking-things.4:
       say: S [ نحن=we ] | V نحب=like+we@like-with(نحب) | O هذا=this@word-before-noun(هذا) المطعم=restaurant .
+      also:
+        - V S O
+        - نحن نحب المطعم هذا
       not: هذا المطعم > هذا مطعم @form-needed(DEFINITE) / هذه المطعم @noun-gender(مطعم,MASCULINE) / على هذا المطعم @verb-takes-direct-object(نحب)
     liking-things.5:
       say: V يحب=love@verb-singular-before-subject | S الأطفال=child+PLURAL | O المثلجات=ice-cream .
@@ -420,7 +447,7 @@ food:
     wanting-and-ordering.1:
       say: S [ أنا=i ] | V أريد=want+i@want-with(أريد) | O شطيرة=sandwich .
     wanting-and-ordering.2:
-      say: X هل=QUESTION | V تريدين=want+you+FEMININE@want-with(تريدين) | O سكرًا=sugar+ACCUSATIVE ؟
+      say: X [ هل=QUESTION ] | V تريدين=want+you+FEMININE@want-with(تريدين) | O سكرًا=sugar+ACCUSATIVE ؟
       not: تريدين سكرًا > تريد سكرًا @form-matches-listener / تريدين سكر @object-case(ACCUSATIVE) / تريدين إلى سكر @verb-takes-direct-object(تريدين)
     wanting-and-ordering.3:
       say: S [ هي=she ] | V لا=not تريد=want+she@want-with(تريد) | O أرزًا=rice+ACCUSATIVE .
@@ -486,10 +513,11 @@ shopping:
       say: V تحتاج=need | S نينا=nina | O إلى=to حذاء=shoe جديد=new@adjective-after-noun .
       also: S V O
     what-kind.3:
-      say: X هل=QUESTION | E عندك=at+you>have+you | S صندوق=box كبير=big@adjective-after-noun ؟
+      say: X [ هل=QUESTION ] | E عندك=at+you>have+you | S صندوق=box كبير=big@adjective-after-noun ؟
       not: صندوق كبير > كبير صندوق @adjective-after-noun / صندوق كبيرة / صندوق كبيرًا @adjective-agrees
     what-kind.4:
       say: V يعجبها=like:أعجب+she@liked-thing-is-subject(يعجب) | S الفستان=dress الأحمر=red@definite-repeated .
+      also: S V
       not: الفستان الأحمر > الأحمر الفستان @adjective-after-noun / الفستان الحمراء @noun-gender(فستان,MASCULINE) / فستان الأحمر @adjective-agrees
     what-kind.5:
       say: S هذا=this>that | C سعر=price جيد=good@adjective-after-noun .
@@ -504,11 +532,12 @@ shopping:
       say: V أريد=want+i | O زجاجتين=bottle+two@dual-for-two من=of الماء=water .
       not: زجاجتين > اثنين زجاجات / اثنين زجاجة @dual-for-two / زجاجتان @object-case(ACCUSATIVE)
     counting-and-amounts.4:
-      say: V [ توجد=exist ] | P في=in>on هذا=this الشارع=street | S@new-subject-last متاجر=store+PLURAL كثيرة=many@things-plural-as-singular .
+      say: V توجد=exist | S متاجر=store+PLURAL كثيرة=many@things-plural-as-singular | P في=in>on هذا=this الشارع=street .
       also:
-        - V S P
-        - P V S
+        - (V P) S
         - S V P
+        - P S ~V
+        - توجد متاجر كثيرة في الشارع هذا
     counting-and-amounts.5:
       say: E عندي=at+i>have+i | S قليل=a-little من=of@partitive-amount(من) المال=money .
     story.1:
@@ -561,7 +590,9 @@ getting-to-know-you:
       not: مَن تلك > ماذا تلك @word-for-this-sense(مَن,ماذا) / مَن ذلك @noun-gender(امرأة,FEMININE) / هل مَن تلك @word-not-needed(هل)
     asking-what-who.4:
       say: O ماذا=what | V تعني=mean | S هذه=this الكلمة=word ؟
-      also: S O V
+      also:
+        - S O V
+        - ماذا تعني الكلمة هذه؟
     asking-what-who.5:
       say: A مَن=who | E@have-as-existence(عند) عنده=at+he>have | S سؤال=question ؟
     asking-where-when.1:
@@ -630,19 +661,28 @@ in-town:
       also:
         - S V P
         - P V S
+        - يأتي القطار هذا من باريس
+        - القطار هذا يأتي من باريس
       not: من باريس > باريس من @word-before-noun(من) / عن باريس @source-marker(من) / منذ باريس @word-for-this-sense(من,منذ)
     going-and-coming.3:
-      say: X هل=QUESTION | V تذهب=go | S هذه=this الحافلة=bus | P إلى=to@destination-marker(إلى) المطار=airport ؟
-      also: X S V P
+      say: X [ هل=QUESTION ] | V تذهب=go | S هذه=this الحافلة=bus | P إلى=to@destination-marker(إلى) المطار=airport ؟
+      also:
+        - X S V P
+        - X V P S
+        - S X V P
+        - هل تذهب الحافلة هذه إلى المطار؟
       not: إلى المطار > المطار @word-needed(إلى) / المطار إلى @word-before-noun(إلى) / على المطار @destination-marker(إلى)
     going-and-coming.4:
       say: V نذهب=go+we | P إلى=to@destination-marker(إلى) الشاطئ=beach | T أيام=day+PLURAL السبت=saturday .
-      also: (T V) P
+      also:
+        - (T V) P
+        - P V T
     going-and-coming.5:
       say: V أمشي=walk+i | P من=from@source-marker(من) المحطة=station | Pb إلى=to@destination-marker(إلى) المكتب=office .
       also:
         - V Pb P
         - P V Pb
+        - P Pb V
     giving-instructions.1:
       say: V افتحي=open+IMPERATIVE+FEMININE@command-form | O الباب=door | X من_فضلكِ=please .
       also:
@@ -708,7 +748,7 @@ free-time:
       say: V يستطيع=can@ability-with(يستطيع) | S عمر=omar | Vb أن=LINKER@verb-linker(أن) يعزف{yaʿzifa}=play-music | O [ على=on ] الغيتار=guitar .
       also: S V Vb O
     being-able.3:
-      say: X هل=QUESTION | V تستطيع=can+you@ability-with(تستطيع) | Vb أن=LINKER ترقص{tarquṣa}=dance+you ؟
+      say: X [ هل=QUESTION ] | V تستطيع=can+you@ability-with(تستطيع) | Vb أن=LINKER ترقص{tarquṣa}=dance+you ؟
       not: أن ترقص > أن ترقصي @form-matches-listener / إلى ترقص @verb-linker(أن) / أن ارقص @verb-form-after(أن,SUBJUNCTIVE)
     being-able.4:
       say: V لا=not يستطيع=can@ability-with(يستطيع) | S أبي=father+my | Vb الغناء=sing+VERBAL_NOUN@action-as-noun-with(الغناء) .

@@ -24,6 +24,7 @@ yesterday:
       also:
         - (V S) (O T)
         - T (V S) O
+        - S T V O
       not: فقدت > فقدوا @verb-agrees / ستفقد @tense-matches-time / فقدَ @verb-agrees-gender
     past-event.2:
       say: V أصلحتُ=repair+i+PAST@subject-in-verb | O دراجتي=bicycle+my | T [ يوم=day ] السبت=saturday .
@@ -43,24 +44,29 @@ yesterday:
       also:
         - (V S) (C T)
         - T (V S) C
+        - S T V C
       not: كانت > كانوا @verb-singular-before-subject / كنا / كانتا @verb-agrees
     past-no-questions.1:
       say: V لم=not:لم+PAST@past-negation-with(لم) أسمع{asmaʿ}=hear+i+JUSSIVE | O المنبّه=alarm-clock .
       not: لم أسمع > لم سمعتُ @verb-form-after(لم,JUSSIVE) / ليس سمعتُ @past-negation-with(لم) / أسمع لم @negation-before-verb
     past-no-questions.2:
       say: X هل=QUESTION@question-with(هل) | V أقفلتَ=lock+you+PAST | O الباب=door | T هذا=this الصباح=morning ؟
-      also: X V T O
+      also:
+        - X V T O
+        - T ، X V O
     past-no-questions.3:
       say: V لم=not:لم+PAST@past-negation-with(لم) يجد{yajid}=find+JUSSIVE | S السياح=tourist+PLURAL | O المتحف=museum .
       also: السياح لم يجدوا المتحف
       not: لم يجد > لم وجد @verb-form-after(لم,JUSSIVE) / لم يجدوا @verb-singular-before-subject / ليس وجد @past-negation-with(لم)
     past-no-questions.4:
       say: P [ من=from ] أين=where | V اشتريتِ=buy+you+PAST@form-matches-listener | O هذا=this الوشاح=scarf الجميل=beautiful ؟
+      also: من أين اشتريتِ الوشاح الجميل هذا؟
     past-no-questions.5:
       say: V لم=not:لم+PAST@past-negation-with(لم) تكن=be+JUSSIVE | S نينا=nina | P في=in>at الجامعة=university | T أمس=yesterday .
       also:
         - (V S) (P T)
         - T (V S) P
+        - S T V P
       not: لم تكن > لم تكون / لم كانت @verb-form-after(لم,JUSSIVE) / ليست @past-negation-with(لم)
     story.1:
       say: T أمس=yesterday | V خبزَ=bake | S توم=tom | O كعكة=cake | R ل~=for:ل نينا=nina .
@@ -105,12 +111,14 @@ plans:
         - (T V) O
         - غدًا أتصل بطبيب الأسنان
         - أتصل بطبيب الأسنان غدًا
+        - أتصل غدًا بطبيب الأسنان
       not: س~ أتصل > اتصلتُ @tense-matches-time / س~ اتصلتُ @verb-form-after(س,PRESENT) / س~ أن أتصل @word-not-needed(أن)
     future-event.2:
       say: V [ س~=FUTURE@future-with(س) ] يعود=return | S ليو=leo | P من=from الهند=india | T الأسبوع=week القادم=next .
       also:
         - (V S) (P T)
         - T (V S) P
+        - S T V P
       not: س~ يعود > عاد @tense-matches-time / س~ عاد @verb-form-after(س,PRESENT) / س~ تعود @verb-agrees-gender
     future-event.3:
       say: V س~=FUTURE@future-with(س) نصل=arrive+we | X على_الأرجح=probably | T في=in>at منتصف_الليل=midnight .
@@ -118,17 +126,25 @@ plans:
         - X V T
         - V T X
         - T (V X)
+        - X T V
+        - نصل على الأرجح في منتصف الليل
+        - على الأرجح نصل في منتصف الليل
     future-event.4:
-      say: X هل=QUESTION | V س~=FUTURE@future-with(س) تدعين=invite+you+FEMININE | O مديرتكِ{mudīrataki}=boss+your | P إلى=to الحفلة=party ؟
-      also: X V P O
+      say: X [ هل=QUESTION ] | V س~=FUTURE@future-with(س) تدعين=invite+you+FEMININE | O مديرتكِ{mudīrataki}=boss+your | P إلى=to الحفلة=party ؟
+      also:
+        - X V P O
+        - هل تدعين مديرتكِ إلى الحفلة؟
     future-event.5:
       say: V لن=not:لن+FUTURE@negation-with(لن) تعيش{taʿīsha}=live>survive | S هذه=this النباتات=plant+PLURAL | M دون=without ماء=water .
       also:
         - S V M
         - M (V S)
+        - S M V
+        - لن تعيش النباتات هذه دون ماء
       not: لن تعيش > لا س~ تعيش @negation-with(لن) / لن س~ تعيش @word-not-needed(س) / لن عاشت @verb-form-after(لن,SUBJUNCTIVE)
     planning-to.1:
       say: V أريد=want+i | Vb أن=LINKER@verb-linker(أن) أستأجر{astaʾjira}=rent-verb+i | O شقة=apartment صغيرة=small .
+      also: أريد استئجار شقة صغيرة
       not: أن أستأجر > إلى أستأجر @verb-linker(أن) / أن استأجرتُ / أن استئجار @verb-form-after(أن,SUBJUNCTIVE)
     planning-to.2:
       say: V تنوي=plan-verb@plan-with(تنوي) | S نينا=nina | Vb أن=LINKER تدرس{tadrusa}=study | P في_الخارج=abroad | T السنة=year القادمة=next .
@@ -136,8 +152,9 @@ plans:
         - (V S) Vb (P T)
         - T (V S) Vb P
         - (V S) T Vb P
+        - S T V Vb P
     planning-to.3:
-      say: X هل=QUESTION | V تريد=want+you | Vb أن=LINKER@verb-linker(أن) ترى=see+you | O المعرض=exhibition الجديد=new ؟
+      say: X [ هل=QUESTION ] | V تريد=want+you | Vb أن=LINKER@verb-linker(أن) ترى=see+you | O المعرض=exhibition الجديد=new ؟
       not: أن ترى > إلى ترى @verb-linker(أن) / أن رأيتَ / أن سترى @verb-form-after(أن,SUBJUNCTIVE)
     planning-to.4:
       say: V ننوي=plan-verb+we@plan-with(ننوي) | Vb أن=LINKER نقضي{naqḍiya}=spend-time+we | O أسبوعًا=week | P على=on الساحل=coast .
@@ -193,37 +210,44 @@ right-now:
       also:
         - S (T V) P
         - T S V P
+        - V S (P T)
       not: أنتظر > أكون أنتظر @simple-form-for-progress / ينتظر / ننتظر @verb-agrees
     in-progress.3:
-      say: X هل=QUESTION | V تستخدمين=use+you+FEMININE@simple-form-for-progress | O الطابعة=printer | T الآن=now ؟
-      also: X V T O
+      say: X [ هل=QUESTION ] | V تستخدمين=use+you+FEMININE@simple-form-for-progress | O الطابعة=printer | T الآن=now ؟
+      also:
+        - X V T O
+        - T ، X V O
     in-progress.4:
       say: S الأطفال=child+PLURAL | V يسبحون=swim+PLURAL@verb-agrees | P في=in البحيرة=lake .
       also:
         - S P V
         - يسبح الأطفال في البحيرة
         - في البحيرة يسبح الأطفال
+        - P S V
       not: يسبحون > يسبح / تسبحون @verb-agrees / يكون يسبحون @simple-form-for-progress
     in-progress.5:
       say: S [ نحن=we ] | V نحزم=pack+we@simple-form-for-progress | O حقائبنا{ḥaqāʾibanā}=suitcase+PLURAL+our | T الآن=now .
       also:
         - S (T V) O
         - T S V O
+        - V S (O T)
     in-what-way.1:
       say: V تتكلم=speak | S السيدة_نوفاك=ms-novak | M ببطء=slowly@adverb-with(ب) و~=and بوضوح=clearly .
       also:
         - S V M
         - تتكلم السيدة نوفاك بوضوح وببطء
         - السيدة نوفاك تتكلم بوضوح وببطء
+        - M V S
       not: ببطء > بطء / بطيء / ببطيء @adverb-with(ب)
     in-what-way.2:
       say: V أغلقت=close | S سارة=sara | O باب=door غرفة_النوم{ghurfat_an-nawm}=bedroom | M بهدوء=quietly@adverb-with(ب) .
       also:
         - (V S) (O M)
         - M V S O
+        - (S M) V O
       not: بهدوء > هدوء / هادئ / لهدوء @adverb-with(ب)
     in-what-way.3:
-      say: X هل=QUESTION | V نطقتُ=pronounce+i | O اسمكِ{ismaki}=name+your | M بشكل=in+way:شكل>correctly@adverb-with(بشكل) صحيح=correct ؟
+      say: X [ هل=QUESTION ] | V نطقتُ=pronounce+i | O اسمكِ{ismaki}=name+your | M بشكل=in+way:شكل>correctly@adverb-with(بشكل) صحيح=correct ؟
       also: X V M O
     in-what-way.4:
       say: V يتشاجر=argue | S الجيران=neighbor+PLURAL | M بصوت=with+voice>loudly@adverb-with(ب) عالٍ=loud | P على=on الشرفة=balcony .
@@ -279,7 +303,9 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: V أعطت=give | S ميا=mia | R أخاها_الأكبر=older-brother+her@receiver-case(ACCUSATIVE) | O وشاحًا=scarf .
-      also: S V R O
+      also:
+        - S V R O
+        - (V S) O R
       not: أخاها_الأكبر وشاحًا > أخوها_الأكبر وشاحًا / أخيها_الأكبر وشاحًا @receiver-case(ACCUSATIVE) / أخاها_الأكبر وشاح @object-case(ACCUSATIVE)
     giving-to.2:
       say: V سأرسل=send+i+FUTURE | O التقرير=report | R إلى=to@receiver-marker(إلى) السيدة_نوفاك=ms-novak | T غدًا=tomorrow .
@@ -289,7 +315,9 @@ gifts-and-messages:
       not: إلى السيدة_نوفاك > السيدة_نوفاك @word-needed(إلى) / في السيدة_نوفاك @receiver-marker(إلى) / السيدة_نوفاك إلى @word-before-noun(إلى)
     giving-to.3:
       say: V أقرض=lend:أقرض@verb-takes-direct-object(أقرض) | S توم=tom | R أخته_الصغرى{ukhtahu_aṣ-ṣughrā}=younger-sister+his | O بعض=some المال=money .
-      also: S V R O
+      also:
+        - S V R O
+        - (V S) O R
     giving-to.4:
       say: V قدّمنا=offer:قدّم+we | R ل~=to:ل@receiver-marker(ل) ضيوفنا{ḍuyūfinā}=guest+PLURAL+our | O الشاي=tea و~=and الحلوى=dessert .
       also:
@@ -298,16 +326,18 @@ gifts-and-messages:
         - قدّمنا الحلوى والشاي لضيوفنا
       not: ل~ ضيوفنا > ضيوفنا @word-needed(ل) / ب~ ضيوفنا / في ضيوفنا @receiver-marker(ل)
     giving-to.5:
-      say: X هل=QUESTION | V أريتَ=show:أرى+you@verb-takes-direct-object(أرى) | R المديرة=manager+FEMININE | O الإيصال=receipt ؟
+      say: X [ هل=QUESTION ] | V أريتَ=show:أرى+you@verb-takes-direct-object(أرى) | R المديرة=manager+FEMININE | O الإيصال=receipt ؟
       also: X V O R
     him-her-them.1:
       say: V دعوتُ=invite+i | O@pronoun-attached-after-verb ~ه=he@pronoun-in-word | P إلى=to الزفاف=wedding .
+      also: P V O
       not: دعوتُ ~ه > دعوتُ هو @pronoun-in-word / دعوتُ إليه @verb-takes-direct-object(دعا) / هو دعوتُ @pronoun-attached-after-verb
     him-her-them.2:
       say: V عانق=hug | O@pronoun-attached-after-verb ~ها=she@pronoun-in-word | S ليو=leo | P في=in>at المطار=airport .
       also:
         - S V O P
         - P (V-O S)
+        - V O P S
       not: عانق ~ها ليو > عانق هي ليو / عانق ليو هي @pronoun-in-word / عانق ليو ~ها @pronoun-attached-after-verb
     him-her-them.3:
       say: V وجدت=find | S نينا=nina | O ظرفًا=envelope | L2 و~=and | V2 فتحت=open | O2@pronoun-attached-after-verb ~ه=it@noun-gender(ظرف,MASCULINE) .
@@ -320,8 +350,9 @@ gifts-and-messages:
         - V O T P
         - T V O P
         - P V O T
+        - T P V O
     him-her-them.5:
-      say: X هل=QUESTION | V تسمع=hear+you | O@pronoun-attached-after-verb ~ني=i@pronoun-in-word | M بوضوح=clearly | T الآن=now ؟
+      say: X [ هل=QUESTION ] | V تسمع=hear+you | O@pronoun-attached-after-verb ~ني=i@pronoun-in-word | M بوضوح=clearly | T الآن=now ؟
       also:
         - X V O T M
         - T X V O M
@@ -368,20 +399,26 @@ choosing:
       not: أرخص من > رخيصة من @form-needed(COMPARATIVE) / أرخصة من @word-never-changes(أرخص) / أرخص على @than-with(من)
     comparing-two.2:
       say: S هذا=this الكرسي=chair>armchair | C أكثر=more@comparative-with(أكثر) راحةً=comfortable+VERBAL_NOUN | M من=than الأريكة=sofa .
+      also:
+        - هذا الكرسي مريح أكثر من الأريكة
+        - الكرسي هذا أكثر راحةً من الأريكة
       not: أكثر راحةً > أكثر مريح @form-needed(VERBAL\_NOUN) / كثير راحةً / جدًا راحةً @comparative-with(أكثر)
-      also: هذا الكرسي مريح أكثر من الأريكة
     comparing-two.3:
       say: S حركة_المرور{ḥarakat_al-murūr}=traffic | T اليوم=today | C أسوأ=bad+COMPARATIVE@comparative-with(أسوأ) | M من=than أمس=yesterday .
       also:
         - T S C M
         - S C (T M)
         - حركة المرور اليوم سيئة أكثر من أمس
+        - اليوم حركة المرور سيئة أكثر من أمس
       not: أسوأ من > سيئة من @form-needed(COMPARATIVE) / أسوأ إلى @than-with(من) / أكثر أسوأ من @word-not-needed(أكثر)
     comparing-two.4:
       say: S [ أنتِ=you ] | V تقودين=drive+you | M بحذر=carefully:بحذر أكثر=more@comparative-with(أكثر) | Mb من=than زوجكِ{zawjiki}=husband+your .
+      also: V S M Mb
     comparing-two.5:
-      say: X هل=QUESTION | S هذه=this القفازات=glove+PLURAL | C أدفأ=warm+COMPARATIVE@word-never-changes(أدفأ) | M من=than تلك=that ؟
-      also: هل هذه أدفأ من تلك القفازات؟
+      say: X [ هل=QUESTION ] | S هذه=this القفازات=glove+PLURAL | C أدفأ=warm+COMPARATIVE@word-never-changes(أدفأ) | M من=than تلك=that ؟
+      also:
+        - هل هذه أدفأ من تلك القفازات؟
+        - هل القفازات هذه أدفأ من تلك؟
     most-and-equal.1:
       say: S هذا=this | C أقدم=old+SUPERLATIVE@superlative-with(أقدم) جسر=bridge | P في=in البلد=country .
       not: أقدم جسر > الأقدم جسر @construct-state / أقدم الجسر @form-needed(INDEFINITE) / قديم جسر @superlative-with(أقدم)
@@ -396,7 +433,9 @@ choosing:
       also: V S C M
     most-and-equal.5:
       say: E لدى=at:لدى>have هذا=this المقهى=cafe | S أفضل=good+SUPERLATIVE@superlative-with(أفضل) الحلويات=dessert+PLURAL | P في=in المدينة=town:مدينة .
-      also: S P E
+      also:
+        - S P E
+        - لدى هذا المقهى الحلويات الأفضل في المدينة
       not: أفضل > الأفضل @construct-state / أكثر جيد / جيدة @superlative-with(أفضل)
     story.1:
       say: V احتاج=need | S ليو=leo | O إلى=to حقيبة=suitcase جديدة=new ، | L2 ف~=so:ف>and | V2 ذهب=go يتسوق=go-shopping | M2 مع=with ميا=mia .
@@ -439,18 +478,25 @@ health:
       also:
         - T V Vb O
         - V Vb T O
+        - V T Vb O
       not: يجب أن > أجب أن / نجب أن @word-never-changes(يجب) / يجب @word-needed(أن)
     must-do.2:
       say: V يجب=must@necessity-with(يجب) | Vb أن=LINKER تتجنب{tatajannaba}=avoid+you | O الملح=salt و~=and الطعام=food المقلي=fried .
       also: يجب أن تتجنب الطعام المقلي والملح
     must-do.3:
       say: V يجب=must@word-never-changes(يجب) | Vb أن=LINKER تبقى=stay | S المريضة=patient+FEMININE | P في=in المستشفى=hospital .
-      also: S V Vb P
+      also:
+        - S V Vb P
+        - V Vb P S
       not: يجب أن تبقى > تجب أن تبقى @word-never-changes(يجب) / يجب أن يبقى @verb-agrees-gender / يجب تبقى @word-needed(أن)
     must-do.4:
-      say: X هل=QUESTION | V يجب=must@necessity-with(يجب) | Vb أن=LINKER نحجز{naḥjiza}=book-verb+we>make+we | O موعدًا=appointment ؟
+      say: X [ هل=QUESTION ] | V يجب=must@necessity-with(يجب) | Vb أن=LINKER نحجز{naḥjiza}=book-verb+we>make+we | O موعدًا=appointment ؟
     must-do.5:
-      say: V [ يجب=must@necessity-with(يجب) ] | E على=on جميع=all:جميع الزوار=visitor+PLURAL | Vb أن=LINKER يغسلوا=wash+SUBJUNCTIVE | O أيديهم{aydiyahum}=hand+PLURAL+their | M ب~=with:ب الصابون=soap .
+      say: V يجب=must@necessity-with(يجب) | E على=on جميع=all:جميع الزوار=visitor+PLURAL | Vb أن=LINKER يغسلوا=wash+SUBJUNCTIVE | O أيديهم{aydiyahum}=hand+PLURAL+their | M ب~=with:ب الصابون=soap .
+      also:
+        - V E Vb M O
+        - E Vb (O M) ~V
+        - جميع الزوار يجب أن يغسلوا أيديهم بالصابون
       not: يغسلوا > يغسلون / غسلوا @verb-form-after(أن,SUBJUNCTIVE) / تغسلي @verb-agrees
     giving-advice.1:
       say: V ينبغي=should@advice-with(ينبغي) | Vb أن=LINKER تذهب{tadhhaba}=go+you | P إلى=to طبيب_الأسنان=dentist .
@@ -507,19 +553,23 @@ explaining-yourself:
       forms: لكنني، لكنك، لكنه، لكنها
   sentences:
     because.1:
-      say: V سأبقى=stay+i+FUTURE | P في=in البيت=home | L2 لأنني=because+i@reason-with(لأنّ) | C2 مريضة=sick .
-      also: L2 C2 V P
+      say: V سأبقى=stay+i+FUTURE | P في=in البيت=home | L2 لأنني=because+i@reason-with(لأنّ) | C2@no-verb-be مريضة=sick .
+      also:
+        - L2 C2 V P
+        - أنا سأبقى في البيت لأنني مريضة
       not: لأنني > لأنّ أنا @pronoun-in-word / بسبب أنا @word-for-this-sense(لأنّ,بسبب) / لأنّ @pronoun-in-word
     because.2:
       say: S نينا=nina | C سعيدة=happy | L2 لأنها=because+she@subject-after-particle(لأنّ) | V2 نجحت=pass-exam | O2 في=in امتحانها{imtiḥānihā}=exam+her .
-      also: L2 V2 O2 ، S C
+      also:
+        - L2 V2 O2 ، S C
+        - S ، L2 V2 O2 ، C
       not: لأنها > لأنّ @subject-after-particle(لأنّ) / بسبب @word-for-this-sense(لأنّ,بسبب) / لأنّ هي @pronoun-in-word
     because.3:
       say: V تأخرنا=late:تأخّر+we | L2 لأنّ=because@reason-with(لأنّ) | S2@subject-after-particle(لأنّ) حادثًا=accident+ACCUSATIVE@preposition-takes-case(لأنّ,ACCUSATIVE) | V2 وقع=happen:وقع>exist .
       also: L2 S2 V2 ، V
       not: حادثًا وقع > وقع حادثًا @subject-after-particle(لأنّ) / حادث وقع @preposition-takes-case(لأنّ,ACCUSATIVE) / حادثًا وقعت @verb-agrees-gender
     because.4:
-      say: X هل=QUESTION | S أنتِ=you | C منزعجة=upset | L2 لأنني=because+i@reason-with(لأنّ) | V2 لم=not:لم أردّ{arudda}=reply ؟
+      say: X [ هل=QUESTION ] | S أنتِ=you | C منزعجة=upset | L2 لأنني=because+i@reason-with(لأنّ) | V2 لم=not:لم أردّ{arudda}=reply ؟
     because.5:
       say: V اشتكى=complain | S الزبائن=customer+PLURAL | L2 لأنّ=because@reason-with(لأنّ) | S2@subject-after-particle(لأنّ) الحساء=soup | V2 كان=be+PAST | C2 باردًا=cold .
       also: L2 S2 V2 C2 ، V S
@@ -530,7 +580,11 @@ explaining-yourself:
     but-so.2:
       say: S المصعد=elevator | V لا=not يعمل=work-function ، | L2 ف~=so:ف@consequence-with(ف) | V2 استخدمي=use+IMPERATIVE | O2 الدرج=stairs .
       clauses: 2=main
-      also: V S ، L2 V2 O2
+      also:
+        - V S ، L2 V2 O2
+        - استخدمي الدرج، فالمصعد لا يعمل
+        - استخدمي الدرج لأنّ المصعد لا يعمل
+        - لأنّ المصعد لا يعمل، استخدمي الدرج
       not: ف~ استخدمي > لأنّ استخدمي / لكي استخدمي @consequence-with(ف) / ف~ استخدموا @form-matches-listener
     but-so.3:
       say: V اتصلتُ=call+i | T مرتين=twice ، | L2 لكنك=but+you@contrast-with(لكنّ) | V2 لم=not:لم تُجب=answer+JUSSIVE .
@@ -539,7 +593,10 @@ explaining-yourself:
     but-so.4:
       say: V كانت=be+PAST | S الحافلة=bus | C مزدحمة=crowded ، | L2 لذلك=so@consequence-with(لذلك) | V2 مشينا=walk+we .
       clauses: 2=main
-      also: S V C ، L2 V2
+      also:
+        - S V C ، L2 V2
+        - مشينا لأنّ الحافلة كانت مزدحمة
+        - لأنّ الحافلة كانت مزدحمة، مشينا
       not: لذلك > لأنّ / بسبب / لكي @consequence-with(لذلك)
     but-so.5:
       say: V ارتكب=make:ارتكب | S عمر=omar | O خطأ=mistake ، | L2 لكنه=but+he@contrast-with(لكنّ) | V2 اعتذر=apologize .
@@ -589,6 +646,7 @@ travel:
       also:
         - (V S) (P M T)
         - T (V S) (P M)
+        - S T V (P M)
       not: ب~ الترام > الترام @word-needed(ب) / عن الترام / عند الترام @means-marker(ب)
     when-how-where.3:
       say: T السنة=year الماضية=last-previous | V سافرتُ=travel+i | P عبر=across كندا=canada | M ب~=by:ب@means-marker(ب) الحافلة=bus .
@@ -596,7 +654,7 @@ travel:
         - V (P M T)
         - T V M P
     when-how-where.4:
-      say: X هل=QUESTION | V ستذهبين=go+you+FUTURE | P إلى=to المطار=airport | M ب~=by:ب@means-marker(ب) سيارة_أجرة{sayyārat_ujra}=taxi | T الليلة=tonight ؟
+      say: X [ هل=QUESTION ] | V ستذهبين=go+you+FUTURE | P إلى=to المطار=airport | M ب~=by:ب@means-marker(ب) سيارة_أجرة{sayyārat_ujra}=taxi | T الليلة=tonight ؟
       also:
         - X V (P M T)
         - T X V (P M)
@@ -613,6 +671,8 @@ travel:
         - X V Xb Vb (R O)
         - X V Vb O R Xb
         - هل تُحضر لي قائمة الطعام من فضلك؟
+        - X V Vb R Xb O
+        - من فضلك، هل تُحضر لي قائمة الطعام؟
       not: يمكنك أن > تمكنك أن @word-never-changes(يمكن) / يمكنك @word-needed(أن) / يمكنك إلى @verb-linker(أن)
     polite-requests.2:
       say: X هل=QUESTION | V يمكنكِ=can:أمكن+you@request-with(هل_يمكنكِ) | Vb أن=LINKER تتكلمي=speak+SUBJUNCTIVE | M ببطء=slowly أكثر=more | Xb من_فضلكِ=please ؟
@@ -620,6 +680,8 @@ travel:
         - Xb ، X V Vb M
         - X V Xb Vb M
         - هل تتكلمين ببطء أكثر من فضلكِ؟
+        - X V Vb Xb M
+        - من فضلكِ، هل تتكلمين ببطء أكثر؟
       not: تتكلمي > تتكلمين / تكلمتِ @verb-form-after(أن,SUBJUNCTIVE) / تتكلم @form-matches-listener
     polite-requests.3:
       say: X هل=QUESTION | V يمكنني=can:أمكن+i@request-with(هل_يمكنني) | Vb الحصول=get+VERBAL_NOUN | O على=on@verb-takes-preposition(حصل,على) بطانية=blanket إضافية=extra | Xb من_فضلكِ=please ؟
@@ -635,6 +697,7 @@ travel:
       also:
         - Xb ، X V Vb O
         - X V Xb Vb O
+        - X V Vb Xb O
     story.1:
       say: T يوم=day الجمعة=friday | V ذهب=go | S عمر=omar | P إلى=to الساحل=coast | M ب~=by:ب القطار=train .
     story.2:
@@ -680,6 +743,7 @@ experiences:
       not: لم أرَ > رأيتُ @negative-concord(قط) / لم أرى / لم رأيتُ @verb-form-after(لم,JUSSIVE)
     ever-never.3:
       say: X هل=QUESTION | V سبق=ever:سبق@experience-with(سبق_أن) | Vb أن=LINKER فاز=win+PAST | S توم=tom | O في=in مسابقة{musābaqat}=competition طبخ=cooking ؟
+      also: X S V Vb O
     ever-never.4:
       say: V لم=not:لم نذهب{nadhhab}=go+we>be+we | P إلى=to الصحراء=desert | T قط=never:قط@experience-with(قط) .
       also: V T P
@@ -691,19 +755,23 @@ experiences:
       also:
         - V T O
         - دفعتُ الفاتورة بالفعل
+        - دفعتُ بالفعل الفاتورة
     already-still-yet.2:
       say: V ما_زال=still@still-with(ما_زال) | S الأطفال=child+PLURAL | C نائمين=asleep+ACCUSATIVE@complement-case(ACCUSATIVE) | P في_الطابق_العلوي=upstairs .
       also:
         - V S P C
         - P V S C
         - الأطفال ما زالوا نائمين في الطابق العلوي
+        - الأطفال ما زالوا في الطابق العلوي نائمين
+        - الأطفال في الطابق العلوي ما زالوا نائمين
+        - في الطابق العلوي الأطفال ما زالوا نائمين
       not: ما_زال الأطفال نائمين > ما_زال الأطفال نائمون @complement-case(ACCUSATIVE) / ما_زالوا الأطفال نائمين @verb-singular-before-subject / زال الأطفال نائمين @word-needed(ما)
     already-still-yet.3:
       say: V لم=not:لم نتسلم{natasallam}=receive:تسلّم+we | O رسالتك{risālataka}=letter+your | T بعدُ=yet@not-yet-with(بعدُ) .
       also: V T O
       not: لم نتسلم > تسلمنا @word-needed(لم) / لم تسلمنا @verb-form-after(لم,JUSSIVE) / ليس تسلمنا @past-negation-with(لم)
     already-still-yet.4:
-      say: X هل=QUESTION | V ما_زلتِ=still+you@still-with(ما_زال) | Vb تعملين=work+you | P في=in>for الشركة=company نفسها{nafsihā}=same ؟
+      say: X [ هل=QUESTION ] | V ما_زلتِ=still+you@still-with(ما_زال) | Vb تعملين=work+you | P في=in>for الشركة=company نفسها{nafsihā}=same ؟
       not: ما_زلتِ > ما_زال / ما_زالت / ما_زلنا @verb-agrees
     already-still-yet.5:
       say: V لم=not:لم تهبط{tahbiṭ}=land-verb | S الطائرة=plane [ القادمة=come+PARTICIPLE ] من=from طوكيو=tokyo | T بعدُ=yet@not-yet-with(بعدُ) .
@@ -754,14 +822,14 @@ opinions:
       clauses: 2=O
       not: أنكِ > أنّ @subject-after-particle(أنّ) / أنّ أنتِ @pronoun-in-word / الذي @that-clause-with(أنّ)
     thinking-that.3:
-      say: X هل=QUESTION | V تظن=think+you | L2 [ أنّ=that-clause@that-clause-with(أنّ) ] | S2 هذه=this المنطقة=area | C2 آمنة=safe ؟
+      say: X [ هل=QUESTION ] | V تظن=think+you | L2 [ أنّ=that-clause@that-clause-with(أنّ) ] | S2 هذه=this المنطقة=area | C2 آمنة=safe ؟
       clauses: 2=O
     thinking-that.4:
       say: V ترى=see>think | S نينا=nina | L2 [ أنّ=that-clause@that-clause-with(أنّ) ] | S2 الحشرات=insect+PLURAL | C2 مدهشة=fascinating:مدهش .
       clauses: 2=O
       also: S V L2 S2 C2
     thinking-that.5:
-      say: V لم=not:لم [ أكن=be+i ] أعرف=know+i | L2 أنهما=that-clause+they+DUAL@that-clause-with(أنّ) | C2 متزوجان=married+DUAL .
+      say: V لم=not:لم [ أكن=be+i ] أعرف=know+i | L2 أنهما=that-clause+they+DUAL@that-clause-with(أنّ) | C2@no-verb-be متزوجان=married+DUAL .
       clauses: 2=O
       not: أنهما متزوجان > أنّ هما متزوجان @pronoun-in-word / أنهما متزوجين @form-needed(NOMINATIVE) / أنهما متزوجون @dual-for-two
     when-it-happens.1:
@@ -770,9 +838,11 @@ opinions:
       not: عندما > عند @word-for-this-sense(عندما,عند) / خلال @word-for-this-sense(عندما,خلال) / عندما أن @word-not-needed(أن)
     when-it-happens.2:
       say: S هذا=this الطريق=road | C خطير=dangerous | L2 عندما=when-link@when-with(عندما) | V2 تمطر=rain-verb .
-      also: L2 V2 ، S C
+      also:
+        - L2 V2 ، S C
+        - S ، L2 V2 ، C
     when-it-happens.3:
-      say: V اتصِل=call+IMPERATIVE | O بي=with:ب+i | L2 عندما=when-link@when-with(عندما) | V2 تصل=reach:وصل+you | P2 إلى=to الفندق=hotel .
+      say: V اتصِل=call+IMPERATIVE | O بي=with:ب+i | L2 عندما=when-link@when-with(عندما) | V2 تصل=reach:وصل+you | P2 [ إلى=to ] الفندق=hotel .
       also: L2 V2 P2 ، V O
       not: عندما تصل > عند تصل @word-for-this-sense(عندما,عند) / عندما وصلتَ @tense-matches-time / عندما أن تصل @word-not-needed(أن)
     when-it-happens.4:
@@ -784,6 +854,8 @@ opinions:
         - S V L2 V2 O2
         - L2 V2 O2 ، V S
         - L2 V2 S O2 V
+        - L2 V2 O2 ، S V
+        - S ، L2 V2 O2 ، V
       not: عندما رأت > عند رأت @word-for-this-sense(عندما,عند) / عندما سترى @tense-matches-time / عندما أنها رأت @word-not-needed(أنها)
     story.1:
       say: V أعطى=give | S ليو=leo | R ميا=mia | O قصة=story دون=without اسم=name المؤلف=author .

@@ -19,7 +19,7 @@ people-and-things:
         - الرسالة التي قرأتها
   sentences:
     one-who-does.1:
-      say: V أعرف=know-person+i | O ميكانيكيًا=mechanic | V2@relative-after-noun يصلح=repair@relative-by-verb-form(يصلح) | O2 الدراجات_النارية=motorcycle+PLURAL القديمة=old .
+      say: V أعرف=know-person+i | O ميكانيكيًا=mechanic | V2@relative-after-noun يصلح=repair@no-linker-needed | O2 الدراجات_النارية=motorcycle+PLURAL القديمة=old .
       clauses: 2=in-O
       not: يصلح > الذي يصلح @word-not-needed(الذي) / مَن يصلح @word-not-needed(مَن) / تصلح @verb-agrees-gender
     one-who-does.2:
@@ -27,16 +27,16 @@ people-and-things:
       clauses: 2=in-S
       not: التي > الذي / الذين @word-agrees-with(التي,المرأة) / مَن @relative-with(التي)
     one-who-does.3:
-      say: X هل=QUESTION | S هذه=this | C [ هي=it ] العبّارة=ferry | L2 التي=RELATIVE+FEMININE@relative-with(التي) | V2 تذهب=go | P2 إلى=to الجزيرة=island ؟
+      say: X [ هل=QUESTION ] | S هذه=this | C [ هي=it ] العبّارة=ferry | L2 التي=RELATIVE+FEMININE@relative-with(التي) | V2 تذهب=go | P2 إلى=to الجزيرة=island ؟
       clauses: 2=in-C
       also: هل هذه العبّارة هي التي تذهب إلى الجزيرة؟
     one-who-does.4:
-      say: V نحتاج=need+we | O [ إلى=to ] متطوعين=volunteer+PLURAL | V2@relative-after-noun يتكلمون=speak@relative-by-verb-form(يتكلمون) | O2 لغتين=language+two | M2 بطلاقة=fluently .
+      say: V نحتاج=need+we | O [ إلى=to ] متطوعين=volunteer+PLURAL | V2@relative-after-noun يتكلمون=speak@no-linker-needed | O2 لغتين=language+two | M2 بطلاقة=fluently .
       clauses: 2=in-O
       also: V O V2 M2 O2
       not: يتكلمون > الذين يتكلمون @word-not-needed(الذين) / يتكلم / نتكلم @verb-agrees
     one-who-does.5:
-      say: E عند=at>have جيراني=neighbor+PLURAL+my | S جرو=puppy | V2@relative-after-noun ينبح=bark@relative-by-verb-form(ينبح) | T2 طوال=throughout>all الليل=night .
+      say: E عند=at>have جيراني=neighbor+PLURAL+my | S جرو=puppy | V2@relative-after-noun ينبح=bark@no-linker-needed | T2 طوال=throughout>all الليل=night .
       clauses: 2=in-S
     thing-acted-on.1:
       say: S الفطيرة=pie | L2 التي=RELATIVE | V2 خبزها=bake+it@pronoun-repeats-noun(ها) | S2 توم=tom | C لذيذة=delicious .
@@ -94,34 +94,40 @@ arrangements:
       notes: unless-with(إلا_إذا) unless-with(ما_لم) as-long-as-with(ما_دام)
   sentences:
     real-condition.1:
-      say: L2 إذا=if@condition-with(إذا) | V2 أمطرت=rain-verb+PAST@verb-form-after(إذا,PAST) | T2 غدًا=tomorrow | L@correlative-opens-main(ف) ف~=then:ف | V سنلغي=cancel+we+FUTURE | O النزهة=picnic .
+      say: L2 إذا=if@condition-with(إذا) | V2 أمطرت=rain-verb+PAST@verb-form-after(إذا,PAST) | T2 غدًا=tomorrow | L@correlative-opens-main(ف) [ ف~=then:ف ] | V سنلغي=cancel+we+FUTURE | O النزهة=picnic .
       also:
         - T2 L2 V2 L V O
         - سنلغي النزهة إذا أمطرت غدًا
         - سنلغي النزهة غدًا إذا أمطرت
+        - L2 V2 L V O T2
+        - T2 V O L2 V2
       not: إذا أمطرت > إذا ستمطر @verb-form-after(إذا,PAST) / هل أمطرت @word-for-this-sense(إذا,هل) / إذا أن أمطرت @word-not-needed(أن)
     real-condition.2:
-      say: L2 إذا=if@condition-with(إذا) | V2 سجّلتَ=register+you+PAST | T2 اليوم=today | L@correlative-opens-main(ف) ف~=then:ف | V ستحصل=get+you+FUTURE | O على=on خصم=discount .
-      also: ستحصل على خصم إذا سجّلتَ اليوم
+      say: L2 إذا=if@condition-with(إذا) | V2 سجّلتَ=register+you+PAST | T2 اليوم=today | L@correlative-opens-main(ف) [ ف~=then:ف ] | V ستحصل=get+you+FUTURE | O على=on خصم=discount .
+      also:
+        - ستحصل على خصم إذا سجّلتَ اليوم
+        - T2 L2 V2 L V O
       not: سجّلتَ > ستسجّل / تسجيل / سوف تسجّل @verb-form-after(إذا,PAST)
     real-condition.3:
       say: V اتصِل=call+IMPERATIVE | O بي=with:ب+i | T فورًا=immediately | L2 إذا=if@condition-with(إذا) | V2 اشتدّ=grow:اشتدّ+PAST>become+bad | S2 الألم=pain .
       also:
         - V T O L2 V2 S2
         - L2 V2 S2 ، V O T
+        - L2 V2 S2 ، V T O
     real-condition.4:
-      say: L2 إذا=if@condition-with(إذا) | V2 حصل=get+PAST | S2 ليو=leo | O2 على=on تأشيرته{taʾshīratihi}=visa+his | L@correlative-opens-main(ف) ف~=then:ف | V سيطير=fly+he+FUTURE | P إلى=to الهند=india .
+      say: L2 إذا=if@condition-with(إذا) | V2 حصل=get+PAST | S2 ليو=leo | O2 على=on تأشيرته{taʾshīratihi}=visa+his | L@correlative-opens-main(ف) [ ف~=then:ف ] | V سيطير=fly+he+FUTURE | P إلى=to الهند=india .
       also:
         - سيطير ليو إلى الهند إذا حصل على تأشيرته
         - ليو سيطير إلى الهند إذا حصل على تأشيرته
         - إذا حصل على تأشيرته فسيطير ليو إلى الهند
-      not: ف~ سيطير > و~ سيطير / ثم سيطير @fixed-pair(إذا,ف) / ف~ ستطير @verb-agrees-gender
+        - S2 L2 V2 O2 L V P
+      not: ف~ سيطير > و~ سيطير / ثم سيطير @correlative-opens-main(ف) / ف~ ستطير @verb-agrees-gender
     real-condition.5:
-      say: X هل=QUESTION | V يمكنني=can:أمكن+i | S استرداد_المبلغ=refund | L2 إذا=if@condition-with(إذا) | V2 لم=not:لم يناسبني{yunāsibnī}=fit+i | S2 الصندل=sandal ؟
+      say: X [ هل=QUESTION ] | V يمكنني=can:أمكن+i | S استرداد_المبلغ=refund | L2 إذا=if@condition-with(إذا) | V2 لم=not:لم يناسبني{yunāsibnī}=fit+i | S2 الصندل=sandal ؟
       also: L2 V2 S2 ، X V S
     exception-or-requirement.1:
       say: V لن=not:لن أتصل{attaṣila}=call+i | O بكِ=with:ب+you | L2 إلا_إذا=unless@unless-with(إلا_إذا) | V2 كان=be+PAST | S2 الأمر=matter>it | C2 عاجلًا=urgent .
-      not: كان > لم يكن @word-not-needed(لم) / كانت @verb-agrees-gender / أن يكون{yakūna} @verb-form-after(إذا,PAST)
+      not: كان > كانت @verb-agrees-gender / سيكون / أن يكون{yakūna} @verb-form-after(إذا,PAST)
     exception-or-requirement.2:
       say: V يمكنكِ=may-allowed:أمكن+you | Vb استعارة{istiʿārat}=borrow+VERBAL_NOUN | O شاحنتي=van:شاحنة+my | L2 بشرط_أن=on-condition-that>as-long-as@provided-with(بشرط_أن) | V2 تقودي=drive+you+SUBJUNCTIVE | M2 بحذر=carefully:بحذر .
       also: L2 V2 M2 ، V Vb O
@@ -131,8 +137,10 @@ arrangements:
       also: L2 V2 E2 S2 ، V O
       not: يكن > يكون / كان / سيكون @verb-form-after(لم,JUSSIVE)
     exception-or-requirement.4:
-      say: S أي=any نُزُل=hostel | C مقبول=fine-acceptable | L2 ما_دام=as-long-as+it@as-long-as-with(ما_دام) | C2 نظيفًا=clean+ACCUSATIVE .
-      also: S L2 C2 C
+      say: S أي=any نُزُل=hostel | C مقبول=fine-acceptable | L2 ما_دام=as-long-as+it@as-long-as-with(ما_دام) | C2@complement-case(ACCUSATIVE) نظيفًا=clean+ACCUSATIVE .
+      also:
+        - S L2 C2 C
+        - L2 C2 ، S C
       not: نظيفًا > نظيف @complement-case(ACCUSATIVE) / نظيفة @adjective-agrees / أن نظيفًا @word-not-needed(أن)
     exception-or-requirement.5:
       say: V ستعزف=play-music+FUTURE | S الأوركسترا=orchestra | P في_الهواء_الطلق=outdoors | L2 إلا_إذا=unless@unless-with(إلا_إذا) | V2 هبّت=blow>exist | S2 عاصفة=storm .
@@ -147,7 +155,7 @@ arrangements:
     story.4:
       say: V سآتي=come+i+FUTURE | L2 بشرط_أن=on-condition-that>as-long-as | V2 تعدني{taʿidanī}=promise+you+i | V2b بألّا=LINKER+not تطبخ{taṭbukha}=cook !
     story.5:
-      say: T يوم=day السبت=saturday | V يطلب=order | S عمر=omar | O بيتزا=pizza ، | L2 ف~=and:ف | V2 تشكر=thank | S2 ابنته=daughter+his | O2 نينا=nina | M2 بحرارة=warmly .
+      say: T يوم=day السبت=saturday | V يطلب=order | S عمر=omar | O بيتزا=pizza ، | L2 و~=and | S2 ابنته=daughter+his | V2 تشكر=thank | O2 نينا=nina | M2 بحرارة=warmly .
       clauses: 2=main
   questions:
     - إلى أين يريد عمر وسارة أن يذهبا؟ | إلى حفل موسيقي. | إلى زفاف. | إلى مطعم.
@@ -175,7 +183,10 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V كنتُ=PAST+i@progressive-with(كان) أكوي=iron-verb | O قميصًا=shirt | L2 عندما=when-link | V2 رنّ=ring-verb | S2 الهاتف=phone .
-      also: L2 V2 S2 V O
+      also:
+        - L2 V2 S2 V O
+        - رنّ الهاتف عندما كنتُ أكوي قميصًا
+        - عندما كنتُ أكوي قميصًا رنّ الهاتف
       not: كنتُ أكوي > أكون أكوي @tense-matches-time / كان أكوي / كنتُ يكوي @verb-agrees
     background-and-event.2:
       say: V آذت=hurt-injure | S نينا=nina | O معصمها{miʿṣamahā}=wrist+her | L2 بينما=while | V2 كانت=PAST+she@progressive-with(كان) تلعب=play | O2 التنس=tennis .
@@ -184,6 +195,11 @@ what-happened:
         - L2 V2 O2 ، V S O
         - بينما كانت نينا تلعب التنس آذت معصمها
         - بينما نينا تلعب التنس آذت معصمها
+        - L2 V2 O2 ، S V O
+        - S ، L2 V2 O2 ، V O
+        - L2 S V2 O2 V O
+        - L2 V2 S O2 V O
+        - آذت نينا معصمها بينما تلعب التنس
     background-and-event.3:
       say: V كنا=PAST+we@progressive-with(كان) نعبر=cross | O الجسر=bridge | L2 عندما=when-link | V2 توقّف=stop | S2 المحرك=engine .
       also:
@@ -210,12 +226,16 @@ what-happened:
         - V S2 O L2 V2 O2
         - S2 V O L2 V2 O2
         - L2 V2 O2 ، V S2 O
+        - S2 ، L2 V2 O2 ، V O
+        - V S2 ، L2 V2 O2 ، O
+        - L2 V2 O2 ، S2 V O
       not: بعد أن > بعد @word-needed(أن) / أن بعد @word-before-word(بعد,أن) / خلف أن @word-for-this-sense(بعد,خلف)
     before-after-doing.3:
       say: V أراجع=check:راجع+i | T دائمًا=always | O النشرة_الجوية=forecast | L2 قبل=before@before-with(قبل) | V2 الذهاب=go+VERBAL_NOUN | P2 إلى=to الصيد=fish-verb+VERBAL_NOUN .
       also:
         - (V O T / T V O) L2 V2 P2
         - L2 V2 P2 ، (V (O T) / T V O)
+        - T L2 V2 P2 V O
       not: الذهاب > أذهب / سأذهب / ذهبتُ @verb-form-after(قبل,VERBAL\_NOUN)
     before-after-doing.4:
       say: L2 بعد=after@after-with(بعد_أن) أن=LINKER | V2 تذوب{tadhūba}=melt | S2 الزبدة=butter ، | V أضف=add+IMPERATIVE | O المكونات=ingredient+PLURAL الأخرى=other .
@@ -256,10 +276,12 @@ goals:
       notes: purpose-for-other-with(لكي) purpose-for-other-with(حتى) verb-form-after(حتى,SUBJUNCTIVE)
   sentences:
     own-purpose.1:
-      say: V يدّخر=save-money | S توم=tom | O المال=money | L2 ل~=so-that:ل@purpose-with(ل) | V2 يفتح{yaftaḥa}=open | O2 مطعمًا=restaurant .
+      say: V يدّخر=save-money | S توم=tom | O [ المال=money ] | L2 ل~=so-that:ل@purpose-with(ل) | V2 يفتح{yaftaḥa}=open | O2 مطعمًا=restaurant .
       also:
         - S V O L2 V2 O2
         - L2 V2 O2 ، V S O
+        - L2 V2 O2 ، S V O
+        - L2 V2 S O2 ، V O
       not: يفتح > سيفتح @verb-form-after(ل,SUBJUNCTIVE) / تفتح{taftaḥa} @verb-agrees-gender / يفتحون @verb-agrees
     own-purpose.2:
       say: V أمارس=do:مارس+i | O اليوغا=yoga | L2 ل~=so-that:ل@purpose-with(ل) | V2 تخفيف=reduce:خفّف+VERBAL_NOUN | O2 التوتر=stress .
@@ -270,6 +292,7 @@ goals:
         - S V M L2 V2 O2
         - L2 V2 O2 ، (V S) M
         - L2 V2 S O2 V M
+        - V M S L2 V2 O2
       not: لكي تحصل > لكي حصلت / لكي الحصول @verb-form-after(لكي,SUBJUNCTIVE) / إلى تحصل @purpose-with(لكي)
     own-purpose.4:
       say: V تسلقنا=climb+we | O التل=hill | L2 ل~=so-that:ل@purpose-with(ل) | V2 نشاهد{nushāhida}=watch | O2 الشروق=sunrise .
@@ -287,6 +310,7 @@ goals:
       also:
         - S V O L2 V2 S2 V2b
         - L2 V2 S2 V2b ، V S O
+        - L2 V2 S2 V2b ، S V O
       not: تستطيع > استطاعت / ستستطيع @verb-form-after(لكي,SUBJUNCTIVE) / تستطيعين @verb-agrees
     purpose-for-others.3:
       say: V سأمسك=hold+i+FUTURE | O السلّم=ladder | L2 حتى=so-that:حتى@purpose-for-other-with(حتى) | V2 لا=not تسقط{tasquṭa}=fall+you .
@@ -332,7 +356,7 @@ passing-it-on:
       notes: indirect-question-with(ما_إذا) question-word-first
   sentences:
     reporting-statements.1:
-      say: V قالت=say | S سارة=sara | L2 إنها=that-clause:إنّ+she@fixed-pair(قال,إنّ) | C2 منهكة=exhausted .
+      say: V قالت=say | S سارة=sara | L2 إنها=that-clause:إنّ+she@fixed-pair(قال,إنّ) | C2@no-verb-be منهكة=exhausted .
       clauses: 2=O
       notes: reported-tense-stays
       also: S V L2 C2
@@ -355,7 +379,7 @@ passing-it-on:
       also: S V L2 S2 V2
       not: أنّ الرحلة ستتأخر > أنّ ستتأخر الرحلة @subject-after-particle(أنّ) / الذي الرحلة ستتأخر @that-clause-with(أنّ) / أنّ الرحلة سيتأخر @verb-agrees-gender
     question-inside.1:
-      say: X هل=QUESTION | V تعرفين=know+you | C2 أين=where@indirect-question-with(أين) | S2 أقرب=near-adj+SUPERLATIVE صيدلية=pharmacy ؟
+      say: X [ هل=QUESTION ] | V تعرفين=know+you | C2 أين=where@indirect-question-with(أين) | S2 أقرب=near-adj+SUPERLATIVE صيدلية=pharmacy ؟
       clauses: 2=O
     question-inside.2:
       say: V سألت=ask | S ميا=mia | L2 عمّا_إذا=about+whether@indirect-question-with(عمّا_إذا) | V2 كان=be | S2 التوصيل=delivery | C2 مجانيًا=free-of-charge .
@@ -373,6 +397,7 @@ passing-it-on:
     question-inside.5:
       say: X هل=QUESTION | V يمكنك=can:أمكن+you | Vb التحقق=check+VERBAL_NOUN | L2 مما_إذا=from+whether@indirect-question-with(مما_إذا) | V2 كان=AUXILIARY | S2 طردي=package+my | V2b [ قد=PERFECT ] وصل=arrive ؟
       clauses: 2=O
+      also: X V Vb L2 V2 V2b S2
       not: مما_إذا > الذي / ماذا @indirect-question-with(مما_إذا) / مما_إذا هل @word-not-needed(هل)
     story.1:
       say: V يخبر=tell | S ليو=leo | R توم=tom | L2 أنّ=that-clause | S2@subject-after-particle(أنّ) أحد=one:أحد نقاد=critic+PLURAL الطعام=food المشهورين=famous | V2 سيأتي=come+FUTURE | T2 الليلة=tonight .
@@ -418,7 +443,7 @@ at-work:
       clauses: 2=O
       also: (V S) R L2 V2 O2
     asking-someone-to.3:
-      say: X هل=QUESTION | V تريدين=want+you | R [ مني=from+i ] | L2 أن=LINKER@ask-someone-with(أن) | V2 أحضر{aḥḍura}=attend+i | O2 الاجتماع=meeting ؟
+      say: X [ هل=QUESTION ] | V تريدين=want+you | R [ مني=from+i ] | L2 أن=LINKER@ask-someone-with(أن) | V2 أحضر{aḥḍura}=attend+i | O2 الاجتماع=meeting ؟
       clauses: 2=O
       not: أن أحضر > إلى أحضر @ask-someone-with(أن) / أن حضرتُ / أن سأحضر @verb-form-after(أن,SUBJUNCTIVE)
     asking-someone-to.4:
@@ -432,11 +457,16 @@ at-work:
       also:
         - V R L2 V2 O2 T2 X
         - V R X L2 V2 O2 T2
+        - V X R L2 V2 O2 T2
+        - X V R L2 V2 T2 O2
+        - V R L2 V2 T2 O2 X
     how-long-since.1:
       say: V تعمل=work@present-for-continuing | S سارة=sara | P في=in>at هذه=this العيادة=clinic | T منذ=since>for-duration@since-with(منذ) ست=six سنوات=year+PLURAL .
       also:
         - (V S) (P T)
         - T (V S) P
+        - S T V P
+        - P V S T
       not: منذ ست > قبل ست @word-for-this-sense(منذ,قبل) / إلى ست @since-with(منذ) / منذ ستة @number-opposite-gender
     how-long-since.2:
       say: T منذ=since@since-with(منذ) متى=when>how-long | V تعمل=work+you>be+you@present-for-continuing | C صحفيًا=journalist ؟
@@ -445,6 +475,7 @@ at-work:
       also:
         - T S V O
         - S V T O
+        - S T V O
       not: منذ > منذ على @word-not-needed(على) / منذ أن @word-not-needed(أن) / لمدة @word-for-this-sense(منذ,لمدة)
     how-long-since.4:
       say: S هو=he | C عاطل_عن_العمل=unemployed | L2 منذ=since@since-with(منذ) [ أن=LINKER ] | V2 أُغلق=close+PASSIVE | S2 المصنع=factory .
@@ -456,6 +487,7 @@ at-work:
       also:
         - T S V O
         - S V T O
+        - S T V O
       not: أحلل > سأحلل / أكون أحلل @present-for-continuing / يحلل @verb-agrees
     story.1:
       say: V تطلب=ask-request | S السيدة_نوفاك=ms-novak | R من=from ميا=mia | L2 أن=LINKER | V2 تصمم{tuṣammima}=design-verb | O2 شعارًا=logo | R2 ل~=for:ل مخبز=bakery .
@@ -502,13 +534,15 @@ then-and-now:
       not: كنتُ أعزف > كان أعزف / كنتُ يعزف @verb-agrees / أكون أعزف @past-habit-with(كان)
     past-habits.2:
       say: V كان=PAST@past-habit-with(كان) | S السيد_سيلفا=mr-silva | Vb يصمم=design-verb | O محركات=engine+PLURAL السفن=ship+PLURAL .
-      also: S V Vb O
+      also:
+        - S V Vb O
+        - V Vb S O
     past-habits.3:
       say: V كنا=PAST+we@past-habit-with(كان) | Vb نسبح=swim | P قرب=near الشلال=waterfall .
       also: P V Vb
       not: كنا نسبح > كان نسبح @verb-agrees / كنا السباحة @verb-form-after(كان,PRESENT) / كنا أن نسبح @word-not-needed(أن)
     past-habits.4:
-      say: X هل=QUESTION | V كنتِ=PAST+you@past-habit-with(كان) | Vb تجمعين=collect | O البطاقات_البريدية=postcard+PLURAL ؟
+      say: X [ هل=QUESTION ] | V كنتِ=PAST+you@past-habit-with(كان) | Vb تجمعين=collect | O البطاقات_البريدية=postcard+PLURAL ؟
       not: تجمعين > تجمع @form-matches-listener / أن تجمعي @word-not-needed(أن) / تجمعي @form-needed(INDICATIVE)
     past-habits.5:
       say: V لم=not:لم يكن=PAST+JUSSIVE@past-habit-with(لم_يكن) | S والداي=parent+DUAL+my | Vb يقفلان=lock+DUAL | O بابهما{bābahumā}=door+their .
@@ -517,8 +551,10 @@ then-and-now:
       also: S V Vb P
       not: تذهب > ذهبت / ستذهب @verb-form-after(بدأ,PRESENT) / يذهب @verb-agrees-gender
     start-stop-become.2:
-      say: X هل=QUESTION | V توقفت=stop-doing@start-stop-with(توقف) | S ابنتكما=daughter+your+DUAL | O عن=from:عن السعال=cough+VERBAL_NOUN | T ليلًا=night+at ؟
-      also: X S V O T
+      say: X [ هل=QUESTION ] | V توقفت=stop-doing@start-stop-with(توقف) | S ابنتكما=daughter+your+DUAL | O عن=from:عن السعال=cough+VERBAL_NOUN | T ليلًا=night+at ؟
+      also:
+        - X S V O T
+        - X V S T O
       not: عن السعال > عن تسعل @verb-form-after(عن,VERBAL\_NOUN) / على السعال / السعال @verb-takes-preposition(توقف,عن)
     start-stop-become.3:
       say: V تريد=want | S نينا=nina | Vb أن=LINKER تصبح{tuṣbiḥa}=become@become-with(أصبح) | C باحثة=researcher | T بعد=after التخرج=graduation .
@@ -526,6 +562,7 @@ then-and-now:
         - (T (V S) / (V S) T) Vb C
         - S V Vb C T
         - (V S) Vb T C
+        - S T V Vb C
     start-stop-become.4:
       say: V توقفتُ=stop-doing+i@start-stop-with(توقف) | O عن=from:عن الحلاقة=shave+VERBAL_NOUN | L2 لأنني=because+i | V2 أردتُ=want | V2b إطلاق=let:أطلق+VERBAL_NOUN>grow | O2 لحيتي=beard+my .
       also: L2 V2 V2b O2 ، V O
@@ -577,6 +614,7 @@ the-news:
       also:
         - S V O M
         - M (V S) O
+        - (V S) M O
       not: أُصيب > أُصيبت @verb-agrees-gender / أُصيبوا @verb-agrees / يكون أُصيب @word-not-needed(يكون)
     what-was-done.2:
       say: V اعتُقل=arrest+PASSIVE@passive-with(اعتُقل) | S رجلان=man+two@subject-case(NOMINATIVE) | P عند=at الحدود=border | T أمس=yesterday .
@@ -588,7 +626,9 @@ the-news:
       not: اعتُقل رجلان > اعتُقل اثنان رجلان @word-not-needed(اثنان) / اعتُقلوا رجلان @verb-singular-before-subject / اعتُقلت رجلان @verb-agrees-gender
     what-was-done.3:
       say: V سيُعاد=rebuild+PASSIVE+FUTURE@passive-with(يُعاد) | S بناء=build+VERBAL_NOUN>rebuild المكتبة=library | T السنة=year القادمة=next .
-      also: (T V) S
+      also:
+        - (T V) S
+        - S V T
     what-was-done.4:
       say: V اكتُشف=discover+PASSIVE@passive-with(اكتُشف) | S عنكبوت=spider نادر=rare | P في=in كهف=cave .
       also:
@@ -606,6 +646,10 @@ the-news:
         - في الهند يطبخون بتوابل كثيرة متنوعة
         - في الهند يطبخ الناس بتوابل متنوعة كثيرة
         - يطبخ الناس في الهند بتوابل متنوعة كثيرة
+        - يطبخون في الهند بتوابل كثيرة متنوعة
+        - الناس يطبخون في الهند بتوابل كثيرة متنوعة
+        - الناس يطبخون بتوابل كثيرة متنوعة في الهند
+        - الناس في الهند يطبخون بتوابل متنوعة كثيرة
       not: يطبخ الناس > يطبخون الناس / يطبخان الناس @verb-singular-before-subject / تطبخين الناس @verb-agrees
     people-in-general.2:
       say: V يهدر=waste | S الناس=people@people-in-general-with(الناس) | O كمية=amount ضخمة=huge من=of الطعام=food .
@@ -616,12 +660,15 @@ the-news:
       also:
         - ينبغي أن لا يصدّق المرء كل عنوان
         - S V Vb O
-      not: المرء > مرء @definite-for-general / الأول @people-in-general-with(المرء) / واحدًا @people-in-general-with(المرء)
+        - المرء ينبغي أن لا يصدّق كل عنوان
+      not: يصدّق المرء > يصدّق مرء @definite-for-general / يصدّقون{yuṣaddiqūna} المرء @verb-agrees / تصدّق{tuṣaddiqa} المرء @verb-agrees-gender
     people-in-general.4:
       say: M كيف=how | V يحتفل=celebrate | S الناس=people@people-in-general-with(الناس) | T عادةً=normally | O ب~=with:ب الزفاف=wedding | P هنا=here ؟
       also:
         - M V S (T O P)
         - T M V S (O P)
+        - M V T S (O P)
+        - P M V S (T O)
     people-in-general.5:
       say: P في=in القرى=village+PLURAL الساحلية=coastal | V يأكل=eat | S الناس=people@people-in-general-with(الناس) | X عمومًا=generally | O سمكًا=fish:سمك أكثر=more .
       also:
@@ -629,6 +676,7 @@ the-news:
         - P V S O X
         - (P X) V S O
         - X V S (P O)
+        - P V X S O
     story.1:
       say: T نادرًا_ما=rarely | V يقرأ=read | S الناس=people | O مقالات=article+PLURAL ليو=leo الجادة=serious عن=about الاقتصاد=economy .
     story.2:
@@ -679,11 +727,11 @@ guessing:
       say: V لا=not تأكلا=eat+DUAL | O ذلك=that الفطر=mushroom ، | L2 لأنه=because+it | V2 قد=may@possibility-with(قد) يكون=be | C2 سامًا=poisonous .
       also: L2 V2 C2 ، V O
     what-may-be.5:
-      say: V قد=may@word-before-word(قد,لا) لا=not نصل=reach:وصل+we | P إلى=to الميناء=harbor | T قبل=before الغروب=sunset .
+      say: V قد=may@word-before-word(قد,لا) لا=not نصل=reach:وصل+we | P [ إلى=to ] الميناء=harbor | T قبل=before الغروب=sunset .
       also: (T V) P
       not: قد لا > لا قد @word-before-word(قد,لا) / قد لن / قد ليس @negation-with(لا)
     must-or-seems.1:
-      say: V لا_بد=must-deduction@deduction-with(لا_بد_أنّ) | L2 أنكِ=that-clause+you | C2 فخورة=proud | M2 جدًا=very | M2b ب~=with:ب>of ابنتكِ{ibnatiki}=daughter+your .
+      say: V لا_بد=must-deduction@deduction-with(لا_بد_أنّ) | L2 أنكِ=that-clause+you | C2@no-verb-be فخورة=proud | M2 جدًا=very | M2b ب~=with:ب>of ابنتكِ{ibnatiki}=daughter+your .
       clauses: 2=C
       also: V L2 C2 M2b M2
       not: لا_بد أنكِ > يجب أنكِ @word-for-this-sense(لا_بد,يجب) / بد أنكِ @fixed-expression(لا_بد) / لا_بد أنّ أنتِ @pronoun-in-word
@@ -694,7 +742,10 @@ guessing:
     must-or-seems.3:
       say: V لا_بد=must-deduction@deduction-with(لا_بد_أنّ) | L2 أنّ=that-clause | P2 هناك=there>exist | S2@existence-with(هناك) خطأ=mistake | P2b في=in هذه=this الحسابات=calculation+PLURAL .
       clauses: 2=C
-      also: P2b V L2 P2 S2
+      also:
+        - P2b V L2 P2 S2
+        - V L2 P2 P2b S2
+        - V L2 P2b S2 ~P2
     must-or-seems.4:
       say: V تبدو=seem@seeming-with(تبدو) | S الأسعار=price+PLURAL | P في=in>at هذا=this الفندق=hotel | C معقولة=reasonable .
       also:
@@ -702,7 +753,7 @@ guessing:
         - S P V C
         - P (V S) C
     must-or-seems.5:
-      say: S هذا=this السوار=bracelet | C رخيص=cheap جدًا=very ، | L2 ف~=so:ف | V2 لا_بد=must-deduction@deduction-with(لا_بد_أنّ) | L3 أنه=that-clause+it | C3 مزيف=fake .
+      say: S هذا=this السوار=bracelet | C رخيص=cheap جدًا=very ، | L2 ف~=so:ف | V2 لا_بد=must-deduction@deduction-with(لا_بد_أنّ) | L3 أنه=that-clause+it | C3@no-verb-be مزيف=fake .
       clauses: 2=main 3=C2
       not: لا_بد أنه > يجب أنه @word-for-this-sense(لا_بد,يجب) / لا_بد أنها @noun-gender(سوار,MASCULINE) / لا_بد أنّ @pronoun-in-word
     story.1:
@@ -752,25 +803,29 @@ obstacles:
       say: V ليس=not:ليس | E لديّ=at:لدى+i>have+i | S صبر=patience كافٍ=enough:كافٍ@enough-with(كافٍ) | L2 ل~=so-that:ل | V2 لعب{laʿib}=play+VERBAL_NOUN | O2 الشطرنج=chess .
       not: صبر كافٍ > كافٍ صبر @adjective-after-noun / صبر كافية / صبر الكافي @adjective-agrees
     too-or-enough.4:
-      say: V [ يوجد=exist ] | P في=in المحيط=ocean | S@new-subject-last بلاستيك=plastic أكثر_من_اللازم=too@too-much-with(أكثر_من_اللازم) .
+      say: V يوجد=exist | P في=in المحيط=ocean | S@new-subject-last بلاستيك=plastic أكثر_من_اللازم=too@too-much-with(أكثر_من_اللازم) .
       also:
         - V S P
         - P V S
         - يوجد بلاستيك في المحيط أكثر من اللازم
+        - P S ~V
     too-or-enough.5:
-      say: X هل=QUESTION | S ابنكِ=son+your | C كبير=big>old | M بما_يكفي=enough@enough-with(بما_يكفي) | L2 ل~=so-that:ل | V2 يسافر{yusāfira}=travel | M2 وحده=alone:وحده ؟
+      say: X [ هل=QUESTION ] | S ابنكِ=son+your | C كبير=big>old | M بما_يكفي=enough@enough-with(بما_يكفي) | L2 ل~=so-that:ل | V2 يسافر{yusāfira}=travel | M2 وحده=alone:وحده ؟
     against-expectation.1:
-      say: L2 مع_أنّ=although@although-with(مع_أنّ) | S2@subject-after-particle(أنّ) الدرب=path | V2 كان=be+PAST | C2 شديد_الانحدار=steep ، | L@correlative-opens-main(فقد) [ فقد=then:ف+PERFECT ] | V وصلنا=reach:وصل+we | P إلى=to القمة=top .
+      say: L2 مع_أنّ=although@although-with(مع_أنّ) | S2@subject-after-particle(أنّ) الدرب=path | V2 كان=be+PAST | C2 شديد_الانحدار=steep ، | L@correlative-opens-main(فقد) [ فقد=then:ف+PERFECT ] | V وصلنا=reach:وصل+we | P [ إلى=to ] القمة=top .
       also: V P L2 S2 V2 C2
       not: مع_أنّ الدرب كان > مع_أنّ كان الدرب @subject-after-particle(أنّ) / مع الدرب كان / رغم الدرب كان @word-needed(أنّ)
     against-expectation.2:
-      say: L2 مع_أنها=although+she@although-with(مع_أنّ) | C2 موهوبة=talented ، | L@correlative-opens-main(فإنّ) [ فإنها=then:ف+she ] | V لا=not تثق=trust>confidence | O بنفسها=self | M كثيرًا=much .
+      say: L2 مع_أنها=although+she@although-with(مع_أنّ) | C2@no-verb-be موهوبة=talented ، | L@correlative-opens-main(فإنّ) [ فإنها=then:ف+she ] | V لا=not تثق=trust>confidence | O بنفسها=self | M كثيرًا=much .
       also:
         - V (O M) L2 C2
         - L2 C2 ، L V M O
+        - هي لا تثق بنفسها كثيرًا مع أنها موهوبة
+        - هي لا تثق كثيرًا بنفسها مع أنها موهوبة
+        - مع أنها موهوبة، هي لا تثق بنفسها كثيرًا
       not: مع_أنها > مع_أنّ هي @pronoun-in-word / مع_أنه @adjective-agrees / مع هي @word-needed(أنّ)
     against-expectation.3:
-      say: V أحب=love+i | O مهنتي=profession+my | L2 رغم=despite>although@although-with(رغم_أنّ) أنها=that-clause+it | C2 مجهدة=stressful | T2 غالبًا=often:غالبًا .
+      say: V أحب=love+i | O مهنتي=profession+my | L2 رغم=despite>although@although-with(رغم_أنّ) أنها=that-clause+it | C2@no-verb-be مجهدة=stressful | T2 غالبًا=often:غالبًا .
       also:
         - V O L2 T2 C2
         - L2 (C2 T2) ، V O

@@ -23,10 +23,7 @@ imagining:
       say: L2 لو=if:لو | V2 كان=be+PAST | S2 راتبانا=salary+DUAL+our | C2 أعلى=high:عالٍ+COMPARATIVE | V [ لَ~=CONDITIONAL@unreal-result-with(لَ) ] اشترينا=buy+we+PAST | O شقة=apartment أكبر=big+COMPARATIVE .
       not: اشترينا > نشتري / سنشتري / شراء @past-form-for-unreal
     unreal-condition.4:
-      say: L2 لو=if:لو@unreal-condition-with(لو) | V2 كانت=be+PAST>have | S2 إضاءة{iḍāʾat}=lighting هذا=this النفق=tunnel | C2 أفضل=good+COMPARATIVE | V لَ~=CONDITIONAL شعرَ=feel+PAST | S راكبو_الدراجات=cyclist+PLURAL | O بأمان=with:ب+safe+VERBAL_NOUN أكبر=big+COMPARATIVE .
-      also:
-        - V S O L2 V2 S2 C2
-        - لو كانت إضاءة هذا النفق أفضل شعرَ راكبو الدراجات بأمان أكبر
+      say: L2 لو=if:لو@unreal-condition-with(لو) | V2 كانت=be+PAST>have | S2 إضاءة{iḍāʾat}=lighting هذا=this النفق=tunnel | C2 أفضل=good+COMPARATIVE | V [ لَ~=CONDITIONAL ] شعرَ=feel+PAST | S راكبو_الدراجات=cyclist+PLURAL | O بأمان=with:ب+safe+VERBAL_NOUN أكبر=big+COMPARATIVE .
     unreal-condition.5:
       say: L2 لو=if:لو | V2 اختفى=disappear+PAST | S2 النحل=bee+PLURAL | V لَما=CONDITIONAL+not@unreal-result-with(لَما) نجت=survive+PAST | S أنواع=species+PLURAL كثيرة=many من=of النباتات=plant+PLURAL .
       not: لَما نجت > لن نجت / لم نجت @negation-with(لَما) / لَما نجوا @verb-singular-before-subject
@@ -48,10 +45,13 @@ imagining:
     making-wishes.4:
       say: V نتمنى=wish+we | L2 لو=if:لو@wish-with(لو) | V2 تستطيع=can+you | V2b رؤية{ruʾyat}=see+VERBAL_NOUN | O2 قوس_قزح=rainbow هذا=this | M2 معنا=with+we .
       clauses: 2=O
+      also: V L2 V2 M2 V2b O2
     making-wishes.5:
       say: X هل=QUESTION | V تتمنين=wish+you | T أحيانًا=sometimes>ever | L2 لو=if:لو@wish-with(لو) | V2 [ كنتِ=PAST+you ] تعيشين=live+you | P2 في=in ضاحية=suburb هادئة=quiet ؟
       clauses: 2=O
-      also: X T V L2 V2 P2
+      also:
+        - X T V L2 V2 P2
+        - T ، X V L2 V2 P2
     story.1:
       say: V يقشّر=peel | S توم=tom | O البطاطس=potato | P في=in مطبخه{maṭbakhihi}=kitchen+his الحار=hot:حار | M متعبًا=tired كئيبًا=gloomy .
     story.2:
@@ -91,10 +91,7 @@ regrets:
       say: L2 لو=if:لو@unreal-past-with(لو) | V2 اتبعتَ=follow:اتّبع+you | O2 الوصفة=recipe | V لَما=CONDITIONAL+not احترقت=burn-intransitive | S الفطائر=pancake+PLURAL .
       not: لَما > لن / لم / ليس @negation-with(لَما)
     unreal-past.3:
-      say: L2 لو=if:لو@unreal-past-with(لو) | V2 اخترنا=choose+we | O2 طريقًا=route آخر=other | V لَ~=CONDITIONAL وصلنا=arrive+we | T أبكر=early+COMPARATIVE>soon .
-      also:
-        - V T L2 V2 O2
-        - لو اخترنا طريقًا آخر وصلنا أبكر
+      say: L2 لو=if:لو@unreal-past-with(لو) | V2 اخترنا=choose+we | O2 طريقًا=route آخر=other | V [ لَ~=CONDITIONAL ] وصلنا=arrive+we | T أبكر=early+COMPARATIVE>soon .
     unreal-past.4:
       say: L2 لو=if:لو@unreal-past-with(لو) | V2 لم=not:لم تأتِ=come+JUSSIVE | S2 المروحية=helicopter | V [ لَ~=CONDITIONAL ] غرق=drown | S البحّارة=sailor+PLURAL .
       not: لم تأتِ > لم تأتي / لم أتت @verb-form-after(لم,JUSSIVE) / لن تأتي @past-negation-with(لم)
@@ -173,20 +170,29 @@ getting-things-done:
       clauses: 2=O
     having-things-done.4:
       say: V ينبغي=should | Vb أن=LINKER تكلّف{tukallifa}=ask-request:كلّف+you@have-done-with(كلّف) | O أحدًا=someone:أحد | V2 ب~=with:ب تنظيف=clean-verb+VERBAL_NOUN | O2 مدخنتك{madkhanatika}=chimney+your | T قبل=before الشتاء=winter .
-      also: (T V) Vb O V2 O2
+      also:
+        - (T V) Vb O V2 O2
+        - V Vb (O T) V2 O2
       not: ب~ تنظيف > ب~ ينظف / ب~ نظيفة @verb-form-after(ب,VERBAL\_NOUN) / على تنظيف @verb-takes-preposition(كلّف,ب)
     having-things-done.5:
       say: V طلبت=ask-for@have-done-with(طلب) | S السيدة_نوفاك=ms-novak | V2 طباعة{ṭibāʿat}=print+VERBAL_NOUN | O2 كتيّبات=brochure+PLURAL جديدة=new | M2 للمؤتمر=for:ل+conference .
       clauses: 2=O
-      also: S V V2 O2 M2
+      also:
+        - S V V2 O2 M2
+        - طبعت السيدة نوفاك كتيّبات جديدة للمؤتمر
+        - السيدة نوفاك طبعت كتيّبات جديدة للمؤتمر
       not: طباعة > الطباعة @construct-state / مطبوعة / طبعت @form-needed(VERBAL\_NOUN)
     making-and-letting.1:
       say: V جعلَنا=make:جعل+we@causative-with(جعل) | S العميل=client | Vb نغيّر=change | O التصميم=design | T ثلاث=three مرات=time-occasion+PLURAL .
-      also: S V Vb O T
+      also:
+        - S V Vb O T
+        - (V S) Vb T O
       not: نغيّر > أن نغيّر @word-not-needed(أن) / يغيّر @verb-agrees / تغيير @verb-form-after(جعل,PRESENT)
     making-and-letting.2:
       say: V تسمح=let@permission-with(سمح) | R لي=to:ل+i | S صاحبة_البيت{ṣāḥibat_al-bayt}=landlady | V2 ب~=with:ب وضع{waḍʿ}=put+VERBAL_NOUN>keep-store | O2 دراجتي=bicycle+my | P2 في=in القبو=cellar .
-      also: S V R V2 O2 P2
+      also:
+        - S V R V2 O2 P2
+        - V S R V2 O2 P2
       not: تسمح لي > تسمحني / تسمح بي / تسمح عليّ @verb-takes-preposition(سمح,ل)
     making-and-letting.3:
       say: S هذا=this اللحن=melody | V يجعلني=make:جعل+i@causative-with(جعل) | T دائمًا=always | Vb أفكر=think:فكّر | O في=in>about زوجتي=wife+my .
@@ -196,9 +202,11 @@ getting-things-done:
       not: أفكر > أن أفكر @word-not-needed(أن) / يفكر @verb-agrees / التفكير @verb-form-after(جعل,PRESENT)
     making-and-letting.4:
       say: X من_فضلك=please | V لا=not تترك{tatruk}=let:ترك@permission-with(ترك) | O كلبك{kalbaka}=dog+your | Vb يمضغ=chew | Ob السجادة=rug .
-      also: V O Vb Ob X
+      also:
+        - V O Vb Ob X
+        - V X O Vb Ob
     making-and-letting.5:
-      say: V ترك=let:ترك@permission-with(ترك) | S عمر=omar و~=and سارة=sara | O ابنتهما{ibnatahumā}=daughter+their | Vb تزيّن=decorate | Ob الكعكة=cake | T أمس=yesterday .
+      say: V تركت=let:ترك@permission-with(ترك) | S سارة=sara و~=and عمر=omar | O ابنتهما{ibnatahumā}=daughter+their | Vb تزيّن=decorate | Ob الكعكة=cake | T أمس=yesterday .
       also:
         - T V S O Vb Ob
         - V S (T O) Vb Ob
@@ -249,7 +257,9 @@ cause-and-effect:
       say: V كان=be+PAST>exist | S المرشحون=candidate+PLURAL | C كثيرين=many | L2 إلى_درجة{ilā_darajat}=so-degree@degree-result-with(إلى_درجة_أنّ) أنّ=that-clause | S2@subject-after-particle(أنّ) المقابلات=job-interview+PLURAL | V2 دامت=last-verb | T2 طوال=throughout>all الأسبوع=week .
     growing-together.1:
       say: L2 كلما=every+when-link@in-step-with(كلما) | V2 تدربتُ=practice-verb+i+PAST | M2 أكثر=more | V تكلمتُ=speak+i+PAST | M بثقة=confidently أكبر=big+COMPARATIVE>more .
-      also: كلما تدربتُ تكلمتُ بثقة أكثر
+      also:
+        - كلما تدربتُ تكلمتُ بثقة أكثر
+        - L2 V2 V M ~M2
       not: كلما تدربتُ > كلما سأتدرب / كلما التدرب @verb-form-after(كلما,PAST) / كل تدربتُ @in-step-with(كلما)
     growing-together.2:
       say: L2 كلما=every+when-link@in-step-with(كلما) | V2 كبُر=grow:كبُر>big | S2 القرض=loan | V ارتفعت=rise>high | S الأقساط=payment:قسط+PLURAL الشهرية=monthly .
@@ -295,8 +305,12 @@ in-what-order:
       notes: as-soon-as-with(حالما) until-with(حتى)
   sentences:
     earlier-past.1:
-      say: L2 عندما=when-link | V2 وصلتُ=reach:وصل+i | P2 إلى=to السفارة=embassy | V كانت=PAST+it@earlier-past-with(كانت_قد) [ قد=already:قد ] أُغلقت=close+PASSIVE .
-      also: كانت السفارة قد أُغلقت عندما وصلتُ
+      say: L2 عندما=when-link | V2 وصلتُ=reach:وصل+i | P2 [ إلى=to ] السفارة=embassy | V كانت=PAST+it@earlier-past-with(كانت_قد) [ قد=already:قد ] أُغلقت=close+PASSIVE .
+      also:
+        - كانت السفارة قد أُغلقت عندما وصلتُ
+        - V L2 V2 P2
+        - عندما وصلتُ كانت السفارة قد أُغلقت
+        - السفارة كانت قد أُغلقت عندما وصلتُ
       not: كانت قد أُغلقت > كانت أُغلقت قد @word-before-word(قد,أُغلقت) / كان قد أُغلق @verb-agrees-gender / ستكون قد أُغلقت @tense-matches-time
     earlier-past.2:
       say: V أدركت=realize | S ميا=mia | L2 أنها=that-clause+she | V2 [ كانت=PAST@earlier-past-with(كانت_قد) ] [ قد=PERFECT ] أساءت_فهم{asāʾat_fahm}=misunderstand | O2 سؤال=question العميل=client .
@@ -319,7 +333,9 @@ in-what-order:
       not: حالما تنتهي > حالما ستنتهي @present-for-future / حالما انتهاء @verb-form-after(حالما,PRESENT) / قريبًا ما تنتهي @as-soon-as-with(حالما)
     time-limits.2:
       say: V حرّكْ=stir+IMPERATIVE | O الخليط=mixture | M برفق=gently | L2 حتى=until@until-with(حتى) | V2 يصبح{yuṣbiḥa}=become+it | C2 ناعمًا=smooth .
-      also: V M O L2 V2 C2
+      also:
+        - V M O L2 V2 C2
+        - M V O L2 V2 C2
       not: يصبح > سيصبح / أصبح @verb-form-after(حتى,SUBJUNCTIVE) / تصبحي @verb-agrees
     time-limits.3:
       say: L2 ما_إن=as-soon-as:ما_إن@as-soon-as-with(ما_إن) | V2 ظهرت=appear | S2 قائدة_الأوركسترا{qāʾidat_al-ūrkistrā}=conductor+FEMININE | L@correlative-opens-main(حتى) حتى=until>then | V بدأ=begin | S الجمهور=audience | Vb يصفّق=clap .
@@ -327,9 +343,12 @@ in-what-order:
       not: حتى > إلى / لكي / لأنّ @fixed-pair(ما_إن,حتى)
     time-limits.4:
       say: V لا=not نستطيع=can+we | Vb بدء=start+VERBAL_NOUN | O المشروع=project | L2 حتى=until@until-with(حتى) | V2 نتسلم{natasallama}=receive:تسلّم+we | O2 الدفعة=payment:دفعة .
+      also: L2 V2 O2 ، V Vb O
     time-limits.5:
       say: V انتظر=wait | S المشاة=pedestrian+PLURAL | M بصبر=patiently | L2 حتى=until@until-with(حتى) | V2 أصبحت=become | S2 إشارة_المرور{ishārat_al-murūr}=traffic-light | C2 خضراء=green .
-      also: M V S L2 V2 S2 C2
+      also:
+        - M V S L2 V2 S2 C2
+        - V M S L2 V2 S2 C2
     story.1:
       say: V عملت=work | S نينا=nina | O على=on أطروحتها{uṭrūḥatihā}=thesis+her | L2 حتى=until | V2 تعطّل=break-down | S2 حاسوبها=laptop:حاسوب+her | M2 فجأة=suddenly | T2 عند=at الفجر=dawn .
     story.2:
@@ -364,33 +383,39 @@ making-a-case:
       notes: either-or-with(إما) neither-nor-with(ولا)
   sentences:
     adding-a-point.1:
-      say: S هذه=this الشقة=apartment | V ليست=not:ليس | C مريحة=cozy فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | C2 ميسورة_التكلفة{maysūrat_at-taklifa}=affordable | X2 [ أيضًا=also ] .
+      say: S هذه=this الشقة=apartment | V ليست=not:ليس | C مريحة=cozy فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | C2@repeat-left-out ميسورة_التكلفة{maysūrat_at-taklifa}=affordable | X2 [ أيضًا=also ] .
       clauses: 2=main
       also: (V S) C ، L2 (C2 X2)
       not: بل > إلا / أو / لأنّ @not-only-with(فحسب,بل)
     adding-a-point.2:
-      say: S الطاقة=energy الشمسية=solar | V ليست=not:ليس | C أنظف=clean+COMPARATIVE | M من=than الفحم=coal | X فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | C2 أرخص=cheap+COMPARATIVE | X2 [ أيضًا=also ] .
+      say: S الطاقة=energy الشمسية=solar | V ليست=not:ليس | C أنظف=clean+COMPARATIVE | M من=than الفحم=coal | X فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | C2@repeat-left-out أرخص=cheap+COMPARATIVE | X2 [ أيضًا=also ] .
       clauses: 2=main
       also:
         - (V S) C M X ، L2 (C2 X2)
         - (V S) C X ، L2 C2 (M X2)
+        - (V S) C X ، L2 X2 C2 M
     adding-a-point.3:
       say: V لم=not:لم تحددي=identify+you | O المشكلة=problem | X فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | V2 وجدتِ=find+you | O2 حلًا=solution | X2 [ أيضًا=also ] .
       clauses: 2=main
-      also: V O X ، L2 V2 X2 O2
+      also:
+        - V O X ، L2 V2 X2 O2
+        - V O X ، L2 X2 V2 O2
       not: بل > إلا / أو / لأنّ @not-only-with(فحسب,بل)
     adding-a-point.4:
       say: V لا=not تحمي=protect | S اللقاحات=vaccine+PLURAL | O أطفالنا{aṭfālanā}=child+PLURAL+our فحسب=only:فحسب ، | Ob بل=but-rather>but@not-only-with(فحسب,بل) المجتمع=community كله{kullahu}=all+it>whole | X [ أيضًا=also ] .
-      also: S V O ، Ob X
+      also:
+        - S V O ، Ob X
+        - لا تحمي اللقاحات أطفالنا فحسب، بل أيضًا المجتمع كله
+        - اللقاحات لا تحمي أطفالنا فحسب، بل أيضًا المجتمع كله
     adding-a-point.5:
-      say: S [ هي=she ] | V ليست=not:ليس | C زميلتي=colleague+my فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | C2 أقرب=close-adj:قريب+SUPERLATIVE صديقاتي=friend+PLURAL+my | X2 [ أيضًا=also ] .
+      say: S [ هي=she ] | V ليست=not:ليس | C زميلتي=colleague+my فحسب=only:فحسب ، | L2 بل=but-rather>but@not-only-with(فحسب,بل) | C2@repeat-left-out أقرب=close-adj:قريب+SUPERLATIVE صديقاتي=friend+PLURAL+my | X2 [ أيضًا=also ] .
       clauses: 2=main
       also:
         - V C ، L2 S (C2 X2)
         - S V C ، L2 X2 C2
       not: بل > إلا / أم / لأنّ @not-only-with(فحسب,بل)
     one-or-none.1:
-      say: V يمكننا=can:أمكن+we | L2 إما=either@either-or-with(إما) | V2 تأجيل=postpone+VERBAL_NOUN | O2 المؤتمر=conference | L3 أو=or | V3 عقده=hold-event:عقدَ+VERBAL_NOUN+it | M3 عبر_الإنترنت=online .
+      say: V يمكننا=can:أمكن+we | L2 [ إما=either@either-or-with(إما) ] | V2 تأجيل=postpone+VERBAL_NOUN | O2 المؤتمر=conference | L3 أو=or | V3 عقده=hold-event:عقدَ+VERBAL_NOUN+it | M3 عبر_الإنترنت=online .
       clauses: 2=S 3=beside-2
       not: أو > أم / ولا / بل @fixed-pair(إما,أو)
     one-or-none.2:
@@ -409,7 +434,9 @@ making-a-case:
     one-or-none.5:
       say: L إما=either@either-or-with(إما) أنّ=that-clause | S ميزان_الحرارة=thermometer هذا=this | C معطل=faulty:معطل | L2 أو=or [ أنّ=that-clause ] | E2 لديك=at:لدى+you>have+you | S2 حمّى=fever شديدة=high:شديد .
       clauses: 2=main
-      also: L E2 S2 L2 S C
+      also:
+        - L E2 S2 L2 S C
+        - إما ميزان الحرارة هذا معطل أو لديك حمّى شديدة
     story.1:
       say: V لا=not تحتوي=contain | S حلوى=dessert توم=tom الجديدة=new | O على=on الخوخ=peach فحسب=only:فحسب ، | Ob بل=but-rather>but على=on الزيتون=olive أيضًا=also .
     story.2:
@@ -459,11 +486,15 @@ adding-detail:
     owner-or-place.3:
       say: V سيتلقى=receive+FUTURE | S الركاب=passenger+PLURAL | L2 الذين=RELATIVE+PLURAL | V2 أُلغيت=cancel+PASSIVE | S2 رحلاتهم=flight+PLURAL+their>flight+whose-link@whose-with(هم) | O تعويضًا=compensation .
       clauses: 2=in-S
+      also: V O S L2 V2 S2
       not: الذين أُلغيت رحلاتهم > الذين أُلغيت رحلات @whose-with(هم) / الذي أُلغيت رحلاتهم @word-agrees-with(الذين,الركاب) / لمن أُلغيت رحلاتهم @relative-with(الذين)
     owner-or-place.4:
       say: X هل=QUESTION | V تعرفين=know+you | O مكانًا=place | V2@relative-after-noun يمكنني=can:أمكن+i | V2b أن=LINKER أستأجر{astaʾjira}=rent-verb | P2 منه=from+it>where-link@where-clause-with(منه) | O2 دراجة_نارية=scooter:دراجة_نارية ؟
       clauses: 2=in-O
-      also: X V O V2 V2b O2 P2
+      also:
+        - X V O V2 V2b O2 P2
+        - هل تعرفين مكانًا أستأجر منه دراجة نارية؟
+        - هل تعرفين مكانًا أستأجر دراجة نارية منه؟
     owner-or-place.5:
       say: V حاور=interview-verb | S ليو=leo | O مؤلفًا=author | V2@relative-after-noun أصبحت=become | S2 روايته=novel+his>novel+whose-link@whose-with(ه) الأولى=first | C2 من=of الأكثر_مبيعًا=bestseller:الأكثر_مبيعًا .
       clauses: 2=in-O
@@ -481,6 +512,9 @@ adding-detail:
       also:
         - S ، L2 V2 (C2 T2) ، V (T C)
         - V S ، L2 V2 (C2 T2) ، C T
+        - V S ، L2 V2 (C2 T2) ، T C
+        - T V S ، L2 V2 (C2 T2) ، C
+        - S ، L2 V2 (C2 T2) ، T V C
       not: التي > الذي @word-agrees-with(التي,الطاحونة) / أي / مَن @relative-with(التي)
     extra-information.3:
       say: S السيدة_نوفاك=ms-novak ، | L2 التي=RELATIVE@extra-information | T2 قلما=seldom | V2 تمدح=praise | O2 أحدًا=anyone:أحد ، | V وصفت=describe>call-name | O رسمي{rasmī}=sketch:رسم+my | C بأنه=that-clause+it تحفة=masterpiece .
@@ -540,16 +574,19 @@ decisions:
       say: V ينبغي=should | Vb أن=LINKER نتعاون{nataʿāwana}=cooperate+we | L2 بدلًا_من=instead-of@instead-with(بدلًا_من) | V2 تبادُل=swap+VERBAL_NOUN>each-other | O2 اللوم=blame+VERBAL_NOUN .
       also: L2 V2 O2 ، V Vb
     action-left-out.4:
-      say: X هل=QUESTION | V تستطيع=can+you | Vb فهم{fahm}=understand+VERBAL_NOUN | O هذا=this الفيلم=movie | L2 دون=without@without-doing-with(دون) | V2 قراءة{qirāʾat}=read+VERBAL_NOUN | O2 الترجمة=subtitle ؟
+      say: X [ هل=QUESTION ] | V تستطيع=can+you | Vb فهم{fahm}=understand+VERBAL_NOUN | O هذا=this الفيلم=movie | L2 دون=without@without-doing-with(دون) | V2 قراءة{qirāʾat}=read+VERBAL_NOUN | O2 الترجمة=subtitle ؟
       also: L2 V2 O2 ، X V Vb O
     action-left-out.5:
       say: L2 بدلًا_من=instead-of@instead-with(بدلًا_من) | V2 بيع=sell+VERBAL_NOUN | O2 البيانو=piano ، | V تبرّعا=donate+they+DUAL | O به=with:ب+it | R لمدرسة=to:ل+school .
+      also:
+        - L2 V2 O2 ، V R O
+        - V O R L2 V2 O2
       not: بيع > يبيعان / باعا @form-needed(VERBAL\_NOUN) / البيع @construct-state
     preferring-an-action.1:
       say: V أفضّل=prefer+i@preference-with(أفضّل) | O المشي=walk+VERBAL_NOUN | L2 على=on>than | V2 ركوب=take-transport+VERBAL_NOUN | O2 حافلة=bus مزدحمة=crowded .
       not: على ركوب > من ركوب / إلى ركوب @verb-takes-preposition(فضّل,على) / على أركب @form-needed(VERBAL\_NOUN)
     preferring-an-action.2:
-      say: X هل=QUESTION | V تفضّلين=prefer+you@preference-with(تفضّلين) | V2 تقطيع=chop+VERBAL_NOUN | O2 البصل=onion | L3 أم=or:أم | V3 تقشير=peel+VERBAL_NOUN | O3 البطاطس=potato ؟
+      say: X [ هل=QUESTION ] | V تفضّلين=prefer+you@preference-with(تفضّلين) | V2 تقطيع=chop+VERBAL_NOUN | O2 البصل=onion | L3 أم=or:أم | V3 تقشير=peel+VERBAL_NOUN | O3 البطاطس=potato ؟
       clauses: 2=O 3=beside-2
       also: X V V3 O3 L3 V2 O2
     preferring-an-action.3:
@@ -609,6 +646,7 @@ in-a-meeting:
         - C L2 V2 S2 T2 M2
         - T2 C L2 V2 S2 M2
         - S2 C L2 V2 (M2 T2)
+        - C T2 L2 V2 S2 M2
       not: المتوقع أن > المتوقعة أن @word-never-changes(المتوقع) / المتوقع @word-needed(أن) / المتوقع إلى @verb-linker(أن)
     said-or-believed.3:
       say: V يُعتقد=believe:اعتقد+PASSIVE@hearsay-with(يُعتقد) | L2 أنّ=that-clause | S2@subject-after-particle(أنّ) سلكًا=cable معيبًا=faulty | V2 سبّب=cause | O2 الحريق=fire-blaze .
@@ -628,7 +666,9 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: V تصرّ=insist | S السيدة_نوفاك=ms-novak | L2 على=on@verb-takes-preposition(أصرّ,على) أن=that-clause:أن | V2 يلتزم{yaltazima}=adhere>be+punctual | S2 كل=every موظف=employee | O2 بالمواعيد=with:ب+appointment+PLURAL>punctual .
       clauses: 2=O
-      also: S V L2 V2 S2 O2
+      also:
+        - S V L2 V2 S2 O2
+        - (V S) L2 V2 O2 S2
     recommending-and-insisting.3:
       say: V أقترح=suggest+i | L2 أن=that-clause:أن | V2 نؤجل{nuʾajjila}=postpone+we@demand-takes-form(SUBJUNCTIVE) | O2 الحملة=campaign الدعائية=advertising | T2 حتى=until الربيع=spring .
       clauses: 2=O
@@ -639,7 +679,7 @@ in-a-meeting:
       also: V S S2 L2 V2 O2
       not: ترفع > رفعت / سترفع @demand-takes-form(SUBJUNCTIVE) / ترفعين @verb-agrees
     recommending-and-insisting.5:
-      say: X هل=QUESTION | V تنصحينني=recommend:نصح+you+i | L2 بأن=that-clause:أن | V2 أبحث{abḥatha}=look-for+i@demand-takes-form(SUBJUNCTIVE) | O2 عن=about>for مورّد=supplier آخر=other ؟
+      say: X [ هل=QUESTION ] | V تنصحينني=recommend:نصح+you+i | L2 بأن=that-clause:أن | V2 أبحث{abḥatha}=look-for+i@demand-takes-form(SUBJUNCTIVE) | O2 عن=about>for مورّد=supplier آخر=other ؟
       clauses: 2=O
     story.1:
       say: V يُقال=say+PASSIVE | L2 إنّ=that-clause:إنّ | S2@subject-after-particle(إنّ) العميل=client الجديد=new ، | L3 و~=and | S3 هو=he | C3 مصرفي=banker ثري=wealthy ، | V2 يكره=hate | O2 الانتظار=wait+VERBAL_NOUN .
@@ -678,10 +718,17 @@ two-sides:
     contrasting-facts.1:
       say: S عمر=omar | C متفائل=optimist ، | L2 أما=whereas:أما@whereas-with(أما) | S2 زوجته=wife+his | C2 ف~=then:ف@fixed-pair(أما,ف) متشائمة=pessimist .
       clauses: 2=main
+      also:
+        - عمر متفائل، وزوجته متشائمة
+        - عمر متفائل، وأما زوجته فمتشائمة
       not: ف~ متشائمة > متشائمة / و~ متشائمة @fixed-pair(أما,ف) / ف~ متشائم @adjective-agrees
     contrasting-facts.2:
       say: S [ أنا=i ] | V أحب=like+i | O العمارة=architecture المعاصرة=contemporary ، | L2 أما=whereas:أما@whereas-with(أما) | S2 أخي_الأكبر=older-brother+my | V2 ف~=then:ف يفضّل=prefer | O2 قلاع=castle+PLURAL العصور_الوسطى=medieval .
       clauses: 2=main
+      also:
+        - أنا أحب العمارة المعاصرة، وأخي الأكبر يفضّل قلاع العصور الوسطى
+        - أنا أحب العمارة المعاصرة، ويفضّل أخي الأكبر قلاع العصور الوسطى
+        - أنا أحب العمارة المعاصرة، وأما أخي الأكبر فيفضّل قلاع العصور الوسطى
       not: ف~ يفضّل > يفضّل / و~ يفضّل / ثم يفضّل @fixed-pair(أما,ف)
     contrasting-facts.3:
       say: V يتزايد=grow:تزايد | S سكان=population المدن=town:مدينة+PLURAL>urban ، | L2 بينما=whereas@whereas-with(بينما) | V2 يتناقص=shrink:تناقص | S2 سكان=population الريف=countryside>rural .
@@ -699,11 +746,22 @@ two-sides:
     contrasting-facts.5:
       say: V يصطاد=hunt | S البوم=owl+PLURAL | T عادةً=usually | Tb ليلًا=night+at ، | L2 أما=whereas:أما@whereas-with(أما) | S2 النسور=eagle+PLURAL | V2 ف~=then:ف تصطاد=hunt | T2 نهارًا=daytime+in .
       clauses: 2=main
-      also: ((V S) (T Tb) / T V S Tb / S T V Tb) ، L2 S2 V2 T2
+      also:
+        - ((V S) (T Tb) / T V S Tb / S T V Tb) ، L2 S2 V2 T2
+        - T S V Tb ، L2 S2 V2 T2
+        - يصطاد البوم عادةً ليلًا، وتصطاد النسور نهارًا
+        - يصطاد البوم عادةً ليلًا، والنسور تصطاد نهارًا
+        - البوم يصطاد عادةً ليلًا، والنسور تصطاد نهارًا
+        - يصطاد البوم عادةً ليلًا، وأما النسور فتصطاد نهارًا
+        - يصطاد البوم عادةً ليلًا، أما النسور فنهارًا
       not: ف~ تصطاد > تصطاد / و~ تصطاد @fixed-pair(أما,ف) / ف~ يصطادون @things-plural-as-singular
     despite-obstacles.1:
       say: M رغم=despite@despite-with(رغم) المطر=rain الغزير=heavy-intense ، | V أنهت=finish+she | O أول=first ماراثون=marathon لها=for:ل+she>her .
-      also: V O M
+      also:
+        - V O M
+        - V ، M ، O
+        - على رغم المطر الغزير، أنهت أول ماراثون لها
+        - أنهت أول ماراثون لها على رغم المطر الغزير
       not: رغم > رغم من @word-not-needed(من) / رغم على @word-not-needed(على) / حتى_لو @word-for-this-sense(رغم,حتى_لو)
     despite-obstacles.2:
       say: V سأواصل=continue+i+FUTURE | O الكتابة=write+VERBAL_NOUN | L2 حتى_لو=even-if@even-if-with(حتى_لو) | V2 لم=not:لم ينشر{yanshur}=publish | S2 أحد=anyone:أحد>nobody | O2 روايتي=novel+my .

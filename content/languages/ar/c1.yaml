@@ -49,6 +49,7 @@ emphasis:
     leading-up.2:
       say: S أكثر=most ما=what:ما@lead-up-with(أكثر_ما) | V2 يعجبنا=admire:أعجب+we | M2 في=in>about نينا=nina | C [ هو=it>be ] صمودها=resilience+her في=in الأوقات=times-period الصعبة=difficult .
       clauses: 2=in-S
+      also: صمودها في الأوقات الصعبة هو أكثر ما يعجبنا في نينا
     leading-up.3:
       say: S2 ما=what:ما@lead-up-with(ما) | V2 يقلق{yuqliqu}=worry-someone | O2 الباحثين=researcher+PLURAL | C [ هو=it>be ] فقدان=loss:فقدان التنوع_الحيوي=biodiversity في=in أنهارنا{anhārinā}=river+PLURAL+our .
       clauses: 2=S
@@ -60,6 +61,7 @@ emphasis:
       also:
         - T2 ، S V2 C
         - نزهة منعشة كل ما أريده بعد اجتماع ممل
+        - S V2 C T2
       not: ما أريده > أريده @word-needed(ما) / ماذا أريده @word-for-this-sense(ما,ماذا) / أنّ أريده @lead-up-with(كل_ما)
     leading-up.5:
       say: L2 ما=what:ما@lead-up-with(ما) | V2 ينبغي=should | V2b أن=LINKER تفعله{tafʿalahu}=do+you+it | T2 أولًا=first-adv | C [ هو=it>be ] فصل=unplug+VERBAL_NOUN | O كل=every الأجهزة=appliance+PLURAL في=in المطبخ=kitchen .
@@ -110,6 +112,9 @@ whatever-happens:
         - سارة لبقة دائمًا مع مرضاها مهما كانت متعبة
         - سارة دائمًا لبقة مع مرضاها مهما كانت متعبة
         - سارة لبقة مع مرضاها دائمًا مهما كانت متعبة
+        - مهما كانت متعبة، فسارة لبقة دائمًا مع مرضاها
+        - سارة، مهما كانت متعبة، لبقة دائمًا مع مرضاها
+        - S2 ، L2 V2 C2 ، L S (C T) M
       not: مهما كانت > مهما @word-needed(كانت) / مهما كيف كانت @word-not-needed(كيف) / مهما كان @verb-agrees-gender
     no-matter-how.2:
       say: L2 مهما=no-matter@no-matter-with(مهما) | V2 تملقتَني=flatter+you+i | L@correlative-opens-main(ف) [ ف~=then:ف ] | V لن=not:لن أعيرك{uʿīraka}=lend+i+you | O سيارتي=car+my .
@@ -120,12 +125,21 @@ whatever-happens:
       also:
         - L2 V2 O2 ، (S V T / T V S / S T V)
         - ((V S) T / T V S / S T V) L2 V2 O2
+        - L2 V2 O2 ، V T S
     no-matter-how.4:
-      say: V [ يجب=must ] | E على=on الصحفي=journalist | Vb أن=LINKER يتحقق{yataḥaqqaqa}=check | O من=from كل=every شائعة=rumor | L2 مهما=no-matter@no-matter-with(مهما) | V2 بدت=sound-verb+it | C2 معقولة=plausible .
+      say: V يجب=must | E على=on الصحفي=journalist | Vb أن=LINKER يتحقق{yataḥaqqaqa}=check | O من=from كل=every شائعة=rumor | L2 مهما=no-matter@no-matter-with(مهما) | V2 بدت=sound-verb+it | C2 معقولة=plausible .
+      also:
+        - E Vb O L2 V2 C2 ~V
+        - L2 V2 C2 ، V E Vb O
+        - L2 V2 C2 ، E Vb O ~V
+        - يجب أن يتحقق الصحفي من كل شائعة مهما بدت معقولة
+        - الصحفي يجب أن يتحقق من كل شائعة مهما بدت معقولة
       not: بدت معقولة > بدا معقولة @noun-gender(شائعة,FEMININE) / كيف بدت معقولة @word-not-needed(كيف) / أن بدت معقولة @word-not-needed(أن)
     no-matter-how.5:
       say: L2 مهما=no-matter@no-matter-with(مهما) | V2 بدت=seem | S2 المهمة=task | C2 شاقة=daunting:شاق ، | L@correlative-opens-main(ف) [ ف~=then:ف ] | V ستنجزها=finish:أنجز+it+FUTURE | S هؤلاء=this+PLURAL النساء=woman+PLURAL .
-      also: L2 V2 S2 C2 ، L S V
+      also:
+        - L2 V2 S2 C2 ، L S V
+        - (V S) L2 V2 S2 C2
     covering-every-case.1:
       say: L2 مهما=whatever@no-matter-with(مهما) | V2 حدث=happen | P2 في=in>at العمل=work-noun ، | V يمكنكِ=can:أمكن+you | T دائمًا=always | Vb أن=LINKER تصارحيني=confide:صارح+i .
       also:
@@ -134,7 +148,11 @@ whatever-happens:
       not: مهما حدث > ماذا حدث @no-matter-with(مهما) / مهما حدوث @verb-form-after(مهما,PAST) / مهما أن حدث @word-not-needed(أن)
     covering-every-case.2:
       say: C2 أيًا=whoever:أيًا@no-matter-with(أيًا_كان) | V2 كان=be | S2 مصمم=design-verb+PARTICIPLE هذه=this الآلية=mechanism البارعة=ingenious ، | L@correlative-opens-main(فقد) فقد=then:ف+PERFECT | V كان=PAST يعرف=know | O الكثير=much:الكثير | M عن=about الساعات=clock+PLURAL .
-      also: C2 V2 S2 ، L V M O
+      also:
+        - C2 V2 S2 ، L V M O
+        - C2 V2 S2 ، V O M ~L
+        - مصمم هذه الآلية البارعة، أيًا كان، كان يعرف الكثير عن الساعات
+        - كان مصمم هذه الآلية البارعة، أيًا كان، يعرف الكثير عن الساعات
     covering-every-case.3:
       say: E علينا=on+we>must+we | V أن=LINKER ندفع{nadfaʿa}=pay | O الفاتورة=invoice | L2 سواء=whether:سواء@whether-or-not-with(سواء) | V2 أعجبتنا=like:أعجب+we | S2 النتيجة=result | X2@fixed-pair(سواء,أم) أم=or:أم لا=not .
       also:
@@ -148,6 +166,10 @@ whatever-happens:
         - L2 V2 S2 V O M
         - L2 V2 V S2 M O
         - أينما ذهبت ميا تأخذ معها بضعة أقلام رصاص ودفتر رسم
+        - S2 L2 V2 V (M O)
+        - L2 V2 ، S2 V M O
+        - تأخذ ميا معها بضعة أقلام رصاص ودفتر رسم أينما ذهبت
+        - ميا تأخذ معها بضعة أقلام رصاص ودفتر رسم أينما ذهبت
       not: أينما ذهبت > أينما ستذهب @verb-form-after(أينما,PAST) / أينما أن ذهبت @word-not-needed(أن) / ماذا ذهبت @no-matter-with(أينما)
     covering-every-case.5:
       say: C2 أيًا=whichever:أيًا@no-matter-with(أيًا_كان) | V2 كان=be | S2 المسار=itinerary:مسار | L3 الذي=RELATIVE | V3 تختاره=choose+you+it ، | V ستقضي=spend-time+you+FUTURE | O ليلتين=night:ليلة+two | P في=in>on شبه_الجزيرة=peninsula .
@@ -195,18 +217,16 @@ hindsight:
       not: لَما كنا > لن كنا / لم كنا @negation-with(لَما) / لَما سنكون @past-form-for-unreal
     another-present.2:
       say: L2 لو=if:لو | V2 لبستِ=wear:لبس+you | O2 حذاء=shoe أفضل=good+COMPARATIVE | V لَما=CONDITIONAL+not@mixed-condition كانت=be | E لديكِ=at:لدى+you>have+you | S بثور=blister+PLURAL | T الآن=now .
-      also: L2 V2 O2 V E T S
+      also:
+        - L2 V2 O2 V E T S
+        - L2 V2 O2 V T E S
     another-present.3:
       say: L2 لو=if:لو | V2 أنهى=finish+he | O2 تدريبه_المهني{tadrībahu_al-mihanī}=apprenticeship+his | V لَكان=CONDITIONAL+be+he@mixed-condition | T اليوم=today | C نجارًا=carpenter .
-      also:
-        - L2 V2 O2 V C T
-        - V (T C) L2 V2 O2
+      also: L2 V2 O2 V C T
       not: لَكان > لَيكون / لَسيكون @past-form-for-unreal / لَكانت @verb-agrees-gender
     another-present.4:
       say: L2 لو=if:لو | V2 لم=not:لم يبددوا=squander+they | O2 ميراثهم{mīrāthahum}=inheritance+their | V لَظلّ=CONDITIONAL+remain:ظلّ>still@mixed-condition | S البستان=orchard | C ملكهم{milkahum}=own-verb+VERBAL_NOUN+their | T [ حتى=until اليوم=today ] .
-      also:
-        - V S C T L2 V2 O2
-        - L2 V2 O2 V S T C
+      also: L2 V2 O2 V S T C
       not: يبددوا > يبددون / بددوا / سيبددون @verb-form-after(لم,JUSSIVE)
     another-present.5:
       say: X هل=QUESTION | V كانت=PAST | S سارة=sara | Vb ستكون=be+FUTURE@mixed-condition | C طبيبة=doctor | T اليوم=today | L2 لو=if:لو | V2 لم=not:لم يضحِّ=sacrifice-verb | S2 والداها=parent+DUAL+her | O2 بالكثير=with:ب+much:الكثير ؟
@@ -225,6 +245,7 @@ hindsight:
       also:
         - S2 V L2 V2 V2b ، L3 V3 T3
         - لا يمكن أن يكون جواز سفرك قد انتهى، لأنك جددتَه فقط السنة الماضية
+        - V L2 V2 V2b S2 ، L3 V3 T3
     deducing-the-past.3:
       say: X ربما=perhaps>may@possibility-with(ربما) | V أضعتُ=misplace+i | O الإيصال=receipt | L2 بينما=while | V2 كنتُ=PAST+i أرتّب=tidy-verb | O2 المكتب=office .
       also:
@@ -237,7 +258,9 @@ hindsight:
       not: التدفئة توقفت > توقفت التدفئة @subject-after-particle(أنّ) / التدفئة توقّف @verb-agrees-gender / التدفئة توقفوا @verb-agrees
     deducing-the-past.5:
       say: X ربما=perhaps>may@possibility-with(ربما) | V رجع=turn-back | S متسلقو_الجبال=mountaineer+PLURAL | M بسبب=because-of التضاريس=terrain الصعبة=difficult .
-      also: (M X) V S
+      also:
+        - (M X) V S
+        - X V M S
     story.1:
       say: V وجدت=find | S ميا=mia | O باقة{bāqat}=bouquet بنفسج=violet | P عند=at باب=door الاستوديو=studio ، | L2 لكن=but:لكن | V2 لم=not:لم>none تكن=be>exist | P2 معها=with+it | S2 رسالة=message>note .
       clauses: 2=main
@@ -277,7 +300,10 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 بعد=after | V2 تدقيق=scrutinize+VERBAL_NOUN@shared-subject | O2 كل=every صفحة=page من=of العقد=contract ، | V وقّعته=sign+it | S السيدة_نوفاك=ms-novak | T أخيرًا=finally .
-      also: L2 V2 O2 ، (T V S / V T S / S V T)
+      also:
+        - L2 V2 O2 ، (T V S / V T S / S V T)
+        - L2 V2 O2 ، (T S) V
+        - (V S T / T V S / S V T) L2 V2 O2
       not: تدقيق > دققت / تدقق @verb-form-after(بعد,VERBAL\_NOUN) / التدقيق @construct-state
     act-after-act.2:
       say: L2 بحكم=because-of:بحكم@reason-with(بحكم) | V2 نشأتي=grow-up+VERBAL_NOUN+my | P2 في=in كندا=canada ، | S أنا=i | C معتادة=accustomed | M على=on>to الشتاء=winter الطويل=long البارد=cold .
@@ -291,6 +317,7 @@ saying-it-briefly:
       also:
         - V E S M L2 V2 O2
         - V E L2 V2 O2 S M
+        - L2 V2 O2 ، V S E M
       not: ترميم > رممنا / نرمم @verb-form-after(بعد,VERBAL\_NOUN) / الترميم @construct-state
     act-after-act.4:
       say: L2 بعد=after | V2 جمع=collect+VERBAL_NOUN@shared-subject | O2 عينات=specimen+PLURAL كافية=enough:كافٍ ، | V عادت=return | S الباحثات=researcher+PLURAL+FEMININE | P إلى=to المختبر=laboratory .
@@ -306,7 +333,9 @@ saying-it-briefly:
         - L2 V2 T2 ، S V C M
     accompanying-circumstance.1:
       say: V ركض=run | S ليو=leo | P على_طول=along الرصيف=platform | V2 قابضًا=clutch:قبض+PARTICIPLE@accompanying-with(قابضًا) | O2 على=on تذكرته{tadhkaratihi}=ticket+his | M2 بيد=with:ب+hand واحدة=one .
-      also: (V S) P V2 (O2 M2)
+      also:
+        - (V S) P V2 (O2 M2)
+        - (V S) V2 O2 M2 P
       not: قابضًا > قابض @form-needed(ACCUSATIVE) / قابضين / قابضة @adjective-agrees
     accompanying-circumstance.2:
       say: V انتظرنا=wait+we | O الحافلة=bus الأخيرة=last | L2 و~=and>while@accompanying-with(و) | S2 أصابعنا=finger+PLURAL+our | C2 خدِرة=numb | M2 من=from>because-of البرد=cold-noun .
@@ -372,7 +401,7 @@ reports:
         - هدم المسرح أثار موجة شكاوى من السكان المحليين
       not: هدم > الهدم @construct-state / يهدم / مهدوم @form-needed(VERBAL\_NOUN)
     naming-an-action.3:
-      say: V يقلل=reduce:قلّل | S الفحص=inspection:فحص@action-as-noun-with(الفحص) المنتظم=regular للمعدات=of:ل+equipment | O احتمال=likelihood وقوع=happen:وقع+VERBAL_NOUN حادث=accident | M إلى_حد_كبير=substantially .
+      say: V يقلل=reduce:قلّل | S الفحص=inspection:فحص@action-as-noun-with(الفحص) المنتظم=regular للمعدات=of:ل+equipment | O احتمال=likelihood [ وقوع=happen:وقع+VERBAL_NOUN ] حادث=accident | M إلى_حد_كبير=substantially .
       also: (V S) (O M)
     naming-an-action.4:
       say: V أدّى=lead-to | S تعاوننا=collaboration+our مع=with الجامعة=university | O إلى=to اكتشاف=discovery@action-as-noun-with(اكتشاف) نوع=species جديد=new .
@@ -383,11 +412,13 @@ reports:
       also:
         - S V O C
         - ترك تعليق خدمة العبّارات قرى عدة معزولة تمامًا
+        - تعليق خدمة العبّارات ترك قرى عدة معزولة تمامًا
     formal-links.1:
       say: M نظرًا_إلى=in-view-of@formal-link-with(نظرًا_إلى) الأضرار=damage+PLURAL الهيكلية=structural ، | V ستبقى=remain+FUTURE | S المكتبة=library | C مغلقة=closed | T إلى_أجل_غير_مسمى{ilā_ajal_ghayr_musammā}=indefinitely .
       also:
         - (V S) C T M
         - M ، S V C T
+        - (V S) ، M ، C T
       not: نظرًا_إلى > نظرًا_من / نظرًا_على / نظرًا_عن @fixed-expression(نظرًا_إلى)
     formal-links.2:
       say: V أكتب=write+i | R [ إليك=to+you ] | M بخصوص=with-regard-to@formal-link-with(بخصوص) الفاتورة=invoice | L2 التي=RELATIVE | V2 أرسلتَها=send+you+it | T2 الأسبوع=week الماضي=last-previous .
@@ -465,6 +496,7 @@ careful-claims:
         - V S O M L2 V2 S2 C2
         - L2 V2 S2 C2 ، V S (M O)
         - يميل الطلاب أكثر إلى الشرود عندما تكون الدروس رتيبة وطويلة
+        - عندما تكون الدروس رتيبة وطويلة، يميل الطلاب أكثر إلى الشرود
     partial-denial.1:
       say: S المواد=material+PLURAL الغالية=expensive | V ليست=not:ليس | X بالضرورة=necessarily@partial-denial-with(ليست_بالضرورة) | C أمتن=durable+COMPARATIVE | M من=than الرخيصة=cheap .
       also:
@@ -472,9 +504,11 @@ careful-claims:
         - (V S) C (M X)
       not: ليست > ليسوا @things-plural-as-singular / لا / لم @negation-with(ليس)
     partial-denial.2:
-      say: V ليس=not:ليس@partial-denial-with(ليس_الأمر_أنّ) | S الأمر=matter | L2 أنني=that-clause+i | C2 سيئة_الظن{sayyiʾat_aẓ-ẓann}=cynical:سيئ_الظن ، | L3 بل=but-rather | V3 أحتاج=need+i | X3 فقط=only>simply | O3 إلى=to دليل=evidence موثوق=credible .
+      say: V ليس=not:ليس@partial-denial-with(ليس_الأمر_أنّ) | S الأمر=matter | L2 أنني=that-clause+i | C2@no-verb-be سيئة_الظن{sayyiʾat_aẓ-ẓann}=cynical:سيئ_الظن ، | L3 بل=but-rather | V3 أحتاج=need+i | X3 فقط=only>simply | O3 إلى=to دليل=evidence موثوق=credible .
       clauses: 2=C 3=main
-      also: (V S) L2 C2 ، L3 (V3 (X3 O3) / X3 V3 O3)
+      also:
+        - (V S) L2 C2 ، L3 (V3 (X3 O3) / X3 V3 O3)
+        - V S L2 C2 ، V3 (X3 O3) ~L3
     partial-denial.3:
       say: V ليس=not:ليس@partial-denial-with(ليس_كل) | S كل=all>everything ما=RELATIVE | V2 يجوز=may-allowed>can | E2 للشركة=for:ل+company | S2 فعله{fiʿluhu}=do+VERBAL_NOUN+it | M2 قانونًا=legally | C أخلاقيًا=ethical .
       clauses: 2=in-S
@@ -499,7 +533,7 @@ careful-claims:
       say: V واصلت=continue | S سارة=sara | O القراءة=read+VERBAL_NOUN | L2 ف~=and:ف | V2 اكتشفت=discover | L3 أنّ=that-clause | E3 للبطلة=for:ل+heroine>have+heroine | S3 زوجًا=husband كثير_النسيان=forgetful | V4@relative-after-noun يملك=have>with | O4 غيتارًا=guitar .
       clauses: 2=main 3=O2 4=in-S3
     story.5:
-      say: X@comment-first بعد_التفكير=on-reflection ، | V يبدو=seem | L2 أنها=that-clause+she | C2 امرأة=woman فطنة=perceptive جدًا=very ذات=with:ذات صبر=patience هائل=immense .
+      say: X@comment-first بعد_التفكير=on-reflection ، | V يبدو=seem | L2 أنها=that-clause+she | C2@no-verb-be امرأة=woman فطنة=perceptive جدًا=very ذات=with:ذات صبر=patience هائل=immense .
       clauses: 2=S
   questions:
     - ما الذي تنتقده سارة في البداية؟ | سخرية البطلة. | بطء الأحداث. | طول الوصف.
@@ -533,14 +567,18 @@ negotiating:
       not: تخبري > تخبرين / أخبري / أخبرتِ @verb-form-after(أن,SUBJUNCTIVE)
     setting-terms.3:
       say: V يجوز=may-allowed | E للزوار=for:ل+visitor+PLURAL | S دخول=enter+VERBAL_NOUN المختبر=laboratory | L2 بشرط_أن=on-condition-that@provided-with(بشرط_أن) | V2 يمتثلوا=comply+they | O2 لقواعد=to:ل+rule+PLURAL السلامة=safety .
-      also: V S E L2 V2 O2
+      also:
+        - V S E L2 V2 O2
+        - L2 V2 O2 ، V E S
       not: يمتثلوا > يمتثلون / سيمتثلون / الامتثال @verb-form-after(أن,SUBJUNCTIVE)
     setting-terms.4:
       say: V أوصت=bequeath+she | O بمنزلها=with:ب+house+her | R للبلدة=to:ل+town | L2 على_أن=on-condition-that:على_أن@provided-with(على_أن) | V2 يصبح{yuṣbiḥa}=become+it | C2 مكتبة=library .
       also: V R O L2 V2 C2
     setting-terms.5:
       say: V سيموّل=finance-verb+FUTURE | S البنك=bank | O المشروع=project | L2 شريطة_أن=provided-that@provided-with(شريطة_أن) | V2 يشرف{yushrifa}=oversee | O2 عليه=on+it | S2 مهندس=engineer متمرس=experienced .
-      also: (V S) O L2 V2 (O2 S2)
+      also:
+        - (V S) O L2 V2 (O2 S2)
+        - L2 V2 O2 S2 ، (V S) O
     taking-precautions.1:
       say: V احتفظي=keep+IMPERATIVE | O بنسخة=with:ب+copy من=of الاتفاقية=agreement | L2 تحسبًا=in-case@in-case-with(تحسبًا) لأن=for:ل+LINKER | V2 يغيّر{yughayyira}=change>change-mind | S2 المقاول=contractor | O2 رأيه{raʾyahu}=opinion+his>change-mind .
       also: L2 V2 S2 O2 ، V O
@@ -561,7 +599,9 @@ negotiating:
     taking-precautions.5:
       say: X من_فضلكم=please | V صوغوا=formulate+IMPERATIVE | O متطلباتكم{mutaṭallabātikum}=requirement+PLURAL+your | M بوضوح=clearly ، | L2 وإلا=otherwise@otherwise-with(وإلا) [ ف~=then:ف ] | V2 سيقع=happen:وقع+FUTURE>exist | S2 سوء_تفاهم=misunderstanding | T2 منذ=since>from البداية=outset .
       clauses: 2=main
-      also: (X V (O M) / V (O M) X) ، L2 V2 (S2 T2)
+      also:
+        - (X V (O M) / V (O M) X) ، L2 V2 (S2 T2)
+        - V X O M ، L2 V2 (S2 T2)
     story.1:
       say: V أرادت=want | S ميا=mia | Vb استئجار=rent-verb+VERBAL_NOUN | O ورشة{warshat}=workshop السيد_سيلفا=mr-silva الفارغة=empty ، | L2 لكنها=but+she | V2 خشيت=fear-verb | L3 أن=LINKER | V3 يكون{yakūna}=be | S3 السعر=price | C3 باهظًا=prohibitive .
       clauses: 2=main 3=O2
@@ -597,22 +637,30 @@ drama:
   sentences:
     instant-succession.1:
       say: L2 ما_إن=no-sooner@as-soon-as-with(ما_إن) | V2 ركبنا=take-transport+we>climb+we | O2 الزورق=canoe | L@correlative-opens-main(حتى) حتى=until>than | V بدأ=begin+it | Vb يغرق=sink-verb .
+      also:
+        - ما إن ركبنا حتى بدأ الزورق يغرق
+        - بدأ الزورق يغرق ما إن ركبنا
       not: حتى > من / إلى / لكي @fixed-pair(ما_إن,حتى)
     instant-succession.2:
       say: L2 ما_إن=no-sooner@as-soon-as-with(ما_إن) | V2 بلغت=reach | S2 العاصفة=storm | O2 البلدة=town | L@correlative-opens-main(حتى) حتى=until>than | V بدأت=begin | S المصابيح=light-lamp+PLURAL | Vb تومض=flicker .
       also:
         - بدأت المصابيح تومض ما إن بلغت العاصفة البلدة
         - L2 V2 S2 O2 L V Vb S
+        - S V Vb L2 V2 S2 O2 ~L
     instant-succession.3:
       say: V لم=not:لم أكد{akad}=almost:كاد+i>hardly+i@as-soon-as-with(لم_أكد) | Vb أفتح=open | O البوابة=gate | L2 حتى=until>when-link | V2 هاجمتني=attack+i | S2 إوزة=goose شرسة=ferocious .
       not: أكد > أكاد / كدتُ @verb-form-after(لم,JUSSIVE) / يكد @verb-agrees
     instant-succession.4:
       say: L2 ما_إن=no-sooner@as-soon-as-with(ما_إن) | V2 اشتروا=buy+they | O2 الأسهم=share-stock+PLURAL | L@correlative-opens-main(حتى) حتى=until>than | V هوى=plummet | S السعر=price .
-      also: هوى السعر ما إن اشتروا الأسهم
+      also:
+        - هوى السعر ما إن اشتروا الأسهم
+        - S V L2 V2 O2 ~L
       not: حتى > من / إلى / لأنّ @fixed-pair(ما_إن,حتى)
     instant-succession.5:
       say: V لم=not:لم يكد=almost:كاد>barely@as-soon-as-with(لم_يكد) | S توم=tom | Vb يضع=put | O السمكة=fish | P على=on الطاولة=table | L2 حتى=until>when-link | V2 انقضّت=pounce | O2 عليها=on+it | S2 القطة=cat .
-      also: (V S) Vb O P L2 V2 (O2 S2)
+      also:
+        - (V S) Vb O P L2 V2 (O2 S2)
+        - V Vb S O P L2 V2 (O2 S2)
     not-until-then.1:
       say: V لم=not:لم أدرك{udrik}=realize+i | O مدى=extent سذاجتي=naive+VERBAL_NOUN+my | L2 إلا=only:إلا@only-after-with(إلا_بعد) بعد=after أن=LINKER | V2 دفعتُ=pay+i .
       not: لم أدرك > أدركتُ @fixed-pair(لم,إلا) / لم أدركتُ @verb-form-after(لم,JUSSIVE) / لن أدرك{udrika} @past-negation-with(لم)
@@ -624,7 +672,9 @@ drama:
       also: S V O T
     not-until-then.4:
       say: V لن=not:لن تنبت{tanbuta}=sprout | S هذه=this البذور=seed+PLURAL | L2 حتى=until@until-with(حتى) | V2 تصبح{tuṣbiḥa}=become>be | S2 التربة=soil | C2 دافئة=warm بما_يكفي=enough .
-      also: S V L2 V2 S2 C2
+      also:
+        - S V L2 V2 S2 C2
+        - L2 V2 S2 C2 ، V S
     not-until-then.5:
       say: V لن=not:لن تريا=see+you-plural+DUAL | O المنظر=panorama:منظر كاملًا=whole | L2 إلا=only:إلا@only-after-with(إلا_عندما) عندما=when-link | V2 تبلغان=reach+DUAL | O2 القمة=summit .
       not: لن تريا > ستريان @fixed-pair(لن,إلا) / لن تريان / لن رأيتما @verb-form-after(لن,SUBJUNCTIVE)
@@ -659,7 +709,7 @@ likeness:
       notes: just-as-with(كما) parallel-halves
   sentences:
     imagined-likeness.1:
-      say: V يتحدث=talk+he | R إلى=to زملائه=colleague+PLURAL+his | L2 كأنهم=as-if+they@as-if-with(كأنّ) | C2 مرؤوسوه=subordinate+PLURAL+his .
+      say: V يتحدث=talk+he | R إلى=to زملائه=colleague+PLURAL+his | L2 كأنهم=as-if+they@as-if-with(كأنّ) | C2@no-verb-be مرؤوسوه=subordinate+PLURAL+his .
       not: كأنهم مرؤوسوه > كأنّ هم مرؤوسوه @pronoun-in-word / كأنهم مرؤوسيه @form-needed(NOMINATIVE) / كأنه مرؤوسوه @plural-form
     imagined-likeness.2:
       say: V ابتسمت=smile+she | M بزهو=smugly | L2 كأنها=as-if+she@as-if-with(كأنّ) | V2 [ كانت=PAST ] تعرف=know | O2 الجواب=answer-noun | T2 منذ=since>from البداية=beginning .
@@ -678,17 +728,22 @@ likeness:
       also:
         - (V S) O L2 V2 S2 O2
         - L2 V2 S2 O2 ، (L S V O / V S L O)
+        - L2 V2 S2 O2 ، (V S O L / S L V O)
       not: كما > مثل @word-for-this-sense(كما,مثل) / كيف / كم @just-as-with(كما)
     drawing-a-parallel.2:
       say: L2 كما=just-as@just-as-with(كما) | V2 تستحضر=evoke | S2 الأغنية=song | O2 الذكريات=memory-recollection+PLURAL ، | L@correlative-opens-main(كذلك) كذلك=thus:كذلك | V تفعل=do>can | S الرائحة=smell-noun المألوفة=familiar .
       also:
         - L2 V2 S2 O2 ، (V S) L
         - L2 V2 S2 O2 ، L S V
+        - L2 V2 S2 O2 ، V S ~L
+        - تستحضر الرائحة المألوفة الذكريات كما تفعل الأغنية
+        - الرائحة المألوفة تستحضر الذكريات كما تفعل الأغنية
     drawing-a-parallel.3:
       say: L2 كما=just-as@just-as-with(كما) | V2 تُضعف=weaken | S2 الطفيليات=parasite+PLURAL | O2 الشجرة=tree ، | L@correlative-opens-main(كذلك) [ كذلك=thus:كذلك ] | V يُضعف=weaken | S الخداع=deceit | O الصداقة=friendship .
       also:
         - (V S) O L2 V2 S2 O2
         - L2 V2 S2 O2 ، (L S V O / V S O L)
+        - L2 V2 S2 O2 ، (V S L O / S L V O)
       not: كما > مثل @word-for-this-sense(كما,مثل) / كيف / كم @just-as-with(كما)
     drawing-a-parallel.4:
       say: L2 كما=just-as@just-as-with(كما) | V2 تعلمتُ=learn+i | O2 من=from سابقتي=predecessor:سابق+my ، | V ستتعلم=learn+FUTURE | S [ أنت=you ] | O مني=from+i .
@@ -697,14 +752,16 @@ likeness:
         - L2 V2 O2 ، S V O
     drawing-a-parallel.5:
       say: V يعتمد=rely | S الأطفال=child+PLURAL | O على=on والديهم{wālidayhim}=parent+their | M طلبًا=ask-for+VERBAL_NOUN>for للطمأنينة=for:ل+reassurance ، | L2 كما=just-as@just-as-with(كما) | V2 تعتمد=rely | S2 النباتات=plant+PLURAL | O2 على=on الضوء=light .
-      also: L2 V2 S2 O2 ، V S O M
+      also:
+        - L2 V2 S2 O2 ، V S O M
+        - (V S M O / M V S O) ، L2 V2 S2 O2
       not: كما > مثل @word-for-this-sense(كما,مثل) / كيف / كم @just-as-with(كما)
     story.1:
       say: V حدّقت=stare | S المتدربة=apprentice الجديدة=new عند=at توم=tom | O في=in>at صلصتها{ṣalṣatihā}=sauce+her المحروقة=burn+PARTICIPLE | L2 كأنّ=as-if | S2@subject-after-particle(كأنّ) العالم=world | V2 قد=PERFECT انتهى=end-verb .
     story.2:
       say: L2 كما=just-as | V2 يتعلم=learn | S2 الطفل=child | O2 المشي=walk+VERBAL_NOUN | M2 ب~=by:ب السقوط=fall+VERBAL_NOUN ، | L@correlative-opens-main(كذلك) كذلك=thus:كذلك | V يتعلم=learn | S الطباخ=cook-noun | M من=from>through الأخطاء=mistake+PLURAL .
     story.3:
-      say: V أخرج=take-out+he | O مقلاة=frying-pan سوداء=black تمامًا=completely ، | V2 ممسكًا=hold+PARTICIPLE | O2 بها=with:ب+it | L3 كأنها=as-if+it | C3 جوهرة=gem ثمينة=precious .
+      say: V أخرج=take-out+he | O مقلاة=frying-pan سوداء=black تمامًا=completely ، | V2 ممسكًا=hold+PARTICIPLE | O2 بها=with:ب+it | L3 كأنها=as-if+it | C3@no-verb-be جوهرة=gem ثمينة=precious .
       clauses: 3=under-2
     story.4:
       say: V أحرقتُ=burn+i | O هذه=this | T في=in>on أول=first يوم=day لي=for:ل+i>my طباخًا=cook-noun ، | L2 و~=and | V2 اضطُرّ=must:اضطُرّ | S2 رجال_الإطفاء=firefighter+PLURAL | V2b إلى=to المجيء=come:جاء+VERBAL_NOUN | T2 مرتين=twice .
@@ -734,12 +791,15 @@ degrees:
   sentences:
     even-less-likely.1:
       say: V لا=not يكاد=almost:كاد>barely | S عمر=omar | Vb يستطيع=can سلق=boil:سلقَ+VERBAL_NOUN | O بيضة=egg ، | L2 فضلًا_عن=let-alone@let-alone-with(فضلًا_عن) | V2 إعداد=prepare+VERBAL_NOUN | O2 عشاء=dinner متقن=elaborate .
-      also: S V Vb O ، L2 V2 O2
+      also:
+        - S V Vb O ، L2 V2 O2
+        - يكاد عمر لا يستطيع سلق بيضة، فضلًا عن إعداد عشاء متقن
+        - عمر يكاد لا يستطيع سلق بيضة، فضلًا عن إعداد عشاء متقن
       not: فضلًا_عن إعداد > فضلًا_عن يُعدّ @form-needed(VERBAL\_NOUN) / فضلًا_إلى إعداد / فضلًا_في إعداد @fixed-expression(فضلًا_عن)
     even-less-likely.2:
       say: V ليس=not:ليس | E لديّ=at:لدى+i>have+i | S وقت=time | V2 لقراءة{li-qirāʾat}=for:ل+read+VERBAL_NOUN | O2 الملخص=synopsis ، | O2b ناهيك_عن=let-alone:ناهيك_عن@let-alone-with(ناهيك_عن) السيناريو=screenplay كاملًا=whole .
     even-less-likely.3:
-      say: V لا=not نقدر=afford:قدَرَ+we | O على=on ثمن=price:ثمن شقة=apartment في_الضواحي=suburban ، | Ob فضلًا_عن=let-alone@let-alone-with(فضلًا_عن) منزل=house على=on الواجهة_البحرية=waterfront .
+      say: V لا=not نقدر=afford:قدَرَ+we | O على=on [ ثمن=price:ثمن ] شقة=apartment في_الضواحي=suburban ، | Ob فضلًا_عن=let-alone@let-alone-with(فضلًا_عن) منزل=house على=on الواجهة_البحرية=waterfront .
       not: فضلًا_عن > فضلًا / فضلًا_إلى / فضلًا_في @fixed-expression(فضلًا_عن)
     even-less-likely.4:
       say: S حتى=even المحترف=professional-noun | V لا=not يستطيع=can | Vb العمل=work+VERBAL_NOUN | M بهذه=with:ب+this>such الدقة=precision ، | Sb@long-phrase-last ناهيك_عن=let-alone:ناهيك_عن@let-alone-with(ناهيك_عن) الهاوي=amateur .
@@ -747,11 +807,11 @@ degrees:
         - V S Vb M ، Sb
         - S ، Sb ، V Vb M
     even-less-likely.5:
-      say: V لم=not:لم يُظهر{yuẓhir}=show+he | O أي=any ندم=remorse | T قط=never:قط ، | L2 فضلًا_عن=let-alone@let-alone-with(فضلًا_عن) أن=LINKER | V2 يعتذر{yaʿtadhira}=apologize | O2 عن=about>for سلوكه{sulūkihi}=behavior+his الذي=RELATIVE لا_يُغتفر=inexcusable .
+      say: V لم=not:لم يُظهر{yuẓhir}=show+he | O أي=any ندم=remorse | T [ قط=never:قط ] ، | L2 فضلًا_عن=let-alone@let-alone-with(فضلًا_عن) أن=LINKER | V2 يعتذر{yaʿtadhira}=apologize | O2 عن=about>for سلوكه{sulūkihi}=behavior+his الذي=RELATIVE لا_يُغتفر=inexcusable .
       also: V T O ، L2 V2 O2
       not: أن يعتذر > يعتذر @word-needed(أن) / أن اعتذار / أن سيعتذر @verb-form-after(أن,SUBJUNCTIVE)
     correcting-an-impression.1:
-      say: V لم=not:لم>far-from يكن=be | S القرويون=villager+PLURAL | C عدائيين=hostile | M إطلاقًا=entirely:إطلاقًا>far-from ، | L2 بل=but-rather@far-from-with(بل) | V2 دعَونا=invite+we | O2 إلى=to مشاركتهم{mushārakatihim}=share:شارك+VERBAL_NOUN+they طعامهم{ṭaʿāmahum}=food+their>meal+their .
+      say: V لم=not:لم>far-from يكن=be | S القرويون=villager+PLURAL | C عدائيين=hostile | M [ إطلاقًا=entirely:إطلاقًا>far-from ] ، | L2 بل=but-rather@far-from-with(بل) | V2 دعَونا=invite+we | O2 إلى=to مشاركتهم{mushārakatihim}=share:شارك+VERBAL_NOUN+they طعامهم{ṭaʿāmahum}=food+their>meal+their .
       clauses: 2=main
       also: V S M C ، L2 V2 O2
       not: بل > إلا / أم / أو @far-from-with(بل)

@@ -22,10 +22,13 @@ understatement:
     double-negative.2:
       say: V لا=not يخلو=lack:خلا>without@double-negative | S اقتراحكِ=proposal+your | O من=of مزايا=merit+PLURAL ، | L2 لكنه=but+it | V2 يحتاج=need | O2 [ إلى=to ] ميزانية=budget أكثر=more واقعية=realistic .
       clauses: 2=main
-      also: S V O ، L2 V2 O2
+      also:
+        - S V O ، L2 V2 O2
+        - لا يخلو اقتراحكِ من مزايا، لكنه يحتاج إلى ميزانية واقعية أكثر
+        - اقتراحكِ لا يخلو من مزايا، لكنه يحتاج إلى ميزانية واقعية أكثر
       not: من > دون / على / في @verb-takes-preposition(خلا,من)
     double-negative.3:
-      say: S المصالحة=reconciliation بين=between العائلتين=family+two | V ليست=not:ليس | C مستحيلة=impossible@double-negative ، | T حتى=even الآن=now .
+      say: S المصالحة=reconciliation بين=between العائلتين=family+two | V ليست=not:ليس | C مستحيلة=impossible@double-negative ، | T حتى=even في_الوقت_الحاضر=now:في_الوقت_الحاضر .
       also:
         - V S C T
         - T (V S) C
@@ -38,13 +41,14 @@ understatement:
       say: V لسنا=not:ليس+we | C غافلين=unaware@double-negative | M عن=about>of مخاطر=risk+PLURAL رحلة=journey شاقة=arduous كهذه=such:كهذا .
       not: غافلين عن > غافلون عن @complement-case(ACCUSATIVE) / غافلين إلى / غافلين في @verb-takes-preposition(غافل,عن)
     dry-irony.1:
-      say: S إضاعة{iḍāʿat}=lose:أضاع+VERBAL_NOUN ثلاث=three مظلات=umbrella+PLURAL في=in أسبوع=week واحد=one | V ليست=not:ليس>hardly-ironic | X بالضبط=exactly>hardly-ironic@understatement-with(ليست_بالضبط) | C دليلًا=proof:دليل على=on>of ذاكرة=memory معصومة=infallible .
+      say: S إضاعة{iḍāʿat}=lose:أضاع+VERBAL_NOUN ثلاث=three مظلات=umbrella+PLURAL في=in أسبوع=week واحد=one | V ليست=not:ليس>hardly-ironic | X بالضبط=exactly>hardly-ironic@understatement-with(ليست_بالضبط) | C دليلًا=proof:دليل على=on>of ذاكرة=memory لا_تخطئ=infallible:لا_يخطئ .
       also: (V S) (X C)
     dry-irony.2:
       say: V كان=be+PAST | S فندقنا=hotel+our بين=between المطار=airport و~=and الطريق_السريع=highway | C أبعد_ما_يكون=anything-but@understatement-with(أبعد_ما_يكون_عن) عن=from:عن الهدوء=tranquil+VERBAL_NOUN .
       also:
         - S V C
         - كان فندقنا بين الطريق السريع والمطار أبعد ما يكون عن الهدوء
+        - فندقنا بين الطريق السريع والمطار كان أبعد ما يكون عن الهدوء
       not: عن الهدوء > عن هادئ @form-needed(VERBAL\_NOUN) / إلى الهدوء / الهدوء @verb-takes-preposition(أبعد,عن)
     dry-irony.3:
       say: M بالنظر_إلى=judging-by رسالتك{risālatika}=message+your ، | V ليس=not:ليس | S الإيجاز=brevity | X بالضبط=exactly@understatement-with(ليس_بالضبط) | C أبرز=great-degree:بارز+SUPERLATIVE نقاط_قوتك{niqāṭ_quwwatika}=strong-point+PLURAL+your .
@@ -56,6 +60,7 @@ understatement:
       also:
         - S V C X
         - حبة بطاطس باردة وجزرتان ليست بالضبط عشاء فخمًا
+        - V S (X C)
       not: ليست > ليسوا @things-plural-as-singular / لا / لم @negation-with(ليس)
     dry-irony.5:
       say: V كان=be+PAST | S شرحها=explanation:شرح+her المليء=full:مليء بالمصطلحات=with:ب+jargon:مصطلحات التقنية=technical | C أبعد_ما_يكون=anything-but@understatement-with(أبعد_ما_يكون_عن) عن=from:عن إفادة{ifādat}=helpful+VERBAL_NOUN | R المبتدئ=beginner .
@@ -96,7 +101,7 @@ speeches:
       notes: parallel-halves whereas-with(أما)
   sentences:
     rhetorical-question.1:
-      say: S مَن=who@rhetorical-question منا=among:من+we | V لم=not:لم>never يستسلم{yastaslim}=succumb | T يومًا=ever>never | O لإغراء=to:ل+temptation | V2@relative-after-noun تأجيل=postpone+VERBAL_NOUN | O2 مهمة=task صعبة=difficult ؟
+      say: S مَن=who@rhetorical-question منا=among:من+we | V لم=not:لم>never يستسلم{yastaslim}=succumb | T يومًا=ever>never | O لإغراء=to:ل+temptation | V2@construct-state تأجيل=postpone+VERBAL_NOUN | O2 مهمة=task صعبة=difficult ؟
       clauses: 2=in-O
       also: S V O V2 O2 T
       not: مَن منا > هل مَن منا @word-not-needed(هل) / ماذا منا @word-for-this-sense(مَن,ماذا) / مَن بين نحن @pronoun-in-word
@@ -114,6 +119,7 @@ speeches:
     rhetorical-question.4:
       say: C كيف=how@rhetorical-question | E لي=for:ل+i>can+i | L2 أن=LINKER | V2 أتغاضى=condone | O2 عن=about سلوك=behavior قاسٍ=callous كهذا=such:كهذا | L3 ثم=then>and+nevertheless | V3 أسمّي{usammiya}=call-name | O3 نفسي=self | C3 طبيبة=doctor ؟
       clauses: 2=S 3=beside-2
+      also: C V2 O2 L3 V3 O3 C3 ~E ~L2
       not: لي أن أتغاضى > لي أتغاضى @word-needed(أن) / لي أن تغاضيتُ / لي أن سأتغاضى @verb-form-after(أن,SUBJUNCTIVE)
     rhetorical-question.5:
       say: X أ~=QUESTION@literary-form(أ) | V تعتقدون=believe:اعتقد+you-plural | M حقًا=really | L2 أنّ=that-clause | S2 الماء=water النظيف=clean | C2 مجرد=only:مجرد سلعة=commodity كغيرها=like-similar:ك+other:غير ؟
@@ -130,6 +136,10 @@ speeches:
       also:
         - الشهرة زائلة صاخبة، أما الصداقة الحقيقية فدائمة هادئة
         - الصداقة الحقيقية هادئة دائمة، أما الشهرة فصاخبة زائلة
+        - الشهرة صاخبة وزائلة، أما الصداقة الحقيقية فهادئة دائمة
+        - الشهرة صاخبة زائلة، أما الصداقة الحقيقية فهادئة ودائمة
+        - الشهرة صاخبة زائلة، وأما الصداقة الحقيقية فهادئة دائمة
+        - الشهرة صاخبة زائلة، والصداقة الحقيقية هادئة دائمة
       not: ف~ هادئة > هادئة / و~ هادئة @fixed-pair(أما,ف) / ف~ هادئ @adjective-agrees
     balanced-opposites.3:
       say: V لم=not:لم نأتِ=come+we | L2 ل~=so-that:ل | V2 نتحسر{nataḥassara}=lament | O2 على=on الماضي=past-noun ، | L3 بل=but-rather@parallel-halves ل~=so-that:ل | V3 نستعد{nastaʿidda}=prepare:استعدّ | O3 للمستقبل=for:ل+future .
@@ -194,6 +204,7 @@ contracts:
       also:
         - V E P S O
         - P V E S O
+        - E S O P ~V
       not: يتعين على > يتعينون على @word-never-changes(يتعين) / يتعين إلى / يتعين @verb-takes-preposition(يتعين,على)
     rights-and-duties.3:
       say: V ينص=stipulate@formal-duty-with(ينص_على) | S العقد=contract | L2 على=on أنّ=that-clause | E2 علينا=on+we>must+we | S2 سداد=payment>pay | O2 كل=every فاتورة=invoice | T2@time-marker(في_غضون) في_غضون=within ثلاثين=thirty يومًا=day .
@@ -212,6 +223,7 @@ contracts:
       also:
         - (V S) T L2 V2 S2 O2 O2b
         - L2 V2 S2 O2 O2b ، (S V T / V T S)
+        - L2 V2 S2 O2 O2b ، T V S
       not: إخفاق > الإخفاق @construct-state / سيخفق / مخفق @form-needed(VERBAL\_NOUN)
     remote-condition.2:
       say: L2 في_حال=if:في_حال@remote-condition-with(في_حال) | V2 عدم=not:عدم>fail-to@negation-with(عدم) سدادك{sadādika}=repay+VERBAL_NOUN+you | O2 القرض=loan | T2 في_الموعد=on-time ، | V تتراكم=accrue | S فوائد=interest-money+PLURAL إضافية=additional .
@@ -222,11 +234,14 @@ contracts:
       clauses: 3=under-2
       also: V S L2 V2 S2 ، L3 S3 C3
     remote-condition.4:
-      say: L2 إذا=if [ ما=PARTICLE@remote-condition-with(إذا_ما) ] | V2 نشأ=arise | S2 أي=any شك=doubt-noun | M2 في=in>about أصالة{aṣālat}=authenticity اللوحة=painting ، | L@correlative-opens-main(ف) ف~=then:ف | V سنردّ=refund-verb:ردّ+we+FUTURE | O الثمن=price:ثمن كاملًا=whole .
+      say: L2 إذا=if [ ما=PARTICLE@remote-condition-with(إذا_ما) ] | V2 نشأ=arise | S2 أي=any شك=doubt-noun | M2 في=in>about أصالة{aṣālat}=authenticity اللوحة=painting ، | L@correlative-opens-main(ف) [ ف~=then:ف ] | V سنردّ=refund-verb:ردّ+we+FUTURE | O الثمن=price:ثمن كاملًا=whole .
       also: سنردّ الثمن كاملًا إذا ما نشأ أي شك في أصالة اللوحة
     remote-condition.5:
       say: L2 في_حال=if:في_حال@remote-condition-with(في_حال) | V2 انسحاب=withdraw+VERBAL_NOUN | S2 المشترين=buyer+PLURAL | O2 من=from البيع=sale ، | V يخسرون=forfeit+they | O عربونهم{ʿurbūnahum}=deposit+their | M بلا_رجعة=irrevocably .
-      also: L2 V2 S2 O2 ، V M O
+      also:
+        - L2 V2 S2 O2 ، V M O
+        - المشترون يخسرون عربونهم بلا رجعة في حال الانسحاب من البيع
+        - في حال الانسحاب من البيع، المشترون يخسرون عربونهم بلا رجعة
       not: انسحاب المشترين > انسحاب المشترون @owner-case(GENITIVE) / الانسحاب المشترين @construct-state / ينسحبون المشترين @form-needed(VERBAL\_NOUN)
     story.1:
       say: L2 قبل=before أن=LINKER | V2 يترك{yatruka}=leave-behind | S2 السيد_سيلفا=mr-silva | O2 قطته{qiṭṭatahu}=cat+his | P2 عند=at>with ميا=mia ، | V ناولها=hand-verb+she | O عقدًا=contract مفصّلًا=detailed .
@@ -261,7 +276,7 @@ research:
       notes: deny-inference-with(لا_يعني_أنّ) subject-after-particle(أنّ)
   sentences:
     to-what-extent.1:
-      say: V تبحث=examine:بحثَ | S الدراسة=study-noun | O مدى=extent@extent-with(مدى) | V2@relative-after-noun تأثير=affect+VERBAL_NOUN | S2 نقص=lack-noun النوم=sleep-noun | O2 في=in القدرة=ability المعرفية=cognitive .
+      say: V تبحث=examine:بحثَ | S الدراسة=study-noun | O مدى=extent@extent-with(مدى) | V2@construct-state تأثير=affect+VERBAL_NOUN | S2 نقص=lack-noun النوم=sleep-noun | O2 في=in القدرة=ability المعرفية=cognitive .
       clauses: 2=in-O
       also: S V O V2 S2 O2
       not: مدى تأثير > المدى تأثير / مدى التأثير @construct-state / مدى يؤثر @form-needed(VERBAL\_NOUN)
@@ -277,18 +292,20 @@ research:
       also: S V L2 V2 S2
       not: إلا بقدر_ما > إلا بقدر @word-needed(ما) / إلا كم @extent-with(بقدر_ما) / أو بقدر_ما @fixed-pair(لا,إلا)
     to-what-extent.4:
-      say: V [ كنتُ=PAST+i قد=PERFECT ] استهنتُ=underestimate+i | O بمدى=with:ب+extent>degree@extent-with(مدى) | V2@relative-after-noun قدرة{qudrat}=ability>can | S2 أفكاري_المسبقة=preconception+PLURAL+my | O2 على=on تشويه=skew+VERBAL_NOUN النتائج=result+PLURAL .
+      say: V [ كنتُ=PAST+i قد=PERFECT ] استهنتُ=underestimate+i | O بمدى=with:ب+extent>degree@extent-with(مدى) | V2@construct-state قدرة{qudrat}=ability>can | S2 أفكاري_المسبقة=preconception+PLURAL+my | O2 على=on تشويه=skew+VERBAL_NOUN النتائج=result+PLURAL .
       clauses: 2=in-O
     to-what-extent.5:
       say: M إلى=to أي=which مدى=extent@extent-with(إلى_أي_مدى) | V تعتمد=depend | S دقة{diqqat}=accuracy تنبؤاتكِ{tanabbuʾātiki}=forecast:تنبؤ+PLURAL+your | O على=on البيانات=data الجوية=meteorological المحلية=local ؟
-      also: M S V O
+      also:
+        - M S V O
+        - S ، M V O
     denying-an-inference.1:
       say: S الارتباط=correlation بين=between أمرين=matter+two>thing+two | V لا=not يعني=mean@deny-inference-with(لا_يعني_أنّ) | L2 أنّ=that-clause | S2@subject-after-particle(أنّ) أحدهما{aḥadahumā}=one:أحد+they | V2 يسبب=cause | O2 الآخر=other .
       clauses: 2=O
       also: V S L2 S2 V2 O2
       not: يعني أنّ > تعني أنّ @verb-agrees-gender / يعني الذي @that-clause-with(أنّ) / يعنيان أنّ @verb-agrees
     denying-an-inference.2:
-      say: S مجرد=only:مجرد تأييد=support:أيّد+VERBAL_NOUN أستاذ=professor بارز=eminent لنظرية=for:ل+theory | V لا=not يعني=mean@deny-inference-with(لا_يعني_أنّ) | L2 أنها=that-clause+it | C2 صحيحة=correct .
+      say: S [ مجرد=only:مجرد ] تأييد=support:أيّد+VERBAL_NOUN أستاذ=professor بارز=eminent لنظرية=for:ل+theory | V لا=not يعني=mean@deny-inference-with(لا_يعني_أنّ) | L2 أنها=that-clause+it | C2@no-verb-be صحيحة=correct .
       clauses: 2=O
       also: V S L2 C2
       not: أنها > أنه @noun-gender(نظرية,FEMININE) / أنّ هي / أنّ @pronoun-in-word
@@ -313,7 +330,7 @@ research:
         - (V S) Vb (M L2-S2-C2)
         - M ، (V S) Vb L2 S2 C2
     story.1:
-      say: V كانت=PAST | S نينا=nina | Vb تقيس=measure | O مدى=extent | V2@relative-after-noun تأثير=influence-verb+VERBAL_NOUN | S2 اللون=color | O2 في=in سلوك=behavior النحل=bee+PLURAL .
+      say: V كانت=PAST | S نينا=nina | Vb تقيس=measure | O مدى=extent | V2@construct-state تأثير=influence-verb+VERBAL_NOUN | S2 اللون=color | O2 في=in سلوك=behavior النحل=bee+PLURAL .
       clauses: 2=in-O
     story.2:
       say: V بدت=seem | S نتائجها=result+PLURAL+her | C قاطعة=unequivocal ، | L2 إذ=because:إذ | V2 طار=fly | S2 النحل=bee+PLURAL كله=every+it تقريبًا=almost | P2 إلى=to الزهور=flower+PLURAL الزرقاء=blue بجانب=next-to سياج=fence سارة=sara .
@@ -352,6 +369,8 @@ diplomacy:
       also:
         - V ، X ، L2 V2 S2 V2b O2 M2
         - V L2 V2 S2 V2b O2 M2 ، X
+        - مع كامل الاحترام، أتساءل عمّا إذا كان هذا التكتيك يأتي بنتائج عكسية بعض الشيء
+        - X ، V L2 V2 S2 V2b M2 O2
       not: قد يأتي > قد سيأتي @verb-form-after(قد,PRESENT) / قد أن يأتي @word-not-needed(أن) / قد تأتي @verb-agrees-gender
     softened-disagreement.2:
       say: V أتفهّم=understand:تفهّم+i | O إحباطكِ{iḥbāṭaki}=frustration+your ، | L2 لكنني=but+i | V2 لستُ=not:ليس+i@soften-with(لستُ_متأكدًا) | C2 متأكدًا=certain | L3 [ من=of ] أنه=that-clause+he | V3 تصرّف=act | M3 بدافع=because-of:بدافع الخبث=malice .
@@ -360,7 +379,9 @@ diplomacy:
     softened-disagreement.3:
       say: V قد=may@soften-with(قد) تكون=be+you | C محقًا=right-person ، | L2 لكن=but:لكن | X2 ألن=QUESTION+not | V2 تساعدنا{tusāʿidanā}=help+we | S2 نبرة=tone تصالحية=conciliatory | M2 أكثر=more ؟
       clauses: 2=main
-      also: V C ، L2 X2 V2 M2 S2
+      also:
+        - V C ، L2 X2 V2 M2 S2
+        - قد تكون محقًا، لكن ألن تساعدنا نبرة أكثر تصالحية؟
     softened-disagreement.4:
       say: S [ نحن=we ] | V نرى=see+we | O الأمر=matter | M بشكل_مختلف=differently قليلًا=slightly@soften-with(قليلًا) ، | L2 لأنّ=because | S2@subject-after-particle(لأنّ) الربحية=profitability | V2 ليست=not:ليس | C2 شاغلنا{shāghilanā}=concern+our الوحيد=sole .
       also: L2 S2 V2 C2 ، S V O M
@@ -372,9 +393,10 @@ diplomacy:
     tactful-refusal.1:
       say: M مع=with>although تقديري=appreciate+VERBAL_NOUN+i لعرضك=for:ل+proposition+your الكريم=generous ، | V يؤسفني=regret:آسَفَ+i@tactful-refusal-with(يؤسفني) | L2 أن=LINKER | V2 أعتذر{aʿtadhira}=decline+i | O2 [ عنه=about+it ] .
       clauses: 2=S
+      also: V L2 V2 O2 ، M
       not: يؤسفني أن > يؤسفني @word-needed(أن) / يؤسف لي أن @verb-takes-direct-object(يؤسف) / يؤسفني إلى @verb-linker(أن)
     tactful-refusal.2:
-      say: V يؤسفنا=regret:آسَفَ+we@tactful-refusal-with(يؤسفنا) | L2 أننا=that-clause+we | C2 غير=not:غير قادرين=able | M2 على=on دعم=subsidize+VERBAL_NOUN مهرجانكم{mahrajānikum}=festival+your | T2 هذه=this السنة=year .
+      say: V يؤسفنا=regret:آسَفَ+we@tactful-refusal-with(يؤسفنا) | L2 أننا=that-clause+we | C2@no-verb-be غير=not:غير قادرين=able | M2 على=on دعم=subsidize+VERBAL_NOUN مهرجانكم{mahrajānikum}=festival+your | T2 هذه=this السنة=year .
       clauses: 2=S
       also:
         - V L2 (T2 C2) M2
@@ -385,7 +407,7 @@ diplomacy:
       clauses: 2=main 3=O2
       not: ألّا أكون > ألّا كنتُ @verb-form-after(ألّا,SUBJUNCTIVE) / ليس أكون / عدم أكون @negation-with(ألّا)
     tactful-refusal.4:
-      say: V كان=PAST يسعدني=happy:أسعد+i>gladly+i@tactful-refusal-with(كان_يسعدني) | Vb أن=LINKER أحرر{uḥarrira}=edit | O المختارات=anthology ، | L2 لكنّ=but | S2 جدولي=schedule+my | C2 ممتلئ=full | X2 للأسف=unfortunately .
+      say: V [ كان=PAST ] يسعدني=happy:أسعد+i>gladly+i@tactful-refusal-with(كان_يسعدني) | Vb أن=LINKER أحرر{uḥarrira}=edit | O المختارات=anthology ، | L2 لكنّ=but | S2 جدولي=schedule+my | C2 ممتلئ=full | X2 للأسف=unfortunately .
       clauses: 2=main
       also: V Vb O ، L2 (S2 X2) C2
     tactful-refusal.5:
@@ -430,7 +452,9 @@ literature:
     setting-a-scene.1:
       say: V كانت=PAST@progressive-with(كان) | S البحيرة=lake | Vb تتلألأ=shimmer | P في=in ضوء_القمر=moonlight ، | L2 و~=and | S2 صدى=voice:صدى>echo-verb جرس=bell بعيد=distant | V2 يتردد=echo-verb:تردّد | P2 في=in>through الوادي=valley .
       clauses: 2=main
-      also: ((V S) Vb P / P V S Vb) ، L2 ((S2 V2) P2 / (P2 V2) S2)
+      also:
+        - ((V S) Vb P / P V S Vb) ، L2 ((S2 V2) P2 / (P2 V2) S2)
+        - V Vb S P ، L2 (S2 V2) P2
       not: تتلألأ > يتلألأ @verb-agrees-gender / أن تتلألأ @word-not-needed(أن) / تتلألئين @verb-agrees
     setting-a-scene.2:
       say: P في=in>at نهاية{nihāyat}=end البستان=orchard | V@verb-before-new-subject انتصب=stand:انتصب@literary-form(انتصب) | S@new-subject-last منزل=house متقشف=austere ذو=with:ذو درج=staircase خشبي=wooden متهالك=rickety .
@@ -450,6 +474,8 @@ literature:
         - V S (P Pb)
         - P ، (Pb V) S
         - P ، S V Pb
+        - عاليًا فوق البلدة النائمة، جثمت بومة وحيدة على شرفة مزخرفة حديدية
+        - فوق البلدة النائمة، جثمت بومة وحيدة عاليًا على شرفة حديدية مزخرفة
       not: جثمت > جثموا / جثمتا / جثمنا @verb-agrees
     setting-a-scene.5:
       say: V كان=PAST@progressive-with(كان) | S المد=tide | Vb ينحسر=ebb ، | L2 و~=and | S2 رائحة{rāʾiḥat}=smell-noun الملح=salt | V2 تفوح=smell | P2 من=from الميناء=harbor الخالي=empty:خالٍ .
@@ -472,6 +498,10 @@ literature:
     foreshadowing.4:
       say: V كان=PAST | C مقدّرًا=FUTURE+PARTICIPLE@foreshadow-with(كان_مقدّرًا) | L2 أن=LINKER | V2 يكون{yakūna}=be | S2 [ ذلك=that>it ] | C2 صيفهن{ṣayfahunna}=summer+their+FEMININE الأخير=last معًا=together | T2 قبل=before القطيعة=rift بين=between عائلاتهن{ʿāʾilātihinna}=family+PLURAL+their .
       clauses: 2=S
+      also:
+        - كان ذلك سيكون صيفهن الأخير معًا قبل القطيعة بين عائلاتهن
+        - سيكون ذلك صيفهن الأخير معًا قبل القطيعة بين عائلاتهن
+        - كان ذلك صيفهن الأخير معًا قبل القطيعة بين عائلاتهن
       not: أن يكون > يكون @word-needed(أن) / أن سيكون @verb-form-after(أن,SUBJUNCTIVE) / أن تكون{takūna} @verb-agrees-gender
     foreshadowing.5:
       say: V سينصفني=vindicate+i+FUTURE@foreshadow-with(سينصفني) | S الزمن=time:زمن | T في_النهاية=eventually ، | L2 لكنّ=but | S2@subject-after-particle(لكنّ) تحذيري=warning+my | V2 قوبل=meet+PASSIVE>receive | T2 [ في=in ] ذلك=that المساء=evening | M2 بالاستهزاء=with:ب+derision .
@@ -529,6 +559,9 @@ layers:
     nested-clauses.5:
       say: V يحذّر=warn | S الأطباء=doctor+PLURAL | L2 من=from أنّ=that-clause | S2 [ الأشخاص=people:أشخاص ] | L3 الذين=RELATIVE@nested-clauses | V3 ينامون=sleep | M3 أقل=less>little-amount من=than اللازم=necessary:لازم>too | C2 أكثر=more عرضة=prone | M2 للعدوى=to:ل+infection .
       clauses: 2=O 3=in-S2
+      also:
+        - يحذّر الأطباء من أنّ الأشخاص الذين ينامون أقل من اللازم عرضة أكثر للعدوى
+        - يحذّر الأطباء من أنّ الأشخاص الذين ينامون أقل من اللازم عرضة للعدوى أكثر
       not: الذين ينامون > الذي ينامون / التي ينامون @word-agrees-with(الذين,الأشخاص) / الذين ينامان @verb-agrees
     the-aside.1:
       say: S القرار=decision ، | X@aside-after-phrase والحق_يقال=truth:حق+say>must+say@fixed-expression(والحق_يقال) ، | V اتُّخذ=make:اتخذ+PASSIVE | M بسرعة=quickly مفرطة=too:مفرط و~=and دون=without أي=any تشاور=consultation .
@@ -537,6 +570,7 @@ layers:
         - X ، (V S) M
         - (V S) M ، X
         - S V ، X ، M
+        - القرار، والحق يقال، اتُّخذ دون أي تشاور وبسرعة مفرطة
       not: اتُّخذ > اتُّخذت @verb-agrees-gender / اتُّخذوا / اتُّخذا @verb-agrees
     the-aside.2:
       say: S أخي_الأكبر=older-brother+my ، | L2 الذي=RELATIVE@extra-information | V2 يمقت=abhor | X2@aside-after-phrase بالمناسبة=incidentally | O2 الخطابات=speech+PLURAL الطويلة=long ، | V تكلّم=speak | T ساعتين=hour+two تقريبًا=almost .
@@ -544,12 +578,16 @@ layers:
       also:
         - S ، L2 (X2 V2-O2) ، V T
         - V S ، L2 (V2 (X2 O2) / X2 V2 O2) ، T
+        - S ، L2 V2 O2 X2 ، V T
+        - V S ، L2 V2 O2 X2 ، T
+        - أخي الأكبر، الذي يمقت بالمناسبة الخطابات الطويلة، تكلّم تقريبًا ساعتين
       not: الذي > التي / الذين @word-agrees-with(الذي,أخي) / أنّ @relative-with(الذي)
     the-aside.3:
       say: S الطريق=road الجبلي=mountain ، | L2 كما=as:كما@extra-information | V2 تذكرين=remember:ذكر+you | X2 على_الأرجح=probably ، | C معروف=know+PARTICIPLE>notoriously بخطورته=dangerous+VERBAL_NOUN+its>treacherous | T في=in الشتاء=winter .
       also:
         - L2 V2 X2 ، S (C T)
         - S (C T) ، L2 V2 X2
+        - S T ، L2 V2 X2 ، C
       not: كما تذكرين > مثل تذكرين @word-for-this-sense(كما,مثل) / كما تذكري @form-needed(INDICATIVE) / كيف تذكرين @word-for-this-sense(كما,كيف)
     the-aside.4:
       say: S شبهها=resemblance:شبَه+her بأمها=with:ب+mother+her ، | L2 و~=and@extra-information | V2 لا=not أبالغ=exaggerate+i ، | C عجيب=uncanny | M حقًا=really .
@@ -563,6 +601,7 @@ layers:
         - (T V S / V S T) ، L2 V2 S2 C2 ، C
         - (V S) (C T) ، L2 V2 S2 C2
         - V S ، L2 V2 S2 C2 ، T C
+        - كانت طريقتنا، إن جازت تسميتها طريقة، نوعًا ما عشوائية في البداية
     story.1:
       say: V خشي=fear-verb | S ليو=leo | L2 أن=that-clause:أن | V2 يستاء{yastāʾa}=resent | S2 الأصدقاء=friend+PLURAL | L3 الذين=RELATIVE | V3 ألهموه=inspire+he | O3 شخصياته{shakhṣiyyātihi}=character-story+PLURAL+his | O2 من=from صورهم{ṣuwarihim}=portrait+PLURAL+their في=in الرواية=novel .
       clauses: 2=O 3=in-S2
@@ -602,7 +641,6 @@ near-misses:
       not: وقّعتُ > سأوقّع / توقيع @past-form-for-unreal / أن وقّعتُ @word-not-needed(أن)
     deciding-factor.3:
       say: L2 لولا=without:لولا>not+for@were-it-not-with(لولا) | S2 عناء=drudgery:عناء غسل{ghasl}=wash+VERBAL_NOUN الأطباق=dishes يوميًا=daily | V لَكانت=CONDITIONAL+be | S وظيفتي=job+my | C مثالية=perfect .
-      also: V S C L2 S2
     deciding-factor.4:
       say: L2 لولا=without:لولا@were-it-not-with(لولا) | S2 رشاقة{rashāqat}=agility حارسة_مرمانا{ḥārisat_marmānā}=goalkeeper+our اللافتة=remarkable | V [ لَ~=CONDITIONAL ] خسرنا=lose-game+we | O المباراة_النهائية=final-match .
       not: لولا > لو / إلا / لكن @were-it-not-with(لولا)
@@ -610,7 +648,10 @@ near-misses:
       say: L2 لولا=without:لولا>if+not@were-it-not-with(لولا) | S2 خجله=timidity+his | V [ لَ~=CONDITIONAL ] عرف=know | S الجميع=everyone | O موهبته{mawhibatahu}=talent+his>aptitude+his الموسيقية=music .
     on-the-verge.1:
       say: V كانت=be+PAST | S الشركة=company | C على_وشك=on+verge@on-the-verge-with(على_وشك) الانهيار=collapse-noun | L2 عندما=when-link | V2 سددت=pay:سدّد | S2 محسنة=philanthropist+FEMININE | O2 ديونها{duyūnahā}=debt+PLURAL+its .
-      also: (V S) C L2 V2 (S2 O2)
+      also:
+        - (V S) C L2 V2 (S2 O2)
+        - L2 V2 S2 O2 V S C
+        - عندما كانت الشركة على وشك الانهيار سددت محسنة ديونها
       not: على_وشك الانهيار > على_وشك تنهار @form-needed(VERBAL\_NOUN) / في_وشك الانهيار @fixed-expression(على_وشك) / على_وشك من الانهيار @word-not-needed(من)
     on-the-verge.2:
       say: V كانت=PAST | S هذه=this الأنهار=river+PLURAL | Vb تعجّ=teem | T سابقًا=formerly | O بأسماك=with:ب+fish+PLURAL | V2@relative-after-noun باتت=become:بات>be | T2 الآن=now | C2 على_وشك=on+verge@on-the-verge-with(على_وشك) الانقراض=extinction .
@@ -667,10 +708,14 @@ economy:
     leaving-out-repeats.1:
       say: V يجد=find | S بعض=some الناس=people | O السعادة=happiness | P في=in العفوية=spontaneity ، | L2 و~=and | S2 آخرون=other+PLURAL@repeat-left-out | P2 في=in روتين=routine مخطط=plan-verb:خطّط+PARTICIPLE بعناية=carefully .
       clauses: 2=main
+      also: S V O P ، L2 S2 P2
       not: آخرون > آخرين @subject-case(NOMINATIVE) / أخرى @plural-form / آخرون يجد @verb-agrees
     leaving-out-repeats.2:
       say: E لأختي_الصغرى=for:ل+younger-sister+my>have+younger-sister | S براعة=knack في=in العلوم=science+PLURAL ، | L2 و~=and | E2 لي=for:ل+i | S2 مثلها=like-similar+it@stand-in-word(مثلها) في=in الطبخ=cooking .
       clauses: 2=main
+      also:
+        - لأختي الصغرى براعة في العلوم، ولي في الطبخ
+        - لأختي الصغرى براعة في العلوم، ولي في الطبخ مثلها
       not: لي مثلها > لي مثله @noun-gender(براعة,FEMININE) / لي مثل هي @pronoun-in-word / لي مثلهم @noun-gender(براعة,FEMININE)
     leaving-out-repeats.3:
       say: V اعتبر=consider-regard>call-name | S الناقد=critic الأول=first | O الرواية=novel | C شاعرية=lyrical ، | L2 و~=and | S2 الثاني=second@repeat-left-out | C2 عاطفية=sentimental ، | L3 و~=and | S3 الثالث=third | C3 مملة=tedious .
@@ -682,6 +727,7 @@ economy:
       also:
         - V (O R) L (Ob Rb)
         - V (Ob Rb) L (O R)
+        - خصصنا ساعتين للعرض وفقط عشر دقائق للأسئلة
     leaving-out-repeats.5:
       say: V كان=PAST | C بإمكانها=can:بإمكان+she | S التظاهر=feign+VERBAL_NOUN بالمرض=with:ب+illness | L2 ل~=so-that:ل | V2 تتجنب{tatajannaba}=avoid | O2 الاجتماع=meeting ، | L3 لكنها=but+she | V3 اختارت=choose | V3b ألّا=LINKER+not تفعل{tafʿala}=do@stand-in-word(تفعل) .
       clauses: 3=main
@@ -698,6 +744,9 @@ economy:
         - يضم الملحق والمبنى الرئيسي اثنتي عشرة غرفة وعشرين غرفة على التوالي
     former-and-latter.3:
       say: L2 إذا=if | V2 كان=be | E2 عليّ=on+i>must+i | S2 الاختيار=choose+VERBAL_NOUN | O2 بين=between الإطراء=flattery و~=and النقد=criticism الصريح=candid ، | L@correlative-opens-main(فإنّ) فإنني=then:ف+i | V أفضّل=prefer | O الثاني=latter@former-latter-with(الأول,الثاني) .
+      also:
+        - L2 V2 E2 S2 O2 ، V O ~L
+        - V O L2 V2 E2 S2 O2 ~L
       not: الثاني > الثانية @noun-gender(نقد,MASCULINE) / ثانٍ @form-needed(DEFINITE) / اثنان @former-latter-with(الأول,الثاني)
     former-and-latter.4:
       say: V يدرس=study | S ابنهما=son+their و~=and ابنتهما=daughter+their | O علم_الحيوان=zoology و~=and علم_الإنسان=anthropology | M على_التوالي=respectively@respectively-with(على_التوالي) .
@@ -766,6 +815,10 @@ the-last-word:
     all-the-more.1:
       say: C مما=of+RELATIVE@all-the-more-with(مما_يزيد) | V2 يزيد=grow:زاد>all-the-more | O2 نجاحها{najāḥahā}=success+her | M2 تميزًا=remarkable:متميز+VERBAL_NOUN | L3 أنها=that-clause+she>because+she | V3 لم=not:لم تجد{tajid}=find>have | O3 أحدًا=anyone:أحد>nobody | V4@relative-after-noun تقتدي=emulate به=with:ب+he .
       clauses: 2=in-C 3=S 4=in-O3
+      also:
+        - لم تجد أحدًا تقتدي به، مما يزيد نجاحها تميزًا
+        - مما يزيد تميز نجاحها أنها لم تجد أحدًا تقتدي به
+        - V2 O2 M2 L3 V3 O3 V4 ~C
       not: تميزًا > تميز @form-needed(ACCUSATIVE) / متميز / يتميز @form-needed(VERBAL\_NOUN)
     all-the-more.2:
       say: C مما=of+RELATIVE@all-the-more-with(مما_زاد) | V2 زاد=grow:زاد>all-the-more | O2 الصمت=silence | M2 رهبة=fear:رهبة>unnerving | L3 أنّ=that-clause>because | S3@subject-after-particle(أنّ) المنزل=house | V3 كان=be+PAST | C3 مليئًا=full:مليء بالأطفال=with:ب+child+PLURAL .
@@ -773,8 +826,9 @@ the-last-word:
       also:
         - كان المنزل مليئًا بالأطفال، مما زاد الصمت رهبة
         - المنزل كان مليئًا بالأطفال، مما زاد الصمت رهبة
+        - V2 O2 M2 L3 S3 V3 C3 ~C
     all-the-more.3:
-      say: V أقدّر=value-verb+i | O زيارتكِ{ziyārataki}=visit-noun+your | M أكثر=more>all-the-more@all-the-more-with(أكثر_لأنّ) | L2 لأنكِ=because+you | C2 مشغولة=busy جدًا=very>so-degree .
+      say: V أقدّر=value-verb+i | O زيارتكِ{ziyārataki}=visit-noun+your | M أكثر=more>all-the-more@all-the-more-with(أكثر_لأنّ) | L2 لأنكِ=because+you | C2@no-verb-be مشغولة=busy جدًا=very>so-degree .
       also:
         - L2 C2 ، V O M
         - V M O L2 C2
@@ -782,6 +836,7 @@ the-last-word:
     all-the-more.4:
       say: C مما=of+RELATIVE@all-the-more-with(مما_يزيد) | V2 يزيد=grow:زاد>all-the-more | O2 الخطأ=mistake | M2 مفارقة=ironic:مفارقة | L3 أنه=that-clause+it>because+it | V3 يظهر=appear | P3 في=in كتاب=book عن=about الدقة=accuracy .
       clauses: 2=in-C 3=S
+      also: V2 O2 M2 L3 V3 P3 ~C
       not: أنه > أنّ @subject-after-particle(أنّ) / أنها @noun-gender(خطأ,MASCULINE) / أنّ هو @pronoun-in-word
     all-the-more.5:
       say: V تزداد=grow:ازداد>all-the-more | S حاجتنا=need+VERBAL_NOUN+we | O إلى=to هذه=this المكتبة=library ، | L2 لا_سيما=all-the-more:لا_سيما@all-the-more-with(لا_سيما_أنّ) أنه=that-clause>because | V2 لا=not>none يوجد=exist | S2 غيرها=other:غير+it | P2 في=in الجوار=vicinity .

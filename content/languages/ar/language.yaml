@@ -7,7 +7,7 @@ alphabet: Arabic
 quotes: « »
 readings: written
 accepted-words: Anki
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE: relative-word-first
@@ -22,7 +22,7 @@ order:
   T=for-duration,twice,once,long-time: duration-after-verb
   M=than: standard-after-adjective
   S: thing-after-experiencer subject-after-verb subject-after-topic subject-before-verb subject-before-complement subject-after-complement subject-first
-  V: verb-first-in-command verb-first verb-after-question-word verb-after-subject verb-after-experiencer verb-after-opener verb-before-object verb-before-clause verb-after-object verb-after-linker
+  V: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-first verb-after-experiencer verb-after-opener verb-before-object verb-before-clause verb-after-object
   Vb: second-verb-follows
   O: object-after-receiver object-after-verb thing-after-experiencer detail-after-description object-after-subject object-before-verb
   R: receiver-before-object receiver-after-object receiver-after-verb detail-after-description receiver-before-verb

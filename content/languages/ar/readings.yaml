@@ -815,6 +815,7 @@
 الجيران: al-jīrān
 الجَلَد: al-jalad
 الحار: al-ḥārr
+الحاضر: al-ḥāḍir
 الحافلة: al-ḥāfila
 الحبوب: al-ḥubūb
 الحجز: al-ḥajz
@@ -1789,6 +1790,7 @@
 تخبرين: tukhbirīna
 تختاره: takhtāruhu
 تخرّج: takharruj
+تخطئ: tukhṭiʾu
 تخططان: tukhaṭṭiṭāni
 تخطو: takhṭū
 تخطيطي: takhṭīṭī
@@ -4011,7 +4013,6 @@
 معزولة: maʿzūla
 معصم: miʿṣam
 معصوم: maʿṣūm
-معصومة: maʿṣūma
 معطف: miʿṭaf
 معطفك: miʿṭafuka
 معطفًا: miʿṭafan
@@ -4539,6 +4540,7 @@
 يختًا: yakhtan
 يخسرون: yakhsarūna
 يخشخش: yukhashkhishu
+يخطئ: yukhṭiʾu
 يخفف: yukhaffifu
 يخفق: yakhfiqu
 يخلو: yakhlū

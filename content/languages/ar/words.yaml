@@ -1128,7 +1128,7 @@ itinerary: مسار الرحلة
 jacket: سترة
 jam: مربى
 jargon: مصطلحات متخصصة
-jazz: جاز
+jazz: جاز {jāz}
 job: وظيفة
 job-interview: مقابلة
 journalism: صحافة
