@@ -27,11 +27,13 @@ first-sentences:
       not: пьёт > пью / пить / пьют @verb-agrees
     who-does-what.2:
       say: S я=i | V говорю=speak@verb-agrees | M по-английски=english+ADVERBIAL .
-      also: S (V M) / M (S V)
+      also:
+        - S M V / M (S V) / V S M
+        - V M ~S
       not: говорю > говорит / говорить / говоришь @verb-agrees
     who-does-what.3:
       say: E нам=we+DATIVE@experiencer-case(DATIVE) | V нужно=need@liked-thing-is-subject(нужен) | S такси=taxi .
-      also: (E V S)
+      also: E S V / S (E V)
       not: нам нужно > мы нужно / нас нужно @experiencer-case(DATIVE) / нам нужна @noun-gender(такси,NEUTER)
     who-does-what.4:
       say: S Омар=omar | V покупает=buy@verb-agrees | O хлеб=bread .
@@ -107,31 +109,37 @@ daily-life:
   sentences:
     saying-when.1:
       say: T утром=morning+in@time-case(INSTRUMENTAL) | S Нина=nina | V бегает=run:бегать .
-      also: (S V T)
+      also: S (V T) / T V S / V S T
       not: утром > утро / утру @time-case(INSTRUMENTAL) / в утром @word-not-needed(в)
     saying-when.2:
       say: S я=i | T сегодня=today@word-never-changes(сегодня) | V работаю=work .
-      also: (S V T)
+      also:
+        - S V T / T (S V) / V S T
+        - (T V) ~S
       not: сегодня работаю > в сегодня работаю @word-not-needed(в) / сегодня работает / сегодня работать @verb-agrees
     saying-when.3:
       say: S банк=bank | V открывается=open:открываться | T@focus-last в=at@time-marker(в) девять=nine [ часов=oclock ] .
-      also: (S V T)
+      also: S T V / T (S V) / V S T
       not: в девять часов > девять часов в @word-before-word(в,девять) / у девять часов @time-marker(в) / в девять часы @number-takes-form(девять,GENITIVE)
     saying-when.4:
       say: T по=on:по@preposition-takes-case(по,DATIVE) воскресеньям=sunday+PLURAL | S мы=we | V играем=play | O в=in@verb-takes-preposition(играть,в) футбол=soccer .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also:
+        - S (V O T) / O S (V T) / T S (V O)
+        - (T V-O) ~S
       not: по воскресеньям > по воскресенья / по воскресеньях @preposition-takes-case(по,DATIVE) / воскресеньям по @word-before-noun(по)
     saying-when.5:
       say: S он=he | V пишет=write | T@focus-last ночью=night+at@time-case(INSTRUMENTAL) .
-      also: (S V T)
+      also: S T V / T (S V) / V S T
       not: ночью > в ночью @word-not-needed(в) / на ночью @word-not-needed(на) / ночей @time-case(INSTRUMENTAL)
     saying-where.1:
       say: S Сара=sara | V работает=work | P в=at больнице=hospital+PREPOSITIONAL@location-case(PREPOSITIONAL) .
-      also: (S V P)
+      also: S P V / P (S V) / V S P
       not: в больнице > в больница / в больницу @location-case(PREPOSITIONAL) / больнице в @word-before-noun(в)
     saying-where.2:
       say: S я=i | V живу=live | P около=near@preposition-takes-case(около,GENITIVE) реки=river+GENITIVE .
-      also: (S V P)
+      also:
+        - S P V / P (S V) / V S P
+        - V P ~S
       not: реки > река / реке / реку @preposition-takes-case(около,GENITIVE)
     saying-where.3:
       say: S ключи=key+PLURAL | P на=on столе=table+PREPOSITIONAL@location-case(PREPOSITIONAL) .
@@ -140,7 +148,7 @@ daily-life:
       notes: no-verb-be
     saying-where.4:
       say: S кошка=cat | V спит=sleep | P под=under@preposition-takes-case(под,INSTRUMENTAL) кроватью=bed+INSTRUMENTAL .
-      also: (S V P)
+      also: S P V / P (S V) / V S P
       not: под кроватью > под кровать / под кровати @preposition-takes-case(под,INSTRUMENTAL) / кроватью под @word-before-noun(под)
     saying-where.5:
       say: S мы=we | P дома=home:дома+at@place-marker(дома) .
@@ -189,7 +197,9 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S я=i | V не=not@negation-before-verb ем=eat | O мясо=meat .
-      also: S (V O) / O (S V)
+      also:
+        - S O V / O S V / V S O
+        - (V O) ~S
       not: не ем мясо > нет ем мясо @word-for-this-sense(не,нет) / ем мясо не @negation-before-verb / не ест мясо @verb-agrees
     saying-no.2:
       say: S Мия=mia | V не=not@negation-before-verb пьёт=drink | O кофе=coffee .
@@ -209,11 +219,13 @@ yes-and-no:
       notes: no-verb-be
     yes-no-questions.1:
       say: S вы=you:вы+POLITE@polite-you(вы) | V говорите=speak@question-by-intonation | M по-английски=english+ADVERBIAL ?
-      also: (S V M)
+      also:
+        - S M V / M S V / V S M
+        - (V M) ~S
       not: говорите > говоришь / говорить @verb-agrees / делаете говорить @question-by-intonation
     yes-no-questions.2:
       say: E [ тебе=you+DATIVE ] | V нужна=need@question-by-intonation | S помощь=help-noun ?
-      also: (E V S)
+      also: E S V / S E V / V E S
       not: тебе нужна > ты нужна @experiencer-case(DATIVE) / тебе нужен @noun-gender(помощь,FEMININE) / есть тебе нужна @question-by-intonation
     yes-no-questions.3:
       say: S поезд=train | P здесь=here | V останавливается=stop@question-by-intonation ?
@@ -225,7 +237,7 @@ yes-and-no:
       notes: no-verb-be
     yes-no-questions.5:
       say: S они=they | V знают=know@question-by-intonation | O адрес=address ?
-      also: (S V O)
+      also: S O V / O S V / V S O
       not: они знают > делают они знать @question-by-intonation / они знает / они знать @verb-agrees
     story.1:
       say: S кошка=cat | V не=not ест=eat , | L2 и=and | S2 господин_Силва=mr-silva | V2 звонит=call | R2 Саре=sara .
@@ -273,23 +285,29 @@ family:
     having-something.1:
       say: E у=at:у Тома=tom+GENITIVE | V есть=exist:есть>have@have-as-existence(есть) | S собака=dog .
       also:
-        - (E V S)
-        - у Тома собака.
+        - E S V / S (E V) / V E S
+        - E S ~V
       not: Тома есть собака > Том есть собака / Тому есть собака @preposition-takes-case(у,GENITIVE) / Тома есть собаку @subject-case(NOMINATIVE)
     having-something.2:
       say: E у=at:у меня=i+GENITIVE | V есть=exist:есть>have@have-as-existence(есть) | S старший_брат=older-brother .
-      also: (E V S)
+      also:
+        - E S V / S (E V) / V E S
+        - E S ~V
       not: у меня > я @have-as-existence(есть) / у я / у мне @preposition-takes-case(у,GENITIVE)
     having-something.3:
       say: E у=at:у вас=you:вы+POLITE | V есть=exist:есть>have@have-as-existence(есть) | S дети=child+PLURAL ?
-      also: (E V S)
+      also:
+        - E S V / S (E V) / V E S
+        - E S ~V
     having-something.4:
-      say: E у=at:у них=they+GENITIVE | V [ есть=exist:есть>have@have-as-existence(есть) ] | S дочь=daughter .
-      also: (E V S)
+      say: E у=at:у них=they+GENITIVE | V есть=exist:есть>have@have-as-existence(есть) | S дочь=daughter .
+      also:
+        - E S V / S (E V) / V E S
+        - E S ~V
       not: у них > у они / у ним @preposition-takes-case(у,GENITIVE) / они @have-as-existence(есть)
     having-something.5:
       say: E у=at:у нас=we+GENITIVE | V нет=not:нет+have@absence-with(нет) | S машины=car+GENITIVE@negation-case(GENITIVE) .
-      also: (E V S)
+      also: E S V / S (E V) / V E S
       not: нет машины > нет машина / нет машину @negation-case(GENITIVE) / не машины @absence-with(нет)
     whose-it-is.1:
       say: S это=this:это | C моя=my+FEMININE@possessive-agrees семья=family .
@@ -309,13 +327,14 @@ family:
       not: твой > твоя / твоё / твои @possessive-agrees
     whose-it-is.4:
       say: S её=her@word-never-changes(её) мама=mother — | C медсестра=nurse .
-      also:
-        - C — S
-        - мама её — медсестра.
+      also: мама её — медсестра.
       notes: no-verb-be
     whose-it-is.5:
-      say: E у=at:у наших=our+GENITIVE@possessive-agrees родителей=parent+PLURAL | V [ есть=exist:есть>have ] | S ферма=farm .
-      also: (E V S)
+      say: E у=at:у наших=our+GENITIVE@possessive-agrees родителей=parent+PLURAL | V есть=exist:есть>have | S ферма=farm .
+      also:
+        - E S V / S (E V) / V E S
+        - E S ~V
+        - у родителей есть ферма.
       not: наших > наши / наш / нашего @possessive-agrees
     story.1:
       say: S Мия=mia | V находит=find | P в=in книге=book господина_Силвы=mr-silva | O фотографию=photo .
@@ -364,7 +383,7 @@ at-home:
       not: холодная > холодный / холодное / холодную @adjective-agrees
       notes: no-verb-be
     describing-things.3:
-      say: E у=at:у вас=you:вы>your | C@adjective-before-noun красивый=beautiful+MASCULINE@adjective-agrees | S дом=house !
+      say: S дом=house | E у=at:у вас=you:вы>your | C красивый=beautiful+MASCULINE@adjective-agrees !
       also: (E C S)
       not: красивый > красивая / красивое / красивые @noun-gender(дом,MASCULINE)
       notes: no-verb-be
@@ -375,15 +394,19 @@ at-home:
       notes: no-verb-be
     describing-things.5:
       say: S я=i | M очень=very | V устала=tired:устать+FEMININE@form-matches-speaker .
-      also: (S M V)
+      also:
+        - S V M / M S V / V S M
+        - M V ~S
       not: устала > устал @form-matches-speaker / устали / устать @verb-agrees
     what-is-there.1:
-      say: P в=in саду=garden | V [ есть=exist:есть@existence-with(есть) ] | S@new-subject-last дерево=tree .
-      also: (P V S)
+      say: P в=in саду=garden | V есть=exist:есть@existence-with(есть) | S@new-subject-last дерево=tree .
+      also:
+        - (P S) V / V (P S)
+        - P S ~V
       not: есть дерево > есть дерева / есть дереву @subject-case(NOMINATIVE) / имеет дерево @existence-with(есть)
     what-is-there.2:
       say: P на=on полке=shelf | V [ стоят=stand>exist@existence-with(стоять) ] | S@new-subject-last чашки=cup+PLURAL .
-      also: S (V P) / P (S V)
+      also: P S V / V P S
       not: стоят чашки > стоит чашки @verb-agrees / стоят чашек / стоят чашкам @subject-case(NOMINATIVE)
     what-is-there.3:
       say: P в=in ванной=bathroom | V есть=exist:есть@existence-with(есть) | S@new-subject-last душ=shower ?
@@ -444,35 +467,35 @@ food:
   sentences:
     liking-things.1:
       say: E мне=i+DATIVE | V нравится=like@liked-thing-is-subject(нравиться) | S шоколад=chocolate .
-      also: (E V S)
+      also: E S V / S (E V) / V E S
       not: мне нравится > я нравится / меня нравится @experiencer-case(DATIVE) / мне нравлюсь @liked-thing-is-subject(нравиться)
     liking-things.2:
       say: S [ ты=you ] | V любишь=like:любить@like-with(любить) | O сыр=cheese ?
-      also: (S V O)
+      also: S O V / O S V / V S O
       not: ты любишь > тебе любишь @like-with(любить) / ты любит / ты любить @verb-agrees
     liking-things.3:
-      say: S моя=my дочь=daughter | V не=not любит=like:любить@like-with(любить) | O овощи=vegetable+PLURAL .
+      say: S [ моя=my ] дочь=daughter | V не=not любит=like:любить@like-with(любить) | O овощи=vegetable+PLURAL .
       also:
         - S (V O) / O (S V)
         - дочь моя не любит овощи.
     liking-things.4:
       say: E нам=we+DATIVE | V нравится=like@liked-thing-is-subject(нравиться) | S этот=this ресторан=restaurant .
-      also: (E V S)
+      also: E S V / S (E V) / V E S
       not: нам нравится > мы нравится @experiencer-case(DATIVE) / мы нравимся / нам нравятся @liked-thing-is-subject(нравиться)
     liking-things.5:
       say: S дети=child+PLURAL | V [ очень=very ] любят=love@like-with(любить) | O мороженое=ice-cream .
       also: S (V O) / O (S V)
     wanting-and-ordering.1:
       say: S [ я=i ] | V хочу=want@want-with(хотеть) | O бутерброд=sandwich .
-      also: S (V O) / O (S V)
+      also: (S O) V
       not: хочу > хочет / хотеть / хотим @verb-agrees
     wanting-and-ordering.2:
       say: S [ вы=you:вы+POLITE ] | V хотите=want@stem-changes(хотеть) | O сахара=sugar+GENITIVE@partitive-amount(сахара) ?
-      also: (S V O)
+      also: (S O) V / V S O
       not: хотите > хочете @stem-changes(хотеть) / хотят / хотеть @verb-agrees
     wanting-and-ordering.3:
       say: S она=she | V не=not хочет=want@want-with(хотеть) | O рис=rice .
-      also: S (V O) / O (S V)
+      also: (S O) V / V S O
       not: хочет > хотит @stem-changes(хотеть) / хочу / хотят @verb-agrees
     wanting-and-ordering.4:
       say: R [ мне=i+DATIVE@receiver-case(DATIVE) ] , | X пожалуйста=please , | O@focus-last салат=salad .
@@ -488,6 +511,7 @@ food:
         - R O , X
         - X , (R O)
         - O R , X
+        - O , X / X , O ~R
       notes: left-unsaid
     story.1:
       say: S Сара=sara | C голодная=hungry | L2 и=and | V2 хочет=want | O2 супа=soup .
@@ -537,8 +561,9 @@ shopping:
     what-kind.1:
       say: S [ я=i ] | V хочу=want | O белую=white+ACCUSATIVE@adjective-agrees рубашку=shirt .
       also:
-        - S (V O) / O (S V)
+        - (S O) V
         - я хочу рубашку белую.
+        - рубашку я хочу белую.
       not: белую > белая / белый / белое @adjective-agrees
     what-kind.2:
       say: E Нине=nina+DATIVE | V нужны=need | S новые=new+PLURAL@adjective-before-noun туфли=shoe+PLURAL .
@@ -546,7 +571,9 @@ shopping:
       not: новые > новый / новая / новых @adjective-agrees
     what-kind.3:
       say: E у=at:у вас=you:вы+POLITE | V есть=exist:есть>have | S большая=big+FEMININE@adjective-before-noun коробка=box ?
-      also: (E V S)
+      also:
+        - (E V S)
+        - у вас есть коробка большая?
     what-kind.4:
       say: E ей=she+DATIVE | V нравится=like | S красное=red+NEUTER@adjective-agrees платье=dress .
       also: E (V S) / S (E V)
@@ -562,7 +589,9 @@ shopping:
       not: помидора > помидоры / помидор @number-takes-form(три,GENITIVE) / помидоров @number-takes-form(три,SINGULAR)
     counting-and-amounts.2:
       say: E нам=we+DATIVE | V нужно=need | S шесть=six@number-takes-form(шесть,GENITIVE) яиц=egg+GENITIVE+PLURAL .
-      also: (E V S)
+      also:
+        - E S V / S E V
+        - яиц нам нужно шесть.
       not: яиц > яйцо / яйцам @number-takes-form(шесть,GENITIVE) / яйца @form-of-word(яйцо,яиц)
     counting-and-amounts.3:
       say: V [ дайте=give:дать+IMPERATIVE>want ] | R [ мне=i+DATIVE ] , | X пожалуйста=please , | O две=two+FEMININE бутылки=bottle+GENITIVE@number-takes-form(две,GENITIVE) воды=water+of .
@@ -585,10 +614,10 @@ shopping:
       not: магазинов > магазины / магазин / магазинах @number-takes-form(много,GENITIVE)
       notes: no-verb-be
     counting-and-amounts.5:
-      say: E у=at:у меня=i | V [ есть=exist:есть>have ] | S немного=a-little@number-takes-form(немного,GENITIVE) денег=money+GENITIVE .
+      say: E у=at:у меня=i | V есть=exist:есть>have | S немного=a-little@number-takes-form(немного,GENITIVE) денег=money+GENITIVE .
       also:
-        - (E V S)
-        - денег у меня немного есть.
+        - (E S) V / V E S
+        - E S ~V
     story.1:
       say: S Лео=leo | V хочет=want | O новое=new пальто=coat .
     story.2:
@@ -739,7 +768,7 @@ in-town:
       not: на рынок > на рынка @destination-case(ACCUSATIVE) / рынок @word-needed(на) / у рынок @destination-marker(на)
     going-and-coming.2:
       say: S этот=this поезд=train | V [ идёт=go>come ] | P из=from@source-marker(из) Парижа=paris+GENITIVE .
-      also: S (V P) / P (S V)
+      also: S P V / P V S
       not: Парижа > Париж / Париже / Парижу @source-case(GENITIVE)
     going-and-coming.3:
       say: S этот=this автобус=bus | V идёт=go | P в=to:в@destination-marker(в) аэропорт=airport+ACCUSATIVE ?
@@ -748,15 +777,18 @@ in-town:
         - этот автобус в аэропорт?
     going-and-coming.4:
       say: T по=on:по субботам=saturday+PLURAL | S мы=we | V ходим=go:ходить@motion-verb-kind(ходить) | P на=to:на пляж=beach+ACCUSATIVE .
-      also: S (V P T) / P S (V T) / T S (V P) / (P T) (S V)
+      also:
+        - S (V P T) / P S (V T) / T S (V P)
+        - (T V-P) ~S
       not: на пляж > в пляж @word-for-this-sense(на,в) / на пляжа @destination-case(ACCUSATIVE) / пляж @word-needed(на)
     going-and-coming.5:
       say: P от=from:от@fixed-pair(от,до) вокзала=station+GENITIVE | Pb до=to:до офиса=office+GENITIVE | S я=i | V хожу=go:ходить>walk | M [ пешком=walk:пешком ] .
       also:
-        - S (V P-Pb M) / P-Pb S (V M) / M S (V P-Pb) / (P-Pb M) (S V)
-        - P S (V M Pb)
+        - S (V P-Pb M) / P-Pb S (V M) / M S V P-Pb
+        - P S V (M Pb)
         - Pb P S (V M)
-        - S V M Pb P
+        - S V (M Pb-P)
+        - V (M P-Pb) / P Pb V M ~S
     giving-instructions.1:
       say: V откройте=open:открыть+IMPERATIVE+POLITE@command-form , | X пожалуйста=please , | O дверь=door .
       also:
@@ -771,7 +803,7 @@ in-town:
     giving-instructions.3:
       say: V посмотри=look:посмотреть+IMPERATIVE@command-form | O на=at:на карту=map .
       also: O V
-      not: посмотри > посмотрите @form-matches-listener / посмотрит / посмотрю @command-form
+      not: посмотри на карту > посмотрите на карту @form-matches-listener / посмотрит на карту @command-form / посмотри на карта @preposition-takes-case(на,ACCUSATIVE)
     giving-instructions.4:
       say: V не=not@negative-command-with(не) забудь=forget:забыть+IMPERATIVE | O [ свой=your:свой@own-possessive(свой) ] билет=ticket !
       also:
@@ -832,18 +864,17 @@ free-time:
   sentences:
     being-able.1:
       say: S я=i | V умею=can:уметь@skill-or-possibility(уметь,мочь) | Vb плавать=swim+INFINITIVE .
-      also: S (V Vb) / Vb (S V)
+      also:
+        - (S Vb) V
+        - (V Vb) ~S
       not: умею плавать > умею плаваю @verb-form-after(уметь,INFINITIVE) / умеет плавать @verb-agrees / знаю плавать @word-for-this-sense(уметь,знать)
     being-able.2:
       say: S Омар=omar | V умеет=can:уметь@ability-with(уметь) | Vb играть=play-music+INFINITIVE | O на=on@verb-takes-preposition(играть,на) гитаре=guitar .
-      also:
-        - S ((V-Vb O) / V-O-Vb) / O (S V-Vb)
-        - (Vb O) (S V)
-        - S (Vb O) V
+      also: S V O Vb / O (S V-Vb) / (Vb O) (S V) / S (Vb O) V / S O V Vb / O S Vb V
       not: играть на гитаре > играет на гитаре @verb-form-after(уметь,INFINITIVE) / играть гитару / играть в гитаре @verb-takes-preposition(играть,на)
     being-able.3:
       say: S [ ты=you ] | V умеешь=can:уметь@ability-with(уметь) | Vb танцевать=dance+INFINITIVE ?
-      also: (S V Vb)
+      also: (S Vb) V / V S Vb
       not: умеешь танцевать > умеешь танцует @verb-form-after(уметь,INFINITIVE) / уметь танцевать @verb-agrees / знаешь танцевать @word-for-this-sense(уметь,знать)
     being-able.4:
       say: S [ мой=my ] отец=father | V не=not умеет=can:уметь@ability-with(уметь) | Vb петь=sing+INFINITIVE .
@@ -852,29 +883,29 @@ free-time:
         - отец мой не умеет петь.
     being-able.5:
       say: S [ мы=we ] | V можем=can@skill-or-possibility(уметь,мочь) | Vb прийти=come:прийти+INFINITIVE | T завтра=tomorrow .
-      also:
-        - S ((V-Vb T) / V-T-Vb) / T (S V-Vb)
-        - Vb S V T
+      also: S (T V) Vb / T S V Vb / Vb S V T
       not: можем прийти > умеем прийти @skill-or-possibility(уметь,мочь) / можем приходим @verb-form-after(мочь,INFINITIVE) / могут прийти @verb-agrees
     how-often.1:
       say: S Лео=leo | T часто=often@frequency-before-verb | V путешествует=travel .
-      also: S (V T) / T (S V)
+      also: S V T / T (S V) / V S T
     how-often.2:
       say: S я=i | V читаю=read | T каждый=every@time-case(ACCUSATIVE) день=day .
-      also: (S V T)
+      also:
+        - (S T) V / V S T
+        - (V T) ~S
       not: каждый день > каждая день @noun-gender(день,MASCULINE) / на каждом день / каждого день @time-case(ACCUSATIVE)
     how-often.3:
       say: S мы=we | T иногда=sometimes@frequency-before-verb | V смотрим=watch | O старые=old фильмы=movie+PLURAL .
-      also: S (V T O) / T S (V O) / O S (V T) / (T O) (S V)
+      also:
+        - (S T) (V O) / S V (T O) / S O T V / O S (T V)
+        - T V O ~S
       not: смотрим > смотреть / смотрят @verb-agrees / посмотреть @present-for-habit
     how-often.4:
       say: S она=she | T всегда=always@frequency-before-verb | V слушает=listen@verb-takes-direct-object(слушать) | O музыку=music | P в=in машине=car .
-      also:
-        - S ((T-V O P) / (T-O-V P) / (T-P-V O)) / O S ((T-V P) / T-P-V) / P S ((T-V O) / T-O-V) / (O P) (S T-V)
-        - T S V (O P)
+      also: S T (V O P) / (S P) T (V O) / (S O) T V P / (O P) S T V / S (O P) T V / P S V O T / O P S V T / T S V (O P)
     how-often.5:
       say: S они=they | V играют=play | O в=in теннис=tennis | T раз=once:раз в=in>every неделю=week+ACCUSATIVE@time-case(ACCUSATIVE) .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O)
       not: раз в неделю > раз в неделя / раз в неделе @time-case(ACCUSATIVE) / раз неделю @word-needed(в)
     story.1:
       say: S Нина=nina | T часто=often | V ходит=go:ходить | P на=to:на реку=river , | L2 но=but | V2 не=not умеет=can:уметь | V2b плавать=swim .

@@ -25,27 +25,28 @@ yesterday:
       not: потеряла > потерял @verb-agrees-gender / потеряет @tense-matches-time / потеряли @verb-agrees
     past-event.2:
       say: T в=in>on субботу=saturday | S я=i | V починил=repair:починить+PAST@perfective-for-whole | O [ свой=my:свой ] велосипед=bicycle .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O)
       not: починил > починила @form-matches-speaker / починили / починить @verb-agrees
     past-event.3:
       say: T на=on прошлой=last-previous неделе=week | S мы=we | V посетили=visit:посетить+PAST@past-with(-ли) | O древний=ancient замок=castle .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O)
       not: посетили > посетим @tense-matches-time / посетил / посетила @verb-agrees
     past-event.4:
       say: S Том=tom | V купил=buy:купить+PAST@perfective-for-whole | P на=at:на рынке=market | O свежие=fresh грибы=mushroom .
       also: S (V O P) / O S (V P) / P S (V O) / (O P) (S V)
     past-event.5:
       say: T во_время=during бури=storm | S улицы=street | V были=be+PAST@past-with(были) | C пустыми=empty+INSTRUMENTAL .
-      also: S (V C T) / C S (V T) / T S (V C) / (C T) (S V)
+      also: S V (C T) / (S T) (V C) / S C V T / T C V S
       not: были > была / был / было @verb-agrees
     past-no-questions.1:
       say: S я=i | V не=not@past-negation-with(не) услышала=hear:услышать+PAST | O будильник=alarm-clock .
-      also: S (V O) / O (S V)
+      also: (S O) V / V S O
       not: не услышала > нет услышала @past-negation-with(не) / не услышал @form-matches-speaker / не была услышала @word-not-needed(была)
     past-no-questions.2:
       say: S ты=you | V запер=lock:запереть+PAST@question-by-intonation | O дверь=door | T [ сегодня=today>this ] утром=morning ?
       also:
-        - (S V O T)
+        - S (V O T) / O S (V T) / T S (V O) / V S (O T) / (O T) S V
+        - (V O T) ~S
         - ты сегодня запер дверь утром?
     past-no-questions.3:
       say: S туристы=tourist | V не=not@past-negation-with(не) нашли=find:найти+PAST | O музей=museum .
@@ -57,12 +58,11 @@ yesterday:
         - S P (V O)
         - O (P S) V
         - S O P V
+        - P V O ~S
       not: купили > купила / купил / купить @verb-agrees
     past-no-questions.5:
       say: T вчера=yesterday | S Нины=nina+GENITIVE@negation-case(GENITIVE) | V не=not было=be+PAST@absence-with(не_было) | P в=at университете=university .
-      also:
-        - S (V P T) / P S (V T) / T S (V P) / (P T) (S V)
-        - P S T V
+      also: S (V P T) / P S (V T) / T S (V P) / (P T) (S V) / T V S P
       not: не было > не была / не были @word-never-changes(не_было) / нет было @past-negation-with(не)
     story.1:
       say: T вчера=yesterday | S Том=tom | V испёк=bake:испечь | R для=for Нины=nina | O торт=cake .
@@ -103,7 +103,7 @@ plans:
   sentences:
     future-event.1:
       say: T завтра=tomorrow | S [ я=i ] | V позвоню=call:позвонить+FUTURE@future-with(позвоню) | R стоматологу=dentist+DATIVE .
-      also: S (V R T) / R S (V T) / T S (V R) / (R T) (S V)
+      also: S (V R T) / R S (V T) / T S (V R)
       not: позвоню > буду позвонить / буду позвоню @word-not-needed(буду) / позвонила @tense-matches-time
     future-event.2:
       say: S Лео=leo | V вернётся=return:вернуться+FUTURE@future-with(вернётся) | P из=from Индии=india | T на=on следующей=next неделе=week .
@@ -114,21 +114,23 @@ plans:
     future-event.3:
       say: S [ мы=we ] , | X наверное=probably , | V приедем=arrive:приехать+FUTURE@future-with(приедем) | T в=at полночь=midnight .
       also:
-        - X , (S (V T) / T (S V))
+        - X , (S (V T) / T S V / V S T)
         - S , X , T V
         - (S V) , X , T
         - (S T) , X , V
-        - (S (V T) / T (S V)) , X
+        - (S (V T) / T S V) , X
     future-event.4:
       say: S [ ты=you ] | V пригласишь=invite:пригласить+FUTURE@future-with(пригласишь) | O [ свою=your:свой ] начальницу=boss:начальница | P на=to:на вечеринку=party ?
-      also: S (V O P) / O S (V P) / P S (V O) / (O P) (S V)
+      also: S (V O P) / O S (V P) / P S (V O) / (O P) S V / V S (O P)
     future-event.5:
       say: M без=without воды=water | S эти=this растения=plant | V не=not выживут=survive:выжить+FUTURE@future-with(выживут) .
       also: S (V M) / M (S V)
       not: выживут > будут выжить @word-not-needed(будут) / выживет / выживем @verb-agrees
     planning-to.1:
       say: S [ я=i ] | V хочу=want | Vb снять=rent-verb:снять+INFINITIVE@verb-form-after(хотеть,INFINITIVE) | O небольшую=small:небольшой квартиру=apartment .
-      also: S ((V-Vb O) / V-O-Vb) / O (S V-Vb)
+      also:
+        - S (V O) Vb / O S V Vb
+        - я хочу снять квартиру небольшую.
       not: снять > сниму / снимаю / сняла @verb-form-after(хотеть,INFINITIVE)
     planning-to.2:
       say: T в=in следующем=next году=year | S Нина=nina | V планирует=plan-verb@plan-with(планировать) | Vb учиться=study:учиться+INFINITIVE | P за_границей=abroad .
@@ -136,18 +138,16 @@ plans:
       not: учиться > учится / училась / учусь @verb-form-after(планировать,INFINITIVE)
     planning-to.3:
       say: S [ ты=you ] | V хочешь=want@want-with(хотеть) | Vb посмотреть=see:посмотреть+INFINITIVE | O новую=new выставку=exhibition ?
-      also: S ((V-Vb O) / V-O-Vb) / O (S V-Vb)
+      also: S (V O) Vb / O S (V Vb) / V S (Vb O) / S O Vb V
     planning-to.4:
       say: S мы=we | V планируем=plan-verb@plan-with(планировать) | Vb провести=spend-time:провести+INFINITIVE | O неделю=week | P на=on побережье=coast .
-      also: S ((V-Vb O P) / (V-O-Vb P) / (V-P-Vb O)) / O S ((V-Vb P) / V-P-Vb) / P S ((V-Vb O) / V-O-Vb) / (O P) (S V-Vb)
+      also:
+        - S V (Vb O P) / (S O) V Vb P / (S P) V Vb O / O P S V Vb
+        - V Vb (O P) ~S
       not: провести > проведём / проводим / провели @verb-form-after(планировать,INFINITIVE)
     planning-to.5:
       say: S они=they | V не=not хотят=want@want-with(хотеть) | Vb продавать=sell+INFINITIVE | O [ свою=their:свой ] мебель=furniture .
-      also:
-        - S ((V-Vb O) / V-O-Vb) / O (S V-Vb)
-        - (O Vb) S V
-        - S (O Vb) V
-        - O S Vb V
+      also: S (V O Vb) / O S (V Vb) / (O Vb) S V / V S Vb O
     story.1:
       say: T завтра=tomorrow | S@new-subject-last годовщина=anniversary нашей=our свадьбы=wedding .
     story.2:
@@ -191,39 +191,43 @@ right-now:
       not: жарит > есть жарит @word-not-needed(есть) / есть жаря @simple-form-for-progress / жарить @verb-agrees
     in-progress.2:
       say: S [ я=i ] | T сейчас=now | V жду=wait@simple-form-for-progress | P у=at:у входа=entrance .
-      also: S (V P T) / P S (V T) / T S (V P) / (P T) (S V)
+      also: S (V P T) / P S T V / T S (V P)
       not: жду > есть жду @word-not-needed(есть) / ждать / ждёт @verb-agrees
     in-progress.3:
       say: S вы=you:вы+POLITE | T сейчас=now | V пользуетесь=use:пользоваться@simple-form-for-progress | O принтером=printer+INSTRUMENTAL@verb-takes-case(пользоваться,INSTRUMENTAL) ?
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also:
+        - S (V O T) / O S (V T) / T S (V O) / V S T O
+        - (V O T) ~S
     in-progress.4:
       say: S дети=child | V плавают=swim@simple-form-for-progress | P в=in озере=lake .
       also: S (V P) / P (S V)
       not: плавают > есть плавают @word-not-needed(есть) / плавая @simple-form-for-progress / плавает @verb-agrees
     in-progress.5:
       say: S [ мы=we ] | T сейчас=now | V собираем=pack:собирать@imperfective-for-ongoing | O чемоданы=suitcase .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O)
     in-what-way.1:
       say: S госпожа_Новак=ms-novak | V говорит=speak | M@focus-last медленно=slowly@adverb-with(-о) и=and чётко=clearly .
       also:
-        - (S V M)
+        - S M V / V S M / M V S
         - госпожа Новак говорит чётко и медленно.
         - госпожа Новак чётко и медленно говорит.
       not: медленно > медленный / медленная / медленное @adverb-with(-о)
     in-what-way.2:
       say: S Сара=sara | M тихо=quietly@adverb-with(-о) | V закрыла=close:закрыть | O дверь=door спальни=bedroom .
-      also: S (V M O) / M S (V O) / O S (V M) / (M O) (S V)
+      also: S (V M O) / M (S V) O / O S (V M) / O M V S
       not: тихо > тихий / тихое / тихим @adverb-with(-о)
     in-what-way.3:
       say: S я=i | M правильно=correctly@adverb-with(-о) | V произнёс=pronounce:произнести | O ваше=your:ваш имя=name ?
-      also: S (V M O) / M S (V O) / O S (V M) / (M O) (S V)
+      also: S (V M O) / M S (V O) / O S (V M) / M V S O
     in-what-way.4:
       say: S соседи=neighbor | M громко=loudly@adverb-with(-о) | V ссорятся=argue | P на=on балконе=balcony .
-      also: S (V M P) / M S (V P) / P S (V M) / (M P) (S V)
+      also: S (V M P) / M (S V) P / M V P S / P S (V M) / P M V S
       not: громко > громкий / громкое / громкая @adverb-with(-о)
     in-what-way.5:
       say: S мы=we | M легко=easily@adverb-with(-о) | V нашли=find:найти | O тропу=path к=to деревне=village .
-      also: S (V M O) / M S (V O) / O S (V M) / (M O) (S V)
+      also:
+        - S (V M O) / M S V O / O S (V M)
+        - мы легко нашли к деревне тропу.
     story.1:
       say: T сейчас=now | S@new-subject-last полночь=midnight , | L2 и=and | V2@verb-before-new-subject идёт=go>rain-verb | S2 сильный=heavy-intense>heavily дождь=rain>rain-verb .
       clauses: 2=main
@@ -270,31 +274,31 @@ gifts-and-messages:
       also: S (V R O) / R S (V O) / O S (V R) / (R O) (S V)
     giving-to.2:
       say: T завтра=tomorrow | S [ я=i ] | V отправлю=send:отправить | O отчёт=report | R госпоже_Новак=ms-novak+DATIVE@receiver-case(DATIVE) .
-      also: S (V R O T) / R S (V O T) / O S (V R T) / T S (V R O) / (R O) S (V T) / (R T) S (V O) / (O T) S (V R) / (R O T) (S V)
+      also: S (T V O R) / T S (V R O) / O S (V R T) / R S (V O T) / (O R) S (V T)
       not: госпоже_Новак > госпожа_Новак / госпожу_Новак / госпожой_Новак @receiver-case(DATIVE)
     giving-to.3:
       say: S Том=tom | V одолжил=lend:одолжить | R [ своей=his:свой ] младшей_сестре=younger-sister+DATIVE@receiver-case(DATIVE) | O [ немного=some:немного ] денег=money .
-      also: S (V R O) / R S (V O) / O S (V R) / (R O) (S V)
+      also: S (V R O) / R S (V O) / O S (V R) / (R O) V S
     giving-to.4:
       say: S мы=we | V предложили=offer:предложить | R гостям=guest+DATIVE@receiver-case(DATIVE) | O чай=tea и=and десерт=dessert .
       also:
-        - S (V R O) / R S (V O) / O S (V R) / (R O) (S V)
+        - S (V R O) / R S (V O) / O S (V R)
         - мы предложили гостям десерт и чай.
         - мы предложили десерт и чай гостям.
       not: гостям > гости / гостей / гостями @receiver-case(DATIVE)
     giving-to.5:
       say: S ты=you | V показал=show:показать | O чек=receipt | R менеджеру=manager+DATIVE@receiver-case(DATIVE) ?
       also:
-        - S (V R O) / R S (V O) / O S (V R) / (R O) (S V)
-        - V S (R O)
+        - S (V R O) / R S (V O) / O S (V R) / (R O) S V / V S (R O)
+        - (V R O) ~S
       not: менеджеру > менеджер / менеджером @receiver-case(DATIVE) / к менеджеру @word-not-needed(к)
     him-her-them.1:
       say: S я=i | V пригласила=invite:пригласить | O его=he+ACCUSATIVE@object-case(ACCUSATIVE) | P на=to:на свадьбу=wedding .
-      also: S (V O P) / O S (V P) / P S (V O) / (O P) (S V)
+      also: S (V O P) / O S (V P) / P S (V O)
       not: его > он / ему / ним @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Лео=leo | V обнял=hug:обнять | O её=she+ACCUSATIVE@object-case(ACCUSATIVE) | P в=at аэропорту=airport .
-      also: S (V O P) / O S (V P) / P S (V O) / (O P) (S V)
+      also: S (V O) P / S (O P) V / S P V O / O S V P / P S (V O) / (O P) V S / O V (S P)
       not: её > она / ей / ней @object-case(ACCUSATIVE)
     him-her-them.3:
       say: S Нина=nina | V нашла=find:найти | O конверт=envelope | L2 и=and | V2 открыла=open:открыть | O2 [ его=it:он+ACCUSATIVE@noun-gender(конверт,MASCULINE) ] .
@@ -303,10 +307,10 @@ gifts-and-messages:
       not: его > её @noun-gender(конверт,MASCULINE) / он / оно @object-case(ACCUSATIVE)
     him-her-them.4:
       say: T вчера=yesterday | S мы=we | V видели=see | O их=they+ACCUSATIVE@object-case(ACCUSATIVE) | P в=at галерее=gallery .
-      also: S (V O P T) / O S (V P T) / P S (V O T) / T S (V O P) / (O P) S (V T) / (O T) S (V P) / (P T) S (V O) / (O P T) (S V)
+      also: (S T) ((V O) P / O P V) / S (V O) (T P) / S O T (V P) / P (S T) (V O) / T P S (V O) / P S (V O) T / P S O T V / O S (V T) P
     him-her-them.5:
       say: T теперь=now:теперь | S [ ты=you ] | O меня=i+ACCUSATIVE@object-case(ACCUSATIVE) | M хорошо=well>clearly | V слышишь=hear ?
-      also: S (V O M T) / O S (V M T) / M S (V O T) / T S (V O M) / (O M) S (V T) / (O T) S (V M) / (M T) S (V O) / (O M T) (S V)
+      also: (S T) (O M V) / S O (T M V) / S (M V O / V O M) T / S V O T M / O (S T) (M V) / T M S (O V) / M S (O T) V
     story.1:
       say: S господин_Силва=mr-silva | V подарил=give:подарить | R Мии=mia | O корзину=basket груш=pear+of .
     story.2:
@@ -358,7 +362,9 @@ choosing:
       not: удобнее дивана > удобнее диван @form-needed(GENITIVE) / удобное дивана @form-needed(COMPARATIVE) / более удобнее дивана @word-not-needed(более)
     comparing-two.3:
       say: T сегодня=today | S пробки=traffic:пробки | C хуже=bad+COMPARATIVE@form-of-word(плохой,хуже) , | M чем=than вчера=yesterday .
-      also: S T C , M
+      also:
+        - S T C , M
+        - S C T , M
     comparing-two.4:
       say: S ты=you | V водишь=drive | M осторожнее=carefully+more@comparative-with(-ее) , | Mb чем=than [ твой=your ] муж=husband .
       also:
@@ -398,6 +404,8 @@ choosing:
         - (S Pb) — P
         - в этом кафе самые лучшие в городе десерты.
         - самые лучшие в городе десерты — в этом кафе.
+        - в этом кафе десерты самые лучшие в городе.
+        - десерты в этом кафе самые лучшие в городе.
     story.1:
       say: E Лео=leo | V был=PAST нужен=need | S новый=new чемодан=suitcase , | L2 и=and | S2 он=he | V2 пошёл_по_магазинам=go-shopping:пойти_по_магазинам | M2 с=with Мией=mia .
       clauses: 2=main
@@ -442,21 +450,21 @@ health:
   sentences:
     must-do.1:
       say: E мне=i+DATIVE | V нужно=must:нужно@necessity-with(нужно) | Vb принимать=take-medicine | O эти=this таблетки=pill | T каждый=every день=day .
-      also: E ((V-Vb O T) / (V-O-Vb T) / (V-T-Vb O)) / O E ((V-Vb T) / V-T-Vb) / T E ((V-Vb O) / V-O-Vb) / (O T) (E V-Vb)
+      also: E ((V-Vb O T) / (V-O-Vb T) / V T (Vb O)) / O E ((V-Vb T) / V-T-Vb) / T E ((V-Vb O) / V-O-Vb) / Vb O E V T
       not: мне нужно принимать > я нужно принимать @experiencer-case(DATIVE) / мне нужен принимать @word-never-changes(нужно) / мне нужно принимает @verb-form-after(нужно,INFINITIVE)
     must-do.2:
       say: E вам=you:вы+DATIVE | V нужно=must:нужно@necessity-with(нужно) | Vb избегать=avoid@verb-takes-case(избегать,GENITIVE) | O соли=salt и=and жареной=fried пищи=food:пища .
       also:
-        - E ((V-Vb O) / V-O-Vb) / O (E V-Vb)
+        - E (V O) Vb / O E (V Vb)
         - вам нужно избегать жареной пищи и соли.
     must-do.3:
       say: S пациентка=patient:пациентка | V должна=must+FEMININE@necessity-with(должен) | Vb остаться=stay:остаться | P в=in больнице=hospital .
-      also: S ((V-Vb P) / V-P-Vb) / P (S V-Vb)
+      also: S (V P) Vb / P (S V-Vb)
       not: должна > должен / должно @verb-agrees-gender / должны @verb-agrees
     must-do.4:
       say: E [ нам=we+DATIVE ] | V нужно=must:нужно@necessity-with(нужно) | Vb записаться=register:записаться>make | O на=on приём=appointment ?
       also:
-        - E ((V-Vb O) / V-O-Vb) / O (E V-Vb)
+        - E (V O) Vb / O E (V Vb) / Vb O E V
         - V E (Vb O)
         - E (Vb O) V
     must-do.5:
@@ -465,20 +473,24 @@ health:
         - S V (Vb O M)
         - O S V (Vb M)
         - Vb O M V S
+        - O M V Vb S
+        - S O V Vb M
       not: должны мыть > должен мыть @verb-agrees / должны моет @verb-form-after(должен,INFINITIVE) / нужно мыть @word-for-this-sense(должны,нужно)
     giving-advice.1:
       say: E тебе=you+DATIVE | V стоит=should:стоит@advice-with(стоит) | Vb сходить=go:сходить | P к=to стоматологу=dentist .
       also:
-        - E ((V-Vb P) / V-P-Vb) / P (E V-Vb)
+        - E (V P) Vb / P E (V Vb) / (Vb P) E V
         - V E (Vb P)
       not: тебе стоит > ты стоит / тебя стоит @experiencer-case(DATIVE) / тебе стоишь @word-never-changes(стоит)
     giving-advice.2:
       say: E вам=you:вы+DATIVE | V стоит=should:стоит@advice-with(стоит) | Vb приложить=put:приложить | O лёд=ice | P к=to>on лодыжке=ankle .
-      also: E ((V-Vb O P) / (V-O-Vb P) / (V-P-Vb O)) / O E ((V-Vb P) / V-P-Vb) / P E ((V-Vb O) / V-O-Vb) / (O P) (E V-Vb)
+      also:
+        - E V (Vb O P) / (E O) V Vb P / (E P) V Vb O / V E Vb (O P)
+        - V Vb (O P) ~E
     giving-advice.3:
       say: E Омару=omar+DATIVE | V не=not стоит=should:стоит@advice-with(стоит) | Vb носить=carry:носить | O тяжёлую=heavy мебель=furniture .
       also:
-        - E ((V-Vb O) / V-O-Vb) / O (E V-Vb)
+        - E (V O) Vb / O E V Vb
         - V E (Vb O)
         - (Vb O) E V
         - O E Vb V
@@ -486,7 +498,7 @@ health:
     giving-advice.4:
       say: E нам=we+DATIVE | V стоит=should:стоит@advice-with(стоит) | Vb последовать=follow-advice:последовать | O совету=advice+DATIVE врача=doctor .
       also:
-        - E ((V-Vb O) / V-O-Vb) / O (E V-Vb)
+        - E (V O) Vb / O E (V Vb)
         - V E Vb O
       not: последовать > последует / последовали / следуем @verb-form-after(стоит,INFINITIVE)
     giving-advice.5:
@@ -535,42 +547,37 @@ explaining-yourself:
     because.1:
       say: S я=i | V остаюсь=stay | P дома=home:дома , | L2 потому_что=because@reason-with(потому_что) | V2 болею=sick:болеть+i .
       also:
-        - (S (V P) / P (S V)) , L2 V2
-        - L2 V2 , S (V P)
-        - остаюсь дома, потому что болею.
-        - остаюсь дома, потому что я болею.
+        - (S (V P) / P S V) , L2 V2
+        - (V P) , L2 V2 ~S
+        - (V P) , L2 S V2
       not: потому_что болею > из-за болею @word-for-this-sense(потому_что,из-за) / почему болею @word-for-this-sense(потому_что,почему) / потому_что болеть @verb-agrees
     because.2:
       say: S Нина=nina | C счастлива=happy , | L2 потому_что=because@reason-with(потому_что) | S2 [ она=she ] | V2 сдала=pass-exam | O2 экзамен=exam .
-      also:
-        - S C , L2 S2 O2 V2
-        - L2 S2 V2 O2 , S C
+      also: S C , L2 S2 O2 V2
     because.3:
       say: S мы=we | V опоздали=late:опоздать , | L2 потому_что=because@reason-with(потому_что) | V2@verb-before-new-subject произошла=happen:произойти>exist | S2@new-subject-last авария=accident .
-      also:
-        - (S V) , L2 (V2 S2)
-        - L2 V2 S2 , S V
+      also: (S V) , L2 (V2 S2)
       not: потому_что > из-за @word-for-this-sense(потому_что,из-за) / почему @word-for-this-sense(потому_что,почему) / для @reason-with(потому_что)
     because.4:
       say: S ты=you | V расстроилась=upset:расстроиться , | L2 потому_что=because@reason-with(потому_что) | S2 я=i | V2 не=not ответил=reply:ответить ?
+      also:
+        - V S , L2 S2 V2
+        - V , L2 S2 V2 ~S
     because.5:
       say: S клиенты=customer | V пожаловались=complain:пожаловаться , | L2 потому_что=because@reason-with(потому_что) | S2 суп=soup | V2 был=be | C2 холодным=cold .
-      also:
-        - S V , L2 S2 (V2 C2)
-        - L2 S2 V2 C2 , S V
+      also: (S V) , L2 S2 (V2 C2)
       not: потому_что > из-за @word-for-this-sense(потому_что,из-за) / для / от @reason-with(потому_что)
     but-so.1:
       say: S квартира=apartment | C хорошая=nice:хороший , | L2 но=but@contrast-with(но) | S2 улица=street | C2 шумная=noisy .
       clauses: 2=main
-      also:
-        - (S C) , L2 (S2 C2)
-        - S2 C2 , L2 S C
+      also: (S C) , L2 (S2 C2)
     but-so.2:
       say: S лифт=elevator | V не=not работает=work-function , | L2 поэтому=so@consequence-with(поэтому) | V2 иди=go+IMPERATIVE>use | P2 по=along:по лестнице=stairs .
       clauses: 2=main
       also:
         - (S V) , L2 (V2 P2)
         - иди по лестнице, потому что лифт не работает.
+        - (S V) , (V2 P2) ~L2
       not: поэтому > потому_что @word-for-this-sense(поэтому,потому_что) / почему / из-за @consequence-with(поэтому)
     but-so.3:
       say: S я=i | V звонила=call | T дважды=twice , | L2 но=but@contrast-with(но) | S2 вы=you:вы+POLITE | V2 не=not ответили=answer:ответить .
@@ -587,7 +594,7 @@ explaining-yourself:
     but-so.5:
       say: S Омар=omar | V допустил=make:допустить | O ошибку=mistake , | L2 но=but@contrast-with(но) | S2 [ он=he ] | V2 извинился=apologize:извиниться .
       clauses: 2=main
-      also: (S (V O) / O (S V)) , L2 S2 V2
+      also: S (V O) , L2 S2 V2
     story.1:
       say: S Мия=mia | T часто=often | V опаздывает=late:опаздывать , | L2 поэтому=so | S2 она=she | V2 купила=buy:купить | O2 три=three будильника=alarm-clock .
       clauses: 2=main
@@ -628,38 +635,43 @@ travel:
   sentences:
     when-how-where.1:
       say: T завтра=tomorrow | S [ мы=we ] | V поедем=go:поехать+FUTURE@motion-verb-kind(поехать) | P в=to:в Париж=paris | M на=by:на@means-marker(на) поезде=train .
-      also: S (V P M T) / P S (V M T) / M S (V P T) / T S (V P M) / (P M) S (V T) / (P T) S (V M) / (M T) S (V P) / (P M T) (S V)
+      also: S (V P M T) / T S (V P M) / P S (V M T) / M S (T V-P) / (T P) S V M / T M S V P
       not: на поезде > по поезде / с поезде @means-marker(на) / поезде на @word-before-noun(на)
     when-how-where.2:
       say: T каждое=every утро=morning | S Нина=nina | V ездит=go:ездить@motion-verb-kind(ездить) | P в=to:в университет=university | M на=by:на трамвае=tram .
-      also: S (V P M T) / P S (V M T) / M S (V P T) / T S (V P M) / (P M) S (V T) / (P T) S (V M) / (M T) S (V P) / (P M T) (S V)
+      also: S (V P M T) / T S (V P M) / P S (V M T) / M S (T V-P) / (T P) S V M / T M S V P
       not: ездит > ходит / идёт @motion-verb-kind(ездить) / ездят @verb-agrees
     when-how-where.3:
       say: T в=in прошлом=last-previous году=year | S я=i | V путешествовал=travel | P по=across:по Канаде=canada | M на=by:на@means-marker(на) автобусе=bus .
-      also: S (V P M T) / P S (V M T) / M S (V P T) / T S (V P M) / (P M) S (V T) / (P T) S (V M) / (M T) S (V P) / (P M T) (S V)
+      also: S (V P M T) / T S (V P M) / P S (V M T) / M S (T V-P) / (T P) S V M / T M S V P
       not: автобусе > автобус / автобуса / автобусу @preposition-takes-case(на,PREPOSITIONAL)
     when-how-where.4:
       say: S вы=you:вы+POLITE | T сегодня_вечером=tonight | V поедете=go:поехать+FUTURE | P в=to:в аэропорт=airport | M на=by:на@means-marker(на) такси=taxi ?
-      also: S (V P M T) / P S (V M T) / M S (V P T) / T S (V P M) / (P M) S (V T) / (P T) S (V M) / (M T) S (V P) / (P M T) (S V)
+      also:
+        - S (V P M T) / T S (V P M) / P S (V M T) / M S (T V-P) / (T P) S V M
+        - V (P M T) / T V (P M) ~S
     when-how-where.5:
       say: T в=at полдень=noon | S они=they | V вернулись=return:вернуться | P в=to:в деревню=village | M на=by:на@means-marker(на) лодке=boat .
-      also: S (V P M T) / P S (V M T) / M S (V P T) / T S (V P M) / (P M) S (V T) / (P T) S (V M) / (M T) S (V P) / (P M T) (S V)
+      also: S (V P M T) / T S (V P M) / P S (V M T) / M S (T V-P) / (T P) S V M / T M S V P
     polite-requests.1:
       say: S вы=you:вы+POLITE | V [ не=SOFTENER ] могли=can бы=CONDITIONAL>please@request-with(не_могли_бы) | Vb принести=bring:принести | R [ мне=i ] | O меню=menu ?
       also:
-        - (S V) (Vb R O)
+        - (S V) (R (Vb O) / Vb (R O))
+        - V (Vb R) O ~S
         - S R V Vb O
         - вы бы не могли принести мне меню?
         - вы не можете принести мне меню?
         - не можете принести мне меню?
         - вы не можете мне принести меню?
         - не можете мне принести меню?
+        - вы бы не могли мне принести меню?
       not: могли бы принести > можете бы принести @verb-form-before(бы,PAST) / могли бы принесли @verb-form-after(мочь,INFINITIVE) / мог бы принести @verb-agrees
     polite-requests.2:
       say: S вы=you:вы+POLITE | V [ не=SOFTENER ] могли=can бы=CONDITIONAL>please@request-with(не_могли_бы) | Vb говорить=speak | M помедленнее=slowly+more ?
       also:
         - (S V) (Vb M)
         - вы бы не могли говорить помедленнее?
+        - V (Vb M) ~S
       not: говорить > говорит / говорили / говорю @verb-form-after(мочь,INFINITIVE)
     polite-requests.3:
       say: V можно=can:можно@request-with(можно) | R [ мне=i ] | O ещё_одно=extra:ещё_один одеяло=blanket , | X [ пожалуйста=please ] ?
@@ -677,11 +689,13 @@ travel:
         - O V E (Vb P)
       not: можно нам > можно нас / можно нами @experiencer-case(DATIVE) / могут нам @permission-with(можно)
     polite-requests.5:
-      say: S ты=you | V [ не=SOFTENER ] мог=can бы=CONDITIONAL>please@request-with(не_мог_бы) | Vb одолжить=lend:одолжить | R мне=i | O [ свой=your:свой ] путеводитель=guidebook ?
+      say: S ты=you | V [ не=SOFTENER ] мог=can бы=CONDITIONAL>please@request-with(не_мог_бы) | Vb одолжить=lend:одолжить | R [ мне=i ] | O [ свой=your:свой ] путеводитель=guidebook ?
       also:
-        - (S V) (Vb R O)
+        - (S V) (R (Vb O) / Vb (R O))
+        - V (Vb R) O ~S
         - S R V Vb O
         - ты бы не мог одолжить мне свой путеводитель?
+        - ты бы не мог мне одолжить свой путеводитель?
     story.1:
       say: T в=in>on пятницу=friday | S Омар=omar | V поехал=go:поехать | M на=by:на поезде=train | P на=to:на побережье=coast .
     story.2:
@@ -695,7 +709,7 @@ travel:
       say: S ваш=your:ваш поезд=train | V идёт=go | P на=to:на юг=south , | L2 а=but:а | S2 этот=this — | P2 на=to:на север=north .
       clauses: 2=main
     story.6:
-      say: L тогда=then | V не=SOFTENER могли=can бы=CONDITIONAL | S вы=you:вы | Vb посоветовать=suggest:посоветовать | O хорошую=good гостиницу=hotel | P на=on>in севере=north ?
+      say: L тогда=then:тогда | V не=SOFTENER могли=can бы=CONDITIONAL | S вы=you:вы | Vb посоветовать=suggest:посоветовать | O хорошую=good гостиницу=hotel | P на=on>in севере=north ?
   questions:
     - Что женщина делала сначала? | Спала. | Читала. | Ела.
     - В чём ошибся Омар? | Сел не в тот поезд. | Потерял билет. | Приехал не в тот день.
@@ -720,45 +734,45 @@ experiences:
     ever-never.1:
       say: S вы=you:вы+POLITE | T когда-нибудь=ever@experience-with(когда-нибудь) | V жили=live+PAST | P за_границей=abroad ?
       also:
-        - S (V T P) / T S (V P) / P S (V T) / (T P) (S V)
-        - V S (T P)
+        - S (V T P) / T S V P / P S (V T) / V S (T P)
+        - (T V) P ~S
       not: жили > жил / жить @verb-agrees / имеете жили @word-not-needed(имеете)
     ever-never.2:
       say: S я=i | T никогда=never@negative-concord(никогда) | V не=not видела=see+PAST | O дикого=wild слона=elephant .
-      also: S (V T O) / T S (V O) / O S (V T) / (T O) (S V)
+      also:
+        - (S T) (V O) / S V (T O) / S O (T V) / O S (T V) / T V S O
+        - T V O ~S
       not: не видела > видела / нет видела @negative-concord(никогда) / не видел @form-matches-speaker
     ever-never.3:
       say: S Том=tom | T когда-нибудь=ever@experience-with(когда-нибудь) | V выигрывал=win+PAST | O кулинарный=cooking:кулинарный конкурс=competition ?
-      also:
-        - S (V T O) / T S (V O) / O S (V T) / (T O) (S V)
-        - V S (T O)
+      also: S (V T O) / T S V O / O S (V T) / V S (T O)
     ever-never.4:
       say: S мы=we | T никогда=never@negative-concord(никогда) | V не=not были=be+PAST | P в=in пустыне=desert .
-      also: S (V T P) / T S (V P) / P S (V T) / (T P) (S V)
+      also: (S T) (V P) / S V (T P) / S P (T V) / P S (T V) / T V S P
       not: не были > были / нет были @negative-concord(никогда) / не был @verb-agrees
     ever-never.5:
       say: S вы=you-plural | T когда-нибудь=ever@experience-with(когда-нибудь) | V ели=eat+PAST | O сырую=raw рыбу=fish ?
       also:
-        - S (V T O) / T S (V O) / O S (V T) / (T O) (S V)
-        - V S (T O)
+        - S (V T O) / T S V O / O S (V T) / V S (T O)
+        - (T V) O ~S
     already-still-yet.1:
       say: S я=i | T уже=already@already-with(уже) | V оплатил=pay:оплатить | O счёт=bill .
-      also: S (V T O) / T S (V O) / O S (V T) / (T O) (S V)
+      also: S (T O) V / S V T O / O S (T V) / S (V O) T
       not: оплатил > оплатить @verb-agrees / имею оплатил @word-not-needed(имею) / оплатила @form-matches-speaker
     already-still-yet.2:
       say: S дети=child | T всё_ещё=still@still-with(всё_ещё) | V спят=asleep:спать | P наверху=upstairs .
-      also: S (V T P) / T S (V P) / P S (V T) / (T P) (S V)
+      also: S (T P) V / P S T V / P T V S / S V P T
     already-still-yet.3:
       say: S мы=we | T ещё=yet@not-yet-with(ещё_не) | V не=not получили=receive:получить | O ваше=your:ваш письмо=letter .
-      also: S (V T O) / T S (V O) / O S (V T) / (T O) (S V)
+      also: S (T O) V / S V T O / O S T V
       not: ещё не > не ещё @word-before-word(ещё,не) / ещё нет / ещё ни @not-yet-with(ещё_не)
     already-still-yet.4:
       say: S [ ты=you ] | T всё_ещё=still@still-with(всё_ещё) | V работаешь=work | P в=in той_же=same компании=company ?
-      also: S (V T P) / T S (V P) / P S (V T) / (T P) (S V)
+      also: S (T P) V / S V T P / V S T P / P S T V
     already-still-yet.5:
       say: S самолёт=plane из=from Токио=tokyo | T ещё=yet@not-yet-with(ещё_не) | V не=not приземлился=land-verb:приземлиться .
       also:
-        - S (V T) / T (S V)
+        - S V T / T V S
         - из Токио самолёт ещё не приземлился.
       not: ещё не > не ещё @word-before-word(ещё,не) / ещё нет / ещё ни @not-yet-with(ещё_не)
     story.1:
@@ -806,12 +820,16 @@ opinions:
     thinking-that.2:
       say: S мы=we | V знаем=know , | L2 [ что=that-clause@that-clause-with(что) ] | S2 ты=you | V2 сказала=tell:сказать | O2 правду=truth .
       clauses: 2=O
-      also: S V , L2 (S2 (V2 O2) / O2 (S2 V2))
+      also:
+        - S V , L2 (S2 (V2 O2) / V2 S2 O2)
+        - V , L2 S2 (V2 O2) ~S
       not: что > чтобы @word-for-this-sense(что,чтобы) / который / тот @that-clause-with(что)
     thinking-that.3:
       say: S [ вы=you:вы+POLITE ] | V думаете=think , | L2 [ что=that-clause@that-clause-with(что) ] | S2 этот=this район=area | C2 безопасный=safe ?
       clauses: 2=O
-      also: S V , L2 C2 S2
+      also:
+        - вы думаете, что район этот безопасный?
+        - этот район, вы думаете, безопасный?
     thinking-that.4:
       say: S Нина=nina | V считает=think:считать , | L2 что=that-clause@that-clause-with(что) | S2 насекомые=insect | C2 удивительны=fascinating:удивительный .
       clauses: 2=O
@@ -830,6 +848,8 @@ opinions:
         - S , L2 (V2 O2) , V
         - когда я слушаю музыку, отдыхаю.
         - отдыхаю, когда я слушаю музыку.
+        - L2 S O2 V2 , V
+        - V S , L2 V2 O2
       not: когда слушаю > когда слушать / когда слушает @verb-agrees / во_время слушаю @word-for-this-sense(когда,во_время)
     when-it-happens.2:
       say: S эта=this дорога=road | C опасна=dangerous , | L2 когда=when-link@when-with(когда) | V2 идёт=go>rain-verb | S2 дождь=rain>rain-verb .
@@ -846,7 +866,7 @@ opinions:
     when-it-happens.4:
       say: L2 когда=when-link@when-with(когда) | S2 мы=we | V2 были=be | C2 детьми=child+INSTRUMENTAL , | S [ мы=we ] | V жили=live | P в=in деревне=village>countryside .
       also:
-        - L2 S2 (V2 C2) , (S V P)
+        - L2 S2 (V2 C2) , (S (V P) / V S P)
         - мы жили в деревне, когда мы были детьми.
         - мы жили в деревне, когда были детьми.
         - мы, когда были детьми, жили в деревне.

@@ -25,7 +25,8 @@ people-and-things:
       say: S я=i | V знаю=know-person | O механика=mechanic , | S2 который=RELATIVE@relative-with(который) | V2 ремонтирует=repair | O2 старые=old мотоциклы=motorcycle .
       clauses: 2=in-O
       also:
-        - (S V O / V S O / S O V) , S2 (V2 O2)
+        - (S V) O , S2 (V2 O2)
+        - V O , S2 (V2 O2) ~S
         - O , S2 V2 O2 , S V
       not: который > которого / которая / которые @relative-word-form
     one-who-does.2:
@@ -42,7 +43,7 @@ people-and-things:
     one-who-does.4:
       say: E нам=we | V нужны=need | S волонтёры=volunteer , | S2 которые=RELATIVE+PLURAL@relative-word-form | M2 свободно=fluently | V2 говорят=speak | M2b на=on двух=two языках=language .
       clauses: 2=in-S
-      also: (E V) S , S2 (M2 V2 M2b)
+      also: E V S , S2 (M2 V2 M2b)
       not: которые > который / которых / которым @relative-word-form
     one-who-does.5:
       say: E у=at:у [ моих=my ] соседей=neighbor | V [ есть=exist:есть>have ] | S щенок=puppy , | S2 который=RELATIVE@relative-with(который) | V2 лает=bark | T2 всю=all:весь ночь=night .
@@ -62,7 +63,7 @@ people-and-things:
     thing-acted-on.3:
       say: E на=on>wear Саре=sara | S ожерелье=necklace , | O2 которое=RELATIVE+NEUTER@relative-word-form | R2 ей=she | V2 подарил=give:подарить | S2@new-subject-last Омар=omar .
       clauses: 2=in-S
-      also: E S , O2 (R2 V2 S2)
+      also: E S , O2 ((R2 V2) S2 / S2 (R2 V2) / R2 S2 V2)
       not: которое > который / которую / которого @relative-word-form
     thing-acted-on.4:
       say: S бухгалтер=accountant , | O2 которого=RELATIVE+ACCUSATIVE@animate-object | S2 мы=we | V2 наняли=hire:нанять , | C очень=very надёжный=reliable .
@@ -114,8 +115,8 @@ arrangements:
     real-condition.1:
       say: L2 если=if@condition-with(если) | T2 завтра=tomorrow | V2 пойдёт=go:пойти+FUTURE>rain-verb | S2 дождь=rain>rain-verb , | S [ мы=we ] | V отменим=cancel:отменить+FUTURE | O пикник=picnic .
       also:
-        - L2 (T2 V2 S2) , (S (V O) / O (S V))
-        - (S (V O) / O (S V)) , L2 (T2 V2 S2)
+        - L2 (T2 V2 S2) , (S (V O) / O S V)
+        - (S (V O) / O S V) , L2 (T2 V2 S2)
         - T2 , L2 V2 S2 , S V O
       not: пойдёт > пошёл @tense-matches-time / пойдут / пойти @verb-agrees
     real-condition.2:
@@ -127,7 +128,7 @@ arrangements:
         - (V O) , L2 S2 (V2 T2)
       not: если > ли @word-for-this-sense(если,ли) / если бы @word-not-needed(бы) / чтобы @condition-with(если)
     real-condition.3:
-      say: T сразу=immediately | V позвоните=call:позвонить+IMPERATIVE | R мне=i , | L2 если=if@condition-with(если) | S2 боль=pain | V2 станет=become:стать+FUTURE | C2 сильнее=heavy-intense+COMPARATIVE>bad .
+      say: T сразу=immediately | V позвоните=call:позвонить+IMPERATIVE | R [ мне=i ] , | L2 если=if@condition-with(если) | S2 боль=pain | V2 станет=become:стать+FUTURE | C2 сильнее=heavy-intense+COMPARATIVE>bad .
       also:
         - (T V R) , L2 S2 (V2 C2)
         - L2 S2 (V2 C2) , (T V R)
@@ -135,9 +136,9 @@ arrangements:
       say: L2 если=if@condition-with(если) | S2 Лео=leo | V2 получит=get:получить+FUTURE | O2 визу=visa , | S [ он=he ] | V полетит=fly:полететь+FUTURE | P в=to:в Индию=india .
       also:
         - L2 S2 (V2 O2) , S (V P)
-        - S V P , L2 S2 (V2 O2)
         - S2 V P , L2 S (V2 O2)
         - S2 , L2 S V2 O2 , V P
+        - L2 S V2 O2 , S2 V P
       not: получит > получит бы @word-not-needed(бы) / будет получить @word-not-needed(будет) / получить @verb-agrees
     real-condition.5:
       say: S я=i | V смогу=can:смочь+FUTURE | Vb вернуть=return:вернуть>get | O деньги=money>refund , | L2 если=if@condition-with(если) | S2 сандалии=sandal | V2 не=not подойдут=fit:подойти+FUTURE ?
@@ -147,14 +148,12 @@ arrangements:
     exception-or-requirement.1:
       say: S [ я=i ] | V не=not буду=FUTURE | R тебе=you | Vb звонить=call , | L2 если=if>unless@unless-with(если_не) [ только=only>unless ] | S2 это=it | C2 не=not срочно=urgent .
       also:
-        - (S ((V-Vb R) / V-R-Vb) / R (S V-Vb)) , L2 S2 C2
-        - L2 S2 C2 , (S ((V-Vb R) / V-R-Vb) / R (S V-Vb))
-        - S (R Vb) V , L2 S2 C2
-        - L2 S2 C2 , S (R Vb) V
+        - (S (V R Vb) / R S (V Vb) / Vb (S R) V) , L2 S2 C2
+        - L2 S2 C2 , (S (V R Vb) / Vb (S R) V)
     exception-or-requirement.2:
       say: S [ ты=you ] | V можешь=can>may-allowed | Vb взять=take:взять>borrow | O мой=my фургон=van , | L2 если=if>as-long-as@as-long-as-with(если_только) [ только=only>as-long-as ] | V2 будешь=FUTURE+you | V2b водить=drive | M2 осторожно=carefully .
       also:
-        - S V (Vb O) , L2 (V2 V2b M2)
+        - S V (Vb O) , L2 (V2 (V2b M2) / V2b V2 M2)
         - L2 V2 (V2b M2) , S V (Vb O)
         - V Vb O , L2 S V2 (V2b M2)
         - L2 S V2 (V2b M2) , V Vb O
@@ -162,11 +161,12 @@ arrangements:
     exception-or-requirement.3:
       say: E нам=we | V не=not достанется=get:достаться | S столик=table:столик , | L2 если=if>unless@unless-with(если_не) | E2 [ у=at:у нас=we ] | V2 не=not будет=be+FUTURE>have | S2 брони=reservation+GENITIVE .
       also:
-        - (E V S / S E V / E S V) , L2 (E2 V2 S2)
-        - L2 (E2 V2 S2) , (E V S / S E V / E S V)
+        - (E V S / S E V / E S V) , L2 ((E2 V2) S2 / (E2 S2) V2)
+        - L2 ((E2 V2) S2 / (E2 S2) V2) , (E V S / S E V / E S V)
         - нам не достанется столик, если у нас нет брони.
         - если у нас нет брони, нам не достанется столик.
         - если у нас нет брони, столик нам не достанется.
+        - столик нам не достанется, если у нас нет брони.
       not: не будет брони > нет будет брони @negation-with(не) / не будет бронь / не будет бронью @negation-case(GENITIVE)
     exception-or-requirement.4:
       say: V@verb-before-new-subject подойдёт=fit:подойти>fine-acceptable | S@new-subject-last любой=any хостел=hostel , | L2 лишь_бы=as-long-as:лишь_бы@as-long-as-with(лишь_бы) | S2 [ он=it:он ] | V2 был=be | C2 чистым=clean .
@@ -275,23 +275,25 @@ what-happened:
     before-after-doing.3:
       say: S я=i | T всегда=always | V проверяю=check | O прогноз=forecast , | L2 перед_тем_как=before:перед_тем_как@before-with(перед_тем_как) | V2 идти=go+INFINITIVE | P2 на=to:на рыбалку=fish-verb:рыбалка .
       also:
-        - (S (V T O) / T S (V O) / O S (V T) / (T O) (S V)) , L2 (V2 P2)
-        - L2 (V2 P2) , (S (V T O) / T S (V O) / O S (V T) / (T O) (S V))
+        - ((S T) V O / S (T O) V / O S T V) , L2 (V2 P2)
+        - L2 (V2 P2) , (S T (V O) / S O T V)
         - S , L2 V2 P2 , T V O
         - S T , L2 V2 P2 , V O
+        - T V O , L2 V2 P2 / L2 V2 P2 , T V O ~S
     before-after-doing.4:
       say: L2 после_того_как=after:после_того_как@after-with(после_того_как) | S2 масло=butter | V2 растает=melt:растаять+FUTURE , | V добавь=add:добавить+IMPERATIVE | O остальные=other:остальной ингредиенты=ingredient .
       also:
         - L2 (S2 V2) , (V O)
         - (V O) , L2 (S2 V2)
     before-after-doing.5:
-      say: S они=they | V обсудили=discuss:обсудить | O соглашение=agreement , | L2 перед_тем_как=before:перед_тем_как@before-with(перед_тем_как) | O2 [ его=it:оно ] | V2 подписать=sign:подписать+INFINITIVE .
+      say: S они=they | V обсудили=discuss:обсудить | O соглашение=agreement , | L2 перед_тем_как=before:перед_тем_как@before-with(перед_тем_как) | O2 его=it:оно | V2 подписать=sign:подписать+INFINITIVE .
       also:
         - S (V O) , L2 (O2 V2)
         - L2 (O2 V2) , S V O
         - L2 V2 O , S (V O2)
         - S , L2 V2 O , (V O2)
         - S , L2 (O2 V2) , V O
+        - S (V O) , L2 V2 / L2 V2 , S V O / S , L2 V2 , V O ~O2
       not: подписать > подписав / подписание / подписывая @verb-form-after(перед_тем_как,INFINITIVE)
     story.1:
       say: S Лео=leo | V ждал=wait | P в=at аэропорту=airport | M вместе=together с=with Мией=mia , | L2 когда=when-link | V2 обнаружил=notice:обнаружить | O2 проблему=problem .
@@ -327,14 +329,14 @@ goals:
     own-purpose.1:
       say: S Том=tom | V копит=save-money | O [ деньги=money ] , | L2 чтобы=so-that@purpose-with(чтобы) | V2 открыть=open:открыть+INFINITIVE | O2 ресторан=restaurant .
       also:
-        - (S (V O) / O (S V)) , L2 (V2 O2)
+        - (S (V O) / O S V) , L2 (V2 O2)
         - L2 (V2 O2) , S (V O)
         - S , L2 V2 O2 , V O
       not: чтобы открыть > для открыть / что открыть @purpose-with(чтобы) / чтобы откроет @form-needed(INFINITIVE)
     own-purpose.2:
       say: S [ я=i ] | V занимаюсь=do:заниматься | O йогой=yoga+INSTRUMENTAL , | L2 чтобы=so-that@purpose-with(чтобы) | V2 снизить=reduce:снизить+INFINITIVE | O2 стресс=stress .
       also:
-        - (S (V O) / O (S V)) , L2 (V2 O2)
+        - (S (V O) / O S V) , L2 (V2 O2)
         - L2 (V2 O2) , S (V O)
         - S , L2 V2 O2 , V O
       not: снизить > снижаю / снижение / снизит @form-needed(INFINITIVE)
@@ -348,7 +350,7 @@ goals:
     own-purpose.4:
       say: S мы=we | V поднялись=climb:подняться | P на=on холм=hill , | L2 чтобы=so-that@purpose-with(чтобы) | V2 посмотреть=watch:посмотреть+INFINITIVE | O2 [ на=at:на ] восход=sunrise .
       also:
-        - (S (V P) / P (S V)) , L2 (V2 O2)
+        - (S (V P) / P S V) , L2 (V2 O2)
         - L2 (V2 O2) , S (V P)
         - S , L2 V2 O2 , V P
         - мы поднялись на холм посмотреть на восход.
@@ -360,32 +362,32 @@ goals:
     purpose-for-others.1:
       say: V говорите=speak+IMPERATIVE | M медленно=slowly , | L2 чтобы=so-that@purpose-for-other-with(чтобы) | S2 я=i | V2 мог=can+PAST | O2 всё=everything | V2b перевести=translate:перевести .
       also:
-        - (V M) , L2 S2 (V2 O2 V2b)
-        - L2 S2 (V2 O2 V2b) , V M
+        - (V M) , L2 S2 (V2 (O2 V2b) / O2 V2 V2b)
+        - L2 S2 (V2 (O2 V2b) / O2 V2 V2b) , V M
       not: мог > могу / мочь / смогу @form-needed(PAST)
     purpose-for-others.2:
       say: S Омар=omar | V задёрнул=close:задёрнуть | O шторы=curtain , | L2 чтобы=so-that@purpose-for-other-with(чтобы) | S2 Сара=sara | V2 могла=can+PAST | V2b поспать=sleep:поспать .
       also:
-        - (S (V O) / O (S V)) , L2 S2 (V2 V2b)
+        - (S (V O) / O S V) , L2 S2 (V2 V2b)
         - L2 S2 (V2 V2b) , S (V O)
         - S , L2 S2 V2 V2b , V O
     purpose-for-others.3:
       say: S [ я=i ] | V подержу=hold:подержать+FUTURE | O стремянку=ladder , | L2 чтобы=so-that@purpose-for-other-with(чтобы) | S2 вы=you:вы+POLITE | V2 не=not упали=fall:упасть+PAST .
       also:
-        - (S (V O) / O (S V)) , L2 S2 V2
+        - (S (V O) / O S V) , L2 S2 V2
         - L2 S2 V2 , S (V O)
       not: упали > упадёте / упасть / падаете @form-needed(PAST)
     purpose-for-others.4:
       say: S мы=we | V говорим=speak>whisper | M шёпотом=whisper:шёпотом , | L2 чтобы=so-that@purpose-for-other-with(чтобы) | S2 дети=child | O2 [ нас=we ] | V2 не=not услышали=hear:услышать+PAST .
       also:
-        - S (V M) , L2 (S2 O2 V2)
-        - L2 (S2 O2 V2) , S (V M)
+        - S (V M) , L2 (S2 (O2 V2) / O2 (S2 V2))
+        - L2 (S2 (O2 V2) / O2 (S2 V2)) , S (V M)
       not: услышали > услышат / услышать / слышат @form-needed(PAST)
     purpose-for-others.5:
       say: S она=she | V нарисовала=draw:нарисовать | O схему=diagram , | L2 чтобы=so-that@purpose-for-other-with(чтобы) | E2 всем=everyone+DATIVE | V2 было=be+PAST>can | C2 понятно=clear:понятный>understand .
       also:
-        - S (V O) , L2 (E2 V2 C2)
-        - L2 (E2 V2 C2) , S (V O)
+        - S (V O) , L2 (E2 (V2 C2) / V2 (E2 C2) / C2 V2 E2)
+        - L2 (E2 (V2 C2) / V2 (E2 C2) / C2 V2 E2) , S (V O)
     story.1:
       say: S Том=tom | V продаёт=sell | O свой=his:свой фургон=van , | L2 чтобы=so-that | V2 купить=buy:купить | O2 оборудование=equipment для=for нового=new ресторана=restaurant .
     story.2:
@@ -419,7 +421,7 @@ passing-it-on:
     reporting-statements.1:
       say: S Сара=sara | V сказала=say , | L2 что=that-clause@that-clause-with(что) | S2 [ она=she ] | M2 ужасно=terribly>exhausted | V2 устала=tired:устать>exhausted .
       clauses: 2=O
-      also: S V , L2 (S2 M2 V2)
+      also: S V , L2 (S2 (M2 V2) / V2 S2 M2)
       not: что > который / чем / тот @that-clause-with(что)
     reporting-statements.2:
       say: S хозяин=landlord:хозяин | V сказал=tell:сказать | R мне=i , | L2 что=that-clause | S2 электричество=electricity | V2 входит=enter>include@reported-tense-stays | P2 в=into арендную_плату=rent-noun .
@@ -429,10 +431,10 @@ passing-it-on:
     reporting-statements.3:
       say: S Нина=nina | V говорит=say:говорить , | L2 [ что=that-clause@that-clause-with(что) ] | E2 у=at:у неё=she | S2 аллергия=allergic:аллергия | O2 на=on>to арахис=peanut .
       clauses: 2=O
-      also: S V , L2 (E2 S2 O2)
+      also: S V , L2 (E2 O2) S2
       not: что > чтобы @word-for-this-sense(что,чтобы) / которая / чем @that-clause-with(что)
     reporting-statements.4:
-      say: S ты=you [ же=EMPHASIS ] | V сказал=tell:сказать | R [ мне=i ] , | L2 что=that-clause | S2 соус=sauce | C2 не=not острый=spicy@reported-tense-stays !
+      say: S ты=you [ же=EMPHASIS ] | V сказал=tell:сказать | R [ мне=i ] , | L2 [ что=that-clause ] | S2 соус=sauce | C2 не=not острый=spicy@reported-tense-stays !
       clauses: 2=O
       also: S R V , L2 S2 C2
     reporting-statements.5:
@@ -447,6 +449,7 @@ passing-it-on:
     question-inside.2:
       say: S Мия=mia | V спросила=ask:спросить , | C2 бесплатная=free-of-charge | X2 ли=whether@indirect-question-with(ли) | S2 доставка=delivery .
       clauses: 2=O
+      also: C2 X2 S2 , V S
       not: бесплатная ли > если бесплатная @word-for-this-sense(ли,если) / ли бесплатная @particle-second(ли) / или бесплатная @word-for-this-sense(ли,или)
     question-inside.3:
       say: S [ я=i ] | V не=not помню=remember , | M2 сколько=how-much@indirect-question-with(сколько) | V2 стоит=cost | S2 страховка=insurance .
@@ -462,11 +465,12 @@ passing-it-on:
         - S V , M2 V2 S2
         - M2 (S2 V2) , (S V)
     question-inside.5:
-      say: S [ вы=you:вы+POLITE ] | V [ не=SOFTENER ] могли=can бы=CONDITIONAL | Vb проверить=check:проверить , | V2@emphasis-first пришла=arrive:прийти | X2 ли=whether@indirect-question-with(ли) | S2 моя=my посылка=package ?
+      say: S вы=you:вы+POLITE | V [ не=SOFTENER ] могли=can бы=CONDITIONAL | Vb проверить=check:проверить , | V2@emphasis-first пришла=arrive:прийти | X2 ли=whether@indirect-question-with(ли) | S2 [ моя=my ] посылка=package ?
       clauses: 2=O
       also:
         - V S Vb , V2 X2 S2
         - вы бы не могли проверить, пришла ли моя посылка?
+        - V Vb , V2 X2 S2 ~S
       not: пришла ли > если пришла @word-for-this-sense(ли,если) / ли пришла @particle-second(ли) / пришла или @word-for-this-sense(ли,или)
     story.1:
       say: S Лео=leo | V говорит=tell:говорить | R Тому=tom , | L2 что=that-clause | T2 сегодня_вечером=tonight | V2 придёт=come:прийти | S2@new-subject-last знаменитый=famous ресторанный=restaurant:ресторанный>food критик=critic .
@@ -512,6 +516,7 @@ at-work:
       also:
         - S (V O) (Vb Ob)
         - (Vb Ob) S V O
+        - O S V Vb Ob
       not: Мию подготовить > Мии подготовить @verb-takes-case(попросить,ACCUSATIVE) / Мию подготовила / Мию подготовит @verb-form-after(попросить,INFINITIVE)
     asking-someone-to.2:
       say: S [ моя=my ] начальница=boss:начальница | V велела=tell-instruct | R мне=i+DATIVE@verb-takes-case(велеть,DATIVE) | Vb обновить=update:обновить+INFINITIVE | O сайт=website .
@@ -549,7 +554,9 @@ at-work:
         - вы давно работаете журналистом?
     how-long-since.3:
       say: S мы=we | V ждём=wait@present-for-continuing | O вашего=your:ваш решения=decision | T со=since@since-with(с) вторника=tuesday+GENITIVE .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also:
+        - S (V O T) / O S (V T) / T S (V O)
+        - (V-O T) ~S
       not: со вторника > со вторник @preposition-takes-case(с,GENITIVE) / из вторника / за вторника @since-with(с)
     how-long-since.4:
       say: S он=he | C без=without>unemployed работы=job>unemployed | L2 с_тех_пор=since:с_тех_пор@since-with(с_тех_пор_как) , как=as>since | V2@verb-before-new-subject закрылся=close:закрыться | S2@new-subject-last завод=factory .
@@ -559,7 +566,8 @@ at-work:
     how-long-since.5:
       say: S я=i | V анализирую=analyze@present-for-continuing | O эти=this результаты=result | X@particle-before-focus(уже) [ уже=already ] | T три=three часа=hour+for-duration .
       also:
-        - S (V O X-T) / O S (V X-T) / X-T S (V O) / (O X-T) (S V)
+        - S (V O X-T) / O S (V X-T) / X-T S (V O)
+        - (V-O X-T) ~S
         - S X V (O T)
       not: анализирую > проанализировала / проанализирую @present-for-continuing / была анализировать @word-not-needed(была)
     story.1:
@@ -603,25 +611,27 @@ then-and-now:
       say: T [ раньше=formerly@past-habit-with(раньше) ] | S я=i | Tb каждый=every день=day | V играла=play-music+IMPERFECTIVE | O на=on флейте=flute .
       also:
         - (T S) (Tb V O)
+        - S V (O Tb)
+        - O (S T) V Tb
         - T Tb S V O
         - S V T (O Tb)
         - Tb S T V O
       not: играла > сыграла @imperfective-for-ongoing / была играть @word-not-needed(была) / играть @verb-agrees
     past-habits.2:
       say: T [ раньше=formerly@past-habit-with(раньше) ] | S господин_Силва=mr-silva | V проектировал=design-verb+IMPERFECTIVE | O двигатели=engine для=for кораблей=ship .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O) / (O T) V S
     past-habits.3:
       say: T раньше=formerly@past-habit-with(раньше) | S мы=we | V плавали=swim+IMPERFECTIVE | P около=near водопада=waterfall .
-      also: S (V P T) / P S (V T) / T S (V P) / (P T) (S V)
+      also: S (V P T) / P S (V T) / T S (V P)
       not: плавали > поплаваем / плаваем @tense-matches-time / были плавали @word-not-needed(были)
     past-habits.4:
       say: S вы=you:вы+POLITE | T раньше=formerly@past-habit-with(раньше) | V коллекционировали=collect+IMPERFECTIVE | O открытки=postcard ?
       also:
-        - S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+        - S (V O T) / O S (V T) / T S (V O)
         - V S (T O)
     past-habits.5:
       say: T раньше=formerly@past-habit-with(раньше) | S [ мои=my ] родители=parent | V не=not запирали=lock+IMPERFECTIVE | O дверь=door .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O) / (O T) S V
       not: запирали > запрут / запирают @tense-matches-time / были запирали @word-not-needed(были)
     start-stop-become.1:
       say: S Мия=mia | V начала=start:начать@start-stop-with(начать) | Vb ходить=go:ходить+IMPERFECTIVE | P в=to:в спортзал=gym .
@@ -632,22 +642,20 @@ then-and-now:
     start-stop-become.2:
       say: S ваша=your:ваш дочь=daughter | V перестала=stop-doing:перестать@start-stop-with(перестать) | Vb кашлять=cough | T по=at:по ночам=night ?
       also:
-        - S ((V-Vb T) / V-T-Vb) / T (S V-Vb)
+        - S (V T) Vb / T S (V Vb)
         - V S (Vb T)
         - S (Vb T) V
     start-stop-become.3:
       say: T после=after окончания_университета=graduation | S Нина=nina | V хочет=want | Vb стать=become:стать@become-with(стать) | C исследователем=researcher+INSTRUMENTAL .
-      also: S ((V-Vb C T) / (V-C-Vb T) / (V-T-Vb C)) / C S ((V-Vb T) / V-T-Vb) / T S ((V-Vb C) / V-C-Vb) / (C T) (S V-Vb)
+      also: S V (Vb C T / T Vb C / Vb T C) / (S T) V (Vb C) / T S C V Vb / C S V Vb T
       not: исследователем > исследователь / исследователя / исследователю @complement-case(INSTRUMENTAL)
     start-stop-become.4:
       say: S я=i | V перестал=stop-doing:перестать@start-stop-with(перестать) | Vb бриться=shave , | L2 потому_что=because | V2 хотел=want | V2b [ отрастить=grow:отрастить>want ] | O2 бороду=beard .
-      also:
-        - (S (V Vb) / Vb (S V)) , L2 (V2 V2b O2)
-        - L2 V2 V2b O2 , S V Vb
+      also: (S (V Vb) / Vb S V) , L2 (V2 (V2b O2) / O2 V2 V2b)
       not: бриться > побриться @verb-form-after(перестать,IMPERFECTIVE) / бреюсь / брился @verb-form-after(перестать,INFINITIVE)
     start-stop-become.5:
       say: S климат=climate | P в=in этом=this регионе=region | V становится=become@become-with(становиться) | C суше=dry+COMPARATIVE .
-      also: S (V C P) / C S (V P) / P S (V C) / (C P) (S V)
+      also: (S P) (V C) / S V (C P) / P V C S
     story.1:
       say: T раньше=formerly | S господин_Силва=mr-silva | V танцевал=dance | M с=with женой=wife | P у=next-to:у фонтана=fountain .
     story.2:
@@ -693,21 +701,21 @@ the-news:
       not: повреждён бурей > повредил бурей @form-needed(PASSIVE) / повреждена бурей @verb-agrees-gender / повреждён бурю @form-needed(INSTRUMENTAL)
     what-was-done.2:
       say: T вчера=yesterday | P на=at:на границе=border | V арестовали=arrest:арестовать+IMPERSONAL@passive-with(арестовали) | O двух=two мужчин=man .
-      also: (T P V O)
+      also: (T P) (V O) / (T O) (V P) / O V (T P) / O P (T V) / T V (O P) / P (V O) T / P (V T O / O T V)
     what-was-done.3:
       say: S библиотека=library | V будет=be+FUTURE@passive-with(будет) | Vb восстановлена=rebuild:восстановить+PASSIVE | T в=in следующем=next году=year .
       also: S ((V-Vb T) / V-T-Vb) / T (S V-Vb)
       not: восстановлена > восстановлен @verb-agrees-gender / восстановить / восстановила @form-needed(PASSIVE)
     what-was-done.4:
       say: P в=in пещере=cave | V [ был=be+PAST ] обнаружен=discover:обнаружить+PASSIVE@passive-with(обнаружен) | S@new-subject-last редкий=rare паук=spider .
-      also: (P V S)
+      also: P S V / S (V P) / V (S P)
       not: обнаружен > обнаружена / обнаружено @verb-agrees-gender / обнаружить @form-needed(PASSIVE)
     what-was-done.5:
       say: O нас=we+ACCUSATIVE | V не=not предупредили=warn:предупредить+IMPERSONAL@passive-with(предупредили) | Ob о=about рисках=risk .
-      also: (O V Ob)
+      also: (O Ob) V / V O Ob
     people-in-general.1:
       say: P в=in Индии=india | V готовят=cook+IMPERSONAL@people-in-general-with(готовят) | M со=with множеством=many:множество разных=different специй=spice .
-      also: (P V M)
+      also: V (P M) / M (V P) / P M V
       not: готовят > готовит / готовить / готовил @people-in-general-with(готовят)
     people-in-general.2:
       say: S люди=people@people-in-general-with(люди) | V выбрасывают=waste:выбрасывать | O огромное=huge количество=amount еды=food+of .
@@ -715,15 +723,16 @@ the-news:
     people-in-general.3:
       say: V не=not стоит=should:стоит+one-general@people-in-general-with(не_стоит) | Vb верить=believe | O каждому=every заголовку=headline+DATIVE .
       also:
-        - (V Vb O)
+        - V O Vb / O (V Vb) / Vb O V
         - не каждому заголовку стоит верить.
       not: не стоит верить > один не стоит верить @word-not-needed(один) / не стоят верить @word-never-changes(стоит) / не стоит верит @verb-form-after(стоит,INFINITIVE)
     people-in-general.4:
       say: M как=how | P здесь=here | T обычно=normally | V празднуют=celebrate+IMPERSONAL@people-in-general-with(празднуют) | O свадьбу=wedding ?
       also:
-        - M (P T V O)
+        - M ((P T) (V O) / T V (P O) / P V (T O) / P O T V / O (P T) V)
         - P M T V O
         - O P M T V
+        - P T M V O
     people-in-general.5:
       say: P в=in прибрежных=coastal деревнях=village | T обычно=usually>generally | V едят=eat+IMPERSONAL@people-in-general-with(едят) | O больше=more рыбы=fish .
       also:
@@ -770,7 +779,7 @@ guessing:
     what-may-be.1:
       say: X возможно=perhaps>may@possibility-with(возможно) , | S ключи=key | E@pronoun-early у=at:у тебя=you>your | P в=in рюкзаке=backpack .
       also:
-        - X , (S E P)
+        - X , (S (E P) / E (S P))
         - S , X , (E P)
         - S E , X , P
         - S (E P) , X
@@ -791,7 +800,7 @@ guessing:
     what-may-be.5:
       say: X возможно=perhaps>may@possibility-with(возможно) , | S [ мы=we ] | V не=not доберёмся=reach:добраться | P до=to:до гавани=harbor | T до=before заката=sunset .
       also:
-        - X , (S (V P T) / P S (V T) / T S (V P) / (P T) (S V))
+        - X , (S (V P T) / P S (V T) / T S (V P) / (P T) S V)
         - S , X , (V P T)
         - T S , X , (V P)
         - P S , X , (V T)
@@ -812,11 +821,12 @@ guessing:
     must-or-seems.3:
       say: P в=in этих=this расчётах=calculation , | X должно_быть=must-deduction@deduction-with(должно_быть) , | V [ есть=exist:есть ] | S@new-subject-last ошибка=mistake .
       also:
-        - X , (P V-S)
+        - X , (P V S / V S P)
         - P V S , X
+        - P V , X , S
     must-or-seems.4:
       say: S цены=price | P в=at этой=this гостинице=hotel | V кажутся=seem@seeming-with(казаться) | C разумными=reasonable+INSTRUMENTAL .
-      also: S (V C P) / C S (V P) / P S (V C) / (C P) (S V)
+      also: (S P) (V C) / S V (C P)
       not: разумными > разумно / разумных / разумным @complement-case(INSTRUMENTAL)
     must-or-seems.5:
       say: S этот=this браслет=bracelet | C очень=very дешёвый=cheap , | L2 так_что=so:так_что | S2 [ он=it:он ] | X2 наверняка=must-deduction:наверняка@deduction-with(наверняка) | C2 поддельный=fake .
@@ -861,7 +871,7 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S эта=this улица=street | C слишком=too@too-much-with(слишком) узкая=narrow | M для=for автобуса=bus .
-      also: (S C M)
+      also: (S M) C / C S M
       not: слишком узкая > слишком много узкая @word-not-needed(много) / много узкая @too-much-with(слишком) / слишком узко @adjective-agrees
     too-or-enough.2:
       say: S нож=knife | C недостаточно=enough:недостаточно+not@enough-with(достаточно) острый=sharp , | L2 чтобы=so-that | V2 разрезать=cut:разрезать | O2 ананас=pineapple .
@@ -872,7 +882,7 @@ obstacles:
     too-or-enough.3:
       say: E мне=i+DATIVE | V не=not хватает=suffice>have+enough@enough-with(хватает) | O терпения=patience+GENITIVE , | L2 чтобы=so-that | V2 играть=play | O2 в=in шахматы=chess .
       also:
-        - (E V O) , L2 (V2 O2)
+        - (E (V O) / O E V / V E O) , L2 (V2 O2)
         - L2 (V2 O2) , E (V O)
         - мне не хватает терпения играть в шахматы.
         - мне терпения не хватает играть в шахматы.
@@ -892,14 +902,15 @@ obstacles:
     against-expectation.1:
       say: L2 хотя=although@although-with(хотя) | S2 тропа=path | V2 была=be | C2 крутой=steep , | S мы=we | V добрались=reach:добраться | P до=to:до вершины=summit>top .
       also:
-        - L2 S2 (V2 C2) , (S (V P) / P (S V))
-        - (S (V P) / P (S V)) , L2 S2 (V2 C2)
+        - L2 S2 (V2 C2) , (S (V P) / P S V)
+        - (S (V P) / P S V) , L2 S2 (V2 C2)
+        - S , L2 S2 V2 C2 , V P
       not: хотя > несмотря / вопреки / даже @although-with(хотя)
     against-expectation.2:
       say: L2 хотя=although@although-with(хотя) | S2 она=she | C2 талантлива=talented , | E ей=she+DATIVE | V не=not хватает=suffice>have | O уверенности=confidence [ в=in себе=self ] .
       also:
-        - L2 S2 C2 , (E (V O) / O (E V))
-        - (E (V O) / O (E V)) , L2 S2 C2
+        - L2 S2 C2 , (E (V O) / O E V)
+        - (E (V O) / O E V) , L2 S2 C2
         - S2 C2 , L2 E V O
     against-expectation.3:
       say: S я=i | V люблю=love | O свою=my:свой профессию=profession , | L2 хотя=although@although-with(хотя) | S2 она=it:она | T2 часто=often | C2 связана=tie:связанный>stressful со=with стрессом=stress>stressful .
@@ -909,11 +920,10 @@ obstacles:
     against-expectation.4:
       say: L2 хотя=although@although-with(хотя) | S2 они=they | T2 часто=often | V2 ссорятся=argue , | S они=they | V уважают=respect-verb | O друг_друга=each-other .
       also:
-        - L2 (S2 (V2 T2) / T2 (S2 V2)) , S (V O)
-        - S (V O) , L2 (S2 (V2 T2) / T2 (S2 V2))
-        - они уважают друг друга, хотя часто ссорятся.
-        - они друг друга уважают, хотя часто ссорятся.
-        - они, хотя часто ссорятся, уважают друг друга.
+        - L2 S2 (V2 T2) , S (V O)
+        - S (V O) , L2 S2 (V2 T2)
+        - S (V O) , L2 (V2 T2) / S , L2 T2 V2 , (V O) / L2 T2 V2 , S (V O) ~S2
+        - L2 S2 T2 V2 , (V O) ~S
       not: хотя > несмотря_на @word-for-this-sense(хотя,несмотря_на) / вопреки / хотя бы @although-with(хотя)
     against-expectation.5:
       say: S он=he | V узнал=recognize:узнать | O меня=i , | L2 хотя=although@although-with(хотя) | S2 я=i | V2 был=be>wear | C2 в=in шлеме=helmet .

@@ -19,6 +19,8 @@ imagining:
       also:
         - L2 (E2 V2) S2 , S (X V O / V X O / X O V)
         - S (X V O / V X O / X O V) , L2 (E2 V2) S2
+        - L2 E2 V2 S2 , V X O ~S
+        - если бы у меня было времени больше, я бы выучила ещё один язык.
       not: было > есть / будет @past-form-for-unreal / были @verb-agrees
     unreal-condition.2:
       say: O что=what | X бы=CONDITIONAL@unreal-result-with(бы) | S ты=you | V делал=do , | L2 если=if бы=CONDITIONAL@unreal-condition-with(если_бы) | V2 был=be+PAST | C2 миллионером=millionaire .
@@ -35,8 +37,8 @@ imagining:
     unreal-condition.4:
       say: S велосипедисты=cyclist | V чувствовали=feel | X@adverb-after-verb бы=CONDITIONAL@unreal-result-with(бы) | O себя=self | C в=in большей=great-degree+COMPARATIVE безопасности=safety>safe , | L2 если=if бы=CONDITIONAL | P2 в=in этом=this тоннеле=tunnel | S2 освещение=lighting | V2 было=be>have | C2 лучше=good+COMPARATIVE .
       also:
-        - S (V X O / X V O / X O V) C , L2 (P2 S2 V2 C2)
-        - L2 (P2 S2 V2 C2) , S (V X O / X V O / X O V) C
+        - S (V X O / X V O / X O V) C , L2 ((P2 S2) V2 C2 / P2 V2 (C2 S2) / S2 V2 C2 P2)
+        - L2 ((P2 S2) V2 C2 / P2 V2 (C2 S2) / S2 V2 C2 P2) , S (V X O / X V O / X O V) C
     unreal-condition.5:
       say: L2 если=if бы=CONDITIONAL@unreal-condition-with(если_бы) | S2 пчёлы=bee | V2 исчезли=disappear:исчезнуть , | S многие=many:многие виды=species растений=plant | V не=not выжили=survive:выжить | X бы=CONDITIONAL .
       also:
@@ -49,16 +51,18 @@ imagining:
         - X (E T V) S
         - X (E V) S T
         - X (E T) S V
+        - вот бы у меня по утрам было энергии больше!
+        - вот бы у меня по утрам энергии было больше!
       not: было > есть / будет / быть @past-form-for-unreal
     making-wishes.2:
-      say: X@particle-first(вот_бы) вот_бы=wish:вот_бы@wish-with(вот_бы) | S моя=my соседка_по_комнате=roommate:соседка_по_комнате | V не=not храпела=snore+PAST | M так=so-degree громко=loudly !
+      say: X@particle-first(вот_бы) вот_бы=wish:вот_бы@wish-with(вот_бы) | S [ моя=my ] соседка_по_комнате=roommate:соседка_по_комнате | V не=not храпела=snore+PAST | M так=so-degree громко=loudly !
       also:
         - X S M V
         - вот бы моя соседка по комнате храпела не так громко!
         - вот бы моя соседка по комнате не так громко храпела!
       not: храпела > храпит / храпеть / будет храпеть @past-form-for-unreal
     making-wishes.3:
-      say: E Саре=sara+DATIVE | V хотелось=want:хотеться>wish@wish-with(хотелось_бы) | X@adverb-after-verb бы=CONDITIONAL , | L2 чтобы=so-that | S2 её=her график=schedule | P2 в=at больнице=hospital | V2 был=be+PAST | C2 более=more:более гибким=flexible .
+      say: E Саре=sara+DATIVE | V хотелось=want:хотеться>wish@wish-with(хотелось_бы) | X@adverb-after-verb бы=CONDITIONAL , | L2 чтобы=so-that | S2 [ её=her ] график=schedule | P2 в=at больнице=hospital | V2 был=be+PAST | C2 более=more:более гибким=flexible .
       clauses: 2=O
       also:
         - E (V X) , L2 (S2 P2) (V2 C2)
@@ -69,8 +73,11 @@ imagining:
       clauses: 2=O
       also: C , L2 S2 V2 (V2b O2 M2)
     making-wishes.5:
-      say: E вам=you:вы+DATIVE | T никогда=never>ever | V не=not хочется=want:хотеться>wish@wish-with(хочется) | Vb жить=live | P в=in тихом=quiet пригороде=suburb ?
-      also: (E T V) (Vb P)
+      say: E вам=you:вы+DATIVE | T никогда=never>ever | V не=not хотелось=want:хотеться+PAST>wish@wish-with(хотелось) | Vb жить=live | P в=in тихом=quiet пригороде=suburb ?
+      also:
+        - ((E T) V / T V E / E V T / V E T) (Vb P)
+        - Vb P E T V
+        - T V Vb P ~E
     story.1:
       say: C@emphasis-first усталый=tired и=and мрачный=gloomy , | S Том=tom | V чистит=peel | O картошку=potato | P на=on>in своей=his:свой жаркой=hot:жаркий кухне=kitchen .
     story.2:
@@ -110,11 +117,8 @@ regrets:
       say: L2 если=if бы=CONDITIONAL@unreal-past-with(если_бы) | S2 я=i | V2 вышла=leave:выйти | T2 раньше=early+COMPARATIVE , | S [ я=i ] | V успела=catch-transport:успеть | X@adverb-after-verb бы=CONDITIONAL | O на=on поезд=train .
       also:
         - L2 S2 (V2 T2) , S (V-X O)
-        - S2 V X O , L2 S (V2 T2)
-        - S2 X (V O) , L2 S (V2 T2)
-        - если бы я вышла раньше, я бы успела на поезд.
-        - если бы я раньше вышла, я бы успела на поезд.
-        - если бы я вышла раньше, я бы на поезд успела.
+        - S2 (V X O / X (V O)) , L2 S (V2 T2)
+        - L2 S (V2 T2) , S2 (V X O / X (V O))
       not: вышла > выйду / выхожу @form-needed(PAST) / была вышла @word-not-needed(была)
     unreal-past.2:
       say: L2 если=if бы=CONDITIONAL@unreal-past-with(если_бы) | S2 ты=you | V2 следовал=follow | O2 рецепту=recipe , | S блины=pancake | X бы=CONDITIONAL | V не=not подгорели=burn-intransitive:подгореть .
@@ -137,8 +141,8 @@ regrets:
     unreal-past.5:
       say: S она=she | X бы=CONDITIONAL | V уволилась=resign:уволиться , | L2 если=if бы=CONDITIONAL@unreal-past-with(если_бы) | S2 работодатель=employer | V2 платил=pay | R2 ей=she | M2 больше=more ?
       also:
-        - (S X V / S V X / V X S) , L2 S2 (V2 R2 M2)
-        - L2 S2 (V2 R2 M2) , (S X V / S V X / V X S)
+        - (S X V / S V X / V X S) , L2 (S2 ((V2 R2) M2 / R2 M2 V2 / M2 (R2 V2)) / R2 S2 V2 M2)
+        - L2 (S2 ((V2 R2) M2 / R2 M2 V2 / M2 (R2 V2)) / R2 S2 V2 M2) , (S X V / S V X / V X S)
     past-mistakes.1:
       say: E [ мне=i+DATIVE ] | V надо=should:надо было=PAST@should-have-with(надо_было) | M внимательнее=carefully:внимательно+more | Vb прочитать=read:прочитать | O договор=contract .
       also:
@@ -211,22 +215,23 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: R мне=i+DATIVE | V починили=repair:починить+IMPERSONAL@have-done-with(мне_починили) | O ноутбук=laptop | P в=at магазине=store около=near рынка=market .
-      also: R (V O P) / O R (V P) / P R (V O) / (O P) (R V)
+      also: R (V O P) / O R (V P) / P R (V O) / V R O P
       not: мне починили > я починили / меня починили @receiver-case(DATIVE) / мне починился @have-done-with(мне_починили)
     having-things-done.2:
       say: T на=on следующей=next неделе=week | R нам=we+DATIVE | V покрасят=paint:покрасить+IMPERSONAL@have-done-with(нам_покрасят) | O потолок=ceiling | P на=on кухне=kitchen .
-      also: R (V O P T) / O R (V P T) / P R (V O T) / T R (V O P) / (O P) R (V T) / (O T) R (V P) / (P T) R (V O) / (O P T) (R V)
+      also: (T R) (V O P) / R V (O P T) / (O P) R (V T) / T (O P) R V / P (T R) V O / T P R V O / P R V O T / R O P (V T)
       not: нам покрасят > мы покрасят / нас покрасят @receiver-case(DATIVE) / нам покрасится @have-done-with(нам_покрасят)
     having-things-done.3:
-      say: P где=where | E [ мне=i ] | V можно=can:можно | Vb перевести=translate:перевести@have-done-with(можно_перевести) | O диплом=diploma | M на=into:на английский=english ?
+      say: P где=where | V можно=can:можно | Vb перевести=translate:перевести@have-done-with(можно_перевести) | O [ мой=my ] диплом=diploma | M на=into:на английский=english ?
       also:
-        - P (E V) (Vb O M)
-        - O P E V (Vb M)
+        - P V (Vb O M)
+        - O P V (Vb M)
     having-things-done.4:
       say: E вам=you:вы+DATIVE | V стоит=should:стоит | T до=before зимы=winter | Vb заказать=order:заказать@have-done-with(заказать) | O чистку=clean-verb:чистка дымохода=chimney .
       also:
         - (E V) (T Vb O)
         - (T E) V Vb O
+        - O E V Vb T
     having-things-done.5:
       say: S госпожа_Новак=ms-novak | V заказала=order:заказать@have-done-with(заказать) | O печать=print:печать новых=new брошюр=brochure | M для=for конференции=conference .
       also: S (V O M) / O S (V M) / M S (V O) / (O M) (S V)
@@ -247,18 +252,22 @@ getting-things-done:
     making-and-letting.3:
       say: S эта=this мелодия=melody | T всегда=always | V заставляет=CAUSATIVE@causative-with(заставлять) | O меня=i | Vb вспоминать=reminisce>think | Ob о=about жене=wife .
       also:
-        - (S T) (V O) (Vb Ob)
+        - S T (V O) (Vb Ob)
         - S O T V Vb Ob
         - S V O T Vb Ob
+        - T S V O Vb Ob
+        - O S T V Vb Ob
     making-and-letting.4:
       say: X пожалуйста=please , | V не=not давай=give+IMPERATIVE>let@permission-with(давать) | R [ своей=your:свой ] собаке=dog+DATIVE | Vb жевать=chew | O ковёр=rug .
       also:
-        - (X , V / V , X ,) (R Vb O)
-        - V (R Vb O) , X
+        - (X , V / V , X ,) R (Vb O)
+        - V R (Vb O) , X
+        - V R , X , Vb O
+        - X , V Vb (R O)
     making-and-letting.5:
       say: S Сара=sara и=and Омар=omar | T вчера=yesterday | V разрешили=let:разрешить@permission-with(разрешить) | R дочери=daughter+DATIVE | Vb украсить=decorate:украсить | O торт=cake .
       also:
-        - (S (V R T) / R S (V T) / T S (V R) / (R T) (S V)) (Vb O)
+        - ((S T) (V R) / S V (R T) / R (S T) V) (Vb O)
         - S V R Vb O T
         - вчера Омар и Сара разрешили дочери украсить торт.
         - Омар и Сара вчера разрешили дочери украсить торт.
@@ -304,29 +313,31 @@ cause-and-effect:
     degree-and-result.1:
       say: S суп=soup | V был=be | C таким=such>so-degree@degree-result-with(такой) солёным=salty , | L2 что=that-clause | S2 никто=nobody | V2 не=not мог=can | O2 его=it:он | V2b есть=eat .
       also:
-        - (S (V C) / C (S V)) , L2 (S2 ((V2-V2b O2) / V2-O2-V2b) / O2 (S2 V2-V2b))
+        - (S (V C) / C V S) , L2 (S2 ((V2-V2b O2) / V2-O2-V2b) / O2 (S2 V2-V2b))
         - S V C , L2 (V2b O2) S2 V2
         - S V C , L2 S2 (V2b O2) V2
-      not: что > чтобы / чем / как @fixed-pair(такой,что)
+      not: что > который / чем / как @fixed-pair(такой,что)
     degree-and-result.2:
       say: S туман=fog | V был=be | C таким=such>so-degree@degree-result-with(такой) густым=dense , | L2 что=that-clause | S2 мы=we | V2 не=not видели=see | O2 моста=bridge .
       also:
-        - (S (V C) / C (S V)) , L2 (S2 (V2 O2) / O2 (S2 V2))
+        - (S (V C) / C V S) , L2 (S2 (V2 O2) / O2 S2 V2)
         - V C S , L2 S2 V2 O2
     degree-and-result.3:
       say: S она=she | V говорила=speak | M так=so-degree@degree-result-with(так) уверенно=confidently , | L2 что=that-clause | S2 инвесторы=investor | V2 верили=believe | O2 каждому=every слову=word .
-      also: (S V M) , L2 (S2 (V2 O2) / O2 (S2 V2))
+      also: (S (V M) / V S M / M S V) , L2 (S2 (V2 O2) / O2 S2 V2)
       not: так > такая / такой / такое @word-for-this-sense(так,такой)
     degree-and-result.4:
       say: S день=day | V был=be | C таким=such@degree-result-with(такой) изнурительным=exhausting , | L2 что=that-clause | S2 я=i | V2 заснула=fall-asleep:заснуть | T2 за=at:за ужином=dinner .
-      also: (S (V C) / C (S V)) , L2 (S2 (V2 T2) / T2 (S2 V2))
+      also: (S (V C) / C V S) , L2 (S2 (V2 T2) / T2 S2 V2)
       not: что > чтобы / чем / который @fixed-pair(такой,что)
     degree-and-result.5:
       say: S кандидатов=candidate+GENITIVE | V было=be>exist | M так=so-degree@degree-result-with(так) много=many , | L2 что=that-clause | S2 собеседования=job-interview | V2 длились=last-verb | T2 всю=all:весь неделю=week .
-      also: (S V M) , L2 (S2 (V2 T2) / T2 (S2 V2))
+      also: (S (V M) / V M S / M (V S)) , L2 (S2 (V2 T2) / T2 V2 S2)
     growing-together.1:
       say: M2@comparison-first чем=than@the-more-with(чем,тем) больше=more | S2 я=i | V2 тренируюсь=practice-verb , | M@comparison-first тем=so-degree:тем увереннее=confidently+more | S [ я=i ] | V говорю=speak .
-      also: S2 V M , M2 S V2
+      also:
+        - S2 V M , M2 S V2
+        - M2 V2 , M S V ~S2
       not: тем увереннее > тем уверенно @form-needed(COMPARATIVE) / чем увереннее / так увереннее @the-more-with(чем,тем)
     growing-together.2:
       say: C2@comparison-first чем=than@the-more-with(чем,тем) больше=big+COMPARATIVE | S2 кредит=loan , | C@comparison-first тем=so-degree:тем выше=high+COMPARATIVE | S ежемесячные=monthly платежи=payment:платёж .
@@ -388,9 +399,7 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 когда=when-link | S2 я=i | V2 добрался=reach:добраться | P2 до=to:до посольства=embassy , | S оно=it:оно | T уже=already@earlier-past-with(уже) | V закрылось=close:закрыться+PERFECTIVE .
-      also:
-        - L2 S2 (V2 P2) , S (T V)
-        - S T V , L2 S2 V2 P2
+      also: L2 S2 (V2 P2) , S T V
       not: закрылось > имело закрылось @word-not-needed(имело) / закроется @tense-matches-time / закрыло @transitive-pair(закрыться,закрыть)
     earlier-past.2:
       say: S Мия=mia | V осознала=realize:осознать , | L2 что=that-clause | M2 неправильно=correctly:неправильно+not>misunderstand | V2 поняла=understand:понять>misunderstand@perfective-for-whole | O2 вопрос=question клиента=client .
@@ -399,21 +408,19 @@ in-what-order:
     earlier-past.3:
       say: L2 когда=when-link | V2@verb-before-new-subject пришёл=arrive:прийти | S2 сантехник=plumber , | S мы=we | T уже=already@earlier-past-with(уже) | V устранили=fix:устранить+PERFECTIVE | O протечку=leak-noun .
       also:
-        - L2 (V2 S2) , (S (V T O) / T S (V O) / O S (V T) / (T O) (S V))
-        - (S (V T O) / T S (V O) / O S (V T) / (T O) (S V)) , L2 (V2 S2)
+        - L2 (V2 S2) , (S T (V O) / (S O) T V)
+        - (S T (V O) / (S O) T V) , L2 (V2 S2)
       not: устранили > были устранили @word-not-needed(были) / устраним @tense-matches-time / устранить @verb-agrees
     earlier-past.4:
       say: S ты=you | T когда-нибудь=ever | V пользовалась=use:пользоваться | O микроскопом=microscope , | L2 до_того_как=before:до_того_как@before-with(до_того_как) | V2 начала=start:начать | V2b изучать=study | O2 биологию=biology ?
       also:
-        - (S (V T O) / T S (V O) / O S (V T) / (T O) (S V)) , L2 V2 (V2b O2)
-        - L2 V2 V2b O2 , (S (V T O) / T S (V O) / O S (V T) / (T O) (S V))
-        - L2 S V2 V2b O2 , (T V O)
-        - V S T O , L2 V2 V2b O2
+        - (S (V T O) / T S V O / O S (V T) / V S T O) , L2 V2 (V2b O2)
+        - L2 V2 V2b O2 , (S (V T O) / V S T O)
+        - L2 S V2 V2b O2 , (T V) O
+        - (T V) O , L2 V2 V2b O2 ~S
     earlier-past.5:
       say: S пассажиры=passenger | V были=be | C в_ярости=furious , | L2 потому_что=because | S2 их=their вещи=belongings | V2 исчезли=vanish:исчезнуть+PERFECTIVE@perfective-for-whole .
-      also:
-        - S (V C) , L2 (S2 V2)
-        - L2 S2 V2 , S V C
+      also: S (V C) , L2 (S2 V2)
       not: исчезли > были исчезли @word-not-needed(были) / исчезнув / исчезнуть @verb-agrees
     time-limits.1:
       say: S [ я=i ] | V позвоню=call:позвонить | R тебе=you , | L2 как_только=as-soon-as@as-soon-as-with(как_только) | V2 закончится=end-verb:закончиться+FUTURE | S2 семинар=seminar .
@@ -436,15 +443,14 @@ in-what-order:
     time-limits.4:
       say: S мы=we | V не=not можем=can | Vb начать=start:начать | O проект=project , | L2 пока=until:пока@until-with(пока_не) | V2 не=PART@empty-negative(пока) получим=receive:получить+we | O2 оплату=payment .
       also:
-        - (S ((V-Vb O) / V-O-Vb) / O (S V-Vb)) , L2 (V2 O2)
-        - L2 (V2 O2) , (S ((V-Vb O) / V-O-Vb) / O (S V-Vb))
-        - L2 S V2 O2 , V Vb O
-        - Vb O S V , L2 V2 O2
+        - (S ((V-Vb O) / V-O-Vb) / O S (V Vb) / Vb O S V) , L2 (V2 O2)
+        - L2 (V2 O2) , (S ((V-Vb O) / V-O-Vb) / O S (V Vb) / Vb O S V)
+        - L2 S V2 O2 , (V Vb-O)
     time-limits.5:
       say: S пешеходы=pedestrian | M терпеливо=patiently | V ждали=wait , | L2 пока=until:пока@until-with(пока) | P2 на=on светофоре=traffic-light | V2 [ не=PART@empty-negative(пока) ] загорелся=catch-fire:загореться>become | S2@new-subject-last зелёный=green .
       also:
-        - S (M V) , L2 (P2 V2 S2)
-        - L2 (P2 V2 S2) , S (M V)
+        - S (M V) , L2 (P2 (V2 S2) / V2 (S2 P2) / S2 (P2 V2))
+        - L2 (P2 V2 S2 / V2 S2 P2) , S (M V)
       not: пока > до @word-for-this-sense(пока,до) / перед / во_время @until-with(пока)
     story.1:
       say: S Нина=nina | V работала=work | O над=over>on дипломом=thesis:диплом , | L2 пока=until:пока | T2 на=at:на рассвете=dawn | S2 её=her ноутбук=laptop | M2 вдруг=suddenly | V2 не=PART сломался=break-down:сломаться .
@@ -509,11 +515,12 @@ making-a-case:
       say: S мы=we | V можем=can | L@particle-before-focus(либо) либо=either@either-or-with(либо) | Vb отложить=postpone:отложить | O конференцию=conference , | L2 либо=or:либо | V2 провести=hold-event:провести | O2 [ её=it:она ] | M2 онлайн=online .
       clauses: 2=main
       also:
-        - S V L (Vb O) , L2 (V2 O2 M2)
+        - S V L (Vb O) , L2 ((V2 O2) M2 / M2 (O2 V2))
         - O S V L Vb , L2 V2 O2 M2
         - S V L V2 (O M2) , L2 Vb O2
         - S V O L Vb , L2 V2 O2 M2
         - (L S) V Vb O , L2 V2 O2 M2
+        - V L Vb O , L2 V2 O2 M2 ~S
     one-or-none.2:
       say: E у=at:у меня=i | V нет=not:нет+have | S ни=neither@neither-nor-with(ни) времени=time , | Sb ни=nor сил=strength>energy | M на=for:на ссору=argument-quarrel .
       also:
@@ -527,7 +534,7 @@ making-a-case:
       say: S [ вы=you:вы+POLITE ] | V можете=can | Vb подать=submit:подать | O заявление=application | M либо=either@either-or-with(либо) онлайн=online , | Mb либо=or:либо лично=in-person .
       also: (S V Vb O / O S V Vb / Vb O S V / S V O Vb) (M , Mb / Mb , M)
     one-or-none.4:
-      say: S ни=neither@neither-nor-with(ни) продавец=seller , | Sb ни=nor производитель=manufacturer | V не=not@negative-concord(ни) ответили=answer:ответить | O на=on мою=my жалобу=complaint .
+      say: S ни=neither@neither-nor-with(ни) продавец=seller , | Sb ни=nor производитель=manufacturer | V не=not@negative-concord(ни) ответили=answer:ответить | O на=on [ мою=my ] жалобу=complaint .
       also:
         - (S , Sb / Sb , S) (V O)
         - O (S , Sb / Sb , S) V
@@ -584,7 +591,7 @@ adding-detail:
       also: (E V) S , S2 (V2 O2)
       not: чья > чей / чью @possessive-agrees / которая @whose-with(чья)
     owner-or-place.2:
-      say: S это=this:это | C [ тот_самый=that:тот_самый ] домик=cottage , | P2 где=where-link@where-clause-with(где) | S2 мы=we | V2 провели=spend-time:провести | M2 вместе=together | O2 наше=our первое=first лето=summer .
+      say: S это=this:это | C [ тот_самый=that:тот_самый ] домик=cottage , | P2 где=where-link@where-clause-with(где) | S2 мы=we | V2 провели=spend-time:провести | M2 вместе=together | O2 [ наше=our ] первое=first лето=summer .
       clauses: 2=in-C
       also: S C , P2 S2 (V2 M2 O2)
       not: где > куда @word-for-this-sense(где,куда) / который / что @where-clause-with(где)
@@ -614,11 +621,12 @@ adding-detail:
         - O V S , C2
         - S , C2 , O V
         - C2 , S , V O
+        - сосед, инженер на пенсии, починил мой телескоп.
     extra-information.2:
       say: S старая=old мельница=mill , | V2@relative-after-noun пустовавшая=empty:пустовать+PARTICIPLE@relative-by-verb-form(пустовавшая) | T2 десятилетиями=decade , | T теперь=now:теперь | V стала=become:стать>be | C музеем=museum .
       clauses: 2=in-S
       also:
-        - S , (V2 T2) , (T V C)
+        - S , (V2 T2) , (T V) C
         - T S , (V2 T2) , V C
         - (V2 T2) S (T V) C
         - T (V2 T2) S V C
@@ -627,7 +635,7 @@ adding-detail:
       say: S госпожа_Новак=ms-novak , | S2 которая=RELATIVE@extra-information | T2 редко=seldom | O2 кого-либо=anyone:кто-либо | V2 хвалит=praise , | V назвала=call-name:назвать | O мой=my эскиз=sketch | C@complement-after-object шедевром=masterpiece .
       clauses: 2=in-S
       also:
-        - S , S2 (T2 O2 V2) , (V O C)
+        - S , S2 (T2 (O2 V2) / V2 O2 T2) , (V (O C) / O V C)
         - O S , S2 T2 O2 V2 , V C
       not: которая > которую / который @relative-word-form / кто @relative-with(который)
     extra-information.4:
@@ -641,7 +649,7 @@ adding-detail:
       say: S Лео=leo | T часто=often | V возвращается=return | P в=to:в Каир=cairo , | P2 где=where-link@extra-information | S2 [ он=he ] | T2 когда-то=once-formerly | V2 изучал=study | O2 журналистику=journalism .
       clauses: 2=in-P
       also:
-        - (S T) V P , P2 (S2 (V2 T2 O2) / T2 S2 (V2 O2) / O2 S2 (V2 T2) / (T2 O2) (S2 V2))
+        - (S T) V P , P2 (S2 (T2 (V2 O2) / V2 (T2 O2)) / T2 S2 V2 O2)
         - P , P2 (S2 T2) V2 O2 , S (T V)
     story.1:
       say: S Мия=mia , | S2 которая=RELATIVE | V2 обожает=adore | O2 старые=old книги=book , | P на=at:на рынке=market | V находит=find | Pb в=in одной=one из=from>of них=they | O фотографию=photo .
@@ -692,14 +700,14 @@ decisions:
     action-left-out.2:
       say: S он=he | V подписал=sign:подписать | O договор_аренды=lease , | V2 не=not>without посоветовавшись=consult:посоветоваться+CONVERB@without-doing-with(не_посоветовавшись) | M2 с=with юристом=lawyer .
       also:
-        - (S (V O) / O (S V)) , (V2 M2)
+        - (S (V O) / O S V) , (V2 M2)
         - V2 M2 , S (V O)
         - S , V2 M2 , V O
       not: не посоветовавшись > без посоветовавшись / без посоветоваться @without-doing-with(не_посоветовавшись) / не посоветоваться @form-needed(CONVERB)
     action-left-out.3:
       say: E нам=we | V следует=should | Vb сотрудничать=cooperate , | L2 вместо_того_чтобы=instead-of:вместо_того_чтобы@instead-with(вместо_того_чтобы) | V2 винить=blame | O2 друг_друга=each-other .
       also:
-        - (E (V Vb) / Vb (E V)) , L2 (V2 O2)
+        - E V Vb , L2 (V2 O2)
         - L2 (V2 O2) , E V Vb
         - E , L2 V2 O2 , V Vb
     action-left-out.4:
@@ -713,15 +721,15 @@ decisions:
     action-left-out.5:
       say: L2 вместо_того_чтобы=instead-of:вместо_того_чтобы@instead-with(вместо_того_чтобы) | V2 продать=sell:продать | O2 пианино=piano , | S они=they | V подарили=donate:подарить | O его=it:оно | R школе=school+to .
       also:
-        - L2 V2 O2 , S (V O R)
+        - L2 V2 O2 , S (V O) R
         - S (V O2 R) , L2 (V2 O)
-        - S , L2 V2 O2 , V (O R)
+        - S , L2 V2 O2 , V O R
+        - L2 (V2 O) , S V (O2 R)
     preferring-an-action.1:
       say: S [ я=i ] | M лучше=good+COMPARATIVE>prefer@preference-with(лучше) | V пойду=go:пойти>walk | Mb пешком=walk:пешком , | L2 чем=than | V2 поеду=take-transport:поехать | P2 в=in переполненном=crowded автобусе=bus .
       also:
         - (S M) (V Mb) , L2 (V2 P2)
         - S V M Mb , L2 V2 P2
-        - L2 V2 P2 , (S M) (V Mb)
       not: чем > что / как / от @fixed-pair(лучше,чем)
     preferring-an-action.2:
       say: S [ ты=you ] | V предпочитаешь=prefer@preference-with(предпочитать) | Vb резать=chop:резать | O лук=onion | L2 или=or | V2 чистить=peel | O2 картошку=potato ?
@@ -735,6 +743,7 @@ decisions:
       also:
         - S V (Vb P) , L2 (V2 T2)
         - многие сотрудники предпочитают не ездить на работу каждый день, а работать дома.
+        - многие сотрудники предпочитают не ездить на работу каждый день, а дома работать.
       not: работать > работают / работая / работали @verb-form-after(предпочитать,INFINITIVE)
     preferring-an-action.4:
       say: S мы=we | M скорее=soon+COMPARATIVE>prefer@preference-with(скорее) | V потеряем=lose:потерять | O деньги=money , | L2 чем=than | V2 обманем=deceive:обмануть | O2 [ своих=our:свой ] клиентов=client .
@@ -754,7 +763,7 @@ decisions:
     story.3:
       say: X честно_говоря=frankly:честно_говоря , | S я=i | M лучше=good+COMPARATIVE>prefer | V буду=FUTURE | Vb лечить=treat-medically | O пациентов=patient , | L2 чем=than | T2 весь=all:весь день=day | V2@verb-after-linker сидеть=sit | P2 на=on>in совещаниях=meeting .
     story.4:
-      say: L тогда=then | V давай=IMPERATIVE@suggestion-with(давай) останемся=stay:остаться+we | P в=in городе=town , | P2 где=where-link | S2 ты=you | C2 счастлива=happy .
+      say: L тогда=then:тогда | V давай=IMPERATIVE@suggestion-with(давай) останемся=stay:остаться+we | P в=in городе=town , | P2 где=where-link | S2 ты=you | C2 счастлива=happy .
       clauses: 2=in-P
     story.5:
       say: S Сара=sara | V вздыхает=sigh>relieved | M с_облегчением=relieved:с_облегчением , | L2 а=and:а | S2 Омар=omar | V2 признаётся=confess , | L3 что=that-clause | X3 всё_равно=anyway | V3 потерял=lose:потерять | O3 их=their паспорта=passport .
@@ -794,7 +803,7 @@ in-a-meeting:
       say: V ожидается=expect:ожидаться+PASSIVE@hearsay-with(ожидается) , | L2 что=that-clause | T2 в=in следующем=next году=year | S2 наша=our прибыль=profit | M2 значительно=significantly | V2 вырастет=rise:вырасти .
       clauses: 2=S
       also:
-        - V , L2 (S2 (V2 M2 T2) / M2 S2 (V2 T2) / T2 S2 (V2 M2) / (M2 T2) (S2 V2))
+        - V , L2 ((S2 T2) (M2 V2) / S2 (M2 V2) T2 / S2 V2 T2 M2 / T2 M2 V2 S2)
         - T2 V , L2 S2 (M2 V2)
       not: ожидается > ожидает / ожидаются / ожидать @hearsay-with(ожидается)
     said-or-believed.3:
@@ -820,7 +829,7 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: S госпожа_Новак=ms-novak | V настаивает=insist [ на=on том=that ] , | L2 чтобы=so-that>that-clause@ask-someone-with(чтобы) | S2 каждый=every сотрудник=employee | V2 был=be+PAST@demand-takes-form(PAST) | C2 пунктуален=punctual .
       clauses: 2=O
-      also: S V , L2 (S2 (V2 C2) / C2 (S2 V2))
+      also: S V , L2 (S2 C2 V2 / C2 V2 S2)
       not: был > будет / быть / есть @verb-form-after(чтобы,PAST)
     recommending-and-insisting.3:
       say: S [ я=i ] | V предлагаю=suggest@suggestion-with(предлагаю) | Vb отложить=postpone:отложить | O рекламную=advertising:рекламный кампанию=campaign | T до=until весны=spring .
@@ -830,7 +839,7 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: S рабочие=worker | V потребовали=demand:потребовать , | L2 чтобы=so-that>that-clause@ask-someone-with(чтобы) | S2 компания=company | V2 повысила=raise:повысить+PAST | R2 [ им=they>their ] | O2 зарплату=wage .
       clauses: 2=O
-      also: S V , L2 S2 (V2 R2 O2)
+      also: S V , L2 S2 ((V2 R2) O2 / (R2 O2) V2)
       not: повысила > повысит / повысить / повышает @verb-form-after(чтобы,PAST)
     recommending-and-insisting.5:
       say: S [ вы=you:вы+POLITE ] | V рекомендуете=recommend@advice-with(рекомендовать) | R [ мне=i+DATIVE ] | Vb поискать=look-for:поискать | O другого=other поставщика=supplier ?
@@ -908,8 +917,8 @@ two-sides:
     despite-obstacles.1:
       say: M@manner-first несмотря_на=despite@despite-with(несмотря_на) сильный=heavy-intense дождь=rain , | S она=she | V пробежала=run:пробежать>finish | O свой=her:свой первый=first марафон=marathon .
       also:
-        - (S (V O) / O (S V)) , M
-        - M , (S (V O) / O (S V))
+        - (S (V O) / O S V) , M
+        - M , (S (V O) / O S V)
         - S , M , V O
       not: несмотря_на сильный дождь > несмотря сильный дождь @despite-with(несмотря_на) / несмотря_на сильного дождя / несмотря_на сильном дожде @preposition-takes-case(несмотря_на,ACCUSATIVE)
     despite-obstacles.2:
@@ -920,22 +929,24 @@ two-sides:
     despite-obstacles.3:
       say: M@manner-first несмотря_на=despite@despite-with(несмотря_на) скромную=modest-small пенсию=pension , | S он=he | T всегда=always | Mb щедро=generously | V помогает=help | R соседям=neighbor .
       also:
-        - M , S (T Mb V R)
-        - S (T Mb V R) , M
+        - M , S (T (Mb V R) / R T (Mb V))
+        - S (T (Mb V R) / R T (Mb V)) , M
         - S , M , T (Mb V R)
+        - M , R S T (Mb V)
       not: скромную пенсию > скромная пенсия / скромной пенсии / скромной пенсией @preposition-takes-case(несмотря_на,ACCUSATIVE)
     despite-obstacles.4:
       say: S вы=you-plural | V должны=must | Vb соблюдать=obey:соблюдать | O правила=rule , | L2 даже_если=even-if@even-if-with(даже_если) | S2 они=they | V2 кажутся=seem | C2 абсурдными=absurd .
       also:
-        - (S ((V-Vb O) / V-O-Vb) / O (S V-Vb)) , L2 S2 (V2 C2)
+        - (S ((V-Vb O) / V-O-Vb) / O S V Vb / Vb O S V) , L2 S2 (V2 C2)
         - L2 S2 V2 C2 , S V Vb O
       not: даже_если > несмотря_на @word-for-this-sense(даже_если,несмотря_на) / вопреки / несмотря @even-if-with(даже_если)
     despite-obstacles.5:
       say: M@manner-first несмотря_на=despite@despite-with(несмотря_на) несколько=several неудач=setback , | S мы=we | T по-прежнему=still:по-прежнему | V верим=believe>optimistic | O в=in>about благополучный=good:благополучный исход=outcome .
       also:
-        - M , S (T V O)
-        - S (T V O) , M
+        - M , S (T (V O) / O T V)
+        - S (T (V O) / O T V) , M
         - S , M , T V O
+        - S T , M , V O
     story.1:
       say: S Нина=nina | V хочет=want | Vb смотреть=watch | O на=at:на звёзды=star , | L2 а=whereas:а | S2 Лео=leo | V2 хочет=want | V2b остаться=stay:остаться | P2 у=next-to:у камина=fireplace .
       clauses: 2=main

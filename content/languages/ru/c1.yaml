@@ -17,14 +17,12 @@ emphasis:
   sentences:
     singling-out.1:
       say: S именно=precisely@single-out-with(именно) Нина=nina | V нашла=find:найти | O окаменелость=fossil | P около=near старого=old моста=bridge .
-      also:
-        - S (V O P) / O S (V P) / P S (V O) / (O P) (S V)
-        - O V P S
+      also: S (V O P) / O S V P / P S V O / (O P) (S V) / O V P S
       not: именно Нина > была Нина кто @single-out-with(именно) / именно Нина которая @word-not-needed(которая) / именно Нину @subject-case(NOMINATIVE)
     singling-out.2:
       say: S именно=precisely@single-out-with(именно) простота=simplicity | V делает=make | O этот=this дизайн=design | C@complement-after-object таким=such>so-degree красивым=beautiful+INSTRUMENTAL .
       also:
-        - S (V O C)
+        - S (V (O C) / O V C)
         - (O C) V S
         - O V C S
         - C V O S
@@ -38,6 +36,7 @@ emphasis:
       say: P@emphasis-first именно=precisely@single-out-with(именно) в=in Токио=tokyo | S мы=we | T впервые=first-time | M вместе=together>collaborate | V работали=work>collaborate | O над=over>on большим=large проектом=project .
       also:
         - P (S T) (M V O)
+        - P S (M T V / V M T) O
         - (S T) (M V O) P
         - O S T (M V) P
       not: именно в > в именно @word-before-word(именно,в) / было в / самый в @single-out-with(именно)
@@ -67,8 +66,8 @@ emphasis:
     leading-up.3:
       say: M больше_всего=most:больше_всего>what@lead-up-with(больше_всего) | O исследователей=researcher | V беспокоит=worry-someone | S@focus-last потеря=loss биоразнообразия=biodiversity в=in наших=our реках=river .
       also:
-        - (M O V) S
-        - S (M O V)
+        - (M (O V) / O (M V) / V O M) S
+        - S (M (O V) / O (M V) / V O M)
       not: исследователей > исследователи / исследователям / исследователями @object-case(ACCUSATIVE)
     leading-up.4:
       say: S всё=everything>all@lead-up-with(всё) , | O2 чего=RELATIVE+GENITIVE | S2 я=i | V2 хочу=want | T2 после=after нудного=tedious совещания=meeting , — | C [ это=this:это>be ] освежающая=refreshing прогулка=walk-noun .
@@ -130,8 +129,8 @@ whatever-happens:
     no-matter-how.2:
       say: M2@opener-first(сколько_бы) сколько=how-much>how+much бы=CONDITIONAL>no-matter@no-matter-with(сколько_бы_ни) | S2 ты=you | R2 мне=i | V2 ни=PARTICLE>no-matter льстил=flatter , | S я=i | V не=not одолжу=lend:одолжить | R тебе=you | O [ свою=my:свой ] машину=car .
       also:
-        - M2 S2 (R2 V2) , (S (V R O) / R S (V O) / O S (V R) / (R O) (S V))
-        - (S (V R O) / R S (V O) / O S (V R) / (R O) (S V)) , M2 S2 (R2 V2)
+        - M2 S2 (R2 V2) , (S (V R) O / S (R O) V / O S (R V))
+        - (S (V R) O / S (R O) V / O S (R V)) , M2 S2 (R2 V2)
       not: льстил > льстишь / льстить / польстишь @verb-form-after(бы,PAST)
     no-matter-how.3:
       say: T2@opener-first(как_бы) как=how бы=CONDITIONAL>no-matter@no-matter-with(как_бы_ни) часто=often | S2 мы=we | V2 ни=PARTICLE>no-matter убирали=clean-verb | O2 балкон=balcony , | S голуби=pigeon | T всегда=always | V возвращаются=return .
@@ -139,6 +138,7 @@ whatever-happens:
         - T2 S2 (V2 O2) , S (T V)
         - S (T V) , T2 S2 V2 O2
         - как бы мы часто ни убирали балкон, голуби всегда возвращаются.
+        - голуби всегда возвращаются, как бы мы часто ни убирали балкон.
     no-matter-how.4:
       say: S журналист=journalist | V должен=must | Vb проверять=check | O каждый=every слух=rumor , | M2@opener-first(как_бы) как=how бы=CONDITIONAL>no-matter@no-matter-with(как_бы_ни) правдоподобно=plausible | S2 он=it:он | V2 ни=PARTICLE>no-matter звучал=sound-verb .
       also:
@@ -152,6 +152,8 @@ whatever-happens:
       also:
         - C2 (V2 S2) , S (O V)
         - S (O V) , C2 (V2 S2)
+        - какой бы ни казалась пугающей задача, эти женщины её выполнят.
+        - какой бы задача ни казалась пугающей, эти женщины её выполнят.
       not: ни казалась > не казалась @word-for-this-sense(ни,не) / ни кажется / ни казаться @verb-form-after(бы,PAST)
     covering-every-case.1:
       say: S2@opener-first(что_бы) что=what>whatever бы=CONDITIONAL@no-matter-with(что_бы_ни) | V2 ни=PARTICLE случилось=happen:случиться | P2 на=at:на работе=work-noun , | S ты=you | T всегда=always | V можешь=can | R мне=i | Vb довериться=confide:довериться .
@@ -162,12 +164,13 @@ whatever-happens:
       not: ни случилось > не случилось @word-for-this-sense(ни,не) / ни случится / ни случиться @verb-form-after(бы,PAST)
     covering-every-case.2:
       say: S2@opener-first(кто_бы) кто=who>whoever бы=CONDITIONAL@no-matter-with(кто_бы_ни) | V2 ни=PARTICLE придумал=design-verb:придумать | O2 этот=this хитроумный=ingenious механизм=mechanism , | S он=he | M много=much | V знал=know | O о=about часах=clock .
-      also: S2 V2 O2 , (S (V M O) / M S (V O) / O S (V M) / (M O) (S V))
+      also: S2 V2 O2 , (S (V M O) / O S (V M))
     covering-every-case.3:
       say: E нам=we | V придётся=must:прийтись | Vb оплатить=pay:оплатить | O счёт=invoice , | V2@emphasis-first нравится=like [ ли=whether ] | E2 нам=we | S2 результат=result | X2@whether-or-not-with(или_нет) или=or@whether-or-not-with(или_нет) нет=not:нет .
       also:
-        - (E ((V-Vb O) / V-O-Vb) / O (E V-Vb)) , V2 (E2 S2) X2
-        - V2 (E2 S2) X2 , (E ((V-Vb O) / V-O-Vb) / O (E V-Vb))
+        - (E ((V-Vb O) / V-O-Vb) / O E (V Vb) / Vb O E V) , V2 (E2 S2) X2
+        - V2 (E2 S2) X2 , (E ((V-Vb O) / V-O-Vb) / O E (V Vb) / Vb O E V)
+        - (V-Vb O) , V2 E2 S2 X2 / V2 E2 S2 X2 , (V-Vb O) ~E
       not: или нет > или не / или ни / и нет @whether-or-not-with(или_нет)
     covering-every-case.4:
       say: P2@opener-first(куда_бы) куда=where-to>wherever бы=CONDITIONAL@no-matter-with(куда_бы_ни) | S2 Мия=mia | V2 ни=PARTICLE шла=go , | S она=she | V берёт=take | M с=with собой=self | O альбом=sketchbook и=and несколько=a-few карандашей=pencil .
@@ -177,13 +180,17 @@ whatever-happens:
         - P2 S V2 , S2 V M O
         - S2 , P2 S V2 , V M O
         - куда бы Мия ни шла, она берёт с собой несколько карандашей и альбом.
+        - Мия берёт с собой несколько карандашей и альбом, куда бы она ни шла.
     covering-every-case.5:
       say: O2@opener-first(какой_бы) какой=which>whichever бы=CONDITIONAL@no-matter-with(какой_бы_ни) маршрут=itinerary | S2 вы=you:вы+POLITE | V2 ни=PARTICLE выбрали=choose:выбрать , | S вы=you:вы+POLITE | V проведёте=spend-time:провести | O две=two ночи=night | P на=on полуострове=peninsula .
       also:
-        - O2 S2 V2 , (S (V O P) / O S (V P) / P S (V O) / (O P) (S V))
-        - (S (V O P) / O S (V P) / P S (V O) / (O P) (S V)) , O2 S2 V2
+        - O2 S2 V2 , (S (V O P) / O S V P / P S V O)
+        - (S (V O P) / O S V P / P S V O) , O2 S2 V2
+        - O2 S2 V2 , V (O P) ~S
         - какой бы вы маршрут ни выбрали, вы проведёте две ночи на полуострове.
         - какой бы вы ни выбрали маршрут, вы проведёте две ночи на полуострове.
+        - какой бы вы маршрут ни выбрали, вы проведёте на полуострове две ночи.
+        - какой бы вы ни выбрали маршрут, вы проведёте на полуострове две ночи.
       not: ни выбрали > не выбрали @word-for-this-sense(ни,не) / ни выберете / ни выбираете @verb-form-after(бы,PAST)
     story.1:
       say: S Омар=omar | V пообещал=promise:пообещать | R дочери=daughter , | L2 что=that-clause | V2 сыграет=play-music:сыграть | O2 на=on гитаре=guitar | P2 на=at:на её=her празднике=party:праздник , | S3 что=what>whatever бы=CONDITIONAL | V3 ни=PARTICLE случилось=happen:случиться .
@@ -226,8 +233,8 @@ hindsight:
     another-present.2:
       say: L2 если=if бы=CONDITIONAL@mixed-condition | S2 ты=you | V2 надела=wear:надеть | O2 обувь=shoe:обувь получше=good+COMPARATIVE , | E у=at:у тебя=you | T сейчас=now | V не=not было=be>have | X бы=CONDITIONAL | S мозолей=blister .
       also:
-        - L2 S2 V2 O2 , ((E T V-X S) / E X (T V S) / T E X V S)
-        - ((E T) V X S / E X T V S / E V X T S) , L2 S2 V2 O2
+        - L2 S2 V2 O2 , ((E T) (V-X S) / E V X (T S) / E X (T V) S / E X V S T / T E X V S / T X E V S / S (E T) V X)
+        - ((E T) V X S / E X T V S / E V X (T S) / T E X V S) , L2 S2 V2 O2
       not: не было > нет / не будет @past-form-for-unreal / не были @word-never-changes(не_было)
     another-present.3:
       say: T сейчас=now>today | S он=he | V был=be | X@adverb-after-verb бы=CONDITIONAL@mixed-condition | C плотником=carpenter , | L2 если=if бы=CONDITIONAL | V2 закончил=finish:закончить | O2 обучение=apprenticeship:обучение .
@@ -235,12 +242,16 @@ hindsight:
         - ((T S) V X / S V X T / S X T V / T S X V) C , L2 (V2 O2)
         - L2 V2 O2 , ((T S) V X / S V X T / S X T V) C
         - L2 S V2 O2 , (T (V X) / V X T) C
+        - S V X C T , L2 V2 O2
+        - L2 V2 O2 , (S V X C T / T S X V C)
     another-present.4:
       say: L2 если=if бы=CONDITIONAL@mixed-condition | S2 они=they | V2 не=not растратили=squander:растратить | O2 наследство=inheritance , | S [ они=they ] | T до_сих_пор=still:до_сих_пор | V владели=own-verb | X бы=CONDITIONAL | O фруктовым_садом=orchard .
       also:
         - L2 S2 (V2 O2) , S (T V-X O)
         - S2 (T V X / X T V) O , L2 S V2 O2
-        - если бы они не растратили наследство, они бы до сих пор владели фруктовым садом.
+        - L2 S2 V2 O2 , S T X V O
+        - S2 T X V O , L2 S V2 O2
+        - L2 S V2 O2 , S2 X T V O
       not: владели > владеют / владеть / будут владеть @past-form-for-unreal
     another-present.5:
       say: V@emphasis-first была=be | X бы=CONDITIONAL@mixed-condition | S Сара=sara | T сейчас=now>today | C врачом=doctor , | L2 если=if бы=CONDITIONAL | S2 [ её=her ] родители=parent | V2 не=not пожертвовали=sacrifice-verb:пожертвовать | O2 столь=so-degree:столь многим=much:многое ?
@@ -253,9 +264,9 @@ hindsight:
       also: (X , (S (V O) / O (S V)) / S , X , (V O) / O , X , S V) , L2 (P2 S2)
       not: должно_быть > должен / нужно / надо @past-deduction-with(должно_быть)
     deducing-the-past.2:
-      say: S срок=expire:срок твоего=your паспорта=passport | V не=not мог=can@past-deduction-with(не_мог) | Vb истечь=expire:истечь , | L2 ведь=because:ведь | S2 ты=you | V2 продлил=renew:продлить | O2 его=it:он | T2 только=only в=in прошлом=last-previous году=year .
+      say: S срок_действия=expire:срок_действия твоего=your паспорта=passport | V не=not мог=can@past-deduction-with(не_мог) | Vb истечь=expire:истечь , | L2 ведь=because:ведь | S2 ты=you | V2 продлил=renew:продлить | O2 его=it:он | T2 только=only в=in прошлом=last-previous году=year .
       also:
-        - S (V Vb) , (L2 S2) (V2 O2 T2)
+        - S (V Vb) , (L2 S2) ((V2 O2) T2 / T2 (V2 O2) / O2 T2 V2)
         - S V Vb , L2 T2 S2 (V2 O2)
     deducing-the-past.3:
       say: S я=i | V мог=can>may@past-deduction-with(мог) | P куда-то=where-to:куда-то>misplace | Vb засунуть=misplace:засунуть | O чек=receipt , | L2 пока=while | V2 убирал=tidy-verb | P2 в=in кабинете=office:кабинет .
@@ -313,9 +324,10 @@ saying-it-briefly:
     act-after-act.1:
       say: M2 тщательно=carefully:тщательно>scrutinize | V2 изучив=examine:изучить+CONVERB>scrutinize@linking-verb-form(изучив) | O2 каждую=every страницу=page договора=contract , | S госпожа_Новак=ms-novak | T наконец=finally | O его=it:он | V подписала=sign:подписать .
       also:
-        - (M2 V2) O2 , (S (T O V) / T S (O V))
-        - S , (M2 V2) O2 , (T O V)
+        - (M2 V2) O2 , ((S T) (O V) / S O T V / S V O T)
+        - S , (M2 V2) O2 , (T (O V) / V O T)
         - S T (O V) , M2 V2 O2
+        - T , M2 V2 O2 , S (O V)
       not: изучив > изучить / изучен / изучение @form-needed(CONVERB)
     act-after-act.2:
       say: V2 проведя=spend-time:провести+CONVERB>grow-up@linking-verb-form(проведя) | O2 детство=youth:детство>grow-up | P2 в=in Канаде=canada , | S я=i | V привыкла=accustomed:привыкнуть | O к=to долгим=long:долгий холодным=cold зимам=winter .
@@ -324,6 +336,7 @@ saying-it-briefly:
         - S , V2 (O2 P2) , (V O)
         - S V O , V2 (O2 P2)
         - проведя детство в Канаде, я привыкла к холодным долгим зимам.
+        - я привыкла к холодным долгим зимам, проведя детство в Канаде.
     act-after-act.3:
       say: V2 отремонтировав=renovate:отремонтировать+CONVERB@linking-verb-form(отремонтировав) | O2 кухню=kitchen , | S мы=we | V остались=remain:остаться | C без=without>none денег=money на=for:на новую=new мебель=furniture .
       also:
@@ -453,7 +466,7 @@ reports:
       also: S (V R) M , O2 (S2 (V2 T2) / T2 S2 V2)
     formal-links.3:
       say: M@manner-first в_связи_с=owing-to:в_связи_с@formal-link-with(в_связи_с) технической=technical неисправностью=malfunction | E нам=we | V пришлось=must:прийтись | Vb перенести=postpone:перенести | O ваш=your:ваш приём=appointment .
-      also: E ((V-Vb O M) / (V-O-Vb M) / (V-M-Vb O)) / O E ((V-Vb M) / V-M-Vb) / M E ((V-Vb O) / V-O-Vb) / (O M) (E V-Vb)
+      also: (M E) V (Vb O) / E V (Vb O) M / E V M Vb O / O E V Vb M / M O E V Vb
       not: технической неисправностью > техническая неисправность / техническую неисправность / технической неисправности @preposition-takes-case(в_связи_с,INSTRUMENTAL)
     formal-links.4:
       say: M@manner-first в_соответствии_с=in-accordance-with@formal-link-with(в_соответствии_с) новыми=new правилами=rule | S все=all заявители=applicant | V должны=must | Vb отвечать=answer>meet-satisfy | O единым=same:единый критериям=criterion .
@@ -533,6 +546,7 @@ careful-claims:
         - S (T V) , L2 S2 C2
         - L2 S2 C2 , S (T V)
         - ученики чаще витают в облаках, когда уроки однообразные и длинные.
+        - когда уроки однообразные и длинные, ученики чаще витают в облаках.
       not: чаще > более чаще @word-not-needed(более) / частее @form-of-word(часто,чаще) / частый @tendency-with(чаще)
     partial-denial.1:
       say: S дорогие=expensive материалы=material | X не=not@partial-denial-with(не_обязательно) обязательно=necessarily | C прочнее=durable+more | M дешёвых=cheap+than .
@@ -589,7 +603,7 @@ negotiating:
     setting-terms.1:
       say: S мы=we | V подпишем=sign:подписать | O договор=contract | L2 при_условии=on-condition-that@provided-with(при_условии) , что=that-clause | S2 вы=you:вы+POLITE | V2 отремонтируете=repair:отремонтировать | O2 водопровод=plumbing .
       also:
-        - (S (V O) / O (S V)) L2 S2 (V2 O2)
+        - (S (V O) / O S V) L2 S2 (V2 O2)
         - L2 S2 (V2 O2) , S (V O)
       not: что > чем / как / который @fixed-pair(при_условии,что)
     setting-terms.2:
@@ -598,17 +612,18 @@ negotiating:
         - S (V M O) L2 S2 (T2 V2 O2)
         - L2 S2 (T2 V2 O2) , S (V M O)
     setting-terms.3:
-      say: S посетители=visitor | V могут=can>may-allowed | Vb входить=enter | P в=into лабораторию=laboratory | L2 при_условии=on-condition-that@provided-with(при_условии) , что=that-clause | S2 [ они=they ] | V2 соблюдают=comply | O2 правила=rule безопасности=safety .
+      say: S посетители=visitor | V могут=can>may-allowed | Vb входить=enter | P в=into лабораторию=laboratory | L2 при_условии=on-condition-that@provided-with(при_условии) , что=that-clause | S2 они=they | V2 соблюдают=comply | O2 правила=rule безопасности=safety .
       also:
         - (S ((V-Vb P) / V-P-Vb) / P (S V-Vb)) L2 S2 V2 O2
         - L2 S2 V2 O2 , S V Vb P
         - L2 S V2 O2 , S2 V Vb P
         - Vb P S V L2 S2 V2 O2
+        - (S V (Vb P) / P S V Vb / Vb P S V) L2 V2 O2 ~S2
       not: соблюдают > соблюдать / соблюдая / соблюдает @verb-agrees
     setting-terms.4:
       say: S она=she | V завещала=bequeath | O [ свой=her:свой ] дом=house | R городу=town+to | L2 при_условии=on-condition-that@provided-with(при_условии) , что=that-clause | S2 он=it:он | V2 станет=become:стать | C2 библиотекой=library .
       also:
-        - (S (V O R) / O S (V R) / R S (V O) / (O R) (S V)) L2 S2 V2 C2
+        - (S (V O R) / O S (V R) / R S V O) L2 S2 V2 C2
         - L2 S2 V2 C2 , S V (O R)
       not: что > чем / как / который @fixed-pair(при_условии,что)
     setting-terms.5:
@@ -625,7 +640,7 @@ negotiating:
     taking-precautions.2:
       say: E нам=we | V нужно=must:нужно | Vb подтвердить=confirm:подтвердить | O бронирование=booking | T сегодня=today , | L2 иначе=otherwise@otherwise-with(иначе) | S2 [ мы=we ] | V2 лишимся=forfeit:лишиться | O2 залога=deposit .
       clauses: 2=main
-      also: (E ((V-Vb O T) / (V-O-Vb T) / (V-T-Vb O)) / O E ((V-Vb T) / V-T-Vb) / T E ((V-Vb O) / V-O-Vb) / (O T) (E V-Vb)) , L2 S2 (V2 O2)
+      also: (E ((V-Vb O T) / (V-O-Vb T) / V T (Vb O)) / O E ((V-Vb T) / V-T-Vb) / T E ((V-Vb O) / V-O-Vb) / Vb O E V T) , L2 S2 (V2 O2)
       not: иначе > кроме / другой / вместо @otherwise-with(иначе)
     taking-precautions.3:
       say: S я=i | V принесла=bring:принести | O несколько=a-few образцов=sample | L2 на_случай=in-case@in-case-with(на_случай) , если=if | S2 клиенты=client | V2 захотят=want:захотеть | V2b сравнить=compare:сравнить | O2 цвета=color .
@@ -680,22 +695,25 @@ drama:
       also: (V2 S2) (V2b P2) , L S V Vb
       not: как > чем / что / чтобы @fixed-pair(не_успели,как)
     instant-succession.2:
-      say: L2 едва=no-sooner@as-soon-as-with(едва) | S2 буря=storm | V2 достигла=reach:достичь | O2 города=town , | L@correlative-opens-main(как) [ как=as>than ] | S свет=light-lamp | V начал=begin:начать | Vb мигать=flicker:мигать .
+      say: L2 едва=no-sooner@as-soon-as-with(едва) | S2 буря=storm | V2 достигла=reach:достичь | O2 города=town , | L@correlative-opens-main(как) как=as>than | S свет=light-lamp | V начал=begin:начать | Vb мигать=flicker:мигать .
       also:
         - (L2 S2) V2 O2 , L (S V-Vb)
         - свет начал мигать, едва буря достигла города.
+        - L2 S2 V2 O2 , (S V-Vb) ~L
     instant-succession.3:
-      say: L2 едва=hardly@as-soon-as-with(едва) | S2 я=i | V2 открыл=open:открыть | O2 ворота=gate , | L@correlative-opens-main(как) [ как=as>when-link ] | O на=on меня=i | V напал=attack:напасть | S@new-subject-last свирепый=ferocious гусь=goose .
+      say: L2 едва=hardly@as-soon-as-with(едва) | S2 я=i | V2 открыл=open:открыть | O2 ворота=gate , | L@correlative-opens-main(как) как=as>when-link | O на=on меня=i | V напал=attack:напасть | S@new-subject-last свирепый=ferocious гусь=goose .
       also:
         - (L2 S2) V2 O2 , L (S (V O) / O (S V))
         - на меня напал свирепый гусь, едва я открыл ворота.
         - свирепый гусь напал на меня, едва я открыл ворота.
+        - L2 S2 V2 O2 , (S (V O) / O V S) ~L
       not: как > чем / что / чтобы @fixed-pair(едва,как)
     instant-succession.4:
-      say: V2@opener-first(стоило) стоило=cost>no-sooner@as-soon-as-with(стоило) | E2 им=they+DATIVE | V2b купить=buy:купить | O2 акции=share-stock , | L@correlative-opens-main(как) [ как=as>than ] | S цена=price | V рухнула=plummet:рухнуть .
+      say: V2@opener-first(стоило) стоило=cost>no-sooner@as-soon-as-with(стоило) | E2 им=they+DATIVE | V2b купить=buy:купить | O2 акции=share-stock , | L@correlative-opens-main(как) как=as>than | S цена=price | V рухнула=plummet:рухнуть .
       also:
         - (V2 E2) (V2b O2) , L (S V)
         - цена рухнула, стоило им купить акции.
+        - V2 E2 (V2b O2) , (S V) ~L
       not: им купить > они купить @experiencer-case(DATIVE) / им купят / им купив @verb-form-after(стоило,INFINITIVE)
     instant-succession.5:
       say: V2@opener-first(не_успел) не=not>barely успел=manage:успеть>barely@as-soon-as-with(не_успел) | S2 Том=tom | V2b положить=put:положить | O2 рыбу=fish | P2 на=on стол=table , | L@correlative-opens-main(как) как=as>when-link | O на=on неё=it:она | V набросилась=pounce:наброситься | S@new-subject-last кошка=cat .
@@ -714,10 +732,10 @@ drama:
       say: L2 только=only>not@only-after-with(только_когда) когда=when-link>until | S2 туман=fog | V2 рассеялся=clear-disperse:рассеяться , | S мы=we | V увидели=see:увидеть | O силуэт=silhouette замка=castle .
       also:
         - L2 (S2 V2) , S V O
-        - (S (V O) / O (S V)) , L2 (S2 V2)
+        - (S (V O) / O S V) , L2 (S2 V2)
     not-until-then.3:
       say: T только=only@only-after-with(только_после) после=after долгого=long:долгий расследования=investigation | S директор=director | V признался=admit:признаться | O в=in получении=receive:получение>take взяток=bribe .
-      also: S (V O T) / O S (V T) / T S (V O) / (O T) (S V)
+      also: S (V O T) / O S (V T) / T S (V O) / T V S O
       not: долгого расследования > долгое расследование / долгому расследованию / долгим расследованием @preposition-takes-case(после,GENITIVE)
     not-until-then.4:
       say: S эти=this семена=seed | V не=not прорастут=sprout:прорасти , | L2 пока=until:пока@until-with(пока_не) | S2 почва=soil | V2 не=PART@empty-negative(пока) станет=become:стать>be | C2 достаточно=enough тёплой=warm .
@@ -728,7 +746,7 @@ drama:
     not-until-then.5:
       say: L2 только=only@only-after-with(только_когда) когда=when-link | S2 [ вы=you-plural ] | V2 достигнете=reach:достичь | O2 вершины=summit , | S вы=you-plural | V увидите=see:увидеть | O всю=whole панораму=panorama .
       also:
-        - (S (V O) / O (S V)) , L2 S2 V2 O2
+        - (S (V O) / O S V) , L2 S2 V2 O2
         - только когда вы достигнете вершины, увидите всю панораму.
     story.1:
       say: L2 едва=no-sooner | S2 Лео=leo | V2 дошёл=reach:дойти | P2 до=to:до моста=bridge , | L@correlative-opens-main(как) как=as>than | V увидел=see:увидеть | P в=in реке=river | O маленькую=small руку=hand .
@@ -765,7 +783,7 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S он=he | V разговаривает=talk | M с=with коллегами=colleague | Mb [ так=thus:так ] , | L2 как_будто=as-if@as-if-with(как_будто) | S2 они=they | C2 его=his подчинённые=subordinate .
-      also: (S (V M Mb) / M S (V Mb) / Mb S (V M) / (M Mb) (S V)) , L2 S2 C2
+      also: (S (V M Mb / M (V Mb) / Mb (V M)) / M S (V Mb) / V S M Mb) , L2 S2 C2
       not: как_будто > как если / чем / подобно @as-if-with(как_будто)
     imagined-likeness.2:
       say: S она=she | M самодовольно=smugly | V улыбнулась=smile:улыбнуться , | L2 словно=as-if:словно@as-if-with(словно) | T2 с=from:с [ самого=most ] начала=beginning | V2 знала=know | O2 ответ=answer-noun .
@@ -778,8 +796,8 @@ likeness:
       also: S (V M) , L2 (S2 (V2 P2) / P2 (S2 V2))
       not: словно > подобно / похожий / чем @as-if-with(словно)
     imagined-likeness.5:
-      say: S мы=we | V расходуем=use:расходовать | O воду=water | M [ так=thus:так ] , | L2 как_будто=as-if@as-if-with(как_будто) | S2 ресурсы=resource нашей=our планеты=planet | C2 безграничны=limitless .
-      also: (S (V O M) / O S (V M) / M S (V O) / (O M) (S V)) , L2 S2 C2
+      say: S мы=we | V расходуем=use:расходовать | O воду=water | M [ так=thus:так ] , | L2 как_будто=as-if@as-if-with(как_будто) | S2 ресурсы=resource [ нашей=our ] планеты=planet | C2 безграничны=limitless .
+      also: (S (V O M / O (V M) / M V O) / O S (V M)) , L2 S2 C2
       not: как_будто > как если / чем / подобно @as-if-with(как_будто)
     drawing-a-parallel.1:
       say: L2 как=as>just-as@just-as-with(как) | E2 бегуну=runner | V2 нужна=need | S2 выносливость=stamina , | L@correlative-opens-main(так_и) так=thus:так и=also:и | E писателю=writer | V нужно=need | S терпение=patience .
@@ -790,6 +808,14 @@ likeness:
       also:
         - L2 S2 V2 (V2b O2) , L S V (O Vb)
         - L2 S2 V2 Vb O2 , L S V (O V2b)
+        - как песня может пробудить воспоминания, так их может вызвать и знакомый запах.
+        - как песня может вызвать воспоминания, так их может пробудить и знакомый запах.
+        - как песня, так и знакомый запах может пробудить воспоминания.
+        - как песня, так и знакомый запах может вызвать воспоминания.
+        - как и песня, знакомый запах может вызвать воспоминания.
+        - как и песня, знакомый запах может пробудить воспоминания.
+        - знакомый запах, как и песня, может вызвать воспоминания.
+        - знакомый запах, как и песня, может пробудить воспоминания.
     drawing-a-parallel.3:
       say: L2 как=as>just-as@just-as-with(как) | S2 паразиты=parasite | V2 ослабляют=weaken | O2 дерево=tree , | L@correlative-opens-main(так_и) так=thus:так [ и=also:и ] | S обман=deceit | V ослабляет=weaken | O дружбу=friendship .
       also:
@@ -804,8 +830,10 @@ likeness:
         - вы будете учиться у меня, как и я училась у своей предшественницы.
         - вы будете учиться у меня так, как я училась у своей предшественницы.
     drawing-a-parallel.5:
-      say: S дети=child | V нуждаются=need:нуждаться>rely | O в=in поддержке=reassurance:поддержка родителей=parent , | L2 подобно_тому_как=just-as:подобно_тому_как@just-as-with(подобно_тому_как) | S2 растения=plant | V2 [ нуждаются=need:нуждаться>rely ] | O2 в=in свете=light .
-      also: подобно тому как растения нуждаются в свете, дети нуждаются в поддержке родителей.
+      say: S дети=child | V нуждаются=need:нуждаться>rely | O в=in поддержке=reassurance:поддержка родителей=parent , | L2 подобно_тому_как=just-as:подобно_тому_как@just-as-with(подобно_тому_как) | S2 растения=plant | V2 нуждаются=need:нуждаться>rely | O2 в=in свете=light .
+      also:
+        - подобно тому как растения нуждаются в свете, дети нуждаются в поддержке родителей.
+        - S V O , L2 S2 — O2 ~V2
       not: подобно_тому_как > подобно / похожий / такой @just-as-with(подобно_тому_как)
     story.1:
       say: S новая=new ученица=apprentice:ученица Тома=tom | V смотрела=look>stare | O на=at:на свой=her:свой подгоревший=burn-intransitive:подгореть>burn соус=sauce | M так=thus:так , | L2 словно=as-if:словно | V2@verb-before-new-subject настал=come:настать>end-verb | S2 конец=end света=world:свет .
@@ -818,7 +846,7 @@ likeness:
       say: S я=i | V сжёг=burn:сжечь | O её=it:она>this | T в=in>on свой=my:свой первый=first день=day работы=work-noun поваром=cook-noun+as , | L2 и=and | E2 пожарным=firefighter | V2 пришлось=must:прийтись | V2b приезжать=arrive>come | T2 дважды=twice .
       clauses: 2=main
     story.5:
-      say: S она=she | V рассмеялась=laugh:рассмеяться | L2 и=and | V2 начала=begin:начать | M2 заново=again:заново , | L3 и=and | T3 теперь=now:теперь | P3 над=over плитой=stove | V3@verb-before-new-subject висят=hang:висеть | S3@new-subject-last две=two чёрные=black сковороды=frying-pan .
+      say: S она=she | V рассмеялась=laugh:рассмеяться | L2 и=and | V2 начала=begin:начать | M2 заново=again:заново , | L3 и=and | T3 теперь=now:теперь | P3 над=over плитой=stove | V3@verb-before-new-subject висят=hang | S3@new-subject-last две=two чёрные=black сковороды=frying-pan .
       clauses: 2=main 3=main
   questions:
     - Почему ученица расстроилась? | У неё подгорел соус. | Она разбила тарелку. | Том на неё накричал.
@@ -842,7 +870,7 @@ degrees:
   sentences:
     even-less-likely.1:
       say: S Омар=omar | M едва=barely | V может=can | Vb сварить=boil:сварить | O яйцо=egg , | L2 не_говоря_уже_о=let-alone@let-alone-with(не_говоря_уже_о) том=that , чтобы=so-that | V2 приготовить=prepare:приготовить | O2 изысканный=elaborate:изысканный ужин=dinner .
-      also: S (M-V Vb O) , L2 (V2 O2)
+      also: S (M V (Vb O) / O M V Vb / (Vb O) M V) , L2 (V2 O2)
       not: том , чтобы > то , чтобы / того , чтобы / тем , чтобы @preposition-takes-case(о,PREPOSITIONAL)
     even-less-likely.2:
       say: E у=at:у меня=i | V нет=not:нет+have | S времени=time | Vb прочитать=read:прочитать | X@particle-before-focus(даже) [ даже=even ] | O краткое_содержание=synopsis , | Ob не_говоря_уже=let-alone@let-alone-with(не_говоря_уже_о) обо=about всём=whole сценарии=screenplay .
@@ -869,7 +897,7 @@ degrees:
     even-less-likely.5:
       say: S он=he | T никогда=never | V не=not проявлял=show:проявлять | O раскаяния=remorse | L2 и=and [ уж=EMPHASIS ] тем_более=all-the-more>let-alone@let-alone-with(тем_более) | V2 не=not извинялся=apologize | O2 за=for:за своё=his:свой непростительное=inexcusable поведение=behavior .
       clauses: 2=main
-      also: (S (V T O) / T S (V O) / O S (V T) / (T O) (S V)) L2 V2 O2
+      also: ((S T) V O / S (T O) V / O S T V) L2 V2 O2
     correcting-an-impression.1:
       say: S жители_деревни=villager | X вовсе=far-from:вовсе@far-from-with(вовсе_не) | V не=not были=be | C враждебны=hostile , | L2 а=but-rather , наоборот=far-from:наоборот , | V2 пригласили=invite:пригласить | O2 нас=we | V2b разделить=share:разделить | M2 с=with ними=they>their | O2b трапезу=meal:трапеза .
       clauses: 2=main

@@ -56,7 +56,7 @@ understatement:
     dry-irony.2:
       say: S наша=our гостиница=hotel между=between аэропортом=airport и=and шоссе=highway | V была=be | C какой_угодно=any:какой_угодно>anything-but@understatement-with(какой_угодно) , только=only>anything-but не=not тихой=quiet>tranquil .
       also: наша гостиница между шоссе и аэропортом была какой угодно, только не тихой.
-      not: только не > только нет / только ни / не только @fixed-pair(какой_угодно,только_не)
+      not: только не > только нет / только ни / кроме не @fixed-pair(какой_угодно,только_не)
     dry-irony.3:
       say: M@manner-first судя_по=judging-by твоему=your сообщению=message , | S краткость=brevity — | C не=not@understatement-with(не_самая) самая=most>exactly сильная=heavy-intense>strong-point твоя=your сторона=side>strong-point .
       also:
@@ -125,8 +125,8 @@ speeches:
       say: O что=what@rhetorical-question | V подумают=think:подумать | Ob о=about нас=we | S потомки=posterity , | L2 если=if | S2 мы=we | V2 растратим=squander:растратить | O2 всё=everything , | O3 что=RELATIVE | V3 унаследовали=inherit:унаследовать ?
       clauses: 3=in-O2
       also:
-        - O (V Ob S) , L2 S2 V2 O2 , O3 V3
-        - L2 S2 V2 O2 , O3 V3 , O (V Ob S)
+        - O ((V Ob) S / S (V Ob) / V S Ob) , L2 S2 V2 O2 , O3 V3
+        - L2 S2 V2 O2 , O3 V3 , O ((V Ob) S / S (V Ob) / V S Ob)
     rhetorical-question.3:
       say: S какая=which>what@rhetorical-question польза=use-benefit | M@no-verb-be от=from:от большого=great-degree таланта=talent , | L2 если=if>without | V2 нет=not:нет>without | S2 упорства=tenacity , | L3 чтобы=so-that | V3 закончить=finish:закончить | O3 работу=work-noun ?
       clauses: 3=under-2
@@ -144,7 +144,11 @@ speeches:
     rhetorical-question.5:
       say: X@particle-first(неужели) неужели=really:неужели+QUESTION@rhetorical-question | S вы=you-plural | V верите=believe , | L2 что=that-clause | S2 чистая=clean вода=water — | C2 всего_лишь=only:всего_лишь товар=commodity , | M2 как=like-similar любой=any другой=other ?
       clauses: 2=O
-      also: неужели вы верите, что чистая вода — товар, как любой другой?
+      also:
+        - неужели вы верите, что чистая вода — товар, как любой другой?
+        - верите ли вы, что чистая вода — всего лишь товар, как любой другой?
+        - верите ли вы, что чистая вода — товар, как любой другой?
+        - S X V , L2 S2 — C2 , M2
       not: неужели > ли @particle-second(ли) / чтобы / действительный @particle-first(неужели)
     balanced-opposites.1:
       say: S доверие=trust-noun | V строится=build:строиться | T годами=year+during , | L2 а=but:а@parallel-halves | V2 теряется=lose:теряться | T2 за=in:за секунды=second-time .
@@ -236,7 +240,7 @@ contracts:
     rights-and-duties.3:
       say: S договор=contract | V предусматривает=stipulate , | L2 что=that-clause | S2 мы=we | V2 обязаны=obliged>must@formal-duty-with(обязаны) | V2b оплачивать=pay:оплачивать | O2 каждый=every счёт=invoice | T2 в_течение=within тридцати=thirty дней=day .
       clauses: 2=O
-      also: S V , L2 (S2 ((V2-V2b O2 T2) / (V2-O2-V2b T2) / (V2-T2-V2b O2)) / O2 S2 ((V2-V2b T2) / V2-T2-V2b) / T2 S2 ((V2-V2b O2) / V2-O2-V2b) / (O2 T2) (S2 V2-V2b))
+      also: S V , L2 (S2 V2 (V2b O2 T2) / (S2 O2) V2 V2b T2 / (S2 T2) V2 V2b O2)
     rights-and-duties.4:
       say: M@manner-first как=as единственная=sole наследница=beneficiary:наследница , | S вы=you:вы+POLITE | V имеете=have | O право=right-entitlement@formal-right-with(иметь_право) | Vb принять=accept:принять | Ob наследство=inheritance | L2 или=or | V2 отказаться=refuse:отказаться | O2 от=from:от него=it:оно>inheritance .
       clauses: 2=main
@@ -302,25 +306,26 @@ research:
     denying-an-inference:
       name: Как отвергнуть поспешный вывод
       shape:
-        - S ещё не значит , что S V
+        - S ещё не означает , что S V
+        - то , что S V , ещё не значит , что S V
         - из этого не следует , что S V
       notes: deny-inference-with(ещё_не_значит) deny-inference-with(не_следует) that-clause-with(что)
   sentences:
     to-what-extent.1:
       say: P в=in исследовании=study-noun | V изучается=examine:изучаться , | M2 в=in>to какой=which мере=extent@extent-with(в_какой_мере) | S2 нехватка=lack-noun сна=sleep-noun | V2 влияет=affect | O2 на=on когнитивные=cognitive способности=ability .
       clauses: 2=S
-      also: P V , M2 (S2 V2 O2)
+      also: P V , M2 (S2 O2 V2 / V2 (S2 O2) / O2 V2 S2)
       not: какой мере > какая мера / какую меру / каком мере @fixed-expression(в_какой_мере)
     to-what-extent.2:
       say: S мы=we | T пока=yet:пока | V не=not знаем=know , | M2 насколько=how:насколько>extent@extent-with(насколько) | S2 шум=noise | V2 мешает=hinder | O2 общению=communication китов=whale .
       clauses: 2=O
       also:
-        - (S (V T) / T (S V)) , M2 (S2 V2 O2)
+        - (S (V T) / T S V) , M2 (S2 V2 O2 / V2 (S2 O2) / O2 V2 S2)
         - M2 S2 V2 O2 , (S T) V
     to-what-extent.3:
       say: S гипотеза=hypothesis | C полезна=useful | M лишь=only:лишь в=in>to той=that мере=extent@extent-with(в_той_мере) , | M2 в=in какой=RELATIVE | O2 её=it:она | V2 можно=can:можно | V2b проверить=test-verb:проверить .
       clauses: 2=in-M
-      also: S (C M) , M2 (O2 V2 V2b)
+      also: S (C M) , M2 (O2 V2 V2b / V2 (O2 V2b))
       not: какой > что / чём / какую @relative-correlative(в_какой,в_той_мере)
     to-what-extent.4:
       say: S я=i | V недооценила=underestimate:недооценить , | M2 до=to:до какой=which степени=degree@extent-with(до_какой_степени) | S2 мои=my [ собственные=own ] предубеждения=preconception | V2 могут=can | V2b исказить=skew:исказить | O2 результаты=result .
@@ -336,7 +341,7 @@ research:
         - S M V O
         - M O V S
     denying-an-inference.1:
-      say: S корреляция=correlation между=between двумя=two явлениями=thing:явление | V [ ещё=yet ] не=not значит=mean@deny-inference-with(ещё_не_значит) , | L2 что=that-clause | S2 одно=one | V2 вызывает=cause | O2 другое=other .
+      say: S корреляция=correlation между=between двумя=two явлениями=thing:явление | V [ ещё=yet ] не=not означает=mean:означать@deny-inference-with(ещё_не_означает) , | L2 что=that-clause | S2 одно=one | V2 вызывает=cause | O2 другое=other .
       clauses: 2=O
       not: что > чем / которое / как @that-clause-with(что)
     denying-an-inference.2:
@@ -353,7 +358,7 @@ research:
       say: S то=that , | L2 что=that-clause | S2 эти=this артефакты=artifact | V2 найдены=find:найти+PASSIVE | P2 здесь=here , | V [ ещё=yet ] не=not доказывает=prove@deny-inference-with(не_доказывает) , | L3 что=that-clause | S3 они=they | V3 [ были=be ] изготовлены=make:изготовить+PASSIVE | P3 здесь=here .
       clauses: 2=in-S 3=O
       also:
-        - S , L2 (S2 V2 P2) , V , L3 S3 (V3 P3)
+        - S , L2 (S2 (V2 P2) / P2 V2 S2) , V , L3 S3 (V3 P3)
         - то, что эти артефакты были найдены здесь, ещё не доказывает, что они изготовлены здесь.
     denying-an-inference.5:
       say: M на_основании=from:на_основании столь=such:столь скудных=meager данных=data>evidence | V нельзя=can:нельзя+not@deny-inference-with(нельзя_заключить) | Vb заключить=conclude:заключить , | L2 что=that-clause | S2 эта=this пищевая_добавка=food-additive | C2 безвредна=harmless:безвредный .
@@ -407,7 +412,7 @@ diplomacy:
       say: S [ я=i ] | V понимаю=understand | O твою=your досаду=frustration , | L2 но=but | C2 не=not уверен=certain@soften-with(не_уверен) , | L3 что=that-clause | S3 он=he | V3 действовал=act | M3 со_зла=malice:со_зла+because-of .
       clauses: 2=main 3=O2
       also:
-        - (S (V O) / O (S V)) , L2 C2 , L3 (S3 V3 M3)
+        - (S (V O) / O S V) , L2 C2 , L3 (S3 (V3 M3) / V3 S3 M3)
         - V O , L2 S C2 , L3 S3 V3 M3
     softened-disagreement.3:
       say: X вполне_возможно=quite-possibly@soften-with(вполне_возможно) , | S ты=you | C прав=right-person , | L2 но=but | X2@particle-first(разве) разве=QUESTION | S2 более=more:более примирительный=conciliatory тон=tone | V2 не=not помог=help:помочь бы=CONDITIONAL | R2 нам=we | M2 больше=more ?
@@ -416,7 +421,7 @@ diplomacy:
     softened-disagreement.4:
       say: S мы=we | V смотрим=look>see | O на=at:на дело=matter | M несколько=somewhat>slightly@soften-with(несколько) иначе=differently , | L2 поскольку=because:поскольку | S2 рентабельность=profitability — | C2 не=not единственная=sole наша=our забота=concern .
       also:
-        - (S (V O M) / O S (V M) / M S (V O) / (O M) (S V)) , L2 S2 — C2
+        - (S (V O M) / O S V M) , L2 S2 — C2
         - L2 S2 — C2 , S (V O M)
         - мы смотрим на дело несколько иначе, поскольку рентабельность — не наша единственная забота.
       not: несколько иначе > некоторый иначе / нескольких иначе @soften-with(несколько) / несколько иной @form-needed(ADVERBIAL)
@@ -519,7 +524,7 @@ literature:
       say: S вода=water>tide | V убывала=ebb+IMPERFECTIVE@imperfective-for-ongoing , | L2 и=and | P2 в=in пустой=empty гавани=harbor | V2 пахло=smell+IMPERSONAL@impersonal-no-subject | M2 солью=salt+INSTRUMENTAL .
       clauses: 2=main
       also: (S V) , L2 (P2 V2-M2)
-      not: пахло > пахла / пах / пахли @impersonal-no-subject
+      not: пахло > пах / пахли @impersonal-no-subject / было пахло @word-not-needed(было)
     foreshadowing.1:
       say: S она=she | V [ и=EMPHASIS ] не=not подозревала=suspect>know@foreshadow-with(и_не_подозревала) , | L2 что=that-clause | S2 этот=this пустяк=trifle | V2 изменит=change:изменить+FUTURE@reported-tense-stays | O2 ход=course-direction её=her жизни=life .
       clauses: 2=O
@@ -531,7 +536,7 @@ literature:
       also:
         - (T E-V) Vb O L2 (T2 V2) O2
         - спустя годы ему предстояло вспомнить её загадочную улыбку и наконец понять её смысл.
-      not: ему > он / его / им @experiencer-case(DATIVE)
+      not: ему > он / его / нём @experiencer-case(DATIVE)
     foreshadowing.3:
       say: S никто=nobody из=from>of нас=we | T тогда=at-that-time@foreshadow-with(тогда) | V не=not подозревал=suspect , | L2 что=that-clause | S2 тихий=quiet>gentle дождь=rain | V2 предвещает=herald@reported-tense-stays | O2 наводнение=flood века=century .
       clauses: 2=O
@@ -586,7 +591,7 @@ layers:
     nested-clauses.1:
       say: S [ я=i ] | V подозреваю=suspect , | L2 что=that-clause | S2 человек=person>man , | S3 который=RELATIVE@nested-clauses | V3 продал=sell:продать | R3 нам=we | O3 эти=this старинные=antique часы=clock , | V2 выдумал=fabricate:выдумать | O2 всю=whole историю=story их=their>its происхождения=origin .
       clauses: 2=O 3=in-S2
-      also: S V , L2 S2 , S3 (V3 R3 O3) , (V2 O2)
+      also: S V , L2 S2 , S3 ((V3 R3) O3 / R3 O3 V3 / V3 O3 R3) , (V2 O2)
       not: который > которого / которые / которому @relative-word-form
     nested-clauses.2:
       say: S куратор=curator | V признала=admit:признать , | L2 что=that-clause | S2 ваза=vase , | O3 которую=RELATIVE@nested-clauses | V3 купил=buy:купить | S3 музей=museum , | V2 оказалась=turn-out:оказаться>be | C2 копией=copy-imitation .
@@ -600,7 +605,7 @@ layers:
     nested-clauses.4:
       say: S [ я=i ] | C рад=glad , | L2 что=that-clause | S2 глава=chapter , | O3 которую=RELATIVE@nested-clauses | S3 [ мой=my ] редактор=editor | V3 считала=consider-regard | C3 лишней=superfluous , | V2 стала=become:стать | E2 у=at:у читателей=reader | C2 любимой=favorite .
       clauses: 2=O 3=in-S2
-      also: S C , L2 S2 , O3 (S3 V3-C3) , (V2 E2 C2)
+      also: S C , L2 S2 , O3 (S3 V3-C3) , (V2 (E2 C2) / E2 V2 C2)
     nested-clauses.5:
       say: S врачи=doctor | V предупреждают=warn , | L2 что=that-clause | S2 люди=people , | S3 которые=RELATIVE@nested-clauses | M3 слишком=too мало=little-amount | V3 спят=sleep , | C2 более=more:более подвержены=prone | O2 инфекциям=infection .
       clauses: 2=O 3=in-S2
@@ -621,11 +626,12 @@ layers:
         - S , S2 , X2 , (V2 O2) , (V T)
         - S , S2 O2 , X2 , V2 , V T
     the-aside.3:
-      say: S горная=mountain:горный дорога=road , | L2 как=as@extra-information | S2 вы=you:вы+POLITE , | X2 наверное=probably , | V2 помните=remember , | T зимой=winter+in | V славится=famous:славиться>be+notoriously | M [ своим=its:свой ] коварством=treacherous:коварство .
+      say: S горная=mountain:горный дорога=road , | L2 как=as@extra-information | S2 вы=you:вы+POLITE , | X2 наверное=probably , | V2 помните=remember , | V славится=famous:славиться>be+notoriously | M [ своим=its:свой ] коварством=treacherous:коварство | T в=in зимнее=winter:зимний время=time .
       also:
-        - L2 S2 , X2 , V2 , (S (V M T) / M S (V T) / T S (V M) / (M T) (S V))
+        - L2 S2 , X2 , V2 , (S V M T / (S T) V M)
         - (S T) , L2 S2 , X2 , V2 , V M
-        - S , L2 S2 , X2 , V2 , V (M T)
+        - S , L2 S2 , X2 , V2 , T V M
+        - S V M T , L2 S2 , X2 , V2
       not: как > чем / какая / так @fixed-expression(как_вы_помните)
     the-aside.4:
       say: S её=her сходство=resemblance с=with>to матерью=mother:мать — | L2 [ и=and ] | S2 я=i | V2 не=not преувеличиваю=exaggerate@extra-information — | C просто=simply>really поразительно=uncanny .
@@ -635,7 +641,7 @@ layers:
     the-aside.5:
       say: S наш=our метод=method , | L2 если=if@extra-information | O2 его=it:он | V2 можно=can:можно | V2b назвать=call-name:назвать | C2 методом=method , | T поначалу=at-first:поначалу | V был=be | C довольно=rather бессистемным=haphazard .
       also:
-        - S , L2 (O2 V2 V2b / V2 (O2 V2b)) C2 , (T V C)
+        - S , L2 (O2 V2 V2b / V2 (O2 V2b)) C2 , (T V C / V (T C))
         - T S , L2 (O2 V2 V2b / V2 (O2 V2b)) C2 , V C
         - (S T) V C , L2 O2 V2 V2b C2
       not: методом > метода / методу / методе @complement-case(INSTRUMENTAL)
@@ -688,6 +694,7 @@ near-misses:
         - L2 S2 , S X V C
         - S (V X) C , L2 S2
         - если бы не нудное ежедневное мытьё посуды, моя работа была бы идеальной.
+        - моя работа была бы идеальной, если бы не нудное ежедневное мытьё посуды.
     deciding-factor.4:
       say: L2 если=if>without бы=CONDITIONAL не=not>without@were-it-not-with(если_бы_не) | S2 замечательная=remarkable ловкость=agility нашего=our вратаря=goalkeeper , | S мы=we | X бы=CONDITIONAL | V проиграли=lose-game:проиграть | O финал=final-match .
       also:
@@ -700,7 +707,7 @@ near-misses:
         - L2 S2 , (S V X O / O V X S / O S (X V))
         - (S (X V) O / O V X S) , L2 S2
     on-the-verge.1:
-      say: S компания=company | V была=be | C на=on грани=verge@on-the-verge-with(на_грани) краха=collapse-noun , | L2 когда=when-link | S2 меценат=philanthropist | V2 выплатил=pay:выплатить | O2 её=its:её долги=debt .
+      say: S компания=company | V была=be | C на=on грани=verge@on-the-verge-with(на_грани) краха=collapse-noun , | L2 когда=when-link | S2 меценатка=philanthropist:меценатка | V2 выплатила=pay:выплатить | O2 её=its:её долги=debt .
       also:
         - S V C , L2 O2 V2 S2
         - L2 S2 V2 O2 , S V C
@@ -809,9 +816,12 @@ economy:
         - S (V X) O
         - их дочь и сын изучают антропологию и зоологию соответственно.
     former-and-latter.5:
-      say: S мы=we | V рассматривали=consider:рассматривать | O [ и=both:и ] дерево=wood , и=and сталь=steel , | L2 но=but | S2 только=only последняя=latter@stand-in-word(последняя) | V2 оказалась=turn-out:оказаться>be | C2 достаточно=sufficiently прочной=durable .
+      say: S мы=we | V рассматривали=consider:рассматривать | O и=both:и дерево=wood , и=and сталь=steel , | L2 но=but | S2 только=only последняя=latter@stand-in-word(последняя) | V2 оказалась=turn-out:оказаться>be | C2 достаточно=sufficiently прочной=durable .
       clauses: 2=main
-      also: S V O , L2 C2 V2 S2
+      also:
+        - S V O , L2 C2 V2 S2
+        - мы рассматривали дерево и сталь, но только последняя оказалась достаточно прочной.
+        - мы рассматривали дерево и сталь, но достаточно прочной оказалась только последняя.
       not: последняя > последний / последнее @noun-gender(сталь,FEMININE) / поздняя @word-for-this-sense(последняя,поздняя)
     story.1:
       say: "S Том=tom и=and Омар=omar | V приняли_участие=take-part:принять_участие | P в=in конкурсе=contest супов=soup : | S2 первый=former-first — | M2@manner-after-subject уверенно=confidently , | S3 второй=second>latter — | M3@manner-after-subject по_ошибке=by-mistake ."
@@ -869,7 +879,7 @@ the-last-word:
     conceding-then-returning.5:
       say: "X конечно=of-course@concede-return-with(конечно,но) , | E у=at:у нас=we | V были=be>have | S сомнения=qualm , | L2 но=but | S2 факт=fact | V2 остаётся=remain | C2 фактом=fact@fixed-expression(факт_остаётся_фактом) : | S3 план=plan | V3 удался=succeed:удаться ."
       clauses: 2=main 3=main
-      also: "(X , (E V S) / E , X , V S / S E , X , V / S , X , E V) , L2 S2 V2 C2 : S3 V3"
+      also: "(X , (E V S / S E V / V E S / E S V) / E , X , V S / S E , X , V / S , X , E V) , L2 S2 V2 C2 : S3 V3"
     all-the-more.1:
       say: S её=her успех=success | C тем_более=all-the-more@all-the-more-with(тем_более) примечателен=remarkable:примечательный , | L2 что=that-clause>because | E2 ей=she+DATIVE | O2 некому=nobody:некого | V2 было=be>have | V2b подражать=emulate .
       also:
@@ -882,7 +892,7 @@ the-last-word:
       not: что > чем / как / чтобы @fixed-pair(тем_более,что)
     all-the-more.3:
       say: S я=i | M тем_более=all-the-more@all-the-more-with(тем_более) | V ценю=value-verb | O ваш=your:ваш визит=visit-noun , | L2 что=that-clause>because | S2 вы=you:вы+POLITE | C2 так=so-degree заняты=busy .
-      also: (S (V M O) / M S (V O) / O S (V M) / (M O) (S V)) , L2 S2 C2
+      also: (S (V O M / V M O / O M V) / M (S V) O / O S (V M)) , L2 S2 C2
     all-the-more.4:
       say: S ошибка=mistake | C тем=all-the-more:тем@all-the-more-with(тем) забавнее=ironic:забавный+COMPARATIVE , | L2 что=that-clause>because | S2 [ она=it:она ] | V2 встречается=appear:встречаться | P2 в=in книге=book о=about точности=accuracy .
       also: (S C) , L2 (S2 V2) P2

@@ -12,7 +12,7 @@ accepted-words: >-
   хостел биоразнообразие биоразнообразия профинансирует профинансировать начислить контрпродуктивный контрпродуктивной
   партитив абессив инессив элатив иллатив адессив аллатив суперессив сублатив делатив эссив транслатив терминатив
   предпрошедшее юссив сказуемым
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

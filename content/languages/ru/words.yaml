@@ -241,11 +241,11 @@ belong: принадлежать
 bequeath: завещать
 blame: винить
 blow: дуть
-boil: кипеть
+boil: варить
 book-verb: бронировать
 borrow: брать взаймы
 break-down: ломаться
-break-intransitive: разбиваться
+break-intransitive: ломаться
 bring: приносить
 brood: терзаться
 build: строить
@@ -353,7 +353,7 @@ evoke: вызывать
 exaggerate: преувеличивать
 examine: изучать
 excuse-verb: оправдывать
-exist: есть, имеется
+exist: иметься
 exit: выходить
 expect: ожидать
 expire: истекать
@@ -408,7 +408,7 @@ grumble: ворчать
 haggle: торговаться
 hand-out: раздавать
 hand-verb: вручать
-hang: вешать
+hang: висеть
 happen: случаться
 harm-verb: вредить
 hate: ненавидеть
@@ -1731,7 +1731,7 @@ energetic: энергичный
 enormous: огромный
 entitled: вправе
 ephemeral: мимолётный
-ethical: этический
+ethical: этичный
 exhausted: измученный
 exhausting: изнурительный
 expensive: дорогой
