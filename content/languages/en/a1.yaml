@@ -31,6 +31,7 @@ first-sentences:
       not: Omar buys bread > buys Omar bread @subject-before-verb / Omar bread buys @object-after-verb / Omar buy bread @verb-agrees
     who-does-what.5:
       say: S the=DEFINITE children=child+PLURAL | V eat=eat@verb-agrees | O apples=apple .
+      also: children eat apples.
       not: eat apples > apples eat @object-after-verb / eats apples @verb-agrees / are eat apples @word-not-needed(are)
     who-someone-is.1:
       say: S Sara=sara | V is=be@be-for-identity(is) | C a=INDEFINITE doctor=doctor .
@@ -345,6 +346,7 @@ at-home:
         - P , X V S
         - in the garden is a tree.
         - a tree is in the garden.
+        - the garden has a tree.
       not: there is > there has / has @existence-with(there_is) / there are @verb-agrees
     what-is-there.2:
       say: X@placeholder-subject(there) there=PLACEHOLDER | V are=be>exist@existence-with(there_are) | S@existing-thing-after-verb cups=cup+PLURAL | P on=on the=DEFINITE shelf=shelf .
@@ -355,13 +357,17 @@ at-home:
       not: there are > there have / have @existence-with(there_are) / there be @verb-agrees
     what-is-there.3:
       say: V is=be>exist@existence-with(there_is) | X@placeholder-subject(there) there=PLACEHOLDER | S@existing-thing-after-verb a=INDEFINITE shower=shower | P in=in the=DEFINITE bathroom=bathroom ?
-      also: P , V X S
+      also:
+        - P , V X S
+        - is a shower in the bathroom?
+        - has the bathroom a shower?
       not: is there > are there @verb-agrees / does there / has there @existence-with(there_is)
     what-is-there.4:
       say: X@placeholder-subject(there) there=PLACEHOLDER | V is=be>exist | S@existing-thing-after-verb no=none@absence-with(there_is_no) milk=milk | P in=in the=DEFINITE fridge=fridge .
       also:
         - P , X V S
         - no milk is in the fridge.
+        - the fridge has no milk.
       not: is no > no is / has no @absence-with(there_is_no) / are no @verb-agrees
     what-is-there.5:
       say: X@placeholder-subject(there) there=PLACEHOLDER | V is=be>exist@existence-with(there_is) | S@existing-thing-after-verb a=INDEFINITE mouse=mouse | P in=in my=my room=room !
@@ -369,6 +375,7 @@ at-home:
         - P , X V S
         - a mouse is in my room!
         - in my room is a mouse!
+        - my room has a mouse!
       not: there is > there @word-needed(is) / there has @existence-with(there_is) / there are @verb-agrees
     story.1:
       say: S Mia's=mia+POSSESSIVE apartment=apartment | V is=be | C nice=nice , | L2 but=but | X2@placeholder-subject(there) there=PLACEHOLDER | V2 are=be>exist | S2@existing-thing-after-verb no=none chairs=chair .
@@ -425,6 +432,7 @@ food:
       not: we like > us likes @like-with(like) / we likes @verb-agrees / we like of @verb-takes-direct-object(like)
     liking-things.5:
       say: S the=DEFINITE children=child+PLURAL | V love=love@like-with(love) | O ice_cream=ice-cream@no-article .
+      also: children love ice cream.
       not: love ice_cream > ice_cream love @object-after-verb / loves ice_cream @verb-agrees / love of ice_cream @verb-takes-direct-object(love)
     wanting-and-ordering.1:
       say: S I=i | V want=want@want-with(want) | O a=INDEFINITE sandwich=sandwich .
@@ -515,6 +523,7 @@ shopping:
       not: six eggs > six egg @plural-form / eggs six @word-before-noun(six) / six of eggs @word-not-needed(of)
     counting-and-amounts.3:
       say: S I=i | V would=CONDITIONAL like=like>want | O two=two bottles=bottle+PLURAL@plural-form of=of@word-needed(of) water=water .
+      also: I would like two water bottles.
       not: two bottles of > two bottle of @plural-form / two bottles @word-needed(of) / bottles two of @word-before-noun(two)
     counting-and-amounts.4:
       say: X@placeholder-subject(there) there=PLACEHOLDER | V are=be>exist | S@existing-thing-after-verb many=many@word-before-noun(many) stores=store+PLURAL@plural-form | P on=on this=this street=street .
@@ -642,6 +651,7 @@ in-town:
   sentences:
     going-and-coming.1:
       say: S Tom=tom | V goes=go | P to=to@destination-marker(to) the=DEFINITE market=market .
+      also: Tom goes to market.
       not: to the market > the market / at the market @destination-marker(to) / the market to @word-before-noun(to)
     going-and-coming.2:
       say: S this=this train=train | V comes=come | P from=from@source-marker(from) Paris=paris .
@@ -731,6 +741,7 @@ free-time:
       not: can swim > can to swim / can swimming @plain-verb-with(can) / swim can @word-before-word(can,swim)
     being-able.2:
       say: S Omar=omar | V can=can@ability-with(can) play=play-music@plain-verb-with(can) | O [ the=DEFINITE ] guitar=guitar .
+      also: Omar plays the guitar.
       not: can play > can plays / can to play @plain-verb-with(can) / cans play @word-never-changes(can)
     being-able.3:
       say: V can=can@ability-with(can) | S you=you | Vb dance=dance@plain-verb-with(can) ?

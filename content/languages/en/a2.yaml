@@ -31,7 +31,7 @@ yesterday:
       also: T S V O
       not: lost > lose / has lost @tense-matches-time / was lose @past-with(lost)
     past-event.2:
-      say: S I=i | V repaired=repair+PAST@past-with(-ed) | O my=my bicycle=bicycle | T on=on Saturday=saturday .
+      say: S I=i | V repaired=repair+PAST@past-with(-ed) | O my=my bicycle=bicycle | T [ on=on ] Saturday=saturday .
       also: T , S V O
       not: repaired > was repair @past-with(-ed) / am repaired @word-not-needed(am) / was repaired @word-not-needed(was)
     past-event.3:
@@ -44,17 +44,20 @@ yesterday:
       not: bought > buy / was buy @past-with(bought) / was bought @word-not-needed(was)
     past-event.5:
       say: S the=DEFINITE streets=street | V were=be+PAST@past-with(were) | C empty=empty | T during=during the=DEFINITE storm=storm .
-      also: T , S V C
+      also:
+        - T , S V C
+        - S T V C
       not: were > was @verb-agrees / did be / been @past-with(were)
     past-no-questions.1:
       say: S I=i | V did=AUXILIARY+PAST@helper-carries-tense(did) not=not hear=hear@plain-verb-with(did) | O the=DEFINITE alarm_clock=alarm-clock .
+      also: I heard no alarm clock.
       not: did not hear > did not heard @plain-verb-with(did) / not heard / no heard @past-negation-with(did_not)
     past-no-questions.2:
       say: V did=AUXILIARY+PAST@helper-carries-tense(did) | S you=you | Vb lock=lock@plain-verb-with(did) | O the=DEFINITE door=door | T this=this morning=morning ?
       also: T , V S Vb O
       not: did you lock > did you locked @plain-verb-with(did) / locked you / were you lock @helper-carries-tense(did)
     past-no-questions.3:
-      say: S the=DEFINITE tourists=tourist | V did=AUXILIARY+PAST@past-negation-with(did_not) not=not find=find | O the=DEFINITE museum=museum .
+      say: S [ the=DEFINITE ] tourists=tourist | V did=AUXILIARY+PAST@past-negation-with(did_not) not=not find=find | O the=DEFINITE museum=museum .
       not: did not find > did not found @plain-verb-with(did) / not found / were not find @past-negation-with(did_not)
     past-no-questions.4:
       say: P where=where | V did=AUXILIARY+PAST@helper-carries-tense(did) | S you=you | Vb buy=buy | O this=this beautiful=beautiful scarf=scarf ?
@@ -121,9 +124,11 @@ plans:
         - T , S V X Vb
         - S V Vb X T
         - S V Vb T , X
+        - T , S X V Vb
       not: arrive > to arrive / arriving / arrived @plain-verb-with(will)
     future-event.4:
       say: V will=FUTURE@future-with(will) | S you=you | Vb invite=invite | O your=your boss=boss | P to=to the=DEFINITE party=party ?
+      also: are you inviting your boss to the party?
       not: will you invite > will you inviting / will you to invite @plain-verb-with(will) / are you will invite @word-not-needed(are)
     future-event.5:
       say: S these=this+PLURAL plants=plant | V will=FUTURE@future-with(will) not=not survive=survive | M without=without water=water .
@@ -137,12 +142,13 @@ plans:
       also:
         - T S V Vb P
         - S V Vb T P
-      not: to study > study @verb-linker(to) / to studies / to studied @plain-verb-with(to)
+      not: to study > to studying / to studies / to studied @plain-verb-with(to)
     planning-to.3:
       say: V do=AUXILIARY | S you=you | Vb want=want | Vc to=INFINITIVE@verb-linker(to) see=see | O the=DEFINITE new=new exhibition=exhibition ?
       not: to see > see / seeing @verb-linker(to) / to seeing @plain-verb-with(to)
     planning-to.4:
       say: S we=we | V plan=plan-verb@plan-with(plan_to) | Vb to=INFINITIVE spend=spend-time | O a=INDEFINITE week=week | P on=on the=DEFINITE coast=coast .
+      also: we plan a week on the coast.
       not: to spend > spend / for spend @verb-linker(to) / to spent @plain-verb-with(to)
     planning-to.5:
       say: S they=they | V do=AUXILIARY not=not want=want | Vb to=INFINITIVE@verb-linker(to) sell=sell | O their=their furniture=furniture .
@@ -198,7 +204,7 @@ right-now:
         - Tom is in the kitchen frying onions.
       not: is frying > frying @word-needed(is) / is fry @progressive-with(-ing) / are frying @verb-agrees
     in-progress.2:
-      say: S I=i | V am=PROGRESSIVE waiting=wait@progressive-with(-ing) | P at=at the=DEFINITE entrance=entrance | T now=now .
+      say: S I=i | V am=PROGRESSIVE waiting=wait@progressive-with(-ing) | P at=at the=DEFINITE entrance=entrance | T [ now=now ] .
       also:
         - T S V P
         - S V T P
@@ -206,19 +212,22 @@ right-now:
         - I am at the entrance now, waiting.
         - I am at the entrance waiting now.
         - I am now at the entrance, waiting.
+        - now I am at the entrance, waiting.
       not: am waiting > waiting @word-needed(am) / am waited @progressive-with(-ing) / is waiting @verb-agrees
     in-progress.3:
-      say: V are=PROGRESSIVE | S you=you | Vb using=use@progressive-with(-ing) | O the=DEFINITE printer=printer | T now=now ?
-      also: V S T Vb O
+      say: V are=PROGRESSIVE | S you=you | Vb using=use@progressive-with(-ing) | O the=DEFINITE printer=printer | T [ now=now ] ?
+      also:
+        - V S T Vb O
+        - T V S Vb O
       not: are you using > are you use / are you used @progressive-with(-ing) / is you using @verb-agrees
     in-progress.4:
-      say: S the=DEFINITE children=child+PLURAL | V are=PROGRESSIVE swimming=swim@progressive-with(-ing) | P in=in the=DEFINITE lake=lake .
+      say: S [ the=DEFINITE ] children=child+PLURAL | V are=PROGRESSIVE swimming=swim@progressive-with(-ing) | P in=in the=DEFINITE lake=lake .
       also:
         - P , S V
         - the children are in the lake swimming.
       not: are swimming > is swimming @verb-agrees / are swims @progressive-with(-ing) / swimming are @word-before-word(are,swimming)
     in-progress.5:
-      say: S we=we | V are=PROGRESSIVE packing=pack@progressive-with(-ing) | O our=our suitcases=suitcase | T now=now .
+      say: S we=we | V are=PROGRESSIVE packing=pack@progressive-with(-ing) | O our=our suitcases=suitcase | T [ now=now ] .
       also:
         - T S V O
         - we are now packing our suitcases.
@@ -228,7 +237,7 @@ right-now:
       also: Ms. Novak speaks clearly and slowly.
       not: speaks slowly and clearly > slowly speaks and clearly / slowly and speaks clearly @manner-after-verb / speaks with slowly and clearly @word-not-needed(with)
     in-what-way.2:
-      say: S Sara=sara | M@manner-before-verb quietly=quietly@adverb-with(-ly) | V closed=close+PAST | O the=DEFINITE bedroom=bedroom door=door .
+      say: S Sara=sara | M@adverb-before-verb quietly=quietly@adverb-with(-ly) | V closed=close+PAST | O the=DEFINITE bedroom=bedroom door=door .
       also:
         - S V O M
         - M , S V O
@@ -238,7 +247,7 @@ right-now:
       also: V S M Vb O
       not: your name correctly > correctly your name @manner-after-object / your name correctness @adverb-with(-ly) / your name with correctly @word-not-needed(with)
     in-what-way.4:
-      say: S the=DEFINITE neighbors=neighbor | V are=PROGRESSIVE arguing=argue | M loudly=loudly@adverb-with(-ly) | P on=on the=DEFINITE balcony=balcony .
+      say: S [ the=DEFINITE ] neighbors=neighbor | V are=PROGRESSIVE arguing=argue | M loudly=loudly@adverb-with(-ly) | P on=on the=DEFINITE balcony=balcony .
       also:
         - S V P M
         - P , S V M
@@ -246,9 +255,14 @@ right-now:
         - on the balcony, the neighbors are loudly arguing.
         - the neighbors are on the balcony arguing loudly.
         - the neighbors on the balcony are arguing loudly.
+        - the neighbors are on the balcony loudly arguing.
+        - the neighbors on the balcony are loudly arguing.
     in-what-way.5:
-      say: S we=we | M@manner-before-verb easily=easily@adverb-with(-ly) | V found=find+PAST | O the=DEFINITE path=path to=to the=DEFINITE village=village .
-      also: S V O M
+      say: S we=we | M@adverb-before-verb easily=easily@adverb-with(-ly) | V found=find+PAST | O the=DEFINITE path=path to=to the=DEFINITE village=village .
+      also:
+        - S V O M
+        - we easily found the village path.
+        - we found the village path easily.
       not: easily found > easy found / ease found @adverb-with(-ly) / found easily @manner-after-object
     story.1:
       say: S it=PLACEHOLDER | V is=be | C midnight=midnight , | L2 and=and | S2 it=PLACEHOLDER | V2 is=PROGRESSIVE raining=rain-verb | M2 heavily=heavily .
@@ -259,7 +273,7 @@ right-now:
       say: S Mia=mia | V hears=hear | O his=his voice=voice | L2 and=and | V2 wants=want | V2b to=INFINITIVE help=help .
       clauses: 2=main
     story.4:
-      say: S she=she | M@manner-before-verb quickly=quickly | V opens=open | O her=her closet=closet | L2 and=and | V2 looks_for=look-for | O2 a=INDEFINITE raincoat=raincoat .
+      say: S she=she | M@adverb-before-verb quickly=quickly | V opens=open | O her=her closet=closet | L2 and=and | V2 looks_for=look-for | O2 a=INDEFINITE raincoat=raincoat .
       clauses: 2=main
     story.5:
       say: S the=DEFINITE cat=cat | V is=PROGRESSIVE sleeping=sleep | M happily=happily | P on=on her=her new=new sweater=sweater .
@@ -310,7 +324,7 @@ gifts-and-messages:
       also: Tom lent some money to his younger sister.
       not: lent his younger_sister some money > lent some money his younger_sister / lent some money at his younger_sister @receiver-marker(to) / to his younger_sister lent some money @receiver-after-verb
     giving-to.4:
-      say: S we=we | V offered=offer+PAST | R@receiver-before-object our=our guests=guest | O tea=tea and=and dessert=dessert .
+      say: S we=we | V offered=offer+PAST | R@receiver-before-object [ our=our ] guests=guest | O tea=tea and=and dessert=dessert .
       also: we offered our guests dessert and tea.
       not: offered our guests > our guests offered @receiver-after-verb / offered at our guests @word-not-needed(at) / offered our guests with @word-not-needed(with)
     giving-to.5:
@@ -327,6 +341,7 @@ gifts-and-messages:
     him-her-them.3:
       say: S Nina=nina | V found=find+PAST | O an=INDEFINITE envelope=envelope | L2 and=and | V2 opened=open+PAST | O2 it=it@stand-in-word(it) .
       clauses: 2=main
+      also: Nina found and opened an envelope.
       not: opened it > opened @word-needed(it) / opened its @object-case(OBJECT) / opened to it @verb-takes-direct-object(open)
     him-her-them.4:
       say: S we=we | V saw=see+PAST | O them=they+OBJECT@object-case(OBJECT) | P at=at the=DEFINITE gallery=gallery | T yesterday=yesterday .
@@ -334,6 +349,8 @@ gifts-and-messages:
         - T S V O P
         - S V O T P
         - P T , S V O
+        - T P , S V O
+        - P , S V O T
       not: saw them > saw they / saw their @object-case(OBJECT) / them saw @object-after-verb
     him-her-them.5:
       say: V can=can | S you=you | Vb hear=hear | O me=i+OBJECT@object-case(OBJECT) | M clearly=clearly | T now=now ?
@@ -342,6 +359,7 @@ gifts-and-messages:
         - V S T Vb O M
         - V S M Vb O T
         - V S Vb O T M
+        - (T V S / V S T) M Vb O
       not: hear me > hear I / hear my @object-case(OBJECT) / me hear @object-after-verb
     story.1:
       say: S Mr._Silva=mr-silva | V gave=give+PAST | R@receiver-before-object Mia=mia | O a=INDEFINITE basket=basket of=of pears=pear .
@@ -424,6 +442,7 @@ choosing:
         - which day is most convenient for you?
         - for you, which day is most convenient?
         - which is the most convenient day for you?
+        - for you, which is the most convenient day?
       not: most convenient > convenient most @word-before-word(most,convenient) / much convenient @superlative-with(most) / most of convenient @word-not-needed(of)
     most-and-equal.4:
       say: S my=my apartment=apartment | V is=be not=not | C as=as@equality-with(as_…_as) modern=modern | M@standard-after-adjective as=as yours=your .
@@ -489,7 +508,10 @@ health:
       not: do we have to make > do we have make @verb-linker(to) / are we have to make @helper-carries-tense(do) / do we have to made @plain-verb-with(have_to)
     must-do.5:
       say: S all=all visitors=visitor | V must=must@necessity-with(must) wash=wash | O [ their=their ] hands=hand | M with=with soap=soap .
-      also: visitors must all wash their hands with soap.
+      also:
+        - visitors must all wash their hands with soap.
+        - visitors all must wash their hands with soap.
+        - all visitors are to wash their hands with soap.
       not: must wash > must to wash / must washing @plain-verb-with(must) / are must wash @word-not-needed(are)
     giving-advice.1:
       say: S you=you | V should=should@advice-with(should) go=go | P to=to the=DEFINITE dentist=dentist .
@@ -521,7 +543,7 @@ health:
     story.5:
       say: S she=she | V should=should stay=stay | P in=in bed=bed , | X@aside-after-phrase of_course=of-course !
     story.6:
-      say: S Omar=omar | V smiled=smile+PAST | L2 and=and | M2@manner-before-verb silently=silently | V2 gave=give+PAST | R2@receiver-before-object her=she+OBJECT | O2 a=INDEFINITE mirror=mirror .
+      say: S Omar=omar | V smiled=smile+PAST | L2 and=and | M2@adverb-before-verb silently=silently | V2 gave=give+PAST | R2@receiver-before-object her=she+OBJECT | O2 a=INDEFINITE mirror=mirror .
       clauses: 2=main
     story.7:
       say: S Sara=sara | V laughed=laugh+PAST | L2 and=and | V2 followed=follow-advice+PAST | O2 her=her own=own advice=advice .
@@ -566,10 +588,12 @@ explaining-yourself:
       not: because there was > because of there was @word-not-needed(of) / because was @word-needed(there) / why there was @reason-with(because)
     because.4:
       say: V are=be | S you=you | C upset=upset | L2 because=because@reason-with(because) | S2 I=i | V2 did=AUXILIARY+PAST not=not reply=reply ?
-      also: are you upset I did not reply?
+      also:
+        - are you upset I did not reply?
+        - L2 S2 V2 , V S C
       not: because I did not > because of I did not @word-not-needed(of) / because did I not @subject-before-verb / because did not @word-needed(I)
     because.5:
-      say: S the=DEFINITE customers=customer | V complained=complain+PAST | L2 because=because@reason-with(because) | S2 the=DEFINITE soup=soup | V2 was=be+PAST | C2 cold=cold .
+      say: S [ the=DEFINITE ] customers=customer | V complained=complain+PAST | L2 because=because@reason-with(because) | S2 the=DEFINITE soup=soup | V2 was=be+PAST | C2 cold=cold .
       also:
         - L2 S2 V2 C2 , S V
         - the customers complained the soup was cold.
@@ -582,6 +606,7 @@ explaining-yourself:
     but-so.2:
       say: S the=DEFINITE elevator=elevator | V is=PROGRESSIVE not=not working=work-function , | L2 so=so@consequence-with(so) | V2 use=use+IMPERATIVE | O2 the=DEFINITE stairs=stairs .
       clauses: 2=main
+      also: the elevator is not working; use the stairs.
       not: so use > so that use @word-not-needed(that) / use so @linker-between-clauses / such use @consequence-with(so)
     but-so.3:
       say: S I=i | V called=call+PAST | T twice=twice , | L2 but=but@contrast-with(but) | S2 you=you | V2 did=AUXILIARY+PAST not=not answer=answer .
@@ -654,6 +679,7 @@ travel:
         - T S V M P
         - S V (P M) T
         - S V P T M
+        - S V T P M
       not: by bus > with bus / in bus @means-marker(by) / bus by @word-before-noun(by)
     when-how-where.4:
       say: V will=FUTURE | S you=you | Vb go=go | P to=to the=DEFINITE airport=airport | M by=by@means-marker(by) taxi=taxi | T tonight=tonight ?
@@ -668,7 +694,7 @@ travel:
         - T , S V (P M)
       not: by boat at noon > with boat at noon @means-marker(by) / by boat in noon / by boat on noon @time-marker(at)
     polite-requests.1:
-      say: V could=can+POLITE@request-with(could) | S you=you | Vb bring=bring | R@receiver-before-object me=i+OBJECT | O the=DEFINITE menu=menu , | X@courtesy-last please=please ?
+      say: V could=can+POLITE@request-with(could) | S you=you | Vb bring=bring | R@receiver-before-object me=i+OBJECT | O the=DEFINITE menu=menu , | X@courtesy-last [ please=please ] ?
       also:
         - V S X Vb R O
         - X V S Vb R O
@@ -680,13 +706,13 @@ travel:
         - please could you bring the menu?
       not: bring > to bring / bringing / brought @plain-verb-with(could)
     polite-requests.2:
-      say: V could=can+POLITE@request-with(could) | S you=you | Vb speak=speak | M more=more slowly=slowly , | X@courtesy-last please=please ?
+      say: V could=can+POLITE@request-with(could) | S you=you | Vb speak=speak | M more=more slowly=slowly , | X@courtesy-last [ please=please ] ?
       also:
         - V S X Vb M
         - X V S Vb M
       not: could you speak > could you to speak / could you spoke @plain-verb-with(could) / do you could speak @word-not-needed(do)
     polite-requests.3:
-      say: V could=can+POLITE@request-with(could) | S I=i | Vb have=have>get | O an=INDEFINITE extra=extra blanket=blanket , | X@courtesy-last please=please ?
+      say: V could=can+POLITE@request-with(could) | S I=i | Vb have=have>get | O an=INDEFINITE extra=extra blanket=blanket , | X@courtesy-last [ please=please ] ?
       also:
         - V S X Vb O
         - X V S Vb O
@@ -695,7 +721,7 @@ travel:
       say: V may=may-allowed@permission-with(may) | S we=we | Vb leave=leave-behind | O our=our suitcases=suitcase | P here=here ?
       not: may we leave > may we to leave / may we leaving @plain-verb-with(may) / do we may leave @word-not-needed(do)
     polite-requests.5:
-      say: V could=can+POLITE@request-with(could) | S you=you | Vb lend=lend | R@receiver-before-object me=i+OBJECT | O your=your guidebook=guidebook , | X@courtesy-last please=please ?
+      say: V could=can+POLITE@request-with(could) | S you=you | Vb lend=lend | R@receiver-before-object me=i+OBJECT | O your=your guidebook=guidebook , | X@courtesy-last [ please=please ] ?
       also:
         - V S X Vb R O
         - X V S Vb R O
@@ -747,9 +773,7 @@ experiences:
   sentences:
     ever-never.1:
       say: V have=PERFECT | S you=you | T@frequency-before-verb ever=ever@experience-with(ever) | Vb lived=live+PARTICIPLE | P abroad=abroad ?
-      also:
-        - V S Vb P T
-        - have you lived abroad?
+      also: have you lived abroad?
       not: lived > live / living / lives @verb-form-after(have,PARTICIPLE)
     ever-never.2:
       say: S I=i | V have=PERFECT | T@frequency-before-verb never=never@single-negative(never) | Vb seen=see+PARTICIPLE@verb-form-after(have,PARTICIPLE) | O a=INDEFINITE wild=wild elephant=elephant .
@@ -761,9 +785,7 @@ experiences:
       not: have never seen > have never saw / have never see @verb-form-after(have,PARTICIPLE) / haven't never seen @single-negative(never)
     ever-never.3:
       say: V has=PERFECT | S Tom=tom | T@frequency-before-verb ever=ever@experience-with(ever) | Vb won=win+PARTICIPLE | O a=INDEFINITE cooking=cooking competition=competition ?
-      also:
-        - V S Vb O T
-        - has Tom won a cooking competition?
+      also: has Tom won a cooking competition?
       not: has Tom ever won > have Tom ever won @verb-agrees / has Tom ever win / has Tom ever winning @verb-form-after(has,PARTICIPLE)
     ever-never.4:
       say: S we=we | V have=PERFECT | T@frequency-before-verb never=never@single-negative(never) | Vb been=be+PARTICIPLE@experience-with(have_been) | P to=to the=DEFINITE desert=desert .
@@ -773,9 +795,7 @@ experiences:
       not: have never been > have never be @verb-form-after(have,PARTICIPLE) / are never been @auxiliary-forms-tense(have,PERFECT) / don't have never been @single-negative(never)
     ever-never.5:
       say: V have=PERFECT | S you=you-plural | T@frequency-before-verb ever=ever@experience-with(ever) | Vb eaten=eat+PARTICIPLE | O raw=raw fish=fish ?
-      also:
-        - V S Vb O T
-        - have you eaten raw fish?
+      also: have you eaten raw fish?
       not: eaten > eat / ate / eating @verb-form-after(have,PARTICIPLE)
     already-still-yet.1:
       say: S I=i | V have=PERFECT@perfect-for-result | T@frequency-before-verb already=already@already-with(already) | Vb paid=pay+PARTICIPLE | O the=DEFINITE bill=bill .
@@ -793,6 +813,7 @@ experiences:
         - S V P , T C
         - S T V C P
         - S P V T C
+        - S V C P T
       not: are still > are anymore / are until @still-with(still) / still @word-needed(are)
     already-still-yet.3:
       say: S we=we | V have=PERFECT not=not received=receive+PARTICIPLE | O your=your letter=letter | T yet=yet@not-yet-with(not_…_yet) .
@@ -804,7 +825,11 @@ experiences:
       not: you still work > still you work @word-before-word(you,still) / you yet work / you anymore work @still-with(still)
     already-still-yet.5:
       say: S the=DEFINITE plane=plane from=from Tokyo=tokyo | V has=PERFECT not=not landed=land-verb+PARTICIPLE | T yet=yet@not-yet-with(not_…_yet) .
-      also: the plane from Tokyo has not yet landed.
+      also:
+        - the plane from Tokyo has not yet landed.
+        - the plane has not landed from Tokyo yet.
+        - the plane has not yet landed from Tokyo.
+        - the Tokyo plane has not landed yet.
       not: has not landed > has not land @verb-form-after(has,PARTICIPLE) / has landed @not-yet-with(not_…_yet) / not has landed @word-before-word(has,not)
     story.1:
       say: V have=PERFECT | S you=you | T@frequency-before-verb ever=ever | Vb played=play-music+PARTICIPLE | O a=INDEFINITE musical_instrument=musical-instrument ?
@@ -845,11 +870,14 @@ opinions:
     thinking-that.1:
       say: S I=i | V think=think | L2 [ that=that-clause@that-clause-with(that) ] | S2 this=this plan=plan | V2 is=be | C2 perfect=perfect .
       clauses: 2=O
-      also: this plan is perfect, I think.
+      also:
+        - this plan is perfect, I think.
+        - this plan, I think, is perfect.
       not: that this plan is perfect > what this plan is perfect @that-clause-with(that) / that this plan perfect is @complement-after-verb / that is this plan perfect @subject-before-verb
     thinking-that.2:
       say: S we=we | V know=know | L2 [ that=that-clause@that-clause-with(that) ] | S2 you=you | V2 told=tell+PAST | O2 the=DEFINITE truth=truth .
       clauses: 2=O
+      also: you told the truth, we know.
       not: that you told the truth > what you told the truth @that-clause-with(that) / that you the truth told @object-after-verb / that told the truth you @subject-before-verb
     thinking-that.3:
       say: V do=AUXILIARY | S you=you | Vb think=think | L2 [ that=that-clause@that-clause-with(that) ] | S2 this=this area=area | V2 is=be | C2 safe=safe ?
@@ -859,7 +887,9 @@ opinions:
     thinking-that.4:
       say: S Nina=nina | V thinks=think | L2 [ that=that-clause@that-clause-with(that) ] | S2 insects=insect | V2 are=be | C2 fascinating=fascinating .
       clauses: 2=O
-      also: insects are fascinating, Nina thinks.
+      also:
+        - insects are fascinating, Nina thinks.
+        - insects, Nina thinks, are fascinating.
       not: that insects are > what insects are @that-clause-with(that) / that are insects @subject-before-verb / about that insects are @word-not-needed(about)
     thinking-that.5:
       say: S I=i | V did=AUXILIARY+PAST not=not know=know | L2 [ that=that-clause@that-clause-with(that) ] | S2 they=they | V2 were=be+PAST | C2 married=married .
@@ -874,7 +904,7 @@ opinions:
       also: L2 S2 V2 , S V C
       not: when it rains > when rains @word-needed(it) / when rains it @subject-before-verb / when that it rains @word-not-needed(that)
     when-it-happens.3:
-      say: V call=call+IMPERATIVE | O me=i+OBJECT | L2 when=when-link@when-with(when) | S2 you=you | V2 reach=reach@present-for-future | O2 the=DEFINITE hotel=hotel .
+      say: V call=call+IMPERATIVE | O [ me=i+OBJECT ] | L2 when=when-link@when-with(when) | S2 you=you | V2 reach=reach@present-for-future | O2 the=DEFINITE hotel=hotel .
       also: L2 S2 V2 O2 , V O
       not: when you reach > when you will reach @present-for-future / when do you reach @word-not-needed(do) / when reach @word-needed(you)
     when-it-happens.4:

@@ -22,7 +22,7 @@ people-and-things:
     one-who-does.1:
       say: S I=i | V know=know-person | O a=INDEFINITE mechanic=mechanic | S2@relative-word-first who=RELATIVE@relative-with(who) | V2 repairs=repair | O2 old=old motorcycles=motorcycle .
       clauses: 2=in-O
-      not: who repairs > which repairs @word-for-this-sense(who,which) / who he repairs @word-not-needed(he) / repairs @word-needed(who)
+      not: who repairs > which repairs @word-for-this-sense(who,which) / who he repairs @word-not-needed(he) / who repair @verb-agrees
     one-who-does.2:
       say: S the=DEFINITE woman=woman | S2@relative-word-first who=RELATIVE@relative-with(who) | V2 lives=live | P2 upstairs=upstairs | V is=be | C an=INDEFINITE architect=architect .
       clauses: 2=in-S
@@ -31,7 +31,9 @@ people-and-things:
     one-who-does.3:
       say: V is=be | S this=this | C the=DEFINITE ferry=ferry | S2@relative-word-first that=RELATIVE@relative-with(that) | V2 goes=go | P2 to=to the=DEFINITE island=island ?
       clauses: 2=in-C
-      also: is this the ferry to the island?
+      also:
+        - is this the ferry to the island?
+        - is this the island ferry?
       not: that goes > who goes @word-for-this-sense(that,who) / what goes @word-for-this-sense(that,what) / that it goes @word-not-needed(it)
     one-who-does.4:
       say: S we=we | V need=need | O volunteers=volunteer | S2@relative-word-first who=RELATIVE@relative-with(who) | V2 speak=speak | O2 two=two languages=language | M2 fluently=fluently .
@@ -51,7 +53,7 @@ people-and-things:
       clauses: 2=in-O
       not: that you sent > that you sent it @word-not-needed(it) / what you sent @word-for-this-sense(that,what) / who you sent @word-for-this-sense(that,who)
     thing-acted-on.3:
-      say: S Sara=sara | V is=PROGRESSIVE wearing=wear | O the=DEFINITE necklace=necklace | O2@relative-word-first [ that=RELATIVE@relative-with(that) ] | S2 Omar=omar | V2 gave=give+PAST | R2 her=she .
+      say: S Sara=sara | V is=PROGRESSIVE wearing=wear | O the=DEFINITE necklace=necklace | O2@relative-word-first [ that=RELATIVE@relative-with(that) ] | S2 Omar=omar | V2 gave=give+PAST | R2@receiver-after-verb her=she .
       clauses: 2=in-O
       not: that Omar gave her > that Omar gave her it @word-not-needed(it) / what Omar gave her @word-for-this-sense(that,what) / that Omar her gave @receiver-after-verb
     thing-acted-on.4:
@@ -61,7 +63,7 @@ people-and-things:
     thing-acted-on.5:
       say: P where=where | V are=be | S the=DEFINITE souvenirs=souvenir | O2@relative-word-first [ that=RELATIVE@relative-with(that) ] | S2 you=you | V2 bought=buy+PAST ?
       clauses: 2=in-S
-      not: that you bought > that you bought them @word-not-needed(them) / what you bought @word-for-this-sense(that,what) / that bought you @subject-before-verb
+      not: that you bought > that you bought them @word-not-needed(them) / what you bought @word-for-this-sense(that,what) / you that bought @relative-word-first
     story.1:
       say: S Mia=mia | V can't=can+not find=find | O the=DEFINITE gloves=glove | O2@relative-word-first that=RELATIVE | S2 she=she | V2 knitted=knit+PAST | T2 last=last-previous winter=winter .
       clauses: 2=in-O
@@ -98,19 +100,21 @@ arrangements:
       notes: unless-with(unless) as-long-as-with(as_long_as) present-for-future
   sentences:
     real-condition.1:
-      say: L2 if=if@condition-with(if) | S2@placeholder-subject(it) it=PLACEHOLDER | V2 rains=rain-verb@present-for-future | T2 tomorrow=tomorrow , | S we=we | V will=FUTURE cancel=cancel | O the=DEFINITE picnic=picnic .
+      say: L2 if=if@condition-with(if) | S2@placeholder-subject(it) it=PLACEHOLDER | V2 rains=rain-verb@present-for-future | T2 tomorrow=tomorrow , | S we=we | V [ will=FUTURE ] cancel=cancel | O the=DEFINITE picnic=picnic .
       also:
         - S V O L2 S2 V2 T2
         - T2 , L2 S2 V2 , S V O
+        - (S V O T2 / T2 S V O) L2 S2 V2
+        - L2 S2 V2 , S V O T2
       not: rains > will rain @present-for-future / rain @verb-agrees / raining @form-needed(PRESENT)
     real-condition.2:
-      say: L2 if=if@condition-with(if) | S2 you=you | V2 register=register | T2 today=today , | S you=you | V will=FUTURE get=get | O a=INDEFINITE discount=discount .
+      say: L2 if=if@condition-with(if) | S2 you=you | V2 register=register | T2 today=today , | S you=you | V [ will=FUTURE ] get=get | O a=INDEFINITE discount=discount .
       also:
         - S V O L2 S2 V2 T2
         - T2 , L2 S2 V2 , S V O
       not: register > will register @present-for-future / registers @verb-agrees / registering @form-needed(PRESENT)
     real-condition.3:
-      say: V call=call+IMPERATIVE | O me=i | T immediately=immediately | L2 if=if@condition-with(if) | S2 the=DEFINITE pain=pain | V2 gets=become:get@present-for-future | C2 worse=bad+COMPARATIVE .
+      say: V call=call+IMPERATIVE | O [ me=i ] | T immediately=immediately | L2 if=if@condition-with(if) | S2 the=DEFINITE pain=pain | V2 gets=become:get@present-for-future | C2 worse=bad+COMPARATIVE .
       also:
         - L2 S2 V2 C2 , (V O T / T V O)
         - T V O L2 S2 V2 C2
@@ -126,7 +130,7 @@ arrangements:
       also: L2 S2 V2 , V S Vb O
       not: the sandals don't > don't the sandals @subject-before-verb / the sandals doesn't @verb-agrees / the sandals not @helper-carries-tense(do)
     exception-or-requirement.1:
-      say: S I=i | V won't=FUTURE+not call=call | O you=you | L2 unless=unless@unless-with(unless) | S2 it=it | V2 is=be | C2 urgent=urgent .
+      say: S I=i | V won't=FUTURE+not call=call | O [ you=you ] | L2 unless=unless@unless-with(unless) | S2 it=it | V2 is=be | C2 urgent=urgent .
       also: L2 S2 V2 C2 , S V O
       not: unless it is > unless is it @subject-before-verb / unless is @word-needed(it) / unless that it is @word-not-needed(that)
     exception-or-requirement.2:
@@ -147,7 +151,9 @@ arrangements:
       not: it is clean > is clean @word-needed(it) / is it clean @subject-before-verb / it clean @word-needed(is)
     exception-or-requirement.5:
       say: S the=DEFINITE orchestra=orchestra | V will=FUTURE play=play-music | P outdoors=outdoors | L2 unless=unless@unless-with(unless) | X2@placeholder-subject(there) there=PLACEHOLDER | V2 is=be>exist@present-for-future | S2@existing-thing-after-verb a=INDEFINITE storm=storm .
-      also: L2 X2 V2 S2 , S V P
+      also:
+        - L2 X2 V2 S2 , S V P
+        - S , L2 X2 V2 S2 , V P
       not: there is > there isn't @single-negative(unless) / is @word-needed(there) / there are @verb-agrees
     story.1:
       say: L2 if=if | S2 you=you | V2 babysit=babysit | T2 on=on Saturday=saturday , | S I=i | V will=FUTURE cook=cook | R you=you | O dinner=dinner .
@@ -189,13 +195,19 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S I=i | V was=PROGRESSIVE+PAST@background-and-event(was_ironing,rang) ironing=iron-verb | O a=INDEFINITE shirt=shirt | L2 when=when-link | S2 the=DEFINITE phone=phone | V2 rang=ring-verb+PAST .
-      also: L2 S2 V2 , S V O
+      also:
+        - L2 S2 V2 , S V O
+        - the phone rang when I was ironing a shirt.
+        - when I was ironing a shirt, the phone rang.
       not: was ironing > am ironing @tense-matches-time / were ironing @verb-agrees / ironing @word-needed(was)
     background-and-event.2:
-      say: S Nina=nina | V hurt=hurt-injure+PAST | O her=her wrist=wrist | L2 while=while | S2 [ she=she | V2 was=PROGRESSIVE+PAST ] playing=play@background-and-event(was_playing,hurt) | O2 tennis=tennis .
+      say: S Nina=nina | V hurt=hurt-injure+PAST | O her=her wrist=wrist | L2 while=while | S2 she=she | V2 was=PROGRESSIVE+PAST playing=play@background-and-event(was_playing,hurt) | O2 tennis=tennis .
       also:
         - L2 S2 V2 O2 , S V O
         - while Nina was playing tennis, she hurt her wrist.
+        - Nina hurt her wrist while playing tennis.
+        - while playing tennis, Nina hurt her wrist.
+        - Nina, while playing tennis, hurt her wrist.
       not: she was playing > she is playing @tense-matches-time / she playing @word-needed(was) / she was play @form-needed(PROGRESSIVE)
     background-and-event.3:
       say: S we=we | V were=PROGRESSIVE+PAST@background-and-event(were_crossing,stopped) crossing=cross | O the=DEFINITE bridge=bridge | L2 when=when-link | S2 the=DEFINITE engine=engine | V2 stopped=stop+PAST .
@@ -217,7 +229,7 @@ what-happened:
       also: L2 S2 V2 O2 , V O
       not: you touch > you will touch @present-for-future / you to touch @word-not-needed(to) / touch you @subject-before-verb
     before-after-doing.2:
-      say: L2 after=after@after-with(after) | V2 unpacking=unpack+GERUND@shared-subject | O2 her=her suitcase=suitcase , | S Mia=mia | V took=take+PAST | O a=INDEFINITE short=short nap=nap .
+      say: L2 after=after@after-with(after) | V2 unpacking=unpack+GERUND@shared-subject | O2 [ her=her suitcase=suitcase ] , | S Mia=mia | V took=take+PAST | O a=INDEFINITE short=short nap=nap .
       also:
         - S V O L2 V2 O2
         - S , L2 V2 O2 , V O
@@ -230,7 +242,7 @@ what-happened:
         - before fishing, I always check the forecast.
       not: going > go / to go / gone @verb-form-after(before,GERUND)
     before-after-doing.4:
-      say: L2 after=after@after-with(after) | S2 the=DEFINITE butter=butter | V2 melts=melt@present-for-future , | V add=add+IMPERATIVE | O the=DEFINITE other=other ingredients=ingredient .
+      say: L2 after=after@after-with(after) | S2 the=DEFINITE butter=butter | V2 melts=melt@present-for-future , | V add=add+IMPERATIVE | O [ the=DEFINITE ] other=other ingredients=ingredient .
       also: V O L2 S2 V2
       not: melts > will melt @present-for-future / melt @verb-agrees / to melt @form-needed(PRESENT)
     before-after-doing.5:
@@ -238,6 +250,8 @@ what-happened:
       also:
         - L2 V2 O2 , S V O
         - before signing the agreement, they discussed it.
+        - they discussed the agreement before signing.
+        - before signing, they discussed the agreement.
       not: signing > sign / to sign / signs @verb-form-after(before,GERUND)
     story.1:
       say: S Leo=leo | V was=PROGRESSIVE+PAST waiting=wait | P at=at the=DEFINITE airport=airport | M with=with Mia=mia | L2 when=when-link | S2 he=he | V2 noticed=notice+PAST | O2 a=INDEFINITE problem=problem .
@@ -248,7 +262,7 @@ what-happened:
       say: L2 after=after | V2 searching=search-through+GERUND | O2 all=all his=his luggage=luggage , | S Mia=mia | V sighed=sigh+PAST | L3 and=and | V3 sat_down=sit-down+PAST .
       clauses: 3=main
     story.4:
-      say: S Leo=leo | V was=PROGRESSIVE+PAST calling=call | O a=INDEFINITE taxi=taxi | L2 when=when-link | S2 she=she | M2@manner-before-verb suddenly=suddenly | V2 giggled=giggle+PAST .
+      say: S Leo=leo | V was=PROGRESSIVE+PAST calling=call | O a=INDEFINITE taxi=taxi | L2 when=when-link | S2 she=she | M2@adverb-before-verb suddenly=suddenly | V2 giggled=giggle+PAST .
     story.5:
       say: O what=what | V are=PROGRESSIVE | S you=you | Vb holding=hold | P in=in your=your other=other hand=hand ?
   questions:
@@ -277,7 +291,7 @@ goals:
       say: S Tom=tom | V is=PROGRESSIVE saving=save-money | O [ money=money ] | L2 to=so-that@purpose-with(to) | V2 open=open+INFINITIVE | O2 a=INDEFINITE restaurant=restaurant .
       also:
         - L2 V2 O2 , S V O
-        - Tom is saving to open a restaurant.
+        - Tom is saving money for a restaurant.
       not: to open > for open @word-for-this-sense(to,for) / for to open @word-not-needed(for) / to opens @plain-verb-with(to)
     own-purpose.2:
       say: S I=i | V do=do | O yoga=yoga | L2 to=so-that@purpose-with(to) | V2 reduce=reduce+INFINITIVE | O2 stress=stress .
@@ -289,10 +303,12 @@ goals:
       not: to get > get @word-needed(to) / to gets / to getting @plain-verb-with(to)
     own-purpose.4:
       say: S we=we | V climbed=climb+PAST | O the=DEFINITE hill=hill | L2 to=so-that@purpose-with(to) | V2 watch=watch+INFINITIVE | O2 the=DEFINITE sunrise=sunrise .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - we climbed the hill for the sunrise.
       not: to watch > to watched @plain-verb-with(to) / for watch @word-for-this-sense(to,for) / watch @word-needed(to)
     own-purpose.5:
-      say: V press=press+IMPERATIVE | O the=DEFINITE green=green button=button | L2 to=so-that@purpose-with(to) | V2 confirm=confirm+INFINITIVE | O2 the=DEFINITE payment=payment .
+      say: V press=press+IMPERATIVE | O the=DEFINITE green=green button=button | L2 to=so-that@purpose-with(to) | V2 confirm=confirm+INFINITIVE | O2 [ the=DEFINITE ] payment=payment .
       also: L2 V2 O2 , V O
       not: to confirm > for confirm @word-for-this-sense(to,for) / for to confirm @word-not-needed(for) / to confirmed @plain-verb-with(to)
     purpose-for-others.1:
@@ -308,7 +324,7 @@ goals:
       also: L2 S2 V2 , S V O
       not: you don't fall > you no fall @helper-carries-tense(do) / don't you fall @subject-before-verb / you don't falling @plain-verb-with(don't)
     purpose-for-others.4:
-      say: S we=we | V are=PROGRESSIVE whispering=whisper | L2 so=so-that@purpose-for-other-with(so_that) [ that=so-that+PART ] | S2 the=DEFINITE children=child | V2 won't=FUTURE+not hear=hear | O2 us=we .
+      say: S we=we | V are=PROGRESSIVE whispering=whisper | L2 so=so-that@purpose-for-other-with(so_that) [ that=so-that+PART ] | S2 the=DEFINITE children=child | V2 won't=FUTURE+not hear=hear | O2 [ us=we ] .
       also: L2 S2 V2 O2 , S V
       not: the children won't hear > won't the children hear @subject-before-verb / the children won't to hear / the children won't hearing @plain-verb-with(won't)
     purpose-for-others.5:
@@ -322,7 +338,7 @@ goals:
     story.3:
       say: S Mr._Silva=mr-silva | V brings=bring | O candles=candle | L2 so_that=so-that | S2 Tom=tom | V2 can=can cook=cook .
     story.4:
-      say: S the=DEFINITE only=only-adj bright=bright window=window on=on the=DEFINITE street=street | T@time-before-verb soon=soon | V attracts=attract | O a=INDEFINITE curious=curious crowd=crowd .
+      say: S the=DEFINITE only=only-adj bright=bright window=window on=on the=DEFINITE street=street | T@adverb-before-verb soon=soon | V attracts=attract | O a=INDEFINITE curious=curious crowd=crowd .
     story.5:
       say: T the=DEFINITE next=next evening=evening , | S Tom=tom | V turns_off=turn-off | O the=DEFINITE lights=light-lamp | M himself=self .
   questions:
@@ -356,14 +372,21 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | V said=say+PAST | L2 [ that=that-clause@that-clause-with(that) ] | S2 she=she | V2 was=be+PAST@reported-tense-shifts | C2 exhausted=exhausted .
       clauses: 2=O
+      also:
+        - she was exhausted, Sara said.
+        - Sara was exhausted, she said.
       not: said that she was > told that she was @word-for-this-sense(said,told) / said that was @word-needed(she) / said what she was @word-for-this-sense(that,what)
     reporting-statements.2:
       say: S the=DEFINITE landlord=landlord | V told=tell+PAST | R me=i | L2 [ that=that-clause@that-clause-with(that) ] | S2 [ the=DEFINITE ] rent=rent-noun | V2 included=include+PAST@reported-tense-shifts | O2 electricity=electricity .
       clauses: 2=O
+      also: the rent included electricity, the landlord told me.
       not: told me > told to me @verb-takes-direct-object(told) / told @word-needed(me) / me told @receiver-after-verb
     reporting-statements.3:
       say: S Nina=nina | V says=say | L2 [ that=that-clause@that-clause-with(that) ] | S2 she=she | V2 is=be | C2 allergic=allergic | M2@detail-after-description to=to peanuts=peanut .
       clauses: 2=O
+      also:
+        - she is allergic to peanuts, Nina says.
+        - Nina is allergic to peanuts, she says.
       not: says that she is > tells that she is @word-for-this-sense(says,tells) / says that is @word-needed(she) / says that is she @subject-before-verb
     reporting-statements.4:
       say: S you=you | V told=tell+PAST | R me=i | L2 [ that=that-clause@that-clause-with(that) ] | S2 the=DEFINITE sauce=sauce | V2 wasn't=be+PAST+not@reported-tense-shifts | C2 spicy=spicy !
@@ -373,9 +396,12 @@ passing-it-on:
     reporting-statements.5:
       say: S the=DEFINITE airline=airline | V announced=announce+PAST | L2 [ that=that-clause@that-clause-with(that) ] | S2 the=DEFINITE flight=flight | V2 would=FUTURE+PAST@reported-tense-shifts be=be | C2 late=late .
       clauses: 2=O
+      also:
+        - the flight would be late, the airline announced.
+        - the airline announced that the flight was late.
       not: would be > would was / would to be @plain-verb-with(would) / would @word-needed(be)
     question-inside.1:
-      say: V do=AUXILIARY | S you=you | Vb know=know | P2@linker-first where=where@indirect-question-with(where) | S2 the=DEFINITE nearest=near-adj+SUPERLATIVE pharmacy=pharmacy | V2 is=be@indirect-question-order ?
+      say: V do=AUXILIARY | S you=you | Vb know=know | P2@opener-first(where) where=where@indirect-question-with(where) | S2 the=DEFINITE nearest=near-adj+SUPERLATIVE pharmacy=pharmacy | V2 is=be@indirect-question-order ?
       clauses: 2=O
       not: the nearest pharmacy is > is the nearest pharmacy @indirect-question-order / the nearest pharmacy @word-needed(is) / does the nearest pharmacy is @word-not-needed(does)
     question-inside.2:
@@ -383,11 +409,11 @@ passing-it-on:
       clauses: 2=O
       not: whether the delivery was > whether was the delivery @indirect-question-order / that the delivery was @word-for-this-sense(whether,that) / whether did the delivery was @word-not-needed(did)
     question-inside.3:
-      say: S I=i | V can't=can+not remember=remember | O2@linker-first how_much=how-much@indirect-question-with(how_much) | S2 the=DEFINITE insurance=insurance | V2 costs=cost@indirect-question-order .
+      say: S I=i | V can't=can+not remember=remember | O2@opener-first(how_much) how_much=how-much@indirect-question-with(how_much) | S2 [ the=DEFINITE ] insurance=insurance | V2 costs=cost@indirect-question-order .
       clauses: 2=O
       not: the insurance costs > costs the insurance @indirect-question-order / does the insurance costs @word-not-needed(does) / the insurance it costs @word-not-needed(it)
     question-inside.4:
-      say: S the=DEFINITE professor=professor | V explained=explain+PAST | M2@linker-first why=why@indirect-question-with(why) | S2 the=DEFINITE experiment=experiment | V2 failed=fail+PAST@indirect-question-order .
+      say: S the=DEFINITE professor=professor | V explained=explain+PAST | M2@opener-first(why) why=why@indirect-question-with(why) | S2 the=DEFINITE experiment=experiment | V2 failed=fail+PAST@indirect-question-order .
       clauses: 2=O
       not: the experiment failed > did the experiment fail / failed the experiment @indirect-question-order / the experiment it failed @word-not-needed(it)
     question-inside.5:
@@ -399,7 +425,7 @@ passing-it-on:
       say: S Leo=leo | V tells=tell | R Tom=tom | L2 that=that-clause | S2 a=INDEFINITE famous=famous food=food critic=critic | V2 is=PROGRESSIVE coming=come | T2 tonight=tonight .
       clauses: 2=O
     story.2:
-      say: S Tom=tom | V doesn't=AUXILIARY+not know=know | C2@linker-first who=who | S2 the=DEFINITE critic=critic | V2 is=be , | L3 so=so | S3 every=every guest=guest | V3 gets=get | O3 a=INDEFINITE free=free-of-charge dessert=dessert .
+      say: S Tom=tom | V doesn't=AUXILIARY+not know=know | C2@opener-first(who) who=who | S2 the=DEFINITE critic=critic | V2 is=be , | L3 so=so | S3 every=every guest=guest | V3 gets=get | O3 a=INDEFINITE free=free-of-charge dessert=dessert .
       clauses: 2=O 3=main
     story.3:
       say: T at=at midnight=midnight , | S Leo=leo | V calls=call | L2 and=and | V2 asks=ask | L3 whether=whether | S3 the=DEFINITE evening=evening | V3 went=go+PAST | M3 well=well .
@@ -447,14 +473,15 @@ at-work:
       say: V do=AUXILIARY | S you=you | Vb want=want | O me=i | Vc@second-verb-follows to=INFINITIVE@ask-someone-with(to) attend=attend | Ob the=DEFINITE meeting=meeting ?
       not: me to attend > that I attend @ask-someone-with(to) / I to attend @word-for-this-sense(me,I) / me attend @word-needed(to)
     asking-someone-to.4:
-      say: S Omar=omar | V told=tell-instruct+PAST | O his=his students=student | Vb not=not to=INFINITIVE@ask-someone-with(to) interrupt=interrupt | Ob him=he .
+      say: S Omar=omar | V told=tell-instruct+PAST | O [ his=his ] students=student | Vb not=not to=INFINITIVE@ask-someone-with(to) interrupt=interrupt | Ob [ him=he ] .
       also: Omar told his students to not interrupt him.
       not: not to interrupt > to don't interrupt @word-for-this-sense(not,don't) / not interrupt @word-needed(to) / no to interrupt @word-for-this-sense(not,no)
     asking-someone-to.5:
-      say: X@courtesy-before-verb please=please | V ask=ask-request+IMPERATIVE | O them=they | Vb to=INFINITIVE@ask-someone-with(to) deliver=deliver | Ob the=DEFINITE goods=goods | T on=on Monday=monday .
+      say: X@courtesy-before-verb please=please | V ask=ask-request+IMPERATIVE | O them=they | Vb to=INFINITIVE@ask-someone-with(to) deliver=deliver | Ob the=DEFINITE goods=goods | T [ on=on ] Monday=monday .
       also:
         - V O Vb Ob T , X
-        - please ask them to deliver the goods Monday.
+        - V O , X , Vb Ob T
+        - ask them to please deliver the goods on Monday.
       not: them to deliver > they to deliver @word-for-this-sense(them,they) / them deliver @word-needed(to) / to them to deliver @verb-takes-direct-object(ask)
     how-long-since.1:
       say: S Sara=sara | V has=PERFECT@perfect-for-continuing worked=work | P at=at this=this clinic=clinic | T for=for-duration@duration-with(for) six=six years=year .
@@ -476,10 +503,12 @@ at-work:
     how-long-since.4:
       say: S he=he | V has=PERFECT@perfect-for-continuing been=be+PARTICIPLE | C unemployed=unemployed | L2 since=since@since-with(since) | S2 the=DEFINITE factory=factory | V2 closed=close+PAST .
       also: L2 S2 V2 , S V C
-      not: since > for @word-for-this-sense(since,for) / from @word-for-this-sense(since,from) / during @word-for-this-sense(since,during)
+      not: since > since of @word-not-needed(of) / from @word-for-this-sense(since,from) / during @word-for-this-sense(since,during)
     how-long-since.5:
       say: S I=i | V have=PERFECT@perfect-for-continuing been=PROGRESSIVE analyzing=analyze | O these=this results=result | T for=for-duration@duration-with(for) three=three hours=hour .
-      also: T , S V O
+      also:
+        - T , S V O
+        - I have been analyzing these results three hours.
       not: for three hours > since three hours @word-for-this-sense(for,since) / from three hours @word-for-this-sense(for,from) / three hours for @word-before-noun(for)
     story.1:
       say: S Ms._Novak=ms-novak | V asks=ask-request | O Mia=mia | Vb to=INFINITIVE design=design-verb | Ob a=INDEFINITE logo=logo | R for=for a=INDEFINITE bakery=bakery .
@@ -492,7 +521,7 @@ at-work:
     story.4:
       say: S I=i | V want=want | O you=you | Vb to=INFINITIVE send=send | Ob this=this magnificent=magnificent cookie=cookie | R to=to the=DEFINITE baker=baker .
     story.5:
-      say: S Mia=mia | V nods=nod | L2 and=and | M2@manner-before-verb secretly=secretly | V2 thanks=thank | O2 the=DEFINITE coffee=coffee cup=cup | S3@relative-word-first that=RELATIVE | V3 left=leave-behind+PAST | O3 the=DEFINITE mark=mark .
+      say: S Mia=mia | V nods=nod | L2 and=and | M2@adverb-before-verb secretly=secretly | V2 thanks=thank | O2 the=DEFINITE coffee=coffee cup=cup | S3@relative-word-first that=RELATIVE | V3 left=leave-behind+PAST | O3 the=DEFINITE mark=mark .
       clauses: 2=main 3=in-O2
   questions:
     - Who needs a logo? | A baker. | A doctor. | A hairdresser.
@@ -550,10 +579,12 @@ then-and-now:
       not: going > go / goes / gone @verb-form-after(started,GERUND)
     start-stop-become.2:
       say: V has=PERFECT | S your=your daughter=daughter | Vb stopped=stop-doing@start-stop-with(stop) | Vc@second-verb-follows coughing=cough+GERUND | T at=at night=night ?
-      not: coughing > cough / coughs / coughed @verb-form-after(stopped,GERUND)
+      not: coughing > cough / coughed @verb-form-after(stopped,GERUND) / of coughing @word-not-needed(of)
     start-stop-become.3:
       say: S Nina=nina | V wants=want | Vb to=INFINITIVE become=become@become-with(become) | C a=INDEFINITE researcher=researcher | T after=after graduation=graduation .
-      also: T , S V Vb C
+      also:
+        - T , S V Vb C
+        - S , T , V Vb C
       not: to become > become @word-needed(to) / to becomes / to becoming @plain-verb-with(to)
     start-stop-become.4:
       say: S I=i | V stopped=stop-doing+PAST@start-stop-with(stop) | Vb shaving=shave+GERUND | L2 because=because | S2 I=i | V2 wanted=want+PAST | O2 a=INDEFINITE beard=beard .
@@ -623,12 +654,14 @@ the-news:
       also: P , S V
       not: has been discovered > has be discovered @verb-form-after(has,PARTICIPLE) / has been discover @verb-form-after(been,PARTICIPLE) / have been discovered @verb-agrees
     what-was-done.5:
-      say: S we=we | V were=PASSIVE+PAST@passive-with(were) not=not warned=warn+PARTICIPLE | O about=about the=DEFINITE risks=risk .
+      say: S we=we | V were=PASSIVE+PAST@passive-with(were) not=not warned=warn+PARTICIPLE | O about=about [ the=DEFINITE ] risks=risk .
       not: were not warned > were not warn @verb-form-after(were,PARTICIPLE) / not were warned @word-before-word(were,not) / was not warned @verb-agrees
     people-in-general.1:
-      say: P in=in India=india , | S people=people@people-in-general-with(people) | V cook=cook | M with=with many=many different=different spices=spice .
-      also: (S P V M / S V M P)
-      not: people cook > people cooks @verb-agrees / people cooking @present-for-habit / cook people @subject-before-verb
+      say: P in=in India=india , | S people=people@people-in-general-with(people) | V cook=cook | M with=with many=many [ different=different ] spices=spice .
+      also:
+        - (S P V M / S V M P)
+        - S V P M
+      not: people cook > people cooks @verb-agrees / people cooking @present-for-habit / people are cook @word-not-needed(are)
     people-in-general.2:
       say: S people=people@people-in-general-with(people) | V waste=waste | O a=INDEFINITE huge=huge amount=amount of=of food=food .
       not: people waste > people wastes @verb-agrees / people wasting @present-for-habit / people is waste @word-not-needed(is)
@@ -640,6 +673,7 @@ the-news:
       also:
         - M V S (P T Vb O / Vb O P T / P Vb O T)
         - T , M V S (Vb O P / P Vb O)
+        - P , M V S T Vb O
       not: do people > does people @verb-agrees / people @helper-carries-tense(do) / people do @subject-after-verb-in-question
     people-in-general.5:
       say: P in=in coastal=coastal villages=village , | S people=people@people-in-general-with(people) | T@frequency-before-verb generally=generally | V eat=eat | O more=more fish=fish .
@@ -647,6 +681,9 @@ the-news:
         - (S P T V O / S T V O P)
         - T , (S P V O / S V O P)
         - T , P , S V O
+        - P , T , S V O
+        - (P , S / S P) V O , T
+        - in coastal villages, people generally eat fish more.
       not: eat > eats @verb-agrees / eating / to eat @present-for-habit
     story.1:
       say: S people=people | T@frequency-before-verb rarely=rarely | V read=read | O Leo's=leo+POSSESSIVE serious=serious articles=article about=about the=DEFINITE economy=economy .
@@ -706,7 +743,8 @@ guessing:
       not: they could be > they could are / they could to be @plain-verb-with(could) / them could be @word-for-this-sense(they,them)
     what-may-be.5:
       say: S we=we | V might=may:might@possibility-with(might) not=not reach=reach | O the=DEFINITE harbor=harbor | T before=before sunset=sunset .
-      not: might not reach > don't might reach / not might reach @word-before-word(might,not) / might not to reach @plain-verb-with(might)
+      also: T , S V O
+      not: might not reach > don't might reach @negation-with(not) / not might reach @word-before-word(might,not) / might not to reach @plain-verb-with(might)
     must-or-seems.1:
       say: S you=you | V must=must-deduction@deduction-with(must) be=be | C very=very proud=proud | M@detail-after-description of=of your=your daughter=daughter .
       not: must be > must to be / must are @plain-verb-with(must) / must @word-needed(be)
@@ -718,17 +756,18 @@ guessing:
       also:
         - P , X V S
         - these calculations must have a mistake.
+        - a mistake must be in these calculations.
       not: must be > must to be / must is @plain-verb-with(must) / must have @existence-with(there_must_be)
     must-or-seems.4:
-      say: S the=DEFINITE prices=price | P@place-after-subject at=at this=this hotel=hotel | V seem=seem@seeming-with(seem) | C reasonable=reasonable .
+      say: S [ the=DEFINITE ] prices=price | P@place-after-subject at=at this=this hotel=hotel | V seem=seem@seeming-with(seem) | C reasonable=reasonable .
       also:
         - P , S V C
         - S V C P
-        - prices at this hotel seem reasonable.
       not: seem > seems @verb-agrees / are seem @word-not-needed(are) / seem being @word-not-needed(being)
     must-or-seems.5:
       say: S this=this bracelet=bracelet | V is=be | C very=very cheap=cheap , | L2 so=so | S2 it=it | V2 must=must-deduction@deduction-with(must) be=be | C2 fake=fake .
       clauses: 2=main
+      also: this bracelet is very cheap; it must be fake.
       not: must be > musts be @word-never-changes(must) / must to be / must being @plain-verb-with(must)
     story.1:
       say: S Sara=sara | V comes=come | P home=home | L2 and=and | V2 finds=find | O2 a=INDEFINITE strange=strange black=black object=object | P2 on=on the=DEFINITE table=table .
@@ -739,10 +778,10 @@ guessing:
     story.3:
       say: S this=this | V must=must-deduction be=be | C a=INDEFINITE million=million years=year old=old !
     story.4:
-      say: S Omar=omar | V seems=seem | C embarrassed=embarrassed | L2 and=and | M2@manner-before-verb quietly=quietly | V2 puts=put | O2 a=INDEFINITE candle=candle | P2 on=on it=it .
+      say: S Omar=omar | V seems=seem | C embarrassed=embarrassed | L2 and=and | M2@adverb-before-verb quietly=quietly | V2 puts=put | O2 a=INDEFINITE candle=candle | P2 on=on it=it .
       clauses: 2=main
     story.5:
-      say: S Sara=sara | V kisses=kiss | O him=he | L2 and=and | M2@manner-before-verb bravely=bravely | V2 eats=eat | O2 a=INDEFINITE piece=piece of=of her=her birthday=birthday cake=cake .
+      say: S Sara=sara | V kisses=kiss | O him=he | L2 and=and | M2@adverb-before-verb bravely=bravely | V2 eats=eat | O2 a=INDEFINITE piece=piece of=of her=her birthday=birthday cake=cake .
       clauses: 2=main
   questions:
     - What does Sara think the object is? | A rock. | A hat. | A toy.
@@ -776,7 +815,8 @@ obstacles:
         - this street is much too narrow for a bus.
       not: too narrow > too much narrow @word-not-needed(much) / too many narrow @word-not-needed(many) / narrow too @word-before-word(too,narrow)
     too-or-enough.2:
-      say: S the=DEFINITE knife=knife | V isn't=be+not | C sharp=sharp enough=enough@enough-with(enough) | V2@infinitive-first to=INFINITIVE cut=cut | O2 the=DEFINITE pineapple=pineapple .
+      say: S the=DEFINITE knife=knife | V isn't=be+not | C sharp=sharp enough=enough@enough-with(enough) | V2@infinitive-first to=INFINITIVE cut=cut | O2 [ the=DEFINITE ] pineapple=pineapple .
+      also: the knife isn't sharp enough for the pineapple.
       not: sharp enough to > enough sharp to @word-before-word(sharp,enough) / sharp enough for @word-for-this-sense(to,for) / sharp enough @word-needed(to)
     too-or-enough.3:
       say: S I=i | V don't=AUXILIARY+not have=have | O enough=enough@enough-with(enough) patience=patience | V2@infinitive-first to=INFINITIVE play=play | O2 chess=chess .
@@ -784,20 +824,27 @@ obstacles:
       not: enough patience to play > enough of patience to play @word-not-needed(of) / enough patience play @word-needed(to) / enough patience to playing @plain-verb-with(to)
     too-or-enough.4:
       say: X@placeholder-subject(there) there=PLACEHOLDER | V is=be>exist | S@existing-thing-after-verb too=too@too-much-with(too_much) much=much plastic=plastic | P in=in the=DEFINITE ocean=ocean .
-      also: P , X V S
+      also:
+        - P , X V S
+        - too much plastic is in the ocean.
       not: too much plastic > too many plastic @word-for-this-sense(much,many) / too plastic @word-needed(much) / too much of plastic @word-not-needed(of)
     too-or-enough.5:
       say: V is=be | S your=your son=son | C old=old enough=enough@enough-with(enough) | V2@infinitive-first to=INFINITIVE travel=travel | M2 alone=alone ?
       not: old enough to > enough old to @word-before-word(old,enough) / old enough for to @word-not-needed(for) / old enough @word-needed(to)
     against-expectation.1:
       say: L2 although=although@although-with(although) | S2 the=DEFINITE path=path | V2 was=be+PAST | C2 steep=steep , | S we=we | V reached=reach+PAST | O the=DEFINITE top=top .
-      also: S V O , L2 S2 V2 C2
+      also:
+        - S V O , L2 S2 V2 C2
+        - despite the steep path, we reached the top.
+        - we reached the top despite the steep path.
+        - the path was steep; despite that, we reached the top.
       not: although > despite @word-for-this-sense(although,despite) / although that @word-not-needed(that) / even @word-for-this-sense(although,even)
     against-expectation.2:
-      say: L2 although=although@although-with(although) | S2 [ she=she | V2 is=be ] | C2 talented=talented , | S she=she | V doesn't=AUXILIARY+not have=have | O much=much confidence=confidence .
+      say: L2 although=although@although-with(although) | S2 she=she | V2 is=be | C2 talented=talented , | S she=she | V doesn't=AUXILIARY+not have=have | O much=much confidence=confidence .
       also:
         - S V O , L2 S2 V2 C2
         - she is talented, but she doesn't have much confidence.
+        - although talented, she doesn't have much confidence.
       not: she doesn't have > but she doesn't have @word-not-needed(but) / doesn't she have @subject-before-verb / doesn't have @word-needed(she)
     against-expectation.3:
       say: S I=i | V love=love | O my=my profession=profession , | L2 although=although@although-with(although) | S2 it=it | V2 is=be | T2@frequency-after-verb often=often | C2 stressful=stressful .
@@ -814,14 +861,16 @@ obstacles:
       not: although > despite @word-for-this-sense(although,despite) / although of @word-not-needed(of) / even @word-for-this-sense(although,even)
     against-expectation.5:
       say: S he=he | V recognized=recognize+PAST | O me=i | L2 [ even=even ] though=although@although-with(even_though) | S2 I=i | V2 was=PROGRESSIVE+PAST wearing=wear | O2 a=INDEFINITE helmet=helmet .
-      also: L2 S2 V2 O2 , S V O
+      also:
+        - L2 S2 V2 O2 , S V O
+        - I was wearing a helmet; despite that, he recognized me.
       not: even though > even @word-needed(though) / despite @word-for-this-sense(even_though,despite) / even though that @word-not-needed(that)
     story.1:
       say: S Tom's=tom+POSSESSIVE restaurant=restaurant | V is=be | C too=too small=small | M@detail-after-description for=for Nina's=nina+POSSESSIVE birthday=birthday party=party .
     story.2:
       say: L2 although=although | S2 he=he | V2 has=have | O2 enough=enough food=food | R2 for=for everyone=everyone , | S he=he | V has=have | O only=only twelve=twelve chairs=chair .
     story.3:
-      say: L2 although=although | S2 Mr._Silva=mr-silva | V2 hates=hate | O2 loud=loud music=music , | S he=he | M@manner-before-verb generously=generously | V offers=offer | O his=his garden=garden .
+      say: L2 although=although | S2 Mr._Silva=mr-silva | V2 hates=hate | O2 loud=loud music=music , | S he=he | M@adverb-before-verb generously=generously | V offers=offer | O his=his garden=garden .
     story.4:
       say: T at=at midnight=midnight , | S the=DEFINITE students=student | V are=be | C too=too tired=tired | V2@infinitive-first to=INFINITIVE dance=dance , | L3 and=and | S3 the=DEFINITE music=music | V3 stops=stop .
       clauses: 3=main

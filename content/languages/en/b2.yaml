@@ -24,17 +24,24 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 if=if | S2 I=i | V2 had=have+PAST@past-form-for-unreal | O2 more=more time=time , | S I=i | V would=CONDITIONAL@unreal-result-with(would) learn=learn | O another=other language=language .
-      also: S V O L2 S2 V2 O2
+      also:
+        - S V O L2 S2 V2 O2
+        - had I more time, I would learn another language.
+        - I would learn another language had I more time.
       not: would learn > would learned / would to learn / would learning @plain-verb-with(would)
     unreal-condition.2:
       say: O what=what | V would=CONDITIONAL@unreal-result-with(would) | S you=you | Vb do=do | L2 if=if | S2 you=you | V2 were=be+SUBJUNCTIVE@past-form-for-unreal | C2 a=INDEFINITE millionaire=millionaire ?
-      also: L2 S2 V2 C2 , O V S Vb
+      also:
+        - L2 S2 V2 C2 , O V S Vb
+        - were you a millionaire, what would you do?
+        - what would you do were you a millionaire?
       not: you were > you be / you been / you being @past-form-for-unreal
     unreal-condition.3:
       say: L2 if=if | S2 our=our salaries=salary | V2 were=be+SUBJUNCTIVE@past-form-for-unreal | C2 higher=high+COMPARATIVE , | S we=we | V would=CONDITIONAL@unreal-result-with(would) buy=buy | O a=INDEFINITE bigger=big+COMPARATIVE apartment=apartment .
       also:
         - S V O L2 S2 V2 C2
         - were our salaries higher, we would buy a bigger apartment.
+        - we would buy a bigger apartment were our salaries higher.
       not: were > would be / will be / be @past-form-for-unreal
     unreal-condition.4:
       say: S cyclists=cyclist | V would=CONDITIONAL@unreal-result-with(would) feel=feel | C safer=safe+COMPARATIVE | L2 if=if | S2 this=this tunnel=tunnel | V2 had=have+PAST@past-form-for-unreal | O2 better=good+COMPARATIVE lighting=lighting .
@@ -47,7 +54,9 @@ imagining:
     making-wishes.1:
       say: S I=i | V wish=wish@wish-with(wish) | S2 I=i | V2 had=have+PAST@past-form-for-unreal | O2 more=more energy=energy | T2 in=in the=DEFINITE morning=morning .
       clauses: 2=O
-      also: T2 , S V S2 V2 O2
+      also:
+        - T2 , S V S2 V2 O2
+        - S V T2 S2 V2 O2
       not: had > have / will have / having @past-form-for-unreal
     making-wishes.2:
       say: S I=i | V wish=wish@wish-with(wish) | S2 my=my roommate=roommate | V2 did=AUXILIARY+PAST@past-form-for-unreal not=not snore=snore | M2 so=so-degree loudly=loudly .
@@ -65,7 +74,7 @@ imagining:
       clauses: 2=O
       not: could see > can see @past-form-for-unreal / could saw / could to see @plain-verb-with(could)
     making-wishes.5:
-      say: V do=AUXILIARY | S you=you | T@frequency-before-verb ever=ever | Vb wish=wish@wish-with(wish) | S2 you=you | V2 lived=live+PAST@past-form-for-unreal | P2 in=in a=INDEFINITE quiet=quiet suburb=suburb ?
+      say: V do=AUXILIARY | S you=you | T@frequency-before-verb [ ever=ever ] | Vb wish=wish@wish-with(wish) | S2 you=you | V2 lived=live+PAST@past-form-for-unreal | P2 in=in a=INDEFINITE quiet=quiet suburb=suburb ?
       clauses: 2=O
       not: lived > live / will live / living @past-form-for-unreal
     story.1:
@@ -135,7 +144,7 @@ regrets:
         - the sailors would have drowned had the helicopter not come.
       not: had not come > had not came / had not coming @verb-form-after(had,PARTICIPLE) / not had come @word-before-word(had,not)
     unreal-past.5:
-      say: V would=CONDITIONAL@unreal-past-with(would_have) | S she=she | Vb have=PERFECT resigned=resign+PARTICIPLE | L2 if=if | S2 her=her employer=employer | V2 had=PAST_PERFECT paid=pay+PARTICIPLE | R2 her=she | O2 more=more ?
+      say: V would=CONDITIONAL@unreal-past-with(would_have) | S she=she | Vb have=PERFECT resigned=resign+PARTICIPLE | L2 if=if | S2 her=her employer=employer | V2 had=PAST_PERFECT paid=pay+PARTICIPLE | R2 [ her=she ] | O2 more=more ?
       also:
         - L2 S2 V2 R2 O2 , V S Vb
         - would she have resigned had her employer paid her more?
@@ -155,11 +164,15 @@ regrets:
       not: have spent > had spent @plain-verb-with(should) / spent @word-needed(have) / have spending @verb-form-after(have,PARTICIPLE)
     past-mistakes.4:
       say: S the=DEFINITE manufacturer=manufacturer | V should=should@should-have-with(should_have) have=PERFECT warned=warn+PARTICIPLE | O customers=customer | M about=about the=DEFINITE faulty=faulty cables=cable .
-      also: the manufacturer should have warned the customers about faulty cables.
+      also:
+        - the manufacturer should have warned the customers about faulty cables.
+        - the manufacturer should have warned customers about faulty cables.
       not: should have > should has / should had / should to have @plain-verb-with(should)
     past-mistakes.5:
       say: V should=should@should-have-with(should_have) | S I=i | Vb have=PERFECT responded=respond+PARTICIPLE | O to=to her=her criticism=criticism | M more=more calmly=calmly ?
-      also: V S Vb M O
+      also:
+        - V S Vb M O
+        - should I have more calmly responded to her criticism?
       not: have responded > responded @word-needed(have) / had responded @plain-verb-with(should) / have responding @verb-form-after(have,PARTICIPLE)
     story.1:
       say: S Mr._Silva=mr-silva | V returns=return | P from=from a=INDEFINITE long=long trip=trip | L2 and=and | V2 finds=find | O2 his=his garden=garden | C2@complement-after-object full=full of=of weeds=weed .
@@ -172,7 +185,7 @@ regrets:
     story.4:
       say: L2 if=if | S2 I=i | V2 had=PAST_PERFECT been=be+PARTICIPLE | P2 here=here , | S I=i | V would=CONDITIONAL@unreal-past-with(would_have) have=PERFECT removed=remove+PARTICIPLE | O this=this plant=plant | M together=together with=with the=DEFINITE weeds=weed .
     story.5:
-      say: S the=DEFINITE pumpkin=pumpkin | V wins=win | O a=INDEFINITE prize=prize , | L2 and=and | S2 Omar=omar | T2@time-before-verb now=now | M2@manner-before-verb proudly=proudly | V2 calls=call-name | O2 himself=self | C2@complement-after-object a=INDEFINITE gardener=gardener .
+      say: S the=DEFINITE pumpkin=pumpkin | V wins=win | O a=INDEFINITE prize=prize , | L2 and=and | S2 Omar=omar | T2@adverb-before-verb now=now | M2@adverb-before-verb proudly=proudly | V2 calls=call-name | O2 himself=self | C2@complement-after-object a=INDEFINITE gardener=gardener .
       clauses: 2=main
   questions:
     - Where is the pumpkin growing? | Behind the hedge. | Beside the gate. | Under a bench.
@@ -215,6 +228,8 @@ getting-things-done:
       also:
         - M , S V O Vb
         - S V O M Vb
+        - Ms. Novak had new conference brochures printed.
+        - Ms. Novak had the new conference brochures printed.
       not: printed > print / prints / were printed @form-needed(PARTICIPLE)
     making-and-letting.1:
       say: S the=DEFINITE client=client | V made=CAUSATIVE+PAST@causative-with(made) | O@object-between-verbs us=we | Vb change=change@plain-verb-with(made) | Ob the=DEFINITE design=design | T three=three times=time-occasion .
@@ -245,7 +260,7 @@ getting-things-done:
       say: S a=INDEFINITE red=red stain=stain | V appears=appear | P on=on his=his jacket=jacket , | L2 and=and | S2 Sara=sara | V2 makes=CAUSATIVE@causative-with(makes) | O2@object-between-verbs him=he | V2b stand=stand | C2 still=still-motionless .
       clauses: 2=main
     story.4:
-      say: S she=she | M@manner-before-verb calmly=calmly | V pins=pin-verb | O a=INDEFINITE tulip=tulip | P over=over the=DEFINITE stain=stain .
+      say: S she=she | M@adverb-before-verb calmly=calmly | V pins=pin-verb | O a=INDEFINITE tulip=tulip | P over=over the=DEFINITE stain=stain .
     story.5:
       say: P at=at the=DEFINITE concert=concert , | S his=his colleagues=colleague | V say=say | L2 that=that-clause | S2 he=he | V2 has=PERFECT | T2@frequency-before-verb never=never | V2b looked=look-seem+PARTICIPLE | C2 so=so-degree elegant=elegant .
       clauses: 2=O
@@ -280,24 +295,38 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S the=DEFINITE soup=soup | V was=be+PAST | C so=so-degree salty=salty | L2 [ that=that-clause@degree-result-with(that) ] | S2 nobody=nobody | V2 could=can+PAST eat=eat | O2 it=it .
+      also:
+        - C V S L2 S2 V2 O2
+        - nobody could eat the soup, it was so salty.
       not: so salty > such salty / as salty @fixed-pair(so,that) / so much salty @word-not-needed(much)
     degree-and-result.2:
       say: S the=DEFINITE fog=fog | V was=be+PAST | C so=so-degree dense=dense | L2 [ that=that-clause@degree-result-with(that) ] | S2 we=we | V2 could=can+PAST not=not see=see | O2 the=DEFINITE bridge=bridge .
+      also:
+        - C V S L2 S2 V2 O2
+        - we could not see the bridge, the fog was so dense.
       not: so dense > such dense / as dense @fixed-pair(so,that) / so much dense @word-not-needed(much)
     degree-and-result.3:
-      say: S she=she | V spoke=speak+PAST | M so=so-degree confidently=confidently | L2 [ that=that-clause@degree-result-with(that) ] | S2 the=DEFINITE investors=investor | V2 believed=believe+PAST | O2 every=every word=word .
+      say: S she=she | V spoke=speak+PAST | M so=so-degree confidently=confidently | L2 [ that=that-clause@degree-result-with(that) ] | S2 [ the=DEFINITE ] investors=investor | V2 believed=believe+PAST | O2 every=every word=word .
       not: so confidently > such confidently / as confidently @fixed-pair(so,that) / so much confidently @word-not-needed(much)
     degree-and-result.4:
       say: S it=PLACEHOLDER | V was=be+PAST | C such=such an=INDEFINITE exhausting=exhausting day=day | L2 [ that=that-clause@degree-result-with(that) ] | S2 I=i | V2 fell_asleep=fall-asleep+PAST | T2 at=at dinner=dinner .
+      also: I fell asleep at dinner, it was such an exhausting day.
       not: such an exhausting > a such exhausting / an such exhausting @word-before-word(such,an) / too an exhausting @fixed-pair(such,that)
     degree-and-result.5:
-      say: X there=PLACEHOLDER | V were=be+PAST>exist | S@existing-thing-after-verb so=so-degree many=many candidates=candidate | L2 [ that=that-clause@degree-result-with(that) ] | S2 the=DEFINITE interviews=job-interview | V2 lasted=last-verb+PAST | T2 all=all week=week .
+      say: X there=PLACEHOLDER | V were=be+PAST>exist | S@existing-thing-after-verb so=so-degree many=many candidates=candidate | L2 [ that=that-clause@degree-result-with(that) ] | S2 [ the=DEFINITE ] interviews=job-interview | V2 lasted=last-verb+PAST | T2 all=all week=week .
       not: so many > such many @fixed-pair(so,that) / so much @word-for-this-sense(many,much) / so many of @word-not-needed(of)
     growing-together.1:
       say: M2@comparison-first the=LINKER@the-more-with(the_more,the_more) more=more | S2 I=i | V2 practice=practice-verb , | M@comparison-first the=LINKER more=more confidently=confidently | S I=i | V speak=speak .
+      also: I speak more confidently the more I practice.
       not: the more confidently > more confidently @word-needed(the) / the most confidently / the much confidently @form-needed(COMPARATIVE)
     growing-together.2:
-      say: C2@comparison-first the=LINKER@the-more-with(the_bigger,the_higher) bigger=big+COMPARATIVE | S2 the=DEFINITE loan=loan | V2 [ is=be ] , | C@comparison-first the=LINKER higher=high+COMPARATIVE | S the=DEFINITE monthly=monthly payments=payment | V [ are=be ] .
+      say: C2@comparison-first the=LINKER@the-more-with(the_bigger,the_higher) bigger=big+COMPARATIVE | S2 the=DEFINITE loan=loan | V2 is=be , | C@comparison-first the=LINKER higher=high+COMPARATIVE | S the=DEFINITE monthly=monthly payments=payment | V are=be .
+      also:
+        - the bigger the loan, the higher the monthly payments.
+        - the bigger the loan is, the higher the monthly payments.
+        - the bigger the loan, the higher the monthly payments are.
+        - the monthly payments are higher the bigger the loan is.
+        - the monthly payments are higher the bigger the loan.
       not: the higher > the high / the highest @form-needed(COMPARATIVE) / higher @word-needed(the)
     growing-together.3:
       say: M2@comparison-first the=LINKER@the-more-with(the_more,the_more) more=more | S2 you=you | V2 rub=rub | O2 your=your eyes=eye , | M@comparison-first the=LINKER more=more | S they=they | V [ will=FUTURE ] itch=itch .
@@ -307,10 +336,13 @@ cause-and-effect:
       also:
         - we harm the environment less the less plastic we use.
         - the less we use plastic, the less we harm the environment.
+        - we harm the environment less the less we use plastic.
       not: the less plastic > the least plastic / the little plastic @form-needed(COMPARATIVE) / less plastic @word-needed(the)
     growing-together.5:
       say: T2@comparison-first the=LINKER@the-more-with(the_longer,the_more) longer=long-time+COMPARATIVE | S2 the=DEFINITE drought=drought | V2 lasted=last-verb+PAST , | C@comparison-first the=LINKER more=more expensive=expensive | S wheat=wheat | V became=become+PAST .
-      also: wheat became more expensive the longer the drought lasted.
+      also:
+        - wheat became more expensive the longer the drought lasted.
+        - the longer the drought, the more expensive wheat became.
       not: the longer > the long / the longest @form-needed(COMPARATIVE) / the more longer @word-not-needed(more)
     story.1:
       say: S Mr._Silva's=mr-silva+POSSESSIVE cat=cat | V climbs=climb | M so=so-degree high=high-adv | P up=up a=INDEFINITE pine_tree=pine-tree | L2 that=that-clause@degree-result-with(that) | S2 nobody=nobody | V2 can=can reach=reach | O2 it=it .
@@ -349,33 +381,42 @@ in-what-order:
       notes: as-soon-as-with(as_soon_as) until-with(until) present-for-future
   sentences:
     earlier-past.1:
-      say: L2 when=when-link | S2 I=i | V2 reached=reach+PAST | O2 the=DEFINITE embassy=embassy , | S it=it | V had=PAST_PERFECT@earlier-past-with(had) | T@frequency-before-verb already=already | Vb closed=close+PARTICIPLE .
+      say: L2 when=when-link | S2 I=i | V2 reached=reach+PAST | O2 the=DEFINITE embassy=embassy , | S it=it | V had=PAST_PERFECT@earlier-past-with(had) | T@frequency-before-verb [ already=already ] | Vb closed=close+PARTICIPLE .
       also:
         - L2 S2 V2 O2 , S (V Vb T / T V Vb)
         - S V (T Vb) L2 S2 V2 O2
         - the embassy had already closed when I reached it.
         - when I reached it, the embassy had already closed.
+        - the embassy had closed already when I reached it.
       not: had already closed > has already closed @earlier-past-with(had) / had already close / had already closing @verb-form-after(had,PARTICIPLE)
     earlier-past.2:
       say: S Mia=mia | V realized=realize+PAST | L2 [ that=that-clause ] | S2 she=she | V2 had=PAST_PERFECT@earlier-past-with(had) misunderstood=misunderstand+PARTICIPLE | O2 the=DEFINITE client's=client+POSSESSIVE question=question .
       clauses: 2=O
+      also: Mia realized that she misunderstood the client's question.
       not: misunderstood > misunderstand / misunderstanding / misunderstands @verb-form-after(had,PARTICIPLE)
     earlier-past.3:
-      say: L2 when=when-link | S2 the=DEFINITE plumber=plumber | V2 arrived=arrive+PAST , | S we=we | V had=PAST_PERFECT@earlier-past-with(had) | T@frequency-before-verb already=already | Vb fixed=fix+PARTICIPLE | O the=DEFINITE leak=leak-noun .
+      say: L2 when=when-link | S2 the=DEFINITE plumber=plumber | V2 arrived=arrive+PAST , | S we=we | V had=PAST_PERFECT@earlier-past-with(had) | T@frequency-before-verb [ already=already ] | Vb fixed=fix+PARTICIPLE | O the=DEFINITE leak=leak-noun .
       also:
         - L2 S2 V2 , S (V Vb O T / T V Vb O)
         - S V (T Vb-O) L2 S2 V2
+        - S T V Vb O L2 S2 V2
       not: had already fixed > have already fixed @earlier-past-with(had) / had already fix / had already fixing @verb-form-after(had,PARTICIPLE)
     earlier-past.4:
-      say: V had=PAST_PERFECT@earlier-past-with(had) | S you=you | T@frequency-before-verb ever=ever | Vb used=use+PARTICIPLE | O a=INDEFINITE microscope=microscope | L2 before=before | S2 you=you | V2 started=start+PAST | V2b studying=study+GERUND | O2 biology=biology ?
-      also: L2 S2 V2 V2b O2 , V S T Vb O
+      say: V had=PAST_PERFECT@earlier-past-with(had) | S you=you | T@frequency-before-verb [ ever=ever ] | Vb used=use+PARTICIPLE | O a=INDEFINITE microscope=microscope | L2 before=before | S2 you=you | V2 started=start+PAST | V2b studying=study+GERUND | O2 biology=biology ?
+      also:
+        - L2 S2 V2 V2b O2 , V S T Vb O
+        - had you ever used a microscope before studying biology?
+        - before studying biology, had you ever used a microscope?
       not: used > use / using / uses @verb-form-after(had,PARTICIPLE)
     earlier-past.5:
-      say: S the=DEFINITE passengers=passenger | V were=be+PAST | C furious=furious | L2 because=because | S2 their=their belongings=belongings | V2 had=PAST_PERFECT@earlier-past-with(had) vanished=vanish+PARTICIPLE .
-      also: L2 S2 V2 , S V C
+      say: S [ the=DEFINITE ] passengers=passenger | V were=be+PAST | C furious=furious | L2 because=because | S2 their=their belongings=belongings | V2 had=PAST_PERFECT@earlier-past-with(had) vanished=vanish+PARTICIPLE .
+      also:
+        - L2 S2 V2 , S V C
+        - the passengers were furious because their belongings vanished.
+        - because their belongings vanished, the passengers were furious.
       not: had vanished > had vanish / had vanishing @verb-form-after(had,PARTICIPLE) / has vanished @earlier-past-with(had)
     time-limits.1:
-      say: S I=i | V will=FUTURE call=call | O you=you | L2 as_soon_as=as-soon-as@as-soon-as-with(as_soon_as) | S2 the=DEFINITE seminar=seminar | V2 ends=end-verb@present-for-future .
+      say: S I=i | V will=FUTURE call=call | O [ you=you ] | L2 as_soon_as=as-soon-as@as-soon-as-with(as_soon_as) | S2 the=DEFINITE seminar=seminar | V2 ends=end-verb@present-for-future .
       also: L2 S2 V2 , S V O
       not: ends > will end / would end / ending @present-for-future
     time-limits.2:
@@ -386,6 +427,9 @@ in-what-order:
         - stir it gently until the mixture becomes smooth.
         - gently stir it until the mixture becomes smooth.
         - stir gently until the mixture becomes smooth.
+        - gently stir until the mixture becomes smooth.
+        - stir the mixture gently until smooth.
+        - gently stir the mixture until smooth.
       not: becomes > will become / becoming @present-for-future / become @verb-agrees
     time-limits.3:
       say: L2 as_soon_as=as-soon-as@as-soon-as-with(as_soon_as) | S2 the=DEFINITE conductor=conductor | V2 appeared=appear+PAST , | S the=DEFINITE audience=audience | V began=begin+PAST | Vb to=INFINITIVE clap=clap .
@@ -396,13 +440,14 @@ in-what-order:
       also: L2 S2 V2 O2 , S V O
       not: receive > will receive / would receive / receiving @present-for-future
     time-limits.5:
-      say: S the=DEFINITE pedestrians=pedestrian | V waited=wait+PAST | M patiently=patiently | L2 until=until@until-with(until) | S2 the=DEFINITE traffic_light=traffic-light | V2 turned=turn+PAST>become | C2 green=green .
+      say: S [ the=DEFINITE ] pedestrians=pedestrian | V waited=wait+PAST | M patiently=patiently | L2 until=until@until-with(until) | S2 the=DEFINITE traffic_light=traffic-light | V2 turned=turn+PAST>become | C2 green=green .
       also:
         - S M V L2 S2 V2 C2
         - L2 S2 V2 C2 , S (V M)
+        - M , S V L2 S2 V2 C2
       not: until > until that @word-not-needed(that) / until to @word-not-needed(to) / by @word-for-this-sense(until,by)
     story.1:
-      say: S Nina=nina | V worked=work+PAST | O on=on her=her thesis=thesis | L2 until=until@until-with(until) | S2 her=her laptop=laptop | M2@manner-before-verb suddenly=suddenly | V2 broke_down=break-down+PAST | T2 at=at dawn=dawn .
+      say: S Nina=nina | V worked=work+PAST | O on=on her=her thesis=thesis | L2 until=until@until-with(until) | S2 her=her laptop=laptop | M2@adverb-before-verb suddenly=suddenly | V2 broke_down=break-down+PAST | T2 at=at dawn=dawn .
     story.2:
       say: S she=she | V had=PAST_PERFECT@earlier-past-with(had) | T@frequency-before-verb never=never | Vb made=make+PARTICIPLE | O a=INDEFINITE backup=backup , | L2 so=so | S2 she=she | V2 called=call+PAST | O2 Tom=tom | M2 in=in tears=tear .
       clauses: 2=main
@@ -412,7 +457,7 @@ in-what-order:
       say: S she=she | V had=PAST_PERFECT forgotten=forget+PARTICIPLE | L2 that=that-clause | S2 she=she | V2 had=PAST_PERFECT@earlier-past-with(had) sent=send+PARTICIPLE | R2 him=he | O2 a=INDEFINITE draft=draft | T2 on=on Sunday=sunday .
       clauses: 2=O
     story.5:
-      say: S I=i | V understood=understand+PAST | O nothing=nothing , | L2 but=but | S2 I=i | V2 have=PERFECT been=PROGRESSIVE | M2@detail-between-verbs proudly=proudly | V2b showing=show | O2 it=it | R2 to=to every=every customer=customer !
+      say: S I=i | V understood=understand+PAST | O nothing=nothing , | L2 but=but | S2 I=i | V2 have=PERFECT been=PROGRESSIVE | M2@adverb-before-verb proudly=proudly | V2b showing=show | O2 it=it | R2 to=to every=every customer=customer !
       clauses: 2=main
   questions:
     - What had Nina forgotten? | That Tom had a draft. | Her password. | The date of her exam.
@@ -436,7 +481,10 @@ making-a-case:
   sentences:
     adding-a-point.1:
       say: S this=this apartment=apartment | V is=be | C not=not only=only@not-only-with(not_only,but_also) cozy=cozy | Cb but=but [ also=also ] affordable=affordable .
-      also: this apartment is not only affordable but also cozy.
+      also:
+        - this apartment is not only affordable but also cozy.
+        - not only is this apartment cozy but also affordable.
+        - this apartment is not only cozy but affordable also.
       not: but also > or also / so also @fixed-pair(not_only,but_also) / also but @word-before-word(but,also)
     adding-a-point.2:
       say: S solar=solar energy=energy | V is=be | C not=not only=only@not-only-with(not_only,but_also) cleaner=clean+COMPARATIVE | Cb but=but [ also=also ] cheaper=cheap+COMPARATIVE | M@standard-after-adjective than=than coal=coal .
@@ -444,6 +492,8 @@ making-a-case:
         - S V C M Cb
         - solar energy is not only cheaper but also cleaner than coal.
         - solar energy is not only cheaper than coal but also cleaner.
+        - not only is solar energy cleaner but also cheaper than coal.
+        - not only is solar energy cleaner than coal but also cheaper.
       not: not only > no only / only not / none only @fixed-expression(not_only)
     adding-a-point.3:
       say: S you=you | X@particle-before-focus(not_only) not=not only=only@not-only-with(not_only,but_also) | V identified=identify+PAST | O the=DEFINITE problem=problem | L2 but=but [ also=also ] | V2 found=find+PAST | O2 a=INDEFINITE solution=solution .
@@ -452,11 +502,16 @@ making-a-case:
       not: found > finding / to find / finds @parallel-halves
     adding-a-point.4:
       say: S vaccines=vaccine | V protect=protect | O not=not only=only@not-only-with(not_only,but_also) our=our children=child | Ob but=but [ also=also ] the=DEFINITE whole=whole community=community .
-      also: vaccines not only protect our children but also the whole community.
+      also:
+        - vaccines not only protect our children but also the whole community.
+        - vaccines protect not only our children but the whole community also.
       not: but also > or also / so also @fixed-pair(not_only,but_also) / also but @word-before-word(but,also)
     adding-a-point.5:
       say: S she=she | V is=be | C not=not only=only@not-only-with(not_only,but_also) my=my colleague=colleague | Cb but=but [ also=also ] my=my closest=close-adj+SUPERLATIVE friend=friend .
-      also: she is not only my closest friend but also my colleague.
+      also:
+        - she is not only my closest friend but also my colleague.
+        - not only is she my colleague but also my closest friend.
+        - she is not only my colleague but my closest friend also.
       not: not only > no only / only not / none only @fixed-expression(not_only)
     one-or-none.1:
       say: S we=we | V can=can | X@particle-before-focus(either) either=either@either-or-with(either) | Vb postpone=postpone | O the=DEFINITE conference=conference | L2 or=or | V2 hold=hold-event | O2 it=it | M2 online=online .
@@ -465,6 +520,8 @@ making-a-case:
         - we can either hold the conference online or postpone it.
         - S X V Vb O L2 V2 O2 M2
         - we can postpone the conference or hold it online.
+        - X S V Vb O L2 V2 O2 M2
+        - we can hold the conference online or postpone it.
       not: or hold > nor hold / and hold / either hold @fixed-pair(either,or)
     one-or-none.2:
       say: S I=i | V have=have | O neither=neither@neither-nor-with(neither) the=DEFINITE time=time | Ob nor=nor the=DEFINITE energy=energy | M for=for an=INDEFINITE argument=argument-quarrel .
@@ -472,6 +529,8 @@ making-a-case:
         - I have neither the energy nor the time for an argument.
         - I have neither time nor energy for an argument.
         - I have neither energy nor time for an argument.
+        - I have neither the time nor energy for an argument.
+        - I have neither the energy nor time for an argument.
       not: nor > and / neither / but @fixed-pair(neither,nor)
     one-or-none.3:
       say: S you=you | V can=can submit=submit | O your=your application=application | M [ either=either@either-or-with(either) ] online=online | Mb or=or in_person=in-person .
@@ -482,14 +541,19 @@ making-a-case:
       not: or > nor / but / either @fixed-pair(either,or)
     one-or-none.4:
       say: S neither=neither@neither-nor-with(neither) the=DEFINITE seller=seller | Sb@subject-before-verb nor=nor the=DEFINITE manufacturer=manufacturer | V answered=answer+PAST | O my=my complaint=complaint .
-      also: neither the manufacturer nor the seller answered my complaint.
+      also:
+        - neither the manufacturer nor the seller answered my complaint.
+        - neither the seller nor manufacturer answered my complaint.
+        - neither seller nor manufacturer answered my complaint.
       not: nor the manufacturer > and the manufacturer / neither the manufacturer @fixed-pair(neither,nor) / nor the manufacturer not @single-negative(neither)
     one-or-none.5:
-      say: L either=either@either-or-with(either) | S this=this thermometer=thermometer | V is=be | C faulty=faulty | L2 or=or | S2 you=you | V2 have=have | O2 a=INDEFINITE high=high fever=fever .
+      say: L@particle-first(either) either=either@either-or-with(either) | S this=this thermometer=thermometer | V is=be | C faulty=faulty | L2 or=or | S2 you=you | V2 have=have | O2 a=INDEFINITE high=high fever=fever .
       clauses: 2=main
       also:
         - either you have a high fever or this thermometer is faulty.
         - this thermometer is faulty or you have a high fever.
+        - you have a high fever or this thermometer is faulty.
+        - this thermometer is either faulty or you have a high fever.
       not: or > nor / either / but @fixed-pair(either,or)
     story.1:
       say: S Tom's=tom+POSSESSIVE new=new dessert=dessert | V contains=contain | O not=not only=only@not-only-with(not_only,but_also) peaches=peach | Ob but=but also=also olives=olive .
@@ -531,6 +595,7 @@ adding-detail:
     owner-or-place.2:
       say: S this=this | V is=be | C the=DEFINITE cottage=cottage | P2@relative-word-first where=where-link@where-clause-with(where) | S2 we=we | V2 spent=spend-time+PAST | O2 our=our first=first summer=summer | M2 together=together .
       clauses: 2=in-C
+      also: this cottage is where we spent our first summer together.
       not: where > which / what / whose @where-clause-with(where)
     owner-or-place.3:
       say: S passengers=passenger | S2@relative-word-first whose=whose-link@whose-with(whose) flights=flight | V2 were=PASSIVE+PAST canceled=cancel+PARTICIPLE | V will=FUTURE receive=receive | O compensation=compensation .
@@ -539,9 +604,6 @@ adding-detail:
     owner-or-place.4:
       say: V do=AUXILIARY | S you=you | Vb know=know | O [ a=INDEFINITE place=place ] | P2@relative-word-first where=where-link@where-clause-with(where) | S2 I=i | V2 can=can rent=rent-verb | O2 a=INDEFINITE scooter=scooter ?
       clauses: 2=in-O
-      also:
-        - do you know where I can rent a scooter?
-        - do you know a place I can rent a scooter?
       not: where > which / what / whose @where-clause-with(where)
     owner-or-place.5:
       say: S Leo=leo | V interviewed=interview-verb+PAST | O an=INDEFINITE author=author | S2@relative-word-first whose=whose-link@whose-with(whose) first=first novel=novel | V2 became=become+PAST | C2 a=INDEFINITE bestseller=bestseller .
@@ -550,7 +612,10 @@ adding-detail:
     extra-information.1:
       say: S my=my neighbor=neighbor , | S2@relative-word-first who=RELATIVE@extra-information | V2 is=be | C2 a=INDEFINITE retired=retired engineer=engineer , | V repaired=repair+PAST | O my=my telescope=telescope .
       clauses: 2=in-S
-      also: my neighbor, a retired engineer, repaired my telescope.
+      also:
+        - my neighbor, a retired engineer, repaired my telescope.
+        - a retired engineer, my neighbor repaired my telescope.
+        - my neighbor, who repaired my telescope, is a retired engineer.
       not: who > which @animate-or-thing(who,which) / who he @word-not-needed(he) / what @word-for-this-sense(who,what)
     extra-information.2:
       say: S the=DEFINITE old=old mill=mill , | S2@relative-word-first which=RELATIVE@extra-information | V2 was=be+PAST | C2 empty=empty | T2 for=for decades=decade , | V is=be | T now=now | C a=INDEFINITE museum=museum .
@@ -559,17 +624,26 @@ adding-detail:
         - S , S2 (V2-C2 T2) , (V T C / V C T / T V C)
         - T S , S2 (V2-C2 T2) , V C
         - the old mill, empty for decades, is now a museum.
+        - the old mill, empty for decades, is a museum now.
+        - the old mill, which is now a museum, was empty for decades.
+        - the old mill was empty for decades; it is now a museum.
+        - the old mill was empty for decades; now it is a museum.
       not: which > who @animate-or-thing(who,which) / what @word-for-this-sense(which,what) / which it @word-not-needed(it)
     extra-information.3:
       say: S Ms._Novak=ms-novak , | S2@relative-word-first who=RELATIVE@extra-information | T2@frequency-before-verb seldom=seldom | V2 praises=praise | O2 anyone=anyone , | V called=call-name+PAST | O my=my sketch=sketch | C@complement-after-object a=INDEFINITE masterpiece=masterpiece .
       clauses: 2=in-S
+      also: Ms. Novak, who called my sketch a masterpiece, seldom praises anyone.
       not: who > that @word-for-this-sense(who,that) / which @animate-or-thing(who,which) / who she @word-not-needed(she)
     extra-information.4:
       say: S this=this fabric=fabric , | O2@relative-word-first which=RELATIVE@extra-information | S2 I=i | V2 bought=buy+PAST | P2 in=in India=india , | V was=PASSIVE+PAST dyed=dye+PARTICIPLE | M by=by hand=hand .
       clauses: 2=in-S
+      also:
+        - this fabric, bought in India, was dyed by hand.
+        - this fabric I bought in India was dyed by hand.
+        - I bought this fabric, which was dyed by hand, in India.
       not: which I bought > which I bought it @word-not-needed(it) / what I bought @word-for-this-sense(which,what) / who I bought @animate-or-thing(who,which)
     extra-information.5:
-      say: S Leo=leo | T@frequency-before-verb often=often | V returns=return | P to=to Cairo=cairo , | P2@relative-word-first where=where-link@extra-information | S2 he=he | T2@time-before-verb once=once-formerly | V2 studied=study+PAST | O2 journalism=journalism .
+      say: S Leo=leo | T@frequency-before-verb often=often | V returns=return | P to=to Cairo=cairo , | P2@relative-word-first where=where-link@extra-information | S2 he=he | T2@adverb-before-verb once=once-formerly | V2 studied=study+PAST | O2 journalism=journalism .
       clauses: 2=in-P
       also: (S T V P / S V T P / T S V P / S V P T) , P2 (S2 T2 V2 O2 / S2 V2 O2 T2 / T2 S2 V2 O2)
       not: where > which / that / what @where-clause-with(where)
@@ -627,7 +701,9 @@ decisions:
       not: blaming > to blame / we blame / blamed @verb-form-after(instead_of,GERUND)
     action-left-out.4:
       say: V can=can | S you=you | Vb understand=understand | O this=this movie=movie | L2 without=without@without-doing-with(without) | V2 reading=read+GERUND | O2 [ the=DEFINITE ] subtitles=subtitle ?
-      also: L2 V2 O2 , V S Vb O
+      also:
+        - L2 V2 O2 , V S Vb O
+        - can you understand this movie without the subtitles?
       not: reading > read / to read / you read @verb-form-after(without,GERUND)
     action-left-out.5:
       say: L2 instead_of=instead-of@instead-with(instead_of) | V2 selling=sell+GERUND | O2 their=their piano=piano , | S they=they | V donated=donate+PAST | O it=it | R to=to a=INDEFINITE school=school .
@@ -642,21 +718,22 @@ decisions:
         - I would walk rather than take a crowded bus.
       not: walk > to walk / walking / walked @plain-verb-with(would_rather)
     preferring-an-action.2:
-      say: V would=CONDITIONAL | S you=you | Vb rather=prefer:would_rather@preference-with(would_rather) | Vc chop=chop | O the=DEFINITE onions=onion | L2 or=or | V2 peel=peel | O2 the=DEFINITE potatoes=potato ?
+      say: V@helper-before-verb would=CONDITIONAL | S you=you | Vb rather=prefer:would_rather@preference-with(would_rather) | Vc chop=chop | O [ the=DEFINITE ] onions=onion | L2 or=or | V2@verb-before-object peel=peel | O2 [ the=DEFINITE ] potatoes=potato ?
       clauses: 2=main
       also: would you rather peel the potatoes or chop the onions?
       not: chop > to chop / chopping / chopped @plain-verb-with(would_rather)
     preferring-an-action.3:
       say: S many=many employees=employee | V prefer=prefer@preference-with(prefer) | Vb working=work+GERUND | P at=at home=home | L2 to=to>than@fixed-pair(prefer,to) | V2 commuting=commute+GERUND | T2 every=every day=day .
+      also: many employees prefer working from home to commuting every day.
       not: to commuting > than commuting / that commuting / from commuting @fixed-pair(prefer,to)
     preferring-an-action.4:
-      say: S we=we | V would=CONDITIONAL rather=prefer:would_rather@preference-with(would_rather) | Vb lose=lose | O money=money | L2 than=than | V2 deceive=deceive | O2 our=our clients=client .
+      say: S we=we | V would=CONDITIONAL rather=prefer:would_rather@preference-with(would_rather) | Vb lose=lose | O money=money | L2 than=than | V2 deceive=deceive | O2 [ our=our ] clients=client .
       also:
         - rather than deceive our clients, we would lose money.
         - we would lose money rather than deceive our clients.
       not: than > that / as / from @fixed-pair(rather,than)
     preferring-an-action.5:
-      say: S Sara=sara | V prefers=prefer@preference-with(prefers) | Vb solving=solve+GERUND | O problems=problem | L2 to=to>than@fixed-pair(prefer,to) | V2 complaining=complain+GERUND | O2 about=about them=they .
+      say: S Sara=sara | V prefers=prefer@preference-with(prefers) | Vb solving=solve+GERUND | O problems=problem | L2 to=to>than@fixed-pair(prefer,to) | V2 complaining=complain+GERUND | O2 [ about=about them=they ] .
       not: to complaining > than complaining / that complaining @fixed-pair(prefer,to) / to complains @verb-form-after(to,GERUND)
     story.1:
       say: S a=INDEFINITE prestigious=prestigious hospital=hospital in=in Canada=canada | V offers=offer | R Sara=sara | O a=INDEFINITE well-paid=well-paid job=job | M as=as its=its director=director .
@@ -668,7 +745,7 @@ decisions:
       say: L then=then | V let's=we+IMPERATIVE stay=stay | P in=in the=DEFINITE town=town | P2@relative-word-first where=where-link | S2 you=you | V2 are=be | C2 happy=happy .
       clauses: 2=in-P
     story.5:
-      say: S Sara=sara | V is=be | C relieved=relieved , | L2 and=and | S2 Omar=omar | V2 confesses=confess | L3 that=that-clause | S3 he=he | V3 has=PERFECT lost=lose+PARTICIPLE | O3 their=their passports=passport | X3@adverb-after-verb anyway=anyway .
+      say: S Sara=sara | V is=be | C relieved=relieved , | L2 and=and | S2 Omar=omar | V2 confesses=confess | L3 that=that-clause | S3 he=he | V3 has=PERFECT lost=lose+PARTICIPLE | O3 their=their passports=passport | X3@particle-last(anyway) anyway=anyway .
       clauses: 2=main 3=O2
   questions:
     - Why does Sara not want the job? | She prefers treating patients. | The salary is low. | Canada is too cold.
@@ -701,28 +778,35 @@ in-a-meeting:
       say: S the=DEFINITE new=new director=director | V is=PASSIVE said=say+PARTICIPLE@hearsay-with(is_said) | Vb to=INFINITIVE be=be | C very=very demanding=demanding .
       not: to be > be / being / to is @verb-form-after(is_said,INFINITIVE)
     said-or-believed.2:
-      say: S our=our profits=profit | V are=PASSIVE expected=expect+PARTICIPLE@hearsay-with(are_expected) | Vb to=INFINITIVE rise=rise | M significantly=significantly | T next=next year=year .
+      say: S [ our=our ] profits=profit | V are=PASSIVE expected=expect+PARTICIPLE@hearsay-with(are_expected) | Vb to=INFINITIVE rise=rise | M significantly=significantly | T next=next year=year .
       also:
         - T S V Vb M
         - our profits are expected to significantly rise next year.
         - S T V Vb M
+        - next year our profits are expected to significantly rise.
       not: to rise > rise / rising / to rising @verb-form-after(are_expected,INFINITIVE)
     said-or-believed.3:
       say: S@placeholder-subject(it) it=PLACEHOLDER | V is=PASSIVE believed=believe+PARTICIPLE@hearsay-with(is_believed) | L2 [ that=that-clause ] | S2 a=INDEFINITE faulty=faulty cable=cable | V2 caused=cause+PAST | O2 the=DEFINITE fire=fire-blaze .
       clauses: 2=S
-      also: a faulty cable, it is believed, caused the fire.
+      also:
+        - a faulty cable, it is believed, caused the fire.
+        - a faulty cable caused the fire, it is believed.
       not: it is believed > is believed @word-needed(it) / it is believe / it is believing @form-needed(PARTICIPLE)
     said-or-believed.4:
       say: S the=DEFINITE two=two corporations=corporation | V are=PASSIVE reported=report-verb+PARTICIPLE@hearsay-with(are_reported) | Vb to=INFINITIVE be=PROGRESSIVE planning=plan-verb | O a=INDEFINITE merger=merger .
+      also: two corporations are reported to be planning a merger.
       not: to be planning > to planning @word-needed(be) / be planning @word-needed(to) / that planning @verb-form-after(are_reported,INFINITIVE)
     said-or-believed.5:
       say: S@placeholder-subject(it) it=PLACEHOLDER | V is=PASSIVE estimated=estimate+PARTICIPLE@hearsay-with(is_estimated) | L2 [ that=that-clause ] | S2 the=DEFINITE project=project | V2 will=FUTURE take=take-time | O2 a=INDEFINITE decade=decade .
       clauses: 2=S
-      also: the project, it is estimated, will take a decade.
+      also:
+        - the project, it is estimated, will take a decade.
+        - the project will take a decade, it is estimated.
       not: it is estimated > is estimated @word-needed(it) / it is estimate / it is estimates @form-needed(PARTICIPLE)
     recommending-and-insisting.1:
       say: S I=i | V recommend=recommend | L2 [ that=that-clause ] | S2 you=you | V2 make=make+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | O2 a=INDEFINITE backup=backup of=of your=your data=data .
       clauses: 2=O
+      also: I recommend that you make a data backup.
       not: make > to make / makes / to makes @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.2:
       say: S Ms._Novak=ms-novak | V insists=insist | L2 [ that=that-clause ] | S2 every=every employee=employee | V2 be=be+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | C2 punctual=punctual .
@@ -733,7 +817,7 @@ in-a-meeting:
       clauses: 2=O
       not: we postpone > we to postpone / we postpones @demand-takes-form(SUBJUNCTIVE) / us postpone @word-for-this-sense(we,us)
     recommending-and-insisting.4:
-      say: S the=DEFINITE workers=worker | V demanded=demand+PAST | L2 [ that=that-clause ] | S2 the=DEFINITE company=company | V2 raise=raise+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | O2 their=their wages=wage .
+      say: S [ the=DEFINITE ] workers=worker | V demanded=demand+PAST | L2 [ that=that-clause ] | S2 the=DEFINITE company=company | V2 raise=raise+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | O2 [ their=their ] wages=wage .
       clauses: 2=O
       not: raise > to raise / raising / to raising @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.5:
@@ -746,7 +830,7 @@ in-a-meeting:
       say: S I=i | V insist=insist | L2 that=that-clause | S2 you=you | V2 be=be+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | P2 here=here | T2 at=at precisely=precisely nine=nine o'clock=oclock | T2b tomorrow=tomorrow .
       clauses: 2=O
     story.3:
-      say: S Mia=mia | V arrives=arrive | T twenty=twenty minutes=minute late=late-adv | L2 and=and | M2@manner-before-verb nervously=nervously | V2 enters=enter | O2 an=INDEFINITE empty=empty conference_room=conference-room .
+      say: S Mia=mia | V arrives=arrive | T twenty=twenty minutes=minute late=late-adv | L2 and=and | M2@adverb-before-verb nervously=nervously | V2 enters=enter | O2 an=INDEFINITE empty=empty conference_room=conference-room .
       clauses: 2=main
     story.4:
       say: V have=PERFECT | S we=we | Vb lost=lose+PARTICIPLE | O the=DEFINITE client=client | M because_of=because-of me=i ?
@@ -806,12 +890,14 @@ two-sides:
         - my income changes every month, whereas you have a fixed salary.
       not: whereas > unlike @word-for-this-sense(whereas,unlike) / whereas that @word-not-needed(that) / despite @word-for-this-sense(whereas,despite)
     contrasting-facts.5:
-      say: S owls=owl | T@frequency-before-verb usually=usually | V hunt=hunt | Tb at=at night=night , | L2 whereas=whereas@whereas-with(whereas) | S2 eagles=eagle | V2 hunt=hunt | T2 in=in the=DEFINITE daytime=daytime .
+      say: S owls=owl | T@frequency-before-verb usually=usually | V hunt=hunt | Tb at=at night=night , | L2 whereas=whereas@whereas-with(whereas) | S2 eagles=eagle | V2 hunt=hunt | T2 in=in [ the=DEFINITE ] daytime=daytime .
       also:
         - L2 S2 V2 T2 , S T V Tb
         - T S V Tb , L2 S2 V2 T2
         - whereas owls usually hunt at night, eagles hunt in the daytime.
         - eagles hunt in the daytime, whereas owls usually hunt at night.
+        - L2 S2 V2 T2 , T S V Tb
+        - S V T Tb , L2 S2 V2 T2
     despite-obstacles.1:
       say: M despite=despite@despite-with(despite) [ the=DEFINITE ] heavy=heavy-intense rain=rain , | S she=she | V finished=finish+PAST | O her=her first=first marathon=marathon .
       also: S V O M
@@ -821,20 +907,24 @@ two-sides:
       also: L2 S2 V2 O2 , S V Vb
       not: even_if > despite @word-for-this-sense(even_if,despite) / even @fixed-expression(even_if) / even_if that @word-not-needed(that)
     despite-obstacles.3:
-      say: M despite=despite@despite-with(despite) his=his modest=modest-small pension=pension , | S he=he | T@frequency-before-verb always=always | V helps=help | O his=his neighbors=neighbor | Mb generously=generously .
+      say: M despite=despite@despite-with(despite) his=his modest=modest-small pension=pension , | S he=he | T@frequency-before-verb always=always | V helps=help | O [ his=his ] neighbors=neighbor | Mb generously=generously .
       also:
         - S T (V-O Mb) M
         - M , S T Mb V O
       not: despite > although @word-for-this-sense(despite,although) / despite of @word-not-needed(of) / despite that @word-not-needed(that)
     despite-obstacles.4:
-      say: S you=you-plural | V must=must obey=obey | O the=DEFINITE rules=rule | L2 even_if=even-if@even-if-with(even_if) | S2 they=they | V2 seem=seem | C2 absurd=absurd .
-      also: L2 S2 V2 C2 , S V O
+      say: S you=you-plural | V must=must obey=obey | O [ the=DEFINITE ] rules=rule | L2 even_if=even-if@even-if-with(even_if) | S2 they=they | V2 seem=seem | C2 absurd=absurd .
+      also:
+        - L2 S2 V2 C2 , S V O
+        - even if the rules seem absurd, you must obey.
+        - you must obey even if the rules seem absurd.
       not: even_if > even @fixed-expression(even_if) / despite / despite of @word-for-this-sense(even_if,despite)
     despite-obstacles.5:
-      say: M despite=despite@despite-with(despite) several=several setbacks=setback , | S we=we | V are=be | T@frequency-after-verb still=still | C optimistic=optimistic | Mb about=about the=DEFINITE outcome=outcome .
+      say: M despite=despite@despite-with(despite) several=several setbacks=setback , | S we=we | V are=be | T@frequency-after-verb [ still=still ] | C optimistic=optimistic | Mb about=about the=DEFINITE outcome=outcome .
       also:
         - S (V T) C Mb M
         - M , S T V C Mb
+        - S V , M , T C Mb
       not: despite > despite of @word-not-needed(of) / although @word-for-this-sense(despite,although) / whereas @word-for-this-sense(despite,whereas)
     story.1:
       say: S Nina=nina | V wants=want | Vb to=INFINITIVE watch=watch | O the=DEFINITE stars=star , | L2 whereas=whereas@whereas-with(whereas) | S2 Leo=leo | V2 wants=want | V2b to=INFINITIVE stay=stay | P2 by=next-to:by the=DEFINITE fireplace=fireplace .
@@ -847,7 +937,7 @@ two-sides:
       say: P at=at the=DEFINITE top=top , | S he=he | V looks=look | Pb through=through the=DEFINITE telescope=telescope | L2 and=and | V2 gasps=gasp | M2 in=in amazement=amazement .
       clauses: 2=main
     story.5:
-      say: T two=two hours=hour later=later , | S Nina=nina | M@manner-before-verb desperately=desperately | V wants=want | Vb to=INFINITIVE go=go | P home=home , | L2 whereas=whereas@whereas-with(whereas) | S2 Leo=leo | V2 refuses=refuse | V2b to=INFINITIVE leave=leave .
+      say: T two=two hours=hour later=later , | S Nina=nina | M@adverb-before-verb desperately=desperately | V wants=want | Vb to=INFINITIVE go=go | P home=home , | L2 whereas=whereas@whereas-with(whereas) | S2 Leo=leo | V2 refuses=refuse | V2b to=INFINITIVE leave=leave .
   questions:
     - What does Leo do on the way up? | He carries the telescope. | He sings a song. | He takes photographs.
     - Who wants to go home in the end? | Nina. | Leo. | Both of them.

@@ -31,33 +31,34 @@ understatement:
       clauses: 2=main
       not: not without merit > no without merit @negation-with(not) / without not merit @word-before-word(not,without) / not without of merit @word-not-needed(of)
     double-negative.3:
-      say: S a=INDEFINITE reconciliation=reconciliation between=between the=DEFINITE two=two families=family | V is=be not=not@double-negative | C impossible=impossible , | T even=even now=now .
+      say: S [ a=INDEFINITE ] reconciliation=reconciliation between=between the=DEFINITE two=two families=family | V is=be not=not@double-negative | C impossible=impossible , | T even=even now=now .
       also:
         - T , S V C
-        - S V C T
         - S , T , V C
         - a reconciliation between the two families is, even now, not impossible.
         - a reconciliation is not impossible between the two families, even now.
-        - reconciliation between the two families is not impossible, even now.
-        - even now, reconciliation between the two families is not impossible.
+        - even now, a reconciliation is not impossible between the two families.
       not: is not impossible > is no impossible @negation-with(not) / not is impossible @word-before-word(is,not) / does not impossible @word-needed(is)
     double-negative.4:
       say: S I=i | V cannot=can+not say=say | L2 [ that=that-clause ] | S2 I=i | V2 feel=feel | O2 no=none@double-negative nostalgia=nostalgia for=for my=my years=year as=as a=INDEFINITE student=student .
       clauses: 2=O
+      also: I cannot say that I feel no nostalgia for my student years.
       not: feel no nostalgia > no feel nostalgia / feel nostalgia no @word-before-noun(no) / feel none nostalgia @word-for-this-sense(no,none)
     double-negative.5:
       say: S we=we | V are=be not=not@double-negative | C unaware=unaware | O of=of the=DEFINITE risks=risk of=of such=such an=INDEFINITE arduous=arduous journey=journey .
       not: not unaware of > no unaware of @negation-with(not) / unaware not of @word-before-word(not,unaware) / not unaware to @verb-takes-preposition(unaware,of)
     dry-irony.1:
-      say: V2@infinitive-first losing=lose+GERUND | O2 three=three umbrellas=umbrella | T2 in=in one=one week=week | V is=be | X@adverb-after-verb hardly=hardly-ironic@understatement-with(hardly) | C proof=proof of=of an=INDEFINITE infallible=infallible memory=memory .
+      say: V2@infinitive-first losing=lose+GERUND | O2 three=three umbrellas=umbrella | T2 in=in one=one week=week | V is=be | X@adverb-after-verb hardly=hardly-ironic@understatement-with(hardly) | C proof=proof of=of [ an=INDEFINITE ] infallible=infallible memory=memory .
       clauses: 2=S
-      not: is hardly > is hard @word-for-this-sense(hardly,hard) / isn't hardly / is hardly no @single-negative(hardly)
       also:
         - losing three umbrellas in one week is no proof of an infallible memory.
         - losing three umbrellas in one week isn't proof of an infallible memory.
+      not: is hardly > does hardly @word-needed(is) / isn't hardly / is hardly no @single-negative(hardly)
     dry-irony.2:
       say: S our=our hotel=hotel between=between the=DEFINITE airport=airport and=and the=DEFINITE highway=highway | V was=be+PAST | C anything_but=anything-but@far-from-with(anything_but) tranquil=tranquil .
-      also: our hotel between the highway and the airport was anything but tranquil.
+      also:
+        - our hotel between the highway and the airport was anything but tranquil.
+        - between the airport and the highway, our hotel was anything but tranquil.
       not: anything_but tranquil > tranquil anything_but @word-before-word(anything_but,tranquil) / anything_but of tranquil @word-not-needed(of) / anything_but than tranquil @word-not-needed(than)
     dry-irony.3:
       say: M@manner-first judging_by=judging-by your=your message=message , | S brevity=brevity | V is=be not=not | X@adverb-after-verb exactly=exactly@understatement-with(not_exactly) | C your=your greatest=great-degree+SUPERLATIVE strength=strong-point .
@@ -65,6 +66,7 @@ understatement:
         - S V X C , M
         - S , M , V X C
         - M , C V X S
+        - C V X S , M
       not: is not exactly > is no exactly @negation-with(not) / is not exact @word-for-this-sense(exactly,exact) / not is exactly @word-before-word(is,not)
     dry-irony.4:
       say: S two=two carrots=carrot and=and a=INDEFINITE cold=cold potato=potato | V are=be | X@adverb-after-verb hardly=hardly-ironic@understatement-with(hardly) | C an=INDEFINITE opulent=opulent dinner=dinner .
@@ -78,6 +80,7 @@ understatement:
         - R , S , Sb , V C
         - Sb , S V C R
         - S , Sb , V , R , C
+        - her explanation was full of technical jargon, anything but helpful to a beginner.
       not: anything_but helpful > helpful anything_but @word-before-word(anything_but,helpful) / anything_but helpfully @word-for-this-sense(helpful,helpfully) / anything_but than helpful @word-not-needed(than)
     story.1:
       say: T after=after hours=hour of=of painstaking=painstaking work=work-noun , | S Omar=omar | V served=serve+PAST | R Sara=sara | O a=INDEFINITE completely=completely black=black birthday=birthday cake=cake .
@@ -116,6 +119,10 @@ speeches:
     rhetorical-question.1:
       say: S who=who@rhetorical-question among=among us=we | V has=PERFECT | T@frequency-before-verb never=never | Vb succumbed=succumb+PARTICIPLE | O to=to the=DEFINITE temptation=temptation | V2@infinitive-first to=INFINITIVE postpone=postpone | O2 a=INDEFINITE difficult=difficult task=task ?
       clauses: 2=in-O
+      also:
+        - S T V Vb O V2 O2
+        - who among us never succumbed to the temptation to postpone a difficult task?
+        - among us, who has never succumbed to the temptation to postpone a difficult task?
       not: has never succumbed > has never succumb / has never succumbing @verb-form-after(has,PARTICIPLE) / does has never succumbed @word-not-needed(does)
     rhetorical-question.2:
       say: O what=what@rhetorical-question | V will=FUTURE | S posterity=posterity | Vb think=think | Ob of=about us=we | L2 if=if | S2 we=we | V2 squander=squander | O2 everything=everything | O3 [ that=RELATIVE ] | S3 we=we | V3 have=PERFECT inherited=inherit+PARTICIPLE ?
@@ -123,17 +130,23 @@ speeches:
       also:
         - L2 S2 V2 O2 O3 S3 V3 , O V S Vb Ob
         - what will posterity think of us if we squander everything that we inherited?
-        - what will posterity think of us if we squander everything we inherited?
+        - if we squander everything that we inherited, what will posterity think of us?
       not: will posterity think > posterity will think / will think posterity @subject-after-verb-in-question / will posterity thinks @plain-verb-with(will)
     rhetorical-question.3:
-      say: C what=what@rhetorical-question use=use-benefit | V is=be | S great=great-degree talent=talent | M without=without the=DEFINITE tenacity=tenacity | V2@infinitive-first to=INFINITIVE finish=finish | O2 the=DEFINITE work=work-noun ?
+      say: C what=what@rhetorical-question use=use-benefit | V is=be | S great=great-degree talent=talent | M@manner-after-verb without=without the=DEFINITE tenacity=tenacity | V2@infinitive-first to=INFINITIVE finish=finish | O2 the=DEFINITE work=work-noun ?
       clauses: 2=in-M
-      also: M V2 O2 , C V S
+      also:
+        - M V2 O2 , C V S
+        - how useful is great talent without the tenacity to finish the work?
+        - without the tenacity to finish the work, how useful is great talent?
       not: what use is great talent > what use great talent is @subject-after-verb-in-question / how use is great talent / what useful is great talent @fixed-expression(what_use_is)
     rhetorical-question.4:
       say: M how=how@rhetorical-question | V could=can+CONDITIONAL | S I=i | Vb condone=condone | O such=such callous=callous behavior=behavior | L2 and=and | X2@adverb-before-verb still=nevertheless | V2@verb-before-object call=call-name | O2 myself=self | C2 a=INDEFINITE doctor=doctor ?
       clauses: 2=main
-      also: how could I call myself a doctor and still condone such callous behavior?
+      also:
+        - how could I call myself a doctor and still condone such callous behavior?
+        - M V S Vb O L2 V2 O2 C2 X2
+        - how could I condone such callous behavior and call myself a doctor?
       not: could I condone > I could condone @subject-after-verb-in-question / could I to condone / could I condoning @plain-verb-with(could)
     rhetorical-question.5:
       say: V do=AUXILIARY | S you=you-plural | X@adverb-before-verb really=really@rhetorical-question | Vb believe=believe | L2 [ that=that-clause ] | S2 clean=clean water=water | V2 is=be | C2 just=only a=INDEFINITE commodity=commodity like=like-similar any=any other=other ?
@@ -141,6 +154,7 @@ speeches:
       also:
         - do you really believe that clean water is a commodity just like any other?
         - do you really believe that clean water is just like any other commodity?
+        - do you really believe that clean water is a commodity like any other?
     balanced-opposites.1:
       say: S trust=trust-noun | V is=PASSIVE built=build+PARTICIPLE | T over=during many=many years=year , | L2 but=but@parallel-halves | S2 [ it=it ] | V2 is=PASSIVE lost=lose+PARTICIPLE | T2 in=in seconds=second-time .
       clauses: 2=main
@@ -175,6 +189,8 @@ speeches:
         - in solitude I learned to understand myself, and in company to understand others.
         - in company I learned to understand others, and in solitude I learned to understand myself.
         - I learned to understand myself in solitude and others in company.
+        - I learned in solitude to understand myself, and in company to understand others.
+        - I learned to understand myself in solitude and to understand others in company.
     balanced-opposites.5:
       say: M@manner-first with=with every=every new=new friend=friend , | S our=our sorrows=sorrow | V diminish=diminish | L2 and=and@parallel-halves | S2 our=our joys=joy | V2 multiply=multiply .
       clauses: 2=main
@@ -182,6 +198,7 @@ speeches:
         - S V L2 S2 V2 M
         - M , S2 V2 L2 S V
         - S2 V2 L2 S V M
+        - with every new friend, our sorrows diminish and joys multiply.
       not: joys multiply > joys multiplying / joys to multiply @parallel-halves / joys multiplies @verb-agrees
     story.1:
       say: S the=DEFINITE town=town | V planned=plan-verb+PAST | Vb to=INFINITIVE demolish=demolish | O the=DEFINITE derelict=derelict old=old bridge=bridge , | L2 so=so | S2 Mr._Silva=mr-silva | V2 rose=rise+PAST>stand-up | L3 to=so-that | V3 speak=speak .
@@ -192,7 +209,7 @@ speeches:
       say: S it=it | V supported=support+PAST | O us=we | T in=in our=our youth=youth , | L2 and=and@parallel-halves | S2 we=we | V2 must=must support=support | O2 it=it | T2 in=in its=its old_age=old-age .
       clauses: 2=main
     story.4:
-      say: T after=after resounding=resounding applause=applause , | S someone=someone | V asked=ask+PAST | T2 how_long=how-long | S2 it=PLACEHOLDER | V2 would=CONDITIONAL take=take-time | V2b to=INFINITIVE plan=plan-verb | O2 the=DEFINITE repairs=repair-noun .
+      say: T after=after resounding=resounding applause=applause , | S someone=someone | V asked=ask+PAST | T2@opener-first(how_long) how_long=how-long | S2 it=PLACEHOLDER | V2 would=CONDITIONAL take=take-time | V2b to=INFINITIVE plan=plan-verb | O2 the=DEFINITE repairs=repair-noun .
       clauses: 2=O
     story.5:
       say: S Mr._Silva=mr-silva | V took=take+PAST | P from=from his=his bag=bag | O@long-phrase-last the=DEFINITE meticulous=meticulous drawings=technical-drawing | O2 that=RELATIVE | S2 he=he | V2 had=PAST_PERFECT finished=finish+PARTICIPLE | T2 twenty=twenty years=year earlier=earlier .
@@ -221,13 +238,19 @@ contracts:
       forms: if you fail → should you fail
   sentences:
     rights-and-duties.1:
-      say: S the=DEFINITE tenant=tenant | V is=be | C entitled=entitled@formal-right-with(entitled_to) | Vb to=INFINITIVE use=use | O the=DEFINITE garden=garden | L2 and=and | V2 [ is=be ] | C2 obliged=obliged@formal-duty-with(obliged_to) | V2b to=INFINITIVE maintain=maintain | O2 it=it .
+      say: S the=DEFINITE tenant=tenant | V is=be | C entitled=entitled@formal-right-with(entitled_to) | Vb to=INFINITIVE use=use | O the=DEFINITE garden=garden | L2 and=and | V2 is=be | C2 obliged=obliged@formal-duty-with(obliged_to) | V2b to=INFINITIVE maintain=maintain | O2 it=it .
       clauses: 2=main
-      also: the tenant is obliged to maintain the garden and is entitled to use it.
+      also:
+        - the tenant is obliged to maintain the garden and is entitled to use it.
+        - the tenant is entitled to use the garden and obliged to maintain it.
+        - the tenant is obliged to maintain the garden and entitled to use it.
+        - the tenant is entitled to use and obliged to maintain the garden.
       not: entitled to use > entitled use / entitled for use @verb-linker(to) / entitled to using @plain-verb-with(to)
     rights-and-duties.2:
       say: S all=all employees=employee | V are=PASSIVE required=require+PARTICIPLE@formal-duty-with(required_to) | Vb to=INFINITIVE adhere=adhere | O to=to the=DEFINITE laboratory's=laboratory+POSSESSIVE stringent=stringent safety=safety rules=rule .
-      also: employees are all required to adhere to the laboratory's stringent safety rules.
+      also:
+        - employees are all required to adhere to the laboratory's stringent safety rules.
+        - all employees are to adhere to the laboratory's stringent safety rules.
       not: required to adhere > required adhere / required adhering @verb-linker(to) / require to adhere @verb-form-after(are,PARTICIPLE)
     rights-and-duties.3:
       say: S the=DEFINITE contract=contract | V stipulates=stipulate | L2 [ that=that-clause ] | S2 we=we | V2 must=must@formal-duty-with(must) pay=pay | O2 each=every invoice=invoice | T2 within=within thirty=thirty days=day .
@@ -237,13 +260,14 @@ contracts:
         - the contract stipulates that we pay each invoice within thirty days.
       not: must pay > must to pay / must paying / must paid @plain-verb-with(must)
     rights-and-duties.4:
-      say: M@manner-first as=as the=DEFINITE sole=sole beneficiary=beneficiary , | S you=you | V have=have | O the=DEFINITE right=right-entitlement@formal-right-with(the_right_to) | V2@infinitive-first to=INFINITIVE accept=accept or=or refuse=refuse | O2 the=DEFINITE inheritance=inheritance .
+      say: M@manner-first as=as [ the=DEFINITE ] sole=sole beneficiary=beneficiary , | S you=you | V have=have | O the=DEFINITE right=right-entitlement@formal-right-with(the_right_to) | V2@infinitive-first to=INFINITIVE accept=accept or=or refuse=refuse | O2 the=DEFINITE inheritance=inheritance .
       clauses: 2=in-O
       also:
         - S V O V2 O2 M
         - S , M , V O V2 O2
         - S V O , M , V2 O2
         - as the sole beneficiary, you have the right to refuse or accept the inheritance.
+        - you have the right to refuse or accept the inheritance as the sole beneficiary.
       not: right to accept > right accept / right of accept / right for accept @verb-linker(to)
     rights-and-duties.5:
       say: S every=every participant=participant | V has=have | O a=INDEFINITE right=right-entitlement@formal-right-with(a_right_to) to=to anonymity=anonymity , | O2b which=RELATIVE | S2 the=DEFINITE researchers=researcher | V2 have=have | O2 a=INDEFINITE duty=duty@formal-duty-with(a_duty_to) | V2b to=INFINITIVE protect=protect .
@@ -251,35 +275,42 @@ contracts:
       also:
         - every participant has the right to anonymity, which researchers have a duty to protect.
         - every participant has a right to anonymity, which researchers have a duty to protect.
+        - every participant has a right to anonymity, which researchers have the duty to protect.
     remote-condition.1:
-      say: V2@verb-first-in-condition should=AUXILIARY>if@remote-condition-with(should) | S2@subject-after-verb either=any party=party-contract | V2b fail=fail-to | V2c to=INFINITIVE meet=fulfill | O2 its=its contractual=contractual obligations=obligation , | S the=DEFINITE agreement=agreement | V will=FUTURE end=end-verb | T immediately=immediately .
+      say: V2@verb-first-in-condition should=AUXILIARY>if@remote-condition-with(should) | S2@subject-after-verb either=any party=party-contract | V2b fail=fail-to | V2c to=INFINITIVE meet=fulfill | O2 [ its=its ] contractual=contractual obligations=obligation , | S the=DEFINITE agreement=agreement | V will=FUTURE end=end-verb | T immediately=immediately .
       also:
         - S V T V2 S2 V2b V2c O2
         - should either party fail to meet its contractual obligations, the agreement will immediately end.
         - the agreement will immediately end should either party fail to meet its contractual obligations.
+        - should either party fail to meet its contractual obligations, the agreement would end immediately.
+        - the agreement would end immediately should either party fail to meet its contractual obligations.
       not: should either party fail > should either party fails / should either party failing @plain-verb-with(should) / would either party fail @remote-condition-with(should)
     remote-condition.2:
       say: V2@verb-first-in-condition should=AUXILIARY>if@remote-condition-with(should) | S2@subject-after-verb you=you | V2b fail=fail-to | V2c to=INFINITIVE repay=repay | O2 the=DEFINITE loan=loan | T2 on_time=on-time , | S additional=additional interest=interest-money | V will=FUTURE accrue=accrue .
       also: S V V2 S2 V2b V2c O2 T2
       not: should you fail > should you to fail / should you failed @plain-verb-with(should) / you should fail @verb-first-in-condition
     remote-condition.3:
-      say: M@manner-first in=in the=DEFINITE unlikely=unlikely event=case@remote-condition-with(in_the_unlikely_event_of) of=of a=INDEFINITE dispute=dispute , | S an=INDEFINITE independent=independent expert=expert | V will=FUTURE mediate=mediate .
+      say: M@manner-first in=in the=DEFINITE unlikely=unlikely event=case@remote-condition-with(in_the_unlikely_event_of) of=of [ a=INDEFINITE ] dispute=dispute , | S an=INDEFINITE independent=independent expert=expert | V will=FUTURE mediate=mediate .
       also: S V M
       not: in the unlikely event of > in the unlikely event from / on the unlikely event of / at the unlikely event of @fixed-expression(in_the_unlikely_event_of)
     remote-condition.4:
-      say: V2@verb-first-in-condition should=AUXILIARY>if@remote-condition-with(should) | S2@subject-after-verb any=any doubt=doubt-noun | V2b arise=arise | M2 about=about the=DEFINITE painting's=painting+POSSESSIVE authenticity=authenticity , | S we=we | V will=FUTURE refund=refund-verb | O the=DEFINITE full=whole price=price .
+      say: V2@verb-first-in-condition should=AUXILIARY>if@remote-condition-with(should) | S2@subject-after-verb [ any=any ] doubt=doubt-noun | V2b arise=arise | M2 about=about the=DEFINITE painting's=painting+POSSESSIVE authenticity=authenticity , | S we=we | V will=FUTURE refund=refund-verb | O the=DEFINITE full=whole price=price .
       also:
         - V2 S2 M2 V2b , S V O
         - S V O V2 S2 (V2b M2)
       not: should any doubt arise > should any doubt arises / should any doubt to arise @plain-verb-with(should) / any doubt should arise @verb-first-in-condition
     remote-condition.5:
-      say: L2 if=if | S2 the=DEFINITE buyers=buyer | V2 were=AUXILIARY+SUBJUNCTIVE@remote-condition-with(were_to) | V2b to=INFINITIVE withdraw=withdraw | O2 from=from the=DEFINITE sale=sale , | S they=they | V would=CONDITIONAL | M@detail-between-verbs irrevocably=irrevocably | Vb forfeit=forfeit | O their=their deposit=deposit .
+      say: L2 if=if | S2 the=DEFINITE buyers=buyer | V2 were=AUXILIARY+SUBJUNCTIVE@remote-condition-with(were_to) | V2b to=INFINITIVE withdraw=withdraw | O2 from=from the=DEFINITE sale=sale , | S they=they | V would=CONDITIONAL | M@adverb-before-verb irrevocably=irrevocably | Vb forfeit=forfeit | O their=their deposit=deposit .
       also:
         - L2 S2 V2 V2b O2 , S V Vb O M
         - S V (M Vb-O) L2 S2 V2 V2b O2
         - were the buyers to withdraw from the sale, they would irrevocably forfeit their deposit.
         - the buyers would irrevocably forfeit their deposit if they were to withdraw from the sale.
         - the buyers would irrevocably forfeit their deposit were they to withdraw from the sale.
+        - were the buyers to withdraw from the sale, they would forfeit their deposit irrevocably.
+        - the buyers would forfeit their deposit irrevocably if they were to withdraw from the sale.
+        - if they were to withdraw from the sale, the buyers would irrevocably forfeit their deposit.
+        - were they to withdraw from the sale, the buyers would irrevocably forfeit their deposit.
       not: were to withdraw > were withdraw / would to withdraw @remote-condition-with(were_to) / were to withdrawing @plain-verb-with(to)
     story.1:
       say: L2 before=before | V2 leaving=leave-behind+GERUND | O2 his=his cat=cat | P2 with=with Mia=mia , | S Mr._Silva=mr-silva | V handed=hand-verb+PAST | R her=she | O a=INDEFINITE detailed=detailed contract=contract .
@@ -320,7 +351,7 @@ research:
       clauses: 2=in-O
       not: extent to which > extent which / extent to that / extent of which @fixed-expression(the_extent_to_which)
     to-what-extent.2:
-      say: S we=we | V do=AUXILIARY not=not | T@frequency-before-verb yet=yet | Vb know=know | M2@manner-first to=to what=which extent=extent@extent-with(to_what_extent) | S2 noise=noise | V2 hinders=hinder | O2 communication=communication between=between whales=whale .
+      say: S we=we | V do=AUXILIARY not=not | T@frequency-before-verb yet=yet | Vb know=know | M2@opener-first(to_what_extent) to=to what=which extent=extent@extent-with(to_what_extent) | S2 noise=noise | V2 hinders=hinder | O2 communication=communication between=between whales=whale .
       clauses: 2=O
       also:
         - S V Vb T M2 S2 V2 O2
@@ -329,29 +360,32 @@ research:
         - we do not yet know to what extent noise does hinder communication between whales.
       not: extent noise hinders > extent does noise hinder / extent hinders noise @indirect-question-order / extent that noise hinders @word-not-needed(that)
     to-what-extent.3:
-      say: S a=INDEFINITE hypothesis=hypothesis | V is=be | C useful=useful | X@particle-before-focus(only) only=only | M to=to the=DEFINITE extent=extent@extent-with(to_the_extent_that) | L2 that=that-clause | S2 it=it | V2 can=can be=PASSIVE tested=test-verb+PARTICIPLE .
+      say: S a=INDEFINITE hypothesis=hypothesis | V is=be | C useful=useful | X@particle-before-focus(only) only=only | M to=to the=DEFINITE extent=extent@extent-with(to_the_extent_that) | L2 [ that=that-clause ] | S2 it=it | V2 can=can be=PASSIVE tested=test-verb+PARTICIPLE .
       clauses: 2=in-M
       also:
         - S V X C M L2 S2 V2
         - X M L2 S2 V2 V S C
       not: to the extent that > to the extent what / to extent that / at the extent that @fixed-expression(to_the_extent_that)
     to-what-extent.4:
-      say: S I=i | V had=PAST_PERFECT underestimated=underestimate+PARTICIPLE | O the=DEFINITE degree=degree@extent-with(the_degree_to_which) | M2@relative-word-first to=to which=RELATIVE | S2 my=my own=own preconceptions=preconception | V2 could=can+PAST skew=skew | O2 the=DEFINITE results=result .
+      say: S I=i | V had=PAST_PERFECT underestimated=underestimate+PARTICIPLE | O the=DEFINITE degree=degree@extent-with(the_degree_to_which) | M2@relative-word-first to=to which=RELATIVE | S2 my=my [ own=own ] preconceptions=preconception | V2 could=can+PAST skew=skew | O2 [ the=DEFINITE ] results=result .
       clauses: 2=in-O
       also: I underestimated the degree to which my own preconceptions could skew the results.
       not: degree to which > degree which / degree to that / degree of which @fixed-expression(the_degree_to_which)
     to-what-extent.5:
       say: M to=to what=which extent=extent@extent-with(to_what_extent) | V does=AUXILIARY | S the=DEFINITE accuracy=accuracy of=of your=your forecasts=forecast | Vb depend=depend | O on=on local=local meteorological=meteorological data=data ?
     denying-an-inference.1:
-      say: S a=INDEFINITE correlation=correlation between=between two=two things=thing | V does=AUXILIARY not=not mean=mean@deny-inference-with(does_not_mean) | L2 [ that=that-clause ] | S2 one=one | V2 causes=cause | O2 the=DEFINITE other=other .
+      say: S [ a=INDEFINITE ] correlation=correlation between=between two=two things=thing | V does=AUXILIARY not=not mean=mean@deny-inference-with(does_not_mean) | L2 [ that=that-clause ] | S2 one=one | V2 causes=cause | O2 the=DEFINITE other=other .
       clauses: 2=O
       not: does not mean > does not means @plain-verb-with(does) / not means / is not mean @helper-carries-tense(does)
     denying-an-inference.2:
-      say: L2 just=only because=because | S2 an=INDEFINITE eminent=eminent professor=professor | V2 supports=support | O2 a=INDEFINITE theory=theory | V does=AUXILIARY not=not mean=mean@deny-inference-with(does_not_mean) | L3 [ that=that-clause ] | S3 it=it | V3 is=be | C3 correct=correct .
+      say: L2 just=only because=because | S2 an=INDEFINITE eminent=eminent professor=professor | V2 supports=support | O2 a=INDEFINITE theory=theory | V does=AUXILIARY not=not mean=mean@deny-inference-with(does_not_mean) | L3 that=that-clause | S3 it=it | V3 is=be | C3 correct=correct .
       clauses: 2=S 3=O
       also:
         - that an eminent professor supports a theory does not mean it is correct.
         - a theory is not correct just because an eminent professor supports it.
+        - just because an eminent professor supports a theory does not mean it is correct.
+        - just because an eminent professor supports it does not mean a theory is correct.
+        - just because an eminent professor supports it does not mean that a theory is correct.
       not: does not mean > does not means / does not meaning @plain-verb-with(does) / is not mean @helper-carries-tense(does)
     denying-an-inference.3:
       say: S the=DEFINITE change=change-noun | V is=be | C almost=almost imperceptible=imperceptible , | L2 but=but | S2@placeholder-subject(it) it=PLACEHOLDER | V2 does=AUXILIARY not=not follow=follow-logically@deny-inference-with(it_does_not_follow) | L3 [ that=that-clause ] | S3 we=we | V3 can=can ignore=ignore | O3 it=it .
@@ -377,7 +411,7 @@ research:
       say: S the=DEFINITE fact=fact | L2 that=that-clause | S2 they=they | V2 gather=gather | P2 there=there | V does=AUXILIARY not=not prove=prove@deny-inference-with(does_not_prove) | L3 that=that-clause | S3 they=they | V3 prefer=prefer | O3 blue=blue .
       clauses: 2=in-S 3=O
     story.4:
-      say: S it=PLACEHOLDER | V turned_out=turn-out+PAST | L2 that=that-clause | S2 Sara's=sara+POSSESSIVE little=small daughter=daughter | V2 had=PAST_PERFECT been=PROGRESSIVE | M2@detail-between-verbs surreptitiously=surreptitiously | V2b serving=serve | R2 the=DEFINITE bees=bee | O2 sugar=sugar water=water .
+      say: S it=PLACEHOLDER | V turned_out=turn-out+PAST | L2 that=that-clause | S2 Sara's=sara+POSSESSIVE little=small daughter=daughter | V2 had=PAST_PERFECT been=PROGRESSIVE | M2@adverb-before-verb surreptitiously=surreptitiously | V2b serving=serve | R2 the=DEFINITE bees=bee | O2 sugar=sugar water=water .
       clauses: 2=S
     story.5:
       say: S Nina=nina | V revised=revise+PAST | O her=her methodology=methodology | L2 and=and | V2 thanked=thank+PAST | O2 her=her youngest=young+SUPERLATIVE colleague=colleague | P2 in=in the=DEFINITE published=publish+PARTICIPLE article=article .
@@ -413,10 +447,12 @@ diplomacy:
     softened-disagreement.2:
       say: S I=i | V understand=understand | O your=your frustration=frustration , | L2 but=but | S2 I=i | V2 am=be not=not | C2 sure=certain@soften-with(I_am_not_sure) | L3 [ that=that-clause ] | S3 he=he | V3 acted=act+PAST | M3 out_of=because-of malice=malice .
       clauses: 2=main 3=O2
+      also: I do understand your frustration, but I am not sure that he acted out of malice.
       not: am not sure > do not sure / not sure @word-needed(am) / am not surely @word-for-this-sense(sure,surely)
     softened-disagreement.3:
-      say: S you=you | V may=may well=quite-possibly@soften-with(may_well) be=be | C right=right-person , | L2 but=but | V2@verb-first-in-question wouldn't=CONDITIONAL+not | S2 a=INDEFINITE more=more conciliatory=conciliatory tone=tone | V2b help=help | O2 us=we | M2 more=more ?
+      say: S you=you | V may=may well=quite-possibly@soften-with(may_well) be=be | C right=right-person , | L2 but=but | V2@verb-first-in-question wouldn't=CONDITIONAL+not | S2 a=INDEFINITE more=more conciliatory=conciliatory tone=tone | V2b help=help | O2 [ us=we ] | M2 more=more ?
       clauses: 2=main
+      also: you may be right, but wouldn't a more conciliatory tone help us more?
       not: may well be > may good be @fixed-expression(may_well) / may well to be / may well are @plain-verb-with(may)
     softened-disagreement.4:
       say: S we=we | V see=see | O the=DEFINITE matter=matter | M slightly=slightly@soften-with(slightly) differently=differently , | L2 as=because | S2 profitability=profitability | V2 is=be not=not | C2 our=our only=sole concern=concern .
@@ -434,6 +470,9 @@ diplomacy:
       also:
         - S V C S3 V3 , L2 S2 V2 O2
         - L2 S2 V2 O2 , S3 V3 , S V C
+        - much as I appreciate your generous proposition, I fear I must decline.
+        - I fear I must decline, much as I appreciate your generous proposition.
+        - much as I appreciate your generous proposition, I must decline.
       not: am afraid > afraid / have afraid / am fear @fixed-expression(I_am_afraid)
     tactful-refusal.2:
       say: S we=we | V regret=regret | L2 [ that=that-clause ] | S2 we=we | V2 are=be not=not | C2 in_a_position=able@tactful-refusal-with(not_in_a_position_to) | V2b to=INFINITIVE subsidize=subsidize | O2 your=your festival=festival | T2 this=this year=year .
@@ -443,13 +482,13 @@ diplomacy:
         - T2 , S V L2 S2 V2 C2 V2b O2
       not: to subsidize > subsidize / for subsidize / of subsidizing @verb-linker(to)
     tactful-refusal.3:
-      say: S I=i | V am=be | C touched=touched | M by=by your=your trust=trust-noun , | L2 but=but | S2 I=i | V2 would=CONDITIONAL rather=prefer@tactful-refusal-with(would_rather_not) not=not | V2b act=act | C2 as=as an=INDEFINITE intermediary=intermediary .
+      say: S I=i | V am=be | C touched=touched | M by=by your=your trust=trust-noun , | L2 but=but | S2 I=i | V2 would=CONDITIONAL rather=prefer@tactful-refusal-with(would_rather_not) not=not | V2b act=act | C2 as=as [ an=INDEFINITE ] intermediary=intermediary .
       clauses: 2=main
-      not: rather not act > rather not to act / rather not acting / rather don't act @plain-verb-with(would_rather)
+      not: rather not act > rather not to act / rather not acting @plain-verb-with(would_rather) / rather don't act @negation-with(not)
     tactful-refusal.4:
-      say: S I=i | V would=CONDITIONAL | M@detail-between-verbs gladly=gladly | Vb edit=edit | O the=DEFINITE anthology=anthology , | L2 but=but | X2@comment-first unfortunately=unfortunately@tactful-refusal-with(unfortunately) | S2 my=my schedule=schedule | V2 is=be | C2 full=full .
+      say: S I=i | V would=CONDITIONAL | M@adverb-before-verb gladly=gladly | Vb edit=edit | O the=DEFINITE anthology=anthology , | L2 but=but | X2@comment-first unfortunately=unfortunately@tactful-refusal-with(unfortunately) | S2 my=my schedule=schedule | V2 is=be | C2 full=full .
       clauses: 2=main
-      also: S (V M Vb O / V Vb O M / M V Vb O) , L2 (X2 S2 V2 C2 / S2 X2 V2 C2 / S2 V2 X2 C2 / S2 V2 C2 X2)
+      also: S (V M Vb O / V Vb O M / M V Vb O) , L2 (X2 S2 V2 C2 / S2 X2 V2 C2 / S2 V2 X2 C2 / S2 V2 C2 , X2)
       not: gladly edit > gladly to edit / gladly editing @plain-verb-with(would) / glad edit @word-for-this-sense(gladly,glad)
     tactful-refusal.5:
       say: L2 although=although | S2 we=we | V2 are=be not=not | C2 averse=averse | O2 to=to future=future-adj collaboration=collaboration , | S we=we | X@adverb-before-verb unfortunately=unfortunately@tactful-refusal-with(unfortunately) | V cannot=can+not accept=accept | O these=this terms=terms .
@@ -457,16 +496,18 @@ diplomacy:
         - L2 S2 V2 C2 O2 , (X S-V-O)
         - (X S) V O , L2 S2 V2 C2 O2
         - although we are not averse to future collaboration, we cannot, unfortunately, accept these terms.
+        - S V O , X , L2 S2 V2 C2 O2
+        - we cannot, unfortunately, accept these terms, although we are not averse to future collaboration.
     story.1:
       say: S Omar=omar , | S2 who=RELATIVE | V2 considered=consider-regard+PAST | O2 himself=self | C2 a=INDEFINITE guitar=guitar virtuoso=virtuoso , | V offered=offer+PAST | Vb to=INFINITIVE play=play-music | P in=in Tom's=tom+POSSESSIVE restaurant=restaurant | T every=every night=evening .
       clauses: 2=in-S
     story.2:
       say: L2 much_as=although@although-with(much_as) | S2 I=i | V2 value=value-verb | O2 your=your offer=offer-noun , | S I=i | V could=can+CONDITIONAL not=not deprive=deprive | O your=your family=family | Ob of=of your=your company=companionship .
     story.3:
-      say: S that=that | V is=be | C thoughtful=thoughtful of=of you=you , | L2 but=but | X2@comment-first perhaps=perhaps@soften-with(perhaps) | S2 you=you | M2@manner-before-verb slightly=slightly | V2 overestimate=overestimate | O2 our=our sacrifice=sacrifice .
+      say: S that=that | V is=be | C thoughtful=thoughtful of=of you=you , | L2 but=but | X2@comment-first perhaps=perhaps@soften-with(perhaps) | S2 you=you | M2@adverb-before-verb slightly=slightly | V2 overestimate=overestimate | O2 our=our sacrifice=sacrifice .
       clauses: 2=main
     story.4:
-      say: S Tom=tom | T@time-before-verb finally=finally | V confessed=confess+PAST | L2 that=that-clause | S2 Omar's=omar+POSSESSIVE melancholy=melancholy songs=song | V2 had=PAST_PERFECT | T2@frequency-before-verb once=once | V2b made=CAUSATIVE+PARTICIPLE | O2 two=two customers=customer | V2c cry=cry .
+      say: S Tom=tom | T@adverb-before-verb finally=finally | V confessed=confess+PAST | L2 that=that-clause | S2 Omar's=omar+POSSESSIVE melancholy=melancholy songs=song | V2 had=PAST_PERFECT | T2@frequency-before-verb once=once | V2b made=CAUSATIVE+PARTICIPLE | O2 two=two customers=customer | V2c cry=cry .
       clauses: 2=O
     story.5:
       say: T now=now | S Omar=omar | V plays=play-music | Tb only=only at=at closing_time=closing-time , | L2 and=and | S2 the=DEFINITE guests=guest | V2 disperse=disperse | T2 within=within minutes=minute .
@@ -495,7 +536,7 @@ literature:
       forms: she did not know → little did she know
   sentences:
     setting-a-scene.1:
-      say: S the=DEFINITE lake=lake | V shimmered=shimmer+PAST | P in=in the=DEFINITE moonlight=moonlight , | L2 and=and | S2 a=INDEFINITE distant=distant bell=bell | V2 echoed=echo-verb+PAST | P2 through=through the=DEFINITE valley=valley .
+      say: S the=DEFINITE lake=lake | V shimmered=shimmer+PAST | P in=in [ the=DEFINITE ] moonlight=moonlight , | L2 and=and | S2 a=INDEFINITE distant=distant bell=bell | V2 echoed=echo-verb+PAST | P2 through=through the=DEFINITE valley=valley .
       clauses: 2=main
       also:
         - (P S-V) , L2 (S2 V2 P2 / P2 S2 V2 / P2 V2 S2)
@@ -506,9 +547,10 @@ literature:
       also:
         - S V P
         - P , S V
+        - at the end of the orchard was an austere house with a rickety wooden staircase.
       not: stood > stood it @word-not-needed(it) / was stand / standing @form-needed(PAST)
     setting-a-scene.3:
-      say: P@place-first outside=outside-adv | S a=INDEFINITE gale=gale | V was=PROGRESSIVE+PAST@progressive-with(was_blowing) blowing=blow , | L2 while=while | P2@place-first inside=inside-adv | S2 the=DEFINITE travelers=traveler | V2 huddled=huddle+PAST | P2b around=around a=INDEFINITE flickering=flicker+PARTICIPLE candle=candle .
+      say: P@place-first outside=outside-adv | S a=INDEFINITE gale=gale | V was=PROGRESSIVE+PAST@progressive-with(was_blowing) blowing=blow , | L2 while=while | P2@place-first inside=inside-adv | S2 [ the=DEFINITE ] travelers=traveler | V2 huddled=huddle+PAST | P2b around=around a=INDEFINITE flickering=flicker+PARTICIPLE candle=candle .
       also:
         - (P S-V) , L2 (P2 S2 V2 P2b / S2 P2 V2 P2b / S2 V2 P2 P2b / S2 V2 P2b P2)
         - L2 (P2 S2-V2) P2b , (P S-V)
@@ -534,7 +576,7 @@ literature:
       clauses: 2=O
       not: did she know > she did know / did know she @verb-before-subject-after(little) / did she knows @plain-verb-with(did)
     foreshadowing.2:
-      say: T years=year later=later , | S he=he | V would=FUTURE+PAST@foreshadow-with(would) remember=remember | O her=her inscrutable=inscrutable smile=smile-noun | L2 and=and | T2@time-before-verb finally=finally | V2 understand=understand | O2 its=its meaning=meaning .
+      say: T years=year later=later , | S he=he | V would=FUTURE+PAST@foreshadow-with(would) remember=remember | O her=her inscrutable=inscrutable smile=smile-noun | L2 and=and | T2@adverb-before-verb finally=finally | V2 understand=understand | O2 its=its meaning=meaning .
       clauses: 2=main
       also:
         - (T S-V-O) L2 (T2 V2-O2)
@@ -543,7 +585,9 @@ literature:
     foreshadowing.3:
       say: S none=nobody of=of us=we | V suspected=suspect+PAST | T then=at-that-time@foreshadow-with(none_of_us_suspected_then) | L2 [ that=that-clause ] | S2 the=DEFINITE gentle=gentle rain=rain | V2 heralded=herald+PAST | O2 the=DEFINITE flood=flood of=of the=DEFINITE century=century .
       clauses: 2=O
-      also: (T S) V L2 S2 V2 O2
+      also:
+        - (T S) V L2 S2 V2 O2
+        - none of us suspected that the gentle rain heralded the flood of the century.
     foreshadowing.4:
       say: S it=it | V was=AUXILIARY+PAST@foreshadow-with(was_to) | Vb to=INFINITIVE be=be | C their=their last=last summer=summer together=together | T before=before the=DEFINITE rift=rift between=between their=their families=family .
       also:
@@ -551,7 +595,7 @@ literature:
         - it was their last summer together before the rift between their families.
       not: was to be > was be @word-needed(to) / was to being / was to been @plain-verb-with(to)
     foreshadowing.5:
-      say: S time=time | V would=FUTURE+PAST@foreshadow-with(would) | T@frequency-before-verb eventually=eventually | Vb vindicate=vindicate | O me=i , | L2 but=but | T2 that=that evening=evening | S2 my=my warning=warning | V2 was=PASSIVE+PAST met=meet+PARTICIPLE>receive | M2 with=with derision=derision .
+      say: S time=time | V would=FUTURE+PAST@foreshadow-with(would) | T@adverb-before-verb [ eventually=eventually ] | Vb vindicate=vindicate | O me=i , | L2 but=but | T2 that=that evening=evening | S2 my=my warning=warning | V2 was=PASSIVE+PAST met=meet+PARTICIPLE>receive | M2 with=with derision=derision .
       clauses: 2=main
       also:
         - (S V T Vb O / T S V Vb O / S V Vb O T / S T V Vb O) , L2 (T2 S2 V2 M2 / S2 V2 M2 T2 / S2 T2 V2 M2)
@@ -594,9 +638,17 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: S I=i | V suspect=suspect | L2 [ that=that-clause ] | S2 the=DEFINITE man=man | S3 who=RELATIVE@nested-clauses | V3 sold=sell+PAST | R3 us=we | O3 this=this antique=antique clock=clock | V2 fabricated=fabricate+PAST | O2 the=DEFINITE whole=whole story=story of=of its=its origin=origin .
+      say: S I=i | V suspect=suspect | L2 that=that-clause | S2 the=DEFINITE man=man | S3 who=RELATIVE@nested-clauses | V3 sold=sell+PAST | R3 us=we | O3 this=this antique=antique clock=clock | V2 fabricated=fabricate+PAST | O2 the=DEFINITE whole=whole story=story of=of its=its origin=origin .
       clauses: 2=O 3=in-S2
-      also: I suspect the man that sold us this antique clock fabricated the whole story of its origin.
+      also:
+        - I suspect the man that sold us this antique clock fabricated the whole story of its origin.
+        - I suspect the man who sold us this antique clock fabricated the whole story of its origin.
+        - the man who sold us this antique clock, I suspect, fabricated the whole story of its origin.
+        - the man who sold us this antique clock fabricated the whole story of its origin, I suspect.
+        - I suspect that the man who sold us this antique clock fabricated its whole origin story.
+        - I suspect the man who sold us this antique clock fabricated its whole origin story.
+        - I suspect that the man who sold us this antique clock fabricated the whole origin story.
+        - I suspect the man who sold us this antique clock fabricated the whole origin story.
       not: who sold us > who he sold us @word-not-needed(he) / what sold us / whose sold us @relative-with(who)
     nested-clauses.2:
       say: S the=DEFINITE curator=curator | V admitted=admit+PAST | L2 [ that=that-clause ] | S2 the=DEFINITE vase=vase | O3 [ that=RELATIVE@nested-clauses ] | S3 the=DEFINITE museum=museum | V3 had=PAST_PERFECT bought=buy+PARTICIPLE | V2 was=be+PAST | C2 a=INDEFINITE copy=copy-imitation .
@@ -611,28 +663,29 @@ layers:
       also:
         - V S Vb L2 S2 S3 V3 T3 V2 P2 T2
         - do you know whether the drivers whose trucks collided yesterday are still in hospital?
+        - V S Vb L2 S2 S3 V3 T3 T2 V2 P2
       not: whose trucks > who trucks / which trucks / who their trucks @whose-with(whose)
     nested-clauses.4:
       say: S I=i | V am=be | C glad=glad | L2 [ that=that-clause ] | S2 the=DEFINITE chapter=chapter | O3 [ that=RELATIVE@nested-clauses ] | S3 my=my editor=editor | V3 considered=consider-regard+PAST | C3 superfluous=superfluous | V2 became=become+PAST | C2 the=DEFINITE readers'=reader+PLURAL+POSSESSIVE favorite=favorite .
       clauses: 2=O 3=in-S2
       not: my editor considered superfluous > my editor considered it superfluous @word-not-needed(it) / my editor superfluous considered @complement-after-verb / my editor she considered superfluous @word-not-needed(she)
     nested-clauses.5:
-      say: S doctors=doctor | V warn=warn | L2 [ that=that-clause ] | S2 people=people | S3 who=RELATIVE@nested-clauses | V3 sleep=sleep | M3 too=too little=little-amount | V2 are=be | C2 more=more prone=prone | O2 to=to infections=infection .
+      say: S doctors=doctor | V warn=warn | L2 that=that-clause | S2 people=people | S3 who=RELATIVE@nested-clauses | V3 sleep=sleep | M3 too=too little=little-amount | V2 are=be | C2 more=more prone=prone | O2 to=to infections=infection .
       clauses: 2=O 3=in-S2
       also:
         - doctors warn people that sleep too little are more prone to infections.
         - people who sleep too little are more prone to infections, doctors warn.
         - people who sleep too little, doctors warn, are more prone to infections.
+        - doctors warn people who sleep too little are more prone to infections.
       not: who sleep > who they sleep @word-not-needed(they) / what sleep @relative-with(who) / who sleeps @verb-agrees
     the-aside.1:
-      say: S the=DEFINITE decision=decision , | S2 it=PLACEHOLDER@extra-information | V2 must=must be=PASSIVE said=say+PARTICIPLE , | V was=PASSIVE+PAST made=make+PARTICIPLE | M too=too quickly=quickly and=and without=without any=any consultation=consultation .
+      say: S the=DEFINITE decision=decision , | S2 it=PLACEHOLDER@extra-information | V2 must=must be=PASSIVE said=say+PARTICIPLE , | V was=PASSIVE+PAST made=make+PARTICIPLE | M too=too quickly=quickly and=and without=without [ any=any ] consultation=consultation .
       also:
         - S2 V2 , S V M
         - S V M , S2 V2
         - S V , S2 V2 , M
         - the decision was, it must be said, made too quickly and without any consultation.
         - the decision, it must be said, was made without any consultation and too quickly.
-        - the decision, it must be said, was made too quickly and without consultation.
       not: it must be said > it must say / it must be saying / it must to be said @fixed-expression(it_must_be_said)
     the-aside.2:
       say: S my=my older_brother=older-brother , | S2 who=RELATIVE@extra-information | X2@adverb-before-verb incidentally=incidentally | V2 abhors=abhor | O2 long=long speeches=speech , | V spoke=speak+PAST | T for=for almost=almost two=two hours=hour .
@@ -640,6 +693,7 @@ layers:
       also:
         - S , S2 V2 O2 , X2 , V T
         - T , S , S2 X2 V2 O2 , V
+        - incidentally, my older brother, who abhors long speeches, spoke for almost two hours.
       not: who incidentally > which incidentally / what incidentally @relative-with(who) / who he incidentally @word-not-needed(he)
     the-aside.3:
       say: S the=DEFINITE mountain=mountain road=road , | L2 as=as@extra-information | S2 you=you | X2@adverb-before-verb probably=probably | V2 remember=remember , | V is=be | C notoriously=notoriously treacherous=treacherous | T in=in winter=winter .
@@ -649,6 +703,7 @@ layers:
         - S V , L2 S2 X2 V2 , C T
         - T S , L2 S2 X2 V2 , V C
         - T , L2 S2 X2 V2 , S V C
+        - L2 S2 X2 V2 , S T V C
       not: as you probably > how you probably @word-for-this-sense(as,how) / what you probably @word-for-this-sense(as,what) / as that you probably @word-not-needed(that)
     the-aside.4:
       say: S her=her resemblance=resemblance to=to her=her mother=mother , | L2 and=and@extra-information | S2 I=i | V2 am=be+PROGRESSIVE not=not exaggerating=exaggerate , | V is=be | C positively=really uncanny=uncanny .
@@ -656,6 +711,10 @@ layers:
       also:
         - S V C , L2 S2 V2
         - S V , L2 S2 V2 , C
+        - I am not exaggerating; her resemblance to her mother is positively uncanny.
+        - her resemblance to her mother, I am not exaggerating, is positively uncanny.
+        - her resemblance to her mother is, I am not exaggerating, positively uncanny.
+        - her resemblance to her mother is positively uncanny; I am not exaggerating.
       not: am not exaggerating > am not exaggerate / not exaggerating / am not exaggerated @progressive-with(am_exaggerating)
     the-aside.5:
       say: S our=our method=method , | L2 if=if@extra-information | S2 one=one-general | V2 can=can call=call-name | O2 it=it | C2 a=INDEFINITE method=method , | V was=be+PAST | C rather=rather haphazard=haphazard | T at_first=at-first .
@@ -706,6 +765,7 @@ near-misses:
       also:
         - S V T V2 S2 X2 C2
         - were it not for the annual subsidy, the theater would long ago have closed.
+        - were it not for the annual subsidy, the theater would have long ago closed.
       not: were it not for > it were not for @verb-first-in-condition / were not it of / would it not for @fixed-expression(were_it_not_for)
     deciding-factor.2:
       say: V2@verb-first-in-condition had=PAST_PERFECT@were-it-not-with(had_it_not_been_for) | S2@placeholder-subject(it) it=PLACEHOLDER | V2b not=not been=be+PARTICIPLE | C2 for=for your=your wise=wise counsel=counsel , | S I=i | V would=CONDITIONAL have=PERFECT signed=sign+PARTICIPLE | O that=that contract=contract .
@@ -716,6 +776,7 @@ near-misses:
       also:
         - S V C V2 S2 X2 C2
         - were it not for the drudgery of washing dishes daily, my job would be perfect.
+        - my job would be perfect were it not for the drudgery of washing dishes daily.
       not: were it not for > it were not for @verb-first-in-condition / were it no for / is it not for @fixed-expression(were_it_not_for)
     deciding-factor.4:
       say: M@manner-first but_for=without@were-it-not-with(but_for) the=DEFINITE remarkable=remarkable agility=agility of=of our=our goalkeeper=goalkeeper , | S we=we | V would=CONDITIONAL have=PERFECT lost=lose-game+PARTICIPLE | O the=DEFINITE final=final-match .
@@ -729,16 +790,25 @@ near-misses:
         - everyone would know about his aptitude for music were it not for his timidity.
     on-the-verge.1:
       say: S the=DEFINITE company=company | V was=be+PAST | C on=on the=DEFINITE verge=verge@on-the-verge-with(on_the_verge_of) of=of collapse=collapse-noun | L2 when=when-link | S2 a=INDEFINITE philanthropist=philanthropist | V2 paid=pay+PAST | O2 its=its debts=debt .
-      also: L2 S2 V2 O2 , S V C
+      also:
+        - L2 S2 V2 O2 , S V C
+        - when the company was on the verge of collapse, a philanthropist paid its debts.
+        - a philanthropist paid its debts when the company was on the verge of collapse.
       not: on the verge of > in the verge of / on the verge to / on verge of @fixed-expression(on_the_verge_of)
     on-the-verge.2:
-      say: S these=this rivers=river | T@time-before-verb once=formerly | V teemed=teem+PAST | O with=with fish=fish | S2 that=RELATIVE | V2 are=be | T2 now=now | C2 on=on the=DEFINITE brink=verge@on-the-verge-with(on_the_brink_of) of=of extinction=extinction .
+      say: S these=this rivers=river | T@adverb-before-verb once=formerly | V teemed=teem+PAST | O with=with fish=fish | S2 that=RELATIVE | V2 are=be | T2 now=now | C2 on=on the=DEFINITE brink=verge@on-the-verge-with(on_the_brink_of) of=of extinction=extinction .
       clauses: 2=in-O
-      also: (S T) V O S2 (V2 T2 C2 / T2 V2 C2 / V2 C2 T2)
+      also:
+        - (S T) V O S2 (V2 T2 C2 / T2 V2 C2 / V2 C2 T2)
+        - these rivers once teemed with fish now on the brink of extinction.
+        - fish that once teemed in these rivers are now on the brink of extinction.
       not: on the brink of > in the brink of / on the brink to / on a brink of @fixed-expression(on_the_brink_of)
     on-the-verge.3:
-      say: S I=i | V was=be+PAST | C on=on the=DEFINITE point=verge@on-the-verge-with(on_the_point_of) | Vb of=of rebuking=rebuke+GERUND | O my=my assistant=assistant | L2 when=when-link | S2 I=i | V2 noticed=notice+PAST | O2 my=my own=own mistake=mistake .
-      also: L2 S2 V2 O2 , S V C Vb O
+      say: S I=i | V was=be+PAST | C on=on the=DEFINITE point=verge@on-the-verge-with(on_the_point_of) | Vb of=of rebuking=rebuke+GERUND | O my=my assistant=assistant | L2 when=when-link | S2 I=i | V2 noticed=notice+PAST | O2 my=my [ own=own ] mistake=mistake .
+      also:
+        - L2 S2 V2 O2 , S V C Vb O
+        - when I was on the point of rebuking my assistant, I noticed my own mistake.
+        - I noticed my own mistake when I was on the point of rebuking my assistant.
       not: of rebuking > of rebuke / of to rebuke / of rebuked @verb-form-after(of,GERUND)
     on-the-verge.4:
       say: T after=after years=year of=of conjecture=conjecture , | S scientists=scientist | V are=be | C on=on the=DEFINITE verge=verge@on-the-verge-with(on_the_verge_of) | Vb of=of unraveling=unravel+GERUND | O the=DEFINITE mystery=mystery .
@@ -749,10 +819,11 @@ near-misses:
       not: of unraveling > of unravel @verb-form-after(of,GERUND) / to unravel / for unraveling @fixed-expression(on_the_verge_of)
     on-the-verge.5:
       say: S she=she | V was=be+PAST | C so=so-degree elated=elated | M by=by the=DEFINITE news=news | L2 [ that=that-clause ] | S2 she=she | V2 was=be+PAST | C2 on=on the=DEFINITE verge=verge@on-the-verge-with(on_the_verge_of) of=of tears=tear .
+      also: C V S M L2 S2 V2 C2
     story.1:
       say: S Tom=tom | V was=be+PAST | C on=on the=DEFINITE verge=verge@on-the-verge-with(on_the_verge_of) | Vb of=of falling_asleep=fall-asleep+GERUND | L2 when=when-link | S2 his=his dog=dog | V2 began=begin+PAST | V2b barking=bark+GERUND | M2 hysterically=hysterically .
     story.2:
-      say: C2@complement-first unable=unable | V2@verb-before-object to=INFINITIVE calm=calm-verb | O2 the=DEFINITE animal=animal , | S he=he | M@manner-before-verb reluctantly=reluctantly | V followed=follow+PAST | O it=it | P to=to the=DEFINITE restaurant=restaurant .
+      say: C2@complement-first unable=unable | V2@verb-before-object to=INFINITIVE calm=calm-verb | O2 the=DEFINITE animal=animal , | S he=he | M@adverb-before-verb reluctantly=reluctantly | V followed=follow+PAST | O it=it | P to=to the=DEFINITE restaurant=restaurant .
     story.3:
       say: P in=in the=DEFINITE kitchen=kitchen , | S a=INDEFINITE singed=singe+PARTICIPLE towel=towel on=on the=DEFINITE hot=hot stove=stove | V was=be+PAST | C about=about-to@on-the-verge-with(about_to) | Vb to=INFINITIVE catch_fire=catch-fire .
     story.4:
@@ -784,14 +855,13 @@ economy:
       say: S some=some [ people=people ] | V find=find | O happiness=happiness | P in=in spontaneity=spontaneity , | L2 and=and | S2@subject-first others=other+PLURAL@repeat-left-out | P2@place-after-subject in=in a=INDEFINITE carefully=carefully planned=plan-verb+PARTICIPLE routine=routine .
       clauses: 2=main
       also:
-        - some find happiness in spontaneity, and others in a carefully planned routine.
         - some people find happiness in spontaneity, others in a carefully planned routine.
         - some people find happiness in a carefully planned routine, and others in spontaneity.
-      not: others in > others find in / others it in / others are in @repeat-left-out
+      not: others in > others find in / others it in / others finding in @repeat-left-out
     leaving-out-repeats.2:
-      say: S my=my younger_sister=younger-sister | V has=have | O a=INDEFINITE knack=knack | Ob for=for science=science , | L2 and=and | S2@subject-first I=i@repeat-left-out | O2@object-after-subject for=for cooking=cooking .
+      say: S my=my younger_sister=younger-sister | V has=have | O a=INDEFINITE knack=knack | Ob for=for science=science , | L2 [ and=and ] | S2@subject-first I=i@repeat-left-out | O2@object-after-subject for=for cooking=cooking .
       clauses: 2=main
-      not: I for cooking > I am for cooking / I has for cooking @repeat-left-out / I to cooking @verb-takes-preposition(knack,for)
+      not: I for cooking > I having for cooking / I has for cooking @repeat-left-out / I to cooking @verb-takes-preposition(knack,for)
     leaving-out-repeats.3:
       say: S the=DEFINITE first=first critic=critic | V called=call-name+PAST | O the=DEFINITE novel=novel | C lyrical=lyrical , | S2@subject-first the=DEFINITE second=second@repeat-left-out | C2@complement-after-subject sentimental=sentimental , | L3 [ and=and ] | S3@subject-first the=DEFINITE third=third | C3@complement-after-subject tedious=tedious .
       clauses: 2=main 3=main
@@ -802,6 +872,8 @@ economy:
       also:
         - we allotted only ten minutes to questions and two hours to the presentation.
         - we allotted two hours to the presentation and ten minutes only to questions.
+        - we allotted the presentation two hours and questions only ten minutes.
+        - we allotted two hours to the presentation, only ten minutes to questions.
     leaving-out-repeats.5:
       say: S she=she | V could=can+PAST have=PERFECT feigned=feign+PARTICIPLE | O illness=illness | L2 to=so-that | V2 avoid=avoid | O2 the=DEFINITE meeting=meeting , | L3 but=but | S3 [ she=she ] | V3 chose=choose+PAST | V3b not=not to=INFINITIVE@stand-in-word(to) .
       clauses: 3=main
@@ -820,9 +892,12 @@ economy:
       also:
         - S (M V) O
         - the annex and the main building have twelve and twenty rooms, respectively.
+        - S V , M , O
+        - the main building and annex have twenty and twelve rooms, respectively.
       not: respectively > respectfully / respective / respected @respectively-with(respectively)
     former-and-latter.3:
       say: L2 if=if | S2 I=i | V2 must=must choose=choose | O2 between=between flattery=flattery and=and candid=candid criticism=criticism , | S I=i | V prefer=prefer | O the=DEFINITE latter=latter@former-latter-with(the_former,the_latter) .
+      also: O2 , L2 S2 V2 , S V O
       not: the latter > the later / the latest / a latter @former-latter-with(the_former,the_latter)
     former-and-latter.4:
       say: S their=their son=son and=and daughter=daughter | V are=be+PROGRESSIVE studying=study | O zoology=zoology and=and anthropology=anthropology , | M respectively=respectively@respectively-with(respectively) .
@@ -872,12 +947,12 @@ the-last-word:
       notes: all-the-more-with(all_the_more) reason-with(because)
   sentences:
     conceding-then-returning.1:
-      say: X@comment-first admittedly=admittedly@concede-return-with(admittedly,but) , | S the=DEFINITE method=method | V is=be | C outmoded=outmoded , | L2 but=but | S2 it=it | T2@frequency-before-verb still=still | V2 works=work-function | M2 better=well+COMPARATIVE than=than any=any other=other .
+      say: X@comment-first admittedly=admittedly@concede-return-with(admittedly,but) , | S the=DEFINITE method=method | V is=be | C outmoded=outmoded , | L2 but=but | S2 it=it | T2@frequency-before-verb [ still=still ] | V2 works=work-function | M2 better=well+COMPARATIVE than=than any=any other=other .
       clauses: 2=main
       also:
-        - (S V X C / S X V C / S V C X) , L2 S2 T2 V2 M2
+        - (S V X C / S X V C / S V C , X) , L2 S2 T2 V2 M2
         - X , S V C , L2 T2 S2 V2 M2
-      not: but it still works > despite it still works / so it still works @concede-return-with(admittedly,but) / but it still work @verb-agrees
+      not: but it still works > despite it still works @concede-return-with(admittedly,but) / it but still works @linker-between-clauses / but it still work @verb-agrees
     conceding-then-returning.2:
       say: S@placeholder-subject(it) it=PLACEHOLDER | V is=be | C true=true | L2 [ that=that-clause ] | S2 many=many tasks=task | V2 can=can be=PASSIVE automated=automate+PARTICIPLE , | L3 yet=but@concede-return-with(it_is_true,yet) | S3 human=human judgment=judgment | V3 remains=remain | C3 paramount=paramount .
       clauses: 2=S 3=main
@@ -889,7 +964,9 @@ the-last-word:
     conceding-then-returning.3:
       say: S he=he | V may=may@concede-return-with(may,but) be=be | C a=INDEFINITE recluse=recluse , | L2 but=but | S2 he=he | V2 has=PERFECT | T2@frequency-before-verb never=never | V2b refused=refuse+PARTICIPLE | V2c to=INFINITIVE help=help | O2 a=INDEFINITE neighbor=neighbor .
       clauses: 2=main
-      also: (S V C / C S V) , L2 (S2 V2 T2 / S2 T2 V2 / T2 V2 S2) V2b V2c O2
+      also:
+        - (S V C / C S V) , L2 (S2 V2 T2 / S2 T2 V2 / T2 V2 S2) V2b V2c O2
+        - he may be a recluse, but he never refused to help a neighbor.
       not: may be > may being / may to be @plain-verb-with(may) / maybe @word-for-this-sense(may_be,maybe)
     conceding-then-returning.4:
       say: S I=i | V grant=concede@concede-return-with(I_grant,but) | L2 [ that=that-clause ] | S2 you=you | V2 were=be+PAST | C2 tired=tired , | L3 but=but | S3 that=that | V3 does=AUXILIARY not=not excuse=excuse-verb | O3 your=your disparaging=disparaging remarks=remark .
@@ -903,6 +980,8 @@ the-last-word:
       also:
         - S V O , X , L2 S2 V2 L3 S3 V3
         - S X V O , L2 S2 V2 L3 S3 V3
+        - S V , X , O , L2 S2 V2 L3 S3 V3
+        - of course we had our qualms, but the fact is that the plan succeeded.
       not: the fact remains > the fact stays / the fact rests / the fact is remaining @fixed-expression(the_fact_remains)
     all-the-more.1:
       say: S her=her success=success | V is=be | C all_the_more=all-the-more@all-the-more-with(all_the_more) remarkable=remarkable | L2 because=because | S2 she=she | V2 had=have+PAST | O2 no_one=nobody | V2b to=INFINITIVE emulate=emulate .
@@ -914,7 +993,9 @@ the-last-word:
       not: unnerving because > unnerving because of @word-not-needed(of) / unnerving than / unnerving why @reason-with(because)
     all-the-more.3:
       say: S I=i | V value=value-verb | O your=your visit=visit-noun | M all_the_more=all-the-more@all-the-more-with(all_the_more) | L2 because=because | S2 you=you | V2 are=be | C2 so=so-degree busy=busy .
-      also: L2 S2 V2 C2 , S V O M
+      also:
+        - L2 S2 V2 C2 , S V O M
+        - I value your visit all the more because you are so very busy.
       not: all_the_more because > all_the_more because of @word-not-needed(of) / all_the_more than @reason-with(because) / very all_the_more because @word-not-needed(very)
     all-the-more.4:
       say: S the=DEFINITE mistake=mistake | V is=be | C all_the_more=all-the-more@all-the-more-with(all_the_more) ironic=ironic | L2 because=because | S2 it=it | V2 appears=appear | P2 in=in a=INDEFINITE book=book about=about accuracy=accuracy .

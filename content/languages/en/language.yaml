@@ -8,6 +8,7 @@ quotes: “ ”
 readings: none
 dictionary: en
 accepted-words: Novak Anki else's locative jussive
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE: relative-word-first
