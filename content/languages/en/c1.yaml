@@ -441,7 +441,7 @@ saying-it-briefly:
       - S , V2 O2 , V O
       not: grumbling > grumble / grumbles @accompanying-with(-ing) / they grumbling @shared-subject
     story.1:
-      say: V2@infinitive-first having=PERFECT+PARTICIPLE@after-with(having) closed=closed+PARTICIPLE | O2 the=DEFINITE restaurant=restaurant | T2 for=for the=DEFINITE night=night , | S Tom=tom | V heard=hear+PAST | O something=something | V3@infinitive-first rustling=rustle+PARTICIPLE | P3 among=among the=DEFINITE boxes=box .
+      say: V2@infinitive-first having=PERFECT+PARTICIPLE@after-with(having) closed=close+PARTICIPLE | O2 the=DEFINITE restaurant=restaurant | T2 for=for the=DEFINITE night=night , | S Tom=tom | V heard=hear+PAST | O something=something | V3@infinitive-first rustling=rustle+PARTICIPLE | P3 among=among the=DEFINITE boxes=box .
       clauses: 3=in-O
     story.2:
       say: S he=he | V crept=creep+PAST | P toward=toward the=DEFINITE noise=noise , | S2 his=his heart=heart | V2 pounding=pound-beat+PARTICIPLE | L3 and=and | S3 a=INDEFINITE frying_pan=frying-pan | P3@place-after-subject in=in his=his hand=hand .
