@@ -2,6 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { tileSpelled } from '../course/lexicon';
 import { seeded } from '../course/random';
 import { quote, wordNote } from '../course/wording';
 import { writtenTiles } from '../course/writing';
@@ -78,7 +79,7 @@ export function Correct({ sentence, onAnswer, onContinue }: ExerciseProps): Reac
                 {at === 0 && <Marks gap={order.gaps[0]!} />}
                 <TileButton
                   label={texts[at]!}
-                  word={sentence.target.tiles.find((tile) => tile.text === text)}
+                  word={tileSpelled(text, route.target, sentence.target.tiles)}
                   style={layout.shrink}
                   onPress={() => change((now) => tapTile(now, correction, at))}
                 >
@@ -105,6 +106,7 @@ export function Correct({ sentence, onAnswer, onContinue }: ExerciseProps): Reac
                 <TileButton
                   key={option.text}
                   label={option.text}
+                  word={tileSpelled(option.text, route.target, sentence.target.tiles)}
                   onPress={() => change((now) => (now.picked ? now : { ...now, picked: option }))}
                 >
                   <TileFace text={option.text} reading={option.reading} />

@@ -9,6 +9,9 @@ import { COLUMN, GUTTER, type Tint, useTheme } from './theme';
 
 const styles = StyleSheet.create({
   body: { ...COLUMN, flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
+  scroller: { flex: 1, minHeight: 110 },
+  shelf: { flexGrow: 0 },
+  shelved: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 6 },
   footer: {
     ...COLUMN,
     gap: 10,
@@ -53,9 +56,18 @@ export function Body({ children, followsEnd }: { children: ReactNode; followsEnd
       onContentSizeChange={() => followsEnd && ref.current?.scrollToEnd({ animated: false })}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={layout.fill}
+      style={styles.scroller}
       contentContainerStyle={[styles.body, { paddingBottom: GUTTER + bottom }]}
     >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Stays in view above or below the body, and scrolls by itself where it would take more than its share of the screen. */
+export function Shelf({ share, children }: { share: `${number}%`; children: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} style={[styles.shelf, { maxHeight: share }]} contentContainerStyle={styles.shelved}>
       {children}
     </ScrollView>
   );

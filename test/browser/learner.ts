@@ -176,7 +176,7 @@ export class Learner {
   }
 
   async answerQuestion(unit: Unit): Promise<void> {
-    const asked = await this.byId('question').textContent();
+    const asked = await this.byId('question').evaluate((box) => box.firstElementChild!.ariaLabel ?? box.textContent);
     const question = unit.questions
       .flatMap(({ source, target }) => [source, target])
       .find(({ text }) => text === asked)!;

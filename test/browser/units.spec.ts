@@ -1,3 +1,5 @@
+import { NEW_RECORD } from '../../src/learning/progress';
+import { startRun, stepsOf } from '../../src/learning/unit-run';
 import { expect, test } from './fixture';
 import { Learner } from './learner';
 
@@ -22,3 +24,18 @@ for (const [source, target] of ROUTES) {
     await expect(learner.text('path.growing', { number: 2 })).toBeVisible();
   });
 }
+
+test('from B1 a story’s question is asked in the target language, with its translation and its words a tap away', async ({
+  page,
+}) => {
+  const learner = new Learner(page, 'tr', 'zh');
+  const unit = learner.route.units[20];
+  const run = startRun(1);
+  run.step = stepsOf(learner.route, unit, run).findIndex(({ type }) => type === 'question');
+  await learner.resume(`/unit/${unit.id}?store=premium`, { [unit.id]: { ...NEW_RECORD, run } });
+  await learner.byId('question').locator('[lang^=zh]:not([role])').first().click({ delay: 700 });
+  await expect(page.getByRole('dialog')).toContainText(learner.t('xray.meaning'));
+  await learner.tap('action.close');
+  await learner.tap('story.translate');
+  await expect(page.getByText(unit.questions[0].source.text)).toBeVisible();
+});

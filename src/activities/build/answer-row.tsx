@@ -13,6 +13,7 @@ import { Direction } from '../../ui/direction';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TARGET, useTheme } from '../../ui/theme';
+import { isDense } from '../sentence/density';
 import { Marks } from '../sentence/marks';
 import type { Guidance } from './guidance';
 import { Tile } from './tile';
@@ -41,7 +42,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'dashed',
   },
-  mark: { alignSelf: 'center' },
   slot: {
     minWidth: 64,
     minHeight: TARGET,
@@ -82,6 +82,7 @@ export function AnswerRow({
   const { language } = route.target;
   const { tiles, phrases, say } = sentence.target;
   const texts = writtenTiles(tiles, { tiles: placed, gaps: [] }, language);
+  const dense = isDense(sentence);
 
   const parts = placed.map((index, at) => (
     <View key={index} style={styles.place}>
@@ -90,6 +91,7 @@ export function AnswerRow({
         tile={tiles[index]!}
         text={texts[at]!}
         area="row"
+        dense={dense}
         wrong={guidance?.kind === 'wrong' && guidance.at === at}
         places={places}
         onPress={onTakeBack}

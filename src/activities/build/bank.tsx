@@ -6,6 +6,7 @@ import type { Build } from '../../learning/build';
 import { useRoute } from '../../state/hooks';
 import { Direction } from '../../ui/direction';
 import { layout } from '../../ui/layout';
+import { isDense } from '../sentence/density';
 import { TileFace } from '../sentence/tile-face';
 import { Tile } from './tile';
 import type { TilePlaces } from './tile-places';
@@ -18,23 +19,33 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-  bank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  bank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
 });
 
 /** A placed tile leaves a gap of its own size, so the bank never shifts under a finger. */
 export function Bank({ sentence, build, places, onPlace }: Props): ReactElement {
   const t = useTranslate();
   const { language } = useRoute().target;
+  const dense = isDense(sentence);
   return (
     <Direction language={language} role="group" aria-label={t('build.bank')} testID="bank" style={styles.bank}>
       {build.dealt.map((index) => {
         const tile = sentence.target.tiles[index]!;
         return build.placed.includes(index) ? (
           <View key={index} aria-hidden style={layout.within}>
-            <TileFace text={tile.text} reading={tile.reading} look="gap" />
+            <TileFace text={tile.text} reading={tile.reading} look="gap" dense={dense} />
           </View>
         ) : (
-          <Tile key={index} index={index} tile={tile} text={tile.text} area="bank" places={places} onPress={onPlace} />
+          <Tile
+            key={index}
+            index={index}
+            tile={tile}
+            text={tile.text}
+            area="bank"
+            dense={dense}
+            places={places}
+            onPress={onPlace}
+          />
         );
       })}
     </Direction>

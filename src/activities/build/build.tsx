@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { seeded } from '../../course/random';
 import { writeOut } from '../../course/writing';
 import { useTranslate } from '../../i18n/interface';
@@ -24,9 +24,9 @@ import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Body, Footer } from '../../ui/screen';
+import { Body, Footer, Shelf } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { COLUMN, GUTTER, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import type { ExerciseProps } from '../exercise';
 import { LookUpProvider } from '../sentence/look-up';
 import { Prompt } from '../sentence/prompt';
@@ -48,8 +48,6 @@ interface Props extends ExerciseProps {
 }
 
 const styles = StyleSheet.create({
-  bank: { flexGrow: 0, maxHeight: '42%' },
-  bankContent: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 8 },
   typed: { minHeight: 112, paddingVertical: 12, fontSize: 20, textAlignVertical: 'top' },
 });
 
@@ -96,13 +94,15 @@ export function Build({ sentence, mode = 'tiles', onAnswer, onContinue, onCannot
 
   return (
     <LookUpProvider onLookUp={onLookUp}>
-      <Body followsEnd={!end && !typed && (build.placed.length > 0 || guidance !== undefined)}>
+      <Shelf share="28%">
         <Prompt
           task={t(heard ? 'listen.title' : typed ? 'type.title' : 'build.title')}
           sentence={sentence}
           hidden={heard}
           marked={end || typed ? undefined : guidance?.phrase}
         />
+      </Shelf>
+      <Body key={end?.by} followsEnd={!end && !typed && (build.placed.length > 0 || guidance !== undefined)}>
         {heard && <Listening text={sentence.text} speak={speak} onCannotListen={onCannotListen!} />}
         {end && (
           <>
@@ -153,15 +153,15 @@ export function Build({ sentence, mode = 'tiles', onAnswer, onContinue, onCannot
       </Body>
 
       {!end && !typed && (
-        <ScrollView style={styles.bank} contentContainerStyle={styles.bankContent}>
+        <Shelf share="38%">
           <Bank sentence={sentence} build={build} places={places} onPlace={onPlace} />
-        </ScrollView>
+        </Shelf>
       )}
       {end ? (
         <Verdict
           kind={({ right: 'right', shown: 'wrong', objected: 'ungraded' } as const)[end.by]}
           title={end.by === 'right' ? undefined : t('build.solution')}
-          key={end.by}
+          key={`verdict ${end.by}`}
           sentence={sentence}
           order={end.order}
           onContinue={onContinue}

@@ -13,11 +13,21 @@ interface Props {
   text: string;
   area: Area;
   wrong?: boolean;
+  dense: boolean;
   places: TilePlaces;
   onPress: (index: number) => void;
 }
 
-export const Tile = memo(function Tile({ index, tile, text, area, wrong, places, onPress }: Props): ReactElement {
+export const Tile = memo(function Tile({
+  index,
+  tile,
+  text,
+  area,
+  wrong,
+  dense,
+  places,
+  onPress,
+}: Props): ReactElement {
   const [flight, setFlight] = useState<Point>();
   const land = useCallback(
     (view: View | null) => {
@@ -27,7 +37,7 @@ export const Tile = memo(function Tile({ index, tile, text, area, wrong, places,
     },
     [places, area, index],
   );
-  const face = <TileFace text={text} reading={tile.reading} look={wrong ? 'wrong' : 'plain'} />;
+  const face = <TileFace text={text} reading={tile.reading} dense={dense} look={wrong ? 'wrong' : 'plain'} />;
   // The button is in its place at once and only its face flies, so motion never delays or catches a tap.
   return (
     <TileButton ref={land} label={text} word={tile} onPress={() => onPress(index)}>

@@ -1,6 +1,7 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslate } from '../../i18n/interface';
+import { useApp } from '../../state/hooks';
 import { useVoice } from '../../state/voice';
 import { IconButton } from '../../ui/button';
 
@@ -8,6 +9,8 @@ import { IconButton } from '../../ui/button';
 export function ListenButton({ text, color }: { text: string; color?: string }): ReactElement | null {
   const t = useTranslate();
   const speak = useVoice();
+  const { speech } = useApp().services;
+  useEffect(() => () => speech.stop(), [speech]);
   return speak ? (
     <IconButton label={t('action.listen')} icon={Volume2} color={color} onPress={() => void speak(text)} />
   ) : null;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
-import { bandOf } from '../../course/roles';
+import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
+import { bandOf, type Role } from '../../course/roles';
 import type { ExplainedRun } from '../../course/x-ray';
 import { useTranslate } from '../../i18n/interface';
 import { useRoute } from '../../state/hooks';
@@ -13,7 +13,8 @@ import { Word } from './word';
 interface Props extends Pick<ViewProps, 'onLayout'> {
   run: ExplainedRun;
   chosen?: boolean;
-  glossed?: boolean;
+  /** Without readings and glosses. */
+  compact?: boolean;
   onPress?: () => void;
 }
 
@@ -26,30 +27,38 @@ const styles = StyleSheet.create({
     paddingHorizontal: 7,
     paddingVertical: 5,
   },
+  compact: { paddingVertical: 2, borderRadius: 11 },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 7, maxWidth: '100%' },
   gloss: { maxWidth: 120, alignSelf: 'center' },
 });
 
+export function useBand(role: Role, chosen: boolean | undefined): { text: string; frame: ViewStyle } {
+  const { bands, gradient, card } = useTheme();
+  const { fill, text } = bands[bandOf(role)];
+  // On the colourful page a band needs a white edge to stand out.
+  return { text, frame: { backgroundColor: fill, borderColor: chosen ? text : gradient ? card : fill } };
+}
+
 /** A phrase in its role's colour, under the role's name. */
-export function RoleBand({ run, chosen, glossed = true, onPress, onLayout }: Props): ReactElement {
+export function RoleBand({ run, chosen, compact, onPress, onLayout }: Props): ReactElement {
   const t = useTranslate();
   const { language } = useRoute().target;
-  const { fill, text } = useTheme().bands[bandOf(run.role)];
+  const { text, frame } = useBand(run.role, chosen);
   return (
     <Direction
       language={language}
       testID="band"
       onLayout={onLayout}
-      style={[styles.band, { backgroundColor: fill, borderColor: chosen ? text : fill }]}
+      style={[styles.band, compact && styles.compact, frame]}
     >
       <Text size="caption" bold color={text}>
         {t(`role.${run.role}`)}
       </Text>
-      <Direction language={language} style={styles.words}>
+      <Direction language={language} style={[styles.words, compact && { columnGap: language.spaced ? 4 : 0 }]}>
         {run.tokens.map(({ tile, written, gloss }, at) => (
           <Word key={at} word={tile} onPress={onPress}>
-            <Ruby text={written} reading={tile.reading} bold />
-            {glossed && (
+            <Ruby text={written} reading={compact ? undefined : tile.reading} size={compact ? 'body' : 'large'} bold />
+            {!compact && (
               <Text size="caption" centred color={text} style={styles.gloss}>
                 {gloss}
               </Text>

@@ -12,6 +12,7 @@ interface Props {
   text: string;
   reading?: string;
   look?: TileLook;
+  dense?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -25,12 +26,17 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderBottomWidth: 4,
   },
+  dense: { paddingHorizontal: 7, paddingVertical: 0 },
   unseen: { opacity: 0 },
   cross: { position: 'absolute', top: -8, end: -6 },
 });
 
 /** The frame of a tile, a match card or an option. An error has its own outline and icon, so it needs no colour. */
-export function Face({ look = 'plain', children }: { look?: TileLook; children: ReactElement }): ReactElement {
+export function Face({
+  look = 'plain',
+  dense,
+  children,
+}: Pick<Props, 'look' | 'dense'> & { children: ReactElement }): ReactElement {
   const { card, line, accent, right, wrong, bands } = useTheme();
   const [backgroundColor, borderColor] = {
     plain: [card, line],
@@ -40,7 +46,7 @@ export function Face({ look = 'plain', children }: { look?: TileLook; children: 
     gap: [line, line],
   }[look];
   return (
-    <View style={[styles.face, layout.centre, { backgroundColor, borderColor }]}>
+    <View style={[styles.face, dense && styles.dense, layout.centre, { backgroundColor, borderColor }]}>
       <View style={[layout.within, look === 'gap' && styles.unseen]}>{children}</View>
       {look === 'wrong' && (
         <View testID="wrong-mark" style={styles.cross}>
@@ -51,10 +57,10 @@ export function Face({ look = 'plain', children }: { look?: TileLook; children: 
   );
 }
 
-export const TileFace = memo(function TileFace({ text, reading, look }: Props): ReactElement {
+export const TileFace = memo(function TileFace({ text, reading, look, dense }: Props): ReactElement {
   return (
-    <Face look={look}>
-      <Ruby text={text} reading={reading} />
+    <Face look={look} dense={dense}>
+      <Ruby text={text} reading={reading} size={dense ? 'body' : 'large'} />
     </Face>
   );
 });

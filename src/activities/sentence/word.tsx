@@ -4,7 +4,7 @@ import { Touchable } from '../../ui/touchable';
 import { type Glossed, useLookUp } from './look-up';
 
 interface Props {
-  word: Glossed;
+  word?: Glossed;
   /** What a tap on the text around it does. */
   onPress?: () => void;
   spaceAfter?: number;
@@ -20,7 +20,7 @@ export function Word({ word, onPress, spaceAfter, children }: Props): ReactEleme
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      onHold={() => lookUp(word)}
+      onHold={word && (() => lookUp(word))}
       style={[layout.within, { marginEnd: spaceAfter }]}
     >
       {children}

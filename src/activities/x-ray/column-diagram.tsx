@@ -11,7 +11,7 @@ import { type Bracket, bracketsOf, middleOf, type Span, spansOf, totalOf } from 
 
 const GAP = 6;
 const BRACKET_STEP = 7;
-const SHARES = { source: 0.36, lines: 0.19, target: 0.45 };
+const SHARES = { source: 0.36, lines: 0.22, target: 0.42 };
 
 const styles = StyleSheet.create({ frame: { flexDirection: 'row' }, column: { justifyContent: 'center' } });
 
@@ -95,7 +95,7 @@ export function ColumnDiagram(props: DiagramProps): ReactElement {
           <Reveal key={at} turn={at}>
             <RoleBand
               run={run}
-              glossed={false}
+              compact
               chosen={at === chosen}
               onPress={() => onChoose(at)}
               onLayout={measureTarget(at)}

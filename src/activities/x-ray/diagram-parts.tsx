@@ -6,6 +6,7 @@ import type { Sentence } from '../../course/route';
 import { type ExplainedRun, type Run, writtenRun } from '../../course/x-ray';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { useBand } from '../sentence/role-band';
 
 export interface DiagramProps {
   sentence: Sentence;
@@ -42,16 +43,15 @@ interface ChipProps extends Pick<DiagramProps, 'targetRuns' | 'chosen' | 'onChoo
 
 /** A phrase of the learner's own sentence, in the colour of the role that it has there. */
 export function SourceChip({ run, targetRuns, chosen, onChoose, onLayout }: ChipProps): ReactElement {
-  const { fill, text } = useTheme().bands[bandOf(run.role)];
   const joins = ({ sourcePhrases }: ExplainedRun): boolean => sourcePhrases.includes(run.phrase);
-  const isChosen = chosen !== undefined && joins(targetRuns[chosen]!);
+  const { text, frame } = useBand(run.role, chosen !== undefined && joins(targetRuns[chosen]!));
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onLayout={onLayout}
       onPress={() => targetRuns.some(joins) && onChoose(targetRuns.findIndex(joins))}
-      style={[styles.chip, { backgroundColor: fill, borderColor: isChosen ? text : fill }]}
+      style={[styles.chip, frame]}
     >
       <Text bold color={text}>
         {writtenRun(run).trimEnd()}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { bandOf } from '../../course/roles';
 import type { ExplainedRun } from '../../course/x-ray';
 import { useTranslate } from '../../i18n/interface';
-import { useRoute } from '../../state/hooks';
+import { useRoute, useSetting } from '../../state/hooks';
 import { Card, Chip } from '../../ui/card';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -23,7 +23,8 @@ export const PhraseCard = memo(function PhraseCard({
   const t = useTranslate();
   const { language } = useRoute().target;
   const tint = useTheme().bands[bandOf(run.role)];
-  const saysMore = run.tokens.some(({ gloss, note }) => note !== undefined || gloss !== run.meaning);
+  const showsReadings = useSetting('readings') && language.hasReadings;
+  const saysMore = showsReadings || run.tokens.some(({ gloss, note }) => note !== undefined || gloss !== run.meaning);
   return (
     <Card testID="phrase" chosen={chosen}>
       <View style={layout.row}>
@@ -44,6 +45,7 @@ export const PhraseCard = memo(function PhraseCard({
                 <Text bold language={language} color={tint.text}>
                   {tile.text}
                 </Text>
+                {showsReadings && <Text quiet>{tile.reading}</Text>}
                 <Text style={layout.within}>{gloss}</Text>
               </View>
               {note !== undefined && note !== run.why && (
