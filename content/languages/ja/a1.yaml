@@ -23,13 +23,18 @@ first-sentences:
       not: お茶 を > を お茶 @word-after-noun(を) / お茶 に / お茶 の @object-marker(を)
     who-does-what.2:
       say: S [ 私=i は=TOPIC ] | O 英語=english を=OBJECT@object-marker(を) | V 話します=speak 。
-      also: O S V
+      also:
+        - O S V
+        - 英語は話します
       not: 私 は 英語 を > は 私 英語 を @word-after-noun(は) / 私 は を 英語 @word-after-noun(を) / 私 は 英語 に @object-marker(を)
     who-does-what.3:
       say: A [ 私たち=we は=TOPIC@topic-marker(は) ] | S タクシー=taxi が=SUBJECT@verb-takes-preposition(いる,が) | V いる=need:いる | X [ ね=SOFTENER ] 。
       also:
         - S A V X
         - 私たち、タクシーがいるね
+        - 私たち、タクシーいるね
+        - 私たちはタクシーいるね
+        - 私たち、タクシーはいるね
     who-does-what.4:
       say: S オマル=omar は=TOPIC | O パン=bread を=OBJECT@object-marker(を) | V 買います=buy 。
       also: O S V
@@ -49,10 +54,15 @@ first-sentences:
       not: 彼 は > は 彼 @word-after-noun(は) / 彼 を / 彼 に @topic-marker(は)
     who-someone-is.4:
       say: S 僕たち=we:僕たち@form-matches-speaker [ は=TOPIC ] | C ご近所さん=neighbor:ご近所さん | V だ=be:だ@be-for-identity(だ) | X [ ね=SOFTENER ] 。
-      also: 僕たちはご近所さんね
+      also:
+        - 僕たちはご近所さんね
+        - ご近所さんだね
     who-someone-is.5:
       say: S [ 君=you:君@form-matches-listener は=TOPIC ] | C 画家=artist | V だ=be:だ@be-for-identity(だ) | X [ ね=SOFTENER ] ！
-      also: 君、画家だね
+      also:
+        - 君、画家だね
+        - 画家だね、君は
+        - 君は画家ね
     story.1:
       say: S トム=tom と=and:〜と ミア=mia は=TOPIC | C ご近所さん=neighbor:ご近所さん | V です=be 。
     story.2:
@@ -119,6 +129,10 @@ daily-life:
         - 日曜日にはサッカーをするよ
         - 僕たち、日曜日にはサッカーをするよ
         - 僕たち、日曜日にサッカーをするよ
+        - 日曜日には僕たち、サッカーをするよ
+        - 日曜日に僕たち、サッカーをするよ
+        - 僕たち、サッカーは日曜日にするよ
+        - 僕たち、サッカーを日曜日にするよ
       not: 日曜日 に > 日曜日 へ / 日曜日 を @time-marker(に) / に 日曜日 @word-after-noun(に)
     saying-when.5:
       say: S 彼=he は=TOPIC | T 夜=night [ に=at:〜に@time-marker(に) ] | V 書きます=write 。
@@ -133,7 +147,9 @@ daily-life:
       not: の 近く に > の 近く で / の 近く を @verb-takes-preposition(住む,に) / を 近く に @word-needed(の)
     saying-where.3:
       say: S 鍵=key は=TOPIC | P テーブル=table の=of 上=on@position-noun(上) に=at:〜に@place-marker(に) | V あります=exist>be 。
-      also: P S V
+      also:
+        - P S V
+        - 鍵はテーブルにあります
       not: に あります > へ あります / を あります @place-marker(に) / に います @animate-or-thing(います,あります)
     saying-where.4:
       say: S 猫=cat は=TOPIC | P ベッド=bed の=of 下=under@position-noun(下) で=at@action-place-marker(で) | V 寝ます=sleep 。
@@ -194,6 +210,7 @@ yes-and-no:
         - O S V
         - 肉は食べません
         - 私、肉は食べません
+        - いいえ、私は肉を食べません
       not: 食べません > 食べますない / 食べるません / いいえ 食べます @negation-with(ません)
     saying-no.2:
       say: S ミア=mia は=TOPIC | O コーヒー=coffee を=OBJECT | V 飲みません=drink+not@negation-with(ません) 。
@@ -205,12 +222,14 @@ yes-and-no:
       not: わかりません > わかるません / わかりない / わかません @form-of-word(わかる,わかりません)
     saying-no.4:
       say: S [ 私たち=we は=TOPIC ] | C 観光客=tourist | V ではありません=be+not@negation-with(ではありません) 。
+      also: 私たち、観光客ではありません
       not: ではありません > ですない / ません / でません @negation-with(ではありません)
     saying-no.5:
       say: S 電話=phone は=TOPIC | P かばん=bag [ の=of 中=inside ] に=in:〜に | V ありません=exist+not>be+not@absence-with(ありません) 。
       also: P S V
     yes-no-questions.1:
       say: O 英語=english を=OBJECT | V 話します=speak | X か=QUESTION@question-with(か) 。
+      also: 英語話しますか
       notes: left-unsaid
       not: 話します か > か 話します @question-particle-last(か) / 話します です か @word-not-needed(です) / 話すます か @form-of-word(話す,話します)
     yes-no-questions.2:
@@ -277,13 +296,17 @@ family:
       also:
         - S E V
         - 私は兄がいます
+        - 兄はいます
       not: 兄 が > 兄 を / 兄 へ @subject-marker(が) / が 兄 @word-after-noun(が)
     having-something.3:
-      say: S お子さん=child:お子さん@honorific-form(お子さん) は=TOPIC | V います=exist:いる>have@have-as-existence(います) | X か=QUESTION 。
+      say: S お子さん=child:お子さん@honorific-form(お子さん) [ は=TOPIC ] | V います=exist:いる>have@have-as-existence(います) | X か=QUESTION 。
       notes: left-unsaid
     having-something.4:
-      say: E 彼ら=they [ に=to ] は=TOPIC | S 娘=daughter が=SUBJECT | V います=exist:いる>have@have-as-existence(います) 。
-      also: S E V
+      say: E 彼ら=they に=to は=TOPIC | S 娘=daughter が=SUBJECT | V います=exist:いる>have@have-as-existence(います) 。
+      also:
+        - S E V
+        - 彼らは娘がいます
+        - 彼らに娘がいます
       not: が います > を います / に います @subject-marker(が) / が します @have-as-existence(います)
     having-something.5:
       say: S [ 僕たち=we:僕たち は=TOPIC ] | O 車=car [ を=OBJECT ] | V 持っていない=have+not@have-with(持っている) | X [ よ=EMPHASIS ] 。
@@ -292,8 +315,10 @@ family:
         - 車は持っていないよ
         - 僕たち、車は持っていないよ
         - 僕たち、車を持っていないよ
+        - 車は僕たち、持っていないよ
     whose-it-is.1:
       say: S これ=this:これ は=TOPIC | C 私=i の=POSSESSIVE@possession-with(の) 家族=family | V です=be 。
+      also: 私の家族はこれです
       not: 私 の > の 私 @word-after-noun(の) / 私 を / 私 に @possession-with(の)
     whose-it-is.2:
       say: S オマル=omar は=TOPIC | C サラ=sara の=POSSESSIVE@possession-with(の) 夫=husband | V です=be 。
@@ -301,14 +326,19 @@ family:
       not: サラ の 夫 > 夫 の サラ @owner-before-thing / サラ 夫 @word-needed(の) / サラ を 夫 @possession-with(の)
     whose-it-is.3:
       say: S これ=this:これ [ は=TOPIC ] | C あなた=you の=POSSESSIVE@possession-with(の) 傘=umbrella ？
-      also: C 、 S
+      also:
+        - C 、 S
+        - あなたの傘はこれ
       notes: question-by-intonation
     whose-it-is.4:
       say: S 彼女=she の=POSSESSIVE@possession-with(の) お母さん=mother は=TOPIC | C 看護師=nurse | V です=be 。
       not: 彼女 の > の 彼女 @word-after-noun(の) / 彼女 を / 彼女 な @possession-with(の)
     whose-it-is.5:
       say: S [ 私たち=we の=POSSESSIVE@possession-with(の) ] 親=parent は=TOPIC | O 農場=farm を=OBJECT | V 持っている=have | X [ よ=EMPHASIS ] 。
-      also: O S V X
+      also:
+        - O S V X
+        - 私たちの親は農場持っているよ
+        - 私たちの親、農場を持っているよ
     story.1:
       say: S ミア=mia は=TOPIC | P シルバさん=mr-silva の=POSSESSIVE 本=book の=of 中=inside に=in:〜に | O 写真=photo を=OBJECT | V 見つけます=find 。
     story.2:
@@ -356,12 +386,15 @@ at-home:
       not: 冷たい です > 寒い です @word-for-this-sense(冷たい,寒い) / 冷たい だ @word-not-needed(だ) / です 冷たい @complement-before-verb
     describing-things.3:
       say: S [ シルバさん=mr-silva>your の=POSSESSIVE ] 家=house は=TOPIC | C きれい=beautiful | V です=be@polite-ending(です) | X [ ね=SOFTENER ] ！
+      also: シルバさん、きれいな家ですね
       not: きれい です > きれい な です @word-not-needed(な) / きれい を です @word-not-needed(を) / です きれい @complement-before-verb
     describing-things.4:
       say: S タオル=towel は=TOPIC | C 清潔=clean | V です=be@polite-ending(です) | X か=QUESTION 。
     describing-things.5:
       say: S [ 私=i は=TOPIC ] | M とても=very | V 疲れています=tired+be@lasting-state(ています) 。
-      also: M S V
+      also:
+        - M S V
+        - 私、とても疲れています
     what-is-there.1:
       say: P 庭=garden に=in:〜に | S 木=tree が=SUBJECT | V あります=exist@existence-with(あります) 。
       also: S P V
@@ -372,7 +405,10 @@ at-home:
       not: が あります > が います @animate-or-thing(います,あります) / を あります @subject-marker(が) / が です @existence-with(あります)
     what-is-there.3:
       say: P お風呂場=bathroom に=in:〜に | S シャワー=shower は=TOPIC | V あります=exist@existence-with(あります) | X か=QUESTION 。
-      also: S P V X
+      also:
+        - S P V X
+        - お風呂場にシャワーありますか
+        - お風呂場にはシャワーありますか
     what-is-there.4:
       say: P 冷蔵庫=fridge に=in:〜に | S 牛乳=milk が=SUBJECT | V ありません=exist+not@absence-with(ありません) 。
       also: S P V
@@ -423,7 +459,9 @@ food:
   sentences:
     liking-things.1:
       say: A [ 私=i は=TOPIC ] | S チョコレート=chocolate が=SUBJECT@liked-thing-is-subject(好き) | C 好き=like | V です=be>like 。
-      also: S A C V
+      also:
+        - S A C V
+        - チョコレートは好きです
       not: が 好き です > に 好き です @liked-thing-is-subject(好き) / が 好き ます @word-for-this-sense(です,ます) / が です 好き @complement-before-verb
     liking-things.2:
       say: S チーズ=cheese [ は=TOPIC ] | C 好き=like@liked-thing-is-subject(好き) ？
@@ -437,6 +475,9 @@ food:
       also:
         - S A C V X
         - 私たち、このレストランが好きだよ
+        - 私たち、このレストランは好きだよ
+        - 私たち、このレストラン好きだよ
+        - このレストランは私たち、好きだよ
     liking-things.5:
       say: A 子どもたち=child+PLURAL は=TOPIC | S アイスクリーム=ice-cream が=SUBJECT@liked-thing-is-subject(大好き) | C 大好き=love | V です=be>love 。
       also: S A C V
@@ -452,7 +493,7 @@ food:
       say: S 彼女=she は=TOPIC | O ご飯=rice を=OBJECT | V ほしがっていません=want:ほしがる+not+THIRD_PERSON@word-for-this-sense(ほしがる,ほしい) 。
       also: O S V
     wanting-and-ordering.4:
-      say: O サラダ=salad [ を=OBJECT ] | V ください=please:ください+give>want+please@request-with(ください) 。
+      say: O サラダ=salad [ を=OBJECT ] | V ください=please:ください>want+please@request-with(ください) 。
       not: サラダ を > サラダ が / サラダ へ @object-marker(を) / を サラダ @word-after-noun(を)
       notes: left-unsaid
     wanting-and-ordering.5:
@@ -520,12 +561,16 @@ shopping:
         - 彼女は赤いそのワンピースが好きです
     what-kind.5:
       say: S [ それ=that:それ は=TOPIC ] | C 手頃=affordable>good な=LINKER@modifier-linker(な) 値段=price | V です=be | X [ ね=SOFTENER ] 。
+      also:
+        - それ、手頃な値段ですね
+        - 値段は手頃ですね
       not: 手頃 な 値段 > 手頃 い 値段 / 手頃 に 値段 @modifier-linker(な) / 値段 手頃 な @adjective-before-noun
     counting-and-amounts.1:
       say: S トム=tom は=TOPIC | O トマト=tomato を=OBJECT | M 三つ=three+CLASSIFIER@classifier-needed(つ) | V 買います=buy 。
       also:
         - (S O M) V
         - トムはトマト三つを買います
+        - トムはトマト三つ買います
       not: 三つ > 三 @classifier-needed(つ) / 三人 / 三冊 @classifier-for-noun(つ,トマト)
     counting-and-amounts.2:
       say: S 卵=egg [ が=SUBJECT ] | M 六個=six+CLASSIFIER@classifier-for-noun(個,卵) | V いる=need:いる | X [ ね=SOFTENER ] 。
@@ -535,14 +580,18 @@ shopping:
       not: 六個 > 六 @classifier-needed(個) / 六人 / 六枚 @classifier-for-noun(個,卵)
       notes: left-unsaid
     counting-and-amounts.3:
-      say: O 水=water [ を=OBJECT ] | M 二本=two+CLASSIFIER>two+bottle@classifier-for-noun(本,ボトル) | V ください=please:ください+give>want 。
+      say: O 水=water [ を=OBJECT ] | M 二本=two+CLASSIFIER>two+bottle@classifier-for-noun(本,ボトル) | V ください=please:ください>want 。
       also:
         - M O V
         - 水二本をください
       not: 二本 > 二 @classifier-needed(本) / 二枚 / 二人 @classifier-for-noun(本,ボトル)
     counting-and-amounts.4:
       say: P この=this 通り=street に=on:〜に [ は=TOPIC ] | S 店=store が=SUBJECT | M たくさん=many@manner-before-verb | V あります=exist 。
-      also: (P S M) V
+      also:
+        - (P S M) V
+        - この通りは、店がたくさんあります
+        - この通りは、たくさん店があります
+        - この通りに店はたくさんあります
     counting-and-amounts.5:
       say: S [ 私=i は=TOPIC ] | O お金=money を=OBJECT | M 少し=a-little@manner-before-verb | V 持っています=have 。
       also:
@@ -604,10 +653,16 @@ getting-to-know-you:
       not: 誰 です か > です 誰 か @complement-before-verb / 誰 を です か @word-not-needed(を) / 誰 ます か @word-for-this-sense(です,ます)
     asking-what-who.4:
       say: S この=this 言葉=word は=TOPIC | C どういう=what:どういう@word-before-noun(どういう) 意味=meaning>mean | V です=be>mean | X か=QUESTION 。
-      also: C V X 、 S
+      also:
+        - C V X 、 S
+        - この言葉、どういう意味ですか
     asking-what-who.5:
       say: S2 質問=question が=SUBJECT | V2 ある=exist>have | S 人=person>who は=TOPIC | C 誰=who@question-word-in-place | V です=be | X か=QUESTION 。
       clauses: 2=in-S
+      also:
+        - C V X 、 S2 V2 S
+        - 質問がある人は誰
+        - 質問ある人は誰ですか
     asking-where-when.1:
       say: S [ ミア=mia>you は=TOPIC ] | P どこ=where@question-word-in-place [ に=at:〜に ] | V 住んでいる=live | X [ の=QUESTION+FAMILIAR ] ？
       also:
@@ -627,7 +682,10 @@ getting-to-know-you:
       also: T S V X
     asking-where-when.5:
       say: S お客さん=guest [ は=TOPIC ] | P どこ=where@question-word-in-place に=at:〜に | V いる=exist:いる>be | X [ の=QUESTION+FAMILIAR ] ？
-      also: P S V X
+      also:
+        - P S V X
+        - お客さんはどこ
+        - P V X 、 S
     story.1:
       say: S レオ=leo は=TOPIC | P 電車=train の=of 中=inside で=at | M 女の人=woman と=with | V 話します=talk:話す 。
     story.2:
@@ -690,6 +748,13 @@ in-town:
         - 土曜日はビーチに行くよ
         - 私たちは土曜日、ビーチに行くよ
         - 土曜日、私たちはビーチに行くよ
+        - 私たち、土曜日にビーチへ行くよ
+        - 私たち、土曜日はビーチに行くよ
+        - 私たち、土曜日、ビーチに行くよ
+        - 土曜日には私たち、ビーチへ行くよ
+        - 土曜日に私たち、ビーチへ行くよ
+        - 土曜日は私たち、ビーチに行くよ
+        - ビーチへは土曜日に行くよ
     going-and-coming.5:
       say: S [ 私=i は=TOPIC ] | P 駅=station から=from@source-marker(から) | Pb オフィス=office まで=to:〜まで@destination-marker(まで) | V 歩きます=walk 。
       also:
@@ -774,26 +839,28 @@ free-time:
         - 私たち、明日は行けるよ
         - 私たち、明日行けるよ
         - 明日は私たち、行けるよ
+        - 明日、私たち行けるよ
     how-often.1:
       say: S レオ=leo は=TOPIC | T よく=often@frequency-before-verb | V 旅行します=travel 。
       also: T S V
       not: よく > よく に @word-not-needed(に) / よく を @word-not-needed(を) / よく の @word-not-needed(の)
     how-often.2:
       say: S [ 私=i は=TOPIC ] | T 毎日=every+day@time-before-verb | O [ 本=book>read を=OBJECT ] | V 読みます=read 。
-      also:
-        - (S T O) V
-        - 本は毎日読みます
+      also: (S T O) V
       not: 毎日 > 毎日 に @word-not-needed(に) / 毎日 で @word-not-needed(で) / 毎日 を @word-not-needed(を)
     how-often.3:
-      say: S [ 僕たち=we:僕たち は=TOPIC ] | T ときどき=sometimes@frequency-before-verb | O 古い=old 映画=movie を=OBJECT | V 見る=watch | X [ よ=EMPHASIS ] 。
+      say: S [ 僕たち=we:僕たち は=TOPIC ] | T ときどき=sometimes@frequency-before-verb | O 古い=old 映画=movie [ を=OBJECT ] | V 見る=watch | X [ よ=EMPHASIS ] 。
       also:
         - (S T O) V X
         - 僕たち、ときどき古い映画を見るよ
+        - 僕たち、古い映画をときどき見るよ
+        - ときどき僕たち、古い映画を見るよ
+        - 古い映画はときどき見るよ
     how-often.4:
       say: S 彼女=she は=TOPIC | T いつも=always@frequency-before-verb | P 車=car [ の=of 中=inside ] で=in:〜で | O 音楽=music を=OBJECT | V 聞きます=listen 。
       also: (S T P O) V
     how-often.5:
-      say: S 彼ら=they は=TOPIC | T 週=week [ に=in:〜に>every ] 一回=once:一回@word-before-word(週に,一回) | O テニス=tennis を=OBJECT | V します=do>play 。
+      say: S 彼女たち=they:彼女たち は=TOPIC | T 週=week [ に=in:〜に>every ] 一回=once:一回@word-before-word(週に,一回) | O テニス=tennis を=OBJECT | V します=do>play 。
       also: (S T O) V
       not: 週 に 一回 > 一回 に 週 @word-before-word(週に,一回) / 週 を 一回 @word-for-this-sense(に,を) / 週 に 一枚 @word-for-this-sense(一回,一枚)
     story.1:
@@ -803,7 +870,8 @@ free-time:
     story.3:
       say: R 私=i に=to | V 教えて=teach くれません=APPLICATIVE+not>can | X か=QUESTION 。
     story.4:
-      say: X はい=yes 、 | L でも=but | A@topic-first 私=i も=also | S2 写真=photo が=SUBJECT | V2 送れない=send+can+not | L2 ので=because 、 | S 手伝い=help-noun が=SUBJECT | V いります=need:いる 。
+      say: X はい=yes 、 | L でも=but | A@topic-first 私=i も=also | S 手伝い=help-noun が=SUBJECT | V いります=need:いる 。 | S2 写真=photo が=SUBJECT | V2 送れない=send+can+not んです=EMPHASIS 。
+      clauses: 2=main
     story.5:
       say: S 二人=two+person>they は=TOPIC | T 毎週=every+week 土曜日=saturday に=on:〜に | M 一緒に=together | V 練習します=practice-verb 。
     story.6:

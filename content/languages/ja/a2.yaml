@@ -30,12 +30,14 @@ yesterday:
       also:
         - (S T O) V
         - 土曜日には自転車を修理しました
+        - 自転車は土曜日に修理しました
       not: 修理しました > 修理するました / 修理する でした / 修理しますた @form-of-word(修理する,修理しました)
     past-event.3:
-      say: S [ 私たち=we は=TOPIC ] | T 先週=last-previous+week 、 | O 大昔の=ancient 城=castle を=OBJECT | V 訪れました=visit+PAST@past-with(ました) 。
+      say: S [ 私たち=we は=TOPIC ] | T 先週=last-previous+week 、 | O 古代の=ancient 城=castle を=OBJECT | V 訪れました=visit+PAST@past-with(ました) 。
       also:
         - (S T O) V
-        - 先週は大昔の城を訪れました
+        - 先週は古代の城を訪れました
+        - 古代の城は先週訪れました
     past-event.4:
       say: S トム=tom は=TOPIC | P 市場=market で=at | O 新鮮な=fresh きのこ=mushroom を=OBJECT | V 買いました=buy+PAST@past-with(ました) 。
       also: (S P O) V
@@ -50,15 +52,20 @@ yesterday:
         - 目覚まし時計は聞こえませんでした
       not: 聞こえませんでした > 聞こえないでした / 聞こえましたない / 聞こえませんだった @past-negation-with(ませんでした)
     past-no-questions.2:
-      say: T 今朝=this+morning 、 | O ドア=door の=of 鍵=key [ を=OBJECT ] | V かけた=lock+PAST@past-with(た) ？
-      also: O T V
+      say: T 今朝=this+morning 、 | O [ ドア=door の=of ] 鍵=key [ を=OBJECT ] | V かけた=lock+PAST@past-with(た) ？
+      also:
+        - O T V
+        - 今朝、鍵をかけたの
+        - 鍵を今朝かけたの
       notes: question-by-intonation
     past-no-questions.3:
       say: S 観光客=tourist は=TOPIC | O 博物館=museum を=OBJECT | V 見つけられませんでした=find+can+not+PAST@past-negation-with(ませんでした) 。
       also: O S V
     past-no-questions.4:
       say: O この=this きれいな=beautiful マフラー=scarf は=TOPIC | P どこ=where で=at | V 買いました=buy+PAST@past-with(ました) | X か=QUESTION 。
-      also: P O V X
+      also:
+        - P O V X
+        - きれいなこのマフラーはどこで買いましたか
       not: 買いました か > か 買いました @question-particle-last(か) / 買う でした か / 買うました か @form-of-word(買う,買いました)
     past-no-questions.5:
       say: S ニーナ=nina は=TOPIC | T 昨日=yesterday 、 | P 大学=university に=at:〜に | V いませんでした=exist:いる+not+PAST>be+not@past-negation-with(ませんでした) 。
@@ -112,6 +119,7 @@ plans:
         - (S T R) V
         - 明日は歯医者に電話します
         - 歯医者には明日電話します
+        - 明日、歯医者には電話します
       not: 電話します > 電話しました @tense-matches-time / 電話するます @form-of-word(電話する,電話します) / 電話します です @word-not-needed(です)
     future-event.2:
       say: S レオ=leo は=TOPIC | T 来週=next+week | P インド=india から=from | V 戻ります=return@present-for-future 。
@@ -124,13 +132,17 @@ plans:
         - たぶん真夜中には着くでしょう
         - 私たちは真夜中に着くでしょう
         - 私たちはたぶん真夜中に着く
+        - たぶん私たちは真夜中に着く
       not: 着く > 着き / 着いて @plain-verb-with(でしょう) / 着く だ @word-not-needed(だ)
     future-event.4:
       say: O 上司=boss を=OBJECT | P パーティー=party に=to | V 招待する=invite@present-for-future | X [ の=QUESTION+FAMILIAR ] ？
-      also: P O V X
+      also:
+        - P O V X
+        - 上司、パーティーに招待するの
+        - パーティーに上司招待するの
       notes: left-unsaid
     future-event.5:
-      say: S この=this 植物=plant は=TOPIC | S2 水=water が=SUBJECT | V2 ない=exist+not>without | L2 と=if:と | V 生き残れません=survive+can+not@present-for-future 。
+      say: S この=this 植物=plant は=TOPIC | S2 水=water が=SUBJECT | V2 ない=exist+not>without | L2 と=if:と | V 生きられません=live:生きる+can+not>survive+not@present-for-future 。
       also: S2 V2 L2 、 S V
     planning-to.1:
       say: S [ 私=i は=TOPIC ] | O 小さい=small アパート=apartment を=OBJECT | V 借りたい=rent-verb+want@want-with(たい) [ です=POLITE ] 。
@@ -144,7 +156,9 @@ plans:
       say: O 新しい=new 展覧会=exhibition [ を=OBJECT ] | V 見たい=see+want@want-with(たい) ？
     planning-to.4:
       say: S [ 私たち=we は=TOPIC ] | P 海辺=coast で=at | T 一週間=one+week | V 過ごす=spend-time | Vb@helper-after-verb 予定=plan:予定>plan-verb@plan-with(予定) です=be 。
-      also: (S P T) V Vb
+      also:
+        - (S P T) V Vb
+        - 海辺では一週間過ごす予定です
       not: 過ごす > 過ごします / 過ごして @plain-verb-with(予定) / 過ごす の @word-not-needed(の)
     planning-to.5:
       say: S 彼ら=they は=TOPIC | O 家具=furniture を=OBJECT | V 売りたがっていません=sell+want+not@word-for-this-sense(たがる,たい) 。
@@ -212,6 +226,7 @@ right-now:
         - (S T P O) V
         - 今はスーツケースに荷物を詰めています
         - 今は荷物をスーツケースに詰めています
+        - 私たち、今はスーツケースに荷物を詰めています
     in-what-way.1:
       say: S ノバクさん=ms-novak は=TOPIC | M ゆっくり=slowly@manner-before-verb | Mb はっきり=clearly | V 話します=speak 。
       also: (S M Mb) V
@@ -288,6 +303,9 @@ gifts-and-messages:
         - (S R O) V
         - 私たちはお客さんにデザートとお茶を出しました
         - 私たちはデザートとお茶をお客さんに出しました
+        - お客さんにはお茶とデザートを出しました
+        - お客さんにはデザートとお茶を出しました
+        - お客さんに私たちはデザートとお茶を出しました
     giving-to.5:
       say: R 店長=manager に=to@receiver-marker(に) | O レシート=receipt [ を=OBJECT ] | V 見せた=show+PAST ？
       also: O R V
@@ -298,6 +316,8 @@ gifts-and-messages:
         - (S O P) V
         - 私は彼を結婚式へ招待しました
         - 私は結婚式へ彼を招待しました
+        - 結婚式には彼を招待しました
+        - 彼を私は結婚式へ招待しました
       not: 彼 を > 彼 に / 彼 へ @object-marker(を) / を 彼 @word-after-noun(を)
     him-her-them.2:
       say: S レオ=leo は=TOPIC | P 空港=airport で=at | O 彼女=she を=OBJECT@object-marker(を) | V 抱きしめました=hug 。
@@ -310,20 +330,31 @@ gifts-and-messages:
         - O2 S V2 、 O V
     him-her-them.4:
       say: T 昨日=yesterday 、 | P ギャラリー=gallery で=at | O 彼ら=they@plural-with(ら) を=OBJECT | V 見かけた=see:見かける | X [ ね=SOFTENER ] 。
-      also: (T P O) V X
+      also:
+        - (T P O) V X
+        - 昨日、ギャラリーで彼ら見かけたね
+        - 昨日、ギャラリーで彼らを見かけたの
       not: 彼ら を > 彼ら に / 彼ら の @object-marker(を) / を 彼ら @word-after-noun(を)
       notes: left-unsaid
     him-her-them.5:
-      say: T 今=now 、 | S [ 僕=i:僕 の=POSSESSIVE ] 声=voice>hear [ が=SUBJECT@verb-takes-preposition(聞こえる,が) ] | M はっきり=clearly | V 聞こえる=hear ？
+      say: T 今=now 、 | S [ 僕=i:僕 の=POSSESSIVE 声=voice>i が=SUBJECT@verb-takes-preposition(聞こえる,が) ] | M はっきり=clearly | V 聞こえる=hear ？
       also:
         - (T S M) V
         - 今、声がはっきり聞こえるの
+        - 今、声がはっきり聞こえる
+        - 今、はっきり声が聞こえる
+        - 声が今はっきり聞こえる
+        - 今、声、はっきり聞こえる
+        - 今、僕の声、はっきり聞こえる
+        - 僕の声、今はっきり聞こえる
+        - 今、はっきり僕の声聞こえる
+        - 今、はっきり聞こえるの
     story.1:
       say: S シルバさん=mr-silva は=TOPIC | R ミア=mia に=to | O かご=basket いっぱい=full の=of 洋梨=pear を=OBJECT | V あげました=give 。
     story.2:
       say: S ミア=mia は=TOPIC | S2 洋梨=pear が=SUBJECT | C2 嫌いな=hate:嫌い | L2 ので=because>so 、 | O それ=it>they を=OBJECT | R サラ=sara に=to | V あげました=give 。
     story.3:
-      say: S サラ=sara は=TOPIC | T2 もう=already | O2 果物=fruit を=OBJECT | M2 たくさん=plenty | V2 持っていた=have | L2 ので=because>and 、 | O それ=it>they を=OBJECT | R トム=tom に=to | V 持っていきました=take-somewhere 。
+      say: S サラ=sara は=TOPIC | T2 もう=already | O2 果物=fruit を=OBJECT | M2 たくさん=plenty | V2 持っていた=have | L2 ので=because>and 、 | O それ=it>they を=OBJECT | P トム=tom の=POSSESSIVE ところ=place:ところ に=to | V 持っていきました=take-somewhere 。
     story.4:
       say: S トム=tom は=TOPIC | O2 それ=it>they を=OBJECT | M2 はちみつ=honey と=with 一緒に=together | V2 焼いて=bake+CONVERB 、 | O その=that デザート=dessert を=OBJECT | R シルバさん=mr-silva に=to | V 届けました=deliver>bring 。
     story.5:
@@ -362,10 +393,18 @@ choosing:
       not: ソファ より > より ソファ @word-after-noun(より) / ソファ まで / ソファ を @than-with(より)
     comparing-two.3:
       say: T 今日=today は=TOPIC | M 昨日=yesterday より=than@than-with(より) | S 渋滞=traffic:渋滞 が=SUBJECT | C ひどい=horrible>bad | V [ です=be ] 。
-      also: (T M S) C V
+      also:
+        - (T M S) C V
+        - 今日、渋滞は昨日よりひどいです
+        - 渋滞は今日、昨日よりひどいです
+        - 今日、昨日より渋滞がひどいです
+        - 今日、渋滞が昨日よりひどいです
     comparing-two.4:
-      say: S サラ=sara>you は=TOPIC | M 旦那さん=husband:旦那さん より=than@than-with(より) | Mb 慎重に=carefully | V 運転する=drive | X [ ね=SOFTENER ] 。
-      also: (M S Mb / M Mb S) V X
+      say: S [ サラ=sara>you は=TOPIC ] | M 旦那さん=husband:旦那さん より=than@than-with(より) | Mb 慎重に=carefully | V 運転する=drive | X [ ね=SOFTENER ] 。
+      also:
+        - (M S Mb / M Mb S) V X
+        - サラ、旦那さんより慎重に運転するね
+        - S Mb M V X
     comparing-two.5:
       say: S この=this 手袋=glove は=TOPIC | M あれ=that:あれ より=than@than-with(より) | C 暖かい=warm | V です=be | X か=QUESTION 。
       also:
@@ -390,6 +429,9 @@ choosing:
       also:
         - M S C V X
         - 僕のは君のアパートほどモダンじゃないよ
+        - 僕のアパート、君のほどモダンじゃないよ
+        - 僕のアパート、君のほどはモダンじゃないよ
+        - 僕のアパートは、君ほどモダンじゃないよ
       not: じゃない > だ @negative-concord(ほど) / くない / ません @negation-with(じゃない)
     most-and-equal.5:
       say: S この=this カフェ=cafe の=of デザート=dessert は=TOPIC | P 町=town で=in:〜で | C 一番=most@superlative-with(一番) おいしい=delicious>good | V [ です=be>have ] 。
@@ -441,6 +483,7 @@ health:
       also:
         - (S T O) V
         - この錠剤は毎日飲まなければなりません
+        - 毎日、この錠剤は飲まなければなりません
       not: 飲まなければ > 飲みなければ / 飲むなければ / 飲む @form-of-word(飲む,飲まなければ)
     must-do.2:
       say: O 塩分=salt:塩分 と=and:〜と 揚げ物=fried+food を=OBJECT | V 避けなければ=avoid+not+if なりません=must@necessity-with(なければなりません) 。
@@ -460,9 +503,12 @@ health:
         - S (M Mb O) V
         - (S-M Mb O) V
         - 訪問者全員はせっけんで手を洗わなければなりません
+        - 訪問者全員は手をせっけんで洗わなければなりません
+        - 訪問者全員、せっけんで手を洗わなければなりません
       not: 洗わなければ > 洗あなければ / 洗いなければ / 洗う @form-of-word(洗う,洗わなければ)
     giving-advice.1:
       say: P 歯医者=dentist に=to | V 行った=go ほうがいい=should:ほうがいい@advice-with(ほうがいい) | X [ よ=EMPHASIS ] 。
+      also: 歯医者行ったほうがいいよ
       not: 行った > 行って / 行きます / 行きた @form-of-word(行く,行った)
     giving-advice.2:
       say: P 足首=ankle に=on:〜に | O 氷=ice を=OBJECT | V 当てた=put:当てる ほうがいい=should:ほうがいい@advice-with(ほうがいい) です=POLITE | X [ よ=EMPHASIS ] 。
@@ -476,7 +522,9 @@ health:
       notes: left-unsaid
     giving-advice.5:
       say: M 腹痛=stomachache に=for:〜に [ は=TOPIC ] | O 何=what を=OBJECT | V 飲んだら=drink+if>take-medicine いい=good>should@advice-with(たらいい) です=POLITE | X か=QUESTION 。
-      also: O M V X
+      also:
+        - O M V X
+        - 腹痛は、何を飲んだらいいですか
       not: 飲んだら > 飲みたら / 飲むたら / 飲みます @form-of-word(飲む,飲んだら)
     story.1:
       say: S サラ=sara は=TOPIC | S2 熱=fever が=SUBJECT | V2 ありました=exist>have | L2 が=but:〜が 、 | V 働きたがっていました=work+want 。
@@ -532,15 +580,22 @@ explaining-yourself:
       also: V X 、 S2 V2 L2
     because.5:
       say: S2 スープ=soup が=SUBJECT | C2 冷たかった=cold+PAST | L2 ので=because@reason-with(ので) 、 | S お客さん=customer は=TOPIC | V 文句を言いました=complain 。
-      also: S S2 C2 L2 V
+      also:
+        - S S2 C2 L2 V
+        - スープが冷たくて、お客さんは文句を言いました
+        - お客さんはスープが冷たくて文句を言いました
+        - スープは冷たかったので、お客さんが文句を言いました
       not: 冷たかった > 冷たいだった / 冷たいでした / 冷たくて @form-of-word(冷たい,冷たかった)
     but-so.1:
-      say: S2 アパート=apartment は=TOPIC | C2 すてき=nice | V2 です=be | L2 が=but:〜が@contrast-with(が) 、 | S 通り=street が=SUBJECT | C うるさい=noisy | V です=be 。
+      say: S2 アパート=apartment は=TOPIC | C2 すてき=nice | V2 です=be | L2 が=but:〜が@contrast-with(が) 、 | S 通り=street が=SUBJECT | C うるさい=noisy | V [ です=be ] 。
       also:
         - 通りがうるさいですが、アパートはすてきです
+        - すてきなアパートですが、通りがうるさいです
+        - すてきなアパートですが、通りはうるさいです
+        - アパートがすてきですが、通りはうるさいです
       not: すてき です が > すてき が です @linker-last / すてき ます が @word-for-this-sense(です,ます) / すてき な が @word-for-this-sense(です,な)
     but-so.2:
-      say: S2 エレベーター=elevator が=SUBJECT | V2 動いていない=work-function+not | L2 から=because:〜から>so@consequence-with(から) 、 | O 階段=stairs [ を=OBJECT ] | V 使って=use+IMPERATIVE 。
+      say: S2 エレベーター=elevator [ が=SUBJECT ] | V2 動いていない=work-function+not | L2 から=because:〜から>so@consequence-with(から) 、 | O 階段=stairs [ を=OBJECT ] | V 使って=use+IMPERATIVE 。
       also: O V 、 S2 V2 L2
     but-so.3:
       say: M2 二回=twice | V2 電話しました=call | L2 が=but:〜が@contrast-with(が) 、 | V お出になりませんでした=answer:出る+not+HONORIFIC 。
@@ -594,6 +649,7 @@ travel:
         - 明日は電車でパリへ行きます
         - 明日はパリへ電車で行きます
         - パリへは明日電車で行きます
+        - 明日、パリへは電車で行きます
       not: 電車 で > 電車 を / 電車 へ @means-marker(で) / で 電車 @word-after-noun(で)
     when-how-where.2:
       say: S ニーナ=nina は=TOPIC | T 毎朝=every+morning 、 | M 路面電車=tram で=by:〜で@means-marker(で) | P 大学=university に=to | V 行きます=go 。
@@ -623,7 +679,7 @@ travel:
       say: M もう少し=more:もう少し ゆっくり=slowly | V 話して=speak いただけます=can:いただける+HUMBLE>can+please@request-with(いただけますか) | X か=QUESTION 。
       not: 話して いただけます > 話す いただけます / 話します いただけます @form-of-word(話す,話して) / いただけます 話して @word-before-word(話して,いただけます)
     polite-requests.3:
-      say: O 毛布=blanket を=OBJECT | M もう=more:もう>extra 一枚=one+CLASSIFIER | V いただけます=get:いただく+can+HUMBLE@humble-form(いただく) | X か=QUESTION 。
+      say: O 毛布=blanket [ を=OBJECT ] | M もう=more:もう>extra 一枚=one+CLASSIFIER | V いただけます=get:いただく+can+HUMBLE@humble-form(いただく) | X か=QUESTION 。
       also: M O V X
     polite-requests.4:
       say: P ここ=here に=at:〜に | O スーツケース=suitcase を=OBJECT | V 置いていっても=leave-behind+even-if いい=good>may-allowed@permission-with(てもいい) です=POLITE | X か=QUESTION 。
@@ -668,7 +724,7 @@ experiences:
       notes: already-with(もう) still-with(まだ) not-yet-with(まだ〜ていません)
   sentences:
     ever-never.1:
-      say: P 海外=abroad に=at:〜に | V 住んだ=live+PAST こと=NOMINALIZER>ever@experience-with(たことがある) が=SUBJECT あります=exist | X か=QUESTION 。
+      say: P 海外=abroad に=at:〜に | V 住んだ=live+PAST こと=NOMINALIZER>ever@experience-with(たことがある) [ が=SUBJECT ] あります=exist | X か=QUESTION 。
       not: 住んだ > 住みました / 住んで / 住みた @form-of-word(住む,住んだ)
     ever-never.2:
       say: S [ 私=i は=TOPIC ] | O 野生の=wild ゾウ=elephant を=OBJECT | T [ 一度も=never ] | V 見た=see+PAST こと=NOMINALIZER@experience-with(たことがある) が=SUBJECT ありません=exist+not 。
@@ -677,9 +733,13 @@ experiences:
         - 野生のゾウは一度も見たことがありません
         - 野生のゾウを見たことは一度もありません
         - 私は野生のゾウを見たことが一度もありません
+        - 野生のゾウを一度も見たことはありません
+        - 一度も野生のゾウを見たことはありません
+        - 私は野生のゾウを一度も見たことありません
+        - 野生のゾウは見たことが一度もありません
       not: こと が ありません > こと を ありません / こと が いません @fixed-expression(ことがありません) / が ありません @word-needed(こと)
     ever-never.3:
-      say: S トム=tom は=TOPIC | P 料理=cooking [ の=of ] 大会=competition で=at | V 優勝した=win:優勝する+PAST こと=NOMINALIZER>ever@experience-with(たことがある) が=SUBJECT あります=exist | X か=QUESTION 。
+      say: S トム=tom は=TOPIC | P 料理=cooking [ の=of ] 大会=competition で=at | V 優勝した=win:優勝する+PAST こと=NOMINALIZER>ever@experience-with(たことがある) [ が=SUBJECT ] あります=exist | X か=QUESTION 。
       also: P S V X
     ever-never.4:
       say: S [ 私たち=we は=TOPIC ] | P 砂漠=desert に=to | T [ 一度も=never ] | V 行った=go+PAST>be こと=NOMINALIZER@experience-with(たことがある) が=SUBJECT ありません=exist+not 。
@@ -688,13 +748,18 @@ experiences:
         - 砂漠には一度も行ったことがありません
         - 砂漠に行ったことは一度もありません
         - 私たちは砂漠に行ったことが一度もありません
+        - 砂漠に一度も行ったことはありません
+        - 一度も砂漠に行ったことはありません
+        - 私たちは砂漠に一度も行ったことありません
+        - 砂漠には行ったことが一度もありません
+        - 砂漠は一度も行ったことがありません
       not: 行った > 行きました / 行って / 行いた @form-of-word(行く,行った)
     ever-never.5:
       say: O 生の=raw 魚=fish [ を=OBJECT ] | V 食べた=eat+PAST こと=NOMINALIZER>ever@experience-with(たことがある) [ が=SUBJECT ] ある=exist ？
     already-still-yet.1:
       say: O お勘定=bill:お勘定 は=TOPIC | T もう=already@already-with(もう) | V 払いました=pay+PAST 。
       also: T O V
-      not: もう > まだ @word-for-this-sense(もう,まだ) / もう に @word-not-needed(に) / もっと @word-for-this-sense(もう,もっと)
+      not: もう > まだ @word-for-this-sense(もう,まだ) / もう に @word-not-needed(に) / もう の @word-not-needed(の)
     already-still-yet.2:
       say: S 子どもたち=child+PLURAL は=TOPIC | T まだ=still@still-with(まだ) | P 上の階=upstairs で=at | V 眠っています=asleep+be 。
       also: (S T P) V
@@ -762,6 +827,10 @@ opinions:
       also:
         - (S (S2 O2)-V2-L2) V X
         - あなたが本当のことを言ったのは知っているよ
+        - 私たち、あなたが本当のことを言ったのを知っているよ
+        - 私たち、あなたが本当のことを言ったのは知っているよ
+        - 私たちはあなたが本当のことを言ったの、知っているよ
+        - 私たち、あなたが本当のことを言ったの、知っているよ
     thinking-that.3:
       say: S2 この=this 地域=area は=TOPIC | C2 安全=safe | V2 だ=be:だ | L2 と=QUOTATIVE>that-clause@that-clause-with(と) | V 思います=think | X か=QUESTION 。
       clauses: 2=O
@@ -793,10 +862,13 @@ opinions:
       also:
         - (T S P) V
         - 子どものときは田舎に住んでいました
+        - 子どものときは、私たち田舎に住んでいました
       not: の とき > とき @word-needed(の) / だ とき @modifier-linker(の) / の いつ @word-for-this-sense(とき,いつ)
     when-it-happens.5:
       say: S ノバクさん=ms-novak は=TOPIC | O2 [ その=that ] 絵=drawing を=OBJECT | V2 見た=see | L2 とき=when-link@when-with(とき) 、 | V 驚きました=surprised:驚く+be 。
-      also: O2 V2 L2 、 S V
+      also:
+        - O2 V2 L2 、 S V
+        - O2 S V2 L2 、 V
     story.1:
       say: S レオ=leo は=TOPIC | R ミア=mia に=to 、 | S2 作者=author の=of 名前=name が=SUBJECT | V2 ない=exist+not>without | O 物語=story を=OBJECT | V 渡しました=give:渡す 。
       clauses: 2=in-O

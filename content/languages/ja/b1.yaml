@@ -21,23 +21,33 @@ people-and-things:
     one-who-does.1:
       say: S [ 私=i は=TOPIC ] | O2 古い=old バイク=motorcycle を=OBJECT | V2 修理する=repair@relative-by-verb-form(修理する) | O 整備士=mechanic を=OBJECT | V 知っています=know-person 。
       clauses: 2=in-O
-      also: O2 V2 O S V
+      also:
+        - O2 V2 O S V
+        - 古いバイクを修理する整備士は知っています
       not: 修理する > 修理します @relative-by-verb-form(修理する) / 修理する の @word-not-needed(の) / 修理する な @word-not-needed(な)
     one-who-does.2:
       say: P2 上の階=upstairs に=at:〜に | V2 住んでいる=live@relative-by-verb-form(住んでいる) | S 女の人=woman は=TOPIC | C 建築家=architect | V です=be 。
       clauses: 2=in-S
+      also: 上の階の女の人は建築家です
       not: 住んでいる > 住んでいます @relative-by-verb-form(住んでいる) / 住んでいる の @word-not-needed(の) / 誰 住んでいる @word-not-needed(誰)
     one-who-does.3:
       say: S これ=this:これ は=TOPIC | P2 島=island へ=to:〜へ | V2 行く=go@relative-by-verb-form(行く) | C フェリー=ferry | V です=be | X か=QUESTION 。
       clauses: 2=in-C
-      also: 島へ行くフェリーはこれですか
+      also:
+        - 島へ行くフェリーはこれですか
+        - これは島へのフェリーですか
+        - 島へのフェリーはこれですか
       not: 行く > 行きます / 行って @relative-by-verb-form(行く) / 行く の @word-not-needed(の)
     one-who-does.4:
-      say: A [ 私たち=we は=TOPIC ] | O2 二つ=two+CLASSIFIER の=LINKER 言語=language を=OBJECT | M2 流ちょうに=fluently | V2 話せる=speak+can@relative-by-verb-form(話せる) | S ボランティア=volunteer が=SUBJECT | C 必要=necessary>need | V なの=be:だ+EMPHASIS>need 。
+      say: A [ 私たち=we は=TOPIC ] | O2 二つ=two+CLASSIFIER の=LINKER 言語=language を=OBJECT | M2 流ちょうに=fluently | V2 話せる=speak+can@relative-by-verb-form(話せる) | S ボランティア=volunteer が=SUBJECT | C 必要=necessary>need | V [ なの=be:だ+EMPHASIS>need ] 。
       clauses: 2=in-S
       also:
         - (A (O2 M2)-V2-S) C V
         - 私たち、二つの言語を流ちょうに話せるボランティアが必要なの
+        - 私たちは言語を二つ流ちょうに話せるボランティアが必要なの
+        - 私たち、流ちょうに二つの言語を話せるボランティアが必要なの
+        - 私たち、言語を二つ流ちょうに話せるボランティアが必要なの
+        - 私たちは二つ言語を流ちょうに話せるボランティアが必要なの
     one-who-does.5:
       say: S 近所の人=neighbor は=TOPIC 、 | T2 一晩中=all+night | V2 ほえる=bark@relative-by-verb-form(ほえる) | O 子犬=puppy を=OBJECT | V 飼っています=have:飼う 。
       clauses: 2=in-O
@@ -49,6 +59,7 @@ people-and-things:
     thing-acted-on.2:
       say: S2 [ ノバクさん=ms-novak>you が=SUBJECT ] | V2 送って=send くださった=APPLICATIVE+HONORIFIC@relative-by-verb-form(くださった) | S 文書=document が=SUBJECT | V 開けられません=open+can+not 。
       clauses: 2=in-S
+      also: ノバクさん、送ってくださった文書が開けられません
     thing-acted-on.3:
       say: S サラ=sara は=TOPIC | S2 オマル=omar が=SUBJECT | V2 くれた=give:くれる@relative-by-verb-form(くれた) | O ネックレス=necklace を=OBJECT | V 身につけています=wear 。
       clauses: 2=in-O
@@ -61,7 +72,10 @@ people-and-things:
     thing-acted-on.5:
       say: S2 [ レオ=leo>you が=SUBJECT ] | V2 買った=buy@relative-by-verb-form(買った) | S お土産=souvenir [ は=TOPIC ] | P どこ=where [ に=at:〜に | V ある=exist>be | X の=QUESTION+FAMILIAR ] ？
       clauses: 2=in-S
-      also: レオが買ったお土産はどこにある
+      also:
+        - レオが買ったお土産はどこにある
+        - P V X 、 S2 V2 S
+        - レオ、買ったお土産はどこにあるの
     story.1:
       say: S ミア=mia は=TOPIC 、 | T2 去年=last-previous+year の=of 冬=winter に=at:〜に | V2 編んだ=knit | O 手袋=glove を=OBJECT | V 見つけられません=find+can+not 。
       clauses: 2=in-O
@@ -103,10 +117,12 @@ arrangements:
         - 運転する → 運転さえすれば
   sentences:
     real-condition.1:
-      say: L2 [ もし=if ] | T2 明日=tomorrow | S2 雨=rain>rain-verb が=SUBJECT | V2 降ったら=rain-verb+if@condition-with(たら) 、 | O ピクニック=picnic は=TOPIC | V 中止しよう=cancel+VOLITIONAL 。
+      say: L2 [ もし=if ] | T2 明日=tomorrow | S2 雨=rain>rain-verb が=SUBJECT | V2 降ったら=rain-verb+if@condition-with(たら) 、 | O ピクニック=picnic [ は=TOPIC ] | V 中止しよう=cancel+VOLITIONAL 。
       also:
         - ((L2 T2)-S2-V2 O) V
         - L2 S2 T2 V2 、 O V
+        - L2 S2 V2 、 (T2 O) V
+        - 明日はもし雨が降ったら、ピクニック中止しよう
       not: 降ったら > 降るたら / 降ってら @form-of-word(降る,降ったら) / 降ると @word-for-this-sense(たら,と)
     real-condition.2:
       say: T2 今日=today | V2 登録すれば=register+if@condition-with(ば) 、 | S 割引=discount が=SUBJECT | V 受けられます=get:受ける+can 。
@@ -129,22 +145,27 @@ arrangements:
       also: V X 、 C2 V2 L2
       not: じゃない 限り > 限り じゃない @linker-last / くない 限り @negation-with(じゃない) / じゃなくて 限り @plain-verb-with(限り)
     exception-or-requirement.2:
-      say: M2 慎重に=carefully | V2 運転=drive さえ=only:さえ>as-long-as@as-long-as-with(さえ〜ば) すれば=do+if 、 | O [ 僕=i:僕 の=POSSESSIVE ] ワゴン車=van を=OBJECT | V 使っても=use>borrow いい=may-allowed | X [ よ=EMPHASIS ] 。
+      say: M2 慎重に=carefully | V2 運転=drive さえ=only:さえ>as-long-as@as-long-as-with(さえ〜ば) すれば=do+if 、 | O [ 僕=i:僕 の=POSSESSIVE ] ワゴン車=van [ を=OBJECT ] | V 使っても=use>borrow いい=may-allowed | X [ よ=EMPHASIS ] 。
       also:
         - O V X 、 M2 V2
         - 慎重にさえ運転すれば、僕のワゴン車を使ってもいいよ
         - 運転さえ慎重にすれば、僕のワゴン車を使ってもいいよ
         - 慎重に運転すれば、僕のワゴン車を使ってもいいよ
+        - O 、 M2 V2 V X
+        - 僕のワゴン車を、慎重に運転すれば使ってもいいよ
     exception-or-requirement.3:
-      say: S2 予約=reservation が=SUBJECT | V2 ない=exist+not>have | L2 限り=as-long-as:〜限り>unless@unless-with(ない限り) 、 | S 席=seat>table は=TOPIC | V 取れない=get:取れる+not | X [ よ=EMPHASIS ] 。
+      say: S2 予約=reservation [ が=SUBJECT ] | V2 ない=exist+not>have | L2 限り=as-long-as:〜限り>unless@unless-with(ない限り) 、 | S 席=seat>table は=TOPIC | V 取れない=get:取れる+not | X [ よ=EMPHASIS ] 。
       also:
         - S S2 V2 L2 V X
         - S V X 、 S2 V2 L2
+        - 予約がない限り、席取れないよ
+        - 予約がない限りは、席取れないよ
     exception-or-requirement.4:
       say: C2 清潔=clean | V2 で=be さえ=only:さえ>as-long-as@as-long-as-with(さえ〜ば) あれば=exist+if>be 、 | S どんな=any ホステル=hostel でも=any+PART | C 大丈夫=fine-acceptable | V です=be 。
       also:
         - S 、 C2 V2 C V
         - 清潔であれば、どんなホステルでも大丈夫です
+        - どんなホステルでも、清潔であれば大丈夫です
       not: あれば > あると / あって @fixed-pair(さえ,ば) / あるば @form-of-word(ある,あれば)
     exception-or-requirement.5:
       say: S2 嵐=storm が=SUBJECT | V2 来ない=come+not>exist | L2 限り=as-long-as:〜限り>unless@unless-with(ない限り) 、 | S オーケストラ=orchestra は=TOPIC | P 野外で=outdoors | V 演奏します=play-music:演奏する 。
@@ -200,7 +221,11 @@ what-happened:
       not: いました > います @tense-matches-time / でした / いるでした @form-of-word(いる,いました)
     background-and-event.2:
       say: S ニーナ=nina は=TOPIC | O2 テニス=tennis を=OBJECT | V2 している=do+PROGRESSIVE>play@background-and-event(している,痛めました) | L2 とき=when-link>while [ に=at:〜に ] 、 | O 手首=wrist を=OBJECT | V 痛めました=hurt-injure 。
-      also: (S O2-V2-L2 O) V
+      also:
+        - (S O2-V2-L2 O) V
+        - ニーナはテニスをして、手首を痛めました
+        - ニーナはテニスのときに、手首を痛めました
+        - テニスをして、ニーナは手首を痛めました
       not: している > して / しています @plain-verb-with(とき) / している の @word-not-needed(の)
     background-and-event.3:
       say: O2 橋=bridge を=OBJECT | V2 渡っていた=cross+PROGRESSIVE@background-and-event(渡っていた,止まった) | L2 とき=when-link 、 | S エンジン=engine が=SUBJECT | V 止まった=stop [ の=EMPHASIS ] 。
@@ -210,28 +235,45 @@ what-happened:
       notes: left-unsaid
     background-and-event.4:
       say: S2 みんな=everyone が=SUBJECT | V2 寝ている=sleep+PROGRESSIVE@background-and-event(寝ている,入りました) | L2 間に=while 、 | S 泥棒=burglar が=SUBJECT | P 家=house に=into:〜に | V 入りました=enter 。
-      also: (S2-V2-L2 S P) V
+      also:
+        - (S2-V2-L2 S P) V
+        - みんな寝ている間に、泥棒が家に入りました
+        - みんな寝ている間に、家に泥棒が入りました
       not: 寝ている 間に > 間に 寝ている @linker-last / 寝て 間に @progressive-with(ている) / 寝ている ながら @word-for-this-sense(間に,ながら)
     background-and-event.5:
-      say: O2 爆発=explosion の=of 音=noise:音 を=OBJECT | V2 聞いた=hear:聞く | L2 とき=when-link 、 | O 何=what を=OBJECT | V していました=do+PROGRESSIVE@background-and-event(していました,聞いた) | X か=QUESTION 。
+      say: O2 爆発=explosion [ の=of 音=noise:音 ] を=OBJECT | V2 聞いた=hear:聞く | L2 とき=when-link 、 | O 何=what を=OBJECT | V していました=do+PROGRESSIVE@background-and-event(していました,聞いた) | X か=QUESTION 。
       also: O V X 、 O2 V2 L2
     before-after-doing.1:
-      say: O2 傷=wound に=to | V2 触る=touch | L2 前に=before@before-with(前に) 、 | O 手=hand を=OBJECT | V 洗って=wash+IMPERATIVE 。
+      say: O2 傷=wound に=to | V2 触る=touch | L2 前に=before@before-with(前に) 、 | O 手=hand [ を=OBJECT ] | V 洗って=wash+IMPERATIVE 。
       also:
         - O V 、 O2 V2 L2
         - O O2 V2 L2 V
+        - 傷を触る前に、手洗って
       not: 触る > 触った / 触って @plain-verb-with(前に) / 触る の @word-not-needed(の)
     before-after-doing.2:
       say: S ミア=mia は=TOPIC | O2 スーツケース=suitcase の=of 荷ほどき=unpack+VERBAL_NOUN を=OBJECT | V2 した=do>unpack | L2 あとで=after@after-with(あとで) 、 | M 少し=a-little>short | O 昼寝=nap を=OBJECT | V しました=do>take 。
-      also: (S O2-V2-L2) (M O) V
+      also:
+        - (S O2-V2-L2) (M O) V
+        - ミアはスーツケースの荷ほどきをしたあとで、少し昼寝しました
+        - スーツケースの荷ほどきをしたあとで、ミアは少し昼寝しました
+        - ミアはスーツケースを荷ほどきしたあとで、少し昼寝をしました
+        - ミアはスーツケースを荷ほどきしたあとで、少し昼寝しました
+        - スーツケースを荷ほどきしたあとで、ミアは少し昼寝をしました
+        - スーツケースを荷ほどきしたあとで、ミアは少し昼寝しました
+        - ミアはスーツケースの荷ほどきをして、少し昼寝をしました
+        - スーツケースの荷ほどきをして、ミアは少し昼寝をしました
       not: した > する / して / します @verb-form-before(あとで,PAST)
     before-after-doing.3:
       say: S [ 私=i は=TOPIC ] | M2 釣り=fish-verb に=to | V2 行く=go | L2 前に=before@before-with(前に) 、 | T いつも=always | O 天気予報=forecast を=OBJECT | V 確認します=check 。
       also:
         - (S M2-V2-L2 T O) V
         - 釣りに行く前には、いつも天気予報を確認します
+        - 釣りに行く前には、天気予報をいつも確認します
+        - いつも釣りに行く前には、天気予報を確認します
+        - 天気予報は、釣りに行く前にいつも確認します
+        - 釣りに行く前に、天気予報はいつも確認します
     before-after-doing.4:
-      say: S2 バター=butter が=SUBJECT | V2 溶けて=melt | L2 から=after:〜てから@after-with(てから) 、 | O ほかの=other 材料=ingredient を=OBJECT | V 加えて=add+IMPERATIVE 。
+      say: S2 バター=butter が=SUBJECT | V2 溶けて=melt | L2 から=after:〜てから@after-with(てから) 、 | O ほかの=other 材料=ingredient [ を=OBJECT ] | V 加えて=add+IMPERATIVE 。
       also:
         - O 、 S2 V2 L2 V
         - O V 、 S2 V2 L2
@@ -277,18 +319,25 @@ goals:
   sentences:
     own-purpose.1:
       say: S トム=tom は=TOPIC | O2 レストラン=restaurant を=OBJECT | V2 始める=start>open | L2 ために=so-that@purpose-with(ために) 、 | O お金=money を=OBJECT | V 貯めています=save-money 。
-      also: (S O2-V2-L2 O) V
+      also:
+        - (S O2-V2-L2 O) V
+        - トムはレストランのために、お金を貯めています
       not: 始める > 始めます / 始めて @plain-verb-with(ために) / 始める の @word-not-needed(の)
     own-purpose.2:
       say: S [ 私=i は=TOPIC ] | O2 ストレス=stress を=OBJECT | V2 減らす=reduce | L2 ために=so-that@purpose-with(ために) 、 | O ヨガ=yoga を=OBJECT | V しています=do 。
-      also: (S O2-V2-L2 O) V
+      also:
+        - (S O2-V2-L2 O) V
+        - ヨガは、ストレスを減らすためにしています
       not: 減らす ために > ために 減らす @linker-last / 減る ために @transitive-pair(減る,減らす) / 減らして ために @plain-verb-with(ために)
     own-purpose.3:
       say: S ニーナ=nina は=TOPIC | O2 奨学金=scholarship を=OBJECT | V2 もらう=get:もらう | L2 ために=so-that@purpose-with(ために) 、 | M 一生懸命=hard-adv | V 勉強しています=study 。
       also: (S O2-V2-L2 M) V
     own-purpose.4:
       say: S [ 私たち=we は=TOPIC ] | O2 日の出=sunrise を=OBJECT | V2 見る=watch | L2 ために=so-that@purpose-with(ために) 、 | P 丘=hill に=to | V 登った=climb | X [ よ=EMPHASIS ] 。
-      also: (S O2-V2-L2 P) V X
+      also:
+        - (S O2-V2-L2 P) V X
+        - 私たち、日の出を見るために丘に登ったよ
+        - 日の出を見るために、私たち丘に登ったよ
       not: 見る > 見て / 見ます @plain-verb-with(ために) / 見る な @word-not-needed(な)
     own-purpose.5:
       say: O2 支払い=payment を=OBJECT | V2 確定する=confirm | L2 には=so-that:〜には@purpose-with(には) 、 | O 緑の=green ボタン=button を=OBJECT | V 押して=press ください=please:ください 。
@@ -310,8 +359,10 @@ goals:
         - E2 V2 L2 、 S V
         - S V 、 E2 V2 L2
         - 子どもたちには聞こえないように、小声で話しているの
+        - 私たち、子どもたちに聞こえないように小声で話しているの
+        - 子どもたちに聞こえないように、私たち小声で話しているの
     purpose-for-others.5:
-      say: S 彼女=she は=TOPIC 、 | S2 みんな=everyone が=SUBJECT | V2 わかる=understand | L2 ように=so-that:〜ように@purpose-for-other-with(ように) | O 図=diagram を=OBJECT | V 描きました=draw 。
+      say: S 彼女=she は=TOPIC 、 | S2 みんな=everyone [ が=SUBJECT ] | V2 わかる=understand | L2 ように=so-that:〜ように@purpose-for-other-with(ように) | O 図=diagram を=OBJECT | V 描きました=draw 。
       also: (S S2-V2-L2 O) V
     story.1:
       say: S トム=tom は=TOPIC | O2 新しい=new レストラン=restaurant の=of 設備=equipment を=OBJECT | V2 買う=buy | L2 ために=so-that 、 | O ワゴン車=van を=OBJECT | V 売ります=sell 。
@@ -360,15 +411,22 @@ passing-it-on:
         - 大家さんは私に、電気代は家賃に含まれていると言いました
         - 電気代は家賃に含まれていると大家さんが私に言いました
         - 大家さんが私に、電気代は家賃に含まれていると言いました
+        - 大家さんは、電気代は家賃に含まれていると私に言いました
+        - 大家さんが、電気代は家賃に含まれていると私に言いました
     reporting-statements.3:
       say: S ニーナ=nina は=TOPIC | S2 ピーナッツ=peanut [ の=of ] アレルギー=allergic が=SUBJECT | V2 ある=exist>be | L2 と=QUOTATIVE>that-clause@that-clause-with(と) | V 言っています=say 。
       clauses: 2=O
-      also: S2 V2 L2 S V
+      also:
+        - S2 V2 L2 S V
+        - ニーナはピーナッツのアレルギーだと言っています
+        - ピーナッツのアレルギーだとニーナは言っています
       not: ある と > ある だ と @word-not-needed(だ) / ある を @that-clause-with(と) / ある @word-needed(と)
     reporting-statements.4:
       say: S2 ソース=sauce [ は=TOPIC ] | C2 辛くない=spicy+not@reported-tense-stays | L2 って=QUOTATIVE>that-clause@that-clause-with(って) | V 言った=say>tell | X@tag-last [ じゃない=EMPHASIS ] ！
       clauses: 2=O
-      also: V X 、 S2 C2 L2
+      also:
+        - V X 、 S2 C2 L2
+        - C2 L2 V X 、 S2
     reporting-statements.5:
       say: S 航空会社=airline は=TOPIC 、 | S2 [ その=that ] 便=flight が=SUBJECT | V2 遅れる=late:遅れる+be@reported-tense-stays | L2 と=QUOTATIVE>that-clause | V 発表しました=announce 。
       clauses: 2=O
@@ -376,6 +434,8 @@ passing-it-on:
         - S2 V2 L2 S V
         - その便は遅れると航空会社が発表しました
         - 航空会社が、その便は遅れると発表しました
+        - その航空会社は、便が遅れると発表しました
+        - 便が遅れるとその航空会社は発表しました
       not: 遅れる と > 遅れる だ と @word-not-needed(だ) / 遅れて と @plain-verb-with(と) / と 遅れる @quotative-after-quote(と)
     question-inside.1:
       say: S2 一番=most 近い=near-adj 薬局=pharmacy が=SUBJECT | P2 どこ=where に=at:〜に | V2 ある=exist>be | L2 か=QUESTION@indirect-question-with(か) | V 知っています=know | X か=QUESTION 。
@@ -383,6 +443,9 @@ passing-it-on:
       also:
         - P2 S2 V2 L2 V X
         - 一番近い薬局がどこにあるかを知っていますか
+        - 一番近い薬局がどこか知っていますか
+        - 一番近い薬局がどこかを知っていますか
+        - どこに一番近い薬局があるかを知っていますか
       not: ある か > ある @word-needed(か) / ある かどうか @word-for-this-sense(か,かどうか) / ある を @indirect-question-with(か)
     question-inside.2:
       say: S ミア=mia は=TOPIC | S2 配達=delivery が=SUBJECT | C2 無料=free-of-charge | L2 かどうか=whether@indirect-question-with(かどうか) | V 尋ねました=ask 。
@@ -396,12 +459,20 @@ passing-it-on:
       say: S [ 私=i は=TOPIC ] | S2 保険=insurance が=SUBJECT | M2 いくら=how-much | V2 かかる=cost | L2 か=QUESTION@indirect-question-with(か) | V 思い出せません=remember+can+not 。
       clauses: 2=O
       also:
-        - (S (S2 M2)-V2-L2) V
         - 保険はいくらかかるか思い出せません
+        - S2 M2 V2 L2 S V
+        - 保険がいくらかかるかは思い出せません
+        - 私は、いくら保険がかかるか思い出せません
+        - 私は保険がいくらか思い出せません
+        - 保険はいくらか思い出せません
     question-inside.4:
       say: S 教授=professor は=TOPIC 、 | M2 なぜ=why | S2 実験=experiment が=SUBJECT | V2 失敗した=fail | L2 [ の=NOMINALIZER ] か=QUESTION@indirect-question-with(か) | V 説明しました=explain 。
       clauses: 2=O
-      also: (S (M2 S2)-V2-L2) V
+      also:
+        - (S (M2 S2)-V2-L2) V
+        - 教授が、なぜ実験は失敗したのか説明しました
+        - 実験はなぜ失敗したのか、教授が説明しました
+        - なぜ実験は失敗したのか、教授が説明しました
     question-inside.5:
       say: S2 [ 私=i の=POSSESSIVE ] 小包=package が=SUBJECT | V2 届いた=arrive:届く | L2 かどうか=whether@indirect-question-with(かどうか) 、 | V 確認して=check いただけます=can:いただける+HUMBLE | X か=QUESTION 。
       clauses: 2=O
@@ -468,7 +539,10 @@ at-work:
     asking-someone-to.5:
       say: R [ 彼ら=they に=to ] 、 | T2 月曜日=monday に=on:〜に | O2 商品=goods を=OBJECT | V2 届ける=deliver | L2 ように=so-that:〜ように@ask-someone-with(ように) | V 頼んで=ask-request ください=please:ください 。
       clauses: 2=O
-      also: (R (T2 O2)-V2-L2) V
+      also:
+        - (R (T2 O2)-V2-L2) V
+        - 彼らに、月曜日、商品を届けるように頼んでください
+        - T2 R O2 V2 L2 V
     how-long-since.1:
       say: S サラ=sara は=TOPIC | P この=this 診療所=clinic で=at | T 六年間=six+year+for-duration@duration-with(間) | V 働いています=work@present-for-continuing 。
       also: (S P T) V
@@ -486,7 +560,9 @@ at-work:
       not: 閉鎖されて > 閉鎖された / 閉鎖される / 閉鎖されました @verb-form-before(以来,CONVERB)
     how-long-since.5:
       say: S [ 私=i は=TOPIC ] | O この=this 結果=result を=OBJECT | T 三時間=three+hour | V 分析しています=analyze@present-for-continuing 。
-      also: (S O T) V
+      also:
+        - (S O T) V
+        - この結果は三時間分析しています
     story.1:
       say: S ノバクさん=ms-novak は=TOPIC | R ミア=mia に=to 、 | O2 パン屋=bakery の=of ロゴ=logo を=OBJECT | V2 デザインする=design-verb:デザインする | L2 ように=so-that:〜ように | V 頼みます=ask-request 。
       clauses: 2=O
@@ -536,6 +612,7 @@ then-and-now:
         - T Tb S O V
         - 昔は毎日フルートを吹いていました
         - 昔はフルートを毎日吹いていました
+        - フルートは昔、毎日吹いていました
       not: 吹いていました > 吹いています / 吹きます @tense-matches-time / 吹くでした @past-habit-with(ていました)
     past-habits.2:
       say: S シルバさん=mr-silva は=TOPIC | T 昔=formerly:昔 、 | O 船=ship の=of エンジン=engine を=OBJECT | V 設計していました=design-verb+HABITUAL@past-habit-with(ていました) 。
@@ -543,7 +620,12 @@ then-and-now:
       not: 設計していました > 設計しています / 設計します @tense-matches-time / 設計しているでした @past-habit-with(ていました)
     past-habits.3:
       say: T [ 昔=formerly:昔 は=TOPIC ] | Tb [ よく=often ] | P 滝=waterfall の=of 近く=near で=at | V 泳いだ=swim [ ものだ=HABITUAL@past-habit-with(たものだ) ] | X [ ね=SOFTENER ] 。
-      also: (T P Tb / P T Tb) V X
+      also:
+        - (T P Tb / P T Tb) V X
+        - 昔、よく滝の近くで泳いだものだね
+        - 昔、滝の近くでよく泳いだものだね
+        - 滝の近くで昔よく泳いだものだね
+        - Tb T P V X
     past-habits.4:
       say: T 昔=formerly:昔 、 | O 絵はがき=postcard を=OBJECT | V 集めていました=collect+HABITUAL@past-habit-with(ていました) | X か=QUESTION 。
       also: O T V X
@@ -557,15 +639,21 @@ then-and-now:
       not: 通い > 通う / 通います / 通った @verb-form-before(始める,STEM)
     start-stop-become.2:
       say: S 娘さん=daughter [ は=TOPIC ] 、 | T 夜=night [ に=at:〜に ] | V せきをしなく=cough+not なった=become>stop-doing@start-stop-with(なくなる) ？
-      also: T S V
+      also:
+        - T S V
+        - 娘さん、夜にはせきをしなくなった
     start-stop-become.3:
       say: S ニーナ=nina は=TOPIC | T 卒業後=graduation+after 、 | C 研究者=researcher に=to@become-with(になる) | V なりたがっています=become+want 。
       also: (S T C) V
       not: 研究者 に > 研究者 を / 研究者 で / 研究者 へ @verb-takes-preposition(なる,に)
     start-stop-become.4:
-      say: S [ 私=i は=TOPIC ] | S2 あごひげ=beard が=SUBJECT | C2 ほしかった=want+PAST | L2 ので=because 、 | V3 そる=shave | L3 の=NOMINALIZER を=OBJECT | V やめました=stop-doing@start-stop-with(のをやめる) 。
+      say: S [ 私=i は=TOPIC ] | O2 あごひげ=beard を=OBJECT | V2 伸ばしたかった=grow:伸ばす+want+PAST | L2 ので=because 、 | V3 そる=shave | L3 の=NOMINALIZER を=OBJECT | V やめました=stop-doing@start-stop-with(のをやめる) 。
       clauses: 3=O
-      also: S2 C2 L2 、 (S V3-L3) V
+      also:
+        - O2 V2 L2 、 (S V3-L3) V
+        - あごひげを伸ばしたかったので、そるのはやめました
+        - 私は伸ばしたかったので、あごひげをそるのをやめました
+        - 伸ばしたかったので、私はあごひげをそるのをやめました
       not: そる の を > そる を @word-needed(の) / そって の を @plain-verb-with(の) / そる の に @object-marker(を)
     start-stop-become.5:
       say: S この=this 地方=region の=of 気候=climate は=TOPIC | M [ だんだん=slowly:だんだん>become ] | V 乾燥して=dry きています=come>become@become-with(てくる) 。
@@ -614,6 +702,12 @@ the-news:
         - (T P S) V
         - 昨日、国境で男が二人逮捕されました
         - 昨日、国境で男二人が逮捕されました
+        - 昨日、男が二人国境で逮捕されました
+        - 昨日、男二人が国境で逮捕されました
+        - 国境で昨日、男が二人逮捕されました
+        - 国境で昨日、男二人が逮捕されました
+        - 男が二人、昨日国境で逮捕されました
+        - 男二人が昨日、国境で逮捕されました
       not: 逮捕されました > 逮捕しられました / 逮捕すられました / 逮捕されるでした @form-of-word(逮捕する,逮捕されました)
     what-was-done.3:
       say: S 図書館=library は=TOPIC | T 来年=next+year | V 建て直されます=rebuild+PASSIVE@passive-with(れる) 。
@@ -629,12 +723,16 @@ the-news:
         - リスクについては警告されませんでした
     people-in-general.1:
       say: P インド=india で=in:〜で は=TOPIC@topic-marker(は) 、 | M いろいろな=different:いろいろ+many スパイス=spice で=with:〜で | V 料理します=cook@present-for-habit 。
-      also: M P V
+      also:
+        - M P V
+        - インドはいろいろなスパイスで料理します
       notes: left-unsaid
       not: インド で は > インド に は / インド へ は @action-place-marker(で) / インド は で @word-before-word(で,は)
     people-in-general.2:
       say: S 人々=people@people-in-general-with(人々) は=TOPIC | O 膨大な=huge 量=amount の=of 食べ物=food を=OBJECT | V 無駄にしています=waste 。
-      also: O S V
+      also:
+        - O S V
+        - 人々は食べ物を膨大な量、無駄にしています
     people-in-general.3:
       say: O すべて=all>every の=LINKER 見出し=headline を=OBJECT | V 信じる=believe べき=should@plain-verb-with(べき) ではありません=be+not>not 。
       also:
@@ -643,12 +741,18 @@ the-news:
       notes: left-unsaid
       not: 信じる > 信じます / 信じて / 信じた @plain-verb-with(べき)
     people-in-general.4:
-      say: P ここ=here で=at は=TOPIC | T ふつう=normally 、 | O 結婚=wedding:結婚 を=OBJECT | M どのように=how:どのように | V 祝います=celebrate@present-for-habit | X か=QUESTION 。
-      also: (P T O M) V X
+      say: P ここ=here で=at [ は=TOPIC ] | T ふつう=normally 、 | O 結婚=wedding:結婚 を=OBJECT | M どのように=how:どのように | V 祝います=celebrate@present-for-habit | X か=QUESTION 。
+      also:
+        - (P T O M) V X
+        - ここでふつう、結婚はどのように祝いますか
+        - 結婚はここでふつう、どのように祝いますか
       notes: left-unsaid
     people-in-general.5:
       say: P 海沿いの=coastal 村=village で=in:〜で は=TOPIC 、 | X 一般に=generally | O 魚=fish を=OBJECT | M より多く=more:より多く | V 食べます=eat@present-for-habit 。
-      also: (P X) (O M) V
+      also:
+        - (P X) (O M) V
+        - P 、 O X M V
+        - X 、 P (M O) V
       notes: left-unsaid
       not: で は > に は / を は @action-place-marker(で) / は で @word-before-word(で,は)
     story.1:
@@ -690,7 +794,10 @@ guessing:
   sentences:
     what-may-be.1:
       say: S 鍵=key は=TOPIC | P [ あなたの=your ] リュック=backpack [ の=of 中=inside ] に=in:〜に | V ある=exist>be かもしれない=may@possibility-with(かもしれない) | X [ よ=EMPHASIS ] 。
-      also: P S V X
+      also:
+        - P S V X
+        - 鍵、あなたのリュックの中にあるかもしれないよ
+        - 鍵はあなたのリュックの中かもしれないよ
       not: ある > あります / あって @plain-verb-with(かもしれない) / ある だ @word-not-needed(だ)
     what-may-be.2:
       say: C 軽い=mild 感染症=infection | V かもしれません=may@possibility-with(かもしれない) 。
@@ -699,27 +806,34 @@ guessing:
       say: T 今夜=tonight [ は=TOPIC ] | C 吹雪=snowstorm に=to | V なる=become>exist かもしれません=may@possibility-with(かもしれない) 。
       also: 今夜は吹雪かもしれません
     what-may-be.4:
-      say: S2 毒=poisonous が=SUBJECT | V2 ある=exist>be かもしれない=may@possibility-with(かもしれない) | L2 から=because:〜から 、 | O その=that きのこ=mushroom は=TOPIC | V 食べないで=eat+not+IMPERATIVE 。
+      say: S2 毒=poisonous が=SUBJECT | V2 ある=exist>be かもしれない=may@possibility-with(かもしれない) | L2 から=because:〜から 、 | O その=that きのこ=mushroom [ は=TOPIC ] | V 食べないで=eat+not+IMPERATIVE 。
       also:
         - O S2 V2 L2 、 V
         - O V 、 S2 V2 L2
+        - そのきのこは毒かもしれないから、食べないで
     what-may-be.5:
       say: T 日没=sunset までに=before:〜までに | P 港=harbor に=to | V たどり着けない=reach+can+not かもしれない=may@possibility-with(かもしれない) 。
       also: P T V
       not: たどり着けない > たどり着けません / たどり着けなくて @plain-verb-with(かもしれない) / たどり着けない だ @word-not-needed(だ)
     must-or-seems.1:
-      say: S 娘さん=daughter が=SUBJECT | M とても=very | C 誇らしい=proud | V に違いありません=must-deduction@deduction-with(に違いない) | X [ ね=SOFTENER ] 。
-      also: M S C V X
+      say: O 娘さん=daughter を=OBJECT | M とても=very | V 誇りに思っている=proud:誇りに思う+be に違いありません=must-deduction@deduction-with(に違いない) 。
+      also: M O V
     must-or-seems.2:
       say: S ノバクさん=ms-novak は=TOPIC | O 私=i の=POSSESSIVE 上達=progress に=with:〜に | V 満足している=satisfied ようです=seem@seeming-with(ようだ) 。
       also: O S V
       not: 満足している > 満足しています / 満足して @plain-verb-with(ようだ) / 満足している な @word-not-needed(な)
     must-or-seems.3:
-      say: P この=this 計算=calculation に=in:〜に [ は=TOPIC ] | S ミス=mistake:ミス が=SUBJECT | V ある=exist に違いありません=must-deduction@deduction-with(に違いない) 。
-      also: S P V
+      say: P この=this 計算=calculation に=in:〜に は=TOPIC | S ミス=mistake:ミス が=SUBJECT | V ある=exist に違いありません=must-deduction@deduction-with(に違いない) 。
+      also:
+        - S P V
+        - この計算にミスがあるに違いありません
+        - ミスがこの計算にあるに違いありません
+        - この計算はミスがあるに違いありません
+        - この計算にミスはあるに違いありません
       not: ある > あります / あって @plain-verb-with(に違いない) / ある だ @word-not-needed(だ)
     must-or-seems.4:
       say: S この=this ホテル=hotel の=of 料金=price:料金 は=TOPIC | C 妥当=reasonable な=LINKER | V ようです=seem@seeming-with(ようだ) 。
+      also: このホテルは妥当な料金のようです
       not: 妥当 な > 妥当 @word-needed(な) / 妥当 だ / 妥当 に @modifier-linker(な)
     must-or-seems.5:
       say: S この=this ブレスレット=bracelet は=TOPIC | C2 とても=very 安い=cheap | L2 ので=because>so 、 | C 偽物=fake | V に違いありません=must-deduction@deduction-with(に違いない) 。
@@ -762,7 +876,7 @@ obstacles:
         - 才能がある → 才能があるのに
   sentences:
     too-or-enough.1:
-      say: S この=this 通り=street は=TOPIC | M バス=bus に=for:〜に は=CONTRAST | V 狭すぎます=narrow+too@too-much-with(すぎる) 。
+      say: S この=this 通り=street は=TOPIC | M バス=bus に=for:〜に [ は=CONTRAST ] | V 狭すぎます=narrow+too@too-much-with(すぎる) 。
       also: M S V
       not: 狭すぎます > 狭いすぎます / 狭くすぎます / 狭くてすぎます @verb-form-before(すぎる,STEM)
     too-or-enough.2:
@@ -777,9 +891,18 @@ obstacles:
         - 私はチェスをするほどの忍耐力がありません
         - チェスをするほどの忍耐力はありません
         - 私はチェスをするほど忍耐力がありません
+        - 私にはチェスをするほど忍耐力がありません
+        - 私にチェスをするほどの忍耐力はありません
+        - 私はチェスをする忍耐力がありません
+        - 私にはチェスをする忍耐力がありません
     too-or-enough.4:
-      say: P 海=ocean に=in:〜に [ は=TOPIC ] | S プラスチック=plastic が=SUBJECT | V 多すぎます=much:多い+too>exist+too@too-much-with(すぎる) 。
-      also: S P V
+      say: P 海=ocean に=in:〜に は=TOPIC | S プラスチック=plastic が=SUBJECT | V 多すぎます=much:多い+too>exist+too@too-much-with(すぎる) 。
+      also:
+        - S P V
+        - 海にプラスチックが多すぎます
+        - プラスチックが海に多すぎます
+        - 海はプラスチックが多すぎます
+        - 海にプラスチックは多すぎます
       not: 多すぎます > 多いすぎます / 多くすぎます / 多くてすぎます @verb-form-before(すぎる,STEM)
     too-or-enough.5:
       say: S 息子さん=son は=TOPIC | M2 一人=alone で=by:〜で | V2 旅行できる=travel+can | L2 [ くらい=enough:〜くらい@enough-with(くらい) の=LINKER ] | C 年=year>old | V です=be | X か=QUESTION 。
@@ -789,20 +912,34 @@ obstacles:
       also:
         - S 、 S2 C2 V2 L2 P V X
         - S P V X 、 S2 C2 V2 L2
-      not: だった けれど > かった けれど @form-of-word(だ,だった) / だった でも @word-for-this-sense(けれど,でも) / けれど だった @linker-last
+        - 道は急だったけれど、私たち、頂上にたどり着いたよ
+        - 道は急だったけれど、頂上にはたどり着いたよ
+        - 急な道だったけれど、私たちは頂上にたどり着いたよ
+        - 私たちは、急な道だったけれど頂上にたどり着いたよ
+      not: だった けれど > かった けれど @form-of-word(だ,だった) / だった な けれど @word-not-needed(な) / けれど だった @linker-last
     against-expectation.2:
       say: A 彼女=she は=TOPIC | S2 才能=talent>talented が=SUBJECT | V2 ある=exist>be | L2 のに=although:〜のに@although-with(のに) 、 | M あまり=much:あまり〜ない | S 自信=confidence が=SUBJECT | V ありません=exist+not>have+not 。
-      also: (A S2-V2-L2) (M S) V
+      also:
+        - (A S2-V2-L2) (M S) V
+        - S2 V2 L2 、 M A S V
       not: ある のに > ある な のに @word-not-needed(な) / あって のに @plain-verb-with(のに) / のに ある @linker-last
     against-expectation.3:
-      say: S2 ストレス=stress>stressful を=OBJECT 感じる=feel こと=NOMINALIZER も=also | C2 多い=many:多い>often | L2 けれど=although@although-with(けれど) 、 | A [ 私=i は=TOPIC ] | S 自分の=own>my 仕事=job>profession が=SUBJECT | C 大好き=love | V です=be>love 。
+      say: S2 ストレス=stress>stressful を=OBJECT 感じる=feel こと=NOMINALIZER も=also | C2 多い=many:多い>often | L2 けれど=although@although-with(けれど) 、 | A [ 私=i は=TOPIC ] | S [ 自分の=own>my ] 仕事=job>profession が=SUBJECT | C 大好き=love | V です=be>love 。
       also:
         - A 、 S2 C2 L2 、 S C V
         - S2 C2 L2 、 S A C V
         - ストレスを感じることも多いけれど、自分の仕事は大好きです
+        - 自分の仕事は、ストレスを感じることも多いけれど、大好きです
+        - 私は自分の仕事が大好きですけれど、ストレスを感じることも多い
+        - 私は自分の仕事が大好きです、ストレスを感じることも多いけれど
+        - ストレスを感じることも多いですけれど、私は自分の仕事が大好き
+        - ストレスを感じることは多いけれど、自分の仕事が大好きです
+        - ストレスを感じることが多いけれど、自分の仕事は大好きです
     against-expectation.4:
-      say: S 彼ら=they は=TOPIC | T2 よく=often | V2 けんかする=argue | L2 けれど=although@although-with(けれど) 、 | O お互い=each-other を=OBJECT | V 尊敬しています=respect-verb 。
-      also: T2 V2 L2 、 S O V
+      say: S 彼ら=they は=TOPIC | T2 よく=often | V2 けんかする=argue | L2 けれど=although@although-with(けれど) 、 | O お互い=each-other [ を=OBJECT ] | V 尊敬しています=respect-verb 。
+      also:
+        - T2 V2 L2 、 S O V
+        - T2 S V2 L2 、 O V
     against-expectation.5:
       say: O2 ヘルメット=helmet を=OBJECT | V2 かぶっていた=wear:かぶる | L2 のに=although:〜のに@although-with(のに) 、 | S 彼=he は=TOPIC | O 私=i だ=be:だ と=QUOTATIVE | V わかりました=understand>recognize 。
       also: S 、 O2 V2 L2 O V

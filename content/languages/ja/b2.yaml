@@ -26,23 +26,28 @@ imagining:
       also:
         - L2 S2 M2 V2 、 O V X
         - S2 L2 M2 V2 、 O V X
+        - もし時間があったら、もっとほかの言語を学ぶのに
       not: あったら > あるたら / ありたら @form-of-word(ある,あったら) / いたら @animate-or-thing(いる,ある)
     unreal-condition.2:
       say: L2 [ もし=if ] | C2 大富豪=millionaire | V2 だったら=be:だ+if@unreal-condition-with(だったら) 、 | O 何=what [ を=OBJECT ] | V する=do ？
       also: O V 、 L2 C2 V2
     unreal-condition.3:
-      say: S2 給料=salary が=SUBJECT | M2 もっと=more | C2 高ければ=high+if@unreal-condition-with(ば) 、 | O [ もっと=more ] 大きい=big アパート=apartment を=OBJECT | V 買う=buy | X@particle-last(のに) [ のに=CONDITIONAL ] 。
+      say: S2 給料=salary が=SUBJECT | M2 [ もっと=more ] | C2 高ければ=high+if@unreal-condition-with(ば) 、 | O [ もっと=more ] 大きい=big アパート=apartment を=OBJECT | V 買う=buy | X@particle-last(のに) [ のに=CONDITIONAL ] 。
       also: M2 S2 C2 、 O V X
       not: 高ければ > 高いば / 高いければ / 高くば @form-of-word(高い,高ければ)
     unreal-condition.4:
-      say: S2 この=this トンネル=tunnel の=of 照明=lighting が=SUBJECT | M2 もっと=more | C2 明るければ=bright+if>good@unreal-condition-with(ば) 、 | S 自転車に乗る人=cyclist も=also | V 安心できる=feel:安心する+can>feel+safe でしょう=PRESUMPTIVE 。
-      also: ((S2 M2)-C2 S) V
+      say: S2 この=this トンネル=tunnel の=of 照明=lighting が=SUBJECT | M2 [ もっと=more ] | C2 明るければ=bright+if>good@unreal-condition-with(ば) 、 | S 自転車に乗る人=cyclist も=also | V 安心できる=relieved:安心する+can>feel+safe でしょう=PRESUMPTIVE 。
+      also:
+        - ((S2 M2)-C2 S) V
+        - このトンネルの照明が明るければ、自転車に乗る人ももっと安心できるでしょう
     unreal-condition.5:
       say: L2 [ もし=if ] | S2 ミツバチ=bee が=SUBJECT | V2 消えたら=disappear+if@unreal-condition-with(たら) 、 | S 多く=many:多く の=LINKER 種類=kind>species の=of 植物=plant が=SUBJECT | V 生き残れない=survive+can+not でしょう=PRESUMPTIVE 。
       also:
         - S2 L2 V2 、 S V
         - もしミツバチが消えたら、植物の多くの種類が生き残れないでしょう
         - もしミツバチが消えたら、植物の種類の多くが生き残れないでしょう
+        - もしミツバチが消えたら、多くの植物の種類が生き残れないでしょう
+        - もしミツバチが消えたら、多くの種類の植物が生き残れない
       not: 消えたら > 消したら @transitive-pair(消える,消す) / 消えるたら / 消えったら @form-of-word(消える,消えたら)
     making-wishes.1:
       say: T 朝=morning 、 | M もっと=more | S 元気=energy:元気 が=SUBJECT | V あれば=exist+if>have | Vb@helper-after-verb いい=good>wish のに=OPTATIVE@wish-with(ばいいのに) 。
@@ -50,7 +55,9 @@ imagining:
       not: あれば > あるば / ありば / ある @form-of-word(ある,あれば)
     making-wishes.2:
       say: S ルームメイト=roommate が=SUBJECT | O あんなに=so-degree:あんなに 大きな=large>loudly いびき=snore を=OBJECT | V かかなければ=snore+not+if | Vb@helper-after-verb いい=good>wish のに=OPTATIVE@wish-with(ばいいのに) 。
-      also: O S V Vb
+      also:
+        - O S V Vb
+        - ルームメイトがあんなにいびきをかかなければいいのに
       not: かかなければ > かかないば / かきなければ / かかないければ @form-of-word(かく,かかなければ)
     making-wishes.3:
       say: S サラ=sara は=TOPIC 、 | S2 病院=hospital の=of スケジュール=schedule が=SUBJECT | M2 もっと=more | C2 柔軟=flexible | V2 なら=be:だ+if | V2b@helper-after-verb いい=good>wish [ のに=OPTATIVE@wish-with(ならいいのに) ] | L2 と=QUOTATIVE | V 思っています=think>wish 。
@@ -62,6 +69,16 @@ imagining:
         - (S M O) V Vb
         - レオも私たちと一緒にこの虹を見られたらいいな
         - レオも私たちと一緒にこの虹を見られたらいいのにな
+        - この虹をレオと一緒に見られたらいいのに
+        - レオと一緒にこの虹を見られたらいいのに
+        - この虹をレオと一緒に見られたらいいな
+        - レオと一緒にこの虹を見られたらいいな
+        - レオもこの虹を私たちと一緒に見られたらいいな
+        - レオもこの虹を私たちと一緒に見られたらいいのにな
+        - この虹をレオも私たちと一緒に見られたらいいのにな
+        - レオ、私たちと一緒にこの虹を見られたらいいのに
+        - 私たちと一緒にこの虹を見られたらいいのにな
+        - (M O) V Vb ~S
       not: いい のに > のに いい @word-before-word(いい,のに) / いい な のに @word-not-needed(な) / いい だ のに @word-not-needed(だ)
     making-wishes.5:
       say: P2 静かな=quiet 郊外=suburb に=in:〜に | V2 住めたら=live+can+if | V2b@helper-after-verb [ いい=good>wish のに=OPTATIVE@wish-with(たらいいのに) ] | L2 と=QUOTATIVE | V 思う=think>wish こと=NOMINALIZER>ever は=TOPIC あります=exist | X か=QUESTION 。
@@ -106,15 +123,18 @@ regrets:
         - 使う → 使うべきではなかった
   sentences:
     unreal-past.1:
-      say: T2 もっと=more 早く=early | V2 出ていれば=leave+PERFECT+if@unreal-past-with(ていれば) 、 | O 電車=train に=to | V 間に合った=catch-transport | X@particle-last(のに) [ のに=CONDITIONAL ] 。
+      say: T2 [ もっと=more ] 早く=early | V2 出ていれば=leave+PERFECT+if@unreal-past-with(ていれば) 、 | O 電車=train に=to | V 間に合った=catch-transport | X@particle-last(のに) [ のに=CONDITIONAL ] 。
       also: O V X 、 T2 V2
       not: 出ていれば > 出ているば / 出ていたば @form-of-word(出ている,出ていれば) / 出ていたと @word-for-this-sense(ば,と)
     unreal-past.2:
       say: M2 レシピ=recipe どおりに=in-accordance-with:〜どおりに>follow | V2 作っていれば=make+PERFECT+if>follow@unreal-past-with(ていれば) 、 | S パンケーキ=pancake は=TOPIC | V 焦げなかった=burn-intransitive+not | X@particle-last(のに) [ のに=CONDITIONAL ] 。
-      also: S M2 V2 V X
+      also:
+        - S M2 V2 V X
+        - S V X 、 M2 V2
+        - レシピどおりに作っていれば、パンケーキ焦げなかったのに
       not: 焦げなかった > 焦げないだった / 焦げないかった / 焦げなくて @form-of-word(焦げる,焦げなかった)
     unreal-past.3:
-      say: O2 ほかの=other ルート=route を=OBJECT | V2 選んでいたら=choose+PERFECT+if@unreal-past-with(ていたら) 、 | T もっと=more 早く=early>soon | V 着いた=arrive | X@particle-last(のに) [ のに=CONDITIONAL ] 。
+      say: O2 ほかの=other ルート=route [ を=OBJECT ] | V2 選んでいたら=choose+PERFECT+if@unreal-past-with(ていたら) 、 | T [ もっと=more ] 早く=early>soon | V 着いた=arrive | X@particle-last(のに) [ のに=CONDITIONAL ] 。
       also: T V X 、 O2 V2
     unreal-past.4:
       say: L2 [ もし=if ] | S2 ヘリコプター=helicopter が=SUBJECT | V2 来なかったら=come+not+if@unreal-past-with(なかったら) 、 | S 船員たち=sailor+PLURAL は=TOPIC | V 溺れていた=drown+PERFECT [ でしょう=PRESUMPTIVE ] 。
@@ -139,15 +159,19 @@ regrets:
       also:
         - (O M Mb) V X
         - 貯金全部を家具に使うべきじゃなかったね
+        - 家具に貯金全部を使うべきじゃなかったね
+        - 貯金全部、家具に使うべきじゃなかったね
+        - 家具に貯金全部使うべきじゃなかったね
       not: 使う > 使わない / 使った / 使って @plain-verb-with(べき)
     past-mistakes.4:
       say: S メーカー=manufacturer は=TOPIC 、 | M 欠陥のある=faulty ケーブル=cable について=about | R 顧客=customer:顧客 に=to | V 警告する=warn べき=should でした=PAST@should-have-with(べきでした) 。
       also: (S M R) V
     past-mistakes.5:
-      say: S [ 私=i は=TOPIC ] | O 彼女の=her 批判=criticism に=to | M もっと=more 冷静に=calmly | V 対応する=respond べき=should だった=PAST@should-have-with(べきだった) でしょう=PRESUMPTIVE | X か=QUESTION 。
+      say: S [ 私=i は=TOPIC ] | O 彼女の=her 批判=criticism に=to | M もっと=more 冷静に=calmly | V 対応する=respond べき=should だった=PAST@should-have-with(べきだった) [ でしょう=PRESUMPTIVE ] | X か=QUESTION 。
       also:
         - (S O M) V X
         - 彼女の批判にはもっと冷静に対応するべきだったでしょうか
+        - 私はもっと彼女の批判に冷静に対応するべきだったでしょうか
     story.1:
       say: S2 シルバさん=mr-silva が=SUBJECT | P2 長い=long 旅行=trip から=from | V2 戻る=return | L2 と=when-link:と>and 、 | S 庭=garden は=TOPIC | C 雑草=weed だらけ=full:〜だらけ | V です=be>find 。
     story.2:
@@ -188,6 +212,8 @@ getting-things-done:
       also:
         - (S P O) V
         - ノートパソコンは市場の近くの店で修理してもらいました
+        - 私は市場近くの店でノートパソコンを修理してもらいました
+        - 私はノートパソコンを市場近くの店で修理してもらいました
       not: 修理して > 修理する / 修理した / 修理されて @form-of-word(修理する,修理して)
     having-things-done.2:
       say: T 来週=next+week 、 | O 台所=kitchen の=of 天井=ceiling を=OBJECT | V 塗って=paint もらいます=receive:もらう@have-done-with(てもらう) 。
@@ -197,7 +223,7 @@ getting-things-done:
       say: P どこ=where で=at | O 卒業証書=diploma を=OBJECT | M 英語=english に=into:〜に | V 訳して=translate もらえます=receive:もらう+can@have-done-with(てもらう) | X か=QUESTION 。
       also: (P O M) V X
     having-things-done.4:
-      say: T 冬=winter の=of 前に=before | O 煙突=chimney を=OBJECT | V 掃除して=clean-verb もらった=receive:もらう@have-done-with(てもらう) ほうがいい=should:ほうがいい です=POLITE | X [ よ=EMPHASIS ] 。
+      say: T 冬=winter [ の=of ] 前に=before | O 煙突=chimney を=OBJECT | V 掃除して=clean-verb もらった=receive:もらう@have-done-with(てもらう) ほうがいい=should:ほうがいい です=POLITE | X [ よ=EMPHASIS ] 。
       also: O T V X
     having-things-done.5:
       say: S ノバクさん=ms-novak は=TOPIC | M カンファレンス=conference のために=for | O 新しい=new パンフレット=brochure を=OBJECT | V 印刷して=print もらいました=receive:もらう@have-done-with(てもらう) 。
@@ -215,7 +241,7 @@ getting-things-done:
       say: S この=this メロディー=melody は=TOPIC | T いつも=always | R [ 私=i に=to ] | O 妻=wife を=OBJECT | V 思い出させます=remember+CAUSATIVE>think@causative-with(せる) 。
       also: (S T R O) V
     making-and-letting.4:
-      say: R 犬=dog に=to | O じゅうたん=rug を=OBJECT | V かませないで=chew+let+not@permission-with(せる) | X [ ね=SOFTENER>please ] 。
+      say: R 犬=dog に=to | O じゅうたん=rug [ を=OBJECT ] | V かませないで=chew+let+not@permission-with(せる) | X [ ね=SOFTENER>please ] 。
       also: O R V X
       not: 犬 に > 犬 を / 犬 が / 犬 で @verb-takes-preposition(かませる,に)
     making-and-letting.5:
@@ -223,6 +249,9 @@ getting-things-done:
       also:
         - (S T R O) V
         - オマルとサラは昨日、娘にケーキの飾りつけをさせてあげました
+        - 昨日、オマルとサラは娘にケーキの飾りつけをさせてあげました
+        - サラとオマルは昨日、娘にケーキを飾りつけさせてあげました
+        - 昨日、サラとオマルは娘にケーキを飾りつけさせてあげました
     story.1:
       say: S オマル=omar は=TOPIC | M 学校=school の=of コンサート=concert のために=for 、 | O 一着しかない=only-adj:一着しかない スーツ=suit を=OBJECT | V クリーニングして=clean-verb:クリーニングする もらいます=receive:もらう 。
     story.2:
@@ -267,19 +296,22 @@ cause-and-effect:
       not: 飲めない ほど > ほど 飲めない @linker-last / 飲める ほど @negative-concord(誰も) / 飲めません ほど @plain-verb-with(ほど)
     degree-and-result.2:
       say: S2 霧=fog が=SUBJECT | M2 あまりに=so-degree:あまりに@degree-result-with(あまりに) | C2 濃くて=dense+CONVERB 、 | S 橋=bridge が=SUBJECT | V 見えませんでした=see:見える+not 。
-      also: M2 S2 C2 、 S V
+      also:
+        - M2 S2 C2 、 S V
+        - S 、 (S2 M2) C2 V
       not: 濃くて > 濃いで / 濃いて / 濃いくて @form-of-word(濃い,濃くて)
     degree-and-result.3:
-      say: S2 彼女=she が=SUBJECT | M2 あまりに=so-degree:あまりに@degree-result-with(あまりに) | M2b 堂々と=confidently:堂々と | V2 話した=speak | L2 ので=because>that-clause 、 | S 投資家たち=investor+PLURAL は=TOPIC | O その=that 言葉=word を=OBJECT | M すべて=all>every | V 信じました=believe 。
+      say: S2 彼女=she が=SUBJECT | M2 あまりに=so-degree:あまりに@degree-result-with(あまりに) | M2b 堂々と=confidently:堂々と | V2 話した=speak | L2 ので=because>that-clause 、 | S 投資家たち=investor+PLURAL は=TOPIC | O [ その=that ] 言葉=word を=OBJECT | M すべて=all>every | V 信じました=believe 。
       also:
         - (S2 M2) M2b V2 L2 、 (S O M / S M O / O S M) V
         - S 、 S2 M2 M2b V2 L2 、 O M V
         - 彼女があまりに堂々と話したので、投資家たちはその言葉すべてを信じました
+        - 彼女はあまりに堂々と話したので、投資家たちがその言葉をすべて信じました
     degree-and-result.4:
       say: C2 あまりに=so-degree:あまりに>such@degree-result-with(あまりに) 疲れる=exhausting 一日=day:一日 | V2 だった=be:だ+PAST | L2 ので=because>that-clause 、 | T 晩ご飯=dinner の=of 最中=during:〜の最中 に=at:〜に | V 眠り込んで=fall-asleep しまいました=PERFECTIVE 。
       also: T 、 C2 V2 L2 V
     degree-and-result.5:
-      say: S2 候補者=candidate が=SUBJECT | M2 あまりに=so-degree:あまりに@degree-result-with(あまりに) | C2 多くて=many:多い+CONVERB 、 | S 面接=job-interview は=TOPIC | T まる=whole:まる>all 一週間=one+week | V 続きました=last-verb 。
+      say: S2 候補者=candidate が=SUBJECT | M2 あまりに=so-degree:あまりに@degree-result-with(あまりに) | C2 多くて=many:多い+CONVERB 、 | S 面接=job-interview は=TOPIC | T [ まる=whole:まる>all ] 一週間=one+week | V 続きました=last-verb 。
       also:
         - (S2 M2) C2 、 (S T) V
         - S (S2 M2) C2 、 T V
@@ -295,11 +327,13 @@ cause-and-effect:
       say: O2 目=eye を=OBJECT | V2 [ こすれば=rub+if ] こする=rub | L2 ほど=more:〜ほど@in-step-with(ほど) 、 | V かゆくなります=itch | X [ よ=EMPHASIS ] 。
       not: こする ほど > ほど こする @linker-last / こする より @word-for-this-sense(ほど,より) / こすって ほど @plain-verb-with(ほど)
     growing-together.4:
-      say: O2 使う=use プラスチック=plastic を=OBJECT | V2 [ 減らせば=reduce+if>less ] 減らす=reduce>less+use | L2 ほど=more:〜ほど@in-step-with(ほど) 、 | S 環境=environment へ=to:〜へ の=LINKER 害=damage:害>harm-verb も=also | V 減る=shrink>less | X [ よ=EMPHASIS ] 。
+      say: O2 [ 使う=use ] プラスチック=plastic を=OBJECT | V2 [ 減らせば=reduce+if>less ] 減らす=reduce>less+use | L2 ほど=more:〜ほど@in-step-with(ほど) 、 | S 環境=environment へ=to:〜へ の=LINKER 害=damage:害>harm-verb も=also | V 減る=shrink>less | X [ よ=EMPHASIS ] 。
       also: S 、 O2 V2 L2 V X
     growing-together.5:
       say: S2 干ばつ=drought が=SUBJECT | T2 [ 長く=long-time ] | V2 [ 続けば=last-verb+if ] 続く=last-verb | L2 ほど=more:〜ほど@in-step-with(ほど) 、 | S 小麦=wheat は=TOPIC | C 高く=high>expensive | V なりました=become 。
-      also: ((S2 T2)-V2-L2 S) C V
+      also:
+        - ((S2 T2)-V2-L2 S) C V
+        - 干ばつは長く続けば続くほど、小麦が高くなりました
     story.1:
       say: S シルバさん=mr-silva の=POSSESSIVE 猫=cat が=SUBJECT 、 | S2 誰=who>nobody の=POSSESSIVE 手=hand も=also | V2 届かない=reach:届く+not | L2 ほど=so-degree:〜ほど | M 高く=high-adv | P 松の木=pine-tree に=to | V 登ります=climb 。
     story.2:
@@ -338,8 +372,12 @@ in-what-order:
         - なる → なるまで
   sentences:
     earlier-past.1:
-      say: P2 大使館=embassy に=to | V2 着いた=reach:着く | L2 とき=when-link [ に=at:〜に ] [ は=TOPIC ] 、 | T もう=already | V 閉まっていました=close:閉まる+PAST_PERFECT@earlier-past-with(ていました) 。
-      also: 着いたとき、大使館はもう閉まっていました
+      say: P2 大使館=embassy に=to | V2 着いた=reach:着く | L2 とき=when-link [ に=at:〜に ] は=TOPIC 、 | T もう=already | V 閉まっていました=close:閉まる+PAST_PERFECT@earlier-past-with(ていました) 。
+      also:
+        - 大使館に着いたときに、もう閉まっていました
+        - 着いたときに、大使館はもう閉まっていました
+        - 着いたときに、もう大使館は閉まっていました
+        - 大使館は、着いたときにもう閉まっていました
       not: 閉まっていました > 閉まっています @tense-matches-time / 閉まっているでした / 閉まるでした @earlier-past-with(ていました)
     earlier-past.2:
       say: S ミア=mia は=TOPIC 、 | O2 クライアント=client の=POSSESSIVE 質問=question を=OBJECT | V2 誤解していた=misunderstand+PAST_PERFECT@earlier-past-with(ていた) | L2 こと=NOMINALIZER>that-clause に=to | V 気がつきました=realize 。
@@ -353,6 +391,9 @@ in-what-order:
         - S 、 S2 V2 L2 (T O) V
         - 配管工が着いたときは、もう水漏れを直していました
         - 配管工が着いたとき、水漏れはもう直していました
+        - 配管工が着いたときは、水漏れをもう直していました
+        - 配管工が着いたとき、もう水漏れは直していました
+        - 水漏れは、配管工が着いたときもう直していました
       not: 直していました > 直しています / 直します @tense-matches-time / 直ります @transitive-pair(直る,直す)
     earlier-past.4:
       say: O2 生物学=biology を=OBJECT | V2 勉強し=study 始める=start | L2 前に=before 、 | O 顕微鏡=microscope を=OBJECT | V 使った=use こと=NOMINALIZER>ever [ は=TOPIC ] あった=exist+PAST@earlier-past-with(たことがあった) ？
@@ -360,16 +401,18 @@ in-what-order:
         - O O2 V2 L2 V
         - O V 、 O2 V2 L2
         - 生物学を勉強し始める前に、顕微鏡は使ったことあった
+        - 生物学を勉強し始める前には、顕微鏡を使ったことあった
+        - 生物学を始める前に、顕微鏡を使ったことはあった
     earlier-past.5:
       say: S2 持ち物=belongings が=SUBJECT | V2 なくなっていた=vanish+PAST_PERFECT@earlier-past-with(ていた) | L2 ので=because 、 | S 乗客たち=passenger+PLURAL は=TOPIC | V 激怒していました=furious+be 。
       also: S 、 S2 V2 L2 V
     time-limits.1:
-      say: S2 ゼミ=seminar が=SUBJECT | V2 終わったら=end-verb+when-link 、 | T すぐ=immediately>as-soon-as@as-soon-as-with(たらすぐ) | V 電話する=call | X [ ね=SOFTENER ] 。
+      say: S2 ゼミ=seminar [ が=SUBJECT ] | V2 終わったら=end-verb+when-link 、 | T すぐ=immediately>as-soon-as@as-soon-as-with(たらすぐ) | V 電話する=call | X [ ね=SOFTENER ] 。
       also:
         - T V X 、 S2 V2
         - V X 、 S2 V2 T
     time-limits.2:
-      say: O 生地=mixture:生地 を=OBJECT 、 | C2 なめらか=smooth に=ADVERBIAL | V2 なる=become | L2 まで=until@until-with(まで) | M やさしく=gently | V かき混ぜて=stir+IMPERATIVE 。
+      say: O 生地=mixture:生地 [ を=OBJECT ] 、 | C2 なめらか=smooth に=ADVERBIAL | V2 なる=become | L2 まで=until@until-with(まで) | M やさしく=gently | V かき混ぜて=stir+IMPERATIVE 。
       also: (O C2-V2-L2 M) V
       not: なる まで > なった まで / なって まで @plain-verb-with(まで) / まで なる @linker-last
     time-limits.3:
@@ -382,6 +425,7 @@ in-what-order:
         - (O2-V2-L2 S O) V
         - お支払いをいただくまでは、プロジェクトを始められません
         - お支払いをいただくまで、プロジェクトは始められません
+        - プロジェクトは、お支払いをいただくまで始められません
     time-limits.5:
       say: S 歩行者=pedestrian は=TOPIC 、 | S2 信号=traffic-light が=SUBJECT | C2 青=blue>green に=to | V2 なる=become | L2 まで=until@until-with(まで) | M 辛抱強く=patiently | V 待ちました=wait 。
       also: (S S2-C2-V2-L2 M) V
@@ -426,12 +470,14 @@ making-a-case:
       also: C2 L2 、 A S C V
       not: だけでなく > だけなく / でなくだけ @fixed-expression(だけでなく) / しかなく @word-for-this-sense(だけ,しか)
     adding-a-point.2:
-      say: A 太陽光=solar:太陽光 エネルギー=energy は=TOPIC | M2 石炭=coal より=than | C2 クリーン=clean:クリーン な=LINKER | L2 だけでなく=only+not@not-only-with(だけでなく,も) 、 | S 費用=cost-noun>cheap も=also | C 安い=cheap | V [ です=be ] 。
+      say: A 太陽光=solar:太陽光 エネルギー=energy は=TOPIC | M2 石炭=coal より=than | C2 クリーン=clean:クリーン な=LINKER | L2 だけでなく=only+not@not-only-with(だけでなく,も) 、 | S [ 費用=cost-noun>cheap も=also ] | C 安い=cheap | V [ です=be ] 。
       also:
         - M2 C2 L2 、 A S C V
         - A C2 L2 、 (M2 S) C V
+        - M2 A C2 L2 、 S C V
     adding-a-point.3:
       say: O2 問題=problem を=OBJECT | V2 特定した=identify | L2 だけでなく=only+not@not-only-with(だけでなく,も) 、 | O 解決策=solution も=also | V 見つけました=find | X [ ね=SOFTENER ] 。
+      also: 問題を特定して、解決策も見つけましたね
       not: 特定した > 特定しました / 特定して @form-of-word(特定する,特定した) / 特定した な @word-not-needed(な)
     adding-a-point.4:
       say: S ワクチン=vaccine は=TOPIC | O 子どもたち=child+PLURAL だけでなく=only+not@not-only-with(だけでなく,も) 、 | Ob 地域社会=community 全体=whole も=also | V 守ります=protect 。
@@ -441,8 +487,10 @@ making-a-case:
       not: 子どもたち だけでなく > だけでなく 子どもたち @word-after-noun(だけでなく) / 子どもたち だけなく @fixed-expression(だけでなく) / 子どもたち だ だけでなく @word-not-needed(だ)
     adding-a-point.5:
       say: S 彼女=she は=TOPIC | C2 同僚=colleague | V2 [ である=be:である ] | L2 だけでなく=only+not@not-only-with(だけでなく,も) 、 | C 一番=most 親しい=close-adj 友達=friend | V で=be も=also あります=be+PART 。
+      also: C2 V2 L2 、 S C V
     one-or-none.1:
       say: O カンファレンス=conference は=TOPIC | V2 延期する=postpone | L2 か=or:〜か@either-or-with(か) 、 | M オンラインで=online | V 開催する=hold-event こと=NOMINALIZER が=SUBJECT できます=can 。
+      also: カンファレンスはオンラインで開催するか、延期することができます
       not: 延期する か > か 延期する @linker-last / 延期して か @plain-verb-with(か) / 延期する だ か @word-not-needed(だ)
     one-or-none.2:
       say: E [ 私=i に=to は=TOPIC ] | V2 口論する=argue:口論する>argument-quarrel | S 時間=time も=neither:〜も@neither-nor-with(も〜も〜ない) 気力=energy:気力 も=nor | V ありません=exist+not>have 。
@@ -451,12 +499,14 @@ making-a-case:
         - V2 S E V
         - 私には口論する気力も時間もありません
         - 私は口論する時間も気力もありません
+        - 私は口論する気力も時間もありません
       not: 時間 も 気力 も > も 時間 も 気力 @word-after-noun(も) / 時間 も 気力 を / 時間 か 気力 も @fixed-pair(も,も)
     one-or-none.3:
       say: O 申請書=application は=TOPIC 、 | M オンライン=online か=or:〜か@either-or-with(か) 窓口=in-person:窓口で で=by:〜で | V 提出できます=submit+can 。
       also:
         - M O V
         - 申請書は、窓口かオンラインで提出できます
+        - 窓口かオンラインで、申請書は提出できます
     one-or-none.4:
       say: S 販売店=seller も=neither:〜も@neither-nor-with(も〜も〜ない) | Sb メーカー=manufacturer も=nor 、 | O [ 私=i の=POSSESSIVE ] 苦情=complaint に=to | V 答えませんでした=answer+not 。
       also: ((S Sb) O) V
@@ -464,7 +514,10 @@ making-a-case:
     one-or-none.5:
       say: S2 この=this 体温計=thermometer が=SUBJECT | V2 壊れている=faulty:壊れている+be | L2 か=either:〜か@either-or-with(か) 、 | S3 高い=high 熱=fever が=SUBJECT | V3 ある=exist>have | L3 か=or:〜か 、 | C [ どちらか=either ] | V だ=be:だ | X [ ね=SOFTENER ] 。
       clauses: 2=S 3=beside-2
-      also: S3 V3 L3 、 S2 V2 L2 、 C V X
+      also:
+        - S3 V3 L3 、 S2 V2 L2 、 C V X
+        - この体温計が壊れているか、熱が高いか、どちらかだね
+        - 熱が高いか、この体温計が壊れているか、どちらかだね
     story.1:
       say: P トム=tom の=POSSESSIVE 新しい=new デザート=dessert に=in:〜に は=TOPIC 、 | S 桃=peach だけでなく=only+not | Sb オリーブ=olive も=also | V 入っています=contain:入っている 。
     story.2:
@@ -516,10 +569,14 @@ adding-detail:
         - S (S2 O2 M2) V2 C V
         - 私たちが最初の夏を一緒に過ごしたコテージはここです
         - ここが最初の夏を一緒に過ごしたコテージです
+        - ここが一緒に最初の夏を過ごしたコテージです
+        - 私たちが一緒に最初の夏を過ごしたコテージはここです
     owner-or-place.3:
       say: S2 便=flight が=SUBJECT | V2 欠航になった=cancel:欠航になる@relative-by-verb-form(なった) | S 乗客=passenger は=TOPIC 、 | O 補償金=compensation を=OBJECT | V 受け取れます=receive+can 。
       clauses: 2=in-S
-      also: O S2 V2 S V
+      also:
+        - O S2 V2 S V
+        - 欠航になった便の乗客は、補償金を受け取れます
       not: 欠航になった > 欠航になりました @relative-by-verb-form(なった) / 欠航になった の @word-not-needed(の) / 欠航になった 誰の @word-not-needed(誰の)
     owner-or-place.4:
       say: O2 スクーター=scooter を=OBJECT | V2 借りられる=rent-verb+can@relative-by-verb-form(借りられる) | O 場所=place を=OBJECT | V 知っています=know | X か=QUESTION 。
@@ -596,16 +653,17 @@ decisions:
       also:
         - O2 V2 L2 、 (S O) V
         - 私は新しいのを買う代わりに、古いノートパソコンを修理しました
+        - 新しいのを買う代わりに、私は古いノートパソコンを修理しました
       not: 買う 代わりに > 買う の 代わりに @word-not-needed(の) / 買います 代わりに @plain-verb-with(代わりに) / 代わりに 買う @linker-last
     action-left-out.2:
       say: S 彼=he は=TOPIC | R2 弁護士=lawyer に=to | V2 相談せずに=consult+without@without-doing-with(ずに) 、 | O 賃貸契約書=lease に=to | V 署名しました=sign 。
       also: (S R2-V2 O) V
       not: 相談せずに > 相談しずに / 相談するずに / 相談しないに @form-of-word(相談する,相談せずに)
     action-left-out.3:
-      say: S [ 私たち=we は=TOPIC ] | O2 お互い=each-other を=OBJECT | V2 責める=blame | L2 のではなく=instead-of:〜のではなく@instead-with(のではなく) 、 | V 協力する=cooperate べき=should です=POLITE 。
+      say: S [ 私たち=we は=TOPIC ] | O2 お互い=each-other [ を=OBJECT ] | V2 責める=blame | L2 のではなく=instead-of:〜のではなく@instead-with(のではなく) 、 | V 協力する=cooperate べき=should です=POLITE 。
       also: O2 V2 L2 、 S V
     action-left-out.4:
-      say: O2 字幕=subtitle を=OBJECT | V2 読まずに=read+without@without-doing-with(ずに) 、 | S この=this 映画=movie [ が=SUBJECT ] | V わかる=understand ？
+      say: O2 字幕=subtitle [ を=OBJECT ] | V2 読まずに=read+without@without-doing-with(ずに) 、 | S この=this 映画=movie [ が=SUBJECT ] | V わかる=understand ？
       also: S O2 V2 V
       not: 読まずに > 読みずに / 読むずに / 読まないに @form-of-word(読む,読まずに)
     action-left-out.5:
@@ -613,10 +671,13 @@ decisions:
       also:
         - O2 V2 L2 、 (S R) V
         - (S V2-L2) (O2 R) V
+        - O2 S V2 L2 、 R V
     preferring-an-action.1:
       say: A [ 私=i は=TOPIC ] | P2 混んでいる=crowded バス=bus に=on:〜に | V2 乗る=take-transport | L2 より=than 、 | V3 歩く=walk | L3 ほうが=more:のほうが@preference-with(ほうがいい) | C いい=good>prefer | V [ です=be>prefer ] 。
       clauses: 3=S
-      also: (A P2-V2-L2 V3-L3) C V
+      also:
+        - (A P2-V2-L2 V3-L3) C V
+        - 混んでいるバスに乗るよりは、歩くほうがいいです
       not: 乗る より > より 乗る @linker-last / 乗って より @plain-verb-with(より) / 乗る まで @than-with(より)
     preferring-an-action.2:
       say: O2 玉ねぎ=onion を=OBJECT | V2 刻む=chop | L2 の=NOMINALIZER と=and:〜と>or 、 | O3 じゃがいも=potato の=of 皮=peel+PART を=OBJECT | V3 むく=peel | L3 の=NOMINALIZER と=and:〜と 、 | S どっち=which:どっち>prefer が=SUBJECT | C いい=good>prefer@preference-with(どっちがいい) ？
@@ -630,6 +691,8 @@ decisions:
       also:
         - (S T2-V2-L2 P3-V3-L3) V
         - 社員の多くは、毎日通勤するより家で働くほうを好みます
+        - 社員の多くは、家で働くほうを毎日通勤するより好みます
+        - 毎日通勤するより、社員の多くは家で働くほうを好みます
       not: 働く > 働きます / 働いて @plain-verb-with(ほう) / 働く な @word-not-needed(な)
     preferring-an-action.4:
       say: O2 クライアント=client を=OBJECT | V2 欺く=deceive | L2 くらいなら=than:〜くらいなら@preference-with(くらいなら) 、 | O3 お金=money を=OBJECT | V3 失う=lose:失う | L3 ほうが=more:のほうが | C まし=good:まし>prefer | V です=be>prefer 。
@@ -637,7 +700,10 @@ decisions:
     preferring-an-action.5:
       say: A サラ=sara は=TOPIC | V2 文句を言う=complain | L2 より=than 、 | O3 問題=problem を=OBJECT | V3 解決する=solve | L3 ほうが=more:のほうが@preference-with(ほうが好き) | C 好き=like>prefer | V です=be>prefer 。
       clauses: 3=S
-      also: (A V2-L2 O3-V3-L3) C V
+      also:
+        - (A V2-L2 O3-V3-L3) C V
+        - サラは問題の文句を言うより、解決するほうが好きです
+        - サラは文句を言うのより、問題を解決するほうが好きです
       not: 解決する ほうが > 解決する の ほうが @word-not-needed(の) / 解決して ほうが @plain-verb-with(ほうが) / ほうが 解決する @linker-last
     story.1:
       say: S カナダ=canada の=of 一流の=prestigious 病院=hospital が=SUBJECT 、 | R サラ=sara に=to | O 高給の=well-paid 院長=director:院長 の=of 職=job:職 を=OBJECT | V 打診します=offer:打診する 。
@@ -694,20 +760,29 @@ in-a-meeting:
     said-or-believed.4:
       say: S2 二つ=two+CLASSIFIER の=LINKER 企業=corporation は=TOPIC | O2 合併=merger を=OBJECT | V2 計画している=plan-verb | L2 と=QUOTATIVE | V 報じられています=report-verb+PASSIVE@hearsay-with(と報じられている) 。
       clauses: 2=C
-      also: O2 S2 V2 L2 V
+      also:
+        - O2 S2 V2 L2 V
+        - 企業二つは合併を計画していると報じられています
       not: 計画している と > 計画している @word-needed(と) / と 計画している @quotative-after-quote(と) / 計画している だ と @word-not-needed(だ)
     said-or-believed.5:
-      say: S2 [ その=that ] プロジェクト=project [ に=for:〜に ] は=TOPIC | T2 十年=decade | V2 かかる=take-time | L2 と=QUOTATIVE>that-clause | V 見積もられています=estimate+PASSIVE@hearsay-with(と見積もられている) 。
+      say: S2 [ その=that ] プロジェクト=project に=for:〜に は=TOPIC | T2 十年=decade | V2 かかる=take-time | L2 と=QUOTATIVE>that-clause | V 見積もられています=estimate+PASSIVE@hearsay-with(と見積もられている) 。
       clauses: 2=C
-      also: T2 S2 V2 L2 V
+      also:
+        - T2 S2 V2 L2 V
+        - そのプロジェクトは十年かかると見積もられています
+        - そのプロジェクトに十年かかると見積もられています
+        - そのプロジェクトに十年はかかると見積もられています
     recommending-and-insisting.1:
       say: O2 データ=data の=of バックアップ=backup を=OBJECT | V2 取る=take>make | L2 こと=NOMINALIZER>that-clause を=OBJECT | V お勧めします=recommend+HUMBLE@advice-with(ことをお勧めします) 。
       clauses: 2=O
+      also: データのバックアップをお勧めします
       not: 取る こと > 取る @word-needed(こと) / 取った こと / 取って こと @plain-verb-with(こと)
     recommending-and-insisting.2:
       say: S ノバクさん=ms-novak は=TOPIC | R 社員=employee 全員=all:全員>every に=to 、 | V2 時間を守る=punctual+be | L2 よう=so-that:〜ように>that-clause@ask-someone-with(よう) | V 強く求めています=insist 。
       clauses: 2=O
-      also: (S R V2-L2) V
+      also:
+        - (S R V2-L2) V
+        - ノバクさんは社員に、全員時間を守るよう強く求めています
       not: 時間を守る > 時間を守った / 時間を守って / 時間を守れ @plain-verb-with(よう)
     recommending-and-insisting.3:
       say: S [ 私=i は=TOPIC ] | O2 広告=advertising キャンペーン=campaign を=OBJECT | T2 春=spring まで=until | V2 延期する=postpone | L2 こと=NOMINALIZER>that-clause@action-as-noun-with(こと) を=OBJECT | V 提案します=suggest 。
@@ -766,6 +841,7 @@ two-sides:
         - 奥さんは悲観主義者なのに対して、オマルは楽観主義者です
         - オマルは楽観主義者なのに対して、奥さんは悲観主義者だ
         - オマルは楽観主義者で、奥さんは悲観主義者です
+        - 奥さんは悲観主義者で、オマルは楽観主義者です
       not: な のに対して > だ のに対して / で のに対して @form-of-word(だ,な) / のに対して @word-needed(な)
     contrasting-facts.2:
       say: A2 私=i は=TOPIC | S2 現代の=contemporary 建築=architecture が=SUBJECT | C2 好き=like な=be:だ | L2 のに対して=whereas@whereas-with(のに対して) 、 | A 兄=older-brother は=TOPIC | S 中世の=medieval 城=castle のほうが=more:のほうが | C 好き=like>prefer | V です=be>prefer 。
@@ -779,24 +855,34 @@ two-sides:
       also:
         - S2 C2 V2 L2 、 T S V
         - 僕の収入は毎月変わるけど、君の給料は一定だ
+        - 僕の収入は毎月変わるんだけど、君の給料は一定だ
     contrasting-facts.5:
       say: S2 フクロウ=owl は=TOPIC | T2 たいてい=usually | T2b 夜=night [ に=at:〜に ] | V2 狩りをする=hunt | L2 のに対して=whereas@whereas-with(のに対して) 、 | S ワシ=eagle は=CONTRAST | T 昼間=daytime [ に=at:〜に ] | V 狩りをします=hunt 。
       also:
         - T2 S2 T2b V2 L2 、 S T V
         - ワシは昼間に狩りをするのに対して、フクロウはたいてい夜に狩りをします
+        - S2 T2b T2 V2 L2 、 S T V
+        - フクロウはたいてい夜に狩りをして、ワシは昼間に狩りをします
       not: 狩りをする のに対して > 狩りをする に対して @word-needed(の) / 狩りをして のに対して @plain-verb-with(のに対して) / 狩りをする な のに対して @word-not-needed(な)
     despite-obstacles.1:
       say: M 激しい=heavy-intense 雨=rain にもかかわらず=despite@despite-with(にもかかわらず) 、 | S 彼女=she は=TOPIC | O 初めて=first-time>first の=LINKER マラソン=marathon を=OBJECT | V 完走しました=finish:完走する 。
-      also: (M S O) V
+      also:
+        - (M S O) V
+        - 激しい雨にもかかわらず、彼女は初めてマラソンを完走しました
+        - 激しい雨にもかかわらず、彼女はマラソンを初めて完走しました
+        - 彼女は激しい雨にもかかわらず、初めてマラソンを完走しました
+        - 彼女は激しい雨にもかかわらず、マラソンを初めて完走しました
       not: 雨 にもかかわらず > 雨 だ にもかかわらず @word-not-needed(だ) / 雨 の にもかかわらず @word-not-needed(の) / 雨 をかかわらず @fixed-expression(にもかかわらず)
     despite-obstacles.2:
       say: L2 [ たとえ=even-if ] | S2 誰も=nobody | O2 小説=novel を=OBJECT | V2 出版して=publish くれなくても=APPLICATIVE+not+even-if@even-if-with(ても) 、 | S [ 私=i は=TOPIC ] | V 書き=write 続けます=continue 。
       also:
         - (S L2-(S2 O2)-V2) V
         - L2 S2 V2 、 S O2 V
+        - S 、 L2 S2 V2 、 O2 V
+        - たとえ誰も出版してくれなくても、小説は書き続けます
       not: くれなくても > くれないても / くれないも / くれませんても @form-of-word(くれない,くれなくても)
     despite-obstacles.3:
-      say: M ささやかな=modest-small 年金=pension 暮らし=life:暮らし にもかかわらず=despite@despite-with(にもかかわらず) 、 | S 彼=he は=TOPIC | T いつも=always | O 近所の人=neighbor を=OBJECT | Mb 気前よく=generously | V 助けます=help:助ける 。
+      say: M ささやかな=modest-small 年金=pension [ 暮らし{ぐらし}=life:暮らし ] にもかかわらず=despite@despite-with(にもかかわらず) 、 | S 彼=he は=TOPIC | T いつも=always | O 近所の人=neighbor を=OBJECT | Mb 気前よく=generously | V 助けます=help:助ける 。
       also:
         - M 、 (S T O Mb) V
         - S M 、 (T O Mb) V
@@ -805,6 +891,8 @@ two-sides:
       also:
         - O 、 L2 C2 V2 V X
         - O V X 、 L2 C2 V2
+        - 規則は、たとえばかばかしく思えても、従わなければいけないよ
+        - たとえばかばかしく思えても、規則は従わなければいけないよ
       not: 思えても > 思えたら / 思えれば @fixed-pair(たとえ,ても) / 思えるても @form-of-word(思える,思えても)
     despite-obstacles.5:
       say: M いくつか=several の=LINKER 挫折=setback にもかかわらず=despite@despite-with(にもかかわらず) 、 | S [ 私たち=we は=TOPIC ] | T 今でも=still:今でも | Mb 結果=outcome について=about | C 楽観的=optimistic | V です=be 。
@@ -812,6 +900,7 @@ two-sides:
         - M 、 (S T Mb) C V
         - S M 、 (T Mb) C V
         - いくつかの挫折にもかかわらず、結果については今でも楽観的です
+        - いくつかの挫折にもかかわらず、今でも結果については楽観的です
     story.1:
       say: S2 ニーナ=nina が=SUBJECT | O2 星=star を=OBJECT | V2 見たがっている=watch+want | L2 のに対して=whereas 、 | S レオ=leo は=TOPIC | P 暖炉=fireplace の=of そば=next-to に=at:〜に | V いたがっています=stay:いる+want 。
     story.2:

@@ -28,6 +28,7 @@ emphasis:
     singling-out.3:
       say: S3 [ 私=i が=SUBJECT ] | O3 スタジオ=studio を=OBJECT | V3 閉めたい=close+want と=QUOTATIVE 思った=think | L3 とき=when-link 、 | V2 安心させて=reassure くれた=APPLICATIVE | L2 の=NOMINALIZER@single-out-with(〜のは〜だ) は=TOPIC | C ノバクさん=ms-novak>you | V でした=be+PAST 。
       clauses: 2=S 3=under-2
+      also: O3 S3 V3 L3 、 V2 L2 C V
     singling-out.4:
       say: S2 [ 私たち=we が=SUBJECT ] | T2 初めて=first-time | O2 大きな=large プロジェクト=project に=on:〜に | V2 共同で取り組んだ=collaborate | L2 の=NOMINALIZER@single-out-with(〜のは〜だ) は=TOPIC 、 | C 東京=tokyo | V でした=be+PAST 。
       clauses: 2=S
@@ -39,6 +40,7 @@ emphasis:
       also:
         - 同僚を不快にさせるのは、批判ではなく彼の嫌味です
         - 彼の同僚を不快にさせるのは、批判ではなく嫌味です
+        - 同僚を不快にさせるのは、批判ではなく嫌味です
       not: 不快にさせる の > 不快にさせる @word-needed(の) / 不快にさせて の @plain-verb-with(の) / 不快にさせる な の @word-not-needed(な)
     leading-up.1:
       say: E2 [ 私=i に=for:〜に ] | C2 必要=necessary>need な=LINKER | L2 の=NOMINALIZER@lead-up-with(のは) は=TOPIC 、 | C 風通し=ventilation の=SUBJECT いい=good 広々とした=spacious 部屋=room | V です=be 。
@@ -46,6 +48,7 @@ emphasis:
       also:
         - 私に必要なのは、広々とした風通しのいい部屋です
         - 私に必要なのは、風通しのいい広々とした部屋だ
+        - 私に必要なのは、広々とした風通しのいい部屋だ
       not: 必要 な > 必要 @word-needed(な) / 必要 だ / 必要 で @modifier-linker(な)
     leading-up.2:
       say: S2 [ 私たち=we が=SUBJECT ] | M2 ニーナ=nina について=about | M2b 一番=most | V2 感心する=admire | L2 の=NOMINALIZER@lead-up-with(のは) は=TOPIC 、 | C つらい=difficult:つらい 時期=times-period の=of 打たれ強さ=resilience | V です=be 。
@@ -66,6 +69,10 @@ emphasis:
         - まずするべきなのは、台所の家電のプラグをすべて抜くことです
         - まずするべきなのは、すべての台所の家電のプラグを抜くことです
         - まずするべきなのは、台所の家電のすべてのプラグを抜くことです
+        - まずするべきなのは、台所の家電すべてのプラグを抜くことです
+        - まず、台所のすべての家電のプラグを抜くべきです
+        - まず、台所の家電のプラグをすべて抜くべきです
+        - まずするべきは、台所のすべての家電のプラグを抜くことです
       not: 抜く こと > 抜く @word-needed(こと) / 抜いて こと @plain-verb-with(こと) / 抜く もの @word-for-this-sense(こと,もの)
     story.1:
       say: S シルバさん=mr-silva は=TOPIC | T 毎朝=every+morning 、 | P2 庭=garden から=from | S2 苗=seedling が=SUBJECT また=again:また>other 一本=one+CLASSIFIER | V2 消えている=disappear | L2 の=NOMINALIZER>that-clause を=OBJECT | V 発見しました=discover 。
@@ -109,40 +116,48 @@ whatever-happens:
         - 誰だ → 誰であれ
   sentences:
     no-matter-how.1:
-      say: S サラ=sara は=TOPIC | M2 どんなに=how:どんなに@no-matter-with(どんなに〜ても) | V2 疲れていても=tired+no-matter 、 | T いつも=always | R 患者=patient に=to | V 気配りができます=tactful+be 。
-      also: (S M2-V2) (T R) V
+      say: S サラ=sara は=TOPIC | M2 どんなに=how:どんなに@no-matter-with(どんなに〜ても) | V2 疲れていても=tired+no-matter 、 | T [ いつも=always ] | R 患者=patient に=to | V 気配りができます=tactful+be 。
+      also:
+        - (S M2-V2) (T R) V
+        - M2 V2 、 (S T R) V
       not: 疲れていても > 疲れていれば / 疲れていると / 疲れているも @fixed-pair(どんなに,ても)
     no-matter-how.2:
-      say: M2 いくら=how-much>how+much@no-matter-with(いくら〜ても) | V2 おだてても=flatter+no-matter 、 | O 車=car は=TOPIC | V 貸さない=lend+not | X [ よ=EMPHASIS ] 。
+      say: M2 いくら=how-much>how+much@no-matter-with(いくら〜ても) | V2 おだてても=flatter+no-matter 、 | O 車=car [ は=TOPIC ] | V 貸さない=lend+not | X [ よ=EMPHASIS ] 。
       also:
         - O M2 V2 V X
         - O V X 、 M2 V2
       not: おだてても > おだてたら / おだてれば / おだてると @fixed-pair(いくら,ても)
     no-matter-how.3:
-      say: M2 何度=how-many+time-occasion>how+often@no-matter-with(何度〜ても) | O2 ベランダ=balcony を=OBJECT | V2 掃除しても=clean-verb+no-matter 、 | S ハト=pigeon は=TOPIC | T 必ず=always:必ず | V 戻ってきます=return 。
+      say: M2 何度=how-many+time-occasion>how+often@no-matter-with(何度〜ても) | O2 ベランダ=balcony を=OBJECT | V2 掃除しても=clean-verb+no-matter 、 | S ハト=pigeon は=TOPIC | T [ 必ず=always:必ず ] | V 戻ってきます=return 。
       also:
         - (M2 O2) V2 、 (S T) V
         - S (M2 O2) V2 T V
     no-matter-how.4:
-      say: M2 どんなに=how:どんなに@no-matter-with(どんなに〜ても) | C2 もっともらしく=plausible | V2 聞こえても=sound-verb+no-matter 、 | S 記者=journalist は=TOPIC | O あらゆる=every:あらゆる うわさ=rumor を=OBJECT | V 確認しなければ=check+not+if なりません=must 。
+      say: M2 どんなに=how:どんなに@no-matter-with(どんなに〜ても) | C2 もっともらしく=plausible | V2 聞こえても=sound-verb+no-matter 、 | S 記者=journalist は=TOPIC | O [ あらゆる=every:あらゆる ] うわさ=rumor を=OBJECT | V 確認しなければ=check+not+if なりません=must 。
       also: (M2-C2-V2 S O) V
     no-matter-how.5:
       say: S2 [ その=that ] 課題=task が=SUBJECT | M2 どんなに=how:どんなに@no-matter-with(どんなに〜ても) | C2 手ごわく=daunting | V2 見えても=look-seem+no-matter>seem 、 | S この=this 女性たち=woman:女性+PLURAL は=TOPIC | V やり遂げます=manage>finish 。
-      also: ((S2 M2)-C2-V2 S) V
+      also:
+        - ((S2 M2)-C2-V2 S) V
+        - この課題がどんなに手ごわく見えても、その女性たちはやり遂げます
+        - どんなにこの課題が手ごわく見えても、その女性たちはやり遂げます
       not: 見えても > 見えれば / 見えると / 見えるても @fixed-pair(どんなに,ても)
     covering-every-case.1:
       say: P2 仕事=work-noun で=at | S2 何=what>whatever が=SUBJECT | V2 あっても=exist+no-matter>happen@no-matter-with(何〜ても) 、 | T いつでも=always:いつでも | R [ 僕=i:僕 に=to ] | V 打ち明けて=confide いい=may-allowed>can | X [ よ=EMPHASIS ] 。
       also: (P2 S2) V2 、 (T R) V X
       not: あっても > あるても / ありても @form-of-word(ある,あっても) / いても @animate-or-thing(いる,ある)
     covering-every-case.2:
-      say: O3 この=this 精巧な=ingenious 仕掛け=mechanism を=OBJECT | V3 設計した=design-verb | S 人=person>whoever は=TOPIC 、 | C2 誰=who>whoever | V2 であれ=be:である+no-matter>whoever@no-matter-with(誰であれ) 、 | O 時計=clock について=about | M よく=well:よく>much | V 知っていました=know 。
+      say: O3 この=this 精巧な=ingenious 仕掛け=mechanism を=OBJECT | V3 設計した=design-verb | S 人=person>whoever は=TOPIC 、 | C2 [ 誰=who>whoever | V2 であれ=be:である+no-matter>whoever@no-matter-with(誰であれ) ] 、 | O 時計=clock について=about | M よく=well:よく>much | V 知っていました=know 。
       clauses: 3=in-S
-      also: (O3-V3-S C2-V2) (O M) V
+      also:
+        - (O3-V3-S C2-V2) (O M) V
+        - 精巧なこの仕掛けを設計した人は、誰であれ、時計についてよく知っていました
     covering-every-case.3:
-      say: S2 結果=result が=SUBJECT | V2 気に入っても=like:気に入る+even-if 気に入らなくても=like:気に入る+not+even-if@whether-or-not-with(〜ても〜なくても) 、 | O 請求書=invoice は=TOPIC | V 払わなければ=pay+not+if いけない=must:〜なければいけない | X [ よ=EMPHASIS ] 。
+      say: S2 結果=result が=SUBJECT | V2 気に入っても=like:気に入る+even-if 気に入らなくても=like:気に入る+not+even-if@whether-or-not-with(〜ても〜なくても) 、 | O 請求書=invoice [ は=TOPIC ] | V 払わなければ=pay+not+if いけない=must:〜なければいけない | X [ よ=EMPHASIS ] 。
       also:
         - O 、 S2 V2 V X
         - O V X 、 S2 V2
+        - 結果が気に入らなくても気に入っても、請求書は払わなければいけないよ
       not: 気に入らなくても > 気に入らないても / 気に入らないも / 気に入りなくても @form-of-word(気に入る,気に入らなくても)
     covering-every-case.4:
       say: S ミア=mia は=TOPIC | P2 どこ=where>wherever へ=to:〜へ | V2 行く=go にも=no-matter:〜にも@no-matter-with(どこへ〜にも) 、 | O スケッチブック=sketchbook と=and:〜と 数本=a-few+CLASSIFIER の=LINKER 鉛筆=pencil を=OBJECT | V 持っていきます=take-somewhere>take 。
@@ -150,6 +165,11 @@ whatever-happens:
         - (S P2-V2 O) V
         - ミアはどこへ行くにも、数本の鉛筆とスケッチブックを持っていきます
         - ミアはどこへ行くにも、スケッチブックと鉛筆を数本持っていきます
+        - どこへ行くにも、ミアは数本の鉛筆とスケッチブックを持っていきます
+        - どこへ行くにも、ミアはスケッチブックと鉛筆を数本持っていきます
+        - ミアはどこへ行くにも、スケッチブックと鉛筆数本を持っていきます
+        - どこへ行くにも、ミアはスケッチブックと鉛筆数本を持っていきます
+        - ミアはどこへ行くにも、鉛筆数本とスケッチブックを持っていきます
     covering-every-case.5:
       say: O2 どの=which>whichever 旅程=itinerary を=OBJECT | V2 選んでも=choose+no-matter@no-matter-with(どの〜ても) 、 | P 半島=peninsula で=on:〜で | T 二晩=two+night | V 過ごします=spend-time 。
       also: O2 V2 、 T P V
@@ -194,20 +214,25 @@ hindsight:
         - 切れた → 切れたはずがない
   sentences:
     another-present.1:
-      say: T2 ゆうべ=last-night | O2 スマホ=phone:スマホ を=OBJECT | V2 充電していれば=charge-battery+PERFECT+if@mixed-condition 、 | T 今ごろ=now:今ごろ | V 道に迷っていない=lost+not | X@particle-last(のに) のに=CONDITIONAL 。
+      say: T2 ゆうべ=last-night | O2 スマホ=phone:スマホ [ を=OBJECT ] | V2 充電していれば=charge-battery+PERFECT+if@mixed-condition 、 | T 今ごろ=now:今ごろ | V 道に迷っていない=lost+not | X@particle-last(のに) [ のに=CONDITIONAL ] 。
       also: O2 T2 V2 、 T V X
       not: 充電していれば > 充電しているば / 充電していたば @form-of-word(充電している,充電していれば) / 充電すると @unreal-past-with(ていれば)
     another-present.2:
-      say: O2 もっと=more いい=good 靴=shoe を=OBJECT | V2 履いていたら=wear:履く+PERFECT+if@mixed-condition 、 | T 今ごろ=now:今ごろ | S 水ぶくれ=blister は=TOPIC | V できていない=appear:できる+not>have+not | X@particle-last(のに) のに=CONDITIONAL 。
+      say: O2 [ もっと=more ] いい=good 靴=shoe [ を=OBJECT ] | V2 履いていたら=wear:履く+PERFECT+if@mixed-condition 、 | T 今ごろ=now:今ごろ | S 水ぶくれ=blister [ は=TOPIC ] | V できていない=appear:できる+not>have+not | X@particle-last(のに) [ のに=CONDITIONAL ] 。
       also: O2 V2 、 S T V X
     another-present.3:
       say: O2 修業=apprenticeship を=OBJECT | V2 終えていたら=finish+PERFECT+if@mixed-condition 、 | S 彼=he は=TOPIC | T 今ごろ=now:今ごろ>today | C 大工=carpenter に=to | V なっている=become>be でしょう=PRESUMPTIVE 。
       also:
         - S O2 V2 、 T C V
         - O2 V2 、 T S C V
+        - 修業を終えていたら、彼は今ごろ大工でしょう
+        - 彼は修業を終えていたら、今ごろ大工でしょう
+        - 修業を終えていたら、今ごろ彼は大工でしょう
+        - 修業を終えていたら、彼は今ごろ大工になっている
+        - 彼は修業を終えていたら、今ごろ大工になっている
       not: 終えていたら > 終えているたら / 終えていたば @form-of-word(終えている,終えていたら) / 終えていたと @unreal-past-with(ていたら)
     another-present.4:
-      say: O2 遺産=inheritance を=OBJECT | V2 浪費していなければ=squander+not+if@mixed-condition 、 | S 彼ら=they は=TOPIC | T 今でも=still:今でも | O 果樹園=orchard を=OBJECT | V 所有している=own-verb でしょう=PRESUMPTIVE 。
+      say: O2 遺産=inheritance を=OBJECT | V2 浪費していなければ=squander+not+if@mixed-condition 、 | S 彼ら=they は=TOPIC | T 今でも=still:今でも | O 果樹園=orchard を=OBJECT | V 所有している=own-verb [ でしょう=PRESUMPTIVE ] 。
       also:
         - S O2 V2 、 (T O) V
         - O2 V2 、 (S T O) V
@@ -217,19 +242,28 @@ hindsight:
       also:
         - (S2 O2) V2 、 (S T) C V X
         - S 、 S2 O2 V2 、 T C V X
+        - 両親があれほど多くを犠牲にしていなかったら、サラは今ごろ医者でしょうか
+        - 両親があれほど多くを犠牲にしていなかったら、今ごろサラは医者でしょうか
+        - サラは、両親があれほど多くを犠牲にしていなかったら、今ごろ医者でしょうか
     deducing-the-past.1:
       say: P2 あちこちに=everywhere | S2 食べかす=crumb が=SUBJECT | V2 ある=exist | L2 ので=because 、 | S 誰か=someone が=SUBJECT | O ケーキ=cake を=OBJECT | V 食べた=eat+PAST に違いありません=must-deduction@past-deduction-with(たに違いない) 。
       also: (P2 S2) V2 L2 、 (S O) V
       not: 食べた > 食べました / 食べて @form-of-word(食べる,食べた) / 食べた だ @word-not-needed(だ)
     deducing-the-past.2:
       say: T2 去年=last-previous+year | V2 更新した=renew ばかり=just:〜たばかり>only だ=be:だ | L2 から=because:〜から 、 | S パスポート=passport [ の=of 期限=expire+PART ] が=SUBJECT | V 切れた=expire+PAST はずがない=can:〜はずがない+not@past-deduction-with(たはずがない) | X [ よ=EMPHASIS ] 。
-      also: S V X 、 T2 V2 L2
+      also:
+        - S V X 、 T2 V2 L2
+        - S 、 T2 V2 L2 V X
     deducing-the-past.3:
       say: O2 オフィス=office を=OBJECT | V2 片づけている=tidy-verb | L2 間に=while 、 | O レシート=receipt を=OBJECT | V 置き忘れた=misplace+PAST [ の=NOMINALIZER ] かもしれません=may@past-deduction-with(たかもしれない) 。
       also: O O2 V2 L2 V
     deducing-the-past.4:
       say: S2 ヒーター=radiator が=SUBJECT | C2 冷たい=cold | L2 ので=because>so 、 | T 夜=night の=of 間=during に=at:〜に | S 暖房=heating が=SUBJECT | V 止まった=stop+PAST に違いありません=must-deduction@past-deduction-with(たに違いない) 。
-      also: S2 C2 L2 、 S T V
+      also:
+        - S2 C2 L2 、 S T V
+        - ヒーターが冷たいので、夜に暖房が止まったに違いありません
+        - ヒーターが冷たいので、暖房が夜に止まったに違いありません
+        - ヒーターが冷たいので、夜の間、暖房が止まったに違いありません
       not: 止まった > 止まりました / 止まって @form-of-word(止まる,止まった) / 止めた @transitive-pair(止まる,止める)
     deducing-the-past.5:
       say: S 登山者たち=mountaineer+PLURAL は=TOPIC | M 険しい=difficult:険しい 地形=terrain のせいで=because-of | V 引き返した=turn-back+PAST [ の=NOMINALIZER ] かもしれません=may@past-deduction-with(たかもしれない) 。
@@ -275,15 +309,23 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: S ノバクさん=ms-novak は=TOPIC | O2 契約書=contract:契約書 の=of 全ページ=every+page を=OBJECT | V2 精査した=scrutinize | L2 うえで=after:〜たうえで@after-with(うえで) 、 | T ようやく=finally | V 署名しました=sign 。
-      also: O2 V2 L2 、 (S T) V
+      also:
+        - O2 V2 L2 、 (S T) V
+        - ノバクさんは契約書の全ページを精査して、ようやく署名しました
+        - ノバクさんは契約書の全ページを精査し、ようやく署名しました
+        - 契約書の全ページを精査して、ノバクさんはようやく署名しました
+        - 契約書の全ページを精査し、ノバクさんはようやく署名しました
+        - 契約書の全ページを精査して、ようやくノバクさんは署名しました
+        - 契約書の全ページを精査し、ようやくノバクさんは署名しました
       not: 精査した > 精査して / 精査し / 精査すれば @verb-form-before(うえで,PAST)
     act-after-act.2:
       say: S [ 私=i は=TOPIC ] | P2 カナダ=canada で=in:〜で | V2 育った=grow-up | L2 ため=because:〜ため@reason-with(ため) 、 | O 長くて=long+and 寒い=cold:寒い 冬=winter に=to | V 慣れています=accustomed+be 。
       also:
         - P2 V2 L2 、 (S O) V
         - カナダで育ったため、長くて寒い冬には慣れています
+        - 長くて寒い冬には、カナダで育ったため慣れています
     act-after-act.3:
-      say: O2 台所=kitchen を=OBJECT | V2 改装して=renovate+CONVERB@linking-verb-form(改装して) 、 | O3 新しい=new 家具=furniture を=OBJECT | V3 買う=buy>for | S お金=money が=SUBJECT | V 残りませんでした=remain+not 。
+      say: O2 台所=kitchen を=OBJECT | V2 改装して=renovate+CONVERB@linking-verb-form(改装して) 、 | O3 新しい=new 家具=furniture を=OBJECT | V3 買う=buy>for | S お金=money が=SUBJECT | V なくなりました=vanish>remain+not 。
       clauses: 3=in-S
       not: 改装して > 改装するて / 改装しって / 改装するで @form-of-word(改装する,改装して)
     act-after-act.4:
@@ -297,7 +339,16 @@ saying-it-briefly:
         - S M2 V2 、 O T V
     accompanying-circumstance.1:
       say: S レオ=leo は=TOPIC | P2 片手=one+hand に=in:〜に | O2 チケット=ticket を=OBJECT | V2 握りしめた=clutch | L2 まま=DURATIVE@accompanying-with(まま) 、 | P ホーム=platform を=along:〜を | V 走りました=run 。
-      also: (S (P2 O2)-V2-L2 P) V
+      also:
+        - (S (P2 O2)-V2-L2 P) V
+        - レオは片手にチケットを握りしめて、ホームを走りました
+        - レオはチケットを片手に握りしめて、ホームを走りました
+        - レオは片手にチケットを握りしめ、ホームを走りました
+        - レオはチケットを片手に握りしめ、ホームを走りました
+        - 片手にチケットを握りしめて、レオはホームを走りました
+        - チケットを片手に握りしめて、レオはホームを走りました
+        - 片手にチケットを握りしめ、レオはホームを走りました
+        - チケットを片手に握りしめ、レオはホームを走りました
       not: 握りしめた > 握りしめて / 握りしめ / 握りしめます @verb-form-before(まま,PAST)
     accompanying-circumstance.2:
       say: S [ 私たち=we は=TOPIC ] | M2 寒さ=cold-noun で=because-of:〜で | S2 指=finger が=SUBJECT | V2 かじかんだ=numb | L2 まま=DURATIVE@accompanying-with(まま) 、 | O 最終=last:最終 バス=bus を=OBJECT | V 待ちました=wait 。
@@ -307,13 +358,20 @@ saying-it-briefly:
       also:
         - (S O2-V2-L2 P) V
         - 二人の年老いた友人は、若いころを懐かしみながら庭に座っていました
+        - 二人の年老いた友人は、庭に若いころを懐かしみながら座っていました
+        - 若いころを懐かしみながら、二人の年老いた友人は庭に座っていました
+        - 年老いた友人二人は、若いころを懐かしみながら庭に座っていました
+        - 年老いた二人の友人は、若いころを懐かしんで庭に座っていました
+        - 二人の年老いた友人は、若いころを懐かしんで庭に座っていました
       not: 懐かしみ > 懐かしむ / 懐かしんで / 懐かしんだ @verb-form-before(ながら,STEM)
     accompanying-circumstance.4:
       say: P2 窓=window の=of 外=outside-of で=at | S2 車=car が=SUBJECT | V2 クラクションを鳴らしている=honk | L2 と=when-link:と>with@when-with(と) 、 | O 仕事=work-noun に=on:〜に | V 集中できません=concentrate+can+not 。
       also: S2 P2 V2 L2 、 O V
     accompanying-circumstance.5:
       say: S 乗客たち=passenger+PLURAL は=TOPIC | O2 長時間=long+time の=LINKER 遅れ=delay を=OBJECT | V2 ぼやき=grumble | L2 ながら=while:〜ながら@accompanying-with(ながら) 、 | P 息苦しい=stuffy 電車=train を=from:〜を | V 降りました=leave:降りる 。
-      also: (S O2-V2-L2 P) V
+      also:
+        - (S O2-V2-L2 P) V
+        - 乗客たちは長時間の遅れをぼやいて、息苦しい電車を降りました
       not: ぼやき ながら > ぼやく ながら / ぼやいて ながら @verb-form-before(ながら,STEM) / ながら ぼやき @linker-last
     story.1:
       say: T2 その=that 夜=night 、 | O2 レストラン=restaurant を=OBJECT | V2 閉めた=close>closed | S トム=tom は=TOPIC 、 | P3 箱=box の=of 間=between>among で=at | S3 何か=something が=SUBJECT | V3 がさごそ音を立てる=rustle | L3 の=NOMINALIZER を=OBJECT | V 聞きました=hear:聞く 。
@@ -352,10 +410,12 @@ reports:
       notes: formal-link-with(により) formal-link-with(に関して) word-after-noun(に従って)
   sentences:
     naming-an-action.1:
-      say: A 古い=old 橋=bridge の=of@modifier-linker(の) 修復=restoration [ に=for:〜に ] は=TOPIC 、 | T 少なくとも=at-least 二年=two+year | V かかります=take-time 。
+      say: A 古い=old 橋=bridge の=of@modifier-linker(の) 修復=restoration に=for:〜に は=TOPIC 、 | T 少なくとも=at-least 二年=two+year | V かかります=take-time 。
       also:
         - T A V
         - 古い橋の修復に、少なくとも二年はかかります
+        - 古い橋の修復は、少なくとも二年かかります
+        - 古い橋の修復に、少なくとも二年かかります
       not: 橋 の 修復 > 橋 を 修復 / 橋 な 修復 @modifier-linker(の) / 橋 の 修復して @form-needed(VERBAL_NOUN)
     naming-an-action.2:
       say: S 劇場=theater の=of@modifier-linker(の) 取り壊し=demolition は=TOPIC 、 | O 地元の=local 住民=resident [ から=from ] の=LINKER 苦情=complaint の=of 嵐=storm>wave を=OBJECT | V 招きました=provoke 。
@@ -368,15 +428,26 @@ reports:
       also:
         - S 、 M O V
         - 定期的な設備の点検は、事故の確率を大きく減らします
+        - 定期的な設備の点検は、大きく事故の確率を減らします
+        - 定期的な設備点検は、事故の確率を大きく減らします
     naming-an-action.4:
       say: S 大学=university と=with の=LINKER@modifier-linker(の) 協力=collaboration が=SUBJECT 、 | O 新種=new+species の=of 発見=discovery に=to | V つながりました=lead-to 。
-      also: O S V
+      also:
+        - O S V
+        - 大学との協力が、新種発見につながりました
       not: と の 協力 > と 協力 @word-needed(の) / の と 協力 @word-before-word(と,の) / と な 協力 @modifier-linker(の)
     naming-an-action.5:
       say: M フェリー=ferry の=of@modifier-linker(の) 運航=service-transport 休止=suspension で=because-of:〜で 、 | S いくつか=a-few の=LINKER 村=village が=SUBJECT | Mb 完全に=completely | V 孤立しています=isolated 。
       also:
         - (M S) Mb V
         - フェリー運航の休止で、いくつかの村が完全に孤立しています
+        - いくつかの村がフェリー運航の休止で完全に孤立しています
+        - フェリーの運航休止で、村がいくつか完全に孤立しています
+        - フェリーの運航休止で、村のいくつかが完全に孤立しています
+        - フェリーの運航の休止で、村がいくつか完全に孤立しています
+        - フェリー運航の休止で、村がいくつか完全に孤立しています
+        - フェリー運航の休止で、村のいくつかが完全に孤立しています
+        - フェリー運航休止で、いくつかの村が完全に孤立しています
     formal-links.1:
       say: M 構造上の=structural 損傷=damage を踏まえて=in-view-of@formal-link-with(を踏まえて) 、 | S 図書館=library は=TOPIC | T 無期限で=indefinitely | V 休館します=closed:休館する 。
       also: (M S T) V
@@ -389,8 +460,11 @@ reports:
       also: O M V
       not: 不具合 により > により 不具合 @word-after-noun(により) / 不具合 の により @word-not-needed(の) / 不具合 だ により @word-not-needed(だ)
     formal-links.4:
-      say: M 新しい=new 規則=rule に従って=in-accordance-with@formal-link-with(に従って) 、 | S 応募者=applicant 全員=all:全員 が=SUBJECT | O 同じ=same 基準=criterion を=OBJECT | V 満たさなければ=meet-satisfy+not+if なりません=must 。
-      also: (M S O) V
+      say: M 新しい=new 規則=rule に従って=in-accordance-with@formal-link-with(に従って) 、 | S 応募者=applicant 全員=all:全員 [ が=SUBJECT ] | O 同じ=same 基準=criterion を=OBJECT | V 満たさなければ=meet-satisfy+not+if なりません=must 。
+      also:
+        - (M S O) V
+        - 新しい規則に従って、応募者が全員同じ基準を満たさなければなりません
+        - 応募者が全員、新しい規則に従って同じ基準を満たさなければなりません
       not: に従って > を従って / で従って / の従って @fixed-expression(に従って)
     formal-links.5:
       say: M 費用=cost-noun の面で=in-terms-of@formal-link-with(の面で) [ は=CONTRAST ] 、 | S 二つ=two+CLASSIFIER の=LINKER 選択肢=option の=of 違い=difference は=TOPIC | C ごくわずか=negligible | V です=be 。
@@ -445,6 +519,7 @@ careful-claims:
       also:
         - M2 V2 L2 、 (S O) V
         - すばやく決めなければならないときは、直感に頼りがちです
+        - すばやく決めなければならないときは、私、直感に頼りがちです
       not: 頼り > 頼る / 頼って / 頼った @verb-form-before(がち,STEM)
     tendencies-and-appearances.4:
       say: S この=this 絵画=painting は=TOPIC 、 | P2 畑=field から=from | V2 戻る=return | O 農民=peasant の=of 家族=family を=OBJECT | V 描いている{えがいている}=draw>portray ようです=seem@seeming-with(ようだ) 。
@@ -460,6 +535,8 @@ careful-claims:
       also:
         - (S2 X2 M2) C2 V2 L2 V
         - 高価なものが必ずしも安い素材より丈夫だとは限りません
+        - 高価なものが安い素材より必ずしも丈夫だとは限りません
+        - 必ずしも高価なものが安い素材より丈夫だとは限りません
       not: とは 限りません > とは 限ります / には 限りません / を 限りません @fixed-expression(とは限りません)
     partial-denial.2:
       say: A [ 私=i は=TOPIC ] | V2 ひねくれている=cynical+be わけ=reason:わけ>that-clause@partial-denial-with(わけではない) ではなく=be+not+CONVERB 、 | X [ ただ=simply ] | S 信用できる=credible 証拠=evidence が=SUBJECT | C 必要な=necessary>need だけ=only | V です=be>need 。
@@ -472,13 +549,17 @@ careful-claims:
       also:
         - M2 S2 V2 S M C V
         - 会社が合法的にできることすべてが倫理的なわけではありません
+        - 合法的に会社ができることすべてが倫理的なわけではありません
       not: 倫理的 な > 倫理的 @word-needed(な) / 倫理的 だ / 倫理的 に @modifier-linker(な)
     partial-denial.4:
       say: S [ 私たち=we は=TOPIC ] 、 | S2 利点=advantage が=SUBJECT | O2 難点=drawback を=OBJECT | V2 上回る=outweigh | L2 と=QUOTATIVE>that-clause | M 全面的に=entirely | V 納得している=convinced わけ=reason:わけ@partial-denial-with(わけではない) ではありません=be+not 。
       clauses: 2=O
-      also: (S (S2 O2)-V2-L2 M) V
+      also:
+        - (S (S2 O2)-V2-L2 M) V
+        - 利点が難点を上回るとは、全面的に納得しているわけではありません
+        - 利点は難点を上回ると全面的に納得しているわけではありません
     partial-denial.5:
-      say: S2 最も=most:最も 博識な=knowledgeable 専門家=expert が=SUBJECT 、 | T2 いつも=always | C2 最高の=good:最高 先生=teacher | V2 [ だ=be:だ ] | L2 とは=QUOTATIVE | V 限りません=necessarily:〜とは限らない+not@partial-denial-with(とは限らない) 。
+      say: S2 最も=most:最も 博識な=knowledgeable 専門家=expert が=SUBJECT 、 | T2 [ いつも=always ] | C2 最高の=good:最高 先生=teacher | V2 [ だ=be:だ ] | L2 とは=QUOTATIVE | V 限りません=necessarily:〜とは限らない+not@partial-denial-with(とは限らない) 。
       clauses: 2=C
       also: T2 S2 C2 V2 L2 V
       not: とは 限りません > 限りません @word-needed(とは) / とは 限ります / を 限りません @fixed-expression(とは限りません)
@@ -517,13 +598,16 @@ negotiating:
   sentences:
     setting-terms.1:
       say: O2 配管=plumbing を=OBJECT | V2 修理して=repair いただく=receive:いただく+HUMBLE | L2 こと=NOMINALIZER を条件に=on-condition-that@provided-with(ことを条件に) 、 | S [ 私たち=we は=TOPIC ] | O 契約書=contract:契約書 に=to | V 署名します=sign 。
-      also: (O2-V2-L2 S O) V
+      also:
+        - (O2-V2-L2 S O) V
+        - 配管を修理していただくことを条件に、契約書には署名します
       not: こと を条件に > を条件に @word-needed(こと) / こと に条件を / こと の条件を @fixed-expression(を条件に)
     setting-terms.2:
       say: T2 事前に=beforehand | R2 店長=manager に=to | V2 伝えて=tell くれる=APPLICATIVE | L2 なら=provided-that:〜なら@provided-with(なら) 、 | O シフト=shift [ を=OBJECT ] | V 交換する=swap | X [ よ=EMPHASIS ] 。
       also:
         - (T2 R2) V2 L2 、 O V X
         - O V X 、 (T2 R2) V2 L2
+        - O 、 (T2 R2) V2 L2 V X
     setting-terms.3:
       say: S 訪問者=visitor は=TOPIC 、 | O2 安全=safety 規則=rule を=OBJECT | V2 順守する=comply | L2 こと=NOMINALIZER を条件に=on-condition-that@provided-with(ことを条件に) 、 | P 実験室=laboratory に=into:〜に | V 入れます=enter+can>enter+may-allowed 。
       also: (S O2-V2-L2 P) V
@@ -533,24 +617,33 @@ negotiating:
       also: (S C2-V2-L2 O R) V
     setting-terms.5:
       say: S2 経験豊富な=experienced エンジニア=engineer が=SUBJECT | V2 監督する=oversee | L2 のであれば=provided-that@provided-with(のであれば) 、 | S 銀行=bank は=TOPIC | O [ その=that ] プロジェクト=project に=to | V 融資します=finance-verb 。
-      also: (S2-V2-L2 S O) V
+      also:
+        - (S2-V2-L2 S O) V
+        - 経験豊富なエンジニアが監督すれば、銀行はそのプロジェクトに融資します
+        - 銀行は、経験豊富なエンジニアが監督すれば、そのプロジェクトに融資します
       not: 監督する > 監督し / 監督すれば @plain-verb-with(のであれば) / 監督する な @word-not-needed(な)
     taking-precautions.1:
       say: S2 請負業者=contractor の=POSSESSIVE 気=mind:気 が=SUBJECT | V2 変わった=change-intransitive>change-mind | L2 場合=case に備えて=in-case@in-case-with(場合に備えて) 、 | O 契約書=agreement の=of 写し=copy を=OBJECT | V 取っておいて=keep ください=please:ください 。
       also: O 、 S2 V2 L2 V
       not: 場合 に備えて > に備えて @word-needed(場合) / 場合 を備えて / 場合 で備えて @fixed-expression(に備えて)
     taking-precautions.2:
-      say: T 今日=today | O 予約=booking を=OBJECT | V 確定しなきゃ=confirm+must 。 | L2 そうしないと=otherwise@otherwise-with(そうしないと) 、 | O2 手付金=deposit を=OBJECT | V2 没収される=forfeit | X2 [ よ=EMPHASIS ] 。
+      say: T 今日=today | O 予約=booking [ を=OBJECT ] | V 確定しなきゃ=confirm+must 。 | L2 そうしないと=otherwise@otherwise-with(そうしないと) 、 | O2 手付金=deposit [ を=OBJECT ] | V2 没収される=forfeit | X2 [ よ=EMPHASIS ] 。
       clauses: 2=main
-      also: O T V 。 L2 、 O2 V2 X2
+      also:
+        - O T V 。 L2 、 O2 V2 X2
+        - (T O) V 、 O2 V2 X2 ~L2
     taking-precautions.3:
       say: S2 クライアント=client が=SUBJECT | O2 色=color を=OBJECT | V2 比べたい=compare+want | L2 場合=case に備えて=in-case@in-case-with(場合に備えて) 、 | O サンプル=sample を=OBJECT | M いくつか=a-few | V 持ってきました=bring 。
-      also: (S2 O2) V2 L2 、 (O M) V
+      also:
+        - (S2 O2) V2 L2 、 (O M) V
+        - O 、 S2 O2 V2 L2 M V
       not: 比べたい 場合 > 比べたい @word-needed(場合) / 比べたい な 場合 @word-not-needed(な) / 比べたくて 場合 @plain-verb-with(場合)
     taking-precautions.4:
       say: P この=this 市場=market で=at [ は=TOPIC ] | V 値切らなきゃ=haggle+must 。 | L2 そうしないと=otherwise@otherwise-with(そうしないと) 、 | M2 二倍=twice:二倍 | V2 払う=pay ことになる=become:〜ことになる | X2 [ よ=EMPHASIS ] 。
       clauses: 2=main
-      also: この市場では値切らなきゃ、二倍払うことになるよ
+      also:
+        - この市場では値切らなきゃ、二倍払うことになるよ
+        - この市場は値切らなきゃ。そうしないと、二倍払うことになるよ
     taking-precautions.5:
       say: O 要件=requirement を=OBJECT | M 明確に=clearly:明確に | V まとめて=formulate ください=please:ください 。 | L2 そうしないと=otherwise@otherwise-with(そうしないと) 、 | T2 出だし=outset から=from | S2 誤解=misunderstanding が=SUBJECT | V2 生じます=arise>exist 。
       clauses: 2=main
@@ -599,7 +692,9 @@ drama:
   sentences:
     instant-succession.1:
       say: S2 [ 私たち=we が=SUBJECT ] | V2 乗り込んだ=climb:乗り込む | L2 とたん=no-sooner:〜とたん@as-soon-as-with(とたん) 、 | S カヌー=canoe は=TOPIC | V 沈み=sink-verb 始めました=begin 。
-      also: S 、 S2 V2 L2 V
+      also:
+        - S 、 S2 V2 L2 V
+        - 乗り込んだとたん、カヌーが沈み始めました
       not: 乗り込んだ > 乗り込む / 乗り込んで / 乗り込み @verb-form-before(とたん,PAST)
     instant-succession.2:
       say: S2 嵐=storm が=SUBJECT | P2 町=town に=to | V2 達する=reach:達する | L2 やいなや=no-sooner@as-soon-as-with(やいなや) 、 | S 明かり=light-lamp が=SUBJECT | V ちらつき=flicker 始めた=begin 。
@@ -610,7 +705,9 @@ drama:
       also: O2 S2 V2 L2 、 S V
     instant-succession.4:
       say: S2 彼ら=they が=SUBJECT | O2 株=share-stock を=OBJECT | V2 買う=buy | L2 やいなや=no-sooner@as-soon-as-with(やいなや) 、 | S 価格=price:価格 は=TOPIC | V 暴落した=plummet 。
-      also: ((S2 O2)-V2-L2 S) V
+      also:
+        - ((S2 O2)-V2-L2 S) V
+        - 彼らは株を買うやいなや、価格が暴落した
       not: 買う やいなや > 買って やいなや / 買います やいなや @plain-verb-with(やいなや) / やいなや 買う @linker-last
     instant-succession.5:
       say: S2 トム=tom が=SUBJECT | O2 魚=fish を=OBJECT | P2 テーブル=table に=on:〜に | V2 置く=put | L2 が早いか=no-sooner:〜が早いか>barely@as-soon-as-with(が早いか) 、 | S 猫=cat が=SUBJECT | V 飛びかかった=pounce 。
@@ -618,11 +715,15 @@ drama:
     not-until-then.1:
       say: O2 [ お金=money>pay を=OBJECT ] | V2 払って=pay+CONVERB | T 初めて=first-time>only+after@only-after-with(て初めて) 、 | S3 自分=self>i が=SUBJECT | M3 いかに=how:いかに | C3 世間知らず=naive | V3 だった=be:だ+PAST | L3 か=QUESTION | V 気がつきました=realize 。
       clauses: 3=O
-      also: (O2-V2-T (S3 M3)-C3-V3-L3) V
+      also:
+        - (O2-V2-T (S3 M3)-C3-V3-L3) V
+        - O2 V2 、 (S3 M3) C3 V3 L3 T V
       not: 払って > 払う / 払った / 払いて @verb-form-before(初めて,CONVERB)
     not-until-then.2:
       say: S2 霧=fog が=SUBJECT | V2 晴れて=clear-disperse+CONVERB | T ようやく=finally>not+until@only-after-with(てようやく) 、 | S 城=castle の=of シルエット=silhouette が=SUBJECT | V 見えました=see:見える 。
-      also: S2 V2 、 S T V
+      also:
+        - S2 V2 、 S T V
+        - T 、 S2 V2 、 S V
       not: 晴れて > 晴れる / 晴れるて / 晴れって @verb-form-before(ようやく,CONVERB)
     not-until-then.3:
       say: T 長い=long 捜査=investigation の末に=after:〜の末に 、 | S 所長=director は=TOPIC | Tb ようやく=finally>only@only-after-with(ようやく) | O2 賄賂=bribe を=OBJECT | V2 受け取った=receive>take | L2 こと=NOMINALIZER を=OBJECT | V 認めました=admit 。
@@ -631,9 +732,12 @@ drama:
         - (T S) (Tb O2-V2-L2) V
         - T Tb S O2 V2 L2 V
         - S O2 V2 L2 T Tb V
+        - T 、 O2 V2 L2 S Tb V
     not-until-then.4:
       say: S この=this 種=seed は=TOPIC 、 | S2 土=soil が=SUBJECT | C2 十分=enough 暖かく=warm | V2 なる=become>be | L2 まで=until@until-with(まで) | V 発芽しません=sprout+not 。
-      also: S2 C2 V2 L2 、 S V
+      also:
+        - S2 C2 V2 L2 、 S V
+        - この種は、十分土が暖かくなるまで発芽しません
     not-until-then.5:
       say: P2 山頂=summit に=to | V2 たどり着いて=reach+CONVERB | T 初めて=first-time>only+when-link@only-after-with(て初めて) 、 | S パノラマ=panorama 全体=whole が=SUBJECT | V 見える=see:見える [ んだ=EMPHASIS ] | X [ よ=EMPHASIS ] 。
       also: P2 V2 、 S T V X
@@ -676,21 +780,31 @@ likeness:
       also:
         - (S R X2-C2-V2-L2) V
         - S X2 R C2 V2 L2 V
+        - 彼は自分の同僚に、まるで部下であるかのように話します
+        - 彼はまるで部下であるかのように、自分の同僚に話します
       not: である > だ / です / な @form-of-word(だ,である)
     imagined-likeness.2:
       say: S 彼女=she は=TOPIC 、 | X2 [ まるで=as-if:まるで ] | T2 最初=beginning から=from | O2 答え=answer-noun を=OBJECT | V2 知っていた=know | L2 かのように=as-if@as-if-with(かのように) 、 | M 得意げに=smugly | V ほほえみました=smile 。
       also: (S (X2 T2 O2)-V2-L2 M) V
       not: かのように > かように / のように / かのような @fixed-expression(かのように)
     imagined-likeness.3:
-      say: M どうして=why:どうして 、 | S2 僕=i:僕 が=SUBJECT | O2 [ 何か=something ] 無神経な=insensitive こと=thing:こと を=OBJECT | V2 言った=say | L2 かのような=as-if@as-if-with(かのような) | Mb 目=eye>look で=with:〜で | V 見ている=look | X の=QUESTION+FAMILIAR ？
+      say: M どうして=why:どうして 、 | S2 僕=i:僕 が=SUBJECT | O2 [ 何か=something ] 無神経な=insensitive こと=thing:こと を=OBJECT | V2 言った=say | L2 かのような=as-if@as-if-with(かのような) | Mb 目=eye>look で=with:〜で | V 見ている=look | X [ の=QUESTION+FAMILIAR ] ？
       clauses: 2=in-Mb
-      also: S2 O2 V2 L2 Mb 、 M V X
+      also:
+        - S2 O2 V2 L2 Mb 、 M V X
+        - どうして、何か僕が無神経なことを言ったかのような目で見ているの
+        - どうして、僕が無神経なことを何か言ったかのような目で見ているの
+        - 何か僕が無神経なことを言ったかのような目で、どうして見ているの
     imagined-likeness.4:
       say: S 古い=old 洗濯機=washing-machine は=TOPIC 、 | X2 [ まるで=as-if:まるで ] | S2 電車=train が=SUBJECT | P2 台所=kitchen を=through:〜を | V2 通っている=pass | L2 かのように=as-if@as-if-with(かのように) | V ごうごうと鳴ります=rumble 。
-      also: (S X2-(S2 P2)-V2-L2) V
+      also:
+        - (S X2-(S2 P2)-V2-L2) V
+        - S 、 S2 X2 P2 V2 L2 V
     imagined-likeness.5:
       say: S [ 私たち=we は=TOPIC ] 、 | X2 [ まるで=as-if:まるで ] | S2 地球=planet:地球 の=of 資源=resource が=SUBJECT | C2 無限=limitless | V2 [ である=be:である ] | L2 かのように=as-if@as-if-with(かのように) | O 水=water を=OBJECT | V 使っています=use 。
-      also: (S (X2 S2)-C2-V2-L2 O) V
+      also:
+        - (S (X2 S2)-C2-V2-L2 O) V
+        - まるで地球の資源は無限であるかのように水を使っています
       not: である かのように > かのように である @linker-last / だ かのように / です かのように @form-of-word(だ,である)
     drawing-a-parallel.1:
       say: E2 ランナー=runner に=for:〜に | S2 持久力=stamina が=SUBJECT | C2 必要=necessary>need な=LINKER | L2 ように=just-as:〜ように@just-as-with(ように) 、 | E 作家=writer に=for:〜に は=TOPIC | S 忍耐力=patience が=SUBJECT | C 必要=necessary>need | V です=be>need 。
@@ -698,21 +812,27 @@ likeness:
         - E 、 E2 S2 C2 L2 、 S C V
         - ランナーに持久力が必要なように、作家には忍耐力が必要だ
         - ランナーには持久力が必要なように、作家に忍耐力が必要です
+        - ランナーに持久力が必要なように、作家に忍耐力が必要です
       not: な ように > ように @word-needed(な) / だ ように / で ように @modifier-linker(な)
     drawing-a-parallel.2:
       say: S2 歌=song が=SUBJECT | O2 思い出=memory-recollection を=OBJECT | V2 呼び起こす=evoke | L2 ように=just-as:〜ように@just-as-with(ように) 、 | E なじみのある=familiar におい=smell-noun に=in:〜に も=also | S その=that 力=strength>can が=SUBJECT | V あります=exist>can 。
+      also: E 、 S2 O2 V2 L2 、 S V
     drawing-a-parallel.3:
       say: S2 寄生虫=parasite が=SUBJECT | O2 木=tree を=OBJECT | V2 弱らせる=weaken | L2 ように=just-as:〜ように@just-as-with(ように) 、 | S 偽り=deceit は=TOPIC | O 友情=friendship を=OBJECT | V 弱らせます=weaken 。
       also: S 、 S2 O2 V2 L2 、 O V
       not: 弱らせる ように > 弱らせる の ように @word-not-needed(の) / 弱らせて ように @plain-verb-with(ように) / ように 弱らせる @linker-last
     drawing-a-parallel.4:
-      say: S2 私=i が=SUBJECT | M2 前任者=predecessor から=from | V2 学んだ=learn | L2 ように=just-as:〜ように@just-as-with(ように) 、 | S あなた=you も=also | M 私=i から=from | V 学ぶ=learn でしょう=PRESUMPTIVE 。
-      also: ((S2 M2)-V2-L2 S) M V
+      say: S2 私=i が=SUBJECT | M2 前任者=predecessor から=from | V2 学んだ=learn | L2 ように=just-as:〜ように@just-as-with(ように) 、 | S あなた=you も=also | M 私=i から=from | V 学ぶ=learn [ でしょう=PRESUMPTIVE ] 。
+      also:
+        - ((S2 M2)-V2-L2 S) M V
+        - S2 M2 V2 L2 、 M S V
     drawing-a-parallel.5:
       say: S2 植物=plant が=SUBJECT | O2 光=light に=on:〜に | V2 頼る=rely | L2 の=NOMINALIZER と同じように=just-as@just-as-with(のと同じように) 、 | S 子ども=child は=TOPIC | M 安心感=reassurance を=OBJECT 求めて=ask-for>for | O 親=parent に=on:〜に | V 頼ります=rely 。
       also:
         - S 、 S2 O2 V2 L2 、 M O V
         - S2 O2 V2 L2 、 M S O V
+        - (S2-O2-V2-L2 S) O M V
+        - 植物が光に頼ると同じように、子どもは安心感を求めて親に頼ります
       not: 頼る の > 頼って の / 頼ら の @plain-verb-with(の) / 頼る な の @word-not-needed(な)
     story.1:
       say: S トム=tom の=POSSESSIVE 新しい=new 見習い=apprentice は=TOPIC 、 | X2 まるで=as-if:まるで | S2 世界=world が=SUBJECT | V2 終わった=end-verb | L2 かのように=as-if 、 | O 焦がした=burn ソース=sauce を=OBJECT | V じっと見ていました=stare 。
@@ -745,7 +865,7 @@ degrees:
       notes: far-from-with(どころか) not-so-much-with(というより)
   sentences:
     even-less-likely.1:
-      say: S オマル=omar は=TOPIC 、 | M 手の込んだ=elaborate 晩ご飯=dinner はおろか=let-alone@let-alone-with(はおろか) 、 | O 卵=egg さえ=even | Mb ろくに=barely:ろくに〜ない | V ゆでられません=boil+can+not 。
+      say: S オマル=omar は=TOPIC 、 | M 手の込んだ=elaborate 晩ご飯=dinner はおろか=let-alone@let-alone-with(はおろか) 、 | O 卵=egg さえ=even | Mb [ ろくに=barely:ろくに〜ない ] | V ゆでられません=boil+can+not 。
       also: (S M) (O Mb) V
       not: はおろか > をおろか / がおろか / のおろか @fixed-expression(はおろか)
     even-less-likely.2:
@@ -757,7 +877,9 @@ degrees:
       notes: left-unsaid
     even-less-likely.4:
       say: S2 プロ=professional-noun でさえ=even | O2 これほど=so-degree:これほど>such の=LINKER 精度=precision は=TOPIC | V2 出せない=make:出す+can+not>work+can+not | L2 のだから=because:〜のだから 、 | X まして=let-alone:まして@let-alone-with(まして) | E 素人=amateur に=for:〜に は=TOPIC | C 無理=impossible:無理>let-alone | V です=be 。
-      also: (S2 O2) V2 L2 、 (X E) C V
+      also:
+        - (S2 O2) V2 L2 、 (X E) C V
+        - (S2 O2) V2 L2 、 E C V ~X
     even-less-likely.5:
       say: S 彼=he は=TOPIC | O2 許しがたい=inexcusable 振る舞い=behavior を=OBJECT | V2 謝る=apologize | L2 こと=NOMINALIZER はおろか=let-alone@let-alone-with(はおろか) 、 | O 反省=remorse の=of 色=color>remorse さえ=even | V 見せませんでした=show+not 。
       also: O2 V2 L2 、 (S O) V

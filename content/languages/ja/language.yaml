@@ -7,7 +7,7 @@ alphabet: Han Hiragana Katakana ー
 quotes: 「 」
 readings: kana
 accepted-words: Anki AI MB
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place
   A=TOPIC: topic-first topic-before-comment

@@ -175,7 +175,7 @@ when: いつ
 when-link: 〜とき
 where: どこ
 where-from: どこから
-where-link: 〜するところの
+where-link: その場所で
 where-to: どこへ
 whereas: 〜のに対して
 wherever: どこであれ
@@ -1201,7 +1201,7 @@ memory: 記憶力
 memory-recollection: 思い出
 menu: メニュー
 merger: 合併
-merit: 見どころ
+merit: 見るべき点
 message: メッセージ
 method: 方法
 methodology: 研究手法
@@ -1656,7 +1656,7 @@ afraid: 怖い
 aghast: がく然とした
 allergic: アレルギーがある
 alone: 一人
-ancient: 大昔の
+ancient: 古代の
 annual: 毎年の
 antique: 年代物の
 apprehensive: 不安
