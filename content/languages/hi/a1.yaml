@@ -91,10 +91,12 @@ daily-life:
     saying-when.1:
       say: S नीना=nina | T सुबह=morning | V दौड़ती=run@present-for-habit है=AUXILIARY ।
       also: T S V
-      not: सुबह दौड़ती > सुबह पर दौड़ती @word-not-needed(पर) / में सुबह दौड़ती @word-not-needed(में) / सुबह दौड़ता @verb-agrees-gender
+      not: सुबह दौड़ती > सुबह पर दौड़ती @word-not-needed(पर) / सुबह का दौड़ती @word-not-needed(का) / सुबह दौड़ता @verb-agrees-gender
     saying-when.2:
       say: S मैं=i | T आज=today | V काम=work कर=do@light-verb(करना) रही=PROGRESSIVE@progressive-with(रही) हूँ=AUXILIARY ।
-      also: T S V
+      also:
+        - T S V
+        - मैं काम आज कर रही हूँ।
     saying-when.3:
       say: S बैंक=bank | T नौ=nine बजे=oclock@time-marker(बजे) | V खुलता=open:खुलना@transitive-pair(खुलना,खोलना) है=AUXILIARY ।
       also: T S V
@@ -109,7 +111,9 @@ daily-life:
       not: रात को > को रात @word-after-noun(को) / रात ने / रात के @time-marker(को)
     saying-where.1:
       say: S सारा=sara | P [ एक=INDEFINITE ] अस्पताल=hospital में=in>at@word-after-noun(में) | V काम=work करती=do@light-verb(करना) है=AUXILIARY ।
-      also: P S V
+      also:
+        - P S V
+        - सारा काम एक अस्पताल में करती है।
       not: अस्पताल में > में अस्पताल @word-after-noun(में) / अस्पताल को @place-marker(में) / अस्पताल @word-needed(में)
     saying-where.2:
       say: S मैं=i | P नदी=river के_पास=near@word-after-noun(के_पास) | V रहती=live हूँ=AUXILIARY ।
@@ -159,23 +163,30 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S मैं=i | O मांस=meat | X नहीं=not@negation-with(नहीं) | V खाती=eat [ हूँ=AUXILIARY ] ।
-      also: O S X V
+      also:
+        - O S X V
+        - S X V O
       not: नहीं खाती > मत खाती @word-for-this-sense(नहीं,मत) / नहीं खाना @present-for-habit / नहीं खाते @verb-agrees
     saying-no.2:
       say: S मिया=mia | O कॉफ़ी=coffee | X नहीं=not@negation-with(नहीं) | V पीती=drink [ है=AUXILIARY ] ।
-      also: O S X V
+      also:
+        - O S X V
+        - S X V O
       not: नहीं पीती > मत पीती @word-for-this-sense(नहीं,मत) / नहीं पीता @verb-agrees-gender / नहीं पीना @present-for-habit
     saying-no.3:
-      say: X माफ़_कीजिए=sorry , | S मैं=i | V समझा=understand | Xb नहीं=not@negation-with(नहीं) ।
+      say: X माफ़_कीजिए=sorry , | S [ मैं=i ] | V समझा=understand | Xb नहीं=not@negation-with(नहीं) ।
       also:
         - X , S Xb V
         - S (V Xb) , X
     saying-no.4:
       say: S हम=we | C पर्यटक=tourist | X नहीं=not@negation-with(नहीं) | V हैं=be ।
+      also: S C X ~V
       not: नहीं हैं > मत हैं @word-for-this-sense(नहीं,मत) / नहीं हूँ / नहीं हो @verb-agrees
     saying-no.5:
       say: S फ़ोन=phone | P बैग=bag में=in | X नहीं=not@negation-with(नहीं) | V है=be ।
-      also: P S X V
+      also:
+        - P S X V
+        - (S P) X ~V
       not: बैग में नहीं > बैग नहीं में @negation-before-verb / बैग में मत @word-for-this-sense(नहीं,मत) / में बैग नहीं @word-after-noun(में)
     yes-no-questions.1:
       say: X [ क्या=QUESTION@question-with(क्या) ] | S आप=you:आप@polite-you(आप) | O अंग्रेज़ी=english | V बोलती=speak हैं=AUXILIARY ?
@@ -194,7 +205,9 @@ yes-and-no:
       also: (X P S V / S X P V / (S P) V X)
     yes-no-questions.5:
       say: X [ क्या=QUESTION@question-with(क्या) ] | S वे=they | O पता=address | V जानते=know हैं=AUXILIARY ?
-      also: (S X O V / S O V X)
+      also:
+        - (S X O V / S O V X)
+        - (X O S V / O S V X)
     story.1:
       say: S बिल्ली=cat | O खाना=food>eat | X नहीं=not | V खाती=eat , | L2 और=and | S2 सिल्वा_जी=mr-silva | R2 सारा=sara को=to | V2 फ़ोन=call करते=do हैं=AUXILIARY+HONORIFIC ।
       clauses: 2=main
@@ -238,25 +251,33 @@ family:
       say: E टॉम=tom के_पास=near@have-as-existence(के_पास) | S [ एक=INDEFINITE ] कुत्ता=dog | V है=be>have ।
       not: टॉम के_पास > टॉम / टॉम ने @have-as-existence(के_पास) / के_पास टॉम @word-after-noun(के_पास)
     having-something.2:
-      say: E मेरा=my>i@have-as-existence(मेरा) | S एक=INDEFINITE बड़ा=big>older-brother भाई=older-brother | V है=be>have ।
+      say: E मेरा=my>i@have-as-existence(मेरा) | S [ एक=INDEFINITE ] बड़ा=big>older-brother भाई=older-brother | V है=be>have ।
       not: मेरा > मैं / मुझे @have-as-existence(मेरा) / मेरी @possessive-agrees
     having-something.3:
       say: X [ क्या=QUESTION ] | E आपके=your:आपका>you@have-as-existence(आपके) | S बच्चे=child+PLURAL | V हैं=be>have ?
-      also: E S V X
+      also:
+        - E S V X
+        - E X S V
     having-something.4:
-      say: E उनकी=their>they@have-as-existence(उनकी) | S एक=INDEFINITE बेटी=daughter | V है=be>have ।
+      say: E उनकी=their>they@have-as-existence(उनकी) | S [ एक=INDEFINITE ] बेटी=daughter | V है=be>have ।
       not: उनकी > उनका @possessive-agrees / वे / उन @have-as-existence(उनकी)
     having-something.5:
       say: E हमारे=our>we पास=near@have-as-existence(पास) | S गाड़ी=car | X नहीं=not | V है=be>have ।
-      also: S E X V
+      also:
+        - S E X V
+        - E S X ~V
       not: हमारे पास > हम पास / हमारा पास @have-as-existence(हमारे_पास) / पास हमारा @word-before-word(हमारे,पास)
     whose-it-is.1:
       say: S यह=this | C मेरा=my@possessive-agrees परिवार=family | V है=be ।
-      also: S V C
+      also:
+        - S V C
+        - यह परिवार मेरा है।
       not: मेरा > मेरी / मेरे @possessive-agrees / मैं @form-needed(POSSESSIVE)
     whose-it-is.2:
       say: S उमर=omar | C सारा=sara का=of@possession-with(का) पति=husband | V है=be ।
-      also: C S V
+      also:
+        - C S V
+        - C V S
       not: सारा का पति > सारा की पति @possessive-agrees / पति का सारा @owner-before-thing / सारा पति @word-needed(का)
     whose-it-is.3:
       say: X [ क्या=QUESTION ] | S यह=this | C तुम्हारा=your@possessive-agrees छाता=umbrella | V है=be ?
@@ -264,6 +285,7 @@ family:
         - (S X C V / S C V X)
         - क्या यह छाता तुम्हारा है?
         - यह छाता तुम्हारा है क्या?
+        - यह छाता क्या तुम्हारा है?
       not: तुम्हारा > तुम्हारी / तुम्हारे @possessive-agrees / तुम @form-needed(POSSESSIVE)
     whose-it-is.4:
       say: S उसकी=her@possessive-agrees माँ=mother | C [ एक=INDEFINITE ] नर्स=nurse | V हैं=be+HONORIFIC ।
@@ -325,10 +347,14 @@ at-home:
       also: S P V
     what-is-there.3:
       say: X [ क्या=QUESTION ] | P बाथरूम=bathroom में=in | S शावर=shower | V है=exist@existence-with(है) ?
-      also: (P X S V / P S V X)
+      also:
+        - (P X S V / P S V X)
+        - (X S P V / S P V X)
     what-is-there.4:
       say: P फ़्रिज=fridge में=in | S दूध=milk | X नहीं=not>none@absence-with(नहीं_है) | V है=exist ।
-      also: S P X V
+      also:
+        - S P X V
+        - (P S) X ~V
       not: नहीं है > मत है @word-for-this-sense(नहीं,मत) / नहीं हैं / नहीं हूँ @verb-agrees
     what-is-there.5:
       say: P मेरे=my कमरे=room+OBLIQUE में=in | S [ एक=INDEFINITE ] चूहा=mouse | V है=exist@existence-with(है) !
@@ -390,6 +416,7 @@ food:
       also:
         - S E V
         - मेरी बेटी को सब्ज़ियाँ नहीं पसंद हैं।
+        - सब्ज़ियाँ मेरी बेटी को नहीं पसंद हैं।
       not: बेटी को > बेटी @word-needed(को) / बेटी ने / बेटी से @experiencer-case(DATIVE)
     liking-things.4:
       say: E हमें=we+DATIVE@experiencer-case(DATIVE) | S यह=this रेस्टोरेंट=restaurant | V पसंद=like:पसंद_होना है=be ।
@@ -414,8 +441,8 @@ food:
       say: X [ कृपया=please ] | R [ मुझे=i+DATIVE ] | O [ एक=INDEFINITE ] सलाद=salad | V दीजिए=give+POLITE>want@request-with(दीजिए) ।
       also: ((X R O) V / R O V , X)
     wanting-and-ordering.5:
-      say: X [ कृपया=please ] | R हमें=we+DATIVE | O जूस=juice | V दीजिए=give+POLITE>want@request-with(दीजिए) ।
-      also: (R X O V / X O R V / R O V , X)
+      say: X [ कृपया=please ] | R [ हमें=we+DATIVE ] | O जूस=juice | V दीजिए=give+POLITE>want@request-with(दीजिए) ।
+      also: ((X R O) V / R O V , X)
       not: हमें > हम / हमने / हमारी @receiver-case(DATIVE)
     story.1:
       say: E सारा=sara को=DATIVE | S भूख=hunger>hungry | V लगी=feel:लगना है=be | L2 और=and | E2 उसे=she+DATIVE>sara | S2 सूप=soup | V2 चाहिए=want:चाहिए ।
@@ -466,7 +493,9 @@ shopping:
       not: नए जूते > नया जूते / नई जूते @adjective-agrees / नए जूतों @subject-case(NOMINATIVE)
     what-kind.3:
       say: X [ क्या=QUESTION ] | E आपके=your:आपका>you पास=near | S [ कोई=any ] बड़ा=big@adjective-agrees डिब्बा=box | V है=be>have ?
-      also: (E X S V / E S V X)
+      also:
+        - (E X S V / E S V X)
+        - (X S E V / S E V X / S V X E)
       not: बड़ा डिब्बा > बड़ी डिब्बा / बड़े डिब्बा / बड़ा डिब्बे @adjective-agrees
     what-kind.4:
       say: E उसे=she+DATIVE | S लाल=red@word-never-changes(लाल) ड्रेस=dress | V पसंद=like:पसंद_होना है=be ।
@@ -488,10 +517,14 @@ shopping:
       also:
         - S E V
         - मुझे दो पानी की बोतलें चाहिए।
+        - मुझे दो बोतलें पानी की चाहिए।
+        - मुझे दो बोतलें पानी चाहिए।
       not: की दो बोतलें > का दो बोतलें / के दो बोतलें @noun-gender(बोतल,FEMININE) / की दो बोतलों @subject-case(NOMINATIVE)
     counting-and-amounts.4:
       say: P इस=this+OBLIQUE सड़क=street पर=on | S बहुत_सारी=many@word-before-noun(बहुत_सारी) दुकानें=store+PLURAL | V हैं=exist ।
-      also: S P V
+      also:
+        - S P V
+        - इस सड़क पर दुकानें बहुत सारी हैं।
       not: बहुत_सारी दुकानें > बहुत_सारे दुकानें / बहुत_सारा दुकानें @noun-gender(दुकान,FEMININE) / बहुत_सारी दुकानों @subject-case(NOMINATIVE)
     counting-and-amounts.5:
       say: E मेरे=my>i पास=near | S थोड़े=a-little@word-agrees-with(थोड़े,पैसे) पैसे=money+PLURAL | V हैं=be>have ।
@@ -533,10 +566,14 @@ getting-to-know-you:
   sentences:
     asking-what-who.1:
       say: S [ तुम=you ] | O क्या=what@question-word-before-verb | V पढ़ती=study हो=AUXILIARY ?
+      also: O V S
       not: क्या > कौन @word-for-this-sense(क्या,कौन) / किस @word-for-this-sense(क्या,किस) / क्या को @word-not-needed(को)
     asking-what-who.2:
       say: S आपका=your:आपका नाम=name | C क्या=what@question-word-before-verb | V है=be ?
-      also: आपका क्या नाम है?
+      also:
+        - आपका क्या नाम है?
+        - C V S
+        - क्या नाम है आपका?
       not: क्या है > कौन है @word-for-this-sense(क्या,कौन) / किस है @word-for-this-sense(क्या,किस) / क्या हो @verb-agrees
     asking-what-who.3:
       say: S वह=that लंबी=tall महिला=woman | C कौन=who@question-word-before-verb | V है=be ?
@@ -544,10 +581,14 @@ getting-to-know-you:
       not: कौन > किस / किसे / किसने @form-needed(NOMINATIVE)
     asking-what-who.4:
       say: S इस=this+OBLIQUE शब्द=word का=of मतलब=meaning:मतलब>mean | C क्या=what@question-word-before-verb | V है=be>mean ?
-      also: इस शब्द का क्या मतलब है?
+      also:
+        - इस शब्द का क्या मतलब है?
+        - C V S
+        - क्या मतलब है इस शब्द का?
     asking-what-who.5:
-      say: E किसका=whose>who@have-as-existence(किसका) | S [ कोई=any ] सवाल=question | V है=be>have ?
-      not: किसका > कौन / कौन का @form-needed(POSSESSIVE) / किसकी @possessive-agrees
+      say: E किसके=whose>who पास=near@have-as-existence(के_पास) | S [ कोई=any ] सवाल=question | V है=be>have ?
+      also: सवाल किसके पास है?
+      not: किसके > कौन / कौन के @form-of-word(कौन,किसके) / किसकी @word-never-changes(के_पास)
     asking-where-when.1:
       say: S [ तुम=you ] | P कहाँ=where@question-word-before-verb | V रहती=live हो=AUXILIARY ?
       also:
@@ -605,7 +646,8 @@ in-town:
       shape:
         - O V+ओ
         - O V+इए
-        - O मत V
+        - O मत V+ओ
+        - O मत V+ना
       notes: command-form polite-ending(इए) negative-command-with(मत)
       forms:
         - तुम → देखो, खोलो
@@ -622,13 +664,18 @@ in-town:
       not: पेरिस से > से पेरिस @word-after-noun(से) / पेरिस का / पेरिस ने @source-marker(से)
     going-and-coming.3:
       say: X [ क्या=QUESTION ] | S यह=this बस=bus | P एयरपोर्ट=airport@place-before-verb | V जाती=go है=AUXILIARY ?
-      also: (S X P V / S P V X)
+      also:
+        - (S X P V / S P V X)
+        - X P S V
     going-and-coming.4:
       say: S हम=we | T शनिवार=saturday को=on:को | P समुद्र_तट=beach [ पर=on>to@destination-marker(पर) ] | V जाते=go हैं=AUXILIARY ।
       also: (S T P) V
     going-and-coming.5:
       say: S मैं=i | P स्टेशन=station से=from@source-marker(से) | Pb दफ़्तर=office [ तक=to:तक@destination-marker(तक) ] | M पैदल=walk | V जाती=go>walk हूँ=AUXILIARY ।
-      also: (P Pb S M / P S Pb M / S P M Pb / S M P Pb / P S M Pb) V
+      also:
+        - (P Pb S M / P S Pb M / S P M Pb / S M P Pb / P S M Pb) V
+        - P Pb M S V
+        - मैं स्टेशन से दफ़्तर को पैदल जाती हूँ।
       not: स्टेशन से > से स्टेशन @word-after-noun(से) / स्टेशन को / स्टेशन ने @source-marker(से)
     giving-instructions.1:
       say: X [ कृपया=please ] | O दरवाज़ा=door | V खोलिए=open+IMPERATIVE+POLITE@command-form ।
@@ -646,7 +693,9 @@ in-town:
       not: मत भूलना > मत भूलता / मत भूलते / मत भूला @command-form
     giving-instructions.5:
       say: X [ कृपया=please ] | P यहाँ=here | V इंतज़ार=wait कीजिए=do+IMPERATIVE+POLITE@command-form ।
-      also: (P X V / P V , X)
+      also:
+        - (P X V / P V , X)
+        - कृपया इंतज़ार यहाँ कीजिए।
     story.1:
       say: S मिया=mia | M टॉम=tom के=of कुत्ते=dog के_साथ=with | P पार्क=park | V जाती=go है=AUXILIARY ।
     story.2:
@@ -693,7 +742,9 @@ free-time:
       not: बजा > बजाना / बजाता @verb-form-before(सकना,STEM) / खेल @word-for-this-sense(बजाना,खेलना)
     being-able.3:
       say: X [ क्या=QUESTION ] | E तुम्हें=you+DATIVE | S नाचना=dance+INFINITIVE | V आता=come>can@skill-or-possibility(आना,सकना) है=AUXILIARY ?
-      also: (E X S V / (E S) V X)
+      also:
+        - (E X S V / (E S) V X)
+        - X S E V
       not: नाचना > नाचता / नाचते / नाचो @form-needed(INFINITIVE)
     being-able.4:
       say: S मेरे=my पिता=father | V गा=sing+STEM | X@negation-before-denied नहीं=not | Vb सकते=can+HONORIFIC@ability-with(सकना) ।
@@ -704,7 +755,9 @@ free-time:
       not: आ सकते > आना सकते / आने सकते @verb-form-before(सकना,STEM) / आ सकता @verb-agrees
     how-often.1:
       say: S लियो=leo | T अक्सर=often | V सफ़र=travel करता=do@present-for-habit है=AUXILIARY ।
-      also: T S V
+      also:
+        - T S V
+        - लियो सफ़र अक्सर करता है।
       not: करता > कर / करना @present-for-habit / करती @verb-agrees-gender
     how-often.2:
       say: S मैं=i | T हर=every@word-before-noun(हर) दिन=day | V पढ़ती=read हूँ=AUXILIARY ।
@@ -715,12 +768,13 @@ free-time:
       also: (S T O) V
     how-often.4:
       say: S वह=she | P गाड़ी=car में=in | T हमेशा=always | O संगीत=music | V सुनती=listen@present-for-habit है=AUXILIARY ।
-      also: ((S P T) O / S O T P) V
+      also: (S P T O) V
     how-often.5:
       say: S वे=they | T हफ़्ते=week में=in>every@postposition-takes-case(में,OBLIQUE) एक_बार=once | O टेनिस=tennis | V खेलती=play हैं=AUXILIARY ।
       also:
         - (S T O) V
         - हफ़्ते में वे एक बार टेनिस खेलती हैं।
+        - वे हफ़्ते में टेनिस एक बार खेलती हैं।
       not: हफ़्ते में > हफ़्ता में @postposition-takes-case(में,OBLIQUE) / में हफ़्ते @word-after-noun(में) / हफ़्ते @word-needed(में)
     story.1:
       say: S नीना=nina | T अक्सर=often | P नदी=river पर=at>to | V जाती=go है=AUXILIARY , | L2 लेकिन=but | E2 उसे=she+DATIVE | S2 तैरना=swim | X2 नहीं=not | V2 आता=come>can ।

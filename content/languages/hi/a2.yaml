@@ -28,7 +28,7 @@ yesterday:
       also: (S T O) V
       not: की > किया / किए @verb-agrees-with-object / करता @form-needed(PERFECTIVE)
     past-event.3:
-      say: T पिछले=last-previous हफ़्ते=week | S हमने=we+ERGATIVE@ergative-doer | O एक=INDEFINITE प्राचीन=ancient किला=castle | V देखा=see+PAST>visit ।
+      say: T पिछले=last-previous हफ़्ते=week | S हमने=we+ERGATIVE@ergative-doer | O [ एक=INDEFINITE ] प्राचीन=ancient किला=castle | V देखा=see+PAST>visit ।
       also: (S T O) V
       not: हमने > हम / हमें / हमसे @ergative-doer
     past-event.4:
@@ -44,14 +44,19 @@ yesterday:
       not: नहीं सुना > नहीं सुनी @verb-agrees-with-object / मत सुना @past-negation-with(नहीं) / नहीं सुनती @form-needed(PERFECTIVE)
     past-no-questions.2:
       say: X [ क्या=QUESTION@question-with(क्या) ] | S तुमने=you+ERGATIVE | T आज=today>this सुबह=morning | P दरवाज़े=door पर=on | V ताला=lock लगाया=lock+PART [ था=AUXILIARY ] ?
-      also: (X (S T P) V / S X T P V / (S T P) V X)
+      also:
+        - (X (S T P) V / S X T P V / (S T P) V X)
+        - (T X S P V / S T X P V)
+        - क्या तुमने दरवाज़े पर ताला आज सुबह लगाया था?
       not: तुमने > तुम / तुम्हें / तुमसे @ergative-doer
     past-no-questions.3:
       say: E पर्यटकों=tourist+PLURAL को=DATIVE | S संग्रहालय=museum | X नहीं=not@past-negation-with(नहीं) | V मिला=find:मिलना+PAST ।
       also: (E S) (X V)
     past-no-questions.4:
       say: S आपने=you:आप+ERGATIVE@ergative-doer | O यह=this सुंदर=beautiful मफ़लर=scarf | P कहाँ=where [ से=from ] | V खरीदा=buy+PAST ?
-      also: (O S P V / S P V O)
+      also:
+        - (O S P V / S P V O)
+        - S P O V
       not: खरीदा > खरीदी / खरीदे / खरीदीं @verb-agrees-with-object
     past-no-questions.5:
       say: S नीना=nina | T कल=yesterday | P यूनिवर्सिटी=university में=in>at | X नहीं=not@past-negation-with(नहीं) | V थी=be+PAST ।
@@ -94,7 +99,10 @@ plans:
   sentences:
     future-event.1:
       say: S मैं=i | T कल=tomorrow | R डेंटिस्ट=dentist को=to | V फ़ोन=call करूँगी=do+FUTURE@future-with(करूँगी) ।
-      also: (S T R) V
+      also:
+        - (S T R) V
+        - मैं डेंटिस्ट को फ़ोन कल करूँगी।
+        - डेंटिस्ट को फ़ोन मैं कल करूँगी।
       not: करूँगी > करेगी / करोगी @verb-agrees / करूँगा @verb-agrees-gender
     future-event.2:
       say: S लियो=leo | T अगले=next हफ़्ते=week | P भारत=india से=from | V लौटेगा=return+FUTURE@future-with(लौटेगा) ।
@@ -102,25 +110,37 @@ plans:
       not: लौटेगा > लौटूँगा / लौटोगे @verb-agrees / लौटेगी @verb-agrees-gender
     future-event.3:
       say: S हम=we | X शायद=probably | T आधी_रात=midnight को=at:को | V पहुँचेंगे=arrive+FUTURE@future-with(पहुँचेंगे) ।
-      also: (S X T) V
+      also:
+        - (S X T) V
+        - S T V X
     future-event.4:
       say: X [ क्या=QUESTION ] | S तुम=you | O अपनी=own>your बॉस=boss को=OBJECT | P पार्टी=party में=in>to | V बुलाओगी=invite+FUTURE@future-with(बुलाओगी) ?
-      also: (X (S O P) V / S X (O P) V / (S O P) V X)
+      also:
+        - (X (S O P) V / S X (O P) V / (S O P) V X)
+        - (O X S P V / P X S O V)
       not: बुलाओगी > बुलाएगी / बुलाऊँगी / बुलाएगा @verb-agrees
     future-event.5:
       say: S ये=this+PLURAL पौधे=plant | M पानी=water के_बिना=without | X नहीं=not | V बचेंगे=survive+FUTURE@future-with(बचेंगे) ।
       also: (S M) (X V)
     planning-to.1:
       say: S मैं=i | O [ एक=INDEFINITE ] छोटा=small फ़्लैट=apartment | M किराए=rent-noun>rent-verb पर=on | V लेना=take+INFINITIVE>rent-verb | Vb चाहती=want@want-with(चाहना) हूँ=AUXILIARY ।
-      also: (S M O / O S M) V Vb
+      also:
+        - (S M O / O S M) V Vb
+        - O M S V Vb
       not: लेना > ले / लेती / लेने @verb-form-before(चाहना,INFINITIVE)
     planning-to.2:
       say: S नीना=nina | T अगले=next साल=year | P विदेश=abroad में=in | O पढ़ने=study+INFINITIVE की=of@verb-linker(की) | V योजना=plan>plan-verb@plan-with(की_योजना_बनाना) बना=make रही=PROGRESSIVE है=AUXILIARY ।
-      also: (T S P / S P T) O V
+      also:
+        - (T S P / S P T) O V
+        - (T P) O S V
+        - P S T O V
+        - नीना की योजना अगले साल विदेश में पढ़ना है।
       not: पढ़ने की > पढ़ना की @postposition-takes-case(की,OBLIQUE) / पढ़ने का @noun-gender(योजना,FEMININE) / पढ़ने @word-needed(की)
     planning-to.3:
       say: X [ क्या=QUESTION ] | S तुम=you | O नई=new प्रदर्शनी=exhibition | V देखना=see+INFINITIVE | Vb चाहते=want@want-with(चाहना) हो=AUXILIARY ?
-      also: (S X O V Vb / S O V Vb X)
+      also:
+        - (S X O V Vb / S O V Vb X)
+        - (X O S V Vb / O S V Vb X)
       not: देखना > देख / देखते / देखो @verb-form-before(चाहना,INFINITIVE)
     planning-to.4:
       say: S हम=we | P समुद्र_तट=coast पर=on | T एक=one हफ़्ता=week | O बिताने=spend-time+INFINITIVE की=of | V योजना=plan>plan-verb@plan-with(की_योजना_बनाना) बना=make रहे=PROGRESSIVE हैं=AUXILIARY ।
@@ -168,7 +188,9 @@ right-now:
       not: तल रहा > तलना रहा / तलने रहा @verb-form-before(रहा,STEM) / तल रही @verb-agrees-gender
     in-progress.2:
       say: S मैं=i | T अभी=now:अभी | P प्रवेश_द्वार=entrance पर=at | V इंतज़ार=wait कर=do रहा=PROGRESSIVE@progressive-with(रहा) हूँ=AUXILIARY ।
-      also: (S T P) V
+      also:
+        - (S T P) V
+        - मैं अभी इंतज़ार प्रवेश द्वार पर कर रहा हूँ।
       not: कर रहा हूँ > करना रहा हूँ @verb-form-before(रहा,STEM) / कर हूँ @word-needed(रहा) / कर रहा है @verb-agrees
     in-progress.3:
       say: X [ क्या=QUESTION ] | S आप=you:आप | T अभी=now:अभी | O प्रिंटर=printer | V इस्तेमाल=use कर=do रही=PROGRESSIVE@progressive-with(रही) हैं=AUXILIARY ?
@@ -182,7 +204,9 @@ right-now:
       also: (S T O) V
     in-what-way.1:
       say: S नोवाक_मैडम=ms-novak | M धीरे=slowly@manner-before-verb और=and साफ़=clearly | V बोलती=speak हैं=AUXILIARY+HONORIFIC ।
-      also: नोवाक मैडम साफ़ और धीरे बोलती हैं।
+      also:
+        - नोवाक मैडम साफ़ और धीरे बोलती हैं।
+        - M S V
     in-what-way.2:
       say: S सारा=sara ने=ERGATIVE | M धीरे=quietly से=ADVERBIAL@adverb-with(से) | O बेडरूम=bedroom का=of दरवाज़ा=door | V बंद=close किया=do+PAST ।
       also: (S M O) V
@@ -193,7 +217,7 @@ right-now:
     in-what-way.4:
       say: S पड़ोसी=neighbor | P बालकनी=balcony में=in>on | M ज़ोर-ज़ोर=loudly@doubling से=ADVERBIAL@adverb-with(से) | V झगड़=argue रहे=PROGRESSIVE हैं=AUXILIARY ।
       also: (S P M) V
-      not: ज़ोर-ज़ोर से > ज़ोर-ज़ोर को / ज़ोर-ज़ोर पर @adverb-with(से) / से ज़ोर-ज़ोर @word-after-noun(से)
+      not: ज़ोर-ज़ोर से > ज़ोर-ज़ोर को / ज़ोर-ज़ोर ने @adverb-with(से) / से ज़ोर-ज़ोर @word-after-noun(से)
     in-what-way.5:
       say: E हमें=we+DATIVE | S गाँव=village का=of>to रास्ता=path | M आसानी=easily से=ADVERBIAL@adverb-with(से) | V मिल=find:मिलना गया=PERFECTIVE ।
       also: (E S M) V
@@ -247,13 +271,16 @@ gifts-and-messages:
       also: (S T R O) V
     giving-to.3:
       say: S टॉम=tom ने=ERGATIVE | R अपनी=own>his छोटी_बहन=younger-sister को=to@receiver-marker(को) | O कुछ=some पैसे=money | V उधार=lend दिए=give+PAST ।
-      also: (S R O) V
-      not: छोटी_बहन को > छोटी_बहन @word-needed(को) / को छोटी_बहन @word-after-noun(को) / छोटी_बहन में @receiver-marker(को)
+      also:
+        - (S R O) V
+        - टॉम ने अपनी छोटी बहन को उधार कुछ पैसे दिए।
+      not: छोटी_बहन को > छोटी_बहन @word-needed(को) / को छोटी_बहन @word-after-noun(को) / छोटी_बहन का @receiver-marker(को)
     giving-to.4:
       say: S हमने=we+ERGATIVE | R [ अपने=own>our ] मेहमानों=guest+PLURAL को=to@receiver-marker(को) | O चाय=tea और=and मिठाई=dessert | V पेश=offer:पेश_करना की=do+PAST ।
       also:
         - (S R O) V
         - हमने अपने मेहमानों को मिठाई और चाय पेश की।
+        - हमने मिठाई और चाय अपने मेहमानों को पेश की।
       not: मेहमानों को > मेहमानें को @postposition-takes-case(को,OBLIQUE) / मेहमानों @word-needed(को) / मेहमानों ने @receiver-marker(को)
     giving-to.5:
       say: X [ क्या=QUESTION ] | S तुमने=you+ERGATIVE | R मैनेजर=manager को=to@receiver-marker(को) | O रसीद=receipt | V दिखाई=show+PAST ?
@@ -267,7 +294,7 @@ gifts-and-messages:
       also: (S P O) V
       not: उसे > वह / उसने @object-case(ACCUSATIVE) / उसे को @word-not-needed(को)
     him-her-them.3:
-      say: E नीना=nina को=DATIVE | S एक=INDEFINITE लिफ़ाफ़ा=envelope | V मिला=find:मिलना+PAST | L2 और=and | S2 उसने=she+ERGATIVE>nina | O2 उसे=it+ACCUSATIVE@object-case(ACCUSATIVE) | V2 खोला=open+PAST ।
+      say: E नीना=nina को=DATIVE | S [ एक=INDEFINITE ] लिफ़ाफ़ा=envelope | V मिला=find:मिलना+PAST | L2 और=and | S2 उसने=she+ERGATIVE>nina | O2 उसे=it+ACCUSATIVE@object-case(ACCUSATIVE) | V2 खोला=open+PAST ।
       clauses: 2=main
       also: (E S) V L2 (S2 O2) V2
     him-her-them.4:
@@ -276,7 +303,9 @@ gifts-and-messages:
       not: उन्हें > वे / उन्होंने / वे को @object-case(ACCUSATIVE)
     him-her-them.5:
       say: X [ क्या=QUESTION ] | T अब=now | S तुम=you | O मुझे=i+ACCUSATIVE@object-case(ACCUSATIVE) | M साफ़=clearly | V सुन=hear सकती=can हो=AUXILIARY ?
-      also: ((X T S) O M V / X S O T M V / (T S O / S (T O)) M V X)
+      also:
+        - ((X T S) O M V / X S O T M V / (T S O / S (T O)) M V X)
+        - (T O S M V X / X T O S M V)
     story.1:
       say: S सिल्वा_जी=mr-silva ने=ERGATIVE | R मिया=mia को=to | O नाशपातियों=pear की=of एक=INDEFINITE टोकरी=basket | V दी=give+PAST ।
     story.2:
@@ -323,31 +352,52 @@ choosing:
       not: सोफ़े से > से सोफ़े @word-after-noun(से) / सोफ़े को @than-with(से) / सोफ़े @word-needed(से)
     comparing-two.3:
       say: T आज=today | S ट्रैफ़िक=traffic | M कल=yesterday से=than@than-with(से) | C [ ज़्यादा=more ] खराब=bad | V है=be ।
-      also: (S T M C / T M C S) V
+      also:
+        - (S T M C / T M C S) V
+        - (T M S C V / M C (T S) V)
     comparing-two.4:
       say: S तुम=you | M अपने=own>your पति=husband से=than@than-with(से) | Mb ज़्यादा=more ध्यान_से=carefully | O गाड़ी=car>drive | V चलाती=drive हो=AUXILIARY ।
-      also: (S O M Mb / M S Mb O / M Mb (S O)) V
-      not: पति से > पति को / पति में @than-with(से) / से पति @word-after-noun(से)
+      also:
+        - (S O M Mb / M S Mb O / M Mb (S O)) V
+        - O S M Mb V
+        - तुम अपने पति से गाड़ी ज़्यादा ध्यान से चलाती हो।
+      not: पति से > पति ने / पति में @than-with(से) / से पति @word-after-noun(से)
     comparing-two.5:
       say: X [ क्या=QUESTION ] | S ये=this+PLURAL दस्ताने=glove | M उनसे=that+than@than-with(से) | C [ ज़्यादा=more ] गरम=warm | V हैं=be ?
-      also: (S X M C V / S M C V X)
+      also:
+        - (S X M C V / S M C V X)
+        - (X M C S V / X M S C V)
     most-and-equal.1:
       say: S यह=this | C देश=country का=of>in सबसे=most@superlative-with(सबसे) पुराना=old पुल=bridge | V है=be ।
-      also: (C S V / S V C)
+      also:
+        - (C S V / S V C)
+        - देश का यह सबसे पुराना पुल है।
+        - यह पुल देश का सबसे पुराना है।
       not: सबसे पुराना > पुराना सबसे @word-before-word(सबसे,पुराना) / सब पुराना @superlative-with(सबसे) / सबसे पुरानी @adjective-agrees
     most-and-equal.2:
       say: S नीना=nina | M@standard-before-adjective अपने=own>her बड़े_भाई=older-brother जितनी=as:जितना@equality-with(जितनी) | C लंबी=tall | V है=be ।
+      also: M C V S
       not: बड़े_भाई जितनी > जितनी बड़े_भाई @word-after-noun(जितनी) / बड़े_भाई कितनी @word-for-this-sense(जितनी,कितनी) / बड़े_भाई उतनी @word-for-this-sense(जितनी,उतनी)
     most-and-equal.3:
       say: E आपके=your:आपका>you लिए=for | S कौन-सा=which दिन=day | C सबसे=most@superlative-with(सबसे) सुविधाजनक=convenient | V है=be ?
-      also: (S E C / E C S) V
+      also:
+        - (S E C / E C S) V
+        - आपके लिए सबसे सुविधाजनक दिन कौन-सा है?
+        - C E S V
     most-and-equal.4:
       say: S मेरा=my फ़्लैट=apartment | M@standard-before-adjective तुम्हारे=your [ फ़्लैट=apartment ] जितना=as:जितना@equality-with(जितना) | C आधुनिक=modern | X नहीं=not | V है=be ।
-      also: M C S X V
+      also:
+        - M C S X V
+        - S M C X ~V
       not: जितना > जितनी / जितने @word-agrees-with(जितना,फ़्लैट) / कितना @word-for-this-sense(जितना,कितना)
     most-and-equal.5:
-      say: P इस=this कैफ़े=cafe में=in | S शहर=town की=of सबसे=most@superlative-with(सबसे) अच्छी=good मिठाइयाँ=dessert | V मिलती=get:मिलना>have हैं=AUXILIARY ।
-      also: S P V
+      say: P इस=this कैफ़े=cafe में=in | S शहर=town की=of सबसे=most@superlative-with(सबसे) अच्छी=good मिठाइयाँ=dessert | V [ मिलती=get:मिलना>have ] हैं=AUXILIARY ।
+      also:
+        - S P V
+        - P V S
+        - इस कैफ़े की मिठाइयाँ शहर में सबसे अच्छी हैं।
+        - शहर में सबसे अच्छी मिठाइयाँ इस कैफ़े की हैं।
+        - शहर में इस कैफ़े की मिठाइयाँ सबसे अच्छी हैं।
     story.1:
       say: E लियो=leo को=DATIVE | S नया=new सूटकेस=suitcase | V चाहिए=need:चाहिए था=PAST , | L2 तो=so:तो>and | S2 वह=he>leo | M2 मिया=mia के_साथ=with | V2 खरीदारी=go-shopping करने=do गया=go+PAST ।
       clauses: 2=main
@@ -384,31 +434,42 @@ health:
   sentences:
     must-do.1:
       say: E मुझे=i+DATIVE | O ये=this+PLURAL गोलियाँ=pill | T हर=every दिन=day | V लेनी=take-medicine+INFINITIVE@verb-agrees-with-object | Vb पड़ती=must:पड़ना@necessity-with(पड़ना) हैं=AUXILIARY ।
-      also: (E O T) V Vb
+      also:
+        - (E O T) V Vb
+        - मुझे ये गोलियाँ हर दिन लेनी हैं।
+        - मुझे हर दिन ये गोलियाँ लेनी हैं।
+        - ये गोलियाँ मुझे हर दिन लेनी हैं।
+        - हर दिन मुझे ये गोलियाँ लेनी हैं।
       not: मुझे > मैं / मुझ / मेरा @experiencer-case(DATIVE)
     must-do.2:
       say: E आपको=you:आप+DATIVE | O नमक=salt और=and तले_हुए=fried खाने=food से=from@verb-takes-preposition(बचना,से) | V बचना=avoid+INFINITIVE | Vb होगा=must:होना@necessity-with(होगा) ।
       also:
         - O E V Vb
         - आपको तले हुए खाने और नमक से बचना होगा।
-      not: बचना > बच / बचते / बचिए @verb-form-before(होगा,INFINITIVE)
+      not: बचना > बच / बचते / बचने @verb-form-before(होगा,INFINITIVE)
     must-do.3:
       say: E मरीज़=patient को=DATIVE | P अस्पताल=hospital में=in | V रहना=stay+INFINITIVE | Vb होगा=must:होना@necessity-with(होगा) ।
       also: P E V Vb
       not: मरीज़ को > मरीज़ @word-needed(को) / मरीज़ से @experiencer-case(DATIVE) / को मरीज़ @word-after-noun(को)
     must-do.4:
       say: X [ क्या=QUESTION ] | E हमें=we+DATIVE | O अपॉइंटमेंट=appointment | V लेना=take+INFINITIVE>make | Vb होगा=must:होना@necessity-with(होगा) ?
-      also: (E X O V Vb / E O V Vb X)
+      also:
+        - (E X O V Vb / E O V Vb X)
+        - (X O E V Vb / O E V Vb X)
     must-do.5:
       say: E सभी=all:सभी आगंतुकों=visitor को=DATIVE | M साबुन=soap से=with:से@means-marker(से) | O [ अपने=own>their ] हाथ=hand | V धोने=wash+INFINITIVE@verb-agrees-with-object | Vb होंगे=must:होना@necessity-with(होंगे) ।
-      also: E O M V Vb
+      also:
+        - E O M V Vb
+        - (M E O / O E M) V Vb
     giving-advice.1:
       say: E तुम्हें=you+DATIVE | P डेंटिस्ट=dentist के_पास=near>to | V जाना=go+INFINITIVE | Vb चाहिए=should@advice-with(चाहिए) ।
       also: P E V Vb
-      not: जाना > जा / जाओ / जाते @verb-form-before(चाहिए,INFINITIVE)
+      not: जाना > जा / जाने / जाते @verb-form-before(चाहिए,INFINITIVE)
     giving-advice.2:
       say: E आपको=you:आप+DATIVE | P [ अपने=own>your ] टखने=ankle पर=on | O थोड़ी=a-little>some बर्फ़=ice | V रखनी=put+INFINITIVE@verb-agrees-with-object | Vb चाहिए=should@advice-with(चाहिए) ।
-      also: (E P O) V Vb
+      also:
+        - (E P O) V Vb
+        - आपको अपने टखने पर बर्फ़ रखनी चाहिए।
     giving-advice.3:
       say: E उमर=omar को=DATIVE | O भारी=heavy फ़र्नीचर=furniture | X नहीं=not | V उठाना=carry+INFINITIVE | Vb चाहिए=should@advice-with(चाहिए) ।
       also: (E O) (X V) Vb
@@ -419,7 +480,9 @@ health:
       not: माननी > मान / मानते @verb-form-before(चाहिए,INFINITIVE) / मानने @verb-agrees-with-object
     giving-advice.5:
       say: M पेट_दर्द=stomachache के_लिए=for | E [ मुझे=i+DATIVE ] | O क्या=what | V लेना=take-medicine+INFINITIVE | Vb चाहिए=should@advice-with(चाहिए) ?
-      also: E M O V Vb
+      also:
+        - E M O V Vb
+        - E O V Vb M
     story.1:
       say: E सारा=sara को=DATIVE | S बुखार=fever | V था=be+PAST>have , | L2 लेकिन=but | S2 वह=she>sara | V2 काम=work करना=do+INFINITIVE | V2b चाहती=want थी=PAST ।
       clauses: 2=main
@@ -457,7 +520,9 @@ explaining-yourself:
   sentences:
     because.1:
       say: S मैं=i | P घर=home पर=at | V रहूँगी=stay+FUTURE , | L2 क्योंकि=because@reason-with(क्योंकि) | S2 [ मैं=i ] | C2 बीमार=sick | V2 हूँ=be ।
-      also: L2 S2 C2 V2 , S P V
+      also:
+        - L2 S2 C2 V2 , S P V
+        - L2 S C2 V2 , P V
       not: क्योंकि > क्यों @word-for-this-sense(क्योंकि,क्यों) / की_वजह_से @word-for-this-sense(क्योंकि,की_वजह_से) / ताकि @reason-with(क्योंकि)
     because.2:
       say: S नीना=nina | C खुश=happy | V है=be , | L2 क्योंकि=because@reason-with(क्योंकि) | S2 उसने=she+ERGATIVE | O2 [ अपनी=own>her ] परीक्षा=exam | V2 पास=pass-exam कर=do ली=PERFECTIVE ।
@@ -468,7 +533,9 @@ explaining-yourself:
       also: L2 S2 V2 , S C V
     because.4:
       say: X [ क्या=QUESTION ] | S तुम=you | M [ इसलिए=so>because@fixed-pair(इसलिए,क्योंकि) ] | C नाराज़=upset | V हो=be | L2 क्योंकि=because@reason-with(क्योंकि) | S2 मैंने=i+ERGATIVE | V2 जवाब=reply नहीं=not दिया=give+PAST ?
-      also: (X (S C M / M S C) V / S X M C V / S M C V X) L2 S2 V2
+      also:
+        - (X (S C M / M S C) V / S X M C V / S M C V X) L2 S2 V2
+        - (L2 S2 V2 , (X M S) C V / S M C V L2 S2 V2 X)
     because.5:
       say: S ग्राहकों=customer ने=ERGATIVE | V शिकायत=complain की=do+PAST , | L2 क्योंकि=because@reason-with(क्योंकि) | S2 सूप=soup | C2 ठंडा=cold | V2 था=be+PAST ।
       also: L2 S2 C2 V2 , S V
@@ -476,23 +543,33 @@ explaining-yourself:
     but-so.1:
       say: S फ़्लैट=apartment | C अच्छा=nice | V है=be , | L2 लेकिन=but@contrast-with(लेकिन) | P2 सड़क=street पर=on | S2 [ बहुत=much ] शोर=noise:शोर>noisy | V2 है=be ।
       clauses: 2=main
-      also: फ़्लैट अच्छा है, लेकिन सड़क पर शोर बहुत है।
+      also:
+        - फ़्लैट अच्छा है, लेकिन सड़क पर शोर बहुत है।
+        - फ़्लैट अच्छा है, लेकिन बहुत शोर है सड़क पर।
       not: लेकिन > बल्कि @word-for-this-sense(लेकिन,बल्कि) / ताकि / सिवाय @contrast-with(लेकिन)
     but-so.2:
       say: S लिफ़्ट=elevator | V काम=work-function नहीं=not कर=do रही=PROGRESSIVE [ है=AUXILIARY ] , | L2 इसलिए=so@consequence-with(इसलिए) | M2 सीढ़ियों=stairs से=by | V2 जाओ=go+IMPERATIVE>use ।
       clauses: 2=main
+      also: लिफ़्ट नहीं काम कर रही है, इसलिए सीढ़ियों से जाओ।
       not: इसलिए > किसलिए @word-for-this-sense(इसलिए,किसलिए) / के_लिए / की_वजह_से @consequence-with(इसलिए)
     but-so.3:
       say: S मैंने=i+ERGATIVE | T दो_बार=twice | V फ़ोन=call किया=do+PAST , | L2 लेकिन=but@contrast-with(लेकिन) | S2 आपने=you:आप+ERGATIVE | V2 जवाब=answer नहीं=not दिया=give+PAST ।
       clauses: 2=main
-      also: T S V , L2 S2 V2
+      also:
+        - T S V , L2 S2 V2
+        - मैंने फ़ोन दो बार किया, लेकिन आपने जवाब नहीं दिया।
     but-so.4:
       say: P बस=bus में=in | S भीड़=crowd>crowded | V थी=be+PAST , | L2 इसलिए=so@consequence-with(इसलिए) | S2 हम=we | V2 पैदल=walk गईं=go+PAST ।
       clauses: 2=main
+      also:
+        - बस में भीड़ की वजह से हम पैदल गईं।
+        - हम बस में भीड़ की वजह से पैदल गईं।
+        - (S P V , L2 S2 V2 / P S V , S2 L2 V2)
       not: इसलिए > ताकि / के_लिए / की_वजह_से @consequence-with(इसलिए)
     but-so.5:
       say: S उमर=omar ने=ERGATIVE | O गलती=mistake | V की=do+PAST>make , | L2 लेकिन=but@contrast-with(लेकिन) | S2 [ उसने=he+ERGATIVE ] | V2 माफ़ी=apology>apologize माँग=ask-for ली=PERFECTIVE ।
       clauses: 2=main
+      also: O S V , L2 S2 V2
     story.1:
       say: S मिया=mia | T अक्सर=often | C लेट=late | V हो=be जाती=AUXILIARY है=AUXILIARY , | L2 इसलिए=so | S2 उसने=she+ERGATIVE | O2 तीन=three अलार्म_घड़ियाँ=alarm-clock | V2 खरीदीं=buy ।
       clauses: 2=main
@@ -529,13 +606,13 @@ travel:
     when-how-where.1:
       say: S हम=we | T कल=tomorrow | M ट्रेन=train से=by@means-marker(से) | P पेरिस=paris | V जाएँगे=go+FUTURE ।
       also: (S T M P) V
-      not: ट्रेन से > ट्रेन को / ट्रेन ने @means-marker(से) / ट्रेन @word-needed(से)
+      not: ट्रेन से > ट्रेन का / ट्रेन ने @means-marker(से) / ट्रेन @word-needed(से)
     when-how-where.2:
       say: S नीना=nina | T हर=every सुबह=morning | M ट्राम=tram से=by@means-marker(से) | P यूनिवर्सिटी=university | V जाती=go है=AUXILIARY ।
       also: (S T M P) V
-      not: ट्राम से > से ट्राम @word-after-noun(से) / ट्राम को @means-marker(से) / ट्राम @word-needed(से)
+      not: ट्राम से > से ट्राम @word-after-noun(से) / ट्राम का @means-marker(से) / ट्राम @word-needed(से)
     when-how-where.3:
-      say: T पिछले=last-previous साल=year | S मैंने=i+ERGATIVE | M बस=bus से=by@means-marker(से) | P पूरे=whole>across कनाडा=canada का=of | V सफ़र=travel किया=do+PAST ।
+      say: T पिछले=last-previous साल=year | S मैंने=i+ERGATIVE | M बस=bus से=by@means-marker(से) | P [ पूरे=whole>across ] कनाडा=canada का=of | V सफ़र=travel किया=do+PAST ।
       also:
         - (T S M) P V
         - पिछले साल मैंने पूरे कनाडा का सफ़र बस से किया।
@@ -543,31 +620,38 @@ travel:
         - (T S) P M V
     when-how-where.4:
       say: X [ क्या=QUESTION ] | S आप=you:आप | T आज_रात=tonight | M टैक्सी=taxi से=by@means-marker(से) | P एयरपोर्ट=airport | V जाएँगी=go+FUTURE ?
-      also: (X (S T M P) V / (S X T) (M P) V / (S T M P) V X)
+      also:
+        - (X (S T M P) V / (S X T) (M P) V / (S T M P) V X)
+        - (T X S (M P) V / S T M X P V)
     when-how-where.5:
       say: S वे=they | T दोपहर=noon को=at:को | M नाव=boat से=by@means-marker(से) | P गाँव=village | V लौटे=return+PAST ।
       also: (S T M P) V
       not: नाव से > से नाव @word-after-noun(से) / नाव ने @means-marker(से) / नाव @word-needed(से)
     polite-requests.1:
-      say: X [ क्या=QUESTION ] | S आप=you:आप | R मुझे=i+DATIVE | Xb [ ज़रा=please:ज़रा ] | O मेन्यू=menu | V [ लाकर=bring ] दे=give>bring सकते=can@request-with(सकना) हैं=AUXILIARY ?
-      also: ((X S) (R Xb O) V / X Xb S R O V / S (R Xb) O V X)
-      not: दे सकते > देना सकते / दीजिए सकते @verb-form-before(सकना,STEM) / दे सकता @verb-agrees
+      say: X [ क्या=QUESTION ] | S आप=you:आप | R [ मुझे=i+DATIVE ] | Xb [ ज़रा=please:ज़रा ] | O मेन्यू=menu | V [ लाकर=bring ] दे=give>bring सकते=can@request-with(सकना) हैं=AUXILIARY ?
+      also:
+        - ((X S) (R Xb O) V / X Xb S R O V / S (R Xb) O V X)
+        - S (R Xb O) V X
+      not: दे सकते > देना सकते / देते सकते @verb-form-before(सकना,STEM) / दे सकता @verb-agrees
     polite-requests.2:
       say: X [ क्या=QUESTION ] | S आप=you:आप | Xb [ ज़रा=please:ज़रा ] | M [ और=more:और ] धीरे=slowly | V बोल=speak सकती=can@request-with(सकना) हैं=AUXILIARY ?
       also: (S X Xb M V / X Xb S M V / S Xb M V X)
-      not: बोल > बोलिए / बोलना / बोलती @verb-form-before(सकना,STEM)
+      not: बोल > बोलने / बोलना / बोलती @verb-form-before(सकना,STEM)
     polite-requests.3:
-      say: X [ क्या=QUESTION ] | E मुझे=i+DATIVE | S एक=one और=more:और>extra कंबल=blanket | V मिल=get:मिलना सकता=can@request-with(सकना) है=AUXILIARY ?
+      say: X [ क्या=QUESTION ] | E [ मुझे=i+DATIVE ] | S एक=one और=more:और>extra कंबल=blanket | V मिल=get:मिलना सकता=can@request-with(सकना) है=AUXILIARY ?
       also:
         - (E X S V / E S V X)
         - क्या मुझे एक कंबल और मिल सकता है?
+        - मुझे एक कंबल और मिल सकता है क्या?
       not: मिल सकता है > मिल सकती है @word-agrees-with(सकता,कंबल) / मिल सकता हूँ @verb-agrees / मिलना सकता है @verb-form-before(सकना,STEM)
     polite-requests.4:
-      say: X [ क्या=QUESTION ] | S हम=we | O अपने=own>our सूटकेस=suitcase | P यहाँ=here | V छोड़=leave-behind सकते=may-allowed@permission-with(सकना) हैं=AUXILIARY ?
+      say: X [ क्या=QUESTION ] | S हम=we | O [ अपने=own>our ] सूटकेस=suitcase | P यहाँ=here | V छोड़=leave-behind सकते=may-allowed@permission-with(सकना) हैं=AUXILIARY ?
       also: (X (S O P) V / S X (O P) V / (S O P) V X)
     polite-requests.5:
-      say: X [ क्या=QUESTION ] | S तुम=you | R मुझे=i+DATIVE | Xb [ ज़रा=please:ज़रा ] | O अपनी=own>your गाइडबुक=guidebook | V उधार=lend दे=give सकते=can@request-with(सकना) हो=AUXILIARY ?
-      also: ((X S) (R Xb O) V / S (R Xb O) V X)
+      say: X [ क्या=QUESTION ] | S तुम=you | R मुझे=i+DATIVE | Xb [ ज़रा=please:ज़रा ] | O अपनी=own>your गाइडबुक=guidebook | V [ उधार=lend ] दे=give>lend सकते=can@request-with(सकना) हो=AUXILIARY ?
+      also:
+        - ((X S) (R Xb O) V / S (R Xb O) V X)
+        - X Xb S (R O) V
     story.1:
       say: T शुक्रवार=friday को=on:को | S उमर=omar | M ट्रेन=train से=by | P समुद्र_तट=coast के_लिए=for>to | V निकला=leave>go ।
     story.2:
@@ -604,21 +688,21 @@ experiences:
       notes: already-with(चुका) still-with(अब_भी) not-yet-with(अभी_तक)
   sentences:
     ever-never.1:
-      say: X [ क्या=QUESTION ] | S आप=you:आप | T कभी=ever@experience-with(कभी) | P विदेश=abroad में=in | V रहे=live हैं=PERFECT ?
+      say: X [ क्या=QUESTION ] | S आप=you:आप | T कभी=ever@experience-with(कभी) | P विदेश=abroad [ में=in ] | V रहे=live [ हैं=PERFECT ] ?
       also: (X (S T P) V / S X T P V / (S T P) V X)
     ever-never.2:
       say: S मैंने=i+ERGATIVE | T कभी=ever>never@negative-concord(कभी) | O जंगली=wild हाथी=elephant | X नहीं=not>never | V देखा=see+PERFECT ।
       also: (S T O) (X V)
       not: नहीं देखा > मत देखा @negation-with(नहीं) / नहीं देखी @verb-agrees-with-object / नहीं देखती @form-needed(PERFECT)
     ever-never.3:
-      say: X [ क्या=QUESTION ] | S टॉम=tom ने=ERGATIVE | T कभी=ever@experience-with(कभी) | O खाना_बनाने=cooking की=of प्रतियोगिता=competition | V जीती=win है=PERFECT ?
+      say: X [ क्या=QUESTION ] | S टॉम=tom ने=ERGATIVE | T कभी=ever@experience-with(कभी) | O खाना_बनाने=cooking की=of प्रतियोगिता=competition | V जीती=win [ है=PERFECT ] ?
       also: (X (S T O) V / S X T O V / (S T O) V X)
       not: जीती > जीता / जीते @verb-agrees-with-object / जीतता @form-needed(PERFECT)
     ever-never.4:
       say: S हम=we | T कभी=ever>never@negative-concord(कभी) | P रेगिस्तान=desert | X नहीं=not>never | V गए=go+PERFECT>be ।
       also: (S T P) (X V)
     ever-never.5:
-      say: X [ क्या=QUESTION ] | S तुम_लोगों=you-plural ने=ERGATIVE | T कभी=ever@experience-with(कभी) | O कच्ची=raw मछली=fish | V खाई=eat है=PERFECT ?
+      say: X [ क्या=QUESTION ] | S तुम_लोगों=you-plural ने=ERGATIVE | T कभी=ever@experience-with(कभी) | O कच्ची=raw मछली=fish | V खाई=eat [ है=PERFECT ] ?
       also: (X (S T O) V / S X T O V / (S T O) V X)
       not: खाई है > खाया है / खाई हो / खाए हो @verb-agrees-with-object
     already-still-yet.1:
@@ -630,14 +714,22 @@ experiences:
       also: (S T P) V
     already-still-yet.3:
       say: E हमें=we+DATIVE | T अभी_तक=yet@not-yet-with(अभी_तक) | S आपकी=your:आपका चिट्ठी=letter | X नहीं=not | V मिली=receive:मिलना [ है=PERFECT ] ।
-      also: (E T S) (X V)
+      also:
+        - (E T S) (X V)
+        - हमें आपकी चिट्ठी अभी तक मिली नहीं है।
+        - हमें अभी तक आपकी चिट्ठी मिली नहीं है।
       not: नहीं मिली > मत मिली @past-negation-with(नहीं) / नहीं मिला / नहीं मिले @word-agrees-with(मिली,चिट्ठी)
     already-still-yet.4:
       say: X [ क्या=QUESTION ] | S तुम=you | T अब_भी=still@still-with(अब_भी) | P उसी=same कंपनी=company में=in>for | V काम=work करती=do हो=AUXILIARY ?
-      also: ((X S T) P V / X S P T V / (S T) P V X)
+      also:
+        - ((X S T) P V / X S P T V / (S T) P V X)
+        - S P T V X
     already-still-yet.5:
       say: S टोक्यो=tokyo से=from आने=come वाला=ATTRIBUTIVE विमान=plane | T अभी_तक=yet@not-yet-with(अभी_तक) | X नहीं=not | V उतरा=land-verb [ है=PERFECT ] ।
-      also: (S T) (X V)
+      also:
+        - (S T) (X V)
+        - टोक्यो से आने वाला विमान अभी तक उतरा नहीं है।
+        - टोक्यो वाला विमान अभी तक नहीं उतरा है।
       not: अभी_तक नहीं > कभी_तक नहीं / अभी_को नहीं @not-yet-with(अभी_तक) / अभी_तक मत @past-negation-with(नहीं)
     story.1:
       say: X क्या=QUESTION | S आपने=you:आप+ERGATIVE | T कभी=ever | O कोई=any साज़=musical-instrument | V बजाया=play-music है=PERFECT ?
@@ -676,10 +768,12 @@ opinions:
     thinking-that.1:
       say: E मुझे=i+DATIVE | V लगता=seem>think है=AUXILIARY | L2 [ कि=that-clause@that-clause-with(कि) ] | S2 यह=this योजना=plan | C2 एकदम_सही=perfect | V2 है=be ।
       clauses: 2=S
+      also: S2 C2 V2 , E V
       not: मुझे लगता > मैं लगता / मैंने लगता @experiencer-case(DATIVE) / मुझे लगते @word-never-changes(लगता_है)
     thinking-that.2:
       say: S हम=we | V जानते=know हैं=AUXILIARY | L2 [ कि=that-clause@that-clause-with(कि) ] | S2 तुमने=you+ERGATIVE | O2 सच=truth | V2 कहा=say+PAST>tell ।
       clauses: 2=O
+      also: S2 O2 V2 , S V
       not: कि > की @word-for-this-sense(कि,की) / का / को @that-clause-with(कि)
     thinking-that.3:
       say: X [ क्या=QUESTION ] | E आपको=you:आप+DATIVE | V लगता=seem>think है=AUXILIARY | L2 [ कि=that-clause@that-clause-with(कि) ] | S2 यह=this इलाका=area | C2 सुरक्षित=safe | V2 है=be ?
@@ -692,18 +786,25 @@ opinions:
     thinking-that.5:
       say: E मुझे=i+DATIVE | X नहीं=not | V पता=know:पता_होना था=be+PAST | L2 [ कि=that-clause@that-clause-with(कि) ] | S2 वे=they | C2 शादीशुदा=married | V2 हैं=be ।
       clauses: 2=S
-      also: मुझे पता नहीं था कि वे शादीशुदा हैं।
+      also:
+        - मुझे पता नहीं था कि वे शादीशुदा हैं।
+        - S2 C2 V2 , E X V
+        - वे शादीशुदा हैं, मुझे पता नहीं था।
     when-it-happens.1:
       say: L2 जब=when-link@when-with(जब) | S2 मैं=i | O2 संगीत=music | V2 सुनती=listen हूँ=AUXILIARY , | L [ तो=then:तो ] | E [ मुझे=i+DATIVE ] | V सुकून=relax:सुकून_मिलना मिलता=get:मिलना है=AUXILIARY ।
       also:
         - S2 (L2 O2) V2 , L E V
         - E V , L2 S2 O2 V2
+        - L2 O2 V2 , L E V ~S2
+        - मैं संगीत सुनती हूँ, तो मुझे सुकून मिलता है।
       not: जब > कब @word-for-this-sense(जब,कब) / जिस / किस @when-with(जब)
     when-it-happens.2:
-      say: L2 जब=when-link@when-with(जब) | S2 बारिश=rain>rain-verb | V2 होती=happen>rain-verb है=AUXILIARY , | L [ तो=then:तो ] | S यह=this सड़क=road | C खतरनाक=dangerous | V हो=be जाती=AUXILIARY है=AUXILIARY ।
+      say: L2 जब=when-link@when-with(जब) | S2 बारिश=rain>rain-verb | V2 होती=happen>rain-verb है=AUXILIARY , | L [ तो=then:तो ] | S यह=this सड़क=road | C खतरनाक=dangerous | V होती=be है=AUXILIARY ।
       also:
         - S2 L2 V2 , L S C V
         - S C V , L2 S2 V2
+        - S , L2 S2 V2 , L C V
+        - बारिश होती है, तो यह सड़क खतरनाक होती है।
     when-it-happens.3:
       say: L2 जब=when-link@when-with(जब) | S2 [ तुम=you ] | P2 होटल=hotel | V2 पहुँचो=reach+SUBJUNCTIVE , | L [ तो=then:तो ] | R मुझे=i+DATIVE | V फ़ोन=call करना=do+IMPERATIVE ।
       also:
@@ -711,18 +812,21 @@ opinions:
         - R V , L2 S2 P2 V2
         - L2 P2 V2 , L S2 R V
         - तुम होटल पहुँचो, तो मुझे फ़ोन करना।
+        - (S2 R V , L2 P2 V2 / P2 L2 V2 , L S2 R V)
       not: जब > कब @word-for-this-sense(जब,कब) / जिसे / किसे @when-with(जब)
     when-it-happens.4:
       say: L2 जब=when-link@when-with(जब) | S2 हम=we | C2 बच्चे=child | V2 थे=be+PAST , | L [ तब=then:तब ] | S [ हम=we ] | P देहात=countryside में=in | V रहते=live थे=PAST ।
       also:
         - S2 L2 C2 V2 , L S P V
         - S L P V , L2 S2 C2 V2
+        - (L2 S2) C2 V2 , (S L P / L P S) V
       not: जब हम बच्चे थे > कब हम बच्चे थे @word-for-this-sense(जब,कब) / जब हम बच्चे हैं @tense-matches-time / जब हम बच्चे था @verb-agrees
     when-it-happens.5:
       say: L2 [ जब=when-link@when-with(जब) ] | S2 नोवाक_मैडम=ms-novak ने=ERGATIVE | O2 चित्र=drawing | V2 देखा=see+PAST , | L तो=then:तो | S [ वे=she:वे+HONORIFIC ] | C हैरान=surprised | V रह=remain>be गईं=PERFECTIVE ।
       also:
         - S2 (L2 O2) V2 , L S C V
         - जब नोवाक मैडम ने चित्र देखा, वे हैरान रह गईं।
+        - नोवाक मैडम ने जब चित्र देखा, वे हैरान रह गईं।
     story.1:
       say: S लियो=leo ने=ERGATIVE | R मिया=mia को=to | O एक=INDEFINITE कहानी=story | V दी=give+PAST , | P2 जिस=RELATIVE पर=on | S2 लेखक=author का=of नाम=name | V2 नहीं=not>without था=be+PAST ।
       clauses: 2=in-O

@@ -18,7 +18,9 @@ people-and-things:
     one-who-does.1:
       say: S मैं=i | O एक=INDEFINITE मैकेनिक=mechanic को=OBJECT | V जानता=know-person हूँ=AUXILIARY , | S2 जो=RELATIVE@relative-with(जो) | O2 पुरानी=old मोटरसाइकिलें=motorcycle | V2 ठीक=repair करता=do है=AUXILIARY ।
       clauses: 2=in-O
-      also: O S V , S2 O2 V2
+      also:
+        - O S V , S2 O2 V2
+        - S O , S2 O2 V2 , V
       not: जो > कौन @word-for-this-sense(जो,कौन) / जिसे / जिसने @relative-word-form
     one-who-does.2:
       say: S2 जो=RELATIVE@relative-correlative(जो,वह) महिला=woman | P2 ऊपर=upstairs | V2 रहती=live है=AUXILIARY , | S [ वह=she>woman ] | C आर्किटेक्ट=architect | V है=be ।
@@ -28,15 +30,22 @@ people-and-things:
         - वह महिला, जो ऊपर रहती है, आर्किटेक्ट है।
         - वह महिला आर्किटेक्ट है, जो ऊपर रहती है।
         - जो ऊपर रहती है, वह महिला आर्किटेक्ट है।
+        - महिला, जो ऊपर रहती है, वह आर्किटेक्ट है।
       not: जो > कौन @word-for-this-sense(जो,कौन) / जिस / जिसने @relative-word-form
     one-who-does.3:
-      say: X [ क्या=QUESTION ] | S यह=this | C वही=same फ़ेरी=ferry | V है=be , | S2 जो=RELATIVE@relative-with(जो) | P2 टापू=island तक=to:तक | V2 जाती=go है=AUXILIARY ?
+      say: X [ क्या=QUESTION ] | S यह=this | C वही=same फ़ेरी=ferry | V है=be , | S2 जो=RELATIVE@relative-with(जो) | P2 टापू=island [ तक=to:तक ] | V2 जाती=go है=AUXILIARY ?
       clauses: 2=in-C
-      also: (S C V X , S2 P2 V2 / S X C V , S2 P2 V2 / S C V , S2 P2 V2 X)
+      also:
+        - (S C V X , S2 P2 V2 / S X C V , S2 P2 V2 / S C V , S2 P2 V2 X)
+        - (S2 P2 V2 , X S C V / S2 P2 V2 , S C V X)
+        - जो फ़ेरी टापू तक जाती है, क्या यह वही है?
+        - क्या यह फ़ेरी वही है, जो टापू तक जाती है?
     one-who-does.4:
       say: E हमें=we+DATIVE | S [ ऐसे=such ] स्वयंसेवक=volunteer | V चाहिए=need:चाहिए , | S2 जो=RELATIVE@relative-with(जो) | O2 दो=two भाषाएँ=language | M2 फ़र्राटे_से=fluently | V2 बोलते=speak हों=SUBJUNCTIVE@subjunctive-for-unreal ।
       clauses: 2=in-S
-      also: (E S) V , S2 (O2 M2) V2
+      also:
+        - (E S) V , S2 (O2 M2) V2
+        - S2 (O2 M2) V2 , (E S) V
     one-who-does.5:
       say: E मेरे=my पड़ोसियों=neighbor के_पास=near | S एक=INDEFINITE पिल्ला=puppy | V है=be>have , | S2 जो=RELATIVE@relative-with(जो) | T2 पूरी=whole>all रात=night | V2 भौंकता=bark है=AUXILIARY ।
       clauses: 2=in-S
@@ -48,6 +57,10 @@ people-and-things:
         - O2 S2 V2 , S C V
         - वह पाई, जो टॉम ने बनाई, स्वादिष्ट है।
         - वह पाई स्वादिष्ट है, जो टॉम ने बनाई।
+        - (S2 O2) V2 , C V ~S
+        - पाई, जो टॉम ने बनाई, स्वादिष्ट है।
+        - पाई, जो टॉम ने बनाई, वह स्वादिष्ट है।
+        - जो टॉम ने बनाई, वह पाई स्वादिष्ट है।
       not: जो पाई बनाई > जिस पाई बनाई @relative-word-form / जो पाई बनाया @verb-agrees-with-object / कौन पाई बनाई @word-for-this-sense(जो,कौन)
     thing-acted-on.2:
       say: S2 आपने=you:आप+ERGATIVE | O2 जो=RELATIVE@relative-correlative(जो,वह) दस्तावेज़=document | V2 भेजा=send [ है=PERFECT ] , | O वह=it>document | S मैं=i | X नहीं=not | V खोल=open+STEM | Vb पा=manage:पाना>can रही=PROGRESSIVE ।
@@ -58,8 +71,11 @@ people-and-things:
         - मैं वह दस्तावेज़ खोल नहीं पा रही, जो आपने भेजा है।
         - वह दस्तावेज़, जो आपने भेजा है, मैं नहीं खोल पा रही।
         - मैं वह दस्तावेज़, जो आपने भेजा है, नहीं खोल पा रही।
+        - जो आपने भेजा है, वह दस्तावेज़ मैं नहीं खोल पा रही।
+        - वह दस्तावेज़ मैं नहीं खोल पा रही, जो आपने भेजा है।
+        - मैं वह दस्तावेज़, जो आपने भेजा है, खोल नहीं पा रही।
     thing-acted-on.3:
-      say: S सारा=sara ने=ERGATIVE | O वह=that हार=necklace | V पहना=wear है=PERFECT , | O2 जो=RELATIVE@relative-with(जो) | S2 उमर=omar ने=ERGATIVE | R2 [ उसे=she+DATIVE ] | V2 दिया=give था=PAST ।
+      say: S सारा=sara ने=ERGATIVE | O वह=that हार=necklace | V पहना=wear है=PERFECT , | O2 जो=RELATIVE@relative-with(जो) | S2 उमर=omar ने=ERGATIVE | R2 [ उसे=she+DATIVE ] | V2 दिया=give [ था=PAST ] ।
       clauses: 2=in-O
       also:
         - S O V , O2 R2 S2 V2
@@ -67,11 +83,25 @@ people-and-things:
         - जो हार उमर ने उसे दिया था, सारा ने वह पहना है।
         - जो हार उमर ने उसे दिया था, वह सारा ने पहना है।
         - उमर ने जो हार उसे दिया था, वह सारा ने पहना है।
+        - सारा ने वह हार, जो उमर ने उसे दिया था, पहना है।
+        - उमर ने उसे जो हार दिया था, वह सारा ने पहना है।
+        - उमर ने जो हार उसे दिया था, सारा ने वह पहना है।
+        - सारा ने जो हार पहना है, वह उमर ने उसे दिया था।
+        - सारा ने जो हार पहना है, वह उसे उमर ने दिया था।
       not: जो > जिस / जिसने @relative-word-form / क्या @relative-with(जो)
     thing-acted-on.4:
       say: O2 जिस=RELATIVE+OBLIQUE@relative-word-form अकाउंटेंट=accountant को=OBJECT | S2 हमने=we+ERGATIVE | V2 काम_पर_रखा=hire , | S वह=he>accountant | C बहुत=very भरोसेमंद=reliable | V है=be ।
       clauses: 2=in-S
-      also: S2 O2 V2 , S C V
+      also:
+        - S2 O2 V2 , S C V
+        - वह अकाउंटेंट, जिसे हमने काम पर रखा, बहुत भरोसेमंद है।
+        - अकाउंटेंट, जिसे हमने काम पर रखा, बहुत भरोसेमंद है।
+        - वह अकाउंटेंट बहुत भरोसेमंद है, जिसे हमने काम पर रखा।
+        - हमने जो अकाउंटेंट काम पर रखा, वह बहुत भरोसेमंद है।
+        - जो अकाउंटेंट हमने काम पर रखा, वह बहुत भरोसेमंद है।
+        - जिसे हमने काम पर रखा, वह अकाउंटेंट बहुत भरोसेमंद है।
+        - हमने जिसे काम पर रखा, वह अकाउंटेंट बहुत भरोसेमंद है।
+        - वह अकाउंटेंट, जिस को हमने काम पर रखा, बहुत भरोसेमंद है।
       not: जिस > जो / जिसे @postposition-takes-case(को,OBLIQUE) / किस @word-for-this-sense(जिस,किस)
     thing-acted-on.5:
       say: S2 तुमने=you+ERGATIVE | O2 जो=RELATIVE@relative-correlative(जो,वे) निशानियाँ=souvenir | V2 खरीदी=buy थीं=PAST , | S वे=they>souvenir | P कहाँ=where | V हैं=be ?
@@ -81,6 +111,9 @@ people-and-things:
         - वे निशानियाँ कहाँ हैं, जो तुमने खरीदी थीं?
         - कहाँ हैं वे निशानियाँ, जो तुमने खरीदी थीं?
         - वे निशानियाँ, जो तुमने खरीदी थीं, कहाँ हैं?
+        - जो तुमने खरीदी थीं, वे निशानियाँ कहाँ हैं?
+        - (S2 O2) V2 , P V ~S
+        - निशानियाँ कहाँ हैं, जो तुमने खरीदी थीं?
     story.1:
       say: E मिया=mia को=DATIVE | S वे=that+PLURAL दस्ताने=glove | V नहीं=not मिल=find:मिलना रहे=PROGRESSIVE , | O2 जो=RELATIVE | S2 उसने=she+ERGATIVE | T2 पिछली=last-previous सर्दियों=winter में=in | V2 बुने=knit थे=PAST ।
       clauses: 2=in-S
@@ -115,26 +148,45 @@ arrangements:
       notes: unless-with(जब_तक_…_न) as-long-as-with(बशर्ते) verb-form-after(बशर्ते,SUBJUNCTIVE)
   sentences:
     real-condition.1:
-      say: L2 [ अगर=if@condition-with(अगर) ] | T2 कल=tomorrow | S2 बारिश=rain>rain-verb | V2 हुई=happen>rain-verb , | L तो=then:तो | S हम=we | O पिकनिक=picnic | V रद्द=cancel कर=do देंगे=FUTURE ।
-      also: ((L2 T2 S2) V2 , L (S O) V / S O V , L2 T2 S2 V2 L)
+      say: L2 अगर=if@condition-with(अगर) | T2 कल=tomorrow | S2 बारिश=rain>rain-verb | V2 हुई=happen>rain-verb , | L तो=then:तो | S हम=we | O पिकनिक=picnic | V रद्द=cancel कर=do देंगे=FUTURE ।
+      also:
+        - ((L2 T2 S2) V2 , L (S O) V / S O V , (L2 T2) S2 V2 L)
+        - ((T2 S2) V2 , L (S O) V / S O V , T2 S2 V2 L) ~L2
+        - S O V , (L2 T2) S2 V2 ~L
       not: हुई तो > हुआ तो @noun-gender(बारिश,FEMININE) / हुई कि @fixed-pair(अगर,तो) / थी तो @tense-matches-time
     real-condition.2:
-      say: L2 [ अगर=if@condition-with(अगर) ] | S2 आप=you:आप | T2 आज=today | V2 रजिस्टर=register करेंगे=do+FUTURE , | L तो=then:तो | E [ आपको=you:आप+DATIVE ] | S छूट=discount | V मिलेगी=get:मिलना+FUTURE ।
-      also: ((L2 S2 T2) V2 , L E S V / E S V , L2 S2 T2 V2 L)
+      say: L2 अगर=if@condition-with(अगर) | S2 [ आप=you:आप ] | T2 आज=today | V2 रजिस्टर=register करेंगे=do+FUTURE , | L तो=then:तो | E [ आपको=you:आप+DATIVE ] | S छूट=discount | V मिलेगी=get:मिलना+FUTURE ।
+      also:
+        - ((L2 S2 T2) V2 , L E S V / E S V , L2 (S2 T2) V2 L)
+        - ((S2 T2) V2 , L E S V / E S V , S2 T2 V2 L) ~L2
+        - E S V , L2 (S2 T2) V2 ~L
       not: तो > कि / और / जो @fixed-pair(अगर,तो)
     real-condition.3:
-      say: L2 [ अगर=if@condition-with(अगर) ] | S2 दर्द=pain | V2 बढ़े=grow+SUBJUNCTIVE>become+bad , | L तो=then:तो | R मुझे=i+DATIVE | T तुरंत=immediately | V फ़ोन=call कीजिए=do+IMPERATIVE ।
-      also: ((L2 S2) V2 , L (R T) V / (R T) V , L2 S2 V2 L)
+      say: L2 अगर=if@condition-with(अगर) | S2 दर्द=pain | V2 बढ़े=grow+SUBJUNCTIVE>become+bad , | L तो=then:तो | R मुझे=i+DATIVE | T तुरंत=immediately | V फ़ोन=call कीजिए=do+IMPERATIVE ।
+      also:
+        - ((L2 S2) V2 , L (R T) V / (R T) V , L2 S2 V2 L)
+        - (S2 V2 , L (R T) V / (R T) V , S2 V2 L) ~L2
+        - (R T) V , L2 S2 V2 ~L
     real-condition.4:
-      say: L2 [ अगर=if@condition-with(अगर) ] | E2 लियो=leo को=DATIVE | S2 वीज़ा=visa | V2 मिल=get:मिलना गया=PERFECTIVE , | L तो=then:तो | S वह=he | P भारत=india | V जाएगा=go+FUTURE>fly ।
-      also: ((L2 E2 S2) V2 , L S P V / S P V , L2 E2 S2 V2 L)
+      say: L2 अगर=if@condition-with(अगर) | E2 लियो=leo को=DATIVE | S2 वीज़ा=visa | V2 मिल=get:मिलना गया=PERFECTIVE , | L तो=then:तो | S वह=he | P भारत=india | V जाएगा=go+FUTURE>fly ।
+      also:
+        - ((L2 E2 S2) V2 , L S P V / S P V , L2 E2 S2 V2 L)
+        - (E2 S2) V2 , L S P V ~L2
+        - S P V , L2 E2 S2 V2 ~L
+        - लियो भारत जाएगा, अगर वीज़ा मिल गया।
+        - लियो भारत जाएगा, अगर वीज़ा मिल गया तो।
+        - अगर वीज़ा मिल गया, तो लियो भारत जाएगा।
+        - वीज़ा मिल गया, तो लियो भारत जाएगा।
       not: अगर > काश / ताकि / के_लिए @condition-with(अगर)
     real-condition.5:
-      say: L2 [ अगर=if@condition-with(अगर) ] | S2 सैंडल=sandal | V2 फ़िट=fit न=not:न आएँ=come+SUBJUNCTIVE , | L तो=then:तो | X [ क्या=QUESTION ] | E [ मुझे=i+DATIVE ] | S रिफ़ंड=refund | V मिल=get:मिलना सकता=can है=AUXILIARY ?
-      also: ((L2 S2) V2 , L (X E S V / E S V X) / X E S V , L2 S2 V2 L / L2 (E S2) V2 , L X S V)
+      say: L2 अगर=if@condition-with(अगर) | S2 सैंडल=sandal | V2 फ़िट=fit न=not:न आएँ=come+SUBJUNCTIVE , | L तो=then:तो | X [ क्या=QUESTION ] | E [ मुझे=i+DATIVE ] | S रिफ़ंड=refund | V मिल=get:मिलना सकता=can है=AUXILIARY ?
+      also:
+        - ((L2 S2) V2 , L ((X E) S V / E S V X) / X E S V , L2 S2 V2 L / L2 (E S2) V2 , L (X S V / S V X))
+        - (S2 V2 , L ((X E) S V / E S V X) / X E S V , S2 V2 L / (E S2) V2 , L X S V) ~L2
+        - (X E S V / E S V X) , L2 S2 V2 ~L
     exception-or-requirement.1:
       say: L2 जब_तक=until>unless@unless-with(जब_तक_…_न) | C2 बहुत_ज़रूरी=urgent | V2 न=not:न हो=be+SUBJUNCTIVE , | S मैं=i | R तुम्हें=you+DATIVE | V फ़ोन=call नहीं=not करूँगी=do+FUTURE ।
-      also: ((S R) V , L2 C2 V2 / L2 C2 V2 , R S V)
+      also: ((S R) V , L2 C2 V2 / L2 C2 V2 , R S V / S , L2 C2 V2 , R V / S R , L2 C2 V2 , V)
       not: न हो > मत हो @word-for-this-sense(न,मत) / न होना / न होने @form-needed(SUBJUNCTIVE)
     exception-or-requirement.2:
       say: S तुम=you | O मेरी=my वैन=van | V [ उधार=borrow ] ले=take>borrow सकती=may-allowed हो=AUXILIARY , | L2 बशर्ते=as-long-as@as-long-as-with(बशर्ते) | S2 [ तुम=you ] | M2 ध्यान_से=carefully | V2 चलाओ=drive:चलाना+SUBJUNCTIVE ।
@@ -142,10 +194,15 @@ arrangements:
       not: चलाओ > चलाने / चलाया @verb-form-after(बशर्ते,SUBJUNCTIVE) / चलाऊँ @verb-agrees
     exception-or-requirement.3:
       say: L2 जब_तक=until>unless@unless-with(जब_तक_…_न) | E2 [ हमारी=our>we ] | S2 बुकिंग=reservation | V2 न=not:न हो=be+SUBJUNCTIVE>have , | E हमें=we+DATIVE | S टेबल=table:टेबल | V नहीं=not मिलेगी=get:मिलना+FUTURE ।
-      also: (E S V , L2 E2 S2 V2 / E2 S2 L2 V2 , E S V / L2 E2 S2 V2 , S E V)
+      also:
+        - (E S V , L2 E2 S2 V2 / E2 S2 L2 V2 , E S V / L2 E2 S2 V2 , S E V)
+        - (S E V , L2 E2 S2 V2 / E , L2 E2 S2 V2 , S V)
+        - जब तक हमारी बुकिंग न हो, हमें टेबल मिलेगी नहीं।
     exception-or-requirement.4:
       say: S कोई=any भी=EMPHASIS हॉस्टल=hostel | C ठीक=fine-acceptable | V है=be , | L2 बशर्ते=as-long-as@as-long-as-with(बशर्ते) | S2 [ वह=it ] | C2 साफ़=clean | V2 हो=be+SUBJUNCTIVE ।
-      also: L2 S2 C2 V2 , S C V
+      also:
+        - L2 S2 C2 V2 , S C V
+        - हॉस्टल कोई भी ठीक है, बशर्ते वह साफ़ हो।
       not: हो > होना / था / होने @verb-form-after(बशर्ते,SUBJUNCTIVE)
     exception-or-requirement.5:
       say: S ऑर्केस्ट्रा=orchestra | P खुले_में=outdoors | V बजेगा=play-music:बजना+FUTURE , | L2 बशर्ते=as-long-as>unless@unless-with(बशर्ते_…_न) | S2 तूफ़ान=storm | V2 न=not:न आए=come+SUBJUNCTIVE>exist ।
@@ -183,11 +240,17 @@ what-happened:
   sentences:
     background-and-event.1:
       say: L2 जब=when-link | S2 फ़ोन=phone | V2 बजा=ring-verb , | L [ तब=then:तब ] | S मैं=i | O कमीज़=shirt | V इस्त्री=iron-verb कर=do रहा=PROGRESSIVE@background-and-event(कर_रहा_था,बजा) था=PAST ।
-      also: ((L2 S2) V2 , (L S) O V / S L O V , L2 S2 V2)
+      also:
+        - ((L2 S2) V2 , (L S) O V / S L O V , L2 S2 V2)
+        - ((L2 S) O V , L S2 V2 / L S O V , L2 S2 V2)
+        - मैं कमीज़ इस्त्री कर रहा था, तब फ़ोन बजा।
       not: रहा था > रहा हूँ @tense-matches-time / रहे था @verb-agrees / था @word-needed(रहा)
     background-and-event.2:
       say: L2 जब=while | S2 नीना=nina | O2 टेनिस=tennis | V2 खेल=play रही=PROGRESSIVE@background-and-event(खेल_रही_थी,लग_गई) थी=PAST , | L [ तब=then:तब ] | P उसकी=her कलाई=wrist में=in | V चोट=hurt-injure:चोट_लगना लग=hurt-injure:चोट_लगना+PART गई=PERFECTIVE ।
-      also: (S2 L2 O2 V2 , L P V / P L V , L2 S2 O2 V2)
+      also:
+        - (S2 L2 O2 V2 , L P V / P L V , L2 S2 O2 V2)
+        - S2 O2 L2 V2 , L P V
+        - नीना टेनिस खेल रही थी, तब उसकी कलाई में चोट लग गई।
       not: रही थी > रही है @tense-matches-time / रहा था / रही था @verb-agrees-gender
     background-and-event.3:
       say: L2 जब=when-link | S2 इंजन=engine | V2 बंद=stop:बंद_होना हुआ=be+PAST , | L [ तब=then:तब ] | S हम=we | O पुल=bridge | V पार=cross कर=do रहे=PROGRESSIVE@background-and-event(कर_रहे_थे,बंद_हुआ) थे=PAST ।
@@ -195,31 +258,47 @@ what-happened:
         - ((L2 S2) V2 , (L S) O V / S L O V , L2 S2 V2)
         - जब हम पुल पार कर रहे थे, तब इंजन बंद हुआ।
         - हम जब पुल पार कर रहे थे, तब इंजन बंद हुआ।
+        - L S O V , L2 S2 V2
+        - हम पुल पार कर रहे थे, तब इंजन बंद हुआ।
     background-and-event.4:
-      say: L2 जब=while | S2 सब=everyone | V2 सो=sleep रहे=PROGRESSIVE@background-and-event(सो_रहे_थे,घुसा) थे=PAST , | L [ तब=then:तब ] | S एक=INDEFINITE चोर=burglar | P घर=house में=in | V घुसा=enter:घुसना ।
-      also: ((L2 S2) V2 , L (S P) V / (S P) L V , L2 S2 V2)
+      say: L2 जब=while | S2 सब=everyone | V2 सो=sleep रहे=PROGRESSIVE@background-and-event(सो_रहे_थे,घुसा) थे=PAST , | L [ तब=then:तब ] | S [ एक=INDEFINITE ] चोर=burglar | P घर=house में=in | V घुसा=enter:घुसना ।
+      also:
+        - ((L2 S2) V2 , L (S P) V / (S P) L V , L2 S2 V2)
+        - S2 V2 , L (S P) V ~L2
       not: सो रहे थे > सो रहे हैं @tense-matches-time / सो रहा था @verb-agrees / सोना रहे थे @verb-form-before(रहे,STEM)
     background-and-event.5:
       say: L2 जब=when-link | S2 आपने=you:आप+ERGATIVE | O2 धमाका=explosion | V2 सुना=hear , | L [ तब=then:तब ] | S आप=you:आप | O क्या=what | V कर=do रहे=PROGRESSIVE@background-and-event(कर_रहे_थे,सुना) थे=PAST ?
-      also: ((L2 S2) O2 V2 , (L S) O V / (S L) O V , L2 S2 O2 V2)
+      also:
+        - (((L2 S2) O2 / S2 O2 L2) V2 , (L S) O V / (S L) O V , L2 S2 O2 V2)
+        - (L2 O2 V2 , L S O V / S L O V , L2 O2 V2) ~S2
     before-after-doing.1:
       say: O2 घाव=wound [ को=OBJECT ] | V2 छूने=touch+INFINITIVE | L2 से_पहले=before@before-with(से_पहले) | O [ अपने=own>your ] हाथ=hand | V धो=wash लो=IMPERATIVE ।
-      also: O O2 V2 L2 V
+      also:
+        - O O2 V2 L2 V
+        - O V , O2 V2 L2
       not: छूने > छूना @postposition-takes-case(से_पहले,OBLIQUE) / छू / छूते @verb-form-before(से_पहले,INFINITIVE)
     before-after-doing.2:
       say: O2 [ अपना=own>her ] सूटकेस=suitcase | V2 खाली=empty>unpack करने=do+INFINITIVE | L2 के_बाद=after@after-with(के_बाद) | S मिया=mia ने=ERGATIVE | O छोटी-सी=short झपकी=nap | V ली=take+PAST ।
-      also: S O2 V2 L2 O V
+      also:
+        - S O2 V2 L2 O V
+        - अपना सूटकेस खाली कर मिया ने छोटी-सी झपकी ली।
+        - मिया ने अपना सूटकेस खाली कर छोटी-सी झपकी ली।
       not: करने > करना @postposition-takes-case(के_बाद,OBLIQUE) / किया / कर @verb-form-before(के_बाद,INFINITIVE)
     before-after-doing.3:
       say: M2 मछली_पकड़ने=fish-verb | V2 जाने=go+INFINITIVE | L2 से_पहले=before@before-with(से_पहले) | S मैं=i | T हमेशा=always | O मौसम_का_हाल=forecast:मौसम_का_हाल | V देखता=look>check हूँ=AUXILIARY ।
-      also: ((M2-V2-L2 S T) O V / (M2-V2-L2 S) O T V)
+      also:
+        - ((M2-V2-L2 S T) O V / (M2-V2-L2 S) O T V)
+        - S O (T M2-V2-L2) V
+        - (M2-L2 S T) O V ~V2
     before-after-doing.4:
       say: S2 मक्खन=butter | V2 पिघलने=melt+INFINITIVE | L2 के_बाद=after@after-with(के_बाद) | O बाकी=other:बाकी सामग्री=ingredient | V डालो=add+IMPERATIVE ।
       also: O S2 V2 L2 V
       not: पिघलने के_बाद > पिघलना के_बाद @postposition-takes-case(के_बाद,OBLIQUE) / पिघलता के_बाद @verb-form-before(के_बाद,INFINITIVE) / के_बाद पिघलने @word-before-word(पिघलने,के_बाद)
     before-after-doing.5:
       say: V2 दस्तखत=sign करने=do+INFINITIVE | L2 से_पहले=before@before-with(से_पहले) | S उन्होंने=they+ERGATIVE | O समझौते=agreement पर=on | V चर्चा=discuss की=do+PAST ।
-      also: (V2-L2 S O) V
+      also:
+        - (V2-L2 S O) V
+        - उन्होंने समझौते पर चर्चा दस्तखत करने से पहले की।
     story.1:
       say: S लियो=leo | M मिया=mia के_साथ=with | P एयरपोर्ट=airport पर=at | V इंतज़ार=wait कर=do रहा=PROGRESSIVE था=PAST , | L2 तभी=at-that-time:तभी>when-link | E2 उसे=he+DATIVE | S2 एक=INDEFINITE समस्या=problem | V2 नज़र_आई=notice:नज़र_आना ।
       clauses: 2=main
@@ -253,24 +332,34 @@ goals:
   sentences:
     own-purpose.1:
       say: S टॉम=tom | O2 रेस्टोरेंट=restaurant | V2 खोलने=open+INFINITIVE | L2 के_लिए=for>so-that@purpose-with(के_लिए) | O पैसे=money | V बचा=save-money रहा=PROGRESSIVE है=AUXILIARY ।
-      also: (S O2-V2-L2 O) V
+      also:
+        - (S O2-V2-L2 O) V
+        - S O V , O2 V2 L2
       not: खोलने > खोलना @postposition-takes-case(के_लिए,OBLIQUE) / खोल / खोलता @verb-form-before(के_लिए,INFINITIVE)
     own-purpose.2:
       say: S मैं=i | O2 तनाव=stress | V2 कम=reduce करने=do+INFINITIVE | L2 के_लिए=for>so-that@purpose-with(के_लिए) | O योग=yoga | V करती=do हूँ=AUXILIARY ।
-      also: (S O2-V2-L2 O) V
+      also:
+        - (S O2-V2-L2 O) V
+        - S O V , O2 V2 L2
       not: करने के_लिए > करने ताकि @word-for-this-sense(के_लिए,ताकि) / करना के_लिए @postposition-takes-case(के_लिए,OBLIQUE) / के_लिए करने @word-before-word(करने,के_लिए)
     own-purpose.3:
       say: S नीना=nina | O2 छात्रवृत्ति=scholarship | V2 पाने=get+INFINITIVE | L2 के_लिए=for>so-that@purpose-with(के_लिए) | M मेहनत_से=hard-adv | V पढ़=study रही=PROGRESSIVE है=AUXILIARY ।
-      also: O2 V2 L2 S M V
+      also:
+        - O2 V2 L2 S M V
+        - (S M O2 V2 L2 V / S M V , O2 V2 L2)
     own-purpose.4:
       say: S हम=we | O2 सूर्योदय=sunrise | V2 देखने=watch+INFINITIVE | L2 [ के_लिए=for>so-that@purpose-with(के_लिए) ] | P पहाड़ी=hill पर=on | V चढ़े=climb ।
-      also: (S O2-V2-L2 P) V
+      also:
+        - (S O2-V2-L2 P) V
+        - S P V , O2 V2 L2
     own-purpose.5:
       say: O2 भुगतान=payment की=of | V2 पुष्टि=confirm:पुष्टि_करना [ करने=do+INFINITIVE ] | L2 के_लिए=for>so-that@purpose-with(के_लिए) | O हरा=green बटन=button | V दबाइए=press+IMPERATIVE ।
-      also: O O2 V2 L2 V
+      also:
+        - O O2 V2 L2 V
+        - O V , O2 V2 L2
       not: करने > करना @postposition-takes-case(के_लिए,OBLIQUE) / कीजिए / कर @verb-form-before(के_लिए,INFINITIVE)
     purpose-for-others.1:
-      say: M धीरे=slowly | V बोलिए=speak+IMPERATIVE , | L2 ताकि=so-that@purpose-for-other-with(ताकि) | S2 मैं=i | O2 हर_बात=everything:हर_बात का=of | V2 अनुवाद=translate कर=do सकूँ=can+SUBJUNCTIVE ।
+      say: M धीरे=slowly | V बोलिए=speak+IMPERATIVE , | L2 ताकि=so-that@purpose-for-other-with(ताकि) | S2 [ मैं=i ] | O2 हर_बात=everything:हर_बात का=of | V2 अनुवाद=translate कर=do सकूँ=can+SUBJUNCTIVE ।
       also: M V , L2 O2 S2 V2
       not: सकूँ > सकना / सका @verb-form-after(ताकि,SUBJUNCTIVE) / सके @verb-agrees
     purpose-for-others.2:
@@ -278,7 +367,7 @@ goals:
       also: O S V , L2 S2 V2
       not: सके > सकी / सकना @verb-form-after(ताकि,SUBJUNCTIVE) / सकूँ @verb-agrees
     purpose-for-others.3:
-      say: S मैं=i | O सीढ़ी=ladder | V पकड़=hold लूँगा=FUTURE , | L2 ताकि=so-that@purpose-for-other-with(ताकि) | S2 आप=you:आप | V2 गिरें=fall+SUBJUNCTIVE | X2 न=not:न@negation-with(न) ।
+      say: S [ मैं=i ] | O सीढ़ी=ladder | V पकड़=hold लूँगा=FUTURE , | L2 ताकि=so-that@purpose-for-other-with(ताकि) | S2 आप=you:आप | V2 गिरें=fall+SUBJUNCTIVE | X2 न=not:न@negation-with(न) ।
       also: (S O) V , L2 S2 (V2 X2)
     purpose-for-others.4:
       say: S हम=we | V फुसफुसा=whisper रहे=PROGRESSIVE हैं=AUXILIARY , | L2 ताकि=so-that@purpose-for-other-with(ताकि) | S2 बच्चे=child | O2 हमारी=our>we आवाज़=voice>we | X2 न=not:न | V2 सुन=hear+STEM | V2b सकें=can+SUBJUNCTIVE ।
@@ -325,24 +414,34 @@ passing-it-on:
     reporting-statements.3:
       say: S नीना=nina | V कहती=say है=AUXILIARY | L2 [ कि=that-clause@that-clause-with(कि) ] | E2 उसे=she+DATIVE | M2 मूँगफली=peanut से=from>to | S2 एलर्जी=allergic:एलर्जी_होना | V2 है=be ।
       clauses: 2=O
-      also: S V L2 M2 E2 S2 V2
+      also:
+        - S V L2 M2 E2 S2 V2
+        - नीना कहती है कि उसे मूँगफली की एलर्जी है।
+        - S V L2 E2 S2 M2 V2
       not: कि > की @word-for-this-sense(कि,की) / जो / को @that-clause-with(कि)
     reporting-statements.4:
-      say: S तुमने=you+ERGATIVE | X@particle-after-focus(तो) [ तो=EMPHASIS ] | R मुझसे=i+to:से | V कहा=say>tell था=PAST | L2 [ कि=that-clause ] | S2 सॉस=sauce | C2 तीखी=spicy | V2 नहीं=not है=be@reported-tense-stays !
+      say: S तुमने=you+ERGATIVE | X@particle-after-focus(तो) [ तो=EMPHASIS ] | R मुझसे=i+to:से | V कहा=say>tell था=PAST | L2 [ कि=that-clause ] | S2 सॉस=sauce | C2 तीखी=spicy | V2 नहीं=not [ है=be@reported-tense-stays ] !
       clauses: 2=O
-      also: (S R X / R (S X)) V L2 S2 C2 V2
+      also:
+        - (S R X / R (S X)) V L2 S2 C2 V2
+        - तुमने तो मुझसे कहा कि सॉस तीखी नहीं है!
     reporting-statements.5:
-      say: S एयरलाइन=airline ने=ERGATIVE | V घोषणा=announce की=do+PAST | L2 कि=that-clause | P2 उड़ान=flight में=in | S2 देरी=delay>late | V2 होगी=be+FUTURE@reported-tense-stays ।
+      say: S एयरलाइन=airline ने=ERGATIVE | V घोषणा=announce की=do+PAST | L2 [ कि=that-clause ] | P2 उड़ान=flight में=in | S2 देरी=delay>late | V2 होगी=be+FUTURE@reported-tense-stays ।
       clauses: 2=O
       not: होगी > होती @reported-tense-stays / होगा @noun-gender(देरी,FEMININE) / होना @form-needed(FUTURE)
     question-inside.1:
-      say: X [ क्या=QUESTION ] | E आपको=you:आप+DATIVE | V पता=know:पता_होना है=be | L2 [ कि=that-clause@indirect-question-with(कि) ] | S2 सबसे=most नज़दीकी=near-adj दवा_की_दुकान=pharmacy | P2 कहाँ=where | V2 है=be ?
+      say: X [ क्या=QUESTION ] | E आपको=you:आप+DATIVE | V पता=know:पता_होना है=be | L2 [ कि=that-clause@indirect-question-with(कि) ] | S2 [ सबसे=most ] नज़दीकी=near-adj दवा_की_दुकान=pharmacy | P2 कहाँ=where | V2 है=be ?
       clauses: 2=S
-      also: (E V X L2 S2 P2 V2 / S2 P2 V2 , (X E V / E V X))
+      also:
+        - (E V X L2 S2 P2 V2 / S2 P2 V2 , (X E V / E V X))
+        - E X V L2 S2 P2 V2
       not: कहाँ > जहाँ @word-for-this-sense(कहाँ,जहाँ) / कहाँ में @word-not-needed(में) / जिधर @word-for-this-sense(कहाँ,जिधर)
     question-inside.2:
-      say: S मिया=mia ने=ERGATIVE | V पूछा=ask | L2 [ कि=that-clause>whether ] | S2 डिलीवरी=delivery | C2 मुफ़्त=free-of-charge | V2 है=be | X2 या=or>whether@indirect-question-with(या_नहीं) नहीं=not ।
+      say: S मिया=mia ने=ERGATIVE | V पूछा=ask | L2 कि=that-clause>whether | S2 डिलीवरी=delivery | C2 मुफ़्त=free-of-charge | V2 है=be | X2 या=or>whether@indirect-question-with(या_नहीं) नहीं=not ।
       clauses: 2=O
+      also:
+        - मिया ने पूछा, डिलीवरी मुफ़्त है कि नहीं।
+        - (S V , S2 C2 V2 X2 / S2 C2 V2 X2 , S V) ~L2
       not: या नहीं > या मत @word-for-this-sense(नहीं,मत) / अगर नहीं / और नहीं @indirect-question-with(या_नहीं)
     question-inside.3:
       say: E मुझे=i+DATIVE | V याद=remember:याद_होना नहीं=not | L2 [ कि=that-clause@indirect-question-with(कि) ] | S2 बीमा=insurance | C2 कितने=how-much का=of | V2 है=be>cost ।
@@ -350,6 +449,7 @@ passing-it-on:
       also:
         - S2 C2 V2 , E V
         - मुझे नहीं याद कि बीमा कितने का है।
+        - बीमा कितने का है, मुझे नहीं याद।
     question-inside.4:
       say: S प्रोफ़ेसर=professor ने=ERGATIVE | V समझाया=explain | L2 [ कि=that-clause@indirect-question-with(कि) ] | S2 प्रयोग=experiment | M2 क्यों=why | V2 असफल=fail हुआ=be+PAST ।
       clauses: 2=O
@@ -363,6 +463,8 @@ passing-it-on:
         - S V X L2 S2 V2 X2
         - मेरा पार्सल पहुँचा है या नहीं, क्या आप देख सकते हैं?
         - क्या आप देख सकते हैं, मेरा पार्सल पहुँचा है या नहीं?
+        - S X V L2 S2 V2 X2
+        - क्या आप देख सकते हैं, मेरा पार्सल पहुँचा है कि नहीं?
       not: कि > अगर @word-for-this-sense(कि,अगर) / की @word-for-this-sense(कि,की) / जो @indirect-question-with(कि)
     story.1:
       say: S लियो=leo | R टॉम=tom को=to | V बताता=tell है=AUXILIARY | L2 कि=that-clause | T2 आज_रात=tonight | S2 खाने=food के=of कोई=some:कोई मशहूर=famous समीक्षक=critic | V2 आ=come रहे=PROGRESSIVE हैं=AUXILIARY ।
@@ -409,7 +511,9 @@ at-work:
     asking-someone-to.3:
       say: X [ क्या=QUESTION ] | S आप=you:आप | V चाहती=want हैं=AUXILIARY | L2 [ कि=that-clause ] | S2 मैं=i | P2 मीटिंग=meeting में=in | V2 आऊँ=come+SUBJUNCTIVE>attend@subjunctive-for-unreal ?
       clauses: 2=O
-      also: (X S V / S X V / S V X) L2 (S2 P2) V2
+      also:
+        - (X S V / S X V / S V X) L2 (S2 P2) V2
+        - S V L2 S2 P2 V2 X
       not: आऊँ > आना / आती @subjunctive-for-unreal / आए @verb-agrees
     asking-someone-to.4:
       say: S उमर=omar ने=ERGATIVE | R अपने=own>his छात्रों=student से=to:से | T2 [ बीच=middle:बीच>interrupt में=in ] | V2 न=not:न टोकने=interrupt+INFINITIVE को=to@ask-someone-with(को) | V कहा=tell-instruct ।
@@ -419,11 +523,15 @@ at-work:
     asking-someone-to.5:
       say: X [ कृपया=please ] | R उनसे=they+to:से | T2 सोमवार=monday को=on:को | O2 माल=goods | V2 पहुँचाने=deliver+INFINITIVE के_लिए=for@ask-someone-with(के_लिए) | V कहिए=ask-request+IMPERATIVE ।
       clauses: 2=O
-      also: ((X R) (T2 O2) V2 V / X (T2 O2) V2 R V / (T2 O2) V2 (X R) V)
+      also:
+        - ((X R) (T2 O2) V2 V / X (T2 O2) V2 R V / (T2 O2) V2 (X R) V)
+        - R (T2 O2) V2 V , X
     how-long-since.1:
       say: S सारा=sara | T छह=six साल=year से=since>for-duration@since-with(से) | P इस=this क्लिनिक=clinic में=in>at | V काम=work कर=do रही=PROGRESSIVE है=AUXILIARY@present-for-continuing ।
-      also: (S T P) V
-      not: साल से > साल को / साल पर @since-with(से) / से साल @word-after-noun(से)
+      also:
+        - (S T P) V
+        - सारा इस क्लिनिक में काम छह साल से कर रही है।
+      not: साल से > साल को / साल ने @since-with(से) / से साल @word-after-noun(से)
     how-long-since.2:
       say: S आप=you:आप | T कब=when>how-long से=since@since-with(से) | C पत्रकार=journalist | V हैं=be@present-for-continuing ?
       also: (S C T V / T S C V / T C V S)
@@ -432,16 +540,22 @@ at-work:
       also:
         - (S T O) V
         - हम आपके फ़ैसले का इंतज़ार मंगलवार से कर रहे हैं।
+        - आपके फ़ैसले का इंतज़ार हम मंगलवार से कर रहे हैं।
       not: मंगलवार से > से मंगलवार @word-after-noun(से) / मंगलवार में / मंगलवार ने @since-with(से)
     how-long-since.4:
-      say: L2 जब_से=since:जब_से@fixed-pair(जब_से,तब_से) | S2 कारखाना=factory | V2 बंद=close:बंद_होना हुआ=be+PAST [ है=PERFECT ] , | T [ तब_से=since:तब_से ] | S वह=he | C बेरोज़गार=unemployed | V है=be ।
-      also: ((L2 S2) V2 , (T S) C V / (S T) C V , L2 S2 V2)
+      say: L2 जब_से=since:जब_से@fixed-pair(जब_से,तब_से) | S2 कारखाना=factory | V2 बंद=close:बंद_होना हुआ=be+PAST [ है=PERFECT ] , | T तब_से=since:तब_से | S वह=he | C बेरोज़गार=unemployed | V है=be ।
+      also:
+        - ((L2 S2) V2 , (T S) C V / (S T) C V , L2 S2 V2)
+        - (S , L2 S2 V2 , T C V / S C V T , L2 S2 V2)
+        - कारखाना बंद हुआ, तब से वह बेरोज़गार है।
+        - ((L2 S2) V2 , S C V / S C V , L2 S2 V2) ~T
       not: जब_से > कब_से @word-for-this-sense(जब_से,कब_से) / जब_तक / जब_को @fixed-pair(जब_से,तब_से)
     how-long-since.5:
       say: S मैं=i | T तीन=three घंटे=hour से=since>for-duration@since-with(से) | O इन=this+PLURAL नतीजों=result का=of | V विश्लेषण=analyze कर=do रही=PROGRESSIVE हूँ=AUXILIARY ।
       also:
         - (S T O) V
         - मैं इन नतीजों का विश्लेषण तीन घंटे से कर रही हूँ।
+        - इन नतीजों का विश्लेषण मैं तीन घंटे से कर रही हूँ।
     story.1:
       say: S नोवाक_मैडम=ms-novak | R मिया=mia से=to:से | R2 एक=INDEFINITE बेकरी=bakery के_लिए=for | O2 लोगो=logo | V2 डिज़ाइन=design-verb करने=do+INFINITIVE को=to | V कहती=ask-request हैं=AUXILIARY ।
       clauses: 2=O
@@ -490,24 +604,32 @@ then-and-now:
       not: तैरते थे > तैरता था / तैरते था @verb-agrees / तैरने थे @past-habit-with(तैरते_थे)
     past-habits.4:
       say: X [ क्या=QUESTION ] | S आप=you:आप | T [ पहले=earlier ] | O पोस्टकार्ड=postcard | V जमा=collect करती=do+HABITUAL@past-habit-with(करती_थीं) थीं=PAST ?
-      also: ((X S T) O V / (S T) O V X)
+      also:
+        - ((X S T) O V / (S T) O V X)
+        - X S O T V
       not: करती थीं > करता था @verb-agrees / करना थीं / कर थीं @past-habit-with(करती_थीं)
     past-habits.5:
       say: S मेरे=my माता-पिता=parent | P [ अपने=own>their ] दरवाज़े=door पर=on | V ताला=lock नहीं=not लगाते=lock+PART+HABITUAL@past-habit-with(लगाते_थे) थे=PAST ।
-      also: P S V
+      also:
+        - P S V
+        - मेरे माता-पिता अपने दरवाज़े पर ताला लगाते नहीं थे।
     start-stop-become.1:
       say: S मिया=mia | P जिम=gym | V जाने=go+INFINITIVE | Vb लगी=start:लगना@start-stop-with(लगना) है=PERFECT ।
       not: जाने > जाना @verb-form-before(लगना,OBLIQUE) / जाती / गई @verb-form-before(लगना,INFINITIVE)
     start-stop-become.2:
       say: X [ क्या=QUESTION ] | S तुम्हारी=your बेटी=daughter ने=ERGATIVE | T रात=night को=at:को | O खाँसना=cough+INFINITIVE | V बंद=stop-doing@start-stop-with(बंद_करना) कर=do दिया=PERFECTIVE [ है=PERFECT ] ?
-      also: (S X T O V / S T O V X / X T S O V)
+      also:
+        - (S X T O V / S T O V X / X T S O V)
+        - (T S O V X / X S O T V)
       not: खाँसना > खाँस / खाँसती / खाँसता @verb-form-before(बंद_करना,INFINITIVE)
     start-stop-become.3:
       say: S नीना=nina | T ग्रेजुएशन=graduation के_बाद=after | C शोधकर्ता=researcher | V बनना=become+INFINITIVE@become-with(बनना) | Vb चाहती=want है=AUXILIARY ।
-      also: T S C V Vb
+      also:
+        - T S C V Vb
+        - (S C T V Vb / S C V Vb T)
       not: बनना > बन / बनती / बनने @verb-form-before(चाहना,INFINITIVE)
     start-stop-become.4:
-      say: S मैंने=i+ERGATIVE | O शेव=shave करना=do+INFINITIVE | V छोड़=stop-doing:छोड़ना@start-stop-with(छोड़ना) दिया=PERFECTIVE , | L2 क्योंकि=because | S2 [ मैं=i ] | O2 दाढ़ी=beard | V2 रखना=keep चाहता=want था=PAST ।
+      say: S मैंने=i+ERGATIVE | O शेव=shave करना=do+INFINITIVE | V छोड़=stop-doing:छोड़ना@start-stop-with(छोड़ना) दिया=PERFECTIVE , | L2 क्योंकि=because | S2 [ मैं=i ] | O2 दाढ़ी=beard | V2 [ रखना=keep ] चाहता=want था=PAST ।
       also: (L2 S2 O2 V2 , S O V / O S V , L2 S2 O2 V2)
     start-stop-become.5:
       say: S इस=this क्षेत्र=region की=of>in जलवायु=climate | C शुष्क=dry:शुष्क | V होती=become:होना@become-with(होती_जा_रही) जा=go रही=PROGRESSIVE है=AUXILIARY ।
@@ -564,10 +686,12 @@ the-news:
       also: S P V
     what-was-done.5:
       say: O हमें=we+ACCUSATIVE | M जोखिमों=risk के_बारे_में=about | V आगाह=warn नहीं=not किया=do+PERFECTIVE गया=PASSIVE@passive-with(जाना) [ था=PAST ] ।
-      also: M O V
+      also:
+        - M O V
+        - हमें जोखिमों के बारे में नहीं आगाह किया गया था।
     people-in-general.1:
-      say: P भारत=india में=in | S लोग=people@people-in-general-with(लोग) | M कई=several>many तरह=kind>different के=of मसालों=spice से=with:से | O खाना=food>cook | V पकाते=cook हैं=AUXILIARY ।
-      also: (P S) (M O) V
+      say: P भारत=india में=in | S लोग=people@people-in-general-with(लोग) | M कई=several>many [ तरह=kind>different के=of ] मसालों=spice से=with:से | O खाना=food>cook | V पकाते=cook हैं=AUXILIARY ।
+      also: ((P S) (M O) V / P M S O V / P O S M V)
     people-in-general.2:
       say: S लोग=people@people-in-general-with(लोग) | M भारी=heavy>huge मात्रा=amount में=in | O खाना=food | V बर्बाद=waste करते=do हैं=AUXILIARY ।
       also: (S M O) V
@@ -575,10 +699,13 @@ the-news:
     people-in-general.3:
       say: O हर=every सुर्खी=headline पर=on | V यकीन=believe नहीं=not करना=do+INFINITIVE | Vb चाहिए=should@advice-with(चाहिए) ।
       notes: left-unsaid
-      also: हर सुर्खी पर यकीन करना नहीं चाहिए।
+      also:
+        - हर सुर्खी पर यकीन करना नहीं चाहिए।
+        - हर सुर्खी पर यकीन नहीं करते।
+        - हर सुर्खी पर नहीं यकीन करना चाहिए।
       not: करना > कर / करते / करो @verb-form-before(चाहिए,INFINITIVE)
     people-in-general.4:
-      say: P यहाँ=here | S लोग=people@people-in-general-with(लोग) | T आम_तौर_पर=normally | O शादी=wedding का=of जश्न=celebrate | M कैसे=how | V मनाते=celebrate हैं=AUXILIARY ?
+      say: P यहाँ=here | S लोग=people@people-in-general-with(लोग) | T आम_तौर_पर=normally | O शादी=wedding [ का=of जश्न=celebrate ] | M कैसे=how | V मनाते=celebrate हैं=AUXILIARY ?
       also: ((P S T O) M V / (P S T) M O V)
     people-in-general.5:
       say: P तटीय=coastal गाँवों=village में=in | S लोग=people@people-in-general-with(लोग) | T आम_तौर_पर=generally | O मछली=fish | M ज़्यादा=more | V खाते=eat हैं=AUXILIARY ।
@@ -630,7 +757,10 @@ guessing:
       not: आ > आना / आएगा / आता @verb-form-before(सकना,STEM)
     what-may-be.4:
       say: O वे=that+PLURAL मशरूम=mushroom | X मत=not:मत | V खाओ=eat+IMPERATIVE , | L2 क्योंकि=because | S2 [ वे=they ] | C2 ज़हरीले=poisonous | V2 हो=be सकते=may:सकना@possibility-with(सकना) हैं=AUXILIARY ।
-      also: (O V X , L2 S2 C2 V2 / L2 S2 C2 V2 , O X V)
+      also:
+        - (O V X , L2 S2 C2 V2 / L2 S2 C2 V2 , O X V)
+        - X V O , L2 S2 C2 V2
+        - O (X V) , S2 C2 V2 ~L2
     what-may-be.5:
       say: X शायद=perhaps>may@possibility-with(शायद) | S हम=we | T सूर्यास्त=sunset से_पहले=before | P बंदरगाह=harbor | Xb न=not:न | V पहुँच=reach+STEM | Vb पाएँ=manage:पाना+SUBJUNCTIVE@subjunctive-for-unreal ।
       also: (X S T P) (Xb V) Vb
@@ -642,16 +772,21 @@ guessing:
       say: S नोवाक_मैडम=ms-novak | M मेरी=my प्रगति=progress से=with:से | C संतुष्ट=satisfied | V लगती=seem@seeming-with(लगना) हैं=AUXILIARY ।
       also: M S C V
     must-or-seems.3:
-      say: P इस=this हिसाब=calculation में=in | X [ ज़रूर=must-deduction ] | S कोई=some:कोई गलती=mistake | V होगी=exist+PRESUMPTIVE@deduction-with(होगी) ।
-      also: (X P S / P S X) V
+      say: P इस=this हिसाब=calculation में=in | X [ ज़रूर=must-deduction ] | S [ कोई=some:कोई ] गलती=mistake | V होगी=exist+PRESUMPTIVE@deduction-with(होगी) ।
+      also:
+        - (X P S / P S X) V
+        - X S P V
       not: होगी > होगा / होंगे @noun-gender(गलती,FEMININE) / चाहिए @deduction-with(होगी)
     must-or-seems.4:
       say: S इस=this होटल=hotel की=of>at कीमतें=price | C वाजिब=reasonable | V लगती=seem@seeming-with(लगना) हैं=AUXILIARY ।
+      also: कीमतें इस होटल की वाजिब लगती हैं।
       not: लगती > लगते / लगता @noun-gender(कीमत,FEMININE) / लगाती @word-for-this-sense(लगना,लगाना)
     must-or-seems.5:
       say: S यह=this कंगन=bracelet | C बहुत=very सस्ता=cheap | V है=be , | L2 इसलिए=so | S2 [ यह=this>it ] | X2 [ ज़रूर=must-deduction ] | C2 नकली=fake | V2 होगा=be+PRESUMPTIVE@deduction-with(होगा) ।
       clauses: 2=main
-      also: S C V , L2 (X2 S2 C2 / S2 C2 X2) V2
+      also:
+        - S C V , L2 (X2 S2 C2 / S2 C2 X2) V2
+        - S C V , (S2 X2) C2 V2 ~L2
     story.1:
       say: S सारा=sara | P घर=home | V आती=come है=AUXILIARY | L2 और=and | P2 मेज़=table पर=on | O2 एक=INDEFINITE अजीब-सी=strange काली=black चीज़=object | V2 देखती=see>find है=AUXILIARY ।
       clauses: 2=main
@@ -686,41 +821,59 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S यह=this सड़क=street | M बस=bus के_लिए=for | C बहुत=very>too@too-much-with(के_लिए_बहुत) तंग=narrow | V है=be ।
-      also: M S C V
+      also:
+        - M S C V
+        - S C V M
       not: बस के_लिए > के_लिए बस @word-after-noun(के_लिए) / बस की_लिए / बस का_लिए @word-never-changes(के_लिए)
     too-or-enough.2:
       say: S चाकू=knife | C इतना=so-degree>enough@enough-with(इतना_…_कि) तेज़=sharp | V नहीं=not [ है=be ] | L2@linker-first कि=that-clause | O2 अनानास=pineapple | V2 काट=cut सके=can+SUBJUNCTIVE ।
+      also: चाकू तेज़ इतना नहीं है कि अनानास काट सके।
       not: इतना > जितना / कितना @fixed-pair(इतना,कि) / इतनी @word-agrees-with(इतना,चाकू)
     too-or-enough.3:
       say: E मुझमें=i+in | M शतरंज=chess खेलने=play लायक=worth>enough@enough-with(लायक) | S धैर्य=patience | V नहीं=not [ है=be>have ] ।
-      also: M S E V
+      also:
+        - M S E V
+        - M E S V
       not: खेलने > खेलना @postposition-takes-case(लायक,OBLIQUE) / खेलती / खेलूँ @verb-form-before(लायक,INFINITIVE)
     too-or-enough.4:
-      say: P महासागर=ocean में=in | S बहुत=very>too@too-much-with(बहुत_ज़्यादा) ज़्यादा=more>much प्लास्टिक=plastic | V है=exist ।
+      say: P महासागर=ocean में=in | S बहुत=very>too@too-much-with(बहुत_ज़्यादा) [ ज़्यादा=more>much ] प्लास्टिक=plastic | V है=exist ।
       also:
         - S P V
         - महासागर में प्लास्टिक बहुत ज़्यादा है।
     too-or-enough.5:
       say: X [ क्या=QUESTION ] | S आपका=your:आपका बेटा=son | C इतना=so-degree>enough@enough-with(इतना_…_कि) बड़ा=big>old | V है=be | L2@linker-first कि=that-clause | M2 अकेले=alone | V2 सफ़र=travel कर=do सके=can+SUBJUNCTIVE ?
-      also: (S X C V / S C V X) L2 M2 V2
+      also:
+        - (S X C V / S C V X) L2 M2 V2
+        - S C V L2 M2 V2 X
     against-expectation.1:
-      say: L2 [ हालाँकि=although@although-with(हालाँकि) ] | P2 रास्ते=path में=in | S2 खड़ी_चढ़ाई=steep | V2 थी=be+PAST , | L फिर_भी=nevertheless>although | S हम=we | P चोटी=top पर=on | V पहुँच=reach गए=PERFECTIVE ।
-      also: (L2 P2) S2 V2 , (L S) P V
+      say: L2 हालाँकि=although@although-with(हालाँकि) | P2 रास्ते=path में=in | S2 खड़ी_चढ़ाई=steep | V2 थी=be+PAST , | L फिर_भी=nevertheless>although | S हम=we | P चोटी=top पर=on | V पहुँच=reach गए=PERFECTIVE ।
+      also:
+        - ((L2 P2) S2 V2 , (L S) P V / S L P V , L2 P2 S2 V2)
+        - P2 S2 V2 , (L S) P V ~L2
+        - ((L2 P2) S2 V2 , S P V / S P V , L2 P2 S2 V2) ~L
       not: फिर_भी > इसलिए / ताकि / बल्कि @fixed-pair(हालाँकि,फिर_भी)
     against-expectation.2:
-      say: L2 [ हालाँकि=although@although-with(हालाँकि) ] | S2 वह=she | C2 प्रतिभाशाली=talented | V2 है=be , | L फिर_भी=nevertheless>although | E उसमें=she+in | M ज़्यादा=more>much | S आत्मविश्वास=confidence | V नहीं=not [ है=be>have ] ।
-      also: (L2 S2) C2 V2 , (L E) (M S) V
+      say: L2 हालाँकि=although@although-with(हालाँकि) | S2 वह=she | C2 प्रतिभाशाली=talented | V2 है=be , | L फिर_भी=nevertheless>although | E उसमें=she+in | M ज़्यादा=more>much | S आत्मविश्वास=confidence | V नहीं=not [ है=be>have ] ।
+      also:
+        - (L2 S2) C2 V2 , (L E) (M S) V
+        - S2 C2 V2 , (L E) (M S) V ~L2
+        - ((L2 S2) C2 V2 , E (M S) V / E (M S) V , L2 S2 C2 V2) ~L
       not: हालाँकि > के_बावजूद @word-for-this-sense(हालाँकि,के_बावजूद) / क्योंकि / ताकि @fixed-pair(हालाँकि,फिर_भी)
     against-expectation.3:
-      say: E मुझे=i+DATIVE | O अपने=own>my पेशे=profession से=with:से | V प्यार=love:प्यार_होना है=be , | L2 हालाँकि=although@although-with(हालाँकि) | S2 वह=it | T2 अक्सर=often | C2 तनाव_भरा=stressful | V2 होता=be है=AUXILIARY ।
+      say: E मुझे=i+DATIVE | O अपने=own>my पेशे=profession से=with:से | V प्यार=love:प्यार_होना है=be , | L2 हालाँकि=although@although-with(हालाँकि) | S2 [ वह=it ] | T2 अक्सर=often | C2 तनाव_भरा=stressful | V2 होता=be है=AUXILIARY ।
       also: ((E O) V , L2 (S2 T2) C2 V2 / L2 (S2 T2) C2 V2 , (E O) V)
     against-expectation.4:
-      say: L2 [ हालाँकि=although@although-with(हालाँकि) ] | S2 वे=they | T2 अक्सर=often | V2 झगड़ते=argue हैं=AUXILIARY , | L फिर_भी=nevertheless>although | S [ वे=they ] | O एक-दूसरे=each-other की=of | V इज़्ज़त=respect-verb करते=do हैं=AUXILIARY ।
-      also: (L2 S2 T2) V2 , (L S) O V
+      say: L2 हालाँकि=although@although-with(हालाँकि) | S2 वे=they | T2 अक्सर=often | V2 झगड़ते=argue हैं=AUXILIARY , | L फिर_भी=nevertheless>although | S [ वे=they ] | O एक-दूसरे=each-other की=of | V इज़्ज़त=respect-verb करते=do हैं=AUXILIARY ।
+      also:
+        - (L2 S2 T2) V2 , (L S) O V
+        - (S2 T2) V2 , (L S) O V ~L2
+        - (L2 (S2 T2) V2 , S O V / S2 O V , L2 (S T2) V2) ~L
       not: फिर_भी > इसलिए / क्योंकि / बल्कि @fixed-pair(हालाँकि,फिर_भी)
     against-expectation.5:
       say: S उसने=he+ERGATIVE | O मुझे=i+ACCUSATIVE | V पहचान=recognize लिया=PERFECTIVE , | L2 हालाँकि=although@although-with(हालाँकि) | S2 मैंने=i+ERGATIVE | O2 हेलमेट=helmet | V2 पहन=wear रखा=DURATIVE@lasting-state(रखा) था=PAST ।
-      also: ((L2 S2) O2 V2 , (S O) V / O S V , L2 S2 O2 V2)
+      also:
+        - ((L2 S2) O2 V2 , (S O) V / O S V , L2 S2 O2 V2)
+        - S O V , S2 L2 O2 V2
     story.1:
       say: S टॉम=tom का=of रेस्टोरेंट=restaurant | M नीना=nina के=of जन्मदिन=birthday की=of पार्टी=party के_लिए=for | C बहुत=very>too छोटा=small | V है=be ।
     story.2:

@@ -19,38 +19,53 @@ understatement:
   sentences:
     double-negative.1:
       say: T साल=year के=of इस=this समय=time | S कीमतों=price का=of घटना-बढ़ना=fluctuate | C असामान्य=unusual | X नहीं=not@double-negative | V है=be ।
-      also: S T C X V
+      also:
+        - S T C X V
+        - (T S) C X ~V
+        - कीमतों का साल के इस समय घटना-बढ़ना असामान्य नहीं है।
+        - कीमतों का साल के इस समय घटना-बढ़ना असामान्य नहीं।
       not: असामान्य नहीं > असामान्य मत @word-for-this-sense(नहीं,मत) / असामान्य बिना @negation-with(नहीं) / असामान्य न नहीं @word-not-needed(न)
     double-negative.2:
       say: S आपका=your:आपका प्रस्ताव=proposal | C खूबियों=merit से=from खाली=empty>without | V नहीं=not@double-negative [ है=be ] , | L2 लेकिन=but | E2 इसे=it:यह+DATIVE | S2 ज़्यादा=more व्यावहारिक=realistic बजट=budget की=of ज़रूरत=need | V2 है=be>need ।
       clauses: 2=main
+      also: आपका प्रस्ताव खूबियों से खाली नहीं है, पर इसे ज़्यादा व्यावहारिक बजट की ज़रूरत है।
       not: से खाली > को खाली / ने खाली / पर खाली @verb-takes-preposition(खाली,से)
     double-negative.3:
       say: S दोनों=both>two परिवारों=family के_बीच=between सुलह=reconciliation | T अब=now भी=even | C असंभव=impossible | V नहीं=not@double-negative [ है=be ] ।
       also:
         - T S C V
         - दोनों परिवारों के बीच अब भी सुलह असंभव नहीं है।
+        - दोनों परिवारों के बीच सुलह असंभव नहीं है, अब भी।
+        - सुलह दोनों परिवारों के बीच अब भी असंभव नहीं है।
     double-negative.4:
       say: S मैं=i | O [ यह=this ] | V नहीं=not कह=say सकती=can | L2 कि=that-clause | E2 मुझे=i+DATIVE | S2 [ अपने=own>my ] छात्र=student जीवन=life:जीवन>year की=of याद=nostalgia:याद | V2 नहीं=not>none@double-negative आती=come>feel ।
       clauses: 2=in-O
-      also: O S V L2 E2 S2 V2
+      also:
+        - O S V L2 E2 S2 V2
+        - मैं यह कह नहीं सकती कि मुझे अपने छात्र जीवन की याद नहीं आती।
     double-negative.5:
       say: S हम=we | M ऐसी=such कठिन=arduous यात्रा=journey के=of जोखिमों=risk से=from | C अनजान=unaware | V नहीं=not@double-negative [ हैं=be ] ।
       also: M S C V
       not: से अनजान > को अनजान / पर अनजान / का अनजान @verb-takes-preposition(अनजान,से)
     dry-irony.1:
       say: S एक=one हफ़्ते=week में=in तीन=three छाते=umbrella खोना=lose | X शायद_ही=hardly-ironic@understatement-with(शायद_ही) | C अचूक=infallible याददाश्त=memory का=of सबूत=proof | V हो=be+SUBJUNCTIVE ।
-      also: (S C X / X S C) V
+      also:
+        - (S C X / X S C) V
+        - तीन छाते एक हफ़्ते में खोना शायद ही अचूक याददाश्त का सबूत हो।
+        - तीन छाते एक हफ़्ते में खोना अचूक याददाश्त का सबूत शायद ही हो।
       not: शायद_ही > शायद_भी / ही_शायद / शायद_तक @fixed-expression(शायद_ही)
     dry-irony.2:
       say: P एयरपोर्ट=airport और=and हाईवे=highway के_बीच=between | S हमारा=our होटल=hotel | X और_चाहे_जो_हो=anything-but:और_चाहे_जो_हो@understatement-with(और_चाहे_जो_हो) , | C शांत=tranquil [ तो=EMPHASIS ] | V नहीं=not था=be+PAST ।
       also:
         - (X , P S C V / S P X , C V)
         - हाईवे और एयरपोर्ट के बीच हमारा होटल और चाहे जो हो, शांत तो नहीं था।
+        - एयरपोर्ट और हाईवे के बीच हमारा होटल शांत तो नहीं था।
       not: और_चाहे_जो_हो > और_चाहे_क्या_हो / और_चाहिए_जो_हो / और_चाहे_जिस_हो @fixed-expression(और_चाहे_जो_हो)
     dry-irony.3:
-      say: M तुम्हारे=your संदेश=message को_देखते_हुए=judging-by | S संक्षिप्तता=brevity | C तुम्हारी=your सबसे=most बड़ी=great-degree खूबी=strong-point | X@particle-after-focus(तो) [ तो=EMPHASIS>exactly@understatement-with(तो_नहीं) ] | V नहीं=not है=be ।
-      also: (M (S X) C V / S C X V , M)
+      say: M तुम्हारे=your संदेश=message को_देखते_हुए=judging-by | S संक्षिप्तता=brevity | C तुम्हारी=your सबसे=most बड़ी=great-degree खूबी=strong-point | X@particle-after-focus(तो) [ तो=EMPHASIS>exactly@understatement-with(तो_नहीं) ] | V नहीं=not [ है=be ] ।
+      also:
+        - (M (S X) C V / S C X V , M)
+        - M C S X V
     dry-irony.4:
       say: O दो=two गाजरों=carrot और=and एक=one ठंडे=cold आलू=potato को=OBJECT | X शायद_ही=hardly-ironic@understatement-with(शायद_ही) | C शाही=opulent दावत=dinner:दावत | V कहा=call-name>be जाए=PASSIVE+SUBJUNCTIVE ।
       also:
@@ -102,23 +117,30 @@ speeches:
       also:
         - S V , S2 O2 T2 V2
         - कौन है हममें से, जो कभी मुश्किल काम टालने के लालच में न पड़ा हो?
+        - हममें कौन है, जो कभी मुश्किल काम टालने के लालच में न पड़ा हो?
+        - हममें से कौन है, जो कभी मुश्किल काम टालने के लालच में पड़ा न हो?
       not: कौन > किस / किसने / किसे @subject-case(NOMINATIVE)
     rhetorical-question.2:
-      say: L2 [ अगर=if ] | S2 हमने=we+ERGATIVE | O2 विरासत=inheritance>inherit में=in मिला=get:मिलना सब_कुछ=everything | V2 लुटा=squander दिया=PERFECTIVE , | L तो=then:तो | S आने_वाली_पीढ़ियाँ=posterity | M हमारे=our>we बारे_में=about | O क्या=what@rhetorical-question | V सोचेंगी=think+FUTURE ?
+      say: L2 अगर=if | S2 हमने=we+ERGATIVE | O2 विरासत=inheritance>inherit में=in मिला=get:मिलना सब_कुछ=everything | V2 लुटा=squander दिया=PERFECTIVE , | L तो=then:तो | S आने_वाली_पीढ़ियाँ=posterity | M हमारे=our>we बारे_में=about | O क्या=what@rhetorical-question | V सोचेंगी=think+FUTURE ?
       also:
         - ((L2 S2) O2 V2 , L (S M) O V / S M O V , L2 S2 O2 V2 L / L2 O2 S2 V2 , L S M O V)
         - आने वाली पीढ़ियाँ हमारे बारे में क्या सोचेंगी, अगर हमने विरासत में मिला सब कुछ लुटा दिया?
+        - (S2 O2) V2 , L (S M) O V ~L2
     rhetorical-question.3:
       say: M काम=work-noun पूरा=finish करने=do की=of लगन=tenacity के_बिना=without | S बड़ी=great-degree प्रतिभा=talent का=of | C क्या=what@rhetorical-question फ़ायदा=use-benefit | V [ है=be ] ?
-      also: (S M C V / S C V , M / C V S M)
+      also:
+        - (S M C V / S C V , M / C V S M)
+        - काम पूरा करने की लगन के बिना बड़ी प्रतिभा का फ़ायदा क्या है?
       not: प्रतिभा का > प्रतिभा की / प्रतिभा के @noun-gender(फ़ायदा,MASCULINE) / प्रतिभा @word-needed(का)
     rhetorical-question.4:
-      say: X [ भला=EMPHASIS@rhetorical-question ] | O2 ऐसे=such निष्ठुर=callous व्यवहार=behavior को=OBJECT | V2 अनदेखा=condone करके=do+CONVERB भी=even>nevertheless | S मैं=i | O खुद=self को=OBJECT | C डॉक्टर=doctor | M कैसे=how | V कह=call-name सकती=can हूँ=AUXILIARY ?
+      say: X [ भला=EMPHASIS@rhetorical-question ] | O2 ऐसे=such निष्ठुर=callous व्यवहार=behavior को=OBJECT | V2 अनदेखा=condone करके=do+CONVERB [ भी=even>nevertheless ] | S मैं=i | O खुद=self को=OBJECT | C डॉक्टर=doctor | M कैसे=how | V कह=call-name सकती=can हूँ=AUXILIARY ?
       also: ((X O2-V2 S) (O C M / M O C / O M C) / (O2-V2 S) O C X M) V
     rhetorical-question.5:
-      say: X [ क्या=QUESTION@rhetorical-question ] | S आप=you-plural:आप | Xb सचमुच=really | V मानते=believe:मानना हैं=AUXILIARY | L2 कि=that-clause | S2 साफ़=clean पानी=water | M2 बाकी=other:बाकी चीज़ों=thing की_तरह=like-similar | C2 महज़=only:महज़ एक=INDEFINITE बिकाऊ_चीज़=commodity | V2 है=be ?
+      say: X [ क्या=QUESTION@rhetorical-question ] | S आप=you-plural:आप | Xb सचमुच=really | V मानते=believe:मानना हैं=AUXILIARY | L2 कि=that-clause | S2 साफ़=clean पानी=water | M2 बाकी=other:बाकी चीज़ों=thing की_तरह=like-similar | C2 महज़=only:महज़ [ एक=INDEFINITE ] बिकाऊ_चीज़=commodity | V2 है=be ?
       clauses: 2=O
-      also: (X (S Xb) / S X Xb) V L2 (S2 M2) C2 V2
+      also:
+        - (X (S Xb) / S X Xb) V L2 (S2 M2) C2 V2
+        - S Xb V L2 (S2 M2) C2 V2 X
       not: चीज़ों की_तरह > चीज़ें की_तरह @postposition-takes-case(की_तरह,OBLIQUE) / चीज़ों का_तरह @word-never-changes(की_तरह) / की_तरह चीज़ों @word-after-noun(की_तरह)
     balanced-opposites.1:
       say: S भरोसा=trust-noun | T बरसों=year:बरस+many में=in | V बनता=build:बनना है=AUXILIARY , | L2 लेकिन=but@parallel-halves | T2 पल=moment>second-time भर=only:भर में=in | V2 टूट=break-intransitive>lose जाता=AUXILIARY है=AUXILIARY ।
@@ -129,23 +151,32 @@ speeches:
         - S V T , L2 V2 T2
       not: बनता > बनाता @transitive-pair(बनना,बनाना) / बनती @noun-gender(भरोसा,MASCULINE) / बनते @verb-agrees
     balanced-opposites.2:
-      say: S शोहरत=fame | C मुखर=loud:मुखर और=and क्षणिक=ephemeral | V होती=be है=AUXILIARY , | L2 जबकि=whereas@parallel-halves | S2 सच्ची=genuine दोस्ती=friendship | C2 शांत=quiet और=and स्थायी=lasting ।
+      say: S शोहरत=fame | C मुखर=loud:मुखर और=and क्षणिक=ephemeral | V [ होती=be ] है=AUXILIARY , | L2 जबकि=whereas@parallel-halves | S2 सच्ची=genuine दोस्ती=friendship | C2 शांत=quiet और=and स्थायी=lasting ।
       also:
         - (S2 C2 V , L2 S C / S C , L2 S2 C2 V)
         - शोहरत क्षणिक और मुखर होती है, जबकि सच्ची दोस्ती स्थायी और शांत।
+        - शोहरत क्षणिक और मुखर होती है, जबकि सच्ची दोस्ती शांत और स्थायी।
+        - शोहरत मुखर और क्षणिक होती है, जबकि सच्ची दोस्ती स्थायी और शांत।
     balanced-opposites.3:
       say: S हम=we | M अतीत=past-noun का=of शोक_मनाने=lament नहीं=not , | Mb [ बल्कि=but-rather@parallel-halves ] भविष्य=future की=of तैयारी=prepare:तैयारी_करना करने=do | V आए=come हैं=PERFECT ।
-      also: S M V , Mb
+      also:
+        - S M V , Mb
+        - हम भविष्य की तैयारी करने आए हैं, अतीत का शोक मनाने नहीं।
       not: बल्कि > ताकि / जबकि / क्योंकि @fixed-pair(नहीं,बल्कि)
     balanced-opposites.4:
       say: P एकांत=solitude में=in | S मैंने=i+ERGATIVE | O खुद=self को=OBJECT | V समझना=understand सीखा=learn , | L2 और=and@parallel-halves | P2 संगत=companionship में=in | O2@focus-last दूसरों=other को=OBJECT ।
       clauses: 2=main
       notes: repeat-left-out
-      also: (S P O V , L2 P2 O2 / (S P) O L2 P2 O2 V)
+      also:
+        - (S P O V , L2 P2 O2 / (S P) O L2 P2 O2 V)
+        - (S O P V , L2 O2 P2 / S O P L2 O2 P2 V)
+        - (P S) O V , P2 O2 ~L2
     balanced-opposites.5:
       say: M हर=every नए=new दोस्त=friend के_साथ=with | S हमारे=our दुख=sorrow | V घटते=diminish हैं=AUXILIARY | L2 और=and@parallel-halves | S2 [ हमारे=our ] सुख=joy | V2 बढ़ते=multiply हैं=AUXILIARY ।
       clauses: 2=main
-      also: (S M V L2 S2 V2 / M S2 V2 L2 S V)
+      also:
+        - (S M V L2 S2 V2 / M S2 V2 L2 S V)
+        - हर नए दोस्त के साथ हमारे दुख घटते और हमारे सुख बढ़ते हैं।
       not: बढ़ते > बढ़ाते @transitive-pair(बढ़ना,बढ़ाना) / बढ़ता / बढ़ती @verb-agrees
     story.1:
       say: S नगरपालिका=town:नगरपालिका | O पुराने=old जर्जर=derelict पुल=bridge को=OBJECT गिराने=demolish की=of | V योजना=plan-verb बना=make रही=PROGRESSIVE थी=PAST , | L2 इसलिए=so | S2 सिल्वा_जी=mr-silva | M2 बोलने=speak के_लिए=for>so-that | V2 खड़े=stand-up हुए=be+PAST ।
@@ -184,9 +215,12 @@ contracts:
     rights-and-duties.1:
       say: S किराएदार=tenant | M बगीचे=garden के=of इस्तेमाल=use का=of | C हकदार=entitled@formal-right-with(हकदार) | V [ है=be ] | L2 और=and | M2 उसकी=its>it देखभाल=maintain के_लिए=for | C2 बाध्य=obliged@formal-duty-with(बाध्य) | V2 है=be ।
       clauses: 2=main
+      also: S M C V2 L2 M2 C2
     rights-and-duties.2:
       say: E सभी=all:सभी कर्मचारियों=employee के_लिए=for | S प्रयोगशाला=laboratory के=of कड़े=stringent सुरक्षा=safety नियमों=rule का=of पालन=adhere [ करना=do ] | C अनिवार्य=require@formal-duty-with(अनिवार्य_है) | V है=be ।
-      also: S E C V
+      also:
+        - S E C V
+        - प्रयोगशाला के सभी कर्मचारियों के लिए कड़े सुरक्षा नियमों का पालन करना अनिवार्य है।
       not: करना > करते / करें / कर @action-as-noun-with(करना)
     rights-and-duties.3:
       say: P अनुबंध=contract में=in | V निर्धारित=stipulate है=be | L2 कि=that-clause | E2 हमें=we+DATIVE | O2 हर=every बिल=invoice का=of भुगतान=payment>pay | T2 तीस=thirty दिनों=day के_भीतर=within | V2 करना=do होगा=must:होना@formal-duty-with(करना_होगा) ।
@@ -194,6 +228,7 @@ contracts:
       also:
         - P V L2 (E2 O2 T2) V2
         - अनुबंध में निर्धारित है कि हमें हर बिल का तीस दिनों के भीतर भुगतान करना होगा।
+        - अनुबंध में निर्धारित है कि हर बिल का हमें तीस दिनों के भीतर भुगतान करना होगा।
       not: हमें > हम / हमारा / हमसे @experiencer-case(DATIVE)
     rights-and-duties.4:
       say: M एकमात्र=sole लाभार्थी=beneficiary [ होने=be ] के_नाते=as:के_नाते | E आपको=you:आप+DATIVE | S विरासत=inheritance स्वीकार=accept या=or अस्वीकार=refuse:अस्वीकार_करना करने=do का=of अधिकार=right-entitlement@formal-right-with(का_अधिकार_है) | V है=be>have ।
@@ -207,22 +242,39 @@ contracts:
       also: S E V , S2 C2 V2
     remote-condition.1:
       say: L2 यदि=if:यदि@remote-condition-with(यदि) | S2 कोई=any [ भी=EMPHASIS ] पक्ष=party-contract | O2 अपने=own>its अनुबंधित=contractual दायित्व=obligation निभाने=fulfill में=in | V2 विफल=fail-to रहे=remain+SUBJUNCTIVE , | L तो=then:तो | S समझौता=agreement | T तत्काल=immediately:तत्काल | V समाप्त=end-verb:समाप्त_होना हो=be जाएगा=FUTURE ।
-      also: ((L2 S2) O2 V2 , L (S T) V / S T V , L2 S2 O2 V2 L)
+      also:
+        - ((L2 S2) O2 V2 , L (S T) V / S T V , L2 S2 O2 V2 L)
+        - S T V , L2 S2 O2 V2 ~L
+        - S2 O2 V2 , L (S T) V ~L2
       not: यदि > यद्यपि @word-for-this-sense(यदि,यद्यपि) / चाहिए / ताकि @remote-condition-with(यदि)
     remote-condition.2:
       say: L2 यदि=if:यदि@remote-condition-with(यदि) | S2 आप=you:आप | T2 समय_पर=on-time | O2 कर्ज़=loan | V2 चुकाने=repay में=in विफल=fail-to रहे=remain , | L तो=then:तो | S अतिरिक्त=additional ब्याज=interest-money | V लगेगा=accrue:लगना+FUTURE ।
-      also: ((L2 S2) (T2 O2) V2 , L S V / S V , L2 S2 T2 O2 V2 L)
+      also:
+        - ((L2 S2) (T2 O2) V2 , L S V / S V , L2 S2 T2 O2 V2 L)
+        - S V , L2 S2 (T2 O2) V2 ~L
+        - S2 (T2 O2) V2 , L S V ~L2
       not: चुकाने में > चुकाना में @postposition-takes-case(में,OBLIQUE) / चुकाने का / चुकाने @verb-takes-preposition(विफल_रहना,में)
     remote-condition.3:
       say: M विवाद=dispute की=of असंभावित=unlikely स्थिति=case@remote-condition-with(की_स्थिति_में) में=in | S [ एक=INDEFINITE ] स्वतंत्र=independent विशेषज्ञ=expert | V मध्यस्थता=mediate करेंगी=do+FUTURE ।
-      also: S M V
+      also:
+        - S M V
+        - असंभावित विवाद की स्थिति में एक स्वतंत्र विशेषज्ञ मध्यस्थता करेंगी।
+        - विवाद की असंभावित स्थिति में मध्यस्थता एक स्वतंत्र विशेषज्ञ करेंगी।
     remote-condition.4:
-      say: L2 यदि=if:यदि@remote-condition-with(यदि) | M2 पेंटिंग=painting की=of प्रामाणिकता=authenticity पर=on>about | S2 कोई=any संदेह=doubt-noun | V2 पैदा=arise हो=be+SUBJUNCTIVE , | L तो=then:तो | S हम=we | O पूरी=whole कीमत=price | V लौटा=refund-verb देंगे=FUTURE ।
-      also: ((L2 M2) S2 V2 , L (S O) V / S O V , L2 M2 S2 V2 L)
+      say: L2 यदि=if:यदि@remote-condition-with(यदि) | M2 पेंटिंग=painting की=of प्रामाणिकता=authenticity पर=on>about | S2 [ कोई=any ] संदेह=doubt-noun | V2 [ पैदा=arise ] हो=be+SUBJUNCTIVE , | L तो=then:तो | S हम=we | O पूरी=whole कीमत=price | V लौटा=refund-verb देंगे=FUTURE ।
+      also:
+        - ((L2 M2) S2 V2 , L (S O) V / S O V , L2 M2 S2 V2 L)
+        - L2 S2 M2 V2 , L S O V
+        - S O V , L2 M2 S2 V2 ~L
+        - M2 S2 V2 , L (S O) V ~L2
       not: हो > होता @word-for-this-sense(हो,होता) / होना / होने @subjunctive-for-unreal
     remote-condition.5:
-      say: L2 यदि=if:यदि@remote-condition-with(यदि) | S2 खरीदार=buyer | P2 सौदे=sale:सौदा से=from | V2 पीछे_हटें=withdraw+SUBJUNCTIVE , | L तो=then:तो | S [ वे=they ] | O अपना=own>their बयाना=deposit | M हमेशा_के_लिए=irrevocably | V गँवा=forfeit देंगे=FUTURE ।
-      also: (L2 S2) P2 V2 , L S (O M) V
+      say: L2 यदि=if:यदि@remote-condition-with(यदि) | S2 खरीदार=buyer | P2 सौदे=sale:सौदा से=from | V2 पीछे_हटें=withdraw+SUBJUNCTIVE , | L तो=then:तो | S [ वे=they ] | O [ अपना=own>their ] बयाना=deposit | M हमेशा_के_लिए=irrevocably | V गँवा=forfeit देंगे=FUTURE ।
+      also:
+        - (L2 S2) P2 V2 , L S (O M) V
+        - S2 P2 V2 , L S (O M) V ~L2
+        - S2 (O M) V , L2 S P2 V2 ~L
+        - S2 (O M) V , L2 S P2 V2 L
     story.1:
       say: O2 अपनी=own>his बिल्ली=cat | P2 मिया=mia के_पास=near>with | V2 छोड़ने=leave-behind+INFINITIVE | L2 से_पहले=before | S सिल्वा_जी=mr-silva ने=ERGATIVE | R उसे=she+DATIVE | O एक=INDEFINITE विस्तृत=detailed अनुबंध=contract | V थमाया=hand-verb ।
     story.2:
@@ -261,18 +313,23 @@ research:
       also:
         - S V L2 (S2 O2 M2) V2
         - अध्ययन यह पड़ताल करता है कि नींद की कमी संज्ञानात्मक क्षमता को किस हद तक प्रभावित करती है।
+        - अध्ययन यह पड़ताल करता है कि नींद की कमी किस हद तक संज्ञानात्मक क्षमता को प्रभावित करती है।
       not: किस > क्या / कौन @postposition-takes-case(तक,OBLIQUE) / जिस @word-for-this-sense(किस,जिस)
     to-what-extent.2:
       say: S हम=we | T अभी_तक=yet | V नहीं=not जानते=know | L2 कि=that-clause | S2 शोर=noise:शोर | O2 व्हेलों=whale के=of आपसी=each-other:आपसी>between संवाद=communication में=in | M2 किस=which हद=extent@extent-with(किस_हद_तक) तक=to:तक | V2 बाधा_डालता=hinder है=AUXILIARY ।
       clauses: 2=O
-      also: (S T) V L2 (S2 O2 M2) V2
+      also:
+        - (S T) V L2 (S2 O2 M2) V2
+        - (S2 O2 M2) V2 , (S T) V ~L2
     to-what-extent.3:
       say: S [ कोई=any ] परिकल्पना=hypothesis | M उसी=same>only हद=extent@extent-with(उसी_हद_तक) तक=to:तक | C उपयोगी=useful | V है=be , | M2 जिस=RELATIVE>that-clause हद=extent तक=to:तक | O2 उसे=it | V2 परखा=test-verb जा=PASSIVE सके=can+SUBJUNCTIVE ।
       clauses: 2=in-M
-      also: (S M C V , O2 M2 V2 / M2 O2 V2 , (S M) C V)
+      also:
+        - (S M C V , O2 M2 V2 / M2 O2 V2 , (S M) C V)
+        - M S C V , M2 O2 V2
       not: जिस > जो @postposition-takes-case(तक,OBLIQUE) / किस / कौन @relative-correlative(जिस,उसी)
     to-what-extent.4:
-      say: E मुझे=i+DATIVE | V पूरा=whole अंदाज़ा=estimate:अंदाज़ा_होना>underestimate नहीं=not था=be+PAST | L2 कि=that-clause | S2 मेरे=my अपने=own पूर्वाग्रह=preconception | O2 नतीजों=result को=OBJECT | M2 किस=which हद=degree@extent-with(किस_हद_तक) तक=to:तक | V2 बिगाड़=skew सकते=can हैं=AUXILIARY ।
+      say: E मुझे=i+DATIVE | V [ पूरा=whole ] अंदाज़ा=estimate:अंदाज़ा_होना>underestimate नहीं=not था=be+PAST | L2 कि=that-clause | S2 मेरे=my [ अपने=own ] पूर्वाग्रह=preconception | O2 नतीजों=result को=OBJECT | M2 किस=which हद=degree@extent-with(किस_हद_तक) तक=to:तक | V2 बिगाड़=skew सकते=can हैं=AUXILIARY ।
       clauses: 2=S
       also: E V L2 (S2 O2 M2) V2
     to-what-extent.5:
@@ -280,6 +337,7 @@ research:
       also:
         - (S O M) V
         - आपके पूर्वानुमानों की सटीकता मौसम संबंधी स्थानीय आँकड़ों पर किस हद तक निर्भर करती है?
+        - आपके पूर्वानुमानों की सटीकता किस हद तक मौसम संबंधी स्थानीय आँकड़ों पर निर्भर करती है?
       not: हद तक > हद को / हद ने / तक हद @fixed-expression(किस_हद_तक)
     denying-an-inference.1:
       say: S दो=two चीज़ों=thing के_बीच=between सहसंबंध=correlation का=of | V मतलब=mean@deny-inference-with(का_मतलब_यह_नहीं) यह=this नहीं=not [ है=be ] | L2 कि=that-clause | S2 एक=one [ चीज़=thing ] | C2 दूसरी=other का=of कारण=reason>cause | V2 है=be>cause ।
@@ -291,8 +349,10 @@ research:
       also:
         - S M C V
         - किसी प्रख्यात प्रोफ़ेसर के सिर्फ़ समर्थन से कोई सिद्धांत सही नहीं हो जाता।
+        - किसी प्रख्यात प्रोफ़ेसर के समर्थन से कोई सिद्धांत सही नहीं हो जाता।
+        - कोई सिद्धांत किसी प्रख्यात प्रोफ़ेसर के सिर्फ़ समर्थन से सही नहीं हो जाता।
     denying-an-inference.3:
-      say: S बदलाव=change-noun | C लगभग=almost न_के_बराबर=imperceptible:न_के_बराबर | V है=be , | L2 लेकिन=but | S2 इसका=its:इसका | V2 मतलब=mean>follow-logically@deny-inference-with(इसका_मतलब_यह_नहीं) यह=this नहीं=not | L3 कि=that-clause | S3 हम=we | O3 इसे=it:यह | V3 नज़रअंदाज़=ignore कर=do सकते=can हैं=AUXILIARY ।
+      say: S बदलाव=change-noun | C [ लगभग=almost ] न_के_बराबर=imperceptible:न_के_बराबर | V है=be , | L2 लेकिन=but | S2 इसका=its:इसका | V2 मतलब=mean>follow-logically@deny-inference-with(इसका_मतलब_यह_नहीं) यह=this नहीं=not | L3 कि=that-clause | S3 हम=we | O3 इसे=it:यह | V3 नज़रअंदाज़=ignore कर=do सकते=can हैं=AUXILIARY ।
       clauses: 2=main 3=C2
       also:
         - S C V , L2 S2 V2 L3 O3 S3 V3
@@ -304,9 +364,10 @@ research:
       also:
         - यहाँ इन पुरावशेषों के मिलने से यह साबित नहीं होता कि ये यहीं बने थे।
         - इन पुरावशेषों के यहाँ मिलने से यह नहीं साबित होता कि ये यहीं बने थे।
+        - S M V L2 S2 P2 V2
       not: होता > करता @transitive-pair(साबित_होना,साबित_करना) / होते / होती @verb-agrees
     denying-an-inference.5:
-      say: M इतने=so-degree>such थोड़े=meager सबूतों=evidence से=from | S यह=this निष्कर्ष=conclude@deny-inference-with(निष्कर्ष_नहीं_निकाला_जा_सकता) | V नहीं=not निकाला=take-out>conclude जा=PASSIVE सकता=can | L2 कि=that-clause | S2 यह=this खाद्य_योजक=food-additive | C2 हानिरहित=harmless | V2 है=be ।
+      say: M इतने=so-degree>such थोड़े=meager सबूतों=evidence से=from | S [ यह=this ] निष्कर्ष=conclude@deny-inference-with(निष्कर्ष_नहीं_निकाला_जा_सकता) | V नहीं=not निकाला=take-out>conclude जा=PASSIVE सकता=can | L2 कि=that-clause | S2 यह=this खाद्य_योजक=food-additive | C2 हानिरहित=harmless | V2 है=be ।
       clauses: 2=in-S
       also:
         - S M V L2 S2 C2 V2
@@ -348,32 +409,39 @@ diplomacy:
     softened-disagreement.1:
       say: X गुस्ताखी_माफ़=with-all-due-respect , | S मैं=i | V सोच=wonder रही=PROGRESSIVE हूँ=AUXILIARY | L2 [ कि=that-clause ] | X2 कहीं=whether:कहीं@soften-with(कहीं_…_तो_नहीं) | S2 यह=this रणनीति=tactic | C2 कुछ=somewhat उल्टी=counterproductive | V2 तो=EMPHASIS नहीं=not पड़ेगी=turn-out:पड़ना+FUTURE>may+be ।
       clauses: 2=O
-      also: X , S V L2 S2 X2 C2 V2
+      also:
+        - X , S V L2 S2 X2 C2 V2
+        - गुस्ताखी माफ़, मैं सोच रही हूँ कि कहीं यह रणनीति उल्टी तो नहीं पड़ेगी।
       not: कहीं > कहाँ / जहाँ / अगर @fixed-pair(कहीं,तो_नहीं)
     softened-disagreement.2:
       say: S मैं=i | O तुम्हारी=your झुँझलाहट=frustration | V समझता=understand हूँ=AUXILIARY , | L2 लेकिन=but | E2 मुझे=i+DATIVE | V2 यकीन=certain:यकीन_होना@soften-with(यकीन_नहीं) नहीं=not [ है=be ] | L3 कि=that-clause | S3 उसने=he+ERGATIVE | O3 ऐसा=such>act | M3 दुर्भावना=malice से=because-of:से | V3 किया=do>act ।
       clauses: 2=main 3=S2
       also: (S O) V , L2 E2 V2 L3 (S3 O3 M3 / S3 M3 O3 / O3 S3 M3) V3
     softened-disagreement.3:
-      say: V हो_सकता_है=may@soften-with(हो_सकता_है) | S2 तुम=you | C2 सही=right-person | V2 हो=be , | L3 लेकिन=but | X3 [ क्या=QUESTION ] | S3 थोड़ा=a-little>more नरम=conciliatory:नरम लहजा=tone | R3 हमारे=our>we | M3 ज़्यादा=more | V3 काम=use-benefit:काम>help नहीं=not आएगा=come+FUTURE ?
+      say: V हो_सकता_है=may@soften-with(हो_सकता_है) | S2 तुम=you | C2 सही=right-person | V2 हो=be , | L3 लेकिन=but | X3 [ क्या=QUESTION ] | S3 [ थोड़ा=a-little>more ] नरम=conciliatory:नरम लहजा=tone | R3 हमारे=our>we | M3 ज़्यादा=more | V3 काम=use-benefit:काम>help नहीं=not आएगा=come+FUTURE ?
       clauses: 2=S 3=main
-      also: V S2 C2 V2 , L3 ((X3 S3) (R3 M3) V3 / S3 R3 M3 V3 X3)
+      also:
+        - V S2 C2 V2 , L3 ((X3 S3) (R3 M3) V3 / S3 R3 M3 V3 X3)
+        - हो सकता है तुम सही हो, लेकिन क्या थोड़ा ज़्यादा नरम लहजा हमारे काम नहीं आएगा?
+        - हो सकता है तुम सही हो, लेकिन क्या ज़्यादा नरम लहजा हमारे काम नहीं आएगा?
       not: हो_सकता_है > हो_सकते_हो @word-never-changes(हो_सकता_है) / होना_सकता_है / होता_सकता_है @verb-form-before(सकना,STEM)
     softened-disagreement.4:
-      say: S हम=we | O [ इस=this ] मामले=matter को=OBJECT | M थोड़ा=slightly@soften-with(थोड़ा) अलग_ढंग_से=differently | V देखते=see हैं=AUXILIARY , | L2 क्योंकि=because | S2 मुनाफ़ा=profitability [ ही=EMPHASIS ] | C2 हमारा=our एकमात्र=sole सरोकार=concern | V2 नहीं=not है=be ।
+      say: S हम=we | O [ इस=this ] मामले=matter को=OBJECT | M थोड़ा=slightly@soften-with(थोड़ा) अलग_ढंग_से=differently | V देखते=see हैं=AUXILIARY , | L2 क्योंकि=because | S2 मुनाफ़ा=profitability [ ही=EMPHASIS ] | C2 हमारा=our एकमात्र=sole सरोकार=concern | V2 नहीं=not [ है=be ] ।
       also: ((S O) M V , L2 (S2 C2) V2 / L2 (S2 C2) V2 , S O M V)
     softened-disagreement.5:
       say: X शायद=perhaps@soften-with(शायद) | S मैं=i | C गलत=mistaken | V हूँ=be , | L2 लेकिन=but | S2 ये=this+PLURAL आँकड़े=figure-number | O2 आपके=your:आपका दावे=claim-noun की=of | V2 पुष्टि=substantiate करते=do नहीं=not लगते=seem ।
       clauses: 2=main
-      also: (X S) C V , L2 (S2 O2) V2
+      also:
+        - (X S) C V , L2 (S2 O2) V2
+        - शायद मैं गलत हूँ, लेकिन ये आँकड़े आपके दावे की पुष्टि नहीं करते लगते।
       not: करते > करना / कर @verb-form-before(लगते,PARTICIPLE) / करता @verb-agrees
     tactful-refusal.1:
-      say: S मैं=i | O आपके=your:आपका उदार=generous प्रस्ताव=proposition की=of | V कद्र=appreciate करती=do हूँ=AUXILIARY , | L2 लेकिन=but>although | V2 खेद=regret@tactful-refusal-with(खेद_है) है=be | L3 कि=that-clause | E3 मुझे=i+DATIVE | V3 मना=decline करना=do पड़ेगा=must:पड़ना ।
+      say: S मैं=i | O आपके=your:आपका उदार=generous प्रस्ताव=proposition की=of | V कद्र=appreciate करती=do हूँ=AUXILIARY , | L2 लेकिन=but>although | V2 खेद=regret@tactful-refusal-with(खेद_है) है=be | L3 [ कि=that-clause ] | E3 मुझे=i+DATIVE | V3 मना=decline करना=do पड़ेगा=must:पड़ना ।
       clauses: 2=main 3=S2
       also: (S O) V , L2 (V2 L3 E3 / E3 V2 L3) V3
       not: मना करना > मना कर / मना करूँगी / मना करती @verb-form-before(पड़ना,INFINITIVE)
     tactful-refusal.2:
-      say: E हमें=we+DATIVE | V खेद=regret है=be | L2 कि=that-clause | S2 हम=we | T2 इस=this साल=year | R2 आपके=your:आपका उत्सव=festival को=to | C2 अनुदान=subsidize देने=give की=of स्थिति=situation>able@tactful-refusal-with(स्थिति_में_नहीं) में=in | V2 नहीं=not हैं=be ।
+      say: E [ हमें=we+DATIVE ] | V खेद=regret है=be | L2 कि=that-clause | S2 हम=we | T2 इस=this साल=year | R2 आपके=your:आपका उत्सव=festival को=to | C2 अनुदान=subsidize देने=give की=of स्थिति=situation>able@tactful-refusal-with(स्थिति_में_नहीं) में=in | V2 नहीं=not [ हैं=be ] ।
       clauses: 2=S
       also: E V L2 (S2 T2 R2) C2 V2
       not: देने की > देना की @postposition-takes-case(की,OBLIQUE) / देने का / देने के @noun-gender(स्थिति,FEMININE)
@@ -384,11 +452,16 @@ diplomacy:
     tactful-refusal.4:
       say: S मैं=i | M खुशी_से=gladly | O संकलन=anthology का=of संपादन=edit | V करता=do+CONDITIONAL>edit , | L2 लेकिन=but | X2 दुर्भाग्य_से=unfortunately@tactful-refusal-with(दुर्भाग्य_से) | S2 मेरा=my शेड्यूल=schedule | C2 भरा=full [ हुआ=PARTICIPLE ] | V2 है=be ।
       clauses: 2=main
-      also: (S (M O) / O S M) V , L2 (X2 S2) C2 V2
+      also:
+        - (S (M O) / O S M) V , L2 (X2 S2) C2 V2
+        - मैं संकलन का खुशी से संपादन करता, लेकिन दुर्भाग्य से मेरा शेड्यूल भरा हुआ है।
       not: करता > किया / करना @unreal-result-with(करता) / करते @verb-agrees
     tactful-refusal.5:
-      say: L2 [ हालाँकि=although ] | S2 हम=we | C2 भावी=future-adj सहयोग=collaboration के_खिलाफ़=against>averse | V2 नहीं=not हैं=be , | L फिर_भी=nevertheless>although | X दुर्भाग्य_से=unfortunately@tactful-refusal-with(दुर्भाग्य_से) | S [ हम=we ] | O ये=this+PLURAL शर्तें=terms | V स्वीकार=accept नहीं=not कर=do सकते=can ।
-      also: (L2 S2) C2 V2 , L (X S O) V
+      say: L2 हालाँकि=although | S2 हम=we | C2 भावी=future-adj सहयोग=collaboration के_खिलाफ़=against>averse | V2 नहीं=not हैं=be , | L फिर_भी=nevertheless>although | X दुर्भाग्य_से=unfortunately@tactful-refusal-with(दुर्भाग्य_से) | S [ हम=we ] | O ये=this+PLURAL शर्तें=terms | V स्वीकार=accept नहीं=not कर=do सकते=can ।
+      also:
+        - (L2 S2) C2 V2 , L (X S O) V
+        - S2 C2 V2 , L (X S O) V ~L2
+        - ((L2 S2) C2 V2 , (X S O) V / (X S2) O V , L2 S C2 V2) ~L
     story.1:
       say: S खुद=self को=OBJECT गिटार=guitar का=of उस्ताद=virtuoso समझने=consider-regard वाले=ATTRIBUTIVE उमर=omar ने=ERGATIVE | T हर=every शाम=evening | P टॉम=tom के=of रेस्टोरेंट=restaurant में=in | O बजाने=play-music की=of | V पेशकश=offer की=do ।
     story.2:
@@ -424,19 +497,24 @@ literature:
       notes: foreshadow-with(क्या_पता_था) foreshadow-with(वाला_था) reported-tense-stays
   sentences:
     setting-a-scene.1:
-      say: P चाँदनी=moonlight में=in | S झील=lake | V झिलमिला=shimmer रही=PROGRESSIVE@imperfective-for-ongoing थी=PAST | L2 और=and | P2 घाटी=valley में=in>through | P2b दूर=far>distant कहीं=some:कहीं | S2 घंटा=bell | V2 गूँज=echo-verb रहा=PROGRESSIVE था=PAST ।
+      say: P चाँदनी=moonlight में=in | S झील=lake | V झिलमिला=shimmer रही=PROGRESSIVE@imperfective-for-ongoing थी=PAST | L2 और=and | P2 घाटी=valley में=in>through | P2b दूर=far>distant [ कहीं=some:कहीं ] | S2 घंटा=bell | V2 गूँज=echo-verb रहा=PROGRESSIVE था=PAST ।
       clauses: 2=main
       also:
         - (P S) V L2 (P2 P2b S2) V2
         - चाँदनी में झील झिलमिला रही थी और घाटी में कहीं दूर घंटा गूँज रहा था।
         - झील चाँदनी में झिलमिला रही थी और कहीं दूर घाटी में घंटा गूँज रहा था।
+        - झील चाँदनी में झिलमिला रही थी और घाटी में कहीं दूर घंटा गूँज रहा था।
+        - चाँदनी में झील झिलमिला रही थी और कहीं दूर घाटी में घंटा गूँज रहा था।
       not: रही थी > रहा था / रहे थे @noun-gender(झील,FEMININE) / थी @word-needed(रही)
     setting-a-scene.2:
-      say: P बाग=orchard के=of छोर=end पर=at | S लकड़ी_की=wooden जर्जर=rickety सीढ़ी=staircase वाला=with:वाला [ एक=INDEFINITE ] सादा=austere घर=house | V खड़ा=stand@lasting-state(खड़ा_था) था=PAST ।
+      say: P बाग=orchard के=of छोर=end पर=at | S लकड़ी_की=wooden जर्जर=rickety सीढ़ी=staircase वाला=with:वाला [ एक=INDEFINITE ] सादा=austere घर=house | V [ खड़ा=stand@lasting-state(खड़ा_था) ] था=PAST ।
       also:
         - S P V
         - बाग के छोर पर जर्जर लकड़ी की सीढ़ी वाला एक सादा घर खड़ा था।
         - P V S
+        - बाग के छोर पर एक लकड़ी की जर्जर सीढ़ी वाला सादा घर खड़ा था।
+        - बाग के छोर पर एक जर्जर लकड़ी की सीढ़ी वाला सादा घर खड़ा था।
+        - जर्जर लकड़ी की सीढ़ी वाला एक सादा घर बाग के छोर पर खड़ा था।
       not: वाला > वाली / वाले @word-agrees-with(वाला,घर) / साथ @modifier-linker(वाला)
     setting-a-scene.3:
       say: P बाहर=outside-adv | S आँधी=gale | V चल=blow रही=PROGRESSIVE@imperfective-for-ongoing थी=PAST , | L2 जबकि=whereas>while | P2 अंदर=inside-adv | S2 मुसाफ़िर=traveler | P2b [ एक=INDEFINITE ] टिमटिमाती=flicker मोमबत्ती=candle के_चारों_ओर=around | V2 सिमटे=huddle [ बैठे=sit ] थे=PAST ।
@@ -446,6 +524,10 @@ literature:
       also:
         - (P S) Pb V
         - सोए हुए शहर से बहुत ऊपर, नक्काशीदार लोहे की बालकनी पर एक अकेला उल्लू बैठा था।
+        - P Pb V S
+        - S P Pb V
+        - सोए हुए शहर से बहुत ऊपर, लोहे की एक नक्काशीदार बालकनी पर अकेला उल्लू बैठा था।
+        - सोए हुए शहर से बहुत ऊपर, एक अकेला उल्लू नक्काशीदार लोहे की बालकनी पर बैठा था।
       not: बैठा > बैठ / बैठना @lasting-state(बैठा_था) / बैठी @noun-gender(उल्लू,MASCULINE)
     setting-a-scene.5:
       say: S ज्वार=tide | V उतर=ebb रहा=PROGRESSIVE@imperfective-for-ongoing था=PAST | L2 और=and | P2 सूने=empty:सूना बंदरगाह=harbor से=from | S2 नमक=salt की=of गंध=smell-noun | V2 आ=come>smell रही=PROGRESSIVE थी=PAST ।
@@ -462,13 +544,16 @@ literature:
       also: (T S) O V L2 (T2 O2) V2
       not: समझने > समझना @postposition-takes-case(वाला,OBLIQUE) / समझेगा / समझता @verb-form-before(वाला,INFINITIVE)
     foreshadowing.3:
-      say: T तब=at-that-time | E हममें=we+among से=from किसी=anyone>nobody को=DATIVE | V अंदेशा=suspect:अंदेशा_होना@foreshadow-with(अंदेशा_नहीं_था) नहीं=not था=be+PAST | L2 कि=that-clause | S2 [ वह=that ] हल्की=gentle बारिश=rain | C2 सदी=century की=of सबसे=most बड़ी=big बाढ़=flood का=of संकेत=herald | V2 है=be>herald ।
+      say: T तब=at-that-time | E हममें=we+among से=from किसी=anyone>nobody को=DATIVE | V अंदेशा=suspect:अंदेशा_होना@foreshadow-with(अंदेशा_नहीं_था) नहीं=not था=be+PAST | L2 कि=that-clause | S2 [ वह=that ] हल्की=gentle बारिश=rain | C2 सदी=century की=of [ सबसे=most बड़ी=big ] बाढ़=flood का=of संकेत=herald | V2 है=be>herald ।
       clauses: 2=S
       also: E T V L2 S2 C2 V2
     foreshadowing.4:
       say: T परिवारों=family के_बीच=between दरार=rift से_पहले=before | S ये=this+PLURAL>it | C उनके=their साथ=together की=of आखिरी=last गर्मियाँ=summer | V होने=be वाली=about-to@foreshadow-with(होने_वाली_थीं) थीं=PAST ।
       also:
         - S T C V
+        - उनके परिवारों के बीच दरार से पहले ये साथ की आखिरी गर्मियाँ होने वाली थीं।
+        - परिवारों के बीच दरार से पहले ये उनके साथ की आखिरी गर्मियाँ थीं।
+        - ये उनके परिवारों के बीच दरार से पहले साथ की आखिरी गर्मियाँ होने वाली थीं।
       not: वाली थीं > वाला था / वाले थे @noun-gender(गर्मियाँ,FEMININE) / थीं @word-needed(वाली)
     foreshadowing.5:
       say: S समय=time | T आखिरकार=eventually | O मुझे=i | V सही_साबित=vindicate करने=do वाला=about-to@foreshadow-with(वाला_था) था=PAST , | L2 लेकिन=but | T2 उस=that शाम=evening | S2 मेरी=my चेतावनी=warning का=of उपहास=derision | V2 किया=do>receive गया=PASSIVE ।
@@ -484,7 +569,7 @@ literature:
       say: S उसने=he+ERGATIVE | O पांडुलिपि=manuscript | P बेंच=bench पर=on | V छोड़=leave-behind दी=PERFECTIVE ; | E2 उसे=he+DATIVE | X2 क्या=what>not | V2 पता=know:पता_होना था=be+PAST | L3 कि=that-clause | S3 वह=it | T3 एक=one हफ़्ते=week के_भीतर=within | V3 लौट=return आएगी=come+FUTURE ।
       clauses: 2=main 3=S2
     story.4:
-      say: S बस=bus ड्राइवर=driver ने=ERGATIVE | O उसे=it | V पाया=find , | T2 रातोंरात=overnight | V2 पढ़=read डाला=PERFECTIVE | L3 और=and | R3 अपनी=own>his संपादक=editor बेटी=daughter को=to | V3 थमा=hand-verb दिया=PERFECTIVE ।
+      say: S वह=it | E बस=bus ड्राइवर=driver को=DATIVE | V मिली=find:मिलना ; | S2 उसने=he+ERGATIVE>driver | O2 उसे=it | T2 रातोंरात=overnight | V2 पढ़=read डाला=PERFECTIVE | L3 और=and | R3 अपनी=own>his संपादक=editor बेटी=daughter को=to | V3 थमा=hand-verb दिया=PERFECTIVE ।
       clauses: 2=main 3=main
     story.5:
       say: S वह=it | M एक=INDEFINITE अनुबंध=contract और=and ड्राइवर=driver की=of पर्ची=note के_साथ=with | V लौटी=return , | P2 जिसमें=RELATIVE+in | S2 अगले_भाग=sequel की=of माँग=demand | V2 थी=be+PAST>demand ।
@@ -507,9 +592,11 @@ layers:
       forms: कहना पड़ेगा, जैसा कि आपको याद होगा
   sentences:
     nested-clauses.1:
-      say: E मुझे=i+DATIVE | V शक=suspect है=be | L2 कि=that-clause | S3 जिस=RELATIVE@nested-clauses आदमी=man ने=ERGATIVE | R3 हमें=we+DATIVE | O3 यह=this पुरानी=old>antique घड़ी=clock | V3 बेची=sell , | S2 उसने=he+ERGATIVE>man | O2 इसके=its:इसका इतिहास=origin:इतिहास की=of पूरी=whole कहानी=story | V2 गढ़ी=fabricate है=PERFECT ।
+      say: E मुझे=i+DATIVE | V शक=suspect है=be | L2 कि=that-clause | S3 जिस=RELATIVE@nested-clauses आदमी=man ने=ERGATIVE | R3 हमें=we+DATIVE | O3 यह=this पुरानी=old>antique घड़ी=clock | V3 बेची=sell , | S2 उसने=he+ERGATIVE>man | O2 इसके=its:इसका इतिहास=origin:इतिहास की=of पूरी=whole कहानी=story | V2 गढ़ी=fabricate [ है=PERFECT ] ।
       clauses: 2=S 3=in-S2
-      also: E V L2 (S3 R3 O3) V3 , (S2 O2) V2
+      also:
+        - E V L2 (S3 R3 O3) V3 , (S2 O2) V2
+        - मुझे शक है कि जिस आदमी ने हमें यह पुरानी घड़ी बेची है, उसने इसके इतिहास की पूरी कहानी गढ़ी।
       not: जिस > जो @postposition-takes-case(ने,OBLIQUE) / किस @word-for-this-sense(जिस,किस) / जिन @relative-word-form
     nested-clauses.2:
       say: S क्यूरेटर=curator ने=ERGATIVE | V माना=admit | L2 कि=that-clause | S3 संग्रहालय=museum ने=ERGATIVE | O3 जो=RELATIVE@nested-clauses फूलदान=vase | V3 खरीदा=buy [ था=PAST ] , | S2 वह=it>vase | C2 नकल=copy-imitation | V2 था=be+PAST ।
@@ -517,27 +604,35 @@ layers:
       also:
         - S V L2 O3 S3 V3 , S2 C2 V2
         - क्यूरेटर ने माना कि वह फूलदान, जो संग्रहालय ने खरीदा था, नकल था।
+        - क्यूरेटर ने माना कि वह फूलदान नकल था, जो संग्रहालय ने खरीदा था।
+        - क्यूरेटर ने माना कि जो संग्रहालय ने खरीदा था, वह फूलदान नकल था।
     nested-clauses.3:
-      say: X [ क्या=QUESTION ] | E तुम्हें=you+DATIVE | V पता=know:पता_होना है=be | L2 कि=that-clause | S3 जिन=RELATIVE@nested-clauses ड्राइवरों=driver के=of ट्रक=truck | T3 कल=yesterday | V3 टकराए=collide थे=PAST , | S2 वे=they>driver | T2 अब_भी=still | P2 अस्पताल=hospital में=in | V2 हैं=be | X2 या_नहीं=whether ?
+      say: X [ क्या=QUESTION ] | E तुम्हें=you+DATIVE | V पता=know:पता_होना है=be | L2 [ कि=that-clause ] | S3 जिन=RELATIVE@nested-clauses ड्राइवरों=driver के=of ट्रक=truck | T3 कल=yesterday | V3 टकराए=collide थे=PAST , | S2 वे=they>driver | T2 अब_भी=still | P2 अस्पताल=hospital में=in | V2 हैं=be | X2 या_नहीं=whether ?
       clauses: 2=S 3=in-S2
       also: (X E V / E V X) L2 (S3 T3) V3 , (S2 T2) P2 V2 X2
       not: वे > उन / उन्हें / उन्होंने @subject-case(NOMINATIVE)
     nested-clauses.4:
       say: S मैं=i | C खुश=glad | V हूँ=be | L2 कि=that-clause | O3 जिस=RELATIVE@nested-clauses अध्याय=chapter को=OBJECT | S3 मेरी=my संपादक=editor ने=ERGATIVE | C3 गैरज़रूरी=superfluous | V3 समझा=consider-regard , | S2 वही=same>chapter | C2 पाठकों=reader का=of पसंदीदा=favorite | V2 बना=become ।
       clauses: 2=O 3=in-S2
-      also: S C V L2 S3 O3 C3 V3 , S2 C2 V2
+      also:
+        - S C V L2 S3 O3 C3 V3 , S2 C2 V2
+        - मैं खुश हूँ कि जिस को मेरी संपादक ने गैरज़रूरी समझा, वही अध्याय पाठकों का पसंदीदा बना।
     nested-clauses.5:
-      say: S डॉक्टर=doctor | V आगाह=warn करते=do हैं=AUXILIARY | L2 कि=that-clause | S3 जो=RELATIVE@nested-clauses लोग=people | M3 बहुत=very>too कम=little-amount | V3 सोते=sleep हैं=AUXILIARY , | E2 उन्हें=they+DATIVE>people | S2 संक्रमण=infection का=of खतरा=risk:खतरा>prone | C2 ज़्यादा=more | V2 होता=be है=AUXILIARY ।
+      say: S डॉक्टर=doctor | V आगाह=warn करते=do हैं=AUXILIARY | L2 कि=that-clause | S3 जो=RELATIVE@nested-clauses [ लोग=people ] | M3 बहुत=very>too कम=little-amount | V3 सोते=sleep हैं=AUXILIARY , | E2 उन्हें=they+DATIVE>people | S2 संक्रमण=infection का=of खतरा=risk:खतरा>prone | C2 ज़्यादा=more | V2 [ होता=be ] है=AUXILIARY ।
       clauses: 2=O 3=in-E2
-      also: डॉक्टर आगाह करते हैं कि जो लोग बहुत कम सोते हैं, उन्हें संक्रमण का ज़्यादा खतरा होता है।
+      also:
+        - डॉक्टर आगाह करते हैं कि जो लोग बहुत कम सोते हैं, उन्हें संक्रमण का ज़्यादा खतरा होता है।
+        - डॉक्टर आगाह करते हैं कि वे लोग, जो बहुत कम सोते हैं, उन्हें संक्रमण का खतरा ज़्यादा होता है।
+        - S V L2 (E2 S2) C2 V2 , S3 M3 V3
       not: उन्हें > वे / उन्होंने @experiencer-case(DATIVE) / जिन्हें @relative-correlative(जो,उन्हें)
     the-aside.1:
-      say: S फ़ैसला=decision , | X@aside-after-phrase कहना=say@extra-information पड़ेगा=must:पड़ना , | M बहुत=very>too जल्दबाज़ी_में=quickly:जल्दबाज़ी_में और=and बिना=without किसी=any सलाह-मशविरे=consultation के=of | V लिया=take>make गया=PASSIVE ।
+      say: S फ़ैसला=decision , | X@aside-after-phrase कहना=say@extra-information पड़ेगा=must:पड़ना , | M बहुत=very>too जल्दबाज़ी_में=quickly:जल्दबाज़ी_में और=and बिना=without [ किसी=any ] सलाह-मशविरे=consultation के=of | V लिया=take>make गया=PASSIVE ।
       also:
         - (X , S M V / S M V , X)
         - फ़ैसला, कहना पड़ेगा, बहुत जल्दबाज़ी में और किसी सलाह-मशविरे के बिना लिया गया।
         - कहना पड़ेगा, फ़ैसला बहुत जल्दबाज़ी में और किसी सलाह-मशविरे के बिना लिया गया।
         - फ़ैसला, कहना पड़ेगा, बिना किसी सलाह-मशविरे के और बहुत जल्दबाज़ी में लिया गया।
+        - कहना पड़ेगा, फ़ैसला बिना किसी सलाह-मशविरे के और बहुत जल्दबाज़ी में लिया गया।
       not: कहना > कहा / कह / कहता @verb-form-before(पड़ना,INFINITIVE)
     the-aside.2:
       say: S मेरा=my बड़ा_भाई=older-brother , | E2 जिसे=RELATIVE+DATIVE@extra-information | X2 वैसे=incidentally | O2 लंबे=long भाषणों=speech से=from | V2 नफ़रत=abhor:नफ़रत_होना है=be , | T लगभग=almost दो=two घंटे=hour | V बोला=speak ।
@@ -546,7 +641,9 @@ layers:
       not: जिसे > जो / जिसने @experiencer-case(DATIVE) / किसे @word-for-this-sense(जिसे,किसे)
     the-aside.3:
       say: S पहाड़ी=mountain सड़क=road , | L2 जैसा=as@extra-information [ कि=LINKER ] | E2 आपको=you:आप+DATIVE | X2 शायद=probably | V2 याद=remember:याद_होना होगा=be+PRESUMPTIVE , | T सर्दियों=winter में=in | M खतरनाक=treacherous होने=be के_लिए=for | C बदनाम=notoriously:बदनाम | V है=be ।
-      also: (S , L2 X2 E2 V2 , T M C V / L2 (E2 X2) V2 , (S T) M C V / S T M C V , L2 (E2 X2) V2)
+      also:
+        - (S , L2 X2 E2 V2 , T M C V / L2 (E2 X2) V2 , (S T) M C V / S T M C V , L2 (E2 X2) V2)
+        - T S , L2 E2 X2 V2 , M C V
       not: जैसा > कैसा / ऐसा / जितना @fixed-expression(जैसा_कि)
     the-aside.4:
       say: S अपनी=own>her माँ=mother से=with:से उसकी=her समानता=resemblance , | L2@linker-first और=and@extra-information | S2 मैं=i | V2 बढ़ा-चढ़ाकर=exaggerate नहीं=not कह=say रहा=PROGRESSIVE , | C सचमुच=really हैरतअंगेज़=uncanny | V है=be ।
@@ -557,7 +654,9 @@ layers:
         - उसकी अपनी माँ से समानता सचमुच हैरतअंगेज़ है, और मैं बढ़ा-चढ़ाकर नहीं कह रहा।
     the-aside.5:
       say: S हमारा=our तरीका=method , | L2 अगर=if@extra-information | O2 उसे=it | C2 तरीका=method | V2 कहा=call-name जा=PASSIVE सके=can+SUBJUNCTIVE , | T शुरू_में=at-first | C काफ़ी=rather बेतरतीब=haphazard | V था=be+PAST ।
-      also: (T S , (L2 O2) C2 V2 , C V / (S T) C V , L2 O2 C2 V2 / S , O2 L2 C2 V2 , T C V / L2 O2 C2 V2 , (S T) C V)
+      also:
+        - (T S , (L2 O2) C2 V2 , C V / (S T) C V , L2 O2 C2 V2 / S , O2 L2 C2 V2 , T C V / L2 O2 C2 V2 , (S T) C V)
+        - S T , L2 O2 C2 V2 , C V
     story.1:
       say: E लियो=leo को=DATIVE | V डर=fear>fear-verb था=be+PAST | L2 कि=that-clause | M3 जिन=RELATIVE दोस्तों=friend से=from | S3 उसके=his किरदार=character-story | V3 प्रेरित=inspire:प्रेरित_करना थे=be+PAST , | S2 वे=they>friend | O2 अपने=own>their चित्रण=portrait का=of | V2 बुरा_मानेंगे=resent+FUTURE ।
       clauses: 2=S 3=in-S2
@@ -567,7 +666,7 @@ layers:
       say: L2 जब=when-link | S2 नोवाक_मैडम=ms-novak ने=ERGATIVE , | S3 जो=RELATIVE | C3 उसकी=his घमंडी=haughty रानी=queen की=of प्रेरणा=model-original | V3 थीं=be+PAST , | O2 उसे=he | M2 मिलने=meet>see | V2 बुलाया=invite>ask-request , | L तो=then:तो | S उसकी=his घबराहट=consternation | V बढ़=grow गई=PERFECTIVE ।
       clauses: 3=in-S2
     story.4:
-      say: E मुझे=i+DATIVE | V लगता=seem>think है=AUXILIARY | L2 कि=that-clause | S2 रानी=queen , | O3 जिसे=RELATIVE | S3 सब=everyone | C3 टेढ़ी=difficult:टेढ़ा | V3 कहते=call-name हैं=AUXILIARY , | C2 आपकी=your:आपका एकमात्र=sole समझदार=sensible किरदार=character-story | V2 है=be ।
+      say: E मुझे=i+DATIVE | V लगता=seem>think है=AUXILIARY | L2 कि=that-clause | S2 रानी=queen , | O3 जिसे=RELATIVE | S3 सब=everyone | C3 टेढ़ी=difficult:टेढ़ा | V3 कहते=call-name हैं=AUXILIARY , | C2 आपका=your:आपका एकमात्र=sole समझदार=sensible किरदार=character-story | V2 है=be ।
       clauses: 2=S 3=in-S2
     story.5:
       say: T फिर=then , | M शिकायत=reproach का=of एक=one शब्द=word कहे=say बिना=without , | S उन्होंने=she:वे+HONORIFIC | R उसे=he+DATIVE | O वर्तनी=spelling की=of चालीस=forty गलतियों=mistake की=of सूची=list | V थमा=hand-verb दी=PERFECTIVE ।
@@ -587,38 +686,45 @@ near-misses:
     on-the-verge:
       name: किसी बात का होने के बहुत करीब होना
       shape:
-        - S V+ने की कगार पर है
+        - S V+ने के कगार पर है
         - S V+ने ही वाला था कि S V
-      notes: on-the-verge-with(की_कगार_पर) on-the-verge-with(ही_वाला)
+      notes: on-the-verge-with(के_कगार_पर) on-the-verge-with(ही_वाला)
   sentences:
     deciding-factor.1:
-      say: L2 [ अगर=if ] | S2 सालाना=annual अनुदान=subsidy | V2 न=not:न होता=be+CONDITIONAL@were-it-not-with(न_होता) , | L तो=then:तो | S थिएटर=theater | T कब_का=long-ago | V बंद=close:बंद_होना हो=be गया=PERFECTIVE होता=CONDITIONAL ।
+      say: L2 अगर=if | S2 सालाना=annual अनुदान=subsidy | V2 न=not:न होता=be+CONDITIONAL@were-it-not-with(न_होता) , | L तो=then:तो | S थिएटर=theater | T कब_का=long-ago | V बंद=close:बंद_होना हो=be गया=PERFECTIVE होता=CONDITIONAL ।
       also:
         - ((L2 S2) V2 , L (S T) V / S T V , L2 S2 V2 L)
         - थिएटर कब का बंद हो गया होता, अगर सालाना अनुदान न होता।
+        - (S2 V2 , L (S T) V / S T V , S2 V2 L) ~L2
       not: न होता > न है / न होगा @were-it-not-with(न_होता) / मत होता @word-for-this-sense(न,मत)
     deciding-factor.2:
       say: S2 आपकी=your:आपका समझदारी_भरी=wise:समझदारी_भरा सलाह=counsel | V2 न=not:न होती=be+CONDITIONAL@were-it-not-with(न_होती) , | L तो=then:तो | S मैं=i | O उस=that अनुबंध=contract पर=on | V दस्तखत=sign कर=do देती=CONDITIONAL ।
-      also: (S2 V2 , L O S V / S O V , S2 V2 L)
+      also:
+        - (S2 V2 , L O S V / S O V , S2 V2 L)
+        - आपकी समझदारी भरी सलाह न होती, तो उस अनुबंध पर दस्तखत मैं कर देती।
       not: देती > दूँगी / दूँ / दिया @unreal-result-with(कर_देती)
     deciding-factor.3:
       say: S2 रोज़=daily:रोज़ बर्तन=dishes धोने=wash का=of झंझट=drudgery | V2 न=not:न होता=be+CONDITIONAL@were-it-not-with(न_होता) , | L तो=then:तो | S मेरी=my नौकरी=job | C एकदम_सही=perfect | V होती=be+CONDITIONAL ।
-      also: S C V , S2 V2 L
+      also:
+        - S C V , S2 V2 L
+        - बर्तन रोज़ धोने का झंझट न होता, तो मेरी नौकरी एकदम सही होती।
     deciding-factor.4:
       say: M अपनी=own>our गोलकीपर=goalkeeper की=of गज़ब_की=remarkable:गज़ब_का फुर्ती=agility के_बिना=without@were-it-not-with(के_बिना) | S हम=we | O फ़ाइनल=final-match | V हार=lose-game जातीं=CONDITIONAL ।
-      also: (S M O / M O S) V
+      also:
+        - (S M O / M O S) V
+        - S O V , M
       not: फुर्ती के_बिना > फुर्ती की_बिना / फुर्ती का_बिना @word-never-changes(के_बिना) / फुर्ती लेकिन @were-it-not-with(के_बिना)
     deciding-factor.5:
       say: S2 उसका=his संकोच=timidity | V2 आड़े=hinder:आड़े_आना न=not:न आता=come+CONDITIONAL>be@were-it-not-with(आड़े_न_आता) , | L तो=then:तो>if | S सब=everyone | M उसकी=his संगीत=music प्रतिभा=aptitude के_बारे_में=about | V जानते=know+CONDITIONAL ।
       also: (S2 V2 , L M S V / S M V , S2 V2 L)
     on-the-verge.1:
-      say: S कंपनी=company | C डूबने=sink-verb>collapse-noun की=of कगार=verge@on-the-verge-with(की_कगार_पर) पर=on | V थी=be+PAST , | L2 जब=when-link | S2 एक=INDEFINITE दानवीर=philanthropist ने=ERGATIVE | O2 उसके=its कर्ज़=debt | V2 चुका=pay:चुकाना दिए=PERFECTIVE ।
+      say: S कंपनी=company | C डूबने=sink-verb>collapse-noun के=of कगार=verge@on-the-verge-with(के_कगार_पर) पर=on | V थी=be+PAST , | L2 जब=when-link | S2 एक=INDEFINITE दानवीर=philanthropist ने=ERGATIVE | O2 उसके=its कर्ज़=debt | V2 चुका=pay:चुकाना दिए=PERFECTIVE ।
       also: ((L2 S) C V , S2 O2 V2 / L2 S2 O2 V2 , S C V / S C V , L2 O2 S2 V2)
-      not: डूबने > डूबना @postposition-takes-case(की,OBLIQUE) / डूबती / डूबा @verb-form-before(की_कगार_पर,INFINITIVE)
+      not: डूबने > डूबना @postposition-takes-case(की,OBLIQUE) / डूबती / डूबा @verb-form-before(के_कगार_पर,INFINITIVE)
     on-the-verge.2:
-      say: S ये=this+PLURAL नदियाँ=river | T कभी=formerly | M उन=that+PLURAL मछलियों=fish से=with:से | V भरी_रहती=teem थीं=PAST , | S2 जो=RELATIVE | T2 अब=now | C2 विलुप्ति=extinction की=of कगार=verge@on-the-verge-with(की_कगार_पर) पर=on | V2 हैं=be ।
+      say: S ये=this+PLURAL नदियाँ=river | T कभी=formerly | M उन=that+PLURAL मछलियों=fish से=with:से | V भरी_रहती=teem थीं=PAST , | S2 जो=RELATIVE | T2 अब=now | C2 विलुप्ति=extinction के=of कगार=verge@on-the-verge-with(के_कगार_पर) पर=on | V2 हैं=be ।
       clauses: 2=in-M
-      also: T S M V , S2 T2 C2 V2
+      also: (T S M V , S2 T2 C2 V2 / S2 T2 C2 V2 , (S T M) V / S M T V , S2 T2 C2 V2)
     on-the-verge.3:
       say: S मैं=i | O अपने=own>my सहायक=assistant को=OBJECT | V डाँटने=rebuke [ ही=EMPHASIS ] वाली=about-to>verge@on-the-verge-with(ही_वाली) थी=be+PAST | L2 कि=when-link:कि | E2 मुझे=i+DATIVE | S2 अपनी=own गलती=mistake | V2 नज़र_आई=notice:नज़र_आना ।
       also:
@@ -627,14 +733,15 @@ near-misses:
         - मैं अपने सहायक को डाँटने वाली थी कि मुझे अपनी ही गलती नज़र आई।
       not: डाँटने > डाँटना @postposition-takes-case(वाली,OBLIQUE) / डाँटती / डाँटूँगी @verb-form-before(वाली,INFINITIVE)
     on-the-verge.4:
-      say: T बरसों=year:बरस की=of अटकलों=conjecture के_बाद=after | S वैज्ञानिक=scientist | O रहस्य=mystery [ को=OBJECT ] | C सुलझाने=unravel की=of कगार=verge@on-the-verge-with(की_कगार_पर) पर=on | V हैं=be ।
+      say: T बरसों=year:बरस की=of अटकलों=conjecture के_बाद=after | S वैज्ञानिक=scientist | O रहस्य=mystery [ को=OBJECT ] | C सुलझाने=unravel के=of कगार=verge@on-the-verge-with(के_कगार_पर) पर=on | V हैं=be ।
       also: S T O C V
-      not: कगार पर > कगार को / कगार से / पर कगार @fixed-expression(की_कगार_पर)
+      not: कगार पर > कगार को / कगार से / पर कगार @fixed-expression(के_कगार_पर)
     on-the-verge.5:
-      say: S वह=she | M खबर=news से=by | C इतनी=so-degree गदगद=elated | V थी=be+PAST | L2 कि=that-clause | X2 [ बस=simply ] | V2 रोने=cry>tear ही=EMPHASIS वाली=about-to>verge@on-the-verge-with(ही_वाली) थी=be+PAST ।
+      say: S वह=she | M खबर=news से=by | C इतनी=so-degree गदगद=elated | V थी=be+PAST | L2 कि=that-clause | X2 [ बस=simply ] | V2 रोने=cry>tear [ ही=EMPHASIS ] वाली=about-to>verge@on-the-verge-with(ही_वाली) थी=be+PAST ।
       also:
         - (M S C V L2 X2 V2 / M C V L2 S X2 V2)
         - वह खबर से इतनी गदगद थी कि बस रोने वाली ही थी।
+        - खबर से वह इतनी गदगद थी कि बस रोने वाली ही थी।
     story.1:
       say: S टॉम=tom | V सोने=sleep>fall-asleep ही=EMPHASIS वाला=about-to>verge था=be+PAST | L2 कि=when-link:कि | S2 उसका=his कुत्ता=dog | M2 पागलों_की_तरह=hysterically | V2 भौंकने=bark लगा=begin:लगना ।
     story.2:
@@ -666,7 +773,10 @@ economy:
     leaving-out-repeats.1:
       say: S कुछ=some लोग=people | P मनमौजीपन=spontaneity में=in | O खुशी=happiness | V पाते=find हैं=AUXILIARY , | L2 और=and@repeat-left-out | S2 दूसरे=other | P2 सोच-समझकर=carefully:सोच-समझकर बनाई=make>plan-verb दिनचर्या=routine में=in ।
       clauses: 2=main
-      also: (S O P V , L2 S2 P2 / S P L2 S2 P2 O V)
+      also:
+        - (S O P V , L2 S2 P2 / S P L2 S2 P2 O V)
+        - S O P L2 S2 P2 V
+        - S (P O) V , S2 P2 ~L2
       not: दिनचर्या में > दिनचर्या @word-needed(में) / दिनचर्या ने / दिनचर्या का @parallel-halves
     leaving-out-repeats.2:
       say: E मेरी=my छोटी_बहन=younger-sister में=in | S विज्ञान=science का=of हुनर=knack | V है=be>have , | L2 और=and | E2 मुझमें=i+in | S2 खाना_बनाने=cooking का=of@repeat-left-out ।
@@ -679,34 +789,47 @@ economy:
     leaving-out-repeats.3:
       say: S पहले=first समीक्षक=critic ने=ERGATIVE | O उपन्यास=novel को=OBJECT | C काव्यात्मक=lyrical | V कहा=call-name , | S2 दूसरे=second ने=ERGATIVE@repeat-left-out | C2 भावुक=sentimental:भावुक | L3 और=and | S3 तीसरे=third ने=ERGATIVE | C3 उबाऊ=tedious ।
       clauses: 2=main 3=main
-      also: (O S C V , S2 C2 L3 S3 C3 / (S O) C , S2 C2 L3 S3 C3 V)
+      also:
+        - (O S C V , S2 C2 L3 S3 C3 / (S O) C , S2 C2 L3 S3 C3 V)
+        - S O C V , S2 C2 , S3 C3 ~L3
       not: दूसरे ने > दूसरा @ergative-doer / दूसरा ने @postposition-takes-case(ने,OBLIQUE) / ने दूसरे @word-after-noun(ने)
     leaving-out-repeats.4:
       say: S हमने=we+ERGATIVE | R प्रेज़ेंटेशन=presentation के_लिए=for>to | O दो=two घंटे=hour | V रखे=keep>allot | L2 और=and@repeat-left-out | R2 सवालों=question के_लिए=for>to | O2 सिर्फ़=only दस=ten मिनट=minute ।
       clauses: 2=main
       also: ((S R O / R S O / S O R) V L2 (R2 O2) / S (R O) L2 (R2 O2) V)
     leaving-out-repeats.5:
-      say: S वह=she | M मीटिंग=meeting से=from बचने=avoid के_लिए=for>so-that | O बीमारी=illness का=of | V बहाना=feign बना=make सकती=can थी=PAST , | L2 लेकिन=but | S2 उसने=she+ERGATIVE | O2 [ ऐसा=such@stand-in-word(ऐसा) ] | V2 नहीं=not किया=do>choose ।
+      say: S वह=she | M मीटिंग=meeting से=from बचने=avoid के_लिए=for>so-that | O बीमारी=illness का=of | V बहाना=feign बना=make सकती=can थी=PAST , | L2 लेकिन=but | S2 [ उसने=she+ERGATIVE ] | O2 [ ऐसा=such@stand-in-word(ऐसा) ] | V2 नहीं=not किया=do>choose ।
       clauses: 2=main
-      also: (S M) O V , L2 (S2 O2) V2
+      also:
+        - (S M) O V , L2 (S2 O2) V2
+        - वह मीटिंग से बचने के लिए बीमारी का बहाना बना सकती थी, लेकिन उसने ऐसा किया नहीं।
     former-and-latter.1:
       say: E मेरे=my>i पास=near | S एक=INDEFINITE बिल्ली=cat और=and एक=INDEFINITE कुत्ता=dog | V है=be>have , | S2 पहली=former-first@former-latter-with(पहली,दूसरा) | C2 आलसी=lazy | L3 और=and | S3 दूसरा=latter | C3 फुर्तीला=energetic ।
       clauses: 2=main 3=main
       not: दूसरा > दूसरी / दूसरे @word-agrees-with(दूसरा,कुत्ता) / दो @former-latter-with(पहली,दूसरा)
     former-and-latter.2:
       say: P मुख्य=main भवन=building:भवन और=and उपभवन=annex में=in | M क्रमशः=respectively@respectively-with(क्रमशः) | S बीस=twenty और=and बारह=twelve कमरे=room | V हैं=be>have ।
-      also: उपभवन और मुख्य भवन में क्रमशः बारह और बीस कमरे हैं।
+      also:
+        - उपभवन और मुख्य भवन में क्रमशः बारह और बीस कमरे हैं।
+        - M P S V
       not: क्रमशः > क्रम / क्रम को / क्रम का @respectively-with(क्रमशः)
     former-and-latter.3:
-      say: L2 [ अगर=if ] | E2 [ मुझे=i+DATIVE ] | M2 चापलूसी=flattery और=and बेबाक=candid आलोचना=criticism के_बीच=between | V2 चुनना=choose पड़े=must:पड़ना , | L तो=then:तो | S मैं=i | O दूसरी=latter@former-latter-with(पहली,दूसरी) [ को=OBJECT ] | V चुनूँगी=choose+FUTURE>prefer ।
-      also: ((L2 E2 M2) V2 , L S O V / S O V , L2 E2 M2 V2 L)
+      say: L2 अगर=if | E2 [ मुझे=i+DATIVE ] | M2 चापलूसी=flattery और=and बेबाक=candid आलोचना=criticism के_बीच=between | V2 चुनना=choose पड़े=must:पड़ना , | L तो=then:तो | S मैं=i | O दूसरी=latter@former-latter-with(पहली,दूसरी) [ को=OBJECT ] | V चुनूँगी=choose+FUTURE>prefer ।
+      also:
+        - ((L2 E2 M2) V2 , L S O V / S O V , L2 E2 M2 V2 L)
+        - (E2 M2) V2 , L S O V ~L2
+        - S O V , L2 E2 M2 V2 ~L
     former-and-latter.4:
       say: S उनका=their बेटा=son और=and बेटी=daughter | M क्रमशः=respectively@respectively-with(क्रमशः) | O प्राणिविज्ञान=zoology और=and मानवशास्त्र=anthropology | V पढ़=study रहे=PROGRESSIVE हैं=AUXILIARY ।
       not: रहे हैं > रहा है / रहा हैं / रहे है @verb-agrees
     former-and-latter.5:
-      say: S हमने=we+ERGATIVE | O लकड़ी=wood और=and स्टील=steel दोनों=both पर=on | V विचार=consider किया=do , | L2 लेकिन=but | S2 [ सिर्फ़=only ] दूसरा=latter@former-latter-with(पहला,दूसरा) ही=EMPHASIS | C2 पर्याप्त=sufficiently टिकाऊ=durable | V2 था=be+PAST ।
+      say: S हमने=we+ERGATIVE | O लकड़ी=wood और=and स्टील=steel [ दोनों=both ] पर=on | V विचार=consider किया=do , | L2 लेकिन=but | S2 [ सिर्फ़=only ] दूसरा=latter@former-latter-with(पहला,दूसरा) ही=EMPHASIS | C2 पर्याप्त=sufficiently टिकाऊ=durable | V2 था=be+PAST ।
       clauses: 2=main
-      also: O S V , L2 S2 C2 V2
+      also:
+        - O S V , L2 S2 C2 V2
+        - हमने लकड़ी और स्टील दोनों पर विचार किया, लेकिन सिर्फ़ दूसरा पर्याप्त टिकाऊ था।
+        - S O V , L2 C2 S2 V2
+        - लकड़ी और स्टील दोनों पर हमने विचार किया, लेकिन सिर्फ़ दूसरा पर्याप्त टिकाऊ था।
     story.1:
       say: S टॉम=tom और=and उमर=omar ने=ERGATIVE | P सूप=soup प्रतियोगिता=contest में=in | V हिस्सा=take-part लिया=take , | S2 पहले=former-first ने=ERGATIVE | M2@manner-after-subject आत्मविश्वास_से=confidently | L3 और=and | S3 दूसरे=latter ने=ERGATIVE | M3@manner-after-subject गलती_से=by-mistake ।
       clauses: 2=main 3=main
@@ -740,16 +863,20 @@ the-last-word:
       notes: all-the-more-with(और_भी) fixed-pair(इसलिए,क्योंकि)
   sentences:
     conceding-then-returning.1:
-      say: X माना=admittedly@concede-return-with(माना_कि,लेकिन) [ कि=that-clause ] | S तरीका=method | C पुराना=outmoded | V है=be , | L2 लेकिन=but | S2 [ यह=it:यह ] | T2 अब_भी=still | M2 किसी=any भी=EMPHASIS दूसरे=other [ तरीके=method ] से=than बेहतर=well:बेहतर | V2 काम=work-function करता=do है=AUXILIARY ।
+      say: X माना=admittedly@concede-return-with(माना_कि,लेकिन) [ कि=that-clause ] | S तरीका=method | C पुराना=outmoded | V है=be , | L2 लेकिन=but | S2 [ यह=it:यह ] | T2 अब_भी=still | M2 किसी=any [ भी=EMPHASIS ] दूसरे=other [ तरीके=method ] से=than बेहतर=well:बेहतर | V2 काम=work-function करता=do है=AUXILIARY ।
       clauses: 2=main
       also: (X S C V , L2 T2 S2 M2 V2 / X S2 S C V , L2 T2 M2 V2)
       not: लेकिन > इसलिए / बल्कि / ताकि @concede-return-with(माना_कि,लेकिन)
     conceding-then-returning.2:
-      say: S [ यह=this ] | C सच=true@concede-return-with(यह_सच_है,फिर_भी) | V है=be | L2 कि=that-clause | S2 कई=several>many काम=task | V2 स्वचालित=automate किए=do जा=PASSIVE सकते=can हैं=AUXILIARY , | L3 फिर_भी=nevertheless>but | S3 मानवीय=human विवेक=judgment | C3 सर्वोपरि=paramount | V3 है=be>remain ।
+      say: S [ यह=this ] | C सच=true@concede-return-with(यह_सच_है,फिर_भी) | V है=be | L2 [ कि=that-clause ] | S2 कई=several>many काम=task | V2 स्वचालित=automate किए=do जा=PASSIVE सकते=can हैं=AUXILIARY , | L3 फिर_भी=nevertheless>but | S3 मानवीय=human विवेक=judgment | C3 सर्वोपरि=paramount | V3 है=be>remain ।
       clauses: 2=in-S 3=main
+      also: (S C) V L2 S2 V2 , (L3 S3) C3 V3
     conceding-then-returning.3:
       say: S2 वह=he | L2 भले_ही=even-if>may@concede-return-with(भले_ही,लेकिन) | C2 एकांतप्रिय=recluse | V2 हो=be+SUBJUNCTIVE , | L लेकिन=but | S उसने=he+ERGATIVE | O किसी=any पड़ोसी=neighbor की=of मदद=help से=from | T कभी=ever>never | V इनकार=refuse नहीं=not किया=do ।
-      also: (S2 L2 C2 / L2 S2 C2 / S2 C2 L2) V2 , L (S O T) V
+      also:
+        - (S2 L2 C2 / L2 S2 C2 / S2 C2 L2) V2 , L (S O T) V
+        - वह भले ही एकांतप्रिय हो, लेकिन उसने किसी पड़ोसी की मदद से इनकार कभी नहीं किया।
+        - (S2 L2) C2 V2 , S (O T) V ~L
       not: हो > होना / होने @verb-form-after(भले_ही,SUBJUNCTIVE) / हूँ @verb-agrees
     conceding-then-returning.4:
       say: S [ मैं=i ] | V मानती=concede@concede-return-with(मानती_हूँ,लेकिन) हूँ=AUXILIARY | L2 [ कि=that-clause ] | S2 तुम=you | C2 थके=tired [ हुए=PARTICIPLE ] | V2 थे=be+PAST , | L3 लेकिन=but | M3 इससे=this+by>that | S3 तुम्हारी=your अपमानजनक=disparaging टिप्पणियाँ=remark | C3 जायज़=reasonable:जायज़>excuse-verb | V3 नहीं=not हो=become:होना जातीं=AUXILIARY ।
@@ -769,13 +896,13 @@ the-last-word:
       also: (S C M V , L2 S2 C2 V2 / L2 S2 C2 V2 , M S C V)
       not: क्योंकि > ताकि / के_कारण / वरना @fixed-pair(इसलिए,क्योंकि)
     all-the-more.3:
-      say: S मैं=i | O आपके=your:आपका आने=come>visit-noun की=of | M [ इसलिए=so>because ] | Mb और_भी=all-the-more@all-the-more-with(और_भी) | V कद्र=value-verb करता=do हूँ=AUXILIARY , | L2 क्योंकि=because | S2 आप=you:आप | C2 इतनी=so-degree व्यस्त=busy | V2 हैं=be ।
+      say: S मैं=i | O आपके=your:आपका आने=come>visit-noun की=of | M [ इसलिए=so>because ] | Mb और_भी=all-the-more@all-the-more-with(और_भी) | V कद्र=value-verb करता=do हूँ=AUXILIARY , | L2 क्योंकि=because | S2 आप=you:आप | C2 [ इतनी=so-degree ] व्यस्त=busy | V2 हैं=be ।
       also:
         - ((S M O / O S M) Mb V , L2 S2 C2 V2 / L2 S2 C2 V2 , M S O Mb V)
         - मैं आपके आने की कद्र इसलिए और भी करता हूँ, क्योंकि आप इतनी व्यस्त हैं।
         - मैं आपके आने की और भी कद्र इसलिए करता हूँ, क्योंकि आप इतनी व्यस्त हैं।
     all-the-more.4:
-      say: S [ यह=this ] गलती=mistake | M [ इसलिए=so>because ] | C और_भी=all-the-more@all-the-more-with(और_भी) विडंबनापूर्ण=ironic | V है=be , | L2 क्योंकि=because | S2 यह=it:यह | P2 सटीकता=accuracy पर=on>about लिखी=write किताब=book में=in | V2 है=be>appear ।
+      say: S [ यह=this ] गलती=mistake | M [ इसलिए=so>because ] | C और_भी=all-the-more@all-the-more-with(और_भी) विडंबनापूर्ण=ironic | V है=be , | L2 क्योंकि=because | S2 यह=it:यह | P2 सटीकता=accuracy पर=on>about [ लिखी=write ] किताब=book में=in | V2 है=be>appear ।
       also: (S C M V , L2 S2 P2 V2 / L2 S2 P2 V2 , M S C V / L2 S P2 V2 , M S2 C V)
     all-the-more.5:
       say: E हमें=we+DATIVE | S इस=this लाइब्रेरी=library की=of | M [ इसलिए=so>because ] | Mb और_भी=all-the-more@all-the-more-with(और_भी) | V ज़रूरत=need है=be , | L2 क्योंकि=because | P2 आसपास=vicinity | S2 कोई=any>none दूसरी=other | V2 नहीं=not है=exist ।

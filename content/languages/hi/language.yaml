@@ -7,7 +7,7 @@ alphabet: Devanagari
 quotes: “ ”
 readings: written
 accepted-words: Anki
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much: question-word-before-verb question-word-in-place
   any=RELATIVE,where-link,whose-link: relative-word-first

@@ -439,6 +439,7 @@
 किले: kile
 किस: kis
 किसका: kiskā
+किसके: kiske
 किसकी: kiskī
 किसने: kisne
 किसलिए: kislie
@@ -473,6 +474,7 @@
 केक: kek
 कैफ़े: kaife
 कैसा: kaisā
+कैसी: kaisī
 कैसे: kaise
 कॉटेज: koṭej
 कॉन्फ़्रेंस: konfrens
@@ -1768,7 +1770,7 @@
 बजेगा: bajegā
 बटन: baṭan
 बटुआ: baṭuā
-बड़बड़ाकर: baṛbaṛākar
+बड़बड़ाएगा: baṛbaṛāegā
 बड़बड़ाता: baṛbaṛātā
 बड़बड़ाते: baṛbaṛāte
 बड़बड़ाना: baṛbaṛānā
@@ -2870,3 +2872,4 @@
 होना: honā
 होनी: honī
 होने: hone
+नवीनीकरण: navīnīkaraṇ

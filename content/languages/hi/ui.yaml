@@ -64,7 +64,7 @@ level.A2.can: मुझे बीती बातें बताना, यो�
 level.B1.name: मध्यम
 level.B1.can: मुझे विचार जोड़ना, शर्तें रखना और दूसरों की बात बताना आता है।
 level.B2.name: उच्च मध्यम
-level.B2.can: मुझे कल्पना और अफ़सोस जताना और अपना पक्ष रखना आता है।
+level.B2.can: मुझे कल्पना करना, अफ़सोस जताना और अपना पक्ष रखना आता है।
 level.C1.name: उन्नत
 level.C1.can: मुझे बात पर ज़ोर देना, नपा-तुला दावा करना और मोलभाव करना आता है।
 level.C2.name: महारत
@@ -251,7 +251,7 @@ settings.theme.colourful: रंगीन
 settings.learning: पढ़ाई
 settings.speaking: बोलने के अभ्यास
 settings.readings: शब्दों के ऊपर उच्चारण
-settings.typing: दोहराव में अच्छी तरह याद वाक्य टाइप करें
+settings.typing: दोहराव में याद हो चुके वाक्य टाइप करें
 settings.listening: दोहराव में सुनने के अभ्यास
 settings.tile-speech: टैप करने पर कार्ड बोलकर सुनाएँ
 settings.rate: बोलने की गति

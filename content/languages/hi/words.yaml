@@ -560,7 +560,7 @@ remember: याद करना
 reminisce: याद करना
 remove: हटाना
 renew: रिन्यू कराना
-renovate: नया करवाना
+renovate: नवीनीकरण करना
 rent-verb: किराए पर लेना
 repair: ठीक करना
 repay: चुकाना
