@@ -82,6 +82,7 @@ daily-life:
       also:
         - T S V
         - 妮娜在早上跑步
+        - 在早上，妮娜跑步
       not: 早上 跑步 > 跑步 早上 / 跑步 在 早上 @time-before-verb / 早上 里 跑步 @word-not-needed(里)
     saying-when.2:
       say: S 我=i | T 今天=today@time-before-verb | V 工作=work 。
@@ -103,7 +104,9 @@ daily-life:
       not: 在 医院 工作 > 医院 在 工作 @word-before-noun(在) / 工作 医院 @word-needed(在) / 工作 医院 在 @coverb-before-verb(在)
     saying-where.2:
       say: S 我=i | V 住=live | P@destination-after-verb 在=at@place-marker(在) 河=river 边=side>near 。
-      also: S P V
+      also:
+        - S P V
+        - 我住河边
     saying-where.3:
       say: S 钥匙=key | V 在=be:在@place-marker(在) | P 桌子=table 上=on:上@position-noun(上) 。
       also: 钥匙是在桌子上
@@ -113,6 +116,7 @@ daily-life:
       not: 在 床 下面 睡觉 > 睡觉 在 床 下面 @coverb-before-verb(在) / 在 下面 床 睡觉 @word-after-noun(下面) / 床 下面 在 睡觉 @word-before-noun(在)
     saying-where.5:
       say: S 我们=we | V 在=be:在@place-marker(在) | P 家=home 。
+      also: 我们是在家
       not: 我们 在 家 > 我们 是 家 @word-for-this-sense(在,是) / 我们 家 在 @place-after-verb / 家 在 我们 @subject-first
     story.1:
       say: S 奥马尔=omar | P 在=at 学校=school | V 工作=work 。
@@ -164,8 +168,13 @@ yes-and-no:
       say: S 手机=phone:手机 | V 不{bú}=not@negation-before-verb 在=be:在 | P 包=bag 里=in:里 。
       not: 不{bú} 在 包 里 > 在 不{bù} 包 里 @negation-before-verb / 不{bù} 包 里 @word-needed(在) / 不{bú} 在 里 包 @word-after-noun(里)
     yes-no-questions.1:
-      say: S 您=you:您+POLITE@polite-you(您) | V [ 会=can:会 ] 说=speak | O 英语=english | X 吗=QUESTION@question-with(吗) ？
-      also: 您会英语吗
+      say: S 您=you:您+POLITE@polite-you(您) | V 会=can:会 说=speak | O 英语=english | X 吗=QUESTION@question-with(吗) ？
+      also:
+        - 您会英语吗
+        - 您说英语吗
+        - O S V X
+        - 英语您会吗
+        - 会说英语吗
       not: 您 会 说 英语 吗 > 会 您 说 英语 吗 / 吗 您 会 说 英语 / 您 会 说 吗 英语 @question-particle-last(吗)
     yes-no-questions.2:
       say: S [ 你=you ] | V 需要=need | O 帮助=help-noun | X 吗=QUESTION@question-with(吗) ？
@@ -175,6 +184,8 @@ yes-and-no:
       also:
         - S V P X
         - 这里火车停吗
+        - 火车停这里吗
+        - 火车这里停吗
     yes-no-questions.4:
       say: S 利奥=leo | V 在=be:在 | P 酒店=hotel | X 吗=QUESTION@question-with(吗) ？
       not: 利奥 在 酒店 吗 > 吗 利奥 在 酒店 / 利奥 吗 在 酒店 / 利奥 在 吗 酒店 @question-particle-last(吗)
@@ -250,7 +261,9 @@ family:
       say: S 她=she>her [ 的=POSSESSIVE@possession-with(的) ] 妈妈=mother | V 是=be | C 护士=nurse 。
     whose-it-is.5:
       say: S 我们=we>our [ 的=POSSESSIVE@possession-with(的) ] 父母=parent | V 有=have | O [ 一{yí}=one 个=CLASSIFIER ] 农场=farm 。
-      also: 我们的父母有个农场
+      also:
+        - 我们的父母有个农场
+        - 我们父母有农场
     story.1:
       say: S 米娅=mia | P 在=at 席尔瓦先生=mr-silva 的=POSSESSIVE 书=book 里=in:里 | V 发现=discover>find 了=PERFECTIVE | O 一{yì}=one 张=CLASSIFIER 照片=photo 。
     story.2:
@@ -289,15 +302,14 @@ at-home:
   sentences:
     describing-things.1:
       say: S 厨房=kitchen | C [ 很=very@neutral-degree-word(很) ] 小=small@adjective-is-verb 。
-      also: 厨房是很小
-      not: 很 小 > 小 很 @word-before-word(很,小) / 小 是 / 有 小 @adjective-is-verb
+      not: 很 小 > 小 很 @word-before-word(很,小) / 在 小 / 有 小 @adjective-is-verb
       notes: no-verb-be
     describing-things.2:
       say: S 水=water | C [ 很=very@neutral-degree-word(很) ] 凉=cold:凉@adjective-is-verb 。
       not: 水 很 凉 > 水 凉 很 / 很 水 凉 @word-before-word(很,凉) / 水 有 凉 @adjective-is-verb
       notes: no-verb-be
     describing-things.3:
-      say: S 您=you:您+POLITE>your 的=POSSESSIVE 房子=house | C 真=really:真 漂亮=beautiful@adjective-is-verb ！
+      say: S 您=you:您+POLITE>your [ 的=POSSESSIVE ] 房子=house | C [ 真=really:真 ] 漂亮=beautiful@adjective-is-verb ！
       notes: no-verb-be
     describing-things.4:
       say: S 毛巾=towel | C 干净=clean@adjective-is-verb | X 吗=QUESTION ？
@@ -308,7 +320,7 @@ at-home:
       not: 非常 累 > 累 非常 @word-before-word(非常,累) / 在 非常 累 / 非常 有 累 @adjective-is-verb
       notes: no-verb-be
     what-is-there.1:
-      say: P 花园=garden 里=in:里 | V 有=exist@existence-with(有) | O@existing-thing-after-verb [ 一{yì}=one ] 棵=CLASSIFIER 树=tree 。
+      say: P 花园=garden [ 里=in:里 ] | V 有=exist@existence-with(有) | O@existing-thing-after-verb [ 一{yì}=one ] 棵=CLASSIFIER 树=tree 。
       also: 花园里有树
       not: 花园 里 有 > 里 花园 有 @word-after-noun(里) / 有 花园 里 @place-first / 花园 有 里 @position-noun(里)
     what-is-there.2:
@@ -317,7 +329,7 @@ at-home:
     what-is-there.3:
       say: P 浴室=bathroom [ 里=in:里 ] | V 有=exist@existence-with(有) | O@existing-thing-after-verb 淋浴=shower | X 吗=QUESTION ？
     what-is-there.4:
-      say: P 冰箱=fridge 里=in:里 | V 没=not:没>none@absence-with(没有) [ 有=exist ] | O 牛奶=milk 。
+      say: P 冰箱=fridge [ 里=in:里 ] | V 没=not:没>none@absence-with(没有) [ 有=exist ] | O 牛奶=milk 。
       not: 没 有 > 不 有 / 不 @absence-with(没有) / 有 没 @negation-before-verb
     what-is-there.5:
       say: P 我=i>my [ 的=POSSESSIVE ] 房间=room [ 里=in:里 ] | V 有=exist@existence-with(有) | O@existing-thing-after-verb [ 一{yì}=one 只{zhī}=CLASSIFIER ] 老鼠=mouse ！
@@ -335,7 +347,7 @@ at-home:
     story.5:
       say: S 他们=they | V 是=be | C 她=she>her 的=POSSESSIVE 邻居=neighbor 。
     story.6:
-      say: S 汤姆=tom | V 带来=bring 了=PERFECTIVE | O 蛋糕=cake ， | S2 每个人=everyone:每个人 | V2 都=all:都 带来=bring 了=PERFECTIVE | O2 一{yì}=one 把=CLASSIFIER 椅子=chair 。
+      say: S 汤姆=tom | V 带来=bring 了=PERFECTIVE | O 蛋糕=cake ， | S2 每个人=everyone:每个人 | V2 都=all:都 带来=bring 了=PERFECTIVE | O2 一把=one+CLASSIFIER 椅子=chair 。
       clauses: 2=main
     story.7:
       say: T 现在=now | P 公寓=apartment 里=in:里 | V 坐满=sit+full 了=PERFECTIVE 人=person ， | S2 米娅=mia | C2 很=very 高兴=happy 。
@@ -365,25 +377,29 @@ food:
   sentences:
     liking-things.1:
       say: S 我=i | V 喜欢=like@like-with(喜欢) | O 巧克力=chocolate 。
+      also: O S V
       not: 我 喜欢 巧克力 > 巧克力 喜欢 我 @like-with(喜欢) / 喜欢 我 巧克力 @subject-before-verb / 我 喜欢 对 巧克力 @verb-takes-direct-object(喜欢)
     liking-things.2:
       say: S [ 你=you ] | V 喜欢=like@like-with(喜欢) | O 奶酪=cheese | X 吗=QUESTION ？
       also: O S V X
     liking-things.3:
       say: S 我=i>my 女儿=daughter | V 不=not 喜欢=like@like-with(喜欢) | O [ 吃=eat ] 蔬菜=vegetable 。
+      also: 蔬菜我女儿不喜欢吃
       not: 不 喜欢 吃 > 喜欢 吃 不 @negation-before-verb / 没 喜欢 吃 / 别 喜欢 吃 @negation-with(不)
     liking-things.4:
       say: S 我们=we | V 喜欢=like@like-with(喜欢) | O 这=this [ 家=CLASSIFIER@classifier-for-noun(家,餐厅) ] 餐厅=restaurant 。
       also: O S V
     liking-things.5:
       say: S 孩子们=child+PLURAL | V [ 很=very ] 喜欢=like>love@like-with(喜欢) | O 冰淇淋=ice-cream 。
+      also: O S V
       not: 很 喜欢 冰淇淋 > 喜欢 冰淇淋 很 / 喜欢 很 冰淇淋 / 很 冰淇淋 喜欢 @word-before-word(很,喜欢)
     wanting-and-ordering.1:
       say: S 我=i | V 要=want:要@want-with(要) | O [ 一{yí}=one 个=CLASSIFIER ] 三明治=sandwich 。
       also: 我要个三明治
-      not: 要 一 个 三明治 > 一 个 三明治 要 / 一 个 要 三明治 @object-after-verb / 要 个 一 三明治 @word-before-word(一,个)
+      not: 要 一 个 三明治 > 一 个 三明治 要 / 一 个 要 三明治 @object-after-verb / 要 个 一{yì} 三明治 @word-before-word(一,个)
     wanting-and-ordering.2:
       say: S [ 您=you:您+POLITE ] | V 要=want:要@want-with(要) | O 糖=sugar | X 吗=QUESTION ？
+      also: O S V X
     wanting-and-ordering.3:
       say: S 她=she | V 不{bú}=not 要=want:要@want-with(要) | O 米饭=rice 。
       also: O S V
@@ -393,7 +409,7 @@ food:
       also:
         - 我想要份沙拉，谢谢
         - X ， S V O
-      not: 想 要 一 份 > 要 想 一 份 @word-before-word(想,要) / 想 一 份 要 @object-after-verb / 想 要 一{yì} 本 @classifier-for-noun(份,沙拉)
+      not: 想 要 一 份 > 要 想 一 份 @word-before-word(想,要) / 想 一 份 要 @object-after-verb / 想 要 一{yì} 张 @classifier-for-noun(份,沙拉)
     wanting-and-ordering.5:
       say: S 我们=we | V [ 想=want:想@request-with(想) ] 要=want:要 | O 果汁=juice ， | X@courtesy-last [ 谢谢=thank-you>please ] 。
       also: X ， S V O
@@ -449,17 +465,20 @@ shopping:
       not: 一 双 新 鞋 > 一 双 鞋 新 @adjective-before-noun / 新 一 双 鞋 / 一 新 双 鞋 @word-before-word(双,新)
     what-kind.3:
       say: S [ 您=you:您+POLITE ] | V 有=have | O 大=big@adjective-before-noun 盒子=box | X 吗=QUESTION ？
+      also: O S V X
     what-kind.4:
       say: S 她=she | V 喜欢=like | O [ 那=that 条=CLASSIFIER ] 红色=red@adjective-before-noun [ 的=ATTRIBUTIVE@modifier-linker(的) ] 连衣裙=dress 。
       also:
         - 她喜欢红色的那条连衣裙
         - O S V
+        - 她喜欢那红色的连衣裙
       not: 红色 的 连衣裙 > 连衣裙 红色 / 的 连衣裙 红色 @adjective-before-noun / 的 红色 连衣裙 @modifier-linker(的)
     what-kind.5:
       say: S 这=this>that | V 是=be | C [ 个=CLASSIFIER ] 好=good@adjective-before-noun 价钱=price:价钱 。
+      also: 这个价钱好
     counting-and-amounts.1:
       say: S 汤姆=tom | V 买=buy | O 三=three 个=CLASSIFIER@classifier-needed(个) 西红柿=tomato 。
-      not: 三 个 > 三 @classifier-needed(个) / 个 三 @word-before-word(三,个) / 三 本 @classifier-for-noun(个,西红柿)
+      not: 三 个 > 三 @classifier-needed(个) / 个 三 @word-before-word(三,个) / 三 张 @classifier-for-noun(个,西红柿)
     counting-and-amounts.2:
       say: S 我们=we | V 需要=need | O 六=six 个=CLASSIFIER@classifier-needed(个) 鸡蛋=egg 。
       not: 个 鸡蛋 > 鸡蛋 @classifier-needed(个) / 鸡蛋 个 @word-before-noun(个) / 个 鸡蛋们 @word-not-needed(们)
@@ -515,9 +534,14 @@ getting-to-know-you:
       not: 您 叫 什么 名字 > 什么 名字 您 叫 / 什么 您 叫 名字 @question-word-in-place / 您 叫 名字 什么 @word-before-noun(什么)
     asking-what-who.3:
       say: S 那=that 位=CLASSIFIER 高个子=tall:高个子 女士=woman:女士 | V 是=be | C 谁=who@question-word-in-place ？
+      also:
+        - C V S
+        - 高个子那位女士是谁
     asking-what-who.4:
-      say: S 这=this [ 个=CLASSIFIER ] 词=word | V [ 是=be ] | C 什么=what@question-word-in-place 意思=meaning:意思>mean ？
-      also: 这个词意思是什么
+      say: S 这=this [ 个=CLASSIFIER ] 词=word | V 是=be | C 什么=what@question-word-in-place 意思=meaning:意思>mean ？
+      also:
+        - 这个词意思是什么
+        - 这个词什么意思
     asking-what-who.5:
       say: S 谁=who@question-word-in-place | V 有=have | O 问题=question ？
       not: 谁 有 问题 > 有 谁 问题 / 问题 有 谁 @question-word-in-place / 谁 问题 有 @object-after-verb
@@ -540,7 +564,7 @@ getting-to-know-you:
       also: T S V
       not: 图书馆 什么时候 关门 > 图书馆 关门 什么时候 @time-before-verb / 什么时候 关门 图书馆 @subject-before-verb / 图书馆 什么时候 关门 吗 @word-not-needed(吗)
     asking-where-when.5:
-      say: S 我们=we>our 的=POSSESSIVE 客人=guest | V 在=be:在 | P 哪里=where@question-word-in-place ？
+      say: S 我们=we>our [ 的=POSSESSIVE ] 客人=guest | V 在=be:在 | P 哪里=where@question-word-in-place ？
     story.1:
       say: S 利奥=leo | P 在=at 火车=train 上=on:上 | M 跟=with 一{yí}=one 位=CLASSIFIER 女士=woman:女士 | V 聊天=talk:聊天 。
     story.2:
@@ -590,6 +614,7 @@ in-town:
       not: 星期六 去 海滩 > 去 海滩 星期六 / 去 星期六 海滩 @time-before-verb / 星期六 海滩 去 @place-after-verb
     going-and-coming.5:
       say: S 我=i | P 从=from@source-marker(从) 车站=station | V 走=walk:走 | Pb@destination-after-verb 到=to@destination-marker(到) 办公室=office 。
+      also: P ， S V Pb
       not: 从 车站 走 > 走 从 车站 / 从 走 车站 @coverb-before-verb(从) / 车站 从 走 @word-before-noun(从)
     giving-instructions.1:
       say: X 请=please@request-with(请) | V 开=open:开+IMPERATIVE [ 一下=SOFTENER ] | O 门=door 。
@@ -603,9 +628,11 @@ in-town:
       also:
         - O V
         - 你别忘了票
+        - 票你别忘了
       not: 别 忘 > 不{bú} 忘 / 没 忘 @negative-command-with(别) / 忘 别 @negation-before-verb
     giving-instructions.5:
       say: X 请=please@request-with(请) | P 在=at 这里=here | V@verb-last 等=wait+IMPERATIVE [ 一下=SOFTENER ] 。
+      also: 请等在这里
       not: 请 在 这里 等 一下 > 在 这里 等 一下 请 @courtesy-before-verb / 请 等 一下 在 这里 @coverb-before-verb(在) / 请 在 这里 一下 等 @word-before-word(等,一下)
     story.1:
       say: S 米娅=mia | M 带着=take-somewhere+DURATIVE>with 汤姆=tom 的=POSSESSIVE 狗=dog | V 去=go | P 公园=park 。
@@ -654,6 +681,9 @@ free-time:
       not: 我 会 游泳 > 会 我 游泳 @subject-before-verb / 我 知道 游泳 / 我 认识 游泳 @ability-with(会)
     being-able.2:
       say: S 奥马尔=omar | V 会=can:会@ability-with(会) 弹=play-music:弹 | O 吉他=guitar 。
+      also:
+        - O S V
+        - 奥马尔会吉他
       not: 会 弹 吉他 > 弹 吉他 会 @helper-before-verb / 会 吉他 弹 @object-after-verb / 认识 弹 吉他 @ability-with(会)
     being-able.3:
       say: S [ 你=you ] | V 会=can:会@ability-with(会) 跳舞=dance | X 吗=QUESTION ？

@@ -7,8 +7,9 @@ alphabet: Han
 quotes: “ ”
 readings: written
 accepted-words: Anki MB
-draft: true
+reviews: 1
 order:
+  L=NOMINALIZER: linker-last
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place
   L=RELATIVE: relative-before-noun
   L=when-link,while,before,after: linker-last
@@ -16,9 +17,9 @@ order:
   O=OBJECT: object-before-verb-with(把)
   O=this,that,my,your: topic-first
   E=by,PASSIVE: doer-before-verb
+  M=in-view-of,with-regard-to,owing-to,in-accordance-with,in-terms-of,judging-by: manner-first
   M=than,as: standard-before-adjective
   V=can,must,should,may-allowed,FUTURE: helper-before-verb
-  Vb=RESULTATIVE,DIRECTIONAL: result-after-verb
   T=often,always,sometimes,never,usually,rarely,seldom,already,still,yet,just,once-formerly,generally,normally: frequency-before-verb
   T=minute,hour,day,night,week,month,year,decade,once,twice,time-occasion,for-duration,long-time: duration-after-verb
   X=not,never: negation-before-verb negation-before-denied
@@ -35,7 +36,7 @@ order:
   C: complement-after-object complement-after-verb complement-after-subject complement-first
   T: time-first time-after-subject time-before-verb
   P: place-first place-before-verb place-after-verb place-after-subject
-  M: manner-first manner-before-verb detail-before-description detail-after-description manner-after-verb
+  M: manner-before-verb manner-first detail-before-description detail-after-description manner-after-verb
   E: experiencer-first experiencer-before-verb experiencer-after-verb
   L: linker-between-clauses linker-first linker-after-subject linker-before-verb linker-last linker-after-verb
   X: adverb-before-verb

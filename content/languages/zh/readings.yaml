@@ -2921,3 +2921,30 @@
 初来: chū lái
 调快: tiáokuài
 始终: shǐzhōng
+自家: zìjiā
+技师: jìshī
+致: zhì
+函: hán
+害得: hài de
+与人: yǔ rén
+理由: lǐyóu
+店: diàn
+镇: zhèn
+肯定: kěndìng
+略: lüè
+国: guó
+城: chéng
+额: é
+费: fèi
+量: liàng
+波: bō
+夜: yè
+声: shēng
+痛: tòng
+味: wèi
+难: nán
+达到: dádào
+产: chǎn
+自: zì
+细: xì
+不会: bú huì
