@@ -1924,6 +1924,7 @@ stuffy: מחניק
 suburban: פרברי
 superficial: שטחי
 superfluous: מיותר
+surprised: מופתע
 tacit: שבשתיקה
 tactful: רגיש
 talented: מוכשר
