@@ -682,3 +682,76 @@ experiences:
   questions:
     - Où Omar a-t-il joué la chanson ? | Dans le jardin. | Dans la cuisine. | À l’école.
     - Pourquoi monsieur Silva est-il entré dans la maison ? | Pour prendre son violon. | Pour être seul. | Pour faire du thé.
+
+opinions:
+  title: Les opinions
+  patterns:
+    thinking-that:
+      name: Dire ce que l’on pense ou sait
+      shape: S V que S V
+      notes: that-clause-with(que) word-needed(que) content-after-verb
+      forms: que + ils → qu’ils
+    when-it-happens:
+      name: Dire qu’une chose arrive en même temps qu’une autre
+      shape:
+        - S V quand S V
+        - quand S V , S V
+      notes: when-with(quand) tense-matches-time
+      forms: tu arrives → appelle-moi quand tu arriveras
+  sentences:
+    thinking-that.1:
+      say: S je=i | V pense=think | L2 que=that-clause@that-clause-with(que) | S2 ce=this plan=plan | V2 est=be | C2 parfait=perfect .
+      clauses: 2=O
+      also: S2 V2 C2 , S V ~L2
+      not: que ce plan est > qui ce plan est @word-for-this-sense(que,qui) / que ce plan soit @verb-form-after(je_pense_que,INDICATIVE) / de que ce plan est @word-not-needed(de)
+    thinking-that.2:
+      say: S nous=we | V savons=know | L2 que=that-clause@that-clause-with(que) | S2 tu=you | V2 as=AUXILIARY dit=tell+PAST | O2 la=DEFINITE vérité=truth .
+      clauses: 2=O
+      not: savons que > savons @word-needed(que) / connaissons que @word-for-this-sense(savoir,connaître) / savons quoi @that-clause-with(que)
+    thinking-that.3:
+      say: S vous=you+POLITE | V pensez=think | L2 que=that-clause@that-clause-with(que) | S2 ce=this quartier=area:le_quartier | V2 est=be | C2 sûr=safe ?
+      clauses: 2=O
+      also: V - S L2 S2 V2 C2
+    thinking-that.4:
+      say: S Nina=nina | V trouve=find>think | L2 que=that-clause@that-clause-with(que) | S2 les=DEFINITE@definite-for-general insectes=insect | V2 sont=be | C2 fascinants=fascinating .
+      clauses: 2=O
+      also: S V S2 C2 ~L2 ~V2
+      not: que les insectes sont > les insectes sont @word-needed(que) / que insectes sont @definite-for-general / que les insectes soient @verb-form-after(trouve_que,INDICATIVE)
+    thinking-that.5:
+      say: S je=i | X ne=NEGATIVE | V savais=know+IMPERFECT | Xb pas=not | L2 qu’~=that-clause@that-clause-with(que) | S2 ils=they | V2 étaient=be+IMPERFECT | C2 mariés=married .
+      clauses: 2=O
+    when-it-happens.1:
+      say: S je=i | V me=REFLEXIVE détends=relax | L2 quand=when-link@when-with(quand) | S2 j’~=i | V2 écoute=listen | O2 de_la=PARTITIVE musique=music .
+      also: L2 S2 V2 O2 , S V
+      not: quand j’~ écoute > quand écoute @word-needed(je) / quand que j’~ écoute @word-not-needed(que) / quand j’~ écouter @verb-agrees
+    when-it-happens.2:
+      say: S cette=this route=road | V est=be | C dangereuse=dangerous | L2 quand=when-link@when-with(quand) | S2 il=PLACEHOLDER | V2 pleut=rain-verb .
+      also: L2 S2 V2 , S V C / S , L2 S2 V2 , V C
+      not: il pleut > pleut @word-needed(il) / pleut il @subject-before-verb / il pleuve @verb-form-after(quand,INDICATIVE)
+    when-it-happens.3:
+      say: V appelle=call+IMPERATIVE - | O@pronoun-attached-after-verb moi=i | L2 quand=when-link@when-with(quand) | S2 tu=you | V2 arriveras=reach:arriver+FUTURE@tense-matches-time | P2 à=at l’~=DEFINITE hôtel=hotel .
+      also: L2 S2 V2 P2 , V - O
+      not: arriveras > arrivais @tense-matches-time / arrivera / arriver @verb-agrees
+    when-it-happens.4:
+      say: L2 quand=when-link@when-with(quand) | S2 nous=we | V2 étions=be+IMPERFECT | C2 enfants=child , | S nous=we | V vivions=live+IMPERFECT | P à=at la=DEFINITE campagne=countryside .
+      also: S V P L2 S2 V2 C2 / C2 , S V P ~L2 ~S2 ~V2
+    when-it-happens.5:
+      say: S madame_Novak=ms-novak | V a=AUXILIARY été=be+PAST | C surprise=surprised | L2 quand=when-link@when-with(quand) | S2 elle=she | V2 a=AUXILIARY vu=see+PAST | O2 le=DEFINITE dessin=drawing .
+      also: L2 S2 V2 O2 , S V C / L2 S V2 O2 , S2 V C
+    story.1:
+      say: S Léo=leo | V a=AUXILIARY donné=give+PAST | R à=to Mia=mia | O une=INDEFINITE histoire=story sans=without nom=name d’~=of auteur=author .
+    story.2:
+      say: L2 quand=when-link | S2 elle=she | O2 l’~=it:la | V2 a=AUXILIARY terminée=finish+PAST , | S il=he | R lui=she+DATIVE | V a=AUXILIARY demandé=ask-for+PAST | O son=her avis=opinion .
+    story.3:
+      say: S je=i | V pense=think | L2 que=that-clause | S2 l’~=DEFINITE auteur=author | V2 a=have | O2 du=PARTITIVE talent=talent | L3 et=and qu’~=that-clause | S3 il=he | V3 devrait=should | V3b continuer=continue .
+      clauses: 2=O 3=beside-2
+    story.4:
+      say: L mais=but | S je=i | X ne=NEGATIVE | V suis=be | Xb pas=not | T toujours=always | C en_retard=late , | Xc Léo=leo !
+    story.5:
+      say: M comment=how | V as=AUXILIARY - | S tu=you | Vb su=know+PAST | L2 que=that-clause | S2 je=i | O2 l’~=it:la | V2 avais=AUXILIARY+IMPERFECT écrite=write+PAST ?
+      clauses: 2=O
+    story.6:
+      say: S j’~=i | V ai=AUXILIARY | O@word-before-word(tout,compris) tout=everything | Vb compris=understand+PAST | L2 quand=when-link | S2 la=DEFINITE petite_sœur=younger-sister du=of+DEFINITE héros=hero | V2 a=AUXILIARY raté=miss+PAST | O2 trois=three trains=train .
+  questions:
+    - Que pense Mia de l’auteur ? | Il a du talent. | Il devrait arrêter. | Il est ennuyeux.
+    - Grâce à quoi Mia a-t-elle compris que Léo était l’auteur ? | À la petite sœur du héros. | Au titre. | Au nom écrit dessus.
