@@ -12,7 +12,7 @@ order:
   X=QUESTION: question-particle-first(کیا) question-particle-last(کیا)
   any=RELATIVE,where-link,whose-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-before-verb question-word-in-place
-  X=not: negation-after-denied negation-before-verb
+  X=not: negation-before-verb negation-after-denied
   X=please: courtesy-before-verb courtesy-last
   X=yes,no,sorry,excuse-me,thank-you,congratulations,listen: response-first
   X=mia,nina,sara,leo,omar,tom,mr-silva,ms-novak,dear: address-first address-last
@@ -21,6 +21,10 @@ order:
   T=always,often,sometimes,ever,never,usually,normally,generally,rarely,seldom,already,still,yet: frequency-before-verb
   M=than: standard-before-adjective
   L=then: correlative-opens-main($L)
+  L=only: not-only-with(نہ_صرف,بلکہ)
+  L=either: either-or-with(یا_تو_…_یا)
+  Lb=but-rather: linker-before-verb
+  Lb=or: either-or-with(یا)
   V=CONVERB: converb-before-main
   S: subject-first thing-after-experiencer subject-before-verb subject-before-complement subject-after-complement
   V: verb-last verb-after-object verb-after-subject verb-before-clause
