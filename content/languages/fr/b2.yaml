@@ -67,7 +67,7 @@ imagining:
     story.2:
       say: S j’~=i | V aimerais=like+CONDITIONAL>wish | Vb avoir=have | O un=INDEFINITE yacht=yacht | M au_lieu_d’~=instead-of un=INDEFINITE restaurant=restaurant .
     story.3:
-      say: L2 si=if | S2 tu=you | V2 avais=have+IMPERFECT | O2 un=INDEFINITE yacht=yacht , | O que=what | V ferais=do+CONDITIONAL - | S tu=you | T toute=all la=DEFINITE journée=day:la_journée ?
+      say: L2 si=if | S2 tu=you | V2 avais=have+IMPERFECT | O2 un=INDEFINITE yacht=yacht , | O que=what | V@verb-before-subject-after(que) ferais=do+CONDITIONAL - | S tu=you | T toute=all la=DEFINITE journée=day:la_journée ?
     story.4:
       say: S je=i | V naviguerais=sail+CONDITIONAL | P jusqu’à=until>to une=INDEFINITE île=island | L2 et=and | S2 je=i | V2 cuisinerais=cook+CONDITIONAL | O2 un=INDEFINITE ragoût=stew de=of poisson=fish | R2 pour=for les=DEFINITE villageois=villager .
       clauses: 2=main
@@ -375,11 +375,11 @@ making-a-case:
       notes: either-or-with(soit…_soit) neither-nor-with(ni…_ni) negative-concord(ni)
   sentences:
     adding-a-point.1:
-      say: S cet=this appartement=apartment | V est=be | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | C douillet=cozy , | Xb@particle-before-focus(mais_aussi) mais=but [ aussi=also ] | Cb abordable=affordable .
+      say: S cet=this appartement=apartment | V est=be | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | C douillet=cozy , | Xb@not-only-with(non_seulement,mais_aussi) mais=but [ aussi=also ] | Cb abordable=affordable .
       also: S V X Cb , Xb C
       not: non seulement > seulement non / ne seulement / non seul @fixed-expression(non_seulement)
     adding-a-point.2:
-      say: S l’~=DEFINITE énergie=energy solaire=solar | V est=be | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | C plus=more propre=clean , | Xb@particle-before-focus(mais_aussi) mais=but [ aussi=also ] | Cb moins=less chère=expensive>cheap | M que=than le=DEFINITE charbon=coal .
+      say: S l’~=DEFINITE énergie=energy solaire=solar | V est=be | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | C plus=more propre=clean , | Xb@not-only-with(non_seulement,mais_aussi) mais=but [ aussi=also ] | Cb moins=less chère=expensive>cheap | M que=than le=DEFINITE charbon=coal .
       also: S V X (C M , Xb Cb / Cb M , Xb C / Cb , Xb C M)
     adding-a-point.3:
       say: S vous=you+POLITE | V avez=AUXILIARY | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | Vb identifié=identify+PAST | O le=DEFINITE problème=problem , | L2 mais=but [ aussi=also ] | V2 trouvé=find+PAST | O2 une=INDEFINITE solution=solution .
