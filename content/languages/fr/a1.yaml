@@ -709,7 +709,7 @@ free-time:
       also: T , S V O / S V O , T
       not: regardons parfois > parfois regardons @frequency-after-verb / regardent parfois / regardez parfois @verb-agrees
     how-often.4:
-      say: S elle=she | V écoute=listen | T toujours=always@frequency-after-verb | O de_la=PARTITIVE musique=music | P en=in voiture=car .
+      say: S elle=she | V écoute=listen | T toujours=always@frequency-after-verb | O de_la=PARTITIVE musique=music | P en=in:en voiture=car .
       also: P , S V T O / S V T P O
       not: écoute toujours > toujours écoute @frequency-after-verb / écoutes toujours @verb-agrees / écoute toujours à @verb-takes-direct-object(écouter)
     how-often.5:

@@ -672,7 +672,7 @@ experiences:
     story.3:
       say: T ce=that soir=evening - là=that+PART , | S Omar=omar | V a=AUXILIARY joué=play-music+PAST | P dans=in le=DEFINITE jardin=garden | O la=DEFINITE chanson=song préférée=favorite de=of cette=this femme=woman>her .
     story.4:
-      say: S monsieur_Silva=mr-silva | V a=AUXILIARY écouté=listen+PAST | M en=in silence=silence , | L2 puis=then:puis | S2 il=he | V2 a=AUXILIARY disparu=disappear+PAST | P2 dans=into la=DEFINITE maison=house .
+      say: S monsieur_Silva=mr-silva | V a=AUXILIARY écouté=listen+PAST | M en=in:en silence=silence , | L2 puis=then:puis | S2 il=he | V2 a=AUXILIARY disparu=disappear+PAST | P2 dans=into la=DEFINITE maison=house .
       clauses: 2=main
     story.5:
       say: T une=one minute=minute plus_tard=later , | S il=he | V est=AUXILIARY revenu=return+PAST | M avec=with son=his violon=violin .

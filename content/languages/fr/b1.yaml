@@ -205,7 +205,7 @@ what-happened:
     story.1:
       say: S Léo=leo | V attendait=wait+IMPERFECT | P à=at l’~=DEFINITE aéroport=airport | M avec=with Mia=mia | L2 quand=when-link | S2 il=he | V2 a=AUXILIARY remarqué=notice+PAST | O2 un=INDEFINITE problème=problem .
     story.2:
-      say: L2 avant=before de=LINKER | V2 partir=leave+INFINITIVE | P2 de=from chez_moi=home:chez_soi , | S j’~=i | V ai=AUXILIARY mis=put+PAST | O mon=my passeport=passport | P en=in lieu=place:le_lieu sûr=safe , | L3 mais=but | P3 où=where ?
+      say: L2 avant=before de=LINKER | V2 partir=leave+INFINITIVE | P2 de=from chez_moi=home:chez_soi , | S j’~=i | V ai=AUXILIARY mis=put+PAST | O mon=my passeport=passport | P en=in:en lieu=place:le_lieu sûr=safe , | L3 mais=but | P3 où=where ?
       clauses: 3=main
     story.3:
       say: L2 après=after | V2 avoir=AUXILIARY+INFINITIVE fouillé=search-through+PAST | O2 tous=all les=DEFINITE bagages=luggage de=of Léo=leo , | S Mia=mia | V a=AUXILIARY soupiré=sigh+PAST | L3 et=and | V3 s’~=REFLEXIVE est=AUXILIARY assise=sit-down+PAST .
@@ -542,7 +542,7 @@ the-news:
     what-was-done.5:
       say: S nous=we | X n’~=NEGATIVE | V avons=AUXILIARY | Xb pas=not | Vb été=PASSIVE+PAST@passive-with(être) avertis=warn+PLURAL | O des=about:de+DEFINITE risques=risk .
     people-in-general.1:
-      say: P en=in Inde=india , | S on=one-general>people@people-in-general-with(on) | V cuisine=cook | M avec=with beaucoup=many d’~=of épices=spice différentes=different .
+      say: P en=in:en Inde=india , | S on=one-general>people@people-in-general-with(on) | V cuisine=cook | M avec=with beaucoup=many d’~=of épices=spice différentes=different .
       also: S V (M P)
       not: cuisine > cuisinent / cuisinons / cuisiner @verb-agrees
     people-in-general.2:

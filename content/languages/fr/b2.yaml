@@ -122,7 +122,7 @@ regrets:
       also: L2 V2 O2 , S V Vb O / S V , L2 V2 O2 , Vb O
       not: dû consulter > dû consulté @verb-form-after(dû,INFINITIVE) / dû de consulter @word-not-needed(de) / devez consulter @should-have-with(auriez_dû)
     past-mistakes.3:
-      say: S nous=we | X n’~=NEGATIVE | V aurions=AUXILIARY+CONDITIONAL | Xb pas=not | Vb dû=should+PAST@should-have-with(aurions_dû) | Vc dépenser=spend+INFINITIVE | O toutes=all nos=our économies=savings | M en=in>on meubles=furniture .
+      say: S nous=we | X n’~=NEGATIVE | V aurions=AUXILIARY+CONDITIONAL | Xb pas=not | Vb dû=should+PAST@should-have-with(aurions_dû) | Vc dépenser=spend+INFINITIVE | O toutes=all nos=our économies=savings | M en=in:en>on meubles=furniture .
       also: S X V Xb Vb Vc M O
       not: pas dû dépenser > dû dépenser pas @negation-after-verb / pas dû dépensé @verb-form-after(dû,INFINITIVE) / pas devoir dépenser @should-have-with(aurions_dû)
     past-mistakes.4:
@@ -346,7 +346,7 @@ in-what-order:
     story.1:
       say: S Nina=nina | V a=AUXILIARY travaillé=work+PAST | O sur=on son=her mémoire=thesis | L2 jusqu’à_ce_que=until:jusqu’à_ce_que , | T2 à=at l’~=DEFINITE aube=dawn , | S2 son=her ordinateur_portable=laptop | V2 tombe=fall>break-down | M2 soudain=suddenly | V2b en_panne=break-down .
     story.2:
-      say: S elle=she | X n’~=NEGATIVE | V avait=AUXILIARY+IMPERFECT | T jamais=never | Vb fait=make+PAST | O de=PARTITIVE sauvegarde=backup , | L2 alors=so:alors | S2 elle=she | V2 a=AUXILIARY appelé=call+PAST | O2 Tom=tom , | M2 en=in larmes=tear .
+      say: S elle=she | X n’~=NEGATIVE | V avait=AUXILIARY+IMPERFECT | T jamais=never | Vb fait=make+PAST | O de=PARTITIVE sauvegarde=backup , | L2 alors=so:alors | S2 elle=she | V2 a=AUXILIARY appelé=call+PAST | O2 Tom=tom , | M2 en=in:en larmes=tear .
       clauses: 2=main
     story.3:
       say: L2 dès_qu’~=as-soon-as | S2 il=he | V2 a=AUXILIARY appris=learn+PAST>hear | O2 la=DEFINITE nouvelle=news , | S il=he | R lui=she+DATIVE | V a=AUXILIARY apporté=bring+PAST | O un=INDEFINITE exemplaire=copy imprimé=print+PARTICIPLE .
@@ -476,7 +476,7 @@ adding-detail:
       clauses: 2=in-S
       also: S , S2 V2 T2 V2b , V C O
     extra-information.4:
-      say: S ce=this tissu=fabric , | O2 [ que=RELATIVE+OBJECT@extra-information | S2 j’~=i | V2 ai=AUXILIARY ] acheté=buy+PAST | P2 en=in Inde=india , | V a=AUXILIARY été=PASSIVE+PAST teint=dye | M à=by:à la=DEFINITE main=hand .
+      say: S ce=this tissu=fabric , | O2 [ que=RELATIVE+OBJECT@extra-information | S2 j’~=i | V2 ai=AUXILIARY ] acheté=buy+PAST | P2 en=in:en Inde=india , | V a=AUXILIARY été=PASSIVE+PAST teint=dye | M à=by:à la=DEFINITE main=hand .
       clauses: 2=in-S
       not: que > qui @word-for-this-sense(que,qui) / dont @word-for-this-sense(que,dont) / quel @word-for-this-sense(que,quel)
     extra-information.5:
@@ -491,7 +491,7 @@ adding-detail:
       say: S la=DEFINITE photo=photo>it | V montre=show | O une=INDEFINITE jeune=young femme=woman | P sur=on le=DEFINITE perron=porch de=of la=DEFINITE maison=house | P2 où=where-link | V2 vit=live | S2 monsieur_Silva=mr-silva .
       clauses: 2=in-P
     story.3:
-      say: S Mia=mia | V apporte=bring | O cette=this photo=photo | R à=to monsieur_Silva=mr-silva , | S2 qui=RELATIVE | O2 la=it:la | V2 contemple=gaze | M2 en=in silence=silence .
+      say: S Mia=mia | V apporte=bring | O cette=this photo=photo | R à=to monsieur_Silva=mr-silva , | S2 qui=RELATIVE | O2 la=it:la | V2 contemple=gaze | M2 en=in:en silence=silence .
       clauses: 2=in-R
     story.4:
       say: S c’~=this | V est=be | C ma=my femme=wife , | L2 dont=whose-link | S2 j’~=i | V2 ai=AUXILIARY prêté=lend+PAST | O2 le=DEFINITE livre=book préféré=favorite | R2 à=to quelqu’un=someone | T2 il_y_a=ago quarante=forty ans=year:un_an .
@@ -559,7 +559,7 @@ decisions:
     story.2:
       say: L2 au_lieu_de=instead-of | V2 fêter=celebrate+INFINITIVE | O2 ça=this:ça , | S elle=she | V balaie=sweep | O la=DEFINITE terrasse=terrace | L3 sans=without | V3 dire=say+INFINITIVE | O3 un=INDEFINITE mot=word .
     story.3:
-      say: X franchement=frankly , | S je=i | V préfère=prefer | Vb soigner=treat-medically | O des=INDEFINITE patients=patient | L2 plutôt_que=than:plutôt_que de=LINKER | V2 rester_assise=sit:rester_assis+INFINITIVE | P2 en=in réunion=meeting | T2 toute=all la=DEFINITE journée=day:la_journée .
+      say: X franchement=frankly , | S je=i | V préfère=prefer | Vb soigner=treat-medically | O des=INDEFINITE patients=patient | L2 plutôt_que=than:plutôt_que de=LINKER | V2 rester_assise=sit:rester_assis+INFINITIVE | P2 en=in:en réunion=meeting | T2 toute=all la=DEFINITE journée=day:la_journée .
     story.4:
       say: L@linker-opens-sentence alors=then , | V restons=stay+we+IMPERATIVE | P dans=in la=DEFINITE ville=town | P2 où=where-link | S2 tu=you | V2 es=be | C2 heureuse=happy .
       clauses: 2=in-P

@@ -611,7 +611,7 @@ drama:
       say: S ce=this | X@fixed-pair(ne,que) n’~=only:ne…_que+PART | V est=be | L2 qu’~=only:ne…_que après=after | V2 être=AUXILIARY+INFINITIVE revenu=return+PAST>back | M2 à_la_nage=swim:à_la_nage | L3 qu’~=that-clause | S3 il=he | V3 remarqua=notice+AORIST | L4 qu’~=that-clause | S4 il=he | V4 avait=AUXILIARY+IMPERFECT secouru=rescue+PAST | O4 une=INDEFINITE grande=large poupée=doll .
       clauses: 4=O3
     story.4:
-      say: S la=DEFINITE situation=situation | V semblait=seem+IMPERFECT | C ridicule=ludicrous , | L2 jusqu’au_moment_où=until:jusqu’au_moment_où | S2 la=DEFINITE petite=small fille=daughter de=of Sara=sara | V2 accourut=run:accourir+come+AORIST | P2 vers=toward lui=he , | M2 en=in larmes=tear .
+      say: S la=DEFINITE situation=situation | V semblait=seem+IMPERFECT | C ridicule=ludicrous , | L2 jusqu’au_moment_où=until:jusqu’au_moment_où | S2 la=DEFINITE petite=small fille=daughter de=of Sara=sara | V2 accourut=run:accourir+come+AORIST | P2 vers=toward lui=he , | M2 en=in:en larmes=tear .
     story.5:
       say: S elle=she | V a=AUXILIARY cherché=search+PAST | O cette=this>that poupée=doll | T toute=all la=DEFINITE journée=day:la_journée , | L2 alors=so:alors | T2 maintenant=now , | S2 tu=you | V2 es=be | C2 son=her héros=hero .
       clauses: 2=main
@@ -713,7 +713,7 @@ degrees:
       say: S je=i | X n’~=NEGATIVE | V ai=have | Xb pas=not | O le=DEFINITE temps=time | V2 de=LINKER lire=read+INFINITIVE | O2 le=DEFINITE synopsis=synopsis , | O2b [ et=and ] encore_moins=let-alone@let-alone-with(encore_moins) tout=whole:tout le=DEFINITE scénario=screenplay .
       clauses: 2=in-O
     even-less-likely.3:
-      say: S nous=we | X ne=NEGATIVE | V pouvons=can | Xb pas=not | Vb nous=REFLEXIVE offrir=afford:s’offrir | O un=INDEFINITE appartement=apartment en=in banlieue=suburb>suburban , | Ob [ et=and ] encore_moins=let-alone@let-alone-with(encore_moins) une=INDEFINITE maison=house au=at+DEFINITE bord_de_l’eau=waterfront .
+      say: S nous=we | X ne=NEGATIVE | V pouvons=can | Xb pas=not | Vb nous=REFLEXIVE offrir=afford:s’offrir | O un=INDEFINITE appartement=apartment en=in:en banlieue=suburb>suburban , | Ob [ et=and ] encore_moins=let-alone@let-alone-with(encore_moins) une=INDEFINITE maison=house au=at+DEFINITE bord_de_l’eau=waterfront .
       also: S X V Vb O , Ob ~Xb
       not: encore_moins > très_moins / plus_moins @fixed-expression(encore_moins) / encore_moins pas @word-not-needed(pas)
     even-less-likely.4:
