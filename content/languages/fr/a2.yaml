@@ -52,7 +52,7 @@ yesterday:
       not: as fermé > as fermer @verb-form-after(as,PARTICIPLE) / es fermé @auxiliary-choice(fermer,avoir) / fermé @word-needed(as)
     past-no-questions.3:
       say: S les=DEFINITE touristes=tourist | X n’~=NEGATIVE | V ont=AUXILIARY | Xb pas=not@past-negation-with(ne…_pas) | Vb trouvé=find+PAST | O le=DEFINITE musée=museum .
-      not: ont pas trouvé > ont trouvé pas / pas ont trouvé @negation-after-verb / ont pas trouver @verb-form-after(ont,PARTICIPLE)
+      not: n’~ ont pas trouvé > n’~ ont trouvé pas / ne pas ont trouvé @negation-after-verb / n’~ ont pas trouver @verb-form-after(ont,PARTICIPLE)
     past-no-questions.4:
       say: P où=where | V avez=AUXILIARY@auxiliary-forms-tense(avoir,PAST) - | S vous=you+POLITE | Vb acheté=buy+PAST | O cette=this belle=beautiful écharpe=scarf ?
       also: S V Vb (O P) / P S V Vb O
@@ -638,7 +638,7 @@ experiences:
     ever-never.2:
       say: S je=i | X n’~=NEGATIVE | V ai=AUXILIARY | T jamais=never@negation-around-verb(ne,jamais) | Vb vu=see+PAST | O d’~=PARTITIVE éléphant=elephant sauvage=wild .
       also: T S X V Vb O
-      not: ai jamais vu > ai pas jamais vu @word-not-needed(pas) / jamais ai vu @negation-after-verb / ai jamais voir @verb-form-after(ai,PARTICIPLE)
+      not: n’~ ai jamais vu > n’~ ai pas jamais vu @word-not-needed(pas) / ne jamais ai vu @negation-after-verb / n’~ ai jamais voir @verb-form-after(ai,PARTICIPLE)
     ever-never.3:
       say: X [ est-ce_que=QUESTION ] | S Tom=tom | V a=AUXILIARY | T déjà=ever@experience-with(déjà) | Vb gagné=win+PAST | O un=INDEFINITE concours=competition de=of cuisine=cooking ?
     ever-never.4:

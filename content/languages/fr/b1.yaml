@@ -35,7 +35,6 @@ people-and-things:
     thing-acted-on.1:
       say: S la=DEFINITE tarte=pie | O2 que=RELATIVE+OBJECT@relative-with(que) | S2 Tom=tom | V2 a=AUXILIARY préparée=prepare+PAST>bake@verb-agrees-with-object | V est=be | C délicieuse=delicious .
       clauses: 2=in-S
-      also: S O2 V2 S2 V C
       not: que Tom > Tom @word-needed(que) / qui Tom @word-for-this-sense(que,qui) / que Tom l’~ @word-not-needed(l’)
     thing-acted-on.2:
       say: S je=i | X ne=NEGATIVE | V peux=can | Xb pas=not | Vb ouvrir=open | O le=DEFINITE document=document | O2 que=RELATIVE+OBJECT@relative-with(que) | S2 vous=you+POLITE | V2 avez=AUXILIARY envoyé=send+PAST .

@@ -98,7 +98,7 @@ regrets:
     unreal-past.1:
       say: L2 si=if | S2 j’~=i | V2 étais=AUXILIARY+IMPERFECT@unreal-past-with(si_j’étais_partie) partie=leave+PAST | T2 plus=more tôt=early , | S j’~=i | V aurais=AUXILIARY+CONDITIONAL@unreal-result-with(aurais) eu=have+PAST>catch-transport | O le=DEFINITE train=train .
       also: S V O L2 S2 V2 T2
-      not: étais > serais / sois @verb-form-after(si,PAST_PERFECT) / avais @auxiliary-choice(partir,être)
+      not: j’~ étais > je serais / je sois @verb-form-after(si,PAST_PERFECT) / j’~ avais @auxiliary-choice(partir,être)
     unreal-past.2:
       say: L2 si=if | S2 tu=you | V2 avais=AUXILIARY+IMPERFECT@unreal-past-with(si_tu_avais_suivi) suivi=follow+PAST | O2 la=DEFINITE recette=recipe , | S les=DEFINITE crêpes=pancake | X n’~=NEGATIVE | V auraient=AUXILIARY+CONDITIONAL | Xb pas=not | Vb brûlé=burn-intransitive+PAST .
       also: S X V Xb Vb L2 S2 V2 O2
@@ -335,7 +335,7 @@ in-what-order:
       not: devienne > devient / deviendra / devenir @verb-form-after(jusqu’à_ce_que,SUBJUNCTIVE)
     time-limits.3:
       say: L2 dès_que=as-soon-as@as-soon-as-with(dès_que) | S2 la=DEFINITE cheffe_d’orchestre=conductor+FEMININE | V2 est=AUXILIARY apparue=appear+PAST , | S le=DEFINITE public=audience | V a=AUXILIARY commencé=begin+PAST | Vb à=LINKER applaudir=clap .
-      also: S V Vb L2 (S2 V2) / L2 V2 S2 , S V Vb
+      also: S V Vb L2 S2 V2
     time-limits.4:
       say: S nous=we | X ne=NEGATIVE | V pouvons=can | Xb pas=not | Vb commencer=start | O le=DEFINITE projet=project | L2 tant_que=as-long-as:tant_que>until@as-long-as-with(tant_que) | S2 nous=we | X2 n’~=NEGATIVE | V2 avons=AUXILIARY | X2b pas=not | V2b reçu=receive+PAST | O2 le=DEFINITE paiement=payment .
       also: L2 S2 X2 V2 X2b V2b O2 , S X (V Xb / V) Vb O / S X V Vb O L2 S2 X2 V2 X2b V2b O2 ~Xb

@@ -365,7 +365,7 @@ reports:
       also: S V C T , M / S , M , V C T
       not: des > de les @contraction(de,les) / aux / les @fixed-expression(compte_tenu_de)
     formal-links.2:
-      say: S je=i | R [ vous=you+POLITE ] | V écris=write | M au_sujet=with-regard-to@formal-link-with(au_sujet_de) de=of la=DEFINITE facture=invoice | O2 que=RELATIVE | S2 vous=you+POLITE | V2 avez=AUXILIARY envoyée=send+PAST | T2 la=DEFINITE semaine=week dernière=last-previous .
+      say: S je=i | R vous=you+POLITE | V écris=write | M au_sujet=with-regard-to@formal-link-with(au_sujet_de) de=of la=DEFINITE facture=invoice | O2 que=RELATIVE | S2 vous=you+POLITE | V2 avez=AUXILIARY envoyée=send+PAST | T2 la=DEFINITE semaine=week dernière=last-previous .
       clauses: 2=in-M
     formal-links.3:
       say: M en_raison=owing-to@formal-link-with(en_raison_de) d’~=of une=INDEFINITE panne=malfunction technique=technical , | S nous=we | V avons=AUXILIARY dû=must+PAST | Vb reporter=postpone | O votre=your+POLITE rendez-vous=appointment .

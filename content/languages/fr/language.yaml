@@ -8,7 +8,7 @@ quotes: « »
 spaced-marks: "? ! : ; « »"
 readings: none
 dictionary: fr
-accepted-words: Mia Novak Anki
+accepted-words: Mia Novak Silva Anki jussif
 draft: true
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
