@@ -1418,7 +1418,7 @@ safety: בטיחות
 sailor: מלח {malakh}
 salad: סלט
 salary: משכורת
-sale: מכירה
+sale: מכירה {mekhira}
 salt: מלח
 sample: דוגמה
 sandal: סנדל
