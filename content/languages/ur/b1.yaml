@@ -780,7 +780,7 @@ obstacles:
       say: T آدھی_رات=midnight کو=at:کو | S طلبہ=student+PLURAL | M اتنے=so-degree>too | V تھک=tired:تھکنا جاتے=PERFECTIVE ہیں=AUXILIARY | L2 کہ=that-clause | V2 ناچ=dance نہیں=not سکتے=can ، | L3 اور=and | S3 موسیقی=music | V3 رک=stop جاتی=PERFECTIVE ہے=AUXILIARY ۔
       clauses: 3=main
     story.5:
-      say: X براہ_کرم=please ، | O@fragment-alone بس=only:بس ایک=one گانا=song اور=more:اور ، | L2 اور=and | M2@fragment-alone ذرا=a-little:ذرا زور_سے=loudly !
+      say: X@particle-first(براہ_کرم) براہ_کرم=please ، | O@fragment-alone بس=only:بس ایک=one گانا=song اور=more:اور ، | L2 اور=and | M2@fragment-alone ذرا=a-little:ذرا زور_سے=loudly !
       clauses: 2=main
   questions:
     - ٹام کے پاس کس چیز کی کمی ہے؟ | کرسیوں کی۔ | کھانے کی۔ | پلیٹوں کی۔
