@@ -487,7 +487,7 @@ layers:
       clauses: 2=O 3=in-S2
       also: S V L2 S2 L3 (S3 V3 T3 / T3 (S3 V3)) (T2 P2)
     nested-clauses.4:
-      say: S אני=i | C שמח=glad | L2 ש~=that-clause | S2 הפרק=chapter | L3 ש~=RELATIVE@nested-clauses | S3 העורכת=editor שלי=my | V3 החשיבה=consider-regard | C3 למיותר=to+superfluous | V2 הפך=become | C2 לאהוב=to+favorite [ ביותר=most:ביותר ] על=on הקוראים=reader .
+      say: S אני=i | C שמח=glad | L2 ש~=that-clause | S2 הפרק=chapter | L3 ש~=RELATIVE@nested-clauses | S3 העורכת=editor שלי=my | V3 החשיבה=consider-regard | C3 למיותר=to+superfluous | V2 הפך=become | C2 לאהוב{la-ahuv}=to+favorite [ ביותר=most:ביותר ] על=on הקוראים=reader .
       clauses: 2=O 3=in-S2
     nested-clauses.5:
       say: S רופאים=doctor | V מזהירים=warn | L2 ש~=that-clause | S2 אנשים=people | L3 ש~=RELATIVE@nested-clauses | V3 ישנים{yeshenim}=sleep | M3 מעט=little-amount מדי=too | C2 מועדים=prone | M2 יותר=more | O2 לזיהומים=to+infection .

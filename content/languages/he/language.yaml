@@ -7,7 +7,12 @@ alphabet: א-ת
 quotes: '" "'
 readings: written
 dictionary: he
-accepted-words: Anki
+accepted-words: >-
+  Anki עומאר ועומאר לעומאר שעומאר כשעומאר טום לטום שלטום ליאו שליאו וליאו לליאו סילבה נובאק
+  אמא לאמא פארק לפארק מהפארק מוזיאון המוזיאון שהמוזיאון פירות הפאי ג'אז הג'אז אונייה לאוניות
+  פרבר בפרבר בפרברים פרברי יאכטה ז'קט הז'קט הסיסמה מגינים אובדן איתו איתה איתך איתם תיאטרון התיאטרון
+  קאנו לקאנו תמהוני התמהוני אמיתי האמיתית האיווי סופינום גרונד קורית איטית יושבני להימס
+  ריענון לריענון הריענון בריענון פרימיום הפרימיום
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

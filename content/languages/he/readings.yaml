@@ -2035,6 +2035,7 @@
 לביקורת: la-bikoret
 לבישול: le-vishul
 לבית: la-bayit
+לבית ספר: le-veit sefer
 לבכות: livkot
 לבלות: levalot
 לבן: lavan
@@ -2143,9 +2144,9 @@
 להיכשל: lehikashel
 להים: le-ha-yam
 להימנע: lehimana
+להימס: lehimes
 להימצא: lehimatse
 להימשך: lehimashekh
-להינמס: lehinames
 להיסגר: lehisager
 להיעלם: lehe'alem
 להיעצר: lehe'atser
@@ -2189,6 +2190,7 @@
 להעלות: leha'alot
 להעליב: leha'aliv
 להעמיד: leha'amid
+להעמיד פני: leha'amid pnei
 להעריך: leha'arikh
 להעריץ: leha'arits
 להפוך: lahafokh
@@ -2888,6 +2890,7 @@
 מטריות: mitriyot
 מטרייה: mitriya
 מי: mi
+מי סוכר: mei sukar
 מיד: miyad
 מידה: mida
 מיה: Miya
@@ -3067,6 +3070,7 @@
 מפעל: mif'al
 מפענחים: mefa'ankhim
 מפריז: mi-Pariz
+מפריז בערך: mafriz be-erekh
 מפריע: mafri'a
 מפרך: mefarekh
 מפתח: mafte'akh
@@ -3983,6 +3987,7 @@
 שגרה: shigra
 שגרירות: shagrirut
 שדה: sade
+שדה התעופה: sde ha-te'ufa
 שדה תעופה: sde te'ufa
 שואל: sho'el
 שואלת: sho'elet

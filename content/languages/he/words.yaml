@@ -479,7 +479,7 @@ measure: למדוד
 mediate: לגשר
 meet: לפגוש
 meet-satisfy: לעמוד ב
-melt: להינמס
+melt: להימס
 mention: להזכיר
 misplace: לאבד
 miss: לפספס
