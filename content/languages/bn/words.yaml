@@ -1494,7 +1494,7 @@ stain: দাগ
 staircase: সিঁড়ি
 stairs: সিঁড়ি
 stamina: দম
-star: তারা
+star: আকাশের তারা
 state: অবস্থা
 station: স্টেশন
 steel: ইস্পাত
@@ -1700,7 +1700,7 @@ cozy: আরামদায়ক
 credible: বিশ্বাসযোগ্য
 crowded: ভিড়ে ঠাসা
 curious: কৌতূহলী
-cynical: সন্দেহবাতিক
+cynical: সন্দেহপ্রবণ
 daily: রোজকার
 dangerous: বিপজ্জনক
 daunting: দুঃসাধ্য
@@ -1721,7 +1721,7 @@ durable: টেকসই
 easy: সহজ
 eccentric: খামখেয়ালি
 elaborate: জমকালো
-elated: আনন্দে আত্মহারা
+elated: উচ্ছ্বসিত
 elderly: বয়স্ক
 elegant: পরিপাটি
 embarrassed: বিব্রত
@@ -1941,7 +1941,7 @@ tranquil: নিরিবিলি
 treacherous: বিপজ্জনক
 true: সত্যি
 unable: অক্ষম
-unaware: অজ্ঞ
+unaware: অসচেতন
 uncanny: অবিশ্বাস্য
 unemployed: বেকার
 unequivocal: দ্ব্যর্থহীন
