@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { LanguageEntry, Pack } from '../src/course/pack';
 import type { Content } from './content';
 import { PLURAL_SUFFIX } from './link/interface';
+import { outlineOf, packUp } from './packing';
 import { openSource } from './read/source';
 
 /** What the app and its native projects need of a language without reading its pack. */
@@ -25,9 +26,16 @@ function writeIfChanged(path: string, text: string): void {
   if (!existsSync(path) || readFileSync(path, 'utf8') !== text) writeFileSync(path, text);
 }
 
+/** JSON in a string is read much faster than the same value as code. */
+function outlineModule(pack: Pack): string {
+  const json = JSON.stringify(JSON.stringify(outlineOf(pack)));
+  return `import type { Outline } from '../src/course/packed';\nexport const outline: Outline = JSON.parse(${json});\n`;
+}
+
 export function writePack(pack: Pack, out: string): PackSummary {
   const { code, nativeName, englishName, tag, rtl, spellChecked } = pack.language;
-  writeIfChanged(packPath(code, out), JSON.stringify(pack));
+  writeIfChanged(packPath(code, out), JSON.stringify(packUp(pack)));
+  if (code === 'en') writeIfChanged(join(out, 'outline.ts'), outlineModule(pack));
   return { entry: { code, nativeName, englishName, tag, rtl, spellChecked }, microphone: pack.ui['speak.reason']! };
 }
 

@@ -1,3 +1,4 @@
+import { conceptOf } from '../../src/course/keys';
 import type { NoteRef, Order, Tile } from '../../src/course/pack';
 import type { Settings } from '../read/settings';
 import { ContentError } from '../read/source';
@@ -35,7 +36,7 @@ function parseTile(token: string, phrase: number, optional: number | undefined):
     phrase,
     optional,
     keys: parseKeys(keys),
-    sense: sense === undefined ? undefined : parseKeys(sense),
+    sense: sense === undefined ? undefined : parseKeys(sense).map(conceptOf),
     note: note === undefined ? undefined : parseNoteRef(note),
   }));
 }

@@ -1,5 +1,6 @@
+import { outline } from '../../generated/outline';
 import { languages, packAssets } from '../../generated/packs';
-import type { Pack } from '../course/pack';
+import { unpack } from '../course/unpack';
 import type { Packs } from '../services/packs';
 import { readAssetText } from './asset-text';
 
@@ -8,6 +9,6 @@ export const packs: Packs = {
   async load(code) {
     const asset = packAssets[code];
     if (!asset) throw new Error(`There is no pack for the language "${code}"`);
-    return JSON.parse(await readAssetText(asset())) as Pack;
+    return unpack(JSON.parse(await readAssetText(asset())), outline);
   },
 };

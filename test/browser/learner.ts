@@ -1,18 +1,13 @@
-import { readFileSync } from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
 import type { Level } from '../../src/course/levels';
-import type { Pack } from '../../src/course/pack';
 import { Route, type Sentence, type Unit } from '../../src/course/route';
 import { createTranslator, type MessageKey, type Translate } from '../../src/i18n/translator';
 import type { Progress, UnitRecord } from '../../src/learning/progress';
 import type { Settings } from '../../src/storage/formats';
 import { item, progressWith } from '../course/progress';
+import { readPack } from '../stand-ins/packs';
 import { expect } from './fixture';
 import { savedIn, storageEntries, store } from './saved';
-
-export function packOf(code: string): Pack {
-  return JSON.parse(readFileSync(`generated/packs/${code}.pack`, 'utf8'));
-}
 
 type StepKind = 'match' | 'pattern' | 'build' | 'correct' | 'story' | 'question' | 'speak' | 'end';
 
@@ -32,7 +27,7 @@ export class Learner {
     source = 'en',
     target = 'de',
   ) {
-    this.route = new Route(packOf(source), packOf(target));
+    this.route = new Route(readPack(source), readPack(target));
     this.t = createTranslator(this.route.source.language.tag, this.route.source.ui);
   }
 
