@@ -521,7 +521,7 @@ explaining-yourself:
     but-so.2:
       say: S লিফট=elevator | V কাজ=work-function করছে=do না=not , | L2 [ তাই=so@consequence-with(তাই) ] | O2 সিঁড়ি=stairs | V2 ব্যবহার=use করো=do+IMPERATIVE ।
       clauses: 2=main
-      not: তাই > এত @word-for-this-sense(তাই,এত) / কারণ / জন্য @consequence-with(তাই)
+      not: তাই > এত @word-for-this-sense(তাই,এত) / কারণে / জন্য @consequence-with(তাই)
     but-so.3:
       say: S [ আমি=i ] | T দুবার=twice | V ফোন=call করেছিলাম=do , | L2 কিন্তু=but@contrast-with(কিন্তু) | S2 [ আপনি=you:আপনি ] | V2 ধরেননি=catch+not>answer+not ।
       clauses: 2=main
@@ -774,7 +774,7 @@ opinions:
     when-it-happens.2:
       say: V2 বৃষ্টি=rain-verb হলে=be+when-link@when-with(-লে) | S এই=this রাস্তাটা=road | C বিপজ্জনক=dangerous | V [ হয়ে=become>be যায়=AUXILIARY ] ।
       also: S V2 C V
-      not: হলে > হয় / হওয়া / হবে @when-with(-লে)
+      not: হলে > হই / হওয়া / হওয়ার @when-with(-লে)
     when-it-happens.3:
       say: P2 হোটেলে=hotel | V2 পৌঁছে=reach+CONVERB@linking-verb-form(পৌঁছে) | O [ আমাকে=i ] | V ফোন=call কোরো=do+IMPERATIVE ।
       notes: shared-subject

@@ -110,11 +110,11 @@ arrangements:
       also:
         - (L2 T2) V2 , L (S O) V
         - S O V , (L2 T2) V2 ~L
-      not: হয় > হলে / হওয়া / হতে @verb-form-after(যদি,PRESENT)
+      not: হয় > হওয়ার / হওয়া / হতে @verb-form-after(যদি,PRESENT)
     real-condition.2:
       say: T2 আজ=today | V2 নিবন্ধন=register করলে=do+if@condition-with(-লে) | S [ আপনি=you:আপনি ] | O ছাড়=discount | V পাবেন=get+FUTURE ।
       also: S T2 V2 O V
-      not: করলে > করা / করবেন / করুক @condition-with(-লে)
+      not: করলে > করা / করার / করুক @condition-with(-লে)
     real-condition.3:
       say: S2 ব্যথা=pain | V2 বাড়লে=grow+if>become+bad+if@condition-with(-লে) | T সঙ্গে_সঙ্গে=immediately | O [ আমাকে=i ] | V ফোন=call করবেন=do+IMPERATIVE ।
       also: S2 V2 O T V
@@ -132,7 +132,7 @@ arrangements:
     exception-or-requirement.2:
       say: S [ তুমি=you ] | O আমার=my ভ্যানটা=van | V [ ধার=borrow ] নিতে=take>borrow | Vb পারো=may-allowed , | L2 যদি=as-long-as@provided-with(যদি) | M2 সাবধানে=carefully | V2 চালাও=drive+you ।
       also: (S O) V Vb , (L2 M2) V2 / (L2 M2) V2 , (S O) V Vb / S L2 M2 V2 , O V Vb
-      not: চালাও > চালালে / চালাতে / চালানো @verb-form-after(যদি,PRESENT)
+      not: চালাও > চালানোর / চালাতে / চালানো @verb-form-after(যদি,PRESENT)
     exception-or-requirement.3:
       say: S2 বুকিং=reservation | V2 না=not>unless@unless-with(না_থাকলে) থাকলে=have+if | S [ আমরা=we ] | O টেবিল=table | V পাব=get+FUTURE না=not ।
       also: S S2 V2 O V / S O V , S2 V2
@@ -262,11 +262,11 @@ goals:
     own-purpose.1:
       say: S টম=tom | O2 [ একটা=INDEFINITE ] রেস্তোরাঁ=restaurant | V2 খোলার=open+GENITIVE | L2 জন্য=for>so-that@purpose-with(জন্য) | O টাকা=money | V জমাচ্ছে=save-money ।
       also: O2 V2 L2 (S O-V) / S O V O2 V2 L2
-      not: খোলার জন্য > খুলতে জন্য / খোলা জন্য / জন্য খোলার @postposition-takes-case(জন্য,GENITIVE)
+      not: খোলার জন্য > খুলবে জন্য / খোলা জন্য / জন্য খোলার @postposition-takes-case(জন্য,GENITIVE)
     own-purpose.2:
       say: S [ আমি=i ] | O2 মানসিক_চাপ=stress | V2 কমানোর=reduce+GENITIVE | L2 জন্য=for>so-that@purpose-with(জন্য) | O যোগব্যায়াম=yoga | V করি=do ।
       also: O2 V2 L2 S O V / S O V O2 V2 L2
-      not: কমানোর > কমাতে / কমাই / কমানো @postposition-takes-case(জন্য,GENITIVE)
+      not: কমানোর > কমাব / কমাই / কমানো @postposition-takes-case(জন্য,GENITIVE)
     own-purpose.3:
       say: S নিনা=nina | O2 বৃত্তি=scholarship | V2 পাওয়ার=get+GENITIVE | L2 জন্য=for>so-that@purpose-with(জন্য) | M খুব_খেটে=hard-adv | V পড়ছে=study ।
       also: O2 V2 L2 (S M-V) / S M V O2 V2 L2
@@ -506,7 +506,7 @@ then-and-now:
     past-habits.2:
       say: S সিলভা_সাহেব=mr-silva | T [ একসময়=formerly ] | O জাহাজের=ship ইঞ্জিন=engine | V ডিজাইন=design-verb করতেন=do+HABITUAL@past-habit-with(-তেন) ।
       also: T S O V
-      not: করতেন > করতাম @verb-agrees / করছেন / করুন @past-habit-with(-তেন)
+      not: করতেন > করতাম @verb-agrees / করার / করুন @past-habit-with(-তেন)
     past-habits.3:
       say: S [ আমরা=we ] | P ঝরনার=waterfall কাছে=near | V সাঁতার=swim কাটতাম=swim+PART+HABITUAL@past-habit-with(-তাম) ।
       also: P S V / S V P
@@ -578,11 +578,11 @@ the-news:
     what-was-done.1:
       say: M ঝড়ে=storm+by@agent-with(-এ) | S পুরোনো=old সেতুটা=bridge | V ক্ষতিগ্রস্ত=damage-verb হয়েছে=PASSIVE@passive-with(হওয়া) ।
       also: S M V / M V S
-      not: হয়েছে > করেছে @transitive-pair(হওয়া,করা) / হয়েছি / হয়েছ @verb-agrees
+      not: হয়েছে > হওয়া @form-needed(PERFECT) / হয়েছি / হয়েছ @verb-agrees
     what-was-done.2:
       say: T গতকাল=yesterday | P সীমান্তে=border+at | O দুজন=two লোককে=man | V গ্রেপ্তার=arrest করা=do+VERBAL_NOUN | Vb হয়েছে=PASSIVE@passive-with(হওয়া) ।
       also: (T P O) V Vb
-      not: করা > করার / করেছে / করছে @verb-form-before(হয়েছে,VERBAL_NOUN)
+      not: করা > করার / করি / করব @verb-form-before(হয়েছে,VERBAL_NOUN)
     what-was-done.3:
       say: T আগামী=next বছর=year | O লাইব্রেরিটা=library | V নতুন_করে=again:নতুন_করে>rebuild বানানো=make+VERBAL_NOUN>rebuild | Vb হবে=PASSIVE+FUTURE@passive-with(হওয়া) ।
       also: O (T V-Vb)
@@ -734,11 +734,11 @@ obstacles:
     too-or-enough.2:
       say: S ছুরিটা=knife | M আনারস=pineapple কাটার=cut+GENITIVE মতো=like-similar>enough@enough-with(-র_মতো) | C [ যথেষ্ট=enough ] ধারালো=sharp | V নয়=be:নয়+not ।
       also: M C V S
-      not: কাটার > কাটতে / কাটা / কাটে @postposition-takes-case(মতো,GENITIVE)
+      not: কাটার > কাটবে / কাটা / কাটে @postposition-takes-case(মতো,GENITIVE)
     too-or-enough.3:
       say: S দাবা=chess খেলার=play+GENITIVE মতো=like-similar>enough@enough-with(-র_মতো) [ যথেষ্ট=enough ] ধৈর্য=patience | E আমার=i | V নেই=be:নেই+not>have+not ।
       also: E S V / S V E
-      not: খেলার > খেলতে / খেলা / খেলি @postposition-takes-case(মতো,GENITIVE)
+      not: খেলার > খেলেন / খেলা / খেলি @postposition-takes-case(মতো,GENITIVE)
     too-or-enough.4:
       say: P সমুদ্রে=ocean+in | S অতিরিক্ত=too@too-much-with(অতিরিক্ত) প্লাস্টিক=plastic | V আছে=exist:আছে ।
       also: S (P V)

@@ -134,7 +134,7 @@ regrets:
     past-mistakes.4:
       say: E প্রস্তুতকারকের=manufacturer+GENITIVE | M ত্রুটিপূর্ণ=faulty তারগুলো=cable:তার+PLURAL সম্পর্কে=about | O ক্রেতাদের=buyer>customer | V সতর্ক=warn করা=do+VERBAL_NOUN | Vb উচিত=should@should-have-with(উচিত_ছিল) ছিল=PAST ।
       also: (E M O) V Vb / E Vb (O M) V
-      not: করা > করতে / করেছে / করত @verb-form-before(উচিত,VERBAL_NOUN)
+      not: করা > করতে / করেছে / করার @verb-form-before(উচিত,VERBAL_NOUN)
     past-mistakes.5:
       say: E আমার=i+GENITIVE | X [ কি=QUESTION ] | M আরও=more শান্তভাবে=calmly | O তাঁর=her:তাঁর সমালোচনার=criticism | V জবাব=respond দেওয়া=give+VERBAL_NOUN | Vb উচিত=should@should-have-with(উচিত_ছিল) ছিল=PAST ?
       also:
@@ -251,7 +251,7 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S স্যুপটা=soup | C এত=so-degree@degree-result-with(এত_…_যে) নোনতা=salty | V ছিল=be:আছে+PAST | L2 যে=that-clause | S2 কেউ=anyone>nobody | V2 খেতে=eat পারেনি=can+not ।
-      not: এত > খুব / যত / তাই @fixed-pair(এত,যে)
+      not: এত > খুব / যত / সবচেয়ে @fixed-pair(এত,যে)
     degree-and-result.2:
       say: S কুয়াশা=fog | C এত=so-degree@degree-result-with(এত_…_যে) ঘন=dense | V ছিল=be:আছে+PAST | L2 যে=that-clause | S2 [ আমরা=we ] | O2 সেতুটা=bridge | V2 দেখতে=see পাইনি=get+not>can+not ।
       also: (S C) V L2 (S2 O2) V2
@@ -268,7 +268,7 @@ cause-and-effect:
         - S V L2 S2 (T2 V2)
         - প্রার্থী এত বেশি ছিল যে পুরো সপ্তাহ ধরে ইন্টারভিউ চলেছে
         - প্রার্থী এত বেশি ছিল যে ইন্টারভিউ পুরো সপ্তাহ ধরে চলেছে
-      not: এত > খুব / যত / তাই @fixed-pair(এত,যে)
+      not: এত > খুব / যত / সবচেয়ে @fixed-pair(এত,যে)
     growing-together.1:
       say: S2 [ আমি=i ] | M2 যত=as:যত>more@the-more-with(যত,তত) [ বেশি=more:বেশি ] | V2 অনুশীলন=practice-verb করি=do , | M তত=so-degree:তত>more [ বেশি=more:বেশি ] আত্মবিশ্বাসের_সঙ্গে=confidently | V কথা=talk বলি=speak ।
       also: M2 S2 V2 , M V / M2 V2 , (S2 M) V
@@ -661,7 +661,7 @@ in-a-meeting:
     said-or-believed.1:
       say: V শোনা=hear>say@hearsay-with(শোনা_যায়) যায়=PASSIVE , | S2 নতুন=new পরিচালক=director | X2 [ নাকি=EVIDENTIAL@hearsay-with(নাকি) ] | C2 খুব=very খুঁতখুঁতে=demanding ।
       clauses: 2=S
-      not: শোনা > শুনি / শোনার / শুনেছে @verb-form-before(যায়,VERBAL_NOUN)
+      not: শোনা > শোনে / শোনার / শুনল @verb-form-before(যায়,VERBAL_NOUN)
     said-or-believed.2:
       say: T2 আগামী=next বছর=year | S2 আমাদের=our মুনাফা=profit | M2 উল্লেখযোগ্যভাবে=significantly | V2 বাড়বে=rise | L2@quotative-after-quote(বলে) বলে=QUOTATIVE | V আশা=expect@hearsay-with(আশা_করা_হচ্ছে) করা=do হচ্ছে=PASSIVE ।
       clauses: 2=S

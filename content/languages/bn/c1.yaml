@@ -354,7 +354,7 @@ reports:
     naming-an-action.3:
       say: S যন্ত্রপাতির=equipment নিয়মিত=regular পরিদর্শন=inspection@action-as-noun-with(পরিদর্শন) | O দুর্ঘটনার=accident সম্ভাবনা=likelihood | M অনেকটাই=substantially | V কমায়=reduce ।
       also: S M O V
-      not: যন্ত্রপাতির > যন্ত্রপাতিরা / যন্ত্রপাতি থেকে / যন্ত্রপাতিদের @owner-case(GENITIVE)
+      not: যন্ত্রপাতির > যন্ত্রপাতিরা / যন্ত্রপাতিকের @owner-case(GENITIVE) / যন্ত্রপাতির থেকে @word-not-needed(থেকে)
     naming-an-action.4:
       say: M বিশ্ববিদ্যালয়ের=university সঙ্গে=with আমাদের=our যৌথ_কাজের=collaboration@action-as-noun-with(যৌথ_কাজ) ফলে=because-of:ফলে | S একটি=INDEFINITE নতুন=new প্রজাতির=species আবিষ্কার=discovery | V সম্ভব=possible>lead-to হয়েছে=be ।
       also: বিশ্ববিদ্যালয়ের সঙ্গে আমাদের যৌথ কাজের ফলে নতুন একটি প্রজাতির আবিষ্কার সম্ভব হয়েছে
@@ -423,7 +423,7 @@ careful-claims:
       say: S2 যাঁরা=RELATIVE+PLURAL>people | M2 বসে=sit>sedentary | V2 কাজ=work>job করেন=do , | S তাঁরা=they:তাঁরা>people | T সাধারণত=usually>tend | M পিঠের=back-body ব্যথা=pain ও=and:ও ক্লান্তিতে=fatigue+in | V ভুগে=suffer থাকেন=HABITUAL@tendency-with(ভুগে_থাকেন) ।
       clauses: 2=in-S
       also: (S2 M2) V2 , (S T) M V
-      not: ভুগে > ভোগা / ভোগেন / ভোগার @linking-verb-form(ভুগে)
+      not: ভুগে > ভোগা / ভুগি / ভোগার @linking-verb-form(ভুগে)
     tendencies-and-appearances.2:
       say: S2 নতুন=new ওষুধটি=medicine | M2 গুরুতর=serious পার্শ্বপ্রতিক্রিয়া=side-effect ছাড়াই=without | O2 ব্যথা=pain | V2 উপশম=alleviate করে{kôre}=do | L2@quotative-after-quote(বলে) বলে=QUOTATIVE | V মনে_হচ্ছে=seem@seeming-with(বলে_মনে_হচ্ছে) ।
       clauses: 2=S
@@ -502,15 +502,15 @@ negotiating:
     setting-terms.1:
       say: S [ আমরা=we ] | M এই_শর্তে=on-condition-that@provided-with(এই_শর্তে_…_যে) | P চুক্তিতে=contract | V সই=sign করব=do | L2 যে=that-clause | S2 আপনি=you:আপনি | O2 পানির_লাইন=plumbing | V2 মেরামত=repair করবেন=do ।
       also: (S M P) V L2 (S2 O2) V2 / (S P) V M L2 (S2 O2) V2
-      not: করবেন > করতে / করা / করলে @form-needed(FUTURE)
+      not: করবেন > করার / করা / করাকে @form-needed(FUTURE)
     setting-terms.2:
       say: S [ আমি=i ] | M তোমার=you সঙ্গে=with | O শিফট=shift | V অদলবদল=swap করব=do , | L2 যদি=provided-that@provided-with(যদি) | S2 [ তুমি=you ] | R2 ম্যানেজারকে=manager | T2 আগেই=beforehand | V2 জানাও=tell:জানানো ।
       also: (S M) O V , (L2 S2) (R2 T2) V2 / (L2 S2) (R2 T2) V2 , (S M) O V
-      not: জানাও > জানালে / জানানো / জানানোর @verb-form-after(যদি,PRESENT)
+      not: জানাও > জানিয়ে / জানানো / জানানোর @verb-form-after(যদি,PRESENT)
     setting-terms.3:
       say: O2 নিরাপত্তার=safety নিয়ম=rule | V2 মেনে_চলার=comply+GENITIVE | L2 শর্তে=on-condition-that:শর্তে@provided-with(শর্তে) | S দর্শনার্থীরা=visitor+PLURAL | P গবেষণাগারে=laboratory | V ঢুকতে=enter | Vb পারবেন=may-allowed ।
       also: S (O2-V2-L2 P) V Vb / O2 V2 L2 P V Vb S / S P V Vb O2 V2 L2
-      not: মেনে_চলার > মেনে_চলতে / মেনে_চলা / মেনে_চললে @postposition-takes-case(শর্তে,GENITIVE)
+      not: মেনে_চলার > মেনে_চলতে / মেনে_চলা / মেনে_চলাকে @postposition-takes-case(শর্তে,GENITIVE)
     setting-terms.4:
       say: S তিনি=she:তিনি | O [ তাঁর=her:তাঁর ] বাড়িটা=house | M এই_শর্তে=on-condition-that@provided-with(এই_শর্তে_…_যে) | R পৌরসভাকে=town:পৌরসভা+to | V উইল=bequeath করে=do দিয়েছিলেন=APPLICATIVE | L2 যে=that-clause | S2 সেটা=it | C2 লাইব্রেরি=library | V2 হবে=become ।
       also: S (O M R) V L2 S2 C2 V2 / S (O R) V M L2 S2 C2 V2 / O S (M R) V L2 S2 C2 V2
@@ -520,7 +520,7 @@ negotiating:
     taking-precautions.1:
       say: O চুক্তির=agreement একটা=INDEFINITE কপি=copy | V রেখে=keep দিন=AUXILIARY+IMPERATIVE , | L2 যদি=in-case@in-case-with(যদি) | S2 ঠিকাদার=contractor | V2 মত_বদলান=change-mind ।
       also: O V , S2 L2 V2 / (L2 S2) V2 , O V
-      not: মত_বদলান > মত_বদলালে / মত_বদলাতে / মত_বদলানো @verb-form-after(যদি,PRESENT)
+      not: মত_বদলান > মত_বদলানোর / মত_বদলাতে / মত_বদলানো @verb-form-after(যদি,PRESENT)
     taking-precautions.2:
       say: E আমাদের=we | T আজই=today+EMPHASIS | O বুকিং=booking | V নিশ্চিত=confirm করতে=do | Vb হবে=must , | L2 নইলে=otherwise@otherwise-with(নইলে) | O2 জামানত=deposit | V2 খোয়াব=forfeit+we ।
       clauses: 2=main

@@ -218,7 +218,7 @@ contracts:
     remote-condition.3:
       say: L2 যদি=if>case | X2 একান্তই=unlikely:একান্তই | S2 কোনো=any:কোনো বিরোধ=dispute | V2 দেখা_দেয়=arise>dispute , | L [ সে_ক্ষেত্রে=that:সে+case>then@remote-condition-with(সে_ক্ষেত্রে) ] | S একজন=INDEFINITE নিরপেক্ষ=independent বিশেষজ্ঞ=expert | V মধ্যস্থতা=mediate করবেন=do ।
       also: (L2 X2 S2) V2 , L S V
-      not: দেখা_দেয় > দেখা_দিলে / দেখা_দিতে / দেখা_দেওয়া @verb-form-after(যদি,PRESENT)
+      not: দেখা_দেয় > দেখা_দেওয়ার / দেখা_দিতে / দেখা_দেওয়া @verb-form-after(যদি,PRESENT)
     remote-condition.4:
       say: M2 ছবিটির=painting মৌলিকত্ব=authenticity নিয়ে=about:নিয়ে | S2 কোনো=any:কোনো সন্দেহ=doubt-noun | V2 দেখা_দিলে=arise+if@remote-condition-with(দেখা_দিলে) | S [ আমরা=we ] | O পুরো=whole মূল্য=price:মূল্য | V ফেরত=refund-verb দেব=give ।
       also: M2 S2 V2 O S V
@@ -439,13 +439,13 @@ literature:
         - P (Pb S) V / S P Pb V
         - ঘুমন্ত শহরের অনেক ওপরে নকশাদার লোহার বারান্দায় বসে ছিল নিঃসঙ্গ এক প্যাঁচা
         - ঘুমন্ত শহরের অনেক ওপরে লোহার নকশাদার বারান্দায় বসে ছিল এক নিঃসঙ্গ প্যাঁচা
-      not: বসে > বসতে / বসল / বসবে @lasting-state(বসে_ছিল)
+      not: বসে > বসতে / বসার / বসবে @lasting-state(বসে_ছিল)
     setting-a-scene.5:
       say: S জোয়ারের=tide পানি=water | V নেমে=ebb যাচ্ছিল=IMPERFECT@imperfective-for-ongoing , | L2 আর=and | P2 জনশূন্য=empty:জনশূন্য বন্দরে=harbor+in | V2 ভাসছিল=smell:গন্ধ_ভাসা | S2@new-subject-last নোনা=salty:নোনা>salt গন্ধ=smell-noun ।
       clauses: 2=main
       also: S V , L2 (P2 S2 V2 / S2 V2 P2)
     foreshadowing.1:
-      say: S সে=she | T তখনো=at-that-time+even>not@foreshadow-with(তখনো_জানত_না) | V জানত=know না=not | L2 [ যে=that-clause ] | S2 এই=this তুচ্ছ_ব্যাপারটাই=trifle+EMPHASIS | O2 তার=her জীবনের=life গতিপথ=course-direction | V2 বদলে=change দেবে=PERFECTIVE+FUTURE ।
+      say: S সে=she | T তখনো=at-that-time+even>not@foreshadow-with(তখনো_জানত_না) | V জানত=know না=not | L2 [ যে=that-clause ] | S2 এই=this তুচ্ছ_ব্যাপারটাই=trifle+EMPHASIS | O2 তার=her জীবনের=life গতিপথ=course-direction | V2 বদলে{bodle}=change দেবে=PERFECTIVE+FUTURE ।
       clauses: 2=O
       also: (S T) V L2 S2 (O2 V2) / S2 L2 O2 V2 , (S T) V
       not: দেবে > দিতে / দেওয়া @form-needed(FUTURE) / দেব @verb-agrees
