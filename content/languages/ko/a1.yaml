@@ -148,7 +148,7 @@ daily-life:
     story.4:
       say: T 여덟=eight 시=oclock ~에=at:에 | S 오마르=omar>he ~는=TOPIC | P 교실=classroom ~에=in | V 있어요=be:있다 .
     story.5:
-      say: L 그런데=but:그런데 | P 거기=there ~에=in | S 아이들=child+PLURAL ~이=SUBJECT | V 없어요=be:없다+not@absence-with(없다) .
+      say: L 그런데=but:그런데 | P 거기=there ~에=in | S 아이들=child+PLURAL ~이=SUBJECT | V 없어요=not:없다+be:있다@absence-with(없다) .
     story.6:
       say: T 아홉=nine 시=oclock ~에=at:에 | S 사라=sara ~가=SUBJECT | V 전화해요=call .
     story.7:
@@ -196,11 +196,11 @@ yes-and-no:
       say: X 죄송하지만=sorry:죄송하다+but | S 이해=understand:이해 [ ~가=SUBJECT ] | Xb 안=not@negation-with(안) | V 돼요=become>understand .
       notes: left-unsaid fixed-expression(이해가_안_돼요)
     saying-no.4:
-      say: S [ 저희=we:저희@humble-form(저희) ~는=TOPIC ] | C 관광객=tourist [ ~이=SUBJECT ] | V 아니에요=be:아니다+not@negative-verb(아니다) .
+      say: S [ 저희=we:저희@humble-form(저희) ~는=TOPIC ] | C 관광객=tourist [ ~이=SUBJECT ] | V 아니에요=not:아니다+be@negative-verb(아니다) .
       also: 저희 관광객이 아니에요.
       not: ~이 아니에요 > 안 ~이에요 @negative-verb(아니다) / ~을 아니에요 @fixed-pair(이/가,아니다) / ~가 아니에요 @form-by-previous-sound(이)
     saying-no.5:
-      say: S 휴대폰=phone:휴대폰 [ ~은=TOPIC ] | P 가방=bag ~에=in | V 없어요=be:없다+not@absence-with(없다) .
+      say: S 휴대폰=phone:휴대폰 [ ~은=TOPIC ] | P 가방=bag ~에=in | V 없어요=not:없다+be:있다@absence-with(없다) .
       also: P S V
       not: 없어요 > 안 있어요 / 아니에요 / 있어요 안 @absence-with(없다)
     yes-no-questions.1:
@@ -225,7 +225,7 @@ yes-and-no:
     story.2:
       say: E 고양이=cat ~한테=to:한테 | S 약=medicine ~이=SUBJECT | V 필요해요=need ?
     story.3:
-      say: X 죄송해요=sorry:죄송하다 , | V 잘=well 모르겠어요=know:모르다+not@negative-verb(모르다) .
+      say: X 죄송해요=sorry:죄송하다 , | V 잘=well 모르겠어요=not:모르다+know@negative-verb(모르다) .
     story.4:
       say: T 저녁=evening ~에=in | S 사라=sara ~는=TOPIC | P 정원=garden ~에서=at | O 톰=tom ~과=and:과 고양이=cat ~를=OBJECT | V 봐요=see .
     story.5:
@@ -274,7 +274,7 @@ family:
     having-something.4:
       say: A [ 그_사람들=they:그_사람들 ~은=TOPIC ] | S 딸=daughter [ ~이=SUBJECT ] | V 있어요=exist>have@have-as-existence(있다) .
     having-something.5:
-      say: A [ 우리=we ~는=TOPIC ] | S 차=car [ ~가=SUBJECT ] | V 없어=have:없다+not@absence-with(없다) .
+      say: A [ 우리=we ~는=TOPIC ] | S 차=car [ ~가=SUBJECT ] | V 없어=not:없다+have@absence-with(없다) .
       also: 우리 차가 없어.
       not: ~가 없어 > ~를 없어 @subject-marker(가) / ~가 안 있어 @absence-with(없다) / ~이 없어 @form-by-previous-sound(가)
     whose-it-is.1:
@@ -355,14 +355,14 @@ at-home:
       say: P 욕실=bathroom ~에=in | S 샤워기=shower [ ~가=SUBJECT ] | V 있어요=exist@existence-with(있다) ?
       also: S P V
     what-is-there.4:
-      say: P 냉장고=fridge ~에=in | S 우유=milk [ ~가=SUBJECT ] | V 없어요=exist:없다+not@absence-with(없다) .
+      say: P 냉장고=fridge ~에=in | S 우유=milk [ ~가=SUBJECT ] | V 없어요=not:없다+exist@absence-with(없다) .
       also: S P V
       not: ~가 없어요 > ~가 안 있어요 / ~가 아니에요 @absence-with(없다) / ~를 없어요 @subject-marker(가)
     what-is-there.5:
       say: P [ 제=my:제 ] 방=room ~에=in | S 쥐=mouse [ ~가=SUBJECT ] | V 있어요=exist@existence-with(있다) !
       also: S P V
     story.1:
-      say: S2 미아=mia ~의=of 아파트=apartment ~는=TOPIC | V2 좋지만=nice+but | S 의자=chair ~가=SUBJECT | V 없어요=exist:없다+not .
+      say: S2 미아=mia ~의=of 아파트=apartment ~는=TOPIC | V2 좋지만=nice+but | S 의자=chair ~가=SUBJECT | V 없어요=not:없다+exist .
     story.2:
       say: S2 오늘=today ~은=TOPIC | C2 생일=birthday | V2 ~인데=be+but | S 미아=mia>she ~는=TOPIC | C 혼자=alone | V ~예요=be .
     story.3:
@@ -715,7 +715,7 @@ free-time:
     being-able.3:
       say: S [ 너=you ] | V 춤출=dance 줄=can:할_줄_알다@ability-with(-(으)ㄹ_줄_알다) 알아=know>can ?
     being-able.4:
-      say: S [ 저희=our:저희>my ] 아버지=father ~는=TOPIC | O 노래=song>sing [ ~를=OBJECT ] | V 못하세요=can:못하다+not+HONORIFIC@negative-verb(못하다) .
+      say: S [ 저희=our:저희>my ] 아버지=father ~는=TOPIC | O 노래=song>sing [ ~를=OBJECT ] | V 못하세요=not:못하다+can+HONORIFIC@negative-verb(못하다) .
       also:
         - O S V
     being-able.5:
@@ -729,7 +729,7 @@ free-time:
       also: T S V
       not: 자주 > 자주 ~에 @word-not-needed(에) / 자주 ~를 @word-not-needed(를) / 많은 @word-for-this-sense(자주,많은)
     how-often.2:
-      say: S [ 저=i:저 ~는=TOPIC ] | T 매일=day:매일+every@frequency-before-verb | O 책=book>read [ ~을=OBJECT ] | V 읽어요=read .
+      say: S [ 저=i:저 ~는=TOPIC ] | T 매일=every:매일+day@frequency-before-verb | O 책=book>read [ ~을=OBJECT ] | V 읽어요=read .
       also: (S T O) V
       not: 매일 > 매일 ~에 @word-not-needed(에) / 매일 ~에서 @word-not-needed(에서) / 매일 ~로 @word-not-needed(로)
     how-often.3:
@@ -745,7 +745,7 @@ free-time:
       also: (S T O) V
       not: ~에 한_번 > ~에 하나_번 @form-of-word(하나,한) / ~에서 한_번 @time-marker(에) / ~에 한_개 @word-for-this-sense(번,개)
     story.1:
-      say: S 니나=nina ~는=TOPIC | P2 강=river ~에=to:에 | T2 자주=often | V2 가지만=go+but | O 수영=swim:수영 ~을=OBJECT | V 못해요=can:못하다+not .
+      say: S 니나=nina ~는=TOPIC | P2 강=river ~에=to:에 | T2 자주=often | V2 가지만=go+but | O 수영=swim:수영 ~을=OBJECT | V 못해요=not:못하다+can .
     story.2:
       say: S 실바_선생님=mr-silva ~은=TOPIC | T 아침=morning ~마다=every | P 거기=there ~에서=at | V 수영해요=swim .
     story.3:
@@ -758,7 +758,7 @@ free-time:
     story.6:
       say: T 이제=now:이제 | S 니나=nina ~는=TOPIC | V 수영할=swim 수_있어요=can .
     story.7:
-      say: L 그리고=and | S 실바_선생님=mr-silva ~은=TOPIC | T 매일=day:매일+every | O 고양이=cat 사진=photo ~을=OBJECT | M 스무=twenty 장씩=CLASSIFIER | V 보내요=send !
+      say: L 그리고=and | S 실바_선생님=mr-silva ~은=TOPIC | T 매일=every:매일+day | O 고양이=cat 사진=photo ~을=OBJECT | M 스무=twenty 장씩=CLASSIFIER | V 보내요=send !
   questions:
     - 니나와 실바 선생님은 얼마나 자주 함께 연습해요? | 토요일마다. | 아침마다. | 일요일마다.
     - 실바 선생님의 사진에는 무엇이 있어요? | 고양이. | 정원. | 강.

@@ -28,7 +28,7 @@ yesterday:
       say: S [ 저=i:저 ~는=TOPIC ] | T 토요일=saturday ~에=on:에 | O 자전거=bicycle [ ~를=OBJECT ] | V 고쳤어요=repair:고치다+PAST@past-with(-었-) .
       also: (S T O) V
     past-event.3:
-      say: S [ 우리=we ~는=TOPIC ] | T 지난주=week:지난주+last-previous ~에=in | O 오래된=ancient:오래되다 성=castle ~을=OBJECT | V 방문했어요=visit+PAST@past-with(했어요) .
+      say: S [ 우리=we ~는=TOPIC ] | T 지난주=last-previous+week ~에=in | O 오래된=ancient:오래되다 성=castle ~을=OBJECT | V 방문했어요=visit+PAST@past-with(했어요) .
       also: (S T O) V
       not: 방문했어요 > 방문해요 @tense-matches-time / 방문하았어요 / 방문하었어요 @form-of-word(하다,했어요)
     past-event.4:
@@ -53,7 +53,7 @@ yesterday:
       say: O 이=this 예쁜=beautiful:예쁘다 스카프=scarf [ ~는=TOPIC ] | P 어디=where ~에서=at | V 사셨어요=buy+PAST+HONORIFIC@honorific-form(-시-) ?
       also: P O V
     past-no-questions.5:
-      say: S 니나=nina ~는=TOPIC | T 어제=yesterday | P 대학교=university ~에=at:에 | V 없었어요=be:없다+not+PAST@absence-with(없다) .
+      say: S 니나=nina ~는=TOPIC | T 어제=yesterday | P 대학교=university ~에=at:에 | V 없었어요=not:없다+be:있다+PAST@absence-with(없다) .
       also: (S T P) V
       not: 없었어요 > 없어요 @tense-matches-time / 없았어요 @vowel-harmony / 아니었어요 @absence-with(없다)
     story.1:
@@ -116,7 +116,7 @@ plans:
       also: O S V
       not: 빌리고 싶어요 > 빌려 싶어요 / 빌리다 싶어요 / 빌리고 원해요 @want-with(-고_싶다)
     planning-to.2:
-      say: S 니나=nina ~는=TOPIC | T 내년=year:내년+next ~에=in | P 외국=abroad:외국 ~에서=at | V 공부하려고=study+VOLITIONAL@plan-with(-(으)려고_하다) 해요=do>plan-verb .
+      say: S 니나=nina ~는=TOPIC | T 내년=next+year ~에=in | P 외국=abroad:외국 ~에서=at | V 공부하려고=study+VOLITIONAL@plan-with(-(으)려고_하다) 해요=do>plan-verb .
       also: (S T P) V
       not: 공부하려고 > 공부하으려고 @form-by-previous-sound(-려고) / 공부해려고 / 공부하러 @plan-with(-(으)려고_하다)
     planning-to.3:
@@ -272,7 +272,7 @@ gifts-and-messages:
       also: (S P O) V
       not: ~를 > ~을 @form-by-previous-sound(를) / ~에게 / ~의 @object-marker(를)
     him-her-them.3:
-      say: S 니나=nina ~는=TOPIC | O2 봉투=envelope ~를=OBJECT | V2 발견하고=find:발견하다+and | O [ 그것=it@stand-in-word(그것) ~을=OBJECT ] | V 열어_봤어요=open:열어_보다+PAST .
+      say: S 니나=nina ~는=TOPIC | O2 봉투=envelope ~를=OBJECT | V2 발견하고=find:발견하다+and | O [ 그것=it@stand-in-word(그것) ~을=OBJECT ] | V 열어_봤어요=open+PAST .
       also: O2 V2 S O V
     him-her-them.4:
       say: S [ 우리=we ] | T 어제=yesterday | P 미술관=gallery ~에서=at | O 그=that>they@stand-in-word(그_사람들) 사람들=people>they [ ~을=OBJECT ] | V 봤잖아=see+PAST+EMPHASIS .
@@ -388,7 +388,7 @@ health:
         - 것이 → 게
   sentences:
     must-do.1:
-      say: S [ 저=i:저 ~는=TOPIC ] | T 매일=day:매일+every | O 이=this 알약=pill [ ~을=OBJECT ] | V 먹어야=eat>take-medicine 해요=must@necessity-with(-어야_하다) .
+      say: S [ 저=i:저 ~는=TOPIC ] | T 매일=every:매일+day | O 이=this 알약=pill [ ~을=OBJECT ] | V 먹어야=eat>take-medicine 해요=must@necessity-with(-어야_하다) .
       also: (S T O) V
       not: 먹어야 > 먹아야 @vowel-harmony / 먹야 / 먹다 @necessity-with(-어야_하다)
     must-do.2:
@@ -546,7 +546,7 @@ travel:
       also: (S T M P) V
       not: ~으로 > ~하고 / ~에서 / ~에게 @means-marker(으로)
     when-how-where.3:
-      say: S [ 저=i:저 ~는=TOPIC ] | T 작년=year:작년+last-previous ~에=in | M 버스=bus ~로=by:로@means-marker(로) | O 캐나다=canada ~를=OBJECT | V 횡단했어요=cross:횡단하다+PAST>travel+across .
+      say: S [ 저=i:저 ~는=TOPIC ] | T 작년=last-previous+year ~에=in | M 버스=bus ~로=by:로@means-marker(로) | O 캐나다=canada ~를=OBJECT | V 횡단했어요=cross:횡단하다+PAST>travel+across .
       also: (S T M O) V
     when-how-where.4:
       say: T 오늘_밤=tonight | M 택시=taxi ~로=by:로@means-marker(로) | P 공항=airport [ ~에=to:에 ] | V 가실=go+HONORIFIC 거예요=FUTURE ?
@@ -562,7 +562,7 @@ travel:
       also: X O V
       not: 가져다주시겠어요 > 가져다줄래 @form-matches-listener / 가져다드리겠어요 @humble-form(드리다) / 가져다주겠시어요 @word-before-word(-시-,-겠-)
     polite-requests.2:
-      say: X [ 좀=please ] | M 더=more 천천히=slowly | V 말씀해=speak:말씀하다 주시겠어요=can:주시겠어요+POLITE@request-with(-아/어_주시겠어요) ?
+      say: X [ 좀=please ] | M 더=more 천천히=slowly | V 말씀해=speak:말씀하다 주시겠어요=please:주다+POLITE>can+please@request-with(-아/어_주시겠어요) ?
       also: M X V
       not: 말씀해 주시겠어요 > 말씀하고 주시겠어요 / 말씀하다 주시겠어요 @request-with(-아/어_주시겠어요) / 말씀해 줄래 @form-matches-listener
     polite-requests.3:
@@ -581,13 +581,13 @@ travel:
     story.2:
       say: P 오마르=omar ~의=of 자리=seat ~에서=at | S 다른=other 승객=passenger ~이=SUBJECT | V 자고_있었어요=asleep+PAST .
     story.3:
-      say: X 실례지만=excuse-me+but | O 좌석=seat:좌석 번호=number | Xb 좀=please | V 확인해=check 주시겠어요=can:주시겠어요+POLITE ?
+      say: X 실례지만=excuse-me+but | O 좌석=seat:좌석 번호=number | Xb 좀=please | V 확인해=check 주시겠어요=please:주다+POLITE>can+please ?
     story.4:
       say: S 여자=woman ~는=TOPIC | O2 표=ticket 두=two 장=CLASSIFIER ~을=OBJECT | V2 비교해_보고=compare+and | V 미소_지었어요=smile+PAST .
     story.5:
       say: S2 그쪽=your:그쪽 기차=train ~는=TOPIC | P2 남쪽=south ~으로=to | V2 가는데=go+but | S 이건=this:이것+TOPIC | P 북쪽=north ~으로=to | V 가요=go .
     story.6:
-      say: L 그럼=then:그럼 | O 북쪽=north ~에=in 있는=be:있다 좋은=good 호텔=hotel | X 좀=please | V 추천해=suggest:추천하다 주시겠어요=can:주시겠어요+POLITE ?
+      say: L 그럼=then:그럼 | O 북쪽=north ~에=in 있는=be:있다 좋은=good 호텔=hotel | X 좀=please | V 추천해=suggest:추천하다 주시겠어요=please:주다+POLITE>can+please ?
   questions:
     - 여자는 처음에 무엇을 하고 있었어요? | 자고 있었어요. | 책을 읽고 있었어요. | 밥을 먹고 있었어요.
     - 오마르는 무슨 실수를 했어요? | 기차를 잘못 탔어요. | 표를 잃어버렸어요. | 날짜를 잘못 알았어요.
@@ -613,10 +613,10 @@ experiences:
       notes: already-with(이미) still-with(아직도) not-yet-with(아직)
   sentences:
     ever-never.1:
-      say: P 외국=abroad:외국 ~에서=at | V 살아_보신=live:살아_보다+HONORIFIC 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있으세요=exist+HONORIFIC ?
+      say: P 외국=abroad:외국 ~에서=at | V 살아_보신=live+EXPERIENTIAL+HONORIFIC 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있으세요=exist+HONORIFIC ?
       not: 살아_보신 적 ~이 > 살아_보실 적 ~이 / 살아_보시는 적 ~이 @experience-with(-(으)ㄴ_적이_있다) / 살아_보신 적 ~을 @subject-marker(이)
     ever-never.2:
-      say: S [ 저=i:저 ~는=TOPIC ] | O 야생=wild 코끼리=elephant [ ~를=OBJECT ] | T [ 한_번도=never ] | V 본=see 적=ever:적@experience-with(-(으)ㄴ_적이_없다) [ ~이=SUBJECT ] 없어요=exist:없다+not .
+      say: S [ 저=i:저 ~는=TOPIC ] | O 야생=wild 코끼리=elephant [ ~를=OBJECT ] | T [ 한_번도=never ] | V 본=see 적=ever:적@experience-with(-(으)ㄴ_적이_없다) [ ~이=SUBJECT ] 없어요=not:없다+exist .
       also: (S O T) V
       not: 본 적 ~이 없어요 > 봤는 적 ~이 없어요 @experience-with(-(으)ㄴ_적이_없다) / 본 적 ~이 아니에요 @absence-with(없다) / 본 적 ~이 있어요 @negative-concord(한_번도)
     ever-never.3:
@@ -624,10 +624,10 @@ experiences:
       also: P S V
       not: 우승한 > 우승하는 / 우승할 / 우승했다 @experience-with(-(으)ㄴ_적이_있다)
     ever-never.4:
-      say: S [ 우리=we ~는=TOPIC ] | P 사막=desert ~에=to:에 | T [ 한_번도=never ] | V 가_본=go:가_보다>be 적=ever:적@experience-with(-(으)ㄴ_적이_없다) [ ~이=SUBJECT ] 없어요=exist:없다+not .
+      say: S [ 우리=we ~는=TOPIC ] | P 사막=desert ~에=to:에 | T [ 한_번도=never ] | V 가_본=go+EXPERIENTIAL>be 적=ever:적@experience-with(-(으)ㄴ_적이_없다) [ ~이=SUBJECT ] 없어요=not:없다+exist .
       also: (S P T) V
     ever-never.5:
-      say: S [ 너희=you-plural ] | O 생선회=fish:생선회+raw [ ~를=OBJECT ] | V 먹어_본=eat:먹어_보다 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있어=exist ?
+      say: S [ 너희=you-plural ] | O 생선회=raw+fish [ ~를=OBJECT ] | V 먹어_본=eat+EXPERIENTIAL 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있어=exist ?
       also: O S V
     already-still-yet.1:
       say: S [ 제가=i:저+SUBJECT ] | T 이미=already@already-with(이미) | O 계산=bill:계산 [ ~을=OBJECT ] | V 했어요=do+PAST>pay .
@@ -650,7 +650,7 @@ experiences:
     story.1:
       say: O 악기=musical-instrument ~를=OBJECT | V 연주해_보신=play-music+HONORIFIC 적=ever:적 있으세요=exist ?
     story.2:
-      say: S2 바이올린=violin ~은=TOPIC | T2 아직도=still | V2 있지만=exist+but>have+but | M 아내=wife 없이=without | V 연주한=play-music 적=ever:적>never ~은=CONTRAST 없어요=exist:없다+not .
+      say: S2 바이올린=violin ~은=TOPIC | T2 아직도=still | V2 있지만=exist+but>have+but | M 아내=wife 없이=without | V 연주한=play-music 적=ever:적>never ~은=CONTRAST 없어요=not:없다+exist .
     story.3:
       say: T 그날=day:그날+that 저녁=evening | S 오마르=omar ~는=TOPIC | P 정원=garden ~에서=at | S2 그=that 아내=wife>her ~가=SUBJECT | V2 가장_좋아하던=favorite+PAST | O 노래=song ~를=OBJECT | V 연주했어요=play-music+PAST .
       clauses: 2=in-O
@@ -706,7 +706,7 @@ opinions:
       clauses: 2=O
       also: S2 V2 S V
     thinking-that.5:
-      say: S [ 저=i:저 ~는=TOPIC ] | S2 두_사람=they:두_사람 ~이=SUBJECT | V2 결혼했다는=married:결혼하다+PAST | L2 걸=that-clause:것+OBJECT@that-clause-with(-다는_걸) | V 몰랐어요=know:모르다+not+PAST@negative-verb(모르다) .
+      say: S [ 저=i:저 ~는=TOPIC ] | S2 두_사람=they:두_사람 ~이=SUBJECT | V2 결혼했다는=married:결혼하다+PAST | L2 걸=that-clause:것+OBJECT@that-clause-with(-다는_걸) | V 몰랐어요=not:모르다+know+PAST@negative-verb(모르다) .
       clauses: 2=O
       also: S2 V2 L2 S V
     when-it-happens.1:
@@ -739,7 +739,7 @@ opinions:
       say: A2 이=this 작가=author ~는=TOPIC | S2 재능=talent ~이=SUBJECT | V2 있으니까=exist+so>have+so | V3 계속=continue:계속 써야=write 한다고=must+QUOTATIVE | V 생각해=think .
       clauses: 3=O 2=under-3
     story.4:
-      say: L 그런데=but:그런데 | X 오빠=older-brother>leo , | S 내가=i+SUBJECT | T 항상=always | V 늦는=late 건=NOMINALIZER+TOPIC 아니야=be:아니다+not !
+      say: L 그런데=but:그런데 | X 오빠=older-brother>leo , | S 내가=i+SUBJECT | T 항상=always | V 늦는=late 건=NOMINALIZER+TOPIC 아니야=not:아니다+be !
     story.5:
       say: S2 내가=i+SUBJECT | V2 썼다는=write+PAST | L2 걸=that-clause:것+OBJECT | M 어떻게=how | V 알았어=know+PAST ?
       clauses: 2=O

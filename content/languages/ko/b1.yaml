@@ -39,7 +39,7 @@ people-and-things:
       clauses: 2=in-S
       also: (A (O2 M2)-V2-S) V
     one-who-does.5:
-      say: P [ 우리=our>my ] 이웃집=neighbor:이웃집 ~에=in [ ~는=TOPIC ] | T2 밤새=night:밤새+all | V2 짖는=bark+ATTRIBUTIVE@relative-by-verb-form(-는) | S 강아지=puppy ~가=SUBJECT | V 있어요=exist>have .
+      say: P [ 우리=our>my ] 이웃집=neighbor:이웃집 ~에=in [ ~는=TOPIC ] | T2 밤새=all:밤새+night | V2 짖는=bark+ATTRIBUTIVE@relative-by-verb-form(-는) | S 강아지=puppy ~가=SUBJECT | V 있어요=exist>have .
       clauses: 2=in-S
       also: T2 V2 S P V
       not: 짖는 강아지 > 강아지 짖는 @relative-before-noun / 짖어요 강아지 / 짖기 강아지 @relative-by-verb-form(-는)
@@ -48,7 +48,7 @@ people-and-things:
       clauses: 2=in-S
       not: 구운 파이 > 굽은 파이 @stem-changes(굽다) / 구웠어요 파이 @relative-by-verb-form(-(으)ㄴ) / 파이 구운 @relative-before-noun
     thing-acted-on.2:
-      say: V2 보내_주신=send:보내_주다+HONORIFIC+ATTRIBUTIVE@relative-by-verb-form(-(으)ㄴ) | O 문서=document ~를=OBJECT | V 열=open 수=can [ ~가=SUBJECT ] 없어요=not:없다 .
+      say: V2 보내_주신=send+HONORIFIC+ATTRIBUTIVE@relative-by-verb-form(-(으)ㄴ) | O 문서=document ~를=OBJECT | V 열=open 수=can [ ~가=SUBJECT ] 없어요=not:없다 .
       clauses: 2=in-O
       not: 보내_주신 문서 > 문서 보내_주신 @relative-before-noun / 보내_주셨는 문서 / 보내_주셨어요 문서 @relative-by-verb-form(-(으)ㄴ)
     thing-acted-on.3:
@@ -111,7 +111,7 @@ arrangements:
     real-condition.2:
       say: T2 오늘=today | V2 등록하시면=register+HONORIFIC+if@condition-with(-(으)면) | O 할인=discount [ ~을=OBJECT ] | V 받으실=get+HONORIFIC 수_있어요=can .
     real-condition.3:
-      say: S2 통증=pain ~이=SUBJECT | V2 심해지면=bad:심해지다+become+if@condition-with(-(으)면) | T 바로=immediately:바로 | R [ 저=i:저 ~한테=to:한테 ] | V 전화하세요=call+IMPERATIVE .
+      say: S2 통증=pain ~이=SUBJECT | V2 심해지면=bad:심하다+become+if@condition-with(-(으)면) | T 바로=immediately:바로 | R [ 저=i:저 ~한테=to:한테 ] | V 전화하세요=call+IMPERATIVE .
       also: S2 V2 R T V
     real-condition.4:
       say: S 레오=leo ~는=TOPIC | O2 비자=visa [ ~를=OBJECT ] | V2 받으면=get+if@condition-with(-(으)면) | M [ 비행기=plane>fly ~로=by:로 ] | P 인도=india ~에=to:에 | V 갈=go>fly 거예요=FUTURE .
@@ -122,7 +122,7 @@ arrangements:
       also: O S2 V2 V
       not: 안 맞으면 > 안 맞면 @form-by-previous-sound(-으면) / 안 맞아면 / 안 맞는면 @condition-with(-(으)면)
     exception-or-requirement.1:
-      say: C2 급한=urgent 일=matter:일 [ ~이=SUBJECT ] | V2 아니면=be:아니다+not+if>be+unless@unless-with(아니면) | V 전화하지=call 않을게=not:않다+FUTURE .
+      say: C2 급한=urgent 일=matter:일 [ ~이=SUBJECT ] | V2 아니면=not:아니다+be+if>be+unless@unless-with(아니면) | V 전화하지=call 않을게=not:않다+FUTURE .
       not: 아니면 > 아니으면 @form-by-previous-sound(-면) / 않으면 / 안이면 @negative-verb(아니다)
     exception-or-requirement.2:
       say: M2 조심해서=carefully:조심해서 | V2 운전하기=drive ~만=only 하면=do+if>as-long-as@as-long-as-with(-기만_하면) | O [ 내=my ] 승합차=van [ ~를=OBJECT ] | V 빌려_가도=borrow:빌려_가다 돼=may-allowed .
@@ -363,13 +363,13 @@ passing-it-on:
       also: (S (S2 M2)-V2) V
       not: 실패했는지 > 실패했은지 / 실패했어요 / 실패했는 @indirect-question-with(-는지)
     question-inside.5:
-      say: S2 [ 제=my:제 ] 소포=package [ ~가=SUBJECT ] | V2 도착했는지=arrive+PAST+whether@indirect-question-with(-는지) | V 확인해=check 주시겠어요=can:주시겠어요+POLITE ?
+      say: S2 [ 제=my:제 ] 소포=package [ ~가=SUBJECT ] | V2 도착했는지=arrive+PAST+whether@indirect-question-with(-는지) | V 확인해=check 주시겠어요=please:주다+POLITE>can+please ?
       clauses: 2=O
     story.1:
       say: S 레오=leo ~는=TOPIC | R 톰=tom ~에게=to:에게 | T2 오늘_밤=tonight | S2 유명한=famous 음식=food 평론가=critic ~가=SUBJECT | V2 온다고=come+QUOTATIVE | V 말해요=tell .
       clauses: 2=O
     story.2:
-      say: S 톰=tom ~은=TOPIC | S3 누가=who+SUBJECT | C3 평론가=critic | V3 ~인지=be+QUESTION | V2 몰라서=know:모르다+not+so | R 모든=every:모든 손님=guest ~에게=to:에게 | O 무료=free-of-charge 디저트=dessert ~를=OBJECT | V 줘요=give>get .
+      say: S 톰=tom ~은=TOPIC | S3 누가=who+SUBJECT | C3 평론가=critic | V3 ~인지=be+QUESTION | V2 몰라서=not:모르다+know+so | R 모든=every:모든 손님=guest ~에게=to:에게 | O 무료=free-of-charge 디저트=dessert ~를=OBJECT | V 줘요=give>get .
       clauses: 3=O2
     story.3:
       say: T 자정=midnight ~에=at:에 | S 레오=leo ~가=SUBJECT | V2 전화해서=call+and | S3 저녁=evening 장사=sale:장사 ~가=SUBJECT | V3 잘됐는지=well:잘되다+whether | V 물어요=ask .
@@ -487,7 +487,7 @@ then-and-now:
         - 건조하다 → 건조해져요
   sentences:
     past-habits.1:
-      say: S [ 저=i:저 ~는=TOPIC ] | T [ 예전에=formerly:예전에 ] | Tb 매일=day:매일+every | O 플루트=flute ~를=OBJECT | V 불곤=play-music:불다 했어요=HABITUAL+PAST@past-habit-with(-곤_했다) .
+      say: S [ 저=i:저 ~는=TOPIC ] | T [ 예전에=formerly:예전에 ] | Tb 매일=every:매일+day | O 플루트=flute ~를=OBJECT | V 불곤=play-music:불다 했어요=HABITUAL+PAST@past-habit-with(-곤_했다) .
       also: (S T Tb O) V
       not: 불곤 했어요 > 불었곤 했어요 / 불어곤 했어요 / 불곤 있었어요 @past-habit-with(-곤_했다)
     past-habits.2:
@@ -565,7 +565,7 @@ the-news:
       say: T 어제=yesterday | P 국경=border ~에서=at | S 남자=man 두=two 명=CLASSIFIER ~이=SUBJECT | V 체포됐어요=arrest:체포되다+PASSIVE+PAST@passive-with(-되다) .
       also: (T P S) V
     what-was-done.3:
-      say: S 도서관=library ~은=TOPIC | T 내년=year:내년+next ~에=in | V 재건될=rebuild:재건되다+PASSIVE@passive-with(-되다) 거예요=FUTURE .
+      say: S 도서관=library ~은=TOPIC | T 내년=next+year ~에=in | V 재건될=rebuild:재건되다+PASSIVE@passive-with(-되다) 거예요=FUTURE .
       also: T S V
       not: 재건될 거예요 > 재건됐어요 @tense-matches-time / 재건받을 거예요 / 재건하될 거예요 @passive-with(-되다)
     what-was-done.4:
@@ -599,7 +599,7 @@ the-news:
     story.1:
       say: S 사람들=people ~은=TOPIC | O 레오=leo ~의=of 진지한=serious:진지하다 경제=economy 기사=article ~를=OBJECT | T 좀처럼=rarely | V 읽지=read 않아요=not:않다 .
     story.2:
-      say: T 어느_날=one-day | S 레오=leo>he ~는=TOPIC | O3 앵무새=parrot ~를=OBJECT | V3 구조하려고=rescue+so-that | P2 나무=tree ~에=to:에 | V2 올라갔다가=climb+and | V 내려오지=descend 못해요=can:못하다+not .
+      say: T 어느_날=one-day | S 레오=leo>he ~는=TOPIC | O3 앵무새=parrot ~를=OBJECT | V3 구조하려고=rescue+so-that | P2 나무=tree ~에=to:에 | V2 올라갔다가=climb+and | V 내려오지=descend 못해요=not:못하다+can .
       clauses: 3=under-2
     story.3:
       say: S2 앵무새=parrot ~는=TOPIC | P2 집=home ~으로=to | V2 날아가지만=fly:날아가다+but | S 레오=leo ~는=TOPIC | E 소방관들=firefighter+PLURAL ~에게=by:에게@agent-with(에게) | V 구조돼요=rescue:구조되다+PASSIVE .
@@ -730,7 +730,7 @@ obstacles:
       also: ((L2 S2) V2 (S P) / S (L2 S2) V2 P) V
       not: 가팔랐지만 > 가팔라서 / 가팔랐으니까 @fixed-pair(비록,-지만) / 가파르었지만 @stem-changes(가파르다)
     against-expectation.2:
-      say: A [ 그_사람=she:그_사람 ~은=TOPIC ] | S2 재능=talent ~이=SUBJECT | V2 있는데도=exist+although>talented+although@although-with(-는데도) | S 자신감=confidence ~이=SUBJECT | M 별로=much:별로 | V 없어요=have:없다+not .
+      say: A [ 그_사람=she:그_사람 ~은=TOPIC ] | S2 재능=talent ~이=SUBJECT | V2 있는데도=exist+although>talented+although@although-with(-는데도) | S 자신감=confidence ~이=SUBJECT | M 별로=much:별로 | V 없어요=not:없다+have .
       also: (A S2-V2) (S M) V
       not: 있는데도 > 있은데도 / 있어데도 / 있다데도 @although-with(-는데도)
     against-expectation.3:
@@ -746,11 +746,11 @@ obstacles:
     story.1:
       say: S 톰=tom ~의=of 식당=restaurant ~은=TOPIC | O2 니나=nina ~의=of 생일=birthday 파티=party ~를=OBJECT | V2 하기에=do+for ~는=CONTRAST | V 너무=too 작아요=small .
     story.2:
-      say: S2 음식=food ~은=TOPIC | M2 모두=everyone ~가=SUBJECT 먹을=eat 만큼=enough:만큼 | V2 있지만=exist+although>have+although | S 의자=chair ~는=TOPIC | M 열두=twelve 개=CLASSIFIER ~밖에=only:밖에@negative-concord(밖에) | V 없어요=have:없다+not .
+      say: S2 음식=food ~은=TOPIC | M2 모두=everyone ~가=SUBJECT 먹을=eat 만큼=enough:만큼 | V2 있지만=exist+although>have+although | S 의자=chair ~는=TOPIC | M 열두=twelve 개=CLASSIFIER ~밖에=only:밖에@negative-concord(밖에) | V 없어요=not:없다+have .
     story.3:
       say: S 실바_선생님=mr-silva ~은=TOPIC | O2 시끄러운=loud 음악=music ~을=OBJECT | V2 싫어하는데도=hate+although | O 정원=garden ~을=OBJECT | M 선뜻=generously:선뜻 | V 내줘요=offer:내주다 .
     story.4:
-      say: T 자정=midnight ~에=at:에 | S2 학생들=student+PLURAL ~은=TOPIC | V3 너무=too 피곤해서=tired+so | V2 춤추지=dance 못하고=can:못하다+not+and , | S 음악=music ~도=also | V 멈춰요=stop .
+      say: T 자정=midnight ~에=at:에 | S2 학생들=student+PLURAL ~은=TOPIC | V3 너무=too 피곤해서=tired+so | V2 춤추지=dance 못하고=not:못하다+can+and , | S 음악=music ~도=also | V 멈춰요=stop .
       clauses: 3=under-2
     story.5:
       say: O 한=one 곡=song:곡 ~만=only 더=more , | M 조금=a-little 더=more 크게=loudly | V 부탁해요=ask-request>please !
