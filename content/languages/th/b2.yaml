@@ -155,15 +155,15 @@ getting-things-done:
       say: S ผม=i:ผม | V เอา=take>repair@have-done-with(เอา…ไป) | O โน้ตบุ๊ก=laptop | Vb@verbs-in-time-order ไป=go ซ่อม=repair | P ที่=at ร้าน=store ใกล้=near ตลาด=market
       not: เอา โน้ตบุ๊ก ไป ซ่อม > มี โน้ตบุ๊ก ถูก ซ่อม @have-done-with(เอา…ไป) / เอา ไป โน้ตบุ๊ก ซ่อม @object-between-verbs / ซ่อม เอา โน้ตบุ๊ก ไป @verbs-in-time-order
     having-things-done.2:
-      say: T สัปดาห์=week หน้า=next:หน้า | S เรา=we | V จะ=FUTURE ให้=CAUSATIVE>paint@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb [ มา=come ] ทาสี=paint | O เพดาน=ceiling ห้องครัว=kitchen
-      also: S V E Vb O T
+      say: T สัปดาห์=week หน้า=next:หน้า | S เรา=we | V จะ=FUTURE ให้=CAUSATIVE>paint@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb [ มา=come ] ทาสี=paint | Ob เพดาน=ceiling ห้องครัว=kitchen
+      also: S V O Vb Ob T
       not: ให้ ช่าง มา ทาสี > ให้ มา ทาสี ช่าง @doer-before-verb / ช่าง ให้ มา ทาสี @word-before-noun(ให้) / ทำ ช่าง มา ทาสี @have-done-with(ให้)
     having-things-done.3:
       say: S [ ฉัน=i ] | V [ จะ=FUTURE ] จ้าง=hire@have-done-with(จ้าง) แปล=translate | O ประกาศนียบัตร=diploma | C เป็น=be>into ภาษาอังกฤษ=english | Vb ได้=can | P ที่ไหน=where+QUESTION
       also: S V O C P Vb
     having-things-done.4:
-      say: S คุณ=you | V ควร=should ให้=CAUSATIVE@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb ทำความสะอาด=clean-verb | O ปล่องไฟ=chimney | T ก่อน=before ฤดูหนาว=winter | X [ นะครับ=POLITE ]
-      also: T S V E Vb O X
+      say: S คุณ=you | V ควร=should ให้=CAUSATIVE@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb ทำความสะอาด=clean-verb | Ob ปล่องไฟ=chimney | T ก่อน=before ฤดูหนาว=winter | X [ นะครับ=POLITE ]
+      also: T S V O Vb Ob X
     having-things-done.5:
       say: S คุณโนวัก=ms-novak | V สั่ง=order@have-done-with(สั่ง) พิมพ์=print | O แผ่นพับ=brochure ใหม่=new | M สำหรับ=for งานประชุม=conference
       also: M _ S V O
