@@ -272,9 +272,10 @@ family:
       also: C V S / V S C
       not: marito di Sara > Sara marito @owner-after-thing / marito Sara / marito da Sara @possession-with(di)
     whose-it-is.3:
-      say: S [ questo=this ] | V è=be | C il=DEFINITE tuo=your@possessive-agrees ombrello=umbrella ?
+      say: S questo=this | V è=be | C il=DEFINITE tuo=your@possessive-agrees ombrello=umbrella ?
       also:
         - V (S C) / C V S
+        - V C ~S
         - è tuo questo ombrello?
         - questo ombrello è tuo?
         - questo ombrello è il tuo?

@@ -370,9 +370,10 @@ choosing:
       also: V C (M S)
       not: caldi di > caldo di @adjective-agrees / caldi da / caldi come @than-with(di)
     most-and-equal.1:
-      say: S [ questo=this ] | V è=be | C il=DEFINITE ponte=bridge più=more>most@superlative-with(il_più) antico=ancient>old | P del=of+DEFINITE>in paese=country .
+      say: S questo=this | V è=be | C il=DEFINITE ponte=bridge più=more>most@superlative-with(il_più) antico=ancient>old | P del=of+DEFINITE>in paese=country .
       also:
         - V S C P / C P V S
+        - V C P ~S
         - questo è il più antico ponte del paese.
         - questo ponte è il più antico del paese.
       not: più antico > il più antico @word-not-needed(il) / antico più @word-before-word(più,antico) / più antica @adjective-agrees

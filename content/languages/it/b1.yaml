@@ -29,9 +29,11 @@ people-and-things:
       also: la donna di sopra è architetta.
       not: che abita > chi abita @word-for-this-sense(che,chi) / abita @word-needed(che) / che lei abita @word-not-needed(lei)
     one-who-does.3:
-      say: V@verb-before-object è=be | S [ questo=this ] | C il=DEFINITE traghetto=ferry | S2 che=RELATIVE@relative-with(che) | V2 va=go | P2 all'~=to+DEFINITE isola=island ?
+      say: V@verb-before-object è=be | S questo=this | C il=DEFINITE traghetto=ferry | S2 che=RELATIVE@relative-with(che) | V2 va=go | P2 all'~=to+DEFINITE isola=island ?
       clauses: 2=in-C
-      also: S V C S2 V2 P2 / C S2 V2 P2 V S / V C S2 V2 P2 , S
+      also:
+        - S V C S2 V2 P2 / C S2 V2 P2 V S / V C S2 V2 P2 , S
+        - V C S2 V2 P2 ~S
       not: che > chi @word-for-this-sense(che,chi) / quale @word-for-this-sense(che,quale) / cosa @relative-with(che)
     one-who-does.4:
       say: V abbiamo=have+we bisogno=need | O di=of volontari=volunteer | S2 che=RELATIVE@relative-with(che) | V2 parlino=speak+SUBJUNCTIVE@subjunctive-for-unreal | M2 correntemente=fluently | O2 due=two lingue=language .

@@ -7,7 +7,7 @@ alphabet: a-z àèéìòù
 quotes: « »
 readings: none
 dictionary: it
-accepted-words: Novak Anki
+accepted-words: Novak Anki Tom Silva bestseller dépendance app l'app dall'app dell'app offline store MB cloud source
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
