@@ -471,17 +471,27 @@ then-and-now:
       notes: start-stop-with(เริ่ม) start-stop-with(เลิก) become-with(ขึ้น)
   sentences:
     past-habits.1:
-      say: T [ เมื่อก่อน=formerly ] | S ฉัน=i | V [ เคย=HABITUAL+PAST@past-habit-with(เคย) ] เป่า=play-music:เป่า | O ขลุ่ย=flute | Tb ทุก=every วัน=day
-      also: S T V O Tb / S V O Tb T
+      say: T เมื่อก่อน=formerly | S ฉัน=i | V เคย=HABITUAL+PAST@past-habit-with(เคย) เป่า=play-music:เป่า | O ขลุ่ย=flute | Tb ทุก=every วัน=day
+      also:
+        - S T V O Tb / S V O Tb T
+        - S V O Tb ~T
+        - เมื่อก่อนฉันเป่าขลุ่ยทุกวัน
       not: เคย เป่า > เป่า เคย @marker-before-verb(เคย) / ใช้ เป่า @word-for-this-sense(เคย,ใช้) / เคย ถึง เป่า @word-not-needed(ถึง)
     past-habits.2:
       say: S คุณซิลวา=mr-silva | V เคย=HABITUAL+PAST@past-habit-with(เคย) ออกแบบ=design-verb | O เครื่องยนต์=engine [ สำหรับ=for ] เรือ=ship
       not: เคย ออกแบบ > ออกแบบ เคย @marker-before-verb(เคย) / ชิน ออกแบบ @word-for-this-sense(เคย,ชิน) / เคย การ ออกแบบ @plain-verb-with(เคย)
     past-habits.3:
-      say: T [ เมื่อก่อน=formerly ] | S เรา=we | V [ เคย=HABITUAL+PAST@past-habit-with(เคย) ] ว่ายน้ำ=swim [ กัน=together:กัน ] | P ใกล้=near น้ำตก=waterfall
-      also: S T V P / S V P T
+      say: T เมื่อก่อน=formerly | S เรา=we | V เคย=HABITUAL+PAST@past-habit-with(เคย) ว่ายน้ำ=swim [ กัน=together:กัน ] | P ใกล้=near น้ำตก=waterfall
+      also:
+        - S T V P / S V P T
+        - S V P ~T
+        - เมื่อก่อนเราว่ายน้ำกันใกล้น้ำตก
     past-habits.4:
-      say: T [ เมื่อก่อน=formerly ] | S [ คุณ=you ] | V [ เคย=HABITUAL+PAST@past-habit-with(เคย) ] สะสม=collect | O โปสการ์ด=postcard | X ไหม=QUESTION | Xb [ คะ=POLITE ]
+      say: T เมื่อก่อน=formerly | S [ คุณ=you ] | V เคย=HABITUAL+PAST@past-habit-with(เคย) สะสม=collect | O โปสการ์ด=postcard | X ไหม=QUESTION | Xb [ คะ=POLITE ]
+      also:
+        - S V O X Xb _ T / S V O T X Xb
+        - S V O X Xb ~T
+        - เมื่อก่อนคุณสะสมโปสการ์ดไหมคะ
       not: เคย สะสม > สะสม เคย @marker-before-verb(เคย) / เคย การ สะสม @plain-verb-with(เคย) / เคย เป็น สะสม @word-not-needed(เป็น)
     past-habits.5:
       say: T เมื่อก่อน=formerly@past-habit-with(เมื่อก่อน) | S พ่อแม่=parent ผม=i:ผม>my | V ไม่=not ล็อก=lock | O ประตู=door

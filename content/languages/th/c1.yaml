@@ -27,10 +27,12 @@ emphasis:
       say: S คุณ=you | X@particle-after-focus(นี่แหละ) นี่แหละ=FOCUS@single-out-with(นี่แหละ) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L@linker-after-subject ที่=LINKER | V ปลอบใจ=reassure | O ฉัน=i | L2 ตอน=when-link:ตอน | S2 [ ฉัน=i ] | V2 อยาก=want ปิด=close | O2 สตูดิโอ=studio
       also: S X L V O L2 S2 V2 O2 Xb / L2 S2 V2 O2 _ S X (Xb L-V-O)
     singling-out.4:
-      say: P@emphasis-first [ ที่=at>in ] โตเกียว=tokyo | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L ที่=LINKER | S เรา=we | V ร่วมงาน=collaborate กัน=each-other | M ใน=in>on โครงการ=project ใหญ่=large | T ครั้งแรก=first-time
+      say: P@emphasis-first ที่=at>in โตเกียว=tokyo | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L ที่=LINKER | S เรา=we | V ร่วมงาน=collaborate กัน=each-other | M ใน=in>on โครงการ=project ใหญ่=large | T ครั้งแรก=first-time
       also:
         - P X (Xb L-S-V-(M T))
         - S V (M T) P X Xb ~L
+        - โตเกียวนั่นเองค่ะที่เราร่วมงานกันในโครงการใหญ่ครั้งแรก
+        - โตเกียวนั่นเองค่ะที่เราร่วมงานกันครั้งแรกในโครงการใหญ่
       not: โตเกียว นั่นเอง ค่ะ ที่ > นั่นเอง โตเกียว ค่ะ ที่ @particle-after-focus(นั่นเอง) / โตเกียว นั่นเอง ค่ะ ว่า @word-for-this-sense(ที่,ว่า) / โตเกียว นั่นเอง ค่ะ ที่ไหน @word-for-this-sense(ที่,ที่ไหน)
     singling-out.5:
       say: S คำประชด=sarcasm:คำประชด ของเขา=his | X@particle-after-focus(ต่างหาก) ต่างหาก=FOCUS+CONTRAST@single-out-with(ต่างหาก) | L@linker-after-subject ที่=LINKER | V ทำให้=make:ทำให้>offend | O เพื่อนร่วมงาน=colleague | C เคือง=offended>offend _ | V2 ไม่ใช่=not+be | C2 คำวิจารณ์=criticism
