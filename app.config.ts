@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ['expo-audio', { microphonePermission: locales.en.microphone, enableBackgroundPlayback: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND }],
   ],
+  experiments: { reactCompiler: true },
   extra: { productId: release.productId, privacyUrl: release.privacyUrl, termsUrl: release.termsUrl },
 };
 

@@ -9,7 +9,6 @@ const UNCOMPILED = [
   '@expo',
   'standard-navigation',
   'moti',
-  '@shopify/flash-list',
   'lucide-react-native',
 ];
 

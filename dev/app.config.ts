@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: '../assets/favicon.png' },
+  experiments: { reactCompiler: true },
   extra: { privacyUrl: release.privacyUrl, termsUrl: release.termsUrl },
 };
 

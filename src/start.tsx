@@ -4,16 +4,19 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Services } from './services/services';
-import { ServicesContext } from './state/services';
+import { AppContext } from './state/hooks';
+import { launch } from './state/launch';
 
 export function start(services: Services): void {
+  // First, so that the packs are on their way while the router starts.
+  const app = launch(services);
   const routes = require.context('./app', true, /^(?!.*\.test\.).*\.tsx$/);
 
   function App(): ReactElement {
     return (
-      <ServicesContext value={services}>
+      <AppContext value={app}>
         <ExpoRoot context={routes} />
-      </ServicesContext>
+      </AppContext>
     );
   }
 

@@ -16,7 +16,7 @@ const HEPBURN = Object.fromEntries(
 
 export class Readings {
   readonly missing = new Set<string>();
-  private readonly written = new Map<string, string>();
+  private readonly known = new Map<string, string>();
   private readonly letters: [string, string][] = [];
 
   constructor(
@@ -26,7 +26,7 @@ export class Readings {
     for (const [spelling, entry] of source?.pairs() ?? []) {
       const letters = /^-(.+)-$/.exec(spelling)?.[1];
       if (letters) this.letters.push([letters, entry.peek() ?? '']);
-      else this.written.set(spelling, this.checked(entry.text() ?? '', entry));
+      else this.known.set(spelling, this.checked(entry.text() ?? '', entry));
     }
   }
 
@@ -56,7 +56,7 @@ export class Readings {
   }
 
   private lookUp(text: string): string | undefined {
-    const whole = this.written.get(text);
+    const whole = this.known.get(text);
     if (whole !== undefined) return whole;
     if (!NOT_LATIN.test(text) || (this.kind === 'kana' && KANA.test(text))) return text;
     const pieces = text.split(/([ …(),،/]+)/).filter(Boolean);
@@ -66,9 +66,10 @@ export class Readings {
     }
     if (this.kind !== 'automatic') return undefined;
     const lower = text.toLowerCase();
-    const reading = transliterate(
-      this.letters.reduce((left, [letters, latin]) => left.replaceAll(letters, latin), lower),
-    );
-    return lower === text ? reading : reading.replace(/^./, (letter) => letter.toUpperCase());
+    let latin = lower;
+    for (const [letters, said] of this.letters) if (latin.includes(letters)) latin = latin.replaceAll(letters, said);
+    latin = transliterate(latin).replace(/^./, (letter) => (lower === text ? letter : letter.toUpperCase()));
+    this.known.set(text, latin);
+    return latin;
   }
 }

@@ -84,13 +84,16 @@ export function unpack(packed: Packed, outline: Outline): Pack {
     };
   }
 
-  const sentences: Pack['sentences'] = {};
-  outline.sentences.forEach(([id, context], at) =>
-    Object.defineProperty(sentences, id, {
-      enumerable: true,
-      get: lazily(() => sentenceOf(packed.sentences[at]!, context)),
-    }),
-  );
+  const sentences = lazily(() => {
+    const all: Pack['sentences'] = {};
+    outline.sentences.forEach((entry, at) =>
+      Object.defineProperty(all, entry[0], {
+        enumerable: true,
+        get: lazily(() => sentenceOf(packed.sentences[at]!, entry[1])),
+      }),
+    );
+    return all;
+  });
 
   const units = outline.units.map((unit, at): PackUnit => {
     const [title, cards, questions, taught] = packed.units[at]!;
@@ -114,7 +117,9 @@ export function unpack(packed: Packed, outline: Outline): Pack {
     languageNames,
     ui,
     units,
-    sentences,
+    get sentences(): Pack['sentences'] {
+      return sentences();
+    },
     get words(): Pack['words'] {
       return words();
     },

@@ -1,15 +1,14 @@
-import { type App, publish } from './app';
+import type { Services } from '../services/services';
+import { type App, createApp, publish } from './app';
 import { openRoute } from './routes';
 
-/** Opens the saved route and follows what changes outside the app. Returns a function that stops following. */
-export function launch(app: App): () => void {
-  const { services, saved, store } = app;
+/** Opens the saved route, and from then on follows what changes outside the app. */
+export function launch(services: Services): App {
+  const app = createApp(services);
   void openRoute(app);
-  const stops = [
-    services.recorder.start(),
-    services.billing.subscribe((entitlement) => publish(app, { entitlement })),
-    // This tab stays on its own route, whichever the other one has chosen.
-    saved.records.onOutsideChange(() => void openRoute(app, store.getState().route?.id)),
-  ];
-  return () => stops.forEach((stop) => stop());
+  services.recorder.start();
+  services.billing.subscribe((entitlement) => publish(app, { entitlement }));
+  // This tab stays on its own route, whichever the other one has chosen.
+  app.saved.records.onOutsideChange(() => void openRoute(app, app.store.getState().route?.id));
+  return app;
 }

@@ -1,6 +1,7 @@
 import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { TextLanguage } from '../i18n/interface';
 
@@ -26,6 +27,9 @@ export function faceOf({ nativeName, tag }: TextLanguage, bold: boolean): TextSt
 
 /** A browser swaps the font in when it arrives. A phone must have it before drawing. */
 export function useFontsReady(): boolean {
-  const [loaded, error] = useFonts({ Nunito_500Medium, Nunito_700Bold });
-  return loaded || error !== null || Platform.OS === 'web';
+  const [ready, setReady] = useState(Platform.OS === 'web');
+  useEffect(() => {
+    void Promise.allSettled([loadAsync({ Nunito_500Medium, Nunito_700Bold })]).then(() => setReady(true));
+  }, []);
+  return ready;
 }

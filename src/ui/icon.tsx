@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useInterfaceLanguage } from '../i18n/interface';
 import { layout } from './layout';
@@ -15,7 +15,7 @@ interface Props {
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
 
-export function Icon({ of: Drawing, size = 22, color, mirrors }: Props): ReactElement {
+export const Icon = memo(function Icon({ of: Drawing, size = 22, color, mirrors }: Props): ReactElement {
   const { text } = useTheme();
   const { rtl } = useInterfaceLanguage();
   return (
@@ -23,7 +23,7 @@ export function Icon({ of: Drawing, size = 22, color, mirrors }: Props): ReactEl
       <Drawing size={size} color={color ?? text} />
     </View>
   );
-}
+});
 
 /** An icon on a disc. */
 export function Badge({ of, tint, size = 42 }: { of: LucideIcon; tint: Tint; size?: number }): ReactElement {

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
 import { type Animator, useAnimator } from './animator';
 
 interface Props {
@@ -19,6 +19,8 @@ interface MoveProps extends Props, Pick<ComponentProps<Animator['MotiView']>, 'f
 
 const REVEAL_STEP_MS = 55;
 const SHAKE = { translateX: [-8, 8, -5, 5, 0] };
+/** Lets a browser move a tile without painting the page again in every frame. */
+const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } }) as ViewStyle;
 const HOME = { translateX: 0, translateY: 0 };
 
 function Move({ from, animate, duration, delay, ...rest }: MoveProps): ReactElement {
@@ -46,8 +48,10 @@ export function Shake(props: Props): ReactElement {
 }
 
 /** Flies to its place from this far away. */
-export function Flight({ x, y, ...rest }: Props & Offset): ReactElement {
-  return <Move from={{ translateX: x, translateY: y }} animate={HOME} duration={140} {...rest} />;
+export function Flight({ x, y, style, ...rest }: Props & Offset): ReactElement {
+  return (
+    <Move from={{ translateX: x, translateY: y }} animate={HOME} duration={130} style={[style, OWN_LAYER]} {...rest} />
+  );
 }
 
 /** Flies this far from its place, and fades. */

@@ -25,9 +25,15 @@ const styles = StyleSheet.create({
 /** The page: its background, the interface's direction, and room for the status bar and the keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { page, gradient } = useTheme();
+  const language = useInterfaceLanguage();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <Direction language={useInterfaceLanguage()} role="main" style={[layout.fill, { backgroundColor: page }]}>
+    <Direction
+      language={language}
+      {...{ lang: language.tag }}
+      role="main"
+      style={[layout.fill, { backgroundColor: page }]}
+    >
       {gradient && (
         <LinearGradient
           colors={gradient}

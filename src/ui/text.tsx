@@ -48,7 +48,9 @@ export function Text({
   const web = Platform.OS === 'web';
   return (
     <NativeText
-      {...(web ? { lang: tag, dir: rtl ? 'rtl' : 'ltr' } : { accessibilityLanguage: tag })}
+      {...(web
+        ? { lang: tag === spoken.tag ? undefined : tag, dir: rtl ? 'rtl' : 'ltr' }
+        : { accessibilityLanguage: tag })}
       style={[
         sizes[size],
         faceOf(language ?? spoken, bold),

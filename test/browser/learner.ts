@@ -57,7 +57,7 @@ export class Learner {
       const row = this.page.getByRole('radiogroup').nth(at).getByRole('radio');
       await this.press(
         row.filter({
-          has: this.page.locator(`[lang="${language.tag}"]`).getByText(language.nativeName, { exact: true }),
+          has: this.page.locator(':first-child').and(this.page.getByText(language.nativeName, { exact: true })),
         }),
       );
     }

@@ -1,11 +1,13 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { ServicesContext } from '../../src/state/services';
+import { AppContext } from '../../src/state/hooks';
+import { launch } from '../../src/state/launch';
 
 /** The real screens, on these stand-ins. */
 export async function renderApp(services, initialUrl = '/') {
+  const app = launch(services);
   renderRouter('./src/app', {
     initialUrl,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
   });
   await act(async () => {});
 }

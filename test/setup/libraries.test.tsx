@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import Check from 'lucide-react-native/icons/check';
 import { MotiView } from 'moti';
-import { Platform, Text } from 'react-native';
+import { FlatList, Platform, Text } from 'react-native';
 
 test('a route with motion, an icon and a list renders as on a phone', () => {
   renderRouter({
@@ -11,7 +10,7 @@ test('a route with motion, an icon and a list renders as on a phone', () => {
     index: () => (
       <MotiView from={{ opacity: 0 }} animate={{ opacity: 1 }}>
         <Check />
-        <FlashList data={[Platform.OS]} renderItem={({ item }) => <Text>{item}</Text>} />
+        <FlatList data={[Platform.OS]} renderItem={({ item }) => <Text>{item}</Text>} />
       </MotiView>
     ),
   });

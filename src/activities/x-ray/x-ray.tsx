@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Fragment, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { Modal } from 'react-native';
 import type { Clause, Order } from '../../course/pack';
 import type { Sentence } from '../../course/route';
@@ -8,6 +8,7 @@ import { writeOut } from '../../course/writing';
 import { xRay } from '../../course/x-ray';
 import { useTranslate } from '../../i18n/interface';
 import { useRoute } from '../../state/hooks';
+import { BelowTheFold } from '../../ui/below-the-fold';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { SectionTitle } from '../../ui/heading';
@@ -40,8 +41,6 @@ export function XRay({ sentence, order = sentence.target.say, onClose }: Props):
   const { tiles, clauses, notes = [] } = sentence.target;
   const runs = useMemo(() => xRay(route, sentence, order, t), [route, sentence, order, t]);
   const [chosen, setChosen] = useState<number>();
-  // The diagram is drawn first; the cards are mostly below the fold.
-  const showsCards = useDeferredValue(true, false);
 
   return (
     <Modal statusBarTranslucent aria-label={t('xray.title')} onRequestClose={onClose}>
@@ -61,24 +60,22 @@ export function XRay({ sentence, order = sentence.target.say, onClose }: Props):
               chosen={chosen}
               onChoose={(run) => setChosen(run === chosen ? undefined : run)}
             />
-            {showsCards && (
-              <>
-                {runs.map((run, at) => (
-                  <Fragment key={at}>
-                    {clauses.length > 1 && run.clause !== runs[at - 1]?.clause && (
-                      <SectionTitle>{t(`xray.clause.${kindOf(clauses[run.clause]!)}`)}</SectionTitle>
-                    )}
-                    <PhraseCard run={run} chosen={at === chosen} />
-                  </Fragment>
-                ))}
-                {notes.length > 0 && (
-                  <Card>
-                    <Fact label={t('xray.unsaid')} text={notes.map((note) => wordNote(route, note)).join('\n')} />
-                  </Card>
-                )}
-                <OtherOrders sentence={sentence} order={order} />
-              </>
-            )}
+            <BelowTheFold>
+              {runs.map((run, at) => (
+                <Fragment key={at}>
+                  {clauses.length > 1 && run.clause !== runs[at - 1]?.clause && (
+                    <SectionTitle>{t(`xray.clause.${kindOf(clauses[run.clause]!)}`)}</SectionTitle>
+                  )}
+                  <PhraseCard run={run} chosen={at === chosen} />
+                </Fragment>
+              ))}
+              {notes.length > 0 && (
+                <Card>
+                  <Fact label={t('xray.unsaid')} text={notes.map((note) => wordNote(route, note)).join('\n')} />
+                </Card>
+              )}
+              <OtherOrders sentence={sentence} order={order} />
+            </BelowTheFold>
           </Body>
           <Footer>
             <Button label={t('action.continue')} onPress={onClose} />

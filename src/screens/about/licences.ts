@@ -12,7 +12,6 @@ export const LICENCES: { work: string; terms: string }[] = [
   { work: 'react-native-svg', terms: 'MIT License, © Horcrux' },
   { work: 'react-native-localize', terms: 'MIT License, © Mathieu Acthernoene' },
   { work: 'react-native-safe-area-context', terms: 'MIT License, © Th3rd Wave' },
-  { work: 'FlashList', terms: 'MIT License, © Shopify Inc.' },
   { work: 'expo-iap', terms: 'MIT License, © hyochan' },
   { work: 'i18next', terms: 'MIT License, © i18next' },
   { work: 'intl-pluralrules', terms: 'ISC License, © Eemeli Aro' },

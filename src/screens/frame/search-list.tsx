@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n/interface';
 import { SearchField } from '../../ui/field';
@@ -23,13 +22,16 @@ const styles = StyleSheet.create({
   item: { paddingBottom: 8 },
 });
 
-function PlainRows<T extends { id: string }>({ items, renderItem }: RowsProps<T>): ReactElement {
+function PlainRows<T>({ items, renderItem }: RowsProps<T>): ReactElement {
   const t = useTranslate();
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <FlatList
       data={items}
-      keyExtractor={({ id }) => id}
+      // Keyed by place, so that a search refills the rows instead of making new ones.
+      keyExtractor={(_, at) => String(at)}
+      initialNumToRender={7}
+      windowSize={2}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListEmptyComponent={
         <Text quiet centred>
@@ -38,14 +40,13 @@ function PlainRows<T extends { id: string }>({ items, renderItem }: RowsProps<T>
       }
       contentContainerStyle={{ paddingBottom: GUTTER + bottom }}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
 
 const Rows = memo(PlainRows) as typeof PlainRows;
 
-export function SearchList<T extends { id: string }>({ label, items, textsOf, renderItem }: Props<T>): ReactElement {
+export function SearchList<T>({ label, items, textsOf, renderItem }: Props<T>): ReactElement {
   const [query, setQuery] = useState('');
   const settled = useDeferredValue(query);
   const search = useMemo(() => searcher(items, textsOf), [items, textsOf]);

@@ -12,6 +12,7 @@ import { useTranslate } from '../../i18n/interface';
 import { hasPremium } from '../../learning/access';
 import { isCompleted, nextUnit } from '../../learning/unlocking';
 import { useRoute, useStartLevel } from '../../state/hooks';
+import { BelowTheFold } from '../../ui/below-the-fold';
 import { IconButton } from '../../ui/button';
 import { Heading } from '../../ui/heading';
 import { ActionRow, RowGroup } from '../../ui/rows';
@@ -31,6 +32,8 @@ const LINKS = [
   ['settings', Settings],
 ] as const;
 
+const CARDS_IN_VIEW = 5;
+
 const styles = StyleSheet.create({ route: { flex: 1, paddingStart: 12 } });
 
 export function PathScreen(): ReactElement {
@@ -47,6 +50,9 @@ export function PathScreen(): ReactElement {
     level !== 'A1' &&
     !hasPremium(entitlement, now) &&
     route.units.some((unit) => unit.freeTier && !isCompleted(unit, progress));
+  const cards = route.units
+    .filter((unit) => unit.level === level)
+    .map((unit) => <UnitCard key={unit.id} unit={unit} standing={standing} isNext={unit === next} />);
 
   return (
     <Screen>
@@ -72,14 +78,13 @@ export function PathScreen(): ReactElement {
             />
           </RowGroup>
         )}
-        {route.units
-          .filter((unit) => unit.level === level)
-          .map((unit) => (
-            <UnitCard key={unit.id} unit={unit} standing={standing} isNext={unit === next} />
-          ))}
-        <RowGroup>
-          <ActionRow icon={Blocks} label={t('patterns.title')} onPress={() => router.push('/patterns')} />
-        </RowGroup>
+        {cards.slice(0, CARDS_IN_VIEW)}
+        <BelowTheFold>
+          {cards.slice(CARDS_IN_VIEW)}
+          <RowGroup>
+            <ActionRow icon={Blocks} label={t('patterns.title')} onPress={() => router.push('/patterns')} />
+          </RowGroup>
+        </BelowTheFold>
       </Body>
     </Screen>
   );

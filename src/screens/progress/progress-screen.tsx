@@ -5,6 +5,7 @@ import { useTranslate } from '../../i18n/interface';
 import { masteryOf, patternsAt } from '../../learning/power';
 import { isCompleted } from '../../learning/unlocking';
 import { useApp, useRoute } from '../../state/hooks';
+import { BelowTheFold } from '../../ui/below-the-fold';
 import { Card } from '../../ui/card';
 import { SectionTitle } from '../../ui/heading';
 import { layout } from '../../ui/layout';
@@ -62,21 +63,23 @@ export function ProgressScreen(): ReactElement {
         <Card testID="units-completed">
           <LevelRows items={units.map((unit) => ({ level: unit.level, fill: Number(isCompleted(unit, progress)) }))} />
         </Card>
-        <SectionTitle>{t('progress.mastered')}</SectionTitle>
-        <Card>
-          <Text size="large" bold>
-            {t('progress.of', { done: patternsAt('mastered', patterns, progress).length, total: patterns.length })}
-          </Text>
-          <LevelRows
-            items={patterns.map((pattern) => ({
-              level: pattern.level,
-              fill: fillOf[masteryOf(pattern, progress).stage],
-            }))}
-          />
-          <Text size="small" quiet>
-            {t('path.growing', { number: patternsAt('growing', patterns, progress).length })}
-          </Text>
-        </Card>
+        <BelowTheFold>
+          <SectionTitle>{t('progress.mastered')}</SectionTitle>
+          <Card>
+            <Text size="large" bold>
+              {t('progress.of', { done: patternsAt('mastered', patterns, progress).length, total: patterns.length })}
+            </Text>
+            <LevelRows
+              items={patterns.map((pattern) => ({
+                level: pattern.level,
+                fill: fillOf[masteryOf(pattern, progress).stage],
+              }))}
+            />
+            <Text size="small" quiet>
+              {t('path.growing', { number: patternsAt('growing', patterns, progress).length })}
+            </Text>
+          </Card>
+        </BelowTheFold>
       </Body>
     </Page>
   );

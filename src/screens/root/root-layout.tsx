@@ -1,12 +1,9 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { InterfaceProvider } from '../../i18n/interface';
-import { createApp } from '../../state/app';
-import { AppContext, RouteContext, useAppState, useSetting } from '../../state/hooks';
-import { launch } from '../../state/launch';
-import { useServices } from '../../state/services';
+import { RouteContext, useAppState, useSetting } from '../../state/hooks';
 import { useVoiceFor, VoiceContext } from '../../state/voice';
 import { useFontsReady } from '../../ui/fonts';
 import { layout } from '../../ui/layout';
@@ -16,7 +13,7 @@ import { ScreenGuard } from './screen-guard';
 import { StorageWarning } from './storage-warning';
 import { NoLanguage, TroubleScreen } from './trouble';
 
-function Shell(): ReactElement | null {
+export function RootLayout(): ReactElement | null {
   const theme = themes[useSetting('theme')];
   const spoken = useAppState((state) => state.spoken);
   const route = useAppState((state) => state.route);
@@ -58,16 +55,5 @@ function Shell(): ReactElement | null {
         )}
       </View>
     </ThemeContext>
-  );
-}
-
-export function RootLayout(): ReactElement {
-  const services = useServices();
-  const [app] = useState(() => createApp(services));
-  useEffect(() => launch(app), [app]);
-  return (
-    <AppContext value={app}>
-      <Shell />
-    </AppContext>
   );
 }
