@@ -31,7 +31,7 @@ first-sentences:
       not: говорю > говорить / говориш / говорити @verb-agrees
     who-does-what.3:
       say: E нам=we+DATIVE@experiencer-case(DATIVE) | V потрібне=necessary>need@word-agrees-with(потрібне,таксі) | S таксі=taxi .
-      also: (E C S)
+      also: (E V S)
       not: нам потрібне > ми потрібне @experiencer-case(DATIVE) / нам потрібна / нам потрібен @word-agrees-with(потрібне,таксі)
     who-does-what.4:
       say: S Омар=omar | V купує=buy:купувати@verb-agrees | O хліб=bread .
@@ -219,7 +219,7 @@ yes-and-no:
       notes: question-by-intonation
     yes-no-questions.2:
       say: E [ тобі=you+DATIVE@experiencer-case(DATIVE) ] | V потрібна=necessary>need | S допомога=help-noun ?
-      also: (E C S)
+      also: (E V S)
       not: тобі потрібна > ти потрібна @experiencer-case(DATIVE) / тобі потрібен / тобі потрібне @word-agrees-with(потрібна,допомога)
       notes: question-by-intonation
     yes-no-questions.3:
@@ -556,7 +556,7 @@ shopping:
     what-kind.2:
       say: E Ніні=nina+DATIVE | V потрібні=necessary>need | S нові=new+PLURAL@adjective-agrees черевики=shoe+PLURAL .
       also:
-        - (E C S)
+        - (E V S)
         - Ніні потрібні черевики нові.
       not: нові > новий / нова / нових @adjective-agrees
     what-kind.3:
@@ -583,7 +583,7 @@ shopping:
     counting-and-amounts.2:
       say: E нам=we+DATIVE | V потрібно=necessary>need | S шість=six яєць=egg+PLURAL+GENITIVE@number-takes-form(шість,GENITIVE) .
       also:
-        - (E C S)
+        - (E V S)
         - яєць нам потрібно шість.
       not: яєць > яйця / яйце / яйцями @number-takes-form(шість,GENITIVE)
     counting-and-amounts.3:

@@ -33,4 +33,5 @@ order:
   P: place-first place-after-verb place-before-verb place-after-subject
   M=than: standard-after-adjective
   M: manner-first manner-before-verb detail-after-description detail-before-description manner-after-verb
+  L=then,however: correlative-opens-main($L)
   L: linker-between-clauses linker-first linker-after-subject linker-before-verb linker-after-verb
