@@ -211,6 +211,7 @@ right-now:
     in-what-way.3:
       say: S я=i | M правильно=correctly@adverb-with(-о) | V вимовив=pronounce+PAST | O ваше=your:ваш ім’я=name ?
       also: (S M V O)
+      not: правильно > правильна / правильну / правильний @form-needed(ADVERBIAL)
     in-what-way.4:
       say: S сусіди=neighbor | M голосно=loudly@adverb-with(-о) | V сваряться=argue | P на=on балконі=balcony .
       also: (S M V P)
@@ -281,6 +282,7 @@ gifts-and-messages:
       not: гостям > гості / гостей / гостями @receiver-case(DATIVE)
     giving-to.5:
       say: S [ ти=you ] | V показав=show+PAST | O чек=receipt | R менеджерці=manager:менеджерка+DATIVE@receiver-case(DATIVE) ?
+      not: менеджерці > менеджерка / менеджерку / до менеджерці @receiver-case(DATIVE)
       also: (S V O R)
     him-her-them.1:
       say: S я=i | V запросила=invite+PAST | O його=he+ACCUSATIVE@form-of-word(він,його) | P на=to:на весілля=wedding .

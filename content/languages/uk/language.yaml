@@ -7,7 +7,7 @@ alphabet: а-щ ьюяґєії
 quotes: « »
 readings: automatic
 dictionary: uk
-accepted-words: Anki
+accepted-words: Anki Сілво Томову Томовому прийом доставка марширувати марширувала достовірний достовірні партитив
 draft: true
 order:
   X=QUESTION: question-particle-first(чи)
@@ -17,6 +17,7 @@ order:
   X=please: courtesy-last courtesy-before-verb aside-after-phrase
   X=yes,no,sorry,excuse-me,thank-you,congratulations: response-first
   X=perhaps,probably,unfortunately,of-course,frankly,admittedly,incidentally,seem,must-deduction,may,on-reflection,with-all-due-respect,judging-by,tend,however: comment-first aside-after-phrase
+  X=CONDITIONAL: clitic-cluster
   X=not: negation-before-verb negation-before-denied
   X: adverb-before-verb adverb-after-verb
   S: thing-after-experiencer subject-first subject-before-verb subject-before-complement subject-after-verb subject-after-complement

@@ -723,7 +723,7 @@ admirer: шанувальник
 advantage: перевага
 advertising: реклама
 advice: порада
-afternoon: пообіддя
+afternoon: друга половина дня
 agility: спритність
 agreement: угода
 airline: авіакомпанія
