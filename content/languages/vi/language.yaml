@@ -15,7 +15,7 @@ order:
   L=RELATIVE,where-link,whose-link: relative-after-noun
   S: subject-after-topic subject-first subject-before-verb subject-before-complement subject-after-verb
   V=exist: verb-before-new-subject
-  V: relative-after-noun verb-after-subject verb-first-in-command verb-after-linker verb-first-no-subject verb-before-object verb-before-clause verb-after-opener
+  V: verb-after-subject relative-after-noun verb-first-in-command verb-after-linker verb-first-no-subject verb-before-object verb-before-clause verb-after-opener
   Vb=RESULTATIVE,DIRECTIONAL: result-after-verb
   Vb: second-verb-follows
   O: object-after-receiver object-after-verb object-before-receiver object-after-subject
@@ -27,6 +27,7 @@ order:
   P: place-first place-after-verb place-after-subject place-before-verb
   M=than,as: standard-after-adjective
   M: manner-first detail-after-description manner-after-object manner-after-verb manner-before-verb detail-before-description
+  E: experiencer-after-verb experiencer-before-verb
   L: linker-between-clauses linker-first linker-after-subject linker-before-verb linker-after-verb
   Xb=QUESTION: question-particle-last($Xb)
   X=QUESTION: question-particle-last($X)

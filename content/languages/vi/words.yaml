@@ -1924,6 +1924,7 @@ stuffy: ngột ngạt
 suburban: ngoại ô
 superficial: hời hợt
 superfluous: thừa
+surprised: ngạc nhiên
 tacit: ngầm
 tactful: tế nhị
 talented: có tài
