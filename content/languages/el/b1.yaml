@@ -407,7 +407,7 @@ at-work:
       also: V (S R) V2 O2
       not: να ετοιμάσει > ετοιμάσει @word-needed(να) / ότι ετοιμάσει @ask-someone-with(να) / να ετοίμασε @verb-form-after(να,SUBJUNCTIVE)
     asking-someone-to.2:
-      say: S η=DEFINITE προϊσταμένη=boss:η_προϊσταμένη | R μου=i+GENITIVE | V είπε=tell-instruct+AORIST | V2 να=SUBJUNCTIVE@ask-someone-with(να) ενημερώσω=update+i | O2 την=DEFINITE ιστοσελίδα=website .
+      say: S η=DEFINITE προϊσταμένη=boss:η_προϊσταμένη [ μου=my ] | R μού=i+GENITIVE | V είπε=tell-instruct+AORIST | V2 να=SUBJUNCTIVE@ask-someone-with(να) ενημερώσω=update+i | O2 την=DEFINITE ιστοσελίδα=website .
       clauses: 2=O
       also: R V S V2 O2
       not: να ενημερώσω > ενημερώσω @word-needed(να) / ότι ενημερώσω @ask-someone-with(να) / να ενημέρωσα @verb-form-after(να,SUBJUNCTIVE)

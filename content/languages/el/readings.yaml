@@ -6,6 +6,8 @@
 ποιον: pyon
 πιο: pyo
 πια: pya
+"γι'": "y'"
+στούντιο: stoudio
 
 # Before another vowel, γι and γυ are just y.
 -υγιει-: iyii
