@@ -25,6 +25,7 @@ order:
   T=for-duration,time-occasion,once,twice: duration-after-verb
   T: time-first time-after-verb time-after-subject time-before-verb detail-after-description
   P: place-first place-after-verb place-after-subject place-before-verb
+  M=quietly,silently,bravely,secretly,calmly,nervously,reluctantly,proudly,generously,patiently,suddenly,instinctively,wistfully,surreptitiously: manner-before-verb
   M=than,as: standard-after-adjective
   M: manner-first detail-after-description manner-after-object manner-after-verb manner-before-verb detail-before-description
   E: experiencer-after-verb experiencer-before-verb
