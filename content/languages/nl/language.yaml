@@ -34,4 +34,5 @@ order:
   X=please: courtesy-last
   X=yes,no,sorry,thank-you,excuse-me,congratulations: response-first
   X=mia,ms-novak,nina,sara,leo,mr-silva,omar,tom: address-first address-last
+  X=perhaps,probably,possible,generally,frankly,unfortunately,of-course,admittedly,incidentally,on-reflection: adverb-after-verb comment-first
   X: adverb-after-verb adverb-before-verb
