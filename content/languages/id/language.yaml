@@ -17,7 +17,7 @@ order:
   O: object-after-receiver object-after-verb object-after-subject
   R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
   C: complement-after-object complement-after-verb complement-after-subject complement-first
-  T: time-first time-after-verb time-after-subject time-before-verb
+  T: time-first time-after-verb time-after-subject time-before-verb detail-after-description
   T=always,often,sometimes,rarely,seldom,usually,never,ever,already,still,yet,normally,generally: frequency-before-verb
   T=for-duration,once,twice,time-occasion: duration-after-verb
   P: place-first place-after-verb place-before-time place-after-subject place-before-verb
