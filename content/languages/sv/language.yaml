@@ -16,7 +16,7 @@ order:
   S: subject-after-verb-in-question subject-after-verb-second subject-first subject-before-verb subject-after-verb subject-before-complement
   V=IMPERATIVE: verb-first-in-command
   V=INFINITIVE: infinitive-first
-  V: verb-first-in-question verb-first-after-clause verb-after-question-word verb-first-no-subject verb-second verb-after-subject verb-before-object verb-before-clause
+  V: verb-first-in-question verb-first-after-clause verb-after-question-word verb-first-no-subject verb-second verb-after-subject verb-before-object verb-before-clause verb-after-linker
   Vb: second-verb-follows
   O: object-after-receiver object-before-receiver object-after-verb object-after-subject
   R: receiver-before-object receiver-after-object receiver-after-verb
