@@ -512,7 +512,6 @@ explaining-yourself:
     but-so.1:
       say: S mieszkanie=apartment | V jest=be | C ładne=nice , | L2 ale=but@contrast-with(ale) | S2 ulica=street | V2 [ jest=be ] | C2 głośna=noisy .
       clauses: 2=main
-      also: S2 V C2 , L2 S V2 C
       not: ale ulica > ulica ale @linker-between-clauses / ale że ulica @word-not-needed(że) / ale ulicę @subject-case(NOMINATIVE)
     but-so.2:
       say: S winda=elevator | V nie=not działa=work-function , | L2 więc=so@consequence-with(więc) | V2 idź=go+IMPERATIVE>use | M2 schodami=stairs+INSTRUMENTAL .
@@ -606,7 +605,6 @@ travel:
     polite-requests.3:
       say: X [ czy=QUESTION ] | V mogłabym=can+CONDITIONAL+i@request-with(mogłabym) | Vb prosić=ask-request:prosić>get+please | O o=for:o dodatkowy=extra koc=blanket ?
       not: mogłabym prosić > mógłbym prosić @form-matches-speaker / mogłabym prosi / mogłabym prosiła @one-verb-changes
-      also: czy mogłabym prosić dodatkowy koc?
     polite-requests.4:
       say: X [ czy=QUESTION ] | V możemy=may-allowed+we@permission-with(móc) | Vb zostawić=leave-behind | P tutaj=here | O walizki=suitcase+PLURAL ?
       also: X (V (Vb P O) / P V Vb O)
