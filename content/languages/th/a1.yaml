@@ -143,10 +143,12 @@ yes-and-no:
       notes: question-with(ไหม) question-particle-last(ไหม)
   sentences:
     saying-no.1:
-      say: S ฉัน=i | V ไม่=not@negation-with(ไม่) กิน=eat | O เนื้อสัตว์=meat
+      say: S [ ฉัน=i ] | V ไม่=not@negation-with(ไม่) กิน=eat | O เนื้อสัตว์=meat
+      also: O S V
       not: ไม่ กิน เนื้อสัตว์ > กิน ไม่ เนื้อสัตว์ / กิน เนื้อสัตว์ ไม่ @negation-before-verb / อย่า กิน เนื้อสัตว์ @word-for-this-sense(ไม่,อย่า)
     saying-no.2:
       say: S มีอา=mia | V ไม่=not@negation-before-verb ดื่ม=drink | O กาแฟ=coffee
+      also: O S V
       not: ไม่ ดื่ม กาแฟ > ดื่ม ไม่ กาแฟ / ดื่ม กาแฟ ไม่ @negation-before-verb / ไม่ กาแฟ ดื่ม @object-after-verb
     saying-no.3:
       say: X ขอโทษ=sorry | Xb@polite-ending(ครับ) [ ครับ=POLITE@form-matches-speaker ] _ | S [ ผม=i:ผม ] | V ไม่=not@negation-before-verb เข้าใจ=understand
@@ -211,7 +213,7 @@ family:
       also: ทอมมีหมาหนึ่งตัว
       not: มี หมา > หมา มี @object-after-verb / อยู่ หมา @have-with(มี) / เป็น มี หมา @word-not-needed(เป็น)
     having-something.2:
-      say: S ฉัน=i | V มี=have@have-with(มี) | O พี่ชาย=older-brother [ คน=CLASSIFIER@classifier-for-noun(คน,พี่ชาย) หนึ่ง=one ]
+      say: S [ ฉัน=i ] | V มี=have@have-with(มี) | O พี่ชาย=older-brother [ คน=CLASSIFIER@classifier-for-noun(คน,พี่ชาย) หนึ่ง=one ]
       also: ฉันมีพี่ชายหนึ่งคน
     having-something.3:
       say: S [ คุณ=you ] | V มี=have@have-with(มี) | O ลูก=child:ลูก@word-for-this-sense(ลูก,เด็ก) | X ไหม=QUESTION | Xb [ คะ=POLITE@form-of-word(ค่ะ,คะ) ]
@@ -229,8 +231,10 @@ family:
       say: S โอมาร์=omar | V เป็น=be | C สามี=husband [ ของ=of@possession-with(ของ) ] ซาร่า=sara
       not: สามี ของ ซาร่า > ซาร่า ของ สามี / ซาร่า สามี @owner-after-thing / สามี ซาร่า ของ @word-before-noun(ของ)
     whose-it-is.3:
-      say: S นี่=this:นี่ | C ร่ม=umbrella [ ของ=of@possession-with(ของ) ] พี่=older-brother:พี่>your@kin-term-as-pronoun(พี่) | X หรือเปล่า=QUESTION
-      also: ร่มนี่ของพี่หรือเปล่า
+      say: S นี่=this:นี่ | C ร่ม=umbrella ของ=of@possession-with(ของ) พี่=older-brother:พี่>your@kin-term-as-pronoun(พี่) | X หรือเปล่า=QUESTION
+      also:
+        - ร่มนี่ของพี่หรือเปล่า
+        - นี่ร่มพี่หรือเปล่า
       notes: no-verb-be
     whose-it-is.4:
       say: S แม่=mother [ ของ=of@possession-with(ของ) ] เธอ=she>her | V เป็น=be | C พยาบาล=nurse
@@ -294,21 +298,39 @@ at-home:
         - มีต้นไม้หนึ่งต้นในสวน
         - มีต้นไม้ในสวนต้นหนึ่ง
         - มีต้นไม้ในสวนหนึ่งต้น
+        - มีต้นไม้ต้นหนึ่งอยู่ในสวน
+        - มีต้นไม้หนึ่งต้นอยู่ในสวน
+        - มีต้นไม้อยู่ในสวนต้นหนึ่ง
+        - มีต้นไม้อยู่ในสวนหนึ่งต้น
+        - มีต้นไม้อยู่ต้นหนึ่งในสวน
+        - ในสวนมีต้นไม้อยู่ต้นหนึ่ง
+        - ในสวนมีต้นไม้อยู่หนึ่งต้น
+        - ในสวนมีต้นไม้ต้นหนึ่งอยู่
       not: ใน สวน มี > ใน สวน อยู่ @word-for-this-sense(มี,อยู่) / สวน ใน มี @word-before-noun(ใน) / ใน สวน เป็น มี @word-not-needed(เป็น)
     what-is-there.2:
       say: V มี=exist@existence-with(มี) | O ถ้วย=cup | Vb [ อยู่=be:อยู่>exist ] | P บน=on ชั้นวาง=shelf
       also: P V O Vb
     what-is-there.3:
-      say: P [ ใน=in ] ห้องน้ำ=bathroom | V มี=exist@existence-with(มี) | O ฝักบัว=shower | X ไหม=QUESTION
-      also: V O P X
+      say: P ใน=in ห้องน้ำ=bathroom | V มี=exist@existence-with(มี) | O ฝักบัว=shower | X ไหม=QUESTION
+      also:
+        - V O P X
+        - ห้องน้ำมีฝักบัวไหม
+        - มีฝักบัวอยู่ในห้องน้ำไหม
+        - ในห้องน้ำมีฝักบัวอยู่ไหม
       not: มี ฝักบัว ไหม > อยู่ ฝักบัว ไหม @word-for-this-sense(มี,อยู่) / ไหม มี ฝักบัว @question-particle-last(ไหม) / ฝักบัว ไหม @word-needed(มี)
     what-is-there.4:
       say: P ใน=in ตู้เย็น=fridge | V ไม่=not>none มี=exist@absence-with(ไม่มี) | O นม=milk
-      also: V O P / O P V
+      also:
+        - V O P / O P V
+        - ไม่มีนมอยู่ในตู้เย็น
+        - ในตู้เย็นไม่มีนมอยู่
+        - ตู้เย็นไม่มีนม
       not: ไม่ มี นม > มี ไม่ นม @negation-before-verb / ไม่ อยู่ นม @word-for-this-sense(มี,อยู่) / ไม่ นม @word-needed(มี)
     what-is-there.5:
       say: V มี=exist@existence-with(มี) | O หนู=mouse | Vb [ อยู่=be:อยู่>exist ] | P ใน=in ห้อง=room [ ของ=of ] ผม=i:ผม>my
-      also: P V O Vb
+      also:
+        - P V O Vb
+        - ห้องของผมมีหนูอยู่
     story.1:
       say: S อพาร์ตเมนต์=apartment ของ=of มีอา=mia | C น่าอยู่=nice:น่าอยู่ _ | L2 แต่=but | V2 ไม่=not>none มี=exist | O2 เก้าอี้=chair
       clauses: 2=main
@@ -358,8 +380,9 @@ food:
       not: ไม่ ชอบ ผัก > ชอบ ไม่ ผัก / ชอบ ผัก ไม่ @negation-before-verb / ไม่ ชอบ กับ ผัก @verb-takes-direct-object(ชอบ)
     liking-things.4:
       say: S เรา=we | V ชอบ=like@like-with(ชอบ) | O ร้านอาหาร=restaurant นี้=this@word-after-noun(นี้)
+      also: O S V
     liking-things.5:
-      say: S เด็กๆ=child+PLURAL | V ชอบ=like>love@like-with(ชอบ) | O ไอศกรีม=ice-cream | M มาก=very>love
+      say: S เด็กๆ=child+PLURAL | V ชอบ=like>love@like-with(ชอบ) | O ไอศกรีม=ice-cream | M [ มาก=very>love ]
       not: ชอบ ไอศกรีม มาก > มาก ชอบ ไอศกรีม / ชอบ มาก ไอศกรีม @manner-after-object / ไอศกรีม มาก ชอบ @object-after-verb
     wanting-and-ordering.1:
       say: S [ ผม=i:ผม ] | V อยาก=want@want-with(อยากได้) ได้=get | O แซนด์วิช=sandwich
@@ -430,8 +453,10 @@ shopping:
     what-kind.4:
       say: S เธอ=she | V ชอบ=like | O ชุดกระโปรง=dress สีแดง=red@adjective-after-noun
     what-kind.5:
-      say: S นั่น=that:นั่น | V เป็น=be | C ราคา=price ที่=RELATIVE@modifier-linker(ที่) ดี=good@adjective-after-noun
-      also: นั่นราคาดี
+      say: S นั่น=that:นั่น | V เป็น=be | C ราคา=price [ ที่=RELATIVE@modifier-linker(ที่) ] ดี=good@adjective-after-noun
+      also:
+        - นั่นราคาดี
+        - ราคานั่นดี
     counting-and-amounts.1:
       say: S ทอม=tom | V ซื้อ=buy | O มะเขือเทศ=tomato สาม=three ลูก=CLASSIFIER@classifier-for-noun(ลูก,มะเขือเทศ)
       not: มะเขือเทศ สาม ลูก > สาม มะเขือเทศ @classifier-needed(ลูก) / สาม ลูก มะเขือเทศ @word-after-noun(สามลูก) / มะเขือเทศ สาม เล่ม @classifier-for-noun(ลูก,มะเขือเทศ)
@@ -442,8 +467,14 @@ shopping:
       say: S [ ผม=i:ผม ] | V ขอ=ask-for>want | O น้ำ=water สอง=two ขวด=bottle@word-after-noun(สองขวด) | X [ ครับ=POLITE ]
       not: น้ำ สอง ขวด > สอง ขวด น้ำ / สอง ขวด ของ น้ำ @word-after-noun(สองขวด) / สอง น้ำ @classifier-needed(ขวด)
     counting-and-amounts.4:
-      say: P [ บน=on ] ถนน=street [ สาย=CLASSIFIER ] นี้=this | V มี=exist | O ร้านค้า=store:ร้านค้า | M เยอะ=many:เยอะ@word-after-noun(เยอะ)
-      also: V O (M P)
+      say: P บน=on ถนน=street [ สาย=CLASSIFIER ] นี้=this | V มี=exist | O ร้านค้า=store:ร้านค้า | M เยอะ=many:เยอะ@word-after-noun(เยอะ)
+      also:
+        - V O (M P)
+        - P O M ~V
+        - O P V M
+        - O P M ~V
+        - ถนนสายนี้มีร้านค้าเยอะ
+        - ถนนสายนี้ร้านค้าเยอะ
     counting-and-amounts.5:
       say: S [ ฉัน=i ] | V มี=have | O เงิน=money นิดหน่อย=a-little@word-after-noun(นิดหน่อย)
     story.1:
@@ -487,11 +518,14 @@ getting-to-know-you:
       say: S [ คุณ=you>your ] | V ชื่อ=name | C อะไร=what+QUESTION@question-word-in-place | X [ ครับ=POLITE ]
       not: คุณ ชื่อ อะไร > อะไร คุณ ชื่อ / คุณ อะไร ชื่อ @question-word-in-place / คุณ ชื่อ อะไร ไหม @word-not-needed(ไหม)
     asking-what-who.3:
-      say: S ผู้หญิง=woman ตัวสูง=tall:ตัวสูง คน=CLASSIFIER นั้น=that | V คือ=be:คือ | C ใคร=who+QUESTION@question-word-in-place
-      also: ใครคือผู้หญิงตัวสูงคนนั้น
+      say: S ผู้หญิง=woman ตัวสูง=tall:ตัวสูง [ คน=CLASSIFIER ] นั้น=that | V คือ=be:คือ | C ใคร=who+QUESTION@question-word-in-place
+      also:
+        - ใครคือผู้หญิงตัวสูงคนนั้น
+        - S C ~V
+        - ผู้หญิงคนตัวสูงนั้นคือใคร
     asking-what-who.4:
       say: S คำ=word นี้=this | V แปลว่า=mean:แปลว่า | O อะไร=what+QUESTION@question-word-in-place
-      not: แปลว่า อะไร > อะไร แปลว่า @question-word-in-place / แปลว่า อะไร ไหม @word-not-needed(ไหม) / แปลว่า ไหน @word-for-this-sense(อะไร,ไหน)
+      not: แปลว่า อะไร > อะไร แปลว่า @question-word-in-place / เป็น แปลว่า อะไร @word-not-needed(เป็น) / แปลว่า ไหน @word-for-this-sense(อะไร,ไหน)
     asking-what-who.5:
       say: S ใคร=who+QUESTION@question-word-in-place | V มี=have | O คำถาม=question | X [ บ้าง=PARTICLE ]
       also:
@@ -507,6 +541,7 @@ getting-to-know-you:
       not: ห้องน้ำ อยู่ ที่ไหน > ที่ไหน อยู่ ห้องน้ำ @question-word-in-place / ห้องน้ำ เป็น ที่ไหน @word-for-this-sense(อยู่,เป็น) / ห้องน้ำ อยู่ ที่ไหน ไหม @word-not-needed(ไหม)
     asking-where-when.4:
       say: S ห้องสมุด=library | V ปิด=close | T เมื่อไร=when+QUESTION@question-word-in-place
+      also: T S V
       not: ปิด เมื่อไร > ปิด เมื่อไร ไหม @word-not-needed(ไหม) / ปิด เมื่อ @word-for-this-sense(เมื่อไร,เมื่อ) / ปิด ที่ เมื่อไร @word-not-needed(ที่)
     asking-where-when.5:
       say: S แขก=guest [ ของ=of ] เรา=we>our | V อยู่=be:อยู่ | P ที่ไหน=where+QUESTION@question-word-in-place
@@ -562,7 +597,8 @@ in-town:
       also: S V Pb P / P S V Pb
       not: จาก สถานี ไป ออฟฟิศ > สถานี จาก ไป ออฟฟิศ @word-before-noun(จาก) / จาก สถานี ออฟฟิศ ไป @word-before-noun(ไป) / จาก สถานี ให้ ออฟฟิศ @destination-marker(ไป)
     giving-instructions.1:
-      say: X [ ช่วย=help>please@request-with(ช่วย) ] | V เปิด=open+IMPERATIVE | O ประตู=door | Xb [ หน่อย=SOFTENER ] | Xc [ ค่ะ=POLITE ]
+      say: X ช่วย=help>please@request-with(ช่วย) | V เปิด=open+IMPERATIVE | O ประตู=door | Xb หน่อย=SOFTENER | Xc ค่ะ=POLITE
+      also: X V O Xb / X V O Xc / X V O / V O Xb Xc / V O Xb / V O Xc ~X ~Xb ~Xc
       not: ช่วย เปิด ประตู หน่อย > ช่วย ประตู เปิด หน่อย @object-after-verb / หน่อย เปิด ประตู ช่วย @courtesy-before-verb / ช่วย หน่อย ประตู เปิด @particle-last(หน่อย)
     giving-instructions.2:
       say: V เลี้ยว=turn+IMPERATIVE@verb-first-in-command | P ขวา=right-direction | Pb ตรง=at:ตรง หัวมุม=corner | X [ ครับ=POLITE ]
@@ -575,7 +611,8 @@ in-town:
       notes: left-unsaid
       not: อย่า ลืม ตั๋ว > ลืม อย่า ตั๋ว / ลืม ตั๋ว อย่า @negation-before-verb / ไม่มี ลืม ตั๋ว @negative-command-with(อย่า)
     giving-instructions.5:
-      say: X [ กรุณา=please@request-with(กรุณา) ] | V รอ=wait+IMPERATIVE | P ที่นี่=here | Xb [ ค่ะ=POLITE ]
+      say: X กรุณา=please@request-with(กรุณา) | V รอ=wait+IMPERATIVE | P ที่นี่=here | Xb ค่ะ=POLITE
+      also: X V P / V P Xb ~X ~Xb
       not: กรุณา รอ ที่นี่ > รอ ที่นี่ กรุณา / รอ กรุณา ที่นี่ @courtesy-before-verb / กรุณา ที่นี่ รอ @place-after-verb
     story.1:
       say: S มีอา=mia | V ไป=go | P สวนสาธารณะ=park | M กับ=with หมา=dog ของ=of ทอม=tom
@@ -631,7 +668,12 @@ free-time:
       not: ร้องเพลง ไม่ เป็น > ไม่ ร้องเพลง เป็น / ร้องเพลง เป็น ไม่ @negation-before-denied / ไม่ เป็น ร้องเพลง @helper-after-verb
     being-able.5:
       say: T พรุ่งนี้=tomorrow | S เรา=we | V มา=come | Vb ได้=can@skill-or-possibility(เป็น,ได้)
-      also: S V (Vb T)
+      also:
+        - S V (Vb T)
+        - พรุ่งนี้เราสามารถมาได้
+        - เราสามารถมาได้พรุ่งนี้
+        - เราสามารถมาพรุ่งนี้ได้
+        - เราสามารถมาพรุ่งนี้
       not: มา ได้ > มา เป็น / เป็น มา @skill-or-possibility(เป็น,ได้) / มา สามารถ @ability-with(ได้)
     how-often.1:
       say: S ลีโอ=leo | V เดินทาง=travel | T บ่อย=often@duration-after-verb

@@ -22,7 +22,9 @@ yesterday:
   sentences:
     past-event.1:
       say: T เมื่อวาน=yesterday@time-from-context | S มีอา=mia | V ทำ=make>lose | O กระเป๋าสตางค์=wallet | Vb@result-after-verb หาย=disappear>lose@split-verb(ทำหาย)
-      also: S V O Vb T
+      also:
+        - S V O Vb T
+        - T (O S) Vb / (O S) Vb T ~V
       not: ทำ กระเป๋าสตางค์ หาย > ทำ หาย กระเป๋าสตางค์ @object-between-verbs / หาย กระเป๋าสตางค์ @word-needed(ทำ) / แพ้ กระเป๋าสตางค์ @word-for-this-sense(ทำหาย,แพ้)
     past-event.2:
       say: S ผม=i:ผม | V ซ่อม=repair | O จักรยาน=bicycle | T [ เมื่อ=on:เมื่อ+PAST@time-marker(เมื่อ) ] วันเสาร์=saturday
@@ -42,6 +44,7 @@ yesterday:
         - S T C
         - ช่วงพายุถนนว่างเปล่า
         - ถนนว่างเปล่าช่วงพายุ
+        - ถนนช่วงพายุว่างเปล่า
     past-no-questions.1:
       say: S [ ฉัน=i ] | V ไม่=not@negation-with(ไม่) ได้ยิน=hear | O [ เสียง=noise ] นาฬิกาปลุก=alarm-clock
     past-no-questions.2:
@@ -54,7 +57,9 @@ yesterday:
       not: หา พิพิธภัณฑ์ ไม่ เจอ > ไม่ หา เจอ พิพิธภัณฑ์ / ไม่ หา พิพิธภัณฑ์ เจอ / หา พิพิธภัณฑ์ เจอ ไม่ @result-reachable(ไม่)
     past-no-questions.4:
       say: S [ คุณ=you ] | V ซื้อ=buy@time-from-context | O ผ้าพันคอ=scarf สวยๆ=beautiful [ ผืน=CLASSIFIER ] นี้=this | P ที่ไหน=where+QUESTION | X [ คะ=POLITE ]
-      also: O S V P X
+      also:
+        - O S V P X
+        - คุณซื้อผ้าพันคอผืนสวยๆ _ นี้ที่ไหนคะ
     past-no-questions.5:
       say: T เมื่อวาน=yesterday | S นีน่า=nina | V ไม่ได้=not:ไม่ได้+PAST@past-negation-with(ไม่ได้) อยู่=be:อยู่ | P [ ที่=at ] มหาวิทยาลัย=university
       also: S V P T
@@ -69,7 +74,7 @@ yesterday:
     story.4:
       say: X นีน่า=nina _ | S เธอ=you:เธอ | V กิน=eat | O เค้ก=cake | M หมด=all:หมด ทั้ง=whole ก้อน=CLASSIFIER เลย=EMPHASIS | Xb เหรอ=QUESTION
     story.5:
-      say: X เปล่า=no:เปล่า นะ=SOFTENER _ | S หนู=i:หนู | V ยัง=yet ไม่=not เห็น=see | O เค้ก=cake>it | Xb ด้วยซ้ำ=even:ด้วยซ้ำ+EMPHASIS
+      say: X เปล่า=no:เปล่า นะ=SOFTENER _ | S หนู=i:หนู@kin-term-as-pronoun(หนู) | V ยัง=yet ไม่=not เห็น=see | O เค้ก=cake>it | Xb ด้วยซ้ำ=even:ด้วยซ้ำ+EMPHASIS
     story.6:
       say: L แล้ว=then:แล้ว | S ทอม=tom | Lb ก็=LINKER | V สังเกตเห็น=notice | O แยม=jam | P บน=on จมูก=nose หมา=dog ของเขา=his
   questions:
@@ -93,7 +98,7 @@ plans:
       notes: want-with(อยาก) plan-with(วางแผนจะ)
   sentences:
     future-event.1:
-      say: T พรุ่งนี้=tomorrow | S [ ฉัน=i ] | V จะ=FUTURE@future-with(จะ) โทรหา=call:โทรหา | O หมอฟัน=dentist
+      say: T พรุ่งนี้=tomorrow | S [ ฉัน=i ] | V [ จะ=FUTURE@future-with(จะ) ] โทรหา=call:โทรหา | O หมอฟัน=dentist
       also: S V O T
       not: ฉัน จะ โทรหา หมอฟัน > จะ ฉัน โทรหา หมอฟัน / ฉัน โทรหา จะ หมอฟัน / ฉัน โทรหา หมอฟัน จะ @marker-before-verb(จะ)
     future-event.2:
@@ -108,21 +113,27 @@ plans:
       not: เธอ จะ เชิญ > จะ เธอ เชิญ / เธอ เชิญ จะ @marker-before-verb(จะ) / เธอ จะ เป็น เชิญ @word-not-needed(เป็น)
     future-event.5:
       say: S ต้นไม้=plant:ต้นไม้ พวกนี้=this:พวกนี้ | V จะ=FUTURE@word-before-word(จะ,ไม่) ไม่=not รอด=survive | L2 ถ้า=if | V2 ขาด=lack>without | O2 น้ำ=water
-      also: L2 V2 O2 _ S V / S L2 V2 O2 V
+      also:
+        - L2 V2 O2 _ S V / S L2 V2 O2 V
+        - L2 S V2 O2 V
+        - S V2 O2 V ~L2
     planning-to.1:
-      say: S ฉัน=i | V อยาก=want@want-with(อยาก) | Vb เช่า=rent-verb | O อพาร์ตเมนต์=apartment เล็กๆ=small@doubling
+      say: S [ ฉัน=i ] | V อยาก=want@want-with(อยาก) | Vb เช่า=rent-verb | O อพาร์ตเมนต์=apartment เล็กๆ=small@doubling
       not: อยาก เช่า > เช่า อยาก @word-before-word(อยาก,เช่า) / อยาก ถึง เช่า @word-not-needed(ถึง) / อยาก การ เช่า @plain-verb-with(อยาก)
     planning-to.2:
       say: S นีน่า=nina | V วางแผน=plan-verb@plan-with(วางแผนจะ) | Vb [ จะ=FUTURE ] [ ไป=go ] เรียน=study | P ต่างประเทศ=abroad | T ปี=year หน้า=next:หน้า
-      also: T S V Vb P
+      also:
+        - T S V Vb P
+        - S V T Vb P
     planning-to.3:
-      say: S [ พี่=you:พี่ ] | V อยาก=want@want-with(อยาก) | Vb [ ไป=go ] ดู=watch>see | O นิทรรศการ=exhibition ใหม่=new | X ไหม=QUESTION
+      say: S [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V อยาก=want@want-with(อยาก) | Vb [ ไป=go ] ดู=watch>see | O นิทรรศการ=exhibition ใหม่=new | X ไหม=QUESTION
       not: อยาก ไป ดู > ไป ดู อยาก @word-before-word(อยาก,ดู) / อยาก การ ดู @plain-verb-with(อยาก) / อยาก เพื่อ ดู @word-not-needed(เพื่อ)
     planning-to.4:
       say: S เรา=we | V วางแผน=plan-verb@plan-with(วางแผนจะ) | Vb [ จะ=FUTURE ] [ ไป=go ] พัก=stay:พัก>spend-time | P [ ที่=at ] ชายทะเล=coast | T@duration-after-verb หนึ่ง=one สัปดาห์=week
       also:
         - S V Vb T P
         - เราวางแผนจะไปพักที่ชายทะเลสัปดาห์หนึ่ง
+        - เราวางแผนจะไปพักสัปดาห์หนึ่งที่ชายทะเล
     planning-to.5:
       say: S พวกเขา=they | V ไม่=not อยาก=want@want-with(อยาก) | Vb ขาย=sell | O เฟอร์นิเจอร์=furniture
       not: ไม่ อยาก ขาย > อยาก ขาย ไม่ @negation-before-verb / ไม่ ขาย อยาก @word-before-word(อยาก,ขาย) / ไม่ อยาก การ ขาย @plain-verb-with(อยาก)
@@ -165,14 +176,20 @@ right-now:
         - ง่ายดาย → อย่างง่ายดาย
   sentences:
     in-progress.1:
-      say: S ทอม=tom | V กำลัง=PROGRESSIVE@progressive-with(กำลัง) ผัด=fry:ผัด | O หัวหอม=onion | X [ อยู่=PROGRESSIVE ] | P ใน=in ห้องครัว=kitchen
+      say: S ทอม=tom | V กำลัง=PROGRESSIVE@progressive-with(กำลัง) ผัด=fry:ผัด | O หัวหอม=onion | X อยู่=PROGRESSIVE | P ใน=in ห้องครัว=kitchen
       also:
         - P S V O X
         - ทอมผัดหัวหอมอยู่ในห้องครัว
+        - S V O P X / S X P V O
+        - S V O P / P S V O ~X
+        - ทอมผัดหัวหอมในห้องครัวอยู่
       not: กำลัง ผัด หัวหอม > ผัด กำลัง หัวหอม / หัวหอม ผัด กำลัง @marker-before-verb(กำลัง) / เป็น ผัด หัวหอม @progressive-with(กำลัง)
     in-progress.2:
       say: T ตอนนี้=now | S [ ผม=i:ผม ] | V [ กำลัง=PROGRESSIVE@progressive-with(กำลัง) ] รอ=wait [ อยู่=PROGRESSIVE@marker-after-verb(อยู่) ] | P ที่=at ทางเข้า=entrance
-      also: S V P T
+      also:
+        - S V P T
+        - ตอนนี้ผมกำลังรอที่ทางเข้าอยู่
+        - ผมกำลังรอที่ทางเข้าอยู่ตอนนี้
     in-progress.3:
       say: T ตอนนี้=now | S [ คุณ=you ] | V ใช้=use | O เครื่องพิมพ์=printer | X อยู่=PROGRESSIVE@progressive-with(อยู่) | Xb หรือเปล่า=QUESTION | Xc [ คะ=POLITE ]
       also: S V O X Xb (Xc T) / S V O X T Xb Xc
@@ -195,11 +212,13 @@ right-now:
       say: S ซาร่า=sara | V ปิด=close | O ประตู=door ห้องนอน=bedroom | M เบาๆ=quietly@doubling
       not: ปิด ประตู ห้องนอน เบาๆ > เบาๆ ปิด ประตู ห้องนอน @manner-after-verb / ปิด เบาๆ ประตู ห้องนอน @manner-after-object / ปิด ห้องนอน ประตู เบาๆ @owner-after-thing
     in-what-way.3:
-      say: S ผม=i:ผม | V ออกเสียง=pronounce | O ชื่อ=name คุณ=you>your | M ถูก=correctly:ถูก@manner-after-object | X ไหม=QUESTION | Xb [ ครับ=POLITE ]
+      say: S [ ผม=i:ผม ] | V ออกเสียง=pronounce | O ชื่อ=name คุณ=you>your | M ถูก=correctly:ถูก@manner-after-object | X ไหม=QUESTION | Xb [ ครับ=POLITE ]
       also: O S V M X Xb
     in-what-way.4:
       say: S เพื่อนบ้าน=neighbor | V [ กำลัง=PROGRESSIVE ] ทะเลาะ=argue [ กัน=each-other ] | M เสียงดัง=loudly@manner-after-verb | P ที่=at ระเบียง=balcony
-      also: S V P M / P S V M
+      also:
+        - S V P M / P S V M
+        - S P V M
     in-what-way.5:
       say: S เรา=we | V หา=look-for>find | O ทาง=path:ทาง ไป=go>to หมู่บ้าน=village | Vb@result-after-verb เจอ=find | M [ อย่าง=ADVERBIAL@adverb-with(อย่าง) ] ง่ายดาย=easy:ง่ายดาย>easily
       also: S Vb O M ~V
@@ -242,7 +261,7 @@ gifts-and-messages:
       say: S มีอา=mia | V ให้=give | O ผ้าพันคอ=scarf | R [ แก่=to:แก่@receiver-marker(แก่) ] พี่ชาย=older-brother
       not: ผ้าพันคอ แก่ พี่ชาย > พี่ชาย ผ้าพันคอ / แก่ พี่ชาย ผ้าพันคอ @object-before-receiver / ผ้าพันคอ สู่ พี่ชาย @receiver-marker(แก่)
     giving-to.2:
-      say: T พรุ่งนี้=tomorrow | S [ ฉัน=i ] | V จะ=FUTURE ส่ง=send | O รายงาน=report | R ให้=give>to@receiver-marker(ให้) คุณโนวัก=ms-novak
+      say: T พรุ่งนี้=tomorrow | S [ ฉัน=i ] | V [ จะ=FUTURE ] ส่ง=send | O รายงาน=report | R ให้=give>to@receiver-marker(ให้) คุณโนวัก=ms-novak
       also: S V O R T / O T S V R
       not: รายงาน ให้ คุณโนวัก > คุณโนวัก รายงาน @object-before-receiver / รายงาน ใน คุณโนวัก / รายงาน บน คุณโนวัก @receiver-marker(ให้)
     giving-to.3:
@@ -317,6 +336,7 @@ choosing:
       not: ถูก กว่า รถไฟ > กว่า รถไฟ ถูก / กว่า ถูก รถไฟ @standard-after-adjective / ถูก จาก รถไฟ @than-with(กว่า)
     comparing-two.2:
       say: S เก้าอี้นวม=armchair [ ตัว=CLASSIFIER ] นี้=this | C [ นั่ง=sit ] สบาย=comfortable | M กว่า=than@than-with(กว่า) โซฟา=sofa
+      also: เก้าอี้นวมตัวนี้นั่งสบายมากกว่าโซฟา
       not: สบาย กว่า โซฟา > มาก สบาย โซฟา @comparative-with(กว่า) / กว่า สบาย โซฟา / โซฟา กว่า สบาย @standard-after-adjective
     comparing-two.3:
       say: T วันนี้=today | S การจราจร=traffic | C แย่=bad | M กว่า=than@than-with(กว่า) เมื่อวาน=yesterday
@@ -330,6 +350,7 @@ choosing:
       say: S นี่=this:นี่ | V [ คือ=be:คือ ] | C สะพาน=bridge [ ที่=RELATIVE ] เก่าแก่=old:เก่าแก่ ที่สุด=most@superlative-with(ที่สุด) | P ใน=in ประเทศ=country
       also:
         - P S V C
+        - สะพานนี่เก่าแก่ที่สุดในประเทศ
       not: เก่าแก่ ที่สุด > ที่สุด เก่าแก่ @word-before-word(เก่าแก่,ที่สุด) / เก่าแก่ ส่วนใหญ่ / ส่วนใหญ่ เก่าแก่ @word-for-this-sense(ที่สุด,ส่วนใหญ่)
     most-and-equal.2:
       say: S นีน่า=nina | C สูง=tall | M เท่ากับ=as@equality-with(เท่ากับ) พี่ชาย=older-brother
@@ -342,13 +363,20 @@ choosing:
         - คุณสะดวกวันไหนที่สุดคะ
         - วันไหนคุณสะดวกที่สุดคะ
         - คุณสะดวกที่สุดวันไหนคะ
+        - S C X ~E
+        - S C X E
+        - สะดวกวันไหนที่สุดคะ
     most-and-equal.4:
       say: S อพาร์ตเมนต์=apartment ของฉัน=my | C ไม่=not ทันสมัย=modern | M เท่า=as:เท่า@equality-with(เท่า) ของเธอ=your:ของเธอ
       also: อพาร์ตเมนต์ของฉันทันสมัยไม่เท่าของเธอ
       not: ไม่ ทันสมัย เท่า ของเธอ > ไม่ เท่า ทันสมัย ของเธอ / ไม่ เท่า ของเธอ ทันสมัย @standard-after-adjective / ไม่ ทันสมัย ของเธอ @word-needed(เท่า)
     most-and-equal.5:
       say: S ร้านกาแฟ=cafe นี้=this | V มี=have | O ของหวาน=dessert [ ที่=RELATIVE ] อร่อย=delicious>good ที่สุด=most@superlative-with(ที่สุด) | P ใน=in เมือง=town
-      also: P S V O
+      also:
+        - P S V O
+        - ร้านกาแฟนี้ของหวานอร่อยที่สุดในเมือง
+        - ของหวานที่ร้านกาแฟนี้อร่อยที่สุดในเมือง
+        - ที่ร้านกาแฟนี้มีของหวานอร่อยที่สุดในเมือง
     story.1:
       say: S ลีโอ=leo | V ต้องการ=need | O กระเป๋าเดินทาง=suitcase ใบ=CLASSIFIER ใหม่=new _ | L2 จึง=so>and | V2 ไปซื้อของ=go-shopping | M2 กับ=with มีอา=mia
       clauses: 2=main
@@ -383,7 +411,7 @@ health:
       notes: advice-with(ควร) helper-before-verb
   sentences:
     must-do.1:
-      say: S ผม=i:ผม | V ต้อง=must@necessity-with(ต้อง) กิน=eat>take-medicine | O ยา=pill:ยา พวกนี้=this:พวกนี้ | T ทุก=every วัน=day
+      say: S [ ผม=i:ผม ] | V ต้อง=must@necessity-with(ต้อง) กิน=eat>take-medicine | O ยา=pill:ยา พวกนี้=this:พวกนี้ | T ทุก=every วัน=day
       also: T S V O / O S V T
       not: ต้อง กิน > กิน ต้อง @helper-before-verb / ต้อง ถึง กิน @word-not-needed(ถึง) / มี ถึง กิน @necessity-with(ต้อง)
     must-do.2:
@@ -401,7 +429,7 @@ health:
       say: S [ เธอ=you:เธอ ] | V ควร=should@advice-with(ควร) ไป=go | Vb@verbs-in-time-order หา=visit:หา>to | O หมอฟัน=dentist | X [ นะ=SOFTENER ]
       not: เธอ ควร ไป หา > เธอ ไป หา ควร @helper-before-verb / ควร เธอ ไป หา @subject-before-verb / เธอ ควร การ ไป หา @plain-verb-with(ควร)
     giving-advice.2:
-      say: S [ คุณ=you ] | V ควร=should@advice-with(ควร) ประคบ=put:ประคบ | O น้ำแข็ง=ice | P ที่=at ข้อเท้า=ankle | X [ นะคะ=POLITE ]
+      say: S [ คุณ=you ] | V ควร=should@advice-with(ควร) ประคบ=put:ประคบ | O น้ำแข็ง=ice | P [ ที่=at ] ข้อเท้า=ankle | X [ นะคะ=POLITE ]
     giving-advice.3:
       say: S โอมาร์=omar | V ไม่=not ควร=should@advice-with(ควร) ยก=carry:ยก | O เฟอร์นิเจอร์=furniture หนักๆ=heavy
       not: ไม่ ควร ยก > ควร ยก ไม่ @negation-before-verb / ไม่ ยก ควร @helper-before-verb / อย่า ควร ยก @word-for-this-sense(ไม่,อย่า)
@@ -410,7 +438,9 @@ health:
       not: ควร ทำตาม > ทำตาม ควร @helper-before-verb / เป็น ควร ทำตาม @word-not-needed(เป็น) / ควร การ ทำตาม @plain-verb-with(ควร)
     giving-advice.5:
       say: S2 [ ฉัน=i ] | V2 ปวดท้อง=stomachache:ปวดท้อง _ | V ควร=should@advice-with(ควร) กิน=eat>take-medicine | O [ ยา=medicine ] อะไร=what+QUESTION | X [ ดี=PARTICLE ]
-      also: V2 _ S2 V O X
+      also:
+        - V2 _ S2 V O X
+        - S2 V O X _ V2 / V O X _ S2 V2
       notes: no-linker-needed
     story.1:
       say: S ซาร่า=sara | V มี=have | O ไข้=fever _ | L2 แต่=but | V2 อยาก=want | V2b ไป=go ทำงาน=work
@@ -451,6 +481,7 @@ explaining-yourself:
   sentences:
     because.1:
       say: S ฉัน=i | V อยู่=stay | P บ้าน=home | L2 เพราะ=because@reason-with(เพราะ) | C2 ไม่สบาย=sick:ไม่สบาย
+      also: V P L2 S C2
       notes: left-unsaid
       not: เพราะ ไม่สบาย > ไม่สบาย เพราะ @linker-first / ทำไม ไม่สบาย @word-for-this-sense(เพราะ,ทำไม) / เพราะ คือ ไม่สบาย @adjective-is-verb
     because.2:
@@ -460,7 +491,7 @@ explaining-yourself:
       say: S เรา=we | V [ มา=come>be ] | C สาย=late | L2 เพราะ=because@reason-with(เพราะ) | V2 [ มี=exist ] | O2 อุบัติเหตุ=accident
       not: เพราะ มี อุบัติเหตุ > มี อุบัติเหตุ เพราะ @linker-first / เพราะ อยู่ อุบัติเหตุ @word-for-this-sense(มี,อยู่) / เพื่อ มี อุบัติเหตุ @word-for-this-sense(เพราะ,เพื่อ)
     because.4:
-      say: S [ เธอ=you:เธอ ] | C น้อยใจ=upset:น้อยใจ | L2 เพราะ=because@reason-with(เพราะ) | S2 พี่=i:พี่ | V2 ไม่ได้=not:ไม่ได้+PAST ตอบ=reply | X เหรอ=QUESTION
+      say: S [ เธอ=you:เธอ ] | C น้อยใจ=upset:น้อยใจ | L2 เพราะ=because@reason-with(เพราะ) | S2 พี่=i:พี่@kin-term-as-pronoun(พี่) | V2 ไม่ได้=not:ไม่ได้+PAST ตอบ=reply | X เหรอ=QUESTION
       also: S C X _ L2 S2 V2
     because.5:
       say: S ลูกค้า=customer | V บ่น=complain | L2 เพราะ=because@reason-with(เพราะ) | S2 ซุป=soup | C2 เย็นชืด=cold:เย็นชืด
@@ -474,11 +505,17 @@ explaining-yourself:
       clauses: 2=main
       also: S V X2 _ L2 V2 O2
     but-so.3:
-      say: S ฉัน=i | V โทร=call [ ไป=DIRECTIONAL ] | T สอง=two>twice ครั้ง=time-occasion _ | L2 แต่=but@contrast-with(แต่) | S2 คุณ=you | V2 ไม่ได้=not:ไม่ได้+PAST รับสาย=answer:รับสาย | X2 [ ค่ะ=POLITE ]
+      say: S [ ฉัน=i ] | V โทร=call [ ไป=DIRECTIONAL ] | T สอง=two>twice ครั้ง=time-occasion _ | L2 แต่=but@contrast-with(แต่) | S2 คุณ=you | V2 ไม่ได้=not:ไม่ได้+PAST รับสาย=answer:รับสาย | X2 [ ค่ะ=POLITE ]
       clauses: 2=main
+      also: S V T X2 _ L2 S2 V2
     but-so.4:
       say: S รถเมล์=bus | C แน่น=crowded _ | S2 เรา=we | L2 เลย=so:เลย@consequence-with(เลย) | V2 เดิน=walk [ ไป=DIRECTIONAL ]
       clauses: 2=main
+      also:
+        - S C _ L2 V2 ~S2
+        - เพราะรถเมล์แน่น _ เราเลยเดินไป
+        - เราเดินไปเพราะรถเมล์แน่น
+        - เราเลยเดินไปเพราะรถเมล์แน่น
       not: เรา เลย เดิน > เลย เรา เดิน @linker-after-subject / เรา เพราะ เดิน @word-for-this-sense(เลย,เพราะ) / เรา แต่ เดิน @consequence-with(เลย)
     but-so.5:
       say: S โอมาร์=omar | V ทำผิด=make+mistake _ | L2 แต่=but@contrast-with(แต่) | S2 [ เขา=he ] | L2b [ ก็=LINKER ] | V2 ขอโทษ=apologize | X2 [ แล้ว=already ]
@@ -533,27 +570,44 @@ travel:
       also: S V O Vb P T / T S Vb V O P / S Vb V O P T
     when-how-where.4:
       say: T คืนนี้=tonight | S [ คุณ=you ] | V [ จะ=FUTURE ] นั่ง=take-transport>by@means-marker(นั่ง) | O แท็กซี่=taxi | Vb@verbs-in-time-order ไป=go | P สนามบิน=airport | X หรือเปล่า=QUESTION | Xb [ คะ=POLITE ]
-      also: S V O Vb P T X Xb
+      also:
+        - S V O Vb P T X Xb
+        - S V O Vb P X Xb _ T
     when-how-where.5:
       say: S พวกเขา=they | V นั่ง=take-transport>by@means-marker(นั่ง) | O เรือ=boat | Vb@verbs-in-time-order กลับ=return | P หมู่บ้าน=village | T ตอน=at:ตอน เที่ยง=noon
       also: T S V O Vb P
       not: นั่ง เรือ กลับ หมู่บ้าน > กลับ นั่ง เรือ หมู่บ้าน @verbs-in-time-order / เรือ นั่ง กลับ หมู่บ้าน @object-after-verb / เรือ กลับ หมู่บ้าน @word-needed(นั่ง)
     polite-requests.1:
-      say: X [ ช่วย=help>please@request-with(ช่วย) ] | V เอา=take>bring | O เมนู=menu | R [ มา=DIRECTIONAL ] ให้=give>for+i | Xb@soften-with(หน่อย) [ หน่อย=SOFTENER ] | Vb ได้=can | Xc ไหม=QUESTION | Xd@courtesy-last [ คะ=POLITE ]
+      say: X [ ช่วย=help>please@request-with(ช่วย) ] | V เอา=take>bring | O เมนู=menu | R [ มา=DIRECTIONAL ] ให้=give>for+i | Xb@soften-with(หน่อย) หน่อย=SOFTENER | Vb ได้=can | Xc ไหม=QUESTION | Xd@courtesy-last [ คะ=POLITE ]
+      also:
+        - X V O R Vb Xc Xd ~Xb
+        - X V O R Xb ~Vb ~Xc
+        - ช่วยเอาเมนูมาหน่อยได้ไหมคะ
       not: ได้ ไหม คะ > ไหม ได้ คะ @word-before-word(ได้,ไหม) / ได้ ไหม ครับ @form-matches-speaker / เป็น ไหม คะ @word-for-this-sense(ได้,เป็น)
     polite-requests.2:
-      say: X [ ช่วย=help>please@request-with(ช่วย) ] | V พูด=speak | M ช้า=slowly:ช้า [ ลง=down>more ] [ หน่อย=a-little:หน่อย ] | Vb ได้=can | Xb ไหม=QUESTION | Xc@courtesy-last [ ครับ=POLITE ]
-      also: X V M Xc ~Vb ~Xb
+      say: X [ ช่วย=help>please@request-with(ช่วย) ] | V พูด=speak | M ช้า=slowly:ช้า [ ลง=down>more ] หน่อย=a-little:หน่อย | Vb ได้=can | Xb ไหม=QUESTION | Xc@courtesy-last [ ครับ=POLITE ]
+      also:
+        - X V M Xc ~Vb ~Xb
+        - ช่วยพูดช้าลงได้ไหมครับ
       not: ช่วย พูด ช้า ลง > พูด ช่วย ช้า ลง / พูด ช้า ลง ช่วย @courtesy-before-verb / ช่วย ช้า ลง พูด @manner-after-verb
     polite-requests.3:
       say: V ขอ=ask-for>i+get@request-with(ขอ) | O ผ้าห่ม=blanket เพิ่ม=extra | X@soften-with(หน่อย) [ หน่อย=please:หน่อย ] | Vb ได้=can | Xb ไหม=QUESTION | Xc@courtesy-last [ คะ=POLITE ]
-      also: ขอเพิ่มผ้าห่มหน่อยได้ไหมคะ
+      also:
+        - ขอเพิ่มผ้าห่มหน่อยได้ไหมคะ
+        - V O X ~Vb ~Xb
       not: ขอ ผ้าห่ม เพิ่ม หน่อย ได้ ไหม > ถาม ผ้าห่ม เพิ่ม หน่อย ได้ ไหม @word-for-this-sense(ขอ,ถาม) / ขอ ผ้าห่ม เพิ่ม หน่อย ไหม ได้ @word-before-word(ได้,ไหม) / ขอ ผ้าห่ม เพิ่ม หน่อย เป็น ไหม @word-for-this-sense(ได้,เป็น)
     polite-requests.4:
       say: S [ เรา=we ] | V [ ขอ=ask-for@request-with(ขอ) ] ฝาก=leave-behind:ฝาก | O กระเป๋าเดินทาง=suitcase | Vb [ ไว้=RESULTATIVE>leave-behind ] | P ที่นี่=here | Vc ได้=may-allowed | X ไหม=QUESTION | Xb [ ครับ=POLITE ]
+      also: O S V Vb P Vc X Xb
     polite-requests.5:
-      say: V ขอ=ask-for>please@request-with(ขอ) ยืม=borrow>lend | O หนังสือนำเที่ยว=guidebook [ ของ=of ] พี่=you:พี่>your | X@soften-with(หน่อย) [ หน่อย=please:หน่อย ] | Vb ได้=can | Xb ไหม=QUESTION
-      also: V O X ~Vb ~Xb
+      say: V ขอ=ask-for>please@request-with(ขอ) ยืม=borrow>lend | O หนังสือนำเที่ยว=guidebook [ ของ=of ] พี่=you:พี่>your@kin-term-as-pronoun(พี่) | X@soften-with(หน่อย) [ หน่อย=please:หน่อย ] | Vb ได้=can | Xb ไหม=QUESTION
+      also:
+        - V O X ~Vb ~Xb
+        - ขอยืมหนังสือนำเที่ยวหน่อยได้ไหม
+        - พี่ _ ขอยืมหนังสือนำเที่ยวหน่อยได้ไหม
+        - ขอยืมหนังสือนำเที่ยวหน่อยได้ไหมพี่
+        - ขอยืมหนังสือนำเที่ยวหน่อย
+        - พี่ _ ขอยืมหนังสือนำเที่ยวหน่อย
     story.1:
       say: T เมื่อ=on:เมื่อ วันศุกร์=friday _ | S โอมาร์=omar | V นั่ง=take-transport>by | O รถไฟ=train | Vb@verbs-in-time-order ไป=go | P ชายทะเล=coast
     story.2:
@@ -593,7 +647,7 @@ experiences:
       say: S [ คุณ=you ] | T เคย=ever@experience-with(เคย) | V อยู่=live:อยู่ | P ต่างประเทศ=abroad | X ไหม=QUESTION | Xb [ คะ=POLITE ]
       not: คุณ เคย อยู่ ต่างประเทศ > คุณ อยู่ เคย ต่างประเทศ @marker-before-verb(เคย) / เคย คุณ อยู่ ต่างประเทศ @subject-first / มี คุณ เคย อยู่ ต่างประเทศ @word-not-needed(มี)
     ever-never.2:
-      say: S ฉัน=i | T ไม่=not>never เคย=ever@experience-with(เคย) | V เห็น=see | O ช้าง=elephant ป่า=wild | X [ เลย=EMPHASIS ]
+      say: S [ ฉัน=i ] | T ไม่=not>never เคย=ever@experience-with(เคย) | V เห็น=see | O ช้าง=elephant ป่า=wild | X [ เลย=EMPHASIS ]
       not: ไม่ เคย เห็น > เห็น ไม่ เคย / ไม่ เห็น เคย @marker-before-verb(เคย) / มี ไม่ เคย เห็น @word-not-needed(มี)
     ever-never.3:
       say: S ทอม=tom | T เคย=ever@experience-with(เคย) | V ชนะ=win | O การแข่งขัน=competition ทำอาหาร=cook>cooking | X ไหม=QUESTION
@@ -658,19 +712,26 @@ opinions:
     thinking-that.1:
       say: S ฉัน=i | V คิด=think | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 แผน=plan นี้=this | C2 สมบูรณ์แบบ=perfect
       clauses: 2=O
-      also: S2 S V L2 C2 / S L2 S2 C2 ~V
+      also:
+        - S2 S V L2 C2 / S L2 S2 C2 ~V
+        - V L2 S2 C2 ~S
       not: คิด ว่า > คิด ที่ / คิด นั้น @that-clause-with(ว่า) / คิด กว่า @word-for-this-sense(ว่า,กว่า)
     thinking-that.2:
       say: S เรา=we | V รู้=know | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 เธอ=you:เธอ | V2 พูด=speak>tell | O2 ความจริง=truth
       clauses: 2=O
       not: รู้ ว่า > รู้จัก ว่า @word-for-this-sense(รู้,รู้จัก) / รู้ นั้น / รู้ ซึ่ง @that-clause-with(ว่า)
     thinking-that.3:
-      say: S [ คุณ=you ] | V คิด=think | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 ย่าน=area นี้=this | C2 ปลอดภัย=safe | X ไหม=QUESTION | Xb [ คะ=POLITE ]
+      say: S คุณ=you | V คิด=think | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 ย่าน=area นี้=this | C2 ปลอดภัย=safe | X ไหม=QUESTION | Xb [ คะ=POLITE ]
       clauses: 2=O
-      also: S V X Xb L2 S2 C2 / S2 S V L2 C2 X Xb
+      also:
+        - S V X Xb L2 S2 C2 / S2 S V L2 C2 X Xb
+        - S V X L2 S2 C2 Xb
+        - S L2 S2 C2 X Xb ~V
+        - V L2 S2 C2 X Xb / V X Xb L2 S2 C2 ~S
     thinking-that.4:
       say: S นีน่า=nina | V คิด=think | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 แมลง=insect | C2 น่าทึ่ง=fascinating
       clauses: 2=O
+      also: S L2 S2 C2 ~V
       not: ว่า แมลง น่าทึ่ง > แมลง น่าทึ่ง ว่า @linker-first / ที่ แมลง น่าทึ่ง @word-for-this-sense(ว่า,ที่) / ว่า แมลง เป็น น่าทึ่ง @adjective-is-verb
     thinking-that.5:
       say: S [ ผม=i:ผม ] | V ไม่=not รู้=know | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 พวกเขา=they | V2 แต่งงาน=married:แต่งงาน [ กัน=each-other ] | X2 [ แล้ว=already ]
@@ -684,11 +745,16 @@ opinions:
       also: L2 V2 _ S C / S L2 V2 C
       not: เวลา ฝนตก > ฝนตก เวลา @linker-first / กี่โมง ฝนตก @when-with(เวลา) / เวลา เป็น ฝนตก @word-not-needed(เป็น)
     when-it-happens.3:
-      say: L2 [ พอ=when-link:พอ@when-with(พอ) ] | V2 ถึง=reach | P2 โรงแรม=hotel | X2 [ แล้ว=already ] _ | V โทรหา=call:โทรหา+IMPERATIVE | O ฉัน=i | X [ นะ=SOFTENER ]
-      also: V O X _ L2 V2 P2 X2
+      say: L2 พอ=when-link:พอ@when-with(พอ) | V2 ถึง=reach | P2 โรงแรม=hotel | X2 [ แล้ว=already ] _ | V โทรหา=call:โทรหา+IMPERATIVE | O [ ฉัน=i ] | X [ นะ=SOFTENER ]
+      also:
+        - V O X _ L2 V2 P2 X2
+        - V O L2 V2 P2 X2 X
+        - V2 P2 X2 _ V O X ~L2
     when-it-happens.4:
       say: L2 ตอนที่=when-link:ตอนที่@when-with(ตอนที่) | S2 [ เรา=we ] | V2 เป็น=be | C2 เด็ก=child _ | S เรา=we | V อาศัยอยู่=live | P [ ใน=in ] ชนบท=countryside
-      also: S V P L2 S2 V2 C2
+      also:
+        - S V P L2 S2 V2 C2
+        - L2 S V2 C2 _ V P
     when-it-happens.5:
       say: S คุณโนวัก=ms-novak | C แปลกใจ=surprised | L2 เมื่อ=when-link@when-with(เมื่อ) | V2 เห็น=see | O2 ภาพวาด=drawing [ นั้น=that ]
       also: L2 V2 O2 _ S C
@@ -703,7 +769,7 @@ opinions:
     story.4:
       say: L แต่=but | S ฉัน=i | V ไม่ได้=not:ไม่ได้ มา=come>be | C สาย=late | T ตลอด=always:ตลอด | X นะ=SOFTENER _ | Xb พี่=older-brother:พี่ ลีโอ=leo
     story.5:
-      say: S เธอ=you:เธอ | V รู้=know ได้=can | M ยังไง=how:ยังไง+QUESTION | L2 ว่า=that-clause | S2 พี่=i:พี่ | V2 เขียน=write
+      say: S เธอ=you:เธอ | V รู้=know ได้=can | M ยังไง=how:ยังไง+QUESTION | L2 ว่า=that-clause | S2 พี่=i:พี่@kin-term-as-pronoun(พี่) | V2 เขียน=write
       clauses: 2=O
     story.6:
       say: S ฉัน=i | V เข้าใจ=understand | O ทุกอย่าง=everything | L2 ตอนที่=when-link:ตอนที่ | S2 น้องสาว=younger-sister พระเอก=hero | V2 ตก=miss:ตก | O2 รถไฟ=train สาม=three ขบวน=CLASSIFIER

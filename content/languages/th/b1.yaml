@@ -22,11 +22,15 @@ people-and-things:
     one-who-does.2:
       say: S ผู้หญิง=woman | L2 ที่=RELATIVE@relative-with(ที่) | V2 อยู่=live:อยู่ | P2 ชั้นบน=upstairs | V เป็น=be | C สถาปนิก=architect
       clauses: 2=in-S
+      also: S P2 V C ~L2 ~V2
       not: ผู้หญิง ที่ อยู่ ชั้นบน > ผู้หญิง ใคร อยู่ ชั้นบน @word-for-this-sense(ที่,ใคร) / อยู่ ชั้นบน ที่ ผู้หญิง / ชั้นบน อยู่ ผู้หญิง @relative-after-noun
     one-who-does.3:
       say: S นี่=this:นี่ | V ใช่=be:ใช่ | C เรือข้ามฟาก=ferry | L2 [ ที่=RELATIVE@relative-with(ที่) ] | V2 ไป=go | P2 เกาะ=island | X ไหม=QUESTION
       clauses: 2=in-C
-      also: S C L2 V2 P2 V X
+      also:
+        - S C L2 V2 P2 V X
+        - เรือข้ามฟากนี่ไปเกาะใช่ไหม
+        - เรือข้ามฟากนี่ไปเกาะไหม
     one-who-does.4:
       say: S เรา=we | V ต้องการ=need | O อาสาสมัคร=volunteer | L2 ที่=RELATIVE@relative-with(ที่) | V2 พูด=speak | O2 สอง=two ภาษา=language | M2 [ ได้=can ] คล่อง=fluently
       clauses: 2=in-O
@@ -34,7 +38,7 @@ people-and-things:
         - S V O L2 V2 M2 O2
         - เราต้องการอาสาสมัครที่พูดได้สองภาษาคล่อง
     one-who-does.5:
-      say: S เพื่อนบ้าน=neighbor [ ของฉัน=my ] | V มี=have | O ลูกหมา=puppy | L2 ที่=RELATIVE@relative-with(ที่) | V2 เห่า=bark | T2@duration-after-verb ทั้ง=whole>all คืน=night
+      say: S เพื่อนบ้าน=neighbor [ ของฉัน=my ] | V มี=have | O ลูกหมา=puppy | L2 [ ที่=RELATIVE@relative-with(ที่) ] | V2 เห่า=bark | T2@duration-after-verb ทั้ง=whole>all คืน=night
       clauses: 2=in-O
       not: ลูกหมา ที่ เห่า ทั้ง คืน > ลูกหมา ไหน เห่า ทั้ง คืน @word-for-this-sense(ที่,ไหน) / ลูกหมา ว่า เห่า ทั้ง คืน @word-for-this-sense(ที่,ว่า) / ทั้ง คืน เห่า ที่ ลูกหมา @relative-after-noun
     thing-acted-on.1:
@@ -54,7 +58,7 @@ people-and-things:
       clauses: 2=in-S
       not: นักบัญชี ที่ เรา จ้าง > นักบัญชี ใคร เรา จ้าง @word-for-this-sense(ที่,ใคร) / เรา จ้าง ที่ นักบัญชี @relative-after-noun / นักบัญชี ว่า เรา จ้าง @word-for-this-sense(ที่,ว่า)
     thing-acted-on.5:
-      say: S ของที่ระลึก=souvenir | L2 ที่=RELATIVE@relative-with(ที่) | S2 [ พี่=you:พี่ ] | V2 ซื้อ=buy [ มา=DIRECTIONAL ] | V อยู่=be:อยู่ | P ที่ไหน=where+QUESTION
+      say: S ของที่ระลึก=souvenir | L2 ที่=RELATIVE@relative-with(ที่) | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V2 ซื้อ=buy [ มา=DIRECTIONAL ] | V อยู่=be:อยู่ | P ที่ไหน=where+QUESTION
       clauses: 2=in-S
     story.1:
       say: S มีอา=mia | V หา=look-for>find | O ถุงมือ=glove | L2 ที่=RELATIVE | S2 เธอ=she | V2 ถัก=knit | T2 เมื่อ=in:เมื่อ ฤดูหนาว=winter ที่แล้ว=last-previous | Vb@result-after-verb ไม่=not เจอ=find
@@ -91,18 +95,20 @@ arrangements:
       notes: unless-with(เว้นแต่) provided-with(ขอแค่)
   sentences:
     real-condition.1:
-      say: L2 ถ้า=if@condition-with(ถ้า) | T2 พรุ่งนี้=tomorrow | V2 ฝนตก=rain-verb _ | S เรา=we | V จะ=FUTURE ยกเลิก=cancel | O ปิกนิก=picnic
+      say: L2 ถ้า=if@condition-with(ถ้า) | T2 พรุ่งนี้=tomorrow | V2 ฝนตก=rain-verb _ | S เรา=we | V [ จะ=FUTURE ] ยกเลิก=cancel | O ปิกนิก=picnic
       also: (L2 V2 T2 / T2 L2 V2) _ S V O / S V O L2 (T2 V2)
       not: ถ้า พรุ่งนี้ ฝนตก > พรุ่งนี้ ฝนตก ถ้า @linker-first / ถ้า พรุ่งนี้ คือ ฝนตก @word-not-needed(คือ) / ว่า พรุ่งนี้ ฝนตก @condition-with(ถ้า)
     real-condition.2:
-      say: L2 [ ถ้า=if@condition-with(ถ้า) ] | V2 ลงทะเบียน=register | T2 วันนี้=today _ | S [ คุณ=you ] | V จะ=FUTURE ได้=get | O ส่วนลด=discount | X [ ค่ะ=POLITE ]
-      also: (L2 S V2 T2 / (L2 T2) S V2) _ V O X / (L2 T2) V2 _ S V O X / S V O (L2-V2-T2 X)
+      say: L2 ถ้า=if@condition-with(ถ้า) | V2 ลงทะเบียน=register | T2 วันนี้=today _ | S [ คุณ=you ] | V จะ=FUTURE ได้=get | O ส่วนลด=discount | X [ ค่ะ=POLITE ]
+      also:
+        - (L2 S V2 T2 / (L2 T2) S V2) _ V O X / (L2 T2) V2 _ S V O X / S V O (L2-V2-T2 X)
+        - V2 T2 _ S V O X / S V2 T2 V O X ~L2
     real-condition.3:
-      say: L2 ถ้า=if@condition-with(ถ้า) | V2 ปวด=pain:ปวด | M2 มากขึ้น=more>become+bad _ | V โทรหา=call:โทรหา+IMPERATIVE | O ฉัน=i | T ทันที=immediately | X [ นะคะ=POLITE ]
+      say: L2 ถ้า=if@condition-with(ถ้า) | V2 ปวด=pain:ปวด | M2 มากขึ้น=more>become+bad _ | V โทรหา=call:โทรหา+IMPERATIVE | O [ ฉัน=i ] | T ทันที=immediately | X [ นะคะ=POLITE ]
       also: V O T (X L2-V2-M2)
     real-condition.4:
       say: L2 ถ้า=if@condition-with(ถ้า) | S2 ลีโอ=leo | V2 ได้=get | O2 วีซ่า=visa _ | S [ เขา=he ] | L [ ก็=then:ก็ ] | V จะ=FUTURE บิน=fly | P ไป=go>to อินเดีย=india
-      also: S2 V P L2 S V2 O2 / L2 S V2 O2 _ S2 L V P / S V P L2 S2 V2 O2
+      also: S2 L V P L2 S V2 O2 / L2 S V2 O2 _ S2 L V P / S2 L2 V2 O2 _ S L V P
       not: เขา ก็ จะ บิน > ก็ เขา จะ บิน @linker-after-subject / เขา จะ ก็ บิน @word-before-word(ก็,จะ) / เขา จะ เป็น บิน @word-not-needed(เป็น)
     real-condition.5:
       say: L2 ถ้า=if@condition-with(ถ้า) | S2 รองเท้าแตะ=sandal | V2 [ ใส่=wear ] ไม่=not พอดี=fit:พอดี _ | S [ ฉัน=i ] | V ขอ=ask-for>get | O เงินคืน=refund | Vb ได้=can | X ไหม=QUESTION
@@ -110,14 +116,17 @@ arrangements:
         - S V O Vb X _ L2 S2 V2
         - ถ้าใส่รองเท้าแตะไม่พอดี _ ฉันขอเงินคืนได้ไหม
         - ฉันขอเงินคืนได้ไหม _ ถ้าใส่รองเท้าแตะไม่พอดี
+        - S2 L2 V2 _ S V O Vb X
       not: ถ้า รองเท้าแตะ ใส่ ไม่ พอดี > รองเท้าแตะ ใส่ ไม่ ถ้า พอดี @linker-first / หรือไม่ รองเท้าแตะ ใส่ ไม่ พอดี @word-for-this-sense(ถ้า,หรือไม่) / ถ้า รองเท้าแตะ ใส่ พอดี ไม่ @negation-before-denied
     exception-or-requirement.1:
-      say: S ฉัน=i | V จะ=FUTURE ไม่=not โทรหา=call:โทรหา | O พี่=you:พี่ _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist>be | O2 เรื่อง=matter>it ด่วน=urgent
+      say: S ฉัน=i | V [ จะ=FUTURE ] ไม่=not โทรหา=call:โทรหา | O [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist>be | O2 เรื่อง=matter>it ด่วน=urgent
       also: L2 V2 O2 _ S V O
       not: เว้นแต่ จะ มี เรื่อง ด่วน > จะ มี เรื่อง ด่วน เว้นแต่ / จะ เว้นแต่ มี เรื่อง ด่วน @linker-first / เว้นแต่ จะ มี ด่วน เรื่อง @adjective-after-noun
     exception-or-requirement.2:
-      say: S [ เธอ=you:เธอ ] | V ยืม=borrow | O รถตู้=van พี่=i:พี่>my | Vb ได้=may-allowed _ | L2 ขอแค่=as-long-as:ขอแค่@provided-with(ขอแค่) | V2 ขับ=drive:ขับ | M2 ระวังๆ=carefully:ระวังๆ
-      also: L2 V2 M2 _ S V O Vb / O S V Vb _ L2 V2 M2 / V O Vb _ L2 S V2 M2
+      say: S [ เธอ=you:เธอ ] | V ยืม=borrow | O รถตู้=van พี่=i:พี่>my@kin-term-as-pronoun(พี่) | Vb ได้=may-allowed _ | L2 ขอแค่=as-long-as:ขอแค่@provided-with(ขอแค่) | V2 ขับ=drive:ขับ | M2 ระวังๆ=carefully:ระวังๆ
+      also:
+        - L2 V2 M2 _ S V O Vb / O S V Vb _ L2 V2 M2 / V O Vb _ L2 S V2 M2
+        - L2 S V2 M2 _ V O Vb
       not: ขอแค่ ขับ ระวังๆ > ขับ ระวังๆ ขอแค่ @linker-first / ยาวเท่า ขับ ระวังๆ @word-for-this-sense(ขอแค่,ยาวเท่า) / ขอแค่ ขับ เป็น ระวังๆ @word-not-needed(เป็น)
     exception-or-requirement.3:
       say: S เรา=we | V จะ=FUTURE ไม่=not ได้=get | O โต๊ะ=table _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | S2 [ เรา=we ] | V2 [ จะ=FUTURE ] จอง=book-verb>have+reservation [ ไว้=DURATIVE ]
@@ -130,13 +139,13 @@ arrangements:
       say: S วงออร์เคสตรา=orchestra | V จะ=FUTURE เล่น=play-music | P กลางแจ้ง=outdoors _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist | O2 พายุ=storm
       also: L2 V2 O2 _ S V P
     story.1:
-      say: L2 ถ้า=if | T2 วันเสาร์=saturday | S2 เธอ=you:เธอ | V2 มา=come ช่วย=help เลี้ยงลูก=babysit:เลี้ยงลูก _ | S พี่=i:พี่ | V จะ=FUTURE ทำ=make>cook | O อาหารเย็น=dinner | R ให้=give>you | Vb@verbs-in-time-order กิน=eat
+      say: L2 ถ้า=if | T2 วันเสาร์=saturday | S2 เธอ=you:เธอ | V2 มา=come ช่วย=help เลี้ยงลูก=babysit:เลี้ยงลูก _ | S พี่=i:พี่@kin-term-as-pronoun(พี่) | V จะ=FUTURE ทำ=make>cook | O อาหารเย็น=dinner | R ให้=give>you | Vb@verbs-in-time-order กิน=eat
     story.2:
       say: S นีน่า=nina | V ลังเล=hesitate _ | L2 เพราะ=because | T2 ยัง=still | V2 จำ=remember | O2 ซุป=soup กะหล่ำปลี=cabbage สุดสยอง=horrible:สุดสยอง ของเขา=his | V2b ได้=can>remember
     story.3:
-      say: S พี่=i:พี่ กับ=with>and ซาร่า=sara | V จะ=FUTURE อด=miss-event:อด ดู=watch | O คอนเสิร์ต=concert แจ๊ส=jazz _ | L2 เว้นแต่=unless | S2 เธอ=you:เธอ | V2 จะ=FUTURE ช่วย=help
+      say: S พี่=i:พี่@kin-term-as-pronoun(พี่) กับ=with>and ซาร่า=sara | V จะ=FUTURE อด=miss-event:อด ดู=watch | O คอนเสิร์ต=concert แจ๊ส=jazz _ | L2 เว้นแต่=unless | S2 เธอ=you:เธอ | V2 จะ=FUTURE ช่วย=help
     story.4:
-      say: S หนู=i:หนู | V จะ=FUTURE มา=come _ | L2 ขอแค่=as-long-as:ขอแค่ | S2 พี่=you:พี่ | V2 สัญญา=promise | L3 ว่า=that-clause | V3 จะ=FUTURE ไม่=not ทำอาหาร=cook
+      say: S หนู=i:หนู@kin-term-as-pronoun(หนู) | V จะ=FUTURE มา=come _ | L2 ขอแค่=as-long-as:ขอแค่ | S2 พี่=you:พี่@kin-term-as-pronoun(พี่) | V2 สัญญา=promise | L3 ว่า=that-clause | V3 จะ=FUTURE ไม่=not ทำอาหาร=cook
       clauses: 3=O2
     story.5:
       say: T พอ=when-link:พอ ถึง=reach วันเสาร์=saturday _ | S โอมาร์=omar | V สั่ง=order | O พิซซ่า=pizza _ | L2 และ=and | S2 ลูกสาว=daughter เขา=he>his | L2b ก็=LINKER | V2 ขอบคุณ=thank | O2 นีน่า=nina | M2 ยกใหญ่=warmly:ยกใหญ่
@@ -162,22 +171,37 @@ what-happened:
       notes: before-with(ก่อน) after-with(หลังจาก) shared-subject
   sentences:
     background-and-event.1:
-      say: S ผม=i:ผม | V กำลัง=PROGRESSIVE@progressive-with(กำลัง) รีด=iron-verb | O เสื้อเชิ้ต=shirt | X [ อยู่=PROGRESSIVE ] | L2 ตอนที่=when-link:ตอนที่ | S2 โทรศัพท์=phone | V2 ดัง=ring-verb
-      also: L2 S2 V2 _ S V O X / L2 S V O X _ S2 V2
+      say: S ผม=i:ผม | V กำลัง=PROGRESSIVE@progressive-with(กำลัง) รีด=iron-verb | O เสื้อเชิ้ต=shirt | X อยู่=PROGRESSIVE | L2 ตอนที่=when-link:ตอนที่ | S2 โทรศัพท์=phone | V2 ดัง=ring-verb
+      also:
+        - L2 S2 V2 _ S V O X / L2 S V O X _ S2 V2
+        - S2 V2 L2 S V O X
+        - S V O L2 S2 V2 / L2 S2 V2 _ S V O / L2 S V O _ S2 V2 / S2 V2 L2 S V O ~X
+        - ผมรีดเสื้อเชิ้ตอยู่ตอนที่โทรศัพท์ดัง
+        - ตอนที่โทรศัพท์ดัง _ ผมรีดเสื้อเชิ้ตอยู่
+        - โทรศัพท์ดังตอนที่ผมรีดเสื้อเชิ้ตอยู่
+        - ตอนที่ผมรีดเสื้อเชิ้ตอยู่ _ โทรศัพท์ดัง
       not: กำลัง รีด > รีด กำลัง @marker-before-verb(กำลัง) / เป็น รีด @progressive-with(กำลัง) / เคย กำลัง รีด @word-not-needed(เคย)
     background-and-event.2:
       say: S นีน่า=nina | V เจ็บ=hurt-injure:เจ็บ | O ข้อมือ=wrist | L2 ขณะที่=while@accompanying-with(ขณะที่) | V2 [ กำลัง=PROGRESSIVE ] เล่น=play | O2 เทนนิส=tennis
-      also: L2 V2 O2 _ S (V O) / S O V L2 V2 O2
+      also:
+        - L2 V2 O2 _ S (V O) / S O V L2 V2 O2
+        - O S V L2 V2 O2 / L2 S V2 O2 _ V O
       not: ขณะที่ กำลัง เล่น เทนนิส > กำลัง เล่น เทนนิส ขณะที่ @linker-first / ขณะที่ เล่น กำลัง เทนนิส @marker-before-verb(กำลัง) / ขณะที่ เป็น เล่น เทนนิส @progressive-with(กำลัง)
     background-and-event.3:
-      say: S เรา=we | V กำลัง=PROGRESSIVE@progressive-with(กำลัง) ข้าม=cross | O สะพาน=bridge | X [ อยู่=PROGRESSIVE ] | L2 ตอนที่=when-link:ตอนที่ | S2 เครื่องยนต์=engine | V2 ดับ=stop:ดับ
-      also: L2 S2 V2 _ S V O X / L2 S V O X _ S2 V2 / S2 V2 L2 S V O X
+      say: S เรา=we | V กำลัง=PROGRESSIVE@progressive-with(กำลัง) ข้าม=cross | O สะพาน=bridge | X อยู่=PROGRESSIVE | L2 ตอนที่=when-link:ตอนที่ | S2 เครื่องยนต์=engine | V2 ดับ=stop:ดับ
+      also:
+        - L2 S2 V2 _ S V O X / L2 S V O X _ S2 V2 / S2 V2 L2 S V O X
+        - S V O L2 S2 V2 / L2 S2 V2 _ S V O / L2 S V O _ S2 V2 / S2 V2 L2 S V O ~X
+        - เราข้ามสะพานอยู่ตอนที่เครื่องยนต์ดับ
+        - ตอนที่เครื่องยนต์ดับ _ เราข้ามสะพานอยู่
+        - เครื่องยนต์ดับตอนที่เราข้ามสะพานอยู่
+        - ตอนที่เราข้ามสะพานอยู่ _ เครื่องยนต์ดับ
       not: ตอนที่ เครื่องยนต์ ดับ > เครื่องยนต์ ดับ ตอนที่ / เครื่องยนต์ ตอนที่ ดับ @linker-first / เมื่อไร เครื่องยนต์ ดับ @word-for-this-sense(ตอนที่,เมื่อไร)
     background-and-event.4:
       say: L2 ขณะที่=while@accompanying-with(ขณะที่) | S2 ทุกคน=everyone | V2 [ กำลัง=PROGRESSIVE ] นอนหลับ=sleep:นอนหลับ _ | S โจร=burglar | L [ ก็=LINKER ] | V เข้า=enter [ มา=DIRECTIONAL ] | P [ ใน=in ] บ้าน=house
       also: S V P L2 S2 V2
     background-and-event.5:
-      say: L2 ตอนที่=when-link:ตอนที่ | V2 ได้ยิน=hear | O2 เสียง=noise ระเบิด=explosion:ระเบิด _ | S คุณ=you | V [ กำลัง=PROGRESSIVE@progressive-with(กำลัง) ] ทำ=do | O อะไร=what+QUESTION | X [ อยู่=PROGRESSIVE ] | Xb [ ครับ=POLITE ]
+      say: L2 ตอนที่=when-link:ตอนที่ | V2 ได้ยิน=hear | O2 เสียง=noise ระเบิด=explosion:ระเบิด _ | S [ คุณ=you ] | V [ กำลัง=PROGRESSIVE@progressive-with(กำลัง) ] ทำ=do | O อะไร=what+QUESTION | X [ อยู่=PROGRESSIVE ] | Xb [ ครับ=POLITE ]
       also: S V O X (Xb L2-V2-O2) / L2 S V2 O2 _ V O X Xb
     before-after-doing.1:
       say: V ล้าง=wash+IMPERATIVE | O มือ=hand | L2 ก่อน=before@before-with(ก่อน) | V2 แตะ=touch | O2 แผล=wound | X [ นะ=SOFTENER ]
@@ -188,9 +212,11 @@ what-happened:
       also: S V T L2 V2 O2 V2b / L2 S V2 O2 V2b _ L V T
       not: หลังจาก รื้อ กระเป๋าเดินทาง > รื้อ กระเป๋าเดินทาง หลังจาก @linker-first / ข้างหลัง รื้อ กระเป๋าเดินทาง @word-for-this-sense(หลังจาก,ข้างหลัง) / หลังจาก ของ รื้อ กระเป๋าเดินทาง @word-not-needed(ของ)
     before-after-doing.3:
-      say: S ผม=i:ผม | V ดู=look:ดู>check | O พยากรณ์อากาศ=forecast | L2 ก่อน=before@before-with(ก่อน) | V2 ไป=go ตกปลา=fish-verb | T เสมอ=always
-      also: S V O T L2 V2 / L2 V2 _ S V O T
-      not: ก่อน ไป ตกปลา > ไป ก่อน ตกปลา @linker-first / ข้างหน้า ไป ตกปลา @word-for-this-sense(ก่อน,ข้างหน้า) / ก่อน ว่า ไป ตกปลา @word-not-needed(ว่า)
+      say: S ผม=i:ผม | V ดู=look:ดู>check | O พยากรณ์อากาศ=forecast | L2 ก่อน=before@before-with(ก่อน) | V2 [ ไป=go ] ตกปลา=fish-verb | T เสมอ=always
+      also:
+        - S V O T L2 V2 / L2 V2 _ S V O T
+        - L2 S V2 _ V O T
+      not: ก่อน ไป ตกปลา > ก่อน ของ ไป ตกปลา @word-not-needed(ของ) / ข้างหน้า ไป ตกปลา @word-for-this-sense(ก่อน,ข้างหน้า) / ก่อน ว่า ไป ตกปลา @word-not-needed(ว่า)
     before-after-doing.4:
       say: L2 หลังจาก=after@after-with(หลังจาก) | S2 เนย=butter | V2 ละลาย=melt | X2 [ แล้ว=already ] _ | V ใส่=add:ใส่+IMPERATIVE | O ส่วนผสม=ingredient:ส่วนผสม ที่เหลือ=other:ที่เหลือ
       also:
@@ -200,12 +226,14 @@ what-happened:
       say: S พวกเขา=they | V หารือ=discuss | O [ เรื่อง=about:เรื่อง ] ข้อตกลง=agreement | L2 ก่อน=before@before-with(ก่อน) | V2 [ จะ=FUTURE ] เซ็น=sign
       also:
         - L2 V2 _ S V O
+        - พวกเขาหารือก่อนจะเซ็นข้อตกลง
+        - ก่อนจะเซ็นข้อตกลง _ พวกเขาหารือ
       notes: shared-subject left-unsaid
     story.1:
       say: S ลีโอ=leo | V กำลัง=PROGRESSIVE รอ=wait อยู่=PROGRESSIVE | P ที่=at สนามบิน=airport | M กับ=with มีอา=mia _ | L2 ตอนที่=when-link:ตอนที่ | S2 เขา=he | V2 รู้ตัว=notice:รู้ตัว | L3 ว่า=that-clause | V3 มี=exist ปัญหา=problem
       clauses: 3=O2
     story.2:
-      say: L2 ก่อน=before | V2 ออกจาก=leave:ออกจาก | P2 บ้าน=home _ | S พี่=i:พี่ | V เก็บ=keep-store>put | O หนังสือเดินทาง=passport | Vb ไว้=RESULTATIVE>put | P ใน=in ที่=place:ที่ ปลอดภัย=safe _ | L3 แต่=but | P3@fragment-alone ที่ไหน=where+QUESTION | X3 ล่ะ=PARTICLE
+      say: L2 ก่อน=before | V2 ออกจาก=leave:ออกจาก | P2 บ้าน=home _ | S พี่=i:พี่@kin-term-as-pronoun(พี่) | V เก็บ=keep-store>put | O หนังสือเดินทาง=passport | Vb ไว้=RESULTATIVE>put | P ใน=in ที่=place:ที่ ปลอดภัย=safe _ | L3 แต่=but | P3@fragment-alone ที่ไหน=where+QUESTION | X3 ล่ะ=PARTICLE
       clauses: 3=main
     story.3:
       say: L2 หลังจาก=after | V2 ค้น=search-through | O2 สัมภาระ=luggage ของเขา=his | M2 จนทั่ว=all:จนทั่ว _ | S มีอา=mia | L ก็=LINKER | V ถอนหายใจ=sigh | L3 แล้ว=then:แล้ว>and | V3 นั่งลง=sit-down
@@ -214,7 +242,7 @@ what-happened:
       say: S ลีโอ=leo | V กำลัง=PROGRESSIVE โทร=call เรียก=call:เรียก | O แท็กซี่=taxi | X อยู่=PROGRESSIVE _ | M2 จู่ๆ=suddenly _ | S2 เธอ=she | L2 ก็=LINKER | V2 หัวเราะคิกคัก=giggle
       clauses: 2=main
     story.5:
-      say: L แล้ว=then:แล้ว | P มือ=hand อีก=other:อีก ข้าง=CLASSIFIER | S พี่=you:พี่ | V ถือ=hold | O อะไร=what+QUESTION | X อยู่=PROGRESSIVE | Xb ล่ะ=PARTICLE
+      say: L แล้ว=then:แล้ว | P มือ=hand อีก=other:อีก ข้าง=CLASSIFIER | S พี่=you:พี่@kin-term-as-pronoun(พี่) | V ถือ=hold | O อะไร=what+QUESTION | X อยู่=PROGRESSIVE | Xb ล่ะ=PARTICLE
   questions:
     - หนังสือเดินทางอยู่ที่ไหน | ในมือลีโอ | ในกระเป๋าของลีโอ | ที่บ้านลีโอ
     - ลีโอกำลังทำอะไรตอนที่มีอาหัวเราะ | โทรเรียกแท็กซี่ | ซื้อตั๋ว | เปิดกระเป๋าเดินทาง
@@ -236,7 +264,10 @@ goals:
       notes: purpose-for-other-with(เพื่อให้) purpose-for-other-with(จะได้) linker-after-subject
   sentences:
     own-purpose.1:
-      say: S ทอม=tom | V [ กำลัง=PROGRESSIVE ] เก็บ=save-money:เก็บ | O เงิน=money | L2 [ เพื่อ=so-that@purpose-with(เพื่อ) ] | V2 เปิด=open | O2 ร้านอาหาร=restaurant
+      say: S ทอม=tom | V [ กำลัง=PROGRESSIVE ] เก็บ=save-money:เก็บ | O เงิน=money | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 เปิด=open | O2 ร้านอาหาร=restaurant
+      also:
+        - L2 V2 O2 _ S V O
+        - S V O V2 O2 ~L2
       not: เพื่อ เปิด ร้านอาหาร > เปิด ร้านอาหาร เพื่อ @linker-first / แก่ เปิด ร้านอาหาร / สู่ เปิด ร้านอาหาร @purpose-with(เพื่อ)
     own-purpose.2:
       say: S ฉัน=i | V เล่น=play>do | O โยคะ=yoga | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 ลด=reduce | O2 ความเครียด=stress
@@ -246,12 +277,16 @@ goals:
       not: เพื่อ ลด ความเครียด > ลด ความเครียด เพื่อ / ลด เพื่อ ความเครียด @linker-first / แก่ ลด ความเครียด @purpose-with(เพื่อ)
     own-purpose.3:
       say: S นีน่า=nina | V เรียน=study | M หนัก=hard-adv | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 [ จะ=FUTURE ] ได้=get | O2 ทุนการศึกษา=scholarship
-      also: L2 V2 O2 _ S V M
+      also:
+        - L2 V2 O2 _ S V M
+        - S V M L2 O2 ~V2
     own-purpose.4:
       say: S เรา=we | V ปีน=climb | O เนินเขา=hill | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 [ ไป=go ] ดู=watch | O2 พระอาทิตย์ขึ้น=sunrise
       also:
         - L2 V2 O2 _ S V O
         - S V O V2 O2 ~L2
+        - เราไปปีนเนินเขาเพื่อดูพระอาทิตย์ขึ้น
+        - เราไปปีนเนินเขาดูพระอาทิตย์ขึ้น
     own-purpose.5:
       say: V กด=press+IMPERATIVE | O ปุ่ม=button สีเขียว=green | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 ยืนยัน=confirm | O2 การชำระเงิน=payment | X [ ค่ะ=POLITE ]
       also:
@@ -265,13 +300,16 @@ goals:
         - พูดช้าๆ _ นะครับ _ ผมจะได้แปลทุกอย่างได้
         - พูดช้าๆ _ ผมจะได้แปลทุกอย่างได้นะครับ
     purpose-for-others.2:
-      say: S โอมาร์=omar | V ปิด=close | O ผ้าม่าน=curtain | L2 [ เพื่อ=so-that ] ให้=let:ให้>so-that@purpose-for-other-with(เพื่อให้) | S2 ซาร่า=sara | V2 นอนหลับ=sleep:นอนหลับ [ ได้=can ]
+      say: S โอมาร์=omar | V ปิด=close | O ผ้าม่าน=curtain | L2 เพื่อ=so-that ให้=let:ให้>so-that@purpose-for-other-with(เพื่อให้) | S2 ซาร่า=sara | V2 นอนหลับ=sleep:นอนหลับ [ ได้=can ]
       also:
         - โอมาร์ปิดผ้าม่านเพื่อให้ซาร่าได้นอนหลับ
         - L2 S2 V2 _ S V O
+        - โอมาร์ปิดผ้าม่านให้ซาร่านอนหลับได้
+        - โอมาร์ปิดผ้าม่านให้ซาร่าได้นอนหลับ
+        - เพื่อให้ซาร่าได้นอนหลับ _ โอมาร์ปิดผ้าม่าน
       not: เพื่อ ให้ ซาร่า นอนหลับ > เพื่อ ซาร่า ให้ นอนหลับ @word-before-word(ให้,ซาร่า) / เพื่อ ให้ นอนหลับ ซาร่า @subject-before-verb / ซาร่า นอนหลับ เพื่อ ให้ @linker-first
     purpose-for-others.3:
-      say: S ผม=i:ผม | V [ จะ=FUTURE ] จับ=hold:จับ | O บันได=ladder | X [ ไว้=DURATIVE ] _ | S2 คุณ=you | L2@linker-after-subject จะได้=so-that:จะได้@purpose-for-other-with(จะได้) | V2 ไม่=not ตก=fall | Xb [ ครับ=POLITE ]
+      say: S ผม=i:ผม | V [ จะ=FUTURE ] จับ=hold:จับ | O บันได=ladder | X [ ไว้=DURATIVE ] _ | S2 [ คุณ=you ] | L2@linker-after-subject จะได้=so-that:จะได้@purpose-for-other-with(จะได้) | V2 ไม่=not ตก=fall | Xb [ ครับ=POLITE ]
       also: S V O X Xb _ S2 L2 V2
       not: คุณ จะได้ ไม่ ตก > จะได้ คุณ ไม่ ตก @linker-after-subject / คุณ ไม่ จะได้ ตก @word-before-word(จะได้,ไม่) / คุณ จะได้ อย่า ตก @word-for-this-sense(ไม่,อย่า)
     purpose-for-others.4:
@@ -326,8 +364,11 @@ passing-it-on:
       say: S นีน่า=nina | V บอก=say | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 [ เธอ=she ] | V2 แพ้=allergic | O2 ถั่วลิสง=peanut
       clauses: 2=O
     reporting-statements.4:
-      say: X@particle-first(ไหน) [ ไหน=EMPHASIS ] | S เธอ=you:เธอ | V บอก=tell | R [ ฉัน=i ] | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 ซอส=sauce | C2 ไม่=not เผ็ด=spicy
+      say: X@particle-first(ไหน) ไหน=EMPHASIS | S เธอ=you:เธอ | V บอก=tell | R [ ฉัน=i ] | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 ซอส=sauce | C2 ไม่=not เผ็ด=spicy
       clauses: 2=O
+      also:
+        - S V R L2 S2 C2 ~X
+        - X V R L2 S2 C2 ~S
     reporting-statements.5:
       say: S สายการบิน=airline | V ประกาศ=announce | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 เที่ยวบิน=flight | C2 [ จะ=FUTURE ] ล่าช้า=late:ล่าช้า
       clauses: 2=O
@@ -335,7 +376,9 @@ passing-it-on:
     question-inside.1:
       say: S [ คุณ=you ] | V ทราบ=know:ทราบ | X ไหม=QUESTION | Xb [ ครับ=POLITE ] | L2 [ ว่า=that-clause@indirect-question-with(ว่า) ] | S2 ร้านขายยา=pharmacy [ ที่=RELATIVE ] ใกล้=near-adj ที่สุด=most | V2 อยู่=be:อยู่ | P2 ที่ไหน=where+QUESTION
       clauses: 2=O
-      also: S V X L2 S2 V2 P2 Xb / S2 V2 P2 _ S V X Xb
+      also:
+        - S V X L2 S2 V2 P2 Xb / S2 V2 P2 _ S V X Xb
+        - S2 V2 P2 Xb _ S V X
     question-inside.2:
       say: S มีอา=mia | V ถาม=ask | L2 ว่า=that-clause@indirect-question-with(ว่า) | V2 จัดส่ง=deliver>delivery | M2 ฟรี=free-of-charge | X2 หรือเปล่า=QUESTION>whether
       clauses: 2=O
@@ -346,6 +389,9 @@ passing-it-on:
       also:
         - ผมจำไม่ได้ว่าราคาประกันเท่าไร
         - S2 V2 M2 _ S V Vb ~L2
+        - ผมจำราคาประกันไม่ได้ว่าเท่าไร
+        - ผมจำราคาประกันไม่ได้
+        - S V Vb L2 S2 M2 ~V2
       not: ว่า ประกัน ราคา เท่าไร > เท่าไร ประกัน ราคา / ว่า เท่าไร ประกัน ราคา @question-word-in-place / ว่า ประกัน ราคา กี่ @word-for-this-sense(เท่าไร,กี่)
     question-inside.4:
       say: S อาจารย์=professor | V อธิบาย=explain | L2 ว่า=that-clause@indirect-question-with(ว่า) | M2 ทำไม=why+QUESTION | S2 การทดลอง=experiment | L2b [ ถึง=so:ถึง ] | V2 ล้มเหลว=fail
@@ -353,9 +399,11 @@ passing-it-on:
       also: S V L2 S2 M2 L2b V2
       not: ว่า ทำไม > ทำไม ว่า @word-before-word(ว่า,ทำไม) / ที่ ทำไม / ถ้า ทำไม @indirect-question-with(ว่า)
     question-inside.5:
-      say: X [ ช่วย=help>please ] | V เช็ก=check:เช็ก | Vb ได้=can | Xb ไหม=QUESTION | Xc@courtesy-last [ ครับ=POLITE ] | L2 ว่า=that-clause@indirect-question-with(ว่า) | S2 พัสดุ=package ของผม=my:ของผม | V2 มาถึง=arrive | X2 หรือยัง=or+yet+QUESTION>whether
+      say: X [ ช่วย=help>please ] | V เช็ก=check:เช็ก | Vb ได้=can | Xb ไหม=QUESTION | Xc@courtesy-last [ ครับ=POLITE ] | L2 ว่า=that-clause@indirect-question-with(ว่า) | S2 พัสดุ=package [ ของผม=my:ของผม ] | V2 มาถึง=arrive | X2 หรือยัง=or+yet+QUESTION>whether
       clauses: 2=O
-      also: X V Vb Xb L2 S2 V2 X2 Xc / X V L2 S2 V2 X2 Vb Xb Xc / X V S2 Vb Xb Xc L2 V2 X2
+      also:
+        - X V Vb Xb L2 S2 V2 X2 Xc / X V L2 S2 V2 X2 Vb Xb Xc / X V S2 Vb Xb Xc L2 V2 X2
+        - X V S2 L2 V2 X2 Vb Xb Xc
     story.1:
       say: S ลีโอ=leo | V บอก=tell | R ทอม=tom | L2 ว่า=that-clause | T2 คืนนี้=tonight | S2 นักวิจารณ์=critic อาหาร=food ชื่อดัง=famous:ชื่อดัง | V2 จะ=FUTURE มา=come
       clauses: 2=O
@@ -399,7 +447,9 @@ at-work:
     asking-someone-to.2:
       say: S เจ้านาย=boss | V สั่ง=tell-instruct | L2 ให้=let:ให้@ask-someone-with(ให้) | S2 [ ฉัน=i ] | V2 อัปเดต=update | O2 เว็บไซต์=website
       clauses: 2=O
-      also: S (V S2) L2 V2 O2
+      also:
+        - S (V S2) L2 V2 O2
+        - S L2 S2 V2 O2 ~V
     asking-someone-to.3:
       say: S [ คุณ=you ] | V อยาก=want | L2 ให้=let:ให้@ask-someone-with(ให้) | S2 ฉัน=i | V2 เข้าร่วม=attend | O2 การประชุม=meeting | X ไหม=QUESTION | Xb [ คะ=POLITE ]
       clauses: 2=O
@@ -424,10 +474,15 @@ at-work:
       also: คุณเป็นนักข่าวมาแล้วนานแค่ไหนครับ
     how-long-since.3:
       say: S เรา=we | V รอ=wait | O การตัดสินใจ=decision ของคุณ=your | T [ มา=PERFECT ] ตั้งแต่=since@since-with(ตั้งแต่) วันอังคาร=tuesday | X [ แล้ว=already ] | Xb [ ค่ะ=POLITE ]
+      also:
+        - เรารอการตัดสินใจของคุณมาแล้วตั้งแต่วันอังคารค่ะ
+        - ตั้งแต่วันอังคาร _ เรารอการตัดสินใจของคุณค่ะ
       not: ตั้งแต่ วันอังคาร > วันอังคาร ตั้งแต่ @word-before-noun(ตั้งแต่) / ตั้งแต่ บน วันอังคาร @word-not-needed(บน) / เนื่องจาก วันอังคาร @word-for-this-sense(ตั้งแต่,เนื่องจาก)
     how-long-since.4:
       say: S เขา=he | V ตกงาน=unemployed | X [ มา=PERFECT ] | L2 ตั้งแต่=since@since-with(ตั้งแต่) | S2 โรงงาน=factory | V2 ปิด=close
-      also: L2 S2 V2 _ S V
+      also:
+        - L2 S2 V2 _ S V
+        - L2 S2 V2 X _ S V
     how-long-since.5:
       say: S ฉัน=i | V วิเคราะห์=analyze | O ผล=result พวกนี้=this:พวกนี้ | T [ มา=come>for-duration@since-with(มา) ] สาม=three ชั่วโมง=hour | X [ แล้ว=already ]
       also:
@@ -476,6 +531,7 @@ then-and-now:
         - S T V O Tb / S V O Tb T
         - S V O Tb ~T
         - เมื่อก่อนฉันเป่าขลุ่ยทุกวัน
+        - ฉันเป่าขลุ่ยทุกวันเมื่อก่อน
       not: เคย เป่า > เป่า เคย @marker-before-verb(เคย) / ใช้ เป่า @word-for-this-sense(เคย,ใช้) / เคย ถึง เป่า @word-not-needed(ถึง)
     past-habits.2:
       say: S คุณซิลวา=mr-silva | V เคย=HABITUAL+PAST@past-habit-with(เคย) ออกแบบ=design-verb | O เครื่องยนต์=engine [ สำหรับ=for ] เรือ=ship
@@ -486,6 +542,9 @@ then-and-now:
         - S T V P / S V P T
         - S V P ~T
         - เมื่อก่อนเราว่ายน้ำกันใกล้น้ำตก
+        - เมื่อก่อนเราเคยว่ายน้ำใกล้น้ำตกกัน
+        - เราเคยว่ายน้ำใกล้น้ำตกกัน
+        - เมื่อก่อนเราว่ายน้ำใกล้น้ำตกกัน
     past-habits.4:
       say: T เมื่อก่อน=formerly | S [ คุณ=you ] | V เคย=HABITUAL+PAST@past-habit-with(เคย) สะสม=collect | O โปสการ์ด=postcard | X ไหม=QUESTION | Xb [ คะ=POLITE ]
       also:
@@ -500,17 +559,23 @@ then-and-now:
       say: S มีอา=mia | V เริ่ม=start@start-stop-with(เริ่ม) | Vb ไป=go | P ยิม=gym | X [ แล้ว=CHANGE_OF_STATE ]
       not: เริ่ม ไป ยิม > ยิม ไป เริ่ม @word-before-word(เริ่ม,ไป) / มี เริ่ม ไป ยิม @word-not-needed(มี) / เริ่ม แก่ ไป ยิม @word-not-needed(แก่)
     start-stop-become.2:
-      say: S ลูกสาว=daughter [ พวกพี่=you-plural:พวกพี่>your ] | V หยุด=stop-doing:หยุด@start-stop-with(หยุด) | Vb ไอ=cough | T [ ตอน=at:ตอน ] กลางคืน=night:กลางคืน | X หรือยัง=or+yet+QUESTION
+      say: S ลูกสาว=daughter [ พวกพี่=you-plural:พวกพี่>your@kin-term-as-pronoun(พี่) ] | V หยุด=stop-doing:หยุด@start-stop-with(หยุด) | Vb ไอ=cough | T [ ตอน=at:ตอน ] กลางคืน=night:กลางคืน | X หรือยัง=or+yet+QUESTION
       also: (T S) V Vb X
     start-stop-become.3:
       say: S นีน่า=nina | V อยาก=want | Vb เป็น=be>become@be-for-identity(เป็น) | C นักวิจัย=researcher | T หลัง=after:หลัง เรียนจบ=graduation:เรียนจบ
-      also: T S V Vb C
+      also:
+        - T S V Vb C
+        - S T V Vb C
     start-stop-become.4:
       say: S ผม=i:ผม | V เลิก=stop-doing@start-stop-with(เลิก) | Vb โกนหนวด=shave:โกนหนวด | L2 เพราะ=because | V2 อยาก=want ไว้=keep:ไว้ | O2 เครา=beard
       not: เลิก โกนหนวด > โกนหนวด เลิก @word-before-word(เลิก,โกนหนวด) / จอด โกนหนวด @word-for-this-sense(เลิก,จอด) / เลิก ของ โกนหนวด @word-not-needed(ของ)
     start-stop-become.5:
-      say: S ภูมิอากาศ=climate | P [ ใน=in ] ภูมิภาค=region นี้=this | C แห้งแล้ง=dry:แห้งแล้ง ขึ้น=up>become@become-with(ขึ้น) | M [ เรื่อยๆ=constantly:เรื่อยๆ>become ]
-      also: P S C M
+      say: S ภูมิอากาศ=climate | P ใน=in ภูมิภาค=region นี้=this | C แห้งแล้ง=dry:แห้งแล้ง ขึ้น=up>become@become-with(ขึ้น) | M [ เรื่อยๆ=constantly:เรื่อยๆ>become ]
+      also:
+        - P S C M
+        - S C M P
+        - ภูมิอากาศภูมิภาคนี้แห้งแล้งขึ้นเรื่อยๆ
+        - ภูมิภาคนี้ภูมิอากาศแห้งแล้งขึ้นเรื่อยๆ
       not: แห้งแล้ง ขึ้น > ขึ้น แห้งแล้ง @word-before-word(แห้งแล้ง,ขึ้น) / เป็น แห้งแล้ง ขึ้น @adjective-is-verb / แห้งแล้ง บน @become-with(ขึ้น)
     story.1:
       say: T เมื่อก่อน=formerly | S คุณซิลวา=mr-silva | V เคย=HABITUAL+PAST เต้นรำ=dance | M กับ=with ภรรยา=wife | P ข้าง=next-to น้ำพุ=fountain
@@ -550,6 +615,7 @@ the-news:
   sentences:
     what-was-done.1:
       say: S สะพาน=bridge เก่า=old | E ถูก=PASSIVE>by@passive-with(ถูก) พายุ=storm | V พัด=blow>damage-verb | Vb@result-after-verb [ จน=until:จน ] เสียหาย=damage-verb:เสียหาย
+      also: พายุพัดสะพานเก่าจนเสียหาย
       not: ถูก พายุ พัด > ถูก พัด พายุ @doer-before-verb / เป็น พายุ พัด @passive-with(ถูก) / พายุ ถูก พัด @word-before-word(ถูก,พายุ)
     what-was-done.2:
       say: T เมื่อวาน=yesterday | S ผู้ชาย=man สอง=two คน=CLASSIFIER | V ถูก=PASSIVE@passive-with(ถูก) จับกุม=arrest | P ที่=at ชายแดน=border
@@ -564,22 +630,27 @@ the-news:
       also:
         - P V O
         - ค้นพบแมงมุมหายากในถ้ำ
+        - ในถ้ำค้นพบแมงมุมหายาก
     what-was-done.5:
       say: S เรา=we | V ไม่=not ได้รับการ=PASSIVE@passive-with(ได้รับการ) เตือน=warn | M เรื่อง=about:เรื่อง ความเสี่ยง=risk | X [ ค่ะ=POLITE ]
       also: M S V X
     people-in-general.1:
       say: P ที่=at>in อินเดีย=india _ | S ผู้คน=people@people-in-general-with(ผู้คน) | V ทำอาหาร=cook | M ด้วย=with:ด้วย เครื่องเทศ=spice หลาย=many ชนิด=kind>different
-      also: S P V M / S V M P
+      also:
+        - S P V M / S V M P
+        - ผู้คนอินเดียทำอาหารด้วยเครื่องเทศหลายชนิด
     people-in-general.2:
-      say: S คนเรา=one-general>people@people-in-general-with(คนเรา) | V ทิ้งขว้าง=waste:ทิ้งขว้าง | O อาหาร=food ปริมาณ=amount มหาศาล=huge:มหาศาล
-      not: คนเรา ทิ้งขว้าง > ทิ้งขว้าง คนเรา @subject-before-verb / คนๆ ทิ้งขว้าง @people-in-general-with(คนเรา) / คนเรา เป็น ทิ้งขว้าง @word-not-needed(เป็น)
+      say: S คนเรา=one-general>people@people-in-general-with(คนเรา) | V ทิ้งขว้าง=waste:ทิ้งขว้าง | O อาหาร=food [ ปริมาณ=amount ] มหาศาล=huge:มหาศาล
+      not: คนเรา ทิ้งขว้าง > ทิ้งขว้าง คนเรา @subject-before-verb / คนๆ ทิ้งขว้าง @people-in-general-with(คนเรา) / คนเรา คือ ทิ้งขว้าง @word-not-needed(คือ)
     people-in-general.3:
       say: S [ คนเรา=one-general@people-in-general-with(คนเรา) ] | V ไม่=not ควร=should เชื่อ=believe | O พาดหัวข่าว=headline ทุก=every ชิ้น=CLASSIFIER
       also: คนเราไม่ควรเชื่อทุกพาดหัวข่าว
       not: คนเรา ไม่ ควร > หนึ่ง ไม่ ควร @word-for-this-sense(คนเรา,หนึ่ง) / ไม่ ควร คนเรา @subject-before-verb / ไม่ คนเรา ควร @subject-first
     people-in-general.4:
       say: T ปกติ=normally:ปกติ | P@place-before-verb ที่นี่=here | S [ เขา=they:เขา>people@people-in-general-with(เขา) ] | V ฉลอง=celebrate | O งานแต่งงาน=wedding | M [ กัน=PLURAL@plural-with(กัน) ] อย่างไร=how+QUESTION
-      also: P (T S) V O M / T S V O P M
+      also:
+        - P (T S) V O M / T S V O P M
+        - T S V O M P / (T O-P) S V M
     people-in-general.5:
       say: P ใน=in หมู่บ้าน=village ริมชายฝั่ง=coastal _ | S ผู้คน=people@people-in-general-with(ผู้คน) | T@frequency-before-verb มัก=generally:มัก | V กิน=eat | O ปลา=fish | M มากกว่า=more:มากกว่า
       also: S P T V O M
@@ -595,7 +666,7 @@ the-news:
     story.4:
       say: T เช้า=morning วัน=day ถัดมา=next:ถัดมา _ | S รูป=photo ของเขา=his | V ถูก=PASSIVE ตีพิมพ์=print:ตีพิมพ์ | P ใน=in หนังสือพิมพ์=newspaper ทุก=every ฉบับ=CLASSIFIER
     story.5:
-      say: T ผ่านมา=pass:ผ่านมา>after สิบ=ten ปี=year _ | Tb ในที่สุด=finally | S พี่=i:พี่ | L ก็=LINKER | V เป็น=be | C คนดัง=celebrity | X แล้ว=CHANGE_OF_STATE
+      say: T ผ่านมา=pass:ผ่านมา>after สิบ=ten ปี=year _ | Tb ในที่สุด=finally | S พี่=i:พี่@kin-term-as-pronoun(พี่) | L ก็=LINKER | V เป็น=be | C คนดัง=celebrity | X แล้ว=CHANGE_OF_STATE
   questions:
     - บทความของลีโอเกี่ยวกับอะไร | เศรษฐกิจ | สัตว์ป่า | คนดัง
     - เกิดอะไรขึ้นกับนกแก้ว | มันบินกลับบ้าน | นักดับเพลิงจับมันได้ | มันยังอยู่บนต้นไม้
@@ -621,7 +692,7 @@ guessing:
       say: S กุญแจ=key | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] อยู่=be:อยู่ | P ใน=in เป้=backpack ของคุณ=your
       not: อาจ จะ อยู่ > จะ อาจ อยู่ @word-before-word(อาจ,จะ) / อยู่ อาจ จะ @helper-before-verb / อาจ จะ คือ @word-for-this-sense(อยู่,คือ)
     what-may-be.2:
-      say: S คุณ=you | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] ติดเชื้อ=infection:ติดเชื้อ | M เล็กน้อย=slightly>mild | X [ ค่ะ=POLITE ]
+      say: S [ คุณ=you ] | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] ติดเชื้อ=infection:ติดเชื้อ | M เล็กน้อย=slightly>mild | X [ ค่ะ=POLITE ]
       not: คุณ อาจ จะ ติดเชื้อ > อาจ คุณ จะ ติดเชื้อ @subject-before-verb / คุณ จะ อาจ ติดเชื้อ @word-before-word(อาจ,จะ) / คุณ ติดเชื้อ อาจ @helper-before-verb
     what-may-be.3:
       say: T คืนนี้=tonight | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] มี=exist | O พายุหิมะ=snowstorm
@@ -632,7 +703,9 @@ guessing:
       also: O V X _ L2 S2 V2 / V O _ L2 S2 V2 X / O S2 V2 _ V X
     what-may-be.5:
       say: S เรา=we | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] [ ไป=go ] | Vb@result-after-verb ไม่=not@result-reachable(ไม่) ถึง=reach | P ท่าเรือ=harbor | T ก่อน=before พระอาทิตย์ตก=sunset
-      also: T S V Vb P
+      also:
+        - T S V Vb P
+        - เราอาจจะไม่ไปถึงท่าเรือก่อนพระอาทิตย์ตก
     must-or-seems.1:
       say: S [ คุณ=you ] | V คง=must-deduction:คง@deduction-with(คง) [ จะ=AUXILIARY ] | C ภูมิใจ=proud | M ในตัว=in:ในตัว>of ลูกสาว=daughter | Mb มาก=very | X [ นะครับ=POLITE ]
       also: S V C Mb M X
@@ -642,11 +715,15 @@ guessing:
       also: V S C M
       not: ดู พอใจ > พอใจ ดู @complement-after-verb / มอง พอใจ @word-for-this-sense(ดู,มอง) / ดู เป็น พอใจ @adjective-is-verb
     must-or-seems.3:
-      say: P [ ใน=in ] การคำนวณ=calculation นี้=this | V ต้อง=must-deduction:ต้อง@deduction-with(ต้อง…แน่ๆ) มี=exist | O ข้อผิดพลาด=mistake | X [ แน่ๆ=certain:แน่ๆ+EMPHASIS ]
-      also: V O (P X)
+      say: P ใน=in การคำนวณ=calculation นี้=this | V ต้อง=must-deduction:ต้อง@deduction-with(ต้อง…แน่ๆ) มี=exist | O ข้อผิดพลาด=mistake | X [ แน่ๆ=certain:แน่ๆ+EMPHASIS ]
+      also:
+        - V O (P X)
+        - การคำนวณนี้ต้องมีข้อผิดพลาดแน่ๆ
     must-or-seems.4:
       say: S ราคา=price [ ของ=of ] โรงแรม=hotel นี้=this | V ดู=seem:ดู@seeming-with(ดู) | C สมเหตุสมผล=reasonable
-      also: โรงแรมนี้ราคาดูสมเหตุสมผล
+      also:
+        - โรงแรมนี้ราคาดูสมเหตุสมผล
+        - โรงแรมนี้ดูราคาสมเหตุสมผล
       not: ดู สมเหตุสมผล > สมเหตุสมผล ดู @complement-after-verb / มอง สมเหตุสมผล @word-for-this-sense(ดู,มอง) / ดู คือ สมเหตุสมผล @adjective-is-verb
     must-or-seems.5:
       say: S สร้อยข้อมือ=bracelet [ เส้น=CLASSIFIER ] นี้=this | C ถูก=cheap มาก=very _ | L2 [ เพราะฉะนั้น=so:เพราะฉะนั้น ] | V2 ต้อง=must-deduction:ต้อง@deduction-with(ต้อง…แน่ๆ) เป็น=be | C2 ของปลอม=fake:ของปลอม | X2 [ แน่ๆ=certain:แน่ๆ+EMPHASIS ]
@@ -698,28 +775,39 @@ obstacles:
       also: ฉันมีความอดทนไม่พอที่จะเล่นหมากรุก
     too-or-enough.4:
       say: P ใน=in มหาสมุทร=ocean | V มี=exist | O พลาสติก=plastic | M มาก=much เกินไป=too@too-much-with(เกินไป)
-      also: V O (P M) / O P V M
+      also:
+        - V O (P M) / O P V M
+        - O P M ~V
+        - มหาสมุทรมีพลาสติกมากเกินไป
       not: พลาสติก มาก เกินไป > เกินไป มาก พลาสติก / มาก เกินไป พลาสติก @word-after-noun(มากเกินไป) / เกินไป พลาสติก มาก @word-before-word(มาก,เกินไป)
     too-or-enough.5:
       say: S ลูกชาย=son [ ของคุณ=your ] | C โต=old:โต พอ=enough@enough-with(พอ) | L2 [ ที่จะ=LINKER ] | V2 เดินทาง=travel | M2 คนเดียว=alone | X หรือยัง=or+yet+QUESTION | Xb [ ครับ=POLITE ]
       also: S C X (Xb L2-V2-M2)
     against-expectation.1:
-      say: L2 แม้ว่า=although@although-with(แม้ว่า) | S2 ทาง=path:ทาง | C2 [ จะ=AUXILIARY ] ชัน=steep _ | L [ แต่=but ] | S เรา=we | Lb [ ก็=LINKER ] | V ไปถึง=reach:ไปถึง | P ยอด=top
-      also: S Lb V P _ L2 S2 C2
+      say: L2 แม้ว่า=although@although-with(แม้ว่า) | S2 ทาง=path:ทาง | C2 [ จะ=AUXILIARY ] ชัน=steep _ | L แต่=but | S เรา=we | Lb [ ก็=LINKER ] | V ไปถึง=reach:ไปถึง | P ยอด=top
+      also:
+        - L2 S2 C2 _ S Lb V P / S Lb V P _ L2 S2 C2 ~L
+        - ทางชัน _ แต่เราก็ไปถึงยอด
       not: แต่ เรา ก็ ไปถึง > แต่ ก็ เรา ไปถึง @linker-after-subject / เรา แต่ ก็ ไปถึง @linker-first / แต่ เรา ไปถึง ก็ @linker-before-verb
     against-expectation.2:
-      say: L2 แม้ว่า=although@although-with(แม้ว่า) | S2 [ เธอ=she ] | C2 [ จะ=AUXILIARY ] มีพรสวรรค์=talented _ | L [ แต่=but ] | S [ เธอ=she ] | Lb [ ก็=LINKER ] | V ไม่ค่อย=not+much มี=have | O ความมั่นใจ=confidence
-      also: S Lb V O _ L2 S2 C2
+      say: L2 แม้ว่า=although@although-with(แม้ว่า) | S2 [ เธอ=she ] | C2 [ จะ=AUXILIARY ] มีพรสวรรค์=talented _ | L แต่=but | S เธอ=she | Lb [ ก็=LINKER ] | V ไม่ค่อย=not+much มี=have | O ความมั่นใจ=confidence
+      also:
+        - L2 S C2 _ L Lb V O
+        - L2 S2 C2 _ S Lb V O / L2 S C2 _ Lb V O / S Lb V O _ L2 S2 C2 ~L
+        - เธอมีพรสวรรค์ _ แต่ก็ไม่ค่อยมีความมั่นใจ
     against-expectation.3:
-      say: S ฉัน=i | V รัก=love | O อาชีพ=profession ของฉัน=my _ | L2 แม้ว่า=although@although-with(แม้ว่า) | S2 [ มัน=it ] | C2 [ จะ=AUXILIARY ] เครียด=stressful | T2 บ่อย=often
+      say: S ฉัน=i | V รัก=love | O อาชีพ=profession [ ของฉัน=my ] _ | L2 แม้ว่า=although@although-with(แม้ว่า) | S2 [ มัน=it ] | C2 [ จะ=AUXILIARY ] เครียด=stressful | T2 บ่อย=often
       also: L2 S2 C2 T2 _ S V O
       not: แม้ว่า มัน จะ เครียด บ่อย > มัน จะ เครียด บ่อย แม้ว่า @linker-first / แม้แต่ มัน จะ เครียด บ่อย @word-for-this-sense(แม้ว่า,แม้แต่) / แม้ว่า มัน เป็น เครียด บ่อย @adjective-is-verb
     against-expectation.4:
-      say: L2 แม้ว่า=although@although-with(แม้ว่า) | V2 [ จะ=AUXILIARY ] ทะเลาะ=argue [ กัน=each-other ] | T2 บ่อย=often _ | L [ แต่=but ] | S พวกเขา=they | Lb [ ก็=LINKER ] | V เคารพ=respect-verb | O กัน=each-other
-      also: L2 S V2 T2 _ L Lb V O / S Lb V O _ L2 V2 T2
+      say: L2 แม้ว่า=although@although-with(แม้ว่า) | V2 [ จะ=AUXILIARY ] ทะเลาะ=argue [ กัน=each-other ] | T2 บ่อย=often _ | L แต่=but | S พวกเขา=they | Lb [ ก็=LINKER ] | V เคารพ=respect-verb | O กัน=each-other
+      also:
+        - L2 S V2 T2 _ L Lb V O
+        - L2 V2 T2 _ S Lb V O / L2 S V2 T2 _ Lb V O / S Lb V O _ L2 V2 T2 ~L
+        - พวกเขาทะเลาะกันบ่อย _ แต่ก็เคารพกัน
       not: แต่ พวกเขา ก็ เคารพ > แต่ ก็ พวกเขา เคารพ @linker-after-subject / แต่ พวกเขา เคารพ ก็ @linker-before-verb / พวกเขา จึง เคารพ @word-for-this-sense(ก็,จึง)
     against-expectation.5:
-      say: S เขา=he | V จำ=remember>recognize | O ผม=i:ผม | Vb ได้=can>recognize _ | L2 ทั้งที่=although:ทั้งที่@although-with(ทั้งที่) | S2 ผม=i:ผม | V2 ใส่=wear | O2 หมวกกันน็อก=helmet | X2 [ อยู่=PROGRESSIVE ]
+      say: S เขา=he | V จำ=remember>recognize | O ผม=i:ผม | Vb ได้=can>recognize _ | L2 ทั้งที่=although:ทั้งที่@although-with(ทั้งที่) | S2 [ ผม=i:ผม ] | V2 ใส่=wear | O2 หมวกกันน็อก=helmet | X2 [ อยู่=PROGRESSIVE ]
       also: L2 S2 V2 O2 X2 _ S V O Vb
     story.1:
       say: S ร้านอาหาร=restaurant ของ=of ทอม=tom | C เล็ก=small เกินไป=too | M สำหรับ=for งานเลี้ยง=party วันเกิด=birthday ของ=of นีน่า=nina

@@ -19,11 +19,14 @@ imagining:
       also: S V O L2 S2 V2 O2
       not: คง จะ เรียน > จะ คง เรียน @word-before-word(คง,จะ) / เรียน คง จะ @helper-before-verb / คง จะ เป็น เรียน @word-not-needed(เป็น)
     unreal-condition.2:
-      say: L2 ถ้า=if@unreal-condition-with(ถ้า) | S2 [ พี่=you:พี่ ] | V2 เป็น=be | C2 เศรษฐี=millionaire _ | S [ พี่=you:พี่ ] | V จะ=CONDITIONAL ทำ=do | O อะไร=what+QUESTION
+      say: L2 ถ้า=if@unreal-condition-with(ถ้า) | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V2 เป็น=be | C2 เศรษฐี=millionaire _ | S [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V จะ=CONDITIONAL ทำ=do | O อะไร=what+QUESTION
       also: S V O L2 S2 V2 C2
     unreal-condition.3:
-      say: L2 ถ้า=if | S2 เงินเดือน=salary [ ของเรา=our ] | C2 สูง=high กว่านี้=than+this _ | S เรา=we | V คง=probably+CONDITIONAL@unreal-result-with(คง) ซื้อ=buy | O อพาร์ตเมนต์=apartment [ ที่=RELATIVE ] ใหญ่ขึ้น=big+more
-      also: S V O _ L2 S2 C2
+      say: L2 ถ้า=if | S2 เงินเดือน=salary [ ของเรา=our ] | C2 สูง=high กว่านี้=than+this _ | S [ เรา=we ] | V คง=probably+CONDITIONAL@unreal-result-with(คง) ซื้อ=buy | O อพาร์ตเมนต์=apartment [ ที่=RELATIVE ] ใหญ่ขึ้น=big+more
+      also:
+        - S V O _ L2 S2 C2
+        - ถ้าเงินเดือนเราสูงกว่านี้ _ คงซื้ออพาร์ตเมนต์ที่ใหญ่ขึ้น
+        - ถ้าเราเงินเดือนสูงกว่านี้ _ คงซื้ออพาร์ตเมนต์ที่ใหญ่ขึ้น
     unreal-condition.4:
       say: S คนขี่จักรยาน=cyclist | V คงจะ=probably:คง+CONDITIONAL@unreal-result-with(คงจะ) รู้สึก=feel | C ปลอดภัยขึ้น=safe+more _ | L2 ถ้า=if | S2 อุโมงค์=tunnel นี้=this | V2 มี=have | O2 ไฟส่องสว่าง=lighting ดีกว่านี้=good+more
       also: L2 S2 V2 O2 _ S V C
@@ -44,13 +47,13 @@ imagining:
       also: ฉันอยากให้เพื่อนร่วมห้องไม่กรนดังขนาดนี้
       not: อยาก ให้ เพื่อนร่วมห้อง > อยาก เพื่อนร่วมห้อง @word-needed(ให้) / อยาก ว่า เพื่อนร่วมห้อง @word-for-this-sense(ให้,ว่า) / อยาก เพื่อนร่วมห้อง ให้ @word-before-noun(ให้)
     making-wishes.3:
-      say: S ซาร่า=sara | V อยาก=want>wish | L2 ให้=let:ให้@wish-with(อยากให้) | S2 ตารางงาน=schedule ที่=at โรงพยาบาล=hospital | C2 ยืดหยุ่น=flexible กว่านี้=than+this>more
+      say: S ซาร่า=sara | V อยาก=want>wish | L2 ให้=let:ให้@wish-with(อยากให้) | S2 ตารางงาน=schedule [ ที่=at ] โรงพยาบาล=hospital | C2 ยืดหยุ่น=flexible กว่านี้=than+this>more
       clauses: 2=O
       not: อยาก ให้ > อยาก ว่า @word-for-this-sense(ให้,ว่า) / ให้ อยาก @word-before-word(อยาก,ให้) / อวยพร ว่า @wish-with(อยากให้)
     making-wishes.4:
-      say: S [ เรา=we ] | V อยาก=want>wish | L2 ให้=let:ให้@wish-with(อยากให้) | S2 พี่=you:พี่ | V2 [ ได้=get>can ] เห็น=see | O2 สายรุ้ง=rainbow นี้=this | M2 กับ=with เรา=we | X [ จัง=EMPHASIS ]
+      say: S [ เรา=we ] | V อยาก=want>wish | L2 ให้=let:ให้@wish-with(อยากให้) | S2 พี่=you:พี่@kin-term-as-pronoun(พี่) | V2 [ ได้=get>can ] เห็น=see | O2 สายรุ้ง=rainbow นี้=this | M2 กับ=with เรา=we | X [ จัง=EMPHASIS ]
       clauses: 2=O
-      also: เราอยากให้พี่เห็นสายรุ้งนี้กับเราได้จัง
+      also: เราอยากให้พี่เห็นสายรุ้งนี้กับเราได้
     making-wishes.5:
       say: S [ คุณ=you ] | T เคย=ever | V [ นึก=think:นึก ] อยาก=want>wish@wish-with(นึกอยาก) | Vb อยู่=live:อยู่ | P ชานเมือง=suburb เงียบๆ=quiet _ | X ไหม=QUESTION | Xb [ คะ=POLITE ]
     story.1:
@@ -87,7 +90,7 @@ regrets:
       also: S L V O X L2 S2 V2 T2
       not: ก็ คง ทัน > คง ก็ ทัน @word-before-word(ก็,คง) / ก็ คง มี ทัน @word-not-needed(มี) / ก็ ทัน คง @helper-before-verb
     unreal-past.2:
-      say: L2 ถ้า=if | S2 [ พี่=you:พี่ ] | V2 ทำตาม=follow:ทำตาม | O2 สูตร=recipe:สูตร _ | S แพนเค้ก=pancake | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL@unreal-past-with(ถ้า…ก็คง) ไม่=not ไหม้=burn-intransitive
+      say: L2 ถ้า=if | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V2 ทำตาม=follow:ทำตาม | O2 สูตร=recipe:สูตร _ | S แพนเค้ก=pancake | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL@unreal-past-with(ถ้า…ก็คง) ไม่=not ไหม้=burn-intransitive
       also: S L V L2 S2 V2 O2
       not: แพนเค้ก ก็ คง ไม่ > ก็ แพนเค้ก คง ไม่ @linker-after-subject / แพนเค้ก ก็ ไม่ คง @word-before-word(คง,ไม่) / แพนเค้ก คง ก็ ไม่ @word-before-word(ก็,คง)
     unreal-past.3:
@@ -99,13 +102,17 @@ regrets:
       not: คง จมน้ำ ตาย ไปแล้ว > คง ไปแล้ว จมน้ำ ตาย @marker-after-verb(ไปแล้ว) / จมน้ำ ตาย คง ไปแล้ว @helper-before-verb / คง เป็น จมน้ำ ตาย ไปแล้ว @word-not-needed(เป็น)
     unreal-past.5:
       say: L2 ถ้า=if | T2 [ ตอนนั้น=at-that-time@time-from-context ] | S2 นายจ้าง=employer | V2 จ่าย=pay | M2 มากกว่านั้น=more:มากกว่านั้น _ | S เธอ=she | V จะ=CONDITIONAL ลาออก=resign | X ไหม=QUESTION
-      also: S V X _ L2 T2 S2 V2 M2 / T2 L2 S2 V2 M2 _ S V X / T2 S V X _ L2 S2 V2 M2
+      also:
+        - S V X _ L2 T2 S2 V2 M2 / T2 L2 S2 V2 M2 _ S V X / T2 S V X _ L2 S2 V2 M2
+        - L2 S2 V2 M2 T2 _ S V X / S V X _ L2 S2 V2 M2 T2 / L2 T2 S2 V2 S M2 _ V X
     past-mistakes.1:
       say: S [ ผม=i:ผม ] | V น่าจะ=should:น่าจะ@should-have-with(น่าจะ) อ่าน=read | O สัญญา=contract | M [ ให้=ADVERBIAL ] ละเอียด=detailed>carefully กว่านี้=than+this>more
       not: น่าจะ อ่าน > อ่าน น่าจะ @helper-before-verb / น่าจะ มี อ่าน @word-not-needed(มี) / น่าจะ แล้ว อ่าน @word-not-needed(แล้ว)
     past-mistakes.2:
-      say: S คุณ=you | V น่าจะ=should:น่าจะ@should-have-with(น่าจะ) ปรึกษา=consult | O หมอ=doctor | L2 ก่อน=before | V2 กิน=eat>take-medicine | O2 ยา=medication นี้=this | X [ นะคะ=POLITE ]
-      also: L2 V2 O2 _ S V O X
+      say: S [ คุณ=you ] | V น่าจะ=should:น่าจะ@should-have-with(น่าจะ) ปรึกษา=consult | O หมอ=doctor | L2 ก่อน=before | V2 กิน=eat>take-medicine | O2 ยา=medication นี้=this | X [ นะคะ=POLITE ]
+      also:
+        - L2 V2 O2 _ S V O X
+        - S V O X _ L2 V2 O2 / L2 S V2 O2 _ V O X
     past-mistakes.3:
       say: S เรา=we | V ไม่=not น่า=should:น่า@should-have-with(ไม่น่า…เลย) ใช้=use>spend | O เงินเก็บ=savings ทั้งหมด=all | Vb@verbs-in-time-order ซื้อ=buy>on | Ob เฟอร์นิเจอร์=furniture | X [ เลย=EMPHASIS ]
       also: เราไม่น่าใช้เงินเก็บซื้อเฟอร์นิเจอร์ทั้งหมดเลย
@@ -153,16 +160,21 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: S ผม=i:ผม | V เอา=take>repair@have-done-with(เอา…ไป) | O โน้ตบุ๊ก=laptop | Vb@verbs-in-time-order ไป=go ซ่อม=repair | P ที่=at ร้าน=store ใกล้=near ตลาด=market
+      also:
+        - ผมไปซ่อมโน้ตบุ๊กที่ร้านใกล้ตลาด
+        - ผมซ่อมโน้ตบุ๊กที่ร้านใกล้ตลาด
       not: เอา โน้ตบุ๊ก ไป ซ่อม > มี โน้ตบุ๊ก ถูก ซ่อม @have-done-with(เอา…ไป) / เอา ไป โน้ตบุ๊ก ซ่อม @object-between-verbs / ซ่อม เอา โน้ตบุ๊ก ไป @verbs-in-time-order
     having-things-done.2:
-      say: T สัปดาห์=week หน้า=next:หน้า | S เรา=we | V จะ=FUTURE ให้=CAUSATIVE>paint@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb [ มา=come ] ทาสี=paint | Ob เพดาน=ceiling ห้องครัว=kitchen
+      say: T สัปดาห์=week หน้า=next:หน้า | S เรา=we | V [ จะ=FUTURE ] ให้=CAUSATIVE>paint@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb [ มา=come ] ทาสี=paint | Ob เพดาน=ceiling ห้องครัว=kitchen
       also: S V O Vb Ob T
       not: ให้ ช่าง มา ทาสี > ให้ มา ทาสี ช่าง @doer-before-verb / ช่าง ให้ มา ทาสี @word-before-noun(ให้) / ทำ ช่าง มา ทาสี @have-done-with(ให้)
     having-things-done.3:
       say: S [ ฉัน=i ] | V [ จะ=FUTURE ] จ้าง=hire@have-done-with(จ้าง) แปล=translate | O ประกาศนียบัตร=diploma | C เป็น=be>into ภาษาอังกฤษ=english | Vb ได้=can | P ที่ไหน=where+QUESTION
-      also: S V O C P Vb
+      also:
+        - S V O C P Vb
+        - O S V C Vb P
     having-things-done.4:
-      say: S คุณ=you | V ควร=should ให้=CAUSATIVE@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb ทำความสะอาด=clean-verb | Ob ปล่องไฟ=chimney | T ก่อน=before ฤดูหนาว=winter | X [ นะครับ=POLITE ]
+      say: S [ คุณ=you ] | V ควร=should ให้=CAUSATIVE@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb ทำความสะอาด=clean-verb | Ob ปล่องไฟ=chimney | T ก่อน=before ฤดูหนาว=winter | X [ นะครับ=POLITE ]
       also: T S V O Vb Ob X
     having-things-done.5:
       say: S คุณโนวัก=ms-novak | V สั่ง=order@have-done-with(สั่ง) พิมพ์=print | O แผ่นพับ=brochure ใหม่=new | M สำหรับ=for งานประชุม=conference
@@ -179,7 +191,7 @@ getting-things-done:
       clauses: 2=O
       not: ยอม ให้ ฉัน เก็บ > ยอม ฉัน เก็บ @word-needed(ให้) / ให้ ยอม ฉัน เก็บ @word-before-word(ยอม,ให้) / ยอม ให้ เก็บ ฉัน @subject-before-verb
     making-and-letting.3:
-      say: S ทำนอง=melody นี้=this | V ทำ=make ให้=CAUSATIVE@causative-with(ทำให้) | S2 ผม=i:ผม | V2 นึกถึง=think+about | O2 ภรรยา=wife | T เสมอ=always
+      say: S ทำนอง=melody นี้=this | V ทำ=make ให้=CAUSATIVE@causative-with(ทำให้) | S2 [ ผม=i:ผม ] | V2 นึกถึง=think+about | O2 ภรรยา=wife | T เสมอ=always
       clauses: 2=O
       not: ทำ ให้ ผม นึกถึง > ให้ ทำ ผม นึกถึง @word-before-word(ทำ,ให้) / ทำ ว่า ผม นึกถึง / สร้าง ผม นึกถึง @causative-with(ทำให้)
     making-and-letting.4:
@@ -234,7 +246,7 @@ cause-and-effect:
     degree-and-result.3:
       say: S เธอ=she | V พูด=speak | M อย่างมั่นใจ=confidently [ มาก=very>so-degree ] | L2 จน=until:จน>that-clause@degree-result-with(จน) | S2 นักลงทุน=investor | V2 เชื่อ=believe | O2 ทุก=every คำ=word
     degree-and-result.4:
-      say: A@topic-first วัน=day นั้น=that | C เหนื่อย=tired>exhausting [ มาก=very>such ] | L2 จน=until:จน>that-clause@degree-result-with(จน) | S2 ฉัน=i | V2 เผลอหลับ=fall-asleep:เผลอหลับ | T2 ตอน=at:ตอน กินข้าวเย็น=eat+dinner
+      say: A@topic-first วัน=day นั้น=that | C เหนื่อย=tired>exhausting [ มาก=very>such ] | L2 จน=until:จน>that-clause@degree-result-with(จน) | S2 [ ฉัน=i ] | V2 เผลอหลับ=fall-asleep:เผลอหลับ | T2 ตอน=at:ตอน กินข้าวเย็น=eat+dinner
       also: A S2 C L2 V2 T2 / A C L2 T2 S2 V2
     degree-and-result.5:
       say: V [ มี=exist ] | O ผู้สมัคร=candidate มาก=many:มาก | L2 จน=until:จน>so-degree+that-clause@degree-result-with(จน) | S2 การสัมภาษณ์งาน=job-interview | V2 กินเวลา=last-verb | T2@duration-after-verb ทั้ง=whole>all สัปดาห์=week
@@ -246,16 +258,20 @@ cause-and-effect:
       not: ฉัน ก็ ยิ่ง พูด > ก็ ฉัน พูด ยิ่ง @linker-before-verb / ฉัน ยิ่ง ก็ พูด @word-before-word(ก็,ยิ่ง) / ฉัน ก็ กว่า พูด @the-more-with(ยิ่ง,ก็ยิ่ง)
     growing-together.2:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 เงินกู้=loan | C2 [ ก้อน=CLASSIFIER ] ใหญ่=big _ | S ค่างวด=payment:ค่างวด รายเดือน=monthly | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | C สูง=high
-      also: S2 L2 C2 _ S L C
+      also:
+        - S2 L2 C2 _ S L C
+        - ยิ่งก้อนเงินกู้ใหญ่ _ ค่างวดรายเดือนก็ยิ่งสูง
       not: ก็ ยิ่ง สูง > ยิ่ง ก็ สูง @word-before-word(ก็,ยิ่ง) / ก็ กว่า สูง @the-more-with(ยิ่ง,ก็ยิ่ง) / ก็ ยิ่ง คือ สูง @adjective-is-verb
     growing-together.3:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 [ คุณ=you ] | V2 ขยี้=rub:ขยี้ | O2 ตา=eye _ | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | V คัน=itch | X [ นะคะ=POLITE ]
-      also: S2 L2 V2 O2 L V X
+      also:
+        - S2 L2 V2 O2 L V X
+        - L2 V2 O2 _ S2 L V X
     growing-together.4:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 เรา=we | V2 ใช้=use | O2 พลาสติก=plastic | M2 น้อยลง=less _ | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | V ทำร้าย=harm-verb | O สิ่งแวดล้อม=environment | M น้อยลง=less
       also: (S2 L2-V2-O2-M2) L V O M
     growing-together.5:
-      say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 ภัยแล้ง=drought | V2 กินเวลา=last-verb | T2 นาน=long-time _ | S ข้าวสาลี=wheat | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | C แพง=expensive [ ขึ้น=up>become ]
+      say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 ภัยแล้ง=drought | V2 [ กินเวลา=last-verb ] | T2 นาน=long-time _ | S ข้าวสาลี=wheat | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | C แพง=expensive [ ขึ้น=up>become ]
       also: S2 L2 V2 T2 _ S L C
       not: ข้าวสาลี ก็ ยิ่ง แพง > ก็ ข้าวสาลี ยิ่ง แพง @linker-after-subject / ข้าวสาลี ยิ่ง ก็ แพง @word-before-word(ก็,ยิ่ง) / ข้าวสาลี ก็ กว่า แพง @the-more-with(ยิ่ง,ก็ยิ่ง)
     story.1:
@@ -292,7 +308,7 @@ in-what-order:
       notes: as-soon-as-with(ทันทีที่) until-with(จนกว่า) fixed-pair(จนกว่า,จะ)
   sentences:
     earlier-past.1:
-      say: L2 ตอนที่=when-link:ตอนที่ | S2 ผม=i:ผม | V2 ไปถึง=reach:ไปถึง _ | S สถานทูต=embassy | L [ ก็=LINKER ] | V ปิด=close [ ไป=DIRECTIONAL ] | X แล้ว=already@earlier-past-with(แล้ว)
+      say: L2 ตอนที่=when-link:ตอนที่ | S2 [ ผม=i:ผม ] | V2 ไปถึง=reach:ไปถึง _ | S สถานทูต=embassy | L [ ก็=LINKER ] | V ปิด=close [ ไป=DIRECTIONAL ] | X แล้ว=already@earlier-past-with(แล้ว)
       also: S V X L2 S2 V2
       not: ปิด ไป แล้ว > แล้ว ปิด ไป / ไป แล้ว ปิด @marker-after-verb(แล้ว) / มี แล้ว ปิด @word-not-needed(มี)
     earlier-past.2:
@@ -303,13 +319,13 @@ in-what-order:
       also: S V O Vb X L2 S2 V2
       not: ซ่อม รอยรั่ว เสร็จ แล้ว > แล้ว ซ่อม รอยรั่ว เสร็จ @marker-after-verb(แล้ว) / เสร็จ ซ่อม แล้ว รอยรั่ว @result-after-verb / มี แล้ว ซ่อม รอยรั่ว @word-not-needed(มี)
     earlier-past.4:
-      say: L2 ก่อน=before | V2 เริ่ม=start เรียน=study | O2 ชีววิทยา=biology _ | S เธอ=you:เธอ | T เคย=ever@experience-with(เคย) | V ใช้=use | O กล้องจุลทรรศน์=microscope | X ไหม=QUESTION
+      say: L2 ก่อน=before | V2 [ เริ่ม=start ] เรียน=study | O2 ชีววิทยา=biology _ | S [ เธอ=you:เธอ ] | T เคย=ever@experience-with(เคย) | V ใช้=use | O กล้องจุลทรรศน์=microscope | X ไหม=QUESTION
       also: S T V O (X L2-V2-O2) / L2 S V2 O2 _ T V O X
       not: เธอ เคย ใช้ > เคย เธอ ใช้ @subject-first / เธอ ใช้ เคย @marker-before-verb(เคย) / เธอ มี เคย ใช้ @word-not-needed(มี)
     earlier-past.5:
       say: S ผู้โดยสาร=passenger | C โกรธจัด=furious | L2 เพราะ=because | S2 ข้าวของ=belongings | V2 หาย=vanish:หาย@time-from-context [ ไป=DIRECTIONAL ]
     time-limits.1:
-      say: S หนู=i:หนู | V จะ=FUTURE โทรหา=call:โทรหา | O พี่=you:พี่ | L2 ทันทีที่=as-soon-as@as-soon-as-with(ทันทีที่) | S2 สัมมนา=seminar | V2 จบ=end-verb
+      say: S [ หนู=i:หนู@kin-term-as-pronoun(หนู) ] | V จะ=FUTURE โทรหา=call:โทรหา | O [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | L2 ทันทีที่=as-soon-as@as-soon-as-with(ทันทีที่) | S2 สัมมนา=seminar | V2 จบ=end-verb
       also: L2 (S2 V2) _ S V O / S V O L2 V2 S2
       not: ทันทีที่ สัมมนา จบ > สัมมนา จบ ทันทีที่ / สัมมนา ทันทีที่ จบ @linker-first / เร็วเท่า สัมมนา จบ @as-soon-as-with(ทันทีที่)
     time-limits.2:
@@ -320,8 +336,10 @@ in-what-order:
       say: L2 ทันทีที่=as-soon-as@as-soon-as-with(ทันทีที่) | S2 วาทยกร=conductor | V2 ปรากฏตัว=appear:ปรากฏตัว _ | S ผู้ชม=audience | L [ ก็=LINKER ] | V เริ่ม=begin | Vb ปรบมือ=clap
       also: S L V Vb L2 S2 V2
     time-limits.4:
-      say: S เรา=we | V เริ่ม=start | O โครงการ=project | Vb ไม่ได้=not+can | L2 จนกว่า=until@until-with(จนกว่า) | V2 จะ=FUTURE ได้รับ=receive | O2 การชำระเงิน=payment | X [ ค่ะ=POLITE ]
-      also: L2 V2 O2 _ S V O Vb X / S V O Vb X _ L2 V2 O2
+      say: S เรา=we | V เริ่ม=start | O โครงการ=project | Vb ไม่ได้{mâi-dâai}=not+can | L2 จนกว่า=until@until-with(จนกว่า) | V2 จะ=FUTURE ได้รับ=receive | O2 การชำระเงิน=payment | X [ ค่ะ=POLITE ]
+      also:
+        - L2 V2 O2 _ S V O Vb X / S V O Vb X _ L2 V2 O2
+        - V O Vb L2 S V2 O2 X
       not: จนกว่า จะ ได้รับ > จะ จนกว่า ได้รับ @linker-first / จนกว่า ได้รับ จะ @marker-before-verb(จะ) / จนกว่า จะ ไม่ ได้รับ @word-not-needed(ไม่)
     time-limits.5:
       say: S คนเดินเท้า=pedestrian | V รอ=wait | M อย่างอดทน=patiently | L2 จนกระทั่ง=until:จนกระทั่ง@until-with(จนกระทั่ง) | S2 ไฟจราจร=traffic-light | V2 [ เปลี่ยน=change ] เป็น=be>become | C2 สีเขียว=green
@@ -336,7 +354,7 @@ in-what-order:
       say: S เธอ=she | V ลืม=forget | X ไปแล้ว=already:ไปแล้ว | L2 ว่า=that-clause | V2 ส่ง=send | O2 ฉบับร่าง=draft | R2 ให้=give เขา=he | T2 เมื่อ=on:เมื่อ วันอาทิตย์=sunday
       clauses: 2=O
     story.5:
-      say: S พี่=i:พี่ | V ไม่=not เข้าใจ=understand | O อะไร=anything>nothing | X เลย=EMPHASIS _ | L2 แต่=but ก็=LINKER | V2 เอาไป=take-somewhere อวด=show+proudly | R2 ลูกค้า=customer ทุก=every คน=CLASSIFIER
+      say: S พี่=i:พี่@kin-term-as-pronoun(พี่) | V ไม่=not เข้าใจ=understand | O อะไร=anything>nothing | X เลย=EMPHASIS _ | L2 แต่=but ก็=LINKER | V2 เอาไป=take-somewhere อวด=show+proudly | R2 ลูกค้า=customer ทุก=every คน=CLASSIFIER
       clauses: 2=main
   questions:
     - นีน่าลืมอะไร | ลืมว่าทอมมีฉบับร่าง | ลืมรหัสผ่าน | ลืมวันสอบ
@@ -365,14 +383,17 @@ making-a-case:
     adding-a-point.2:
       say: S พลังงาน=energy แสงอาทิตย์=solar | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | C สะอาด=clean กว่า=than | M@standard-after-adjective ถ่านหิน=coal _ | L2 แต่ยัง=but+also | C2 ถูก=cheap กว่า=than | X2 [ ด้วย=also ]
       clauses: 2=main
-      also: S L C _ L2 C2 M X2 / S L C2 M _ L2 C X2 / S L C2 _ L2 C M X2
+      also:
+        - S L C _ L2 C2 M X2 / S L C2 M _ L2 C X2 / S L C2 _ L2 C M X2
+        - พลังงานแสงอาทิตย์ไม่เพียงสะอาด _ แต่ยังถูกกว่าถ่านหินด้วย
     adding-a-point.3:
       say: S คุณ=you | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V ระบุ=identify | O ปัญหา=problem _ | L2 [ แต่=but ] ยัง=also:ยัง | V2 พบ=find:พบ | O2 ทางออก=solution | X2 [ ด้วย=also ] | X2b [ ค่ะ=POLITE ]
       clauses: 2=main
       not: แต่ ยัง พบ > แต่ พบ ยัง @linker-before-verb / ยัง แต่ พบ @word-before-word(แต่,ยัง) / แต่ จึง พบ @not-only-with(ไม่เพียง,แต่ยัง)
     adding-a-point.4:
-      say: S วัคซีน=vaccine | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V ปกป้อง=protect | O ลูกๆ=child:ลูก+PLURAL _ ของเรา=our _ | L2 แต่ยัง=but+also | V2 ปกป้อง=protect | O2 ทั้ง=whole ชุมชน=community | X2 [ ด้วย=also ] | X2b [ ค่ะ=POLITE ]
+      say: S วัคซีน=vaccine | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V ปกป้อง=protect | O ลูกๆ=child:ลูก+PLURAL _ [ ของเรา=our ] _ | L2 แต่ยัง=but+also | V2 ปกป้อง=protect | O2 ทั้ง=whole ชุมชน=community | X2 [ ด้วย=also ] | X2b [ ค่ะ=POLITE ]
       clauses: 2=main
+      also: S V L O _ L2 V2 O2 X2 X2b
     adding-a-point.5:
       say: S เธอ=she | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V เป็น=be | C เพื่อนร่วมงาน=colleague _ | L2 แต่ยัง=but+also | V2 เป็น=be | C2 เพื่อน=friend สนิท=close-adj ที่สุด=most [ ของฉัน=my ] | X2 [ ด้วย=also ]
       clauses: 2=main
@@ -383,13 +404,14 @@ making-a-case:
       clauses: 2=main
       also: S X V2 M2 L2 V O V2b Xb / S X V2 O M2 L2 V V2b Xb / O S X V L2 V2 M2 V2b Xb / S X V L2 V2 O M2 V2b Xb
     one-or-none.2:
-      say: S ฉัน=i | V ไม่=not>neither มี=have | O ทั้ง=both:ทั้ง>neither@neither-nor-with(ไม่…ทั้ง…และ) เวลา=time และ=and>nor แรง=energy:แรง | M [ ที่=LINKER ] จะ=AUXILIARY>for ทะเลาะ=argue>argument-quarrel
+      say: S ฉัน=i | V ไม่=not>neither มี=have | O [ ทั้ง=both:ทั้ง>neither@neither-nor-with(ไม่…ทั้ง…และ) ] เวลา=time และ=and>nor แรง=energy:แรง | M [ ที่=LINKER ] จะ=AUXILIARY>for ทะเลาะ=argue>argument-quarrel
       also:
         - ฉันไม่มีทั้งแรงและเวลาที่จะทะเลาะ
-        - ฉันไม่มีเวลาและแรงที่จะทะเลาะ
+        - ฉันไม่มีทั้งเวลาและแรงทะเลาะ
+        - ฉันไม่มีทั้งแรงและเวลาทะเลาะ
       not: ทั้ง เวลา และ แรง > ไม่ เวลา ไม่ แรง @neither-nor-with(ไม่…ทั้ง…และ) / ทั้ง เวลา แต่ แรง @fixed-pair(ทั้ง,และ) / และ เวลา ทั้ง แรง @word-before-word(ทั้ง,และ)
     one-or-none.3:
-      say: S คุณ=you | V [ จะ=FUTURE ] ยื่น=submit | O ใบสมัคร=application | M [ ทาง=by:ทาง ] ออนไลน์=online | L@either-or-with(หรือ…ก็ได้) หรือ=or | Mb ด้วยตัวเอง=in-person | Vb ก็ได้=can:ก็ได้@either-or-with(หรือ…ก็ได้)
+      say: S [ คุณ=you ] | V [ จะ=FUTURE ] ยื่น=submit | O ใบสมัคร=application | M [ ทาง=by:ทาง ] ออนไลน์=online | L@either-or-with(หรือ…ก็ได้) หรือ=or | Mb ด้วยตัวเอง=in-person | Vb ก็ได้=can:ก็ได้@either-or-with(หรือ…ก็ได้)
       also: (S V O / O S V) (M L Mb / Mb L M) Vb
       not: หรือ ด้วยตัวเอง ก็ได้ > ด้วยตัวเอง หรือ ก็ได้ @word-before-word(หรือ,ด้วยตัวเอง) / ไหม ด้วยตัวเอง ก็ได้ @word-for-this-sense(หรือ,ไหม) / หรือ ก็ได้ ด้วยตัวเอง @word-before-word(ด้วยตัวเอง,ก็ได้)
     one-or-none.4:
@@ -439,23 +461,26 @@ adding-detail:
       clauses: 2=in-O
       not: ที่ ลูกสาว > ของใคร ลูกสาว / ลูกสาว ของใคร @word-for-this-sense(ที่,ของใคร) / ว่า ลูกสาว @word-for-this-sense(ที่,ว่า)
     owner-or-place.2:
-      say: S นี่=this:นี่ | V คือ=be:คือ | C กระท่อม=cottage | L2 ที่=RELATIVE>where-link@where-clause-with(ที่) | S2 เรา=we | V2 ใช้เวลา=spend-time | T2 [ ใน=in ] ฤดูร้อน=summer แรก=first | M2 ด้วยกัน=together
+      say: S นี่=this:นี่ | V [ คือ=be:คือ ] | C กระท่อม=cottage | L2 ที่=RELATIVE>where-link@where-clause-with(ที่) | S2 เรา=we | V2 ใช้เวลา=spend-time | T2 [ ใน=in ] ฤดูร้อน=summer แรก=first | M2 ด้วยกัน=together
       clauses: 2=in-C
       also: S V C L2 S2 V2 M2 T2
       not: กระท่อม ที่ เรา > กระท่อม ที่ไหน เรา @word-for-this-sense(ที่,ที่ไหน) / กระท่อม ว่า เรา @word-for-this-sense(ที่,ว่า) / ที่ เรา กระท่อม @relative-after-noun
     owner-or-place.3:
       say: S ผู้โดยสาร=passenger | L2 ที่=RELATIVE>whose-link@whose-with(ที่) | S2 เที่ยวบิน=flight | V2 ถูก=PASSIVE ยกเลิก=cancel | V จะ=FUTURE ได้รับ=receive | O ค่าชดเชย=compensation
       clauses: 2=in-S
-      also: S (L2 V2 S2 / S2 L2 V2) V O
+      also:
+        - S (L2 V2 S2 / S2 L2 V2) V O
+        - ผู้โดยสารที่เที่ยวบินยกเลิกจะได้รับค่าชดเชย
       not: ที่ เที่ยวบิน > ของใคร เที่ยวบิน @word-for-this-sense(ที่,ของใคร) / ใคร เที่ยวบิน @word-for-this-sense(ที่,ใคร) / ว่า เที่ยวบิน @word-for-this-sense(ที่,ว่า)
     owner-or-place.4:
       say: S [ คุณ=you ] | V รู้จัก=know:รู้จัก | O ร้าน=store>place | L2 ที่=RELATIVE>where-link@where-clause-with(ที่) | S2 [ ผม=i:ผม ] | V2 เช่า=rent-verb | O2 สกูตเตอร์=scooter | V2b ได้=can | X ไหม=QUESTION | Xb [ ครับ=POLITE ]
       clauses: 2=in-O
+      also: S V O V2 O2 X Xb ~L2 ~V2b
     owner-or-place.5:
       say: S ลีโอ=leo | V สัมภาษณ์=interview-verb | O นักเขียน=author:นักเขียน | L2 ที่=RELATIVE>whose-link@whose-with(ที่) | S2 นิยาย=novel เล่ม=CLASSIFIER แรก=first | V2 กลายเป็น=become | C2 หนังสือขายดี=bestseller
       clauses: 2=in-O
     extra-information.1:
-      say: S เพื่อนบ้าน=neighbor ของฉัน=my | L2 ซึ่ง=RELATIVE@extra-information | V2 เป็น=be | C2 วิศวกร=engineer เกษียณ=retired _ | V ซ่อม=repair | O กล้องโทรทรรศน์=telescope | R [ ให้=give>for+my ]
+      say: S เพื่อนบ้าน=neighbor [ ของฉัน=my ] | L2 ซึ่ง=RELATIVE@extra-information | V2 เป็น=be | C2 วิศวกร=engineer เกษียณ=retired _ | V ซ่อม=repair | O กล้องโทรทรรศน์=telescope | R [ ให้=give>for+my ]
       clauses: 2=in-S
       also: เพื่อนบ้านซึ่งเป็นวิศวกรเกษียณ _ ซ่อมกล้องโทรทรรศน์ของฉันให้
       not: ซึ่ง เป็น วิศวกร > ใคร เป็น วิศวกร @word-for-this-sense(ซึ่ง,ใคร) / ซึ่ง วิศวกร @word-needed(เป็น) / เป็น ซึ่ง วิศวกร @relative-word-first
@@ -470,6 +495,7 @@ adding-detail:
     extra-information.4:
       say: S ผ้า=fabric [ ผืน=CLASSIFIER ] นี้=this | L2 ซึ่ง=RELATIVE@extra-information | S2 ผม=i:ผม | V2 ซื้อ=buy | P2 จาก=from>in อินเดีย=india _ | V ย้อม=dye | M [ ด้วย=by:ด้วย ] มือ=hand
       clauses: 2=in-S
+      also: S S2 V2 P2 _ V M ~L2
     extra-information.5:
       say: S ลีโอ=leo | T มัก=often:มัก | V กลับ=return [ ไป=DIRECTIONAL ] | P ไคโร=cairo _ | L2 ที่ซึ่ง=where-link+RELATIVE@extra-information | S2 เขา=he | V2 เคย=once-formerly:เคย เรียน=study | O2 วารสารศาสตร์=journalism:วารสารศาสตร์
       clauses: 2=in-P
@@ -514,6 +540,8 @@ decisions:
         - S V O L2 V2 O2
         - ฉันซ่อมโน้ตบุ๊กเก่าแทนที่จะซื้อเครื่องใหม่
         - ฉันซ่อมโน้ตบุ๊กเครื่องเก่าแทนที่จะซื้อใหม่
+        - แทนที่จะซื้อเครื่องใหม่ _ ฉันกลับซ่อมโน้ตบุ๊กเก่า
+        - แทนที่จะซื้อใหม่ _ ฉันกลับซ่อมโน้ตบุ๊กเครื่องเก่า
       not: แทนที่จะ ซื้อ > ซื้อ แทนที่จะ @linker-first / แทนที่จะ การ ซื้อ @plain-verb-with(แทนที่จะ) / แทนที่จะ ของ ซื้อ @word-not-needed(ของ)
     action-left-out.2:
       say: S เขา=he | V เซ็น=sign | O สัญญาเช่า=lease | L2 โดย=by>without@without-doing-with(โดยไม่) | V2 ไม่=not>without ปรึกษา=consult | O2 ทนาย=lawyer
@@ -522,11 +550,15 @@ decisions:
       say: S เรา=we | V ควร=should ร่วมมือ=cooperate [ กัน=each-other ] | L2 แทนที่จะ=instead-of@instead-with(แทนที่จะ) | V2 โทษ=blame | O2 กัน=each-other | X [ นะคะ=POLITE ]
       also: L2 V2 O2 _ S V X / S V X _ L2 V2 O2
     action-left-out.4:
-      say: S [ พี่=you:พี่ ] | V เข้าใจ=understand | O หนัง=movie [ เรื่อง=CLASSIFIER ] นี้=this | L2 โดย=by>without@without-doing-with(โดยไม่) | V2 ไม่=not>without อ่าน=read | O2 คำบรรยาย=subtitle | Vb [ ได้=can ] | X ไหม=QUESTION
-      also: S V O Vb (X L2-V2-O2) / O S V L2 V2 O2 Vb X
+      say: S [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V เข้าใจ=understand | O หนัง=movie [ เรื่อง=CLASSIFIER ] นี้=this | L2 โดย=by>without@without-doing-with(โดยไม่) | V2 ไม่=not>without อ่าน=read | O2 คำบรรยาย=subtitle | Vb [ ได้=can ] | X ไหม=QUESTION
+      also:
+        - S V O Vb (X L2-V2-O2) / O S V L2 V2 O2 Vb X
+        - O S V Vb (X L2-V2-O2)
     action-left-out.5:
       say: L2 แทนที่จะ=instead-of@instead-with(แทนที่จะ) | V2 ขาย=sell | O2 เปียโน=piano _ | S พวกเขา=they | V [ กลับ=CONTRAST ] บริจาค=donate | R ให้=give>to โรงเรียน=school
-      also: S V O2 R L2 V2 / L2 V2 _ S V O2 R / S V R L2 V2 O2
+      also:
+        - S V O2 R L2 V2 / L2 V2 _ S V O2 R / S V R L2 V2 O2
+        - S L2 V2 O2 _ V R
       not: แทนที่จะ ขาย เปียโน > ขาย แทนที่จะ เปียโน @linker-first / แทนที่จะ การ ขาย เปียโน @plain-verb-with(แทนที่จะ) / แทนที่จะ ว่า ขาย เปียโน @word-not-needed(ว่า)
     preferring-an-action.1:
       say: S ฉัน=i | V [ ยอม=prefer:ยอม ] เดิน=walk | L2 ดีกว่า=good+than@preference-with(ดีกว่า) | V2 ขึ้น=take-transport:ขึ้น | O2 รถเมล์=bus แน่นๆ=crowded
@@ -581,9 +613,11 @@ in-a-meeting:
       also: S2 V L2 C2
       not: ว่ากัน ว่า > มัน ถูก ว่ากัน ว่า @hearsay-with(ว่ากันว่า) / ว่ากัน ที่ @word-for-this-sense(ว่า,ที่) / ว่า ว่ากัน @fixed-expression(ว่ากันว่า)
     said-or-believed.2:
-      say: V คาด=expect@hearsay-with(คาดว่า) | L2 ว่า=that-clause | T2 ปี=year หน้า=next:หน้า | S2 กำไร=profit ของเรา=our | V2 จะ=FUTURE สูงขึ้น=rise | M2 อย่างมาก=significantly:อย่างมาก | X [ ค่ะ=POLITE ]
+      say: V คาด=expect@hearsay-with(คาดว่า) | L2 ว่า=that-clause | T2 ปี=year หน้า=next:หน้า | S2 กำไร=profit [ ของเรา=our ] | V2 จะ=FUTURE สูงขึ้น=rise | M2 อย่างมาก=significantly:อย่างมาก | X [ ค่ะ=POLITE ]
       clauses: 2=O
-      also: (T2 S2 V-L2) V2 M2 X / (S2 V-L2) V2 M2 T2 X
+      also:
+        - (T2 S2 V-L2) V2 M2 X / (S2 V-L2) V2 M2 T2 X
+        - คาดว่ากำไรปีหน้าของเราจะสูงขึ้นอย่างมากค่ะ
     said-or-believed.3:
       say: V เชื่อ=believe [ กัน=PLURAL@people-in-general-with(กัน) ] | L2 ว่า=that-clause | S2 สายไฟ=cable ชำรุด=faulty | V2 ทำให้เกิด=cause | O2 ไฟไหม้=fire-blaze
       clauses: 2=O
@@ -607,6 +641,7 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: S คุณโนวัก=ms-novak | V ยืนกราน=insist | L2 ให้=let:ให้>that-clause@ask-someone-with(ให้) | S2 พนักงาน=employee ทุก=every คน=CLASSIFIER | C2 ตรงเวลา=punctual
       clauses: 2=O
+      also: คุณโนวักยืนกรานให้พนักงานตรงเวลาทุกคน
       not: ยืนกราน ให้ > ยืนกราน บน / ยืนกราน ซึ่ง @verb-takes-preposition(ยืนกราน,ให้) / ให้ ยืนกราน @word-before-word(ยืนกราน,ให้)
     recommending-and-insisting.3:
       say: S [ ฉัน=i ] | V เสนอ=suggest:เสนอ | L2 ให้=let:ให้>that-clause@verb-takes-preposition(เสนอ,ให้) | S2 [ เรา=we ] | V2 เลื่อน=postpone | O2 แคมเปญ=campaign โฆษณา=advertising | T2 ไปเป็น=until:ไปเป็น ฤดูใบไม้ผลิ=spring | X [ ค่ะ=POLITE ]
@@ -668,9 +703,11 @@ two-sides:
       clauses: 2=main
       also: L2 S V _ S2 V2 / L2 S2 V2 _ S V / S2 V2 _ L2 S V
     contrasting-facts.4:
-      say: S พี่=you:พี่ | V มี=have | O เงินเดือน=salary คงที่=fixed _ | L2 ส่วน=whereas:ส่วน@whereas-with(ส่วน) | S2 รายได้=income ของผม=my:ของผม | V2 เปลี่ยน=change-intransitive:เปลี่ยน | T2 ทุก=every เดือน=month
+      say: S พี่=you:พี่@kin-term-as-pronoun(พี่) | V มี=have | O เงินเดือน=salary คงที่=fixed _ | L2 ส่วน=whereas:ส่วน@whereas-with(ส่วน) | S2 รายได้=income ของผม=my:ของผม | V2 เปลี่ยน=change-intransitive:เปลี่ยน | T2 ทุก=every เดือน=month
       clauses: 2=main
-      also: S2 V2 T2 _ L2 S V O
+      also:
+        - S2 V2 T2 _ L2 S V O
+        - เงินเดือนพี่คงที่ _ ส่วนรายได้ของผมเปลี่ยนทุกเดือน
       not: ส่วน รายได้ ของผม > รายได้ ของผม ส่วน @linker-between-clauses / แทน รายได้ ของผม / ระหว่าง รายได้ ของผม @whereas-with(ส่วน)
     contrasting-facts.5:
       say: S นกฮูก=owl | T มัก=usually:มัก | V ล่าเหยื่อ=hunt:ล่าเหยื่อ | Tb [ ตอน=at:ตอน ] กลางคืน=night:กลางคืน _ | L2 ในขณะที่=whereas@whereas-with(ในขณะที่) | S2 นกอินทรี=eagle | V2 ล่าเหยื่อ=hunt:ล่าเหยื่อ | T2 [ ตอน=in:ตอน ] กลางวัน=daytime
@@ -679,32 +716,41 @@ two-sides:
       not: ในขณะที่ นกอินทรี ล่าเหยื่อ > นกอินทรี ล่าเหยื่อ ในขณะที่ @linker-between-clauses / ในขณะที่ ล่าเหยื่อ นกอินทรี @subject-before-verb / แทน นกอินทรี ล่าเหยื่อ @whereas-with(ในขณะที่)
     despite-obstacles.1:
       say: L2 แม้=despite:แม้@despite-with(แม้) | S2 ฝน=rain | V2 [ จะ=AUXILIARY ] ตก=fall>rain | M2 หนัก=heavy-intense _ | S เธอ=she | L ก็=LINKER | V วิ่ง=run>finish | O มาราธอน=marathon ครั้งแรก=first:ครั้งแรก | Vb@result-after-verb จนจบ=until+finish
-      also: S V O Vb L2 S2 V2 M2 ~L
+      also:
+        - S V O Vb L2 S2 V2 M2 ~L
+        - S L V O Vb _ L2 S2 V2 M2
       not: เธอ ก็ วิ่ง > ก็ เธอ วิ่ง @linker-after-subject / เธอ วิ่ง ก็ @linker-before-verb / เธอ จึง วิ่ง @word-for-this-sense(ก็,จึง)
     despite-obstacles.2:
-      say: L2 ต่อให้=even-if@even-if-with(ต่อให้) | S2 ไม่มีใคร=nobody | V2 ตีพิมพ์=publish | O2 นิยาย=novel ของผม=my:ของผม _ | S ผม=i:ผม | L ก็=LINKER | V จะ=FUTURE เขียน=write ต่อไป=continue:ต่อไป
+      say: L2 ต่อให้=even-if@even-if-with(ต่อให้) | S2 ไม่มีใคร=nobody | V2 ตีพิมพ์=publish | O2 นิยาย=novel [ ของผม=my:ของผม ] _ | S ผม=i:ผม | L ก็=LINKER | V จะ=FUTURE เขียน=write ต่อไป=continue:ต่อไป
       also:
         - S V _ L2 S2 V2 O2 ~L
         - S L V _ L2 S2 V2 O2
         - ต่อให้ไม่มีใครตีพิมพ์ _ ผมก็จะเขียนนิยายของผมต่อไป
+        - L2 S2 V2 O2 _ L V ~S
+        - ผมจะเขียนนิยายของผมต่อไป _ ต่อให้ไม่มีใครตีพิมพ์
       not: ผม ก็ จะ > ก็ ผม จะ @linker-after-subject / ผม จะ ก็ @word-before-word(ก็,จะ) / ผม จึง จะ @fixed-pair(ต่อให้,ก็)
     despite-obstacles.3:
       say: L2 แม้=despite:แม้@despite-with(แม้) | S2 เงินบำนาญ=pension | C2 [ จะ=AUXILIARY ] ไม่มาก=modest-small:ไม่มาก _ | S เขา=he | L ก็=LINKER | V ช่วย=help | O เพื่อนบ้าน=neighbor | M อย่างใจกว้าง=generously | T เสมอ=always
-      also: S V O M T _ L2 S2 C2 ~L
+      also:
+        - S V O M T _ L2 S2 C2 ~L
+        - S L V O M T _ L2 S2 C2 / L2 S2 S C2 _ L V O M T
     despite-obstacles.4:
       say: L2 ต่อให้=even-if@even-if-with(ต่อให้) | S2 กฎ=rule | V2 ดู=seem:ดู | C2 ไร้สาระ=absurd _ | S พวกเธอ=you-plural:พวกเธอ | L ก็=LINKER | V ต้อง=must ทำตาม=obey:ทำตาม
       also:
         - S V S2 _ L2 V2 C2 / S V _ L2 S2 V2 C2 ~L
         - L2 V2 C2 _ S L V S2
+        - S L V S2 _ L2 V2 C2 / S L V _ L2 S2 V2 C2
       not: พวกเธอ ก็ ต้อง > ก็ พวกเธอ ต้อง @linker-after-subject / พวกเธอ ต้อง ก็ @word-before-word(ก็,ต้อง) / พวกเธอ จึง ต้อง @fixed-pair(ต่อให้,ก็)
     despite-obstacles.5:
       say: L2 แม้=despite:แม้@despite-with(แม้) | V2 [ จะ=AUXILIARY ] เจอ=meet:เจอ | O2 อุปสรรค=setback หลาย=several ครั้ง=time-occasion _ | S เรา=we | L [ ก็=LINKER ] | T ยัง=still | V มอง=look>optimistic | O ผลลัพธ์=outcome | M ในแง่ดี=optimistic:ในแง่ดี
-      also: S L T V O M _ L2 V2 O2
+      also:
+        - S L T V O M _ L2 V2 O2
+        - L2 S V2 O2 _ L T V O M
     story.1:
       say: S นีน่า=nina | V อยาก=want | Vb ดู=watch | O ดาว=star _ | L2 ส่วน=whereas:ส่วน | S2 ลีโอ=leo | V2 อยาก=want | V2b อยู่=stay | P2 ข้าง=next-to เตาผิง=fireplace
       clauses: 2=main
     story.2:
-      say: L2 ต่อให้=even-if | V2 ต้อง=must ไป=go | M2 คนเดียว=alone _ | S หนู=i:หนู | L ก็=LINKER | V จะ=FUTURE ขึ้น=up>go | P เนินเขา=hill
+      say: L2 ต่อให้=even-if | V2 ต้อง=must ไป=go | M2 คนเดียว=alone _ | S หนู=i:หนู@kin-term-as-pronoun(หนู) | L ก็=LINKER | V จะ=FUTURE ขึ้น=up>go | P เนินเขา=hill
     story.3:
       say: L2 แม้=despite:แม้ | S2 ลม=wind | C2 จะ=AUXILIARY เย็นเฉียบ=icy _ | S ลีโอ=leo | L ก็=LINKER | V แบก=carry:แบก | O กล้องโทรทรรศน์=telescope | R ให้=give เธอ=she>her _ | L3 และ=and | V3 บ่น=grumble | T3 ตลอดเวลา=constantly
       clauses: 3=main

@@ -14,20 +14,22 @@ emphasis:
       notes: lead-up-with(สิ่งที่) be-for-identity(คือ) word-for-this-sense(สิ่งที่,อะไร)
   sentences:
     singling-out.1:
-      say: S นีน่า=nina [ นี่แหละ=FOCUS@single-out-with(นี่แหละ) ] | V เป็น=be | C คน=person | L2 [ ที่=RELATIVE ] | V2 เจอ=find | O2 ฟอสซิล=fossil | P2 ใกล้=near สะพาน=bridge เก่า=old
+      say: S นีน่า=nina | X@particle-after-focus(นี่แหละ) นี่แหละ=FOCUS@single-out-with(นี่แหละ) | V เป็น=be | C คน=person | L2 [ ที่=RELATIVE ] | V2 เจอ=find | O2 ฟอสซิล=fossil | P2 ใกล้=near สะพาน=bridge เก่า=old
       clauses: 2=in-C
       also:
-        - C L2 V2 O2 P2 V S
+        - C L2 V2 O2 P2 V S X
+        - S V C L2 V2 O2 P2 / C L2 V2 O2 P2 V S ~X
+        - (S X / S X C / V S X) L2 V2 O2 P2 ~V ~C
       not: นีน่า นี่แหละ เป็น คน ที่ > นี่แหละ เป็น นีน่า คน ที่ @particle-after-focus(นี่แหละ) / มัน เป็น นีน่า ใคร @single-out-with(นี่แหละ) / นีน่า นี่แหละ เป็น คน ใคร @word-for-this-sense(ที่,ใคร)
     singling-out.2:
-      say: S ความเรียบง่าย=simplicity ของ=of แบบ=design นี้=this | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | L@linker-after-subject ที่=LINKER | V ทำให้=make:ทำให้ | O มัน=it | C สวย=beautiful ขนาดนี้=so-degree:ขนาดนี้
-      not: นั่นเอง ที่ ทำให้ > ที่ นั่นเอง ทำให้ @particle-after-focus(นั่นเอง) / นั่นเอง ว่า ทำให้ @word-for-this-sense(ที่,ว่า) / นั่นเอง อะไร ทำให้ @word-for-this-sense(ที่,อะไร)
+      say: S ความเรียบง่าย=simplicity ของ=of แบบ=design นี้=this | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | L@linker-after-subject ที่=LINKER | V ทำให้=make:ทำให้ | O [ มัน=it ] | C สวย=beautiful ขนาดนี้=so-degree:ขนาดนี้
       also: S X V O C ~L
+      not: นั่นเอง ที่ ทำให้ > ที่ นั่นเอง ทำให้ @particle-after-focus(นั่นเอง) / นั่นเอง ว่า ทำให้ @word-for-this-sense(ที่,ว่า) / นั่นเอง อะไร ทำให้ @word-for-this-sense(ที่,อะไร)
     singling-out.3:
-      say: S คุณ=you | X@particle-after-focus(นี่แหละ) นี่แหละ=FOCUS@single-out-with(นี่แหละ) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L@linker-after-subject ที่=LINKER | V ปลอบใจ=reassure | O ฉัน=i | L2 ตอน=when-link:ตอน | S2 [ ฉัน=i ] | V2 อยาก=want ปิด=close | O2 สตูดิโอ=studio
+      say: S คุณ=you | X@particle-after-focus(นี่แหละ) นี่แหละ=FOCUS@single-out-with(นี่แหละ) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L@linker-after-subject [ ที่=LINKER ] | V ปลอบใจ=reassure | O ฉัน=i | L2 ตอน=when-link:ตอน | S2 [ ฉัน=i ] | V2 อยาก=want ปิด=close | O2 สตูดิโอ=studio
       also: S X L V O L2 S2 V2 O2 Xb / L2 S2 V2 O2 _ S X (Xb L-V-O)
     singling-out.4:
-      say: P@emphasis-first ที่=at>in โตเกียว=tokyo | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L ที่=LINKER | S เรา=we | V ร่วมงาน=collaborate กัน=each-other | M ใน=in>on โครงการ=project ใหญ่=large | T ครั้งแรก=first-time
+      say: P@emphasis-first ที่=at>in โตเกียว=tokyo | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L ที่=LINKER | S เรา=we | V ร่วมงาน=collaborate [ กัน=each-other ] | M ใน=in>on โครงการ=project ใหญ่=large | T ครั้งแรก=first-time
       also:
         - P X (Xb L-S-V-(M T))
         - S V (M T) P X Xb ~L
@@ -37,18 +39,25 @@ emphasis:
     singling-out.5:
       say: S คำประชด=sarcasm:คำประชด ของเขา=his | X@particle-after-focus(ต่างหาก) ต่างหาก=FOCUS+CONTRAST@single-out-with(ต่างหาก) | L@linker-after-subject ที่=LINKER | V ทำให้=make:ทำให้>offend | O เพื่อนร่วมงาน=colleague | C เคือง=offended>offend _ | V2 ไม่ใช่=not+be | C2 คำวิจารณ์=criticism
       clauses: 2=main
-      also: V2 C2 _ S X L V O C / S X _ V2 C2 _ L V O C
+      also:
+        - V2 C2 _ S X L V O C / S X _ V2 C2 _ L V O C
+        - V2 C2 L V O C _ S X
+        - S X V O C _ V2 C2 ~L
+        - คำประชดต่างหากที่ทำให้เพื่อนร่วมงานของเขาเคือง _ ไม่ใช่คำวิจารณ์
+        - คำประชดต่างหากที่ทำให้เพื่อนร่วมงานเคือง _ ไม่ใช่คำวิจารณ์ของเขา
     leading-up.1:
       say: S สิ่ง=thing>what@lead-up-with(สิ่งที่) | L2 ที่=RELATIVE | S2 ฉัน=i | V2 ต้องการ=need | V คือ=be:คือ | C ห้อง=room กว้างขวาง=spacious [ ที่=RELATIVE ] อากาศถ่ายเท=ventilation:อากาศถ่ายเท ดี=good
       clauses: 2=in-S
-      also: C V S L2 S2 V2
+      also:
+        - C V S L2 S2 V2
+        - สิ่งที่ฉันต้องการคือห้องที่กว้างขวาง _ อากาศถ่ายเทดี
       not: สิ่ง ที่ ฉัน ต้องการ > อะไร ฉัน ต้องการ @word-for-this-sense(สิ่งที่,อะไร) / สิ่ง ว่า ฉัน ต้องการ @word-for-this-sense(ที่,ว่า) / ฉัน ต้องการ ที่ สิ่ง @relative-after-noun
     leading-up.2:
       say: S สิ่ง=thing>what@lead-up-with(สิ่งที่) | L2 ที่=RELATIVE | S2 เรา=we | V2 ชื่นชม=admire | M2 ที่สุด=most | P2 ในตัว=in:ในตัว>about นีน่า=nina | V คือ=be:คือ | C ความเข้มแข็ง=resilience ในยาม=in+times-period ยากลำบาก=difficult:ยากลำบาก
       clauses: 2=in-S
       also: S L2 S2 V2 P2 M2 V C / C V S L2 S2 V2 (M2 P2)
     leading-up.3:
-      say: S สิ่ง=thing>what@lead-up-with(สิ่งที่) | L2 ที่=RELATIVE | S2 นักวิจัย=researcher | V2 กังวล=worry>worry-someone | V คือ=be:คือ | C การสูญเสีย=loss ความหลากหลายทางชีวภาพ=biodiversity ใน=in แม่น้ำ=river ของเรา=our
+      say: S สิ่ง=thing>what@lead-up-with(สิ่งที่) | L2 ที่=RELATIVE | S2 นักวิจัย=researcher | V2 กังวล=worry>worry-someone | V คือ=be:คือ | C การสูญเสีย=loss ความหลากหลายทางชีวภาพ=biodiversity ใน=in แม่น้ำ=river [ ของเรา=our ]
       clauses: 2=in-S
       also: C V S L2 S2 V2
       not: สิ่ง ที่ นักวิจัย กังวล คือ > อะไร กังวล นักวิจัย คือ @word-for-this-sense(สิ่งที่,อะไร) / สิ่ง นักวิจัย กังวล คือ @word-needed(ที่) / สิ่ง ว่า นักวิจัย กังวล คือ @word-for-this-sense(ที่,ว่า)
@@ -110,13 +119,13 @@ whatever-happens:
       say: S นักข่าว=journalist | V ต้อง=must ตรวจสอบ=check:ตรวจสอบ | O ทุก=every ข่าวลือ=rumor _ | L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | V2 [ จะ=AUXILIARY ] ฟังดู=sound-verb | C2 น่าเชื่อ=plausible:น่าเชื่อ | M2 เพียงใด=how:เพียงใด
       also: L2 V2 C2 M2 _ S V O
     no-matter-how.5:
-      say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | S2 งาน=task | V2 จะ=AUXILIARY ดู=seem:ดู | C2 น่าหวั่นใจ=daunting | M2 เพียงใด=how:เพียงใด _ | S ผู้หญิง=woman เหล่านี้=this:เหล่านี้ | L [ ก็=LINKER ] | V จะ=FUTURE ทำให้เสร็จ=finish:ทำให้เสร็จ
+      say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | S2 งาน=task | V2 [ จะ=AUXILIARY ] ดู=seem:ดู | C2 น่าหวั่นใจ=daunting | M2 เพียงใด=how:เพียงใด _ | S ผู้หญิง=woman เหล่านี้=this:เหล่านี้ | L [ ก็=LINKER ] | V จะ=FUTURE ทำให้เสร็จ=finish:ทำให้เสร็จ
       also: S L V _ L2 S2 V2 C2 M2
     covering-every-case.1:
-      say: L2 ไม่ว่า=no-matter>whatever@no-matter-with(ไม่ว่า…อะไร) | V2 [ จะ=AUXILIARY ] เกิด=happen:เกิด | O2 อะไร=anything>whatever | V2b ขึ้น=DIRECTIONAL>happen | P2 ที่ทำงาน=at+work-noun _ | S เธอ=you:เธอ | L [ ก็=LINKER ] | V ปรับทุกข์=confide:ปรับทุกข์ | R กับ=with พี่=i:พี่ | Vb ได้=can | T เสมอ=always
+      say: L2 ไม่ว่า=no-matter>whatever@no-matter-with(ไม่ว่า…อะไร) | V2 [ จะ=AUXILIARY ] เกิด=happen:เกิด | O2 อะไร=anything>whatever | V2b [ ขึ้น=DIRECTIONAL>happen ] | P2 ที่ทำงาน=at+work-noun _ | S [ เธอ=you:เธอ ] | L [ ก็=LINKER ] | V ปรับทุกข์=confide:ปรับทุกข์ | R กับ=with พี่=i:พี่@kin-term-as-pronoun(พี่) | Vb ได้=can | T เสมอ=always
       also: (L2-(V2 O2)-V2b-P2 S-L-V-R-Vb-T) / (L2-P2-V2-O2-V2b S-L-V-R-Vb-T)
     covering-every-case.2:
-      say: S ใคร=anyone>whoever ก็ตาม=no-matter:ก็ตาม@no-matter-with(ใครก็ตาม) | L2 ที่=RELATIVE | V2 ออกแบบ=design-verb | O2 กลไก=mechanism [ อัน=RELATIVE ] แยบยล=ingenious นี้=this _ | V รู้=know | O เรื่อง=about:เรื่อง นาฬิกา=clock | M เป็นอย่างดี=well:เป็นอย่างดี>much
+      say: S ใคร=anyone>whoever [ ก็ตาม=no-matter:ก็ตาม@no-matter-with(ใครก็ตาม) ] | L2 ที่=RELATIVE | V2 ออกแบบ=design-verb | O2 กลไก=mechanism [ อัน=RELATIVE ] แยบยล=ingenious นี้=this _ | V รู้=know | O เรื่อง=about:เรื่อง นาฬิกา=clock | M เป็นอย่างดี=well:เป็นอย่างดี>much
       clauses: 2=in-S
       not: ใคร ก็ตาม ที่ > ก็ตาม ใคร ที่ @word-before-word(ใคร,ก็ตาม) / ใคร ก็ตาม ว่า @word-for-this-sense(ที่,ว่า) / ทุก ใคร ที่ @fixed-expression(ใครก็ตาม)
     covering-every-case.3:
@@ -125,10 +134,16 @@ whatever-happens:
       not: ไม่ว่า จะ ชอบ ผลงาน หรือไม่ > ไม่ว่า หรือไม่ จะ ชอบ ผลงาน / หรือไม่ จะ ชอบ ผลงาน ไม่ว่า @particle-last(หรือไม่) / ไม่ว่า จะ ชอบ ผลงาน @word-needed(หรือไม่)
     covering-every-case.4:
       say: L2 ไม่ว่า=no-matter>wherever@no-matter-with(ไม่ว่า…ที่ไหน) | V2 [ จะ=AUXILIARY ] ไป=go | P2 ที่ไหน=wherever:ที่ไหน _ | S มีอา=mia | L [ ก็=LINKER ] | V พก=take:พก | O สมุดวาดภาพ=sketchbook กับ=with>and ดินสอ=pencil สองสาม=a-few แท่ง=CLASSIFIER
-      also: S L V O _ L2 V2 P2 / L2 S V2 P2 _ L V O
+      also:
+        - S L V O _ L2 V2 P2 / L2 S V2 P2 _ L V O
+        - ไม่ว่าจะไปที่ไหน _ มีอาก็พกดินสอสองสามแท่งกับสมุดวาดภาพ
+        - ไม่ว่ามีอาจะไปที่ไหน _ ก็พกดินสอสองสามแท่งกับสมุดวาดภาพ
+        - มีอาพกดินสอสองสามแท่งกับสมุดวาดภาพ _ ไม่ว่าจะไปที่ไหน
+        - มีอาไปที่ไหนก็พกสมุดวาดภาพกับดินสอสองสามแท่ง
+        - S L2 V2 P2 L V O
       not: จะ ไป ที่ไหน > ที่ไหน จะ ไป / จะ ที่ไหน ไป @place-after-verb / จะ ไป @word-needed(ที่ไหน)
     covering-every-case.5:
-      say: L2 ไม่ว่า=no-matter>whichever@no-matter-with(ไม่ว่า…ไหน) | V2 เลือก=choose | O2 แผนการเดินทาง=itinerary ไหน=whichever:ไหน _ | S คุณ=you | L [ ก็=LINKER ] | V จะได้=FUTURE พัก=stay:พัก>spend-time | P บน=on คาบสมุทร=peninsula | T@duration-after-verb สอง=two คืน=night | X [ ครับ=POLITE ]
+      say: L2 ไม่ว่า=no-matter>whichever@no-matter-with(ไม่ว่า…ไหน) | V2 [ จะ=AUXILIARY ] เลือก=choose | O2 แผนการเดินทาง=itinerary ไหน=whichever:ไหน _ | S [ คุณ=you ] | L [ ก็=LINKER ] | V จะได้=FUTURE พัก=stay:พัก>spend-time | P บน=on คาบสมุทร=peninsula | T@duration-after-verb สอง=two คืน=night | X [ ครับ=POLITE ]
       also: (L2 V2 O2 _ S / L2 S V2 O2) L V (P T) X / S L V (P T) (X L2-V2-O2)
     story.1:
       say: S โอมาร์=omar | V สัญญา=promise | R กับ=with ลูกสาว=daughter | L2 ว่า=that-clause | V2 จะ=FUTURE เล่น=play-music | O2 กีตาร์=guitar | P2 ใน=in>at งานเลี้ยง=party ของเธอ=her _ | L3 ไม่ว่า=no-matter>whatever | S3 อะไร=anything>whatever | V3 จะ=AUXILIARY เกิดขึ้น=happen
@@ -163,38 +178,49 @@ hindsight:
       notes: past-deduction-with(ต้อง…แน่ๆ) possibility-with(อาจจะ) time-from-context
   sentences:
     another-present.1:
-      say: L2 ถ้า=if | T2 เมื่อคืน=last-night | S2 ผม=i:ผม | V2 ชาร์จ=charge-battery | O2 โทรศัพท์=phone _ | T ป่านนี้=now:ป่านนี้@mixed-condition | S เรา=we | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL ไม่=not หลงทาง=lost
+      say: L2 ถ้า=if | T2 เมื่อคืน=last-night | S2 [ ผม=i:ผม ] | V2 ชาร์จ=charge-battery | O2 โทรศัพท์=phone _ | T ป่านนี้=now:ป่านนี้@mixed-condition | S เรา=we | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL ไม่=not หลงทาง=lost
       also: (L2 T2 S2 V2 O2 / T2 L2 S2 V2 O2 / L2 S2 V2 O2 T2) _ T S L V / T S L V _ L2 (T2 S2-V2-O2)
       not: ก็ คง ไม่ หลงทาง > ก็ ไม่ คง หลงทาง @word-before-word(คง,ไม่) / ก็ คง ไม่ เป็น หลงทาง @word-not-needed(เป็น) / คง ก็ ไม่ หลงทาง @word-before-word(ก็,คง)
     another-present.2:
-      say: L2 ถ้า=if | S2 เธอ=you:เธอ | V2 ใส่=wear | O2 รองเท้า=shoe [ ที่=RELATIVE ] ดีกว่านี้=good+more _ | T ตอนนี้=now@mixed-condition | S เท้า=foot | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL ไม่=not พอง=blister:พอง
+      say: L2 ถ้า=if | S2 [ เธอ=you:เธอ ] | V2 ใส่=wear | O2 รองเท้า=shoe [ ที่=RELATIVE ] ดีกว่านี้=good+more _ | T ตอนนี้=now@mixed-condition | S เท้า=foot | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL ไม่=not พอง=blister:พอง
       also: T S L V _ L2 S2 V2 O2 / L2 S2 V2 O2 _ S L V T / L2 V2 O2 _ T S S2 L V
       not: เท้า ก็ คง ไม่ > ก็ เท้า คง ไม่ @linker-after-subject / เท้า ก็ ไม่ คง @word-before-word(คง,ไม่) / เท้า ก็ คง อย่า @word-for-this-sense(ไม่,อย่า)
     another-present.3:
-      say: L2 ถ้า=if | S2 [ เขา=he ] | V2 ฝึกงาน=apprenticeship:ฝึกงาน | V2b@result-after-verb จนจบ=until+finish _ | T ป่านนี้=now:ป่านนี้>today@mixed-condition | S [ เขา=he ] | V คง=probably+CONDITIONAL เป็น=be | C ช่างไม้=carpenter | X [ ไปแล้ว=already:ไปแล้ว ]
-      also: T S V C X _ L2 S2 V2 V2b
+      say: L2 ถ้า=if | S2 [ เขา=he ] | V2 ฝึกงาน=apprenticeship:ฝึกงาน | V2b@result-after-verb จนจบ=until+finish _ | T ป่านนี้=now:ป่านนี้>today@mixed-condition | S เขา=he | V คง=probably+CONDITIONAL เป็น=be | C ช่างไม้=carpenter | X [ ไปแล้ว=already:ไปแล้ว ]
+      also:
+        - T S V C X _ L2 S2 V2 V2b
+        - L2 S V2 V2b _ T V C X
       not: คง เป็น ช่างไม้ > เป็น คง ช่างไม้ @helper-before-verb / คง ช่างไม้ @word-needed(เป็น) / คง อยู่ ช่างไม้ @word-for-this-sense(เป็น,อยู่)
     another-present.4:
       say: L2 ถ้า=if | V2 ไม่=not ผลาญ=squander | O2 มรดก=inheritance _ | T [ ป่านนี้=now:ป่านนี้@mixed-condition ] | S พวกเขา=they | X คง=probably+CONDITIONAL | Tb ยัง=still | V เป็นเจ้าของ=own-verb | O สวนผลไม้=orchard | Xb [ อยู่=DURATIVE ]
-      also: T S X Tb V O Xb _ L2 V2 O2 / L2 S V2 O2 _ T X Tb V O Xb
+      also:
+        - T S X Tb V O Xb _ L2 V2 O2 / L2 S V2 O2 _ T X Tb V O Xb
+        - L2 V2 O2 _ T S Tb X V O Xb / L2 S V2 O2 _ T Tb X V O Xb
     another-present.5:
       say: L2 ถ้า=if | S2 พ่อแม่=parent | V2 ไม่ได้=not:ไม่ได้+PAST เสียสละ=sacrifice-verb | M2 [ มาก=much ] ขนาดนั้น=so-degree _ | T วันนี้=today@mixed-condition | S ซาร่า=sara | V จะ=CONDITIONAL [ ได้=get ] เป็น=be | C หมอ=doctor | X ไหม=QUESTION
-      also: (T S V C / S V C T) X _ L2 S2 V2 M2 / L2 S2 V2 M2 _ S V C T X
+      also:
+        - (T S V C / S V C T) X _ L2 S2 V2 M2 / L2 S2 V2 M2 _ S V C T X
+        - L2 S2 S V2 M2 _ T V C X
     deducing-the-past.1:
-      say: V ต้อง=must-deduction:ต้อง@past-deduction-with(ต้อง…แน่ๆ) มี=exist | O คน=person>someone | Vb กิน=eat | Ob เค้ก=cake | X [ ไป=PAST ] [ แน่ๆ=certain:แน่ๆ+EMPHASIS ] _ | L2 เพราะ=because | V2 มี=exist | O2 เศษขนม=crumb | P2 เต็มไปหมด=everywhere:เต็มไปหมด
+      say: V ต้อง=must-deduction:ต้อง@past-deduction-with(ต้อง…แน่ๆ) มี=exist | O คน=person>someone | Vb กิน=eat | Ob เค้ก=cake | X [ ไป=PAST ] [ แน่ๆ=certain:แน่ๆ+EMPHASIS ] _ | L2 เพราะ=because | V2 [ มี=exist ] | O2 เศษขนม=crumb | P2 เต็มไปหมด=everywhere:เต็มไปหมด
       also: V O Vb Ob X _ L2 O2 V2 P2
       not: ต้อง มี คน กิน > มี ต้อง คน กิน @helper-before-verb / ควร มี คน กิน @word-for-this-sense(ต้อง,ควร) / ต้อง คน มี กิน @existing-thing-after-verb
     deducing-the-past.2:
-      say: S หนังสือเดินทาง=passport ของพี่=your:ของพี่ | V ไม่มีทาง=can+not@deduction-with(ไม่มีทาง) หมดอายุ=expire _ | L2 เพราะ=because | S2 [ พี่=you:พี่ ] | T2 เพิ่ง=just>only | V2 ต่ออายุ=renew | T2b [ เมื่อ=at:เมื่อ ] ปี=year ที่แล้ว=last-previous
-      also: S V _ L2 T2b S2 T2 V2
+      say: S หนังสือเดินทาง=passport [ ของพี่=your:ของพี่@kin-term-as-pronoun(พี่) ] | V ไม่มีทาง=can+not@deduction-with(ไม่มีทาง) หมดอายุ=expire _ | L2 เพราะ=because | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | T2 เพิ่ง=just>only | V2 ต่ออายุ=renew | T2b [ เมื่อ=at:เมื่อ ] ปี=year ที่แล้ว=last-previous
+      also:
+        - S V _ L2 T2b S2 T2 V2
+        - หนังสือเดินทางพี่ไม่มีทางหมดอายุ _ เพราะเพิ่งต่ออายุเมื่อปีที่แล้ว
     deducing-the-past.3:
-      say: S ผม=i:ผม | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] วาง=put>misplace | O ใบเสร็จ=receipt | M ผิดที่=mistaken+place>misplace | L2 ตอน=while:ตอน | V2 เก็บกวาด=tidy-verb | O2 ห้องทำงาน=office:ห้องทำงาน
+      say: S [ ผม=i:ผม ] | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] วาง=put>misplace | O ใบเสร็จ=receipt | M ผิดที่=misplace+PART | L2 ตอน=while:ตอน | V2 เก็บกวาด=tidy-verb | O2 ห้องทำงาน=office:ห้องทำงาน
       also: L2 V2 O2 _ S V O M / L2 S V2 O2 _ V O M
       not: อาจ จะ วาง > จะ อาจ วาง @word-before-word(อาจ,จะ) / อาจ จะ เป็น วาง @word-not-needed(เป็น) / วาง อาจ จะ @helper-before-verb
     deducing-the-past.4:
       say: S ฮีตเตอร์=radiator | C เย็น=cold _ | L2 แสดงว่า=so:แสดงว่า | S2 ระบบทำความร้อน=heating:ระบบทำความร้อน | V2 คง=must-deduction:คง@past-deduction-with(คง) ดับ=stop:ดับ [ ไป=PAST ] | T2 ตอน=during:ตอน กลางคืน=night:กลางคืน
       clauses: 2=main
-      also: S C _ L2 T2 S2 V2
+      also:
+        - S C _ L2 T2 S2 V2
+        - S C _ (T2 S2-V2) ~L2
+        - ฮีตเตอร์เย็น _ แสดงว่าระบบทำความร้อนดับไปตอนกลางคืน
       not: คง ดับ ไป > ดับ ไป คง @helper-before-verb / คง เป็น ดับ ไป @word-not-needed(เป็น) / ควร ดับ ไป @word-for-this-sense(คง,ควร)
     deducing-the-past.5:
       say: S นักปีนเขา=mountaineer | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] ถอยกลับ=turn-back:ถอยกลับ | X [ ไปแล้ว=already:ไปแล้ว ] _ | M เพราะ=because-of ภูมิประเทศ=terrain ทุรกันดาร=difficult:ทุรกันดาร
@@ -203,14 +229,14 @@ hindsight:
       say: S มีอา=mia | V เจอ=find | O ดอกไวโอเล็ต=violet ช่อ=bouquet:ช่อ หนึ่ง=one | P หน้า=in-front>at ประตู=door สตูดิโอ=studio _ | L2 แต่=but | V2 ไม่=not>none มี=exist | O2 โน้ต=note
       clauses: 2=main
     story.2:
-      say: V ต้อง=must-deduction:ต้อง มี=exist | O หนุ่ม=man:หนุ่ม ขี้อาย=timid ที่=RELATIVE แอบชอบ=secretly+like>admirer พี่=you:พี่ | Vb เอามา=bring วาง=put>leave-behind ไว้=DURATIVE | L@linker-after-verb แล้ว=then:แล้ว>and | Vc@verbs-in-time-order วิ่งหนี=run-away:วิ่งหนี ไป=DIRECTIONAL | X แน่ๆ=certain:แน่ๆ+EMPHASIS
+      say: V ต้อง=must-deduction:ต้อง มี=exist | O หนุ่ม=man:หนุ่ม ขี้อาย=timid ที่=RELATIVE แอบชอบ=secretly+like>admirer พี่=you:พี่@kin-term-as-pronoun(พี่) | Vb เอามา=bring วาง=put>leave-behind ไว้=DURATIVE | L@linker-after-verb แล้ว=then:แล้ว>and | Vc@verbs-in-time-order วิ่งหนี=run-away:วิ่งหนี ไป=DIRECTIONAL | X แน่ๆ=certain:แน่ๆ+EMPHASIS
     story.3:
-      say: L2 ถ้า=if | S2 พี่=i:พี่ | V2 มา=come ทำงาน=work>work-noun | T2 ตรงเวลา=on-time _ | T ป่านนี้=now:ป่านนี้ | L ก็=then:ก็ | V คง=probably+CONDITIONAL รู้=know | X แล้ว=already | L3 ว่า=that-clause | V3 เป็น=be | C3 ใคร=who+QUESTION
+      say: L2 ถ้า=if | S2 พี่=i:พี่@kin-term-as-pronoun(พี่) | V2 มา=come ทำงาน=work>work-noun | T2 ตรงเวลา=on-time _ | T ป่านนี้=now:ป่านนี้ | L ก็=then:ก็ | V คง=probably+CONDITIONAL รู้=know | X แล้ว=already | L3 ว่า=that-clause | V3 เป็น=be | C3 ใคร=who+QUESTION
       clauses: 3=O
     story.4:
       say: S ทั้งคู่=both>they | V คาดเดา=speculate กัน=together:กัน | T ทั้ง=whole>all วัน=day _ | L2 จนกระทั่ง=until:จนกระทั่ง | S2 โอมาร์=omar | V2 พรวดเข้ามา=rush-in | V2b@verbs-in-time-order ตามหา=look-for:ตามหา | O2 ของขวัญ=gift ที่=RELATIVE จะ=FUTURE ให้=give>for ซาร่า=sara
     story.5:
-      say: S พี่=i:พี่ | V ต้อง=must-deduction:ต้อง ลืม=forget>leave-behind | O ดอกไม้=flower | P ไว้=DURATIVE ที่นี่=here | L2 ตอน=while:ตอน | V2 ผูก=tie | O2 เชือกรองเท้า=shoelace | X แน่ๆ=certain:แน่ๆ+EMPHASIS
+      say: S พี่=i:พี่@kin-term-as-pronoun(พี่) | V ต้อง=must-deduction:ต้อง ลืม=forget>leave-behind | O ดอกไม้=flower | P ไว้=DURATIVE ที่นี่=here | L2 ตอน=while:ตอน | V2 ผูก=tie | O2 เชือกรองเท้า=shoelace | X แน่ๆ=certain:แน่ๆ+EMPHASIS
   questions:
     - ที่จริงดอกไม้ช่อนั้นตั้งใจจะให้ใคร | ซาร่า | มีอา | นีน่า
     - โอมาร์น่าจะวางดอกไม้ลงเพื่อทำอะไร | ผูกเชือกรองเท้า | รับโทรศัพท์ | หากุญแจ
@@ -232,21 +258,29 @@ saying-it-briefly:
       notes: accompanying-with(พลาง) accompanying-with(โดย) shared-subject
   sentences:
     act-after-act.1:
-      say: L2 เมื่อ=when-link@after-with(เมื่อ…แล้ว) | V2 พินิจพิเคราะห์=scrutinize | O2 สัญญา=contract ทุก=every หน้า=page | X2 แล้ว=already _ | T ในที่สุด=finally | S คุณโนวัก=ms-novak | L ก็=LINKER | V ลงนาม=sign:ลงนาม
-      also: L2 V2 O2 X2 _ S L V T / L2 S V2 O2 X2 _ (T L-V) / T S L V L2 V2 O2 X2
+      say: L2 เมื่อ=when-link@after-with(เมื่อ…แล้ว) | V2 พินิจพิเคราะห์=scrutinize | O2 สัญญา=contract ทุก=every หน้า=page | X2 [ แล้ว=already ] _ | T ในที่สุด=finally | S คุณโนวัก=ms-novak | L ก็=LINKER | V ลงนาม=sign:ลงนาม
+      also:
+        - L2 V2 O2 X2 _ S L V T / L2 S V2 O2 X2 _ (T L-V) / T S L V L2 V2 O2 X2
+        - S L V T _ L2 V2 O2 X2
+        - S V T _ L2 V2 O2 X2 ~L
       not: คุณโนวัก ก็ ลงนาม > ก็ คุณโนวัก ลงนาม @linker-after-subject / คุณโนวัก ลงนาม ก็ @linker-before-verb / ก็ ลงนาม คุณโนวัก @subject-before-verb
     act-after-act.2:
-      say: L2 ด้วยความที่=because:ด้วยความที่@reason-with(ด้วยความที่) | V2 โต=grow-up [ มา=DIRECTIONAL ] | P2 ใน=in แคนาดา=canada _ | S ฉัน=i | L จึง=so | C ชิน=accustomed | M กับ=with>to ฤดูหนาว=winter ที่=RELATIVE ยาวนาน=long:ยาวนาน และ=and หนาวเหน็บ=cold:หนาวเหน็บ
+      say: L2 ด้วยความที่=because:ด้วยความที่@reason-with(ด้วยความที่) | V2 โต=grow-up [ มา=DIRECTIONAL ] | P2 ใน=in แคนาดา=canada _ | S ฉัน=i | L จึง=so | C ชิน=accustomed | M กับ=with>to ฤดูหนาว=winter [ ที่=RELATIVE ] ยาวนาน=long:ยาวนาน และ=and หนาวเหน็บ=cold:หนาวเหน็บ
       also:
         - L2 S V2 P2 _ L C M
         - S V2 P2 _ L C M ~L2
         - ด้วยความที่โตมาในแคนาดา _ ฉันจึงชินกับฤดูหนาวที่หนาวเหน็บและยาวนาน
+        - S C M _ L2 V2 P2 ~L
+        - ด้วยความที่ฉันโตมาในแคนาดา _ จึงชินกับฤดูหนาวที่หนาวเหน็บและยาวนาน
+        - ฉันโตมาในแคนาดา _ จึงชินกับฤดูหนาวที่หนาวเหน็บและยาวนาน
     act-after-act.3:
       say: L2 [ พอ=when-link:พอ ] | V2 ปรับปรุง=renovate | O2 ห้องครัว=kitchen | V2b@result-after-verb เสร็จ=finish>renovate@after-with(พอ…เสร็จ) _ | S เรา=we | L ก็=LINKER | V ไม่=not>none เหลือ=remain:เหลือ | O เงิน=money | Vb ซื้อ=buy>for | Ob เฟอร์นิเจอร์=furniture ใหม่=new
-      also: L2 S V2 O2 V2b _ L V O Vb Ob
+      also:
+        - L2 S V2 O2 V2b _ L V O Vb Ob
+        - L2 S V2 O2 V2b _ O L V Vb Ob
       not: ปรับปรุง ห้องครัว เสร็จ > เสร็จ ห้องครัว ปรับปรุง @result-after-verb / ปรับปรุง เสร็จ ห้องครัว @word-before-word(ห้องครัว,เสร็จ) / เป็น ปรับปรุง ห้องครัว เสร็จ @word-not-needed(เป็น)
     act-after-act.4:
-      say: L2 เมื่อ=when-link@after-with(เมื่อ…แล้ว) | V2 เก็บ=collect:เก็บ | O2 ตัวอย่าง=specimen | M2 [ ได้=can ] เพียงพอ=enough:เพียงพอ | X2 [ แล้ว=already ] _ | S นักวิจัย=researcher | L ก็=LINKER | V กลับ=return | P ห้องทดลอง=laboratory
+      say: L2 เมื่อ=when-link@after-with(เมื่อ…แล้ว) | V2 เก็บ=collect:เก็บ | O2 ตัวอย่าง=specimen | M2 [ ได้=can ] เพียงพอ=enough:เพียงพอ | X2 [ แล้ว=already ] _ | S นักวิจัย=researcher | L [ ก็=LINKER ] | V กลับ=return | P ห้องทดลอง=laboratory
       also: L2 S V2 O2 M2 X2 _ L V P / S L V P L2 V2 O2 M2 X2
       not: แล้ว นักวิจัย ก็ กลับ > แล้ว ก็ นักวิจัย กลับ @linker-after-subject / แล้ว _ นักวิจัย กลับ ก็ @linker-before-verb / แล้ว _ กลับ นักวิจัย @subject-before-verb
     act-after-act.5:
@@ -254,6 +288,7 @@ saying-it-briefly:
       also: L2 S V2 T2 _ T L V O / L2 T2 V2 _ T S L V O
     accompanying-circumstance.1:
       say: S ลีโอ=leo | V วิ่ง=run | P ไปตาม=along:ไปตาม ชานชาลา=platform _ | L2 [ โดย=with:โดย@accompanying-with(โดย) ] | S2 มือ=hand ข้างหนึ่ง=one:ข้างหนึ่ง | V2 กำ=clutch | O2 ตั๋ว=ticket | X2 [ ไว้=DURATIVE@lasting-state(ไว้) ]
+      also: S V P _ L2 V2 O2 X2 S2
       not: กำ ตั๋ว ไว้ > ไว้ กำ ตั๋ว @marker-after-verb(ไว้) / กำ ไว้ ตั๋ว @word-before-word(ตั๋ว,ไว้) / เป็น กำ ตั๋ว ไว้ @word-not-needed(เป็น)
     accompanying-circumstance.2:
       say: S เรา=we | V รอ=wait | O รถเมล์=bus [ เที่ยว=CLASSIFIER ] สุดท้าย=last _ | L2 [ โดยที่=with:โดยที่@accompanying-with(โดยที่) ] | S2 นิ้ว=finger | C2 ชา=numb | M2 เพราะ=because-of ความหนาว=cold-noun
@@ -307,16 +342,17 @@ reports:
       notes: formal-link-with(เนื่องจาก) formal-link-with(ในแง่) manner-first
   sentences:
     naming-an-action.1:
-      say: S การ=NOMINALIZER@action-as-noun-with(การ) บูรณะ=restoration:บูรณะ สะพาน=bridge เก่า=old | V จะ=FUTURE ใช้เวลา=take-time | T@duration-after-verb อย่างน้อย=at-least สอง=two ปี=year
+      say: S การ=NOMINALIZER@action-as-noun-with(การ) บูรณะ=restoration:บูรณะ สะพาน=bridge เก่า=old | V [ จะ=FUTURE ] ใช้เวลา=take-time | T@duration-after-verb อย่างน้อย=at-least สอง=two ปี=year
       also:
         - การบูรณะสะพานเก่าอย่างน้อยจะใช้เวลาสองปี
         - การบูรณะสะพานเก่าจะใช้เวลาสองปีอย่างน้อย
       not: การ บูรณะ สะพาน > ความ บูรณะ สะพาน @word-for-this-sense(การ,ความ) / บูรณะ การ สะพาน @word-before-word(การ,บูรณะ) / การ สะพาน บูรณะ @object-after-verb
     naming-an-action.2:
       say: S การ=NOMINALIZER@action-as-noun-with(การ) รื้อถอน=demolish>demolition โรงละคร=theater | V ก่อให้เกิด=provoke | O กระแส=wave:กระแส ร้องเรียน=complaint:ร้องเรียน | P จาก=from ผู้อยู่อาศัย=resident ในพื้นที่=local:ในพื้นที่
+      also: การรื้อถอนโรงละครก่อให้เกิดกระแสร้องเรียนของผู้อยู่อาศัยในพื้นที่
       not: การ รื้อถอน > ความ รื้อถอน @word-for-this-sense(การ,ความ) / รื้อถอน การ @word-before-word(การ,รื้อถอน) / การ ของ รื้อถอน @word-not-needed(ของ)
     naming-an-action.3:
-      say: S การ=NOMINALIZER@action-as-noun-with(การ) ตรวจสอบ=examine>inspection อุปกรณ์=equipment เป็นประจำ=regular:เป็นประจำ | V [ ช่วย=help ] ลด=reduce | O โอกาส=likelihood เกิด=happen:เกิด อุบัติเหตุ=accident | M [ ได้=can ] อย่างมาก=substantially
+      say: S [ การ=NOMINALIZER@action-as-noun-with(การ) ] ตรวจสอบ=examine>inspection อุปกรณ์=equipment เป็นประจำ=regular:เป็นประจำ | V [ ช่วย=help ] ลด=reduce | O โอกาส=likelihood เกิด=happen:เกิด อุบัติเหตุ=accident | M [ ได้=can ] อย่างมาก=substantially
     naming-an-action.4:
       say: S ความร่วมมือ=collaboration ของเรา=our กับ=with มหาวิทยาลัย=university | V นำไปสู่=lead-to | O การ=NOMINALIZER@action-as-noun-with(การ) ค้นพบ=discover>discovery สายพันธุ์=species ใหม่=new
       also: ความร่วมมือกับมหาวิทยาลัยของเรานำไปสู่การค้นพบสายพันธุ์ใหม่
@@ -325,7 +361,7 @@ reports:
       say: S การ=NOMINALIZER@action-as-noun-with(การ) ระงับ=suspension:ระงับ บริการ=service-transport เรือข้ามฟาก=ferry | V ทำให้=leave-in-state | S2 หลาย=several>a-few หมู่บ้าน=village | V2 ถูก=PASSIVE ตัดขาด=isolated:ตัดขาด | M2 โดยสิ้นเชิง=completely
       clauses: 2=O
     formal-links.1:
-      say: M เมื่อคำนึงถึง=in-view-of@formal-link-with(เมื่อคำนึงถึง) ความเสียหาย=damage เชิงโครงสร้าง=structural _ | S ห้องสมุด=library | V จะ=FUTURE ยังคง=remain ปิด=closed | T อย่างไม่มีกำหนด=indefinitely
+      say: M เมื่อคำนึงถึง=in-view-of@formal-link-with(เมื่อคำนึงถึง) ความเสียหาย=damage เชิงโครงสร้าง=structural _ | S ห้องสมุด=library | V [ จะ=FUTURE ] [ ยังคง=remain ] ปิด=closed | T อย่างไม่มีกำหนด=indefinitely
       also:
         - S V T _ M
         - เมื่อคำนึงถึงความเสียหายเชิงโครงสร้าง _ ห้องสมุดยังคงจะปิดอย่างไม่มีกำหนด
@@ -333,7 +369,7 @@ reports:
       say: S [ ดิฉัน=i:ดิฉัน ] | V เขียนมา=write:เขียนมา | M ในเรื่อง=with-regard-to:ในเรื่อง@formal-link-with(ในเรื่อง) ใบแจ้งหนี้=invoice | L2 ที่=RELATIVE | S2 คุณ=you | V2 ส่งมา=send:ส่งมา | T2 [ เมื่อ=at:เมื่อ ] สัปดาห์=week ที่แล้ว=last-previous | X [ ค่ะ=POLITE ]
       clauses: 2=in-M
     formal-links.3:
-      say: M เนื่องจาก=owing-to@formal-link-with(เนื่องจาก) เหตุขัดข้อง=malfunction ทางเทคนิค=technical _ | S เรา=we | L [ จึง=so ] | V ต้อง=must เลื่อน=postpone | O นัด=appointment ของคุณ=your | X [ ค่ะ=POLITE ]
+      say: M เนื่องจาก=owing-to@formal-link-with(เนื่องจาก) เหตุขัดข้อง=malfunction ทางเทคนิค=technical _ | S เรา=we | L [ จึง=so ] | V ต้อง=must เลื่อน=postpone | O นัด=appointment [ ของคุณ=your ] | X [ ค่ะ=POLITE ]
       also: S V O (M X)
       not: เนื่องจาก เหตุขัดข้อง ทางเทคนิค > เหตุขัดข้อง ทางเทคนิค เนื่องจาก @word-before-noun(เนื่องจาก) / เพื่อ เหตุขัดข้อง ทางเทคนิค @word-for-this-sense(เนื่องจาก,เพื่อ) / เนื่องจาก ทางเทคนิค เหตุขัดข้อง @adjective-after-noun
     formal-links.4:
@@ -379,8 +415,11 @@ careful-claims:
       notes: partial-denial-with(ไม่ได้…เสมอไป) partial-denial-with(ไม่ใช่ว่า)
   sentences:
     tendencies-and-appearances.1:
-      say: S คน=people:คน [ ที่=RELATIVE ] ทำงาน=work>job นั่งโต๊ะ=sedentary:นั่งโต๊ะ | V มัก=tend@tendency-with(มัก) [ จะ=AUXILIARY ] | Vb มีอาการ=suffer:มีอาการ | O ปวดหลัง=pain+back-body และ=and อ่อนเพลีย=fatigue:อ่อนเพลีย
-      also: คนที่ทำงานนั่งโต๊ะมักจะมีอาการอ่อนเพลียและปวดหลัง
+      say: S คน=people:คน [ ที่=RELATIVE ] ทำงาน=work>job นั่งโต๊ะ=sedentary:นั่งโต๊ะ | V มัก=tend@tendency-with(มัก) [ จะ=AUXILIARY ] | Vb [ มีอาการ=suffer:มีอาการ ] | O ปวดหลัง=pain+back-body และ=and อ่อนเพลีย=fatigue:อ่อนเพลีย
+      also:
+        - คนที่ทำงานนั่งโต๊ะมักจะมีอาการอ่อนเพลียและปวดหลัง
+        - คนที่นั่งโต๊ะทำงานมักจะมีอาการปวดหลังและอ่อนเพลีย
+        - คนที่นั่งโต๊ะทำงานมักจะมีอาการอ่อนเพลียและปวดหลัง
       not: มัก จะ มีอาการ > จะ มัก มีอาการ @word-before-word(มัก,จะ) / มีอาการ มัก จะ @helper-before-verb / มัก ถึง มีอาการ @word-not-needed(ถึง)
     tendencies-and-appearances.2:
       say: S ยา=medicine [ ตัว=CLASSIFIER ] ใหม่=new | V ดูเหมือน=seem@seeming-with(ดูเหมือน) | Vb [ จะ=AUXILIARY ] บรรเทา=alleviate | O ความเจ็บปวด=pain | L2 โดย=by>without | V2 ไม่=not>without ทำให้เกิด=cause | O2 ผลข้างเคียง=side-effect ร้ายแรง=serious
@@ -404,16 +443,19 @@ careful-claims:
       say: S วัสดุ=material ราคาแพง=expensive:ราคาแพง | C ไม่ได้=not:ไม่ได้ ทนทาน=durable | M กว่า=than วัสดุ=material ราคาถูก=cheap:ราคาถูก | X@particle-last(เสมอไป) เสมอไป=necessarily@partial-denial-with(ไม่ได้…เสมอไป)
       not: ไม่ได้ ทนทาน > ทนทาน ไม่ได้ @negation-before-denied / ไม่ได้ เป็น ทนทาน @adjective-is-verb / ไม่มี ทนทาน @word-for-this-sense(ไม่ได้,ไม่มี)
     partial-denial.2:
-      say: V ไม่ใช่=not+be@partial-denial-with(ไม่ใช่ว่า) | L2 [ ว่า=that-clause ] | S2 ฉัน=i | V2 มองคนในแง่ร้าย=cynical _ | S3 [ ฉัน=i ] | X3 แค่=simply | V3 ต้องการ=need | O3 หลักฐาน=evidence ที่=RELATIVE น่าเชื่อถือ=credible
+      say: V ไม่ใช่=not+be@partial-denial-with(ไม่ใช่ว่า) | L2 [ ว่า=that-clause ] | S2 ฉัน=i | V2 มองคนในแง่ร้าย=cynical _ | S3 [ ฉัน=i ] | X3 แค่=simply | V3 ต้องการ=need | O3 หลักฐาน=evidence [ ที่=RELATIVE ] น่าเชื่อถือ=credible
       clauses: 2=C 3=main
       also:
         - S3 X3 V3 O3 _ V L2 S2 V2
         - V L2 S2 V2 _ S3 V3 X3 O3
+        - S2 V L2 V2 _ S3 (X3 V3) O3
       not: ไม่ใช่ ว่า > ไม่มี ว่า @word-for-this-sense(ไม่ใช่,ไม่มี) / ว่า ไม่ใช่ @word-before-word(ไม่ใช่,ว่า) / ไม่เป็น ว่า @fixed-expression(ไม่ใช่ว่า)
     partial-denial.3:
       say: X ไม่ใช่=not+be@partial-denial-with(ไม่ใช่ว่า) [ ว่า=that-clause ] | S ทุกอย่าง=everything | L2 ที่=RELATIVE | S2 บริษัท=company | V2 ทำ=do ได้=can | M2 ตามกฎหมาย=legally | C จะ=AUXILIARY ถูกจริยธรรม=ethical:ถูกจริยธรรม
       clauses: 2=in-S
-      also: S L2 S2 V2 M2 _ X C
+      also:
+        - S L2 S2 V2 M2 _ X C
+        - ไม่ใช่ว่าทุกอย่างที่บริษัททำได้ตามกฎหมายถูกจริยธรรม
     partial-denial.4:
       say: S เรา=we | T [ ยัง=still ] | V ไม่=not ปักใจเชื่อ=convinced:ปักใจเชื่อ | M เสียทีเดียว=entirely:เสียทีเดียว@partial-denial-with(ไม่…เสียทีเดียว) | L2 ว่า=that-clause | S2 ข้อดี=advantage | V2 มีน้ำหนักกว่า=outweigh | O2 ข้อเสีย=drawback
       clauses: 2=O
@@ -462,9 +504,12 @@ negotiating:
       also: L2 S2 V2 R2 T2 _ S V O M
       not: ขอเพียง เธอ บอก > เธอ บอก ขอเพียง @linker-first / ขอเพียง ของ เธอ บอก @word-not-needed(ของ) / จัดหา เธอ บอก @provided-with(ขอเพียง)
     setting-terms.3:
-      say: S ผู้เยี่ยมชม=visitor:ผู้เยี่ยมชม | V เข้า=enter | P ห้องทดลอง=laboratory | Vb ได้=may-allowed _ | L2 โดยมีเงื่อนไขว่า=on-condition-that@provided-with(โดยมีเงื่อนไขว่า) | V2 ต้อง=must ปฏิบัติตาม=comply | O2 กฎ=rule ความปลอดภัย=safety
+      say: S ผู้เยี่ยมชม=visitor:ผู้เยี่ยมชม | V เข้า=enter | P ห้องทดลอง=laboratory | Vb ได้=may-allowed _ | L2 โดยมีเงื่อนไขว่า=on-condition-that@provided-with(โดยมีเงื่อนไขว่า) | V2 [ ต้อง=must ] ปฏิบัติตาม=comply | O2 กฎ=rule ความปลอดภัย=safety
     setting-terms.4:
       say: S เธอ=she | V [ ทำพินัยกรรม=bequeath:ทำพินัยกรรม ] ยก=give:ยก | O บ้าน=house | R ให้=give>to เทศบาล=town:เทศบาล _ | L2 โดยมีเงื่อนไขว่า=on-condition-that@provided-with(โดยมีเงื่อนไขว่า) | V2 ต้อง=must ใช้=use เป็น=be>become | C2 ห้องสมุด=library
+      also:
+        - เธอทำพินัยกรรมยกบ้านให้เทศบาล _ โดยมีเงื่อนไขว่าต้องเป็นห้องสมุด
+        - เธอทำพินัยกรรมยกบ้านให้เทศบาล _ โดยมีเงื่อนไขว่าใช้เป็นห้องสมุด
       not: โดยมีเงื่อนไขว่า ต้อง ใช้ > ต้อง ใช้ โดยมีเงื่อนไขว่า / ต้อง โดยมีเงื่อนไขว่า ใช้ @linker-first / โดยมีเงื่อนไขว่า ใช้ ต้อง @helper-before-verb
     setting-terms.5:
       say: S ธนาคาร=bank | V จะ=FUTURE ให้ทุน=finance-verb | O โครงการ=project _ | L2 ขอเพียง=provided-that@provided-with(ขอเพียง) | V2 [ มี=exist ] | O2 วิศวกร=engineer [ ที่=RELATIVE ] มีประสบการณ์=experienced | V2b กำกับดูแล=oversee
@@ -479,7 +524,7 @@ negotiating:
       also: T S V O _ L2 S2 V2 O2
       not: ไม่อย่างนั้น เรา จะ > เรา จะ ไม่อย่างนั้น / เรา ไม่อย่างนั้น จะ @linker-between-clauses / อย่างอื่น เรา จะ @word-for-this-sense(ไม่อย่างนั้น,อย่างอื่น)
     taking-precautions.3:
-      say: S ฉัน=i | V เอา=take>bring | O ตัวอย่าง=sample | Vb มา=DIRECTIONAL>bring | M สองสาม=a-few ชิ้น=CLASSIFIER _ | L2 เผื่อ=in-case@in-case-with(เผื่อ) | S2 ลูกค้า=client | V2 อยาก=want เปรียบเทียบ=compare | O2 สี=color
+      say: S [ ฉัน=i ] | V เอา=take>bring | O ตัวอย่าง=sample | Vb มา=DIRECTIONAL>bring | M สองสาม=a-few ชิ้น=CLASSIFIER _ | L2 เผื่อ=in-case@in-case-with(เผื่อ) | S2 ลูกค้า=client | V2 อยาก=want เปรียบเทียบ=compare | O2 สี=color
       also: S V O M Vb _ L2 S2 V2 O2 / L2 S2 V2 O2 _ S V O (M Vb)
       not: เผื่อ ลูกค้า อยาก > เพื่อ ลูกค้า อยาก @word-for-this-sense(เผื่อ,เพื่อ) / ลูกค้า อยาก เผื่อ @linker-first / เผื่อ อยาก ลูกค้า @subject-before-verb
     taking-precautions.4:
@@ -487,7 +532,7 @@ negotiating:
       clauses: 2=main
       also: S V P _ L2 V2 M2 / (P V) _ L2 S V2 M2
     taking-precautions.5:
-      say: X กรุณา=please | V ระบุ=formulate:ระบุ+IMPERATIVE | O ข้อกำหนด=requirement | M ให้=ADVERBIAL ชัดเจน=clear>clearly _ | L2 มิฉะนั้น=otherwise:มิฉะนั้น@otherwise-with(มิฉะนั้น) | V2 จะ=FUTURE เกิด=exist:เกิด | O2 ความเข้าใจผิด=misunderstanding | T2 ตั้งแต่=since>from แรกเริ่ม=outset | X2 [ ค่ะ=POLITE ]
+      say: X กรุณา=please | V ระบุ=formulate:ระบุ+IMPERATIVE | O ข้อกำหนด=requirement | M [ ให้=ADVERBIAL ] ชัดเจน=clear>clearly _ | L2 มิฉะนั้น=otherwise:มิฉะนั้น@otherwise-with(มิฉะนั้น) | V2 จะ=FUTURE เกิด=exist:เกิด | O2 ความเข้าใจผิด=misunderstanding | T2 ตั้งแต่=since>from แรกเริ่ม=outset | X2 [ ค่ะ=POLITE ]
       clauses: 2=main
       also: X V O M X2 _ L2 V2 O2 T2
     story.1:
@@ -524,7 +569,12 @@ drama:
       notes: only-after-with(ต่อเมื่อ…จึง) only-after-with(ถึง) linker-after-subject
   sentences:
     instant-succession.1:
-      say: L2 [ พอ=as-soon-as:พอ>no-sooner ] | S2 เรา=we | V2 ลง=descend>climb | P2 เรือแคนู=canoe | X2@particle-last(ปุ๊บ) ปุ๊บ=no-sooner:ปุ๊บ@as-soon-as-with(พอ…ปุ๊บ) _ | S มัน=it | L ก็=LINKER | V เริ่ม=begin จม=sink-verb | X@particle-last(ปั๊บ) [ ปั๊บ=immediately:ปั๊บ ]
+      say: L2 พอ=as-soon-as:พอ>no-sooner | S2 เรา=we | V2 ลง=descend>climb | P2 เรือแคนู=canoe | X2@particle-last(ปุ๊บ) ปุ๊บ=no-sooner:ปุ๊บ@as-soon-as-with(พอ…ปุ๊บ) _ | S [ มัน=it ] | L ก็=LINKER | V เริ่ม=begin จม=sink-verb | X@particle-last(ปั๊บ) [ ปั๊บ=immediately:ปั๊บ ]
+      also:
+        - L2 S2 V2 X2 _ P2 L V X
+        - S2 V2 P2 X2 _ S L V X ~L2
+        - L2 S2 V2 P2 _ S L V X ~X2
+        - L2 S2 V2 P2 X2 _ S V X / S2 V2 P2 X2 _ S V X ~L ~L2
       not: มัน ก็ เริ่ม จม > ก็ มัน เริ่ม จม @linker-after-subject / กว่า มัน เริ่ม จม @fixed-pair(พอ,ก็) / มัน เริ่ม จม ก็ @linker-before-verb
     instant-succession.2:
       say: L2 พอ=as-soon-as:พอ>no-sooner@as-soon-as-with(พอ…ก็) | S2 พายุ=storm | V2 มาถึง=reach:มาถึง | P2 เมือง=town _ | S ไฟ=light-lamp | L ก็=LINKER | V เริ่ม=begin กะพริบ=flicker:กะพริบ | T [ ทันที=immediately>no-sooner ]
@@ -533,14 +583,23 @@ drama:
       say: S2 ผม=i:ผม | V2 เปิด=open | O2 ประตูรั้ว=gate | T2 ยังไม่ทันไร=no-sooner>hardly@as-soon-as-with(ยังไม่ทันไร) _ | S ห่าน=goose ดุร้าย=ferocious | L ก็=LINKER | V พุ่งเข้าใส่=attack:พุ่งเข้าใส่ | O [ ผม=i:ผม ]
       also: V2 O2 T2 _ S L V S2
     instant-succession.4:
-      say: L2 [ พอ=as-soon-as:พอ>no-sooner ] | S2 พวกเขา=they | V2 ซื้อ=buy | O2 หุ้น=share-stock | X2@particle-last(ปุ๊บ) ปุ๊บ=no-sooner:ปุ๊บ@word-before-word(ปุ๊บ,ปั๊บ) _ | S ราคา=price | L [ ก็=LINKER ] | V ดิ่งลง=plummet | X@particle-last(ปั๊บ) [ ปั๊บ=immediately:ปั๊บ ]
+      say: L2 พอ=as-soon-as:พอ>no-sooner | S2 พวกเขา=they | V2 ซื้อ=buy | O2 หุ้น=share-stock | X2@particle-last(ปุ๊บ) ปุ๊บ=no-sooner:ปุ๊บ@word-before-word(ปุ๊บ,ปั๊บ) _ | S ราคา=price | L [ ก็=LINKER ] | V ดิ่งลง=plummet | X@particle-last(ปั๊บ) [ ปั๊บ=immediately:ปั๊บ ]
+      also:
+        - S2 V2 O2 X2 _ S L V X ~L2
+        - L2 S2 V2 O2 _ S L V X ~X2
+        - L2 S2 V2 X2 _ S O2 L V X
       not: ซื้อ หุ้น ปุ๊บ > ปุ๊บ ซื้อ หุ้น @particle-last(ปุ๊บ) / ซื้อ หุ้น กว่า @as-soon-as-with(พอ…ปุ๊บ) / เป็น ซื้อ หุ้น ปุ๊บ @word-not-needed(เป็น)
     instant-succession.5:
       say: S2 ทอม=tom | V2 วาง=put | O2 ปลา=fish | P2 บน=on โต๊ะ=table | T2 ยังไม่ทันไร=no-sooner>barely@as-soon-as-with(ยังไม่ทันไร) _ | S แมว=cat | L ก็=LINKER | V ตะครุบ=pounce | X [ เสียแล้ว=already:เสียแล้ว ]
     not-until-then.1:
-      say: L2 [ ต่อเมื่อ=only+after ] | V2 จ่ายเงิน=pay:จ่ายเงิน | X2 แล้ว=already _ | S ผม=i:ผม | L จึง=then:จึง@only-after-with(ต่อเมื่อ…จึง) | V ตระหนัก=realize | L3 ว่า=that-clause | S3 ตัวเอง=self>i | C3 ไร้เดียงสา=naive | M3 แค่ไหน=how:แค่ไหน
+      say: L2 ต่อเมื่อ=only+after | V2 จ่ายเงิน=pay:จ่ายเงิน | X2 แล้ว=already _ | S ผม=i:ผม | L จึง=then:จึง@only-after-with(ต่อเมื่อ…จึง) | V ตระหนัก=realize | L3 ว่า=that-clause | S3 ตัวเอง=self>i | C3 ไร้เดียงสา=naive | M3 แค่ไหน=how:แค่ไหน
       clauses: 3=O
-      also: L2 S V2 X2 _ L V L3 S3 C3 M3
+      also:
+        - L2 S V2 X2 _ L V L3 S3 C3 M3
+        - (V2 X2 _ S / S V2 X2) L V L3 S3 C3 M3 ~L2
+        - L2 (V2 _ S / S V2) L V L3 S3 C3 M3 ~X2
+        - S V L3 S3 C3 M3 _ L2 V2 X2 ~L
+        - L2 V2 X2 _ L V L3 S C3 M3 ~S3
       not: ผม จึง ตระหนัก > จึง ผม ตระหนัก @linker-after-subject / จึง ตระหนัก ผม @subject-before-verb / ผม ตระหนัก จึง @linker-before-verb
     not-until-then.2:
       say: L2 ต่อเมื่อ=only+when-link>until@only-after-with(ต่อเมื่อ…จึง) | S2 หมอก=fog | V2 จาง=clear-disperse | X2 [ แล้ว=already ] _ | S เรา=we | L จึง=then:จึง | V เห็น=see | O เงาร่าง=silhouette [ ของ=of ] ปราสาท=castle
@@ -556,7 +615,7 @@ drama:
       say: S เมล็ด=seed เหล่านี้=this:เหล่านี้ | V จะ=FUTURE งอก=sprout | L2 [ ก็=LINKER ] ต่อเมื่อ=only+when-link>until@only-after-with(ก็ต่อเมื่อ) | S2 ดิน=soil | C2 อุ่น=warm พอ=enough
       not: ก็ ต่อเมื่อ ดิน > ต่อเมื่อ ก็ ดิน @fixed-expression(ก็ต่อเมื่อ) / ดิน ก็ ต่อเมื่อ @linker-first / ก็ เมื่อไร ดิน @word-for-this-sense(ต่อเมื่อ,เมื่อไร)
     not-until-then.5:
-      say: V2 [ ต้อง=must>only ] ขึ้นถึง=reach:ขึ้นถึง | P2 ยอดเขา=summit | T2 [ ก่อน=first-adv>when-link ] _ | S พวกเธอ=you-plural:พวกเธอ | L ถึงจะ=then+only@only-after-with(ถึงจะ) | V เห็น=see | O ทิวทัศน์=panorama ทั้งหมด=all>whole
+      say: V2 [ ต้อง=must>only ] ขึ้นถึง=reach:ขึ้นถึง | P2 ยอดเขา=summit | T2 [ ก่อน=first-adv>when-link ] _ | S [ พวกเธอ=you-plural:พวกเธอ ] | L ถึงจะ=then+only@only-after-with(ถึงจะ) | V เห็น=see | O ทิวทัศน์=panorama ทั้งหมด=all>whole
       also: S V2 P2 T2 _ L V O
     story.1:
       say: L2 พอ=as-soon-as:พอ>no-sooner | S2 ลีโอ=leo | V2 มาถึง=reach:มาถึง | P2 สะพาน=bridge _ | S เขา=he | L ก็=LINKER | V เห็น=see | O มือ=hand เล็กๆ=small _ | P ใน=in แม่น้ำ=river | T ทันที=immediately>no-sooner
@@ -597,8 +656,10 @@ likeness:
       say: S เธอ=she | V ยิ้ม=smile | M อย่างกระหยิ่ม=smugly _ | L2 ราวกับ=as-if@as-if-with(ราวกับ) | V2 รู้=know | O2 คำตอบ=answer-noun | T2 [ มา=PERFECT ] ตั้งแต่=since>from ต้น=beginning:ต้น
       not: ราวกับ รู้ > รู้ ราวกับ @linker-first / ราวกับ ถ้า รู้ @word-not-needed(ถ้า) / ราวกับ มี รู้ @word-not-needed(มี)
     imagined-likeness.3:
-      say: M ทำไม=why+QUESTION | S [ เธอ=you:เธอ ] | V มอง=look | O พี่=i:พี่ | L2 อย่างกับ=as-if:อย่างกับ@as-if-with(อย่างกับ) | S2 พี่=i:พี่ | V2 พูด=speak>say | O2 อะไร=anything>something [ ที่=RELATIVE ] ไม่ถนอมน้ำใจ=insensitive
-      also: S V O L2 S2 V2 O2 M
+      say: M ทำไม=why+QUESTION | S [ เธอ=you:เธอ ] | V มอง=look | O พี่=i:พี่@kin-term-as-pronoun(พี่) | L2 อย่างกับ=as-if:อย่างกับ@as-if-with(อย่างกับ) | S2 พี่=i:พี่@kin-term-as-pronoun(พี่) | V2 พูด=speak>say | O2 อะไร=anything>something [ ที่=RELATIVE ] ไม่ถนอมน้ำใจ=insensitive
+      also:
+        - S V O L2 S2 V2 O2 M
+        - S M V O L2 S2 V2 O2
     imagined-likeness.4:
       say: S เครื่องซักผ้า=washing-machine เก่า=old | V ดังครืนๆ=rumble:ดังครืนๆ _ | L2 ราวกับ=as-if@as-if-with(ราวกับ) | S2 [ มี=exist ] รถไฟ=train | V2 แล่น=pass:แล่น | P2 ผ่าน=through ห้องครัว=kitchen
     imagined-likeness.5:
@@ -609,7 +670,9 @@ likeness:
       not: ความอดทน ฉันนั้น > ฉันนั้น ความอดทน @manner-after-object / ความอดทน ฉันใด / ความอดทน ดังนั้น @fixed-pair(ฉันใด,ฉันนั้น)
     drawing-a-parallel.2:
       say: S กลิ่น=smell-noun [ ที่=RELATIVE ] คุ้นเคย=familiar | L [ ก็=LINKER ] | V ปลุก=evoke:ปลุก | O ความทรงจำ=memory-recollection | Vb ได้=can | M เช่นเดียวกับ=just-as@just-as-with(เช่นเดียวกับ) เพลง=song
-      also: M _ S L V O Vb
+      also:
+        - M _ S L V O Vb
+        - เพลงปลุกความทรงจำได้เช่นเดียวกับกลิ่นที่คุ้นเคย
     drawing-a-parallel.3:
       say: S2 ปรสิต=parasite | V2 บั่นทอน=weaken | O2 ต้นไม้=tree | L2@linker-last ฉันใด=just-as:ฉันใด@just-as-with(ฉันใด…ฉันนั้น) _ | S การหลอกลวง=deceit | L ก็=LINKER | V บั่นทอน=weaken | O มิตรภาพ=friendship | M ฉันนั้น=thus:ฉันนั้น
       not: ต้นไม้ ฉันใด > ฉันใด ต้นไม้ @linker-last / ต้นไม้ ฉันนั้น / ต้นไม้ ทำไม @fixed-pair(ฉันใด,ฉันนั้น)
@@ -617,7 +680,7 @@ likeness:
       say: S คุณ=you | V จะ=FUTURE เรียนรู้=learn:เรียนรู้ | P จาก=from ฉัน=i _ | L2 เช่นเดียวกับที่=just-as:เช่นเดียวกับที่@just-as-with(เช่นเดียวกับที่) | S2 ฉัน=i | V2 [ เคย=ever ] เรียนรู้=learn:เรียนรู้ | P2 จาก=from หัวหน้าคนก่อน=predecessor:หัวหน้าคนก่อน | X [ ค่ะ=POLITE ]
       also: L2 S2 V2 P2 _ S V P X / S V P X _ L2 S2 V2 P2
     drawing-a-parallel.5:
-      say: S เด็ก=child | V พึ่งพา=rely | O คำปลอบใจ=reassurance จาก=from พ่อแม่=parent _ | L2 เช่นเดียวกับ=just-as@just-as-with(เช่นเดียวกับที่) ที่=LINKER | S2 พืช=plant | V2 พึ่งพา=rely | O2 แสง=light
+      say: S เด็ก=child | V พึ่งพา=rely | O คำปลอบใจ=reassurance จาก=from พ่อแม่=parent _ | L2 เช่นเดียวกับ=just-as@just-as-with(เช่นเดียวกับที่) [ ที่=LINKER ] | S2 พืช=plant | V2 พึ่งพา=rely | O2 แสง=light
       also:
         - L2 S2 V2 O2 _ S V O
         - เด็กพึ่งพาคำปลอบใจจากพ่อแม่ _ เช่นเดียวกับพืชที่พึ่งพาแสง
@@ -629,7 +692,7 @@ likeness:
     story.3:
       say: S เขา=he | V หยิบ=take-out:หยิบ | O กระทะ=frying-pan ดำสนิท=black+completely ใบ=CLASSIFIER หนึ่ง=one | Vb ออกมา=DIRECTIONAL>take-out _ | Vc@verbs-in-time-order ประคอง=hold:ประคอง ไว้=DURATIVE | L2 ราวกับ=as-if | V2 เป็น=be | C2 อัญมณี=gem ล้ำค่า=precious
     story.4:
-      say: A@topic-first ใบ=CLASSIFIER นี้=this | S พี่=i:พี่ | V ทำไหม้=burn:ทำไหม้ | T วัน=day แรก=first ที่=RELATIVE เป็น=be พ่อครัว=cook-noun _ | S2 นักดับเพลิง=firefighter | V2 ต้อง=must มา=come | T2 ตั้ง=EMPHASIS สองครั้ง=twice
+      say: A@topic-first ใบ=CLASSIFIER นี้=this | S พี่=i:พี่@kin-term-as-pronoun(พี่) | V ทำไหม้=burn:ทำไหม้ | T วัน=day แรก=first ที่=RELATIVE เป็น=be พ่อครัว=cook-noun _ | S2 นักดับเพลิง=firefighter | V2 ต้อง=must มา=come | T2 ตั้ง=EMPHASIS สองครั้ง=twice
       clauses: 2=main
     story.5:
       say: S เธอ=she | V หัวเราะ=laugh | L2 แล้ว=then:แล้ว>and | V2 เริ่ม=begin | M2 ใหม่=again:ใหม่ _ | T3 ทุกวันนี้=now:ทุกวันนี้ | V3 มี=exist | O3 กระทะ=frying-pan ดำ=black:ดำ สอง=two ใบ=CLASSIFIER | V3b แขวน=hang อยู่=DURATIVE | P3 เหนือ=over เตา=stove
@@ -655,44 +718,63 @@ degrees:
       notes: far-from-with(ไม่ได้…เลย…กลับ) not-so-much-with(มากกว่า)
   sentences:
     even-less-likely.1:
-      say: A@topic-first [ แค่=only:แค่ ] ต้ม=boil ไข่=egg | S โอมาร์=omar | X ยัง=even:ยัง | V แทบ=barely:แทบ ทำไม่เป็น=can+not _ | L2 นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) | V2 การทำ=prepare:การทำ | O2 อาหารเย็น=dinner สุดประณีต=elaborate:สุดประณีต
+      say: A@topic-first [ แค่=only:แค่ ] ต้ม=boil ไข่=egg | S โอมาร์=omar | X [ ยัง=even:ยัง ] | V แทบ=barely:แทบ ทำไม่เป็น=can+not _ | L2 นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) | V2 การทำ=prepare:การทำ | O2 อาหารเย็น=dinner สุดประณีต=elaborate:สุดประณีต
       also: S A X V _ L2 V2 O2
       not: นับประสาอะไรกับ การทำ > การทำ นับประสาอะไรกับ @linker-first / ปล่อย คนเดียว การทำ @let-alone-with(นับประสาอะไรกับ) / นับอะไรประสากับ การทำ @fixed-expression(นับประสาอะไรกับ)
     even-less-likely.2:
       say: A@topic-first แม้แต่=even เรื่องย่อ=synopsis | S ผม=i:ผม | X [ ยัง=even:ยัง ] | V ไม่มี=not+have | O เวลา=time | Vb อ่าน=read _ | M@long-phrase-last นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) บทภาพยนตร์=screenplay ทั้งเรื่อง=whole:ทั้งเรื่อง
-      also: S X V O Vb A _ M
+      also:
+        - S X V O Vb A _ M
+        - ผมยังไม่มีแม้แต่เวลาอ่านเรื่องย่อ _ นับประสาอะไรกับบทภาพยนตร์ทั้งเรื่อง
+        - ผมยังไม่มีเวลาแม้แต่อ่านเรื่องย่อ _ นับประสาอะไรกับบทภาพยนตร์ทั้งเรื่อง
+        - แม้แต่เวลาอ่านเรื่องย่อผมยังไม่มี _ นับประสาอะไรกับบทภาพยนตร์ทั้งเรื่อง
+        - ผมยังไม่มีเวลาอ่านเรื่องย่อ _ นับประสาอะไรกับบทภาพยนตร์ทั้งเรื่อง
+        - เรื่องย่อผมยังไม่มีเวลาอ่าน _ นับประสาอะไรกับบทภาพยนตร์ทั้งเรื่อง
     even-less-likely.3:
       say: X@particle-first(อย่าว่าแต่) อย่าว่าแต่=let-alone:อย่าว่าแต่@let-alone-with(อย่าว่าแต่) บ้าน=house ริมน้ำ=waterfront [ เลย=EMPHASIS ] _ | A@topic-first [ แค่=only:แค่ ] อพาร์ตเมนต์=apartment แถบชานเมือง=suburban | S เรา=we | Xb ยัง=even:ยัง | V ซื้อ=buy ไม่=not ไหว=can:ไหว>afford
-      also: A S Xb V _ X
+      also:
+        - A S Xb V _ X
+        - เรายังซื้อแค่อพาร์ตเมนต์แถบชานเมืองไม่ไหว _ อย่าว่าแต่บ้านริมน้ำเลย
+        - อย่าว่าแต่บ้านริมน้ำเลย _ เรายังซื้ออพาร์ตเมนต์แถบชานเมืองไม่ไหว
+        - แค่อพาร์ตเมนต์แถบชานเมืองเรายังซื้อไม่ไหวเลย _ อย่าว่าแต่บ้านริมน้ำ
+        - อย่าว่าแต่บ้านริมน้ำ _ แค่อพาร์ตเมนต์แถบชานเมืองเรายังซื้อไม่ไหวเลย
       not: อย่าว่าแต่ บ้าน ริมน้ำ เลย > บ้าน ริมน้ำ อย่าว่าแต่ เลย @word-before-noun(อย่าว่าแต่) / อย่าว่าแต่ เลย บ้าน ริมน้ำ @particle-last(เลย) / ไม่ว่าแต่ บ้าน ริมน้ำ เลย @fixed-expression(อย่าว่าแต่)
     even-less-likely.4:
-      say: S แม้แต่=even มืออาชีพ=professional-noun | X ยัง=even:ยัง | V ทำงาน=work | M แม่นยำ=precision:แม่นยำ ขนาดนั้น=so-degree>such | Vb ไม่ได้=not+can _ | Mb@long-phrase-last นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) มือสมัครเล่น=amateur
+      say: S แม้แต่=even มืออาชีพ=professional-noun | X ยัง=even:ยัง | V ทำงาน=work | M แม่นยำ=precision:แม่นยำ ขนาดนั้น=so-degree>such | Vb ไม่ได้{mâi-dâai}=not+can _ | Mb@long-phrase-last นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) มือสมัครเล่น=amateur
       also: S X V Vb M _ Mb
       not: นับประสาอะไรกับ มือสมัครเล่น > มือสมัครเล่น นับประสาอะไรกับ @word-before-noun(นับประสาอะไรกับ) / ปล่อย คนเดียว มือสมัครเล่น @let-alone-with(นับประสาอะไรกับ) / นับประสาอะไรกับ ว่า มือสมัครเล่น @word-not-needed(ว่า)
     even-less-likely.5:
       say: S เขา=he | T ไม่เคย=never | V แสดง=show | O ความสำนึกผิด=remorse | X [ เลย=EMPHASIS ] _ | L2 ยิ่งไม่ต้องพูดถึง=let-alone:ยิ่งไม่ต้องพูดถึง@let-alone-with(ยิ่งไม่ต้องพูดถึง) | V2 การ=NOMINALIZER ขอโทษ=apologize | M2 สำหรับ=for พฤติกรรม=behavior ที่=RELATIVE ให้อภัยไม่ได้=inexcusable
       also: S T V O _ L2 V2 M2 X
     correcting-an-impression.1:
-      say: S ชาวบ้าน=villager | V ไม่ได้=not:ไม่ได้>far-from มุ่งร้าย=hostile:มุ่งร้าย | X [ เลย=EMPHASIS ] _ | L2 [ แต่=but ] กลับ=CONTRAST>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ชวน=invite:ชวน | O2 เรา=we | V2b ร่วมวง=share:ร่วมวง กินข้าว=meal:กินข้าว
+      say: S ชาวบ้าน=villager | V ไม่ได้=not:ไม่ได้>far-from มุ่งร้าย=hostile:มุ่งร้าย | X [ เลย=EMPHASIS ] _ | L2 แต่=but กลับ=CONTRAST>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ชวน=invite:ชวน | O2 เรา=we | V2b [ ร่วมวง=share:ร่วมวง ] กินข้าว=meal:กินข้าว
       clauses: 2=main
+      also:
+        - ชาวบ้านไม่ได้มุ่งร้ายเลย _ กลับชวนเราร่วมวงกินข้าว
+        - ชาวบ้านไม่ได้มุ่งร้ายเลย _ แต่ชวนเราร่วมวงกินข้าว
+        - ชาวบ้านไม่ได้มุ่งร้ายเลย _ แต่กลับชวนเรากินข้าวร่วมวง
+        - ชาวบ้านไม่ได้มุ่งร้ายกับเราเลย _ แต่กลับชวนร่วมวงกินข้าว
       not: แต่ กลับ ชวน > กลับ แต่ ชวน @word-before-word(แต่,กลับ) / ไกล จาก ชวน @far-from-with(ไม่ได้…เลย…กลับ) / แต่ กับ ชวน @word-for-this-sense(กลับ,กับ)
     correcting-an-impression.2:
       say: S แหวน=ring [ วง=CLASSIFIER ] นี้=this | V มี=have>be | O คุณค่า=value ทางใจ=sentimental | M มาก=much กว่า=than@not-so-much-with(มากกว่า) ทางการเงิน=financial
       not: มาก กว่า ทางการเงิน > กว่า มาก ทางการเงิน @word-before-word(มาก,กว่า) / มาก ว่า ทางการเงิน / มาก จาก ทางการเงิน @than-with(กว่า)
     correcting-an-impression.3:
-      say: S ขั้นตอน=procedure แบบราชการ=bureaucratic เหล่านี้=this:เหล่านี้ | V ไม่ได้=not:ไม่ได้>far-from ประหยัด=save-economize | O เวลา=time | X [ เลย=EMPHASIS ] _ | L2 แต่กลับ=but-rather:แต่กลับ>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ทำให้=make:ทำให้>complicate | O2 งาน=work-noun ของเรา=our | C2 ยุ่งยาก=difficult:ยุ่งยาก>complicate | M2 อย่างมหาศาล=enormously
+      say: S ขั้นตอน=procedure แบบราชการ=bureaucratic เหล่านี้=this:เหล่านี้ | V ไม่ได้=not:ไม่ได้>far-from ประหยัด=save-economize | O เวลา=time | X [ เลย=EMPHASIS ] _ | L2 แต่กลับ=but-rather:แต่กลับ>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ทำให้=make:ทำให้>complicate | O2 งาน=work-noun [ ของเรา=our ] | C2 ยุ่งยาก=difficult:ยุ่งยาก>complicate | M2 อย่างมหาศาล=enormously
       clauses: 2=main
     correcting-an-impression.4:
       say: S ความสำเร็จ=success ของเธอ=her | V มา=come | P จาก=from การทำงาน=work-noun:การทำงาน อย่างตั้งใจ=conscientious:อย่างตั้งใจ | M มากกว่า=more+than@not-so-much-with(มากกว่า) [ จาก=from ] โชค=luck
     correcting-an-impression.5:
       say: S หนังสือ=book ของคุณ=your | C ไม่ได้=not:ไม่ได้>far-from ผิวเผิน=superficial | X [ เลย=EMPHASIS ] | Xb [ ค่ะ=POLITE ] _ | L2 แต่กลับ=but-rather:แต่กลับ>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ตั้ง=raise-question:ตั้ง | O2 คำถาม=question [ ที่=RELATIVE ] ลึกซึ้ง=profound เกี่ยวกับ=about ความอยุติธรรม=injustice
       clauses: 2=main
-      also: S C X _ L2 V2 O2 Xb
+      also:
+        - S C X _ L2 V2 O2 Xb
+        - หนังสือของคุณไม่ได้ผิวเผินเลยค่ะ _ แต่กลับตั้งคำถามเกี่ยวกับความอยุติธรรมที่ลึกซึ้ง
+        - หนังสือของคุณไม่ได้ผิวเผินเลย _ แต่กลับตั้งคำถามเกี่ยวกับความอยุติธรรมที่ลึกซึ้งค่ะ
       not: ไม่ได้ ผิวเผิน เลย > ไม่ได้ เลย ผิวเผิน @particle-last(เลย) / ไม่ได้ เป็น ผิวเผิน เลย @adjective-is-verb / ไกล ผิวเผิน เลย @far-from-with(ไม่ได้…เลย…กลับ)
     story.1:
       say: T ก่อน=before การบรรยาย=lecture สาธารณะ=public ครั้งแรก=first:ครั้งแรก _ | X@particle-before-focus(อย่าว่าแต่) อย่าว่าแต่=let-alone:อย่าว่าแต่ | A@topic-before-comment นอน=sleep เลย=EMPHASIS _ | Ab@topic-before-comment แค่=only:แค่ ผ่อนคลาย=relax | S นีน่า=nina | Xb ยัง=even:ยัง | V ทำ=do ไม่=not ได้=can
     story.2:
-      say: S หนู=i:หนู | V กลัว=afraid | O คำถาม=question ของ=of อาจารย์=professor พิลึก=eccentric คน=CLASSIFIER นั้น=that | M มากกว่า=more+than กลัว=afraid การ=NOMINALIZER พูด=speak | X เสียอีก=EMPHASIS
+      say: S หนู=i:หนู@kin-term-as-pronoun(หนู) | V กลัว=afraid | O คำถาม=question ของ=of อาจารย์=professor พิลึก=eccentric คน=CLASSIFIER นั้น=that | M มากกว่า=more+than กลัว=afraid การ=NOMINALIZER พูด=speak | X เสียอีก=EMPHASIS
     story.3:
       say: S เธอ=she>her | C ใจเสีย=dismay:ใจเสีย | L2 เมื่อ=when-link | S2 อาจารย์=professor | V2 ขมวดคิ้ว=frown | T2 ตลอด=throughout การบรรยาย=lecture _ | L3 แล้วก็=and+then | V3 ยก=raise | O3 มือ=hand
       clauses: 3=beside-2

@@ -91,7 +91,7 @@ labels:
   CAUSATIVE: ให้ผู้อื่นทำ
   REFLEXIVE: ตนเอง
   RECIPROCAL: กันและกัน
-  APPLICATIVE: ทำให้ผู้อื่น
+  APPLICATIVE: ทำเพื่อผู้อื่น
   ACTOR_VOICE: เน้นผู้กระทำ
   OBJECT_VOICE: เน้นกรรม
   LOCATIVE_VOICE: เน้นจุดหมาย
@@ -324,7 +324,7 @@ notes:
   topic-marker: $1 ชี้หัวเรื่องของประโยค ส่วนที่เหลือกล่าวถึงเรื่องนั้น
   subject-marker: $1 ชี้ประธาน คือผู้กระทำ สิ่งที่มีอยู่ หรือสิ่งที่บรรยายถึง
   object-marker: $1 ชี้กรรม คือคนหรือสิ่งที่ถูกกระทำ
-  receiver-marker: $1 ชี้ว่าให้แก่ใครหรือทำให้ใคร
+  receiver-marker: $1 ชี้ว่าให้แก่ใครหรือทำเพื่อใคร
   place-marker: $1 ชี้ว่าคนหรือสิ่งนั้นอยู่ที่ไหน
   action-place-marker: $1 ชี้สถานที่ที่เกิดการกระทำ ไม่ใช่เพียงที่ที่สิ่งนั้นอยู่
   destination-marker: $1 ชี้จุดหมายของการเคลื่อนที่

@@ -7,7 +7,7 @@ alphabet: Thai
 quotes: “ ”
 readings: written
 accepted-words: Anki MB AI
-draft: true
+reviews: 1
 order:
   M=why: question-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place

@@ -1082,7 +1082,7 @@
 ชนิด: chá-nít
 ห้องครัว: hâwng-khrua
 ลูกแมว: lûuk-maeo
-เคล็ดลับ: khlét-láp
+ความสามารถพิเศษ: khwaam-sǎa-mâat-phí-sèet
 มีด: mîit
 ห้องทดลอง: hâwng-thót-lawng
 การขาด: gaan-khàat
@@ -1473,7 +1473,7 @@
 เวลา: wee-laa
 ครั้ง: khráng
 ช่วงเวลา: chûang-wee-laa
-ความขลาด: khwaam-khlàat
+ความขี้อาย: khwaam-khîi-aai
 มะเขือเทศ: má-khǔea-thêet
 น้ำเสียง: nám-sǐang
 ยอด: yâwt
@@ -2444,13 +2444,10 @@
 อย่างตั้งใจ: yàang-dtâng-jai
 เสียอีก: sǐa-ìik
 ใจเสีย: jai-sǐa
-ในช่วงนี้: nai-chûang-níi
-ของปี: khǎwng-bpii
 ใช่ว่า: châi-wâa
 โหยหา: hǒoi-hǎa
 สมัย: sà-mǎi
 ไม่ใช่ว่า: mâi-châi-wâa
-ทำร่มหาย: tham-rôm-hǎai
 เป็นเลิศ: bpen-lôet
 คำว่า: kham-wâa
 สักเท่าไร: sàk-thâo-rài
@@ -2467,7 +2464,8 @@
 ยากๆ: yâak-yâak
 หาก: hàak
 สืบทอดมา: sùuep-thâwt-maa
-อันล้ำเลิศ: an-lám-lôet
+ล้ำเลิศ: lám-lôet
+ยิ่งใหญ่: yîng-yài
 ให้เสร็จ: hâi-sèt
 ทุกท่าน: thúk-thân
 ทั่วๆ: thûa-thûa
@@ -2476,7 +2474,6 @@
 เงียบสงบ: ngîap-sà-ngòp
 เตรียมรับ: dtriam-ráp
 ยาม: yaam
-เรียนรู้ที่จะ: rian-rúu-thîi-jà
 มีเพื่อน: mii-phûean
 ผู้อื่น: phûu-ùuen
 ทุกครั้งที่: thúk-khráng-thîi
@@ -2536,7 +2533,6 @@
 ทำไป: tham-bpai
 ไม่ใช่เหรอ: mâi-châi-rǒe
 รองรับ: rawng-ráp
-อันเอื้อเฟื้อ: an-ûea-fúea
 ขออภัย: khǎw-à-phai
 ของท่าน: khǎwng-thân
 ในปีนี้: nai-bpii-níi
@@ -2575,14 +2571,13 @@
 อยู่ด้วยกัน: yùu-dûai-gan
 กาลเวลา: gaan-wee-laa
 ทว่า: thá-wâa
-ค่ำวันนั้น: khâm-wan-nán
-ถูกเย้ยหยัน: thùuk-yóei-yǎn
+ค่ำ: khâm
+เย้ยหยัน: yóei-yǎn
 ปกคลุม: bpòk-khlum
 หารู้ไม่: hǎa-rúu-mâi
 หวนกลับมา: hǔan-glàp-maa
 ส่งต่อ: sòng-dtàw
 เรือนนี้: ruean-níi
-ขึ้นทั้งหมด: khûen-tháng-mòt
 ชนกัน: chon-gan
 เห็นว่า: hěn-wâa
 บทโปรด: bòt-bpròot
@@ -2609,7 +2604,6 @@
 ไม่ติดว่า: mâi-dtìt-wâa
 ทน: thon
 ทุกวัน: thúk-wan
-อันโดดเด่น: an-dòot-dèn
 จวน: juan
 ล้มละลาย: lóm-lá-laai
 ไปด้วย: bpai-dûai

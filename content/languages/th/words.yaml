@@ -1142,7 +1142,7 @@ key: กุญแจ
 kind: ชนิด
 kitchen: ห้องครัว
 kitten: ลูกแมว
-knack: เคล็ดลับ
+knack: ความสามารถพิเศษ
 knife: มีด
 laboratory: ห้องทดลอง
 lack-noun: การขาด
@@ -1558,7 +1558,7 @@ tide: น้ำขึ้นน้ำลง
 time: เวลา
 time-occasion: ครั้ง
 times-period: ช่วงเวลา
-timidity: ความขลาด
+timidity: ความขี้อาย
 tomato: มะเขือเทศ
 tone: น้ำเสียง
 top: ยอด
@@ -1766,7 +1766,7 @@ genuine: แท้
 glad: ดีใจ
 gloomy: หดหู่
 good: ดี
-great-degree: อย่างมาก
+great-degree: ยิ่งใหญ่
 green: สีเขียว
 haphazard: สะเปะสะปะ
 happy: มีความสุข
