@@ -301,7 +301,7 @@ consult: raadplegen
 contain: bevatten
 continue: doorgaan
 cook: koken
-cooperate: meewerken
+cooperate: samenwerken
 cost: kosten
 cough: hoesten
 crawl: kruipen
