@@ -430,7 +430,7 @@ food:
     liking-things.3:
       say: S [ moja=my ] córka=daughter | V nie=not lubi=like@like-with(lubić) | O warzyw=vegetable+PLURAL+GENITIVE@negation-case(GENITIVE) .
       also: (S O) V
-      not: lubi warzyw > lubi warzywami / lubi warzywo @negation-case(GENITIVE) / lubią warzyw @like-with(lubić)
+      not: lubi warzyw > lubi warzywami / lubi warzywo @negation-case(GENITIVE) / lubią warzyw @verb-agrees
     liking-things.4:
       say: V lubimy=like+we@like-with(lubić) | O tę=this+ACCUSATIVE restaurację=restaurant+ACCUSATIVE .
       also: O V
@@ -737,7 +737,9 @@ free-time:
       not: pływać > pływam / pływa / pływaj @verb-form-after(umiem,INFINITIVE)
     being-able.2:
       say: S Omar=omar | V umie=can:umieć@ability-with(umieć) | Vb grać=play-music | O na=on@verb-takes-preposition(grać,na) gitarze=guitar .
-      also: (S O) V Vb
+      also:
+        - (S O) V Vb
+        - Omar gra na gitarze.
       not: umie grać > umie gra @one-verb-changes / umieć grać @verb-agrees / zna grać @word-for-this-sense(umieć,znać)
     being-able.3:
       say: X [ czy=QUESTION ] | V umiesz=can:umieć+you@ability-with(umieć) | Vb tańczyć=dance ?

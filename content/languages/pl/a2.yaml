@@ -334,7 +334,7 @@ choosing:
         - dobry → lepszy, zły → gorszy
         - ostrożnie → ostrożniej
     most-and-equal:
-      name: Co jest naj, a co takie samo
+      name: Stopień najwyższy i równość
       shape:
         - S jest naj+C
         - S jest tak samo C jak …

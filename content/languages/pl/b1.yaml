@@ -487,22 +487,22 @@ then-and-now:
         - badaczka → zostać badaczką
   sentences:
     past-habits.1:
-      say: T kiedyś=once-formerly@past-habit-with(kiedyś) | Tb codziennie=every+day:codziennie | V grałam=play-music+IMPERFECTIVE+i@imperfective-for-ongoing | O na=on flecie=flute .
-      also: (T V) (Tb O)
+      say: T [ kiedyś=once-formerly@past-habit-with(kiedyś) ] | Tb codziennie=every+day:codziennie | V grałam=play-music+IMPERFECTIVE+i@imperfective-for-ongoing | O na=on flecie=flute .
+      also: (T V) (Tb O) / Tb V T O
       not: grałam > zagrałam @imperfective-for-ongoing / gram @tense-matches-time / używałam grać @word-not-needed(używałam)
     past-habits.2:
       say: S pan_Silva=mr-silva | V projektował=design-verb+IMPERFECTIVE@imperfective-for-ongoing | T [ kiedyś=once-formerly@past-habit-with(kiedyś) ] | O silniki=engine+PLURAL do=for:do statków=ship+PLURAL .
       also: (S T) V O
       not: projektował > projektuje @tense-matches-time / projektowała @verb-agrees-gender / był projektować @word-not-needed(był)
     past-habits.3:
-      say: T dawniej=formerly:dawniej@past-habit-with(dawniej) | V pływaliśmy=swim+IMPERFECTIVE+we | P koło=near:koło wodospadu=waterfall .
+      say: T [ dawniej=formerly:dawniej@past-habit-with(dawniej) ] | V pływaliśmy=swim+IMPERFECTIVE+we | P koło=near:koło wodospadu=waterfall .
       also: V (T P) / P (T V)
       not: pływaliśmy > pływamy / popłyniemy @tense-matches-time / używaliśmy pływać @word-not-needed(używaliśmy)
     past-habits.4:
       say: X [ czy=QUESTION ] | V zbierała=collect+IMPERFECTIVE@imperfective-for-ongoing | S pani=you:pani+POLITE | T [ kiedyś=once-formerly ] | O pocztówki=postcard+PLURAL ?
       also: X (T (V S) / S (T V)) O
     past-habits.5:
-      say: T dawniej=formerly:dawniej | S [ moi=my ] rodzice=parent+PLURAL | V nie=not zamykali=close+IMPERFECTIVE>lock@imperfective-for-ongoing | O drzwi=door | M [ na=on klucz=key>lock ] .
+      say: T [ dawniej=formerly:dawniej ] | S [ moi=my ] rodzice=parent+PLURAL | V nie=not zamykali=close+IMPERFECTIVE>lock@imperfective-for-ongoing | O drzwi=door | M [ na=on klucz=key>lock ] .
       also: S (T V) (O M) / T S V M O
     start-stop-become.1:
       say: S Mia=mia | V zaczęła=start+PAST@start-stop-with(zacząć) | Vb chodzić=go:chodzić+IMPERFECTIVE | P na=to:na siłownię=gym .
@@ -583,7 +583,11 @@ the-news:
       not: ostrzeżeni > ostrzegli / ostrzec @form-needed(PARTICIPLE) / ostrzeżony @adjective-agrees
     people-in-general.1:
       say: P w=in Indiach=india | M do=for:do gotowania=cook+VERBAL_NOUN | V używa=use się=IMPERSONAL>people@people-in-general-with(się) | O wielu=many różnych=different przypraw=spice+PLURAL .
-      also: P V (M O) / M (P V) O / O V (P M)
+      also:
+        - P V (M O) / M (P V) O / O V (P M)
+        - w Indiach do gotowania używają wielu różnych przypraw.
+        - w Indiach używają wielu różnych przypraw do gotowania.
+        - w Indiach używają do gotowania wielu różnych przypraw.
       not: używa się > używają się / używać się / używam się @people-in-general-with(używa_się)
     people-in-general.2:
       say: S ludzie=people@people-in-general-with(ludzie) | V marnują=waste | O ogromne=huge ilości=amount+PLURAL jedzenia=food+GENITIVE .
@@ -596,7 +600,10 @@ the-news:
       also: M ((X P T) V / (P T V-X) / X (P V T / T V P)) O
     people-in-general.5:
       say: P w=in nadmorskich=coastal wioskach=village+PLURAL | T na_ogół=generally | V je=eat się=IMPERSONAL>people@people-in-general-with(się) | O więcej=more ryb=fish+PLURAL .
-      also: T P V O / P V T O / T (V O) P / O V T P
+      also:
+        - T P V O / P V T O / T (V O) P / O V T P
+        - w nadmorskich wioskach na ogół jedzą więcej ryb.
+        - w nadmorskich wioskach jedzą na ogół więcej ryb.
       not: je się > jedzą się / jeść się / jem się @people-in-general-with(je_się)
     story.1:
       say: S ludzie=people | T rzadko=rarely | V czytają=read | O poważne=serious artykuły=article Leo=leo o=about gospodarce=economy .

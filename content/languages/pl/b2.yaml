@@ -659,14 +659,14 @@ in-a-meeting:
       say: V uważa=believe:uważać@hearsay-with(uważa_się) się=IMPERSONAL , | L2 że=that-clause | O2@topic-first pożar=fire-blaze | V2 spowodował=cause:spowodować+PAST | S2@new-subject-last wadliwy=faulty kabel=cable .
       clauses: 2=O
       also: V , L2 S2 V2 O2
-      not: uważa się > się uważa @clitic-second / uważają się / uważać się @people-in-general-with(uważa_się)
+      not: uważa się > się uważa @clitic-second / uważasz się / uważać się @people-in-general-with(uważa_się)
     said-or-believed.4:
       say: X@comment-first według=in-accordance-with:według@hearsay-with(według_doniesień) doniesień=report:doniesienie+PLURAL>report-verb | S obie=both:oba>two korporacje=corporation+PLURAL | V planują=plan-verb | O fuzję=merger .
       also: S (X V) O / S V O , X
     said-or-believed.5:
       say: V szacuje=estimate się=IMPERSONAL@people-in-general-with(się) , | L2 że=that-clause | S2 projekt=project | V2 potrwa=take-time+FUTURE | T2 dekadę=decade .
       clauses: 2=O
-      not: szacuje się > się szacuje @clitic-second / szacują się @people-in-general-with(szacuje_się) / jest szacuje się @word-not-needed(jest)
+      not: szacuje się > się szacuje @clitic-second / szacować się @people-in-general-with(szacuje_się) / jest szacuje się @word-not-needed(jest)
     recommending-and-insisting.1:
       say: V radzę=recommend+i , | L2 żeby=so-that>that-clause@ask-someone-with(żeby) | V2 zrobiła=make | S2 pani=you:pani+POLITE | O2 kopię_zapasową=backup [ swoich=your:swój ] danych=data .
       clauses: 2=O

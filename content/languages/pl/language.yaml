@@ -7,7 +7,7 @@ alphabet: a-z ąćęłńóśźż
 quotes: „ ”
 readings: none
 dictionary: pl
-accepted-words: Mia Mii Mią Mię Mio Novak Anki
+accepted-words: Mia Mii Mią Mię Mio Novak Anki celebryta celebrytą przeciwskuteczny przeciwskuteczna nieświadka perfektu
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
