@@ -36,14 +36,7 @@ const ICONS = { right: CircleCheck, wrong: CircleX, ungraded: Flag };
 const styles = StyleSheet.create({ head: { minHeight: TARGET } });
 
 /** The footer of an exercise that has been answered. */
-export function Verdict({
-  kind,
-  title,
-  sentence,
-  order = sentence?.target.say,
-  onContinue,
-  children,
-}: Props): ReactElement {
+export function Verdict({ kind, title, sentence, order, onContinue, children }: Props): ReactElement {
   const t = useTranslate();
   const theme = useTheme();
   const { haptics } = useApp().services;
@@ -62,8 +55,11 @@ export function Verdict({
         <Text {...useAlert(heading)} size="title" bold color={tint.text} style={layout.fill}>
           {heading}
         </Text>
-        {sentence && order && (
-          <ListenButton text={writeOut(sentence.target.tiles, order, language)} color={tint.text} />
+        {sentence && (
+          <ListenButton
+            text={writeOut(sentence.target.tiles, order ?? sentence.target.say, language)}
+            color={tint.text}
+          />
         )}
       </View>
       {children}

@@ -17,5 +17,7 @@ export function createTranslator(tag: string, messages: Record<string, string>):
     // Nothing is rendered as markup, and what a learner typed must stay as typed.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
-  return (key, values) => i18n.t(key, { replace: values, count: values?.count as number | undefined });
+  // Most messages have nothing to fill in, and a look-up through i18next would show in a tap's time.
+  return (key, values) =>
+    values ? i18n.t(key, { replace: values, count: values.count as number | undefined }) : messages[key]!;
 }

@@ -46,5 +46,6 @@ export function withoutAccents(folded: string): string {
 
 /** Text as a search sees it, whatever the case or accents. */
 export function searchable(text: string): string {
+  if (/^[a-z ]*$/i.test(text)) return text.replaceAll(' ', '').toLowerCase();
   return withoutAccents(fold(text));
 }

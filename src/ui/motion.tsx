@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { type Animator, useAnimator } from './animator';
 
 interface Props {
@@ -7,7 +7,7 @@ interface Props {
   children?: ReactNode;
 }
 
-interface Offset {
+export interface Offset {
   x: number;
   y: number;
 }
@@ -19,11 +19,10 @@ interface MoveProps extends Props, Pick<ComponentProps<Animator['MotiView']>, 'f
 
 const REVEAL_STEP_MS = 55;
 const SHAKE = { translateX: [-8, 8, -5, 5, 0] };
-/** Lets a browser move a tile without painting the page again in every frame. */
-const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } }) as ViewStyle;
-const HOME = { translateX: 0, translateY: 0 };
+export const FLIGHT_MS = 160;
+export const HOME = { translateX: 0, translateY: 0 };
 
-function Move({ from, animate, duration, delay, ...rest }: MoveProps): ReactElement {
+export function Move({ from, animate, duration, delay, ...rest }: MoveProps): ReactElement {
   const animator = useAnimator();
   if (!animator) return <View {...rest} />;
   return <animator.MotiView from={from} animate={animate} transition={{ type: 'timing', duration, delay }} {...rest} />;
@@ -45,13 +44,6 @@ export function Reveal({ turn, ...rest }: Props & { turn: number }): ReactElemen
 /** Shakes once, as it appears. */
 export function Shake(props: Props): ReactElement {
   return <Move from={HOME} animate={SHAKE} duration={55} {...props} />;
-}
-
-/** Flies to its place from this far away. */
-export function Flight({ x, y, style, ...rest }: Props & Offset): ReactElement {
-  return (
-    <Move from={{ translateX: x, translateY: y }} animate={HOME} duration={130} style={[style, OWN_LAYER]} {...rest} />
-  );
 }
 
 /** Flies this far from its place, and fades. */

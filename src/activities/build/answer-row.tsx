@@ -1,5 +1,5 @@
 import TextCursor from 'lucide-react-native/icons/text-cursor';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { bandOf, type Role, roleOf } from '../../course/roles';
 import type { Sentence } from '../../course/route';
@@ -16,7 +16,7 @@ import { TARGET, useTheme } from '../../ui/theme';
 import { isDense } from '../sentence/density';
 import { Marks } from '../sentence/marks';
 import type { Guidance } from './guidance';
-import { Tile } from './tile';
+import { Tile, type TileProps } from './tile';
 import type { TilePlaces } from './tile-places';
 
 interface Props {
@@ -68,6 +68,29 @@ function Slot({ role }: { role: Role }): ReactElement {
   );
 }
 
+interface PlacedTileProps extends Omit<TileProps, 'area'>, Pick<Props, 'onCaret'> {
+  at: number;
+  hasCaret: boolean;
+}
+
+const PlacedTile = memo(function PlacedTile({ at, hasCaret, onCaret, ...tile }: PlacedTileProps): ReactElement {
+  const { accent } = useTheme();
+  return (
+    <View style={styles.place}>
+      <Tile {...tile} area="row" />
+      <Pressable
+        testID="between"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onCaret(hasCaret ? -1 : at)}
+        style={styles.between}
+      >
+        {hasCaret && <View style={[styles.caret, { backgroundColor: accent }]} />}
+      </Pressable>
+    </View>
+  );
+});
+
 export function AnswerRow({
   sentence,
   build: { placed, caret },
@@ -85,27 +108,19 @@ export function AnswerRow({
   const dense = isDense(sentence);
 
   const parts = placed.map((index, at) => (
-    <View key={index} style={styles.place}>
-      <Tile
-        index={index}
-        tile={tiles[index]!}
-        text={texts[at]!}
-        area="row"
-        dense={dense}
-        wrong={guidance?.kind === 'wrong' && guidance.at === at}
-        places={places}
-        onPress={onTakeBack}
-      />
-      <Pressable
-        testID="between"
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onCaret(at === caret ? placed.length : at)}
-        style={styles.between}
-      >
-        {at === caret && <View testID="caret" style={[styles.caret, { backgroundColor: theme.accent }]} />}
-      </Pressable>
-    </View>
+    <PlacedTile
+      key={index}
+      index={index}
+      tile={tiles[index]!}
+      text={texts[at]!}
+      dense={dense}
+      wrong={guidance?.kind === 'wrong' && guidance.at === at}
+      places={places}
+      onPress={onTakeBack}
+      at={at}
+      hasCaret={at === caret}
+      onCaret={onCaret}
+    />
   ));
   if (guidance?.phrase !== undefined)
     parts.splice(guidance.at, 0, <Slot key="slot" role={roleOf(phrases[guidance.phrase]!.label)} />);

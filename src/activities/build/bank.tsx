@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Sentence } from '../../course/route';
 import { useTranslate } from '../../i18n/interface';
@@ -8,7 +8,7 @@ import { Direction } from '../../ui/direction';
 import { layout } from '../../ui/layout';
 import { isDense } from '../sentence/density';
 import { TileFace } from '../sentence/tile-face';
-import { Tile } from './tile';
+import { Tile, type TileProps } from './tile';
 import type { TilePlaces } from './tile-places';
 
 interface Props {
@@ -22,6 +22,14 @@ const styles = StyleSheet.create({
   bank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
 });
 
+const Gap = memo(function Gap({ tile, dense }: Pick<TileProps, 'tile' | 'dense'>): ReactElement {
+  return (
+    <View aria-hidden style={layout.within}>
+      <TileFace text={tile.text} reading={tile.reading} look="gap" dense={dense} />
+    </View>
+  );
+});
+
 /** A placed tile leaves a gap of its own size, so the bank never shifts under a finger. */
 export function Bank({ sentence, build, places, onPlace }: Props): ReactElement {
   const t = useTranslate();
@@ -32,9 +40,7 @@ export function Bank({ sentence, build, places, onPlace }: Props): ReactElement 
       {build.dealt.map((index) => {
         const tile = sentence.target.tiles[index]!;
         return build.placed.includes(index) ? (
-          <View key={index} aria-hidden style={layout.within}>
-            <TileFace text={tile.text} reading={tile.reading} look="gap" dense={dense} />
-          </View>
+          <Gap key={index} tile={tile} dense={dense} />
         ) : (
           <Tile
             key={index}

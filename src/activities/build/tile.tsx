@@ -1,13 +1,12 @@
-import { memo, type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 import type { Tile as CourseTile } from '../../course/pack';
-import { layout } from '../../ui/layout';
-import { Flight } from '../../ui/motion';
+import { type Flier, Flight } from '../../ui/flight';
 import { TileButton } from '../sentence/tile-button';
 import { TileFace } from '../sentence/tile-face';
-import type { Area, Point, TilePlaces } from './tile-places';
+import type { Area, TilePlaces } from './tile-places';
 
-interface Props {
+export interface TileProps {
   index: number;
   tile: CourseTile;
   text: string;
@@ -27,27 +26,22 @@ export const Tile = memo(function Tile({
   dense,
   places,
   onPress,
-}: Props): ReactElement {
-  const [flight, setFlight] = useState<Point>();
+}: TileProps): ReactElement {
+  const flier = useRef<Flier>(null);
   const land = useCallback(
     (view: View | null) => {
       places.register(area, index, view);
       const from = view && places.arrive(area, index);
-      if (from) setFlight(from);
+      if (from) flier.current?.flyFrom(from);
     },
     [places, area, index],
   );
-  const face = <TileFace text={text} reading={tile.reading} dense={dense} look={wrong ? 'wrong' : 'plain'} />;
   // The button is in its place at once and only its face flies, so motion never delays or catches a tap.
   return (
     <TileButton ref={land} label={text} word={tile} onPress={() => onPress(index)}>
-      {flight ? (
-        <Flight {...flight} style={[layout.grow, layout.untouchable]}>
-          {face}
-        </Flight>
-      ) : (
-        face
-      )}
+      <Flight ref={flier}>
+        <TileFace text={text} reading={tile.reading} dense={dense} look={wrong ? 'wrong' : 'plain'} />
+      </Flight>
     </TileButton>
   );
 });

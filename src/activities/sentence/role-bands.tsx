@@ -13,17 +13,11 @@ import { RoleBand } from './role-band';
 const styles = StyleSheet.create({ bands: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });
 
 /** A whole sentence as bands, revealed in order. */
-export function RoleBands({
-  sentence,
-  order = sentence.target.say,
-}: {
-  sentence: Sentence;
-  order?: Order;
-}): ReactElement {
+export function RoleBands({ sentence, order }: { sentence: Sentence; order?: Order }): ReactElement {
   const route = useRoute();
   return (
     <Direction language={route.target.language} style={styles.bands}>
-      {xRay(route, sentence, order, useTranslate()).map((run, at) => (
+      {xRay(route, sentence, order ?? sentence.target.say, useTranslate()).map((run, at) => (
         <Reveal key={at} turn={at} style={layout.within}>
           <RoleBand run={run} />
         </Reveal>

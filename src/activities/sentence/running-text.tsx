@@ -33,8 +33,13 @@ export function RunningText({ text, words, large, onPress }: Props): ReactElemen
       {...{ lang: language.tag }}
       style={styles.line}
     >
-      {words.map(({ tile, written, spaceAfter = language.spaced }, at) => (
-        <Word key={at} word={tile} onPress={onPress} spaceAfter={spaceAfter || spacesAll ? (large ? 7 : 5) : 0}>
+      {words.map(({ tile, written, spaceAfter }, at) => (
+        <Word
+          key={at}
+          word={tile}
+          onPress={onPress}
+          spaceAfter={(spaceAfter ?? language.spaced) || spacesAll ? (large ? 7 : 5) : 0}
+        >
           <Ruby text={written} reading={tile?.reading} size={large ? 'sentence' : 'large'} bold={large} />
         </Word>
       ))}

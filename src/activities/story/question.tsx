@@ -35,7 +35,8 @@ export function Question({ unit, number, onAnswer, onContinue }: Props): ReactEl
   const route = useRoute();
   const { clock } = useApp().services;
   const side = levelRank(unit.level) >= levelRank('B1') ? 'target' : 'source';
-  const { [side]: question, source: translation } = unit.questions[number]!;
+  const question = unit.questions[number]![side];
+  const translation = unit.questions[number]!.source;
   const [order] = useState(() => shuffled([...question.answers.keys()], seeded(clock.seed())));
   const [translated, setTranslated] = useState(false);
   const [rereading, setRereading] = useState(false);

@@ -8,7 +8,7 @@ import { writeOut } from '../../course/writing';
 import { xRay } from '../../course/x-ray';
 import { useTranslate } from '../../i18n/interface';
 import { useRoute } from '../../state/hooks';
-import { BelowTheFold } from '../../ui/below-the-fold';
+import { AfterFirstFrame } from '../../ui/after-first-frame';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { SectionTitle } from '../../ui/heading';
@@ -35,7 +35,8 @@ function kindOf({ parent, describes }: Clause): 'main' | 'relative' | 'adverbial
   return describes === undefined ? 'adverbial' : 'relative';
 }
 
-export function XRay({ sentence, order = sentence.target.say, onClose }: Props): ReactElement {
+export function XRay({ sentence, order: built, onClose }: Props): ReactElement {
+  const order = built ?? sentence.target.say;
   const t = useTranslate();
   const route = useRoute();
   const { tiles, clauses, notes = [] } = sentence.target;
@@ -60,7 +61,7 @@ export function XRay({ sentence, order = sentence.target.say, onClose }: Props):
               chosen={chosen}
               onChoose={(run) => setChosen(run === chosen ? undefined : run)}
             />
-            <BelowTheFold>
+            <AfterFirstFrame>
               {runs.map((run, at) => (
                 <Fragment key={at}>
                   {clauses.length > 1 && run.clause !== runs[at - 1]?.clause && (
@@ -75,7 +76,7 @@ export function XRay({ sentence, order = sentence.target.say, onClose }: Props):
                 </Card>
               )}
               <OtherOrders sentence={sentence} order={order} />
-            </BelowTheFold>
+            </AfterFirstFrame>
           </Body>
           <Footer>
             <Button label={t('action.continue')} onPress={onClose} />

@@ -12,7 +12,7 @@ import { useTranslate } from '../../i18n/interface';
 import { hasPremium } from '../../learning/access';
 import { isCompleted, nextUnit } from '../../learning/unlocking';
 import { useRoute, useStartLevel } from '../../state/hooks';
-import { BelowTheFold } from '../../ui/below-the-fold';
+import { AfterFirstFrame } from '../../ui/after-first-frame';
 import { IconButton } from '../../ui/button';
 import { Heading } from '../../ui/heading';
 import { ActionRow, RowGroup } from '../../ui/rows';
@@ -79,12 +79,12 @@ export function PathScreen(): ReactElement {
           </RowGroup>
         )}
         {cards.slice(0, CARDS_IN_VIEW)}
-        <BelowTheFold>
+        <AfterFirstFrame>
           {cards.slice(CARDS_IN_VIEW)}
           <RowGroup>
             <ActionRow icon={Blocks} label={t('patterns.title')} onPress={() => router.push('/patterns')} />
           </RowGroup>
-        </BelowTheFold>
+        </AfterFirstFrame>
       </Body>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useTranslate } from '../../i18n/interface';
 import { masteryOf, patternsAt } from '../../learning/power';
 import { isCompleted } from '../../learning/unlocking';
 import { useApp, useRoute } from '../../state/hooks';
-import { BelowTheFold } from '../../ui/below-the-fold';
+import { AfterFirstFrame } from '../../ui/after-first-frame';
 import { Card } from '../../ui/card';
 import { SectionTitle } from '../../ui/heading';
 import { layout } from '../../ui/layout';
@@ -63,7 +63,7 @@ export function ProgressScreen(): ReactElement {
         <Card testID="units-completed">
           <LevelRows items={units.map((unit) => ({ level: unit.level, fill: Number(isCompleted(unit, progress)) }))} />
         </Card>
-        <BelowTheFold>
+        <AfterFirstFrame>
           <SectionTitle>{t('progress.mastered')}</SectionTitle>
           <Card>
             <Text size="large" bold>
@@ -79,7 +79,7 @@ export function ProgressScreen(): ReactElement {
               {t('path.growing', { number: patternsAt('growing', patterns, progress).length })}
             </Text>
           </Card>
-        </BelowTheFold>
+        </AfterFirstFrame>
       </Body>
     </Page>
   );

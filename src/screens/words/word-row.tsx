@@ -6,10 +6,11 @@ import { useInterfaceLanguage, useTranslate } from '../../i18n/interface';
 import { isDue, TOP_BOX } from '../../learning/leitner';
 import type { ReviewItem } from '../../learning/progress';
 import { useRoute } from '../../state/hooks';
+import { AfterFirstFrame } from '../../ui/after-first-frame';
 import { CardButton } from '../../ui/card';
 import { Direction } from '../../ui/direction';
 import { layout } from '../../ui/layout';
-import { Pips } from '../../ui/meters';
+import { Bar } from '../../ui/meters';
 import { Text } from '../../ui/text';
 
 export interface LearnedWord extends Word {
@@ -22,14 +23,26 @@ interface Props {
   onPress: (word: LearnedWord) => void;
 }
 
-const styles = StyleSheet.create({ card: { gap: 4 }, strength: { width: 64 } });
+const styles = StyleSheet.create({ card: { gap: 4 }, schedule: { minHeight: 18 }, strength: { width: 64 } });
+
+function Schedule({ box, dueAt }: { box: number; dueAt?: number }): ReactElement {
+  const t = useTranslate();
+  const spoken = useInterfaceLanguage();
+  return (
+    <>
+      <View style={styles.strength}>
+        <Bar label={t('words.strength', { box })} value={box / TOP_BOX} />
+      </View>
+      <Text size="caption" quiet style={layout.fill}>
+        {dueAt === undefined ? t('words.due-now') : t('words.due', { date: formatDate(dueAt, 'day', spoken) })}
+      </Text>
+    </>
+  );
+}
 
 export const WordRow = memo(function WordRow({ word, now, onPress }: Props): ReactElement {
-  const t = useTranslate();
   const route = useRoute();
-  const spoken = useInterfaceLanguage();
   const { language } = route.target;
-  const { box, dueAt } = word.item;
   return (
     <CardButton testID="word" onPress={() => onPress(word)} style={styles.card}>
       <View style={layout.wrap}>
@@ -45,17 +58,10 @@ export const WordRow = memo(function WordRow({ word, now, onPress }: Props): Rea
           {route.sentence(route.sentenceIdsOf(word.id)[0]!).text}
         </Text>
       </Direction>
-      <View style={layout.row}>
-        <View style={styles.strength}>
-          <Pips
-            label={t('words.strength', { box })}
-            fills={Array.from({ length: TOP_BOX }, (_, at) => Number(at < box))}
-            height={8}
-          />
-        </View>
-        <Text size="caption" quiet style={layout.fill}>
-          {isDue(word.item, now) ? t('words.due-now') : t('words.due', { date: formatDate(dueAt, 'day', spoken) })}
-        </Text>
+      <View style={[layout.row, styles.schedule]}>
+        <AfterFirstFrame>
+          <Schedule box={word.item.box} dueAt={isDue(word.item, now) ? undefined : word.item.dueAt} />
+        </AfterFirstFrame>
       </View>
     </CardButton>
   );
