@@ -114,7 +114,7 @@ daily-life:
       also: P S V
     saying-where.3:
       say: S kuncinya=key+DEFINITE@definite-ending | V [ ada=be:ada@be-for-state(ada) ] | P di=at [ atas=on@position-noun(atas) ] meja=table .
-      not: di atas meja > di meja di atas @word-not-needed(di) / atas di meja @word-before-word(di,atas) / ke atas meja @word-for-this-sense(di,ke)
+      not: di atas meja > meja di atas @word-before-noun(di_atas) / atas di meja @word-before-word(di,atas) / ke atas meja @word-for-this-sense(di,ke)
     saying-where.4:
       say: S kucing=cat [ itu=that>DEFINITE@definite-known(itu) ] | V tidur=sleep | P di=at bawah=under@position-noun(bawah) tempat_tidur=bed .
       also: P S V
