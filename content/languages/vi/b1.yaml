@@ -359,6 +359,7 @@ passing-it-on:
     reporting-statements.5:
       say: S hãng_hàng_không=airline | V thông_báo=announce | L2 [ rằng=that-clause@that-clause-with(rằng) ] | S2 chuyến_bay=flight | V2 [ sẽ=FUTURE@reported-tense-stays ] [ bị=suffer:bị>be ] | C2 trễ=late:trễ .
       clauses: 2=O
+      also: hãng hàng không thông báo là chuyến bay sẽ bị trễ.
       not: rằng chuyến_bay sẽ bị trễ > chuyến_bay sẽ bị trễ rằng @linker-first / rằng chuyến_bay bị trễ sẽ @marker-before-verb(sẽ) / rằng chuyến_bay sẽ là trễ @adjective-is-verb
     question-inside.1:
       say: S chị=you:chị | V [ có=QUESTION ] biết=know | S2 hiệu_thuốc=pharmacy gần=near-adj nhất=most | V2 ở=be:ở | P2 đâu=where:đâu@question-word-in-place | X không=QUESTION ?
@@ -434,6 +435,7 @@ at-work:
       not: nhờ Mia > hỏi Mia @word-for-this-sense(nhờ,hỏi) / Mia nhờ @receiver-after-verb / nhờ với Mia @verb-takes-direct-object(nhờ)
     asking-someone-to.2:
       say: S sếp=boss [ tôi=i>my ] | V bảo=tell-instruct@ask-someone-with(bảo) | R tôi=i | Vb cập_nhật=update | O trang_web=website .
+      also: sếp của tôi bảo tôi cập nhật trang web.
       not: bảo tôi cập_nhật > kể tôi cập_nhật @word-for-this-sense(bảo,kể) / bảo cập_nhật tôi @word-before-word(tôi,cập_nhật) / bảo của tôi cập_nhật @verb-takes-direct-object(bảo)
     asking-someone-to.3:
       say: S cô=you:cô | V [ có=QUESTION ] muốn=want@want-with(muốn) | S2 cháu=i:cháu | V2 dự=attend | O2 cuộc_họp=meeting | X không=QUESTION | Xb [ ạ=POLITE ] ?
@@ -441,7 +443,7 @@ at-work:
     asking-someone-to.4:
       say: S Omar=omar | V [ đã=PAST ] bảo=tell-instruct | R học_sinh=student:học_sinh | Vb đừng=not:đừng@negative-command-with(đừng) ngắt_lời=interrupt | O [ mình=self>he ] .
       also: Omar đã bảo học sinh mình đừng ngắt lời.
-      not: đừng ngắt_lời mình > ngắt_lời đừng mình / ngắt_lời mình đừng @negation-before-verb / đừng là ngắt_lời mình @word-not-needed(là)
+      not: đừng ngắt_lời mình > ngắt_lời đừng mình / ngắt_lời mình đừng @negation-before-verb / đừng mình ngắt_lời @object-after-verb
     asking-someone-to.5:
       say: S [ anh=you:anh ] | X vui_lòng=please:vui_lòng | V yêu_cầu=ask-request:yêu_cầu@ask-someone-with(yêu_cầu) | R họ=they | Vb giao=deliver | O hàng=goods | T [ vào=on:vào ] thứ_Hai=monday .
       also: S X V R T Vb O
@@ -449,6 +451,7 @@ at-work:
       say: S Sara=sara | V [ đã=PAST ] làm_việc=work | P ở=at phòng_khám=clinic này=this | T [ được=for-duration:được@duration-with(được) ] sáu=six năm=year | X [ rồi=already ] .
       also:
         - S V T P X
+        - Sara đã làm việc cho phòng khám này được sáu năm rồi.
         - Sara làm việc ở phòng khám này đã được sáu năm rồi.
       not: được sáu năm > cho sáu năm @word-for-this-sense(được,cho) / lúc sáu năm @duration-with(được) / sáu năm được @word-before-word(được,sáu_năm)
     how-long-since.2:

@@ -351,7 +351,7 @@ in-what-order:
       say: S Mia=mia | V nhận_ra=realize | L2 [ rằng=that-clause ] | S2 mình=self>she | V2 [ đã=PAST@earlier-past-with(đã) ] hiểu_nhầm=misunderstand | O2 câu_hỏi=question của=of khách_hàng=client .
       clauses: 2=O
       also: Mia đã nhận ra rằng mình hiểu nhầm câu hỏi của khách hàng.
-      not: mình đã hiểu_nhầm > mình hiểu_nhầm đã @marker-before-verb(đã) / đã mình hiểu_nhầm @word-before-word(mình,đã) / mình rồi hiểu_nhầm @word-for-this-sense(đã,rồi)
+      not: mình đã hiểu_nhầm > mình hiểu_nhầm đã @marker-before-verb(đã) / đã mình hiểu_nhầm @word-before-word(mình,đã) / mình đã sự hiểu_nhầm @word-not-needed(sự)
     earlier-past.3:
       say: L2 khi=when-link | S2 thợ_ống_nước=plumber | V2 đến=arrive | L@correlative-opens-main(thì) [ thì=then:thì ] | S chúng_tôi=we | V đã=PAST>already@earlier-past-with(đã) sửa=fix [ xong=RESULTATIVE ] | O chỗ_rò=leak-noun | X [ rồi=already ] .
       also:
@@ -768,12 +768,13 @@ two-sides:
       say: S cú=owl | T thường=usually | V săn_mồi=hunt | Tb [ vào=at:vào ] ban_đêm=night:ban_đêm , | L2 còn=whereas:còn@whereas-with(còn) | S2 đại_bàng=eagle | V2 săn_mồi=hunt | T2 [ vào=in:vào ] ban_ngày=daytime .
       clauses: 2=main
       also: S2 V2 T2 , L2 S T V Tb
-      not: còn đại_bàng > vẫn đại_bàng @word-for-this-sense(còn,vẫn) / lại đại_bàng @word-for-this-sense(còn,lại) / rằng đại_bàng @whereas-with(còn)
+      not: còn đại_bàng > vẫn đại_bàng @word-for-this-sense(còn,vẫn) / để đại_bàng / rằng đại_bàng @whereas-with(còn)
     despite-obstacles.1:
       say: M bất_chấp=despite@despite-with(bất_chấp) mưa=rain to=heavy-intense , | S cô_ấy=she | X [ vẫn=still ] | V hoàn_thành=finish | O [ cuộc_đua=contest:cuộc_đua ] marathon=marathon đầu_tiên=first .
       also:
         - S X V O M
         - S M X V O
+        - mưa to nhưng cô ấy vẫn hoàn thành cuộc đua marathon đầu tiên.
       not: bất_chấp mưa to > mưa to bất_chấp @word-before-noun(bất_chấp) / bất_chấp của mưa to @word-not-needed(của) / nhưng mưa to @despite-with(bất_chấp)
     despite-obstacles.2:
       say: S tôi=i | V [ vẫn=still ] [ sẽ=FUTURE ] tiếp_tục=continue | Vb viết=write | L2 cho_dù=even-if@even-if-with(cho_dù) | S2 không_ai=nobody | V2 xuất_bản=publish | O2 tiểu_thuyết=novel của=of tôi=i>my .

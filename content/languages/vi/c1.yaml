@@ -256,7 +256,7 @@ hindsight:
         - S X V O L2 V2 O2
         - L2 V2 O2 , (X S) V O
         - X L2 V2 O2 , S V O
-      not: đã để_lạc > để_lạc đã @marker-before-verb(đã) / rồi để_lạc @word-for-this-sense(đã,rồi) / đã được để_lạc @word-not-needed(được)
+      not: đã để_lạc > để_lạc đã @marker-before-verb(đã) / đã sự để_lạc @word-not-needed(sự) / đã được để_lạc @word-not-needed(được)
     deducing-the-past.4:
       say: S [ các=PLURAL ] máy_sưởi=radiator | C lạnh_ngắt=cold:lạnh_ngắt , | L2 [ nên=so ] | X2 chắc_hẳn=must-deduction@past-deduction-with(chắc_hẳn) | S2 hệ_thống_sưởi=heating | V2 đã=PAST ngừng=stop:ngừng [ hoạt_động=work-function ] | T2 trong=in>during đêm=night .
       clauses: 2=main
@@ -267,7 +267,7 @@ hindsight:
         - S X V M
         - M , (X S) V
         - X M , S V
-      not: đã quay_lại > quay_lại đã @marker-before-verb(đã) / rồi quay_lại @word-for-this-sense(đã,rồi) / đã để quay_lại @word-not-needed(để)
+      not: đã quay_lại > quay_lại đã @marker-before-verb(đã) / đã sự quay_lại @word-not-needed(sự) / đã để quay_lại @word-not-needed(để)
     story.1:
       say: S Mia=mia | V thấy=see>find | O một=one bó=bouquet:bó hoa_violet=violet | P trước=in-front:trước>at cửa=door xưởng_thiết_kế=studio , | L2 nhưng=but | V2 không=not có=exist | S2 lời_nhắn=note nào=any:nào>none .
       clauses: 2=main
@@ -318,7 +318,7 @@ saying-it-briefly:
       also:
         - V2 O2 V2b , S V O M
         - S V2 (V2b O2) , V O M
-      not: sửa_sang xong > xong sửa_sang @result-after-verb / rồi sửa_sang @after-with(xong) / sửa_sang kết_thúc @word-for-this-sense(xong,kết_thúc)
+      not: sửa_sang xong > xong sửa_sang @result-after-verb / bị sửa_sang xong @word-not-needed(bị) / sửa_sang kết_thúc @word-for-this-sense(xong,kết_thúc)
     act-after-act.4:
       say: V2 thu_thập=collect:thu_thập@shared-subject | O2 đủ=enough mẫu_vật=specimen , | S [ các=PLURAL ] nhà_nghiên_cứu=researcher | V trở_về=return | P phòng_thí_nghiệm=laboratory .
       also: S V2 O2 , V P
@@ -816,6 +816,7 @@ degrees:
       say: S chúng_mình=we:chúng_mình | X [ còn=even:còn ] | V không=not đủ_tiền=afford | Vb mua=buy>afford | O căn_hộ=apartment [ ở=at ] ngoại_ô=suburban , | M@long-phrase-last nói_gì_đến=let-alone@let-alone-with(nói_gì_đến) nhà=house ven_sông=waterfront .
       also:
         - O S X V Vb , M
+        - chúng mình còn không đủ tiền để mua căn hộ ở ngoại ô, nói gì đến nhà ven sông.
         - chúng mình còn không đủ tiền mua căn hộ ngoại ô, nói gì đến nhà ở ven sông.
       not: nói_gì_đến nhà ven_sông > nhà ven_sông nói_gì_đến @word-before-noun(nói_gì_đến) / để một_mình nhà ven_sông @let-alone-with(nói_gì_đến) / nói_gì_đến ven_sông nhà @adjective-after-noun
     even-less-likely.4:
