@@ -286,6 +286,7 @@ notes:
   article-agrees: Het lidwoord past zich aan het zelfstandig naamwoord aan.
   adjective-agrees: Een bijvoeglijk naamwoord past zich aan de persoon of zaak aan die het beschrijft.
   adjective-ending-after: De uitgang van een bijvoeglijk naamwoord hangt af van wat ervoor staat, hier $1.
+  adjective-is-verb: Een bijvoeglijk naamwoord kan zelf als werkwoord dienen en heeft dus geen koppelwerkwoord nodig.
   word-agrees-with: $1 richt zich naar $2 en verandert met dat woord mee.
   noun-gender: Het geslacht van $1 is $2, en de woorden die erbij horen richten zich daarnaar.
   noun-class-agrees: Het naamwoord $1 hoort bij een klasse; woorden die ernaar verwijzen krijgen het kenmerk van die klasse.

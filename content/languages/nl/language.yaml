@@ -7,12 +7,12 @@ alphabet: a-z áäéèêëíïóöúü
 quotes: ‘ ’
 readings: none
 dictionary: nl
-accepted-words: Novak Anki
+accepted-words: Novak Anki visstoofpot wegdroomt kapotging teruggezwommen denkbeeldigs onwaarschijnlijkers bijeenkropen bijeenkruipen reservepan zijdig voorzetselnaamval partitief ergatief naamwoordsvorm jussief supinum handelingsnaamwoord plaatsvuller spijtigs leerpad Halfgevorderd Zinsbouwkracht appwinkel
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first
-  S: subject-first subject-after-verb-in-question subject-after-verb-second subject-before-verb subject-before-complement subject-after-verb
+  S: subject-after-verb-in-question subject-after-verb-second subject-after-verb subject-first subject-before-verb subject-before-complement
   V: verb-last-after($L) verb-last-in-subclause verb-first-in-command verb-after-question-word verb-first-in-question verb-first-after-clause verb-first-no-subject verb-second verbs-together verb-after-object verb-after-subject verb-before-clause
   V=INFINITIVE: infinitive-last
   Vb: verb-last-in-subclause second-verb-last verbs-together second-verb-follows
