@@ -279,7 +279,10 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: S Mia=mia | V deu=give+PAST | O um=INDEFINITE cachecol=scarf | R para=to@receiver-marker(para) o=DEFINITE>her irmão_mais_velho=older-brother .
-      also: S V R O / R , S V O
+      also:
+        - S V R O / R , S V O
+        - Mia deu um cachecol ao irmão mais velho.
+        - Mia deu ao irmão mais velho um cachecol.
       not: para o > o / no @receiver-marker(para) / para ao @word-not-needed(a)
     giving-to.2:
       say: S [ eu=i ] | V vou=go>FUTURE enviar=send | O o=DEFINITE relatório=report | R para=to@receiver-marker(para) a=DEFINITE Sra._Novak=ms-novak | T amanhã=tomorrow .

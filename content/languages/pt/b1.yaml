@@ -576,7 +576,7 @@ the-news:
     what-was-done.2:
       say: S dois=two homens=man+PLURAL | V foram=be+PAST>PASSIVE@passive-with(ser) presos=arrest+PARTICIPLE | P na=at+DEFINITE fronteira=border | T ontem=yesterday .
       also: (T S) V P / S V T P / (T P) , (S V) / T V S P / V S (T P) / P , S V T
-      not: foram presos > foram preso @word-agrees-with(presos,homens) / foi presos @verb-agrees / foram prenderam @verb-form-after(foram,PARTICIPLE)
+      not: foram presos > foram preso @word-agrees-with(presos,homens) / foi presos @verb-agrees / foram prendeu @verb-form-after(foram,PARTICIPLE)
     what-was-done.3:
       say: S a=DEFINITE biblioteca=library | V será=be+FUTURE>PASSIVE+FUTURE@passive-with(ser) reconstruída=rebuild+PARTICIPLE | T no=in+DEFINITE próximo=next ano=year .
       also: T , S V / S , T , V / T V S

@@ -178,11 +178,11 @@ getting-things-done:
     having-things-done.1:
       say: S [ eu=i ] | V mandei=tell-instruct+PAST>CAUSATIVE@have-done-with(mandar) consertar=repair | O meu=my notebook=laptop | P em=at uma=INDEFINITE loja=store perto=near do=of+DEFINITE mercado=market .
       also: P , S V O
-      not: consertar > consertado / consertei @verb-form-after(mandei,INFINITIVE) / de consertar @word-not-needed(de)
+      not: consertar > consertado / consertando @verb-form-after(mandei,INFINITIVE) / de consertar @word-not-needed(de)
     having-things-done.2:
       say: S [ nós=we ] | V vamos=go>FUTURE mandar=tell-instruct>CAUSATIVE@have-done-with(mandar) pintar=paint | O o=DEFINITE teto=ceiling da=of+DEFINITE cozinha=kitchen | T [ na=in+DEFINITE ] semana=week que_vem=next:que_vem .
       also: (T S) V O
-      not: pintar > pintado / pintamos / pintando @verb-form-after(mandar,INFINITIVE)
+      not: pintar > pintado / pintando @verb-form-after(mandar,INFINITIVE) / de pintar @word-not-needed(de)
     having-things-done.3:
       say: P onde=where | S [ eu=i ] | V posso=can [ mandar=tell-instruct>CAUSATIVE@have-done-with(mandar) ] traduzir=translate | O meu=my diploma=diploma | M para=to>into [ o=DEFINITE ] inglês=english ?
       also:
@@ -458,13 +458,17 @@ making-a-case:
       also:
         - M , S X V O
         - eu não tenho nem energia nem tempo para uma discussão.
+        - eu não tenho tempo e energia para uma discussão.
       not: nem energia > não energia / e energia / sem energia @fixed-pair(nem,nem)
     one-or-none.3:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V pode=can fazer=do>submit | O sua=your inscrição=application | M [ ou=either ] on-line=online ou=or@either-or-with(ou) pessoalmente=in-person .
       also: a senhora pode fazer sua inscrição ou pessoalmente ou on-line.
     one-or-none.4:
       say: S nem=neither@neither-nor-with(nem) o=DEFINITE vendedor=seller nem=nor o=DEFINITE fabricante=manufacturer | V responderam=answer+PAST | O à=to:a+DEFINITE minha=my reclamação=complaint .
-      also: nem o fabricante nem o vendedor responderam à minha reclamação.
+      also:
+        - nem o fabricante nem o vendedor responderam à minha reclamação.
+        - o vendedor e o fabricante não responderam à minha reclamação.
+        - não responderam à minha reclamação nem o vendedor nem o fabricante.
       not: nem o fabricante > ou o fabricante / e o fabricante @fixed-pair(nem,nem) / nem o fabricante não @single-negative(nem)
     one-or-none.5:
       say: L@linker-first [ ou=either@either-or-with(ou) ] | S este=this termômetro=thermometer | V está=be:estar | C com_defeito=faulty:com_defeito , | L2 ou=or | S2 você=you | V2 está=be:estar>have | C2 com=with febre=fever alta=high .

@@ -385,6 +385,8 @@ reports:
       say: S a=DEFINITE restauração=restoration@action-as-noun-with(-ção) da=of+DEFINITE ponte=bridge velha=old | V levará=take-time:levar+FUTURE | T@duration-after-verb pelo_menos=at-least dois=two anos=year+PLURAL .
       also:
         - a restauração da velha ponte levará pelo menos dois anos.
+        - restaurar a ponte velha levará pelo menos dois anos.
+        - restaurar a velha ponte levará pelo menos dois anos.
         - a restauração da ponte velha levará dois anos, pelo menos.
         - a restauração da velha ponte levará dois anos, pelo menos.
       not: a restauração da > o restauração da @noun-gender(restauração,FEMININE) / a restaurar da @action-as-noun-with(-ção) / a restauração a @word-needed(de)

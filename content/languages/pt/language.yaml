@@ -7,7 +7,7 @@ alphabet: a-z áàâãçéêíóôõú
 quotes: “ ”
 readings: none
 dictionary: pt
-accepted-words: Novak Anki
+accepted-words: Leo Novak Sra Anki Premium filantropa
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first question-word-in-place
