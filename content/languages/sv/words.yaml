@@ -1904,7 +1904,7 @@ sick: sjuk
 small: liten
 smooth: slät
 soft: mjuk
-solar: soldriven
+solar: sol-
 sole: enda
 solitary: ensam
 spacious: rymlig
