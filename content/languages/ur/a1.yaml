@@ -28,6 +28,7 @@ first-sentences:
       not: بولتا ہوں > بولتی ہوں @form-matches-speaker / بولتا ہے @verb-agrees / ہوں بولتا @helper-after-verb
     who-does-what.3:
       say: E ہمیں=we+DATIVE | S ٹیکسی=taxi | V چاہیے=need:چاہیے@liked-thing-is-subject(چاہیے) ۔
+      also: S E V
       not: ہمیں > ہم / ہمارا / ہم نے @experiencer-case(DATIVE)
     who-does-what.4:
       say: S عمر=omar | O روٹی=bread | V خریدتا=buy+MASCULINE@verb-agrees-gender ہے=AUXILIARY ۔
@@ -103,7 +104,9 @@ daily-life:
       not: نو بجے > بجے نو @word-before-word(نو,بجے) / نو بجے میں @word-not-needed(میں) / نو @word-needed(بجے)
     saying-when.4:
       say: S ہم=we | T اتوار=sunday کو=on:کو@time-marker(کو) | O فٹ_بال=soccer | V کھیلتے=play ہیں=AUXILIARY ۔
-      also: (T S O / S O T) V
+      also:
+        - (T S O / S O T) V
+        - O S T V
       not: اتوار کو > کو اتوار @word-after-noun(کو) / اتوار میں / اتوار پر @time-marker(کو)
     saying-when.5:
       say: S وہ=he | T رات=night کو=at:کو@time-marker(کو) | V لکھتا=write ہے=AUXILIARY ۔
@@ -165,14 +168,18 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S میں{maiṅ}=i | O گوشت=meat | V نہیں=not@negation-before-verb کھاتی=eat ۔
-      also: O S V
+      also:
+        - O S V
+        - میں گوشت کھاتی نہیں۔
       not: میں گوشت نہیں کھاتی > میں گوشت مت کھاتی @word-for-this-sense(نہیں,مت) / میں گوشت نہیں کھاتا @form-matches-speaker / میں گوشت نہیں کھانا @present-for-habit
     saying-no.2:
       say: S میا=mia | O کافی=coffee | V نہیں=not@negation-before-verb پیتی=drink ۔
-      also: O S V
+      also:
+        - O S V
+        - میا کافی پیتی نہیں۔
       not: نہیں پیتی > مت پیتی @word-for-this-sense(نہیں,مت) / نہیں پیتا @verb-agrees-gender / نہیں پینا @present-for-habit
     saying-no.3:
-      say: X معاف_کیجیے=sorry ، | S میں{maiṅ}=i | V نہیں=not@negation-with(نہیں) سمجھا=understand+PAST ۔
+      say: X معاف_کیجیے=sorry ، | S [ میں{maiṅ}=i ] | V نہیں=not@negation-with(نہیں) سمجھا=understand+PAST ۔
       also:
         - S V ، X
         - معاف کیجیے، میں سمجھا نہیں۔
@@ -183,26 +190,37 @@ yes-and-no:
     saying-no.5:
       say: S فون=phone | P بیگ=bag میں=in | V نہیں=not@negation-before-verb [ ہے=be ] ۔
       also: P S V
-      not: میں نہیں > نہیں میں @negation-before-verb / میں مت @word-for-this-sense(نہیں,مت) / میں نہ @word-for-this-sense(نہیں,نہ)
+      not: میں نہیں > نہیں میں @word-after-noun(میں) / میں مت @word-for-this-sense(نہیں,مت) / میں نہ @word-for-this-sense(نہیں,نہ)
     yes-no-questions.1:
       say: X [ کیا=QUESTION@question-with(کیا) ] | S آپ=you:آپ+POLITE@polite-you(آپ) | O انگریزی=english | V بولتی=speak ہیں=AUXILIARY ؟
-      also: S O V X / S X O V
+      also:
+        - S O V X / S X O V
+        - O V X ~S
       not: بولتی ہیں > بولتی ہے / بولتی ہوں @verb-agrees / بولتا ہیں @form-matches-listener
     yes-no-questions.2:
       say: X [ کیا=QUESTION@question-with(کیا) ] | E تمہیں=you+DATIVE | S مدد=help-noun | V چاہیے=need:چاہیے ؟
-      also: E S V X
+      also:
+        - E S V X
+        - E X S V
+        - S V X ~E
       not: کیا تمہیں > کیا تم @experiencer-case(DATIVE) / کون تمہیں / کس تمہیں @question-with(کیا)
     yes-no-questions.3:
       say: X [ کیا=QUESTION@question-with(کیا) ] | S ٹرین=train | P یہاں=here | V رکتی=stop ہے=AUXILIARY ؟
-      also: X P S V / (S P) V X
+      also:
+        - X P S V / (S P) V X
+        - S X P V / P X S V
       not: رکتی ہے > رکتا ہے @noun-gender(ٹرین,FEMININE) / ہے رکتی @helper-after-verb / رکنا ہے @present-for-habit
     yes-no-questions.4:
       say: X [ کیا=QUESTION@question-with(کیا) ] | S لیو=leo | P ہوٹل=hotel میں=in>at | V ہے=be ؟
-      also: S P V X / S X P V
+      also:
+        - S P V X / S X P V
+        - X P S V
       not: کیا لیو > ہے لیو / کون لیو / کہ لیو @question-with(کیا)
     yes-no-questions.5:
       say: X [ کیا=QUESTION@question-with(کیا) ] | S وہ=they | O پتا=address | V جانتے=know ہیں=AUXILIARY ؟
-      also: S O V X
+      also:
+        - S O V X
+        - S X O V
     story.1:
       say: S بلی=cat | O کھانا=food | V نہیں=not کھاتی=eat ، | L2 اور=and | S2 سلوا_صاحب=mr-silva | R2 سارہ=sara کو=to | V2 فون=call کرتے=do ہیں=AUXILIARY+HONORIFIC@honorific-form(ہیں) ۔
       clauses: 2=main
@@ -250,12 +268,15 @@ family:
       not: ٹام کے_پاس > ٹام کو / ٹام نے @have-as-existence(کے_پاس) / کے_پاس ٹام @word-after-noun(کے_پاس)
     having-something.2:
       say: E میرا=my>i@have-as-existence(میرا) | S ایک=one بڑا_بھائی=older-brother | V ہے=be>have ۔
+      also:
+        - میرا بڑا بھائی ہے۔
+        - ایک میرا بڑا بھائی ہے۔
       not: میرا > میری @possessive-agrees / میں{maiṅ} / مجھے @have-as-existence(میرا)
     having-something.3:
       say: X [ کیا=QUESTION ] | E آپ=you:آپ کے=of@have-as-existence(کے) | S بچے=child+PLURAL | V ہیں=be>have ؟
       also: E S V X
     having-something.4:
-      say: E ان=they+OBLIQUE@form-of-word(وہ,ان) کی=of@possessive-agrees | S ایک=one بیٹی=daughter | V ہے=be>have ۔
+      say: E ان=they+OBLIQUE@form-of-word(وہ,ان) کی=of@possessive-agrees | S [ ایک=one ] بیٹی=daughter | V ہے=be>have ۔
       not: ان کی > ان کا @possessive-agrees / وہ کی @postposition-takes-case(کی,OBLIQUE) / کی ان @word-after-noun(کی)
     having-something.5:
       say: E ہمارے=our>we پاس=next-to@have-as-existence(پاس) | S گاڑی=car | V نہیں=not [ ہے=be>have ] ۔
@@ -267,7 +288,9 @@ family:
       not: میرا > میری / میرے @possessive-agrees / میں{maiṅ} @form-of-word(میں,میرا)
     whose-it-is.2:
       say: S عمر=omar | C سارہ=sara کا=of@possession-with(کا) شوہر=husband | V ہے=be ۔
-      also: C S V
+      also:
+        - C S V
+        - S V C
       not: سارہ کا شوہر > سارہ کی شوہر @possessive-agrees / شوہر کا سارہ @owner-before-thing / سارہ شوہر @word-needed(کا)
     whose-it-is.3:
       say: X [ کیا=QUESTION ] | S یہ=this | C تمہاری=your@possessive-agrees چھتری=umbrella | V ہے=be ؟
@@ -275,6 +298,8 @@ family:
         - S C V X
         - کیا یہ چھتری تمہاری ہے؟
         - یہ چھتری تمہاری ہے کیا؟
+        - S X C V
+        - یہ چھتری کیا تمہاری ہے؟
       not: تمہاری > تمہارا / تمہارے @noun-gender(چھتری,FEMININE) / تم @form-of-word(تم,تمہاری)
     whose-it-is.4:
       say: S اس=she>her کی=of@possessive-agrees والدہ=mother:والدہ | C نرس=nurse | V ہیں=be+HONORIFIC@honorific-form(ہیں) ۔
@@ -328,7 +353,9 @@ at-home:
       also: C V S
     describing-things.4:
       say: X [ کیا=QUESTION ] | S تولیے=towel+PLURAL | C صاف=clean@word-never-changes(صاف) | V ہیں=be ؟
-      also: S C V X
+      also:
+        - S C V X
+        - S X C V
       not: صاف ہیں > صافے ہیں / صافی ہیں @word-never-changes(صاف) / صاف ہے @verb-agrees
     describing-things.5:
       say: S میں{maiṅ}=i | C بہت=very تھکی_ہوئی=tired+FEMININE@adjective-agrees | V ہوں=be ۔
@@ -343,7 +370,9 @@ at-home:
       not: پیالیاں ہیں > پیالیاں ہے @verb-agrees / پیالیوں ہیں @subject-case(NOMINATIVE) / پیالیاں @word-needed(ہیں)
     what-is-there.3:
       say: X [ کیا=QUESTION ] | P غسل_خانے=bathroom+OBLIQUE میں=in | S شاور=shower | V ہے=exist@existence-with(ہے) ؟
-      also: P S V X
+      also:
+        - P S V X
+        - P X S V
       not: غسل_خانے میں > میں غسل_خانے @word-after-noun(میں) / غسل_خانے کو / غسل_خانے @place-marker(میں)
     what-is-there.4:
       say: P فریج=fridge میں=in | S دودھ=milk | V نہیں=not@absence-with(نہیں_ہے) [ ہے=exist ] ۔
@@ -403,13 +432,17 @@ food:
       not: مجھے > میں{maiṅ} / مجھ / میرا @experiencer-case(DATIVE)
     liking-things.2:
       say: X [ کیا=QUESTION ] | E تمہیں=you+DATIVE | S پنیر=cheese | V پسند=like@liked-thing-is-subject(پسند_ہونا) ہے=be ؟
-      also: X S E V / (E S) V X
+      also:
+        - X S E V / (E S) V X
+        - E X S V
+        - S V X ~E
       not: پسند ہے > پسند ہو / پسند کرتی ہو @liked-thing-is-subject(پسند_ہونا) / پسند @word-needed(ہے)
     liking-things.3:
       say: E میری=my بیٹی=daughter کو=DATIVE@experiencer-case(DATIVE) | S سبزیاں=vegetable+PLURAL | V پسند=like نہیں=not [ ہیں=be ] ۔
       also:
         - S E V
         - میری بیٹی کو سبزیاں نہیں پسند ہیں۔
+        - سبزیاں میری بیٹی کو نہیں پسند ہیں۔
     liking-things.4:
       say: E ہمیں=we+DATIVE | S یہ=this ریستوران=restaurant | V پسند=like@liked-thing-is-subject(پسند_ہونا) ہے=be ۔
       also: S E V
@@ -424,18 +457,25 @@ food:
       not: مجھے > میں{maiṅ} / مجھ / میرے @form-of-word(میں,مجھے)
     wanting-and-ordering.2:
       say: X [ کیا=QUESTION ] | E آپ=you:آپ کو=DATIVE | S چینی=sugar | V چاہیے=want:چاہیے@want-with(چاہیے) ؟
-      also: E S V X
+      also:
+        - E S V X
+        - E X S V / X S E V
+        - S V X ~E
       not: آپ کو > آپ / آپ نے @experiencer-case(DATIVE) / کو آپ @word-after-noun(کو)
     wanting-and-ordering.3:
       say: E اسے=she+DATIVE | S چاول=rice | V نہیں=not چاہئیں=want:چاہیے+PLURAL@word-agrees-with(چاہئیں,چاول) ۔
       also: S E V
       not: اسے > وہ / اس / اس نے @experiencer-case(DATIVE)
     wanting-and-ordering.4:
-      say: X [ براہ_کرم=please ] | R مجھے=i+DATIVE | O [ ایک=one ] سلاد=salad | V [ دے=give ] دیجیے=give+IMPERATIVE+POLITE>want@request-with(دیجیے) ۔
-      also: R (X O) V / R O V ، X
+      say: X [ براہ_کرم=please ] | R [ مجھے=i+DATIVE ] | O [ ایک=one ] سلاد=salad | V [ دے=give ] دیجیے=give+IMPERATIVE+POLITE>want@request-with(دیجیے) ۔
+      also:
+        - R (X O) V / R O V ، X
+        - X O R V
     wanting-and-ordering.5:
-      say: X [ براہ_کرم=please ] | R ہمیں=we+DATIVE | O جوس=juice | V [ دے=give ] دیجیے=give+IMPERATIVE+POLITE>want@request-with(دیجیے) ۔
-      also: R (X O) V / R O V ، X
+      say: X [ براہ_کرم=please ] | R [ ہمیں=we+DATIVE ] | O جوس=juice | V [ دے=give ] دیجیے=give+IMPERATIVE+POLITE>want@request-with(دیجیے) ۔
+      also:
+        - R (X O) V / R O V ، X
+        - X O R V
     story.1:
       say: E سارہ=sara کو=DATIVE | S بھوک=hunger>hungry | V لگی=feel:لگنا ہے=be | L2 اور=and | E2 اسے=she+DATIVE | S2 سوپ=soup | V2 چاہیے=want:چاہیے ۔
       clauses: 2=main
@@ -462,7 +502,7 @@ shopping:
   patterns:
     what-kind:
       name: بتانا کہ کیسی چیز
-      shape: E S چاہیے
+      shape: E کو سفید S چاہیے
       notes: adjective-before-noun adjective-agrees word-never-changes(سفید)
       forms:
         - نیا جوتا، نئے جوتے، نئی قمیض
@@ -486,7 +526,9 @@ shopping:
       not: نئے جوتے > نیا جوتے / نئی جوتے @adjective-agrees / نئے جوتوں @subject-case(NOMINATIVE)
     what-kind.3:
       say: X [ کیا=QUESTION ] | E آپ=you:آپ کے_پاس=next-to | S [ کوئی=INDEFINITE ] بڑا=big@adjective-before-noun ڈبا=box | V ہے=be>have ؟
-      also: E S V X
+      also:
+        - E S V X
+        - E X S V / S V E
       not: کوئی بڑا ڈبا > کوئی بڑی ڈبا / کوئی بڑے ڈبا @adjective-agrees / کوئی بڑا کا ڈبا @word-not-needed(کا)
     what-kind.4:
       say: E اسے=she+DATIVE | S لال=red@adjective-before-noun لباس=dress | V پسند=like ہے=be ۔
@@ -508,6 +550,7 @@ shopping:
         - S E V
         - مجھے دو پانی کی بوتلیں چاہئیں۔
         - مجھے دو بوتلیں پانی کی چاہئیں۔
+        - مجھے دو بوتلیں پانی چاہئیں۔
     counting-and-amounts.4:
       say: P اس{is}=this+OBLIQUE گلی=street میں=in>on | S بہت_سی=many@adjective-agrees دکانیں=store+PLURAL | V ہیں=exist ۔
       also: S P V
@@ -552,6 +595,9 @@ getting-to-know-you:
   sentences:
     asking-what-who.1:
       say: S [ تم=you ] | O کیا=what@question-word-before-verb | V پڑھتی=study ہو=AUXILIARY ؟
+      also:
+        - O V S
+        - تم پڑھتی کیا ہو؟
       not: کیا پڑھتی > کون پڑھتی @word-for-this-sense(کیا,کون) / کس پڑھتی @word-for-this-sense(کیا,کس) / کیا پڑھتا @form-matches-listener
     asking-what-who.2:
       say: S آپ=you:آپ>your کا=of نام=name | C کیا=what@question-word-before-verb | V ہے=be ؟
@@ -580,7 +626,9 @@ getting-to-know-you:
       not: تم کہاں رہتی ہو > کیا تم کہاں رہتی ہو @word-not-needed(کیا) / کہاں ہو تم رہتی @helper-after-verb / تم کہاں رہتی ہے @verb-agrees
     asking-where-when.2:
       say: S پارٹی=party | T کب=when@question-word-before-verb | V شروع=start:شروع_ہونا ہوگی=be+FUTURE ؟
-      also: T V S
+      also:
+        - T V S
+        - پارٹی شروع کب ہوگی؟
     asking-where-when.3:
       say: S واش_روم=restroom | P کہاں=where@question-word-before-verb | V ہے=be ؟
       also: P V S
@@ -647,13 +695,18 @@ in-town:
       not: پیرس سے > سے پیرس @word-after-noun(سے) / پیرس کا / پیرس نے @source-marker(سے)
     going-and-coming.3:
       say: X [ کیا=QUESTION ] | S یہ=this بس=bus | P ہوائی_اڈے=airport+OBLIQUE@destination-case(OBLIQUE) | V جاتی=go ہے=AUXILIARY ؟
-      also: S P V X / X P S V
+      also:
+        - S P V X / X P S V
+        - S X P V
     going-and-coming.4:
-      say: S ہم=we | T ہفتے=saturday کو=on:کو | P ساحل=beach پر=on>to@destination-marker(پر) | V جاتے=go ہیں=AUXILIARY ۔
+      say: S ہم=we | T ہفتے=saturday کو=on:کو | P ساحل=beach [ پر=on>to@destination-marker(پر) ] | V جاتے=go ہیں=AUXILIARY ۔
       also: (S T P) V
     going-and-coming.5:
       say: S میں{maiṅ}=i | P اسٹیشن=station سے=from@source-marker(سے) | Pb دفتر=office [ تک=to:تک@destination-marker(تک) ] | M پیدل=walk | V جاتی=go>walk ہوں=AUXILIARY ۔
-      also: S (M P Pb / P M Pb) V / P Pb S M V / P S (Pb M) V
+      also:
+        - S (M P Pb / P M Pb) V / P Pb S M V / P S (Pb M) V
+        - P Pb M S V
+        - میں اسٹیشن سے دفتر کو پیدل جاتی ہوں۔
       not: اسٹیشن سے دفتر تک > سے اسٹیشن تک دفتر @word-after-noun(سے) / اسٹیشن سے تک دفتر @word-after-noun(تک) / اسٹیشن کو دفتر تک @source-marker(سے)
     giving-instructions.1:
       say: X [ براہ_کرم=please ] | O دروازہ=door | V کھولیے=open+IMPERATIVE+POLITE@command-form ۔
@@ -661,6 +714,7 @@ in-town:
       not: کھولیے > کھولو / کھول @form-matches-listener / کھولتی @command-form
     giving-instructions.2:
       say: P نکڑ=corner پر=at | Pb دائیں=right-direction | V مڑیے=turn+IMPERATIVE+POLITE@command-form ۔
+      also: Pb P V
       not: مڑیے > مڑو / مڑ @form-matches-listener / مڑتا @command-form
     giving-instructions.3:
       say: O نقشہ=map | V دیکھو=look+IMPERATIVE@command-form ۔
@@ -670,7 +724,9 @@ in-town:
       also: اپنا ٹکٹ بھولنا مت!
     giving-instructions.5:
       say: X [ براہ_کرم=please ] | P یہاں=here | V انتظار=wait کیجیے=do+IMPERATIVE+POLITE@form-of-word(کرنا,کیجیے) ۔
-      also: P X V / P V ، X
+      also:
+        - P X V / P V ، X
+        - X V P
       not: کیجیے > کرو / کر @form-matches-listener / کرتے @command-form
     story.1:
       say: S میا=mia | M ٹام=tom کے=of کتے=dog کے_ساتھ=with | P پارک=park | V جاتی=go ہے=AUXILIARY ۔
@@ -724,7 +780,10 @@ free-time:
       not: بجا > بجانا / بجاتا @verb-form-before(سکنا,STEM) / کھیل @word-for-this-sense(بجانا,کھیلنا)
     being-able.3:
       say: X [ کیا=QUESTION ] | E تمہیں=you+DATIVE | S ناچنا=dance+INFINITIVE | V آتا=come>can@ability-with(آنا) ہے=AUXILIARY ؟
-      also: E S V X
+      also:
+        - E S V X
+        - E X S V / X S E V / S V E
+        - S V X ~E
     being-able.4:
       say: S میرے=my والد=father | V گا=sing+STEM نہیں=not سکتے=can+HONORIFIC@ability-with(سکنا) ۔
       also: میرے والد نہیں گا سکتے۔
@@ -745,7 +804,9 @@ free-time:
       also: (S T O) V
     how-often.4:
       say: S وہ=she | P گاڑی=car میں=in | T ہمیشہ=always@frequency-before-verb | O موسیقی=music | V سنتی=listen ہیں=AUXILIARY+HONORIFIC ۔
-      also: (S P T) O V / S (P T O) V
+      also:
+        - (S P T) O V / S (P T O) V
+        - (T P) O S V / P S O T V / T S O P V
     how-often.5:
       say: S وہ=they | T ہفتے=week میں=in>every@time-marker(میں) ایک_بار=once | O ٹینس=tennis | V کھیلتی=play ہیں=AUXILIARY ۔
       also: (S T O) V

@@ -7,7 +7,7 @@ alphabet: Arabic
 quotes: ” “
 readings: written
 accepted-words: Anki
-draft: true
+reviews: 1
 order:
   X=QUESTION: question-particle-first(کیا) question-particle-last(کیا)
   any=RELATIVE,where-link,whose-link: relative-word-first

@@ -2774,3 +2774,5 @@
 ناقابل معافی: nāqābil-e-muāfī
 ہوا چلنا: havā chalnā
 ہوا کا گزر: havā kā guzar
+نظر ثانی: nazar-e-sānī
+نظر ثانی کرنا: nazar-e-sānī karnā

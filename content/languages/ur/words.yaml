@@ -254,7 +254,7 @@ burn-intransitive: جلنا
 buy: خریدنا
 call: فون کرنا
 call-name: کہنا
-calm-verb: چپ کرانا
+calm-verb: پرسکون کرنا
 can: سکنا
 cancel: منسوخ کرنا
 carry: اٹھانا
@@ -1841,7 +1841,7 @@ new: نیا
 next: اگلا
 nice: اچھا
 noisy: پرشور
-numb: سن
+numb: سن {sunn}
 obliged: پابند
 offended: خفا
 old: پرانا
