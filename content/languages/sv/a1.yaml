@@ -157,7 +157,7 @@ yes-and-no:
       notes: negation-with(inte) negation-after-verb
       forms: jag äter → jag äter inte
     yes-no-questions:
-      name: Ställa ja- och nejfrågor
+      name: Frågor som besvaras med ja eller nej
       shape: V S O ?
       notes: verb-first-in-question subject-after-verb-in-question
       forms: du talar → talar du?

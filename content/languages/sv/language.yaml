@@ -7,7 +7,7 @@ alphabet: a-z åäöé
 quotes: ” ”
 readings: none
 dictionary: sv
-accepted-words: Novak Anki
+accepted-words: Novak Anki söndagste instrumentalis lokativ prepositionskasus oblik jussiv frågeledet artighetsord artighetsordet sägeverbet vidhängt mängdord rörelseverb tidsord possessivändelse
 draft: true
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
