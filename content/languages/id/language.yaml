@@ -15,7 +15,7 @@ order:
   V=exist: verb-before-new-subject
   Vb: second-verb-follows
   O: object-after-receiver object-after-verb object-after-subject
-  R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
+  R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb detail-after-description
   C: complement-after-object complement-after-verb complement-after-subject complement-first
   T: time-first time-after-verb time-after-subject time-before-verb detail-after-description
   T=always,often,sometimes,rarely,seldom,usually,never,ever,already,still,yet,normally,generally: frequency-before-verb
