@@ -108,7 +108,9 @@ daily-life:
       not: בשעה תשע > תשע בשעה @word-before-word(בשעה,תשע) / שעה תשע / על שעה תשע @time-marker(ב)
     saying-when.4:
       say: S אנחנו=we | V משחקים=play | O כדורגל=soccer | T בימי_ראשון=on+sunday+PLURAL@time-marker(ב) .
-      also: T S V O / S V T O
+      also:
+        - T S V O / S V T O
+        - S T V O
     saying-when.5:
       say: S הוא=he | V כותב=write | T בלילה=at+night@time-marker(ב) .
       also: T S V
@@ -118,6 +120,7 @@ daily-life:
       not: בבית_חולים > בית_חולים / אל בית_חולים / אצל בית_חולים @place-marker(ב)
     saying-where.2:
       say: S אני=i | V גרה=live+FEMININE | P ליד=near@word-before-noun(ליד) הנהר=river .
+      also: P S V
       not: ליד הנהר > הנהר ליד @word-before-noun(ליד) / ליד של הנהר @word-not-needed(של) / ליד את הנהר @word-not-needed(את)
     saying-where.3:
       say: S המפתחות=key | P על=on@place-marker(על) השולחן=table .
@@ -125,7 +128,9 @@ daily-life:
       not: על השולחן > השולחן על @word-before-noun(על) / להיות על השולחן / יש על השולחן @no-verb-be
     saying-where.4:
       say: S החתול=cat | V ישן{yashen}=sleep | P מתחת=under@fixed-pair(מתחת,ל) למיטה=bed .
-      also: P V S
+      also:
+        - P V S
+        - P S V
     saying-where.5:
       say: S אנחנו=we | P בבית=at+home@place-marker(ב) .
       notes: no-verb-be
@@ -167,11 +172,15 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S אני=i | X לא=not@negation-with(לא) | V אוכלת=eat | O בשר=meat .
-      also: O S X V
+      also:
+        - O S X V
+        - אין אני אוכלת בשר.
       not: לא אוכלת > אוכלת לא @negation-before-verb / אין אוכלת / אל{al} אוכלת @negation-with(לא)
     saying-no.2:
       say: S מיה=mia | X לא=not@negation-with(לא) | V שותה=drink | O קפה=coffee .
-      also: O S X V
+      also:
+        - O S X V
+        - אין מיה שותה קפה.
       not: לא שותה > שותה לא @negation-before-verb / אין שותה / אל{al} שותה @negation-with(לא)
     saying-no.3:
       say: X סליחה=sorry , | S אני=i | Xb לא=not@negation-with(לא) | V מבין=understand .
@@ -179,13 +188,14 @@ yes-and-no:
     saying-no.4:
       say: S אנחנו=we | X לא=not@negation-with(לא) | C תיירים=tourist .
       notes: no-verb-be
+      also: אין אנחנו תיירים.
       not: לא תיירים > תיירים לא @negation-before-denied / אין תיירים @negation-with(לא) / לא תייר @plural-form
     saying-no.5:
       say: S הטלפון=phone | X לא=not@negation-with(לא) | P בתיק=in+bag .
       notes: no-verb-be
       not: לא בתיק > בתיק לא @negation-before-denied / אין בתיק @negation-with(לא) / לא בהתיק @contraction(ב,ה)
     yes-no-questions.1:
-      say: S את{at}=you+FEMININE | V מדברת=speak@form-matches-listener | O אנגלית=english ?
+      say: S [ את{at}=you+FEMININE ] | V מדברת=speak@form-matches-listener | O אנגלית=english ?
       notes: question-by-intonation
       not: את מדברת > אתה מדבר @form-matches-listener / את מדבר @verb-agrees-gender / את לדבר @verb-agrees
     yes-no-questions.2:
@@ -398,14 +408,17 @@ food:
   sentences:
     liking-things.1:
       say: S אני=i | V אוהבת=like@like-with(אוהבת) | O שוקולד=chocolate .
+      also: O S V
       not: אוהבת > אוהב @form-matches-speaker / אוהבת את @specific-object-marked / אוהבים @verb-agrees
     liking-things.2:
-      say: S את{at}=you+FEMININE | V אוהבת=like@like-with(אוהבת) | O גבינה=cheese ?
+      say: S [ את{at}=you+FEMININE ] | V אוהבת=like@like-with(אוהבת) | O גבינה=cheese ?
     liking-things.3:
       say: S הבת=daughter שלי=my | X לא=not | V אוהבת=like@like-with(אוהבת) | O ירקות=vegetable .
+      also: O S X V
       not: לא אוהבת > אוהבת לא @negation-before-verb / לא אוהב @verb-agrees-gender / לא אוהבים @like-with(אוהבת)
     liking-things.4:
       say: S אנחנו=we | V אוהבים=like | O את=OBJECT@specific-object-marked המסעדה=restaurant הזאת=this@word-after-noun(הזאת) .
+      also: O S V
       not: את המסעדה הזאת > המסעדה הזאת @specific-object-marked / את הזאת המסעדה @word-after-noun(הזאת) / את המסעדה הזה @noun-gender(מסעדה,FEMININE)
     liking-things.5:
       say: S הילדים=child | M [ מאוד=very ] | V אוהבים=love@like-with(אוהבים) | O גלידה=ice-cream .
@@ -417,7 +430,9 @@ food:
       say: S [ את{at}=you+FEMININE ] | V רוצה{rotsa}=want@want-with(רוצה) | O סוכר=sugar ?
     wanting-and-ordering.3:
       say: S היא=she | X לא=not | V רוצה{rotsa}=want@want-with(רוצה) | O אורז=rice .
-      also: O S X V
+      also:
+        - O S X V
+        - אין היא רוצה אורז.
       not: לא רוצה > רוצה לא @negation-before-verb / אין רוצה @negation-with(לא) / לא רוצות @verb-agrees
     wanting-and-ordering.4:
       say: S אני=i | V רוצה{rotsa}=want | O סלט=salad , | X בבקשה=please@request-with(בבקשה) .
@@ -476,8 +491,10 @@ shopping:
       not: נעליים חדשות > חדשות נעליים @adjective-after-noun / נעליים חדשים @noun-gender(נעליים,FEMININE) / נעליים חדשה @adjective-agrees
     what-kind.3:
       say: V יש=exist>have | E לך=to+you | S קופסה=box גדולה=big@adjective-after-noun ?
+      also: E V S
     what-kind.4:
       say: S היא=she | V אוהבת=like | O את=OBJECT השמלה=dress+DEFINITE האדומה=red+DEFINITE@definite-repeated .
+      also: O S V
       not: השמלה האדומה > שמלה האדומה @definite-repeated / האדומה השמלה @adjective-after-noun / השמלה האדום @adjective-agrees
     what-kind.5:
       say: S זה=this>that | C מחיר=price טוב=good@adjective-after-noun .
@@ -540,6 +557,7 @@ getting-to-know-you:
     asking-what-who.3:
       say: C מי=who@question-word-first | S האישה=woman הגבוהה=tall ההיא=that ?
       notes: no-verb-be
+      also: מי האישה ההיא, הגבוהה?
     asking-what-who.4:
       say: C מה=what@question-word-first | S הפירוש=meaning:פירוש>mean של=of המילה=word הזאת=this ?
     asking-what-who.5:
@@ -613,7 +631,9 @@ in-town:
       say: S האוטובוס=bus הזה=this | V נוסע=go:לנסוע@motion-verb-kind(לנסוע) | P לשדה_התעופה=to+airport ?
     going-and-coming.4:
       say: T בשבתות=on+saturday+PLURAL | S אנחנו=we | V הולכים=go | P לים=to+beach:ים@destination-marker(ל) .
-      also: S V (T P)
+      also:
+        - S V (T P)
+        - S T V P
       not: לים > להים @contraction(ל,ה) / הים / את הים @destination-marker(ל)
     going-and-coming.5:
       say: S אני=i | V הולכת=go>walk | M [ ברגל=by+foot>walk ] | P מהתחנה=from+station@source-marker(מ) | Pb למשרד=to+office .
@@ -630,6 +650,7 @@ in-town:
       say: V תסתכל=look+FUTURE>look+IMPERATIVE@form-matches-listener | O על=on>at המפה=map .
     giving-instructions.4:
       say: X אל{al}=not@negative-command-with(אל) | V תשכח=forget+FUTURE@verb-form-after(אל,FUTURE) | O את=OBJECT הכרטיס=ticket [ שלך=your ] !
+      also: O X V
       not: אל תשכח > לא שכח{shkhakh} @negative-command-with(אל) / אל שכח{shkhakh} @verb-form-after(אל,FUTURE) / אל תשכחי @form-matches-listener
     giving-instructions.5:
       say: V חכו=wait+IMPERATIVE+PLURAL@command-form | P כאן=here , | X בבקשה=please .
@@ -686,12 +707,14 @@ free-time:
       say: S עומאר=omar | V יודע=know>can@skill-or-possibility(יודע,יכול) | Vb לנגן=play-music | O בגיטרה=guitar@verb-takes-preposition(לנגן,ב) .
       not: יודע לנגן > יודע מנגן @verb-form-after(יודע,INFINITIVE) / יודע לשחק @word-for-this-sense(לנגן,לשחק) / יודעת לנגן @verb-agrees-gender
     being-able.3:
-      say: S אתה=you | V יודע=know>can@skill-or-possibility(יודע,יכול) | Vb לרקוד=dance ?
+      say: S [ אתה=you ] | V יודע=know>can@skill-or-possibility(יודע,יכול) | Vb לרקוד=dance ?
     being-able.4:
       say: S אבא=father שלי=my | X לא=not | V יודע=know>can@skill-or-possibility(יודע,יכול) | Vb לשיר=sing .
     being-able.5:
       say: S אנחנו=we | V יכולים=can@ability-with(יכול) | Vb לבוא=come | T מחר=tomorrow .
-      also: T S V Vb / S V T Vb
+      also:
+        - T S V Vb / S V T Vb
+        - S T V Vb
       not: יכולים לבוא > יכולים באים @verb-form-after(יכולים,INFINITIVE) / יכול לבוא @verb-agrees / יודעים לבוא @skill-or-possibility(יודע,יכול)
     how-often.1:
       say: S ליאו=leo | V מטייל=travel@present-for-habit | T לעתים_קרובות=often .

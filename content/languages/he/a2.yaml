@@ -24,11 +24,15 @@ yesterday:
   sentences:
     past-event.1:
       say: S מיה=mia | V איבדה=lose+PAST@verb-agrees-gender | T אתמול=yesterday | O את=OBJECT הארנק=wallet [ שלה=her ] .
-      also: S V O T / T (S V) O
+      also:
+        - S V O T / T (S V) O
+        - S T V O
       not: איבדה > איבד @verb-agrees-gender / איבדתי @verb-agrees / תאבד @tense-matches-time
     past-event.2:
       say: V תיקנתי=repair+i+PAST@subject-in-verb | O את=OBJECT האופניים=bicycle [ שלי=my ] | T בשבת=on+saturday .
-      also: (T V) O
+      also:
+        - (T V) O
+        - O V T
     past-event.3:
       say: T בשבוע{ba-shavu'a}=in+week שעבר=last-previous | V ביקרנו=visit+we+PAST@subject-in-verb | O בטירה=castle@verb-takes-preposition(לבקר,ב) עתיקה=ancient .
       also: V (T O)
@@ -39,10 +43,13 @@ yesterday:
       not: קנה > קנתה @verb-agrees-gender / קניתי / קנו @verb-agrees
     past-event.5:
       say: S הרחובות=street | V היו=be+PAST@past-with(היו) | C ריקים=empty@noun-gender(רחוב,MASCULINE) | T בזמן=during:בזמן הסערה=storm .
-      also: T (S V) C
+      also:
+        - T (S V) C
+        - S (T V) C
       not: היו ריקים > היה ריקים @verb-agrees / היו ריקות @noun-gender(רחוב,MASCULINE) / היו ריק @adjective-agrees
     past-no-questions.1:
       say: X לא=not@past-negation-with(לא) | V שמעתי=hear+i+PAST | O את=OBJECT השעון_המעורר=alarm-clock .
+      also: O X V
       not: לא שמעתי > שמעתי לא @negation-before-verb / אין שמעתי / אל{al} שמעתי @past-negation-with(לא)
     past-no-questions.2:
       say: V נעלת=lock+you+PAST@subject-in-verb | O את=OBJECT הדלת=door | T הבוקר=this+morning ?
@@ -50,12 +57,15 @@ yesterday:
       also: (T V) O
     past-no-questions.3:
       say: S התיירים=tourist | X לא=not@past-negation-with(לא) | V מצאו=find+PAST | O את=OBJECT המוזיאון=museum .
+      also: O S X V
       not: לא מצאו > מצאו לא @negation-before-verb / אין מצאו @past-negation-with(לא) / לא מצא @verb-agrees
     past-no-questions.4:
       say: P איפה=where | V קנית{kanit}=buy+you+PAST@subject-in-verb | O את=OBJECT הצעיף=scarf היפה=beautiful הזה=this ?
     past-no-questions.5:
       say: S נינה=nina | X לא=not | V הייתה=be+PAST@past-with(הייתה) | T אתמול=yesterday | P באוניברסיטה=at+university .
-      also: S X V P T / T (S X-V) P
+      also:
+        - S X V P T / T (S X-V) P
+        - S T X V P
       not: לא הייתה > הייתה לא @negation-before-verb / לא היה @verb-agrees-gender / לא תהיה @tense-matches-time
     story.1:
       say: T אתמול=yesterday | S טום=tom | V אפה=bake | O עוגה=cake | R לנינה=for:ל+nina .
@@ -96,7 +106,9 @@ plans:
   sentences:
     future-event.1:
       say: S [ אני=i ] | V אתקשר=call+FUTURE@verb-agrees | T מחר=tomorrow | R לרופא_השיניים=to+dentist .
-      also: S V R T / T S V R
+      also:
+        - S V R T / T S V R
+        - S T V R
       not: אתקשר > תתקשר / נתקשר @verb-agrees / התקשרתי @tense-matches-time
     future-event.2:
       say: S ליאו=leo | V יחזור=return+FUTURE@tense-matches-time | P מהודו=from+india | T בשבוע{ba-shavu'a}=in+week הבא=next .
@@ -104,13 +116,17 @@ plans:
       not: יחזור > חזר @tense-matches-time / תחזור @verb-agrees-gender / יהיה לחזור @word-not-needed(יהיה)
     future-event.3:
       say: X כנראה=probably | V נגיע=arrive+we+FUTURE@subject-in-verb | T בחצות=at+midnight .
-      also: V X T / T X V / V T , X
+      also:
+        - V X T / T X V / V T , X
+        - X T V
     future-event.4:
       say: S [ את{at}=you ] | V תזמיני=invite+FUTURE@form-matches-listener | O את=OBJECT הבוסית=boss [ שלך{shelakh}=your ] | P למסיבה=to+party ?
       also: S V P O
     future-event.5:
       say: S הצמחים=plant האלה=this+PLURAL | X לא=not | V ישרדו=survive+FUTURE@verb-agrees | M בלי=without מים=water .
-      also: M S X V
+      also:
+        - M S X V
+        - S M X V / M X V S
       not: לא ישרדו > לא ישרוד / לא נשרוד @verb-agrees / ישרדו לא @negation-before-verb
     planning-to.1:
       say: S אני=i | V רוצה{rotsa}=want | Vb לשכור=rent-verb@verb-form-after(רוצה,INFINITIVE) | O דירה=apartment קטנה=small .
@@ -126,6 +142,7 @@ plans:
       also: S V Vb P O
     planning-to.5:
       say: S הם=they | X לא=not | V רוצים=want | Vb למכור=sell@verb-form-after(רוצים,INFINITIVE) | O את=OBJECT הרהיטים=furniture [ שלהם=their ] .
+      also: O S X V Vb
       not: רוצים למכור > רוצים מוכרים / רוצים ימכרו @verb-form-after(רוצים,INFINITIVE) / רוצה למכור @verb-agrees
     story.1:
       say: T מחר=tomorrow | C@no-verb-be יום=day>anniversary הנישואים=marriage>wedding שלנו=our .
@@ -176,6 +193,7 @@ right-now:
       not: משתמשת > משתמש @verb-agrees-gender / להיות משתמשת @simple-form-for-progress / להשתמש @verb-agrees
     in-progress.4:
       say: S הילדים=child | V שוחים=swim@simple-form-for-progress | P באגם=in+lake .
+      also: P (S V)
       not: שוחים > שוחה / לשחות @verb-agrees / להיות שוחים @simple-form-for-progress
     in-progress.5:
       say: S אנחנו=we | V אורזים=pack@simple-form-for-progress | T עכשיו=now | O את=OBJECT המזוודות=suitcase [ שלנו=our ] .
@@ -186,7 +204,9 @@ right-now:
       not: לאט ו~ ברור > לאט ו~ ברורה @word-never-changes(ברור) / איטית ו~ ברור / איטית ו~ ברורה @word-for-this-sense(לאט,איטית)
     in-what-way.2:
       say: S שרה=sara | V סגרה=close | M בשקט=quietly@adverb-with(ב) | O את=OBJECT דלת=door@construct-state חדר_השינה=bedroom .
-      also: S V O M / M (S V) O
+      also:
+        - S V O M / M (S V) O
+        - S M V O
     in-what-way.3:
       say: V ביטאתי=pronounce+i | M נכון=correctly@word-never-changes(נכון) | O את=OBJECT השם=name שלך{shelakh}=your ?
       also: V O M
@@ -240,14 +260,16 @@ gifts-and-messages:
         - הם → אותם
   sentences:
     giving-to.1:
-      say: S מיה=mia | V נתנה=give | R לאח_הגדול=to+older-brother@receiver-marker(ל) שלה=her | O צעיף=scarf .
+      say: S מיה=mia | V נתנה=give | R לאח_הגדול=to+older-brother@receiver-marker(ל) [ שלה=her ] | O צעיף=scarf .
       also: S V O R
       not: לאח_הגדול > האח_הגדול / את האח_הגדול @receiver-marker(ל) / להאח_הגדול @contraction(ל,ה)
     giving-to.2:
       say: T מחר=tomorrow | V אשלח=send+i+FUTURE | O את=OBJECT הדוח=report | R לגברת_נובאק=to+ms-novak@receiver-marker(ל) .
-      also: T V R O / V (T O R)
+      also:
+        - T V R O / V (T O R)
+        - O V (T R)
     giving-to.3:
-      say: S טום=tom | V הלווה=lend:להלוות | R לאחותו_הקטנה=to+younger-sister+his@receiver-marker(ל) | O קצת=some כסף=money .
+      say: S טום=tom | V הלווה=lend:להלוות | R לאחותו_הקטנה=to+younger-sister+his@receiver-marker(ל) | O [ קצת=some ] כסף=money .
       also: S V O R
     giving-to.4:
       say: V הצענו=offer+we | R לאורחים=to+guest@receiver-marker(ל) [ שלנו=our ] | O תה=tea ו~=and קינוח=dessert .
@@ -270,10 +292,13 @@ gifts-and-messages:
     him-her-them.3:
       say: S נינה=nina | V מצאה=find | O מעטפה=envelope | L2 ו~=and | V2 פתחה=open | O2 אותה=she+OBJECT>it@noun-gender(מעטפה,FEMININE) .
       clauses: 2=main
+      also: נינה מצאה ופתחה מעטפה.
       not: אותה > אותו @noun-gender(מעטפה,FEMININE) / היא @form-of-word(היא,אותה) / את היא @contraction(את,היא)
     him-her-them.4:
       say: V ראינו=see+we | O אותם=they+OBJECT@contraction(את,הם) | T אתמול=yesterday | P בגלריה=at+gallery .
-      also: V O P T / T V O P / (T P) V O
+      also:
+        - V O P T / T V O P / (T P) V O
+        - P V O T
     him-her-them.5:
       say: T עכשיו=now | S את{at}=you | V שומעת=hear | O אותי=i+OBJECT@contraction(את,אני) | M ברור=clearly ?
       also: S V O (M T) / S T V O M
@@ -326,7 +351,9 @@ choosing:
       not: נוחה יותר > נוח יותר @adjective-agrees / הכי נוחה / נוחה הרבה @comparative-with(יותר)
     comparing-two.3:
       say: T היום=today | S הפקקים=traffic:פקקים | C גרועים=bad | M [ יותר=more@comparative-with(יותר) ] | Mb מאתמול=than:מ+yesterday .
-      also: (T S) (M C) Mb / S (C M) T Mb
+      also:
+        - (T S) (M C) Mb / S (C M) T Mb
+        - S C T M Mb
     comparing-two.4:
       say: S את{at}=you | V נוהגת=drive | M יותר=more@comparative-with(יותר) בזהירות=carefully | Mb מבעלך=than:מ+husband+your .
       also: את נוהגת בזהירות יותר מבעלך.
@@ -346,7 +373,9 @@ choosing:
       say: S הדירה=apartment שלי=my | X לא=not | C מודרנית=modern | M כמו=as@equality-with(כמו) שלך{shelakh}=your .
     most-and-equal.5:
       say: P בבית_הקפה=in+cafe הזה=this | V יש=exist>have | O [ את=OBJECT ] הקינוחים=dessert הכי=most@superlative-with(הכי) טובים=good | Pb בעיר=in+town .
-      also: V P O Pb
+      also:
+        - V P O Pb
+        - O Pb V P
       not: הכי טובים > טובים הכי @word-before-word(הכי,טובים) / הכי טוב / הכי טובות @adjective-agrees
     story.1:
       say: S ליאו=leo | V היה=be+PAST צריך=need | O מזוודה=suitcase חדשה=new | L2 ו~=and | V2 יצא_לקניות=go-shopping | M2 עם=with מיה=mia .
@@ -390,7 +419,9 @@ health:
   sentences:
     must-do.1:
       say: S אני=i | V צריך=need>must@necessity-with(צריך) | Vb לקחת=take-medicine | O את=OBJECT הכדורים=pill האלה=this+PLURAL | T כל=every יום=day .
-      also: T S V Vb O / S V (T Vb) O / O S V Vb T
+      also:
+        - T S V Vb O / S V (T Vb) O / O S V Vb T
+        - S T V Vb O
       not: צריך לקחת > צריך לוקח / צריך אקח @verb-form-after(צריך,INFINITIVE) / צריכה לקחת @form-matches-speaker
     must-do.2:
       say: S אתה=you | V חייב=must@necessity-with(חייב) | Vb להימנע=avoid | O ממלח=from+salt@verb-takes-preposition(להימנע,מ) ו~=and מאוכל=from+food מטוגן=fried .
@@ -402,6 +433,7 @@ health:
       say: S [ אנחנו=we ] | V צריכים=need>must@necessity-with(צריכים) | Vb לקבוע=book-verb:לקבוע>make | O תור=appointment ?
     must-do.5:
       say: S כל=all המבקרים=visitor | V חייבים=must@necessity-with(חייבים) | Vb לשטוף=wash | O ידיים=hand | M בסבון=with:ב+soap .
+      also: S V Vb M O
       not: חייבים לשטוף > חייב לשטוף @verb-agrees / חייבים שוטפים / חייבים ישטפו @verb-form-after(חייבים,INFINITIVE)
     giving-advice.1:
       say: V כדאי=should@advice-with(כדאי) | E [ לך=to+you ] | Vb ללכת=go | P לרופא_שיניים=to+dentist .
@@ -414,10 +446,11 @@ health:
       also: X V E Vb O / (E V) X Vb O
       not: לעומאר לא כדאי > עומאר לא כדאי @verb-takes-preposition(כדאי,ל) / לעומאר אין כדאי @negation-with(לא) / לעומאר לא כדאים @word-never-changes(כדאי)
     giving-advice.4:
-      say: V כדאי=should@word-never-changes(כדאי) | E לנו=to+we | Vb להקשיב=follow-advice | O לעצה=to+advice של=of הרופאה=doctor .
+      say: V כדאי=should@word-never-changes(כדאי) | E [ לנו=to+we ] | Vb להקשיב=follow-advice | O לעצה=to+advice של=of הרופאה=doctor .
       not: כדאי לנו > אנחנו כדאי / כדאי אותנו @verb-takes-preposition(כדאי,ל) / כדאים לנו @word-never-changes(כדאי)
     giving-advice.5:
       say: O מה=what | V כדאי=should@advice-with(כדאי) | E [ לי=to+i ] | Vb לקחת=take-medicine | M נגד=against>for כאב_בטן=stomachache ?
+      also: M , O V E Vb
     story.1:
       say: E לשרה=to+sara | V היה=be>have | S חום=fever , | L2 אבל=but | S2 היא=she | V2 רצתה=want | V2b לעבוד=work .
       clauses: 2=main
@@ -455,7 +488,7 @@ explaining-yourself:
   sentences:
     because.1:
       say: S אני=i | V נשארת=stay | P בבית=at+home | L2 כי=because@reason-with(כי) | S2 אני=i | C2 חולה{khola}=sick .
-      not: כי > בגלל @word-for-this-sense(כי,בגלל) / בשביל @reason-with(כי) / כי את @word-not-needed(את)
+      not: כי > בגלל @word-for-this-sense(כי,בגלל) / בשביל / כדי @reason-with(כי)
     because.2:
       say: S נינה=nina | C שמחה{smekha}=happy | L2 כי=because@reason-with(כי) | S2 [ היא=she ] | V2 עברה=pass-exam | O2 את=OBJECT המבחן=exam .
       not: כי היא > בגלל היא @word-for-this-sense(כי,בגלל) / היא כי @linker-first / בשביל היא @reason-with(כי)
@@ -472,7 +505,7 @@ explaining-yourself:
       also: S2 C2 , L2 S C
       not: אבל הרחוב רועש > אלא הרחוב רועש @word-for-this-sense(אבל,אלא) / למרות הרחוב רועש @contrast-with(אבל) / אבל הרחוב רועשת @noun-gender(רחוב,MASCULINE)
     but-so.2:
-      say: S המעלית=elevator | X לא=not | V עובדת=work-function , | L2 אז=so:אז@consequence-with(אז) | V2 תשתמשי=use+FUTURE>use+IMPERATIVE | O2 במדרגות=stairs .
+      say: S המעלית=elevator | X לא=not | V עובדת=work-function , | L2 [ אז=so:אז@consequence-with(אז) ] | V2 תשתמשי=use+FUTURE>use+IMPERATIVE | O2 במדרגות=stairs .
       clauses: 2=main
     but-so.3:
       say: V התקשרתי=call+i | T פעמיים=twice , | L2 אבל=but@contrast-with(אבל) | X2 לא=not | V2 ענית=answer+you .
@@ -529,7 +562,9 @@ travel:
       not: ניסע לפריז > נלך לפריז @motion-verb-kind(לנסוע) / ניסע פריז @destination-marker(ל) / נסענו לפריז @tense-matches-time
     when-how-where.2:
       say: T כל=every בוקר=morning | S נינה=nina | V נוסעת=go:לנסוע | P לאוניברסיטה=to+university | M בחשמלית=by:ב+tram@means-marker(ב) .
-      also: T (S V) (P M) / S V (T P M)
+      also:
+        - T (S V) (P M) / S V (T P M)
+        - S T V (P M)
       not: בחשמלית > חשמלית / את חשמלית / אצל חשמלית @means-marker(ב)
     when-how-where.3:
       say: T בשנה=in+year שעברה=last-previous | V טיילתי=travel+i | P ברחבי=across:ברחבי קנדה=canada | M באוטובוס{be-otobus}=by:ב+bus@means-marker(ב) .
@@ -542,22 +577,24 @@ travel:
       also: T S V M P / S V (T P M)
       not: לכפר בסירה > הכפר בסירה @destination-marker(ל) / לכפר סירה @means-marker(ב) / להכפר בסירה @contraction(ל,ה)
     polite-requests.1:
-      say: V תוכל=can+you+FUTURE@request-with(תוכל) | Vb להביא=bring | R לי=to+i | O את=OBJECT התפריט=menu , | X בבקשה=please ?
+      say: V תוכל=can+you+FUTURE@request-with(תוכל) | Vb להביא=bring | R [ לי=to+i ] | O את=OBJECT התפריט=menu , | X [ בבקשה=please ] ?
       also: (V X) Vb R O / V Vb R X O
       not: תוכל להביא > תוכלי להביא @form-matches-listener / תוכל מביא / תוכל הבאת @verb-form-after(תוכל,INFINITIVE)
     polite-requests.2:
-      say: V תוכלי=can+you+FUTURE@request-with(תוכלי) | Vb לדבר=speak | M יותר=more | Mb לאט=slowly , | X בבקשה=please ?
+      say: V תוכלי=can+you+FUTURE@request-with(תוכלי) | Vb לדבר=speak | M יותר=more | Mb לאט=slowly , | X [ בבקשה=please ] ?
       also: (V X) Vb (M Mb) / V Vb X (M Mb) / V Vb Mb M , X
       not: תוכלי לדבר > תוכל לדבר @form-matches-listener / תוכלי מדברת / תוכלי מדבר @verb-form-after(תוכלי,INFINITIVE)
     polite-requests.3:
-      say: V אפשר=possible:אפשר>can@request-with(אפשר) | Vb [ לקבל=get ] | O שמיכה=blanket נוספת=extra , | X בבקשה=please ?
+      say: V אפשר=possible:אפשר>can@request-with(אפשר) | Vb [ לקבל=get ] | O שמיכה=blanket נוספת=extra , | X [ בבקשה=please ] ?
       also: (V X) Vb O / V Vb X O
     polite-requests.4:
       say: V אפשר=possible:אפשר>may-allowed@permission-with(אפשר) | Vb להשאיר=leave-behind | P כאן=here | O את=OBJECT המזוודות=suitcase [ שלנו=our ] ?
-      also: V Vb O P
+      also:
+        - V Vb O P
+        - V P Vb O
       not: אפשר להשאיר > אפשר משאירים @verb-form-after(אפשר,INFINITIVE) / אנחנו אפשר להשאיר @word-not-needed(אנחנו) / אפשריים להשאיר @word-never-changes(אפשר)
     polite-requests.5:
-      say: V תוכל=can+you+FUTURE@request-with(תוכל) | X בבקשה=please | Vb להשאיל=lend | R לי=to+i | O את=OBJECT מדריך_הטיולים=guidebook שלך=your ?
+      say: V תוכל=can+you+FUTURE@request-with(תוכל) | X [ בבקשה=please ] | Vb להשאיל=lend | R לי=to+i | O את=OBJECT מדריך_הטיולים=guidebook [ שלך=your ] ?
       also: X V Vb R O / V Vb R X O / V Vb R O , X
     story.1:
       say: T ביום_שישי=on+friday | S עומאר=omar | V נסע=go:לנסוע | P לחוף=to+coast | M ברכבת=by:ב+train .
@@ -603,7 +640,9 @@ experiences:
       not: לא ראיתי > ראיתי @negative-concord(אף_פעם) / ראיתי לא @negation-before-verb / אין ראיתי @past-negation-with(לא)
     ever-never.3:
       say: S טום=tom | V זכה=win | T פעם=ever@experience-with(פעם) | O בתחרות=in+competition בישול=cooking ?
-      also: S T V O / S V O T
+      also:
+        - S T V O / S V O T
+        - T S V O
       not: זכה פעם > יש זכה פעם @word-not-needed(יש) / זכה זמן @word-for-this-sense(פעם,זמן) / זכתה פעם @verb-agrees-gender
     ever-never.4:
       say: T אף_פעם=never@negative-concord(אף_פעם) | X לא=not | V היינו=be+we | P במדבר=in+desert .
@@ -614,11 +653,15 @@ experiences:
       also: T V O / V O T
     already-still-yet.1:
       say: T כבר=already@already-with(כבר) | V שילמתי=pay+i | O את=OBJECT החשבון=bill .
-      also: V (T O)
+      also:
+        - V (T O)
+        - O T V
       not: שילמתי > יש שילמתי @word-not-needed(יש) / לשלם @form-needed(PAST) / הייתי שילמתי @word-not-needed(הייתי)
     already-still-yet.2:
       say: S הילדים=child | T עדיין=still@still-with(עדיין) | V ישנים{yeshenim}=sleep>asleep | P למעלה=upstairs .
-      also: S V (T P) / S P T V
+      also:
+        - S V (T P) / S P T V
+        - T S V P / P S T V
       not: עדיין ישנים > עדיין ישן{yashen} / עדיין לישון @verb-agrees / עד ישנים @still-with(עדיין)
     already-still-yet.3:
       say: T עדיין=yet@not-yet-with(עדיין_לא) | X לא=not | V קיבלנו=receive+we | O את=OBJECT המכתב=letter שלך=your .
@@ -629,7 +672,9 @@ experiences:
       also: S V (T P) / T S V P
     already-still-yet.5:
       say: S המטוס=plane מטוקיו=from+tokyo | T עדיין=yet@not-yet-with(עדיין_לא) | X לא=not | V נחת=land-verb .
-      also: S X V T / T X V S
+      also:
+        - S X V T / T X V S
+        - T S X V
     story.1:
       say: V ניגנת=play-music+you | T פעם=ever | O בכלי_נגינה=musical-instrument ?
     story.2:
@@ -691,7 +736,7 @@ opinions:
       also: S C L2 S2 V2 / L2 (V2 S2) , S C
       not: כש~ יורד > מתי יורד @word-for-this-sense(כש,מתי) / כש~ זה יורד @word-not-needed(זה) / כש~ יורדת @noun-gender(גשם,MASCULINE)
     when-it-happens.3:
-      say: V תתקשר=call+FUTURE>call+IMPERATIVE | R אליי=to+i | L2 כש~=when-link:כש@when-with(כש) | V2 תגיע=reach+you+FUTURE@tense-matches-time | P2 למלון=to+hotel .
+      say: V תתקשר=call+FUTURE>call+IMPERATIVE | R [ אליי=to+i ] | L2 כש~=when-link:כש@when-with(כש) | V2 תגיע=reach+you+FUTURE@tense-matches-time | P2 למלון=to+hotel .
       also: L2 V2 P2 , V R
       not: כש~ תגיע > מתי תגיע @word-for-this-sense(כש,מתי) / כש~ להגיע @form-needed(FUTURE) / כש~ תגיעי @form-matches-listener
     when-it-happens.4:

@@ -91,14 +91,16 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 אם=if@condition-with(אם) | V2@verb-before-new-subject ירד=descend+FUTURE>rain-verb | S2 גשם=rain>rain-verb | T2 מחר=tomorrow , | V נבטל=cancel+we+FUTURE | O את=OBJECT הפיקניק=picnic .
-      also: L2 (V2 T2) S2 , V O / V O L2 (V2 (S2 T2) / T2 V2 S2) / T2 , L2 V2 S2 , V O / L2 V2 S2 , V (O T2)
+      also:
+        - L2 (V2 T2) S2 , V O / V O L2 (V2 (S2 T2) / T2 V2 S2) / T2 , L2 V2 S2 , V O / L2 V2 S2 , V (O T2)
+        - L2 (S2 V2 T2 / T2 S2 V2) , V O / V O L2 (S2 V2 T2 / T2 S2 V2)
       not: ירד > לרדת @form-needed(FUTURE) / תרד @noun-gender(גשם,MASCULINE) / זה ירד @word-not-needed(זה)
     real-condition.2:
       say: L2 אם=if@condition-with(אם) | V2 תירשם=register+you+FUTURE | T2 היום=today , | V תקבל=get+you+FUTURE | O הנחה=discount .
       also: V O L2 (V2 T2) / L2 T2 V2 , V O
       not: אם תירשם > האם תירשם @word-for-this-sense(אם,האם) / אם להירשם @form-needed(FUTURE) / אם תירשמי @form-matches-listener
     real-condition.3:
-      say: V תתקשר=call+FUTURE>call+IMPERATIVE | R אליי=to+i | T מיד=immediately | L2 אם=if@condition-with(אם) | S2 הכאב=pain | V2 יחמיר=bad:להחמיר+FUTURE>become+bad .
+      say: V התקשר=call+IMPERATIVE | R [ אליי=to+i ] | T מיד=immediately | L2 אם=if@condition-with(אם) | S2 הכאב=pain | V2 יחמיר=bad:להחמיר+FUTURE>become+bad .
       also: (V R T / V T R / T V R) L2 (S2 V2) / L2 (S2 V2) , (V R T / V T R / T V R)
     real-condition.4:
       say: L2 אם=if@condition-with(אם) | S2 ליאו=leo | V2 יקבל=get+FUTURE | O2 ויזה=visa , | S הוא=he | V יטוס=fly+FUTURE | P להודו=to+india .
@@ -107,12 +109,15 @@ arrangements:
         - S2 V P L2 V2 O2 ~S
         - L2 S2 V2 O2 , V P ~S
         - L2 S V2 O2 , S2 V P
+        - L2 V2 S2 O2 , S V P
+        - L2 V2 O2 , (S2 V) P ~S
+        - L2 V2 S2 O2 , V P ~S
       not: יטוס > לטוס / אטוס @verb-agrees / יהיה לטוס @word-not-needed(יהיה)
     real-condition.5:
       say: V אוכל{ukhal}=can+i+FUTURE | Vb לקבל=get | O החזר=refund | L2 אם=if@condition-with(אם) | S2 הסנדלים=sandal | X2 לא=not | V2 יתאימו=fit+FUTURE ?
       also: L2 S2 X2 V2 , V Vb O
     exception-or-requirement.1:
-      say: X לא=not | V אתקשר=call+i+FUTURE | R אלייך=to+you , | L2 אלא=but-rather>unless@unless-with(אלא_אם_כן) אם=if>unless [ כן=thus:כן>unless ] | S2 זה=it | C2 דחוף=urgent .
+      say: X לא=not | V אתקשר=call+i+FUTURE | R [ אלייך=to+you ] , | L2 אלא=but-rather>unless@unless-with(אלא_אם_כן) אם=if>unless [ כן=thus:כן>unless ] | S2 זה=it | C2 דחוף=urgent .
       also: L2 S2 C2 , X V R
       not: אלא אם כן > אם אלא כן / חוץ אם כן / בלי אם כן @fixed-expression(אלא_אם_כן)
     exception-or-requirement.2:
@@ -170,7 +175,9 @@ what-happened:
       not: בזמן ש~ > בזמן @word-needed(ש) / ש~ בזמן @word-before-word(בזמן,ש) / במשך @when-with(בזמן_ש)
     background-and-event.3:
       say: T [ בדיוק=exactly ] | V חצינו=cross+we@simple-form-for-progress | O את=OBJECT הגשר=bridge | L2 כש~=when-link:כש | S2 המנוע=engine | V2 נעצר=stop:להיעצר .
-      also: (T V O / V (T O)) L2 (S2 V2) / L2 (S2 V2) , (T V) O / T L2 V O , (S2 V2) / S2 V2 T L2 V O
+      also:
+        - (T V O / V (T O)) L2 (S2 V2) / L2 (S2 V2) , (T V) O / T L2 V O , (S2 V2) / S2 V2 T L2 V O
+        - T L2 (S2 V2) , V O
     background-and-event.4:
       say: L2 בזמן=while@when-with(בזמן_ש) ש~=while+PART | S2 כולם=everyone | V2 ישנו=sleep , | S פורץ=burglar | V נכנס=enter | P לבית=to+house .
       also: L2 S2 V2 , V (S P) / (S V P / V (S P)) L2 S2 V2
@@ -184,7 +191,9 @@ what-happened:
       not: לפני ש~ > לפני @word-needed(ש) / לפני זה / לפני של @before-with(לפני_ש)
     before-after-doing.2:
       say: L2 אחרי=after@after-with(אחרי_ש) ש~=LINKER | V2 פרקה=unpack | O2 את=OBJECT המזוודה=suitcase , | S מיה=mia | V חטפה=grab:לחטוף>take | O תנומה=nap קצרה=short .
-      also: S V O L2 V2 O2 / L2 V2 O2 , V S O / L2 (S V2) O2 , V O
+      also:
+        - S V O L2 V2 O2 / L2 V2 O2 , V S O / L2 (S V2) O2 , V O
+        - S , L2 V2 O2 , V O
       not: ש~ פרקה > פרקה @word-needed(ש) / ש~ לפרוק @verb-agrees / ש~ פרק{parak} @verb-agrees-gender
     before-after-doing.3:
       say: S אני=i | T תמיד=always | V בודק=check | O את=OBJECT התחזית=forecast | L2 לפני=before@before-with(לפני_ש) ש~=LINKER | S2 אני=i | V2 הולך=go | V2b לדוג=fish-verb .
@@ -228,14 +237,16 @@ goals:
       forms: היא יכולה → כדי שהיא תוכל
   sentences:
     own-purpose.1:
-      say: S טום=tom | V חוסך=save-money | O כסף=money | L2 כדי=so-that@purpose-with(כדי) | V2 לפתוח=open+INFINITIVE | O2 מסעדה=restaurant .
+      say: S טום=tom | V חוסך=save-money | O [ כסף=money ] | L2 כדי=so-that@purpose-with(כדי) | V2 לפתוח=open+INFINITIVE | O2 מסעדה=restaurant .
       also:
         - L2 V2 O2 , (S V) O
         - S V O V2 O2 ~L2
       not: לפתוח > פותח / יפתח / פתח @verb-form-after(כדי,INFINITIVE)
     own-purpose.2:
       say: S אני=i | V עושה{osa}=do | O יוגה=yoga | L2 כדי=so-that@purpose-with(כדי) | V2 להפחית=reduce+INFINITIVE | O2 מתח=stress .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - S V O V2 O2 ~L2
       not: כדי להפחית > כדי מפחיתה / כדי אפחית @verb-form-after(כדי,INFINITIVE) / כי להפחית @purpose-with(כדי)
     own-purpose.3:
       say: S נינה=nina | V לומדת=study | M קשה=hard-adv | L2 כדי=so-that@purpose-with(כדי) | V2 לקבל=get+INFINITIVE | O2 מלגה=scholarship .
@@ -248,7 +259,9 @@ goals:
       not: כדי לראות > כדי ראינו / כדי רואים @verb-form-after(כדי,INFINITIVE) / בגלל לראות @purpose-with(כדי)
     own-purpose.5:
       say: V לחץ=press+IMPERATIVE | O על=on הכפתור=button הירוק=green | L2 כדי=so-that@purpose-with(כדי) | V2 לאשר=confirm+INFINITIVE | O2 את=OBJECT התשלום=payment .
-      also: L2 V2 O2 , V O
+      also:
+        - L2 V2 O2 , V O
+        - V O V2 O2 ~L2
     purpose-for-others.1:
       say: V דבר{daber}=speak+IMPERATIVE | M לאט=slowly | L2 כדי=so-that@purpose-for-other-with(כדי_ש) ש~=LINKER | V2 אוכל{ukhal}=can+i+FUTURE | V2b לתרגם=translate | O2 הכול=everything .
       also:
@@ -256,7 +269,10 @@ goals:
         - דבר לאט, שאוכל לתרגם הכול.
     purpose-for-others.2:
       say: S עומאר=omar | V סגר=close | O את=OBJECT הווילונות=curtain | L2 כדי=so-that ש~=LINKER | S2 שרה=sara | V2 תוכל=can+FUTURE@verb-form-after(כדי_ש,FUTURE) | V2b לישון=sleep .
-      also: L2 S2 V2 V2b , (S V) O
+      also:
+        - L2 S2 V2 V2b , (S V) O
+        - S V O L2 V2 S2 V2b
+        - עומאר סגר את הווילונות, ששרה תוכל לישון.
       not: ש~ שרה תוכל > שרה תוכל @word-needed(ש) / ש~ שרה יכלה / ש~ שרה יכולה @verb-form-after(כדי_ש,FUTURE)
     purpose-for-others.3:
       say: S [ אני=i ] | V אחזיק=hold+FUTURE | O את=OBJECT הסולם=ladder | L2 כדי=so-that@purpose-for-other-with(כדי_ש) ש~=LINKER | X2 לא=not | V2 תיפול=fall+you+FUTURE .
@@ -266,11 +282,17 @@ goals:
       not: לא תיפול > לא נופל / לא נפלת @verb-form-after(כדי_ש,FUTURE) / אל{al} תיפול @negation-with(לא)
     purpose-for-others.4:
       say: S אנחנו=we | V לוחשים=whisper | L2 כדי=so-that@purpose-for-other-with(כדי_ש) ש~=LINKER | S2 הילדים=child | X2 לא=not | V2 ישמעו=hear+FUTURE | O2 [ אותנו=we+OBJECT ] .
-      also: L2 S2 X2 V2 O2 , S V
+      also:
+        - L2 S2 X2 V2 O2 , S V
+        - S V L2 X2 V2 O2 S2
+        - אנחנו לוחשים, שהילדים לא ישמעו אותנו.
       not: ישמעו > שומעים / לשמוע / שמעו @verb-form-after(כדי_ש,FUTURE)
     purpose-for-others.5:
       say: S היא=she | V ציירה=draw | O תרשים=diagram | L2 כדי=so-that ש~=LINKER | S2 כולם=everyone | V2 יוכלו=can+FUTURE@verb-form-after(כדי_ש,FUTURE) | V2b להבין=understand .
-      also: L2 S2 V2 V2b , S V O
+      also:
+        - L2 S2 V2 V2b , S V O
+        - S V O L2 V2 S2 V2b
+        - היא ציירה תרשים, שכולם יוכלו להבין.
     story.1:
       say: S טום=tom | V מוכר=sell | O את=OBJECT המסחרית=van שלו=his | L2 כדי=so-that | V2 לקנות=buy | O2 ציוד=equipment | R2 למסעדה{la-mis'ada}=to+restaurant החדשה=new שלו=his .
     story.2:
@@ -338,7 +360,7 @@ passing-it-on:
       clauses: 2=O
       also: S V M2 V2 S2
     question-inside.5:
-      say: V תוכל=can+you | Vb לבדוק=check | L2 אם=whether@indirect-question-with(אם) | S2 החבילה=package שלי=my | V2 הגיעה=arrive ?
+      say: V תוכל=can+you | Vb לבדוק=check | L2 אם=whether@indirect-question-with(אם) | S2 החבילה=package [ שלי=my ] | V2 הגיעה=arrive ?
       clauses: 2=O
       also: V Vb L2 V2 S2
       not: אם > אילו / או @indirect-question-with(אם) / את אם @word-not-needed(את)
@@ -391,7 +413,7 @@ at-work:
       clauses: 2=O
       not: ש~ אני אשתתף > אותי להשתתף @ask-someone-with(ש) / ש~ אני משתתפת / ש~ אני להשתתף @verb-form-after(רוצה_ש,FUTURE)
     asking-someone-to.4:
-      say: S עומאר=omar | V אמר=tell-instruct | R לתלמידים=to+student:תלמיד [ שלו=his ] | X2 לא=not@negation-with(לא) | V2 להפריע=interrupt+INFINITIVE | O2 לו=to+he .
+      say: S עומאר=omar | V אמר=tell-instruct | R לתלמידים=to+student:תלמיד [ שלו=his ] | X2 לא=not@negation-with(לא) | V2 להפריע=interrupt+INFINITIVE | O2 [ לו=to+he ] .
       clauses: 2=O
     asking-someone-to.5:
       say: V בקש=ask-request+IMPERATIVE | R מהם=from+they@verb-takes-preposition(לבקש,מ) | X בבקשה=please | V2 לספק=deliver+INFINITIVE | O2 את=OBJECT הסחורה=goods | T2 ביום_שני=on+monday .
@@ -399,11 +421,15 @@ at-work:
       also: (X V R / V (R X)) V2 (O2 T2) / V R V2 (O2 T2) , X
     how-long-since.1:
       say: S שרה=sara | V עובדת=work@present-for-continuing | P במרפאה=at+clinic הזאת=this | T [ כבר=already>for-duration ] | Tb שש=six שנים=year .
-      also: S V T Tb P / S T V (P Tb) / T Tb (S V) P / S T Tb V P
+      also:
+        - S V T Tb P / S T V (P Tb) / T Tb (S V) P / S T Tb V P
+        - S V T P Tb
       not: שש שנים > בשביל שש שנים @word-not-needed(בשביל) / שישה שנים @noun-gender(שנה,FEMININE) / שש שנה @plural-form
     how-long-since.2:
       say: T כמה_זמן=how-long@present-for-continuing | S אתה=you | Tb [ כבר=already ] | C עיתונאי=journalist ?
-      also: T Tb S C / T S C Tb
+      also:
+        - T Tb S C / T S C Tb
+        - Tb T S C
     how-long-since.3:
       say: S אנחנו=we | V מחכות=wait+FEMININE@present-for-continuing | O להחלטה=to+decision שלך=your | T מאז=since@since-with(מאז) יום_שלישי=tuesday .
       also: T S V O / S V T O
@@ -416,7 +442,9 @@ at-work:
         - מאז נסגר המפעל הוא מובטל.
     how-long-since.5:
       say: S אני=i | V מנתחת=analyze@present-for-continuing | O את=OBJECT התוצאות=result האלה=this+PLURAL | T [ כבר=already>for-duration ] | Tb שלוש=three שעות=hour .
-      also: S V T Tb O / S T V (O Tb) / (S T-Tb) V O
+      also:
+        - S V T Tb O / S T V (O Tb) / (S T-Tb) V O
+        - S V T O Tb
       not: מנתחת > הייתי לנתח / יש מנתחת @present-for-continuing / מנתח @form-matches-speaker
     story.1:
       say: S גברת_נובאק=ms-novak | V מבקשת=ask-request | R ממיה=from+mia | V2 לעצב=design-verb+INFINITIVE | O2 לוגו=logo | R2 למאפייה=to+bakery .
@@ -457,7 +485,13 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ פעם=once-formerly ] | V הייתי=be+i>HABITUAL+i@past-habit-with(הייתי) | Vb מנגנת=play-music | O בחליל=flute | Tb כל=every יום=day .
-      also: T V Vb Tb O / V Vb T (O Tb) / V T Vb (O Tb) / T Tb V Vb O
+      also:
+        - T V Vb Tb O / V Vb T (O Tb) / V T Vb (O Tb) / T Tb V Vb O
+        - V Vb O T Tb
+        - פעם ניגנתי בחליל כל יום.
+        - פעם ניגנתי כל יום בחליל.
+        - ניגנתי פעם בחליל כל יום.
+        - פעם כל יום ניגנתי בחליל.
       not: מנגנת > לנגן / ניגנתי @verb-form-after(הייתי,PRESENT) / מנגן @form-matches-speaker
     past-habits.2:
       say: T [ פעם=once-formerly ] | S מר_סילבה=mr-silva | V היה=be>HABITUAL@past-habit-with(היה) מתכנן=design-verb:לתכנן | O מנועים=engine לאוניות=to+ship .
@@ -484,13 +518,17 @@ then-and-now:
       not: הפסיקה להשתעל > הפסיקה משתעלת @verb-form-after(הפסיקה,INFINITIVE) / הפסיק להשתעל @verb-agrees-gender / נפסקה להשתעל @word-for-this-sense(הפסיקה,נפסקה)
     start-stop-become.3:
       say: S נינה=nina | V רוצה{rotsa}=want | Vb להיות=be>become@become-with(להיות) | C חוקרת=researcher+FEMININE | T אחרי=after סיום_הלימודים=graduation .
-      also: T (S V) Vb C / S V T Vb C
+      also:
+        - T (S V) Vb C / S V T Vb C
+        - S , T , V Vb C
     start-stop-become.4:
       say: V הפסקתי=stop-doing+i@start-stop-with(להפסיק) | Vb להתגלח=shave | L2 כי=because | V2 רציתי=want+i | O2 זקן=beard .
       not: להתגלח > מתגלח / התגלחתי / אתגלח @verb-form-after(הפסקתי,INFINITIVE)
     start-stop-become.5:
       say: S האקלים=climate | P באזור=in+region הזה=this | V נעשה=become:להיעשות@become-with(נעשה) | C יבש=dry | M יותר=more .
-      also: (S P) V (C M) / S V (C M) P
+      also:
+        - (S P) V (C M) / S V (C M) P
+        - P V S (C M)
     story.1:
       say: S מר_סילבה=mr-silva | V היה=be>HABITUAL רוקד=dance | M עם=with אשתו=wife+his | P ליד=next-to המזרקה=fountain .
     story.2:
@@ -513,7 +551,9 @@ the-news:
   patterns:
     what-was-done:
       name: לומר מה נעשה למשהו
-      shape: S V על ידי E
+      shape:
+        - S V
+        - S V על ידי E
       notes: form-needed(PASSIVE) agent-with(על_ידי)
       forms:
         - עצר → נעצר
@@ -533,13 +573,16 @@ the-news:
       not: נפגע > היה לפגוע @passive-with(נפגע) / נפגעה @verb-agrees-gender / נפגעו @verb-agrees
     what-was-done.2:
       say: S שני=two גברים=man | V נעצרו=arrest+PASSIVE@passive-with(נעצרו) | T אתמול=yesterday | P בגבול=at+border .
-      also: S V P T / T (S V P / V (S P)) / P V T S
+      also:
+        - S V P T / T (S V P / V (S P)) / P V T S
+        - P V S T / T P (S V)
       not: נעצרו > נעצר / נעצרה @verb-agrees / היו נעצרו @word-not-needed(היו)
     what-was-done.3:
       say: S הספרייה=library | V תיבנה=build+PASSIVE+FUTURE>rebuild@passive-with(תיבנה) מחדש=again:מחדש>rebuild | T בשנה=in+year הבאה=next .
       also:
         - T (S V)
         - בשנה הבאה תיבנה הספרייה מחדש.
+        - הספרייה תיבנה בשנה הבאה מחדש.
       not: תיבנה > ייבנה @verb-agrees-gender / נבנתה @tense-matches-time / תהיה לבנות @passive-with(תיבנה)
     what-was-done.4:
       say: S עכביש=spider נדיר=rare | V התגלה=discover+PASSIVE@passive-with(התגלה) | P במערה=in+cave .
@@ -548,7 +591,9 @@ the-news:
       say: X לא=not | V הוזהרנו=warn+we+PASSIVE@passive-with(הוזהרנו) | O מפני=about:מפני הסיכונים=risk .
     people-in-general.1:
       say: P בהודו=in+india | V מבשלים=cook+IMPERSONAL>cook+people@people-in-general-with(מבשלים) | M עם=with הרבה=many תבלינים=spice שונים=different .
-      also: V P M
+      also:
+        - V P M
+        - V M P
       not: מבשלים > מבשל / אחד מבשל / לבשל @people-in-general-with(מבשלים)
     people-in-general.2:
       say: S [ אנשים=people@people-in-general-with(אנשים) ] | V מבזבזים=waste | O כמות=amount עצומה=huge של=of אוכל=food .
@@ -558,11 +603,15 @@ the-news:
       not: לא כדאי להאמין > אחד לא כדאי להאמין @word-not-needed(אחד) / לא כדאי מאמינים / לא כדאי מאמין @verb-form-after(כדאי,INFINITIVE)
     people-in-general.4:
       say: M איך=how | T בדרך_כלל=normally | V חוגגים=celebrate+IMPERSONAL>celebrate+people@people-in-general-with(חוגגים) | P כאן=here | O חתונה=wedding ?
-      also: M V (T P O) / (M T) V (O P)
+      also:
+        - M V (T P O) / (M T) V (O P)
+        - M P V (T O) / M (T P) V O
       not: חוגגים > חוגג / אחד חוגג / חוגגת @people-in-general-with(חוגגים)
     people-in-general.5:
       say: P בכפרי=in+village החוף=coast>coastal | V אוכלים=eat+IMPERSONAL>eat+people@people-in-general-with(אוכלים) | T בדרך_כלל=generally | O יותר=more דגים=fish .
-      also: (P T) V O / T V (P O) / P V O T / V T O P
+      also:
+        - (P T) V O / T V (P O) / P V O T / V T O P
+        - V (T P) O
     story.1:
       say: T רק=only לעתים_רחוקות=rarely | V קוראים=read+IMPERSONAL>read+people | O את=OBJECT המאמרים=article הרציניים=serious של=of ליאו=leo על=about הכלכלה=economy .
     story.2:
@@ -611,6 +660,7 @@ guessing:
       not: ש~ הלילה תהיה > הלילה תהיה @word-needed(ש) / ש~ הלילה להיות / ש~ הלילה יהיו @verb-agrees
     what-may-be.4:
       say: X אל{al}=not | V תאכלו=eat+PLURAL | O את=OBJECT הפטריות=mushroom האלה=this+PLURAL>that , | L2 [ כי=because ] | S2 הן=they | V2 עלולות=may:עלול@possibility-with(עלול) | V2b להיות=be | C2 רעילות=poisonous .
+      also: O X V , L2 S2 V2 V2b C2
       not: עלולות להיות > עלולים להיות @verb-agrees-gender / עלולות יהיו @verb-form-after(עלולות,INFINITIVE) / עלולות @word-needed(להיות)
     what-may-be.5:
       say: V יכול_להיות=may:יכול_להיות@possibility-with(יכול_להיות_ש) | L2 ש~=that-clause | X2 לא=not | V2 נגיע=reach+we+FUTURE | P2 לנמל=to+harbor | T2 לפני=before השקיעה=sunset .
@@ -624,14 +674,16 @@ guessing:
       not: נראית > נראה @verb-agrees-gender / רואה{ro'a} / מסתכלת @seeming-with(נראית)
     must-or-seems.3:
       say: X בטח=must-deduction@deduction-with(בטח) | V יש=exist | S טעות=mistake | P בחישובים=in+calculation האלה=this+PLURAL .
-      also: (X V) (S P) / P (X V) S
+      also:
+        - (X V) (S P) / P (X V) S
+        - X P V S
       not: בטח יש > חייב יש / צריך יש @deduction-with(בטח) / בטח יש את @word-not-needed(את)
     must-or-seems.4:
       say: S המחירים=price | P במלון=at+hotel הזה=this | V נראים=seem@seeming-with(נראים) | C סבירים=reasonable .
       also: P S V C / S V C P
       not: נראים > נראה @verb-agrees / רואים / מסתכלים @seeming-with(נראים)
     must-or-seems.5:
-      say: S הצמיד=bracelet הזה=this | C זול=cheap | M מאוד=very , | L2 אז=so:אז | S2 הוא=he>it | X2 בטח=must-deduction@deduction-with(בטח) | C2 מזויף=fake .
+      say: S הצמיד=bracelet הזה=this | C זול=cheap | M מאוד=very , | L2 [ אז=so:אז ] | S2 הוא=he>it | X2 בטח=must-deduction@deduction-with(בטח) | C2 מזויף=fake .
       clauses: 2=main
       also: S (C M) , L2 (S2 X2) C2
     story.1:
@@ -671,7 +723,9 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S הרחוב=street הזה=this | C צר=narrow מדי=too@too-much-with(מדי) | M בשביל=for אוטובוס=bus .
-      also: M S C
+      also:
+        - M S C
+        - הרחוב הזה מדי צר בשביל אוטובוס.
       not: צר מדי > צר הרבה @too-much-with(מדי) / צרה מדי / צרים מדי @adjective-agrees
     too-or-enough.2:
       say: S הסכין=knife | X לא=not | M מספיק=enough@enough-with(מספיק) | C חדה=sharp | L2 כדי=so-that | V2 לחתוך=cut+INFINITIVE | O2 את=OBJECT האננס=pineapple .

@@ -30,6 +30,7 @@ imagining:
         - אם המשכורות שלנו היו גבוהות יותר, היינו קונים דירה יותר גדולה.
         - היינו קונים דירה יותר גדולה אם המשכורות שלנו היו יותר גבוהות.
         - היינו קונים דירה יותר גדולה אם המשכורות שלנו היו גבוהות יותר.
+        - L2 V2 S2 (C2 M2) , V O
     unreal-condition.4:
       say: S רוכבי_אופניים=cyclist | V היו=be>CONDITIONAL@unreal-result-with(היו) מרגישים=feel | C בטוחים=safe | M יותר=more | L2 אם=if | P2 במנהרה=in+tunnel הזאת=this | V2 הייתה=be>have | S2 תאורה=lighting טובה=good יותר=more .
       also:
@@ -39,28 +40,45 @@ imagining:
         - רוכבי אופניים היו מרגישים יותר בטוחים אם הייתה תאורה יותר טובה במנהרה הזאת.
         - אם במנהרה הזאת הייתה תאורה יותר טובה, רוכבי אופניים היו מרגישים יותר בטוחים.
         - אם הייתה תאורה יותר טובה במנהרה הזאת, רוכבי אופניים היו מרגישים יותר בטוחים.
+        - רוכבי אופניים היו מרגישים בטוחים יותר אם במנהרה הזאת הייתה תאורה יותר טובה.
+        - רוכבי אופניים היו מרגישים בטוחים יותר אם הייתה במנהרה הזאת תאורה יותר טובה.
+        - רוכבי אופניים היו מרגישים בטוחים יותר אם הייתה תאורה יותר טובה במנהרה הזאת.
+        - אם במנהרה הזאת הייתה תאורה יותר טובה, רוכבי אופניים היו מרגישים בטוחים יותר.
+        - אם הייתה תאורה יותר טובה במנהרה הזאת, רוכבי אופניים היו מרגישים בטוחים יותר.
+        - אם הייתה במנהרה הזאת תאורה יותר טובה, רוכבי אופניים היו מרגישים בטוחים יותר.
+        - אם הייתה במנהרה הזאת תאורה יותר טובה, רוכבי אופניים היו מרגישים יותר בטוחים.
     unreal-condition.5:
       say: L2 אם=if | S2 הדבורים=bee | V2 היו=be>CONDITIONAL@past-form-for-unreal נעלמות=disappear , | S מיני=species צמחים=plant רבים=many | X לא=not | V היו=be>CONDITIONAL שורדים=survive .
-      also: S X V L2 S2 V2
+      also:
+        - S X V L2 S2 V2
+        - אם היו הדבורים נעלמות, מיני צמחים רבים לא היו שורדים.
+        - L2 S2 V2 , X V S
       not: שורדים > לשרוד / ישרדו @verb-form-after(היו,PRESENT) / שורד @verb-agrees
     making-wishes.1:
       say: V הלוואי=wish@wish-with(הלוואי) | L2 ש~=that-clause | V2 הייתה=be+PAST>have@past-form-for-unreal | E2 לי=to+i | S2 יותר=more אנרגיה=energy | T2 בבוקר=in+morning .
       clauses: 2=O
-      also: V L2 T2 V2 E2 S2 / V L2 V2 E2 T2 S2
+      also:
+        - V L2 T2 V2 E2 S2 / V L2 V2 E2 T2 S2
+        - V V2 E2 S2 T2 ~L2
       not: הלוואי ש~ הייתה > אני הלוואי ש~ הייתה @word-not-needed(אני) / הלוואי ש~ להיות @past-form-for-unreal / הלוואי אם הייתה @fixed-pair(הלוואי,ש)
     making-wishes.2:
       say: V הלוואי=wish@wish-with(הלוואי) | L2 ש~=that-clause | S2 השותפה=roommate שלי=my | X2 לא=not | V2 הייתה=be>CONDITIONAL נוחרת=snore | M2 כל_כך=so-degree | M2b חזק=loudly:חזק .
       clauses: 2=O
       also: V L2 S2 X2 V2 M2b M2
-      not: נוחרת > לנחור / נחרה @verb-form-after(הייתה,PRESENT) / נוחר @verb-agrees-gender
+      not: נוחרת > לנחור @verb-form-after(הייתה,PRESENT) / נוחר @verb-agrees-gender / נוחרות @verb-agrees
     making-wishes.3:
       say: S שרה=sara | V הייתה=be>CONDITIONAL@wish-with(הייתה_רוצה) רוצה{rotsa}=want>wish | L2 ש~=that-clause | S2 לוח_הזמנים=schedule שלה=her בבית_החולים=at+hospital | V2 יהיה=be+FUTURE | C2 גמיש=flexible | M2 יותר=more .
       clauses: 2=O
-      also: S V L2 S2 V2 M2 C2
+      also:
+        - S V L2 S2 V2 M2 C2
+        - שרה הייתה רוצה שלוח הזמנים שלה יהיה גמיש יותר בבית החולים.
+        - שרה הייתה רוצה שלוח הזמנים שלה יהיה יותר גמיש בבית החולים.
     making-wishes.4:
       say: V הלוואי=wish@wish-with(הלוואי) | L2 ש~=that-clause | V2 יכולת{yakholta}=can+you+PAST@past-form-for-unreal | V2b לראות=see | M2 איתנו=with+we | O2 את=OBJECT הקשת=rainbow הזאת=this .
       clauses: 2=O
-      also: V L2 V2 V2b O2 M2
+      also:
+        - V L2 V2 V2b O2 M2
+        - V V2 V2b (O2 M2) ~L2
       not: הלוואי ש~ > אנחנו הלוואי ש~ @word-not-needed(אנחנו) / הלוואי אם / הלוואי זה @fixed-pair(הלוואי,ש)
     making-wishes.5:
       say: T לפעמים=sometimes>ever | V היית{hayit}=be+you>CONDITIONAL+you@wish-with(היית_רוצה) | Vb רוצה{rotsa}=want>wish | Vc לגור=live | P בפרבר=in+suburb שקט{shaket}=quiet ?
@@ -105,11 +123,14 @@ regrets:
       not: הייתי מספיקה > אספיק @unreal-result-with(הייתי) / הייתי להספיק / הייתי הספקתי @verb-form-after(הייתי,PRESENT)
     unreal-past.2:
       say: L2 אילו=if:אילו@unreal-past-with(אילו) | V2 עקבת=follow+you | O2 אחרי=after המתכון=recipe , | S הפנקייקים=pancake | X לא=not | V היו=be>CONDITIONAL נשרפים=burn-intransitive .
-      also: S X V L2 V2 O2
+      also:
+        - S X V L2 V2 O2
+        - אילו עקבת אחרי המתכון, לא היו הפנקייקים נשרפים.
+        - L2 V2 O2 , X V S
     unreal-past.3:
       say: V היינו=be+we>CONDITIONAL+we מגיעים=arrive | T מוקדם=early>soon | M יותר=more | L2 אילו=if:אילו@unreal-past-with(אילו) | V2 בחרנו=choose+we | O2 מסלול=route אחר=other .
       also: V M T L2 V2 O2 / L2 V2 O2 , V (T M)
-      not: בחרנו > בוחרים / לבחור / נבחר @verb-form-after(אילו,PAST)
+      not: בחרנו > בוחרים / לבחור / היינו לבחור @verb-form-after(אילו,PAST)
     unreal-past.4:
       say: L2 אילו=if:אילו@unreal-past-with(אילו) | S2 המסוק=helicopter | X2 לא=not | V2 הגיע=come:להגיע , | S המלחים=sailor | V היו=be>CONDITIONAL | Vb טובעים=drown .
       also: L2 (S2 X2-V2) , (S V) Vb / S V Vb L2 (S2 X2-V2)
@@ -119,11 +140,15 @@ regrets:
       also: X S V L2 V2 R2 S2 M2 / L2 (S2 V2-R2) M2 , X S V
     past-mistakes.1:
       say: V הייתי=be+i+PAST@should-have-with(הייתי_צריך) צריך=need>should | Vb לקרוא=read | O את=OBJECT החוזה=contract | M ביתר=more:ביתר תשומת_לב=attention>carefully .
-      also: V Vb M O / O V Vb M
+      also:
+        - V Vb M O / O V Vb M
+        - צריך הייתי לקרוא את החוזה ביתר תשומת לב.
       not: צריך לקרוא > צריך קראתי / צריך קורא @verb-form-after(צריך,INFINITIVE) / צריכה לקרוא @form-matches-speaker
     past-mistakes.2:
       say: V היית=be+you+PAST@should-have-with(היית_צריך) צריך=need>should | Vb להתייעץ=consult | O עם=with רופא=doctor | L2 לפני=before ש~=LINKER | V2 לקחת{lakakhta}=take-medicine+you | O2 את=OBJECT התרופה=medication הזאת=this .
-      also: L2 V2 O2 , V Vb O
+      also:
+        - L2 V2 O2 , V Vb O
+        - צריך היית להתייעץ עם רופא לפני שלקחת את התרופה הזאת.
     past-mistakes.3:
       say: X לא=not | V היינו=be+we+PAST@should-have-with(היינו_צריכים) צריכים=need>should | Vb להוציא=spend | O את=OBJECT כל=all החסכונות=savings [ שלנו=our ] | M על=on רהיטים=furniture .
       also: X V Vb M O / V X Vb O M
@@ -175,11 +200,15 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: V תיקנו=repair+IMPERSONAL@have-done-with(תיקנו_לי) | R לי=to+i | O את=OBJECT המחשב_הנייד=laptop | P בחנות=at+store ליד=near השוק=market .
-      also: P V R O / O V R P
+      also:
+        - P V R O / O V R P
+        - V R P O
       not: לי > אותי / אני / אליי @receiver-marker(ל)
     having-things-done.2:
       say: T בשבוע{ba-shavu'a}=in+week הבא=next | V צובעים=paint+IMPERSONAL@have-done-with(צובעים_לנו) | R לנו=to+we | O את=OBJECT תקרת=ceiling+CONSTRUCT המטבח=kitchen .
-      also: V R (O T)
+      also:
+        - V R (O T)
+        - O V R T
       not: צובעים לנו > צובעים אותנו @receiver-marker(ל) / צבועה לנו / לצבוע לנו @have-done-with(צובעים_לנו)
     having-things-done.3:
       say: P איפה=where | S אני=i | V יכולה=can | Vb למסור=hand-verb>translate@have-done-with(למסור_לתרגום) | O את=OBJECT התעודה=diploma [ שלי=my ] | M לתרגום=to+translate:תרגום לאנגלית=to+english ?
@@ -189,7 +218,12 @@ getting-things-done:
       also: T V E Vb O / V E (Vb T) O
     having-things-done.5:
       say: S גברת_נובאק=ms-novak | V שלחה=send>print@have-done-with(לשלוח_להדפסה) | M להדפסה=to+print:הדפסה | O עלונים=brochure חדשים=new | Mb לקראת=toward:לקראת>for הכנס=conference .
-      also: S V (M O Mb) / Mb (S V) (M O)
+      also:
+        - S V (M O Mb) / Mb (S V) (M O)
+        - גברת נובאק הדפיסה עלונים חדשים לקראת הכנס.
+        - גברת נובאק הדפיסה לקראת הכנס עלונים חדשים.
+        - לקראת הכנס גברת נובאק הדפיסה עלונים חדשים.
+        - לקראת הכנס הדפיסה גברת נובאק עלונים חדשים.
       not: להדפסה > הדפסה / מדפיסה / הדפיסה @have-done-with(לשלוח_להדפסה)
     making-and-letting.1:
       say: S הלקוח=client | V הכריח=make:להכריח+CAUSATIVE@causative-with(הכריח) | O אותנו=we+OBJECT | Vb לשנות=change | Ob את=OBJECT העיצוב=design | T שלוש=three פעמים=time-occasion .
@@ -206,13 +240,16 @@ getting-things-done:
       also: T S V O Vb Ob / S V O (T Vb) Ob
       not: גורמת לי לחשוב > גורמת אותי לחשוב @verb-takes-preposition(לגרום,ל) / גורמת לי חושב @form-needed(INFINITIVE) / גורם לי לחשוב @verb-agrees-gender
     making-and-letting.4:
-      say: X בבקשה=please | Xb אל{al}=not | V תיתן=give>let@permission-with(לתת_ל) | O לכלב=to+dog שלך=your | Vb ללעוס=chew | Ob את=OBJECT השטיח=rug .
+      say: X בבקשה=please | Xb אל{al}=not | V תיתן=give>let@permission-with(לתת_ל) | O לכלב=to+dog [ שלך=your ] | Vb ללעוס=chew | Ob את=OBJECT השטיח=rug .
       also: Xb V (X O) Vb Ob / Xb V O Vb Ob , X
     making-and-letting.5:
       say: T אתמול=yesterday | S שרה=sara ו~=and עומאר=omar | V נתנו=give>let@permission-with(לתת_ל) | O לבת=to+daughter שלהם=their | Vb לקשט=decorate | Ob את=OBJECT העוגה=cake .
       also:
         - S V (T O) Vb Ob / S V O Vb (T Ob) / T V S O Vb Ob
         - אתמול עומאר ושרה נתנו לבת שלהם לקשט את העוגה.
+        - S T V O Vb Ob
+        - עומאר ושרה נתנו לבת שלהם לקשט את העוגה אתמול.
+        - עומאר ושרה נתנו אתמול לבת שלהם לקשט את העוגה.
       not: לקשט > מקשטת / קישטה / תקשט @form-needed(INFINITIVE)
     story.1:
       say: S עומאר=omar | V מוסר=hand-verb>clean-verb | M לניקוי=to+clean-verb:ניקוי | O את=OBJECT החליפה=suit היחידה=only-adj שלו=his | Mb לקראת=toward:לקראת>for הקונצרט=concert של=of בית_הספר=school .
@@ -243,33 +280,41 @@ cause-and-effect:
       notes: the-more-with(ככל_ש,כך) comparative-with(יותר)
   sentences:
     degree-and-result.1:
-      say: S המרק=soup | V היה=be | M כל_כך=so-degree@degree-result-with(כל_כך) | C מלוח=salty | L2 ש~=that-clause | S2 אף_אחד=nobody | X2 לא=not | V2 הצליח=manage>can | V2b לאכול=eat | O2 אותו=he>it .
-      also: S V C M L2 S2 X2 V2 V2b O2
+      say: S המרק=soup | V היה=be | M כל_כך=so-degree@degree-result-with(כל_כך) | C מלוח=salty | L2 ש~=that-clause | S2 אף_אחד=nobody | X2 לא=not | V2 הצליח=manage>can | V2b לאכול=eat | O2 [ אותו=he>it ] .
+      also:
+        - S V C M L2 S2 X2 V2 V2b O2
+        - M C V S L2 S2 X2 V2 V2b O2
       not: כל_כך מלוח ש~ > אז מלוח ש~ @word-for-this-sense(כל_כך,אז) / כל_כך מלוח זה / כל_כך מלוח כדי @fixed-pair(כל_כך,ש)
     degree-and-result.2:
       say: S הערפל=fog | V היה=be | M כל_כך=so-degree@degree-result-with(כל_כך) | C סמיך=dense | L2 ש~=that-clause | X2 לא=not | V2 יכולנו=can+we | V2b לראות=see | O2 את=OBJECT הגשר=bridge .
-      also: S V C M L2 X2 V2 V2b O2
+      also:
+        - S V C M L2 X2 V2 V2b O2
+        - M C V S L2 X2 V2 V2b O2
+        - הערפל היה כל כך סמיך, לכן לא יכולנו לראות את הגשר.
       not: כל_כך סמיך ש~ > לכן סמיך ש~ @word-for-this-sense(כל_כך,לכן) / כל_כך סמיך זה / כל_כך סמיך כמו @fixed-pair(כל_כך,ש)
     degree-and-result.3:
       say: S היא=she | V דיברה=speak | M בביטחון=confidently כזה=such>so-degree@degree-result-with(כזה) | L2 ש~=that-clause | S2 המשקיעים=investor | V2 האמינו=believe | O2 לכל=to+every מילה=word .
     degree-and-result.4:
-      say: S זה=it | V היה=be | C יום=day כל_כך=so-degree>such@degree-result-with(כל_כך) מתיש=exhausting | L2 ש~=that-clause | V2 נרדמתי=fall-asleep+i | T2 בארוחת_הערב=at+dinner .
+      say: S [ זה=it ] | V היה=be | C יום=day כל_כך=so-degree>such@degree-result-with(כל_כך) מתיש=exhausting | L2 ש~=that-clause | V2 נרדמתי=fall-asleep+i | T2 בארוחת_הערב=at+dinner .
       also:
         - (S V) C L2 (V2 T2)
         - זה היה יום מתיש כל כך שנרדמתי בארוחת הערב.
         - זה היה יום מתיש כל כך שבארוחת הערב נרדמתי.
     degree-and-result.5:
       say: V היו=be>exist | S כל_כך=so-degree@degree-result-with(כל_כך) הרבה=many מועמדים=candidate | L2 ש~=that-clause | S2 הראיונות=job-interview | V2 נמשכו=last-verb | T2 כל=all השבוע=week .
+      also: S V , L2 S2 V2 T2
       not: כל_כך הרבה > אז הרבה @word-for-this-sense(כל_כך,אז) / כל_כך @word-needed(הרבה) / מדי הרבה @degree-result-with(כל_כך)
     growing-together.1:
-      say: L2 ככל=as:ככל@the-more-with(ככל_ש,כך) ש~=LINKER | S2 אני=i | V2 מתאמנת=practice-verb | M2 יותר=more , | L@correlative-opens-main(כך) [ כך=thus ] | S אני=i | V מדברת=speak | M יותר=more | Mb בביטחון=confidently .
+      say: L2 ככל=as:ככל@the-more-with(ככל_ש,כך) ש~=LINKER | S2 אני=i | V2 מתאמנת=practice-verb | M2 [ יותר=more ] , | L@correlative-opens-main(כך) [ כך=thus ] | S אני=i | V מדברת=speak | M יותר=more | Mb בביטחון=confidently .
       also: L2 S2 (V2 M2) , L S V (M Mb) / S V (M Mb) L2 S2 (V2 M2)
       not: ככל ש~ > ככל @word-needed(ש) / היותר ש~ / הכי ש~ @the-more-with(ככל_ש,כך)
     growing-together.2:
       say: L2 ככל=as:ככל@the-more-with(ככל_ש,כך) ש~=LINKER | S2 ההלוואה=loan | C2 גדולה=big | M2 יותר=more , | L@correlative-opens-main(כך) [ כך=thus ] | S התשלומים=payment החודשיים=monthly | C גבוהים=high | M יותר=more .
-      also: L2 S2 (C2 M2) , L S (C M) / S (C M) L2 S2 (C2 M2) / L2 S2 C2 M2 , L C M S
+      also:
+        - L2 S2 (C2 M2) , L S (C M) / S (C M) L2 S2 (C2 M2) / L2 S2 C2 M2 , L C M S
+        - L2 C2 M2 S2 , L (S C-M)
     growing-together.3:
-      say: L2 ככל=as:ככל@the-more-with(ככל_ש,כך) ש~=LINKER | V2 תשפשף=rub+you | M2 יותר=more | O2 את=OBJECT העיניים=eye , | L@correlative-opens-main(כך) [ כך=thus ] | S הן=they | V יגרדו=itch | M יותר=more .
+      say: L2 ככל=as:ככל@the-more-with(ככל_ש,כך) ש~=LINKER | V2 תשפשף=rub+you | M2 [ יותר=more ] | O2 את=OBJECT העיניים=eye , | L@correlative-opens-main(כך) [ כך=thus ] | S הן=they | V יגרדו=itch | M יותר=more .
       also: L2 V2 (M2 O2) , L S (V M) / S (V M) L2 V2 (M2 O2)
       not: ככל ש~ > ככל @word-needed(ש) / היותר ש~ / כל ש~ @the-more-with(ככל_ש,כך)
     growing-together.4:
@@ -312,7 +357,9 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 כש~=when-link:כש | V2 הגעתי=reach+i | P2 לשגרירות=to+embassy , | S היא=she>it | T כבר=already@earlier-past-with(כבר) | V הייתה=be | C סגורה=closed>close .
-      also: L2 V2 P2 , S (V (T C) / T V C)
+      also:
+        - L2 V2 P2 , S (V (T C) / T V C)
+        - S (T V) C L2 V2 P2
       not: הייתה סגורה > תהיה סגורה @tense-matches-time / הייתה סגורים / הייתה סגור @adjective-agrees
     earlier-past.2:
       say: S מיה=mia | V קלטה=realize:לקלוט | L2 ש~=that-clause | S2 [ היא=she ] | X2 לא=not | V2 הבינה=understand+PAST>misunderstand@tense-matches-time | M2 נכון=correctly>misunderstand | O2 את=OBJECT השאלה=question של=of הלקוח=client .
@@ -323,14 +370,14 @@ in-what-order:
       also: L2 (S2 V2) , (T V) Vb O / (T V) Vb O L2 (S2 V2)
       not: סיימנו > היינו סיימנו @word-not-needed(היינו) / נסיים / מסיימים @tense-matches-time
     earlier-past.4:
-      say: V השתמשת=use+you | T פעם=ever@experience-with(פעם) | O במיקרוסקופ=microscope | L2 לפני=before ש~=LINKER | V2 התחלת=start+you | V2b ללמוד=study | O2 ביולוגיה=biology ?
+      say: V השתמשת=use+you | T [ פעם=ever@experience-with(פעם) ] | O במיקרוסקופ=microscope | L2 לפני=before ש~=LINKER | V2 התחלת=start+you | V2b ללמוד=study | O2 ביולוגיה=biology ?
       also: (V O T / T V O) L2 V2 V2b O2 / L2 V2 V2b O2 , (V (T O) / T V O)
     earlier-past.5:
       say: S הנוסעים=passenger | V זעמו=furious:לזעום | L2 כי=because | S2 החפצים=belongings שלהם=their | V2 נעלמו=vanish+PAST@tense-matches-time .
       also: S V L2 V2 S2
       not: נעלמו > היו נעלמו @word-not-needed(היו) / נעלם / להיעלם @verb-agrees
     time-limits.1:
-      say: V אתקשר=call+i+FUTURE | R אליך=to+you | L2 ברגע=as-soon-as@as-soon-as-with(ברגע_ש) ש~=as-soon-as+PART | S2 הסמינר=seminar | V2 יסתיים=end-verb+FUTURE .
+      say: V אתקשר=call+i+FUTURE | R [ אליך=to+you ] | L2 ברגע=as-soon-as@as-soon-as-with(ברגע_ש) ש~=as-soon-as+PART | S2 הסמינר=seminar | V2 יסתיים=end-verb+FUTURE .
       also: V R L2 V2 S2 / L2 (S2 V2) , V R
       not: ש~ הסמינר יסתיים > הסמינר יסתיים @word-needed(ש) / ש~ הסמינר הסתיים @tense-matches-time / ש~ הסמינר להסתיים @verb-agrees
     time-limits.2:
@@ -379,18 +426,23 @@ making-a-case:
       notes: either-or-with(או) neither-nor-with(ולא)
   sentences:
     adding-a-point.1:
-      say: S הדירה=apartment הזאת=this | C לא=not רק=only נעימה=cozy | Cb אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) גם=also זולה=affordable .
+      say: S הדירה=apartment הזאת=this | C לא=not רק=only נעימה=cozy | Cb אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) [ גם=also ] זולה=affordable .
       also:
         - הדירה הזאת לא רק זולה אלא גם נעימה.
       not: אלא גם > גם אלא @word-before-word(אלא,גם) / או גם / אלא רק @not-only-with(לא_רק,אלא_גם)
     adding-a-point.2:
-      say: S אנרגיה=energy סולרית=solar | V [ היא=she>be ] | C לא=not רק=only נקייה=clean יותר=more | M מפחם=than:מ+coal | Cb אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) גם=also זולה=cheap יותר=more .
+      say: S אנרגיה=energy סולרית=solar | V [ היא=she>be ] | C לא=not רק=only נקייה=clean יותר=more | M מפחם=than:מ+coal | Cb אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) [ גם=also ] זולה=cheap יותר=more .
       also:
         - S V C Cb M
         - אנרגיה סולרית היא לא רק יותר נקייה מפחם אלא גם יותר זולה.
         - אנרגיה סולרית היא לא רק יותר נקייה אלא גם יותר זולה מפחם.
+        - אנרגיה סולרית היא לא רק נקייה מפחם אלא גם זולה יותר.
+        - אנרגיה סולרית היא לא רק נקייה יותר אלא גם זולה מפחם.
+        - אנרגיה סולרית היא לא רק נקייה יותר אלא גם יותר זולה מפחם.
+        - אנרגיה סולרית היא לא רק נקייה יותר מפחם אלא גם יותר זולה.
+        - אנרגיה סולרית היא לא רק יותר נקייה מפחם אלא גם זולה יותר.
     adding-a-point.3:
-      say: X לא=not רק=only | V זיהית=identify+you | O את=OBJECT הבעיה=problem , | L2 אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) | X2 גם=also | V2 מצאת=find+you | O2 פתרון=solution .
+      say: X לא=not רק=only | V זיהית=identify+you | O את=OBJECT הבעיה=problem , | L2 אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) | X2 [ גם=also ] | V2 מצאת=find+you | O2 פתרון=solution .
       clauses: 2=main
       also: X V O , L2 V2 X2 O2
       not: לא רק > רק לא @word-before-word(לא,רק) / אין רק / לא לבד @not-only-with(לא_רק,אלא_גם)
@@ -400,7 +452,8 @@ making-a-case:
         - חיסונים לא מגינים רק על הילדים שלנו אלא גם על הקהילה כולה.
         - חיסונים לא רק מגינים על הילדים שלנו אלא גם על הקהילה כולה.
     adding-a-point.5:
-      say: S היא=she | C לא=not רק=only עמיתה=colleague [ שלי=my ] | Cb אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) גם=also החברה{ha-khavera}=friend הכי=most קרובה=close-adj שלי=my .
+      say: S היא=she | C לא=not רק=only עמיתה=colleague [ שלי=my ] | Cb אלא=but-rather>but@not-only-with(לא_רק,אלא_גם) [ גם=also ] החברה{ha-khavera}=friend הכי=most קרובה=close-adj שלי=my .
+      also: היא לא רק עמיתה שלי אלא גם החברה שלי הכי קרובה.
       not: אלא גם > גם אלא @word-before-word(אלא,גם) / או גם / אלא רק @not-only-with(לא_רק,אלא_גם)
     one-or-none.1:
       say: S אנחנו=we | V יכולות=can+FEMININE | L [ או=either ] | Vb לדחות=postpone | O את=OBJECT הכנס=conference | L2 או=or@either-or-with(או) | V2 לקיים=hold-event | O2 אותו=he>it | M2 באינטרנט=online .
@@ -414,18 +467,27 @@ making-a-case:
         - אין לי זמן וכוח לוויכוח.
         - אין לי כוח וזמן לוויכוח.
         - M V E S
+        - אין לי זמן לוויכוח, ולא כוח.
       not: אין לי > יש לי @absence-with(אין) / אני אין / אין אותי @have-as-existence(אין_לי)
     one-or-none.3:
-      say: S את{at}=you | V יכולה=can | Vb להגיש=submit | O בקשה=application | M [ או=either ] באינטרנט=online או=or@either-or-with(או) באופן_אישי=in-person .
-      also: את יכולה להגיש בקשה או באופן אישי או באינטרנט.
+      say: S את{at}=you | V יכולה=can | Vb להגיש=submit | O את=OBJECT הבקשה=application | M [ או=either ] באינטרנט=online או=or@either-or-with(או) באופן_אישי=in-person .
+      also: את יכולה להגיש את הבקשה או באופן אישי או באינטרנט.
     one-or-none.4:
       say: S לא=neither המוכר=seller ו~=and לא=not>nor@neither-nor-with(ולא) היצרן=manufacturer | V ענו=answer | O לתלונה=to+complaint שלי=my .
-      also: לא היצרן ולא המוכר ענו לתלונה שלי.
+      also:
+        - לא היצרן ולא המוכר ענו לתלונה שלי.
+        - המוכר והיצרן לא ענו לתלונה שלי.
+        - היצרן והמוכר לא ענו לתלונה שלי.
       not: ו~ לא היצרן > או לא היצרן / ו~ אין היצרן / ו~ אל{al} היצרן @neither-nor-with(ולא)
     one-or-none.5:
       say: L@either-or-with(או) או=either ש~=LINKER | S המדחום=thermometer הזה=this | C מקולקל=faulty:מקולקל | L2 או=or@either-or-with(או_ש) ש~=LINKER | V2 יש=exist>have | E2 לך=to+you | S2 חום=fever גבוה=high .
       clauses: 2=main
-      also: L V2 E2 S2 L2 S C
+      also:
+        - L V2 E2 S2 L2 S C
+        - S C L2 V2 E2 S2 ~L
+        - או שהמדחום הזה מקולקל או יש לך חום גבוה.
+        - או המדחום הזה מקולקל או שיש לך חום גבוה.
+        - או המדחום הזה מקולקל או יש לך חום גבוה.
     story.1:
       say: S הקינוח=dessert החדש=new של=of טום=tom | V מכיל=contain | O לא=not רק=only אפרסקים=peach | Ob אלא=but-rather>but גם=also זיתים=olive .
     story.2:
@@ -481,6 +543,7 @@ adding-detail:
       also:
         - S V O L2 V2 V2b P2 O2
         - S V O P2 V2 V2b O2 ~L2
+        - S V O L2 V2 P2 V2b O2
       not: בו > איפה @where-clause-with(שבו) / בה @noun-gender(מקום,MASCULINE) / בהם @word-agrees-with(בו,מקום)
     owner-or-place.5:
       say: S ליאו=leo | V ראיין=interview-verb | O סופר=author | L2 ש~=RELATIVE | S2 הרומן=novel הראשון=first שלו=his>whose-link@whose-with(שלו) | V2 הפך=become | C2 לרב_מכר=to+bestseller .
@@ -492,7 +555,10 @@ adding-detail:
     extra-information.2:
       say: S הטחנה=mill הישנה=old , | L2 ש~=RELATIVE@extra-information | V2 עמדה=stand>be | C2 ריקה=empty | T2 עשרות_שנים=decade:עשרות_שנים , | V היא=she>be | T עכשיו=now | C מוזיאון=museum .
       clauses: 2=in-S
-      also: S , L2 (V2 (C2 T2) / T2 V2 C2) , V (T C) / T S , L2 V2 (C2 T2) , V C
+      also:
+        - S , L2 (V2 (C2 T2) / T2 V2 C2) , V (T C) / T S , L2 V2 (C2 T2) , V C
+        - S , L2 (V2 (C2 T2) / T2 V2 C2) , T V C
+        - S , L2 (V2 (C2 T2) / T2 V2 C2) , T C ~V
     extra-information.3:
       say: S גברת_נובאק=ms-novak , | L2 ש~=RELATIVE@extra-information | T2 [ רק=only ] לעתים_רחוקות=seldom | V2 משבחת=praise | O2 מישהו=anyone , | V קראה=call-name | O לסקיצה=to+sketch שלי=my | C יצירת_מופת=masterpiece .
       clauses: 2=in-S
@@ -557,7 +623,9 @@ decisions:
       not: לקרוא > קורא / תקרא / קראת @verb-form-after(בלי,INFINITIVE)
     action-left-out.5:
       say: L2 במקום=instead-of@instead-with(במקום) | V2 למכור=sell+INFINITIVE | O2 את=OBJECT הפסנתר=piano [ שלהם=their ] , | S הם=they | V תרמו=donate | O אותו=he>it | R לבית_ספר=to+school .
-      also: S V (O2 R) L2 V2 O
+      also:
+        - S V (O2 R) L2 V2 O
+        - L2 V2 O2 , V O R ~S
     preferring-an-action.1:
       say: S אני=i | V מעדיפה=prefer@preference-with(מעדיפה) | Vb ללכת_ברגל=walk | L2 מאשר=than@than-with(מאשר) | V2 לנסוע=take-transport+INFINITIVE | M2 באוטובוס{be-otobus}=by:ב+bus צפוף=crowded .
       not: מאשר לנסוע > מאשר נוסעת @form-needed(INFINITIVE) / אז לנסוע / כמו לנסוע @than-with(מאשר)
@@ -573,7 +641,7 @@ decisions:
       say: S אנחנו=we | V מעדיפים=prefer@preference-with(מעדיפים) | Vb להפסיד=lose:להפסיד | O כסף=money | L2 מאשר=than | V2 להונות=deceive+INFINITIVE | O2 את=OBJECT הלקוחות=client [ שלנו=our ] .
       not: להפסיד > מפסידים / נפסיד / הפסדנו @verb-form-after(מעדיפים,INFINITIVE)
     preferring-an-action.5:
-      say: S שרה=sara | V מעדיפה=prefer@preference-with(מעדיפה) | Vb לפתור=solve | O בעיות=problem | L2 מאשר=than | V2 להתלונן=complain+INFINITIVE | O2 עליהן=about+they .
+      say: S שרה=sara | V מעדיפה=prefer@preference-with(מעדיפה) | Vb לפתור=solve | O בעיות=problem | L2 מאשר=than | V2 להתלונן=complain+INFINITIVE | O2 [ עליהן=about+they ] .
     story.1:
       say: S בית_חולים=hospital יוקרתי=prestigious בקנדה=in+canada | V מציע=offer | R לשרה=to+sara | O משרת=job:משרה מנהלת=director בשכר=in+wage>well-paid גבוה=high>well-paid .
     story.2:
@@ -608,11 +676,15 @@ in-a-meeting:
     said-or-believed.1:
       say: V אומרים=say+IMPERSONAL@hearsay-with(אומרים_ש) | L2 ש~=that-clause | S2 המנהלת=director החדשה=new | C2 תובענית=demanding | M2 מאוד=very .
       clauses: 2=O
-      also: V L2 S2 M2 C2
+      also:
+        - V L2 S2 M2 C2
+        - S2 , V , (C2 M2) ~L2
       not: אומרים > אומר / זה אומרים / לומר @people-in-general-with(אומרים)
     said-or-believed.2:
       say: S הרווחים=profit שלנו=our | V צפויים=expect+PASSIVE@hearsay-with(צפויים) | Vb לעלות=rise | M משמעותית=significantly | T בשנה=in+year הבאה=next .
-      also: T (S V) Vb M / S V Vb T M / S (T V) Vb M
+      also:
+        - T (S V) Vb M / S V Vb T M / S (T V) Vb M
+        - S V T Vb M
       not: צפויים לעלות > צפוי לעלות @verb-agrees / צפויים עולים / צפויים יעלו @verb-form-after(צפויים,INFINITIVE)
     said-or-believed.3:
       say: V סבורים=believe:סבור+IMPERSONAL@hearsay-with(סבורים_ש) | L2 ש~=that-clause | S2 כבל=cable פגום=faulty | V2 גרם{garam}=cause | O2 לשרפה=to+fire-blaze .
@@ -626,7 +698,7 @@ in-a-meeting:
       clauses: 2=O
       not: מעריכים ש~ > מעריכים @word-needed(ש) / זה מעריכים ש~ @word-not-needed(זה) / להעריך ש~ @people-in-general-with(מעריכים)
     recommending-and-insisting.1:
-      say: S אני=i | V ממליצה=recommend | L2 ש~=that-clause | V2 תעשי=make+you+FUTURE@demand-takes-form(FUTURE) | O2 גיבוי=backup | R2 לנתונים=to+data שלך{shelakh}=your .
+      say: S אני=i | V ממליצה=recommend | L2 ש~=that-clause | V2 תעשי=make+you+FUTURE@demand-takes-form(FUTURE) | O2 גיבוי=backup | R2 לנתונים=to+data [ שלך{shelakh}=your ] .
       clauses: 2=O
       also: S V L2 V2 R2 O2
       not: תעשי > עושה{osa} / עשי / עשית{asit} @demand-takes-form(FUTURE)
@@ -636,7 +708,10 @@ in-a-meeting:
     recommending-and-insisting.3:
       say: S אני=i | V מציעה=suggest | L2 ש~=that-clause | V2 נדחה=postpone+we+FUTURE@demand-takes-form(FUTURE) | O2 את=OBJECT קמפיין=campaign הפרסום=advertising | T2 לאביב=to+spring .
       clauses: 2=O
-      also: S V L2 V2 T2 O2
+      also:
+        - S V L2 V2 T2 O2
+        - אני מציעה שאנחנו נדחה את קמפיין הפרסום לאביב.
+        - אני מציעה שאנחנו נדחה לאביב את קמפיין הפרסום.
       not: נדחה > דוחים / דחינו / אנחנו דוחים @demand-takes-form(FUTURE)
     recommending-and-insisting.4:
       say: S הפועלים=worker | V דרשו=demand | L2 ש~=that-clause | S2 החברה=company | V2 תעלה=raise+FUTURE@demand-takes-form(FUTURE) | O2 את=OBJECT שכרם=wage+their .
@@ -689,7 +764,10 @@ two-sides:
     contrasting-facts.3:
       say: S האוכלוסייה=population העירונית=urban | V גדלה=grow , | L2 ואילו=whereas@whereas-with(ואילו) | S2 האוכלוסייה=population הכפרית=rural | V2 מצטמצמת=shrink .
       clauses: 2=main
-      also: האוכלוסייה הכפרית מצטמצמת, ואילו האוכלוסייה העירונית גדלה.
+      also:
+        - האוכלוסייה הכפרית מצטמצמת, ואילו האוכלוסייה העירונית גדלה.
+        - האוכלוסייה העירונית גדלה, ואילו הכפרית מצטמצמת.
+        - האוכלוסייה הכפרית מצטמצמת, ואילו העירונית גדלה.
       not: ואילו > במשך / לעומת / אלא @whereas-with(ואילו)
     contrasting-facts.4:
       say: E לך=to+you | V יש=exist>have | S משכורת=salary קבועה=fixed , | L2 ואילו=whereas@whereas-with(ואילו) | S2 ההכנסה=income שלי=my | V2 משתנה=change-intransitive | T2 כל=every חודש=month .
@@ -702,14 +780,16 @@ two-sides:
       not: ואילו > למרות / לעומת / איפה @whereas-with(ואילו)
     despite-obstacles.1:
       say: M למרות=despite@despite-with(למרות) הגשם=rain הכבד=heavy-intense , | S היא=she | V סיימה=finish | O את=OBJECT המרתון=marathon הראשון=first שלה=her .
-      also: S V O M
+      also:
+        - S V O M
+        - S V , M , O
       not: למרות > למרות ש~ @word-not-needed(ש) / למרות של @word-not-needed(של) / גם_אם @despite-with(למרות)
     despite-obstacles.2:
       say: S [ אני=i ] | V אמשיך=continue | Vb לכתוב=write | L2 גם=also>even-if@even-if-with(גם_אם) אם=if>even-if | S2 אף_אחד=nobody | X2 לא=not | V2 יפרסם=publish | O2 את=OBJECT הרומן=novel שלי=my .
       also: L2 S2 X2 V2 O2 , S V Vb
       not: גם אם > למרות / למרות אם / גם האם @even-if-with(גם_אם)
     despite-obstacles.3:
-      say: M למרות=despite@despite-with(למרות) הפנסיה=pension הצנועה=modest-small שלו=his , | S הוא=he | T תמיד=always | V עוזר=help | O לשכניו=to+neighbor+his | Mb בנדיבות=generously .
+      say: M למרות=despite@despite-with(למרות) הפנסיה=pension הצנועה=modest-small [ שלו=his ] , | S הוא=he | T תמיד=always | V עוזר=help | O לשכניו=to+neighbor+his | Mb בנדיבות=generously .
       also: M , (S (T V) / T S V) (O Mb) / S (T V) (O Mb) M / M , S V O T Mb
     despite-obstacles.4:
       say: S אתם=you-plural | V חייבים=must | Vb לציית=obey | O לכללים=to+rule | L2 גם_אם=even-if@even-if-with(גם_אם) | S2 הם=they | V2 נראים=seem | C2 אבסורדיים=absurd .

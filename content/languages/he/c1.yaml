@@ -15,11 +15,19 @@ emphasis:
       forms: אני צריכה חדר → מה שאני צריכה זה חדר
   sentences:
     singling-out.1:
-      say: S נינה=nina | V היא=she>be@single-out-with(היא_ש) [ זאת=this ] | L2 ש~=RELATIVE | V2 מצאה=find | O2 את=OBJECT המאובן=fossil | P2 ליד=near הגשר=bridge הישן=old .
+      say: S נינה=nina | V היא=she>be@single-out-with(היא_ש) זאת=this | L2 ש~=RELATIVE | V2 מצאה=find | O2 את=OBJECT המאובן=fossil | P2 ליד=near הגשר=bridge הישן=old .
       clauses: 2=C
       also:
         - S V L2 V2 P2 O2
         - זאת נינה שמצאה את המאובן ליד הגשר הישן.
+        - נינה זאת שמצאה את המאובן ליד הגשר הישן.
+        - נינה היא מי שמצאה את המאובן ליד הגשר הישן.
+        - מי שמצאה את המאובן ליד הגשר הישן היא נינה.
+        - מי שמצא את המאובן ליד הגשר הישן היא נינה.
+        - נינה היא שמצאה את המאובן ליד הגשר הישן.
+        - נינה היא שמצאה ליד הגשר הישן את המאובן.
+        - מי שמצאה את המאובן ליד הגשר הישן זאת נינה.
+        - מי שמצא את המאובן ליד הגשר הישן זאת נינה.
       not: ש~ מצאה > מי מצאה / איזו מצאה @single-out-with(היא_ש) / ש~ מצא @verb-agrees-gender
     singling-out.2:
       say: S הפשטות=simplicity של=of העיצוב=design הזה=this | V היא=she>be@single-out-with(היא_ש) | L2 ש~=RELATIVE | V2 עושה{osa}=make | O2 אותו=he>it | C2 יפה=beautiful | M2 כל_כך=so-degree .
@@ -29,14 +37,22 @@ emphasis:
     singling-out.3:
       say: S את{at}=you | V זאת=this>be@single-out-with(זאת_ש) | L2 ש~=RELATIVE | V2 הרגיעה=reassure | O2 אותי=i+OBJECT | L3 כש~=when-link:כש | V3 רציתי=want+i | V3b לסגור=close | O3 את=OBJECT הסטודיו=studio .
       clauses: 2=C 3=under-2
-      also: L3 V3 V3b O3 , S V L2 V2 O2
+      also:
+        - L3 V3 V3b O3 , S V L2 V2 O2
+        - V S L2 V2 O2 L3 V3 V3b O3 / L3 V3 V3b O3 , V S L2 V2 O2
     singling-out.4:
       say: P@emphasis-first [ דווקא=EMPHASIS@single-out-with(דווקא) ] בטוקיו=in+tokyo | V שיתפנו_פעולה=collaborate+we | T לראשונה=first-time | M בפרויקט=in+project גדול=large .
-      also: P T V M / P V M T
+      also:
+        - P T V M / P V M T
+        - (T V) M P / V M T P
     singling-out.5:
       say: S הסרקזם=sarcasm שלו=his , | Sb [ ו~=and ] לא=not הביקורת=criticism [ שלו=his ] , | V הוא=he>be@single-out-with(הוא_ש) | L2 ש~=RELATIVE | V2 מעליב=offend | O2 את=OBJECT עמיתיו=colleague+his .
       clauses: 2=C
-      also: S V L2 V2 O2 , Sb
+      also:
+        - S V L2 V2 O2 , Sb
+        - הסרקזם שלו, ולא הביקורת שלו, הוא מה שמעליב את עמיתיו.
+        - הסרקזם שלו הוא מה שמעליב את עמיתיו, ולא הביקורת שלו.
+        - מה שמעליב את עמיתיו הוא הסרקזם שלו, ולא הביקורת שלו.
       not: ש~ מעליב > מי מעליב / מה מעליב @single-out-with(הוא_ש) / ש~ מעליבים @verb-agrees
     leading-up.1:
       say: O2@opener-first(מה) מה=what@lead-up-with(מה_ש) | L2 ש~=RELATIVE | S2 אני=i | V2 צריכה=need | V זה=this>be | C חדר=room מרווח=spacious עם=with אוורור=ventilation טוב=good .
@@ -50,7 +66,9 @@ emphasis:
     leading-up.3:
       say: S2@opener-first(מה) מה=what@lead-up-with(מה_ש) | L2 ש~=RELATIVE | V2 מדאיג=worry-someone | O2 את=OBJECT החוקרים=researcher | V הוא=he>be | C אובדן=loss המגוון_הביולוגי=biodiversity בנהרות=in+river שלנו=our .
       clauses: 2=S
-      also: C V S2 L2 V2 O2
+      also:
+        - C V S2 L2 V2 O2
+        - C V L2 V2 O2 ~S2
       not: מה ש~ מדאיג > מה מדאיג @word-needed(ש) / איזה ש~ מדאיג @lead-up-with(מה_ש) / מה ש~ מדאיגים @verb-agrees
     leading-up.4:
       say: O2@opener-first(כל_מה) כל=all [ מה=what@lead-up-with(כל_מה_ש) ] | L2 ש~=RELATIVE | S2 אני=i | V2 רוצה{rotsa}=want | T2 אחרי=after ישיבה=meeting מייגעת=tedious | V זה=this>be | C הליכה=walk-noun מרעננת=refreshing .
@@ -59,7 +77,9 @@ emphasis:
     leading-up.5:
       say: O2@opener-first(מה) מה=what@lead-up-with(מה_ש) | L2 ש~=RELATIVE | V2 כדאי=should | E2 [ לך=to+you ] | V2b לעשות=do | T2 קודם=first-adv | V זה=this>be | V3 לנתק=unplug+INFINITIVE | O3 את=OBJECT כל=every המכשירים=appliance:מכשיר במטבח=in+kitchen .
       clauses: 2=S 3=C
-      also: O2 L2 (T2 V2-E2) V2b V V3 O3 / T2 , O2 L2 V2 E2 V2b V V3 O3 / O2 L2 V2 E2 V2b V (T2 V3) O3 / V3 O3 V O2 L2 V2 E2 V2b T2
+      also:
+        - O2 L2 (T2 V2-E2) V2b V V3 O3 / T2 , O2 L2 V2 E2 V2b V V3 O3 / O2 L2 V2 E2 V2b V (T2 V3) O3 / V3 O3 V O2 L2 V2 E2 V2b T2
+        - O2 L2 V2 E2 T2 V2b V V3 O3
       not: מה ש~ > מה @word-needed(ש) / איזה ש~ @lead-up-with(מה_ש) / ש~ מה @word-before-word(מה,ש)
     story.1:
       say: T בכל=in+every בוקר=morning | V גילה=discover | S מר_סילבה=mr-silva | L2 ש~=that-clause | S2 שתיל=seedling נוסף=additional>other | V2 נעלם=disappear | P2 מגינתו=from+garden+his .
@@ -102,7 +122,7 @@ whatever-happens:
       also: L2 M2 (S2 C2) , (S (T C) / T S C) M / S2 T C M , L2 M2 S C2 / L2 M2 S C2 , S2 T C M
       not: לא משנה כמה > אין משנה כמה / לא עניין כמה / לא משנה מאוד @fixed-expression(לא_משנה_כמה)
     no-matter-how.2:
-      say: L2 לא_משנה=no-matter@no-matter-with(לא_משנה_כמה) | M2 כמה=how-much>how+much | V2 תתחנף=flatter+you | O2 אליי=to+i , | X לא=not | V אשאיל=lend+i | R לך=to+you | O את=OBJECT המכונית=car [ שלי=my ] .
+      say: L2 לא_משנה=no-matter@no-matter-with(לא_משנה_כמה) | M2 כמה=how-much>how+much | V2 תתחנף=flatter+you | O2 [ אליי=to+i ] , | X לא=not | V אשאיל=lend+i | R לך=to+you | O את=OBJECT המכונית=car [ שלי=my ] .
       also: X V R O , L2 M2 V2 O2 / L2 M2 V2 O2 , O X V R
       not: כמה תתחנף > הרבה תתחנף @no-matter-with(לא_משנה_כמה) / כמה תתחנפי @form-matches-listener / תתחנף כמה @fixed-expression(לא_משנה_כמה)
     no-matter-how.3:
@@ -135,6 +155,7 @@ whatever-happens:
         - P2 S2 V2 , S V O ~X2
         - S2 V O P2 S V2 ~X2
         - לאן שמיה לא הולכת, היא לוקחת כמה עפרונות ומחברת סקיצות.
+        - P2 X2 V2 S2 , S V O
     covering-every-case.5:
       say: O2@opener-first(איזה) איזה=which>whichever מסלול=itinerary | L2 ש~=LINKER | X2 [ לא=not@empty-negative(איזה_שלא) ] | V2 תבחר=choose+you , | V תבלה=spend-time+you | O שני=two לילות=night | P בחצי_האי=on+peninsula .
       also: O2 L2 X2 V2 , V P O / V (O P) , O2 L2 X2 V2
@@ -187,7 +208,9 @@ hindsight:
         - לא היו לך שלפוחיות עכשיו אילו נעלת נעליים יותר טובות.
     another-present.3:
       say: S הוא=he | V היה=be@unreal-result-with(היה) | T היום=today | C נגר=carpenter | L2 אילו=if:אילו@mixed-condition | V2 סיים=finish | O2 את=OBJECT ההתמחות=apprenticeship .
-      also: (S V C T / T S V C) L2 V2 O2 / L2 V2 O2 , (S V (T C) / T S V C) / L2 S V2 O2 , V (T C)
+      also:
+        - (S V C T / T S V C) L2 V2 O2 / L2 V2 O2 , (S V (T C) / T S V C) / L2 S V2 O2 , V (T C)
+        - L2 V2 O2 , (V (T C) / T V C) ~S
       not: היה > יהיה / להיות @unreal-result-with(היה) / הייתה @verb-agrees-gender
     another-present.4:
       say: L2 אילו=if:אילו@mixed-condition | X2 לא=not | V2 בזבזו=squander+they | O2 את=OBJECT הירושה=inheritance , | S המטע=orchard | T עדיין=still | V היה=be>own-verb | C שלהם=their>they+own-verb .
@@ -197,11 +220,13 @@ hindsight:
       say: X [ האם=QUESTION ] | S שרה=sara | V הייתה=be | T היום=today | C רופאה=doctor | L2 אילו=if:אילו@mixed-condition | S2 הוריה=parent+her | X2 לא=not | V2 הקריבו=sacrifice-verb | M2 כל_כך=so-degree | O2 הרבה=much ?
       also: X (S V (T C) / T S V C) L2 (S2 X2-V2) (M2 O2) / L2 (S2 X2-V2) (M2 O2) , X S V (T C)
     deducing-the-past.1:
-      say: S מישהו=someone | X בטח=must-deduction@past-deduction-with(בטח) | V אכל=eat+PAST | O את=OBJECT העוגה=cake , | L2 כי=because | V2 יש=exist | S2 פירורים=crumb | P2 בכל_מקום=everywhere .
-      also: (S X) V O , L2 (V2 (S2 P2) / P2 V2 S2)
+      say: S מישהו=someone | X בטח=must-deduction@past-deduction-with(בטח) | V אכל=eat+PAST | O את=OBJECT העוגה=cake , | L2 [ כי=because ] | V2 יש=exist | S2 פירורים=crumb | P2 בכל_מקום=everywhere .
+      also:
+        - (S X) V O , L2 (V2 (S2 P2) / P2 V2 S2)
+        - S V X O , L2 (V2 (S2 P2) / P2 V2 S2)
       not: בטח אכל > חייב אכל / צריך אכל @past-deduction-with(בטח) / בטח לאכול @form-needed(PAST)
     deducing-the-past.2:
-      say: X לא=not | V ייתכן=may>can@past-deduction-with(לא_ייתכן_ש) | L2 ש~=that-clause | S2 תוקף=expire+PART הדרכון=passport [ שלך=your ] | V2 פג=expire , | L3 כי=because | V3 חידשת=renew+you | O3 אותו=he>it | T3 רק=only בשנה=in+year שעברה=last-previous .
+      say: X לא=not | V ייתכן=may>can@past-deduction-with(לא_ייתכן_ש) | L2 ש~=that-clause | S2 תוקף=expire+PART הדרכון=passport [ שלך=your ] | V2 פג=expire , | L3 [ כי=because ] | V3 חידשת=renew+you | O3 אותו=he>it | T3 רק=only בשנה=in+year שעברה=last-previous .
       clauses: 2=S
       also:
         - X V L2 (S2 V2) , L3 (T3 V3-O3)
@@ -214,9 +239,11 @@ hindsight:
       also: V L2 L3 V3 O3 V2 O2 / L3 V3 O3 , V L2 V2 O2
       not: ייתכן ש~ איבדתי > ייתכן איבדתי @word-needed(ש) / ייתכן ש~ לאבד @form-needed(PAST) / תיתכן ש~ איבדתי @word-never-changes(ייתכן)
     deducing-the-past.4:
-      say: S הרדיאטורים=radiator | C קרים=cold , | L2 אז=so:אז | S2 החימום=heating | X2 כנראה=probably>must-deduction@past-deduction-with(כנראה) | V2 נפסק=stop:להיפסק | T2 במהלך=during הלילה=night .
+      say: S הרדיאטורים=radiator | C קרים=cold , | L2 [ אז=so:אז ] | S2 החימום=heating | X2 כנראה=probably>must-deduction@past-deduction-with(כנראה) | V2 נפסק=stop:להיפסק | T2 במהלך=during הלילה=night .
       clauses: 2=main
-      also: S C , L2 ((S2 X2) V2 T2 / (X2 T2) (S2 V2) / T2 S2 X2 V2 / X2 V2 S2 T2)
+      also:
+        - S C , L2 ((S2 X2) V2 T2 / (X2 T2) (S2 V2) / T2 S2 X2 V2 / X2 V2 S2 T2)
+        - S C , L2 S2 V2 X2 T2
     deducing-the-past.5:
       say: V ייתכן=may@possibility-with(ייתכן_ש) | L2 ש~=that-clause | S2 מטפסי_ההרים=mountaineer | V2 חזרו=turn-back | M2 בגלל=because-of השטח=terrain הקשה=difficult .
       clauses: 2=S
@@ -259,7 +286,9 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 לאחר{le'akhar}=after:לאחר_ש@after-with(לאחר_ש) ש~=LINKER | V2 בחנה_בקפידה=scrutinize@shared-subject | O2 כל=every עמוד=page בחוזה=in+contract , | S גברת_נובאק=ms-novak | V חתמה=sign | O עליו=on+it | T סוף_סוף=finally .
-      also: L2 V2 O2 , ((S T) V O / S V T O / V O (S T) / T V O S) / S , L2 V2 O2 , (T V-O) / L2 S V2 O2 , (T V-O) / S (T V-O) L2 V2 O2
+      also:
+        - L2 V2 O2 , ((S T) V O / S V T O / V O (S T) / T V O S) / S , L2 V2 O2 , (T V-O) / L2 S V2 O2 , (T V-O) / S (T V-O) L2 V2 O2
+        - L2 V2 O2 , (V S (T O) / T V S O) / L2 (S V2) O2 , V (T O) / (T S V O / S V T O) L2 V2 O2
     act-after-act.2:
       say: L2 כמי=as+whoever@reason-with(כמי_ש) ש~=LINKER | V2 גדלה{gadla}=grow-up | P2 בקנדה=in+canada , | S אני=i | C רגילה=accustomed | M לחורפים=to+winter ארוכים=long ו~=and קרים=cold .
       also:
@@ -272,11 +301,15 @@ saying-it-briefly:
       not: ש~ שיפצנו > שיפצנו / משפצים / לשפץ @word-needed(ש)
     act-after-act.4:
       say: L2 לאחר{le'akhar}=after:לאחר_ש ש~=LINKER | V2 אספו=collect@shared-subject | O2 מספיק=enough דגימות=specimen , | V חזרו=return | S החוקרות=researcher+FEMININE | P למעבדה=to+laboratory .
-      also: L2 V2 O2 , S V P / S V P L2 V2 O2 / L2 (S V2) O2 , V P
+      also:
+        - L2 V2 O2 , S V P / S V P L2 V2 O2 / L2 (S V2) O2 , V P
+        - S , L2 V2 O2 , V P
       not: ש~ אספו > אספו / אוספות / לאסוף @word-needed(ש)
     act-after-act.5:
       say: L2 לאחר{le'akhar}=after:לאחר_ש@after-with(לאחר_ש) ש~=LINKER | V2 רימו=cheat-swindle+IMPERSONAL | O2 אותו=he+OBJECT | T2 פעם=once , | S טום=tom | V נזהר=wary:להיזהר | T עכשיו=now | O מהצעות=from+offer-noun זולות=cheap במיוחד=unusually .
-      also: L2 (V2-O2 T2) , ((S T) V O / S V (T O)) / (S (T V) / T S V) O , L2 V2 O2 T2 / S , L2 V2 O2 T2 , V T O
+      also:
+        - L2 (V2-O2 T2) , ((S T) V O / S V (T O)) / (S (T V) / T S V) O , L2 V2 O2 T2 / S , L2 V2 O2 T2 , V T O
+        - L2 (V2-O2 T2) , (V S T / T V S) O
     accompanying-circumstance.1:
       say: S ליאו=leo | V רץ=run | P לאורך=along הרציף=platform , | V2 לופת=clutch+PRESENT@accompanying-with(לופת) | O2 את=OBJECT הכרטיס=ticket | M2 ביד{be-yad}=in+hand אחת=one .
       also: S V P , V2 M2 O2 / S V P , M2 V2 O2 / V2 (O2 M2) , (S V) P / S , V2 (O2 M2) , V P
@@ -286,11 +319,15 @@ saying-it-briefly:
       also: L2 S2 C2 M2 , V O
     accompanying-circumstance.3:
       say: S שני=two החברים=friend הקשישים=elderly | V ישבו=sit | P בגינה=in+garden , | V2 מעלים=raise+PRESENT>reminisce@accompanying-with(מעלים) | O2 זיכרונות=memory-recollection>reminisce מנעוריהם=from+youth+their .
-      also: P V S , V2 O2
+      also:
+        - P V S , V2 O2
+        - P S V , V2 O2 / V2 O2 , (S V) P / S , V2 O2 , V P
       not: מעלים > מעלה{ma'ale} @verb-agrees / מעלות @verb-agrees-gender / יעלו @form-needed(PRESENT)
     accompanying-circumstance.4:
       say: S אני=i | X לא=not | V יכול=can | Vb להתרכז=concentrate | O בעבודה=in+work-noun | L2 כש~=when-link:כש>with@accompanying-with(כש) | S2 מכוניות=car | V2 צופרות=honk | P2 מחוץ=outside-of לחלון=window .
-      also: L2 (S2 V2 P2 / P2 (S2 V2)) , S X V Vb O / S X V Vb O L2 P2 (S2 V2)
+      also:
+        - L2 (S2 V2 P2 / P2 (S2 V2)) , S X V Vb O / S X V Vb O L2 P2 (S2 V2)
+        - S X V Vb O L2 V2 S2 P2
     accompanying-circumstance.5:
       say: S הנוסעים=passenger | V ירדו=descend>leave | P מהרכבת=from+train המחניקה=stuffy , | V2 רוטנים=grumble+PRESENT@accompanying-with(רוטנים) | O2 על=about העיכוב=delay הארוך=long .
       also: V2 O2 , (S V) P / S , V2 O2 , V P
@@ -350,18 +387,25 @@ reports:
       not: השבתת שירות > השבתה שירות @form-needed(CONSTRUCT) / ההשבתת שירות / השבתת השירות @construct-state
     formal-links.1:
       say: M לנוכח=in-view-of:לנוכח@formal-link-with(לנוכח) הנזק=damage המבני=structural , | S הספרייה=library | V תישאר=remain | C סגורה=closed | T עד_להודעה_חדשה=indefinitely .
-      also: S V C (T M) / M , V S C T / M , T S V C
+      also:
+        - S V C (T M) / M , V S C T / M , T S V C
+        - M , S V T C
       not: לנוכח > לנוכח של @word-not-needed(של) / לנוכח ש~ @word-not-needed(ש) / לנוכח את @word-not-needed(את)
     formal-links.2:
       say: S אני=i | V כותבת=write | M בנוגע=with-regard-to@formal-link-with(בנוגע_ל) לחשבונית=to+invoice | L2 ש~=RELATIVE | V2 שלחת{shalakhta}=send+you | T2 בשבוע{ba-shavu'a}=in+week שעבר=last-previous .
       clauses: 2=in-M
+      also:
+        - S V M L2 T2 V2
+        - אני כותבת על החשבונית ששלחת בשבוע שעבר.
       not: לחשבונית > החשבונית / על החשבונית / של החשבונית @fixed-pair(בנוגע,ל)
     formal-links.3:
       say: M עקב=owing-to@formal-link-with(עקב) תקלה=malfunction טכנית=technical | V נאלצנו=must:להיאלץ+we | Vb לדחות=postpone | O את=OBJECT התור=appointment שלך=your .
       also: V Vb O M / V , M , Vb O
     formal-links.4:
       say: M בהתאם=in-accordance-with@formal-link-with(בהתאם_ל) לכללים=to+rule החדשים=new , | S כל=all המועמדים=applicant | V חייבים=must | Vb לעמוד=meet-satisfy | O באותם=in+same קריטריונים=criterion .
-      also: S V Vb O , M / S V , M , Vb O
+      also:
+        - S V Vb O , M / S V , M , Vb O
+        - M , V S Vb O / S , M , V Vb O
       not: לכללים > הכללים / את הכללים / של הכללים @fixed-pair(בהתאם,ל)
     formal-links.5:
       say: M מבחינת=in-terms-of@formal-link-with(מבחינת) העלות=cost-noun , | S ההבדל=difference | Mb בין=between שתי=two האפשרויות=option | C זניח=negligible .
@@ -421,14 +465,18 @@ careful-claims:
       also:
         - S (M V Vb / V Vb M) L2 S2 C2 / L2 S2 C2 , S (V (M Vb) / M V Vb)
         - תלמידים נוטים יותר לחלום בהקיץ כשהשיעורים חדגוניים וארוכים.
+        - כשהשיעורים חדגוניים וארוכים, תלמידים נוטים יותר לחלום בהקיץ.
     partial-denial.1:
-      say: S חומרים=material יקרים=expensive | X לא=not בהכרח=necessarily@partial-denial-with(לא_בהכרח) | C עמידים=durable | M יותר=more | Mb מחומרים=than:מ+material זולים=cheap .
+      say: S חומרים=material יקרים=expensive | X לא=not בהכרח=necessarily@partial-denial-with(לא_בהכרח) | C עמידים=durable | M [ יותר=more ] | Mb מחומרים=than:מ+material זולים=cheap .
       also: S X M C Mb
       not: לא בהכרח > אין בהכרח / אל{al} בהכרח / לא הכרחי @partial-denial-with(לא_בהכרח)
     partial-denial.2:
       say: S [ זה=it ] | X@partial-denial-with(זה_לא_ש) לא=not | L2 ש~=that-clause | S2 אני=i | C2 צינית=cynical , | S3 אני=i | X3 פשוט=simply | V3 צריכה=need | O3 ראיות=evidence מהימנות=credible .
       clauses: 2=C 3=main
-      also: S X L2 S2 C2 , X3 S3 V3 O3
+      also:
+        - S X L2 S2 C2 , X3 S3 V3 O3
+        - S X L2 S2 C2 , S3 V3 X3 O3
+        - אני לא צינית, אני פשוט צריכה ראיות מהימנות.
       not: לא ש~ > אין ש~ / לא מה / אל{al} ש~ @partial-denial-with(זה_לא_ש)
     partial-denial.3:
       say: S לא=not@partial-denial-with(לא_כל) כל=all>everything מה=everything:כל_מה | L2 ש~=RELATIVE | V2 מותר=may-allowed>can | E2 לחברה=to+company | V2b לעשות=do | M2 לפי_החוק=legally:לפי_החוק | V הוא=he>be | C מוסרי=ethical .
@@ -443,7 +491,9 @@ careful-claims:
       also: S X C M L2 S2 V2 O2
     partial-denial.5:
       say: S המומחים=expert הבקיאים=knowledgeable ביותר=most:ביותר | V הם=they>be | X לא=not | T תמיד=always@partial-denial-with(לא_תמיד) | C המורים=teacher הטובים=good ביותר=most:ביותר .
-      also: S X T V C / X T S V C
+      also:
+        - S X T V C / X T S V C
+        - S X T C ~V
     story.1:
       say: M בלב=in+heart>feel מודאג=apprehensive | V ביקש=ask-request | S ליאו=leo | R משרה{mi-Sara}=from+sara | O את=OBJECT דעתה=opinion+her הכנה=candid על=about הפרק=chapter הראשון=first ברומן=in+novel שלו=his .
     story.2:
@@ -511,7 +561,9 @@ negotiating:
     taking-precautions.4:
       say: P בשוק=at+market הזה=this | S את{at}=you | V חייבת=must | Vb להתמקח=haggle , | L2 אחרת=otherwise@otherwise-with(אחרת) | V2 תשלמי=pay+you | M2 כפול=twice:כפול .
       clauses: 2=main
-      also: S V Vb P , L2 V2 M2
+      also:
+        - S V Vb P , L2 V2 M2
+        - S V P Vb , L2 V2 M2
     taking-precautions.5:
       say: X אנא=please:אנא | V נסחו=formulate+IMPERATIVE | O את=OBJECT דרישותיכם=requirement+your | M בבירור=clearly:בבירור , | L2 אחרת=otherwise@otherwise-with(אחרת) | V2 יהיו=be+FUTURE>exist | S2 אי_הבנות=misunderstanding | T2 מההתחלה=from+outset .
       clauses: 2=main
@@ -564,7 +616,7 @@ drama:
       also: X V O , L2 (T2 S2) V2 O2
       not: בקושי > קשה / קושי / קשות @word-for-this-sense(בקושי,קשה)
     instant-succession.4:
-      say: S הם=they | X רק=only>no-sooner@as-soon-as-with(רק_…_וכבר) | V קנו=buy | O את=OBJECT המניות=share-stock , | L2 ו~=and>than | T2 [ כבר=already ] | S2 המחיר=price | V2 צנח=plummet .
+      say: S [ הם=they ] | X רק=only>no-sooner@as-soon-as-with(רק_…_וכבר) | V קנו=buy | O את=OBJECT המניות=share-stock , | L2 ו~=and>than | T2 [ כבר=already ] | S2 המחיר=price | V2 צנח=plummet .
       clauses: 2=main
       also: S X V O , L2 (S2 T2 V2 / T2 V2 S2)
       not: ו~ כבר > מאשר כבר @word-for-this-sense(ו,מאשר) / כבר ו~ @word-before-word(ו,כבר) / או כבר @as-soon-as-with(רק_…_וכבר)
@@ -623,7 +675,7 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S הוא=he | V מדבר=talk | R אל=to עמיתיו=colleague+his | L2 כאילו=as-if@as-if-with(כאילו) | S2 הם=they | C2 כפופים=subordinate לו=to+he>his .
-      not: כאילו > כמו אם / כמו / בתור @as-if-with(כאילו)
+      not: כאילו > כמו אם / איך אם / בתור @as-if-with(כאילו)
     imagined-likeness.2:
       say: S היא=she | V חייכה=smile | M בזחיחות=smugly , | L2 כאילו=as-if@as-if-with(כאילו) | V2 ידעה=know | O2 את=OBJECT התשובה=answer-noun | T2 מההתחלה=from+beginning .
       also: S V M , L2 (V2 T2) O2
@@ -641,7 +693,7 @@ likeness:
       also: S V O L2 S2 V2 O2 / L2 S2 V2 O2 , L V S O
       not: כשם ש~ > כשם @word-needed(ש) / כשם אם / כשם של @just-as-with(כשם_ש)
     drawing-a-parallel.2:
-      say: L2 כשם=just-as@just-as-with(כשם_ש) ש~=LINKER | S2 שיר=song | V2 יכול=can | V2b לעורר=evoke | O2 זיכרונות=memory-recollection , | L@correlative-opens-main(כך) כך=thus | S גם=also ריח=smell-noun מוכר{mukar}=familiar .
+      say: L2 כשם=just-as@just-as-with(כשם_ש) ש~=LINKER | S2 שיר=song | V2 יכול=can | V2b לעורר=evoke | O2 זיכרונות=memory-recollection , | L@correlative-opens-main(כך) כך=thus | S [ גם=also ] ריח=smell-noun מוכר{mukar}=familiar .
       notes: repeat-left-out
     drawing-a-parallel.3:
       say: L2 כשם=just-as@just-as-with(כשם_ש) ש~=LINKER | S2 טפילים=parasite | V2 מחלישים=weaken | O2 עץ=tree , | L@correlative-opens-main(כך) [ כך=thus ] | S רמאות=deceit | V מחלישה=weaken | O חברות=friendship .
@@ -699,21 +751,29 @@ degrees:
       say: S אנחנו=we | X לא=not | V יכולים=can | Vb להרשות_לעצמנו=afford | O דירה=apartment בפרברים=in+suburb>suburban , | Ob שלא_לדבר_על=let-alone@let-alone-with(שלא_לדבר_על) בית=house על=on קו_המים=waterfront .
     even-less-likely.4:
       say: S אפילו=even איש_מקצוע=professional-noun | X לא=not | V היה=be>CONDITIONAL+can | Vb יכול=can | Vc לעבוד=work | M בדיוק=with:ב+precision כזה=such , | Sb@long-phrase-last קל_וחומר=let-alone:קל_וחומר@let-alone-with(קל_וחומר) חובבן=amateur .
-      also: S X Vb V Vc M , Sb / S , Sb , X V Vb Vc M
+      also:
+        - S X Vb V Vc M , Sb / S , Sb , X V Vb Vc M
+        - S X Vb Vc M , Sb ~V
     even-less-likely.5:
       say: S הוא=he | T מעולם=never:מעולם | X לא=not | V הביע=express>show | O חרטה=remorse , | L2 ו~=and בוודאי=of-course:בוודאי>let-alone@let-alone-with(ובוודאי_שלא) [ ש~=LINKER ] | X2 לא=not | V2 התנצל=apologize | M2 על=about>for התנהגותו=behavior+his הבלתי_נסלחת=inexcusable .
       clauses: 2=main
-      also: (T S X V O / S X V (T O)) , L2 X2 V2 M2
+      also:
+        - (T S X V O / S X V (T O)) , L2 X2 V2 M2
+        - T X V O , L2 X2 V2 M2 ~S
       not: לא התנצל > אין התנצל / אל{al} התנצל @past-negation-with(לא) / לא להתנצל @form-needed(PAST)
     correcting-an-impression.1:
       say: L2 לא=not>far-from רק=only>far-from@far-from-with(לא_רק_שלא) ש~=LINKER | S2 תושבי_הכפר=villager | X2 לא=not | V2 היו=be | C2 עוינים=hostile , | S הם=they | X [ אפילו=even ] | V הזמינו=invite | O אותנו=we+OBJECT | Vb לחלוק=share | M [ איתם=with+they ] | Ob את=OBJECT ארוחתם=meal+their .
-      also: S2 L2 X2 V2 C2 , S X V O Vb M Ob
+      also:
+        - S2 L2 X2 V2 C2 , S X V O Vb M Ob
+        - L2 S2 X2 V2 C2 , S (X V O / V O X) Vb (M Ob)
     correcting-an-impression.2:
       say: S הערך=value של=of הטבעת=ring הזאת=this | V [ הוא=he>be ] | C לא=not כל_כך=so-degree@not-so-much-with(לא_כל_כך_…_אלא) כספי=financial | Cb אלא=but-rather>as סנטימנטלי=sentimental .
       not: אלא > מאשר / בתור / או @fixed-pair(לא_כל_כך,אלא)
     correcting-an-impression.3:
       say: L2 במקום=instead-of>far-from@far-from-with(במקום) | V2 לחסוך=save-economize+INFINITIVE | O2 זמן=time , | S ההליכים=procedure הבירוקרטיים=bureaucratic האלה=this+PLURAL | V מסבכים=complicate | M מאוד=enormously | O את=OBJECT עבודתנו=work-noun+our .
-      also: L2 V2 O2 , S (M V O / V O M) / S (V M) O L2 V2 O2 / S , L2 V2 O2 , (V M) O
+      also:
+        - L2 V2 O2 , S (M V O / V O M) / S (V M) O L2 V2 O2 / S , L2 V2 O2 , (V M) O
+        - L2 V2 O2 , V S (M O)
     correcting-an-impression.4:
       say: S הצלחתה=success+her | V נובעת=follow-logically>come | M לא=not כל_כך=so-degree@not-so-much-with(לא_כל_כך_…_אלא) ממזל=from+luck | Mb אלא=but-rather>as מעבודה=from+work-noun מסורה=conscientious .
       also:

@@ -23,7 +23,7 @@ understatement:
       also: (S T) X C
       not: אינן > אינו / אינה / אין @word-agrees-with(אינן,תנודות)
     double-negative.2:
-      say: S הצעתך=proposal+your | X אינה=not:אינו+it | C חסרת=without:חסר@double-negative ערך=merit , | L2 אבל=but | S2 היא=she>it | V2 זקוקה=need:זקוק | O2 לתקציב=to+budget מציאותי=realistic יותר=more .
+      say: S הצעתך=proposal+your | X אינה=not:אינו+it | C חסרת=without:חסר@double-negative ערך=merit , | L2 אבל=but | S2 [ היא=she>it ] | V2 זקוקה=need:זקוק | O2 לתקציב=to+budget מציאותי=realistic יותר=more .
       clauses: 2=main
       also: הצעתך אינה חסרת ערך, אבל היא זקוקה לתקציב יותר מציאותי.
     double-negative.3:
@@ -46,10 +46,10 @@ understatement:
       say: S המלון=hotel שלנו=our | P בין=between שדה_התעופה=airport לכביש_המהיר=to+highway | V היה=be | C הכול=everything>anything-but חוץ=outside>anything-but@understatement-with(הכול_חוץ_מ) משליו=from+tranquil .
       not: הכול חוץ > הכול אבל / כלום חוץ / חוץ הכול @fixed-expression(הכול_חוץ_מ)
     dry-irony.3:
-      say: M אם_לשפוט_לפי=judging-by ההודעה=message שלך=your , | S תמציתיות=brevity | V היא=she>be | X לא=not בדיוק=exactly@understatement-with(לא_בדיוק) | C הצד_החזק=strong-point שלך=your .
+      say: M אם_לשפוט_לפי=judging-by ההודעה=message שלך=your , | S תמציתיות=brevity | V [ היא=she>be ] | X לא=not בדיוק=exactly@understatement-with(לא_בדיוק) | C הצד_החזק=strong-point שלך=your .
       also: S V X C , M / S , M , V X C
     dry-irony.4:
-      say: S שני=two גזרים=carrot ו~=and תפוח_אדמה=potato קר=cold | V הם=they>be | X לא=not>not+hardly-ironic בדיוק=exactly>hardly-ironic@understatement-with(לא_בדיוק) | C ארוחת_ערב=dinner מפוארת=opulent .
+      say: S שני=two גזרים=carrot ו~=and תפוח_אדמה=potato קר=cold | V [ הם=they>be ] | X לא=not>not+hardly-ironic בדיוק=exactly>hardly-ironic@understatement-with(לא_בדיוק) | C ארוחת_ערב=dinner מפוארת=opulent .
       also: תפוח אדמה קר ושני גזרים הם לא בדיוק ארוחת ערב מפוארת.
       not: לא בדיוק > אין בדיוק / לא מדויק / קשה @understatement-with(לא_בדיוק)
     dry-irony.5:
@@ -88,7 +88,7 @@ speeches:
       notes: parallel-halves contrast-with(אך) fixed-pair(לא,אלא)
   sentences:
     rhetorical-question.1:
-      say: S מי=who@rhetorical-question מאיתנו=from+we>among+we | X לא=not | V נכנע=succumb | T מעולם=never:מעולם | O לפיתוי=to+temptation | V2 לדחות=postpone+INFINITIVE | O2 משימה=task קשה{kasha}=difficult ?
+      say: S מי=who@rhetorical-question מאיתנו=from+we>among+we | X לא=not | V נכנע=succumb | T [ מעולם=never:מעולם ] | O לפיתוי=to+temptation | V2 לדחות=postpone+INFINITIVE | O2 משימה=task קשה{kasha}=difficult ?
       clauses: 2=in-O
       also: S T X V O V2 O2
       not: לא נכנע > אין נכנע / אל{al} נכנע @past-negation-with(לא) / לא נכנענו @verb-agrees
@@ -108,13 +108,14 @@ speeches:
         - איך אוכל להשלים עם התנהגות כזאת אטומה ועדיין לקרוא לעצמי רופאה?
       not: לעצמי > את עצמי / עצמי / בעצמי @verb-takes-preposition(לקרוא,ל)
     rhetorical-question.5:
-      say: X [ האם=QUESTION@rhetorical-question ] | S אתם=you-plural | Xb באמת=really | V מאמינים=believe | L2 ש~=that-clause | S2 מים=water נקיים=clean | V2 הם=they>be | C2 רק=only סחורה=commodity כמו=like-similar כל=any סחורה=commodity אחרת=other ?
+      say: X [ האם=QUESTION@rhetorical-question ] | S אתם=you-plural | Xb באמת=really | V מאמינים=believe | L2 ש~=that-clause | S2 מים=water נקיים=clean | V2 הם=they>be | C2 [ רק=only ] סחורה=commodity כמו=like-similar כל=any סחורה=commodity אחרת=other ?
       clauses: 2=O
       also: X (Xb S V / S V Xb) L2 S2 V2 C2
       not: נקיים הם > נקי הוא / נקיים הוא / נקייה הם @word-agrees-with(נקיים_הם,מים)
     balanced-opposites.1:
       say: S אמון=trust-noun | V נבנה=build+PASSIVE | T במשך=during:במשך שנים=year רבות=many , | L2 אך=but:אך@parallel-halves | V2 אובד=lose:לאבוד | T2 בשניות=in+second-time .
       clauses: 2=main
+      also: (S V T / T (S V)) , L2 (T2 V2)
       not: אך אובד > אלא אובד @word-for-this-sense(אך,אלא) / אך אובדת @verb-agrees-gender / אך אובדים @verb-agrees
     balanced-opposites.2:
       say: S התהילה=fame | C רועשת=loud ו~=and חולפת=ephemeral , | L2 ואילו=whereas@parallel-halves | S2 החברות=friendship האמיתית=genuine | C2 שקטה=quiet ו~=and מתמשכת=lasting .
@@ -202,7 +203,7 @@ contracts:
     remote-condition.2:
       say: L2 היה=be>if@remote-condition-with(היה_ו) ו~=and>if | X2 לא=not>not+fail-to | V2 תפרע=repay+you | O2 את=OBJECT ההלוואה=loan | T2 במועד=on-time:במועד , | V תצטבר=accrue | S ריבית=interest-money נוספת=additional .
       also: L2 X2 V2 (O2 T2) , (S V) / (S V) , L2 X2 V2 (O2 T2)
-      not: תפרע > לפרוע / פרע @form-needed(FUTURE) / תפרעי @form-matches-listener
+      not: תפרע > לפרוע @form-needed(FUTURE) / תפרעי / תפרעו @form-matches-listener
     remote-condition.3:
       say: M במקרה{ba-mikre}=in+case@remote-condition-with(במקרה_של) הלא_סביר=unlikely של=of מחלוקת=dispute , | S מומחית=expert בלתי_תלויה=independent | V תגשר=mediate .
       also: M , V S / S V M
@@ -254,7 +255,9 @@ research:
     to-what-extent.2:
       say: T עדיין=yet | X איננו=not:אינו+we | V יודעים=know | M2 עד=until>extent@extent-with(עד_כמה) כמה=how-much>which+extent | S2 רעש=noise | V2 מפריע=hinder | O2 לתקשורת=to+communication בין=between לווייתנים=whale .
       clauses: 2=O
-      also: (T X-V) M2 (S2 V2) O2
+      also:
+        - (T X-V) M2 (S2 V2) O2
+        - X T V M2 (S2 V2) O2
       not: עד כמה > עד איך / אל כמה / כמה עד @fixed-expression(עד_כמה)
     to-what-extent.3:
       say: S השערה=hypothesis | C מועילה=useful | M רק=only במידה{ba-mida}=in+extent@extent-with(במידה_ש) | L2 ש~=that-clause | V2 אפשר=possible:אפשר>can | V2b לבדוק=test-verb | O2 אותה=she>it .
@@ -287,7 +290,9 @@ research:
     denying-an-inference.5:
       say: V אי_אפשר=not+possible:אפשר>one-general+can+not | Vb להסיק=conclude@deny-inference-with(אי_אפשר_להסיק) | M מראיות=from+evidence דלות=meager כאלה=such | L2 ש~=that-clause | S2 תוסף_המזון=food-additive הזה=this | C2 אינו_מזיק=harmless .
       clauses: 2=O
-      also: M V Vb L2 S2 C2 / V Vb L2 S2 C2 M
+      also:
+        - M V Vb L2 S2 C2 / V Vb L2 S2 C2 M
+        - אי אפשר להסיק מראיות כאלה דלות שתוסף המזון הזה אינו מזיק.
       not: להסיק > מסיקים / מסיק / נסיק @verb-form-after(אי_אפשר,INFINITIVE)
     story.1:
       say: S נינה=nina | V מדדה=measure | M2 באיזו=in+which מידה=extent | S2 צבע=color | V2 משפיע=influence-verb | O2 על=on התנהגות=behavior הדבורים=bee .
@@ -334,11 +339,12 @@ diplomacy:
       clauses: 2=main 3=O2
       not: בטוח ש~ > בטוח @word-needed(ש) / בטוחה ש~ @form-matches-speaker / בטוח זה @that-clause-with(ש)
     softened-disagreement.3:
-      say: V בהחלט_ייתכן=quite-possibly@soften-with(בהחלט_ייתכן) | L2 ש~=that-clause | S2 אתה=you | C2 צודק=right-person , | L3 אבל=but | X3 [ האם=QUESTION ] | S3 טון=tone מפויס=conciliatory יותר=more | X3b לא=not | V3 היה=be>CONDITIONAL עוזר=help | O3 לנו=to+we | M3 [ יותר=more ] ?
+      say: V בהחלט_ייתכן=quite-possibly@soften-with(בהחלט_ייתכן) | L2 ש~=that-clause | S2 אתה=you | C2 צודק=right-person , | L3 אבל=but | X3 [ האם=QUESTION ] | S3 טון=tone פייסני=conciliatory יותר=more | X3b לא=not | V3 היה=be>CONDITIONAL עוזר=help | O3 לנו=to+we | M3 [ יותר=more ] ?
       clauses: 2=S 3=main
       also:
         - V L2 S2 C2 , L3 X3 X3b V3 O3 M3 S3
-        - בהחלט ייתכן שאתה צודק, אבל האם טון יותר מפויס לא היה עוזר לנו יותר?
+        - בהחלט ייתכן שאתה צודק, אבל האם טון יותר פייסני לא היה עוזר לנו יותר?
+        - בהחלט ייתכן שאתה צודק, אבל האם לא היה טון פייסני יותר עוזר לנו יותר?
     softened-disagreement.4:
       say: S אנחנו=we | V רואים=see | O את=OBJECT העניין=matter | M מעט=slightly@soften-with(מעט) אחרת=differently , | L2 מאחר{me'akhar}=because:מאחר_ש ש~=LINKER | S2 הרווחיות=profitability | X2 אינה=not:אינו+it | C2 השיקול=concern היחיד=sole שלנו=our .
       also: S V M O , L2 S2 X2 C2 / L2 S2 X2 C2 , S V (O M)
@@ -360,7 +366,7 @@ diplomacy:
       say: S האמון=trust-noun שלכם=your+PLURAL | V נוגע_ללבי=touch+heart+my>touched+i , | L2 אבל=but | S2 אני=i | V2 מעדיפה=prefer@soften-with(מעדיפה_לא) | X2 לא=not | V2b לשמש=act:לשמש | C2 מתווכת=intermediary .
       clauses: 2=main
     tactful-refusal.4:
-      say: V הייתי=be+i>CONDITIONAL+i | Vb עורך=edit | O את=OBJECT האנתולוגיה=anthology | M בשמחה=gladly , | L2 אבל=but | X2 לצערי=unfortunately:לצערי@tactful-refusal-with(לצערי) | S2 לוח_הזמנים=schedule שלי=my | C2 מלא=full .
+      say: V הייתי=be+i>CONDITIONAL+i | Vb עורך=edit | O את=OBJECT האנתולוגיה=anthology | M בשמחה=gladly , | L2 אבל=but | X2 לצערי=unfortunately:לצערי@tactful-refusal-with(לצערי) | S2 לוח_הזמנים=schedule [ שלי=my ] | C2 מלא=full .
       clauses: 2=main
       also: (V Vb (O M) / (M V) Vb O) , L2 (X2 S2 C2 / S2 (X2 C2))
       not: עורך > לערוך / אערוך / ערכתי @verb-form-after(הייתי,PRESENT)
@@ -402,7 +408,9 @@ literature:
     setting-a-scene.1:
       say: S האגם=lake | V נצנץ=shimmer | P באור_הירח=in+moonlight , | L2 ו~=and | S2 פעמון=bell רחוק=distant | V2 הדהד=echo-verb | P2 בעמק=in+valley .
       clauses: 2=main
-      also: (S V P / P (V S)) , L2 (S2 V2 P2 / P2 V2 S2) / S2 V2 P2 , L2 S V P
+      also:
+        - (S V P / P (V S)) , L2 (S2 V2 P2 / P2 V2 S2) / S2 V2 P2 , L2 S V P
+        - (S V P / P (V S)) , L2 P2 S2 V2
     setting-a-scene.2:
       say: P בקצה=at+end:קצה המטע=orchard | V@verb-before-new-subject עמד=stand@verb-agrees | S בית=house סגפני=austere עם=with מדרגות=stairs>staircase עץ=wood>wooden רעועות=rickety .
       also: S V P
@@ -421,7 +429,7 @@ literature:
       clauses: 2=main
       also: S2 V2 O2 , L2 S V
     foreshadowing.1:
-      say: S היא=she | X לא=not | V שיערה=know:לשער@foreshadow-with(לא_שיערה) | L2 ש~=that-clause | S2 העניין_הפעוט=trifle הזה=this | V2 ישנה{yeshane}=change+FUTURE | O2 את=OBJECT מסלול=course-direction חייה=life+her .
+      say: S [ היא=she ] | X לא=not | V שיערה=know:לשער@foreshadow-with(לא_שיערה) | L2 ש~=that-clause | S2 העניין_הפעוט=trifle הזה=this | V2 ישנה{yeshane}=change+FUTURE | O2 את=OBJECT מסלול=course-direction חייה=life+her .
       clauses: 2=O
       not: ישנה > תשנה @verb-agrees-gender / לשנות @verb-agrees / היה ישנה @word-not-needed(היה)
     foreshadowing.2:
@@ -432,11 +440,15 @@ literature:
     foreshadowing.3:
       say: S איש=nobody:איש@literary-form(איש) מאיתנו=from+we | X לא=not | V חשד=suspect@foreshadow-with(לא_חשד_אז) | T אז=at-that-time | L2 ש~=that-clause | S2 הגשם=rain העדין=gentle | V2 מבשר=herald | O2 את=OBJECT שיטפון=flood המאה=century .
       clauses: 2=O
-      also: (T S X V / T X V S) L2 S2 V2 O2
+      also:
+        - (T S X V / T X V S) L2 S2 V2 O2
+        - S T X V L2 S2 V2 O2
       not: לא חשד > אין חשד / אל{al} חשד @past-negation-with(לא) / לא חשדנו @verb-agrees
     foreshadowing.4:
       say: S זה=it | V עתיד=future>FUTURE@foreshadow-with(עתיד_היה) | Vb היה=be+PAST | Vc להיות=be | C הקיץ=summer האחרון=last שלהן=their יחד=together | T לפני=before הקרע=rift בין=between משפחותיהן=family+their .
-      also: S Vb V Vc C T / T , S (V Vb) Vc C / V Vb S Vc C T
+      also:
+        - S Vb V Vc C T / T , S (V Vb) Vc C / V Vb S Vc C T
+        - (S Vb) C T ~V ~Vc
       not: להיות > יהיה / הוא / היו @verb-form-after(עתיד_היה,INFINITIVE)
     foreshadowing.5:
       say: T בסופו_של_דבר=eventually | S הזמן=time | V עתיד=future>FUTURE@foreshadow-with(עתיד_היה) | Vb היה=be+PAST | Vc להצדיק=vindicate | O אותי=i+OBJECT , | L2 אך=but:אך | T2 באותו=in+same>that ערב=evening | V2 התקבלה=receive+PASSIVE | S2 אזהרתי=warning+my | M2 בלעג=with:ב+derision .
@@ -489,6 +501,7 @@ layers:
     nested-clauses.4:
       say: S אני=i | C שמח=glad | L2 ש~=that-clause | S2 הפרק=chapter | L3 ש~=RELATIVE@nested-clauses | S3 העורכת=editor שלי=my | V3 החשיבה=consider-regard | C3 למיותר=to+superfluous | V2 הפך=become | C2 לאהוב{la-ahuv}=to+favorite [ ביותר=most:ביותר ] על=on הקוראים=reader .
       clauses: 2=O 3=in-S2
+      also: S C L2 S2 L3 V3 S3 C3 V2 C2
     nested-clauses.5:
       say: S רופאים=doctor | V מזהירים=warn | L2 ש~=that-clause | S2 אנשים=people | L3 ש~=RELATIVE@nested-clauses | V3 ישנים{yeshenim}=sleep | M3 מעט=little-amount מדי=too | C2 מועדים=prone | M2 יותר=more | O2 לזיהומים=to+infection .
       clauses: 2=O 3=in-S2
@@ -513,7 +526,9 @@ layers:
       also: S , L2 S2 X2 V2 , C M / S (M C) , L2 S2 X2 V2
     the-aside.5:
       say: S השיטה=method שלנו=our , | L2 אם=if@extra-information | V2 אפשר=possible:אפשר>one-general+can | V2b לקרוא=call-name | O2 לה=to+it | C2 שיטה=method , | V הייתה=be | C די=rather אקראית=haphazard | T בהתחלה=at-first .
-      also: S , L2 V2 V2b O2 C2 , V T C / T S , L2 V2 V2b O2 C2 , V C / (S V (C T) / T (S V) C) , L2 V2 V2b O2 C2
+      also:
+        - S , L2 V2 V2b O2 C2 , V T C / T S , L2 V2 V2b O2 C2 , V C / (S V (C T) / T (S V) C) , L2 V2 V2b O2 C2
+        - S , L2 V2 V2b O2 C2 , T V C
       not: לקרוא לה > לקרוא אותה @verb-takes-preposition(לקרוא,ל) / קוראים לה / קורא לה @verb-form-after(אפשר,INFINITIVE)
     story.1:
       say: S ליאו=leo | V חשש=fear-verb | L2 ש~=that-clause | S2 החברים=friend | L3 ש~=RELATIVE | V3 נתנו_השראה=inspire | O3 לדמויותיו=to+character-story+his | V2 יתרעמו=resent | O2 על=on דיוקנאותיהם=portrait+their .
@@ -570,7 +585,9 @@ near-misses:
     on-the-verge.2:
       say: T בעבר=formerly | V שרצו=teem | S הנהרות=river האלה=this+PLURAL | O דגים=fish | L2 ש~=RELATIVE | V2 נמצאים=be:להימצא | T2 כיום=now:כיום | C2 על=on סף=verge@on-the-verge-with(על_סף) הכחדה=extinction .
       clauses: 2=in-O
-      also: (T (V S) / S (V T)) O L2 (V2 (T2 C2) / T2 V2 C2)
+      also:
+        - (T (V S) / S (V T)) O L2 (V2 (T2 C2) / T2 V2 C2)
+        - (T (V S) / S (V T)) O L2 T2 C2 ~V2
     on-the-verge.3:
       say: V עמדתי=stand+i>verge+i@on-the-verge-with(עמדתי) | Vb לנזוף=rebuke | O בעוזר=assistant שלי=my | L2 כש~=when-link:כש | V2 הבחנתי=notice+i | O2 בטעות{ba-ta'ut}=mistake שלי=my .
       also: L2 V2 O2 , V Vb O / L2 V Vb O , V2 O2
@@ -631,7 +648,7 @@ economy:
       say: V הקצינו=allot+we | O שעתיים=hour+DUAL>two+hour | R למצגת=to+presentation | L2 ו~=and@repeat-left-out | O2@parallel-halves רק=only עשר=ten דקות=minute | R2 לשאלות=to+question .
       clauses: 2=main
       also: (V (O R) / R V O) L2 (O2 R2)
-      not: לשאלות > שאלות / את השאלות / השאלות @word-needed(ל)
+      not: לשאלות > את השאלות / השאלות / אצל השאלות @word-needed(ל)
     leaving-out-repeats.5:
       say: S היא=she | V יכלה=can | Vb להעמיד_פני=feign | O חולה{khola}=sick>illness | L2 כדי=so-that | V2 להתחמק=avoid:להתחמק+INFINITIVE | O2 מהישיבה=from+meeting , | L3 אבל=but | V3 בחרה=choose | X3@repeat-left-out שלא=that-clause+not .
       clauses: 3=main
@@ -692,9 +709,11 @@ the-last-word:
       notes: all-the-more-with(עוד_יותר) reason-with(משום_ש)
   sentences:
     conceding-then-returning.1:
-      say: X אמנם=admittedly@concede-return-with(אמנם,אך) | S השיטה=method | C מיושנת=outmoded , | L2 אך=but:אך | S2 [ היא=she>it ] | T2 עדיין=still | V2 עובדת=work-function | M2 טוב=well:טוב | M2b יותר=more | M2c מכל=than:מ+any שיטה=method אחרת=other .
+      say: X אמנם=admittedly@concede-return-with(אמנם,אך) | S השיטה=method | C מיושנת=outmoded , | L2 אך=but:אך | S2 [ היא=she>it ] | T2 עדיין=still | V2 עובדת=work-function | M2 טוב=well:טוב | M2b [ יותר=more ] | M2c מכל=than:מ+any [ שיטה=method ] אחרת=other .
       clauses: 2=main
-      also: (X S C / S (X C)) , L2 (S2 T2) V2 (M2 M2b) M2c
+      also:
+        - (X S C / S (X C)) , L2 (S2 T2) V2 (M2 M2b) M2c
+        - (X S C / S (X C)) , L2 S2 V2 T2 (M2 M2b) M2c
       not: אך > אלא @word-for-this-sense(אך,אלא) / למרות / חוץ @concede-return-with(אמנם,אך)
     conceding-then-returning.2:
       say: C נכון=true@concede-return-with(נכון_ש,אך) | L2 ש~=that-clause | V2 אפשר=possible:אפשר>can | V2b למכן=automate | O2 משימות=task רבות=many , | L3 אך=but:אך | S3 שיקול_הדעת=judgment האנושי=human | V3 נשאר=remain | C3 חשוב_מכול=paramount .
@@ -719,7 +738,7 @@ the-last-word:
     all-the-more.2:
       say: S השקט=silence | V היה=be | C מטריד=unnerving | M עוד_יותר=all-the-more@all-the-more-with(עוד_יותר) | L2 משום=because:משום_ש ש~=LINKER | S2 הבית=house | V2 היה=be | C2 מלא=full ילדים=child .
       also: S V M C L2 S2 V2 C2 / L2 S2 V2 C2 , (S V) (C M)
-      not: משום ש~ > משום / בגלל @word-needed(ש) / משום של @reason-with(משום_ש)
+      not: משום ש~ > משום @word-needed(ש) / משום של / משום את @reason-with(משום_ש)
     all-the-more.3:
       say: S אני=i | V מעריך=value-verb | O את=OBJECT ביקורך=visit-noun+your | M עוד_יותר=all-the-more@all-the-more-with(עוד_יותר) | L2 משום=because:משום_ש ש~=LINKER | S2 את{at}=you | C2 עסוקה=busy | M2 כל_כך=so-degree .
       also: S (V (O M) / M V O) L2 S2 (C2 M2) / L2 S2 (C2 M2) , S V (O M)

@@ -13,7 +13,7 @@ accepted-words: >-
   פרבר בפרבר בפרברים פרברי יאכטה ז'קט הז'קט הסיסמה מגינים אובדן איתו איתה איתך איתם תיאטרון התיאטרון
   קאנו לקאנו תמהוני התמהוני אמיתי האמיתית האיווי סופינום גרונד קורית איטית יושבני להימס
   ריענון לריענון הריענון בריענון פרימיום הפרימיום
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   L=RELATIVE: relative-after-noun
@@ -27,7 +27,7 @@ order:
   X=perhaps,probably,unfortunately,frankly,of-course,admittedly,incidentally,on-reflection,with-all-due-respect,nevertheless,may,seem: comment-first adverb-before-verb aside-after-phrase
   T=always,never,already,still,yet,ever,usually,sometimes,often,rarely,seldom: frequency-before-verb
   T=for-duration,twice,long-time: duration-after-verb
-  M=than: standard-after-adjective
+  M=than,as: standard-after-adjective
   V=exist: verb-before-new-subject
   V=have: verb-after-experiencer verb-before-new-subject
   V=INFINITIVE: infinitive-first
@@ -40,7 +40,7 @@ order:
   C: complement-after-object complement-after-verb complement-after-subject complement-first complement-before-verb
   T: time-first time-after-verb time-after-subject time-before-verb time-before-place detail-after-description
   P: place-first place-after-verb place-after-subject place-before-verb detail-after-description
-  M: manner-first manner-after-object detail-after-description manner-after-verb manner-before-verb detail-before-description
+  M: manner-first detail-after-description manner-after-object manner-after-verb manner-before-verb detail-before-description
   E: experiencer-first experiencer-after-verb experiencer-before-verb
   L: linker-between-clauses linker-opens-sentence linker-first linker-after-subject linker-before-verb
   X: adverb-before-verb adverb-after-verb

@@ -509,7 +509,7 @@
 בפצע: ba-petsa
 בפרבר: be-farvar
 בפרברים: ba-parvarim
-בפרויקט: bi-froyekt
+בפרויקט: be-proyekt
 בפרס: bi-fras
 בפרק: be-ferek
 בצ'לו: be-chelo
@@ -784,6 +784,7 @@
 הבעלים: ha-be'alim
 הבצורת: ha-batsoret
 הבקיאים: ha-beki'im
+הבקשה: ha-bakasha
 הבקתה: ha-bikta
 הבר: ha-bar
 הבת: ha-bat
@@ -1486,6 +1487,7 @@
 התקדמות: hitkadmut
 התקלקל: hitkalkel
 התקציר: ha-taktsir
+התקשר: hitkasher
 התקשרה: hitkashra
 התקשרתי: hitkasharti
 התרופה: ha-trufa
@@ -3056,7 +3058,6 @@
 מפהק: mefahek
 מפואר: mefo'ar
 מפוארת: mefo'eret
-מפויס: mefuyas
 מפורט: meforat
 מפורסם: mefursam
 מפחיתה: mafkhita
@@ -3255,7 +3256,6 @@
 נבוך: navokh
 נבון: navon
 נבזבז: nevazbez
-נבחר: nivkhar
 נבטל: nevatel
 נבנה: nivne
 נבנתה: nivneta
@@ -3290,6 +3290,7 @@
 נוח: no'akh
 נוחה: nokha
 נוחר: nokher
+נוחרות: nokharot
 נוחרת: nokheret
 נוטה: nota
 נוטים: notim
@@ -3316,7 +3317,6 @@
 נחמד: nekhmad
 נחמדה: nekhmada
 נחמיץ: nakhmits
-נחרה: nakhara
 נחת: nakhat
 נחתום: nakhtom
 ניגן: nigen
@@ -3681,6 +3681,7 @@
 פטרייה: pitriya
 פיוטי: piyuti
 פיוס: piyus
+פייסני: paisani
 פיל: pil
 פינה: pina
 פיצה: pitsa
@@ -3733,7 +3734,6 @@
 פריז: Pariz
 פרס: pras
 פרסום: pirsum
-פרע: pra
 פרק: perek
 פרקה: parka
 פשוט: pashut
@@ -4274,6 +4274,7 @@
 תפוחים: tapukhim
 תפריט: tafrit
 תפרע: tifra
+תפרעו: tifre'u
 תפרעי: tifre'i
 תצטבר: titstaber
 תצטרך: titstarekh

@@ -105,7 +105,7 @@ next-to: ליד
 nine: תשע
 no: לא
 no-matter: לא משנה
-no-sooner: אך
+no-sooner: אך זה
 nobody: אף אחד
 none: שום
 nor: ולא
@@ -290,7 +290,7 @@ comply: לציית
 concede: להודות
 concentrate: להתרכז
 conclude: להסיק
-condone: להשלים
+condone: להשלים עם
 confess: להתוודות
 confide: לשפוך את הלב
 confirm: לאשר
@@ -1688,7 +1688,7 @@ coastal: חופי
 cognitive: קוגניטיבי
 cold: קר
 comfortable: נוח
-conciliatory: מפויס
+conciliatory: פייסני
 conscientious: מסור
 contemporary: עכשווי
 contractual: חוזי
