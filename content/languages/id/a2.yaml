@@ -338,8 +338,8 @@ choosing:
       name: Menyatakan yang paling dan yang setara
       shape:
         - S paling C
-        - S ter+C
-        - S se+C M
+        - S ter-+C
+        - S se-+C M
       notes: superlative-with(paling) superlative-with(ter-) equality-with(se-)
       forms:
         - tua → paling tua, tertua
@@ -367,7 +367,7 @@ choosing:
       say: X [ apakah=QUESTION ] | S sarung_tangan=glove ini=this | C lebih=more@comparative-with(lebih) hangat=warm | M daripada=than [ yang=NOMINALIZER@stand-in-word(yang) ] itu=that ?
       not: lebih hangat > hangat lebih @word-before-word(lebih,hangat) / lagi hangat @word-for-this-sense(lebih,lagi) / terhangat @comparative-with(lebih)
     most-and-equal.1:
-      say: S ini=this | C jembatan=bridge [ yang=RELATIVE ] paling=most@superlative-with(paling) tua=old | P di=in negara=country [ ini=this ] .
+      say: S ini=this | C jembatan=bridge [ yang=RELATIVE ] paling=most@superlative-with(paling) tua=old | P di=in negara=country ini=this .
       also:
         - P , S C
         - ini jembatan yang tertua di negara ini.

@@ -11,7 +11,7 @@ people-and-things:
     thing-acted-on:
       name: Menjelaskan sesuatu lewat tindakan terhadapnya
       shape:
-        - … yang di+V E
+        - … yang di-+V E
         - … yang saya V
       notes: relative-with(yang) object-voice doer-before-verb
       forms:
@@ -559,8 +559,8 @@ the-news:
     what-was-done:
       name: Menyatakan tindakan yang dikenakan pada sesuatu
       shape:
-        - S di+V
-        - S di+V oleh E
+        - S di-+V
+        - S di-+V oleh E
       notes: passive-with(di-) agent-with(oleh)
       forms:
         - membangun → dibangun

@@ -172,7 +172,7 @@ getting-things-done:
     having-things-done:
       name: Meminta sesuatu dikerjakan orang lain
       shape:
-        - S meminta S di+V
+        - S meminta S di-+V
         - S menyuruh orang V O
       notes: have-done-with(meminta) passive-with(di-) have-done-with(menyuruh_orang)
       forms: saya memperbaiki laptop → saya meminta laptop saya diperbaiki

@@ -93,7 +93,7 @@ whatever-happens:
     no-matter-how:
       name: Menyatakan bahwa kadarnya tidak berpengaruh
       shape:
-        - se+C apa pun S , S V
+        - se-+C apa pun S , S V
         - betapapun C S , S V
       notes: no-matter-with(apa_pun) fixed-pair(se-,apa_pun)
       forms:
@@ -368,7 +368,7 @@ reports:
   patterns:
     naming-an-action:
       name: Membendakan suatu tindakan
-      shape: pe+V+an … V O
+      shape: pe-+V+an … V O
       notes: action-as-noun-with(pe-…-an)
       forms:
         - memugar → pemugaran
