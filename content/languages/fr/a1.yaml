@@ -321,22 +321,30 @@ at-home:
       not: très fatiguée > très fatigué @form-matches-speaker / fatiguée très @word-before-word(très,fatiguée) / beaucoup fatiguée @word-for-this-sense(très,beaucoup)
     what-is-there.1:
       say: S il=PLACEHOLDER | V y=exist+PART a=exist@existence-with(il_y_a) | O@existing-thing-after-verb un=INDEFINITE arbre=tree | P dans=in le=DEFINITE jardin=garden .
-      also: P , S V O
+      also:
+        - P , S V O
+        - S V P O
       not: y a > a y / y est @fixed-expression(il_y_a) / y ont @word-never-changes(il_y_a)
     what-is-there.2:
       say: S il=PLACEHOLDER | V y=exist+PART a=exist@word-never-changes(il_y_a) | O@existing-thing-after-verb des=INDEFINITE tasses=cup | P sur=on l’~=DEFINITE étagère=shelf .
-      also: P , S V O
+      also:
+        - P , S V O
+        - S V P O
       not: il y a > il y ont / il y sont / ils y a @word-never-changes(il_y_a)
     what-is-there.3:
       say: X [ est-ce_qu’~=QUESTION ] | S il=PLACEHOLDER | V y=exist+PART a=exist@existence-with(il_y_a) | O@existing-thing-after-verb une=INDEFINITE douche=shower | P dans=in la=DEFINITE salle_de_bains=bathroom ?
-      also: P , X S V O
+      also:
+        - P , X S V O
+        - X S V P O
     what-is-there.4:
       say: S@subject-first il=PLACEHOLDER | X n’~=NEGATIVE | V y=exist+PART a=exist@absence-with(il_n’y_a_pas_de) | Xb pas=not>none | O@existing-thing-after-verb de=PARTITIVE lait=milk | P dans=in le=DEFINITE frigo=fridge .
       also: P , S X V Xb O
       not: n’~ y a pas de > y n’~ a pas de @word-before-word(n’,y) / n’~ y pas a de @negation-around-verb(ne,pas) / n’~ y a pas @word-needed(de)
     what-is-there.5:
       say: S il=PLACEHOLDER | V y=exist+PART a=exist@existence-with(il_y_a) | O@existing-thing-after-verb une=INDEFINITE souris=mouse | P dans=in ma=my chambre=room:la_chambre !
-      also: P , S V O
+      also:
+        - P , S V O
+        - S V P O
       not: il y a > elle y est / il y est / il a y @fixed-expression(il_y_a)
     story.1:
       say: S l’~=DEFINITE appartement=apartment de=of Mia=mia | V est=be | C joli=nice , | L2 mais=but | S2 il=PLACEHOLDER | X2 n’~=NEGATIVE | V2 y=exist+PART a=exist | X2b pas=not>none | O2@existing-thing-after-verb de=PARTITIVE chaises=chair .
@@ -373,8 +381,8 @@ food:
     wanting-and-ordering:
       name: Vouloir et commander
       shape:
-        - S veux O
-        - S voudrais O , s’il vous plaît
+        - je veux O
+        - je voudrais O , s’il vous plaît
       notes: want-with(vouloir) request-with(je_voudrais)
       forms:
         - vouloir → je veux, elle veut, vous voulez
@@ -407,11 +415,11 @@ food:
       say: S elle=she | X ne=NEGATIVE | V veut=want@want-with(vouloir) | Xb pas=not | O de=PARTITIVE riz=rice .
       not: veut pas de > veux pas de @verb-agrees / veut pas @word-needed(de) / pas veut de @negation-around-verb(ne,pas)
     wanting-and-ordering.4:
-      say: S je=i | V voudrais=want+CONDITIONAL@request-with(je_voudrais) | O une=INDEFINITE salade=salad , | X s’il_vous_plaît=please .
+      say: S je=i | V voudrais=want+CONDITIONAL@request-with(je_voudrais) | O une=INDEFINITE salade=salad , | X [ s’il_vous_plaît=please ] .
       also: X , S V O / S V , X , O
       not: voudrais une > voudrait une / voudrions une @verb-agrees / voudrais un @noun-gender(salade,FEMININE)
     wanting-and-ordering.5:
-      say: S nous=we | V voudrions=want+CONDITIONAL@request-with(nous_voudrions) | O du=PARTITIVE jus_de_fruits=juice , | X s’il_vous_plaît=please .
+      say: S nous=we | V voudrions=want+CONDITIONAL@request-with(nous_voudrions) | O du=PARTITIVE jus_de_fruits=juice , | X [ s’il_vous_plaît=please ] .
       also: X , S V O / S V , X , O
     story.1:
       say: S Sara=sara | V a=have>be | O faim=hunger>hungry | L2 et=and | V2 veut=want | O2 de_la=PARTITIVE soupe=soup .
@@ -483,7 +491,9 @@ shopping:
       not: bouteilles d’~ eau > bouteille d’~ eau @plural-form / bouteilles eau @word-needed(d’) / bouteilles de eau @form-by-next-sound(d’)
     counting-and-amounts.4:
       say: S il=PLACEHOLDER | V y=exist+PART a=exist | O@existing-thing-after-verb beaucoup=many de=of@fixed-pair(beaucoup,de) magasins=store+PLURAL | P dans=in cette=this rue=street .
-      also: P , S V O
+      also:
+        - P , S V O
+        - S V P O
       not: beaucoup de magasins > beaucoup magasins / beaucoup des magasins @fixed-pair(beaucoup,de) / beaucoup de magasin @plural-form
     counting-and-amounts.5:
       say: S j’~=i | V ai=have | O un_peu=a-little d’~=of@fixed-pair(un_peu,de) argent=money .
@@ -535,9 +545,9 @@ getting-to-know-you:
       also: C S V / S V C
       not: comment vous appelez > quel vous appelez @word-for-this-sense(comment,quel) / quoi vous appelez @word-for-this-sense(comment,quoi) / comment vous appelles @verb-agrees
     asking-what-who.3:
-      say: C qui=who@animate-or-thing(qui,que) | V est=be | S cette=this>that grande=tall dame=woman:la_dame ?
+      say: C qui=who@animate-or-thing(qui,que) | V est=be | S cette=this>that grande=tall femme=woman ?
       also: S V C
-      not: qui est cette > quoi est cette @animate-or-thing(qui,quoi) / qui cette @word-needed(est) / qui est ce @noun-gender(dame,FEMININE)
+      not: qui est cette > quoi est cette @animate-or-thing(qui,quoi) / qui cette @word-needed(est) / qui est ce @noun-gender(femme,FEMININE)
     asking-what-who.4:
       say: O que=what@animate-or-thing(qui,que) | V signifie=mean | S ce=this mot=word ?
       not: que signifie ce mot > que ce mot signifie @verb-after-question-word / qui signifie ce mot @animate-or-thing(qui,que) / quel signifie ce mot @word-for-this-sense(que,quel)

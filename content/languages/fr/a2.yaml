@@ -6,10 +6,11 @@ yesterday:
       shape:
         - S a V O
         - S était C
-      notes: auxiliary-forms-tense(avoir,PAST) verb-form-after(avoir,PARTICIPLE)
+      notes: auxiliary-forms-tense(avoir,PAST) verb-form-after(avoir,PARTICIPLE) auxiliary-choice(sortir,être)
       forms:
         - réparer → j’ai réparé
         - perdre → elle a perdu
+        - sortir → il est sorti, elle est sortie
         - être → j’étais, elles étaient
     past-no-questions:
       name: Nier et questionner au passé
@@ -23,7 +24,9 @@ yesterday:
   sentences:
     past-event.1:
       say: S Mia=mia | V a=AUXILIARY@auxiliary-forms-tense(avoir,PAST) perdu=lose+PAST | O son=her portefeuille=wallet | T hier=yesterday .
-      also: T , S V O / S V T O
+      also:
+        - T , S V O / S V T O
+        - S , T , V O
       not: a perdu > perdu @word-needed(a) / est perdu @auxiliary-choice(perdre,avoir) / a perdre @verb-form-after(a,PARTICIPLE)
     past-event.2:
       say: S j’~=i | V ai=AUXILIARY@auxiliary-forms-tense(avoir,PAST) réparé=repair+PAST | O mon=my vélo=bicycle | T samedi=saturday .
@@ -35,13 +38,16 @@ yesterday:
         - T , S V O / S V T O
         - nous avons visité un ancien château la semaine dernière.
         - la semaine dernière, nous avons visité un ancien château.
+        - nous avons visité la semaine dernière un ancien château.
     past-event.4:
       say: S Tom=tom | V a=AUXILIARY@auxiliary-forms-tense(avoir,PAST) acheté=buy+PAST | O des=INDEFINITE champignons=mushroom frais=fresh | P au=at+DEFINITE marché=market .
       also: P , S V O / S V P O
       not: a acheté > a acheter @verb-form-after(a,PARTICIPLE) / est acheté @auxiliary-choice(acheter,avoir) / acheté a @helper-before-verb
     past-event.5:
       say: S les=DEFINITE rues=street | V étaient=be+IMPERFECT@imperfective-for-ongoing | C vides=empty | T pendant=during la=DEFINITE tempête=storm .
-      also: T , S V C
+      also:
+        - T , S V C
+        - S , T , V C
       not: étaient > était / étions @verb-agrees / été @form-needed(IMPERFECT)
     past-no-questions.1:
       say: S je=i | X n’~=NEGATIVE | V ai=AUXILIARY | Xb pas=not@past-negation-with(ne…_pas) | Vb entendu=hear+PAST | O le=DEFINITE réveil=alarm-clock .
@@ -109,21 +115,29 @@ plans:
       not: reviendra > revenira @stem-changes(revenir) / reviendrai / reviendront @verb-agrees
     future-event.3:
       say: S nous=we | V arriverons=arrive+FUTURE@future-with(-rons) | X probablement=probably | T à=at minuit=midnight .
-      also: S V T , X / T , S V X
+      also:
+        - S V T , X / T , S V X
+        - X , S V T
     future-event.4:
       say: S tu=you | V vas=go>FUTURE@future-with(aller) | Vb inviter=invite+INFINITIVE | O ta=your patronne=boss+FEMININE | P à=to la=DEFINITE fête=party ?
-      also: V - S Vb O P / S V Vb P O
+      also:
+        - V - S Vb O P / S V Vb P O
+        - V - S Vb P O
       not: vas inviter > vas invites @one-verb-changes / vas invité @verb-form-after(vas,INFINITIVE) / va inviter @verb-agrees
     future-event.5:
       say: S ces=this plantes=plant | X ne=NEGATIVE | V survivront=survive+FUTURE@future-with(-ront) | Xb pas=not | M sans=without eau=water .
-      also: M , S X V Xb
+      also:
+        - M , S X V Xb
+        - S , M , X V Xb
       not: survivront pas > survivra pas / survivrons pas @verb-agrees / pas survivront @negation-after-verb
     planning-to.1:
       say: S je=i | V veux=want@want-with(vouloir) | Vb louer=rent-verb+INFINITIVE | O un=INDEFINITE petit=small appartement=apartment .
       not: louer > loue @verb-form-after(veux,INFINITIVE) / de louer @word-not-needed(de) / à louer @word-not-needed(à)
     planning-to.2:
       say: S Nina=nina | V compte=plan-verb:compter@plan-with(compter) | Vb étudier=study+INFINITIVE | P à_l’étranger=abroad | T l’~=DEFINITE année=year prochaine=next .
-      also: T , S V Vb P / S V Vb T P
+      also:
+        - T , S V Vb P / S V Vb T P
+        - S V , T , Vb P / S , T , V Vb P
       not: compte étudier > compte étudie @one-verb-changes / compte d’~ étudier @word-not-needed(d’) / étudier compte @second-verb-follows
     planning-to.3:
       say: S tu=you | V veux=want@want-with(vouloir) | Vb voir=see+INFINITIVE | O la=DEFINITE nouvelle=new exposition=exhibition ?
@@ -179,6 +193,9 @@ right-now:
         - P , S V Vb O
         - Tom est dans la cuisine en train de faire frire des oignons.
         - Tom est en train de frire des oignons dans la cuisine.
+        - dans la cuisine, Tom est en train de frire des oignons.
+        - Tom est dans la cuisine en train de frire des oignons.
+        - S , P , V Vb O
       not: est en_train_de faire > en_train_de faire @word-needed(est) / est faisant / a en_train_de faire @progressive-with(être_en_train_de)
     in-progress.2:
       say: T en_ce_moment=now:en_ce_moment , | S j’~=i | V attends=wait@simple-form-for-progress | P à=at l’~=DEFINITE entrée=entrance .
@@ -245,7 +262,7 @@ gifts-and-messages:
       name: Reparler de quelqu’un ou de quelque chose
       shape:
         - S O V
-        - S V O Vb
+        - S veut O V
       notes: pronoun-before-verb form-by-next-sound(l’)
       forms:
         - il → le, l’
@@ -271,6 +288,9 @@ gifts-and-messages:
         - nous avons proposé un dessert et du thé à nos invités.
         - nous avons proposé à nos invités un dessert et du thé.
         - nous avons proposé un thé et du dessert à nos invités.
+        - nous avons proposé à nos invités un thé et du dessert.
+        - nous avons proposé du dessert et un thé à nos invités.
+        - nous avons proposé thé et dessert à nos invités.
       not: à nos > nos @receiver-marker(à) / aux nos @word-for-this-sense(à,aux) / à notre @possessive-agrees
     giving-to.5:
       say: S tu=you | V as=AUXILIARY | Vb montré=show+PAST | O le=DEFINITE reçu=receipt | R à=to@receiver-marker(à) la=DEFINITE+FEMININE responsable=manager ?
@@ -299,7 +319,7 @@ gifts-and-messages:
       say: S Mia=mia | V déteste=hate | O les=DEFINITE poires=pear , | L2 alors=so:alors | S2 elle=she | O2 les=they | V2 a=AUXILIARY données=give+PAST | R2 à=to Sara=sara .
       clauses: 2=main
     story.3:
-      say: S Sara=sara | V avait=have+IMPERFECT | T déjà=already | O plein=plenty de=of fruits=fruit | L2 et=and | O2 les=they | V2 a=AUXILIARY portées=take-somewhere+PAST | R2 à=to Tom=tom .
+      say: S Sara=sara | V avait=have+IMPERFECT | T déjà=already | O plein=plenty de=of fruits=fruit | L2 et=and | V2 a=AUXILIARY porté=take-somewhere+PAST | O2 les=DEFINITE poires=pear>they | R2 à=to Tom=tom .
       clauses: 2=main
     story.4:
       say: S Tom=tom | O les=they | V a=AUXILIARY cuites=bake+PAST au_four=bake+PART | M avec=with du=PARTITIVE miel=honey | L2 et=and | V2 a=AUXILIARY apporté=bring+PAST | O2 le=DEFINITE dessert=dessert | R2 à=to monsieur_Silva=mr-silva .
@@ -343,7 +363,10 @@ choosing:
       not: plus confortable que > confortable que @word-needed(plus) / plus confortable de @than-with(que) / très confortable que @comparative-with(plus)
     comparing-two.3:
       say: T aujourd’hui=today , | S la=DEFINITE circulation=traffic | V est=be | C pire=bad+COMPARATIVE@form-of-word(mauvais,pire) | M qu’~=than hier=yesterday .
-      also: S V (C T) M / S V C M T
+      also:
+        - S V (C T) M / S V C M T
+        - S , T , V C M
+        - la circulation d’aujourd’hui est pire qu’hier.
       not: pire qu’~ > plus pire qu’~ @word-not-needed(plus) / pire que @form-by-next-sound(qu’) / pire d’~ @than-with(que)
     comparing-two.4:
       say: S tu=you | V conduis=drive | M plus=more@comparative-with(plus) prudemment=carefully | Mb que=than ton=your mari=husband .
@@ -354,13 +377,17 @@ choosing:
       say: S c’~=this | V est=be | C le=DEFINITE plus=most@superlative-with(le_plus) vieux=old pont=bridge | P du=of+DEFINITE>in pays=country .
     most-and-equal.2:
       say: S Nina=nina | V est=be | C aussi=as:aussi@equality-with(aussi…_que) grande=tall | M@standard-after-adjective que=as:que son=her grand_frère=older-brother .
+      also: Nina est grande comme son grand frère.
       not: aussi grande que > aussi grande comme @fixed-pair(aussi,que) / autant grande que @word-for-this-sense(aussi,autant) / aussi grand que @adjective-agrees
     most-and-equal.3:
       say: S quel=which jour=day | V est=be | C le=DEFINITE plus=most@superlative-with(le_plus) pratique=convenient | E pour=for vous=you+POLITE ?
-      also: E , S V C / S V E C
+      also:
+        - E , S V C / S V E C
+        - S , E , V C
       not: le plus pratique > le pratique plus @word-before-word(plus,pratique) / la plus pratique @article-agrees / le très pratique @superlative-with(le_plus)
     most-and-equal.4:
       say: S mon=my appartement=apartment | X n’~=NEGATIVE | V est=be | Xb pas=not | C aussi=as:aussi@equality-with(aussi…_que) moderne=modern | M@standard-after-adjective que=as:que le_tien=your:le_tien .
+      also: mon appartement n’est pas moderne comme le tien.
       not: aussi moderne que > aussi moderne comme / aussi moderne de @fixed-pair(aussi,que) / moderne aussi que @word-before-word(aussi,moderne)
     most-and-equal.5:
       say: S ce=this café=cafe | V a=have | O les=DEFINITE meilleurs=good+SUPERLATIVE@superlative-with(le_meilleur) desserts=dessert | P de=of>in la=DEFINITE ville=town .
@@ -407,7 +434,9 @@ health:
   sentences:
     must-do.1:
       say: S je=i | V dois=must@necessity-with(devoir) | Vb prendre=take-medicine+INFINITIVE | O ces=this comprimés=pill | T tous=all>every les=DEFINITE jours=day .
-      also: T , S V Vb O / S V Vb T O
+      also:
+        - T , S V Vb O / S V Vb T O
+        - S V T Vb O
       not: dois prendre > dois prends @verb-form-after(dois,INFINITIVE) / dois de prendre @word-not-needed(de) / doit prendre @verb-agrees
     must-do.2:
       say: S vous=you+POLITE | V devez=must@necessity-with(devoir) | Vb éviter=avoid+INFINITIVE | O le=DEFINITE sel=salt et=and les=DEFINITE aliments=food:un_aliment frits=fried .
@@ -482,17 +511,24 @@ explaining-yourself:
       not: parce_que > pourquoi @word-for-this-sense(parce_que,pourquoi) / à_cause_de @word-for-this-sense(parce_que,à_cause_de) / parce_qu’~ @form-by-next-sound(parce_que)
     because.2:
       say: S Nina=nina | V est=be | C contente=happy:content | L2 parce_qu’~=because@reason-with(parce_que) | S2 elle=she | V2 a=AUXILIARY réussi=pass-exam+PAST | O2 son=her examen=exam .
-      also: L2 S2 V2 O2 , S V C
+      also:
+        - L2 S2 V2 O2 , S V C
+        - S , L2 S2 V2 O2 , V C
+        - parce que Nina a réussi son examen, elle est contente.
       not: parce_qu’~ elle > parce_que elle @form-by-next-sound(parce_qu’) / parce_qu’~ @word-needed(elle) / pourquoi elle @word-for-this-sense(parce_que,pourquoi)
     because.3:
       say: S nous=we | V étions=be+IMPERFECT | C en_retard=late | L2 parce_qu’~=because@reason-with(parce_que) | S2 il=PLACEHOLDER | V2 y=exist+PART a=AUXILIARY eu=exist+PAST | O2@existing-thing-after-verb un=INDEFINITE accident=accident .
       also: L2 S2 V2 O2 , S V C
     because.4:
       say: S tu=you | V es=be | C contrariée=upset+FEMININE | L2 parce_que=because@reason-with(parce_que) | S2 je=i | X2 n’~=NEGATIVE | V2 ai=AUXILIARY | X2b pas=not | V2b répondu=reply+PAST ?
-      also: V - S C L2 S2 X2 V2 X2b V2b / L2 S2 X2 V2 X2b V2b , S V C
+      also:
+        - V - S C L2 S2 X2 V2 X2b V2b / L2 S2 X2 V2 X2b V2b , S V C
+        - L2 S2 X2 V2 X2b V2b , V - S C
     because.5:
       say: S les=DEFINITE clients=customer | V se=REFLEXIVE sont=AUXILIARY@auxiliary-choice(se_plaindre,être) plaints=complain+PAST | L2 parce_que=because@reason-with(parce_que) | S2 la=DEFINITE soupe=soup | V2 était=be+IMPERFECT | C2 froide=cold .
-      also: L2 S2 V2 C2 , S V
+      also:
+        - L2 S2 V2 C2 , S V
+        - S , L2 S2 V2 C2 , V
       not: parce_que la soupe était froide > pourquoi la soupe était froide @word-for-this-sense(parce_que,pourquoi) / parce_que la soupe froide était @complement-after-verb / la soupe était froide parce_que @linker-first
     but-so.1:
       say: S l’~=DEFINITE appartement=apartment | V est=be | C joli=nice , | L2 mais=but@contrast-with(mais) | S2 la=DEFINITE rue=street | V2 est=be | C2 bruyante=noisy .
@@ -563,11 +599,13 @@ travel:
       not: en train > train en @word-before-noun(en) / avec train / sur train @means-marker(en)
     when-how-where.2:
       say: S Nina=nina | V va=go | P à=to l’~=DEFINITE université=university | M en=by:en@means-marker(en) tram=tram | T tous=all>every les=DEFINITE matins=morning .
-      also: T , S V (P M) / S V (P M T)
+      also:
+        - T , S V (P M) / S V (P M T)
+        - S , T , V (P M)
       not: en tram > en le tram @word-not-needed(le) / tram / dans tram @means-marker(en)
     when-how-where.3:
       say: T l’~=DEFINITE année=year dernière=last-previous , | S j’~=i | V ai=AUXILIARY traversé=cross+PAST>travel+across | O le=DEFINITE Canada=canada | M en=by:en@means-marker(en) bus=bus .
-      also: T , S V M O / S V (O M) T / S V O T M
+      also: T , S V M O / S V (O M T)
     when-how-where.4:
       say: S vous=you+POLITE | V irez=go+FUTURE | P à=to l’~=DEFINITE aéroport=airport | M en=by:en@means-marker(en) taxi=taxi | T ce_soir=tonight ?
       also: T , (S V / V - S) (P M) / (S V / V - S) (P M T)
@@ -577,22 +615,22 @@ travel:
       also: T , S V (P M) / S V (P M T)
       not: sont revenus au > ont revenus au @auxiliary-choice(revenir,être) / sont revenus à le @contraction(à,le) / sont revenus le @destination-marker(au)
     polite-requests.1:
-      say: V pourriez=can+CONDITIONAL@request-with(pourriez-vous) - | S vous=you+POLITE | R m’~=i | Vb apporter=bring+INFINITIVE | O le=DEFINITE menu=menu , | X s’il_vous_plaît=please ?
+      say: V pourriez=can+CONDITIONAL@request-with(pourriez-vous) - | S vous=you+POLITE | R [ m’~=i ] | Vb apporter=bring+INFINITIVE | O le=DEFINITE menu=menu , | X [ s’il_vous_plaît=please ] ?
       also: (V - S / S V) (R Vb O , X / , X , R Vb O) / X , (V - S / S V) R Vb O
       not: m’~ apporter > apporter me @pronoun-before-verb / me apporter @form-by-next-sound(m’) / m’~ apporté @verb-form-after(pourriez,INFINITIVE)
     polite-requests.2:
-      say: V pourriez=can+CONDITIONAL@request-with(pourriez-vous) - | S vous=you+POLITE | Vb parler=speak+INFINITIVE | M plus=more lentement=slowly , | X s’il_vous_plaît=please ?
+      say: V pourriez=can+CONDITIONAL@request-with(pourriez-vous) - | S vous=you+POLITE | Vb parler=speak+INFINITIVE | M plus=more lentement=slowly , | X [ s’il_vous_plaît=please ] ?
       also: (V - S / S V) (Vb M , X / , X , Vb M) / X , (V - S / S V) Vb M
       not: parler > parlé / parlant @verb-form-after(pourriez,INFINITIVE) / de parler @word-not-needed(de)
     polite-requests.3:
-      say: V pourrais=can+CONDITIONAL@request-with(pourrais-je) - | S je=i | Vb avoir=have+INFINITIVE>get | O une=INDEFINITE couverture=blanket supplémentaire=extra , | X s’il_vous_plaît=please ?
+      say: V pourrais=can+CONDITIONAL@request-with(pourrais-je) - | S je=i | Vb avoir=have+INFINITIVE>get | O une=INDEFINITE couverture=blanket supplémentaire=extra , | X [ s’il_vous_plaît=please ] ?
       also: (V - S / S V) (Vb O , X / , X , Vb O) / X , (V - S / S V) Vb O
     polite-requests.4:
       say: V pouvons=may-allowed@permission-with(pouvoir) - | S nous=we | Vb laisser=leave-behind+INFINITIVE | O nos=our valises=suitcase | P ici=here ?
       also: (V - S / S V) Vb (O P)
       not: laisser > laissons @one-verb-changes / laissé @verb-form-after(pouvons,INFINITIVE) / à laisser @word-not-needed(à)
     polite-requests.5:
-      say: S tu=you | V pourrais=can+CONDITIONAL@request-with(tu_pourrais) | R me=i | Vb prêter=lend+INFINITIVE | O ton=your guide=guidebook , | X s’il_te_plaît=please+FAMILIAR@form-matches-listener ?
+      say: S tu=you | V pourrais=can+CONDITIONAL@request-with(tu_pourrais) | R me=i | Vb prêter=lend+INFINITIVE | O ton=your guide=guidebook , | X [ s’il_te_plaît=please+FAMILIAR@form-matches-listener ] ?
       also: (V - S / S V) (R Vb O , X / , X , R Vb O) / X , (V - S / S V) R Vb O
       not: pourrais me prêter > pourrais prêter me @pronoun-before-verb / pourriez me prêter @verb-agrees / pourrais me prêté @verb-form-after(pourrais,INFINITIVE)
     story.1:
@@ -654,7 +692,9 @@ experiences:
       not: j’~ ai déjà payé > je déjà ai payé @frequency-after-verb / je déjà payé @word-needed(ai) / j’~ ai déjà payer @verb-form-after(ai,PARTICIPLE)
     already-still-yet.2:
       say: S les=DEFINITE enfants=child | V dorment=sleep>asleep | T encore=still@still-with(encore) | P à_l’étage=upstairs .
-      also: P , S V T
+      also:
+        - P , S V T
+        - S , P , V T
       not: dorment encore > encore dorment @frequency-after-verb / sont encore dormant @simple-form-for-progress / dort encore @verb-agrees
     already-still-yet.3:
       say: S nous=we | X n’~=NEGATIVE | V avons=AUXILIARY | Xb pas=not | T encore=yet@not-yet-with(pas_encore) | Vb reçu=receive+PAST | O votre=your+POLITE lettre=letter .
@@ -670,14 +710,15 @@ experiences:
       say: S j’~=i | V ai=have | T encore=still | O un=INDEFINITE violon=violin , | L2 mais=but | S2 je=i | X2 n’~=NEGATIVE | V2 ai=AUXILIARY | T2 jamais=never | V2b joué=play-music+PAST | M2 sans=without ma=my femme=wife .
       clauses: 2=main
     story.3:
-      say: T ce=that soir=evening - là=that+PART , | S Omar=omar | V a=AUXILIARY joué=play-music+PAST | P dans=in le=DEFINITE jardin=garden | O la=DEFINITE chanson=song préférée=favorite de=of cette=this femme=woman>her .
+      say: T ce=that soir=evening - là=that+PART , | S Omar=omar | V a=AUXILIARY joué=play-music+PAST | P dans=in le=DEFINITE jardin=garden | O la=DEFINITE chanson=song | O2 qu’~=RELATIVE | S2 elle=she>her | V2 préférait=prefer+IMPERFECT>favorite .
+      clauses: 2=in-O
     story.4:
       say: S monsieur_Silva=mr-silva | V a=AUXILIARY écouté=listen+PAST | M en=in:en silence=silence , | L2 puis=then:puis | S2 il=he | V2 a=AUXILIARY disparu=disappear+PAST | P2 dans=into la=DEFINITE maison=house .
       clauses: 2=main
     story.5:
       say: T une=one minute=minute plus_tard=later , | S il=he | V est=AUXILIARY revenu=return+PAST | M avec=with son=his violon=violin .
     story.6:
-      say: S vous=you+POLITE | X n’~=NEGATIVE | V avez=AUXILIARY | Xb pas=not | T encore=yet | Vb appris=learn+PAST | O la=DEFINITE fin=ending , | L2 alors=so:alors | S2 je=i | V2 vais=go>FUTURE | R2 vous=you | O2 l’~=it:la | V2b enseigner=teach .
+      say: S vous=you+POLITE | X n’~=NEGATIVE | V avez=AUXILIARY | Xb pas=not | T encore=yet | Vb appris=learn+PAST | O la=DEFINITE fin=ending , | L2 alors=so:alors | S2 je=i | V2 vais=go>FUTURE | R2 vous=you | O2 l’~=it:la | V2b apprendre=teach:apprendre .
       clauses: 2=main
   questions:
     - Où Omar a-t-il joué la chanson ? | Dans le jardin. | Dans la cuisine. | À l’école.
@@ -702,7 +743,9 @@ opinions:
     thinking-that.1:
       say: S je=i | V pense=think | L2 que=that-clause@that-clause-with(que) | S2 ce=this plan=plan | V2 est=be | C2 parfait=perfect .
       clauses: 2=O
-      also: S2 V2 C2 , S V ~L2
+      also:
+        - S2 V2 C2 , S V ~L2
+        - S2 V2 , S V , C2 / S2 , S V , V2 C2 ~L2
       not: que ce plan est > qui ce plan est @word-for-this-sense(que,qui) / que ce plan soit @verb-form-after(je_pense_que,INDICATIVE) / de que ce plan est @word-not-needed(de)
     thinking-that.2:
       say: S nous=we | V savons=know | L2 que=that-clause@that-clause-with(que) | S2 tu=you | V2 as=AUXILIARY dit=tell+PAST | O2 la=DEFINITE vérité=truth .
@@ -737,7 +780,9 @@ opinions:
       also: S V P L2 S2 V2 C2 / C2 , S V P ~L2 ~S2 ~V2
     when-it-happens.5:
       say: S madame_Novak=ms-novak | V a=AUXILIARY été=be+PAST | C surprise=surprised | L2 quand=when-link@when-with(quand) | S2 elle=she | V2 a=AUXILIARY vu=see+PAST | O2 le=DEFINITE dessin=drawing .
-      also: L2 S2 V2 O2 , S V C / L2 S V2 O2 , S2 V C
+      also:
+        - L2 S2 V2 O2 , S V C / L2 S V2 O2 , S2 V C
+        - S , L2 S2 V2 O2 , V C
     story.1:
       say: S Léo=leo | V a=AUXILIARY donné=give+PAST | R à=to Mia=mia | O une=INDEFINITE histoire=story sans=without nom=name d’~=of auteur=author .
     story.2:

@@ -91,7 +91,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 s’~=if@condition-with(si) | S2 il=PLACEHOLDER | V2 pleut=rain-verb@verb-form-after(si,PRESENT) | T2 demain=tomorrow , | S nous=we | V annulerons=cancel+FUTURE | O le=DEFINITE pique-nique=picnic .
-      also: S V O (L2-S2-V2 T2) / T2 , L2 S2 V2 , S V O
+      also:
+        - S V O (L2-S2-V2 T2) / T2 , L2 S2 V2 , S V O
+        - T2 , S V O L2 S2 V2
       not: s’~ il pleut > s’~ il pleuvra / s’~ il pleuve @verb-form-after(si,PRESENT) / s’~ pleut @word-needed(il)
     real-condition.2:
       say: L2 si=if@condition-with(si) | S2 vous=you+POLITE | V2 vous=REFLEXIVE inscrivez=register | T2 aujourd’hui=today , | S vous=you+POLITE | V obtiendrez=get+FUTURE | O une=INDEFINITE réduction=discount .
@@ -102,11 +104,16 @@ arrangements:
       also: L2 S2 V2 , V - O T
     real-condition.4:
       say: L2 si/s’~=if@condition-with(si) | S2 Léo=leo | V2 obtient=get | O2 son=his visa=visa , | S il=he | V prendra=take+FUTURE>fly l’avion=plane>fly | P pour=for>to l’~=DEFINITE Inde=india .
-      also: Léo prendra l’avion pour l’Inde s’il obtient son visa.
+      also:
+        - Léo prendra l’avion pour l’Inde s’il obtient son visa.
+        - s’il obtient son visa, Léo prendra l’avion pour l’Inde.
+        - Léo, s’il obtient son visa, prendra l’avion pour l’Inde.
       not: obtient > obtiendra / obtienne / obtiendrait @verb-form-after(si,PRESENT)
     real-condition.5:
       say: X [ est-ce_que=QUESTION ] | S je=i | V peux=can | Vb obtenir=get | O un=INDEFINITE remboursement=refund | L2 si=if@condition-with(si) | S2 les=DEFINITE sandales=sandal | X2 ne=NEGATIVE | R2 [ me=i ] | V2 vont=go>fit | X2b pas=not ?
-      also: L2 S2 X2 R2 V2 X2b , X S V Vb O
+      also:
+        - L2 S2 X2 R2 V2 X2b , X S V Vb O
+        - X , L2 S2 X2 R2 V2 X2b , S V Vb O
     exception-or-requirement.1:
       say: S je=i | X ne=NEGATIVE | O t’~=you | V appellerai=call+FUTURE | Xb pas=not , | L2 sauf=unless:sauf_si@unless-with(sauf_si) si=if | S2 c’~=it:ce | V2 est=be | C2 urgent=urgent .
       also: L2 S2 V2 C2 , S X O V Xb
@@ -124,7 +131,9 @@ arrangements:
       also: L2 S2 V2 C2 , S V / S , L2 S2 V2 C2 , V
     exception-or-requirement.5:
       say: S l’~=DEFINITE orchestre=orchestra | V jouera=play-music+FUTURE | P en_plein_air=outdoors , | L2 sauf=unless:sauf_si@unless-with(sauf_si) s’~=if | S2 il=PLACEHOLDER | V2 y=exist+PART a=exist | O2@existing-thing-after-verb un=INDEFINITE orage=storm:un_orage .
-      also: L2 S2 V2 O2 , S V P
+      also:
+        - L2 S2 V2 O2 , S V P
+        - S , L2 S2 V2 O2 , V P
       not: y a > y aura / y ait / y aurait @verb-form-after(si,PRESENT)
     story.1:
       say: L2 si=if | S2 tu=you | V2 gardes=babysit | O2 la=DEFINITE petite=small>child | T2 samedi=saturday , | S je=i | R te=you | V préparerai=prepare+FUTURE>cook | O un=INDEFINITE dîner=dinner .
@@ -177,7 +186,9 @@ what-happened:
       not: traversions > étions traversant @form-needed(IMPERFECT) / traverserons @tense-matches-time / traversaient @verb-agrees
     background-and-event.4:
       say: L2 pendant_que=while | S2 tout_le_monde=everyone | V2 dormait=sleep+IMPERFECT@background-and-event(dormait,est_entré) , | S un=INDEFINITE cambrioleur=burglar | V est=AUXILIARY entré=enter+PAST | P dans=into la=DEFINITE maison=house .
-      also: S V P L2 S2 V2
+      also:
+        - S V P L2 S2 V2
+        - S , L2 S2 V2 , V P
       not: dormait > dormaient @verb-agrees / dormira @tense-matches-time / dormi @form-needed(IMPERFECT)
     background-and-event.5:
       say: O que=what | V faisiez=do+IMPERFECT@background-and-event(faisiez,avez_entendu) - | S vous=you+POLITE | L2 quand=when-link | S2 vous=you+POLITE | V2 avez=AUXILIARY entendu=hear+PAST | O2 l’~=DEFINITE explosion=explosion ?
@@ -236,7 +247,9 @@ goals:
   sentences:
     own-purpose.1:
       say: S Tom=tom | V économise=save-money | O [ de_l’~=PARTITIVE argent=money ] | L2 pour=so-that@purpose-with(pour) | V2 ouvrir=open+INFINITIVE | O2 un=INDEFINITE restaurant=restaurant .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - S , L2 V2 O2 , V O
       not: pour ouvrir > pour ouvre / pour ouvrant @verb-form-after(pour,INFINITIVE) / par ouvrir @word-for-this-sense(pour,par)
     own-purpose.2:
       say: S je=i | V fais=do | O du=PARTITIVE yoga=yoga | L2 pour=so-that@purpose-with(pour) | V2 réduire=reduce+INFINITIVE | O2 mon=my stress=stress .
@@ -244,7 +257,9 @@ goals:
       not: pour réduire > pour réduis @verb-form-after(pour,INFINITIVE) / pour de réduire @word-not-needed(de) / réduire @word-needed(pour)
     own-purpose.3:
       say: S Nina=nina | V travaille=work>study | M dur=hard-adv | L2 afin_d’~=so-that:afin_de@purpose-with(afin_de) | V2 obtenir=get+INFINITIVE | O2 une=INDEFINITE bourse=scholarship .
-      also: L2 V2 O2 , S V M
+      also:
+        - L2 V2 O2 , S V M
+        - S , L2 V2 O2 , V M
     own-purpose.4:
       say: S nous=we | V sommes=AUXILIARY montés=climb:monter+PAST | P sur=on la=DEFINITE colline=hill | L2 pour=so-that@purpose-with(pour) | V2 regarder=watch+INFINITIVE | O2 le=DEFINITE lever_du_soleil=sunrise .
       also: L2 V2 O2 , S V P
@@ -254,11 +269,15 @@ goals:
       also: L2 V2 O2 , V O
     purpose-for-others.1:
       say: V parlez=speak+IMPERATIVE | M lentement=slowly | L2 pour_que=so-that@purpose-for-other-with(pour_que) | S2 je=i | V2 puisse=can+SUBJUNCTIVE@verb-form-after(pour_que,SUBJUNCTIVE) | O2@word-before-word(tout,traduire) tout=everything | V2b traduire=translate .
-      also: L2 S2 V2 O2 V2b , V M / V M L2 S2 V2 V2b O2
+      also:
+        - L2 S2 V2 O2 V2b , V M / V M L2 S2 V2 V2b O2
+        - L2 S2 V2 V2b O2 , V M
       not: puisse > peux / pourrai / pouvoir @verb-form-after(pour_que,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S Omar=omar | V a=AUXILIARY fermé=close+PAST | O les=DEFINITE rideaux=curtain | L2 pour_que=so-that@purpose-for-other-with(pour_que) | S2 Sara=sara | V2 puisse=can+SUBJUNCTIVE | V2b dormir=sleep .
-      also: L2 S2 V2 V2b , S V O
+      also:
+        - L2 S2 V2 V2b , S V O
+        - S , L2 S2 V2 V2b , V O
       not: pour_que Sara puisse > pour_que Sara pouvait / pour_que Sara peut @verb-form-after(pour_que,SUBJUNCTIVE) / pour Sara puisse @purpose-for-other-with(pour_que)
     purpose-for-others.3:
       say: S je=i | V vais=go>FUTURE | Vb tenir=hold | O l’~=DEFINITE échelle=ladder | L2 pour_que=so-that@purpose-for-other-with(pour_que) | S2 vous=you+POLITE | X2 ne=NEGATIVE | V2 tombiez=fall+SUBJUNCTIVE | X2b pas=not .
@@ -327,6 +346,7 @@ passing-it-on:
       also:
         - S V P2 V2 S2
         - savez-vous où est la plus proche pharmacie ?
+        - vous savez où est la plus proche pharmacie ?
     question-inside.2:
       say: S Mia=mia | V a=AUXILIARY demandé=ask+PAST | L2 si=whether@indirect-question-with(si) | S2 la=DEFINITE livraison=delivery | V2 était=be+IMPERFECT | C2 gratuite=free-of-charge .
       clauses: 2=O
@@ -342,7 +362,9 @@ passing-it-on:
     question-inside.5:
       say: V pourriez=can+CONDITIONAL - | S vous=you+POLITE | Vb vérifier=check | L2 si=whether@indirect-question-with(si) | S2 mon=my colis=package | V2 est=AUXILIARY arrivé=arrive+PAST ?
       clauses: 2=O
-      also: S V Vb L2 S2 V2
+      also:
+        - S V Vb L2 S2 V2
+        - est-ce que vous pourriez vérifier si mon colis est arrivé ?
       not: si mon colis est > si est mon colis @indirect-question-order / si est-ce_que mon colis est @word-not-needed(est-ce_que) / si mon colis a @auxiliary-choice(arriver,être)
     story.1:
       say: S Léo=leo | V dit=tell | R à=to Tom=tom | L2 qu’~=that-clause | S2 un=INDEFINITE célèbre=famous critique=critic gastronomique=food:gastronomique | V2 vient=come | T2 ce_soir=tonight .
@@ -402,7 +424,9 @@ at-work:
       also: X , V - R L2 V2 (O2 T2) / V - R L2 V2 T2 O2 , X / V - R , X , L2 V2 (O2 T2)
     how-long-since.1:
       say: S Sara=sara | V travaille=work@present-for-continuing | P dans=in cette=this clinique=clinic | T depuis=since>for-duration@since-with(depuis) six=six ans=year:un_an .
-      also: S V T P / T , S V P
+      also:
+        - S V T P / T , S V P
+        - S , T , V P
       not: depuis six ans > dès six ans @word-for-this-sense(depuis,dès) / six ans depuis @word-before-noun(depuis) / depuis de six ans @word-not-needed(de)
     how-long-since.2:
       say: T depuis=since@since-with(depuis) combien_de_temps=how-long | V êtes=be@present-for-continuing - | S vous=you+POLITE | C journaliste=journalist ?
@@ -461,7 +485,9 @@ then-and-now:
       not: jouais > jouait @verb-agrees / joué / jouer @form-needed(IMPERFECT)
     past-habits.2:
       say: T [ autrefois=formerly ] , | S monsieur_Silva=mr-silva | V concevait=design-verb+IMPERFECT@past-habit-with(-ait) | O des=INDEFINITE moteurs=engine de=of>for navires=ship .
-      also: S V (T O)
+      also:
+        - S V (T O)
+        - S , T , V O
     past-habits.3:
       say: T [ avant=formerly:avant ] , | S nous=we | V nagions=swim+IMPERFECT@past-habit-with(-ions) | P près=near de=of la=DEFINITE cascade=waterfall .
       also: S V P , T
@@ -471,7 +497,9 @@ then-and-now:
       also: (X S V / V - S) (O T) / T , (X S V / V - S) O
     past-habits.5:
       say: T [ autrefois=formerly ] , | S mes=my parents=parent | X ne=NEGATIVE | V fermaient=close+IMPERFECT>lock@past-habit-with(-aient) | Xb pas=not | O leur=their porte=door | M à_clé=lock+PART .
-      also: S X V Xb (O M) T / T , S X V Xb M O / S , T , X V Xb O M
+      also:
+        - S X V Xb (O M) T / T , S X V Xb M O / S , T , X V Xb O M
+        - S X V (Xb T) O M
       not: fermaient > fermait / fermions @verb-agrees / fermé @form-needed(IMPERFECT)
     start-stop-become.1:
       say: S Mia=mia | V a=AUXILIARY commencé=start+PAST@start-stop-with(commencer_à) | Vb à=LINKER aller=go+INFINITIVE | P à=to la=DEFINITE salle_de_sport=gym .
@@ -533,11 +561,17 @@ the-news:
       not: arrêtés > arrêté / arrêtées @word-agrees-with(arrêtés,hommes) / arrêter @verb-form-after(été,PARTICIPLE)
     what-was-done.3:
       say: S la=DEFINITE bibliothèque=library | V sera=PASSIVE+FUTURE@passive-with(être) reconstruite=rebuild+FEMININE | T l’~=DEFINITE année=year prochaine=next .
-      also: T , S V
+      also:
+        - T , S V
+        - S , T , V
       not: sera reconstruite > sera reconstruit @verb-agrees-gender / aura reconstruite @passive-with(être) / sera reconstruire @verb-form-after(sera,PARTICIPLE)
     what-was-done.4:
       say: S une=INDEFINITE araignée=spider rare=rare | V a=AUXILIARY été=PASSIVE+PAST@passive-with(être) découverte=discover+FEMININE@verb-agrees-gender | P dans=in une=INDEFINITE grotte=cave .
-      also: P , S V
+      also:
+        - P , S V
+        - une rare araignée a été découverte dans une grotte.
+        - dans une grotte, une rare araignée a été découverte.
+        - P V S
     what-was-done.5:
       say: S nous=we | X n’~=NEGATIVE | V avons=AUXILIARY | Xb pas=not | Vb été=PASSIVE+PAST@passive-with(être) avertis=warn+PLURAL | O des=about:de+DEFINITE risques=risk .
     people-in-general.1:
@@ -552,10 +586,15 @@ the-news:
       say: S on=one-general@people-in-general-with(on) | X ne=NEGATIVE | V devrait=should | Xb pas=not | Vb croire=believe | O tous=all>every les=DEFINITE gros_titres=headline .
     people-in-general.4:
       say: T d’habitude=normally , | M@word-before-word(comment,est-ce_qu’) comment=how | X@word-before-word(est-ce_qu’,on) [ est-ce_qu’~=QUESTION ] | S on=one-general>people@people-in-general-with(on) | V fête=celebrate | O un=INDEFINITE mariage=wedding | P ici=here ?
-      also: M X S V (O P T) / P , M X S V (O T) / P , T , M X S V O / T , P , M X S V O
+      also:
+        - M X S V (O P T) / P , M X S V (O T) / P , T , M X S V O / T , P , M X S V O
+        - T , M X S V P O
+        - T , S V (O M) P / T , S V O P M / P , S V (O M) T / S V (O M) (P T) / (P , T / T , P) , S V (O M)
     people-in-general.5:
       say: P dans=in les=DEFINITE villages=village côtiers=coastal , | S on=one-general>people@people-in-general-with(on) | V mange=eat | T généralement=generally | O plus=more de=of poisson=fish .
-      also: S V T O P / T , P , S V O / T , S V O P / P , T , S V O
+      also:
+        - S V T O P / T , P , S V O / T , S V O P / P , T , S V O
+        - P , S V O , T / S V O P , T
       not: on mange > on mangent / on mangeons @verb-agrees / un mange @people-in-general-with(on)
     story.1:
       say: S on=one-general>people | V lit=read | T rarement=rarely | O les=DEFINITE articles=article sérieux=serious de=of Léo=leo sur=about:sur l’~=DEFINITE économie=economy .
@@ -601,9 +640,13 @@ guessing:
         - X V - S O
         - vous avez peut-être une infection légère.
         - peut-être avez-vous une infection légère.
+        - S V O , X
+        - vous avez une infection légère, peut-être.
     what-may-be.3:
       say: S il=PLACEHOLDER | V pourrait=may+CONDITIONAL@possibility-with(pourrait) | Vb@second-verb-follows y=exist+PART avoir=exist+INFINITIVE | O@existing-thing-after-verb une=INDEFINITE tempête_de_neige=snowstorm | T ce_soir=tonight .
-      also: T , S V Vb O / S V Vb T O
+      also:
+        - T , S V Vb O / S V Vb T O
+        - S V , T , Vb O
       not: y avoir > y a @verb-form-after(pourrait,INFINITIVE) / avoir y @word-before-word(y,avoir) / y être @existence-with(y_avoir)
     what-may-be.4:
       say: X ne=NEGATIVE | V mangez=eat+IMPERATIVE | Xb pas=not | O ces=this>that champignons=mushroom , | L2 [ car=because:car ] | S2 ils=they | V2 pourraient=may+CONDITIONAL@possibility-with(pourraient) | V2b être=be+INFINITIVE | C2 vénéneux=poisonous .
@@ -620,7 +663,9 @@ guessing:
       not: semble satisfaite > semble satisfait @adjective-agrees / ressemble satisfaite @word-for-this-sense(sembler,ressembler) / se semble satisfaite @word-not-needed(se)
     must-or-seems.3:
       say: S il=PLACEHOLDER | V doit=must-deduction@deduction-with(devoir) | Vb@second-verb-follows y=exist+PART avoir=exist+INFINITIVE | O@existing-thing-after-verb une=INDEFINITE erreur=mistake | P dans=in ces=this calculs=calculation .
-      also: P , S V Vb O
+      also:
+        - P , S V Vb O
+        - S V Vb P O
       not: y avoir > y a @verb-form-after(doit,INFINITIVE) / avoir y @word-before-word(y,avoir) / y être @existence-with(y_avoir)
     must-or-seems.4:
       say: S les=DEFINITE prix=price de=of cet=this hôtel=hotel | V semblent=seem@seeming-with(sembler) | C raisonnables=reasonable .
@@ -668,7 +713,9 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S cette=this rue=street | V est=be | C trop=too@too-much-with(trop) étroite=narrow | M pour=for un=INDEFINITE bus=bus .
-      also: M , S V C
+      also:
+        - M , S V C
+        - S , M , V C
       not: trop étroite > étroite trop @word-before-word(trop,étroite) / trop d’~ étroite @word-not-needed(d’) / trop étroit @adjective-agrees
     too-or-enough.2:
       say: S le=DEFINITE couteau=knife | X n’~=NEGATIVE | V est=be | Xb pas=not | C assez=enough@enough-with(assez) aiguisé=sharp | L2 pour=for | V2 couper=cut+INFINITIVE | O2 l’~=DEFINITE ananas=pineapple .
@@ -676,15 +723,22 @@ obstacles:
       not: assez aiguisé pour > assez aiguisé de / assez aiguisé à / assez aiguisé @fixed-pair(assez,pour)
     too-or-enough.3:
       say: S je=i | X n’~=NEGATIVE | V ai=have | Xb pas=not | O assez=enough@enough-with(assez_de) de=of patience=patience | L2 pour=for | V2 jouer=play+INFINITIVE | O2 aux=at+DEFINITE échecs=chess .
-      also: L2 V2 O2 , S X V Xb O
+      also:
+        - L2 V2 O2 , S X V Xb O
+        - je n’ai pas la patience de jouer aux échecs.
+        - je n’ai pas la patience pour jouer aux échecs.
       not: assez de patience > assez patience / patience assez @fixed-pair(assez,de) / assez de la patience @word-not-needed(la)
     too-or-enough.4:
       say: S il=PLACEHOLDER | V y=exist+PART a=exist | O@existing-thing-after-verb trop=too@too-much-with(trop_de) de=of plastique=plastic | P dans=in l’~=DEFINITE océan=ocean .
-      also: P , S V O
+      also:
+        - P , S V O
+        - S V P O
       not: trop de > trop / trop du / trop le @fixed-pair(trop,de)
     too-or-enough.5:
       say: S votre=your+POLITE fils=son | V est=be - | Sb il=he@pronoun-repeats-noun(il) | C assez=enough@enough-with(assez) grand=big>old | L2 pour=for | V2 voyager=travel+INFINITIVE | M2 seul=alone ?
-      also: S V C L2 V2 M2 ~Sb / L2 V2 M2 , S V - Sb C / S , Sb V C L2 V2 M2
+      also:
+        - S V C L2 V2 M2 ~Sb / L2 V2 M2 , S V - Sb C / S , Sb V C L2 V2 M2
+        - L2 V2 M2 , S V C ~Sb
     against-expectation.1:
       say: L2 même_si=although:même_si@although-with(même_si) | S2 le=DEFINITE sentier=path | V2 était=be+IMPERFECT | C2 raide=steep , | S nous=we | V avons=AUXILIARY atteint=reach+PAST | O le=DEFINITE sommet=top .
       also: S V O , L2 S2 V2 C2

@@ -37,13 +37,19 @@ imagining:
       not: achèterions > achèterons / achetons @form-needed(CONDITIONAL) / achèteraient @verb-agrees
     unreal-condition.4:
       say: S les=DEFINITE cyclistes=cyclist | V se=REFLEXIVE sentiraient=feel+CONDITIONAL@unreal-result-with(-raient) | C plus=more en_sécurité=safe:en_sécurité | L2 si=if@unreal-condition-with(si) | S2 ce=this tunnel=tunnel | V2 avait=have+IMPERFECT | O2 un=INDEFINITE meilleur=good+COMPARATIVE éclairage=lighting .
-      also: L2 S2 V2 O2 , S V C
+      also:
+        - L2 S2 V2 O2 , S V C
+        - S , L2 S2 V2 O2 , V C
     unreal-condition.5:
       say: L2 si=if@unreal-condition-with(si) | S2 les=DEFINITE abeilles=bee | V2 disparaissaient=disappear+IMPERFECT@past-form-for-unreal , | S beaucoup=many d’~=of espèces=species de=of plantes=plant | X ne=NEGATIVE | V survivraient=survive+CONDITIONAL | Xb pas=not .
-      also: S X V Xb L2 S2 V2
+      also:
+        - S X V Xb L2 S2 V2
+        - S , L2 S2 V2 , X V Xb
     making-wishes.1:
       say: S j’~=i | V aimerais=like+CONDITIONAL>wish@wish-with(j’aimerais) | Vb avoir=have+INFINITIVE | O plus=more d’~=of énergie=energy | T le=DEFINITE matin=morning .
-      also: T , S V Vb O / S V , T , Vb O
+      also:
+        - T , S V Vb O / S V , T , Vb O
+        - S V Vb T O
       not: avoir > avais / aie @verb-form-after(aimerais,INFINITIVE) / d’~ avoir @word-not-needed(d’)
     making-wishes.2:
       say: S j’~=i | V aimerais=like+CONDITIONAL>wish@wish-with(j’aimerais_que) | L2 que=that-clause | S2 ma=my colocataire=roommate | X2 ne=NEGATIVE | V2 ronfle=snore+SUBJUNCTIVE | X2b pas=not | M2 si=so-degree:si fort=loudly .
@@ -61,9 +67,11 @@ imagining:
       not: puisses > peux / pouvais / pourrais @verb-form-after(aimerions_que,SUBJUNCTIVE)
     making-wishes.5:
       say: V aimeriez=like+CONDITIONAL>wish@wish-with(aimeriez) - | S vous=you+POLITE | T parfois=sometimes>ever | Vb vivre=live+INFINITIVE | P dans=in une=INDEFINITE banlieue=suburb calme=quiet ?
-      also: S V T Vb P / T , (V - S / S V) Vb P / (V - S / S V) Vb P , T
+      also:
+        - S V T Vb P / T , (V - S / S V) Vb P / (V - S / S V) Vb P , T
+        - (V - S / S V) Vb T P
     story.1:
-      say: C fatigué=tired et=and morose=gloomy , | S Tom=tom | V épluche=peel | O des=INDEFINITE pommes_de_terre=potato | P dans=in sa=his cuisine=kitchen surchauffée=hot:surchauffé .
+      say: C@extra-information fatigué=tired et=and morose=gloomy , | S Tom=tom | V épluche=peel | O des=INDEFINITE pommes_de_terre=potato | P dans=in sa=his cuisine=kitchen surchauffée=hot:surchauffé .
     story.2:
       say: S j’~=i | V aimerais=like+CONDITIONAL>wish | Vb avoir=have | O un=INDEFINITE yacht=yacht | M au_lieu_d’~=instead-of un=INDEFINITE restaurant=restaurant .
     story.3:
@@ -101,15 +109,19 @@ regrets:
       not: j’~ étais > je serais / je sois @verb-form-after(si,PAST_PERFECT) / j’~ avais @auxiliary-choice(partir,être)
     unreal-past.2:
       say: L2 si=if | S2 tu=you | V2 avais=AUXILIARY+IMPERFECT@unreal-past-with(si_tu_avais_suivi) suivi=follow+PAST | O2 la=DEFINITE recette=recipe , | S les=DEFINITE crêpes=pancake | X n’~=NEGATIVE | V auraient=AUXILIARY+CONDITIONAL | Xb pas=not | Vb brûlé=burn-intransitive+PAST .
-      also: S X V Xb Vb L2 S2 V2 O2
+      also:
+        - S X V Xb Vb L2 S2 V2 O2
+        - S , L2 S2 V2 O2 , X V Xb Vb
       not: avais > aurais / aies @verb-form-after(si,PAST_PERFECT) / étais @auxiliary-choice(suivre,avoir)
     unreal-past.3:
-      say: S nous=we | V serions=AUXILIARY+CONDITIONAL@unreal-result-with(serions) arrivés=arrive+PAST | T plus=more tôt=early>soon | L2 si=if | S2 nous=we | V2 avions=AUXILIARY+IMPERFECT@unreal-past-with(si_nous_avions_choisi) choisi=choose+PAST | O2 un=INDEFINITE autre=other itinéraire=route .
+      say: S nous=we | V serions=AUXILIARY+CONDITIONAL@unreal-result-with(serions) arrivés=arrive+PAST | T@time-after-verb plus=more tôt=early>soon | L2 si=if | S2 nous=we | V2 avions=AUXILIARY+IMPERFECT@unreal-past-with(si_nous_avions_choisi) choisi=choose+PAST | O2 un=INDEFINITE autre=other itinéraire=route .
       also: L2 S2 V2 O2 , S V T
       not: serions > aurions @auxiliary-choice(arriver,être) / serons / soyons @form-needed(CONDITIONAL)
     unreal-past.4:
       say: L2 si=if | S2 l’~=DEFINITE hélicoptère=helicopter | X2 n’~=NEGATIVE | V2 était=AUXILIARY+IMPERFECT@verb-form-after(si,PAST_PERFECT) | X2b pas=not | V2b venu=come+PAST , | S les=DEFINITE marins=sailor | V se=REFLEXIVE seraient=AUXILIARY+CONDITIONAL@unreal-result-with(seraient) noyés=drown+PAST .
-      also: S V L2 S2 X2 V2 X2b V2b
+      also:
+        - S V L2 S2 X2 V2 X2b V2b
+        - S , L2 S2 X2 V2 X2b V2b , V
     unreal-past.5:
       say: V aurait=AUXILIARY+CONDITIONAL@unreal-result-with(aurait) - | S elle=she | Vb démissionné=resign+PAST | L2 si=if | S2 son=her employeur=employer | O2 l’~=she | V2 avait=AUXILIARY+IMPERFECT@verb-form-after(si,PAST_PERFECT) | M2 mieux=well+COMPARATIVE>more | V2b payée=pay+PAST ?
       also: (V - S / S V) Vb L2 S2 O2 V2 (M2 V2b) / L2 S2 O2 V2 (M2 V2b) , (V - S / S V) Vb
@@ -175,21 +187,32 @@ getting-things-done:
       also: P V - S Vb M O
     having-things-done.4:
       say: S vous=you+POLITE | V devriez=should | Vb faire=CAUSATIVE@have-done-with(faire) nettoyer=clean-verb+INFINITIVE | O votre=your cheminée=chimney | T avant=before l’~=DEFINITE hiver=winter .
-      also: T , S V Vb O / S V , T , Vb O
+      also:
+        - T , S V Vb O / S V , T , Vb O
+        - S V Vb T O
       not: faire nettoyer > faire nettoyée @verb-form-after(faire,INFINITIVE) / nettoyer faire @word-before-word(faire,nettoyer) / avoir nettoyer @have-done-with(faire)
     having-things-done.5:
       say: S madame_Novak=ms-novak | V a=AUXILIARY fait=CAUSATIVE+PAST@have-done-with(faire) | Vb imprimer=print+INFINITIVE | O de=INDEFINITE nouvelles=new brochures=brochure | M pour=for la=DEFINITE conférence=conference .
-      also: M , S V Vb O / S V Vb M O
+      also:
+        - M , S V Vb O / S V Vb M O
+        - S , M , V Vb O
     making-and-letting.1:
       say: S le=DEFINITE client=client | R nous=we | V a=AUXILIARY fait=CAUSATIVE+PAST@causative-with(faire) | Vb modifier=change+INFINITIVE | O le=DEFINITE design=design | T@duration-after-verb trois=three fois=time-occasion .
-      also: S R V Vb T O / T , S R V Vb O
+      also:
+        - S R V Vb T O / T , S R V Vb O
+        - S R V T Vb O
+        - le client nous a trois fois fait modifier le design.
       not: nous a fait modifier > a fait nous modifier @pronoun-before-verb / nous a fait modifié @verb-form-after(faire,INFINITIVE) / nous a fait de modifier @word-not-needed(de)
     making-and-letting.2:
       say: S ma=my propriétaire=landlady | O me=i | V laisse=let@permission-with(laisser) | Vb ranger=keep-store+INFINITIVE | Ob mon=my vélo=bicycle | P dans=in la=DEFINITE cave=cellar .
-      also: S O V Vb P Ob
+      also:
+        - S O V Vb P Ob
+        - ma propriétaire me laisse ranger mon vélo à la cave.
+        - ma propriétaire me laisse ranger à la cave mon vélo.
       not: ranger > de ranger @word-not-needed(de) / à ranger @word-not-needed(à) / range @verb-form-after(laisser,INFINITIVE)
     making-and-letting.3:
       say: S cette=this mélodie=melody | O me=i | V fait=CAUSATIVE@causative-with(faire) | T toujours=always | Vb penser=think+INFINITIVE | Ob à=about:à ma=my femme=wife .
+      also: S O V Vb T Ob
       not: penser à > pense à @verb-form-after(faire,INFINITIVE) / à penser à @word-not-needed(à) / penser de @verb-takes-preposition(penser,à)
     making-and-letting.4:
       say: X s’il_te_plaît=please+FAMILIAR , | Xb ne=NEGATIVE | V laisse=let+IMPERATIVE@permission-with(laisser) | Xc pas=not | O ton=your chien=dog | Vb mâchouiller=chew+INFINITIVE | Ob le=DEFINITE tapis=rug .
@@ -200,6 +223,7 @@ getting-things-done:
         - S V O Vb Ob T / S V T O Vb Ob
         - hier, Omar et Sara ont laissé leur fille décorer le gâteau.
         - Omar et Sara ont laissé leur fille décorer le gâteau hier.
+        - Omar et Sara ont laissé hier leur fille décorer le gâteau.
     story.1:
       say: S Omar=omar | V fait=CAUSATIVE | Vb nettoyer=clean-verb | O son=his seul=only-adj costume=suit | M pour=for le=DEFINITE concert=concert de=of l’~=DEFINITE école=school .
     story.2:
@@ -279,7 +303,7 @@ cause-and-effect:
       say: S Léo=leo | V grimpe=climb | P à=to l’~=DEFINITE arbre=tree , | L2 mais=but | S2 il=he | V2 a=have>become | O2 tellement=so-degree peur=fear>scared | L3 qu’~=that-clause | S3 il=he | X3 ne=NEGATIVE | V3 peut=can | X3b plus=not:ne…_plus | V3b bouger=move .
       clauses: 2=main 3=under-2
     story.4:
-      say: S le=DEFINITE chat=cat | V bâille=yawn , | O2 l’~=he | V2 enjambe=step-verb:enjamber+over | L3 et=and | V3 descend=descend | M3 pour=for le=DEFINITE dîner=dinner .
+      say: S le=DEFINITE chat=cat | V bâille=yawn , | O2 l’~=he | V2@shared-subject enjambe=step-verb:enjamber+over | L3 et=and | V3 descend=descend | M3 pour=for le=DEFINITE dîner=dinner .
       clauses: 2=main 3=main
     story.5:
       say: S monsieur_Silva=mr-silva | V apporte=bring | O une=INDEFINITE échelle=ladder | L2 et=and | V2 promet=promise | V2b de=LINKER ne=NEGATIVE rien=nothing dire=tell | R2 aux=to+DEFINITE journalistes=journalist .
@@ -309,7 +333,10 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 quand=when-link | S2 je=i | V2 suis=AUXILIARY arrivé=reach:arriver+PAST | P2 à=at l’~=DEFINITE ambassade=embassy , | S elle=it:elle | V avait=AUXILIARY+IMPERFECT@earlier-past-with(avait_fermé) | T déjà=already | Vb fermé=close+PAST .
-      also: S V T Vb L2 S2 V2 P2
+      also:
+        - S V T Vb L2 S2 V2 P2
+        - quand je suis arrivé, l’ambassade avait déjà fermé.
+        - l’ambassade avait déjà fermé quand je suis arrivé.
       not: avait > a / aura @form-needed(PAST_PERFECT) / avais @verb-agrees
     earlier-past.2:
       say: S Mia=mia | V s’~=REFLEXIVE est=AUXILIARY rendu_compte=realize+PAST | L2 qu’~=that-clause | S2 elle=she | V2 avait=AUXILIARY+IMPERFECT@earlier-past-with(avait_compris) mal_compris=misunderstand+PAST | O2 la=DEFINITE question=question du=of+DEFINITE client=client .
@@ -320,11 +347,13 @@ in-what-order:
       also: S V T Vb O L2 (S2 V2) / L2 V2 S2 , S V T Vb O
       not: avions déjà réparé > étions déjà réparé @auxiliary-choice(réparer,avoir) / aurons déjà réparé @tense-matches-time / avions déjà réparer @verb-form-after(avions,PARTICIPLE)
     earlier-past.4:
-      say: V avais=AUXILIARY+IMPERFECT@earlier-past-with(avais_utilisé) - | S tu=you | T déjà=ever | Vb utilisé=use+PAST | O un=INDEFINITE microscope=microscope | L2 avant=before de=LINKER | V2 commencer=start+INFINITIVE | V2b à=LINKER étudier=study | O2 la=DEFINITE biologie=biology ?
+      say: V avais=AUXILIARY+IMPERFECT@earlier-past-with(avais_utilisé) - | S tu=you | T déjà=ever | Vb utilisé=use+PAST | O un=INDEFINITE microscope=microscope | L2 avant=before de=LINKER | V2 commencer=start+INFINITIVE | V2b [ à=LINKER étudier=study ] | O2 la=DEFINITE biologie=biology ?
       also: S V T Vb O L2 V2 V2b O2 / L2 V2 V2b O2 , (V - S / S V) T Vb O
     earlier-past.5:
       say: S les=DEFINITE passagers=passenger | V étaient=be+IMPERFECT | C furieux=furious | L2 parce_que=because | S2 leurs=their affaires=belongings | V2 avaient=AUXILIARY+IMPERFECT@earlier-past-with(avaient_disparu) disparu=vanish+PAST .
-      also: L2 S2 V2 , S V C
+      also:
+        - L2 S2 V2 , S V C
+        - S , L2 S2 V2 , V C
     time-limits.1:
       say: S je=i | O t’~=you | V appellerai=call+FUTURE | L2 dès_que=as-soon-as@as-soon-as-with(dès_que) | S2 le=DEFINITE séminaire=seminar | V2 sera=be+FUTURE@tense-matches-time terminé=finish>end-verb .
       also: L2 S2 V2 , S O V
@@ -335,16 +364,20 @@ in-what-order:
       not: devienne > devient / deviendra / devenir @verb-form-after(jusqu’à_ce_que,SUBJUNCTIVE)
     time-limits.3:
       say: L2 dès_que=as-soon-as@as-soon-as-with(dès_que) | S2 la=DEFINITE cheffe_d’orchestre=conductor+FEMININE | V2 est=AUXILIARY apparue=appear+PAST , | S le=DEFINITE public=audience | V a=AUXILIARY commencé=begin+PAST | Vb à=LINKER applaudir=clap .
-      also: S V Vb L2 S2 V2
+      also:
+        - S V Vb L2 S2 V2
+        - S , L2 S2 V2 , V Vb
     time-limits.4:
       say: S nous=we | X ne=NEGATIVE | V pouvons=can | Xb pas=not | Vb commencer=start | O le=DEFINITE projet=project | L2 tant_que=as-long-as:tant_que>until@as-long-as-with(tant_que) | S2 nous=we | X2 n’~=NEGATIVE | V2 avons=AUXILIARY | X2b pas=not | V2b reçu=receive+PAST | O2 le=DEFINITE paiement=payment .
       also: L2 S2 X2 V2 X2b V2b O2 , S X (V Xb / V) Vb O / S X V Vb O L2 S2 X2 V2 X2b V2b O2 ~Xb
     time-limits.5:
       say: S les=DEFINITE piétons=pedestrian | V ont=AUXILIARY | Vb attendu=wait+PAST | M patiemment=patiently | L2 [ jusqu’à_ce=until@until-with(jusqu’à_ce_que) ] que=that-clause | S2 le=DEFINITE feu=traffic-light:le_feu | V2 passe=pass+SUBJUNCTIVE>become | C2 au=to+DEFINITE vert=green .
-      also: (S V M / M , S V) Vb L2 S2 V2 C2
+      also:
+        - (S V M / M , S V) Vb L2 S2 V2 C2
+        - S , M , V Vb L2 S2 V2 C2
       not: passe > passait / a passé / passer @verb-form-after(jusqu’à_ce_que,SUBJUNCTIVE)
     story.1:
-      say: S Nina=nina | V a=AUXILIARY travaillé=work+PAST | O sur=on son=her mémoire=thesis | L2 jusqu’à_ce_que=until:jusqu’à_ce_que , | T2 à=at l’~=DEFINITE aube=dawn , | S2 son=her ordinateur_portable=laptop | V2 tombe=fall>break-down | M2 soudain=suddenly | V2b en_panne=break-down .
+      say: S Nina=nina | V a=AUXILIARY travaillé=work+PAST | O sur=on son=her mémoire=thesis | L2 jusqu’à_ce_que=until:jusqu’à_ce_que | S2 son=her ordinateur_portable=laptop | V2 tombe=fall>break-down | M2 soudain=suddenly | V2b en_panne=break-down , | T2 à=at l’~=DEFINITE aube=dawn .
     story.2:
       say: S elle=she | X n’~=NEGATIVE | V avait=AUXILIARY+IMPERFECT | T jamais=never | Vb fait=make+PAST | O de=PARTITIVE sauvegarde=backup , | L2 alors=so:alors | S2 elle=she | V2 a=AUXILIARY appelé=call+PAST | O2 Tom=tom , | M2 en=in:en larmes=tear .
       clauses: 2=main
@@ -376,7 +409,9 @@ making-a-case:
   sentences:
     adding-a-point.1:
       say: S cet=this appartement=apartment | V est=be | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | C douillet=cozy , | Xb@not-only-with(non_seulement,mais_aussi) mais=but [ aussi=also ] | Cb abordable=affordable .
-      also: S V X Cb , Xb C
+      also:
+        - S V X Cb , Xb C
+        - cet appartement est non seulement douillet, mais abordable aussi.
       not: non seulement > seulement non / ne seulement / non seul @fixed-expression(non_seulement)
     adding-a-point.2:
       say: S l’~=DEFINITE énergie=energy solaire=solar | V est=be | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | C plus=more propre=clean , | Xb@not-only-with(non_seulement,mais_aussi) mais=but [ aussi=also ] | Cb moins=less chère=expensive>cheap | M que=than le=DEFINITE charbon=coal .
@@ -384,12 +419,15 @@ making-a-case:
     adding-a-point.3:
       say: S vous=you+POLITE | V avez=AUXILIARY | X@particle-before-focus(non_seulement) non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only | Vb identifié=identify+PAST | O le=DEFINITE problème=problem , | L2 mais=but [ aussi=also ] | V2 trouvé=find+PAST | O2 une=INDEFINITE solution=solution .
       clauses: 2=main
+      also: vous avez non seulement identifié le problème, mais trouvé aussi une solution.
       not: mais aussi > et aussi / sinon aussi @fixed-pair(non_seulement,mais) / aussi mais @word-before-word(mais,aussi)
     adding-a-point.4:
       say: S les=DEFINITE vaccins=vaccine | V protègent=protect | O non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only nos=our enfants=child , | Ob mais=but [ aussi=also ] toute=whole:tout la=DEFINITE collectivité=community .
+      also: les vaccins protègent non seulement nos enfants, mais toute la collectivité aussi.
       not: protègent non seulement > non protègent seulement / protègent ne seulement / protègent non seuls @fixed-expression(non_seulement)
     adding-a-point.5:
       say: S c’~=this>she | V est=be | C non=not:non@not-only-with(non_seulement,mais_aussi) seulement=only ma=my collègue=colleague , | Cb mais=but [ aussi=also ] ma=my plus=most proche=close-adj amie=friend+FEMININE .
+      also: c’est non seulement ma collègue, mais ma plus proche amie aussi.
     one-or-none.1:
       say: S nous=we | V pouvons=can | L2 soit=either@either-or-with(soit…_soit) | V2 reporter=postpone+INFINITIVE | O2 la=DEFINITE conférence=conference , | L3 soit=or:soit | O3 l’~=it:la | V3 organiser=hold-event+INFINITIVE | M3 en_ligne=online .
       clauses: 2=O 3=beside-2
@@ -408,7 +446,9 @@ making-a-case:
     one-or-none.5:
       say: L soit=either@either-or-with(soit…_soit) | S ce=this thermomètre=thermometer | V est=be | C défectueux=faulty , | L2 soit=or:soit | S2 tu=you | V2 as=have | O2 une=INDEFINITE forte=high:fort fièvre=fever .
       clauses: 2=main
-      also: L2 S2 V2 O2 , L S V C
+      also:
+        - L2 S2 V2 O2 , L S V C
+        - soit ce thermomètre est défectueux, soit tu as une fièvre forte.
     story.1:
       say: S le=DEFINITE nouveau=new dessert=dessert de=of Tom=tom | V contient=contain | O non=not:non seulement=only des=INDEFINITE pêches=peach , | Ob mais=but aussi=also des=INDEFINITE olives=olive .
     story.2:
@@ -417,7 +457,7 @@ making-a-case:
       say: X franchement=frankly , | S tu=you | V dois=must | L2 soit=either | V2 modifier=change+INFINITIVE | O2 la=DEFINITE recette=recipe , | L3 soit=or:soit | V3 trouver=find+INFINITIVE | O3 des=INDEFINITE amis=friend plus=more courageux=brave .
       clauses: 2=O 3=beside-2
     story.4:
-      say: C un_peu=slightly vexé=offended , | S Tom=tom | V ajoute=add | O du=PARTITIVE>some vinaigre=vinegar | L2 et=and | V2 sert=serve | O2 le=DEFINITE dessert=dessert | C2 en_guise_de=as:en_guise_de salade=salad .
+      say: C@extra-information un_peu=slightly vexé=offended , | S Tom=tom | V ajoute=add | O du=PARTITIVE>some vinaigre=vinegar | L2 et=and | V2 sert=serve | O2 le=DEFINITE dessert=dessert | C2 en_guise_de=as:en_guise_de salade=salad .
       clauses: 2=main
     story.5:
       say: S ses=his amis=friend | V mangent=eat | O tout=everything | L2 et=and | O2 le=he | V2 qualifient=call-name | C2 de=LINKER génie=genius .
@@ -466,11 +506,15 @@ adding-detail:
     extra-information.1:
       say: S mon=my voisin=neighbor , | S2 [ qui=RELATIVE+SUBJECT@extra-information | V2 est=be ] | C2 [ un=INDEFINITE ] ingénieur=engineer à_la_retraite=retired , | V a=AUXILIARY réparé=repair+PAST | O mon=my télescope=telescope .
       clauses: 2=in-S
+      also: ingénieur à la retraite, mon voisin a réparé mon télescope.
       not: qui est > que est @word-for-this-sense(qui,que) / qui il est @word-not-needed(il) / quel est @word-for-this-sense(qui,quel)
     extra-information.2:
       say: S le=DEFINITE vieux=old moulin=mill , | S2 qui=RELATIVE+SUBJECT@extra-information | V2 est=AUXILIARY | V2b resté=remain+PAST>be | C2 vide=empty | T2 pendant=for-duration des=INDEFINITE décennies=decade , | V est=be | T maintenant=now | C un=INDEFINITE musée=museum .
       clauses: 2=in-S
-      also: S , (S2 V2 V2b / V2b) (C2 T2) , V (T C) / T , S , S2 V2 V2b C2 T2 , V C / S , S2 T2 V2 V2b C2 , V (T C) ~S2 ~V2
+      also:
+        - S , (S2 V2 V2b / V2b) (C2 T2) , V (T C) / T , S , S2 V2 V2b C2 T2 , V C / S , S2 T2 V2 V2b C2 , V (T C) ~S2 ~V2
+        - T , S , (V2b C2 / C2) T2 , V C / S , C2 T2 , V (T C) ~S2 ~V2 ~V2b
+        - (V2b C2 / C2) T2 , S V (T C) ~S2 ~V2 ~V2b
     extra-information.3:
       say: S madame_Novak=ms-novak , | S2 qui=RELATIVE+SUBJECT@extra-information | V2 fait=make>praise | T2 rarement=seldom | V2b des_compliments=praise:faire_des_compliments , | V a=AUXILIARY qualifié=call-name+PAST | O mon=my croquis=sketch | C de=LINKER@verb-takes-preposition(qualifier,de) chef-d’œuvre=masterpiece .
       clauses: 2=in-S
@@ -478,6 +522,7 @@ adding-detail:
     extra-information.4:
       say: S ce=this tissu=fabric , | O2 [ que=RELATIVE+OBJECT@extra-information | S2 j’~=i | V2 ai=AUXILIARY ] acheté=buy+PAST | P2 en=in:en Inde=india , | V a=AUXILIARY été=PASSIVE+PAST teint=dye | M à=by:à la=DEFINITE main=hand .
       clauses: 2=in-S
+      also: acheté en Inde, ce tissu a été teint à la main.
       not: que > qui @word-for-this-sense(que,qui) / dont @word-for-this-sense(que,dont) / quel @word-for-this-sense(que,quel)
     extra-information.5:
       say: S Léo=leo | V retourne=return:retourner | T souvent=often | P au=to+DEFINITE@contraction(à,Le) Caire=cairo , | P2 où=where-link@extra-information | S2 il=he | V2 a=AUXILIARY | T2 autrefois=once-formerly | V2b étudié=study+PAST | O2 le=DEFINITE journalisme=journalism .
@@ -523,11 +568,15 @@ decisions:
       not: acheter > achetant / acheté / achète @verb-form-after(au_lieu_de,INFINITIVE)
     action-left-out.2:
       say: S il=he | V a=AUXILIARY signé=sign+PAST | O le=DEFINITE bail=lease | L2 sans=without@without-doing-with(sans) | V2 consulter=consult+INFINITIVE | O2 un=INDEFINITE avocat=lawyer .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - S V , L2 V2 O2 , O
       not: consulter > consultant / consulté @verb-form-after(sans,INFINITIVE) / de consulter @word-not-needed(de)
     action-left-out.3:
       say: S nous=we | V devrions=should | Vb coopérer=cooperate | L2 au_lieu_de=instead-of@instead-with(au_lieu_de) | V2 nous=RECIPROCAL accuser=blame+INFINITIVE | M2 [ mutuellement=each-other:mutuellement ] .
-      also: L2 V2 M2 , S V Vb
+      also:
+        - L2 V2 M2 , S V Vb
+        - S V , L2 V2 M2 , Vb
     action-left-out.4:
       say: S tu=you | V peux=can | Vb comprendre=understand | O ce=this film=movie | L2 sans=without@without-doing-with(sans) | V2 lire=read+INFINITIVE | O2 les=DEFINITE sous-titres=subtitle ?
       also: V - S Vb O L2 V2 O2 / L2 V2 O2 , (S V / V - S) Vb O
@@ -546,14 +595,18 @@ decisions:
       not: hacher > haches / hachant @verb-form-after(préférer,INFINITIVE) / à hacher @word-not-needed(à)
     preferring-an-action.3:
       say: S beaucoup=many d’~=of employés=employee | V préfèrent=prefer@preference-with(préférer…_plutôt_que) | Vb travailler=work+INFINITIVE | P à=at la=DEFINITE maison=home | L2 plutôt_que=than:plutôt_que [ de=LINKER ] | V2 faire_la_navette=commute+INFINITIVE | T2 tous=all>every les=DEFINITE jours=day .
-      also: L2 V2 T2 , S V Vb P
+      also:
+        - L2 V2 T2 , S V Vb P
+        - S , L2 V2 T2 , V Vb P
     preferring-an-action.4:
       say: S nous=we | V préférons=prefer@preference-with(préférer…_plutôt_que) | Vb perdre=lose+INFINITIVE | O de_l’~=PARTITIVE argent=money | L2 plutôt_que=than:plutôt_que [ de=LINKER ] | V2 tromper=deceive+INFINITIVE | O2 nos=our clients=client .
       also: L2 V2 O2 , S V Vb O
       not: perdre > perdons / perdu @verb-form-after(préférer,INFINITIVE) / à perdre @word-not-needed(à)
     preferring-an-action.5:
       say: S Sara=sara | V préfère=prefer@preference-with(préférer…_plutôt_que) | Vb résoudre=solve+INFINITIVE | O les=DEFINITE problèmes=problem | L2 plutôt_que=than:plutôt_que [ de=LINKER ] | V2 s’~=REFLEXIVE en=about:en+they@stand-in-word(en) plaindre=complain+INFINITIVE .
-      also: L2 V2 , S V Vb O
+      also:
+        - L2 V2 , S V Vb O
+        - S , L2 V2 , V Vb O
     story.1:
       say: S un=INDEFINITE prestigieux=prestigious hôpital=hospital du=of+DEFINITE Canada=canada | V propose=offer | R à=to Sara=sara | O un=INDEFINITE poste=job:le_poste de=of>as directrice=director+FEMININE bien_payé=well-paid .
     story.2:
@@ -597,7 +650,9 @@ in-a-meeting:
       not: on dit que > on disent que @verb-agrees / dit que @word-needed(on) / on dit de @that-clause-with(que)
     said-or-believed.2:
       say: S nos=our bénéfices=profit | V devraient=must+CONDITIONAL>expect@hearsay-with(devraient) | Vb augmenter=rise+INFINITIVE | M sensiblement=significantly | T l’~=DEFINITE année=year prochaine=next .
-      also: T , S V (Vb M) / S V M Vb T
+      also:
+        - T , S V (Vb M) / S V M Vb T
+        - S V , T , (Vb M) / S , T , V (Vb M)
       not: devraient augmenter > devraient augmentent @one-verb-changes / devraient d’~ augmenter @word-not-needed(d’) / devrait augmenter @verb-agrees
     said-or-believed.3:
       say: S on=one-general | V pense=think>believe@hearsay-with(on_pense_que) | L2 qu’~=that-clause | S2 un=INDEFINITE câble=cable défectueux=faulty | V2 a=AUXILIARY causé=cause+PAST | O2 l’~=DEFINITE incendie=fire-blaze .
@@ -610,7 +665,7 @@ in-a-meeting:
       clauses: 2=O
       not: prendra > prenne / prendre @verb-form-after(on_estime_que,INDICATIVE) / prendront @verb-agrees
     recommending-and-insisting.1:
-      say: S je=i | R vous=you+POLITE | V recommande=recommend | L2 de=LINKER@ask-someone-with(de) | V2 faire=make+INFINITIVE | O2 une=INDEFINITE sauvegarde=backup de=of vos=your données=data .
+      say: S je=i | R [ vous=you+POLITE ] | V recommande=recommend | L2 de=LINKER@ask-someone-with(de) | V2 faire=make+INFINITIVE | O2 une=INDEFINITE sauvegarde=backup de=of vos=your données=data .
       clauses: 2=O
       not: de faire > faire / à faire @verb-takes-preposition(recommander,de) / de faites @verb-form-after(de,INFINITIVE)
     recommending-and-insisting.2:
@@ -626,7 +681,7 @@ in-a-meeting:
       clauses: 2=O
       not: augmente > augmentait / augmentera / augmenter @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.5:
-      say: R me=i | V@verb-before-clause recommandez=recommend - | S vous=you+POLITE | L2 de=LINKER@ask-someone-with(de) | V2 chercher=look-for+INFINITIVE | O2 un=INDEFINITE autre=other fournisseur=supplier ?
+      say: R [ me=i ] | V@verb-before-clause recommandez=recommend - | S vous=you+POLITE | L2 de=LINKER@ask-someone-with(de) | V2 chercher=look-for+INFINITIVE | O2 un=INDEFINITE autre=other fournisseur=supplier ?
       clauses: 2=O
       also: S R V L2 V2 O2
     story.1:
@@ -664,26 +719,37 @@ two-sides:
       notes: despite-with(malgré) even-if-with(même_si) verb-form-after(même_si,INDICATIVE)
   sentences:
     contrasting-facts.1:
-      say: S Omar=omar | V est=be | C optimiste=optimist , | L2 tandis_que=whereas@whereas-with(tandis_que) | S2 sa=his femme=wife | V2 est=be | C2 pessimiste=pessimist .
-      also: L2 S2 V2 C2 , S V C
+      say: S Omar=omar | V est=be | C optimiste=optimist , | L2 tandis_que/tandis_qu’~=whereas@whereas-with(tandis_que) | S2 sa=his femme=wife | V2 est=be | C2 pessimiste=pessimist .
+      also:
+        - L2 S2 V2 C2 , S V C
+        - tandis qu’Omar est optimiste, sa femme est pessimiste.
       not: tandis_que sa femme est > tandis sa femme est @word-needed(que) / tandis_que sa femme soit @verb-form-after(tandis_que,INDICATIVE) / sa femme tandis_que est @linker-first
     contrasting-facts.2:
       say: S j’~=i | V aime=like | O l’~=DEFINITE architecture=architecture contemporaine=contemporary , | L2 alors_que=whereas:alors_que@whereas-with(alors_que) | S2 mon=my grand_frère=older-brother | V2 préfère=prefer | O2 les=DEFINITE châteaux=castle médiévaux=medieval .
       also: L2 S2 V2 O2 , S V O / L2 S V O , S2 V2 O2 / S2 V2 O2 , L2 S V O
     contrasting-facts.3:
       say: S la=DEFINITE population=population urbaine=urban | V augmente=grow:augmenter , | L2 tandis_que=whereas@whereas-with(tandis_que) | S2 la=DEFINITE population=population rurale=rural | V2 diminue=shrink .
-      also: L2 S2 V2 , S V / L2 S V , S2 V2 / S2 V2 , L2 S V / S V , L2 V2 S2
+      also:
+        - L2 S2 V2 , S V / L2 S V , S2 V2 / S2 V2 , L2 S V / S V , L2 V2 S2
+        - la population urbaine augmente, tandis que la rurale diminue.
+        - tandis que la population urbaine augmente, la rurale diminue.
       not: tandis_que > tandis @word-needed(que) / malgré / contrairement @whereas-with(tandis_que)
     contrasting-facts.4:
       say: S tu=you | V as=have | O un=INDEFINITE salaire=salary fixe=fixed , | L2 alors_que=whereas:alors_que@whereas-with(alors_que) | S2 mes=my revenus=income | V2 changent=change-intransitive | T2 chaque=every mois=month .
       also: L2 (S2-V2 T2) , S V O / L2 S V O , S2 V2 T2 / S2 V2 T2 , L2 S V O / S V O , L2 T2 S2 V2
     contrasting-facts.5:
       say: S les=DEFINITE hiboux=owl | V chassent=hunt | T habituellement=usually | Tb la=DEFINITE nuit=night , | L2 tandis_que=whereas@whereas-with(tandis_que) | S2 les=DEFINITE aigles=eagle | V2 chassent=hunt | T2 le=DEFINITE jour=daytime .
-      also: L2 S2 V2 T2 , S V T Tb / L2 S V T Tb , S2 V2 T2 / S2 V2 T2 , L2 S V T Tb / T , S V Tb , L2 S2 V2 T2
+      also:
+        - L2 S2 V2 T2 , S V T Tb / L2 S V T Tb , S2 V2 T2 / S2 V2 T2 , L2 S V T Tb / T , S V Tb , L2 S2 V2 T2
+        - (S , T , V Tb / S V Tb T) , L2 S2 V2 T2
       not: tandis_que les aigles chassent > tandis les aigles chassent @word-needed(que) / tandis_que les aigles chasser @verb-form-after(tandis_que,INDICATIVE) / pendant les aigles chassent @whereas-with(tandis_que)
     despite-obstacles.1:
       say: M malgré=despite@despite-with(malgré) la=DEFINITE forte=heavy-intense pluie=rain , | S elle=she | V a=AUXILIARY terminé=finish+PAST | O son=her premier=first marathon=marathon .
-      also: S V O M / S V , M , O
+      also:
+        - S V O M / S V , M , O
+        - malgré la pluie forte, elle a terminé son premier marathon.
+        - elle a terminé son premier marathon malgré la pluie forte.
+        - elle a, malgré la forte pluie, terminé son premier marathon.
       not: malgré > malgré de @word-not-needed(de) / bien_que @word-for-this-sense(malgré,bien_que) / même_si @word-for-this-sense(malgré,même_si)
     despite-obstacles.2:
       say: S je=i | V continuerai=continue+FUTURE | Vb à=LINKER écrire=write | L2 même_si=even-if@even-if-with(même_si) | S2 personne=nobody | X2 ne=NEGATIVE | V2 publie=publish | O2 mon=my roman=novel .
@@ -703,7 +769,9 @@ two-sides:
       not: même_si > même @word-needed(si) / malgré @word-for-this-sense(même_si,malgré) / même_si qu’~ @word-not-needed(qu’)
     despite-obstacles.5:
       say: M malgré=despite@despite-with(malgré) plusieurs=several revers=setback , | S nous=we | V restons=remain>be+still | C optimistes=optimistic | Mb quant_au=about:quant_à+DEFINITE résultat=outcome .
-      also: S V C Mb , M / S V , M , C Mb / S V C , M , Mb
+      also:
+        - S V C Mb , M / S V , M , C Mb / S V C , M , Mb
+        - Mb , S V C , M
     story.1:
       say: S Nina=nina | V veut=want | Vb regarder=watch | O les=DEFINITE étoiles=star , | L2 tandis_que=whereas | S2 Léo=leo | V2 veut=want | V2b rester=stay | P2 près=near>next-to de=of la=DEFINITE cheminée=fireplace .
     story.2:
@@ -712,7 +780,7 @@ two-sides:
       say: M malgré=despite le=DEFINITE vent=wind glacial=icy , | S Léo=leo | V porte=carry | O le=DEFINITE télescope=telescope de=of Nina=nina | L2 et=and | V2 râle=grumble | T2 sans_arrêt=constantly .
       clauses: 2=main
     story.4:
-      say: P au=at+DEFINITE sommet=top , | S il=he | V regarde=look | Pb dans=in>through le=DEFINITE télescope=telescope | L2 et=and , | M2 de=from stupéfaction=amazement , | V2 en=of:en+it a=have>gasp le_souffle_coupé=gasp .
+      say: P au=at+DEFINITE sommet=top , | S il=he | V regarde=look | Pb dans=in>through le=DEFINITE télescope=telescope | L2 et=and | V2 en=of:en+it a=have>gasp le_souffle_coupé=gasp+amazement .
       clauses: 2=main
     story.5:
       say: T deux=two heures=hour plus_tard=later , | S Nina=nina | V veut=want | M à_tout_prix=desperately | Vb rentrer=go:rentrer+home , | L2 tandis_que=whereas | S2 Léo=leo | V2 refuse=refuse | V2b de=LINKER partir=leave .

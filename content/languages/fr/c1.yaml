@@ -20,7 +20,9 @@ emphasis:
     singling-out.1:
       say: S c’~=this@single-out-with(c’est…_qui) | V est=be | C Nina=nina | S2 qui=RELATIVE+SUBJECT | V2 a=AUXILIARY trouvé=find+PAST | O2 le=DEFINITE fossile=fossil | P2 près=near du=of+DEFINITE vieux=old pont=bridge .
       clauses: 2=in-C
-      also: S V C S2 (V2 , P2 , O2 / , P2 , V2 O2)
+      also:
+        - S V C S2 (V2 , P2 , O2 / , P2 , V2 O2)
+        - P2 , S V C S2 V2 O2
       not: qui a > qu’~ a @word-for-this-sense(qui,que) / a @word-needed(qui) / qui elle a @word-not-needed(elle)
     singling-out.2:
       say: S c’~=this@single-out-with(c’est…_qui) | V est=be | C la=DEFINITE simplicité=simplicity de=of ce=this design=design | S2 qui=RELATIVE+SUBJECT | O2 le=it:le | V2 rend=make:rendre | C2 si=so-degree:si beau=beautiful .
@@ -41,11 +43,21 @@ emphasis:
     leading-up.1:
       say: O2@opener-first(ce_dont) ce=this>what@lead-up-with(ce_dont) dont=RELATIVE+of | S2 j’~=i | V2 ai=have>need besoin=need , | S c’~=this@pronoun-repeats-noun(c’) | V est=be | C [ d’~=of ] une=INDEFINITE pièce=room spacieuse=spacious avec=with une=INDEFINITE bonne=good aération=ventilation .
       clauses: 2=A
-      not: ce dont > ce que @word-for-this-sense(ce_dont,ce_que) / ce qui @word-for-this-sense(ce_dont,ce_qui) / dont @word-needed(ce)
+      also:
+        - ce dont j’ai besoin est une pièce spacieuse avec une bonne aération.
+        - une pièce spacieuse avec une bonne aération, c’est ce dont j’ai besoin.
+        - une pièce spacieuse avec une bonne aération est ce dont j’ai besoin.
+        - ce dont j’ai besoin, c’est d’une spacieuse pièce avec une bonne aération.
+        - c’est une pièce spacieuse avec une bonne aération dont j’ai besoin.
+      not: ce dont > ce quoi @word-for-this-sense(dont,quoi) / ce qui @word-for-this-sense(ce_dont,ce_qui) / dont @word-needed(ce)
     leading-up.2:
       say: O2@opener-first(ce_que) ce=this>what@lead-up-with(ce_que) que=RELATIVE+OBJECT | S2 nous=we | V2 admirons=admire | M2 le_plus=most | P2 chez=about:chez Nina=nina , | S c’~=this | V est=be | C sa=her résilience=resilience dans=in les=DEFINITE périodes=times-period difficiles=difficult .
       clauses: 2=A
-      also: P2 , O2 S2 V2 M2 , S V C / C , S V O2 S2 V2 M2 P2 / C V O2 S2 V2 M2 P2 / O2 S2 V2 M2 P2 V C ~S
+      also:
+        - P2 , O2 S2 V2 M2 , S V C / C , S V O2 S2 V2 M2 P2 / C V O2 S2 V2 M2 P2 / O2 S2 V2 M2 P2 V C ~S
+        - O2 S2 V2 P2 M2 , S V C
+        - c’est sa résilience dans les périodes difficiles que nous admirons le plus chez Nina.
+        - chez Nina, c’est sa résilience dans les périodes difficiles que nous admirons le plus.
       not: ce que > ce qui @word-for-this-sense(ce_que,ce_qui) / quoi @word-for-this-sense(ce_que,quoi) / que @word-needed(ce)
     leading-up.3:
       say: S2@opener-first(ce_qui) ce=this>what@lead-up-with(ce_qui) qui=RELATIVE+SUBJECT | V2 inquiète=worry-someone | O2 les=DEFINITE chercheurs=researcher , | S c’~=this | V est=be | C la=DEFINITE perte=loss de=of biodiversité=biodiversity dans=in nos=our rivières=river .
@@ -55,15 +67,21 @@ emphasis:
         - c’est la perte de biodiversité dans nos rivières qui inquiète les chercheurs.
       not: ce qui > ce qu’~ @word-for-this-sense(ce_qui,ce_que) / quoi @word-for-this-sense(ce_qui,quoi) / qui @word-needed(ce)
     leading-up.4:
-      say: O2@opener-first(tout_ce_que) tout=all@lead-up-with(tout_ce_que) ce=this que=RELATIVE+OBJECT | S2 je=i | V2 veux=want | T2 après=after une=INDEFINITE réunion=meeting ennuyeuse=tedious , | S [ c’~=this ] | V est=be | C une=INDEFINITE promenade=walk-noun vivifiante=refreshing .
+      say: O2@opener-first(tout_ce_que) tout=all@lead-up-with(tout_ce_que) ce=this que=RELATIVE+OBJECT | S2 je=i | V2 veux=want | T2 après=after une=INDEFINITE réunion=meeting ennuyeuse=tedious , | S c’~=this | V est=be | C une=INDEFINITE promenade=walk-noun vivifiante=refreshing .
       clauses: 2=A
       also:
         - T2 , O2 S2 V2 , S V C / O2 S2 V2 , S V C T2 / C , S V O2 S2 V2 T2
         - tout ce que je veux après une ennuyeuse réunion, c’est une promenade vivifiante.
+        - O2 S2 V2 T2 V C / T2 , O2 S2 V2 V C / O2 S2 V2 V C T2 / C V O2 S2 V2 T2 / T2 , C V O2 S2 V2 / T2 , C , S V O2 S2 V2 ~S
+        - tout ce que je veux après une réunion ennuyeuse, c’est une vivifiante promenade.
+        - tout ce que je veux après une ennuyeuse réunion, c’est une vivifiante promenade.
+        - après une ennuyeuse réunion, tout ce que je veux, c’est une promenade vivifiante.
     leading-up.5:
       say: O2@opener-first(ce_que) ce=this>what@lead-up-with(ce_que) que=RELATIVE+OBJECT | S2 vous=you+POLITE | V2 devriez=should | V2b faire=do | T2 d’abord=first-adv , | S c’~=this | V est=be | V3 [ de=LINKER ] débrancher=unplug+INFINITIVE | O3 tous=all>every les=DEFINITE appareils=appliance de=of la=DEFINITE cuisine=kitchen .
       clauses: 2=A 3=C
-      also: (O2 S2 V2 T2 V2b / T2 , O2 S2 V2 V2b) , S V V3 O3 / O2 S2 V2 V2b , S V T2 V3 O3
+      also:
+        - (O2 S2 V2 T2 V2b / T2 , O2 S2 V2 V2b) , S V V3 O3 / O2 S2 V2 V2b , S V T2 V3 O3
+        - O2 S2 V2 (V2b T2) V V3 O3 ~S
     story.1:
       say: T chaque=every matin=morning , | S monsieur_Silva=mr-silva | V découvrait=discover+IMPERFECT | L2 qu’~=that-clause | S2 un=INDEFINITE autre=other plant=seedling | V2 avait=AUXILIARY+IMPERFECT disparu=disappear+PAST | P2 de=from son=his jardin=garden .
       clauses: 2=O
@@ -73,7 +91,7 @@ emphasis:
     story.3:
       say: S Tom=tom | V accepta=agree-consent+AORIST | M@manner-after-verb à_contrecœur=reluctantly | Vb de=LINKER passer=spend-time | O une=INDEFINITE nuit=night bien=very:bien fraîche=chilly | V2 à=LINKER surveiller=watch:surveiller+INFINITIVE | O2 le=DEFINITE jardin=garden | M2 avec=with lui=he .
     story.4:
-      say: O2@opener-first(ce_que) ce=this>what qu’~=RELATIVE | S2 ils=they | V2 virent=see+AORIST | T2 à=at minuit=midnight , | S c’~=this | V était=be+IMPERFECT | C une=INDEFINITE armée=army d’~=of escargots=snail | S3 qui=RELATIVE | V3 marchait=march-verb:marcher+IMPERFECT | P3 sur=on>toward les=DEFINITE laitues=lettuce .
+      say: O2@opener-first(ce_que) ce=this>what qu’~=RELATIVE | S2 ils=they | V2 virent=see+AORIST | T2 à=at minuit=midnight , | S c’~=this | V était=be+IMPERFECT | C une=INDEFINITE armée=army d’~=of escargots=snail | S3 qui=RELATIVE | V3 marchait=march-verb:marcher+IMPERFECT | P3 vers=toward les=DEFINITE laitues=lettuce .
       clauses: 2=A 3=in-C
     story.5:
       say: T le=DEFINITE lendemain=next+day:le_lendemain , | S le=DEFINITE chien=dog | V reçut=receive+AORIST | O des=INDEFINITE excuses=apology officielles=formal et=and un=INDEFINITE os=bone énorme=enormous .
@@ -107,7 +125,9 @@ whatever-happens:
     no-matter-how.1:
       say: S Sara=sara | V a=have>no-matter beau=no-matter:avoir_beau@no-matter-with(avoir_beau) | Vb être=be+INFINITIVE | C fatiguée=tired , | S2 elle=she | V2 est=be | T2 toujours=always | C2 pleine_de_tact=tactful | M2 avec=with ses=her patients=patient .
       clauses: 2=main
-      also: S2 V Vb C , S V2 T2 C2 M2 / S V Vb C , M2 , S2 V2 T2 C2
+      also:
+        - S2 V Vb C , S V2 T2 C2 M2 / S V Vb C , M2 , S2 V2 T2 C2
+        - S V Vb C , S2 V2 T2 , M2 , C2
       not: beau être > belle être @word-never-changes(beau) / beau est @verb-form-after(avoir_beau,INFINITIVE) / beau d’~ être @word-not-needed(d’)
     no-matter-how.2:
       say: S tu=you | V auras=have+FUTURE>no-matter beau=no-matter:avoir_beau@no-matter-with(avoir_beau) | O me=i | Vb flatter=flatter+INFINITIVE , | S2 je=i | X2 ne=NEGATIVE | R2 te=you | V2 prêterai=lend+FUTURE | X2b pas=not | O2 ma=my voiture=car .
@@ -128,15 +148,21 @@ whatever-happens:
       not: puisse > peut / pourra / pouvoir @verb-form-after(aussi…_que,SUBJUNCTIVE)
     covering-every-case.1:
       say: L2 quoi_qu’~=whatever@no-matter-with(quoi_que) | S2 il=PLACEHOLDER | V2 arrive=happen:arriver+SUBJUNCTIVE | P2 au=at+DEFINITE travail=work-noun , | S tu=you | V peux=can | T toujours=always | Vb te=REFLEXIVE confier=confide | R@receiver-after-verb à=to moi=i .
-      also: S V T Vb R , L2 S2 V2 P2 / P2 , L2 S2 V2 , S V T Vb R
+      also:
+        - S V T Vb R , L2 S2 V2 P2 / P2 , L2 S2 V2 , S V T Vb R
+        - S V T , L2 S2 V2 P2 , Vb R
       not: il arrive > il arrivera / il arriverait / il arriver @verb-form-after(quoi_que,SUBJUNCTIVE)
     covering-every-case.2:
       say: S2@opener-first(celui_qui) celui=that:celui>whoever qui=RELATIVE+SUBJECT@relative-with(qui) | V2 a=AUXILIARY conçu=design-verb+PAST | O2 ce=this mécanisme=mechanism ingénieux=ingenious | V connaissait=know:connaître+IMPERFECT | M très=very bien=well>much | O les=DEFINITE horloges=clock .
       clauses: 2=S
-      also: S2 V2 O2 V O M
+      also:
+        - S2 V2 O2 V O M
+        - celui qui a conçu ce mécanisme ingénieux connaissait bien les horloges.
     covering-every-case.3:
       say: S nous=we | V devons=must | Vb payer=pay | O la=DEFINITE facture=invoice , | L2 que=whether:que@whether-or-not-with(que…_ou_non) | S2 le=DEFINITE résultat=result | R2 nous=we | V2 plaise=like:plaire+SUBJUNCTIVE@liked-thing-is-subject(plaire) | X2@whether-or-not-with(ou_non) ou=or non=not:non .
-      also: L2 S2 R2 V2 X2 , S V Vb O
+      also:
+        - L2 S2 R2 V2 X2 , S V Vb O
+        - S V Vb O , L2 R2 V2 X2 S2 / L2 R2 V2 X2 S2 , S V Vb O / S V , L2 S2 R2 V2 X2 , Vb O
       not: plaise > plaît / plaira / plaire @form-needed(SUBJUNCTIVE)
     covering-every-case.4:
       say: P2@opener-first(où_que) où=wherever@no-matter-with(où_que) qu’~=wherever+PART | S2 elle=she | V2 aille=go+SUBJUNCTIVE , | S Mia=mia | V emporte=take:emporter | O un=INDEFINITE carnet_de_croquis=sketchbook et=and quelques=a-few crayons=pencil .
@@ -144,11 +170,14 @@ whatever-happens:
         - S V O , P2 S2 V2 / S , P2 S2 V2 , V O / S V , P2 S2 V2 , O
         - où qu’elle aille, Mia emporte quelques crayons et un carnet de croquis.
         - Mia emporte quelques crayons et un carnet de croquis, où qu’elle aille.
+        - Mia, où qu’elle aille, emporte quelques crayons et un carnet de croquis.
       not: aille > va / ira / aller @verb-form-after(où_que,SUBJUNCTIVE)
     covering-every-case.5:
-      say: C2@opener-first(quel_que) quel=whichever@no-matter-with(quel_que_soit) que=whichever+PART | V2 soit=be+SUBJUNCTIVE | S2 l’~=DEFINITE itinéraire=itinerary | O3 que=RELATIVE | S3 vous=you+POLITE | V3 choisirez=choose+FUTURE , | S vous=you+POLITE | V passerez=spend-time+FUTURE | O deux=two nuits=night | P sur=on la=DEFINITE péninsule=peninsula .
+      say: C2@opener-first(quel_que) quel=whichever@no-matter-with(quel_que_soit) que=whichever+PART | V2 soit=be+SUBJUNCTIVE | S2 l’~=DEFINITE itinéraire=itinerary | O3 [ que=RELATIVE | S3 vous=you+POLITE | V3 choisirez=choose+FUTURE ] , | S vous=you+POLITE | V passerez=spend-time+FUTURE | O deux=two nuits=night | P sur=on la=DEFINITE péninsule=peninsula .
       clauses: 3=in-S2
-      also: S V O P , C2 V2 S2 O3 S3 V3
+      also:
+        - S V O P , C2 V2 S2 O3 S3 V3
+        - C2 V2 S2 O3 S3 V3 , S V P O
       not: quel que soit > quel que est @verb-form-after(quel_que,SUBJUNCTIVE) / quelle que soit @word-agrees-with(quel,itinéraire) / quelque soit @word-for-this-sense(quel_que,quelque)
     story.1:
       say: S Omar=omar | V avait=AUXILIARY+IMPERFECT promis=promise+PAST | R à=to sa=his fille=daughter | L2 qu’~=that-clause | S2 il=he | V2 jouerait=play-music+CONDITIONAL | O2 de=of la=DEFINITE guitare=guitar | P2 à=at sa=her fête=party , | L3 quoi_qu’~=whatever | S3 il=PLACEHOLDER | V3 arrive=happen:arriver+SUBJUNCTIVE .
@@ -187,41 +216,60 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 si=if | S2 j’~=i | V2 avais=AUXILIARY+IMPERFECT rechargé=charge-battery+PAST | O2 mon=my téléphone=phone | T2 hier_soir=last-night , | S nous=we | X ne=NEGATIVE | V serions=be+CONDITIONAL@mixed-condition | Xb pas=not | C perdus=lost | T maintenant=now .
-      also: L2 (S2 V2 O2 T2 / T2 S2 V2 O2) , (S X V Xb (C T) / T S X V Xb C) / (S X V Xb (C T) / T , S X V Xb C) L2 (S2 V2 O2 T2 / T2 S2 V2 O2)
+      also:
+        - L2 (S2 V2 O2 T2 / T2 S2 V2 O2) , (S X V Xb (C T) / T S X V Xb C) / (S X V Xb (C T) / T , S X V Xb C) L2 (S2 V2 O2 T2 / T2 S2 V2 O2)
+        - L2 S2 V2 T2 O2 , (S X V Xb (C T) / T S X V Xb C) / (S X V Xb (C T) / T , S X V Xb C) L2 S2 V2 T2 O2
+        - T2 , L2 S2 V2 O2 , S X V Xb (C T) / L2 S2 V2 (O2 T2) , S X V T Xb C
       not: avais > aurais / aie @verb-form-after(si,PAST_PERFECT) / étais @auxiliary-choice(recharger,avoir)
     another-present.2:
       say: L2 si=if | S2 tu=you | V2 avais=AUXILIARY+IMPERFECT mis=put+PAST>wear | O2 de=INDEFINITE meilleures=good+COMPARATIVE chaussures=shoe , | S tu=you | X n’~=NEGATIVE | V aurais=have+CONDITIONAL@mixed-condition | Xb pas=not | O d’~=PARTITIVE ampoules=blister | T maintenant=now .
-      also: L2 S2 V2 O2 , T S X V Xb O / (S X V Xb O T / T , S X V Xb O) L2 S2 V2 O2
-      not: aurais > auras / aies / avais @form-needed(CONDITIONAL)
+      also:
+        - L2 S2 V2 O2 , T S X V Xb O / (S X V Xb O T / T , S X V Xb O) L2 S2 V2 O2
+        - L2 S2 V2 O2 , S X V (Xb T) O / S X V Xb T O L2 S2 V2 O2
+      not: aurais > auras / aies @form-needed(CONDITIONAL) / aurait @verb-agrees
     another-present.3:
       say: S il=he | V serait=be+CONDITIONAL@mixed-condition | C menuisier=carpenter | T aujourd’hui=today | L2 s’~=if | S2 il=he | V2 avait=AUXILIARY+IMPERFECT terminé=finish+PAST | O2 son=his apprentissage=apprenticeship .
-      also: (S V T C / T , S V C) L2 S2 V2 O2 / L2 S2 V2 O2 , (S V (T C) / T S V C)
+      also:
+        - (S V T C / T , S V C) L2 S2 V2 O2 / L2 S2 V2 O2 , (S V (T C) / T S V C)
+        - T , L2 S2 V2 O2 , S V C
       not: avait > aurait / ait / aura @verb-form-after(si,PAST_PERFECT)
     another-present.4:
       say: L2 s’~=if | S2 ils=they | X2 n’~=NEGATIVE | V2 avaient=AUXILIARY+IMPERFECT | X2b pas=not | V2b dilapidé=squander+PAST | O2 leur=their héritage=inheritance , | S ils=they | V posséderaient=own-verb+CONDITIONAL@mixed-condition | T encore=still | O le=DEFINITE verger=orchard .
       also: S V T O L2 S2 X2 V2 X2b V2b O2
     another-present.5:
       say: S Sara=sara | V serait=be+CONDITIONAL@mixed-condition - | Sb elle=she>sara@pronoun-repeats-noun(elle) | C médecin=doctor | T aujourd’hui=today | L2 si=if | S2 ses=her parents=parent | X2 n’~=NEGATIVE | V2 avaient=AUXILIARY+IMPERFECT | X2b pas=not | V2b fait=make+PAST>sacrifice-verb | O2 tant=so-degree:tant+much de=of sacrifices=sacrifice ?
-      also: (S V - Sb / S V) (C T) L2 S2 X2 V2 X2b V2b O2 / L2 S2 X2 V2 X2b V2b O2 , (S V - Sb / S V) (C T) / T , S V - Sb C L2 S2 X2 V2 X2b V2b O2 ~Sb
+      also:
+        - (S V - Sb / S V) (C T) L2 S2 X2 V2 X2b V2b O2 / L2 S2 X2 V2 X2b V2b O2 , (S V - Sb / S V) (C T) / T , S V - Sb C L2 S2 X2 V2 X2b V2b O2 ~Sb
+        - T , S V C L2 S2 X2 V2 X2b V2b O2 ~Sb
     deducing-the-past.1:
       say: S quelqu’un=someone | V a=AUXILIARY dû=must-deduction+PAST@past-deduction-with(a_dû) | Vb manger=eat+INFINITIVE | O le=DEFINITE gâteau=cake , | L2 car=because:car | S2 il=PLACEHOLDER | V2 y=exist+PART a=exist | O2@existing-thing-after-verb des=INDEFINITE miettes=crumb | P2 partout=everywhere .
       clauses: 2=main
-      also: S V Vb O , L2 S2 V2 P2 O2 / S V Vb O , S2 V2 O2 P2 ~L2
+      also:
+        - S V Vb O , L2 S2 V2 P2 O2 / S V Vb O , S2 V2 O2 P2 ~L2
+        - S2 V2 O2 P2 , S V Vb O ~L2
       not: dû manger > dû mangé @verb-form-after(dû,INFINITIVE) / dû de manger @word-not-needed(de) / devoir manger @verb-form-after(a,PARTICIPLE)
     deducing-the-past.2:
       say: S ton=your passeport=passport | X ne=NEGATIVE | V peut=can@past-deduction-with(ne_peut_pas_avoir) | Xb pas=not | Vb avoir=AUXILIARY+INFINITIVE expiré=expire+PAST , | L2 puisque=because:puisque | S2 tu=you | O2 l’~=it:le | V2 as=AUXILIARY | V2b renouvelé=renew+PAST | X2@particle-before-focus(seulement) seulement=only | T2 l’~=DEFINITE année=year dernière=last-previous .
-      also: S X (V Xb / V) Vb , L2 S2 O2 V2 (V2b (X2 T2) / X2 V2b T2) / L2 S2 O2 V2 (V2b (X2 T2) / X2 V2b T2) , S X V Xb Vb ~Xb
+      also:
+        - S X (V Xb / V) Vb , L2 S2 O2 V2 (V2b (X2 T2) / X2 V2b T2) / L2 S2 O2 V2 (V2b (X2 T2) / X2 V2b T2) , S X V Xb Vb ~Xb
+        - L2 S2 O2 V2 V2b (X2 T2) , S X V Vb ~Xb
     deducing-the-past.3:
       say: S j’~=i | V ai=AUXILIARY | X peut-être=perhaps>may@possibility-with(peut-être) | Vb égaré=misplace+PAST | O le=DEFINITE reçu=receipt | L2 en=while:en | V2 rangeant=tidy-verb+GERUND | O2 le=DEFINITE bureau=office .
-      also: L2 V2 O2 , S V X Vb O
+      also:
+        - L2 V2 O2 , S V X Vb O
+        - S V X , L2 V2 O2 , Vb O
     deducing-the-past.4:
       say: S les=DEFINITE radiateurs=radiator | V sont=be | C froids=cold , | L2 donc=so | S2 le=DEFINITE chauffage=heating | V2 a=AUXILIARY | V2b dû=must-deduction+PAST@past-deduction-with(a_dû) | V2c s’~=REFLEXIVE arrêter=stop+INFINITIVE | T2 pendant=during la=DEFINITE nuit=night .
       clauses: 2=main
-      also: S V C , (S2 V2 L2 V2b V2c T2 / L2 , T2 , S2 V2 V2b V2c)
+      also:
+        - S V C , (S2 V2 L2 V2b V2c T2 / L2 , T2 , S2 V2 V2b V2c)
+        - S V C ; T2 , S2 V2 L2 V2b V2c / S V C , L2 S2 V2 V2b , T2 , V2c
       not: a dû s’~ arrêter > est dû s’~ arrêter @auxiliary-choice(devoir,avoir) / a dû s’~ arrêté / a dû s’~ arrête @verb-form-after(dû,INFINITIVE)
     deducing-the-past.5:
       say: S les=DEFINITE alpinistes=mountaineer | V ont=AUXILIARY | X peut-être=perhaps>may@possibility-with(peut-être) | Vb fait_demi-tour=turn-back+PAST | M à_cause=because-of du=of+DEFINITE terrain=terrain difficile=difficult .
-      also: M , S V X Vb / S V Vb , X M
+      also:
+        - M , S V X Vb / S V Vb , X M
+        - S , M , V X Vb
       not: ont peut-être fait_demi-tour > peut-être fait_demi-tour @word-needed(ont) / sont peut-être fait_demi-tour @auxiliary-choice(faire,avoir) / ont peut-être faire_demi-tour @verb-form-after(ont,PARTICIPLE)
     story.1:
       say: S Mia=mia | V trouva=find+AORIST | O un=INDEFINITE bouquet=bouquet de=of violettes=violet | P à=at la=DEFINITE porte=door de=of son=her studio=studio , | L2 mais=but | S2 il=PLACEHOLDER | X2 n’~=NEGATIVE | V2 y=exist+PART avait=exist+IMPERFECT | O2@existing-thing-after-verb aucun=none petit_mot=note .
@@ -265,7 +313,9 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: V2 ayant=AUXILIARY+PARTICIPLE@after-with(ayant) examiné=examine+PAST>scrutinize | M2 à_la_loupe=scrutinize+PART | O2 chaque=every page=page du=of+DEFINITE contrat=contract , | S madame_Novak=ms-novak | O l’~=it:le | V a=AUXILIARY | T enfin=finally | Vb signé=sign+PAST .
-      also: V2 O2 M2 , S O V T Vb / S , V2 (O2 M2) , O V T Vb / S O V T Vb , V2 (O2 M2)
+      also:
+        - V2 O2 M2 , S O V T Vb / S , V2 (O2 M2) , O V T Vb / S O V T Vb , V2 (O2 M2)
+        - V2 (M2 O2) , S O V Vb T / T , V2 (M2 O2) , S O V Vb
       not: ayant examiné > ayant examiner @verb-form-after(ayant,PARTICIPLE) / étant examiné @auxiliary-choice(examiner,avoir) / avoir examiné @form-needed(PARTICIPLE)
     act-after-act.2:
       say: V2 ayant=AUXILIARY+PARTICIPLE@shared-subject grandi=grow-up+PAST | P2 au=in:à+DEFINITE Canada=canada , | S je=i | V suis=be | C habituée=accustomed | M aux=to+DEFINITE hivers=winter longs=long et=and froids=cold .
@@ -274,6 +324,9 @@ saying-it-briefly:
         - ayant grandi au Canada, je suis habituée aux hivers froids et longs.
         - ayant grandi au Canada, je suis habituée aux longs hivers froids.
         - ayant grandi au Canada, je suis habituée aux longs et froids hivers.
+        - je suis habituée aux longs hivers froids, ayant grandi au Canada.
+        - je suis habituée aux hivers froids et longs, ayant grandi au Canada.
+        - je suis habituée aux longs et froids hivers, ayant grandi au Canada.
       not: ayant grandi > avoir grandi / ai grandi @form-needed(PARTICIPLE) / ayant grandir @verb-form-after(ayant,PARTICIPLE)
     act-after-act.3:
       say: L2 après=after@after-with(après_avoir) | V2 avoir=AUXILIARY+INFINITIVE rénové=renovate+PAST | O2 la=DEFINITE cuisine=kitchen , | S nous=we | X n’~=NEGATIVE | V avions=have+IMPERFECT | Xb plus=not:ne…_plus>none+remain | O d’~=PARTITIVE argent=money | M pour=for de=INDEFINITE nouveaux=new meubles=furniture .
@@ -284,10 +337,13 @@ saying-it-briefly:
       not: ayant recueilli > ayantes recueilli @word-never-changes(ayant) / étant recueilli @auxiliary-choice(recueillir,avoir) / ayant recueillir @verb-form-after(ayant,PARTICIPLE)
     act-after-act.5:
       say: V2 [ ayant=AUXILIARY+PARTICIPLE@shared-subject été=PASSIVE+PAST ] escroqué=cheat-swindle | T2 une_fois=once , | S Tom=tom | V se=REFLEXIVE méfie=suspect:se_méfier>wary | T désormais=now:désormais | O des=of+DEFINITE offres=offer-noun anormalement=unusually bon_marché=cheap .
-      also: S , V2 T2 , V T O / S V T O , V2 T2 / V2 T2 , (T S V O / S V O T)
+      also:
+        - S , V2 T2 , V T O / S V T O , V2 T2 / V2 T2 , (T S V O / S V O T)
+        - S , V2 T2 , V O T / T , V2 T2 , S V O / T , S V O , V2 T2
+        - ayant été une fois escroqué, Tom se méfie désormais des offres anormalement bon marché.
     accompanying-circumstance.1:
-      say: S Léo=leo | V courait=run+IMPERFECT | P le_long=along du=of+DEFINITE quai=platform | V2 [ en=GERUND@accompanying-with(en…_-ant) ] serrant=clutch+PARTICIPLE | O2 son=his billet=ticket | P2 dans=in une=one main=hand .
-      also: S V P V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
+      say: S Léo=leo | V courait=run+IMPERFECT | P le_long=along du=of+DEFINITE quai=platform , | V2 [ en=GERUND@accompanying-with(en…_-ant) ] serrant=clutch+PARTICIPLE | O2 son=his billet=ticket | P2 dans=in une=one main=hand .
+      also: S V P , V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P / S V , V2 O2 P2 , P
       not: serrant > serrer / serré / serrait @verb-form-after(en,GERUND)
     accompanying-circumstance.2:
       say: S nous=we | V attendions=wait+IMPERFECT | O le=DEFINITE dernier=last bus=bus , | S2 les=DEFINITE>our doigts=finger | C2 engourdis=numb@accompanying-with(les_doigts_engourdis) | M2 par=by>because-of le=DEFINITE froid=cold-noun .
@@ -295,13 +351,15 @@ saying-it-briefly:
       not: engourdis > engourdi / engourdies @adjective-agrees / engourdir @form-needed(PARTICIPLE)
     accompanying-circumstance.3:
       say: S les=DEFINITE deux=two amis=friend âgés=elderly | V étaient=be+IMPERFECT assis=sit | P dans=in le=DEFINITE jardin=garden , | V2 se=REFLEXIVE remémorant=reminisce+PARTICIPLE@accompanying-with(-ant) | O2 leur=their jeunesse=youth .
-      also: V2 O2 , S V P / S , V2 O2 , V P / P , S V , V2 O2
+      also:
+        - V2 O2 , S V P / S , V2 O2 , V P / P , S V , V2 O2
+        - S V , V2 O2 , P / P V S , V2 O2
     accompanying-circumstance.4:
       say: S je=i | X ne=NEGATIVE | V peux=can | Xb pas=not | Vb me=REFLEXIVE concentrer=concentrate | O sur=on mon=my travail=work-noun | M avec=with@accompanying-with(avec…_qui) ces=this voitures=car | S2 qui=RELATIVE | V2 klaxonnent=honk | P2 sous=under>outside-of ma=my fenêtre=window .
       clauses: 2=in-M
       also: M S2 V2 P2 , S X (V Xb / V) Vb O / S X V Vb O M S2 V2 P2 ~Xb
     accompanying-circumstance.5:
-      say: S les=DEFINITE passagers=passenger | V ont=AUXILIARY quitté=leave:quitter+PAST | O le=DEFINITE train=train étouffant=stuffy | V2 [ en=GERUND@accompanying-with(en…_-ant) ] râlant=grumble+PARTICIPLE | O2 contre=against>about le=DEFINITE long=long retard=delay .
+      say: S les=DEFINITE passagers=passenger | V ont=AUXILIARY quitté=leave:quitter+PAST | O le=DEFINITE train=train étouffant=stuffy , | V2 [ en=GERUND@accompanying-with(en…_-ant) ] râlant=grumble+PARTICIPLE | O2 contre=against>about le=DEFINITE long=long retard=delay .
       also: V2 O2 , S V O / S , V2 O2 , V O
       not: râlant > râlants @word-never-changes(râlant) / râler / râlaient @verb-form-after(en,GERUND)
     story.1:
@@ -362,7 +420,9 @@ reports:
       also: S V C O
     formal-links.1:
       say: M compte_tenu=in-view-of@formal-link-with(compte_tenu_de) des=of+DEFINITE dommages=damage structurels=structural , | S la=DEFINITE bibliothèque=library | V restera=remain+FUTURE | C fermée=closed | T pour_une_durée_indéterminée=indefinitely .
-      also: S V C T , M / S , M , V C T
+      also:
+        - S V C T , M / S , M , V C T
+        - S V C , M , T / S V , M , C T
       not: des > de les @contraction(de,les) / aux / les @fixed-expression(compte_tenu_de)
     formal-links.2:
       say: S je=i | R vous=you+POLITE | V écris=write | M au_sujet=with-regard-to@formal-link-with(au_sujet_de) de=of la=DEFINITE facture=invoice | O2 que=RELATIVE | S2 vous=you+POLITE | V2 avez=AUXILIARY envoyée=send+PAST | T2 la=DEFINITE semaine=week dernière=last-previous .
@@ -377,6 +437,7 @@ reports:
         - S V Vb O , M / S V , M , Vb O / S , M , V Vb O
         - conformément aux nouvelles règles, les candidats doivent tous satisfaire aux mêmes critères.
         - les candidats doivent tous satisfaire aux mêmes critères, conformément aux nouvelles règles.
+        - conformément aux règles nouvelles, tous les candidats doivent satisfaire aux mêmes critères.
       not: conformément aux > conformément des / conformément avec les @fixed-expression(conformément_à) / conformément à les @contraction(à,les)
     formal-links.5:
       say: M en_termes=in-terms-of@formal-link-with(en_termes_de) de=of coût=cost-noun , | S la=DEFINITE différence=difference entre=between les=DEFINITE deux=two options=option | V est=be | C négligeable=negligible .
@@ -384,6 +445,10 @@ reports:
         - S V C M / S , M , V C / S V , M , C
         - la différence en termes de coût entre les deux options est négligeable.
         - en termes de coût, la différence est négligeable entre les deux options.
+        - la différence de coût entre les deux options est négligeable.
+        - entre les deux options, la différence en termes de coût est négligeable.
+        - entre les deux options, la différence est négligeable en termes de coût.
+        - en termes de coût, entre les deux options, la différence est négligeable.
     story.1:
       say: S le=DEFINITE rapport=report de=of Nina=nina | V montrait=show+IMPERFECT | L2 que=that-clause | S2 la=DEFINITE suppression=removal de=of la=DEFINITE végétation=vegetation sauvage=wild | V2 était=be+IMPERFECT | C2 néfaste=detrimental | M2 aux=to+DEFINITE abeilles=bee de=of la=DEFINITE ville=town .
       clauses: 2=O
@@ -428,7 +493,9 @@ careful-claims:
       not: à souffrir > de souffrir / souffrir @verb-takes-preposition(avoir_tendance,à) / à souffrent @verb-form-after(à,INFINITIVE)
     tendencies-and-appearances.2:
       say: S le=DEFINITE nouveau=new médicament=medicine | V semble=seem@seeming-with(sembler) | Vb soulager=alleviate+INFINITIVE | O la=DEFINITE douleur=pain | L2 sans=without | V2 causer=cause+INFINITIVE | O2 de=INDEFINITE graves=serious:grave effets_secondaires=side-effect .
-      also: L2 V2 O2 , S V Vb O
+      also:
+        - L2 V2 O2 , S V Vb O
+        - S V , L2 V2 O2 , Vb O / S , L2 V2 O2 , V Vb O
       not: soulager > de soulager @word-not-needed(de) / à soulager @word-not-needed(à) / soulage @verb-form-after(sembler,INFINITIVE)
     tendencies-and-appearances.3:
       say: S j’~=i | V ai=have>tend tendance=tend@tendency-with(avoir_tendance_à) | Vb à=LINKER me=REFLEXIVE fier=trust:se_fier+INFINITIVE | O à=to mon=my intuition=intuition | L2 quand=when-link | S2 je=i | V2 dois=must | V2b décider=decide | M2 vite=quickly .
@@ -441,6 +508,9 @@ careful-claims:
       also:
         - S V Vb Vc M L2 S2 V2 C2 / L2 S2 V2 C2 , S V (M Vb-Vc)
         - les élèves ont davantage tendance à rêvasser quand les cours sont monotones et longs.
+        - S , L2 S2 V2 C2 , V (M Vb-Vc)
+        - quand les cours sont monotones et longs, les élèves ont davantage tendance à rêvasser.
+        - les élèves ont tendance à davantage rêvasser quand les cours sont longs et monotones.
       not: à rêvasser > de rêvasser / pour rêvasser @verb-takes-preposition(avoir_tendance,à) / à rêvassent @verb-form-after(à,INFINITIVE)
     partial-denial.1:
       say: S les=DEFINITE matériaux=material chers=expensive | X ne=NEGATIVE | V sont=be | Xb pas=not | Xc forcément=necessarily@partial-denial-with(pas_forcément) | C plus=more résistants=durable | M que=than les=DEFINITE matériaux=material bon_marché=cheap .
@@ -448,7 +518,9 @@ careful-claims:
     partial-denial.2:
       say: S ce=this@partial-denial-with(ce_n’est_pas_que) | X n’~=NEGATIVE | V est=be | Xb pas=not | L2 que=that-clause | S2 je=i | V2 sois=be+SUBJUNCTIVE | C2 cynique=cynical ; | S3 j’~=i | V3 ai=have>need | X3 simplement=simply | V3b besoin=need | O3 de=of preuves=evidence crédibles=credible .
       clauses: 2=C 3=main
-      also: S X V Xb L2 S2 V2 C2 ; X3 , S3 V3 V3b O3 / S3 V3 X3 V3b O3 ; S X V Xb L2 S2 V2 C2
+      also:
+        - S X V Xb L2 S2 V2 C2 ; X3 , S3 V3 V3b O3 / S3 V3 X3 V3b O3 ; S X V Xb L2 S2 V2 C2
+        - S X V Xb L2 S2 V2 C2 ; S3 V3 V3b X3 O3
       not: que je sois > je sois @word-needed(que) / que je soit @verb-agrees / que je être @verb-form-after(ce_n’est_pas_que,SUBJUNCTIVE)
     partial-denial.3:
       say: S tout=everything@partial-denial-with(tout…_ne…_pas) ce=this | O2 qu’~=RELATIVE | S2 une=INDEFINITE entreprise=company | V2 peut=can | M2 légalement=legally | V2b faire=do | X n’~=NEGATIVE | V est=be | Xb pas=not | Xc [ forcément=necessarily ] | C éthique=ethical .
@@ -463,8 +535,9 @@ careful-claims:
       also:
         - C X V Xb T S
         - les plus savants experts ne sont pas toujours les meilleurs professeurs.
+        - les meilleurs professeurs ne sont pas toujours les plus savants experts.
     story.1:
-      say: C anxieux=apprehensive , | S Léo=leo | V demanda=ask-request+AORIST | R à=to Sara=sara | O son=her avis=opinion sincère=candid:sincère sur=about:sur le=DEFINITE premier=first chapitre=chapter de=of son=his roman=novel .
+      say: C@extra-information anxieux=apprehensive , | S Léo=leo | V demanda=ask-request+AORIST | R à=to Sara=sara | O son=her avis=opinion sincère=candid:sincère sur=about:sur le=DEFINITE premier=first chapitre=chapter de=of son=his roman=novel .
     story.2:
       say: S ce=this | X n’~=NEGATIVE | V est=be | Xb pas=not | L2 que=that-clause | S2 le=DEFINITE chapitre=chapter | V2 soit=be+SUBJUNCTIVE | C2 mauvais=bad , | L3 mais=but | S3 ton=your héroïne=heroine | V3 a=have>tend tendance=tend | V3b à=LINKER être=be | C3 terriblement=terribly sarcastique=sarcastic .
       clauses: 2=C 3=main
@@ -510,10 +583,14 @@ negotiating:
       not: de respecter > respecter @word-needed(de) / de respectent / de respectant @verb-form-after(à_condition_de,INFINITIVE)
     setting-terms.4:
       say: S elle=she | V a=AUXILIARY légué=bequeath+PAST | O sa=her maison=house | R à=to la=DEFINITE ville=town | L2 à_condition=on-condition-that@provided-with(à_condition_que) qu’~=that-clause | S2 elle=it:elle | V2 devienne=become+SUBJUNCTIVE | C2 une=INDEFINITE bibliothèque=library .
-      also: S V R O L2 S2 V2 C2 / L2 S2 V2 C2 , S V O R
+      also:
+        - S V R O L2 S2 V2 C2 / L2 S2 V2 C2 , S V O R
+        - L2 S2 V2 C2 , S V R O
     setting-terms.5:
       say: S la=DEFINITE banque=bank | V financera=finance-verb+FUTURE | O le=DEFINITE projet=project , | L2 pourvu=provided-that@provided-with(pourvu_que) qu’~=that-clause | S2 un=INDEFINITE ingénieur=engineer expérimenté=experienced | O2 le=it:le | V2 supervise=oversee+SUBJUNCTIVE .
-      also: L2 S2 O2 V2 , S V O / L2 S2 V2 O , S O2 V
+      also:
+        - L2 S2 O2 V2 , S V O / L2 S2 V2 O , S O2 V
+        - S , L2 S2 O2 V2 , V O
     taking-precautions.1:
       say: V gardez=keep+IMPERATIVE | O un=INDEFINITE exemplaire=copy de=of l’~=DEFINITE accord=agreement | L2 au_cas_où=in-case@in-case-with(au_cas_où) | S2 le=DEFINITE prestataire=contractor | V2 changerait=change-mind+CONDITIONAL d’avis=change-mind+PART .
       also: L2 S2 V2 , V O
@@ -521,7 +598,9 @@ negotiating:
     taking-precautions.2:
       say: S nous=we | V devons=must | Vb confirmer=confirm | O la=DEFINITE réservation=booking | T aujourd’hui=today , | L2 sinon=otherwise@otherwise-with(sinon) | S2 nous=we | V2 perdrons=forfeit+FUTURE | O2 notre=our acompte=deposit .
       clauses: 2=main
-      also: (T , S V Vb O / S V Vb (T O) / S V T Vb O) , L2 S2 V2 O2
+      also:
+        - (T , S V Vb O / S V Vb (T O) / S V T Vb O) , L2 S2 V2 O2
+        - (T , S V Vb O / S V Vb (T O)) ; S2 V2 (L2 O2)
       not: sinon > sinon que @word-not-needed(que) / sauf / sans @otherwise-with(sinon)
     taking-precautions.3:
       say: S j’~=i | V ai=AUXILIARY apporté=bring+PAST | O quelques=a-few échantillons=sample | L2 au_cas_où=in-case@in-case-with(au_cas_où) | S2 les=DEFINITE clients=client | V2 voudraient=want+CONDITIONAL@verb-form-after(au_cas_où,CONDITIONAL) | V2b comparer=compare | O2 les=DEFINITE couleurs=color .
@@ -530,7 +609,9 @@ negotiating:
     taking-precautions.4:
       say: S tu=you | V dois=must | Vb marchander=haggle | P sur=on>at ce=this marché=market , | L2 sinon=otherwise@otherwise-with(sinon) | S2 tu=you | V2 paieras=pay+FUTURE | M2 deux_fois=twice plus=more [ cher=expensive ] .
       clauses: 2=main
-      also: P , S V Vb , L2 S2 V2 M2
+      also:
+        - P , S V Vb , L2 S2 V2 M2
+        - (S V Vb P / P , S V Vb) ; S2 V2 (L2 M2)
     taking-precautions.5:
       say: V veuillez=want+IMPERATIVE>please@request-with(veuillez) | Vb formuler=formulate | M clairement=clearly | O vos=your exigences=requirement , | L2 sinon=otherwise@otherwise-with(sinon) | S2 il=PLACEHOLDER | V2 y=exist+PART aura=exist+FUTURE | O2@existing-thing-after-verb des=INDEFINITE malentendus=misunderstanding | T2 dès=from:dès le=DEFINITE départ=outset:le_départ .
       clauses: 2=main
@@ -574,18 +655,18 @@ drama:
       also: S V T Vb P L2 S2 V2 V2b
       not: étions - nous montés > avions - nous montés @auxiliary-choice(monter,être) / étions montés - nous @word-before-word(nous,montés) / étions - nous monter @verb-form-after(étions,PARTICIPLE)
     instant-succession.2:
-      say: S la=DEFINITE tempête=storm | V avait=AUXILIARY+IMPERFECT | T@frequency-after-verb à_peine=no-sooner@as-soon-as-with(à_peine…_que) | Vb atteint=reach+PAST | O la=DEFINITE ville=town | L2 que=than | S2 les=DEFINITE lumières=light-lamp | V2 ont=AUXILIARY commencé=begin+PAST | V2b à=LINKER vaciller=flicker .
-      also: T S V Vb O L2 S2 V2 V2b
+      say: S la=DEFINITE tempête=storm | V avait=AUXILIARY+IMPERFECT | T@adverb-after-verb à_peine=no-sooner@as-soon-as-with(à_peine…_que) | Vb atteint=reach+PAST | O la=DEFINITE ville=town | L2 que=than | S2 les=DEFINITE lumières=light-lamp | V2 ont=AUXILIARY commencé=begin+PAST | V2b à=LINKER vaciller=flicker .
     instant-succession.3:
-      say: T à_peine=hardly@as-soon-as-with(à_peine…_que) | V@verb-before-subject-after(à_peine) avais=AUXILIARY+IMPERFECT - | S je=i | Vb ouvert=open+PAST | O le=DEFINITE portail=gate | L2 qu’~=that-clause>when-link | S2 une=INDEFINITE oie=goose féroce=ferocious | O2 m’~=i | V2 a=AUXILIARY attaqué=attack+PAST .
+      say: T à_peine=hardly@as-soon-as-with(à_peine…_que) | V@verb-before-subject-after(à_peine) avais=AUXILIARY+IMPERFECT - | S je/j’~=i | Vb ouvert=open+PAST | O le=DEFINITE portail=gate | L2 qu’~=that-clause>when-link | S2 une=INDEFINITE oie=goose féroce=ferocious | O2 m’~=i | V2 a=AUXILIARY attaqué=attack+PAST .
+      also: j’avais à peine ouvert le portail qu’une oie féroce m’a attaqué.
       not: avais - je ouvert > avais ouvert - je @word-before-word(je,ouvert) / étais - je ouvert @auxiliary-choice(ouvrir,avoir) / avais - je ouvrir @verb-form-after(avais,PARTICIPLE)
     instant-succession.4:
       say: T à_peine=no-sooner@as-soon-as-with(à_peine…_que) | V@verb-before-subject-after(à_peine) avaient=AUXILIARY+IMPERFECT - | S ils=they | Vb acheté=buy+PAST | O les=DEFINITE actions=share-stock | L2 que=than | S2 le=DEFINITE cours=price:le_cours | V2 s’~=REFLEXIVE est=AUXILIARY effondré=plummet+PAST .
       also: S V T Vb O L2 S2 V2
       not: que > comme / de / dont @fixed-pair(à_peine,que)
     instant-succession.5:
-      say: S Tom=tom | V avait=AUXILIARY+IMPERFECT | T@frequency-after-verb à_peine=barely@as-soon-as-with(à_peine…_que) | Vb posé=put:poser+PAST | O le=DEFINITE poisson=fish | P sur=on la=DEFINITE table=table | L2 que=that-clause>when-link | S2 le=DEFINITE chat=cat | V2 a=AUXILIARY bondi=pounce+PAST | P2 dessus=on:dessus+it .
-      also: (T S V / S V T) Vb (O P) L2 S2 V2 P2
+      say: S Tom=tom | V avait=AUXILIARY+IMPERFECT | T@adverb-after-verb à_peine=barely@as-soon-as-with(à_peine…_que) | Vb posé=put:poser+PAST | O le=DEFINITE poisson=fish | P sur=on la=DEFINITE table=table | L2 que=that-clause>when-link | S2 le=DEFINITE chat=cat | V2 a=AUXILIARY bondi=pounce+PAST | P2 dessus=on:dessus+it .
+      also: S V T Vb P O L2 S2 V2 P2
     not-until-then.1:
       say: S ce=this | X@fixed-pair(ne,que) n’~=only:ne…_que+PART | V est=be | L2 qu’~=only:ne…_que@only-after-with(ce_n’est_qu’après…_que) après=after | V2 avoir=AUXILIARY+INFINITIVE payé=pay+PAST | L3 que=that-clause | S3 j’~=i | V3 ai=AUXILIARY compris=understand+PAST>realize | M4@opener-first(à_quel_point) à_quel_point=how:à_quel_point | S4 j’~=i | V4 avais=AUXILIARY+IMPERFECT été=be+PAST | C4 naïf=naive .
       clauses: 4=O3
@@ -595,7 +676,9 @@ drama:
       also: S3 X V3 O3 L2 S2 V2 ~S ~V ~L3
     not-until-then.3:
       say: S ce=this | X@fixed-pair(ne,que) n’~=only:ne…_que+PART | V est=be | T qu’~=only:ne…_que@only-after-with(ce_n’est_qu’après…_que) après=after une=INDEFINITE longue=long enquête=investigation | L2 que=that-clause | S2 le=DEFINITE directeur=director | V2 a=AUXILIARY admis=admit+PAST | V2b avoir=AUXILIARY+INFINITIVE touché=touch+PAST>take | O2 des=INDEFINITE pots-de-vin=bribe .
-      also: S2 X V2 V2b O2 T ~S ~V ~L2
+      also:
+        - S2 X V2 V2b O2 T ~S ~V ~L2
+        - S2 X V2 T V2b O2 ~S ~V ~L2
       not: enquête que > enquête @word-needed(que) / enquête quand / enquête qui @only-after-with(ce_n’est_qu’après…_que)
     not-until-then.4:
       say: S ces=this graines=seed | X@fixed-pair(ne,que) ne=only:ne…_que+PART | V germeront=sprout+FUTURE | L2 que=only:ne…_que@only-after-with(ne…_que_lorsque) lorsque=when-link:lorsque>until | S2 le=DEFINITE sol=soil | V2 sera=be+FUTURE | C2 assez=enough chaud=warm .
@@ -640,6 +723,7 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S il=he | V parle=talk | R à=to ses=his collègues=colleague | L2 comme_s’~=as-if@as-if-with(comme_si) | S2 ils=they | V2 étaient=be+IMPERFECT@past-form-for-unreal | C2 ses=his subordonnés=subordinate .
+      also: L2 S2 V2 C2 , S V R
       not: étaient > sont / seraient / soient @verb-form-after(comme_si,IMPERFECT)
     imagined-likeness.2:
       say: S elle=she | V a=AUXILIARY souri=smile+PAST | M d’un_air_suffisant=smugly , | L2 comme_si=as-if@as-if-with(comme_si) | S2 elle=she | V2 connaissait=know:connaître+IMPERFECT | O2 la=DEFINITE réponse=answer-noun | T2 depuis=since>from le=DEFINITE début=beginning .
@@ -650,7 +734,9 @@ likeness:
       not: avais > aurais / aie / aurai @verb-form-after(comme_si,PAST_PERFECT)
     imagined-likeness.4:
       say: S la=DEFINITE vieille=old machine_à_laver=washing-machine | V gronde=rumble | L2 comme_si=as-if@as-if-with(comme_si) | S2 un=INDEFINITE train=train | V2 traversait=cross+IMPERFECT>pass+through | O2 la=DEFINITE cuisine=kitchen .
-      also: L2 S2 V2 O2 , S V
+      also:
+        - L2 S2 V2 O2 , S V
+        - S , L2 S2 V2 O2 , V
       not: traversait > traverse / traverserait / traversera @verb-form-after(comme_si,IMPERFECT)
     imagined-likeness.5:
       say: S nous=we | V utilisons=use | O l’~=DEFINITE eau=water | L2 comme_si=as-if@as-if-with(comme_si) | S2 les=DEFINITE ressources=resource de=of notre=our planète=planet | V2 étaient=be+IMPERFECT@past-form-for-unreal | C2 illimitées=limitless .
@@ -665,7 +751,9 @@ likeness:
       notes: repeat-left-out
     drawing-a-parallel.3:
       say: L2 de_même_que=just-as@just-as-with(de_même_que) | S2 les=DEFINITE parasites=parasite | V2 affaiblissent=weaken | O2 un=INDEFINITE arbre=tree , | S la=DEFINITE tromperie=deceit | V affaiblit=weaken | O une=INDEFINITE amitié=friendship .
-      also: S V O , L2 S2 V2 O2
+      also:
+        - S V O , L2 S2 V2 O2
+        - S V O , L2 S2 O2 ~V2
       not: de_même_que > de_même_comme / le_même_que / aussi_que @fixed-expression(de_même_que)
     drawing-a-parallel.4:
       say: L2 tout_comme=just-as:tout_comme@just-as-with(tout_comme) | S2 j’~=i | V2 ai=AUXILIARY appris=learn+PAST | M2 de=from ma=my prédécesseure=predecessor+FEMININE , | S vous=you+POLITE | V apprendrez=learn+FUTURE | M de=from moi=i .
@@ -673,7 +761,10 @@ likeness:
       not: tout_comme j’~ ai > tout_comme que j’~ ai @word-not-needed(que) / toute_comme j’~ ai @word-never-changes(tout_comme) / tout_comme j’~ aie @verb-form-after(tout_comme,INDICATIVE)
     drawing-a-parallel.5:
       say: S les=DEFINITE enfants=child | V dépendent=depend>rely | O de=of leurs=their parents=parent | M pour=for être=PASSIVE rassurés=reassure>reassurance , | L2 tout_comme=just-as:tout_comme@just-as-with(tout_comme) | S2 les=DEFINITE plantes=plant | V2 dépendent=depend>rely | O2 de=of la=DEFINITE lumière=light .
-      also: L2 S2 V2 O2 , S V O M / M , S V O , L2 S2 V2 O2
+      also:
+        - L2 S2 V2 O2 , S V O M / M , S V O , L2 S2 V2 O2
+        - (S V O M / M , S V O) , L2 S2 O2 ~V2
+        - (S , M , V O / S V , M , O) , L2 S2 V2 O2 / L2 S2 V2 O2 , (M , S V O / S , M , V O)
     story.1:
       say: S la=DEFINITE nouvelle=new apprentie=apprentice+FEMININE de=of Tom=tom | V fixait=stare+IMPERFECT | O sa=her sauce=sauce brûlée=burn+PARTICIPLE | L2 comme_si=as-if | S2 c’~=this | V2 était=be+IMPERFECT | C2 la=DEFINITE fin=end>end-verb du=of+DEFINITE monde=world .
     story.2:

@@ -18,9 +18,11 @@ understatement:
       notes: understatement-with(pas_franchement) far-from-with(tout_sauf)
   sentences:
     double-negative.1:
-      say: S il=PLACEHOLDER | X n’~=NEGATIVE | V est=be | Xb pas=not | C rare=rare>unusual@double-negative | L2 que=that-clause | S2 les=DEFINITE prix=price | V2 fluctuent=fluctuate+SUBJUNCTIVE | T2 à=at cette=this période=time:la_période de=of l’~=DEFINITE année=year .
+      say: S il=PLACEHOLDER | X n’~=NEGATIVE | V est=be | Xb pas=not | C rare=rare>unusual@double-negative | L2 que/qu’~=that-clause | S2 les=DEFINITE prix=price | V2 fluctuent=fluctuate+SUBJUNCTIVE | T2 à=at cette=this période=time:la_période de=of l’~=DEFINITE année=year .
       clauses: 2=Sb
-      also: T2 , S X V Xb C L2 S2 V2 / S X V Xb C , T2 , L2 S2 V2 / S X V Xb C L2 , T2 , S2 V2
+      also:
+        - T2 , S X V Xb C L2 S2 V2 / S X V Xb C , T2 , L2 S2 V2 / S X V Xb C L2 S2 , T2 , V2
+        - il n’est pas rare qu’à cette période de l’année les prix fluctuent.
       not: que les prix fluctuent > que les prix fluctuer / que les prix fluctueront @verb-form-after(il_n’est_pas_rare_que,SUBJUNCTIVE) / les prix fluctuent @word-needed(que)
     double-negative.2:
       say: S votre=your+POLITE proposition=proposal | X n’~=NEGATIVE | V est=be | Xb pas=not | C sans=without@double-negative mérite=merit , | L2 mais=but | S2 [ elle=it:elle ] | V2 nécessite=need:nécessiter | O2 un=INDEFINITE budget=budget plus=more réaliste=realistic .
@@ -28,11 +30,15 @@ understatement:
       not: pas sans > sans pas @negation-after-verb / pas sans de @word-not-needed(de) / non sans @negation-around-verb(ne,pas)
     double-negative.3:
       say: S une=INDEFINITE réconciliation=reconciliation | M@word-after-noun(entre_les_deux_familles) entre=between les=DEFINITE deux=two familles=family | X n’~=NEGATIVE | V est=be | Xb pas=not | C impossible=impossible@double-negative , | T même=even maintenant=now .
-      also: T , S (M X-V-Xb-C) / S M , T , X V Xb C / S X V Xb C M , T
+      also:
+        - T , S (M X-V-Xb-C) / S M , T , X V Xb C / S X V Xb C M , T
+        - M , S X V Xb C , T / T , M , S X V Xb C / S M X V Xb , T , C
     double-negative.4:
       say: S je=i | X ne=NEGATIVE | V peux=can | Xb pas=not | Vb dire=say | L2 que=that-clause | S2 je=i | X2 n’~=NEGATIVE | V2 éprouve=feel:éprouver | O2 aucune=none@double-negative nostalgie=nostalgia pour=for mes=my années=year d’~=of étudiante=student+FEMININE .
       clauses: 2=O
-      also: S X V Vb L2 S2 X2 V2 O2 ~Xb
+      also:
+        - S X V Vb L2 S2 X2 V2 O2 ~Xb
+        - je ne peux dire que je n’éprouve pas de nostalgie pour mes années d’étudiante.
       not: aucune > pas aucune @word-not-needed(pas) / aucun @word-agrees-with(aucune,nostalgie) / aucune de @word-not-needed(de)
     double-negative.5:
       say: S nous=we | X n’~=NEGATIVE | V ignorons=ignore>be+unaware@double-negative | Xb pas=not | O les=DEFINITE risques=risk d’~=of un=INDEFINITE voyage=journey aussi=so-degree:aussi>such éprouvant=arduous .
@@ -43,12 +49,14 @@ understatement:
       also:
         - V2 T2 O2 X V Xb C
         - perdre trois parapluies en une semaine n’est pas franchement la preuve d’une infaillible mémoire.
+        - perdre trois parapluies en une semaine n’est franchement pas la preuve d’une mémoire infaillible.
       not: pas franchement > pas franche / pas franc @adverb-with(-ment) / franchement @negation-around-verb(ne,pas)
     dry-irony.2:
       say: S notre=our hôtel=hotel , | P entre=between l’~=DEFINITE aéroport=airport et=and l’~=DEFINITE autoroute=highway , | V était=be+IMPERFECT | C tout=everything>anything-but@far-from-with(tout_sauf) sauf=anything-but+PART paisible=tranquil .
       also:
         - P , S V C
         - notre hôtel, entre l’autoroute et l’aéroport, était tout sauf paisible.
+        - entre l’autoroute et l’aéroport, notre hôtel était tout sauf paisible.
       not: tout sauf > sauf tout / rien sauf / tout mais @fixed-expression(tout_sauf)
     dry-irony.3:
       say: X à_en_juger_par=judging-by ton=your message=message , | S la=DEFINITE concision=brevity | Xb n’~=NEGATIVE | V est=be | Xc pas=not | Xd précisément=precisely>exactly@understatement-with(pas_précisément) | C ton=your point_fort=strong-point .
@@ -59,17 +67,21 @@ understatement:
         - deux carottes et une pomme de terre froide ne font guère un somptueux dîner.
         - une pomme de terre froide et deux carottes ne font guère un dîner somptueux.
         - une pomme de terre froide et deux carottes ne font guère un somptueux dîner.
+        - deux carottes et une pomme de terre froide ne font pas un dîner somptueux.
+        - deux carottes et une pomme de terre froide ne font pas un somptueux dîner.
       not: font guère > font pas guère @word-not-needed(pas) / guère font @negation-around-verb(ne,guère) / fait guère @verb-agrees
     dry-irony.5:
       say: S son=her explication=explanation , | Cb@extra-information pleine=full de=of jargon=jargon technique=technical , | V était=be+IMPERFECT | C tout=everything>anything-but@far-from-with(tout_sauf) sauf=anything-but+PART utile=helpful | E pour=for>to un=INDEFINITE débutant=beginner .
-      also: Cb , S V C E / E , S , Cb , V C / S , Cb , V , E , C
+      also:
+        - Cb , S V C E / E , S , Cb , V C / S , Cb , V , E , C
+        - Cb , S V , E , C
     story.1:
       say: T après=after des=INDEFINITE heures=hour d’~=of un=INDEFINITE travail=work-noun minutieux=painstaking , | S Omar=omar | V servit=serve+AORIST | R à=to Sara=sara | O un=INDEFINITE gâteau=cake d’~=of anniversaire=birthday complètement=completely noir=black .
     story.2:
       say: S ce=it:ce | X n’~=NEGATIVE | V est=be | Xb pas=not>hardly-ironic franchement=frankly>hardly-ironic | C un=INDEFINITE chef-d’œuvre=masterpiece , | L2 mais=but | S2 le=DEFINITE milieu=middle | X2 n’~=NEGATIVE | V2 est=be | X2b pas=not | C2 entièrement=entirely dénué_de=without:dénué_de saveur=flavor .
       clauses: 2=main
     story.3:
-      say: C indigné=indignant , | S Omar=omar | V essaya=try+AORIST | Vb de=LINKER couper=cut | O une=INDEFINITE tranche=slice , | L2 et=and | S2 le=DEFINITE couteau=knife | V2 se=REFLEXIVE cassa=break-intransitive+AORIST .
+      say: C@extra-information indigné=indignant , | S Omar=omar | V essaya=try+AORIST | Vb de=LINKER couper=cut | O une=INDEFINITE tranche=slice , | L2 et=and | S2 le=DEFINITE couteau=knife | V2 se=REFLEXIVE cassa=break-intransitive+AORIST .
       clauses: 2=main
     story.4:
       say: T puis=then:puis | S Tom=tom | V arriva=arrive+AORIST | M avec=with un=INDEFINITE gâteau=cake impeccable=impeccable , | O2 que=RELATIVE | S2 Sara=sara | V2 avait=AUXILIARY+IMPERFECT commandé=order+PAST | T2 une=one semaine=week à_l’avance=beforehand .
@@ -100,7 +112,11 @@ speeches:
     rhetorical-question.1:
       say: S qui=who@rhetorical-question | P parmi=among nous=we | X n’~=NEGATIVE | V a=AUXILIARY | T jamais=never | Vb succombé=succumb+PAST | O à=to la=DEFINITE tentation=temptation | V2 de=LINKER reporter=postpone+INFINITIVE | O2 une=INDEFINITE tâche=task difficile=difficult ?
       clauses: 2=in-O
-      also: P , S X V T Vb O V2 O2
+      also:
+        - P , S X V T Vb O V2 O2
+        - S X V T , P , Vb O V2 O2
+        - qui parmi nous n’a pas succombé à la tentation de reporter une tâche difficile ?
+        - qui parmi nous n’a jamais succombé à la tentation de reporter une difficile tâche ?
       not: a jamais > avons jamais @verb-agrees / a pas jamais @word-not-needed(pas) / est jamais @auxiliary-choice(succomber,avoir)
     rhetorical-question.2:
       say: O que=what@rhetorical-question | V pensera=think+FUTURE | Ob@verb-takes-preposition(penser,de) de=about:de nous=we | S la=DEFINITE postérité=posterity | L2 si=if | S2 nous=we | V2 dilapidons=squander | O2 tout=everything ce=this | O3 dont=RELATIVE+of | S3 nous=we | V3 avons=AUXILIARY hérité=inherit+PAST ?
@@ -109,12 +125,17 @@ speeches:
     rhetorical-question.3:
       say: O à=to quoi=what@rhetorical-question | V sert=serve>use-benefit+be | S un=INDEFINITE grand=great-degree talent=talent | M sans=without la=DEFINITE ténacité=tenacity [ nécessaire=necessary ] | L2 pour=so-that | V2 terminer=finish+INFINITIVE | O2 le=DEFINITE travail=work-noun ?
       clauses: 2=in-M
-      also: M L2 V2 O2 , O V S
+      also:
+        - M L2 V2 O2 , O V S
+        - S V O M L2 V2 O2 / M L2 V2 O2 , S V O / S M L2 V2 O2 V O
       not: à quoi > à que @form-of-word(que,quoi) / quoi @verb-takes-preposition(servir,à) / à quel @word-for-this-sense(quoi,quel)
     rhetorical-question.4:
       say: M comment=how@rhetorical-question | V pourrais=can+CONDITIONAL - | S je=i | Vb cautionner=condone | O un=INDEFINITE comportement=behavior aussi=so-degree:aussi>such inhumain=callous:inhumain | L2 et=and | O2 me=self:se | V2 dire=say+INFINITIVE>call-name | T2@time-after-verb encore=still>nevertheless | C2 médecin=doctor ?
       clauses: 2=main
-      also: M V - S Vb O L2 T2 O2 V2 C2
+      also:
+        - M V - S Vb O L2 T2 O2 V2 C2
+        - M V - S Vb O L2 O2 V2 C2 T2
+        - comment pourrais-je cautionner un aussi inhumain comportement et me dire encore médecin ?
     rhetorical-question.5:
       say: V croyez=believe@rhetorical-question - | S vous=you-plural | X vraiment=really | L2 que=that-clause | S2 l’~=DEFINITE eau=water potable=clean:potable | V2 soit=be+SUBJUNCTIVE@subjunctive-for-unreal | C2 une=INDEFINITE [ simple=plain>only ] marchandise=commodity comme=like-similar les=DEFINITE autres=other ?
       clauses: 2=O
@@ -123,16 +144,19 @@ speeches:
     balanced-opposites.1:
       say: S la=DEFINITE confiance=trust-noun | V se=REFLEXIVE construit=build | T au_fil_des=during:au_fil_de+DEFINITE années=year , | L2 mais=but@parallel-halves | S2 [ elle=it:elle ] | V2 se=REFLEXIVE perd=lose | T2 en=in:en quelques=a-few secondes=second-time .
       clauses: 2=main
-      also: T , S V , L2 (S2 V2 T2 / T2 , S2 V2) / S V T , L2 T2 , S2 V2
+      also: T , S V , L2 (S2 V2 T2 / T2 S2 V2) / S V T , L2 T2 S2 V2
       not: se perd > perd @reflexive-verb(se) / perd se @pronoun-before-verb / se perdre @parallel-halves
     balanced-opposites.2:
       say: S la=DEFINITE gloire=fame | V est=be | C bruyante=loud et=and éphémère=ephemeral , | L2 tandis_que=whereas@parallel-halves | S2 la=DEFINITE véritable=genuine amitié=friendship | V2 est=be | C2 discrète=quiet:discret et=and durable=lasting .
       also:
         - L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C / S2 V2 C2 , L2 S V C
         - la gloire est éphémère et bruyante, tandis que la véritable amitié est durable et discrète.
+        - la gloire est éphémère et bruyante, tandis que la véritable amitié est discrète et durable.
+        - la gloire est bruyante et éphémère, tandis que la véritable amitié est durable et discrète.
     balanced-opposites.3:
       say: S nous=we | V sommes=AUXILIARY venus=come+PAST | L2 non=not:non@fixed-pair(non_pour,mais_pour) [ pas=not ] pour=so-that | V2 déplorer=lament+INFINITIVE | O2 le=DEFINITE passé=past-noun , | L3 mais=but-rather:mais pour=so-that | V3 préparer=prepare+INFINITIVE | O3 l’~=DEFINITE avenir=future .
       clauses: 3=beside-2
+      also: nous sommes venus pour préparer l’avenir, non pas pour déplorer le passé.
       not: mais pour préparer > sinon pour préparer @fixed-pair(non_pour,mais_pour) / mais pour préparant / mais pour préparons @verb-form-after(pour,INFINITIVE)
     balanced-opposites.4:
       say: P dans=in la=DEFINITE solitude=solitude , | S j’~=i | V ai=AUXILIARY appris=learn+PAST | Vb à=LINKER me=self:se comprendre=understand , | L2 et=and@parallel-halves | P2 en=in:en société=companionship:la_société , | S2 [ j’~=i | V2 ai=AUXILIARY appris=learn+PAST ] | V2b à=LINKER comprendre=understand | O2 les=DEFINITE autres=other .
@@ -191,6 +215,7 @@ contracts:
         - tous les employés sont tenus de se conformer aux règles strictes de sécurité du laboratoire.
         - les employés sont tous tenus de se conformer aux strictes règles de sécurité du laboratoire.
         - les employés sont tous tenus de se conformer aux règles de sécurité strictes du laboratoire.
+        - les employés sont tous tenus de se conformer aux règles strictes de sécurité du laboratoire.
       not: sont tenus > sont tenu / sont tenues @word-agrees-with(tenus,employés) / ont tenus @formal-duty-with(être_tenu_de)
     rights-and-duties.3:
       say: S le=DEFINITE contrat=contract | V stipule=stipulate@formal-duty-with(stipuler_que) | L2 que=that-clause | S2 nous=we | V2 devons=must | V2b régler=pay:régler | O2 chaque=every facture=invoice | T2 dans_un_délai_de=within trente=thirty jours=day .
@@ -202,13 +227,16 @@ contracts:
       also:
         - S V O V2 O2 , M / S V , M , O V2 O2 / S V O , M , V2 O2
         - en tant que seule bénéficiaire, vous avez le droit de refuser ou d’accepter l’héritage.
+        - vous avez le droit de refuser ou d’accepter l’héritage, en tant que seule bénéficiaire.
     rights-and-duties.5:
       say: S chaque=every participant=participant | V a=have | O droit=right-entitlement@formal-right-with(avoir_droit_à) à=to l’~=DEFINITE anonymat=anonymity , | O2 que=RELATIVE | S2 les=DEFINITE chercheurs=researcher | V2 ont=have | O2b le=DEFINITE devoir=duty@formal-duty-with(avoir_le_devoir_de) | V2b de=LINKER protéger=protect .
       clauses: 2=in-O
       not: droit à > droit de / droit pour / droit @verb-takes-preposition(avoir_droit,à)
     remote-condition.1:
       say: L2 si=if | S2 l’une=one>any des=of+DEFINITE parties=party-contract | V2 venait=come+IMPERFECT>fail-to@remote-condition-with(si…_venait_à) | V2b à=LINKER manquer=fail-to:manquer>fail-to+fulfill | O2 à=to ses=its obligations=obligation contractuelles=contractual , | S l’~=DEFINITE accord=agreement | V prendrait_fin=end-verb:prendre_fin+CONDITIONAL | T immédiatement=immediately .
-      also: S V T L2 S2 V2 V2b O2
+      also:
+        - S V T L2 S2 V2 V2b O2
+        - S , L2 S2 V2 V2b O2 , V T
       not: venait > viendrait / viendra / vienne @verb-form-after(si,IMPERFECT)
     remote-condition.2:
       say: L2 dans_le_cas_où=if:dans_le_cas_où@remote-condition-with(dans_le_cas_où) | S2 vous=you+POLITE | X2 ne=NEGATIVE | V2 rembourseriez=repay+CONDITIONAL | X2b pas=not>fail-to | O2 le=DEFINITE prêt=loan | T2 à_temps=on-time:à_temps , | S des=INDEFINITE intérêts=interest-money supplémentaires=additional | V s’~=REFLEXIVE accumuleraient=accrue+CONDITIONAL .
@@ -216,13 +244,21 @@ contracts:
       not: rembourseriez > remboursiez / rembourser @verb-form-after(dans_le_cas_où,CONDITIONAL) / rembourserait @verb-agrees
     remote-condition.3:
       say: M dans=in le=DEFINITE cas=case@remote-condition-with(dans_le_cas_improbable_de) improbable=unlikely d’~=of un=INDEFINITE litige=dispute , | S une=INDEFINITE experte=expert+FEMININE indépendante=independent | V servira=serve+FUTURE>mediate | C de=as:de médiatrice=mediate+PART .
-      also: S V C M / S , M , V C
+      also:
+        - S V C M / S , M , V C
+        - S V , M , C
     remote-condition.4:
       say: L2 si=if | S2 un=INDEFINITE doute=doubt-noun | V2 venait=come+IMPERFECT>arise@remote-condition-with(si…_venait_à) | V2b à=LINKER surgir=arise:surgir | M2 sur=about:sur l’~=DEFINITE authenticité=authenticity du=of+DEFINITE tableau=painting , | S nous=we | V rembourserions=refund-verb+CONDITIONAL | M intégralement=entirely:intégralement>whole | O le=DEFINITE prix=price .
       also: L2 S2 (V2-V2b M2) , S V (M O) / S V (M O) L2 S2 (V2-V2b M2)
     remote-condition.5:
-      say: L2 si=if | S2 les=DEFINITE acheteurs=buyer | V2 venaient=come+IMPERFECT>withdraw@remote-condition-with(si…_venaient_à) | V2b à=LINKER se=REFLEXIVE retirer=withdraw | O2 de=from la=DEFINITE vente=sale , | S ils=they | V perdraient=forfeit+CONDITIONAL | M irrévocablement=irrevocably | O leur=their acompte=deposit .
-      also: L2 S2 V2 V2b O2 , S V O M
+      say: L2 si/s’~=if | S2 les=DEFINITE acheteurs=buyer | V2 venaient=come+IMPERFECT>withdraw@remote-condition-with(si…_venaient_à) | V2b à=LINKER se=REFLEXIVE retirer=withdraw | O2 de=from la=DEFINITE vente=sale , | S ils=they | V perdraient=forfeit+CONDITIONAL | M irrévocablement=irrevocably | O leur=their acompte=deposit .
+      also:
+        - L2 S2 V2 V2b O2 , S V O M
+        - les acheteurs perdraient irrévocablement leur acompte s’ils venaient à se retirer de la vente.
+        - les acheteurs perdraient leur acompte irrévocablement s’ils venaient à se retirer de la vente.
+        - s’ils venaient à se retirer de la vente, les acheteurs perdraient irrévocablement leur acompte.
+        - s’ils venaient à se retirer de la vente, les acheteurs perdraient leur acompte irrévocablement.
+        - les acheteurs, s’ils venaient à se retirer de la vente, perdraient irrévocablement leur acompte.
       not: venaient à > viendraient à / viendront à @verb-form-after(si,IMPERFECT) / venait à @verb-agrees
     story.1:
       say: L2 avant=before de=LINKER | V2 laisser=leave-behind+INFINITIVE | O2 son=his chat=cat | R2 à=to>with Mia=mia , | S monsieur_Silva=mr-silva | R lui=she+DATIVE | V remit=hand-verb+AORIST | O un=INDEFINITE contrat=contract détaillé=detailed .
@@ -263,6 +299,7 @@ research:
     to-what-extent.2:
       say: S nous=we | X ne=NEGATIVE | V savons=know | Xb pas=not | T encore=yet | M2 dans=in quelle=which mesure=extent@extent-with(dans_quelle_mesure) | S2 le=DEFINITE bruit=noise | V2 entrave=hinder | O2 la=DEFINITE communication=communication entre=between [ les=DEFINITE ] baleines=whale .
       clauses: 2=O
+      also: S X V T M2 S2 V2 O2 ~Xb
     to-what-extent.3:
       say: S une=INDEFINITE hypothèse=hypothesis | X@fixed-pair(ne,que) n’~=only:ne…_que+PART | V est=be | C utile=useful | Xb@fixed-pair(ne,que) que=only:ne…_que | L2 dans=in la=DEFINITE mesure=extent@extent-with(dans_la_mesure_où) où=where-link>that-clause | S2 elle=it:elle | V2 peut=can | V2b être=PASSIVE testée=test-verb .
       not: où > dont / quand / qui @fixed-expression(dans_la_mesure_où)
@@ -272,6 +309,7 @@ research:
       not: à quel > à quelle @word-agrees-with(quel,point) / dans quel / auquel @fixed-expression(à_quel_point)
     to-what-extent.5:
       say: M dans=in quelle=which mesure=extent@extent-with(dans_quelle_mesure) | S l’~=DEFINITE exactitude=accuracy de=of vos=your+POLITE prévisions=forecast:la_prévision | V dépend=depend - | Sb elle=it:elle>accuracy@pronoun-repeats-noun(elle) | O des=of+DEFINITE données=data météorologiques=meteorological locales=local ?
+      also: M S V O / S V (M O) ~Sb
     denying-an-inference.1:
       say: S une=INDEFINITE corrélation=correlation entre=between deux=two choses=thing | X ne=NEGATIVE | V signifie=mean@deny-inference-with(ne_signifie_pas_que) | Xb pas=not | L2 que=that-clause | S2 l’une=one | V2 cause=cause | O2 l’autre=other .
       clauses: 2=O
@@ -340,7 +378,9 @@ diplomacy:
     softened-disagreement.3:
       say: S tu=you | V as=have>be | X peut-être=perhaps>may+quite-possibly@soften-with(peut-être) | O raison=reason>right-person , | L2 mais=but | S2 un=INDEFINITE ton=tone plus=more conciliant=conciliatory | X2 ne=NEGATIVE | O2 nous=we | V2 aiderait=help+CONDITIONAL - | S2b il=it:il>tone@pronoun-repeats-noun(il) | X2b pas=not | M2 davantage=more:davantage ?
       clauses: 2=main
-      also: X V - S O , L2 S2 X2 O2 V2 - S2b X2b M2
+      also:
+        - X V - S O , L2 S2 X2 O2 V2 - S2b X2b M2
+        - (S V X O / X V - S O) , L2 S2 X2 O2 V2 X2b M2 ~S2b
     softened-disagreement.4:
       say: S nous=we | V voyons=see | O les=DEFINITE choses=thing>matter | M un_peu=slightly@soften-with(un_peu) différemment=differently , | L2 car=because:car | S2 la=DEFINITE rentabilité=profitability | X2 n’~=NEGATIVE | V2 est=be | X2b pas=not | C2 notre=our seule=sole préoccupation=concern .
       clauses: 2=main
@@ -356,6 +396,7 @@ diplomacy:
       also:
         - S V L3 V3 O3 V3b , L2 S2 V2 O2
         - bien que j’apprécie votre proposition généreuse, je crains de devoir la décliner.
+        - je crains de devoir la décliner, bien que j’apprécie votre proposition généreuse.
       not: de devoir > à devoir @verb-takes-preposition(craindre,de) / de dois / de doive @verb-form-after(de,INFINITIVE)
     tactful-refusal.2:
       say: S nous=we | V regrettons=regret@tactful-refusal-with(nous_regrettons_de) | L2 de=LINKER | X2 ne=NEGATIVE pas=not | V2 être=be+INFINITIVE | C2 en_mesure=able:en_mesure_de | V2b de=LINKER subventionner=subsidize | O2 votre=your festival=festival | T2 cette=this année=year .
@@ -374,6 +415,10 @@ diplomacy:
       also:
         - (S X V Xb / Xb , S X V) Xc Vb O , L2 S2 X2 V2 X2b C2 M2 / L2 S2 X2 V2 X2b C2 M2 , (Xb , S X V Xc Vb O / S X V Xc Vb O , Xb)
         - bien que nous ne soyons pas opposés à une future collaboration, nous ne pouvons malheureusement pas accepter ces conditions.
+        - nous ne pouvons malheureusement pas accepter ces conditions, bien que nous ne soyons pas opposés à une future collaboration.
+        - bien que nous ne soyons pas opposés à une future collaboration, malheureusement, nous ne pouvons pas accepter ces conditions.
+        - malheureusement, nous ne pouvons pas accepter ces conditions, bien que nous ne soyons pas opposés à une future collaboration.
+        - Xb , L2 S2 X2 V2 X2b C2 M2 , S X V Xc Vb O
       not: soyons > sommes / serons / étions @verb-form-after(bien_que,SUBJUNCTIVE)
     story.1:
       say: S Omar=omar , | S2 qui=RELATIVE | O2 se=self:se | V2 considérait=consider-regard+IMPERFECT | C2 comme=as un=INDEFINITE virtuose=virtuoso de=of la=DEFINITE guitare=guitar , | V proposa=offer+AORIST | Vb de=LINKER jouer=play-music | T chaque=every soir=evening | P dans=in le=DEFINITE restaurant=restaurant de=of Tom=tom .
@@ -420,6 +465,8 @@ literature:
       also:
         - (S V P / P , S V / P V S) , L2 (S2 V2 P2 / P2 V2 S2 / P2 , S2 V2)
         - le lac miroitait au clair de lune, et une lointaine cloche résonnait dans la vallée.
+        - (S2 V2 P2 / P2 V2 S2 / P2 , S2 V2) , L2 S V P
+        - au clair de lune, le lac miroitait, et une lointaine cloche résonnait dans la vallée.
       not: miroitait > miroitaient @verb-agrees / était miroiter / miroité @form-needed(IMPERFECT)
     setting-a-scene.2:
       say: P au=at+DEFINITE bout=end:le_bout du=of+DEFINITE verger=orchard | V@verb-before-new-subject se=REFLEXIVE dressait=stand:se_dresser+IMPERFECT@imperfective-for-ongoing | S@new-subject-last une=INDEFINITE maison=house austère=austere avec=with un=INDEFINITE escalier=staircase en_bois=wooden branlant=rickety .
@@ -427,13 +474,21 @@ literature:
         - S V P / P , S V
         - au bout du verger se dressait une austère maison avec un escalier en bois branlant.
         - au bout du verger se dressait une maison austère avec un escalier branlant en bois.
+        - au bout du verger se dressait une austère maison avec un escalier branlant en bois.
+        - une austère maison avec un escalier en bois branlant se dressait au bout du verger.
+        - une maison austère avec un escalier branlant en bois se dressait au bout du verger.
+        - une maison austère se dressait au bout du verger, avec un escalier en bois branlant.
       not: se dressait > dressait @reflexive-verb(se) / dressait se @pronoun-before-verb / se dressaient @verb-agrees
     setting-a-scene.3:
       say: P dehors=outside-adv , | S la=DEFINITE tempête=gale | V soufflait=blow+IMPERFECT@imperfective-for-ongoing , | L2 tandis_qu’~=whereas>while | P2 à_l’intérieur=inside-adv | S2 les=DEFINITE voyageurs=traveler | V2 se=REFLEXIVE blottissaient=huddle+IMPERFECT | P2b autour_d’~=around une=INDEFINITE bougie=candle vacillante=flicker+PARTICIPLE .
-      also: (P V S / S V P) , L2 P2 S2 V2 P2b / L2 P2 S2 V2 P2b , (P S V / P V S / S V P)
+      also:
+        - (P V S / S V P) , L2 P2 S2 V2 P2b / L2 P2 S2 V2 P2b , (P S V / P V S / S V P)
+        - (P , S V / P V S / S V P) , L2 P2 , P2b , (S2 V2)
     setting-a-scene.4:
       say: P bien=very:bien>high au-dessus_de=over la=DEFINITE ville=town endormie=asleep>sleep , | S un=INDEFINITE hibou=owl solitaire=solitary | V était=be+IMPERFECT perché=perch@lasting-state(était_perché) | Pb sur=on un=INDEFINITE balcon=balcony de=of fer=iron ouvragé=ornate .
-      also: S V Pb , P / S V P , Pb / P , Pb , (S V) / Pb , P , (S V)
+      also:
+        - S V Pb , P / S V P , Pb / P , Pb , (S V) / Pb , P , (S V)
+        - P V S , Pb / S , P , V Pb / P , S , Pb , V
     setting-a-scene.5:
       say: S la=DEFINITE marée=tide | V descendait=descend+IMPERFECT>ebb@imperfective-for-ongoing , | L2 et=and | S2 le=DEFINITE port=harbor désert=empty:désert | V2 sentait=smell+IMPERFECT | O2 le=DEFINITE sel=salt .
       clauses: 2=main
@@ -449,12 +504,14 @@ literature:
       also:
         - (T , S V O / S V O T / S V , T , O) L2 (O2b V2 T2 / T2 O2b V2) O2
         - des années plus tard, il se souviendrait de son énigmatique sourire et en comprendrait enfin le sens.
+        - T , S V O L2 O2b V2 O2 T2
     foreshadowing.3:
       say: S aucun=none>nobody de=of nous=we | X ne=NEGATIVE | V soupçonnait=suspect+IMPERFECT@foreshadow-with(ne_soupçonnait_alors) | T alors=at-that-time | L2 que=that-clause | S2 cette=this pluie=rain fine=gentle:fin | V2 annonçait=herald+IMPERFECT | O2 la=DEFINITE crue=flood:la_crue du=of+DEFINITE siècle=century .
       clauses: 2=O
       also:
         - T , S X V L2 S2 V2 O2 / S , T , X V L2 S2 V2 O2
         - aucun de nous ne soupçonnait alors que cette fine pluie annonçait la crue du siècle.
+        - alors, aucun de nous ne soupçonnait que cette fine pluie annonçait la crue du siècle.
       not: soupçonnait > soupçonnait pas @word-not-needed(pas) / soupçonnions / soupçonnaient @verb-agrees
     foreshadowing.4:
       say: S ce=it:ce | V devait=must+IMPERFECT>FUTURE@foreshadow-with(devait) | Vb être=be | C leur=their dernier=last été=summer ensemble=together | T avant=before la=DEFINITE brouille=rift entre=between leurs=their familles=family .
@@ -474,7 +531,7 @@ literature:
       say: S il=he | V laissa=leave-behind+AORIST | O le=DEFINITE manuscrit=manuscript | P sur=on le=DEFINITE banc=bench , | L2 sans=without>not | V2 se=REFLEXIVE douter=suspect:se_douter+INFINITIVE>know | L3 qu’~=that-clause | S3 il=it:il | R3 lui=he+DATIVE | V3 reviendrait=return+CONDITIONAL | T3 dans=in>within la=DEFINITE semaine=week .
       clauses: 3=O2
     story.4:
-      say: S le=DEFINITE chauffeur=driver du=of+DEFINITE bus=bus | O le=it:le | V trouva=find+AORIST , | O2 le=it:le | V2 lut=read+AORIST | T2 en_une_nuit=overnight | L3 et=and | O3 le=it:le | V3 remit=hand-verb+AORIST | R3 à=to sa=his fille=daughter , une=INDEFINITE éditrice=editor+FEMININE .
+      say: S le=DEFINITE chauffeur=driver du=of+DEFINITE bus=bus | O le=it:le | V trouva=find+AORIST , | O2 le=it:le | V2@shared-subject lut=read+AORIST | T2 en_une_nuit=overnight | L3 et=and | O3 le=it:le | V3 remit=hand-verb+AORIST | R3 à=to sa=his fille=daughter , une=INDEFINITE éditrice=editor+FEMININE .
       clauses: 2=main 3=main
     story.5:
       say: S le=DEFINITE manuscrit=manuscript>it | V revint=return+AORIST | M avec=with un=INDEFINITE contrat=contract et=and un=INDEFINITE petit_mot=note du=from+DEFINITE chauffeur=driver , | S2 qui=RELATIVE | V2 exigeait=demand+IMPERFECT | O2 une=INDEFINITE suite=sequel .
@@ -521,21 +578,32 @@ layers:
       also:
         - X , S V Vb M Mb / S V , X , Vb M Mb / S V Vb , X , M Mb / S V Vb M Mb , X / S V Vb M , X , Mb
         - la décision, il faut le dire, a été prise sans aucune concertation et trop vite.
+        - il faut le dire, la décision a été prise sans aucune concertation et trop vite.
+        - la décision a, il faut le dire, été prise trop vite et sans aucune concertation.
       not: le dire > dire le @pronoun-before-verb / le dit @verb-form-after(il_faut,INFINITIVE) / de le dire @word-not-needed(de)
     the-aside.2:
       say: S mon=my grand_frère=older-brother , | S2 qui=RELATIVE+SUBJECT , | X2@aside-after-phrase soit_dit_en_passant=incidentally@extra-information , | V2 exècre=abhor | O2 les=DEFINITE longs=long discours=speech , | V a=AUXILIARY parlé=speak+PAST | T@duration-after-verb [ pendant=for-duration ] presque=almost deux=two heures=hour .
       clauses: 2=in-S
-      also: S , S2 V2 , X2 , O2 , V T / S , S2 V2 O2 , X2 , V T / X2 , S , S2 V2 O2 , V T
+      also:
+        - S , S2 V2 , X2 , O2 , V T / S , S2 V2 O2 , X2 , V T / X2 , S , S2 V2 O2 , V T
+        - S , X2 , S2 V2 O2 , V T
     the-aside.3:
       say: S la=DEFINITE route=road de=of montagne=mountain , | L2 comme=as@extra-information | S2 vous=you+POLITE | V2 vous=REFLEXIVE en=of:en+it souvenez=remember | X2 sans_doute=probably:sans_doute , | V est=be | C notoirement=notoriously dangereuse=dangerous>treacherous | T en=in:en hiver=winter .
-      also: L2 S2 V2 X2 , (S V C T / T , S V C) / S V C T , L2 S2 V2 X2 / S V , L2 S2 V2 X2 , C T / T , S , L2 S2 V2 X2 , V C / T , L2 S2 V2 X2 , S V C / S , S2 V2 X2 , V C T ~L2
+      also:
+        - L2 S2 V2 X2 , (S V C T / T , S V C) / S V C T , L2 S2 V2 X2 / S V , L2 S2 V2 X2 , C T / T , S , L2 S2 V2 X2 , V C / T , L2 S2 V2 X2 , S V C / S , S2 V2 X2 , V C T ~L2
+        - S , L2 S2 V2 X2 , V T C / L2 S2 V2 X2 , S V T C
+        - S2 V2 X2 , S V C T / S V C T , S2 V2 X2 / S V , S2 V2 X2 , C T ~L2
       not: en souvenez > souvenez en @pronoun-before-verb / y souvenez @word-for-this-sense(en,y) / en souvenir @verb-agrees
     the-aside.4:
       say: S sa=her ressemblance=resemblance avec=with sa=her mère=mother , | L2@extra-information [ et=and ] | S2 je=i | X2 n’~=NEGATIVE | V2 exagère=exaggerate@extra-information | X2b pas=not , | V est=be | C vraiment=really troublante=uncanny .
-      also: S V , L2 S2 X2 V2 X2b , C / S V C , L2 S2 X2 V2 X2b
+      also:
+        - S V , L2 S2 X2 V2 X2b , C / S V C , L2 S2 X2 V2 X2b
+        - S2 X2 V2 X2b , S V C
     the-aside.5:
       say: S notre=our méthode=method , | L2 si=if@extra-information | S2 l’on=one-general | V2 peut=can | V2b appeler=call-name:appeler | O2@object-after-verb cela=it | C2 une=INDEFINITE méthode=method , | V était=be+IMPERFECT | C plutôt=rather désordonnée=haphazard | T au_début=at-first .
-      also: T , S , L2 S2 V2 V2b O2 C2 , V C / S , L2 S2 V2 V2b O2 C2 , V T C / (S V C T / T , S V C) , L2 S2 V2 V2b O2 C2
+      also:
+        - T , S , L2 S2 V2 V2b O2 C2 , V C / S , L2 S2 V2 V2b O2 C2 , V T C / (S V C T / T , S V C) , L2 S2 V2 V2b O2 C2
+        - S V , L2 S2 V2 V2b O2 C2 , C T / T , S V , L2 S2 V2 V2b O2 C2 , C / L2 S2 V2 V2b O2 C2 , S V (C T)
       not: peut > puisse / pourra / pourrait @verb-form-after(si,PRESENT)
     story.1:
       say: S Léo=leo | V craignait=fear-verb+IMPERFECT | L2 que=that-clause | S2 les=DEFINITE amis=friend | S3 qui=RELATIVE | V3 avaient=AUXILIARY+IMPERFECT inspiré=inspire+PAST | O3 ses=his personnages=character-story | V2 ne=PARTICLE@empty-negative(craindre_que) prennent_mal=resent+SUBJUNCTIVE | O2 leur=their portrait=portrait .
@@ -572,19 +640,24 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: M sans=without@were-it-not-with(sans) la=DEFINITE subvention=subsidy annuelle=annual , | S le=DEFINITE théâtre=theater | V aurait=AUXILIARY+CONDITIONAL | Vb fermé=close+PAST | T depuis_longtemps=long-ago:depuis_longtemps .
-      also: S V (Vb T) M / M , S V T Vb / S , M , V Vb T
-      not: aurait > aura / ait / ayant @form-needed(CONDITIONAL)
+      also:
+        - S V (Vb T) M / M , S V T Vb / S , M , V Vb T
+        - S , M , V T Vb
+      not: aurait > auraient @verb-agrees / ait / ayant @form-needed(CONDITIONAL)
     deciding-factor.2:
       say: M sans=without@were-it-not-with(sans) vos=your+POLITE sages=wise conseils=counsel , | S j’~=i | V aurais=AUXILIARY+CONDITIONAL signé=sign+PAST | O ce=this>that contrat=contract .
       also:
         - S V O M
         - sans vos conseils sages, j’aurais signé ce contrat.
+        - j’aurais signé ce contrat sans vos conseils sages.
       not: aurais > aurai / aie @form-needed(CONDITIONAL) / aurait @verb-agrees
     deciding-factor.3:
-      say: L2 s’~=if@were-it-not-with(s’il_n’y_avait_pas) | S2 il=PLACEHOLDER | X2 n’~=NEGATIVE | V2 y=exist+PART avait=exist+IMPERFECT>be | X2b pas=not | O2@existing-thing-after-verb la=DEFINITE corvée=drudgery quotidienne=daily de=of [ la=DEFINITE ] vaisselle=dishes , | S mon=my travail=job:le_travail | V serait=be+CONDITIONAL | C parfait=perfect .
+      say: L2 s’~=if@were-it-not-with(s’il_n’y_avait_pas) | S2 il=PLACEHOLDER | X2 n’~=NEGATIVE | V2 y=exist+PART avait=exist+IMPERFECT>be | X2b [ pas=not ] | O2@existing-thing-after-verb la=DEFINITE corvée=drudgery quotidienne=daily de=of [ la=DEFINITE ] vaisselle=dishes , | S mon=my travail=job:le_travail | V serait=be+CONDITIONAL | C parfait=perfect .
       also:
         - S V C L2 S2 X2 V2 X2b O2
         - s’il n’y avait pas la corvée de la vaisselle quotidienne, mon travail serait parfait.
+        - mon travail serait parfait s’il n’y avait pas la corvée de la vaisselle quotidienne.
+        - s’il n’y avait pas la quotidienne corvée de la vaisselle, mon travail serait parfait.
       not: avait > aurait / ait / aura @verb-form-after(si,IMPERFECT)
     deciding-factor.4:
       say: M sans=without@were-it-not-with(sans) la=DEFINITE remarquable=remarkable agilité=agility de=of notre=our gardienne_de_but=goalkeeper+FEMININE , | S nous=we | V aurions=AUXILIARY+CONDITIONAL perdu=lose-game+PAST | O la=DEFINITE finale=final-match .
@@ -594,7 +667,9 @@ near-misses:
       also: S V O , M / S , M , V O
     on-the-verge.1:
       say: S l’~=DEFINITE entreprise=company | V était=be+IMPERFECT | C au=at+DEFINITE bord=verge@on-the-verge-with(au_bord_de) de=of la=DEFINITE faillite=collapse-noun:la_faillite | L2 quand=when-link | S2 une=INDEFINITE philanthrope=philanthropist | V2 a=AUXILIARY payé=pay+PAST | O2 ses=its dettes=debt .
-      also: L2 S2 V2 O2 , S V C / L2 S V C , S2 V2 O2
+      also:
+        - L2 S2 V2 O2 , S V C / L2 S V C , S2 V2 O2
+        - S2 V2 O2 L2 S V C / S , L2 S2 V2 O2 , V C
       not: au bord de > en bord de / à bord de / au bord à @fixed-expression(au_bord_de)
     on-the-verge.2:
       say: S ces=this rivières=river | V grouillaient=teem+IMPERFECT | T autrefois=formerly | O de=with:de poissons=fish | S2 [ qui=RELATIVE | V2 sont=be ] | T2 aujourd’hui=today>now | C2 au=at+DEFINITE bord=verge@on-the-verge-with(au_bord_de) de=of l’~=DEFINITE extinction=extinction .
@@ -613,7 +688,7 @@ near-misses:
     story.1:
       say: S Tom=tom | V était=be+IMPERFECT | C sur=on le=DEFINITE point=verge:le_point | Vb de=LINKER s’~=REFLEXIVE endormir=fall-asleep | L2 quand=when-link | S2 son=his chien=dog | V2 se=REFLEXIVE mit=begin:se_mettre_à+AORIST | V2b à=LINKER aboyer=bark | M2 frénétiquement=hysterically .
     story.2:
-      say: C2 incapable=unable | V2@verb-linker(de) de=LINKER calmer=calm-verb+INFINITIVE | O2 l’~=DEFINITE animal=animal , | S il=he | O le=it:le | V suivit=follow+AORIST | M à_contrecœur=reluctantly | P jusqu’au=until+DEFINITE>to restaurant=restaurant .
+      say: C2@extra-information incapable=unable | V2@verb-linker(de) de=LINKER calmer=calm-verb+INFINITIVE | O2 l’~=DEFINITE animal=animal , | S il=he | O le=it:le | V suivit=follow+AORIST | M à_contrecœur=reluctantly | P jusqu’au=until+DEFINITE>to restaurant=restaurant .
     story.3:
       say: P dans=in la=DEFINITE cuisine=kitchen , | S un=INDEFINITE torchon=towel:le_torchon roussi=singe+PARTICIPLE , | Pb sur=on la=DEFINITE cuisinière=stove brûlante=hot:brûlant , | V était=be+IMPERFECT | C sur_le_point_de=about-to | Vb prendre_feu=catch-fire .
     story.4:
@@ -644,7 +719,9 @@ economy:
     leaving-out-repeats.1:
       say: S certains=some:certains+people | V trouvent=find | O le=DEFINITE bonheur=happiness | P dans=in la=DEFINITE spontanéité=spontaneity , | L2 [ et=and ] | S2 d’autres=other@repeat-left-out | P2 dans=in une=INDEFINITE routine=routine soigneusement=carefully:soigneusement planifiée=plan-verb:planifier+PARTICIPLE .
       clauses: 2=main
-      also: S V O P2 , L2 S2 P
+      also:
+        - S V O P2 , L2 S2 P
+        - certains trouvent le bonheur dans la spontanéité, et d’autres dans une routine planifiée soigneusement.
       not: d’autres > autres / des_autres @form-of-word(autres,d’autres) / d’autre @plural-form
     leaving-out-repeats.2:
       say: S ma=my petite_sœur=younger-sister | V a=have | O un=INDEFINITE don=knack | M pour=for les=DEFINITE sciences=science , | L2 [ et=and ] | S2 moi=i@form-of-word(je,moi) | M2@repeat-left-out pour=for la=DEFINITE cuisine=cooking .
@@ -653,6 +730,7 @@ economy:
     leaving-out-repeats.3:
       say: S le=DEFINITE premier=first critique=critic | V a=AUXILIARY jugé=consider-regard:juger+PAST>call-name | O le=DEFINITE roman=novel | C lyrique=lyrical , | S2 le=DEFINITE deuxième=second@repeat-left-out | C2 sentimental=sentimental , | L3 [ et=and ] | S3 le=DEFINITE troisième=third | C3 ennuyeux=tedious .
       clauses: 2=main 3=main
+      also: S V C O , S2 C2 , L3 S3 C3
     leaving-out-repeats.4:
       say: S nous=we | V avons=AUXILIARY alloué=allot+PAST | O deux=two heures=hour | R@verb-takes-preposition(allouer,à) à=to la=DEFINITE présentation=presentation | L2 et=and@repeat-left-out | X2@particle-before-focus(seulement) seulement=only | O2 dix=ten minutes=minute | R2@parallel-halves aux=to+DEFINITE questions=question .
       clauses: 2=main
@@ -660,7 +738,9 @@ economy:
     leaving-out-repeats.5:
       say: S elle=she | V aurait=AUXILIARY+CONDITIONAL pu=can+PAST | Vb feindre=feign | O la=DEFINITE maladie=illness | L2 pour=so-that | V2 éviter=avoid+INFINITIVE | O2 la=DEFINITE réunion=meeting , | L3 mais=but | S3 [ elle=she ] | V3 a=AUXILIARY choisi=choose+PAST | L4 de=LINKER | X4 ne=NEGATIVE pas=not | V4 le=it:le faire=do+INFINITIVE@stand-in-word(le_faire) .
       clauses: 3=main 4=O3
-      also: L2 V2 O2 , S V Vb O , L3 S3 V3 L4 X4 V4
+      also:
+        - L2 V2 O2 , S V Vb O , L3 S3 V3 L4 X4 V4
+        - S V , L2 V2 O2 , Vb O , L3 S3 V3 L4 X4 V4
       not: pas le faire > pas @word-needed(le_faire) / pas faire le @pronoun-before-verb / pas le fait @verb-form-after(de,INFINITIVE)
     former-and-latter.1:
       say: S j’~=i | V ai=have | O un=INDEFINITE chat=cat et=and un=INDEFINITE chien=dog , | S2 le=DEFINITE premier=former-first@former-latter-with(le_premier,le_second) | C2 paresseux=lazy , | L3 [ et=and ] | S3 le=DEFINITE second=latter:le_second | C3 énergique=energetic .
@@ -672,6 +752,7 @@ economy:
       also:
         - S V O X
         - l’annexe et le bâtiment principal comptent respectivement douze et vingt pièces.
+        - l’annexe et le bâtiment principal comptent douze et vingt pièces respectivement.
       not: respectivement > respectif / respectives @adverb-with(-ment) / respectifment @form-of-word(respectif,respectivement)
     former-and-latter.3:
       say: L2 si=if | S2 je=i | V2 dois=must | V2b choisir=choose | O2 entre=between la=DEFINITE flatterie=flattery et=and la=DEFINITE critique=criticism franche=candid , | S je=i | V préfère=prefer | O cette=this dernière=latter@stand-in-word(cette_dernière) .
@@ -756,7 +837,9 @@ the-last-word:
       not: apparaît > apparaisse / apparaître / apparaissant @verb-form-after(d’autant_plus_que,INDICATIVE)
     all-the-more.5:
       say: S nous=we | V avons=have>need | M d’autant_plus=all-the-more@all-the-more-with(d’autant_plus…_que) | Vb besoin=need | O de=of cette=this bibliothèque=library | L2 qu’~=that-clause>because | S2 il=PLACEHOLDER | X2 n’~=NEGATIVE | V2 y=exist+PART en=of:en+it a=exist | X2b pas=not>none | O2@existing-thing-after-verb d’~=PARTITIVE autre=other | P2 dans=in les=DEFINITE environs=vicinity .
-      also: S V Vb O M L2 S2 X2 V2 X2b O2 P2
+      also:
+        - S V Vb O M L2 S2 X2 V2 X2b O2 P2
+        - S V Vb M O L2 S2 X2 V2 X2b O2 P2
     story.1:
       say: T dix=ten ans=year:un_an | L2 après=after | V2 être=AUXILIARY+INFINITIVE arrivée=arrive+PAST | P2 dans=in la=DEFINITE ville=town , | S Mia=mia | V invita=invite+AORIST | O tous=all ses=her amis=friend | M à=to dîner=dine>dinner .
     story.2:

@@ -255,8 +255,8 @@ notes:
   linker-before-verb: Ce mot de liaison précède l’action ou la description qu’il introduit.
   linker-takes-first-place: "$1 occupe la première place de sa proposition : le verbe vient donc juste après."
   correlative-opens-main: $1 reprend la proposition précédente et introduit ce qui en découle.
-  relative-word-first: Le mot qui renvoie au nom ouvre la relative, quelle qu’y soit sa fonction.
-  opener-first: $1 ouvre sa proposition, quelle qu’y soit sa fonction, et entraîne les mots qui s’y rattachent.
+  relative-word-first: Le mot qui renvoie au nom ouvre la relative, quelle que soit sa fonction.
+  opener-first: $1 ouvre sa proposition, quelle que soit sa fonction, et entraîne les mots qui s’y rattachent.
   relative-after-noun: On nomme d’abord la personne ou la chose. La proposition qui la décrit vient ensuite.
   relative-before-noun: Toute la relative vient d’abord, suivie du nom qu’elle décrit.
   clause-before-main: La proposition qui donne le contexte vient d’abord et amène l’idée principale.

@@ -9,7 +9,7 @@ spaced-marks: "? ! : ; « »"
 readings: none
 dictionary: fr
 accepted-words: Mia Novak Silva Anki jussif
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first question-word-in-place

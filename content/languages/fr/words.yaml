@@ -202,7 +202,7 @@ accept: accepter
 accrue: s’accumuler
 act: agir
 add: ajouter
-adhere: se conformer
+adhere: se conformer à
 admire: admirer
 admit: admettre
 adore: adorer
@@ -225,7 +225,7 @@ ask: demander
 ask-for: demander
 ask-request: demander
 attack: attaquer
-attend: assister
+attend: assister à
 attract: attirer
 automate: automatiser
 avoid: éviter
@@ -450,7 +450,7 @@ lament: déplorer
 land-verb: atterrir
 last-verb: durer
 laugh: rire
-lead-to: aboutir
+lead-to: aboutir à
 learn: apprendre
 leave: partir
 leave-behind: laisser
@@ -741,8 +741,8 @@ answer-noun: la réponse
 anthology: une anthologie
 anthropology: l’anthropologie (f.)
 apartment: un appartement
-apology: une excuse
-applause: un applaudissement
+apology: les excuses (f.)
+applause: les applaudissements (m.)
 apple: la pomme
 appliance: un appareil
 applicant: le candidat
@@ -753,7 +753,7 @@ apprenticeship: un apprentissage
 april: avril (m.)
 aptitude: une aptitude
 architect: un architecte
-architecture: une architecture
+architecture: l’architecture (f.)
 area: la zone
 argument-quarrel: la dispute
 armchair: le fauteuil
@@ -971,7 +971,7 @@ drudgery: la corvée
 duty: le devoir
 eagle: un aigle
 ear: une oreille
-economy: une économie
+economy: l’économie (f.)
 editor: un éditeur
 egg: un œuf
 electricity: l’électricité (f.)
@@ -982,13 +982,13 @@ employee: un employé
 employer: un employeur
 end: la fin
 ending: la fin
-energy: une énergie
+energy: l’énergie (f.)
 engine: le moteur
 engineer: un ingénieur
 english: l’anglais (m.)
 entrance: une entrée
 envelope: une enveloppe
-environment: un environnement
+environment: l’environnement (m.)
 equipment: le matériel
 evening: le soir
 evidence: la preuve
@@ -1046,8 +1046,8 @@ friendship: une amitié
 fruit: le fruit
 frustration: la frustration
 frying-pan: la poêle
-furniture: le meuble
-future: un avenir
+furniture: les meubles (m.)
+future: l’avenir (m.)
 gale: la tempête
 gallery: la galerie
 garage: le garage
@@ -1065,7 +1065,7 @@ goods: la marchandise
 goose: une oie
 gourmet: le gourmet
 graduation: la fin des études
-grass: une herbe
+grass: l’herbe (f.)
 grievance: le grief
 guest: un invité
 guidebook: le guide
@@ -1083,7 +1083,7 @@ heating: le chauffage
 hedge: la haie
 helicopter: un hélicoptère
 helmet: le casque
-help-noun: une aide
+help-noun: l’aide (f.)
 hero: le héros
 hero-brave: le héros
 heroine: une héroïne
@@ -1111,7 +1111,7 @@ ingredient: un ingrédient
 inheritance: un héritage
 injustice: une injustice
 insect: un insecte
-inside: un intérieur
+inside: l’intérieur (m.)
 inspection: une inspection
 instrument: un instrument
 insurance: une assurance
@@ -1171,7 +1171,7 @@ loan: le prêt
 logo: le logo
 loss: la perte
 luck: la chance
-luggage: le bagage
+luggage: les bagages (m.)
 malfunction: la panne
 malice: la méchanceté
 man: un homme
@@ -1483,7 +1483,7 @@ souvenir: le souvenir
 species: une espèce
 specimen: le spécimen
 speech: le discours
-spelling: une orthographe
+spelling: l’orthographe (f.)
 spice: une épice
 spider: une araignée
 spontaneity: la spontanéité
@@ -1520,7 +1520,7 @@ success: le succès
 sugar: le sucre
 suit: le costume
 suitcase: la valise
-summer: un été
+summer: l’été (m.)
 summit: le sommet
 sunday: le dimanche
 sunrise: le lever du soleil
@@ -1581,7 +1581,7 @@ tulip: la tulipe
 tunnel: le tunnel
 umbrella: le parapluie
 university: une université
-use-benefit: une utilité
+use-benefit: l’utilité (f.)
 vaccine: le vaccin
 valley: la vallée
 value: la valeur
@@ -1630,7 +1630,7 @@ wildflower: la fleur sauvage
 wind: le vent
 window: la fenêtre
 winner: le gagnant
-winter: un hiver
+winter: l’hiver (m.)
 woman: la femme
 wood: le bois
 word: le mot
