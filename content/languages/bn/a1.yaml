@@ -28,6 +28,7 @@ first-sentences:
       also:
         - S E V
         - আমাদের ট্যাক্সি লাগবে একটা
+        - S V E
       not: আমাদের > আমরা / আমি / আমাতে @experiencer-case(GENITIVE)
     who-does-what.4:
       say: S ওমর=omar | O রুটি=bread | V কেনে=buy@verb-agrees ।
@@ -101,11 +102,15 @@ daily-life:
   sentences:
     saying-when.1:
       say: S নিনা=nina | T সকালে=morning+in@time-marker(-এ) | V দৌড়ায়=run ।
-      also: T S V
+      also:
+        - T S V
+        - S V T
       not: সকালে > সকাল / সকালের / সকালকে @time-case(LOCATIVE)
     saying-when.2:
       say: S [ আমি=i ] | T আজ=today | V কাজ=work করছি=do+PROGRESSIVE@light-verb(করা) ।
-      also: T S V
+      also:
+        - T S V
+        - S V T
       not: কাজ করছি > কাজ করছে / কাজ করছ @verb-agrees / কাজ করা @form-needed(PROGRESSIVE)
     saying-when.3:
       say: S ব্যাংক=bank | T নয়টায়=nine+oclock+at@time-marker(-য়) | V খোলে=open ।
@@ -113,7 +118,9 @@ daily-life:
       not: নয়টায় > নয় / নয়টার / নয়টাকে @time-case(LOCATIVE)
     saying-when.4:
       say: S [ আমরা=we ] | T রবিবারে=sunday+on@time-marker(-এ) | O ফুটবল=soccer | V খেলি=play ।
-      also: (S T) O V / S O V T
+      also:
+        - (S T) O V / S O V T
+        - S O T V
       not: রবিবারে ফুটবল খেলি > রবিবারকে ফুটবল খেলি @time-marker(-এ) / রবিবারে ফুটবল খেলো / রবিবারে ফুটবল খেলেন @verb-agrees
     saying-when.5:
       say: S সে=he | T রাতে=night+at@time-marker(-এ) | V লেখে=write ।
@@ -140,6 +147,7 @@ daily-life:
         - S P ~V
         - P V ~S
         - P S V
+        - P V S
     story.1:
       say: S ওমর=omar | P একটা=INDEFINITE স্কুলে=school+at | V কাজ=work করে{kôre}=do ।
     story.2:
@@ -189,26 +197,32 @@ yes-and-no:
       not: খায় না > না খায় @negation-after-verb / খায় নেই / খায় নয় @negation-with(না)
     saying-no.3:
       say: X দুঃখিত=sorry , | S [ আমি=i ] | V বুঝতে=understand পারছি=can | Xb না=not@negation-with(না) ।
-      also: S V Xb , X
+      also:
+        - S V Xb , X
+        - X , V Xb S
       not: পারছি না > না পারছি @negation-after-verb / পারছি নেই / পারছি নই @negation-with(না)
     saying-no.4:
       say: S আমরা=we | C পর্যটক=tourist | V নই=be:নয়+not@negative-verb(নই) ।
       not: পর্যটক নই > পর্যটক নেই @word-for-this-sense(নই,নেই) / পর্যটক নও / পর্যটক নন @verb-agrees
     saying-no.5:
       say: S ফোনটা=phone+DEFINITE | P ব্যাগে=bag+in | V নেই=be:নেই+not@absence-with(নেই) ।
-      also: P S V
+      also:
+        - P S V
+        - P V S / S V P
       not: নেই > আছে নেই / নই / আছে নই @absence-with(নেই)
     yes-no-questions.1:
       say: S আপনি=you:আপনি@polite-you(আপনি) | X [ কি=QUESTION@question-with(কি) ] | O ইংরেজি=english | V বলেন=speak ?
       also:
         - S O (V X)
         - O V X ~S
+        - O X S V / O V S
       not: বলেন > বলো / বলি / বলে{bôle} @verb-agrees
     yes-no-questions.2:
       say: E তোমার=you@experiencer-case(GENITIVE) | X [ কি=QUESTION@question-with(কি) ] | S সাহায্য=help-noun | V লাগবে=need:লাগা ?
       also:
         - E S V X
         - S V X ~E
+        - S V X E
       not: তোমার কি > কি তোমার @particle-second(কি) / তুমি কি / কি তুমি @experiencer-case(GENITIVE)
     yes-no-questions.3:
       say: S ট্রেনটা=train+DEFINITE | X [ কি=QUESTION@question-with(কি) ] | P এখানে=here | V থামে=stop ?
@@ -219,7 +233,9 @@ yes-and-no:
       also: P X S V / (S P) V X
     yes-no-questions.5:
       say: S তারা=they | X [ কি=QUESTION@question-with(কি) ] | O ঠিকানাটা=address+DEFINITE | V জানে=know ?
-      also: O X S V / (S O) (V X)
+      also:
+        - O X S V / (S O) (V X)
+        - O V X S
       not: তারা কি > কি তারা @particle-second(কি) / তাদের কি / তাদেরকে কি @subject-case(NOMINATIVE)
     story.1:
       say: S বিড়ালটা=cat+DEFINITE | V খায়=eat না=not , | L2 তাই=so>and | S2 সিলভা_সাহেব=mr-silva | O2 সারাকে=sara | V2 ফোন=call করেন=do ।
@@ -271,25 +287,36 @@ family:
       also:
         - টমের কুকুর আছে
         - টমের কুকুর আছে একটা
+        - S E V / S V E
       not: টমের > টম / টমকে / টমে @experiencer-case(GENITIVE)
     having-something.2:
       say: E আমার=i+GENITIVE | S [ একজন=INDEFINITE ] বড়_ভাই=older-brother | V আছে=exist:আছে>have@have-as-existence(আছে) ।
-      also: আমার বড় ভাই আছে একজন
+      also:
+        - আমার বড় ভাই আছে একজন
+        - S V E
       not: আমার > আমি / আমাকে / আমরা @experiencer-case(GENITIVE)
     having-something.3:
       say: E আপনার=you:আপনি+GENITIVE | X [ কি=QUESTION ] | S ছেলেমেয়ে=child:ছেলেমেয়ে | V আছে=exist:আছে>have@have-as-existence(আছে) ?
-      also: E S V X
+      also:
+        - E S V X
+        - S V X E / E S X V
+        - S V X ~E
       not: আপনার > আপনি / আপনাকে @experiencer-case(GENITIVE) / তোমার @polite-you(আপনি)
     having-something.4:
       say: E তাদের=they+GENITIVE | S [ একটা=INDEFINITE ] মেয়ে=daughter | V আছে=exist:আছে>have@have-as-existence(আছে) ।
-      also: তাদের মেয়ে আছে একটা
+      also:
+        - তাদের মেয়ে আছে একটা
+        - S V E
     having-something.5:
       say: E আমাদের=we+GENITIVE | S গাড়ি=car | V নেই=be:নেই+not>have+not@absence-with(নেই) ।
-      also: S E V
+      also:
+        - S E V
+        - S V E
       not: নেই > আছে না / না আছে / নই @absence-with(নেই)
     whose-it-is.1:
       say: S এটা=this:এটা | C আমার=my@owner-before-thing পরিবার=family ।
       notes: no-verb-be
+      also: C S
       not: আমার পরিবার > আমি পরিবার / আমাকে পরিবার / পরিবার আমি @owner-case(GENITIVE)
     whose-it-is.2:
       say: S ওমর=omar | C সারার=sara+GENITIVE@owner-case(GENITIVE) স্বামী=husband ।
@@ -305,7 +332,9 @@ family:
       notes: no-verb-be
     whose-it-is.5:
       say: E আমাদের=our@owner-before-thing বাবা-মায়ের=parent+GENITIVE | S [ একটা=INDEFINITE ] খামার=farm | V আছে=exist:আছে>have ।
-      also: আমাদের বাবা-মায়ের খামার আছে একটা
+      also:
+        - আমাদের বাবা-মায়ের খামার আছে একটা
+        - S V E
       not: আমাদের বাবা-মায়ের > আমরা বাবা-মায়ের @owner-case(GENITIVE) / বাবা-মায়ের আমাদের @owner-before-thing / আমাদের বাবা-মা @experiencer-case(GENITIVE)
     story.1:
       say: S মিয়া=mia | P সিলভা_সাহেবের=mr-silva বইয়ের=book ভেতরে=in:ভেতরে | O একটা=INDEFINITE ছবি=photo | V পায়=find:পাওয়া ।
@@ -355,7 +384,9 @@ at-home:
     describing-things.3:
       say: S আপনার=your:আপনার বাড়িটা=house+DEFINITE@definite-ending | C [ খুব=very ] সুন্দর=beautiful !
       notes: no-verb-be
-      also: C S
+      also:
+        - C S
+        - বাড়িটা আপনার খুব সুন্দর
     describing-things.4:
       say: S তোয়ালেগুলো=towel+PLURAL@plural-with(-গুলো) | X [ কি=QUESTION ] | C পরিষ্কার=clean ?
       notes: no-verb-be
@@ -364,6 +395,7 @@ at-home:
     describing-things.5:
       say: S আমি=i | C খুব=very@word-before-word(খুব,ক্লান্ত) ক্লান্ত=tired ।
       notes: no-verb-be
+      also: C S
       not: আমি খুব > আমার খুব / আমাকে খুব @subject-case(NOMINATIVE) / আমি আছে খুব @no-verb-be
     what-is-there.1:
       say: P বাগানে=garden+in | S [ একটা=INDEFINITE ] গাছ=tree | V আছে=exist:আছে@existence-with(আছে) ।
@@ -377,14 +409,18 @@ at-home:
       not: আছে > আছি / আছ / আছেন @verb-agrees
     what-is-there.3:
       say: P বাথরুমে=bathroom+in | X [ কি=QUESTION ] | S শাওয়ার=shower | V আছে=exist:আছে@existence-with(আছে) ?
-      also: P S V X / S V X P
+      also:
+        - P S V X / S V X P
+        - P S X V / S X P V
     what-is-there.4:
       say: P ফ্রিজে=fridge+in | S দুধ=milk | V নেই=be:নেই+not>exist+none@absence-with(নেই) ।
       also: S (P V)
       not: নেই > আছে না / না আছে / নই @absence-with(নেই)
     what-is-there.5:
       say: P আমার=my ঘরে=room+in | S [ একটা=INDEFINITE ] ইঁদুর=mouse | V [ আছে=exist:আছে@existence-with(আছে) ] !
-      also: S (P V)
+      also:
+        - S (P V)
+        - আমার ঘরে ইঁদুর আছে একটা
     story.1:
       say: S মিয়ার=mia ফ্ল্যাটটা=apartment | C সুন্দর=nice , | L2 কিন্তু=but | S2 কোনো=any:কোনো>none চেয়ার=chair | V2 নেই=be:নেই+not>exist+not ।
       clauses: 2=main
@@ -433,13 +469,16 @@ food:
   sentences:
     liking-things.1:
       say: E আমার=i+GENITIVE | S চকলেট=chocolate | V ভালো=good লাগে=like:ভালো_লাগা@liked-thing-is-subject(ভালো_লাগা) ।
-      also: S E V / S V E
+      also:
+        - S E V / S V E
+        - S V ~E
       not: আমার চকলেট ভালো লাগে > আমি চকলেট ভালো লাগে @experiencer-case(GENITIVE) / আমার চকলেট ভালো লাগি / আমি চকলেট ভালো লাগি @liked-thing-is-subject(ভালো_লাগা)
     liking-things.2:
       say: E তোমার=you+GENITIVE | X [ কি=QUESTION ] | S পনির=cheese | V ভালো=good লাগে=like:ভালো_লাগা@liked-thing-is-subject(ভালো_লাগা) ?
       also:
         - S X E V / (E S) V X / S V E
         - S V X ~E
+        - S V X E
       not: লাগে > লাগো / লাগি / লাগেন @liked-thing-is-subject(ভালো_লাগা)
     liking-things.3:
       say: S আমার=my মেয়ে=daughter | O সবজি=vegetable | V পছন্দ=like@like-with(পছন্দ_করা) করে{kôre}=do না=not ।
@@ -447,32 +486,42 @@ food:
       not: করে না > না করে{kôre} @negation-after-verb / করি না @verb-agrees / করে{kôre} নেই @negation-with(না)
     liking-things.4:
       say: E আমাদের=we+GENITIVE | S এই=this রেস্তোরাঁটা=restaurant | V ভালো=good লাগে=like:ভালো_লাগা@liked-thing-is-subject(ভালো_লাগা) ।
-      also: S E V / S V E
+      also:
+        - S E V / S V E
+        - S V ~E
       not: আমাদের এই রেস্তোরাঁটা ভালো লাগে > আমরা এই রেস্তোরাঁটা ভালো লাগে @experiencer-case(GENITIVE) / আমাদের এই রেস্তোরাঁটা ভালো লাগি / আমরা এই রেস্তোরাঁটা ভালো লাগি @liked-thing-is-subject(ভালো_লাগা)
     liking-things.5:
       say: S বাচ্চারা=child+PLURAL | O আইসক্রিম=ice-cream | M [ খুব=very ] | V ভালোবাসে=love@like-with(ভালোবাসা) ।
       also: O S M V / S M O V
     wanting-and-ordering.1:
       say: S [ আমি=i ] | O [ একটা=INDEFINITE ] স্যান্ডউইচ=sandwich | V চাই=want@want-with(চাওয়া) ।
-      also: O V S
+      also:
+        - O V S
+        - O S V
+        - আমি স্যান্ডউইচ চাই একটা
       not: চাই > চায় / চাও / চান @verb-agrees
     wanting-and-ordering.2:
       say: S আপনি=you:আপনি | X [ কি=QUESTION ] | O চিনি=sugar | V চান=want@want-with(চাওয়া) ?
       also:
         - S O V X / O X S V
         - O V X ~S
+        - O V X S
       not: চান > চাও / চায় / চাইতে @verb-agrees
     wanting-and-ordering.3:
       say: S সে=she | O ভাত=rice | V চায়=want@want-with(চাওয়া) না=not ।
       also: O S V
       not: চায় না > না চায় @negation-after-verb / চাও না @verb-agrees / চায় নেই @negation-with(না)
     wanting-and-ordering.4:
-      say: R [ আমাকে=i@receiver-marker(-কে) ] | O একটা=INDEFINITE সালাদ=salad | V দিন=give+IMPERATIVE>want , | X [ প্লিজ=please:প্লিজ@request-with(প্লিজ) ] ।
-      also: (X R) O V
+      say: R [ আমাকে=i@receiver-marker(-কে) ] | O [ একটা=INDEFINITE ] সালাদ=salad | V দিন=give+IMPERATIVE>want , | X [ প্লিজ=please:প্লিজ@request-with(প্লিজ) ] ।
+      also:
+        - (X R) O V
+        - O (R V) , X / X O (R V)
       not: আমাকে একটা সালাদ দিন > আমি একটা সালাদ দিন @receiver-marker(-কে) / আমাকে একটা সালাদ দিই / আমাকে একটা সালাদ দিতে @command-form
     wanting-and-ordering.5:
       say: X [ দয়া_করে=please@request-with(দয়া_করে) ] | R [ আমাদের=we ] | O জুস=juice | V দিন=give+IMPERATIVE>want ।
-      also: R X O V / R O V , X
+      also:
+        - R X O V / R O V , X
+        - X O (R V) / O (R V) , X
     story.1:
       say: E সারার=sara | S খিদে=hunger>hungry | V পেয়েছে=get , | S2 সে=she | O2 স্যুপ=soup | V2 চায়=want ।
       clauses: 2=main
@@ -515,19 +564,25 @@ shopping:
   sentences:
     what-kind.1:
       say: S [ আমি=i ] | O [ একটা=INDEFINITE ] সাদা=white@adjective-before-noun শার্ট=shirt | V চাই=want ।
-      also: আমি সাদা একটা শার্ট চাই
+      also:
+        - আমি সাদা একটা শার্ট চাই
+        - O (S V)
       not: সাদা শার্ট > শার্ট সাদা @adjective-before-noun / সাদার শার্ট / সাদাকে শার্ট @word-never-changes(সাদা)
     what-kind.2:
       say: E নিনার=nina+GENITIVE | S নতুন=new@adjective-before-noun জুতা=shoe | C দরকার=need ।
-      also: E C S / S C E
+      also:
+        - E C S / S C E
+        - S E C
       not: নতুন জুতা > নতুনের জুতা / নতুনগুলো জুতা @word-never-changes(নতুন) / জুতা নতুনের @adjective-before-noun
     what-kind.3:
-      say: E আপনার=you:আপনি কাছে=near>with | X [ কি=QUESTION ] | S [ একটা=INDEFINITE ] বড়=big@adjective-before-noun বাক্স=box | V আছে=exist:আছে>have ?
+      say: E আপনার=you:আপনি [ কাছে=near>with ] | X [ কি=QUESTION ] | S [ একটা=INDEFINITE ] বড়=big@adjective-before-noun বাক্স=box | V আছে=exist:আছে>have ?
       also:
         - E S V X / S V X E
         - আপনার কাছে কি বড় একটা বাক্স আছে
         - আপনার কাছে বড় একটা বাক্স আছে কি
         - আপনার কি একটা বড় বাক্স আছে
+        - বড় একটা বাক্স আছে কি আপনার কাছে
+        - S X E V
     what-kind.4:
       say: S সে=she | O লাল=red@adjective-before-noun জামাটা=dress+DEFINITE | V পছন্দ=like করে{kôre}=do ।
       also: O S V
@@ -560,11 +615,13 @@ shopping:
       also:
         - S (P V)
         - এই রাস্তায় দোকান আছে অনেক
+        - এই রাস্তায় দোকান অনেক
     counting-and-amounts.5:
       say: E আমার=i [ কাছে=near>with ] | S অল্প=a-little:অল্প@word-before-noun(অল্প) [ কিছু=some ] টাকা=money | V আছে=exist:আছে>have ।
       also:
         - S (E V)
         - আমার কাছে কিছু টাকা আছে
+        - আমার কাছে টাকা আছে অল্প কিছু
     story.1:
       say: S লিও=leo | O একটা=INDEFINITE নতুন=new কোট=coat | V চায়=want ।
     story.2:
@@ -626,6 +683,7 @@ getting-to-know-you:
         - এই শব্দটার কী মানে
         - কী মানে এই শব্দটার
         - শব্দটার মানে কী
+        - শব্দটার কী মানে
     asking-what-who.5:
       say: E কার=who+GENITIVE@experiencer-case(GENITIVE) | S প্রশ্ন=question | V আছে=exist:আছে>have ?
       also: S (E V)
@@ -699,20 +757,28 @@ in-town:
       not: বাজারে যায় > বাজারকে যায় / বাজারের যায় @destination-case(LOCATIVE) / বাজারে যাই @verb-agrees
     going-and-coming.2:
       say: S এই=this ট্রেনটা=train | P প্যারিস=paris থেকে=from@source-marker(থেকে) | V আসে=come ।
-      also: P S V / S V P
+      also:
+        - P S V / S V P
+        - ট্রেনটা প্যারিস থেকে আসে
       not: প্যারিস থেকে > থেকে প্যারিস @word-after-noun(থেকে) / প্যারিসকে থেকে / প্যারিসকে @source-marker(থেকে)
     going-and-coming.3:
       say: S এই=this বাসটা=bus | X [ কি=QUESTION ] | P বিমানবন্দরে=airport+to@destination-marker(-এ) | V যায়=go ?
-      also: (S P) V X / P X S V
+      also:
+        - (S P) V X / P X S V
+        - S P X V
     going-and-coming.4:
       say: S [ আমরা=we ] | T শনিবারে=saturday+on | P সৈকতে=beach+to@destination-marker(-এ) | V যাই=go ।
-      also: T S P V / S P (T V)
+      also:
+        - T S P V / S P (T V)
+        - P (S T) V
       not: সৈকতে যাই > সৈকতকে যাই / সৈকতের যাই @destination-case(LOCATIVE) / সৈকতে যায় @verb-agrees
     going-and-coming.5:
       say: S [ আমি=i ] | P স্টেশন=station থেকে=from@source-marker(থেকে) | Pb অফিসে=office+to | M হেঁটে=walk | V যাই=go>walk ।
-      also: (S P) (Pb M) V / S M P Pb V / P Pb S M V
+      also:
+        - (S P) (Pb M) V / S M P Pb V / P Pb S M V
+        - S P M V Pb
     giving-instructions.1:
-      say: X দয়া_করে=please | O দরজাটা=door+DEFINITE | V খুলুন=open+IMPERATIVE+POLITE@command-form ।
+      say: X [ দয়া_করে=please ] | O দরজাটা=door+DEFINITE | V খুলুন=open+IMPERATIVE+POLITE@command-form ।
       also: O X V / O V , X
       not: খুলুন > খোলো @form-matches-listener / খুলতে / খুলি @command-form
     giving-instructions.2:
@@ -725,9 +791,10 @@ in-town:
       not: দেখো > দেখুন @form-matches-listener / দেখতে / দেখে{dêkhe} @command-form
     giving-instructions.4:
       say: O [ তোমার=your ] টিকিটটা=ticket | V [ নিতে=take ] ভুলো=forget:ভোলা+IMPERATIVE না=not@negative-command-with(না) !
+      also: V O
       not: ভুলো না > না ভুলো @negation-after-verb / ভুলো নেই / ভুলো নয় @negative-command-with(না)
     giving-instructions.5:
-      say: X দয়া_করে=please | P এখানে=here | V অপেক্ষা=wait করুন=do+IMPERATIVE+POLITE@command-form ।
+      say: X [ দয়া_করে=please ] | P এখানে=here | V অপেক্ষা=wait করুন=do+IMPERATIVE+POLITE@command-form ।
       also: P X V / P V , X
     story.1:
       say: S মিয়া=mia | M টমের=tom কুকুরটাকে=dog নিয়ে=with:নিয়ে | P পার্কে=park+to | V যায়=go ।
@@ -775,7 +842,7 @@ free-time:
       also:
         - আমি সাঁতার পারি
         - V S Vb
-      not: কাটতে পারি > কাটি পারি / কাটা পারি @verb-form-before(পারা,INFINITIVE) / কাটতে পারে @verb-agrees
+      not: কাটতে পারি > কাটি পারি / কাটে পারি @verb-form-before(পারা,INFINITIVE) / কাটতে পারে @verb-agrees
     being-able.2:
       say: S ওমর=omar | O গিটার=guitar | V বাজাতে=play-music+INFINITIVE | Vb পারে=can@ability-with(পারা) ।
       also: O S V Vb
@@ -785,13 +852,16 @@ free-time:
       also:
         - S V Vb X / V Vb S
         - V Vb X ~S
+        - V Vb X S
       not: নাচতে পারো > নাচো পারো @verb-form-before(পারা,INFINITIVE) / নাচতে পারি / নাচতে পারে @verb-agrees
     being-able.4:
       say: S [ আমার=my ] বাবা=father | V [ গান=song ] গাইতে=sing+INFINITIVE | Vb পারেন=can+HONORIFIC@honorific-form(পারেন) না=not ।
-      not: গাইতে পারেন না > গাইতে না পারেন @negation-after-verb / গাওয়া পারেন না @verb-form-before(পারা,INFINITIVE) / গাইতে পারি না @verb-agrees
+      not: গাইতে পারেন না > গাইতে না পারেন @negation-after-verb / গাইবেন পারেন না @verb-form-before(পারা,INFINITIVE) / গাইতে পারি না @verb-agrees
     being-able.5:
       say: S [ আমরা=we ] | T আগামীকাল=tomorrow | V আসতে=come+INFINITIVE | Vb পারি=can@ability-with(পারা) ।
-      also: T S V Vb
+      also:
+        - T S V Vb
+        - S V Vb T
     how-often.1:
       say: S লিও=leo | T@frequency-before-verb প্রায়ই=often | V ভ্রমণ=travel করে{kôre}=do@present-for-habit ।
       also: T S V
@@ -804,12 +874,16 @@ free-time:
       say: S [ আমরা=we ] | T@frequency-before-verb মাঝে_মাঝে=sometimes@doubling | O পুরোনো=old সিনেমা=movie | V দেখি=watch ।
       also: (S T O) V / S O V T
     how-often.4:
-      say: S সে=she | T@frequency-before-verb সবসময়=always | P গাড়িতে=car+in | O গান=music | V শোনে=listen@present-for-habit ।
-      also: (S T P) O V
-      not: গান শোনে > গানে শোনে / গানের শোনে @verb-takes-direct-object(শোনা) / গান শুনি @verb-agrees
+      say: S তিনি=she:তিনি | T@frequency-before-verb সবসময়=always | P গাড়িতে=car+in | O গান=music | V শোনেন=listen@present-for-habit ।
+      also:
+        - (S T P) O V
+        - (S T) O V P
+      not: গান শোনেন > গানে শোনেন / গানের শোনেন @verb-takes-direct-object(শোনা) / গান শুনি @verb-agrees
     how-often.5:
       say: S তারা=they | T সপ্তাহে=week+in@word-before-word(সপ্তাহে,একবার) একবার=once | O টেনিস=tennis | V খেলে{khêle}=play ।
-      also: T S O V / S O (T V)
+      also:
+        - T S O V / S O (T V)
+        - O S T V
       not: সপ্তাহে একবার > সপ্তাহ একবার / একবার সপ্তাহ / সপ্তাহকে একবার @time-case(LOCATIVE)
     story.1:
       say: S নিনা=nina | T প্রায়ই=often | P নদীতে=river+to | V যায়=go , | L2 কিন্তু=but | S2 সে=she | V2 সাঁতার=swim কাটতে=swim+PART পারে=can না=not ।

@@ -25,21 +25,29 @@ people-and-things:
     one-who-does.1:
       say: S [ আমি=i ] | O একজন=INDEFINITE মেকানিককে=mechanic | V চিনি=know-person , | S2@relative-after-noun যিনি=RELATIVE+HONORIFIC@relative-with(যিনি) | O2 পুরোনো=old মোটরসাইকেল=motorcycle | V2 মেরামত=repair করেন=do ।
       clauses: 2=in-O
-      also: O S V , S2 O2 V2
+      also:
+        - O S V , S2 O2 V2
+        - O V S , S2 O2 V2
       not: যিনি > কে @word-for-this-sense(যিনি,কে) / যেটা / যাঁকে @relative-word-form
     one-who-does.2:
       say: S2 যে=RELATIVE@relative-correlative(যে,তিনি) মহিলা=woman | P2 ওপরতলায়=upstairs | V2 থাকেন=live , | S তিনি=she:তিনি>woman | C [ একজন=INDEFINITE ] স্থপতি=architect ।
       clauses: 2=in-S
-      also: P2 S2 V2 , S C
+      also:
+        - P2 S2 V2 , S C
+        - যিনি ওপরতলায় থাকেন, তিনি একজন স্থপতি
       not: তিনি > যিনি / সেটা / তাঁকে @relative-correlative(যে,তিনি)
     one-who-does.3:
       say: S এটাই=this:এটা+EMPHASIS | X [ কি=QUESTION ] | C সেই=that:সেই ফেরি=ferry , | S2@relative-after-noun যেটা=RELATIVE@relative-with(যেটা) | P2 দ্বীপে=island+to | V2 যায়=go ?
       clauses: 2=in-C
-      also: (S2 P2) V2 , S X C / (S2 P2) V2 , C X S
+      also:
+        - (S2 P2) V2 , S X C / (S2 P2) V2 , C X S
+        - S C X , S2 P2 V2
     one-who-does.4:
       say: E আমাদের=we | S [ এমন=such ] স্বেচ্ছাসেবক=volunteer | C দরকার=need , | S2@relative-after-noun যারা=RELATIVE+PLURAL@relative-with(যারা) | O2 দুটো=two ভাষা=language | M2 অনর্গল=fluently | V2 বলতে=speak পারে=can ।
       clauses: 2=in-S
-      also: (E S C / S E C) , S2 (O2 M2) V2
+      also:
+        - (E S C / S E C) , S2 (O2 M2) V2
+        - E C S , S2 (O2 M2) V2 / S2 (O2 M2) V2 , (E S) C
       not: যারা > কারা @word-for-this-sense(যারা,কারা) / যাদের / যাকে @relative-word-form
     one-who-does.5:
       say: E আমার=my প্রতিবেশীদের=neighbor+PLURAL | S একটা=INDEFINITE কুকুরছানা=puppy | V আছে=exist:আছে>have , | S2@relative-after-noun যেটা=RELATIVE@relative-with(যেটা) | T2 সারারাত=whole+night | V2 ঘেউ_ঘেউ=bark করে{kôre}=do ।
@@ -47,11 +55,16 @@ people-and-things:
     thing-acted-on.1:
       say: S2 টম=tom | O2 যে=RELATIVE@relative-correlative(যে,সেটা) পাইটা=pie | V2 বানিয়েছে=make>bake , | S সেটা=it>pie | C [ খুব=very ] মজার=delicious ।
       clauses: 2=in-S
-      also: O2 S2 V2 , S C
+      also:
+        - O2 S2 V2 , S C
+        - যে পাইটা টম বানিয়েছে, খুব মজার
+        - টম যে পাইটা বানিয়েছে, খুব মজার
       not: যে > কোন @word-for-this-sense(যে,কোন) / যিনি / যাকে @relative-correlative(যে,সেটা)
     thing-acted-on.2:
       say: O আপনার=your:আপনার>you পাঠানো=send+PARTICIPLE@relative-by-verb-form(পাঠানো) ডকুমেন্টটা=document | S [ আমি=i ] | V খুলতে=open | Vb পারছি=can না=not ।
-      also: S O V Vb
+      also:
+        - S O V Vb
+        - O V Vb S
       not: পাঠানো > পাঠাতে / পাঠিয়ে / পাঠিয়েছেন @relative-by-verb-form(পাঠানো)
     thing-acted-on.3:
       say: S সারা=sara | O ওমরের=omar+GENITIVE দেওয়া=give+PARTICIPLE@relative-by-verb-form(দেওয়া) হারটা=necklace | V পরেছে=wear ।
@@ -64,7 +77,10 @@ people-and-things:
     thing-acted-on.5:
       say: S2 [ তুমি=you ] | O2 যে=RELATIVE@relative-correlative(যে,সেগুলো) স্যুভেনিরগুলো=souvenir+PLURAL | V2 কিনেছ=buy , | S সেগুলো=they:সেগুলো>souvenir | P কোথায়=where ?
       clauses: 2=in-S
-      also: O2 S2 V2 , S P
+      also:
+        - O2 S2 V2 , S P
+        - (S2 O2) V2 , P S
+        - (S2 O2) V2 , P ~S
     story.1:
       say: O গত=last-previous শীতে=winter নিজের=own বোনা=knit হাতমোজাগুলো=glove+PLURAL | S মিয়া=mia | V খুঁজে=find পাচ্ছে=get না=not ।
     story.2:
@@ -110,39 +126,55 @@ arrangements:
       also:
         - (L2 T2) V2 , L (S O) V
         - S O V , (L2 T2) V2 ~L
+        - (L2 T2) V2 , S L O V / T2 V2 L2 , L S O V
       not: হয় > হওয়ার / হওয়া / হতে @verb-form-after(যদি,PRESENT)
     real-condition.2:
       say: T2 আজ=today | V2 নিবন্ধন=register করলে=do+if@condition-with(-লে) | S [ আপনি=you:আপনি ] | O ছাড়=discount | V পাবেন=get+FUTURE ।
-      also: S T2 V2 O V
+      also:
+        - S T2 V2 O V
+        - S O V , T2 V2 / T2 S V2 O V
       not: করলে > করা / করার / করুক @condition-with(-লে)
     real-condition.3:
       say: S2 ব্যথা=pain | V2 বাড়লে=grow+if>become+bad+if@condition-with(-লে) | T সঙ্গে_সঙ্গে=immediately | O [ আমাকে=i ] | V ফোন=call করবেন=do+IMPERATIVE ।
-      also: S2 V2 O T V
+      also:
+        - S2 V2 O T V
+        - (O T) V , S2 V2 / O S2 V2 T V
     real-condition.4:
       say: O2 ভিসা=visa | V2 পেলে=get+if@condition-with(-লে) | S লিও=leo | M [ বিমানে=plane>fly ] | P ভারতে=india+to | V যাবে=go+FUTURE>fly ।
-      also: (S O2-V2) (M P) V
+      also:
+        - (S O2-V2) (M P) V
+        - S (M P) V , O2 V2
     real-condition.5:
       say: S2 স্যান্ডেলগুলো=sandal+PLURAL | V2 মাপে=fit না=not@word-before-word(না,হলে) হলে=be+if | X [ কি=QUESTION ] | O টাকা=money>refund ফেরত=back>refund | V পাব=get+FUTURE+i ?
-      also: S2 V2 O V X
+      also:
+        - S2 V2 O V X
+        - O V X , S2 V2 / S2 V2 O X V
+        - স্যান্ডেলগুলো মাপে না হলে টাকা কি ফেরত পাব
       not: না হলে > হলে না @negation-before-verb-in-subclause / হয় না / নয় হলে @condition-with(না_হলে)
     exception-or-requirement.1:
-      say: C2 জরুরি=urgent | V2 না=not>unless@unless-with(না_হলে) হলে=be+if | S [ আমি=i ] | O তোমাকে=you | V ফোন=call করব=do+FUTURE না=not ।
+      say: C2 জরুরি=urgent | V2 না=not>unless@unless-with(না_হলে) হলে=be+if | S [ আমি=i ] | O [ তোমাকে=you ] | V ফোন=call করব=do+FUTURE না=not ।
       also: (S O C2-V2) V / S O V , C2 V2
       not: না হলে > হলে না @negation-before-verb-in-subclause / নয় হলে / নেই হলে @unless-with(না_হলে)
     exception-or-requirement.2:
       say: S [ তুমি=you ] | O আমার=my ভ্যানটা=van | V [ ধার=borrow ] নিতে=take>borrow | Vb পারো=may-allowed , | L2 যদি=as-long-as@provided-with(যদি) | M2 সাবধানে=carefully | V2 চালাও=drive+you ।
-      also: (S O) V Vb , (L2 M2) V2 / (L2 M2) V2 , (S O) V Vb / S L2 M2 V2 , O V Vb
+      also:
+        - (S O) V Vb , (L2 M2) V2 / (L2 M2) V2 , (S O) V Vb / S L2 M2 V2 , O V Vb
+        - O V Vb , (L2 S) M2 V2 / L2 S M2 V2 , O V Vb
       not: চালাও > চালানোর / চালাতে / চালানো @verb-form-after(যদি,PRESENT)
     exception-or-requirement.3:
       say: S2 বুকিং=reservation | V2 না=not>unless@unless-with(না_থাকলে) থাকলে=have+if | S [ আমরা=we ] | O টেবিল=table | V পাব=get+FUTURE না=not ।
-      also: S S2 V2 O V / S O V , S2 V2
+      also:
+        - S S2 V2 O V / S O V , S2 V2
+        - S2 V2 O S V
       not: না থাকলে > থাকলে না @negation-before-verb-in-subclause / নেই থাকলে / না আছে @unless-with(না_থাকলে)
     exception-or-requirement.4:
       say: C2 পরিষ্কার=clean | V2 হলে=be+if>be+as-long-as@provided-with(হলে) | S যেকোনো=any হোস্টেলই=hostel+EMPHASIS | V চলবে=go:চলা>fine-acceptable ।
       also: S C2 V2 V / S V , C2 V2
     exception-or-requirement.5:
       say: S অর্কেস্ট্রা=orchestra | P খোলা_জায়গায়=outdoors | V বাজাবে=play-music+FUTURE , | L2 যদি=if>unless@unless-with(যদি_না) | X2 না=not | S2 ঝড়=storm | V2 হয়=be>exist ।
-      also: (S P) V , (L2 X2 S2 / L2 S2 X2 / S2 L2 X2) V2 / (L2 X2 S2 / L2 S2 X2 / S2 L2 X2) V2 , (S P) V
+      also:
+        - (S P) V , (L2 X2 S2 / L2 S2 X2 / S2 L2 X2) V2 / (L2 X2 S2 / L2 S2 X2 / S2 L2 X2) V2 , (S P) V
+        - S , (L2 X2 S2 / L2 S2 X2 / S2 L2 X2) V2 , P V
     story.1:
       say: S2 তুমি=you | L2 যদি=if | T2 শনিবারে=saturday+on | V2 বাচ্চা=child>babysit সামলাও=babysit , | S আমি=i | R তোমাকে=you | O রাতের_খাবার=dinner | V রান্না=cook করে=do খাওয়াব=feed ।
     story.2:
@@ -185,42 +217,55 @@ what-happened:
     background-and-event.1:
       say: S [ আমি=i ] | O [ একটা=INDEFINITE ] শার্ট=shirt | V ইস্ত্রি=iron-verb করছিলাম=do+IMPERFECT@background-and-event(করছিলাম,বাজল) , | L2 এমন_সময়=such+time>when-link | S2 ফোনটা=phone | V2 বাজল=ring-verb+PAST ।
       clauses: 2=main
+      also: S O V , L2 V2 S2
       not: করছিলাম > করব @tense-matches-time / করছিল / করছিলে @verb-agrees
     background-and-event.2:
       say: T টেনিস=tennis খেলার=play+GENITIVE সময়=time>while@when-with(সময়) | S নিনা=nina | P কবজিতে=wrist+in | V চোট=hurt-injure পেয়েছে=get ।
-      also: S T P V / T P V S / S P V T
+      also:
+        - S T P V / T P V S / S P V T
+        - T P S V
       not: খেলার > খেলছিল / খেলতে / খেলেছে @postposition-takes-case(সময়,GENITIVE)
     background-and-event.3:
       say: S [ আমরা=we ] | O সেতুটা=bridge | V পার=cross হচ্ছিলাম=be+IMPERFECT@background-and-event(হচ্ছিলাম,থেমে_গেল) , | L2 এমন_সময়=such+time>when-link | S2 ইঞ্জিন=engine | V2 থেমে=stop গেল=PERFECTIVE ।
       clauses: 2=main
+      also: O S V , L2 S2 V2
     background-and-event.4:
       say: S2 সবাই=everyone | L2 যখন=while | V2 ঘুমাচ্ছিল=sleep+IMPERFECT@background-and-event(ঘুমাচ্ছিল,ঢুকল) , | L [ তখন=then:তখন ] | P বাড়িতে=house+in | S [ একটা=INDEFINITE ] চোর=burglar | V ঢুকল=enter+PAST ।
       also:
         - (S2 L2) V2 , L (P S) V
         - (P S) V , (L2 S2) V2 ~L
+        - (S2 L2) V2 , S L P V / (S2 L2) V2 , P L S V
       not: ঘুমাচ্ছিল > ঘুমাবে @tense-matches-time / ঘুমাতে / ঘুমানো @form-needed(IMPERFECT)
     background-and-event.5:
       say: L2 যখন=when-link | O2 বিস্ফোরণের=explosion শব্দ=noise | V2 শুনলেন=hear+PAST+you , | L [ তখন=then:তখন ] | S [ আপনি=you:আপনি ] | O কী=what | V করছিলেন=do+IMPERFECT@background-and-event(করছিলেন,শুনলেন) ?
       also:
         - (L2 O2) V2 , (L S) O V / S (L2 O2) V2 , L O V
         - S O V , L2 O2 V2 ~L
+        - L2 S O2 V2 , L O V / (L2 O2) V2 , L O V S / S L O V , L2 O2 V2
     before-after-doing.1:
       say: O2 ক্ষতটা=wound | V2 ছোঁয়ার=touch+GENITIVE | L2 আগে=before@before-with(আগে) | O হাত=hand | V ধুয়ে=wash নাও=AUXILIARY+IMPERATIVE@compound-verb-nuance(নেওয়া) ।
       also: O V O2 V2 L2
       not: ছোঁয়ার আগে > ছোঁয়া আগে / ছুঁতে আগে / আগে ছোঁয়ার @postposition-takes-case(আগে,GENITIVE)
     before-after-doing.2:
       say: O2 স্যুটকেস=suitcase | V2 খালি=empty>unpack করার=do+GENITIVE | L2 পরে=after@after-with(পরে) | S মিয়া=mia | M একটু=a-little>short | V ঘুমিয়ে=sleep>nap নিল=take ।
-      also: S O2 V2 L2 M V / O2 V2 L2 M V S
+      also:
+        - S O2 V2 L2 M V / O2 V2 L2 M V S
+        - S M V O2 V2 L2
       not: করার পরে > করা পরে / করতে পরে / পরে করার @postposition-takes-case(পরে,GENITIVE)
     before-after-doing.3:
       say: V2 মাছ_ধরতে=fish-verb যাওয়ার=go+GENITIVE | L2 আগে=before@before-with(আগে) | S [ আমি=i ] | T সবসময়=always | O [ আবহাওয়ার=meteorological ] পূর্বাভাস=forecast | V দেখে=see>check নিই=AUXILIARY ।
-      also: (V2-L2 S T) O V / S T O V V2 L2
+      also:
+        - (V2-L2 S T) O V / S T O V V2 L2
+        - V2 L2 S O T V
     before-after-doing.4:
       say: S2 মাখন=butter | V2 গলে=melt যাওয়ার=PERFECTIVE+GENITIVE | L2 পরে=after@after-with(পরে) | O বাকি=other:বাকি উপকরণগুলো=ingredient+PLURAL | V যোগ=add করো=do+IMPERATIVE ।
       also: O (S2-V2-L2 V)
     before-after-doing.5:
       say: V2 সই=sign করার=do+GENITIVE | L2 আগে=before@before-with(আগে) | S তারা=they | O চুক্তিটা=agreement নিয়ে=about:নিয়ে | V আলোচনা=discuss করেছে=do ।
-      also: (V2-L2 S O) V / S O V V2 L2
+      also:
+        - (V2-L2 S O) V / S O V V2 L2
+        - তারা চুক্তিটা সই করার আগে আলোচনা করেছে
+        - চুক্তিটা সই করার আগে তারা আলোচনা করেছে
       not: করার আগে > করা আগে / করতে আগে / আগে করার @postposition-takes-case(আগে,GENITIVE)
     story.1:
       say: S লিও=leo | M মিয়ার=mia সঙ্গে=with | P বিমানবন্দরে=airport+at | V অপেক্ষা=wait করছিল=do , | L2 এমন_সময়=such+time>when-link | S2 সে=he | O2 একটা=INDEFINITE সমস্যা=problem | V2 খেয়াল=notice করল=do ।
@@ -261,44 +306,59 @@ goals:
   sentences:
     own-purpose.1:
       say: S টম=tom | O2 [ একটা=INDEFINITE ] রেস্তোরাঁ=restaurant | V2 খোলার=open+GENITIVE | L2 জন্য=for>so-that@purpose-with(জন্য) | O টাকা=money | V জমাচ্ছে=save-money ।
-      also: O2 V2 L2 (S O-V) / S O V O2 V2 L2
+      also:
+        - O2 V2 L2 (S O-V) / S O V O2 V2 L2
+        - O2 V2 L2 O S V
       not: খোলার জন্য > খুলবে জন্য / খোলা জন্য / জন্য খোলার @postposition-takes-case(জন্য,GENITIVE)
     own-purpose.2:
       say: S [ আমি=i ] | O2 মানসিক_চাপ=stress | V2 কমানোর=reduce+GENITIVE | L2 জন্য=for>so-that@purpose-with(জন্য) | O যোগব্যায়াম=yoga | V করি=do ।
-      also: O2 V2 L2 S O V / S O V O2 V2 L2
+      also:
+        - O2 V2 L2 S O V / S O V O2 V2 L2
+        - O2 V2 L2 O V S
       not: কমানোর > কমাব / কমাই / কমানো @postposition-takes-case(জন্য,GENITIVE)
     own-purpose.3:
       say: S নিনা=nina | O2 বৃত্তি=scholarship | V2 পাওয়ার=get+GENITIVE | L2 জন্য=for>so-that@purpose-with(জন্য) | M খুব_খেটে=hard-adv | V পড়ছে=study ।
       also: O2 V2 L2 (S M-V) / S M V O2 V2 L2
     own-purpose.4:
       say: S [ আমরা=we ] | O2 সূর্যোদয়=sunrise | V2 দেখতে=watch+so-that@purpose-with(-তে) | P পাহাড়ে=hill+on | V উঠেছিলাম=climb ।
-      also: O2 V2 S P V / S P V O2 V2
+      also:
+        - O2 V2 S P V / S P V O2 V2
+        - O2 V2 P V S
       not: দেখতে > দেখা / দেখার / দেখি @purpose-with(-তে)
     own-purpose.5:
       say: O2 পেমেন্ট=payment | V2 নিশ্চিত=confirm করতে=do+so-that@purpose-with(-তে) | O সবুজ=green বোতামটা=button | V চাপুন=press+IMPERATIVE ।
       also: O V O2 V2
     purpose-for-others.1:
       say: M ধীরে=slowly | V বলুন=speak+IMPERATIVE , | L2 যাতে=so-that@purpose-for-other-with(যাতে) | S2 [ আমি=i ] | O2 সবকিছু=everything | V2 অনুবাদ=translate করতে=do পারি=can ।
-      also: M V , (L2 S2 O2) V2
+      also:
+        - M V , (L2 S2 O2) V2
+        - (L2 S2) O2 V2 , M V
       not: যাতে > জন্য @word-for-this-sense(যাতে,জন্য) / যাকে / যার @purpose-for-other-with(যাতে)
     purpose-for-others.2:
       say: S ওমর=omar | O পর্দাগুলো=curtain+PLURAL | V টেনে=pull>close দিল=APPLICATIVE , | L2 যাতে=so-that@purpose-for-other-with(যাতে) | S2 সারা=sara | V2 ঘুমাতে=sleep পারে=can ।
-      also: S O V , S2 L2 V2 / (S2 L2) V2 , S O V
+      also:
+        - S O V , S2 L2 V2 / (S2 L2) V2 , S O V
+        - O V S , L2 S2 V2 / S , (L2 S2) V2 , O V
       not: পারে > পারল / পারতে / পারা @verb-form-after(যাতে,PRESENT)
     purpose-for-others.3:
-      say: S [ আমি=i ] | O মইটা=ladder | V ধরে=hold রাখব=keep+FUTURE , | L2 যাতে=so-that@purpose-for-other-with(যাতে) | S2 আপনি=you:আপনি | V2 পড়ে=fall না=not@negation-before-verb-in-subclause যান=AUXILIARY ।
+      say: S [ আমি=i ] | O মইটা=ladder | V ধরে=hold রাখব=keep+FUTURE , | L2 যাতে=so-that@purpose-for-other-with(যাতে) | S2 [ আপনি=you:আপনি ] | V2 পড়ে=fall না=not@negation-before-verb-in-subclause যান=AUXILIARY ।
       also:
         - (S O) V , (S2 L2) V2 / (S2 L2) V2 , S O V
         - আমি মইটা ধরে রাখব, যাতে আপনি না পড়ে যান
+        - আপনি যাতে না পড়ে যান, আমি মইটা ধরে রাখব
+        - আমি মইটা ধরে রাখব, আপনি যাতে না পড়ে যান
     purpose-for-others.4:
       say: S [ আমরা=we ] | V ফিসফিস=whisper করছি=do , | L2 যাতে=so-that@purpose-for-other-with(যাতে) | S2 বাচ্চারা=child+PLURAL | O2 [ আমাদের=our>we কথা=word:কথা ] | V2 শুনতে=hear না=not পায়=get>can ।
       also:
         - S V , (L2 S2 O2) V2 / (S2 L2) O2 V2 , S V
         - আমরা ফিসফিস করছি, যাতে বাচ্চারা আমাদের কথা না শুনতে পায়
+        - আমরা ফিসফিস করছি, বাচ্চারা যাতে আমাদের কথা না শুনতে পায়
       not: না পায় > পায় না @negation-before-verb-in-subclause / পায়নি / না পেতে @verb-form-after(যাতে,PRESENT)
     purpose-for-others.5:
       say: S তিনি=she:তিনি | O [ একটা=INDEFINITE ] রেখাচিত্র=diagram | V আঁকলেন=draw , | L2 যাতে=so-that@purpose-for-other-with(যাতে) | S2 সবাই=everyone | V2 বুঝতে=understand পারে=can ।
-      also: S O V , S2 L2 V2 / (S2 L2) V2 , S O V
+      also:
+        - S O V , S2 L2 V2 / (S2 L2) V2 , S O V
+        - S , (L2 S2) V2 , O V
     story.1:
       say: O2 নতুন=new রেস্তোরাঁর=restaurant যন্ত্রপাতি=equipment | V2 কেনার=buy | L2 জন্য=for>so-that | S টম=tom | O তার=his ভ্যানটা=van | V বিক্রি=sell করে=do দেয়=PERFECTIVE ।
     story.2:
@@ -330,14 +390,17 @@ passing-it-on:
       forms: ডেলিভারি কি ফ্রি? → ডেলিভারি ফ্রি কি না
   sentences:
     reporting-statements.1:
-      say: S সারা=sara | V বলল=say+PAST | L2 [ যে=that-clause@that-clause-with(যে) ] | S2 সে=she | C2 ভীষণ=terribly>exhausted ক্লান্ত=tired>exhausted ।
+      say: S সারা=sara | V বলল=say+PAST | L2 [ যে=that-clause@that-clause-with(যে) ] | S2 সে=she | C2 [ ভীষণ=terribly>exhausted ] ক্লান্ত=tired>exhausted ।
       clauses: 2=O
       notes: reported-tense-stays
       not: যে সে > যা সে @word-for-this-sense(যে,যা) / যে তাকে / যে তার @subject-case(NOMINATIVE)
     reporting-statements.2:
-      say: S বাড়িওয়ালা=landlord | R আমাকে=i | V বলেছিলেন=tell+PAST | L2 [ যে=that-clause ] | S2 বিদ্যুৎ=electricity [ বিল=bill ] | P2 ভাড়ার=rent-noun মধ্যেই=within | V2 ধরা=hold>include আছে=be:আছে@reported-tense-stays ।
+      say: S বাড়িওয়ালা=landlord | R আমাকে=i | V বলেছিলেন=tell+PAST | L2 [ যে=that-clause ] | S2 বিদ্যুৎ=electricity [ বিল=bill ] | P2 ভাড়ার=rent-noun মধ্যেই=within | V2 [ ধরা=hold>include ] আছে=be:আছে@reported-tense-stays ।
       clauses: 2=O
-      also: (S R) V L2 (S2 P2) V2
+      also:
+        - (S R) V L2 (S2 P2) V2
+        - বাড়িওয়ালা আমাকে বলেছিলেন যে বিদ্যুৎ বিল ভাড়ার মধ্যেই ধরা
+        - বাড়িওয়ালা আমাকে বলেছিলেন যে ভাড়ার মধ্যেই বিদ্যুৎ বিল ধরা
     reporting-statements.3:
       say: S নিনা=nina | V বলছে=say | L2 [ যে=that-clause@that-clause-with(যে) ] | E2 তার=she+GENITIVE | M2 চিনাবাদামে=peanut+in | S2 অ্যালার্জি=allergic:অ্যালার্জি | V2 [ আছে=be:আছে ] ।
       clauses: 2=O
@@ -345,11 +408,17 @@ passing-it-on:
     reporting-statements.4:
       say: S তুমি=you [ তো=EMPHASIS ] | R আমাকে=i | V বলেছিলে=tell+PAST | L2 [ যে=that-clause ] | S2 সসটা=sauce | C2 ঝাল=spicy | V2 নয়=be:নয়+not@reported-tense-stays !
       clauses: 2=O
-      also: R S V L2 S2 C2 V2
+      also:
+        - R S V L2 S2 C2 V2
+        - S V R L2 S2 C2 V2
+        - তুমি আমাকে তো বলেছিলে যে সসটা ঝাল নয়
+        - আমাকে তো বলেছিলে যে সসটা ঝাল নয়
+        - আমাকে তো তুমি বলেছিলে যে সসটা ঝাল নয়
       not: আমাকে > আমি / আমার / আমরা @receiver-marker(-কে)
     reporting-statements.5:
       say: S বিমান_সংস্থা=airline | V ঘোষণা=announce করল=do+PAST | L2 [ যে=that-clause ] | S2 ফ্লাইট=flight | T2 দেরিতে=late-adv>late | V2 ছাড়বে=leave:ছাড়া+FUTURE@reported-tense-stays ।
       clauses: 2=O
+      also: S V L2 T2 S2 V2 / S V L2 S2 V2 T2
       not: ছাড়বে > ছাড়ত / ছাড়তে @reported-tense-stays / ছাড়ব @verb-agrees
     question-inside.1:
       say: S [ আপনি=you:আপনি | X কি=QUESTION ] | V জানেন=know , | S2 সবচেয়ে=most কাছের=near-adj ফার্মেসিটা=pharmacy | P2 কোথায়=where@indirect-question-with(কোথায়) ?
@@ -358,6 +427,8 @@ passing-it-on:
         - S2 P2 , S (X V) / S V X , S2 P2
         - S V , S2 P2 / S2 P2 , S V ~X
         - S2 P2 V X ~S
+        - V X , S2 P2 ~S
+        - S X V , P2 S2
     question-inside.2:
       say: S মিয়া=mia | V জিজ্ঞেস=ask করল=do | S2 ডেলিভারি=delivery | C2 ফ্রি=free-of-charge | L2 কি_না=whether@indirect-question-with(কি_না) ।
       clauses: 2=O
@@ -369,17 +440,22 @@ passing-it-on:
       also:
         - E V S2 C2
         - বিমার কত খরচ, আমার মনে পড়ছে না
+        - E S2 C2 V / S2 C2 V E
+        - আমার মনে পড়ছে না বিমার কত খরচ
     question-inside.4:
       say: S2 পরীক্ষাটা=experiment | M2 কেন=why@indirect-question-with(কেন) | V2 ব্যর্থ=fail হলো=be+PAST , | S অধ্যাপক=professor | O [ তা=it:তা@stand-in-word(তা) ] | V বুঝিয়ে=explain বললেন=say ।
       clauses: 2=O
       also:
         - (S2 M2) V2 , (S O V / O S V / O V S)
         - S V (S2 M2) V2 ~O
+        - S (S2 M2) V2 O V
       not: কেন > কারণ @word-for-this-sense(কেন,কারণ) / জন্য / কারণে @indirect-question-with(কেন)
     question-inside.5:
       say: S2 আমার=my পার্সেলটা=package | V2 এসেছে=come>arrive | L2 কি_না=whether@indirect-question-with(কি_না) , | X [ একটু=a-little>please ] | V দেখবেন=see+you>check+you ?
       clauses: 2=O
-      also: X V , S2 V2 L2
+      also:
+        - X V , S2 V2 L2
+        - X S2 V2 L2 V
       not: এসেছে কি_না > কি_না এসেছে @linker-last / যদি এসেছে / এসেছে যদি @word-for-this-sense(কি_না,যদি)
     story.1:
       say: S লিও=leo | R টমকে=tom | V বলে{bôle}=tell | L2 যে=that-clause | T2 আজ_রাতে=tonight | S2 একজন=INDEFINITE বিখ্যাত=famous খাদ্য=food:খাদ্য সমালোচক=critic | V2 আসছেন=come ।
@@ -423,30 +499,39 @@ at-work:
     asking-someone-to.1:
       say: S নোভাক_ম্যাডাম=ms-novak | R মিয়াকে=mia | O2 [ একটা=INDEFINITE ] প্রেজেন্টেশন=presentation | V2 তৈরি=prepare করতে=do+INFINITIVE@ask-someone-with(-তে) | V বললেন=say>ask-request ।
       clauses: 2=O
-      also: R S O2 V2 V / S R V O2 V2 / R O2 V2 V S
+      also:
+        - R S O2 V2 V / S R V O2 V2 / R O2 V2 V S
+        - S O2 V2 R V
       not: করতে > করা / করার / করছে @ask-someone-with(-তে)
     asking-someone-to.2:
       say: S [ আমার=my ] বস=boss | R আমাকে=i | O2 ওয়েবসাইটটা=website | V2 আপডেট=update করতে=do+INFINITIVE@ask-someone-with(-তে) | V বলেছেন=tell-instruct ।
       clauses: 2=O
-      also: (R S O2) V2 V / S R V O2 V2
+      also:
+        - (R S O2) V2 V / S R V O2 V2
+        - S O2 V2 R V
       not: আমাকে > আমি / আমরা / আমিকে @form-of-word(আমি,আমাকে)
     asking-someone-to.3:
       say: S আপনি=you:আপনি | X [ কি=QUESTION ] | V চান=want | L2 [ যে=that-clause ] | S2 আমি=i | P2 মিটিংয়ে=meeting+in | V2 [ উপস্থিত=attend ] থাকি=stay>attend@verb-form-after(চান_যে,PRESENT) ?
       clauses: 2=O
-      also: S X V L2 P2 S2 V2
+      also:
+        - S X V L2 P2 S2 V2
+        - S V X L2 (S2 P2) V2 / S2 P2 V2 , S X V
     asking-someone-to.4:
       say: S ওমর=omar | R [ তার=his ] ছাত্রদের=student+PLURAL | T2 কথার=word:কথা>interrupt মধ্যে=within | V2 বাধা=interrupt দিতে=give+INFINITIVE@ask-someone-with(-তে) | V নিষেধ=tell-instruct:নিষেধ_করা+not করল=do ।
       clauses: 2=O
       also:
         - S R V T2 V2 / S T2 V2 R V
         - ওমর ছাত্রদের তার কথার মধ্যে বাধা দিতে নিষেধ করল
+        - R S T2 V2 V / T2 V2 S R V
       not: দিতে > দেয় / দাও / দিচ্ছে @ask-someone-with(-তে)
     asking-someone-to.5:
-      say: X দয়া_করে=please | R তাদের=they | T2 সোমবার=monday | O2 মালগুলো=goods | V2 পৌঁছে=deliver দিতে=give+INFINITIVE@ask-someone-with(-তে) | V বলুন=say+IMPERATIVE>ask-request ।
+      say: X [ দয়া_করে=please ] | R তাদের=they | T2 সোমবার=monday | O2 মালগুলো=goods | V2 পৌঁছে=deliver দিতে=give+INFINITIVE@ask-someone-with(-তে) | V বলুন=say+IMPERATIVE>ask-request ।
       clauses: 2=O
-      also: (X R) (T2 O2) V2 V / (X R) V (T2 O2) V2 / R (T2 O2) V2 V , X
+      also:
+        - (X R) (T2 O2) V2 V / (X R) V (T2 O2) V2 / R (T2 O2) V2 V , X
+        - X (T2 O2) V2 R V / X (T2 O2) R V2 V / X O2 R T2 V2 V
     how-long-since.1:
-      say: S সারা=sara | T ছয়=six বছর=year ধরে=for-duration@duration-with(ধরে) | P এই=this ক্লিনিকে=clinic+at | V কাজ=work করছে=do+PROGRESSIVE@present-for-continuing ।
+      say: S সারা=sara | T ছয়=six বছর=year [ ধরে=for-duration@duration-with(ধরে) ] | P এই=this ক্লিনিকে=clinic+at | V কাজ=work করছে=do+PROGRESSIVE@present-for-continuing ।
       also: (S T P) V / S P V T
       not: ছয় বছর ধরে > ধরে ছয় বছর @word-after-noun(ধরে) / ছয় বছর জন্য / জন্য ছয় বছর @word-for-this-sense(ধরে,জন্য)
     how-long-since.2:
@@ -454,14 +539,16 @@ at-work:
       also: T S O V / S O (T V) / T O V S
     how-long-since.3:
       say: S [ আমরা=we ] | T মঙ্গলবার=tuesday থেকে=since@since-with(থেকে) | M আপনার=your:আপনার সিদ্ধান্তের=decision জন্য=for | V অপেক্ষা=wait করছি=do+PROGRESSIVE ।
-      also: (S T M) V / S M V T
+      also:
+        - (S T M) V / S M V T
+        - (S T) V M
       not: মঙ্গলবার থেকে > থেকে মঙ্গলবার @word-after-noun(থেকে) / মঙ্গলবার ধরে @word-for-this-sense(থেকে,ধরে) / মঙ্গলবার চেয়ে @since-with(থেকে)
     how-long-since.4:
       say: S2 কারখানাটা=factory | V2 বন্ধ=close:বন্ধ_হওয়া হওয়ার=be+GENITIVE | L2 পর=after:পর থেকে=since@since-with(পর_থেকে) | S সে=he | C বেকার=unemployed ।
       also: S (S2-V2-L2 C)
       not: হওয়ার > হলো / হতে / হয়েছে @postposition-takes-case(পর,GENITIVE)
     how-long-since.5:
-      say: S [ আমি=i ] | T তিন=three ঘণ্টা=hour ধরে=for-duration@duration-with(ধরে) | O এই=this ফলাফলগুলো=result+PLURAL | V বিশ্লেষণ=analyze করছি=do+PROGRESSIVE ।
+      say: S [ আমি=i ] | T তিন=three ঘণ্টা=hour [ ধরে=for-duration@duration-with(ধরে) ] | O এই=this ফলাফলগুলো=result+PLURAL | V বিশ্লেষণ=analyze করছি=do+PROGRESSIVE ।
       also: (S T O) V / S O V T
     story.1:
       say: S নোভাক_ম্যাডাম=ms-novak | R মিয়াকে=mia | O2 একটা=INDEFINITE বেকারির=bakery লোগো=logo | V2 ডিজাইন=design-verb করতে=do | V বলেন=say>ask-request ।
@@ -501,11 +588,15 @@ then-and-now:
   sentences:
     past-habits.1:
       say: S [ আমি=i ] | T [ আগে=formerly:আগে ] | Tb প্রতিদিন=every+day | O বাঁশি=flute | V বাজাতাম=play-music+HABITUAL@past-habit-with(-তাম) ।
-      also: T (S Tb) O V / (S T) O V Tb / Tb S O V
+      also:
+        - T (S Tb) O V / (S T) O V Tb / Tb S O V
+        - Tb S T O V / (S T) O Tb V / S Tb T O V
       not: বাজাতাম > বাজাত / বাজাতেন @verb-agrees / বাজানো @past-habit-with(-তাম)
     past-habits.2:
       say: S সিলভা_সাহেব=mr-silva | T [ একসময়=formerly ] | O জাহাজের=ship ইঞ্জিন=engine | V ডিজাইন=design-verb করতেন=do+HABITUAL@past-habit-with(-তেন) ।
-      also: T S O V
+      also:
+        - T S O V
+        - S O T V
       not: করতেন > করতাম @verb-agrees / করার / করুন @past-habit-with(-তেন)
     past-habits.3:
       say: S [ আমরা=we ] | P ঝরনার=waterfall কাছে=near | V সাঁতার=swim কাটতাম=swim+PART+HABITUAL@past-habit-with(-তাম) ।
@@ -516,12 +607,18 @@ then-and-now:
         - (S T) O V X / S T X O V / T S X O V
         - T X S O V
         - S (X O-V) ~T
+        - T X O V / T O V X ~S
+        - O V X ~S ~T
+        - S X O T V
     past-habits.5:
-      say: S আমার=my বাবা-মা=parent | P দরজায়=door+on | V তালা=lock দিতেন=give+HABITUAL@past-habit-with(-তেন) না=not ।
+      say: S [ আমার=my ] বাবা-মা=parent | P দরজায়=door+on | V তালা=lock দিতেন=give+HABITUAL@past-habit-with(-তেন) না=not ।
+      also: P S V
       not: দিতেন না > না দিতেন @negation-after-verb / দিতেননি @negation-with(না) / দিতাম না @verb-agrees
     start-stop-become.1:
       say: S মিয়া=mia | P জিমে=gym+to | V যেতে=go+INFINITIVE | Vb@verbs-together শুরু=start@start-stop-with(শুরু_করা) করেছে=do ।
-      also: P V Vb S
+      also:
+        - P V Vb S
+        - P S V Vb
       not: যেতে > যায় / যাচ্ছে / যাওয়ার @verb-form-before(শুরু_করা,INFINITIVE)
     start-stop-become.2:
       say: S তোমাদের=your:তোমাদের মেয়ের=daughter রাতের=night কাশি=cough:কাশি | X [ কি=QUESTION ] | V বন্ধ=stop-doing:বন্ধ_হওয়া@start-stop-with(বন্ধ_হওয়া) হয়েছে=be ?
@@ -577,27 +674,36 @@ the-news:
   sentences:
     what-was-done.1:
       say: M ঝড়ে=storm+by@agent-with(-এ) | S পুরোনো=old সেতুটা=bridge | V ক্ষতিগ্রস্ত=damage-verb হয়েছে=PASSIVE@passive-with(হওয়া) ।
-      also: S M V / M V S
+      also:
+        - S M V / M V S
+        - S V M
       not: হয়েছে > হওয়া @form-needed(PERFECT) / হয়েছি / হয়েছ @verb-agrees
     what-was-done.2:
       say: T গতকাল=yesterday | P সীমান্তে=border+at | O দুজন=two লোককে=man | V গ্রেপ্তার=arrest করা=do+VERBAL_NOUN | Vb হয়েছে=PASSIVE@passive-with(হওয়া) ।
-      also: (T P O) V Vb
+      also:
+        - (T P O) V Vb
+        - (P O) V Vb T / (T O) V Vb P
       not: করা > করার / করি / করব @verb-form-before(হয়েছে,VERBAL_NOUN)
     what-was-done.3:
       say: T আগামী=next বছর=year | O লাইব্রেরিটা=library | V নতুন_করে=again:নতুন_করে>rebuild বানানো=make+VERBAL_NOUN>rebuild | Vb হবে=PASSIVE+FUTURE@passive-with(হওয়া) ।
       also: O (T V-Vb)
     what-was-done.4:
-      say: P একটা=INDEFINITE গুহায়=cave+in | S [ একটা=INDEFINITE ] বিরল=rare মাকড়সা=spider | V আবিষ্কৃত=discover+PARTICIPLE হয়েছে=PASSIVE@passive-with(হওয়া) ।
+      say: P [ একটা=INDEFINITE ] গুহায়=cave+in | S [ একটা=INDEFINITE ] বিরল=rare মাকড়সা=spider | V আবিষ্কৃত=discover+PARTICIPLE হয়েছে=PASSIVE@passive-with(হওয়া) ।
       also:
         - S (P V)
         - একটা গুহায় বিরল একটা মাকড়সা আবিষ্কৃত হয়েছে
+        - বিরল একটা মাকড়সা একটা গুহায় আবিষ্কৃত হয়েছে
     what-was-done.5:
       say: O আমাদের=we | M ঝুঁকি=risk সম্পর্কে=about | V সতর্ক=warn করা=do+VERBAL_NOUN | Vb হয়নি=PASSIVE+not@passive-with(হওয়া) ।
-      also: M O V Vb
+      also:
+        - M O V Vb
+        - M V Vb O
       not: হয়নি > হইনি @word-never-changes(হয়নি) / হয়েছে না / না হয়েছে @past-negation-with(-নি)
     people-in-general.1:
       say: P ভারতে=india+in | S লোকে=one-general>people@people-in-general-with(লোকে) | M অনেক=many রকম=kind:রকম>different মসলা=spice দিয়ে=with:দিয়ে | V রান্না=cook করে{kôre}=do ।
-      also: S P M V / P M S V
+      also:
+        - S P M V / P M S V
+        - (P S) V M
       not: লোকে > লোকের / লোককে / একের @people-in-general-with(লোকে)
     people-in-general.2:
       say: S মানুষ=people@people-in-general-with(মানুষ) | O বিপুল=huge পরিমাণ=amount খাবার=food | V অপচয়=waste করে{kôre}=do ।
@@ -609,10 +715,14 @@ the-news:
       not: করা > করতে / করার / করবে @verb-form-before(উচিত,VERBAL_NOUN)
     people-in-general.4:
       say: P এখানে=here | S লোকে=one-general>people@people-in-general-with(লোকে) | T সাধারণত=normally | M কীভাবে=how | O বিয়ে=wedding | V উদযাপন=celebrate করে{kôre}=do ?
-      also: (P S T) (M O) V / (P T) M S O V
+      also:
+        - (P S T) (M O) V / (P T) M S O V
+        - (P T) O S M V / (S P) O T M V
     people-in-general.5:
       say: P উপকূলীয়=coastal গ্রামগুলোতে=village+PLURAL+in | S মানুষ=people@people-in-general-with(মানুষ) | T সাধারণত=generally | O মাছ=fish | M বেশি=more:বেশি | V খায়=eat ।
-      also: (P S T) (O M) V
+      also:
+        - (P S T) (O M) V
+        - (P S T) O V M
     story.1:
       say: O অর্থনীতি=economy নিয়ে=about:নিয়ে লিওর=leo গুরুগম্ভীর=serious:গুরুগম্ভীর প্রবন্ধগুলো=article+PLURAL | S লোকে=one-general>people | T খুব_কমই=rarely | V পড়ে{pôṛe}=read ।
     story.2:
@@ -650,7 +760,9 @@ guessing:
   sentences:
     what-may-be.1:
       say: S চাবিগুলো=key+PLURAL | P তোমার=your ব্যাকপ্যাকে=backpack+in | V থাকতে=exist>be | Vb পারে=may:পারা@possibility-with(-তে_পারে) ।
-      also: P S V Vb
+      also:
+        - P S V Vb
+        - S V Vb P / P V Vb S
       not: থাকতে > আছে / থাকে / থাকা @verb-form-before(পারে,INFINITIVE)
     what-may-be.2:
       say: E আপনার=you:আপনি | X@adverb-before-verb হয়তো=perhaps>may@possibility-with(হয়তো) | S হালকা=mild সংক্রমণ=infection | V হয়েছে=be>have ।
@@ -661,13 +773,18 @@ guessing:
       not: হতে > হবে / হয় / হওয়া @verb-form-before(পারে,INFINITIVE)
     what-may-be.4:
       say: O ওই=that মাশরুমগুলো=mushroom+PLURAL | V খেয়ো=eat+IMPERATIVE না=not , | L2 [ কারণ=because ] | S2 [ ওগুলো=they:ওগুলো ] | C2 বিষাক্ত=poisonous | V2 হতে=be | V2b পারে=may:পারা@possibility-with(-তে_পারে) ।
+      also: V O , L2 S2 C2 V2 V2b
       not: হতে পারে > হয় পারে @verb-form-before(পারে,INFINITIVE) / পারে @word-needed(হতে) / হতে পারো @verb-agrees
     what-may-be.5:
       say: S [ আমরা=we ] | X@adverb-before-verb হয়তো=perhaps>may@possibility-with(হয়তো) | T সূর্যাস্তের=sunset আগে=before | P বন্দরে=harbor | V পৌঁছাতে=reach পারব=can না=not ।
-      also: (S X T) P V / (S X) P T V
+      also:
+        - (S X T) P V / (S X) P T V
+        - (S T) P X V / S T P V X
     must-or-seems.1:
       say: S আপনি=you:আপনি | X নিশ্চয়ই=must-deduction@deduction-with(নিশ্চয়ই) | M [ আপনার=your:আপনার ] মেয়েকে=daughter নিয়ে=about:নিয়ে | C খুব=very গর্বিত=proud ।
-      also: (S X M) C / (S X) C M
+      also:
+        - (S X M) C / (S X) C M
+        - (M X) C ~S
       not: নিশ্চয়ই > উচিত / দরকার / হতে_হবে @deduction-with(নিশ্চয়ই)
     must-or-seems.2:
       say: V মনে_হচ্ছে=seem@seeming-with(মনে_হচ্ছে) | S2 নোভাক_ম্যাডাম=ms-novak | M2 আমার=my অগ্রগতিতে=progress+in | C2 সন্তুষ্ট=satisfied ।
@@ -676,14 +793,20 @@ guessing:
       not: মনে_হচ্ছে > মনে_হচ্ছেন / মনে_হচ্ছি / মনে_হচ্ছ @word-never-changes(মনে_হচ্ছে)
     must-or-seems.3:
       say: P এই=this হিসাবে=calculation+in | X নিশ্চয়ই=must-deduction@deduction-with(নিশ্চয়ই) | S [ কোনো=any:কোনো ] ভুল=mistake | V আছে=exist:আছে ।
-      also: X P S V / P S (X V) / X S V P
+      also:
+        - X P S V / P S (X V) / X S V P
+        - X S P V
     must-or-seems.4:
       say: S এই=this হোটেলের=hotel ভাড়া=rent-noun>price | C ন্যায্য=reasonable [ বলেই=QUOTATIVE ] | V মনে_হচ্ছে=seem@seeming-with(মনে_হচ্ছে) ।
-      also: মনে হচ্ছে এই হোটেলের ভাড়া ন্যায্য
+      also:
+        - মনে হচ্ছে এই হোটেলের ভাড়া ন্যায্য
+        - এই হোটেলের ভাড়া মনে হচ্ছে ন্যায্য
     must-or-seems.5:
-      say: S এই=this ব্রেসলেটটা=bracelet | C খুব=very সস্তা=cheap , | L2 তাই=so | S2 [ এটা=it:এটা ] | X2 নিশ্চয়ই=must-deduction@deduction-with(নিশ্চয়ই) | C2 নকল=fake ।
+      say: S এই=this ব্রেসলেটটা=bracelet | C খুব=very সস্তা=cheap , | L2 [ তাই=so ] | S2 [ এটা=it:এটা ] | X2 নিশ্চয়ই=must-deduction@deduction-with(নিশ্চয়ই) | C2 নকল=fake ।
       clauses: 2=main
-      also: S C , L2 X2 S2 C2
+      also:
+        - S C , L2 X2 S2 C2
+        - S C , S2 L2 X2 C2
       not: নিশ্চয়ই নকল > নকল উচিত / নকল দরকার / উচিত নকল @deduction-with(নিশ্চয়ই)
     story.1:
       say: S সারা=sara | P2 বাড়ি=home | V2 ফিরে=return>come | P টেবিলের=table ওপর=on | O একটা=INDEFINITE অদ্ভুত=strange কালো=black বস্তু=object | V দেখতে=see>find পায়=get>find ।
@@ -730,45 +853,62 @@ obstacles:
         - M S C / S C M
         - এই রাস্তাটা বাসের জন্য বেশি সরু
         - এই রাস্তাটা বাসের জন্য খুব সরু
+        - বাসের জন্য এই রাস্তাটা বেশি সরু
+        - বাসের জন্য এই রাস্তাটা খুব সরু
       not: বাসের জন্য > বাস জন্য / জন্য বাসের / বাসকে জন্য @postposition-takes-case(জন্য,GENITIVE)
     too-or-enough.2:
       say: S ছুরিটা=knife | M আনারস=pineapple কাটার=cut+GENITIVE মতো=like-similar>enough@enough-with(-র_মতো) | C [ যথেষ্ট=enough ] ধারালো=sharp | V নয়=be:নয়+not ।
-      also: M C V S
+      also:
+        - M C V S
+        - M S C V
       not: কাটার > কাটবে / কাটা / কাটে @postposition-takes-case(মতো,GENITIVE)
     too-or-enough.3:
       say: S দাবা=chess খেলার=play+GENITIVE মতো=like-similar>enough@enough-with(-র_মতো) [ যথেষ্ট=enough ] ধৈর্য=patience | E আমার=i | V নেই=be:নেই+not>have+not ।
-      also: E S V / S V E
+      also:
+        - E S V / S V E
+        - দাবা খেলার মতো আমার যথেষ্ট ধৈর্য নেই
+        - আমার দাবা খেলার যথেষ্ট ধৈর্য নেই
+        - দাবা খেলার যথেষ্ট ধৈর্য আমার নেই
       not: খেলার > খেলেন / খেলা / খেলি @postposition-takes-case(মতো,GENITIVE)
     too-or-enough.4:
-      say: P সমুদ্রে=ocean+in | S অতিরিক্ত=too@too-much-with(অতিরিক্ত) প্লাস্টিক=plastic | V আছে=exist:আছে ।
+      say: P সমুদ্রে=ocean+in | S অতিরিক্ত=too@too-much-with(অতিরিক্ত) প্লাস্টিক=plastic | V [ আছে=exist:আছে ] ।
       also: S (P V)
     too-or-enough.5:
-      say: S আপনার=your:আপনার ছেলে=son | X [ কি=QUESTION ] | M একা=alone ভ্রমণ=travel করার=do+GENITIVE মতো=like-similar>enough@enough-with(-র_মতো) | C বড়=big>old | V হয়েছে=become>be ?
-      also: S M C V X / S M X C V
+      say: S আপনার=your:আপনার ছেলে=son | X [ কি=QUESTION ] | M একা=alone ভ্রমণ=travel করার=do+GENITIVE মতো=like-similar>enough@enough-with(-র_মতো) | C বড়=big>old | V [ হয়েছে=become>be ] ?
+      also:
+        - S M C V X / S M X C V
+        - M S X C V
     against-expectation.1:
       say: L2 যদিও=although@although-with(যদিও) | S2 পথটা=path | C2 খাড়া=steep | V2 ছিল=be:আছে+PAST , | L [ তবু=nevertheless+CONTRAST ] | S [ আমরা=we ] | P চূড়ায়=top | V পৌঁছেছিলাম=reach ।
       also:
         - (L2 S2) C2 V2 , (L S) P V
         - S P V , (L2 S2) C2 V2 ~L
+        - (L2 S2) C2 V2 , L P S V / S2 C2 V2 L2 , L S P V
       not: যদিও > যদি @word-for-this-sense(যদিও,যদি) / সত্ত্বেও @word-for-this-sense(যদিও,সত্ত্বেও) / যাতে @although-with(যদিও)
     against-expectation.2:
       say: C2 প্রতিভাবান=talented | V2 হলেও=be+although@although-with(-লেও) | E তার=she+GENITIVE | S তেমন=such:তেমন>much আত্মবিশ্বাস=confidence | V নেই=be:নেই+not>have+not ।
       also:
         - C2 V2 S (E V)
         - প্রতিভাবান হলেও তার আত্মবিশ্বাস তেমন নেই
+        - E S V , C2 V2
       not: হলেও > হয় / হওয়া / হতে @although-with(-লেও)
     against-expectation.3:
       say: S [ আমি=i ] | O আমার=my পেশাকে=profession | V ভালোবাসি=love , | L2 যদিও=although@although-with(যদিও) | P2 এতে=it:এটা+in | T2 প্রায়ই=often | S2 মানসিক_চাপ=stress>stressful | V2 থাকে=exist>be ।
-      also: (S O) V , L2 (P2 T2) S2 V2 / L2 (P2 T2) S2 V2 , (S O) V
+      also:
+        - (S O) V , L2 (P2 T2) S2 V2 / L2 (P2 T2) S2 V2 , (S O) V
+        - P2 L2 T2 S2 V2 , (S O) V / (S O) V , L2 P2 S2 T2 V2
     against-expectation.4:
       say: S তারা=they | T2 প্রায়ই=often | V2 ঝগড়া=argue করলেও=do+although@although-with(-লেও) | O একে_অপরকে=each-other | V সম্মান=respect-verb করে{kôre}=do ।
-      also: T2 V2 (S O) V / T2 S V2 O V
+      also:
+        - T2 V2 (S O) V / T2 S V2 O V
+        - S O V , T2 V2
       not: করলেও > করা / করার / করতে @although-with(-লেও)
     against-expectation.5:
       say: S2 আমি=i | O2 হেলমেট=helmet | V2 পরে{pore}=wear থাকলেও=stay+although@although-with(-লেও) | S সে=he | O আমাকে=i | V চিনতে=recognize পেরেছিল=can ।
       also:
         - S2 O2 V2 O S V / S O V , S2 O2 V2
         - O2 V2 (S O) V ~S2
+        - S S2 O2 V2 O V / O2 S2 V2 S O V
     story.1:
       say: M নিনার=nina জন্মদিনের=birthday পার্টির=party জন্য=for | S টমের=tom রেস্তোরাঁটা=restaurant | C খুবই=very>too ছোট=small ।
     story.2:

@@ -7,7 +7,7 @@ alphabet: Bengali
 quotes: “ ”
 readings: written
 accepted-words: Anki
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place question-word-before-verb
   X=QUESTION: particle-second(কি) question-particle-last(কি) question-particle-after-focus(কি)
@@ -18,9 +18,10 @@ order:
   X=frankly,unfortunately,admittedly,on-reflection,with-all-due-respect,perhaps,probably,must-deduction,of-course,seem,regret: comment-first
   L=then,CONTRAST,LINKER: correlative-opens-main($L)
   Vb=can,may,may-allowed,must,should,want,let,PASSIVE,AUXILIARY: helper-after-verb
+  V=say,tell,think,know,ask,announce,believe,seem,realize,admit,warn,concede,suspect,insist,explain,remember,wonder,check,expect,estimate,stipulate,prove,conclude: verb-before-clause
   M=than: standard-before-adjective
   S: subject-first thing-after-experiencer subject-after-topic subject-before-complement subject-before-verb subject-after-complement subject-after-verb
-  V: verb-before-clause verb-last verbs-together verb-after-object verb-after-subject verb-after-experiencer verb-before-object verb-first-no-subject verb-after-opener
+  V: verb-last verbs-together verb-after-object verb-after-subject verb-after-experiencer verb-before-object verb-first-no-subject verb-after-opener
   Vb: second-verb-follows verbs-together
   O: object-after-receiver object-before-verb thing-after-experiencer object-after-verb object-after-subject
   R: receiver-before-object receiver-before-verb receiver-after-object receiver-after-verb

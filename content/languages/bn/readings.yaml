@@ -855,6 +855,7 @@
 গাইডবই: gaiḍboi
 গাইডবইটা: gaiḍboiṭa
 গাইতে: gaite
+গাইবেন: gaiben
 গাওয়া: gawa
 গাছ: gachh
 গাছকে: gachhke
@@ -1646,7 +1647,7 @@
 দেখেছিলাম: dekhechhilam
 দেখেন: dêkhen
 দেখো: dêkho
-দেন: den
+দেন: dên
 দেনা: dena
 দেব: debo
 দেবে: debe
@@ -3240,6 +3241,7 @@
 শোনাবে: shonabe
 শোনার: shonar
 শোনে: shone
+শোনেন: shonen
 শোনো: shono
 শোবার: shobar
 শোয়া: showa
@@ -3420,8 +3422,8 @@
 সারে: share
 সার্থক: sharthok
 সালাদ: salad
-সাশ্রয়ী: sasroyi
-সাশ্রয়ীও: sasroyio
+সাশ্রয়ী: shasroyi
+সাশ্রয়ীও: shasroyio
 সাহস: shahosh
 সাহসী: shahoshi
 সাহায্য: shahajjo
