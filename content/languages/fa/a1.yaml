@@ -255,8 +255,11 @@ family:
       not: نداریم > نه داریم @negative-in-verb / ندارند / ندارم @verb-agrees
     whose-it-is.1:
       say: S این=this | C خانوادهٔ=family+EZAFE@ezafe-link من=i>my | V است=be .
-      also: C S V
-      not: خانوادهٔ من > من خانواده @owner-after-thing / خانواده از من @ezafe-link / خانواده‌ام من @word-not-needed(من)
+      also:
+        - C S V
+        - این خانواده‌ام است.
+        - خانواده‌ام این است.
+      not: خانوادهٔ من > من خانوادهٔ @owner-after-thing / خانوادهٔ از من @word-not-needed(از) / خانواده‌ام من @word-not-needed(من)
     whose-it-is.2:
       say: S عمر=omar | C شوهر{showhar-e}=husband+EZAFE@ezafe-link سارا=sara | V است=be .
       also: C S V
@@ -401,10 +404,18 @@ food:
       not: نمی‌خواهد > نه می‌خواهد @negative-in-verb / نمی‌خواهم / نمی‌خواهی @verb-agrees
     wanting-and-ordering.4:
       say: S [ من=i ] | O [ یک=one>INDEFINITE ] سالاد=salad | V می‌خواهم=want@want-with(خواستن) ، | X لطفاً=please .
-      also: (X S) O V
+      also:
+        - (X S) O V
+        - S O V ~X
+        - O ، X / X O ~V
+        - S O X V
     wanting-and-ordering.5:
       say: S [ ما=we ] | O آب‌میوه=juice | V می‌خواهیم=want@want-with(خواستن) ، | X لطفاً=please .
-      also: (X S) O V
+      also:
+        - (X S) O V
+        - S O V ~X
+        - O ، X / X O ~V
+        - S O X V
     story.1:
       say: S سارا=sara | C گرسنه=hungry | V است=be | L2 و=and | O2 سوپ=soup | V2 می‌خواهد=want .
       clauses: 2=main
@@ -605,9 +616,11 @@ in-town:
       also: (S T) (P V)
     going-and-coming.5:
       say: S [ من=i ] | P از=from@source-marker(از) ایستگاه=station | Pb تا=until>to دفتر=office | M پیاده=walk | V می‌روم=go>walk .
-      also: S (P M Pb) V / P Pb S M V
+      also:
+        - S (P M Pb) V / P Pb S M V
+        - S P M V Pb
     giving-instructions.1:
-      say: X لطفاً=please | O در=door را=OBJECT | V باز=open کنید=open+PART+IMPERATIVE@command-form .
+      say: X [ لطفاً=please ] | O در=door را=OBJECT | V باز=open کنید=open+PART+IMPERATIVE@command-form .
       also: O X V / O V ، X
       not: باز کنید > باز کن @form-matches-listener / باز کردن @command-form / کنید باز @word-before-word(باز,کنید)
     giving-instructions.2:
@@ -621,7 +634,7 @@ in-town:
       say: O بلیتت=ticket+your را=OBJECT | V فراموش=forget نکن=forget+PART+not+IMPERATIVE@negative-command-with(نکن) !
       not: فراموش نکن > نه فراموش کن / فراموش نکردن @negative-command-with(نکن) / نکن فراموش @word-before-word(فراموش,نکن)
     giving-instructions.5:
-      say: X لطفاً=please | P اینجا=here | V صبر=wait کنید=wait+PART+IMPERATIVE@command-form .
+      say: X [ لطفاً=please ] | P اینجا=here | V صبر=wait کنید=wait+PART+IMPERATIVE@command-form .
       also: P X V / P V ، X
     story.1:
       say: S میا=mia | M با=with سگ{sag-e}=dog تام=tom | P به=to پارک=park | V می‌رود=go .
@@ -679,7 +692,9 @@ free-time:
       also: پدرم آواز نمی‌تواند بخواند.
     being-able.5:
       say: S [ ما=we ] | V می‌توانیم=can@ability-with(توانستن) | T فردا=tomorrow | Vb بیاییم=come+SUBJUNCTIVE .
-      also: (S T) V Vb
+      also:
+        - (S T) V Vb
+        - S V Vb T
       not: بیاییم > آمدن / می‌آییم @verb-form-after(توانستن,SUBJUNCTIVE) / بیایند @verb-agrees
     how-often.1:
       say: S لئو=leo | T زیاد=often:زیاد@frequency-before-verb | V سفر=travel می‌کند=travel+PART .

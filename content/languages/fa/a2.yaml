@@ -47,6 +47,8 @@ yesterday:
       also:
         - (S T O) V
         - تو صبح امروز در را قفل کردی؟
+        - صبح امروز تو در را قفل کردی؟
+        - تو در را صبح امروز قفل کردی؟
     past-no-questions.3:
       say: S گردشگران=tourist+PLURAL | O موزه=museum را=OBJECT | V پیدا=find نکردند=find+PART+not+PAST@negative-in-verb .
       also: O S V
@@ -56,7 +58,9 @@ yesterday:
       also: (S O P) V
     past-no-questions.5:
       say: S نینا=nina | T دیروز=yesterday | P [ در=at ] دانشگاه=university | V نبود=be+not+PAST@past-negation-with(نبود) .
-      also: T S P V
+      also:
+        - T S P V
+        - S P T V
       not: نبود > نیست @tense-matches-time / نه بود @negative-in-verb / نبودم @verb-agrees
     story.1:
       say: T دیروز=yesterday | S تام=tom | R برای=for نینا=nina | O کیک=cake | V پخت=bake .
@@ -105,14 +109,18 @@ plans:
       not: می‌زنم > زدم @tense-matches-time / می‌زند @verb-agrees / می‌کنم @fixed-expression(زنگ_زدن)
     future-event.2:
       say: S لئو=leo | T هفتهٔ=week بعد=next | P از=from هند=india | V برمی‌گردد=return@present-for-future .
-      also: (S T) P V / S P T V
+      also:
+        - (S T) P V / S P T V
+        - (S T) V P
     future-event.3:
       say: S [ ما=we ] | X احتمالاً=probably | T نیمه‌شب=midnight | V خواهیم=FUTURE@future-with(خواهیم) رسید=arrive .
       also: (S X T) V
       not: خواهیم رسید > خواهیم رسیدیم @one-verb-changes / رسید خواهیم @word-before-word(خواهیم,رسید) / خواهد رسید @verb-agrees
     future-event.4:
       say: S [ تو=you ] | O رئیست=boss+your را=OBJECT | P به=to مهمانی=party | V دعوت=invite خواهی=FUTURE@future-with(خواهی) کرد=invite+PART ؟
-      also: (S O P) V
+      also:
+        - (S O P) V
+        - S O V P
     future-event.5:
       say: S این=this گیاهان=plant+PLURAL | M بدون=without آب=water | V زنده=survive نخواهند=FUTURE+not@future-with(خواهند) ماند=survive+PART .
       also: M S V
@@ -123,7 +131,9 @@ plans:
       not: کنم > کردن / می‌کنم @verb-form-after(خواستن,SUBJUNCTIVE) / کردم @verb-form-after(خواستن,SUBJUNCTIVE)
     planning-to.2:
       say: S نینا=nina | V قصد=plan-verb@plan-with(قصد_داشتن) دارد=plan-verb+PART | T سال{sāl-e}=year بعد=next | P [ در=in ] خارج_از_کشور=abroad | Vb درس=study بخواند=study+PART+SUBJUNCTIVE .
-      also: (S T) V P Vb / S V P T Vb
+      also:
+        - (S T) V P Vb / S V P T Vb
+        - (S T) P V Vb
       not: بخواند > خواندن / می‌خواند @verb-form-after(قصد_داشتن,SUBJUNCTIVE) / بخوانم @verb-agrees
     planning-to.3:
       say: S [ تو=you ] | V می‌خواهی=want@want-with(خواستن) | O نمایشگاه{namāyeshgāh-e}=exhibition جدید=new را=OBJECT | Vb ببینی=see+SUBJUNCTIVE ؟
@@ -172,8 +182,10 @@ right-now:
         - صدای بلند → با صدای بلند
   sentences:
     in-progress.1:
-      say: S تام=tom | V دارد=PROGRESSIVE>fry@progressive-with(دارد) | P در=in آشپزخانه=kitchen | O پیاز=onion | Vb سرخ=fry می‌کند=fry+PART .
-      also: (S P) V O Vb
+      say: S تام=tom | V [ دارد=PROGRESSIVE>fry@progressive-with(دارد) ] | P در=in آشپزخانه=kitchen | O پیاز=onion | Vb سرخ=fry می‌کند=fry+PART .
+      also:
+        - (S P) V O Vb
+        - S V O P Vb
       not: می‌کند > کند / کردن @verb-form-after(دارد,INDICATIVE) / می‌کنم @verb-agrees
     in-progress.2:
       say: S [ من=i ] | T الان=now:الان | P جلوی=in-front>at ورودی=entrance | V منتظرم=wait:منتظر_بودن@simple-form-for-progress .
@@ -183,7 +195,7 @@ right-now:
       say: S [ شما=you:شما ] | T الان=now:الان | V [ دارید=PROGRESSIVE>use@progressive-with(دارید) ] | O از=from@verb-takes-preposition(استفاده_کردن,از) چاپگر=printer | Vb استفاده=use می‌کنید=use+PART ؟
       also: (S T) (V O) Vb / S V T O Vb
     in-progress.4:
-      say: S بچه‌ها=child+PLURAL | V دارند=PROGRESSIVE>swim@progressive-with(دارند) | P در=in دریاچه=lake | Vb شنا=swim می‌کنند=swim+PART .
+      say: S بچه‌ها=child+PLURAL | V [ دارند=PROGRESSIVE>swim@progressive-with(دارند) ] | P در=in دریاچه=lake | Vb شنا=swim می‌کنند=swim+PART .
       also: (S P) V Vb
       not: دارند > دارد / داریم @verb-agrees / هستند @word-for-this-sense(دارند,هستند)
     in-progress.5:
@@ -248,34 +260,45 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: S میا=mia | R به=to@receiver-marker(به) برادر_بزرگ‌ترش=older-brother+her | O [ یک=one>INDEFINITE ] شال‌گردن=scarf | V داد=give .
-      also: S O (R V)
+      also:
+        - S O (R V)
+        - R S O V
       not: به برادر_بزرگ‌ترش > برادر_بزرگ‌ترش @receiver-marker(به) / برادر_بزرگ‌ترش به @word-before-noun(به) / در برادر_بزرگ‌ترش @verb-takes-preposition(دادن,به)
     giving-to.2:
       say: S [ من=i ] | T فردا=tomorrow | O گزارش=report را=OBJECT | R برای=for>to@receiver-marker(برای) خانم_نواک=ms-novak | V می‌فرستم=send .
       also: (S T O) (R V) / (S T) R O V / S O R T V
     giving-to.3:
-      say: S تام=tom | R به=to@receiver-marker(به) خواهر_کوچک‌ترش=younger-sister+his | O مقداری=some پول=money | V قرض=lend داد=lend+PART .
-      also: S O (R V)
+      say: S تام=tom | R به=to@receiver-marker(به) خواهر_کوچک‌ترش=younger-sister+his | O [ مقداری=some ] پول=money | V قرض=lend داد=lend+PART .
+      also:
+        - S O (R V)
+        - R S O V
+        - تام مقداری به خواهر کوچک‌ترش پول قرض داد.
       not: به خواهر_کوچک‌ترش > خواهر_کوچک‌ترش @receiver-marker(به) / از خواهر_کوچک‌ترش @verb-takes-preposition(قرض_دادن,به) / خواهر_کوچک‌ترش به @word-before-noun(به)
     giving-to.4:
       say: S [ ما=we ] | R به=to@receiver-marker(به) مهمان‌هایمان=guest+PLURAL+our | O چای=tea و=and دسر=dessert | V تعارف=offer:تعارف_کردن کردیم=offer:تعارف_کردن+PART .
       also:
         - S O R V
         - ما به مهمان‌هایمان دسر و چای تعارف کردیم.
+        - R S O V
+        - ما دسر و چای به مهمان‌هایمان تعارف کردیم.
     giving-to.5:
       say: S [ تو=you ] | O رسید=receipt را=OBJECT | R به=to@receiver-marker(به) مدیر=manager | V نشان=show دادی=show+PART ؟
-      also: (S O R) V
+      also:
+        - (S O R) V
+        - S O V R
       not: به مدیر > مدیر را @receiver-marker(به) / مدیر به @word-before-noun(به) / در مدیر @verb-takes-preposition(نشان_دادن,به)
     him-her-them.1:
       say: S [ من=i ] | O او=he را=OBJECT@object-marker(را) | P به=to عروسی=wedding | V دعوت=invite کردم=invite+PART .
-      also: O S P V / S O V P
+      also:
+        - O S P V / S O V P
+        - S P O V
       not: او را > او @word-needed(را) / را او @word-after-noun(را) / از او را @word-not-needed(از)
     him-her-them.2:
       say: S لئو=leo | O او=she را=OBJECT@object-marker(را) | P در=at فرودگاه=airport | V بغل=hug کرد=hug+PART .
       also: (S O P) V
       not: او را > او @word-needed(را) / به او @verb-takes-direct-object(بغل_کردن) / را او @word-after-noun(را)
     him-her-them.3:
-      say: S نینا=nina | O یک=one>INDEFINITE پاکت=envelope | V پیدا=find کرد=find+PART | L2 و=and | O2 آن=it را=OBJECT@object-marker(را) | V2 باز=open کرد=open+PART .
+      say: S نینا=nina | O یک=one>INDEFINITE پاکت=envelope | V پیدا=find کرد=find+PART | L2 و=and | O2 [ آن=it را=OBJECT@object-marker(را) ] | V2 باز=open کرد=open+PART .
       clauses: 2=main
     him-her-them.4:
       say: S [ ما=we ] | T دیروز=yesterday | O آن‌ها=they را=OBJECT@object-marker(را) | P در=at گالری=gallery | V دیدیم=see .
@@ -332,7 +355,9 @@ choosing:
       not: از قطار ارزان‌تر > از قطار ارزان @form-needed(COMPARATIVE) / که قطار ارزان‌تر @than-with(از) / قطار از ارزان‌تر @word-before-noun(از)
     comparing-two.2:
       say: S این=this مبل=armchair | M@standard-before-adjective از=than کاناپه=sofa | C راحت‌تر=comfortable+COMPARATIVE@comparative-with(ـتر) | V است=be .
-      also: S C M V
+      also:
+        - S C M V
+        - این مبل بیشتر از کاناپه راحت است.
       not: راحت‌تر > راحت / راحت‌ترین @form-needed(COMPARATIVE) / بیشتر راحت‌تر @word-not-needed(بیشتر)
     comparing-two.3:
       say: T امروز=today | S ترافیک=traffic | M@standard-before-adjective از=than@than-with(از) دیروز=yesterday | C بدتر=bad+COMPARATIVE | V است=be .
@@ -408,23 +433,28 @@ health:
       also:
         - S O V Vb
         - شما باید از غذای سرخ‌کرده و نمک پرهیز کنید.
+        - شما از غذای سرخ‌کرده و نمک باید پرهیز کنید.
     must-do.3:
       say: S بیمار=patient | V باید=must@necessity-with(باید) | P در=in بیمارستان=hospital | Vb بماند=stay+SUBJUNCTIVE .
       also: S P V Vb / V S P Vb
       not: بماند > می‌ماند / ماندن @verb-form-after(باید,SUBJUNCTIVE) / بمانم @verb-agrees
     must-do.4:
       say: S [ ما=we ] | V باید=must@word-never-changes(باید) | O نوبت=appointment | Vb بگیریم=get+SUBJUNCTIVE>make ؟
-      also: S O V Vb
+      also:
+        - S O V Vb
+        - V S O Vb
       not: بگیریم > می‌گیریم / گرفتن @verb-form-after(باید,SUBJUNCTIVE) / بگیرد @verb-agrees
     must-do.5:
       say: S همهٔ=all بازدیدکنندگان=visitor+PLURAL | V باید=must@word-never-changes(باید) | O دست‌هایشان=hand+PLURAL+their را=OBJECT | M با=with صابون=soap | Vb بشویند=wash+SUBJUNCTIVE .
       also: S (V O M) Vb / V S (O M) Vb
     giving-advice.1:
       say: V بهتر_است=should@advice-with(بهتر_است) | P پیش{pish-e}=to:پیش دندان‌پزشک=dentist | Vb بروی=go+you+SUBJUNCTIVE .
-      also: V Vb P
+      also:
+        - V Vb P
+        - P V Vb
       not: بروی > می‌روی / رفتن / برو @verb-form-after(بهتر_است,SUBJUNCTIVE)
     giving-advice.2:
-      say: V بهتر_است=should@advice-with(بهتر_است) | O کمی=a-little>some یخ=ice | P روی=on مچ_پایتان=ankle+your | Vb بگذارید=put+you+SUBJUNCTIVE .
+      say: V بهتر_است=should@advice-with(بهتر_است) | O [ کمی=a-little>some ] یخ=ice | P روی=on مچ_پایتان=ankle+your | Vb بگذارید=put+you+SUBJUNCTIVE .
       also: V P O Vb / V O Vb P / P V O Vb
     giving-advice.3:
       say: S عمر=omar | V نباید=should:باید+not@negation-with(نباید) | O اثاث{asās-e}=furniture سنگین=heavy | Vb حمل=carry کند=carry+PART+SUBJUNCTIVE .
@@ -484,19 +514,28 @@ explaining-yourself:
       also: L2 P2 V2 ، S C V / (S L2) P2 V2 ، C V
     because.3:
       say: S [ ما=we ] | T دیر=late | V رسیدیم=arrive>be ، | L2 چون=because@reason-with(چون) | S2 تصادف=accident | V2 شده=become>exist بود=PAST_PERFECT .
-      also: L2 S2 V2 ، S T V / S L2 S2 V2 ، T V
+      also:
+        - L2 S2 V2 ، S T V / S L2 S2 V2 ، T V
+        - ما به‌خاطر تصادف دیر رسیدیم.
+        - به‌خاطر تصادف، ما دیر رسیدیم.
       not: چون > به‌خاطر @word-for-this-sense(چون,به‌خاطر) / برای @word-for-this-sense(چون,برای) / چون از @word-not-needed(از)
     because.4:
       say: L2 چون=because@reason-with(چون) | V2 جواب=reply ندادم=reply+PART+not+i ، | C ناراحت=upset | V هستی=be+you ؟
       also: C V L2 V2
     because.5:
       say: S مشتری‌ها=customer+PLURAL | V شکایت=complain کردند=complain+PART ، | L2 چون=because@reason-with(چون) | S2 سوپ=soup | C2 سرد=cold | V2 بود=be+PAST .
-      also: L2 S2 C2 V2 ، S V / S L2 S2 C2 V2 V
+      also:
+        - L2 S2 C2 V2 ، S V / S L2 S2 C2 V2 V
+        - مشتری‌ها به‌خاطر سوپ سرد شکایت کردند.
+        - به‌خاطر سوپ سرد، مشتری‌ها شکایت کردند.
+        - S2 L2 C2 V2 ، S V
       not: چون سوپ سرد بود > به‌خاطر سوپ سرد بود @word-for-this-sense(چون,به‌خاطر) / چون سوپ بود سرد / چون بود سوپ سرد @verb-last
     but-so.1:
       say: S آپارتمان=apartment | C قشنگ=nice | V است=be ، | L2 اما=but@contrast-with(اما) | S2 خیابان=street | C2 پرسروصدا=noisy | V2 است=be .
       clauses: 2=main
-      also: S2 C2 V2 ، L2 S C V
+      also:
+        - S2 C2 V2 ، L2 S C V
+        - S C V ، L2 S2 C2 ~V2
       not: اما > بلکه @word-for-this-sense(اما,بلکه) / اما که @word-not-needed(که) / جز @word-for-this-sense(اما,جز)
     but-so.2:
       say: S آسانسور=elevator | V کار=work-function نمی‌کند=work-function+PART+not ، | L2 پس=so:پس@consequence-with(پس) | O2 از=from پله‌ها=stairs | V2 استفاده=use کن=use+PART+IMPERATIVE .
@@ -554,10 +593,13 @@ travel:
       also: (S T) (M P) V / (S T) M V P / S M T (P V)
       not: با قطار > قطار @word-needed(با) / قطار با @word-before-noun(با) / از قطار @means-marker(با)
     when-how-where.2:
-      say: S نینا=nina | T هر=every [ روز=day ] صبح=morning | M با=with>by@means-marker(با) تراموا=tram | P [ به=to ] دانشگاه=university | V می‌رود=go .
-      also: (S T) (M P) V / (S T) M V P / S M T (P V)
+      say: S نینا=nina | T هر_روز=every+day صبح=morning | M با=with>by@means-marker(با) تراموا=tram | P [ به=to ] دانشگاه=university | V می‌رود=go .
+      also:
+        - (S T) (M P) V / (S T) M V P / S M T (P V)
+        - نینا صبح هر روز با تراموا به دانشگاه می‌رود.
+        - صبح هر روز نینا با تراموا به دانشگاه می‌رود.
     when-how-where.3:
-      say: S [ من=i ] | T سال{sāl-e}=year گذشته=last-previous | M با=with>by@means-marker(با) اتوبوس=bus | P به=to سراسر=across کانادا=canada | V سفر=travel کردم=travel+PART .
+      say: S [ من=i ] | T سال{sāl-e}=year گذشته=last-previous | M با=with>by@means-marker(با) اتوبوس=bus | P [ به=to ] سراسر=across کانادا=canada | V سفر=travel کردم=travel+PART .
       also: (S T) (M P) V / S M T P V
       not: کردم > می‌کنم @tense-matches-time / کرد / کردی @verb-agrees
     when-how-where.4:
@@ -568,23 +610,40 @@ travel:
       say: S [ آن‌ها=they ] | T ظهر=noon | M با=with>by@means-marker(با) قایق=boat | P به=to روستا=village | V برگشتند=return .
       also: (S T) (M P) V / (S T) M V P / S M T (P V)
     polite-requests.1:
-      say: V ممکن_است=may>can@request-with(ممکن_است) | X لطفاً=please | O منو=menu را=OBJECT | R برایم=for+i | Vb بیاورید=bring+you+SUBJUNCTIVE ؟
-      also: (V X) (O R) Vb / V O X R Vb / V (O R) Vb ، X
+      say: V ممکن_است=may>can@request-with(ممکن_است) | X لطفاً=please | O منو=menu را=OBJECT | R [ برایم=for+i ] | Vb بیاورید=bring+you+SUBJUNCTIVE ؟
+      also:
+        - (V X) (O R) Vb / V O X R Vb / V (O R) Vb ، X
+        - V (O R) Vb / O V R Vb ~X
+        - X (O R) Vb / (O R) Vb ، X . ~V
+        - لطفاً منو را برایم می‌آورید؟
+        - لطفاً برایم منو را می‌آورید؟
+        - منو را برایم می‌آورید، لطفاً؟
       not: بیاورید > می‌آورید / آوردن @verb-form-after(ممکن_است,SUBJUNCTIVE) / بیاوری @form-matches-listener
     polite-requests.2:
       say: V ممکن_است=may>can@request-with(ممکن_است) | X لطفاً=please | M آهسته‌تر=slowly+COMPARATIVE | Vb صحبت=speak کنید=speak+PART+you ؟
-      also: X V M Vb / V M Vb ، X
+      also:
+        - X V M Vb / V M Vb ، X
+        - V M Vb ~X
+        - X M Vb / M Vb ، X . ~V
+        - لطفاً آهسته‌تر صحبت می‌کنید؟
+        - آهسته‌تر صحبت می‌کنید، لطفاً؟
       not: کنید > می‌کنید / کردن @verb-form-after(ممکن_است,SUBJUNCTIVE) / کنی @form-matches-listener
     polite-requests.3:
       say: V ممکن_است=may>can@request-with(ممکن_است) | X لطفاً=please | O یک=one پتوی=blanket اضافه=extra | R [ به=to من=i ] | Vb بدهید=give+you>get ؟
-      also: (V X) (O R) Vb / V (O R) Vb ، X
+      also:
+        - (V X) (O R) Vb / V (O R) Vb ، X
+        - V (O R) Vb ~X
+        - X (O R) Vb / (O R) Vb ، X . ~V
+        - V O X R Vb
     polite-requests.4:
       say: V می‌توانیم=can+we>may-allowed@permission-with(توانستن) | O چمدان‌هایمان=suitcase+PLURAL+our را=OBJECT | P اینجا=here | Vb بگذاریم=leave-behind+SUBJUNCTIVE ؟
       also: (V O P) Vb / V O Vb P
       not: بگذاریم > می‌گذاریم / گذاشتن @verb-form-after(توانستن,SUBJUNCTIVE) / بگذارد @verb-agrees
     polite-requests.5:
-      say: V می‌شود=become>can@request-with(می‌شود) | X لطفاً=please | O کتاب_راهنمایت=guidebook+your را=OBJECT | R به=to من=i | Vb قرض=lend بدهی=lend+PART+you ؟
-      also: (V X) (O R) Vb / V O X R Vb / V (O R) Vb ، X
+      say: V می‌شود=become>can@request-with(می‌شود) | X [ لطفاً=please ] | O کتاب_راهنمایت=guidebook+your را=OBJECT | R به=to من=i | Vb قرض=lend بدهی=lend+PART+you ؟
+      also:
+        - (V X) (O R) Vb / V O X R Vb / V (O R) Vb ، X
+        - O V X R Vb / (V X) O Vb R
     story.1:
       say: S عمر=omar | T روز{ruz-e}=day جمعه=friday | M با=with>by قطار=train | P به‌طرف=toward ساحل=coast | V رفت=go .
     story.2:
@@ -624,7 +683,7 @@ experiences:
       notes: already-with(قبلاً) still-with(هنوز) not-yet-with(هنوز)
   sentences:
     ever-never.1:
-      say: S [ شما=you:شما ] | T تابه‌حال=ever@experience-with(تابه‌حال) | P [ در=in ] خارج_از_کشور=abroad | V زندگی=live کرده‌اید=live+PART+PERFECT ؟
+      say: S [ شما=you:شما ] | T [ تابه‌حال=ever@experience-with(تابه‌حال) ] | P [ در=in ] خارج_از_کشور=abroad | V زندگی=live کرده‌اید=live+PART+PERFECT ؟
       also: T S P V / S P T V
       not: کرده‌اید > می‌کنید / کنید @form-needed(PERFECT) / کرده‌ام @verb-agrees
     ever-never.2:
@@ -632,14 +691,14 @@ experiences:
       also: T S O V / S O T V
       not: ندیده‌ام > دیده‌ام @negative-concord(هیچ‌وقت) / دیده ندارم @form-needed(PERFECT) / ندیده‌ای @verb-agrees
     ever-never.3:
-      say: S تام=tom | T تابه‌حال=ever@experience-with(تابه‌حال) | P در=in مسابقهٔ=competition آشپزی=cooking | V برنده=win شده=win+PART [ است=PERFECT ] ؟
+      say: S تام=tom | T [ تابه‌حال=ever@experience-with(تابه‌حال) ] | P در=in مسابقهٔ=competition آشپزی=cooking | V برنده=win شده=win+PART [ است=PERFECT ] ؟
       also: T S P V / S P T V
     ever-never.4:
       say: S [ ما=we ] | T هیچ‌وقت=never@negative-concord(هیچ‌وقت) | P [ به=to ] کویر=desert | V نرفته‌ایم=go+not+PERFECT>be .
       also: T S P V / S P T V / (S T) V P
       not: نرفته‌ایم > رفته‌ایم @negative-concord(هیچ‌وقت) / نرفته‌اند / نرفته‌ام @verb-agrees
     ever-never.5:
-      say: S [ شما=you-plural ] | T تابه‌حال=ever@experience-with(تابه‌حال) | O ماهی{māhi-ye}=fish خام=raw | V خورده‌اید=eat+PERFECT ؟
+      say: S [ شما=you-plural ] | T [ تابه‌حال=ever@experience-with(تابه‌حال) ] | O ماهی{māhi-ye}=fish خام=raw | V خورده‌اید=eat+PERFECT ؟
       also: T S O V / S O T V
     already-still-yet.1:
       say: S [ من=i ] | T قبلاً=already@already-with(قبلاً) | O صورت‌حساب=bill را=OBJECT | V پرداخت=pay کرده‌ام=pay+PART+PERFECT .
@@ -715,11 +774,19 @@ opinions:
       not: وقتی > کی @word-for-this-sense(وقتی,کی) / وقت / هنگام @when-with(وقتی)
     when-it-happens.2:
       say: L2 وقتی=when-link@when-with(وقتی) | V2 باران=rain-verb می‌بارد=rain-verb+PART ، | S این=this جاده=road | C خطرناک=dangerous | V است=be .
-      also: S L2 V2 C V / S C V L2 V2
+      also:
+        - S L2 V2 C V / S C V L2 V2
+        - وقت باریدن باران، این جاده خطرناک است.
+        - این جاده وقت باریدن باران خطرناک است.
+        - وقت باران، این جاده خطرناک است.
+        - این جاده وقت باران خطرناک است.
       not: وقتی باران می‌بارد > کی باران می‌بارد @word-for-this-sense(وقتی,کی) / باران می‌بارد وقت @when-with(وقتی) / وقتی باران باریدن @verb-agrees
     when-it-happens.3:
       say: L2 وقتی=when-link@when-with(وقتی) | P2 به=to هتل=hotel | V2 رسیدی=reach+you ، | R به=to من=i | V زنگ=call بزن=call+PART+IMPERATIVE .
-      also: L2 (P2 V2) ، (R V) / R V L2 (P2 V2)
+      also:
+        - L2 (P2 V2) ، (R V) / R V L2 (P2 V2)
+        - R L2 P2 V2 V
+        - (P2 V2) ، R V ~L2
     when-it-happens.4:
       say: L2 وقتی=when-link@when-with(وقتی) | C2 بچه=child | V2 بودیم=be+we ، | P در=in روستا=countryside | V زندگی=live می‌کردیم=live+PART+we+IMPERFECT .
       also: P V L2 C2 V2

@@ -23,7 +23,9 @@ people-and-things:
     one-who-does.1:
       say: S [ من=i ] | O مکانیکی=mechanic+INDEFINITE [ را=OBJECT ] | V می‌شناسم=know-person | L2 که=RELATIVE@relative-with(که) | O2 موتورسیکلت‌های=motorcycle+PLURAL قدیمی=old [ را=OBJECT ] | V2 تعمیر=repair می‌کند=repair+PART .
       clauses: 2=in-O
-      also: S O L2 O2 V2 V
+      also:
+        - S O L2 O2 V2 V
+        - من مکانیکی که موتورسیکلت‌های قدیمی را تعمیر می‌کند را می‌شناسم.
       not: که > چه_کسی / کدام @relative-with(که) / که را @word-not-needed(را)
     one-who-does.2:
       say: S زنی=woman+LINKER | L2 که=RELATIVE@relative-with(که) | P2 [ در=in ] طبقهٔ_بالا=upstairs | V2 زندگی=live می‌کند=live+PART | C معمار=architect | V است=be .
@@ -36,11 +38,14 @@ people-and-things:
     one-who-does.4:
       say: S [ ما=we ] | O داوطلبانی=volunteer+PLURAL+INDEFINITE | V لازم=need داریم=need+PART | L2 که=RELATIVE@relative-with(که) | O2 دو=two زبان=language را=OBJECT | M2 روان=fluently | V2 صحبت=speak کنند=speak+PART+SUBJUNCTIVE .
       clauses: 2=in-O
-      also: S O L2 O2 M2 V2 V
+      also:
+        - S O L2 O2 M2 V2 V
+        - S O V L2 M2 O2 V2
       not: کنند > کند / کنیم / کردن @verb-agrees
     one-who-does.5:
       say: S همسایه‌هایم=neighbor+PLURAL+my | O توله‌سگی=puppy+INDEFINITE | V دارند=have | L2 که=RELATIVE@relative-with(که) | T2 تمام{tamām-e}=all:تمام شب=night | V2 پارس=bark می‌کند=bark+PART .
       clauses: 2=in-O
+      also: S O L2 T2 V2 V
     thing-acted-on.1:
       say: S پایی=pie+LINKER | L2 که=RELATIVE@relative-with(که) | S2 تام=tom | V2 پخته=bake+PERFECT | C خوشمزه=delicious | V است=be .
       clauses: 2=in-S
@@ -52,12 +57,14 @@ people-and-things:
         - O L2 V2 V Vb
         - نمی‌توانم سندی که فرستادید را باز کنم.
         - سندی که فرستادید را نمی‌توانم باز کنم.
+        - V O Vb L2 V2
     thing-acted-on.3:
-      say: S سارا=sara | O گردنبندی=necklace+LINKER را=OBJECT | L2 که=RELATIVE@relative-with(که) | S2 عمر=omar | R2 به=to او=she | V2 داده=give+PERFECT | V به_گردن=wear:به_گردن_داشتن دارد=wear:به_گردن_داشتن+PART .
+      say: S سارا=sara | O گردنبندی=necklace+LINKER را=OBJECT | L2 که=RELATIVE@relative-with(که) | S2 عمر=omar | R2 [ به=to او=she ] | V2 داده=give+PERFECT | V به_گردن=wear:به_گردن_داشتن دارد=wear:به_گردن_داشتن+PART .
       clauses: 2=in-O
       also:
         - S O V L2 S2 R2 V2
         - سارا گردنبندی که عمر به او داده را به گردن دارد.
+        - O L2 S2 R2 V2 S V
     thing-acted-on.4:
       say: S حسابداری=accountant+LINKER | L2 که=RELATIVE@relative-with(که) | S2 [ ما=we ] | V2 استخدام=hire کردیم=hire+PART | C خیلی=very قابل‌اعتماد=reliable | V است=be .
       clauses: 2=in-S
@@ -108,7 +115,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 اگر=if@condition-with(اگر) | T2 فردا=tomorrow | V2 باران=rain-verb ببارد=rain-verb+PART+SUBJUNCTIVE ، | O پیک‌نیک=picnic را=OBJECT | V لغو=cancel می‌کنیم=cancel+PART+we .
-      also: T2 L2 V2 ، O V / O V L2 T2 V2
+      also:
+        - T2 L2 V2 ، O V / O V L2 T2 V2
+        - O L2 T2 V2 V
       not: ببارد > باریده / باریدن @subjunctive-for-future(اگر) / ببارم @verb-agrees
     real-condition.2:
       say: L2 اگر=if@condition-with(اگر) | T2 امروز=today | V2 ثبت‌نام=register کنید=register+PART+you+SUBJUNCTIVE ، | O تخفیف=discount | V می‌گیرید=get+you .
@@ -123,13 +132,18 @@ arrangements:
       not: بگیرد > خواهد بگیرد / گرفتن @subjunctive-for-future(اگر) / بگیرم @verb-agrees
     real-condition.5:
       say: L2 اگر=if@condition-with(اگر) | S2 صندل‌ها=sandal+PLURAL | V2 اندازه=fit نباشند=fit+PART+not+SUBJUNCTIVE ، | V می‌توانم=can+i | O پولم=money+my>refund را=OBJECT | Vb پس=back:پس بگیرم=get ؟
-      also: (L2 S2) V2 ، (V O) Vb / V O Vb L2 S2 V2 / V L2 S2 V2 O Vb
+      also:
+        - (L2 S2) V2 ، (V O) Vb / V O Vb L2 S2 V2 / V L2 S2 V2 O Vb
+        - O V Vb L2 S2 V2
     exception-or-requirement.1:
       say: S [ من=i ] | R به=to تو=you | V زنگ=call نمی‌زنم=call+PART+not ، | L2 مگر_اینکه=unless@unless-with(مگر_اینکه) | C2 فوری=urgent | V2 باشد=be+it+SUBJUNCTIVE .
+      also: (R S V / S V R) ، L2 C2 V2
       not: باشد > است / بودن / خواهد بود @verb-form-after(مگر_اینکه,SUBJUNCTIVE)
     exception-or-requirement.2:
       say: V می‌توانی=can+you>may-allowed | O ون{van-e}=van مرا=i+OBJECT>my | Vb قرض=borrow بگیری=borrow+PART ، | L2 به_شرطی_که=as-long-as@provided-with(به_شرطی_که) | M2 با_دقت=carefully | V2 رانندگی=drive کنی=drive+PART+you+SUBJUNCTIVE .
-      also: O V Vb ، L2 M2 V2 / L2 M2 V2 ، (V O) Vb
+      also:
+        - O V Vb ، L2 M2 V2 / L2 M2 V2 ، (V O) Vb
+        - V (O L2-M2-V2) Vb / O L2 M2 V2 V Vb
     exception-or-requirement.3:
       say: S میز=table | V گیرمان_نمی‌آید=get:گیر_آمدن+we+not ، | L2 مگر_اینکه=unless@unless-with(مگر_اینکه) | O2 رزرو=reservation | V2 داشته=have باشیم=SUBJUNCTIVE+we .
       not: داشته باشیم > داریم / داشتن @verb-form-after(مگر_اینکه,SUBJUNCTIVE) / باشیم داشته @word-before-word(داشته,باشیم)
@@ -182,16 +196,20 @@ what-happened:
         - S O V Vb L2 S2 V2
         - S O Vb L2 S2 V2 ~V
         - S2 L2 V2 ، S V O Vb
+        - S2 L2 V2 ، S O Vb ~V
       not: می‌کردم > کردم / کنم @verb-form-after(داشتم,IMPERFECT) / می‌کنم @tense-matches-time
     background-and-event.2:
       say: L2 وقتی=while | S2 نینا=nina | O2 تنیس=tennis | V2 بازی=play می‌کرد=play+PART+IMPERFECT@imperfective-for-ongoing ، | S مچ_دستش=wrist+her | V آسیب=hurt-injure:آسیب_دیدن دید=hurt-injure:آسیب_دیدن+PART .
-      also: S2 L2 O2 V2 ، S V / S2 S V L2 O2 V2 / S2 S L2 O2 V2 V
+      also:
+        - S2 L2 O2 V2 ، S V / S2 S V L2 O2 V2 / S2 S L2 O2 V2 V
+        - L2 O2 V2 ، S2 S V
     background-and-event.3:
       say: S [ ما=we ] | V داشتیم=PROGRESSIVE+PAST>cross@background-and-event(داشتیم,که) | P از=from پل=bridge | Vb عبور=cross می‌کردیم=cross+PART+IMPERFECT | L2 که=when-link:که | S2 موتور=engine | V2 خاموش=stop:خاموش_شدن شد=stop:خاموش_شدن+PART .
       also:
         - S P V Vb L2 S2 V2
         - S P Vb L2 S2 V2 ~V
         - S2 L2 V2 ، S V P Vb
+        - S2 L2 V2 ، S P Vb ~V
       not: داشتیم > داریم @tense-matches-time / بودیم @word-for-this-sense(داشتیم,بودیم) / داشت @verb-agrees
     background-and-event.4:
       say: L2 وقتی=while@when-with(وقتی) | S2 همه=everyone | C2 خواب=asleep>sleep | V2 بودند=be+PAST>sleep ، | S دزدی=burglar+INDEFINITE | P وارد{vāred-e}=enter خانه=house | V شد=enter+PART .
@@ -202,18 +220,31 @@ what-happened:
       not: می‌کردید > کردید / کنید @verb-form-after(داشتید,IMPERFECT) / می‌کنید @tense-matches-time
     before-after-doing.1:
       say: L2 قبل_از=before@before-with(قبل_از_اینکه) اینکه=that-clause:اینکه | O2 به=to زخم=wound | V2 دست=touch بزنی=touch+PART+you+SUBJUNCTIVE ، | O دست‌هایت=hand+PLURAL+your را=OBJECT | V بشوی{beshuy}=wash+IMPERATIVE .
-      also: O L2 O2 V2 V / O V L2 O2 V2
+      also:
+        - O L2 O2 V2 V / O V L2 O2 V2
+        - قبل از دست زدن به زخم، دست‌هایت را بشوی.
+        - دست‌هایت را قبل از دست زدن به زخم بشوی.
+        - دست‌هایت را بشوی، قبل از دست زدن به زخم.
+        - قبل از اینکه دست به زخم بزنی، دست‌هایت را بشوی.
+        - دست‌هایت را قبل از اینکه دست به زخم بزنی بشوی.
       not: بزنی > می‌زنی / زدی / زدن @verb-form-after(قبل_از_اینکه,SUBJUNCTIVE)
     before-after-doing.2:
       say: S میا=mia | T بعد_از=after@after-with(بعد_از) خالی=unpack کردن{kardan-e}=unpack+PART+INFINITIVE چمدانش=suitcase+her | O چرت{chort-e}=nap کوتاهی=short+INDEFINITE | V زد=hit>take .
       also: T ، S O V
       not: کردن > کرد / کند / می‌کند @verb-form-after(بعد_از,INFINITIVE)
     before-after-doing.3:
-      say: S [ من=i ] | T همیشه=always | Tb قبل_از=before@before-with(قبل_از) رفتن=go+INFINITIVE به=to ماهیگیری=fish-verb | O پیش‌بینی_هوا=forecast:پیش‌بینی_هوا را=OBJECT | V بررسی=check می‌کنم=check+PART .
-      also: (S T Tb) O V / S O (T Tb) V / S T O Tb V / (S Tb) O T V
+      say: S [ من=i ] | T همیشه=always | Tb قبل_از=before@before-with(قبل_از) [ رفتن=go+INFINITIVE به=to ] ماهیگیری=fish-verb | O پیش‌بینی_هوا=forecast:پیش‌بینی_هوا را=OBJECT | V بررسی=check می‌کنم=check+PART .
+      also:
+        - (S T Tb) O V / S O (T Tb) V / S T O Tb V / (S Tb) O T V
+        - من همیشه قبل از ماهیگیری رفتن پیش‌بینی هوا را بررسی می‌کنم.
+        - من همیشه قبل از به ماهیگیری رفتن پیش‌بینی هوا را بررسی می‌کنم.
+        - من قبل از ماهیگیری رفتن همیشه پیش‌بینی هوا را بررسی می‌کنم.
+        - من قبل از به ماهیگیری رفتن همیشه پیش‌بینی هوا را بررسی می‌کنم.
     before-after-doing.4:
       say: L2 بعد_از=after@after-with(بعد_از_اینکه) اینکه=that-clause:اینکه | S2 کره=butter | V2 آب=melt شد=melt+PART ، | O مواد{mavādd-e}=ingredient+PLURAL دیگر=other را=OBJECT | V اضافه=add کن=add+PART+IMPERATIVE .
-      also: O L2 S2 V2 V
+      also:
+        - O L2 S2 V2 V
+        - O V ، L2 S2 V2 / S2 L2 V2 ، O V
       not: بعد_از اینکه > بعد_از @word-needed(اینکه) / اینکه بعد_از @word-before-word(بعد_از,اینکه) / پشت اینکه @word-for-this-sense(بعد_از,پشت)
     before-after-doing.5:
       say: S [ آن‌ها=they ] | T قبل_از=before@before-with(قبل_از) امضا=sign کردن{kardan-e}=sign+PART+INFINITIVE توافق‌نامه=agreement | O دربارهٔ=about آن=it | V بحث=discuss کردند=discuss+PART .
@@ -222,6 +253,13 @@ what-happened:
         - آن‌ها قبل از امضا کردن آن دربارهٔ توافق‌نامه بحث کردند.
         - آن‌ها دربارهٔ توافق‌نامه قبل از امضا کردن آن بحث کردند.
         - آن‌ها قبل از امضا کردن دربارهٔ توافق‌نامه بحث کردند.
+        - آن‌ها قبل از امضا دربارهٔ توافق‌نامه بحث کردند.
+        - آن‌ها دربارهٔ توافق‌نامه قبل از امضا بحث کردند.
+        - آن‌ها دربارهٔ توافق‌نامه قبل از امضا کردن بحث کردند.
+        - قبل از امضا کردن آن، آن‌ها دربارهٔ توافق‌نامه بحث کردند.
+        - قبل از امضا کردن، آن‌ها دربارهٔ توافق‌نامه بحث کردند.
+        - قبل از امضا، آن‌ها دربارهٔ توافق‌نامه بحث کردند.
+        - آن‌ها قبل از امضا کردن دربارهٔ آن توافق‌نامه بحث کردند.
     story.1:
       say: S لئو=leo | M با=with میا=mia | P در=at فرودگاه=airport | V منتظر=wait:منتظر_بودن بود=wait:منتظر_بودن+PART | L2 که=when-link:که | C2 متوجه{motavajjeh-e}=notice مشکلی=problem+INDEFINITE | V2 شد=notice+PART+he .
     story.2:
@@ -258,11 +296,13 @@ goals:
         - نمی‌افتید → تا نیفتید
   sentences:
     own-purpose.1:
-      say: S تام=tom | O پول=money | V پس‌انداز=save-money می‌کند=save-money+PART | L2 تا=so-that@purpose-with(تا) | O2 [ یک=one>INDEFINITE ] رستوران=restaurant | V2 باز=open کند=open+PART+SUBJUNCTIVE .
+      say: S تام=tom | O [ پول=money ] | V پس‌انداز=save-money می‌کند=save-money+PART | L2 تا=so-that@purpose-with(تا) | O2 [ یک=one>INDEFINITE ] رستوران=restaurant | V2 باز=open کند=open+PART+SUBJUNCTIVE .
       not: باز کند > باز کردن / باز می‌کند / باز کرد @verb-form-after(تا,SUBJUNCTIVE)
     own-purpose.2:
       say: S [ من=i ] | M برای=for>so-that@purpose-with(برای) کم=reduce:کم_کردن کردن{kardan-e}=reduce:کم_کردن+PART+INFINITIVE استرس=stress | O یوگا=yoga | V می‌کنم=do .
-      also: M S O V / S O V M
+      also:
+        - M S O V / S O V M
+        - S O M V
       not: کردن > کنم / می‌کنم / کردم @verb-form-after(برای,INFINITIVE)
     own-purpose.3:
       say: S نینا=nina | M سخت=hard-adv | V درس=study می‌خواند=study+PART | L2 تا=so-that@purpose-with(تا) | O2 بورسیه=scholarship | V2 بگیرد=get+SUBJUNCTIVE .
@@ -272,12 +312,16 @@ goals:
       also: ما از تپه رفتیم بالا تا طلوع را تماشا کنیم.
     own-purpose.5:
       say: M برای=for>so-that@purpose-with(برای) تأیید{ta'yid-e}=confirm پرداخت=payment ، | O دکمهٔ=button سبز=green را=OBJECT | V فشار=press دهید=press+PART+IMPERATIVE .
-      also: O M V
+      also:
+        - O M V
+        - O V M
     purpose-for-others.1:
-      say: M آهسته=slowly | V صحبت=speak کنید=speak+PART+IMPERATIVE | L2 تا=so-that@purpose-for-other-with(تا) | S2 [ من=i ] | V2 بتوانم=can+SUBJUNCTIVE | O2 همه‌چیز=everything را=OBJECT | V2b ترجمه=translate کنم=translate+PART .
-      also: M V L2 S2 O2 V2 V2b
+      say: M آهسته=slowly | V صحبت=speak کنید=speak+PART+IMPERATIVE | L2 تا=so-that@purpose-for-other-with(تا) | S2 [ من=i ] | V2 [ بتوانم=can+SUBJUNCTIVE ] | O2 همه‌چیز=everything را=OBJECT | V2b ترجمه=translate کنم=translate+PART .
+      also:
+        - M V L2 S2 O2 V2 V2b
+        - M V L2 O2 S2 V2 V2b
     purpose-for-others.2:
-      say: S عمر=omar | O پرده‌ها=curtain+PLURAL را=OBJECT | V کشید=pull>close | L2 تا=so-that@purpose-for-other-with(تا) | S2 سارا=sara | V2 بتواند=can+SUBJUNCTIVE | V2b بخوابد=sleep+SUBJUNCTIVE .
+      say: S عمر=omar | O پرده‌ها=curtain+PLURAL را=OBJECT | V کشید=pull>close | L2 تا=so-that@purpose-for-other-with(تا) | S2 سارا=sara | V2 [ بتواند=can+SUBJUNCTIVE ] | V2b بخوابد=sleep+SUBJUNCTIVE .
       also: O S V L2 S2 V2 V2b
       not: بتواند > توانستن / توانسته @verb-form-after(تا,SUBJUNCTIVE) / بتوانم @verb-agrees
     purpose-for-others.3:
@@ -323,15 +367,16 @@ passing-it-on:
       clauses: 2=O
       not: که خسته‌وکوفته است > که است خسته‌وکوفته @verb-last / که خسته‌وکوفته بودن @reported-tense-stays / را که خسته‌وکوفته است @word-not-needed(را)
     reporting-statements.2:
-      say: S صاحب‌خانه=landlord | R به=to من=i | V گفت=tell | L2 [ که=that-clause ] | S2 اجاره=rent-noun | C2 شامل{shāmel-e}=include برق=electricity [ هم=also ] | V2 می‌شود=include+PART@reported-tense-stays .
+      say: S صاحب‌خانه=landlord | R [ به=to من=i ] | V گفت=tell | L2 [ که=that-clause ] | S2 اجاره=rent-noun | C2 شامل{shāmel-e}=include برق=electricity [ هم=also ] | V2 می‌شود=include+PART@reported-tense-stays .
       clauses: 2=O
       also: R S V L2 S2 C2 V2
       not: به من گفت > من گفت / از من گفت @verb-takes-preposition(گفتن,به) / به من صحبت کرد @word-for-this-sense(گفتن,صحبت_کردن)
     reporting-statements.3:
       say: S نینا=nina | V می‌گوید=say | L2 [ که=that-clause@that-clause-with(که) ] | M2 به=to بادام‌زمینی=peanut | O2 حساسیت=allergic:حساسیت_داشتن | V2 دارد=have+she>be .
       clauses: 2=O
+      also: S V L2 O2 (M2 V2)
     reporting-statements.4:
-      say: S [ تو=you ] | R به=to من=i | V گفتی=tell | L2 [ که=that-clause ] | S2 سس=sauce | C2 تند=spicy | V2 نیست=be+not@reported-tense-stays !
+      say: S [ تو=you ] | R [ به=to من=i ] | V گفتی=tell | L2 [ که=that-clause ] | S2 سس=sauce | C2 تند=spicy | V2 نیست=be+not@reported-tense-stays !
       clauses: 2=O
     reporting-statements.5:
       say: S شرکت_هواپیمایی=airline | V اعلام=announce کرد=announce+PART | L2 [ که=that-clause ] | S2 پرواز=flight | O2 تأخیر=delay>late | V2 خواهد=FUTURE@reported-tense-stays داشت=have>be .
@@ -355,7 +400,7 @@ passing-it-on:
       also: S V L2 S2 M2 V2
       not: چرا > چون @word-for-this-sense(چرا,چون) / برای @word-for-this-sense(چرا,برای) / چرا را @word-not-needed(را)
     question-inside.5:
-      say: V ممکن_است=may>can | Vb بررسی=check کنید=check+PART+you | L2 [ که=that-clause ] | S2 بسته‌ام=package+my | V2 رسیده=arrive [ است=PERFECT ] | X2@question-by-alternatives(یا_نه) یا=or>whether@indirect-question-with(یا_نه) نه=not ؟
+      say: V ممکن_است=may>can | Vb بررسی=check کنید=check+PART+you | L2 [ که=that-clause ] | S2 بسته‌ام=package+my | V2 رسیده=arrive [ است=PERFECT ] | X2@question-by-alternatives(یا_نه) [ یا=or>whether@indirect-question-with(یا_نه) نه=not ] ؟
       clauses: 2=O
     story.1:
       say: S لئو=leo | R به=to تام=tom | V می‌گوید=tell | L2 که=that-clause | T2 امشب=tonight | S2 یک=one>INDEFINITE منتقد{montaghed-e}=critic معروف{ma'ruf-e}=famous غذا=food | V2 می‌آید=come .
@@ -393,7 +438,7 @@ at-work:
       notes: duration-with(است_که) since-with(از) present-for-continuing
   sentences:
     asking-someone-to.1:
-      say: S خانم_نواک=ms-novak | R از=from میا=mia | V خواست=ask-request | L2 [ که=that-clause ] | O2 یک=one>INDEFINITE ارائه=presentation | V2 آماده=prepare کند=prepare+PART+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
+      say: S خانم_نواک=ms-novak | R از=from میا=mia | V خواست=ask-request | L2 [ که=that-clause ] | O2 [ یک=one>INDEFINITE ] ارائه=presentation | V2 آماده=prepare کند=prepare+PART+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
       clauses: 2=O
       not: از میا خواست > از میا پرسید @word-for-this-sense(خواستن,پرسیدن) / به میا خواست / میا خواست @verb-takes-preposition(خواستن,از)
     asking-someone-to.2:
@@ -408,13 +453,15 @@ at-work:
       say: S عمر=omar | R به=to شاگردانش=student:شاگرد+PLURAL+his | V گفت=tell-instruct | L2 [ که=that-clause ] | O2 حرفش=remark+his>he را=OBJECT | V2 قطع=interrupt نکنند=interrupt+PART+not+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
       clauses: 2=O
     asking-someone-to.5:
-      say: X لطفاً=please | R از=from آن‌ها=they | V بخواهید=ask-request+IMPERATIVE | L2 [ که=that-clause ] | O2 کالاها=goods+PLURAL را=OBJECT | T2 دوشنبه=monday | V2 تحویل=deliver بدهند=deliver+PART+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
+      say: X [ لطفاً=please ] | R از=from آن‌ها=they | V بخواهید=ask-request+IMPERATIVE | L2 [ که=that-clause ] | O2 کالاها=goods+PLURAL را=OBJECT | T2 دوشنبه=monday | V2 تحویل=deliver بدهند=deliver+PART+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
       clauses: 2=O
       also: (X R) V L2 (O2 T2) V2 / R V L2 (O2 T2) V2 ، X
       not: بدهند > دادن / می‌دهند / دادند @demand-takes-form(SUBJUNCTIVE)
     how-long-since.1:
       say: S سارا=sara | T شش=six سال=year است=be>for-duration@duration-with(است_که) [ که=LINKER ] | P در=at این=this درمانگاه=clinic | V کار=work می‌کند=work+PART@present-for-continuing .
-      also: T S P V
+      also:
+        - T S P V
+        - S P T V
       not: می‌کند > کرد / کند @present-for-continuing / می‌کنم @verb-agrees
     how-long-since.2:
       say: S [ شما=you:شما ] | T چند_وقت=how-long است=be>for-duration@duration-with(است_که) [ که=LINKER ] | C روزنامه‌نگار=journalist | V هستید=be ؟
@@ -495,11 +542,16 @@ then-and-now:
       also: S T X V / T S X V / X (S T) V
     start-stop-become.3:
       say: S نینا=nina | V می‌خواهد=want | T بعد_از=after فارغ‌التحصیلی=graduation | C پژوهشگر=researcher | Vb بشود=become+SUBJUNCTIVE@become-with(شدن) .
-      also: (S T) V C Vb
+      also:
+        - (S T) V C Vb
+        - S V C Vb T
       not: بشود > شدن / می‌شود @verb-form-after(خواستن,SUBJUNCTIVE) / بکند @become-with(شدن)
     start-stop-become.4:
       say: S [ من=i ] | O از=from اصلاح=shave [ کردن=shave+PART+INFINITIVE ] | V دست=stop-doing@start-stop-with(دست_کشیدن) کشیدم=stop-doing+PART ، | L2 چون=because | V2 می‌خواستم=want+i | O2 ریش=beard | V2b بگذارم=put>want .
-      also: L2 V2 O2 V2b ، S O V / S L2 V2 O2 V2b ، O V
+      also:
+        - L2 V2 O2 V2b ، S O V / S L2 V2 O2 V2b ، O V
+        - S O V ، L2 O2 V2 / L2 O2 V2 ، S O V / S L2 O2 V2 ، O V ~V2b
+        - L2 S V2 O2 V2b ، O V
       not: از اصلاح کردن > از اصلاح کنم / از اصلاح کردم @verb-form-after(از,INFINITIVE) / اصلاح کردن @verb-takes-preposition(دست_کشیدن,از)
     start-stop-become.5:
       say: S آب‌وهوای=climate این=this منطقه=region | V [ دارد=PROGRESSIVE>become ] | C خشک‌تر=dry+COMPARATIVE | Vb می‌شود=become@become-with(شدن) .
@@ -532,6 +584,7 @@ the-news:
         - دستگیر کردند → دستگیر شدند
         - کشف کرده است → کشف شده است
         - داد → داده شد
+        - آسیب زد → آسیب دید
     people-in-general:
       name: گفتن از کار مردم به‌طور کلی
       shape:
@@ -561,8 +614,11 @@ the-news:
       also: R M V
       not: داده نشد > داد نشد @verb-form-before(شدن,PARTICIPLE) / نداده شد @negation-with(نشد) / نشد داده @word-before-word(داده,نشد)
     people-in-general.1:
-      say: P در=in هند=india | S [ مردم=people@people-in-general-with(مردم) ] | M با=with ادویه‌های=spice+PLURAL مختلف{mokhtalef-e}=different زیادی=many | V آشپزی=cook می‌کنند=cook+PART .
-      also: S P M V
+      say: P در=in هند=india | S مردم=people@people-in-general-with(مردم) | M با=with ادویه‌های=spice+PLURAL مختلف{mokhtalef-e}=different زیادی=many | V آشپزی=cook می‌کنند=cook+PART .
+      also:
+        - S P M V
+        - مردم هند با ادویه‌های مختلف زیادی آشپزی می‌کنند.
+        - P M V ~S
       not: می‌کنند > می‌کند / می‌کنم / کردن @verb-agrees
     people-in-general.2:
       say: S مردم=people@people-in-general-with(مردم) | O مقدار{meghdār-e}=amount عظیمی=huge+INDEFINITE غذا=food [ را=OBJECT ] | V هدر=waste می‌دهند=waste+PART .
@@ -573,10 +629,17 @@ the-news:
       not: کرد > کردن / می‌کند / کرده @form-of-word(کردن,کرد)
     people-in-general.4:
       say: S [ مردم=people@people-in-general-with(مردم) ] | P اینجا=here | T معمولاً=normally | O عروسی=wedding را=OBJECT | M چطور=how | V جشن=celebrate می‌گیرند=celebrate+PART ؟
-      also: (S P T) (O M) V / (S P) O T M V
+      also:
+        - (S P T) (O M) V / (S P) O T M V
+        - M (S P T) O V / O (S P T) M V / (S T) O P M V / (S P) M T O V
     people-in-general.5:
-      say: P در=in روستاهای=village+PLURAL ساحلی=coastal | S [ مردم=people@people-in-general-with(مردم) ] | T عموماً=generally | M بیشتر=more | O ماهی=fish | V می‌خورند=eat .
-      also: (P S T) (M O) V
+      say: P در=in روستاهای=village+PLURAL ساحلی=coastal | S مردم=people@people-in-general-with(مردم) | T عموماً=generally | M بیشتر=more | O ماهی=fish | V می‌خورند=eat .
+      also:
+        - (P S T) (M O) V
+        - (P T) (M O) V ~S
+        - مردم روستاهای ساحلی عموماً بیشتر ماهی می‌خورند.
+        - عموماً مردم روستاهای ساحلی بیشتر ماهی می‌خورند.
+        - مردم روستاهای ساحلی عموماً ماهی بیشتر می‌خورند.
     story.1:
       say: S مردم=people | T به‌ندرت=rarely | O مقاله‌های=article+PLURAL جدی{jeddi-ye}=serious لئو=leo دربارهٔ=about اقتصاد=economy را=OBJECT | V می‌خوانند=read .
     story.2:
@@ -621,7 +684,9 @@ guessing:
       not: داشته باشید > دارید / داشتن @verb-form-after(ممکن_است,SUBJUNCTIVE) / داشته باشد @verb-agrees
     what-may-be.3:
       say: V ممکن_است=may@possibility-with(ممکن_است) | T امشب=tonight | S کولاک=snowstorm | Vb بشود=become+SUBJUNCTIVE>exist .
-      also: T V S Vb
+      also:
+        - T V S Vb
+        - T S V Vb / V S T Vb
       not: بشود > می‌شود / شدن / شد @verb-form-after(ممکن_است,SUBJUNCTIVE)
     what-may-be.4:
       say: O آن=that قارچ‌ها=mushroom+PLURAL را=OBJECT | V نخورید=eat+not+IMPERATIVE ، | L2 چون=because | V2 ممکن_است=may@possibility-with(ممکن_است) | C2 سمی=poisonous | V2b باشند=be+they+SUBJUNCTIVE .
@@ -635,7 +700,10 @@ guessing:
       also: X M O V / O X M V
     must-or-seems.2:
       say: S خانم_نواک=ms-novak | M از=from پیشرفتم=progress+my | C راضی=satisfied | V به_نظر=seem@seeming-with(به_نظر_رسیدن) می‌رسد=seem+PART .
-      also: M S C V
+      also:
+        - M S C V
+        - S C M V
+        - خانم نواک از پیشرفتم به نظر راضی می‌رسد.
       not: به_نظر می‌رسد > به_نظر می‌کند / می‌رسد به_نظر @fixed-expression(به_نظر_رسیدن) / به_نظر می‌رسم @verb-agrees
     must-or-seems.3:
       say: V باید=must-deduction@deduction-with(باید) | P در=in این=this محاسبات=calculation+PLURAL | S اشتباهی=mistake+INDEFINITE | Vb باشد=be+SUBJUNCTIVE>exist .
@@ -643,8 +711,9 @@ guessing:
       not: باشد > است / هست / بودن @verb-form-after(باید,SUBJUNCTIVE)
     must-or-seems.4:
       say: S قیمت‌های=price+PLURAL این=this هتل=hotel | C معقول=reasonable | V به_نظر=seem@seeming-with(به_نظر_رسیدن) می‌رسد=seem+PART .
+      also: قیمت‌های این هتل به نظر معقول می‌رسد.
     must-or-seems.5:
-      say: S این=this دستبند=bracelet | C خیلی=very ارزان=cheap | V است=be ، | L2 پس=so:پس | V2 باید=must-deduction@deduction-with(باید) | C2 تقلبی=fake | V2b باشد=be+it+SUBJUNCTIVE .
+      say: S این=this دستبند=bracelet | C خیلی=very ارزان=cheap | V است=be ، | L2 [ پس=so:پس ] | V2 باید=must-deduction@deduction-with(باید) | C2 تقلبی=fake | V2b باشد=be+it+SUBJUNCTIVE .
       clauses: 2=main
       not: تقلبی باشد > تقلبی است / تقلبی بودن @verb-form-after(باید,SUBJUNCTIVE) / باشد تقلبی @verb-last
     story.1:
@@ -684,14 +753,17 @@ obstacles:
       also:
         - M S C V
         - این خیابان زیادی برای اتوبوس باریک است.
+        - S C V M
       not: زیادی باریک > باریک زیادی @word-before-word(زیادی,باریک) / زیادی از باریک @word-not-needed(از) / زیادی باریک‌ترین @too-much-with(زیادی)
     too-or-enough.2:
       say: S چاقو=knife | C آن‌قدر=so-degree>enough@enough-with(آن‌قدر_…_که) تیز=sharp | V نیست=be+not | L2 که=that-clause | O2 آناناس=pineapple را=OBJECT | V2 ببرد{beborad}=cut+SUBJUNCTIVE .
       not: ببرد > بریدن / برید / بریده @form-needed(SUBJUNCTIVE)
     too-or-enough.3:
       say: S [ من=i ] | M برای=for بازی{bāzi-ye}=play شطرنج=chess | O حوصلهٔ=patience کافی=enough@enough-with(کافی) | V ندارم=have+not .
-      also: S O M V / M S O V
-      not: حوصلهٔ کافی > کافی حوصله @adjective-after-noun / حوصلهٔ بس @word-for-this-sense(کافی,بس) / حوصلهٔ از کافی @word-not-needed(از)
+      also:
+        - S O M V / M S O V
+        - S O V M
+      not: حوصلهٔ کافی > کافی حوصلهٔ @adjective-after-noun / حوصلهٔ بس @word-for-this-sense(کافی,بس) / حوصلهٔ از کافی @word-not-needed(از)
     too-or-enough.4:
       say: P در=in اقیانوس=ocean | M بیش‌ازحد=too:بیش‌ازحد+much@too-much-with(بیش‌ازحد) | S پلاستیک=plastic | V وجود=exist دارد=exist+PART .
       also: P S M V / (M S) P V
@@ -699,11 +771,18 @@ obstacles:
       say: S پسرتان=son+your | C آن‌قدر=so-degree>enough@enough-with(آن‌قدر_…_که) بزرگ=big>old | V هست=be | L2 که=that-clause | M2 تنها=alone | V2 سفر=travel کند=travel+PART+SUBJUNCTIVE ؟
     against-expectation.1:
       say: L2 با_اینکه=although@although-with(با_اینکه) | S2 راه=path | C2 پرشیب=steep | V2 بود=be+PAST ، | S [ ما=we ] | P به=to قله=top:قله | V رسیدیم=reach .
-      also: S L2 S2 C2 V2 ، P V / S P V ، L2 S2 C2 V2 / L2 S2 C2 V2 ، S V P
-      not: با_اینکه > با / با_وجود / اینکه @although-with(با_اینکه)
+      also:
+        - S L2 S2 C2 V2 ، P V / S P V ، L2 S2 C2 V2 / L2 S2 C2 V2 ، S V P
+        - S2 L2 C2 V2 ، S P V
+        - با وجود راه پرشیب، ما به قله رسیدیم.
+        - ما با وجود راه پرشیب به قله رسیدیم.
+      not: با_اینکه > با_وجود @word-for-this-sense(با_اینکه,با_وجود) / با @although-with(با_اینکه) / با_اینکه از @word-not-needed(از)
     against-expectation.2:
       say: S [ او=she ] | L2 با_اینکه=although@although-with(با_اینکه) | C2 بااستعداد=talented | V2 است=be ، | O اعتمادبه‌نفس{e'temād-be-nafs-e}=confidence زیادی=much:زیاد | V ندارد=have+not .
-      also: L2 S C2 V2 ، O V / L2 C2 V2 ، S O V / S O V ، L2 C2 V2
+      also:
+        - L2 S C2 V2 ، O V / L2 C2 V2 ، S O V / S O V ، L2 C2 V2
+        - او با وجود بااستعداد بودن، اعتمادبه‌نفس زیادی ندارد.
+        - با وجود بااستعداد بودن، او اعتمادبه‌نفس زیادی ندارد.
       not: با_اینکه بااستعداد است > با_وجود بااستعداد است @word-for-this-sense(با_اینکه,با_وجود) / با_اینکه بااستعداد بودن @verb-agrees / با_اینکه است بااستعداد @verb-last
     against-expectation.3:
       say: L2 با_اینکه=although@although-with(با_اینکه) | S2 حرفه‌ام=profession+my | T2 اغلب=often | C2 پراسترس=stressful | V2 است=be ، | C عاشقش=love+it | V هستم=be+i>love .
@@ -711,7 +790,7 @@ obstacles:
     against-expectation.4:
       say: S [ آن‌ها=they ] | L2 با_اینکه=although@although-with(با_اینکه) | T2 اغلب=often | V2 دعوا=argue می‌کنند=argue+PART ، | O به=to یکدیگر=each-other | V احترام=respect-verb می‌گذارند=respect-verb+PART .
       also: L2 S T2 V2 ، O V / L2 T2 V2 ، S O V / S O V ، L2 T2 V2
-      not: با_اینکه > با_وجود @word-for-this-sense(با_اینکه,با_وجود) / با / اینکه @although-with(با_اینکه)
+      not: با_اینکه > با_وجود @word-for-this-sense(با_اینکه,با_وجود) / با @although-with(با_اینکه) / با_اینکه از @word-not-needed(از)
     against-expectation.5:
       say: L2 با_اینکه=although@although-with(با_اینکه) | O2 کلاه_ایمنی=helmet | V2 داشتم=have+i>wear ، | S [ او=he ] | O مرا=i+OBJECT | V شناخت=recognize .
       also: S L2 O2 V2 ، O V / S O V ، L2 O2 V2 / S O L2 O2 V2 V

@@ -19,7 +19,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 اگر=if@unreal-condition-with(اگر) | O2 وقت{vaght-e}=time بیشتری=more | V2 داشتم=have+i+PAST@past-form-for-unreal ، | O زبان{zabān-e}=language دیگری=other+INDEFINITE | V یاد=learn می‌گرفتم=learn+PART+i+IMPERFECT .
-      also: O V L2 O2 V2
+      also:
+        - O V L2 O2 V2
+        - O2 L2 V2 ، O V
       not: می‌گرفتم > می‌گیرم / گرفته‌ام / بگیرم @unreal-result-with(می‌گرفتم)
     unreal-condition.2:
       say: L2 اگر=if | C2 میلیونر=millionaire | V2 بودی=be+you+PAST@past-form-for-unreal ، | O چه_کار=what | V می‌کردی=do+you+IMPERFECT ؟
@@ -33,7 +35,7 @@ imagining:
       say: L2 اگر=if | S2 این=this تونل=tunnel | O2 روشنایی{rowshanāyi-ye}=lighting بهتری=good+COMPARATIVE | V2 داشت=have+PAST@past-form-for-unreal ، | S دوچرخه‌سوارها=cyclist+PLURAL | O احساس{ehsās-e}=feel امنیت{amniyat-e}=safety:امنیت>safe بیشتری=more | V می‌کردند=feel+PART+IMPERFECT .
       also: S2 L2 O2 V2 ، S O V / S O V L2 S2 O2 V2 / S L2 S2 O2 V2 ، O V
     unreal-condition.5:
-      say: L2 اگر=if | S2 زنبورها=bee+PLURAL | V2 ناپدید=disappear می‌شدند=disappear+PART+IMPERFECT@past-form-for-unreal ، | S بسیاری=many:بسیاری از=of گونه‌های=species+PLURAL گیاهان=plant+PLURAL | V زنده=survive نمی‌ماندند=survive+PART+not+IMPERFECT .
+      say: L2 اگر=if | S2 زنبورها=bee+PLURAL | V2 ناپدید=disappear می‌شدند=disappear+PART+IMPERFECT@past-form-for-unreal ، | S بسیاری=many:بسیاری از=of گونه‌های=species+PLURAL گیاهی=plant:گیاهی | V زنده=survive نمی‌ماندند=survive+PART+not+IMPERFECT .
       also: S2 L2 V2 ، S V / S V L2 S2 V2 / S L2 S2 V2 ، V
     making-wishes.1:
       say: X کاش=wish:کاش@wish-with(کاش) | T صبح‌ها=morning+PLURAL | O انرژی{enerzhi-ye}=energy بیشتری=more | V داشتم=have+i+PAST .
@@ -92,7 +94,7 @@ regrets:
       also: T2 L2 V2 ، O V / O V L2 T2 V2
       not: می‌رسیدم > می‌رسم / برسم / رسیده‌ام @unreal-result-with(می‌رسیدم)
     unreal-past.2:
-      say: L2 اگر=if | O2 دستور_پخت=recipe را=OBJECT | V2 دنبال=follow کرده=follow+PART بودی=PAST_PERFECT+you@unreal-past-with(کرده_بودی) ، | S پنکیک‌ها=pancake+PLURAL | V نمی‌سوختند=burn-intransitive+not+IMPERFECT .
+      say: L2 اگر=if | O2 دستور_پخت=recipe را=OBJECT | V2 رعایت=follow:رعایت_کردن کرده=follow:رعایت_کردن+PART بودی=PAST_PERFECT+you@unreal-past-with(کرده_بودی) ، | S پنکیک‌ها=pancake+PLURAL | V نمی‌سوختند=burn-intransitive+not+IMPERFECT .
       also: O2 L2 V2 ، S V / S V L2 O2 V2 / S L2 O2 V2 V
     unreal-past.3:
       say: L2 اگر=if | O2 مسیر{masir-e}=route دیگری=other+INDEFINITE [ را=OBJECT ] | V2 انتخاب=choose کرده=choose+PART بودیم=PAST_PERFECT+we@unreal-past-with(کرده_بودیم) ، | T زودتر=soon+COMPARATIVE | V می‌رسیدیم=arrive+we+IMPERFECT .
@@ -111,7 +113,9 @@ regrets:
       not: می‌خواندم > خواندم / می‌خوانم / خوانده‌ام @form-needed(IMPERFECT)
     past-mistakes.2:
       say: V باید=should:باید@should-have-with(باید) | T قبل_از=before خوردن{khordan-e}=take-medicine این=this دارو=medication | O با=with پزشک=doctor | Vb مشورت=consult می‌کردید=consult+PART+you+IMPERFECT .
-      also: T (V O) Vb / V O T Vb
+      also:
+        - T (V O) Vb / V O T Vb
+        - V O Vb T
     past-mistakes.3:
       say: V نباید=should:باید+not@should-have-with(نباید) | O همهٔ=all پس‌اندازمان=savings+our را=OBJECT | M برای=for اثاث=furniture | Vb خرج=spend می‌کردیم=spend+PART+we+IMPERFECT .
       also:
@@ -189,7 +193,7 @@ getting-things-done:
       also: T S O M V / S O T M V
       not: می‌اندازد > می‌افتد @transitive-pair(افتادن,انداختن) / می‌اندازم / انداختن @verb-agrees
     making-and-letting.4:
-      say: X لطفاً=please | V نگذار=let:گذاشتن+not+IMPERATIVE@permission-with(گذاشتن) | S2 سگت=dog+your | O2 قالیچه=rug را=OBJECT | V2 بجود=chew+SUBJUNCTIVE .
+      say: X [ لطفاً=please ] | V نگذار=let:گذاشتن+not+IMPERATIVE@permission-with(گذاشتن) | S2 سگت=dog+your | O2 قالیچه=rug را=OBJECT | V2 بجود=chew+SUBJUNCTIVE .
       clauses: 2=O
       also: V S2 O2 V2 ، X
       not: بجود > جویدن / می‌جود @verb-form-after(نگذار,SUBJUNCTIVE) / بجوی @verb-agrees
@@ -199,6 +203,7 @@ getting-things-done:
       also:
         - (S T) V (S2 O2) V2 / S V (S2 T) O2 V2
         - عمر و سارا دیروز اجازه دادند دخترشان کیک را تزیین کند.
+        - دیروز عمر و سارا اجازه دادند دخترشان کیک را تزیین کند.
     story.1:
       say: S عمر=omar | M برای=for کنسرت{konsert-e}=concert مدرسه=school | O تنها=only-adj کت‌وشلوارش=suit+his را=OBJECT | V@helper-before-verb می‌دهد=give>CAUSATIVE+clean-verb | Vb تمیز=clean-verb کنند=clean-verb+PART .
     story.2:
@@ -229,7 +234,7 @@ cause-and-effect:
       notes: in-step-with(هرچه) form-needed(COMPARATIVE)
   sentences:
     degree-and-result.1:
-      say: S سوپ=soup | M آن‌قدر=so-degree@degree-result-with(آن‌قدر_…_که) | C شور=salty | V بود=be+PAST | L2 که=that-clause | S2 هیچ‌کس=nobody | V2 نتوانست=can+not | O2 آن=it را=OBJECT | V2b بخورد=eat .
+      say: S سوپ=soup | M آن‌قدر=so-degree@degree-result-with(آن‌قدر_…_که) | C شور=salty | V بود=be+PAST | L2 که=that-clause | S2 هیچ‌کس=nobody | V2 نتوانست=can+not | O2 [ آن=it را=OBJECT ] | V2b بخورد=eat .
       also: (S M) C V L2 S2 (V2 O2) V2b
       not: آن‌قدر شور > چقدر شور @word-for-this-sense(آن‌قدر,چقدر) / شور آن‌قدر @word-before-word(آن‌قدر,شور) / آن‌قدر شورترین @degree-result-with(آن‌قدر_…_که)
     degree-and-result.2:
@@ -303,6 +308,9 @@ in-what-order:
       also:
         - L2 V2 P2 ، T V
         - وقتی رسیدم، سفارت دیگر تعطیل شده بود.
+        - سفارت وقتی رسیدم دیگر تعطیل شده بود.
+        - وقتی به سفارت رسیدم، دیگر تعطیل بود.
+        - وقتی رسیدم، سفارت دیگر تعطیل بود.
       not: شده بود > شد بود @verb-form-before(بود,PARTICIPLE) / شده داشت @auxiliary-forms-tense(بود,PAST_PERFECT) / می‌شود @tense-matches-time
     earlier-past.2:
       say: S میا=mia | V متوجه=realize:متوجه_شدن شد=realize:متوجه_شدن+PART | L2 [ که=that-clause ] | O2 سؤال{so'āl-e}=question مشتری=client را=OBJECT | V2 اشتباه=misunderstand فهمیده=misunderstand+PART [ بود=PAST_PERFECT+she@earlier-past-with(فهمیده_بود) ] .
@@ -312,15 +320,21 @@ in-what-order:
       also: L2 S2 V2 ، (S T O) V / S L2 S2 V2 ، (T O) V / S (T O) V L2 S2 V2
       not: کرده بودیم > کردیم بودیم @verb-form-before(بودیم,PARTICIPLE) / کرده داشتیم @auxiliary-forms-tense(بودیم,PAST_PERFECT) / کرده بود @verb-agrees
     earlier-past.4:
-      say: T قبل_از=before شروع{shoru'-e}=start تحصیل=study:تحصیل_کردن [ در=in ] زیست‌شناسی=biology ، | Tb [ هیچ‌وقت=ever:هیچ‌وقت ] | O از=from میکروسکوپ=microscope | V استفاده=use کرده=use+PART بودی=PAST_PERFECT+you@earlier-past-with(کرده_بودی) ؟
-      also: Tb (T O) V / T O Tb V
+      say: T قبل_از=before [ شروع{shoru'-e}=start ] تحصیل=study:تحصیل_کردن [ در=in ] زیست‌شناسی=biology ، | Tb [ هیچ‌وقت=ever:هیچ‌وقت ] | O از=from میکروسکوپ=microscope | V استفاده=use کرده=use+PART بودی=PAST_PERFECT+you@earlier-past-with(کرده_بودی) ؟
+      also:
+        - Tb (T O) V / T O Tb V
+        - Tb O V T
     earlier-past.5:
       say: S مسافران=passenger+PLURAL | C خشمگین=furious | V بودند=be+PAST ، | L2 چون=because | S2 وسایلشان=belongings+their | V2 غیب=vanish شده=vanish+PART بود=PAST_PERFECT@earlier-past-with(شده_بود) .
-      also: L2 S2 V2 ، S C V / S L2 S2 V2 C V
+      also:
+        - L2 S2 V2 ، S C V / S L2 S2 V2 C V
+        - مسافران خشمگین بودند، چون وسایلشان غیب شد.
       not: شده بود > شد بود @verb-form-before(بود,PARTICIPLE) / شده داشت @auxiliary-forms-tense(بود,PAST_PERFECT) / بود شده @word-before-word(شده,بود)
     time-limits.1:
       say: L2 به‌محض=as-soon-as@as-soon-as-with(به‌محض_اینکه) اینکه=as-soon-as+PART | S2 سمینار=seminar | V2 تمام=end-verb شود=end-verb+PART+SUBJUNCTIVE ، | R به=to تو=you | V زنگ=call می‌زنم=call+PART+i .
-      also: R V L2 S2 V2 / (S2 L2) V2 ، (R V)
+      also:
+        - R V L2 S2 V2 / (S2 L2) V2 ، (R V)
+        - R L2 S2 V2 V
       not: به‌محض اینکه > به‌محض @word-needed(اینکه) / اینکه به‌محض / به‌محض از @fixed-expression(به‌محض_اینکه)
     time-limits.2:
       say: O مخلوط=mixture را=OBJECT | M به‌آرامی=gently | V هم=stir بزن=stir+PART+IMPERATIVE | L2 تا=until@until-with(تا) | C2 یکدست=smooth | V2 شود=become+it+SUBJUNCTIVE .
@@ -371,14 +385,22 @@ making-a-case:
       notes: either-or-with(یا_…_یا) neither-nor-with(نه_…_نه) single-negative(نه)
   sentences:
     adding-a-point.1:
-      say: S این=this آپارتمان=apartment | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | C دنج=cozy | V [ است=be ] ، | L2 بلکه=but-rather>but | C2 مقرون‌به‌صرفه=affordable | X2 هم=also | V2 هست=be .
+      say: S این=this آپارتمان=apartment | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | C دنج=cozy | V است=be ، | L2 بلکه=but-rather>but | C2 مقرون‌به‌صرفه=affordable | X2 هم=also | V2 هست=be .
       clauses: 2=main
-      also: X S C V ، L2 C2 X2 V2 / S X C2 V ، L2 C X2 V2
+      also:
+        - X S C V ، L2 C2 X2 V2 / S X C2 V ، L2 C X2 V2
+        - (S X C / X S C) ، L2 C2 X2 V2 / S X C2 ، L2 C X2 V2 ~V
+        - S X C ، L2 C2 (X2 V / V) / S X C2 ، L2 C (X2 V / V) ~V2 ~X2
+        - S X C V ، L2 C2 V2 / S X C V2 ، L2 C2 (X2 V / V) ~X2
       not: بلکه > اما / چون / یا @fixed-pair(نه‌تنها,بلکه)
     adding-a-point.2:
-      say: S انرژی{enerzhi-ye}=energy خورشیدی=solar | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | M@standard-before-adjective از=than زغال‌سنگ=coal | C پاک‌تر=clean:پاک+COMPARATIVE | V [ است=be ] ، | L2 بلکه=but-rather>but | C2 ارزان‌تر=cheap+COMPARATIVE | X2 هم=also | V2 هست=be .
+      say: S انرژی{enerzhi-ye}=energy خورشیدی=solar | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | M@standard-before-adjective از=than زغال‌سنگ=coal | C پاک‌تر=clean:پاک+COMPARATIVE | V است=be ، | L2 بلکه=but-rather>but | C2 ارزان‌تر=cheap+COMPARATIVE | X2 هم=also | V2 هست=be .
       clauses: 2=main
-      also: (S X) (M C) V ، L2 C2 X2 V2 / S M X C V ، L2 C2 X2 V2 / S X C V ، L2 (M C2) X2 V2
+      also:
+        - (S X) (M C) V ، L2 C2 X2 V2 / S M X C V ، L2 C2 X2 V2 / S X C V ، L2 (M C2) X2 V2
+        - ((S X) (M C) / S M X C) ، L2 C2 X2 V2 / S X C ، L2 (M C2) X2 V2 ~V
+        - S (X M C / X C M / M X C) ، L2 C2 (X2 V / V) / S X C ، L2 (M C2) (X2 V / V) ~V2 ~X2
+        - S X (M C) V ، L2 C2 V2 / S X (M C) V2 ، L2 C2 (X2 V / V) ~X2
     adding-a-point.3:
       say: S [ شما=you:شما ] | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | O مشکل=problem را=OBJECT | V شناسایی=identify کردید=identify+PART ، | L2 بلکه=but-rather>but | O2 راه‌حلی=solution+INDEFINITE | X2 [ هم=also ] | V2 پیدا=find کردید=find+PART .
       clauses: 2=main
@@ -386,21 +408,40 @@ making-a-case:
       not: بلکه راه‌حلی هم > اما راه‌حلی هم / یا راه‌حلی هم @fixed-pair(نه‌تنها,بلکه) / بلکه هم راه‌حلی @particle-after-focus(هم)
     adding-a-point.4:
       say: S واکسن‌ها=vaccine+PLURAL | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | O از=from بچه‌هایمان=child+PLURAL+our ، | Ob بلکه=but-rather>but از=from کل=whole جامعه=community | V محافظت=protect می‌کنند=protect+PART .
+      also: S X O V ، Ob
       not: بلکه > اما / چون / یا @fixed-pair(نه‌تنها,بلکه)
     adding-a-point.5:
-      say: S [ او=she ] | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | C همکارم=colleague+my | V [ است=be ] ، | L2 بلکه=but-rather>but | C2 نزدیک‌ترین=close-adj+SUPERLATIVE دوستم=friend+my | X2 هم=also | V2 هست=be .
+      say: S [ او=she ] | X نه‌تنها=not+only:نه‌تنها@not-only-with(نه‌تنها,بلکه) | C همکارم=colleague+my | V است=be ، | L2 بلکه=but-rather>but | C2 نزدیک‌ترین=close-adj+SUPERLATIVE دوستم=friend+my | X2 هم=also | V2 هست=be .
       clauses: 2=main
-      also: او نه‌تنها همکارم، بلکه نزدیک‌ترین دوستم است.
+      also:
+        - او نه‌تنها همکارم، بلکه نزدیک‌ترین دوستم است.
+        - S X C ، L2 C2 X2 (V / V2) ~V ~V2
+        - X S C V ، L2 C2 X2 V2
+        - S X C V ، L2 C2 V2 / S X C V2 ، L2 C2 (X2 V / V) ~X2
     one-or-none.1:
-      say: V می‌توانیم=can+we | L@either-or-with(یا_…_یا) یا=either@either-or-with(یا_…_یا) | O همایش=conference را=OBJECT | Vb عقب=postpone بیندازیم=postpone+PART | L2 یا=or | O2 [ آن=it را=OBJECT ] | M2 آنلاین=online | V2 برگزار=hold-event کنیم=hold-event+PART .
+      say: V می‌توانیم=can+we | L@either-or-with(یا_…_یا) [ یا=either@either-or-with(یا_…_یا) ] | O همایش=conference را=OBJECT | Vb عقب=postpone بیندازیم=postpone+PART | L2 یا=or | O2 [ آن=it را=OBJECT ] | M2 آنلاین=online | V2 برگزار=hold-event کنیم=hold-event+PART .
       clauses: 2=main
       also: (V L O) Vb L2 O2 M2 V2 / V (L O) M2 V2 L2 O2 Vb
     one-or-none.2:
-      say: M برای=for جروبحث=argument-quarrel | O نه=neither@neither-nor-with(نه_…_نه) وقت=time | V دارم=have+i | Ob@repeat-left-out [ و=and ] نه=nor:نه انرژی=energy .
-      also: M O Ob V / O V Ob M / O M V Ob / O Ob M V
+      say: M برای=for جروبحث=argument-quarrel | O نه=neither@neither-nor-with(نه_…_نه) وقت=time | V دارم=have+i | Ob@repeat-left-out و=and نه=nor:نه انرژی=energy .
+      also:
+        - M O Ob V / O V Ob M / O M V Ob / O Ob M V
+        - برای جروبحث نه وقت دارم نه انرژی.
+        - برای جروبحث نه وقت نه انرژی دارم.
+        - نه وقت دارم نه انرژی برای جروبحث.
+        - نه وقت برای جروبحث دارم نه انرژی.
+        - نه وقت نه انرژی برای جروبحث دارم.
+        - برای جروبحث نه انرژی دارم و نه وقت.
+        - برای جروبحث نه انرژی دارم نه وقت.
+        - نه انرژی و نه وقت برای جروبحث دارم.
+        - برای جروبحث وقت و انرژی ندارم.
+        - وقت و انرژی برای جروبحث ندارم.
+        - وقت و انرژی جروبحث ندارم.
+        - نه وقت و نه انرژی جروبحث دارم.
+        - نه وقت جروبحث دارم و نه انرژی.
       not: دارم > ندارم @single-negative(نه) / هستم @word-for-this-sense(دارم,هستم) / داشتن @verb-agrees
     one-or-none.3:
-      say: V می‌توانید=can+you | O درخواستتان=application+your را=OBJECT | M یا=either@either-or-with(یا_…_یا) آنلاین=online | Mb یا=or حضوری=in-person | Vb ارائه=submit دهید=submit+PART .
+      say: V می‌توانید=can+you | O درخواستتان=application+your را=OBJECT | M [ یا=either@either-or-with(یا_…_یا) ] آنلاین=online | Mb یا=or حضوری=in-person | Vb ارائه=submit دهید=submit+PART .
       also:
         - (V O) M (Mb Vb) / V M Mb O Vb
         - می‌توانید درخواستتان را یا حضوری یا آنلاین ارائه دهید.
@@ -409,11 +450,22 @@ making-a-case:
       also:
         - S Sb O V / O S (V Sb)
         - نه تولیدکننده به شکایتم جواب داد و نه فروشنده.
+        - نه تولیدکننده و نه فروشنده به شکایتم جواب داد.
+        - نه فروشنده جواب شکایتم را داد و نه تولیدکننده.
+        - نه فروشنده و نه تولیدکننده جواب شکایتم را داد.
+        - نه تولیدکننده جواب شکایتم را داد و نه فروشنده.
+        - نه تولیدکننده و نه فروشنده جواب شکایتم را داد.
+        - جواب شکایتم را نه فروشنده داد و نه تولیدکننده.
+        - نه فروشنده شکایتم را جواب داد و نه تولیدکننده.
+        - نه فروشنده و نه تولیدکننده شکایتم را جواب داد.
       not: نه فروشنده > یا فروشنده / نیست فروشنده @neither-nor-with(نه_…_نه) / نه فروشنده را @word-not-needed(را)
     one-or-none.5:
       say: L@either-or-with(یا_…_یا) یا=either@either-or-with(یا_…_یا) | S این=this دماسنج=thermometer | C خراب=faulty:خراب | V است=be | L2 یا=or | S2 [ تو=you ] | O2 تب{tab-e}=fever بالایی=high+INDEFINITE | V2 داری=have .
       clauses: 2=main
-      also: L S2 O2 V2 L2 S C V
+      also:
+        - L S2 O2 V2 L2 S C V
+        - S L C V L2 S2 O2 V2
+        - S C V L2 S2 O2 V2 ~L
       not: است یا > است نه / است اما / است بلکه @either-or-with(یا_…_یا)
     story.1:
       say: S دسر{deser-e}=dessert جدید{jadid-e}=new تام=tom | X نه‌تنها=not+only:نه‌تنها | O هلو=peach ، | Ob بلکه=but-rather>but زیتون=olive هم=also | V دارد=contain .
@@ -451,18 +503,21 @@ adding-detail:
       clauses: 2=in-O
       not: که دخترش > که دختر @possessive-ending / چه_کسی دخترش @whose-with(که_…_ـش) / که دخترش را @word-not-needed(را)
     owner-or-place.2:
-      say: S این=this | C [ همان=same ] کلبه‌ای=cottage+LINKER | V است=be | L2 که=RELATIVE>where-link | O2 اولین=first:اولین تابستانمان=summer+our را=OBJECT | M2 با_هم=together | P2 در=in آن=it>where-link@where-clause-with(که_…_در_آن) | V2 گذراندیم=spend-time+we .
+      say: S این=this | C [ همان=same ] کلبه‌ای=cottage+LINKER | V است=be | L2 که=RELATIVE>where-link | O2 اولین=first:اولین تابستانمان=summer+our را=OBJECT | M2 با_هم=together | P2 [ در=in آن=it>where-link@where-clause-with(که_…_در_آن) ] | V2 گذراندیم=spend-time+we .
       clauses: 2=in-C
       also: S C V L2 (O2 M2 P2) V2
       not: که > کجا / کدام / چه @where-clause-with(که_…_در_آن)
     owner-or-place.3:
       say: S مسافرانی=passenger+PLURAL+LINKER | L2 که=whose-link | S2 پروازشان=flight+their@whose-with(که_…_ـشان) | V2 لغو=cancel شده=become>PASSIVE | O غرامت=compensation | V دریافت=receive خواهند=FUTURE کرد=receive+PART .
       clauses: 2=in-S
+      also: S O V L2 S2 V2
       not: پروازشان > پرواز / پروازش @whose-with(که_…_ـشان) / پروازشان را @word-not-needed(را)
     owner-or-place.4:
       say: O جایی=place+INDEFINITE [ را=OBJECT ] | V می‌شناسید=know:شناختن+you | L2 که=RELATIVE>where-link@where-clause-with(که) | V2 بتوانم=can+i+SUBJUNCTIVE | P2 [ آنجا=there>where-link ] | O2 اسکوتر=scooter | V2b کرایه=rent-verb:کرایه_کردن کنم=rent-verb:کرایه_کردن+PART ؟
       clauses: 2=in-O
-      also: O V L2 P2 V2 O2 V2b / O L2 (V2 P2) O2 V2b V
+      also:
+        - O V L2 P2 V2 O2 V2b / O L2 (V2 P2) O2 V2b V
+        - O V L2 V2 O2 P2 V2b
     owner-or-place.5:
       say: S لئو=leo | O با=with نویسنده‌ای=author+INDEFINITE | V مصاحبه=interview-verb کرد=interview-verb+PART | L2 که=whose-link | S2 اولین=first:اولین رمانش=novel+his@whose-with(که_…_ـش) | C2 پرفروش=bestseller:پرفروش | V2 شد=become .
       clauses: 2=in-O
@@ -536,12 +591,16 @@ decisions:
         - L2 O2 V2 ، S O V / S O L2 O2 V2 V / S O V ، L2 O2 V2
         - او بدون مشورت با وکیل اجاره‌نامه را امضا کرد.
         - او اجاره‌نامه را بدون مشورت با وکیل امضا کرد.
+        - بدون مشورت با وکیل، او اجاره‌نامه را امضا کرد.
+        - او بدون مشورت کردن با وکیل اجاره‌نامه را امضا کرد.
+        - او اجاره‌نامه را بدون مشورت کردن با وکیل امضا کرد.
+        - بدون مشورت کردن با وکیل، او اجاره‌نامه را امضا کرد.
       not: کند > کردن / می‌کند @verb-form-after(بدون_اینکه,SUBJUNCTIVE) / نکند @single-negative(بدون)
     action-left-out.3:
       say: V باید=should:باید | M به‌جای=instead-of@instead-with(به‌جای) سرزنش{sarzanesh-e}=blame یکدیگر=each-other ، | Vb همکاری=cooperate کنیم=cooperate+PART+we .
       also: M ، V Vb / V Vb M
     action-left-out.4:
-      say: V می‌توانی=can+you | O این=this فیلم=movie را=OBJECT | M بدون=without@without-doing-with(بدون) خواندن{khāndan-e}=read+INFINITIVE زیرنویس=subtitle | Vb بفهمی=understand ؟
+      say: V می‌توانی=can+you | O این=this فیلم=movie را=OBJECT | M بدون=without@without-doing-with(بدون) [ خواندن{khāndan-e}=read+INFINITIVE ] زیرنویس=subtitle | Vb بفهمی=understand ؟
       also: (V O M) Vb / V O Vb M
       not: خواندن > بخوانی / می‌خوانی / خوانده @verb-form-after(بدون,INFINITIVE)
     action-left-out.5:
@@ -549,6 +608,9 @@ decisions:
       also:
         - M ، S O R V / S M ، O V R
         - آن‌ها پیانویشان را به‌جای فروختن به مدرسه‌ای اهدا کردند.
+        - آن‌ها پیانویشان را به‌جای فروختن آن به مدرسه‌ای اهدا کردند.
+        - آن‌ها به‌جای فروختن، پیانویشان را به مدرسه‌ای اهدا کردند.
+        - آن‌ها به‌جای فروختن آن، پیانویشان را به مدرسه‌ای اهدا کردند.
     preferring-an-action.1:
       say: S [ من=i ] | V@helper-before-verb ترجیح=prefer@preference-with(ترجیح_دادن) می‌دهم=prefer+PART | Vb پیاده=walk بروم=walk+PART+SUBJUNCTIVE | L2 تا=than:تا [ اینکه=that-clause:اینکه ] | C2 سوار{savār-e}=take-transport اتوبوس{otobus-e}=bus شلوغ=crowded | V2 شوم=take-transport+PART .
       also: من ترجیح می‌دهم پیاده بروم تا اینکه اتوبوس شلوغ سوار شوم.
@@ -609,7 +671,9 @@ in-a-meeting:
     said-or-believed.2:
       say: V@verb-before-clause انتظار=expect می‌رود=go>PASSIVE@hearsay-with(انتظار_می‌رود) | L2 [ که=that-clause ] | S2 سودمان=profit+our | T2 سال{sāl-e}=year بعد=next | M2 به‌طور_چشمگیری=significantly | V2 بالا=rise برود=rise+PART+SUBJUNCTIVE .
       clauses: 2=S
-      also: V L2 T2 S2 M2 V2 / T2 V L2 S2 M2 V2
+      also:
+        - V L2 T2 S2 M2 V2 / T2 V L2 S2 M2 V2
+        - V L2 S2 M2 T2 V2
     said-or-believed.3:
       say: V@verb-before-clause گمان=believe:گمان_کردن می‌رود=go>PASSIVE@hearsay-with(گمان_می‌رود) | L2 [ که=that-clause ] | S2 [ یک=one>INDEFINITE ] کابل{kābl-e}=cable معیوب=faulty | C2 باعث{bā'es-e}=cause آتش‌سوزی=fire-blaze | V2 شده=cause+PART [ باشد=SUBJUNCTIVE ] .
       clauses: 2=S
@@ -620,6 +684,7 @@ in-a-meeting:
     said-or-believed.5:
       say: V@verb-before-clause برآورد=estimate می‌شود=become>PASSIVE@hearsay-with(برآورد_می‌شود) | L2 [ که=that-clause ] | S2 پروژه=project | T2 یک=one دهه=decade | V2 طول=take-time بکشد=take-time+PART+SUBJUNCTIVE .
       clauses: 2=S
+      also: برآورد می‌شود که آن پروژه یک دهه طول بکشد.
       not: برآورد می‌شود > آن برآورد می‌شود @word-not-needed(آن) / برآورد است @passive-with(شدن) / برآورد می‌شوم @impersonal-no-subject
     recommending-and-insisting.1:
       say: S [ من=i ] | V توصیه=recommend می‌کنم=recommend+PART | L2 [ که=that-clause ] | M2 از=of داده‌هایتان=data+your | O2 نسخهٔ_پشتیبان=backup | V2 بگیرید=get+you+SUBJUNCTIVE>make@demand-takes-form(SUBJUNCTIVE) .
@@ -677,7 +742,9 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S عمر=omar | C خوش‌بین=optimist | V است=be ، | L2 درحالی‌که=whereas@whereas-with(درحالی‌که) | S2 همسرش=wife+his | C2 بدبین=pessimist | V2 است=be .
-      also: L2 S C V ، S2 C2 V2 / L2 S2 C2 V2 ، S C V
+      also:
+        - L2 S C V ، S2 C2 V2 / L2 S2 C2 V2 ، S C V
+        - S C V ، L2 S2 C2 ~V2
       not: درحالی‌که > به‌جای / با_وجود / هنگام @whereas-with(درحالی‌که)
     contrasting-facts.2:
       say: S [ من=i ] | O معماری{me'māri-ye}=architecture معاصر=contemporary [ را=OBJECT ] | V دوست=like دارم=like+PART ، | L2 درحالی‌که=whereas@whereas-with(درحالی‌که) | S2 برادر_بزرگ‌ترم=older-brother+my | O2 قلعه‌های=castle+PLURAL قرون‌وسطایی=medieval را=OBJECT | V2 ترجیح=prefer می‌دهد=prefer+PART .
@@ -692,10 +759,14 @@ two-sides:
       not: درحالی‌که > به‌جای / با_وجود @whereas-with(درحالی‌که) / درحالی‌که اینکه @word-not-needed(اینکه)
     contrasting-facts.5:
       say: S جغدها=owl+PLURAL | T معمولاً=usually | Tb شب‌ها=night+PLURAL | V شکار=hunt می‌کنند=hunt+PART ، | L2 درحالی‌که=whereas@whereas-with(درحالی‌که) | S2 عقاب‌ها=eagle+PLURAL | T2 روزها=daytime+PLURAL | V2 شکار=hunt می‌کنند=hunt+PART .
-      also: (S T) Tb V ، L2 S2 T2 V2 / L2 (S T) Tb V ، S2 T2 V2 / L2 S2 T2 V2 ، S T Tb V / S2 T2 V2 ، L2 S T Tb V
+      also:
+        - (S T) Tb V ، L2 S2 T2 V2 / L2 (S T) Tb V ، S2 T2 V2 / L2 S2 T2 V2 ، S T Tb V / S2 T2 V2 ، L2 S T Tb V
+        - S Tb T V ، L2 S2 T2 V2
     despite-obstacles.1:
       say: S [ او=she ] | M با_وجود=despite@despite-with(با_وجود) باران{bārān-e}=rain شدید=heavy-intense ، | O اولین=first:اولین ماراتنش=marathon+her را=OBJECT | V تمام=finish کرد=finish+PART .
-      also: M ، S O V / S O M V
+      also:
+        - M ، S O V / S O M V
+        - S O V ، M
       not: با_وجود > با_اینکه @word-for-this-sense(با_وجود,با_اینکه) / با_وجود از @word-not-needed(از) / حتی_اگر @word-for-this-sense(با_وجود,حتی_اگر)
     despite-obstacles.2:
       say: L2 حتی_اگر=even-if@even-if-with(حتی_اگر) | S2 هیچ‌کس=nobody | O2 رمانم=novel+my را=OBJECT | V2 منتشر=publish نکند=publish+PART+not ، | O به=to نوشتن=write | V ادامه=continue می‌دهم=continue+PART+i .

@@ -18,7 +18,9 @@ emphasis:
     singling-out.1:
       say: S [ این=this@single-out-with(این_…_بود_که) ] | C نینا=nina | V بود=be+PAST | L2 که=RELATIVE | O2 فسیل=fossil را=OBJECT | P2 نزدیک{nazdik-e}=near پل{pol-e}=bridge قدیمی=old | V2 پیدا=find کرد=find+PART .
       clauses: 2=in-C
-      also: S C V L2 P2 O2 V2
+      also:
+        - S C V L2 P2 O2 V2
+        - (O2 P2) C V2 ~V ~L2
       not: نینا بود که > بود نینا که @complement-before-verb / نینا بود چه_کسی @single-out-with(این_…_بود_که) / نینا را بود که @word-not-needed(را)
     singling-out.2:
       say: C سادگی{sādegi-ye}=simplicity این=this طرح=design | V است=be@single-out-with(است_که) | L2 که=RELATIVE | O2 آن=it را=OBJECT | C2 این‌قدر=so-degree:این‌قدر زیبا=beautiful | V2 می‌کند=do>make .
@@ -50,6 +52,7 @@ emphasis:
     leading-up.3:
       say: S آنچه=what:آنچه@lead-up-with(آنچه) | O2 پژوهشگران=researcher+PLURAL را=OBJECT | V2 نگران=worry-someone می‌کند=worry-someone+PART | C نابودی{nābudi-ye}=loss تنوع_زیستی=biodiversity در=in رودخانه‌هایمان=river+PLURAL+our | V است=be .
       clauses: 2=in-S
+      also: آنچه که پژوهشگران را نگران می‌کند نابودی تنوع زیستی در رودخانه‌هایمان است.
       not: آنچه > چه @word-for-this-sense(آنچه,چه) / کدام / که @lead-up-with(آنچه)
     leading-up.4:
       say: S تنها=only-adj>all چیزی=thing+LINKER@lead-up-with(تنها_چیزی_که) | L2 که=RELATIVE | T2 بعد_از=after جلسه‌ای=meeting+INDEFINITE کسل‌کننده=tedious | V2 می‌خواهم=want+i | C [ یک=one>INDEFINITE ] پیاده‌روی{piyāde-ravi-ye}=walk-noun نشاط‌بخش=refreshing | V است=be .
@@ -99,21 +102,38 @@ whatever-happens:
       also:
         - (S L2) C2 V2 ، (T M) C V / L2 C2 V2 ، S (T M) C V / S (T M) C V ، L2 C2 V2
         - سارا هرقدر خسته هم باشد، همیشه با بیمارانش باملاحظه است.
-      not: هرقدر > چقدر @word-for-this-sense(هرقدر,چقدر) / چطور / هر @no-matter-with(هرقدر_هم)
+        - هرقدر سارا خسته هم باشد، همیشه با بیمارانش باملاحظه است.
+      not: هرقدر > چقدر @word-for-this-sense(هرقدر,چقدر) / چطور @no-matter-with(هرقدر_هم) / از هرقدر @word-not-needed(از)
     no-matter-how.2:
       say: L2 هرقدر=no-matter:هرقدر@no-matter-with(هرقدر_هم) [ هم=EMPHASIS ] | V2 چاپلوسی=flatter کنی=flatter+PART+you+SUBJUNCTIVE ، | O ماشینم=car+my را=OBJECT | R به=to تو=you | V قرض=lend نمی‌دهم=lend+PART+not+i .
-      also: L2 V2 ، R O V / (O R) V ، L2 V2
+      also:
+        - L2 V2 ، R O V / (O R) V ، L2 V2
+        - هرقدر چاپلوسی هم کنی، ماشینم را به تو قرض نمی‌دهم.
       not: کنی > کردن / کن / کرده @verb-form-after(هرقدر_هم,SUBJUNCTIVE)
     no-matter-how.3:
       say: L2 هرقدر=no-matter:هرقدر@no-matter-with(هرقدر_هم) [ هم=EMPHASIS ] | O2 بالکن=balcony را=OBJECT | V2 تمیز=clean-verb کنیم=clean-verb+PART+we ، | S کبوترها=pigeon+PLURAL | T همیشه=always | V برمی‌گردند=return .
-      also: (L2 O2) V2 ، (S T) V / (S T) V ، L2 O2 V2 / S L2 O2 V2 ، T V
+      also:
+        - (L2 O2) V2 ، (S T) V / (S T) V ، L2 O2 V2 / S L2 O2 V2 ، T V
+        - هرقدر بالکن را تمیز هم کنیم، کبوترها همیشه برمی‌گردند.
     no-matter-how.4:
       say: S روزنامه‌نگار=journalist | V باید=must | O هر=every شایعه‌ای=rumor+INDEFINITE را=OBJECT | Vb بررسی=check کند=check+PART ، | L2 هرقدر=no-matter:هرقدر@no-matter-with(هرقدر_هم) [ هم=EMPHASIS ] | C2 باورپذیر=plausible | V2 به_نظر=sound-verb برسد=sound-verb+PART+it .
-      also: S O V Vb ، L2 C2 V2 / S V O ، L2 C2 V2 ، Vb / L2 C2 V2 ، S (V O) Vb / S O ، L2 C2 V2 ، V Vb
+      also:
+        - S O V Vb ، L2 C2 V2 / S V O ، L2 C2 V2 ، Vb / L2 C2 V2 ، S (V O) Vb / S O ، L2 C2 V2 ، V Vb
+        - روزنامه‌نگار باید هر شایعه‌ای را بررسی کند، هرقدر باورپذیر هم به نظر برسد.
+        - روزنامه‌نگار باید هر شایعه‌ای را، هرقدر باورپذیر هم به نظر برسد، بررسی کند.
+        - O ، L2 C2 V2 ، S V Vb
     no-matter-how.5:
       say: S2 کار=task | L2 هرقدر=no-matter:هرقدر@no-matter-with(هرقدر_هم) [ هم=EMPHASIS ] | C2 دشوار=daunting | V2 به_نظر=seem برسد=seem+PART+SUBJUNCTIVE ، | S این=this زنان=woman+PLURAL | O آن=it را=OBJECT | V تمام=finish می‌کنند=finish+PART .
-      also: (L2 S2) C2 V2 ، (S O) V / S O V ، (L2 S2) C2 V2
-      not: هرقدر > چقدر @word-for-this-sense(هرقدر,چقدر) / اما / هر @no-matter-with(هرقدر_هم)
+      also:
+        - (L2 S2) C2 V2 ، (S O) V / S O V ، (L2 S2) C2 V2
+        - کار هرقدر دشوار هم به نظر برسد، این زنان آن را تمام می‌کنند.
+        - این زنان کار را تمام می‌کنند، هرقدر هم دشوار به نظر برسد.
+        - این زنان کار را، هرقدر هم دشوار به نظر برسد، تمام می‌کنند.
+        - هرقدر هم دشوار به نظر برسد، این زنان کار را تمام می‌کنند.
+        - این زنان آن کار را تمام می‌کنند، هرقدر هم دشوار به نظر برسد.
+        - این زنان آن کار را، هرقدر هم دشوار به نظر برسد، تمام می‌کنند.
+        - S ، (L2 S2) C2 V2 ، O V
+      not: هرقدر > چقدر @word-for-this-sense(هرقدر,چقدر) / چطور @no-matter-with(هرقدر_هم) / از هرقدر @word-not-needed(از)
     covering-every-case.1:
       say: S2 هر=any>whatever@no-matter-with(هر) اتفاقی=happen+INDEFINITE | P2 سر{sar-e}=at:سر کار=work-noun | V2 بیفتد=happen+PART+SUBJUNCTIVE ، | T همیشه=always | V می‌توانی=can+you | M با=with من=i | Vb درددل=confide کنی=confide+PART .
       also: (S2 P2) V2 ، (T V) M Vb / (T V) M Vb ، (S2 P2) V2
@@ -194,14 +214,14 @@ hindsight:
       also: (S V O) Vb ، L2 (S2 P2) V2 / L2 (S2 P2) V2 ، (S V O) Vb
       not: خورده باشد > خورده است @verb-form-after(باید,SUBJUNCTIVE) / خورد باشد @verb-form-before(باشد,PARTICIPLE) / باشد خورده @word-before-word(خورده,باشد)
     deducing-the-past.2:
-      say: V امکان=possibility>can@past-deduction-with(امکان_ندارد) ندارد=have+not | S گذرنامه‌ات=passport+your | Vb منقضی=expire شده=expire+PART باشد=SUBJUNCTIVE ، | L2 چون=because | T2 همین=only:همین سال{sāl-e}=year گذشته=last-previous | O2 آن=it را=OBJECT | V2 تمدید=renew کردی=renew+PART+you .
+      say: V امکان=possibility>can@past-deduction-with(امکان_ندارد) ندارد=have+not | S گذرنامه‌ات=passport+your | Vb منقضی=expire شده=expire+PART باشد=SUBJUNCTIVE ، | L2 چون=because | T2 [ همین=only:همین ] سال{sāl-e}=year گذشته=last-previous | O2 [ آن=it را=OBJECT ] | V2 تمدید=renew کردی=renew+PART+you .
       also: (V S) Vb ، L2 (T2 O2) V2 / L2 (T2 O2) V2 ، (V S) Vb
     deducing-the-past.3:
       say: V ممکن_است=may@past-deduction-with(ممکن_است_…_باشم) | T هنگام=during>while مرتب=tidy-verb کردن{kardan-e}=tidy-verb+PART دفتر=office | O رسید=receipt را=OBJECT | Vb گم=misplace کرده=misplace+PART باشم=SUBJUNCTIVE+i .
       also: (V T O) Vb
       not: باشم > هستم / دارم / بودن @verb-form-after(ممکن_است,SUBJUNCTIVE)
     deducing-the-past.4:
-      say: S رادیاتورها=radiator+PLURAL | C سرد=cold | V هستند=be ، | L2 پس=so:پس | S2 شوفاژ=heating:شوفاژ | V2 باید=must-deduction@past-deduction-with(باید_…_باشد) | T2 در_طول=during:در_طول شب=night | V2b خاموش=stop:خاموش_شدن شده=stop:خاموش_شدن+PART باشد=SUBJUNCTIVE .
+      say: S رادیاتورها=radiator+PLURAL | C سرد=cold | V هستند=be ، | L2 [ پس=so:پس ] | S2 شوفاژ=heating:شوفاژ | V2 باید=must-deduction@past-deduction-with(باید_…_باشد) | T2 در_طول=during:در_طول شب=night | V2b خاموش=stop:خاموش_شدن شده=stop:خاموش_شدن+PART باشد=SUBJUNCTIVE .
       clauses: 2=main
       also: S C V ، L2 (S2 V2 T2) V2b
     deducing-the-past.5:
@@ -245,8 +265,10 @@ saying-it-briefly:
         - بلیت در دست دارد → بلیت‌به‌دست
   sentences:
     act-after-act.1:
-      say: S خانم_نواک=ms-novak | T پس_از=after:پس_از@after-with(پس_از) موشکافی=scrutinize در=in تک‌تک{tak-tak-e}=every:تک‌تک صفحه‌های=page+PLURAL قرارداد=contract ، | Tb بالاخره=finally | O آن=it را=OBJECT | V امضا=sign کرد=sign+PART .
-      also: (S T Tb) O V / (S T) O Tb V
+      say: S خانم_نواک=ms-novak | T پس_از=after:پس_از@after-with(پس_از) موشکافی=scrutinize [ در=in ] تک‌تک{tak-tak-e}=every:تک‌تک صفحه‌های=page+PLURAL قرارداد=contract ، | Tb بالاخره=finally | O آن=it را=OBJECT | V امضا=sign کرد=sign+PART .
+      also:
+        - (S T Tb) O V / (S T) O Tb V
+        - S Tb O T V
       not: پس_از > پس @fixed-expression(پس_از) / پس_از اینکه @word-not-needed(اینکه) / وقتی @word-for-this-sense(پس_از,وقتی)
     act-after-act.2:
       say: S من=i | L2 که=RELATIVE@reason-with(که) | P2 در=in کانادا=canada | V2 بزرگ=grow-up شده‌ام=grow-up+PART+PERFECT ، | O به=to زمستان‌های=winter+PLURAL طولانی=long و=and سرد=cold | V عادت=habit>accustomed دارم=have>be .
@@ -258,7 +280,9 @@ saying-it-briefly:
       not: پس_از > پس_از اینکه @word-not-needed(اینکه) / وقتی @word-for-this-sense(پس_از,وقتی) / پشت @word-for-this-sense(پس_از,پشت)
     act-after-act.4:
       say: S پژوهشگران=researcher+PLURAL | T پس_از=after:پس_از@after-with(پس_از) جمع=collect کردن{kardan-e}=collect+PART+INFINITIVE نمونه‌های=specimen+PLURAL کافی=enough | P به=to آزمایشگاه=laboratory | V برگشتند=return .
-      also: (T S) (P V)
+      also:
+        - (T S) (P V)
+        - پژوهشگران نمونه‌های کافی جمع کرده، به آزمایشگاه برگشتند.
       not: کردن > کردند / کرده / کنند @verb-form-after(پس_از,INFINITIVE)
     act-after-act.5:
       say: S تام=tom | L2 که=RELATIVE@reason-with(که) | T2 یک_بار=once | V2 سرش_کلاه_رفته=cheat-swindle:سر_کسی_کلاه_رفتن+PASSIVE ، | T حالا=now | M در_برابر=against پیشنهادهای=offer-noun+PLURAL بیش‌ازحد=unusually ارزان=cheap | C محتاط=wary | V است=be .
@@ -267,7 +291,7 @@ saying-it-briefly:
     accompanying-circumstance.1:
       say: S لئو=leo | L2 درحالی‌که=while:درحالی‌که@accompanying-with(درحالی‌که) | O2 بلیتش=ticket+his را=OBJECT | M2 محکم=clutch | P2 در=in یک=one دست=hand | V2 گرفته=clutch+PART بود=PAST_PERFECT ، | P در_امتداد=along سکو=platform | V می‌دوید=run .
       also: (S L2) O2 (M2 P2) V2 ، P V / S P V ، L2 O2 (M2 P2) V2 / L2 O2 (M2 P2) V2 ، S P V / S L2 P2 O2 M2 V2 ، P V
-      not: درحالی‌که > هنگام @word-for-this-sense(درحالی‌که,هنگام) / با / در_طول @accompanying-with(درحالی‌که)
+      not: درحالی‌که > هنگام @word-for-this-sense(درحالی‌که,هنگام) / با / پس_از @accompanying-with(درحالی‌که)
     accompanying-circumstance.2:
       say: M با=with@accompanying-with(با) انگشتانی=finger+PLURAL بی‌حس=numb از=from>because-of سرما=cold-noun ، | C منتظر{montazer-e}=wait:منتظر_ماندن آخرین=last اتوبوس=bus | V ماندیم=wait:منتظر_ماندن+PART+we .
       also:
@@ -279,7 +303,7 @@ saying-it-briefly:
       clauses: 2=main
       also: P S V L2 O2 V2
     accompanying-circumstance.4:
-      say: M با=with@accompanying-with(با) بوق=honk زدن{zadan-e}=honk+PART+INFINITIVE ماشین‌ها=car+PLURAL پشت{posht-e}=behind>outside-of پنجره‌ام=window+my ، | V نمی‌توانم=can+not+i | O روی=on کارم=work-noun+my | Vb تمرکز=concentrate کنم=concentrate+PART .
+      say: M با=with@accompanying-with(با) بوق=honk [ زدن{zadan-e}=honk+PART+INFINITIVE ] ماشین‌ها=car+PLURAL پشت{posht-e}=behind>outside-of پنجره‌ام=window+my ، | V نمی‌توانم=can+not+i | O روی=on کارم=work-noun+my | Vb تمرکز=concentrate کنم=concentrate+PART .
       also: M ، O V Vb / V M O Vb / V O Vb M
       not: زدن > می‌زنند / بزنند / زدند @verb-form-after(با,INFINITIVE)
     accompanying-circumstance.5:
@@ -342,7 +366,9 @@ reports:
       also: S M O C V
     formal-links.1:
       say: M با_توجه_به=in-view-of@formal-link-with(با_توجه_به) آسیب‌های=damage+PLURAL سازه‌ای=structural ، | S کتابخانه=library | T تا_اطلاع_ثانوی=indefinitely | C بسته=closed | V خواهد=FUTURE ماند=remain .
-      also: (M S T) C V
+      also:
+        - (M S T) C V
+        - S T C V ، M
       not: با_توجه_به > با_توجه / با_توجه از @fixed-expression(با_توجه_به) / چون @word-for-this-sense(با_توجه_به,چون)
     formal-links.2:
       say: O [ این=this نامه=letter>write را=OBJECT ] | M در_خصوص=with-regard-to@formal-link-with(در_خصوص) فاکتوری=invoice+LINKER | V می‌نویسم=write+i | L2 که=RELATIVE | T2 هفتهٔ=week گذشته=last-previous | V2 فرستادید=send+you .
@@ -357,7 +383,9 @@ reports:
       also: (M S) (V O) Vb / S V M O Vb
     formal-links.5:
       say: M از_نظر=in-terms-of@formal-link-with(از_نظر) هزینه=cost-noun ، | S تفاوت{tafāvot-e}=difference [ بین=between ] دو=two گزینه=option | C ناچیز=negligible | V است=be .
-      also: S M C V
+      also:
+        - S M C V
+        - S C V ، M
       not: از_نظر هزینه > هزینه از_نظر @word-before-noun(از_نظر) / از_نظر به هزینه @word-not-needed(به) / از_نظر هزینه را @word-not-needed(را)
     story.1:
       say: S گزارش{gozāresh-e}=report نینا=nina | V@verb-before-clause نشان=show داد=show+PART | L2 که=that-clause | S2 حذف{hazf-e}=removal پوشش_گیاهی{pushesh-e_giyāhi-ye}=vegetation وحشی=wild | R2 برای=for>to زنبورهای=bee+PLURAL شهر=town | C2 زیان‌بار=detrimental | V2 است=be .
@@ -418,6 +446,7 @@ careful-claims:
       also:
         - S L2 S2 C2 V2 C V / S C V L2 S2 C2 V2
         - وقتی درس‌ها یکنواخت و طولانی باشند، احتمال خیال‌بافی شاگردان بیشتر است.
+        - S2 L2 C2 V2 ، S C V
     partial-denial.1:
       say: S مواد{mavādd-e}=material+PLURAL گران=expensive | X لزوماً=necessarily@partial-denial-with(لزوماً_…_نیستند) | M@standard-before-adjective از=than مواد{mavādd-e}=material+PLURAL ارزان=cheap | C بادوام‌تر=durable+COMPARATIVE | V نیستند=be+not .
       also: (S X) (M C) V / S M X C V
@@ -472,14 +501,18 @@ negotiating:
       not: کنید > می‌کنید / کردن / کردید @verb-form-after(به_شرط_آنکه,SUBJUNCTIVE)
     setting-terms.2:
       say: O شیفتم=shift+my را=OBJECT | M با=with تو=you | V عوض=swap می‌کنم=swap+PART+i ، | L2 به_شرطی_که=provided-that:به_شرطی_که@provided-with(به_شرطی_که) | T2 از_قبل=beforehand | R2 به=to مدیر=manager | V2 بگویی=tell+you+SUBJUNCTIVE .
-      also: (O M) V ، L2 (T2 R2) V2 / L2 (T2 R2) V2 ، (O M) V
+      also:
+        - (O M) V ، L2 (T2 R2) V2 / L2 (T2 R2) V2 ، (O M) V
+        - O (M L2-T2-R2-V2) V
       not: بگویی > می‌گویی / گفتن / بگو @verb-form-after(به_شرطی_که,SUBJUNCTIVE)
     setting-terms.3:
       say: S بازدیدکنندگان=visitor+PLURAL | V می‌توانند=can>may-allowed | P وارد{vāred-e}=enter آزمایشگاه=laboratory | Vb شوند=enter+PART ، | L2 به_شرط_آنکه=on-condition-that:به_شرط_آنکه@provided-with(به_شرط_آنکه) | O2 قوانین{ghavānin-e}=rule+PLURAL ایمنی=safety را=OBJECT | V2 رعایت=comply کنند=comply+PART+they .
       also: (S L2-O2-V2) V P Vb / S V L2 O2 V2 P Vb
     setting-terms.4:
       say: S [ او=she ] | O خانه‌اش=house+her را=OBJECT | R برای=for>to شهر=town | V به_ارث=bequeath گذاشت=bequeath+PART ، | L2 به_شرط_آنکه=on-condition-that:به_شرط_آنکه@provided-with(به_شرط_آنکه) | C2 کتابخانه=library | V2 شود=become+it+SUBJUNCTIVE .
-      also: (S O L2-C2-V2) R V
+      also:
+        - (S O L2-C2-V2) R V
+        - S R O V ، L2 C2 V2 / S O R L2 C2 V2 V
     setting-terms.5:
       say: S بانک=bank | O پروژه=project را=OBJECT | V تأمین_مالی=finance-verb می‌کند=finance-verb+PART ، | L2 مشروط_بر_اینکه=provided-that@provided-with(مشروط_بر_اینکه) | S2 مهندسی=engineer+INDEFINITE باتجربه=experienced | O2 بر=on:بر آن=it | V2 نظارت=oversee کند=oversee+PART+SUBJUNCTIVE .
       also: (S O L2-S2-O2-V2) V
@@ -503,7 +536,7 @@ negotiating:
       also: V P Vb ؛ L2 M2 V2
       not: وگرنه > مگر_اینکه @word-for-this-sense(وگرنه,مگر_اینکه) / بدون / مبادا @otherwise-with(وگرنه)
     taking-precautions.5:
-      say: X لطفاً=please | O خواسته‌هایتان=requirement+PLURAL+your را=OBJECT | M واضح=clearly | V بیان=formulate کنید=formulate+PART+IMPERATIVE ؛ | L2 وگرنه=otherwise@otherwise-with(وگرنه) | T2 از=from [ همان=same ] ابتدا=outset | S2 سوءتفاهم=misunderstanding | V2 پیش=arise>exist می‌آید=arise+PART .
+      say: X [ لطفاً=please ] | O خواسته‌هایتان=requirement+PLURAL+your را=OBJECT | M واضح=clearly | V بیان=formulate کنید=formulate+PART+IMPERATIVE ؛ | L2 وگرنه=otherwise@otherwise-with(وگرنه) | T2 از=from [ همان=same ] ابتدا=outset | S2 سوءتفاهم=misunderstanding | V2 پیش=arise>exist می‌آید=arise+PART .
       clauses: 2=main
       also: (X O M / X M O / O X M) V ؛ L2 (T2 S2) V2
     story.1:
@@ -575,9 +608,12 @@ drama:
         - T S O V
         - مدیر تنها پس از تحقیقاتی طولانی به رشوه گرفتن اعتراف کرد.
         - تنها پس از تحقیقاتی طولانی مدیر به رشوه گرفتن اعتراف کرد.
+        - S O T V
     not-until-then.4:
       say: L2 تا=until@empty-negative(تا) | S2 خاک=soil | M2 به_اندازهٔ_کافی=sufficiently>enough | C2 گرم=warm | V2 نشود=become+not>be ، | S این=this بذرها=seed+PLURAL | V جوانه=sprout نمی‌زنند=sprout+PART+not .
-      also: S L2 S2 M2 C2 V2 V / S V L2 S2 M2 C2 V2
+      also:
+        - S L2 S2 M2 C2 V2 V / S V L2 S2 M2 C2 V2
+        - S2 L2 M2 C2 V2 ، S V
       not: نشود > نشدن / نمی‌شود @subjunctive-for-future(تا) / نشوند @verb-agrees
     not-until-then.5:
       say: L2 فقط=only@only-after-with(فقط_وقتی) وقتی=when-link | P2 به=to قله=summit | V2 برسید=reach+you-plural+SUBJUNCTIVE ، | O کل=whole چشم‌انداز=panorama را=OBJECT | V خواهید=FUTURE+you-plural دید=see .
@@ -612,33 +648,57 @@ likeness:
       notes: just-as-with(همان‌طور_که) particle-after-focus(هم)
   sentences:
     imagined-likeness.1:
-      say: S [ او=he ] | M طوری=way:طور+LINKER>as-if | R با=with>to همکارانش=colleague+PLURAL+his | V حرف=talk می‌زند=talk+PART | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | C2 زیردستانش=subordinate+PLURAL+his | V2 هستند=be+they .
-      also: S R M V L2 C2 V2
+      say: S [ او=he ] | M طوری=thus:طوری>as-if | R با=with>to همکارانش=colleague+PLURAL+his | V حرف=talk می‌زند=talk+PART | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | C2 زیردستانش=subordinate+PLURAL+his | V2 هستند=be+they .
+      also:
+        - S R M V L2 C2 V2
+        - او با همکارانش حرف می‌زند، انگار که زیردستانش هستند.
+        - او با همکارانش مثل زیردستانش حرف می‌زند.
+        - او طوری با همکارانش حرف می‌زند انگار که زیردستانش هستند.
+        - او با همکارانش طوری حرف می‌زند انگار که زیردستانش هستند.
       not: انگار > مثل @word-for-this-sense(انگار,مثل) / اگر / مثل اگر @as-if-with(انگار)
     imagined-likeness.2:
       say: S [ او=she ] | M مغرورانه=smugly | V لبخند=smile زد=smile+PART ، | L2 انگار=as-if@as-if-with(انگار) | O2 جواب=answer-noun را=OBJECT | T2 از=from ابتدا=beginning | V2 می‌دانست=know+she .
-      also: S M V ، L2 T2 O2 V2
+      also:
+        - S M V ، L2 T2 O2 V2
+        - S ، L2 (O2 T2) V2 ، M V
       not: انگار > مثل @word-for-this-sense(انگار,مثل) / به‌عنوان / مثل اگر @as-if-with(انگار)
     imagined-likeness.3:
-      say: M چرا=why | Mb طوری=way:طور+LINKER>as-if | O به=to من=i | V نگاه=look می‌کنی=look+PART+you | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | O2 حرف{harf-e}=remark>something برخورنده‌ای=insensitive+INDEFINITE | V2 زده‌ام=hit+i>say ؟
-      also: M O Mb V L2 O2 V2
+      say: M چرا=why | Mb طوری=thus:طوری>as-if | O به=to من=i | V نگاه=look می‌کنی=look+PART+you | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | O2 حرف{harf-e}=remark>something برخورنده‌ای=insensitive+INDEFINITE | V2 زده‌ام=hit+i>say ؟
+      also:
+        - M O Mb V L2 O2 V2
+        - چرا طوری به من نگاه می‌کنی انگار که حرف برخورنده‌ای زده‌ام؟
+        - چرا به من طوری نگاه می‌کنی انگار که حرف برخورنده‌ای زده‌ام؟
     imagined-likeness.4:
       say: S ماشین_لباسشویی{māshin-e_lebāsshuyi-ye}=washing-machine قدیمی=old | M چنان=such:چنان>as-if | V غرش=rumble می‌کند=rumble+PART | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | S2 قطاری=train+INDEFINITE | P2 از=from>through [ وسط{vasat-e}=middle ] آشپزخانه=kitchen | V2 رد=pass می‌شود=pass+PART .
-      also: S M V L2 P2 S2 V2
+      also:
+        - S M V L2 P2 S2 V2
+        - ماشین لباسشویی قدیمی چنان غرش می‌کند انگار که قطاری از وسط آشپزخانه رد می‌شود.
+        - ماشین لباسشویی قدیمی غرش می‌کند، انگار که قطاری از وسط آشپزخانه رد می‌شود.
     imagined-likeness.5:
-      say: S [ ما=we ] | M طوری=way:طور+LINKER>as-if | O از=from آب=water | V استفاده=use می‌کنیم=use+PART | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | S2 منابع{manābe'-e}=resource+PLURAL سیاره‌مان=planet+our | C2 بی‌پایان=limitless | V2 است=be .
-      also: S O M V L2 S2 C2 V2
+      say: S [ ما=we ] | M طوری=thus:طوری>as-if | O از=from آب=water | V استفاده=use می‌کنیم=use+PART | L2 [ که=that-clause ] انگار=as-if@as-if-with(انگار) | S2 منابع{manābe'-e}=resource+PLURAL سیاره‌مان=planet+our | C2 بی‌پایان=limitless | V2 است=be .
+      also:
+        - S O M V L2 S2 C2 V2
+        - ما طوری از آب استفاده می‌کنیم انگار که منابع سیاره‌مان بی‌پایان است.
+        - ما از آب طوری استفاده می‌کنیم انگار که منابع سیاره‌مان بی‌پایان است.
+        - ما از آب استفاده می‌کنیم، انگار که منابع سیاره‌مان بی‌پایان است.
       not: انگار > اگر / مثل اگر / به‌عنوان @as-if-with(انگار)
     drawing-a-parallel.1:
       say: L2 همان‌طور=just-as@just-as-with(همان‌طور_که) که=just-as+PART | S2 دونده=runner | O2 به=to استقامت=stamina | V2 نیاز=need:نیاز_داشتن دارد=need:نیاز_داشتن+PART ، | S نویسنده=writer | X [ هم=also>thus ] | O به=to حوصله=patience | V نیاز=need:نیاز_داشتن دارد=need:نیاز_داشتن+PART .
-      also: S X O V ، L2 S2 O2 V2
+      also:
+        - S X O V ، L2 S2 O2 V2
+        - S X ، L2 S2 O2 V2 ، O V
+        - همان‌طور که دونده نیاز به استقامت دارد، نویسنده هم نیاز به حوصله دارد.
       not: همان‌طور که > مثل که / چطور که @just-as-with(همان‌طور_که) / که همان‌طور @word-before-word(همان‌طور,که)
     drawing-a-parallel.2:
       say: L2 همان‌طور=just-as@just-as-with(همان‌طور_که) که=just-as+PART | S2 [ یک=one>INDEFINITE ] آهنگ=song | V2 می‌تواند=can | O2 خاطرات=memory-recollection+PLURAL را=OBJECT | V2b زنده=evoke کند=evoke+PART ، | S بویی=smell-noun+INDEFINITE آشنا=familiar | X هم=also>thus | V@verb-last می‌تواند=can .
-      also: L2 S2 O2 V2 V2b ، S X V / S X V O2 V2b ، L2 S2 V2
+      also:
+        - L2 S2 O2 V2 V2b ، S X V / S X V O2 V2b ، L2 S2 V2
+        - L2 S2 V2 ، S X V O2 V2b
     drawing-a-parallel.3:
       say: L2 همان‌طور=just-as@just-as-with(همان‌طور_که) که=just-as+PART | S2 انگل‌ها=parasite+PLURAL | O2 درخت=tree را=OBJECT | V2 ضعیف=weaken می‌کنند=weaken+PART ، | S فریب=deceit | X [ هم=also>thus ] | O دوستی=friendship را=OBJECT | V ضعیف=weaken می‌کند=weaken+PART .
-      also: S X O V ، L2 S2 O2 V2
+      also:
+        - S X O V ، L2 S2 O2 V2
+        - S X ، L2 S2 O2 V2 ، O V
       not: فریب هم > هم فریب @particle-after-focus(هم) / فریب را هم @word-not-needed(را) / مثل فریب هم @word-not-needed(مثل)
     drawing-a-parallel.4:
       say: L2 همان‌طور=just-as@just-as-with(همان‌طور_که) که=just-as+PART | S2 [ من=i ] | M2 از=from سلف{salaf-e}=predecessor خودم=own+my | V2 یاد=learn گرفتم=learn+PART ، | S شما=you:شما | X [ هم=also>thus ] | M از=from من=i | V یاد=learn خواهید=FUTURE گرفت=learn+PART .
@@ -646,13 +706,17 @@ likeness:
       not: همان‌طور که > مثل که / چطور که @just-as-with(همان‌طور_که) / که همان‌طور @word-before-word(همان‌طور,که)
     drawing-a-parallel.5:
       say: S بچه‌ها=child+PLURAL | M برای=for دلگرمی=reassurance | O به=to پدر_و_مادرشان=parent+their | V متکی=rely هستند=rely+PART ، | L2 همان‌طور=just-as@just-as-with(همان‌طور_که) که=just-as+PART | S2 گیاهان=plant+PLURAL | O2 به=to نور=light | V2 متکی=rely هستند=rely+PART .
-      also: (S O M / M S O) V ، L2 S2 O2 V2 / L2 S2 O2 V2 ، S (M O) V
+      also:
+        - (S O M / M S O) V ، L2 S2 O2 V2 / L2 S2 O2 V2 ، S (M O) V
+        - S ، L2 S2 O2 V2 ، M O V
+        - بچه‌ها برای دلگرمی متکی به پدر و مادرشان هستند، همان‌طور که گیاهان متکی به نور هستند.
+        - همان‌طور که گیاهان متکی به نور هستند، بچه‌ها برای دلگرمی متکی به پدر و مادرشان هستند.
     story.1:
-      say: S شاگرد{shāgerd-e}=apprentice جدید{jadid-e}=new تام=tom | M طوری=way:طور+LINKER>as-if | O به=to سس{sos-e}=sauce سوخته‌اش=burn:سوختن+her | V خیره=stare شده=stare+PART بود=PAST_PERFECT | L2 که=that-clause انگار=as-if | S2 دنیا=world | V2 به_آخر=end-verb:به_آخر_رسیدن رسیده=end-verb:به_آخر_رسیدن+PART است=PERFECT .
+      say: S شاگرد{shāgerd-e}=apprentice جدید{jadid-e}=new تام=tom | M طوری=thus:طوری>as-if | O به=to سس{sos-e}=sauce سوخته‌اش=burn:سوختن+her | V خیره=stare شده=stare+PART بود=PAST_PERFECT | L2 که=that-clause انگار=as-if | S2 دنیا=world | V2 به_آخر=end-verb:به_آخر_رسیدن رسیده=end-verb:به_آخر_رسیدن+PART است=PERFECT .
     story.2:
       say: L2 همان‌طور_که=just-as | S2 بچه=child | M2 با=with>by افتادن=fall | O2 راه_رفتن=walk:راه_رفتن را=OBJECT | V2 یاد=learn می‌گیرد=learn+PART ، | S آشپز=cook-noun | X هم=also>thus | M از=from>through اشتباهاتش=mistake+PLURAL | V یاد=learn می‌گیرد=learn+PART .
     story.3:
-      say: S تام=tom>he | O ماهیتابه‌ای=frying-pan+INDEFINITE کاملاً=completely سیاه=black:سیاه | V بیرون=take-out آورد=take-out+PART | L2 و=and | O2 آن=it را=OBJECT | M2 طوری=way:طور+LINKER>as-if | V2 نگه=hold داشت=hold+PART | L3 که=that-clause انگار=as-if | C3 جواهری=gem+INDEFINITE ارزشمند=precious | V3 است=be .
+      say: S تام=tom>he | O ماهیتابه‌ای=frying-pan+INDEFINITE کاملاً=completely سیاه=black:سیاه | V بیرون=take-out آورد=take-out+PART | L2 و=and | O2 آن=it را=OBJECT | M2 طوری=thus:طوری>as-if | V2 نگه=hold داشت=hold+PART | L3 که=that-clause انگار=as-if | C3 جواهری=gem+INDEFINITE ارزشمند=precious | V3 است=be .
       clauses: 2=main 3=under-2
     story.4:
       say: O این=this را=OBJECT | T روز{ruz-e}=day اول{avval-e}=first آشپزی‌ام=cooking+my>cook-noun | V سوزاندم=burn+i | L2 و=and | S2 آتش‌نشان‌ها=firefighter+PLURAL | V2 مجبور=obliged:مجبور>must شدند=become | T2 دو_بار=twice | V2b بیایند=come .
@@ -682,22 +746,24 @@ degrees:
   sentences:
     even-less-likely.1:
       say: S عمر=omar | M به‌زحمت=barely | V می‌تواند=can | O [ یک=one ] تخم‌مرغ=egg | Vb آب‌پز=boil کند=boil+PART ، | L2 چه_رسد_به=let-alone@let-alone-with(چه_رسد_به) اینکه=that-clause:اینکه | O2 شام{shām-e}=dinner مفصلی=elaborate+INDEFINITE | V2 آماده=prepare کند=prepare+PART+SUBJUNCTIVE .
-      also: S (M V O) Vb ، L2 O2 V2
+      also:
+        - S (M V O) Vb ، L2 O2 V2
+        - عمر به‌زحمت می‌تواند یک تخم‌مرغ آب‌پز کند، چه رسد به آماده کردن شام مفصلی.
       not: آماده کند > آماده کردن / آماده می‌کند / آماده کرد @verb-form-after(چه_رسد_به_اینکه,SUBJUNCTIVE)
     even-less-likely.2:
       say: S [ من=i ] | O وقت{vaght-e}=time خواندن{khāndan-e}=read خلاصه=synopsis را=OBJECT | X [ هم=also>even ] | V ندارم=have+not ، | Ob@long-phrase-last چه_رسد=let-alone@let-alone-with(چه_رسد_به) به=let-alone+PART کل=whole فیلم‌نامه=screenplay .
       not: چه_رسد به > چه_رسد از / چه_رسید به / چه_رسد با @fixed-expression(چه_رسد_به)
     even-less-likely.3:
-      say: S [ ما=we ] | O از_پس=afford+PART هزینهٔ=cost-noun آپارتمانی=apartment+INDEFINITE در=in حومه=suburb>suburban | X [ هم=also>even ] | V برنمی‌آییم=afford+not ، | Ob@long-phrase-last چه_رسد_به=let-alone@let-alone-with(چه_رسد_به) خانه‌ای=house+INDEFINITE لب_آب=waterfront .
+      say: S [ ما=we ] | O از_پس=afford+PART [ هزینهٔ=cost-noun ] آپارتمانی=apartment+INDEFINITE در=in حومه=suburb>suburban | X [ هم=also>even ] | V برنمی‌آییم=afford+not ، | Ob@long-phrase-last چه_رسد_به=let-alone@let-alone-with(چه_رسد_به) خانه‌ای=house+INDEFINITE لب_آب=waterfront .
     even-less-likely.4:
-      say: S حتی=even یک=one>INDEFINITE حرفه‌ای=professional-noun [ هم=also ] | V نمی‌توانست=can+not | M با=with چنین=such دقتی=precision+INDEFINITE | Vb کار=work کند=work+PART ، | Sb@long-phrase-last چه_رسد=let-alone@let-alone-with(چه_رسد_به) به=let-alone+PART [ یک=one>INDEFINITE ] آماتور=amateur .
+      say: S [ حتی=even ] یک=one>INDEFINITE حرفه‌ای=professional-noun [ هم=also ] | V نمی‌توانست=can+not | M با=with چنین=such دقتی=precision+INDEFINITE | Vb کار=work کند=work+PART ، | Sb@long-phrase-last چه_رسد=let-alone@let-alone-with(چه_رسد_به) به=let-alone+PART [ یک=one>INDEFINITE ] آماتور=amateur .
       also: S M V Vb ، Sb / M S V Vb ، Sb
       not: چه_رسد به > چه_رسد از / چه_رسید به / چه_رسد در @fixed-expression(چه_رسد_به)
     even-less-likely.5:
       say: S [ او=he ] | T هیچ‌وقت=never | O ابراز{ebrāz-e}=express>show پشیمانی=remorse | V نکرد=express+PART+not>show ، | L2 چه_رسد_به=let-alone@let-alone-with(چه_رسد_به) اینکه=that-clause:اینکه | M2 برای=for رفتار{raftār-e}=behavior نابخشودنی‌اش=inexcusable+his | V2 عذرخواهی=apologize کند=apologize+PART+SUBJUNCTIVE .
       also: T S O V ، L2 M2 V2
     correcting-an-impression.1:
-      say: S روستاییان=villager+PLURAL | X نه‌تنها=not+only:نه‌تنها>far-from@far-from-with(نه‌تنها_…_نداشتند) | O رفتار{raftār-e}=behavior خصمانه‌ای=hostile+INDEFINITE | V نداشتند=have+not>be ، | L2 بلکه=but-rather | O2 ما=we را=OBJECT | V2 دعوت=invite کردند=invite+PART | O3 در=in غذایشان=meal+their | V3 شریک=share شویم=share+PART .
+      say: S روستاییان=villager+PLURAL | X نه‌تنها=not+only:نه‌تنها>far-from@far-from-with(نه‌تنها_…_نداشتند) | O رفتار{raftār-e}=behavior خصمانه‌ای=hostile+INDEFINITE | V نداشتند=have+not>be ، | L2 بلکه=but-rather | O2 [ ما=we را=OBJECT ] | V2 دعوت=invite کردند=invite+PART | O3 در=in غذایشان=meal+their | V3 شریک=share شویم=share+PART .
       clauses: 2=main 3=under-2
       also: X S O V ، L2 O2 V2 O3 V3
     correcting-an-impression.2:
@@ -722,7 +788,7 @@ degrees:
     story.2:
       say: L2 بیش_از=more:بیش+than آنکه=that-clause:آنکه | O2 از=of صحبت=speak کردن=speak+PART | V2 بترسم=fear-verb+i>afraid ، | O از=of سؤال‌های=question+PLURAL آن=that استاد{ostād-e}=professor عجیب‌وغریب=eccentric | V می‌ترسم=fear-verb+i>afraid .
     story.3:
-      say: M در=in میان{miyān-e}=among ناراحتی{nārāhati-ye}=dismay نینا=nina>her ، | S استاد=professor | T در_طول=throughout سخنرانی=lecture | V اخم=frown کرده=frown+PART بود=PAST_PERFECT | L2 و=and | T2 بعد=then | O2 دستش=hand+his را=OBJECT | V2 بالا=raise برد=raise+PART .
+      say: M از=from بخت{bakht-e}=luck:بخت>dismay بد{bad-e}=bad نینا=nina>her ، | S استاد=professor | T در_طول=throughout سخنرانی=lecture | V اخم=frown کرده=frown+PART بود=PAST_PERFECT | L2 و=and | T2 بعد=then | O2 دستش=hand+his را=OBJECT | V2 بالا=raise برد=raise+PART .
       clauses: 2=main
     story.4:
       say: S او=he | X نه‌تنها=not+only:نه‌تنها>far-from | O از=from پژوهش{pazhuhesh-e}=research نینا=nina>her | V انتقاد=criticize نکرد=criticize+PART+not ، | L2 بلکه=but-rather | O2 آن=it را=OBJECT | C2 هوشمندانه=insightful | V2 خواند=call-name:خواندن | L3 و=and | O3 پیشنهاد{pishnahād-e}=offer-noun همکاری=collaborate | V3 داد=give>offer .

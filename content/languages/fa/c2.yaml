@@ -36,11 +36,15 @@ understatement:
       also: V Vb L2 O2 M2 V2
     double-negative.5:
       say: S [ ما=we ] | M از=of خطرهای=risk+PLURAL چنین=such سفر{safar-e}=journey طاقت‌فرسایی=arduous+INDEFINITE | C بی‌خبر=unaware@double-negative | V نیستیم=be+not .
-      also: S C V M
+      also:
+        - S C V M
+        - S C M V
       not: بی‌خبر نیستیم > بی‌خبر نداریم / بی‌خبر نه هستیم @negation-with(نیستیم) / بی‌خبر نیست @verb-agrees
     dry-irony.1:
       say: S گم=lose کردن{kardan-e}=lose+PART+INFINITIVE سه=three چتر=umbrella در=in یک=one هفته=week | X چندان=hardly-ironic@understatement-with(چندان) [ هم=EMPHASIS ] | C نشانهٔ=proof:نشانه حافظه‌ای=memory+INDEFINITE خطاناپذیر=infallible | V نیست=be+not .
-      also: در یک هفته سه چتر گم کردن چندان هم نشانهٔ حافظه‌ای خطاناپذیر نیست.
+      also:
+        - در یک هفته سه چتر گم کردن چندان هم نشانهٔ حافظه‌ای خطاناپذیر نیست.
+        - سه چتر گم کردن در یک هفته چندان هم نشانهٔ حافظه‌ای خطاناپذیر نیست.
       not: نیست > است @negative-concord(چندان) / نه است @negation-with(نیست) / نیستند @verb-agrees
     dry-irony.2:
       say: S هتلمان=hotel+our بین=between فرودگاه=airport و=and بزرگراه=highway | C هر=any چیزی=anything>anything-but | V بود=be+PAST | Cb@focus-last جز=anything-but+PART@understatement-with(هر_چیزی_جز) آرام=tranquil .
@@ -49,7 +53,7 @@ understatement:
         - هتلمان بین بزرگراه و فرودگاه هر چیزی بود جز آرام.
       not: جز > بدون @word-for-this-sense(جز,بدون) / بلکه / از @fixed-expression(هر_چیزی_جز)
     dry-irony.3:
-      say: M با_توجه_به=judging-by:با_توجه_به پیامت=message+your ، | S ایجاز=brevity | X دقیقاً=exactly@understatement-with(دقیقاً_…_نیست) | C بزرگ‌ترین=great-degree+SUPERLATIVE نقطهٔ_قوتت=strong-point+your | V نیست=be+not .
+      say: M با_توجه_به=judging-by پیامت=message+your ، | S ایجاز=brevity | X دقیقاً=exactly@understatement-with(دقیقاً_…_نیست) | C بزرگ‌ترین=great-degree+SUPERLATIVE نقطهٔ_قوتت=strong-point+your | V نیست=be+not .
       also: S ، M ، X C V / S X C V ، M
       not: نیست > ندارد / نه است @negation-with(نیست) / نیستی @verb-agrees
     dry-irony.4:
@@ -99,19 +103,22 @@ speeches:
       say: S کدام‌یک=which:کدام‌یک>who@rhetorical-question از=of>among ما=we | T هرگز=never:هرگز | C تسلیم{taslim-e}=succumb وسوسهٔ=temptation عقب=postpone انداختن{andākhtan-e}=postpone+PART کاری=task+INDEFINITE سخت=difficult | V نشده=succumb+PART+not [ است=PERFECT ] ؟
       not: کدام‌یک از ما > کدام‌یک به ما @fixed-pair(کدام‌یک,از) / چه از ما @word-for-this-sense(کدام‌یک,چه) / کدام‌یک از ما را @word-not-needed(را)
     rhetorical-question.2:
-      say: L2 اگر=if | O2 هرچه=whatever>everything را=OBJECT | V3 به_ارث=inherit برده‌ایم=inherit+PART+we | V2 به_باد=squander دهیم=squander+PART+we ، | S آیندگان=posterity | M دربارهٔ=about ما=we | O چه=what@rhetorical-question | V خواهند=FUTURE اندیشید=think:اندیشیدن ؟
+      say: L2 اگر=if | O2 هرچه=whatever>everything [ را=OBJECT ] | V3 به_ارث=inherit برده‌ایم=inherit+PART+we | V2 به_باد=squander دهیم=squander+PART+we ، | S آیندگان=posterity | M دربارهٔ=about ما=we | O چه=what@rhetorical-question | V خواهند=FUTURE اندیشید=think:اندیشیدن ؟
       clauses: 3=in-O2
       also:
         - S M O V L2 O2 V3 V2 / L2 O2 V3 V2 ، M S O V
         - اگر هرچه به ارث برده‌ایم را به باد دهیم، آیندگان دربارهٔ ما چه خواهند اندیشید؟
+        - L2 O2 V3 V2 ، S O M V / S ، L2 O2 V3 V2 ، M O V
     rhetorical-question.3:
       say: S استعداد{este'dād-e}=talent فراوان=plenty>great-degree | M بدون=without پشتکار=tenacity برای=for تمام=finish کردن{kardan-e}=finish+PART کار=work-noun | O چه=what@rhetorical-question فایده‌ای=use-benefit+INDEFINITE | V دارد=have>be ؟
       also: M ، S O V / S O V M
       not: چه فایده‌ای دارد > فایده‌ای چه دارد @word-before-noun(چه) / چیست فایده‌ای دارد @word-for-this-sense(چه,چیست) / چه فایده‌ای دارند @verb-agrees
     rhetorical-question.4:
-      say: M@question-word-before-verb چگونه=how:چگونه@rhetorical-question | V می‌توانم=can+i | O از=from چنین=such رفتار{raftār-e}=behavior بی‌رحمانه‌ای=callous+INDEFINITE | Vb چشم‌پوشی=condone کنم=condone+PART | L2 و=and | X2 باز_هم=nevertheless:باز_هم | O2 خودم=self را=OBJECT | C2 پزشک=doctor | V2 بنامم=call-name ؟
+      say: M@question-word-before-verb چگونه=how:چگونه@rhetorical-question | V می‌توانم=can+i | O از=from چنین=such رفتار{raftār-e}=behavior بی‌رحمانه‌ای=callous+INDEFINITE | Vb چشم‌پوشی=condone کنم=condone+PART | L2 و=and | X2 [ باز_هم=nevertheless:باز_هم ] | O2 خودم=self را=OBJECT | C2 پزشک=doctor | V2 بنامم=call-name ؟
       clauses: 2=main
-      also: M V O Vb L2 O2 X2 C2 V2
+      also:
+        - M V O Vb L2 O2 X2 C2 V2
+        - M O V Vb L2 X2 O2 C2 V2
       not: بنامم > نامیدن / نامیدم @verb-form-after(می‌توانم,SUBJUNCTIVE) / بنامد @verb-agrees
     rhetorical-question.5:
       say: X [ آیا=QUESTION@rhetorical-question ] | Xb واقعاً=really | V@verb-before-clause باور=believe:باور_داشتن دارید=believe:باور_داشتن+PART+you-plural | L2 [ که=that-clause ] | S2 آب{āb-e}=water پاک=clean:پاک | X2 فقط=only | C2 کالایی=commodity+INDEFINITE | M2 مثل=like-similar کالاهای=commodity+PLURAL دیگر=other | V2 است=be ؟
@@ -129,6 +136,8 @@ speeches:
       also:
         - S C L2 S2 C2 V / S2 C2 V L2 S ، C
         - شهرت زودگذر و پرهیاهو است و دوستی راستین، ماندگار و آرام.
+        - شهرت زودگذر و پرهیاهو است و دوستی راستین، آرام و ماندگار.
+        - شهرت پرهیاهو و زودگذر است و دوستی راستین، ماندگار و آرام.
     balanced-opposites.3:
       say: S [ ما=we ] | V نیامده‌ایم=come+not@parallel-halves | L2 [ تا=so-that ] | O2 افسوس{afsus-e}=lament گذشته=past-noun را=OBJECT | V2 بخوریم=lament+PART ، | L3 [ بلکه=but-rather ] | V3 آمده‌ایم=come | L4 [ تا=so-that ] | M4 برای=for آینده=future | V4 آماده=prepare:آماده_شدن شویم=prepare:آماده_شدن+PART .
       clauses: 3=main 4=under-3
@@ -200,7 +209,10 @@ contracts:
       clauses: 2=main
     remote-condition.1:
       say: L2 چنانچه=if:چنانچه@remote-condition-with(چنانچه) | S2 هریک=any:هریک از=of طرفین=party-contract+DUAL | O2 در=in ایفای=fulfill تعهدات{ta'ahhodāt-e}=obligation+PLURAL قراردادی{gharārdādi-ye}=contractual خود=self>its | V2 کوتاهی=fail-to کند=fail-to+PART ، | S توافق‌نامه=agreement | T فوراً=immediately | V خاتمه=end-verb:خاتمه_یافتن می‌یابد=end-verb:خاتمه_یافتن+PART .
-      also: (L2 S2) O2 V2 ، (S T) V / S T V ، L2 S2 O2 V2 / S ، L2 S2 O2 V2 ، T V
+      also:
+        - (L2 S2) O2 V2 ، (S T) V / S T V ، L2 S2 O2 V2 / S ، L2 S2 O2 V2 ، T V
+        - در صورت کوتاهی هریک از طرفین در ایفای تعهدات قراردادی خود، توافق‌نامه فوراً خاتمه می‌یابد.
+        - توافق‌نامه در صورت کوتاهی هریک از طرفین در ایفای تعهدات قراردادی خود فوراً خاتمه می‌یابد.
       not: چنانچه > چنان @word-for-this-sense(چنانچه,چنان) / در_صورت @word-for-this-sense(چنانچه,در_صورت) / باید @remote-condition-with(چنانچه)
     remote-condition.2:
       say: L2 چنانچه=if:چنانچه@remote-condition-with(چنانچه) | O2 وام=loan را=OBJECT | T2 به‌موقع=on-time | V2 بازپرداخت=repay نکنید=repay+PART+not+you>fail-to ، | S بهرهٔ=interest-money اضافی=additional | V تعلق=accrue خواهد=FUTURE گرفت=accrue+PART .
@@ -208,7 +220,9 @@ contracts:
       not: نکنید > نکردن / نکرده @verb-form-after(چنانچه,SUBJUNCTIVE) / نکنی @form-matches-listener
     remote-condition.3:
       say: M در_صورت=case@remote-condition-with(در_صورت) [ بروز{boruz-e}=arise:بروز_کردن ] اختلاف=dispute ، | X@aside-after-phrase هرچند=although:هرچند بعید=unlikely ، | S کارشناسی=expert+INDEFINITE مستقل=independent | V میانجیگری=mediate خواهد=FUTURE کرد=mediate+PART .
-      also: S M ، X ، V
+      also:
+        - S M ، X ، V
+        - X ، M S V
       not: در_صورت > چنانچه @word-for-this-sense(در_صورت,چنانچه) / اگر @word-for-this-sense(در_صورت,اگر) / در_صورت از @word-not-needed(از)
     remote-condition.4:
       say: L2 چنانچه=if:چنانچه@remote-condition-with(چنانچه) | M2 دربارهٔ=about اصالت{esālat-e}=authenticity تابلو=painting | S2 تردیدی=doubt-noun+INDEFINITE | V2 پیش=arise بیاید=arise+PART+SUBJUNCTIVE ، | O کل=whole مبلغ=price:مبلغ را=OBJECT | V مسترد=refund-verb خواهیم=FUTURE+we کرد=refund-verb+PART .
@@ -230,7 +244,7 @@ contracts:
       say: L2 وقتی=when-link | S2 آقای_سیلوا=mr-silva | V2 برگشت=return ، | S مشتری‌های=client+PLURAL حیرت‌زدهٔ=astonished میا=mia>her | R به=to او=he | V@verb-before-clause التماس=beg کردند=beg+PART | O3 قرارداد=contract را=OBJECT | V3 تمدید=prolong کند=prolong+PART .
       clauses: 3=O
   questions:
-    - قرارداد میا را به چه کاری موظف می‌کرد؟ | دادن صبحانه در ساعت پنج. | آب دادن به باغ. | زنگ زدن در هر شب.
+    - قرارداد میا را به چه کاری موظف می‌کرد؟ | دادن صبحانه در ساعت پنج. | آب دادن به باغ. | هر شب زنگ زدن.
     - چرا مشتری‌ها می‌خواستند قرارداد ادامه یابد؟ | میا بالاخره وقت‌شناس شده بود. | میا قیمت‌هایش را پایین آورده بود. | بازی با گربه را دوست داشتند.
 
 research:
@@ -274,7 +288,7 @@ research:
       clauses: 2=in-C
       not: به این معنا > از این معنا / به معنا این / این معنا را @fixed-expression(به_این_معنا_نیست)
     denying-an-inference.2:
-      say: S صرف{serf-e}=only:صرف اینکه=that-clause:اینکه>because | S2 استادی=professor+INDEFINITE برجسته=eminent | O2 از=from نظریه‌ای=theory+INDEFINITE | V2 حمایت=support می‌کند=support+PART | C دلیل{dalil-e}=proof>mean@deny-inference-with(دلیل_…_نیست) درستی{dorosti-ye}=correct+NOMINALIZER آن=it | V نیست=be+not .
+      say: S [ صرف{serf-e}=only:صرف ] اینکه=that-clause:اینکه>because | S2 استادی=professor+INDEFINITE برجسته=eminent | O2 از=from نظریه‌ای=theory+INDEFINITE | V2 حمایت=support می‌کند=support+PART | C دلیل{dalil-e}=proof>mean@deny-inference-with(دلیل_…_نیست) درستی{dorosti-ye}=correct+NOMINALIZER آن=it | V نیست=be+not .
       clauses: 2=in-S
     denying-an-inference.3:
       say: S [ این=this ] تغییر=change-noun | C تقریباً=almost نامحسوس=imperceptible | V است=be ، | L2 اما=but | C2 دلیل=reason>follow-logically@deny-inference-with(دلیل_نمی‌شود) | V2 نمی‌شود=become+not | L3 [ که=that-clause ] | V3 بتوانیم=can+we+SUBJUNCTIVE | O3 آن=it را=OBJECT | V3b نادیده=ignore بگیریم=ignore+PART .
@@ -337,7 +351,9 @@ diplomacy:
     softened-disagreement.3:
       say: X شاید=perhaps>may@soften-with(شاید) | S حق=right-entitlement>right-person | C با=with تو=you | V باشد=be+SUBJUNCTIVE ، | L2 اما=but | X2 [ آیا=QUESTION ] | S2 لحنی=tone+INDEFINITE آشتی‌جویانه‌تر=conciliatory+COMPARATIVE | M2 بیشتر=more | O2 به=to ما=we | V2 کمک=help نمی‌کند=help+PART+not ؟
       clauses: 2=main
-      also: X S C V ، L2 X2 S2 O2 M2 V2
+      also:
+        - X S C V ، L2 X2 S2 O2 M2 V2
+        - S X C V ، L2 X2 S2 (M2 O2) V2
       not: با تو باشد > با تو باشی @verb-agrees / از تو باشد / تو را باشد @fixed-expression(حق_با_تو_است)
     softened-disagreement.4:
       say: S [ ما=we ] | O موضوع=matter را=OBJECT | M کمی=slightly@soften-with(کمی) متفاوت=differently | V می‌بینیم=see ، | L2 چون=because | S2 سودآوری=profitability | C2 تنها=sole دغدغه‌مان=concern+our | V2 نیست=be+not .
@@ -351,7 +367,7 @@ diplomacy:
       also: L2 C2 V2 ، V X O Vb / X V O Vb ، L2 C2 V2
       not: کنم > کردن / می‌کنم / کردم @verb-form-after(ناچارم,SUBJUNCTIVE)
     tactful-refusal.2:
-      say: V@verb-before-clause متأسفیم=regret+we@tactful-refusal-with(متأسفیم) | L2 که=that-clause | T2 امسال=this+year:امسال | C2 قادر=able | V2@helper-before-verb نیستیم=be+not+we | O2 به=to جشنواره‌تان=festival+your | V2b کمک_مالی=subsidize:کمک_مالی_کردن کنیم=subsidize:کمک_مالی_کردن+PART .
+      say: V@verb-before-clause متأسفیم=regret+we@tactful-refusal-with(متأسفیم) | L2 [ که=that-clause ] | T2 امسال=this+year:امسال | C2 قادر=able | V2@helper-before-verb نیستیم=be+not+we | O2 به=to جشنواره‌تان=festival+your | V2b کمک_مالی=subsidize:کمک_مالی_کردن کنیم=subsidize:کمک_مالی_کردن+PART .
       also: V L2 C2 V2 (T2 O2) V2b
       not: کنیم > کردن / می‌کنیم / کردیم @verb-form-after(قادر_نیستیم,SUBJUNCTIVE)
     tactful-refusal.3:
@@ -491,7 +507,9 @@ layers:
     nested-clauses.3:
       say: V می‌دانی=know+you | L2 [ آیا=whether ] | S2 راننده‌هایی=driver+PLURAL+LINKER | L3 که=RELATIVE@nested-clauses | S3 کامیون‌هایشان=truck+PLURAL+their | T3 دیروز=yesterday | V3 تصادف=collide کرد=collide+PART | T2 هنوز=still | P2 [ در=in ] بیمارستان=hospital | V2 هستند=be ؟
       clauses: 2=O 3=in-S2
-      also: (V L2) S2 L3 (S3 T3) V3 T2 P2 V2
+      also:
+        - (V L2) S2 L3 (S3 T3) V3 T2 P2 V2
+        - (V L2) T2 S2 L3 (S3 T3) V3 P2 V2
       not: هستند > است / هستی / بودن @verb-agrees
     nested-clauses.4:
       say: V@verb-before-clause خوشحالم=glad+be+i | L2 [ که=that-clause ] | S2 فصلی=chapter+LINKER | L3 که=RELATIVE@nested-clauses | S3 ویراستارم=editor+my | O3 [ آن=it را=OBJECT ] | C3 زائد=superfluous | V3 می‌دانست=consider-regard | C2 محبوب{mahbub-e}=favorite خوانندگان=reader+PLURAL | V2 شد=become .
@@ -624,6 +642,7 @@ economy:
     leaving-out-repeats.2:
       say: S خواهر_کوچک‌ترم=younger-sister+my | M در=in>for علم=science | O استعداد=knack:استعداد | V دارد=have | L2 و=and | S2 من=i | M2@manner-after-subject در=in>for@repeat-left-out آشپزی=cooking .
       clauses: 2=main
+      also: S O M V L2 S2 M2
       not: من در آشپزی > مرا در آشپزی @word-for-this-sense(من,مرا) / من آشپزی در @word-before-noun(در) / من در آشپزی دارد @verb-agrees
     leaving-out-repeats.3:
       say: S منتقد{montaghed-e}=critic اول=first | O رمان=novel را=OBJECT | C شاعرانه=lyrical | V خواند=call-name:خواندن ، | S2 دومی=second:دومی@repeat-left-out | C2 احساساتی=sentimental:احساساتی | L3 و=and | S3 سومی=third:سومی | C3 کسل‌کننده=tedious .
@@ -660,8 +679,11 @@ economy:
       say: S پسر=son و=and دخترشان=daughter+their | M به‌ترتیب=respectively@respectively-with(به‌ترتیب) | O جانورشناسی=zoology و=and انسان‌شناسی=anthropology | V می‌خوانند=study:خواندن .
       also: M S O V
     former-and-latter.5:
-      say: S [ ما=we ] | O هم=both:هم چوب=wood [ و=and ] هم=both:هم فولاد=steel را=OBJECT | V در_نظر=consider گرفتیم=consider+PART ، | L2 اما=but | S2 فقط=only دومی=latter@former-latter-with(اولی,دومی) | M2 به_اندازهٔ_کافی=sufficiently | C2 بادوام=durable | V2 بود=be+PAST .
+      say: S [ ما=we ] | O هم=both:هم چوب=wood و=and هم=both:هم فولاد=steel را=OBJECT | V در_نظر=consider گرفتیم=consider+PART ، | L2 اما=but | S2 فقط=only دومی=latter@former-latter-with(اولی,دومی) | M2 به_اندازهٔ_کافی=sufficiently | C2 بادوام=durable | V2 بود=be+PAST .
       clauses: 2=main
+      also:
+        - ما هم چوب هم فولاد را در نظر گرفتیم، اما فقط دومی به اندازهٔ کافی بادوام بود.
+        - ما چوب و فولاد را در نظر گرفتیم، اما فقط دومی به اندازهٔ کافی بادوام بود.
     story.1:
       say: S تام=tom و=and عمر=omar | P در=in مسابقهٔ=contest سوپ=soup | V شرکت=take-part کردند=take-part+PART ، | S2 اولی=former-first | M2@manner-after-subject با_اطمینان=confidently | L3 و=and | S3 دومی=latter | M3@manner-after-subject اشتباهی=by-mistake .
       clauses: 2=main 3=main

@@ -7,10 +7,11 @@ alphabet: Arabic
 quotes: « »
 readings: written
 accepted-words: Anki
-draft: true
+reviews: 1
 order:
   any=why: question-word-first question-word-in-place
   any=who,what,which,whose,where,where-to,where-from,when,how,how-many,how-much,how-long: question-word-in-place
+  R=from: receiver-before-verb
   O=what: question-word-before-verb
   P=where: question-word-before-verb
   L=RELATIVE,whose-link,where-link: relative-after-noun

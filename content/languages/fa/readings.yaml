@@ -3208,3 +3208,5 @@
 ساختمان الحاقی: sākhtemān-e elhāghi
 به داخل: be dākhel-e
 سر کسی کلاه رفتن: sar-e kasi kolāh raftan
+گیاهی: giyāhi
+بخت: bakht

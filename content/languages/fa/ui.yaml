@@ -55,7 +55,7 @@ route.search: جست‌وجوی زبان
 route.same: برای ادامه، دو زبان متفاوت انتخاب کنید.
 
 level.title: از کجا می‌خواهید شروع کنید؟
-level.skipping: سطح‌های قبلی «ردشده» علامت می‌خورند، اما همچنان می‌توانید آن‌ها را تمرین کنید.
+level.skipping: سطح‌های قبلی «صرف‌نظرشده» علامت می‌خورند، اما همچنان می‌توانید آن‌ها را تمرین کنید.
 level.start: شروع از {{level}}
 level.A1.name: مبتدی
 level.A1.can: می‌توانم دربارهٔ خودم و زندگی روزمره جمله‌های ساده بگویم.
@@ -87,10 +87,10 @@ path.change-route: تغییر زبان‌ها
 
 status.locked: قفل
 status.premium: ویژه
-status.available: آماده
+status.available: در دسترس
 status.in-progress: در حال انجام
 status.completed: تمام‌شده
-status.skipped: ردشده
+status.skipped: صرف‌نظرشده
 
 unit.locked: برای باز شدن این درس، درس قبلی را تمام کنید.
 unit.leave: ذخیره و خروج
@@ -103,7 +103,7 @@ unit.sentences: جمله‌ها
 unit.words: واژه‌ها
 unit.learned: آنچه تمرین کردید
 unit.almost: چیزی نمانده
-unit.almost-why: برای تمام کردن این درس به {{needed}} نیاز دارید. با یک مرور دیگر بهتر در ذهنتان می‌ماند.
+unit.almost-why: برای تمام کردن این درس باید به {{needed}} برسید. با یک مرور دیگر بهتر در ذهنتان می‌ماند.
 unit.review-again: مرور دوباره
 
 match.title: واژه‌ها را جفت کنید

@@ -86,7 +86,7 @@ instead-of: به‌جای
 into: به داخل {be dākhel-e}
 it: آن
 its: مال آن {māl-e ān}
-judging-by: از قرار {az gharār-e}
+judging-by: با توجه به
 just-as: همان‌طور که
 least: کمترین
 less: کمتر
@@ -102,7 +102,7 @@ my: مال من {māl-e man}
 near: نزدیک {nazdik-e}
 neither: نه
 next-to: کنار
-nine: نه {noh}
+nine: نُه {noh}
 no: نه
 no-matter: هر
 no-sooner: هنوز … که
@@ -171,7 +171,7 @@ very: خیلی
 we: ما
 what: چه
 whatever: هرچه
-when: کی
+when: کِی {key}
 when-link: وقتی
 where: کجا
 where-from: از کجا
@@ -311,7 +311,7 @@ criticize: انتقاد کردن
 cross: عبور کردن
 cry: گریه کردن
 cut: بریدن
-damage-verb: تخریب کردن
+damage-verb: آسیب زدن
 dance: رقصیدن
 daydream: خیال‌بافی کردن
 deceive: فریب دادن
@@ -1201,7 +1201,7 @@ memory: حافظه
 memory-recollection: خاطره
 menu: منو
 merger: ادغام
-merit: حسن
+merit: حُسن {hosn}
 message: پیام
 method: روش
 methodology: روش‌شناسی
