@@ -17,6 +17,8 @@ function nodeProject(displayName, testMatch, ignored = []) {
     ...SHARED,
     displayName,
     testMatch,
+    // Reaching a global through Jest's sandbox is slow, and the whole-course tests do it millions of times.
+    sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set'],
     testPathIgnorePatterns: [...IGNORED, ...ignored],
     transform: {
       '\\.tsx?$': [

@@ -6,6 +6,7 @@ import { dealSheet } from './commands/deal';
 import { grade } from './commands/grade';
 import { meanings } from './commands/meanings';
 import { notes } from './commands/notes';
+import { sample } from './commands/sample';
 import { show } from './commands/show';
 import { spell } from './commands/spell';
 import { Content } from './content';
@@ -77,6 +78,15 @@ command('deal <code>', 'print a sheet for the blind solve', (content, code: stri
 ).option('--seed <number>', 'which sentences are drawn', wholeNumber, 1);
 
 command('grade <file>', 'check a filled sheet, or answers exported from the app', grade);
+
+command(
+  'sample <code>',
+  'print 100 sentences to translate back into English',
+  (content, code: string, { seed, reveal }: { seed: number; reveal: boolean }) =>
+    sample(content, lower(code), seed, reveal),
+)
+  .option('--seed <number>', 'which sentences are drawn', wholeNumber, 1)
+  .option('--reveal', 'print their ids and English instead', false);
 
 command('compile', 'write the packs of the languages that changed', (content, { out }: { out: string }) =>
   compile(content, out),

@@ -10,6 +10,7 @@ import { compile } from './compile';
 import { coverage } from './coverage';
 import { dealSheet } from './deal';
 import { grade } from './grade';
+import { sample } from './sample';
 import { show } from './show';
 import { spell } from './spell';
 
@@ -129,6 +130,12 @@ test('show prints what a learner would see, on a route without English', () => {
   expect(text).toContain('Mia trinkt Tee.\n  = ミアはお茶を飲みます。');
   expect(text).toContain('Objekt: お茶 (ocha) = der Tee');
   expect(() => show(content(), 'de', 'xx', undefined, false)).toThrow('unknown language "xx"');
+});
+
+test('a sample to translate back hides the English until it is revealed, line for line', () => {
+  const [hidden, revealed] = [false, true].map((reveal) => sample(content(), 'de', 1, reveal).split('\n'));
+  expect(hidden.join()).not.toMatch(/drinks|who-does-what/);
+  expect(revealed[hidden.findIndex((line) => line.endsWith('Mia trinkt Tee.'))]).toContain('Mia drinks tea.');
 });
 
 test('coverage has a row a language', () => {

@@ -63,8 +63,10 @@ export function linkLanguage({ folder, code, allCodes, syllabus, english }: Inpu
 
   const units = linkUnits(open, scope, english);
   const words = linkWords(open('words.yaml'), scope, english);
-  addNamedForms(words, units, scope);
-  assignVocabulary(words, units);
+  if (Object.keys(words).length > 0) {
+    addNamedForms(words, units, scope);
+    assignVocabulary(words, units);
+  }
   const sentences = Object.fromEntries(
     units.flatMap((unit) => unit.sentences).map(({ id, sentence }) => [id, sentence]),
   );

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { pick, seeded } from '../../src/course/random';
 import { DAY } from '../../src/learning/leitner';
 import { sentenceBuildingPower } from '../../src/learning/power';
@@ -35,7 +36,8 @@ test('through two years of random answers, routes, clocks and time zones, a lear
     clock.advance(random() < 0.02 ? -3 * DAY : DAY);
     const restarted = await reopen(app);
     expect(restarted.store.getState().trouble).toBeUndefined();
-    expect(stored(restarted)).toEqual(stored(app));
+    // Jest's own comparison would take most of this test's time, so it only explains a difference.
+    if (!isDeepStrictEqual(stored(restarted), stored(app))) expect(stored(restarted)).toEqual(stored(app));
     expect(stored(app).journal.days.slice(0, days.length)).toEqual(days);
     app = restarted;
   }

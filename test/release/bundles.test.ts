@@ -14,7 +14,10 @@ function sources(platform) {
     .map((source) => source.replace(REPOSITORY, '').replace(/^\//, ''));
 }
 
-beforeAll(() => runExpo(REPOSITORY, ['export', '--source-maps', '--no-bytecode', '--output-dir', output]), 900_000);
+beforeAll(
+  () => runExpo(REPOSITORY, ['export', '--source-maps', '--no-bytecode', '--no-minify', '--output-dir', output]),
+  900_000,
+);
 
 afterAll(() => rmSync(output, { recursive: true }));
 
