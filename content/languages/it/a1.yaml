@@ -48,7 +48,7 @@ first-sentences:
       say: S [ noi=we ] | V siamo=be+we@verb-agrees | C vicini=neighbor+PLURAL@plural-form [ di=of casa=house ] .
       not: siamo vicini > sono vicini / siete vicini @verb-agrees / siamo vicino @plural-form
     who-someone-is.5:
-      say: S [ tu=you ] | V sei=be+you@verb-agrees | C un'~=INDEFINITE+FEMININE@form-by-next-sound(un') artista=artist !
+      say: S [ tu=you ] | V sei=be+you@verb-agrees | C [ un'~=INDEFINITE+FEMININE@form-by-next-sound(un') ] artista=artist !
       not: sei > è / sono / essere @verb-agrees
     story.1:
       say: S Tom=tom e=and Mia=mia | V sono=be | C vicini=neighbor di=of casa=house .
@@ -195,7 +195,9 @@ yes-and-no:
       not: hai bisogno di > sei bisogno di @fixed-expression(avere_bisogno) / hai bisogno @verb-takes-preposition(avere_bisogno,di) / avete bisogno di @form-matches-listener
     yes-no-questions.3:
       say: S il=DEFINITE treno=train | V [ si=REFLEXIVE ] ferma=stop@question-by-intonation | P qui=here ?
-      also: V (P S) / P (S V)
+      also:
+        - V (P S) / P (S V)
+        - S P V
       not: ferma > fermano / fermare / fermo @verb-agrees
     yes-no-questions.4:
       say: S Leo=leo | V è=be@question-by-intonation | P in=in albergo=hotel ?
@@ -203,7 +205,9 @@ yes-and-no:
       not: è > sei / sono / essere @verb-agrees
     yes-no-questions.5:
       say: S [ loro=they ] | V sanno=know+they@question-by-intonation | O l'~=DEFINITE@form-by-next-sound(l') indirizzo=address ?
-      also: V O , S
+      also:
+        - V O , S
+        - V S O
       not: sanno > sa / sapere @verb-agrees / sono sanno @word-not-needed(sono)
     story.1:
       say: S il=DEFINITE gatto=cat | X non=not | V mangia=eat | L2 e=and | S2 il=DEFINITE signor_Silva=mr-silva | V2 chiama=call | O2 Sara=sara .
@@ -261,11 +265,14 @@ family:
       say: S [ loro=they ] | V hanno=have+they@have-with(avere) | O una=INDEFINITE figlia=daughter .
       not: hanno una > ha una / avete una @verb-agrees / hanno un @article-agrees
     having-something.5:
-      say: X non=not | V abbiamo=have+we@have-with(avere) | O la=DEFINITE macchina=car .
+      say: X non=not | V abbiamo=have+we@have-with(avere) | O [ la=DEFINITE ] macchina=car .
       not: non abbiamo > abbiamo non @negation-before-verb / no abbiamo @word-for-this-sense(non,no) / non avere @verb-agrees
     whose-it-is.1:
       say: S questa=this | V è=be | C la=DEFINITE mia=my@possessive-agrees famiglia=family .
-      also: C V S / V S C
+      also:
+        - C V S / V S C
+        - V C ~S
+        - questa famiglia è la mia.
       not: la mia > mia @word-needed(la) / il mio @possessive-agrees / mia la @word-before-word(la,mia)
     whose-it-is.2:
       say: S Omar=omar | V è=be | C il=DEFINITE marito=husband di=of@possession-with(di) Sara=sara .
@@ -279,6 +286,7 @@ family:
         - è tuo questo ombrello?
         - questo ombrello è tuo?
         - questo ombrello è il tuo?
+        - è il tuo, questo ombrello?
       not: il tuo > il tua / il tuoi @possessive-agrees / tuo il @word-before-word(il,tuo)
     whose-it-is.4:
       say: S sua=her@possessive-agrees madre=mother | V è=be | C infermiera=nurse@no-article .
@@ -338,6 +346,7 @@ at-home:
       also:
         - V C S
         - casa sua è bellissima!
+        - è bellissima casa sua!
       not: bellissima > bellissimo / bellissime / bellissimi @adjective-agrees
     describing-things.4:
       say: S gli=DEFINITE@form-by-next-sound(gli) asciugamani=towel | V sono=be | C puliti=clean+PLURAL@adjective-agrees ?
@@ -349,7 +358,7 @@ at-home:
     what-is-there.1:
       say: V c'è=exist@existence-with(c'è) | S@existing-thing-after-verb un=INDEFINITE albero=tree | P in=in giardino=garden .
       also: (P V) S
-      not: c'è > ci sono @verb-agrees / ha / ci ha @existence-with(c'è)
+      not: c'è > ci sono @verb-agrees / ci / ci ha @existence-with(c'è)
     what-is-there.2:
       say: P sulla=on+DEFINITE mensola=shelf | V ci=exist+PART sono=exist@existence-with(ci_sono) | S@existing-thing-after-verb [ delle=INDEFINITE+PLURAL ] tazze=cup .
       also: V (S P)
@@ -420,7 +429,9 @@ food:
       not: ti piace > tu piaci / ti piaci @liked-thing-is-subject(piacere) / piace ti @pronoun-before-verb
     liking-things.3:
       say: E a=to mia=my figlia=daughter | X non=not | V piacciono=like@liked-thing-is-subject(piacere) | S le=DEFINITE verdure=vegetable .
-      also: S (E X-V) / E S X V
+      also:
+        - S (E X-V) / E S X V
+        - X V E S
       not: a mia figlia non piacciono > mia figlia non piace @liked-thing-is-subject(piacere) / a mia figlia non piace @verb-agrees / mia figlia non piacciono @word-needed(a)
     liking-things.4:
       say: E ci=we:ci+DATIVE | V piace=like@liked-thing-is-subject(piacere) | S questo=this ristorante=restaurant .
@@ -428,7 +439,9 @@ food:
       not: ci piace > noi piacciamo / ci piacciamo @liked-thing-is-subject(piacere) / ci piacciono @verb-agrees
     liking-things.5:
       say: E ai=to+DEFINITE bambini=child | V piace=like>love@liked-thing-is-subject(piacere) | M molto=much | S il=DEFINITE gelato=ice-cream .
-      also: S (E V-M) / E S V M
+      also:
+        - S (E V-M) / E S V M
+        - V M E S
       not: ai bambini piace > i bambini piacciono / ai bambini piacciono @liked-thing-is-subject(piacere) / i bambini piace @word-needed(a)
     wanting-and-ordering.1:
       say: V voglio=want+i@want-with(volere) | O un=INDEFINITE panino=sandwich .
@@ -440,11 +453,11 @@ food:
       say: S [ lei=she ] | X non=not | V vuole=want@want-with(volere) | O [ il=DEFINITE ] riso=rice .
       not: non vuole > non voglio / non vuoi @verb-agrees / vuole non @negation-before-verb
     wanting-and-ordering.4:
-      say: V vorrei=want+i+CONDITIONAL@request-with(vorrei) | O un'~=INDEFINITE insalata=salad , | X per_favore=please .
+      say: V vorrei=want+i+CONDITIONAL@request-with(vorrei) | O un'~=INDEFINITE insalata=salad , | X [ per_favore=please ] .
       also: X , V O / V , X , O
       not: vorrei > mi vorrei @word-not-needed(mi) / vorrei di @verb-takes-direct-object(volere) / volere @verb-agrees
     wanting-and-ordering.5:
-      say: V vorremmo=want+we+CONDITIONAL@request-with(vorremmo) | O [ del=PARTITIVE@partitive-amount(del) ] succo=juice , | X per_favore=please .
+      say: V vorremmo=want+we+CONDITIONAL@request-with(vorremmo) | O [ del=PARTITIVE@partitive-amount(del) ] succo=juice , | X [ per_favore=please ] .
       also: X , V O / V , X , O
     story.1:
       say: S Sara=sara | V ha=have>be | O fame=hunger>hungry | L2 e=and | V2 vuole=want | O2 una=INDEFINITE zuppa=soup .
@@ -660,7 +673,7 @@ in-town:
       also: V (M P Pb) / P Pb V M / P V (M Pb)
       not: dalla > da la @contraction(da,la) / dal @noun-gender(stazione,FEMININE) / la @source-marker(da)
     giving-instructions.1:
-      say: V apra=open+IMPERATIVE+POLITE@command-form | O la=DEFINITE porta=door , | X per_favore=please .
+      say: V apra=open+IMPERATIVE+POLITE@command-form | O la=DEFINITE porta=door , | X [ per_favore=please ] .
       also: X , V O / V , X , O
       not: apra > apri @form-matches-listener / aperto / aprendo @command-form
     giving-instructions.2:
@@ -674,7 +687,7 @@ in-town:
       say: X non=not@negative-command-with(non) | V dimenticare=forget+IMPERATIVE@form-needed(INFINITIVE) | O il=DEFINITE biglietto=ticket !
       not: non dimenticare > non dimentica @form-needed(INFINITIVE) / dimenticare non @negation-before-verb / no dimenticare @negative-command-with(non)
     giving-instructions.5:
-      say: V aspettate=wait+IMPERATIVE+PLURAL@form-matches-listener | P qui=here , | X per_favore=please .
+      say: V aspettate=wait+IMPERATIVE+PLURAL@form-matches-listener | P qui=here , | X [ per_favore=please ] .
       also: X , V P / V , X , P
       not: aspettate > aspetta / aspetti @form-matches-listener / aspettato @command-form
     story.1:

@@ -24,7 +24,9 @@ yesterday:
   sentences:
     past-event.1:
       say: T ieri=yesterday | S Mia=mia | V ha=AUXILIARY@auxiliary-forms-tense(avere,PERFECT) perso=lose+PAST | O il=DEFINITE portafoglio=wallet .
-      also: S (T V-O)
+      also:
+        - S (T V-O)
+        - S V T O
       not: ha perso > è perso @auxiliary-choice(perdere,avere) / ha perdere @verb-form-after(avere,PARTICIPLE) / perso @word-needed(ha)
     past-event.2:
       say: T sabato=saturday | V ho=AUXILIARY+i@auxiliary-forms-tense(avere,PERFECT) riparato=repair+PAST | O la=DEFINITE [ mia=my ] bicicletta=bicycle .
@@ -40,6 +42,7 @@ yesterday:
         - abbiamo visitato un castello antico la settimana scorsa.
         - abbiamo visitato un castello antico la scorsa settimana.
         - abbiamo visitato un antico castello la scorsa settimana.
+        - V T O
       not: abbiamo visitato > siamo visitato @auxiliary-choice(visitare,avere) / abbiamo visitare @verb-form-after(avere,PARTICIPLE) / abbiamo visitati @word-never-changes(visitato)
     past-event.4:
       say: S Tom=tom | V ha=AUXILIARY@auxiliary-forms-tense(avere,PERFECT) comprato=buy+PAST | O [ dei=INDEFINITE+PLURAL ] funghi=mushroom freschi=fresh | P al=at+DEFINITE mercato=market .
@@ -54,17 +57,22 @@ yesterday:
       not: non ho sentito > ho non sentito @word-before-word(non,ho) / non sono sentito @auxiliary-choice(sentire,avere) / non ho sentire @verb-form-after(avere,PARTICIPLE)
     past-no-questions.2:
       say: V hai=AUXILIARY+you@question-by-intonation chiuso=lock+PAST | M a_chiave=lock+PART@fixed-expression(a_chiave) | O la=DEFINITE porta=door | T stamattina=this+morning:stamattina ?
-      also: T V (M O) / V (M O) T
+      also:
+        - T V (M O) / V (M O) T
+        - V O T M
       not: hai chiuso > sei chiuso @auxiliary-choice(chiudere,avere) / hai chiudere / hai chiudi @verb-form-after(avere,PARTICIPLE)
     past-no-questions.3:
       say: S i=DEFINITE turisti=tourist | X non=not@past-negation-with(non) | V hanno=AUXILIARY trovato=find+PAST | O il=DEFINITE museo=museum .
       not: non hanno > hanno non @word-before-word(non,hanno) / non ha @verb-agrees / non sono @auxiliary-choice(trovare,avere)
     past-no-questions.4:
       say: P dove=where | V ha=AUXILIARY+you+POLITE@polite-you(ha) comprato=buy+PAST | O questa=this bella=beautiful sciarpa=scarf ?
+      also: dove ha comprato questa sciarpa bella?
       not: ha comprato > hai comprato @form-matches-listener / è comprato @auxiliary-choice(comprare,avere) / ha comprare @verb-form-after(avere,PARTICIPLE)
     past-no-questions.5:
       say: T ieri=yesterday | S Nina=nina | X non=not@past-negation-with(non) | V era=be+IMPERFECT | P all'~=at+DEFINITE università=university .
-      also: S (T X-V-P)
+      also:
+        - S (T X-V-P)
+        - S X V T P
       not: non era > non è @tense-matches-time / no era @word-for-this-sense(non,no) / non ero @verb-agrees
     story.1:
       say: T ieri=yesterday | S Tom=tom | V ha=AUXILIARY fatto=make>bake | O una=INDEFINITE torta=cake | R per=for Nina=nina .
@@ -134,7 +142,9 @@ plans:
       not: affittare > affitto @one-verb-changes / di affittare @word-not-needed(di) / ad affittare @word-not-needed(ad)
     planning-to.2:
       say: S Nina=nina | V ha=have intenzione=plan-verb@plan-with(avere_intenzione_di) | Vb di=LINKER studiare=study | P all'estero=abroad | T l'~=DEFINITE anno=year prossimo=next .
-      also: (T S) V Vb P / S V Vb T P
+      also:
+        - (T S) V Vb P / S V Vb T P
+        - S V , T , Vb P
       not: di studiare > studiare / a studiare @verb-takes-preposition(avere_intenzione,di) / di studia @one-verb-changes
     planning-to.3:
       say: V vuoi=want+you@want-with(volere) | Vb vedere=see+INFINITIVE | O la=DEFINITE nuova=new mostra=exhibition ?
@@ -192,11 +202,11 @@ right-now:
       say: S Tom=tom | V sta=PROGRESSIVE@progressive-with(stare) friggendo=fry | O [ le=DEFINITE ] cipolle=onion | P in=in cucina=kitchen .
       also:
         - (P S) V O / S V P O
-      not: sta friggendo > è friggendo @progressive-with(stare) / sta friggere / sta frigge @verb-form-after(stare,GERUND)
+      not: sta friggendo > è friggendo @progressive-with(stare) / sta friggere / sta fritto @verb-form-after(stare,GERUND)
     in-progress.2:
       say: T [ adesso=now ] | V sto=PROGRESSIVE+i@progressive-with(stare) aspettando=wait | P all'~=at+DEFINITE ingresso=entrance .
       also: V (P T)
-      not: sto aspettando > sono aspettando @progressive-with(stare) / sto aspettare / sto aspetto @verb-form-after(stare,GERUND)
+      not: sto aspettando > sono aspettando @progressive-with(stare) / sto aspettare / sto aspettato @verb-form-after(stare,GERUND)
     in-progress.3:
       say: V sta=PROGRESSIVE+you+POLITE@progressive-with(stare) usando=use | O la=DEFINITE stampante=printer | T [ adesso=now ] ?
       also: (T V) O
@@ -218,7 +228,9 @@ right-now:
       not: piano > piana @word-never-changes(piano) / con piano @word-not-needed(con) / di piano @word-not-needed(di)
     in-what-way.3:
       say: V ho=AUXILIARY+i pronunciato=pronounce+PAST | M correttamente=correctly@adverb-with(-mente) | O il=DEFINITE suo=your:suo+POLITE nome=name ?
-      also: V O M
+      also:
+        - V O M
+        - ho correttamente pronunciato il suo nome?
       not: correttamente > corretta @adverb-with(-mente) / correttomente @form-of-word(corretto,correttamente) / in correttamente @word-not-needed(in)
     in-what-way.4:
       say: S i=DEFINITE vicini=neighbor | V stanno=PROGRESSIVE litigando=argue | M ad_alta_voce=loudly:ad_alta_voce@fixed-expression(ad_alta_voce) | P sul=on+DEFINITE balcone=balcony .
@@ -228,6 +240,7 @@ right-now:
       also:
         - V O M
         - abbiamo facilmente trovato il sentiero per il villaggio.
+        - M V O
       not: facilmente > facilemente / facilamente @form-of-word(facile,facilmente) / facili @adverb-with(-mente)
     story.1:
       say: V è=be | C mezzanotte=midnight | L2 e=and | V2 sta=PROGRESSIVE piovendo=rain-verb | M2 forte=heavily .
@@ -278,7 +291,9 @@ gifts-and-messages:
       not: al > il @receiver-marker(a) / a il @contraction(a,il) / alla @article-agrees
     giving-to.2:
       say: T domani=tomorrow | V manderò=send+i+FUTURE | O la=DEFINITE relazione=report | R alla=to+DEFINITE@receiver-marker(a) signora_Novak=ms-novak .
-      also: T V R O / V (O R T)
+      also:
+        - T V R O / V (O R T)
+        - T R V O / R V (O T)
       not: alla > la @receiver-marker(a) / a la @contraction(a,la) / al @article-agrees
     giving-to.3:
       say: S Tom=tom | V ha=AUXILIARY prestato=lend+PAST | O [ dei=PARTITIVE>some ] soldi=money | R alla=to+DEFINITE@receiver-marker(a) sorella_minore=younger-sister .
@@ -307,7 +322,9 @@ gifts-and-messages:
       not: l'~ ha aperta > ha l'~ aperta @pronoun-before-verb / l'~ ha aperto / l'~ ha aperte @verb-agrees-with-object
     him-her-them.4:
       say: O li=they:li@pronoun-before-verb | V abbiamo=AUXILIARY+we visti=see+PAST+PLURAL@verb-agrees-with-object | T ieri=yesterday | P alla=at+DEFINITE galleria=gallery .
-      also: (T O-V-P) / T P O V
+      also:
+        - (T O-V-P) / T P O V
+        - P O V T
       not: li abbiamo visti > abbiamo visti li / abbiamo li visti @pronoun-before-verb / li abbiamo visto @verb-agrees-with-object
     him-her-them.5:
       say: T adesso=now | O mi=i:mi@pronoun-before-verb | V senti=hear+you | M bene=well>clearly ?
@@ -361,7 +378,9 @@ choosing:
       not: più comoda del > più comodo del @adjective-agrees / più comoda dal / più comoda al @than-with(di)
     comparing-two.3:
       say: T oggi=today | S il=DEFINITE traffico=traffic | V è=be | C peggiore=bad:peggiore+COMPARATIVE@comparative-with(peggiore) | M di=than:di ieri=yesterday .
-      also: S (T V-C-M) / S V T C M
+      also:
+        - S (T V-C-M) / S V T C M
+        - S V C T M
       not: peggiore di > più peggiore di @word-not-needed(più) / peggiori di @adjective-agrees / peggiore come @than-with(di)
     comparing-two.4:
       say: S [ tu=you ] | V guidi=drive+you | M più=more@comparative-with(più) prudentemente=carefully:prudentemente | Mb di=than:di@than-with(di) tuo=your marito=husband .
@@ -376,6 +395,9 @@ choosing:
         - V C P ~S
         - questo è il più antico ponte del paese.
         - questo ponte è il più antico del paese.
+        - è il più antico ponte del paese.
+        - è questo il più antico ponte del paese.
+        - il più antico ponte del paese è questo.
       not: più antico > il più antico @word-not-needed(il) / antico più @word-before-word(più,antico) / più antica @adjective-agrees
     most-and-equal.2:
       say: S Nina=nina | V è=be | C alta=tall | M@standard-after-adjective quanto=as:quanto@equality-with(quanto) il=DEFINITE fratello_maggiore=older-brother .
@@ -446,6 +468,7 @@ health:
       also:
         - i visitatori devono tutti lavarsi le mani con il sapone.
         - i visitatori devono lavarsi tutti le mani con il sapone.
+        - S V Vb M O
     giving-advice.1:
       say: V dovresti=should+you@advice-with(dovresti) | Vb andare=go | P dal=to:da+DEFINITE@destination-marker(da) dentista=dentist .
       not: dovresti andare > dovresti vai @one-verb-changes / dovresti di andare @word-not-needed(di) / dovreste andare @form-matches-listener
@@ -506,6 +529,9 @@ explaining-yourself:
       not: perché > per / a_causa_di @reason-with(perché) / perché di @word-not-needed(di)
     because.3:
       say: V eravamo=be+we+IMPERFECT | C in_ritardo=late | L2 perché=because@reason-with(perché) | V2 c'era=exist+IMPERFECT | S2@existing-thing-after-verb un=INDEFINITE incidente=accident .
+      also:
+        - eravamo in ritardo a causa di un incidente.
+        - a causa di un incidente eravamo in ritardo.
       not: perché c'era > a_causa_di c'era @word-for-this-sense(perché,a_causa_di) / c'era perché @linker-first / perché c'erano @verb-agrees
     because.4:
       say: V sei=be+you | C arrabbiata=upset:arrabbiato | L2 perché=because@reason-with(perché) | X2 non=not | V2 ho=AUXILIARY+i risposto=reply+PAST ?
@@ -517,12 +543,12 @@ explaining-yourself:
       say: S l'~=DEFINITE appartamento=apartment | V è=be | C carino=nice , | L2 ma=but@contrast-with(ma) | S2 la=DEFINITE strada=street | V2 è=be | C2 rumorosa=noisy .
       clauses: 2=main
       also: S2 V2 C2 , L2 S V C
-      not: ma la strada > la strada ma @linker-between-clauses / mai la strada @word-for-this-sense(ma,mai) / ma che la strada @word-not-needed(che)
+      not: ma la strada > la strada ma @linker-between-clauses / bensì la strada @word-for-this-sense(ma,bensì) / ma che la strada @word-not-needed(che)
     but-so.2:
       say: S l'~=DEFINITE ascensore=elevator | X non=not | V funziona=work-function , | L2 [ quindi=so@consequence-with(quindi) ] | V2 usa=use+IMPERATIVE | O2 le=DEFINITE scale=stairs .
       clauses: 2=main
       also: S X V , V2 L2 O2
-      not: quindi usa > quindi che usa @word-not-needed(che) / perché usa @consequence-with(quindi) / quindi usando @command-form
+      not: quindi usa > quindi che usa @word-not-needed(che) / per usa @consequence-with(quindi) / quindi usando @command-form
     but-so.3:
       say: V ho=AUXILIARY+i chiamato=call+PAST | T@duration-after-verb due_volte=twice , | L2 ma=but@contrast-with(ma) | S2 [ lei=you:lei+POLITE ] | X2 non=not | V2 ha=AUXILIARY risposto=answer+PAST .
       clauses: 2=main
@@ -530,6 +556,7 @@ explaining-yourself:
     but-so.4:
       say: S l'~=DEFINITE autobus=bus | V era=be+IMPERFECT | C affollato=crowded , | L2 quindi=so@consequence-with(quindi) | V2 siamo=AUXILIARY+we@auxiliary-choice(andare,essere) andate=go>walk@verb-agrees-gender a_piedi=foot>walk .
       clauses: 2=main
+      also: l'autobus era affollato, siamo quindi andate a piedi.
       not: quindi siamo > quindi che siamo @word-not-needed(che) / quindi abbiamo @auxiliary-choice(andare,essere) / per quindi siamo @word-not-needed(per)
     but-so.5:
       say: S Omar=omar | V ha=AUXILIARY fatto=make+PAST | O un=INDEFINITE errore=mistake , | L2 ma=but@contrast-with(ma) | V2 si=REFLEXIVE è=AUXILIARY+he scusato=apologize+PAST .
@@ -577,15 +604,17 @@ travel:
     when-how-where.1:
       say: T domani=tomorrow | V andremo=go+we+FUTURE | P a=to@destination-marker(a) Parigi=paris | M in=in>by@means-marker(in) treno=train .
       also: T V M P / V (P M T)
-      not: in treno > per treno / di treno @means-marker(in) / treno in @word-before-noun(in)
+      not: in treno > a treno / di treno @means-marker(in) / treno in @word-before-noun(in)
     when-how-where.2:
       say: T ogni=every mattina=morning | S Nina=nina | V va=go | P all'~=to+DEFINITE università=university | M in=in>by@means-marker(in) tram=tram .
       also: (T S) V (P M) / S V (T P M)
-      not: in > da / per / a @means-marker(in)
+      not: in > da / di / a @means-marker(in)
     when-how-where.3:
       say: T l'~=DEFINITE anno=year scorso=last-previous | V ho=AUXILIARY+i attraversato=cross>travel+across | O il=DEFINITE Canada=canada | M in=in>by@means-marker(in) autobus=bus .
-      also: T V M O / V (O M) T
-      not: in autobus > da autobus / per autobus / autobus @means-marker(in)
+      also:
+        - T V M O / V (O M) T
+        - V (T O) M
+      not: in autobus > da autobus / di autobus / autobus @means-marker(in)
     when-how-where.4:
       say: T stasera=tonight | V andrà=go+you+FUTURE+POLITE | P all'~=to+DEFINITE aeroporto=airport | M in=in>by@means-marker(in) taxi=taxi ?
       also: T V M P / V (P M T)
@@ -653,14 +682,16 @@ experiences:
     ever-never.1:
       say: V ha=AUXILIARY+you+POLITE | T mai=ever@experience-with(mai) | Vb vissuto=live+PAST | P all'estero=abroad ?
       also: V Vb T P
-      not: ha mai vissuto > mai ha vissuto @frequency-after-verb / ha mai vivere @verb-form-after(avere,PARTICIPLE) / hai mai vissuto @form-matches-listener
+      not: ha mai vissuto > ha mai vive / ha mai vivere @verb-form-after(avere,PARTICIPLE) / hai mai vissuto @form-matches-listener
     ever-never.2:
       say: X non=not | V ho=AUXILIARY+i | T mai=never@negative-concord(mai) | Vb visto=see+PAST | O un=INDEFINITE elefante=elephant selvatico=wild .
       also: X V Vb T O
       not: non ho mai > ho mai @negative-concord(mai) / non mai ho @negation-around-verb(non,mai) / non sono mai @auxiliary-choice(vedere,avere)
     ever-never.3:
       say: S Tom=tom | V ha=AUXILIARY | T mai=ever@experience-with(mai) | Vb vinto=win+PAST | O una=INDEFINITE gara=competition di=of cucina=cooking ?
-      also: S V Vb T O / V T Vb O , S
+      also:
+        - S V Vb T O / V T Vb O , S
+        - V T Vb S O
     ever-never.4:
       say: X non=not | V siamo=AUXILIARY+we@auxiliary-choice(stato,essere) | T mai=never@negative-concord(mai) | Vb stati=be+PAST | P nel=in+DEFINITE deserto=desert .
       also: X V Vb T P / P X V T Vb
@@ -671,11 +702,15 @@ experiences:
       not: avete mai > hai mai @form-matches-listener / siete mai @auxiliary-choice(mangiare,avere) / mai @word-needed(avete)
     already-still-yet.1:
       say: V ho=AUXILIARY+i | T già=already@already-with(già) | Vb pagato=pay+PAST | O il=DEFINITE conto=bill .
-      also: V Vb T O
+      also:
+        - V Vb T O
+        - T V Vb O
       not: ho già pagato > sono già pagato @auxiliary-choice(pagare,avere) / ho già pagare @verb-form-after(avere,PARTICIPLE) / già pagato ho @word-before-word(ho,pagato)
     already-still-yet.2:
       say: S i=DEFINITE bambini=child | V stanno=PROGRESSIVE | T ancora=still@still-with(ancora) | Vb dormendo=sleep>asleep | P di_sopra=upstairs .
-      also: S V Vb T P / (P S) V (T Vb)
+      also:
+        - S V Vb T P / (P S) V (T Vb)
+        - S T V Vb P
     already-still-yet.3:
       say: X non=not | V abbiamo=AUXILIARY+we | T ancora=yet@not-yet-with(non_ancora) | Vb ricevuto=receive+PAST | O la=DEFINITE sua=your:suo+POLITE lettera=letter .
       also: X V Vb (T O) / T X V Vb O
@@ -685,7 +720,9 @@ experiences:
       also: T V M
     already-still-yet.5:
       say: S l'~=DEFINITE aereo=plane da=from Tokyo=tokyo | X non=not | V è=AUXILIARY | T ancora=yet@not-yet-with(non_ancora) | Vb atterrato=land-verb+PAST .
-      also: S X V Vb T / S T X V Vb / X V T Vb S
+      also:
+        - S X V Vb T / S T X V Vb / X V T Vb S
+        - T X V Vb S / X V Vb T S / T S X V Vb
       not: non è ancora > è non ancora / non ancora è @negation-around-verb(non,ancora) / no è ancora @word-for-this-sense(non,no)
     story.1:
       say: V ha=AUXILIARY+you+POLITE | T mai=ever | Vb suonato=play-music+PAST | O uno=INDEFINITE strumento_musicale=musical-instrument ?
@@ -741,6 +778,7 @@ opinions:
     thinking-that.4:
       say: S Nina=nina | V pensa=think | L2 [ che=that-clause@that-clause-with(che) ] | S2 gli=DEFINITE insetti=insect | V2 siano=be+SUBJUNCTIVE@verb-form-after(pensare_che,SUBJUNCTIVE) | C2 affascinanti=fascinating .
       clauses: 2=O
+      also: S V L2 V2 C2 S2
       not: siano > sia / siate @verb-agrees / essere @verb-form-after(pensare_che,SUBJUNCTIVE)
     thinking-that.5:
       say: X non=not | V sapevo=know+i+IMPERFECT | L2 [ che=that-clause@that-clause-with(che) ] | V2 fossero=be+they+SUBJUNCTIVE+PAST | C2 sposati=married .

@@ -26,7 +26,9 @@ people-and-things:
     one-who-does.2:
       say: S la=DEFINITE donna=woman | S2 che=RELATIVE@relative-with(che) | V2 abita=live:abitare | P2 di_sopra=upstairs | V è=be | C architetta=architect:l'architetta .
       clauses: 2=in-S
-      also: la donna di sopra è architetta.
+      also:
+        - la donna di sopra è architetta.
+        - V C , S S2 V2 P2
       not: che abita > chi abita @word-for-this-sense(che,chi) / abita @word-needed(che) / che lei abita @word-not-needed(lei)
     one-who-does.3:
       say: V@verb-before-object è=be | S questo=this | C il=DEFINITE traghetto=ferry | S2 che=RELATIVE@relative-with(che) | V2 va=go | P2 all'~=to+DEFINITE isola=island ?
@@ -43,6 +45,7 @@ people-and-things:
     one-who-does.5:
       say: S i=DEFINITE miei=my vicini=neighbor | V hanno=have | O un=INDEFINITE cucciolo=puppy | S2 che=RELATIVE@relative-with(che) | V2 abbaia=bark | T2 tutta=all la=DEFINITE notte=night .
       clauses: 2=in-O
+      also: S V O S2 T2 V2
     thing-acted-on.1:
       say: S la=DEFINITE crostata=pie | O2 che=RELATIVE@relative-with(che) | V2@verb-before-new-subject ha=AUXILIARY fatto=make>bake | S2@new-subject-last Tom=tom | V è=be | C squisita=delicious .
       clauses: 2=in-S
@@ -106,7 +109,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 se=if@condition-with(se) | T2 domani=tomorrow | V2 piove=rain-verb@present-for-future , | V annulleremo=cancel+we+FUTURE | O il=DEFINITE picnic=picnic .
-      also: (L2 V2 T2 / T2 , L2 V2) , V O / V O L2 (T2 V2) / (T2 V-O) L2 V2
+      also:
+        - (L2 V2 T2 / T2 , L2 V2) , V O / V O L2 (T2 V2) / (T2 V-O) L2 V2
+        - L2 V2 , (T2 V-O)
       not: piove > pioverebbe / piova / piovere @verb-form-after(se,INDICATIVE)
     real-condition.2:
       say: L2 se=if@condition-with(se) | V2 si=REFLEXIVE iscrive=register+you+POLITE | T2 oggi=today , | V otterrà=get+you+FUTURE | O uno=INDEFINITE sconto=discount .
@@ -195,7 +200,9 @@ what-happened:
       not: stavamo attraversando > stiamo attraversando @tense-matches-time / eravamo attraversando @progressive-with(stare) / stavamo attraversato @verb-form-after(stare,GERUND)
     background-and-event.4:
       say: L2 mentre=while | S2 tutti=everyone | V2 dormivano=sleep+IMPERFECT@background-and-event(dormivano,è_entrato) , | S un=INDEFINITE ladro=burglar | V è=AUXILIARY entrato=enter+PAST | P in=in casa=house .
-      also: L2 (S2 V2) , (S V P / V (S P) / P V S) / (S V P / V (S P)) L2 (S2 V2)
+      also:
+        - L2 (S2 V2) , (S V P / V (S P) / P V S) / (S V P / V (S P)) L2 (S2 V2)
+        - S , L2 (S2 V2) , V P
       not: dormivano > dormono / dormiranno @tense-matches-time / dormiva @verb-agrees
     background-and-event.5:
       say: O che_cosa=what | V stava=PROGRESSIVE+you+IMPERFECT@background-and-event(stava_facendo,ha_sentito) facendo=do | L2 quando=when-link | V2 ha=AUXILIARY+you sentito=hear+PAST | O2 l'~=DEFINITE esplosione=explosion ?
@@ -209,14 +216,20 @@ what-happened:
       also:
         - S V O L2 V2 O2 / S , L2 V2 O2 , V O
         - dopo aver disfatto la valigia, Mia ha fatto un pisolino breve.
+        - Mia ha fatto un pisolino breve dopo aver disfatto la valigia.
+        - Mia, dopo aver disfatto la valigia, ha fatto un pisolino breve.
       not: aver disfatto > disfare @word-needed(aver) / essere disfatto @auxiliary-choice(disfare,avere) / aver disfare @verb-form-after(aver,PARTICIPLE)
     before-after-doing.3:
       say: V controllo=check+i | T sempre=always | O le=DEFINITE previsioni=forecast | L2 prima=before@before-with(prima_di) di=LINKER | V2 andare=go+INFINITIVE | V2b a=LINKER pescare=fish-verb .
-      also: L2 V2 V2b , V T O
+      also:
+        - L2 V2 V2b , V T O
+        - V T , L2 V2 V2b , O / V O T L2 V2 V2b
       not: di andare > andare @word-needed(di) / di vado / di andando @verb-form-after(prima_di,INFINITIVE)
     before-after-doing.4:
       say: L2 dopo=after@after-with(dopo_che) che=LINKER | S2 il=DEFINITE burro=butter | V2 [ si=REFLEXIVE ] è=AUXILIARY sciolto=melt+PAST , | V aggiungi=add+IMPERATIVE | O gli=DEFINITE altri=other ingredienti=ingredient .
-      also: L2 V2 S2 , V O / V O L2 (S2 V2)
+      also:
+        - L2 V2 S2 , V O / V O L2 (S2 V2)
+        - sciolto il burro, aggiungi gli altri ingredienti.
     before-after-doing.5:
       say: V hanno=AUXILIARY+they discusso=discuss+PAST | O l'~=DEFINITE accordo=agreement | L2 prima=before@before-with(prima_di) di=LINKER | V2 firmarlo=sign+INFINITIVE+it@pronoun-in-word .
       also: L2 V2 , V O
@@ -279,7 +292,9 @@ goals:
       not: possa > posso / potere / potendo @verb-form-after(in_modo_che,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S Omar=omar | V ha=AUXILIARY chiuso=close+PAST | O le=DEFINITE tende=curtain | L2 perché=so-that:perché@purpose-for-other-with(perché) | S2 Sara=sara | V2 potesse=can+SUBJUNCTIVE+PAST@subjunctive-for-unreal | V2b dormire=sleep .
-      also: L2 S2 V2 V2b , S V O
+      also:
+        - L2 S2 V2 V2b , S V O
+        - S , L2 S2 V2 V2b , V O
       not: perché Sara potesse > per Sara potesse @purpose-for-other-with(perché) / perché Sara potere @form-needed(SUBJUNCTIVE) / perché Sara potessi @verb-agrees
     purpose-for-others.3:
       say: S [ io=i ] | V tengo=hold+i@present-for-future | O la=DEFINITE scala=ladder , | L2 in_modo_che=so-that:in_modo_che@purpose-for-other-with(in_modo_che) | S2 [ lei=you:lei+POLITE ] | X2 non=not | V2 cada=fall+SUBJUNCTIVE .
@@ -371,7 +386,7 @@ passing-it-on:
       clauses: 2=O
       also: S V M2 V2 S2
     question-inside.5:
-      say: V potrebbe=can+you+CONDITIONAL | Vb controllare=check | L2 se=whether@indirect-question-with(se) | S2 il=DEFINITE mio=my pacco=package | V2 è=AUXILIARY arrivato=arrive+PAST ?
+      say: V potrebbe=can+you+CONDITIONAL | Vb controllare=check | L2 se=whether@indirect-question-with(se) | S2 il=DEFINITE [ mio=my ] pacco=package | V2 è=AUXILIARY arrivato=arrive+PAST ?
       clauses: 2=O
       also: V Vb L2 V2 S2
       not: controllare se > controllare / controllare si @indirect-question-with(se) / controllare di se @word-not-needed(di)
@@ -419,6 +434,7 @@ at-work:
     asking-someone-to.1:
       say: S la=DEFINITE signora_Novak=ms-novak | V ha=AUXILIARY chiesto=ask-request+PAST | R a=to Mia=mia | V2 di=LINKER@ask-someone-with(di) preparare=prepare+INFINITIVE | O2 una=INDEFINITE presentazione=presentation .
       clauses: 2=O
+      also: R S V V2 O2
       not: a Mia di preparare > Mia di preparare @receiver-marker(a) / a Mia preparare @ask-someone-with(di) / a Mia di prepara @verb-form-after(di,INFINITIVE)
     asking-someone-to.2:
       say: S la=DEFINITE [ mia=my ] responsabile=boss:la_responsabile | R mi=i:mi | V ha=AUXILIARY detto=tell-instruct+PAST | V2 di=LINKER@ask-someone-with(di) aggiornare=update+INFINITIVE | O2 il=DEFINITE sito=website .
@@ -504,6 +520,7 @@ then-and-now:
       not: progettava > progettavo / progettavano @verb-agrees / ha progettava @word-not-needed(ha)
     past-habits.3:
       say: V nuotavamo=swim+we+IMPERFECT@past-habit-with(nuotavamo) | P vicino=near alla=to+DEFINITE cascata=waterfall .
+      also: P V
       not: nuotavamo > eravamo nuotare / eravamo nuotando @past-habit-with(nuotavamo) / eravamo nuotavamo @word-not-needed(eravamo)
     past-habits.4:
       say: S [ lei=you:lei+POLITE ] | V collezionava=collect+IMPERFECT@past-habit-with(collezionava) | O cartoline=postcard ?
@@ -514,18 +531,20 @@ then-and-now:
       also: S X V M O
     start-stop-become.1:
       say: S Mia=mia | V ha=AUXILIARY iniziato=start+PAST@start-stop-with(iniziare_a) | Vb ad=LINKER andare=go | P in=in>to palestra=gym .
-      not: ad andare > di andare / andare / andando @verb-takes-preposition(iniziare,a)
+      not: ad andare > di andare / andare / da andare @verb-takes-preposition(iniziare,a)
     start-stop-become.2:
       say: S vostra=your:vostro figlia=daughter | V ha=AUXILIARY smesso=stop-doing+PAST@start-stop-with(smettere_di) | Vb di=LINKER tossire=cough | T la=DEFINITE>at notte=night ?
       also: (T S) V Vb / V Vb T , S
       not: smesso di > smesso a / smesso @verb-takes-preposition(smettere,di) / fermato di @word-for-this-sense(smettere,fermare)
     start-stop-become.3:
       say: T dopo=after la=DEFINITE laurea=graduation | S Nina=nina | V vuole=want | Vb diventare=become@become-with(diventare) | C ricercatrice=researcher:la_ricercatrice@no-article .
-      also: S (T V-Vb-C)
+      also:
+        - S (T V-Vb-C)
+        - S V , T , Vb C
       not: diventare > diventare in @word-not-needed(in) / diventare a @word-not-needed(a) / diventa @one-verb-changes
     start-stop-become.4:
       say: V ho=AUXILIARY+i smesso=stop-doing+PAST@start-stop-with(smettere_di) | Vb di=LINKER radermi=shave | L2 perché=because | V2 volevo=want+i+IMPERFECT | O2 la=DEFINITE barba=beard .
-      not: di radermi > a radermi / radermi / radendomi @verb-takes-preposition(smettere,di)
+      not: di radermi > a radermi / radermi / da radermi @verb-takes-preposition(smettere,di)
     start-stop-become.5:
       say: P in=in questa=this regione=region | S il=DEFINITE clima=climate | V sta=PROGRESSIVE diventando=become@become-with(diventare) | C più=more secco=dry .
       also: S (P V-C)
@@ -572,7 +591,9 @@ the-news:
       not: danneggiato dal > danneggiato del @agent-with(da) / danneggiata dal @verb-agrees-gender / danneggiare dal @form-needed(PARTICIPLE)
     what-was-done.2:
       say: T ieri=yesterday | S due=two uomini=man+PLURAL | V sono=AUXILIARY stati=PASSIVE@passive-with(essere) arrestati=arrest | P al=at+DEFINITE confine=border .
-      also: S V (T P) / S T V P / (T P) (S V) / T V (S P) / V S (P T)
+      also:
+        - S V (T P) / S T V P / (T P) (S V) / T V (S P) / V S (P T)
+        - V T (S P) / P V (S T) / P S V T
       not: sono stati arrestati > hanno stati arrestati @passive-with(essere) / sono stato arrestati / sono stati arrestato @verb-agrees
     what-was-done.3:
       say: S la=DEFINITE biblioteca=library | V sarà=PASSIVE+FUTURE@passive-with(essere) ricostruita=rebuild | T l'~=DEFINITE anno=year prossimo=next .
@@ -585,32 +606,42 @@ the-news:
         - un raro ragno è stato scoperto in una grotta.
         - in una grotta è stato scoperto un raro ragno.
         - è stato scoperto un raro ragno in una grotta.
+        - P S V
+        - è stato scoperto in una grotta un raro ragno.
     what-was-done.5:
       say: X non=not | V siamo=AUXILIARY+we stati=PASSIVE@passive-with(essere) avvertiti=warn | M dei=of+DEFINITE>about rischi=risk .
       also: M X V
       not: siamo stati avvertiti > abbiamo stati avvertiti @passive-with(essere) / siamo stati avvertito @verb-agrees / siamo stati avvertire @form-needed(PARTICIPLE)
     people-in-general.1:
       say: P in=in India=india | V si=one-general>people@people-in-general-with(si) cucina=cook | M con=with molte=many spezie=spice diverse=different .
-      also: V M P
+      also:
+        - V M P
+        - V P M
+        - in India si cucina con molte diverse spezie.
       not: si cucina > cucina si @word-before-word(si,cucina) / si cucinare @verb-agrees / se cucina @people-in-general-with(si)
     people-in-general.2:
-      say: S la=DEFINITE gente=people@people-in-general-with(la_gente) | V spreca=waste | O una=INDEFINITE quantità=amount enorme=huge di=of cibo=food .
+      say: S la=DEFINITE gente=people@people-in-general-with(la_gente) | V spreca=waste | O una/un'~=INDEFINITE quantità=amount enorme=huge di=of cibo=food .
       also:
         - la gente spreca una enorme quantità di cibo.
         - la gente spreca una quantità di cibo enorme.
+        - la gente spreca un'enorme quantità di cibo.
       not: la gente spreca > la gente sprecano @verb-agrees / gente spreca @definite-for-general / le gente spreca @article-agrees
     people-in-general.3:
       say: X non=not | V si=one-general@people-in-general-with(si) dovrebbe=should | Vb credere=believe | O a=to ogni=every titolo=headline [ di=of giornale=newspaper ] .
       not: non si dovrebbe > si non dovrebbe @word-before-word(non,si) / non dovrebbe si @word-before-word(si,dovrebbe) / non si dovresti @verb-agrees
     people-in-general.4:
       say: M come=how | V si=one-general>people@people-in-general-with(si) festeggia=celebrate | T normalmente=normally | O un=INDEFINITE matrimonio=wedding | P qui=here ?
-      also: M V (T O P) / P M V (T O) / T M V (O P) / (T P) M V O
+      also:
+        - M V (T O P) / P M V (T O) / T M V (O P) / (T P) M V O
+        - M T V O P
     people-in-general.5:
       say: P nei=in+DEFINITE villaggi=village costieri=coastal | T in_genere=generally | V si=one-general>people@people-in-general-with(si) mangia=eat | O più=more pesce=fish .
-      also: T P V O / P V (T O) / (T V) O P
+      also:
+        - T P V O / P V (T O) / (T V) O P
+        - V O (P T)
       not: si mangia > si mangiano / si mangiare @verb-agrees / mangia si @word-before-word(si,mangia)
     story.1:
-      say: S la=DEFINITE gente=people | V legge=read | T raramente=rarely | O i=DEFINITE seri=serious articoli=article di=of Leo=leo sull'~=about+DEFINITE economia=economy .
+      say: S la=DEFINITE gente=people | V legge=read | T raramente=rarely | O gli=DEFINITE articoli=article seri=serious di=of Leo=leo sull'~=about+DEFINITE economia=economy .
     story.2:
       say: T un_giorno=one-day | S lui=he | V sale=climb | P su=on un=INDEFINITE albero=tree | L2 per=so-that:per | V2 salvare=rescue+INFINITIVE | O2 un=INDEFINITE pappagallo=parrot | L3 e=and | X3 non=not | V3 riesce=manage>can | V3b a=LINKER scendere=descend .
       clauses: 3=main
@@ -652,8 +683,10 @@ guessing:
       also: V Vb P , S
       not: potrebbero essere > potrebbe essere @verb-agrees / potrebbero sono @one-verb-changes / potrebbero di essere @word-not-needed(di)
     what-may-be.2:
-      say: S [ lei=you:lei+POLITE ] | V potrebbe=may+CONDITIONAL@possibility-with(potrebbe) | Vb avere=have | O una=INDEFINITE lieve=mild infezione=infection .
-      also: lei potrebbe avere una infezione lieve.
+      say: S [ lei=you:lei+POLITE ] | V potrebbe=may+CONDITIONAL@possibility-with(potrebbe) | Vb avere=have | O una/un'~=INDEFINITE lieve=mild infezione=infection .
+      also:
+        - lei potrebbe avere una infezione lieve.
+        - lei potrebbe avere un'infezione lieve.
       not: potrebbe avere > potresti avere @verb-agrees / potrebbe ha / potrebbe abbia @one-verb-changes
     what-may-be.3:
       say: T stasera=tonight | V potrebbe=may+CONDITIONAL@possibility-with(potrebbe) | Vb esserci=exist | S@existing-thing-after-verb una=INDEFINITE bufera_di_neve=snowstorm .
@@ -673,7 +706,9 @@ guessing:
       not: sembra soddisfatta > sembra soddisfatto @adjective-agrees / si sembra soddisfatta @word-not-needed(si) / sembra di soddisfatta @word-not-needed(di)
     must-or-seems.3:
       say: V ci=exist+PART deve=must-deduction@deduction-with(dovere) essere=exist | S@existing-thing-after-verb un=INDEFINITE errore=mistake | P in=in questi=this calcoli=calculation .
-      also: P V S
+      also:
+        - P V S
+        - V P S
       not: ci deve essere > deve ci essere @word-before-word(ci,deve) / ci deve è @one-verb-changes / ci devono essere @verb-agrees
     must-or-seems.4:
       say: S i=DEFINITE prezzi=price di=of questo=this albergo=hotel | V sembrano=seem@seeming-with(sembrare) | C ragionevoli=reasonable .
@@ -732,12 +767,15 @@ obstacles:
       also:
         - V2 O2 , S X V C
         - il coltello non è affilato abbastanza per tagliare l'ananas.
+        - per tagliare l'ananas, il coltello non è affilato abbastanza.
       not: per tagliare > di tagliare / tagliare @fixed-pair(abbastanza,per) / per taglia @verb-form-after(per,INFINITIVE)
     too-or-enough.3:
       say: X non=not | V ho=have+i | O abbastanza=enough@enough-with(abbastanza) pazienza=patience | V2 per=for giocare=play+INFINITIVE | O2 a=at scacchi=chess .
       also:
         - V2 O2 X V O
         - non ho pazienza abbastanza per giocare a scacchi.
+        - non ho la pazienza per giocare a scacchi.
+        - non ho la pazienza di giocare a scacchi.
       not: abbastanza > abbastanza di @word-not-needed(di) / abbastanza la @word-not-needed(la) / basta @word-for-this-sense(abbastanza,basta)
     too-or-enough.4:
       say: P nell'~=in+DEFINITE oceano=ocean | V c'è=exist | S@existing-thing-after-verb troppa=too+much@word-agrees-with(troppa,plastica) plastica=plastic .
@@ -748,9 +786,12 @@ obstacles:
       also:
         - V C (S V2-M2)
         - suo figlio è grande abbastanza per viaggiare da solo?
+        - è grande abbastanza suo figlio per viaggiare da solo?
     against-expectation.1:
       say: L2 sebbene=although@although-with(sebbene) | S2 il=DEFINITE sentiero=path | V2 fosse=be+SUBJUNCTIVE+PAST@verb-form-after(sebbene,SUBJUNCTIVE) | C2 ripido=steep , | V abbiamo=AUXILIARY+we raggiunto=reach+PAST | O la=DEFINITE cima=top .
-      also: V O , L2 S2 V2 C2
+      also:
+        - V O , L2 S2 V2 C2
+        - L2 V2 C2 S2 , V O
       not: fosse > era / sarebbe / essere @verb-form-after(sebbene,SUBJUNCTIVE)
     against-expectation.2:
       say: L2 sebbene=although@although-with(sebbene) | V2 abbia=have+she+SUBJUNCTIVE>be+she@verb-form-after(sebbene,SUBJUNCTIVE) | O2 talento=talent>talented , | X non=not | V ha=have+she | O molta=much fiducia_in_sé=confidence .
@@ -758,7 +799,9 @@ obstacles:
       not: abbia > ha / avrebbe / avere @verb-form-after(sebbene,SUBJUNCTIVE)
     against-expectation.3:
       say: V amo=love+i | O la=DEFINITE mia=my professione=profession , | L2 anche_se=although:anche_se@although-with(anche_se) | V2 è=be | T2 spesso=often | C2 stressante=stressful .
-      also: V O , L2 T2 V2 C2 / L2 (V2 T2) C2 , V O
+      also:
+        - V O , L2 T2 V2 C2 / L2 (V2 T2) C2 , V O
+        - V O , L2 T2 C2 / L2 T2 C2 , V O ~V2
       not: anche_se è > anche_se sia / anche_se essere @verb-form-after(anche_se,INDICATIVE) / anche è @although-with(anche_se)
     against-expectation.4:
       say: L2 anche_se=although:anche_se@although-with(anche_se) | V2 litigano=argue+they | T2 spesso=often , | V si=each-other:si rispettano=respect-verb+they .

@@ -34,25 +34,33 @@ imagining:
       also: V O L2 S2 V2 C2
       not: compreremmo > comprassimo / compreremo / compriamo @form-needed(CONDITIONAL)
     unreal-condition.4:
-      say: S i=DEFINITE ciclisti=cyclist | V si=REFLEXIVE sentirebbero=feel+CONDITIONAL@unreal-result-with(sentirebbero) | C più=more sicuri=safe | L2 se=if | S2 questo=this tunnel=tunnel | V2 avesse=have+SUBJUNCTIVE+PAST | O2 una=INDEFINITE migliore=good:migliore+COMPARATIVE illuminazione=lighting .
+      say: S i=DEFINITE ciclisti=cyclist | V si=REFLEXIVE sentirebbero=feel+CONDITIONAL@unreal-result-with(sentirebbero) | C più=more sicuri=safe | L2 se=if | S2 questo=this tunnel=tunnel | V2 avesse=have+SUBJUNCTIVE+PAST | O2 una/un'~=INDEFINITE migliore=good:migliore+COMPARATIVE illuminazione=lighting .
       also:
         - L2 S2 V2 O2 , S V C
         - i ciclisti si sentirebbero più sicuri se questo tunnel avesse una illuminazione migliore.
         - se questo tunnel avesse una illuminazione migliore, i ciclisti si sentirebbero più sicuri.
+        - i ciclisti si sentirebbero più sicuri se questo tunnel avesse un'illuminazione migliore.
+        - se questo tunnel avesse un'illuminazione migliore, i ciclisti si sentirebbero più sicuri.
+        - S , L2 S2 V2 O2 , V C
     unreal-condition.5:
       say: L2 se=if | S2 le=DEFINITE api=bee | V2 scomparissero=disappear+SUBJUNCTIVE+PAST@subjunctive-for-unreal , | S molte=many specie=species di=of piante=plant | X non=not | V sopravvivrebbero=survive+CONDITIONAL .
-      also: S X V L2 (S2 V2) / L2 V2 S2 , S X V
+      also:
+        - S X V L2 (S2 V2) / L2 V2 S2 , S X V
+        - S , L2 (S2 V2) , X V
       not: scomparissero > scomparirebbero / scomparire @form-needed(SUBJUNCTIVE) / scomparisse @verb-agrees
     making-wishes.1:
       say: V vorrei=want+i+CONDITIONAL>wish+i@wish-with(vorrei) | Vb avere=have | O più=more energia=energy | T la=DEFINITE>in mattina=morning .
-      also: T V Vb O
-      not: avere > avessi / ho @verb-form-after(vorrei,INFINITIVE) / di avere @word-not-needed(di)
+      also:
+        - T V Vb O
+        - V (Vb T) O
+        - (T V-O) ~Vb
+      not: avere > avessi / ho @verb-form-after(vorrei,INFINITIVE) / ad avere @word-not-needed(ad)
     making-wishes.2:
-      say: V@verb-before-clause vorrei=want+i+CONDITIONAL>wish+i@wish-with(vorrei_che) | L2 che=that-clause | S2 la=DEFINITE mia=my coinquilina=roommate:la_coinquilina | X2 non=not | V2 russasse=snore+SUBJUNCTIVE+PAST@subjunctive-for-unreal | M2 così=so-degree forte=loudly .
+      say: V@verb-before-clause vorrei=want+i+CONDITIONAL>wish+i@wish-with(vorrei_che) | L2 [ che=that-clause ] | S2 la=DEFINITE [ mia=my ] coinquilina=roommate:la_coinquilina | X2 non=not | V2 russasse=snore+SUBJUNCTIVE+PAST@subjunctive-for-unreal | M2 così=so-degree forte=loudly .
       clauses: 2=O
       not: russasse > russa / russerebbe / russare @verb-form-after(vorrei_che,SUBJUNCTIVE)
     making-wishes.3:
-      say: S Sara=sara | V vorrebbe=want+CONDITIONAL>wish@wish-with(vorrebbe_che) | L2 che=that-clause | S2 il=DEFINITE suo=her orario=schedule | P2 in=in ospedale=hospital | V2 fosse=be+SUBJUNCTIVE+PAST | C2 più=more flessibile=flexible .
+      say: S Sara=sara | V vorrebbe=want+CONDITIONAL>wish@wish-with(vorrebbe_che) | L2 [ che=that-clause ] | S2 il=DEFINITE suo=her orario=schedule | P2 in=in ospedale=hospital | V2 fosse=be+SUBJUNCTIVE+PAST | C2 più=more flessibile=flexible .
       clauses: 2=O
       also: S V L2 (P2 S2 V2 C2 / S2 V2 C2 P2)
       not: fosse > è / sarebbe / sarà @verb-form-after(vorrebbe_che,SUBJUNCTIVE)
@@ -62,8 +70,8 @@ imagining:
       also: V L2 S2 V2 V2b M2 O2
       not: potessi > puoi / potresti @verb-form-after(vorremmo_che,SUBJUNCTIVE) / potesse @verb-agrees
     making-wishes.5:
-      say: V desidera=wish+you+POLITE@wish-with(desiderare) | T mai=ever | Vb [ di=LINKER ] vivere=live | P in=in un=INDEFINITE sobborgo=suburb tranquillo=quiet ?
-      also: desidera mai di vivere in un tranquillo sobborgo?
+      say: V desidera=wish+you+POLITE@wish-with(desiderare) | T mai=ever | Vb vivere=live | P in=in un=INDEFINITE sobborgo=suburb tranquillo=quiet ?
+      also: desidera mai vivere in un tranquillo sobborgo?
     story.1:
       say: M stanco=tired e=and cupo=gloomy , | S Tom=tom | V sbuccia=peel | O patate=potato | P nella=in+DEFINITE sua=his cucina=kitchen rovente=hot:rovente .
     story.2:
@@ -107,7 +115,9 @@ regrets:
       not: fossi > sarei / sono @form-needed(SUBJUNCTIVE) / avessi @auxiliary-choice(partire,essere)
     unreal-past.2:
       say: L2 se=if | V2 avessi=AUXILIARY+you+SUBJUNCTIVE@unreal-past-with(se_avessi_seguito) seguito=follow+PAST | O2 la=DEFINITE ricetta=recipe , | S le=DEFINITE frittelle=pancake | X non=not | V [ si=REFLEXIVE ] sarebbero=AUXILIARY+CONDITIONAL bruciate=burn-intransitive+PAST .
-      also: S X V L2 V2 O2 / L2 V2 O2 , X V S
+      also:
+        - S X V L2 V2 O2 / L2 V2 O2 , X V S
+        - S , L2 V2 O2 , X V
       not: avessi > avresti / hai @form-needed(SUBJUNCTIVE) / fossi @auxiliary-choice(seguire,avere)
     unreal-past.3:
       say: V saremmo=AUXILIARY+we+CONDITIONAL@unreal-result-with(saremmo) arrivati=arrive+PAST | T prima=earlier>soon+COMPARATIVE | L2 se=if | V2 avessimo=AUXILIARY+we+SUBJUNCTIVE@unreal-past-with(se_avessimo_scelto) scelto=choose+PAST | O2 un=INDEFINITE altro=other percorso=route .
@@ -115,7 +125,9 @@ regrets:
       not: saremmo > fossimo / saremo @form-needed(CONDITIONAL) / avremmo @auxiliary-choice(arrivare,essere)
     unreal-past.4:
       say: L2 se=if | X2 non=not | V2 fosse=AUXILIARY+SUBJUNCTIVE@unreal-past-with(se_non_fosse_arrivato) arrivato=arrive>come | S2@new-subject-last l'~=DEFINITE elicottero=helicopter , | S i=DEFINITE marinai=sailor | V sarebbero=AUXILIARY+CONDITIONAL annegati=drown+PAST .
-      also: L2 S2 X2 V2 , S V / S V L2 (S2 X2-V2)
+      also:
+        - L2 S2 X2 V2 , S V / S V L2 (S2 X2-V2)
+        - S , L2 (S2 X2-V2) , V
       not: fosse > sarebbe / è @form-needed(SUBJUNCTIVE) / avesse @auxiliary-choice(arrivare,essere)
     unreal-past.5:
       say: V si=REFLEXIVE sarebbe=AUXILIARY+she+CONDITIONAL dimessa=resign+PAST | L2 se=if | S2 il=DEFINITE [ suo=her ] datore_di_lavoro=employer | O2 l'~=she:la | V2 avesse=AUXILIARY+SUBJUNCTIVE@unreal-past-with(se_l'avesse_pagata) pagata=pay+PAST | M2 di_più=more:di_più ?
@@ -177,7 +189,9 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: V ho=AUXILIARY+i fatto=CAUSATIVE@have-done-with(fare) riparare=repair | O il=DEFINITE [ mio=my ] portatile=laptop | P in=in un=INDEFINITE negozio=store vicino=near al=to+DEFINITE mercato=market .
-      also: P V O
+      also:
+        - P V O
+        - V P O
       not: fatto riparare > fatto riparato @verb-form-after(fare,INFINITIVE) / fatto di riparare @word-not-needed(di) / riparare fatto @word-before-word(fatto,riparare)
     having-things-done.2:
       say: T la=DEFINITE settimana=week prossima=next | V faremo=CAUSATIVE+we+FUTURE@have-done-with(fare) dipingere=paint | O il=DEFINITE soffitto=ceiling della=of+DEFINITE cucina=kitchen .
@@ -185,13 +199,16 @@ getting-things-done:
         - V O T
         - la prossima settimana faremo dipingere il soffitto della cucina.
         - faremo dipingere il soffitto della cucina la prossima settimana.
+        - V T O
       not: faremo dipingere > faremo dipinto @verb-form-after(fare,INFINITIVE) / faremo a dipingere @word-not-needed(a) / saremo dipingere @have-done-with(fare)
     having-things-done.3:
       say: P dove=where | V posso=can+i | Vb far=CAUSATIVE@have-done-with(fare) tradurre=translate | O il=DEFINITE [ mio=my ] diploma=diploma | M in=into inglese=english ?
       also: P V Vb M O
     having-things-done.4:
       say: V dovrebbe=should+you+POLITE | Vb far=CAUSATIVE@have-done-with(fare) pulire=clean-verb | O il=DEFINITE camino=chimney | T prima=before dell'~=of+DEFINITE inverno=winter .
-      also: T V Vb O
+      also:
+        - T V Vb O
+        - V Vb T O
       not: far pulire > far pulito / far pulisce @verb-form-after(fare,INFINITIVE) / fa pulire @one-verb-changes
     having-things-done.5:
       say: S la=DEFINITE signora_Novak=ms-novak | V ha=AUXILIARY fatto=CAUSATIVE@have-done-with(fare) stampare=print | O nuovi=new opuscoli=brochure | M per=for il=DEFINITE convegno=conference .
@@ -199,9 +216,12 @@ getting-things-done:
         - M S V O / S V M O
         - la signora Novak ha fatto stampare opuscoli nuovi per il convegno.
         - per il convegno la signora Novak ha fatto stampare opuscoli nuovi.
+        - la signora Novak ha fatto stampare per il convegno opuscoli nuovi.
     making-and-letting.1:
       say: S il=DEFINITE cliente=client | E ci=we:ci | V ha=AUXILIARY fatto=CAUSATIVE@causative-with(fare) cambiare=change | O il=DEFINITE design=design | T@duration-after-verb tre=three volte=time-occasion .
-      also: S E V T O
+      also:
+        - S E V T O
+        - (T S) E V O
       not: fatto cambiare > fatto cambiamo / fatto cambiato @verb-form-after(fare,INFINITIVE) / fatto a cambiare @word-not-needed(a)
     making-and-letting.2:
       say: S la=DEFINITE [ mia=my ] padrona_di_casa=landlady | E mi=i:mi | V lascia=let@permission-with(lasciare) | Vb tenere=keep-store | O la=DEFINITE bicicletta=bicycle | P in=in cantina=cellar .
@@ -212,18 +232,25 @@ getting-things-done:
       not: tenere > di tenere @word-not-needed(di) / tengo / tenuto @verb-form-after(lasciare,INFINITIVE)
     making-and-letting.3:
       say: S questa=this melodia=melody | E mi=i:mi | V fa=CAUSATIVE@causative-with(fare) | T sempre=always | Vb pensare=think | O a=to>about mia=my moglie=wife .
-      also: S E V Vb T O
+      also:
+        - S E V Vb T O
+        - S T E V Vb O
       not: pensare > penso / pensato @verb-form-after(fare,INFINITIVE) / di pensare @word-not-needed(di)
     making-and-letting.4:
       say: X [ per_favore=please ] , | Xb non=not | V lasciare=let+IMPERATIVE@permission-with(lasciare) | L2 che=that-clause | S2 il=DEFINITE [ tuo=your ] cane=dog | V2 mastichi=chew+SUBJUNCTIVE | O2 il=DEFINITE tappeto=rug .
       clauses: 2=O
-      also: Xb V L2 S2 V2 O2 , X
+      also:
+        - Xb V L2 S2 V2 O2 , X
+        - Xb V , X , L2 S2 V2 O2
       not: mastichi > mastica / masticherà / masticando @verb-form-after(lasciare_che,SUBJUNCTIVE)
     making-and-letting.5:
       say: T ieri=yesterday | S Sara=sara e=and Omar=omar | V hanno=AUXILIARY lasciato=let+PAST@permission-with(lasciare) | Vb decorare=decorate | O la=DEFINITE torta=cake | E@doer-after-verb alla=to+DEFINITE figlia=daughter .
       also:
         - (T S) V Vb (O E) / S V Vb (O E) T
         - ieri Omar e Sara hanno lasciato decorare la torta alla figlia.
+        - (T S) V E Vb O / S V E Vb O T / S V Vb T O E
+        - Omar e Sara ieri hanno lasciato decorare la torta alla figlia.
+        - Omar e Sara hanno lasciato decorare la torta alla figlia ieri.
     story.1:
       say: S Omar=omar | V fa=CAUSATIVE pulire=clean-verb | O il=DEFINITE suo=his unico=only-adj completo=suit | M per=for il=DEFINITE concerto=concert della=of+DEFINITE scuola=school .
     story.2:
@@ -260,15 +287,19 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S la=DEFINITE zuppa=soup | V era=be+IMPERFECT | C così=so-degree salata=salty | L2 che=that-clause@degree-result-with(così_…_che) | S2 nessuno=nobody | V2 riusciva=manage>can | V2b a=LINKER mangiarla=eat+it .
+      also: V C S L2 S2 V2 V2b
       not: così salata che > molto salata che / così salata come / così salata di @fixed-pair(così,che)
     degree-and-result.2:
       say: S la=DEFINITE nebbia=fog | V era=be+IMPERFECT | C così=so-degree fitta=dense | L2 che=that-clause@degree-result-with(così_…_che) | X2 non=not | V2 riuscivamo=manage+we>can+we | V2b a=LINKER vedere=see | O2 il=DEFINITE ponte=bridge .
+      also: V C S L2 X2 V2 V2b O2
       not: così fitta che > troppo fitta che / così fitta come @fixed-pair(così,che) / tale fitta che @word-for-this-sense(così,tale)
     degree-and-result.3:
       say: V ha=AUXILIARY+she parlato=speak+PAST | M con=with tanta=so-degree:tanto sicurezza=confidently | L2 che=that-clause@degree-result-with(tanta_…_che) | S2 gli=DEFINITE investitori=investor | V2 hanno=AUXILIARY creduto=believe+PAST | O2 a=to ogni=every parola=word .
     degree-and-result.4:
       say: V è=AUXILIARY stata=be+PAST | C una=INDEFINITE giornata=day:la_giornata così=so-degree faticosa=exhausting | L2 che=that-clause@degree-result-with(così_…_che) | V2 mi=REFLEXIVE sono=AUXILIARY+i addormentata=fall-asleep+PAST | T2 a=at cena=dinner .
-      also: V C L2 T2 V2
+      also:
+        - V C L2 T2 V2
+        - è stata una così faticosa giornata che mi sono addormentata a cena.
     degree-and-result.5:
       say: V c'erano=exist+IMPERFECT | S@existing-thing-after-verb [ così=so-degree ] tanti=many:tanti candidati=candidate | L2 che=that-clause@degree-result-with(così_…_che) | S2 i=DEFINITE colloqui=job-interview | V2 sono=AUXILIARY durati=last-verb+PAST | T2@duration-after-verb tutta=all la=DEFINITE settimana=week .
       not: tanti > molti @word-for-this-sense(tanti,molti) / tanto @word-agrees-with(tanti,candidati) / tanti di @word-not-needed(di)
@@ -349,8 +380,10 @@ in-what-order:
       not: appena finisce > appena finire @verb-form-after(appena,INDICATIVE) / appena di finisce @word-not-needed(di) / appena come finisce @word-not-needed(come)
     time-limits.2:
       say: V mescola=stir+IMPERATIVE | M delicatamente=gently | O il=DEFINITE composto=mixture | L2 finché=until@until-with(finché) | V2 [ non=PARTICLE@empty-negative(finché) ] diventa=become | C2 liscio=smooth .
-      also: V O M L2 V2 C2 / V M L2 O V2 C2
-      not: finché > fino @word-for-this-sense(finché,fino) / fino_a @word-for-this-sense(finché,fino_a) / finché che @word-not-needed(che)
+      also:
+        - V O M L2 V2 C2 / V M L2 O V2 C2
+        - L2 V2 C2 , V (M O)
+      not: finché > fino @word-for-this-sense(finché,fino) / fino_a @word-for-this-sense(finché,fino_a) / finché di @word-not-needed(di)
     time-limits.3:
       say: L2 appena=as-soon-as@as-soon-as-with(appena) | V2@verb-before-new-subject è=AUXILIARY apparsa=appear+PAST | S2@new-subject-last la=DEFINITE direttrice_d'orchestra=conductor:la_direttrice_d'orchestra , | S il=DEFINITE pubblico=audience | V ha=AUXILIARY cominciato=begin+PAST | Vb ad=LINKER applaudire=clap .
       also: L2 S2 V2 , S V Vb / S V Vb L2 (S2 V2) / S , L2 (S2 V2) , V Vb
@@ -360,7 +393,9 @@ in-what-order:
       not: finché non riceviamo > fino non riceviamo @word-for-this-sense(finché,fino) / finché non ricevere @verb-agrees / finché riceviamo non @word-before-word(non,riceviamo)
     time-limits.5:
       say: S i=DEFINITE pedoni=pedestrian | V hanno=AUXILIARY | Vb aspettato=wait+PAST | M pazientemente=patiently | L2 finché=until@until-with(finché) | S2 il=DEFINITE semaforo=traffic-light | V2 [ non=PARTICLE@empty-negative(finché) ] è=AUXILIARY diventato=become+PAST | C2 verde=green .
-      also: S V M Vb L2 S2 V2 C2 / S V Vb M L2 V2 C2 S2 / L2 S2 V2 C2 , S V Vb M
+      also:
+        - S V M Vb L2 S2 V2 C2 / S V Vb M L2 V2 C2 S2 / L2 S2 V2 C2 , S V Vb M
+        - S V M Vb L2 V2 C2 S2 / L2 S2 V2 C2 , S V M Vb / (S M) V Vb L2 S2 V2 C2
     story.1:
       say: S Nina=nina | V ha=AUXILIARY lavorato=work+PAST | O alla=at+DEFINITE tesi=thesis | L2 finché=until , | T2 all'~=at+DEFINITE alba=dawn , | S2 il=DEFINITE portatile=laptop | V2 si=REFLEXIVE è=AUXILIARY guastato=break-down+PAST | M2 all'improvviso=suddenly .
     story.2:
@@ -396,19 +431,20 @@ making-a-case:
       notes: either-or-with(o_…_o) neither-nor-with(né_…_né)
   sentences:
     adding-a-point.1:
-      say: S questo=this appartamento=apartment | X non=not | V è=be | Xb solo=only@not-only-with(non_solo,ma_anche) | C accogliente=cozy , | Cb ma=but anche=also economico=affordable .
+      say: S questo=this appartamento=apartment | X non=not | V è=be | Xb solo=only@not-only-with(non_solo,ma_anche) | C accogliente=cozy , | Cb ma=but [ anche=also ] economico=affordable .
       also: S (X Xb V / V X Xb) C , Cb / X Xb S V C , Cb
       not: ma anche > e anche / ma neanche @fixed-pair(non_solo,ma_anche) / anche ma @word-before-word(ma,anche)
     adding-a-point.2:
-      say: S l'~=DEFINITE energia=energy solare=solar | X non=not | V è=be | Xb solo=only@not-only-with(non_solo,ma_anche) | C più=more pulita=clean , | Cb ma=but anche=also più=more economica=cheap | M del=than:di+DEFINITE carbone=coal .
+      say: S l'~=DEFINITE energia=energy solare=solar | X non=not | V è=be | Xb solo=only@not-only-with(non_solo,ma_anche) | C più=more pulita=clean , | Cb ma=but [ anche=also ] più=more economica=cheap | M del=than:di+DEFINITE carbone=coal .
       also: (S (X V Xb / X Xb V / V X Xb) / X Xb S V) (C , Cb M / C M , Cb)
       not: solo > sola / soli @word-never-changes(solo) / unico @fixed-pair(non_solo,ma_anche)
     adding-a-point.3:
-      say: X non=not | Xb solo=only@not-only-with(non_solo,ma_anche) | V ha=AUXILIARY+you+POLITE | Vb individuato=identify+PAST | O il=DEFINITE problema=problem , | L2 ma=but | V2 ha=AUXILIARY | X2 anche=also | V2b trovato=find+PAST | O2 una=INDEFINITE soluzione=solution .
+      say: X non=not | Xb solo=only@not-only-with(non_solo,ma_anche) | V ha=AUXILIARY+you+POLITE | Vb individuato=identify+PAST | O il=DEFINITE problema=problem , | L2 ma=but | V2 ha=AUXILIARY | X2 [ anche=also ] | V2b trovato=find+PAST | O2 una=INDEFINITE soluzione=solution .
       clauses: 2=main
       also:
         - X (Xb V) Vb O , L2 V2 (X2 V2b) O2
         - X (Xb V) Vb O , V2 (X2 V2b) O2 ~L2
+        - (V X Xb / X V Xb) Vb O , L2 X2 V2b O2 ~V2
     adding-a-point.4:
       say: S i=DEFINITE vaccini=vaccine | V proteggono=protect | O non=not solo=only@not-only-with(non_solo,ma_anche) i=DEFINITE nostri=our figli=child:il_figlio , | Ob ma=but [ anche=also ] l'~=DEFINITE intera=whole comunità=community .
       also:
@@ -416,11 +452,16 @@ making-a-case:
         - i vaccini non solo proteggono i nostri figli, ma anche l'intera comunità.
       not: non solo > no solo @word-for-this-sense(non,no) / solo non @word-before-word(non,solo) / non soli @word-never-changes(solo)
     adding-a-point.5:
-      say: X non=not | V è=be+she | Xb solo=only@not-only-with(non_solo,ma_anche) | C una=INDEFINITE [ mia=my ] collega=colleague , | Cb ma=but anche=also la=DEFINITE mia=my migliore=good:migliore+SUPERLATIVE>close-adj amica=friend .
-      also: (X Xb V / V X Xb) C , Cb
+      say: X non=not | V è=be+she | Xb solo=only@not-only-with(non_solo,ma_anche) | C [ una=INDEFINITE ] [ mia=my ] collega=colleague , | Cb ma=but [ anche=also ] la=DEFINITE mia=my migliore=good:migliore+SUPERLATIVE>close-adj amica=friend .
+      also:
+        - (X Xb V / V X Xb) C , Cb
+        - non è solo una mia collega, ma anche la mia amica migliore.
+        - è non solo una mia collega, ma anche la mia amica migliore.
+        - non solo è una mia collega, ma anche la mia amica migliore.
     one-or-none.1:
       say: V possiamo=can+we | Vb [ o=either@either-or-with(o_…_o) ] rimandare=postpone | O il=DEFINITE convegno=conference | L2 o=or | V2 tenerlo=hold-event+it | M2 online=online .
       clauses: 2=main
+      also: o possiamo rimandare il convegno o tenerlo online.
       not: o tenerlo > né tenerlo / ma tenerlo @either-or-with(o_…_o) / o tenendolo @verb-form-after(potere,INFINITIVE)
     one-or-none.2:
       say: X non=not | V ho=have+i | O né=neither@neither-nor-with(né_…_né) il=DEFINITE tempo=time | Ob né=nor l'~=DEFINITE energia=energy | M per=for un=INDEFINITE litigio=argument-quarrel .
@@ -429,6 +470,8 @@ making-a-case:
         - non ho il tempo né l'energia per un litigio.
         - non ho tempo né energia per un litigio.
         - non ho né tempo né energia per un litigio.
+        - non ho né energia né tempo per un litigio.
+        - non ho l'energia né il tempo per un litigio.
       not: non ho né > ho né @negative-concord(né) / non ho ne @word-for-this-sense(né,ne) / non ho no @neither-nor-with(né_…_né)
     one-or-none.3:
       say: V può=can+you+POLITE | Vb presentare=submit | O la=DEFINITE [ sua=your:suo+POLITE ] domanda=application | L@either-or-with(o_…_o) [ o=either ] | M online=online | Lb@either-or-with(o_…_o) o=or | Mb di_persona=in-person .
@@ -482,7 +525,10 @@ adding-detail:
     owner-or-place.2:
       say: S questa=this | V è=be | C la=DEFINITE casetta=cottage | P2 dove=where-link@where-clause-with(dove) | V2 abbiamo=AUXILIARY+we passato=spend-time+PAST | O2 la=DEFINITE [ nostra=our ] prima=first estate=summer | M2 insieme=together .
       clauses: 2=in-C
-      also: (S V) C P2 V2 (O2 M2)
+      also:
+        - (S V) C P2 V2 (O2 M2)
+        - V C P2 V2 (O2 M2) ~S
+        - C P2 V2 (O2 M2) V S
       not: dove > cui / quale / chi @where-clause-with(dove)
     owner-or-place.3:
       say: S i=DEFINITE passeggeri=passenger | S2 i=DEFINITE cui=whose-link@whose-with(i_cui) voli=flight | V2 sono=AUXILIARY stati=PASSIVE annullati=cancel | V riceveranno=receive+FUTURE | O un=INDEFINITE risarcimento=compensation .
@@ -499,11 +545,16 @@ adding-detail:
     extra-information.1:
       say: S il=DEFINITE mio=my vicino=neighbor , | S2 [ che=RELATIVE@extra-information | V2 è=be ] | C2 [ un=INDEFINITE ] ingegnere=engineer in_pensione=retired , | R mi=i:mi>my | V ha=AUXILIARY riparato=repair+PAST | O il=DEFINITE telescopio=telescope .
       clauses: 2=in-S
+      also: il vicino, che è un ingegnere in pensione, ha riparato il mio telescopio.
       not: che > chi @word-for-this-sense(che,chi) / cui @word-for-this-sense(che,cui) / che lui @word-not-needed(lui)
     extra-information.2:
       say: S il=DEFINITE vecchio=old mulino=mill , | S2 [ che=RELATIVE@extra-information | V2 è=AUXILIARY ] rimasto=remain>be | C2 vuoto=empty | T2 per=for decenni=decade , | T adesso=now | V è=be | C un=INDEFINITE museo=museum .
       clauses: 2=in-S
-      also: S , S2 (V2 (C2 T2) / T2 V2 C2) , ((T V) C / V C T)
+      also:
+        - S , S2 (V2 (C2 T2) / T2 V2 C2) , ((T V) C / V C T)
+        - T S , S2 V2 (C2 T2) , V C
+        - il mulino vecchio, che è rimasto vuoto per decenni, adesso è un museo.
+        - il vecchio mulino, vuoto per decenni, adesso è un museo.
       not: che > chi @word-for-this-sense(che,chi) / quale @word-for-this-sense(che,quale) / cui @word-for-this-sense(che,cui)
     extra-information.3:
       say: S la=DEFINITE signora_Novak=ms-novak , | S2 che=RELATIVE@extra-information | T2 di_rado=seldom | V2 loda=praise | O2 qualcuno=anyone , | V ha=AUXILIARY definito=call-name+PAST | O il=DEFINITE mio=my schizzo=sketch | C@complement-after-object un=INDEFINITE capolavoro=masterpiece .
@@ -570,6 +621,7 @@ decisions:
       not: leggere > leggendo / leggi @verb-form-after(senza,INFINITIVE) / di leggere @word-not-needed(di)
     action-left-out.5:
       say: L2 invece_di=instead-of@instead-with(invece_di) | V2 vendere=sell+INFINITIVE | O2 il=DEFINITE [ loro=their ] pianoforte=piano , | O l'~=it:lo | V hanno=AUXILIARY+they donato=donate+PAST | R a=to una=INDEFINITE scuola=school .
+      also: O V R , L2 V2 O2
     preferring-an-action.1:
       say: V preferisco=prefer+i | Vb camminare=walk | L2 piuttosto_che=than:piuttosto_che@preference-with(piuttosto_che) | V2 prendere=take-transport+INFINITIVE | O2 un=INDEFINITE autobus=bus affollato=crowded .
       also: L2 V2 O2 , V Vb
@@ -577,7 +629,10 @@ decisions:
     preferring-an-action.2:
       say: V preferisci=prefer+you@preference-with(preferire) | Vb tritare=chop | O le=DEFINITE cipolle=onion | L2 o=or | V2 sbucciare=peel | O2 le=DEFINITE patate=potato ?
       clauses: 2=main
-      also: V V2 O2 L2 Vb O
+      also:
+        - V V2 O2 L2 Vb O
+        - preferisci tritare cipolle o sbucciare patate?
+        - preferisci sbucciare patate o tritare cipolle?
       not: tritare > triti / tritando @verb-form-after(preferire,INFINITIVE) / a tritare @word-not-needed(a)
     preferring-an-action.3:
       say: S molti=many dipendenti=employee | V preferiscono=prefer | Vb lavorare=work | P da=from casa=home | L2 piuttosto_che=than:piuttosto_che@preference-with(piuttosto_che) | V2 fare_i_pendolari=commute+INFINITIVE | T2 ogni=every giorno=day .
@@ -587,7 +642,7 @@ decisions:
       also: L2 V2 O2 , V Vb O
       not: ingannare > inganniamo / ingannando / ingannato @verb-form-after(piuttosto_che,INFINITIVE)
     preferring-an-action.5:
-      say: S Sara=sara | V preferisce=prefer | Vb risolvere=solve | O i=DEFINITE problemi=problem | L2 piuttosto_che=than:piuttosto_che@preference-with(piuttosto_che) | V2 lamentarsene=complain+INFINITIVE+they@pronoun-in-word .
+      say: S Sara=sara | V preferisce=prefer | Vb risolvere=solve | O [ i=DEFINITE ] problemi=problem | L2 piuttosto_che=than:piuttosto_che@preference-with(piuttosto_che) | V2 lamentarsene=complain+INFINITIVE+they@pronoun-in-word .
       also: L2 V2 , S V Vb O / S , L2 V2 , V Vb O
     story.1:
       say: S un=INDEFINITE prestigioso=prestigious ospedale=hospital in=in Canada=canada | V offre=offer | R a=to Sara=sara | O un=INDEFINITE posto=job:il_posto ben_pagato=well-paid come=as direttrice=director:la_direttrice .
@@ -630,12 +685,16 @@ in-a-meeting:
     said-or-believed.1:
       say: V si=IMPERSONAL dice=say@hearsay-with(si_dice_che) | L2 [ che=that-clause ] | S2 la=DEFINITE nuova=new direttrice=director:la_direttrice | V2 sia=be+SUBJUNCTIVE | C2 molto=very esigente=demanding .
       clauses: 2=S
-      also: S2 V L2 V2 C2
+      also:
+        - S2 V L2 V2 C2
+        - si dice che la direttrice nuova sia molto esigente.
       not: si dice che > si dicono che @verb-agrees / dice si che @word-before-word(si,dice) / si dice di @that-clause-with(che)
     said-or-believed.2:
-      say: V si=IMPERSONAL prevede=expect:prevedere@hearsay-with(si_prevede_che) | L2 che=that-clause | T2 l'~=DEFINITE anno=year prossimo=next | S2 i=DEFINITE nostri=our profitti=profit | V2 aumentino=rise+SUBJUNCTIVE | M2 notevolmente=significantly .
+      say: V si=IMPERSONAL prevede=expect:prevedere@hearsay-with(si_prevede_che) | L2 [ che=that-clause ] | T2 l'~=DEFINITE anno=year prossimo=next | S2 i=DEFINITE nostri=our profitti=profit | V2 aumentino=rise+SUBJUNCTIVE | M2 notevolmente=significantly .
       clauses: 2=S
-      also: V L2 S2 (T2 V2-M2) / T2 V L2 S2 V2 M2
+      also:
+        - V L2 S2 (T2 V2-M2) / T2 V L2 S2 V2 M2
+        - S2 V L2 V2 M2 T2
     said-or-believed.3:
       say: V si=IMPERSONAL ritiene=believe:ritenere@hearsay-with(si_ritiene_che) | L2 [ che=that-clause ] | S2 un=INDEFINITE cavo=cable difettoso=faulty | V2 abbia=AUXILIARY+SUBJUNCTIVE causato=cause+PAST | O2 l'~=DEFINITE incendio=fire-blaze .
       clauses: 2=S
@@ -704,22 +763,31 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S Omar=omar | V è=be | C [ un=INDEFINITE ] ottimista=optimist , | L2 mentre=whereas@whereas-with(mentre) | S2 sua=his moglie=wife | V2 è=be | C2 [ una=INDEFINITE ] pessimista=pessimist .
-      also: L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+      also:
+        - L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+        - S2 V2 C2 , L2 S V C
       not: mentre > durante @word-for-this-sense(mentre,durante) / invece_di @word-for-this-sense(mentre,invece_di) / mentre di @word-not-needed(di)
     contrasting-facts.2:
       say: E@experiencer-first a=to me=i:me | V piace=like | S l'~=DEFINITE architettura=architecture contemporanea=contemporary , | L2 mentre=whereas@whereas-with(mentre) | S2 [ il=DEFINITE ] mio=my fratello_maggiore=older-brother | V2 preferisce=prefer | O2 i=DEFINITE castelli=castle medievali=medieval .
       also: L2 E V S , S2 V2 O2 / L2 S2 V2 O2 , E V S / S2 V2 O2 , L2 E V S
     contrasting-facts.3:
       say: S la=DEFINITE popolazione=population urbana=urban | V cresce=grow , | L2 mentre=whereas@whereas-with(mentre) | S2 quella=that>population@stand-in-word(quella) rurale=rural | V2 si=REFLEXIVE riduce=shrink .
-      also: L2 (S V) , (S2 V2) / (S V) , L2 (S2 V2)
+      also:
+        - L2 (S V) , (S2 V2) / (S V) , L2 (S2 V2)
+        - la popolazione rurale si riduce, mentre quella urbana cresce.
+        - mentre la popolazione rurale si riduce, quella urbana cresce.
       not: mentre quella > durante quella @word-for-this-sense(mentre,durante) / mentre quello @word-agrees-with(quella,popolazione) / quella mentre @linker-first
     contrasting-facts.4:
       say: S [ tu=you ] | V hai=have | O uno=INDEFINITE stipendio=salary fisso=fixed , | L2 mentre=whereas@whereas-with(mentre) | S2 il=DEFINITE mio=my reddito=income | V2 cambia=change-intransitive | T2 ogni=every mese=month .
-      also: L2 S V O , S2 V2 T2 / S V O , L2 (T2 S2) V2 / S2 V2 T2 , L2 S V O / L2 S2 V2 T2 , S V O
+      also:
+        - L2 S V O , S2 V2 T2 / S V O , L2 (T2 S2) V2 / S2 V2 T2 , L2 S V O / L2 S2 V2 T2 , S V O
+        - L2 S V O , (T2 S2) V2
       not: cambia > cambi / cambiare / cambiando @verb-form-after(mentre,INDICATIVE)
     contrasting-facts.5:
       say: S i=DEFINITE gufi=owl | T di_solito=usually | V cacciano=hunt | Tb di=of>at notte=night , | L2 mentre=whereas@whereas-with(mentre) | S2 le=DEFINITE aquile=eagle | V2 [ cacciano=hunt ] | T2 di=of>in giorno=daytime .
-      also: ((S T) V / S V T) Tb , L2 S2 V2 T2 / L2 ((S T) V / S V T) Tb , S2 V2 T2
+      also:
+        - ((S T) V / S V T) Tb , L2 S2 V2 T2 / L2 ((S T) V / S V T) Tb , S2 V2 T2
+        - S V Tb , T , L2 S2 V2 T2
     despite-obstacles.1:
       say: M nonostante=despite@despite-with(nonostante) la=DEFINITE forte=heavy-intense pioggia=rain , | V ha=AUXILIARY+she finito=finish+PAST | O la=DEFINITE sua=her prima=first maratona=marathon .
       also:

@@ -27,25 +27,35 @@ emphasis:
     singling-out.3:
       say: V@single-out-with(è_stata_…_a) è=AUXILIARY stata=be+PAST | S lei=you:lei+POLITE | V2 a=LINKER@single-out-with(è_stata_…_a) rassicurarmi=reassure+INFINITIVE+i | L3 quando=when-link | V3 volevo=want+i+IMPERFECT | V3b chiudere=close | O3 lo=DEFINITE studio=studio .
       clauses: 3=under-2
-      also: L3 V3 V3b O3 , (V-S V2) / V2 L3 V3 V3b O3 V S
+      also:
+        - L3 V3 V3b O3 , (V-S V2) / V2 L3 V3 V3b O3 V S
+        - V S , L3 V3 V3b O3 , V2
       not: è stata > ha stata @auxiliary-choice(stato,essere) / è stato @form-matches-listener / sei stata @verb-agrees
     singling-out.4:
       say: V@single-out-with(è_…_che) è=be | P a=at Tokyo=tokyo | L2 che=that-clause@single-out-with(è_…_che) | V2 abbiamo=AUXILIARY+we collaborato=collaborate+PAST | T2 per_la_prima_volta=first-time | O2 a=at un=INDEFINITE grande=large progetto=project .
       also:
         - V P L2 (T2 V2 O2 / V2 O2 T2)
         - è a Tokyo che abbiamo collaborato per la prima volta a un progetto grande.
+        - è a Tokyo che per la prima volta abbiamo collaborato a un progetto grande.
+        - è a Tokyo che abbiamo collaborato a un progetto grande per la prima volta.
     singling-out.5:
       say: V@single-out-with(è_…_a) è=be | S il=DEFINITE suo=his sarcasmo=sarcasm , | X@aside-after-phrase non=not le=DEFINITE sue=his critiche=criticism , | V2 a=LINKER@single-out-with(è_…_a) offendere=offend+INFINITIVE | O2 i=DEFINITE colleghi=colleague .
       also: V S V2 O2 , X / V2 O2 V S , X
     leading-up.1:
       say: S quello=that>what@lead-up-with(quello_che) | S2 che=RELATIVE | E2 mi=i:mi | V2 serve=need:servire | V è=be | C una=INDEFINITE stanza=room spaziosa=spacious con=with [ una=INDEFINITE ] buona=good ventilazione=ventilation .
       clauses: 2=in-S
-      also: C V S S2 E2 V2
+      also:
+        - C V S S2 E2 V2
+        - V C S S2 E2 V2
+        - quello che mi serve è una spaziosa stanza con una buona ventilazione.
+        - quello che mi serve è una stanza spaziosa con una ventilazione buona.
       not: quello che > che @word-needed(quello) / quello @word-needed(che) / quello chi @word-for-this-sense(che,chi)
     leading-up.2:
       say: S ciò=that:ciò>what@lead-up-with(ciò_che) | O2 che=RELATIVE | V2 ammiriamo=admire+we | M2 di_più=most:di_più | P2 in=in>about Nina=nina | V è=be | C la=DEFINITE [ sua=her ] resilienza=resilience nei=in+DEFINITE momenti=moment>times-period difficili=difficult .
       clauses: 2=in-S
-      also: S O2 (V2 P2 M2 / P2 V2 M2) V C / C V S O2 V2 M2 P2 / P2 , S O2 V2 M2 V C
+      also:
+        - S O2 (V2 P2 M2 / P2 V2 M2) V C / C V S O2 V2 M2 P2 / P2 , S O2 V2 M2 V C
+        - S O2 M2 V2 P2 V C / V C S O2 V2 M2 P2
     leading-up.3:
       say: S ciò=that:ciò>what@lead-up-with(ciò_che) | S2 che=RELATIVE | V2 preoccupa=worry-someone | O2 i=DEFINITE ricercatori=researcher | V è=be | C la=DEFINITE perdita=loss di=of biodiversità=biodiversity nei=in+DEFINITE nostri=our fiumi=river .
       clauses: 2=in-S
@@ -58,6 +68,9 @@ emphasis:
         - T2 , S O2 V2 V C / S O2 V2 V C T2 / C V S O2 V2 T2
         - tutto quello che voglio dopo una noiosa riunione è una passeggiata rigenerante.
         - dopo una noiosa riunione, tutto quello che voglio è una passeggiata rigenerante.
+        - S O2 , T2 , V2 V C / T2 , C V S O2 V2
+        - tutto quello che voglio dopo una riunione noiosa è una rigenerante passeggiata.
+        - tutto quello che voglio dopo una noiosa riunione è una rigenerante passeggiata.
       not: quello che > che @word-needed(quello) / quello @word-needed(che) / cosa @lead-up-with(tutto_quello_che)
     leading-up.5:
       say: S quello=that>what@lead-up-with(quello_che) | O2 che=RELATIVE | V2 dovrebbe=should+you+POLITE | V2b fare=do | T2 per_prima_cosa=first-adv | V è=be | V3 scollegare=unplug+INFINITIVE | O3 ogni=every elettrodomestico=appliance della=of+DEFINITE cucina=kitchen .
@@ -115,17 +128,24 @@ whatever-happens:
       not: possa > puoi / potere @verb-form-after(per_quanto,SUBJUNCTIVE) / possano @verb-agrees
     no-matter-how.3:
       say: L2 per_quanto=no-matter:per_quanto@no-matter-with(per_quanto) | T2@opener-first(per_quanto) spesso=often | V2 puliamo=clean-verb+we+SUBJUNCTIVE | O2 il=DEFINITE balcone=balcony , | S i=DEFINITE piccioni=pigeon | V tornano=return | T sempre=always .
-      also: L2 (T2 V2) O2 , (S V-T) / S V T , L2 (T2 V2) O2 / L2 V2 O2 T2 , S V T
+      also:
+        - L2 (T2 V2) O2 , (S V-T) / S V T , L2 (T2 V2) O2 / L2 V2 O2 T2 , S V T
+        - S , L2 (T2 V2) O2 , V T / S V T , L2 V2 O2 T2
     no-matter-how.4:
       say: S un=INDEFINITE giornalista=journalist | V deve=must | Vb verificare=check:verificare | O ogni=every voce=rumor:la_voce , | L2 per_quanto=no-matter:per_quanto@no-matter-with(per_quanto) | C2@opener-first(per_quanto) plausibile=plausible | V2 [ sembri=sound-verb+SUBJUNCTIVE ] .
       also: S V Vb O , L2 V2 C2 / L2 (C2 V2) , S V Vb O
       not: sembri > sembra / sembrare @verb-form-after(per_quanto,SUBJUNCTIVE) / sembrino @verb-agrees
     no-matter-how.5:
       say: L2 per_quanto=no-matter:per_quanto@no-matter-with(per_quanto) | S2 il=DEFINITE compito=task | V2 possa=may+SUBJUNCTIVE | V2b sembrare=seem | C2 scoraggiante=daunting , | S queste=this donne=woman | O lo=it:lo | V porteranno_a_termine=finish:portare_a_termine+FUTURE .
-      also: L2 (C2 (S2 V2-V2b) / V2 V2b C2 S2) , S O V / S O V , L2 (S2 V2 V2b C2 / C2 (S2 V2-V2b))
+      also:
+        - L2 (C2 (S2 V2-V2b) / V2 V2b C2 S2) , S O V / S O V , L2 (S2 V2 V2b C2 / C2 (S2 V2-V2b))
+        - L2 (C2 V2-V2b) , S V S2 / S V S2 , L2 (C2 V2-V2b) ~O
+        - S , L2 (S2 V2 V2b C2 / C2 (S2 V2-V2b)) , O V
     covering-every-case.1:
       say: S2@opener-first(qualunque_cosa) qualunque_cosa=whatever@no-matter-with(qualunque_cosa) | V2 succeda=happen+SUBJUNCTIVE | P2 al=at+DEFINITE lavoro=work-noun , | V puoi=can+you | T sempre=always | Vb confidarti=confide | M con=with me=i:me .
-      also: V (T Vb) M , S2 V2 P2 / S2 V2 P2 , V Vb T M
+      also:
+        - V (T Vb) M , S2 V2 P2 / S2 V2 P2 , V Vb T M
+        - V Vb T M , S2 V2 P2 / P2 , S2 V2 , V (T Vb) M
       not: succeda > succedere / succedendo @verb-form-after(qualunque_cosa,SUBJUNCTIVE) / succedano @verb-agrees
     covering-every-case.2:
       say: S2@opener-first(chiunque) chiunque=whoever@no-matter-with(chiunque) | V2 abbia=AUXILIARY+SUBJUNCTIVE progettato=design-verb+PAST | O2 questo=this ingegnoso=ingenious meccanismo=mechanism | V sapeva=know+IMPERFECT | O molto=much | M di=of>about orologi=clock .
@@ -187,28 +207,40 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 se=if | T2 ieri_sera=last-night | V2 avessi=AUXILIARY+i+SUBJUNCTIVE caricato=charge-battery+PAST | O2 il=DEFINITE telefono=phone , | T adesso=now | X non=not | V [ ci=REFLEXIVE ] saremmo=be+we+CONDITIONAL@mixed-condition | C persi=lost .
-      also: L2 (T2 V2-O2) , (T X-V-C) / (T X-V-C) L2 (T2 V2-O2)
+      also:
+        - L2 (T2 V2-O2) , (T X-V-C) / (T X-V-C) L2 (T2 V2-O2)
+        - L2 V2 T2 O2 , (T X-V-C) / (T X-V-C) L2 V2 T2 O2
       not: avessi > avrei / ho @form-needed(SUBJUNCTIVE) / fossi @auxiliary-choice(caricare,avere)
     another-present.2:
       say: L2 se=if | V2 avessi=AUXILIARY+you+SUBJUNCTIVE indossato=wear+PAST | O2 scarpe=shoe migliori=good:migliore+COMPARATIVE , | T adesso=now | X non=not | V avresti=have+you+CONDITIONAL@mixed-condition | O [ le=DEFINITE ] vesciche=blister .
-      also: L2 V2 O2 , X V O T / (T X-V-O) L2 V2 O2
+      also:
+        - L2 V2 O2 , X V O T / (T X-V-O) L2 V2 O2
+        - L2 V2 O2 , X V T O / X V T O L2 V2 O2
+        - se avessi indossato migliori scarpe, adesso non avresti le vesciche.
       not: avresti > abbia / hai / avrai @form-needed(CONDITIONAL)
     another-present.3:
       say: T oggi=today | V sarebbe=be+he+CONDITIONAL@mixed-condition | C [ un=INDEFINITE ] falegname=carpenter | L2 se=if | V2 avesse=AUXILIARY+he+SUBJUNCTIVE finito=finish+PAST | O2 l'~=DEFINITE apprendistato=apprenticeship .
-      also: L2 V2 O2 , (T V C / V (T C)) / V (T C) L2 V2 O2
+      also:
+        - L2 V2 O2 , (T V C / V (T C)) / V (T C) L2 V2 O2
+        - T , L2 V2 O2 , V C
       not: avesse > avrebbe / ha @form-needed(SUBJUNCTIVE) / abbia @unreal-past-with(se_avesse_finito)
     another-present.4:
       say: L2 se=if | X2 non=not | V2 avessero=AUXILIARY+they+SUBJUNCTIVE sperperato=squander+PAST | O2 l'~=DEFINITE eredità=inheritance , | V avrebbero=have+they+CONDITIONAL>own-verb+they@mixed-condition | T ancora=still | O il=DEFINITE frutteto=orchard .
-      also: V T O L2 X2 V2 O2
+      also:
+        - V T O L2 X2 V2 O2
+        - L2 X2 V2 O2 , T V O
     another-present.5:
       say: T oggi=today | S Sara=sara | V sarebbe=be+CONDITIONAL@mixed-condition | C [ un=INDEFINITE ] medico=doctor | L2 se=if | S2 i=DEFINITE [ suoi=her ] genitori=parent | X2 non=not | V2 avessero=AUXILIARY+SUBJUNCTIVE sacrificato=sacrifice-verb+PAST | O2 [ così=so-degree ] tanto=much:tanto ?
-      also: S (T V C / V (T C)) L2 S2 X2 V2 O2 / L2 S2 X2 V2 O2 , ((T S) V C / S V (T C))
+      also:
+        - S (T V C / V (T C)) L2 S2 X2 V2 O2 / L2 S2 X2 V2 O2 , ((T S) V C / S V (T C))
+        - S , L2 S2 X2 V2 O2 , (T V C / V (T C)) / T , L2 S2 X2 V2 O2 , S V C
     deducing-the-past.1:
-      say: S qualcuno=someone | V deve=must-deduction@past-deduction-with(deve_aver) | Vb aver=AUXILIARY mangiato=eat+PAST | O la=DEFINITE torta=cake , | L2 perché=because | V2 ci=exist+PART sono=exist | S2@existing-thing-after-verb briciole=crumb | P2 dappertutto=everywhere .
+      say: S qualcuno=someone | V deve=must-deduction@past-deduction-with(deve_aver) | Vb aver=AUXILIARY mangiato=eat+PAST | O la=DEFINITE torta=cake , | L2 [ perché=because ] | V2 ci=exist+PART sono=exist | S2@existing-thing-after-verb briciole=crumb | P2 dappertutto=everywhere .
       also: S V Vb O , L2 (P2 V2) S2
       not: aver mangiato > ha mangiato @one-verb-changes / essere mangiato @auxiliary-choice(mangiare,avere) / aver mangiare @verb-form-after(aver,PARTICIPLE)
     deducing-the-past.2:
-      say: S il=DEFINITE [ tuo=your ] passaporto=passport | X non=not | V può=can@past-deduction-with(non_può_essere) | Vb essere=AUXILIARY scaduto=expire+PAST , | L2 perché=because | O2 l'~=it:lo | V2 hai=AUXILIARY+you rinnovato=renew+PAST | T2 solo=only l'~=DEFINITE anno=year scorso=last-previous .
+      say: S il=DEFINITE [ tuo=your ] passaporto=passport | X non=not | V può=can@past-deduction-with(non_può_essere) | Vb essere=AUXILIARY scaduto=expire+PAST , | L2 [ perché=because ] | O2 l'~=it:lo | V2 hai=AUXILIARY+you rinnovato=renew+PAST | T2 solo=only l'~=DEFINITE anno=year scorso=last-previous .
+      also: S X V Vb , L2 T2 O2 V2
       not: essere scaduto > avere scaduto @auxiliary-choice(scadere,essere) / è scaduto @one-verb-changes / essere scaduta @verb-agrees-gender
     deducing-the-past.3:
       say: V potrei=may+i+CONDITIONAL@possibility-with(potrei) | Vb aver=AUXILIARY smarrito=misplace+PAST | O la=DEFINITE ricevuta=receipt | L2 mentre=while | V2 riordinavo=tidy-verb+i+IMPERFECT | O2 l'~=DEFINITE ufficio=office .
@@ -217,12 +249,15 @@ hindsight:
     deducing-the-past.4:
       say: S i=DEFINITE termosifoni=radiator | V sono=be | C freddi=cold , | L2 quindi=so | S2 il=DEFINITE riscaldamento=heating | V2 deve=must-deduction@past-deduction-with(deve_essersi) | V2b essersi=AUXILIARY+REFLEXIVE fermato=stop+PAST | T2 durante=during la=DEFINITE notte=night .
       clauses: 2=main
-      also: S V C , L2 ((T2 S2) V2 V2b / T2 V2 V2b S2 / V2 V2b S2 T2)
+      also:
+        - S V C , L2 ((T2 S2) V2 V2b / T2 V2 V2b S2 / V2 V2b S2 T2)
+        - S V C , S2 (L2 V2) V2b T2
     deducing-the-past.5:
       say: S gli=DEFINITE alpinisti=mountaineer | V potrebbero=may+CONDITIONAL@possibility-with(potrebbero) | Vb essere=AUXILIARY tornati_indietro=turn-back+PAST | M a_causa=because-of del=of+DEFINITE terreno=terrain difficile=difficult .
       also:
         - M , S V Vb / S , M , V Vb
         - gli alpinisti potrebbero essere tornati indietro a causa del difficile terreno.
+        - a causa del difficile terreno, gli alpinisti potrebbero essere tornati indietro.
     story.1:
       say: S Mia=mia | V trovò=find+AORIST | O un=INDEFINITE mazzo=bouquet di=of violette=violet | P davanti=in-front alla=at+DEFINITE porta=door del=of+DEFINITE suo=her studio=studio , | L2 ma=but | X2 non=not | V2 c'era=exist+IMPERFECT | S2@existing-thing-after-verb nessun=none biglietto=note .
       clauses: 2=main
@@ -265,8 +300,10 @@ saying-it-briefly:
         - brontolare → brontolando
   sentences:
     act-after-act.1:
-      say: V2 vagliata=scrutinize+PARTICIPLE@verb-agrees-with-object | O2 ogni=every pagina=page del=of+DEFINITE contratto=contract , | S la=DEFINITE signora_Novak=ms-novak | O l'~=it:lo | V ha=AUXILIARY | T finalmente=finally | Vb firmato=sign+PAST .
-      also: V2 O2 , ((S T) O V Vb / S O V Vb T) / S , V2 O2 , (T O V Vb / O V (T Vb))
+      say: V2 vagliata=scrutinize+PARTICIPLE@verb-agrees-with-object | O2 ogni=every pagina=page del=of+DEFINITE contratto=contract , | S la=DEFINITE signora_Novak=ms-novak | O [ l'~=it:lo ] | V ha=AUXILIARY | T finalmente=finally | Vb firmato=sign+PAST .
+      also:
+        - V2 O2 , ((S T) O V Vb / S O V Vb T) / S , V2 O2 , (T O V Vb / O V (T Vb))
+        - S O V T Vb , V2 O2
       not: vagliata > vagliato / vagliate @verb-agrees-with-object / vagliare @form-needed(PARTICIPLE)
     act-after-act.2:
       say: V2 [ essendo=AUXILIARY+GERUND@shared-subject ] cresciuta=grow-up+PAST | P2 in=in Canada=canada , | V sono=be+i | C abituata=accustomed | M a=to inverni=winter lunghi=long e=and freddi=cold .
@@ -274,21 +311,31 @@ saying-it-briefly:
         - V C M , V2 P2
         - essendo cresciuta in Canada, sono abituata a inverni freddi e lunghi.
         - essendo cresciuta in Canada, sono abituata a lunghi e freddi inverni.
+        - essendo cresciuta in Canada, sono abituata a lunghi inverni freddi.
+        - essendo cresciuta in Canada, sono abituata a freddi e lunghi inverni.
+        - sono abituata a inverni freddi e lunghi, essendo cresciuta in Canada.
+        - sono abituata a lunghi e freddi inverni, essendo cresciuta in Canada.
       not: essendo cresciuta > avendo cresciuta @auxiliary-choice(crescere,essere) / essendo cresciuto @form-matches-speaker / essere cresciuta @form-needed(GERUND)
     act-after-act.3:
-      say: V2 avendo=AUXILIARY+GERUND@shared-subject ristrutturato=renovate+PAST | O2 la=DEFINITE cucina=kitchen , | X non=not | V avevamo=have+we+IMPERFECT | T più=more>remain | O soldi=money | M per=for [ i=DEFINITE ] mobili=furniture nuovi=new .
+      say: V2 avendo=AUXILIARY+GERUND@shared-subject ristrutturato=renovate+PAST | O2 la=DEFINITE cucina=kitchen , | X non=not | V avevamo=have+we+IMPERFECT | T [ più=more>remain ] | O soldi=money | M per=for [ i=DEFINITE ] mobili=furniture nuovi=new .
       also:
         - X V T O M , V2 O2
         - avendo ristrutturato la cucina, non avevamo più soldi per i nuovi mobili.
         - avendo ristrutturato la cucina, non avevamo più i soldi per mobili nuovi.
+        - non avevamo più soldi per i nuovi mobili, avendo ristrutturato la cucina.
+        - avendo ristrutturato la cucina, non avevamo più i soldi per nuovi mobili.
       not: avendo ristrutturato > essendo ristrutturato @auxiliary-choice(ristrutturare,avere) / avendo ristrutturare @verb-form-after(avendo,PARTICIPLE) / avere ristrutturato @form-needed(GERUND)
     act-after-act.4:
       say: V2 raccolti=collect:raccogliere+PARTICIPLE@verb-agrees-with-object | O2 abbastanza=enough esemplari=specimen , | S le=DEFINITE ricercatrici=researcher:la_ricercatrice | V sono=AUXILIARY tornate=return+PAST | P in=in>to laboratorio=laboratory .
-      also: S , V2 O2 , V P
+      also:
+        - S , V2 O2 , V P
+        - S V P , V2 O2
       not: raccolti > raccolte / raccolta @verb-agrees-with-object / raccogliere @form-needed(PARTICIPLE)
     act-after-act.5:
       say: V2 [ essendo=AUXILIARY+GERUND@shared-subject stato=PASSIVE ] truffato=cheat-swindle | T2 una_volta=once , | T adesso=now | S Tom=tom | V è=be | C diffidente=wary | M verso=toward [ le=DEFINITE ] offerte=offer-noun insolitamente=unusually convenienti=cheap:conveniente .
-      also: V2 T2 , S (T V) C M / S , V2 T2 , (T V) C M / (T S) V C M , V2 T2
+      also:
+        - V2 T2 , S (T V) C M / S , V2 T2 , (T V) C M / (T S) V C M , V2 T2
+        - T S , V2 T2 , V C M / T , V2 T2 , S V C M
     accompanying-circumstance.1:
       say: S Leo=leo | V correva=run+IMPERFECT | P lungo=along la=DEFINITE banchina=platform , | V2 stringendo=clutch+GERUND@accompanying-with(stringendo) | O2 il=DEFINITE biglietto=ticket | P2 in=in [ una=one ] mano=hand .
       also: S V P , V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
@@ -302,14 +349,20 @@ saying-it-briefly:
       also:
         - V2 O2 , S V P / S , V2 O2 , V P / P V S , V2 O2
         - i due amici anziani sedevano in giardino, rievocando la loro giovinezza.
+        - P S V , V2 O2
+        - rievocando la loro giovinezza, i due amici anziani sedevano in giardino.
       not: rievocando > rievocandi @word-never-changes(rievocando) / rievocare / rievocati @form-needed(GERUND)
     accompanying-circumstance.4:
       say: X non=not | V riesco=manage+i>can+i | Vb a=LINKER concentrarmi=concentrate | O sul=on+DEFINITE lavoro=work-noun | M con=with@accompanying-with(con) le=DEFINITE macchine=car | S2 che=RELATIVE | V2 suonano_il_clacson=honk | P2 sotto=under>outside-of la=DEFINITE [ mia=my ] finestra=window .
       clauses: 2=in-M
-      also: M S2 V2 P2 , X V Vb O
+      also:
+        - M S2 V2 P2 , X V Vb O
+        - X V Vb O M S2 P2 V2
     accompanying-circumstance.5:
       say: S i=DEFINITE passeggeri=passenger | V sono=AUXILIARY scesi=descend>leave | P dal=from+DEFINITE treno=train soffocante=stuffy , | V2 brontolando=grumble+GERUND@accompanying-with(brontolando) | M2 per=for>about il=DEFINITE lungo=long ritardo=delay .
-      also: V2 M2 , S V P / S , V2 M2 , V P
+      also:
+        - V2 M2 , S V P / S , V2 M2 , V P
+        - i passeggeri sono scesi dal soffocante treno, brontolando per il lungo ritardo.
       not: brontolando > brontolare / brontolati @form-needed(GERUND) / in brontolando @word-not-needed(in)
     story.1:
       say: V2 chiuso=close+PARTICIPLE | O2 il=DEFINITE ristorante=restaurant | T2 per=for la=DEFINITE notte=night , | S Tom=tom | V sentì=hear+AORIST | O qualcosa=something | V3 frusciare=rustle+INFINITIVE | P3 tra=among le=DEFINITE scatole=box .
@@ -368,7 +421,9 @@ reports:
       not: scoperta di > scoperta @word-needed(di) / scoprire di / scoprendo di @action-as-noun-with(la_scoperta)
     naming-an-action.5:
       say: S la=DEFINITE sospensione=suspension@action-as-noun-with(la_sospensione) del=of+DEFINITE servizio=service-transport [ di=of ] traghetti=ferry | V ha=AUXILIARY lasciato=leave-in-state+PAST | O diversi=several villaggi=village | C@complement-after-object completamente=completely isolati=isolated .
-      also: S V C O
+      also:
+        - S V C O
+        - la sospensione del servizio di traghetti ha lasciato diversi villaggi isolati completamente.
     formal-links.1:
       say: M in_considerazione=in-view-of@formal-link-with(in_considerazione_di) dei=of+DEFINITE danni=damage strutturali=structural , | S la=DEFINITE biblioteca=library | V rimarrà=remain+FUTURE | C chiusa=closed | T a_tempo_indeterminato=indefinitely .
       also: S V C T M / S , M , V C T
@@ -376,11 +431,15 @@ reports:
     formal-links.2:
       say: R [ le=you:le+POLITE ] | V scrivo=write+i | M in_merito=with-regard-to@formal-link-with(in_merito_a) alla=to+DEFINITE fattura=invoice | O2 che=RELATIVE | V2 ha=AUXILIARY+you+POLITE inviato=send:inviare+PAST | T2 la=DEFINITE settimana=week scorsa=last-previous .
       clauses: 2=in-M
-      also: le scrivo in merito alla fattura che ha inviato la scorsa settimana.
+      also:
+        - le scrivo in merito alla fattura che ha inviato la scorsa settimana.
+        - R V M O2 T2 V2
       not: alla > la / della / sulla @fixed-expression(in_merito_a)
     formal-links.3:
       say: M a_causa=owing-to@formal-link-with(a_causa_di) di=of un=INDEFINITE guasto=malfunction tecnico=technical , | V abbiamo=AUXILIARY+we dovuto=must+PAST | Vb rimandare=postpone | O il=DEFINITE suo=your:suo+POLITE appuntamento=appointment .
-      also: V Vb O M
+      also:
+        - V Vb O M
+        - V , M , Vb O
       not: a_causa di > a_causa / a_causa da @fixed-expression(a_causa_di) / perché di @word-for-this-sense(a_causa_di,perché)
     formal-links.4:
       say: M in_conformità=in-accordance-with@formal-link-with(in_conformità_a) alle=to+DEFINITE nuove=new regole=rule , | S tutti=all i=DEFINITE richiedenti=applicant | V devono=must | Vb soddisfare=meet-satisfy | O gli=DEFINITE stessi=same criteri=criterion .
@@ -391,7 +450,10 @@ reports:
         - in conformità alle nuove regole, i richiedenti devono soddisfare tutti gli stessi criteri.
     formal-links.5:
       say: M in_termini=in-terms-of@formal-link-with(in_termini_di) di=of costi=cost-noun , | S la=DEFINITE differenza=difference | Mb@word-after-noun(tra_le_due_opzioni) tra=between le=DEFINITE due=two opzioni=option | V è=be | C trascurabile=negligible .
-      also: S Mb V C M / S (M Mb) V C / M , Mb S V C
+      also:
+        - S Mb V C M / S (M Mb) V C / M , Mb S V C
+        - S Mb V , M , C / Mb , S M V C
+        - la differenza di costi tra le due opzioni è trascurabile.
     story.1:
       say: S la=DEFINITE relazione=report di=of Nina=nina | V mostrava=show+IMPERFECT | L2 che=that-clause | S2 la=DEFINITE rimozione=removal della=of+DEFINITE vegetazione=vegetation spontanea=spontaneous>wild | V2 era=be+IMPERFECT | C2 dannosa=detrimental | M2 per=for le=DEFINITE api=bee della=of+DEFINITE città=town .
       clauses: 2=O
@@ -430,14 +492,16 @@ careful-claims:
         - del tutto → non del tutto
   sentences:
     tendencies-and-appearances.1:
-      say: S le=DEFINITE persone=person>people con=with un=INDEFINITE lavoro=job sedentario=sedentary | V tendono=tend@tendency-with(tendere_a) | Vb a=LINKER soffrire=suffer | M di=of mal_di_schiena=pain:il_male+back-body e=and stanchezza=fatigue .
+      say: S le=DEFINITE persone=person>people con=with [ un=INDEFINITE ] lavoro=job sedentario=sedentary | V tendono=tend@tendency-with(tendere_a) | Vb a=LINKER soffrire=suffer | M di=of mal_di_schiena=pain:il_male+back-body e=and stanchezza=fatigue .
       also: le persone con un lavoro sedentario tendono a soffrire di stanchezza e mal di schiena.
       not: a soffrire > soffrire / per soffrire @verb-takes-preposition(tendere,a) / a soffrono @one-verb-changes
     tendencies-and-appearances.2:
-      say: S la=DEFINITE nuova=new medicina=medicine | V sembra=seem@seeming-with(sembrare) | Vb alleviare=alleviate | O il=DEFINITE dolore=pain | L2 senza=without | V2 causare=cause+INFINITIVE | O2 gravi=serious:grave effetti_collaterali=side-effect .
+      say: S la=DEFINITE nuova=new medicina=medicine | V sembra=seem@seeming-with(sembrare) | Vb alleviare=alleviate | O il=DEFINITE dolore=pain | L2 senza=without | V2 [ causare=cause+INFINITIVE ] | O2 gravi=serious:grave effetti_collaterali=side-effect .
       also:
         - la nuova medicina sembra alleviare il dolore senza causare effetti collaterali gravi.
         - la medicina nuova sembra alleviare il dolore senza causare gravi effetti collaterali.
+        - la medicina nuova sembra alleviare il dolore senza causare effetti collaterali gravi.
+        - L2 V2 O2 , S V Vb O
       not: alleviare > di alleviare @word-not-needed(di) / allevia / alleviando @verb-form-after(sembrare,INFINITIVE)
     tendencies-and-appearances.3:
       say: V tendo=tend+i@tendency-with(tendere_a) | Vb a=LINKER fidarmi=trust | O del=of+DEFINITE mio=my intuito=intuition | L2 quando=when-link | V2 devo=must+i | V2b decidere=decide | M2 in_fretta=quickly .
@@ -451,6 +515,8 @@ careful-claims:
       also:
         - L2 S2 V2 C2 , S V (M Vb) / S V Vb M L2 S2 V2 C2 / S , L2 S2 V2 C2 , V (M Vb)
         - gli studenti tendono di più a fantasticare quando le lezioni sono monotone e lunghe.
+        - quando le lezioni sono monotone e lunghe, gli studenti tendono di più a fantasticare.
+        - gli studenti tendono a fantasticare di più quando le lezioni sono monotone e lunghe.
     partial-denial.1:
       say: S i=DEFINITE materiali=material costosi=expensive | X non=not | V sono=be | Xb necessariamente=necessarily@partial-denial-with(non_necessariamente) | C più=more resistenti=durable | M di=than:di quelli=that economici=cheap .
       also: S X Xb V C M / X Xb S V C M
@@ -458,7 +524,9 @@ careful-claims:
     partial-denial.2:
       say: "X non=not | V è=be@partial-denial-with(non_è_che) | L2 che=that-clause | S2 [ io=i ] | V2 sia=be+SUBJUNCTIVE | C2 cinica=cynical : | V3 ho=have+i | X3 solo=only>simply | V3b bisogno=need | O3 di=of prove=evidence credibili=credible ."
       clauses: 2=S 3=main
-      also: "X V L2 S2 V2 C2 : V3 V3b X3 O3"
+      also:
+        - "X V L2 S2 V2 C2 : V3 V3b X3 O3"
+        - "X L2 S2 V2 C2 : V3 (X3 V3b) O3 ~V"
       not: che io sia > io sia @word-needed(che) / che io essere @verb-form-after(non_è_che,SUBJUNCTIVE) / di io sia @fixed-expression(non_è_che)
     partial-denial.3:
       say: X@negation-before-denied non=not@partial-denial-with(non_tutto) | S tutto=everything ciò=that:ciò | O2 che=RELATIVE | S2 un'~=INDEFINITE azienda=company | V2 può=can | V2b fare=do | M2 legalmente=legally | V@verb-after-subject è=be | C etico=ethical .
@@ -466,12 +534,14 @@ careful-claims:
       also: X S O2 (S2 V2 M2 / (S2 M2) V2) V2b V C
       not: non tutto > no tutto @word-for-this-sense(non,no) / non ogni @word-for-this-sense(tutto,ogni) / tutto non @negation-before-denied
     partial-denial.4:
-      say: X non=not | V siamo=be+we | M@detail-before-description del_tutto=entirely@partial-denial-with(non_del_tutto) | C convinti=convinced | L2 che=that-clause | S2 i=DEFINITE vantaggi=advantage | V2 superino=outweigh+SUBJUNCTIVE@subjunctive-for-unreal | O2 gli=DEFINITE svantaggi=drawback .
+      say: X non=not | V siamo=be+we | M@detail-before-description del_tutto=entirely@partial-denial-with(non_del_tutto) | C convinti=convinced | L2 [ che=that-clause ] | S2 i=DEFINITE vantaggi=advantage | V2 superino=outweigh+SUBJUNCTIVE@subjunctive-for-unreal | O2 gli=DEFINITE svantaggi=drawback .
       clauses: 2=O
       also: X V C M L2 S2 V2 O2
     partial-denial.5:
       say: S gli=DEFINITE esperti=expert più=more>most competenti=knowledgeable | X non=not | V sono=be | T sempre=always@partial-denial-with(non_sempre) | C i=DEFINITE migliori=good:migliore+SUPERLATIVE insegnanti=teacher .
-      also: S X T V C / X T S V C
+      also:
+        - S X T V C / X T S V C
+        - i più competenti esperti non sono sempre gli insegnanti migliori.
     story.1:
       say: M un_po'=a-little in_apprensione=apprehensive , | S Leo=leo | V chiese=ask-request+AORIST | R a=to Sara=sara | O un=INDEFINITE parere=opinion sincero=candid sul=about+DEFINITE primo=first capitolo=chapter del=of+DEFINITE suo=his romanzo=novel .
     story.2:
@@ -528,9 +598,13 @@ negotiating:
       also:
         - S V O , L2 S2 O2 V2 / L2 (S2 O2-V2) , S V O
         - la banca finanzierà il progetto, a patto che un esperto ingegnere lo supervisioni.
+        - la banca finanzierà il progetto, a patto che lo supervisioni un esperto ingegnere.
+        - a patto che un ingegnere esperto supervisioni il progetto, la banca lo finanzierà.
     taking-precautions.1:
       say: V conservi=keep+IMPERATIVE+POLITE | O una=INDEFINITE copia=copy dell'~=of+DEFINITE accordo=agreement , | L2 nel_caso=in-case@in-case-with(nel_caso) | S2 l'~=DEFINITE appaltatore=contractor | V2 cambi=change-mind+SUBJUNCTIVE idea=change-mind+PART .
-      also: L2 S2 V2 , V O
+      also:
+        - L2 S2 V2 , V O
+        - V O , L2 V2 S2
       not: cambi > cambia / cambierà / cambiare @verb-form-after(nel_caso,SUBJUNCTIVE)
     taking-precautions.2:
       say: V dobbiamo=must+we | Vb confermare=confirm | O la=DEFINITE prenotazione=booking | T oggi=today , | L2 altrimenti=otherwise@otherwise-with(altrimenti) | V2 perderemo=forfeit+we+FUTURE | O2 la=DEFINITE caparra=deposit .
@@ -584,6 +658,7 @@ drama:
   sentences:
     instant-succession.1:
       say: L2 [ non=PARTICLE ] appena=no-sooner@as-soon-as-with(non_appena) | V2 siamo=AUXILIARY+we saliti=climb+PAST | P2 sulla=on+DEFINITE canoa=canoe , | S [ questa=this>it ] | V ha=AUXILIARY cominciato=begin+PAST | Vb ad=LINKER affondare=sink-verb .
+      also: V Vb L2 V2 P2
       not: non appena > appena non @word-before-word(non,appena) / non presto @fixed-expression(non_appena) / non appena di @word-not-needed(di)
     instant-succession.2:
       say: L2 [ non=PARTICLE ] appena=no-sooner@as-soon-as-with(non_appena) | S2 il=DEFINITE temporale=storm | V2 ha=AUXILIARY raggiunto=reach+PAST | O2 la=DEFINITE città=town , | S le=DEFINITE luci=light-lamp | V hanno=AUXILIARY cominciato=begin+PAST | Vb a=LINKER tremolare=flicker .
@@ -591,18 +666,28 @@ drama:
       not: non appena > no appena / non prima / appena non @fixed-expression(non_appena)
     instant-succession.3:
       say: V avevo=AUXILIARY+i+PAST_PERFECT | T appena=hardly@as-soon-as-with(appena_…_quando) | Vb aperto=open | O il=DEFINITE cancello=gate | L2 quando=when-link | S2 un'~=INDEFINITE oca=goose feroce=ferocious | O2 mi=i:mi | V2 ha=AUXILIARY attaccato=attack+PAST .
-      also: V T Vb O L2 O2 V2 S2 / L2 S2 O2 V2 , V T Vb O
+      also:
+        - V T Vb O L2 O2 V2 S2 / L2 S2 O2 V2 , V T Vb O
+        - appena ho aperto il cancello, un'oca feroce mi ha attaccato.
+        - appena ho aperto il cancello, mi ha attaccato un'oca feroce.
+        - un'oca feroce mi ha attaccato appena ho aperto il cancello.
       not: avevo > ho / avrò @form-needed(PAST_PERFECT) / ero @auxiliary-choice(aprire,avere)
     instant-succession.4:
       say: L2 [ non=PARTICLE ] appena=no-sooner@as-soon-as-with(non_appena) | V2 hanno=AUXILIARY+they comprato=buy+PAST | O2 le=DEFINITE azioni=share-stock , | S il=DEFINITE prezzo=price | V è=AUXILIARY crollato=plummet+PAST .
-      also: S V L2 V2 O2 / L2 V2 O2 , V S
+      also:
+        - S V L2 V2 O2 / L2 V2 O2 , V S
+        - S , L2 V2 O2 , V
     instant-succession.5:
       say: S Tom=tom | V aveva=AUXILIARY+PAST_PERFECT | T appena=barely:appena@as-soon-as-with(appena_…_quando) | Vb messo=put | O il=DEFINITE pesce=fish | P sul=on+DEFINITE tavolo=table | L2 quando=when-link | S2 il=DEFINITE gatto=cat | P2@pronoun-before-verb ci=it:ci | V2 si=REFLEXIVE è=AUXILIARY avventato=pounce+PAST | P2b [ sopra=over>on ] .
-      also: S V T Vb P O L2 S2 P2 V2 P2b
+      also:
+        - S V T Vb P O L2 S2 P2 V2 P2b
+        - S V T Vb (O P) L2 P2 V2 P2b S2
     not-until-then.1:
       say: L2 solo=only@only-after-with(solo_dopo) dopo=after | V2 aver=AUXILIARY+INFINITIVE pagato=pay+PAST | V ho=AUXILIARY+i capito=understand>realize | M3 quanto=how-much>how | V3 ero=AUXILIARY+i+PAST_PERFECT stato=be | C3 ingenuo=naive .
       clauses: 3=O
-      also: V (L2-V2 M3-V3-C3) / L2 V2 V M3 C3 V3
+      also:
+        - V (L2-V2 M3-V3-C3) / L2 V2 V M3 C3 V3
+        - V (L2-V2 M3-C3-V3)
       not: solo dopo aver > dopo solo aver @word-before-word(solo,dopo) / solo dopo avendo @verb-form-after(dopo,INFINITIVE) / solo dopo essere @auxiliary-choice(pagare,avere)
     not-until-then.2:
       say: L2 solo=only>not@only-after-with(solo_quando) quando=when-link>until | S2 la=DEFINITE nebbia=fog | V2 si=REFLEXIVE è=AUXILIARY diradata=clear-disperse+PAST | V abbiamo=AUXILIARY+we visto=see+PAST | O la=DEFINITE sagoma=silhouette del=of+DEFINITE castello=castle .
@@ -615,7 +700,9 @@ drama:
       not: solo dopo > sola dopo @word-never-changes(solo) / solo dopo che @word-not-needed(che) / unico dopo @word-for-this-sense(solo,unico)
     not-until-then.4:
       say: S questi=this semi=seed | X non=not | V germoglieranno=sprout+FUTURE | L2 finché=until@only-after-with(non_…_finché) | S2 il=DEFINITE terreno=soil | V2 non=PARTICLE@empty-negative(finché) sarà=be+FUTURE | M2@detail-before-description abbastanza=enough | C2 caldo=warm .
-      also: L2 S2 V2 (M2 C2) , S X V / S X V L2 S2 V2 C2 M2 / S , L2 S2 V2 M2 C2 , X V
+      also:
+        - L2 S2 V2 (M2 C2) , S X V / S X V L2 S2 V2 C2 M2 / S , L2 S2 V2 M2 C2 , X V
+        - S , L2 S2 V2 C2 M2 , X V
     not-until-then.5:
       say: L2 solo=only@only-after-with(solo_quando) quando=when-link | V2 raggiungerete=reach+you-plural+FUTURE | O2 la=DEFINITE vetta=summit | V vedrete=see+you-plural+FUTURE | O l'~=DEFINITE intero=whole panorama=panorama .
       also: V O L2 V2 O2
@@ -671,8 +758,11 @@ likeness:
       also:
         - S V L2 ((S2 V2) P2 / V2 P2 S2)
         - la lavatrice vecchia rimbomba come se in cucina passasse un treno.
+        - la lavatrice vecchia rimbomba come se un treno passasse in cucina.
+        - la lavatrice vecchia rimbomba come se passasse un treno in cucina.
     imagined-likeness.5:
       say: V usiamo=use+we | O l'~=DEFINITE acqua=water | L2 come_se=as-if@as-if-with(come_se) | S2 le=DEFINITE risorse=resource del=of+DEFINITE [ nostro=our ] pianeta=planet | V2 fossero=be+SUBJUNCTIVE+PAST | C2 illimitate=limitless .
+      also: V O L2 V2 C2 S2
     drawing-a-parallel.1:
       say: L2 come=just-as:come@just-as-with(come) | S2 un=INDEFINITE corridore=runner | V2 ha=have bisogno=need | O2 di=of resistenza=stamina , | L@correlative-opens-main(così) [ così=thus ] | S uno=INDEFINITE scrittore=writer | V ha=have bisogno=need | O di=of pazienza=patience .
       also: S V O , L L2 S2 V2 O2 / L L2 S2 V2 O2 , S V O
@@ -686,9 +776,11 @@ likeness:
       not: come > come_se @word-for-this-sense(come,come_se) / come che @word-not-needed(che) / quale @fixed-pair(come,così)
     drawing-a-parallel.4:
       say: L2 come=just-as:come@just-as-with(come) | S2 [ io=i ] | V2 ho=AUXILIARY imparato=learn+PAST | M2 da=from chi=RELATIVE mi=i:mi>my ha=AUXILIARY preceduta=before:precedere>predecessor , | L@correlative-opens-main(così) [ così=thus ] | S [ lei=you:lei+POLITE ] | V imparerà=learn+FUTURE | M da=from me=i:me .
-      also: S V M , L L2 S2 V2 M2 / L L2 S2 V2 M2 , S V M
+      also:
+        - S V M , L L2 S2 V2 M2 / L L2 S2 V2 M2 , S V M
+        - L2 V2 S2 M2 , L (S V) M / L2 S2 V2 M2 , L V S M / S V M , L L2 V2 S2 M2
     drawing-a-parallel.5:
-      say: S i=DEFINITE bambini=child | V dipendono=depend>rely | O dai=from+DEFINITE genitori=parent | M per=for trovare=find conforto=reassurance , | L2 [ proprio=exactly:proprio ] come=just-as:come@just-as-with(proprio_come) | S2 le=DEFINITE piante=plant | V2 dipendono=depend>rely | O2 dalla=from+DEFINITE luce=light .
+      say: S i=DEFINITE bambini=child | V dipendono=depend>rely | O dai=from+DEFINITE genitori=parent | M per=for [ trovare=find ] conforto=reassurance , | L2 [ proprio=exactly:proprio ] come=just-as:come@just-as-with(proprio_come) | S2 le=DEFINITE piante=plant | V2 dipendono=depend>rely | O2 dalla=from+DEFINITE luce=light .
       also:
         - L2 S2 V2 O2 , S V O M / (M S) V O , L2 S2 V2 O2
         - (S V O M / M S V O) , L2 S2 O2 ~V2
@@ -729,7 +821,10 @@ degrees:
   sentences:
     even-less-likely.1:
       say: S Omar=omar | V sa=know>can | X a_malapena=barely | Vb bollire=boil | O un=INDEFINITE uovo=egg , | L2 figuriamoci=let-alone@let-alone-with(figuriamoci) | V2 preparare=prepare+INFINITIVE | O2 una=INDEFINITE cena=dinner elaborata=elaborate .
-      also: S (X V Vb / V Vb X) O , L2 V2 O2
+      also:
+        - S (X V Vb / V Vb X) O , L2 V2 O2
+        - X S V Vb O , L2 V2 O2
+        - Omar sa a malapena bollire un uovo, figuriamoci preparare una elaborata cena.
       not: preparare > prepara / preparando / preparato @form-needed(INFINITIVE)
     even-less-likely.2:
       say: X non=not | V ho=have+i | O [ il=DEFINITE ] tempo=time | V2 di=LINKER leggere=read+INFINITIVE | O2 la=DEFINITE sinossi=synopsis , | O2b figuriamoci=let-alone@let-alone-with(figuriamoci) l'~=DEFINITE intera=whole sceneggiatura=screenplay .
@@ -740,7 +835,9 @@ degrees:
       not: figuriamoci > lascia solo @let-alone-with(figuriamoci) / figuriamoci di @word-not-needed(di) / figurano @fixed-expression(figuriamoci)
     even-less-likely.4:
       say: S nemmeno=even:nemmeno+not@single-negative(nemmeno) un=INDEFINITE professionista=professional-noun | V potrebbe=can+CONDITIONAL | Vb lavorare=work | M con=with tale=such precisione=precision , | Sb@let-alone-with(figuriamoci) figuriamoci=let-alone@let-alone-with(figuriamoci) un=INDEFINITE dilettante=amateur .
-      also: M S V Vb , Sb
+      also:
+        - M S V Vb , Sb
+        - S , Sb , V Vb M
     even-less-likely.5:
       say: X non=not | V ha=AUXILIARY+he | T mai=never | Vb mostrato=show+PAST | O [ alcun=any:alcuno ] rimorso=remorse , | L2 [ né=nor ] tanto_meno=let-alone:tanto_meno@let-alone-with(tanto_meno) | V2 si=REFLEXIVE è=AUXILIARY scusato=apologize+PAST | M2 per=for il=DEFINITE suo=his comportamento=behavior imperdonabile=inexcusable .
       clauses: 2=main
@@ -757,11 +854,13 @@ degrees:
       also: S V X C Cb
       not: quanto > come / di @fixed-pair(tanto,quanto) / quanta @word-never-changes(quanto)
     correcting-an-impression.3:
-      say: L2 lungi=far-from@far-from-with(lungi_da) dal=from+DEFINITE | V2 far=CAUSATIVE risparmiare=save-economize+INFINITIVE | O2 tempo=time , | S queste=this procedure=procedure burocratiche=bureaucratic | V complicano=complicate | M enormemente=enormously | O il=DEFINITE nostro=our lavoro=work-noun .
+      say: L2 lungi=far-from@far-from-with(lungi_da) dal=from+DEFINITE | V2 far=CAUSATIVE risparmiare=save-economize+INFINITIVE | O2 tempo=time , | S queste=this procedure=procedure burocratiche=bureaucratic | V complicano=complicate | M enormemente=enormously | O il=DEFINITE [ nostro=our ] lavoro=work-noun .
       also: L2 V2 O2 , S V O M / S , L2 V2 O2 , V (M O)
     correcting-an-impression.4:
       say: S il=DEFINITE suo=her successo=success | X non=not | V viene=come | M tanto=so-degree:tanto+much@not-so-much-with(non_tanto_…_quanto) dalla=from+DEFINITE fortuna=luck | Mb quanto=as:quanto da=from un=INDEFINITE lavoro=work-noun coscienzioso=conscientious .
-      also: S V X M Mb
+      also:
+        - S V X M Mb
+        - il suo successo non viene tanto dalla fortuna quanto da un coscienzioso lavoro.
       not: tanto > tanta @word-never-changes(tanto) / molto / troppo @fixed-pair(tanto,quanto)
     correcting-an-impression.5:
       say: L2 lungi=far-from@far-from-with(lungi_da) dall'~=from+DEFINITE | V2 essere=be+INFINITIVE | C2 superficiale=superficial , | S il=DEFINITE suo=your:suo+POLITE libro=book | V solleva=raise-question | O domande=question profonde=profound sull'~=about+DEFINITE ingiustizia=injustice .
@@ -774,7 +873,7 @@ degrees:
     story.2:
       say: V ho=have+i>be+i | O paura=fear>afraid | M non=not tanto=so-degree:tanto di=of parlare=speak | Mb quanto=as:quanto delle=of+DEFINITE domande=question di=of quel=that professore=professor eccentrico=eccentric .
     story.3:
-      say: M con=with sgomento=dismay di=of Nina=nina , | S il=DEFINITE professore=professor | V aggrottò_la_fronte=frown+AORIST | T per_tutta=throughout la=DEFINITE conferenza=lecture | L2 e=and | T2 poi=then | V2 alzò=raise+AORIST | O2 la=DEFINITE mano=hand .
+      say: M con=with grande=great-degree sgomento=dismay di=of Nina=nina , | S il=DEFINITE professore=professor | V aggrottò_la_fronte=frown+AORIST | T per_tutta=throughout la=DEFINITE conferenza=lecture | L2 e=and | T2 poi=then | V2 alzò=raise+AORIST | O2 la=DEFINITE mano=hand .
       clauses: 2=main
     story.4:
       say: L2 lungi=far-from dal=from+DEFINITE | V2 criticare=criticize+INFINITIVE | O2 la=DEFINITE sua=her ricerca=research , | O la=it:la | V definì=call-name+he+AORIST | C illuminante=insightful | L3 e=and | V3 si=REFLEXIVE offrì=offer+AORIST | V3b di=LINKER collaborare=collaborate .

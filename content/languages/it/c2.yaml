@@ -25,10 +25,13 @@ understatement:
     double-negative.2:
       say: S la=DEFINITE sua=your:suo+POLITE proposta=proposal | X non=not | V è=be | C priva=without:privo@double-negative di=of pregi=merit , | L2 ma=but | V2 ha=have bisogno=need | O2 di=of un=INDEFINITE budget=budget più=more realistico=realistic .
       clauses: 2=main
+      also: la sua proposta non è priva di pregi, ma ha bisogno di un più realistico budget.
       not: priva di > priva / priva da @fixed-pair(privo,di) / privo di @adjective-agrees
     double-negative.3:
       say: S una=INDEFINITE riconciliazione=reconciliation tra=between le=DEFINITE due=two famiglie=family | X non=not | V è=be | C impossibile=impossible@double-negative , | T nemmeno=even:nemmeno adesso=now .
-      also: X V (C T) S / S X V T C / X V C S , T
+      also:
+        - X V (C T) S / S X V T C / X V C S , T
+        - (T S) V C / T V C S ~X
     double-negative.4:
       say: X non=not | V posso=can+i | Vb dire=say | L2 di=LINKER>that-clause | X2 non=not@double-negative | V2 provare=feel:provare+INFINITIVE | O2 nostalgia=nostalgia per=for i=DEFINITE miei=my anni=year da=as:da studentessa=student:la_studentessa .
       clauses: 2=O
@@ -39,7 +42,9 @@ understatement:
     dry-irony.1:
       say: V2 perdere=lose+INFINITIVE | O2 tre=three ombrelli=umbrella | T2 in=in una=one settimana=week | X non=not | V è=be | Xb certo=certain:certo>hardly-ironic@understatement-with(non_certo) | C [ la=DEFINITE ] prova=proof di=of una=INDEFINITE memoria=memory infallibile=infallible .
       clauses: 2=S
-      also: V2 O2 T2 Xb X V C / Xb V2 O2 T2 X V C / X V Xb C V2 O2 T2 / V2 T2 O2 X V Xb C
+      also:
+        - V2 O2 T2 Xb X V C / Xb V2 O2 T2 X V C / X V Xb C V2 O2 T2 / V2 T2 O2 X V Xb C
+        - perdere tre ombrelli in una settimana non è certo la prova di una infallibile memoria.
       not: perdere > perdendo / perso @form-needed(INFINITIVE) / di perdere @word-not-needed(di)
     dry-irony.2:
       say: S il=DEFINITE nostro=our albergo=hotel | P tra=between l'~=DEFINITE aeroporto=airport e=and l'~=DEFINITE autostrada=highway | V era=be+IMPERFECT | C tutt'altro_che=anything-but@understatement-with(tutt'altro_che) tranquillo=tranquil .
@@ -108,14 +113,18 @@ speeches:
     rhetorical-question.3:
       say: M a=to che=what:che@rhetorical-question | V serve=serve>be+use-benefit | S un=INDEFINITE grande=great-degree talento=talent | Mb senza=without la=DEFINITE tenacia=tenacity | V2 di=LINKER finire=finish+INFINITIVE | O2 il=DEFINITE lavoro=work-noun ?
       clauses: 2=in-Mb
-      also: Mb V2 O2 , M V S / S (M-V Mb-V2-O2)
-      not: a che serve > che serve / di che serve @verb-takes-preposition(servire,a) / a che servono @verb-agrees
+      also:
+        - Mb V2 O2 , M V S / S (M-V Mb-V2-O2)
+        - a che serve un talento grande senza la tenacia di finire il lavoro?
+      not: a che serve > da che serve / di che serve @verb-takes-preposition(servire,a) / a che servono @verb-agrees
     rhetorical-question.4:
       say: M come=how@rhetorical-question | V potrei=can+i+CONDITIONAL | Vb tollerare=condone | O un=INDEFINITE comportamento=behavior così=so-degree>such insensibile=callous | L2 e=and | V2 definirmi=call-name+self | T2 ancora=still>nevertheless | C2 [ un=INDEFINITE ] medico=doctor ?
       clauses: 2=main
-      also: M V Vb O L2 T2 V2 C2 / M V (V2 T2) C2 L2 Vb O
+      also:
+        - M V Vb O L2 T2 V2 C2 / M V (V2 T2) C2 L2 Vb O
+        - come potrei tollerare un così insensibile comportamento e definirmi ancora un medico?
     rhetorical-question.5:
-      say: V@verb-before-clause credete=believe+you-plural | X davvero=really@rhetorical-question | L2 [ che=that-clause ] | S2 l'~=DEFINITE acqua=water pulita=clean | V2 sia=be+SUBJUNCTIVE | C2 solo=only una=INDEFINITE merce=commodity come=like-similar un'~=INDEFINITE>any altra=other ?
+      say: V@verb-before-clause credete=believe+you-plural | X davvero=really@rhetorical-question | L2 [ che=that-clause ] | S2 l'~=DEFINITE acqua=water pulita=clean | V2 sia=be+SUBJUNCTIVE | C2 [ solo=only ] una=INDEFINITE merce=commodity come=like-similar un'~=INDEFINITE>any altra=other ?
       clauses: 2=O
       also: X V L2 S2 V2 C2
       not: sia > essere @verb-form-after(credere_che,SUBJUNCTIVE) / siano / siate @verb-agrees
@@ -136,11 +145,16 @@ speeches:
     balanced-opposites.4:
       say: M in=in solitudine=solitude | V ho=AUXILIARY+i imparato=learn+PAST | Vb a=LINKER capire=understand | O me_stesso=self , | L2 [ e=and ] | M2 in=in@parallel-halves compagnia=companionship | V2 [ ho=AUXILIARY+i imparato=learn+PAST ] | V2b a=LINKER capire=understand | O2 gli=DEFINITE altri=other .
       clauses: 2=main
-      also: V Vb O M , L2 (V2-V2b-O2 M2) / M2 V V2b O2 , L2 M V2 Vb O
+      also:
+        - V Vb O M , L2 (V2-V2b-O2 M2) / M2 V V2b O2 , L2 M V2 Vb O
+        - M V Vb O , L2 M2 O2 / V Vb O M , L2 O2 M2 ~V2b
     balanced-opposites.5:
       say: M con=with ogni=every nuovo=new amico=friend | S i=DEFINITE [ nostri=our ] dispiaceri=sorrow | V diminuiscono=diminish | L2 e=and@parallel-halves | S2 le=DEFINITE [ nostre=our ] gioie=joy | V2 si=REFLEXIVE moltiplicano=multiply .
       clauses: 2=main
-      also: M (S V) L2 (S2 V2) / S V L2 S2 V2 M / M (S2 V2) L2 (S V)
+      also:
+        - M (S V) L2 (S2 V2) / S V L2 S2 V2 M / M (S2 V2) L2 (S V)
+        - S , M , V L2 S2 V2
+        - con ogni amico nuovo i nostri dispiaceri diminuiscono e le nostre gioie si moltiplicano.
       not: si moltiplicano > si moltiplica @verb-agrees / moltiplicano si @word-before-word(si,moltiplicano) / moltiplicarsi @parallel-halves
     story.1:
       say: S il=DEFINITE comune=town:il_comune | V aveva=have+IMPERFECT intenzione=plan-verb | Vb di=LINKER demolire=demolish | O il=DEFINITE vecchio=old ponte=bridge fatiscente=derelict , | L2 così=so:così | S2 il=DEFINITE signor_Silva=mr-silva | V2 si=REFLEXIVE alzò=stand-up+AORIST | L3 per=so-that:per | V3 parlare=speak+INFINITIVE .
@@ -217,7 +231,9 @@ contracts:
       also: M , V S / S V M / S , M , V
     remote-condition.4:
       say: L2 qualora=if:qualora@remote-condition-with(qualora) | V2@verb-before-new-subject sorgessero=arise+SUBJUNCTIVE+PAST | S2 dubbi=doubt-noun | M2 sull'~=about+DEFINITE autenticità=authenticity del=of+DEFINITE quadro=painting , | V rimborseremo=refund-verb+we+FUTURE | O l'~=DEFINITE intero=whole prezzo=price .
-      also: V O L2 V2 S2 M2 / L2 M2 V2 S2 , V O
+      also:
+        - V O L2 V2 S2 M2 / L2 M2 V2 S2 , V O
+        - L2 S2 (V2 M2) , V O
       not: sorgessero > sorgono / sorgerebbero @verb-form-after(qualora,SUBJUNCTIVE) / sorgesse @verb-agrees
     remote-condition.5:
       say: L2 se=if | S2 gli=DEFINITE acquirenti=buyer | V2 dovessero=must+SUBJUNCTIVE+PAST@remote-condition-with(se_dovessero) | V2b ritirarsi=withdraw | P2 dalla=from+DEFINITE vendita=sale , | V perderebbero=forfeit+they+CONDITIONAL | M irrevocabilmente=irrevocably | O la=DEFINITE caparra=deposit .
@@ -259,6 +275,7 @@ research:
     to-what-extent.1:
       say: S lo=DEFINITE studio=study-noun | V esamina=examine | M2 in=in che=which:che misura=extent@extent-with(in_che_misura) | S2 la=DEFINITE mancanza=lack-noun di=of sonno=sleep-noun | V2 incida=affect+SUBJUNCTIVE | O2 sulle=on+DEFINITE capacità=ability cognitive=cognitive .
       clauses: 2=O
+      also: S V M2 V2 (O2 S2)
       not: in che misura > che misura @word-needed(in) / in cui misura / di che misura @fixed-expression(in_che_misura)
     to-what-extent.2:
       say: X non=not | V sappiamo=know+we | T ancora=yet | M2 in=in quale=which misura=extent@extent-with(in_quale_misura) | S2 il=DEFINITE rumore=noise | V2 ostacoli=hinder+SUBJUNCTIVE | O2 la=DEFINITE comunicazione=communication tra=between [ le=DEFINITE ] balene=whale .
@@ -268,14 +285,18 @@ research:
     to-what-extent.3:
       say: S un'~=INDEFINITE ipotesi=hypothesis | V è=be | C utile=useful | M solo=only nella=in+DEFINITE misura=extent@extent-with(nella_misura_in_cui) | M2 in=in cui=RELATIVE | V2 può=can+it | V2b essere=PASSIVE verificata=test-verb .
       clauses: 2=in-M
-      also: M M2 V2 V2b S V C
+      also:
+        - M M2 V2 V2b S V C
+        - un'ipotesi è solo utile nella misura in cui può essere verificata.
       not: in cui > in che / in quale / cui @fixed-expression(nella_misura_in_cui)
     to-what-extent.4:
       say: V avevo=AUXILIARY+i+PAST_PERFECT sottovalutato=underestimate | M2 fino_a=to:fino_a che=which:che punto=degree:il_punto@extent-with(fino_a_che_punto) | S2 i=DEFINITE miei=my [ stessi=same>own ] preconcetti=preconception | V2 potessero=can+SUBJUNCTIVE+PAST | V2b falsare=skew | O2 i=DEFINITE risultati=result .
       clauses: 2=O
     to-what-extent.5:
       say: M in=in che=which:che misura=extent@extent-with(in_che_misura) | S l'~=DEFINITE accuratezza=accuracy delle=of+DEFINITE sue=your:suo+POLITE previsioni=forecast | V dipende=depend | O dai=from+DEFINITE dati=data meteorologici=meteorological locali=local ?
-      also: S M V O / M V O S
+      also:
+        - S M V O / M V O S
+        - M V S O
     denying-an-inference.1:
       say: S una=INDEFINITE correlazione=correlation tra=between due=two cose=thing | X non=not | V significa=mean@deny-inference-with(non_significa_che) | L2 che=that-clause | S2 [ l'~=DEFINITE ] una=one | V2 causi=cause+SUBJUNCTIVE | O2 l'~=DEFINITE altra=other .
       clauses: 2=O
@@ -287,6 +308,7 @@ research:
         - il solo fatto che un professore illustre sostenga una teoria non significa che sia corretta.
         - il fatto che un illustre professore sostenga una teoria non significa che sia corretta.
         - il fatto che un professore illustre sostenga una teoria non significa che sia corretta.
+        - solo il fatto che un illustre professore sostenga una teoria non significa che sia corretta.
     denying-an-inference.3:
       say: S il=DEFINITE cambiamento=change-noun | V è=be | C quasi=almost impercettibile=imperceptible , | L2 ma=but | X2 non=not | V2 ne=from+it:ne consegue=follow-logically@deny-inference-with(non_ne_consegue_che) | L3 che=that-clause | V3 possiamo=can+we+SUBJUNCTIVE | V3b ignorarlo=ignore+it .
       clauses: 2=main 3=S2
@@ -368,11 +390,14 @@ diplomacy:
       also:
         - V V3 V3b , L2 V2 O2
         - pur apprezzando la sua proposta generosa, temo di dover declinare.
+        - temo di dover declinare, pur apprezzando la sua proposta generosa.
       not: apprezzando > apprezzo / apprezzare / apprezzi @verb-form-after(pur,GERUND)
     tactful-refusal.2:
       say: V ci=REFLEXIVE rammarichiamo=regret+we@tactful-refusal-with(ci_rammarichiamo) | L2 di=LINKER>that-clause | X2 non=not | V2 essere=be+INFINITIVE | C2 in_grado=able | V2b di=LINKER sovvenzionare=subsidize | O2 il=DEFINITE vostro=your:vostro festival=festival | T2 quest'~=this anno=year .
       clauses: 2=O
-      also: (T2 V) L2 X2 V2 C2 V2b O2 / V L2 X2 V2 C2 (T2 V2b) O2
+      also:
+        - (T2 V) L2 X2 V2 C2 V2b O2 / V L2 X2 V2 C2 (T2 V2b) O2
+        - V L2 X2 V2 T2 C2 V2b O2
       not: non essere > non siamo / non essendo @verb-form-after(di,INFINITIVE) / no essere @word-for-this-sense(non,no)
     tactful-refusal.3:
       say: V sono=be+i | C commossa=touched | M dalla=by+DEFINITE vostra=your:vostro fiducia=trust-noun , | L2 ma=but | V2 preferirei=prefer+i+CONDITIONAL@soften-with(preferirei) | X2 non=not | V2b fare=do>act | C2 da=as:da intermediaria=intermediary:l'intermediaria .
@@ -386,6 +411,9 @@ diplomacy:
       also:
         - L2 X2 V2 C2 M2 , Xb V (X Vb-O) / X Xb V Vb O , L2 X2 V2 C2 M2 / X , L2 X2 V2 C2 M2 , Xb V Vb O
         - pur non essendo contrari a una collaborazione futura, purtroppo non possiamo accettare queste condizioni.
+        - L2 X2 V2 C2 M2 , Xb V Vb X O / Xb V X Vb O , L2 X2 V2 C2 M2
+        - pur non essendo contrari a una collaborazione futura, non possiamo purtroppo accettare queste condizioni.
+        - purtroppo non possiamo accettare queste condizioni, pur non essendo contrari a una collaborazione futura.
       not: essendo > siamo / essere / saremmo @verb-form-after(pur,GERUND)
     story.1:
       say: S Omar=omar , | S2 che=RELATIVE | V2 si=REFLEXIVE>self riteneva=consider-regard+IMPERFECT | C2 un=INDEFINITE virtuoso=virtuoso della=of+DEFINITE chitarra=guitar , | V si=REFLEXIVE offrì=offer+AORIST | Vb di=LINKER suonare=play-music | T ogni=every sera=evening | P nel=in+DEFINITE ristorante=restaurant di=of Tom=tom .
@@ -433,6 +461,8 @@ literature:
       also:
         - (S V P / P (S V)) , L2 (S2 V2 P2 / P2 (S2 V2) / V2 P2 S2)
         - il lago luccicava al chiaro di luna, e una lontana campana riecheggiava nella valle.
+        - al chiaro di luna il lago luccicava, e una lontana campana riecheggiava nella valle.
+        - il lago luccicava al chiaro di luna, e nella valle riecheggiava una lontana campana.
       not: luccicava > luccicavano @verb-agrees / luccicando / luccicato @form-needed(IMPERFECT)
     setting-a-scene.2:
       say: P in=in fondo=bottom>end al=to+DEFINITE frutteto=orchard | V@verb-before-new-subject sorgeva=arise+IMPERFECT>stand@imperfective-for-ongoing | S@new-subject-last una=INDEFINITE casa=house austera=austere con=with una=INDEFINITE traballante=rickety scala=staircase di_legno=wooden .
@@ -440,16 +470,24 @@ literature:
         - S V P / V P S
         - in fondo al frutteto sorgeva una casa austera con una scala di legno traballante.
         - una casa austera con una scala di legno traballante sorgeva in fondo al frutteto.
+        - in fondo al frutteto sorgeva una casa austera con una scala traballante di legno.
+        - in fondo al frutteto sorgeva una austera casa con una traballante scala di legno.
+        - in fondo al frutteto sorgeva una austera casa con una scala di legno traballante.
       not: sorgeva > sorgevano @verb-agrees / si sorgeva @word-not-needed(si) / sorgendo @form-needed(IMPERFECT)
     setting-a-scene.3:
       say: P fuori=outside-adv | V@verb-before-new-subject soffiava=blow+IMPERFECT@imperfective-for-ongoing | S@new-subject-last la=DEFINITE burrasca=gale , | L2 mentre=while | P2 dentro=inside-adv | S2 i=DEFINITE viaggiatori=traveler | V2 si=REFLEXIVE stringevano=huddle+IMPERFECT | P2b intorno=around a=to una=INDEFINITE candela=candle tremolante=flicker+PARTICIPLE .
-      also: (P (V S) / S V P) , L2 (P2 S2) V2 P2b / L2 P (V S) , (P2 S2) V2 P2b
+      also:
+        - (P (V S) / S V P) , L2 (P2 S2) V2 P2b / L2 P (V S) , (P2 S2) V2 P2b
+        - S P V , L2 (P2 S2) V2 P2b / L2 S V P , (P2 S2) V2 P2b
+        - fuori soffiava la burrasca, mentre dentro i viaggiatori si stringevano intorno a una tremolante candela.
     setting-a-scene.4:
       say: P in_alto=high-adv>high , sopra=over la=DEFINITE città=town addormentata=asleep>sleep , | S un=INDEFINITE gufo=owl solitario=solitary | V stava=be:stare+IMPERFECT@imperfective-for-ongoing appollaiato=perch | Pb su=on un=INDEFINITE elaborato=elaborate>ornate balcone=balcony di=of ferro=iron .
       also:
         - P , Pb V S / S V Pb , P / P , V (S Pb)
         - in alto, sopra la città addormentata, un gufo solitario stava appollaiato su un balcone di ferro elaborato.
         - in alto, sopra la città addormentata, un solitario gufo stava appollaiato su un elaborato balcone di ferro.
+        - S , P , V Pb / S V P , Pb
+        - in alto, sopra la città addormentata, un gufo solitario stava appollaiato su un balcone elaborato di ferro.
     setting-a-scene.5:
       say: S la=DEFINITE marea=tide | V calava=ebb+IMPERFECT@imperfective-for-ongoing , | L2 e=and | S2 il=DEFINITE porto=harbor vuoto=empty | V2 odorava=smell+IMPERFECT | M2 di=of sale=salt .
       clauses: 2=main
@@ -465,6 +503,7 @@ literature:
       also:
         - ((T S) V / S V T) O L2 (V2 (T2 V2b) / T2 V2 V2b) O2
         - anni dopo lui avrebbe ricordato il suo imperscrutabile sorriso e ne avrebbe finalmente capito il significato.
+        - anni dopo lui avrebbe ricordato il suo imperscrutabile sorriso e finalmente ne avrebbe capito il significato.
     foreshadowing.3:
       say: S nessuno=nobody di=of noi=we | V sospettava=suspect+IMPERFECT | T allora=at-that-time | L2 che=that-clause | S2 quella=that pioggia=rain lieve=gentle | V2 preannunciasse=herald+SUBJUNCTIVE+PAST@foreshadow-with(preannunciasse) | O2 l'~=DEFINITE alluvione=flood del=of+DEFINITE secolo=century .
       clauses: 2=O
@@ -480,7 +519,10 @@ literature:
     foreshadowing.5:
       say: T alla_fine=eventually | S il=DEFINITE tempo=time | R mi=i:mi | V avrebbe=AUXILIARY+CONDITIONAL@foreshadow-with(avrebbe_dato) dato_ragione=vindicate , | L2 ma=but | T2 quella=that sera=evening | S2 il=DEFINITE mio=my avvertimento=warning | V2 fu=PASSIVE+AORIST accolto=receive:accogliere | M2 con=with derisione=derision .
       clauses: 2=main
-      also: ((T S) R V / S R V T) , L2 ((T2 S2) V2 M2 / S2 V2 M2 T2)
+      also:
+        - ((T S) R V / S R V T) , L2 ((T2 S2) V2 M2 / S2 V2 M2 T2)
+        - (T S) R V , L2 S2 V2 T2 M2
+        - il tempo mi avrebbe alla fine dato ragione, ma quella sera il mio avvertimento fu accolto con derisione.
       not: avrebbe > sarebbe @auxiliary-choice(dare,avere) / avesse @form-needed(CONDITIONAL) / avrei @verb-agrees
     story.1:
       say: S la=DEFINITE nebbia=fog | V si=REFLEXIVE stendeva=lie:stendersi+IMPERFECT | P sul=on+DEFINITE fiume=river , | L2 e=and | S2 una=INDEFINITE figura=figure-person sconsolata=forlorn | V2 sedeva=sit:sedere+IMPERFECT | V3 aspettando=wait+GERUND | O3 l'~=DEFINITE ultimo=last autobus=bus .
@@ -541,6 +583,7 @@ layers:
       also:
         - X , S V M / S V , X , M / S V M , X
         - la decisione, va detto, è stata presa senza alcuna consultazione e troppo in fretta.
+        - la decisione è stata, va detto, presa troppo in fretta e senza alcuna consultazione.
       not: va detto > va dire / va dicendo / vanno detto @fixed-expression(va_detto)
     the-aside.2:
       say: S [ il=DEFINITE ] mio=my fratello_maggiore=older-brother , | S2 che=RELATIVE | X2 tra_l'altro=incidentally@extra-information | V2 detesta=abhor | O2 i=DEFINITE discorsi=speech lunghi=long , | V ha=AUXILIARY parlato=speak+PAST | T@duration-after-verb [ per=for ] quasi=almost due=two ore=hour .
@@ -551,16 +594,20 @@ layers:
         - il mio fratello maggiore, che tra l'altro detesta i discorsi lunghi, ha parlato quasi per due ore.
       not: che > chi @word-for-this-sense(che,chi) / cui @word-for-this-sense(che,cui) / quale @word-for-this-sense(che,quale)
     the-aside.3:
-      say: S la=DEFINITE strada=road di=of montagna=mountain , | L2 come=as@extra-information | X2@adverb-before-verb probabilmente=probably | V2 ricorderà=remember+you+FUTURE , | V è=be | C notoriamente=notoriously insidiosa=treacherous | T in=in inverno=winter .
-      also: S , L2 (X2 V2) , (T V-C) / L2 (X2 V2) , ((T S) V C / S V C T) / T S , L2 X2 V2 , V C / S V C T , L2 X2 V2
+      say: S la=DEFINITE strada=road di=of montagna=mountain , | L2 come=as@extra-information | X2@adverb-before-verb [ probabilmente=probably ] | V2 ricorderà=remember+you+FUTURE , | V è=be | C notoriamente=notoriously insidiosa=treacherous | T in=in inverno=winter .
+      also:
+        - S , L2 (X2 V2) , (T V-C) / L2 (X2 V2) , ((T S) V C / S V C T) / T S , L2 X2 V2 , V C / S V C T , L2 X2 V2
+        - S T , L2 (X2 V2) , V C / S V , L2 (X2 V2) , C T / T , L2 (X2 V2) , S V C
       not: come > come che @word-not-needed(che) / come_se @word-for-this-sense(come,come_se) / quale @word-for-this-sense(come,quale)
     the-aside.4:
-      say: S la=DEFINITE [ sua=her ] somiglianza=resemblance con=with la=DEFINITE madre=mother , | L2@linker-first e=and@extra-information | X2 non=not | V2 esagero=exaggerate+i , | V è=be | C davvero=really impressionante=uncanny .
+      say: S la=DEFINITE [ sua=her ] somiglianza=resemblance con=with la=DEFINITE madre=mother , | L2@linker-first [ e=and@extra-information ] | X2 non=not | V2 esagero=exaggerate+i , | V è=be | C davvero=really impressionante=uncanny .
       clauses: 2=main
       also: S V C , L2 X2 V2 / S V , L2 X2 V2 , C
     the-aside.5:
       say: S il=DEFINITE nostro=our metodo=method , | L2 se=if@extra-information | C2@emphasis-first metodo=method | V2 si=one-general può=can | V2b chiamare=call-name:chiamare , | T all'inizio=at-first | V era=be+IMPERFECT | C piuttosto=rather approssimativo=haphazard .
-      also: S , L2 (C2 V2-V2b) , (T V C / V (T C)) / T S , L2 (C2 V2-V2b) , V C / (T S) V C , L2 (C2 V2-V2b)
+      also:
+        - S , L2 (C2 V2-V2b) , (T V C / V (T C)) / T S , L2 (C2 V2-V2b) , V C / (T S) V C , L2 (C2 V2-V2b)
+        - S T , L2 (C2 V2-V2b) , V C
     story.1:
       say: S Leo=leo | V temeva=fear-verb+IMPERFECT | L2 che=that-clause | S2 gli=DEFINITE amici=friend | S3 che=RELATIVE | V3 avevano=AUXILIARY+PAST_PERFECT ispirato=inspire | O3 i=DEFINITE suoi=his personaggi=character-story | V2 si=REFLEXIVE risentissero=resent+SUBJUNCTIVE+PAST | M2 per=for i=DEFINITE loro=their ritratti=portrait .
       clauses: 2=O 3=in-S2
@@ -596,7 +643,9 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 [ se=if ] | X2 non=not | V2 fosse=be+SUBJUNCTIVE+PAST@were-it-not-with(se_non_fosse_per) | M2 per=for la=DEFINITE sovvenzione=subsidy annuale=annual , | S il=DEFINITE teatro=theater | V avrebbe=AUXILIARY+CONDITIONAL chiuso=close+PAST | T da_tempo=long-ago:da_tempo .
-      also: S V T , L2 X2 V2 M2 / S , L2 X2 V2 M2 , V T / L2 X2 V2 M2 , (T S) V
+      also:
+        - S V T , L2 X2 V2 M2 / S , L2 X2 V2 M2 , V T / L2 X2 V2 M2 , (T S) V
+        - se non fosse per la sovvenzione annuale, il teatro avrebbe da tempo chiuso.
       not: fosse > sarebbe / è / sia @were-it-not-with(se_non_fosse_per)
     deciding-factor.2:
       say: L2 [ se=if ] | X2 non=not | V2 fosse=AUXILIARY+SUBJUNCTIVE@were-it-not-with(se_non_fosse_stato_per) stato=be+PAST | M2 per=for il=DEFINITE suo=your:suo+POLITE saggio=wise consiglio=counsel , | V avrei=AUXILIARY+i+CONDITIONAL firmato=sign+PAST | O quel=that contratto=contract .
@@ -604,6 +653,8 @@ near-misses:
         - V O , L2 X2 V2 M2
         - se non fosse stato per il suo consiglio saggio, avrei firmato quel contratto.
         - se non fosse per il suo saggio consiglio, avrei firmato quel contratto.
+        - avrei firmato quel contratto, se non fosse stato per il suo consiglio saggio.
+        - avrei firmato quel contratto, se non fosse per il suo saggio consiglio.
       not: fosse > sarebbe @form-needed(SUBJUNCTIVE) / avesse @auxiliary-choice(stato,essere) / sia @past-form-for-unreal
     deciding-factor.3:
       say: L2 [ se=if ] | X2 non=not | V2 fosse=be+SUBJUNCTIVE+PAST@were-it-not-with(se_non_fosse_per) | M2 per=for la=DEFINITE sfacchinata=drudgery quotidiana=daily | V3 di=LINKER lavare=wash+INFINITIVE | O3 i=DEFINITE piatti=dishes , | S il=DEFINITE mio=my lavoro=job | V sarebbe=be+CONDITIONAL | C perfetto=perfect .
@@ -679,7 +730,7 @@ economy:
       say: S alcuni=some:alcuni+people | V trovano=find | O la=DEFINITE felicità=happiness | P nella=in+DEFINITE spontaneità=spontaneity , | S2 altri=other@repeat-left-out | P2 in=in una=INDEFINITE routine=routine pianificata=plan-verb:pianificare con_cura=carefully:con_cura .
       clauses: 2=main
       also: S V P O , S2 P2 / S V O P2 , S2 P
-      not: altri in > altri fanno in @repeat-left-out / altro in @plural-form / altri @word-needed(in)
+      not: altri in > altri fanno in @repeat-left-out / altro in @plural-form / altri di in @word-not-needed(di)
     leaving-out-repeats.2:
       say: S [ la=DEFINITE ] mia=my sorella_minore=younger-sister | V ha=have | O il=DEFINITE bernoccolo=knack delle=of+DEFINITE scienze=science , | L2 [ e=and ] | S2 io=i@repeat-left-out | O2 [ quello=that@stand-in-word(quello) ] della=of+DEFINITE cucina=cooking .
       clauses: 2=main
@@ -695,7 +746,9 @@ economy:
     leaving-out-repeats.5:
       say: V avrebbe=AUXILIARY+she+CONDITIONAL potuto=can+PAST | Vb fingersi=feign+REFLEXIVE | C malata=sick>illness | L2 per=so-that:per | V2 evitare=avoid+INFINITIVE | O2 la=DEFINITE riunione=meeting , | L3 ma=but | V3 ha=AUXILIARY+she scelto=choose+PAST | V3b di=LINKER non=not farlo=do+it@stand-in-word(farlo) .
       clauses: 3=main
-      also: L2 V2 O2 V Vb C , L3 V3 V3b
+      also:
+        - L2 V2 O2 V Vb C , L3 V3 V3b
+        - avrebbe potuto fingersi malata per evitare la riunione, ma ha scelto di no.
       not: di non farlo > di non @word-needed(farlo) / non farlo @verb-takes-preposition(scegliere,di) / di no farlo @word-for-this-sense(non,no)
     former-and-latter.1:
       say: V ho=have+i | O un=INDEFINITE gatto=cat e=and un=INDEFINITE cane=dog , | S2 il=DEFINITE primo=former-first@former-latter-with(il_primo,il_secondo) | C2 pigro=lazy , | L3 [ e=and ] | S3 il=DEFINITE secondo=latter | C3 energico=energetic .
@@ -710,11 +763,16 @@ economy:
       not: rispettivamente > rispettivo / rispettivi @adverb-with(-mente) / rispettosamente @word-for-this-sense(rispettivamente,rispettosamente)
     former-and-latter.3:
       say: L2 se=if | V2 devo=must+i | V2b scegliere=choose | M2 tra=between l'~=DEFINITE adulazione=flattery e=and una=INDEFINITE critica=criticism sincera=candid , | V preferisco=prefer+i | O la=DEFINITE seconda=latter@former-latter-with(la_prima,la_seconda) .
-      also: M2 , L2 V2 V2b , V O
+      also:
+        - M2 , L2 V2 V2b , V O
+        - se devo scegliere tra adulazione e critica sincera, preferisco la seconda.
+        - se devo scegliere tra l'adulazione e una sincera critica, preferisco la seconda.
       not: la seconda > seconda @word-needed(la) / il secondo / le seconde @word-agrees-with(la_seconda,critica)
     former-and-latter.4:
       say: S il=DEFINITE loro=their figlio=son e=and la=DEFINITE [ loro=their ] figlia=daughter | V studiano=study | M rispettivamente=respectively@respectively-with(rispettivamente) | O zoologia=zoology e=and antropologia=anthropology .
-      also: S V O M / S M V O
+      also:
+        - S V O M / S M V O
+        - la loro figlia e il loro figlio studiano rispettivamente antropologia e zoologia.
     former-and-latter.5:
       say: V abbiamo=AUXILIARY+we considerato=consider+PAST | O sia=both:sia il=DEFINITE legno=wood sia=and:sia l'~=DEFINITE acciaio=steel , | L2 ma=but | S2 solo=only quest'ultimo=latter:quest'ultimo@former-latter-with(il_primo,quest'ultimo) | V2 era=be+IMPERFECT | C2 sufficientemente=sufficiently resistente=durable .
       clauses: 2=main
@@ -790,7 +848,9 @@ the-last-word:
       not: tanto_più > tanti_più @word-never-changes(tanto) / tanto_molto / così_più @fixed-expression(tanto_più)
     all-the-more.5:
       say: V abbiamo=have+we | M tanto_più=all-the-more@all-the-more-with(tanto_più) | Vb bisogno=need | O di=of questa=this biblioteca=library | L2 in_quanto=because:in_quanto | P2 nelle=in+DEFINITE vicinanze=vicinity | X2 non=not | V2 ce=exist+PART ne=PARTITIVE sono=exist | S2@existing-thing-after-verb altre=other .
-      also: V (M Vb O / Vb O M) L2 (P2 X2-V2-S2)
+      also:
+        - V (M Vb O / Vb O M) L2 (P2 X2-V2-S2)
+        - (V Vb M / M V Vb) O L2 (P2 X2-V2-S2)
     story.1:
       say: T dieci=ten anni=year | L2 dopo=after | V2 essere=AUXILIARY+INFINITIVE arrivata=arrive+PAST | P2 in=in città=town , | S Mia=mia | V invitò=invite+AORIST | P a=to cena=dinner | O tutti=all i=DEFINITE suoi=her amici=friend .
     story.2:

@@ -2036,7 +2036,7 @@ last-night: ieri sera
 late-adv: tardi
 later: dopo
 legally: legalmente
-long-ago: tempo fa
+long-ago: molto tempo fa
 long-time: a lungo
 loudly: forte
 necessarily: necessariamente
