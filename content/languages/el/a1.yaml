@@ -31,7 +31,9 @@ first-sentences:
       not: μιλάω > μιλάει / μιλάς / μιλάνε @verb-agrees
     who-does-what.3:
       say: S [ εμείς=we@subject-in-verb ] | V χρειαζόμαστε=need+we@verb-agrees | O [ ένα=INDEFINITE ] ταξί=taxi .
-      also: V O S / O V S
+      also:
+        - V O S / O V S
+        - V S O
     who-does-what.4:
       say: S ο=DEFINITE@word-needed(ο) Ομάρ=omar | V αγοράζει=buy@verb-agrees | O ψωμί=bread .
       also: V (S O) / O V S
@@ -42,23 +44,33 @@ first-sentences:
       not: τρώνε > τρώει / τρώω / τρως @verb-agrees
     who-someone-is.1:
       say: S η=DEFINITE Σάρα=sara | V είναι=be@be-for-identity(είμαι) | C γιατρός=doctor@no-article .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: είναι > είμαι / είσαι / είμαστε @verb-agrees
     who-someone-is.2:
       say: S [ εγώ=i@subject-in-verb ] | V είμαι=be+i | C φοιτήτρια=student:η_φοιτήτρια@form-matches-speaker .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: είμαι φοιτήτρια > είμαι φοιτητής @form-matches-speaker / είναι φοιτήτρια / είσαι φοιτήτρια @verb-agrees
     who-someone-is.3:
       say: S [ αυτός=he@subject-in-verb ] | V είναι=be | C δάσκαλος=teacher@no-article .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: δάσκαλος > δάσκαλο / δασκάλου / δάσκαλε @complement-case(NOMINATIVE)
     who-someone-is.4:
       say: S [ εμείς=we@subject-in-verb ] | V είμαστε=be+we | C γείτονες=neighbor+PLURAL@plural-form .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: είμαστε > είστε / είναι / είμαι @verb-agrees
     who-someone-is.5:
       say: S [ εσύ=you@subject-in-verb ] | V είσαι=be+you | C καλλιτέχνιδα=artist:η_καλλιτέχνιδα@no-article !
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
     story.1:
       say: S ο=DEFINITE Τομ=tom και=and η=DEFINITE Μία=mia | V είναι=be | C γείτονες=neighbor+PLURAL .
     story.2:
@@ -113,7 +125,9 @@ daily-life:
       not: στις > σε / στο / τις @time-marker(στις)
     saying-when.4:
       say: V παίζουμε=play+we | O ποδόσφαιρο=soccer | T τις=DEFINITE@time-case(ACCUSATIVE) Κυριακές=sunday+PLURAL .
-      also: (T V-O) / V T O / O V T
+      also:
+        - (T V-O) / V T O / O V T
+        - T O V
       not: τις > οι @time-case(ACCUSATIVE) / στις @word-not-needed(σε) / τα @article-agrees
       notes: subject-in-verb
     saying-when.5:
@@ -122,7 +136,9 @@ daily-life:
       notes: subject-in-verb
     saying-where.1:
       say: S η=DEFINITE Σάρα=sara | V δουλεύει=work | P σε=at@place-marker(σε) [ ένα=INDEFINITE ] νοσοκομείο=hospital .
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - S P V
     saying-where.2:
       say: V μένω=live+i | P κοντά=near στο=to+DEFINITE@contraction(σε,το) ποτάμι=river .
       also:
@@ -131,15 +147,22 @@ daily-life:
       not: στο > σε το @contraction(σε,το) / το @fixed-pair(κοντά,σε) / στην @noun-gender(ποτάμι,NEUTER)
     saying-where.3:
       say: S τα=DEFINITE κλειδιά=key+PLURAL | V είναι=be | P [ πάνω=on ] στο=at+DEFINITE@contraction(σε,το) τραπέζι=table .
-      also: (V P) S
+      also:
+        - (V P) S
+        - S P V / V S P
+        - τα κλειδιά είναι στο τραπέζι πάνω
       not: στο > σε το @contraction(σε,το) / στην / στον @noun-gender(τραπέζι,NEUTER)
     saying-where.4:
       say: S η=DEFINITE γάτα=cat | V κοιμάται=sleep | P κάτω=under από=under+PART@fixed-pair(κάτω,από) το=DEFINITE κρεβάτι=bed .
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - S P V
       not: κάτω από το > κάτω το @fixed-pair(κάτω,από) / από κάτω το @word-before-word(κάτω,από) / κάτω από την @noun-gender(κρεβάτι,NEUTER)
     saying-where.5:
       say: S [ εμείς=we@subject-in-verb ] | V είμαστε=be+we | P [ στο=at+DEFINITE@contraction(σε,το) ] σπίτι=home .
-      also: (V P) S
+      also:
+        - (V P) S
+        - S P V
     story.1:
       say: S ο=DEFINITE Ομάρ=omar | V δουλεύει=work | P σε=at ένα=INDEFINITE σχολείο=school .
     story.2:
@@ -190,7 +213,9 @@ yes-and-no:
       not: δεν είμαστε > είμαστε δεν @negation-before-verb / είμαστε όχι / μην είμαστε @negation-with(δεν)
     saying-no.5:
       say: S το=DEFINITE τηλέφωνο=phone | X δεν=not@negation-with(δεν) | V είναι=be | P στην=in+DEFINITE τσάντα=bag .
-      also: X V (S P) / P X V S
+      also:
+        - X V (S P) / P X V S
+        - S P X V
     yes-no-questions.1:
       say: V μιλάτε=speak+you+POLITE@polite-you(μιλάτε) | O αγγλικά=english ;
       also: O V
@@ -274,15 +299,22 @@ family:
       also: O X V
     whose-it-is.1:
       say: S αυτή=this | V είναι=be | C η=DEFINITE οικογένειά=family μου=my@word-after-noun(μου) .
-      also: C V S
+      also:
+        - C V S
+        - C S V
       not: η οικογένειά μου > η μου οικογένειά / μου οικογένειά @word-after-noun(μου) / η οικογένειά εγώ @owner-case(GENITIVE)
     whose-it-is.2:
       say: S ο=DEFINITE Ομάρ=omar | V είναι=be | C [ ο=DEFINITE ] άντρας=man>husband της=DEFINITE+GENITIVE Σάρας=sara+GENITIVE@owner-case(GENITIVE) .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: της Σάρας > η Σάρα / της Σάρα / τη Σάρα @owner-case(GENITIVE)
     whose-it-is.3:
       say: S αυτή=this | V είναι=be | C η=DEFINITE ομπρέλα=umbrella σου=your@word-after-noun(σου) ;
-      also: V (S C) / C V S
+      also:
+        - V (S C) / C V S
+        - V C / C V ~S
+        - C S V
       not: η ομπρέλα σου > η σου ομπρέλα @word-after-noun(σου) / η ομπρέλα εσύ / η ομπρέλα σε @owner-case(GENITIVE)
     whose-it-is.4:
       say: S η=DEFINITE μητέρα=mother της=her@word-after-noun(της) | V είναι=be | C νοσοκόμα=nurse .
@@ -330,11 +362,15 @@ at-home:
   sentences:
     describing-things.1:
       say: S η=DEFINITE κουζίνα=kitchen | V είναι=be | C μικρή=small+FEMININE@adjective-agrees .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: μικρή > μικρός / μικρό / μικρές @adjective-agrees
     describing-things.2:
       say: S το=DEFINITE νερό=water | V είναι=be | C κρύο=cold+NEUTER@adjective-agrees .
-      also: (V C) S
+      also:
+        - (V C) S
+        - S C V
       not: κρύο > κρύος / κρύα / κρύοι @adjective-agrees
     describing-things.3:
       say: S το=DEFINITE σπίτι=house σας=your+POLITE | V είναι=be | C όμορφο=beautiful+NEUTER@adjective-agrees !
@@ -445,11 +481,15 @@ food:
       also: O X V
     wanting-and-ordering.4:
       say: V θα=CONDITIONAL ήθελα=want+i@request-with(θα_ήθελα) | O [ μια=INDEFINITE ] σαλάτα=salad , | X [ παρακαλώ=please ] .
-      also: X , V O / O V , X / V , X , O
+      also:
+        - X , V O / O V , X / V , X , O
+        - ήθελα μια σαλάτα, παρακαλώ
       not: θα ήθελα > ήθελα θα @word-before-word(θα,ήθελα) / να ήθελα / θα να ήθελα @request-with(θα_ήθελα)
     wanting-and-ordering.5:
       say: V θα=CONDITIONAL θέλαμε=want+we@request-with(θα_θέλαμε) | O χυμό=juice+ACCUSATIVE , | X [ παρακαλώ=please ] .
-      also: X , V O / O V , X / V , X , O
+      also:
+        - X , V O / O V , X / V , X , O
+        - θέλαμε χυμό, παρακαλώ
       not: χυμό > χυμός / χυμού / χυμοί @object-case(ACCUSATIVE)
     story.1:
       say: S η=DEFINITE Σάρα=sara | V πεινάει=hungry:πεινάω | L2 και=and | V2 θέλει=want | O2 σούπα=soup .
@@ -498,6 +538,7 @@ shopping:
       also:
         - O V
         - θέλω ένα πουκάμισο άσπρο
+        - ένα πουκάμισο άσπρο θέλω
       not: άσπρο > άσπρη / άσπρος / άσπρα @adjective-agrees
     what-kind.2:
       say: S η=DEFINITE Νίνα=nina | V χρειάζεται=need | O καινούρια=new@adjective-agrees παπούτσια=shoe+PLURAL .
@@ -528,7 +569,9 @@ shopping:
       not: αυγά > αυγό @plural-form / αυγών / αυγού @object-case(ACCUSATIVE)
     counting-and-amounts.3:
       say: V θα=CONDITIONAL ήθελα=want+i | O δύο=two μπουκάλια=bottle+PLURAL@plural-form νερό=water@no-article .
-      also: O V
+      also:
+        - O V
+        - ήθελα δύο μπουκάλια νερό
     counting-and-amounts.4:
       say: V υπάρχουν=exist+PLURAL | S@existing-thing-after-verb πολλά=many@word-agrees-with(πολλά,μαγαζιά) μαγαζιά=store+PLURAL | P σε=at>on αυτόν=this τον=DEFINITE δρόμο=street .
       also: (P V) S / S V P
@@ -584,6 +627,7 @@ getting-to-know-you:
         - S C V
         - ποια είναι η ψηλή εκείνη γυναίκα
         - ποια είναι η ψηλή γυναίκα εκείνη
+        - η ψηλή εκείνη γυναίκα ποια είναι
       not: ποια > ποιος / ποιο / ποιες @word-agrees-with(ποια,γυναίκα)
     asking-what-who.4:
       say: O τι=what@question-word-first | V σημαίνει=mean | S αυτή=this η=DEFINITE λέξη=word ;
@@ -656,13 +700,18 @@ in-town:
   sentences:
     going-and-coming.1:
       say: S ο=DEFINITE Τομ=tom | V πηγαίνει=go | P στην=to+DEFINITE@destination-marker(σε) αγορά=market .
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - S P V
       not: στην > σε την @contraction(σε,την) / σε η @preposition-takes-case(σε,ACCUSATIVE) / στο @noun-gender(αγορά,FEMININE)
     going-and-coming.2:
       say: S αυτό=this το=DEFINITE τρένο=train | V έρχεται=come | P από=from@source-marker(από) [ το=DEFINITE ] Παρίσι=paris .
       also:
         - (V P) S
         - το τρένο αυτό έρχεται από το Παρίσι
+        - S P V
+        - από το Παρίσι έρχεται το τρένο αυτό
+        - έρχεται από το Παρίσι το τρένο αυτό
     going-and-coming.3:
       say: S αυτό=this το=DEFINITE λεωφορείο=bus | V πηγαίνει=go | P στο=to+DEFINITE@destination-marker(σε) αεροδρόμιο=airport ;
       also:
@@ -670,9 +719,12 @@ in-town:
         - το λεωφορείο αυτό πηγαίνει στο αεροδρόμιο
         - πηγαίνει το λεωφορείο αυτό στο αεροδρόμιο
         - πηγαίνει στο αεροδρόμιο το λεωφορείο αυτό
+        - στο αεροδρόμιο πηγαίνει το λεωφορείο αυτό
     going-and-coming.4:
       say: T τα=DEFINITE Σάββατα=saturday+PLURAL | V πηγαίνουμε=go+we | P στην=to+DEFINITE@destination-marker(σε) παραλία=beach .
-      also: V (T P) / P V T
+      also:
+        - V (T P) / P V T
+        - T P V
       not: στην > στο / στον / στα @noun-gender(παραλία,FEMININE)
     going-and-coming.5:
       say: V περπατάω=walk+i | P από=from@source-marker(από) τον=DEFINITE σταθμό=station+ACCUSATIVE | Pb μέχρι=until>to το=DEFINITE γραφείο=office .
@@ -680,11 +732,15 @@ in-town:
       not: τον σταθμό > ο σταθμός / τον σταθμός / του σταθμού @preposition-takes-case(από,ACCUSATIVE)
     giving-instructions.1:
       say: V ανοίξτε=open+IMPERATIVE+POLITE@command-form | O την=DEFINITE πόρτα=door , | X [ παρακαλώ=please ] .
-      also: X , V O / V , X , O
+      also:
+        - X , V O / V , X , O
+        - O V , X
       not: ανοίξτε την > άνοιξε την @form-matches-listener / ανοίξτε η / ανοίξτε της @object-case(ACCUSATIVE)
     giving-instructions.2:
       say: V στρίψτε=turn+IMPERATIVE+POLITE@command-form | P δεξιά=right-direction | Pb στη=at+DEFINITE γωνία=corner .
-      also: (Pb V) P
+      also:
+        - (Pb V) P
+        - P V Pb / Pb P V
       not: στρίψτε > στρίψε @form-matches-listener / στρίψει / στρίψω @command-form
     giving-instructions.3:
       say: V κοίτα=look+IMPERATIVE@command-form | O τον=DEFINITE χάρτη=map@verb-takes-direct-object(κοιτάζω) .
@@ -751,7 +807,9 @@ free-time:
       not: να χορεύεις > να χορεύω / να χορεύει @verb-agrees / χορεύεις να @word-before-word(να,χορεύεις)
     being-able.4:
       say: S ο=DEFINITE πατέρας=father μου=my | X δεν=not | V ξέρει=know>can@ability-with(ξέρω_να) | Vb να=SUBJUNCTIVE τραγουδάει=sing .
-      also: X V (S Vb)
+      also:
+        - X V (S Vb)
+        - Vb X V S / S Vb X V
     being-able.5:
       say: V μπορούμε=can+we@skill-or-possibility(ξέρω,μπορώ) | Vb να=SUBJUNCTIVE έρθουμε=come+we | T αύριο=tomorrow .
       also: (T V) Vb
@@ -768,10 +826,14 @@ free-time:
       also:
         - V (T O) / O V T
         - μερικές φορές βλέπουμε ταινίες παλιές
+        - βλέπουμε μερικές φορές ταινίες παλιές
+        - βλέπουμε ταινίες παλιές μερικές φορές
       not: μερικές φορές > μερικά φορές / μερικές ώρα / φορές μερικές @fixed-expression(μερικές_φορές)
     how-often.4:
       say: V ακούει=listen+she@present-for-habit | T πάντα=always | O μουσική=music | P στο=in+DEFINITE αυτοκίνητο=car .
-      also: V (T O P) / T V (O P) / P (T V) O / T P V O
+      also:
+        - V (T O P) / T V (O P) / P (T V) O / T P V O
+        - P V O T / O V T P / T O V P
     how-often.5:
       say: V παίζουν=play+they | O τένις=tennis | T μία_φορά=once την=DEFINITE>every@time-case(ACCUSATIVE) εβδομάδα=week .
       also: (T V) O / O V T

@@ -21,18 +21,27 @@ yesterday:
   sentences:
     past-event.1:
       say: S η=DEFINITE Μία=mia | V έχασε=lose+AORIST@perfective-for-whole | O το=DEFINITE πορτοφόλι=wallet [ της=her ] | T χθες=yesterday .
-      also: (S V-O T) / (S V) T O / (T V-S-O)
+      also:
+        - (S V-O T) / (S V) T O / (T V-S-O)
+        - V T S O / V S T O / T V O S / S T V O
       not: έχασε > χάσει / θα χάσει @tense-matches-time / έχασα @verb-agrees
     past-event.2:
       say: V επισκεύασα=repair+i+AORIST@perfective-for-whole | O το=DEFINITE ποδήλατό=bicycle μου=my | T το=DEFINITE Σάββατο=saturday .
       also: (T V) O / O V T
     past-event.3:
       say: T την=DEFINITE περασμένη=last-previous εβδομάδα=week | V επισκεφτήκαμε=visit+we+AORIST@perfective-for-whole | O ένα=INDEFINITE αρχαίο=ancient κάστρο=castle .
-      also: V (T O) / O V T
+      also:
+        - V (T O) / O V T
+        - την περασμένη εβδομάδα επισκεφτήκαμε ένα κάστρο αρχαίο
+        - επισκεφτήκαμε ένα κάστρο αρχαίο την περασμένη εβδομάδα
       not: επισκεφτήκαμε > θα επισκεφτούμε @tense-matches-time / επισκεφτούμε / επισκεφτεί @form-needed(AORIST)
     past-event.4:
       say: S ο=DEFINITE Τομ=tom | V αγόρασε=buy+AORIST@perfective-for-whole | O φρέσκα=fresh μανιτάρια=mushroom+PLURAL | P από=from>at την=DEFINITE αγορά=market .
-      also: S V P O / P (S V) O / V S (O P) / V O P S
+      also:
+        - S V P O / P (S V) O / V S (O P) / V O P S
+        - O V S P / S P V O / V O S P
+        - ο Τομ αγόρασε μανιτάρια φρέσκα από την αγορά
+        - ο Τομ αγόρασε από την αγορά μανιτάρια φρέσκα
       not: αγόρασε > αγόρασα / αγόρασαν @verb-agrees / αγοράσει @form-needed(AORIST)
     past-event.5:
       say: S οι=DEFINITE δρόμοι=street+PLURAL | V ήταν=be+PAST@form-of-word(είμαι,ήταν) | C άδειοι=empty | T κατά_τη_διάρκεια=during της=DEFINITE καταιγίδας=storm+GENITIVE .
@@ -46,10 +55,14 @@ yesterday:
       also:
         - (T V) O
         - κλείδωσες σήμερα την πόρτα το πρωί
+        - O V T
+        - σήμερα κλείδωσες την πόρτα το πρωί
       not: κλείδωσες > κλειδώσεις @form-needed(AORIST) / έκανες κλείδωσες @word-not-needed(έκανες) / κλειδώσατε @form-matches-listener
     past-no-questions.3:
       say: S οι=DEFINITE τουρίστες=tourist+PLURAL | X δεν=not@past-negation-with(δεν) | V βρήκαν=find+AORIST@stem-changes(βρίσκω) | O το=DEFINITE μουσείο=museum .
-      also: X V (S O)
+      also:
+        - X V (S O)
+        - O X V S
       not: δεν βρήκαν > βρήκαν δεν @negation-before-verb / δεν βρουν @form-needed(AORIST) / δεν βρήκε @verb-agrees
     past-no-questions.4:
       say: P [ από=from ] πού=where | V αγοράσατε=buy+you+AORIST@polite-you(αγοράσατε) | O αυτό=this το=DEFINITE όμορφο=beautiful κασκόλ=scarf ;
@@ -59,7 +72,9 @@ yesterday:
       not: αγοράσατε > αγόρασες @form-matches-listener / αγοράσετε / αγοράσει @form-needed(AORIST)
     past-no-questions.5:
       say: S η=DEFINITE Νίνα=nina | X δεν=not@past-negation-with(δεν) | V ήταν=be+PAST | P στο=at+DEFINITE πανεπιστήμιο=university | T χθες=yesterday .
-      also: (S X-V-P T) / (S X-V T) P / X V S P T
+      also:
+        - (S X-V-P T) / (S X-V T) P / X V S P T
+        - T X V S P / X V S T P / X V T (S P) / P X V (S T)
     story.1:
       say: T χθες=yesterday | S ο=DEFINITE Τομ=tom | V έφτιαξε=make+AORIST>bake | O μια=INDEFINITE τούρτα=cake | R για=for τη=DEFINITE Νίνα=nina .
     story.2:
@@ -106,14 +121,18 @@ plans:
       not: θα τηλεφωνήσω > τηλεφωνήσω @word-needed(θα) / τηλεφώνησα / θα τηλεφώνησα @tense-matches-time
     future-event.2:
       say: S ο=DEFINITE Λέο=leo | V θα=FUTURE@future-with(θα) επιστρέψει=return | P από=from την=DEFINITE Ινδία=india | T την=DEFINITE επόμενη=next εβδομάδα=week .
-      also: (S V-P T) / (S V T) P / V S P T
+      also:
+        - (S V-P T) / (S V T) P / V S P T
+        - T V S P / V S T P
       not: θα επιστρέψει > επιστρέψει @word-needed(θα) / θα επιστρέψω @verb-agrees / επιστρέψει θα @word-before-word(θα,επιστρέψει)
     future-event.3:
       say: X μάλλον=probably | V θα=FUTURE@future-with(θα) φτάσουμε=arrive+we | T [ τα=DEFINITE ] μεσάνυχτα=midnight .
       also: (X V T)
     future-event.4:
       say: V θα=FUTURE@future-with(θα) καλέσεις=invite+you | O την=DEFINITE προϊσταμένη=boss:η_προϊσταμένη [ σου=your ] | P στο=to+DEFINITE πάρτι=party ;
-      also: (P V) O
+      also:
+        - (P V) O
+        - V P O / O V P
       not: θα καλέσεις > καλέσεις @word-needed(θα) / θα να καλέσεις @word-not-needed(να) / καλέσεις θα @word-before-word(θα,καλέσεις)
     future-event.5:
       say: S αυτά=this τα=DEFINITE φυτά=plant+PLURAL | X δεν=not@word-before-word(δεν,θα) | V θα=FUTURE επιβιώσουν=survive | M χωρίς=without νερό=water .
@@ -121,6 +140,10 @@ plans:
         - (S X-V M)
         - τα φυτά αυτά δεν θα επιβιώσουν χωρίς νερό
         - χωρίς νερό τα φυτά αυτά δεν θα επιβιώσουν
+        - τα φυτά αυτά χωρίς νερό δεν θα επιβιώσουν
+        - χωρίς νερό δεν θα επιβιώσουν τα φυτά αυτά
+        - δεν θα επιβιώσουν τα φυτά αυτά χωρίς νερό
+        - δεν θα επιβιώσουν χωρίς νερό τα φυτά αυτά
       not: δεν θα > θα δεν @word-before-word(δεν,θα) / θα μην / όχι θα @negation-with(δεν)
     planning-to.1:
       say: V θέλω=want+i@want-with(θέλω_να) | Vb να=SUBJUNCTIVE@verb-linker(να) νοικιάσω=rent-verb+i | O [ ένα=INDEFINITE ] μικρό=small διαμέρισμα=apartment .
@@ -130,7 +153,9 @@ plans:
       not: να νοικιάσω > νοικιάσω @word-needed(να) / ότι νοικιάσω @verb-linker(να) / να νοίκιασα @verb-form-after(να,SUBJUNCTIVE)
     planning-to.2:
       say: S η=DEFINITE Νίνα=nina | V σκοπεύει=plan-verb@plan-with(σκοπεύω_να) | Vb να=SUBJUNCTIVE σπουδάσει=study | P στο_εξωτερικό=abroad | T του_χρόνου=next+year@fixed-expression(του_χρόνου) .
-      also: (S V T) Vb P / S V Vb T P / V S Vb P T
+      also:
+        - (S V T) Vb P / S V Vb T P / V S Vb P T
+        - T V Vb P S / V Vb P (S T)
       not: σπουδάσει > σπουδάσω / σπουδάσεις @verb-agrees / σπούδασε @verb-form-after(να,SUBJUNCTIVE)
     planning-to.3:
       say: V θέλεις=want+you@want-with(θέλω_να) | Vb να=SUBJUNCTIVE δεις=see+you@stem-changes(βλέπω) | O την=DEFINITE καινούρια=new έκθεση=exhibition ;
@@ -179,18 +204,24 @@ right-now:
   sentences:
     in-progress.1:
       say: S ο=DEFINITE Τομ=tom | V τηγανίζει=fry@simple-form-for-progress | O κρεμμύδια=onion+PLURAL | P στην=in+DEFINITE κουζίνα=kitchen .
-      also: (S V-O P) / S V P O / V S O P
+      also:
+        - (S V-O P) / S V P O / V S O P
+        - P V S O
       not: τηγανίζει > είναι τηγανίζει @word-not-needed(είναι) / είναι τηγανίζοντας / τηγανίσει @simple-form-for-progress
     in-progress.2:
       say: T τώρα=now | V περιμένω=wait+i@simple-form-for-progress | P στην=at+DEFINITE είσοδο=entrance .
-      also: V (T P) / P V T
+      also:
+        - V (T P) / P V T
+        - T P V
       not: περιμένω > είμαι περιμένω @word-not-needed(είμαι) / είμαι περιμένοντας / περιμένοντας @simple-form-for-progress
     in-progress.3:
       say: V χρησιμοποιείτε=use+you+POLITE@simple-form-for-progress | O τον=DEFINITE εκτυπωτή=printer | T τώρα=now ;
       also: (T V) O / O V T
     in-progress.4:
       say: S τα=DEFINITE παιδιά=child+PLURAL | V κολυμπάνε=swim@simple-form-for-progress | P στη=in+DEFINITE λίμνη=lake .
-      also: V (S P) / P (V S)
+      also:
+        - V (S P) / P (V S)
+        - S P V
       not: κολυμπάνε > είναι κολυμπώντας @simple-form-for-progress / είναι κολυμπάνε @word-not-needed(είναι) / κολυμπάει @verb-agrees
     in-progress.5:
       say: T τώρα=now | V φτιάχνουμε=make+we>pack+we@simple-form-for-progress | O τις=DEFINITE βαλίτσες=suitcase+PLURAL [ μας=our ] .
@@ -200,17 +231,22 @@ right-now:
       also:
         - (V M) S
         - η κυρία Νόβακ μιλάει καθαρά και αργά
+        - V S M
       not: καθαρά > καθαρή / καθαρό / καθαρός @adverb-with(-α)
     in-what-way.2:
       say: S η=DEFINITE Σάρα=sara | V έκλεισε=close+AORIST | M αθόρυβα=quietly@adverb-with(-α) | O την=DEFINITE πόρτα=door της=DEFINITE κρεβατοκάμαρας=bedroom+GENITIVE .
-      also: (S V M) O / S V O M
+      also:
+        - (S V M) O / S V O M
+        - V S O M / V M O S
     in-what-way.3:
       say: V πρόφερα=pronounce+i+AORIST | M σωστά=correctly@adverb-with(-α) | O το=DEFINITE όνομά=name σας=your+POLITE ;
       also: V O M / M V O
       not: σωστά > σωστή / σωστός / σωστές @adverb-with(-α)
     in-what-way.4:
       say: S οι=DEFINITE γείτονες=neighbor+PLURAL | V μαλώνουν=argue | M δυνατά=loudly@word-never-changes(δυνατά) | P στο=at+DEFINITE>on μπαλκόνι=balcony .
-      also: (S V-M P) / S V P M
+      also:
+        - (S V-M P) / S V P M
+        - V S (M P) / M V S P
       not: δυνατά > δυνατοί / δυνατό / δυνατές @word-never-changes(δυνατά)
     in-what-way.5:
       say: V βρήκαμε=find+we+AORIST | M εύκολα=easily@adverb-with(-α) | O το=DEFINITE μονοπάτι=path για=for>to το=DEFINITE χωριό=village .
@@ -264,6 +300,8 @@ gifts-and-messages:
         - (S V) (O R) / R S V O
         - η Μία έδωσε ένα κασκόλ στον μεγάλο αδερφό της
         - η Μία έδωσε στον μεγάλο αδερφό της ένα κασκόλ
+        - V (O R) S / O V S R / R V S O
+        - στον μεγάλο αδερφό της η Μία έδωσε ένα κασκόλ
       not: στον > τον @receiver-marker(σε) / σε τον @contraction(σε,τον) / στη @article-agrees
     giving-to.2:
       say: T αύριο=tomorrow | V θα=FUTURE στείλω=send+i | O την=DEFINITE αναφορά=report | R στην=to+DEFINITE@receiver-marker(σε) κυρία_Νόβακ=ms-novak .
@@ -275,16 +313,21 @@ gifts-and-messages:
         - (S V) (O R) / R S V O
         - ο Τομ δάνεισε λίγα χρήματα στη μικρή αδερφή του
         - ο Τομ δάνεισε στη μικρή αδερφή του λίγα χρήματα
+        - V (O R) S / O V S R / R V S O
+        - στη μικρή αδερφή του ο Τομ δάνεισε λίγα χρήματα
     giving-to.4:
       say: V προσφέραμε=offer+we+AORIST | R στους=to+DEFINITE@receiver-marker(σε) καλεσμένους=guest+PLURAL [ μας=our ] | O τσάι=tea και=and γλυκό=dessert .
       also:
         - V O R / R V O / O V R
         - προσφέραμε στους καλεσμένους μας γλυκό και τσάι
         - προσφέραμε γλυκό και τσάι στους καλεσμένους μας
+        - στους καλεσμένους μας προσφέραμε γλυκό και τσάι
       not: στους > σε τους @contraction(σε,τους) / οι @receiver-marker(σε) / στον @article-agrees
     giving-to.5:
       say: V έδειξες=show+you+AORIST | O την=DEFINITE απόδειξη=receipt | R στην=to+DEFINITE@receiver-marker(σε) υπεύθυνη=manager:η_υπεύθυνη ;
-      also: (V R) O
+      also:
+        - (V R) O
+        - O V R
     him-her-them.1:
       say: O τον=he+ACCUSATIVE@object-case(ACCUSATIVE) | V κάλεσα=invite+i+AORIST | P στον=to+DEFINITE γάμο=wedding .
       also: P O V
@@ -303,7 +346,9 @@ gifts-and-messages:
       also: (O-V T P)
     him-her-them.5:
       say: O με=i+ACCUSATIVE@object-case(ACCUSATIVE) | V ακούς=hear+you | M καθαρά=clearly | T τώρα=now ;
-      also: (T O-V) M
+      also:
+        - (T O-V) M
+        - M O V T
       not: με ακούς > ακούς με @pronoun-before-verb / μου ακούς / ακούς εγώ @object-case(ACCUSATIVE)
     story.1:
       say: S ο=DEFINITE κύριος_Σίλβα=mr-silva | V έδωσε=give+AORIST | R στη=to+DEFINITE Μία=mia | O ένα=INDEFINITE καλάθι=basket αχλάδια=pear+PLURAL .
@@ -311,7 +356,7 @@ gifts-and-messages:
       say: S η=DEFINITE Μία=mia | V σιχαίνεται=hate:σιχαίνομαι | O τα=DEFINITE αχλάδια=pear+PLURAL , | L2 οπότε=so | O2 τα=they+NEUTER | V2 έδωσε=give+she+AORIST | R2 στη=to+DEFINITE Σάρα=sara .
       clauses: 2=main
     story.3:
-      say: S η=DEFINITE Σάρα=sara | V είχε=have+PAST | T ήδη=already | O μπόλικα=plenty φρούτα=fruit+PLURAL | L2 και=and | O2 τα=they+NEUTER | V2 πήγε=take-somewhere+AORIST | R2 στον=to+DEFINITE Τομ=tom .
+      say: S η=DEFINITE Σάρα=sara | V είχε=have+PAST | T ήδη=already | O μπόλικα=plenty φρούτα=fruit+PLURAL | L2 και=and | V2 πήγε=take-somewhere+AORIST | O2 τα=DEFINITE αχλάδια=pear+PLURAL>they | R2 στον=to+DEFINITE Τομ=tom .
       clauses: 2=main
     story.4:
       say: S ο=DEFINITE Τομ=tom | O τα=they+NEUTER | V έψησε=bake+AORIST | M με=with μέλι=honey | L2 και=and | V2 έφερε=bring+AORIST | O2 το=DEFINITE γλυκό=dessert | R2 στον=to+DEFINITE κύριο_Σίλβα=mr-silva .
@@ -347,17 +392,23 @@ choosing:
   sentences:
     comparing-two.1:
       say: S το=DEFINITE λεωφορείο=bus | V είναι=be | C πιο=more:πιο@comparative-with(πιο) φτηνό=cheap | M από=than@than-with(από) το=DEFINITE τρένο=train .
-      also: (V C) (S M)
-      not: από > σαν / ότι / όσο @than-with(από)
+      also:
+        - (V C) (S M)
+        - C M V S / V S C M
+      not: από > σαν / ως / όσο @than-with(από)
     comparing-two.2:
       say: S αυτή=this η=DEFINITE πολυθρόνα=armchair | V είναι=be | C πιο=more:πιο@comparative-with(πιο) άνετη=comfortable | M από=than τον=DEFINITE καναπέ=sofa .
       also:
         - (V C) (S M)
         - η πολυθρόνα αυτή είναι πιο άνετη από τον καναπέ
+        - C M V S
+        - είναι πιο άνετη η πολυθρόνα αυτή από τον καναπέ
       not: τον καναπέ > ο καναπές / τον καναπές / ο καναπέ @preposition-takes-case(από,ACCUSATIVE)
     comparing-two.3:
       say: T σήμερα=today | S η=DEFINITE κίνηση=traffic | V είναι=be | C χειρότερη=bad+COMPARATIVE@form-of-word(κακός,χειρότερος) | M από=than χθες=yesterday .
-      also: (T S V-C) M / S V (T C-M)
+      also:
+        - (T S V-C) M / S V (T C-M)
+        - C V (S T) M / T V C M S
     comparing-two.4:
       say: V οδηγείς=drive+you | M πιο=more:πιο@comparative-with(πιο) προσεκτικά=carefully | Mb από=than τον=DEFINITE άντρα=man>husband σου=your .
       also: M (V Mb)
@@ -368,6 +419,8 @@ choosing:
         - V (S C) M / V C M S
         - τα γάντια αυτά είναι πιο ζεστά από εκείνα
         - είναι τα γάντια αυτά πιο ζεστά από εκείνα
+        - (V C) S M
+        - είναι πιο ζεστά τα γάντια αυτά από εκείνα
     most-and-equal.1:
       say: S [ αυτή=this ] | V είναι=be | C η=DEFINITE πιο=more:πιο>most@superlative-with(η_πιο) παλιά=old γέφυρα=bridge | P στη=in+DEFINITE χώρα=country .
       also:
@@ -375,7 +428,9 @@ choosing:
       not: η πιο παλιά > πιο η παλιά / η παλιά πιο @superlative-with(η_πιο) / το πιο παλιό @noun-gender(γέφυρα,FEMININE)
     most-and-equal.2:
       say: S η=DEFINITE Νίνα=nina | V είναι=be | C [ τόσο=so-degree>as ] ψηλή=tall | M όσο=as:όσο@equality-with(τόσο_…_όσο) ο=DEFINITE μεγάλος=big>older-brother της=her αδερφός=older-brother .
-      also: η Νίνα είναι τόσο ψηλή όσο ο μεγάλος αδερφός της
+      also:
+        - η Νίνα είναι τόσο ψηλή όσο ο μεγάλος αδερφός της
+        - V (S C) M
       not: όσο > από / πόσο / ότι @fixed-pair(τόσο,όσο)
     most-and-equal.3:
       say: S ποια=which μέρα=day | V είναι=be | C [ η=DEFINITE ] πιο=more:πιο>most@superlative-with(η_πιο) βολική=convenient | R για=for εσάς=you+POLITE ;
@@ -383,6 +438,8 @@ choosing:
         - R S V C / S V R C
         - ποια είναι η πιο βολική μέρα για εσάς
         - ποια είναι για εσάς η πιο βολική μέρα
+        - S R V C
+        - για εσάς ποια είναι η πιο βολική μέρα
     most-and-equal.4:
       say: S το=DEFINITE διαμέρισμά=apartment μου=my | X δεν=not | V είναι=be | C [ τόσο=so-degree>as ] μοντέρνο=modern | M όσο=as:όσο@equality-with(τόσο_…_όσο) το=DEFINITE δικό=own σου=your .
       also: X V (S C) M / X V C M S
@@ -392,6 +449,7 @@ choosing:
       also:
         - P S V O / O P V S
         - η καφετέρια αυτή έχει τα καλύτερα γλυκά στην πόλη
+        - V O P S / S V P O
       not: καλύτερα > καλύτερο / καλύτερες / καλύτερη @adjective-agrees
     story.1:
       say: S ο=DEFINITE Λέο=leo | V χρειαζόταν=need+IMPERFECT | O καινούρια=new βαλίτσα=suitcase | L2 και=and | V2 πήγε_για_ψώνια=go-shopping+AORIST | M2 με=with τη=DEFINITE Μία=mia .
@@ -434,6 +492,8 @@ health:
         - (T V) Vb O / V Vb T O / O V Vb T
         - πρέπει να παίρνω τα χάπια αυτά κάθε μέρα
         - κάθε μέρα πρέπει να παίρνω τα χάπια αυτά
+        - πρέπει να παίρνω κάθε μέρα τα χάπια αυτά
+        - πρέπει κάθε μέρα να παίρνω τα χάπια αυτά
       not: πρέπει να > πρέπω να @word-never-changes(πρέπει) / πρέπει @word-needed(να) / πρέπει ότι @verb-linker(να)
     must-do.2:
       say: V πρέπει=must@word-never-changes(πρέπει) | Vb να=SUBJUNCTIVE αποφεύγετε=avoid+you+POLITE | O το=DEFINITE αλάτι=salt και=and τα=DEFINITE τηγανητά=fried [ φαγητά=food+PLURAL ] .
@@ -443,7 +503,9 @@ health:
       not: πρέπει να αποφεύγετε > πρέπετε να αποφεύγετε @word-never-changes(πρέπει) / πρέπει αποφεύγετε @word-needed(να) / πρέπει να αποφεύγεις @form-matches-listener
     must-do.3:
       say: S η=DEFINITE ασθενής=patient | V πρέπει=must@necessity-with(πρέπει_να) | Vb να=SUBJUNCTIVE μείνει=stay | P στο=in+DEFINITE νοσοκομείο=hospital .
-      also: V (S Vb) P / V Vb P S
+      also:
+        - V (S Vb) P / V Vb P S
+        - P V Vb S
     must-do.4:
       say: V πρέπει=must@necessity-with(πρέπει_να) | Vb να=SUBJUNCTIVE κλείσουμε=close+we>make+we@fixed-expression(κλείνω_ραντεβού) | O ραντεβού=appointment ;
       also: O V Vb
@@ -453,20 +515,31 @@ health:
       also:
         - (S V) Vb (O M)
         - οι επισκέπτες πρέπει όλοι να πλένουν τα χέρια τους με σαπούνι
+        - V Vb S O M / V Vb O M S
+        - οι επισκέπτες πρέπει να πλένουν όλοι τα χέρια τους με σαπούνι
+        - οι επισκέπτες όλοι πρέπει να πλένουν τα χέρια τους με σαπούνι
       not: πρέπει να πλένουν > πρέπουν να πλένουν @word-never-changes(πρέπει) / πρέπει να πλένει @verb-agrees / πρέπει πλένουν @word-needed(να)
     giving-advice.1:
-      say: V θα=CONDITIONAL έπρεπε=should@advice-with(θα_έπρεπε_να) | Vb να=SUBJUNCTIVE πας=go+you | P στον=to+DEFINITE οδοντίατρο=dentist .
+      say: V [ θα=CONDITIONAL ] έπρεπε=should@advice-with(θα_έπρεπε_να) | Vb να=SUBJUNCTIVE πας=go+you | P στον=to+DEFINITE οδοντίατρο=dentist .
       also: P V Vb
       not: έπρεπε να πας > έπρεπες να πας @word-never-changes(έπρεπε) / έπρεπε πας @word-needed(να) / έπρεπε ότι πας @verb-linker(να)
     giving-advice.2:
       say: X@comment-first καλύτερα=well+COMPARATIVE>should@advice-with(καλύτερα_να) | V να=SUBJUNCTIVE βάλετε=put+you+POLITE | O [ λίγο=a-little>some ] πάγο=ice | P στον=at+DEFINITE>on αστράγαλό=ankle σας=your .
-      also: (X V) (O P) / V O P X
-      not: να βάλετε > βάλετε @word-needed(να) / να βάλεις @form-matches-listener / να βάλτε @verb-form-after(να,SUBJUNCTIVE)
+      also:
+        - (X V) (O P) / V O P X
+        - V O X P
+        - καλύτερα βάλτε λίγο πάγο στον αστράγαλό σας
+        - βάλτε καλύτερα λίγο πάγο στον αστράγαλό σας
+        - V (O P) ~X
+      not: να βάλετε > ότι βάλετε @verb-linker(να) / να βάλεις @form-matches-listener / να βάλτε @verb-form-after(να,SUBJUNCTIVE)
     giving-advice.3:
       say: S ο=DEFINITE Ομάρ=omar | X δεν=not | V [ θα=CONDITIONAL ] έπρεπε=should@advice-with(θα_έπρεπε_να) | Vb να=SUBJUNCTIVE κουβαλάει=carry | O βαριά=heavy έπιπλα=furniture .
-      also: X V (S Vb) O / X V Vb O S
+      also:
+        - X V (S Vb) O / X V Vb O S
+        - O X V Vb S
+        - ο Ομάρ δεν θα έπρεπε να κουβαλάει έπιπλα βαριά
     giving-advice.4:
-      say: V θα=CONDITIONAL έπρεπε=should@word-never-changes(έπρεπε) | Vb να=SUBJUNCTIVE ακολουθήσουμε=follow-advice+we | O τη=DEFINITE συμβουλή=advice της=DEFINITE γιατρού=doctor+GENITIVE .
+      say: V [ θα=CONDITIONAL ] έπρεπε=should@word-never-changes(έπρεπε) | Vb να=SUBJUNCTIVE ακολουθήσουμε=follow-advice+we | O τη=DEFINITE συμβουλή=advice της=DEFINITE γιατρού=doctor+GENITIVE .
       also: O V Vb
       not: θα έπρεπε να > θα πρέπαμε να @word-never-changes(έπρεπε) / θα έπρεπε @word-needed(να) / έπρεπε θα να @word-before-word(θα,έπρεπε)
     giving-advice.5:
@@ -512,13 +585,16 @@ explaining-yourself:
   sentences:
     because.1:
       say: V μένω=stay+i | P [ στο=at+DEFINITE ] σπίτι=home | L2 επειδή=because@reason-with(επειδή) | V2 είμαι=be+i | C2 άρρωστη=sick .
-      also: L2 V2 C2 , V P
+      also:
+        - L2 V2 C2 , V P
+        - P V L2 V2 C2
       not: επειδή > εξαιτίας / λόγω / για @reason-with(επειδή)
     because.2:
       say: S η=DEFINITE Νίνα=nina | V είναι=be | C χαρούμενη=happy | L2 επειδή=because@reason-with(επειδή) | V2 πέρασε=pass-exam+she+AORIST | O2 τις=DEFINITE εξετάσεις=exam [ της=her ] .
       also:
         - L2 V2 O2 , (S V-C) / V C S L2 V2 O2 / S , L2 V2 O2 , V C
         - επειδή η Νίνα πέρασε τις εξετάσεις της, είναι χαρούμενη
+        - C V S L2 V2 O2 / L2 V2 (S O2) , V C
     because.3:
       say: V αργήσαμε=late:αργώ+we+AORIST | L2 επειδή=because@reason-with(επειδή) | V2 έγινε=happen:γίνομαι+AORIST>exist | S2@new-subject-last [ ένα=INDEFINITE ] ατύχημα=accident .
       also: L2 V2 S2 , V
@@ -529,11 +605,15 @@ explaining-yourself:
       not: επειδή δεν > επειδή μην / επειδή όχι @negation-with(δεν) / λόγω δεν @word-for-this-sense(επειδή,λόγω)
     because.5:
       say: S οι=DEFINITE πελάτες=customer+PLURAL | V παραπονέθηκαν=complain+AORIST | L2 επειδή=because@reason-with(επειδή) | S2 η=DEFINITE σούπα=soup | V2 ήταν=be+PAST | C2 κρύα=cold .
-      also: (S V) L2 (S2 V2-C2) / L2 (S2 V2-C2) , (S V)
+      also:
+        - (S V) L2 (S2 V2-C2) / L2 (S2 V2-C2) , (S V)
+        - S , L2 (S2 V2-C2) , V
     but-so.1:
       say: S το=DEFINITE διαμέρισμα=apartment | V είναι=be | C ωραίο=nice , | L2 αλλά=but@contrast-with(αλλά) | S2 ο=DEFINITE δρόμος=street | V2 έχει=have>be | O2 θόρυβο=noise>noisy .
       clauses: 2=main
-      also: (S V C / (V C) S) , L2 (S2 V2-O2)
+      also:
+        - (S V C / (V C) S) , L2 (S2 V2-O2)
+        - S V C , L2 V2 S2 O2
       not: αλλά > άλλα @word-for-this-sense(αλλά,άλλα) / παρά @word-for-this-sense(αλλά,παρά) / αλλά ότι @word-not-needed(ότι)
     but-so.2:
       say: S το=DEFINITE ασανσέρ=elevator | X δεν=not | V λειτουργεί=work-function , | L2 οπότε=so@consequence-with(οπότε) | V2 χρησιμοποίησε=use+IMPERATIVE | O2 τις=DEFINITE σκάλες=stairs .
@@ -552,7 +632,9 @@ explaining-yourself:
     but-so.5:
       say: S ο=DEFINITE Ομάρ=omar | V έκανε=do+AORIST>make | O [ ένα=INDEFINITE ] λάθος=mistake , | L2 αλλά=but@contrast-with(αλλά) | V2 ζήτησε=apologize+he+AORIST συγγνώμη=apologize+PART .
       clauses: 2=main
-      also: V (S O) , L2 V2
+      also:
+        - V (S O) , L2 V2
+        - O V S , L2 V2
     story.1:
       say: S η=DEFINITE Μία=mia | V αργεί=late:αργώ | T συχνά=often , | L2 γι'_αυτό=so:γι'_αυτό | V2 αγόρασε=buy+she+AORIST | O2 τρία=three ξυπνητήρια=alarm-clock+PLURAL .
       clauses: 2=main
@@ -594,21 +676,30 @@ travel:
       not: με > σε / μαζί / ως @means-marker(με)
     when-how-where.2:
       say: T κάθε=every πρωί=morning | S η=DEFINITE Νίνα=nina | V πηγαίνει=go | P στο=to+DEFINITE πανεπιστήμιο=university | M με=with>by@means-marker(με) [ το=DEFINITE ] τραμ=tram .
-      also: (T S) V (P M) / S V (T P M) / T V S (P M)
+      also:
+        - (T S) V (P M) / S V (T P M) / T V S (P M)
+        - T V (P M) S / V S (T P M) / M V S (T P)
       not: με > σε / μαζί / μέσα @means-marker(με)
     when-how-where.3:
       say: T πέρυσι=last-previous+year | V ταξίδεψα=travel+i+AORIST | P σε=in>across όλο=all>across τον=DEFINITE Καναδά=canada | M με=with>by@means-marker(με) λεωφορείο=bus .
-      also: T V M P / V (T P M)
+      also:
+        - T V M P / V (T P M)
+        - M V (T P) / P V (T M)
     when-how-where.4:
       say: V θα=FUTURE πάτε=go+you+POLITE | P στο=to+DEFINITE αεροδρόμιο=airport | M με=with>by@means-marker(με) ταξί=taxi | T απόψε=tonight ;
-      also: T V (M P) / V (T P M) / M V (T P) / T M V P
+      also:
+        - T V (M P) / V (T P M) / M V (T P) / T M V P
+        - P V (T M)
       not: με > από / μαζί / μέσα @means-marker(με)
     when-how-where.5:
       say: T το=DEFINITE μεσημέρι=noon | V επέστρεψαν=return+they+AORIST | P στο=to+DEFINITE χωριό=village | M με=with>by@means-marker(με) [ τη=DEFINITE ] βάρκα=boat .
       also: T V M P / V (T P M) / P V (T M) / M V (T P)
     polite-requests.1:
       say: V θα=CONDITIONAL μπορούσατε=can+you+POLITE@request-with(θα_μπορούσατε_να) | Vb να=SUBJUNCTIVE μου=i+GENITIVE@pronoun-before-verb φέρετε=bring | O τον=DEFINITE κατάλογο=menu , | X [ παρακαλώ=please ] ;
-      also: X , V Vb O / V , X , Vb O / V Vb , X , O
+      also:
+        - X , V Vb O / V , X , Vb O / V Vb , X , O
+        - θα μου φέρετε τον κατάλογο, παρακαλώ
+        - παρακαλώ, θα μου φέρετε τον κατάλογο
       not: να μου φέρετε > μου να φέρετε @word-before-word(να,μου) / να φέρετε μου @pronoun-before-verb / να μου φέρεις @form-matches-listener
     polite-requests.2:
       say: V θα=CONDITIONAL μπορούσατε=can+you+POLITE@request-with(θα_μπορούσατε_να) | Vb να=SUBJUNCTIVE μιλάτε=speak | M πιο=more:πιο αργά=slowly , | X [ παρακαλώ=please ] ;
@@ -620,13 +711,20 @@ travel:
         - X , V Vb O / V , X , Vb O / V Vb , X , O
         - θα μπορούσα να έχω μια κουβέρτα επιπλέον, παρακαλώ
         - παρακαλώ, θα μπορούσα να έχω μια κουβέρτα επιπλέον
+        - θα μπορούσα, παρακαλώ, να έχω μια κουβέρτα επιπλέον
+        - θα μπορούσα να έχω επιπλέον μια κουβέρτα, παρακαλώ
     polite-requests.4:
       say: V μπορούμε=may-allowed+we@permission-with(μπορώ_να) | Vb να=SUBJUNCTIVE αφήσουμε=leave-behind | P εδώ=here | O τις=DEFINITE βαλίτσες=suitcase+PLURAL [ μας=our ] ;
-      also: V Vb O P / P V Vb O
+      also:
+        - V Vb O P / P V Vb O
+        - V P Vb O
       not: να αφήσουμε > αφήσουμε @word-needed(να) / να αφήσει @verb-agrees / να αφήσαμε @verb-form-after(να,SUBJUNCTIVE)
     polite-requests.5:
       say: V θα=CONDITIONAL μπορούσες=can+you@request-with(θα_μπορούσες_να) | Vb να=SUBJUNCTIVE μου=i+GENITIVE δανείσεις=lend | O τον=DEFINITE ταξιδιωτικό_οδηγό=guidebook σου=your , | X [ σε_παρακαλώ=please ] ;
-      also: X , V Vb O / V , X , Vb O / V Vb , X , O
+      also:
+        - X , V Vb O / V , X , Vb O / V Vb , X , O
+        - θα μου δανείσεις τον ταξιδιωτικό οδηγό σου, σε παρακαλώ
+        - σε παρακαλώ, θα μου δανείσεις τον ταξιδιωτικό οδηγό σου
     story.1:
       say: T την=DEFINITE Παρασκευή=friday | S ο=DEFINITE Ομάρ=omar | V έφυγε=leave+AORIST>go | M με=with>by το=DEFINITE τρένο=train | P για=for>to τα=DEFINITE παράλια=coast:τα_παράλια .
     story.2:
@@ -677,6 +775,7 @@ experiences:
       also:
         - T X V O / X V O T / O (T X-V)
         - δεν έχω ποτέ δει άγριο ελέφαντα
+        - δεν έχω δει ποτέ ελέφαντα άγριο
       not: δεν έχω δει > έχω δει @negative-concord(ποτέ) / δεν έχω δω @one-verb-changes / έχω δεν δει @word-before-word(δεν,έχω)
     ever-never.3:
       say: V έχει=PERFECT κερδίσει=win | T ποτέ=ever@experience-with(ποτέ) | S ο=DEFINITE Τομ=tom | O διαγωνισμό=competition μαγειρικής=cooking+GENITIVE ;
@@ -685,6 +784,7 @@ experiences:
         - ο Τομ έχει ποτέ κερδίσει διαγωνισμό μαγειρικής
         - έχει ποτέ κερδίσει ο Τομ διαγωνισμό μαγειρικής
         - έχει ποτέ ο Τομ κερδίσει διαγωνισμό μαγειρικής
+        - V O T S
     ever-never.4:
       say: X δεν=not | V έχουμε=PERFECT+we πάει=go>be+go | T ποτέ=never@negative-concord(ποτέ) | P στην=to+DEFINITE έρημο=desert .
       also:
@@ -703,10 +803,14 @@ experiences:
       not: πληρώσει > πληρώσω / πληρώνω / πληρώσεις @one-verb-changes
     already-still-yet.2:
       say: S τα=DEFINITE παιδιά=child+PLURAL | V κοιμούνται=sleep>asleep+sleep | T ακόμα=still@still-with(ακόμα) | P επάνω=upstairs .
-      also: (S (V T) P) / S V P T
+      also:
+        - (S (V T) P) / S V P T
+        - V S T P / P S T V / P S V T / S P T V
     already-still-yet.3:
       say: X δεν=not | V έχουμε=PERFECT+we | Vb λάβει=receive | T ακόμα=yet@not-yet-with(δεν_…_ακόμα) | O το=DEFINITE γράμμα=letter σας=your+POLITE .
-      also: (T X-V) Vb O / X V Vb O T
+      also:
+        - (T X-V) Vb O / X V Vb O T
+        - X V T Vb O / O X V Vb T
       not: δεν έχουμε λάβει > όχι έχουμε λάβει @not-yet-with(δεν_…_ακόμα) / έχουμε δεν λάβει @word-before-word(δεν,έχουμε) / δεν έχουμε λάβουμε @one-verb-changes
     already-still-yet.4:
       say: V δουλεύεις=work+you | T ακόμα=still@still-with(ακόμα) | P στην=at+DEFINITE>for ίδια=same εταιρεία=company ;
@@ -757,6 +861,9 @@ opinions:
       also:
         - V L2 V2 C2 S2 / S2 V L2 V2 C2
         - νομίζω ότι το σχέδιο αυτό είναι τέλειο
+        - νομίζω ότι είναι τέλειο το σχέδιο αυτό
+        - το σχέδιο αυτό νομίζω ότι είναι τέλειο
+        - S2 V2 C2 , V ~L2
       not: ότι > που / τι / ό,τι @that-clause-with(ότι)
     thinking-that.2:
       say: V ξέρουμε=know+we | L2 ότι=that-clause@that-clause-with(ότι) | V2 είπες=tell+you+AORIST | O2 [ την=DEFINITE ] αλήθεια=truth .
@@ -769,6 +876,7 @@ opinions:
         - V L2 V2 C2 S2 / S2 V L2 V2 C2
         - πιστεύετε ότι η περιοχή αυτή είναι ασφαλής
         - πιστεύετε ότι είναι ασφαλής η περιοχή αυτή
+        - η περιοχή αυτή πιστεύετε ότι είναι ασφαλής
     thinking-that.4:
       say: S η=DEFINITE Νίνα=nina | V πιστεύει=believe>think | L2 ότι=that-clause@that-clause-with(ότι) | S2 τα=DEFINITE@definite-for-general έντομα=insect+PLURAL | V2 είναι=be | C2 συναρπαστικά=fascinating .
       clauses: 2=O
@@ -787,19 +895,24 @@ opinions:
         - L2 V2 , (S V-C) / V C S L2 V2 / S , L2 V2 , V C
         - ο δρόμος αυτός είναι επικίνδυνος όταν βρέχει
         - όταν βρέχει, ο δρόμος αυτός είναι επικίνδυνος
+        - C V S L2 V2
+        - ο δρόμος αυτός, όταν βρέχει, είναι επικίνδυνος
     when-it-happens.3:
       say: V τηλεφώνησέ=call+IMPERATIVE | R@pronoun-attached-after-verb μου=i+GENITIVE | L2 όταν=when-link | V2 φτάσεις=reach+you+SUBJUNCTIVE@subjunctive-for-future(όταν) | P2 στο=at+DEFINITE ξενοδοχείο=hotel .
       also: L2 V2 P2 , V R
       not: φτάσεις > έφτασες / φτάσε @subjunctive-for-future(όταν) / να φτάσεις @word-not-needed(να)
     when-it-happens.4:
       say: L2 όταν=when-link@when-with(όταν) | V2 ήμασταν=be+we+PAST | C2 παιδιά=child+PLURAL , | V μέναμε=live+we+IMPERFECT | P στην=in+DEFINITE εξοχή=countryside .
-      also: (V P) L2 V2 C2
+      also:
+        - (V P) L2 V2 C2
+        - L2 V2 C2 , P V
       not: όταν > πότε @word-for-this-sense(όταν,πότε) / όταν να @word-not-needed(να) / ότι @when-with(όταν)
     when-it-happens.5:
       say: S η=DEFINITE κυρία_Νόβακ=ms-novak | V έμεινε=stay+AORIST>be | C έκπληκτη=surprised | L2 όταν=when-link@when-with(όταν) | V2 είδε=see+she+AORIST | O2 το=DEFINITE σχέδιο=drawing .
       also:
         - L2 V2 O2 , (S V-C) / S , L2 V2 O2 , V C / (V C) S L2 V2 O2
         - όταν η κυρία Νόβακ είδε το σχέδιο, έμεινε έκπληκτη
+        - L2 V2 (S O2) , V C
     story.1:
       say: S ο=DEFINITE Λέο=leo | V έδωσε=give+AORIST | R στη=to+DEFINITE Μία=mia | O μια=INDEFINITE ιστορία=story χωρίς=without το=DEFINITE όνομα=name του=DEFINITE συγγραφέα=author+GENITIVE .
     story.2:

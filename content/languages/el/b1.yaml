@@ -27,7 +27,10 @@ people-and-things:
     one-who-does.3:
       say: S αυτό=this | V είναι=be | C το=DEFINITE φέρι=ferry | S2 που=RELATIVE@relative-with(που) | V2 πηγαίνει=go | P2 στο=to+DEFINITE νησί=island ;
       clauses: 2=in-C
-      also: V S C S2 V2 P2 / C S2 V2 P2 (V S)
+      also:
+        - V S C S2 V2 P2 / C S2 V2 P2 (V S)
+        - αυτό το φέρι είναι που πηγαίνει στο νησί
+        - V C S2 V2 P2 ~S
     one-who-does.4:
       say: V χρειαζόμαστε=need+we | O εθελοντές=volunteer | S2 που=RELATIVE@word-never-changes(που) | V2 [ να=SUBJUNCTIVE@subjunctive-for-unreal ] μιλάνε=speak | M2 άπταιστα=fluently | O2 δύο=two γλώσσες=language .
       clauses: 2=in-O
@@ -50,7 +53,9 @@ people-and-things:
     thing-acted-on.3:
       say: S η=DEFINITE Σάρα=sara | V φοράει=wear | O το=DEFINITE κολιέ=necklace | O2 που=RELATIVE@relative-with(που) | R2 της=she+GENITIVE | V2 χάρισε=give:χαρίζω+AORIST | S2 ο=DEFINITE Ομάρ=omar .
       clauses: 2=in-O
-      also: (S V) O O2 (S2 R2-V2)
+      also:
+        - (S V) O O2 (S2 R2-V2)
+        - O O2 R2 V2 S2 V S
     thing-acted-on.4:
       say: S ο=DEFINITE λογιστής=accountant | O2 που=RELATIVE@relative-with(που) | V2 προσλάβαμε=hire+we+AORIST | V είναι=be | C πολύ=very αξιόπιστος=reliable .
       clauses: 2=in-S
@@ -97,19 +102,23 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 αν=if@condition-with(αν) | V2 βρέξει=rain-verb+SUBJUNCTIVE@subjunctive-for-future(αν) | T2 αύριο=tomorrow , | V θα=FUTURE ακυρώσουμε=cancel+we | O το=DEFINITE πικνίκ=picnic .
-      also: (L2 T2) V2 , V O / V O L2 (V2 T2) / V O T2 L2 V2
+      also:
+        - (L2 T2) V2 , V O / V O L2 (V2 T2) / V O T2 L2 V2
+        - L2 T2 V2 , V O / L2 V2 , V O T2
       not: βρέξει > να βρέξει @word-not-needed(να) / έβρεξε / βρέχοντας @subjunctive-for-future(αν)
     real-condition.2:
       say: L2 αν=if@condition-with(αν) | V2 γραφτείτε=register+you+SUBJUNCTIVE | T2 σήμερα=today , | V θα=FUTURE έχετε=have+you>get+you | O έκπτωση=discount .
-      also: (L2 T2) V2 , V O / V O L2 (V2 T2)
+      also:
+        - (L2 T2) V2 , V O / V O L2 (V2 T2)
+        - L2 T2 V2 , V O
       not: αν γραφτείτε > αν να γραφτείτε @word-not-needed(να) / αν γραφτείς @form-matches-listener / ότι γραφτείτε @condition-with(αν)
     real-condition.3:
-      say: V τηλεφωνήστε=call+IMPERATIVE | R@pronoun-attached-after-verb μου=i+GENITIVE | T αμέσως=immediately | L2 αν=if@condition-with(αν) | S2 ο=DEFINITE πόνος=pain | V2 γίνει=become+SUBJUNCTIVE | C2 χειρότερος=bad+COMPARATIVE .
-      also: V R T L2 V2 (S2 C2) / L2 (S2 V2 C2 / V2 (S2 C2)) , (V-R T)
+      say: V τηλεφωνήστε=call+IMPERATIVE | R@pronoun-attached-after-verb μου=i+GENITIVE | T αμέσως=immediately | L2 αν=if@condition-with(αν) | V2 χειροτερέψει=become:χειροτερεύω+bad+SUBJUNCTIVE | S2 ο=DEFINITE πόνος=pain .
+      also: (V-R T) L2 (S2 V2) / L2 (S2 V2) , (V-R T)
     real-condition.4:
       say: L2 αν=if@condition-with(αν) | S2 ο=DEFINITE Λέο=leo | V2 πάρει=get+SUBJUNCTIVE | O2 τη=DEFINITE βίζα=visa [ του=his ] , | V θα=FUTURE πετάξει=fly+he | P για=for>to [ την=DEFINITE ] Ινδία=india .
       also: L2 V2 (S2 O2) , V P / V P L2 (S2 V2 O2 / V2 (S2 O2)) / S2 V P L2 V2 O2 / L2 V2 O2 , S2 V P / S2 , L2 V2 O2 , V P
-      not: θα πετάξει > πετάξει @word-needed(θα) / θα πέταξε / πέταξε @tense-matches-time
+      not: θα πετάξει > πετάξει @word-needed(θα) / θα πέταξε @tense-matches-time / θα πετάξω @verb-agrees
     real-condition.5:
       say: V μπορώ=can+i | Vb να=SUBJUNCTIVE πάρω=get | P πίσω=back>refund | O τα=DEFINITE χρήματά=money>refund μου=my | L2 αν=if@condition-with(αν) | S2 τα=DEFINITE σανδάλια=sandal | X2 δεν=not | V2 μου=i+GENITIVE κάνουν=do>fit ;
       also: V Vb (P O) L2 (S2 X2-V2) / L2 (S2 X2-V2) , V Vb (P O)
@@ -130,7 +139,9 @@ arrangements:
       also: (V C) S , L2 V2 C2 / L2 V2 C2 , S V C / S , L2 V2 C2 , V C
     exception-or-requirement.5:
       say: S η=DEFINITE ορχήστρα=orchestra | V θα=FUTURE παίξει=play-music | P στο_ύπαιθρο=outdoors , | L2 εκτός=unless@unless-with(εκτός_αν) αν=if | V2 έχει=have>exist@existence-with(έχει) | O2 καταιγίδα=storm .
-      also: L2 V2 O2 , S V P / V (S P) , L2 V2 O2
+      also:
+        - L2 V2 O2 , S V P / V (S P) , L2 V2 O2
+        - S , L2 V2 O2 , V P / P V S , L2 V2 O2
     story.1:
       say: L2 αν=if | V2 κρατήσεις=keep+you>babysit+you | O2 το=DEFINITE παιδί=child>babysit | T2 το=DEFINITE Σάββατο=saturday , | V θα=FUTURE σου=you+GENITIVE μαγειρέψω=cook+i | O βραδινό=dinner:το_βραδινό .
     story.2:
@@ -171,13 +182,18 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V σιδέρωνα=iron-verb+i+IMPERFECT@background-and-event(σιδέρωνα,χτύπησε) | O [ ένα=INDEFINITE ] πουκάμισο=shirt | L2 όταν=when-link | V2 χτύπησε=ring-verb+AORIST | S2 το=DEFINITE τηλέφωνο=phone .
-      also: V O L2 S2 V2 / L2 (V2 S2) , V O
+      also:
+        - V O L2 S2 V2 / L2 (V2 S2) , V O
+        - όταν σιδέρωνα ένα πουκάμισο, χτύπησε το τηλέφωνο
+        - το τηλέφωνο χτύπησε όταν σιδέρωνα ένα πουκάμισο
+        - χτύπησε το τηλέφωνο όταν σιδέρωνα ένα πουκάμισο
       not: σιδέρωνα > σιδερώσω / ήμουν σιδερώνοντας / ήμουν σιδέρωνα @form-needed(IMPERFECT)
     background-and-event.2:
       say: S η=DEFINITE Νίνα=nina | V τραυμάτισε=hurt-injure+AORIST | O τον=DEFINITE καρπό=wrist της=her | L2 ενώ=while | V2 έπαιζε=play+she+IMPERFECT@background-and-event(έπαιζε,τραυμάτισε) | O2 τένις=tennis .
       also:
         - L2 V2 O2 , S V O / S , L2 V2 O2 , V O / V O S L2 V2 O2
         - ενώ η Νίνα έπαιζε τένις, τραυμάτισε τον καρπό της
+        - L2 V2 (S O2) , V O / L2 V2 O2 , V O S
       not: έπαιζε > έπαιξε / παίξει / παίζοντας @background-and-event(έπαιζε,τραυμάτισε)
     background-and-event.3:
       say: V διασχίζαμε=cross+we+IMPERFECT@background-and-event(διασχίζαμε,σταμάτησε) | O τη=DEFINITE γέφυρα=bridge | L2 όταν=when-link | V2 σταμάτησε=stop+AORIST | S2 η=DEFINITE μηχανή=engine .
@@ -186,9 +202,12 @@ what-happened:
         - όταν διασχίζαμε τη γέφυρα, σταμάτησε η μηχανή
         - όταν διασχίζαμε τη γέφυρα, η μηχανή σταμάτησε
         - η μηχανή σταμάτησε όταν διασχίζαμε τη γέφυρα
+        - σταμάτησε η μηχανή όταν διασχίζαμε τη γέφυρα
     background-and-event.4:
-      say: L2 ενώ=while | S2 όλοι=everyone | V2 κοιμούνταν=sleep+IMPERFECT@background-and-event(κοιμούνταν,μπήκε) , | S ένας=INDEFINITE διαρρήκτης=burglar | V μπήκε=enter+AORIST | P στο=in+DEFINITE σπίτι=house .
-      also: L2 (S2 V2) , (S V P / V (S P)) / (S V P / V (S P)) L2 (S2 V2)
+      say: L2 ενώ=while | S2 όλοι=everyone | V2 κοιμούνταν=sleep+IMPERFECT@background-and-event(κοιμούνταν,μπήκε) , | S [ ένας=INDEFINITE ] διαρρήκτης=burglar | V μπήκε=enter+AORIST | P στο=in+DEFINITE σπίτι=house .
+      also:
+        - L2 (S2 V2) , (S V P / V (S P)) / (S V P / V (S P)) L2 (S2 V2)
+        - S , L2 (S2 V2) , V P
       not: κοιμούνταν > κοιμηθούν / κοιμηθεί @form-needed(IMPERFECT) / κοιμόμουν @verb-agrees
     background-and-event.5:
       say: O τι=what | V κάνατε=do+you+IMPERFECT@background-and-event(κάνατε,ακούσατε) | L2 όταν=when-link | V2 ακούσατε=hear+you+AORIST | O2 την=DEFINITE έκρηξη=explosion ;
@@ -202,16 +221,22 @@ what-happened:
       also:
         - S V O L2 V2 O2 / S , L2 V2 O2 , V O
         - αφού η Μία άδειασε τη βαλίτσα της, πήρε έναν σύντομο υπνάκο
+        - L2 V2 (S O2) , V O / L2 V2 O2 , V O S
+        - αφού άδειασε τη βαλίτσα της, η Μία πήρε έναν υπνάκο
       not: αφού άδειασε > αφού αδειάζοντας / αφού αδειάσει @form-needed(AORIST) / αφού να άδειασε @word-not-needed(να)
     before-after-doing.3:
       say: V κοιτάζω=look+i>check+i | T πάντα=always | O την=DEFINITE πρόγνωση=forecast | L2 πριν=before@before-with(πριν) | V2 πάω=go+i+SUBJUNCTIVE | V2b να=SUBJUNCTIVE ψαρέψω=fish-verb .
-      also: (T V-O) L2 V2 V2b / L2 V2 V2b , (V T) O
+      also:
+        - (T V-O) L2 V2 V2b / L2 V2 V2b , (V T) O
+        - V T L2 V2 V2b O / V O T L2 V2 V2b / T , L2 V2 V2b , V O / L2 V2 V2b , V O T
     before-after-doing.4:
       say: L2 αφού=after:αφού@after-with(αφού) | V2 λιώσει=melt+SUBJUNCTIVE@subjunctive-for-future(αφού) | S2 το=DEFINITE βούτυρο=butter , | V πρόσθεσε=add+IMPERATIVE | O τα=DEFINITE υπόλοιπα=other:υπόλοιπος υλικά=ingredient .
       also: L2 S2 V2 , V O / V O L2 (V2 S2)
     before-after-doing.5:
       say: V συζήτησαν=discuss+they+AORIST | O τη=DEFINITE συμφωνία=agreement | L2 πριν=before@before-with(πριν) | O2 [ την=it+FEMININE ] | V2 υπογράψουν=sign+SUBJUNCTIVE@verb-form-after(πριν,SUBJUNCTIVE) .
-      also: L2 O2 V2 , V O
+      also:
+        - L2 O2 V2 , V O
+        - πριν υπογράψουν τη συμφωνία, την συζήτησαν
       not: υπογράψουν > υπέγραψαν / υπογράφοντας / υπέγραφαν @verb-form-after(πριν,SUBJUNCTIVE)
     story.1:
       say: S ο=DEFINITE Λέο=leo | V περίμενε=wait+IMPERFECT | P στο=at+DEFINITE αεροδρόμιο=airport | M με=with τη=DEFINITE Μία=mia , | L2 όταν=when-link | V2 αντιλήφθηκε=notice:αντιλαμβάνομαι+he+AORIST | O2 ένα=INDEFINITE πρόβλημα=problem .
@@ -250,6 +275,7 @@ goals:
       also:
         - L2 V2 O2 , S V O / V (S O) L2 V2 O2 / S , L2 V2 O2 , V O
         - S V O V2 O2 ~L2
+        - L2 V2 (S O2) , V O
       not: να ανοίξει > ανοίξει @word-needed(να) / να άνοιξε / ανοίγοντας @verb-form-after(για_να,SUBJUNCTIVE)
     own-purpose.2:
       say: V κάνω=do+i | O γιόγκα=yoga | L2 για=so-that@purpose-with(για_να) | V2 να=SUBJUNCTIVE μειώσω=reduce+i | O2 το=DEFINITE άγχος=stress .
@@ -257,7 +283,9 @@ goals:
       not: για να > για / για ότι / να για @purpose-with(για_να)
     own-purpose.3:
       say: S η=DEFINITE Νίνα=nina | V μελετάει=study:μελετάω | M σκληρά=hard-adv | L2 για=so-that@purpose-with(για_να) | V2 να=SUBJUNCTIVE πάρει=get | O2 υποτροφία=scholarship .
-      also: L2 V2 O2 , S V M / S , L2 V2 O2 , V M / V M S L2 V2 O2
+      also:
+        - L2 V2 O2 , S V M / S , L2 V2 O2 , V M / V M S L2 V2 O2
+        - V S M L2 V2 O2 / L2 V2 (S O2) , V M
     own-purpose.4:
       say: V ανεβήκαμε=climb+we+AORIST | P στον=to+DEFINITE λόφο=hill | L2 για=so-that@purpose-with(για_να) | V2 να=SUBJUNCTIVE δούμε=watch+we | O2 την=DEFINITE ανατολή=sunrise .
       also:
@@ -269,23 +297,31 @@ goals:
       also: L2 V2 O2 , V O
     purpose-for-others.1:
       say: V μιλήστε=speak+IMPERATIVE | M αργά=slowly , | L2 για=so-that@purpose-for-other-with(για_να) | V2 [ να=SUBJUNCTIVE μπορέσω=can+i ] | V2b να=SUBJUNCTIVE μεταφράσω=translate+i | O2 τα_πάντα=everything:τα_πάντα .
-      also: L2 V2 V2b O2 , V M
+      also:
+        - L2 V2 V2b O2 , V M
+        - V M , V2 V2b O2 ~L2
     purpose-for-others.2:
       say: S ο=DEFINITE Ομάρ=omar | V έκλεισε=close+AORIST | O τις=DEFINITE κουρτίνες=curtain | L2 για=so-that@purpose-for-other-with(για_να) | V2 να=SUBJUNCTIVE μπορέσει=can | V2b να=SUBJUNCTIVE κοιμηθεί=sleep | S2 η=DEFINITE Σάρα=sara .
       also:
         - L2 V2 (V2b S2) , S V O / (S V) O L2 V2 (V2b S2)
         - L2 V2b S2 , S V O / S V O L2 V2b S2 ~V2
+        - S , L2 V2 (V2b S2) , V O
+        - S V O V2 (V2b S2) ~L2
       not: μπορέσει > μπόρεσε / μπορώντας @verb-form-after(για_να,SUBJUNCTIVE) / μπορέσω @verb-agrees
     purpose-for-others.3:
       say: V θα=FUTURE κρατάω=hold+i | O τη=DEFINITE σκάλα=ladder | L2 για=so-that@purpose-for-other-with(για_να) | V2 να=SUBJUNCTIVE μην=not:μην@negation-with(μην) πέσετε=fall+you .
-      also: L2 V2 , V O / V O V2 ~L2
+      also:
+        - L2 V2 , V O / V O V2 ~L2
+        - θα κρατάω τη σκάλα μην πέσετε
       not: να μην > να δεν / δεν να @negation-with(μην) / μην να @word-before-word(να,μην)
     purpose-for-others.4:
       say: V ψιθυρίζουμε=whisper+we | L2 για=so-that@purpose-for-other-with(για_να) | V2 να=SUBJUNCTIVE μη=not:μην@form-by-next-sound(μη) μας=we+ACCUSATIVE ακούσουν=hear | S2 τα=DEFINITE παιδιά=child .
-      also: L2 V2 S2 , V / V V2 S2 ~L2
+      also:
+        - L2 V2 S2 , V / V V2 S2 ~L2
+        - ψιθυρίζουμε μη μας ακούσουν τα παιδιά
       not: μη μας ακούσουν > δεν μας ακούσουν @negation-with(μη) / μας μη ακούσουν @word-before-word(μη,μας) / μη μας ακούσει @verb-agrees
     purpose-for-others.5:
-      say: V σχεδίασε=draw:σχεδιάζω+she+AORIST | O ένα=INDEFINITE διάγραμμα=diagram | L2 για=so-that@purpose-for-other-with(για_να) | V2 να=SUBJUNCTIVE καταλάβουν=understand | S2 όλοι=everyone .
+      say: V σχεδίασε=draw:σχεδιάζω+she+AORIST | O [ ένα=INDEFINITE ] διάγραμμα=diagram | L2 για=so-that@purpose-for-other-with(για_να) | V2 να=SUBJUNCTIVE καταλάβουν=understand | S2 όλοι=everyone .
       also: L2 V2 S2 , V O
     story.1:
       say: S ο=DEFINITE Τομ=tom | V πουλάει=sell | O το=DEFINITE φορτηγάκι=van του=his | L2 για=so-that | V2 να=SUBJUNCTIVE αγοράσει=buy | O2 εξοπλισμό=equipment | M2 για=for το=DEFINITE καινούριο=new του=his εστιατόριο=restaurant .
@@ -327,16 +363,22 @@ passing-it-on:
     reporting-statements.2:
       say: S ο=DEFINITE σπιτονοικοκύρης=landlord | R μου=i+GENITIVE | V είπε=tell+AORIST | L2 ότι=that-clause | S2 το=DEFINITE ενοίκιο=rent-noun | V2 περιλαμβάνει=include@reported-tense-stays | O2 [ το=DEFINITE ] ρεύμα=electricity .
       clauses: 2=O
-      also: R V S L2 S2 V2 O2
+      also:
+        - R V S L2 S2 V2 O2
+        - (S R-V) L2 V2 O2 S2
       not: μου είπε > είπε μου @pronoun-before-verb / εγώ είπε / είπε εγώ @receiver-case(GENITIVE)
     reporting-statements.3:
       say: S η=DEFINITE Νίνα=nina | V λέει=say | L2 ότι=that-clause@that-clause-with(ότι) | V2 είναι=be+she | C2 αλλεργική=allergic | M2 στα=to+DEFINITE φιστίκια=peanut .
       clauses: 2=O
-      also: V S L2 V2 C2 M2
+      also:
+        - V S L2 V2 C2 M2
+        - S V L2 M2 V2 C2
     reporting-statements.4:
       say: R μου=i+GENITIVE | V είπες=tell+you+AORIST | L2 ότι=that-clause | S2 η=DEFINITE σάλτσα=sauce | X2 δεν=not | V2 είναι=be@reported-tense-stays | C2 καυτερή=spicy !
       clauses: 2=O
-      also: R V L2 X2 V2 (S2 C2)
+      also:
+        - R V L2 X2 V2 (S2 C2)
+        - S2 R V L2 X2 V2 C2
       not: δεν > μην / όχι / να μην @negation-with(δεν)
     reporting-statements.5:
       say: S η=DEFINITE αεροπορική_εταιρεία=airline | V ανακοίνωσε=announce+AORIST | L2 ότι=that-clause | S2 η=DEFINITE πτήση=flight | V2 θα=FUTURE@reported-tense-stays έχει=have>be | O2 καθυστέρηση=delay>late .
@@ -404,10 +446,12 @@ at-work:
     asking-someone-to.1:
       say: S η=DEFINITE κυρία_Νόβακ=ms-novak | V ζήτησε=ask-request+AORIST | R από=from@verb-takes-preposition(ζητάω,από) τη=DEFINITE Μία=mia | V2 να=SUBJUNCTIVE@ask-someone-with(να) ετοιμάσει=prepare | O2 [ μια=INDEFINITE ] παρουσίαση=presentation .
       clauses: 2=O
-      also: V (S R) V2 O2
+      also:
+        - V (S R) V2 O2
+        - R V S V2 O2
       not: να ετοιμάσει > ετοιμάσει @word-needed(να) / ότι ετοιμάσει @ask-someone-with(να) / να ετοίμασε @verb-form-after(να,SUBJUNCTIVE)
     asking-someone-to.2:
-      say: S η=DEFINITE προϊσταμένη=boss:η_προϊσταμένη [ μου=my ] | R μού=i+GENITIVE | V είπε=tell-instruct+AORIST | V2 να=SUBJUNCTIVE@ask-someone-with(να) ενημερώσω=update+i | O2 την=DEFINITE ιστοσελίδα=website .
+      say: S η=DEFINITE προϊσταμένη=boss:η_προϊσταμένη [ μου=my ] | R μου=i+GENITIVE | V είπε=tell-instruct+AORIST | V2 να=SUBJUNCTIVE@ask-someone-with(να) ενημερώσω=update+i | O2 την=DEFINITE ιστοσελίδα=website .
       clauses: 2=O
       also: R V S V2 O2
       not: να ενημερώσω > ενημερώσω @word-needed(να) / ότι ενημερώσω @ask-someone-with(να) / να ενημέρωσα @verb-form-after(να,SUBJUNCTIVE)
@@ -418,15 +462,21 @@ at-work:
     asking-someone-to.4:
       say: S ο=DEFINITE Ομάρ=omar | V είπε=tell-instruct+AORIST | R στους=to+DEFINITE μαθητές=student:ο_μαθητής [ του=his ] | V2 να=SUBJUNCTIVE@ask-someone-with(να) μην=not:μην τον=he+ACCUSATIVE διακόπτουν=interrupt .
       clauses: 2=O
-      also: V S R V2
+      also:
+        - V S R V2
+        - V R S V2
       not: μην τον > δεν τον / όχι τον @negation-with(μην) / τον μην @word-before-word(μην,τον)
     asking-someone-to.5:
       say: X [ παρακαλώ=please ] , | V ζητήστε=ask-request+IMPERATIVE | R@pronoun-attached-after-verb τους=they+GENITIVE | V2 να=SUBJUNCTIVE@ask-someone-with(να) παραδώσουν=deliver | O2 τα=DEFINITE εμπορεύματα=goods | T2 τη=DEFINITE Δευτέρα=monday .
       clauses: 2=O
-      also: X , V R V2 T2 O2 / V R , X , V2 (O2 T2) / V R V2 (O2 T2) , X
+      also:
+        - X , V R V2 T2 O2 / V R , X , V2 (O2 T2) / V R V2 (O2 T2) , X
+        - X , V R T2 V2 O2
     how-long-since.1:
       say: S η=DEFINITE Σάρα=sara | V δουλεύει=work@present-for-continuing | P σε=at αυτή=this την=DEFINITE κλινική=clinic | T [ εδώ_και=for-duration:εδώ_και@duration-with(εδώ_και) ] έξι=six χρόνια=year .
-      also: (S V T) P / P S V T
+      also:
+        - (S V T) P / P S V T
+        - S V P T / V S P T / S P V T / P V S T
       not: δουλεύει > έχει δουλεύει / είναι δουλεύοντας / δουλέψει @present-for-continuing
     how-long-since.2:
       say: T πόσο_καιρό=how-long | V είστε=be+you+POLITE@present-for-continuing | C δημοσιογράφος=journalist ;
@@ -438,13 +488,16 @@ at-work:
       not: από > εδώ_και @word-for-this-sense(από,εδώ_και) / αφού / όταν @since-with(από)
     how-long-since.4:
       say: V είναι=be+he@present-for-continuing | C άνεργος=unemployed | L2 από_τότε_που=since:από_τότε_που@since-with(από_τότε_που) | V2 έκλεισε=close+AORIST | S2 το=DEFINITE εργοστάσιο=factory .
-      also: (V C) L2 (S2 V2) / L2 (V2 S2) , V C
+      also:
+        - (V C) L2 (S2 V2) / L2 (V2 S2) , V C
+        - L2 (V2 S2) , C V
     how-long-since.5:
       say: V αναλύω=analyze+i@present-for-continuing | O αυτά=this τα=DEFINITE αποτελέσματα=result | T [ εδώ_και=for-duration:εδώ_και@duration-with(εδώ_και) ] τρεις=three ώρες=hour .
       also:
         - (T V) O / O V T
         - αναλύω τα αποτελέσματα αυτά εδώ και τρεις ώρες
         - εδώ και τρεις ώρες αναλύω τα αποτελέσματα αυτά
+        - αναλύω εδώ και τρεις ώρες τα αποτελέσματα αυτά
     story.1:
       say: S η=DEFINITE κυρία_Νόβακ=ms-novak | V ζητάει=ask-request | R από=from τη=DEFINITE Μία=mia | V2 να=SUBJUNCTIVE σχεδιάσει=design-verb | O2 ένα=INDEFINITE λογότυπο=logo | R2 για=for έναν=INDEFINITE φούρνο=bakery .
       clauses: 2=O
@@ -485,11 +538,15 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ παλιά=formerly ] | V έπαιζα=play-music+i+IMPERFECT@past-habit-with(έπαιζα) | O φλάουτο=flute | Tb κάθε=every μέρα=day .
-      also: T (V Tb) O / V (T O Tb) / Tb V O T
+      also:
+        - T (V Tb) O / V (T O Tb) / Tb V O T
+        - Tb (T V) O
       not: έπαιζα > έπαιξα / παίξω / παίζοντας @past-habit-with(έπαιζα)
     past-habits.2:
       say: T [ παλιά=formerly ] | S ο=DEFINITE κύριος_Σίλβα=mr-silva | V σχεδίαζε=design-verb+IMPERFECT@past-habit-with(σχεδίαζε) | O μηχανές=engine πλοίων=ship+GENITIVE .
-      also: S (T V) O / S V O T
+      also:
+        - S (T V) O / S V O T
+        - T V (S O) / V (T S) O
       not: σχεδίαζε > σχεδιάσει / σχεδιάζοντας @past-habit-with(σχεδίαζε) / σχεδίαζα @verb-agrees
     past-habits.3:
       say: T [ παλιά=formerly ] | V κολυμπούσαμε=swim+we+IMPERFECT@past-habit-with(κολυμπούσαμε) | P κοντά=near στον=to+DEFINITE καταρράκτη=waterfall .
@@ -500,18 +557,26 @@ then-and-now:
       also: (T V) O / O V T
     past-habits.5:
       say: T [ παλιά=formerly ] | S οι=DEFINITE γονείς=parent μου=my | X δεν=not | V κλείδωναν=lock+IMPERFECT@past-habit-with(κλείδωναν) | O την=DEFINITE πόρτα=door [ τους=their ] .
-      also: (T S X-V) O / S X V O T / T X V O S
+      also:
+        - (T S X-V) O / S X V O T / T X V O S
+        - T X V S O / X V O (S T)
     start-stop-become.1:
       say: S η=DEFINITE Μία=mia | V άρχισε=start+AORIST@start-stop-with(αρχίζω_να) | Vb να=SUBJUNCTIVE πηγαίνει=go+IMPERFECTIVE | P [ στο=to+DEFINITE ] γυμναστήριο=gym .
-      also: V (S Vb-P)
+      also:
+        - V (S Vb-P)
+        - V Vb S P
       not: να πηγαίνει > πηγαίνοντας / πηγαίνει @verb-linker(να) / να πήγε @verb-form-after(αρχίζω_να,IMPERFECTIVE)
     start-stop-become.2:
       say: V σταμάτησε=stop-doing+AORIST@start-stop-with(σταματάω_να) | S η=DEFINITE κόρη=daughter σας=your | Vb να=SUBJUNCTIVE βήχει=cough+IMPERFECTIVE | T τη=DEFINITE νύχτα=night ;
-      also: S V Vb T / V Vb (S T)
+      also:
+        - S V Vb T / V Vb (S T)
+        - S V T Vb / V S T Vb / T S V Vb / S T V Vb
       not: βήχει > βήξει / έβηξε @verb-form-after(σταματάω_να,IMPERFECTIVE) / βήχουν @verb-agrees
     start-stop-become.3:
       say: S η=DEFINITE Νίνα=nina | V θέλει=want | Vb να=SUBJUNCTIVE γίνει=become@become-with(γίνομαι) | C ερευνήτρια=researcher:η_ερευνήτρια | T μετά=after την=DEFINITE αποφοίτηση=graduation .
-      also: (T S) V Vb C / S V T Vb C
+      also:
+        - (T S) V Vb C / S V T Vb C
+        - T V (S Vb-C) / V S Vb C T
     start-stop-become.4:
       say: V σταμάτησα=stop-doing+i+AORIST@start-stop-with(σταματάω_να) | Vb να=SUBJUNCTIVE ξυρίζομαι=shave+IMPERFECTIVE | L2 επειδή=because | V2 ήθελα=want+i+IMPERFECT | V2b [ να=SUBJUNCTIVE αφήσω=let@fixed-expression(αφήνω_μούσι) ] | O2 μούσι=beard .
       also: L2 V2 V2b O2 , V Vb
@@ -541,7 +606,7 @@ the-news:
   patterns:
     what-was-done:
       name: Λέμε τι έγινε σε κάποιον ή σε κάτι
-      shape: S V+ηκε από E
+      shape: S V+ηκε από M
       notes: passive-with(-ηκε) agent-with(από)
       forms:
         - χτύπησε → χτυπήθηκε
@@ -555,12 +620,14 @@ the-news:
       notes: people-in-general-with(-ουν) people-in-general-with(κανείς)
   sentences:
     what-was-done.1:
-      say: S η=DEFINITE παλιά=old γέφυρα=bridge | V χτυπήθηκε=hit+PASSIVE>damage-verb@passive-with(χτυπήθηκε) | E@doer-after-verb από=by@agent-with(από) την=DEFINITE καταιγίδα=storm .
-      also: V (S E) / E V S
+      say: S η=DEFINITE παλιά=old γέφυρα=bridge | V χτυπήθηκε=hit+PASSIVE>damage-verb@passive-with(χτυπήθηκε) | M@doer-after-verb από=by@agent-with(από) την=DEFINITE καταιγίδα=storm .
+      also: V (S M) / M V S
       not: χτυπήθηκε > ήταν χτυπήθηκε @word-not-needed(ήταν) / χτυπήθηκαν / χτυπήθηκα @verb-agrees
     what-was-done.2:
       say: S δύο=two άντρες=man | V συνελήφθησαν=arrest+PASSIVE@form-of-word(συλλαμβάνω,συνελήφθησαν) | T χθες=yesterday | P στα=at+DEFINITE σύνορα=border .
-      also: S V P T / V (S T P) / T (S V) P / T V P S / (T P) (V S) / P V (T S)
+      also:
+        - S V P T / V (S T P) / T (S V) P / T V P S / (T P) (V S) / P V (T S)
+        - S T V P / P V S T / P S V T
       not: συνελήφθησαν > συνελήφθη @verb-agrees / ήταν συνελήφθησαν @word-not-needed(ήταν) / ήταν συλλάβει @form-needed(PASSIVE)
     what-was-done.3:
       say: S η=DEFINITE βιβλιοθήκη=library | V θα=FUTURE ξαναχτιστεί=rebuild+PASSIVE@passive-with(ξαναχτιστεί) | T του_χρόνου=next+year .
@@ -568,13 +635,19 @@ the-news:
       not: ξαναχτιστεί > ξαναχτίσει @form-needed(PASSIVE) / ξαναχτίστηκε @tense-matches-time / ξαναχτιστούν @verb-agrees
     what-was-done.4:
       say: S [ μια=INDEFINITE ] σπάνια=rare αράχνη=spider | V ανακαλύφθηκε=discover+PASSIVE@passive-with(ανακαλύφθηκε) | P σε=in [ μια=INDEFINITE ] σπηλιά=cave .
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - P S V
+        - μια αράχνη σπάνια ανακαλύφθηκε σε μια σπηλιά
     what-was-done.5:
       say: X δεν=not | V προειδοποιηθήκαμε=warn+we+PASSIVE@passive-with(προειδοποιηθήκαμε) | M για=about τους=DEFINITE κινδύνους=risk .
       also: M X V
     people-in-general.1:
       say: P στην=in+DEFINITE Ινδία=india | V μαγειρεύουν=cook+they>cook+people@people-in-general-with(μαγειρεύουν) | M με=with πολλά=many διαφορετικά=different μπαχαρικά=spice .
-      also: V (M P)
+      also:
+        - V (M P)
+        - M V P
+        - στην Ινδία μαγειρεύουν με πολλά μπαχαρικά διαφορετικά
       not: μαγειρεύουν > μαγειρεύοντας / μαγειρέψουν / μαγειρέψει @people-in-general-with(μαγειρεύουν)
     people-in-general.2:
       say: S οι=DEFINITE@definite-for-general άνθρωποι=people | V σπαταλούν=waste | O τεράστιες=huge ποσότητες=amount φαγητού=food+GENITIVE .
@@ -582,14 +655,21 @@ the-news:
       not: οι άνθρωποι σπαταλούν > οι άνθρωποι σπαταλάει @verb-agrees / τους άνθρωποι σπαταλούν / ο άνθρωποι σπαταλούν @article-agrees
     people-in-general.3:
       say: X δεν=not | V πρέπει=must>should | Vb να=SUBJUNCTIVE πιστεύει=believe | S κανείς=one-general@people-in-general-with(κανείς) | O κάθε=every τίτλο=headline [ ειδήσεων=news:οι_ειδήσεις+GENITIVE ] .
-      also: (S X-V) Vb O
+      also:
+        - (S X-V) Vb O
+        - X V Vb O S
+        - δεν πρέπει να πιστεύεις κάθε τίτλο ειδήσεων
       not: πιστεύει > πιστεύουν / πιστεύεις / πιστεύω @verb-agrees
     people-in-general.4:
       say: M πώς=how | V γιορτάζουν=celebrate+they>celebrate+people@people-in-general-with(γιορτάζουν) | T συνήθως=normally | O έναν=INDEFINITE γάμο=wedding | P εδώ=here ;
-      also: M V (T O P) / P M V (T O) / T M V (O P) / (P T) M V O
+      also:
+        - M V (T O P) / P M V (T O) / T M V (O P) / (P T) M V O
+        - M T V (O P)
     people-in-general.5:
       say: P στα=in+DEFINITE παραθαλάσσια=coastal χωριά=village | V τρώνε=eat+they>eat+people@people-in-general-with(τρώνε) | X γενικά=generally | O περισσότερο=more ψάρι=fish .
-      also: (P X) V O / (X V) O P / P V O X
+      also:
+        - (P X) V O / (X V) O P / P V O X
+        - P V X O / X V P O / V X P O
     story.1:
       say: S ο=DEFINITE κόσμος=people:ο_κόσμος | T σπάνια=rarely | V διαβάζει=read | O τα=DEFINITE σοβαρά=serious άρθρα=article του=DEFINITE+GENITIVE Λέο=leo για=about την=DEFINITE οικονομία=economy .
     story.2:
@@ -643,18 +723,26 @@ guessing:
       not: να μη > να δεν / δεν να @negation-with(μη) / μη να @word-before-word(να,μη)
     must-or-seems.1:
       say: V πρέπει=must-deduction@deduction-with(πρέπει_να) | Vb να=SUBJUNCTIVE είστε=be+you+POLITE | C πολύ=very περήφανη=proud | M για=for>of την=DEFINITE κόρη=daughter σας=your .
-      also: M V Vb C / C V Vb M
+      also:
+        - M V Vb C / C V Vb M
+        - V Vb M C
       not: πρέπει να > πρέπετε να @word-never-changes(πρέπει) / πρέπει @word-needed(να) / πρέπει ότι @verb-linker(να)
     must-or-seems.2:
       say: S η=DEFINITE κυρία_Νόβακ=ms-novak | V φαίνεται=seem@seeming-with(φαίνομαι) | C ικανοποιημένη=satisfied | M με=with την=DEFINITE πρόοδό=progress μου=my .
-      also: (V C) (S M) / M S V C
+      also:
+        - (V C) (S M) / M S V C
+        - V S C M / S V M C
       not: φαίνεται ικανοποιημένη > φαίνεται ικανοποιημένος / φαίνεται ικανοποιημένο @adjective-agrees / φαίνονται ικανοποιημένη @verb-agrees
     must-or-seems.3:
       say: V πρέπει=must-deduction@deduction-with(πρέπει_να) | Vb να=SUBJUNCTIVE υπάρχει=exist | S [ κάποιο=some:κάποιος ] λάθος=mistake | P σε=in αυτούς=this τους=DEFINITE υπολογισμούς=calculation .
-      also: P (S V-Vb) / S V Vb P
+      also:
+        - P (S V-Vb) / S V Vb P
+        - V Vb P S / V P Vb S
     must-or-seems.4:
       say: S οι=DEFINITE τιμές=price | P σε=at αυτό=this το=DEFINITE ξενοδοχείο=hotel | V φαίνονται=seem@seeming-with(φαίνομαι) | C λογικές=reasonable .
-      also: (S P V-C) / C V S P
+      also:
+        - (S P V-C) / C V S P
+        - P C V S
       not: φαίνονται λογικές > φαίνεται λογικές @verb-agrees / φαίνονται λογικοί / φαίνονται λογική @adjective-agrees
     must-or-seems.5:
       say: S αυτό=this το=DEFINITE βραχιόλι=bracelet | V είναι=be | C πολύ=very φτηνό=cheap , | L2 άρα=so:άρα | V2 πρέπει=must-deduction@deduction-with(πρέπει_να) | V2b να=SUBJUNCTIVE είναι=be | C2 ψεύτικο=fake .
@@ -662,6 +750,8 @@ guessing:
       also:
         - (S V-C) , L2 (V2-V2b C2)
         - το βραχιόλι αυτό είναι πολύ φτηνό, άρα πρέπει να είναι ψεύτικο
+        - C V S , L2 V2 V2b C2
+        - είναι πολύ φτηνό το βραχιόλι αυτό, άρα πρέπει να είναι ψεύτικο
     story.1:
       say: S η=DEFINITE Σάρα=sara | V γυρίζει=return:γυρίζω>come | P στο=to+DEFINITE σπίτι=home | L2 και=and | V2 βρίσκει=find | O2 ένα=INDEFINITE παράξενο=strange μαύρο=black αντικείμενο=object | P2 πάνω=on στο=at+DEFINITE τραπέζι=table .
       clauses: 2=main
@@ -702,33 +792,47 @@ obstacles:
       also:
         - V C (S M) / M S V C
         - ο δρόμος αυτός είναι πολύ στενός για λεωφορείο
+        - C V S M / M V C S / S M V C
+        - για λεωφορείο ο δρόμος αυτός είναι πολύ στενός
       not: πολύ > πολύς / πολλή / πολλοί @word-never-changes(πολύ)
     too-or-enough.2:
       say: S το=DEFINITE μαχαίρι=knife | X δεν=not | V είναι=be | C αρκετά=enough@enough-with(αρκετά) κοφτερό=sharp | L2 για=so-that | V2 να=SUBJUNCTIVE κόψει=cut | O2 τον=DEFINITE ανανά=pineapple .
-      also: X V (S C) L2 V2 O2
+      also:
+        - X V (S C) L2 V2 O2
+        - L2 V2 O2 , S X V C
+        - S X V C V2 O2 ~L2
       not: αρκετά > αρκετό / αρκετή / αρκετός @word-never-changes(αρκετά)
     too-or-enough.3:
       say: X δεν=not | V έχω=have+i | O αρκετή=enough:αρκετός@enough-with(αρκετή) υπομονή=patience | L2 για=so-that | V2 να=SUBJUNCTIVE παίξω=play | O2 σκάκι=chess .
       also:
         - L2 V2 O2 X V O
         - X V O V2 O2 ~L2
+        - O X V L2 V2 O2
+        - δεν έχω αρκετή υπομονή για σκάκι
       not: αρκετή > αρκετό / αρκετά / αρκετές @word-agrees-with(αρκετή,υπομονή)
     too-or-enough.4:
       say: V υπάρχει=exist | S@existing-thing-after-verb υπερβολικά=too@too-much-with(υπερβολικά) πολύ=much πλαστικό=plastic | P στον=in+DEFINITE ωκεανό=ocean .
       also: (P V) S / S V P
     too-or-enough.5:
       say: V είναι=be | S ο=DEFINITE γιος=son σας=your+POLITE | C αρκετά=enough@enough-with(αρκετά) μεγάλος=big>old | L2 για=so-that | V2 να=SUBJUNCTIVE ταξιδέψει=travel | M2 μόνος=alone [ του=his ] ;
-      also: (S V-C) L2 V2 M2
+      also:
+        - (S V-C) L2 V2 M2
+        - V C S L2 V2 M2
+        - (V S) C V2 M2 ~L2
     against-expectation.1:
       say: L2 αν_και=although@although-with(αν_και) | S2 το=DEFINITE μονοπάτι=path | V2 ήταν=be+PAST | C2 απότομο=steep , | V φτάσαμε=reach+we+AORIST | P στην=at+DEFINITE κορυφή=top .
       also: L2 V2 C2 S2 , V P / V P , L2 (S2 V2-C2)
-      not: αν_και > παρά @word-for-this-sense(αν_και,παρά) / παρόλο @although-with(αν_και) / αν_και ότι @word-not-needed(ότι)
+      not: αν_και > παρά @word-for-this-sense(αν_και,παρά) / παρόλο @although-with(αν_και) / αν_και να @word-not-needed(να)
     against-expectation.2:
       say: L2 αν_και=although@although-with(αν_και) | V2 [ είναι=be+she ] | C2 ταλαντούχα=talented , | X δεν=not | V έχει=have+she | O πολλή=much αυτοπεποίθηση=confidence .
-      also: X V O , L2 V2 C2
+      also:
+        - X V O , L2 V2 C2
+        - L2 V2 C2 , O X V
     against-expectation.3:
       say: V αγαπάω=love+i | O το=DEFINITE επάγγελμά=profession μου=my , | L2 παρόλο=although:παρόλο_που@although-with(παρόλο_που) που=although:παρόλο_που+PART | V2 είναι=be | T2 συχνά=often | C2 αγχωτικό=stressful .
-      also: V O , L2 (T2 V2-C2) / L2 (V2 T2) C2 , V O
+      also:
+        - V O , L2 (T2 V2-C2) / L2 (V2 T2) C2 , V O
+        - L2 V2 C2 T2 , V O
       not: παρόλο που > παρόλο / παρόλο να / παρά που @fixed-expression(παρόλο_που)
     against-expectation.4:
       say: L2 αν_και=although@although-with(αν_και) | V2 μαλώνουν=argue+they | T2 συχνά=often , | V σέβονται=respect-verb+they | O ο_ένας_τον_άλλον=each-other .

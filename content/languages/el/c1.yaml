@@ -22,6 +22,7 @@ emphasis:
         - (S V) C S2 V2 (O2 P2) / C S2 V2 (O2 P2) V S
         - (S V) S2 V2 (O2 P2) ~C
         - S V2 (O2 P2) ~V ~C ~S2
+        - S V C S2 P2 V2 O2
       not: που > ποια / ότι / οποία @single-out-with(ήταν_που)
     singling-out.2:
       say: S@emphasis-first η=DEFINITE απλότητα=simplicity αυτού=this του=DEFINITE σχεδίου=design+GENITIVE | V είναι=be@single-out-with(είναι_που) | S2 που=RELATIVE | O2 το=it | V2 κάνει=do>make | C2 τόσο=so-degree όμορφο=beautiful .
@@ -30,6 +31,8 @@ emphasis:
         - V S S2 O2 V2 C2
         - S O2 V2 C2 ~V ~S2
         - η απλότητα του σχεδίου αυτού είναι που το κάνει τόσο όμορφο
+        - είναι η απλότητα του σχεδίου αυτού που το κάνει τόσο όμορφο
+        - η απλότητα του σχεδίου αυτού το κάνει τόσο όμορφο
       not: που > ότι / τι / ποια @single-out-with(είναι_που)
     singling-out.3:
       say: S@emphasis-first εσείς=you+POLITE | V ήσασταν=be+PAST@single-out-with(ήσασταν_που) | S2 που=RELATIVE | O2 με=i+ACCUSATIVE | V2 καθησυχάσατε=reassure+AORIST | L3 όταν=when-link | V3 ήθελα=want+i+IMPERFECT | V3b να=SUBJUNCTIVE κλείσω=close | O3 το=DEFINITE στούντιο=studio .
@@ -50,30 +53,41 @@ emphasis:
       also:
         - (S V) S2 V2 O2 , Sb / (S V) , Sb , S2 V2 O2
         - S , Sb , V2 O2 / S V2 O2 , Sb ~V ~S2
+        - ο σαρκασμός του, όχι η κριτική, είναι που προσβάλλει τους συναδέλφους του
     leading-up.1:
       say: S αυτό=this>what@lead-up-with(αυτό_που) | O2 που=RELATIVE | V2 χρειάζομαι=need+i | V είναι=be | C ένα=INDEFINITE ευρύχωρο=spacious δωμάτιο=room με=with καλό=good εξαερισμό=ventilation .
       clauses: 2=in-S
       also:
         - C V S O2 V2
         - αυτό που χρειάζομαι είναι ένα δωμάτιο ευρύχωρο, με καλό εξαερισμό
+        - C V2 ~S ~O2 ~V
       not: αυτό που > τι / αυτό τι / αυτό ότι @lead-up-with(αυτό_που)
     leading-up.2:
       say: S αυτό=this>what@lead-up-with(αυτό_που) | O2 που=RELATIVE | V2 θαυμάζουμε=admire+we | M2 περισσότερο=more>most | P2 στη=in+DEFINITE>about Νίνα=nina | V είναι=be | C η=DEFINITE ανθεκτικότητά=resilience της=her σε=in δύσκολους=difficult καιρούς=times-period .
       clauses: 2=in-S
-      also: S O2 (V2 P2 M2 / M2 V2 P2) V C / C V S O2 V2 (M2 P2)
+      also:
+        - S O2 (V2 P2 M2 / M2 V2 P2) V C / C V S O2 V2 (M2 P2)
+        - P2 , S O2 V2 M2 V C
     leading-up.3:
       say: S αυτό=this>what@lead-up-with(αυτό_που) | S2 που=RELATIVE | V2 ανησυχεί=worry-someone | O2 τους=DEFINITE ερευνητές=researcher | V είναι=be | C η=DEFINITE απώλεια=loss [ της=DEFINITE ] βιοποικιλότητας=biodiversity+GENITIVE στα=in+DEFINITE ποτάμια=river μας=our .
       clauses: 2=in-S
-      also: C V S S2 V2 O2
+      also:
+        - C V S S2 V2 O2
+        - C V S2 V2 O2 ~S
       not: αυτό που > αυτό ποιο / αυτό τι / αυτό ότι @lead-up-with(αυτό_που)
     leading-up.4:
       say: S το=DEFINITE μόνο=only>all@lead-up-with(το_μόνο_που) | O2 που=RELATIVE | V2 θέλω=want+i | T2 μετά=after [ από=after+PART ] μια=INDEFINITE ανιαρή=tedious σύσκεψη=meeting | V είναι=be | C μια=INDEFINITE αναζωογονητική=refreshing βόλτα=walk-noun .
       clauses: 2=in-S
-      also: T2 , S O2 V2 V C / C V S O2 V2 T2 / S O2 V2 V C T2 / T2 , C V S O2 V2
+      also:
+        - T2 , S O2 V2 V C / C V S O2 V2 T2 / S O2 V2 V C T2 / T2 , C V S O2 V2
+        - S O2 T2 V2 V C / S O2 V2 V , T2 , C
+        - το μόνο που θέλω μετά από μια ανιαρή σύσκεψη είναι μια βόλτα αναζωογονητική
     leading-up.5:
       say: S αυτό=this>what@lead-up-with(αυτό_που) | O2 που=RELATIVE | V2 πρέπει=must>should | V2b να=SUBJUNCTIVE κάνετε=do+you | T2 πρώτα=first-adv | V είναι=be | V3 να=SUBJUNCTIVE βγάλετε=unplug+you | P3 από_την_πρίζα=unplug+PART | O3 κάθε=every συσκευή=appliance της=DEFINITE κουζίνας=kitchen+GENITIVE .
       clauses: 2=in-S 3=C
-      also: S O2 (V2 (V2b T2) / T2 V2 V2b) V V3 (P3 O3)
+      also:
+        - S O2 (V2 (V2b T2) / T2 V2 V2b) V V3 (P3 O3)
+        - T2 , S O2 V2 V2b V V3 (P3 O3) / S O2 V2 V2b V T2 V3 (P3 O3)
       not: να βγάλετε > βγάλετε @word-needed(να) / βγάζοντας / ότι βγάλετε @verb-linker(να)
     story.1:
       say: T κάθε=every πρωί=morning | S ο=DEFINITE κύριος_Σίλβα=mr-silva | V ανακάλυπτε=discover+IMPERFECT | L2 ότι=that-clause | S2 άλλο=other ένα=one φιντάνι=seedling | V2 είχε=PAST_PERFECT εξαφανιστεί=disappear | P2 από=from τον=DEFINITE κήπο=garden του=his .
@@ -115,7 +129,10 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: C2@opener-first(όσο) όσο=as:όσο>how@no-matter-with(όσο_…_κι_αν) κουρασμένη=tired | L2 κι_αν=no-matter | V2 είναι=be | S2 η=DEFINITE Σάρα=sara , | V είναι=be+she | T πάντα=always | C διακριτική=tactful | M με=with τους=DEFINITE ασθενείς=patient [ της=her ] .
-      also: C2 L2 V2 S2 , T V C M / S2 , C2 L2 V2 , (V T) C M / S2 (V T) C M , C2 L2 V2
+      also:
+        - C2 L2 V2 S2 , T V C M / S2 , C2 L2 V2 , (V T) C M / S2 (V T) C M , C2 L2 V2
+        - C2 L2 V2 , S2 (V T) C M / C2 L2 V2 S2 , M (V T) C
+        - όσο κι αν είναι κουρασμένη η Σάρα, είναι πάντα διακριτική με τους ασθενείς της
       not: όσο > πόσο / τόσο / πώς @no-matter-with(όσο_…_κι_αν)
     no-matter-how.2:
       say: M2@opener-first(όσο) όσο=as:όσο>how+much@no-matter-with(όσο_κι_αν) | L2 κι_αν=no-matter | O2 με=i+ACCUSATIVE | V2 κολακεύεις=flatter+you , | X δεν=not | V θα=FUTURE σου=you+GENITIVE δανείσω=lend+i | O το=DEFINITE αυτοκίνητό=car μου=my .
@@ -123,10 +140,15 @@ whatever-happens:
       not: όσο > πόσο / τόσο / πολύ @no-matter-with(όσο_κι_αν)
     no-matter-how.3:
       say: T2@opener-first(όσο) όσο=as:όσο>how@no-matter-with(όσο_…_κι_αν) συχνά=often | L2 κι_αν=no-matter | V2 καθαρίζουμε=clean-verb+we | O2 το=DEFINITE μπαλκόνι=balcony , | S τα=DEFINITE περιστέρια=pigeon | T πάντα=always | V επιστρέφουν=return .
-      also: T2 L2 V2 O2 , (S T V) / S (T V) , T2 L2 V2 O2
+      also:
+        - T2 L2 V2 O2 , (S T V) / S (T V) , T2 L2 V2 O2
+        - S , T2 L2 V2 O2 , (T V)
+        - όσο κι αν καθαρίζουμε συχνά το μπαλκόνι, τα περιστέρια πάντα επιστρέφουν
     no-matter-how.4:
       say: S ο=DEFINITE@definite-for-general δημοσιογράφος=journalist | V πρέπει=must | Vb να=SUBJUNCTIVE ελέγχει=check | O κάθε=every φήμη=rumor , | C2@opener-first(όσο) όσο=as:όσο>how@no-matter-with(όσο_…_κι_αν) αληθοφανής=plausible | L2 κι_αν=no-matter | V2 ακούγεται=sound-verb+it .
-      also: C2 L2 V2 , S V Vb O / V S Vb O , C2 L2 V2
+      also:
+        - C2 L2 V2 , S V Vb O / V S Vb O , C2 L2 V2
+        - ο δημοσιογράφος πρέπει να ελέγχει κάθε φήμη, όσο κι αν ακούγεται αληθοφανής
       not: κι_αν > ότι / που / ενώ @fixed-pair(όσο,κι_αν)
     no-matter-how.5:
       say: C2@opener-first(όσο) όσο=as:όσο>how@no-matter-with(όσο_…_κι_αν) δύσκολο=difficult>daunting | L2 κι_αν=no-matter | V2 φαίνεται=seem | S2 το=DEFINITE εγχείρημα=task:το_εγχείρημα , | S αυτές=this οι=DEFINITE γυναίκες=woman | V θα=FUTURE το=it ολοκληρώσουν=finish:ολοκληρώνω .
@@ -134,9 +156,16 @@ whatever-happens:
         - S V , C2 L2 V2 S2 / S2 , C2 L2 V2 , S V
         - αυτές οι γυναίκες θα ολοκληρώσουν το εγχείρημα, όσο δύσκολο κι αν φαίνεται
         - όσο δύσκολο κι αν φαίνεται το εγχείρημα, οι γυναίκες αυτές θα το ολοκληρώσουν
+        - C2 L2 V2 S2 , V S
+        - οι γυναίκες αυτές θα ολοκληρώσουν το εγχείρημα, όσο δύσκολο κι αν φαίνεται
+        - όσο δύσκολο κι αν φαίνεται, αυτές οι γυναίκες θα ολοκληρώσουν το εγχείρημα
+        - όσο κι αν φαίνεται δύσκολο το εγχείρημα, αυτές οι γυναίκες θα το ολοκληρώσουν
+        - όσο κι αν το εγχείρημα φαίνεται δύσκολο, αυτές οι γυναίκες θα το ολοκληρώσουν
     covering-every-case.1:
       say: S2 ό,τι=whatever | L2 κι_αν=no-matter:κι_αν@no-matter-with(κι_αν) | V2 συμβεί=happen | P2 στη=at+DEFINITE δουλειά=work-noun , | V μπορείς=can+you | T πάντα=always | Vb να=SUBJUNCTIVE μου=i+GENITIVE ανοίγεσαι=confide:ανοίγομαι .
-      also: S2 L2 V2 P2 , (T V-Vb) / (V T) Vb , S2 L2 V2 P2
+      also:
+        - S2 L2 V2 P2 , (T V-Vb) / (V T) Vb , S2 L2 V2 P2
+        - V Vb T , S2 L2 V2 P2 / P2 , S2 L2 V2 , (V T) Vb
       not: ό,τι > τι / ότι / κάτι @no-matter-with(ό\,τι_κι_αν)
     covering-every-case.2:
       say: S2@opener-first(όποιος) όποιος=whoever@no-matter-with(όποιος) | L2 [ κι_αν=no-matter:κι_αν ] | V2 σχεδίασε=design-verb+AORIST | O2 αυτόν=this τον=DEFINITE ευφυή=ingenious μηχανισμό=mechanism | V ήξερε=know+PAST | O πολλά=much | M για=about [ τα=DEFINITE ] ρολόγια=clock .
@@ -144,15 +173,20 @@ whatever-happens:
       also:
         - V O M S2 L2 V2 O2
         - όποιος κι αν σχεδίασε τον ευφυή αυτόν μηχανισμό ήξερε πολλά για τα ρολόγια
+        - όποιος κι αν σχεδίασε τον ευφυή μηχανισμό αυτόν ήξερε πολλά για τα ρολόγια
     covering-every-case.3:
       say: V πρέπει=must | Vb να=SUBJUNCTIVE πληρώσουμε=pay+we | O το=DEFINITE τιμολόγιο=invoice , | L2 είτε=either>whether@whether-or-not-with(είτε_…_είτε_όχι) | E2 μας=we+GENITIVE | V2 αρέσει=like | S2 το=DEFINITE αποτέλεσμα=result | X2@repeat-left-out είτε=either>or όχι=not:όχι .
-      also: L2 (E2-V2 S2) X2 , V Vb O / L2 E2 V2 X2 S2 , V Vb O / V Vb O , L2 (E2-V2-X2 S2)
+      also:
+        - L2 (E2-V2 S2) X2 , V Vb O / L2 E2 V2 X2 S2 , V Vb O / V Vb O , L2 (E2-V2-X2 S2)
+        - V Vb O , L2 S2 E2 V2 X2 / V , L2 E2 V2 (S2 X2) , Vb O
       not: όχι > δεν / μην / ούτε @whether-or-not-with(είτε_…_είτε_όχι)
     covering-every-case.4:
       say: P2@opener-first(όπου) όπου=wherever@no-matter-with(όπου_κι_αν) | L2 κι_αν=wherever+PART | V2 πάει=go | S2 η=DEFINITE Μία=mia , | V παίρνει=take+she | M [ μαζί=together της=she ] | O ένα=INDEFINITE μπλοκ_σχεδίου=sketchbook και=and μερικά=a-few μολύβια=pencil .
       also:
         - S2 , P2 L2 V2 , V M O / S2 V M O , P2 L2 V2 / P2 L2 V2 S2 , V O M
         - όπου κι αν πάει η Μία, παίρνει μαζί της μερικά μολύβια και ένα μπλοκ σχεδίου
+        - P2 L2 V2 , S2 V (M O) / S2 V O M , P2 L2 V2 / S2 , P2 L2 V2 , V O M
+        - όπου κι αν πάει η Μία, παίρνει μαζί ένα μπλοκ σχεδίου και μερικά μολύβια
       not: όπου > πού / κάπου / που @no-matter-with(όπου_κι_αν)
     covering-every-case.5:
       say: O2@opener-first(όποιο) όποιο=whichever@no-matter-with(όποιο_…_κι_αν) δρομολόγιο=itinerary | L2 κι_αν=no-matter:κι_αν | V2 διαλέξετε=choose+you , | V θα=FUTURE περάσετε=spend-time+you | O δύο=two νύχτες=night | P στη=at+DEFINITE>on χερσόνησο=peninsula .
@@ -197,7 +231,9 @@ hindsight:
       not: είχα φορτίσει > φορτίσω / έχω φορτίσει / θα φορτίσω @mixed-condition
     another-present.2:
       say: L2 αν=if | V2 είχες=PAST_PERFECT+you φορέσει=wear | O2 καλύτερα=good+COMPARATIVE παπούτσια=shoe , | T τώρα=now | X δεν=not | V θα=CONDITIONAL@mixed-condition είχες=have+you | O φουσκάλες=blister .
-      also: L2 V2 O2 , X V (T O) / (T X V O / X V (T O)) L2 V2 O2
+      also:
+        - L2 V2 O2 , X V (T O) / (T X V O / X V (T O)) L2 V2 O2
+        - αν είχες φορέσει παπούτσια καλύτερα, τώρα δεν θα είχες φουσκάλες
       not: θα είχες > θα έχεις / έχεις / να είχες @unreal-result-with(θα_είχες)
     another-present.3:
       say: T σήμερα=today | V θα=CONDITIONAL@mixed-condition ήταν=be+he | C ξυλουργός=carpenter , | L2 αν=if | V2 είχε=PAST_PERFECT+he τελειώσει=finish | O2 τη=DEFINITE μαθητεία=apprenticeship [ του=his ] .
@@ -205,17 +241,25 @@ hindsight:
       not: θα ήταν > θα είναι / είναι / να είναι @unreal-result-with(θα_ήταν)
     another-present.4:
       say: L2 αν=if | X2 δεν=not | V2 είχαν=PAST_PERFECT+they σπαταλήσει=squander | O2 την=DEFINITE κληρονομιά=inheritance [ τους=their ] , | V θα=CONDITIONAL@mixed-condition είχαν=have+they>own-verb+they | T ακόμα=still | O το=DEFINITE περιβόλι=orchard .
-      also: L2 X2 V2 O2 , (T V-O) / (V T) O L2 X2 V2 O2
+      also:
+        - L2 X2 V2 O2 , (T V-O) / (V T) O L2 X2 V2 O2
+        - V O T L2 X2 V2 O2
     another-present.5:
       say: V θα=CONDITIONAL@mixed-condition ήταν=be | T σήμερα=today | S η=DEFINITE Σάρα=sara | C γιατρός=doctor , | L2 αν=if | S2 οι=DEFINITE γονείς=parent της=her | X2 δεν=not | V2 είχαν=PAST_PERFECT θυσιάσει=sacrifice-verb | O2 τόσα=so-degree [ πολλά=much ] ;
-      also: (V (T S C) / S V (T C) / (S T) V C) , L2 (S2 X2-V2-O2) / L2 (S2 X2-V2-O2) , (V (T S C) / S V (T C) / (S T) V C)
+      also:
+        - (V (T S C) / S V (T C) / (S T) V C) , L2 (S2 X2-V2-O2) / L2 (S2 X2-V2-O2) , (V (T S C) / S V (T C) / (S T) V C)
+        - (V (T S C) / S V (T C)) , L2 X2 V2 S2 O2
     deducing-the-past.1:
       say: S κάποιος=someone | V πρέπει=must-deduction | Vb να=SUBJUNCTIVE έφαγε=eat+AORIST@past-deduction-with(πρέπει_να_έφαγε) | O την=DEFINITE τούρτα=cake , | L2 γιατί=because:γιατί | V2 υπάρχουν=exist | S2 ψίχουλα=crumb | P2 παντού=everywhere .
-      also: (S V Vb / V (S Vb)) O , L2 (V2 (S2 P2) / P2 V2 S2)
+      also:
+        - (S V Vb / V (S Vb)) O , L2 (V2 (S2 P2) / P2 V2 S2)
+        - V Vb O S , L2 (V2 (S2 P2) / P2 V2 S2)
       not: να έφαγε > έφαγε @word-needed(να) / ότι έφαγε @verb-linker(να) / να έφαγαν @verb-agrees
     deducing-the-past.2:
       say: S το=DEFINITE διαβατήριό=passport σου=your | X δεν=not | V μπορεί=can | Vb να=SUBJUNCTIVE έληξε=expire+AORIST@past-deduction-with(δεν_μπορεί_να_έληξε) , | L2 αφού=because:αφού | O2 το=it | V2 ανανέωσες=renew+you+AORIST | T2 μόλις=just>only πέρυσι=last-previous+year .
-      also: (S X V Vb / X V (S Vb)) , L2 (O2-V2 T2) / L2 (O2-V2 T2) , (S X-V-Vb)
+      also:
+        - (S X V Vb / X V (S Vb)) , L2 (O2-V2 T2) / L2 (O2-V2 T2) , (S X-V-Vb)
+        - L2 (O2-V2 T2) , X V S Vb
     deducing-the-past.3:
       say: V μπορεί=may | Vb να=SUBJUNCTIVE παραπέταξα=misplace+i+AORIST@past-deduction-with(μπορεί_να_παραπέταξα) | O την=DEFINITE απόδειξη=receipt | L2 ενώ=while | V2 τακτοποιούσα=tidy-verb+i+IMPERFECT | O2 το=DEFINITE γραφείο=office .
       also: L2 V2 O2 , V Vb O / V , L2 V2 O2 , Vb O
@@ -223,13 +267,17 @@ hindsight:
     deducing-the-past.4:
       say: S τα=DEFINITE καλοριφέρ=radiator | V είναι=be | C κρύα=cold , | L2 άρα=so:άρα | S2 η=DEFINITE θέρμανση=heating | V2 πρέπει=must-deduction | V2b να=SUBJUNCTIVE σταμάτησε=stop+AORIST@past-deduction-with(πρέπει_να_σταμάτησε) | T2 μέσα=inside-adv>during στη=in+DEFINITE νύχτα=night .
       clauses: 2=main
-      also: (S V-C) , L2 ((S2 V2) V2b T2 / V2 V2b (S2 T2) / T2 (S2 V2-V2b))
+      also:
+        - (S V-C) , L2 ((S2 V2) V2b T2 / V2 V2b (S2 T2) / T2 (S2 V2-V2b))
+        - C V S , L2 S2 V2 V2b T2 / S V C , L2 S2 (T2 V2) V2b
     deducing-the-past.5:
       say: S οι=DEFINITE ορειβάτες=mountaineer | V μπορεί=may@word-never-changes(μπορεί) | Vb να=SUBJUNCTIVE γύρισαν=turn-back+AORIST@past-deduction-with(μπορεί_να_γύρισαν) πίσω=back | M εξαιτίας=because-of του=DEFINITE δύσβατου=difficult:δύσβατος εδάφους=terrain+GENITIVE .
-      also: (S V M) Vb / V (S Vb) M
+      also:
+        - (S V M) Vb / V (S Vb) M
+        - M V Vb S / V Vb M S
       not: μπορεί να > μπορούν να / μπόρεσαν να @word-never-changes(μπορεί) / μπορεί @word-needed(να)
     story.1:
-      say: S η=DEFINITE Μία=mia | V βρήκε=find+AORIST | O ένα=INDEFINITE μπουκέτο=bouquet βιολέτες=violet | P στην=at+DEFINITE πόρτα=door του=DEFINITE+GENITIVE στούντιο=studio της=her , | L2 αλλά=but | X2 δεν=not | V2 υπήρχε=exist+PAST | S2 σημείωμα=note .
+      say: S η=DEFINITE Μία=mia | V βρήκε=find+AORIST | O ένα=INDEFINITE μπουκέτο=bouquet βιολέτες=violet | P στην=at+DEFINITE πόρτα=door του=DEFINITE+GENITIVE στούντιό=studio της=her , | L2 αλλά=but | X2 δεν=not | V2 υπήρχε=exist+PAST | S2 σημείωμα=note .
       clauses: 2=main
     story.2:
       say: S κάποιος=some:κάποιος ντροπαλός=timid θαυμαστής=admirer | V θα=PRESUMPTIVE>must-deduction@past-deduction-with(θα_άφησε) σου=you+GENITIVE τις=they+FEMININE άφησε=leave-behind+AORIST | L2 και=and | V2 θα=PRESUMPTIVE το_έβαλε_στα_πόδια=run-away+AORIST .
@@ -266,24 +314,34 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: V2 έχοντας=PERFECT+CONVERB@after-with(έχοντας) εξετάσει_εξονυχιστικά=scrutinize | O2 κάθε=every σελίδα=page του=DEFINITE συμβολαίου=contract+GENITIVE , | S η=DEFINITE κυρία_Νόβακ=ms-novak | T τελικά=eventually>finally | O το=it | V υπέγραψε=sign+AORIST .
-      also: V2 O2 , (S T O-V) / S , V2 O2 , (T O-V) / S (T O-V) , V2 O2
+      also:
+        - V2 O2 , (S T O-V) / S , V2 O2 , (T O-V) / S (T O-V) , V2 O2
+        - V2 O2 , O V T S
     act-after-act.2:
       say: V2 έχοντας=PERFECT+CONVERB@shared-subject μεγαλώσει=grow-up | P2 στον=in+DEFINITE Καναδά=canada , | V είμαι=be+i | C συνηθισμένη=accustomed | M στους=to+DEFINITE μακριούς=long [ και=and ] κρύους=cold χειμώνες=winter .
       also:
         - V C M , V2 P2
         - έχοντας μεγαλώσει στον Καναδά, είμαι συνηθισμένη στους κρύους και μακριούς χειμώνες
+        - μεγάλωσα στον Καναδά και είμαι συνηθισμένη στους μακριούς κρύους χειμώνες
       not: μεγαλώσει > μεγάλωσα / μεγαλώσω / μεγαλώνω @word-never-changes(μεγαλώσει)
     act-after-act.3:
       say: V2 έχοντας=PERFECT+CONVERB@after-with(έχοντας) ανακαινίσει=renovate | O2 την=DEFINITE κουζίνα=kitchen , | X δεν=not | V είχαμε=have+we+PAST | T [ πια=now:πια>remain ] | O χρήματα=money | M για=for καινούρια=new έπιπλα=furniture .
-      also: X V T O M , V2 O2 / V2 O2 , X V O T M
+      also:
+        - X V T O M , V2 O2 / V2 O2 , X V O T M
+        - V2 O2 , O M X V T
+        - έχοντας ανακαινίσει την κουζίνα, δεν είχαμε πια χρήματα για έπιπλα καινούρια
       not: ανακαινίσει > ανακαινίσαμε / ανακαινίσουμε / ανακαινίζουμε @word-never-changes(ανακαινίσει)
     act-after-act.4:
       say: V2 έχοντας=PERFECT+CONVERB@after-with(έχοντας) συλλέξει=collect:συλλέγω | O2 αρκετά=enough δείγματα=specimen , | S οι=DEFINITE ερευνήτριες=researcher:η_ερευνήτρια | V επέστρεψαν=return+AORIST | P στο=to+DEFINITE εργαστήριο=laboratory .
-      also: S , V2 O2 , V P / S V P , V2 O2
+      also:
+        - S , V2 O2 , V P / S V P , V2 O2
+        - V2 O2 , V (S P)
       not: έχοντας συλλέξει > όντας συλλέξει @auxiliary-forms-tense(έχω,PERFECT) / έχοντας συλλέξουν / έχοντας συνέλεξαν @word-never-changes(συλλέξει)
     act-after-act.5:
       say: V2 έχοντας=PERFECT+CONVERB@shared-subject εξαπατηθεί=cheat-swindle+PASSIVE | T2 μία_φορά=once , | S ο=DEFINITE Τομ=tom | V είναι=be | T πλέον=now:πλέον | C επιφυλακτικός=wary | M με=with [ τις=DEFINITE ] ασυνήθιστα=unusually φτηνές=cheap προσφορές=offer-noun .
-      also: V2 T2 , (S T) V C M / S , V2 T2 , (V T) C M / S (V T) C M , V2 T2
+      also:
+        - V2 T2 , (S T) V C M / S , V2 T2 , (V T) C M / S (V T) C M , V2 T2
+        - V2 T2 , S V C (T M)
     accompanying-circumstance.1:
       say: S ο=DEFINITE Λέο=leo | V έτρεχε=run+IMPERFECT | P κατά_μήκος=along της=DEFINITE αποβάθρας=platform+GENITIVE , | V2 σφίγγοντας=clutch+CONVERB@accompanying-with(-οντας) | O2 το=DEFINITE εισιτήριό=ticket του=his | P2 στο=in+DEFINITE ένα=one χέρι=hand .
       also: S V P , V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
@@ -294,9 +352,12 @@ saying-it-briefly:
         - M , V O
         - περιμέναμε το τελευταίο λεωφορείο με μουδιασμένα τα δάχτυλά μας από το κρύο
         - περιμέναμε το τελευταίο λεωφορείο με μουδιασμένα από το κρύο τα δάχτυλά μας
+        - V , M , O
     accompanying-circumstance.3:
       say: S οι=DEFINITE δύο=two ηλικιωμένοι=elderly φίλοι=friend | V κάθονταν=sit+IMPERFECT | P στον=in+DEFINITE κήπο=garden , | V2 αναπολώντας=reminisce+CONVERB@accompanying-with(-ώντας) | O2 τα=DEFINITE νιάτα=youth τους=their .
-      also: V2 O2 , S V P / S , V2 O2 , V P / P (V S) , V2 O2
+      also:
+        - V2 O2 , S V P / S , V2 O2 , V P / P (V S) , V2 O2
+        - V (S P) , V2 O2
       not: αναπολώντας > αναπολήσει / αναπόληση @accompanying-with(-ώντας) / να αναπολώντας @word-not-needed(να)
     accompanying-circumstance.4:
       say: X δεν=not | V μπορώ=can+i | Vb να=SUBJUNCTIVE συγκεντρωθώ=concentrate | O στη=at+DEFINITE>on δουλειά=work-noun [ μου=my ] | L2 με=with@accompanying-with(με_…_να) | S2 [ τα=DEFINITE ] αυτοκίνητα=car | V2 να=SUBJUNCTIVE κορνάρουν=honk | P2 έξω_από=outside-of το=DEFINITE παράθυρό=window μου=my .
@@ -304,7 +365,10 @@ saying-it-briefly:
       not: να κορνάρουν > κορνάροντας @accompanying-with(με_…_να) / κορνάρουν @word-needed(να) / να κορνάρει @verb-agrees
     accompanying-circumstance.5:
       say: S οι=DEFINITE επιβάτες=passenger | V κατέβηκαν=descend+AORIST>leave | P από=from το=DEFINITE αποπνικτικό=stuffy τρένο=train , | V2 γκρινιάζοντας=grumble+CONVERB@accompanying-with(-οντας) | M2 για=about τη=DEFINITE μεγάλη=big>long καθυστέρηση=delay .
-      also: V2 M2 , S V P / S , V2 M2 , V P
+      also:
+        - V2 M2 , S V P / S , V2 M2 , V P
+        - V (S P) , V2 M2
+        - οι επιβάτες κατέβηκαν γκρινιάζοντας για τη μεγάλη καθυστέρηση από το αποπνικτικό τρένο
     story.1:
       say: V2 έχοντας=PERFECT+CONVERB κλείσει=close | O2 το=DEFINITE εστιατόριο=restaurant | T2 για=for το=DEFINITE βράδυ=evening>night , | S ο=DEFINITE Τομ=tom | V άκουσε=hear+AORIST | O κάτι=something | Vb να=SUBJUNCTIVE θροΐζει=rustle | P ανάμεσα=among στα=in+DEFINITE κουτιά=box .
     story.2:
@@ -348,39 +412,55 @@ reports:
       not: της παλιάς γέφυρας > την παλιά γέφυρα / η παλιά γέφυρα / της παλιά γέφυρα @form-needed(GENITIVE)
     naming-an-action.2:
       say: S η=DEFINITE κατεδάφιση=demolition@action-as-noun-with(-ση) του=DEFINITE θεάτρου=theater+GENITIVE | V προκάλεσε=provoke+AORIST | O [ ένα=INDEFINITE ] κύμα=wave διαμαρτυριών=complaint:η_διαμαρτυρία+GENITIVE από=from τους=DEFINITE κατοίκους=resident της=DEFINITE περιοχής=area+GENITIVE>local .
-      also: O V S
+      also:
+        - O V S
+        - η κατεδάφιση του θεάτρου προκάλεσε από τους κατοίκους της περιοχής ένα κύμα διαμαρτυριών
       not: του θεάτρου > το θέατρο / του θέατρο / το θεάτρου @form-needed(GENITIVE)
     naming-an-action.3:
       say: S η=DEFINITE τακτική=regular επιθεώρηση=inspection@action-as-noun-with(-ση) του=DEFINITE εξοπλισμού=equipment+GENITIVE | V μειώνει=reduce | M σημαντικά=substantially | O την=DEFINITE πιθανότητα=likelihood ατυχήματος=accident+GENITIVE .
-      also: S V O M
+      also:
+        - S V O M
+        - V M O S
       not: επιθεώρηση > επιθεωρώντας / επιθεωρεί / επιθεωρήσει @action-as-noun-with(-ση)
     naming-an-action.4:
       say: S η=DEFINITE συνεργασία=collaboration@action-as-noun-with(συνεργασία) μας=our με=with το=DEFINITE πανεπιστήμιο=university | V οδήγησε=lead-to+AORIST | O στην=to+DEFINITE ανακάλυψη=discovery [ ενός=INDEFINITE ] νέου=new:νέος είδους=species+GENITIVE .
       also: O V S
     naming-an-action.5:
       say: S η=DEFINITE αναστολή=suspension@action-as-noun-with(αναστολή) των=DEFINITE δρομολογίων=service-transport+GENITIVE του=DEFINITE+GENITIVE φέρι=ferry | V έχει=PERFECT αφήσει=leave-in-state | O αρκετά=several>a-few χωριά=village | C εντελώς=completely απομονωμένα=isolated .
-      also: S V C O
+      also:
+        - S V C O
+        - η αναστολή των δρομολογίων του φέρι έχει αφήσει αρκετά χωριά απομονωμένα εντελώς
     formal-links.1:
       say: M δεδομένων=in-view-of:δεδομένου@formal-link-with(δεδομένων) των=DEFINITE δομικών=structural ζημιών=damage+GENITIVE , | S η=DEFINITE βιβλιοθήκη=library | V θα=FUTURE παραμείνει=remain | C κλειστή=closed | T επ'_αόριστον=indefinitely .
-      also: M , S V T C / S V (C T) , M / S , M , V (C T)
+      also:
+        - M , S V T C / S V (C T) , M / S , M , V (C T)
+        - S V C , M , T
     formal-links.2:
       say: R [ σας=you+GENITIVE ] | V γράφω=write+i | M σχετικά=with-regard-to@formal-link-with(σχετικά_με) με=with το=DEFINITE τιμολόγιο=invoice | O2 που=RELATIVE | V2 στείλατε=send+you+AORIST | T2 την=DEFINITE περασμένη=last-previous εβδομάδα=week .
       clauses: 2=in-M
-      also: M O2 V2 T2 R V
+      also:
+        - M O2 V2 T2 R V
+        - R V M O2 T2 V2
       not: σχετικά με > σχετικά / σχετικά από / σχετικό με @fixed-expression(σχετικά_με)
     formal-links.3:
       say: M λόγω=owing-to@formal-link-with(λόγω) τεχνικής=technical βλάβης=malfunction+GENITIVE@preposition-takes-case(λόγω,GENITIVE) , | V αναγκαστήκαμε=must:αναγκάζομαι+we+AORIST | Vb να=SUBJUNCTIVE αναβάλουμε=postpone | O το=DEFINITE ραντεβού=appointment σας=your .
-      also: V Vb O M / V , M , Vb O
+      also:
+        - V Vb O M / V , M , Vb O
+        - V Vb , M , O
       not: τεχνικής βλάβης > τεχνική βλάβη / τεχνικής βλάβη / τεχνική βλάβης @preposition-takes-case(λόγω,GENITIVE)
     formal-links.4:
       say: M σύμφωνα=in-accordance-with@formal-link-with(σύμφωνα_με) με=with τους=DEFINITE νέους=new:νέος κανόνες=rule , | S όλοι=all οι=DEFINITE αιτούντες=applicant | V πρέπει=must | Vb να=SUBJUNCTIVE πληρούν=meet-satisfy | O τα=DEFINITE ίδια=same κριτήρια=criterion .
-      also: S V Vb O , M / S , M , V Vb O / S V , M , Vb O / M , V S Vb O
+      also:
+        - S V Vb O , M / S , M , V Vb O / S V , M , Vb O / M , V S Vb O
+        - σύμφωνα με τους νέους κανόνες, οι αιτούντες πρέπει όλοι να πληρούν τα ίδια κριτήρια
+        - σύμφωνα με τους νέους κανόνες, οι αιτούντες πρέπει να πληρούν όλοι τα ίδια κριτήρια
       not: σύμφωνα με > σύμφωνα / σύμφωνα από / σύμφωνα για @fixed-expression(σύμφωνα_με)
     formal-links.5:
-      say: M ως_προς=in-terms-of@formal-link-with(ως_προς) το=DEFINITE κόστος=cost-noun , | S η=DEFINITE διαφορά=difference μεταξύ=between:μεταξύ των=DEFINITE δύο=two επιλογών=option+GENITIVE | V είναι=be | C αμελητέα=negligible .
+      say: M ως_προς=in-terms-of@formal-link-with(ως_προς) το=DEFINITE κόστος=cost-noun , | S η=DEFINITE διαφορά=difference [ μεταξύ=between:μεταξύ ] των=DEFINITE δύο=two επιλογών=option+GENITIVE | V είναι=be | C αμελητέα=negligible .
       also:
         - S (M V-C)
         - η διαφορά ως προς το κόστος μεταξύ των δύο επιλογών είναι αμελητέα
+        - M , (V C) S / (V C) S M
     story.1:
       say: S η=DEFINITE αναφορά=report της=DEFINITE Νίνας=nina+GENITIVE | V έδειξε=show+AORIST | L2 ότι=that-clause | S2 η=DEFINITE αφαίρεση=removal της=DEFINITE άγριας=wild βλάστησης=vegetation+GENITIVE | V2 ήταν=be+PAST | C2 επιβλαβής=detrimental | M2 για=for τις=DEFINITE μέλισσες=bee της=DEFINITE πόλης=town+GENITIVE .
       clauses: 2=O
@@ -424,7 +504,9 @@ careful-claims:
       not: να ανακουφίζει > ανακουφίζοντας / ανακουφίσει @seeming-with(φαίνεται_να) / να ανακουφίζουν @verb-agrees
     tendencies-and-appearances.3:
       say: V τείνω=tend+i@tendency-with(τείνω_να) | Vb να=SUBJUNCTIVE εμπιστεύομαι=trust | O τη=DEFINITE διαίσθησή=intuition μου=my | L2 όταν=when-link | V2 πρέπει=must | V2b να=SUBJUNCTIVE αποφασίσω=decide+i | M2 γρήγορα=quickly .
-      also: L2 V2 V2b M2 , V Vb O
+      also:
+        - L2 V2 V2b M2 , V Vb O
+        - V , L2 V2 V2b M2 , Vb O / V Vb O L2 V2 M2 V2b
       not: να εμπιστεύομαι > εμπιστεύομαι @word-needed(να) / ότι εμπιστεύομαι @verb-linker(να) / να εμπιστεύεται @verb-agrees
     tendencies-and-appearances.4:
       say: S αυτός=this ο=DEFINITE πίνακας=painting | V φαίνεται=seem@seeming-with(φαίνεται_να) | Vb να=SUBJUNCTIVE απεικονίζει=portray | O μια=INDEFINITE οικογένεια=family χωρικών=peasant+GENITIVE | S2 που=RELATIVE | V2 επιστρέφει=return | P2 από=from τα=DEFINITE χωράφια=field .
@@ -437,26 +519,38 @@ careful-claims:
       also:
         - V C (S Vb) L2 S2 V2 C2 / L2 S2 V2 C2 , (S V C Vb / V C (S Vb))
         - οι φοιτητές είναι πιο πιθανό να ονειροπολούν όταν τα μαθήματα είναι μονότονα και πολύωρα
+        - (S V C Vb / V C (S Vb)) L2 V2 C2 S2 / S , L2 S2 V2 C2 , V C Vb
+        - όταν τα μαθήματα είναι μονότονα και πολύωρα, οι φοιτητές είναι πιο πιθανό να ονειροπολούν
+        - είναι πιο πιθανό οι φοιτητές να ονειροπολούν όταν τα μαθήματα είναι μονότονα και πολύωρα
     partial-denial.1:
       say: S τα=DEFINITE ακριβά=expensive υλικά=material | X δεν=not | V είναι=be | Xb απαραίτητα=necessarily@partial-denial-with(δεν_…_απαραίτητα) | C πιο=more:πιο ανθεκτικά=durable | M από=than τα=DEFINITE φτηνά=cheap .
-      also: X V Xb (S C) M
+      also:
+        - X V Xb (S C) M
+        - S X V C Xb M / X V S Xb C M
       not: δεν είναι > είναι δεν @negation-before-verb / όχι είναι / μην είναι @negation-with(δεν)
     partial-denial.2:
       say: X δεν=not | V είναι=be@partial-denial-with(δεν_είναι_ότι) | L2 ότι=that-clause | V2 είμαι=be+i | C2 κυνική=cynical , | X3 απλώς=simply | V3 χρειάζομαι=need+i | O3 αξιόπιστα=credible στοιχεία=evidence .
       clauses: 2=C 3=main
-      also: X V L2 V2 C2 , V3 X3 O3
+      also:
+        - X V L2 V2 C2 , V3 X3 O3
+        - δεν είναι ότι είμαι κυνική, απλώς χρειάζομαι στοιχεία αξιόπιστα
+        - δεν είμαι κυνική, απλώς χρειάζομαι αξιόπιστα στοιχεία
       not: είναι ότι > είναι να / είναι τι / είναι αν @partial-denial-with(δεν_είναι_ότι)
     partial-denial.3:
       say: X δεν=not@partial-denial-with(δεν_…_όλα) | V είναι=be | C ηθικά=ethical | S όλα=everything | O2 όσα=RELATIVE | V2 μπορεί=can | V2b να=SUBJUNCTIVE κάνει=do | M2 νόμιμα=legally | S2 μια=INDEFINITE εταιρεία=company .
       clauses: 2=in-S
-      also: X V C S O2 (V2 (V2b M2 S2) / S2 V2 (V2b M2)) / X V S O2 (V2 (V2b M2 S2) / S2 V2 (V2b M2)) C
+      also:
+        - X V C S O2 (V2 (V2b M2 S2) / S2 V2 (V2b M2)) / X V S O2 (V2 (V2b M2 S2) / S2 V2 (V2b M2)) C
     partial-denial.4:
       say: X δεν=not | V είμαστε=be+we | C απολύτως=entirely@partial-denial-with(δεν_…_απολύτως) πεπεισμένοι=convinced | L2 ότι=that-clause | S2 τα=DEFINITE πλεονεκτήματα=advantage | V2 υπερτερούν=outweigh | O2 των=DEFINITE μειονεκτημάτων=drawback+GENITIVE@verb-takes-case(υπερτερώ,GENITIVE) .
       clauses: 2=O
+      also: δεν είμαστε πεπεισμένοι απολύτως ότι τα πλεονεκτήματα υπερτερούν των μειονεκτημάτων
       not: απολύτως > απόλυτοι / απόλυτο / απόλυτη @adverb-with(-ως)
     partial-denial.5:
       say: S οι=DEFINITE πιο=more:πιο>most καταρτισμένοι=knowledgeable ειδικοί=expert | X δεν=not | V είναι=be | T πάντα=always@partial-denial-with(δεν_…_πάντα) | C [ και=and>also ] οι=DEFINITE καλύτεροι=good+SUPERLATIVE δάσκαλοι=teacher .
-      also: X V T S C
+      also:
+        - X V T S C
+        - S X V C T / X V S T C
     story.1:
       say: M γεμάτος=full>feel ανησυχία=apprehensive:η_ανησυχία , | S ο=DEFINITE Λέο=leo | V ζήτησε=ask-request+AORIST | R από=from τη=DEFINITE Σάρα=sara | O την=DEFINITE ειλικρινή=candid γνώμη=opinion της=her για=about το=DEFINITE πρώτο=first κεφάλαιο=chapter του=DEFINITE μυθιστορήματός=novel+GENITIVE του=his .
     story.2:
@@ -499,14 +593,18 @@ negotiating:
       not: ότι θα > ότι @word-needed(θα) / τι θα / θα ότι @provided-with(με_την_προϋπόθεση_ότι)
     setting-terms.3:
       say: S οι=DEFINITE επισκέπτες=visitor | V μπορούν=may-allowed | Vb να=SUBJUNCTIVE μπαίνουν=enter | P στο=in+DEFINITE εργαστήριο=laboratory , | L2 με_τον_όρο=on-condition-that@provided-with(με_τον_όρο_να) | V2 να=SUBJUNCTIVE συμμορφώνονται=comply+they | O2 με=with τους=DEFINITE κανόνες=rule ασφαλείας=safety+GENITIVE .
-      also: L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P
+      also:
+        - L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P
+        - V S Vb P , L2 V2 O2
     setting-terms.4:
       say: V κληροδότησε=bequeath+she+AORIST | O το=DEFINITE σπίτι=house της=her | R στον=to+DEFINITE δήμο=town:ο_δήμος , | L2 με_τον_όρο=on-condition-that@provided-with(με_τον_όρο_να) | V2 να=SUBJUNCTIVE γίνει=become+it | C2 βιβλιοθήκη=library .
       also: V R O , L2 V2 C2 / L2 V2 C2 , V (O R)
       not: να γίνει > γίνει @word-needed(να) / έγινε / να έγινε @demand-takes-form(SUBJUNCTIVE)
     setting-terms.5:
       say: S η=DEFINITE τράπεζα=bank | V θα=FUTURE χρηματοδοτήσει=finance-verb | O το=DEFINITE έργο=project , | L2 εφόσον=provided-that:εφόσον@provided-with(εφόσον) | O2 το=it | V2 επιβλέπει=oversee | S2 [ ένας=INDEFINITE ] έμπειρος=experienced μηχανικός=engineer .
-      also: S V O , L2 S2 O2 V2 / L2 (S2 O2-V2) , S V O
+      also:
+        - S V O , L2 S2 O2 V2 / L2 (S2 O2-V2) , S V O
+        - S , L2 (S2 O2-V2) , V O
     taking-precautions.1:
       say: V κρατήστε=keep+IMPERATIVE | O [ ένα=INDEFINITE ] αντίγραφο=copy της=DEFINITE συμφωνίας=agreement+GENITIVE , | L2 σε_περίπτωση=in-case@in-case-with(σε_περίπτωση_που) που=in-case+PART | S2 ο=DEFINITE εργολάβος=contractor | V2 αλλάξει_γνώμη=change-mind+SUBJUNCTIVE .
       also: V O , L2 V2 S2 / L2 (S2 V2) , V O
@@ -518,12 +616,16 @@ negotiating:
       not: αλλιώς > άλλο / εκτός / άλλος @otherwise-with(αλλιώς)
     taking-precautions.3:
       say: V έφερα=bring+i+AORIST | O μερικά=a-few δείγματα=sample , | L2 σε_περίπτωση=in-case@in-case-with(σε_περίπτωση_που) που=in-case+PART | S2 οι=DEFINITE πελάτες=client | V2 θελήσουν=want+SUBJUNCTIVE | V2b να=SUBJUNCTIVE συγκρίνουν=compare | O2 [ τα=DEFINITE ] χρώματα=color .
-      also: V O , L2 V2 S2 V2b O2 / L2 (S2 V2) V2b O2 , V O
+      also:
+        - V O , L2 V2 S2 V2b O2 / L2 (S2 V2) V2b O2 , V O
+        - V O , L2 V2 V2b O2 S2
       not: θελήσουν > να θελήσουν @word-not-needed(να) / θέλοντας @subjunctive-for-future(σε_περίπτωση_που) / θελήσει @verb-agrees
     taking-precautions.4:
       say: P σε=at αυτή=this την=DEFINITE αγορά=market | V πρέπει=must | Vb να=SUBJUNCTIVE παζαρεύεις=haggle+you , | L2 αλλιώς=otherwise@otherwise-with(αλλιώς) | V2 θα=FUTURE πληρώσεις=pay+you | O2 τα_διπλά=twice:τα_διπλά .
       clauses: 2=main
-      also: V (Vb P) , L2 V2 O2
+      also:
+        - V (Vb P) , L2 V2 O2
+        - P V Vb , L2 O2 V2
     taking-precautions.5:
       say: X [ παρακαλώ=please ] , | V διατυπώστε=formulate+IMPERATIVE | M με_σαφήνεια=clearly:με_σαφήνεια | O τις=DEFINITE απαιτήσεις=requirement σας=your , | L2 διαφορετικά=otherwise:διαφορετικά@otherwise-with(διαφορετικά) | V2 θα=FUTURE υπάρξουν=exist | S2 παρεξηγήσεις=misunderstanding | T2 από=from την=DEFINITE αρχή=outset .
       clauses: 2=main
@@ -567,7 +669,9 @@ drama:
       not: και > από / παρά / ότι @as-soon-as-with(δεν_προλάβαμε_να_…_και)
     instant-succession.2:
       say: L2 πριν_καλά_καλά=no-sooner@as-soon-as-with(πριν_καλά_καλά) | V2 φτάσει=reach+SUBJUNCTIVE | S2 η=DEFINITE καταιγίδα=storm | P2 στην=at+DEFINITE πόλη=town , | S τα=DEFINITE φώτα=light-lamp | V άρχισαν=begin+AORIST | Vb να=SUBJUNCTIVE τρεμοπαίζουν=flicker .
-      also: L2 (V2 (S2 P2) / S2 V2 P2) , (S V Vb / V (S Vb)) / S V Vb L2 (V2 (S2 P2) / S2 V2 P2)
+      also:
+        - L2 (V2 (S2 P2) / S2 V2 P2) , (S V Vb / V (S Vb)) / S V Vb L2 (V2 (S2 P2) / S2 V2 P2)
+        - S2 L2 V2 P2 , S V Vb / S , L2 V2 S2 P2 , V Vb
       not: φτάσει > έφτασε / φτάνοντας / έφτανε @verb-form-after(πριν,SUBJUNCTIVE)
     instant-succession.3:
       say: X δεν=not | V πρόλαβα=manage:προλαβαίνω+i>hardly+i@as-soon-as-with(δεν_πρόλαβα_να_…_και) | Vb να=SUBJUNCTIVE ανοίξω=open | O την=DEFINITE αυλόπορτα=gate | L2 και=and>when-link | O2 μου=i+GENITIVE@verb-takes-case(επιτίθεμαι,GENITIVE) | V2 επιτέθηκε=attack+AORIST | S2@new-subject-last μια=INDEFINITE αγριεμένη=ferocious χήνα=goose .
@@ -580,11 +684,15 @@ drama:
       also: X V Vb O L2 V2 S2
     instant-succession.5:
       say: L2 πριν_καλά_καλά=no-sooner>barely@as-soon-as-with(πριν_καλά_καλά) | V2 βάλει=put+SUBJUNCTIVE | S2 ο=DEFINITE Τομ=tom | O2 το=DEFINITE ψάρι=fish | P2 στο=at+DEFINITE>on τραπέζι=table , | S η=DEFINITE γάτα=cat | V χίμηξε=pounce+AORIST | P πάνω=on του=it+GENITIVE .
-      also: (L2 (S2 V2) / S2 L2 V2) (O2 P2) , (S V-P) / S V P L2 (V2 S2) O2 P2
+      also:
+        - (L2 (S2 V2) / S2 L2 V2) (O2 P2) , (S V-P) / S V P L2 (V2 S2) O2 P2
+        - L2 V2 O2 P2 S2 , (S V-P) / L2 (V2 S2) O2 P2 , V S P
     not-until-then.1:
       say: L2 μόνο=only@only-after-with(μόνο_αφού) αφού=after:αφού | V2 πλήρωσα=pay+i+AORIST | V συνειδητοποίησα=realize+i+AORIST | C3 πόσο=how-much>how αφελής=naive | V3 ήμουν=be+i+PAST .
       clauses: 3=O
-      also: V C3 V3 L2 V2
+      also:
+        - V C3 V3 L2 V2
+        - V , L2 V2 , C3 V3
       not: αφού πλήρωσα > αφού πληρώσω @tense-matches-time / αφού πληρώνοντας @form-needed(AORIST) / αφού να πλήρωσα @word-not-needed(να)
     not-until-then.2:
       say: L2 μόνο=only@only-after-with(μόνο_όταν) όταν=when-link>until | V2 διαλύθηκε=clear-disperse+AORIST | S2 η=DEFINITE ομίχλη=fog | V είδαμε=see+we+AORIST | O τη=DEFINITE σιλουέτα=silhouette του=DEFINITE κάστρου=castle+GENITIVE .
@@ -593,12 +701,20 @@ drama:
     not-until-then.3:
       say: T μόνο=only@only-after-with(μόνο_ύστερα_από) ύστερα_από=after:ύστερα_από μακρά=long:μακρός έρευνα=investigation | V παραδέχτηκε=admit+AORIST | S ο=DEFINITE διευθυντής=director | L2 ότι=that-clause | V2 έπαιρνε=take+IMPERFECT | O2 μίζες=bribe .
       clauses: 2=O
-      also: (T S) V L2 V2 O2 / S V (T L2-V2-O2)
+      also:
+        - (T S) V L2 V2 O2 / S V (T L2-V2-O2)
+        - T S V L2 V2 O2
     not-until-then.4:
       say: S αυτοί=this οι=DEFINITE σπόροι=seed | X δεν=not | V θα=FUTURE φυτρώσουν=sprout | L2 παρά=than:παρά>until@only-after-with(δεν_…_παρά_μόνο_όταν) [ μόνο=only ] όταν=when-link | V2 ζεσταθεί=warm:ζεσταίνομαι | M2 αρκετά=enough | S2 το=DEFINITE χώμα=soil .
       also:
         - (S X-V) L2 (S2 V2 M2 / V2 (S2 M2))
         - οι σπόροι αυτοί δεν θα φυτρώσουν παρά μόνο όταν ζεσταθεί αρκετά το χώμα
+        - αυτοί οι σπόροι θα φυτρώσουν μόνο όταν ζεσταθεί αρκετά το χώμα
+        - αυτοί οι σπόροι θα φυτρώσουν μόνο όταν το χώμα ζεσταθεί αρκετά
+        - οι σπόροι αυτοί θα φυτρώσουν μόνο όταν ζεσταθεί αρκετά το χώμα
+        - μόνο όταν ζεσταθεί αρκετά το χώμα θα φυτρώσουν αυτοί οι σπόροι
+        - μόνο όταν το χώμα ζεσταθεί αρκετά θα φυτρώσουν αυτοί οι σπόροι
+        - οι σπόροι αυτοί δεν θα φυτρώσουν παρά μόνο όταν το χώμα ζεσταθεί αρκετά
     not-until-then.5:
       say: L2 μόνο=only@only-after-with(μόνο_όταν) όταν=when-link | V2 φτάσετε=reach+you-plural+SUBJUNCTIVE | P2 στην=at+DEFINITE κορυφή=summit | V θα=FUTURE δείτε=see+you-plural | O ολόκληρο=whole το=DEFINITE πανόραμα=panorama .
       also:
@@ -650,37 +766,56 @@ likeness:
       not: λες και > λες να / και λες / λέω και @fixed-expression(λες_και)
     imagined-likeness.4:
       say: S το=DEFINITE παλιό=old πλυντήριο=washing-machine | V βροντάει=rumble | L2 σαν=as-if@as-if-with(σαν_να) | V2 να=SUBJUNCTIVE περνάει=pass | S2 [ ένα=INDEFINITE ] τρένο=train | P2 μέσα_από=through την=DEFINITE κουζίνα=kitchen .
-      also: (S V) L2 V2 (S2 P2)
+      also:
+        - (S V) L2 V2 (S2 P2)
+        - S V L2 S2 V2 P2
     imagined-likeness.5:
       say: V χρησιμοποιούμε=use+we | O [ το=DEFINITE ] νερό=water | L2 σαν=as-if@as-if-with(σαν_να) | V2 να=SUBJUNCTIVE ήταν=be@past-form-for-unreal | C2 ανεξάντλητοι=limitless | S2 οι=DEFINITE πόροι=resource του=DEFINITE πλανήτη=planet+GENITIVE μας=our .
-      also: V O L2 (S2 V2) C2
+      also:
+        - V O L2 (S2 V2) C2
+        - L2 V2 C2 S2 , V O
     drawing-a-parallel.1:
       say: L2 όπως=just-as@just-as-with(όπως) | S2 ο=DEFINITE δρομέας=runner | V2 χρειάζεται=need | O2 αντοχή=stamina , | L@correlative-opens-main(έτσι) έτσι=thus | S [ και=and>also ] ο=DEFINITE συγγραφέας=writer | V χρειάζεται=need | O υπομονή=patience .
       also:
         - L2 (S2 V2) O2 , L (S V) O
         - ο συγγραφέας χρειάζεται υπομονή, όπως και ο δρομέας χρειάζεται αντοχή
+        - L2 S2 V2 O2 , S V O ~L
+        - L2 S2 V2 O2 , L S O ~V
+        - ο συγγραφέας χρειάζεται υπομονή, έτσι όπως ο δρομέας χρειάζεται αντοχή
       not: όπως > πώς / σαν / ως @fixed-pair(όπως,έτσι)
     drawing-a-parallel.2:
       say: L2 όπως=just-as@just-as-with(όπως) | S2 ένα=INDEFINITE τραγούδι=song | V2 μπορεί=can | V2b να=SUBJUNCTIVE ξυπνήσει=wake-up>evoke | O2 αναμνήσεις=memory-recollection , | L@correlative-opens-main(έτσι) έτσι=thus | V [ μπορεί=can ] | S και=and>also μια=INDEFINITE γνώριμη=familiar μυρωδιά=smell-noun .
-      also: L2 S2 V2 V2b O2 , L S V / L2 S2 , L S V2 V2b O2
+      also:
+        - L2 S2 V2 V2b O2 , L S V / L2 S2 , L S V2 V2b O2
+        - L2 V2 S2 V2b O2 , L V S
+        - μια γνώριμη μυρωδιά μπορεί να ξυπνήσει αναμνήσεις, όπως και ένα τραγούδι
       notes: repeat-left-out
     drawing-a-parallel.3:
       say: L2 όπως=just-as@just-as-with(όπως) | S2 τα=DEFINITE παράσιτα=parasite | V2 αποδυναμώνουν=weaken | O2 ένα=INDEFINITE δέντρο=tree , | L@correlative-opens-main(έτσι) έτσι=thus | S [ και=and>also ] η=DEFINITE εξαπάτηση=deceit | V αποδυναμώνει=weaken | O μια=INDEFINITE φιλία=friendship .
       also:
         - S V O , L L2 S2 V2 O2
         - η εξαπάτηση αποδυναμώνει μια φιλία, όπως και τα παράσιτα αποδυναμώνουν ένα δέντρο
+        - L2 S2 V2 O2 , S V O ~L
+        - L2 (S2 V2) O2 , L (S V) O
       not: έτσι > τόσο / τέτοια / όσο @fixed-pair(όπως,έτσι)
     drawing-a-parallel.4:
       say: L2 όπως=just-as@just-as-with(όπως) | S2 [ εγώ=i ] | V2 έμαθα=learn+i+AORIST | M2 από=from την=DEFINITE προκάτοχό=predecessor μου=my , | L@correlative-opens-main(έτσι) έτσι=thus | S κι=and>also εσείς=you+POLITE | V θα=FUTURE μάθετε=learn | M από=from εμένα=i .
       also:
         - L2 (S2 V2) M2 , L (S V) M
         - (S V) M , L2 (S2 V2) M2 ~L
+        - L2 (S2 V2) M2 , (S V) M ~L
+        - όπως εγώ έμαθα από την προκάτοχό μου, έτσι εσείς θα μάθετε από εμένα
+        - όπως εγώ έμαθα από την προκάτοχό μου, έτσι θα μάθετε εσείς από εμένα
+        - όπως εγώ έμαθα από την προκάτοχό μου, έτσι θα μάθετε από εμένα
+        - εσείς θα μάθετε από εμένα, όπως εγώ έμαθα από την προκάτοχό μου
       not: έτσι > τόσο / τέτοιος / όσο @fixed-pair(όπως,έτσι)
     drawing-a-parallel.5:
       say: S τα=DEFINITE παιδιά=child | V βασίζονται=rely | O στους=at+DEFINITE>on γονείς=parent [ τους=their ] | M για=for σιγουριά=reassurance , | L2 όπως=just-as@just-as-with(όπως) [ ακριβώς=exactly ] | S2 τα=DEFINITE φυτά=plant | V2 [ βασίζονται=rely ] | O2 στο=at+DEFINITE>on φως=light .
       also:
         - L2 S2 V2 O2 , S V O M / S V M O , L2 S2 V2 O2
         - τα παιδιά βασίζονται στους γονείς τους για σιγουριά, ακριβώς όπως τα φυτά βασίζονται στο φως
+        - M S V O , L2 S2 V2 O2
+        - ακριβώς όπως τα φυτά βασίζονται στο φως, τα παιδιά βασίζονται στους γονείς τους για σιγουριά
     story.1:
       say: S η=DEFINITE καινούρια=new μαθητευόμενη=apprentice του=DEFINITE+GENITIVE Τομ=tom | V κοίταζε=look+IMPERFECT>stare | O την=DEFINITE καμένη=burn+PARTICIPLE σάλτσα=sauce της=her | L2 σαν=as-if | V2 να=SUBJUNCTIVE είχε=PAST_PERFECT έρθει=come>end-verb | S2 το=DEFINITE τέλος=end του=DEFINITE κόσμου=world+GENITIVE .
     story.2:
@@ -716,8 +851,10 @@ degrees:
       notes: far-from-with(όχι_μόνο_δεν) not-so-much-with(δεν_…_τόσο_…_όσο)
   sentences:
     even-less-likely.1:
-      say: S ο=DEFINITE Ομάρ=omar | M μετά_βίας=barely | V μπορεί=can | Vb να=SUBJUNCTIVE βράσει=boil | O ένα=INDEFINITE αυγό=egg , | L2 πόσο=let-alone@let-alone-with(πόσο_μάλλον) μάλλον=let-alone+PART | V2 να=SUBJUNCTIVE ετοιμάσει=prepare | O2 [ ένα=INDEFINITE ] περίτεχνο=elaborate δείπνο=dinner .
-      also: (S V M / M V S) Vb O , L2 V2 O2
+      say: S ο=DEFINITE Ομάρ=omar | M μετά_βίας=barely | V μπορεί=can | Vb να=SUBJUNCTIVE βράσει=boil | O [ ένα=INDEFINITE ] αυγό=egg , | L2 πόσο=let-alone@let-alone-with(πόσο_μάλλον) μάλλον=let-alone+PART | V2 να=SUBJUNCTIVE ετοιμάσει=prepare | O2 [ ένα=INDEFINITE ] περίτεχνο=elaborate δείπνο=dinner .
+      also:
+        - (S V M / M V S) Vb O , L2 V2 O2
+        - M S V Vb O , L2 V2 O2
       not: πόσο μάλλον > μάλλον πόσο / όσο μάλλον / τόσο μάλλον @fixed-expression(πόσο_μάλλον)
     even-less-likely.2:
       say: X δεν=not | V έχω=have+i | O χρόνο=time | V2 να=SUBJUNCTIVE διαβάσω=read+i | X2@particle-before-focus(ούτε) [ ούτε=neither>even ] | O2 την=DEFINITE περίληψη=synopsis , | O2b πόσο_μάλλον=let-alone@let-alone-with(πόσο_μάλλον) ολόκληρο=whole το=DEFINITE σενάριο=screenplay .
@@ -730,7 +867,9 @@ degrees:
       not: πόσο μάλλον > μάλλον πόσο / πόσο ίσως / όσο μάλλον @fixed-expression(πόσο_μάλλον)
     even-less-likely.4:
       say: S ακόμα_και=even ένας=INDEFINITE επαγγελματίας=professional-noun | X δεν=not | V θα=CONDITIONAL μπορούσε=can | Vb να=SUBJUNCTIVE δουλέψει=work | M με=with τέτοια=such ακρίβεια=precision , | Sb@repeat-left-out πόσο=let-alone@let-alone-with(πόσο_μάλλον) μάλλον=let-alone+PART ένας=INDEFINITE ερασιτέχνης=amateur .
-      also: S , Sb , X V Vb M / M S X V Vb , Sb
+      also:
+        - S , Sb , X V Vb M / M S X V Vb , Sb
+        - X V Vb M S , Sb
       not: ένας ερασιτέχνης > έναν ερασιτέχνη / ενός ερασιτέχνη / ένας ερασιτέχνη @subject-case(NOMINATIVE)
     even-less-likely.5:
       say: X δεν=not | V έδειξε=show+he+AORIST | T ποτέ=never | O [ καμία=any:κανένας ] μεταμέλεια=remorse , | L2 πόσο_μάλλον=let-alone@let-alone-with(πόσο_μάλλον) | V2 να=SUBJUNCTIVE ζητήσει_συγγνώμη=apologize | M2 για=for την=DEFINITE αδικαιολόγητη=inexcusable συμπεριφορά=behavior του=his .
@@ -739,19 +878,30 @@ degrees:
     correcting-an-impression.1:
       say: S οι=DEFINITE χωρικοί=villager | L όχι=not:όχι>far-from@far-from-with(όχι_μόνο_δεν) μόνο=only>far-from | X δεν=not | V ήταν=be+PAST | C εχθρικοί=hostile , | L2 αλλά=but-rather | O2 μας=we+ACCUSATIVE | V2 κάλεσαν=invite+AORIST | V2b [ και=and>also ] να=SUBJUNCTIVE μοιραστούμε=share | O2b το=DEFINITE γεύμα=meal τους=their .
       clauses: 2=main
-      also: L X V (C S) , L2 O2 V2 V2b O2b / S L C X V , L2 O2 V2 V2b O2b
+      also:
+        - L X V (C S) , L2 O2 V2 V2b O2b / S L C X V , L2 O2 V2 V2b O2b
+        - L S X V C , L2 O2 V2 V2b O2b
+        - οι χωρικοί όχι μόνο δεν ήταν εχθρικοί, αλλά και μας κάλεσαν να μοιραστούμε το γεύμα τους
+        - οι χωρικοί όχι μόνο δεν ήταν εχθρικοί, αλλά μας κάλεσαν να μοιραστούμε και το γεύμα τους
       not: όχι μόνο δεν > δεν μόνο όχι / όχι μόνο μην / μόνο όχι δεν @fixed-expression(όχι_μόνο_δεν)
     correcting-an-impression.2:
       say: S η=DEFINITE αξία=value αυτού=this του=DEFINITE δαχτυλιδιού=ring+GENITIVE | X δεν=not | V είναι=be | C τόσο=so-degree@not-so-much-with(δεν_…_τόσο_…_όσο) οικονομική=financial | Cb όσο=as:όσο συναισθηματική=sentimental .
-      also: η αξία του δαχτυλιδιού αυτού δεν είναι τόσο οικονομική όσο συναισθηματική
+      also:
+        - η αξία του δαχτυλιδιού αυτού δεν είναι τόσο οικονομική όσο συναισθηματική
+        - X V C S Cb / X V C Cb S
       not: όσο > από / πόσο / σαν @fixed-pair(τόσο,όσο)
     correcting-an-impression.3:
       say: S αυτές=this οι=DEFINITE γραφειοκρατικές=bureaucratic διαδικασίες=procedure | L όχι=not:όχι>far-from@far-from-with(όχι_μόνο_δεν) μόνο=only>far-from | X δεν=not | V εξοικονομούν=save-economize | O χρόνο=time , | L2 αλλά=but-rather | V2 περιπλέκουν=complicate | M2 αφάνταστα=enormously | O2 τη=DEFINITE δουλειά=work-noun μας=our .
       clauses: 2=main
-      also: (S L-X-V-O) , L2 V2 (M2 O2)
+      also:
+        - (S L-X-V-O) , L2 V2 (M2 O2)
+        - οι γραφειοκρατικές αυτές διαδικασίες όχι μόνο δεν εξοικονομούν χρόνο, αλλά περιπλέκουν αφάνταστα τη δουλειά μας
+        - οι γραφειοκρατικές διαδικασίες αυτές όχι μόνο δεν εξοικονομούν χρόνο, αλλά περιπλέκουν αφάνταστα τη δουλειά μας
     correcting-an-impression.4:
       say: S η=DEFINITE επιτυχία=success της=her | X δεν=not | V οφείλεται=owing-to:οφείλεται>come | M τόσο=so-degree@not-so-much-with(δεν_…_τόσο_…_όσο) στην=to+DEFINITE τύχη=luck | Mb όσο=as:όσο στην=to+DEFINITE ευσυνείδητη=conscientious δουλειά=work-noun .
-      also: X V M S Mb
+      also:
+        - X V M S Mb
+        - X V S M Mb
       not: όσο > από / πόσο / σαν @fixed-pair(τόσο,όσο)
     correcting-an-impression.5:
       say: S το=DEFINITE βιβλίο=book σας=your | C κάθε_άλλο_παρά=far-from@far-from-with(κάθε_άλλο_παρά) επιφανειακό=superficial | V είναι=be , | L2 [ αφού=because:αφού ] | V2 θέτει=raise-question | O2 βαθιά=profound ερωτήματα=question:το_ερώτημα για=about την=DEFINITE αδικία=injustice .

@@ -7,8 +7,8 @@ alphabet: α-ω άέήίόύώϊϋΐΰ
 quotes: « »
 readings: automatic
 dictionary: el
-accepted-words: Anki Premium MB cloud Λέο Νίνας παραγγέλνουμε εισιτήριά πεντανόστιμος πεντανόστιμη προσλάβαμε λαχανόσουπά συγκάτοικός λάπτοπ ντοματόσουπα αίτησή επ μυθιστορήματός ήρωάς προτέρημά προγνώσεών ζαχαρόνερο λυσσομανάω επιμελήτριά τερματοφύλακά υποκείμενό ιστότοπο χιμάω ξεπακετάρω
-draft: true
+accepted-words: Anki Premium MB cloud Λέο Νίνας παραγγέλνουμε εισιτήριά πεντανόστιμος πεντανόστιμη προσλάβαμε λαχανόσουπά συγκάτοικός λάπτοπ ντοματόσουπα αίτησή επ μυθιστορήματός ήρωάς προτέρημά προγνώσεών ζαχαρόνερο λυσσομανάω επιμελήτριά τερματοφύλακά υποκείμενό ιστότοπο χιμάω ξεπακετάρω στούντιό
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

@@ -8,6 +8,9 @@
 πια: pya
 "γι'": "y'"
 στούντιο: stoudio
+στούντιό: stoudio
+συγγνώμη: sighnomi
+κουκουβάγιες: koukouvayes
 
 # Before another vowel, γι and γυ are just y.
 -υγιει-: iyii
@@ -35,6 +38,7 @@
 -ευκ-: efk
 -εύκ-: efk
 -ευξ-: efks
+-εύξ-: efks
 -ευπ-: efp
 -ευσ-: efs
 -εύσ-: efs

@@ -2,7 +2,7 @@ action.continue: Συνέχεια
 action.back: Πίσω
 action.close: Κλείσιμο
 action.cancel: Άκυρο
-action.retry: Δοκιμή ξανά
+action.retry: Νέα προσπάθεια
 action.skip: Παράλειψη
 action.start: Έναρξη
 action.listen: Ακρόαση
@@ -64,7 +64,7 @@ level.A2.can: Μπορώ να μιλώ για το παρελθόν, να κάν
 level.B1.name: Μέσο
 level.B1.can: Μπορώ να συνδέω ιδέες, να θέτω όρους και να μεταφέρω τα λόγια άλλων.
 level.B2.name: Ανώτερο μέσο
-level.B2.can: Μπορώ να κάνω υποθέσεις, να λέω τι μετανιώνω και να επιχειρηματολογώ.
+level.B2.can: Μπορώ να κάνω υποθέσεις, να μιλώ για όσα μετάνιωσα και να επιχειρηματολογώ.
 level.C1.name: Προχωρημένο
 level.C1.can: Μπορώ να δίνω έμφαση, να διατυπώνω επιφυλάξεις και να διαπραγματεύομαι.
 level.C2.name: Άριστη γνώση
@@ -222,7 +222,7 @@ progress.studied: "Ημέρες με εξάσκηση: {{number}}"
 paywall.title: Ξεκλειδώστε όλα τα μαθήματα
 paywall.levels: Όλες οι ενότητες, από το A1 ως το C2
 paywall.routes: Όλες οι γλώσσες, σε κάθε συνδυασμό
-paywall.offline: Εκτός σύνδεσης, χωρίς διαφημίσεις και λογαριασμό
+paywall.offline: Εκτός σύνδεσης, χωρίς διαφημίσεις και χωρίς λογαριασμό
 paywall.plan: Premium, ετήσια συνδρομή
 paywall.price: "{{price}} τον χρόνο"
 paywall.trial_one: Δωρεάν για {{count}} ημέρα και μετά {{price}} τον χρόνο.

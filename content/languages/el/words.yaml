@@ -1281,7 +1281,7 @@ pan: το τηγάνι
 pancake: η τηγανίτα
 panorama: το πανόραμα
 parasite: το παράσιτο
-parent: ο γονιός
+parent: ο γονέας
 park: το πάρκο
 parrot: ο παπαγάλος
 part: το μέρος
@@ -1941,7 +1941,7 @@ tranquil: γαλήνιος
 treacherous: ύπουλος
 true: αληθινός
 unable: ανήμπορος
-unaware: ανίδεος
+unaware: ανυποψίαστος
 uncanny: απόκοσμος
 unemployed: άνεργος
 unequivocal: ξεκάθαρος
