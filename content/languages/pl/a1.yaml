@@ -42,6 +42,7 @@ first-sentences:
       not: kupuje > kupować / kupują / kupuję @verb-agrees
     who-does-what.5:
       say: S dzieci=child+PLURAL | V jedzą=eat@verb-agrees | O jabłka=apple+PLURAL .
+      also: O V S
       not: jedzą > je / jeść / jem @verb-agrees
     who-someone-is.1:
       say: S Sara=sara | V jest=be@be-for-identity(jest) | C lekarką=doctor:lekarka+INSTRUMENTAL@complement-case(INSTRUMENTAL) .
@@ -54,7 +55,7 @@ first-sentences:
       notes: subject-in-verb
     who-someone-is.3:
       say: S [ on=he ] | V jest=be | C nauczycielem=teacher+INSTRUMENTAL@complement-case(INSTRUMENTAL) .
-      also: C V S
+      also: V S C / C V S
       not: jest nauczycielem > jest nauczyciela / jest nauczycielowi @complement-case(INSTRUMENTAL) / jestem nauczycielem @verb-agrees
     who-someone-is.4:
       say: V jesteśmy=be+we@subject-in-verb | C sąsiadami=neighbor+PLURAL+INSTRUMENTAL@complement-case(INSTRUMENTAL) .
@@ -115,7 +116,9 @@ daily-life:
       not: dzisiaj pracuję > w dzisiaj pracuję @word-not-needed(w) / o dzisiaj pracuję @word-not-needed(o) / dzisiaj pracować @verb-agrees
     saying-when.3:
       say: O bank=bank | V otwierają=open+they@people-in-general-with(otwierają) | T o=at:o@time-marker(o) [ godzinie=oclock ] dziewiątej=nine:dziewiąta .
-      also: T V O / V O T
+      also:
+        - T V O / V O T
+        - T O V / V T O / O T V
       not: o godzinie dziewiątej > w godzinie dziewiątej @time-marker(o) / o godzinie dziewięć @form-of-word(dziewięć,dziewiątej) / o godzinie dziewiąta @time-case(LOCATIVE)
     saying-when.4:
       say: T w=on:w@time-marker(w) niedziele=sunday+PLURAL | V gramy=play+we | O w=in@verb-takes-preposition(grać,w) piłkę=soccer [ nożną=soccer+PART ] .
@@ -123,11 +126,15 @@ daily-life:
       not: w niedziele > na niedziele / o niedziele @time-marker(w) / w niedzielach @time-case(ACCUSATIVE)
     saying-when.5:
       say: S [ on=he ] | V pisze=write | T w=at:w@time-marker(w) nocy=night .
-      also: (S T) V
+      also:
+        - (S T) V
+        - T V S
       not: w nocy > na nocy / o nocy @time-marker(w) / nocy w @word-before-noun(w)
     saying-where.1:
       say: S Sara=sara | V pracuje=work | P w=in@place-marker(w) szpitalu=hospital+LOCATIVE@location-case(LOCATIVE) .
-      also: P V S
+      also:
+        - P V S
+        - P S V
       not: w szpitalu > w szpital / w szpitala @location-case(LOCATIVE) / do szpitalu @place-marker(w)
     saying-where.2:
       say: V mieszkam=live+i | P blisko=near rzeki=river+GENITIVE@preposition-takes-case(blisko,GENITIVE) .
@@ -139,7 +146,9 @@ daily-life:
       not: na stole > na stół / na stołu @location-case(LOCATIVE) / stole na @word-before-noun(na)
     saying-where.4:
       say: S kot=cat | V śpi=sleep | P pod=under łóżkiem=bed+INSTRUMENTAL@preposition-takes-case(pod,INSTRUMENTAL) .
-      also: P V S
+      also:
+        - P V S
+        - P S V
       not: łóżkiem > łóżko / łóżku / łóżka @preposition-takes-case(pod,INSTRUMENTAL)
     saying-where.5:
       say: V jesteśmy=be+we | P w=in domu=home+LOCATIVE@location-case(LOCATIVE) .
@@ -191,7 +200,9 @@ yes-and-no:
       not: nie jem mięsa > nie jem mięso / nie jem mięsem @negation-case(GENITIVE) / jem nie mięsa @negation-before-verb
     saying-no.2:
       say: S Mia=mia | V nie=not@negation-before-verb pije=drink | O kawy=coffee+GENITIVE@negation-case(GENITIVE) .
-      also: (S O) V
+      also:
+        - (S O) V
+        - O V S
       not: nie pije kawy > nie pije kawę / nie pije kawa @negation-case(GENITIVE) / pije nie kawy @negation-before-verb
     saying-no.3:
       say: X przepraszam=sorry , | V nie=not@negation-before-verb rozumiem=understand+i .
@@ -213,13 +224,16 @@ yes-and-no:
       not: czy potrzebujesz pomocy > potrzebujesz czy pomocy @question-particle-first(czy) / czy potrzebujesz pomoc @verb-takes-case(potrzebować,GENITIVE) / czy potrzebować pomocy @verb-agrees
     yes-no-questions.3:
       say: X [ czy=QUESTION@question-with(czy) ] | S pociąg=train | Xb się=REFLEXIVE@reflexive-verb(się) | P tutaj=here | V zatrzymuje=stop ?
-      also: X (S P (Xb V) / S V Xb P / P V Xb S / P S Xb V / P Xb V S)
+      also:
+        - X (S P (Xb V) / S V Xb P / P V Xb S / P S Xb V / P Xb V S)
+        - X (S Xb V P / P S V Xb / V Xb P S)
     yes-no-questions.4:
       say: X [ czy=QUESTION@question-with(czy) ] | S Leo=leo | V jest=be | P w=in hotelu=hotel ?
       also: X (V S P / P V S)
       not: czy Leo jest > Leo jest czy / jest czy Leo @question-particle-first(czy) / czy Leo są @verb-agrees
     yes-no-questions.5:
       say: X [ czy=QUESTION@question-with(czy) ] | S [ oni=they ] | V znają=know:znać | O adres=address ?
+      also: X V S O
       not: czy oni znają > oni znają czy @question-particle-first(czy) / czy oni wiedzą @word-for-this-sense(znać,wiedzieć) / czy oni zna @verb-agrees
     story.1:
       say: S kot=cat | V nie=not je=eat | L2 i=and | S2 pan_Silva=mr-silva | V2 dzwoni=call | R2 do=to Sary=sara .
@@ -270,6 +284,7 @@ family:
       not: ma psa > ma pies / ma psem @object-case(ACCUSATIVE) / mają psa @verb-agrees
     having-something.2:
       say: V mam=have+i@have-with(mieć) | O starszego=old+COMPARATIVE brata=older-brother+ACCUSATIVE@animate-object .
+      also: O V
       not: starszego brata > starszy brat / starszego bratem @object-case(ACCUSATIVE) / starszy brata @adjective-agrees
     having-something.3:
       say: X [ czy=QUESTION ] | V ma=have@have-with(mieć) | S pani=you:pani+POLITE@polite-you(pani) | O dzieci=child+PLURAL ?
@@ -283,13 +298,17 @@ family:
       not: samochodu > samochód / samochodem / samochodzie @negation-case(GENITIVE)
     whose-it-is.1:
       say: S to=this:to | V [ jest=be ] | C moja=my+FEMININE@possessive-agrees rodzina=family .
+      also: V S C
       not: moja > mój / moje / moi @possessive-agrees
     whose-it-is.2:
       say: S Omar=omar | V jest=be | C mężem=husband+INSTRUMENTAL Sary=sara+GENITIVE@owner-case(GENITIVE) .
-      also: C V S
+      also:
+        - C V S
+        - Omar jest Sary mężem.
       not: Sary > Sara / Sarę / Sarą @owner-case(GENITIVE)
     whose-it-is.3:
       say: X [ czy=QUESTION ] | S to=this:to | V [ jest=be ] | C twój=your+MASCULINE@possessive-agrees parasol=umbrella ?
+      also: X V S C
       not: twój > twoja / twoje / twoi @possessive-agrees
     whose-it-is.4:
       say: S jej=her@word-never-changes(jej) matka=mother | V jest=be | C pielęgniarką=nurse+INSTRUMENTAL .
@@ -349,7 +368,9 @@ at-home:
       not: zimna > zimny / zimne / zimno @adjective-agrees
     describing-things.3:
       say: S pana=your:pana+POLITE dom=house | V jest=be | C piękny=beautiful+MASCULINE@adjective-agrees !
-      also: C V S
+      also:
+        - C V S
+        - dom pana jest piękny!
     describing-things.4:
       say: X [ czy=QUESTION ] | S ręczniki=towel+PLURAL | V są=be | C czyste=clean+PLURAL@adjective-agrees ?
       also: X C V S
@@ -367,7 +388,7 @@ at-home:
     what-is-there.2:
       say: P na=on półce=shelf | V są=exist@existence-with(są) | S@new-subject-last filiżanki=cup+PLURAL .
       also: V (S P) / S V P
-      not: są > jest / być @verb-agrees / jesteście @existence-with(są)
+      not: są > jest / być / jesteście @verb-agrees
     what-is-there.3:
       say: X [ czy=QUESTION ] | P w=in łazience=bathroom | V jest=exist@existence-with(jest) | S@new-subject-last prysznic=shower ?
       also: X (V (S P) / S V P)
@@ -437,6 +458,7 @@ food:
       not: tę restaurację > ta restauracja / tę restauracja @object-case(ACCUSATIVE) / ten restaurację @noun-gender(restauracja,FEMININE)
     liking-things.5:
       say: S dzieci=child+PLURAL | V uwielbiają=love:uwielbiać@like-with(uwielbiać) | O lody=ice-cream .
+      also: O V S
     wanting-and-ordering.1:
       say: V chcę=want+i@want-with(chcieć) | O kanapkę=sandwich+ACCUSATIVE .
       also: O V
@@ -517,9 +539,12 @@ shopping:
       not: duże > duży / dużą / duża @noun-gender(pudełko,NEUTER)
     what-kind.4:
       say: V podoba=like:podobać_się@liked-thing-is-subject(podobać_się) | E jej=she+DATIVE | X się=REFLEXIVE | S [ ta=this ] czerwona=red@adjective-before-noun sukienka=dress .
-      also: V X E S / S (E X) V / S V (E X)
+      also:
+        - V X E S / S (E X) V / S V (E X)
+        - E (V X) S
     what-kind.5:
       say: S to=that:to | V [ jest=be ] | C dobra=good+FEMININE@adjective-agrees cena=price .
+      also: V S C
       not: dobra > dobry / dobre / dobrze @adjective-agrees
     counting-and-amounts.1:
       say: S Tom=tom | V kupuje=buy | O trzy=three pomidory=tomato+PLURAL@number-takes-form(trzy,PLURAL) .
@@ -535,7 +560,11 @@ shopping:
       not: dwie butelki wody > dwa butelki wody @noun-gender(butelka,FEMININE) / dwie butelka wody @plural-form / dwie butelki woda @number-takes-form(butelka,GENITIVE)
     counting-and-amounts.4:
       say: P na=on tej=this ulicy=street | V jest=exist | S@new-subject-last dużo=many:dużo sklepów=store+PLURAL+GENITIVE@number-takes-form(dużo,GENITIVE) .
-      also: V (S P) / S V P
+      also:
+        - V (S P) / S V P
+        - dużo jest sklepów na tej ulicy.
+        - na tej ulicy sklepów jest dużo.
+        - sklepów na tej ulicy jest dużo.
       not: sklepów > sklepy / sklep / sklepami @number-takes-form(dużo,GENITIVE)
     counting-and-amounts.5:
       say: V mam=have+i | O trochę=a-little pieniędzy=money+GENITIVE@number-takes-form(trochę,GENITIVE) .
@@ -582,7 +611,9 @@ getting-to-know-you:
       not: co studiujesz > kto studiujesz @word-for-this-sense(co,kto) / czy co studiujesz @word-not-needed(czy) / czym studiujesz @object-case(ACCUSATIVE)
     asking-what-who.2:
       say: M jak=how>what@word-for-this-sense(jak,co) | V ma=have>be | S pani=you:pani+POLITE>you+your | C na=on imię=name@fixed-expression(mieć_na_imię) ?
-      also: M S V C
+      also:
+        - M S V C
+        - M S C ~V
       not: jak ma > co ma @word-for-this-sense(jak,co) / kto ma @word-for-this-sense(jak,kto) / jak masz @verb-agrees
     asking-what-who.3:
       say: C kim=who+INSTRUMENTAL@complement-case(INSTRUMENTAL) | V jest=be | S ta=that:ten wysoka=tall kobieta=woman ?
@@ -598,7 +629,9 @@ getting-to-know-you:
       not: gdzie > dokąd @word-for-this-sense(gdzie,dokąd) / skąd @word-for-this-sense(gdzie,skąd) / czy gdzie @word-not-needed(czy)
     asking-where-when.2:
       say: T kiedy=when@question-word-first | V zaczyna=start:zaczynać_się | X się=REFLEXIVE@reflexive-verb(się) | S przyjęcie=party ?
-      also: T X V S / T S X V
+      also:
+        - T X V S / T S X V
+        - T S V X
       not: kiedy zaczyna się > się kiedy zaczyna @clitic-second / czy kiedy zaczyna się @word-not-needed(czy) / kiedy zaczynają się @verb-agrees
     asking-where-when.3:
       say: P gdzie=where@question-word-first | V [ jest=be ] | S toaleta=restroom ?
@@ -663,17 +696,22 @@ in-town:
       not: Paryża > Paryż / Paryżu / Paryżem @source-case(GENITIVE)
     going-and-coming.3:
       say: X [ czy=QUESTION ] | S ten=this autobus=bus | V jedzie=go:jechać@motion-verb-kind(jechać) | P na=to:na@destination-marker(na) lotnisko=airport ?
+      also: X P V S
       not: na lotnisko > do lotnisko @destination-marker(na) / na lotnisku @destination-case(ACCUSATIVE) / lotnisko @word-needed(na)
     going-and-coming.4:
       say: T w=on:w soboty=saturday+PLURAL | V chodzimy=go:chodzić+we@motion-verb-kind(chodzić) | P na=to:na@destination-marker(na) plażę=beach+ACCUSATIVE .
       also: V (P T) / P V T
     going-and-coming.5:
       say: V chodzę=go:chodzić+i>walk+i | M [ pieszo=walk+PART ] | P z=from@source-marker(z) dworca=station+GENITIVE | Pb do=to@destination-marker(do) biura=office+GENITIVE .
-      also: V (M P Pb) / P V (M Pb) / M V P Pb / P Pb V M
+      also:
+        - V (M P Pb) / P V (M Pb) / M V P Pb / P Pb V M
+        - P Pb M V / Pb V (M P)
       not: do biura > do biuro / do biurze @preposition-takes-case(do,GENITIVE) / w biura @destination-marker(do)
     giving-instructions.1:
       say: X proszę=please@request-with(proszę) | V otworzyć=open:otworzyć@verb-form-after(proszę,INFINITIVE) | O drzwi=door .
-      also: X O V
+      also:
+        - X O V
+        - O X V
       not: otworzyć > otwiera / otworzysz @verb-form-after(proszę,INFINITIVE) / otwórzcie @form-matches-listener
     giving-instructions.2:
       say: P na=at:na rogu=corner | X proszę=please@request-with(proszę) | V skręcić=turn | Pb w_prawo=right-direction .
@@ -740,6 +778,7 @@ free-time:
       also:
         - (S O) V Vb
         - Omar gra na gitarze.
+        - S V O Vb
       not: umie grać > umie gra @one-verb-changes / umieć grać @verb-agrees / zna grać @word-for-this-sense(umieć,znać)
     being-able.3:
       say: X [ czy=QUESTION ] | V umiesz=can:umieć+you@ability-with(umieć) | Vb tańczyć=dance ?
@@ -750,11 +789,15 @@ free-time:
       also: S Vb V
     being-able.5:
       say: V możemy=can+we@skill-or-possibility(umieć,móc) | Vb przyjść=come | T jutro=tomorrow .
-      also: (T V) Vb
+      also:
+        - (T V) Vb
+        - Vb V T
       not: możemy przyjść > umiemy przyjść @skill-or-possibility(umieć,móc) / możemy przyjdziemy @one-verb-changes / móc przyjść @verb-agrees
     how-often.1:
       say: S Leo=leo | T często=often@frequency-before-verb | V podróżuje=travel .
-      also: S V T
+      also:
+        - S V T
+        - T S V
       not: często podróżuje > częsty podróżuje @form-needed(ADVERBIAL) / często podróżować / często podróżują @verb-agrees
     how-often.2:
       say: V czytam=read+i@present-for-habit | T codziennie=every+day:codziennie .
@@ -765,11 +808,15 @@ free-time:
       also: V (T O) / O (V T)
     how-often.4:
       say: S [ ona=she ] | T zawsze=always@frequency-before-verb | V słucha=listen | O muzyki=music+GENITIVE@verb-takes-case(słuchać,GENITIVE) | P w=in samochodzie=car .
-      also: (S P) T V O / S T (P V) O
+      also:
+        - (S P) T V O / S T (P V) O
+        - S T V P O / S V T (O P) / P S V T O
       not: słucha muzyki > słucha muzykę @verb-takes-case(słuchać,GENITIVE) / słucha do muzyki @word-not-needed(do) / słuchać muzyki @verb-agrees
     how-often.5:
       say: S [ one=they:one+FEMININE ] | V grają=play | O w=in tenisa=tennis | T raz=once w=in@fixed-expression(raz_w_tygodniu) tygodniu=week .
-      also: (S T) V O / S V T O / S O V T
+      also:
+        - (S T) V O / S V T O / S O V T
+        - S T O V
       not: raz w tygodniu > raz tydzień / raz w tydzień / jeden w tygodniu @fixed-expression(raz_w_tygodniu)
     story.1:
       say: S Nina=nina | T często=often | V chodzi=go:chodzić | P nad=to:nad rzekę=river , | L2 ale=but | V2 nie=not umie=can:umieć+she | V2b pływać=swim .

@@ -25,7 +25,9 @@ yesterday:
   sentences:
     past-event.1:
       say: S Mia=mia | V zgubiła=lose+PAST+FEMININE@verb-agrees-gender | T wczoraj=yesterday | O portfel=wallet .
-      also: (S T) V O / S V O T
+      also:
+        - (S T) V O / S V O T
+        - O S V T
       not: zgubiła > zgubił / zgubiło @verb-agrees-gender / zgubi @tense-matches-time
     past-event.2:
       say: T w=on:w sobotę=saturday | V naprawiłem=repair+PAST+i@form-matches-speaker | O [ swój=my:swój@own-possessive(swój) ] rower=bicycle .
@@ -37,7 +39,9 @@ yesterday:
       not: zwiedziliśmy > zwiedzimy @tense-matches-time / zwiedzić @verb-agrees / zwiedzili my @person-ending-on(zwiedziliśmy)
     past-event.4:
       say: S Tom=tom | V kupił=buy:kupić+PAST@perfective-for-whole | P na=at:na targu=market | O świeże=fresh grzyby=mushroom+PLURAL .
-      also: (S P) V O / S V O P
+      also:
+        - (S P) V O / S V O P
+        - O S V P
     past-event.5:
       say: T podczas=during burzy=storm | S ulice=street+PLURAL | V były=be+PAST@verb-agrees-gender | C puste=empty .
       also: S V (C T) / S T V C
@@ -48,7 +52,9 @@ yesterday:
       not: nie słyszałam budzika > nie słyszałam budzik @negation-case(GENITIVE) / nie słyszałem budzika @form-matches-speaker / słyszałam nie budzika @negation-before-verb
     past-no-questions.2:
       say: X [ czy=QUESTION@question-with(czy) ] | V zamknąłeś=close:zamknąć+PAST+you>lock+you | T [ dziś=today:dziś>this ] rano=morning | O drzwi=door | M [ na=on klucz=key>lock ] ?
-      also: X (V (T O M) / T V (O M))
+      also:
+        - X (V (T O M) / T V (O M))
+        - X O V (T M)
       not: zamknąłeś > zamknęłaś / zamknęliście @form-matches-listener / zamknął ty @person-ending-on(zamknąłeś)
     past-no-questions.3:
       say: S turyści=tourist+PLURAL | V nie=not@past-negation-with(nie) znaleźli=find+PAST | O muzeum=museum .
@@ -59,7 +65,9 @@ yesterday:
       also: P V S O / P S O V
     past-no-questions.5:
       say: O@topic-first Niny=nina+GENITIVE@negation-case(GENITIVE) | V nie=not było=be+PAST@absence-with(nie_było) | T wczoraj=yesterday | P na=at:na uniwersytecie=university .
-      also: (O V T) P / O V P T / (T P) V O
+      also:
+        - (O V T) P / O V P T / (T P) V O
+        - (O P) V T / (T O P) V / P V (T O) / V T P O
       not: Niny nie było > Nina nie było @negation-case(GENITIVE) / Niny nie był @absence-with(nie_było) / Niny nie ma @tense-matches-time
     story.1:
       say: T wczoraj=yesterday | S Tom=tom | V upiekł=bake | O ciasto=cake:ciasto | R dla=for Niny=nina .
@@ -107,21 +115,28 @@ plans:
       not: zadzwonię > będę zadzwonić / będę zadzwonię @future-with(zadzwonię) / zadzwoniłam @tense-matches-time
     future-event.2:
       say: S Leo=leo | V wróci=return+FUTURE@future-with(wróci) | P z=from Indii=india | T w=in przyszłym=next:przyszły tygodniu=week .
-      also: (S T) V P / S V T P / T (V P) S
+      also:
+        - (S T) V P / S V T P / T (V P) S
+        - P S V T
       not: wróci > będzie wróci @word-not-needed(będzie) / wrócił @tense-matches-time / wrócić @verb-agrees
     future-event.3:
       say: X prawdopodobnie=probably | V przyjedziemy=arrive+FUTURE+we@future-with(przyjedziemy) | T o=at:o północy=midnight .
-      also: V X T / (X T) V
+      also:
+        - V X T / (X T) V
+        - V T , X
     future-event.4:
       say: X [ czy=QUESTION ] | V zaprosisz=invite+FUTURE+you@future-with(zaprosisz) | O [ swoją=your:swój@own-possessive(swój) ] szefową=boss | P na=to:na przyjęcie=party ?
       also: X (V P O / P V O / O V P)
       not: zaprosisz > będziesz zaprosić @future-with(zaprosisz) / będziesz zaprosisz @word-not-needed(będziesz) / zaprosicie @form-matches-listener
     future-event.5:
       say: S te=this rośliny=plant+PLURAL | V nie=not przetrwają=survive+FUTURE@future-with(przetrwają) | M bez=without wody=water .
-      also: (S M) V
+      also:
+        - (S M) V
+        - rośliny te nie przetrwają bez wody.
       not: nie przetrwają > nie będą przetrwają @word-not-needed(będą) / nie przetrwa / nie przetrwać @verb-agrees
     planning-to.1:
       say: V chcę=want+i@want-with(chcieć) | Vb wynająć=rent-verb+INFINITIVE | O małe=small mieszkanie=apartment .
+      also: O V Vb
       not: wynająć > wynajmę / wynajmuję @verb-form-after(chcę,INFINITIVE) / do wynająć @word-not-needed(do)
     planning-to.2:
       say: T w=in przyszłym=next:przyszły roku=year | S Nina=nina | V planuje=plan-verb@plan-with(planować) | Vb studiować=study | P za_granicą=abroad .
@@ -132,10 +147,14 @@ plans:
       not: chcesz zobaczyć > chcesz zobaczysz / chcesz widzisz @one-verb-changes / chcieć zobaczyć @verb-agrees
     planning-to.4:
       say: V planujemy=plan-verb+we@plan-with(planować) | Vb spędzić=spend-time | O tydzień=week | P na=on wybrzeżu=coast .
-      also: V Vb P O / (V O) Vb P / P V Vb O
+      also:
+        - V Vb P O / (V O) Vb P / P V Vb O
+        - V P Vb O
     planning-to.5:
       say: S [ oni=they ] | V nie=not chcą=want@want-with(chcieć) | Vb sprzedawać=sell | O [ swoich=their:swój@own-possessive(swój) ] mebli=furniture+GENITIVE@negation-case(GENITIVE) .
-      also: S O V Vb
+      also:
+        - S O V Vb
+        - S V O Vb / O S V Vb
       not: sprzedawać swoich mebli > sprzedają swoich mebli @one-verb-changes / sprzedawać swoje meble / sprzedawać swoich meble @negation-case(GENITIVE)
     story.1:
       say: T jutro=tomorrow | V jest=be | S nasza=our rocznica=anniversary ślubu=wedding .
@@ -183,36 +202,51 @@ right-now:
       not: smaży > jest smaży @word-not-needed(jest) / jest smażyć @simple-form-for-progress / smażą @verb-agrees
     in-progress.2:
       say: V czekam=wait+i@simple-form-for-progress | T teraz=now | P przy=at wejściu=entrance .
-      also: T V P / V P T
+      also:
+        - T V P / V P T
+        - P V T
       not: czekam > jestem czekam @word-not-needed(jestem) / jestem czekać / jestem czekając @simple-form-for-progress
     in-progress.3:
       say: X [ czy=QUESTION ] | V używa=use@simple-form-for-progress | S pani=you:pani+POLITE | T teraz=now | O drukarki=printer+GENITIVE@verb-takes-case(używać,GENITIVE) ?
       also: X ((V S T) O / (V S) O T)
     in-progress.4:
       say: S dzieci=child+PLURAL | V pływają=swim@simple-form-for-progress | P w=in jeziorze=lake .
-      also: P V S
+      also:
+        - P V S
+        - (S P) V
       not: pływają > są pływają @word-not-needed(są) / są pływać @simple-form-for-progress / pływa @verb-agrees
     in-progress.5:
       say: V pakujemy=pack+we@imperfective-for-ongoing | T teraz=now | O walizki=suitcase+PLURAL .
-      also: T V O / V O T
+      also:
+        - T V O / V O T
+        - O (T V)
     in-what-way.1:
       say: S pani_Novak=ms-novak | V mówi=speak | M wolno=slowly@adverb-with(-o) i=and wyraźnie=clearly@adverb-with(-ie) .
-      also: pani Novak mówi wyraźnie i wolno.
+      also:
+        - pani Novak mówi wyraźnie i wolno.
+        - S M V
       not: wolno > wolna / wolny / wolne @adverb-with(-o)
     in-what-way.2:
       say: S Sara=sara | M cicho=quietly@adverb-with(-o) | V zamknęła=close:zamknąć+PAST | O drzwi=door [ do=to ] sypialni=bedroom .
-      also: S V (M O)
+      also:
+        - S V (M O)
+        - M S V O / O S (M V)
       not: cicho > cichy / cichą / cichym @adverb-with(-o)
     in-what-way.3:
       say: X [ czy=QUESTION ] | M poprawnie=correctly@adverb-with(-ie) | V wymówiłem=pronounce+PAST+i | O pani=your:pani+POLITE imię=name ?
-      also: X V (M O)
+      also:
+        - X V (M O)
+        - X O (M V)
+        - czy poprawnie wymówiłem imię pani?
       not: poprawnie > poprawny / poprawna / poprawnym @adverb-with(-ie)
     in-what-way.4:
       say: S sąsiedzi=neighbor+PLURAL | M głośno=loudly@adverb-with(-o) | V kłócą=argue | X się=REFLEXIVE@reflexive-verb(się) | P na=on balkonie=balcony .
       also: (S P) (M (V X) / V X M / X M V) / S (M (V X) / V X M / X (M V)) P / S V X P M / P M (V X) S
     in-what-way.5:
       say: M łatwo=easily@adverb-with(-o) | V znaleźliśmy=find+PAST+we | O ścieżkę=path do=to wioski=village .
-      also: V (M O) / O V M
+      also:
+        - V (M O) / O V M
+        - O M V
       not: łatwo > łatwy / łatwe / łatwi @adverb-with(-o)
     story.1:
       say: V@verb-before-new-subject jest=be | S północ=midnight | L2 i=and | M2 mocno=heavily | V2 pada=rain-verb .
@@ -258,14 +292,20 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: S Mia=mia | V dała=give+PAST | R starszemu=old+COMPARATIVE bratu=older-brother+DATIVE@receiver-case(DATIVE) | O szalik=scarf .
-      also: S V O R / R S V O / O S V R
+      also:
+        - S V O R / R S V O / O S V R
+        - S R V O
       not: starszemu bratu > starszego brata / starszemu brat @receiver-case(DATIVE) / do starszemu bratu @word-not-needed(do)
     giving-to.2:
       say: T jutro=tomorrow | V wyślę=send+FUTURE+i | R pani_Novak=ms-novak+DATIVE@receiver-case(DATIVE) | O raport=report .
-      also: T V O R / V (T R O) / O V (R T) / R V (O T)
+      also:
+        - T V O R / V (T R O) / O V (R T) / R V (O T)
+        - T O V R / T R V O
     giving-to.3:
       say: S Tom=tom | V pożyczył=lend+PAST | R młodszej=young+COMPARATIVE siostrze=younger-sister+DATIVE@receiver-case(DATIVE) | O trochę=some pieniędzy=money .
-      also: S V O R / R S V O
+      also:
+        - S V O R / R S V O
+        - S R V O / O S V R
       not: siostrze > siostra / siostrę / siostry @receiver-case(DATIVE)
     giving-to.4:
       say: V zaproponowaliśmy=offer+PAST+we | R gościom=guest+PLURAL+DATIVE@receiver-case(DATIVE) | O herbatę=tea i=and deser=dessert .
@@ -273,14 +313,20 @@ gifts-and-messages:
         - R V O / V O R
         - zaproponowaliśmy gościom deser i herbatę.
         - gościom zaproponowaliśmy deser i herbatę.
+        - O V R
+        - zaproponowaliśmy deser i herbatę gościom.
       not: gościom > goście / gości / gośćmi @receiver-case(DATIVE)
     giving-to.5:
       say: X [ czy=QUESTION ] | V pokazałeś=show+PAST+you | R kierowniczce=manager+DATIVE@receiver-case(DATIVE) | O paragon=receipt ?
-      also: X V O R
+      also:
+        - X V O R
+        - X (O V R / R V O)
       not: kierowniczce > kierowniczka / kierowniczkę / kierowniczką @receiver-case(DATIVE)
     him-her-them.1:
       say: V zaprosiłam=invite+PAST+i | O go=he+ACCUSATIVE@form-of-word(on,go) | P na=to:na ślub=wedding .
-      also: P O V
+      also:
+        - P O V
+        - P V O
       not: zaprosiłam go > go zaprosiłam @clitic-second / zaprosiłam on / zaprosiłam mu @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Leo=leo | V przytulił=hug+PAST | O ją=she+ACCUSATIVE@form-of-word(ona,ją) | P na=at:na lotnisku=airport .
@@ -295,18 +341,20 @@ gifts-and-messages:
       not: ją > go / je @noun-gender(koperta,FEMININE) / nią @form-of-word(ona,ją)
     him-her-them.4:
       say: V widzieliśmy=see+PAST+we | O ich=they+ACCUSATIVE@form-of-word(oni,ich) | T wczoraj=yesterday | P w=in galerii=gallery .
-      also: T (V O) P / V O P T / V T O P / T P (V O) / P V O T
+      also: T (V O) P / V O P T / T P (V O) / P V O T / P O (T V)
       not: ich > oni / im / nich @form-of-word(oni,ich)
     him-her-them.5:
       say: X [ czy=QUESTION ] | V słyszysz=hear+you | O mnie=i+ACCUSATIVE@form-of-word(ja,mnie) | T teraz=now | M wyraźnie=clearly ?
-      also: X (T (V O) M / T M O V / M O (T V) / V O M T / T O M V)
+      also:
+        - X (T (V O) M / T M O V / M O (T V) / V O M T / T O M V)
+        - X (O (T M V) / T M V O / M V O T)
     story.1:
       say: S pan_Silva=mr-silva | V dał=give | R Mii=mia | O kosz=basket gruszek=pear .
     story.2:
       say: S Mia=mia | V nie_znosi=hate | O gruszek=pear , | L2 więc=so | V2 dała=give+she | O2 je=they:one | R2 Sarze=sara .
       clauses: 2=main
     story.3:
-      say: S Sara=sara | V miała=have | T już=already | O mnóstwo=plenty owoców=fruit | L2 i=and | V2 zaniosła=take-somewhere | O2 gruszki=pear>they | R2 Tomowi=tom .
+      say: S Sara=sara | V miała=have | T już=already | O mnóstwo=plenty owoców=fruit | L2 i=and | V2 zaniosła=take-somewhere | O2@object-before-receiver gruszki=pear>they | R2 Tomowi=tom .
       clauses: 2=main
     story.4:
       say: S Tom=tom | V upiekł=bake | O je=they:one | M z=with miodem=honey | L2 i=and | V2 przyniósł=bring:przynieść | O2 deser=dessert | R2 panu_Silvie=mr-silva .
@@ -353,7 +401,9 @@ choosing:
       not: wygodniejszy > więcej wygodny / wygodny @form-of-word(wygodny,wygodniejszy) / wygodniejsza @adjective-agrees
     comparing-two.3:
       say: T dzisiaj=today | S korki=traffic:korki | V są=be | C gorsze=bad+COMPARATIVE@form-of-word(zły,gorszy) | M niż=than wczoraj=yesterday .
-      also: S (T V) C M / T V C S M / S V C T M
+      also:
+        - S (T V) C M / T V C S M / S V C T M
+        - T C V S M
       not: gorsze > złe / więcej złe @form-of-word(zły,gorszy) / gorszy @adjective-agrees
     comparing-two.4:
       say: V prowadzisz=drive+you | M ostrożniej=carefully+COMPARATIVE@comparative-with(-ej) | Mb niż=than [ twój=your ] mąż=husband .
@@ -364,9 +414,16 @@ choosing:
       also: X C V S M
     most-and-equal.1:
       say: S to=this:to | V [ jest=be ] | C najstarszy=old+SUPERLATIVE@superlative-with(naj-) most=bridge w=in kraju=country .
+      also:
+        - V S C
+        - to jest najstarszy w kraju most.
+        - jest to najstarszy w kraju most.
       not: najstarszy > najwięcej stary @superlative-with(naj-) / najstarsza / najstarsze @adjective-agrees
     most-and-equal.2:
       say: S Nina=nina | V jest=be | C tak=as:tak@equality-with(tak_samo) [ samo=same:tak_samo ] wysoka=tall | M jak=as@fixed-pair(tak,jak) [ jej=her ] starszy=old+COMPARATIVE brat=older-brother .
+      also:
+        - Nina jest wysoka tak samo jak jej starszy brat.
+        - Nina jest wysoka jak jej starszy brat.
       not: wysoka jak > wysoka niż / wysoka od @fixed-pair(tak,jak) / wysoki jak @adjective-agrees
     most-and-equal.3:
       say: S który=which dzień=day | V jest=be | R dla=for pani=you:pani+POLITE | C najdogodniejszy=convenient+SUPERLATIVE@superlative-with(naj-) ?
@@ -379,6 +436,7 @@ choosing:
       also:
         - O P V S
         - ta kawiarnia ma najlepsze w mieście desery.
+        - (P S) V O / S V P O / O V S P
       not: najlepsze > najwięcej dobre / najlepiej @form-of-word(dobry,najlepszy) / najlepszy @adjective-agrees
     story.1:
       say: S Leo=leo | V potrzebował=need | O nowej=new walizki=suitcase | L2 i=and | V2 poszedł=go:pójść>go-shopping | M2 z=with Mią=mia | P2 na_zakupy=go-shopping+PART .
@@ -419,23 +477,30 @@ health:
   sentences:
     must-do.1:
       say: V muszę=must+i@necessity-with(musieć) | T codziennie=every+day:codziennie | Vb brać=take-medicine | O te=this tabletki=pill+PLURAL .
-      also: T V Vb O / V Vb (O T) / (O V) (Vb T)
+      also:
+        - T V Vb O / V Vb (O T) / (O V) (Vb T)
+        - T V O Vb / (O T) V Vb / V T O Vb
       not: brać > biorę / bierze / brałem @one-verb-changes
     must-do.2:
       say: V musi=must@necessity-with(musieć) | S pan=you:pan+POLITE | Vb unikać=avoid | O soli=salt+GENITIVE@verb-takes-case(unikać,GENITIVE) i=and smażonych=fried potraw=food:potrawa+PLURAL .
       also:
         - S V Vb O
         - musi pan unikać smażonych potraw i soli.
+        - V Vb S O
+        - pan musi unikać smażonych potraw i soli.
       not: musi pan unikać > musisz pan unikać / musieć pan unikać @verb-agrees / musi pan unika @one-verb-changes
     must-do.3:
       say: S pacjentka=patient:pacjentka | V musi=must@necessity-with(musieć) | Vb zostać=stay | P w=in szpitalu=hospital .
+      also: S V P Vb
       not: musi zostać > musi zostaje @one-verb-changes / muszę zostać @verb-agrees / musi do zostać @word-not-needed(do)
     must-do.4:
       say: X [ czy=QUESTION ] | V musimy=must+we@necessity-with(musieć) | Vb umówić=make:umówić | O wizytę=appointment ?
       also: X (V O) Vb
     must-do.5:
       say: S wszyscy=all:wszyscy odwiedzający=visitor+PLURAL | V muszą=must@necessity-with(musieć) | Vb myć=wash | O ręce=hand+PLURAL | M mydłem=soap+INSTRUMENTAL@means-case(INSTRUMENTAL) .
-      also: S V Vb M O
+      also:
+        - S V Vb M O
+        - S V (M Vb O / O Vb M)
       not: muszą myć > musi myć / musieć myć @verb-agrees / muszą myją @one-verb-changes
     giving-advice.1:
       say: V powinieneś=should+you@advice-with(powinien) | Vb pójść=go:pójść | P do=to dentysty=dentist .
@@ -445,14 +510,18 @@ health:
       also: (V S) Vb (O P) / P V S Vb O / V S P Vb O
     giving-advice.3:
       say: S Omar=omar | V nie=not powinien=should@advice-with(powinien) | Vb nosić=carry | O ciężkich=heavy mebli=furniture+GENITIVE@negation-case(GENITIVE) .
-      also: O S V Vb
+      also:
+        - O S V Vb
+        - S (V O) Vb
       not: powinien nosić > powinna nosić / powinno nosić @verb-agrees-gender / powinien nosi @one-verb-changes
     giving-advice.4:
       say: V powinniśmy=should+we@advice-with(powinien) | Vb posłuchać=follow-advice | O rady=advice+GENITIVE lekarki=doctor:lekarka+GENITIVE .
       not: posłuchać > posłuchamy / słuchamy / posłuchali @one-verb-changes
     giving-advice.5:
       say: O co=what | V powinnam=should+i@form-matches-speaker | Vb wziąć=take-medicine:wziąć | M na=for:na ból_brzucha=stomachache ?
-      also: O M V Vb
+      also:
+        - O M V Vb
+        - M O V Vb / O V M Vb
       not: powinnam wziąć > powinienem wziąć @form-matches-speaker / powinnam wezmę / powinnam biorę @one-verb-changes
     story.1:
       say: S Sara=sara | V miała=have | O gorączkę=fever , | L2 ale=but | V2 chciała=want | V2b pracować=work .
@@ -498,6 +567,7 @@ explaining-yourself:
       not: bo jestem > z_powodu jestem / dlaczego jestem @reason-with(bo) / jestem bo @linker-first
     because.2:
       say: S Nina=nina | V jest=be | C szczęśliwa=happy , | L2 bo=because@reason-with(bo) | V2 zdała=pass-exam+PAST+she | O2 egzamin=exam .
+      also: S V C , L2 O2 V2
       not: bo zdała > z_powodu zdała / dla zdała @reason-with(bo) / zdała bo @linker-first
     because.3:
       say: V spóźniliśmy=late:spóźnić_się+PAST+we się=REFLEXIVE , | L2 bo=because@reason-with(bo) | V2 był=exist+PAST | S2 wypadek=accident .
@@ -516,7 +586,10 @@ explaining-yourself:
     but-so.2:
       say: S winda=elevator | V nie=not działa=work-function , | L2 więc=so@consequence-with(więc) | V2 idź=go+IMPERATIVE>use | M2 schodami=stairs+INSTRUMENTAL .
       clauses: 2=main
-      also: S V , V2 L2 M2
+      also:
+        - S V , V2 L2 M2
+        - V S , (L2 V2) M2
+        - (S V) , V2 M2 ~L2
       not: więc > tak / żeby / więcej @consequence-with(więc)
     but-so.3:
       say: V dzwoniłam=call+PAST+i | T dwa=two>twice razy=time-occasion , | L2 ale=but@contrast-with(ale) | S2 pan=you:pan+POLITE | V2 nie=not odebrał=answer:odebrać+PAST .
@@ -525,7 +598,9 @@ explaining-yourself:
     but-so.4:
       say: S autobus=bus | V był=be+PAST | C zatłoczony=crowded , | L2 więc=so@consequence-with(więc) | V2 poszłyśmy=go:pójść+PAST+we>walk+we | M2 pieszo=walk+PART .
       clauses: 2=main
-      also: S V C , V2 L2 M2
+      also:
+        - S V C , V2 L2 M2
+        - S V C , L2 M2 V2
       not: więc > tak / żeby / więcej @consequence-with(więc)
     but-so.5:
       say: S Omar=omar | V popełnił=make:popełnić+PAST | O błąd=mistake , | L2 ale=but@contrast-with(ale) | V2 przeprosił=apologize+PAST+he .
@@ -577,23 +652,35 @@ travel:
   sentences:
     when-how-where.1:
       say: T jutro=tomorrow | V pojedziemy=go:pojechać+FUTURE+we | M pociągiem=train+INSTRUMENTAL@means-case(INSTRUMENTAL) | P do=to Paryża=paris .
-      also: T V P M / V (T M P) / P V (T M)
+      also:
+        - T V P M / V (T M P) / P V (T M)
+        - (T M) V P / T P V M / M V (T P)
       not: pociągiem > pociąg / przez pociąg / pociągu @means-case(INSTRUMENTAL)
     when-how-where.2:
       say: S Nina=nina | T codziennie=every+day:codziennie rano=morning | V jeździ=go:jeździć@motion-verb-kind(jeździć) | P na=to:na uniwersytet=university | M tramwajem=tram+INSTRUMENTAL@means-case(INSTRUMENTAL) .
-      also: (S T) V (P M) / S V (T P M)
+      also:
+        - (S T) V (P M) / S V (T P M)
+        - (S T) (M V P / P V M) / P S (T V) M
+        - Nina codziennie jeździ rano na uniwersytet tramwajem.
+        - Nina codziennie jeździ rano tramwajem na uniwersytet.
       not: jeździ > chodzi / idzie @motion-verb-kind(jeździć) / jeździć @verb-agrees
     when-how-where.3:
       say: T w=in zeszłym=last-previous roku=year | V przejechałem=travel:przejechać+PAST+i | P [ przez=across ] Kanadę=canada | M autobusem=bus+INSTRUMENTAL@means-case(INSTRUMENTAL) .
-      also: T V M P / V (T M P)
+      also:
+        - T V M P / V (T M P)
+        - T (M V P / P V M) / P V (T M)
       not: autobusem > autobus / autobusu / autobusie @means-case(INSTRUMENTAL)
     when-how-where.4:
       say: X [ czy=QUESTION ] | T [ dziś=today:dziś>tonight ] wieczorem=evening>tonight | V pojedzie=go:pojechać+FUTURE | S pani=you:pani+POLITE | P na=to:na lotnisko=airport | M taksówką=taxi+INSTRUMENTAL@means-case(INSTRUMENTAL) ?
-      also: X (T (V S) (P M) / (V S) (T P M) / S T V (P M))
+      also:
+        - X (T (V S) (P M) / (V S) (T P M) / S T V (P M))
+        - X (P V S (T M) / T P V S M)
       not: taksówką > taksówka / taksówkę / przez taksówkę @means-case(INSTRUMENTAL)
     when-how-where.5:
       say: T w=at:w południe=noon | V wrócili=return+PAST+they | M łodzią=boat+INSTRUMENTAL@means-case(INSTRUMENTAL) | P do=to wioski=village .
-      also: T V P M / V (T M P) / P V (T M)
+      also:
+        - T V P M / V (T M P) / P V (T M)
+        - T (M V P / P V M) / M V (T P)
     polite-requests.1:
       say: X [ czy=QUESTION ] | V mógłby=can+CONDITIONAL@request-with(mógłby) | R [ mi=i+DATIVE ] | S pan=you:pan+POLITE | Vb przynieść=bring:przynieść | O menu=menu ?
       also: X (V S) (R Vb) O
@@ -603,14 +690,18 @@ travel:
       also: X (V S) (Vb M)
       not: mogłaby pani mówić > mógłby pani mówić @verb-agrees-gender / mogłabyś pani mówić @verb-agrees / mogłaby pani mówi @one-verb-changes
     polite-requests.3:
-      say: X [ czy=QUESTION ] | V mogłabym=can+CONDITIONAL+i@request-with(mogłabym) | Vb prosić=ask-request:prosić>get+please | O o=for:o dodatkowy=extra koc=blanket ?
+      say: X [ czy=QUESTION ] | V mogłabym=can+CONDITIONAL+i@request-with(mogłabym) | Vb prosić=ask-request:prosić>get+please | O [ o=for:o ] dodatkowy=extra koc=blanket ?
       not: mogłabym prosić > mógłbym prosić @form-matches-speaker / mogłabym prosi / mogłabym prosiła @one-verb-changes
     polite-requests.4:
       say: X [ czy=QUESTION ] | V możemy=may-allowed+we@permission-with(móc) | Vb zostawić=leave-behind | P tutaj=here | O walizki=suitcase+PLURAL ?
-      also: X (V (Vb P O) / P V Vb O)
+      also:
+        - X (V (Vb P O) / P V Vb O)
+        - X O V (Vb P)
     polite-requests.5:
       say: X [ czy=QUESTION ] | V mógłbyś=can+CONDITIONAL+you@request-with(mógłbyś) | R mi=i+DATIVE | Vb pożyczyć=lend | O [ swój=your:swój ] przewodnik=guidebook ?
-      also: X V Vb R O
+      also:
+        - X V Vb R O
+        - X V R O Vb
       not: mógłbyś mi > mogłabyś mi / moglibyście mi @form-matches-listener / mógłbyś ja @receiver-case(DATIVE)
     story.1:
       say: T w=on:w piątek=friday | S Omar=omar | V pojechał=go:pojechać | M pociągiem=train+INSTRUMENTAL | P na=to:na wybrzeże=coast .
@@ -649,7 +740,9 @@ experiences:
   sentences:
     ever-never.1:
       say: X [ czy=QUESTION ] | V mieszkał=live+PAST | S pan=you:pan+POLITE | T kiedyś=ever@experience-with(kiedyś) | P za_granicą=abroad ?
-      also: X (T (V S) P / S (T V) P / V S P T)
+      also:
+        - X (T (V S) P / S (T V) P / V S P T)
+        - X V T S P
       not: mieszkał pan kiedyś > mieszka pan kiedyś @tense-matches-time / mieszkał pan nigdy @experience-with(kiedyś) / mieszkała pan kiedyś @verb-agrees-gender
     ever-never.2:
       say: T nigdy=never@negative-concord(nigdy) | V nie=not widziałam=see+PAST+i | O dzikiego=wild słonia=elephant .
@@ -661,13 +754,18 @@ experiences:
         - X (S T) V O
         - czy Tom wygrał kiedyś kulinarny konkurs?
         - czy Tom kiedyś wygrał kulinarny konkurs?
+        - X (V S T O / S V O T)
     ever-never.4:
       say: T nigdy=never@negative-concord(nigdy) | V nie=not byliśmy=be+PAST+we | P na=on pustyni=desert .
-      also: V T P / P (T V)
+      also:
+        - V T P / P (T V)
+        - T P V
       not: nie byliśmy na pustyni > byliśmy na pustyni @negative-concord(nigdy) / nie byliśmy do pustyni @place-marker(na) / nie byliśmy na pustynię @location-case(LOCATIVE)
     ever-never.5:
       say: X [ czy=QUESTION ] | V jedliście=eat+PAST+you-plural | T kiedyś=ever@experience-with(kiedyś) | O surową=raw rybę=fish ?
-      also: X T V O
+      also:
+        - X T V O
+        - X V O T
       not: jedliście kiedyś > jedliście nigdy @experience-with(kiedyś) / jadłeś kiedyś / jadłyście kiedyś @form-matches-listener
     already-still-yet.1:
       say: T już=already@already-with(już) | V zapłaciłem=pay+PAST+i | O rachunek=bill .
@@ -678,7 +776,11 @@ experiences:
       also: S V T P / (S P) (T V) / P (T V) S
     already-still-yet.3:
       say: V nie=not otrzymaliśmy=receive+PAST+we | T jeszcze=yet@not-yet-with(jeszcze_nie) | O pana=your:pana+POLITE listu=letter+GENITIVE .
-      also: T V O / O T V
+      also:
+        - T V O / O T V
+        - O V T
+        - nie otrzymaliśmy jeszcze listu pana.
+        - jeszcze nie otrzymaliśmy listu pana.
       not: jeszcze pana listu > jeszcze pana list / jeszcze pana listem @negation-case(GENITIVE) / jeszcze twojego listu @form-matches-listener
     already-still-yet.4:
       say: X [ czy=QUESTION ] | T nadal=still@still-with(nadal) | V pracujesz=work+you | P w=in tej=this samej=same firmie=company ?
@@ -743,6 +845,7 @@ opinions:
     thinking-that.5:
       say: V nie=not wiedziałem=know+PAST+i , | L2 że=that-clause@that-clause-with(że) | S2 [ oni=they ] | V2 są=be@reported-tense-stays | C2 małżeństwem=marriage>married .
       clauses: 2=O
+      also: V , L2 V2 S2 C2
       not: wiedziałem , że > znałem , że @word-for-this-sense(wiedzieć,znać) / wiedziałem , co / wiedziałem , który @that-clause-with(że)
     when-it-happens.1:
       say: V odprężam=relax+i się=REFLEXIVE , | L2 kiedy=when-link@when-with(kiedy) | V2 słucham=listen+i | O2 muzyki=music .
@@ -750,7 +853,9 @@ opinions:
       not: kiedy słucham > podczas słucham @when-with(kiedy) / słucham kiedy @linker-first / kiedy słuchać @verb-agrees
     when-it-happens.2:
       say: S ta=this droga=road | V jest=be | C niebezpieczna=dangerous , | L2 kiedy=when-link@when-with(kiedy) | V2 pada=rain-verb | S2 [ deszcz=rain ] .
-      also: L2 (V2 S2) , S V C / S V C , L2 S2 V2 / S , L2 V2 S2 , V C
+      also:
+        - L2 (V2 S2) , S V C / S V C , L2 S2 V2 / S , L2 V2 S2 , V C
+        - L2 (V2 S2) , C V S
     when-it-happens.3:
       say: V zadzwoń=call:zadzwonić+IMPERATIVE | R [ do=to mnie=i ] , | L2 kiedy=when-link@when-with(kiedy) | V2 dotrzesz=reach+FUTURE+you@tense-matches-time | P2 do=to hotelu=hotel .
       also: L2 V2 P2 , V R
@@ -761,7 +866,9 @@ opinions:
       not: kiedy byliśmy > podczas byliśmy @when-with(kiedy) / kiedy jesteśmy @tense-matches-time / byliśmy kiedy @linker-first
     when-it-happens.5:
       say: S pani_Novak=ms-novak | V była=be+PAST | C zaskoczona=surprised , | L2 kiedy=when-link@when-with(kiedy) | V2 zobaczyła=see:zobaczyć+PAST+she | O2 rysunek=drawing .
-      also: L2 S V2 O2 , V C / L2 V2 O2 , S V C / S , L2 V2 O2 , V C
+      also:
+        - L2 S V2 O2 , V C / L2 V2 O2 , S V C / S , L2 V2 O2 , V C
+        - L2 V2 S O2 , V C
     story.1:
       say: S Leo=leo | V dał=give | R Mii=mia | O opowiadanie=story bez=without nazwiska=name:nazwisko autora=author .
     story.2:

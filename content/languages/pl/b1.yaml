@@ -34,6 +34,7 @@ people-and-things:
     one-who-does.3:
       say: X [ czy=QUESTION ] | S to=this:to | V [ jest=be ] | C prom=ferry , | S2 który=RELATIVE@relative-with(który) | V2 płynie=go:płynąć | P2 na=to:na wyspę=island ?
       clauses: 2=in-C
+      also: X V S C , S2 V2 P2
     one-who-does.4:
       say: V potrzebujemy=need+we | O wolontariuszy=volunteer+PLURAL , | S2 którzy=RELATIVE+PLURAL@relative-word-form | M2 płynnie=fluently | V2 mówią=speak | M2b w=in dwóch=two językach=language+PLURAL .
       clauses: 2=in-O
@@ -107,16 +108,22 @@ arrangements:
       also:
         - L2 V2 T2 , V O / (V O) , L2 (T2 V2)
         - jeśli będzie jutro padać, odwołamy piknik.
+        - L2 (T2 V2) , O V
+        - odwołamy piknik, jeśli będzie jutro padać.
       not: będzie padać > padało @tense-matches-time / będzie pada @one-verb-changes / padać @word-needed(będzie)
     real-condition.2:
       say: L2 jeśli=if@condition-with(jeśli) | V2 zarejestruje=register+FUTURE | X2 się=REFLEXIVE | S2 pan=you:pan+POLITE | T2 dzisiaj=today , | V dostanie=get+FUTURE | S pan=you:pan+POLITE | O zniżkę=discount .
       also:
-        - L2 (V2 X2 S2 T2 / T2 V2 X2 S2 / (T2 S2 X2) V2 / S2 (X2 V2) T2) , V S O
-        - V S O , L2 (V2 X2 S2 T2 / T2 V2 X2 S2 / (T2 S2 X2) V2 / S2 (X2 V2) T2)
+        - L2 (V2 (X2 S2) T2 / T2 V2 X2 S2 / (T2 S2 X2) V2 / (S2 X2) V2 T2 / S2 V2 X2 T2 / (S2 T2) V2 X2) , (V S) O
+        - L2 (V2 X2 S2 T2 / T2 V2 X2 S2 / (T2 S2 X2) V2 / S2 (X2 V2) T2) , V O ~S
+        - V S O , L2 (V2 (X2 S2) T2 / T2 V2 X2 S2 / (T2 S2 X2) V2 / (S2 X2) V2 T2 / S2 V2 X2 T2)
         - V S O , L2 (V2 X2 T2 / (X2 T2) V2) ~S2
     real-condition.3:
       say: X proszę=please | T natychmiast=immediately | R [ do=to mnie=i ] | V zadzwonić=call:zadzwonić , | L2 jeśli=if@condition-with(jeśli) | S2 ból=pain | X2 się=REFLEXIVE | V2 nasili=grow:nasilić_się+FUTURE>become+bad .
-      also: X (T R V) , L2 S2 (X2 V2) / L2 S2 (X2 V2) , X (T R V)
+      also:
+        - X (T R V) , L2 S2 (X2 V2) / L2 S2 (X2 V2) , X (T R V)
+        - X (T R V) , L2 (V2 X2 S2 / X2 S2 V2) / L2 (V2 X2 S2 / X2 S2 V2) , X (T R V)
+        - T X (R V) , L2 S2 (X2 V2) / L2 S2 (X2 V2) , T X (R V)
       not: jeśli > czy @word-for-this-sense(jeśli,czy) / żeby / w_razie @condition-with(jeśli)
     real-condition.4:
       say: L2 jeśli=if@condition-with(jeśli) | S2 Leo=leo | V2 dostanie=get+FUTURE | O2 wizę=visa , | V poleci=fly:polecieć+FUTURE+he | P do=to Indii=india .
@@ -124,7 +131,9 @@ arrangements:
       not: jeśli Leo dostanie > czy Leo dostanie @word-for-this-sense(jeśli,czy) / gdyby Leo dostanie @word-for-this-sense(jeśli,gdyby) / jeśli Leo będzie dostanie @word-not-needed(będzie)
     real-condition.5:
       say: X [ czy=QUESTION ] | V mogę=can+i | Vb dostać=get | O zwrot_pieniędzy=refund , | L2 jeśli=if@condition-with(jeśli) | S2 sandały=sandal+PLURAL | V2 nie=not będą=FUTURE pasować=fit ?
-      also: L2 S2 V2 , X V Vb O / X L2 S2 V2 , V Vb O
+      also:
+        - L2 S2 V2 , X V Vb O / X L2 S2 V2 , V Vb O
+        - X V Vb O , L2 V2 S2
       not: nie będą pasować > nie będzie pasować @verb-agrees / nie pasować @word-needed(będą) / będą pasować nie @negation-before-verb
     exception-or-requirement.1:
       say: V nie=not zadzwonię=call:zadzwonić+FUTURE+i | R [ do=to ciebie=you ] , | L2 chyba=unless@unless-with(chyba_że) że=unless+PART | S2 [ to=it ] | V2 będzie=be+FUTURE | C2 pilne=urgent .
@@ -132,7 +141,9 @@ arrangements:
       not: chyba że > że chyba / chyba jeśli / chyba czy @fixed-expression(chyba_że)
     exception-or-requirement.2:
       say: V możesz=may-allowed+you | Vb pożyczyć=borrow | O moją=my furgonetkę=van , | L2 o_ile=as-long-as@provided-with(o_ile) | V2 będziesz=FUTURE+you | V2b prowadzić=drive | M2 ostrożnie=carefully .
-      also: V Vb O , L2 V2 M2 V2b / L2 V2 (V2b M2) , V Vb O
+      also:
+        - V Vb O , L2 V2 M2 V2b / L2 V2 (V2b M2) , V Vb O
+        - (V O) Vb , L2 V2 (V2b M2)
       not: o_ile będziesz prowadzić > ile będziesz prowadzić / tak_długo będziesz prowadzić @provided-with(o_ile) / o_ile prowadzić @word-needed(będziesz)
     exception-or-requirement.3:
       say: V nie=not dostaniemy=get+FUTURE+we | O stolika=table:stolik , | L2 chyba=unless@unless-with(chyba_że) że=unless+PART | V2 będziemy=FUTURE+we mieć=have | O2 rezerwację=reservation .
@@ -185,10 +196,12 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V prasowałem=iron-verb+IMPERFECTIVE+i@imperfective-for-ongoing | O koszulę=shirt , | L2 kiedy=when-link | V2@verb-before-new-subject zadzwonił=ring-verb+PERFECTIVE@perfective-for-whole | S2@new-subject-last telefon=phone .
-      also: V O , L2 S2 V2 / L2 (V2 S2) , V O
+      also:
+        - V O , L2 S2 V2 / L2 (V2 S2) , V O
+        - L2 V O , (V2 S2) / (V2 S2) , L2 V O
       not: prasowałem > byłem prasować @background-and-event(prasowałem,zadzwonił) / prasuję @tense-matches-time / prasowałam @form-matches-speaker
     background-and-event.2:
-      say: S Nina=nina | V uszkodziła=hurt-injure+PERFECTIVE [ sobie=self+DATIVE ] | O nadgarstek=wrist , | L2 gdy=while | V2 grała=play+IMPERFECTIVE+she@imperfective-for-ongoing | O2 w=in tenisa=tennis .
+      say: S Nina=nina | V uszkodziła=hurt-injure:uszkodzić+PERFECTIVE [ sobie=self+DATIVE ] | O nadgarstek=wrist , | L2 gdy=while | V2 grała=play+IMPERFECTIVE+she@imperfective-for-ongoing | O2 w=in tenisa=tennis .
       also: L2 S V2 O2 , V O / L2 V2 O2 , S V O / S , L2 V2 O2 , V O
       not: gdy grała > gdy gra @tense-matches-time / podczas grała @word-for-this-sense(gdy,podczas) / gdy była grać @background-and-event(grała,uszkodziła)
     background-and-event.3:
@@ -200,14 +213,18 @@ what-happened:
       not: spali > śpią @tense-matches-time / spał @verb-agrees / byli spać @background-and-event(spali,wszedł)
     background-and-event.5:
       say: O co=what | S pan=you:pan+POLITE | V robił=do+IMPERFECTIVE@imperfective-for-ongoing , | L2 kiedy=when-link | V2 usłyszał=hear:usłyszeć+PERFECTIVE | S2 [ pan=you:pan+POLITE ] | O2 wybuch=explosion ?
-      also: O (S V) , L2 (V2 S2) O2 / L2 V2 S2 O2 , O S V
+      also:
+        - O (S V) , L2 (V2 S2) O2 / L2 V2 S2 O2 , O S V
+        - L2 (V2 S2) O2 , O (S V)
     before-after-doing.1:
       say: V umyj=wash:umyć+IMPERATIVE | O ręce=hand+PLURAL , | L2 zanim=before:zanim@before-with(zanim) | V2 dotkniesz=touch+FUTURE+you | O2 rany=wound+GENITIVE .
       also: L2 V2 O2 , V O
       not: zanim dotkniesz > przed dotkniesz @word-for-this-sense(zanim,przed) / zanim dotknąć @verb-agrees / zanim dotknąłeś @tense-matches-time
     before-after-doing.2:
       say: T po=after@after-with(po) rozpakowaniu=unpack+VERBAL_NOUN walizki=suitcase+GENITIVE | S Mia=mia | V ucięła_sobie=take:uciąć_sobie+PAST | O krótką=short drzemkę=nap .
-      also: S T V O / S V O T
+      also:
+        - S T V O / S V O T
+        - S V T O
       not: rozpakowaniu > rozpakować / rozpakowała @form-needed(VERBAL_NOUN) / rozpakowaniem @preposition-takes-case(po,LOCATIVE)
     before-after-doing.3:
       say: T zawsze=always | V sprawdzam=check:sprawdzać+i | O prognozę=forecast , | L2 zanim=before:zanim@before-with(zanim) | V2 pójdę=go:pójść+i | P2 na=to:na ryby=fish+PLURAL>fish-verb .
@@ -218,7 +235,9 @@ what-happened:
       not: roztopieniu > roztopi / roztopić @form-needed(VERBAL_NOUN) / roztopienie @preposition-takes-case(po,LOCATIVE)
     before-after-doing.5:
       say: V omówili=discuss+PAST+they | O umowę=agreement | T przed=before@before-with(przed) [ jej=its:jej>it ] podpisaniem=sign+VERBAL_NOUN .
-      also: T V O / O V T
+      also:
+        - T V O / O V T
+        - V T O
       not: podpisaniem > podpisali / podpisać @form-needed(VERBAL_NOUN) / podpisaniu @preposition-takes-case(przed,INSTRUMENTAL)
     story.1:
       say: S Leo=leo | V czekał=wait | M z=with Mią=mia | P na=at:na lotnisku=airport , | L2 kiedy=when-link | V2 zauważył=notice+he | O2 pewien=some:pewien problem=problem .
@@ -271,14 +290,18 @@ goals:
       not: żeby obejrzeć > dla obejrzeć @purpose-with(żeby) / żeby obejrzeliśmy / żeby obejrzymy @verb-form-after(żeby,INFINITIVE)
     own-purpose.5:
       say: X proszę=please | V nacisnąć=press | O zielony=green przycisk=button , | L2 aby=so-that:aby@purpose-with(aby) | V2 potwierdzić=confirm+INFINITIVE | O2 płatność=payment .
-      also: L2 V2 O2 , X V O
+      also:
+        - L2 V2 O2 , X V O
+        - X , L2 V2 O2 , V O
     purpose-for-others.1:
       say: X proszę=please | V mówić=speak | M wolno=slowly , | L2 żebym=so-that+i@person-ending-on(żeby) | V2 mógł=can | O2 wszystko=everything | V2b przetłumaczyć=translate .
       also: X (V M) , L2 V2 (O2 V2b) / L2 V2 (O2 V2b) , X V M / X V M , L2 O2 V2 V2b
       not: żebym mógł > żeby mogłem @person-ending-on(żeby) / żebym mogę / żeby mogę @verb-form-after(żeby,PAST)
     purpose-for-others.2:
       say: S Omar=omar | V zaciągnął=close:zaciągnąć+PAST | O zasłony=curtain+PLURAL , | L2 żeby=so-that@purpose-for-other-with(żeby) | S2 Sara=sara | V2 mogła=can | V2b spać=sleep .
-      also: L2 S2 V2 V2b , S V O
+      also:
+        - L2 S2 V2 V2b , S V O
+        - S , L2 S2 V2 V2b , V O
       not: mogła > może / móc @verb-form-after(żeby,PAST) / mógł @verb-agrees-gender
     purpose-for-others.3:
       say: V przytrzymam=hold:przytrzymać+FUTURE+i | O drabinę=ladder , | L2 żeby=so-that@purpose-for-other-with(żeby) | S2 pan=you:pan+POLITE | V2 nie=not spadł=fall .
@@ -286,7 +309,9 @@ goals:
       not: spadł > spadnie / spaść / spada @verb-form-after(żeby,PAST)
     purpose-for-others.4:
       say: V szepczemy=whisper+we , | L2 żeby=so-that@purpose-for-other-with(żeby) | S2 dzieci=child+PLURAL | O2 [ nas=we ] | V2 nie=not usłyszały=hear:usłyszeć .
-      also: V , L2 (O2 (S2 V2) / V2 O2 S2 / S2 V2 O2) / L2 S2 O2 V2 , V
+      also:
+        - V , L2 (O2 (S2 V2) / V2 O2 S2 / S2 V2 O2) / L2 S2 O2 V2 , V
+        - L2 (S2 V2 O2 / O2 S2 V2) , V
     purpose-for-others.5:
       say: V narysowała=draw:narysować+PAST+she | O schemat=diagram , | L2 żeby=so-that@purpose-for-other-with(żeby) | S2 wszyscy=everyone | V2 mogli=can | V2b zrozumieć=understand:zrozumieć .
       also: L2 S2 V2 V2b , V O
@@ -334,6 +359,7 @@ passing-it-on:
     reporting-statements.3:
       say: S Nina=nina | V mówi=say:mówić , | L2 że=that-clause@that-clause-with(że) | V2 jest=be+she | C2 uczulona=allergic | M2 na=to:na orzeszki_ziemne=peanut+PLURAL .
       clauses: 2=O
+      also: S V , L2 M2 V2 C2
     reporting-statements.4:
       say: V mówiłeś=tell:mówić+PAST+you | R [ mi=i+DATIVE ] , | L2 że=that-clause | S2 [ ten=this ] sos=sauce | V2 nie=not jest=be@reported-tense-stays | C2 ostry=spicy !
       clauses: 2=O
@@ -344,7 +370,9 @@ passing-it-on:
     question-inside.1:
       say: X [ czy=QUESTION ] | V wie=know | S pani=you:pani+POLITE , | P2 gdzie=where@indirect-question-with(gdzie) | V2 jest=be | S2 najbliższa=near-adj+SUPERLATIVE apteka=pharmacy ?
       clauses: 2=O
-      also: X S V , P2 V2 S2
+      also:
+        - X S V , P2 V2 S2
+        - X (V S) , P2 S2 ~V2
     question-inside.2:
       say: S Mia=mia | V zapytała=ask:zapytać+PAST , | L2 czy=whether@indirect-question-with(czy) | S2 dostawa=delivery | V2 jest=be@reported-tense-stays | C2 darmowa=free-of-charge .
       clauses: 2=O
@@ -358,9 +386,11 @@ passing-it-on:
     question-inside.4:
       say: S [ pani=FEMININE+POLITE ] profesor=professor | V wyjaśniła=explain+PAST , | M2 dlaczego=why@indirect-question-with(dlaczego) | S2 eksperyment=experiment | X2 się=REFLEXIVE | V2 nie=not udał=succeed:udać_się+PAST>fail .
       clauses: 2=O
-      also: S V , M2 (S2 V2-X2)
+      also:
+        - S V , M2 (S2 V2-X2)
+        - S V , M2 X2 (S2 V2)
     question-inside.5:
-      say: X [ czy=QUESTION ] | V mógłby=can+CONDITIONAL | S pan=you:pan+POLITE | Vb sprawdzić=check , | L2 czy=whether@indirect-question-with(czy) | S2 moja=my paczka=package | V2 dotarła=arrive:dotrzeć+PAST ?
+      say: X [ czy=QUESTION ] | V mógłby=can+CONDITIONAL | S pan=you:pan+POLITE | Vb sprawdzić=check , | L2 czy=whether@indirect-question-with(czy) | S2 [ moja=my ] paczka=package | V2 dotarła=arrive:dotrzeć+PAST ?
       clauses: 2=O
       also: X (V S) Vb , L2 (S2 V2)
       not: czy moja > jeśli moja @word-for-this-sense(czy,jeśli) / gdyby moja / albo moja @indirect-question-with(czy)
@@ -408,6 +438,7 @@ at-work:
     asking-someone-to.1:
       say: S pani_Novak=ms-novak | V poprosiła=ask-request+PAST | O Mię=mia , | L2 żeby=so-that@ask-someone-with(żeby) | V2 przygotowała=prepare | O2 prezentację=presentation .
       clauses: 2=Ob
+      also: pani Novak poprosiła Mię, żeby przygotować prezentację.
       not: żeby przygotowała > przygotować / że przygotowała @ask-someone-with(żeby) / żeby przygotuje @verb-form-after(żeby,PAST)
     asking-someone-to.2:
       say: S [ moja=my ] szefowa=boss | V kazała=tell-instruct+PAST | R mi=i+DATIVE | Vb zaktualizować=update@verb-form-after(kazać,INFINITIVE) | O stronę_internetową=website .
@@ -429,14 +460,19 @@ at-work:
       not: dostarczyli > dostarczą / dostarczają @verb-form-after(żeby,PAST) / dostarczył @verb-agrees
     how-long-since.1:
       say: S Sara=sara | V pracuje=work@present-for-continuing | P w=in tej=this przychodni=clinic | T od=since>for-duration@since-with(od) sześciu=six lat=year+PLURAL .
-      also: (S T) V P / S V T P / P S V T
+      also:
+        - (S T) V P / S V T P / P S V T
+        - S P V T / P S T V
       not: od sześciu > dla sześciu / z sześciu @since-with(od) / od sześć @preposition-takes-case(od,GENITIVE)
     how-long-since.2:
       say: T jak=how długo=long-time>how-long | V jest=be@present-for-continuing | S pan=you:pan+POLITE | C dziennikarzem=journalist ?
       also: T S V C
     how-long-since.3:
       say: V czekamy=wait+we@present-for-continuing | O na=for:na pana=your:pana+POLITE decyzję=decision | T od=since@since-with(od) wtorku=tuesday .
-      also: (T V) O / O V T
+      also:
+        - (T V) O / O V T
+        - czekamy na decyzję pana od wtorku.
+        - od wtorku czekamy na decyzję pana.
       not: od wtorku > od wtorek @preposition-takes-case(od,GENITIVE) / odkąd wtorku @word-for-this-sense(od,odkąd) / dla wtorku @since-with(od)
     how-long-since.4:
       say: V jest=be+he@present-for-continuing | C bezrobotny=unemployed , | L2 odkąd=since:odkąd@since-with(odkąd) | V2 zamknięto=close:zamknąć+IMPERSONAL | O2 fabrykę=factory .
@@ -459,7 +495,7 @@ at-work:
       say: V chcę=want+i , | L2 żeby=so-that | V2 wysłała=send | S2 pani=you:pani | R2 piekarzowi=baker | O2 to=this wspaniałe=magnificent ciastko=cookie .
       clauses: 2=O
     story.5:
-      say: S Mia=mia | V kiwa_głową=nod | L2 i=and | M2 w_duchu=secretly | V2 dziękuje=thank | R2 filiżance=cup kawy=coffee , | S3 która=RELATIVE | V3 zostawiła=leave-behind | O3 ten=this ślad=mark .
+      say: S Mia=mia | V kiwa_głową=nod | L2 i=and | M2 w_duchu=secretly:w_duchu | V2 dziękuje=thank | R2 filiżance=cup kawy=coffee , | S3 która=RELATIVE | V3 zostawiła=leave-behind | O3 ten=this ślad=mark .
       clauses: 2=main 3=in-R2
   questions:
     - Kto potrzebuje logo? | Piekarz. | Lekarz. | Fryzjer.
@@ -488,11 +524,15 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ kiedyś=once-formerly@past-habit-with(kiedyś) ] | Tb codziennie=every+day:codziennie | V grałam=play-music+IMPERFECTIVE+i@imperfective-for-ongoing | O na=on flecie=flute .
-      also: (T V) (Tb O) / Tb V T O
+      also:
+        - (T V) (Tb O) / Tb V T O
+        - Tb T V O / O V T Tb
       not: grałam > zagrałam @imperfective-for-ongoing / gram @tense-matches-time / używałam grać @word-not-needed(używałam)
     past-habits.2:
       say: S pan_Silva=mr-silva | V projektował=design-verb+IMPERFECTIVE@imperfective-for-ongoing | T [ kiedyś=once-formerly@past-habit-with(kiedyś) ] | O silniki=engine+PLURAL do=for:do statków=ship+PLURAL .
-      also: (S T) V O
+      also:
+        - (S T) V O
+        - S V O T
       not: projektował > projektuje @tense-matches-time / projektowała @verb-agrees-gender / był projektować @word-not-needed(był)
     past-habits.3:
       say: T [ dawniej=formerly:dawniej@past-habit-with(dawniej) ] | V pływaliśmy=swim+IMPERFECTIVE+we | P koło=near:koło wodospadu=waterfall .
@@ -500,10 +540,14 @@ then-and-now:
       not: pływaliśmy > pływamy / popłyniemy @tense-matches-time / używaliśmy pływać @word-not-needed(używaliśmy)
     past-habits.4:
       say: X [ czy=QUESTION ] | V zbierała=collect+IMPERFECTIVE@imperfective-for-ongoing | S pani=you:pani+POLITE | T [ kiedyś=once-formerly ] | O pocztówki=postcard+PLURAL ?
-      also: X (T (V S) / S (T V)) O
+      also:
+        - X (T (V S) / S (T V)) O
+        - X V S O T
     past-habits.5:
       say: T [ dawniej=formerly:dawniej ] | S [ moi=my ] rodzice=parent+PLURAL | V nie=not zamykali=close+IMPERFECTIVE>lock@imperfective-for-ongoing | O drzwi=door | M [ na=on klucz=key>lock ] .
-      also: S (T V) (O M) / T S V M O
+      also:
+        - S (T V) (O M) / T S V M O
+        - (T S) O V M
     start-stop-become.1:
       say: S Mia=mia | V zaczęła=start+PAST@start-stop-with(zacząć) | Vb chodzić=go:chodzić+IMPERFECTIVE | P na=to:na siłownię=gym .
       not: chodzić > pójść @verb-form-after(zacząć,IMPERFECTIVE) / chodzi / chodziła @one-verb-changes
@@ -568,7 +612,9 @@ the-news:
       not: uszkodzony przez > uszkodził przez @form-needed(PARTICIPLE) / uszkodzona przez @adjective-agrees / uszkodzony od @agent-with(przez)
     what-was-done.2:
       say: T wczoraj=yesterday | P na=at:na granicy=border | V aresztowano=arrest+IMPERSONAL@passive-with(-no) | O dwóch=two mężczyzn=man+PLURAL .
-      also: (T V) (P O) / O V (T P) / P (T V) O / V O (T P) / T O V P
+      also:
+        - (T V) (P O) / O V (T P) / P (T V) O / V O (T P) / T O V P
+        - T V O P / T O P V / O (T P) V / O T V P / P V O T
     what-was-done.3:
       say: S biblioteka=library | V zostanie=become:zostać+FUTURE>PASSIVE@passive-with(zostać) | Vb odbudowana=rebuild+PARTICIPLE | T w=in przyszłym=next:przyszły roku=year .
       also: (S T) V Vb / T (V Vb) S / S V T Vb / S Vb V T
@@ -579,7 +625,9 @@ the-news:
       not: odkryto rzadkiego pająka > odkryto rzadki pająk @object-case(ACCUSATIVE) / został odkryto rzadkiego pająka @word-not-needed(został) / odkryto rzadki pająka @adjective-agrees
     what-was-done.5:
       say: V nie=not zostaliśmy=become:zostać+we>PASSIVE+we@passive-with(zostać) | Vb ostrzeżeni=warn+PARTICIPLE | O przed=about:przed ryzykiem=risk .
-      also: O V Vb
+      also:
+        - O V Vb
+        - V O Vb
       not: ostrzeżeni > ostrzegli / ostrzec @form-needed(PARTICIPLE) / ostrzeżony @adjective-agrees
     people-in-general.1:
       say: P w=in Indiach=india | M do=for:do gotowania=cook+VERBAL_NOUN | V używa=use się=IMPERSONAL>people@people-in-general-with(się) | O wielu=many różnych=different przypraw=spice+PLURAL .
@@ -591,19 +639,29 @@ the-news:
       not: używa się > używają się / używać się / używam się @people-in-general-with(używa_się)
     people-in-general.2:
       say: S ludzie=people@people-in-general-with(ludzie) | V marnują=waste | O ogromne=huge ilości=amount+PLURAL jedzenia=food+GENITIVE .
+      also: O V S
     people-in-general.3:
       say: V nie=not należy=should:należy+one-general@people-in-general-with(należy) | Vb wierzyć=believe | O w=in każdy=every nagłówek=headline .
-      also: nie w każdy nagłówek należy wierzyć.
+      also:
+        - nie w każdy nagłówek należy wierzyć.
+        - O V Vb
       not: należy wierzyć > należy wierzy @one-verb-changes / należą wierzyć @word-never-changes(należy) / należy jeden wierzyć @word-not-needed(jeden)
     people-in-general.4:
       say: M jak=how | X@clitic-second się=IMPERSONAL>people@people-in-general-with(się) | P tutaj=here | T zwykle=normally | V świętuje=celebrate | O ślub=wedding ?
-      also: M ((X P T) V / (P T V-X) / X (P V T / T V P)) O
+      also:
+        - M ((X P T) V / (P T V-X) / X (P V T / T V P)) O
+        - M ((P T) X V O / X V (P T) O / X T V O P / T V X O P)
     people-in-general.5:
       say: P w=in nadmorskich=coastal wioskach=village+PLURAL | T na_ogół=generally | V je=eat się=IMPERSONAL>people@people-in-general-with(się) | O więcej=more ryb=fish+PLURAL .
       also:
         - T P V O / P V T O / T (V O) P / O V T P
         - w nadmorskich wioskach na ogół jedzą więcej ryb.
         - w nadmorskich wioskach jedzą na ogół więcej ryb.
+        - T V P O
+        - na ogół w nadmorskich wioskach jedzą więcej ryb.
+        - w wioskach nadmorskich na ogół je się więcej ryb.
+        - w wioskach nadmorskich je się na ogół więcej ryb.
+        - w nadmorskich wioskach na ogół się je więcej ryb.
       not: je się > jedzą się / jeść się / jem się @people-in-general-with(je_się)
     story.1:
       say: S ludzie=people | T rzadko=rarely | V czytają=read | O poważne=serious artykuły=article Leo=leo o=about gospodarce=economy .
@@ -657,10 +715,14 @@ guessing:
       not: mogą być > mogą są @one-verb-changes / można być @word-for-this-sense(mogą,można) / mogą @word-needed(być)
     what-may-be.5:
       say: V możemy=may+we@possibility-with(móc) | Vb nie=not@negation-before-denied dotrzeć=reach | P do=to portu=harbor | T przed=before zachodem_słońca=sunset .
-      also: (T V) Vb P / V Vb T P / P V Vb T
+      also:
+        - (T V) Vb P / V Vb T P / P V Vb T
+        - (T P) V Vb
     must-or-seems.1:
       say: V musi=must-deduction@deduction-with(musieć) | S pani=you:pani+POLITE | Vb być=be | C bardzo=very dumna=proud | M z=of córki=daughter .
-      also: (V S) Vb (C M)
+      also:
+        - (V S) Vb (C M)
+        - V Vb S C M
       not: musi pani być > musi pani jest @one-verb-changes / musisz pani być @verb-agrees / trzeba pani być @word-for-this-sense(musi,trzeba)
     must-or-seems.2:
       say: S pani_Novak=ms-novak | V wydaje=seem@seeming-with(wydawać_się) się=REFLEXIVE | C zadowolona=satisfied | M z=with moich=my postępów=progress+PLURAL .
@@ -676,7 +738,9 @@ guessing:
     must-or-seems.5:
       say: S ta=this bransoletka=bracelet | V jest=be | C bardzo=very tania=cheap , | L2 więc=so | V2 musi=must-deduction@deduction-with(musieć) | V2b być=be | C2 podrobiona=fake .
       clauses: 2=main
-      also: S V C , V2 (L2 V2b) C2
+      also:
+        - S V C , V2 (L2 V2b) C2
+        - S V C , V2 V2b C2 ~L2
     story.1:
       say: S Sara=sara | V wraca=return:wracać>come | P do=to domu=home | L2 i=and | V2 znajduje=find:znajdować | P2 na=on stole=table | O2 dziwny=strange czarny=black przedmiot=object .
       clauses: 2=main
@@ -716,39 +780,57 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S ta=this ulica=street | V jest=be | C za=too@too-much-with(za) wąska=narrow | M dla=for autobusu=bus .
-      also: M S V C / S V M C
+      also:
+        - M S V C / S V M C
+        - S M V C
       not: za wąska > za dużo wąska @word-not-needed(dużo) / wąska za @word-before-word(za,wąska) / za wąski @adjective-agrees
     too-or-enough.2:
       say: S [ ten=this ] nóż=knife | V nie=not jest=be | C wystarczająco=enough@enough-with(wystarczająco) ostry=sharp , | L2 żeby=so-that | V2 pokroić=cut+INFINITIVE | O2 ananasa=pineapple .
-      also: S V C , L2 O2 V2
+      also:
+        - S V C , L2 O2 V2
+        - ten nóż nie jest ostry wystarczająco, żeby pokroić ananasa.
       not: żeby pokroić > pokroić @word-needed(żeby) / do pokroić @purpose-with(żeby) / żeby pokroi @verb-form-after(żeby,INFINITIVE)
     too-or-enough.3:
       say: V nie=not mam=have+i | O dość=enough:dość@enough-with(dość) cierpliwości=patience+GENITIVE , | L2 żeby=so-that | V2 grać=play+INFINITIVE | O2 w=in szachy=chess .
-      also: V O V2 O2 ~L2
+      also:
+        - V O V2 O2 ~L2
+        - L2 V2 O2 , V O
     too-or-enough.4:
       say: P w=in oceanie=ocean | V jest=exist | S@new-subject-last za=too@too-much-with(za) dużo=much plastiku=plastic+GENITIVE .
       also:
         - V (S P) / S V P
         - za dużo jest plastiku w oceanie.
         - plastiku w oceanie jest za dużo.
+        - w oceanie plastiku jest za dużo.
+        - w oceanie za dużo jest plastiku.
       not: za dużo plastiku > za dużo plastik @number-takes-form(dużo,GENITIVE) / za plastiku @word-needed(dużo) / za bardzo plastiku @word-for-this-sense(dużo,bardzo)
     too-or-enough.5:
       say: X [ czy=QUESTION ] | S pani=your:pani+POLITE syn=son | V jest=be | C wystarczająco=enough@enough-with(wystarczająco) duży=big>old , | L2 żeby=so-that | V2 podróżować=travel+INFINITIVE | M2 samodzielnie=alone:samodzielnie ?
-      also: X S V C , L2 M2 V2
+      also:
+        - X S V C , L2 M2 V2
+        - czy syn pani jest wystarczająco duży, żeby podróżować samodzielnie?
     against-expectation.1:
       say: L2 chociaż=although@although-with(chociaż) | S2 ścieżka=path | V2 była=be+PAST | C2 stroma=steep , | V dotarliśmy=reach+PAST+we | P na=to:na szczyt=top .
-      also: V P , L2 S2 V2 C2
+      also:
+        - V P , L2 S2 V2 C2
+        - L2 S2 V2 C2 , P V
       not: chociaż > mimo / pomimo / wbrew @although-with(chociaż)
     against-expectation.2:
       say: L2 chociaż=although@although-with(chociaż) | V2 [ jest=be+she ] | C2 utalentowana=talented , | V nie=not ma=have+she | O [ zbyt=too:zbyt ] dużo=much pewności_siebie=confidence .
-      also: V O , L2 V2 C2
+      also:
+        - V O , L2 V2 C2
+        - mimo że jest utalentowana, nie ma zbyt dużo pewności siebie.
+        - nie ma zbyt dużo pewności siebie, mimo że jest utalentowana.
       not: chociaż jest > mimo jest / wbrew jest @although-with(chociaż) / chociaż że jest @word-not-needed(że)
     against-expectation.3:
       say: V kocham=love+i | O swój=my:swój zawód=profession , | L2 chociaż=although@although-with(chociaż) | T2 często=often | V2 jest=be | C2 stresujący=stressful .
       also: V O , L2 V2 T2 C2 / L2 (T2 V2) C2 , V O
     against-expectation.4:
-      say: L2 chociaż=although@although-with(chociaż) | T2 często=often | X2 się=REFLEXIVE | V2 kłócą=argue+they , | V szanują=respect-verb+they | X się=REFLEXIVE>each-other | M [ nawzajem=each-other ] .
-      also: L2 (T2 (X2 V2) / V2 X2 T2 / X2 T2 V2) , V X M / V X M , L2 (T2 (X2 V2) / V2 X2 T2 / X2 T2 V2)
+      say: L2 chociaż=although@although-with(chociaż) | T2 często=often | X2 się=REFLEXIVE | V2 kłócą=argue+they , | V szanują=respect-verb+they | X się=REFLEXIVE>each-other | M nawzajem=each-other .
+      also:
+        - L2 (T2 (X2 V2) / V2 X2 T2 / X2 T2 V2) , (V X M / M X V / M V X)
+        - (V X M / M X V / M V X) , L2 (T2 (X2 V2) / V2 X2 T2 / X2 T2 V2)
+        - L2 (T2 (X2 V2) / V2 X2 T2 / X2 T2 V2) , V X / V X , L2 (T2 (X2 V2) / V2 X2 T2 / X2 T2 V2) ~M
     against-expectation.5:
       say: V poznał=recognize+PAST+he | O mnie=i , | L2 mimo=despite>although@although-with(mimo_że) że=that-clause | V2 miałem=have+PAST+i>wear+i | P2 [ na=on głowie=head ] | O2 kask=helmet .
       also: V O , L2 (V2 O2 P2 / P2 V2 O2) / L2 (V2 (P2 O2) / P2 V2 O2) , V O

@@ -35,7 +35,9 @@ imagining:
       not: kupilibyśmy > kupimy / kupiliśmy / kupujemy @form-needed(CONDITIONAL)
     unreal-condition.4:
       say: S rowerzyści=cyclist+PLURAL | V czuliby=feel:czuć_się+CONDITIONAL@unreal-result-with(-by) się=REFLEXIVE | C bezpieczniej=safe:bezpiecznie+COMPARATIVE , | L2 gdyby=if:gdyby | S2 ten=this tunel=tunnel | V2 miał=have | O2 lepsze=good+COMPARATIVE oświetlenie=lighting .
-      also: L2 S2 V2 O2 , S V C
+      also:
+        - L2 S2 V2 O2 , S V C
+        - S C V , L2 S2 V2 O2
     unreal-condition.5:
       say: L2 gdyby=if:gdyby@unreal-condition-with(gdyby) | S2 pszczoły=bee+PLURAL | V2 zniknęły=disappear , | S wiele=many gatunków=species+PLURAL roślin=plant+PLURAL | V nie=not przetrwałoby=survive+CONDITIONAL .
       also: L2 (S2 V2) , (S V) / S V , L2 (S2 V2)
@@ -50,7 +52,7 @@ imagining:
       also: V , L2 S2 M2 V2
       not: chrapała > chrapie / chrapać / chrapałaby @verb-form-after(żeby,PAST)
     making-wishes.3:
-      say: S Sara=sara | V chciałaby=wish+CONDITIONAL@wish-with(chciałaby) , | L2 żeby=so-that | S2 jej=her grafik=schedule | P2 w=in szpitalu=hospital | V2 był=be | C2 bardziej=more:bardziej elastyczny=flexible .
+      say: S Sara=sara | V chciałaby=wish+CONDITIONAL@wish-with(chciałaby) , | L2 żeby=so-that | S2 [ jej=her ] grafik=schedule | P2 w=in szpitalu=hospital | V2 był=be | C2 bardziej=more:bardziej elastyczny=flexible .
       clauses: 2=O
       also: S V , L2 P2 S2 V2 C2
       not: był > jest / będzie / byłby @verb-form-after(żeby,PAST)
@@ -60,7 +62,9 @@ imagining:
       also: V , L2 (V2 (V2b O2 M2) / M2 V2 V2b O2)
     making-wishes.5:
       say: X [ czy=QUESTION ] | V chciałaby=wish+CONDITIONAL@wish-with(chciałaby) | S pani=you:pani+POLITE | T czasem=sometimes>ever | Vb mieszkać=live | P na=in:na cichym=quiet przedmieściu=suburb ?
-      also: X (T (V S) / S (T V)) Vb P
+      also:
+        - X (T (V S) / S (T V)) Vb P
+        - X (V S) Vb (T P)
     story.1:
       say: S zmęczony=tired i=and ponury=gloomy Tom=tom | V obiera=peel | O ziemniaki=potato | P w=in swojej=his:swój gorącej=hot kuchni=kitchen .
     story.2:
@@ -103,8 +107,8 @@ regrets:
       also: L2 T2 V2 , V O / V O , L2 (V2 T2)
       not: zdążyłabym > zdążyłam / zdążę @form-needed(CONDITIONAL) / zdążyłbym @form-matches-speaker
     unreal-past.2:
-      say: L2 gdybyś=if:gdyby+you@unreal-past-with(gdyby) | V2 trzymał=follow:trzymać_się | X2 się=REFLEXIVE | O2 przepisu=recipe , | S naleśniki=pancake+PLURAL | V nie=not przypaliłyby=burn-intransitive+CONDITIONAL | X się=REFLEXIVE .
-      also: L2 (V2 X2) O2 , (S (V X) / V X S) / S V X , L2 (V2 X2) O2
+      say: L2 gdybyś=if:gdyby+you@unreal-past-with(gdyby) | V2 trzymał=follow:trzymać_się | X2 się=REFLEXIVE | O2 przepisu=recipe , | S naleśniki=pancake+PLURAL | X@clitic-cluster by=CONDITIONAL@unreal-result-with(by) | Xb się=REFLEXIVE | V nie=not przypaliły=burn-intransitive .
+      also: L2 (V2 X2) O2 , S X Xb V / S X Xb V , L2 (V2 X2) O2
       not: gdybyś trzymał > gdyby trzymałeś / gdybyś trzymałeś @person-ending-on(gdyby) / gdybyś trzymasz @verb-form-after(gdyby,PAST)
     unreal-past.3:
       say: V przyjechalibyśmy=arrive+CONDITIONAL+we | T wcześniej=earlier>soon , | L2 gdybyśmy=if:gdyby+we@unreal-past-with(gdyby) | V2 wybrali=choose | O2 inną=other trasę=route .
@@ -115,17 +119,23 @@ regrets:
       also: L2 (S2 V2) , (S V) / S V , L2 (S2 V2)
     unreal-past.5:
       say: X [ czy=QUESTION ] | V zrezygnowałaby=resign+CONDITIONAL+she | O [ z=from pracy=job ] , | L2 gdyby=if:gdyby@unreal-past-with(gdyby) | S2 pracodawca=employer | V2 płacił=pay:płacić | R2 jej=she+DATIVE | M2 więcej=more ?
-      also: X V O , L2 (S2 R2 (V2 M2) / R2 S2 V2 M2) / L2 S2 V2 R2 M2 , X V O / X L2 S2 V2 R2 M2 , V O
+      also:
+        - X V O , L2 (S2 R2 (V2 M2) / R2 S2 V2 M2) / L2 S2 V2 R2 M2 , X V O / X L2 S2 V2 R2 M2 , V O
+        - X V O , L2 S2 M2 R2 V2 / L2 S2 (M2 R2 V2 / R2 (V2 M2)) , X V O
     past-mistakes.1:
       say: V powinienem=should+i [ był=PAST@should-have-with(powinienem_był) ] | M uważniej=carefully:uważnie+COMPARATIVE | Vb przeczytać=read:przeczytać | O umowę=contract .
       also: V Vb (M O) / (V O) (Vb M)
       not: powinienem był > powinienem byłem @person-ending-on(powinien) / powinienem mieć @should-have-with(powinienem_był) / powinnam była @form-matches-speaker
     past-mistakes.2:
       say: V powinien=should@should-have-with(powinien_był) | Vb [ był=PAST ] | S pan=you:pan+POLITE | Vc poradzić=consult | X się=REFLEXIVE | O lekarza=doctor | T przed=before zażyciem=take-medicine:zażyć+VERBAL_NOUN tego=this leku=medication .
-      also: (T (V (Vb S) / S V Vb)-(Vc X)-O) / V (Vb S) T Vc X O
+      also:
+        - (T (V (Vb S) / S V Vb)-(Vc X)-O) / V (Vb S) T Vc X O
+        - (T V-(Vb X S / X S Vb)-Vc-O)
     past-mistakes.3:
       say: V nie=not powinniśmy=should+we [ byli=PAST@should-have-with(powinniśmy_byli) ] | Vb wydawać=spend | O wszystkich=all [ naszych=our ] oszczędności=savings | M na=on meble=furniture .
-      also: V Vb M O / V O Vb M
+      also:
+        - V Vb M O / V O Vb M
+        - nie powinniśmy byli wydawać naszych wszystkich oszczędności na meble.
       not: byli wydawać > byliśmy wydawać @person-ending-on(powinni) / byli wydawali @form-needed(INFINITIVE) / był wydawać @verb-agrees
     past-mistakes.4:
       say: S producent=manufacturer | V powinien=should [ był=PAST@should-have-with(powinien_był) ] | Vb ostrzec=warn | O klientów=customer+PLURAL | Ob przed=about:przed wadliwymi=faulty kablami=cable+PLURAL .
@@ -172,11 +182,15 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: V oddałem=give:oddać+PAST+i@have-done-with(oddać_do) | O laptop=laptop | M do=to naprawy=repair-noun>repair | P w=in sklepie=store koło=near:koło targu=market .
-      also: P V (O M) / V M O P / O V M P
+      also:
+        - P V (O M) / V M O P / O V M P
+        - V O P M
       not: do naprawy > do naprawić @form-needed(VERBAL_NOUN) / do naprawa / do naprawę @preposition-takes-case(do,GENITIVE)
     having-things-done.2:
       say: T w=in przyszłym=next:przyszły tygodniu=week | V malują=paint+they@have-done-with(malują_nam) | R nam=we+DATIVE | O sufit=ceiling | P w=in kuchni=kitchen .
-      also: T V R P O / O P V R T / V R (T O-P)
+      also:
+        - T V R P O / O P V R T / V R (T O-P)
+        - T P V R O / T O P V R
     having-things-done.3:
       say: P gdzie=where | V mogę=can+i | Vb zlecić=order:zlecić@have-done-with(zlecić) | O przetłumaczenie=translate+VERBAL_NOUN | Ob [ mojego=my ] dyplomu=diploma+GENITIVE | M na=into:na angielski=english ?
       also: P V Vb O M Ob
@@ -187,15 +201,21 @@ getting-things-done:
       not: wyczyszczenie komina > wyczyszczony komin / wyczyści komina @form-needed(VERBAL_NOUN) / wyczyszczenie komin @form-needed(GENITIVE)
     having-things-done.5:
       say: S pani_Novak=ms-novak | V zleciła=order:zlecić+PAST@have-done-with(zlecić) | O wydrukowanie=print+VERBAL_NOUN nowych=new broszur=brochure+PLURAL+GENITIVE | M na=for:na konferencję=conference .
-      also: (M S) V O
+      also:
+        - (M S) V O
+        - S V M O
       not: wydrukowanie > wydrukowała / wydrukowane / wydrukuje @form-needed(VERBAL_NOUN)
     making-and-letting.1:
       say: S klient=client | V kazał=tell-instruct+PAST@causative-with(kazać) | R nam=we+DATIVE | T trzy=three razy=time-occasion | Vb zmieniać=change:zmieniać | O projekt=design .
-      also: (S T) V R Vb O / S V R Vb (O T)
+      also:
+        - (S T) V R Vb O / S V R Vb (O T)
+        - S R V T Vb O / S V R O Vb T
       not: nam > nas / my / nami @verb-takes-case(kazać,DATIVE)
     making-and-letting.2:
       say: S [ moja=my ] gospodyni=landlady | V pozwala=let@permission-with(pozwalać) | R mi=i+DATIVE | Vb trzymać=keep-store | O rower=bicycle | P w=in piwnicy=cellar .
-      also: S (V R) Vb (O P)
+      also:
+        - S (V R) Vb (O P)
+        - S V R (O Vb P / P Vb O)
       not: mi trzymać > mną trzymać @verb-takes-case(pozwalać,DATIVE) / mi trzymam / mi trzyma @one-verb-changes
     making-and-letting.3:
       say: S ta=this melodia=melody | T zawsze=always | V sprawia=cause:sprawiać@causative-with(sprawiać) , | L2 że=that-clause | V2 myślę=think+i | O2 o=about [ mojej=my ] żonie=wife .
@@ -211,6 +231,8 @@ getting-things-done:
         - (S T) V R Vb O / S V R (T Vb-O)
         - Omar i Sara pozwolili wczoraj córce udekorować tort.
         - wczoraj Omar i Sara pozwolili córce udekorować tort.
+        - S V R Vb T O
+        - Omar i Sara wczoraj pozwolili córce udekorować tort.
     story.1:
       say: T przed=before szkolnym=school:szkolny koncertem=concert | S Omar=omar | V oddaje=give:oddawać | O swój=his:swój jedyny=only-adj garnitur=suit | M do=to czyszczenia=clean-verb:czyścić+VERBAL_NOUN .
     story.2:
@@ -219,7 +241,7 @@ getting-things-done:
       say: P na=on marynarce=jacket | V pojawia=appear:pojawiać_się się=REFLEXIVE | S@new-subject-last czerwona=red plama=stain , | L2 a=and:a | S2 Sara=sara | V2 każe=tell-instruct | R2 mu=he | V2b stać=stand | M2 nieruchomo=still-motionless:nieruchomo .
       clauses: 2=main
     story.4:
-      say: M spokojnie=calmly | V przypina=pin-verb+she | P w=in miejscu=place>over plamy=stain | O tulipana=tulip .
+      say: M spokojnie=calmly | V przypina=pin-verb+she | O tulipana=tulip | P w=in miejscu=place>over plamy=stain .
     story.5:
       say: P na=at:na koncercie=concert | S koledzy=colleague | V mówią=say:mówić , | L2 że=that-clause | T2 jeszcze=yet nigdy=never | V2 nie=not wyglądał=look-seem+he | C2 tak=so-degree elegancko=elegant:elegancko .
       clauses: 2=O
@@ -247,7 +269,9 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S zupa=soup | V była=be+PAST | C tak=so-degree@fixed-pair(tak,że) słona=salty , | L2 że=that-clause@degree-result-with(że) | S2 nikt=nobody | V2 nie=not mógł=can+PAST | O2 [ jej=it:ona ] | V2b jeść=eat .
-      also: S V C , L2 S2 (O2 V2 V2b / V2 V2b O2)
+      also:
+        - S V C , L2 S2 (O2 V2 V2b / V2 V2b O2)
+        - C V S , L2 S2 V2 O2 V2b
       not: że > co / jak / niż @fixed-pair(tak,że)
     degree-and-result.2:
       say: S mgła=fog | V była=be+PAST | C tak=so-degree gęsta=dense , | L2 że=that-clause@degree-result-with(że) | V2 nie=not widzieliśmy=see+PAST+we | O2 mostu=bridge .
@@ -268,13 +292,19 @@ cause-and-effect:
         - S V , L2 S2 V2 T2 / V S , L2 T2 V2 S2
         - kandydatów było tak wielu, że rozmowy kwalifikacyjne trwały cały tydzień.
         - tak wielu było kandydatów, że rozmowy kwalifikacyjne trwały cały tydzień.
+        - (V S) , L2 S2 T2 V2
     growing-together.1:
       say: M2@comparison-first im=LINKER@the-more-with(im,tym) więcej=more | V2 ćwiczę=practice-verb+i , | M@comparison-first tym=LINKER pewniej=confidently+COMPARATIVE | V@verb-after-focus mówię=speak+i .
-      also: V M , M2 V2 / M V , M2 V2
+      also:
+        - V M , M2 V2 / M V , M2 V2
+        - im więcej ćwiczę, tym mówię pewniej.
       not: tym pewniej > tym pewnie @comparative-with(-ej) / im pewniej / tak pewniej @fixed-pair(im,tym)
     growing-together.2:
       say: C2@comparison-first im=LINKER@the-more-with(im,tym) większy=big+COMPARATIVE | S2 kredyt=loan , | C@comparison-first tym=LINKER wyższe=high+COMPARATIVE | S miesięczne=monthly raty=payment:rata+PLURAL .
-      also: im większy kredyt, tym wyższe raty miesięczne.
+      also:
+        - im większy kredyt, tym wyższe raty miesięczne.
+        - im kredyt większy, tym miesięczne raty wyższe.
+        - im większy kredyt, tym miesięczne raty wyższe.
       not: im większy > im duży / im największy @form-of-word(duży,większy) / ile większy @fixed-pair(im,tym)
       notes: no-verb-be
     growing-together.3:
@@ -282,12 +312,16 @@ cause-and-effect:
       also: M2 S2 V2 O2 , M V
     growing-together.4:
       say: M2@comparison-first im=LINKER@the-more-with(im,tym) mniej=less | O2 plastiku=plastic | V2 używamy=use+we , | M@comparison-first tym=LINKER mniej=less | V szkodzimy=harm-verb+we | O środowisku=environment+DATIVE .
-      also: M2 V2 O2 , M V O / M V O , M2 (O2 V2)
+      also:
+        - M2 V2 O2 , M V O / M V O , M2 (O2 V2)
+        - M2 (O2 V2) , M O V
     growing-together.5:
       say: T2@comparison-first im=LINKER@the-more-with(im,tym) dłużej=long-time+COMPARATIVE | V2 trwała=last-verb+PAST | S2 susza=drought , | C@comparison-first tym=LINKER droższa=expensive+COMPARATIVE | V stawała=become:stawać_się+PAST się=REFLEXIVE | S pszenica=wheat .
       also:
         - T2 S2 V2 , C V S / S V C , T2 (V2 S2)
         - im dłużej trwała susza, tym pszenica stawała się droższa.
+        - im dłużej trwała susza, tym droższa się stawała pszenica.
+        - im dłużej susza trwała, tym pszenica stawała się droższa.
       not: tym droższa > tym droga / tym więcej droga @form-of-word(drogi,droższy) / tak droższa @fixed-pair(im,tym)
     story.1:
       say: S kot=cat pana_Silvy=mr-silva | V wspina=climb się=REFLEXIVE | P na=on sosnę=pine-tree | M tak=so-degree wysoko=high-adv , | L2 że=that-clause | S2 nikt=nobody | V2 nie=not może=can | O2 go=it:on | V2b dosięgnąć=reach:dosięgnąć .
@@ -341,14 +375,19 @@ in-what-order:
       not: zdążyliśmy już naprawić > zdążymy już naprawić @tense-matches-time / zdążyliśmy już naprawili / zdążyliśmy już naprawiony @one-verb-changes
     earlier-past.4:
       say: X [ czy=QUESTION ] | V używałaś=use+PAST+you | T kiedyś=ever | O mikroskopu=microscope , | L2 zanim=before:zanim@before-with(zanim) | V2 zaczęłaś=start+PAST+you | V2b studiować=study | O2 biologię=biology ?
-      also: X T V O , L2 V2 V2b O2 / X L2 V2 V2b O2 , (V T) O / L2 V2 V2b O2 , X (V T) O
+      also:
+        - X T V O , L2 V2 V2b O2 / X L2 V2 V2b O2 , (V T) O / L2 V2 V2b O2 , X (V T) O
+        - X V O T , L2 V2 V2b O2
+        - X V O , L2 V2 V2b O2 / L2 V2 V2b O2 , X V O ~T
     earlier-past.5:
       say: S pasażerowie=passenger+PLURAL | V byli=be+PAST | C wściekli=furious , | L2 bo=because | S2 ich=their rzeczy=belongings | V2 zniknęły=vanish+PAST@perfective-for-whole .
       also: S V C , L2 V2 S2
       not: zniknęły > miały zniknęły @word-not-needed(miały) / zniknęli @verb-agrees-gender / zniknąć @verb-agrees
     time-limits.1:
       say: V zadzwonię=call:zadzwonić+FUTURE+i | R [ do=to ciebie=you ] , | L2 gdy=when-link:gdy>as-soon-as tylko=only>as-soon-as@as-soon-as-with(gdy_tylko) | V2 skończy=end-verb+FUTURE | X2 się=REFLEXIVE | S2 seminarium=seminar .
-      also: V R , L2 (S2 (X2 V2)) / L2 (S2 (X2 V2)) , V R
+      also:
+        - V R , L2 (S2 (X2 V2)) / L2 (S2 (X2 V2)) , V R
+        - V R , L2 X2 S2 V2 / L2 X2 S2 V2 , V R
       not: gdy tylko skończy > gdy tylko skończyło @tense-matches-time / gdy tylko będzie skończy @word-not-needed(będzie) / wkrótce tylko skończy @as-soon-as-with(gdy_tylko)
     time-limits.2:
       say: M delikatnie=gently | V mieszaj=stir+IMPERATIVE | O masę=mixture , | L2 aż=until@until-with(aż) | V2 stanie=become+FUTURE | X2 się=REFLEXIVE | C2 gładka=smooth .
@@ -356,13 +395,15 @@ in-what-order:
       not: aż stanie > do stanie @word-for-this-sense(aż,do) / aż stała @tense-matches-time / aż stać @verb-agrees
     time-limits.3:
       say: L2 gdy=when-link:gdy>as-soon-as tylko=only>as-soon-as@as-soon-as-with(gdy_tylko) | V2@verb-before-new-subject pojawiła=appear+PAST | X2 się=REFLEXIVE | S2 dyrygentka=conductor:dyrygentka , | S publiczność=audience | V zaczęła=begin+PAST | Vb klaskać=clap .
-      also: L2 (S2 (X2 V2)) , S V Vb / S V Vb , L2 (S2 (X2 V2))
+      also:
+        - L2 (S2 (X2 V2)) , S V Vb / S V Vb , L2 (S2 (X2 V2))
+        - S , L2 (S2 (X2 V2)) , V Vb
     time-limits.4:
       say: V nie=not możemy=can+we | Vb zacząć=start | O projektu=project , | L2 dopóki=until:dopóki@until-with(dopóki_nie) | V2 nie=not@empty-negative(dopóki) otrzymamy=receive+FUTURE+we | O2 płatności=payment .
       also: L2 V2 O2 , V Vb O / O V Vb , L2 V2 O2
       not: dopóki nie otrzymamy > dopóki otrzymamy @empty-negative(dopóki) / do nie otrzymamy @word-for-this-sense(dopóki,do) / dopóki nie otrzymać @verb-agrees
     time-limits.5:
-      say: S piesi=pedestrian+PLURAL | M cierpliwie=patiently | V czekali=wait+PAST , | L2 aż=until@until-with(aż) | S2 światło=traffic-light | V2 zmieni=change-intransitive:zmienić_się>become | X2 się=REFLEXIVE | C2 na=to:na zielone=green .
+      say: S piesi=pedestrian+PLURAL | M cierpliwie=patiently | V czekali=wait+PAST , | L2 aż=until@until-with(aż) | S2 światło=traffic-light:światło | V2 zmieni=change-intransitive:zmienić_się>become | X2 się=REFLEXIVE | C2 na=to:na zielone=green .
       also: S (M V) , L2 (S2 (V2 X2)) C2
     story.1:
       say: S Nina=nina | V pisała=write>work | O pracę_dyplomową=thesis , | L2 aż=until | T2 o=at:o świcie=dawn | S2 jej=her laptop=laptop | M2 nagle=suddenly | V2 się=REFLEXIVE zepsuł=break-down .
@@ -403,6 +444,7 @@ making-a-case:
       also:
         - to mieszkanie nie tylko jest przytulne, ale także niedrogie.
         - to mieszkanie jest nie tylko niedrogie, ale także przytulne.
+        - to mieszkanie nie jest tylko przytulne, ale także niedrogie.
       not: ale także > także ale / albo także / niż także @fixed-pair(nie_tylko,ale_także)
     adding-a-point.2:
       say: S energia=energy słoneczna=solar@adjective-after-noun | V jest=be | C nie=not tylko=only@not-only-with(nie_tylko,ale_też) czystsza=clean+COMPARATIVE , | Cb ale=but [ też=also ] tańsza=cheap+COMPARATIVE | M niż=than węgiel=coal .
@@ -426,27 +468,43 @@ making-a-case:
         - ona nie jest tylko moją koleżanką z pracy, ale też najbliższą przyjaciółką.
         - ona jest nie tylko koleżanką z pracy, ale też moją najbliższą przyjaciółką.
     one-or-none.1:
-      say: V możemy=can+we | L [ albo=either@either-or-with(albo) ] | Vb przełożyć=postpone | O konferencję=conference , | L2 albo=or | V2 zorganizować=hold-event | O2 ją=it:ona | M2 online=online .
+      say: V możemy=can+we | L albo=either@either-or-with(albo) | Vb przełożyć=postpone | O konferencję=conference , | L2 albo=or | V2 zorganizować=hold-event | O2 ją=it:ona | M2 online=online .
       clauses: 2=main
-      also: (V L) Vb O , L2 (V2 O2) M2 / V O L Vb , L2 V2 O2 M2 / V L V2 O M2 , L2 O2 Vb
+      also:
+        - (V L) Vb O , L2 (V2 O2) M2 / V O L Vb , L2 V2 O2 M2 / V L V2 O M2 , L2 O2 Vb
+        - (V Vb O / V O Vb / O V Vb) L2 (V2 O2) M2 / V V2 O M2 L2 O2 Vb ~L
+        - O V L Vb , L2 V2 O2 M2
+        - (V L Vb O / (V O) L Vb) , L2 V2 M2 ~O2
     one-or-none.2:
-      say: V nie=not@negative-concord(ani) mam=have+i | O [ ani=neither@neither-nor-with(ani) ] czasu=time , ani=nor energii=energy | M na=for:na kłótnię=argument-quarrel .
+      say: V nie=not@negative-concord(ani) mam=have+i | O ani=neither@neither-nor-with(ani) czasu=time , ani=nor energii=energy | M na=for:na kłótnię=argument-quarrel .
       also:
         - (M V) O
         - nie mam ani energii, ani czasu na kłótnię.
+        - nie mam czasu ani energii na kłótnię.
+        - nie mam energii ani czasu na kłótnię.
+        - na kłótnię nie mam czasu ani energii.
+        - nie mam na kłótnię czasu ani energii.
+        - na kłótnię nie mam ani energii, ani czasu.
       not: nie mam ani czasu > mam ani czasu @negative-concord(ani) / nie mam albo czasu @fixed-pair(ani,ani) / nie mam ani czas @negation-case(GENITIVE)
     one-or-none.3:
-      say: V może=can | S pani=you:pani+POLITE | Vb złożyć=submit | O wniosek=application | M [ albo=either@either-or-with(albo) ] online=online , albo=or osobiście=in-person .
+      say: V może=can | S pani=you:pani+POLITE | Vb złożyć=submit | O wniosek=application | M albo=either@either-or-with(albo) online=online , albo=or osobiście=in-person .
       also:
         - O V S Vb M / S V Vb O M / V S O Vb M
         - może pani złożyć wniosek albo osobiście, albo online.
         - wniosek może pani złożyć albo osobiście, albo online.
+        - może pani złożyć wniosek online albo osobiście.
+        - może pani złożyć wniosek osobiście albo online.
+        - wniosek może pani złożyć online albo osobiście.
+        - wniosek może pani złożyć osobiście albo online.
+        - pani może złożyć wniosek online albo osobiście.
+        - może pani wniosek złożyć online albo osobiście.
       not: albo osobiście > ani osobiście / czy osobiście / ale osobiście @either-or-with(albo)
     one-or-none.4:
       say: S ani=neither@neither-nor-with(ani) sprzedawca=seller , ani=nor producent=manufacturer | V nie=not@negative-concord(ani) odpowiedzieli=answer+PAST | O na=to:na moją=my reklamację=complaint:reklamacja .
       also:
         - O (V S)
         - ani producent, ani sprzedawca nie odpowiedzieli na moją reklamację.
+        - na moją reklamację nie odpowiedzieli ani producent, ani sprzedawca.
       not: nie odpowiedzieli > odpowiedzieli @negative-concord(ani) / odpowiedzieli nie @negation-before-verb / nie odpowiedziały @verb-agrees-gender
     one-or-none.5:
       say: L albo=either@either-or-with(albo) | S ten=this termometr=thermometer | V jest=be | C wadliwy=faulty , | L2 albo=or | V2 masz=have+you | O2 wysoką=high gorączkę=fever .
@@ -497,7 +555,9 @@ adding-detail:
     owner-or-place.2:
       say: S to=this:to | V [ jest=be ] | C domek=cottage , | P2 w=in którym=RELATIVE>where-link@where-clause-with(w_którym) | V2 spędziliśmy=spend-time+PAST+we | M2 razem=together | O2 [ nasze=our ] pierwsze=first lato=summer .
       clauses: 2=in-C
-      also: S V C , P2 (M2 V2-O2)
+      also:
+        - S V C , P2 (M2 V2-O2)
+        - V S C , P2 (M2 V2 O2 / V2 (M2 O2))
       not: w którym > w który / w której @relative-word-form / którym @word-needed(w)
     owner-or-place.3:
       say: S pasażerowie=passenger+PLURAL , | S2 których=whose-link+PLURAL@whose-with(których) loty=flight+PLURAL | V2 zostały=PASSIVE odwołane=cancel+PARTICIPLE , | V otrzymają=receive+FUTURE | O odszkodowanie=compensation .
@@ -513,14 +573,16 @@ adding-detail:
       clauses: 2=in-O
       not: którego > której / którym / która @relative-word-form
     extra-information.1:
-      say: S mój=my sąsiad=neighbor , | S2 który=RELATIVE@extra-information | V2 jest=be | C2 emerytowanym=retired inżynierem=engineer , | V naprawił=repair+PAST | R mi=i+DATIVE>my | O teleskop=telescope .
+      say: S [ mój=my ] sąsiad=neighbor , | S2 który=RELATIVE@extra-information | V2 jest=be | C2 emerytowanym=retired inżynierem=engineer , | V naprawił=repair+PAST | R mi=i+DATIVE>my | O teleskop=telescope .
       clauses: 2=in-S
       also: O V R S , S2 V2 C2
       not: który > kto @word-for-this-sense(który,kto) / którego / którym @relative-word-form
     extra-information.2:
       say: S stary=old młyn=mill , | S2 który=RELATIVE@extra-information | T2 przez=for-duration dziesięciolecia=decade:dziesięciolecie+PLURAL | V2 stał=stand+PAST>be | C2 pusty=empty , | V jest=be | T teraz=now | C muzeum=museum .
       clauses: 2=in-S
-      also: S , S2 (T2 V2 C2 / V2 (C2 T2)) , (V T) C
+      also:
+        - S , S2 (T2 V2 C2 / V2 (C2 T2)) , (V T) C
+        - S , S2 (T2 V2 C2 / V2 (C2 T2)) , V C T / T S , S2 (T2 V2 C2 / V2 (C2 T2)) , V C
     extra-information.3:
       say: S pani_Novak=ms-novak , | S2 która=RELATIVE@extra-information | T2 rzadko=seldom | O2 kogokolwiek=anyone | V2 chwali=praise , | V nazwała=call-name:nazwać+PAST | O mój=my szkic=sketch | C arcydziełem=masterpiece+INSTRUMENTAL .
       clauses: 2=in-S
@@ -529,7 +591,9 @@ adding-detail:
     extra-information.4:
       say: S ta=this tkanina=fabric , | O2 którą=RELATIVE+ACCUSATIVE@extra-information | V2 kupiłem=buy:kupić+PAST+i | P2 w=in Indiach=india , | V została=PASSIVE | Vb ufarbowana=dye+PARTICIPLE | M ręcznie=by+hand:ręcznie .
       clauses: 2=in-S
-      also: S , O2 V2 P2 , V M Vb
+      also:
+        - S , O2 V2 P2 , V M Vb
+        - S , O2 P2 V2 , V (M Vb)
       not: którą > która / który @relative-word-form / że @word-for-this-sense(którą,że)
     extra-information.5:
       say: S Leo=leo | T często=often | V wraca=return:wracać | P do=to Kairu=cairo , | P2 gdzie=where-link@extra-information | T2 kiedyś=once-formerly | V2 studiował=study+PAST+he | O2 dziennikarstwo=journalism .
@@ -594,10 +658,14 @@ decisions:
       not: czytania > czytać / czytając @form-needed(VERBAL_NOUN) / czytanie @preposition-takes-case(bez,GENITIVE)
     action-left-out.5:
       say: L2 zamiast=instead-of@instead-with(zamiast) | V2 sprzedać=sell:sprzedać+INFINITIVE | O2 [ swoje=their:swój ] pianino=piano , | V podarowali=donate+PAST+they | O je=it:ono | R szkole=school+DATIVE .
-      also: V (O2 R) , L2 (O V2)
+      also:
+        - V (O2 R) , L2 (O V2)
+        - L2 (O V2) , V (O2 R)
+        - V (O2 R) , L2 V2 / L2 V2 , V (O2 R) ~O
       not: sprzedać > sprzedali / sprzedając / sprzedają @verb-form-after(zamiast,INFINITIVE)
     preferring-an-action.1:
       say: V wolę=prefer+i@preference-with(woleć) | Vb iść=go>walk | M [ pieszo=walk+PART ] , | L2 niż=than | V2 jechać=take-transport+INFINITIVE | M2 zatłoczonym=crowded autobusem=bus+INSTRUMENTAL .
+      also: V M Vb , L2 V2 M2
       not: niż jechać > od jechać / do jechać @than-with(niż) / niż jadę @form-needed(INFINITIVE)
     preferring-an-action.2:
       say: V wolisz=prefer+you@preference-with(woleć) | Vb kroić=chop | O cebulę=onion | L2 czy=or:czy | V2 obierać=peel+INFINITIVE | O2 ziemniaki=potato+PLURAL ?
@@ -654,7 +722,9 @@ in-a-meeting:
     said-or-believed.2:
       say: V oczekuje=expect się=IMPERSONAL@people-in-general-with(się) , | L2 że=that-clause | T2 w=in przyszłym=next:przyszły roku=year | S2 nasze=our zyski=profit+PLURAL | M2 znacznie=significantly | V2 wzrosną=rise+FUTURE .
       clauses: 2=O
-      also: V , L2 ((T2 S2) (M2 V2) / S2 (M2 V2) T2 / T2 M2 V2 S2 / S2 V2 T2 M2)
+      also:
+        - V , L2 ((T2 S2) (M2 V2) / S2 (M2 V2) T2 / T2 M2 V2 S2 / S2 V2 T2 M2)
+        - V , L2 S2 T2 V2 M2 / V , L2 T2 V2 M2 S2
     said-or-believed.3:
       say: V uważa=believe:uważać@hearsay-with(uważa_się) się=IMPERSONAL , | L2 że=that-clause | O2@topic-first pożar=fire-blaze | V2 spowodował=cause:spowodować+PAST | S2@new-subject-last wadliwy=faulty kabel=cable .
       clauses: 2=O
@@ -724,7 +794,7 @@ two-sides:
       forms: deszcz → mimo deszczu
   sentences:
     contrasting-facts.1:
-      say: S Omar=omar | V jest=be | C optymistą=optimist , | L2 natomiast=whereas@whereas-with(natomiast) | S2 jego=his żona=wife | V2 [ jest=be ] | C2 pesymistką=pessimist:pesymistka .
+      say: S Omar=omar | V jest=be | C optymistą=optimist , | L2 natomiast=whereas@whereas-with(natomiast) | S2 [ jego=his ] żona=wife | V2 [ jest=be ] | C2 pesymistką=pessimist:pesymistka .
       clauses: 2=main
       also: S V C , S2 (L2 V2) C2
       not: natomiast > zamiast @word-for-this-sense(natomiast,zamiast) / podczas / mimo @whereas-with(natomiast)
@@ -749,7 +819,9 @@ two-sides:
       not: podczas gdy > podczas @word-needed(gdy) / gdy podczas / podczas co @fixed-expression(podczas_gdy)
     despite-obstacles.1:
       say: M mimo=despite@despite-with(mimo) ulewnego=heavy-intense deszczu=rain+GENITIVE | V ukończyła=finish+PAST+she | O [ swój=her:swój ] pierwszy=first maraton=marathon .
-      also: (V O) M
+      also:
+        - (V O) M
+        - V M O
       not: ulewnego deszczu > ulewny deszcz / ulewnego deszcz / ulewnym deszczu @preposition-takes-case(mimo,GENITIVE)
     despite-obstacles.2:
       say: V będę=FUTURE+i | Vb pisać=write | T dalej=still:dalej>continue , | L2 nawet=even>even-if@even-if-with(nawet_jeśli) jeśli=if | S2 nikt=nobody | V2 nie=not wyda=publish:wydać+FUTURE | O2 mojej=my powieści=novel .
@@ -761,10 +833,14 @@ two-sides:
       not: skromnej emerytury > skromna emerytura / skromnej emerytura / skromnej emeryturą @preposition-takes-case(mimo,GENITIVE)
     despite-obstacles.4:
       say: V musicie=must+you-plural | Vb przestrzegać=obey | O zasad=rule+PLURAL , | L2 nawet=even>even-if@even-if-with(nawet_jeśli) jeśli=if | V2 wydają=seem+they | X2 się=REFLEXIVE | C2 absurdalne=absurd .
-      also: L2 V2 X2 C2 , V Vb O / (O V-Vb) , L2 (V2 X2) C2
+      also:
+        - L2 V2 X2 C2 , V Vb O / (O V-Vb) , L2 (V2 X2) C2
+        - V , L2 V2 X2 C2 , Vb O
     despite-obstacles.5:
       say: M mimo=despite@despite-with(mimo) kilku=several niepowodzeń=setback+PLURAL | T nadal=still | V jesteśmy=be+we | C dobrej_myśli=optimistic:dobrej_myśli | Mb co_do=about:co_do wyniku=outcome .
-      also: (M (T V)-C-Mb) / M Mb T V C
+      also:
+        - (M (T V)-C-Mb) / M Mb T V C
+        - (T V) M C Mb
     story.1:
       say: S Nina=nina | V chce=want | Vb oglądać=watch | O gwiazdy=star , | L2 natomiast=whereas | S2 Leo=leo | V2 chce=want | V2b zostać=stay | P2 przy=next-to:przy kominku=fireplace .
       clauses: 2=main

@@ -41,6 +41,8 @@ emphasis:
         - X S V O , Sb
         - O V S , Sb ~X
         - to sarkazm, a nie krytyka, obraża jego kolegów.
+        - to nie krytyka, a jego sarkazm obraża kolegów.
+        - to nie jego krytyka, a sarkazm obraża kolegów.
     leading-up.1:
       say: C tym=this:to>what@lead-up-with(tym) , | O2 czego=what+RELATIVE | V2 potrzebuję=need+i , | V jest=be | S@new-subject-last przestronny=spacious pokój=room z=with dobrą=good wentylacją=ventilation .
       clauses: 2=in-C
@@ -49,11 +51,15 @@ emphasis:
     leading-up.2:
       say: C tym=this:to>what@lead-up-with(tym) , | O2 co=what+RELATIVE | M2 najbardziej=most | V2 podziwiamy=admire+we | P2 w=in Ninie=nina , | V jest=be | S@new-subject-last [ jej=her ] hart_ducha=resilience w=in trudnych=difficult chwilach=times-period:chwile .
       clauses: 2=in-C
-      also: C , O2 (M2 V2 P2) , V S / S V C , O2 (M2 V2 P2)
+      also:
+        - C , O2 (M2 V2 P2) , V S / S V C , O2 (M2 V2 P2)
+        - (M2 V2 P2) S ~C ~O2 ~V
     leading-up.3:
       say: C tym=this:to>what@lead-up-with(tym) , | S2 co=what+RELATIVE | V2 niepokoi=worry-someone | O2 badaczy=researcher+PLURAL , | V jest=be | S@new-subject-last utrata=loss bioróżnorodności=biodiversity w=in naszych=our rzekach=river+PLURAL .
       clauses: 2=in-C
-      also: C , S2 O2 V2 , V S / S V C , S2 (V2 O2)
+      also:
+        - C , S2 O2 V2 , V S / S V C , S2 (V2 O2)
+        - O2 V2 S ~C ~S2 ~V
       not: co > czego @subject-case(NOMINATIVE) / że / która @fixed-pair(to,co)
     leading-up.4:
       say: S wszystko=everything>all@lead-up-with(wszystko) , | O2 czego=what+RELATIVE | V2 chcę=want+i | T2 po=after nużącym=tedious spotkaniu=meeting , | V to=this:to>be | C orzeźwiający=refreshing spacer=walk-noun .
@@ -104,7 +110,12 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: L2 bez_względu_na=no-matter@no-matter-with(bez_względu_na_to) to=it , | C2@opener-first(jak) jak=how zmęczona=tired | V2 jest=be | S2 Sara=sara , | T zawsze=always | V jest=be+she | C taktowna=tactful | M wobec=toward:wobec pacjentów=patient+PLURAL .
-      also: L2 , C2 (V2 S2) , (T V) (C M) / S2 (T V) (C M) , L2 , C2 V2 / L2 , C2 V2 , S2 (T V) (C M) / S2 , L2 , C2 V2 , (T V) (C M) / L2 , C2 V2 S2 , M (T V) C
+      also:
+        - L2 , C2 (V2 S2) , (T V) (C M) / S2 (T V) (C M) , L2 , C2 V2 / L2 , C2 V2 , S2 (T V) (C M) / S2 , L2 , C2 V2 , (T V) (C M) / L2 , C2 V2 S2 , M (T V) C
+        - bez względu na to, jak Sara jest zmęczona, zawsze jest taktowna wobec pacjentów.
+        - Sara zawsze jest taktowna wobec pacjentów, bez względu na to, jak jest zmęczona.
+        - Sara jest zawsze taktowna wobec pacjentów, bez względu na to, jak jest zmęczona.
+        - bez względu na to, jak jest zmęczona, Sara zawsze jest taktowna wobec pacjentów.
       not: to , jak > jak @word-needed(to) / tym , jak @preposition-takes-case(bez_względu_na,ACCUSATIVE) / to , tak @word-for-this-sense(jak,tak)
     no-matter-how.2:
       say: L2 nieważne=no-matter:nieważne@no-matter-with(nieważne) , | M2@opener-first(jak) jak=how [ bardzo=very>much ] | O2 mi=i+DATIVE | V2 schlebiasz=flatter+you , | V nie=not pożyczę=lend+FUTURE+i | R ci=you+DATIVE | O samochodu=car .
@@ -122,16 +133,22 @@ whatever-happens:
       also: C2 (V2 S2) , S (O V) / S V S2 , C2 V2 ~O
     covering-every-case.1:
       say: S2 cokolwiek=whatever@no-matter-with(cokolwiek) | X2 się=REFLEXIVE | V2 wydarzy=happen+FUTURE | P2 w=at:w pracy=work-noun , | T zawsze=always | V możesz=can+you | R mi=i+DATIVE | X się=REFLEXIVE | Vb zwierzyć=confide .
-      also: S2 ((X2 V2) P2 / X2 P2 V2) , (T V (R X) Vb / V R X T Vb / (T V) Vb (R X) / V T R X Vb) / T V (R X) Vb , S2 (X2 V2) P2
+      also:
+        - S2 ((X2 V2) P2 / X2 P2 V2) , (T V (R X) Vb / V R X T Vb / (T V) Vb (R X) / V T R X Vb) / T V (R X) Vb , S2 (X2 V2) P2
+        - S2 P2 X2 V2 , (T V) R X Vb / (V T R X Vb / V R X T Vb) , S2 (X2 V2) P2
       not: cokolwiek > czegokolwiek / czymkolwiek @subject-case(NOMINATIVE) / coś @no-matter-with(cokolwiek)
     covering-every-case.2:
       say: S2 ktokolwiek=whoever@no-matter-with(ktokolwiek) | V2 zaprojektował=design-verb:zaprojektować+PAST | O2 ten=this pomysłowy=ingenious mechanizm=mechanism , | V wiedział=know+PAST | O dużo=much | Ob o=about zegarach=clock+PLURAL .
       clauses: 2=S
-      also: S2 V2 O2 , (O V Ob / (V Ob) O)
+      also:
+        - S2 V2 O2 , (O V Ob / (V Ob) O)
+        - S2 V2 O2 , O Ob V
       not: ktokolwiek > kogokolwiek / kimkolwiek / komukolwiek @subject-case(NOMINATIVE)
     covering-every-case.3:
       say: V musimy=must+we | Vb zapłacić=pay | O fakturę=invoice , | L2 czy=whether@whether-or-not-with(czy_nie) | S2 efekt=result:efekt | E2 nam=we+DATIVE | X2 się=REFLEXIVE | V2 podoba=like:podobać_się , | X2b@repeat-left-out czy=or:czy nie=not .
-      also: V Vb O , L2 (S2 (E2-X2 V2)) , X2b / L2 (S2 (E2-X2 V2)) , X2b , (V Vb O / O V Vb) / V Vb O , L2 E2 X2 S2 V2 , X2b / L2 E2 X2 S2 V2 , X2b , V Vb O
+      also:
+        - V Vb O , L2 (S2 (E2-X2 V2)) , X2b / L2 (S2 (E2-X2 V2)) , X2b , (V Vb O / O V Vb) / V Vb O , L2 E2 X2 S2 V2 , X2b / L2 E2 X2 S2 V2 , X2b , V Vb O
+        - (V Vb O / O V Vb) , L2 (S2 V2-(E2 X2)) , X2b / L2 (S2 V2-(E2 X2)) , X2b , (V Vb O / O V Vb) / O V Vb , L2 S2 E2 X2 V2 , X2b
     covering-every-case.4:
       say: P2@opener-first(dokądkolwiek) dokądkolwiek=wherever:dokądkolwiek@no-matter-with(dokądkolwiek) | S2 Mia=mia | V2 idzie=go , | V zabiera=take:zabierać+she | O szkicownik=sketchbook i=and kilka=a-few ołówków=pencil+PLURAL .
       also:
@@ -139,7 +156,9 @@ whatever-happens:
         - dokądkolwiek Mia idzie, zabiera kilka ołówków i szkicownik.
     covering-every-case.5:
       say: O2@opener-first(którąkolwiek) którąkolwiek=whichever@no-matter-with(którykolwiek) trasę=itinerary | S2 pan=you:pan+POLITE | V2 wybierze=choose+FUTURE , | V spędzi=spend-time+FUTURE | S pan=you:pan+POLITE | O dwie=two noce=night+PLURAL | P na=on półwyspie=peninsula .
-      also: O2 (S2 V2) , (V S (O P) / O V S P / P V S O) / V S (O P) , O2 (S2 V2)
+      also:
+        - O2 (S2 V2) , (V S (O P) / O V S P / P V S O) / V S (O P) , O2 (S2 V2)
+        - O2 (S2 V2) , V (O P) ~S
       not: którąkolwiek > którykolwiek / którakolwiek / którekolwiek @adjective-agrees
     story.1:
       say: S Omar=omar | V obiecał=promise | R córce=daughter , | L2 że=that-clause | V2 zagra=play-music:zagrać+he | O2 na=on gitarze=guitar | P2 na=at:na jej=her przyjęciu=party , | S3 cokolwiek=whatever | V3 się=REFLEXIVE wydarzy=happen .
@@ -194,10 +213,12 @@ hindsight:
       also: X ((S T) V C / S V (T C)) , L2 S2 (V2 O2) / L2 S2 (V2 O2) , X S (V T) C / X L2 S2 (V2 O2) , S (V T) C
     deducing-the-past.1:
       say: S ktoś=someone | V musiał=must-deduction+PAST@past-deduction-with(musiał) | Vb zjeść=eat:zjeść | O ciasto=cake:ciasto , | L2 bo=because | P2 wszędzie=everywhere | V2 [ są=exist ] | S2 okruszki=crumb+PLURAL .
-      also: S V Vb O , L2 (S2 V2 P2 / V2 (S2 P2))
+      also:
+        - S V Vb O , L2 (S2 V2 P2 / V2 (S2 P2))
+        - (S V O Vb / O (S V) Vb / V S Vb O) , L2 P2 V2 S2
       not: musiał zjeść > musi zjadł / musiał zjadł @one-verb-changes / musiał mieć zjeść @word-not-needed(mieć)
     deducing-the-past.2:
-      say: S twój=your paszport=passport | V nie=not mógł=can+PAST@past-deduction-with(nie_mógł) | Vb stracić_ważności=expire , | L2 bo=because | V2 odnowiłeś=renew+PAST+you | O2 go=it:on | T2 dopiero=only:dopiero w=in zeszłym=last-previous roku=year .
+      say: S [ twój=your ] paszport=passport | V nie=not mógł=can+PAST@past-deduction-with(nie_mógł) | Vb stracić_ważności=expire , | L2 bo=because | V2 odnowiłeś=renew+PAST+you | O2 go=it:on | T2 dopiero=only:dopiero w=in zeszłym=last-previous roku=year .
       also: S V Vb , L2 (T2 (V2 O2))
     deducing-the-past.3:
       say: V mogłem=may+PAST+i@possibility-with(mogłem) | Vb zapodziać=misplace | O paragon=receipt , | L2 gdy=while | V2 sprzątałem=tidy-verb+PAST+i | O2 biuro=office .
@@ -206,7 +227,9 @@ hindsight:
     deducing-the-past.4:
       say: S kaloryfery=radiator+PLURAL | V są=be | C zimne=cold , | L2 więc=so | S2 ogrzewanie=heating | V2 musiało=must-deduction+PAST@past-deduction-with(musiało) | X2 się=REFLEXIVE | V2b wyłączyć=stop:wyłączyć_się | T2 w=in nocy=night .
       clauses: 2=main
-      also: S V C , L2 ((S2 T2) V2 (X2 V2b) / S2 V2 (X2 V2b) T2 / S2 V2 (X2 T2) V2b)
+      also:
+        - S V C , L2 ((S2 T2) V2 (X2 V2b) / S2 V2 (X2 V2b) T2 / S2 V2 (X2 T2) V2b)
+        - S V C , L2 (S2 V2 T2 V2b X2 / T2 V2 (X2 V2b) S2)
       not: musiało > musiał / musiała @verb-agrees-gender / musieć @verb-agrees
     deducing-the-past.5:
       say: S alpiniści=mountaineer+PLURAL | V mogli=may+PAST@possibility-with(mogli) | Vb zawrócić=turn-back | M z_powodu=because-of trudnego=difficult terenu=terrain .
@@ -272,7 +295,9 @@ saying-it-briefly:
       not: zebrawszy > zebrane / zebrać / mając zebrać @after-with(-wszy)
     act-after-act.5:
       say: T2 raz=once | V2 oszukany=cheat-swindle+PASSIVE+PARTICIPLE@shared-subject , | S Tom=tom | V jest=be | T teraz=now | C nieufny=wary | M wobec=toward:wobec wyjątkowo=unusually tanich=cheap ofert=offer-noun+PLURAL .
-      also: (T2 V2) , S (V T) C M / S , (T2 V2) , (V T) C M
+      also:
+        - (T2 V2) , S (V T) C M / S , (T2 V2) , (V T) C M
+        - (T2 V2) , S (V T) M C
     accompanying-circumstance.1:
       say: S Leo=leo | V biegł=run:biec+PAST | P wzdłuż=along peronu=platform , | V2 ściskając=clutch+CONVERB@accompanying-with(-ąc) | P2 w=in [ jednej=one ] ręce=hand | O2 bilet=ticket .
       also: S V P , (V2 O2 P2 / P2 V2 O2) / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
@@ -296,7 +321,7 @@ saying-it-briefly:
     accompanying-circumstance.5:
       say: S pasażerowie=passenger+PLURAL | V wysiedli=leave:wysiąść+PAST | P z=from dusznego=stuffy pociągu=train , | V2 narzekając=grumble:narzekać+CONVERB@accompanying-with(-ąc) | O2 na=about:na duże=big>long opóźnienie=delay .
       also: V2 O2 , S V P / S , V2 O2 , V P
-      not: narzekając > narzekać / narzekanie / narzekający @accompanying-with(-ąc)
+      not: narzekając > narzekać / narzekanie / narzekawszy @accompanying-with(-ąc)
     story.1:
       say: V2 zamknąwszy=close:zamknąć+CONVERB | O2 restaurację=restaurant | T2 na=for:na noc=night , | S Tom=tom | V usłyszał=hear:usłyszeć , | L3 że=that-clause | S3 coś=something | V3 szeleści=rustle | P3 wśród=among pudełek=box .
       clauses: 3=O
@@ -346,7 +371,9 @@ reports:
       not: wyburzenie teatru > wyburzenie teatr @form-needed(GENITIVE) / wyburzyć teatru / wyburzając teatru @form-needed(VERBAL_NOUN)
     naming-an-action.3:
       say: S regularna=regular kontrola=inspection@action-as-noun-with(kontrola) sprzętu=equipment+GENITIVE | M znacząco=substantially | V zmniejsza=reduce:zmniejszać | O prawdopodobieństwo=likelihood wypadku=accident .
-      also: S V (M O)
+      also:
+        - S V (M O)
+        - O M V S
     naming-an-action.4:
       say: S nasza=our współpraca=collaboration z=with uniwersytetem=university | V doprowadziła=lead-to+PAST | O do=to odkrycia=discovery@action-as-noun-with(-cie) nowego=new gatunku=species+GENITIVE .
       also: O V S
@@ -368,13 +395,16 @@ reports:
       also:
         - V Vb O M / V M Vb O
         - z powodu technicznej awarii musieliśmy przełożyć pańską wizytę.
+        - musieliśmy przełożyć pańską wizytę z powodu technicznej awarii.
     formal-links.4:
       say: M zgodnie_z=in-accordance-with@formal-link-with(zgodnie_z) nowymi=new zasadami=rule+PLURAL+INSTRUMENTAL | S wszyscy=all:wszyscy kandydaci=applicant+PLURAL | V muszą=must | Vb spełniać=meet-satisfy | O te_same=same kryteria=criterion+PLURAL .
       also: S (M V) Vb O / S V Vb O M
       not: nowymi zasadami > nowe zasady / nowymi zasady / nowymi zasad @preposition-takes-case(zgodnie_z,INSTRUMENTAL)
     formal-links.5:
       say: M pod_względem=in-terms-of@formal-link-with(pod_względem) kosztów=cost-noun+PLURAL | S różnica=difference między=between obiema=both:oba>two opcjami=option+PLURAL | V jest=be | C znikoma=negligible .
-      also: S (M V) C / S V C M
+      also:
+        - S (M V) C / S V C M
+        - różnica pod względem kosztów między obiema opcjami jest znikoma.
     story.1:
       say: S raport=report Niny=nina | V wykazał=show:wykazać , | L2 że=that-clause | S2 usuwanie=removal dzikiej=wild roślinności=vegetation | V2 jest=be | C2 szkodliwe=detrimental | M2 dla=for pszczół=bee w=in mieście=town .
       clauses: 2=O
@@ -418,6 +448,9 @@ careful-claims:
         - S V T O / T S V O
         - osoby wykonujące siedzącą pracę na ogół cierpią na bóle pleców i zmęczenie.
         - osoby wykonujące pracę siedzącą na ogół cierpią na zmęczenie i bóle pleców.
+        - osoby wykonujące siedzącą pracę cierpią na ogół na bóle pleców i zmęczenie.
+        - na ogół osoby wykonujące siedzącą pracę cierpią na bóle pleców i zmęczenie.
+        - osoby wykonujące siedzącą pracę na ogół cierpią na zmęczenie i bóle pleców.
     tendencies-and-appearances.2:
       say: S nowy=new lek=medicine:lek | V zdaje=seem:zdawać_się@seeming-with(zdawać_się) się=REFLEXIVE | Vb łagodzić=alleviate | O ból=pain , | V2 nie=not>without powodując=cause+CONVERB | O2 poważnych=serious skutków_ubocznych=side-effect+PLURAL .
       also: S , V2 O2 , V Vb O / V2 O2 , S V Vb O
@@ -459,6 +492,7 @@ careful-claims:
       also:
         - T S V C / (C T) V S
         - najbardziej kompetentni eksperci nie są zawsze najlepszymi nauczycielami.
+        - S V T C
       not: nie zawsze > nie nigdy / nic zawsze / bez zawsze @partial-denial-with(nie_zawsze)
     story.1:
       say: S pełen_obaw=apprehensive Leo=leo | V poprosił=ask-request | O Sarę=sara | Ob o=for:o szczerą=candid opinię=opinion o=about pierwszym=first rozdziale=chapter swojej=his:swój powieści=novel .
@@ -501,11 +535,15 @@ negotiating:
       also: V (M O) , L2 (T2 V2 R2 / V2 (T2 R2)) / L2 (T2 V2 R2 / V2 (T2 R2)) , V (M O)
     setting-terms.3:
       say: S odwiedzający=visitor+PLURAL | V mogą=may-allowed | Vb wejść=enter | P do=into laboratorium=laboratory , | L2 pod_warunkiem=on-condition-that@provided-with(pod_warunkiem_że) że=that-clause | V2 będą=FUTURE+they przestrzegać=comply | O2 zasad=rule+PLURAL bezpieczeństwa=safety .
-      also: L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P
+      also:
+        - L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P
+        - P S V Vb , L2 V2 O2
       not: pod_warunkiem że > pod_warunkiem @word-needed(że) / pod_warunkiem co / że pod_warunkiem @fixed-expression(pod_warunkiem_że)
     setting-terms.4:
       say: V zapisała=bequeath+PAST+she | O [ swój=her:swój ] dom=house | R miastu=town+DATIVE , | L2 pod_warunkiem=on-condition-that@provided-with(pod_warunkiem_że) że=that-clause | V2 stanie=become+FUTURE się=REFLEXIVE | S2 [ on=it:on ] | C2 biblioteką=library .
-      also: (V (O R) / O V R) , L2 (V2 S2) C2
+      also:
+        - (V (O R) / O V R) , L2 (V2 S2) C2
+        - L2 V2 S2 C2 , V (O R)
     setting-terms.5:
       say: S bank=bank | V sfinansuje=finance-verb+FUTURE | O projekt=project , | L2 o_ile=provided-that@provided-with(o_ile) | V2 będzie=FUTURE>oversee | O2 go=it:on | V2b nadzorować=oversee | S2@new-subject-last doświadczony=experienced inżynier=engineer .
       also: S V O , L2 (S2 V2-(O2 V2b)) / L2 (S2 V2-(O2 V2b)) , S V O / S V O , L2 V2b (O2 V2) S2
@@ -528,7 +566,9 @@ negotiating:
     taking-precautions.4:
       say: P na=at:na tym=this bazarze=market:bazar | V musisz=must+you | X się=REFLEXIVE | Vb targować=haggle , | L2 inaczej=otherwise@otherwise-with(inaczej) | V2 zapłacisz=pay+FUTURE+you | M2 dwa_razy=twice więcej=more>much .
       clauses: 2=main
-      also: (P V-(X Vb)) , L2 V2 M2 / V X P Vb , L2 V2 M2
+      also:
+        - (P V-(X Vb)) , L2 V2 M2 / V X P Vb , L2 V2 M2
+        - V P (X Vb) , L2 V2 M2
     taking-precautions.5:
       say: X proszę=please | M jasno=clearly:jasno | V sformułować=formulate | O [ swoje=your:swój ] wymagania=requirement+PLURAL , | L2 w_przeciwnym_razie=otherwise:w_przeciwnym_razie@otherwise-with(w_przeciwnym_razie) | T2 od=from:od początku=outset | V2 będą=exist+FUTURE | S2 nieporozumienia=misunderstanding+PLURAL .
       clauses: 2=main
@@ -574,7 +614,7 @@ drama:
     instant-succession.2:
       say: L2 ledwie=no-sooner@as-soon-as-with(ledwie) | S2 burza=storm | V2 dotarła=reach+PAST | P2 do=to miasta=town , | S światła=light-lamp+PLURAL | V zaczęły=begin+PAST | Vb migotać=flicker .
       also: L2 (S2 V2 P2 / P2 V2 S2) , (S V-Vb) / S2 L2 V2 P2 , S V Vb
-      not: ledwie > nie wcześniej / wcześniej / trudno @as-soon-as-with(ledwie)
+      not: ledwie > nie wcześniej / tak wkrótce / trudno @as-soon-as-with(ledwie)
     instant-succession.3:
       say: L2 ledwie=hardly@as-soon-as-with(ledwie) | V2 otworzyłem=open:otworzyć+PAST+i | O2 furtkę=gate , | V@verb-before-new-subject zaatakowała=attack+PAST | O mnie=i | S@new-subject-last wściekła=ferocious gęś=goose .
       also: L2 V2 O2 , S (V O)
@@ -599,7 +639,9 @@ drama:
       also: T S X V O / S (V X) (O T) / S T V X O / O S V X T
     not-until-then.4:
       say: S te=this nasiona=seed+PLURAL | V wykiełkują=sprout+FUTURE | T dopiero=only:dopiero>not+until@only-after-with(dopiero) [ wtedy=at-that-time ] , | L2 gdy=when-link:gdy | S2 gleba=soil | V2 będzie=be+FUTURE | C2 wystarczająco=enough ciepła=warm .
-      also: T , L2 S2 V2 C2 , (S V)
+      also:
+        - T , L2 S2 V2 C2 , (S V)
+        - L2 S2 V2 C2 , T (S V)
       not: wykiełkują dopiero > wykiełkują dopóki / wykiełkują jedyny @only-after-with(dopiero) / wykiełkowały dopiero @tense-matches-time
     not-until-then.5:
       say: L2 dopiero=only:dopiero@only-after-with(dopiero) kiedy=when-link | V2 dotrzecie=reach+FUTURE+you-plural | P2 na=to:na szczyt=summit , | V zobaczycie=see:zobaczyć+FUTURE+you-plural | O całą=whole panoramę=panorama .
@@ -636,7 +678,9 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: V rozmawia=talk+he | O z=with kolegami=colleague+PLURAL | M [ tak=thus ] , | L2 jakby=as-if@as-if-with(jakby) | V2 byli=be+they | C2 jego=his podwładnymi=subordinate+PLURAL .
-      also: O V M , L2 V2 C2 / M V O , L2 V2 C2
+      also:
+        - O V M , L2 V2 C2 / M V O , L2 V2 C2
+        - V M O , L2 V2 C2
       not: byli > są / będą / byliby @verb-form-after(jakby,PAST)
     imagined-likeness.2:
       say: V uśmiechnęła=smile+PAST+she się=REFLEXIVE | M z_wyższością=smugly , | L2 jakby=as-if@as-if-with(jakby) | T2 od=from:od początku=beginning | V2 znała=know:znać+she | O2 odpowiedź=answer-noun .
@@ -660,7 +704,10 @@ likeness:
       not: tak pisarz > więc pisarz / taki pisarz / niż pisarz @fixed-pair(jak,tak)
     drawing-a-parallel.2:
       say: L2 [ tak=thus ] jak=as>just-as@just-as-with(tak_jak) | S2 piosenka=song | V2 może=can | V2b przywołać=evoke | O2 wspomnienia=memory-recollection+PLURAL , | L@correlative-opens-main(tak) tak=thus | V może=can | O to=it@stand-in-word(to_zrobić) | Vb zrobić=do:zrobić | S@new-subject-last znajomy=familiar zapach=smell-noun .
-      also: L2 S2 V2 V2b O2 , L (S V-(O Vb))
+      also:
+        - L2 S2 V2 V2b O2 , L (S V-(O Vb))
+        - L2 S2 V2 V2b O2 , (S V-(O Vb)) ~L
+        - S V2 V2b O2 , L2 S2 / S , L2 S2 , V2 V2b O2 / L2 S2 , S V2 V2b O2 ~L ~V ~O ~Vb
     drawing-a-parallel.3:
       say: L2 [ tak=thus ] jak=as>just-as@just-as-with(tak_jak) | S2 pasożyty=parasite+PLURAL | V2 osłabiają=weaken | O2 drzewo=tree , | L@correlative-opens-main(tak) tak=thus | S kłamstwo=deceit | V osłabia=weaken | O przyjaźń=friendship .
       also:
@@ -672,6 +719,9 @@ likeness:
       also:
         - L2 S2 (V2 X2) O2 , L (S V) (X Vb) O
         - (S V) (X Vb) O , L2 S2 (V2 X2) O2 ~L
+        - L2 S2 (V2 X2) O2 , S V (X Vb) O ~L
+        - V X S Vb O , L2 S2 (V2 X2) O2 ~L
+        - L2 S2 (V2 X2) O2 , L V X S Vb O
     drawing-a-parallel.5:
       say: S dzieci=child+PLURAL | V potrzebują=need>rely | O otuchy=reassurance | P od=from:od rodziców=parent+PLURAL , | L2 [ tak=thus ] jak=as>just-as@just-as-with(tak_jak) | S2 rośliny=plant+PLURAL | V2 [ potrzebują=need>rely ] | O2 światła=light .
       also:

@@ -114,7 +114,9 @@ speeches:
     rhetorical-question.4:
       say: M jakże=how+EMPHASIS@rhetorical-question | V mogłabym=can+CONDITIONAL+i | Vb tolerować=condone | O tak=so-degree>such bezduszne=callous zachowanie=behavior | L2 i=and | T2 nadal=still>nevertheless | V2 nazywać=call-name | O2 siebie=self | C2 lekarką=doctor:lekarka ?
       clauses: 2=main
-      also: M V Vb O L2 V2 O2 T2 C2
+      also:
+        - M V Vb O L2 V2 O2 T2 C2
+        - M V Vb O L2 T2 O2 V2 C2
     rhetorical-question.5:
       say: X [ czy=QUESTION@rhetorical-question ] | Xb naprawdę=really | V wierzą=believe | S państwo=you-plural:państwo+POLITE@polite-you(państwo) , | L2 że=that-clause | S2 czysta=clean woda=water | V2 to=this:to>be | C2 tylko=only towar=commodity jak=like-similar każdy=every>any inny=other ?
       clauses: 2=O
@@ -123,6 +125,7 @@ speeches:
     balanced-opposites.1:
       say: O@topic-first zaufanie=trust-noun | V buduje=build się=IMPERSONAL | T przez=during:przez wiele=many lat=year+PLURAL , | L2 a=but:a@parallel-halves | V2 traci=lose:tracić [ się=IMPERSONAL ] | T2 w=in kilka=a-few sekund=second-time+PLURAL .
       clauses: 2=main
+      also: (O T V / T V O) , L2 T2 V2 / O V T , L2 T2 V2
       not: a traci > a tracić / a tracąc / a stracony @parallel-halves
     balanced-opposites.2:
       say: S sława=fame | V jest=be | C głośna=loud i=and ulotna=ephemeral , | L2 a=whereas:a@parallel-halves | S2 prawdziwa=genuine przyjaźń=friendship | V2 [ jest=be ] | C2 cicha=quiet i=and trwała=lasting .
@@ -198,7 +201,9 @@ contracts:
     rights-and-duties.3:
       say: S umowa=contract | V stanowi=stipulate@formal-duty-with(stanowić) , | L2 że=that-clause | V2 musimy=must+we | V2b opłacić=pay:opłacić | O2 każdą=every fakturę=invoice | T2 w_ciągu=within trzydziestu=thirty dni=day+PLURAL .
       clauses: 2=O
-      also: S V , L2 ((O2 V2) V2b T2 / (T2 V2) V2b O2)
+      also:
+        - S V , L2 ((O2 V2) V2b T2 / (T2 V2) V2b O2)
+        - S V , L2 (V2 V2b T2 O2 / O2 V2 T2 V2b)
     rights-and-duties.4:
       say: M jako=as:jako jedyna=sole spadkobierczyni=beneficiary:spadkobierczyni | V ma=have | S pani=you:pani+POLITE | O prawo=right-entitlement@formal-right-with(mieć_prawo) | Vb przyjąć=accept lub=or:lub odrzucić=refuse:odrzucić | Ob spadek=inheritance .
       also:
@@ -212,7 +217,9 @@ contracts:
       not: do anonimowości > do anonimowość @preposition-takes-case(do,GENITIVE) / na anonimowości / dla anonimowości @fixed-pair(prawo,do)
     remote-condition.1:
       say: L2 gdyby=if:gdyby@remote-condition-with(gdyby) | S2 którakolwiek=any:którykolwiek ze=of stron=party-contract+PLURAL | V2 nie=not>fail-to wypełniła=fulfill | O2 [ swoich=its:swój ] zobowiązań=obligation+PLURAL umownych=contractual , | S umowa=agreement | T natychmiast=immediately | V wygaśnie=end-verb:wygasnąć+FUTURE .
-      also: L2 S2 V2 O2 , S V T / S (T V) , L2 S2 V2 O2
+      also:
+        - L2 S2 V2 O2 , S V T / S (T V) , L2 S2 V2 O2
+        - gdyby którakolwiek ze stron nie wypełniła swoich umownych zobowiązań, umowa natychmiast wygaśnie.
       not: wypełniła > wypełni / wypełnić / wypełniłaby @verb-form-after(gdyby,PAST)
     remote-condition.2:
       say: L2 gdyby=if:gdyby@remote-condition-with(gdyby) | V2 nie=not>fail-to spłacił=repay | S2 pan=you:pan+POLITE | O2 kredytu=loan | T2 w_terminie=on-time:w_terminie , | V@verb-before-new-subject zostaną=PASSIVE+FUTURE>accrue | Vb naliczone=accrue:naliczyć+PARTICIPLE | S@new-subject-last dodatkowe=additional odsetki=interest-money .
@@ -269,10 +276,14 @@ research:
     to-what-extent.2:
       say: V nie=not wiemy=know+we | T jeszcze=yet , | M2 w=in jakiej=which:jaki mierze=extent:miara@extent-with(w_jakiej_mierze) | S2 hałas=noise | V2 utrudnia=hinder | O2 komunikację=communication między=between wielorybami=whale+PLURAL .
       clauses: 2=O
-      also: T V , M2 S2 V2 O2 / M2 S2 V2 O2 , T V
+      also:
+        - T V , M2 S2 V2 O2 / M2 S2 V2 O2 , T V
+        - M2 S2 V2 O2 , V T
     to-what-extent.3:
       say: S hipoteza=hypothesis | V jest=be | C użyteczna=useful | M tylko=only o_tyle=extent:o_tyle@fixed-pair(o_tyle,o_ile) , | L2 o_ile=as-long-as>that-clause | V2 można=can:można | O2 ją=it:ona | V2b sprawdzić=test-verb .
-      also: S (V (C M) / C V M) , L2 V2 O2 V2b
+      also:
+        - S (V (C M) / C V M) , L2 V2 O2 V2b
+        - S (V (C M) / M V C) , L2 (V2 O2) V2b
       not: o_ile > niż / o_tyle / jako @fixed-pair(o_tyle,o_ile)
     to-what-extent.4:
       say: V nie=not doceniłam=underestimate+PAST+i | O [ tego=it ] , | M2 do=to jakiego=which:jaki stopnia=degree@extent-with(do_jakiego_stopnia) | S2 [ moje=my ] własne=own uprzedzenia=preconception+PLURAL | V2 mogą=can | V2b zniekształcić=skew | O2 wyniki=result+PLURAL .
@@ -281,6 +292,7 @@ research:
       not: jakiego stopnia > jaki stopień / jakiego stopień / jakiego stopniu @preposition-takes-case(do,GENITIVE)
     to-what-extent.5:
       say: M w=in jakim=which:jaki stopniu=extent@extent-with(w_jakim_stopniu) | S dokładność=accuracy pani=your:pani+POLITE prognoz=forecast+PLURAL | V zależy=depend | O od=on:od lokalnych=local danych=data meteorologicznych=meteorological ?
+      also: M (V S O / O V S)
     denying-an-inference.1:
       say: S korelacja=correlation między=between dwoma=two zjawiskami=thing:zjawisko+PLURAL | V nie=not oznacza=mean:oznaczać@deny-inference-with(nie_oznacza) , | L2 że=that-clause | S2 jedno=one | V2 powoduje=cause | O2 drugie=other:drugi .
       clauses: 2=O
@@ -293,7 +305,9 @@ research:
     denying-an-inference.3:
       say: S zmiana=change-noun | V jest=be | C prawie=almost niezauważalna=imperceptible , | L2 ale=but | V2 nie=not wynika=follow-logically@deny-inference-with(nie_wynika) | P2 z=from tego=it , | L3 że=that-clause | V3 możemy=can+we | O3 ją=it:ona | V3b zignorować=ignore .
       clauses: 2=main 3=S2
-      also: S V C , L2 P2 V2 , L3 V3 O3 V3b
+      also:
+        - S V C , L2 P2 V2 , L3 V3 O3 V3b
+        - S V C , L2 (V2 P2) , L3 (O3 V3 V3b / V3 V3b O3)
       not: z tego > z to / z tym @preposition-takes-case(z,GENITIVE) / od tego @verb-takes-preposition(wynikać,z)
     denying-an-inference.4:
       say: S znalezienie=find+VERBAL_NOUN | P tutaj=here | Sb tych=this artefaktów=artifact+PLURAL | V nie=not dowodzi=prove@deny-inference-with(nie_dowodzi) , | L2 że=that-clause | P2 tutaj=here | O2 je=they:one | V2 wykonano=make:wykonać+IMPERSONAL .
@@ -372,17 +386,23 @@ diplomacy:
     tactful-refusal.2:
       say: V żałujemy=regret+we , | L2 że=that-clause | V2 nie=not jesteśmy=be+we | C2 w_stanie=able@tactful-refusal-with(nie_być_w_stanie) | V2b dofinansować=subsidize | O2 państwa=your:państwa+POLITE festiwalu=festival | T2 w=in tym=this roku=year .
       clauses: 2=O
-      also: V , L2 ((T2 V2) C2 V2b O2 / V2 C2 (T2 V2b) O2)
+      also:
+        - V , L2 ((T2 V2) C2 V2b O2 / V2 C2 (T2 V2b) O2)
+        - V , L2 V2 C2 V2b T2 O2
       not: w_stanie dofinansować > w_pozycji dofinansować @fixed-expression(być_w_stanie) / w_stanie dofinansujemy / w_stanie dofinansowanie @form-needed(INFINITIVE)
     tactful-refusal.3:
       say: V jestem=be+i | C wzruszona=touched | M waszym=your:wasz zaufaniem=trust-noun , | L2 ale=but | V2 wolałabym=prefer+CONDITIONAL+i@soften-with(wolałabym) | V2b nie=not występować=act:występować | C2 jako=as:jako pośredniczka=intermediary:pośredniczka .
       clauses: 2=main
-      also: C V M , L2 V2 V2b C2
+      also:
+        - C V M , L2 V2 V2b C2
+        - V M C , L2 V2 V2b C2
       not: wolałabym nie występować > wolałbym nie występować @form-matches-speaker / wolałabym nie występuję @one-verb-changes / wolałabym nie występując @form-needed(INFINITIVE)
     tactful-refusal.4:
       say: M chętnie=gladly | V zredagowałbym=edit+CONDITIONAL+i | O [ tę=this ] antologię=anthology , | L2 ale=but | X2 niestety=unfortunately@tactful-refusal-with(niestety) | V2 mam=have+i>be+my | O2 pełny=full grafik=schedule .
       clauses: 2=main
-      also: (M V O / V (M O)) , L2 (X2 V2 O2 / V2 (X2 O2))
+      also:
+        - (M V O / V (M O)) , L2 (X2 V2 O2 / V2 (X2 O2))
+        - chętnie zredagowałbym tę antologię, ale niestety grafik mam pełny.
     tactful-refusal.5:
       say: L2 choć=although:choć | V2 nie=not jesteśmy=be+we | C2 przeciwni=averse | O2 przyszłej=future-adj współpracy=collaboration , | X niestety=unfortunately@tactful-refusal-with(niestety) | V nie=not możemy=can+we | Vb przyjąć=accept | O tych=this warunków=terms .
       also: L2 V2 C2 O2 , (V X Vb O / O (X V) Vb / X (O V) Vb / O X Vb V) / (X V) Vb O , L2 V2 C2 O2
@@ -447,7 +467,7 @@ literature:
       say: V@verb-before-new-subject trwał=last-verb+IMPERFECTIVE>ebb@imperfective-for-ongoing | S odpływ=tide:odpływ , | L2 a=and:a | S2 pusty=empty port=harbor | V2 pachniał=smell+IMPERFECTIVE | M2 solą=salt+INSTRUMENTAL .
       clauses: 2=main
       also: S V , L2 S2 V2 M2
-      not: solą > soli / sól / od soli @verb-takes-case(pachnieć,INSTRUMENTAL)
+      not: solą > soli / sól / z solą @verb-takes-case(pachnieć,INSTRUMENTAL)
     foreshadowing.1:
       say: V nie=not wiedziała=know+PAST+she | T [ jeszcze=yet@foreshadow-with(nie_wiedziała_jeszcze) ] , | L2 że=that-clause | S2 ten=this drobiazg=trifle | V2 zmieni=change+FUTURE@reported-tense-stays | O2 bieg=course-direction jej=her życia=life .
       clauses: 2=O
@@ -521,7 +541,7 @@ layers:
       clauses: 2=O 3=in-S2
       also: X V , L2 S2 , S3 (V3 X3 T3 / X3 (V3 T3) / T3 (X3 V3)) , (V2 T2) P2
     nested-clauses.4:
-      say: V cieszę=glad:cieszyć_się+i się=REFLEXIVE , | L2 że=that-clause | S2 rozdział=chapter , | O3 który=RELATIVE@nested-clauses | S3 [ moja=my ] redaktorka=editor | V3 uważała=consider-regard+PAST | C3 za=as:za zbędny=superfluous , | V2 stał=become+PAST się=REFLEXIVE | C2 ulubionym=favorite [ rozdziałem=chapter ] czytelników=reader+PLURAL .
+      say: V cieszę=glad:cieszyć_się+i się=REFLEXIVE , | L2 że=that-clause | S2 rozdział=chapter , | O3 który=RELATIVE@nested-clauses | S3 [ moja=my ] redaktorka=editor | V3 uważała=consider-regard+PAST | C3 za=as:za zbędny=superfluous , | V2 stał=become+PAST się=REFLEXIVE | C2 ulubionym=favorite rozdziałem=chapter czytelników=reader+PLURAL .
       clauses: 2=O 3=in-S2
       also: V , L2 S2 , O3 (V3 C3) S3 , V2 C2
     nested-clauses.5:
@@ -607,6 +627,7 @@ near-misses:
         - S V O , L2 S2
         - gdyby nie jego nieśmiałość, wszyscy wiedzieliby o jego muzycznych uzdolnieniach.
         - wszyscy wiedzieliby o jego muzycznych uzdolnieniach, gdyby nie jego nieśmiałość.
+        - S , L2 S2 , V O
     on-the-verge.1:
       say: S firma=company | V była=be+PAST | C na=on skraju=verge@on-the-verge-with(na_skraju) upadku=collapse-noun , | L2 gdy=when-link:gdy | S2 [ pewna=some:pewien ] filantropka=philanthropist:filantropka | V2 spłaciła=pay:spłacić+PAST | O2 jej=its:jej długi=debt+PLURAL .
       also: S V C , L2 O2 V2 S2 / L2 S V C , (S2 V2 O2 / O2 V2 S2) / L2 S2 V2 O2 , S V C
@@ -617,6 +638,7 @@ near-misses:
       also:
         - (S (V T) / T S V) O , S2 (T2 V2) C2
         - rzeki te obfitowały niegdyś w ryby, które teraz są na skraju wyginięcia.
+        - (S (V T) / T S V) O , S2 V2 C2 T2
     on-the-verge.3:
       say: T już=already>verge | V miałam=have+PAST+i>about-to+i@on-the-verge-with(już_miałam) | Vb zganić=rebuke | O [ swojego=my:swój ] asystenta=assistant , | L2 gdy=when-link:gdy | V2 zauważyłam=notice+PAST+i | O2 własny=own błąd=mistake .
       also: V T Vb O , L2 V2 O2 / L2 (T V) Vb O , V2 O2 / L2 V2 O2 , (T V) Vb O
@@ -696,7 +718,7 @@ economy:
         - oficyna i budynek główny mają odpowiednio dwanaście i dwadzieścia pokoi.
       not: odpowiednio > odpowiedni / odpowiednia @form-needed(ADVERBIAL) / odpowiedzialnie @word-for-this-sense(odpowiednio,odpowiedzialnie)
     former-and-latter.3:
-      say: L2 jeśli=if | V2 muszę=must+i | V2b wybierać=choose:wybierać | O2 między=between pochlebstwem=flattery a=and:a szczerą=candid krytyką=criticism , | V wolę=prefer+i | O tę=this drugą=latter@former-latter-with(to_pierwsze,tę_drugą) .
+      say: L2 jeśli=if | V2 muszę=must+i | V2b wybierać=choose:wybierać | O2 między=between pochlebstwem=flattery a=and:a szczerą=candid krytyką=criticism , | V wolę=prefer+i | O [ tę=this ] drugą=latter@former-latter-with(to_pierwsze,tę_drugą) .
       also: V O , L2 V2 V2b O2
       not: tę drugą > ta druga / tę druga @object-case(ACCUSATIVE) / tę dwie @former-latter-with(to_pierwsze,tę_drugą)
     former-and-latter.4:
@@ -754,7 +776,9 @@ the-last-word:
     conceding-then-returning.2:
       say: S [ to=it ] | C prawda=truth>true@concede-return-with(to_prawda,jednak) , | L2 że=that-clause | O2 wiele=many zadań=task+PLURAL | V2 można=can:można | V2b zautomatyzować=automate , | L3 jednak=however>but | S3 ludzki=human osąd=judgment | V3 pozostaje=remain:pozostawać | C3 najważniejszy=paramount .
       clauses: 2=Sb 3=main
-      also: S C , L2 (O2 V2-V2b) , ((L3 S3) V3 C3 / S3 V3 L3 C3 / L3 C3 V3 S3 / C3 (V3 L3) S3)
+      also:
+        - S C , L2 (O2 V2-V2b) , ((L3 S3) V3 C3 / S3 V3 L3 C3 / L3 C3 V3 S3 / C3 (V3 L3) S3)
+        - S C , L2 V2 O2 V2b , (L3 S3) V3 C3
     conceding-then-returning.3:
       say: X może=perhaps:może>may@concede-return-with(może_i,ale) [ i=EMPHASIS ] | V jest=be+he | C odludkiem=recluse , | L2 ale=but | T2 nigdy=never | V2 nie=not odmówił=refuse+PAST+he | O2 pomocy=help-noun>help | R2 sąsiadowi=neighbor+DATIVE .
       clauses: 2=main

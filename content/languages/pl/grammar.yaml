@@ -257,7 +257,7 @@ notes:
   linker-takes-first-place: $1 zajmuje pierwsze miejsce w zdaniu, więc zaraz potem stoi czasownik.
   correlative-opens-main: $1 nawiązuje do poprzedniego zdania i wprowadza to, co z niego wynika.
   relative-word-first: Wyraz odsyłający do rzeczownika otwiera zdanie przydawkowe, bez względu na swoją rolę w nim.
-  opener-first: $1 otwiera swoje zdanie bez względu na rolę, jaką w nim pełni, i pociąga za sobą związane z sobą wyrazy.
+  opener-first: $1 otwiera swoje zdanie bez względu na rolę, jaką w nim pełni, i pociąga za sobą swoje określenia.
   relative-after-noun: Najpierw nazwij osobę lub rzecz. Zdanie, które ją opisuje, stoi po niej.
   relative-before-noun: Najpierw stoi całe zdanie opisujące, a po nim rzeczownik, którego dotyczy.
   clause-before-main: Zdanie, które daje tło, stoi pierwsze i prowadzi do głównej myśli.

@@ -8,12 +8,12 @@ quotes: „ ”
 readings: none
 dictionary: pl
 accepted-words: Mia Mii Mią Mię Mio Novak Anki celebryta celebrytą przeciwskuteczny przeciwskuteczna nieświadka perfektu
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first
   X=QUESTION: question-particle-first(czy)
-  X=REFLEXIVE: pronoun-attached-after-verb pronoun-before-verb
+  X=REFLEXIVE: clitic-second clitic-cluster pronoun-before-verb pronoun-attached-after-verb
   X=please: courtesy-before-verb courtesy-last
   X=yes,no,sorry,excuse-me,thank-you,congratulations: response-first
   X=mia,ms-novak,nina,sara,leo,mr-silva,omar,tom: address-first address-last

@@ -63,7 +63,7 @@ level.A2.name: Podstawowy
 level.A2.can: Umiem mówić o przeszłości i planach oraz podawać powody.
 level.B1.name: Średnio zaawansowany
 level.B1.can: Umiem łączyć myśli, stawiać warunki i przytaczać cudze słowa.
-level.B2.name: Średni wyższy
+level.B2.name: Wyższy średnio zaawansowany
 level.B2.can: Umiem snuć przypuszczenia, wyrażać żal i argumentować.
 level.C1.name: Zaawansowany
 level.C1.can: Umiem podkreślić to, co ważne, zgłosić zastrzeżenie i negocjować.

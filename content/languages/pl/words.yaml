@@ -426,7 +426,7 @@ honk: trąbić
 huddle: kulić się
 hug: przytulić
 hunt: polować
-hurt-injure: uszkodzić
+hurt-injure: zranić
 identify: rozpoznać
 ignore: zignorować
 include: obejmować
@@ -1565,8 +1565,8 @@ top: szczyt
 tourist: turysta
 towel: ręcznik
 town: miasto
-traffic: ruch
-traffic-light: światło
+traffic: ruch uliczny
+traffic-light: sygnalizacja świetlna
 train: pociąg
 tram: tramwaj
 traveler: podróżny
@@ -1977,7 +1977,7 @@ anyway: i tak
 at-first: początkowo
 at-least: co najmniej
 at-that-time: wtedy
-away: precz
+away: w dal
 back: z powrotem
 barely: ledwo
 beforehand: wcześniej
@@ -2044,7 +2044,7 @@ nervously: nerwowo
 never: nigdy
 nevertheless: mimo to
 normally: zwykle
-notoriously: notorycznie
+notoriously: jak powszechnie wiadomo
 now: teraz
 of-course: oczywiście
 often: często
@@ -2071,7 +2071,7 @@ really: naprawdę
 reluctantly: niechętnie
 respectively: odpowiednio
 right-direction: w prawo
-secretly: w duchu
+secretly: potajemnie
 seldom: rzadko
 significantly: znacznie
 silently: bez słowa
