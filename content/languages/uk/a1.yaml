@@ -23,7 +23,7 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S Мія=mia | V п’є=drink@verb-agrees | O чай=tea .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: п’є > п’ю / п’ють / пити @verb-agrees
     who-does-what.2:
       say: S [ я=i ] | V говорю=speak@verb-agrees | M англійською=english+INSTRUMENTAL@verb-takes-case(говорити,INSTRUMENTAL) .
@@ -35,11 +35,11 @@ first-sentences:
       not: нам потрібне > ми потрібне @experiencer-case(DATIVE) / нам потрібна / нам потрібен @word-agrees-with(потрібне,таксі)
     who-does-what.4:
       say: S Омар=omar | V купує=buy:купувати@verb-agrees | O хліб=bread .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: купує > купую / купують / купувати @verb-agrees
     who-does-what.5:
       say: S діти=child+PLURAL | V їдять=eat@verb-agrees | O яблука=apple+PLURAL .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: їдять яблука > їсть яблука / їсти яблука @verb-agrees / їдять яблуками @object-case(ACCUSATIVE)
     who-someone-is.1:
       say: S Сара=sara — | C лікарка=doctor:лікарка@no-verb-be .
@@ -122,7 +122,7 @@ daily-life:
       not: о дев’ятій > дев’ятій @word-needed(о) / о дев’ять / о дев’ята @preposition-takes-case(о,LOCATIVE)
     saying-when.4:
       say: S [ ми=we ] | V граємо=play | O у=in@verb-takes-preposition(грати,у) футбол=soccer | T щонеділі=every+sunday@form-of-word(неділя,щонеділі) .
-      also: (S V O T)
+      also: (S (V O T) / T S (V O) / O S (V T) / (T O) (S V) / V S (O T) / T V S O)
       not: щонеділі > неділя @form-of-word(неділя,щонеділі) / на щонеділі @word-not-needed(на) / о щонеділі @word-not-needed(о)
     saying-when.5:
       say: S він=he | V пише=write | T вночі=at+night@form-of-word(ніч,вночі) .
@@ -193,11 +193,11 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S [ я=i ] | X не=not@negation-with(не) | V їм=eat | O м’яса=meat+GENITIVE@negation-case(GENITIVE) .
-      also: (S X-V O)
+      also: (S (X-V O) / O (S X-V) / X V S O)
       not: не їм > ні їм @word-for-this-sense(не,ні) / немає їм @negation-with(не) / не їсти @verb-agrees
     saying-no.2:
       say: S Мія=mia | X не=not@negation-with(не) | V п’є=drink | O кави=coffee+GENITIVE@negation-case(GENITIVE) .
-      also: (S X-V O)
+      also: (S (X-V O) / O (S X-V) / X V S O)
       not: не п’є кави > п’є кави не @negation-before-verb / ні п’є кави @word-for-this-sense(не,ні) / не п’є кава @negation-case(GENITIVE)
     saying-no.3:
       say: X вибачте=sorry , | S [ я=i ] | Xb не=not@negation-with(не) | V розумію=understand .
@@ -233,7 +233,7 @@ yes-and-no:
       notes: question-by-intonation no-verb-be
     yes-no-questions.5:
       say: X [ чи=QUESTION@question-with(чи) ] | S вони=they | V знають=know | O адресу=address+ACCUSATIVE ?
-      also: X (S V O)
+      also: X (S (V O) / O (S V) / V S O)
       not: чи вони знають > вони знають чи @question-particle-first(чи) / чи вони знає / чи вони знати @verb-agrees
     story.1:
       say: S кішка=cat | X не=not | V їсть=eat , | L2 і=and | S2 пан_Сілва=mr-silva | V2 телефонує=call | R2 Сарі=sara+DATIVE .
@@ -287,7 +287,7 @@ family:
       not: у Тома > у Том / у Томові @preposition-takes-case(у,GENITIVE) / Тома @word-needed(у)
     having-something.2:
       say: S [ я=i ] | V маю=have@have-with(мати) | O старшого_брата=older-brother+ACCUSATIVE@animate-object .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: маю старшого_брата > маю старший_брат @animate-object / має старшого_брата @verb-agrees / є старшого_брата @have-with(маю)
     having-something.3:
       say: E у=at вас=you:ви+GENITIVE | V є=exist>have@have-as-existence(є) | S діти=child+PLURAL ?
@@ -295,7 +295,7 @@ family:
       not: у вас > у ви / у вам @preposition-takes-case(у,GENITIVE) / вас @word-needed(у)
     having-something.4:
       say: S вони=they | V мають=have@have-with(мати) | O доньку=daughter+ACCUSATIVE .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: мають доньку > мають донька @object-case(ACCUSATIVE) / має доньку @verb-agrees / є доньку @have-with(мають)
     having-something.5:
       say: E у=at нас=we+GENITIVE | V немає=not+exist>not+have@absence-with(немає) | S машини=car+GENITIVE@negation-case(GENITIVE) .
@@ -324,7 +324,7 @@ family:
     whose-it-is.5:
       say: S наші=our@possessive-agrees батьки=parent | V мають=have | O ферму=farm+ACCUSATIVE .
       also:
-        - (S V O)
+        - (S (V O) / O (S V) / V S O)
         - батьки наші мають ферму.
       not: наші > наш / наша / наше @possessive-agrees
     story.1:
@@ -390,11 +390,13 @@ at-home:
       not: чисті > чистий / чиста / чисто @adjective-agrees
     describing-things.5:
       say: S [ я=i ] | M дуже=very | C втомлена=tired+FEMININE@form-matches-speaker .
-      also: (S M C)
+      also: S (M C) / M S C / C S M
       not: втомлена > втомлений / втомлене / втомлені @form-matches-speaker
     what-is-there.1:
       say: P у=in саду=garden+LOCATIVE | V [ є=exist@existence-with(є) ] | S@new-subject-last дерево=tree .
-      also: P S V / V (P S)
+      also:
+        - P S V / V (P S)
+        - S V P
       not: саду є > саду бути @existence-with(є) / сад є / садом є @location-case(LOCATIVE)
     what-is-there.2:
       say: P на=on полиці=shelf+LOCATIVE | V [ є=exist@existence-with(є) ] | S@new-subject-last чашки=cup+PLURAL .
@@ -412,6 +414,7 @@ at-home:
       also:
         - P S V / S V P
         - у кімнаті моїй є миша!
+        - V P S
       not: миша > мишу / мишею / мишам @subject-case(NOMINATIVE)
     story.1:
       say: S квартира=apartment Мії=mia+GENITIVE | C гарна=nice , | L2 але=but | P2 там=there | V2 немає=not+exist>exist+none | S2 стільців=chair+GENITIVE .
@@ -461,36 +464,38 @@ food:
   sentences:
     liking-things.1:
       say: S [ я=i ] | V люблю=like:любити@like-with(любити) | O шоколад=chocolate .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: люблю > любить / любити @verb-agrees / подобаюся @liked-thing-is-subject(подобатися)
     liking-things.2:
       say: S [ ти=you ] | V любиш=like:любити@like-with(любити) | O сир=cheese ?
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: любиш > любить / люблю @verb-agrees / подобаєшся @liked-thing-is-subject(подобатися)
     liking-things.3:
       say: S [ моя=my ] донька=daughter | X не=not | V любить=like:любити@like-with(любити) | O овочів=vegetable+GENITIVE@negation-case(GENITIVE) .
       also:
-        - (S X-V O)
+        - (S (X-V O) / O (S X-V) / X V S O)
         - донька моя не любить овочів.
     liking-things.4:
       say: E нам=we+DATIVE@experiencer-case(DATIVE) | V подобається=like@liked-thing-is-subject(подобатися) | S цей=this ресторан=restaurant .
-      also: (E V S)
+      also:
+        - (E V S)
+        - ресторан цей нам подобається.
       not: нам подобається > ми подобається @experiencer-case(DATIVE) / ми подобаємося / нам подобаються @liked-thing-is-subject(подобатися)
     liking-things.5:
       say: S діти=child+PLURAL | V обожнюють=love:обожнювати@like-with(обожнювати) | O морозиво=ice-cream .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: діти обожнюють > дітям обожнюють @like-with(обожнювати) / діти обожнює / діти обожнювати @verb-agrees
     wanting-and-ordering.1:
       say: S [ я=i ] | V хочу=want@want-with(хотіти) | O бутерброд=sandwich .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: хочу > хоче / хотіти / хочеш @verb-agrees
     wanting-and-ordering.2:
       say: S [ ви=you:ви+POLITE ] | V хочете=want@want-with(хотіти) | O цукру=sugar+GENITIVE@partitive-amount(цукру) ?
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: хочете > хочеш / хочуть / хотіти @verb-agrees
     wanting-and-ordering.3:
       say: S вона=she | X не=not | V хоче=want@want-with(хотіти) | O рису=rice+GENITIVE@negation-case(GENITIVE) .
-      also: (S X-V O)
+      also: (S (X-V O) / O (S X-V) / X V S O)
       not: хоче рису > хочу рису / хочуть рису @verb-agrees / хоче рисом @negation-case(GENITIVE)
     wanting-and-ordering.4:
       say: R@pronoun-early [ мені=i+DATIVE@receiver-case(DATIVE) ] | O@focus-last салат=salad , | X будь_ласка=please@request-with(будь_ласка) .
@@ -498,12 +503,13 @@ food:
       not: мені салат > я салат / мене салат @receiver-case(DATIVE) / мені салатом @object-case(ACCUSATIVE)
       notes: left-unsaid
     wanting-and-ordering.5:
-      say: S ми=we | V хотіли=want б=CONDITIONAL@soften-with(б) | O сік=juice , | X [ будь_ласка=please ] .
+      say: S ми=we | V хотіли=want б=CONDITIONAL@soften-with(б) | O соку=juice+GENITIVE@partitive-amount(соку) , | X [ будь_ласка=please ] .
       also:
         - X , S V O / S V , X , O / S O V , X
-        - ми б хотіли сік, будь ласка.
-        - будь ласка, ми б хотіли сік.
-        - ми б хотіли, будь ласка, сік.
+        - ми б хотіли соку, будь ласка.
+        - будь ласка, ми б хотіли соку.
+        - ми б хотіли, будь ласка, соку.
+        - V O , X / X , V O ~S
     story.1:
       say: S Сара=sara | C голодна=hungry | L2 і=and | V2 хоче=want | O2 супу=soup+GENITIVE .
       clauses: 2=main
@@ -550,8 +556,9 @@ shopping:
     what-kind.1:
       say: S [ я=i ] | V хочу=want | O білу=white+ACCUSATIVE@adjective-agrees сорочку=shirt+ACCUSATIVE .
       also:
-        - (S V O)
+        - (S (V O) / O (S V) / V S O)
         - я хочу сорочку білу.
+        - сорочку я хочу білу.
       not: білу > біла / білий / біле @adjective-agrees
     what-kind.2:
       say: E Ніні=nina+DATIVE | V потрібні=necessary>need | S нові=new+PLURAL@adjective-agrees черевики=shoe+PLURAL .
@@ -576,9 +583,11 @@ shopping:
       also:
         - це ціна хороша.
         - хороша це ціна.
+        - хороша ціна.
+        - ціна хороша.
     counting-and-amounts.1:
       say: S Том=tom | V купує=buy:купувати | O три=three помідори=tomato+PLURAL@number-takes-form(три,PLURAL) .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
       not: помідори > помідор / помідора @number-takes-form(три,PLURAL) / помідорами @object-case(ACCUSATIVE)
     counting-and-amounts.2:
       say: E нам=we+DATIVE | V потрібно=necessary>need | S шість=six яєць=egg+PLURAL+GENITIVE@number-takes-form(шість,GENITIVE) .
@@ -591,6 +600,8 @@ shopping:
       also:
         - O S V / S O V
         - я би хотів дві пляшки води.
+        - V O ~S
+        - я хотів би води дві пляшки.
       not: дві пляшки води > два пляшки води @noun-gender(пляшка,FEMININE) / дві пляшка води @number-takes-form(дві,PLURAL) / дві пляшки вода @number-takes-form(пляшка,GENITIVE)
     counting-and-amounts.4:
       say: P на=on цій=this вулиці=street+LOCATIVE | V [ є=exist ] | S@new-subject-last багато=many магазинів=store+PLURAL+GENITIVE@number-takes-form(багато,GENITIVE) .
@@ -598,13 +609,15 @@ shopping:
         - (S V) P
         - магазинів на цій вулиці багато.
         - на цій вулиці магазинів багато.
+        - V P S
       not: магазинів > магазини / магазин / магазинах @number-takes-form(багато,GENITIVE)
     counting-and-amounts.5:
       say: S [ я=i ] | V маю=have | O трохи=a-little грошей=money+GENITIVE@number-takes-form(трохи,GENITIVE) .
       also:
-        - (S V O)
+        - (S (V O) / O (S V) / V S O)
         - я маю грошей трохи.
         - грошей я трохи маю.
+        - грошей я маю трохи.
     story.1:
       say: S Лео=leo | V хоче=want | O нове=new пальто=coat .
     story.2:
@@ -649,7 +662,9 @@ getting-to-know-you:
       not: що ти вивчаєш > хто ти вивчаєш @animate-or-thing(хто,що) / що ти вивчає / що ти вивчати @verb-agrees
     asking-what-who.2:
       say: M як=how>what@fixed-expression(як_вас_звати) | O вас=you:ви+ACCUSATIVE>your | V звати=call-name:звати>name ?
-      also: O M V / M V O
+      also:
+        - O M V / M V O
+        - V O M / O V M
       not: як вас > що вас / як ви / як ваш @fixed-expression(як_вас_звати)
     asking-what-who.3:
       say: C хто=who | S та=that висока=tall жінка=woman ?
@@ -658,16 +673,16 @@ getting-to-know-you:
       notes: no-verb-be
     asking-what-who.4:
       say: O що=what | V означає=mean | S це=this слово=word ?
-      also:
-        - O S V / S O V
-        - що це означає слово?
+      also: O S V / S O V
       not: що означає > хто означає @animate-or-thing(хто,що) / що означати / що означають @verb-agrees
     asking-what-who.5:
       say: S хто=who | V має=have | O запитання=question ?
       also: S O V / O S V
     asking-where-when.1:
       say: P де=where | S [ ти=you ] | V живеш=live ?
-      also: S P V / P V S / V S P
+      also:
+        - S P V / P V S / V S P
+        - S V P
       not: де ти живеш > куди ти живеш @word-for-this-sense(де,куди) / де ти живе / де ти жити @verb-agrees
     asking-where-when.2:
       say: T коли=when | V починається=start:починатися@transitive-pair(починатися,починати) | S вечірка=party ?
@@ -748,11 +763,11 @@ in-town:
       not: аеропорту > аеропорт / аеропорті / аеропортом @preposition-takes-case(до,GENITIVE)
     going-and-coming.4:
       say: T щосуботи=every+saturday | S [ ми=we ] | V ходимо=go:ходити@motion-verb-kind(ходити) | P на=to:на@destination-marker(на) пляж=beach+ACCUSATIVE .
-      also: (T S V P)
+      also: (S (V P T) / T S (V P) / P S (V T) / (T P) (S V) / V S (P T) / T V S P)
       not: на пляж > на пляжем @destination-case(ACCUSATIVE) / до пляж @preposition-takes-case(до,GENITIVE) / пляж @word-needed(на)
     going-and-coming.5:
       say: S [ я=i ] | V ходжу=go:ходити>walk | M [ пішки=walk+PART ] | P від=from@source-marker(від) вокзалу=station+GENITIVE | Pb до=to офісу=office+GENITIVE .
-      also: S (V M P-Pb) / P Pb (S V M) / S (V M) Pb P / P S (V M Pb) / Pb S (V M P)
+      also: S (V M P-Pb) / P Pb S (V M) / S (V M) Pb P / S V Pb P M / (P S) (V M Pb) / Pb S (V M P)
     giving-instructions.1:
       say: V відчиніть=open:відчинити+IMPERATIVE@command-form | O двері=door , | X [ будь_ласка=please ] .
       also: X , (V O) / V , X , O / O V , X / O , X , V
@@ -822,7 +837,7 @@ free-time:
   sentences:
     being-able.1:
       say: S [ я=i ] | V вмію=can:вміти@skill-or-possibility(вміти,могти) | Vb плавати=swim+INFINITIVE .
-      also: (S V Vb)
+      also: S Vb V / Vb (S V) / V S Vb
       not: вмію плавати > вмію плаваю @verb-form-after(вмію,INFINITIVE) / вміє плавати / вміти плавати @verb-agrees
     being-able.2:
       say: S Омар=omar | V уміє=can:вміти@skill-or-possibility(вміти,могти) | Vb грати=play-music+INFINITIVE | O на=on@verb-takes-preposition(грати,на) гітарі=guitar+LOCATIVE .
@@ -830,7 +845,7 @@ free-time:
       not: грати на гітарі > грає на гітарі @verb-form-after(уміє,INFINITIVE) / грати гітару / грати в гітарі @verb-takes-preposition(грати,на)
     being-able.3:
       say: S [ ти=you ] | V вмієш=can:вміти@ability-with(вміти) | Vb танцювати=dance+INFINITIVE ?
-      also: (S V Vb)
+      also: S Vb V / Vb S V / V S Vb
       not: вмієш танцювати > вмієш танцює @verb-form-after(вмієш,INFINITIVE) / вміє танцювати / вміти танцювати @verb-agrees
     being-able.4:
       say: S [ мій=my ] батько=father | X не=not | V вміє=can:вміти@ability-with(вміти) | Vb співати=sing+INFINITIVE .
@@ -839,7 +854,7 @@ free-time:
         - батько мій не вміє співати.
     being-able.5:
       say: S [ ми=we ] | V можемо=can@skill-or-possibility(вміти,могти) | Vb прийти=come+INFINITIVE | T завтра=tomorrow .
-      also: (S V Vb T)
+      also: (S T) (V Vb) / S V T Vb / S Vb V T / Vb S V T / (Vb T) S V
       not: можемо прийти > вміємо прийти @skill-or-possibility(вміти,могти) / можемо прийде @verb-form-after(можемо,INFINITIVE) / можуть прийти @verb-agrees
     how-often.1:
       say: S Лео=leo | T часто=often | V подорожує=travel@present-for-habit .
@@ -851,14 +866,14 @@ free-time:
       not: читаю щодня > прочитаю щодня @form-needed(IMPERFECTIVE) / читаю у щодня @word-not-needed(у) / читаю кожен щодня @word-not-needed(кожен)
     how-often.3:
       say: S [ ми=we ] | T іноді=sometimes | V дивимося=watch@present-for-habit | O старі=old фільми=movie+PLURAL .
-      also: (S T V O)
+      also: (S T) (V O) / S V T O / S V O T / O S (T V) / S O T V
     how-often.4:
       say: S вона=she | T завжди=always | V слухає=listen@verb-takes-direct-object(слухати) | O музику=music+ACCUSATIVE | P в=in машині=car+LOCATIVE .
-      also: S (T V O P) / P S (T V O) / O (S P T) V / O (S P) V T / O S T V P / T S (V O P)
+      also: S T (V O P) / (S P) T (V O) / S V O (P T) / S V T O P / (S O) T V P / O (S P) T V / O S V (P T) / P S V O T / T S V O P / T P S V O
       not: слухає музику > послухати музику @present-for-habit / слухає до музику @verb-takes-direct-object(слухати) / слухає музика @object-case(ACCUSATIVE)
     how-often.5:
       say: S вони=they | V грають=play | O у=in теніс=tennis | T раз=once на=on>every@fixed-expression(раз_на_тиждень) тиждень=week .
-      also: (S V O T)
+      also: (S (V O T) / T S (V O) / O S (V T) / (T O) (S V) / V S (O T) / T V S O)
       not: раз на тиждень > раз на тижня / разом на тиждень / раз тиждень @fixed-expression(раз_на_тиждень)
     story.1:
       say: S Ніна=nina | T часто=often | V ходить=go:ходити | P на=to:на річку=river , | L2 але=but | X2 не=not | V2 вміє=can:вміти | V2b плавати=swim .

@@ -27,7 +27,9 @@ people-and-things:
     one-who-does.1:
       say: S [ я=i ] | V знаю=know-person | O механіка=mechanic , | S2 який=RELATIVE@relative-word-form | V2 ремонтує=repair:ремонтувати | O2 старі=old мотоцикли=motorcycle .
       clauses: 2=in-O
-      also: (S V) O , S2 (V2 O2)
+      also:
+        - (S V) O , S2 (V2 O2)
+        - O , S2 V2 O2 , S V
       not: який > якого / яка / які @relative-word-form
     one-who-does.2:
       say: S жінка=woman , | S2 яка=RELATIVE+FEMININE@relative-with(яка) | V2 живе=live | P2 нагорі=upstairs , — | C архітекторка=architect:архітекторка .
@@ -56,7 +58,7 @@ people-and-things:
     thing-acted-on.2:
       say: S [ я=i ] | V не=not можу=can | Vb відкрити=open:відкрити | O документ=document , | O2 який=RELATIVE+ACCUSATIVE@relative-with(який) | S2 ви=you:ви | V2 надіслали=send+PAST .
       clauses: 2=in-O
-      also: S V Vb O , O2 (S2 V2) / O , O2 S2 V2 , (S V Vb)
+      also: S V Vb O , O2 (S2 V2) / O , O2 S2 V2 , (S V Vb / S Vb V / Vb S V)
     thing-acted-on.3:
       say: P на=on>wear Сарі=sara | S@new-subject-last намисто=necklace , | O2 яке=RELATIVE+NEUTER@relative-word-form | R2 [ їй=she+DATIVE ] | V2 подарував=give:подарувати+PAST | S2 Омар=omar .
       clauses: 2=in-S
@@ -65,7 +67,9 @@ people-and-things:
     thing-acted-on.4:
       say: S бухгалтер=accountant , | O2 якого=RELATIVE+ACCUSATIVE@animate-object | S2 ми=we | V2 найняли=hire+PAST , | C дуже=very надійний=reliable .
       clauses: 2=in-S
-      also: S , O2 V2 S2 , C
+      also:
+        - S , O2 V2 S2 , C
+        - C S , O2 S2 V2
       not: якого > який @animate-object / якому / яким @relative-word-form
     thing-acted-on.5:
       say: P де=where | S@focus-last сувеніри=souvenir , | O2 які=RELATIVE+PLURAL@relative-with(які) | S2 ти=you | V2 купив=buy+PAST ?
@@ -111,11 +115,13 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 якщо=if@condition-with(якщо) | T2 завтра=tomorrow | V2 буде=be+FUTURE>rain-verb | S2 дощ=rain>rain-verb , | S [ ми=we ] | V скасуємо=cancel+FUTURE | O пікнік=picnic .
-      also: L2 (T2 V2 S2) , (S V O) / (S V O) , L2 (T2 V2 S2)
+      also:
+        - L2 (T2 V2 S2) , (S (V O) / O (S V) / V S O) / (S (V O) / O (S V) / V S O) , L2 (T2 V2 S2)
+        - T2 , L2 V2 S2 , S V O / S , L2 T2 V2 S2 , V O
       not: якщо завтра буде > якби завтра буде @word-for-this-sense(якщо,якби) / чи завтра буде @word-for-this-sense(якщо,чи) / якщо завтра був @tense-matches-time
     real-condition.2:
       say: L2 якщо=if@condition-with(якщо) | S2 [ ви=you:ви ] | V2 зареєструєтеся=register+FUTURE | T2 сьогодні=today , | L [ то=then:то ] | V отримаєте=get+FUTURE+you | O знижку=discount .
-      also: L2 (S2 V2 T2) , L (V O) / S2 (V O) , L2 (V2 T2) / L2 (V2 T2) , L S2 V O / V O , L2 S2 (V2 T2)
+      also: L2 (S2 (V2 T2) / T2 S2 V2) , L (V O) / S2 (V O) , L2 (V2 T2) / L2 (V2 T2) , L S2 V O / V O , L2 S2 (V2 T2)
       not: якщо > якби @word-for-this-sense(якщо,якби) / чи / щоб @condition-with(якщо)
     real-condition.3:
       say: M негайно=immediately | V зателефонуйте=call:зателефонувати+IMPERATIVE | R [ мені=i+DATIVE ] , | L2 якщо=if@condition-with(якщо) | S2 біль=pain | V2 посилиться=grow:посилитися+FUTURE>become+bad .
@@ -128,26 +134,28 @@ arrangements:
       say: X [ чи=QUESTION ] | V зможу=can:змогти+FUTURE | S [ я=i ] | Vb повернути=return:повернути>get | O гроші=money>refund , | L2 якщо=if@condition-with(якщо) | S2 сандалі=sandal | V2 не=not підійдуть=fit+FUTURE ?
       also: X (V S) (Vb O) , L2 (S2 V2) / L2 (S2 V2) , X (V S) (Vb O)
     exception-or-requirement.1:
-      say: S [ я=i ] | V не=not телефонуватиму=call+FUTURE | R тобі=you+DATIVE , | L2 хіба_що=unless@unless-with(хіба_що) | V2 буде=be+FUTURE | S2 щось=something термінове=urgent .
-      also: (S V R) , L2 (V2 S2)
+      say: S [ я=i ] | V не=not телефонуватиму=call+FUTURE | R [ тобі=you+DATIVE ] , | L2 хіба_що=unless@unless-with(хіба_що) | V2 [ буде=be+FUTURE ] | S2 щось=something термінове=urgent .
+      also: (S (V R) / R S V) , L2 (V2 S2)
       not: хіба_що > крім / без / замість @unless-with(хіба_що)
     exception-or-requirement.2:
       say: S [ ти=you ] | V можеш=can>may-allowed | Vb узяти=take:узяти>borrow | O мій=my фургон=van , | L2 якщо=if>as-long-as@provided-with(якщо_тільки) [ тільки=only:тільки ] | V2 їздитимеш=drive:їздити+FUTURE+you | M2 обережно=carefully .
       also:
-        - (S V-Vb O) , L2 (V2 M2) / L2 (V2 M2) , S V Vb O / V Vb O , L2 S (V2 M2) / L2 S (V2 M2) , V Vb O
+        - (S (V-Vb O) / O (S V-Vb)) , L2 (V2 M2) / L2 (V2 M2) , S V Vb O / V Vb O , L2 S (V2 M2) / L2 S (V2 M2) , V Vb O
         - ти можеш узяти мій фургон, тільки якщо їздитимеш обережно.
         - ти можеш узяти мій фургон, тільки якщо обережно їздитимеш.
+        - можеш узяти мій фургон, тільки якщо ти їздитимеш обережно.
     exception-or-requirement.3:
       say: S [ ми=we ] | V не=not отримаємо=get+FUTURE | O столика=table:столик , | L2 якщо=if>unless@unless-with(якщо_не) | V2 не=not забронюємо=book-verb+FUTURE>reservation | O2 [ його=it ] .
-      also: (S V O) , L2 (V2 O2) / L2 S V2 O , (V O2) / L2 V2 O , S (V O2) / L2 (V2 O2) , (S V O) / L2 S (V2 O2) , (V O)
+      also: (S (V O) / O (S V) / V S O) , L2 (V2 O2) / L2 S V2 O , (V O2) / L2 V2 O , S (V O2) / L2 (V2 O2) , (S (V O) / O (S V) / V S O) / L2 S (V2 O2) , (V O)
       not: якщо не забронюємо > якби не забронюємо @word-for-this-sense(якщо,якби) / якщо забронюємо не @negation-before-verb / без забронюємо @unless-with(якщо_не)
     exception-or-requirement.4:
-      say: V@verb-before-new-subject підійде=fit+FUTURE>fine-acceptable | S будь-який=any хостел=hostel , | L2 якщо=if>as-long-as@provided-with(якщо_тільки) [ тільки=only:тільки ] | S2 він=it | C2 чистий=clean .
+      say: V@verb-before-new-subject підійде=fit+FUTURE>fine-acceptable | S будь-який=any хостел=hostel , | L2 якщо=if>as-long-as@provided-with(якщо_тільки) [ тільки=only:тільки ] | S2 [ він=it ] | C2 чистий=clean .
       also:
         - S V , L2 S2 C2 / S , L2 S2 C2 , V
         - підійде будь-який хостел, якщо він тільки чистий.
         - підійде будь-який хостел, тільки якщо він чистий.
         - будь-який хостел підійде, тільки якщо він чистий.
+        - якщо тільки хостел чистий, підійде будь-який.
     exception-or-requirement.5:
       say: S оркестр=orchestra | V гратиме=play-music+FUTURE | P просто_неба=outdoors , | L2 якщо=if>unless@unless-with(якщо_не) | V2 не=not буде=be+FUTURE>exist | S2 бурі=storm+GENITIVE .
       also: (S V P) , L2 (V2 S2) / L2 (V2 S2) , (S V P)
@@ -193,22 +201,29 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S я=i | V прасував=iron-verb+PAST+IMPERFECTIVE@background-and-event(прасував,задзвонив) | O сорочку=shirt , | L2 коли=when-link | V2 задзвонив=ring-verb+PAST+PERFECTIVE | S2 телефон=phone .
-      also: (S V O) , L2 (V2 S2) / L2 (V2 S2) , S (V O) / L2 S V O , (V2 S2)
+      also:
+        - (S (V O) / O (S V) / V S O) , L2 (V2 S2) / L2 (V2 S2) , S (V O) / L2 S V O , (V2 S2)
+        - (V2 S2) , L2 S V O
       not: прасував > був прасувати @imperfective-for-ongoing / прасуватиму @tense-matches-time / прасувати @form-needed(PAST)
     background-and-event.2:
       say: S Ніна=nina | V травмувала=hurt-injure+PAST | O зап’ястя=wrist , | L2 коли=when-link>while | V2 грала=play+PAST+IMPERFECTIVE@imperfective-for-ongoing | O2 в=in теніс=tennis .
-      also: (S V O) , L2 (V2 O2) / L2 S V2 O2 , V O / L2 V2 O2 , S V O / S , L2 V2 O2 , V O
+      also:
+        - (S (V O) / O (S V) / V S O) , L2 (V2 O2) / L2 S V2 O2 , V O / L2 V2 O2 , S V O / S , L2 V2 O2 , V O
+        - L2 S V2 O2 , O V
+        - S V2 O2 , L2 V O
       not: грала > грає / гратиме @tense-matches-time / грав @verb-agrees-gender
     background-and-event.3:
       say: S ми=we | V переїжджали=cross:переїжджати+PAST+IMPERFECTIVE@background-and-event(переїжджали,заглух) | O міст=bridge , | L2 коли=when-link | V2 заглух=stop:заглухнути+PAST+PERFECTIVE | S2 двигун=engine .
-      also: (S V O) , L2 (V2 S2) / L2 (V2 S2) , S (V O) / L2 S V O , (V2 S2) / (V2 S2) , L2 S V O
+      also: (S (V O) / O (S V) / V S O) , L2 (V2 S2) / L2 (V2 S2) , S (V O) / L2 S V O , (V2 S2) / (V2 S2) , L2 S V O
     background-and-event.4:
       say: L2 поки=while | S2 всі=everyone | V2 спали=sleep+PAST+IMPERFECTIVE@background-and-event(спали,заліз) , | P у=into будинок=house | V@verb-before-new-subject заліз=enter:залізти+PAST+PERFECTIVE | S грабіжник=burglar .
       also: L2 S2 V2 , (P V S) / (P V S) , L2 S2 V2 / S , L2 S2 V2 , V P
       not: спали > поспали @imperfective-for-ongoing / спатимуть @tense-matches-time / спав @verb-agrees
     background-and-event.5:
       say: O що=what | S ви=you:ви | V робили=do+PAST+IMPERFECTIVE@background-and-event(робили,почули) , | L2 коли=when-link | V2 почули=hear:почути+PAST+PERFECTIVE | O2 вибух=explosion ?
-      also: (O S) V , L2 (V2 O2) / L2 V2 O2 , O S V / L2 S V2 O2 , O V / O V , L2 S V2 O2
+      also:
+        - (O S) V , L2 (V2 O2) / L2 V2 O2 , O S V / L2 S V2 O2 , O V / O V , L2 S V2 O2
+        - S , L2 V2 O2 , O V
     before-after-doing.1:
       say: V помий=wash:помити+IMPERATIVE | O руки=hand , | L2 перш_ніж=before:перш_ніж@before-with(перш_ніж) | V2 торкатися=touch+INFINITIVE | O2 рани=wound+GENITIVE@verb-takes-case(торкатися,GENITIVE) .
       also: (V O) , L2 (V2 O2) / L2 (V2 O2) , (V O)
@@ -216,17 +231,21 @@ what-happened:
     before-after-doing.2:
       say: L2 після_того_як=after:після_того_як@after-with(після_того_як) | S2 Мія=mia | V2 розпакувала=unpack+PAST | O2 валізу=suitcase , | S [ вона=she ] | M трохи=a-little>short | V подрімала=nap:подрімати+PAST .
       also: L2 S2 (V2 O2) , S (M V) / S2 (M V) , L2 S V2 O2 / L2 S V2 O2 , S2 (M V) / S2 , L2 V2 O2 , (M V)
-      not: після_того_як > після / потім / пізніше @after-with(після_того_як)
+      not: після_того_як > після / після що / по @after-with(після_того_як)
     before-after-doing.3:
       say: S [ я=i ] | T завжди=always | V перевіряю=check:перевіряти | O прогноз=forecast , | L2 перш_ніж=before:перш_ніж@before-with(перш_ніж) | V2 іти=go+INFINITIVE | V2b рибалити=fish-verb .
-      also: (S T V O) , L2 V2 V2b / L2 V2 V2b , S (T V O) / S , L2 V2 V2b , T V O / S T , L2 V2 V2b , V O
-      not: іти > ідучи / ішов / іди @verb-form-after(перш_ніж,INFINITIVE)
+      also:
+        - (S T V O / T S V O / S V T O / O S T V) , L2 V2 V2b / L2 V2 V2b , S (T V O / T O V / O T V) / S , L2 V2 V2b , T V O / S T , L2 V2 V2b , V O
+        - T , L2 V2 V2b , S V O
+      not: іти > іде / ішов / іди @verb-form-after(перш_ніж,INFINITIVE)
     before-after-doing.4:
       say: L2 після_того_як=after:після_того_як@after-with(після_того_як) | S2 масло=butter | V2 розтане=melt+FUTURE , | V додай=add+IMPERATIVE | O решту=other:решта інгредієнтів=ingredient+GENITIVE .
       also: L2 (S2 V2) , (V O) / (V O) , L2 (S2 V2)
     before-after-doing.5:
       say: S вони=they | V обговорили=discuss+PAST | O угоду=agreement , | L2 перед_тим_як=before:перед_тим_як@before-with(перед_тим_як) | O2 [ її=it ] | V2 підписати=sign+INFINITIVE .
-      also: (S V O) , L2 (O2 V2) / L2 V2 O , S (V O2) / L2 (O2 V2) , S V O
+      also:
+        - (S (V O) / O (S V) / V S O) , L2 (O2 V2) / L2 V2 O , S (V O2) / L2 (O2 V2) , S V O
+        - S , L2 (O2 V2) , V O / S , L2 V2 O , (V O2)
     story.1:
       say: S Лео=leo | V чекав=wait+PAST | M із=with Мією=mia | P в=in>at аеропорту=airport , | L2 коли=when-link | V2 помітив=notice+PAST | O2 проблему=problem .
     story.2:
@@ -263,21 +282,22 @@ goals:
   sentences:
     own-purpose.1:
       say: S Том=tom | V відкладає=save-money | O гроші=money , | L2 щоб=so-that@purpose-with(щоб) | V2 відкрити=open:відкрити+INFINITIVE | O2 ресторан=restaurant .
-      also: (S V O) , L2 (V2 O2) / L2 V2 O2 , S (V O) / S , L2 V2 O2 , V O
+      also: (S (V O) / O (S V) / V S O) , L2 (V2 O2) / L2 V2 O2 , S (V O) / S , L2 V2 O2 , V O
       not: щоб відкрити > для відкрити / що відкрити @purpose-with(щоб) / щоб відкриє @verb-form-after(щоб,INFINITIVE)
     own-purpose.2:
       say: S [ я=i ] | V займаюся=do:займатися | O йогою=yoga+INSTRUMENTAL@verb-takes-case(займатися,INSTRUMENTAL) , | L2 щоб=so-that@purpose-with(щоб) | V2 зменшити=reduce+INFINITIVE | O2 стрес=stress .
-      also: (S V O) , L2 (V2 O2) / L2 V2 O2 , S (V O) / S , L2 V2 O2 , V O
+      also: (S (V O) / O (S V) / V S O) , L2 (V2 O2) / L2 V2 O2 , S (V O) / S , L2 V2 O2 , V O
       not: зменшити > зменшу / зменшую / зменшення @verb-form-after(щоб,INFINITIVE)
     own-purpose.3:
       say: S Ніна=nina | M наполегливо=hard-adv | V навчається=study:навчатися , | L2 щоб=so-that@purpose-with(щоб) | V2 отримати=get+INFINITIVE | O2 стипендію=scholarship .
       also: (S M V) , L2 (V2 O2) / L2 V2 O2 , S (M V) / S , L2 V2 O2 , (M V)
     own-purpose.4:
-      say: S ми=we | V піднялися=climb:піднятися+PAST | P на=on пагорб=hill , | L2 щоб=so-that@purpose-with(щоб) | V2 подивитися=watch:подивитися+INFINITIVE | O2 [ на=on ] схід_сонця=sunrise .
+      say: S [ ми=we ] | V піднялися=climb:піднятися+PAST | P на=on пагорб=hill , | L2 щоб=so-that@purpose-with(щоб) | V2 подивитися=watch:подивитися+INFINITIVE | O2 [ на=on ] схід_сонця=sunrise .
       also:
         - (S V P) , L2 (V2 O2)
         - S V P V2 O2 ~L2
         - щоб подивитися на схід сонця, ми піднялися на пагорб.
+        - S , L2 V2 O2 , V P
     own-purpose.5:
       say: V натисніть=press+IMPERATIVE | O зелену=green кнопку=button , | L2 щоб=so-that@purpose-with(щоб) | V2 підтвердити=confirm+INFINITIVE | O2 платіж=payment .
       also: (V O) , L2 (V2 O2) / L2 V2 O2 , V O
@@ -288,18 +308,24 @@ goals:
       not: міг > можу / зможу / могти @verb-form-after(щоб,PAST)
     purpose-for-others.2:
       say: S Омар=omar | V засунув=close:засунути+PAST | O штори=curtain , | L2 щоб=so-that@purpose-for-other-with(щоб) | S2 Сара=sara | V2 могла=can+PAST | V2b поспати=sleep:поспати .
-      also: (S V O) , L2 S2 (V2 V2b) / L2 S2 V2 V2b , S V O / S , L2 S2 V2 V2b , V O
+      also: (S (V O) / O (S V) / V S O) , L2 S2 (V2 V2b) / L2 S2 V2 V2b , S V O / S , L2 S2 V2 V2b , V O
       not: могла > може / могти @verb-form-after(щоб,PAST) / міг @verb-agrees-gender
     purpose-for-others.3:
       say: S [ я=i ] | V потримаю=hold:потримати+FUTURE | O драбину=ladder , | L2 щоб=so-that@purpose-for-other-with(щоб) | S2 ви=you:ви | V2 не=not впали=fall+PAST .
-      also: (S V O) , L2 S2 V2 / L2 S2 V2 , S (V O)
+      also:
+        - (S (V O) / O (S V) / V S O) , L2 S2 V2 / L2 S2 V2 , S (V O)
+        - S , L2 S2 V2 , V O
       not: впали > впадете / впасти / падаєте @verb-form-after(щоб,PAST)
     purpose-for-others.4:
       say: S [ ми=we ] | V говоримо=speak>whisper | M пошепки=whisper:пошепки , | L2 щоб=so-that@purpose-for-other-with(щоб) | S2 діти=child | O2 [ нас=we ] | V2 не=not почули=hear:почути+PAST .
-      also: S (V M) , L2 (S2 O2 V2) / L2 (S2 O2 V2) , S (V M)
+      also:
+        - S (V M) , L2 (S2 O2 V2) / L2 (S2 O2 V2) , S (V M)
+        - S , L2 S2 (O2 V2) , V M
     purpose-for-others.5:
       say: S вона=she | V намалювала=draw:намалювати+PAST | O схему=diagram , | L2 щоб=so-that@purpose-for-other-with(щоб) | S2 усі=everyone | V2 зрозуміли=understand:зрозуміти+PAST .
-      also: (S V O) , L2 (S2 V2) / L2 (S2 V2) , S V O
+      also:
+        - (S (V O) / O (S V) / V S O) , L2 (S2 V2) / L2 (S2 V2) , S V O
+        - S , L2 S2 V2 , V O
     story.1:
       say: S Том=tom | V продає=sell:продавати | O свій=his:свій фургон=van , | L2 щоб=so-that | V2 купити=buy | O2 обладнання=equipment | R2 для=for нового=new ресторану=restaurant .
     story.2:
@@ -347,7 +373,7 @@ passing-it-on:
       say: S Ніна=nina | V каже=say:казати , | L2 [ що=that-clause@that-clause-with(що) ] | E2 в=at неї=she | S2 алергія=allergic:алергія на=on>to арахіс=peanut .
       clauses: 2=O
       also:
-        - (S V) , L2 (E2 S2)
+        - (S V) , L2 E2 S2
         - Ніна каже, що в неї на арахіс алергія.
         - Ніна каже, що на арахіс в неї алергія.
       not: що > щоб / який / те @that-clause-with(що)
@@ -358,7 +384,9 @@ passing-it-on:
     reporting-statements.5:
       say: S авіакомпанія=airline | V оголосила=announce+PAST , | L2 що=that-clause | S2 рейс=flight | V2 затримається=late:затриматися+FUTURE@reported-tense-stays .
       clauses: 2=O
-      also: S V , L2 V2 S2
+      also:
+        - S V , L2 V2 S2
+        - "S V : S2 V2 ~L2"
       not: затримається > затримається би @reported-tense-stays / буде затриматися / затриматися @form-needed(FUTURE)
     question-inside.1:
       say: S [ ви=you:ви ] | V [ не=not@soften-with(не) ] знаєте=know , | P2 де=where@indirect-question-with(де) | S2@focus-last найближча=near-adj+SUPERLATIVE аптека=pharmacy ?
@@ -371,19 +399,24 @@ passing-it-on:
       also: S V , L2 C2 S2 / L2 (S2 C2) , V S
       not: чи > якщо @word-for-this-sense(чи,якщо) / або / якби @indirect-question-with(чи)
     question-inside.3:
-      say: S [ я=i ] | V не=not пам’ятаю=remember , | M2 скільки=how-much@indirect-question-with(скільки) | V2 коштує=cost | S2 страховка=insurance .
+      say: S [ я=i ] | V не=not пам’ятаю=remember , | M2 скільки=how-much@indirect-question-with(скільки) | V2 коштує=cost | S2 страхування=insurance .
       clauses: 2=O
       also: (S V) , M2 (V2 S2) / M2 (V2 S2) , S V
     question-inside.4:
       say: S професорка=professor:професорка | V пояснила=explain+PAST , | M2 чому=why@indirect-question-with(чому) | S2 експеримент=experiment | V2 провалився=fail+PAST .
       clauses: 2=O
-      also: (S V) , M2 (S2 V2)
+      also:
+        - (S V) , M2 (S2 V2)
+        - M2 (S2 V2) , (S V)
     question-inside.5:
-      say: S [ ви=you:ви ] | V [ не=not ] могли=can б=CONDITIONAL | Vb перевірити=check , | L2 чи=whether@indirect-question-with(чи) | V2 прийшла=come+PAST>arrive | S2 моя=my посилка=package ?
+      say: S ви=you:ви | V [ не=not ] могли=can б=CONDITIONAL | Vb перевірити=check , | L2 чи=whether@indirect-question-with(чи) | V2 прийшла=come+PAST>arrive | S2 [ моя=my ] посилка=package ?
       clauses: 2=O
       also:
         - (S V) Vb , L2 (V2 S2)
         - ви могли б перевірити, чи не прийшла моя посилка?
+        - V Vb , L2 (V2 S2) ~S
+        - ви б не могли перевірити, чи прийшла моя посилка?
+        - ви б не могли перевірити, чи моя посилка прийшла?
       not: чи > якщо @word-for-this-sense(чи,якщо) / або / якби @indirect-question-with(чи)
     story.1:
       say: S Лео=leo | V каже=tell:казати | R Томові=tom+DATIVE , | L2 що=that-clause | T2 сьогодні_ввечері=tonight | V2 прийде=come+FUTURE | S2 відомий=famous ресторанний=restaurant:ресторанний>food критик=critic .
@@ -431,16 +464,18 @@ at-work:
   sentences:
     asking-someone-to.1:
       say: S пані_Новак=ms-novak | V попросила=ask-request+PAST | O Мію=mia+ACCUSATIVE | Vb підготувати=prepare+INFINITIVE@verb-form-after(попросити,INFINITIVE) | Ob презентацію=presentation .
-      also: (S V O) Vb Ob / S V O Ob Vb / Vb Ob S V O / S V Vb Ob O
+      also: (S (V O) / O (S V) / V S O) Vb Ob / S V O Ob Vb / Vb Ob S V O / S V Vb Ob O
       not: Мію підготувати > Мія підготувати @object-case(ACCUSATIVE) / Мію підготує / Мію підготувала @verb-form-after(попросити,INFINITIVE)
     asking-someone-to.2:
-      say: S [ моя=my ] начальниця=boss:начальниця | V звеліла=tell-instruct+PAST | R мені=i+DATIVE@verb-takes-case(звеліти,DATIVE) | Vb оновити=update+INFINITIVE | O сайт=website .
-      also: (S V R) (Vb O)
+      say: S [ моя=my ] начальниця=boss:начальниця | V звеліла=tell-instruct+PAST | R [ мені=i+DATIVE@verb-takes-case(звеліти,DATIVE) ] | Vb оновити=update+INFINITIVE | O сайт=website .
+      also:
+        - (S V R) (Vb O)
+        - Vb O R V S
       not: мені > мене / я / мною @verb-takes-case(звеліти,DATIVE)
     asking-someone-to.3:
       say: S [ ви=you:ви ] | V хочете=want , | L2 щоб=so-that@ask-someone-with(щоб) | S2 я=i | V2 прийшла=come+PAST>attend | P2 на=to:на нараду=meeting ?
       clauses: 2=O
-      also: (S V) , L2 (S2 V2 P2)
+      also: (S V) , L2 (S2 (V2 P2) / P2 V2 S2)
       not: прийшла > прийти / прийду @verb-form-after(щоб,PAST) / прийшов @form-matches-speaker
     asking-someone-to.4:
       say: S Омар=omar | V звелів=tell-instruct+PAST | R [ своїм=his:свій ] учням=student:учень+DATIVE | Vb не=not перебивати=interrupt+INFINITIVE@verb-form-after(звеліти,INFINITIVE) | O [ його=he ] .
@@ -450,22 +485,26 @@ at-work:
       also: (X , V O / V O , X , / V , X , O) (Vb Ob T) / V O (Vb Ob T) , X
     how-long-since.1:
       say: S Сара=sara | V працює=work@present-for-continuing | P в=in>at цій=this клініці=clinic | X [ вже=already>for-duration ] | T шість=six років=year .
-      also: (S V P X-T) / S X V (P T)
+      also: (S (V P X-T) / X T S (V P) / P S (V X-T) / (P X-T) (S V) / X T V S P) / S X V (P T)
       not: шість років > для шість років @word-not-needed(для) / шість роки / шість рік @number-takes-form(шість,GENITIVE)
     how-long-since.2:
-      say: T як_довго=how-long | S ви=you:ви | V працюєте=work>be@present-for-continuing | C журналістом=journalist+INSTRUMENTAL@complement-case(INSTRUMENTAL) ?
-      also: (T S) (V C)
-      not: журналістом > журналіст / журналіста / журналісту @complement-case(INSTRUMENTAL)
+      say: T як_довго=how-long | S [ ви=you:ви ] | V працюєте=work>be@present-for-continuing | C журналістом=journalist+INSTRUMENTAL@complement-case(INSTRUMENTAL) ?
+      also:
+        - (T S) (V C)
+        - T V S C / C (T S) V
+      not: журналістом > журналісті / журналіста / журналісту @complement-case(INSTRUMENTAL)
     how-long-since.3:
       say: S [ ми=we ] | V чекаємо=wait@present-for-continuing | O [ на=on>for ] ваше=your:ваш рішення=decision | T з=since:з@since-with(з) вівторка=tuesday+GENITIVE .
-      also: (S V O T)
+      also: (S (V O T) / T S (V O) / O S (V T) / (T O) (S V) / V S (O T) / T V S O)
       not: з вівторка > з вівторок / з вівторком @preposition-takes-case(з,GENITIVE) / відколи вівторка @word-for-this-sense(з,відколи)
     how-long-since.4:
       say: S він=he | C безробітний=unemployed , | L2 відколи=since@since-with(відколи) | V2 закрився=close:закритися+PAST | S2 завод=factory .
-      also: (S C) , L2 (V2 S2) / L2 (V2 S2) , S C
+      also:
+        - (S C) , L2 (V2 S2) / L2 (V2 S2) , S C
+        - S , L2 (V2 S2) , C
     how-long-since.5:
       say: S [ я=i ] | V аналізую=analyze@present-for-continuing | O ці=this результати=result | X [ вже=already>for-duration ] | T три=three години=hour .
-      also: (S V O X-T) / S X V (O T)
+      also: (S (V O X-T) / X T S (V O) / O S (V X-T) / X T V S O) / S X V (O T)
     story.1:
       say: S пані_Новак=ms-novak | V просить=ask-request:просити | O Мію=mia | Vb розробити=design-verb:розробити | Ob логотип=logo | R для=for пекарні=bakery .
     story.2:
@@ -510,42 +549,45 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T раніше=earlier@past-habit-with(раніше) | S [ я=i ] | Tb щодня=every+day | V грала=play-music+PAST+IMPERFECTIVE | O на=on флейті=flute .
-      also: (T S) (Tb V O) / O (T S) (Tb V) / S Tb V O T / S V O Tb T
+      also: (T S) (Tb V O) / O (T S) (Tb V) / T Tb S V O / S V T (O Tb) / S Tb T V O
       not: грала > зіграла @imperfective-for-ongoing / граю @tense-matches-time / грав @form-matches-speaker
     past-habits.2:
       say: T колись=formerly@past-habit-with(колись) | S пан_Сілва=mr-silva | V проєктував=design-verb+PAST+IMPERFECTIVE | O двигуни=engine для=for кораблів=ship .
       also:
-        - (T S V O)
+        - (S (V O T) / T S (V O) / O S (V T) / (T O) (S V) / V S (O T) / T V S O)
         - колись пан Сілва проєктував для кораблів двигуни.
     past-habits.3:
       say: T раніше=earlier@past-habit-with(раніше) | S ми=we | V плавали=swim+PAST+IMPERFECTIVE | P біля=near водоспаду=waterfall .
-      also: (T S V P)
+      also: (S (V P T) / T S (V P) / P S (V T) / (T P) (S V) / V S (P T) / T V S P)
       not: плавали > плаваємо @tense-matches-time / попливли @imperfective-for-ongoing / плавав @verb-agrees
     past-habits.4:
       say: S [ ви=you:ви ] | T раніше=earlier@past-habit-with(раніше) | V збирали=collect+PAST+IMPERFECTIVE | O листівки=postcard ?
-      also: (S T V O)
+      also: (S (V O T) / T S (V O) / O S (V T) / (T O) (S V) / V S (O T) / T V S O)
       not: збирали > збираєте @tense-matches-time / збирав / збирати @verb-agrees
     past-habits.5:
       say: T раніше=earlier | S [ мої=my ] батьки=parent | V не=not замикали=lock:замикати+PAST+IMPERFECTIVE@imperfective-for-ongoing | O дверей=door+GENITIVE .
-      also: (T S V O)
+      also: (S (V O T) / T S (V O) / O S (V T) / (T O) (S V) / V S (O T) / T V S O)
       not: замикали > замикають / замкнуть @tense-matches-time / замикав @verb-agrees
     start-stop-become.1:
       say: S Мія=mia | V почала=start+PAST@start-stop-with(почати) | Vb ходити=go:ходити+IMPERFECTIVE | P до=to спортзалу=gym .
       also: (S V) (Vb P) / (S P) V Vb
       not: ходити > піти @verb-form-after(почати,IMPERFECTIVE) / ходить / ходила @verb-form-after(почати,INFINITIVE)
     start-stop-become.2:
-      say: S ваша=your:ваш донька=daughter | V перестала=stop-doing+PAST@start-stop-with(перестати) | Vb кашляти=cough+IMPERFECTIVE | T вночі=at+night ?
+      say: S [ ваша=your:ваш ] донька=daughter | V перестала=stop-doing+PAST@start-stop-with(перестати) | Vb кашляти=cough+IMPERFECTIVE | T вночі=at+night ?
       also: (S V) (Vb T) / (S T) V Vb
       not: кашляти > кашлянути @verb-form-after(перестати,IMPERFECTIVE) / кашляє / кашляла @verb-form-after(перестати,INFINITIVE)
     start-stop-become.3:
       say: T після=after закінчення_університету=graduation | S Ніна=nina | V хоче=want | Vb стати=become@become-with(стати) | C дослідницею=researcher:дослідниця+INSTRUMENTAL .
-      also: S (T V) Vb C / S V Vb C T
+      also:
+        - S (T V) Vb C / S V Vb C T
+        - S V Vb T C / C S V Vb T
       not: дослідницею > дослідниця / дослідницю / дослідниці @complement-case(INSTRUMENTAL)
     start-stop-become.4:
       say: S [ я=i ] | V перестав=stop-doing+PAST@start-stop-with(перестати) | Vb голитися=shave , | L2 бо=because:бо | V2 хотів=want+PAST [ відпустити=grow:відпустити ] | O2 бороду=beard .
       also:
-        - (S V Vb) , L2 (V2 O2)
+        - (S (V Vb) / Vb S V / V S Vb) , L2 (V2 O2)
         - я перестав голитися, бо хотів бороду відпустити.
+        - V Vb , L2 S V2 O2
     start-stop-become.5:
       say: S клімат=climate | P у=in цьому=this регіоні=region | V стає=become:ставати@become-with(ставати) | C сухішим=dry+COMPARATIVE+INSTRUMENTAL .
       also: (S P) (V C) / S V C P / P V C S
@@ -595,11 +637,13 @@ the-news:
     what-was-done.1:
       say: O старий=old міст=bridge | V [ було=be+PAST ] пошкоджено=damage-verb+IMPERSONAL@passive-with(-но) | M бурею=storm+by@means-case(INSTRUMENTAL) .
       also: (O V M)
-      not: було пошкоджено > був пошкоджено / були пошкоджено @fixed-pair(було,пошкоджено) / було пошкодити @form-needed(IMPERSONAL)
+      not: було пошкоджено > був пошкоджено / були пошкоджено @word-never-changes(було) / було пошкодити @form-needed(IMPERSONAL)
       notes: impersonal-no-subject
     what-was-done.2:
       say: T учора=yesterday | P на=on>at кордоні=border | V [ було=be+PAST ] заарештовано=arrest+IMPERSONAL@passive-with(-но) | O двох=two+ACCUSATIVE чоловіків=man .
-      also: (T P V O)
+      also:
+        - (T P V O)
+        - двох чоловіків було учора заарештовано на кордоні.
       not: заарештовано > заарештовані / заарештований / заарештувати @form-needed(IMPERSONAL)
     what-was-done.3:
       say: O бібліотеку=library+ACCUSATIVE | V відбудують=rebuild+FUTURE+PLURAL@passive-with(відбудують) | T наступного=next року=year .
@@ -618,7 +662,7 @@ the-news:
       not: готують > готує / готувати / готуються @people-in-general-with(готують)
     people-in-general.2:
       say: S люди=people@people-in-general-with(люди) | V марнують=waste | O величезну=huge кількість=amount їжі=food+GENITIVE .
-      also: (S V O)
+      also: (S (V O) / O (S V) / V S O)
     people-in-general.3:
       say: V не=not варто=should@people-in-general-with(не_варто) | Vb вірити=believe | O кожному=every заголовку=headline+DATIVE@verb-takes-case(вірити,DATIVE) .
       also: (V Vb O)
@@ -626,13 +670,14 @@ the-news:
       notes: impersonal-no-subject
     people-in-general.4:
       say: M як=how | P тут=here | T зазвичай=normally | V святкують=celebrate+PLURAL>celebrate+people@people-in-general-with(святкують) | O весілля=wedding ?
-      also: M (P T V O)
+      also: M ((P T) (V O) / T V (P O) / P V (T O) / O (P T) V / P O T V) / P M T V O / O M (P T) V
     people-in-general.5:
       say: P у=in прибережних=coastal селах=village | T зазвичай=generally:зазвичай | V їдять=eat+PLURAL>eat+people@people-in-general-with(їдять) | O більше=more риби=fish+GENITIVE .
       also:
         - (P T) (V O) / T (V O) P / O T V P
         - у прибережних селах риби зазвичай їдять більше.
         - у прибережних селах зазвичай більше їдять риби.
+        - P V T O / O T P V
       not: їдять > їсть / їсти / їдяться @people-in-general-with(їдять)
     story.1:
       say: O серйозні=serious статті=article Лео=leo про=about економіку=economy | V читають=read+PLURAL | T рідко=rarely .
@@ -684,7 +729,7 @@ guessing:
       also: (T V-Vb S)
       not: може бути > можна бути @word-for-this-sense(може,можна) / можуть бути / могти бути @verb-agrees
     what-may-be.4:
-      say: V не=not їжте=eat+IMPERATIVE | O тих=that грибів=mushroom+GENITIVE , | L2 [ бо=because:бо ] | S2 вони=they | V2 можуть=may@possibility-with(можуть) | V2b бути=be | C2 отруйними=poisonous+INSTRUMENTAL .
+      say: V не=not їжте=eat+IMPERATIVE | O тих=that грибів=mushroom+GENITIVE , | L2 [ бо=because:бо ] | S2 [ вони=they ] | V2 можуть=may@possibility-with(можуть) | V2b бути=be | C2 отруйними=poisonous+INSTRUMENTAL .
       also: (V O) , L2 S2 V2 V2b C2
     what-may-be.5:
       say: S [ ми=we ] | V можемо=may@possibility-with(можемо) | Vb не=not дістатися=reach | P [ до=to ] гавані=harbor | T до=before:до заходу_сонця=sunset .
@@ -698,11 +743,15 @@ guessing:
       also: (S , X , / X , S) (C M) / M S , X , C / S C M , X / X , M S C
     must-or-seems.3:
       say: P у=in цих=this розрахунках=calculation , | X напевно=must-deduction:напевно@deduction-with(напевно) , | V [ є=exist ] | S помилка=mistake .
-      also: X , (P V S) / P V , X , S
+      also:
+        - X , (P V S) / P V , X , S
+        - P V S , X / P , X , S V
       not: напевно > треба / мусить / повинна @deduction-with(напевно)
     must-or-seems.4:
       say: S ціни=price | P в=in>at цьому=this готелі=hotel | V здаються=seem@seeming-with(здаватися) | C помірними=reasonable+INSTRUMENTAL .
-      also: (S P) (V C) / S V C P
+      also:
+        - (S P) (V C) / S V C P
+        - S V P C / P C V S
       not: помірними > помірно / помірних / помірним @complement-case(INSTRUMENTAL)
     must-or-seems.5:
       say: S цей=this браслет=bracelet | C дуже=very дешевий=cheap , | L2 тож=so:тож | S2 [ він=it ] , | X2 мабуть=must-deduction@deduction-with(мабуть) , | C2 підроблений=fake .
@@ -751,11 +800,15 @@ obstacles:
       not: надто вузька > забагато вузька @word-for-this-sense(надто,забагато) / надто вузько / надто вузький @adjective-agrees
     too-or-enough.2:
       say: S ніж=knife | C недостатньо=not+enough@enough-with(достатньо) гострий=sharp , | L2 щоб=so-that | V2 розрізати=cut:розрізати | O2 ананас=pineapple .
-      also: (S C) , L2 (V2 O2) / L2 V2 O2 , S C
+      also:
+        - (S C) , L2 (V2 O2) / L2 V2 O2 , S C
+        - S , L2 V2 O2 , C
       not: щоб розрізати > для розрізати / що розрізати @fixed-pair(достатньо,щоб) / щоб розріже @verb-form-after(щоб,INFINITIVE)
     too-or-enough.3:
-      say: E мені=i+DATIVE | V не=not вистачає=suffice>have+enough@enough-with(вистачає) | O терпіння=patience+GENITIVE , | L2 [ щоб=so-that ] | V2 грати=play | O2 в=in шахи=chess .
-      also: (E V O) , L2 (V2 O2) / L2 V2 O2 , (E V O)
+      say: E мені=i+DATIVE | V не=not вистачає=suffice>have+enough@enough-with(вистачає) | O терпіння=patience+GENITIVE , | L2 щоб=so-that | V2 грати=play | O2 в=in шахи=chess .
+      also:
+        - (E (V O) / V E O / O (E V)) , L2 (V2 O2) / L2 V2 O2 , (E (V O) / O E V)
+        - (E (V O) / V E O / O (E V)) (V2 O2) / (V2 O2) E (V O) ~L2
     too-or-enough.4:
       say: P в=in океані=ocean | S@new-subject-last забагато=too+much@too-much-with(забагато) пластику=plastic+GENITIVE .
       also:
@@ -770,21 +823,26 @@ obstacles:
         - ваш син дорослий достатньо, щоб подорожувати самостійно?
     against-expectation.1:
       say: L2 хоча=although@although-with(хоча) | S2 стежка=path | V2 була=be+PAST | C2 крута=steep , | S ми=we | V дісталися=reach+PAST | O вершини=top+GENITIVE .
-      also: L2 S2 (V2 C2) , (S V O) / (S V O) , L2 S2 (V2 C2) / S2 L2 V2 C2 , S V O
+      also: L2 S2 (V2 C2) , (S (V O) / O (S V) / V S O) / (S (V O) / O (S V) / V S O) , L2 S2 (V2 C2) / S , L2 S2 V2 C2 , V O
       not: хоча > попри @word-for-this-sense(хоча,попри) / незважаючи / всупереч @although-with(хоча)
     against-expectation.2:
       say: L2 хоча=although@although-with(хоча) | S2 вона=she | C2 талановита=talented , | E їй=she+DATIVE | V бракує=lack>not+have | O впевненості=confidence+GENITIVE .
-      also: L2 S2 C2 , (E V O) / (E V O) , L2 S2 C2
+      also: L2 S2 C2 , (E (V O) / O E V / V E O) / (E (V O) / O E V) , L2 S2 C2 / E , L2 S2 C2 , V O
       not: хоча > попри @word-for-this-sense(хоча,попри) / незважаючи / щоб @although-with(хоча)
     against-expectation.3:
       say: S [ я=i ] | V люблю=love | O свою=my:свій професію=profession , | L2 хоча=although@although-with(хоча) | S2 вона=it | T2 часто=often | V2 [ буває=be:бувати ] | C2 напружена=stressful .
-      also: (S V O) , L2 (S2 T2 V2) C2 / L2 (S2 T2) V2 C2 , S V O
+      also: (S (V O) / O (S V) / V S O) , L2 (S2 (T2 V2) / T2 S2 V2) C2 / L2 (S2 T2) V2 C2 , S V O
     against-expectation.4:
-      say: L2 хоча=although@although-with(хоча) | S2 вони=they | T2 часто=often | V2 сваряться=argue , | L [ проте=however ] | V поважають=respect-verb | O одне_одного=each-other .
-      also: L2 (S2 T2 V2) , L (V O) / S2 (V O) , L2 (T2 V2) / S2 , L2 T2 V2 , L (V O) / L2 T2 V2 , L S2 (V O)
+      say: L2 хоча=although@although-with(хоча) | S2 вони=they | T2 часто=often | V2 сваряться=argue , | L проте=however | V поважають=respect-verb | O одне_одного=each-other .
+      also:
+        - L2 S2 (T2 V2) , L (V O) / S2 , L2 T2 V2 , L (V O) / L2 T2 V2 , L S2 (V O)
+        - L2 S2 (T2 V2) , (V O) / S2 (V O) , L2 (T2 V2) / S2 , L2 T2 V2 , (V O) / L2 T2 V2 , S2 (V O) ~L
+        - S2 (T2 V2) , L (V O) ~L2
     against-expectation.5:
       say: S він=he | V упізнав=recognize+PAST | O мене=i , | L2 хоча=although@although-with(хоча) | S2 я=i | V2 [ й=EMPHASIS>even ] був=be+PAST>wear | C2 у=in шоломі=helmet .
-      also: (S V O) , L2 S2 V2 C2 / L2 S2 V2 C2 , S (V O)
+      also:
+        - (S (V O) / O (S V) / V S O) , L2 S2 V2 C2 / L2 S2 V2 C2 , S (V O)
+        - S , L2 S2 V2 C2 , (V O)
       not: хоча > попри @word-for-this-sense(хоча,попри) / незважаючи / всупереч @although-with(хоча)
     story.1:
       say: S ресторан=restaurant Тома=tom | C надто=too маленький=small | M для=for вечірки=party на=on день_народження=birthday Ніни=nina .

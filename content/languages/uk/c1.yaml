@@ -29,7 +29,7 @@ emphasis:
       also: S V C O / (O C) V S / C V O S / O V C S
     singling-out.3:
       say: S@emphasis-first саме=FOCUS@single-out-with(саме) ви=you:ви | V заспокоїли=reassure+PAST | O мене=i , | L2 коли=when-link | S2 я=i | V2 хотіла=want+PAST | V2b закрити=close:закрити | O2 студію=studio .
-      also: (S V O) , L2 S2 V2 (V2b O2) / L2 S2 V2 V2b O2 , (S V O)
+      also: (S (V O) / O (S V) / V S O) , L2 S2 V2 (V2b O2) / L2 S2 V2 V2b O2 , (S (V O) / O (S V) / V S O)
       not: саме ви > самий ви / самих ви @word-never-changes(саме) / саме ви які @word-not-needed(які)
     singling-out.4:
       say: P@emphasis-first саме=FOCUS@single-out-with(саме) в=in Токіо=tokyo | S ми=we | T вперше=first-time | V працювали=work+PAST>collaborate | M разом=together>collaborate | O над=over>on великим=large проєктом=project .
@@ -48,33 +48,38 @@ emphasis:
     leading-up.1:
       say: S2 що=what@lead-up-with(що…то_це) | E2 мені=i+DATIVE | V2 потрібно=necessary>need , | L то=then:то це=this:це>be | C@focus-last простора=spacious кімната=room з=with доброю=good вентиляцією=ventilation .
       clauses: 2=S
-      also: S2 V2 E2 , L C
-      not: то це > тому це / то цей / то ця @lead-up-with(що…то_це)
+      also:
+        - S2 V2 E2 , L C
+        - що мені потрібно — це простора кімната з доброю вентиляцією.
+      not: то це > тому це / то цей / то ці @lead-up-with(що…то_це)
     leading-up.2:
-      say: S2 що=what@lead-up-with(що…то_це) | O2 нас=we | M2 найбільше=most | V2 захоплює=admire:захоплювати | P2 в=in>about Ніні=nina , | L то=then:то це=this:це>be | C@focus-last її=her стійкість=resilience у=in складні=difficult часи=times-period .
+      say: S2 що=what@lead-up-with(що…то_це) | O2 нас=we | M2 найбільше=most | V2 захоплює=admire:захоплювати | P2 в=in>about Ніні=nina , | L то=then:то це=this:це>be | C@focus-last [ її=her ] стійкість=resilience у=in складні=difficult часи=times-period .
       clauses: 2=S
       also:
-        - S2 (O2 M2 V2 P2) , L C
+        - S2 ((O2 M2 P2) V2 / (O2 M2) V2 P2 / M2 V2 O2 P2 / (O2 V2) (P2 M2) / (O2 P2) V2 M2 / P2 M2 V2 O2 / P2 V2 O2 M2) , L C
         - (O2 M2 P2) V2 C ~S2 ~L
         - (O2 M2) V2 P2 C ~S2 ~L
+        - що нас найбільше захоплює в Ніні — це її стійкість у складні часи.
     leading-up.3:
       say: S2 що=what@lead-up-with(що…то_це) | V2 непокоїть=worry-someone | O2 дослідників=researcher , | L то=then:то це=this:це>be | C@focus-last втрата=loss біорізноманіття=biodiversity в=in наших=our річках=river .
       clauses: 2=S
       also:
         - S2 O2 V2 , L C
         - (O2 V2 C / C V2 O2) ~S2 ~L
+        - що непокоїть дослідників — це втрата біорізноманіття в наших річках.
       not: втрата > втрату / втратою / втраті @form-needed(NOMINATIVE)
     leading-up.4:
       say: S усе=everything>all@lead-up-with(усе) , | O2 чого=RELATIVE+GENITIVE | S2 [ я=i ] | V2 хочу=want | T2 після=after нудної=tedious наради=meeting , — | X [ це=this:це>be ] | C бадьора=refreshing:бадьорий прогулянка=walk-noun .
       clauses: 2=in-S
-      also: S , O2 (S2 V2 T2) , — X C / C — X S , O2 S2 V2 T2 / T2 S , O2 S2 V2 , — X C
+      also: S , O2 (S2 (V2 T2) / T2 S2 V2) , — X C / C — X S , O2 S2 V2 T2 / T2 S , O2 S2 V2 , — X C
       not: бадьора прогулянка > бадьорою прогулянкою / бадьорій прогулянка / бадьора прогулянкою @form-needed(NOMINATIVE)
     leading-up.5:
-      say: S перше=first>first-adv@lead-up-with(перше) , | O2 що=RELATIVE>what | E2 вам=you:ви+DATIVE | V2 варто=should | V2b зробити=do , — | X [ це=this:це>be ] | V вимкнути=unplug | P з_розетки=unplug+PART | O всі=all>every прилади=appliance на=on>in кухні=kitchen .
+      say: S перше=first>first-adv@lead-up-with(перше) , | O2 що=RELATIVE>what | E2 [ вам=you:ви+DATIVE ] | V2 варто=should | V2b зробити=do , — | X [ це=this:це>be ] | V вимкнути=unplug | P з_розетки=unplug+PART | O всі=all>every прилади=appliance на=on>in кухні=kitchen .
       clauses: 2=in-S
       also:
         - S , O2 (E2 V2) V2b , — X V (P O)
         - перше, що вам варто зробити, — це вимкнути всі прилади з розетки на кухні.
+        - перше, що вам варто зробити, — це вимкнути на кухні всі прилади з розетки.
     story.1:
       say: T щоранку=every+morning | S пан_Сілва=mr-silva | V виявляв=discover:виявляти+PAST , | L2 що=that-clause | P2 з=from його=his городу=garden:город | V2 зник=disappear+PAST | S2 іще=more:ще>other один=one саджанець=seedling .
       clauses: 2=O
@@ -117,35 +122,44 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: C2 хоч_би=no-matter@no-matter-with(хоч_би_який) якою=which>how втомленою=tired | V2 була=be+PAST | S2 Сара=sara , | S вона=she | T завжди=always | C тактовна=tactful | M з=with пацієнтами=patient .
-      also: C2 (V2 S2) , (S T-C M) / C2 (V2 S) , S2 T C M / S2 (T-C M) , C2 (S V2) / S2 , C2 (S V2) , T C M
+      also:
+        - C2 (V2 S2) , (S T C M / S M T C / M S T C) / C2 (V2 S) , S2 T C M / S2 (T-C M) , C2 (S V2) / S2 , C2 (S V2) , T C M
+        - S2 (T-C M) , C2 V2 / S2 , C2 V2 , T C M / C2 V2 , S2 T C M ~S
+        - хоч би якою Сара була втомленою, вона завжди тактовна з пацієнтами.
+        - хоч би якою була втомленою Сара, вона завжди тактовна з пацієнтами.
+        - Сара завжди тактовна з пацієнтами, хоч би якою вона була втомленою.
     no-matter-how.2:
-      say: M2 скільки=how-much>how+much б=CONDITIONAL>no-matter@no-matter-with(скільки_б…не) | S2 ти=you | R2 мені=i+DATIVE | V2 не=not@empty-negative(скільки_б) лестив=flatter+PAST , | S [ я=i ] | V не=not позичу=lend+FUTURE | R [ тобі=you+DATIVE ] | O машину=car .
-      also: M2 S2 (R2 V2) , (S V R O) / S (V R O) , M2 S2 (R2 V2)
+      say: M2 скільки=how-much>how+much б=CONDITIONAL>no-matter@no-matter-with(скільки_б…не) | S2 ти=you | R2 [ мені=i+DATIVE ] | V2 не=not@empty-negative(скільки_б) лестив=flatter+PAST , | S [ я=i ] | V не=not позичу=lend+FUTURE | R [ тобі=you+DATIVE ] | O машину=car .
+      also: M2 S2 (R2 V2) , (S (V R O) / O S (V R)) / (S (V R O) / O S (V R)) , M2 S2 (R2 V2)
       not: лестив > лестиш / лестити / леститимеш @verb-form-after(б,PAST)
     no-matter-how.3:
       say: T2 хоч_би=no-matter@no-matter-with(хоч_би_як) як=how часто=often | S2 ми=we | V2 прибирали=tidy-verb+PAST>clean-verb | O2 балкон=balcony , | S голуби=pigeon | T завжди=always | V повертаються=return:повертатися .
-      also: T2 S2 (V2 O2) , (S T V) / S T V , T2 S2 (V2 O2)
+      also:
+        - T2 S2 (V2 O2) , (S (T V) / T V S) / S T V , T2 S2 (V2 O2)
+        - S , T2 S2 V2 O2 , T V
       not: прибирали > прибираємо / прибирати / приберемо @verb-form-after(хоч_би,PAST)
     no-matter-how.4:
       say: S журналіст=journalist | V мусить=must | Vb перевіряти=check:перевіряти | O кожну=every чутку=rumor , | M2 хоч_би=no-matter@no-matter-with(хоч_би_як) як=how правдоподібно=plausible:правдоподібно | S2 вона=it | V2 звучала=sound-verb+PAST .
-      also: (S V-Vb O) , M2 (S2 V2) / M2 S2 V2 , S V Vb O / O , M2 S2 V2 , S V Vb
+      also: (S (V-Vb O) / O (S V-Vb)) , M2 (S2 V2) / M2 S2 V2 , S V Vb O / O , M2 S2 V2 , S V Vb
     no-matter-how.5:
       say: C2 хоч_би=no-matter@no-matter-with(хоч_би_який) яким=which>how непосильним=daunting | V2 здавалося=seem+PAST | S2 завдання=task , | S ці=this жінки=woman | O його=it | V виконають=fulfill+FUTURE>finish .
       also: C2 (V2 S2) , S (O V) / S (O V) , C2 (V2 S2)
       not: здавалося > здається / здаватися / здаватиметься @verb-form-after(хоч_би,PAST)
     covering-every-case.1:
       say: S2 хоч_би=no-matter>whatever@no-matter-with(хоч_би_що) що=what | V2 сталося=happen+PAST | P2 на=on>at роботі=work-noun , | S [ ти=you ] | T завжди=always | V можеш=can | R мені=i+DATIVE | Vb довіритися=confide .
-      also: S2 (V2 P2) , S (T V) (R Vb) / S (T V) (R Vb) , S2 (V2 P2)
+      also:
+        - S2 (V2 P2) , S (T V) (R Vb) / S (T V) (R Vb) , S2 (V2 P2)
+        - S2 V2 P2 , (S T R V Vb / R S T V Vb)
       not: сталося > станеться / стається / статися @verb-form-after(хоч_би,PAST)
     covering-every-case.2:
       say: S2 хто=who>whoever б=CONDITIONAL@no-matter-with(хто_б_не) | V2 не=not@empty-negative(хто_б) створив=create+PAST>design-verb | O2 цей=this хитромудрий=ingenious механізм=mechanism , | S [ він=he ] | M добре=well>much | V знався=know:знатися+PAST | O на=on>about годинниках=clock .
       also: S2 (V2 O2) , S (M V O) / S2 V2 O2 , O S (M V)
     covering-every-case.3:
       say: S [ ми=we ] | V мусимо=must | Vb оплатити=pay:оплатити | O рахунок=invoice , | V2@verb-first-in-condition подобається=like | E2 нам=we+DATIVE | S2 результат=result | L2 чи=or:чи>whether+or@whether-or-not-with(чи_ні) ні=not:ні .
-      also: S V (Vb O) , (V2 E2 S2) L2 / (V2 E2 S2) L2 , (S V-Vb O)
+      also: S V (Vb O) , (V2 E2 S2) L2 / (V2 E2 S2) L2 , (S (V-Vb O) / O (S V-Vb))
       not: чи ні > чи не @word-for-this-sense(ні,не) / якщо ні / ні чи @whether-or-not-with(чи_ні)
     covering-every-case.4:
-      say: P2 хоч_би=no-matter>wherever@no-matter-with(хоч_би_куди) куди=where-to | V2 йшла=go+PAST | S2 Мія=mia , | S вона=she | V бере=take | M [ із=with собою=self ] | O альбом=sketchbook і=and кілька=a-few олівців=pencil .
+      say: P2 хоч_би=no-matter>wherever@no-matter-with(хоч_би_куди) куди=where-to | V2 йшла=go+PAST | S2 Мія=mia , | S [ вона=she ] | V бере=take | M [ із=with собою=self ] | O альбом=sketchbook і=and кілька=a-few олівців=pencil .
       also:
         - P2 (V2 S2) , S (V M O) / S2 V M O , P2 (S V2) / P2 (S V2) , S2 V M O / S2 , P2 S V2 , V M O
         - хоч би куди йшла Мія, вона бере із собою кілька олівців і альбом.
@@ -192,33 +206,43 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 якби=if:якби@mixed-condition | S2 я=i | T2 вчора_ввечері=last-night | V2 зарядив=charge-battery+PAST | O2 телефон=phone , | S ми=we | X б=CONDITIONAL | T зараз=now | V не=not блукали=lost:блукати+PAST .
-      also: L2 (S2 T2 V2-O2) , (S X T V / T S X V / S T V X / T S V X / S V X T / S X V T) / (S X T V / S T V X / S V X T) , L2 (S2 T2 V2-O2)
+      also:
+        - L2 ((S2 T2) V2 O2 / S2 V2 (O2 T2) / S2 (O2 T2) V2) , (S X T V / T S X V / S T V X / T S V X / S V X T / S X V T) / (S X T V / S T V X / S V X T) , L2 ((S2 T2) V2 O2 / S2 V2 (O2 T2) / S2 (O2 T2) V2)
+        - L2 S2 (T2 V2-O2) , (T V-X) ~S
       not: блукали > блукаємо / блукатимемо / блукати @past-form-for-unreal
     another-present.2:
       say: L2 якби=if:якби@mixed-condition | S2 ти=you | V2 взула=wear:взути+PAST | O2 кращі=good+COMPARATIVE черевики=shoe , | L [ то=then:то ] | T зараз=now | V не=not мала=have+PAST | X б=CONDITIONAL | O мозолів=blister+GENITIVE .
-      also: L2 S2 V2 O2 , L (T V-X O) / L2 S2 V2 O2 , L T X V O / S2 (T V X / X T V / V X T) O , L2 V2 O2
+      also: L2 S2 V2 O2 , L (T V-X O) / L2 V2 O2 , L (S2 T V X / S2 X T V / T S2 V X / T S2 X V / S2 V X T) O / (T V-X) O , L2 S2 V2 O2 / (T S2 (V X) O / S2 (V X) O T / S2 X V T O) , L2 V2 O2 / S2 (T V X / X T V / V X T) O , L2 V2 O2
       not: мала б > маєш б / матимеш б @past-form-for-unreal / мала @word-needed(б)
     another-present.3:
       say: T сьогодні=today | S він=he | V був=be+PAST | X би=CONDITIONAL@mixed-condition | C теслею=carpenter , | L2 якби=if:якби | V2 закінчив=finish+PAST | O2 навчання_в_майстра=apprenticeship .
-      also: (T S V X C / T S X V C / S T V X C / S X T V C / S V X T C / S V X C T) , L2 V2 O2 / L2 S V2 O2 , (T V-X C) / L2 V2 O2 , (T S) (V X) C
+      also:
+        - (T S V X C / T S X V C / S T V X C / S X T V C / S V X T C / S V X C T) , L2 V2 O2 / L2 S V2 O2 , (T V-X C) / L2 V2 O2 , (T S) (V X) C
+        - S X V (T C) , L2 V2 O2 / L2 V2 O2 , S (V X T C / V X C T / X T V C)
     another-present.4:
       say: L2 якби=if:якби@mixed-condition | S2 вони=they | V2 не=not змарнували=squander+PAST | O2 спадщини=inheritance , | L [ то=then:то ] | T досі=still | V володіли=own-verb+PAST | X б=CONDITIONAL | O садом=orchard+INSTRUMENTAL .
-      also: L2 S2 (V2 O2) , L (T V-X O) / L2 S2 V2 O2 , L T X V O / S2 (T V X / X T V / T X V) O , L2 V2 O2
+      also:
+        - L2 S2 (V2 O2) , L (T V X O / V X O T / V X T O) / L2 S2 V2 O2 , L T X V O / S2 (T V X / X T V / T X V) O , L2 V2 O2
+        - L2 V2 O2 , L S2 (T V X / X T V / T X V) O / T (V X) O , L2 S2 V2 O2
       not: володіли б > володіють б / володіти б @past-form-for-unreal / володіли @word-needed(б)
     another-present.5:
       say: Xb [ чи=QUESTION ] | V була=be+PAST | X б=CONDITIONAL@mixed-condition | S Сара=sara | T сьогодні=today | C лікаркою=doctor:лікарка , | L2 якби=if:якби | S2 [ її=her ] батьки=parent | V2 не=not пішли=go:піти+PAST>sacrifice-verb | O2 на=on такі=such>so-degree+much жертви=sacrifice ?
-      also: Xb (V X S T C / V X T S C / V X S C T / S V X T C / S T V X C / S V X C T) , L2 S2 (O2 V2) / L2 S2 (O2 V2) , Xb V X (S T) C
+      also:
+        - Xb (V X S T C / V X T S C / V X S C T / S V X T C / S T V X C / S V X C T) , L2 S2 (O2 V2) / L2 S2 (O2 V2) , Xb V X (S T) C
+        - Xb (S X (T V) C / T S (V X) C) , L2 S2 V2 O2 / L2 S2 V2 O2 , Xb S (V X T / T V X / X T V) C
     deducing-the-past.1:
       say: X мабуть=must-deduction@past-deduction-with(мабуть) , | S хтось=someone | V з’їв=eat:з’їсти+PAST | O торт=cake , | L2 бо=because:бо | P2 скрізь=everywhere | S2@new-subject-last крихти=crumb .
       also: (X , S V O / S , X , V O / X , O S V / O , X , S V / O S , X , V) , L2 (P2 S2)
       not: мабуть > мусить / треба / повинен @past-deduction-with(мабуть)
     deducing-the-past.2:
       say: S твій=your паспорт=passport | V не=not міг=can+PAST@past-deduction-with(не_міг) | Vb втратити_чинність=expire , | L2 бо=because:бо | S2 ти=you | V2 поновив=renew+PAST | O2 його=it | T2 лише=only минулого=last-previous року=year .
-      also: (S V) Vb , L2 S2 (V2 O2 T2) / S V Vb , L2 T2 S2 (V2 O2)
+      also: (S V) Vb , L2 S2 (V2 O2 T2 / O2 (V2 T2) / T2 (V2 O2)) / S V Vb , L2 T2 S2 (V2 O2)
       not: не міг > не могла / не могло @verb-agrees-gender / не можна @past-deduction-with(не_міг)
     deducing-the-past.3:
-      say: S я=i | V міг=may+PAST@possibility-with(міг) | P кудись=where-to:кудись>misplace | Vb подіти=misplace | O чек=receipt , | L2 коли=when-link>while | V2 прибирав=tidy-verb+PAST | P2 в=in кабінеті=office:кабінет .
-      also: S V (P Vb O) , L2 (V2 P2) / O S V P Vb , L2 V2 P2 / L2 V2 P2 , S V (P Vb O) / L2 S V2 P2 , V (P Vb O)
+      say: S я=i | V міг=may+PAST@possibility-with(міг) | P кудись=where-to:кудись>misplace | Vb подіти=misplace | O чек=receipt , | L2 коли=when-link>while | V2 прибирав=tidy-verb+PAST | P2 у=in кабінеті=office:кабінет .
+      also:
+        - S V (P Vb O) , L2 (V2 P2) / O S V P Vb , L2 V2 P2 / L2 V2 P2 , S V (P Vb O) / L2 S V2 P2 , V (P Vb O)
+        - S , L2 V2 P2 , V (P Vb O)
     deducing-the-past.4:
       say: S батареї=radiator | C холодні=cold , | L2 тож=so:тож | T2 уночі=during+night , | X2 мабуть=must-deduction@past-deduction-with(мабуть) , | V2 вимкнулося=stop:вимкнутися+PAST | S2 опалення=heating .
       clauses: 2=main
@@ -267,10 +291,10 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: M2 ретельно=carefully:ретельно>scrutinize | V2 вивчивши=study:вивчити+CONVERB>scrutinize@after-with(-вши) | O2 кожну=every сторінку=page договору=contract , | S пані_Новак=ms-novak | T нарешті=finally | V підписала=sign+PAST | O його=it .
-      also: (M2 V2) O2 , S (T V O) / S , (M2 V2) O2 , (T V O) / S T (V O) , M2 V2 O2
+      also: (M2 V2) O2 , S (T (V O) / O T V) / S , (M2 V2) O2 , (T (V O) / O T V) / S T (V O) , M2 V2 O2
       not: вивчивши > вивчити / вивчена / вивчено @form-needed(CONVERB)
     act-after-act.2:
-      say: V2 вирісши=grow-up+CONVERB@shared-subject | P2 в=in Канаді=canada , | S я=i | V звикла=accustomed:звикнути+PAST | O до=to довгих=long холодних=cold зим=winter .
+      say: V2 вирісши=grow-up+CONVERB@shared-subject | P2 в=in Канаді=canada , | S [ я=i ] | V звикла=accustomed:звикнути+PAST | O до=to довгих=long холодних=cold зим=winter .
       also:
         - S , V2 P2 , V O / S V O , V2 P2 / V2 P2 , S O V
         - вирісши в Канаді, я звикла до холодних довгих зим.
@@ -291,7 +315,7 @@ saying-it-briefly:
       not: стискаючи > стискати / стиснутий / стискання @form-needed(CONVERB)
     accompanying-circumstance.2:
       say: S ми=we | V чекали=wait+PAST | O [ на=on>for ] останній=last автобус=bus , | V2 не=not відчуваючи=feel+CONVERB>numb@accompanying-with(не_відчуваючи) | O2 пальців=finger | M2 від=from>because-of холоду=cold-noun .
-      also: S V O , (V2 O2 M2) / (V2 O2 M2) , S V O / S , V2 (O2 M2) , V O
+      also: S V O , (V2 (O2 M2) / M2 V2 O2) / (V2 (O2 M2) / M2 V2 O2) , S V O / S , V2 (O2 M2) , V O
     accompanying-circumstance.3:
       say: S двоє=two:двоє літніх=elderly друзів=friend | V сиділи=sit+PAST | P в=in саду=garden , | V2 згадуючи=reminisce+CONVERB@accompanying-with(згадуючи) | O2 [ свою=their:свій ] молодість=youth .
       also: (S V P) , V2 O2 / V2 O2 , S V P / S , V2 O2 , V P
@@ -315,7 +339,7 @@ saying-it-briefly:
     story.4:
       say: V2 з’ївши=eat:з’їсти+CONVERB | O2 найкращу=good+SUPERLATIVE Томову=tom+POSSESSIVE рибу=fish , | S маленький=small гість=guest | V заснув=fall-asleep+PAST | P у=in його=his ковпаку=hat:ковпак .
     story.5:
-      say: T тепер=now:тепер | S крихітний=tiny гурман=gourmet | V вечеряє=dine | P там=there | Tb щовечора=every+evening | L2 й=and | T2 жодного=none разу=time-occasion>never | V2 не=not оплатив=pay:оплатити+PAST | O2 рахунку=bill .
+      say: T тепер=now:тепер | S крихітний=tiny гурман=gourmet | V вечеряє=dine | P там=there | Tb щовечора=every+evening | L2 й=and | T2 жодного=none разу=time-occasion>never | V2 не=not оплатив=pay:оплатити+PAST | O2 рахунка=bill .
       clauses: 2=main
   questions:
     - Хто шарудів? | Кошеня. | Злодій. | Їжак.
@@ -367,14 +391,16 @@ reports:
       also: S V C M / S M V C / M (V C) S
     formal-links.1:
       say: M з_огляду_на=in-view-of@formal-link-with(з_огляду_на) пошкодження=damage конструкцій=structural:конструкція | S бібліотека=library | V залишиться=remain:залишитися+FUTURE | C зачиненою=closed | T на_невизначений_термін=indefinitely .
-      also: (M S) (V-C T) / S (V-C T) M
+      also:
+        - (M S) (V-C T) / S (V-C T) M
+        - (M S) V T C
     formal-links.2:
-      say: S [ я=i ] | V пишу=write | R [ вам=you:ви+DATIVE ] | M щодо=with-regard-to@formal-link-with(щодо) рахунку=invoice+GENITIVE , | O2 який=RELATIVE | S2 ви=you:ви | V2 надіслали=send+PAST | T2 минулого=last-previous тижня=week .
+      say: S [ я=i ] | V пишу=write | R [ вам=you:ви+DATIVE ] | M щодо=with-regard-to@formal-link-with(щодо) рахунка=invoice+GENITIVE , | O2 який=RELATIVE | S2 ви=you:ви | V2 надіслали=send+PAST | T2 минулого=last-previous тижня=week .
       clauses: 2=in-M
-      also: S (V R) M , O2 (S2 V2 T2)
-      not: рахунку > рахунок / рахунком / рахункові @preposition-takes-case(щодо,GENITIVE)
+      also: S (V R) M , O2 (S2 (V2 T2) / T2 S2 V2)
+      not: рахунка > рахунок / рахунком / рахункові @preposition-takes-case(щодо,GENITIVE)
     formal-links.3:
-      say: M у_зв’язку_з=owing-to@formal-link-with(у_зв’язку_з) технічною=technical несправністю=malfunction+INSTRUMENTAL | E нам=we+DATIVE | V довелося=must:довестися+PAST | Vb перенести=postpone:перенести | O ваш=your:ваш прийом=appointment .
+      say: M у_зв’язку_з=owing-to@formal-link-with(у_зв’язку_з) технічною=technical несправністю=malfunction+INSTRUMENTAL | E [ нам=we+DATIVE ] | V довелося=must:довестися+PAST | Vb перенести=postpone:перенести | O ваш=your:ваш прийом=appointment .
       also: E V (Vb O) M / (M O) E V Vb / E M V Vb O / O E V Vb M
       not: несправністю > несправність / несправності / несправностей @preposition-takes-case(у_зв’язку_з,INSTRUMENTAL)
     formal-links.4:
@@ -435,7 +461,9 @@ careful-claims:
       not: схоже > схожий / схожа / схожим @word-never-changes(схоже)
     tendencies-and-appearances.3:
       say: S я=i | V схильна=prone>tend@tendency-with(схильний) | Vb довіряти=trust | O [ своїй=my:свій ] інтуїції=intuition+DATIVE , | L2 коли=when-link | V2 треба=must:треба | M2 швидко=quickly | V2b вирішувати=decide .
-      also: S V (Vb O) , L2 (V2 M2 V2b) / L2 (V2 M2 V2b) , S V Vb O
+      also:
+        - S V (Vb O) , L2 (V2 M2 V2b) / L2 (V2 M2 V2b) , S V Vb O
+        - S , L2 V2 (M2 V2b) , V Vb O
       not: схильна довіряти > схильний довіряти @form-matches-speaker / схильна довіра / схильна довіряючи @verb-form-after(схильна,INFINITIVE)
     tendencies-and-appearances.4:
       say: X схоже=seem:схоже@seeming-with(схоже) , | S ця=this картина=painting | V зображає=portray | O сім’ю=family селян=peasant , | S2 яка=RELATIVE | V2 повертається=return:повертатися | P2 з=from поля=field .
@@ -460,7 +488,9 @@ careful-claims:
     partial-denial.3:
       say: S не=not все=everything@partial-denial-with(не_все) , | O2 що=RELATIVE | S2 компанія=company | V2 може=can | V2b робити=do | M2 законно=legally , | V є=be | C етичним=ethical+INSTRUMENTAL .
       clauses: 2=in-S
-      also: S , O2 S2 (V2 V2b M2) , V C / C V S , O2 S2 (V2 V2b M2)
+      also:
+        - S , O2 S2 (V2 V2b M2) , V C / C V S , O2 S2 (V2 V2b M2)
+        - S , O2 (V2 M2 V2b S2 / M2 V2 V2b S2) , V C
     partial-denial.4:
       say: S ми=we | M не=not цілком=entirely@partial-denial-with(не_цілком) | C переконані=convinced , | L2 що=that-clause | S2 плюси=advantage:плюс | V2 переважують=outweigh | O2 мінуси=drawback:мінус .
       clauses: 2=O
@@ -501,16 +531,18 @@ negotiating:
       notes: in-case-with(на_випадок) otherwise-with(інакше)
   sentences:
     setting-terms.1:
-      say: S [ ми=we ] | V підпишемо=sign+FUTURE | O договір=contract | L2 за_умови=on-condition-that@provided-with(за_умови) , що=that-clause | S2 ви=you:ви | V2 відремонтуєте=repair+FUTURE | O2 водопровід=plumbing .
-      also: (S V O) L2 S2 (V2 O2) / L2 S2 V2 O2 , S V O
+      say: S [ ми=we ] | V підпишемо=sign+FUTURE | O договір=contract | L2 за_умови=on-condition-that@provided-with(за_умови) , що=that-clause | S2 [ ви=you:ви ] | V2 відремонтуєте=repair+FUTURE | O2 водопровід=plumbing .
+      also: (S (V O) / O (S V) / V S O) L2 S2 (V2 O2) / L2 S2 V2 O2 , S V O
       not: що > який / чи / ніж @fixed-pair(за_умови,що)
     setting-terms.2:
       say: S [ я=i ] | V поміняюся=swap+FUTURE | M з=with тобою=you | O змінами=shift+INSTRUMENTAL | L2 за_умови=provided-that@provided-with(за_умови) , що=that-clause | S2 [ ти=you ] | T2 заздалегідь=beforehand | V2 попередиш=warn+FUTURE>tell | O2 менеджерку=manager:менеджерка .
       also: S (V M O) L2 S2 (T2 V2 O2) / L2 S2 (T2 V2 O2) , S (V M O)
     setting-terms.3:
       say: S відвідувачі=visitor | V можуть=can>may-allowed | Vb заходити=enter | P до=to лабораторії=laboratory | M за_умови=on-condition-that@provided-with(за_умови) дотримання=comply:дотримання+VERBAL_NOUN правил=rule безпеки=safety .
-      also: (M S) V Vb P / P S V Vb M / Vb P S V M
-      not: дотримання > дотримуватися / дотримуються / дотриманням @preposition-takes-case(за_умови,GENITIVE)
+      also:
+        - (M S) V Vb P / P S V Vb M / Vb P S V M
+        - S V M Vb P
+      not: дотримання > дотриманню / дотримуються / дотриманням @preposition-takes-case(за_умови,GENITIVE)
     setting-terms.4:
       say: S вона=she | V заповіла=bequeath+PAST | O [ свій=her:свій ] будинок=house | R місту=town+DATIVE | L2 за_умови=on-condition-that@provided-with(за_умови) , що=that-clause | S2 він=it | V2 стане=become+FUTURE | C2 бібліотекою=library .
       also: S (V O R) L2 S2 V2 C2 / O S V R L2 S2 V2 C2 / L2 S2 V2 C2 , S V (O R)
@@ -526,9 +558,9 @@ negotiating:
       say: S [ ми=we ] | V мусимо=must | Vb підтвердити=confirm | O бронювання=booking | T сьогодні=today , | L2 інакше=otherwise@otherwise-with(інакше) | V2 втратимо=forfeit+FUTURE | O2 завдаток=deposit .
       clauses: 2=main
       also: (S V (Vb O T) / (S T) V Vb O / O S V Vb T) , L2 (V2 O2) / V Vb O T , L2 S V2 O2
-      not: інакше > інший / хоча / щоб @otherwise-with(інакше)
+      not: інакше > інший / замість / щоб @otherwise-with(інакше)
     taking-precautions.3:
-      say: S я=i | V принесла=bring+PAST | O кілька=a-few зразків=sample | L2 на_випадок=in-case@in-case-with(на_випадок) , якщо=if | S2 клієнти=client | V2 захочуть=want:захотіти+FUTURE | V2b порівняти=compare | O2 кольори=color .
+      say: S [ я=i ] | V принесла=bring+PAST | O кілька=a-few зразків=sample | L2 на_випадок=in-case@in-case-with(на_випадок) , якщо=if | S2 клієнти=client | V2 захочуть=want:захотіти+FUTURE | V2b порівняти=compare | O2 кольори=color .
       also: S (V O) L2 S2 V2 (V2b O2) / L2 S2 V2 V2b O2 , S V O
     taking-precautions.4:
       say: P на=on>at цьому=this ринку=market | V треба=must:треба | Vb торгуватися=haggle , | L2 інакше=otherwise@otherwise-with(інакше) | V2 заплатиш=pay+FUTURE+you | M2 удвічі=twice:удвічі більше=more>much .
@@ -603,6 +635,10 @@ drama:
         - лише після того як я заплатив, я зрозумів, яким був наївним.
         - лише після того як заплатив, я зрозумів, яким я був наївним.
         - я зрозумів, яким був наївним, лише після того як я заплатив.
+        - L2 S2 V2 , V , C3 S V3
+        - лише після того як я заплатив, зрозумів, яким я був наївним.
+        - я зрозумів, яким я був наївним, лише після того як заплатив.
+        - L2 V2 , V , C3 S V3 ~S2
     not-until-then.2:
       say: L2 лише=only>not+until@only-after-with(лише_коли) коли=when-link | V2 розсіявся=clear-disperse+PAST | S2 туман=fog , | S ми=we | V побачили=see:побачити+PAST | O силует=silhouette замку=castle .
       also: L2 (V2 S2) , S V O / (S-V O) , L2 (V2 S2)
@@ -610,7 +646,9 @@ drama:
     not-until-then.3:
       say: T лише=only@only-after-with(лише_після) після=after тривалого=long:тривалий розслідування=investigation | S директор=director | V визнав=admit+PAST , | L2 що=that-clause | V2 брав=take+PAST | O2 хабарі=bribe .
       clauses: 2=O
-      also: (T S) V , L2 (V2 O2) / S V , L2 V2 O2 , T / T V S , L2 V2 O2
+      also:
+        - (T S) V , L2 (V2 O2) / S V , L2 V2 O2 , T / T V S , L2 V2 O2
+        - S V T , L2 V2 O2
       not: лише після > єдиний після @only-after-with(лише_після) / лише потім @word-for-this-sense(після,потім) / лише коли @word-for-this-sense(після,коли)
     not-until-then.4:
       say: S це=this насіння=seed | V не=not проросте=sprout+FUTURE , | L2 доки=until@until-with(доки_не) | S2 ґрунт=soil | M2 достатньо=enough | V2 не=not@empty-negative(доки) прогріється=warm:прогрітися+FUTURE .
@@ -675,6 +713,9 @@ likeness:
         - L2 (E2 V2 S2) , L E (V S)
         - E V S , L2 E2 V2 S2 ~L
         - L2 E2 V2 S2 , L E — S ~V
+        - письменникові потрібне терпіння так, як бігунові потрібна витривалість.
+        - письменникові потрібне терпіння, як і бігунові — витривалість.
+        - письменникові потрібне терпіння, як і бігунові потрібна витривалість.
       not: так і > такий і / тому і / ніж і @fixed-pair(як,так_і)
     drawing-a-parallel.2:
       say: L2 як=as>just-as@just-as-with(як…так_і) | S2 пісня=song | V2 може=can | V2b будити=evoke | O2 спогади=memory-recollection , | L@correlative-opens-main(так) так=thus | V може=can | S@focus-last і=also:і знайомий=familiar запах=smell-noun .
@@ -683,6 +724,8 @@ likeness:
         - як пісня, так і знайомий запах може будити спогади.
         - знайомий запах, як і пісня, може будити спогади.
         - як і пісня, знайомий запах може будити спогади.
+        - L2 S2 V2 V2b O2 , L S ~V
+        - знайомий запах може будити спогади, як і пісня.
     drawing-a-parallel.3:
       say: L2 як=as>just-as@just-as-with(як…так_і) | S2 паразити=parasite | V2 ослаблюють=weaken | O2 дерево=tree , | L@correlative-opens-main(так) так=thus [ і=also:і ] | S обман=deceit | V ослаблює=weaken | O дружбу=friendship .
       also:
@@ -690,9 +733,10 @@ likeness:
         - L2 S2 V2 O2 , L S — O ~V
         - S V O , L2 S2 V2 O2 ~L
         - обман ослаблює дружбу так, як паразити ослаблюють дерево.
+        - обман ослаблює дружбу, як паразити — дерево.
       not: так і > такий і / тому і / ніж і @fixed-pair(як,так_і)
     drawing-a-parallel.4:
-      say: L2 як=as>just-as@just-as-with(як…так_і) | S2 я=i | V2 вчилася=learn+PAST | M2 у=at>from своєї=my:свій попередниці=predecessor:попередниця , | L@correlative-opens-main(так) так=thus [ і=also:і ] | S ви=you:ви | V вчитиметеся=learn+FUTURE | M у=at>from мене=i .
+      say: L2 як=as>just-as@just-as-with(як…так_і) | S2 я=i | V2 вчилася=learn+PAST | M2 у=at>from [ своєї=my:свій ] попередниці=predecessor:попередниця , | L@correlative-opens-main(так) так=thus [ і=also:і ] | S ви=you:ви | V вчитиметеся=learn+FUTURE | M у=at>from мене=i .
       also:
         - L2 S2 (V2 M2) , L S (V M)
         - S V M , L2 S2 V2 M2 ~L
@@ -740,7 +784,7 @@ degrees:
   sentences:
     even-less-likely.1:
       say: S Омар=omar | X ледве=barely | V може=can | Vb зварити=boil | O яйце=egg , | L2 не_те_що=let-alone:не_те_що@let-alone-with(не_те_що) | V2 приготувати=prepare:приготувати | O2 вишукану=elaborate вечерю=dinner .
-      also: S (X-V Vb O) , L2 (V2 O2)
+      also: S (X V (Vb O) / (Vb O) X V / O X V Vb / V X Vb O) , L2 (V2 O2)
       not: приготувати > приготував / приготувавши / приготування @form-needed(INFINITIVE)
     even-less-likely.2:
       say: S [ я=i ] | V не=not маю=have | O часу=time | Vb прочитати=read:прочитати | Ob [ навіть=even ] синопсис=synopsis , | M не_кажучи_вже=let-alone@let-alone-with(не_кажучи_вже_про) про=about весь=whole сценарій=screenplay .
@@ -757,25 +801,33 @@ degrees:
       also: S (V X) (Vb M) , Mb / S , Mb , V X Vb M / M V X Vb S , Mb / (M Vb) V X S , Mb
       not: аматора > аматор / аматором / аматорові @preposition-takes-case(про,ACCUSATIVE)
     even-less-likely.5:
-      say: S він=he | T ніколи=never | V не=not виявляв=show:виявляти+PAST | O [ жодного=none>any ] каяття=remorse , | L2 [ а=and:а ] тим_паче=let-alone:тим_паче@let-alone-with(тим_паче) | V2 не=not вибачався=apologize:вибачатися+PAST | O2 за=for:за [ свою=his:свій ] непростиму=inexcusable поведінку=behavior .
+      say: S він=he | T ніколи=never | V не=not виявляв=show:виявляти+PAST | O [ жодного=none>any ] каяття=remorse , | L2 [ а=and:а ] тим_паче=let-alone:тим_паче@let-alone-with(тим_паче) | V2 не=not вибачався=apologize:вибачатися+PAST | O2 за=for:за [ свою=his:свій ] непрощенну=inexcusable поведінку=behavior .
       clauses: 2=main
       also: (S T) (V O) , L2 V2 O2
     correcting-an-impression.1:
-      say: S селяни=villager | X зовсім=far-from:зовсім@far-from-with(зовсім_не) | V не=not були=be+PAST | C ворожими=hostile , | L2 а=but-rather [ навпаки=far-from:навпаки ] , | V2 запросили=invite+PAST | O2 нас=we | V2b розділити=share | M2 [ з=with ними=they ] | O2b трапезу=meal .
+      say: S селяни=villager | X зовсім=far-from:зовсім@far-from-with(зовсім_не) | V не=not були=be+PAST | C ворожими=hostile , | L2 а=but-rather навпаки=far-from:навпаки , | V2 запросили=invite+PAST | O2 нас=we | V2b розділити=share | M2 [ з=with ними=they ] | O2b трапезу=meal .
       clauses: 2=main
       also:
-        - S X V C , L2 V2 O2 V2b (M2 O2b)
+        - S X V C , L2 , V2 O2 V2b (M2 O2b)
         - селяни були зовсім не ворожими, а навпаки, запросили нас розділити з ними трапезу.
+        - селяни зовсім не були ворожими, а запросили нас розділити з ними трапезу.
+        - селяни зовсім не були ворожими, а запросили нас розділити трапезу з ними.
+        - селяни були зовсім не ворожими, а запросили нас розділити з ними трапезу.
+        - селяни зовсім не були ворожими, навпаки, запросили нас розділити з ними трапезу.
+        - селяни були зовсім не ворожими, навпаки, запросили нас розділити з ними трапезу.
+        - S V C , L2 , V2 O2 V2b (M2 O2b) ~X
     correcting-an-impression.2:
       say: S цінність=value цієї=this каблучки=ring | C не=not стільки=so-degree+much@not-so-much-with(не_стільки…скільки) фінансова=financial , | Cb скільки=how-much>as сентиментальна=sentimental .
       not: скільки > тому / що / щоб @fixed-pair(не_стільки,скільки)
     correcting-an-impression.3:
       say: S ці=this бюрократичні=bureaucratic процедури=procedure | X зовсім=far-from:зовсім@far-from-with(зовсім_не) | V не=not заощаджують=save-economize | O часу=time+GENITIVE , | L2 а=but-rather | M2 неймовірно=enormously | V2 ускладнюють=complicate | O2 нашу=our роботу=work-noun .
       clauses: 2=main
-      also: S (X-V O) , L2 (M2 V2 O2) / S M2 V2 O2 , L2 X V O
+      also:
+        - S (X-V O) , L2 (M2 V2 O2) / S M2 V2 O2 , L2 X V O
+        - S V O , L2 M2 V2 O2 ~X
       not: а > ніж / скільки / щоб @fixed-pair(не,а)
     correcting-an-impression.4:
-      say: O своїм=her:свій успіхом=success | S вона=she | V завдячує=thank:завдячувати>come | R не=not стільки=so-degree+much@not-so-much-with(не_стільки…скільки) везінню=luck+DATIVE , | Rb скільки=how-much>as сумлінній=conscientious праці=work-noun:праця+DATIVE .
+      say: O [ своїм=her:свій ] успіхом=success | S вона=she | V завдячує=thank:завдячувати>come | R не=not стільки=so-degree+much@not-so-much-with(не_стільки…скільки) удачі=luck+DATIVE , | Rb скільки=how-much>as сумлінній=conscientious праці=work-noun:праця+DATIVE .
       also: S (V O) R , Rb
       not: скільки > тому / що / щоб @fixed-pair(не_стільки,скільки)
     correcting-an-impression.5:

@@ -31,7 +31,9 @@ understatement:
       not: не позбавлена переваг > ні позбавлена переваг @negation-with(не) / не позбавлений переваг @adjective-agrees / не позбавлена перевагами @verb-takes-case(позбавлений,GENITIVE)
     double-negative.3:
       say: S примирення=reconciliation між=between двома=two сім’ями=family | V не=not є=be | C неможливим=impossible@double-negative | T навіть=even тепер=now:тепер .
-      also: (T S) V C
+      also:
+        - (T S) V C
+        - S V T C
     double-negative.4:
       say: V не=not можу=can+i | Vb сказати=say , | L2 що=that-clause | S2 [ я=i ] | V2 не=not@double-negative відчуваю=feel | O2 ностальгії=nostalgia за=for:за студентськими=student:студентський роками=year .
       clauses: 2=O
@@ -64,6 +66,7 @@ understatement:
       also:
         - X V (O C) / C O (X V) / O V C X
         - холодну картоплину й дві морквини важко назвати розкішною вечерею.
+        - O C (X V)
       not: вечерею > вечеря / вечерю / вечері @complement-case(INSTRUMENTAL)
     dry-irony.5:
       say: S її=her пояснення=explanation , | C@aside-after-phrase повне=full технічного=technical жаргону=jargon , | X@aside-after-phrase м’яко_кажучи=anything-but:м’яко_кажучи@understatement-with(м’яко_кажучи) , | V не=not [ надто=too ] допомогло=help+PAST>helpful | R початківцеві=beginner+DATIVE .
@@ -121,13 +124,15 @@ speeches:
         - яка з великого таланту користь, якщо бракує наполегливості закінчити роботу?
       not: яка > який / яке / яку @word-agrees-with(яка,користь)
     rhetorical-question.4:
-      say: Xb@question-particle-first(хіба) хіба=really:хіба>how@rhetorical-question | V могла=can+PAST | X б=CONDITIONAL | S я=i | Vb потурати=condone | O такій=such бездушній=callous поведінці=behavior+DATIVE | L2 й=and | X2 водночас=nevertheless:водночас | V2 називати=call-name:називати | O2 себе=self | C2 лікаркою=doctor:лікарка ?
+      say: Xb@question-particle-first(хіба) хіба=really:хіба>how@rhetorical-question | V могла=can+PAST | X б=CONDITIONAL | S я=i | Vb потурати=condone | O такій=such бездушній=callous поведінці=behavior+DATIVE | L2 й=and | X2 [ водночас=nevertheless:водночас ] | V2 називати=call-name:називати | O2 себе=self | C2 лікаркою=doctor:лікарка ?
       clauses: 2=main
       also: Xb (V X S / S V X / X S V / S X V) Vb O L2 X2 (V2 O2) C2
     rhetorical-question.5:
-      say: X@question-particle-first(невже) невже=really:невже@rhetorical-question | S ви=you-plural | Xb [ справді=really ] | V вважаєте=believe:вважати , | L2 що=that-clause | S2 чиста=clean вода=water — | C2 лише=only товар=commodity , | M2 як=like-similar будь-який=any інший=other ?
+      say: X@question-particle-first(невже) невже=really:невже@rhetorical-question | S [ ви=you-plural ] | Xb [ справді=really ] | V вважаєте=believe:вважати , | L2 що=that-clause | S2 чиста=clean вода=water — | C2 лише=only товар=commodity , | M2 як=like-similar будь-який=any інший=other ?
       clauses: 2=O
-      also: X Xb S V , L2 S2 — C2 , M2
+      also:
+        - X Xb S V , L2 S2 — C2 , M2
+        - S Xb V , L2 S2 — C2 , M2 ~X
       not: невже ви > якщо ви / якби ви / щоб ви @question-with(невже)
     balanced-opposites.1:
       say: O довіру=trust-noun | V будують=build | T роками=year+INSTRUMENTAL , | L2 а=but:а@parallel-halves | V2 втрачають=lose:втрачати | T2 за=within:за>in секунди=second-time .
@@ -151,12 +156,12 @@ speeches:
         - ми прийшли не минуле оплакувати, а до майбутнього готуватися.
       not: а готуватися > ніж готуватися @fixed-pair(не,а) / а готуючись / а готування @parallel-halves
     balanced-opposites.4:
-      say: P на=on>in самоті=solitude | S я=i | V навчився=learn:навчитися+PAST | Vb розуміти=understand | O себе=self , | L2 а=and:а@parallel-halves | P2 в=in товаристві=companionship — | O2@focus-last інших=other .
+      say: P на=on>in самоті=solitude | S [ я=i ] | V навчився=learn:навчитися+PAST | Vb розуміти=understand | O себе=self , | L2 а=and:а@parallel-halves | P2 в=in товаристві=companionship — | O2@focus-last інших=other .
       clauses: 2=main
-      also: (P S V) (Vb O) , L2 P2 — O2 / S V Vb O P , L2 O2 — P2 / P2 S V Vb O2 , L2 P — O
+      also: (P S V / S P V / S V P) (Vb O) , L2 P2 — O2 / S V Vb O P , L2 O2 — P2 / P2 S V Vb O2 , L2 P — O
       not: інших > інші / іншим / іншими @object-case(ACCUSATIVE)
     balanced-opposites.5:
-      say: M з=with кожним=every новим=new другом=friend | S наші=our печалі=sorrow | V меншають=diminish , | L2 а=and:а@parallel-halves | S2 радощі=joy:радощі | V2 множаться=multiply .
+      say: M з=with кожним=every новим=new другом=friend | S [ наші=our ] печалі=sorrow | V меншають=diminish , | L2 а=and:а@parallel-halves | S2 радощі=joy:радощі | V2 множаться=multiply .
       clauses: 2=main
       also:
         - M (S V) , L2 S2 V2 / S (M V) , L2 S2 V2 / S V , L2 S2 V2 M
@@ -206,14 +211,16 @@ contracts:
       not: зобов’язаний > зобов’язана / зобов’язано / зобов’язані @word-agrees-with(зобов’язаний,орендар)
     rights-and-duties.2:
       say: S усі=all працівники=employee | V зобов’язані=obliged>require@formal-duty-with(зобов’язані) | Vb дотримуватися=adhere | O суворих=stringent правил=rule+GENITIVE безпеки=safety | P в=in лабораторії=laboratory .
-      also: (P S) V Vb O / S V (P Vb) O
+      also:
+        - (P S) V Vb O / S V (P Vb) O
+        - усі працівники зобов’язані дотримуватися суворих правил безпеки лабораторії.
       not: зобов’язані дотримуватися > зобов’язаний дотримуватися @word-agrees-with(зобов’язані,працівники) / зобов’язані дотримуючись / зобов’язані дотримання @verb-form-after(зобов’язані,INFINITIVE)
     rights-and-duties.3:
       say: S договір=contract | V передбачає=stipulate , | L2 що=that-clause | S2 ми=we | V2 повинні=must:повинен@formal-duty-with(повинні) | V2b оплачувати=pay:оплачувати | O2 кожен=every рахунок=invoice | T2 протягом=within тридцяти=thirty днів=day .
       clauses: 2=O
       also: S V , L2 S2 V2 (V2b O2 T2) / S V , L2 O2 S2 V2 V2b T2 / S V , L2 (T2 S2) V2 V2b O2
     rights-and-duties.4:
-      say: X@topic-first як=as єдина=sole спадкоємиця=beneficiary:спадкоємиця | S ви=you:ви | V маєте=have | O право=right-entitlement@formal-right-with(маєте_право) | Vb прийняти=accept | Ob спадщину=inheritance | L2 або=or | V2 відмовитися=refuse:відмовитися | O2 [ від=from неї=it ] .
+      say: X@topic-first як=as єдина=sole спадкоємиця=beneficiary:спадкоємиця | S [ ви=you:ви ] | V маєте=have | O право=right-entitlement@formal-right-with(маєте_право) | Vb прийняти=accept | Ob спадщину=inheritance | L2 або=or | V2 відмовитися=refuse:відмовитися | O2 [ від=from неї=it ] .
       clauses: 2=main
       also: (X S) V O (Vb Ob) L2 (V2 O2) / S V O X Vb Ob L2 V2 O2
       not: право > правом / правий / праву @fixed-expression(мати_право)
@@ -223,18 +230,20 @@ contracts:
       also: S V O , O2 V2 V2b S2
     remote-condition.1:
       say: L2 [ у_разі=in-case:у_разі@remote-condition-with(у_разі_якщо) ] якщо=if | S2 будь-яка=any зі=from сторін=party-contract | V2 не=not>fail-to виконає=fulfill+FUTURE | O2 [ своїх=its:свій ] договірних=contractual зобов’язань=obligation , | O угоду=agreement | V буде=be+FUTURE | T негайно=immediately | Vb розірвано=end-verb:розірвати+IMPERSONAL .
-      also: L2 S2 V2 O2 , O (V T Vb) / O (V T Vb) , L2 S2 V2 O2
+      also: L2 S2 V2 O2 , O (V (T Vb) / T V Vb) / O (V (T Vb) / T V Vb) , L2 S2 V2 O2
     remote-condition.2:
       say: M у_разі=in-case:у_разі>if@remote-condition-with(у_разі) несвоєчасного=late:несвоєчасний>fail-to+on-time погашення=repay:погашення+VERBAL_NOUN кредиту=loan | R [ вам=you:ви+DATIVE ] | V буде=be+FUTURE нараховано=accrue:нарахувати+IMPERSONAL | O додаткові=additional відсотки=interest-money .
       also: R V O M / O R V M / R M V O / M O R V
       not: несвоєчасного > несвоєчасне / несвоєчасним / несвоєчасному @preposition-takes-case(у_разі,GENITIVE)
     remote-condition.3:
-      say: M у=in малоймовірному=unlikely випадку=case@remote-condition-with(у_випадку) [ виникнення=arise:виникнення+VERBAL_NOUN ] спору=dispute+GENITIVE | C посередником=intermediary>mediate | V виступить=act:виступити+FUTURE>mediate | S незалежний=independent експерт=expert .
+      say: M у=in малоймовірному=unlikely випадку=case@remote-condition-with(у_випадку) [ виникнення=arise:виникнення+VERBAL_NOUN ] спору=dispute+GENITIVE | C посередницею=intermediary:посередниця>mediate | V виступить=act:виступити+FUTURE>mediate | S незалежна=independent експертка=expert:експертка .
       also: M (C V S) / (S V C / C V S) M
       not: спору > спір / спором / спорі @form-needed(GENITIVE)
     remote-condition.4:
       say: M у_разі=in-case:у_разі>if@remote-condition-with(у_разі) [ виникнення=arise:виникнення+VERBAL_NOUN ] [ будь-яких=any ] сумнівів=doubt-noun | Mb щодо=with-regard-to>about справжності=authenticity картини=painting | S [ ми=we ] | V повернемо=refund-verb+FUTURE | O повну=full>whole вартість=cost-noun>price .
-      also: S V O M Mb
+      also:
+        - S V O M Mb
+        - S M Mb V O
       not: сумнівів > сумніви / сумнівами / сумнівах @form-needed(GENITIVE)
     remote-condition.5:
       say: L2 якби=if:якби@unreal-condition-with(якби) | S2 покупці=buyer | V2 відмовилися=withdraw+PAST | O2 від=from угоди=agreement>sale , | S вони=they | M безповоротно=irrevocably | V втратили=forfeit+PAST | X б=CONDITIONAL | O завдаток=deposit .
@@ -293,10 +302,12 @@ research:
     to-what-extent.4:
       say: S я=i | V недооцінювала=underestimate+PAST , | M2 наскільки=how-much:наскільки>degree@extent-with(наскільки) | S2 мої=my [ власні=own ] упередження=preconception | V2 можуть=can | V2b спотворити=skew | O2 результати=result .
       clauses: 2=O
-      also: S V , M2 (S2 V2) (V2b O2)
+      also:
+        - S V , M2 (S2 V2) (V2b O2)
+        - я недооцінювала, наскільки власні упередження можуть спотворити результати.
     to-what-extent.5:
       say: M якою=which мірою=extent+INSTRUMENTAL@extent-with(якою_мірою) | S точність=accuracy ваших=your:ваш прогнозів=forecast | V залежить=depend | O від=from>on місцевих=local метеорологічних=meteorological даних=data ?
-      also: M (S V O) / S M V O
+      also: M (S (V O) / O (S V) / V S O) / S M V O
       not: якою мірою > яка міра / якою міра / яким мірою @fixed-expression(якою_мірою)
     denying-an-inference.1:
       say: S кореляція=correlation між=between двома=two явищами=thing:явище | X [ ще=yet ] | V не=not означає=mean@deny-inference-with(ще_не_означає) , | L2 що=that-clause | S2 одне=one | V2 спричиняє=cause:спричиняти | O2 інше=other .
@@ -360,16 +371,18 @@ diplomacy:
   sentences:
     softened-disagreement.1:
       say: X за_всієї_поваги=with-all-due-respect , | Xb чи=QUESTION>wonder+whether@soften-with(чи_не) | V не=not буде=be+FUTURE | S ця=this тактика=tactic | C дещо=somewhat контрпродуктивною=counterproductive ?
-      also: X , Xb (V S) C / X , Xb V C S / Xb V S C , X
+      also:
+        - X , Xb (V S) C / X , Xb V C S / Xb V S C , X
+        - X , (S V) C ~Xb
       not: чи не > якщо не @word-for-this-sense(чи,якщо) / чи ні @word-for-this-sense(не,ні) / або не @word-for-this-sense(чи,або)
     softened-disagreement.2:
       say: S [ я=i ] | V розумію=understand | O твоє=your роздратування=frustration , | L2 але=but | C2 не=not впевнений=certain@soften-with(не_впевнений) , | L3 що=that-clause | S3 він=he | V3 діяв=act+PAST | M3 зі=with>because-of злим_наміром=malice .
       clauses: 2=main 3=O2
-      also: (S V O) , L2 C2 , L3 (S3 V3 M3) / V O , L2 S C2 , L3 S3 V3 M3
+      also: (S (V O) / O (S V) / V S O) , L2 C2 , L3 (S3 (V3 M3) / V3 S3 M3) / V O , L2 S C2 , L3 S3 V3 M3
     softened-disagreement.3:
-      say: X цілком_можливо=quite-possibly@soften-with(цілком_можливо) , | S ти=you | V маєш_рацію=right-person:мати_рацію , | L2 але=but | X2 чи=QUESTION | V2 не=not допоміг=help+PAST би=CONDITIONAL | R2 нам=we+DATIVE | M2 більше=more | S2@focus-last примирливіший=conciliatory+COMPARATIVE тон=tone ?
+      say: X цілком_можливо=quite-possibly@soften-with(цілком_можливо) , | S [ ти=you ] | V маєш_рацію=right-person:мати_рацію , | L2 але=but | X2 чи=QUESTION | V2 не=not допоміг=help+PAST би=CONDITIONAL | R2 нам=we+DATIVE | M2 більше=more | S2@focus-last примирливіший=conciliatory+COMPARATIVE тон=tone ?
       clauses: 2=main
-      also: (X , S V / S , X , V) , L2 X2 (V2 (R2 M2 S2) / S2 V2 R2 M2)
+      also: (X , S V / S , X , V) , L2 X2 (V2 R2 (M2 S2) / (S2 V2) R2 M2 / R2 V2 M2 S2 / S2 R2 V2 M2)
       not: допоміг би > допомогти би / допомагає би @past-form-for-unreal / допомогла би @verb-agrees-gender
     softened-disagreement.4:
       say: S [ ми=we ] | V дивимося=look>see | O на=on цю=this справу=matter | M дещо=somewhat>slightly@soften-with(дещо) інакше=differently , | L2 адже=because:адже | S2 прибутковість=profitability — | C2 не=not єдина=sole наша=our турбота=concern .
@@ -393,15 +406,22 @@ diplomacy:
     tactful-refusal.3:
       say: S я=i | C зворушена=touched | M вашою=your:ваш довірою=trust-noun , | L2 але=but | V2 воліла=prefer+PAST б=CONDITIONAL@tactful-refusal-with(воліла_б_не) | V2b не=not виступати=act:виступати | C2 посередницею=intermediary:посередниця .
       clauses: 2=main
-      also: S (C M) , L2 V2 (V2b C2)
+      also:
+        - S (C M) , L2 V2 (V2b C2)
+        - C M , L2 S V2 V2b C2
+        - C M , L2 V2 V2b C2 ~S
       not: воліла б > волів б @form-matches-speaker / воліти б / воліє б @past-form-for-unreal
     tactful-refusal.4:
-      say: S я=i | M залюбки=gladly | V відредагував=edit:відредагувати+PAST | X би=CONDITIONAL | O антологію=anthology , | L2 але=but , | X2 на_жаль=unfortunately@tactful-refusal-with(на_жаль) , | S2 мій=my графік=schedule | C2 заповнений=full:заповнений .
+      say: S я=i | M залюбки=gladly | V відредагував=edit:відредагувати+PAST | X би=CONDITIONAL | O антологію=anthology , | L2 але=but , | X2 на_жаль=unfortunately@tactful-refusal-with(на_жаль) , | S2 [ мій=my ] графік=schedule | C2 заповнений=full:заповнений .
       clauses: 2=main
-      also: S (M V X O / X M V O / M X V O / V X O M) , L2 (, X2 , S2 C2 / S2 , X2 , C2 / S2 C2 , X2)
+      also:
+        - S (M V X O / X M V O / M X V O / V X O M) , L2 (, X2 , S2 C2 / S2 , X2 , C2 / S2 C2 , X2)
+        - M (V X) O , L2 (, X2 , S2 C2 / S2 , X2 , C2 / S2 C2 , X2) ~S
     tactful-refusal.5:
       say: L2 хоча=although | S2 ми=we | C2 не=not проти=against>averse | M2 майбутньої=future-adj співпраці=collaboration , | S [ ми=we ] , | X на_жаль=unfortunately@tactful-refusal-with(на_жаль) , | V не=not можемо=can | Vb прийняти=accept | O ці=this умови=terms .
-      also: L2 S2 C2 M2 , (S , X , / X , S) V Vb O / L2 S2 C2 M2 , O S , X , (V Vb) / L2 S2 C2 M2 , Vb O S , X , V / (S , X , / X , S) V Vb O , L2 S2 C2 M2
+      also:
+        - L2 S2 C2 M2 , (S , X , / X , S) V Vb O / L2 S2 C2 M2 , O S , X , (V Vb) / L2 S2 C2 M2 , Vb O S , X , V / (S , X , / X , S) V Vb O , L2 S2 C2 M2
+        - L2 C2 M2 , (S2 , X , / X , S2) V Vb O
     story.1:
       say: S Омар=omar , | S2 який=RELATIVE | V2 вважав=consider-regard+PAST | O2 себе=self | C2 віртуозом=virtuoso гітари=guitar , | V зголосився=offer:зголоситися+PAST | T щовечора=every+evening | Vb грати=play-music | P в=in ресторані=restaurant Тома=tom .
       clauses: 2=in-S
@@ -443,7 +463,7 @@ literature:
     setting-a-scene.1:
       say: S озеро=lake | V мерехтіло=shimmer+PAST@imperfective-for-ongoing | P в=in місячному_сяйві=moonlight , | L2 а=and:а | P2 долиною=valley+through | V2@verb-before-new-subject відлунював=echo-verb+PAST | S2 далекий=distant дзвін=bell .
       clauses: 2=main
-      also: (S V P) , L2 (P2 V2 S2) / (P2 V2 S2) , L2 S V P
+      also: (S V P) , L2 (P2 V2 S2 / S2 (V2 P2) / V2 P2 S2) / (P2 V2 S2 / S2 (V2 P2) / V2 P2 S2) , L2 S V P
       not: мерехтіло > мерехтів / мерехтіла @verb-agrees-gender / мерехтітиме @tense-matches-time
     setting-a-scene.2:
       say: P у=in>at кінці=end саду=orchard | V@verb-before-new-subject стояв=stand+PAST@imperfective-for-ongoing | S суворий=austere будинок=house із=with хиткими=rickety дерев’яними=wooden сходами=staircase .
@@ -558,19 +578,19 @@ layers:
         - рішення, треба сказати, було ухвалено без жодних консультацій і надто швидко.
       not: сказати > скаже / сказано / сказавши @fixed-expression(треба_сказати)
     the-aside.2:
-      say: S мій=my старший_брат=older-brother , | S2 який=RELATIVE , | X2@aside-after-phrase до_речі=incidentally@extra-information , | V2 ненавидить=abhor | O2 довгі=long промови=speech , | V говорив=speak+PAST | T майже=almost дві=two години=hour .
+      say: S [ мій=my ] старший_брат=older-brother , | S2 який=RELATIVE , | X2@aside-after-phrase до_речі=incidentally@extra-information , | V2 ненавидить=abhor | O2 довгі=long промови=speech , | V говорив=speak+PAST | T майже=almost дві=two години=hour .
       clauses: 2=in-S
       also: S , S2 (, X2 , V2 O2 / , X2 , O2 V2 / V2 , X2 , O2) , (V T)
       not: який > якого / якому / хто @relative-word-form
     the-aside.3:
-      say: S гірська=mountain:гірський дорога=road , | L2 як=as@extra-information | S2 ви=you:ви , | X2 мабуть=probably , | V2 пам’ятаєте=remember , | T взимку=in+winter | C сумнозвісна=notoriously:сумнозвісний | M своєю=its:свій підступністю=treacherous:підступність .
+      say: S гірська=mountain:гірський дорога=road , | L2 як=as@extra-information | S2 [ ви=you:ви ] , | X2 мабуть=probably , | V2 пам’ятаєте=remember , | T взимку=in+winter | C сумнозвісна=notoriously:сумнозвісний | M своєю=its:свій підступністю=treacherous:підступність .
       also: (S , L2 S2 , X2 , V2 , / L2 S2 , X2 , V2 , S) (T C-M) / T S , L2 S2 , X2 , V2 , C M / L2 S2 , X2 , V2 , T S C M
     the-aside.4:
-      say: S її=her схожість=resemblance із=with>to матір’ю=mother — | L2 [ і=and ] | S2 я=i | V2 не=not перебільшую=exaggerate@extra-information — | C просто=simply>really разюча=uncanny .
+      say: S її=her схожість=resemblance із=with>to матір’ю=mother — | L2 [ і=and ] | S2 [ я=i ] | V2 не=not перебільшую=exaggerate@extra-information — | C просто=simply>really разюча=uncanny .
       also: S C , L2 S2 V2
     the-aside.5:
       say: S наш=our метод=method , | L2 якщо=if@extra-information | O2 його=it | V2 можна=may-allowed>can | V2b назвати=call-name | C2 методом=method+INSTRUMENTAL , | T спочатку=at-first | V був=be+PAST | C доволі=rather безладним=haphazard .
-      also: S , L2 (O2 V2 V2b) C2 , (T V C) / T S , L2 (O2 V2 V2b) C2 , V C / (T S) V C , L2 (O2 V2) V2b C2
+      also: S , L2 (O2 V2 V2b / V2 (O2 V2b)) C2 , (T V C / V (T C)) / T S , L2 (O2 V2 V2b / V2 (O2 V2b)) C2 , V C / (T S) V C , L2 (O2 V2) V2b C2
       not: методом > методу / методі / методи @complement-case(INSTRUMENTAL)
     story.1:
       say: S Лео=leo | V боявся=fear-verb+PAST , | L2 що=that-clause | S2 друзі=friend , | M3 з=from яких=RELATIVE | S3 він=he | V3 списав=write:списати+PAST>inspire | O3 своїх=his:свій персонажів=character-story , | V2 образяться=resent+FUTURE | O2 за=for:за свої=their:свій портрети=portrait .
@@ -609,25 +629,33 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 якби=if:якби не=not@were-it-not-with(якби_не) | S2 щорічна=annual субсидія=subsidy , | S театр=theater | T давно=long-ago | V закрився=close:закритися+PAST | X б=CONDITIONAL .
-      also: L2 S2 , (S T V X / S T X V / S X T V / S V X T / T X V S) / S (T V X / T X V / X T V / V X T) , L2 S2
+      also: L2 S2 , (S T (V X) / S V X T / T X (V S)) / S (T (V X) / V X T) , L2 S2 / S , L2 S2 , T (V X)
       not: якби не > якщо не @word-for-this-sense(якби,якщо) / якби ні @word-for-this-sense(не,ні) / якби не для @word-not-needed(для)
     deciding-factor.2:
       say: L2 якби=if:якби не=not@were-it-not-with(якби_не) | S2 ваша=your:ваш мудра=wise порада=counsel , | S я=i | V підписала=sign+PAST | X б=CONDITIONAL | O той=that договір=contract .
-      also: L2 S2 , S (V X O / X V O / X O V / O V X) / S (V X) O , L2 S2
+      also:
+        - L2 S2 , S (V X O / X V O / X O V / O V X) / S (V X) O , L2 S2
+        - L2 S2 , V X O / V X O , L2 S2 ~S
       not: порада > пораду / поради / порадою @form-needed(NOMINATIVE)
     deciding-factor.3:
       say: L2 якби=if:якби не=not@were-it-not-with(якби_не) | S2 щоденна=daily морока=drudgery з=with миттям=wash:миття+VERBAL_NOUN посуду=dishes , | S моя=my робота=job | V була=be+PAST | X б=CONDITIONAL | C ідеальною=perfect .
-      also: L2 S2 , S X V C / S (V X) C , L2 S2
+      also:
+        - L2 S2 , S X V C / S (V X) C , L2 S2
+        - S , L2 S2 , V X C
     deciding-factor.4:
       say: L2 якби=if:якби>without не=not@were-it-not-with(якби_не) | S2 надзвичайна=remarkable:надзвичайний спритність=agility нашої=our воротарки=goalkeeper:воротарка , | S ми=we | V програли=lose-game+PAST | X б=CONDITIONAL | O фінал=final-match .
-      also: L2 S2 , (S X V O / S X O V / O S V X / O S X V) / S (V X) O , L2 S2
+      also:
+        - L2 S2 , (S X V O / S X O V / O S V X / O S X V) / S (V X) O , L2 S2
+        - L2 S2 , V X O / V X O , L2 S2 ~S
       not: програли б > програли @word-needed(б) / програємо б / програти б @past-form-for-unreal
     deciding-factor.5:
       say: L2 якби=if:якби не=not@were-it-not-with(якби_не) | S2 його=his сором’язливість=timidity , | S усі=everyone | V знали=know+PAST | X б=CONDITIONAL | O про=about його=his хист=aptitude до=to>for музики=music .
       also: L2 S2 , (S X V O / O V X S / O S V X) / (S V X O / S X V O / O V X S) , L2 S2
     on-the-verge.1:
       say: S компанія=company | V була=be+PAST | C на=on межі=verge@on-the-verge-with(на_межі) краху=collapse-noun+GENITIVE , | L2 коли=when-link | S2 благодійниця=philanthropist:благодійниця | V2 сплатила=pay:сплатити+PAST | O2 її=its борги=debt .
-      also: S V C , L2 (S2 V2 O2) / L2 S2 V2 O2 , S V C / L2 S V C , (S2 V2 O2)
+      also:
+        - S V C , L2 (S2 V2 O2) / L2 S2 V2 O2 , S V C / L2 S V C , (S2 V2 O2)
+        - S2 V2 O2 , L2 S V C
       not: краху > крах / крахом / до краху @preposition-takes-case(на_межі,GENITIVE)
     on-the-verge.2:
       say: T колись=formerly | S ці=this річки=river | V кишіли=teem+PAST | O рибою=fish+INSTRUMENTAL , | S2 яка=RELATIVE | T2 тепер=now:тепер | C2 на=on межі=verge@on-the-verge-with(на_межі) вимирання=extinction .
@@ -635,15 +663,17 @@ near-misses:
       also: (T S V) O , S2 T2 C2
       not: на межі > на межу / в межі / на межа @fixed-expression(на_межі)
     on-the-verge.3:
-      say: S я=i | T [ вже=already ] | V збиралася=about-to:збиратися+PAST>verge@on-the-verge-with(збиралася) | Vb дорікнути=rebuke | R помічникові=assistant+DATIVE , | L2 коли=when-link | V2 помітила=notice+PAST | O2 власну=own помилку=mistake .
-      also: S (T V) (Vb R) , L2 (V2 O2) / L2 S T V Vb R , V2 O2 / L2 V2 O2 , S T V Vb R
+      say: S [ я=i ] | T [ вже=already ] | V збиралася=about-to:збиратися+PAST>verge@on-the-verge-with(збиралася) | Vb дорікнути=rebuke | R помічникові=assistant+DATIVE , | L2 коли=when-link | V2 помітила=notice+PAST | O2 власну=own помилку=mistake .
+      also:
+        - S (T V) (Vb R) , L2 (V2 O2) / L2 S T V Vb R , V2 O2 / L2 V2 O2 , S T V Vb R
+        - S V2 O2 , L2 T V Vb R
     on-the-verge.4:
       say: T після=after [ багатьох=many ] років=year здогадів=conjecture | S науковці=scientist | Tb ось-ось=about-to>verge@on-the-verge-with(ось-ось) | V розгадають=unravel+FUTURE | O таємницю=mystery .
       also: (T S) (Tb-V O) / S Tb V O T
       not: розгадають > розгадали / розгадати / розгадавши @verb-form-after(ось-ось,FUTURE)
     on-the-verge.5:
       say: S вона=she | M так=so-degree | V зраділа=elated:зрадіти+PAST | O новині=news+DATIVE , | L2 що=that-clause | X2 мало=few>verge не=not@nearly-with(мало_не) | V2 розплакалася=cry:розплакатися+PAST>tear .
-      also: (S M-V O) , L2 X2 V2 / M S V O , L2 X2 V2
+      also: (S (M-V O) / O S M V) , L2 X2 V2 / M S V O , L2 X2 V2
     story.1:
       say: S Том=tom | T уже=already майже=almost>verge | V заснув=fall-asleep+PAST , | L2 коли=when-link | S2 його=his собака=dog | V2 почав=begin+PAST | M2 несамовито=hysterically | V2b гавкати=bark .
     story.2:
@@ -695,7 +725,9 @@ economy:
     leaving-out-repeats.4:
       say: S ми=we | V відвели=allot+PAST | O дві=two години=hour | M на=for:на>to презентацію=presentation | L2 і=and | O2@repeat-left-out лише=only десять=ten хвилин=minute — | M2@focus-last на=for:на>to запитання=question .
       clauses: 2=main
-      also: (S V O M / S V M O / M S V O / O S V M) L2 O2 — M2
+      also:
+        - (S V O M / S V M O / M S V O / O S V M) L2 O2 — M2
+        - (M S V O / S V M O) L2 M2 — O2
     leaving-out-repeats.5:
       say: S вона=she | V могла=can+PAST | Vb прикинутися=feign:прикинутися | C хворою=sick>illness , | L2 щоб=so-that | V2 уникнути=avoid:уникнути | O2 наради=meeting , | L3 але=but | V3 не=not захотіла=want:захотіти+PAST>choose@repeat-left-out .
       clauses: 3=main
@@ -723,9 +755,12 @@ economy:
         - їхні син та донька вивчають зоологію і антропологію відповідно.
         - їхні донька і син вивчають відповідно антропологію та зоологію.
     former-and-latter.5:
-      say: S ми=we | V розглядали=consider+PAST | O [ і=and>both ] дерево=wood , і=and сталь=steel , | L2 але=but | S2 лише=only остання=latter@stand-in-word(остання) | V2 була=be+PAST | C2 достатньо=sufficiently довговічною=durable .
+      say: S ми=we | V розглядали=consider+PAST | O і=and>both дерево=wood , і=and сталь=steel , | L2 але=but | S2 лише=only остання=latter@stand-in-word(остання) | V2 була=be+PAST | C2 достатньо=sufficiently довговічною=durable .
       clauses: 2=main
-      also: S V O , L2 C2 V2 S2
+      also:
+        - S V O , L2 C2 V2 S2
+        - ми розглядали дерево і сталь, але лише остання була достатньо довговічною.
+        - ми розглядали дерево і сталь, але достатньо довговічною була лише остання.
     story.1:
       say: "S Том=tom і=and Омар=omar | V узяли_участь=take-part+PAST | P у=in конкурсі=contest супів=soup : | S2 перший=former-first — | M2@manner-after-subject упевнено=confidently , | S3 другий=second>latter — | M3@manner-after-subject помилково=by-mistake ."
       clauses: 2=main 3=main
@@ -767,15 +802,15 @@ the-last-word:
     conceding-then-returning.1:
       say: X щоправда=admittedly@concede-return-with(щоправда,але) , | S метод=method | C застарілий=outmoded , | L2 але=but | S2 [ він=it ] | T2 досі=still | V2 працює=work-function | M2 краще=well+COMPARATIVE | M2b за=than:за будь-який=any інший=other .
       clauses: 2=main
-      also: (X , S / S , X ,) C , L2 (S2 T2 V2) M2 M2b
-      not: але > ніж / щоб / або @concede-return-with(щоправда,але)
+      also: (X , S / S , X ,) C , L2 (S2 (T2 V2) / T2 S2 V2 / V2 S2 T2) M2 M2b
+      not: але > ніж / щоб / крім @concede-return-with(щоправда,але)
     conceding-then-returning.2:
       say: X@comment-first справді=really>true@concede-return-with(справді,проте) , | O багато=many завдань=task | V можна=may-allowed>can | Vb автоматизувати=automate , | L2 проте=however>but | S2 людське=human судження=judgment | V2 залишається=remain | C2 найважливішим=paramount .
       clauses: 2=main
       also: (X , O V Vb / O X V Vb / X , V Vb O / X , Vb V O) , L2 (S2 V2 C2 / C2 V2 S2)
     conceding-then-returning.3:
       say: L2 хай=let:хай>may@concede-return-with(хай,але) | S2 він=he | C2 [ і=EMPHASIS ] відлюдник=recluse , | L@correlative-opens-main(але) але=but | T ніколи=never | V не=not відмовлявся=refuse+PAST | Vb допомогти=help | R сусідові=neighbor+DATIVE .
-      also: (L2 S2) C2 , L (T-V Vb R) / L2 C2 , L S2 T V Vb R
+      also: (L2 S2) C2 , L (T V (Vb R) / (Vb R) T V) / L2 C2 , L S2 T V Vb R
       not: але > ніж / щоб / тому @concede-return-with(хай,але)
     conceding-then-returning.4:
       say: S [ я=i ] | V визнаю=concede@concede-return-with(визнаю,але) , | L2 [ що=that-clause ] | S2 ти=you | V2 був=be+PAST | C2 утомлений=tired , | L3 але=but | S3 це=this:це>that | V3 не=not виправдовує=excuse-verb | O3 твоїх=your зневажливих=disparaging зауважень=remark .
@@ -803,7 +838,7 @@ the-last-word:
       not: тим іронічніша > тим найіронічніша @form-needed(COMPARATIVE) / той іронічніша / чим іронічніша @all-the-more-with(тим…що)
     all-the-more.5:
       say: S ця=this бібліотека=library | E нам=we+DATIVE | M тим_більше=all-the-more@all-the-more-with(тим_більше…що) | V потрібна=necessary>need , | L2 що=that-clause | S2 іншої=other+GENITIVE | P2 поблизу=vicinity:поблизу | V2 немає=not+exist .
-      also: (S E M V) , L2 (S2 P2 V2)
+      also: (S E (M V) / S M (V E) / S V E M / E S (M V) / E M V S / M E V S) , L2 (S2 P2 V2)
     story.1:
       say: T через=after:через десять=ten років=year | Tb після=after приїзду=arrive:приїзд до=to>in міста=town | S Мія=mia | V запросила=invite+PAST | O всіх=all своїх=her:свій друзів=friend | P на=to:на вечерю=dinner .
     story.2:

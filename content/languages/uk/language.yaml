@@ -8,7 +8,7 @@ quotes: « »
 readings: automatic
 dictionary: uk
 accepted-words: Anki Сілво Томову Томовому прийом доставка марширувати марширувала достовірний достовірні партитив
-draft: true
+reviews: 1
 order:
   X=QUESTION: question-particle-first(чи)
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

@@ -429,7 +429,7 @@ hunt: полювати
 hurt-injure: травмувати
 identify: виявити
 ignore: ігнорувати
-include: включати
+include: охоплювати
 influence-verb: впливати
 inherit: успадкувати
 insist: наполягати
@@ -1114,7 +1114,7 @@ insect: комаха
 inside: внутрішня частина
 inspection: огляд
 instrument: інструмент
-insurance: страховка
+insurance: страхування
 intention: намір
 interest-money: відсотки
 intermediary: посередник
@@ -1170,7 +1170,7 @@ list: список
 loan: кредит
 logo: логотип
 loss: втрата
-luck: везіння
+luck: удача
 luggage: багаж
 malfunction: несправність
 malice: злий намір
@@ -1661,7 +1661,7 @@ annual: щорічний
 antique: старовинний
 apprehensive: стривожений
 arduous: важкий
-asleep: сплячий
+asleep: заснулий
 astonished: вражений
 austere: суворий
 averse: неприхильний
@@ -1729,7 +1729,7 @@ eminent: видатний
 empty: порожній
 energetic: енергійний
 enormous: величезний
-entitled: уповноважений
+entitled: який має право
 ephemeral: скороминущий
 ethical: етичний
 exhausted: виснажений
@@ -1790,7 +1790,7 @@ imperceptible: непомітний
 impossible: неможливий
 independent: незалежний
 indignant: обурений
-inexcusable: непростимий
+inexcusable: непрощенний
 infallible: безвідмовний
 ingenious: хитромудрий
 inscrutable: загадковий
@@ -1827,7 +1827,7 @@ meteorological: метеорологічний
 methodical: методичний
 meticulous: ретельний
 mild: легкий
-mistaken: неправий
+mistaken: який помиляється
 modern: сучасний
 modest-small: скромний
 monotonous: одноманітний
@@ -1840,7 +1840,7 @@ negligible: незначний
 new: новий
 next: наступний
 nice: гарний
-noisy: шумний
+noisy: галасливий
 numb: задубілий
 obliged: зобов’язаний
 offended: ображений
@@ -1885,7 +1885,7 @@ remarkable: визначний
 resounding: бурхливий
 retired: на пенсії
 rickety: хиткий
-right-person: правий
+right-person: який має рацію
 rural: сільський
 safe: безпечний
 salty: солоний
@@ -1919,7 +1919,7 @@ stray: безпритульний
 stressful: напружений
 strict: суворий
 stringent: суворий
-structural: конструктивний
+structural: конструкційний
 stuffy: задушливий
 suburban: приміський
 superficial: поверховий
