@@ -23,7 +23,9 @@ first-sentences:
       not: 차 ~를 > 차 ~을 @form-by-previous-sound(를) / 차 ~에 @object-marker(를) / ~를 차 @word-after-noun(를)
     who-does-what.2:
       say: S [ 저=i:저@humble-form(저) ~는=TOPIC ] | O 영어=english [ ~를=OBJECT@object-marker(를) ] | V 해요=do>speak .
-      also: O S V
+      also:
+        - O S V
+        - 저 영어를 해요.
       not: ~를 > ~을 @form-by-previous-sound(를) / ~가 / ~에 @object-marker(를)
     who-does-what.3:
       say: A [ 우리=we ] | S 택시=taxi [ ~가=SUBJECT@liked-thing-is-subject(필요하다) ] | V 필요해=need+FAMILIAR@form-matches-listener .
@@ -40,15 +42,19 @@ first-sentences:
       not: ~예요 > ~에요 @form-by-previous-sound(예요) / 있어요 @word-for-this-sense(이다,있다) / ~를 ~예요 @word-not-needed(를)
     who-someone-is.2:
       say: S [ 저=i:저 ~는=TOPIC ] | C 학생=student | V ~이에요=be@form-by-previous-sound(이에요) .
+      also: 저 학생이에요.
       not: ~이에요 > ~예요 @form-by-previous-sound(이에요) / ~을 ~이에요 @word-not-needed(을) / ~어요 @be-for-identity(이에요)
     who-someone-is.3:
       say: S [ 그_사람=he:그_사람 ~은=TOPIC ] | C 선생님=teacher | V ~이에요=be@be-for-identity(이에요) .
+      also: 그 사람 선생님이에요.
       not: ~은 선생님 ~이에요 > ~는 선생님 ~이에요 @form-by-previous-sound(은) / ~은 선생님 ~예요 @form-by-previous-sound(이에요) / ~은 ~이에요 선생님 @complement-before-verb
     who-someone-is.4:
       say: S 우리=we [ ~는=TOPIC ] | C 이웃=neighbor | V ~이야=be+FAMILIAR@form-matches-listener .
+      also: C V ~S
       not: ~이야 > ~야 @form-by-previous-sound(이야) / ~입니다 @form-matches-listener / ~을 ~이야 @word-not-needed(을)
     who-someone-is.5:
       say: S 너=you [ ~는=TOPIC ] | C 화가=artist | V ~야=be+FAMILIAR@form-by-previous-sound(야) !
+      also: C V ~S
     story.1:
       say: S 톰=tom ~과=and:과 미아=mia ~는=TOPIC | C 이웃=neighbor | V ~이에요=be .
     story.2:
@@ -101,21 +107,32 @@ daily-life:
         - T S V
         - 저 오늘 일해요.
         - 오늘은 일해요.
+        - 저는 오늘은 일해요.
+        - 저 오늘은 일해요.
+        - 오늘 저 일해요.
       not: ~는 오늘 > ~는 오늘 ~에 @word-not-needed(에) / ~는 오늘 ~에서 @word-not-needed(에서) / ~은 오늘 @form-by-previous-sound(는)
     saying-when.3:
       say: S 은행=bank ~은=TOPIC | T 아홉=nine 시=oclock ~에=at:에@time-marker(에) | O [ 문=door>open ~을=OBJECT ] | V 열어요=open .
       also:
         - (T S O / S O T) V
         - 은행은 아홉 시에 문 열어요.
+        - 은행 문은 아홉 시에 열어요.
+        - 은행 아홉 시에 문을 열어요.
+        - 은행 아홉 시에 문 열어요.
+        - 아홉 시에 은행 문을 열어요.
+        - 아홉 시에 은행은 문 열어요.
       not: 아홉 시 ~에 > 아홉 시 ~에서 / 아홉 시 ~를 @time-marker(에) / 시 아홉 ~에 @word-before-word(아홉,시)
     saying-when.4:
       say: S [ 우리=we ~는=TOPIC ] | T 일요일=sunday ~마다=every@word-after-noun(마다) | O 축구=soccer [ ~를=OBJECT ] | V 해=do+FAMILIAR>play .
       also:
         - (S T O) V
         - 우리 일요일마다 축구를 해.
+        - 일요일마다 우리 축구를 해.
     saying-when.5:
       say: S [ 그_사람=he:그_사람 ~은=TOPIC ] | T 밤=night ~에=at:에@time-marker(에) | V 글을_써요=write:글을_쓰다 .
-      also: T S V
+      also:
+        - T S V
+        - 그 사람 밤에 글을 써요.
       not: 밤 ~에 > 밤 ~에서 / 밤 ~을 @time-marker(에) / ~에 밤 @word-after-noun(에)
     saying-where.1:
       say: S 사라=sara ~는=TOPIC | P 병원=hospital ~에서=at@action-place-marker(에서) | V 일해요=work .
@@ -123,15 +140,17 @@ daily-life:
       not: ~에서 > ~에 / ~을 / ~에게 @action-place-marker(에서)
     saying-where.2:
       say: S [ 저=i:저 ~는=TOPIC ] | P 강=river 근처=near@position-noun(근처) ~에=in | V 살아요=live .
-      also: P S V
+      also:
+        - P S V
+        - 저 강 근처에 살아요.
     saying-where.3:
-      say: S 열쇠=key [ ~는=TOPIC ] | P 탁자=table 위=on@position-noun(위) ~에=in@place-marker(에) | V 있어요=be:있다 .
+      say: S 열쇠=key [ ~는=TOPIC ] | P 탁자=table [ 위=on@position-noun(위) ] ~에=in@place-marker(에) | V 있어요=be:있다 .
       also: P S V
       not: 탁자 위 ~에 > 탁자 위 ~에서 / 탁자 위 ~를 @place-marker(에) / 위 탁자 ~에 @word-after-noun(위)
     saying-where.4:
       say: S 고양이=cat ~는=TOPIC | P 침대=bed 밑=under ~에서=at@action-place-marker(에서) | V 자요=sleep .
       also: P S V
-      not: 침대 밑 ~에서 > 밑 침대 ~에 / 침대 ~에서 밑 @position-noun(밑) / 침대 밑 ~을 @action-place-marker(에서)
+      not: 침대 밑 ~에서 > 밑 침대 ~에서 / 침대 ~에서 밑 @position-noun(밑) / 침대 밑 ~을 @action-place-marker(에서)
     saying-where.5:
       say: S [ 우리=we ~는=TOPIC ] | P 집=home ~에=at:에@place-marker(에) | V 있어=be:있다+FAMILIAR .
       also:
@@ -187,6 +206,8 @@ yes-and-no:
       also:
         - O S X V
         - 저 고기는 안 먹어요.
+        - 저 고기를 안 먹어요.
+        - 고기는 안 먹어요.
       not: 안 먹어요 > 먹어요 안 @negation-before-verb / 아니 먹어요 / 않 먹어요 @negation-with(안)
     saying-no.2:
       say: S 미아=mia ~는=TOPIC | O 커피=coffee [ ~를=OBJECT ] | X 안=not@negation-with(안) | V 마셔요=drink .
@@ -201,7 +222,10 @@ yes-and-no:
       not: ~이 아니에요 > 안 ~이에요 @negative-verb(아니다) / ~을 아니에요 @fixed-pair(이/가,아니다) / ~가 아니에요 @form-by-previous-sound(이)
     saying-no.5:
       say: S 휴대폰=phone:휴대폰 [ ~은=TOPIC ] | P 가방=bag ~에=in | V 없어요=not:없다+be:있다@absence-with(없다) .
-      also: P S V
+      also:
+        - P S V
+        - 휴대폰은 가방 안에 없어요.
+        - 가방 안에 휴대폰은 없어요.
       not: 없어요 > 안 있어요 / 아니에요 / 있어요 안 @absence-with(없다)
     yes-no-questions.1:
       say: O 영어=english [ ~를=OBJECT ] | V 하세요=do+HONORIFIC>speak@honorific-form(-세요) ?
@@ -266,6 +290,7 @@ family:
       not: ~가 있어요 > ~를 있어요 @subject-marker(가) / ~가 ~예요 / ~가 가져요 @have-as-existence(있다)
     having-something.2:
       say: A [ 저=i:저 ~는=TOPIC ] | S 오빠=older-brother@form-matches-speaker [ ~가=SUBJECT ] | V 있어요=exist>have@have-as-existence(있다) .
+      also: 저 오빠가 있어요.
       not: 오빠 ~가 > 오빠 ~를 @subject-marker(가) / 오빠 ~이 @form-by-previous-sound(가) / 형 ~이 @form-matches-speaker
     having-something.3:
       say: S 자녀분=child:자녀분+HONORIFIC [ ~이=SUBJECT ] | V 있으세요=exist+HONORIFIC>have@have-as-existence(있다) ?
@@ -273,23 +298,28 @@ family:
       not: ~이 있으세요 > ~을 있으세요 @subject-marker(이) / ~이 있어 @form-matches-listener / ~이 있세요 @form-by-previous-sound(-으세요)
     having-something.4:
       say: A [ 그_사람들=they:그_사람들 ~은=TOPIC ] | S 딸=daughter [ ~이=SUBJECT ] | V 있어요=exist>have@have-as-existence(있다) .
+      also: 그 사람들 딸이 있어요.
     having-something.5:
       say: A [ 우리=we ~는=TOPIC ] | S 차=car [ ~가=SUBJECT ] | V 없어=not:없다+have@absence-with(없다) .
-      also: 우리 차가 없어.
+      also:
+        - 우리 차가 없어.
+        - 차는 없어.
+        - 우리 차는 없어.
       not: ~가 없어 > ~를 없어 @subject-marker(가) / ~가 안 있어 @absence-with(없다) / ~이 없어 @form-by-previous-sound(가)
     whose-it-is.1:
       say: S [ 이쪽=this:이쪽 ~은=TOPIC ] | C 제=my:제@owner-before-thing 가족=family | V ~이에요=be .
+      also: 이쪽은 저의 가족이에요.
       not: 제 가족 > 가족 제 @owner-before-thing / 저 ~를 가족 @form-of-word(저,제) / 제 ~의 가족 @word-not-needed(의)
     whose-it-is.2:
       say: S 오마르=omar ~는=TOPIC | C 사라=sara [ ~의=of@possession-with(의) ] 남편=husband | V ~이에요=be .
       not: 사라 ~의 남편 > 남편 ~의 사라 @owner-before-thing / 사라 ~에 남편 / 사라 ~를 남편 @possession-with(의)
     whose-it-is.3:
-      say: S 이거=this:이거 | C 오빠=older-brother>your@kin-term-as-pronoun(오빠) 우산=umbrella@owner-before-thing | V ~이야=be+FAMILIAR ?
+      say: S [ 이거=this:이거 ] | C 오빠=older-brother>your@kin-term-as-pronoun(오빠) 우산=umbrella@owner-before-thing | V ~이야=be+FAMILIAR ?
       not: 오빠 우산 ~이야 > 우산 오빠 ~이야 @owner-before-thing / 오빠 우산 ~야 @form-by-previous-sound(이야) / 오빠 ~를 우산 ~이야 @word-not-needed(를)
     whose-it-is.4:
       say: S 그_사람=she:그_사람>her [ ~의=of@possession-with(의) ] 어머니=mother ~는=TOPIC | C 간호사=nurse | V ~예요=be .
     whose-it-is.5:
-      say: A 우리=our@owner-before-thing 부모님=parent:부모님 ~은=TOPIC | S 농장=farm [ ~이=SUBJECT ] | V 있으셔=exist+HONORIFIC>have@honorific-form(-으시-) .
+      say: A [ 우리=our@owner-before-thing ] 부모님=parent:부모님 ~은=TOPIC | S 농장=farm [ ~이=SUBJECT ] | V 있으셔=exist+HONORIFIC>have@honorific-form(-으시-) .
     story.1:
       say: S 미아=mia ~는=TOPIC | P 실바_선생님=mr-silva ~의=of 책=book ~에서=at | O 사진=photo ~을=OBJECT | V 발견해요=find:발견하다 .
     story.2:
@@ -331,10 +361,10 @@ at-home:
       say: S 부엌=kitchen ~이=SUBJECT | V 작아요=small@adjective-is-verb .
       not: 작아요 > 작어요 @vowel-harmony / 작다 ~이에요 / 작은 ~이에요 @adjective-is-verb
     describing-things.2:
-      say: S 물=water ~이=SUBJECT | V 차가워요=cold@stem-changes(차갑다) .
+      say: S 물=water [ ~이=SUBJECT ] | V 차가워요=cold@stem-changes(차갑다) .
       not: ~이 차가워요 > ~이 차갑아요 @stem-changes(차갑다) / ~을 차가워요 @subject-marker(이) / ~가 차가워요 @form-by-previous-sound(이)
     describing-things.3:
-      say: S 집=house ~이=SUBJECT | M [ 정말=really ] | V 예뻐요=beautiful:예쁘다@adjective-is-verb !
+      say: S 집=house [ ~이=SUBJECT ] | M [ 정말=really ] | V 예뻐요=beautiful:예쁘다@adjective-is-verb !
       also: M S V
       notes: left-unsaid
     describing-things.4:
@@ -356,7 +386,10 @@ at-home:
       also: S P V
     what-is-there.4:
       say: P 냉장고=fridge ~에=in | S 우유=milk [ ~가=SUBJECT ] | V 없어요=not:없다+exist@absence-with(없다) .
-      also: S P V
+      also:
+        - S P V
+        - 냉장고 안에 우유가 없어요.
+        - 우유가 냉장고 안에 없어요.
       not: ~가 없어요 > ~가 안 있어요 / ~가 아니에요 @absence-with(없다) / ~를 없어요 @subject-marker(가)
     what-is-there.5:
       say: P [ 제=my:제 ] 방=room ~에=in | S 쥐=mouse [ ~가=SUBJECT ] | V 있어요=exist@existence-with(있다) !
@@ -399,15 +432,21 @@ food:
   sentences:
     liking-things.1:
       say: S [ 저=i:저 ~는=TOPIC ] | O 초콜릿=chocolate [ ~을=OBJECT ] | V 좋아해요=like@like-with(좋아하다) .
-      also: O S V
+      also:
+        - O S V
+        - 저 초콜릿을 좋아해요.
+        - 저는 초콜릿 좋아요.
+        - 저 초콜릿 좋아요.
       not: ~을 좋아해요 > ~을 좋아요 @word-for-this-sense(좋아하다,좋다) / ~를 좋아해요 @form-by-previous-sound(을) / ~에 좋아해요 @like-with(좋아하다)
     liking-things.2:
       say: S [ 너=you ] | O 치즈=cheese [ ~를=OBJECT ] | V 좋아해=like+FAMILIAR@like-with(좋아하다) ?
       also: O S V
       not: ~를 좋아해 > ~가 좋아해 @like-with(좋아하다) / ~을 좋아해 @form-by-previous-sound(를) / ~를 좋아하세요 @form-matches-listener
     liking-things.3:
-      say: S 제=my:제 딸=daughter ~은=TOPIC | O 채소=vegetable [ ~를=OBJECT ] | X 안=not | V 좋아해요=like@like-with(좋아하다) .
-      also: O S X V
+      say: S [ 제=my:제 ] 딸=daughter ~은=TOPIC | O 채소=vegetable [ ~를=OBJECT ] | X 안=not | V 좋아해요=like@like-with(좋아하다) .
+      also:
+        - O S X V
+        - 제 딸 채소를 안 좋아해요.
       not: ~를 안 좋아해요 > ~가 안 좋아해요 @like-with(좋아하다) / ~를 좋아해요 안 @negation-before-verb / ~를 아니 좋아해요 @negation-with(안)
     liking-things.4:
       say: S [ 우리=we ~는=TOPIC ] | O 이=this 식당=restaurant [ ~을=OBJECT ] | V 좋아해=like+FAMILIAR@like-with(좋아하다) .
@@ -416,17 +455,25 @@ food:
         - 우리 이 식당을 좋아해.
     liking-things.5:
       say: S 아이들=child+PLURAL ~은=TOPIC | O 아이스크림=ice-cream [ ~을=OBJECT ] | V [ 아주=very ] 좋아해요=like>love@like-with(좋아하다) .
-      also: O S V
+      also:
+        - O S V
+        - 아이들은 아주 아이스크림을 좋아해요.
     wanting-and-ordering.1:
       say: S [ 저=i:저 ~는=TOPIC ] | O 샌드위치=sandwich [ ~를=OBJECT ] | V 먹고=eat 싶어요=want:싶다@want-with(-고_싶다) .
-      also: O S V
+      also:
+        - O S V
+        - 저 샌드위치를 먹고 싶어요.
       not: 먹고 싶어요 > 먹어 싶어요 / 먹다 싶어요 @want-with(-고_싶다) / 싶어요 먹고 @word-before-word(먹고,싶어요)
     wanting-and-ordering.2:
       say: O 설탕=sugar [ ~을=OBJECT ] | V 드릴까요=give:드리다+HUMBLE+QUESTION>want@humble-form(드리다) ?
       not: ~을 드릴까요 > ~을 줄까 @form-matches-listener / ~를 드릴까요 @form-by-previous-sound(을) / ~이 드릴까요 @object-marker(을)
     wanting-and-ordering.3:
       say: S [ 그_사람=she:그_사람 ~은=TOPIC ] | O 밥=rice [ ~을=OBJECT ] | X 안=not | V 먹고=eat 싶어_해요=want:싶어_하다+THIRD_PERSON@want-with(-고_싶어_하다) .
-      also: O S X V
+      also:
+        - O S X V
+        - 밥은 안 먹고 싶어 해요.
+        - 그 사람 밥은 안 먹고 싶어 해요.
+        - 그 사람 밥을 안 먹고 싶어 해요.
     wanting-and-ordering.4:
       say: O 샐러드=salad [ 하나=one ] | V 주세요=give+please>want+please@request-with(주세요) .
       not: 샐러드 하나 주세요 > 하나 샐러드 주세요 @word-after-noun(하나) / 샐러드 하나 줘 @form-matches-listener / 샐러드 하나 싶어요 @request-with(주세요)
@@ -476,7 +523,9 @@ shopping:
   sentences:
     what-kind.1:
       say: S [ 저=i:저 ~는=TOPIC ] | O 하얀=white:하얗다+ATTRIBUTIVE@adjective-before-noun 셔츠=shirt [ ~를=OBJECT ] | V 갖고=have:갖다 싶어요=want:싶다 .
-      also: O S V
+      also:
+        - O S V
+        - 저 하얀 셔츠를 갖고 싶어요.
       not: 하얀 셔츠 > 셔츠 하얀 @adjective-before-noun / 하얗다 셔츠 / 하얘요 셔츠 @form-of-word(하얗다,하얀)
     what-kind.2:
       say: A 니나=nina ~는=TOPIC | S 새=new@adjective-before-noun 신발=shoe [ ~이=SUBJECT ] | V 필요해요=need .
@@ -497,6 +546,7 @@ shopping:
         - O S M V
         - 톰은 토마토 세 개를 사요.
         - 토마토 세 개를 톰은 사요.
+        - 톰은 토마토 셋 사요.
       not: 세 개 > 셋 개 @form-of-word(셋,세) / 삼 개 @word-for-this-sense(세,삼) / 세 명 @classifier-for-noun(개,토마토)
     counting-and-amounts.2:
       say: A [ 우리=we ] | S 달걀=egg [ ~이=SUBJECT ] | M 여섯=six 개=CLASSIFIER@classifier-needed(개) | V 필요해=need+FAMILIAR .
@@ -506,11 +556,15 @@ shopping:
       also: 물 두 병을 주세요.
       not: 두 병 > 둘 병 @form-of-word(둘,두) / 병 두 @word-before-word(두,병) / 두 병들 @singular-after-number
     counting-and-amounts.4:
-      say: P 이=this 거리=street ~에=in [ ~는=TOPIC ] | S 가게=store ~가=SUBJECT | V 많아요=many:많다>many+exist@adjective-is-verb .
-      also: S P V
+      say: P 이=this 거리=street ~에=in [ ~는=TOPIC ] | S 가게=store [ ~가=SUBJECT ] | V 많아요=many:많다>many+exist@adjective-is-verb .
+      also:
+        - S P V
+        - 이 거리는 가게가 많아요.
     counting-and-amounts.5:
       say: A [ 저=i:저 ~는=TOPIC ] | S 돈=money [ ~이=SUBJECT ] | M 조금=a-little@word-after-noun(조금) | V 있어요=exist>have .
-      also: (A M S / S A M) V
+      also:
+        - (A M S / S A M) V
+        - 저 돈이 조금 있어요.
     story.1:
       say: S 레오=leo ~는=TOPIC | O 새=new 코트=coat ~를=OBJECT | V 사고=buy 싶어_해요=want:싶어_하다 .
     story.2:
@@ -555,10 +609,10 @@ getting-to-know-you:
       also: 너 뭐 공부해?
       not: 뭐 공부해 > 뭐 ~가 공부해 @word-not-needed(가) / 뭐 공부하세요 @form-matches-listener / 어느 공부해 @word-for-this-sense(뭐,어느)
     asking-what-who.2:
-      say: S 이름=name ~이=SUBJECT | C 뭐=what:뭐@question-word-in-place | V ~예요=be ?
+      say: S 이름=name [ ~이=SUBJECT ] | C 뭐=what:뭐@question-word-in-place | V ~예요=be ?
       not: 뭐 ~예요 > 무슨 ~예요 / 누구 ~예요 @word-needed(뭐) / 뭐 ~야 @form-matches-listener
     asking-what-who.3:
-      say: S 저=that:저 키가_큰=tall 여자분=woman:여자분 ~은=TOPIC | C 누구=who@question-word-in-place | V ~예요=be ?
+      say: S 저=that:저 키가_큰=tall 여자분=woman:여자분 [ ~은=TOPIC ] | C 누구=who@question-word-in-place | V ~예요=be ?
       also: 키가 큰 저 여자분은 누구예요?
       not: 누구 ~예요 > 누가 ~예요 @word-for-this-sense(누구,누가) / 누구 ~를 ~예요 @word-not-needed(를) / ~예요 누구 @verb-last
     asking-what-who.4:
@@ -628,8 +682,11 @@ in-town:
         - 잊다 → 잊지 마세요, 잊지 마
   sentences:
     going-and-coming.1:
-      say: S 톰=tom ~은=TOPIC | P 시장=market ~에=to:에@destination-marker(에) | V 가요=go .
-      also: P S V
+      say: S 톰=tom ~은=TOPIC | P 시장=market [ ~에=to:에@destination-marker(에) ] | V 가요=go .
+      also:
+        - P S V
+        - 톰이 시장에 가요.
+        - 시장에 톰이 가요.
       not: 시장 ~에 > 시장 ~의 / 시장 ~이 @destination-marker(에) / ~에 시장 @word-after-noun(에)
     going-and-coming.2:
       say: S 이=this 기차=train [ ~는=TOPIC ] | P 파리=paris ~에서=from@source-marker(에서) | V 와요=come .
@@ -640,13 +697,17 @@ in-town:
       also: P S V
       not: ~에 > ~에게 / ~한테 / ~의 @destination-marker(에)
     going-and-coming.4:
-      say: S [ 우리=we ~는=TOPIC ] | T 토요일=saturday ~마다=every | P 해변=beach ~에=to:에@destination-marker(에) | V 가=go+FAMILIAR .
+      say: S [ 우리=we ~는=TOPIC ] | T 토요일=saturday ~마다=every | P 해변=beach [ ~에=to:에@destination-marker(에) ] | V 가=go+FAMILIAR .
       also:
         - (S T P) V
         - 우리 토요일마다 해변에 가.
+        - 토요일마다 우리 해변에 가.
     going-and-coming.5:
       say: S [ 저=i:저 ~는=TOPIC ] | P 역=station ~에서=from@source-marker(에서) | Pb 사무실=office ~까지=to:까지 | V 걸어가요=walk:걸어가다 .
-      also: (S (P Pb)) V
+      also:
+        - (S (P Pb)) V
+        - 저 역에서 사무실까지 걸어가요.
+        - 역에서 사무실까지는 걸어가요.
     giving-instructions.1:
       say: O 문=door [ ~을=OBJECT ] | X [ 좀=please ] | V 열어=open 주세요=please:주세요+IMPERATIVE@request-with(-아/어_주세요) .
       also: X O V
@@ -707,6 +768,7 @@ free-time:
   sentences:
     being-able.1:
       say: S [ 저=i:저 ~는=TOPIC ] | V 수영할=swim 수=can@ability-with(-(으)ㄹ_수_있다) 있어요=can+PART .
+      also: 저 수영할 수 있어요.
       not: 수영할 수 > 수영하다 수 / 수영해 수 @ability-with(-(으)ㄹ_수_있다) / 수영할 @word-needed(수)
     being-able.2:
       say: S 오마르=omar ~는=TOPIC | O 기타=guitar [ ~를=OBJECT ] | V 칠=play-music:치다 줄=can:할_줄_알다@ability-with(-(으)ㄹ_줄_알다) 알아요=know>can .
@@ -723,20 +785,24 @@ free-time:
       also:
         - T S V
         - 우리 내일 갈 수 있어.
-      not: 갈 수 > 가을 수 @form-by-previous-sound(-ㄹ) / 가 수 @ability-with(-(으)ㄹ_수_있다) / 갈 줄 @skill-or-possibility(-(으)ㄹ_줄_알다,-(으)ㄹ_수_있다)
+        - 내일 우리 갈 수 있어.
+      not: 갈 수 > 가을 수 @form-by-previous-sound(-ㄹ) / 가다 수 @ability-with(-(으)ㄹ_수_있다) / 갈 줄 @skill-or-possibility(-(으)ㄹ_줄_알다,-(으)ㄹ_수_있다)
     how-often.1:
       say: S 레오=leo ~는=TOPIC | T 자주=often@frequency-before-verb | V 여행해요=travel .
       also: T S V
       not: 자주 > 자주 ~에 @word-not-needed(에) / 자주 ~를 @word-not-needed(를) / 많은 @word-for-this-sense(자주,많은)
     how-often.2:
       say: S [ 저=i:저 ~는=TOPIC ] | T 매일=every:매일+day@frequency-before-verb | O 책=book>read [ ~을=OBJECT ] | V 읽어요=read .
-      also: (S T O) V
+      also:
+        - (S T O) V
+        - 저 매일 책을 읽어요.
       not: 매일 > 매일 ~에 @word-not-needed(에) / 매일 ~에서 @word-not-needed(에서) / 매일 ~로 @word-not-needed(로)
     how-often.3:
       say: S [ 우리=we ~는=TOPIC ] | T 가끔=sometimes@frequency-before-verb | O 옛날=old:옛날 영화=movie [ ~를=OBJECT ] | V 봐=watch+FAMILIAR .
       also:
         - (S T O) V
         - 우리 가끔 옛날 영화를 봐.
+        - 우리 옛날 영화를 가끔 봐.
     how-often.4:
       say: S [ 그분=she:그분 ~은=TOPIC ] | T 항상=always@frequency-before-verb | P 차=car ~에서=at | O 음악=music [ ~을=OBJECT ] | V 들으세요=listen+HONORIFIC@stem-changes(듣다) .
       also: ((S T P) O / S (T P O)) V

@@ -26,21 +26,34 @@ yesterday:
       not: 잃어버렸어요 > 잃어버려요 / 잃어버릴_거예요 @tense-matches-time / 잃어버리았어요 @vowel-harmony
     past-event.2:
       say: S [ 저=i:저 ~는=TOPIC ] | T 토요일=saturday ~에=on:에 | O 자전거=bicycle [ ~를=OBJECT ] | V 고쳤어요=repair:고치다+PAST@past-with(-었-) .
-      also: (S T O) V
+      also:
+        - (S T O) V
+        - 저 토요일에 자전거를 고쳤어요.
+        - 자전거는 토요일에 고쳤어요.
+        - 토요일에는 자전거를 고쳤어요.
     past-event.3:
-      say: S [ 우리=we ~는=TOPIC ] | T 지난주=last-previous+week ~에=in | O 오래된=ancient:오래되다 성=castle ~을=OBJECT | V 방문했어요=visit+PAST@past-with(했어요) .
-      also: (S T O) V
+      say: S [ 우리=we ~는=TOPIC ] | T 지난주=last-previous+week ~에=in | O 오래된=ancient:오래되다 성=castle [ ~을=OBJECT ] | V 방문했어요=visit+PAST@past-with(했어요) .
+      also:
+        - (S T O) V
+        - 우리 지난주에 오래된 성을 방문했어요.
+        - 지난주에는 오래된 성을 방문했어요.
+        - 우리는 지난주 오래된 성을 방문했어요.
+        - 지난주 우리는 오래된 성을 방문했어요.
       not: 방문했어요 > 방문해요 @tense-matches-time / 방문하았어요 / 방문하었어요 @form-of-word(하다,했어요)
     past-event.4:
       say: S 톰=tom ~은=TOPIC | P 시장=market ~에서=at | O 신선한=fresh 버섯=mushroom [ ~을=OBJECT ] | V 샀어요=buy+PAST@past-with(-았-) .
       also: (S P O) V
       not: 샀어요 > 사았어요 @contraction(사-,-았-) / 사었어요 @vowel-harmony / 샀아요 @form-of-word(사다,샀어요)
     past-event.5:
-      say: S2 폭풍=storm ~이=SUBJECT | V2 부는=blow | L2 동안=during | S 거리=street ~는=TOPIC | V 비어=empty 있었어요=be:있다+PAST@past-with(-었-) .
+      say: S2 폭풍=storm [ ~이=SUBJECT ] | V2 부는=blow | L2 동안=during | S 거리=street ~는=TOPIC | V 비어=empty 있었어요=be:있다+PAST@past-with(-었-) .
       also: S S2 V2 L2 V
     past-no-questions.1:
-      say: S [ 저=i:저 ~는=TOPIC ] | O 알람=alarm-clock:알람 소리=noise [ ~를=OBJECT ] | X 못=not:못+can@negation-with(못) | V 들었어요=hear+PAST .
-      also: O S X V
+      say: S [ 저=i:저 ~는=TOPIC ] | O 알람=alarm-clock:알람 [ 소리=noise ~를=OBJECT ] | X 못=not:못+can@negation-with(못) | V 들었어요=hear+PAST .
+      also:
+        - O S X V
+        - 저는 알람 소리 못 들었어요.
+        - 저 알람 소리를 못 들었어요.
+        - 저 알람 소리 못 들었어요.
       not: 못 들었어요 > 들었어요 못 @negation-before-verb / 못 듣었어요 @stem-changes(듣다) / 못 들았어요 @vowel-harmony
     past-no-questions.2:
       say: T 오늘=today>this 아침=morning [ ~에=in ] | O 문=door [ ~을=OBJECT ] | V 잠갔어=lock+PAST+FAMILIAR@question-by-intonation ?
@@ -51,7 +64,9 @@ yesterday:
       also: O S X V
     past-no-questions.4:
       say: O 이=this 예쁜=beautiful:예쁘다 스카프=scarf [ ~는=TOPIC ] | P 어디=where ~에서=at | V 사셨어요=buy+PAST+HONORIFIC@honorific-form(-시-) ?
-      also: P O V
+      also:
+        - P O V
+        - 예쁜 이 스카프는 어디에서 사셨어요?
     past-no-questions.5:
       say: S 니나=nina ~는=TOPIC | T 어제=yesterday | P 대학교=university ~에=at:에 | V 없었어요=not:없다+be:있다+PAST@absence-with(없다) .
       also: (S T P) V
@@ -95,7 +110,9 @@ plans:
   sentences:
     future-event.1:
       say: S [ 저=i:저 ~는=TOPIC ] | T 내일=tomorrow | R 치과=dentist:치과 ~에=to:에 | V 전화할=call 거예요=FUTURE@future-with(-(으)ㄹ_거예요) .
-      also: (S T R) V
+      also:
+        - (S T R) V
+        - 저 내일 치과에 전화할 거예요.
       not: 전화할 거예요 > 전화했어요 @tense-matches-time / 전화하 거예요 / 전화해 거예요 @future-with(-(으)ㄹ_거예요)
     future-event.2:
       say: S 레오=leo ~는=TOPIC | T 다음=next 주=week [ ~에=in ] | P 인도=india ~에서=from | V 돌아올=return 거예요=FUTURE@future-with(-(으)ㄹ_거예요) .
@@ -103,7 +120,10 @@ plans:
       not: 돌아올 거예요 > 돌아오을 거예요 @form-by-previous-sound(-ㄹ) / 돌아왔어요 @tense-matches-time / 거예요 돌아올 @word-before-word(돌아올,거예요)
     future-event.3:
       say: S [ 우리=we ~는=TOPIC ] | X 아마=probably | T 자정=midnight ~에=at:에 | V 도착할=arrive 거예요=FUTURE@future-with(-(으)ㄹ_거예요) .
-      also: (S X T) V
+      also:
+        - (S X T) V
+        - 우리 아마 자정에 도착할 거예요.
+        - 아마 자정에는 도착할 거예요.
     future-event.4:
       say: S [ 너=you ] | P 파티=party ~에=to:에 | O 사장님=boss:사장님 [ ~을=OBJECT ] | V 초대할=invite 거야=FUTURE+FAMILIAR@future-with(-(으)ㄹ_거야) ?
       also: (S P O) V
@@ -113,10 +133,12 @@ plans:
       also: M S V
     planning-to.1:
       say: S [ 저=i:저 ~는=TOPIC ] | O 작은=small 아파트=apartment [ ~를=OBJECT ] | V 빌리고=rent-verb 싶어요=want:싶다@want-with(-고_싶다) .
-      also: O S V
+      also:
+        - O S V
+        - 저 작은 아파트를 빌리고 싶어요.
       not: 빌리고 싶어요 > 빌려 싶어요 / 빌리다 싶어요 / 빌리고 원해요 @want-with(-고_싶다)
     planning-to.2:
-      say: S 니나=nina ~는=TOPIC | T 내년=next+year ~에=in | P 외국=abroad:외국 ~에서=at | V 공부하려고=study+VOLITIONAL@plan-with(-(으)려고_하다) 해요=do>plan-verb .
+      say: S 니나=nina ~는=TOPIC | T 내년=next+year [ ~에=in ] | P 외국=abroad:외국 ~에서=at | V 공부하려고=study+VOLITIONAL@plan-with(-(으)려고_하다) 해요=do>plan-verb .
       also: (S T P) V
       not: 공부하려고 > 공부하으려고 @form-by-previous-sound(-려고) / 공부해려고 / 공부하러 @plan-with(-(으)려고_하다)
     planning-to.3:
@@ -124,7 +146,9 @@ plans:
       not: 보고 싶어 > 봐 싶어 / 볼 싶어 @want-with(-고_싶다) / 보고 싶습니까 @form-matches-listener
     planning-to.4:
       say: S [ 우리=we ~는=TOPIC ] | P 바닷가=coast ~에서=at | O 일주일=week:일주일 [ ~을=OBJECT ] | V 보내려고=spend-time+VOLITIONAL@plan-with(-(으)려고_하다) 해요=do>plan-verb .
-      also: (S P O) V
+      also:
+        - (S P O) V
+        - 우리 바닷가에서 일주일을 보내려고 해요.
     planning-to.5:
       say: S [ 두_사람=they:두_사람 ~은=TOPIC ] | O 가구=furniture [ ~를=OBJECT ] | V 팔고=sell 싶어_하지=want:싶어_하다+THIRD_PERSON@want-with(-고_싶어_하다) 않아요=not:않다@negation-with(-지_않다) .
       also: O S V
@@ -202,7 +226,9 @@ right-now:
       also: (S P M) V
     in-what-way.5:
       say: S [ 우리=we ~는=TOPIC ] | O 마을=village ~로=to 가는=go 길=path [ ~을=OBJECT ] | M 쉽게=easily@adverb-with(-게) | V 찾았어요=find+PAST .
-      also: (S O M) V
+      also:
+        - (S O M) V
+        - 우리 마을로 가는 길을 쉽게 찾았어요.
       not: 쉽게 > 쉬운 / 쉬우게 / 쉽히 @adverb-with(-게)
     story.1:
       say: C2 자정=midnight | V2 ~인데=be+and | S 비=rain>rain-verb ~가=SUBJECT | M 세차게=heavily | V 오고=come>rain-verb 있어요=PROGRESSIVE .
@@ -247,10 +273,13 @@ gifts-and-messages:
       not: 오빠 ~에게 > 오빠 ~에 / 오빠 ~에서 @receiver-marker(에게) / ~에게 오빠 @word-after-noun(에게)
     giving-to.2:
       say: S [ 저=i:저 ~는=TOPIC ] | T 내일=tomorrow | R 노박_사장님=ms-novak ~께=to:께+HONORIFIC@receiver-marker(께) | O 보고서=report [ ~를=OBJECT ] | V 보낼=send 거예요=FUTURE .
-      also: (S T R O) V
+      also:
+        - (S T R O) V
+        - 저 내일 노박 사장님께 보고서를 보낼 거예요.
+        - 보고서는 내일 노박 사장님께 보낼 거예요.
       not: ~께 > ~에 / ~으로 / ~에서 @receiver-marker(께)
     giving-to.3:
-      say: S 톰=tom ~은=TOPIC | R 여동생=younger-sister ~에게=to:에게@receiver-marker(에게) | O 돈=money [ ~을=OBJECT ] | M 좀=some:좀 | V 빌려줬어요=lend+PAST .
+      say: S 톰=tom ~은=TOPIC | R 여동생=younger-sister ~에게=to:에게@receiver-marker(에게) | O 돈=money [ ~을=OBJECT ] | M [ 좀=some:좀 ] | V 빌려줬어요=lend+PAST .
       also: ((S R O) M / (S R O-M)) V
     giving-to.4:
       say: S [ 우리=we ~는=TOPIC ] | R 손님들=guest+PLURAL ~에게=to:에게@receiver-marker(에게) | O 차=tea ~와=and:와 디저트=dessert ~를=OBJECT | V 대접했어요=offer:대접하다+PAST .
@@ -259,20 +288,28 @@ gifts-and-messages:
         - 우리는 손님들에게 디저트와 차를 대접했어요.
         - 우리는 디저트와 차를 손님들에게 대접했어요.
         - 우리 손님들에게 차와 디저트를 대접했어요.
+        - 손님들에게 우리는 디저트와 차를 대접했어요.
+        - 손님들에게는 차와 디저트를 대접했어요.
+        - 우리 손님들에게 디저트와 차를 대접했어요.
     giving-to.5:
       say: R 매니저=manager ~한테=to:한테@receiver-marker(한테) | O 영수증=receipt [ ~을=OBJECT ] | V 보여_줬어=show+PAST ?
       also: O R V
       not: ~한테 > ~에 / ~한테서 / ~에서 @receiver-marker(한테)
     him-her-them.1:
       say: S [ 저=i:저 ~는=TOPIC ] | O 그=that>he@stand-in-word(그_사람) 사람=person>he ~을=OBJECT | P 결혼식=wedding ~에=to:에 | V 초대했어요=invite+PAST .
-      also: (S O P) V
+      also:
+        - (S O P) V
+        - 저는 그를 결혼식에 초대했어요.
+        - 저는 결혼식에 그를 초대했어요.
+        - 결혼식에 저는 그를 초대했어요.
+        - 그를 저는 결혼식에 초대했어요.
       not: 그 사람 ~을 > 사람 그 ~을 @word-before-noun(그) / 그 사람 ~를 @form-by-previous-sound(을) / 그 사람 ~에게 @object-marker(을)
     him-her-them.2:
       say: S 레오=leo ~는=TOPIC | P 공항=airport ~에서=at | O 그녀=she@stand-in-word(그녀) ~를=OBJECT | V 껴안았어요=hug+PAST .
       also: (S P O) V
       not: ~를 > ~을 @form-by-previous-sound(를) / ~에게 / ~의 @object-marker(를)
     him-her-them.3:
-      say: S 니나=nina ~는=TOPIC | O2 봉투=envelope ~를=OBJECT | V2 발견하고=find:발견하다+and | O [ 그것=it@stand-in-word(그것) ~을=OBJECT ] | V 열어_봤어요=open+PAST .
+      say: S 니나=nina ~는=TOPIC | O2 봉투=envelope [ ~를=OBJECT ] | V2 발견하고=find:발견하다+and | O [ 그것=it@stand-in-word(그것) ~을=OBJECT ] | V 열어_봤어요=open+PAST .
       also: O2 V2 S O V
     him-her-them.4:
       say: S [ 우리=we ] | T 어제=yesterday | P 미술관=gallery ~에서=at | O 그=that>they@stand-in-word(그_사람들) 사람들=people>they [ ~을=OBJECT ] | V 봤잖아=see+PAST+EMPHASIS .
@@ -321,15 +358,22 @@ choosing:
       not: ~보다 더 > 더 ~보다 @word-before-word(보다,더) / ~보다 가장 @word-for-this-sense(더,가장) / ~를 더 @than-with(보다)
     comparing-two.3:
       say: T 오늘=today [ ~은=TOPIC ] | M 어제=yesterday ~보다=than@than-with(보다) | S 교통=traffic ~이=SUBJECT | Mb [ 더=more ] | V 혼잡해요=crowded:혼잡하다>bad .
-      also: ((T M S) Mb / (T M) Mb S) V
+      also:
+        - ((T M S) Mb / (T M) Mb S) V
+        - 오늘 교통은 어제보다 더 혼잡해요.
+        - 교통은 오늘이 어제보다 더 혼잡해요.
+        - 교통은 어제보다 오늘이 더 혼잡해요.
+        - 오늘이 어제보다 교통 더 혼잡해요.
     comparing-two.4:
-      say: S 언니=you:언니@kin-term-as-pronoun(언니) ~는=TOPIC | M 남편=husband ~보다=than@than-with(보다) | Mb [ 더=more ] 조심스럽게=carefully | V 운전해=drive+FAMILIAR .
+      say: S 언니=you:언니@kin-term-as-pronoun(언니) [ ~는=TOPIC ] | M 남편=husband ~보다=than@than-with(보다) | Mb [ 더=more ] 조심스럽게=carefully | V 운전해=drive+FAMILIAR .
       also:
         - M S Mb V
         - M Mb V ~S
     comparing-two.5:
       say: S 이=this 장갑=glove ~이=SUBJECT | M 저것=that:저것 ~보다=than@than-with(보다) | Mb [ 더=more ] | V 따뜻해요=warm ?
-      also: M S Mb V
+      also:
+        - M S Mb V
+        - 이 장갑 저것보다 더 따뜻해요?
       not: 저것 ~보다 > ~보다 저것 @word-after-noun(보다) / 저것 ~에 / 저것 ~을 @than-with(보다)
     most-and-equal.1:
       say: S 이것=this:이것 ~은=TOPIC | P [ 이=this ] 나라=country ~에서=in:에서 | C 가장=most@superlative-with(가장) 오래된=old 다리=bridge | V ~예요=be .
@@ -340,7 +384,7 @@ choosing:
     most-and-equal.2:
       say: A 니나=nina ~는=TOPIC | M@standard-before-adjective 오빠=older-brother ~만큼=as:만큼@equality-with(만큼) | V 키가_커요=tall .
       also: M A V
-      not: 오빠 ~만큼 > ~만큼 오빠 @word-after-noun(만큼) / 오빠 같은 / 오빠 ~까지 @equality-with(만큼)
+      not: 오빠 ~만큼 > ~만큼 오빠 @word-after-noun(만큼) / 오빠 같은 / 오빠 ~를 @equality-with(만큼)
     most-and-equal.3:
       say: S 어느=which 날=day ~이=SUBJECT | M 제일=most:제일@superlative-with(제일) | V 편하세요=convenient+HONORIFIC ?
     most-and-equal.4:
@@ -349,7 +393,10 @@ choosing:
       not: ~만큼 현대적이지 않아 > 같은 현대적이지 않아 @equality-with(만큼) / ~만큼 현대적이고 않아 / ~만큼 현대적이지 안 @negation-with(-지_않다)
     most-and-equal.5:
       say: S 이=this 카페=cafe 디저트=dessert ~가=SUBJECT | P 시내=town:시내 ~에서=in:에서 | V 제일=most:제일@superlative-with(제일) 맛있어요=delicious>good .
-      also: P S V
+      also:
+        - P S V
+        - 이 카페가 시내에서 디저트 제일 맛있어요.
+        - 시내에서 이 카페가 디저트 제일 맛있어요.
     story.1:
       say: S 레오=leo ~는=TOPIC | S2 새=new 여행_가방=suitcase ~이=SUBJECT | V2 필요해서=need+so | M 미아=mia ~와=with:와 | V 쇼핑하러_갔어요=go-shopping+PAST .
     story.2:
@@ -389,10 +436,13 @@ health:
   sentences:
     must-do.1:
       say: S [ 저=i:저 ~는=TOPIC ] | T 매일=every:매일+day | O 이=this 알약=pill [ ~을=OBJECT ] | V 먹어야=eat>take-medicine 해요=must@necessity-with(-어야_하다) .
-      also: (S T O) V
+      also:
+        - (S T O) V
+        - 저 매일 이 알약을 먹어야 해요.
+        - 저 이 알약을 매일 먹어야 해요.
       not: 먹어야 > 먹아야 @vowel-harmony / 먹야 / 먹다 @necessity-with(-어야_하다)
     must-do.2:
-      say: O 소금=salt ~과=and:과 튀긴=fried 음식=food ~을=OBJECT | V 피하셔야=avoid+HONORIFIC 해요=must@necessity-with(-어야_하다) .
+      say: O 소금=salt ~과=and:과 튀긴=fried 음식=food [ ~을=OBJECT ] | V 피하셔야=avoid+HONORIFIC 해요=must@necessity-with(-어야_하다) .
       also: 튀긴 음식과 소금을 피하셔야 해요.
       not: 피하셔야 해요 > 피하셔야 해 @form-matches-listener / 피하시야 해요 / 피하셔야 있어요 @necessity-with(-어야_하다)
     must-do.3:
@@ -404,7 +454,7 @@ health:
         - O S V
         - 저희 예약을 해야 하나요?
     must-do.5:
-      say: S 모든=all 방문객=visitor ~은=TOPIC | M 비누=soap ~로=with:로 | O 손=hand ~을=OBJECT | V 씻어야=wash 해요=must@necessity-with(-어야_하다) .
+      say: S 모든=all 방문객=visitor ~은=TOPIC | M 비누=soap ~로=with:로 | O 손=hand [ ~을=OBJECT ] | V 씻어야=wash 해요=must@necessity-with(-어야_하다) .
       also: (S M O) V
       not: 씻어야 해요 > 씻아야 해요 @vowel-harmony / 씻어 해요 @necessity-with(-어야_하다) / 해요 씻어야 @word-before-word(씻어야,해요)
     giving-advice.1:
@@ -467,15 +517,20 @@ explaining-yourself:
   sentences:
     because.1:
       say: S [ 저=i:저 ~는=TOPIC ] | V2 아파서=sick+because@reason-with(-아서) | P 집=home ~에=at:에 | V 있어요=stay:있다 .
-      also: V2 S P V
+      also:
+        - V2 S P V
+        - 저 아파서 집에 있어요.
       not: 아파서 > 아프서 / 아프어서 @form-of-word(아프다,아파서) / 아프다_때문에 @reason-with(-아서)
     because.2:
-      say: S 니나=nina ~는=TOPIC | O2 시험=exam ~에=in@verb-takes-preposition(합격하다,에) | V2 합격해서=pass-exam+because@reason-with(-해서) | V 기뻐해요=happy:기뻐하다 .
+      say: S 니나=nina ~는=TOPIC | O2 시험=exam [ ~에=in@verb-takes-preposition(합격하다,에) ] | V2 합격해서=pass-exam+because@reason-with(-해서) | V 기뻐해요=happy:기뻐하다 .
       also: O2 V2 S V
       not: 합격해서 > 합격했서 @linking-verb-form(-해서) / 합격하서 / 합격하아서 @form-of-word(하다,해서)
     because.3:
-      say: S2 사고=accident ~가=SUBJECT | V2 나서=happen:나다+because>exist+because@reason-with(-아서) | S [ 우리=we ~는=TOPIC ] | V 늦었어요=late+PAST .
-      also: S S2 V2 V
+      say: S2 사고=accident [ ~가=SUBJECT ] | V2 나서=happen:나다+because>exist+because@reason-with(-아서) | S [ 우리=we ~는=TOPIC ] | V 늦었어요=late+PAST .
+      also:
+        - S S2 V2 V
+        - 우리 사고가 나서 늦었어요.
+        - 사고가 나서 우리 늦었어요.
     because.4:
       say: S2 [ 내가=i+SUBJECT ] | O2 답장=reply:답장 [ ~을=OBJECT ] | V2 안=not 해서=do+because@reason-with(-해서) | V 속상해=upset+FAMILIAR ?
       also: O2 S2 V2 V
@@ -495,7 +550,9 @@ explaining-yourself:
       also: M2 S2 V2 X V
     but-so.4:
       say: S2 버스=bus ~가=SUBJECT | V2 붐벼서=crowded+so@consequence-with(-어서) | S [ 우리=we ~는=TOPIC ] | V 걸어갔어요=walk:걸어가다+PAST .
-      also: S S2 V2 V
+      also:
+        - S S2 V2 V
+        - 버스가 붐벼서 우리 걸어갔어요.
       not: 붐벼서 > 붐비서 @consequence-with(-어서) / 붐비아서 @vowel-harmony / 붐볐서 @linking-verb-form(-어서)
     but-so.5:
       say: S 오마르=omar ~는=TOPIC | O2 실수=mistake [ ~를=OBJECT ] | V2 했지만=do+PAST+but>make+but@contrast-with(-지만) | V 사과했어요=apologize+PAST .
@@ -539,7 +596,10 @@ travel:
   sentences:
     when-how-where.1:
       say: S [ 우리=we ~는=TOPIC ] | T 내일=tomorrow | M 기차=train ~로=by:로@means-marker(로) | P 파리=paris ~에=to:에 | V 갈=go 거예요=FUTURE .
-      also: (S T M P) V
+      also:
+        - (S T M P) V
+        - 우리 내일 기차로 파리에 갈 거예요.
+        - 우리는 내일 기차로 파리 갈 거예요.
       not: 기차 ~로 > 기차 ~으로 @form-by-previous-sound(로) / 기차 ~와 @means-marker(로) / ~로 기차 @word-after-noun(로)
     when-how-where.2:
       say: S 니나=nina ~는=TOPIC | T 아침=morning ~마다=every | M 트램=tram ~으로=by:로@means-marker(으로) | P 대학교=university ~에=to:에 | V 가요=go .
@@ -547,7 +607,11 @@ travel:
       not: ~으로 > ~하고 / ~에서 / ~에게 @means-marker(으로)
     when-how-where.3:
       say: S [ 저=i:저 ~는=TOPIC ] | T 작년=last-previous+year ~에=in | M 버스=bus ~로=by:로@means-marker(로) | O 캐나다=canada ~를=OBJECT | V 횡단했어요=cross:횡단하다+PAST>travel+across .
-      also: (S T M O) V
+      also:
+        - (S T M O) V
+        - 작년에는 버스로 캐나다를 횡단했어요.
+        - 저는 작년 버스로 캐나다를 횡단했어요.
+        - 저 작년에 버스로 캐나다를 횡단했어요.
     when-how-where.4:
       say: T 오늘_밤=tonight | M 택시=taxi ~로=by:로@means-marker(로) | P 공항=airport [ ~에=to:에 ] | V 가실=go+HONORIFIC 거예요=FUTURE ?
       also:
@@ -562,7 +626,7 @@ travel:
       also: X O V
       not: 가져다주시겠어요 > 가져다줄래 @form-matches-listener / 가져다드리겠어요 @humble-form(드리다) / 가져다주겠시어요 @word-before-word(-시-,-겠-)
     polite-requests.2:
-      say: X [ 좀=please ] | M 더=more 천천히=slowly | V 말씀해=speak:말씀하다 주시겠어요=please:주다+POLITE>can+please@request-with(-아/어_주시겠어요) ?
+      say: X [ 좀=please ] | M [ 더=more ] 천천히=slowly | V 말씀해=speak:말씀하다 주시겠어요=please:주다+POLITE>can+please@request-with(-아/어_주시겠어요) ?
       also: M X V
       not: 말씀해 주시겠어요 > 말씀하고 주시겠어요 / 말씀하다 주시겠어요 @request-with(-아/어_주시겠어요) / 말씀해 줄래 @form-matches-listener
     polite-requests.3:
@@ -576,6 +640,7 @@ travel:
       not: 둬도 될까요 > 두도 될까요 / 둬도 할까요 @permission-with(-어도_되다) / 둬도 되니 @form-matches-listener
     polite-requests.5:
       say: O [ 오빠=older-brother>your ] 가이드북=guidebook | X [ 좀=please ] | V 빌려줄래=lend+can+FAMILIAR@request-with(-아/어_줄래) ?
+      also: X O V
     story.1:
       say: T 금요일=friday ~에=on:에 | S 오마르=omar ~는=TOPIC | M 기차=train ~로=by:로 | P 바닷가=coast ~에=to:에 | V 갔어요=go+PAST .
     story.2:
@@ -617,15 +682,26 @@ experiences:
       not: 살아_보신 적 ~이 > 살아_보실 적 ~이 / 살아_보시는 적 ~이 @experience-with(-(으)ㄴ_적이_있다) / 살아_보신 적 ~을 @subject-marker(이)
     ever-never.2:
       say: S [ 저=i:저 ~는=TOPIC ] | O 야생=wild 코끼리=elephant [ ~를=OBJECT ] | T [ 한_번도=never ] | V 본=see 적=ever:적@experience-with(-(으)ㄴ_적이_없다) [ ~이=SUBJECT ] 없어요=not:없다+exist .
-      also: (S O T) V
+      also:
+        - (S O T) V
+        - 야생 코끼리는 한 번도 본 적이 없어요.
+        - 저 야생 코끼리를 한 번도 본 적이 없어요.
       not: 본 적 ~이 없어요 > 봤는 적 ~이 없어요 @experience-with(-(으)ㄴ_적이_없다) / 본 적 ~이 아니에요 @absence-with(없다) / 본 적 ~이 있어요 @negative-concord(한_번도)
     ever-never.3:
-      say: S 톰=tom ~은=TOPIC | P 요리=cooking 대회=competition ~에서=at | V 우승한=win:우승하다 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있어요=exist ?
-      also: P S V
+      say: S 톰=tom [ ~은=TOPIC ] | P 요리=cooking 대회=competition ~에서=at | V 우승한=win:우승하다 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있어요=exist ?
+      also:
+        - P S V
+        - 톰이 요리 대회에서 우승한 적 있어요?
+        - 요리 대회에서 톰이 우승한 적 있어요?
       not: 우승한 > 우승하는 / 우승할 / 우승했다 @experience-with(-(으)ㄴ_적이_있다)
     ever-never.4:
       say: S [ 우리=we ~는=TOPIC ] | P 사막=desert ~에=to:에 | T [ 한_번도=never ] | V 가_본=go+EXPERIENTIAL>be 적=ever:적@experience-with(-(으)ㄴ_적이_없다) [ ~이=SUBJECT ] 없어요=not:없다+exist .
-      also: (S P T) V
+      also:
+        - (S P T) V
+        - 사막에는 한 번도 가 본 적이 없어요.
+        - 우리 사막에 한 번도 가 본 적이 없어요.
+        - 우리 사막에는 한 번도 가 본 적이 없어요.
+        - 우리는 사막 한 번도 가 본 적이 없어요.
     ever-never.5:
       say: S [ 너희=you-plural ] | O 생선회=raw+fish [ ~를=OBJECT ] | V 먹어_본=eat+EXPERIENTIAL 적=ever:적@experience-with(-(으)ㄴ_적이_있다) [ ~이=SUBJECT ] 있어=exist ?
       also: O S V
@@ -637,22 +713,25 @@ experiences:
       say: S 아이들=child+PLURAL ~은=TOPIC | T 아직도=still@still-with(아직도) | P 위층=upstairs ~에서=at | V 자고=sleep>asleep 있어요=PROGRESSIVE .
       also: (S T P) V
     already-still-yet.3:
-      say: S [ 저희=we:저희 ~는=TOPIC ] | O [ 보내신=send+HONORIFIC>your ] 편지=letter ~를=OBJECT | T 아직=yet@not-yet-with(아직) | X 못=not:못+can | V 받았습니다=receive+PAST+POLITE .
-      also: (S O T) X V
+      say: S [ 저희=we:저희 ~는=TOPIC ] | O [ 보내신=send+HONORIFIC>your ] 편지=letter [ ~를=OBJECT ] | T 아직=yet@not-yet-with(아직) | X 못=not:못+can | V 받았습니다=receive+PAST+POLITE .
+      also:
+        - (S O T) X V
+        - 보내신 편지는 아직 못 받았습니다.
+        - 아직 보내신 편지는 못 받았습니다.
       not: 아직 못 받았습니다 > 아직 받았습니다 @word-needed(못) / 못 아직 받았습니다 @word-before-word(아직,못) / 아직 받았습니다 못 @negation-before-verb
     already-still-yet.4:
       say: S [ 너=you ] | T 아직도=still@still-with(아직도) | P 같은=same 회사=company ~에서=at | V 일해=work+FAMILIAR ?
       also: (S T P) V
     already-still-yet.5:
-      say: S 도쿄=tokyo ~에서=from 오는=come 비행기=plane ~가=SUBJECT | T 아직=yet@not-yet-with(아직) | V 착륙하지=land-verb 않았어요=not:않다+PAST .
+      say: S 도쿄=tokyo ~에서=from 오는=come 비행기=plane [ ~가=SUBJECT ] | T 아직=yet@not-yet-with(아직) | V 착륙하지=land-verb 않았어요=not:않다+PAST .
       also: T S V
-      not: 착륙하지 않았어요 > 착륙했어요 @word-needed(않았어요) / 착륙했지 않아요 / 착륙하지 없었어요 @past-negation-with(-지_않았어요)
+      not: 착륙하지 않았어요 > 착륙했어요 @word-needed(않았어요) / 착륙했지 않았어요 / 착륙하지 없었어요 @past-negation-with(-지_않았어요)
     story.1:
       say: O 악기=musical-instrument ~를=OBJECT | V 연주해_보신=play-music+HONORIFIC 적=ever:적 있으세요=exist ?
     story.2:
       say: S2 바이올린=violin ~은=TOPIC | T2 아직도=still | V2 있지만=exist+but>have+but | M 아내=wife 없이=without | V 연주한=play-music 적=ever:적>never ~은=CONTRAST 없어요=not:없다+exist .
     story.3:
-      say: T 그날=day:그날+that 저녁=evening | S 오마르=omar ~는=TOPIC | P 정원=garden ~에서=at | S2 그=that 아내=wife>her ~가=SUBJECT | V2 가장_좋아하던=favorite+PAST | O 노래=song ~를=OBJECT | V 연주했어요=play-music+PAST .
+      say: T 그날=day:그날+that 저녁=evening | S 오마르=omar ~는=TOPIC | P 정원=garden ~에서=at | S2 실바_선생님=mr-silva ~의=of 아내=wife>her ~가=SUBJECT | V2 가장_좋아하던=favorite+PAST | O 노래=song ~를=OBJECT | V 연주했어요=play-music+PAST .
       clauses: 2=in-O
     story.4:
       say: S 실바_선생님=mr-silva ~은=TOPIC | M2 말없이=silently>silence | V2 듣다가=listen+and+then | P 집=house 안=inside ~으로=to | V 사라졌어요=disappear+PAST .
@@ -690,12 +769,16 @@ opinions:
     thinking-that.1:
       say: S [ 저=i:저 ~는=TOPIC ] | S2 이=this 계획=plan ~이=SUBJECT | V2 완벽하다고=perfect+QUOTATIVE@that-clause-with(-다고) | V 생각해요=think .
       clauses: 2=O
-      also: S2 V2 S V
+      also:
+        - S2 V2 S V
+        - S2 S V2 V
       not: 완벽하다고 > 완벽해요고 / 완벽한다고 / 완벽하라고 @that-clause-with(-다고)
     thinking-that.2:
       say: S [ 우리=we ~는=TOPIC ] | S2 네가=you+SUBJECT | O2 진실=truth ~을=OBJECT | V2 말했다는=tell+PAST | L2 걸=that-clause:것+OBJECT@that-clause-with(-다는_걸) | V 알아=know .
       clauses: 2=O
-      also: (S (S2 O2)-V2-L2) V
+      also:
+        - (S (S2 O2)-V2-L2) V
+        - 우리 네가 진실을 말했다는 걸 알아.
       not: 말했다는 걸 > 말했다 걸 / 말했어 걸 @that-clause-with(-다는_걸) / 걸 말했다는 @word-before-word(말했다는,걸)
     thinking-that.3:
       say: S2 이=this 지역=area [ ~이=SUBJECT ] | V2 안전하다고=safe+QUOTATIVE@that-clause-with(-다고) | V 생각하세요=think+HONORIFIC ?
@@ -711,13 +794,18 @@ opinions:
       also: S2 V2 L2 S V
     when-it-happens.1:
       say: A [ 저=i:저 ~는=TOPIC ] | O2 음악=music [ ~을=OBJECT ] | V2 들을=listen | L2 때=when-link@when-with(-(으)ㄹ_때) | V 긴장이_풀려요=relax:긴장이_풀리다 .
-      also: O2 V2 L2 A V
+      also:
+        - O2 V2 L2 A V
+        - 음악을 들을 때는 긴장이 풀려요.
       not: 들을 때 > 듣을 때 @stem-changes(듣다) / 들을 언제 @word-for-this-sense(때,언제) / 때 들을 @linker-last
     when-it-happens.2:
       say: S 이=this 도로=road ~는=TOPIC | S2 비=rain>rain-verb [ ~가=SUBJECT ] | V2 올=come>rain-verb | L2 때=when-link@when-with(-(으)ㄹ_때) | V 위험해요=dangerous .
       also:
         - S2 V2 L2 S V
         - 비 올 때는 이 도로가 위험해요.
+        - 비 올 때 이 도로가 위험해요.
+        - 이 도로가 비 올 때는 위험해요.
+        - 이 도로가 비 올 때 위험해요.
       not: 올 때 > 와요 때 / 오다 때 @when-with(-(으)ㄹ_때) / 올 언제 @word-for-this-sense(때,언제)
     when-it-happens.3:
       say: P2 호텔=hotel [ ~에=at:에 ] | V2@converb-before-main 도착하면=reach+when-link@when-with(-(으)면) | R [ 나=i ~한테=to:한테 ] | V 전화해=call+IMPERATIVE .
@@ -727,6 +815,9 @@ opinions:
       also:
         - (S V2-L2 P) V
         - 우리 어렸을 때는 시골에 살았어요.
+        - 어렸을 때는 시골에 살았어요.
+        - 우리 어렸을 때 시골에 살았어요.
+        - 어렸을 때 우리 시골에 살았어요.
     when-it-happens.5:
       say: S 노박_사장님=ms-novak ~은=TOPIC | O2 [ 그=that ] 그림=drawing ~을=OBJECT | V2 봤을=see+PAST | L2 때=when-link@when-with(-(으)ㄹ_때) | V 놀라셨어요=surprised+PAST+HONORIFIC .
       also: O2 V2 L2 S V

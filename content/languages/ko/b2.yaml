@@ -20,38 +20,40 @@ imagining:
         - 오다 → 왔으면 해요
   sentences:
     unreal-condition.1:
-      say: S2 시간=time ~이=SUBJECT | M2 더=more | V2 있다면=exist+if>have+if@unreal-condition-with(-다면) | O 다른=other 언어=language ~를=OBJECT | V 배울=learn 텐데요=CONDITIONAL@unreal-result-with(-(으)ㄹ_텐데) .
+      say: S2 시간=time ~이=SUBJECT | M2 [ 더=more ] | V2 있다면=exist+if>have+if@unreal-condition-with(-다면) | O 다른=other 언어=language [ ~를=OBJECT ] | V 배울=learn 텐데요=CONDITIONAL@unreal-result-with(-(으)ㄹ_텐데) .
       also: M2 S2 V2 O V
       not: 배울 텐데요 > 배우는 텐데요 / 배워 텐데요 / 배운 텐데요 @unreal-result-with(-(으)ㄹ_텐데)
     unreal-condition.2:
       say: S2 [ 오빠=older-brother>you ~가=SUBJECT ] | C2 백만장자=millionaire | V2 ~라면=be+if@unreal-condition-with(-라면) | O 뭘=what:뭐+OBJECT | V 할=do 거야=FUTURE ?
       not: ~라면 > ~다면 / ~는다면 / ~으면 @form-of-word(이다,(이)라면)
     unreal-condition.3:
-      say: S2 [ 우리=our ] 월급=salary ~이=SUBJECT | V2 더=more 많다면=much:많다+if>high+if@unreal-condition-with(-다면) | O 더=more 큰=big 아파트=apartment ~를=OBJECT | V 살=buy 텐데요=CONDITIONAL .
+      say: S2 [ 우리=our ] 월급=salary ~이=SUBJECT | V2 [ 더=more ] 많다면=much:많다+if>high+if@unreal-condition-with(-다면) | O 더=more 큰=big 아파트=apartment ~를=OBJECT | V 살=buy 텐데요=CONDITIONAL .
       not: 많다면 > 많는다면 / 많라면 / 많아다면 @form-of-word(많다,많다면)
     unreal-condition.4:
-      say: S2 이=this 터널=tunnel [ ~의=of ] 조명=lighting ~이=SUBJECT | V2 더=more 좋다면=good+if@unreal-condition-with(-다면) | S 자전거_이용자들=cyclist+PLURAL ~이=SUBJECT | C 더=more 안전하다고=safe+QUOTATIVE | V 느낄=feel 거예요=PRESUMPTIVE .
+      say: S2 이=this 터널=tunnel [ ~의=of ] 조명=lighting ~이=SUBJECT | V2 [ 더=more ] 좋다면=good+if@unreal-condition-with(-다면) | S 자전거_이용자들=cyclist+PLURAL ~이=SUBJECT | C 더=more 안전하다고=safe+QUOTATIVE | V 느낄=feel 거예요=PRESUMPTIVE .
       also: S S2 V2 C V
     unreal-condition.5:
-      say: S2 벌=bee ~이=SUBJECT | V2 사라진다면=disappear+if@unreal-condition-with(-ㄴ다면) | S 많은=many 식물=plant 종=species ~이=SUBJECT | V 살아남지=survive 못할=not:못하다 거예요=PRESUMPTIVE .
+      say: S2 벌=bee ~이=SUBJECT | V2 사라진다면=disappear+if@unreal-condition-with(-ㄴ다면) | S 많은=many 식물=plant [ 종=species ] ~이=SUBJECT | V 살아남지=survive 못할=not:못하다 거예요=PRESUMPTIVE .
       also: S S2 V2 V
       not: 사라진다면 > 사라지다면 / 사라지는다면 / 사라져다면 @form-of-word(사라지다,사라진다면)
     making-wishes.1:
-      say: T2 아침=morning ~에=in | S2 기운=energy:기운 ~이=SUBJECT | M2 더=more | V2 있었으면=exist+if>have@past-form-for-unreal | V 좋겠어요=good>wish@wish-with(-었으면_좋겠다) .
+      say: T2 아침=morning ~에=in | S2 기운=energy:기운 [ ~이=SUBJECT ] | M2 [ 더=more ] | V2 있었으면=exist+if>have@past-form-for-unreal | V 좋겠어요=good>wish@wish-with(-었으면_좋겠다) .
       also: (T2 S2 M2) V2 V
       not: 있었으면 좋겠어요 > 있었면 좋겠어요 @form-by-previous-sound(-으면) / 있었으면 원해요 / 있었고 좋겠어요 @wish-with(-었으면_좋겠다)
     making-wishes.2:
       say: S2 룸메이트=roommate ~가=SUBJECT | O2 코=nose>snore [ ~를=OBJECT ] | M2 그렇게=so-degree 크게=loudly | V2 골지=snore 않았으면=not:않다+if | V 좋겠어요=good>wish@wish-with(-았으면_좋겠다) .
-      also: (S2 O2 M2) V2 V
+      also:
+        - (S2 O2 M2) V2 V
+        - 룸메이트가 그렇게 코를 크게 골지 않았으면 좋겠어요.
       not: 않았으면 > 않었으면 @vowel-harmony / 않았면 @form-by-previous-sound(-으면) / 없었으면 @negation-with(-지_않다)
     making-wishes.3:
-      say: S 사라=sara ~는=TOPIC | S2 병원=hospital 일정=schedule ~이=SUBJECT | V2 더=more 유연했으면=flexible+if@past-form-for-unreal | V 해요=do>wish@wish-with(-았으면/었으면_하다) .
-      also: S2 V2 S V
+      say: S 사라=sara ~는=TOPIC | S2 병원=hospital 일정=schedule ~이=SUBJECT | V2 [ 더=more ] 유연했으면=flexible+if@past-form-for-unreal | V 해요=do>wish@wish-with(-았으면/었으면_하다) .
     making-wishes.4:
-      say: S2 오빠=older-brother>you ~도=also | M2 우리=we ~랑=with:랑 [ 같이=together:같이 ] | O2 이=this 무지개=rainbow ~를=OBJECT | V2 볼=see 수=can 있었으면=can+if | V 좋겠어=good>wish@wish-with(-었으면_좋겠다) .
+      say: S2 오빠=older-brother>you ~도=also | M2 우리=we ~랑=with:랑 [ 같이=together:같이 ] | O2 이=this 무지개=rainbow [ ~를=OBJECT ] | V2 볼=see 수=can 있었으면=can+if | V 좋겠어=good>wish@wish-with(-었으면_좋겠다) .
       also:
         - (S2 M2 O2) V2 V
         - 오빠도 우리랑 이 무지개를 같이 볼 수 있었으면 좋겠어.
+        - (M2 O2) V2 V ~S2
       not: 있었으면 좋겠어 > 있었으면 좋아해 / 있었으면 원해 @wish-with(-었으면_좋겠다) / 있었으면 좋겠습니다 @form-matches-listener
     making-wishes.5:
       say: P2 조용한=quiet 교외=suburb ~에=in | V2 살았으면=live+if@past-form-for-unreal | V3 하고=QUOTATIVE 바라실=wish+HONORIFIC | S 때=time-occasion:때>ever [ ~가=SUBJECT ] | V 있으세요=exist+HONORIFIC>ever ?
@@ -91,38 +93,43 @@ regrets:
         - 하다 → 했어야 했어요
   sentences:
     unreal-past.1:
-      say: M2 더=more 일찍=early | V2 출발했더라면=leave:출발하다+PAST+if@unreal-past-with(-더라면) | O 기차=train [ ~를=OBJECT ] | V 탔을=take-transport+PAST>catch-transport 거예요=PRESUMPTIVE .
+      say: M2 [ 더=more ] 일찍=early | V2 출발했더라면=leave:출발하다+PAST+if@unreal-past-with(-더라면) | O 기차=train [ ~를=OBJECT ] | V 탔을=take-transport+PAST>catch-transport 거예요=PRESUMPTIVE .
       not: 출발했더라면 > 출발하더라면 / 출발할더라면 / 출발해서라면 @unreal-past-with(-았더라면/었더라면)
     unreal-past.2:
       say: O2 레시피=recipe [ ~를=OBJECT ] | V2 따랐더라면=follow:따르다+PAST+if@unreal-past-with(-더라면) | S 팬케이크=pancake ~가=SUBJECT | V 타지=burn-intransitive 않았을=not:않다+PAST 거야=PRESUMPTIVE .
       also: S O2 V2 V
       not: 않았을 거야 > 않았는 거야 / 않았다 거야 @unreal-result-with(-았을_거야) / 않었을 거야 @vowel-harmony
     unreal-past.3:
-      say: O2 다른=other 길=route:길 ~을=OBJECT | V2 골랐더라면=choose+PAST+if@unreal-past-with(-더라면) | M 더=more 빨리=quickly>soon | V 도착했을=arrive+PAST 텐데=CONDITIONAL@unreal-result-with(-(으)ㄹ_텐데) .
+      say: O2 다른=other 길=route:길 [ ~을=OBJECT ] | V2 골랐더라면=choose+PAST+if@unreal-past-with(-더라면) | M [ 더=more ] 빨리=quickly>soon | V 도착했을=arrive+PAST 텐데=CONDITIONAL@unreal-result-with(-(으)ㄹ_텐데) .
     unreal-past.4:
       say: S2 헬리콥터=helicopter ~가=SUBJECT | V2 오지=come 않았다면=not:않다+PAST+if@unreal-past-with(-았다면) | S 선원들=sailor+PLURAL ~은=TOPIC | V 익사했을=drown+PAST 거예요=PRESUMPTIVE .
       also: S S2 V2 V
       not: 익사했을 거예요 > 익사했는 거예요 / 익사했어 거예요 / 익사할았을 거예요 @unreal-result-with(-았을/었을_거예요)
     unreal-past.5:
-      say: S2 고용주=employer ~가=SUBJECT | O2 월급=salary>pay ~을=OBJECT | M2 더=more | V2 줬더라면=give+PAST+if>pay+if@unreal-past-with(-더라면) | S [ 그_사람=she:그_사람 ~이=SUBJECT ] | V 그만뒀을까요=resign:그만두다+PAST+PRESUMPTIVE ?
+      say: S2 고용주=employer ~가=SUBJECT | O2 월급=salary>pay [ ~을=OBJECT ] | M2 더=more | V2 줬더라면=give+PAST+if>pay+if@unreal-past-with(-더라면) | S [ 그_사람=she:그_사람 ~이=SUBJECT ] | V 그만뒀을까요=resign:그만두다+PAST+PRESUMPTIVE ?
       also: (S S2-(O2 M2)-V2) V
     past-mistakes.1:
-      say: O 계약서=contract:계약서 ~를=OBJECT | M 더=more 꼼꼼히=carefully:꼼꼼히 | V 읽었어야=read+PAST 했어요=should:해야_하다+PAST@should-have-with(-었어야_했다) .
+      say: O 계약서=contract:계약서 [ ~를=OBJECT ] | M [ 더=more ] 꼼꼼히=carefully:꼼꼼히 | V 읽었어야=read+PAST 했어요=should:해야_하다+PAST@should-have-with(-었어야_했다) .
       also: M O V
       not: 읽었어야 > 읽었야 / 읽어야었 @should-have-with(-었어야_했다) / 읽았어야 @vowel-harmony
     past-mistakes.2:
-      say: O2 이=this 약=medication ~을=OBJECT | V2 복용하시기=take-medicine+HONORIFIC | L2 전에=before | M 의사=doctor ~와=with:와 | V 상담하셨어야=consult+PAST+HONORIFIC 했어요=should:해야_하다+PAST@should-have-with(-었어야_했다) .
+      say: O2 이=this 약=medication [ ~을=OBJECT ] | V2 복용하시기=take-medicine+HONORIFIC | L2 전에=before | M 의사=doctor ~와=with:와 | V 상담하셨어야=consult+PAST+HONORIFIC 했어요=should:해야_하다+PAST@should-have-with(-었어야_했다) .
       also: M O2 V2 L2 V
     past-mistakes.3:
-      say: O [ 우리=our ] 저금=savings ~을=OBJECT | M 전부=all:전부 | Mb 가구=furniture ~에=on:에 | V 쓰지=spend 말았어야=not:말다+PAST 했어=should:해야_하다+PAST@should-have-with(-지_말았어야_했다) .
-      also: (O (M Mb) / Mb O M) V
-      not: 쓰지 말았어야 > 써 말았어야 / 썼지 말아야 / 쓰지 없었어야 @should-have-with(-지_말았어야_했다)
+      say: O [ 우리=our ] 저금=savings [ ~을=OBJECT ] | M 전부=all:전부 | Mb 가구=furniture ~에=on:에 | V 쓰지=spend 말았어야=not:말다+PAST 했어=should:해야_하다+PAST@should-have-with(-지_말았어야_했다) .
+      also:
+        - (O (M Mb) / Mb O M) V
+        - 우리 가구에 저금을 전부 쓰지 말았어야 했어.
+      not: 쓰지 말았어야 > 써 말았어야 / 썼지 말았어야 / 쓰지 없었어야 @should-have-with(-지_말았어야_했다)
     past-mistakes.4:
       say: S 제조사=manufacturer ~는=TOPIC | R 고객들=customer:고객+PLURAL ~에게=to:에게 | M 불량=faulty 케이블=cable ~에_대해=about | V 경고했어야=warn+PAST 했어요=should:해야_하다+PAST@should-have-with(했어야_했다) .
-      also: (S R M) V
+      also:
+        - (S R M) V
+        - 제조사는 고객들에게 케이블 불량에 대해 경고했어야 했어요.
+        - 제조사는 케이블 불량에 대해 고객들에게 경고했어야 했어요.
       not: 경고했어야 했어요 > 경고했야 했어요 / 경고했어야 있었어요 / 경고했어 했어요 @should-have-with(했어야_했다)
     past-mistakes.5:
-      say: S [ 제가=i:저+SUBJECT ] | O 그분=she:그분>her [ ~의=of ] 비판=criticism ~에=to:에 | M 더=more 침착하게=calmly | V 대응했어야=respond+PAST 했을까요=should:해야_하다+QUESTION@should-have-with(했어야_했다) ?
+      say: S [ 제가=i:저+SUBJECT ] | O 그분=she:그분>her [ ~의=of ] 비판=criticism ~에=to:에 | M [ 더=more ] 침착하게=calmly | V 대응했어야=respond+PAST 했을까요=should:해야_하다+QUESTION@should-have-with(했어야_했다) ?
       also: (S O M) V
     story.1:
       say: S2 실바_선생님=mr-silva ~이=SUBJECT | P2 긴=long 여행=trip ~에서=from | V2 돌아와=return 보니=see+CONVERB>find | S 정원=garden ~이=SUBJECT | M 잡초=weed ~로=with:로 | V 가득해요=full .
@@ -164,14 +171,23 @@ getting-things-done:
     having-things-done.1:
       say: S [ 저=i:저 ~는=TOPIC ] | P 시장=market 근처=near 가게=store ~에=to:에 | O 노트북=laptop 수리=repair-noun>repair [ ~를=OBJECT ] | V 맡겼어요=leave-behind:맡기다+PAST>repair+CAUSATIVE@have-done-with(맡기다) .
       also: (S P O) V
-      not: 수리 ~를 > 수리 ~가 @object-marker(를) / 수리한 ~을 / 수리되다 ~를 @have-done-with(수리를_맡기다)
+      not: 수리 ~를 > 수리 ~가 @object-marker(를) / 수리해 ~를 / 수리되다 ~를 @have-done-with(수리를_맡기다)
     having-things-done.2:
-      say: S [ 우리=we ~는=TOPIC ] | T 다음=next 주=week ~에=in | O 부엌=kitchen 천장=ceiling 페인트칠=paint:페인트칠하다 ~을=OBJECT | V 맡길=CAUSATIVE@have-done-with(맡기다) 거예요=FUTURE .
-      also: (S T O) V
+      say: S [ 우리=we ~는=TOPIC ] | T 다음=next 주=week ~에=in | O 부엌=kitchen 천장=ceiling 페인트칠=paint:페인트칠하다 [ ~을=OBJECT ] | V 맡길=CAUSATIVE@have-done-with(맡기다) 거예요=FUTURE .
+      also:
+        - (S T O) V
+        - 우리는 다음 주 부엌 천장에 페인트칠을 맡길 거예요.
+        - 다음 주에 우리 부엌 천장 페인트칠을 맡길 거예요.
+        - 우리 다음 주에 부엌 천장 페인트칠을 맡길 거예요.
+        - 다음 주에는 부엌 천장 페인트칠을 맡길 거예요.
+        - 우리는 다음 주 부엌 천장 페인트칠을 맡길 거예요.
+        - 다음 주 우리는 부엌 천장 페인트칠을 맡길 거예요.
       not: ~을 맡길 > ~이 맡길 / ~에게 맡길 @object-marker(을) / ~을 맡기 @future-with(-(으)ㄹ_거예요)
     having-things-done.3:
-      say: O 졸업장=diploma 영어=english 번역=translate ~은=TOPIC | P 어디=where ~에=to:에 | V 맡길=CAUSATIVE@have-done-with(맡기다) 수=can 있어요=can+PART ?
-      also: P O V
+      say: O 졸업장=diploma 영어=english 번역=translate [ ~은=TOPIC ] | P 어디=where [ ~에=to:에 ] | V 맡길=CAUSATIVE@have-done-with(맡기다) 수=can 있어요=can+PART ?
+      also:
+        - P O V
+        - 졸업장은 어디에 영어 번역 맡길 수 있어요?
     having-things-done.4:
       say: T 겨울=winter [ ~이=SUBJECT 오기=come ] 전에=before | O 굴뚝=chimney 청소=clean-verb [ ~를=OBJECT ] | V 맡기시는=CAUSATIVE+HONORIFIC@have-done-with(맡기다) 게_좋겠어요=should .
       also: O T V
@@ -180,21 +196,30 @@ getting-things-done:
       also:
         - O S V
         - 노박 사장님은 콘퍼런스에 쓸 새 안내 책자를 인쇄 맡기셨어요.
+        - 콘퍼런스에 쓸 새 안내 책자를 노박 사장님은 인쇄 맡기셨어요.
       not: 인쇄 ~를 > 인쇄 ~가 @object-marker(를) / 인쇄된 ~을 / 인쇄하다 ~를 @have-done-with(인쇄를_맡기다)
     making-and-letting.1:
       say: S 고객=client ~이=SUBJECT | R [ 우리=we ~에게=to:에게 ] | O 디자인=design ~을=OBJECT | M 세=three 번=time-occasion | V 바꾸게=change 했어요=CAUSATIVE+PAST@causative-with(-게_하다) .
-      also: (S R O M) V
+      also:
+        - (S R O M) V
+        - 고객이 우리에게 디자인 세 번 바꾸게 했어요.
       not: 바꾸게 했어요 > 바꿔 했어요 / 바꾸다 했어요 / 바꾸기 만들었어요 @causative-with(-게_하다)
     making-and-letting.2:
-      say: S 주인아주머니=landlady ~는=TOPIC | O [ 제=my:제 ] 자전거=bicycle ~를=OBJECT | P 지하_창고=cellar ~에=in | V 보관하게=keep-store 해_주세요=let+HONORIFIC@permission-with(-게_해_주다) .
-      also: (S O P) V
+      say: S 주인아주머니=landlady ~는=TOPIC | O [ 제=my:제 ] 자전거=bicycle [ ~를=OBJECT ] | P 지하_창고=cellar ~에=in | V 보관하게=keep-store 해_줘요=let@permission-with(-게_해_주다) .
+      also:
+        - (S O P) V
+        - 제 주인아주머니는 자전거를 지하 창고에 보관하게 해 줘요.
+        - 제 주인아주머니는 지하 창고에 자전거를 보관하게 해 줘요.
       not: 보관하게 > 보관하기 / 보관하는 / 보관할 @permission-with(-게_해_주다)
     making-and-letting.3:
       say: S 이=this 멜로디=melody ~는=TOPIC | T 항상=always | O 아내=wife ~를=OBJECT | V 생각나게=remember:생각나다>think 해요=CAUSATIVE@causative-with(-게_하다) .
       also: (S T O) V
     making-and-letting.4:
       say: S2 [ 너희=your:너희 ] 개=dog ~가=SUBJECT | O2 러그=rug [ ~를=OBJECT ] | V2 물어뜯지=chew:물어뜯다 못하게=not:못하다+CONVERB@causative-with(-지_못하게_하다) | V 해=do>let 줘=please:주다+IMPERATIVE .
-      also: O2 S2 V2 V
+      also:
+        - O2 S2 V2 V
+        - 너희 개 러그를 물어뜯지 못하게 해 줘.
+        - 너희 개가 러그를 물어뜯지 못하게 해.
       not: 물어뜯지 못하게 > 물어뜯게 못하지 / 물어뜯지 못하기 / 물어뜯어 못하게 @causative-with(-지_못하게_하다)
     making-and-letting.5:
       say: S 사라=sara ~와=and:와 오마르=omar ~는=TOPIC | T 어제=yesterday | S2 딸=daughter ~이=SUBJECT | O2 케이크=cake ~를=OBJECT | V2 장식하게=decorate+CONVERB | V 해_줬어요=let+PAST@permission-with(-게_해_주다) .
@@ -202,6 +227,8 @@ getting-things-done:
         - (S T) S2 O2 V2 V
         - S S2 T O2 V2 V
         - 오마르와 사라는 어제 딸이 케이크를 장식하게 해 줬어요.
+        - 어제 오마르와 사라는 딸이 케이크를 장식하게 해 줬어요.
+        - (S T) O2 S2 V2 V
     story.1:
       say: S 오마르=omar ~는=TOPIC | M 학교=school 음악회=concert:음악회 ~를=OBJECT 위해=for | O 하나뿐인=only-adj:하나뿐이다 양복=suit ~의=of 세탁=clean-verb:세탁하다 ~을=OBJECT | V 맡겨요=CAUSATIVE .
     story.2:
@@ -238,36 +265,49 @@ cause-and-effect:
         - 하다 → 하면 할수록
   sentences:
     degree-and-result.1:
-      say: S2 수프=soup ~가=SUBJECT | V2 너무=so-degree:너무 짜서=salty+so@degree-result-with(너무_…_-아서) | S 아무도=nobody | V 먹을=eat 수=can 없었어요=not:없다+PAST .
-      also: S S2 V2 V
+      say: S2 수프=soup ~가=SUBJECT | M2 너무=so-degree:너무 | V2 짜서=salty+so@degree-result-with(너무_…_-아서) | S 아무도=nobody | V 먹을=eat 수=can 없었어요=not:없다+PAST .
+      also: (S (S2 M2)-V2) V
       not: 짜서 > 짰서 @linking-verb-form(-아서) / 짜어서 @vowel-harmony / 짠_것을 @degree-result-with(너무_…_-아서)
     degree-and-result.2:
-      say: S2 안개=fog ~가=SUBJECT | V2 하도=so-degree:하도 짙어서=dense+so@degree-result-with(하도_…_-어서) | S [ 우리=we ~는=TOPIC ] | O 다리=bridge ~를=OBJECT | V 볼=see 수=can 없었어요=not:없다+PAST .
-      also: (S2-V2 S O) V
+      say: S2 안개=fog ~가=SUBJECT | M2 하도=so-degree:하도 | V2 짙어서=dense+so@degree-result-with(하도_…_-어서) | S [ 우리=we ~는=TOPIC ] | O 다리=bridge ~를=OBJECT | V 볼=see 수=can 없었어요=not:없다+PAST .
+      also: ((S2 M2)-V2 S O) V
       not: 짙어서 > 짙아서 @vowel-harmony / 짙지만 / 짙으려고 @fixed-pair(하도,-어서)
     degree-and-result.3:
-      say: S2 [ 그분=she:그분 ~이=SUBJECT ] | M2 어찌나=so-degree:어찌나 자신_있게=confidently | V2 말씀하시던지=speak:말씀하다+so@degree-result-with(어찌나_…_-던지) | S 투자자들=investor+PLURAL ~은=TOPIC | O 모든=every:모든 말=word:말 ~을=OBJECT | V 믿었어요=believe+PAST .
-      also: ((S2 M2)-V2 S) O V
+      say: S2 그분=she:그분 ~이=SUBJECT | M2 어찌나=so-degree:어찌나 자신_있게=confidently | V2 말씀하시던지=speak:말씀하다+so@degree-result-with(어찌나_…_-던지) | S 투자자들=investor+PLURAL ~은=TOPIC | O 모든=every:모든 말=word:말 ~을=OBJECT | V 믿었어요=believe+PAST .
+      also:
+        - ((S2 M2)-V2 S) O V
+        - 그분은 어찌나 자신 있게 말씀하시던지 투자자들이 모든 말을 믿었어요.
+        - S2 M2 V2 O S V
+        - M2 V2 (S O) V ~S2
+        - 어찌나 자신 있게 말씀하시던지 투자자들이 모든 말을 믿었어요.
       not: 말씀하시던지 > 말씀하시든지 / 말씀하시면 / 말씀하시지만 @fixed-pair(어찌나,-던지)
     degree-and-result.4:
-      say: S2 하루=day:하루 ~가=SUBJECT | V2 너무=such:너무 고단해서=exhausting+so@degree-result-with(너무_…_-해서) | S [ 저=i:저 ~는=TOPIC ] | T 저녁_식사=dinner 중에=during:중에 | V 잠들었어요=fall-asleep+PAST .
-      also: (S S2 V2 T / S2 V2 T S) V
+      say: S2 하루=day:하루 ~가=SUBJECT | M2 너무=such:너무 | V2 고단해서=exhausting+so@degree-result-with(너무_…_-해서) | S [ 저=i:저 ~는=TOPIC ] | T 저녁_식사=dinner 중에=during:중에 | V 잠들었어요=fall-asleep+PAST .
+      also: (S (S2 M2) V2 T / (S2 M2) V2 (S T)) V
     degree-and-result.5:
-      say: S2 지원자=candidate ~가=SUBJECT | V2 너무=so-degree:너무 많아서=many:많다+so@degree-result-with(너무_…_-아서) | S 면접=job-interview ~이=SUBJECT | T 일주일=week:일주일 내내=throughout | V 계속됐어요=last-verb+PAST .
-      also: (S S2 V2 T / S2 V2 T S) V
+      say: S2 지원자=candidate ~가=SUBJECT | M2 너무=so-degree:너무 | V2 많아서=many:많다+so@degree-result-with(너무_…_-아서) | S 면접=job-interview ~이=SUBJECT | T 일주일=week:일주일 [ 내내=throughout ] | V 계속됐어요=last-verb+PAST .
+      also: (S S2 M2 V2 T / (S2 M2) V2 (S T)) V
     growing-together.1:
       say: O2 연습=practice-verb [ ~을=OBJECT ] | V2@converb-before-main [ 하면=do+if ] 할수록=do+more@in-step-with(-(으)ㄹ수록) | M [ 더=more ] 자신_있게=confidently | V 말하게=speak 돼요=become .
+      also:
+        - 더 연습을 할수록 자신 있게 말하게 돼요.
+        - 연습을 더 할수록 자신 있게 말하게 돼요.
       not: 할수록 > 하수록 / 한수록 / 해수록 @in-step-with(-(으)ㄹ수록)
     growing-together.2:
       say: S2 대출금=loan ~이=SUBJECT | V2@converb-before-main 클수록=big+more@in-step-with(-(으)ㄹ수록) | S 월=monthly:월 상환액=payment:상환액 ~이=SUBJECT | V 높아져요=high+become .
       not: 클수록 > 크을수록 @form-by-previous-sound(-ㄹ수록) / 큰수록 / 커수록 @in-step-with(-(으)ㄹ수록)
     growing-together.3:
-      say: O2 눈=eye ~을=OBJECT | V2@converb-before-main [ 비비면=rub+if ] 비빌수록=rub+more@in-step-with(-(으)ㄹ수록) | M [ 더=more ] | V 가려울=itch 거예요=FUTURE .
+      say: O2 눈=eye [ ~을=OBJECT ] | V2@converb-before-main [ 비비면=rub+if ] 비빌수록=rub+more@in-step-with(-(으)ㄹ수록) | M [ 더=more ] | V 가려울=itch 거예요=FUTURE .
+      also: 눈을 더 비빌수록 가려울 거예요.
     growing-together.4:
-      say: O2 플라스틱=plastic ~을=OBJECT | M2 덜=less | V2@converb-before-main 쓸수록=use+more>use@in-step-with(-(으)ㄹ수록) | O 환경=environment ~을=OBJECT | M 덜=less | V 해치게=harm-verb 돼=become .
+      say: O2 플라스틱=plastic [ ~을=OBJECT ] | M2 덜=less | V2@converb-before-main 쓸수록=use+more>use@in-step-with(-(으)ㄹ수록) | O 환경=environment ~을=OBJECT | M 덜=less | V 해치게=harm-verb 돼=become .
+      also: O2 M2 V2 M O V
     growing-together.5:
-      say: S2 가뭄=drought ~이=SUBJECT | M2 오래=long-time | V2@converb-before-main 계속될수록=last-verb+more@in-step-with(-(으)ㄹ수록) | S 밀=wheat ~은=TOPIC | V [ 더=more ] 비싸졌어요=expensive+become+PAST .
-      also: S S2 M2 V2 V
+      say: S2 가뭄=drought ~이=SUBJECT | M2 [ 오래=long-time ] | V2@converb-before-main 계속될수록=last-verb+more@in-step-with(-(으)ㄹ수록) | S 밀=wheat ~은=TOPIC | V [ 더=more ] 비싸졌어요=expensive+become+PAST .
+      also:
+        - S S2 M2 V2 V
+        - 가뭄이 더 오래 계속될수록 밀은 비싸졌어요.
+        - M2 S2 V2 S V
       not: 계속될수록 > 계속됐수록 @linking-verb-form(-(으)ㄹ수록) / 계속된수록 / 계속되수록 @in-step-with(-(으)ㄹ수록)
     story.1:
       say: S2 실바_선생님=mr-silva ~의=of 고양이=cat ~가=SUBJECT | P2 소나무=pine-tree ~에=to:에 | M2 너무=so-degree:너무 높이=high-adv | V2 올라가서=climb+so | A 아무도=nobody+TOPIC | S 손=hand>reach ~이=SUBJECT | V 닿지=reach:닿다 않아요=not:않다 .
@@ -307,8 +347,11 @@ in-what-order:
         - 받다 → 받을 때까지
   sentences:
     earlier-past.1:
-      say: P2 대사관=embassy ~에=at:에 | V2 도착했을=reach+PAST | L2 때=when-link [ ~는=TOPIC ] | T 이미=already | O 문=door>close ~을=OBJECT | V 닫은=close 뒤였어요=after:뒤+PAST_PERFECT@earlier-past-with(-(으)ㄴ_뒤였다) .
-      also: P2 V2 L2 O T V
+      say: P2 대사관=embassy ~에=at:에 | V2 도착했을=reach+PAST | L2 때=when-link [ ~는=TOPIC ] | T 이미=already | O 문=door>close [ ~을=OBJECT ] | V 닫은=close 뒤였어요=after:뒤+PAST_PERFECT@earlier-past-with(-(으)ㄴ_뒤였다) .
+      also:
+        - P2 V2 L2 O T V
+        - 도착했을 때는 이미 대사관 문을 닫은 뒤였어요.
+        - 도착했을 때는 대사관 문을 이미 닫은 뒤였어요.
       not: 닫은 > 닫을 / 닫는 / 닫기 @earlier-past-with(-(으)ㄴ_뒤였다)
     earlier-past.2:
       say: S 미아=mia ~는=TOPIC | O2 고객=client [ ~의=of ] 질문=question ~을=OBJECT | V2 오해했다는=misunderstand+PAST@earlier-past-with(했다는) | L2 걸=that-clause:것+OBJECT | V 깨달았어요=realize+PAST .
@@ -317,7 +360,10 @@ in-what-order:
       not: 오해했다는 > 오해했는 / 오해했은 / 오해했다 @that-clause-with(-다는_걸)
     earlier-past.3:
       say: S2 배관공=plumber ~이=SUBJECT | V2 도착했을=arrive+PAST | L2 때=when-link | S [ 우리=we ~는=TOPIC ] | T 이미=already | O 물_새는_곳=leak-noun:물_새는_곳 ~을=OBJECT | V 고친=fix 뒤였어요=after:뒤+PAST_PERFECT@earlier-past-with(-(으)ㄴ_뒤였다) .
-      also: (S2 V2 L2 (S T O) / S S2 V2 L2 (T O)) V
+      also:
+        - (S2 V2 L2 (S T O) / S S2 V2 L2 (T O)) V
+        - 배관공이 도착했을 때는 이미 물 새는 곳을 고친 뒤였어요.
+        - 배관공이 도착했을 때는 물 새는 곳을 이미 고친 뒤였어요.
       not: 고친 > 고칠 / 고치는 / 고쳤는 @earlier-past-with(-(으)ㄴ_뒤였다)
     earlier-past.4:
       say: O2 생물학=biology 공부=study [ ~를=OBJECT ] | V2 시작하기=start | L2 전에=before | O 현미경=microscope [ ~을=OBJECT ] | V 써_본=use+EXPERIENTIAL 적=ever:적 [ ~이=SUBJECT ] 있었어=exist+PAST@earlier-past-with(적이_있었다) ?
@@ -329,7 +375,7 @@ in-what-order:
       say: S2 세미나=seminar [ ~가=SUBJECT ] | V2 끝나자마자=end-verb+as-soon-as@as-soon-as-with(-자마자) | V 전화할게=call+FUTURE .
       not: 끝나자마자 > 끝날자마자 / 끝났자마자 / 끝나는자마자 @linking-verb-form(-자마자)
     time-limits.2:
-      say: O 반죽=mixture:반죽 ~을=OBJECT | V2 매끄러워질=smooth+become | L2 때=when-link>until ~까지=until@until-with(-(으)ㄹ_때까지) | M 살살=gently | V 저어=stir+IMPERATIVE .
+      say: O 반죽=mixture:반죽 [ ~을=OBJECT ] | V2 매끄러워질=smooth+become | L2 때=when-link>until ~까지=until@until-with(-(으)ㄹ_때까지) | M 살살=gently | V 저어=stir+IMPERATIVE .
       also: (O V2-L2 M) V
       not: 매끄러워질 때 ~까지 > 매끄러워질 ~까지 @word-needed(때) / 매끄러워져 때 ~까지 / 매끄러워지기 때 ~까지 @until-with(-(으)ㄹ_때까지)
     time-limits.3:
@@ -341,6 +387,8 @@ in-what-order:
       also:
         - (S O2-V2-L2 O) V
         - 대금을 받을 때까지는 프로젝트를 시작할 수 없습니다.
+        - 저희 대금을 받을 때까지는 프로젝트를 시작할 수 없습니다.
+        - 프로젝트는 대금을 받을 때까지 시작할 수 없습니다.
     time-limits.5:
       say: S 보행자들=pedestrian+PLURAL ~은=TOPIC | S2 신호등=traffic-light ~이=SUBJECT | C2 초록색=green ~으로=to | V2 바뀔=change-intransitive>become | L2 때=when-link>until ~까지=until@until-with(-(으)ㄹ_때까지) | M 참을성_있게=patiently | V 기다렸어요=wait+PAST .
       also: (S S2-C2-V2-L2 M) V
@@ -384,40 +432,52 @@ making-a-case:
   sentences:
     adding-a-point.1:
       say: S 이=this 아파트=apartment ~는=TOPIC | V2 아늑할=cozy | L2 뿐만=only:뿐 아니라=not:아니다+but@not-only-with(뿐만_아니라,도) | V 저렴하기=affordable ~도=also 해요=AUXILIARY .
+      also: V2 L2 S V
       not: 아늑할 뿐만 아니라 > 아늑한 뿐만 아니라 / 아늑할 뿐만 않고 / 아늑할 아니라 뿐만 @fixed-expression(-(으)ㄹ_뿐만_아니라)
     adding-a-point.2:
       say: S 태양=solar 에너지=energy ~는=TOPIC | M2 석탄=coal ~보다=than | V2 깨끗할=clean | L2 뿐만=only:뿐 아니라=not:아니다+but@not-only-with(뿐만_아니라,도) | V [ 더=more ] 싸기=cheap ~도=also 해요=AUXILIARY .
       also:
         - (M2 S V2 L2 / S V2 L2 M2) V
         - 태양 에너지는 석탄보다 더 깨끗할 뿐만 아니라 싸기도 해요.
+        - 태양 에너지는 더 깨끗할 뿐만 아니라 석탄보다 싸기도 해요.
+        - M2 V2 L2 S V
     adding-a-point.3:
       say: O2 문제=problem ~를=OBJECT | V2 파악했을=identify+PAST | L2 뿐만=only:뿐 아니라=not:아니다+but | O 해결책=solution ~도=also@not-only-with(뿐만_아니라,도) | V 찾았군요=find+PAST .
       not: 해결책 ~도 > 해결책 ~을 ~도 / 해결책 ~도 ~을 @word-not-needed(을) / ~도 해결책 @word-after-noun(도)
     adding-a-point.4:
-      say: S 백신=vaccine ~은=TOPIC | O 우리=our 아이들=child+PLURAL ~뿐만=only:뿐 아니라=not:아니다+but@not-only-with(뿐만_아니라,도) | Ob 지역_사회=community 전체=whole ~도=also | V 보호합니다=protect+POLITE .
+      say: S 백신=vaccine ~은=TOPIC | O [ 우리=our ] 아이들=child+PLURAL ~뿐만=only:뿐 아니라=not:아니다+but@not-only-with(뿐만_아니라,도) | Ob 지역_사회=community 전체=whole ~도=also | V 보호합니다=protect+POLITE .
       also:
         - O Ob S V
         - 백신은 우리 아이들뿐만 아니라 전체 지역 사회도 보호합니다.
+        - 백신은 아이들뿐만 아니라 우리 지역 사회 전체도 보호합니다.
       not: ~뿐만 아니라 > ~뿐만 않고 / ~뿐만 없이 / 아니라 ~뿐만 @fixed-expression(뿐만_아니라)
     adding-a-point.5:
       say: S [ 그_사람=she:그_사람 ~은=TOPIC ] | C2 [ 제=my:제 ] 동료=colleague | V2 ~일=be | L2 뿐만=only:뿐 아니라=not:아니다+but@not-only-with(뿐만_아니라,도) | C 가장=most 친한=close-adj:친하다 친구=friend | V ~이기도=be+also 해요=AUXILIARY .
-      also: 그 사람은 동료일 뿐만 아니라 제 가장 친한 친구이기도 해요.
+      also:
+        - 그 사람은 동료일 뿐만 아니라 제 가장 친한 친구이기도 해요.
+        - 그 사람은 동료일 뿐만 아니라 가장 친한 제 친구이기도 해요.
+        - C2 V2 L2 S C V
     one-or-none.1:
       say: O2 콘퍼런스=conference ~를=OBJECT | V2 미루거나=postpone+or@either-or-with(-거나) | M 온라인으로=online | V 개최할=hold-event 수=can 있어요=can+PART .
+      also:
+        - 콘퍼런스 미루거나 온라인으로 개최할 수 있어요.
+        - V2 (O2 M) V
       not: 미루거나 > 미뤄거나 / 미루는거나 @either-or-with(-거나) / 미루이나 @word-for-this-sense(-거나,이나)
     one-or-none.2:
       say: A [ 저=i:저 ~는=TOPIC ] | S 말다툼할=argument-quarrel+do 시간=time ~도=also>neither@neither-nor-with(도_…_도) | Sb 기운=energy:기운 ~도=also>nor | V 없어요=not:없다+have .
-      also: 저는 말다툼할 기운도 시간도 없어요.
+      also:
+        - 저는 말다툼할 기운도 시간도 없어요.
+        - S Sb A V
       not: 기운 ~도 없어요 > 기운 ~도 아니에요 / 기운 ~도 안 있어요 @absence-with(없다) / ~도 기운 없어요 @word-after-noun(도)
     one-or-none.3:
-      say: O 신청서=application ~는=TOPIC | M2 온라인으로=online | V2 내시거나=submit:내다+or@either-or-with(-거나) | M 직접=in-person | V 제출하실=submit+HONORIFIC 수_있어요=can .
+      say: O 신청서=application [ ~는=TOPIC ] | M2 온라인으로=online | V2 내시거나=submit:내다+or@either-or-with(-거나) | M 직접=in-person | V 제출하실=submit+HONORIFIC 수_있어요=can .
       also: 신청서는 직접 내시거나 온라인으로 제출하실 수 있어요.
     one-or-none.4:
       say: S 판매자=seller ~도=also>neither@neither-nor-with(도_…_도) | Sb 제조사=manufacturer ~도=also>nor | O [ 제=my:제 ] 항의=complaint ~에=to:에 | V 답하지=answer:답하다 않았어요=not:않다+PAST .
       also: ((S Sb) O) V
       not: 제조사 ~도 > 제조사 ~가 ~도 @word-not-needed(가) / 제조사 ~도 ~는 @word-not-needed(는) / ~도 제조사 @word-after-noun(도)
     one-or-none.5:
-      say: S2 이=this 체온계=thermometer ~가=SUBJECT | V2 고장_났거나=break-down+or>faulty+or@either-or-with(-거나) | L [ 아니면=or:아니면 ] | A 네가=you+SUBJECT | S 열=fever ~이=SUBJECT | V 높은=high 거야=NOMINALIZER+be .
+      say: S2 [ 이=this ] 체온계=thermometer ~가=SUBJECT | V2 고장_났거나=break-down+or>faulty+or@either-or-with(-거나) | L [ 아니면=or:아니면 ] | A [ 네가=you+SUBJECT ] | S 열=fever ~이=SUBJECT | V 높은=high 거야=NOMINALIZER+be .
     story.1:
       say: P 톰=tom ~의=of 새=new 디저트=dessert ~에=in ~는=TOPIC | S 복숭아=peach ~뿐만=only:뿐 아니라=not:아니다+but 올리브=olive ~도=also | V 들어_있어요=contain .
     story.2:
@@ -456,8 +516,9 @@ adding-detail:
         - 비어 있었다 → 비어 있던 방앗간
   sentences:
     owner-or-place.1:
-      say: A [ 저=i:저 ~는=TOPIC ] | S2 딸=daughter ~이=SUBJECT | O2 첼로=cello ~를=OBJECT | V2 연주하는=play-music+ATTRIBUTIVE@whose-with(-는) | S 동료=colleague ~가=SUBJECT | V 있어요=exist>have .
+      say: A [ 저=i:저 ~는=TOPIC ] | S2 딸=daughter ~이=SUBJECT | O2 첼로=cello [ ~를=OBJECT ] | V2 연주하는=play-music+ATTRIBUTIVE@whose-with(-는) | S 동료=colleague ~가=SUBJECT | V 있어요=exist>have .
       clauses: 2=in-S
+      also: S2 O2 V2 S A V
       not: 연주하는 동료 > 연주하다 동료 / 연주해요 동료 @relative-by-verb-form(-는) / 연주하는 누구의 동료 @word-not-needed(누구의)
     owner-or-place.2:
       say: S 여기=here>this ~가=SUBJECT | S2 [ 우리=we ~가=SUBJECT ] | O2 첫=first 여름=summer ~을=OBJECT | M2 함께=together | V2 보낸=spend-time+ATTRIBUTIVE@where-clause-with(-(으)ㄴ) | C 시골집=cottage | V ~이에요=be .
@@ -466,11 +527,16 @@ adding-detail:
     owner-or-place.3:
       say: S2 항공편=flight ~이=SUBJECT | V2 취소된=cancel+PASSIVE+ATTRIBUTIVE@whose-with(-(으)ㄴ) | S 승객들=passenger+PLURAL ~은=TOPIC | O 보상=compensation [ ~을=OBJECT ] | V 받을=receive 거예요=FUTURE .
       clauses: 2=in-S
-      also: O S2 V2 S V
+      also:
+        - O S2 V2 S V
+        - 취소된 항공편 승객들은 보상을 받을 거예요.
       not: 취소된 승객들 > 취소됐는 승객들 / 취소됐어요 승객들 @relative-by-verb-form(-(으)ㄴ) / 승객들 취소된 @relative-before-noun
     owner-or-place.4:
       say: O2 스쿠터=scooter [ ~를=OBJECT ] | V2 빌릴=rent-verb 수=can 있는=can+ATTRIBUTIVE | O 곳=place@where-clause-with(-는_곳) [ ~을=OBJECT ] | V 아세요=know+HONORIFIC ?
       clauses: 2=in-O
+      also:
+        - 어디 스쿠터를 빌릴 수 있는 곳을 아세요?
+        - 스쿠터를 빌릴 곳을 아세요?
       not: 있는 곳 > 있는 어디 @word-for-this-sense(곳,어디) / 있어요 곳 / 있다 곳 @relative-by-verb-form(-는)
     owner-or-place.5:
       say: S 레오=leo ~는=TOPIC | S2 첫=first 소설=novel ~이=SUBJECT | C2 베스트셀러=bestseller ~가=SUBJECT | V2 된=become+ATTRIBUTIVE@whose-with(-(으)ㄴ) | O 작가=author ~를=OBJECT | V 인터뷰했어요=interview-verb+PAST .
@@ -482,20 +548,23 @@ adding-detail:
       also:
         - O C2 V2 S V
         - 은퇴한 엔지니어인 제 이웃이 망원경을 고쳐 주셨어요.
+        - 은퇴한 엔지니어인 한 이웃이 제 망원경을 고쳐 주셨어요.
       not: ~인 > ~이는 / ~예요 / ~한 @form-of-word(이다,인)
     extra-information.2:
-      say: T2 수십_년=decade+several 동안=for-duration | V2 비어=empty 있던=be:있다+IMPERFECT@extra-information | S 오래된=old 방앗간=mill ~은=TOPIC | T 이제=now:이제 | C 박물관=museum | V ~이에요=be .
+      say: T2 수십_년=decade+several [ 동안=for-duration ] | V2 비어=empty 있던=be:있다+IMPERFECT@extra-information | S [ 오래된=old ] 방앗간=mill ~은=TOPIC | T 이제=now:이제 | C 박물관=museum | V ~이에요=be .
       clauses: 2=in-S
       also: T T2 V2 S C V
-      not: 있던 > 있을 @tense-matches-time / 있었는 / 있었어요 @relative-by-verb-form(-던)
+      not: 있던 > 있다 / 있었는 / 있었어요 @relative-by-verb-form(-던)
     extra-information.3:
-      say: T2 좀처럼=seldom | O2 남=other:남>anyone ~을=OBJECT | V2 칭찬하지=praise 않는=not:않다+ATTRIBUTIVE@extra-information | S 노박_사장님=ms-novak ~이=SUBJECT | O 제=my:제 스케치=sketch ~를=OBJECT | C 걸작=masterpiece ~이라고=QUOTATIVE | V 하셨어요=say:하다+PAST+HONORIFIC>call-name .
+      say: T2 좀처럼=seldom | O2 [ 남=other:남>anyone ~을=OBJECT ] | V2 칭찬하지=praise 않는=not:않다+ATTRIBUTIVE@extra-information | S 노박_사장님=ms-novak ~이=SUBJECT | O 제=my:제 스케치=sketch ~를=OBJECT | C 걸작=masterpiece ~이라고=QUOTATIVE | V 하셨어요=say:하다+PAST+HONORIFIC>call-name .
       clauses: 2=in-S
       also: ((T2 O2)-V2-S O) C V
     extra-information.4:
       say: S2 [ 제가=i:저+SUBJECT ] | P2 인도=india ~에서=in:에서 | V2 산=buy+ATTRIBUTIVE@extra-information | S 이=this 천=fabric ~은=TOPIC | M 손=hand ~으로=by:로 | V 염색한=dye 거예요=NOMINALIZER+be .
       clauses: 2=in-S
-      also: P2 S2 V2 S M V
+      also:
+        - P2 S2 V2 S M V
+        - 이 천은 제가 인도에서 산, 손으로 염색한 거예요.
       not: 산 > 샀는 / 샀어요 / 사기 @relative-by-verb-form(-(으)ㄴ)
     extra-information.5:
       say: S 레오=leo ~는=TOPIC | T2 한때=once-formerly | O2 언론학=journalism ~을=OBJECT | V2 공부했던=study+PAST+ATTRIBUTIVE@extra-information | O 카이로=cairo ~를=OBJECT | T 자주=often | V 찾아요=visit:찾다>return .
@@ -539,25 +608,30 @@ decisions:
       notes: preference-with(-느니_차라리) than-with(보다) action-as-noun-with(-는_것)
   sentences:
     action-left-out.1:
-      say: S [ 저=i:저 ~는=TOPIC ] | O2 새=new 노트북=laptop ~을=OBJECT | V2 사는=buy | L2 대신=instead-of@instead-with(-는_대신) | O 쓰던=use+IMPERFECT>old 것=thing ~을=OBJECT | V 고쳤어요=repair:고치다+PAST .
+      say: S [ 저=i:저 ~는=TOPIC ] | O2 새=new 노트북=laptop [ ~을=OBJECT ] | V2 사는=buy | L2 대신=instead-of@instead-with(-는_대신) | O 쓰던=use+IMPERFECT>old 것=thing ~을=OBJECT | V 고쳤어요=repair:고치다+PAST .
       also: O2 V2 L2 S O V
-      not: 사는 대신 > 사다 대신 / 사고 대신 @instead-with(-는_대신) / 대신 사는 @linker-last
+      not: 사는 대신 > 사다 대신 / 살 대신 @instead-with(-는_대신) / 대신 사는 @linker-last
     action-left-out.2:
       say: S [ 그_사람=he:그_사람 ~은=TOPIC ] | M2 변호사=lawyer ~와=with:와 | V2 상담하지=consult 않고=not:않다+CONVERB>without@without-doing-with(-지_않고) | O 임대_계약서=lease ~에=on:에 | V 서명했어요=sign+PAST .
       also: (S M2-V2 O) V
       not: 상담하지 않고 > 상담하지 없이 / 상담해 않고 @without-doing-with(-지_않고) / 상담하지 말고 @word-for-this-sense(않고,말고)
     action-left-out.3:
       say: S [ 우리=we ~는=TOPIC ] | O2 서로=each-other [ ~를=OBJECT ] | V2 탓하는=blame | L2 대신=instead-of@instead-with(-는_대신) | V 협력해야=cooperate 합니다=should:해야_하다+POLITE .
-      also: O2 V2 L2 S V
+      also:
+        - O2 V2 L2 S V
+        - 우리는 탓하는 대신 서로 협력해야 합니다.
+        - 우리 서로를 탓하는 대신 협력해야 합니다.
     action-left-out.4:
       say: O2 자막=subtitle [ ~을=OBJECT ] | V2 읽지=read 않고=not:않다+CONVERB>without@without-doing-with(-지_않고) | O 이=this 영화=movie [ ~를=OBJECT ] | V 이해할=understand 수_있어=can ?
       also: O O2 V2 V
     action-left-out.5:
       say: S [ 두_사람=they:두_사람 ~은=TOPIC ] | O2 피아노=piano ~를=OBJECT | V2 파는=sell | L2 대신=instead-of@instead-with(-는_대신) | R 학교=school ~에=to:에 | V 기증했어요=donate+PAST .
-      also: O2 V2 L2 S R V
+      also:
+        - O2 V2 L2 S R V
+        - S V2 L2 (O2 R) V
       not: 파는 > 팔는 @form-of-word(팔다,파는) / 팔기 / 팔다 @instead-with(-는_대신)
     preferring-an-action.1:
-      say: O2 붐비는=crowded 버스=bus ~를=OBJECT | V2@converb-before-main 타느니=take-transport+than@preference-with(-느니_차라리) | X [ 차라리=instead-of:차라리>prefer ] | V 걷겠어요=walk+VOLITIONAL .
+      say: O2 붐비는=crowded 버스=bus [ ~를=OBJECT ] | V2@converb-before-main 타느니=take-transport+than@preference-with(-느니_차라리) | X [ 차라리=instead-of:차라리>prefer ] | V 걷겠어요=walk+VOLITIONAL .
       also: X O2 V2 V
       not: 타느니 > 타보다 / 탈느니 / 탔느니 @preference-with(-느니_차라리)
     preferring-an-action.2:
@@ -570,7 +644,10 @@ decisions:
       not: 출퇴근하는 것 > 출퇴근하는 @word-needed(것) / 출퇴근하다 것 / 출퇴근해 것 @action-as-noun-with(-는_것)
     preferring-an-action.4:
       say: S [ 우리=we ~는=TOPIC ] | O2 고객=client ~을=OBJECT | V2@converb-before-main 속이느니=deceive+than@preference-with(-느니_차라리) | X [ 차라리=instead-of:차라리>prefer ] | O 돈=money ~을=OBJECT | V 잃겠어요=lose:잃다+VOLITIONAL .
-      also: (S O2-V2 X) O V
+      also:
+        - (S O2-V2 X) O V
+        - S O2 V2 O X V
+        - 우리 고객을 속이느니 차라리 돈을 잃겠어요.
       not: 속이느니 > 속이보다 / 속여느니 / 속일느니 @preference-with(-느니_차라리)
     preferring-an-action.5:
       say: S 사라=sara ~는=TOPIC | M 불평하는=complain 것=NOMINALIZER ~보다=than@than-with(보다) | O 문제=problem ~를=OBJECT 해결하는=solve 것=NOMINALIZER ~을=OBJECT | V [ 더=more ] 좋아해요=like>prefer .
@@ -623,7 +700,9 @@ in-a-meeting:
     said-or-believed.3:
       say: S2 불량=faulty 케이블=cable ~이=SUBJECT | O2 화재=fire-blaze ~를=OBJECT | V2 일으킨=cause+PAST | L2 것=that-clause:것 ~으로=as:로 | V 여겨져요=consider-regard+PASSIVE>believe@hearsay-with(것으로_여겨지다) .
       clauses: 2=C
-      also: O2 S2 V2 L2 V
+      also:
+        - O2 S2 V2 L2 V
+        - 케이블 불량이 화재를 일으킨 것으로 여겨져요.
     said-or-believed.4:
       say: S2 두=two 기업=corporation ~은=TOPIC | O2 합병=merger ~을=OBJECT | V2 계획하고=plan-verb 있는=PROGRESSIVE | L2 것=that-clause:것 ~으로=as:로 | V 알려졌어요=know+PASSIVE>report-verb@hearsay-with(것으로_알려지다) .
       clauses: 2=C
@@ -632,13 +711,15 @@ in-a-meeting:
       say: S2 [ 이=this ] 프로젝트=project ~는=TOPIC | T2 십_년=decade [ ~이=SUBJECT ] | V2 걸릴=take-time | L2 것=that-clause:것 ~으로=as:로 | V 추정돼요=estimate+PASSIVE@hearsay-with(것으로_추정되다) .
       clauses: 2=C
     recommending-and-insisting.1:
-      say: O2 데이터=data ~를=OBJECT | V2 백업해=backup+do 두시기=leave-behind+NOMINALIZER ~를=OBJECT | V 권해=recommend@advice-with(-기를_권하다) 드려요=APPLICATIVE+HUMBLE .
+      say: O2 데이터=data [ ~를=OBJECT ] | V2 백업해=backup+do 두시기=leave-behind+NOMINALIZER [ ~를=OBJECT ] | V 권해=recommend@advice-with(-기를_권하다) 드려요=APPLICATIVE+HUMBLE .
       clauses: 2=O
       not: 두시기 > 두세요 / 두시다 / 두시는 @action-as-noun-with(-기)
     recommending-and-insisting.2:
       say: S 노박_사장님=ms-novak ~은=TOPIC | S2 모든=every:모든 직원=employee ~이=SUBJECT | V2 시간을_잘_지켜야=punctual 한다고=must+QUOTATIVE@necessity-with(-어야_한다고) | V 강조하세요=insist:강조하다+HONORIFIC .
       clauses: 2=O
-      also: S2 V2 S V
+      also:
+        - S2 V2 S V
+        - 노박 사장님이 모든 직원은 시간을 잘 지켜야 한다고 강조하세요.
     recommending-and-insisting.3:
       say: O2 광고=advertising 캠페인=campaign ~을=OBJECT | T2 봄=spring ~까지=until | V2 미룰=postpone | L2 것=that-clause:것@ask-someone-with(-(으)ㄹ_것을) ~을=OBJECT | V 제안합니다=suggest+POLITE .
       clauses: 2=O
@@ -650,7 +731,7 @@ in-a-meeting:
       also: (S R O2-V2-L2) V
       not: 줄 > 준 / 줬을 / 주세요 @ask-someone-with(-(으)ㄹ_것을)
     recommending-and-insisting.5:
-      say: S2 [ 제가=i:저+SUBJECT ] | O2 다른=other 공급업체=supplier ~를=OBJECT | V2 찾아보기=look-for:찾아보다+NOMINALIZER ~를=OBJECT | V 권하세요=recommend+HONORIFIC@advice-with(-기를_권하다) ?
+      say: S2 [ 제가=i:저+SUBJECT ] | O2 다른=other 공급업체=supplier [ ~를=OBJECT ] | V2 찾아보기=look-for:찾아보다+NOMINALIZER ~를=OBJECT | V 권하세요=recommend+HONORIFIC@advice-with(-기를_권하다) ?
       clauses: 2=O
       also: O2 S2 V2 V
     story.1:
@@ -688,6 +769,7 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S2 오마르=omar ~는=CONTRAST | C2 낙관주의자=optimist | V2 ~인=be | L2 반면=whereas@whereas-with(반면) | S 아내=wife ~는=CONTRAST | C 비관주의자=pessimist | V ~예요=be .
+      also: 아내는 비관주의자인 반면 오마르는 낙관주의자예요.
       not: ~인 반면 > ~이다 반면 / ~이는 반면 @verb-form-before(반면,ATTRIBUTIVE) / 반면 ~인 @linker-last
     contrasting-facts.2:
       say: S2 저=i:저 ~는=CONTRAST | O2 현대=contemporary 건축=architecture ~을=OBJECT | V2 좋아하는=like | L2 반면=whereas@whereas-with(반면) | S 오빠=older-brother ~는=CONTRAST | O 중세=medieval 성=castle ~을=OBJECT | V 선호해요=prefer .
@@ -700,26 +782,39 @@ two-sides:
       also:
         - A2 S2 V2 L2 T S V
         - 형 월급은 일정한 반면 내 수입은 매달 달라져.
+        - 형 월급이 일정한 반면 내 수입은 매달 달라져.
       not: 일정한 > 일정하는 @form-of-word(일정하다,일정한) / 일정하기 / 일정하다 @verb-form-before(반면,ATTRIBUTIVE)
     contrasting-facts.5:
       say: S2 부엉이=owl ~는=CONTRAST | T2 보통=usually | T2b 밤=night ~에=at:에 | V2 사냥하는=hunt | L2 반면=whereas@whereas-with(반면) | S 독수리=eagle ~는=CONTRAST | T 낮=daytime ~에=in | V 사냥해요=hunt .
       also:
         - T2 S2 T2b V2 L2 S T V
         - 독수리는 낮에 사냥하는 반면 부엉이는 보통 밤에 사냥해요.
+        - S2 T2b T2 V2 L2 S T V
+        - 독수리는 낮에 사냥하는 반면 보통 부엉이는 밤에 사냥해요.
     despite-obstacles.1:
-      say: M 거센=heavy-intense 비=rain ~에도=despite@despite-with(에도_불구하고) [ 불구하고=despite+PART ] | S [ 그녀=she ~는=TOPIC ] | O 첫=first 마라톤=marathon ~을=OBJECT | V 완주했어요=finish:완주하다+PAST .
-      also: (M S O) V
+      say: M 거센=heavy-intense 비=rain ~에도=despite@despite-with(에도_불구하고) [ 불구하고=despite+PART ] | S 그녀=she ~는=TOPIC | O 첫=first 마라톤=marathon ~을=OBJECT | V 완주했어요=finish:완주하다+PAST .
+      also:
+        - (M S O) V
+        - 거센 비에도 불구하고 그녀가 첫 마라톤을 완주했어요.
+        - (M O) V ~S
       not: ~에도 불구하고 > ~가 불구하고 / ~로 불구하고 / 불구하고 ~에도 @fixed-expression(에도_불구하고)
     despite-obstacles.2:
-      say: S2 아무도=nobody | O2 제=my:제 소설=novel ~을=OBJECT | V2 출판하지=publish 않더라도=not:않다+even-if@even-if-with(-더라도) | S [ 저=i:저 ~는=TOPIC ] | M 계속=continue | V 쓸=write 거예요=FUTURE .
-      also: ((S2 O2)-V2 S) M V
+      say: S2 아무도=nobody | O2 [ 제=my:제 ] 소설=novel ~을=OBJECT | V2 출판하지=publish 않더라도=not:않다+even-if@even-if-with(-더라도) | S [ 저=i:저 ~는=TOPIC ] | M 계속=continue | V 쓸=write 거예요=FUTURE .
+      also:
+        - ((S2 O2)-V2 S) M V
+        - 아무도 출판하지 않더라도 저는 제 소설을 계속 쓸 거예요.
+        - 저는 아무도 출판하지 않더라도 제 소설을 계속 쓸 거예요.
       not: 않더라도 > 않아더라도 / 않을더라도 @even-if-with(-더라도) / 없더라도 @negation-with(-지_않다)
     despite-obstacles.3:
       say: S [ 그분=he:그분 ~은=TOPIC ] | M 많지_않은=modest-small 연금=pension ~에도=despite@despite-with(에도_불구하고) [ 불구하고=despite+PART ] | T 항상=always | O 이웃=neighbor ~을=OBJECT | Mb 아낌없이=generously | V 도우세요=help+HONORIFIC .
-      also: (S M) (T O Mb) V
+      also:
+        - (S M) (T O Mb) V
+        - M T S O Mb V
     despite-obstacles.4:
-      say: S [ 너희=you-plural ~는=TOPIC ] | V2 터무니없어=absurd 보이더라도=look-seem+even-if>seem+even-if@even-if-with(-더라도) | O 규칙=rule ~을=OBJECT | V 지켜야=obey 해=must .
-      also: (S V2 O) V
+      say: S [ 너희=you-plural ~는=TOPIC ] | V2 터무니없어=absurd 보이더라도=look-seem+even-if>seem+even-if@even-if-with(-더라도) | O 규칙=rule [ ~을=OBJECT ] | V 지켜야=obey 해=must .
+      also:
+        - (S V2 O) V
+        - 너희 터무니없어 보이더라도 규칙을 지켜야 해.
       not: 보이더라도 > 보여더라도 / 보인더라도 @even-if-with(-더라도) / 보이에도 @word-for-this-sense(-더라도,에도)
     despite-obstacles.5:
       say: M 여러=several 차질=setback ~에도=despite@despite-with(에도_불구하고) [ 불구하고=despite+PART ] | S [ 우리=we ~는=TOPIC ] | T 여전히=still:여전히 | Mb 결과=outcome ~에_대해=about | C 낙관적=optimistic | V ~이에요=be .

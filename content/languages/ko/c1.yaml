@@ -21,7 +21,7 @@ emphasis:
       also: O2 P2 V2 L2 C V
       not: 것 ~은 바로 니나 > ~은 바로 니나 @word-needed(것) / 것 ~에 바로 니나 @topic-marker(은) / 것 ~은 니나 바로 @word-before-noun(바로)
     singling-out.2:
-      say: O2 이=this 디자인=design ~을=OBJECT | C2 그토록=so-degree:그토록 아름답게=beautiful | V2 만드는=make | L2 것=NOMINALIZER ~은=TOPIC | C [ 바로=EMPHASIS@single-out-with(바로) ] 단순함=simplicity | V ~이에요=be .
+      say: O2 이=this 디자인=design ~을=OBJECT | C2 [ 그토록=so-degree:그토록 ] 아름답게=beautiful | V2 만드는=make | L2 것=NOMINALIZER ~은=TOPIC | C [ 바로=EMPHASIS@single-out-with(바로) ] 단순함=simplicity | V ~이에요=be .
       clauses: 2=S
       also: C2 O2 V2 L2 C V
       not: 만드는 > 만들는 @form-of-word(만들다,만드는) / 만들다 / 만들어 @verb-form-before(것,ATTRIBUTIVE)
@@ -34,29 +34,43 @@ emphasis:
       also: (S2 T2 P2) V2 L2 C V
       not: 협업한 곳 > 협업했는 곳 / 협업했어요 곳 @relative-by-verb-form(-(으)ㄴ) / 협업한 어디 @word-for-this-sense(곳,어디)
     singling-out.5:
-      say: O2 동료들=colleague+PLURAL ~을=OBJECT | V2 기분_상하게_하는=offend | L2 것=NOMINALIZER ~은=TOPIC | C 그의=his 비판=criticism ~이=SUBJECT 아니라=not:아니다+but-rather@single-out-with(이_아니라) | Cb 빈정거림=sarcasm | V ~이에요=be .
+      say: O2 동료들=colleague+PLURAL ~을=OBJECT | V2 기분_상하게_하는=offend | L2 것=NOMINALIZER ~은=TOPIC | C [ 그의=his ] 비판=criticism ~이=SUBJECT 아니라=not:아니다+but-rather@single-out-with(이_아니라) | Cb 빈정거림=sarcasm | V ~이에요=be .
       clauses: 2=S
-      also: 동료들을 기분 상하게 하는 것은 비판이 아니라 그의 빈정거림이에요.
+      also:
+        - 동료들을 기분 상하게 하는 것은 비판이 아니라 그의 빈정거림이에요.
+        - 그의 동료들을 기분 상하게 하는 것은 비판이 아니라 빈정거림이에요.
     leading-up.1:
-      say: E2 저=i:저 ~에게=to:에게 | V2 필요한=need | L2 것=NOMINALIZER>what@lead-up-with(것은) ~은=TOPIC | C 환기=ventilation [ ~가=SUBJECT ] 잘되는=well+become>good | Cb 널찍한=spacious 방=room | V ~이에요=be .
+      say: E2 [ 저=i:저 ~에게=to:에게 ] | V2 필요한=need | L2 것=NOMINALIZER>what@lead-up-with(것은) ~은=TOPIC | C 환기=ventilation [ ~가=SUBJECT ] 잘되는=well+become>good | Cb 널찍한=spacious 방=room | V ~이에요=be .
       clauses: 2=S
+      also: 저에게 필요한 것은 널찍한, 환기가 잘되는 방이에요.
       not: 필요한 것 > 필요하는 것 @form-of-word(필요하다,필요한) / 필요한 무엇 @word-for-this-sense(것,무엇) / 필요한 @word-needed(것)
     leading-up.2:
-      say: S2 [ 우리=we ~가=SUBJECT ] | R2 니나=nina ~에게=about:에게 | M2 가장=most | V2 감탄하는=admire | L2 점=NOMINALIZER>what@lead-up-with(점은) ~은=TOPIC | C 힘든=difficult:힘들다 시기=times-period ~에=in 보여_주는=show 회복력=resilience | V ~이에요=be .
+      say: S2 우리=we ~가=SUBJECT | R2 니나=nina ~에게=about:에게 | M2 가장=most | V2 감탄하는=admire | L2 점=NOMINALIZER>what@lead-up-with(점은) ~은=TOPIC | C 힘든=difficult:힘들다 시기=times-period ~에=in 보여_주는=show 회복력=resilience | V ~이에요=be .
       clauses: 2=S
-      also: (S2 R2 M2) V2 L2 C V
+      also:
+        - (S2 R2 M2) V2 L2 C V
+        - (R2 M2) V2 L2 C V ~S2
+        - 가장 감탄하는 점은 니나가 힘든 시기에 보여 주는 회복력이에요.
+        - 가장 감탄하는 점은 힘든 시기에 니나가 보여 주는 회복력이에요.
     leading-up.3:
-      say: S2 연구원들=researcher+PLURAL ~이=SUBJECT | V2 걱정하는=worry>worry-someone | L2 것=NOMINALIZER>what@lead-up-with(것은) ~은=TOPIC | C 우리=our 강=river ~의=of 생물_다양성=biodiversity 상실=loss | V ~이에요=be .
+      say: S2 연구원들=researcher+PLURAL ~이=SUBJECT | V2 걱정하는=worry>worry-someone | L2 것=NOMINALIZER>what@lead-up-with(것은) ~은=TOPIC | C 우리=our 강=river [ ~의=of ] 생물_다양성=biodiversity 상실=loss | V ~이에요=be .
       clauses: 2=S
+      also: 연구원들이 걱정하는 것은 우리 강 생물 다양성의 상실이에요.
       not: 걱정하는 것 ~은 > 걱정하다 것 ~은 @verb-form-before(것,ATTRIBUTIVE) / 걱정하는 것 ~을 @topic-marker(은) / 걱정하는 무엇 ~은 @word-for-this-sense(것,무엇)
     leading-up.4:
       say: T2 지루한=tedious 회의=meeting 후에=after | S2 [ 제가=i:저+SUBJECT ] | V2 원하는=want | L2 것=NOMINALIZER@lead-up-with(것은) ~은=TOPIC | C 상쾌한=refreshing 산책=walk-noun ~뿐=only:뿐>all | V ~이에요=be .
       clauses: 2=S
-      also: (S2 T2 V2 L2 / S2 V2 L2 T2) C V
+      also:
+        - (S2 T2 V2 L2 / S2 V2 L2 T2) C V
+        - 지루한 회의 후에 제가 원하는 것은 상쾌한 산책이에요.
       not: 산책 ~뿐 > ~뿐 산책 @word-after-noun(뿐) / 산책 ~을 ~뿐 @word-not-needed(을) / 산책 ~뿐 ~가 @word-not-needed(가)
     leading-up.5:
-      say: T2 [ 가장=most ] 먼저=first-adv | V2 해야=do 할=should:해야_하다 | L2 일=matter:일>what@lead-up-with(일은) ~은=TOPIC | C 부엌=kitchen 가전제품=appliance [ ~의=of ] 플러그를=unplug+PART 모두=every:모두 뽑는=unplug 것=NOMINALIZER | V ~이에요=be .
+      say: T2 [ 가장=most ] 먼저=first-adv | V2 [ 해야=do ] 할=should:해야_하다 | L2 일=matter:일>what@lead-up-with(일은) ~은=TOPIC | C 부엌=kitchen 가전제품=appliance [ ~의=of ] 플러그를=unplug+PART 모두=every:모두 뽑는=unplug 것=NOMINALIZER | V ~이에요=be .
       clauses: 2=S
+      also:
+        - 가장 먼저 해야 할 일은 부엌의 가전제품 플러그를 모두 뽑는 것이에요.
+        - 가장 먼저 해야 할 것은 부엌 가전제품의 플러그를 모두 뽑는 일이에요.
+        - 가장 먼저 해야 할 것은 부엌의 가전제품 플러그를 모두 뽑는 일이에요.
     story.1:
       say: S 실바_선생님=mr-silva ~은=TOPIC | T 아침=morning ~마다=every | P2 텃밭=garden:텃밭 ~에서=from | S2 모종=seedling ~이=SUBJECT 또=again:또>other 하나=one | V2 사라진=disappear | L2 것=that-clause:것 ~을=OBJECT | V 발견했어요=discover+PAST .
       clauses: 2=O
@@ -96,40 +110,48 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: S 사라=sara ~는=TOPIC | M2 아무리=no-matter@no-matter-with(아무리) | V2 피곤해도=tired+even-if | T 항상=always | O 환자들=patient+PLURAL ~을=OBJECT | M 세심하게=tactful | V 대해요=act:대하다>be .
-      also: (S M2-V2) (T O M) V
+      also:
+        - (S M2-V2) (T O M) V
+        - S O M2 V2 (T M) V
       not: 피곤해도 > 피곤해서 / 피곤하니까 / 피곤하고 @fixed-pair(아무리,-아도/어도)
     no-matter-how.2:
       say: S2 [ 네가=you+SUBJECT ] | M2 아무리=no-matter@no-matter-with(아무리) | V2 아부해도=flatter+even-if | O [ 내=my ] 차=car [ ~는=CONTRAST ] | V 안=not 빌려줄=lend 거야=FUTURE .
       also: ((S2 M2)-V2 O) V
       not: 아무리 아부해도 > 아무리 아부해서 / 아무리 아부하니까 @fixed-pair(아무리,-아도/어도) / 아무 아부해도 @word-for-this-sense(아무리,아무)
     no-matter-how.3:
-      say: O2 발코니=balcony ~를=OBJECT | M2 아무리=no-matter@no-matter-with(아무리) | T2 자주=often | V2 청소해도=clean-verb+even-if | S 비둘기=pigeon ~는=TOPIC | T 항상=always | V 돌아와요=return .
-      also: ((O2 M2 T2 / M2 (O2 T2))-V2 S) T V
+      say: O2 발코니=balcony ~를=OBJECT | M2 아무리=no-matter@no-matter-with(아무리) | T2 [ 자주=often ] | V2 청소해도=clean-verb+even-if | S 비둘기=pigeon ~는=TOPIC | T 항상=always | V 돌아와요=return .
+      also:
+        - ((O2 M2 T2 / M2 (O2 T2))-V2 S) T V
+        - (O2 M2 T2 / M2 (O2 T2)) V2 T S V
     no-matter-how.4:
-      say: S 기자=journalist ~는=TOPIC | M2 아무리=no-matter@no-matter-with(아무리) | C2 그럴듯하게=plausible | V2 들려도=sound-verb+even-if | O 모든=every:모든 소문=rumor ~을=OBJECT | V 확인해야=check 해요=must .
+      say: S 기자=journalist ~는=TOPIC | M2 아무리=no-matter@no-matter-with(아무리) | C2 그럴듯하게=plausible | V2 들려도=sound-verb+even-if | O [ 모든=every:모든 ] 소문=rumor ~을=OBJECT | V 확인해야=check 해요=must .
       also: (S M2-C2-V2 O) V
       not: 들려도 > 들려서 / 들리도 / 들리려고 @fixed-pair(아무리,-아도/어도)
     no-matter-how.5:
       say: S2 과제=task ~가=SUBJECT | M2 아무리=no-matter@no-matter-with(아무리) | V2 벅차=daunting 보이더라도=look-seem+even-if>seem | S 이=this 여성들=woman:여성+PLURAL ~은=TOPIC | V 끝낼=finish 거예요=FUTURE .
       also: ((S2 M2)-V2 S) V
     covering-every-case.1:
-      say: P2 직장=work-noun:직장 ~에서=at | S2 무슨=whatever:무슨 일=matter:일 ~이=SUBJECT | V2 생기든=happen:생기다+no-matter@no-matter-with(-든) | T 언제든=always:언제든 | R 나=i ~한테=to:한테 | V 털어놔도=confide 돼=may-allowed>can .
-      also: (P2 S2) V2 (T R) V
+      say: P2 직장=work-noun:직장 ~에서=at | S2 무슨=whatever:무슨 일=matter:일 [ ~이=SUBJECT ] | V2 생기든=happen:생기다+no-matter@no-matter-with(-든) | T 언제든=always:언제든 | R 나=i ~한테=to:한테 | V 털어놔도=confide 돼=may-allowed>can .
+      also:
+        - (P2 S2) V2 (T R) V
+        - (T R) (P2 S2) V2 V
       not: 생기든 > 생기던 @word-for-this-sense(-든,-던) / 생겨든 / 생길든 @no-matter-with(-든)
     covering-every-case.2:
-      say: S2 누가=who+SUBJECT>whoever | O2 이=this 기발한=ingenious 장치=mechanism ~를=OBJECT | V2 설계했든=design-verb+PAST+no-matter@no-matter-with(-든) | S [ 그_사람=he:그_사람>whoever ~은=TOPIC ] | M 시계=clock ~에_대해=about | Mb 많이=much | V 알았어요=know+PAST .
+      say: S2 누가=who+SUBJECT>whoever | O2 이=this 기발한=ingenious 장치=mechanism ~를=OBJECT | V2 설계했든=design-verb+PAST+no-matter@no-matter-with(-든) | S [ 그_사람=he:그_사람>whoever ~은=TOPIC ] | M 시계=clock ~에_대해=about | Mb 많이=much | V 알고=know 있었어요=DURATIVE+PAST .
       also: (S2 O2) V2 (S M) Mb V
     covering-every-case.3:
-      say: S2 결과=result ~가=SUBJECT | V2 마음에=like:마음에_들다+PART 들든=like:마음에_들다+no-matter>like+whether@whether-or-not-with(-든_안_…_-든) 안=not 들든=like:마음에_들다+no-matter | S [ 우리=we ~는=TOPIC ] | O 청구서=invoice ~를=OBJECT | V 결제해야=pay:결제하다 해=must .
-      also: (S2-V2 S O) V
+      say: S2 결과=result ~가=SUBJECT | V2 마음에=like:마음에_들다+PART 들든=like:마음에_들다+no-matter>like+whether@whether-or-not-with(-든_안_…_-든) 안=not 들든=like:마음에_들다+no-matter | S [ 우리=we ~는=TOPIC ] | O 청구서=invoice [ ~를=OBJECT ] | V 결제해야=pay:결제하다 해=must .
+      also:
+        - (S2-V2 S O) V
+        - 결과가 마음에 들든 안 들든 청구서는 결제해야 해.
+        - 결과가 마음에 들든 안 들든 우리 청구서를 결제해야 해.
       not: 안 들든 > 들든 안 @negation-before-verb / 안 들면 / 안 들지 @whether-or-not-with(-든_안_…_-든)
     covering-every-case.4:
-      say: S 미아=mia ~는=TOPIC | P2 어디=where>wherever [ ~를=OBJECT ] | V2 가든=go+no-matter@no-matter-with(-든) | O 스케치북=sketchbook ~과=and:과 연필=pencil 몇=a-few 자루=CLASSIFIER ~를=OBJECT | V 가져가요=take .
-      also:
-        - (S P2-V2 O) V
+      say: S 미아=mia ~는=TOPIC | P2 어디=where>wherever [ ~를=OBJECT ] | V2 가든=go+no-matter@no-matter-with(-든) | O 스케치북=sketchbook ~과=and:과 연필=pencil 몇=a-few 자루=CLASSIFIER [ ~를=OBJECT ] | V 가져가요=take .
+      also: (S P2-V2 O) V
       not: 가든 > 가던 @word-for-this-sense(-든,-던) / 간든 / 가는든 @no-matter-with(-든)
     covering-every-case.5:
-      say: O2 어느=which>whichever 일정=itinerary ~을=OBJECT | V2 고르시든=choose+no-matter@no-matter-with(-든) | P 반도=peninsula ~에서=at | O 이틀=two:이틀 밤=night ~을=OBJECT | V 보내시게=spend-time+HONORIFIC 돼요=become .
+      say: O2 어느=which>whichever 일정=itinerary ~을=OBJECT | V2 고르시든=choose+no-matter@no-matter-with(-든) | P 반도=peninsula ~에서=at | O 이틀=two:이틀 [ 밤=night ] ~을=OBJECT | V 보내시게=spend-time+HONORIFIC 돼요=become .
       also: O2 V2 O P V
     story.1:
       say: S 오마르=omar ~는=TOPIC | S3 무슨=whatever:무슨 일=matter:일 ~이=SUBJECT | V3 있어도=exist+even-if>happen | P2 파티=party ~에서=at | O2 기타=guitar ~를=OBJECT | V2 치겠다고=play-music:치다+QUOTATIVE | R 딸=daughter ~에게=to:에게 | V 약속했어요=promise+PAST .
@@ -163,11 +185,13 @@ hindsight:
       notes: past-deduction-with(-(으)ㄴ_게_틀림없다) past-deduction-with(-았을/었을_리가_없다) possibility-with(-을지도_모르다)
   sentences:
     another-present.1:
-      say: T2 어젯밤=last-night [ ~에=in ] | O2 휴대폰=phone:휴대폰 [ ~을=OBJECT ] | V2 충전했더라면=charge-battery+PAST+if@mixed-condition | T 지금=now | O 길=way-route>lost ~을=OBJECT | V 헤매고=lost:헤매다 있지=PROGRESSIVE 않을=not:않다 텐데=CONDITIONAL .
-      also: (T2 O2) V2 (T O) V
+      say: T2 어젯밤=last-night [ ~에=in ] | O2 휴대폰=phone:휴대폰 [ ~을=OBJECT ] | V2 충전했더라면=charge-battery+PAST+if@mixed-condition | T 지금=now | O [ 길=way-route>lost ~을=OBJECT ] | V 헤매고=lost:헤매다 있지=PROGRESSIVE 않을=not:않다 텐데=CONDITIONAL .
+      also:
+        - (T2 O2) V2 (T O) V
+        - 어젯밤에 휴대폰을 충전했더라면 지금 길 헤매고 있지 않을 텐데.
       not: 충전했더라면 > 충전하면 / 충전한다면 @tense-matches-time / 충전하더라면 @unreal-past-with(-았더라면/었더라면)
     another-present.2:
-      say: O2 더=more 좋은=good 신발=shoe [ ~을=OBJECT ] | V2 신었더라면=wear:신다+PAST+if@mixed-condition | T 지금=now | S 물집=blister ~이=SUBJECT | V 없을=not:없다+have 텐데=CONDITIONAL .
+      say: O2 [ 더=more ] 좋은=good 신발=shoe [ ~을=OBJECT ] | V2 신었더라면=wear:신다+PAST+if@mixed-condition | T 지금=now | S 물집=blister [ ~이=SUBJECT ] | V 없을=not:없다+have 텐데=CONDITIONAL .
       also: O2 V2 S T V
       not: 신었더라면 > 신더라면 @unreal-past-with(-았더라면/었더라면) / 신았더라면 @vowel-harmony / 입었더라면 @word-for-this-sense(신다,입다)
     another-present.3:
@@ -181,15 +205,17 @@ hindsight:
       say: S2 부모님=parent:부모님 ~이=SUBJECT | M2 그렇게=so-degree [ 많이=much ] | V2 희생하지=sacrifice-verb 않았더라면=not:않다+PAST+if@mixed-condition | S 사라=sara ~는=TOPIC | T 지금=now>today | C 의사=doctor | V ~일까요=be+PRESUMPTIVE ?
       also: ((S2 M2) V2 (S T) / S (S2 M2) V2 T) C V
     deducing-the-past.1:
-      say: P2 사방에=everywhere | S2 부스러기=crumb ~가=SUBJECT | V2 있는=exist | L2 걸_보니=judging-by:걸_보니>because | S 누군가=someone | O 케이크=cake ~를=OBJECT | V 먹은=eat+PAST 게=NOMINALIZER 틀림없어요=must-deduction@past-deduction-with(-(으)ㄴ_게_틀림없다) .
-      also: (P2 S2) V2 L2 (S O) V
+      say: P2 사방에=everywhere | S2 부스러기=crumb ~가=SUBJECT | V2 있는=exist | L2 걸_보니=judging-by:걸_보니>because | S 누군가=someone | O 케이크=cake [ ~를=OBJECT ] | V 먹은=eat+PAST 게=NOMINALIZER 틀림없어요=must-deduction@past-deduction-with(-(으)ㄴ_게_틀림없다) .
+      also:
+        - (P2 S2) V2 L2 (S O) V
+        - 사방에 부스러기 있는 걸 보니 누군가가 케이크를 먹은 게 틀림없어요.
       not: 먹은 > 먹었는 / 먹었다 / 먹어야 @past-deduction-with(-(으)ㄴ_게_틀림없다)
     deducing-the-past.2:
       say: T2 [ 바로=only:바로 ] 작년=last-previous+year ~에=in | V2 갱신했으니까=renew+PAST+because | S 여권=passport ~이=SUBJECT | V 만료됐을=expire+PAST 리=reason:리>can@past-deduction-with(-었을_리가_없다) [ ~가=SUBJECT ] 없어=not:없다 .
       also: S T2 V2 V
       not: 만료됐을 > 만료된 / 만료됐다 / 만료됐는 @past-deduction-with(-었을_리가_없다)
     deducing-the-past.3:
-      say: S [ 제가=i:저+SUBJECT ] | O2 사무실=office ~을=OBJECT | V2 정리하다가=tidy-verb+while | O 영수증=receipt ~을=OBJECT | V 잘못_뒀을지도=misplace+PAST 몰라요=may@past-deduction-with(-었을지도_모르다) .
+      say: S [ 제가=i:저+SUBJECT ] | O2 사무실=office [ ~을=OBJECT ] | V2 정리하다가=tidy-verb+while | O 영수증=receipt ~을=OBJECT | V 잘못_뒀을지도=misplace+PAST 몰라요=may@past-deduction-with(-었을지도_모르다) .
       also: (S O2-V2 O) V
     deducing-the-past.4:
       say: S2 라디에이터=radiator ~가=SUBJECT | V2 차가운=cold | L2 걸_보니=judging-by:걸_보니>so | T 밤사이=night+during [ ~에=in ] | S 난방=heating ~이=SUBJECT | V 멈춘=stop+PAST 게=NOMINALIZER 틀림없어요=must-deduction@past-deduction-with(-(으)ㄴ_게_틀림없다) .
@@ -235,7 +261,10 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: S 노박_사장님=ms-novak ~은=TOPIC | O2 계약서=contract:계약서 [ ~의=of ] 모든=every:모든 페이지=page ~를=OBJECT | V2 꼼꼼히_검토하고=scrutinize | L2 나서=after:나서@after-with(-고_나서) | T 마침내=finally | V 서명하셨어요=sign+PAST+HONORIFIC .
-      also: O2 V2 L2 (S T) V
+      also:
+        - O2 V2 L2 (S T) V
+        - 노박 사장님은 모든 계약서 페이지를 꼼꼼히 검토하고 나서 마침내 서명하셨어요.
+        - S T O2 V2 L2 V
       not: 꼼꼼히_검토하고 > 꼼꼼히_검토했고 @linking-verb-form(-고_나서) / 꼼꼼히_검토한 / 꼼꼼히_검토해 @after-with(-고_나서)
     act-after-act.2:
       say: P2 캐나다=canada ~에서=in:에서 | V2 자란=grow-up+ATTRIBUTIVE@relative-by-verb-form(-(으)ㄴ) | S 저=i:저 ~는=TOPIC | M 길고=long+and 추운=cold:춥다 겨울=winter ~에=to:에 | V 익숙해요=accustomed .
@@ -264,10 +293,14 @@ saying-it-briefly:
       also:
         - (S O2-V2 P) V
         - 두 나이 든 친구는 젊은 시절을 회상하며 정원에 앉아 있었어요.
+        - 두 나이 든 친구는 정원에 젊은 시절을 회상하며 앉아 있었어요.
+        - 젊은 시절을 회상하며 두 나이 든 친구는 정원에 앉아 있었어요.
       not: 회상하며 > 회상하으며 @form-by-previous-sound(-며) / 회상해며 / 회상한며 @accompanying-with(-(으)며)
     accompanying-circumstance.4:
       say: P2 창밖=window+outside-of ~에서=at | S2 차들=car+PLURAL ~이=SUBJECT | V2 빵빵거리는=honk | L2 통에=with:통에@reason-with(-는_통에) | O 일=work-noun ~에=on:에 | V 집중할=concentrate 수=can [ ~가=SUBJECT ] 없어요=not:없다 .
-      also: S2 P2 V2 L2 O V
+      also:
+        - S2 P2 V2 L2 O V
+        - O (P2 S2) V2 L2 V
     accompanying-circumstance.5:
       say: S 승객들=passenger+PLURAL ~은=TOPIC | M2 오랜=long:오랜 지연=delay ~에=about:에 | V2 투덜거리면서=grumble+while@accompanying-with(-(으)면서) | P 답답한=stuffy 기차=train ~에서=from | V 내렸어요=descend:내리다+PAST>leave .
       also: (S M2-V2 P) V
@@ -312,12 +345,14 @@ reports:
   sentences:
     naming-an-action.1:
       say: A 오래된=old 다리=bridge [ ~의=of ] 복원=restoration@action-as-noun-with(복원) ~에=for:에 [ ~는=TOPIC ] | S 적어도=at-least 이=two:이 년=year [ ~이=SUBJECT ] | V 걸릴=take-time 것이다=FUTURE@literary-form(것이다) .
+      also: 오래된 다리는 복원에 적어도 이 년이 걸릴 것이다.
       not: 복원 > 복원하다 / 복원하는 / 복원해 @action-as-noun-with(복원)
     naming-an-action.2:
-      say: S 극장=theater 철거=demolition@action-as-noun-with(철거) ~는=TOPIC | O 지역=local 주민들=resident+PLURAL ~의=of 빗발치는=heavy-intense:빗발치다>wave 항의=complaint ~를=OBJECT | V 불러일으켰다=provoke+PAST .
+      say: S 극장=theater 철거=demolition@action-as-noun-with(철거) ~는=TOPIC | O 지역=local 주민들=resident+PLURAL [ ~의=of ] 빗발치는=heavy-intense:빗발치다>wave 항의=complaint ~를=OBJECT | V 불러일으켰다=provoke+PAST .
       also:
         - O S V
         - 극장 철거는 빗발치는 지역 주민들의 항의를 불러일으켰다.
+        - 극장의 철거는 빗발치는 지역 주민들 항의를 불러일으켰다.
       not: 철거 > 철거하다 / 철거한 / 철거해 @action-as-noun-with(철거)
     naming-an-action.3:
       say: S 정기적인=regular 장비=equipment 점검=inspection@action-as-noun-with(점검) ~은=TOPIC | O 사고=accident 가능성=likelihood ~을=OBJECT | M 상당히=substantially | V 줄인다=reduce .
@@ -331,13 +366,19 @@ reports:
       also: (S M Mb / M Mb S) V
     formal-links.1:
       say: M 구조적=structural 손상=damage ~을=OBJECT 고려하여=in-view-of@formal-link-with(을_고려하여) | S 도서관=library ~은=TOPIC | T 무기한=indefinitely | V 휴관한다=closed:휴관하다 .
-      also: S M T V
+      also:
+        - S M T V
+        - 구조적 손상으로 도서관은 무기한 휴관한다.
+        - 도서관은 구조적 손상으로 무기한 휴관한다.
+        - 구조적 손상을 고려하여 도서관은 무기한으로 휴관한다.
+        - 도서관은 구조적 손상을 고려하여 무기한으로 휴관한다.
       not: ~을 > ~에 / ~으로 / ~과 @fixed-pair(을/를,고려하여)
     formal-links.2:
       say: T2 지난주=last-previous+week [ ~에=in ] | V2 보내_주신=send+HONORIFIC | M 청구서=invoice [ ~와=with:와 ] 관련하여=with-regard-to@formal-link-with(와_관련하여) | V 연락드립니다=message+give+HUMBLE>write .
       clauses: 2=in-M
+      also: 지난주 보내 주신 청구서에 관련하여 연락드립니다.
     formal-links.3:
-      say: M 기술적=technical 오류=malfunction:오류 ~로=owing-to [ 인해=owing-to+PART@formal-link-with(로_인해) ] | Mb 부득이=necessarily:부득이>must | O 예약=appointment ~을=OBJECT | V 연기하게=postpone:연기하다 되었습니다=become+PAST+POLITE .
+      say: M 기술적=technical 오류=malfunction:오류 ~로=owing-to [ 인해=owing-to+PART@formal-link-with(로_인해) ] | Mb [ 부득이=necessarily:부득이>must ] | O 예약=appointment ~을=OBJECT | V 연기하게=postpone:연기하다 되었습니다=become+PAST+POLITE .
       also: (M Mb O) V
       not: ~로 인해 > ~가 인해 / ~와 인해 @fixed-pair((으)로,인해) / ~으로 인해 @form-by-previous-sound(로)
     formal-links.4:
@@ -345,8 +386,10 @@ reports:
       also: (M S O) V
       not: ~에 따라 > ~으로 따라 / ~과 따라 / ~의 따라 @fixed-expression(에_따라)
     formal-links.5:
-      say: M 비용=cost-noun 면에서=in-terms-of@formal-link-with(면에서) | S 두=two 선택지=option ~의=of 차이=difference ~는=TOPIC | V 미미하다=negligible .
-      also: S M V
+      say: M 비용=cost-noun 면에서=in-terms-of@formal-link-with(면에서) | S 두=two 선택지=option [ ~의=of ] 차이=difference ~는=TOPIC | V 미미하다=negligible .
+      also:
+        - S M V
+        - 두 선택지의 비용 차이는 미미하다.
     story.1:
       say: S 니나=nina ~의=of 보고서=report ~는=TOPIC | S2 야생=wild 초목=vegetation ~의=of 제거=removal ~가=SUBJECT | R2 도시=town ~의=of 벌=bee ~에게=to:에게 | V2 해롭다는=detrimental | L2 것=that-clause:것 ~을=OBJECT | V 보여_주었다=show+PAST .
       clauses: 2=O
@@ -395,10 +438,12 @@ careful-claims:
       also:
         - M2 V2 L2 S O V
         - 빨리 결정해야 할 때는 직감을 믿는 편이에요.
+        - S O M2 V2 L2 V
       not: 믿는 > 믿기 / 믿어 / 믿다 @verb-form-before(편이다,ATTRIBUTIVE)
     tendencies-and-appearances.4:
       say: S 이=this 그림=painting ~은=TOPIC | P2 밭=field ~에서=from | V2 돌아오는=return | O 농민=peasant 가족=family ~을=OBJECT | V 묘사한=portray 것으로=NOMINALIZER+as 보여요=look-seem>seem@seeming-with(것으로_보이다) .
       clauses: 2=in-O
+      also: P2 V2 O S V
     tendencies-and-appearances.5:
       say: S 학생들=student+PLURAL ~은=TOPIC | S2 수업=lesson ~이=SUBJECT | V2 길고=long+and 단조로울=monotonous | L2 때=when-link | C 딴생각하기=daydream+NOMINALIZER | M [ 더=more ] | V 쉬워요=easy>likely@tendency-with(-기_쉽다) .
       also: (S S2-V2-L2) (C M) V
@@ -419,7 +464,7 @@ careful-claims:
       clauses: 2=O
       also: (S (S2 M2)-V2 M) V
     partial-denial.5:
-      say: S 가장=most 박식한=knowledgeable 전문가=expert ~가=SUBJECT | T 항상=always | C 가장=most 좋은=good 선생님=teacher | V ~인=be 것은=NOMINALIZER+TOPIC 아니에요=not:아니다+be@partial-denial-with(것은_아니다) .
+      say: S 가장=most 박식한=knowledgeable 전문가=expert ~가=SUBJECT | T 항상=always | C [ 가장=most ] 좋은=good 선생님=teacher | V ~인=be 것은=NOMINALIZER+TOPIC 아니에요=not:아니다+be@partial-denial-with(것은_아니다) .
       also: T S C V
       not: ~인 것은 아니에요 > ~인 것은 않아요 @partial-denial-with(것은_아니다) / ~이다 것은 아니에요 @verb-form-before(것,ATTRIBUTIVE) / ~인 아니에요 @word-needed(것은)
     story.1:
@@ -456,7 +501,7 @@ negotiating:
     setting-terms.1:
       say: O2 배관=plumbing ~을=OBJECT | V2 수리해=repair 주시는=APPLICATIVE+HONORIFIC | L2 조건=on-condition-that@provided-with(-는_조건으로) ~으로=with:로 | O 계약서=contract:계약서 ~에=on:에 | V 서명하겠습니다=sign+VOLITIONAL+POLITE .
       also: O O2 V2 L2 V
-      not: 주시는 조건 ~으로 > 주시면 조건 ~으로 / 주세요 조건 ~으로 @verb-form-before(조건,ATTRIBUTIVE) / 주시는 조건 ~로 @form-by-previous-sound(으로)
+      not: 주시는 조건 ~으로 > 주시고 조건 ~으로 / 주세요 조건 ~으로 @verb-form-before(조건,ATTRIBUTIVE) / 주시는 조건 ~로 @form-by-previous-sound(으로)
     setting-terms.2:
       say: R2 매니저=manager ~한테=to:한테 | T2 미리=beforehand | V2 말하기=tell ~만=only 한다면=do+if>provided-that@provided-with(-기만_한다면) | O 근무=shift [ ~를=OBJECT ] | V 바꿔=swap 줄게=APPLICATIVE+FUTURE .
       also: ((R2 T2)-V2 O) V
@@ -464,7 +509,7 @@ negotiating:
     setting-terms.3:
       say: S 방문객=visitor ~은=TOPIC | O2 안전=safety 수칙=rule:수칙 ~을=OBJECT | V2 준수하는=comply | L2 조건=on-condition-that@provided-with(-는_조건으로) ~으로=with:로 | P 실험실=laboratory ~에=to:에 | V 들어갈=enter 수_있어요=can>may-allowed .
       also: (S O2-V2-L2 P) V
-      not: 준수하는 > 준수하기 / 준수하면 / 준수하다 @verb-form-before(조건,ATTRIBUTIVE)
+      not: 준수하는 > 준수하기 / 준수해 / 준수하다 @verb-form-before(조건,ATTRIBUTIVE)
     setting-terms.4:
       say: S [ 그녀=she ~는=TOPIC ] | C2 도서관=library ~으로=as:로 | V2 만든다는=make>become | L2 조건=on-condition-that@provided-with(-ㄴ다는_조건으로) ~으로=with:로 | O 집=house ~을=OBJECT | R 시=town:시 ~에=to:에 | V 유산으로_남겼어요=bequeath+PAST .
       also: (S C2-V2-L2 O R) V
@@ -472,8 +517,10 @@ negotiating:
       say: S2 노련한=experienced 엔지니어=engineer ~가=SUBJECT | V2 감독하기=oversee ~만=only 한다면=do+if>provided-that@provided-with(-기만_한다면) | S 은행=bank ~은=TOPIC | R 프로젝트=project ~에=to:에 | V 자금을_댈=finance-verb 거예요=FUTURE .
       also: (S2-V2 S R) V
     taking-precautions.1:
-      say: S2 시공업자=contractor ~가=SUBJECT | V2 마음을_바꿀=change-mind | L2 경우에=case>in-case 대비해=in-case@in-case-with(-(으)ㄹ_경우에_대비해) | O 계약서=agreement 사본=copy ~을=OBJECT | V 보관하세요=keep:보관하다+IMPERATIVE .
-      also: O S2 V2 L2 V
+      say: S2 시공업자=contractor ~가=SUBJECT | V2 마음을_바꿀=change-mind | L2 경우에=case>in-case 대비해=in-case@in-case-with(-(으)ㄹ_경우에_대비해) | O 계약서=agreement 사본=copy [ ~을=OBJECT ] | V 보관하세요=keep:보관하다+IMPERATIVE .
+      also:
+        - O S2 V2 L2 V
+        - O V , S2 V2 L2
       not: 마음을_바꿀 경우에 > 마음을_바꾸면 경우에 / 마음을_바꿔 경우에 @verb-form-before(경우,ATTRIBUTIVE) / 마음을_바꿀 경우가 @verb-takes-preposition(대비하다,에)
     taking-precautions.2:
       say: T 오늘=today | O 예약=booking [ ~을=OBJECT ] | V 확정해야=confirm 해=must . | L2 안=not>otherwise 그러면=then:그러면>otherwise@otherwise-with(안_그러면) | O2 계약금=deposit [ ~을=OBJECT ] | V2 날리게=forfeit:날리다 돼=become .
@@ -481,7 +528,7 @@ negotiating:
       also: O T V . L2 O2 V2
       not: 안 그러면 > 그러면 안 / 안 그래서 / 아니 그러니까 @fixed-expression(안_그러면)
     taking-precautions.3:
-      say: S2 고객들=client+PLURAL ~이=SUBJECT | O2 색깔=color ~을=OBJECT | V2 비교하고=compare 싶어_할까=want:싶어_하다 | L2 봐=in-case:할까_봐@in-case-with(-(으)ㄹ까_봐) | O 샘플=sample [ ~을=OBJECT ] | M 몇=a-few 개=CLASSIFIER | V 가져왔어요=bring+PAST .
+      say: S2 고객들=client+PLURAL ~이=SUBJECT | O2 색깔=color [ ~을=OBJECT ] | V2 비교하고=compare 싶어_할까=want:싶어_하다 | L2 봐=in-case:할까_봐@in-case-with(-(으)ㄹ까_봐) | O 샘플=sample [ ~을=OBJECT ] | M 몇=a-few 개=CLASSIFIER | V 가져왔어요=bring+PAST .
       also: S2 O2 V2 L2 M O V
       not: 싶어_할까 > 싶어_하니까 / 싶어_할 / 싶어_한까 @in-case-with(-(으)ㄹ까_봐)
     taking-precautions.4:
@@ -528,39 +575,45 @@ drama:
   sentences:
     instant-succession.1:
       say: S2 [ 우리=we ~가=SUBJECT ] | V2 올라타기=climb:올라타다 [ ~가=SUBJECT ] | L2 무섭게=no-sooner@as-soon-as-with(-기가_무섭게) | S 카누=canoe ~가=SUBJECT | V 가라앉기=sink-verb 시작했어요=begin+PAST .
-      also: S S2 V2 L2 V
+      also:
+        - S S2 V2 L2 V
+        - 우리가 카누를 올라타기가 무섭게 가라앉기 시작했어요.
       not: 올라타기 ~가 무섭게 > 올라탔기 ~가 무섭게 / 올라타기 ~를 무섭게 / 올라타기 ~가 무서운 @fixed-expression(-기가_무섭게)
     instant-succession.2:
       say: S2 폭풍=storm ~이=SUBJECT | P2 도시=town ~에=to:에 | V2 닥치기=reach:닥치다 [ ~가=SUBJECT ] | L2 무섭게=no-sooner@as-soon-as-with(-기가_무섭게) | S 전등=light-lamp ~이=SUBJECT | V 깜빡이기=flicker 시작했어요=begin+PAST .
       also: ((S2 P2)-V2-L2 S) V
     instant-succession.3:
-      say: O2 대문=gate ~을=OBJECT | V2 열자마자=open+as-soon-as>open+hardly@as-soon-as-with(-자마자) | S 사나운=ferocious 거위=goose ~가=SUBJECT | O [ 저=i:저 ~를=OBJECT ] | V 공격했어요=attack+PAST .
+      say: O2 대문=gate [ ~을=OBJECT ] | V2 열자마자=open+as-soon-as>open+hardly@as-soon-as-with(-자마자) | S 사나운=ferocious 거위=goose ~가=SUBJECT | O [ 저=i:저 ~를=OBJECT ] | V 공격했어요=attack+PAST .
       also: (O2 V2 O S / S O2 V2 O) V
       not: 열자마자 > 열었자마자 @linking-verb-form(-자마자) / 열어자마자 / 여는자마자 @as-soon-as-with(-자마자)
     instant-succession.4:
       say: S2 [ 그들=they ~이=SUBJECT ] | O2 주식=share-stock ~을=OBJECT | V2 사기=buy [ ~가=SUBJECT ] | L2 무섭게=no-sooner@as-soon-as-with(-기가_무섭게) | S 가격=price ~이=SUBJECT | V 폭락했어요=plummet+PAST .
-      also: O2 S2 V2 L2 S V
+      also:
+        - O2 S2 V2 L2 S V
+        - 그들이 사기가 무섭게 주식 가격이 폭락했어요.
       not: 사기 > 샀기 / 사는 / 사다 @fixed-expression(-기가_무섭게)
     instant-succession.5:
       say: S2 톰=tom ~이=SUBJECT | O2 생선=fish ~을=OBJECT | P2 식탁=table:식탁 ~에=on:에 | V2 놓기=put [ ~가=SUBJECT ] | L2 무섭게=no-sooner>barely@as-soon-as-with(-기가_무섭게) | S 고양이=cat ~가=SUBJECT | V 달려들었어요=pounce+PAST .
       also: ((S2 O2 P2)-V2-L2 S) V
     not-until-then.1:
-      say: O2 돈=money>pay ~을=OBJECT | V2 내고=pay | L2 나서야=after:나서+only@only-after-with(-고_나서야) | X [ 비로소=finally:비로소 ] | S3 [ 제가=i:저+SUBJECT ] | M3 얼마나=how:얼마나 | V3 순진했는지=naive+PAST+QUESTION | V 깨달았어요=realize+PAST .
+      say: O2 돈=money>pay [ ~을=OBJECT ] | V2 내고=pay | L2 나서야=after:나서+only@only-after-with(-고_나서야) | X [ 비로소=finally:비로소 ] | S3 [ 제가=i:저+SUBJECT ] | M3 얼마나=how:얼마나 | V3 순진했는지=naive+PAST+QUESTION | V 깨달았어요=realize+PAST .
       clauses: 3=O
       also: (O2 V2 L2 (X (S3 M3)-V3) / S3 M3 V3 O2 V2 L2 X) V
       not: 내고 나서야 > 냈고 나서야 / 낸 나서야 / 내고야 나서 @only-after-with(-고_나서야)
     not-until-then.2:
-      say: S2 안개=fog ~가=SUBJECT | V2 걷히고=clear-disperse | L2 나서야=after:나서+only>until@only-after-with(-고_나서야) | X [ 비로소=finally:비로소 ] | S 성=castle ~의=of 윤곽=silhouette ~이=SUBJECT | V 보였어요=see:보이다+PAST .
+      say: S2 안개=fog ~가=SUBJECT | V2 걷히고=clear-disperse | L2 나서야=after:나서+only>until@only-after-with(-고_나서야) | X [ 비로소=finally:비로소 ] | S 성=castle [ ~의=of ] 윤곽=silhouette ~이=SUBJECT | V 보였어요=see:보이다+PAST .
       also: (S2 V2 L2 S X / S S2 V2 L2 X) V
       not: 걷히고 > 걷혔고 / 걷힌 / 걷힐 @only-after-with(-고_나서야)
     not-until-then.3:
-      say: S 대표=director ~는=TOPIC | T 오랜=long:오랜 조사=investigation 끝에야=after:끝에+only@only-after-with(끝에야) | O 뇌물=bribe ~을=OBJECT 받은=receive>take 사실=fact ~을=OBJECT | V 인정했어요=admit+PAST .
+      say: S 대표=director ~는=TOPIC | T 오랜=long:오랜 조사=investigation 끝에야=after:끝에+only@only-after-with(끝에야) | O 뇌물=bribe [ ~을=OBJECT ] 받은=receive>take 사실=fact ~을=OBJECT | V 인정했어요=admit+PAST .
       also: (S T O) V
     not-until-then.4:
       say: S 이=this 씨앗=seed ~은=TOPIC | S2 흙=soil ~이=SUBJECT | M2 충분히=enough | V2 따뜻해져야=warm+only+if@only-after-with(-어야) | X [ 비로소=finally:비로소>until ] | V 싹터요=sprout .
-      also: (S (S2 M2)-V2) X V
+      also:
+        - (S (S2 M2)-V2) X V
+        - (S2 M2) V2 X S V
     not-until-then.5:
-      say: P2 정상=summit ~에=at:에 | V2 도착해야=reach+only+if@only-after-with(해야) | X [ 비로소=finally:비로소 ] | O 전경=panorama ~을=OBJECT | M 다=all:다>whole | V 볼=see 수_있어=can .
+      say: P2 정상=summit ~에=at:에 | V2 도착해야=reach+only+if@only-after-with(해야) | X [ 비로소=finally:비로소 ] | O 전경=panorama ~을=OBJECT | M [ 다=all:다>whole ] | V 볼=see 수_있어=can .
       also: P2 V2 O X M V
       not: 도착해야 > 도착하야 / 도착할야 / 도착하기야 @only-after-with(-아야/어야)
     story.1:
@@ -596,28 +649,37 @@ likeness:
         - 배웠다 → 배웠듯이
   sentences:
     imagined-likeness.1:
-      say: S [ 그=he ~는=TOPIC ] | X2 [ 마치=as-if ] | S2 동료들=colleague+PLURAL ~이=SUBJECT | C2 자기=his:자기 부하=subordinate | V2 ~인=be | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | V 말해요=talk:말하다 .
-      also: (S (X2 S2)-C2-V2-L2) V
+      say: S [ 그=he ~는=TOPIC ] | X2 [ 마치=as-if ] | S2 동료들=colleague+PLURAL ~이=SUBJECT | C2 [ 자기=his:자기 ] 부하=subordinate | V2 ~인=be | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | V 말해요=talk:말하다 .
+      also:
+        - (S (X2 S2)-C2-V2-L2) V
+        - 그는 마치 자기 동료들이 부하인 것처럼 말해요.
+        - 그는 자기 동료들이 마치 부하인 것처럼 말해요.
+        - X2 S S2 C2 V2 L2 V
       not: ~인 것처럼 > ~이다 것처럼 / ~이는 것처럼 / ~라면 것처럼 @verb-form-before(것처럼,ATTRIBUTIVE)
     imagined-likeness.2:
       say: S [ 그녀=she ~는=TOPIC ] | X2 [ 마치=as-if ] | T2 처음=beginning ~부터=from:부터 | O2 답=answer-noun ~을=OBJECT | V2 알았다는=know+PAST | L2 듯이=as-if:듯이@as-if-with(듯이) | M 의기양양하게=smugly | V 미소_지었어요=smile+PAST .
-      also: (S (X2 T2 O2)-V2-L2 M) V
+      also:
+        - (S (X2 T2 O2)-V2-L2 M) V
+        - X2 S T2 O2 V2 L2 M V
     imagined-likeness.3:
-      say: M 왜=why | S2 내가=i+SUBJECT | O2 무신경한=insensitive 말=word:말>something ~이라도=even:이라도 | V2 한=do>say | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | O [ 날=i+OBJECT ] | V 쳐다봐=look:쳐다보다 ?
+      say: M 왜=why | S2 내가=i+SUBJECT | O2 무신경한=insensitive 말=word:말>something [ ~이라도=even:이라도 ] | V2 한=do>say | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | O [ 날=i+OBJECT ] | V 쳐다봐=look:쳐다보다 ?
       also: (M S2-O2-V2-L2 O) V
       not: 한 것처럼 > 했는 것처럼 / 했어 것처럼 / 하기 것처럼 @verb-form-before(것처럼,ATTRIBUTIVE)
     imagined-likeness.4:
       say: S 낡은=old:낡다 세탁기=washing-machine ~는=TOPIC | X2 [ 마치=as-if ] | S2 기차=train ~가=SUBJECT | O2 부엌=kitchen ~을=OBJECT | V2 지나가는=pass | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | V 덜컹거려요=rumble .
       also: (S (X2 S2 O2)-V2-L2) V
     imagined-likeness.5:
-      say: S 우리=we ~는=TOPIC | X2 [ 마치=as-if ] | S2 지구=world:지구>planet [ ~의=of ] 자원=resource ~이=SUBJECT | V2 무한한=limitless | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | O 물=water ~을=OBJECT | V 써요=use .
-      also: (S (X2 S2)-V2-L2 O) V
+      say: S [ 우리=we ~는=TOPIC ] | X2 [ 마치=as-if ] | S2 지구=world:지구>planet [ ~의=of ] 자원=resource ~이=SUBJECT | V2 무한한=limitless | L2 것처럼=as-if:것처럼@as-if-with(것처럼) | O 물=water ~을=OBJECT | V 써요=use .
+      also:
+        - (S (X2 S2)-V2-L2 O) V
+        - X2 S S2 V2 L2 O V
       not: 무한한 > 무한하는 @form-of-word(무한하다,무한한) / 무한하다면 / 무한하게 @verb-form-before(것처럼,ATTRIBUTIVE)
     drawing-a-parallel.1:
       say: E2 달리기_선수=runner ~에게=to:에게 | S2 지구력=stamina ~이=SUBJECT | V2 필요하듯이=need+just-as@just-as-with(-듯이) | E 작가=writer ~에게=to:에게 [ ~는=CONTRAST ] | S 인내심=patience ~이=SUBJECT | V 필요해요=need .
       also:
         - E E2 S2 V2 S V
         - 달리기 선수에게는 지구력이 필요하듯이 작가에게 인내심이 필요해요.
+        - S2 E2 V2 S E V
       not: 필요하듯이 > 필요해듯이 / 필요하처럼 / 필요하다듯 @just-as-with(-듯이)
     drawing-a-parallel.2:
       say: S2 노래=song ~가=SUBJECT | O2 추억=memory-recollection ~을=OBJECT | V2 불러일으키듯이=evoke+just-as@just-as-with(-듯이) | S 익숙한=familiar 냄새=smell-noun ~도=also | V 그럴=thus:그러다@stand-in-word(그러다) 수_있어요=can .
@@ -627,12 +689,16 @@ likeness:
       also: S S2 O2 V2 O V
       not: 약하게_하듯이 > 약하게_해듯이 / 약하게_하처럼 / 약하게_하같이 @just-as-with(-듯이)
     drawing-a-parallel.4:
-      say: S2 제가=i:저+SUBJECT | R2 전임자=predecessor ~에게=from:에게 | V2 배웠듯이=learn+PAST+just-as@just-as-with(-듯이) | S 당신=you:당신 ~도=also | R 저=i:저 ~에게=from:에게 | V 배울=learn 거예요=FUTURE .
+      say: S2 제가=i:저+SUBJECT | R2 전임자=predecessor ~에게=from:에게 | V2 배웠듯이=learn+PAST+just-as@just-as-with(-듯이) | S 그쪽=you:그쪽 ~도=also | R 저=i:저 ~에게=from:에게 | V 배울=learn 거예요=FUTURE .
       also: S S2 R2 V2 R V
       not: 배웠듯이 > 배웠어듯이 / 배웠처럼 / 배운처럼 @just-as-with(-듯이)
     drawing-a-parallel.5:
       say: S2 식물=plant ~이=SUBJECT | R2 빛=light ~에=on:에 | V2 의지하듯이=rely+just-as@just-as-with(-듯이) | S 아이들=child+PLURAL ~은=TOPIC | R3 부모=parent ~에게=on:에게 | V3 기대어=rely:기대다+CONVERB | O 안정감=reassurance ~을=OBJECT | V 얻어요=get:얻다>rely .
-      also: S S2 R2 V2 R3 V3 O V
+      also:
+        - S S2 R2 V2 R3 V3 O V
+        - S2 R2 V2 S R3 O V ~V3
+        - S2 R2 V2 S O R3 V3 V
+        - S2 R2 V2 R3 V3 S O V
     story.1:
       say: S 톰=tom ~의=of 새=new 견습생=apprentice ~은=TOPIC | X2 마치=as-if | S2 세상=world ~이=SUBJECT | V2 끝난=end-verb | L2 것처럼=as-if:것처럼 | O 타_버린=burn-intransitive>burn 소스=sauce ~를=OBJECT | V 바라봤어요=stare:바라보다+PAST .
     story.2:
@@ -680,6 +746,7 @@ degrees:
       also:
         - 저는 전체 시나리오는커녕 줄거리를 읽을 시간도 없어요.
         - 저는 시나리오 전체는커녕 줄거리도 읽을 시간 없어요.
+        - 시나리오 전체는커녕 저는 줄거리를 읽을 시간도 없어요.
       not: 없어요 > 있어요 @negative-concord(커녕) / 않아요 / 아니에요 @absence-with(없다)
     even-less-likely.3:
       say: A [ 우리=we ~는=TOPIC ] | O2 물가=waterfront [ ~의=of ] 집=house ~은커녕=let-alone@let-alone-with(은커녕) | O2b 교외=suburban 아파트=apartment ~도=even:도 | V2 살=buy>afford | S 형편=afford ~이=SUBJECT | V 안=not 돼=afford+PART .
@@ -687,26 +754,34 @@ degrees:
       also:
         - 우리는 물가 집은커녕 교외의 아파트도 살 형편이 안 돼.
         - 우리는 물가의 집은커녕 교외 아파트 살 형편도 안 돼.
+        - 우리 물가의 집은커녕 교외 아파트도 살 형편이 안 돼.
+        - O2 A O2b V2 S V
       not: ~은커녕 > ~는커녕 @form-by-previous-sound(은커녕) / ~을커녕 / ~도커녕 @let-alone-with(은커녕)
     even-less-likely.4:
       say: A 아마추어=amateur ~는=TOPIC 고사하고=let-alone:고사하고@let-alone-with(고사하고) | S 전문가=professional-noun ~조차=even | M 그렇게=such:그렇게 정밀하게=precisely:정밀하게>precision | V 작업할=work:작업하다 수=can 없어요=not:없다 .
       also: M A S V
     even-less-likely.5:
       say: S [ 그=he ~는=TOPIC ] | M 용서할_수_없는=inexcusable 행동=behavior ~에_대해=about | V2@converb-before-main 사과하기=apologize ~는커녕=let-alone@let-alone-with(는커녕) | O 뉘우치는_기색=remorse:뉘우치는_기색 ~조차=even | V 보이지=show:보이다 않았어요=not:않다+PAST>never .
-      also: (M S V2 / M V2 S) O V
+      also:
+        - (M S V2 / M V2 S) O V
+        - S V2 M O V
     correcting-an-impression.1:
       say: S 마을_사람들=villager+PLURAL ~은=TOPIC | V2@converb-before-main 적대적이기=hostile+be ~는커녕=far-from@far-from-with(-기는커녕) | X [ 오히려=but-rather:오히려 ] | O 우리=we ~를=OBJECT | P 식사=meal ~에=to:에 | V 초대했어요=invite+PAST .
       also: (S V2) (X O P) V
       not: 적대적이기 > 적대적인 / 적대적이다 / 적대적이고 @far-from-with(-기는커녕)
     correcting-an-impression.2:
-      say: S 이=this 반지=ring ~의=of 가치=value ~는=TOPIC | C2 금전적=financial:금전적 | V2 ~이라기보다=be+than@not-so-much-with(-이라기보다) | C 정서적인=sentimental:정서적 것=thing | V ~이에요=be .
+      say: S 이=this 반지=ring [ ~의=of ] 가치=value ~는=TOPIC | C2 금전적=financial:금전적 | V2 ~이라기보다=be+than@not-so-much-with(-이라기보다) | C 정서적인=sentimental:정서적 것=thing | V ~이에요=be .
+      also: C2 V2 S C V
       not: ~이라기보다 > ~이다보다 / ~인보다 / ~이라고보다 @not-so-much-with(-이라기보다)
     correcting-an-impression.3:
       say: S 이런=this:이런 관료적=bureaucratic 절차=procedure ~는=TOPIC | O2 시간=time ~을=OBJECT | V2@converb-before-main 절약하기=save-economize ~는커녕=far-from@far-from-with(-기는커녕) | O [ 우리=our ] 일=work-noun ~을=OBJECT | M 엄청나게=enormously | V 복잡하게_만들어요=complicate .
       also: (S O2-V2) (O M) V
       not: 절약하기 > 절약하는 / 절약해 / 절약하다 @far-from-with(-기는커녕)
     correcting-an-impression.4:
-      say: S 그녀의=her 성공=success ~은=TOPIC | C2 운=luck | V2 ~이라기보다=be+than>as@not-so-much-with(-이라기보다) | C 성실한=conscientious 노력=work-noun:노력 ~의=of 결과=result | V ~예요=be>come .
+      say: S 그녀의=her 성공=success ~은=TOPIC | C2 운=luck | V2 ~이라기보다=be+than>as@not-so-much-with(-이라기보다) | C 성실한=conscientious 노력=work-noun:노력 [ ~의=of ] 결과=result | V ~예요=be>come .
+      also:
+        - 성공은 운이라기보다 그녀의 성실한 노력의 결과예요.
+        - C2 V2 S C V
     correcting-an-impression.5:
       say: S 선생님=teacher>your [ ~의=of ] 책=book ~은=TOPIC | V2@converb-before-main 피상적이기=superficial+be ~는커녕=far-from@far-from-with(-기는커녕) | M 불의=injustice ~에_대해=about | O 심오한=profound 질문=question ~을=OBJECT | V 던져요=throw>raise-question .
       also: (S V2) (M O) V

@@ -127,7 +127,7 @@ notes:
   placeholder-subject: 동사 옆에서 주어 자리만 채우는 말이 $1입니다. 실제로 가리키는 대상은 없습니다.
   verb-after-subject: 동사는 주어 뒤에 옵니다. 누구인지 말한 다음 무엇을 하는지, 어떤지를 말합니다.
   verb-second: 주절에서는 맨 앞에 무엇이 오든 동사가 둘째 자리에 옵니다.
-  verb-last: 동사는 절의 맨 끝에 옵니다. 누가, 무엇을, 어디서, 언제는 모두 그 앞에 옵니다.
+  verb-last: 동사는 절의 맨 끝에 옵니다. ‘누가, 무엇을, 어디서, 언제’는 모두 그 앞에 옵니다.
   verb-last-after: $1 뒤에서는 동사가 절의 맨 끝으로 갑니다.
   verb-last-in-subclause: 종속절에서는 동사가 맨 끝으로 갑니다.
   verb-first: 동사가 보통 절의 맨 앞에 옵니다. 무슨 일인지를 먼저, 누구의 일인지를 나중에 말합니다.
@@ -192,17 +192,17 @@ notes:
   time-after-verb: 시간 표현은 배경으로 앞세울 때가 아니면 동사 뒤에 옵니다.
   time-after-subject: 시간 표현은 문장의 중심인 사람이나 사물 바로 뒤에 옵니다.
   time-before-place: 시간과 장소를 함께 말할 때는 보통 시간이 먼저 옵니다.
-  frequency-before-verb: 빈도나 이미, 아직을 나타내는 짧은 말은 본동사 앞에 옵니다.
-  frequency-after-verb: 빈도나 이미, 아직을 나타내는 짧은 말은 시제를 나타내는 동사 뒤에 옵니다.
+  frequency-before-verb: 빈도나 ‘이미’, ‘아직’을 나타내는 짧은 말은 본동사 앞에 옵니다.
+  frequency-after-verb: 빈도나 ‘이미’, ‘아직’을 나타내는 짧은 말은 시제를 나타내는 동사 뒤에 옵니다.
   duration-after-verb: 기간이나 횟수는 동사 뒤에 말합니다.
   place-first: 장소는 절의 맨 앞에 와서 그곳에 있는 것이나 일어나는 일의 배경이 될 수 있습니다.
-  place-after-verb: 동사를 먼저 말하고 어디에, 어디로, 어디에서를 뒤에 말합니다.
-  place-before-verb: 어디에, 어디로, 어디에서는 동사 앞에 말합니다.
+  place-after-verb: 동사를 먼저 말하고 장소, 목적지, 출발점을 뒤에 말합니다.
+  place-before-verb: 장소, 목적지, 출발점은 동사 앞에 말합니다.
   place-before-time: 보통 장소가 시간보다 먼저 옵니다. 어디인지 말한 다음 언제인지 말합니다.
   place-after-subject: 사람이나 사물을 먼저 말하고 어디인지를 말합니다.
   destination-after-verb: 도달하는 곳은 동작의 결과이므로 동사 뒤에 옵니다.
-  manner-after-verb: 동작을 먼저 말하고 어떻게, 왜, 얼마나, 누구와를 덧붙입니다.
-  manner-before-verb: 어떻게, 왜, 얼마나, 누구와는 동사 앞에 말합니다.
+  manner-after-verb: 동작을 먼저 말하고 ‘어떻게, 왜, 얼마나, 누구와’를 덧붙입니다.
+  manner-before-verb: ‘어떻게, 왜, 얼마나, 누구와’에 해당하는 말은 동사 앞에 옵니다.
   manner-after-object: 동사와 목적어는 붙여 두고, 상황을 나타내는 말은 그 뒤에 둡니다.
   manner-after-subject: 동사가 생략되어 방식을 나타내는 말이 주어 바로 뒤에 옵니다.
   manner-first: 원인이나 상황은 절의 맨 앞에 와서 뒤에 나올 내용의 배경이 될 수 있습니다.
@@ -267,7 +267,7 @@ notes:
   converb-before-main: 이 동사는 연결형으로 절을 맺어 중심 동작이 뒤에 나온다는 것을 알립니다.
   infinitive-last: 부정사는 딸린 말이 모두 나온 뒤 그 구의 맨 끝에 옵니다.
   infinitive-first: 이 동사 형태는 주어가 따로 필요 없습니다. 구의 맨 앞에 오고 세부 내용이 뒤따릅니다.
-  reporting-verb-after-quote: 인용한 말 뒤에서는 말하다 류의 동사가 말한 사람보다 앞에 옵니다.
+  reporting-verb-after-quote: 인용한 말 뒤에서는 ‘말하다’ 같은 동사가 말한 사람보다 앞에 옵니다.
   subject-after-particle: $1 바로 뒤에는 동사가 올 수 없습니다. 명사나 붙여 쓰는 대명사로 주어를 먼저 말합니다.
   adjective-before-noun: 꾸미는 말은 명사 앞에 옵니다.
   adjective-after-noun: 명사가 먼저 오고 꾸미는 말이 뒤따릅니다.
@@ -484,7 +484,7 @@ notes:
   deduction-with: 근거를 보고 내린 결론임을 나타내는 말이 $1입니다.
   seeming-with: 사실이라고 단정하지 않고 인상을 전하는 말이 $1입니다.
   too-much-with: 알맞은 정도를 넘었음을 나타내는 말이 $1입니다.
-  enough-with: 필요한 정도에 이름을 나타내는 말이 $1입니다.
+  enough-with: 필요한 정도에 이르렀음을 나타내는 말이 $1입니다.
   although-with: 어떤 사실을 인정하면서도 중심 내용은 그대로임을 나타내는 말이 $1입니다.
   unreal-condition-with: 현실과 다른 상상 속의 조건을 표시하는 말이 $1입니다.
   unreal-result-with: 상황이 다르다면 생길 결과를 나타내는 말이 $1입니다.

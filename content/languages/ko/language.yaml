@@ -7,7 +7,7 @@ alphabet: Hangul
 quotes: ‘ ’
 readings: automatic
 accepted-words: Anki AI MB
-draft: true
+reviews: 1
 order:
   A=TOPIC,also,even,i,you,we,this,that: topic-first topic-before-comment
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place

@@ -6,6 +6,7 @@
 -담요-: damnyo
 -알약-: allyaG
 -판단력-: pandannyeoG
+-향신료-: hyangsinnyo
 -덧없-: deodeoBS
 -못하-: mota
 -못할-: motaL
@@ -954,6 +955,9 @@
 -nr-: ll
 -mr-: mn
 -ngr-: ngn
+
+# A final ㅅ and a following ㅎ are one sound.
+-Dh-: t
 
 # What is left.
 -G-: k

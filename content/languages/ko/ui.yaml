@@ -67,7 +67,7 @@ level.B2.name: 중상급
 level.B2.can: 상상과 후회를 표현하고 주장을 펼 수 있어요.
 level.C1.name: 고급
 level.C1.can: 요점을 강조하고, 주장에 단서를 달고, 협상할 수 있어요.
-level.C2.name: 최상급
+level.C2.name: 최고급
 level.C2.can: 반어와 완곡한 표현, 격식체와 문어체를 쓸 수 있어요.
 
 placement.offer: 잘 모르겠다면 다섯 문장 풀어 보기
@@ -277,7 +277,7 @@ backup.done: 백업을 가져왔어요.
 backup.cut-off: 백업이 불완전하거나 손상됐어요. 바뀐 내용은 없어요.
 backup.foreign: 이 앱의 백업 파일이 아니에요. 바뀐 내용은 없어요.
 backup.newer: 더 새로운 버전에서 만든 백업이에요. 먼저 앱을 업데이트해 주세요. 바뀐 내용은 없어요.
-backup.too-large: 20 MB가 넘는 파일은 백업 파일이 아니에요. 바뀐 내용은 없어요.
+backup.too-large: 20 MB가 넘어서 백업 파일로 볼 수 없어요. 바뀐 내용은 없어요.
 backup.failed: 파일을 열거나 저장하지 못했어요.
 
 about.title: 앱 정보

@@ -432,7 +432,7 @@ ignore: 무시하다
 include: 포함하다
 influence-verb: 영향을 주다
 inherit: 물려받다
-insist: 고집하다
+insist: 강하게 요구하다
 inspire: 영감을 주다
 interrupt: 말을 끊다
 interview-verb: 인터뷰하다
@@ -511,7 +511,7 @@ peel: 깎다
 perch: 올라앉다
 pin-verb: 핀으로 꽂다
 plan-verb: 계획하다
-play: 놀다
+play: 경기하다
 play-music: 연주하다
 plummet: 폭락하다
 plunge: 뛰어들다
@@ -1977,8 +1977,8 @@ anyway: 어차피
 at-first: 처음에
 at-least: 적어도
 at-that-time: 그때
-away: 저리
-back: 도로
+away: 저 멀리
+back: 되돌아
 barely: 겨우
 beforehand: 미리
 bravely: 용감하게
@@ -2018,7 +2018,7 @@ gladly: 기꺼이
 happily: 행복하게
 hard-adv: 열심히
 hardly: 간신히
-hardly-ironic: 도저히
+hardly-ironic: ~라고 하기 어렵다
 heavily: 세차게
 here: 여기
 high-adv: 높이
@@ -2041,7 +2041,7 @@ long-time: 오래
 loudly: 크게
 necessarily: 반드시
 nervously: 초조하게
-never: 한 번도
+never: 한 번도 ~ 않다
 nevertheless: 그래도
 normally: 보통
 notoriously: 악명 높게
@@ -2065,14 +2065,14 @@ proudly: 자랑스럽게
 quickly: 빨리
 quietly: 조용히
 quite-possibly: 충분히
-rarely: 좀처럼
+rarely: 좀처럼 ~ 않다
 rather: 꽤
 really: 정말
 reluctantly: 마지못해
 respectively: 각각
 right-direction: 오른쪽
 secretly: 몰래
-seldom: 좀처럼
+seldom: 좀처럼 ~ 않다
 significantly: 크게
 silently: 말없이
 simply: 그저
