@@ -31,6 +31,7 @@ first-sentences:
       say: S Omar=omar | V koopt=buy@verb-agrees | O brood=bread .
     who-does-what.5:
       say: S de=DEFINITE@definite-known(de) kinderen=child+PLURAL | V eten=eat@verb-agrees | O appels=apple+PLURAL .
+      also: kinderen eten appels.
       not: de kinderen eten > de kinderen eet @verb-agrees / het kinderen eten @article-agrees / kinderen de eten @word-before-noun(de)
     who-someone-is.1:
       say: S Sara=sara | V is=be@be-for-identity(zijn) | C dokter=doctor@no-article .
@@ -381,7 +382,7 @@ at-home:
       say: T nu=now | V is=be | S het=DEFINITE appartement=apartment | C vol=full , | L2 en=and | S2 Mia=mia | V2 is=be | C2 blij=happy .
       clauses: 2=main
   questions:
-    - Wie staan er voor de deur? | Mia's buren. | Mia's ouders. | Mia's collega's.
+    - Wie staat er voor de deur? | Mia's buren. | Mia's ouders. | Mia's oudere broer.
     - Wat brengt iedereen mee? | Een stoel. | Een kopje. | Een boek.
 
 food:
@@ -421,7 +422,8 @@ food:
       also: O V S C
       not: dit restaurant leuk > leuk dit restaurant @complement-after-object / deze restaurant leuk @noun-gender(restaurant,NEUTER) / dit restaurant leuke @word-never-changes(leuk)
     liking-things.5:
-      say: S de=DEFINITE kinderen=child | V zijn=be | C dol=love:dol_zijn_op@like-with(dol_zijn_op) | O op=on ijs=ice-cream .
+      say: S [ de=DEFINITE ] kinderen=child | V zijn=be | C dol=love:dol_zijn_op@like-with(dol_zijn_op) | O op=on ijs=ice-cream .
+      also: (O V S C / C O V S)
       not: dol op > dol van / dol aan @verb-takes-preposition(dol_zijn,op) / dol @word-needed(op)
     wanting-and-ordering.1:
       say: S ik=i | V wil=want@want-with(willen) | O een=INDEFINITE broodje=sandwich .
@@ -640,6 +642,7 @@ in-town:
       also:
         - T V S P
         - S V P T
+        - P V S T
       not: we gaan op zaterdag naar > op zaterdag we gaan naar @verb-second / we gaan op zaterdag te / we gaan op zaterdag in @destination-marker(naar)
     going-and-coming.5:
       say: S ik=i | V loop=walk | P van=from@source-marker(van) het=DEFINITE station=station | Pb naar=to@destination-marker(naar) [ het=DEFINITE ] kantoor=office .
@@ -647,14 +650,16 @@ in-town:
         - P V S Pb
         - P Pb V S
     giving-instructions.1:
-      say: V doet=open:opendoen+IMPERATIVE | S@subject-after-verb u=you:u+POLITE@polite-you(u) | O de=DEFINITE deur=door | Vb open=open:opendoen+PART@split-verb(opendoen) , | X alstublieft=please:alstublieft+POLITE .
+      say: V doet=open:opendoen+IMPERATIVE | S@subject-after-verb u=you:u+POLITE@polite-you(u) | O de=DEFINITE deur=door | Vb open=open:opendoen+PART@split-verb(opendoen) , | X [ alstublieft=please:alstublieft+POLITE ] .
       also:
         - V S (O X) Vb
         - X , V S O Vb
       not: doet u de deur open > doet u open de deur @second-verb-last / opendoet u de deur @split-verb(opendoen) / doen u de deur open @verb-agrees
     giving-instructions.2:
       say: V sla=turn:slaan+IMPERATIVE@command-form | P op=on>at de=DEFINITE hoek=corner | Pb rechtsaf=right-direction .
-      also: V Pb P
+      also:
+        - V Pb P
+        - (P Pb) ~V
     giving-instructions.3:
       say: V kijk=look+IMPERATIVE@command-form | P op=on>at de=DEFINITE kaart=map .
       not: kijk op > kijkt op @command-form / kijk aan @verb-takes-preposition(kijken,op) / op kijk @verb-first-in-command
@@ -663,7 +668,7 @@ in-town:
       also: V X O
       not: vergeet je kaartje niet > niet vergeet je kaartje @negation-after-verb / vergeet je kaartje geen @negative-command-with(niet) / doe niet vergeet je kaartje @word-not-needed(doe)
     giving-instructions.5:
-      say: V wacht=wait+IMPERATIVE@verb-first-in-command | S@subject-after-verb [ u=you-plural:u+POLITE@polite-you(u) ] | P hier=here , | X alstublieft=please:alstublieft+POLITE .
+      say: V wacht=wait+IMPERATIVE@verb-first-in-command | S@subject-after-verb [ u=you-plural:u+POLITE@polite-you(u) ] | P hier=here , | X [ alstublieft=please:alstublieft+POLITE ] .
       also:
         - V S X P
         - X , V S P
@@ -745,11 +750,13 @@ free-time:
       also:
         - P V S T O
         - S V T (O P)
+        - T V S (O P)
     how-often.5:
       say: S ze=they | V spelen=play@present-for-habit | T één=one>once keer=time-occasion>once per=every:per week=week | O tennis=tennis .
       also:
         - T V S O
         - S V O T
+        - ze spelen per week één keer tennis.
     story.1:
       say: S Nina=nina | V gaat=go | T vaak=often | P naar=to de=DEFINITE rivier=river , | L2 maar=but | S2 ze=she | V2 kan=can | X2 niet=not | V2b zwemmen=swim .
       clauses: 2=main

@@ -122,7 +122,9 @@ plans:
       not: bel > belde @tense-matches-time / zal bel @verb-form-after(zal,INFINITIVE) / belt @verb-agrees
     future-event.2:
       say: S Leo=leo | V komt=return@present-for-future | T volgende=next week=week | Vb terug=return+PART@split-verb(terugkomen) | P uit=from:uit India=india .
-      also: (S V T / T V S) (Vb P)
+      also:
+        - (S V T / T V S) (Vb P)
+        - S V Vb P T
       not: komt > kwam @tense-matches-time / zal komt @one-verb-changes / kom @verb-agrees
     future-event.3:
       say: S we=we | V komen=arrive@present-for-future | X waarschijnlijk=probably | T om=at:om middernacht=midnight | Vb aan=arrive+PART@split-verb(aankomen) .
@@ -154,13 +156,16 @@ plans:
         - S V C L2 T2 V2 P2
         - T2 V S C L2 (P2 V2)
         - S V C L2 P2 V2 T2
+        - S V T2 C L2 V2 P2
       not: te studeren > studeren @word-needed(te) / te studeert / te gestudeerd @verb-form-after(te,INFINITIVE)
     planning-to.3:
       say: V wil=want@want-with(willen) | S je=you | O de=DEFINITE nieuwe=new tentoonstelling=exhibition | Vb zien=see+INFINITIVE ?
     planning-to.4:
       say: S we=we | V zijn=be | C van_plan=plan-verb@plan-with(van_plan_zijn) | L2 [ om=LINKER ] | O2 een=INDEFINITE week=week | P2 aan=on:aan de=DEFINITE kust=coast | V2 door=spend-time+PART@split-verb(doorbrengen) te=INFINITIVE brengen=spend-time .
       clauses: 2=O
-      also: S V C L2 O2 V2 P2
+      also:
+        - S V C L2 O2 V2 P2
+        - S V C L2 P2 O2 V2
       not: door te brengen > te door brengen @word-before-word(door,te) / doorbrengen @word-needed(te) / te brengen door @word-before-word(door,te)
     planning-to.5:
       say: S ze=they | V willen=want@want-with(willen) | O hun=their meubels=furniture | X niet=not | Vb verkopen=sell+INFINITIVE .
@@ -208,10 +213,13 @@ right-now:
       also:
         - S V O Vb P
         - P V S O Vb
+        - S V O P Vb
       not: uien aan_het bakken > aan_het bakken uien @second-verb-last / uien bakkend @progressive-with(aan_het) / uien aan_het gebakken @verb-form-after(aan_het,INFINITIVE)
     in-progress.2:
       say: S ik=i | V sta=stand>PROGRESSIVE@progressive-with(staan_te) | T nu=now | P bij=at de=DEFINITE ingang=entrance | Vb te=INFINITIVE wachten=wait .
-      also: (S V T / T V S) (P Vb)
+      also:
+        - (S V T / T V S) (P Vb)
+        - S V (P Vb) T
       not: te wachten > wachten @word-needed(te) / te gewacht / te wachtend @verb-form-after(te,INFINITIVE)
     in-progress.3:
       say: V gebruikt=use@simple-form-for-progress | S u=you:u+POLITE | O de=DEFINITE printer=printer | T nu=now ?
@@ -307,6 +315,8 @@ gifts-and-messages:
         - ik stuur mevrouw Novak het rapport morgen.
         - morgen stuur ik mevrouw Novak het rapport.
         - ik stuur morgen mevrouw Novak het rapport.
+        - S V O R T
+        - R V S (O T)
     giving-to.3:
       say: S Tom=tom | V heeft=AUXILIARY | R zijn=his zusje=younger-sister@receiver-before-object | O [ wat=some ] geld=money | Vb geleend=lend+PARTICIPLE .
       not: zijn zusje wat geld > wat geld zijn zusje @receiver-before-object / naar zijn zusje wat geld @word-not-needed(naar) / hem zusje wat geld @word-for-this-sense(zijn,hem)
@@ -396,7 +406,9 @@ choosing:
       not: dan > van / dat / uit @than-with(dan)
     comparing-two.3:
       say: T vandaag=today | V is=be | S het=DEFINITE verkeer=traffic | C erger=bad:erg+COMPARATIVE@comparative-with(-er) | M dan=than gisteren=yesterday .
-      also: S V T C M
+      also:
+        - S V T C M
+        - (S T V C / S V C T) M
     comparing-two.4:
       say: S jij=you | V rijdt=drive | M voorzichtiger=carefully+COMPARATIVE@comparative-with(-er) | Mb dan=than je=your man=husband .
       not: voorzichtiger dan > voorzichtig dan / voorzichtigst dan @comparative-with(-er) / voorzichtiger van @than-with(dan)
@@ -411,7 +423,7 @@ choosing:
       say: S Nina=nina | V is=be | C even=as:even@equality-with(even) lang=tall | M@standard-after-adjective als=as haar=her oudere=old+COMPARATIVE broer=older-brother .
       not: even lang als > even lang dan @fixed-pair(even,als) / als lang als / even langer als @equality-with(even_lang)
     most-and-equal.3:
-      say: S welke=which dag=day | V is=be | R voor=for u=you:u+POLITE | C het=DEFINITE handigst=convenient+SUPERLATIVE@superlative-with(-st) ?
+      say: S welke=which dag=day | V is=be | R voor=for u=you:u+POLITE | C [ het=DEFINITE ] handigst=convenient+SUPERLATIVE@superlative-with(-st) ?
       also: S V C R
     most-and-equal.4:
       say: S mijn=my appartement=apartment | V is=be | X niet=not | C zo=so-degree>as@fixed-pair(zo,als) modern=modern | M@standard-after-adjective als=as dat=that van=of jou=you>your .
@@ -461,7 +473,9 @@ health:
   sentences:
     must-do.1:
       say: S ik=i | V moet=must@necessity-with(moeten) | O deze=this pillen=pill | T elke=every dag=day | Vb innemen=take-medicine+INFINITIVE .
-      also: (S V T O / T V S O / O V S T) Vb
+      also:
+        - (S V T O / T V S O / O V S T) Vb
+        - S V O Vb T
       not: innemen > te innemen @word-not-needed(te) / inneem / ingenomen @verb-form-after(moet,INFINITIVE)
     must-do.2:
       say: S u=you:u+POLITE | V moet=must@necessity-with(moeten) | O zout=salt en=and gefrituurd=fried:gefrituurd eten=food | Vb vermijden=avoid+INFINITIVE .
@@ -488,6 +502,7 @@ health:
       also:
         - X V S O P Vb
         - S V X O Vb P
+        - u legt het beste wat ijs op uw enkel.
       not: leggen > liggen @word-for-this-sense(leggen,liggen) / legt @one-verb-changes / te leggen @word-not-needed(te)
     giving-advice.3:
       say: S Omar=omar | V kan=can>should | X beter=good+COMPARATIVE>should@advice-with(kan_beter) | O geen=none>not zware=heavy meubels=furniture | Vb dragen=carry+INFINITIVE .
@@ -546,12 +561,17 @@ explaining-yourself:
       also:
         - L2 S2 C2 V2 , V S P
         - ik blijf thuis, want ik ben ziek.
+        - S V , L2 S2 C2 V2 , P
       not: omdat ik ziek ben > omdat ik ben ziek / omdat ben ik ziek @verb-last-after(omdat) / want ik ziek ben @word-for-this-sense(omdat,want)
     because.2:
       say: S Nina=nina | V is=be | C blij=happy | L2 omdat=because@reason-with(omdat) | S2 ze=she | O2 voor=for@verb-takes-preposition(slagen,voor) haar=her examen=exam | V2 is=AUXILIARY@auxiliary-choice(slagen,zijn) | V2b geslaagd=pass-exam+PARTICIPLE .
       also:
         - S V C L2 S2 (O2 (V2 V2b))
         - L2 S2 (O2 (V2 V2b)) , V S C
+        - omdat Nina voor haar examen is geslaagd, is ze blij.
+        - omdat Nina voor haar examen geslaagd is, is ze blij.
+        - omdat Nina is geslaagd voor haar examen, is ze blij.
+        - omdat Nina geslaagd is voor haar examen, is ze blij.
       not: is geslaagd > heeft geslaagd @auxiliary-choice(slagen,zijn) / is slagen @verb-form-after(is,PARTICIPLE) / geslaagd @word-needed(is)
     because.3:
       say: S we=we | V waren=be+PAST | C [ te=too ] laat=late | L2 omdat=because@reason-with(omdat) | X2@existence-with(er) er=PLACEHOLDER | S2 een=INDEFINITE ongeluk=accident | V2 was=exist+PAST | V2b [ gebeurd=happen+PARTICIPLE ] .
@@ -563,7 +583,7 @@ explaining-yourself:
       also: V S C L2 S2 X2 V2b V2
       not: omdat ik niet heb > omdat ik heb niet / omdat heb ik niet @verb-last-after(omdat) / waarom ik niet heb @word-for-this-sense(omdat,waarom)
     because.5:
-      say: S de=DEFINITE klanten=customer | V klaagden=complain+PAST | L2 omdat=because@reason-with(omdat) | S2 de=DEFINITE soep=soup | C2 koud=cold | V2 was=be+PAST .
+      say: S [ de=DEFINITE ] klanten=customer | V klaagden=complain+PAST | L2 omdat=because@reason-with(omdat) | S2 de=DEFINITE soep=soup | C2 koud=cold | V2 was=be+PAST .
       also: L2 S2 C2 V2 , V S
       not: omdat de soep koud was > omdat de soep was koud / omdat was de soep koud @verb-last-after(omdat) / vanwege de soep koud was @word-for-this-sense(omdat,vanwege)
     but-so.1:
@@ -578,6 +598,7 @@ explaining-yourself:
     but-so.3:
       say: S ik=i | V heb=AUXILIARY | T twee=two>twice keer=time-occasion>twice | Vb gebeld=call+PARTICIPLE , | L2 maar=but@contrast-with(maar) | S2 u=you:u+POLITE | V2 nam=answer:opnemen+PAST | X2 niet=not | V2b op=answer:opnemen+PART .
       clauses: 2=main
+      also: T V S Vb , L2 S2 V2 X2 V2b
       not: u nam niet op > u niet opnam / nam u niet op @linker-between-clauses / u nam op niet @second-verb-last
     but-so.4:
       say: S de=DEFINITE bus=bus | V was=be+PAST | C overvol=crowded , | L2 dus=so@consequence-with(dus) | S2 we=we | V2 gingen=go+PAST | V2b lopen=walk .
@@ -630,13 +651,19 @@ travel:
       also:
         - (S V T / T V S) (M P)
         - S V M P T
+        - (M V S T P / P V S T M / S V P M T)
       not: met de trein > bij de trein / door de trein @means-marker(met) / met trein @word-needed(de)
     when-how-where.2:
       say: S Nina=nina | V gaat=go | T elke=every ochtend=morning | M met=with>by@means-marker(met) de=DEFINITE tram=tram | P naar=to de=DEFINITE universiteit=university .
-      also: (S V T / T V S) (M P)
+      also:
+        - (S V T / T V S) (M P)
+        - (M V S T P / P V S T M / S V M P T)
     when-how-where.3:
       say: T vorig=last-previous jaar=year | V ben=AUXILIARY | S ik=i | M met=with>by@means-marker(met) de=DEFINITE bus=bus | P [ dwars=across ] door=through>across Canada=canada | Vb gereisd=travel+PARTICIPLE .
-      also: (S V T / T V S) (M P Vb / P Vb M)
+      also:
+        - (S V T / T V S) (M P Vb / P Vb M)
+        - (M V S T P Vb / S V M P Vb T)
+        - (S V T / T V S) M Vb P
       not: vorig jaar ben ik > vorig jaar ik ben / ik vorig jaar ben @verb-second / vorige jaar ben ik @noun-gender(jaar,NEUTER)
     when-how-where.4:
       say: V gaat=go | S u=you:u+POLITE | T vanavond=tonight | M met=with>by@means-marker(met) de=DEFINITE taxi=taxi | P naar=to het=DEFINITE vliegveld=airport ?
@@ -646,9 +673,19 @@ travel:
       not: met de taxi naar > bij de taxi naar @means-marker(met) / met de taxi te / met de taxi aan @destination-marker(naar)
     when-how-where.5:
       say: S ze=they | V gingen=return:teruggaan+PAST | T om=at:om twaalf=twelve>noon uur=oclock [ 's_middags=afternoon>noon ] | M met=with>by@means-marker(met) de=DEFINITE boot=boat | Vb terug=return:teruggaan+PART | P naar=to het=DEFINITE dorp=village .
-      also: (S V T / T V S) (M (Vb P))
+      also:
+        - (S V T / T V S) (M (Vb P))
+        - (S V T / T V S) Vb M P
+        - M V S T (Vb P)
+        - S V M (Vb P) T
+        - ze gingen 's middags om twaalf uur met de boot terug naar het dorp.
+        - ze gingen 's middags om twaalf uur met de boot naar het dorp terug.
+        - ze gingen 's middags om twaalf uur terug naar het dorp met de boot.
+        - "'s middags om twaalf uur gingen ze met de boot terug naar het dorp."
+        - "'s middags om twaalf uur gingen ze met de boot naar het dorp terug."
+        - "'s middags om twaalf uur gingen ze terug naar het dorp met de boot."
     polite-requests.1:
-      say: V kunt=can@request-with(kunt_u) | S u=you:u+POLITE | R me=i | O de=DEFINITE menukaart=menu | Vb brengen=bring , | X [ alstublieft=please:alstublieft+POLITE ] ?
+      say: V kunt=can@request-with(kunt_u) | S u=you:u+POLITE | R [ me=i ] | O de=DEFINITE menukaart=menu | Vb brengen=bring , | X [ alstublieft=please:alstublieft+POLITE ] ?
       also:
         - V S R (X O) Vb
         - X , V S R O Vb
@@ -715,6 +752,7 @@ experiences:
   sentences:
     ever-never.1:
       say: V hebt=AUXILIARY | S u=you:u+POLITE | T ooit=ever@experience-with(ooit) | P in=in het=DEFINITE buitenland=abroad | Vb gewoond=live+PARTICIPLE ?
+      also: V S T Vb P
       not: gewoond > wonen / woont / woon @verb-form-after(hebt,PARTICIPLE)
     ever-never.2:
       say: S ik=i | V heb=AUXILIARY | T [ nog=yet ] nooit=never@single-negative(nooit) | O een=INDEFINITE wilde=wild olifant=elephant | Vb gezien=see+PARTICIPLE .
@@ -792,6 +830,9 @@ opinions:
     thinking-that.1:
       say: S ik=i | V denk=think | L2 dat=that-clause@that-clause-with(dat) | S2 dit=this plan=plan | C2 perfect=perfect | V2 is=be .
       clauses: 2=O
+      also:
+        - dit plan is perfect, denk ik.
+        - dit plan is, denk ik, perfect.
       not: dat dit plan perfect is > dat dit plan is perfect @verb-last-after(dat) / dit plan perfect is @word-needed(dat) / wat dit plan perfect is @that-clause-with(dat)
     thinking-that.2:
       say: S we=we | V weten=know | L2 dat=that-clause@that-clause-with(dat) | S2 je=you | O2 de=DEFINITE waarheid=truth | V2 hebt=AUXILIARY | V2b verteld=tell+PARTICIPLE .
@@ -803,6 +844,7 @@ opinions:
     thinking-that.3:
       say: V denkt=think | S u=you:u+POLITE | L2 dat=that-clause@that-clause-with(dat) | S2 deze=this buurt=neighborhood>area | C2 veilig=safe | V2 is=be ?
       clauses: 2=O
+      also: is deze buurt veilig, denkt u?
       not: deze buurt veilig is > deze buurt is veilig / is deze buurt veilig @verb-last-after(dat) / deze buurt veilig zijn @verb-agrees
     thinking-that.4:
       say: S Nina=nina | V vindt=find>think@word-for-this-sense(vinden,denken) | L2 dat=that-clause@that-clause-with(dat) | S2 insecten=insect | C2 fascinerend=fascinating | V2 zijn=be .
@@ -817,10 +859,15 @@ opinions:
         - S V X L2 S2 V2 C2
         - L2 S2 (C2 V2) , V S X
     when-it-happens.1:
-      say: S ik=i | V ontspan=relax | X [ me=REFLEXIVE@reflexive-verb(me) ] | L2 als=when-link:als@when-with(als) | S2 ik=i | O2 [ naar=to ] muziek=music | V2 luister=listen .
+      say: S ik=i | V ontspan=relax | X [ me=REFLEXIVE@reflexive-verb(me) ] | L2 als=when-link:als@when-with(als) | S2 ik=i | O2 naar=to muziek=music | V2 luister=listen .
       also:
-        - L2 S2 O2 V2 , V S X
         - als ik naar muziek luister, dan ontspan ik me.
+        - S V X L2 S2 V2 O2
+        - L2 S2 (O2 V2) , V S X
+        - als ik luister naar muziek, dan ontspan ik me.
+        - ik ontspan me als ik muziek luister.
+        - als ik muziek luister, ontspan ik me.
+        - als ik muziek luister, dan ontspan ik me.
       not: als ik naar muziek luister > toen ik naar muziek luister @word-for-this-sense(als,toen) / als luister ik naar muziek @verb-last-after(als) / dan ik naar muziek luister @when-with(als)
     when-it-happens.2:
       say: S deze=this weg=road | V is=be | C gevaarlijk=dangerous | L2 als=when-link:als@when-with(als) | S2 het=it | V2 regent=rain-verb .
@@ -842,6 +889,7 @@ opinions:
       also:
         - L2 S2 O2 V2 , V S C
         - toen mevrouw Novak de tekening zag, was ze verrast.
+        - S V , L2 S2 O2 V2 , C
       not: toen ze de tekening zag > als ze de tekening zag @word-for-this-sense(toen,als) / toen ze zag de tekening @verb-last-after(toen) / dan ze de tekening zag @when-with(toen)
     story.1:
       say: S Leo=leo | V gaf=give+PAST | R Mia=mia | O een=INDEFINITE verhaal=story zonder=without de=DEFINITE naam=name van=of de=DEFINITE auteur=author .

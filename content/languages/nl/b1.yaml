@@ -32,6 +32,7 @@ people-and-things:
     one-who-does.3:
       say: V is=be | S dit=this | C de=DEFINITE veerboot=ferry | S2 die=RELATIVE@relative-with(die) | P2 naar=to het=DEFINITE eiland=island | V2 gaat=go ?
       clauses: 2=in-C
+      also: is dit de veerboot naar het eiland?
     one-who-does.4:
       say: S we=we | V hebben=need | O vrijwilligers=volunteer | Vb nodig=need+PART | S2 die=RELATIVE@relative-with(die) | O2 twee=two talen=language | M2 vloeiend=fluently | V2 spreken=speak .
       clauses: 2=in-O
@@ -105,14 +106,20 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 als=if@condition-with(als) | S2 het=it | T2 morgen=tomorrow | V2 regent=rain-verb , | L@correlative-opens-main(dan) [ dan=then ] | V zeggen=cancel:afzeggen | S we=we | O de=DEFINITE picknick=picnic | Vb af=cancel:afzeggen+PART .
-      also: S V O Vb L2 S2 T2 V2
+      also:
+        - S V O Vb L2 S2 T2 V2
+        - S V O Vb L2 S2 V2 T2
+        - L2 S2 V2 T2 , L V S O Vb
+        - S V , L2 S2 T2 V2 , O Vb
       not: zeggen we > we zeggen @verb-second / zegt we @verb-agrees / afzeggen we @split-verb(afzeggen)
     real-condition.2:
       say: L2 als=if@condition-with(als) | S2 u=you:u+POLITE | X2 zich=REFLEXIVE | T2 vandaag=today | V2 inschrijft=register , | V krijgt=get | S u=you:u+POLITE | O korting=discount .
-      also: S V O L2 S2 X2 T2 V2
+      also:
+        - S V O L2 S2 X2 T2 V2
+        - S V , L2 S2 X2 T2 V2 , O
       not: vandaag inschrijft , krijgt u > vandaag inschrijft , u krijgt @verb-first-after-clause / schrijft vandaag in , krijgt u @verb-last-after(als) / vandaag inschrijven , krijgt u @verb-agrees
     real-condition.3:
-      say: V bel=call+IMPERATIVE | O me=i | T meteen=immediately | L2 als=if@condition-with(als) | S2 de=DEFINITE pijn=pain | C2 erger=bad:erg+COMPARATIVE | V2 wordt=become .
+      say: V bel=call+IMPERATIVE | O [ me=i ] | T meteen=immediately | L2 als=if@condition-with(als) | S2 de=DEFINITE pijn=pain | C2 erger=bad:erg+COMPARATIVE | V2 wordt=become .
       also: L2 S2 C2 V2 , V O T
       not: als de pijn erger wordt > als de pijn wordt erger @verb-last-after(als) / of de pijn erger wordt @word-for-this-sense(als,of) / toen de pijn erger wordt @word-for-this-sense(als,toen)
     real-condition.4:
@@ -120,9 +127,12 @@ arrangements:
       also:
         - Leo vliegt naar India als hij zijn visum krijgt.
         - als hij zijn visum krijgt, vliegt Leo naar India.
+        - Leo vliegt, als hij zijn visum krijgt, naar India.
     real-condition.5:
-      say: V kan=can | S ik=i | O mijn=my geld=money>refund | Vb terugkrijgen=get:terugkrijgen | L2 als=if@condition-with(als) | S2 de=DEFINITE sandalen=sandal | X2 niet=not | V2 passen=fit ?
-      also: L2 S2 X2 V2 , V S O Vb
+      say: V kan=can | S ik=i | O [ mijn=my ] geld=money>refund | Vb terugkrijgen=get:terugkrijgen | L2 als=if@condition-with(als) | S2 de=DEFINITE sandalen=sandal | X2 niet=not | V2 passen=fit ?
+      also:
+        - L2 S2 X2 V2 , V S O Vb
+        - V S , L2 S2 X2 V2 , O Vb
     exception-or-requirement.1:
       say: S ik=i | V bel=call | O je=you | X niet=not , | L2 tenzij=unless@unless-with(tenzij) | S2 het=it | C2 dringend=urgent | V2 is=be .
       also: L2 S2 C2 V2 , V S O X
@@ -132,6 +142,7 @@ arrangements:
       also:
         - L2 S2 X2 M2 V2 , V S O Vb
         - O V S Vb , L2 S2 X2 M2 V2
+        - S V , L2 S2 X2 M2 V2 , O Vb
       not: voorzichtig rijdt > rijdt voorzichtig @verb-last-after(zolang) / voorzichtig rijd / voorzichtig rijden @verb-agrees
     exception-or-requirement.3:
       say: S we=we | V krijgen=get | O geen=none>not tafel=table , | L2 tenzij=unless@unless-with(tenzij) | S2 we=we | O2 een=INDEFINITE reservering=reservation | V2 hebben=have .
@@ -141,7 +152,9 @@ arrangements:
       also: L2 S2 X2 C2 V2 , V S C
     exception-or-requirement.5:
       say: S het=DEFINITE orkest=orchestra | V speelt=play-music | P buiten=outdoors , | L2 tenzij=unless@unless-with(tenzij) | S2 het=it | V2 stormt=storm:stormen .
-      also: L2 S2 V2 , V S P
+      also:
+        - L2 S2 V2 , V S P
+        - S V , L2 S2 V2 , P
       not: tenzij het stormt > tenzij stormt het @verb-last-after(tenzij) / zonder het stormt / behalve het stormt @unless-with(tenzij)
     story.1:
       say: L2 als=if | S2 jij=you | T2 zaterdag=saturday | V2 oppast=babysit , | V kook=cook | S ik=i | T 's_avonds=in+evening>dinner | R voor=for je=you .
@@ -185,19 +198,23 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S ik=i | V was=be+PAST | O een=INDEFINITE overhemd=shirt | Vb aan_het=PROGRESSIVE@progressive-with(aan_het) strijken=iron-verb | L2 toen=when-link:toen@when-with(toen) | S2 de=DEFINITE telefoon=phone | V2 ging=go+PAST>ring-verb .
-      also: L2 S2 V2 , V S O Vb
+      also:
+        - L2 S2 V2 , V S O Vb
+        - S V , L2 S2 V2 , O Vb
       not: toen > als @word-for-this-sense(toen,als) / dan / tijdens @when-with(toen)
     background-and-event.2:
       say: S Nina=nina | V bezeerde=hurt-injure+PAST | O haar=her pols=wrist | L2 terwijl=while@accompanying-with(terwijl) | S2 ze=she | O2 tennis=tennis | V2 speelde=play+PAST .
       also:
         - L2 S2 O2 V2 , V S O
         - terwijl Nina tennis speelde, bezeerde ze haar pols.
+        - S V , L2 S2 O2 V2 , O
       not: terwijl ze tennis speelde > tijdens ze tennis speelde @word-for-this-sense(terwijl,tijdens) / terwijl ze speelde tennis @verb-last-after(terwijl) / terwijl ze tennis speelt @tense-matches-time
     background-and-event.3:
       say: S we=we | V reden=drive+PAST>cross | T [ net=just ] | P over=over:over>cross de=DEFINITE brug=bridge | L2 toen=when-link:toen@when-with(toen) | S2 de=DEFINITE motor=engine | V2 afsloeg=stop:afslaan+PAST .
       also:
         - L2 S2 V2 , V S T P
         - we reden net de brug over toen de motor afsloeg.
+        - toen de motor afsloeg, reden we net de brug over.
     background-and-event.4:
       say: L2 terwijl=while@accompanying-with(terwijl) | S2 iedereen=everyone | V2 sliep=sleep+PAST , | V drong=enter:binnendringen+PAST | S een=INDEFINITE inbreker=burglar | O het=DEFINITE huis=house | Vb binnen=enter:binnendringen+PART .
       also:
@@ -226,6 +243,7 @@ what-happened:
         - S V O T L2 S2 V2
         - L2 S2 V2 , V S (T O)
         - S V , L2 S2 V2 , T O
+        - (T V S O / O V S T) L2 S2 V2
     before-after-doing.4:
       say: V voeg=add+IMPERATIVE | O de=DEFINITE andere=other ingrediënten=ingredient | Vb toe=add+PART | L2 nadat=after:nadat@after-with(nadat) | S2 de=DEFINITE boter=butter | V2 is=AUXILIARY | V2b gesmolten=melt+PARTICIPLE .
       also:
@@ -237,6 +255,8 @@ what-happened:
       also:
         - L2 S2 O2 V2 , V S O
         - voordat ze de overeenkomst ondertekenden, bespraken ze die.
+        - ze bespraken de overeenkomst voordat ze ondertekenden.
+        - voordat ze ondertekenden, bespraken ze de overeenkomst.
       not: voordat ze die ondertekenden > voordat ze ondertekenden die @verb-last-after(voordat) / voordat die te ondertekenen @word-needed(ze) / eerder ze die ondertekenden @word-for-this-sense(voordat,eerder)
     story.1:
       say: S Leo=leo | V stond=stand+PAST>PROGRESSIVE | M met=with Mia=mia | P op=on>at het=DEFINITE vliegveld=airport | Vb te=INFINITIVE wachten=wait | L2 toen=when-link:toen | S2 hij=he | O2 een=INDEFINITE probleem=problem | V2 ontdekte=discover+PAST>notice .
@@ -342,9 +362,11 @@ passing-it-on:
       clauses: 2=O
       not: dat ze uitgeput was > ze uitgeput was @word-needed(dat) / dat was ze uitgeput @verb-last-after(dat) / wat ze uitgeput was @that-clause-with(dat)
     reporting-statements.2:
-      say: S de=DEFINITE verhuurder=landlord | V vertelde=tell+PAST | R me=i | L2 dat=that-clause@that-clause-with(dat) | S2 elektriciteit=electricity | P2 bij=at de=DEFINITE huur=rent-noun | C2 inbegrepen=include:inbegrepen_zijn | V2 was=be+PAST .
+      say: S de=DEFINITE verhuurder=landlord | V vertelde=tell+PAST | R [ me=i ] | L2 dat=that-clause@that-clause-with(dat) | S2 elektriciteit=electricity | P2 bij=at de=DEFINITE huur=rent-noun | C2 inbegrepen=include:inbegrepen_zijn | V2 was=be+PAST .
       clauses: 2=O
-      also: S V R L2 S2 (P2 (C2 V2))
+      also:
+        - S V R L2 S2 (P2 (C2 V2))
+        - S V R L2 P2 S2 (C2 V2)
     reporting-statements.3:
       say: S Nina=nina | V zegt=say | L2 dat=that-clause@that-clause-with(dat) | S2 ze=she | C2 allergisch=allergic | V2 is=be | M2 voor=for>to pinda's=peanut .
       clauses: 2=O
@@ -353,10 +375,12 @@ passing-it-on:
     reporting-statements.4:
       say: S je=you | V zei=say+PAST>tell | R [ tegen=to:tegen me=i ] | L2 dat=that-clause | S2 de=DEFINITE saus=sauce | X2 niet=not | C2 pittig=spicy | V2 was=be+PAST@reported-tense-shifts !
       clauses: 2=O
+      also: je zei me dat de saus niet pittig was!
       not: niet pittig was > was niet pittig / niet was pittig @verb-last-after(dat) / geen pittig was @word-for-this-sense(niet,geen)
     reporting-statements.5:
       say: S de=DEFINITE luchtvaartmaatschappij=airline | V kondigde=announce+PAST | Vb aan=announce+PART | L2 dat=that-clause | S2 de=DEFINITE vlucht=flight | O2 vertraging=delay>late | V2 zou=FUTURE+PAST@reported-tense-shifts hebben=have>be .
       clauses: 2=O
+      also: de luchtvaartmaatschappij kondigde aan dat de vlucht vertraging hebben zou.
     question-inside.1:
       say: V weet=know | S u=you:u+POLITE | P2 waar=where@indirect-question-order | S2 de=DEFINITE dichtstbijzijnde=near-adj+SUPERLATIVE apotheek=pharmacy | V2 is=be ?
       clauses: 2=O
@@ -426,6 +450,7 @@ at-work:
     asking-someone-to.2:
       say: S mijn=my baas=boss | V zei=say+PAST>tell-instruct | L2 dat=that-clause | S2 ik=i | O2 de=DEFINITE website=website | V2 moest=must+PAST@ask-someone-with(moest) bijwerken=update .
       clauses: 2=O
+      also: mijn baas zei dat ik de website bijwerken moest.
     asking-someone-to.3:
       say: V wilt=want | S u=you:u+POLITE | L2 dat=that-clause@ask-someone-with(dat) | S2 ik=i | O2 de=DEFINITE vergadering=meeting | V2 bijwoon=attend ?
       clauses: 2=O
@@ -437,16 +462,18 @@ at-work:
         - R V S L2 S2 O2 X2 V2
         - Omar zei zijn leerlingen dat ze hem niet mochten onderbreken.
         - Omar zei dat zijn leerlingen hem niet mochten onderbreken.
+        - Omar zei tegen zijn leerlingen dat ze hem niet onderbreken mochten.
     asking-someone-to.5:
-      say: V vraag=ask-request+IMPERATIVE | R ze=they | X alstublieft=please:alstublieft+POLITE | L2 [ om=LINKER ] | O2 de=DEFINITE goederen=goods | T2 [ op=on ] maandag=monday | V2 te=INFINITIVE@ask-someone-with(te) leveren=deliver:leveren .
+      say: V vraag=ask-request+IMPERATIVE | R ze=they | X [ alstublieft=please:alstublieft+POLITE ] | L2 [ om=LINKER ] | O2 de=DEFINITE goederen=goods | T2 [ op=on ] maandag=monday | V2 te=INFINITIVE@ask-someone-with(te) leveren=deliver:leveren .
       clauses: 2=O
       also:
         - (V R X / X , V R) L2 (O2 T2) V2
         - V R L2 (O2 T2) V2 , X
         - V R X L2 O2 V2 T2
+        - (X , V R L2 O2 V2 T2 / V R L2 O2 V2 T2 , X)
       not: te leveren > leveren @word-needed(te) / te geleverd / te levert @verb-form-after(te,INFINITIVE)
     how-long-since.1:
-      say: S Sara=sara | V werkt=work@present-for-continuing | T al=already>for-duration@duration-with(al) zes=six jaar=year@singular-after-number | P in=in>at deze=this kliniek=clinic .
+      say: S Sara=sara | V werkt=work@present-for-continuing | T [ al=already>for-duration@duration-with(al) ] zes=six jaar=year@singular-after-number | P in=in>at deze=this kliniek=clinic .
       also:
         - T V S P
         - P V S T
@@ -454,11 +481,15 @@ at-work:
       not: werkt al zes jaar > al zes jaar werkt @verb-second / werkt tijdens zes jaar @duration-with(al) / werkt zes jaar geleden @word-for-this-sense(al,geleden)
     how-long-since.2:
       say: T hoelang=how-long | V bent=be@present-for-continuing | S u=you:u+POLITE | X [ al=already ] | C journalist=journalist ?
+      also: T X V S C
     how-long-since.3:
       say: S we=we | V wachten=wait@present-for-continuing | T [ al=already ] sinds=since@since-with(sinds) dinsdag=tuesday | O op=on>for uw=your:uw+POLITE beslissing=decision .
       also:
         - T V S O
         - S V O T
+        - we wachten sinds dinsdag al op uw beslissing.
+        - sinds dinsdag wachten we al op uw beslissing.
+        - we wachten al op uw beslissing sinds dinsdag.
       not: wachten al sinds > wachten al uit @since-with(sinds) / hebben wachten al sinds / zijn wachten al sinds @present-for-continuing
     how-long-since.4:
       say: S hij=he | V is=be@present-for-continuing | C werkloos=unemployed | L2 sinds=since@since-with(sinds) | S2 de=DEFINITE fabriek=factory | V2 is=AUXILIARY | V2b gesloten=close+PARTICIPLE .
@@ -468,7 +499,7 @@ at-work:
         - S V L2 S2 (V2 V2b) C
       not: sinds > van / uit / tijdens @since-with(sinds)
     how-long-since.5:
-      say: S ik=i | V ben=be@present-for-continuing | O deze=this resultaten=result | T al=already>for-duration@duration-with(al) drie=three uur=hour | Vb aan_het=PROGRESSIVE analyseren=analyze .
+      say: S ik=i | V ben=be@present-for-continuing | O deze=this resultaten=result | T [ al=already>for-duration@duration-with(al) ] drie=three uur=hour | Vb aan_het=PROGRESSIVE analyseren=analyze .
       also: (S V T O / T V S O / O V S T) Vb
     story.1:
       say: S mevrouw_Novak=ms-novak | V vraagt=ask-request | R Mia=mia | L2 om=LINKER | O2 een=INDEFINITE logo=logo | R2 voor=for een=INDEFINITE bakkerij=bakery | V2 te=INFINITIVE ontwerpen=design-verb .
@@ -516,7 +547,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T vroeger=formerly@past-habit-with(vroeger) | V speelde=play-music+PAST | S ik=i | Tb elke=every dag=day | O fluit=flute .
-      also: S V T Tb O
+      also:
+        - S V T Tb O
+        - Tb V S T O
       not: speelde ik > ik speelde @verb-second / speel ik @tense-matches-time / speelden ik @verb-agrees
     past-habits.2:
       say: S meneer_Silva=mr-silva | V ontwierp=design-verb+PAST | T vroeger=formerly@past-habit-with(vroeger) | O motoren=engine voor=for schepen=ship .
@@ -532,12 +565,16 @@ then-and-now:
       say: V verzamelde=collect+PAST | S u=you:u+POLITE | T vroeger=formerly@past-habit-with(vroeger) | O ansichtkaarten=postcard ?
     past-habits.5:
       say: S mijn=my ouders=parent | V deden=lock+PAST | T vroeger=formerly@past-habit-with(vroeger) | O hun=their deur=door | X niet=not | Vb op_slot=lock+PART .
-      also: (S V O T / T V S O) X Vb
+      also:
+        - (S V O T / T V S O) X Vb
+        - O V S T X Vb
+        - (S V T / T V S) X O Vb
     start-stop-become.1:
       say: S Mia=mia | V is=AUXILIARY@auxiliary-choice(beginnen,zijn) | Vb begonnen=start+PARTICIPLE@start-stop-with(beginnen_met) | O met=with trainen=practice-verb:trainen>go | P in=in>to de=DEFINITE sportschool=gym .
       also:
         - S V P Vb O
         - Mia is begonnen met in de sportschool trainen.
+        - S V (O (P Vb) / P O Vb)
       not: is begonnen met > heeft begonnen met @auxiliary-choice(beginnen,zijn) / is begonnen van @verb-takes-preposition(beginnen,met) / is beginnen met @verb-form-after(is,PARTICIPLE)
     start-stop-become.2:
       say: V is=AUXILIARY | S jullie=your:jullie dochter=daughter | Vb opgehouden=stop-doing:ophouden_met+PARTICIPLE@start-stop-with(ophouden_met) | L2 met=with | T2 's_nachts=at+night | V2 hoesten=cough+INFINITIVE ?
@@ -545,6 +582,7 @@ then-and-now:
       also:
         - V S Vb L2 V2 T2
         - V S T2 Vb L2 V2
+        - V S (L2 T2 / T2 L2) V2 Vb
       not: met > van / aan / voor @verb-takes-preposition(ophouden,met)
     start-stop-become.3:
       say: S Nina=nina | V wil=want | T na=after haar=her afstuderen=graduation | C onderzoeker=researcher | Vb worden=become@become-with(worden) .
@@ -697,10 +735,12 @@ guessing:
         - X V S Vb T
         - er kan vanavond een sneeuwstorm komen.
         - vanavond kan er een sneeuwstorm komen.
+        - er kan een sneeuwstorm komen vanavond.
       not: kunnen komen > kan komen @one-verb-changes / kunnen te komen @word-not-needed(te) / kunnen gekomen @verb-form-after(kunnen,INFINITIVE)
     what-may-be.4:
-      say: V eet=eat+IMPERATIVE | O die=that paddenstoelen=mushroom | X niet=not , | L2 want=because:want | S2 ze=they | V2 kunnen=may@possibility-with(kunnen) | C2 giftig=poisonous | V2b zijn=be .
+      say: V eet=eat+IMPERATIVE | O die=that paddenstoelen=mushroom | X niet=not , | L2 [ want=because:want ] | S2 ze=they | V2 kunnen=may@possibility-with(kunnen) | C2 giftig=poisonous | V2b zijn=be .
       clauses: 2=main
+      also: eet ze niet, want die paddenstoelen kunnen giftig zijn.
       not: kunnen giftig zijn > kunnen zijn giftig @second-verb-last / mogen giftig zijn @word-for-this-sense(kunnen,mogen) / giftig kunnen zijn @linker-between-clauses
     what-may-be.5:
       say: X@comment-first misschien=perhaps>may@possibility-with(misschien) | V bereiken=reach | S@subject-after-verb-second we=we | O de=DEFINITE haven=harbor | Xb niet=not | T voor=before:voor zonsondergang=sunset .
@@ -709,9 +749,11 @@ guessing:
         - (X V S / S V X) Xb T O
     must-or-seems.1:
       say: S u=you:u+POLITE | V bent=be | X vast=certain:vast>must-deduction@deduction-with(vast) | C heel=very trots=proud | M op=on>of uw=your:uw+POLITE dochter=daughter .
+      also: M V S X C
       not: bent vast > vast bent @verb-second / moet bent @one-verb-changes / bent vaste @word-never-changes(vast)
     must-or-seems.2:
       say: S mevrouw_Novak=ms-novak | V lijkt=seem@seeming-with(lijken) | C tevreden=satisfied | M over=about>with mijn=my vooruitgang=progress .
+      also: (S V M / M V S) C
       not: lijkt > lijkt op @word-not-needed(op) / lijkt als @word-not-needed(als) / ziet @word-for-this-sense(lijken,zien)
     must-or-seems.3:
       say: X er=PLACEHOLDER | V moet=must-deduction@deduction-with(moeten) | S een=INDEFINITE fout=mistake | P in=in deze=this berekeningen=calculation | Vb zitten=sit>exist .
@@ -797,14 +839,19 @@ obstacles:
       also:
         - L2 S2 C2 V2 , V S O X
         - S V (X O) , L2 S2 C2 V2
+        - S V , L2 S2 C2 V2 , (X O)
       not: steil was , bereikten we > was steil , bereikten we @verb-last-after(hoewel) / steil was , we bereikten @verb-first-after-clause / steil was , bereikte we @verb-agrees
     against-expectation.2:
       say: L2 hoewel=although@although-with(hoewel) | S2 ze=she | C2 getalenteerd=talented | V2 is=be , | V heeft=have | S ze=she | X niet=not | O veel=much zelfvertrouwen=confidence .
-      also: S V X O , L2 S2 C2 V2
+      also:
+        - S V X O , L2 S2 C2 V2
+        - S V , L2 S2 C2 V2 , X O
       not: hoewel > ondanks @word-for-this-sense(hoewel,ondanks) / hoeveel / zelfs @although-with(hoewel)
     against-expectation.3:
       say: S ik=i | V hou=love | O van=of mijn=my beroep=profession , | L2 hoewel=although@although-with(hoewel) | S2 het=it | T2 vaak=often | C2 stressvol=stressful | V2 is=be .
-      also: L2 S2 T2 C2 V2 , V S O
+      also:
+        - L2 S2 T2 C2 V2 , V S O
+        - S V , L2 S2 T2 C2 V2 , O
     against-expectation.4:
       say: L2 hoewel=although@although-with(hoewel) | S2 ze=they | T2 vaak=often | V2 ruziemaken=argue , | V respecteren=respect-verb | S ze=they | O elkaar=each-other .
       also: S V O , L2 S2 T2 V2
@@ -825,5 +872,5 @@ obstacles:
       say: O@fragment-alone nog=still>more één=one liedje=song , | X@aside-after-phrase alstublieft=please:alstublieft+POLITE , | L2 en=and | M2@fragment-alone een_beetje=a-little harder=loudly:hard+COMPARATIVE !
       clauses: 2=main
   questions:
-    - Waar heeft Tom er niet genoeg van? | Stoelen. | Hapjes. | Borden.
+    - Waar heeft Tom niet genoeg van? | Stoelen. | Eten. | Borden.
     - Wie wil er om middernacht nog meer muziek? | Meneer Silva. | Nina. | De studenten.

@@ -23,7 +23,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 als=if@unreal-condition-with(als) | S2 ik=i | O2 meer=more tijd=time | V2 had=have+PAST@past-form-for-unreal , | V zou=CONDITIONAL@unreal-result-with(zou) | S ik=i | O nog=still>other een=INDEFINITE taal=language | Vb leren=learn .
-      also: S V O Vb L2 S2 O2 V2
+      also:
+        - S V O Vb L2 S2 O2 V2
+        - S V , L2 S2 O2 V2 , O Vb
       not: had , zou ik > had , ik zou @verb-first-after-clause / heeft , zou ik @past-form-for-unreal / had , zouden ik @verb-agrees
     unreal-condition.2:
       say: O wat=what | V zou=CONDITIONAL@unreal-result-with(zou) | S je=you | Vb doen=do | L2 als=if | S2 je=you | C2 miljonair=millionaire | V2 was=be+PAST@past-form-for-unreal ?
@@ -31,14 +33,20 @@ imagining:
       not: miljonair was > was miljonair @verb-last-after(als) / miljonair waren @verb-agrees / miljonair zijn @past-form-for-unreal
     unreal-condition.3:
       say: L2 als=if | S2 onze=our salarissen=salary | C2 hoger=high+COMPARATIVE | V2 waren=be+PAST@past-form-for-unreal , | V zouden=CONDITIONAL@unreal-result-with(zouden) | S we=we | O een=INDEFINITE groter=big+COMPARATIVE appartement=apartment | Vb kopen=buy .
-      also: S V O Vb L2 S2 C2 V2
+      also:
+        - S V O Vb L2 S2 C2 V2
+        - S V , L2 S2 C2 V2 , O Vb
       not: kopen > te kopen @word-not-needed(te) / gekocht / koopt @verb-form-after(zouden,INFINITIVE)
     unreal-condition.4:
       say: S fietsers=cyclist | V zouden=CONDITIONAL@unreal-result-with(zouden) | X zich=REFLEXIVE | C veiliger=safe+COMPARATIVE | Vb voelen=feel | L2 als=if | S2 deze=this tunnel=tunnel | O2 betere=good+COMPARATIVE verlichting=lighting | V2 had=have+PAST .
-      also: L2 S2 O2 V2 , V S X C Vb
+      also:
+        - L2 S2 O2 V2 , V S X C Vb
+        - S V X , L2 S2 O2 V2 , C Vb
     unreal-condition.5:
       say: L2 als=if | S2 [ de=DEFINITE ] bijen=bee | V2 verdwenen=disappear+PAST@past-form-for-unreal , | V zouden=CONDITIONAL | S veel=many plantensoorten=plant+species | X niet=not | Vb overleven=survive .
-      also: S V X Vb L2 S2 V2
+      also:
+        - S V X Vb L2 S2 V2
+        - S V , L2 S2 V2 , X Vb
     making-wishes.1:
       say: S ik=i | V wou=want+PAST>wish@wish-with(wou_dat) | L2 dat=that-clause | S2 ik=i | T2 's_ochtends=in+morning | O2 meer=more energie=energy | V2 had=have+PAST@past-form-for-unreal .
       clauses: 2=O
@@ -57,10 +65,14 @@ imagining:
       also:
         - S V Vb L2 S2 (M2 O2 V2 / O2 V2 M2)
         - we zouden willen dat je deze regenboog samen met ons zag.
+        - we zouden willen dat je samen met ons deze regenboog zag.
+        - we zouden willen dat je deze regenboog samen met ons zien kon.
+        - we zouden willen dat je deze regenboog met ons samen kon zien.
       not: kon zien > kunnen zien @past-form-for-unreal / kon zag @one-verb-changes / kon te zien @word-not-needed(te)
     making-wishes.5:
       say: V zou=CONDITIONAL | S u=you:u+POLITE | T weleens=ever:weleens | Vb willen=want>wish@wish-with(zou_willen) | L2 dat=that-clause | S2 u=you:u+POLITE | P2 in=in een=INDEFINITE rustige=quiet buitenwijk=suburb | V2 woonde=live+PAST ?
       clauses: 2=O
+      also: V S T Vb L2 S2 V2 P2
     story.1:
       say: M moe=tired en=and somber=gloomy | V staat=stand>PROGRESSIVE | S Tom=tom | P in=in zijn=his hete=hot keuken=kitchen | O aardappels=potato | Vb te=INFINITIVE schillen=peel .
     story.2:
@@ -220,10 +232,12 @@ getting-things-done:
         - O V S M P Vb
     making-and-letting.3:
       say: S deze=this melodie=melody | V doet=do>CAUSATIVE@causative-with(doen) | O me=i | T altijd=always | Ob aan=on:aan>about mijn=my vrouw=wife | Vb denken=think .
-      also: S V O T Vb Ob
+      also:
+        - S V O T Vb Ob
+        - T V S O (Ob Vb)
       not: doet me > maakt me @causative-with(doen) / doet ik @form-of-word(ik,me) / me doet @verb-second
     making-and-letting.4:
-      say: V laat=let+IMPERATIVE@permission-with(laten) | O je=your hond=dog | X alsjeblieft=please | Xb niet=not | Ob op=on het=DEFINITE vloerkleed=rug | Vb kauwen=chew .
+      say: V laat=let+IMPERATIVE@permission-with(laten) | O je=your hond=dog | X [ alsjeblieft=please ] | Xb niet=not | Ob op=on het=DEFINITE vloerkleed=rug | Vb kauwen=chew .
       also:
         - (V (O X) / X , V O) Xb (Ob Vb)
         - V O Xb (Ob Vb) , X
@@ -233,6 +247,9 @@ getting-things-done:
       also:
         - (S V T O / T V S O) Ob Vb
         - S V O Ob (T Vb)
+        - Omar en Sara lieten hun dochter gisteren de taart versieren.
+        - Omar en Sara lieten gisteren hun dochter de taart versieren.
+        - gisteren lieten Omar en Sara hun dochter de taart versieren.
     story.1:
       say: S Omar=omar | V laat=CAUSATIVE | O zijn=his enige=only-adj pak=suit | Vb stomen=clean-verb:stomen | M voor=for het=DEFINITE schoolconcert=school+concert .
     story.2:
@@ -269,7 +286,9 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S de=DEFINITE soep=soup | V was=be+PAST | C zo=so-degree@degree-result-with(zo) zout=salty | L2 dat=that-clause | S2 niemand=nobody | O2 ervan=of+it | V2 kon=can+PAST | V2b eten=eat .
-      also: S V C L2 S2 O2 V2b V2
+      also:
+        - S V C L2 S2 O2 V2b V2
+        - C V S L2 S2 O2 (V2 V2b)
       not: zo zout dat > te zout dat / zo zout als @fixed-pair(zo,dat) / zo'n zout dat @word-for-this-sense(zo,zo'n)
     degree-and-result.2:
       say: S de=DEFINITE mist=fog | V was=be+PAST | C zo=so-degree@degree-result-with(zo) dicht=dense | L2 dat=that-clause | S2 we=we | O2 de=DEFINITE brug=bridge | X2 niet=not | V2 konden=can+PAST | V2b zien=see .
@@ -292,6 +311,7 @@ cause-and-effect:
       not: hoe hoger > hoe hoog @form-needed(COMPARATIVE) / de hoger / zo hoger @the-more-with(hoe,hoe)
     growing-together.3:
       say: M2@comparison-first hoe=how>LINKER@the-more-with(hoe,hoe) meer=more | S2 u=you:u+POLITE | P2 in=in uw=your:uw+POLITE ogen=eye | V2 wrijft=rub , | M@comparison-first hoe=how>LINKER meer=more | S ze=they | V@parallel-halves [ gaan=go>FUTURE ] jeuken=itch .
+      also: M2 S2 V2 P2 , M S V
     growing-together.4:
       say: O2@comparison-first hoe=how>LINKER@the-more-with(hoe,hoe) minder=less plastic=plastic | S2 we=we | V2 gebruiken=use , | M@comparison-first hoe=how>LINKER minder=less | S we=we | O het=DEFINITE milieu=environment | V@parallel-halves schaden=harm-verb .
       not: minder plastic we gebruiken > minder plastic gebruiken we @verb-last-in-subclause / weinig plastic we gebruiken @form-needed(COMPARATIVE) / we minder plastic gebruiken @comparison-first
@@ -350,6 +370,8 @@ in-what-order:
       also:
         - L2 S2 V2 , V S T O Vb
         - S V (O T) Vb L2 S2 V2
+        - O V S T Vb L2 S2 V2
+        - S V , L2 S2 V2 , O T Vb
       not: hadden we > hebben we @earlier-past-with(hadden) / we hadden @verb-first-after-clause / waren we @auxiliary-choice(repareren,hebben)
     earlier-past.4:
       say: V had=AUXILIARY+PAST@earlier-past-with(had) | S je=you | T [ al=already ] eens=ever:eens | O een=INDEFINITE microscoop=microscope | Vb gebruikt=use+PARTICIPLE | L2 voordat=before | S2 je=you | O2 biologie=biology | V2 ging=go+PAST>start studeren=study ?
@@ -379,7 +401,9 @@ in-what-order:
       not: tot het glad is > tot het is glad @verb-last-after(tot) / naar het glad is / tijdens het glad is @until-with(tot)
     time-limits.3:
       say: L2 zodra=as-soon-as@as-soon-as-with(zodra) | S2 de=DEFINITE dirigent=conductor | V2 verscheen=appear+PAST , | V begon=begin+PAST | S het=DEFINITE publiek=audience | Vb te=INFINITIVE klappen=clap .
-      also: S V Vb L2 S2 V2
+      also:
+        - S V Vb L2 S2 V2
+        - S V , L2 S2 V2 , Vb
       not: begon het publiek te > het publiek begon te @verb-first-after-clause / begon het publiek @word-needed(te) / begonnen het publiek te @verb-agrees
     time-limits.4:
       say: S we=we | V kunnen=can | X niet=not | O met=with het=DEFINITE project=project | Vb beginnen=start | L2 totdat=until:totdat@until-with(totdat) | S2 we=we | O2 de=DEFINITE betaling=payment | V2 [ hebben=AUXILIARY ] | V2b ontvangen=receive+PARTICIPLE .
@@ -387,6 +411,10 @@ in-what-order:
         - S V X (O Vb) L2 S2 O2 (V2 V2b)
         - L2 S2 O2 (V2 V2b) , V S X (O Vb)
         - we kunnen het project niet beginnen totdat we de betaling hebben ontvangen.
+        - (S V O / O V S) X Vb L2 S2 O2 (V2 V2b)
+        - we kunnen het project niet beginnen totdat we de betaling ontvangen hebben.
+        - totdat we de betaling hebben ontvangen, kunnen we het project niet beginnen.
+        - totdat we de betaling ontvangen hebben, kunnen we het project niet beginnen.
     time-limits.5:
       say: S de=DEFINITE voetgangers=pedestrian | V wachtten=wait+PAST | M geduldig=patiently | L2 tot=until@until-with(tot) | S2 het=DEFINITE stoplicht=traffic-light | C2 groen=green | V2 werd=become+PAST .
       also:
@@ -434,6 +462,8 @@ making-a-case:
       also:
         - S V C M , Cb
         - zonne-energie is niet alleen goedkoper, maar ook schoner dan steenkool.
+        - zonne-energie is niet alleen goedkoper dan steenkool, maar ook schoner.
+        - niet alleen is zonne-energie schoner, maar ook goedkoper dan steenkool.
       not: niet alleen > geen alleen @word-for-this-sense(niet,geen) / alleen niet @word-before-word(niet,alleen) / niet enig @fixed-pair(niet_alleen,maar_ook)
     adding-a-point.3:
       say: S u=you:u+POLITE | V hebt=AUXILIARY | X niet=not alleen=only@not-only-with(niet_alleen,maar_ook) | O het=DEFINITE probleem=problem | Vb vastgesteld=identify:vaststellen+PARTICIPLE , | L2 maar=but ook=also | O2 een=INDEFINITE oplossing=solution | V2@verb-after-object gevonden=find+PARTICIPLE .
@@ -441,8 +471,10 @@ making-a-case:
       also: (S V O X / X V S O) Vb , L2 O2 V2
     adding-a-point.4:
       say: S vaccins=vaccine | V beschermen=protect | O niet=not alleen=only@not-only-with(niet_alleen,maar_ook) onze=our kinderen=child , | Ob maar=but [ ook=also ] de=DEFINITE hele=whole gemeenschap=community .
+      also: niet alleen beschermen vaccins onze kinderen, maar ook de hele gemeenschap.
     adding-a-point.5:
       say: S ze=she | V is=be | C niet=not alleen=only@not-only-with(niet_alleen,maar_ook) mijn=my collega=colleague , | Cb maar=but ook=also mijn=my beste=good+SUPERLATIVE>close-adj vriendin=friend:de_vriendin .
+      also: niet alleen is ze mijn collega, maar ook mijn beste vriendin.
       not: maar ook > zonder ook / en ook @fixed-pair(niet_alleen,maar_ook) / maar te @word-for-this-sense(ook,te)
     one-or-none.1:
       say: S we=we | V kunnen=can | O de=DEFINITE conferentie=conference | Vb@second-verb-follows [ ofwel=either@either-or-with(ofwel) ] uitstellen=postpone | Vc of=or online=online houden=hold-event .
@@ -451,12 +483,23 @@ making-a-case:
         - we kunnen de conferentie ofwel online houden of uitstellen.
         - we kunnen ofwel de conferentie uitstellen of online houden.
     one-or-none.2:
-      say: S ik=i | V heb=have | O [ noch=neither@neither-nor-with(noch) ] de=DEFINITE tijd=time | Ob noch=nor de=DEFINITE energie=energy | M voor=for [ een=INDEFINITE ] ruzie=argument-quarrel .
+      say: S ik=i | V heb=have | O noch=neither@neither-nor-with(noch) de=DEFINITE tijd=time | Ob noch=nor de=DEFINITE energie=energy | M voor=for [ een=INDEFINITE ] ruzie=argument-quarrel .
       also:
         - M V S O Ob
         - S V M O Ob
         - ik heb noch de energie noch de tijd voor een ruzie.
         - ik heb noch tijd noch energie voor een ruzie.
+        - ik heb noch energie noch tijd voor een ruzie.
+        - ik heb de tijd noch de energie voor een ruzie.
+        - ik heb de energie noch de tijd voor een ruzie.
+        - ik heb tijd noch energie voor een ruzie.
+        - ik heb energie noch tijd voor een ruzie.
+        - ik heb voor een ruzie de tijd noch de energie.
+        - ik heb voor een ruzie noch tijd noch energie.
+        - voor een ruzie heb ik noch de energie noch de tijd.
+        - voor een ruzie heb ik noch tijd noch energie.
+        - voor een ruzie heb ik de tijd noch de energie.
+        - voor een ruzie heb ik tijd noch energie.
       not: noch de energie > nog de energie @word-for-this-sense(noch,nog) / of de energie @fixed-pair(noch,noch) / noch niet de energie @single-negative(noch)
     one-or-none.3:
       say: S u=you:u+POLITE | V kunt=can | O uw=your:uw+POLITE aanvraag=application | M [ ofwel=either@either-or-with(ofwel) ] online=online | Mb of=or persoonlijk=in-person | Vb indienen=submit .
@@ -466,11 +509,19 @@ making-a-case:
         - S V M Mb O Vb
         - u kunt uw aanvraag ofwel persoonlijk of online indienen.
     one-or-none.4:
-      say: S [ noch=neither@neither-nor-with(noch) ] de=DEFINITE verkoper=seller noch=nor de=DEFINITE fabrikant=manufacturer | V heeft=AUXILIARY | O op=on mijn=my klacht=complaint | Vb gereageerd=respond+PARTICIPLE>answer .
+      say: S noch=neither@neither-nor-with(noch) de=DEFINITE verkoper=seller noch=nor de=DEFINITE fabrikant=manufacturer | V heeft=AUXILIARY | O op=on mijn=my klacht=complaint | Vb gereageerd=respond+PARTICIPLE>answer .
       also:
         - S V Vb O
         - O V S Vb
         - noch de fabrikant noch de verkoper heeft op mijn klacht gereageerd.
+        - noch de fabrikant noch de verkoper heeft gereageerd op mijn klacht.
+        - op mijn klacht heeft noch de fabrikant noch de verkoper gereageerd.
+        - de verkoper noch de fabrikant heeft op mijn klacht gereageerd.
+        - de verkoper noch de fabrikant heeft gereageerd op mijn klacht.
+        - op mijn klacht heeft de verkoper noch de fabrikant gereageerd.
+        - de fabrikant noch de verkoper heeft op mijn klacht gereageerd.
+        - de fabrikant noch de verkoper heeft gereageerd op mijn klacht.
+        - verkoper noch fabrikant heeft op mijn klacht gereageerd.
       not: noch de fabrikant > nog de fabrikant @word-for-this-sense(noch,nog) / of de fabrikant / geen de fabrikant @fixed-pair(noch,noch)
     one-or-none.5:
       say: L@linker-takes-first-place(ofwel) ofwel=either@either-or-with(ofwel) | V is=be | S deze=this thermometer=thermometer | C defect=faulty , | L2@linker-takes-first-place(ofwel) ofwel=or:ofwel | V2 heb=have | S2 je=you | O2 hoge=high koorts=fever .
@@ -479,6 +530,7 @@ making-a-case:
         - L2 V2 S2 O2 , L V S C
         - ofwel deze thermometer is defect, ofwel je hebt hoge koorts.
         - ofwel is deze thermometer defect, ofwel je hebt hoge koorts.
+        - ofwel deze thermometer is defect, ofwel heb je hoge koorts.
       not: ofwel heb je > noch heb je / maar heb je @fixed-pair(ofwel,ofwel) / ofwel hebt je @form-of-word(je_hebt,heb_je)
     story.1:
       say: S Toms=tom+POSSESSIVE nieuwe=new toetje=dessert | V bevat=contain | O niet=not alleen=only perziken=peach , | Ob maar=but ook=also olijven=olive .
@@ -521,7 +573,7 @@ adding-detail:
     owner-or-place.1:
       say: S ik=i | V heb=have | O een=INDEFINITE collega=colleague | X2 van_wie=whose-link@whose-with(van_wie) | S2@subject-before-verb de=DEFINITE dochter=daughter | O2 cello=cello | V2 speelt=play-music .
       clauses: 2=in-O
-      not: van_wie > wie / van die / die @whose-with(van_wie)
+      not: van_wie > wie / dat / die @whose-with(van_wie)
     owner-or-place.2:
       say: S dit=this | V is=be | C het=DEFINITE huisje=cottage | P2 waar=where-link@where-clause-with(waar) | S2 we=we | O2 onze=our eerste=first zomer=summer | M2 samen=together | V2 doorbrachten=spend-time+PAST .
       clauses: 2=in-C
@@ -534,7 +586,9 @@ adding-detail:
     owner-or-place.4:
       say: V weet=know | S u=you:u+POLITE | O een=INDEFINITE plek=place | P2 waar=where-link@where-clause-with(waar) | S2 ik=i | O2 een=INDEFINITE scooter=scooter | V2 kan=can | V2b huren=rent-verb ?
       clauses: 2=in-O
-      also: V S O P2 S2 O2 V2b V2
+      also:
+        - V S O P2 S2 O2 V2b V2
+        - V S P2 S2 O2 (V2 V2b) ~O
       not: ik een scooter kan > kan ik een scooter / ik kan een scooter @verb-last-in-subclause / ik een scooter kunt @verb-agrees
     owner-or-place.5:
       say: S Leo=leo | V interviewde=interview-verb+PAST | O een=INDEFINITE auteur=author | S2 wiens=whose-link:wiens+MASCULINE@whose-with(wiens) eerste=first roman=novel | C2 een=INDEFINITE bestseller=bestseller | V2 werd=become+PAST .
@@ -603,6 +657,7 @@ decisions:
         - S V O Vb L2 O2 V2
         - S V , L2 O2 V2 , O Vb
         - ik heb de oude laptop gerepareerd in plaats van een nieuwe te kopen.
+        - in plaats van een nieuwe te kopen, heb ik de oude laptop gerepareerd.
       not: te kopen , heb ik > te kopen , ik heb @verb-first-after-clause / kopend , heb ik / te gekocht , heb ik @verb-form-after(te,INFINITIVE)
     action-left-out.2:
       say: S hij=he | V ondertekende=sign+PAST | O het=DEFINITE huurcontract=lease | L2 zonder=without@without-doing-with(zonder) | O2 een=INDEFINITE advocaat=lawyer | V2 te=INFINITIVE raadplegen=consult .
@@ -624,6 +679,7 @@ decisions:
       also:
         - ze schonken hun piano aan een school in plaats van hem te verkopen.
         - in plaats van hem te verkopen, schonken ze hun piano aan een school.
+        - ze schonken hun piano, in plaats van hem te verkopen, aan een school.
     preferring-an-action.1:
       say: S ik=i | V loop=walk | M liever=gladly+COMPARATIVE>prefer@preference-with(liever) | L2 dan=than dat=that-clause | S2 ik=i | O2 een=INDEFINITE overvolle=crowded bus=bus | V2 neem=take-transport .
       also: M V S L2 S2 O2 V2
@@ -636,6 +692,7 @@ decisions:
         - V S O Vb L2 M O2 V2
     preferring-an-action.3:
       say: S veel=many werknemers=employee | V werken=work | M liever=gladly+COMPARATIVE>prefer@preference-with(liever) | P thuis=at+home:thuis | L2 dan=than dat=that-clause | S2 ze=they | T2 elke=every dag=day | V2 pendelen=commute .
+      also: M V S P L2 S2 T2 V2
       not: liever thuis dan > graag thuis dan @preference-with(liever) / liever thuis naar @than-with(dan) / meer liever thuis dan @word-not-needed(meer)
     preferring-an-action.4:
       say: S we=we | V verliezen=lose | M liever=gladly+COMPARATIVE>prefer@preference-with(liever) | O geld=money | L2 dan=than dat=that-clause | S2 we=we | O2 onze=our klanten=client | V2 misleiden=deceive .
@@ -683,6 +740,7 @@ in-a-meeting:
   sentences:
     said-or-believed.1:
       say: S de=DEFINITE nieuwe=new directeur=director | V schijnt=seem:schijnen>say@hearsay-with(schijnen) | C erg=very:erg veeleisend=demanding | Vb te=INFINITIVE zijn=be .
+      also: S V C ~Vb
       not: erg veeleisend te zijn > erg veeleisend zijn @word-needed(te) / te zijn erg veeleisend @second-verb-last / erg veeleisend te is @verb-form-after(te,INFINITIVE)
     said-or-believed.2:
       say: S onze=our winst=profit | V zal=FUTURE | T volgend=next jaar=year | X naar_verwachting=expect:naar_verwachting@hearsay-with(naar_verwachting) | M aanzienlijk=significantly | Vb stijgen=rise .
@@ -692,7 +750,9 @@ in-a-meeting:
     said-or-believed.3:
       say: X er=PLACEHOLDER | V wordt=PASSIVE | Vb aangenomen=believe:aannemen+PARTICIPLE@hearsay-with(er_wordt_aangenomen) | L2 dat=that-clause | S2 een=INDEFINITE defecte=faulty kabel=cable | O2 de=DEFINITE brand=fire-blaze | V2 heeft=AUXILIARY | V2b veroorzaakt=cause+PARTICIPLE .
       clauses: 2=S
-      also: X V Vb L2 S2 O2 V2b V2
+      also:
+        - X V Vb L2 S2 O2 V2b V2
+        - Vb V L2 S2 O2 (V2 V2b) ~X
       not: er wordt aangenomen > er wordt aannemen @verb-form-after(wordt,PARTICIPLE) / er heeft aangenomen @passive-with(worden) / men wordt aangenomen @placeholder-subject(er)
     said-or-believed.4:
       say: S de=DEFINITE twee=two concerns=corporation | V bereiden=prepare>plan-verb | X naar_verluidt=report-verb:naar_verluidt@hearsay-with(naar_verluidt) | O een=INDEFINITE fusie=merger | Vb voor=prepare+PART .
@@ -702,14 +762,16 @@ in-a-meeting:
       also: X V S T Vb
       not: zal naar_schatting > naar_schatting zal @verb-second / zal na schatting / zal op schatting @fixed-expression(naar_schatting)
     recommending-and-insisting.1:
-      say: S ik=i | V raad=recommend@advice-with(aanraden) | R u=you:u+POLITE | Vb aan=recommend+PART | L2 [ om=LINKER ] | O2 een=INDEFINITE back-up=backup | O2b van=of uw=your:uw+POLITE gegevens=data | V2 te=INFINITIVE maken=make .
+      say: S ik=i | V raad=recommend@advice-with(aanraden) | R [ u=you:u+POLITE ] | Vb aan=recommend+PART | L2 [ om=LINKER ] | O2 een=INDEFINITE back-up=backup | O2b van=of uw=your:uw+POLITE gegevens=data | V2 te=INFINITIVE maken=make .
       clauses: 2=O
       also: S V R Vb L2 (O2 V2 O2b / O2b O2 V2)
       not: te maken > maken @word-needed(te) / te maakt / te gemaakt @verb-form-after(te,INFINITIVE)
     recommending-and-insisting.2:
-      say: S mevrouw_Novak=ms-novak | V staat=insist@fixed-expression(erop_staan) | Vb erop=insist+PART | L2 dat=that-clause | S2 elke=every werknemer=employee | C2 [ stipt=punctual ] op_tijd=on-time>punctual | V2 is=be .
+      say: S mevrouw_Novak=ms-novak | V staat=insist@fixed-expression(erop_staan) | Vb erop=insist+PART | L2 dat=that-clause | S2 elke=every werknemer=employee | C2 stipt=punctual op_tijd=on-time>punctual | V2 is=be .
       clauses: 2=O
-      also: mevrouw Novak staat erop dat elke werknemer stipt is.
+      also:
+        - mevrouw Novak staat erop dat elke werknemer stipt is.
+        - mevrouw Novak staat erop dat elke werknemer op tijd is.
       not: erop dat > op dat / dat / eraan dat @fixed-expression(erop_staan_dat)
     recommending-and-insisting.3:
       say: S ik=i | V stel=suggest@suggestion-with(voorstellen) | Vb voor=suggest+PART | L2 dat=that-clause | S2 we=we | O2 de=DEFINITE reclamecampagne=advertising+campaign | T2 tot=until de=DEFINITE lente=spring | V2 uitstellen=postpone .
@@ -760,6 +822,7 @@ two-sides:
       also:
         - L2 S2 C2 V2 , V S C
         - terwijl Omar een optimist is, is zijn vrouw een pessimist.
+        - zijn vrouw is een pessimist, terwijl Omar een optimist is.
       not: terwijl zijn vrouw een pessimist is > terwijl zijn vrouw is een pessimist / terwijl is zijn vrouw een pessimist @verb-last-after(terwijl) / tijdens zijn vrouw een pessimist is @word-for-this-sense(terwijl,tijdens)
     contrasting-facts.2:
       say: S ik=i | V hou=like | O van=of hedendaagse=contemporary architectuur=architecture , | L2 terwijl=whereas@whereas-with(terwijl) | S2 mijn=my oudere=old+COMPARATIVE broer=older-brother | M2 meer=more>prefer | O2 van=of middeleeuwse=medieval kastelen=castle | V2 houdt=like>prefer .
@@ -767,6 +830,7 @@ two-sides:
         - S V O , L2 S2 M2 V2 O2
         - L2 S2 M2 (O2 V2) , V S O
         - terwijl ik van hedendaagse architectuur hou, houdt mijn oudere broer meer van middeleeuwse kastelen.
+        - terwijl ik hou van hedendaagse architectuur, houdt mijn oudere broer meer van middeleeuwse kastelen.
     contrasting-facts.3:
       say: S de=DEFINITE stedelijke=urban bevolking=population | V groeit=grow , | L2 terwijl=whereas@whereas-with(terwijl) | S2 de=DEFINITE plattelandsbevolking=rural+population | V2 krimpt=shrink .
       also:
@@ -776,7 +840,10 @@ two-sides:
       not: terwijl > tijdens @word-for-this-sense(terwijl,tijdens) / tegen / tegenover @whereas-with(terwijl)
     contrasting-facts.4:
       say: S jij=you | V hebt=have | O een=INDEFINITE vast=fixed salaris=salary , | L2 terwijl=whereas@whereas-with(terwijl) | S2 mijn=my inkomen=income | T2 elke=every maand=month | V2 verandert=change-intransitive .
-      also: terwijl jij een vast salaris hebt, verandert mijn inkomen elke maand.
+      also:
+        - terwijl jij een vast salaris hebt, verandert mijn inkomen elke maand.
+        - S V O , L2 T2 S2 V2
+        - mijn inkomen verandert elke maand, terwijl jij een vast salaris hebt.
       not: mijn inkomen elke maand verandert > verandert mijn inkomen elke maand @verb-last-after(terwijl) / mijn inkomen elke maand veranderen / mijn inkomen elke maand verander @verb-agrees
     contrasting-facts.5:
       say: S uilen=owl | V jagen=hunt | T meestal=usually | Tb 's_nachts=at+night , | L2 terwijl=whereas@whereas-with(terwijl) | S2 arenden=eagle | T2 overdag=in+daytime:overdag | V2 jagen=hunt .
@@ -784,6 +851,7 @@ two-sides:
         - L2 S2 T2 V2 , V S T Tb
         - T V S Tb , L2 S2 T2 V2
         - terwijl uilen meestal 's nachts jagen, jagen arenden overdag.
+        - arenden jagen overdag, terwijl uilen meestal 's nachts jagen.
     despite-obstacles.1:
       say: M ondanks=despite@despite-with(ondanks) de=DEFINITE hevige=heavy-intense regen=rain | V liep=finish:uitlopen+PAST | S ze=she | O haar=her eerste=first marathon=marathon | Vb uit=finish:uitlopen+PART .
       also:
@@ -792,7 +860,9 @@ two-sides:
       not: ondanks > hoewel @word-for-this-sense(ondanks,hoewel) / ondanks van @word-not-needed(van) / ondanks dat @word-not-needed(dat)
     despite-obstacles.2:
       say: S ik=i | V blijf=stay>continue | Vb schrijven=write , | L2 zelfs_als=even-if@even-if-with(zelfs_als) | S2 niemand=nobody | O2 mijn=my roman=novel | V2 publiceert=publish .
-      also: L2 S2 O2 V2 , V S Vb
+      also:
+        - L2 S2 O2 V2 , V S Vb
+        - S V , L2 S2 O2 V2 , Vb
       not: mijn roman publiceert > publiceert mijn roman @verb-last-after(zelfs_als) / mijn roman niet publiceert @single-negative(niemand) / mijn roman publiceren @verb-agrees
     despite-obstacles.3:
       say: M ondanks=despite@despite-with(ondanks) zijn=his bescheiden=modest-small pensioen=pension | V helpt=help | S hij=he | O zijn=his buren=neighbor | T altijd=always | Mb ruimhartig=generously:ruimhartig .
@@ -800,17 +870,22 @@ two-sides:
         - (M V S / S V M) (O T Mb / T Mb O)
         - S V O M T Mb
         - S V (O T Mb / T Mb O) , M
+        - (M V S / S V M) T O Mb
+        - S V T O Mb , M
       not: helpt hij > hij helpt @verb-second / maar helpt hij @word-not-needed(maar) / helpen hij @verb-agrees
     despite-obstacles.4:
       say: S jullie=you-plural | V moeten=must | X je=REFLEXIVE | O aan=to:aan de=DEFINITE regels=rule | Vb houden=obey:zich_houden_aan , | L2 zelfs_als=even-if@even-if-with(zelfs_als) | S2 ze=they | C2 absurd=absurd | V2 lijken=seem .
       also:
         - S V X Vb O , L2 S2 C2 V2
         - L2 S2 C2 V2 , V S X (O Vb)
+        - S V X , L2 S2 C2 V2 , (O Vb)
     despite-obstacles.5:
       say: M ondanks=despite@despite-with(ondanks) meerdere=several tegenslagen=setback | V zijn=be | S we=we | T nog=still [ steeds=still+EMPHASIS ] | C optimistisch=optimistic | Mb over=about de=DEFINITE uitkomst=outcome .
       also:
         - S V M T C Mb
         - S V T C Mb , M
+        - (M V S / S V M) Mb T C
+        - S V T , M , C Mb
     story.1:
       say: S Nina=nina | V wil=want | O naar=to de=DEFINITE sterren=star | Vb kijken=watch , | L2 terwijl=whereas | S2 Leo=leo | P2 bij=at>next-to de=DEFINITE open_haard=fireplace | V2 wil=want blijven=stay .
     story.2:
@@ -822,7 +897,7 @@ two-sides:
       say: P op=on>at de=DEFINITE top=top | V kijkt=look | S hij=he | M door=through de=DEFINITE telescoop=telescope | L2 en=and | V2 hapt=gasp | S2 hij=he | M2 van=from>in verbazing=amazement | V2b naar_adem=gasp+PART .
       clauses: 2=main
     story.5:
-      say: T twee=two uur=hour later=later | V wil=want | S Nina=nina | M dolgraag=desperately:dolgraag | P naar=to huis=home , | L2 terwijl=whereas | S2 Leo=leo | V2 weigert=refuse | V2b te=INFINITIVE vertrekken=leave .
+      say: T twee=two uur=hour later=later | V wil=want | S Nina=nina | M dolgraag=desperately | P naar=to huis=home , | L2 terwijl=whereas | S2 Leo=leo | V2 weigert=refuse | V2b te=INFINITIVE vertrekken=leave .
   questions:
     - Wat doet Leo op weg naar boven? | Hij draagt de telescoop. | Hij zingt een lied. | Hij maakt foto's.
     - Wie wil er uiteindelijk naar huis? | Nina. | Leo. | Allebei.

@@ -31,6 +31,8 @@ emphasis:
       also:
         - L3 S3 O3 V3 , V S C S2 O2 V2
         - C S2 O2 V2 L3 S3 O3 V3 , V S
+        - S V C S2 O2 , L3 S3 O3 V3 , V2
+        - u was degene die me geruststelde toen ik de studio sluiten wilde.
       not: die me geruststelde > wie me geruststelde @word-for-this-sense(die,wie) / die geruststelde me @verb-last-in-subclause / me geruststelde @word-needed(die)
     singling-out.4:
       say: S het=it@single-out-with(het_was) | V was=be+PAST | P in=in Tokio=tokyo | L2 dat=that-clause | S2 we=we | T2 voor_het_eerst=first-time | O2 aan=on:aan een=INDEFINITE groot=large project=project | V2 samenwerkten=collaborate+PAST .
@@ -39,7 +41,12 @@ emphasis:
     singling-out.5:
       say: S het=it@single-out-with(het_is) | V is=be | C zijn=his sarcasme=sarcasm , | X@aside-after-phrase niet=not zijn=his kritiek=criticism , | S2 dat=RELATIVE@noun-gender(sarcasme,NEUTER) | O2 zijn=his collega's=colleague | V2 kwetst=offend:kwetsen .
       clauses: 2=in-C
-      also: S V C S2 O2 V2 , X
+      also:
+        - S V C S2 O2 V2 , X
+        - (C V S , X , / C , X , V S) S2 O2 V2
+        - C V S S2 O2 V2 , X
+        - zijn sarcasme, niet zijn kritiek, kwetst zijn collega's.
+        - zijn sarcasme kwetst zijn collega's, niet zijn kritiek.
     leading-up.1:
       say: O2@opener-first(wat) wat=what@lead-up-with(wat) | S2 ik=i | V2 nodig=need+PART heb=need , | V is=be | C een=INDEFINITE ruime=spacious kamer=room met=with goede=good ventilatie=ventilation .
       clauses: 2=S
@@ -52,7 +59,7 @@ emphasis:
         - O2 S2 (P2 M2-V2) , V C
         - C V O2 S2 (M2 (P2 V2) / P2 M2 V2)
     leading-up.3:
-      say: S2@opener-first(wat) wat=what@lead-up-with(wat) | R2 de=DEFINITE onderzoekers=researcher | V2 zorgen=worry-someone+PART baart=worry-someone , | V is=be | C het=DEFINITE verlies=loss van=of biodiversiteit=biodiversity in=in onze=our rivieren=river .
+      say: S2@opener-first(wat) wat=what@lead-up-with(wat) | R2 [ de=DEFINITE ] onderzoekers=researcher | V2 zorgen=worry-someone+PART baart=worry-someone , | V is=be | C het=DEFINITE verlies=loss van=of biodiversiteit=biodiversity in=in onze=our rivieren=river .
       clauses: 2=S
       also: C V S2 R2 V2
       not: wat > dat / die / welke @lead-up-with(wat)
@@ -70,6 +77,7 @@ emphasis:
       also:
         - O2 S2 T2 (V2 V2b) , V (O3 P3) V3
         - O3 P3 V3 V O2 S2 T2 (V2 V2b)
+        - O2 S2 T2 (V2 V2b) , V O3 V3 P3
     story.1:
       say: T elke=every ochtend=morning | V ontdekte=discover+PAST | S meneer_Silva=mr-silva | L2 dat=that-clause | X2@existence-with(er) er=PLACEHOLDER | T2 weer=again>other | S2 een=INDEFINITE zaailing=seedling | P2 uit=from:uit zijn=his tuin=garden | V2 was=AUXILIARY+PAST verdwenen=disappear+PARTICIPLE .
       clauses: 2=O
@@ -112,12 +120,15 @@ whatever-happens:
         - C2 S2 X2 V2 , S V R T C
         - Sara is altijd tactvol tegen haar patiënten, hoe moe ze ook is.
         - hoe moe ze ook is, Sara is altijd tactvol tegen haar patiënten.
+        - Sara is, hoe moe ze ook is, altijd tactvol tegen haar patiënten.
+        - Sara is tegen haar patiënten altijd tactvol, hoe moe ze ook is.
       not: moe Sara ook is > Sara ook moe is @opener-first(hoe) / moe is Sara ook @verb-last-in-subclause / moe Sara zelfs is @fixed-pair(hoe,ook)
     no-matter-how.2:
       say: M2@opener-first(hoezeer) hoezeer=how+much@no-matter-with(hoezeer) | S2 je=you | O2 me=i | X2@fixed-pair(hoezeer,ook) ook=also>no-matter | V2 vleit=flatter , | S ik=i | V leen=lend | R je=you | O mijn=my auto=car | X niet=not .
       also:
         - (S V R O / O V S R) X , M2 S2 O2 X2 V2
         - M2 S2 O2 X2 V2 , O V S R X
+        - (M2 S2 O2 X2 V2 , S V R X O / S V R X O , M2 S2 O2 X2 V2)
     no-matter-how.3:
       say: T2@opener-first(hoe) hoe=how@no-matter-with(hoe) vaak=often | S2 we=we | O2 het=DEFINITE balkon=balcony | X2@fixed-pair(hoe,ook) ook=also>no-matter | V2 schoonmaken=clean-verb , | S de=DEFINITE duiven=pigeon | V komen=return | T altijd=always | Vb terug=return+PART .
       also:
@@ -125,6 +136,8 @@ whatever-happens:
         - T2 S2 X2 O2 V2 , S V T Vb
         - hoe vaak we het balkon ook schoonmaken, de duiven komen toch altijd terug.
         - hoe vaak we het balkon ook schoonmaken, toch komen de duiven altijd terug.
+        - S V , T2 S2 O2 X2 V2 , T Vb
+        - de duiven komen toch altijd terug, hoe vaak we het balkon ook schoonmaken.
       not: ook > zelfs / toch / ooit @fixed-pair(hoe,ook)
     no-matter-how.4:
       say: S een=INDEFINITE journalist=journalist | V moet=must | O elk=every gerucht=rumor | Vb controleren=check , | C2@opener-first(hoe) hoe=how@no-matter-with(hoe) aannemelijk=plausible | S2 het=it | X2@fixed-pair(hoe,ook) ook=also>no-matter | V2 klinkt=sound-verb .
@@ -132,14 +145,19 @@ whatever-happens:
         - C2 S2 X2 V2 , S V O Vb
         - S V O , C2 S2 X2 V2 , Vb
         - S V O Vb , C2 X2 ~S2 ~V2
+        - (O V S Vb , C2 S2 X2 V2 / O , C2 S2 X2 V2 , V S Vb)
+        - S V O , C2 X2 , Vb ~S2 ~V2
       not: aannemelijk het ook klinkt > het ook aannemelijk klinkt @opener-first(hoe) / aannemelijk klinkt het ook / aannemelijk het klinkt ook @verb-last-in-subclause
     no-matter-how.5:
       say: C2@opener-first(hoe) hoe=how@no-matter-with(hoe) ontmoedigend=daunting | S2 de=DEFINITE taak=task | X2@fixed-pair(hoe,ook) ook=also>no-matter | V2 mag=may:mogen | V2b lijken=seem , | S deze=this vrouwen=woman | V zullen=FUTURE | O die=that>it | Vb volbrengen=finish:volbrengen .
       also:
         - C2 S2 X2 V2b V2 , S V O Vb
         - deze vrouwen zullen de taak volbrengen, hoe ontmoedigend die ook mag lijken.
+        - deze vrouwen zullen de taak volbrengen, hoe ontmoedigend die ook lijken mag.
+        - deze vrouwen zullen de taak, hoe ontmoedigend die ook mag lijken, volbrengen.
+        - hoe ontmoedigend die ook mag lijken, deze vrouwen zullen de taak volbrengen.
     covering-every-case.1:
-      say: S2@opener-first(wat) wat=whatever | X2@fixed-expression(wat_er_ook_gebeurt) er=PLACEHOLDER | P2 op=on>at het=DEFINITE werk=work-noun | X2b@fixed-pair(wat,ook) ook=whatever+PART@no-matter-with(ook) | V2 gebeurt=happen , | S je=you | V kunt=can | O me=i | T altijd=always | Vb in_vertrouwen=confide:in_vertrouwen_nemen nemen=take>confide .
+      say: S2@opener-first(wat) wat=whatever | X2@fixed-expression(wat_er_ook_gebeurt) er=PLACEHOLDER | P2 op=on>at [ het=DEFINITE ] werk=work-noun | X2b@fixed-pair(wat,ook) ook=whatever+PART@no-matter-with(ook) | V2 gebeurt=happen , | S je=you | V kunt=can | O me=i | T altijd=always | Vb in_vertrouwen=confide:in_vertrouwen_nemen nemen=take>confide .
       also:
         - S2 X2 X2b (P2 V2) , S V O T Vb
         - S V O T Vb , S2 X2 (P2 X2b V2 / X2b (P2 V2))
@@ -148,10 +166,11 @@ whatever-happens:
       also: S2 (O2 X2) (V2 V2b) , S V O Ob
       not: wie > wat @word-for-this-sense(wie,wat) / wiens @word-for-this-sense(wie,wiens) / welk @word-for-this-sense(wie,welk)
     covering-every-case.3:
-      say: S we=we | V moeten=must | O de=DEFINITE factuur=invoice | Vb betalen=pay , | L2 of=whether@whether-or-not-with(of) | S2 het=DEFINITE resultaat=result | E2 ons=we | X2 [ nu=now>PARTICLE ] | V2 bevalt=like:bevallen@liked-thing-is-subject(bevallen) | X2b of=or niet=not .
+      say: S we=we | V moeten=must | O de=DEFINITE factuur=invoice | Vb betalen=pay , | L2 of=whether@whether-or-not-with(of) | S2 het=DEFINITE resultaat=result | E2 ons=we | X2 [ nu=now>PARTICLE ] | V2 bevalt=like:bevallen@liked-thing-is-subject(bevallen) | X2b@fixed-pair(of,of_niet) of=or niet=not .
       also:
         - L2 S2 E2 X2 V2 X2b , S V O Vb
         - S V O Vb , L2 E2 S2 X2 V2 X2b
+        - L2 E2 S2 X2 V2 X2b , S V O Vb
       not: of het resultaat ons > als het resultaat ons @word-for-this-sense(of,als) / of het resultaat wij @form-of-word(wij,ons) / ofwel het resultaat ons @whether-or-not-with(of)
     covering-every-case.4:
       say: P2@opener-first(waar) waar=wherever | S2 Mia=mia | X2@fixed-pair(waar,ook) ook=wherever+PART@no-matter-with(ook) | P2b naartoe=to+DIRECTIONAL | V2 gaat=go , | S ze=she | V neemt=take:meenemen | O een=INDEFINITE schetsboek=sketchbook en=and een_paar=a-few potloden=pencil | Vb mee=take:meenemen+PART .
@@ -159,19 +178,22 @@ whatever-happens:
         - Mia neemt een schetsboek en een paar potloden mee, waar ze ook naartoe gaat.
         - waar ze ook naartoe gaat, Mia neemt een schetsboek en een paar potloden mee.
         - waar Mia ook naartoe gaat, ze neemt een paar potloden en een schetsboek mee.
+        - Mia neemt een paar potloden en een schetsboek mee, waar ze ook naartoe gaat.
+        - Mia neemt, waar ze ook naartoe gaat, een schetsboek en een paar potloden mee.
       not: Mia ook naartoe gaat > gaat Mia ook naartoe @verb-last-in-subclause / Mia ook naar gaat @form-of-word(naar,naartoe) / Mia zelfs naartoe gaat @fixed-pair(waar,ook)
     covering-every-case.5:
       say: O2@opener-first(welke) welke=whichever reisroute=itinerary | S2 u=you:u+POLITE | X2@fixed-pair(welke,ook) ook=whichever+PART@no-matter-with(ook) | V2 kiest=choose , | S u=you:u+POLITE | V brengt=spend-time | O twee=two nachten=night | P op=on het=DEFINITE schiereiland=peninsula | Vb door=spend-time+PART .
       also:
         - O2 S2 X2 V2 , S V O Vb P
         - S V O (P Vb) , O2 S2 X2 V2
+        - S V , O2 S2 X2 V2 , O (P Vb)
     story.1:
       say: S Omar=omar | V beloofde=promise+PAST | R zijn=his dochter=daughter | L2 dat=that-clause | S2 hij=he | P2 op=on>at haar=her feest=party | O2 gitaar=guitar | V2 zou=FUTURE+PAST spelen=play-music , | S3@opener-first(wat) wat=whatever | X3@fixed-pair(wat,ook) er=PLACEHOLDER ook=whatever+PART | V3 gebeurde=happen+PAST .
       clauses: 2=O 3=under-2
     story.2:
       say: T die=that dag=day | V kon=can+PAST | S hij=he | O zijn=his gitaar=guitar | X niet=not | Vb vinden=find , | M2@opener-first(hoe) hoe=how hard=hard-adv | S2 hij=he | X2@fixed-pair(hoe,ook) ook=also>no-matter | V2 zocht=search+PAST .
     story.3:
-      say: L2 of=whether | S2 je=you | X2 nu=now>PARTICLE | O2 een=INDEFINITE instrument=instrument | V2 hebt=have | X2b of=or niet=not , | S tien=ten kinderen=child | V verwachten=expect | O een=INDEFINITE concert=concert .
+      say: L2 of=whether | S2 je=you | X2 nu=now>PARTICLE | O2 een=INDEFINITE instrument=instrument | V2 hebt=have | X2b@fixed-pair(of,of_niet) of=or niet=not , | S tien=ten kinderen=child | V verwachten=expect | O een=INDEFINITE concert=concert .
     story.4:
       say: S hij=he | V deelde=hand-out+PAST | O pannen=pot en=and houten=wooden lepels=spoon | Vb uit=hand-out+PART , | L2 en=and | S2 het=DEFINITE spontane=spontaneous concert=concert | V2 was=be+PAST | C2 een=INDEFINITE fenomenaal=phenomenal succes=success .
       clauses: 2=main
@@ -222,12 +244,16 @@ hindsight:
         - L2 S2 O2 (V2 V2b) , V S T C Vb
         - als hij zijn leertijd had afgemaakt, was hij nu timmerman.
         - als hij zijn leertijd afgemaakt had, was hij nu timmerman.
+        - hij was nu timmerman als hij zijn leertijd had afgemaakt.
+        - hij was nu timmerman als hij zijn leertijd afgemaakt had.
       not: had afgemaakt > heeft afgemaakt @unreal-past-with(had) / was afgemaakt @auxiliary-choice(afmaken,hebben) / had afmaken @verb-form-after(had,PARTICIPLE)
     another-present.4:
       say: L2 als=if | S2 ze=they | O2 hun=their erfenis=inheritance | X2 niet=not | V2 hadden=AUXILIARY+PAST | V2b verkwist=squander+PARTICIPLE , | V zouden=CONDITIONAL@mixed-condition | S ze=they | O de=DEFINITE boomgaard=orchard | T nog=still | Vb bezitten=own-verb .
       also:
         - L2 S2 O2 X2 (V2 V2b) , V S (O T) Vb
         - S V (O T) Vb L2 S2 O2 X2 (V2 V2b)
+        - L2 S2 X2 O2 (V2 V2b) , V S (O T) Vb
+        - S V (O T) Vb L2 S2 X2 O2 (V2 V2b)
     another-present.5:
       say: V zou=CONDITIONAL@mixed-condition | S Sara=sara | T nu=now>today | C dokter=doctor | Vb zijn=be | L2 als=if | S2 haar=her ouders=parent | X2 niet=not | O2 zoveel=so-degree+much | V2 hadden=AUXILIARY+PAST | V2b opgeofferd=sacrifice-verb+PARTICIPLE ?
       also:
@@ -239,6 +265,7 @@ hindsight:
       also:
         - (S V O / O V S) (Vb Vc) , L2 (X2 V2 P2 / P2 V2 X2) S2
         - S V O (Vb Vc) , L2 P2 V2 S2 ~X2
+        - S V O (Vb Vc) , L2 X2 V2 S2 P2
       not: hebben opgegeten > heeft opgegeten @one-verb-changes / zijn opgegeten @auxiliary-choice(opeten,hebben) / te hebben opgegeten @word-not-needed(te)
     deducing-the-past.2:
       say: S je=your paspoort=passport | V kan=can@past-deduction-with(kan_niet) | X niet=not | Vb@second-verb-follows verlopen=expire+PARTICIPLE | Vc zijn=AUXILIARY , | L2 want=because:want | S2 je=you | V2 hebt=AUXILIARY | O2 het=it | T2 vorig=last-previous jaar=year | X2 pas=only:pas | V2b verlengd=renew+PARTICIPLE .
@@ -253,7 +280,10 @@ hindsight:
     deducing-the-past.4:
       say: S de=DEFINITE radiatoren=radiator | V zijn=be | C koud=cold , | L2 dus=so | S2 de=DEFINITE verwarming=heating | V2 moet=must-deduction@past-deduction-with(moet_zijn) | T2 's_nachts=during+night | V2b zijn=AUXILIARY | V2c uitgevallen=stop:uitvallen+PARTICIPLE .
       clauses: 2=main
-      also: S V C , (L2 (S2 V2) / S2 V2 L2) T2 (V2b V2c)
+      also:
+        - S V C , (L2 (S2 V2) / S2 V2 L2) T2 (V2b V2c)
+        - S V C , L2 (T2 V2) S2 (V2b V2c)
+        - S V C , L2 (S2 V2) (V2b V2c) T2
       not: zijn uitgevallen > hebben uitgevallen @auxiliary-choice(uitvallen,zijn) / zijn uitvallen @verb-form-after(zijn,PARTICIPLE) / te zijn uitgevallen @word-not-needed(te)
     deducing-the-past.5:
       say: S de=DEFINITE bergbeklimmers=mountaineer | V zijn=AUXILIARY | X mogelijk=possible>may@possibility-with(mogelijk) | M vanwege=because-of het=DEFINITE moeilijke=difficult terrein=terrain | Vb omgekeerd=turn-back+PARTICIPLE .
@@ -302,6 +332,10 @@ saying-it-briefly:
       also:
         - L2 O2 V2b V2 , V S O T
         - (S V O T / T V S O) , L2 O2 (V2 V2b)
+        - na elke bladzijde te hebben uitgeplozen, ondertekende mevrouw Novak eindelijk het contract.
+        - na elke bladzijde te hebben uitgeplozen, ondertekende mevrouw Novak het contract eindelijk.
+        - mevrouw Novak ondertekende het contract eindelijk, na elke bladzijde te hebben uitgeplozen.
+        - mevrouw Novak ondertekende eindelijk het contract, na elke bladzijde te hebben uitgeplozen.
       not: te hebben uitgeplozen > hebben uitgeplozen @word-needed(te) / te zijn uitgeplozen @auxiliary-choice(uitpluizen,hebben) / te hebben uitpluizen @verb-form-after(hebben,PARTICIPLE)
     act-after-act.2:
       say: V2@infinitive-first opgegroeid=grow-up+PARTICIPLE@shared-subject | P2 in=in Canada=canada , | V ben=be | S ik=i | C gewend=accustomed | O aan=to:aan lange=long , koude=cold winters=winter .
@@ -329,18 +363,24 @@ saying-it-briefly:
         - L2 T2 V2b V2 , V S T C M
         - S V , L2 T2 (V2 V2b) , T C M
         - S V T C M , L2 T2 (V2 V2b)
+        - S V T , L2 T2 (V2 V2b) , C M
+        - L2 T2 (V2 V2b) , V S T M C
     accompanying-circumstance.1:
       say: S Leo=leo | V rende=run+PAST | P over=over:over>along het=DEFINITE perron=platform , | M [ met=with@accompanying-with(met) ] zijn=his kaartje=ticket in=in één=one hand=hand geklemd=clutch:klemmen+PARTICIPLE .
       also:
         - M V S P
         - S V , M , P
         - Leo rende over het perron, met zijn kaartje geklemd in één hand.
+        - Leo rende over het perron, met in één hand zijn kaartje geklemd.
+        - Leo rende, met zijn kaartje geklemd in één hand, over het perron.
+        - met zijn kaartje geklemd in één hand rende Leo over het perron.
       not: geklemd > klemmen / klemde / klemt @form-needed(PARTICIPLE)
     accompanying-circumstance.2:
       say: S we=we | V wachtten=wait+PAST | O op=on>for de=DEFINITE laatste=last bus=bus , | S2 onze=our vingers=finger | C2 gevoelloos=numb@no-verb-be | M2 van=from>because-of de=DEFINITE kou=cold-noun .
       also:
         - S2 C2 M2 , V S O
         - S V , S2 C2 M2 , O
+        - S V O , S2 M2 C2
     accompanying-circumstance.3:
       say: S de=DEFINITE twee=two bejaarde=elderly vrienden=friend | V zaten=sit+PAST | P in=in de=DEFINITE tuin=garden , | V2@infinitive-first mijmerend=reminisce:mijmeren+PARTICIPLE@accompanying-with(mijmerend) | O2 over=about hun=their jeugd=youth .
       also:
@@ -348,6 +388,7 @@ saying-it-briefly:
         - P V S , V2 O2
         - S V (V2 O2) P
         - S V P , O2 V2
+        - O2 V2 V S P
       not: mijmerend > mijmeren / gemijmerd @accompanying-with(mijmerend) / terwijl mijmerend @word-not-needed(terwijl)
     accompanying-circumstance.4:
       say: M met=with@accompanying-with(met) toeterende=honk+PARTICIPLE auto's=car voor=in-front>outside-of mijn=my raam=window | V kan=can | S ik=i | X me=REFLEXIVE | Xb niet=not | O op=on mijn=my werk=work-noun | Vb concentreren=concentrate .
@@ -359,6 +400,7 @@ saying-it-briefly:
       also:
         - S V O , V2 O2
         - S V V2 O2 O
+        - (O2 V2 V S O / S V O2 V2 O / S V O , O2 V2)
       not: mopperend > mopperen / gemopperd @accompanying-with(mopperend) / terwijl mopperend @word-not-needed(terwijl)
     story.1:
       say: L2 na=after | O2 het=DEFINITE restaurant=restaurant | T2 voor=for de=DEFINITE nacht=night | V2 te=INFINITIVE hebben=AUXILIARY gesloten=close+PARTICIPLE , | V hoorde=hear+PAST | S Tom=tom | O iets=something | Vb ritselen=rustle | P tussen=between>among de=DEFINITE dozen=box .
@@ -402,7 +444,7 @@ reports:
         - het restaureren van de oude brug zal minstens twee jaar duren.
       not: de restauratie van > de restaureren van @action-as-noun-with(-atie) / het restauratie van @noun-gender(restauratie,COMMON_GENDER) / de restauratie @word-needed(van)
     naming-an-action.2:
-      say: S de=DEFINITE sloop=demolition@action-as-noun-with(de_sloop) van=of het=DEFINITE theater=theater | V lokte=provoke+PAST | O een=INDEFINITE golf=wave van=of klachten=complaint | M van=from buurtbewoners=local+resident | Vb uit=provoke+PART .
+      say: S de=DEFINITE sloop=demolition@action-as-noun-with(de_sloop) van=of het=DEFINITE theater=theater | V lokte=provoke+PAST | O een=INDEFINITE golf=wave [ van=of ] klachten=complaint | M van=from buurtbewoners=local+resident | Vb uit=provoke+PART .
       also: S V O Vb M
     naming-an-action.3:
       say: S regelmatige=regular inspectie=inspection@action-as-noun-with(inspectie) van=of de=DEFINITE apparatuur=equipment | V verkleint=reduce:verkleinen | O de=DEFINITE kans=likelihood:de_kans op=on>of een=INDEFINITE ongeluk=accident | M aanzienlijk=substantially .
@@ -444,11 +486,12 @@ reports:
       also:
         - S V (M C)
         - het verschil qua kosten tussen de twee opties is verwaarloosbaar.
+        - S M V C
     story.1:
       say: P uit=from:uit Nina's=nina+POSSESSIVE rapport=report | V bleek=turn-out+PAST>show | L2 dat=that-clause | S2 de=DEFINITE verwijdering=removal van=of wilde=wild begroeiing=vegetation | C2 schadelijk=detrimental | V2 was=be+PAST | M2 voor=for>to de=DEFINITE bijen=bee in=in de=DEFINITE stad=town .
       clauses: 2=S
     story.2:
-      say: M gezien=in-view-of deze=this resultaten=result | V adviseer=recommend:adviseren | S ik=i | O de=DEFINITE aanleg=create:aanleggen+VERBAL_NOUN van=of een=INDEFINITE weide=meadow | P2 waar=where-link | S2 veldbloemen=wildflower | V2 kunnen=can gedijen=flourish:gedijen .
+      say: M gezien=in-view-of deze=this resultaten=result | V adviseer=recommend:adviseren | S ik=i | O de=DEFINITE aanleg=create:aanleggen+VERBAL_NOUN van=of een=INDEFINITE weide=meadow | P2 waar=where-link | S2 veldbloemen=wildflower | V2 kunnen=can gedijen=flourish .
       clauses: 2=in-O
     story.3:
       say: M wegens=owing-to financiële=financial beperkingen=constraint | V kon=can+PAST | S de=DEFINITE gemeente=town:de_gemeente | X alleen=only | O een=INDEFINITE prijs=prize | Vb uitloven=offer:uitloven | Mb@long-phrase-last voor=for de=DEFINITE tuin=garden met=with de=DEFINITE meeste=most bijen=bee .
@@ -487,7 +530,9 @@ careful-claims:
         - mensen met een zittend beroep hebben nogal eens last van vermoeidheid en rugpijn.
     tendencies-and-appearances.2:
       say: S het=DEFINITE nieuwe=new medicijn=medicine | V lijkt=seem@seeming-with(lijken) | O [ de=DEFINITE ] pijn=pain | Vb te=INFINITIVE verlichten=alleviate | L2 zonder=without | O2 ernstige=serious bijwerkingen=side-effect | V2 [ te=INFINITIVE veroorzaken=cause ] .
-      also: L2 O2 V2 V S O Vb
+      also:
+        - L2 O2 V2 V S O Vb
+        - S V (O L2-O2-V2) Vb
       not: te verlichten > verlichten @word-needed(te) / om te verlichten @word-not-needed(om) / te verlicht @verb-form-after(te,INFINITIVE)
     tendencies-and-appearances.3:
       say: S ik=i | V ben=be | C geneigd=tend:geneigd_zijn@tendency-with(geneigd) | L2 [ om=LINKER ] | O2 op=on mijn=my intuïtie=intuition | V2 te=INFINITIVE vertrouwen=trust | L3 als=when-link:als | S3 ik=i | M3 snel=quickly | V3 moet=must | V3b beslissen=decide:beslissen .
@@ -495,24 +540,36 @@ careful-claims:
       also:
         - S V C L2 (O2 V2) L3 S3 M3 (V3 V3b)
         - L3 S3 M3 (V3 V3b) , V S C L2 (O2 V2)
+        - S V , L3 S3 M3 (V3 V3b) , C L2 (O2 V2)
+        - ik ben geneigd om mijn intuïtie te vertrouwen als ik snel moet beslissen.
+        - ik ben geneigd om mijn intuïtie te vertrouwen als ik snel beslissen moet.
+        - als ik snel moet beslissen, ben ik geneigd om mijn intuïtie te vertrouwen.
+        - als ik snel beslissen moet, ben ik geneigd om mijn intuïtie te vertrouwen.
       not: ben geneigd > heb geneigd / ben neiging / word geneigd @fixed-expression(geneigd_zijn)
     tendencies-and-appearances.4:
-      say: S dit=this schilderij=painting | V lijkt=seem@seeming-with(lijken) | O een=INDEFINITE boerenfamilie=peasant+family | Vb af=portray:afbeelden+PART te=INFINITIVE beelden=portray:afbeelden | S2 die=RELATIVE | P2 van=from het=DEFINITE land=field:het_land | V2 terugkeert=return:terugkeren .
+      say: S dit=this schilderij=painting | V lijkt=seem@seeming-with(lijken) | O een=INDEFINITE boerenfamilie=peasant+family | Vb af=portray+PART te=INFINITIVE beelden=portray | S2 die=RELATIVE | P2 van=from het=DEFINITE land=field:het_land | V2 terugkeert=return:terugkeren .
       clauses: 2=in-O
       also: S V O (Vb S2-(P2 V2))
       not: af te beelden > te afbeelden @word-before-word(af,te) / afbeelden @word-needed(te) / af te beeldt @verb-form-after(te,INFINITIVE)
     tendencies-and-appearances.5:
-      say: S studenten=student | V gaan=go | M eerder=earlier>more+likely@tendency-with(eerder) | Vb dagdromen=daydream | L2 als=when-link:als | S2 de=DEFINITE lessen=lesson | C2 lang=long en=and eentonig=monotonous | V2 zijn=be .
+      say: S studenten=student | V gaan=go | M eerder=earlier>more+likely@tendency-with(eerder) | Vb dagdromen=daydream | L2 als=when-link:als | S2 [ de=DEFINITE ] lessen=lesson | C2 lang=long en=and eentonig=monotonous | V2 zijn=be .
       also:
         - L2 S2 C2 V2 , V S M Vb
         - studenten gaan eerder dagdromen als de lessen eentonig en lang zijn.
+        - als de lessen eentonig en lang zijn, gaan studenten eerder dagdromen.
+        - studenten dagdromen eerder als de lessen lang en eentonig zijn.
+        - studenten dagdromen eerder als de lessen eentonig en lang zijn.
+        - als de lessen lang en eentonig zijn, dagdromen studenten eerder.
+        - als de lessen eentonig en lang zijn, dagdromen studenten eerder.
     partial-denial.1:
       say: S dure=expensive materialen=material | V zijn=be | X niet=not per_se=necessarily@partial-denial-with(niet_per_se) | C duurzamer=durable+COMPARATIVE | M dan=than goedkope=cheap .
-      not: niet per_se > per_se niet @word-before-word(niet,per_se) / geen per_se @word-for-this-sense(niet,geen) / niet nodig @partial-denial-with(niet_per_se)
+      not: zijn niet per_se > niet per_se zijn @verb-second / zijn geen per_se @word-for-this-sense(niet,geen) / zijn niet nodig @partial-denial-with(niet_per_se)
     partial-denial.2:
       say: S het=it | V is=be | X niet=not@partial-denial-with(het_is_niet_dat) [ zo=thus ] | L2 dat=that-clause | S2 ik=i | C2 cynisch=cynical | V2 ben=be ; | S3 ik=i | V3 heb=need | X3 gewoon=simply | O3 geloofwaardig=credible bewijs=evidence | V3b nodig=need+PART .
       clauses: 2=C 3=main
-      also: S3 V3 X3 O3 V3b ; S V X L2 S2 C2 V2
+      also:
+        - S3 V3 X3 O3 V3b ; S V X L2 S2 C2 V2
+        - ik ben niet cynisch; ik heb gewoon geloofwaardig bewijs nodig.
     partial-denial.3:
       say: X niet=not@partial-denial-with(niet_alles) | S alles=everything | O2 wat=RELATIVE | S2 een=INDEFINITE bedrijf=company | M2 wettelijk=legally | V2 mag=may-allowed>can | V2b [ doen=do ] , | V is=be | C ethisch=ethical .
       clauses: 2=in-S
@@ -524,6 +581,9 @@ careful-claims:
       also:
         - S V X Xb C L2 S2 O2 V2
         - we zijn niet helemaal overtuigd dat de voordelen opwegen tegen de nadelen.
+        - we zijn niet helemaal overtuigd dat de voordelen tegen de nadelen opwegen.
+        - we zijn er niet helemaal overtuigd van dat de voordelen opwegen tegen de nadelen.
+        - we zijn er niet helemaal overtuigd van dat de voordelen tegen de nadelen opwegen.
     partial-denial.5:
       say: S de=DEFINITE meest=most deskundige=knowledgeable experts=expert:de_expert | V zijn=be | X niet=not@partial-denial-with(niet_altijd) | T altijd=always | C de=DEFINITE beste=good+SUPERLATIVE leraren=teacher .
       also: X T V S C
@@ -566,16 +626,20 @@ negotiating:
       also: L2 S2 O2 V2 , V S O
       not: dat u de leidingen repareert > u de leidingen repareert @word-needed(dat) / dat u repareert de leidingen @verb-last-after(dat) / dat u de leidingen repareren @verb-agrees
     setting-terms.2:
-      say: S ik=i | V ruil=swap | O mijn=my dienst=shift | M met=with je=you , | L2 mits=provided-that@provided-with(mits) | S2 je=you | O2 het=it | T2 van_tevoren=beforehand | R2 aan=to:aan de=DEFINITE manager=manager | V2 vertelt=tell .
+      say: S ik=i | V ruil=swap | O [ mijn=my ] dienst=shift | M met=with je=you , | L2 mits=provided-that@provided-with(mits) | S2 je=you | O2 het=it | T2 van_tevoren=beforehand | R2 aan=to:aan de=DEFINITE manager=manager | V2 vertelt=tell .
       also:
         - S V O M , L2 S2 O2 (T2-V2 R2)
         - L2 S2 O2 (T2 (R2 V2) / R2 T2 V2) , V S O M
         - ik ruil mijn dienst met je, mits je het de manager van tevoren vertelt.
+        - S V M O , L2 S2 O2 (T2 (R2 V2) / R2 T2 V2)
+        - ik ruil mijn dienst met je, mits je het van tevoren de manager vertelt.
+        - mits je het de manager van tevoren vertelt, ruil ik mijn dienst met je.
     setting-terms.3:
       say: S bezoekers=visitor | V mogen=may-allowed | O het=DEFINITE laboratorium=laboratory | Vb betreden=enter:betreden , | L2 mits=provided-that>on-condition-that@provided-with(mits) | S2 ze=they | O2 de=DEFINITE veiligheidsregels=safety+rule | V2 naleven=comply .
       also:
         - L2 S2 O2 V2 , V S O Vb
         - S V , L2 S2 O2 V2 , O Vb
+        - mits bezoekers de veiligheidsregels naleven, mogen ze het laboratorium betreden.
       not: ze de veiligheidsregels naleven > ze leven de veiligheidsregels na / ze naleven de veiligheidsregels @verb-last-after(mits) / ze de veiligheidsregels na te leven @word-not-needed(te)
     setting-terms.4:
       say: S ze=she | V liet=bequeath+PAST | O haar=her huis=house | Vb na=bequeath+PART | R aan=to:aan de=DEFINITE stad=town , | L2 op_voorwaarde=on-condition-that@provided-with(op_voorwaarde_dat) dat=that-clause | S2 het=it | C2 een=INDEFINITE bibliotheek=library | V2 zou=FUTURE+PAST worden=become .
@@ -583,20 +647,24 @@ negotiating:
         - S V O R Vb , L2 S2 C2 V2
         - L2 S2 C2 V2 , V S O (Vb R)
         - ze liet de stad haar huis na, op voorwaarde dat het een bibliotheek zou worden.
+        - (S V R O Vb / O V S (Vb R)) , L2 S2 C2 V2
+        - ze liet haar huis na aan de stad, op voorwaarde dat het een bibliotheek worden zou.
     setting-terms.5:
       say: S de=DEFINITE bank=bank | V financiert=finance-verb | O het=DEFINITE project=project , | L2 mits=provided-that@provided-with(mits) | S2 een=INDEFINITE ervaren=experienced ingenieur=engineer | O2 erop=on+it | V2 toeziet=oversee .
       also: L2 S2 O2 V2 , V S O
       not: mits > mits van @word-not-needed(van) / met / voorwaarde @provided-with(mits)
     taking-precautions.1:
       say: V bewaar=keep:bewaren+IMPERATIVE | O een=INDEFINITE kopie=copy:de_kopie van=of de=DEFINITE overeenkomst=agreement , | L2 voor_het_geval=in-case@in-case-with(voor_het_geval) [ dat=that-clause ] | S2 de=DEFINITE aannemer=contractor | V2 van_gedachten=change-mind+PART verandert=change-mind .
-      also: L2 S2 V2 , V O
+      also:
+        - L2 S2 V2 , V O
+        - bewaar van de overeenkomst een kopie, voor het geval dat de aannemer van gedachten verandert.
     taking-precautions.2:
-      say: S we=we | V moeten=must | O de=DEFINITE boeking=booking | T vandaag=today | Vb bevestigen=confirm , | L2@linker-takes-first-place(anders) anders=otherwise@otherwise-with(anders) | V2 verliezen=forfeit | S2 we=we | O2 onze=our aanbetaling=deposit:de_aanbetaling .
+      say: S we=we | V moeten=must | O de=DEFINITE boeking=booking | T vandaag=today | Vb bevestigen=confirm , | L2@linker-takes-first-place(anders) anders=otherwise@otherwise-with(anders) | V2 verliezen=forfeit | S2 we=we | O2 onze=our aanbetaling=deposit .
       clauses: 2=main
       also: (S V T O / T V S O / O V S T) Vb , L2 V2 S2 O2
       not: anders verliezen we > anders we verliezen @linker-takes-first-place(anders) / ander verliezen we / andere verliezen we @otherwise-with(anders)
     taking-precautions.3:
-      say: S ik=i | V heb=AUXILIARY | O een_paar=a-few stalen=sample:het_staal | Vb meegebracht=bring:meebrengen+PARTICIPLE , | L2 voor_het_geval=in-case@in-case-with(voor_het_geval) [ dat=that-clause ] | S2 de=DEFINITE klanten=client | O2 de=DEFINITE kleuren=color | V2 willen=want | V2b vergelijken=compare .
+      say: S ik=i | V heb=AUXILIARY | O een_paar=a-few stalen=sample:het_staal | Vb meegebracht=bring:meebrengen+PARTICIPLE , | L2 voor_het_geval=in-case@in-case-with(voor_het_geval) [ dat=that-clause ] | S2 [ de=DEFINITE ] klanten=client | O2 [ de=DEFINITE ] kleuren=color | V2 willen=want | V2b vergelijken=compare .
       also:
         - S V O Vb , L2 S2 O2 V2b V2
         - L2 S2 O2 (V2 V2b) , V S O Vb
@@ -609,7 +677,10 @@ negotiating:
     taking-precautions.5:
       say: V formuleer=formulate+IMPERATIVE | O uw=your:uw+POLITE eisen=requirement | X [ alstublieft=please:alstublieft+POLITE ] | M duidelijk=clearly , | L2@linker-takes-first-place(anders) anders=otherwise@otherwise-with(anders) | V2 ontstaan=arise>exist | X2 er=PLACEHOLDER | T2 vanaf=from:vanaf het=DEFINITE begin=outset | S2 misverstanden=misunderstanding .
       clauses: 2=main
-      also: (V (O X) M / X , V O M / V X M O) , L2 V2 X2 (T2 S2)
+      also:
+        - (V (O X) M / X , V O M / V X M O) , L2 V2 X2 (T2 S2)
+        - V O M , X , L2 V2 X2 (T2 S2)
+        - (V (O X) M / X , V O M / V X M O) , L2 V2 T2 S2 ~X2
     story.1:
       say: S Mia=mia | V wilde=want+PAST | O de=DEFINITE lege=empty werkplaats=workshop van=of meneer_Silva=mr-silva | Vb huren=rent-verb , | L2 maar=but | V2 vreesde=fear-verb+PAST | L3 dat=that-clause | S3 de=DEFINITE huur=rent-noun>price | C3 onbetaalbaar=prohibitive | V3 zou=FUTURE+PAST zijn=be .
       clauses: 2=main 3=O2
@@ -646,11 +717,15 @@ drama:
     instant-succession.1:
       say: T nauwelijks=no-sooner@as-soon-as-with(nauwelijks) | V waren=AUXILIARY+PAST | S we=we | P in=into de=DEFINITE kano=canoe | Vb gestapt=step-verb+PARTICIPLE>climb | L2 of=or>than@fixed-pair(nauwelijks,of) | S2 hij=he>it | V2 begon=begin+PAST | V2b te=INFINITIVE zinken=sink-verb .
       clauses: 2=main
-      also: S V T P Vb L2 S2 V2 V2b
+      also:
+        - S V T P Vb L2 S2 V2 V2b
+        - nauwelijks waren we de kano in gestapt of hij begon te zinken.
+        - we waren nauwelijks de kano in gestapt of hij begon te zinken.
       not: of hij begon > dan hij begon / als hij begon @fixed-pair(nauwelijks,of) / of begon hij @linker-between-clauses
     instant-succession.2:
       say: S de=DEFINITE storm=storm | V had=AUXILIARY+PAST | O de=DEFINITE stad=town | T nog=yet>no-sooner niet=not@as-soon-as-with(nog_niet) | Vb bereikt=reach+PARTICIPLE | L2 of=or>than@fixed-pair(nog_niet,of) | S2 de=DEFINITE lampen=light-lamp | V2 begonnen=begin+PAST | V2b te=INFINITIVE flikkeren=flicker .
       clauses: 2=main
+      also: (S V T / T V S) O Vb L2 S2 V2 V2b
     instant-succession.3:
       say: T nauwelijks=hardly@as-soon-as-with(nauwelijks) | V had=AUXILIARY+PAST | S ik=i | O het=DEFINITE hek=gate:het_hek | Vb geopend=open+PARTICIPLE | L2 of=or>when-link@fixed-pair(nauwelijks,of) | S2 een=INDEFINITE woeste=ferocious gans=goose | V2 viel=attack+PAST | O2 me=i | V2b aan=attack+PART .
       clauses: 2=main
@@ -681,9 +756,14 @@ drama:
         - we zagen het silhouet van het kasteel niet tot de mist optrok.
       not: pas toen > niet tot @only-after-with(pas) / pas als @word-for-this-sense(toen,als) / pas dan @word-for-this-sense(toen,dan)
     not-until-then.3:
-      say: T pas=only:pas@only-after-with(pas) na=after een=INDEFINITE lang=long onderzoek=investigation | V gaf=admit+PAST | S de=DEFINITE directeur=director | Vb toe=admit+PART | O2 smeergeld=bribe | V2 te=INFINITIVE hebben=AUXILIARY | V2b aangenomen=take:aannemen+PARTICIPLE .
+      say: T pas=only:pas@only-after-with(pas) na=after [ een=INDEFINITE ] lang=long onderzoek=investigation | V gaf=admit+PAST | S de=DEFINITE directeur=director | Vb toe=admit+PART | O2 smeergeld=bribe | V2 te=INFINITIVE hebben=AUXILIARY | V2b aangenomen=take:aannemen+PARTICIPLE .
       clauses: 2=O
-      also: (T V S / S V T) Vb O2 (V2 V2b)
+      also:
+        - (T V S / S V T) Vb O2 (V2 V2b)
+        - na een lang onderzoek gaf de directeur pas toe smeergeld te hebben aangenomen.
+        - na een lang onderzoek gaf de directeur pas toe smeergeld aangenomen te hebben.
+        - de directeur gaf na een lang onderzoek pas toe smeergeld te hebben aangenomen.
+        - de directeur gaf na een lang onderzoek pas toe smeergeld aangenomen te hebben.
     not-until-then.4:
       say: S deze=this zaden=seed | V ontkiemen=sprout | X pas=only:pas>not+until@only-after-with(pas) | L2 als=when-link:als | S2 de=DEFINITE grond=soil | C2 warm=warm genoeg=enough | V2 is=be .
       also:
@@ -745,7 +825,7 @@ likeness:
       say: S de=DEFINITE oude=old wasmachine=washing-machine | V dreunt=rumble:dreunen | L2 alsof=as-if@as-if-with(alsof) | X2@existence-with(er) [ er=PLACEHOLDER ] | S2 een=INDEFINITE trein=train | P2 door=through de=DEFINITE keuken=kitchen | V2 rijdt=drive>pass .
       also: S V L2 X2 S2 V2 P2
     imagined-likeness.5:
-      say: S we=we | V gebruiken=use | O water=water | L2 alsof=as-if@as-if-with(alsof) | S2 de=DEFINITE hulpbronnen=resource:de_hulpbron van=of onze=our planeet=planet | C2 onbeperkt=limitless | V2 zijn=be .
+      say: S we=we | V gebruiken=use | O water=water | L2 alsof=as-if@as-if-with(alsof) | S2 de=DEFINITE hulpbronnen=resource van=of onze=our planeet=planet | C2 onbeperkt=limitless | V2 zijn=be .
       not: onbeperkt zijn > zijn onbeperkt @verb-last-after(alsof) / onbeperkt is @verb-agrees / onbeperkt te zijn @word-not-needed(te)
     drawing-a-parallel.1:
       say: L2 zoals=just-as:zoals@just-as-with(zoals) | S2 een=INDEFINITE hardloper=runner | O2 uithoudingsvermogen=stamina | V2 nodig=need+PART heeft=need , | L@correlative-opens-main(zo) [ zo=thus ] | V heeft=need | S een=INDEFINITE schrijver=writer | O geduld=patience | Vb nodig=need+PART .
@@ -753,7 +833,13 @@ likeness:
       not: zo heeft een schrijver > zo een schrijver heeft @verb-second / dus heeft een schrijver / als heeft een schrijver @fixed-pair(zoals,zo)
     drawing-a-parallel.2:
       say: L2 zoals=just-as:zoals@just-as-with(zoals) | S2 een=INDEFINITE lied=song | O2 herinneringen=memory-recollection | V2 kan=can oproepen=evoke , | L@correlative-opens-main(zo) [ zo=thus ] | V kan=can | S een=INDEFINITE bekende=familiar geur=smell-noun | O dat=that@stand-in-word(dat) | X ook=also .
-      also: L2 S2 O2 V2 , L V X S O
+      also:
+        - L2 S2 O2 V2 , L V X S O
+        - zoals een lied herinneringen oproepen kan, zo kan een bekende geur dat ook.
+        - een bekende geur kan herinneringen oproepen, zoals een lied dat ook kan.
+        - een bekende geur kan herinneringen oproepen, zoals een lied dat kan.
+        - een bekende geur kan ook herinneringen oproepen, zoals een lied dat kan.
+        - zoals een lied dat kan, zo kan ook een bekende geur herinneringen oproepen.
     drawing-a-parallel.3:
       say: L2 zoals=just-as:zoals@just-as-with(zoals) | S2 parasieten=parasite | O2 een=INDEFINITE boom=tree | V2 verzwakken=weaken , | L@correlative-opens-main(zo) [ zo=thus ] | V verzwakt=weaken | S bedrog=deceit | O een=INDEFINITE vriendschap=friendship .
       also: S V O , L2 S2 O2 V2
@@ -769,6 +855,7 @@ likeness:
       also:
         - (S V M (C O) / S V C O M / M V S (C O)) , L2 S2 (C2 (V2 O2) / O2 C2 V2)
         - L2 S2 (C2 (V2 O2) / O2 C2 V2) , V S (M (C O) / C O M)
+        - (S V M (C O) / S V C O M / M V S (C O)) , L2 S2 O2 ~C2 ~V2
     story.1:
       say: S Toms=tom+POSSESSIVE nieuwe=new leerling=apprentice | V staarde=stare+PAST | O naar=to>at haar=her aangebrande=burn-intransitive+PARTICIPLE>burn saus=sauce | L2 alsof=as-if | S2 de=DEFINITE wereld=world | V2 was=AUXILIARY+PAST vergaan=end-verb:vergaan+PARTICIPLE .
     story.2:
@@ -815,10 +902,13 @@ degrees:
         - S V O O2 V2 , L3 O3 ~L2
     even-less-likely.3:
       say: S we=we | V kunnen=can | X ons=REFLEXIVE | O geen=none>not appartement=apartment in=in een=INDEFINITE buitenwijk=suburb>suburban | Vb veroorloven=afford , | L2 laat_staan=let-alone@let-alone-with(laat_staan) | O2@repeat-left-out een=INDEFINITE huis=house aan=on:aan het=DEFINITE water=water>waterfront .
+      also: we kunnen ons geen appartement veroorloven in een buitenwijk, laat staan een huis aan het water.
       not: laat_staan een huis > laat_staan geen huis @single-negative(geen) / laat_staan niet een huis @word-not-needed(niet) / laat_alleen een huis @fixed-expression(laat_staan)
     even-less-likely.4:
       say: S zelfs=even een=INDEFINITE professional=professional-noun | V zou=CONDITIONAL | X niet=not | M met=with zo'n=such precisie=precision | Vb kunnen=can werken=work , | L2 laat_staan=let-alone@let-alone-with(laat_staan) | S2@repeat-left-out een=INDEFINITE amateur=amateur .
-      also: S V X Vb M , L2 S2
+      also:
+        - S V X Vb M , L2 S2
+        - (S V M / M V S) X Vb , L2 S2
     even-less-likely.5:
       say: S hij=he | V toonde=show:tonen+PAST | T nooit=never | O [ enig=any ] berouw=remorse , | L2 laat_staan=let-alone@let-alone-with(laat_staan) dat=that-clause | S2 hij=he | X2 zich=REFLEXIVE | M2 voor=for zijn=his onvergeeflijke=inexcusable gedrag=behavior | V2 verontschuldigde=apologize+PAST .
       also: (S V T / T V S) O , L2 S2 X2 (M2 V2)
@@ -835,6 +925,7 @@ degrees:
       also:
         - S V O X M , L2 O2 V2
         - L2 O2 V2 , V S X O M
+        - S V , L2 O2 V2 , O X M
     correcting-an-impression.4:
       say: S haar=her succes=success | V komt=come | M niet=not zozeer=so-degree+much@not-so-much-with(niet_zozeer) door=by>from geluk=luck | Mb als=as [ wel=CONTRAST ] door=by>from plichtsgetrouw=conscientious werk=work-noun .
       not: zozeer > zeer / zo'n / zoals @fixed-pair(niet_zozeer,als_wel)
@@ -843,11 +934,11 @@ degrees:
       clauses: 2=main
       also: "S V C : S2 V2 O2 M2 V2b"
     story.1:
-      say: T voor=before:voor haar=her eerste=first openbare=public lezing=lecture:de_lezing | V kon=can+PAST | S Nina=nina | X zich=REFLEXIVE | Xb niet=not | Vb ontspannen=relax , | L2 laat_staan=let-alone | V2 slapen=sleep+INFINITIVE .
+      say: T voor=before:voor haar=her eerste=first openbare=public lezing=lecture | V kon=can+PAST | S Nina=nina | X zich=REFLEXIVE | Xb niet=not | Vb ontspannen=relax , | L2 laat_staan=let-alone | V2 slapen=sleep+INFINITIVE .
     story.2:
       say: S ik=i | V ben=be | X niet=not zozeer=so-degree+much | C bang=afraid | M voor=for>of het=DEFINITE spreken=speak | Mb als=as wel=CONTRAST voor=for>of de=DEFINITE vragen=question van=of die=that excentrieke=eccentric professor=professor .
     story.3:
-      say: X@comment-first tot=to:tot haar=her ontzetting=dismay | V zat=sit+PAST>PROGRESSIVE | S de=DEFINITE professor=professor | T de=DEFINITE hele=whole>throughout lezing=lecture:de_lezing | Vb te=INFINITIVE fronsen=frown , | L2 en=and | T2 daarna=then:daarna | V2 stak=raise:opsteken+PAST | S2 hij=he | O2 zijn=his hand=hand | V2b op=raise:opsteken+PART .
+      say: X@comment-first tot=to:tot haar=her ontzetting=dismay | V zat=sit+PAST>PROGRESSIVE | S de=DEFINITE professor=professor | T de=DEFINITE hele=whole>throughout lezing=lecture | Vb te=INFINITIVE fronsen=frown , | L2 en=and | T2 daarna=then:daarna | V2 stak=raise:opsteken+PAST | S2 hij=he | O2 zijn=his hand=hand | V2b op=raise:opsteken+PART .
       clauses: 2=main
     story.4:
       say: L2 in_plaats_van=instead-of>far-from | O2 haar=her onderzoek=research | V2 te=INFINITIVE bekritiseren=criticize , | V noemde=call-name+PAST | S hij=he | O het=it | X juist=precisely>CONTRAST | C scherpzinnig=insightful | L3 en=and | V3 bood=offer+PAST | S3 hij=he | V3b aan=offer+PART | V4 samen=collaborate+PART te=INFINITIVE werken=collaborate .

@@ -116,30 +116,44 @@ speeches:
         - O V S (Ob Vb) L2 S2 O2 (V2 O3-S3-(V3 V3b))
         - L2 S2 O2 (V2 O3-S3-(V3 V3b)) , O V S (Ob Vb)
     rhetorical-question.3:
-      say: O wat=what | V heb=have>use-benefit@fixed-expression(wat_heb_je_aan) | S je=you>one-general | Ob aan=to:aan [ een=INDEFINITE ] groot=great-degree talent=talent | M zonder=without de=DEFINITE vasthoudendheid=tenacity | L2 om=LINKER | O2 het=DEFINITE werk=work-noun | V2 af=finish+PART te=INFINITIVE maken=finish ?
+      say: O wat=what | V heb=have>use-benefit@fixed-expression(wat_heb_je_aan) | S je=you>one-general | Ob aan=to:aan [ een=INDEFINITE ] groot=great-degree talent=talent | M zonder=without de=DEFINITE vasthoudendheid=tenacity | L2 [ om=LINKER ] | O2 het=DEFINITE werk=work-noun | V2 af=finish+PART te=INFINITIVE maken=finish ?
       clauses: 2=in-M
       not: aan > van / op / tot @fixed-expression(wat_heb_je_aan)
       notes: rhetorical-question
     rhetorical-question.4:
-      say: M hoe=how@rhetorical-question | V zou=CONDITIONAL | S ik=i | O zulk=such:zulk harteloos=callous gedrag=behavior | Vb kunnen=can goedpraten=condone | L2 en=and | O2 mezelf=self:mezelf | X2 [ toch=nevertheless ] nog=still | C2 arts=doctor:de_arts | V2@verb-after-object noemen=call-name ?
+      say: M hoe=how@rhetorical-question | V zou=CONDITIONAL | S ik=i | O zulk=such:zulk harteloos=callous gedrag=behavior | Vb kunnen=can goedpraten=condone | L2 en=and | O2 mezelf=self:mezelf | X2 [ toch=nevertheless ] [ nog=still ] | C2 arts=doctor:de_arts | V2@verb-after-object noemen=call-name ?
       clauses: 2=main
-      also: M V S O Vb L2 X2 O2 C2 V2
+      also:
+        - M V S O Vb L2 X2 O2 C2 V2
+        - hoe zou ik zulk harteloos gedrag kunnen goedpraten en toch mezelf nog arts noemen?
       not: zulk harteloos > zulke harteloos / zulk harteloze @noun-gender(gedrag,NEUTER) / zoals harteloos @word-for-this-sense(zulk,zoals)
     rhetorical-question.5:
       say: V gelooft=believe | S u=you-plural:u+POLITE | X [ nu=PARTICLE ] werkelijk=really:werkelijk@rhetorical-question | L2 dat=that-clause | S2 schoon=clean water=water | X2 [ gewoon=simply>only ] | C2 handelswaar=commodity | V2 is=be | M2@long-phrase-last als=as>like-similar alle=all>any andere=other ?
       clauses: 2=O
       also: V S X L2 S2 X2 C2 M2 V2
     balanced-opposites.1:
-      say: S vertrouwen=trust-noun | V wordt=PASSIVE | T in=in>during vele=many jaren=year | Vb opgebouwd=build:opbouwen+PARTICIPLE , | L2 maar=but@parallel-halves | S2 [ het=it ] | V2 gaat=go>lose | T2 in=in [ enkele=a-few:enkele ] seconden=second-time | V2b verloren=lose+PARTICIPLE .
+      say: S vertrouwen=trust-noun | V wordt=PASSIVE | T in=in>during vele=many jaren=year | Vb opgebouwd=build:opbouwen+PARTICIPLE , | L2 maar=but@parallel-halves | S2 het=it | V2 gaat=go>lose | T2 in=in [ enkele=a-few:enkele ] seconden=second-time | V2b verloren=lose+PARTICIPLE .
       clauses: 2=main
-      also: S V (T Vb) , L2 S2 V2 (T2 V2b)
+      also:
+        - S V (T Vb) , L2 S2 V2 (T2 V2b)
+        - S V (T Vb) , L2 V2 (T2 V2b) ~S2
+        - (S V (T Vb) / T V S Vb) , L2 T2 V2 S2 V2b
+        - T V S Vb , L2 S2 V2 (T2 V2b)
       not: opgebouwd > opbouwen / opbouwt @verb-form-after(wordt,PARTICIPLE) / gebouwd op @form-of-word(opbouwen,opgebouwd)
     balanced-opposites.2:
-      say: S roem=fame | V is=be | C luidruchtig=loud:luidruchtig en=and vluchtig=ephemeral , | S2 ware=true>genuine vriendschap=friendship | V2 [ is=be@parallel-halves ] | L2 [ daarentegen=however:daarentegen>whereas ] | C2 stil=quiet:stil en=and blijvend=lasting .
+      say: S roem=fame | V is=be | C luidruchtig=loud:luidruchtig en=and vluchtig=ephemeral , | S2 ware=true>genuine vriendschap=friendship | V2 is=be@parallel-halves | L2 daarentegen=however:daarentegen>whereas | C2 stil=quiet:stil en=and blijvend=lasting .
       clauses: 2=main
       also:
         - S V C , S2 L2 V2 C2
         - roem is vluchtig en luidruchtig, ware vriendschap is daarentegen blijvend en stil.
+        - S V C , L2 V2 S2 C2
+        - S V C , S2 V2 C2 ~L2
+        - S V C , S2 L2 C2 ~V2
+        - S V C , S2 C2 ~V2 ~L2
+        - roem is vluchtig en luidruchtig, ware vriendschap is daarentegen stil en blijvend.
+        - roem is luidruchtig en vluchtig, ware vriendschap is daarentegen blijvend en stil.
+        - roem is vluchtig en luidruchtig, ware vriendschap daarentegen is blijvend en stil.
+        - roem is vluchtig en luidruchtig, ware vriendschap is blijvend en stil.
     balanced-opposites.3:
       say: S we=we | V zijn=AUXILIARY | X@negation-after-verb niet=not | Vb gekomen=come+PARTICIPLE | L2 om=so-that:om | O2 het=DEFINITE verleden=past-noun | V2 te=INFINITIVE betreuren=lament , | L3 maar=but-rather@parallel-halves om=so-that:om | X3 ons=REFLEXIVE | O3 op=on>for de=DEFINITE toekomst=future | V3 voor=prepare+PART te=INFINITIVE bereiden=prepare .
       clauses: 3=beside-2
@@ -148,7 +162,12 @@ speeches:
     balanced-opposites.4:
       say: P in=in eenzaamheid=solitude | V leerde=learn+PAST | S ik=i | O mezelf=self:mezelf | Vb begrijpen=understand , | L2 [ en=and ] | P2 in=in gezelschap=companionship@parallel-halves | V2 leerde=learn+PAST | S2 ik=i | O2 anderen=other+PLURAL | V2b begrijpen=understand .
       clauses: 2=main
-      also: (P V S O / S V (P O)) Vb , L2 (P2 V2 S2 O2 / S2 V2 (P2 O2)) V2b
+      also:
+        - (P V S O / S V (P O)) Vb , L2 (P2 V2 S2 O2 / S2 V2 (P2 O2)) V2b
+        - (P V S O / S V P O) Vb , L2 P2 O2 ~V2 ~S2 ~V2b
+        - (P V S O / S V P O) Vb , L2 P2 O2 V2b ~V2 ~S2
+        - S V O (P Vb) , L2 O2 P2 ~V2 ~S2 ~V2b
+        - S V O Vb P , L2 S2 V2 O2 V2b P2
       not: gezelschap leerde ik anderen > gezelschap ik leerde anderen @verb-second / gezelschap leerde ik ander @plural-form / gezelschap leerden ik anderen @verb-agrees
     balanced-opposites.5:
       say: M met=with elke=every nieuwe=new vriend=friend | V slinkt=diminish:slinken | S ons=our verdriet=sorrow | L2 en=and | V2@parallel-halves groeit=grow>multiply | S2 onze=our vreugde=joy .
@@ -216,32 +235,42 @@ contracts:
         - S V M O L2 O2 V2
         - als enige begunstigde hebt u het recht om de erfenis te verwerpen of te aanvaarden.
     rights-and-duties.5:
-      say: S elke=every deelnemer=participant | V heeft=have | O recht=right-entitlement@formal-right-with(recht_hebben_op) op=on>to anonimiteit=anonymity , | O2 die=RELATIVE | S2 de=DEFINITE onderzoekers=researcher | V2@verb-last-in-subclause dienen=must:dienen>duty@formal-duty-with(dienen) te=INFINITIVE beschermen=protect .
+      say: S elke=every deelnemer=participant | V heeft=have | O recht=right-entitlement@formal-right-with(recht_hebben_op) op=on>to anonimiteit=anonymity , | O2 die=RELATIVE | S2 [ de=DEFINITE ] onderzoekers=researcher | V2@verb-last-in-subclause dienen=must:dienen>duty@formal-duty-with(dienen) te=INFINITIVE beschermen=protect .
       clauses: 2=in-O
       not: op > naar / aan / voor @fixed-pair(recht,op)
     remote-condition.1:
-      say: V2@verb-first-in-condition mocht=may:mogen+PAST>if@remote-condition-with(mocht) | S2 een=one>any van=of de=DEFINITE partijen=party-contract | O2 haar=her>its contractuele=contractual verplichtingen=obligation | X2 niet=not>fail-to | V2b nakomen=fulfill , | L@correlative-opens-main(dan) dan=then | V eindigt=end-verb | S de=DEFINITE overeenkomst=agreement | T onmiddellijk=immediately:onmiddellijk .
+      say: V2@verb-first-in-condition mocht=may:mogen+PAST>if@remote-condition-with(mocht) | S2 een=one>any van=of de=DEFINITE partijen=party-contract | O2 haar=her>its contractuele=contractual verplichtingen=obligation | X2 niet=not>fail-to | V2b nakomen=fulfill , | L@correlative-opens-main(dan) [ dan=then ] | V eindigt=end-verb | S de=DEFINITE overeenkomst=agreement | T onmiddellijk=immediately:onmiddellijk .
       also: S V T , V2 S2 O2 X2 V2b ~L
       not: mocht > mag / gemogen @remote-condition-with(mocht) / mochten @verb-agrees
     remote-condition.2:
-      say: V2@verb-first-in-condition mocht=may:mogen+PAST>if@remote-condition-with(mocht) | S2 u=you:u+POLITE | O2 de=DEFINITE lening=loan | X2 niet=not>fail-to | T2 tijdig=on-time:tijdig | V2b terugbetalen=repay , | L@correlative-opens-main(dan) dan=then | V bent=be | S u=you:u+POLITE | O aanvullende=additional rente=interest-money | C verschuldigd=debt:verschuldigd>accrue .
+      say: V2@verb-first-in-condition mocht=may:mogen+PAST>if@remote-condition-with(mocht) | S2 u=you:u+POLITE | O2 de=DEFINITE lening=loan | X2 niet=not>fail-to | T2 tijdig=on-time:tijdig | V2b terugbetalen=repay , | L@correlative-opens-main(dan) [ dan=then ] | V bent=be | S u=you:u+POLITE | O aanvullende=additional rente=interest-money | C verschuldigd=debt:verschuldigd>accrue .
       also: S V O C , V2 S2 O2 X2 T2 V2b ~L
       not: terugbetalen , dan bent u > terugbetalen , dan u bent @verb-second / terugbetaalt , dan bent u @one-verb-changes / terugbetalen , toen bent u @word-for-this-sense(dan,toen)
     remote-condition.3:
       say: M in=in het=DEFINITE onwaarschijnlijke=unlikely geval=case@remote-condition-with(in_het_onwaarschijnlijke_geval) van=of een=INDEFINITE geschil=dispute | V zal=FUTURE | S een=INDEFINITE onafhankelijke=independent deskundige=expert | Vb bemiddelen=mediate .
       also: S V (M Vb)
     remote-condition.4:
-      say: V2@verb-first-in-condition mocht=may:mogen+PAST>if@remote-condition-with(mocht) | X2 [ er=PLACEHOLDER ] | S2 [ enige=any ] twijfel=doubt-noun | V2b ontstaan=arise | M2@long-phrase-last over=about de=DEFINITE echtheid=authenticity van=of het=DEFINITE schilderij=painting , | L@correlative-opens-main(dan) dan=then | V betalen=refund-verb | S wij=we | O de=DEFINITE volledige=whole:volledig prijs=price | Vb terug=refund-verb+PART .
+      say: V2@verb-first-in-condition mocht=may:mogen+PAST>if@remote-condition-with(mocht) | X2 [ er=PLACEHOLDER ] | S2 [ enige=any ] twijfel=doubt-noun | V2b ontstaan=arise | M2@long-phrase-last over=about de=DEFINITE echtheid=authenticity van=of het=DEFINITE schilderij=painting , | L@correlative-opens-main(dan) [ dan=then ] | V betalen=refund-verb | S wij=we | O de=DEFINITE volledige=whole:volledig prijs=price | Vb terug=refund-verb+PART .
       also:
         - V2 X2 (S2 M2) V2b , L V S O Vb
         - S V O Vb , V2 X2 S2 (V2b M2) ~L
       not: ontstaan > ontstaat / ontstond @one-verb-changes / te ontstaan @word-not-needed(te)
     remote-condition.5:
-      say: L2 indien=if:indien@remote-condition-with(indien) | S2 de=DEFINITE kopers=buyer | O2 van=from de=DEFINITE koop=sale:de_koop | V2 [ zouden=CONDITIONAL ] afzien=withdraw:afzien_van , | V zouden=CONDITIONAL | S zij=they | O hun=their aanbetaling=deposit:de_aanbetaling | M onherroepelijk=irrevocably | Vb verliezen=forfeit .
+      say: L2 indien=if:indien@remote-condition-with(indien) | S2 de=DEFINITE kopers=buyer | O2 van=from de=DEFINITE koop=sale:de_koop | V2 zouden=CONDITIONAL afzien=withdraw:afzien_van , | V zouden=CONDITIONAL | S zij=they | O hun=their aanbetaling=deposit | M onherroepelijk=irrevocably | Vb verliezen=forfeit .
       also:
         - L2 S2 (O2 V2) , V S (O M) Vb
         - de kopers zouden hun aanbetaling onherroepelijk verliezen indien zij van de koop zouden afzien.
         - de kopers zouden onherroepelijk hun aanbetaling verliezen indien zij van de koop zouden afzien.
+        - de kopers zouden hun aanbetaling onherroepelijk verliezen indien zij zouden afzien van de koop.
+        - de kopers zouden onherroepelijk hun aanbetaling verliezen indien zij zouden afzien van de koop.
+        - indien de kopers van de koop afzien, zouden zij hun aanbetaling onherroepelijk verliezen.
+        - indien de kopers van de koop afzien, verliezen zij hun aanbetaling onherroepelijk.
+        - indien de kopers van de koop afzien, verliezen zij onherroepelijk hun aanbetaling.
+        - indien de kopers afzien van de koop, verliezen zij hun aanbetaling onherroepelijk.
+        - indien de kopers afzien van de koop, verliezen zij onherroepelijk hun aanbetaling.
+        - indien de kopers van de koop zouden afzien, verliezen zij hun aanbetaling onherroepelijk.
+        - indien de kopers van de koop zouden afzien, verliezen zij onherroepelijk hun aanbetaling.
+        - indien zij van de koop zouden afzien, zouden de kopers hun aanbetaling onherroepelijk verliezen.
     story.1:
       say: L2 voordat=before | S2 hij=he | O2 zijn=his kat=cat | P2 bij=at>with Mia=mia | V2 achterliet=leave-behind+PAST , | V overhandigde=hand-verb+PAST | S meneer_Silva=mr-silva | R haar=she | O een=INDEFINITE gedetailleerd=detailed contract=contract .
     story.2:
@@ -319,7 +348,7 @@ research:
       clauses: 2=S 3=O
       also: L2 S2 P2 (V2 V2b) , V X L3 S3 P3 (V3 V3b)
     denying-an-inference.5:
-      say: M uit=from:uit zulk=such:zulk karig=meager bewijs=evidence | V kan=can | S men=one-general | X niet=not | Vb concluderen=conclude@deny-inference-with(niet_concluderen) | L2 dat=that-clause | S2 dit=this additief=food-additive | C2 onschadelijk=harmless:onschadelijk | V2 is=be .
+      say: M uit=from:uit zulk=such:zulk karig=meager bewijs=evidence | V kan=can | S men=one-general | X niet=not | Vb concluderen=conclude@deny-inference-with(niet_concluderen) | L2 dat=that-clause | S2 dit=this additief=food-additive | C2 onschadelijk=harmless | V2 is=be .
       clauses: 2=O
       also:
         - S V (M X Vb / X (M Vb)) L2 S2 C2 V2
@@ -379,7 +408,9 @@ diplomacy:
       not: hebt > bent @fixed-expression(gelijk_hebben) / heb / heeft @verb-agrees
     softened-disagreement.4:
       say: S wij=we | V zien=see | O de=DEFINITE kwestie=matter | M enigszins=slightly@soften-with(enigszins) anders=differently , | L2 aangezien=because:aangezien | S2 winstgevendheid=profitability | X2 niet=not | C2 onze=our enige=sole zorg=concern | V2 is=be .
-      also: L2 S2 X2 C2 V2 , V S O M
+      also:
+        - L2 S2 X2 C2 V2 , V S O M
+        - S V , L2 S2 X2 C2 V2 , O M
       not: enigszins anders > enigszins ander / enigszins andere @form-of-word(ander,anders) / anders enigszins @word-before-word(enigszins,anders)
     softened-disagreement.5:
       say: X misschien=perhaps@soften-with(misschien) | V vergis=mistaken:zich_vergissen | S@subject-after-verb-second ik=i | Xb me=REFLEXIVE , | L2 maar=but | S2 deze=this cijfers=figure-number | V2 lijken=seem | O2 uw=your:uw+POLITE bewering=claim-noun | X2 niet=not | V2b te=INFINITIVE onderbouwen=substantiate .
@@ -402,7 +433,10 @@ diplomacy:
     tactful-refusal.3:
       say: S jullie=your:jullie vertrouwen=trust-noun | V ontroert=touched:ontroeren | O me=i , | L2 maar=but | S2 ik=i | V2 treed=act:optreden | X2 liever=gladly+COMPARATIVE>prefer@soften-with(liever_niet) niet=not | V2b op=act:optreden+PART | C2 als=as tussenpersoon=intermediary .
       clauses: 2=main
-      also: S V O , L2 (S2 V2 X2 C2 / C2 V2 S2 X2) V2b
+      also:
+        - S V O , L2 (S2 V2 X2 C2 / C2 V2 S2 X2) V2b
+        - jullie vertrouwen ontroert me, maar liever treed ik niet op als tussenpersoon.
+        - jullie vertrouwen ontroert me, maar liever treed ik niet als tussenpersoon op.
       not: liever niet > niet liever @word-before-word(liever,niet) / liever geen @word-for-this-sense(niet,geen) / lief niet @preference-with(liever)
     tactful-refusal.4:
       say: S ik=i | V zou=CONDITIONAL | O de=DEFINITE bloemlezing=anthology | M graag=gladly | Vb redigeren=edit , | L2 maar=but | X2 helaas=unfortunately@tactful-refusal-with(helaas) | V2 zit=sit>be | S2@subject-after-verb-second mijn=my agenda=schedule:de_agenda | C2 vol=full .
@@ -473,6 +507,7 @@ literature:
         - S V (P Pb)
         - P , Pb , V S
         - Pb P V S
+        - Pb V (P S)
       not: zat een eenzame uil > een eenzame uil zat @verb-second / zaten een eenzame uil @verb-agrees / zette een eenzame uil @word-for-this-sense(zitten,zetten)
     setting-a-scene.5:
       say: S het=DEFINITE tij=tide | V trok=ebb:zich_terugtrekken+PAST | X zich=REFLEXIVE | Vb terug=ebb:zich_terugtrekken+PART | L2 en=and | S2 de=DEFINITE lege=empty haven=harbor | V2 rook=smell+PAST | O2 naar=to>of@verb-takes-preposition(ruiken,naar) zout=salt .
@@ -561,13 +596,16 @@ layers:
     nested-clauses.5:
       say: S artsen=doctor:de_arts | V waarschuwen=warn | L2 dat=that-clause | S2 mensen=people | S3 die=RELATIVE@nested-clauses | M3 te=too weinig=little-amount | V3 slapen=sleep , | C2 vatbaarder=prone+COMPARATIVE | V2 zijn=be | M2 voor=for>to infecties=infection .
       clauses: 2=O 3=in-S2
-      also: S V L2 S2 S3 M3 V3 , C2 M2 V2
+      also:
+        - S V L2 S2 S3 M3 V3 , C2 M2 V2
+        - S V L2 S2 S3 M3 V3 , M2 C2 V2
       not: die te weinig slapen > die slapen te weinig @verb-last-in-subclause / wie te weinig slapen @word-for-this-sense(die,wie) / die te weinig slaapt @verb-agrees
     the-aside.1:
       say: S de=DEFINITE beslissing=decision | V werd=PASSIVE+PAST , | X@aside-after-phrase het=it moet=must gezegd=say+PARTICIPLE@fixed-expression(het_moet_gezegd) [ worden=PASSIVE ] , | M te=too snel=quickly | Mb en=and zonder=without [ enig=any ] overleg=consultation | Vb genomen=take+PARTICIPLE>make .
       also:
         - (X , S V / S V , X , / S , X , V) M (Mb Vb)
         - S V M (Mb Vb) , X
+        - de beslissing werd, het moet worden gezegd, te snel en zonder enig overleg genomen.
       not: gezegd worden > zeggen worden / zegt worden @form-needed(PARTICIPLE) / gezegd wordt @one-verb-changes
     the-aside.2:
       say: S mijn=my oudere=old+COMPARATIVE broer=older-brother , | S2 die=RELATIVE | X2 overigens=incidentally@extra-information | O2 lange=long toespraken=speech | V2 verafschuwt=abhor , | V sprak=speak+PAST | T bijna=almost twee=two uur=hour [ lang=long>for ] .
@@ -602,7 +640,7 @@ layers:
     story.2:
       say: S de=DEFINITE roman=novel | V beschreef=describe+PAST , | X@aside-after-phrase het=it moet=must worden=PASSIVE toegegeven=admit+PARTICIPLE , | M uitvoerig=in-detail | O al=all hun=their eigenaardigheden=idiosyncrasy .
     story.3:
-      say: X@comment-first tot=to:tot zijn=his ontsteltenis=consternation:de_ontsteltenis | V wilde=want+PAST>ask-request | S@subject-after-verb-second mevrouw_Novak=ms-novak , | Xb@aside-after-phrase het=DEFINITE model=model-original voor=for zijn=his hooghartige=haughty koningin=queen , | O hem=he | Vb spreken=speak>see .
+      say: X@comment-first tot=to:tot zijn=his ontsteltenis=consternation | V wilde=want+PAST>ask-request | S@subject-after-verb-second mevrouw_Novak=ms-novak , | Xb@aside-after-phrase het=DEFINITE model=model-original voor=for zijn=his hooghartige=haughty koningin=queen , | O hem=he | Vb spreken=speak>see .
     story.4:
       say: S ik=i | V vind=find>think | L2 dat=that-clause | S2 de=DEFINITE koningin=queen , | O3 die=RELATIVE | S3 iedereen=everyone | C3 moeilijk=difficult | V3 noemt=call-name , | C2 uw=your:uw+POLITE enige=sole verstandige=sensible personage=character-story | V2 is=be .
       clauses: 2=O 3=in-S2
@@ -681,6 +719,7 @@ near-misses:
       also:
         - (S V M / M V S) C L2 S2 C2 V2 L3 M3 V3
         - S V C M L2 S2 C2 V2 L3 V3 M3
+        - C V S M L2 S2 C2 V2 L3 M3 V3
     story.1:
       say: S Tom=tom | V stond=stand+PAST>be | C op=on het=DEFINITE punt=verge:het_punt | V2 in_slaap=fall-asleep+PART te=INFINITIVE vallen=fall-asleep | L3 toen=when-link:toen | S3 zijn=his hond=dog | M3 hysterisch=hysterically | V3 begon=begin+PAST | V3b te=INFINITIVE blaffen=bark .
       clauses: 2=in-C
@@ -737,6 +776,7 @@ economy:
       also:
         - L2 O2 V2 V S O Vb , L3 S3 V3 O3 X3
         - S V O Vb L2 O2 V2 , L3 V3 O3 X3 ~S3
+        - S V , L2 O2 V2 , O Vb , L3 S3 V3 O3 X3
       not: deed het niet > deed niet @word-needed(het) / deed niet het @pronoun-early / deed het geen @word-for-this-sense(niet,geen)
     former-and-latter.1:
       say: S ik=i | V heb=have | O een=INDEFINITE kat=cat en=and een=INDEFINITE hond=dog ; | S2 de=DEFINITE eerste=first>former-first@former-latter-with(de_eerste,de_laatste) | V2 [ is=be ] | C2 lui=lazy , | S3 de=DEFINITE laatste=last>latter | C3 energiek=energetic .
@@ -747,16 +787,21 @@ economy:
       also:
         - het bijgebouw en het hoofdgebouw hebben respectievelijk twaalf en twintig kamers.
         - het hoofdgebouw en het bijgebouw hebben twintig respectievelijk twaalf kamers.
+        - S V O , X
+        - het hoofdgebouw en bijgebouw hebben respectievelijk twintig en twaalf kamers.
       not: respectievelijk > respectvol @word-for-this-sense(respectievelijk,respectvol) / respectievelijke / respectieve @word-never-changes(respectievelijk)
     former-and-latter.3:
       say: L2 als=if | S2 ik=i | V2@verb-after-subject moet=must kiezen=choose | O2@long-phrase-last tussen=between vleierij=flattery en=and openhartige=candid kritiek=criticism , | V heb=have>prefer | S ik=i | M liever=gladly+COMPARATIVE>prefer | O het=DEFINITE laatste=last>latter@former-latter-with(het_eerste,het_laatste) .
-      also: L2 S2 (V2 O2) , V S (M O)
+      also:
+        - L2 S2 (V2 O2) , V S (M O)
+        - S V M O L2 S2 (V2 O2)
       not: het laatste > het later / het late @former-latter-with(het_eerste,het_laatste) / laatste @word-needed(het)
     former-and-latter.4:
       say: S hun=their zoon=son en=and dochter=daughter | V studeren=study | X respectievelijk=respectively@respectively-with(respectievelijk) | O zoölogie=zoology en=and antropologie=anthropology .
       also:
         - hun dochter en zoon studeren respectievelijk antropologie en zoölogie.
         - hun zoon en dochter studeren zoölogie respectievelijk antropologie.
+        - S V O , X
     former-and-latter.5:
       say: S we=we | V overwogen=consider+PAST | O zowel=both:zowel hout=wood als=as>and staal=steel , | L2 maar=but | S2 alleen=only het=DEFINITE laatste=last>latter@former-latter-with(het_eerste,het_laatste) | V2 was=be+PAST | C2 voldoende=sufficiently duurzaam=durable .
       clauses: 2=main
@@ -764,7 +809,7 @@ economy:
       say: S Tom=tom en=and Omar=omar | V deden=take-part+PAST | Vb mee=take-part+PART | O aan=to:aan de=DEFINITE soepwedstrijd=soup+contest , | S2 de=DEFINITE eerste=first>former-first | M2@manner-after-subject zelfverzekerd=confidently | L3 en=and | S3 de=DEFINITE laatste=last>latter | M3@manner-after-subject per_ongeluk=by-mistake .
       clauses: 2=main 3=main
     story.2:
-      say: S Tom=tom | V bracht=bring:meebrengen+PAST | O een=INDEFINITE indrukwekkende=formidable:indrukwekkend collectie=collection zeldzame=rare specerijen=spice | Vb mee=bring:meebrengen+PART , | L2 en=and | S2 Omar=omar | O2 één=one enkele=sole:enkel ui=onion .
+      say: S Tom=tom | V bracht=bring:meebrengen+PAST | O een=INDEFINITE indrukwekkende=formidable collectie=collection zeldzame=rare specerijen=spice | Vb mee=bring:meebrengen+PART , | L2 en=and | S2 Omar=omar | O2 één=one enkele=sole:enkel ui=onion .
       clauses: 2=main
     story.3:
       say: X@comment-first tot=to:tot ieders=everyone+POSSESSIVE verbazing=amazement | V eindigden=finish-rank+PAST | S@subject-after-verb-second de=DEFINITE kok=cook-noun en=and de=DEFINITE leraar=teacher | Xb respectievelijk=respectively | C als=as tweede=second en=and eerste=first .
@@ -802,15 +847,23 @@ the-last-word:
         - X V S C , L2 S2 V2 T2 M2 M2b
         - S V X C , L2 V2 T2 M2 M2b ~S2
         - S V X C , L2 T2 V2 S2 M2 M2b
+        - de methode is weliswaar ouderwets, maar ze werkt altijd nog beter dan elke andere.
+        - de methode is weliswaar ouderwets, maar werkt altijd nog beter dan elke andere.
+        - weliswaar is de methode ouderwets, maar ze werkt altijd nog beter dan elke andere.
       not: maar > hoewel / ondanks / terwijl @fixed-pair(weliswaar,maar)
     conceding-then-returning.2:
       say: S het=it | V is=be | C waar=true@concede-return-with(het_is_waar,toch) | L2 dat=that-clause | S2 veel=many taken=task | V2 kunnen=can | V2b worden=PASSIVE | V2c geautomatiseerd=automate+PARTICIPLE , | L3 [ maar=but ] | X3@linker-takes-first-place(toch) toch=nevertheless>but | V3 blijft=remain | S3@subject-after-verb-second [ het=DEFINITE ] menselijk=human oordeel=judgment | C3 van_het_grootste_belang=paramount .
       clauses: 2=Sb 3=main
-      also: S V C L2 S2 (V2 (V2b V2c) / V2c V2 V2b) , L3 (X3 V3 S3 / S3 V3 X3) C3
+      also:
+        - S V C L2 S2 (V2 (V2b V2c) / V2c V2 V2b) , L3 (X3 V3 S3 / S3 V3 X3) C3
+        - S V C L2 S2 (V2 (V2b V2c) / V2c V2 V2b) , L3 S3 V3 C3 ~X3
     conceding-then-returning.3:
-      say: S hij=he | V mag=may:mogen@concede-return-with(mag_dan,maar) | X dan=then>PARTICLE | C een=INDEFINITE kluizenaar=recluse | Vb zijn=be , | L2 [ maar=but ] | S2 hij=he | V2 heeft=AUXILIARY | T2 [ nog=yet ] nooit=never | V2b geweigerd=refuse+PARTICIPLE | O3 een=INDEFINITE buur=neighbor | V3 te=INFINITIVE helpen=help .
+      say: S hij=he | V mag=may:mogen@concede-return-with(mag_dan,maar) | X [ dan=then>PARTICLE ] | C [ een=INDEFINITE ] kluizenaar=recluse | Vb zijn=be , | L2 maar=but | S2 hij=he | V2 heeft=AUXILIARY | T2 [ nog=yet ] nooit=never | V2b geweigerd=refuse+PARTICIPLE | O3 een=INDEFINITE buur=neighbor | V3 te=INFINITIVE helpen=help .
       clauses: 2=main 3=O2
-      also: S V X C Vb , L2 T2 V2 S2 V2b O3 V3
+      also:
+        - S V X C Vb , L2 T2 V2 S2 V2b O3 V3
+        - S V X C Vb , S2 V2 T2 V2b O3 V3 ~L2
+        - S V X C Vb , L2 V2 T2 V2b O3 V3 ~S2
       not: mag dan > mag toen @fixed-expression(mag_dan) / dan mag @verb-second / mogen dan @verb-agrees
     conceding-then-returning.4:
       say: S ik=i | V geef=concede@concede-return-with(ik_geef_toe,maar) | Vb toe=concede+PART | L2 dat=that-clause | S2 je=you | C2 moe=tired | V2 was=be+PAST , | L3 maar=but | S3 dat=that | V3 rechtvaardigt=excuse-verb | O3 je=your kleinerende=disparaging opmerkingen=remark | X3 [ nog=yet ] niet=not .
@@ -835,7 +888,9 @@ the-last-word:
         - C V S L2 S2 C2 V2
     all-the-more.3:
       say: S ik=i | V waardeer=value-verb | O uw=your:uw+POLITE bezoek=visit-noun | M des_te=all-the-more@all-the-more-with(des_te_meer) meer=more | L2 omdat=because | S2 u=you:u+POLITE | O2 het=it@fixed-expression(het_druk_hebben) | C2 zo=so-degree druk=busy | V2 hebt=have>be .
-      also: L2 S2 O2 C2 V2 , V S O M
+      also:
+        - L2 S2 O2 C2 V2 , V S O M
+        - (O V S M / M V S O) L2 S2 O2 C2 V2
       not: des_te meer > des_te veel / des_te meest @form-needed(COMPARATIVE) / meer des_te @word-before-word(des_te,meer)
     all-the-more.4:
       say: S de=DEFINITE fout=mistake | V is=be | C des_te=all-the-more@all-the-more-with(des_te) ironischer=ironic+COMPARATIVE | L2 omdat=because | S2 ze=she>it | P2 in=in een=INDEFINITE boek=book over=about nauwkeurigheid=accuracy | V2 staat=stand>appear .
@@ -843,6 +898,7 @@ the-last-word:
         - S V C L2 S2 V2 P2
         - L2 S2 P2 V2 , V S C
         - omdat de fout in een boek over nauwkeurigheid staat, is ze des te ironischer.
+        - C V S L2 S2 P2 V2
     all-the-more.5:
       say: S we=we | V hebben=need | O deze=this bibliotheek=library | M des_te=all-the-more@all-the-more-with(des_te) harder=hard-adv+COMPARATIVE | Vb nodig=need+PART | L2 omdat=because | X2@existence-with(er) er=PLACEHOLDER | P2@place-before-verb in=in de=DEFINITE omgeving=vicinity | S2 geen=none andere=other | V2 is=exist .
       also:

@@ -7,7 +7,7 @@ labels:
   MASCULINE: mannelijk
   FEMININE: vrouwelijk
   NEUTER: onzijdig
-  COMMON_GENDER: zijdig
+  COMMON_GENDER: niet-onzijdig
   ANIMATE: levend
   INANIMATE: niet-levend
   NOUN_CLASS: naamwoordklasse
@@ -145,7 +145,7 @@ notes:
   verb-before-subject-after: Begint de zin met $1, dan komt het werkwoord voor het onderwerp.
   verb-first-in-condition: Het werkwoord vooraan maakt van deze zin een voorwaarde; een voegwoord is niet nodig.
   verb-after-experiencer: Eerst komt degene die iets voelt, nodig heeft of bezit, dan het werkwoord.
-  second-verb-last: Alleen het eerste deel van het gezegde staat voor in de zin. De rest gaat naar het eind.
+  second-verb-last: Alleen het eerste deel van het gezegde staat vooraan in de zin. De rest gaat naar het eind.
   second-verb-follows: Het eerste werkwoord gaat voorop; het deel dat de betekenis aanvult komt erna.
   helper-before-verb: Het hulpwerkwoord staat voor het werkwoord dat de handeling noemt.
   helper-after-verb: Eerst komt de handeling. Het hulpwerkwoord volgt en voegt tijd, vermogen, noodzaak of houding toe.
@@ -411,7 +411,7 @@ notes:
   fixed-expression: $1 is een vaste uitdrukking. Leer die als geheel, zonder de woorden of de volgorde te veranderen.
   verb-takes-preposition: Bij $1 wordt de aanvulling verbonden met $2. Leer ze samen.
   verb-takes-direct-object: Bij $1 staat het voorwerp er direct bij, zonder verbindend woord ertussen.
-  word-for-this-sense: Voor deze betekenis heb je $1 nodig. Het verwante $2 gebruik je in andere gevallen.
+  word-for-this-sense: Voor deze betekenis heb je $1 nodig. Het vergelijkbare $2 gebruik je in andere gevallen.
   form-needed: "Deze constructie vraagt om deze vorm: $1."
   form-matches-speaker: Dit woord hangt af van wie er spreekt, bijvoorbeeld een man of een vrouw.
   form-matches-listener: "De vorm moet passen bij wie je aanspreekt: het geslacht, het aantal en hoe goed je elkaar kent."
@@ -521,7 +521,7 @@ notes:
   no-matter-with: "$1 laat de mate of keuze open: de uitkomst is in elk geval hetzelfde."
   whether-or-not-with: $1 omvat beide mogelijkheden en zegt dat geen van beide de uitkomst verandert.
   mixed-condition: De voorwaarde gaat uit van een ander verleden; het gevolg zegt hoe het dan nu zou zijn.
-  past-deduction-with: Met $1 leid je uit wat je nu weet af wat er eerder waarschijnlijk gebeurd is.
+  past-deduction-with: Met $1 redeneer je vanuit wat je nu weet naar wat er eerder waarschijnlijk gebeurd is.
   accompanying-with: $1 markeert een handeling of toestand die samengaat met de hoofdhandeling.
   shared-subject: Deze beknopte bijzin heeft geen eigen onderwerp, maar deelt dat met de hoofdzin.
   action-as-noun-with: $1 maakt van een handeling een naamwoord, zodat die onderwerp of voorwerp kan zijn.

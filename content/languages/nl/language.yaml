@@ -7,8 +7,8 @@ alphabet: a-z áäéèêëíïóöúü
 quotes: ‘ ’
 readings: none
 dictionary: nl
-accepted-words: Novak Anki visstoofpot wegdroomt kapotging teruggezwommen denkbeeldigs onwaarschijnlijkers bijeenkropen bijeenkruipen reservepan zijdig voorzetselnaamval partitief ergatief naamwoordsvorm jussief supinum handelingsnaamwoord plaatsvuller spijtigs leerpad Halfgevorderd Zinsbouwkracht appwinkel
-draft: true
+accepted-words: Novak Anki visstoofpot wegdroomt kapotging teruggezwommen denkbeeldigs onwaarschijnlijkers bijeenkropen bijeenkruipen reservepan voorzetselnaamval partitief ergatief naamwoordsvorm jussief supinum handelingsnaamwoord plaatsvuller spijtigs leerpad Halfgevorderd Zinsbouwkracht appwinkel
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

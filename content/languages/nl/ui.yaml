@@ -128,7 +128,7 @@ build.right: Goed!
 build.wrong: Niet helemaal
 build.wrong-at: Kijk naar plek {{position}}.
 build.missing: Er ontbreekt nog iets.
-build.tries: "Pogingen over: {{number}}"
+build.tries: "Resterende pogingen: {{number}}"
 build.solution: Dit is de oplossing
 build.placed: "{{word}} geplaatst."
 build.removed: "{{word}} weggehaald."

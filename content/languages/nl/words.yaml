@@ -378,7 +378,7 @@ fit: passen
 fix: repareren
 flatter: vleien
 flicker: flikkeren
-flourish: bloeien
+flourish: gedijen
 fluctuate: schommelen
 fly: vliegen
 follow: volgen
@@ -515,7 +515,7 @@ play: spelen
 play-music: spelen
 plummet: kelderen
 plunge: duiken
-portray: portretteren
+portray: afbeelden
 postpone: uitstellen
 pounce: toeslaan
 pound-beat: bonzen
@@ -891,7 +891,7 @@ conference: de conferentie
 conference-room: de vergaderzaal
 confidence: het zelfvertrouwen
 conjecture: het giswerk
-consternation: de consternatie
+consternation: de ontsteltenis
 constraint: de beperking
 consultation: het overleg
 contest: de wedstrijd
@@ -938,7 +938,7 @@ delay: de vertraging
 delivery: de levering
 demolition: de sloop
 dentist: de tandarts
-deposit: de borg
+deposit: de aanbetaling
 derision: de hoon
 desert: de woestijn
 design: het ontwerp
@@ -1156,7 +1156,7 @@ laptop: de laptop
 lawyer: de advocaat
 leak-noun: het lek
 lease: het huurcontract
-lecture: het college
+lecture: de lezing
 lesson: de les
 letter: de brief
 lettuce: de sla
@@ -1392,7 +1392,7 @@ resemblance: de gelijkenis
 reservation: de reservering
 resident: de bewoner
 resilience: de veerkracht
-resource: het middel
+resource: de hulpbron
 restaurant: het restaurant
 restoration: de restauratie
 restroom: het toilet
@@ -1753,7 +1753,7 @@ forgetful: vergeetachtig
 forlorn: troosteloos
 formal: formeel
 former-first: eerstgenoemde
-formidable: geducht
+formidable: indrukwekkend
 free-of-charge: gratis
 fresh: vers
 fried: gebakken
@@ -1770,11 +1770,11 @@ great-degree: groot
 green: groen
 haphazard: lukraak
 happy: blij
-harmless: onschuldig
+harmless: onschadelijk
 haughty: hooghartig
 heavy: zwaar
 heavy-intense: hevig
-helpful: behulpzaam
+helpful: nuttig
 heroic: heldhaftig
 high: hoog
 horrible: vreselijk
@@ -1990,7 +1990,7 @@ completely: helemaal
 confidently: zelfverzekerd
 constantly: voortdurend
 correctly: goed
-desperately: dringend
+desperately: dolgraag
 differently: anders
 diligently: ijverig
 earlier: eerder
