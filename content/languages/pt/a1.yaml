@@ -116,6 +116,7 @@ daily-life:
       not: à noite > noite à @word-before-noun(à) / ao noite @article-agrees / em noite @fixed-expression(à_noite)
     saying-where.1:
       say: S Sara=sara | V trabalha=work | P em=at@place-marker(em) [ um=INDEFINITE ] hospital=hospital .
+      also: a Sara trabalha em um hospital.
       not: em um > um @word-needed(em) / a um @place-marker(em) / em uma @article-agrees
     saying-where.2:
       say: S [ eu=i ] | V moro=live | P perto=near@place-marker(perto_de) do=of+DEFINITE@contraction(de,o) rio=river .
@@ -256,7 +257,7 @@ family:
       say: S Tom=tom | V tem=have@have-with(ter) | O [ um=INDEFINITE ] cachorro=dog .
       not: tem > tenho / têm @verb-agrees / há @word-for-this-sense(ter,haver)
     having-something.2:
-      say: S [ eu=i ] | V tenho=have@have-with(ter) | O um=INDEFINITE irmão_mais_velho=older-brother .
+      say: S [ eu=i ] | V tenho=have@have-with(ter) | O [ um=INDEFINITE ] irmão_mais_velho=older-brother .
       not: tenho um > tem um / ter um @verb-agrees / tenho uma @article-agrees
     having-something.3:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V tem=have@have-with(ter) | O filhos=son+PLURAL>child ?
@@ -269,11 +270,17 @@ family:
       not: não temos > temos não @negation-before-verb / não têm / não tenho @verb-agrees
     whose-it-is.1:
       say: S esta=this | V é=be | C [ a=DEFINITE ] minha=my@possessive-agrees família=family .
-      also: C V S
+      also:
+        - C V S
+        - V S C
+        - esta família é a minha.
       not: minha > meu / minhas @possessive-agrees / eu @form-of-word(eu,minha)
     whose-it-is.2:
-      say: S Omar=omar | V é=be | C [ o=DEFINITE ] marido=husband de=of@possession-with(de) Sara=sara .
-      also: o marido de Sara é Omar.
+      say: S Omar=omar | V é=be | C o=DEFINITE marido=husband de=of@possession-with(de) Sara=sara .
+      also:
+        - o marido de Sara é Omar.
+        - Omar é marido de Sara.
+        - o Omar é marido de Sara.
       not: marido de Sara > Sara marido / de Sara marido @owner-after-thing / marido Sara @possession-with(de)
     whose-it-is.3:
       say: S este=this | V é=be | C [ o=DEFINITE ] seu=your@possessive-agrees guarda-chuva=umbrella ?
@@ -351,7 +358,8 @@ at-home:
       not: muito cansada > muita cansada @word-never-changes(muito) / muito cansado @form-matches-speaker / cansada muito @word-before-word(muito,cansada)
     what-is-there.1:
       say: V há=exist@existence-with(há) | O@existing-thing-after-verb uma=INDEFINITE árvore=tree | P no=in+DEFINITE jardim=garden .
-      also: P V O / V P O
+      also:
+        - P V O / V P O
       not: há uma > é uma / haver uma @existence-with(há) / há um @article-agrees
       notes: impersonal-no-subject
     what-is-there.2:
@@ -427,6 +435,7 @@ food:
       not: gosta de > gosta / gosta em @verb-takes-preposition(gostar,de) / gosto de @verb-agrees
     liking-things.3:
       say: S minha=my filha=daughter | X não=not | V gosta=like | O de=of@verb-takes-preposition(gostar,de) legumes=vegetable+PLURAL .
+      also: O , S X V
     liking-things.4:
       say: S [ nós=we ] | V gostamos=like@like-with(gostar) | O deste=of+this@contraction(de,este) restaurante=restaurant .
       not: deste > este @verb-takes-preposition(gostar,de) / de este @contraction(de,este) / desta @word-agrees-with(deste,restaurante)
@@ -443,6 +452,7 @@ food:
       not: quer > quero / querem @verb-agrees / quer de @verb-takes-direct-object(querer)
     wanting-and-ordering.3:
       say: S [ ela=she ] | X não=not | V quer=want@want-with(querer) | O arroz=rice .
+      also: O , S X V
       not: não quer > quer não @negation-before-verb / não quero / não querer @verb-agrees
     wanting-and-ordering.4:
       say: S [ eu=i ] | V queria=want+POLITE@request-with(queria) | O uma=INDEFINITE salada=salad , | X [ por_favor=please ] .
@@ -501,13 +511,17 @@ shopping:
   sentences:
     what-kind.1:
       say: S [ eu=i ] | V quero=want | O uma=INDEFINITE camisa=shirt branca=white@adjective-after-noun .
+      also: eu quero camisa branca.
       not: camisa branca > branca camisa @adjective-after-noun / camisa branco / camisa brancas @adjective-agrees
     what-kind.2:
       say: S Nina=nina | V precisa=need | O de=of sapatos=shoe+PLURAL novos=new@adjective-agrees .
       also: Nina precisa de novos sapatos.
       not: novos > novo / novas / nova @adjective-agrees
     what-kind.3:
-      say: S [ o_senhor=you:o_senhor+POLITE@polite-you(o_senhor) ] | V tem=have | O [ uma=INDEFINITE ] caixa=box grande=big@adjective-after-noun ?
+      say: S [ o_senhor=you:o_senhor+POLITE@polite-you(o_senhor) ] | V tem=have | O uma=INDEFINITE caixa=box grande=big@adjective-after-noun ?
+      also:
+        - o senhor tem caixa grande?
+        - o senhor tem uma grande caixa?
       not: uma caixa grande > uma caixa grandes @adjective-agrees / grande uma caixa @adjective-after-noun / um caixa grande @article-agrees
     what-kind.4:
       say: S [ ela=she ] | V gosta=like | O do=of+DEFINITE vestido=dress vermelho=red@adjective-after-noun .
@@ -520,6 +534,7 @@ shopping:
         - é bom esse preço.
         - é um bom preço.
         - é um preço bom.
+        - V C , S
       not: bom > boa / bons @adjective-agrees / bem @word-for-this-sense(bom,bem)
     counting-and-amounts.1:
       say: S Tom=tom | V compra=buy | O três=three@word-before-noun(três) tomates=tomato+PLURAL@plural-form .
@@ -585,7 +600,10 @@ getting-to-know-you:
       also: S V O
       not: o_que você estuda > o_que você estudar / o_que você estudo @verb-agrees / o_que faz você estuda @word-not-needed(faz)
     asking-what-who.2:
-      say: C qual=which>what@word-for-this-sense(qual,o_que) | V [ é=be ] | S [ o=DEFINITE ] seu=your nome=name ?
+      say: C qual=which>what@word-for-this-sense(qual,o_que) | V é=be | S [ o=DEFINITE ] seu=your nome=name ?
+      also:
+        - C S ~V
+        - S V C / S , C V
       not: qual é > que é @word-for-this-sense(qual,que) / quem é @word-for-this-sense(qual,quem) / qual está @word-for-this-sense(ser,estar)
     asking-what-who.3:
       say: C quem=who | V é=be | S aquela=that mulher=woman alta=tall ?
@@ -662,6 +680,7 @@ in-town:
   sentences:
     going-and-coming.1:
       say: S Tom=tom | V vai=go | P ao=to:a+DEFINITE@destination-marker(a) mercado=market .
+      also: o Tom vai ao mercado.
       not: ao > a o @contraction(a,o) / o @destination-marker(a) / à @article-agrees
     going-and-coming.2:
       say: S este=this trem=train | V vem=come | P de=from@source-marker(de) Paris=paris .
@@ -781,7 +800,7 @@ free-time:
     story.2:
       say: S o=DEFINITE Sr._Silva=mr-silva | V nada=swim | P lá=there | T todas=all>every as=DEFINITE manhãs=morning+PLURAL .
     story.3:
-      say: S o_senhor=you:o_senhor+POLITE | V pode=can | O me=i+OBJECT | Vb ensinar=teach ?
+      say: S o_senhor=you:o_senhor+POLITE | V pode=can | O me=i+OBJECT@pronoun-before-verb | Vb ensinar=teach ?
     story.4:
       say: 'X sim=yes , | L mas=but | S eu=i | Xb também=also | V preciso=need | O de=of ajuda=help-noun : | X2 não=not | V2 sei=know+i>can+i enviar=send | O2 fotos=photo+PLURAL .'
       clauses: 2=main

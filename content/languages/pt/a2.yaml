@@ -37,6 +37,7 @@ yesterday:
         - (T S) V O / S V T O
         - nós visitamos um antigo castelo na semana passada.
         - na semana passada, nós visitamos um antigo castelo.
+        - nós visitamos na semana passada um antigo castelo.
       not: visitamos > visitaremos @tense-matches-time / visitaram / visitei @verb-agrees
     past-event.4:
       say: S Tom=tom | V comprou=buy+PAST@perfective-for-whole | O cogumelos=mushroom+PLURAL frescos=fresh | P no=at+DEFINITE mercado=market .
@@ -44,7 +45,9 @@ yesterday:
       not: comprou > comprei / compraram @verb-agrees / comprado @form-needed(PAST)
     past-event.5:
       say: S as=DEFINITE ruas=street+PLURAL | V estavam=be:estar+IMPERFECT@imperfective-for-ongoing | C vazias=empty | T durante=during a=DEFINITE tempestade=storm .
-      also: T , S V C / S , T , V C
+      also:
+        - T , S V C / S , T , V C
+        - S V , T , C
     past-no-questions.1:
       say: S [ eu=i ] | X não=not@past-negation-with(não) | V ouvi=hear+PAST | O o=DEFINITE despertador=alarm-clock .
       not: não ouvi > ouvi não @negation-before-verb / não ouviu / não ouvir @verb-agrees
@@ -61,6 +64,7 @@ yesterday:
         - S V (O P) / O , P S V
         - onde a senhora comprou esse lindo cachecol?
         - a senhora comprou esse lindo cachecol onde?
+        - esse lindo cachecol, onde a senhora comprou?
     past-no-questions.5:
       say: S Nina=nina | X não=not@past-negation-with(não) | V estava=be:estar+IMPERFECT | P na=at+DEFINITE universidade=university | T ontem=yesterday .
       also: (T S) X V P / S X V T P
@@ -108,7 +112,9 @@ plans:
   sentences:
     future-event.1:
       say: S [ eu=i ] | V vou=go>FUTURE@future-with(vou) ligar=call | R para=to o=DEFINITE dentista=dentist | T amanhã=tomorrow .
-      also: (T S) V R / S V T R
+      also:
+        - (T S) V R / S V T R
+        - eu vou amanhã ligar para o dentista.
       not: vou ligar > vou a ligar @word-not-needed(a) / vou ligado @verb-form-after(vou,INFINITIVE) / liguei @tense-matches-time
     future-event.2:
       say: S Leo=leo | V vai=go>FUTURE@future-with(vai) voltar=return | P da=from+DEFINITE Índia=india | T [ na=in+DEFINITE ] semana=week que_vem=next:que_vem .
@@ -133,7 +139,11 @@ plans:
       not: alugar > alugo / alugando @verb-form-after(quero,INFINITIVE) / de alugar @word-not-needed(de)
     planning-to.2:
       say: S Nina=nina | V pretende=plan-verb:pretender@plan-with(pretender) | Vb estudar=study | P no_exterior=abroad | T [ no=in+DEFINITE ] ano=year que_vem=next:que_vem .
-      also: (T S) V Vb P / S V Vb T P
+      also:
+        - (T S) V Vb P / S V Vb T P
+        - S V , T , Vb P
+        - a Nina pretende estudar no exterior no ano que vem.
+        - no ano que vem, a Nina pretende estudar no exterior.
       not: estudar > estuda @one-verb-changes / a estudar @word-not-needed(a) / estudando @verb-form-after(pretende,INFINITIVE)
     planning-to.3:
       say: S [ você=you ] | V quer=want@want-with(querer) | Vb ver=see | O a=DEFINITE nova=new exposição=exhibition ?
@@ -141,6 +151,7 @@ plans:
       not: quer ver > quer vê @one-verb-changes / quero ver @verb-agrees / quer de ver @word-not-needed(de)
     planning-to.4:
       say: S [ nós=we ] | V pretendemos=plan-verb:pretender@plan-with(pretender) | Vb passar=spend-time | O uma=INDEFINITE semana=week | P no=on+DEFINITE litoral=coast .
+      also: S V Vb P O
     planning-to.5:
       say: S [ eles=they ] | X não=not | V querem=want@want-with(querer) | Vb vender=sell | O os=DEFINITE móveis=furniture [ deles=their ] .
       not: querem vender > querem vendem @one-verb-changes / quer vender @verb-agrees / vender querem @second-verb-follows
@@ -197,10 +208,14 @@ right-now:
         - eu estou agora esperando na entrada.
         - agora eu estou na entrada esperando.
         - eu estou na entrada esperando agora.
+        - eu estou agora na entrada esperando.
+        - eu estou na entrada agora, esperando.
       not: estou esperando > sou esperando @progressive-with(estar) / esperando @word-needed(estou) / estou esperar @verb-form-after(estou,GERUND)
     in-progress.3:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V está=be:estar>PROGRESSIVE@progressive-with(estar) usando=use+GERUND | O a=DEFINITE impressora=printer | T agora=now ?
-      also: (T S) V O / S V T O
+      also:
+        - (T S) V O / S V T O
+        - a senhora está agora usando a impressora?
     in-progress.4:
       say: S as=DEFINITE crianças=child+PLURAL | V estão=be:estar>PROGRESSIVE nadando=swim+GERUND@word-never-changes(nadando) | P no=in+DEFINITE lago=lake .
       also:
@@ -289,8 +304,13 @@ gifts-and-messages:
       also: (T S) V (O R) / S V (O R T)
     giving-to.3:
       say: S Tom=tom | V emprestou=lend+PAST | O [ algum=some ] dinheiro=money | R para=to@receiver-marker(para) a=DEFINITE>his irmã_mais_nova=younger-sister .
-      also: S V R O / R , S V O
-      not: para a > na / com a @receiver-marker(para) / para o @article-agrees
+      also:
+        - S V R O / R , S V O
+        - Tom emprestou algum dinheiro à irmã mais nova.
+        - Tom emprestou à irmã mais nova algum dinheiro.
+        - o Tom emprestou algum dinheiro para a irmã mais nova.
+        - o Tom emprestou algum dinheiro à irmã mais nova.
+      not: para a > na @receiver-marker(para) / para à @word-not-needed(a) / para o @article-agrees
     giving-to.4:
       say: S [ nós=we ] | V oferecemos=offer+PAST | O chá=tea e=and sobremesa=dessert | R aos=to:a+DEFINITE@receiver-marker(a) [ nossos=our ] convidados=guest+PLURAL .
       also:
@@ -304,22 +324,37 @@ gifts-and-messages:
       not: à > a a @contraction(a,a) / na @receiver-marker(a) / às @article-agrees
     him-her-them.1:
       say: S eu=i | O o=he+OBJECT@form-of-word(ele,o) | V convidei=invite+PAST | P para=to o=DEFINITE casamento=wedding .
-      not: o convidei > ele convidei / lo convidei @form-of-word(ele,o) / convidei o @pronoun-before-verb
-      also: eu convidei ele para o casamento.
+      not: o convidei > ele convidei / lo convidei / seu convidei @form-of-word(ele,o)
+      also:
+        - eu convidei ele para o casamento.
+        - convidei ele para o casamento.
+        - eu convidei-o para o casamento.
+        - convidei-o para o casamento.
     him-her-them.2:
       say: S Leo=leo | O a=she+OBJECT@form-of-word(ela,a) | V abraçou=hug+PAST | P no=at+DEFINITE aeroporto=airport .
-      also: P , S O V
+      also:
+        - P , S O V
+        - Leo abraçou-a no aeroporto.
+        - no aeroporto, Leo abraçou-a.
       not: a abraçou > la abraçou / sua abraçou / abraçou dela @form-of-word(ela,a)
     him-her-them.3:
       say: S Nina=nina | V encontrou=find+PAST | O um=INDEFINITE envelope=envelope | L2 e=and | O2 [ o=it:o+OBJECT@word-agrees-with(o,envelope) ] | V2 abriu=open+PAST .
       clauses: 2=main
+      also:
+        - a Nina encontrou um envelope e o abriu.
+        - Nina encontrou um envelope e abriu-o.
       not: o abriu > a abriu / os abriu @word-agrees-with(o,envelope) / lo abriu @form-of-word(ele,o)
     him-her-them.4:
       say: S nós=we | O os=they+OBJECT@form-of-word(eles,os) | V vimos=see+PAST | P na=at+DEFINITE galeria=gallery | T ontem=yesterday .
-      also: (T S) O V P / S O V T P / (T P) , S O V
+      also:
+        - (T S) O V P / S O V T P / (T P) , S O V
+        - P , S O V T
     him-her-them.5:
       say: S [ você=you ] | V consegue=can:conseguir | O me=i+OBJECT@form-of-word(eu,me) | Vb ouvir=hear | M bem=well>clearly | T agora=now ?
-      also: (T S) V O Vb M
+      also:
+        - (T S) V O Vb M
+        - S V T O Vb M
+        - você consegue ouvir-me bem agora?
       not: me ouvir > mim ouvir / ouvir mim / meu ouvir @form-of-word(eu,me)
     story.1:
       say: S o=DEFINITE Sr._Silva=mr-silva | V deu=give+PAST | O uma=INDEFINITE cesta=basket de=of peras=pear+PLURAL | R para=to Mia=mia .
@@ -375,7 +410,7 @@ choosing:
       also: S (T V) C M / S V C T M
       not: pior > mais pior @word-not-needed(mais) / mal @form-of-word(ruim,pior) / piores @adjective-agrees
     comparing-two.4:
-      say: S você=you | V dirige=drive | M com=with mais=more@comparative-with(mais) cuidado=carefully+PART | Mb [ do=than+PART ] que=than [ o=DEFINITE ] seu=your marido=husband .
+      say: S [ você=you ] | V dirige=drive | M com=with mais=more@comparative-with(mais) cuidado=carefully+PART | Mb [ do=than+PART ] que=than [ o=DEFINITE ] seu=your marido=husband .
     comparing-two.5:
       say: S estas=this luvas=glove+PLURAL | V são=be | C mais=more@comparative-with(mais) quentes=warm | M [ do=than+PART ] que=than aquelas=that ?
       not: mais quentes > mais quente @adjective-agrees / quentes mais @word-before-word(mais,quentes) / tão quentes @comparative-with(mais)
@@ -385,6 +420,8 @@ choosing:
         - esta é a mais antiga ponte do país.
         - esta ponte é a mais antiga do país.
         - C P V S
+        - V S C P
+        - a mais antiga ponte do país é esta.
       not: mais antiga > antiga mais @word-before-word(mais,antiga) / muito antiga @superlative-with(a_mais) / mais antigo @adjective-agrees
     most-and-equal.2:
       say: S Nina=nina | V é=be | C tão=as:tão@equality-with(tão) alta=tall | M@standard-after-adjective quanto=as:quanto o=DEFINITE>her irmão_mais_velho=older-brother .
@@ -396,6 +433,9 @@ choosing:
         - C S R ~V
         - qual dia é o mais conveniente para a senhora?
         - qual dia é mais conveniente para a senhora?
+        - S R V C / C V , R , S
+        - para a senhora, qual dia é o mais conveniente?
+        - para a senhora, qual dia é mais conveniente?
     most-and-equal.4:
       say: S [ o=DEFINITE ] meu=my apartamento=apartment | X não=not | V é=be | C tão=as:tão@equality-with(tão) moderno=modern | M@standard-after-adjective quanto=as:quanto o=DEFINITE seu=your .
       not: tão moderno quanto > tanto moderno quanto @word-for-this-sense(tão,tanto) / tão moderno que / mais moderno quanto @fixed-pair(tão,quanto)
@@ -458,9 +498,12 @@ health:
       not: temos que marcar > temos que marcamos @one-verb-changes / temos marcar @word-needed(que) / tenho que marcar @verb-agrees
     must-do.5:
       say: S todos=all os=DEFINITE visitantes=visitor+PLURAL | V devem=must:dever@necessity-with(dever) lavar=wash | O as=DEFINITE>their mãos=hand+PLURAL | M com=with sabão=soap .
-      also: S V M O
+      also:
+        - S V M O
+        - os visitantes devem todos lavar as mãos com sabão.
+        - os visitantes todos devem lavar as mãos com sabão.
     giving-advice.1:
-      say: S você=you | V deveria=should+CONDITIONAL@advice-with(deveria) ir=go | P ao=to:a+DEFINITE dentista=dentist .
+      say: S [ você=you ] | V deveria=should+CONDITIONAL@advice-with(deveria) ir=go | P ao=to:a+DEFINITE dentista=dentist .
       not: ir > vai / indo @verb-form-after(deveria,INFINITIVE) / que ir @word-not-needed(que)
     giving-advice.2:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V deveria=should+CONDITIONAL@advice-with(deveria) colocar=put | O [ um_pouco=a-little>some de=of ] gelo=ice | P no=on+DEFINITE tornozelo=ankle .
@@ -517,16 +560,20 @@ explaining-yourself:
       also:
         - L2 V2 C2 , S V P
         - vou ficar em casa porque eu estou doente.
+        - L2 S V2 C2 , V P
       not: porque > por_que @word-for-this-sense(porque,por_que) / por / por_causa_de @reason-with(porque)
     because.2:
       say: S Nina=nina | V está=be:estar | C feliz=happy | L2 porque=because@reason-with(porque) | V2 passou=pass-exam+PAST+she | O2 na=in+DEFINITE@verb-takes-preposition(passar,em) prova=exam .
-      also: L2 V2 O2 , S V C
+      also:
+        - L2 V2 O2 , S V C
+        - S , L2 V2 O2 , V C / L2 S V2 O2 , V C
       not: porque passou > por_que passou @word-for-this-sense(porque,por_que) / porque passar @verb-agrees / passou porque @linker-first
     because.3:
       say: S [ nós=we ] | V chegamos=arrive+PAST>be | C atrasados=late | L2 porque=because@reason-with(porque) | V2 houve=exist+PAST | O2@existing-thing-after-verb um=INDEFINITE acidente=accident .
       also: L2 V2 O2 , S V C
     because.4:
       say: S [ você=you ] | V está=be:estar | C chateada=upset | L2 porque=because@reason-with(porque) | S2 [ eu=i ] | X2 não=not | V2 respondi=reply+PAST ?
+      also: L2 S2 X2 V2 , S V C
     because.5:
       say: S os=DEFINITE clientes=customer+PLURAL | V reclamaram=complain+PAST | L2 porque=because@reason-with(porque) | S2 a=DEFINITE sopa=soup | V2 estava=be:estar+IMPERFECT | C2 fria=cold .
       also: L2 S2 V2 C2 , S V
@@ -541,14 +588,15 @@ explaining-yourself:
       clauses: 2=main
       also: S X V , V2 (L2 O2)
     but-so.3:
-      say: S [ eu=i ] | V liguei=call+PAST | T duas_vezes=twice , | L2 mas=but@contrast-with(mas) | S2 o_senhor=you:o_senhor+POLITE | X2 não=not | V2 atendeu=answer:atender+PAST .
+      say: S [ eu=i ] | V liguei=call+PAST | T duas_vezes=twice , | L2 mas=but@contrast-with(mas) | S2 [ o_senhor=you:o_senhor+POLITE ] | X2 não=not | V2 atendeu=answer:atender+PAST .
       clauses: 2=main
       also: T S V , L2 S2 X2 V2
       not: mas o_senhor > mais o_senhor @word-for-this-sense(mas,mais) / o_senhor mas @linker-between-clauses / mas que o_senhor @word-not-needed(que)
     but-so.4:
       say: S o=DEFINITE ônibus=bus | V estava=be:estar+IMPERFECT | C lotado=crowded , | L2 por_isso=so@consequence-with(por_isso) | S2 [ nós=we ] | V2 fomos=go+PAST>walk | M2 a=by:a pé=foot>walk .
       clauses: 2=main
-      not: por_isso > por_esse / por / isso @consequence-with(por_isso)
+      also: S V C ; S2 V2 , L2 , M2
+      not: por_isso > por_esse / de_isso / isso @consequence-with(por_isso)
     but-so.5:
       say: S Omar=omar | V cometeu=make:cometer+PAST | O um=INDEFINITE erro=mistake , | L2 mas=but@contrast-with(mas) | V2 pediu=apologize+PAST+he desculpas=apologize+PART .
       clauses: 2=main
@@ -597,7 +645,7 @@ travel:
     when-how-where.1:
       say: T amanhã=tomorrow | S [ nós=we ] | V vamos=go@present-for-future | P para=to Paris=paris | M de=by:de@means-marker(de) trem=train .
       also: (T S) V (P M) / S V (T P M)
-      not: de trem > com trem / a trem @means-marker(de) / trem de @word-before-noun(de)
+      not: de trem > com trem / do trem @means-marker(de) / trem de @word-before-noun(de)
     when-how-where.2:
       say: S Nina=nina | V vai=go | P para=to a=DEFINITE universidade=university | M de=by:de@means-marker(de) bonde=tram | T todas=all>every as=DEFINITE manhãs=morning+PLURAL .
       also: (T S) V (P M) / S V (T P M)
@@ -605,7 +653,7 @@ travel:
     when-how-where.3:
       say: T [ no=in+DEFINITE ] ano=year passado=last-previous , | S [ eu=i ] | V viajei=travel+PAST | P pelo=across:por+DEFINITE@contraction(por,o) Canadá=canada | M de=by:de@means-marker(de) ônibus=bus .
       also: (T S) V (P M) / S V (T P M)
-      not: pelo > por o @contraction(por,o) / pela / pelos @article-agrees
+      not: pelo > pela / pelos @article-agrees / por o @contraction(por,o)
     when-how-where.4:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V vai=go | P para=to o=DEFINITE aeroporto=airport | M de=by:de@means-marker(de) táxi=taxi | T hoje_à_noite=tonight ?
       also: (T S) V (P M) / S V (T P M)
@@ -613,23 +661,31 @@ travel:
       say: S [ eles=they ] | V voltaram=return+PAST | P para=to o=DEFINITE vilarejo=village | M de=by:de@means-marker(de) barco=boat | T ao=at:a+DEFINITE meio-dia=noon .
       also: (T S) V (P M) / S V (T P M)
     polite-requests.1:
-      say: S [ o_senhor=you:o_senhor+POLITE ] | V poderia=can+CONDITIONAL@request-with(poderia) | R [ me=i+OBJECT ] | Vb trazer=bring | O o=DEFINITE cardápio=menu , | X [ por_favor=please ] ?
-      also: X , S V R Vb O / S V , X , R Vb O / S V R Vb , X , O
+      say: S [ o_senhor=you:o_senhor+POLITE ] | V poderia=can+CONDITIONAL@request-with(poderia) | R [ me=i+OBJECT@pronoun-before-verb ] | Vb trazer=bring | O o=DEFINITE cardápio=menu , | X [ por_favor=please ] ?
+      also:
+        - X , S V R Vb O / S V , X , R Vb O / S V R Vb , X , O
+        - o senhor poderia trazer-me o cardápio, por favor?
       not: trazer > trazendo / trazido @verb-form-after(poderia,INFINITIVE) / de trazer @word-not-needed(de)
     polite-requests.2:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V poderia=can+CONDITIONAL@request-with(poderia) | Vb falar=speak | M mais=more devagar=slowly , | X [ por_favor=please ] ?
       also: X , S V Vb M / S V , X , Vb M / S V Vb , X , M
       not: poderia falar > poderia falando @verb-form-after(poderia,INFINITIVE) / poderiam falar @verb-agrees / falar poderia @second-verb-follows
     polite-requests.3:
-      say: S [ a_senhora=you:a_senhora+POLITE ] | V poderia=can+CONDITIONAL@request-with(poderia) | R me=i+OBJECT | Vb dar=give>get | O um=INDEFINITE cobertor=blanket extra=extra , | X [ por_favor=please ] ?
-      also: X , S V R Vb O / S V , X , R Vb O / S V R Vb , X , O
+      say: S [ a_senhora=you:a_senhora+POLITE ] | V poderia=can+CONDITIONAL@request-with(poderia) | R me=i+OBJECT@pronoun-before-verb | Vb dar=give>get | O um=INDEFINITE cobertor=blanket extra=extra , | X [ por_favor=please ] ?
+      also:
+        - X , S V R Vb O / S V , X , R Vb O / S V R Vb , X , O
+        - a senhora poderia dar-me um cobertor extra, por favor?
     polite-requests.4:
       say: S [ nós=we ] | V podemos=may-allowed@permission-with(poder) | Vb deixar=leave-behind | O nossas=our malas=suitcase+PLURAL | P aqui=here ?
-      also: S V Vb P O
+      also:
+        - S V Vb P O
+        - P S V Vb O
       not: podemos deixar > podemos deixando @verb-form-after(podemos,INFINITIVE) / podem deixar @verb-agrees / podemos de deixar @word-not-needed(de)
     polite-requests.5:
-      say: S [ você=you ] | V poderia=can+CONDITIONAL@request-with(poderia) | R me=i+OBJECT | Vb emprestar=lend | O [ o=DEFINITE ] seu=your guia_de_viagem=guidebook , | X [ por_favor=please ] ?
-      also: X , S V R Vb O / S V , X , R Vb O / S V R Vb , X , O
+      say: S [ você=you ] | V poderia=can+CONDITIONAL@request-with(poderia) | R me=i+OBJECT@pronoun-before-verb | Vb emprestar=lend | O [ o=DEFINITE ] seu=your guia_de_viagem=guidebook , | X [ por_favor=please ] ?
+      also:
+        - X , S V R Vb O / S V , X , R Vb O / S V R Vb , X , O
+        - você poderia emprestar-me o seu guia de viagem, por favor?
       not: me emprestar > mim emprestar / eu emprestar @form-of-word(eu,me) / me emprestando @verb-form-after(poderia,INFINITIVE)
     story.1:
       say: T na=on+DEFINITE sexta-feira=friday , | S Omar=omar | V foi=go+PAST | P para=to o=DEFINITE litoral=coast | M de=by:de trem=train .
@@ -678,7 +734,7 @@ experiences:
       also: eu nunca vi elefante selvagem.
       not: nunca vi > nunca não vi @single-negative(nunca) / nunca visto @form-needed(PAST) / nunca viu @verb-agrees
     ever-never.3:
-      say: S Tom=tom | T já=already>ever@experience-with(já) | V ganhou=win+PAST | O algum=some concurso=competition de=of culinária=cooking ?
+      say: S Tom=tom | T já=already>ever@experience-with(já) | V ganhou=win+PAST | O [ algum=some ] concurso=competition de=of culinária=cooking ?
     ever-never.4:
       say: S [ nós=we ] | T nunca=never@single-negative(nunca) | V estivemos=be:estar+PAST | P no=in+DEFINITE deserto=desert .
       also: P , S T V
@@ -688,7 +744,9 @@ experiences:
       not: comeram > comeu / comemos @verb-agrees / comido @form-needed(PAST)
     already-still-yet.1:
       say: S [ eu=i ] | T já=already@already-with(já) | V paguei=pay+PAST | O a=DEFINITE conta=bill .
-      also: O , S T V / S V O T
+      also:
+        - O , S T V / S V O T
+        - S V T O
       not: paguei > pagado @form-needed(PAST) / pagou @verb-agrees / tenho paguei @word-not-needed(tenho)
     already-still-yet.2:
       say: S as=DEFINITE crianças=child+PLURAL | T ainda=still@still-with(ainda) | V estão=be:estar dormindo=sleep+GERUND>asleep | P no_andar_de_cima=upstairs .
@@ -699,7 +757,7 @@ experiences:
     already-still-yet.3:
       say: S [ nós=we ] | T ainda=yet@not-yet-with(ainda_não) | X não=not | V recebemos=receive+PAST | O [ a=DEFINITE ] sua=your carta=letter .
       also: S X V (O T)
-      not: ainda não > já não @word-for-this-sense(ainda_não,já_não) / não ainda @word-before-word(ainda,não) / ainda sem @not-yet-with(ainda_não)
+      not: ainda não > ainda nada @negation-with(não) / não ainda @word-before-word(ainda,não) / ainda sem @not-yet-with(ainda_não)
     already-still-yet.4:
       say: S [ você=you ] | T ainda=still@still-with(ainda) | V trabalha=work | P na=in+DEFINITE mesma=same empresa=company ?
       also: S V (T P)
@@ -720,7 +778,7 @@ experiences:
     story.5:
       say: T um=one minuto=minute depois=later , | S ele=he | V voltou=return+PAST | M com=with o=DEFINITE>his violino=violin .
     story.6:
-      say: S o_senhor=you:o_senhor+POLITE | T ainda=yet | X não=not | V aprendeu=learn+PAST | O o=DEFINITE final=ending , | L2 então=so:então | S2 eu=i | V2 vou=go>FUTURE | R2 lhe=you+OBJECT | V2b ensinar=teach .
+      say: S o_senhor=you:o_senhor+POLITE | T ainda=yet | X não=not | V aprendeu=learn+PAST | O o=DEFINITE final=ending , | L2 então=so:então | S2 eu=i | V2 vou=go>FUTURE | R2 lhe=you+OBJECT@pronoun-before-verb | V2b ensinar=teach .
       clauses: 2=main
   questions:
     - Onde Omar tocou a canção? | No jardim. | Na cozinha. | Na escola.
@@ -753,19 +811,28 @@ opinions:
       also:
         - eu acho este plano perfeito.
         - S2 V2 C2 , S V ~L2
+        - eu acho perfeito este plano.
+        - S V L2 V2 C2 S2
       not: acho que > acho de que @word-not-needed(de) / acho o_que @that-clause-with(que) / acha que @verb-agrees
     thinking-that.2:
-      say: S [ nós=we ] | V sabemos=know | L2 que=that-clause@that-clause-with(que) | S2 você=you | V2 disse=tell+PAST | O2 a=DEFINITE verdade=truth .
+      say: S [ nós=we ] | V sabemos=know | L2 que=that-clause@that-clause-with(que) | S2 [ você=you ] | V2 disse=tell+PAST | O2 a=DEFINITE verdade=truth .
       clauses: 2=O
       not: sabemos que > sabemos @word-needed(que) / conhecemos que @word-for-this-sense(saber,conhecer) / sabemos qual @that-clause-with(que)
     thinking-that.3:
       say: S [ o_senhor=you:o_senhor+POLITE ] | V acha=think:achar | L2 que=that-clause@that-clause-with(que) | S2 esta=this área=area | V2 é=be | C2 segura=safe ?
       clauses: 2=O
-      also: o senhor acha esta área segura?
+      also:
+        - o senhor acha esta área segura?
+        - o senhor acha segura esta área?
+        - S V L2 V2 C2 S2 / S2 , S V L2 V2 C2
     thinking-that.4:
-      say: S Nina=nina | V acha=think:achar | L2 que=that-clause@that-clause-with(que) | S2 [ os=DEFINITE@definite-for-general ] insetos=insect+PLURAL | V2 são=be | C2 fascinantes=fascinating .
+      say: S Nina=nina | V acha=think:achar | L2 que=that-clause@that-clause-with(que) | S2 os=DEFINITE@definite-for-general insetos=insect+PLURAL | V2 são=be | C2 fascinantes=fascinating .
       clauses: 2=O
-      also: Nina acha os insetos fascinantes.
+      also:
+        - Nina acha os insetos fascinantes.
+        - Nina acha fascinantes os insetos.
+        - Nina acha insetos fascinantes.
+        - Nina acha que insetos são fascinantes.
       not: acha que > acha @word-needed(que) / acha de que @word-not-needed(de) / acha se @that-clause-with(que)
     thinking-that.5:
       say: S [ eu=i ] | X não=not | V sabia=know+IMPERFECT | L2 que=that-clause@that-clause-with(que) | S2 [ eles=they ] | V2 eram=be+IMPERFECT | C2 casados=married .
@@ -791,6 +858,7 @@ opinions:
         - S V P L2 V2 C2 / S , L2 V2 C2 , V P
         - quando nós éramos crianças, morávamos no campo.
         - morávamos no campo quando nós éramos crianças.
+        - L2 C2 , S V P / S V P L2 C2 / S , L2 C2 , V P ~V2
     when-it-happens.5:
       say: S a=DEFINITE Sra._Novak=ms-novak | V ficou=become:ficar+PAST>be | C surpresa=surprised | L2 quando=when-link@when-with(quando) | V2 viu=see+PAST+she | O2 o=DEFINITE desenho=drawing .
       also:

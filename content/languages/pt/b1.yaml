@@ -23,6 +23,7 @@ people-and-things:
     one-who-does.2:
       say: S a=DEFINITE mulher=woman | S2 que=RELATIVE@relative-with(que) | V2 mora=live | P2 no_andar_de_cima=upstairs | V é=be | C arquiteta=architect+FEMININE .
       clauses: 2=in-S
+      also: V C S S2 V2 P2
       not: que mora > quem mora @word-for-this-sense(que,quem) / mora @word-needed(que) / que moram @verb-agrees
     one-who-does.3:
       say: S esta=this | V é=be | C a=DEFINITE balsa=ferry | S2 que=RELATIVE@relative-with(que) | V2 vai=go | P2 para=to a=DEFINITE ilha=island ?
@@ -46,8 +47,9 @@ people-and-things:
       also: V C S O2 S2 V2
       not: que Tom > Tom @word-needed(que) / qual Tom / quem Tom @relative-with(que)
     thing-acted-on.2:
-      say: S [ eu=i ] | X não=not | V consigo=can:conseguir abrir=open | O o=DEFINITE documento=document | O2 que=RELATIVE@relative-with(que) | S2 a_senhora=you:a_senhora+POLITE | V2 enviou=send+PAST .
+      say: S [ eu=i ] | X não=not | V consigo=can:conseguir abrir=open | O o=DEFINITE documento=document | O2 que=RELATIVE@relative-with(que) | S2 [ a_senhora=you:a_senhora+POLITE ] | V2 enviou=send+PAST .
       clauses: 2=in-O
+      also: O O2 S2 V2 , S X V
       not: que a_senhora enviou > a_senhora enviou @word-needed(que) / que a_senhora o enviou @word-not-needed(o) / qual a_senhora enviou @relative-with(que)
     thing-acted-on.3:
       say: S Sara=sara | V está=be:estar>PROGRESSIVE usando=wear+GERUND | O o=DEFINITE colar=necklace | O2 que=RELATIVE@relative-with(que) | S2 Omar=omar | V2 deu=give+PAST | R2 [ para=to ela=she ] .
@@ -58,7 +60,7 @@ people-and-things:
       also: V C S O2 S2 V2
       not: contador que > contador @word-needed(que) / contador quem @word-for-this-sense(que,quem) / contador cujo @relative-with(que)
     thing-acted-on.5:
-      say: P onde=where | V estão=be:estar | S as=DEFINITE lembrancinhas=souvenir+PLURAL | O2 que=RELATIVE@relative-with(que) | S2 você=you | V2 comprou=buy+PAST ?
+      say: P onde=where | V estão=be:estar | S as=DEFINITE lembrancinhas=souvenir+PLURAL | O2 que=RELATIVE@relative-with(que) | S2 [ você=you ] | V2 comprou=buy+PAST ?
       clauses: 2=in-S
       also: S O2 S2 V2 (V P)
     story.1:
@@ -110,8 +112,11 @@ arrangements:
       also: S V O L2 (V2 T2) / (T2 L2) V2 , S V O / S V O T2 L2 V2
       not: chover > choverá / choveria / chovendo @subjunctive-for-future(se)
     real-condition.2:
-      say: L2 se=if@condition-with(se) | S2 o_senhor=you:o_senhor+POLITE | V2 se=REFLEXIVE inscrever=register+FUTURE+SUBJUNCTIVE@subjunctive-for-future(se) | T2 hoje=today , | V vai=go>FUTURE ganhar=get:ganhar | O [ um=INDEFINITE ] desconto=discount .
-      also: S2 V O L2 V2 T2 / V O L2 S2 V2 T2 / L2 V2 T2 , S2 V O / L2 T2 S2 V2 , V O
+      say: L2 se=if@condition-with(se) | S2 [ o_senhor=you:o_senhor+POLITE ] | V2 se=REFLEXIVE inscrever=register+FUTURE+SUBJUNCTIVE@subjunctive-for-future(se) | T2 hoje=today , | V vai=go>FUTURE ganhar=get:ganhar | O [ um=INDEFINITE ] desconto=discount .
+      also:
+        - S2 V O L2 V2 T2 / V O L2 S2 V2 T2 / L2 V2 T2 , S2 V O / L2 T2 S2 V2 , V O
+        - S2 , L2 V2 T2 , V O
+        - T2 , L2 S2 V2 , V O
     real-condition.3:
       say: V ligue=call+IMPERATIVE | R [ para=to mim=i ] | T imediatamente=immediately | L2 se=if@condition-with(se) | S2 a=DEFINITE dor=pain | V2 piorar=become+bad+COMPARATIVE@subjunctive-for-future(se) .
       also: L2 S2 V2 , V (R T) / V T R L2 S2 V2 / L2 S2 V2 , T V R
@@ -184,7 +189,9 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S [ eu=i ] | V estava=be:estar+IMPERFECT>PROGRESSIVE@background-and-event(estava_passando,tocou) passando=iron-verb+GERUND | O uma=INDEFINITE camisa=shirt | L2 quando=when-link | S2 o=DEFINITE telefone=phone | V2 tocou=ring-verb+PAST .
-      also: L2 (S2 V2) , S V O / S V O L2 V2 S2 / L2 S V O , S2 V2
+      also:
+        - L2 (S2 V2) , S V O / S V O L2 V2 S2 / L2 S V O , S2 V2
+        - L2 S V O , V2 S2
       not: estava passando > estou passando @tense-matches-time / era passando @progressive-with(estar) / estava passar @verb-form-after(estava,GERUND)
     background-and-event.2:
       say: S Nina=nina | V machucou=hurt-injure+PAST | O o=DEFINITE>her pulso=wrist | L2 enquanto=while | V2 jogava=play+IMPERFECT+she@background-and-event(jogava,machucou) | O2 tênis=tennis .
@@ -192,11 +199,15 @@ what-happened:
       not: jogava > joga @tense-matches-time / jogar / jogado @form-needed(IMPERFECT)
     background-and-event.3:
       say: S [ nós=we ] | V estávamos=be:estar+IMPERFECT>PROGRESSIVE@background-and-event(estávamos_atravessando,parou) atravessando=cross+GERUND | O a=DEFINITE ponte=bridge | L2 quando=when-link | S2 o=DEFINITE motor=engine | V2 parou=stop+PAST .
-      also: L2 S2 V2 , S V O / L2 S V O , S2 V2
+      also:
+        - L2 S2 V2 , S V O / L2 S V O , S2 V2
+        - S V O L2 V2 S2 / L2 V2 S2 , S V O
       not: parou > parará @tense-matches-time / parado @form-needed(PAST) / paramos @verb-agrees
     background-and-event.4:
       say: L2 enquanto=while | S2 todos=everyone | V2 dormiam=sleep+IMPERFECT@background-and-event(dormiam,entrou) , | S um=INDEFINITE ladrão=burglar | V entrou=enter+PAST | P na=in+DEFINITE casa=house .
-      also: (S V) P L2 S2 V2 / L2 S2 V2 , V S P / S , L2 S2 V2 , V P
+      also:
+        - (S V) P L2 S2 V2 / L2 S2 V2 , V S P / S , L2 S2 V2 , V P
+        - L2 S2 V2 , V P S
     background-and-event.5:
       say: O o_que=what | S [ o_senhor=you:o_senhor+POLITE ] | V estava=be:estar+IMPERFECT>PROGRESSIVE@background-and-event(estava_fazendo,ouviu) fazendo=do+GERUND | L2 quando=when-link | V2 ouviu=hear+PAST+you | O2 a=DEFINITE explosão=explosion ?
       also: L2 V2 O2 , (O S V / S V O) / S V O L2 V2 O2 / L2 S V2 O2 , O V / O V L2 S V2 O2
@@ -274,10 +285,12 @@ goals:
       say: V aperte=press+IMPERATIVE | O o=DEFINITE botão=button verde=green | L2 para=so-that:para@purpose-with(para) | V2 confirmar=confirm+INFINITIVE | O2 o=DEFINITE pagamento=payment .
       also: L2 V2 O2 , V O
     purpose-for-others.1:
-      say: V fale=speak+IMPERATIVE | M devagar=slowly | L2 para=so-that@purpose-for-other-with(para_que) que=so-that+PART | S2 [ eu=i ] | V2 possa=can+SUBJUNCTIVE traduzir=translate | O2 tudo=everything .
+      say: V fale=speak+IMPERATIVE | M devagar=slowly | L2 para=so-that@purpose-for-other-with(para_que) que=so-that+PART | S2 eu=i | V2 possa=can+SUBJUNCTIVE traduzir=translate | O2 tudo=everything .
       also:
         - L2 S2 V2 O2 , V M
         - fale devagar para eu traduzir tudo.
+        - V M L2 V2 O2 / L2 V2 O2 , V M ~S2
+        - para eu traduzir tudo, fale devagar.
       not: possa > posso / poderei / podendo @verb-form-after(para_que,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S Omar=omar | V fechou=close+PAST | O as=DEFINITE cortinas=curtain+PLURAL | L2 para=so-that@purpose-for-other-with(para_que) que=so-that+PART | S2 Sara=sara | V2 pudesse=can+PAST+SUBJUNCTIVE dormir=sleep .
@@ -287,7 +300,7 @@ goals:
         - para Sara dormir, Omar fechou as cortinas.
       not: pudesse > podia / pôde / poderia @verb-form-after(para_que,SUBJUNCTIVE)
     purpose-for-others.3:
-      say: S [ eu=i ] | V vou=go>FUTURE segurar=hold | O a=DEFINITE escada=ladder | L2 para=so-that@purpose-for-other-with(para_que) que=so-that+PART | S2 o_senhor=you:o_senhor+POLITE | X2 não=not | V2 caia=fall+SUBJUNCTIVE .
+      say: S [ eu=i ] | V vou=go>FUTURE segurar=hold | O a=DEFINITE escada=ladder | L2 para=so-that@purpose-for-other-with(para_que) que=so-that+PART | S2 [ o_senhor=you:o_senhor+POLITE ] | X2 não=not | V2 caia=fall+SUBJUNCTIVE .
       also: L2 S2 X2 V2 , S V O
       not: caia > cai / cairá / caindo @verb-form-after(para_que,SUBJUNCTIVE)
     purpose-for-others.4:
@@ -340,6 +353,7 @@ passing-it-on:
     reporting-statements.2:
       say: S o=DEFINITE proprietário=landlord | R [ me=i+OBJECT ] | V disse=tell+PAST | L2 que=that-clause | S2 o=DEFINITE aluguel=rent-noun | V2 incluía=include+IMPERFECT@reported-tense-shifts | O2 [ a=DEFINITE ] eletricidade=electricity .
       clauses: 2=O
+      also: o proprietário disse-me que o aluguel incluía a eletricidade.
       not: me disse que > me disse @word-needed(que) / mim disse que @form-of-word(eu,me) / me disse de que @word-not-needed(de)
     reporting-statements.3:
       say: S Nina=nina | V diz=say | L2 que=that-clause@that-clause-with(que) | V2 é=be+she | C2 alérgica=allergic | M2 a=to:a amendoim=peanut .
@@ -347,6 +361,7 @@ passing-it-on:
     reporting-statements.4:
       say: S você=you | R [ me=i+OBJECT ] | V disse=tell+PAST | L2 que=that-clause | S2 o=DEFINITE molho=sauce | X2 não=not | V2 era=be+IMPERFECT@reported-tense-shifts | C2 picante=spicy !
       clauses: 2=O
+      also: você disse-me que o molho não era picante!
       not: era > seja / ser / sido @reported-tense-shifts
     reporting-statements.5:
       say: S a=DEFINITE companhia_aérea=airline | V anunciou=announce+PAST | L2 que=that-clause | S2 o=DEFINITE voo=flight | V2 sairia=leave+CONDITIONAL>be@reported-tense-shifts | C2 atrasado=late .
@@ -354,7 +369,9 @@ passing-it-on:
     question-inside.1:
       say: S [ a_senhora=you:a_senhora+POLITE ] | V sabe=know | P2 onde=where@indirect-question-with(onde) | V2 fica=stay>be | S2 a=DEFINITE farmácia=pharmacy mais=more>most próxima=near-adj ?
       clauses: 2=O
-      also: S V P2 S2 V2 / P2 V2 S2 , S V / S2 , S V P2 V2
+      also:
+        - S V P2 S2 V2 / P2 V2 S2 , S V / S2 , S V P2 V2
+        - a senhora sabe onde fica a mais próxima farmácia?
       not: sabe onde > conhece onde @word-for-this-sense(saber,conhecer) / sabe que onde @word-not-needed(que) / sabe se onde @word-not-needed(se)
     question-inside.2:
       say: S Mia=mia | V perguntou=ask+PAST | L2 se=whether@indirect-question-with(se) | S2 a=DEFINITE entrega=delivery | V2 era=be+IMPERFECT | C2 grátis=free-of-charge .
@@ -364,7 +381,9 @@ passing-it-on:
     question-inside.3:
       say: S [ eu=i ] | X não=not | V lembro=remember | M2 quanto=how-much@indirect-question-with(quanto) | V2 custa=cost | S2 o=DEFINITE seguro=insurance .
       clauses: 2=O
-      also: S X V M2 S2 V2 / M2 V2 S2 , S X V
+      also:
+        - S X V M2 S2 V2 / M2 V2 S2 , S X V
+        - M2 S2 V2 , S X V / S2 , S X V M2 V2
     question-inside.4:
       say: S a=DEFINITE professora=professor+FEMININE | V explicou=explain+PAST | M2 por_que=why@indirect-question-with(por_que) | S2 o=DEFINITE experimento=experiment | V2 falhou=fail+PAST .
       clauses: 2=O
@@ -421,9 +440,10 @@ at-work:
       not: pediu para Mia preparar > perguntou para Mia preparar @word-for-this-sense(pedir,perguntar) / pediu para Mia prepara / pediu para Mia preparando @verb-form-after(pedir_para,INFINITIVE)
     asking-someone-to.2:
       say: S minha=my chefe=boss | O me=i+OBJECT | V mandou=tell-instruct+PAST@ask-someone-with(mandar) | Vb atualizar=update+INFINITIVE | Ob o=DEFINITE site=website .
+      also: minha chefe mandou-me atualizar o site.
       not: atualizar > de atualizar @word-not-needed(de) / atualizo / atualize @verb-form-after(mandou,INFINITIVE)
     asking-someone-to.3:
-      say: S [ a_senhora=you:a_senhora+POLITE ] | V quer=want | L2 que=that-clause@ask-someone-with(que) | S2 eu=i | V2 participe=attend:participar+SUBJUNCTIVE | O2 da=of+DEFINITE reunião=meeting ?
+      say: S [ a_senhora=you:a_senhora+POLITE ] | V quer=want | L2 que=that-clause@ask-someone-with(que) | S2 [ eu=i ] | V2 participe=attend:participar+SUBJUNCTIVE | O2 da=of+DEFINITE reunião=meeting ?
       clauses: 2=O
       not: que eu participe > que eu participo / que eu participar @verb-form-after(querer_que,SUBJUNCTIVE) / eu participe @word-needed(que)
     asking-someone-to.4:
@@ -435,26 +455,38 @@ at-work:
         - V R Vb (O T) , X / X , V R Vb T O / V , X , R Vb (O T)
     how-long-since.1:
       say: S Sara=sara | V trabalha=work@present-for-continuing | P nesta=at+this clínica=clinic | T há=for-duration:há@duration-with(há) seis=six anos=year+PLURAL .
-      also: (T S) V P / S V T P
+      also:
+        - (T S) V P / S V T P
+        - a Sara trabalha nesta clínica há seis anos.
+        - há seis anos a Sara trabalha nesta clínica.
+        - a Sara trabalha há seis anos nesta clínica.
       not: há > desde @word-for-this-sense(há,desde) / para / a @duration-with(há)
     how-long-since.2:
       say: T há=for-duration:há quanto_tempo=how-long | S [ o_senhor=you:o_senhor+POLITE ] | V é=be@present-for-continuing | C jornalista=journalist ?
-      also: S V C T
+      also:
+        - S V C T
+        - S T V C
     how-long-since.3:
       say: S [ nós=we ] | V estamos=be:estar>PROGRESSIVE@present-for-continuing esperando=wait+GERUND | O [ a=DEFINITE ] sua=your decisão=decision | T desde=since@since-with(desde) terça-feira=tuesday .
       also:
         - T S V O / S V T O
         - nós estamos esperando sua decisão desde a terça-feira.
+        - S , T , V O
+        - nós estamos desde terça-feira esperando a sua decisão.
+        - desde a terça-feira nós estamos esperando sua decisão.
       not: desde > há @word-for-this-sense(desde,há) / faz @since-with(desde) / desde que @word-not-needed(que)
     how-long-since.4:
       say: S [ ele=he ] | V está=be:estar@present-for-continuing | C desempregado=unemployed | L2 desde=since@since-with(desde_que) que=LINKER | S2 a=DEFINITE fábrica=factory | V2 fechou=close+PAST .
-      also: L2 (S2 V2) , S V C / S V C L2 V2 S2
+      also:
+        - L2 (S2 V2) , S V C / S V C L2 V2 S2
+        - S , L2 S2 V2 , V C
       not: desde que > desde @word-needed(que) / há que @word-for-this-sense(desde,há) / de que @since-with(desde_que)
     how-long-since.5:
       say: S [ eu=i ] | V estou=be:estar>PROGRESSIVE@present-for-continuing analisando=analyze+GERUND | O estes=this resultados=result+PLURAL | T há=for-duration:há@duration-with(há) três=three horas=hour+PLURAL .
       also:
         - T S V O / S V T O
         - eu estou há três horas analisando estes resultados.
+        - S T V O
     story.1:
       say: S a=DEFINITE Sra._Novak=ms-novak | V pede=ask-request | R para=to Mia=mia | Vb criar=create>design-verb | O o=DEFINITE logotipo=logo de=of>for uma=INDEFINITE padaria=bakery .
     story.2:
@@ -520,11 +552,16 @@ then-and-now:
       not: de tossir > tossir / a tossir @verb-takes-preposition(parar,de) / de tossindo @verb-form-after(parar_de,INFINITIVE)
     start-stop-become.3:
       say: S Nina=nina | V quer=want | Vb se=REFLEXIVE@reflexive-verb(se) tornar=become@become-with(tornar-se) | C pesquisadora=researcher+FEMININE | T depois=after da=of+DEFINITE formatura=graduation .
-      also: T , S V Vb C / S , T , V Vb C / S V , T , Vb C
+      also:
+        - T , S V Vb C / S , T , V Vb C / S V , T , Vb C
+        - Nina quer tornar-se pesquisadora depois da formatura.
+        - depois da formatura, Nina quer tornar-se pesquisadora.
       not: se tornar > tornar / me tornar @reflexive-verb(se) / se torna @one-verb-changes
     start-stop-become.4:
       say: S [ eu=i ] | V parei=stop-doing+PAST@start-stop-with(parar_de) | Vb de=of me=REFLEXIVE barbear=shave | L2 porque=because | V2 queria=want+IMPERFECT+i [ ter=have ] | O2 barba=beard .
-      also: L2 V2 O2 , S V Vb / V Vb L2 S V2 O2 / L2 S V2 O2 , V Vb
+      also:
+        - L2 V2 O2 , S V Vb / V Vb L2 S V2 O2 / L2 S V2 O2 , V Vb
+        - eu parei de barbear-me porque queria ter barba.
     start-stop-become.5:
       say: S o=DEFINITE clima=climate | P@place-after-subject nesta=in+this região=region | V está=be:estar>PROGRESSIVE ficando=become:ficar+GERUND@become-with(ficar) | C mais=more seco=dry .
       also: P , S V C / S V C P
@@ -579,13 +616,15 @@ the-news:
       not: foram presos > foram preso @word-agrees-with(presos,homens) / foi presos @verb-agrees / foram prendeu @verb-form-after(foram,PARTICIPLE)
     what-was-done.3:
       say: S a=DEFINITE biblioteca=library | V será=be+FUTURE>PASSIVE+FUTURE@passive-with(ser) reconstruída=rebuild+PARTICIPLE | T no=in+DEFINITE próximo=next ano=year .
-      also: T , S V / S , T , V / T V S
+      also:
+        - T , S V / S , T , V / T V S
       not: reconstruída > reconstruído @word-agrees-with(reconstruída,biblioteca) / reconstruir / reconstruindo @verb-form-after(será,PARTICIPLE)
     what-was-done.4:
       say: S uma=INDEFINITE aranha=spider rara=rare | V foi=be+PAST>PASSIVE@passive-with(ser) descoberta=discover+PARTICIPLE | P em=in uma=INDEFINITE caverna=cave .
       also:
         - V (S P) / P , (S V)
         - uma rara aranha foi descoberta em uma caverna.
+        - foi descoberta uma rara aranha em uma caverna.
     what-was-done.5:
       say: S [ nós=we ] | X não=not | V fomos=be+PAST>PASSIVE@passive-with(ser) avisados=warn+PARTICIPLE | M sobre=about os=DEFINITE riscos=risk+PLURAL .
       also: M , S X V
@@ -598,15 +637,24 @@ the-news:
       also: as pessoas desperdiçam uma enorme quantidade de comida.
     people-in-general.3:
       say: X não=not | V se=one-general:se@people-in-general-with(se) deve=should acreditar=believe | O em=in todas=all>every as=DEFINITE manchetes=headline+PLURAL .
+      also: não deve se acreditar em todas as manchetes.
       not: não se deve > se não deve @word-before-word(não,se) / não um deve @people-in-general-with(se) / não se devem @word-never-changes(deve)
     people-in-general.4:
       say: M como=how | V se=one-general:se>people@people-in-general-with(se) comemora=celebrate | O um=INDEFINITE casamento=wedding | P aqui=here , | T normalmente=normally ?
-      also: M V (O P T) / M T V (O P) / T , M V (O P) / P , M (V T) O / (P T) , M V O / P , M V O T
-      not: se comemora > se comemoram @verb-agrees / si comemora / um comemora @people-in-general-with(se)
+      also:
+        - M V (O P T) / M T V (O P) / T , M V (O P) / P , M (V T) O / (P T) , M V O / P , M V O T
+        - M P (V T) O
+        - como se comemora casamento aqui, normalmente?
+        - como normalmente se comemora casamento aqui?
+      not: se comemora > se comemorar @verb-agrees / si comemora / um comemora @people-in-general-with(se)
     people-in-general.5:
       say: P nos=in+DEFINITE vilarejos=village+PLURAL litorâneos=coastal , | T geralmente=generally | V se=one-general:se>people@people-in-general-with(se) come=eat | O mais=more peixe=fish .
-      also: T V O P / T , P V O / P V (T O)
-      not: se come > se comem / se comer @verb-agrees / um come @people-in-general-with(se)
+      also:
+        - T V O P / T , P V O / P V (T O)
+        - P V O , T
+        - nos vilarejos litorâneos, come-se geralmente mais peixe.
+        - nos vilarejos litorâneos, geralmente, come-se mais peixe.
+      not: se come > se comendo / se comer @verb-agrees / um come @people-in-general-with(se)
     story.1:
       say: S as=DEFINITE pessoas=people | T raramente=rarely | V leem=read | O os=DEFINITE artigos=article+PLURAL sérios=serious de=of Leo=leo sobre=about economia=economy .
     story.2:
@@ -649,7 +697,7 @@ guessing:
       say: S as=DEFINITE chaves=key+PLURAL | V podem=may@possibility-with(poder) estar=be:estar | P na=in+DEFINITE sua=your mochila=backpack .
       not: podem estar > podem estão @one-verb-changes / pode estar @verb-agrees / podem ser @word-for-this-sense(estar,ser)
     what-may-be.2:
-      say: S [ a_senhora=you:a_senhora+POLITE ] | V pode=may@possibility-with(poder) estar=be:estar>have | C com=with uma=INDEFINITE infecção=infection leve=mild .
+      say: S [ a_senhora=you:a_senhora+POLITE ] | V pode=may@possibility-with(poder) estar=be:estar>have | C com=with [ uma=INDEFINITE ] infecção=infection leve=mild .
       also: a senhora pode estar com uma leve infecção.
     what-may-be.3:
       say: V pode=may@possibility-with(poder) haver=exist | O@existing-thing-after-verb [ uma=INDEFINITE ] nevasca=snowstorm | T hoje_à_noite=tonight .
@@ -673,6 +721,7 @@ guessing:
       not: deve haver > deve há @one-verb-changes / devem haver @word-never-changes(deve_haver) / deve que haver @word-not-needed(que)
     must-or-seems.4:
       say: S os=DEFINITE preços=price+PLURAL deste=of+this hotel=hotel | V parecem=seem@seeming-with(parecer) | C razoáveis=reasonable .
+      also: V C S
     must-or-seems.5:
       say: S esta=this pulseira=bracelet | V é=be | C muito=very barata=cheap , | L2 [ então=so:então ] | V2 deve=must-deduction@deduction-with(dever) ser=be | C2 falsa=fake .
       clauses: 2=main
@@ -721,10 +770,12 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S esta=this rua=street | V é=be | C estreita=narrow demais=too@too-much-with(demais) | M para=for [ um=INDEFINITE ] ônibus=bus .
-      also: M , S V C
+      also:
+        - M , S V C
+        - S , M , V C
       not: estreita demais > demais estreita @word-before-word(estreita,demais) / estreito demais @adjective-agrees / estreita mais @too-much-with(demais)
     too-or-enough.2:
-      say: S a=DEFINITE faca=knife | X não=not | V está=be:estar | C afiada=sharp o_suficiente=enough@enough-with(o_suficiente) | L2 para=so-that:para | V2 cortar=cut | O2 o=DEFINITE abacaxi=pineapple .
+      say: S a=DEFINITE faca=knife | X não=not | V está=be:estar | C afiada=sharp o_suficiente=enough@enough-with(o_suficiente) | L2 para=so-that:para | V2 cortar=cut | O2 [ o=DEFINITE ] abacaxi=pineapple .
       also: L2 V2 O2 , S X V C
       not: para cortar > cortar / de cortar @fixed-pair(o_suficiente,para) / para corta @verb-form-after(para,INFINITIVE)
     too-or-enough.3:
@@ -734,30 +785,46 @@ obstacles:
         - eu não tenho suficiente paciência para jogar xadrez.
     too-or-enough.4:
       say: V há=exist | O@existing-thing-after-verb plástico=plastic demais=too@too-much-with(demais) | P no=in+DEFINITE oceano=ocean .
-      also: P V O
+      also:
+        - P V O
+        - V P O
       not: plástico demais > demais plástico @word-after-noun(demais) / plástico mais @too-much-with(demais) / de plástico demais @word-not-needed(de)
     too-or-enough.5:
       say: S [ o=DEFINITE ] seu=your filho=son | T [ já=already ] | V é=be | C grande=big>old o_suficiente=enough@enough-with(o_suficiente) | L2 para=so-that:para | V2 viajar=travel | M2 sozinho=alone ?
     against-expectation.1:
       say: L2 embora=although@although-with(embora) | S2 a=DEFINITE trilha=path | V2 fosse=be+PAST+SUBJUNCTIVE | C2 íngreme=steep , | S [ nós=we ] | V chegamos=reach+PAST | P ao=to:a+DEFINITE topo=top .
-      also: S V P , L2 S2 V2 C2 / L2 V2 C2 S2 , S V P
+      also:
+        - S V P , L2 S2 V2 C2 / L2 V2 C2 S2 , S V P
+        - S , L2 S2 V2 C2 , V P
       not: fosse > era / foi / ser @verb-form-after(embora,SUBJUNCTIVE)
     against-expectation.2:
       say: L2 embora=although@although-with(embora) | V2 seja=be+SUBJUNCTIVE | C2 talentosa=talented , | S [ ela=she ] | X não=not | V tem=have | O muita=much autoconfiança=confidence .
       also:
         - S X V O , L2 V2 C2 / S , L2 V2 C2 , X V O / L2 S V2 C2 , X V O
         - L2 C2 , S X V O ~V2
+        - S , L2 C2 , X V O / S X V O , L2 C2 ~V2
       not: seja > é / ser / será @verb-form-after(embora,SUBJUNCTIVE)
     against-expectation.3:
       say: S [ eu=i ] | V amo=love | O [ a=DEFINITE ] minha=my profissão=profession , | L2 embora=although@although-with(embora) | T2 muitas_vezes=often:muitas_vezes | S2 [ ela=she>it ] | V2 seja=be+SUBJUNCTIVE | C2 estressante=stressful .
-      also: S V O , L2 ((T2 S2) V2 C2 / S2 V2 (T2 C2)) / L2 ((T2 S2) V2 C2 / S2 V2 (T2 C2)) , S V O
+      also:
+        - S V O , L2 ((T2 S2) V2 C2 / S2 V2 (T2 C2)) / L2 ((T2 S2) V2 C2 / S2 V2 (T2 C2)) , S V O
+        - eu amo a minha profissão, embora muitas vezes estressante.
+        - embora minha profissão seja muitas vezes estressante, eu a amo.
+        - embora minha profissão muitas vezes seja estressante, eu a amo.
     against-expectation.4:
       say: L2 embora=although@although-with(embora) | V2 discutam=argue+SUBJUNCTIVE+they | T2 com_frequência=often , | S eles=they | O@pronoun-before-verb se=each-other:se | V respeitam=respect-verb .
-      also: S O V , L2 (V2 T2) / L2 S (V2 T2) , O V / S , L2 V2 T2 , O V / L2 T2 V2 , S O V
+      also:
+        - S O V , L2 (V2 T2) / L2 S (V2 T2) , O V / S , L2 V2 T2 , O V / L2 T2 V2 , S O V
+        - L2 V2 T2 , O V ~S
+        - embora eles discutam com frequência, respeitam-se.
+        - embora discutam com frequência, eles respeitam-se.
+        - embora discutam com frequência, respeitam-se.
       not: discutam > discutem / discutir / discutiram @verb-form-after(embora,SUBJUNCTIVE)
     against-expectation.5:
-      say: S ele=he | O me=i+OBJECT | V reconheceu=recognize+PAST , | L2 embora=although@although-with(embora) | S2 eu=i | V2 estivesse=be:estar+PAST+SUBJUNCTIVE usando=wear+GERUND | O2 capacete=helmet .
-      also: L2 S2 V2 O2 , S O V
+      say: S ele=he | O me=i+OBJECT | V reconheceu=recognize+PAST , | L2 embora=although@although-with(embora) | S2 [ eu=i ] | V2 estivesse=be:estar+PAST+SUBJUNCTIVE usando=wear+GERUND | O2 capacete=helmet .
+      also:
+        - L2 S2 V2 O2 , S O V
+        - ele reconheceu-me, embora eu estivesse usando capacete.
     story.1:
       say: S o=DEFINITE restaurante=restaurant de=of Tom=tom | V é=be | C pequeno=small demais=too | M para=for a=DEFINITE festa=party de=of aniversário=birthday de=of Nina=nina .
     story.2:

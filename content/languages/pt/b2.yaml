@@ -24,10 +24,12 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 se=if@unreal-condition-with(se) | S2 [ eu=i ] | V2 tivesse=have+PAST+SUBJUNCTIVE | O2 mais=more tempo=time , | V aprenderia=learn+CONDITIONAL+i@unreal-result-with(aprenderia) | O outra=other língua=language .
-      also: S2 V O L2 V2 O2 / V O L2 S2 V2 O2 / L2 V2 O2 , S2 V O
+      also:
+        - S2 V O L2 V2 O2 / V O L2 S2 V2 O2 / L2 V2 O2 , S2 V O
+        - S2 , L2 V2 O2 , V O
       not: tivesse > teria / tenha / ter @form-of-word(ter,tivesse)
     unreal-condition.2:
-      say: O o_que=what | S você=you | V faria=do+CONDITIONAL@unreal-result-with(faria) | L2 se=if | V2 fosse=be+PAST+SUBJUNCTIVE+you@subjunctive-for-unreal | C2 milionário=millionaire ?
+      say: O o_que=what | S [ você=you ] | V faria=do+CONDITIONAL@unreal-result-with(faria) | L2 se=if | V2 fosse=be+PAST+SUBJUNCTIVE+you@subjunctive-for-unreal | C2 milionário=millionaire ?
       also: L2 V2 C2 , (O S V / S V O) / L2 S V2 C2 , (O V) / S V O L2 V2 C2 / O V L2 S V2 C2
       not: fosse > seria / seja / ser @form-of-word(ser,fosse)
     unreal-condition.3:
@@ -40,12 +42,15 @@ imagining:
         - L2 S2 V2 O2 , S V C
         - os ciclistas se sentiriam mais seguros se este túnel tivesse uma melhor iluminação.
         - se este túnel tivesse uma melhor iluminação, os ciclistas se sentiriam mais seguros.
+        - S , L2 S2 V2 O2 , V C
     unreal-condition.5:
       say: L2 se=if | S2 as=DEFINITE abelhas=bee+PLURAL | V2 desaparecessem=disappear+PAST+SUBJUNCTIVE@subjunctive-for-unreal , | S muitas=many espécies=species+PLURAL de=of plantas=plant+PLURAL | X não=not | V sobreviveriam=survive+CONDITIONAL@unreal-result-with(sobreviveriam) .
       also: S X V L2 (S2 V2) / L2 V2 S2 , S X V
     making-wishes.1:
       say: S [ eu=i ] | V queria=want+IMPERFECT>wish@wish-with(queria) | Vb ter=have | O mais=more energia=energy | T de=in:de manhã=morning .
-      also: T , S V Vb O
+      also:
+        - T , S V Vb O
+        - S , T , V Vb O / S V Vb , T , O
       not: ter > tenho / tinha / teria @verb-form-after(queria,INFINITIVE)
     making-wishes.2:
       say: S [ eu=i ] | V queria=want+IMPERFECT>wish@wish-with(queria_que) | L2 que=that-clause | S2 minha=my colega_de_quarto=roommate | X2 não=not | V2 roncasse=snore+PAST+SUBJUNCTIVE | M2 tão=so-degree alto=loudly .
@@ -57,12 +62,15 @@ imagining:
       also: S V L2 (S2 V2 C2 P2 / P2 S2 V2 C2)
       not: fosse > é / era / seria @verb-form-after(gostaria_que,SUBJUNCTIVE)
     making-wishes.4:
-      say: S [ nós=we ] | V queríamos=want+IMPERFECT>wish@wish-with(queríamos_que) | L2 que=that-clause | S2 você=you | V2 pudesse=can+PAST+SUBJUNCTIVE@subjunctive-for-unreal ver=see | O2 este=this arco-íris=rainbow | M2 conosco=with+we .
+      say: S [ nós=we ] | V queríamos=want+IMPERFECT>wish@wish-with(queríamos_que) | L2 que=that-clause | S2 [ você=you ] | V2 pudesse=can+PAST+SUBJUNCTIVE@subjunctive-for-unreal ver=see | O2 este=this arco-íris=rainbow | M2 conosco=with+we .
       clauses: 2=O
       also: S V L2 S2 V2 M2 O2
     making-wishes.5:
       say: S [ a_senhora=you:a_senhora+POLITE ] | T às_vezes=sometimes>ever | V tem=have>wish vontade=desire:a_vontade>wish@wish-with(ter_vontade_de) | Vb de=of morar=live | P em=in um=INDEFINITE subúrbio=suburb tranquilo=tranquil>quiet ?
-      also: T S V Vb P / S V (T Vb-P)
+      also:
+        - T S V Vb P / S V (T Vb-P)
+        - a senhora às vezes tem vontade de morar em um tranquilo subúrbio?
+        - a senhora tem às vezes vontade de morar em um subúrbio tranquilo?
     story.1:
       say: M cansado=tired e=and desanimado=gloomy , | S Tom=tom | V descasca=peel | O batatas=potato+PLURAL | P na=in+DEFINITE sua=his:seu cozinha=kitchen quente=hot .
     story.2:
@@ -102,7 +110,9 @@ regrets:
   sentences:
     unreal-past.1:
       say: L2 se=if | S2 [ eu=i ] | V2 tivesse=PAST_PERFECT+SUBJUNCTIVE@unreal-past-with(tivesse_saído) saído=leave+PARTICIPLE | T2 mais=more cedo=early , | V teria=PERFECT+CONDITIONAL pegado=catch-transport+PARTICIPLE | O o=DEFINITE trem=train .
-      also: S2 V O L2 V2 T2 / V O L2 S2 V2 T2 / L2 V2 T2 , S2 V O
+      also:
+        - S2 V O L2 V2 T2 / V O L2 S2 V2 T2 / L2 V2 T2 , S2 V O
+        - S2 , L2 V2 T2 , V O
       not: tivesse saído > teria saído @subjunctive-for-unreal / tivesse sair @verb-form-after(tivesse,PARTICIPLE) / fosse saído @auxiliary-forms-tense(ter,PAST_PERFECT)
     unreal-past.2:
       say: L2 se=if | S2 [ você=you ] | V2 tivesse=PAST_PERFECT+SUBJUNCTIVE@unreal-past-with(tivesse_seguido) seguido=follow+PARTICIPLE | O2 a=DEFINITE receita=recipe , | S as=DEFINITE panquecas=pancake+PLURAL | X não=not | V teriam=PERFECT+CONDITIONAL queimado=burn-intransitive+PARTICIPLE .
@@ -130,10 +140,13 @@ regrets:
       also: L2 V2 O2 , S V O / S , L2 V2 O2 , V O
     past-mistakes.3:
       say: S [ nós=we ] | X não=not | V deveríamos=should+CONDITIONAL@should-have-with(deveríamos_ter) ter=PERFECT gastado=spend+PARTICIPLE | O todas=all as=DEFINITE [ nossas=our ] economias=savings | M em=on móveis=furniture .
-      also: S X V M O
+      also:
+        - S X V M O
+        - nós não deveríamos ter gastado as nossas economias todas em móveis.
       not: ter gastado > ter gastadas @word-never-changes(gastado) / temos gastado @one-verb-changes / gastado @word-needed(ter)
     past-mistakes.4:
       say: S o=DEFINITE fabricante=manufacturer | V deveria=should+CONDITIONAL@should-have-with(deveria_ter) ter=PERFECT avisado=warn+PARTICIPLE | O os=DEFINITE clientes=customer+PLURAL | M sobre=about [ os=DEFINITE ] cabos=cable+PLURAL defeituosos=faulty .
+      also: S V M O
     past-mistakes.5:
       say: X@question-particle-first(será_que) [ será_que=QUESTION ] | S [ eu=i ] | V deveria=should+CONDITIONAL@should-have-with(deveria_ter) ter=PERFECT reagido=respond+PARTICIPLE | M com=with mais=more calma=calmly+PART | O à=to:a+DEFINITE crítica=criticism dela=her ?
       also: X S V O M
@@ -177,11 +190,15 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: S [ eu=i ] | V mandei=tell-instruct+PAST>CAUSATIVE@have-done-with(mandar) consertar=repair | O meu=my notebook=laptop | P em=at uma=INDEFINITE loja=store perto=near do=of+DEFINITE mercado=market .
-      also: P , S V O
+      also:
+        - P , S V O
+        - S V P O
       not: consertar > consertado / consertando @verb-form-after(mandei,INFINITIVE) / de consertar @word-not-needed(de)
     having-things-done.2:
       say: S [ nós=we ] | V vamos=go>FUTURE mandar=tell-instruct>CAUSATIVE@have-done-with(mandar) pintar=paint | O o=DEFINITE teto=ceiling da=of+DEFINITE cozinha=kitchen | T [ na=in+DEFINITE ] semana=week que_vem=next:que_vem .
-      also: (T S) V O
+      also:
+        - (T S) V O
+        - S V T O
       not: pintar > pintado / pintando @verb-form-after(mandar,INFINITIVE) / de pintar @word-not-needed(de)
     having-things-done.3:
       say: P onde=where | S [ eu=i ] | V posso=can [ mandar=tell-instruct>CAUSATIVE@have-done-with(mandar) ] traduzir=translate | O meu=my diploma=diploma | M para=to>into [ o=DEFINITE ] inglês=english ?
@@ -190,21 +207,28 @@ getting-things-done:
         - onde eu posso mandar traduzir o meu diploma para inglês?
     having-things-done.4:
       say: S [ o_senhor=you:o_senhor+POLITE ] | V deveria=should+CONDITIONAL mandar=tell-instruct>CAUSATIVE@have-done-with(mandar) limpar=clean-verb | O a=DEFINITE>your chaminé=chimney | T antes=before do=of+DEFINITE inverno=winter .
-      also: T , S V O / S , T , V O
+      also:
+        - T , S V O / S , T , V O
+        - S V T O
     having-things-done.5:
       say: S a=DEFINITE Sra._Novak=ms-novak | V mandou=tell-instruct+PAST>CAUSATIVE@have-done-with(mandar) imprimir=print | O novos=new folhetos=brochure+PLURAL | M para=for a=DEFINITE conferência=conference .
       also:
         - M , S V O
         - a Sra. Novak mandou imprimir folhetos novos para a conferência.
         - para a conferência, a Sra. Novak mandou imprimir folhetos novos.
+        - S V M O
       not: mandou imprimir > teve imprimir @have-done-with(mandar) / mandou imprimindo @verb-form-after(mandou,INFINITIVE) / mandou de imprimir @word-not-needed(de)
     making-and-letting.1:
       say: S o=DEFINITE cliente=client | O nos=we+OBJECT | V fez=make+PAST>CAUSATIVE@causative-with(fazer) | Vb mudar=change | Ob o=DEFINITE design=design | T três=three vezes=time-occasion+PLURAL .
-      also: S O V Vb T Ob / T S O V Vb Ob
+      also:
+        - S O V Vb T Ob / T S O V Vb Ob
+        - o cliente fez-nos mudar o design três vezes.
       not: mudar > mudamos / mudando @verb-form-after(fez,INFINITIVE) / a mudar @word-not-needed(a)
     making-and-letting.2:
       say: S a=DEFINITE proprietária=landlady | O me=i+OBJECT | V deixa=let@permission-with(deixar) | Vb guardar=keep-store | Ob a=DEFINITE>my bicicleta=bicycle | P no=in+DEFINITE porão=cellar .
-      also: S O V Vb P Ob
+      also:
+        - S O V Vb P Ob
+        - a proprietária deixa-me guardar a bicicleta no porão.
       not: guardar > guardo / guarde @verb-form-after(deixa,INFINITIVE) / de guardar @word-not-needed(de)
     making-and-letting.3:
       say: S esta=this melodia=melody | T sempre=always | O me=i+OBJECT | V faz=make>CAUSATIVE@causative-with(fazer) | Vb pensar=think | Ob na=in+DEFINITE>about minha=my esposa=wife .
@@ -219,6 +243,7 @@ getting-things-done:
         - S V O Vb Ob T / S (T V) O Vb Ob
         - ontem Omar e Sara deixaram a filha decorar o bolo.
         - Omar e Sara deixaram a filha decorar o bolo ontem.
+        - S V O Vb T Ob
     story.1:
       say: S Omar=omar | V manda=tell-instruct>CAUSATIVE lavar=wash>clean-verb | O seu=his:seu único=only-adj terno=suit | M para=for o=DEFINITE concerto=concert:o_concerto da=of+DEFINITE escola=school .
     story.2:
@@ -260,10 +285,13 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S a=DEFINITE sopa=soup | V estava=be:estar+IMPERFECT | C tão=so-degree@degree-result-with(tão_…_que) salgada=salty | L2 que=that-clause | S2 ninguém=nobody | V2 conseguiu=can:conseguir+PAST comer=eat .
+      also: V C S L2 S2 V2 / C V S L2 S2 V2
       not: tão > tanta / tanto @word-for-this-sense(tão,tanto) / tal @word-for-this-sense(tão,tal)
     degree-and-result.2:
       say: S a=DEFINITE neblina=fog | V estava=be:estar+IMPERFECT | C tão=so-degree@degree-result-with(tão_…_que) densa=dense | L2 que=that-clause | S2 [ nós=we ] | X2 não=not | V2 conseguíamos=can:conseguir+IMPERFECT ver=see | O2 a=DEFINITE ponte=bridge .
-      also: C V S L2 S2 X2 V2 O2
+      also:
+        - C V S L2 S2 X2 V2 O2
+        - V C S L2 S2 X2 V2 O2
       not: que > quanto / como / para @fixed-pair(tão,que)
     degree-and-result.3:
       say: S [ ela=she ] | V falou=speak+PAST | M com=with tanta=so-degree:tanto@degree-result-with(tanta_…_que) confiança=confidently+PART | L2 que=that-clause | S2 os=DEFINITE investidores=investor+PLURAL | V2 acreditaram=believe+PAST | O2 em=in cada=every palavra=word .
@@ -275,7 +303,9 @@ cause-and-effect:
       say: V havia=exist+IMPERFECT | O@existing-thing-after-verb tantos=so-degree:tanto+many:tanto@degree-result-with(tantos_…_que) candidatos=candidate+PLURAL | L2 que=that-clause | S2 as=DEFINITE entrevistas=job-interview+PLURAL | V2 duraram=last-verb+PAST | T2@duration-after-verb a=DEFINITE semana=week inteira=whole>all .
     growing-together.1:
       say: M2@comparison-first quanto=LINKER@the-more-with(quanto_mais,mais) mais=more | S2 [ eu=i ] | V2 pratico=practice-verb , | O@comparison-first mais=more confiança=trust-noun>confidently | S [ eu=i ] | V tenho=have | L3 para=so-that:para | V3 falar=speak .
-      also: M2 S2 V2 , O L3 V3 S V / S V O L3 V3 M2 S2 V2
+      also:
+        - M2 S2 V2 , O L3 V3 S V / S V O L3 V3 M2 S2 V2
+        - quanto mais eu pratico, mais eu tenho confiança para falar.
       not: quanto > o / como / tão @the-more-with(quanto_mais,mais)
     growing-together.2:
       say: C2@comparison-first quanto=LINKER@the-more-with(quanto_maior,mais_altas) maior=big+COMPARATIVE | V2 [ é=be ] | S2 o=DEFINITE empréstimo=loan , | C@comparison-first mais=more altas=high | V [ são=be ] | S as=DEFINITE parcelas=payment:a_parcela+PLURAL [ mensais=monthly ] .
@@ -291,7 +321,10 @@ cause-and-effect:
       not: quanto menos > quanto pouco @form-of-word(pouco,menos) / o menos / menos quanto @the-more-with(quanto_menos,menos)
     growing-together.5:
       say: T2@comparison-first quanto=LINKER@the-more-with(quanto_mais,mais) mais=more [ tempo=time>long-time ] | V2 durava=last-verb+IMPERFECT | S2 a=DEFINITE seca=drought , | C@comparison-first mais=more caro=expensive | V ficava=become:ficar+IMPERFECT | S o=DEFINITE trigo=wheat .
-      also: T2 (V2 S2) , C (V S) / S V C T2 (V2 S2)
+      also:
+        - T2 (V2 S2) , C (V S) / S V C T2 (V2 S2)
+        - quanto mais tempo durava a seca, mais o trigo ficava caro.
+        - quanto mais tempo a seca durava, mais o trigo ficava caro.
     story.1:
       say: S o=DEFINITE gato=cat do=of+DEFINITE Sr._Silva=mr-silva | V sobe=climb | M tão=so-degree alto=high-adv | P em=on>up um=INDEFINITE pinheiro=pine-tree | L2 que=that-clause | S2 ninguém=nobody | V2 consegue=can:conseguir alcançá-lo=reach:alcançar+it .
     story.2:
@@ -341,12 +374,15 @@ in-what-order:
     earlier-past.2:
       say: S Mia=mia | V percebeu=realize+PAST | L2 que=that-clause | V2 tinha=PAST_PERFECT+she@earlier-past-with(tinha_entendido) entendido=misunderstand+PARTICIPLE mal=misunderstand+PART | O2 a=DEFINITE pergunta=question do=of+DEFINITE cliente=client .
       clauses: 2=O
+      also: Mia percebeu que tinha entendido a pergunta do cliente mal.
     earlier-past.3:
       say: L2 quando=when-link | S2 o=DEFINITE encanador=plumber | V2 chegou=arrive+PAST , | S [ nós=we ] | T já=already | V tínhamos=PAST_PERFECT@earlier-past-with(tínhamos_consertado) consertado=fix+PARTICIPLE | O o=DEFINITE vazamento=leak-noun .
-      also: S T V O L2 (S2 V2) / L2 V2 S2 , S T V O
+      also:
+        - S T V O L2 (S2 V2) / L2 V2 S2 , S T V O
+        - S , L2 S2 V2 , T V O
       not: tínhamos consertado > temos consertado @tense-matches-time / tínhamos consertar @verb-form-after(tínhamos,PARTICIPLE) / éramos consertado @auxiliary-forms-tense(ter,PAST_PERFECT)
     earlier-past.4:
-      say: S [ você=you ] | T já=already>ever | V tinha=PAST_PERFECT@earlier-past-with(tinha_usado) usado=use+PARTICIPLE | O [ um=INDEFINITE ] microscópio=microscope | L2 antes=before de=of | V2 começar=start | V2b a=to:a estudar=study | O2 biologia=biology ?
+      say: S [ você=you ] | T [ já=already>ever ] | V tinha=PAST_PERFECT@earlier-past-with(tinha_usado) usado=use+PARTICIPLE | O [ um=INDEFINITE ] microscópio=microscope | L2 antes=before de=of | V2 começar=start | V2b a=to:a estudar=study | O2 biologia=biology ?
       also: L2 V2 V2b O2 , S T V O / L2 S V2 V2b O2 , T V O / S , L2 V2 V2b O2 , T V O
     earlier-past.5:
       say: S os=DEFINITE passageiros=passenger+PLURAL | V estavam=be:estar+IMPERFECT | C furiosos=furious | L2 porque=because | S2 seus=their:seu pertences=belongings | V2 tinham=PAST_PERFECT@earlier-past-with(tinham_sumido) sumido=vanish+PARTICIPLE .
@@ -364,7 +400,9 @@ in-what-order:
       not: fique > fica / ficará / ficou @subjunctive-for-future(até_que)
     time-limits.3:
       say: L2 assim_que=as-soon-as@as-soon-as-with(assim_que) | S2 a=DEFINITE regente=conductor | V2 apareceu=appear+PAST , | S a=DEFINITE plateia=audience | V começou=begin+PAST | Vb a=to:a aplaudir=clap .
-      also: S V Vb L2 (S2 V2) / L2 V2 S2 , S V Vb
+      also:
+        - S V Vb L2 (S2 V2) / L2 V2 S2 , S V Vb
+        - S , L2 S2 V2 , V Vb
       not: apareceu > aparecer / apareça / aparecerá @tense-matches-time
     time-limits.4:
       say: S [ nós=we ] | X não=not | V podemos=can começar=start | O o=DEFINITE projeto=project | L2 até=until@until-with(até) | V2 recebermos=receive+INFINITIVE+we@person-ending-on(receber) | O2 o=DEFINITE pagamento=payment .
@@ -454,21 +492,28 @@ making-a-case:
       clauses: 2=main
       also: (L S) V Vb O L2 V2 M2
     one-or-none.2:
-      say: S [ eu=i ] | X não=not | V tenho=have | O [ nem=neither ] tempo=time nem=nor@neither-nor-with(nem) energia=energy | M para=for [ uma=INDEFINITE ] discussão=argument-quarrel .
+      say: S [ eu=i ] | X não=not | V tenho=have | O nem=neither tempo=time nem=nor@neither-nor-with(nem) energia=energy | M para=for [ uma=INDEFINITE ] discussão=argument-quarrel .
       also:
         - M , S X V O
         - eu não tenho nem energia nem tempo para uma discussão.
         - eu não tenho tempo e energia para uma discussão.
+        - eu não tenho tempo nem energia para uma discussão.
+        - eu não tenho energia nem tempo para uma discussão.
+        - para uma discussão, eu não tenho tempo nem energia.
       not: nem energia > não energia / e energia / sem energia @fixed-pair(nem,nem)
     one-or-none.3:
-      say: S [ a_senhora=you:a_senhora+POLITE ] | V pode=can fazer=do>submit | O sua=your inscrição=application | M [ ou=either ] on-line=online ou=or@either-or-with(ou) pessoalmente=in-person .
-      also: a senhora pode fazer sua inscrição ou pessoalmente ou on-line.
+      say: S [ a_senhora=you:a_senhora+POLITE ] | V pode=can fazer=do>submit | O sua=your inscrição=application | M ou=either on-line=online ou=or@either-or-with(ou) pessoalmente=in-person .
+      also:
+        - a senhora pode fazer sua inscrição ou pessoalmente ou on-line.
+        - a senhora pode fazer sua inscrição on-line ou pessoalmente.
+        - a senhora pode fazer sua inscrição pessoalmente ou on-line.
     one-or-none.4:
       say: S nem=neither@neither-nor-with(nem) o=DEFINITE vendedor=seller nem=nor o=DEFINITE fabricante=manufacturer | V responderam=answer+PAST | O à=to:a+DEFINITE minha=my reclamação=complaint .
       also:
         - nem o fabricante nem o vendedor responderam à minha reclamação.
         - o vendedor e o fabricante não responderam à minha reclamação.
         - não responderam à minha reclamação nem o vendedor nem o fabricante.
+        - o fabricante e o vendedor não responderam à minha reclamação.
       not: nem o fabricante > ou o fabricante / e o fabricante @fixed-pair(nem,nem) / nem o fabricante não @single-negative(nem)
     one-or-none.5:
       say: L@linker-first [ ou=either@either-or-with(ou) ] | S este=this termômetro=thermometer | V está=be:estar | C com_defeito=faulty:com_defeito , | L2 ou=or | S2 você=you | V2 está=be:estar>have | C2 com=with febre=fever alta=high .
@@ -519,7 +564,11 @@ adding-detail:
     owner-or-place.2:
       say: S este=this | V é=be | C o=DEFINITE chalé=cottage | P2 onde=where-link@where-clause-with(onde) | S2 [ nós=we ] | V2 passamos=spend-time+PAST | O2 nosso=our primeiro=first verão=summer | M2 juntos=together .
       clauses: 2=in-C
-      also: (S V) C P2 S2 V2 (O2 M2)
+      also:
+        - (S V) C P2 S2 V2 (O2 M2)
+        - C P2 S2 V2 (O2 M2) V S
+        - este chalé é onde nós passamos o nosso primeiro verão juntos.
+        - este chalé é onde nós passamos nosso primeiro verão juntos.
       not: onde > cujo / quem / qual @where-clause-with(onde)
     owner-or-place.3:
       say: S [ os=DEFINITE ] passageiros=passenger+PLURAL | S2 cujos=whose-link@whose-with(cujos) voos=flight+PLURAL | V2 foram=be+PAST>PASSIVE cancelados=cancel+PARTICIPLE | V receberão=receive+FUTURE | O [ uma=INDEFINITE ] indenização=compensation .
@@ -555,7 +604,9 @@ adding-detail:
     extra-information.5:
       say: S Leo=leo | V volta=return | T com_frequência=often | P ao=to:a+DEFINITE Cairo=cairo , | P2 onde=where-link@extra-information | V2 estudou=study+PAST+he | O2 jornalismo=journalism | T2 [ no_passado=once-formerly ] .
       clauses: 2=in-P
-      also: (S (V T) / T S V) P , P2 (T2 V2 O2 / V2 (O2 T2))
+      also:
+        - (S (V T) / T S V) P , P2 (T2 V2 O2 / V2 (O2 T2))
+        - S V P T , P2 (T2 V2 O2 / V2 (O2 T2))
     story.1:
       say: P no=at+DEFINITE mercado=market , | S Mia=mia , | S2 que=RELATIVE | V2 adora=adore | O2 livros=book+PLURAL antigos=old:antigo , | V encontra=find | O uma=INDEFINITE foto=photo | Pb dentro=in:dentro_de de=of um=one deles=of+they .
       clauses: 2=in-S
@@ -601,6 +652,8 @@ decisions:
         - eu consertei o notebook antigo em vez de comprar um novo.
         - eu consertei o antigo notebook em vez de comprar um novo.
         - em vez de comprar um novo, eu consertei o notebook antigo.
+        - S , L2 V2 O2 , V O
+        - em vez de comprar um novo, eu consertei o antigo notebook.
       not: de comprar > de comprando / de comprei @verb-form-after(em_vez_de,INFINITIVE) / comprar @word-needed(de)
     action-left-out.2:
       say: S [ ele=he ] | V assinou=sign+PAST | O o=DEFINITE contrato_de_aluguel=lease | L2 sem=without@without-doing-with(sem) | V2 consultar=consult+INFINITIVE | O2 [ um=INDEFINITE ] advogado=lawyer .
@@ -616,7 +669,7 @@ decisions:
     action-left-out.5:
       say: L2 em_vez=instead-of@instead-with(em_vez_de) de=of | V2 vender=sell+INFINITIVE | O2 o=DEFINITE>their piano=piano , | S [ eles=they ] | O [ o=it:o+OBJECT ] | V doaram=donate+PAST | R@receiver-after-verb a=to:a uma=INDEFINITE escola=school .
       also:
-        - S , L2 V2 O2 , O V R / S O V R L2 V2 O2
+        - S , L2 V2 O2 , O V R
         - eles doaram o piano a uma escola em vez de o vender.
         - em vez de o vender, eles doaram o piano a uma escola.
     preferring-an-action.1:
@@ -628,7 +681,10 @@ decisions:
       also: S V V2 O2 L2 Vb O
     preferring-an-action.3:
       say: S muitos=many funcionários=employee+PLURAL | V preferem=prefer@preference-with(preferir) | Vb trabalhar=work | P em=at casa=home | L2 a=than:a | V2 ir=go>commute | P2 ao=to:a+DEFINITE escritório=office>commute | T2 todos=all>every os=DEFINITE dias=day+PLURAL .
-      also: S V Vb P L2 V2 T2 P2
+      also:
+        - S V Vb P L2 V2 T2 P2
+        - muitos funcionários preferem trabalhar de casa a ir ao escritório todos os dias.
+        - muitos funcionários preferem trabalhar de casa a ir todos os dias ao escritório.
       not: trabalhar > trabalhando / trabalham @verb-form-after(preferem,INFINITIVE) / de trabalhar @word-not-needed(de)
     preferring-an-action.4:
       say: S [ nós=we ] | V preferimos=prefer@preference-with(preferir) | Vb perder=lose | O dinheiro=money | L2 a=than:a | V2 enganar=deceive | O2 nossos=our clientes=client+PLURAL .
@@ -689,9 +745,10 @@ in-a-meeting:
     said-or-believed.3:
       say: V acredita-se=believe+IMPERSONAL@hearsay-with(acredita-se_que) | L2 que=that-clause | S2 um=INDEFINITE cabo=cable defeituoso=faulty | V2 causou=cause+PAST | O2 o=DEFINITE incêndio=fire-blaze .
       clauses: 2=O
+      also: S2 , V , V2 O2 ~L2
       not: acredita-se que > acreditam-se que @word-never-changes(acredita-se) / ele acredita-se que @word-not-needed(ele) / acredita-se @word-needed(que)
     said-or-believed.4:
-      say: X@comment-first segundo=in-accordance-with:segundo@hearsay-with(segundo) o=DEFINITE noticiário=news:o_noticiário>report-verb , | S as=DEFINITE duas=two corporações=corporation+PLURAL | V estariam=be:estar+CONDITIONAL>EVIDENTIAL@hearsay-form planejando=plan-verb+GERUND | O uma=INDEFINITE fusão=merger .
+      say: X@comment-first [ segundo=in-accordance-with:segundo@hearsay-with(segundo) o=DEFINITE noticiário=news:o_noticiário>report-verb ] , | S as=DEFINITE duas=two corporações=corporation+PLURAL | V estariam=be:estar+CONDITIONAL>EVIDENTIAL@hearsay-form planejando=plan-verb+GERUND | O uma=INDEFINITE fusão=merger .
       also: S V O , X / S , X , V O / S V , X , O
     said-or-believed.5:
       say: V estima-se=estimate+IMPERSONAL@hearsay-with(estima-se_que) | L2 que=that-clause | S2 o=DEFINITE projeto=project | V2 levará=take-time:levar+FUTURE | T2@duration-after-verb uma=INDEFINITE década=decade .
@@ -704,7 +761,9 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: S a=DEFINITE Sra._Novak=ms-novak | V exige=demand>insist | L2 que=that-clause | S2 todos=all>every os=DEFINITE funcionários=employee+PLURAL | V2 sejam=be+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | C2 pontuais=punctual .
       clauses: 2=O
-      also: a Sra. Novak exige que os funcionários sejam todos pontuais.
+      also:
+        - a Sra. Novak exige que os funcionários sejam todos pontuais.
+        - a Sra. Novak exige que os funcionários todos sejam pontuais.
       not: sejam > são / serão @demand-takes-form(SUBJUNCTIVE) / seja @verb-agrees
     recommending-and-insisting.3:
       say: S [ eu=i ] | V sugiro=suggest | L2 que=that-clause | V2 adiemos=postpone+SUBJUNCTIVE+we@demand-takes-form(SUBJUNCTIVE) | O2 a=DEFINITE campanha=campaign de=of publicidade=advertising | T2 para=for>until a=DEFINITE primavera=spring .
@@ -770,8 +829,12 @@ two-sides:
       also: L2 S V O , (S2 (V2 T2) / T2 S2 V2) / L2 S2 V2 T2 , S V O / S V O , L2 (T2 S2) V2 / S2 V2 T2 , L2 S V O
       not: enquanto > durante @word-for-this-sense(enquanto,durante) / enquanto de @word-not-needed(de) / em_vez @whereas-with(enquanto)
     contrasting-facts.5:
-      say: S [ as=DEFINITE ] corujas=owl+PLURAL | T@frequency-before-verb geralmente=usually | V caçam=hunt | Tb à=at:a+DEFINITE noite=night , | L2 ao_passo_que=whereas@whereas-with(ao_passo_que) | S2 [ as=DEFINITE ] águias=eagle+PLURAL | V2 [ caçam=hunt ] | T2 de=in:de dia=daytime .
-      also: (T S V / S V T) Tb , L2 S2 V2 T2 / L2 S (T V) Tb , S2 V2 T2
+      say: S [ as=DEFINITE ] corujas=owl+PLURAL | T@frequency-before-verb geralmente=usually | V caçam=hunt | Tb à=at:a+DEFINITE noite=night , | L2 ao_passo_que=whereas@whereas-with(ao_passo_que) | S2 [ as=DEFINITE ] águias=eagle+PLURAL | V2 caçam=hunt | T2 de=in:de dia=daytime .
+      also:
+        - (T S V / S V T) Tb , L2 S2 V2 T2 / L2 S (T V) Tb , S2 V2 T2
+        - S V Tb , T , L2 S2 V2 T2
+        - (T S V / S (T V)) Tb , L2 S2 , T2 ~V2
+        - S2 V2 T2 , L2 S (T V) Tb / L2 S2 V2 T2 , S (T V) Tb
     despite-obstacles.1:
       say: M apesar=despite@despite-with(apesar_de) da=of+DEFINITE chuva=rain forte=heavy-intense , | S [ ela=she ] | V terminou=finish+PAST | O sua=her:seu primeira=first maratona=marathon .
       also:

@@ -26,6 +26,8 @@ emphasis:
         - S2 V2 O2 P2 V C / C V S2 V2 O2 P2 / V C S2 V2 P2 O2
         - foi Nina quem encontrou o fóssil perto da velha ponte.
         - quem encontrou o fóssil perto da velha ponte foi Nina.
+        - Nina foi quem encontrou o fóssil perto da velha ponte.
+        - V C S2 , P2 , V2 O2
       not: foi Nina quem > isso foi Nina quem @word-not-needed(isso) / esteve Nina quem @word-for-this-sense(ser,estar) / foi Nina qual @single-out-with(foi_…_quem)
     singling-out.2:
       say: V é=be@single-out-with(é_…_que) | C a=DEFINITE simplicidade=simplicity deste=of+this design=design | S2 que=RELATIVE | O2 o=it:o+OBJECT | V2 torna=make:tornar | C2 tão=so-degree bonito=beautiful:bonito .
@@ -34,7 +36,9 @@ emphasis:
     singling-out.3:
       say: V foi=be+PAST@single-out-with(foi_…_quem) | C a_senhora=you:a_senhora+POLITE | S2 quem=RELATIVE | O2 me=i+OBJECT | V2 tranquilizou=reassure+PAST | L3 quando=when-link | S3 [ eu=i ] | V3 quis=want+PAST | V3b fechar=close | O3 o=DEFINITE estúdio=studio .
       clauses: 2=in-C 3=under-2
-      also: L3 S3 V3 V3b O3 , (V C S2 O2 V2 / S2 O2 V2 V C) / S2 O2 V2 L3 S3 V3 V3b O3 V C / C V S2 O2 V2 L3 S3 V3 V3b O3
+      also:
+        - L3 S3 V3 V3b O3 , (V C S2 O2 V2 / S2 O2 V2 V C) / S2 O2 V2 L3 S3 V3 V3b O3 V C / C V S2 O2 V2 L3 S3 V3 V3b O3
+        - V C S2 , L3 S3 V3 V3b O3 , O2 V2
       not: foi > fui @verb-agrees / esteve @word-for-this-sense(ser,estar) / isso foi @word-not-needed(isso)
     singling-out.4:
       say: V foi=be+PAST@single-out-with(foi_…_que) | P em=in Tóquio=tokyo | L2 que=LINKER | S2 [ nós=we ] | V2 colaboramos=collaborate+PAST | T2 pela_primeira_vez=first-time | M2 em=on um=INDEFINITE grande=large projeto=project .
@@ -60,10 +64,14 @@ emphasis:
     leading-up.2:
       say: O2@opener-first(o_que) o_que=what@lead-up-with(o_que) | S2 [ nós=we ] | M2 mais=more>most | V2 admiramos=admire | P2 em=in>about Nina=nina | V é=be | C sua=her:seu resiliência=resilience em=in tempos=times-period difíceis=difficult .
       clauses: 2=S
-      also: O2 S2 V2 M2 P2 V C / C V O2 S2 (M2 V2) P2
+      also:
+        - O2 S2 V2 M2 P2 V C / C V O2 S2 (M2 V2) P2
+        - O2 M2 S2 V2 P2 V C
+        - é sua resiliência em tempos difíceis que nós mais admiramos em Nina.
+        - V C O2 S2 M2 V2 P2 / P2 , O2 S2 M2 V2 V C
       not: o_que > que / qual / quem @lead-up-with(o_que)
     leading-up.3:
-      say: S2@opener-first(o_que) o_que=what@lead-up-with(o_que) | V2 preocupa=worry-someone | O2 os=DEFINITE pesquisadores=researcher+PLURAL | V é=be | C a=DEFINITE perda=loss de=of biodiversidade=biodiversity nos=in+DEFINITE nossos=our rios=river+PLURAL .
+      say: S2@opener-first(o_que) o_que=what@lead-up-with(o_que) | V2 preocupa=worry-someone | O2 os=DEFINITE pesquisadores=researcher+PLURAL | V é=be | C a=DEFINITE perda=loss de=of biodiversidade=biodiversity nos=in+DEFINITE [ nossos=our ] rios=river+PLURAL .
       clauses: 2=S
       also:
         - C V S2 V2 O2
@@ -80,7 +88,13 @@ emphasis:
     leading-up.5:
       say: O2@opener-first(o_que) o_que=what@lead-up-with(o_que) | S2 [ o_senhor=you:o_senhor+POLITE ] | V2 deve=should fazer=do | T2 primeiro=first-adv | V é=be | V3@infinitive-first tirar=take-out>unplug | P3 da=from+DEFINITE tomada=unplug+PART | O3 todos=all>every os=DEFINITE eletrodomésticos=appliance+PLURAL da=of+DEFINITE cozinha=kitchen .
       clauses: 2=S 3=C
-      also: (O2 S2 V2 T2 / T2 , O2 S2 V2) V V3 (P3 O3) / V3 (P3 O3) V O2 S2 V2 T2
+      also:
+        - (O2 S2 V2 T2 / T2 , O2 S2 V2) V V3 (P3 O3) / V3 (P3 O3) V O2 S2 V2 T2
+        - O2 S2 T2 V2 V V3 (P3 O3)
+        - o que o senhor deve primeiro fazer é tirar da tomada todos os eletrodomésticos da cozinha.
+        - o que o senhor deve fazer primeiro é tirar da tomada os eletrodomésticos todos da cozinha.
+        - o que o senhor deve primeiro fazer é tirar todos os eletrodomésticos da cozinha da tomada.
+        - O2 S2 V2 V , T2 , V3 (P3 O3)
       not: é tirar > é tirando @form-needed(INFINITIVE) / está tirar @word-for-this-sense(ser,estar) / é a tirar @word-not-needed(a)
     story.1:
       say: T toda=all>every manhã=morning , | S o=DEFINITE Sr._Silva=mr-silva | V descobria=discover+IMPERFECT | L2 que=that-clause | S2 mais=more>other uma=one muda=seedling | V2 tinha=PAST_PERFECT desaparecido=disappear+PARTICIPLE | P2 da=from+DEFINITE sua=his:seu horta=garden:a_horta .
@@ -142,19 +156,24 @@ whatever-happens:
       say: L2 por_mais=no-matter:por_mais_que@no-matter-with(por_mais_que) que=LINKER | S2 a_gente=we:a_gente | V2 limpe=clean-verb+SUBJUNCTIVE | O2 a=DEFINITE sacada=balcony , | S os=DEFINITE pombos=pigeon+PLURAL | T sempre=always | V voltam=return .
       also: S (T V) , L2 S2 V2 O2 / L2 S2 V2 O2 , S V T
     no-matter-how.4:
-      say: S um=INDEFINITE jornalista=journalist | V deve=must:dever verificar=check | O todo=all>every boato=rumor , | C2@opener-first(por_mais) por_mais=no-matter:por_mais_que@no-matter-with(por_mais_…_que) plausível=plausible que=LINKER | V2 pareça=seem+SUBJUNCTIVE>sound-verb .
+      say: S [ um=INDEFINITE ] jornalista=journalist | V deve=must:dever verificar=check | O todo=all>every boato=rumor , | C2@opener-first(por_mais) por_mais=no-matter:por_mais_que@no-matter-with(por_mais_…_que) plausível=plausible que=LINKER | V2 pareça=seem+SUBJUNCTIVE>sound-verb .
       also:
         - C2 V2 , S V O
         - um jornalista deve verificar todo boato, por mais que pareça plausível.
+        - por mais que pareça plausível, um jornalista deve verificar todo boato.
       not: que pareça > que parece @verb-form-after(por_mais_que,SUBJUNCTIVE) / como pareça / pareça @fixed-pair(por_mais,que)
     no-matter-how.5:
       say: C2@opener-first(por_mais) por_mais=no-matter:por_mais_que@no-matter-with(por_mais_…_que) assustadora=daunting que=LINKER | S2 a=DEFINITE tarefa=task | V2 pareça=seem+SUBJUNCTIVE , | S estas=this mulheres=woman+PLURAL | V vão=go>FUTURE terminá-la=finish+it .
       also:
         - C2 V2 S2 , S V / S V , C2 (S2 V2)
         - por mais que a tarefa pareça assustadora, estas mulheres vão terminá-la.
+        - estas mulheres vão terminá-la, por mais que a tarefa pareça assustadora.
+        - por mais que pareça assustadora a tarefa, estas mulheres vão terminá-la.
     covering-every-case.1:
       say: V2 aconteça=happen+SUBJUNCTIVE o_que=whatever:o_que@no-matter-with(aconteça_o_que_acontecer) acontecer=happen+FUTURE+SUBJUNCTIVE | P2 no=at+DEFINITE trabalho=work-noun , | S [ você=you ] | T sempre=always | V pode=can | Vb desabafar=confide | M comigo=with+i .
-      also: V2 P2 , S V (T Vb-M) / S (T V) Vb M , V2 P2 / V2 P2 , S V Vb T M
+      also:
+        - V2 P2 , S V (T Vb-M) / S (T V) Vb M , V2 P2 / V2 P2 , S V Vb T M
+        - P2 , V2 , S (T V) Vb M / S V Vb (T M) , V2 P2
       not: aconteça > acontece / acontecerá / aconteceu @fixed-expression(aconteça_o_que_acontecer)
     covering-every-case.2:
       say: S2@opener-first(quem_quer_que) quem_quer_que=whoever@no-matter-with(quem_quer_que) | V2 tenha=PERFECT+SUBJUNCTIVE projetado=design-verb+PARTICIPLE | O2 este=this mecanismo=mechanism engenhoso=ingenious | V entendia=understand+IMPERFECT>know | M muito=much | O de=of>about relógios=clock+PLURAL .
@@ -169,17 +188,21 @@ whatever-happens:
       also:
         - P2 S V2 , V O / S V O P2 V2 / S , P2 V2 , V O
         - aonde quer que vá, Mia leva alguns lápis e um caderno de desenho.
+        - aonde quer que Mia vá, leva alguns lápis e um caderno de desenho.
+        - Mia leva alguns lápis e um caderno de desenho aonde quer que vá.
       not: vá > vai / ir / irá @verb-form-after(aonde_quer_que,SUBJUNCTIVE)
     covering-every-case.5:
-      say: V2@opener-first(seja_qual_for) seja=be+SUBJUNCTIVE qual=which>whichever@no-matter-with(seja_qual_for) for=be+FUTURE+SUBJUNCTIVE | S2 o=DEFINITE roteiro=itinerary escolhido=choose+PARTICIPLE , | S o_senhor=you:o_senhor+POLITE | V vai=go>FUTURE passar=spend-time | O duas=two noites=night+PLURAL | P na=on+DEFINITE península=peninsula .
-      also: S V O P , V2 S2 / S , V2 S2 , V O P
+      say: V2@opener-first(seja_qual_for) seja=be+SUBJUNCTIVE qual=which>whichever@no-matter-with(seja_qual_for) for=be+FUTURE+SUBJUNCTIVE | S2 o=DEFINITE roteiro=itinerary escolhido=choose+PARTICIPLE , | S [ o_senhor=you:o_senhor+POLITE ] | V vai=go>FUTURE passar=spend-time | O duas=two noites=night+PLURAL | P na=on+DEFINITE península=peninsula .
+      also:
+        - S V O P , V2 S2 / S , V2 S2 , V O P
+        - V2 S2 , S V P O
     story.1:
       say: S Omar=omar | V prometeu=promise+PAST | R à=to:a+DEFINITE filha=daughter | L2 que=that-clause | V2 tocaria=play-music+CONDITIONAL+he | O2 violão=guitar | P2 na=at+DEFINITE festa=party dela=her , | V3 acontecesse=happen+PAST+SUBJUNCTIVE o_que=whatever:o_que acontecesse=happen+PAST+SUBJUNCTIVE .
       clauses: 2=O 3=under-2
     story.2:
       say: T naquele=on+that dia=day , | L2 por_mais=no-matter:por_mais_que que=LINKER | V2 procurasse=search+PAST+SUBJUNCTIVE+he , | S ele=he | X não=not | V conseguia=can:conseguir+IMPERFECT encontrar=find | O o=DEFINITE>his violão=guitar .
     story.3:
-      say: M com=with>have ou=or sem=without instrumento=instrument , | S dez=ten crianças=child+PLURAL | V estão=be:estar>PROGRESSIVE esperando=expect+GERUND | O um=INDEFINITE show=concert .
+      say: L2 quer=whether:quer | S2 você=you | V2 tenha=have+SUBJUNCTIVE | O2 um=INDEFINITE instrumento=instrument | X2@adverb-after-verb ou=or não=not , | S dez=ten crianças=child+PLURAL | V estão=be:estar>PROGRESSIVE esperando=expect+GERUND | O um=INDEFINITE show=concert .
     story.4:
       say: S ele=he | V distribuiu=hand-out+PAST | O panelas=pot+PLURAL e=and colheres=spoon+PLURAL de_pau=wooden:de_pau , | L2 e=and | S2 o=DEFINITE show=concert improvisado=spontaneous:improvisado | V2 foi=be+PAST | C2 um=INDEFINITE sucesso=success fenomenal=phenomenal .
       clauses: 2=main
@@ -217,7 +240,9 @@ hindsight:
       not: estaríamos > estivéssemos / estaremos / estejamos @form-needed(CONDITIONAL)
     another-present.2:
       say: L2 se=if | S2 [ você=you ] | V2 tivesse=PAST_PERFECT+SUBJUNCTIVE usado=wear+PARTICIPLE | O2 sapatos=shoe+PLURAL melhores=good+COMPARATIVE , | X não=not | V estaria=be:estar+CONDITIONAL+you>have+you@mixed-condition | C com=with bolhas=blister+PLURAL | T agora=now .
-      also: L2 S2 V2 O2 , (T X V C / X V T C) / L2 V2 O2 , ((T S2) X V C / S2 X V (C T)) / ((T S2) X V C / S2 X V (C T)) L2 V2 O2 / X V C T L2 S2 V2 O2
+      also:
+        - L2 S2 V2 O2 , (T X V C / X V T C) / L2 V2 O2 , ((T S2) X V C / S2 X V (C T)) / ((T S2) X V C / S2 X V (C T)) L2 V2 O2 / X V C T L2 S2 V2 O2
+        - se você tivesse usado melhores sapatos, não estaria com bolhas agora.
       not: tivesse usado > teria usado / tem usado @subjunctive-for-unreal / tivesse usar @verb-form-after(tivesse,PARTICIPLE)
     another-present.3:
       say: T hoje=today | S [ ele=he ] | V seria=be+CONDITIONAL@mixed-condition | C carpinteiro=carpenter | L2 se=if | V2 tivesse=PAST_PERFECT+SUBJUNCTIVE+he terminado=finish+PARTICIPLE | O2 o=DEFINITE>his aprendizado=apprenticeship .
@@ -225,25 +250,34 @@ hindsight:
       not: seria > fosse / será / seja @form-needed(CONDITIONAL)
     another-present.4:
       say: L2 se=if | X2 não=not | V2 tivessem=PAST_PERFECT+SUBJUNCTIVE+they esbanjado=squander+PARTICIPLE | O2 a=DEFINITE>their herança=inheritance , | S [ eles=they ] | T ainda=still | V teriam=have+CONDITIONAL>own-verb@mixed-condition | O o=DEFINITE pomar=orchard .
-      also: S (T V) O L2 X2 V2 O2 / L2 S X2 V2 O2 , (T V) O / L2 X2 V2 O2 , S V T O
+      also:
+        - S (T V) O L2 X2 V2 O2 / L2 S X2 V2 O2 , (T V) O / L2 X2 V2 O2 , S V T O
+        - S , L2 X2 V2 O2 , T V O
     another-present.5:
       say: S Sara=sara | V seria=be+CONDITIONAL@mixed-condition | C médica=doctor+FEMININE | T hoje=today | L2 se=if | S2 os=DEFINITE pais=parent+PLURAL [ dela=her ] | X2 não=not | V2 tivessem=PAST_PERFECT+SUBJUNCTIVE [ se=REFLEXIVE ] sacrificado=sacrifice-verb+PARTICIPLE | M2 tanto=so-degree:tanto+much:tanto ?
-      also: ((T S) V C / S V T C) L2 S2 X2 V2 M2 / L2 S2 X2 V2 M2 , ((T S) V C / S V (C T))
+      also:
+        - ((T S) V C / S V T C) L2 S2 X2 V2 M2 / L2 S2 X2 V2 M2 , ((T S) V C / S V (C T))
+        - Sara seria médica hoje se os pais dela não se tivessem sacrificado tanto?
     deducing-the-past.1:
       say: S alguém=someone | V deve=must-deduction@past-deduction-with(deve_ter) ter=PERFECT comido=eat+PARTICIPLE | O o=DEFINITE bolo=cake , | L2 porque=because | V2 há=exist | O2@existing-thing-after-verb migalhas=crumb+PLURAL | P2 por_toda_parte=everywhere .
-      also: S V O , L2 P2 V2 O2
+      also:
+        - S V O , L2 P2 V2 O2
+        - L2 V2 O2 P2 , S V O
+        - alguém deve ter comido o bolo, porque tem migalhas por toda parte.
+        - alguém deve ter comido o bolo, porque por toda parte tem migalhas.
       not: ter comido > ter comeu @verb-form-after(ter,PARTICIPLE) / tem comido @one-verb-changes / comido @word-needed(ter)
     deducing-the-past.2:
-      say: S seu=your passaporte=passport | X não=not | V pode=can@past-deduction-with(não_pode_ter) ter=PERFECT vencido=expire+PARTICIPLE , | L2 porque=because | S2 você=you | O2 [ o=it:o+OBJECT ] | V2 renovou=renew+PAST | T2 [ ainda=still>only ] no=in+DEFINITE ano=year passado=last-previous .
+      say: S seu=your passaporte=passport | X não=not | V pode=can@past-deduction-with(não_pode_ter) ter=PERFECT vencido=expire+PARTICIPLE , | L2 porque=because | S2 [ você=you ] | O2 [ o=it:o+OBJECT ] | V2 renovou=renew+PAST | T2 [ ainda=still>only ] no=in+DEFINITE ano=year passado=last-previous .
       also:
         - S X V , L2 T2 S2 O2 V2
         - o seu passaporte não pode ter vencido, porque você renovou ainda no ano passado.
+        - seu passaporte não pode ter vencido, porque você o renovou ano passado.
     deducing-the-past.3:
       say: S [ eu=i ] | V posso=may@possibility-with(posso_ter) ter=PERFECT perdido=lose+PARTICIPLE>misplace | O o=DEFINITE recibo=receipt | L2 enquanto=while | V2 arrumava=tidy-verb+IMPERFECT+i | O2 o=DEFINITE escritório=office .
       also: L2 V2 O2 , S V O / L2 S V2 O2 , V O / V O L2 S V2 O2
       not: ter perdido > tenho perdido @one-verb-changes / ter perdi @verb-form-after(ter,PARTICIPLE) / ser perdido @auxiliary-forms-tense(ter,PERFECT)
     deducing-the-past.4:
-      say: S os=DEFINITE radiadores=radiator+PLURAL | V estão=be:estar | C frios=cold , | L2 então=so:então | S2 o=DEFINITE aquecimento=heating | V2 deve=must-deduction@past-deduction-with(deve_ter) ter=PERFECT parado=stop+PARTICIPLE | T2 durante=during a=DEFINITE noite=night .
+      say: S os=DEFINITE radiadores=radiator+PLURAL | V estão=be:estar | C frios=cold , | L2 [ então=so:então ] | S2 o=DEFINITE aquecimento=heating | V2 deve=must-deduction@past-deduction-with(deve_ter) ter=PERFECT parado=stop+PARTICIPLE | T2 durante=during a=DEFINITE noite=night .
       clauses: 2=main
       also: S V C , L2 (T2 S2) V2
     deducing-the-past.5:
@@ -302,6 +336,8 @@ saying-it-briefly:
         - S , V2 P2 , V C M / S V C M , V2 P2
         - tendo crescido no Canadá, eu estou acostumada a invernos frios e longos.
         - tendo crescido no Canadá, eu estou acostumada a longos e frios invernos.
+        - tendo eu crescido no Canadá, estou acostumada a invernos longos e frios.
+        - eu estou acostumada a invernos frios e longos, tendo crescido no Canadá.
       not: tendo crescido > tendo crescida @word-never-changes(crescido) / sendo crescido @auxiliary-forms-tense(ter,PERFECT) / tendo crescer @verb-form-after(tendo,PARTICIPLE)
     act-after-act.3:
       say: V2@clause-before-main reformada=renovate+PARTICIPLE@word-agrees-with(reformada,cozinha) | S2 a=DEFINITE cozinha=kitchen , | S [ nós=we ] | V ficamos=stay+PAST>have+remain | C sem=without>none dinheiro=money | M para=for móveis=furniture novos=new .
@@ -316,7 +352,10 @@ saying-it-briefly:
         - tendo coletado suficientes espécimes, as pesquisadoras voltaram ao laboratório.
     act-after-act.5:
       say: V2@infinitive-first [ tendo=PERFECT+GERUND@shared-subject sido=be+PARTICIPLE>PASSIVE ] enganado=cheat-swindle+PARTICIPLE | T2 uma_vez=once , | S Tom=tom | T agora=now | V desconfia=suspect:desconfiar>be+wary | O de=of ofertas=offer-noun+PLURAL baratas=cheap demais=too>unusually .
-      also: V2 T2 , (T S V / S V T) O / S , V2 T2 , (T V) O / (S T) V O , V2 T2
+      also:
+        - V2 T2 , (T S V / S V T) O / S , V2 T2 , (T V) O / (S T) V O , V2 T2
+        - tendo sido uma vez enganado, Tom agora desconfia de ofertas baratas demais.
+        - tendo sido uma vez enganado, agora Tom desconfia de ofertas baratas demais.
     accompanying-circumstance.1:
       say: S Leo=leo | V correu=run+PAST | P pela=along:por+DEFINITE plataforma=platform , | V2@infinitive-first apertando=clutch+GERUND@accompanying-with(apertando) | O2 a=DEFINITE>his passagem=ticket | P2 na=in+DEFINITE mão=hand .
       also: V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P / S V P , V2 P2 O2
@@ -331,9 +370,13 @@ saying-it-briefly:
         - sentados no jardim, os dois amigos idosos ficaram relembrando a juventude.
         - os dois amigos idosos, sentados no jardim, ficaram relembrando a juventude.
         - os dois amigos idosos ficaram relembrando a juventude, sentados no jardim.
+        - os dois idosos amigos ficaram sentados no jardim, relembrando a juventude.
+        - os dois amigos idosos ficaram no jardim, sentados, relembrando a juventude.
     accompanying-circumstance.4:
       say: S [ eu=i ] | X não=not | V consigo=can:conseguir me=REFLEXIVE concentrar=concentrate | O no=on+DEFINITE trabalho=work-noun | L2 com=with@accompanying-with(com) | S2 carros=car+PLURAL | V2 buzinando=honk+GERUND | P2 embaixo=under>outside-of da=of+DEFINITE [ minha=my ] janela=window .
-      also: L2 S2 V2 P2 , S X V O
+      also:
+        - L2 S2 V2 P2 , S X V O
+        - eu não consigo concentrar-me no trabalho com carros buzinando embaixo da minha janela.
       not: buzinando > buzinam / buzinar / buzinado @form-needed(GERUND)
     accompanying-circumstance.5:
       say: S os=DEFINITE passageiros=passenger+PLURAL | V saíram=leave+PAST | P do=from+DEFINITE trem=train abafado=stuffy , | V2@infinitive-first reclamando=complain+GERUND>grumble@accompanying-with(reclamando) | O2 do=of+DEFINITE longo=long atraso=delay .
@@ -414,13 +457,25 @@ reports:
       clauses: 2=in-M
     formal-links.3:
       say: M devido=owing-to@formal-link-with(devido_a) a=to:a uma=INDEFINITE falha=malfunction técnica=technical , | V tivemos=must+PAST+we que=must+PART adiar=postpone | O sua=your consulta=appointment .
-      also: V O M
+      also:
+        - V O M
+        - devido a uma falha técnica, tivemos de adiar sua consulta.
+        - tivemos de adiar sua consulta devido a uma falha técnica.
+        - por uma falha técnica, tivemos que adiar sua consulta.
+        - por uma falha técnica, tivemos de adiar sua consulta.
+        - por uma falha técnica, tivemos que adiar a sua consulta.
+        - tivemos que adiar sua consulta por uma falha técnica.
+        - tivemos que adiar a sua consulta por uma falha técnica.
+        - tivemos de adiar sua consulta por uma falha técnica.
       not: devido a > devido de / devido por @fixed-pair(devido,a) / devida a @word-never-changes(devido)
     formal-links.4:
       say: M de_acordo=in-accordance-with@formal-link-with(de_acordo_com) com=with as=DEFINITE novas=new regras=rule+PLURAL , | S todos=all os=DEFINITE candidatos=applicant+PLURAL | V devem=must:dever atender=meet-satisfy | O aos=to:a+DEFINITE mesmos=same critérios=criterion+PLURAL .
       also:
         - S V O , M / S , M , V O
         - de acordo com as regras novas, todos os candidatos devem atender aos mesmos critérios.
+        - todos os candidatos devem atender aos mesmos critérios, de acordo com as regras novas.
+        - de acordo com as novas regras, os candidatos devem todos atender aos mesmos critérios.
+        - de acordo com as novas regras, os candidatos todos devem atender aos mesmos critérios.
       not: com > de / para / sobre @fixed-expression(de_acordo_com)
     formal-links.5:
       say: M em_termos=in-terms-of@formal-link-with(em_termos_de) de=of custo=cost-noun , | S a=DEFINITE diferença=difference entre=between as=DEFINITE duas=two opções=option+PLURAL | V é=be | C insignificante=negligible .
@@ -473,11 +528,13 @@ careful-claims:
       also: pessoas com empregos sedentários tendem a sofrer de fadiga e dor nas costas.
       not: a sofrer > sofrer / em sofrer @verb-takes-preposition(tender,a) / a sofrem @one-verb-changes
     tendencies-and-appearances.2:
-      say: S o=DEFINITE novo=new remédio=medicine | V parece=seem@seeming-with(parecer) | Vb aliviar=alleviate | O a=DEFINITE dor=pain | L2 sem=without | V2 causar=cause | O2 efeitos_colaterais=side-effect+PLURAL graves=serious:grave .
+      say: S o=DEFINITE novo=new remédio=medicine | V parece=seem@seeming-with(parecer) | Vb aliviar=alleviate | O [ a=DEFINITE ] dor=pain | L2 sem=without | V2 causar=cause | O2 efeitos_colaterais=side-effect+PLURAL graves=serious:grave .
       also:
         - L2 V2 O2 , S V Vb O
         - o remédio novo parece aliviar a dor sem causar efeitos colaterais graves.
         - o novo remédio parece aliviar a dor sem causar graves efeitos colaterais.
+        - S , L2 V2 O2 , V Vb O
+        - o remédio novo parece aliviar a dor sem causar graves efeitos colaterais.
       not: aliviar > de aliviar @word-not-needed(de) / alivia / aliviando @verb-form-after(parece,INFINITIVE)
     tendencies-and-appearances.3:
       say: S [ eu=i ] | V costumo=tend:costumar@tendency-with(costumar) | Vb confiar=trust | O na=in+DEFINITE [ minha=my ] intuição=intuition | L2 quando=when-link | V2 preciso=need+i>must+i decidir=decide | M2 rápido=quickly:rápido .
@@ -491,6 +548,8 @@ careful-claims:
       also:
         - L2 S2 V2 C2 , S V (M Vb) / S V Vb M L2 S2 V2 C2
         - os alunos tendem mais a sonhar acordados quando as aulas são monótonas e longas.
+        - S , L2 S2 V2 C2 , V M Vb
+        - quando as aulas são monótonas e longas, os alunos tendem mais a sonhar acordados.
     partial-denial.1:
       say: S materiais=material+PLURAL caros=expensive | X não=not | V são=be | Xb necessariamente=necessarily@partial-denial-with(não_necessariamente) | C mais=more duráveis=durable | M [ do=than+PART ] que=than os=DEFINITE baratos=cheap .
       also: S X Xb V C M / X Xb S V C M
@@ -553,12 +612,14 @@ negotiating:
         - eles querem → caso eles queiram
   sentences:
     setting-terms.1:
-      say: S [ nós=we ] | V assinaremos=sign+FUTURE | O o=DEFINITE contrato=contract | L2 com_a_condição=on-condition-that@provided-with(com_a_condição_de_que) de=of que=that-clause | S2 o_senhor=you:o_senhor+POLITE | V2 conserte=repair+SUBJUNCTIVE | O2 o=DEFINITE encanamento=plumbing .
+      say: S [ nós=we ] | V assinaremos=sign+FUTURE | O o=DEFINITE contrato=contract | L2 com_a_condição=on-condition-that@provided-with(com_a_condição_de_que) de=of que=that-clause | S2 [ o_senhor=you:o_senhor+POLITE ] | V2 conserte=repair+SUBJUNCTIVE | O2 o=DEFINITE encanamento=plumbing .
       also: L2 S2 V2 O2 , S V O
       not: conserte > conserta / consertou / consertando @verb-form-after(com_a_condição_de_que,SUBJUNCTIVE)
     setting-terms.2:
       say: S [ eu=i ] | V troco=swap | O de=of turno=shift | M com=with você=you , | L2 contanto=provided-that@provided-with(contanto_que) que=that-clause | S2 [ você=you ] | V2 avise=warn+SUBJUNCTIVE>tell | O2 a=DEFINITE gerente=manager | T2 com_antecedência=beforehand .
-      also: L2 S2 V2 (O2 T2) , S V O M / S V O M , L2 S2 V2 T2 O2
+      also:
+        - L2 S2 V2 (O2 T2) , S V O M / S V O M , L2 S2 V2 T2 O2
+        - S V M O , L2 S2 V2 (O2 T2)
       not: avise > avisa / avisar / avisará @verb-form-after(contanto_que,SUBJUNCTIVE)
     setting-terms.3:
       say: S [ os=DEFINITE ] visitantes=visitor+PLURAL | V podem=may-allowed entrar=enter | P no=in+DEFINITE laboratório=laboratory , | L2 desde_que=as-long-as>on-condition-that@provided-with(desde_que) | V2 cumpram=comply+SUBJUNCTIVE+they | O2 as=DEFINITE regras=rule+PLURAL de=of segurança=safety .
@@ -573,8 +634,9 @@ negotiating:
         - L2 S2 O2 V2 , S V O
         - o banco financiará o projeto, contanto que um experiente engenheiro o supervisione.
         - contanto que um engenheiro experiente supervisione o projeto, o banco o financiará.
+        - contanto que um experiente engenheiro o supervisione, o banco financiará o projeto.
     taking-precautions.1:
-      say: V guarde=keep+IMPERATIVE | O uma=INDEFINITE cópia=copy do=of+DEFINITE acordo=agreement | L2 para_o_caso=in-case@in-case-with(para_o_caso_de) de=of | S2 o=DEFINITE empreiteiro=contractor | V2 mudar=change>change-mind de=of ideia=idea>change-mind .
+      say: V guarde=keep+IMPERATIVE | O [ uma=INDEFINITE ] cópia=copy do=of+DEFINITE acordo=agreement | L2 para_o_caso=in-case@in-case-with(para_o_caso_de) de=of | S2 o=DEFINITE empreiteiro=contractor | V2 mudar=change>change-mind de=of ideia=idea>change-mind .
       also: L2 S2 V2 , V O
       not: mudar > muda / mude / mudará @verb-form-after(para_o_caso_de,INFINITIVE)
     taking-precautions.2:
@@ -589,7 +651,9 @@ negotiating:
     taking-precautions.4:
       say: P neste=at+this mercado=market | S [ você=you ] | V tem=must que=must+PART pechinchar=haggle ; | L2 senão=otherwise@otherwise-with(senão) , | V2 vai=go+you>FUTURE+you pagar=pay | O2 o_dobro=twice:o_dobro .
       clauses: 2=main
-      also: S V P ; L2 , V2 O2 / (P V) ; L2 , S V2 O2
+      also:
+        - S V P ; L2 , V2 O2 / (P V) ; L2 , S V2 O2
+        - S , P , V ; L2 , V2 O2
     taking-precautions.5:
       say: X [ por_favor=please ] , | V formulem=formulate+IMPERATIVE+PLURAL | O suas=your exigências=requirement+PLURAL | M claramente=clearly ; | L2 caso_contrário=otherwise:caso_contrário@otherwise-with(caso_contrário) , | V2 haverá=exist+FUTURE | O2@existing-thing-after-verb mal-entendidos=misunderstanding+PLURAL | T2 desde=since>from o=DEFINITE início=outset .
       clauses: 2=main
@@ -663,6 +727,7 @@ drama:
         - só percebi como eu tinha sido ingênuo depois de pagar.
         - eu percebi como tinha sido ingênuo só depois de pagar.
         - eu só percebi depois de pagar como tinha sido ingênuo.
+        - só depois de eu pagar é que percebi como tinha sido ingênuo.
       not: de pagar > de paguei / de pagando @verb-form-after(depois_de,INFINITIVE) / pagar @fixed-pair(depois,de)
     not-until-then.2:
       say: L2 só=only>not@only-after-with(só_quando) quando=when-link>until | S2 a=DEFINITE neblina=fog | V2 se=REFLEXIVE dissipou=clear-disperse+PAST | X@particle-after-focus(é_que) [ é_que=FOCUS ] | S [ nós=we ] | V vimos=see+PAST | O a=DEFINITE silhueta=silhouette do=of+DEFINITE castelo=castle .
@@ -670,6 +735,7 @@ drama:
       also:
         - S V O L2 S2 V2 / L2 V2 S2 X S V O
         - nós só vimos a silhueta do castelo quando a neblina se dissipou.
+        - nós só vimos a silhueta do castelo quando se dissipou a neblina.
       not: só quando > só até / não quando @only-after-with(só_quando) / sozinho quando @word-for-this-sense(só,sozinho)
     not-until-then.3:
       say: T só=only@only-after-with(só_depois_de) depois=after de=of uma=INDEFINITE longa=long investigação=investigation | X@particle-after-focus(é_que) [ é_que=FOCUS ] | S o=DEFINITE diretor=director | V admitiu=admit+PAST | Vb ter=PERFECT recebido=receive+PARTICIPLE>take | O propina=bribe .
@@ -728,10 +794,13 @@ likeness:
       also:
         - ele fala com os colegas como se fossem subordinados seus.
         - ele fala com os seus colegas como se fossem subordinados.
+        - L2 V2 C2 , S V R
       not: fossem > são / sejam / seriam @form-of-word(ser,fossem)
     imagined-likeness.2:
       say: S [ ela=she ] | V sorriu=smile+PAST | M com_presunção=smugly , | L2 como_se=as-if@as-if-with(como_se) | V2 soubesse=know+PAST+SUBJUNCTIVE+she | O2 a=DEFINITE resposta=answer-noun | T2 desde=since>from o=DEFINITE começo=beginning .
-      also: (S V M / M , S V) , L2 (T2 V2 O2 / V2 (O2 T2))
+      also:
+        - (S V M / M , S V) , L2 (T2 V2 O2 / V2 (O2 T2))
+        - L2 V2 (O2 T2) , S V M
       not: soubesse > sabia / soube / saberia @verb-form-after(como_se,SUBJUNCTIVE)
     imagined-likeness.3:
       say: M por_que=why | S [ você=you ] | V está=be:estar>PROGRESSIVE | O me=i+OBJECT | Vb olhando=look+GERUND | L2 como_se=as-if@as-if-with(como_se) | S2 eu=i | V2 tivesse=PAST_PERFECT+SUBJUNCTIVE dito=say+PARTICIPLE | O2 algo=something indelicado=insensitive ?
@@ -741,32 +810,49 @@ likeness:
       also:
         - S V L2 V2 S2 P2
         - a máquina de lavar velha ronca como se um trem estivesse passando pela cozinha.
+        - S V L2 V2 P2 S2 / L2 S2 V2 P2 , S V
+        - a máquina de lavar velha ronca como se estivesse passando um trem pela cozinha.
       not: estivesse > está / estava / estaria @verb-form-after(como_se,SUBJUNCTIVE)
     imagined-likeness.5:
       say: S [ nós=we ] | V usamos=use | O [ a=DEFINITE ] água=water | L2 como_se=as-if@as-if-with(como_se) | S2 os=DEFINITE recursos=resource+PLURAL do=of+DEFINITE [ nosso=our ] planeta=planet | V2 fossem=be+PAST+SUBJUNCTIVE | C2 ilimitados=limitless .
-      also: S V O L2 V2 C2 S2
+      also:
+        - S V O L2 V2 C2 S2
+        - L2 S2 V2 C2 , S V O
     drawing-a-parallel.1:
       say: L2 [ assim=thus>just-as ] como=as>just-as@just-as-with(assim_como) | S2 um=INDEFINITE corredor=runner | V2 precisa=need | O2 de=of resistência=stamina , | S um=INDEFINITE escritor=writer | V precisa=need | O de=of paciência=patience .
-      also: S V O , L2 S2 V2 O2
+      also:
+        - S V O , L2 S2 V2 O2
+        - como um corredor precisa de resistência, assim um escritor precisa de paciência.
+        - S V O , L2 S2 , O2 ~V2
       not: assim como > assim que @word-for-this-sense(assim_como,assim_que) / como assim @word-before-word(assim,como) / tão como @just-as-with(assim_como)
     drawing-a-parallel.2:
-      say: L2 assim=thus>just-as como=as>just-as@just-as-with(assim_como) | S2 uma=INDEFINITE canção=song | V2 pode=can evocar=evoke | O2 lembranças=memory-recollection+PLURAL , | S um=INDEFINITE cheiro=smell-noun familiar=familiar | X também=also>thus | V pode=can .
+      say: L2 [ assim=thus>just-as ] como=as>just-as@just-as-with(assim_como) | S2 uma=INDEFINITE canção=song | V2 pode=can evocar=evoke | O2 lembranças=memory-recollection+PLURAL , | S um=INDEFINITE cheiro=smell-noun familiar=familiar | X também=also>thus | V pode=can .
       also:
         - um cheiro familiar também pode evocar lembranças, assim como uma canção.
         - um cheiro familiar também pode evocar lembranças, assim como uma canção pode.
         - um cheiro familiar pode evocar lembranças, assim como uma canção também pode.
         - assim como uma canção, um cheiro familiar também pode evocar lembranças.
+        - L2 S2 V2 O2 , (S V X / X S V)
+        - assim como uma canção, um cheiro familiar pode evocar lembranças.
+        - um cheiro familiar pode evocar lembranças, assim como uma canção.
       notes: repeat-left-out
     drawing-a-parallel.3:
       say: L2 [ assim=thus>just-as ] como=as>just-as@just-as-with(assim_como) | S2 [ os=DEFINITE ] parasitas=parasite+PLURAL | V2 enfraquecem=weaken | O2 uma=INDEFINITE árvore=tree , | S a=DEFINITE falsidade=deceit | V enfraquece=weaken | O uma=INDEFINITE amizade=friendship .
-      also: S V O , L2 S2 V2 O2
+      also:
+        - S V O , L2 S2 V2 O2
+        - como os parasitas enfraquecem uma árvore, assim a falsidade enfraquece uma amizade.
       not: enfraquecem > enfraqueçam / enfraquecessem / enfraquecendo @verb-form-after(assim_como,INDICATIVE)
     drawing-a-parallel.4:
-      say: L2 assim=thus>just-as como=as>just-as@just-as-with(assim_como) | S2 [ eu=i ] | V2 aprendi=learn+PAST | M2 com=with>from@verb-takes-preposition(aprender,com) minha=my antecessora=predecessor+FEMININE , | S o_senhor=you:o_senhor+POLITE | V vai=go>FUTURE aprender=learn | M comigo=with+i .
-      also: S V M , L2 S2 V2 M2
+      say: L2 [ assim=thus>just-as ] como=as>just-as@just-as-with(assim_como) | S2 [ eu=i ] | V2 aprendi=learn+PAST | M2 com=with>from@verb-takes-preposition(aprender,com) minha=my antecessora=predecessor+FEMININE , | S o_senhor=you:o_senhor+POLITE | V vai=go>FUTURE aprender=learn | M comigo=with+i .
+      also:
+        - S V M , L2 S2 V2 M2
+        - como eu aprendi com minha antecessora, assim o senhor vai aprender comigo.
     drawing-a-parallel.5:
       say: S [ as=DEFINITE ] crianças=child+PLURAL | V dependem=rely | O dos=of+DEFINITE pais=parent+PLURAL | M para=for ter=have segurança=reassurance , | L2 [ assim=thus>just-as ] como=as>just-as@just-as-with(assim_como) | S2 [ as=DEFINITE ] plantas=plant+PLURAL | V2 dependem=rely | O2 da=of+DEFINITE luz=light .
-      also: L2 S2 V2 O2 , S V O M / M , S V O , L2 S2 V2 O2
+      also:
+        - L2 S2 V2 O2 , S V O M / M , S V O , L2 S2 V2 O2
+        - S , M , V O , L2 S2 V2 O2
+        - S V O M , L2 S2 , O2 ~V2
       not: assim como > assim que @word-for-this-sense(assim_como,assim_que) / como se @word-for-this-sense(assim_como,como_se) / tão como @just-as-with(assim_como)
     story.1:
       say: S a=DEFINITE nova=new aprendiz=apprentice de=of Tom=tom | V encarava=stare:encarar+IMPERFECT | O o=DEFINITE>her molho=sauce queimado=burn+PARTICIPLE | L2 como_se=as-if | S2 o=DEFINITE mundo=world | V2 tivesse=PAST_PERFECT+SUBJUNCTIVE acabado=end-verb:acabar+PARTICIPLE .
@@ -807,6 +893,8 @@ degrees:
       also:
         - Omar mal sabe cozinhar um ovo, que dirá preparar um elaborado jantar.
         - Omar mal sabe preparar um ovo, que dirá cozinhar um jantar elaborado.
+        - Omar mal sabe cozinhar um ovo, que dirá um jantar elaborado.
+        - Omar mal sabe preparar um ovo, que dirá um jantar elaborado.
       not: preparar > preparando / preparado / prepare @verb-form-after(sabe,INFINITIVE)
     even-less-likely.2:
       say: S [ eu=i ] | X não=not | V tenho=have | O tempo=time | L2 [ nem=even:nem ] para=so-that:para | V2 ler=read | O2 a=DEFINITE sinopse=synopsis , | O2b muito=much>let-alone menos=less>let-alone@let-alone-with(muito_menos) o=DEFINITE roteiro=screenplay inteiro=whole .
@@ -826,6 +914,9 @@ degrees:
       also:
         - ele nunca demonstrou remorso nenhum, muito menos pediu desculpas pelo seu comportamento imperdoável.
         - ele nunca demonstrou nenhum remorso, muito menos pediu desculpas pelo seu imperdoável comportamento.
+        - ele nunca demonstrou nenhum remorso pelo seu comportamento imperdoável, muito menos pediu desculpas.
+        - ele nunca demonstrou nenhum remorso pelo seu imperdoável comportamento, muito menos pediu desculpas.
+        - ele nunca demonstrou remorso nenhum, muito menos pediu desculpas pelo seu imperdoável comportamento.
     correcting-an-impression.1:
       say: L2 longe=far>far-from@far-from-with(longe_de) de=of | V2 serem=be+INFINITIVE+PLURAL | C2 hostis=hostile , | S os=DEFINITE moradores=resident+PLURAL>villager | O nos=we+OBJECT | V convidaram=invite+PAST | L3 para=so-that:para | V3 compartilhar=share | O3 sua=their:seu refeição=meal .
       also: S , L2 V2 C2 , O V L3 V3 O3 / S O V L3 V3 O3 , L2 V2 C2

@@ -23,7 +23,10 @@ understatement:
     double-negative.1:
       say: X não=not | V é=be | C incomum=unusual@double-negative | L2 que=that-clause | S2 os=DEFINITE preços=price+PLURAL | V2 oscilem=fluctuate+SUBJUNCTIVE | T2 nesta=at+this época=time:a_época do=of+DEFINITE ano=year .
       clauses: 2=S
-      also: T2 , X V C L2 S2 V2 / X V C L2 (T2 S2) V2
+      also:
+        - T2 , X V C L2 S2 V2 / X V C L2 (T2 S2) V2
+        - L2 S2 V2 T2 X V C / X V C , T2 , L2 S2 V2 / X V C L2 V2 S2 T2
+        - não é incomum que preços oscilem nesta época do ano.
       not: oscilem > oscilam / oscilar @verb-form-after(não_é_incomum_que,SUBJUNCTIVE) / oscile @verb-agrees
     double-negative.2:
       say: S [ a=DEFINITE ] sua=your proposta=proposal | X não=not | V deixa=fail-to>be@double-negative | Vb de=of ter=have | O mérito=merit , | L2 mas=but | V2 precisa=need | O2 de=of um=INDEFINITE orçamento=budget mais=more realista=realistic .
@@ -108,21 +111,23 @@ speeches:
       also: quem de nós nunca sucumbiu à tentação de adiar uma difícil tarefa?
       not: nunca sucumbiu > nunca não sucumbiu @single-negative(nunca) / nunca sucumbiram @verb-agrees / nunca sucumbido @form-needed(PAST)
     rhetorical-question.2:
-      say: O o_que=what@rhetorical-question | S a=DEFINITE posteridade=posterity | V pensará=think+FUTURE | M de=of>about nós=we | L2 se=if | V2 esbanjarmos=squander+FUTURE+SUBJUNCTIVE+we | O2 tudo=everything | O3 [ o=DEFINITE ] que=RELATIVE | V3 herdamos=inherit+PAST+we ?
+      say: O o=what+PART que=what@rhetorical-question | S a=DEFINITE posteridade=posterity | V pensará=think+FUTURE | M de=of>about nós=we | L2 se=if | V2 esbanjarmos=squander+FUTURE+SUBJUNCTIVE+we | O2 tudo=everything | O3 [ o=DEFINITE ] que=RELATIVE | V3 herdamos=inherit+PAST+we ?
       clauses: 3=in-O2
       also: O V (S M) L2 V2 O2 O3 V3 / L2 V2 O2 O3 V3 , O (S V M / V (S M))
       not: esbanjarmos > esbanjaremos / esbanjaríamos / esbanjando @subjunctive-for-future(se)
     rhetorical-question.3:
-      say: M de=of que=what:que@rhetorical-question | V serve=fit>be+use-benefit | S um=INDEFINITE grande=great-degree talento=talent | Mb sem=without [ a=DEFINITE ] tenacidade=tenacity | L2 para=so-that:para | V2 terminar=finish | O2 o=DEFINITE trabalho=work-noun ?
+      say: M de=of que=what:que@rhetorical-question | V serve=fit>be+use-benefit | S [ um=INDEFINITE ] grande=great-degree talento=talent | Mb sem=without [ a=DEFINITE ] tenacidade=tenacity | L2 para=so-that:para | V2 terminar=finish | O2 o=DEFINITE trabalho=work-noun ?
       also:
-        - Mb L2 V2 O2 , M V S / S Mb L2 V2 O2 V M
+        - Mb L2 V2 O2 , M V S
         - para que serve um grande talento sem a tenacidade de terminar o trabalho?
     rhetorical-question.4:
       say: M como=how@rhetorical-question | S [ eu=i ] | V poderia=can+CONDITIONAL | Vb compactuar=condone | O com=with [ um=INDEFINITE ] comportamento=behavior tão=so-degree>such desumano=callous | L2 e=and | X2 ainda_assim=nevertheless | V2 me=REFLEXIVE>self dizer=say>call-name | C2 médica=doctor+FEMININE ?
       clauses: 2=main
-      also: M (S V) Vb O L2 (X2 V2 C2 / V2 C2 X2)
+      also:
+        - M (S V) Vb O L2 (X2 V2 C2 / V2 C2 X2)
+        - como eu poderia compactuar com um tão desumano comportamento e ainda assim me dizer médica?
     rhetorical-question.5:
-      say: S [ os_senhores=you-plural:os_senhores+POLITE ] | X realmente=really@rhetorical-question | V acreditam=believe | L2 que=that-clause | S2 [ a=DEFINITE ] água=water limpa=clean | V2 é=be | C2 apenas=only:apenas uma=INDEFINITE mercadoria=commodity como=like-similar qualquer=any outra=other ?
+      say: S [ os_senhores=you-plural:os_senhores+POLITE ] | X realmente=really@rhetorical-question | V acreditam=believe | L2 que=that-clause | S2 [ a=DEFINITE ] água=water limpa=clean | V2 é=be | C2 [ apenas=only:apenas ] uma=INDEFINITE mercadoria=commodity como=like-similar qualquer=any outra=other ?
       clauses: 2=O
       also:
         - (S V X / X S V) L2 S2 V2 C2
@@ -132,7 +137,10 @@ speeches:
     balanced-opposites.1:
       say: S [ a=DEFINITE ] confiança=trust-noun | V se=PASSIVE constrói=build | T ao_longo=along>during de=of muitos=many anos=year+PLURAL , | L2 mas=but | V2 se=PASSIVE perde=lose@parallel-halves | T2 em=in segundos=second-time+PLURAL .
       clauses: 2=main
-      also: (S V T / T (S V)) , L2 (V2 T2)
+      also:
+        - (S V T / T (S V)) , L2 (V2 T2)
+        - a confiança constrói-se ao longo de muitos anos, mas perde-se em segundos.
+        - a confiança se constrói ao longo de muitos anos, mas perde-se em segundos.
       not: se perde > se perdem @verb-agrees / se perder / se perdendo @parallel-halves
     balanced-opposites.2:
       say: S a=DEFINITE fama=fame | V é=be | C ruidosa=loud:ruidoso e=and efêmera=ephemeral , | L2 ao_passo_que=whereas@parallel-halves | S2 a=DEFINITE verdadeira=genuine amizade=friendship | V2 é=be | C2 silenciosa=quiet e=and duradoura=lasting .
@@ -141,12 +149,17 @@ speeches:
         - a fama é ruidosa e efêmera, ao passo que a amizade verdadeira é silenciosa e duradoura.
         - a fama é efêmera e ruidosa, ao passo que a verdadeira amizade é duradoura e silenciosa.
         - a fama é efêmera e ruidosa, ao passo que a amizade verdadeira é duradoura e silenciosa.
+        - a fama é efêmera e ruidosa, ao passo que a verdadeira amizade é silenciosa e duradoura.
+        - a fama é ruidosa e efêmera, ao passo que a verdadeira amizade é duradoura e silenciosa.
+        - a amizade verdadeira é silenciosa e duradoura, ao passo que a fama é ruidosa e efêmera.
+        - L2 S2 V2 C2 , S V C
     balanced-opposites.3:
       say: S [ nós=we ] | X não=not | V viemos=come+PAST | L2 para=so-that:para | V2 lamentar=lament | O2 o=DEFINITE passado=past-noun , | L3 mas=but-rather@fixed-pair(não,mas_sim) [ sim=but-rather+PART ] para=so-that:para | V3 preparar=prepare | O3 o=DEFINITE futuro=future .
       clauses: 3=beside-2
       also:
         - S V X L2 V2 O2 , L3 V3 O3
         - nós não viemos lamentar o passado, mas sim preparar o futuro.
+        - nós viemos para preparar o futuro, não para lamentar o passado.
       not: mas > mais @word-for-this-sense(mas,mais) / se / ou @fixed-pair(não,mas_sim)
     balanced-opposites.4:
       say: P na=in+DEFINITE solidão=solitude | V aprendi=learn+PAST+i | Vb a=to:a me=REFLEXIVE>self entender=understand , | L2 [ e=and ] | P2 no=in+DEFINITE convívio=companionship:o_convívio | V2 [ aprendi=learn+PAST+i@parallel-halves ] | V2b a=to:a entender=understand | O2 os=DEFINITE outros=other .
@@ -158,6 +171,8 @@ speeches:
       also:
         - T , (S V) L2 (S2 V2) / S V L2 S2 V2 T / T , S2 V2 L2 S V
         - a cada amigo novo, nossas tristezas diminuem e nossas alegrias se multiplicam.
+        - S2 V2 L2 S V T
+        - a cada novo amigo, nossas tristezas diminuem e nossas alegrias multiplicam-se.
       not: multiplicam > multiplica @verb-agrees / multiplicar / multiplicando @parallel-halves
     story.1:
       say: S a=DEFINITE prefeitura=town:a_prefeitura | V planejava=plan-verb+IMPERFECT | Vb demolir=demolish | O a=DEFINITE velha=old ponte=bridge abandonada=derelict , | L2 por_isso=so | S2 o=DEFINITE Sr._Silva=mr-silva | V2 se=REFLEXIVE levantou=stand-up+PAST | L3 para=so-that:para | V3 falar=speak .
@@ -210,11 +225,14 @@ contracts:
         - todos os funcionários são obrigados a observar as normas rigorosas de segurança do laboratório.
         - todos os funcionários são obrigados a observar as normas de segurança rigorosas do laboratório.
         - os funcionários são todos obrigados a observar as rigorosas normas de segurança do laboratório.
+        - os funcionários todos são obrigados a observar as rigorosas normas de segurança do laboratório.
       not: são obrigados > são obrigado @adjective-agrees / é obrigados @verb-agrees / têm obrigados @formal-duty-with(ser_obrigado_a)
     rights-and-duties.3:
       say: S o=DEFINITE contrato=contract | V estipula=stipulate | L2 que=that-clause | V2 devemos=must:dever+we@formal-duty-with(dever) pagar=pay | O2 cada=every fatura=invoice | T2 no_prazo=within:no_prazo_de de=of trinta=thirty dias=day+PLURAL .
       clauses: 2=O
-      also: S V L2 (T2 V2) O2
+      also:
+        - S V L2 (T2 V2) O2
+        - S V L2 V2 T2 O2
     rights-and-duties.4:
       say: M como=as única=sole beneficiária=beneficiary+FEMININE , | S [ a_senhora=you:a_senhora+POLITE ] | V tem=have | O [ o=DEFINITE ] direito=right-entitlement@formal-right-with(ter_o_direito_de) | L2 de=of | V2 aceitar=accept ou=or recusar=refuse | O2 a=DEFINITE herança=inheritance .
       clauses: 2=in-O
@@ -242,11 +260,16 @@ contracts:
         - um especialista independente fará a mediação na hipótese improvável de litígio.
     remote-condition.4:
       say: L2 caso=if:caso@remote-condition-with(caso) | V2@verb-before-new-subject surja=arise+SUBJUNCTIVE | S2 qualquer=any dúvida=doubt-noun | M2 sobre=about a=DEFINITE autenticidade=authenticity do=of+DEFINITE quadro=painting , | V reembolsaremos=refund-verb+FUTURE+we | O o=DEFINITE valor=value>price integral=whole:integral .
-      also: L2 S2 (V2 M2) , V O / V O L2 (V2 S2 M2 / S2 (V2 M2))
+      also:
+        - L2 S2 (V2 M2) , V O / V O L2 (V2 S2 M2 / S2 (V2 M2))
+        - caso surja dúvida sobre a autenticidade do quadro, reembolsaremos o valor integral.
+        - reembolsaremos o valor integral caso surja dúvida sobre a autenticidade do quadro.
       not: surja > surge / surgirá @verb-form-after(caso,SUBJUNCTIVE) / surjam @verb-agrees
     remote-condition.5:
       say: L2 se=if | S2 os=DEFINITE compradores=buyer+PLURAL | V2 viessem=come+PAST+SUBJUNCTIVE>SUBJUNCTIVE@remote-condition-with(se_viessem_a) a=to:a desistir=withdraw | O2 do=from+DEFINITE negócio=sale:o_negócio , | V perderiam=forfeit+CONDITIONAL+they | M irrevogavelmente=irrevocably | O o=DEFINITE>their sinal=deposit .
-      also: L2 S2 V2 O2 , V O M / S2 V (M O) L2 V2 O2 / L2 V2 O2 , S2 V (M O)
+      also:
+        - L2 S2 V2 O2 , V O M / S2 V (M O) L2 V2 O2 / L2 V2 O2 , S2 V (M O)
+        - S2 , L2 V2 O2 , V (M O)
     story.1:
       say: L2 antes=before de=of | V2 deixar=leave-behind | O2 o=DEFINITE>his gato=cat | M2 com=with Mia=mia , | S o=DEFINITE Sr._Silva=mr-silva | R lhe=she+OBJECT | V entregou=hand-verb+PAST | O um=INDEFINITE contrato=contract detalhado=detailed .
     story.2:
@@ -291,21 +314,26 @@ research:
     to-what-extent.2:
       say: S [ nós=we ] | T ainda=yet | X não=not | V sabemos=know | M2 até=until>to que=which:que ponto=extent:o_ponto@extent-with(até_que_ponto) | S2 o=DEFINITE ruído=noise:o_ruído | V2 dificulta=hinder | O2 a=DEFINITE comunicação=communication entre=between [ as=DEFINITE ] baleias=whale+PLURAL .
       clauses: 2=O
-      also: S X V T M2 S2 V2 O2 / M2 S2 V2 O2 , S T X V
+      also:
+        - S X V T M2 S2 V2 O2 / M2 S2 V2 O2 , S T X V
+        - nós ainda não sabemos quanto o ruído dificulta a comunicação entre as baleias.
       not: até que ponto > até ponto que / até quanto ponto / que ponto @fixed-expression(até_que_ponto)
     to-what-extent.3:
       say: S uma=INDEFINITE hipótese=hypothesis | X só=only | V é=be | C útil=useful | L2 na=in+DEFINITE medida=extent@extent-with(na_medida_em_que) em=in que=that-clause | V2 pode=can ser=be>PASSIVE testada=test-verb+PARTICIPLE .
       also: S V C X L2 V2 / X L2 V2 , S V C
       not: medida em que > medida que / medida de que / medida em qual @fixed-expression(na_medida_em_que)
     to-what-extent.4:
-      say: S [ eu=i ] | V tinha=PAST_PERFECT subestimado=underestimate+PARTICIPLE | M2 [ o=DEFINITE ] quanto=how-much>how-much+degree@extent-with(o_quanto) | S2 meus=my próprios=own preconceitos=preconception+PLURAL | V2 podiam=can+IMPERFECT distorcer=skew | O2 os=DEFINITE resultados=result+PLURAL .
+      say: S [ eu=i ] | V tinha=PAST_PERFECT subestimado=underestimate+PARTICIPLE | M2 [ o=DEFINITE ] quanto=how-much>how-much+degree@extent-with(o_quanto) | S2 meus=my [ próprios=own ] preconceitos=preconception+PLURAL | V2 podiam=can+IMPERFECT distorcer=skew | O2 os=DEFINITE resultados=result+PLURAL .
       clauses: 2=O
     to-what-extent.5:
       say: M até=until>to que=which:que ponto=extent:o_ponto@extent-with(até_que_ponto) | S a=DEFINITE exatidão=accuracy das=of+DEFINITE suas=your previsões=forecast+PLURAL | V depende=depend | O de=of dados=data meteorológicos=meteorological locais=local ?
       also: S V (M O) / S , M V O
     denying-an-inference.1:
-      say: S uma=INDEFINITE correlação=correlation entre=between duas=two coisas=thing+PLURAL | X não=not | V significa=mean@deny-inference-with(não_significa_que) | L2 que=that-clause | S2 uma=one | V2 cause=cause+SUBJUNCTIVE | O2 a=DEFINITE outra=other .
+      say: S [ uma=INDEFINITE ] correlação=correlation entre=between duas=two coisas=thing+PLURAL | X não=not | V significa=mean@deny-inference-with(não_significa_que) | L2 que=that-clause | S2 uma=one | V2 cause=cause+SUBJUNCTIVE | O2 a=DEFINITE outra=other .
       clauses: 2=O
+      also:
+        - a correlação entre duas coisas não significa que uma cause outra.
+        - uma correlação entre duas coisas não significa que uma cause outra.
       not: significa que > significa de que @word-not-needed(de) / significam que @verb-agrees / significa @word-needed(que)
     denying-an-inference.2:
       say: S o=DEFINITE fato=fact>because | L2 de=of | S2 um=INDEFINITE professor=professor eminente=eminent | V2 apoiar=support+INFINITIVE | O2 uma=INDEFINITE teoria=theory | X não=not | V significa=mean@deny-inference-with(não_significa_que) | L3 que=that-clause | S3 [ ela=she>it ] | V3 esteja=be:estar+SUBJUNCTIVE | C3 correta=correct .
@@ -323,7 +351,12 @@ research:
     denying-an-inference.5:
       say: X não=not | V se=one-general:se pode=can concluir=conclude@deny-inference-with(não_se_pode_concluir_que) , | M a_partir=from:a_partir_de de=of evidências=evidence+PLURAL tão=so-degree>such escassas=meager , | L2 que=that-clause | S2 este=this aditivo_alimentar=food-additive | V2 seja=be+SUBJUNCTIVE | C2 inofensivo=harmless .
       clauses: 2=O
-      also: M , X V L2 S2 V2 C2 / X V L2 S2 V2 C2 M
+      also:
+        - M , X V L2 S2 V2 C2 / X V L2 S2 V2 C2 M
+        - não pode se concluir, a partir de evidências tão escassas, que este aditivo alimentar seja inofensivo.
+        - não se pode concluir, a partir de tão escassas evidências, que este aditivo alimentar seja inofensivo.
+        - a partir de tão escassas evidências, não se pode concluir que este aditivo alimentar seja inofensivo.
+        - não se pode, a partir de evidências tão escassas, concluir que este aditivo alimentar seja inofensivo.
     story.1:
       say: S Nina=nina | V estava=be:estar+IMPERFECT>PROGRESSIVE medindo=measure+GERUND | M2 até=until>to que=which:que ponto=extent:o_ponto | S2 a=DEFINITE cor=color | V2 influencia=influence-verb | O2 o=DEFINITE comportamento=behavior das=of+DEFINITE abelhas=bee+PLURAL .
       clauses: 2=O
@@ -367,16 +400,20 @@ diplomacy:
     softened-disagreement.1:
       say: X com_todo_o_respeito=with-all-due-respect , | S [ eu=i ] | V me=REFLEXIVE pergunto=wonder@soften-with(eu_me_pergunto_se) | L2 se=whether | S2 essa=this:esse tática=tactic | X2 [ não=not ] | V2 seria=be+CONDITIONAL>may+be | C2 um_tanto=somewhat contraproducente=counterproductive .
       clauses: 2=O
-      also: S V , X , L2 S2 X2 V2 C2 / S V L2 S2 X2 V2 C2 , X / X , S V L2 X2 V2 (S2 C2)
+      also:
+        - S V , X , L2 S2 X2 V2 C2 / S V L2 S2 X2 V2 C2 , X / X , S V L2 X2 V2 (S2 C2)
+        - com todo o respeito, eu pergunto-me se essa tática não seria um tanto contraproducente.
       not: pergunto se > pergunto que @indirect-question-with(se) / peço se @word-for-this-sense(perguntar,pedir) / pergunta se @verb-agrees
     softened-disagreement.2:
       say: S [ eu=i ] | V entendo=understand | O [ a=DEFINITE ] sua=your frustração=frustration , | L2 mas=but | X2 não=not | V2 tenho=have+i>be+i | O2 certeza=certain:a_certeza@soften-with(não_tenho_certeza) | L3 [ de=of ] que=that-clause | S3 ele=he | V3 tenha=PERFECT+SUBJUNCTIVE agido=act+PARTICIPLE | M3 por=because-of:por maldade=malice .
       clauses: 2=main 3=O2b
       also: V O , L2 S X2 V2 O2 L3 S3 V3 M3
     softened-disagreement.3:
-      say: S você=you | X até=even:até>quite-possibly | V pode=may | Vb estar=be:estar | C certo=right-person , | L2 mas=but | X2@question-particle-first(será_que) [ será_que=QUESTION@soften-with(será_que) ] | S2 um=INDEFINITE tom=tone mais=more conciliador=conciliatory | X2b não=not | O2 [ nos=we+OBJECT ] | V2 ajudaria=help+CONDITIONAL | M2 mais=more ?
+      say: S você=you | X [ até=even:até>quite-possibly ] | V pode=may | Vb estar=be:estar | C certo=right-person , | L2 mas=but | X2@question-particle-first(será_que) [ será_que=QUESTION@soften-with(será_que) ] | S2 um=INDEFINITE tom=tone mais=more conciliador=conciliatory | X2b não=not | O2 [ nos=we+OBJECT ] | V2 ajudaria=help+CONDITIONAL | M2 mais=more ?
       clauses: 2=main
-      also: S V X Vb C , L2 X2 S2 X2b O2 V2 M2 / S (X V) Vb C , L2 X2 X2b O2 V2 M2 S2
+      also:
+        - S V X Vb C , L2 X2 S2 X2b O2 V2 M2 / S (X V) Vb C , L2 X2 X2b O2 V2 M2 S2
+        - S V Vb X C , L2 X2 S2 X2b O2 V2 M2
       not: ajudaria > ajudasse / ajude @form-needed(CONDITIONAL) / ajudaríamos @verb-agrees
     softened-disagreement.4:
       say: S [ nós=we ] | V vemos=see | O a=DEFINITE questão=matter | M de=of maneira=way>differently ligeiramente=slightly@soften-with(ligeiramente) diferente=different>differently , | L2 pois=because:pois | S2 [ a=DEFINITE ] rentabilidade=profitability | X2 não=not | V2 é=be | C2 [ a=DEFINITE ] nossa=our única=sole preocupação=concern .
@@ -392,6 +429,7 @@ diplomacy:
         - L2 S2 V2 O2 , V , X / L2 V2 O2 , (X S2) V / (X S2) V , L2 V2 O2 / X V , L2 S2 V2 O2
         - embora eu aprecie sua proposta generosa, infelizmente terei que recusar.
         - infelizmente terei que recusar, embora eu aprecie sua proposta generosa.
+        - embora eu aprecie sua generosa proposta, terei, infelizmente, que recusar.
       not: aprecie > aprecio / apreciar / apreciaria @verb-form-after(embora,SUBJUNCTIVE)
     tactful-refusal.2:
       say: V lamentamos=regret+we@tactful-refusal-with(lamentamos) | X2 não=not | V2 estar=be:estar | C2 em_condições=able:em_condições_de | V2b de=of subsidiar=subsidize | O2 [ o=DEFINITE ] seu=your festival=festival | T2 este=this ano=year .
@@ -406,11 +444,12 @@ diplomacy:
       clauses: 2=main
       also: (S V (O M) / (M S) V O) , L2 ((X2 S2) V2 C2 / S2 V2 (C2 X2))
     tactful-refusal.5:
-      say: L2 embora=although | X2 não=not | V2 sejamos=be+SUBJUNCTIVE+we | C2 avessos=averse | M2 a=to:a uma=INDEFINITE futura=future-adj colaboração=collaboration , | X infelizmente=unfortunately@tactful-refusal-with(infelizmente) | Xb não=not | V podemos=can+we | Vb aceitar=accept | O essas=this:esse condições=terms .
+      say: L2 embora=although | X2 não=not | V2 sejamos=be+SUBJUNCTIVE+we | C2 avessos=averse | M2 a=to:a [ uma=INDEFINITE ] futura=future-adj colaboração=collaboration , | X infelizmente=unfortunately@tactful-refusal-with(infelizmente) | Xb não=not | V podemos=can+we | Vb aceitar=accept | O essas=this:esse condições=terms .
       also:
         - X Xb V Vb O , L2 X2 V2 C2 M2 / L2 X2 V2 C2 M2 , Xb V (X Vb-O)
         - embora não sejamos avessos a uma colaboração futura, infelizmente não podemos aceitar essas condições.
         - infelizmente não podemos aceitar essas condições, embora não sejamos avessos a uma colaboração futura.
+        - L2 X2 V2 C2 M2 , Xb V Vb O , X
       not: sejamos > somos / seremos / sermos @verb-form-after(embora,SUBJUNCTIVE)
     story.1:
       say: S Omar=omar , | S2 que=RELATIVE | V2 se=REFLEXIVE>self considerava=consider-regard+IMPERFECT | C2 um=INDEFINITE virtuose=virtuoso do=of+DEFINITE violão=guitar , | V ofereceu-se=offer+PAST+REFLEXIVE | Vb para=to tocar=play-music | T todas=all>every as=DEFINITE noites=evening+PLURAL | P no=in+DEFINITE restaurante=restaurant de=of Tom=tom .
@@ -458,6 +497,7 @@ literature:
       also:
         - (S V P / P (S V)) , L2 (S2 V2 P2 / P2 (S2 V2) / V2 P2 S2) / S2 V2 P2 , L2 S V P
         - o lago cintilava ao luar, e um distante sino ecoava pelo vale.
+        - o lago cintilava ao luar, e pelo vale ecoava um distante sino.
       not: ecoava > ecoavam @verb-agrees / ecoasse / ecoar @form-needed(IMPERFECT)
     setting-a-scene.2:
       say: P no=at+DEFINITE fundo=bottom>end do=of+DEFINITE pomar=orchard | V@verb-before-new-subject erguia-se=stand:erguer-se+IMPERFECT@literary-form(erguia-se) | S@new-subject-last uma=INDEFINITE casa=house austera=austere , com=with uma=INDEFINITE escada=staircase bamba=rickety de_madeira=wooden .
@@ -470,7 +510,10 @@ literature:
       not: erguia-se > erguia @reflexive-verb(se) / erguiam-se @verb-agrees / erguer-se @form-needed(IMPERFECT)
     setting-a-scene.3:
       say: P lá_fora=outside-adv | V@verb-before-new-subject soprava=blow+IMPERFECT@imperfective-for-ongoing | S@new-subject-last um=INDEFINITE vendaval=gale , | L2 enquanto=while | P2 lá_dentro=inside-adv | S2 os=DEFINITE viajantes=traveler+PLURAL | V2 se=REFLEXIVE amontoavam=huddle+IMPERFECT | P2b em_volta=around de=of uma=INDEFINITE vela=candle tremulante=flicker+ATTRIBUTIVE .
-      also: (P (V S) / (S V) P) , L2 ((P2 S2) V2 P2b / S2 V2 P2 P2b) / L2 P (V S) , P2 S2 V2 P2b
+      also:
+        - (P (V S) / (S V) P) , L2 ((P2 S2) V2 P2b / S2 V2 P2 P2b) / L2 (P (V S) / (S V) P) , ((P2 S2) V2 P2b / S2 V2 P2 P2b)
+        - ((P2 S2) V2 P2b / S2 V2 P2 P2b) , L2 (P (V S) / (S V) P)
+        - (P (V S) / (S V) P) , L2 S2 V2 P2b P2
     setting-a-scene.4:
       say: P bem=well>high acima=over:acima_de da=of+DEFINITE cidade=town adormecida=fall-asleep+PARTICIPLE>sleep , | S uma=INDEFINITE coruja=owl solitária=solitary | V empoleirava-se=perch+IMPERFECT@imperfective-for-ongoing | Pb em=on uma=INDEFINITE sacada=balcony de=of ferro=iron ornamentada=ornate .
       also:
@@ -478,10 +521,13 @@ literature:
         - bem acima da cidade adormecida, uma coruja solitária empoleirava-se em uma ornamentada sacada de ferro.
         - bem acima da cidade adormecida, uma coruja solitária empoleirava-se em uma sacada ornamentada de ferro.
         - bem acima da cidade adormecida, uma solitária coruja empoleirava-se em uma sacada de ferro ornamentada.
+        - P , Pb , S V / S , P , V Pb / Pb , P , S V
     setting-a-scene.5:
       say: S a=DEFINITE maré=tide | V baixava=ebb+IMPERFECT@imperfective-for-ongoing , | L2 e=and | S2 o=DEFINITE porto=harbor vazio=empty | V2 cheirava=smell+IMPERFECT | O2 a=of:a sal=salt .
       clauses: 2=main
-      also: V S , L2 S2 V2 O2 / S2 V2 O2 , L2 S V
+      also:
+        - V S , L2 S2 V2 O2 / S2 V2 O2 , L2 S V
+        - S V , S2 V2 O2 ~L2
       not: cheirava a > cheirava de / cheirava em @verb-takes-preposition(cheirar,a) / cheiravam a @verb-agrees
     foreshadowing.1:
       say: X@emphasis-first mal=barely>not@fixed-expression(mal_sabia) | V@verb-before-subject-after(mal) sabia=know+IMPERFECT | S [ ela=she ] | L2 que=that-clause | S2 aquela=that>this ninharia=trifle | V2 mudaria=change+CONDITIONAL@foreshadow-with(mudaria) | O2 o=DEFINITE rumo=course-direction de=of sua=her:seu vida=life .
@@ -498,7 +544,9 @@ literature:
     foreshadowing.3:
       say: T na_época=at-that-time , | S nenhum=none>nobody de=of nós=we | V suspeitava=suspect+IMPERFECT | L2 que=that-clause | S2 aquela=that chuva=rain fina=gentle:fino | V2 prenunciava=herald+IMPERFECT@foreshadow-with(prenunciava) | O2 a=DEFINITE enchente=flood do=of+DEFINITE século=century .
       clauses: 2=O
-      also: S (T V) L2 S2 V2 O2
+      also:
+        - S (T V) L2 S2 V2 O2
+        - na época, nenhum de nós suspeitava que aquela fina chuva prenunciava a enchente do século.
     foreshadowing.4:
       say: S [ aquele=that>it ] | V seria=be+CONDITIONAL@foreshadow-with(seria) | C [ o=DEFINITE ] seu=their:seu último=last verão=summer juntas=together | T antes=before do=of+DEFINITE rompimento=rift entre=between as=DEFINITE>their famílias=family+PLURAL .
       also: T , S V C / V S C T
@@ -572,6 +620,7 @@ layers:
         - X , S V M / S V M , X / S V , X , M
         - a decisão, é preciso dizer, foi tomada depressa demais e sem consulta nenhuma.
         - a decisão, é preciso dizer, foi tomada sem nenhuma consulta e depressa demais.
+        - a decisão foi, é preciso dizer, tomada depressa demais e sem nenhuma consulta.
       not: é preciso dizer > é precisa dizer @word-never-changes(preciso) / é preciso de dizer @word-not-needed(de) / está preciso dizer @fixed-expression(é_preciso)
     the-aside.2:
       say: S meu=my irmão_mais_velho=older-brother , | S2 que=RELATIVE | X2 aliás=incidentally@extra-information | V2 abomina=abhor | O2 discursos=speech+PLURAL longos=long , | V falou=speak+PAST | T [ por=for-duration ] quase=almost duas=two horas=hour+PLURAL .
@@ -582,9 +631,11 @@ layers:
       not: que > quem @word-for-this-sense(que,quem) / qual @word-for-this-sense(que,qual) / cujo @word-for-this-sense(que,cujo)
     the-aside.3:
       say: S a=DEFINITE estrada=road da=of+DEFINITE serra=mountain:a_serra , | L2 como=as@extra-information | S2 [ a_senhora=you:a_senhora+POLITE ] | V2 deve=must-deduction>probably [ se=REFLEXIVE ] lembrar=remember , | V é=be | C notoriamente=notoriously traiçoeira=treacherous | T no=in+DEFINITE inverno=winter .
-      also: L2 S2 V2 , (S V C T / (T S) V C) / S V C T , L2 S2 V2 / T , S , L2 S2 V2 , V C / T , L2 S2 V2 , S V C
+      also:
+        - L2 S2 V2 , (S V C T / (T S) V C) / S V C T , L2 S2 V2 / T , S , L2 S2 V2 , V C / T , L2 S2 V2 , S V C
+        - S V , L2 S2 V2 , C T / S , L2 S2 V2 , T V C
     the-aside.4:
-      say: S a=DEFINITE semelhança=resemblance dela=her com=with a=DEFINITE>her mãe=mother , | L2@linker-first [ e=and ] | X2 não=not | V2 estou=be:estar+i>PROGRESSIVE+i exagerando=exaggerate+GERUND@extra-information , | V é=be | C realmente=really assombrosa=uncanny .
+      say: S a=DEFINITE semelhança=resemblance dela=her com=with a=DEFINITE>her mãe=mother , | L2@linker-first [ e=and ] | X2 não=not | V2 estou=be:estar+i>PROGRESSIVE+i exagerando=exaggerate+GERUND@extra-information , | V é=be | C [ realmente=really ] assombrosa=uncanny .
       clauses: 2=main
       also:
         - S V C , L2 X2 V2 / S V , L2 X2 V2 , C / V C S , L2 X2 V2
@@ -634,7 +685,7 @@ near-misses:
       also: (S V T / T S V) , L2 X2 V2 S2 / L2 X2 V2 S2 , (T S) V / S , L2 X2 V2 S2 , V T
       not: fosse > seria / era / seja @were-it-not-with(se_não_fosse)
     deciding-factor.2:
-      say: L2 [ se=if ] | X2 não=not | V2 fosse=be+PAST+SUBJUNCTIVE@were-it-not-with(se_não_fosse_por) | M2 pelo=for:por+DEFINITE seu=your sábio=wise conselho=counsel , | S [ eu=i ] | V teria=PERFECT+CONDITIONAL assinado=sign+PARTICIPLE | O aquele=that contrato=contract .
+      say: L2 [ se=if ] | X2 não=not | V2 fosse=be+PAST+SUBJUNCTIVE@were-it-not-with(se_não_fosse_por) | M2 [ pelo=for:por+DEFINITE ] seu=your sábio=wise conselho=counsel , | S [ eu=i ] | V teria=PERFECT+CONDITIONAL assinado=sign+PARTICIPLE | O aquele=that contrato=contract .
       also:
         - S V O , L2 X2 V2 M2
         - se não fosse pelo seu conselho sábio, eu teria assinado aquele contrato.
@@ -651,8 +702,13 @@ near-misses:
         - nós teríamos perdido a final, não fosse a agilidade notável da nossa goleira.
       not: fosse > foi / seria @were-it-not-with(não_fosse) / fôssemos @verb-agrees
     deciding-factor.5:
-      say: L2 [ se=if ] | X2 não=not | V2 fosse=be+PAST+SUBJUNCTIVE@were-it-not-with(se_não_fosse_por) | M2 pela=for:por+DEFINITE timidez=timidity [ dele=his ] , | S todos=everyone | V saberiam=know+CONDITIONAL | O de=of>about sua=his:seu aptidão=aptitude para=for [ a=DEFINITE ] música=music .
-      also: S V O , L2 X2 V2 M2
+      say: L2 [ se=if ] | X2 não=not | V2 fosse=be+PAST+SUBJUNCTIVE@were-it-not-with(se_não_fosse_por) | M2 pela=for:por+DEFINITE timidez=timidity [ dele=his ] , | S todos=everyone | V saberiam=know+CONDITIONAL | O de=of>about sua=his:seu aptidão=aptitude para=for a=DEFINITE música=music .
+      also:
+        - S V O , L2 X2 V2 M2
+        - se não fosse pela timidez dele, todos saberiam de sua aptidão para música.
+        - se não fosse a timidez dele, todos saberiam de sua aptidão para música.
+        - todos saberiam de sua aptidão para música, se não fosse pela timidez dele.
+        - todos saberiam de sua aptidão para música, se não fosse a timidez dele.
     on-the-verge.1:
       say: S a=DEFINITE empresa=company | V estava=be:estar+IMPERFECT | C à=on:a+DEFINITE beira=verge@on-the-verge-with(à_beira_de) do=of+DEFINITE colapso=collapse-noun | L2 quando=when-link | S2 uma=INDEFINITE filantropa=philanthropist+FEMININE | V2 pagou=pay+PAST | O2 suas=its dívidas=debt+PLURAL .
       also: L2 S2 V2 O2 , S V C / L2 S V C , S2 V2 O2
@@ -662,7 +718,7 @@ near-misses:
       clauses: 2=in-M
       also: (T S V / S (T V)) M S2 (T2 V2 C2 / V2 (T2 C2))
     on-the-verge.3:
-      say: S [ eu=i ] | V estava=be:estar+IMPERFECT | C prestes=about-to>verge@on-the-verge-with(prestes_a) | Vb a=to:a repreender=rebuke | O meu=my assistente=assistant | L2 quando=when-link | V2 notei=notice+PAST+i | O2 meu=my próprio=own erro=mistake .
+      say: S [ eu=i ] | V estava=be:estar+IMPERFECT | C prestes=about-to>verge@on-the-verge-with(prestes_a) | Vb a=to:a repreender=rebuke | O meu=my assistente=assistant | L2 quando=when-link | V2 notei=notice+PAST+i | O2 meu=my [ próprio=own ] erro=mistake .
       also: L2 V2 O2 , S V C Vb O / L2 S V C Vb O , V2 O2 / V C Vb O L2 S V2 O2
       not: prestes a > prestes de / prestes @fixed-pair(prestes,a) / presta a @word-never-changes(prestes)
     on-the-verge.4:
@@ -712,7 +768,7 @@ economy:
       also:
         - S V P O , L2 S2 , P2
         - algumas pessoas encontram a felicidade na espontaneidade, e outras, em uma rotina planejada cuidadosamente.
-      not: em uma > uma @word-needed(em) / de uma @parallel-halves / em um @article-agrees
+      not: em uma > na uma @word-not-needed(a) / de uma @parallel-halves / em um @article-agrees
     leaving-out-repeats.2:
       say: S minha=my irmã_mais_nova=younger-sister | V tem=have | O jeito=knack | M para=for [ a=DEFINITE ] ciência=science , | L2 [ e=and ] | S2 eu=i@repeat-left-out , | M2@manner-after-subject para=for [ a=DEFINITE ] culinária=cooking .
       clauses: 2=main
@@ -727,7 +783,7 @@ economy:
       also:
         - (S V (O R) / R S V O) L2 (O2 R2)
         - nós destinamos duas horas à apresentação e dez minutos apenas às perguntas.
-      not: às > as / das @parallel-halves / aos @article-agrees
+      not: às > as @parallel-halves / a as @contraction(a,as) / aos @article-agrees
     leaving-out-repeats.5:
       say: S [ ela=she ] | V poderia=can+CONDITIONAL ter=PERFECT fingido=feign+PARTICIPLE | O [ uma=INDEFINITE ] doença=illness | L2 para=so-that:para | V2 evitar=avoid | O2 a=DEFINITE reunião=meeting , | L3 mas=but | X3 não=not | V3 quis=want+PAST+she>choose+she@repeat-left-out .
       clauses: 3=main
@@ -756,8 +812,13 @@ economy:
         - S V , M , O / S , M , V O
         - a filha e o filho deles estudam antropologia e zoologia, respectivamente.
     former-and-latter.5:
-      say: S [ nós=we ] | V cogitamos=consider+PAST | O tanto=both:tanto a=DEFINITE madeira=wood quanto=as:quanto>and o=DEFINITE aço=steel , | L2 mas=but | S2 só=only este=this [ último=last>latter@stand-in-word(este_último) ] | V2 era=be+IMPERFECT | C2 suficientemente=sufficiently durável=durable .
+      say: S [ nós=we ] | V cogitamos=consider+PAST | O tanto=both:tanto a=DEFINITE madeira=wood quanto=as:quanto>and o=DEFINITE aço=steel , | L2 mas=but | S2 só=only este=this último=last>latter@stand-in-word(este_último) | V2 era=be+IMPERFECT | C2 suficientemente=sufficiently durável=durable .
       clauses: 2=main
+      also:
+        - nós cogitamos tanto a madeira quanto o aço, mas só este era suficientemente durável.
+        - nós cogitamos tanto madeira quanto aço, mas só este último era suficientemente durável.
+        - nós cogitamos tanto madeira quanto aço, mas só o último era suficientemente durável.
+        - nós cogitamos tanto madeira quanto aço, mas só este era suficientemente durável.
     story.1:
       say: S Tom=tom e=and Omar=omar | V entraram=enter+PAST>take-part | P no=in+DEFINITE concurso=contest de=of sopas=soup+PLURAL , | S2 o=DEFINITE primeiro=first>former-first | M2@manner-after-subject com_confiança=confidently | L3 e=and | S3 o=DEFINITE segundo=second>latter | M3@manner-after-subject por_engano=by-mistake .
       clauses: 2=main 3=main
@@ -796,28 +857,41 @@ the-last-word:
     conceding-then-returning.1:
       say: X@comment-first é=be>admittedly verdade=truth>admittedly@concede-return-with(é_verdade_que,mas) que=that-clause | S o=DEFINITE método=method | V é=be | C antiquado=outmoded , | L2 mas=but | S2 [ ele=he>it ] | T2 ainda=still | V2 funciona=work-function | M2 melhor=well+COMPARATIVE | M2b [ do=than+PART ] que=than qualquer=any outro=other .
       clauses: 2=main
-      also: o método é antiquado, é verdade, mas ele ainda funciona melhor do que qualquer outro.
+      also:
+        - o método é antiquado, é verdade, mas ele ainda funciona melhor do que qualquer outro.
+        - é verdade que o método é antiquado, mas ele ainda funciona melhor do que outro qualquer.
+        - é verdade, o método é antiquado, mas ele ainda funciona melhor do que qualquer outro.
       not: verdade que > verdade de que @word-not-needed(de) / verdade se / verdade qual @concede-return-with(é_verdade_que,mas)
     conceding-then-returning.2:
       say: V é=be | C verdade=truth>true@concede-return-with(é_verdade_que,porém) | L2 que=that-clause | S2 muitas=many tarefas=task+PLURAL | V2 podem=can ser=be>PASSIVE automatizadas=automate+PARTICIPLE , | L3 porém=however>but | S3 o=DEFINITE discernimento=judgment humano=human | V3 continua=continue>remain [ sendo=be+GERUND ] | C3 primordial=paramount .
       clauses: 2=S 3=main
-      also: V C L2 S2 V2 ; S3 , L3 , V3 C3
+      also:
+        - V C L2 S2 V2 ; S3 , L3 , V3 C3
+        - S2 V2 , V C , L3 S3 V3 C3 ~L2
     conceding-then-returning.3:
       say: S [ ele=he ] | V pode=may | X [ até=even:até@concede-return-with(pode_até,mas) ] | Vb ser=be | C [ um=INDEFINITE ] recluso=recluse , | L2 mas=but | T2 nunca=never | V2 se=REFLEXIVE recusou=refuse+PAST+he | V2b a=to:a ajudar=help | O2 um=INDEFINITE vizinho=neighbor .
       clauses: 2=main
-      also: S X V Vb C , L2 T2 V2 V2b O2 / (V X) Vb C , L2 S T2 V2 V2b O2
+      also:
+        - S X V Vb C , L2 T2 V2 V2b O2 / (V X) Vb C , L2 S T2 V2 V2b O2
+        - S V Vb X C , L2 T2 V2 V2b O2
       not: ser > seja / sendo / sido @verb-form-after(pode,INFINITIVE)
     conceding-then-returning.4:
-      say: S [ eu=i ] | V reconheço=concede@concede-return-with(reconheço_que,mas) | L2 que=that-clause | S2 você=you | V2 estava=be:estar+IMPERFECT | C2 cansado=tired , | L3 mas=but | S3 isso=that:isso | X3 não=not | V3 justifica=excuse-verb | O3 seus=your comentários=remark+PLURAL depreciativos=disparaging .
+      say: S [ eu=i ] | V reconheço=concede@concede-return-with(reconheço_que,mas) | L2 que=that-clause | S2 você=you | V2 estava=be:estar+IMPERFECT | C2 cansado=tired , | L3 mas=but | S3 [ isso=that:isso ] | X3 não=not | V3 justifica=excuse-verb | O3 seus=your comentários=remark+PLURAL depreciativos=disparaging .
       clauses: 2=O 3=main
+      also: você estava cansado, eu reconheço, mas isso não justifica seus comentários depreciativos.
       not: mas > mais @word-for-this-sense(mas,mais) / senão @word-for-this-sense(mas,senão) / apesar @concede-return-with(reconheço_que,mas)
     conceding-then-returning.5:
       say: X [ é=be ] claro=of-course@concede-return-with(é_claro_que,mas) que=that-clause | S [ nós=we ] | V tínhamos=have+IMPERFECT | O [ nossos=our ] receios=qualm+PLURAL , | L2 mas=but | S2 [ o=DEFINITE ] fato=fact | V2 é=be>remain | L3 que=that-clause | S3 o=DEFINITE plano=plan | V3 deu_certo=succeed+PAST .
       clauses: 2=main 3=C2
+      also:
+        - nós tínhamos nossos receios, é claro, mas o fato é que o plano deu certo.
+        - é claro, nós tínhamos nossos receios, mas o fato é que o plano deu certo.
     all-the-more.1:
       say: S o=DEFINITE sucesso=success dela=her | V é=be | C ainda=still>all-the-more mais=more>all-the-more@all-the-more-with(ainda_mais) notável=remarkable | L2 porque=because | S2 [ ela=she ] | X2 não=not | V2 teve=have+PAST | O2 [ ninguém=nobody ] | O3 em=in quem=RELATIVE | V3 se=REFLEXIVE espelhar=emulate .
       clauses: 3=in-O2
-      also: L2 S2 X2 V2 O2 O3 V3 , S V C
+      also:
+        - L2 S2 X2 V2 O2 O3 V3 , S V C
+        - o sucesso dela é mais notável ainda porque ela não teve ninguém em quem se espelhar.
       not: ainda mais > ainda muito / todo mais / já mais @fixed-expression(ainda_mais)
     all-the-more.2:
       say: S o=DEFINITE silêncio=silence | V era=be+IMPERFECT | C ainda=still>all-the-more mais=more>all-the-more@all-the-more-with(ainda_mais) inquietante=unnerving | L2 porque=because | S2 a=DEFINITE casa=house | V2 estava=be:estar+IMPERFECT | C2 cheia=full de=of crianças=child+PLURAL .
@@ -827,7 +901,10 @@ the-last-word:
       not: porque > por_que @word-for-this-sense(porque,por_que) / por / do_que @reason-with(porque)
     all-the-more.3:
       say: S [ eu=i ] | V valorizo=value-verb | M ainda=still>all-the-more mais=more>all-the-more@all-the-more-with(ainda_mais) | O [ a=DEFINITE ] sua=your visita=visit-noun | L2 porque=because | S2 a_senhora=you:a_senhora+POLITE | V2 é=be | C2 muito=very>so-degree ocupada=busy .
-      also: S V O M L2 S2 V2 C2 / L2 S2 V2 C2 , S V (M O)
+      also:
+        - S V O M L2 S2 V2 C2 / L2 S2 V2 C2 , S V (M O)
+        - eu valorizo mais ainda a sua visita porque a senhora é muito ocupada.
+        - eu valorizo a sua visita mais ainda porque a senhora é muito ocupada.
     all-the-more.4:
       say: S o=DEFINITE erro=mistake | V é=be | C ainda=still>all-the-more mais=more>all-the-more@all-the-more-with(ainda_mais) irônico=ironic | L2 por=because:por | V2 aparecer=appear+INFINITIVE | P2 em=in um=INDEFINITE livro=book sobre=about exatidão=accuracy .
       also:
@@ -839,6 +916,7 @@ the-last-word:
       also:
         - S V (M O) L2 (X2 V2 O2 P2 / P2 X2 V2 O2) / L2 X2 V2 O2 P2 , S V (M O)
         - nós precisamos mais ainda desta biblioteca porque não há nenhuma outra nas redondezas.
+        - nós precisamos desta biblioteca mais ainda porque não há nenhuma outra nas redondezas.
     story.1:
       say: T dez=ten anos=year+PLURAL | L2 depois=after de=of | V2 chegar=arrive | P2 à=to:a+DEFINITE cidade=town , | S Mia=mia | V convidou=invite+PAST | O todos=all os=DEFINITE>her amigos=friend+PLURAL | M para=to um=INDEFINITE jantar=dinner .
     story.2:

@@ -8,13 +8,13 @@ quotes: “ ”
 readings: none
 dictionary: pt
 accepted-words: Leo Novak Sra Anki Premium filantropa
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first question-word-in-place
   any=RELATIVE,where-link,whose-link: relative-word-first
-  S: subject-first subject-before-verb subject-after-verb-in-question subject-after-verb subject-before-complement subject-after-complement
+  S: subject-first subject-before-verb subject-after-verb subject-before-complement subject-after-complement
   V=IMPERATIVE: verb-after-negation verb-first-in-command
-  V: verb-after-subject verb-after-negation verb-first-no-subject verb-after-question-word verb-before-object verb-after-opener verb-after-linker verb-before-clause verbs-together verb-after-object
+  V: verb-after-subject verb-after-negation verb-first-no-subject verb-after-question-word verb-before-object verb-after-linker verb-after-opener verb-before-clause verbs-together verb-after-object
   Vb: second-verb-follows
   O=OBJECT: pronoun-before-verb object-between-verbs pronoun-attached-after-verb
   R=OBJECT: pronoun-before-verb object-between-verbs pronoun-attached-after-verb
