@@ -18,6 +18,7 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S Mia=mia | V dricker=drink@present-for-habit | O te=tea .
+      also: O V S
       not: dricker te > te dricker @verb-second / dricka te @form-needed(PRESENT) / är dricker te @word-not-needed(är)
     who-does-what.2:
       say: S jag=i | V talar=speak@present-for-habit | O engelska=english .
@@ -25,13 +26,17 @@ first-sentences:
       not: jag talar > mig talar @subject-case(NOMINATIVE) / jag tala @form-needed(PRESENT) / jag är talar @word-not-needed(är)
     who-does-what.3:
       say: S vi=we | V behöver=need | O en=INDEFINITE@indefinite-new(en) taxi=taxi .
-      also: vi behöver taxi.
+      also:
+        - vi behöver taxi.
+        - O V S
       not: behöver en taxi > en taxi behöver @verb-second / behöver taxi en @word-before-noun(en) / behöva en taxi @form-needed(PRESENT)
     who-does-what.4:
       say: S Omar=omar | V köper=buy | O bröd=bread@no-article .
+      also: O V S
       not: köper bröd > bröd köper @verb-second / köpa bröd @form-needed(PRESENT) / är köper bröd @word-not-needed(är)
     who-does-what.5:
       say: S barnen=child+PLURAL+DEFINITE@definite-ending | V äter=eat | O äpplen=apple+PLURAL .
+      also: O V S
       not: äter äpplen > äpplen äter @verb-second / äta äpplen @form-needed(PRESENT) / är äter äpplen @word-not-needed(är)
     who-someone-is.1:
       say: S Sara=sara | V är=be@be-for-identity(är) | C läkare=doctor@no-article .
@@ -238,20 +243,24 @@ family:
   sentences:
     having-something.1:
       say: S Tom=tom | V har=have@have-with(har) | O [ en=INDEFINITE ] hund=dog .
+      also: O V S
       not: har en > ha en @form-needed(PRESENT) / har ett @noun-gender(hund,COMMON_GENDER) / finns en @have-with(har)
     having-something.2:
       say: S jag=i | V har=have@have-with(har) | O en=INDEFINITE storebror=older-brother .
+      also: O V S
       not: jag har > mig har / jag finns @have-with(har) / jag ha @form-needed(PRESENT)
     having-something.3:
       say: V har=have@have-with(har) | S du=you | O barn=child+PLURAL ?
       not: har du > finns du / har dig @have-with(har) / ha du @form-needed(PRESENT)
     having-something.4:
       say: S de=they | V har=have@have-with(har) | O en=INDEFINITE dotter=daughter .
+      also: O V S
     having-something.5:
       say: S vi=we | V har=have | O ingen=none>not@single-negative(ingen) bil=car .
       also:
         - vi har inte bil.
         - bil har vi inte.
+        - O V S
       not: ingen > inte ingen @single-negative(ingen) / inget @noun-gender(bil,COMMON_GENDER) / nej @word-for-this-sense(ingen,nej)
     whose-it-is.1:
       say: S det_här=this | V är=be | C min=my@possessive-agrees familj=family .
@@ -323,7 +332,7 @@ at-home:
       say: S jag=i | V är=be | C väldigt=very:väldigt@word-before-word(väldigt,trött) trött=tired .
     what-is-there.1:
       say: X det=PLACEHOLDER | V finns=exist@existence-with(det_finns) | S@existing-thing-after-verb ett=INDEFINITE träd=tree | P i=in trädgården=garden+DEFINITE .
-      also: P V X S / P V S ~X
+      also: P V X S / P V S / S V X P / S V P ~X
       not: det finns > det har / den finns @existence-with(det_finns) / det finnas @form-needed(PRESENT)
     what-is-there.2:
       say: X det=PLACEHOLDER | V finns=exist@existence-with(det_finns) | S@existing-thing-after-verb koppar=cup+PLURAL | P på=on hyllan=shelf+DEFINITE .
@@ -331,6 +340,7 @@ at-home:
       not: det finns > de finns @word-never-changes(det) / det har @existence-with(det_finns) / det finnas @form-needed(PRESENT)
     what-is-there.3:
       say: V finns=exist@existence-with(det_finns) | X det=PLACEHOLDER | S@existing-thing-after-verb [ en=INDEFINITE ] dusch=shower | P i=in badrummet=bathroom+DEFINITE ?
+      also: V S P ~X
       not: finns det > har det @existence-with(det_finns) / finns den @word-never-changes(det) / finnas det @form-needed(PRESENT)
     what-is-there.4:
       say: X det=PLACEHOLDER | V finns=exist@existence-with(det_finns) | S@existing-thing-after-verb ingen=none@single-negative(ingen) mjölk=milk | P i=in kylskåpet=fridge+DEFINITE .
@@ -338,7 +348,7 @@ at-home:
       not: ingen > inget @noun-gender(mjölk,COMMON_GENDER) / inga @word-agrees-with(ingen,mjölk) / nej @word-for-this-sense(ingen,nej)
     what-is-there.5:
       say: X det=PLACEHOLDER | V finns=exist@existence-with(det_finns) | S@existing-thing-after-verb en=INDEFINITE mus=mouse | P i=in mitt=my rum=room !
-      also: P V X S / P V S / S V P ~X
+      also: P V X S / P V S / S V X P / S V P ~X
     story.1:
       say: S Mias=mia+GENITIVE lägenhet=apartment | V är=be | C fin=nice , | L2 men=but | X2 det=PLACEHOLDER | V2 finns=exist | S2@existing-thing-after-verb inga=none stolar=chair+PLURAL .
       clauses: 2=main
@@ -412,10 +422,13 @@ food:
       not: vill inte ha > vill ha inte / inte vill ha @negation-after-verb / vill inte @word-needed(ha)
     wanting-and-ordering.4:
       say: S jag=i | V skulle=CONDITIONAL@request-with(skulle_vilja) vilja=want ha=have | O [ en=INDEFINITE ] sallad=salad , | X [ tack=please ] .
-      also: jag vill ha en sallad, tack.
+      also:
+        - jag vill ha en sallad, tack.
+        - en sallad skulle jag vilja ha, tack.
       not: vilja ha > vill ha @plain-verb-with(skulle) / vilja @word-needed(ha) / vilja att ha @word-not-needed(att)
     wanting-and-ordering.5:
       say: S vi=we | V skulle=CONDITIONAL@request-with(skulle_vilja) vilja=want ha=have | O juice=juice , | X [ tack=please ] .
+      also: juice skulle vi vilja ha, tack.
     story.1:
       say: S Sara=sara | V är=be | C hungrig=hungry | L2 och=and | V2 vill=want ha=have | O2 soppa=soup .
       clauses: 2=main
@@ -489,10 +502,11 @@ shopping:
       also: O V S
     counting-and-amounts.3:
       say: S jag=i | V skulle=CONDITIONAL vilja=want ha=have | O två=two flaskor=bottle+PLURAL@plural-form vatten=water .
+      also: två flaskor vatten skulle jag vilja ha.
       not: två flaskor > två flaska @plural-form / två flaskor av @word-not-needed(av) / flaskor två @word-before-noun(två)
     counting-and-amounts.4:
       say: X det=PLACEHOLDER | V finns=exist | S@existing-thing-after-verb många=many affärer=store+PLURAL@plural-form | P på=on den_här=this gatan=street+DEFINITE .
-      also: P V X S / P V S / S V P ~X
+      also: P V X S / P V S / S V X P / S V P ~X
       not: många affärer > många affär @plural-form / affärer många @word-before-noun(många) / många av affärer @word-not-needed(av)
     counting-and-amounts.5:
       say: S jag=i | V har=have | O lite=a-little@partitive-amount(lite) pengar=money .
@@ -616,7 +630,7 @@ in-town:
       not: till flygplatsen > i flygplatsen / att flygplatsen @destination-marker(till) / flygplatsen till @word-before-noun(till)
     going-and-coming.4:
       say: S vi=we | V åker=go:åka@motion-verb-kind(åka) | P till=to@destination-marker(till) stranden=beach+DEFINITE | T på=on lördagar=saturday+PLURAL .
-      also: T V S P / P V S T
+      also: T V S P / P V S T / S V T P
       not: åker till stranden > till stranden åker @verb-second / åker stranden @word-needed(till) / åker i stranden @destination-marker(till)
     going-and-coming.5:
       say: S jag=i | V går=walk@motion-verb-kind(gå) | P från=from@source-marker(från) stationen=station+DEFINITE | Pb till=to@destination-marker(till) kontoret=office+DEFINITE .
@@ -710,11 +724,16 @@ free-time:
       not: läser varje dag > varje dag läser @verb-second / läser varje dagar @number-takes-form(varje,SINGULAR) / läser på varje dag @word-not-needed(på)
     how-often.3:
       say: T ibland=sometimes | V tittar=watch | S vi=we | O på=on@verb-takes-preposition(titta,på) gamla=old filmer=movie+PLURAL .
-      also: S V (T O) / O V S T
+      also:
+        - S V (T O) / O V S T
+        - gamla filmer tittar vi på ibland.
+        - gamla filmer tittar vi ibland på.
       not: ibland tittar vi > ibland vi tittar @verb-second / vi ibland tittar @frequency-after-verb / ibland titta vi @present-for-habit
     how-often.4:
       say: S hon=she | V lyssnar=listen | T alltid=always@frequency-after-verb | O på=on>to@verb-takes-preposition(lyssna,på) musik=music | P i=in bilen=car+DEFINITE .
-      also: P V S T O / O V S T P
+      also:
+        - P V S T O / O V S T P / T V S O P
+        - musik lyssnar hon alltid på i bilen.
       not: lyssnar alltid på > alltid lyssnar på @frequency-after-verb / lyssnar på alltid @word-before-word(alltid,på) / lyssnar alltid @verb-takes-preposition(lyssna,på)
     how-often.5:
       say: S de=they | V spelar=play | O tennis=tennis | T en_gång=once@fixed-expression(en_gång_i_veckan) i=in>every veckan=week+DEFINITE .

@@ -24,29 +24,29 @@ yesterday:
   sentences:
     past-event.1:
       say: S Mia=mia | V tappade=lose:tappa_bort+PAST@past-with(-de) | Vb [ bort=lose:tappa_bort+PART ] | O sin=her:sin@own-possessive(sin) plånbok=wallet | T i_går=yesterday .
-      also: T V S Vb O
-      not: tappade > tappar / tappa / tappat @tense-matches-time
+      also: T V S Vb O / S V T Vb O / O V S Vb T
+      not: tappade > tappar @tense-matches-time / tappa / tappat @form-needed(PAST)
     past-event.2:
       say: S jag=i | V lagade=repair+PAST@past-with(-de) | O min=my cykel=bicycle | T i=in>on@fixed-expression(i_lördags) lördags=saturday .
-      also: T V S O / O V S T
-      not: lagade > lagar / laga / lagat @tense-matches-time
+      also: T V S O / O V S T / S V T O
+      not: lagade > lagar @tense-matches-time / laga / lagat @form-needed(PAST)
     past-event.3:
       say: S vi=we | V besökte=visit+PAST@past-with(-te) | O ett=INDEFINITE urgammalt=ancient slott=castle | T förra=last-previous veckan=week+DEFINITE .
-      also: T V S O
-      not: besökte > besöker / besöka / besökt @tense-matches-time
+      also: T V S O / S V T O / O V S T
+      not: besökte > besöker @tense-matches-time / besöka / besökt @form-needed(PAST)
     past-event.4:
       say: S Tom=tom | V köpte=buy+PAST@past-with(-te) | O färsk=fresh svamp=mushroom | P på=on>at marknaden=market+DEFINITE .
       also: P V S O / O V S P
     past-event.5:
       say: S gatorna=street+PLURAL+DEFINITE | V var=be+PAST@form-of-word(vara,var) | C tomma=empty+PLURAL | T under=during stormen=storm+DEFINITE .
-      also: T V S C
+      also: T V S C / S V T C
       not: var tomma > varit tomma / vara tomma @form-needed(PAST) / var tom @adjective-agrees
     past-no-questions.1:
       say: S jag=i | V hörde=hear+PAST | X inte=not@past-negation-with(inte) | O väckarklockan=alarm-clock+DEFINITE .
       also: O V S X
       not: hörde inte > inte hörde @negation-after-verb / hört inte @form-needed(PAST) / gjorde inte hörde @word-not-needed(gjorde)
     past-no-questions.2:
-      say: V låste=lock+PAST@past-with(-te) | S du=you | O dörren=door+DEFINITE | T i_morse=this+morning .
+      say: V låste=lock+PAST@past-with(-te) | S du=you | O dörren=door+DEFINITE | T i_morse=this+morning ?
       not: låste du > låser du @tense-matches-time / låst du @form-needed(PAST) / gjorde du låste @word-not-needed(gjorde)
     past-no-questions.3:
       say: S turisterna=tourist+PLURAL+DEFINITE | V hittade=find+PAST | X inte=not@past-negation-with(inte) | O museet=museum+DEFINITE .
@@ -57,7 +57,7 @@ yesterday:
     past-no-questions.5:
       say: S Nina=nina | V var=be+PAST | X inte=not@past-negation-with(inte) | P på=on>at universitetet=university+DEFINITE | T i_går=yesterday .
       also: T V (S X) P / P V (S X) T
-      not: var inte > inte var @negation-after-verb / är inte / varit inte @tense-matches-time
+      not: var inte > inte var @negation-after-verb / är inte @tense-matches-time / varit inte @form-needed(PAST)
     story.1:
       say: T i_går=yesterday | V bakade=bake+PAST | S Tom=tom | O en=INDEFINITE tårta=cake | R till=to>for Nina=nina .
     story.2:
@@ -101,14 +101,16 @@ plans:
   sentences:
     future-event.1:
       say: S jag=i | V ska=FUTURE@future-with(ska) | Vb ringa=call | R [ till=to ] tandläkaren=dentist+DEFINITE | T i_morgon=tomorrow .
-      also: T V S Vb R / R V S Vb T
+      also:
+        - T V S Vb R / R V S Vb T / S V T Vb R
+        - tandläkaren ska jag ringa till i morgon.
       not: ska ringa > ska att ringa / ska ring @plain-verb-with(ska) / ringa ska @helper-before-verb
     future-event.2:
       say: S Leo=leo | V kommer=return@present-for-future | Vb [ tillbaka=return+PART ] | P från=from Indien=india | T nästa=next vecka=week .
-      also: T V S Vb P / S V Vb T P
+      also: T V S Vb P / S V (Vb T) P
     future-event.3:
       say: S vi=we | V kommer=arrive@present-for-future | X troligen=probably | Vb [ fram=arrive+PART ] | T vid=at midnatt=midnight .
-      also: X V S Vb T / T V S X Vb
+      also: X V S Vb T / T V S X Vb / S V Vb X T / S V Vb T , X
       not: vi kommer troligen > vi troligen kommer / troligen vi kommer @verb-second / vi komma troligen @present-for-future
     future-event.4:
       say: V ska=FUTURE@future-with(ska) | S du=you | Vb bjuda=invite | O din=your chef=boss | P på=on>to festen=party+DEFINITE ?
@@ -119,10 +121,13 @@ plans:
       not: kommer inte att överleva > inte kommer att överleva / kommer att överleva inte @negation-after-verb / kommer inte att överlevt @verb-form-after(att,INFINITIVE)
     planning-to.1:
       say: S jag=i | V vill=want@want-with(vill) | Vb hyra=rent-verb+INFINITIVE | O en=INDEFINITE liten=small lägenhet=apartment .
+      also: O V S Vb
       not: vill hyra > vill hyr / vill att hyra @plain-verb-with(vill) / hyra vill @helper-before-verb
     planning-to.2:
       say: S Nina=nina | V planerar=plan-verb@plan-with(planerar_att) | Vb [ att=INFINITIVE ] studera=study | P utomlands=abroad | T nästa=next år=year .
-      also: T V S Vb P
+      also:
+        - T V S Vb P / S V T Vb P
+        - Nina planerar att nästa år studera utomlands.
       not: att studera > att studerar / att studerade @verb-form-after(att,INFINITIVE) / till studera @word-for-this-sense(att,till)
     planning-to.3:
       say: V vill=want@want-with(vill) | S du=you | Vb se=see+INFINITIVE | O [ den=DEFINITE ] nya=new utställningen=exhibition+DEFINITE ?
@@ -195,25 +200,29 @@ right-now:
       not: simmar > är simmar @word-not-needed(är) / är simmande / simma @simple-form-for-progress
     in-progress.5:
       say: S vi=we | V håller=hold>PROGRESSIVE@progressive-with(håller_på_att) | Vb på=PART att=INFINITIVE packa=pack | O våra=our resväskor=suitcase+PLURAL | T nu=now .
-      also: T V S Vb O / S V T Vb O
+      also:
+        - T V S Vb O / S V T Vb O
+        - vi håller på nu att packa våra resväskor.
       not: på att packa > att packa @word-needed(på) / på att packande / på att packat @verb-form-after(att,INFINITIVE)
     in-what-way.1:
       say: S fru_Novak=ms-novak | V talar=speak | M långsamt=slowly@adverb-with(-t) och=and tydligt=clearly .
-      also: fru Novak talar tydligt och långsamt.
+      also:
+        - fru Novak talar tydligt och långsamt.
+        - M V S
       not: talar långsamt och tydligt > talar långsam och tydlig / talar långsamma och tydliga @adverb-with(-t) / långsamt och tydligt talar @verb-second
     in-what-way.2:
       say: S Sara=sara | V stängde=close+PAST | M tyst=quietly@manner-after-verb | O dörren=door+DEFINITE till=to sovrummet=bedroom+DEFINITE .
-      also: S V O M / M V S O
+      also: S V O M / M V S O / O V S M
       not: Sara stängde tyst > Sara tyst stängde / tyst Sara stängde @verb-second / Sara stängde tysta @word-never-changes(tyst)
     in-what-way.3:
       say: V uttalade=pronounce+PAST | S jag=i | O ditt=your namn=name | M rätt=correctly@manner-after-object ?
     in-what-way.4:
       say: S grannarna=neighbor+PLURAL+DEFINITE | V grälar=argue | M högljutt=loudly:högljutt@adverb-with(-t) | P på=on balkongen=balcony+DEFINITE .
-      also: P V S M
+      also: P V S M / M V S P
       not: grälar högljutt > högljutt grälar @verb-second / grälar högljudd @adverb-with(-t) / grälar med högljutt @word-not-needed(med)
     in-what-way.5:
       say: S vi=we | V hittade=find+PAST | M lätt=easily@manner-after-verb | O stigen=path+DEFINITE till=to byn=village+DEFINITE .
-      also: S V O M / M V S O
+      also: S V O M / M V S O / O V S M
       not: vi hittade lätt > vi lätt hittade / lätt vi hittade @verb-second / vi hittade lätta @word-never-changes(lätt)
     story.1:
       say: S det=PLACEHOLDER | V är=be | C midnatt=midnight , | L2 och=and | S2 det=PLACEHOLDER | V2 regnar=rain-verb | M2 kraftigt=heavily .
@@ -255,19 +264,23 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: S Mia=mia | V gav=give+PAST | R sin=her:sin storebror=older-brother@receiver-before-object | O en=INDEFINITE halsduk=scarf .
+      also: R V S O / O V S R
       not: sin storebror en halsduk > en halsduk sin storebror @receiver-before-object / på sin storebror en halsduk @word-not-needed(på) / sitt storebror en halsduk @possessive-agrees
     giving-to.2:
       say: S jag=i | V skickar=send | O rapporten=report+DEFINITE | R till=to@receiver-marker(till) fru_Novak=ms-novak | T i_morgon=tomorrow .
       also:
-        - T V S O R / S V O T R / O V S R T / R V S O T
+        - T V S O R / S V (O T) R / O V S R T / R V S O T
         - jag skickar fru Novak rapporten i morgon.
+        - i morgon skickar jag fru Novak rapporten.
       not: till fru_Novak > fru_Novak / att fru_Novak @receiver-marker(till) / fru_Novak till @word-before-noun(till)
     giving-to.3:
       say: S Tom=tom | V lånade=lend+PAST [ ut=lend+PART ] | O [ lite=a-little>some ] pengar=money | R till=to@receiver-marker(till) sin=his:sin lillasyster=younger-sister .
       also: Tom lånade sin lillasyster lite pengar.
     giving-to.4:
       say: S vi=we | V erbjöd=offer+PAST | R våra=our gäster=guest+PLURAL@receiver-before-object | O te=tea och=and efterrätt=dessert .
-      also: vi erbjöd våra gäster efterrätt och te.
+      also:
+        - vi erbjöd våra gäster efterrätt och te.
+        - R V S O / O V S R
       not: erbjöd våra gäster > våra gäster erbjöd @verb-second / erbjöd för våra gäster @word-not-needed(för) / erbjöd vår gäster @possessive-agrees
     giving-to.5:
       say: V visade=show+PAST | S du=you | O kvittot=receipt+DEFINITE | R för=for>to@verb-takes-preposition(visa,för) chefen=manager+DEFINITE ?
@@ -275,7 +288,7 @@ gifts-and-messages:
       not: för chefen > chefen / på chefen @verb-takes-preposition(visa,för) / chefen för @word-before-noun(för)
     him-her-them.1:
       say: S jag=i | V bjöd=invite+PAST | O honom=he+OBJECT@form-of-word(han,honom) | P på=on>to bröllopet=wedding+DEFINITE .
-      also: O V S P
+      also: O V S P / P V S O
       not: bjöd honom > bjöd han / bjöd hans @form-of-word(han,honom) / honom bjöd @object-after-verb
     him-her-them.2:
       say: S Leo=leo | V kramade=hug+PAST | O henne=she+OBJECT@form-of-word(hon,henne) | P på=on>at flygplatsen=airport+DEFINITE .
@@ -346,8 +359,8 @@ choosing:
     comparing-two.4:
       say: S du=you | V kör=drive | M försiktigare=carefully+COMPARATIVE@comparative-with(-are) | Mb än=than din=your man=husband .
     comparing-two.5:
-      say: V är=be | S de_här=this+PLURAL vantarna=glove+PLURAL+DEFINITE | C varmare=warm+COMPARATIVE@comparative-with(-are) | M än=than de_där=that+PLURAL ?
-      also: är de här varmare än de där vantarna?
+      say: V är=be | S de_här=this+PLURAL handskarna=glove+PLURAL+DEFINITE | C varmare=warm+COMPARATIVE@comparative-with(-are) | M än=than de_där=that+PLURAL ?
+      also: är de här varmare än de där handskarna?
       not: varmare än > varma än / varmast än @form-needed(COMPARATIVE) / varmare som @than-with(än)
     most-and-equal.1:
       say: S det_här=this | V är=be | C [ den=DEFINITE ] äldsta=old+SUPERLATIVE@superlative-with(äldsta) bron=bridge+DEFINITE | P i=in landet=country+DEFINITE .
@@ -405,13 +418,14 @@ health:
   sentences:
     must-do.1:
       say: S jag=i | V måste=must@necessity-with(måste) | Vb ta=take-medicine | O de_här=this+PLURAL tabletterna=pill+PLURAL+DEFINITE | T varje=every dag=day .
-      also: T V S Vb O / O V S Vb T
+      also: T V S Vb O / O V S Vb T / S V T Vb O
       not: måste ta > måste tar / måste att ta @plain-verb-with(måste) / ta måste @helper-before-verb
     must-do.2:
       say: S du=you | V måste=must@necessity-with(måste) | Vb undvika=avoid | O salt=salt och=and stekt=fried mat=food .
       also:
         - O V S Vb
         - du måste undvika stekt mat och salt.
+        - stekt mat och salt måste du undvika.
       not: undvika > undviker / att undvika / undvik @plain-verb-with(måste)
     must-do.3:
       say: S patienten=patient+DEFINITE | V måste=must@necessity-with(måste) | Vb stanna=stay [ kvar=stay+PART ] | P på=on>in sjukhuset=hospital+DEFINITE .
@@ -482,7 +496,9 @@ explaining-yourself:
       not: jag är sjuk > är jag sjuk @subject-before-verb / jag sjuk är @complement-after-verb / jag sjuk @word-needed(är)
     because.2:
       say: S Nina=nina | V är=be | C glad=happy | L2 för_att=because:för_att@reason-with(för_att) | S2 hon=she | V2 klarade=pass-exam+PAST | O2 tentan=exam+DEFINITE .
-      also: L2 S2 V2 O2 V S C
+      also:
+        - L2 S2 V2 O2 V S C / L2 S V2 O2 V S2 C
+        - Nina klarade tentan, därför är hon glad.
       not: för_att hon klarade > för_att klarade hon @subject-before-verb / därför hon klarade @word-for-this-sense(för_att,därför) / för_att klarade @word-needed(hon)
     because.3:
       say: S vi=we | V blev=become+PAST>be | C sena=late+PLURAL | L2 eftersom=because@reason-with(eftersom) | X2 det=PLACEHOLDER | V2 [ hade=AUXILIARY+PAST ] hänt=happen+SUPINE>exist | S2@existing-thing-after-verb en=INDEFINITE olycka=accident .
@@ -557,22 +573,22 @@ travel:
   sentences:
     when-how-where.1:
       say: S vi=we | V åker=go:åka@motion-verb-kind(åka) | M tåg=train@no-article | P till=to Paris=paris | T i_morgon=tomorrow .
-      also: T V S M P / S V M T P / P V S M T
+      also: T V S M P / S V (M T) P / P V S M T
       not: åker tåg > går tåg @motion-verb-kind(åka) / tåg åker @verb-second / åker av tåg @word-not-needed(av)
     when-how-where.2:
       say: S Nina=nina | V åker=go:åka@motion-verb-kind(åka) | M spårvagn=tram | P till=to universitetet=university+DEFINITE | T varje=every morgon=morning .
-      also: T V S M P / S V M T P / P V S M T
+      also: T V S M P / S V (M T) P / P V S M T
       not: åker spårvagn > går spårvagn @motion-verb-kind(åka) / spårvagn åker @verb-second / åker vid spårvagn @word-not-needed(vid)
     when-how-where.3:
       say: T förra=last-previous året=year+DEFINITE | V reste=travel+PAST | S jag=i | P tvärs_över=across Kanada=canada | M med=with>by@means-marker(med) buss=bus .
-      also: T V S M P / S V (P M T)
-      not: reste jag > jag reste @verb-second / reser jag / rest jag @tense-matches-time
+      also: T V S M P / S V (P M T) / M V S (P T) / P V S (M T)
+      not: reste jag > jag reste @verb-second / reser jag @tense-matches-time / rest jag @form-needed(PAST)
     when-how-where.4:
       say: V åker=go:åka@motion-verb-kind(åka) | S du=you | M taxi=taxi | P till=to flygplatsen=airport+DEFINITE | T i_kväll=tonight ?
       also: V S M T P
     when-how-where.5:
       say: S de=they | V återvände=return:återvända+PAST | P till=to byn=village+DEFINITE | M med=with>by@means-marker(med) båt=boat | T klockan_tolv=noon .
-      also: S V (P M T) / T V S (P M)
+      also: S V (P M T) / T V S (P M) / M V S (P T) / P V S (M T)
       not: med båt > av båt / vid båt @means-marker(med) / båt med @word-before-noun(med)
     polite-requests.1:
       say: V skulle=CONDITIONAL@request-with(skulle_du_kunna) | S du=you | Vb kunna=can | Vc ge=give>bring | R mig=i+OBJECT | O menyn=menu+DEFINITE , | X [ tack=please ] ?
@@ -584,7 +600,10 @@ travel:
     polite-requests.3:
       say: V skulle=CONDITIONAL@request-with(skulle_jag_kunna_få) | S jag=i | Vb kunna=can | Vc få=get | O en=INDEFINITE extra=extra filt=blanket , | X [ tack=please ] ?
       not: kunna få > kunna får / kunna att få / kunna fick @plain-verb-with(kunna)
-      also: skulle jag kunna få en filt extra, tack?
+      also:
+        - skulle jag kunna få en filt extra, tack?
+        - får jag en extra filt, tack?
+        - får jag en filt extra, tack?
     polite-requests.4:
       say: V får=may-allowed@permission-with(får) | S vi=we | Vb lämna=leave-behind | O våra=our resväskor=suitcase+PLURAL | P här=here ?
       not: vi lämna > vi lämnar / vi att lämna @plain-verb-with(får) / lämna vi @subject-after-verb-in-question
@@ -650,7 +669,7 @@ experiences:
       also: V S Vb O T
     already-still-yet.1:
       say: S jag=i | V har=PERFECT | T redan=already@already-with(redan) | Vb betalat=pay+SUPINE | O räkningen=bill+DEFINITE .
-      also: S V Vb O T / O V S T Vb
+      also: S V Vb O T / O V S (T Vb)
       not: har redan betalat > redan har betalat @frequency-after-verb / har redan betala / har redan betalar @verb-form-after(har,SUPINE)
     already-still-yet.2:
       say: S barnen=child+PLURAL+DEFINITE | V sover=sleep>be+asleep | T fortfarande=still@still-with(fortfarande) | P på_övervåningen=upstairs:på_övervåningen .
@@ -709,8 +728,9 @@ opinions:
       also: S2 V S V2 C2 / S2 V2 C2 , V S
       not: att den_här planen är > som den_här planen är @word-for-this-sense(att,som) / att är den_här planen @subject-before-verb / att den_här planen @word-needed(är)
     thinking-that.2:
-      say: S vi=we | V vet=know | L2 [ att=that-clause@that-clause-with(att) ] | S2 du=you | V2 talade=speak+PAST>tell | O2 sanning=truth@fixed-expression(tala_sanning) .
+      say: S vi=we | V vet=know | L2 att=that-clause@that-clause-with(att) | S2 du=you | V2 talade=speak+PAST>tell | O2 sanning=truth@fixed-expression(tala_sanning) .
       clauses: 2=O
+      also: S V S2 V2 O2 / L2 S2 V2 O2 V S ~L2
       not: att du talade sanning > som du talade sanning @word-for-this-sense(att,som) / att talade du sanning @subject-before-verb / att du sanning talade @object-after-verb
     thinking-that.3:
       say: V tror=believe>think@word-for-this-sense(tro,tänka) | S du=you | L2 [ att=that-clause@that-clause-with(att) ] | S2 det_här=this området=area+DEFINITE | V2 är=be | C2 säkert=safe+NEUTER ?
@@ -722,8 +742,9 @@ opinions:
       also: S2 V S V2 C2 / S2 V2 C2 , V S
       not: insekter är fascinerande > är insekter fascinerande @subject-before-verb / insekter fascinerande är @complement-after-verb / insekter fascinerande @word-needed(är)
     thinking-that.5:
-      say: S jag=i | V visste=know+PAST | X inte=not | L2 [ att=that-clause@that-clause-with(att) ] | S2 de=they | V2 var=be+PAST | C2 gifta=married+PLURAL .
+      say: S jag=i | V visste=know+PAST | X inte=not | L2 att=that-clause@that-clause-with(att) | S2 de=they | V2 var=be+PAST | C2 gifta=married+PLURAL .
       clauses: 2=O
+      also: S V X S2 V2 C2 / L2 S2 V2 C2 V S X ~L2
       not: att de var > som de var @word-for-this-sense(att,som) / att var de @subject-before-verb / att dem var @subject-case(NOMINATIVE)
     when-it-happens.1:
       say: S jag=i | V kopplar=relax | Vb av=relax+PART | L2 när=when-link@when-with(när) | S2 jag=i | V2 lyssnar=listen | O2 på=on>to musik=music .
@@ -738,7 +759,7 @@ opinions:
       also: L2 S2 V2 P2 , V O
     when-it-happens.4:
       say: L2 när=when-link@when-with(när) | S2 vi=we | V2 var=be+PAST | C2 barn=child+PLURAL | V bodde=live+PAST | S vi=we | P på=on>in landet=country+DEFINITE>countryside@fixed-expression(på_landet) .
-      also: S V P L2 S2 V2 C2
+      also: (S V P / P V S) L2 S2 V2 C2
       not: bodde vi > vi bodde @verb-first-after-clause / bor vi @tense-matches-time / bodde @word-needed(vi)
     when-it-happens.5:
       say: S fru_Novak=ms-novak | V blev=become+PAST>be | C förvånad=surprised | L2 när=when-link@when-with(när) | S2 hon=she | V2 såg=see+PAST | O2 teckningen=drawing+DEFINITE .

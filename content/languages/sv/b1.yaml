@@ -32,6 +32,7 @@ people-and-things:
     one-who-does.4:
       say: S vi=we | V behöver=need | O volontärer=volunteer+PLURAL | S2 som=RELATIVE@word-never-changes(som) | V2 talar=speak | O2 två=two språk=language+PLURAL | M2 flytande=fluently .
       clauses: 2=in-O
+      also: S V O S2 M2 V2 O2 / O S2 V2 O2 M2 V S
     one-who-does.5:
       say: S mina=my grannar=neighbor+PLURAL | V har=have | O en=INDEFINITE valp=puppy | S2 som=RELATIVE@relative-with(som) | V2 skäller=bark | T2 hela=whole>all natten=night+DEFINITE .
       clauses: 2=in-O
@@ -45,9 +46,11 @@ people-and-things:
       also: O O2 S2 V2 V S X Vb
       not: som du skickade > att du skickade @word-for-this-sense(som,att) / vad du skickade @word-for-this-sense(som,vad) / som skickade du @subject-before-verb
     thing-acted-on.3:
-      say: S Sara=sara | V har=wear | Vb på_sig=wear+PART | O halsbandet=necklace+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 Omar=omar | V2 gav=give+PAST | R2 henne=she+OBJECT .
+      say: S Sara=sara | V har=wear | Vb på_sig=wear+PART | O halsbandet=necklace+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 Omar=omar | V2 gav=give+PAST | R2@receiver-after-verb henne=she+OBJECT .
       clauses: 2=in-O
-      also: S V O O2 S2 V2 R2 Vb / S V O Vb O2 S2 V2 R2
+      also:
+        - S V O O2 S2 V2 R2 Vb / S V O Vb O2 S2 V2 R2
+        - O O2 S2 V2 R2 V S Vb
     thing-acted-on.4:
       say: S revisorn=accountant+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 vi=we | V2 anställde=hire+PAST | V är=be | C mycket=very pålitlig=reliable .
       clauses: 2=in-S
@@ -56,7 +59,7 @@ people-and-things:
       say: P var=where | V är=be | S souvenirerna=souvenir+PLURAL+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 du=you | V2 köpte=buy+PAST ?
       clauses: 2=in-S
     story.1:
-      say: S Mia=mia | V kan=can | X inte=not | Vb hitta=find | O vantarna=glove+PLURAL+DEFINITE | O2 som=RELATIVE | S2 hon=she | V2 stickade=knit+PAST | T2 förra=last-previous vintern=winter+DEFINITE .
+      say: S Mia=mia | V kan=can | X inte=not | Vb hitta=find | O vantarna=glove:en_vante+PLURAL+DEFINITE | O2 som=RELATIVE | S2 hon=she | V2 stickade=knit+PAST | T2 förra=last-previous vintern=winter+DEFINITE .
       clauses: 2=in-O
     story.2:
       say: S hon=she | V frågar=ask | O herr_Silva=mr-silva , | Ob@aside-after-phrase grannen=neighbor+DEFINITE | S2 som=RELATIVE | V2 lägger_märke_till=notice:lägga_märke_till | O2 allt=everything .
@@ -65,7 +68,7 @@ people-and-things:
       say: S jag=i | V känner=know-person | O en=INDEFINITE tjuv=thief | S2 som=RELATIVE | V2 stjäl=steal | O2 mjuka=soft , varma=warm saker=thing+PLURAL .
       clauses: 2=in-O
     story.4:
-      say: P i=in hans=his källare=basement | V sover=sleep | S tre=three pyttesmå=tiny+PLURAL kattungar=kitten+PLURAL | Pb på=on vantarna=glove+PLURAL+DEFINITE .
+      say: P i=in hans=his källare=basement | V sover=sleep | S tre=three pyttesmå=tiny+PLURAL kattungar=kitten+PLURAL | Pb på=on vantarna=glove:en_vante+PLURAL+DEFINITE .
     story.5:
       say: S Mia=mia | V förlåter=forgive | O deras=their mamma=mother | L2 och=and | V2 ger=give>bring | R2 henne=she+OBJECT | O2 en=INDEFINITE halsduk=scarf | X2@particle-after-focus(också) också=also .
       clauses: 2=main
@@ -94,11 +97,12 @@ arrangements:
       also:
         - S V Vb O L2 S2 V2 T2 / S V Vb O T2 L2 S2 V2
         - V2 S2 T2 V S Vb O ~L2
+        - T2 V S Vb O L2 S2 V2 / L2 S2 V2 V S Vb O T2 / O V S Vb L2 S2 V2 T2
       not: ställer vi in > vi ställer in @verb-first-after-clause / ställer in vi @split-verb(ställa_in) / ställa vi in @present-for-future
     real-condition.2:
       say: L2 om=if@condition-with(om) | S2 du=you | V2 anmäler=register | O2 dig=REFLEXIVE>register@reflexive-verb(dig) | T2 i_dag=today | V får=get | S du=you | O rabatt=discount .
       also:
-        - S V O L2 S2 V2 O2 T2
+        - (S V O / O V S) L2 S2 (V2-O2 T2) / L2 S2 T2 V2 O2 V S O
         - V2 S2 O2 T2 V S O ~L2
       not: får du > du får @verb-first-after-clause / få du @present-for-future / får @word-needed(du)
     real-condition.3:
@@ -119,24 +123,29 @@ arrangements:
         - kan jag få tillbaka pengarna om sandalerna inte passar?
         - kan jag få tillbaka pengarna om inte sandalerna passar?
         - om sandalerna inte passar, kan jag få tillbaka pengarna?
+        - om inte sandalerna passar, kan jag få tillbaka pengarna?
       not: inte passar > passar inte @negation-before-verb-in-subclause / inte passa @form-needed(PRESENT) / gör inte passar @word-not-needed(gör)
     exception-or-requirement.1:
       say: S jag=i | V ringer=call | O@pronoun-early [ dig=you+OBJECT ] | X inte=not | L2 om=if>unless@unless-with(om_inte) | S2 det=it | X2 inte=not>unless | V2 är=be | C2 brådskande=urgent .
-      also: S V (O X) L2 (S2 X2) V2 C2 / L2 (S2 X2) V2 C2 V S (O X)
+      also:
+        - S V (O X) L2 (S2 X2) V2 C2 / L2 (S2 X2) V2 C2 V S (O X)
+        - V2 S2 X2 C2 V S (O X) ~L2
       not: det inte är > det är inte @negation-before-verb-in-subclause / är det inte @subject-before-verb / inte är @word-needed(det)
     exception-or-requirement.2:
       say: S du=you | V får=may-allowed | Vb låna=borrow | O min=my skåpbil=van | L2 så_länge=as-long-as@as-long-as-with(så_länge) | S2 du=you | V2 kör=drive | M2 försiktigt=carefully .
       also: L2 S2 V2 M2 V S Vb O / O V S Vb L2 S2 V2 M2
       not: du kör > kör du @subject-before-verb / att du kör @word-not-needed(att) / du köra @form-needed(PRESENT)
     exception-or-requirement.3:
-      say: S vi=we | V får=get | O inget=none>not bord=table | L2 om=if>unless@unless-with(om_inte) | S2 vi=we | X2 inte=not>unless | V2 har=have | O2 en=INDEFINITE bokning=reservation .
+      say: S vi=we | V får=get | O inget=none>not bord=table | L2 om=if>unless@unless-with(om_inte) | S2 vi=we | X2 inte=not>unless | V2 har=have | O2 [ en=INDEFINITE ] bokning=reservation .
       also:
         - S V O L2 (S2 X2) V2 O2 / L2 (S2 X2) V2 O2 V S O
         - V2 S2 X2 O2 V S O ~L2
       not: vi inte har > vi har inte @negation-before-verb-in-subclause / har vi inte @subject-before-verb / vi inte ha @form-needed(PRESENT)
     exception-or-requirement.4:
       say: S vilket=any:vilken_som_helst@fixed-pair(vilket,som_helst) vandrarhem=hostel som_helst=any:vilken_som_helst+PART | V går=go>be | C bra=fine-acceptable | L2 så_länge=as-long-as@as-long-as-with(så_länge) | S2 det=it | V2 är=be | C2 rent=clean+NEUTER .
-      also: L2 S2 V2 C2 V S C
+      also:
+        - L2 S2 V2 C2 V S C
+        - vilket som helst vandrarhem går bra så länge det är rent.
     exception-or-requirement.5:
       say: S orkestern=orchestra+DEFINITE | V spelar=play-music | P utomhus=outdoors | L2 om=if>unless@unless-with(om_inte) | S2 det=PLACEHOLDER | X2 inte=not>unless | V2 blir=become>exist | C2 storm=storm .
       also:
@@ -179,9 +188,11 @@ what-happened:
     background-and-event.1:
       say: S jag=i | V stod=stand+PAST>PROGRESSIVE@progressive-with(stod_och) | Vb och=and strök=iron-verb+PAST | O en=INDEFINITE skjorta=shirt | L2 när=when-link | S2 telefonen=phone+DEFINITE | V2 ringde=ring-verb+PAST .
       also:
-        - L2 S2 V2 V S Vb O
+        - L2 S2 V2 V S Vb O / S2 V2 L2 S V Vb O / L2 S V Vb O V2 S2
         - jag strök en skjorta när telefonen ringde.
         - när telefonen ringde strök jag en skjorta.
+        - telefonen ringde när jag strök en skjorta.
+        - när jag strök en skjorta ringde telefonen.
       not: stod och strök > var strykande @progressive-with(stod_och) / stod strök @word-needed(och) / stod och stryka @form-needed(PAST)
     background-and-event.2:
       say: S Nina=nina | V skadade=hurt-injure+PAST | O handleden=wrist+DEFINITE | L2 när=when-link>while@when-with(när) | S2 hon=she | V2 spelade=play+PAST@simple-form-for-progress | O2 tennis=tennis .
@@ -203,11 +214,11 @@ what-happened:
       not: innan du rör > innan rör du @subject-before-verb / framför du rör @word-for-this-sense(innan,framför) / innan du röra @form-needed(PRESENT)
     before-after-doing.2:
       say: L2 efter=after@after-with(efter_att) att=INFINITIVE | V2 ha=PERFECT+INFINITIVE packat_upp=unpack+SUPINE | O2 sin=her:sin resväska=suitcase | V tog=take+PAST | S Mia=mia | O en=INDEFINITE [ kort=short ] tupplur=nap .
-      also: S V O L2 V2 O2
+      also: S V O L2 V2 O2 / S V , L2 V2 O2 , O
       not: tog Mia > Mia tog @verb-first-after-clause / tagit Mia / ta Mia @form-needed(PAST)
     before-after-doing.3:
       say: S jag=i | V kollar=check:kolla | T alltid=always | O prognosen=forecast+DEFINITE | L2 innan=before:innan@before-with(innan) | S2 jag=i | V2 [ åker=go:åka och=and ] fiskar=fish-verb .
-      also: L2 S2 V2 V S T O / O V S T L2 S2 V2
+      also: L2 S2 V2 V S T O / (O V S T / T V S O) L2 S2 V2
     before-after-doing.4:
       say: V tillsätt=add+IMPERATIVE | O de=DEFINITE andra=other ingredienserna=ingredient+PLURAL+DEFINITE | L2 när=when-link>after | S2 smöret=butter+DEFINITE | V2 [ har=PERFECT@after-with(har_smält) ] smält=melt+SUPINE .
       also: L2 S2 V2 , V O
@@ -216,6 +227,7 @@ what-happened:
       also:
         - L2 S2 V2 O2 V S O
         - L2 S2 V2 O V S O2
+        - O V S L2 S2 V2 O2
       not: innan de skrev_under > innan skrev_under de @subject-before-verb / innan skrev_under @word-needed(de) / förut de skrev_under @word-for-this-sense(innan,förut)
     story.1:
       say: S Leo=leo | V stod=stand+PAST>PROGRESSIVE och=and väntade=wait+PAST | P på=on>at flygplatsen=airport+DEFINITE | M med=with Mia=mia | L2 när=when-link | S2 han=he | V2 upptäckte=discover+PAST>notice | O2 ett=INDEFINITE problem=problem .
@@ -273,6 +285,7 @@ goals:
       also: tala långsamt, så kan jag översätta allt.
     purpose-for-others.2:
       say: S Omar=omar | V drog=close:dra_för+PAST | Vb för=close:dra_för+PART | O gardinerna=curtain+PLURAL+DEFINITE | L2 så=so-that:så_att@purpose-for-other-with(så_att) [ att=that-clause ] | S2 Sara=sara | V2 kunde=can+PAST sova=sleep .
+      also: Omar drog för gardinerna, så kunde Sara sova.
     purpose-for-others.3:
       say: S jag=i | V håller=hold | O [ i=in ] stegen=ladder+DEFINITE | L2 så=so-that:så_att@purpose-for-other-with(så_att) [ att=that-clause ] | S2 du=you | X2 inte=not | V2 ramlar=fall .
       also:
@@ -321,24 +334,28 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | V sa=say+PAST | L2 [ att=that-clause ] | S2 hon=she | V2 var=be+PAST@reported-tense-shifts | C2 utmattad=exhausted .
       clauses: 2=O
-      also: S2 V2 C2 , V S
+      also: S2 V2 C2 , V S / S V2 C2 , V S2
       not: att hon var > att var hon @subject-before-verb / som hon var @word-for-this-sense(att,som) / att hon vara @reported-tense-shifts
     reporting-statements.2:
-      say: S hyresvärden=landlord+DEFINITE | V sa=say+PAST>tell | R [ till=to mig=i+OBJECT ] | L2 [ att=that-clause ] | S2 elen=electricity+DEFINITE | V2 ingick=include:ingå+PAST@reported-tense-shifts | P2 i=in hyran=rent-noun+DEFINITE .
+      say: S hyresvärden=landlord+DEFINITE | V sa=say+PAST>tell | R till=to mig=i+OBJECT | L2 [ att=that-clause ] | S2 elen=electricity+DEFINITE | V2 ingick=include:ingå+PAST@reported-tense-shifts | P2 i=in hyran=rent-noun+DEFINITE .
       clauses: 2=O
+      also:
+        - S V L2 S2 V2 P2 / S2 V2 P2 , V (S R / S) ~R
+        - hyresvärden sa mig att elen ingick i hyran.
     reporting-statements.3:
       say: S Nina=nina | V säger=say | L2 [ att=that-clause@that-clause-with(att) ] | S2 hon=she | V2 är=be | C2 allergisk=allergic | M2 mot=against>to jordnötter=peanut+PLURAL .
       clauses: 2=O
-      also: S2 V2 C2 M2 , V S
+      also: S2 V2 C2 M2 , V S / S V2 C2 M2 , V S2
       not: att hon är > att är hon @subject-before-verb / att är @word-needed(hon) / som hon är @word-for-this-sense(att,som)
     reporting-statements.4:
-      say: S du=you | V sa=say+PAST>tell | X [ ju=EMPHASIS ] | L2 [ att=that-clause ] | S2 såsen=sauce+DEFINITE | X2 inte=not | V2 var=be+PAST@reported-tense-shifts | C2 stark=spicy !
+      say: S du=you | V sa=say+PAST>tell | X [ ju=EMPHASIS ] | L2 att=that-clause | S2 såsen=sauce+DEFINITE | X2 inte=not | V2 var=be+PAST@reported-tense-shifts | C2 stark=spicy !
       clauses: 2=O
-      also: du sa ju att inte såsen var stark!
+      also: S V X (L2 X2 S2 / S2 X2) V2 C2 ~L2
     reporting-statements.5:
       say: S flygbolaget=airline+DEFINITE | V meddelade=announce+PAST | L2 att=that-clause | S2 flyget=flight+DEFINITE | V2 skulle=FUTURE+PAST@reported-tense-shifts bli=become>be | C2 försenat=late:försenad .
       clauses: 2=O
-      not: flyget skulle bli > skulle flyget bli @subject-before-verb / flyget skulle blivit @plain-verb-with(skulle) / flyget bli skulle @word-before-word(skulle,bli)
+      also: flygbolaget meddelade att flyget blir försenat.
+      not: flyget skulle bli > skulle flyget bli @subject-before-verb / flyget skulle blir @plain-verb-with(skulle) / flyget bli skulle @word-before-word(skulle,bli)
     question-inside.1:
       say: V vet=know | S du=you | P2 var=where@indirect-question-order | S2 närmaste=near-adj+SUPERLATIVE apotek=pharmacy | V2 ligger=lie>be ?
       clauses: 2=O
@@ -356,6 +373,7 @@ passing-it-on:
     question-inside.4:
       say: S professorn=professor+DEFINITE | V förklarade=explain+PAST | M2 varför=why@indirect-question-order | S2 experimentet=experiment+DEFINITE | V2 misslyckades=fail+PAST .
       clauses: 2=O
+      also: M2 S2 V2 V S
     question-inside.5:
       say: V skulle=CONDITIONAL | S du=you | Vb kunna=can | Vc kolla=check:kolla | L2 om=whether@indirect-question-with(om) | S2 mitt=my paket=package | V2 [ har=PERFECT ] kommit=come+SUPINE>arrive ?
       clauses: 2=O
@@ -409,6 +427,7 @@ at-work:
     asking-someone-to.3:
       say: V vill=want | S du=you | L2 att=that-clause@ask-someone-with(att) | S2 jag=i | V2 ska=FUTURE vara_med=attend:vara_med | P2 på=on mötet=meeting+DEFINITE ?
       clauses: 2=O
+      also: V S S2 V2 P2 ~L2
       not: att jag ska vara_med > mig att vara_med @subject-case(NOMINATIVE) / att jag vara_med @word-needed(ska) / att ska jag vara_med @subject-before-verb
     asking-someone-to.4:
       say: S Omar=omar | V sa=tell-instruct+PAST | R åt=tell-instruct+PART sina=his:sin elever=student:en_elev+PLURAL | L2 att=INFINITIVE@ask-someone-with(att) | X2 inte=not | V2 avbryta=interrupt+INFINITIVE | O2 [ honom=he+OBJECT ] .
@@ -416,25 +435,29 @@ at-work:
     asking-someone-to.5:
       say: X [ var_snäll_och=please:var_snäll_och ] | V be=ask-request+IMPERATIVE | R dem=they+OBJECT | L2 [ att=INFINITIVE@ask-someone-with(att) ] | V2 leverera=deliver+INFINITIVE | O2 varorna=goods+DEFINITE | T2 på=on måndag=monday .
       clauses: 2=O
+      also: X V R L2 T2 V2 O2
     how-long-since.1:
       say: S Sara=sara | V har=PERFECT@perfect-for-continuing | Vb jobbat=work+SUPINE | P på=on>at den_här=this kliniken=clinic+DEFINITE | T i=for-duration@duration-with(i) sex=six år=year+PLURAL .
       also:
-        - T V S Vb P / S V Vb T P / P V S Vb T
+        - T V S Vb P / S V (Vb T) P / P V S Vb T
         - Sara har jobbat sex år på den här kliniken.
+        - Sara har jobbat på den här kliniken sex år.
       not: i sex år > för sex år / om sex år @duration-with(i) / sex år i @word-before-noun(i)
     how-long-since.2:
       say: T hur_länge=how-long | V har=PERFECT@perfect-for-continuing | S du=you | Vb varit=be+SUPINE | C journalist=journalist ?
       not: har du varit > du har varit @verb-after-question-word / är du varit @auxiliary-forms-tense(har,PERFECT) / har du vara @verb-form-after(har,SUPINE)
     how-long-since.3:
       say: S vi=we | V har=PERFECT | Vb väntat=wait+SUPINE | O på=on>for ditt=your beslut=decision | T sedan=since@since-with(sedan) i_tisdags=tuesday .
-      also: T V S Vb O / S V Vb T O
+      also:
+        - T V S Vb O / S V (Vb T) O / O V S Vb T
+        - ditt beslut har vi väntat på sedan i tisdags.
     how-long-since.4:
       say: S han=he | V har=PERFECT | Vb varit=be+SUPINE | C arbetslös=unemployed | L2 sedan=since@since-with(sedan) | S2 fabriken=factory+DEFINITE | V2 stängde=close+PAST .
-      also: L2 S2 V2 V S Vb C
+      also: L2 S2 V2 V S Vb C / S V L2 S2 V2 Vb C
       not: sedan fabriken stängde > sedan stängde fabriken @subject-before-verb / sedan fabriken stänger @tense-matches-time / för sedan fabriken stängde @word-not-needed(för)
     how-long-since.5:
       say: S jag=i | V har=PERFECT@perfect-for-continuing | Vb analyserat=analyze+SUPINE | O de_här=this+PLURAL resultaten=result+PLURAL+DEFINITE | T i=for-duration@duration-with(i) tre=three timmar=hour+PLURAL .
-      also: T V S Vb O / O V S Vb T
+      also: T V S Vb O / O V S Vb T / S V T Vb O
     story.1:
       say: S fru_Novak=ms-novak | V ber=ask-request | R Mia=mia | V2 formge=design-verb:formge+INFINITIVE | O2 en=INDEFINITE logotyp=logo | R2 åt=for:åt ett=INDEFINITE bageri=bakery .
       clauses: 2=O
@@ -475,11 +498,11 @@ then-and-now:
   sentences:
     past-habits.1:
       say: S jag=i | V brukade=HABITUAL+PAST@past-habit-with(brukade) | Vb spela=play-music | O flöjt=flute | T varje=every dag=day .
-      also: T V S Vb O / O V S Vb T
+      also: T V S Vb O / O V S Vb T / S V T Vb O
       not: brukade spela > brukade spelar / brukade spelat @plain-verb-with(brukade) / använde spela @word-for-this-sense(brukade,använde)
     past-habits.2:
       say: T förr=formerly@past-habit-with(förr) | V konstruerade=design-verb+PAST | S herr_Silva=mr-silva | O motorer=engine+PLURAL till=to>for fartyg=ship+PLURAL .
-      also: S V (T O)
+      also: S V (T O) / O V S T
     past-habits.3:
       say: S vi=we | V brukade=HABITUAL+PAST@past-habit-with(brukade) | Vb simma=swim | P nära=near vattenfallet=waterfall+DEFINITE .
       also: P V S Vb
@@ -554,22 +577,29 @@ the-news:
       not: greps > grep @form-needed(PASSIVE) / blev greps @word-not-needed(blev) / grips @tense-matches-time
     what-was-done.3:
       say: S biblioteket=library+DEFINITE | V ska=FUTURE | Vb återuppbyggas=rebuild+PASSIVE@passive-with(-s) | T nästa=next år=year .
-      also: T V S Vb
+      also:
+        - T V S Vb / S V T Vb
+        - biblioteket ska vara återuppbyggt nästa år.
+        - nästa år ska biblioteket vara återuppbyggt.
       not: återuppbyggas > återuppbygga / återuppbyggt @form-needed(PASSIVE) / vara återuppbyggas @word-not-needed(vara)
     what-was-done.4:
       say: S en=INDEFINITE sällsynt=rare spindel=spider | V har=PERFECT | Vb upptäckts=discover+SUPINE+PASSIVE@passive-with(-s) | P i=in en=INDEFINITE grotta=cave .
       also: P V S Vb
     what-was-done.5:
       say: S vi=we | V blev=become+PAST>PASSIVE@passive-with(bli) | X inte=not | Vb varnade=warn+PARTICIPLE+PLURAL | O för=for>about@verb-takes-preposition(varna,för) riskerna=risk+PLURAL+DEFINITE .
-      also: riskerna blev vi inte varnade för.
+      also:
+        - riskerna blev vi inte varnade för.
+        - O V S X Vb
     people-in-general.1:
       say: P i=in Indien=india | V lagar=cook | S man=one-general>people@people-in-general-with(man) | O mat=food>cook | M med=with många=many olika=different kryddor=spice+PLURAL .
-      also: S V O M P
+      also: S V O (M P) / S V P O M
       not: lagar man > man lagar @verb-second / lagar @word-needed(man) / laga man @present-for-habit
     people-in-general.2:
       say: S folk=people:folk@people-in-general-with(folk) | V slänger=waste:slänga | O enorma=huge mängder=amount+PLURAL mat=food .
+      also: O V S
     people-in-general.3:
       say: S man=one-general@people-in-general-with(man) | V ska=should:ska | X inte=not | Vb tro=believe | O [ på=on ] varje=every rubrik=headline .
+      also: varje rubrik ska man inte tro på.
       not: man ska inte > ska inte @word-needed(man) / man inte ska @negation-after-verb / sig ska inte @people-in-general-with(man)
     people-in-general.4:
       say: M hur=how | V firar=celebrate | S man=one-general>people@people-in-general-with(man) | T vanligtvis=normally | O [ ett=INDEFINITE ] bröllop=wedding | P här=here ?
@@ -577,7 +607,7 @@ the-news:
       not: firar man > man firar @verb-after-question-word / firar sig @people-in-general-with(man) / fira man @present-for-habit
     people-in-general.5:
       say: P i=in kustbyar=coast+village+PLURAL>coastal+village | V äter=eat | S man=one-general>people@people-in-general-with(man) | T i_allmänhet=generally | O mer=more fisk=fish .
-      also: S V T O P / T V S O P / P V S O T
+      also: S V T O P / T V S (O P) / P V S O T / S V O P T / S V P T O
     story.1:
       say: S folk=people:folk | V läser=read | T sällan=rarely | O Leos=leo+GENITIVE seriösa=serious:seriös artiklar=article+PLURAL om=about ekonomi=economy .
     story.2:
@@ -612,22 +642,24 @@ guessing:
       notes: deduction-with(måste) seeming-with(verkar) adjective-agrees
   sentences:
     what-may-be.1:
-      say: S nycklarna=key+PLURAL+DEFINITE | V ligger=lie>be | X kanske=perhaps>may@possibility-with(kanske) | P i=in din=your ryggsäck=backpack .
+      say: S nycklarna=key+PLURAL+DEFINITE | V@verb-after-subject ligger=lie>be | X kanske=perhaps>may@possibility-with(kanske) | P i=in din=your ryggsäck=backpack .
       also: S X V P / X (S V) P / P V (S X) / S V P , X
     what-may-be.2:
       say: S du=you | V kan=may@possibility-with(kan) | Vb ha=have | O en=INDEFINITE lindrig=mild infektion=infection .
-      not: kan ha > kan att ha / kan haft @plain-verb-with(kan) / ha kan @helper-before-verb
+      not: kan ha > kan att ha / kan har @plain-verb-with(kan) / ha kan @helper-before-verb
     what-may-be.3:
       say: S det=PLACEHOLDER | V kan=may@possibility-with(kan) | Vb bli=become>exist | C [ en=INDEFINITE ] snöstorm=snowstorm | T i_natt=tonight:i_natt .
-      also: T V S Vb C
+      also: T V S Vb C / S V T Vb C
       not: det kan bli > kan bli @word-needed(det) / det kan blir / det kan att bli @plain-verb-with(kan)
     what-may-be.4:
       say: V ät=eat+IMPERATIVE | X inte=not | O de_där=that+PLURAL svamparna=mushroom+PLURAL+DEFINITE , | L2@linker-between-clauses [ för=because:för ] | S2 de=they | V2 kan=may@possibility-with(kan) vara=be | C2 giftiga=poisonous+PLURAL .
       clauses: 2=main
       not: kan vara > kan är / kan att vara @plain-verb-with(kan) / kan @word-needed(vara)
     what-may-be.5:
-      say: S vi=we | V når=reach | X kanske=perhaps>may@possibility-with(kanske) | Xb inte=not | O hamnen=harbor+DEFINITE | T före=before solnedgången=sunset+DEFINITE .
-      also: (S X Xb V / X V S Xb / X S Xb V) O T / T (V S X Xb / X S Xb V) O
+      say: S vi=we | V@verb-after-subject når=reach | X kanske=perhaps>may@possibility-with(kanske) | Xb inte=not | O hamnen=harbor+DEFINITE | T före=before solnedgången=sunset+DEFINITE .
+      also:
+        - (S X Xb V / X V S Xb / X S Xb V) O T / T (V S X Xb / X S Xb V) O
+        - O V S X Xb T
     must-or-seems.1:
       say: S du=you | V måste=must-deduction@deduction-with(måste) | Vb vara=be | C mycket=very stolt=proud | M över=over>of din=your dotter=daughter .
       not: måste vara > måste är / måste att vara @plain-verb-with(måste) / måste @word-needed(vara)
@@ -635,7 +667,7 @@ guessing:
       say: S fru_Novak=ms-novak | V verkar=seem@seeming-with(verkar) [ vara=be ] | C nöjd=satisfied | M med=with mina=my framsteg=progress+PLURAL .
     must-or-seems.3:
       say: X det=PLACEHOLDER | V måste=must-deduction@deduction-with(måste) | Vb finnas=exist | S@existing-thing-after-verb ett=INDEFINITE fel=mistake:ett_fel | P i=in de_här=this+PLURAL beräkningarna=calculation+PLURAL+DEFINITE .
-      also: P V X Vb S
+      also: P V X Vb S / P V Vb S / S V X Vb P / S V Vb P ~X
       not: det måste finnas > det måste finns / det måste att finnas @plain-verb-with(måste) / måste finnas @word-needed(det)
     must-or-seems.4:
       say: S priserna=price+PLURAL+DEFINITE på=on>at det_här=this hotellet=hotel+DEFINITE | V verkar=seem@seeming-with(verkar) | C rimliga=reasonable+PLURAL .
@@ -686,28 +718,35 @@ obstacles:
       not: för smal > för mycket smal @word-not-needed(mycket) / till smal @too-much-with(för) / för smalt @adjective-agrees
     too-or-enough.2:
       say: S kniven=knife+DEFINITE | V är=be | X inte=not | C tillräckligt=enough@enough-with(tillräckligt) vass=sharp | L2 för=so-that att=INFINITIVE | V2 skära=cut+INFINITIVE | O2 ananasen=pineapple+DEFINITE .
-      also: L2 V2 O2 V (S X) C
+      also:
+        - L2 V2 O2 V (S X) C
+        - kniven är inte tillräckligt vass att skära ananasen.
       not: tillräckligt vass > vass tillräckligt @word-before-word(tillräckligt,vass) / tillräcklig vass @word-never-changes(tillräckligt) / tillräckligt vasst @adjective-agrees
     too-or-enough.3:
-      say: S jag=i | V har=have | X inte=not | O tillräckligt=enough@enough-with(tillräckligt) [ med=with ] tålamod=patience | L2 [ för=so-that ] att=INFINITIVE | V2 spela=play+INFINITIVE | O2 schack=chess .
-      also: jag har inte tålamod tillräckligt för att spela schack.
+      say: S jag=i | V har=have | X inte=not | O tillräckligt=enough@enough-with(tillräckligt) [ med=with ] tålamod=patience | L2 för=so-that att=INFINITIVE | V2 spela=play+INFINITIVE | O2 schack=chess .
+      also:
+        - jag har inte tålamod tillräckligt för att spela schack.
+        - L2 V2 O2 V S X O
+        - jag har inte tillräckligt med tålamod att spela schack.
     too-or-enough.4:
       say: X det=PLACEHOLDER | V finns=exist | S@existing-thing-after-verb för=too@too-much-with(för_mycket) mycket=much plast=plastic | P i=in havet=ocean+DEFINITE .
-      also: P V X S / P V S ~X
+      also: P V X S / P V S / S V X P / S V P ~X
       not: för mycket > för många @word-for-this-sense(mycket,många) / mycket för @word-before-word(för,mycket) / till mycket @too-much-with(för)
     too-or-enough.5:
       say: V är=be | S din=your son=son | C tillräckligt=enough@enough-with(tillräckligt) gammal=old | L2 [ för=so-that ] att=INFINITIVE | V2 resa=travel+INFINITIVE | M2 ensam=alone ?
     against-expectation.1:
       say: L2 trots=although@although-with(trots_att) att=that-clause | S2 stigen=path+DEFINITE | V2 var=be+PAST | C2 brant=steep | V nådde=reach+PAST | S vi=we | O toppen=top+DEFINITE .
-      also: S V O L2 S2 V2 C2
+      also:
+        - (S V O / O V S) L2 S2 V2 C2 / S V , L2 S2 V2 C2 , O
+        - stigen var brant, men vi nådde toppen.
       not: nådde vi > vi nådde @verb-first-after-clause / men nådde vi @word-not-needed(men) / nått vi @form-needed(PAST)
     against-expectation.2:
       say: L2 trots=although@although-with(trots_att) att=that-clause | S2 hon=she | V2 är=be | C2 begåvad=talented | V har=have | S hon=she | X inte=not | O [ så=so-degree ] mycket=much självförtroende=confidence .
-      also: S V X O L2 S2 V2 C2
+      also: S V X O L2 S2 V2 C2 / S V , L2 S2 V2 C2 , X O
       not: trots att hon är > trots hon är @word-needed(att) / trots att är hon @subject-before-verb / trots som hon är @fixed-pair(trots,att)
     against-expectation.3:
       say: S jag=i | V älskar=love | O mitt=my yrke=profession | L2 trots=although@although-with(trots_att) att=that-clause | S2 det=it | T2 ofta=often | V2 är=be | C2 stressigt=stressful .
-      also: L2 S2 T2 V2 C2 V S O / S V O L2 S2 V2 C2 T2
+      also: L2 S2 (T2 V2-C2) V S O / O V S L2 S2 T2 V2 C2 / S V O L2 S2 V2 C2 T2
     against-expectation.4:
       say: L2 fastän=although:fastän@although-with(fastän) | S2 de=they | T2 ofta=often | V2 grälar=argue | V respekterar=respect-verb | S de=they | O varandra=each-other .
       also: L2 S2 (T2 V2) V S O / S V O L2 S2 (T2 V2)

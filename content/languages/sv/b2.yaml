@@ -27,6 +27,10 @@ imagining:
       also:
         - S V Vb O L2 S2 V2 O2
         - V2 S2 O2 V S Vb O ~L2
+        - om jag hade mer tid skulle jag lära mig ett till språk.
+        - jag skulle lära mig ett till språk om jag hade mer tid.
+        - hade jag mer tid skulle jag lära mig ett till språk.
+        - om jag hade mer tid lärde jag mig ett språk till.
       not: skulle jag lära > jag skulle lära @verb-first-after-clause / ska jag lära @unreal-result-with(skulle) / skulle jag lärde @plain-verb-with(skulle)
     unreal-condition.2:
       say: O vad=what | V skulle=CONDITIONAL@unreal-result-with(skulle) | S du=you | Vb göra=do | L2 om=if | S2 du=you | V2 var=be+PAST@past-form-for-unreal | C2 miljonär=millionaire ?
@@ -51,12 +55,12 @@ imagining:
     making-wishes.1:
       say: S jag=i | V önskar=wish@wish-with(önskar_att) | L2 [ att=that-clause ] | S2 jag=i | V2 hade=have+PAST@past-form-for-unreal | O2 mer=more energi=energy | T2 på=on>in morgonen=morning+DEFINITE .
       clauses: 2=O
-      also: T2 V S L2 S2 V2 O2
+      also: T2 V S L2 S2 V2 O2 / S V L2 S2 T2 V2 O2
       not: jag hade > jag har / jag ha @past-form-for-unreal / hade jag @subject-before-verb
     making-wishes.2:
-      say: S jag=i | V önskar=wish@wish-with(önskar_att) | L2 [ att=that-clause ] | S2 min=my rumskompis=roommate | X2 inte=not | V2 snarkade=snore+PAST@past-form-for-unreal | M2 så=so-degree högt=loudly .
+      say: S jag=i | V önskar=wish@wish-with(önskar_att) | L2 att=that-clause | S2 min=my rumskompis=roommate | X2 inte=not | V2 snarkade=snore+PAST@past-form-for-unreal | M2 så=so-degree högt=loudly .
       clauses: 2=O
-      also: jag önskar att inte min rumskompis snarkade så högt.
+      also: S V (L2 X2 S2 / S2 X2) V2 M2 ~L2
       not: inte snarkade > snarkade inte @negation-before-verb-in-subclause / inte snarkar / inte snarka @past-form-for-unreal
     making-wishes.3:
       say: S Sara=sara | V önskar=wish@wish-with(önskar_att) | L2 [ att=that-clause ] | S2 hennes=her schema=schedule på=on>at sjukhuset=hospital+DEFINITE | V2 vore=be+SUBJUNCTIVE@subjunctive-for-unreal | C2 mer=more flexibelt=flexible .
@@ -132,9 +136,10 @@ regrets:
       not: ha läst > har läst / hade läst @plain-verb-with(borde) / ha läste @verb-form-after(ha,SUPINE)
     past-mistakes.2:
       say: S du=you | V borde=should@should-have-with(borde_ha) | Vb [ ha=PERFECT ] rådfrågat=consult+SUPINE | O [ en=INDEFINITE ] läkare=doctor | L2 innan=before:innan | S2 du=you | V2 tog=take-medicine+PAST | O2 det_här=this läkemedlet=medication+DEFINITE .
-      also: L2 S2 V2 O2 V S Vb O
+      also: L2 S2 V2 O2 V S Vb O / S V , L2 S2 V2 O2 , Vb O
     past-mistakes.3:
       say: S vi=we | V borde=should@should-have-with(borde_ha) | X inte=not | Vb [ ha=PERFECT ] lagt=put+SUPINE>spend | O alla=all våra=our besparingar=savings | Ob på=on möbler=furniture .
+      also: O V S X Vb Ob / Ob V S X Vb O
       not: borde inte ha > inte borde ha / borde ha inte @negation-after-verb / borde inte hade @plain-verb-with(borde)
     past-mistakes.4:
       say: S tillverkaren=manufacturer+DEFINITE | V borde=should@should-have-with(borde_ha) | Vb [ ha=PERFECT ] varnat=warn+SUPINE | O kunderna=customer+PLURAL+DEFINITE | Ob för=for>about de=DEFINITE defekta=faulty:defekt kablarna=cable+PLURAL+DEFINITE .
@@ -185,20 +190,22 @@ getting-things-done:
       not: lagad > lagar / lagas @form-needed(PARTICIPLE) / lagat @word-agrees-with(lagad,dator)
     having-things-done.2:
       say: S vi=we | V ska=FUTURE | Vb låta=let>CAUSATIVE@have-done-with(låta) måla=paint | O taket=ceiling+DEFINITE i=in köket=kitchen+DEFINITE | T nästa=next vecka=week .
-      also: T V S Vb O / O V S Vb T
+      also: T V S Vb O / O V S Vb T / S V T Vb O
       not: låta måla > låta målat / låta att måla @plain-verb-with(låta) / måla låta @word-before-word(låta,måla)
     having-things-done.3:
       say: P var=where | V kan=can | S jag=i | Vb få=get>CAUSATIVE@have-done-with(få) | O mitt=my examensbevis=diploma | Vc översatt=translate+PARTICIPLE | M@manner-after-verb till=to>into engelska=english ?
     having-things-done.4:
       say: S du=you | V borde=should | Vb få=get>CAUSATIVE@have-done-with(få) | O skorstenen=chimney+DEFINITE | Vc sotad=clean-verb:sota+PARTICIPLE | T före=before vintern=winter+DEFINITE .
-      also: T V S Vb O Vc / O V S Vb Vc T
+      also: T V S Vb O Vc / O V S Vb Vc T / S V T Vb O Vc
     having-things-done.5:
       say: S fru_Novak=ms-novak | V lät=let+PAST>CAUSATIVE@have-done-with(låta) | Vb trycka=print | O nya=new broschyrer=brochure+PLURAL | M till=to>for konferensen=conference+DEFINITE .
-      also: M V S Vb O
+      also: M V S Vb O / S V M Vb O
       not: lät trycka > lät tryckt / lät att trycka @plain-verb-with(låta) / gjorde trycka @have-done-with(låta)
     making-and-letting.1:
       say: S kunden=client+DEFINITE | V fick=get+PAST>CAUSATIVE@causative-with(få) | O oss=we+OBJECT | Vb att=INFINITIVE ändra=change | Ob designen=design+DEFINITE | T@duration-after-verb tre=three gånger=time-occasion+PLURAL .
-      also: T V S O Vb Ob
+      also:
+        - T V S O Vb Ob / S V O T Vb Ob
+        - kunden fick oss att tre gånger ändra designen.
       not: fick oss att ändra > gjorde oss att ändra @causative-with(få) / fick oss att ändrade @verb-form-after(att,INFINITIVE) / fick vi att ändra @form-of-word(vi,oss)
     making-and-letting.2:
       say: S min=my hyresvärdinna=landlady | V låter=let@permission-with(låta) | O mig=i+OBJECT | Vb förvara=keep-store | Ob min=my cykel=bicycle | P i=in källaren=cellar+DEFINITE .
@@ -206,7 +213,9 @@ getting-things-done:
       not: mig förvara > mig att förvara / mig förvarar @plain-verb-with(låta) / jag förvara @form-of-word(jag,mig)
     making-and-letting.3:
       say: S den_här=this melodin=melody+DEFINITE | V får=get>CAUSATIVE@causative-with(få) | O@pronoun-early mig=i+OBJECT | T alltid=always | Vb att=INFINITIVE tänka=think | Ob på=on>about min=my fru=wife .
-      also: S V T O Vb Ob
+      also:
+        - (S V T / T V S) O Vb Ob
+        - den här melodin får mig att alltid tänka på min fru.
     making-and-letting.4:
       say: X [ snälla=please:snälla ] , | V låt=let+IMPERATIVE@permission-with(låta) | Xb inte=not | O din=your hund=dog | Vb tugga=chew | Ob [ på=on ] mattan=rug+DEFINITE .
       also: V Xb O Vb Ob , X
@@ -257,7 +266,7 @@ cause-and-effect:
       not: så salt att > sådan salt att @word-for-this-sense(så,sådan) / så salt som / mycket salt att @fixed-pair(så,att)
     degree-and-result.2:
       say: S dimman=fog+DEFINITE | V var=be+PAST | C så=so-degree@degree-result-with(så) tät=dense | L2 att=that-clause | S2 vi=we | X2 inte=not | V2 kunde=can+PAST | V2b se=see | O2 bron=bridge+DEFINITE .
-      also: (S V C / C V S) L2 S2 (X2 V2) V2b O2
+      also: (S V C / C V S) L2 (S2 X2) V2 V2b O2
     degree-and-result.3:
       say: S hon=she | V talade=speak+PAST | M så=so-degree@degree-result-with(så) självsäkert=confidently | L2 att=that-clause | S2 investerarna=investor+PLURAL+DEFINITE | V2 trodde=believe+PAST | O2 [ på=on ] varje=every ord=word .
       also: M V S L2 S2 V2 O2
@@ -266,27 +275,39 @@ cause-and-effect:
       say: S det=PLACEHOLDER | V var=be+PAST | C en=INDEFINITE så=so-degree>such@degree-result-with(så) ansträngande=exhausting dag=day | L2 att=that-clause | S2 jag=i | V2 somnade=fall-asleep+PAST | T2 vid=at middagen=dinner+DEFINITE .
     degree-and-result.5:
       say: X det=PLACEHOLDER | V fanns=exist+PAST | S@existing-thing-after-verb så=so-degree@degree-result-with(så) många=many kandidater=candidate+PLURAL | L2 att=that-clause | S2 intervjuerna=job-interview+PLURAL+DEFINITE | V2 pågick=last-verb+PAST | T2 hela=whole>all veckan=week+DEFINITE .
+      also: S V X L2 S2 V2 T2
       not: att intervjuerna pågick > som intervjuerna pågick / än intervjuerna pågick @fixed-pair(så,att) / att pågick intervjuerna @subject-before-verb
     growing-together.1:
       say: M2@comparison-first ju=LINKER@the-more-with(ju,desto) mer=more | S2 jag=i | V2 övar=practice-verb , | M@comparison-first desto=LINKER mer=more självsäkert=confidently | V@verb-before-subject-after(desto) talar=speak | S jag=i .
-      also: jag talar mer självsäkert ju mer jag övar.
+      also:
+        - jag talar mer självsäkert ju mer jag övar.
+        - jag talar desto mer självsäkert ju mer jag övar.
       not: talar jag > jag talar @verb-before-subject-after(desto) / tala jag @form-needed(PRESENT) / att jag talar @word-not-needed(att)
     growing-together.2:
       say: C2@comparison-first ju=LINKER@the-more-with(ju,desto) större=big+COMPARATIVE | S2 lånet=loan+DEFINITE | V2 är=be , | C@comparison-first desto=LINKER högre=high+COMPARATIVE | V@verb-before-subject-after(desto) är=be | S de=DEFINITE månatliga=monthly betalningarna=payment+PLURAL+DEFINITE .
-      also: de månatliga betalningarna är högre ju större lånet är.
+      also:
+        - de månatliga betalningarna är högre ju större lånet är.
+        - S V C C2 S2 V2
       not: större lånet är > större är lånet @subject-before-verb / stort lånet är / störst lånet är @form-needed(COMPARATIVE)
     growing-together.3:
       say: M2@comparison-first ju=LINKER@the-more-with(ju,desto) mer=more | S2 du=you | V2 gnuggar=rub | O2 ögonen=eye+PLURAL+DEFINITE , | M@comparison-first desto=LINKER mer=more | V@verb-before-subject-after(desto) kliar=itch | S de=they .
-      also: ögonen kliar mer ju mer du gnuggar.
+      also:
+        - ögonen kliar mer ju mer du gnuggar.
+        - ju mer du gnuggar, desto mer kliar ögonen.
+        - ögonen kliar desto mer ju mer du gnuggar.
     growing-together.4:
       say: O2@comparison-first ju=LINKER@the-more-with(ju,desto) mindre=less plast=plastic | S2 vi=we | V2 använder=use , | M@comparison-first desto=LINKER mindre=less | V@verb-before-subject-after(desto) skadar=harm-verb | S vi=we | O miljön=environment+DEFINITE .
       also:
         - vi skadar miljön mindre ju mindre plast vi använder.
         - ju mindre vi använder plast, desto mindre skadar vi miljön.
+        - S V O M O2 S2 V2
+        - vi skadar miljön mindre ju mindre vi använder plast.
       not: desto mindre skadar vi > desto mindre vi skadar @verb-before-subject-after(desto) / den mindre skadar vi @fixed-pair(ju,desto) / desto lite skadar vi @form-needed(COMPARATIVE)
     growing-together.5:
       say: T2@comparison-first ju=LINKER@the-more-with(ju,desto) längre=long-time+COMPARATIVE | S2 torkan=drought+DEFINITE | V2 pågick=last-verb+PAST , | C@comparison-first desto=LINKER dyrare=expensive+COMPARATIVE | V@verb-before-subject-after(desto) blev=become+PAST | S vetet=wheat+DEFINITE .
-      also: vetet blev dyrare ju längre torkan pågick.
+      also:
+        - vetet blev dyrare ju längre torkan pågick.
+        - S V C T2 S2 V2
     story.1:
       say: S herr_Silvas=mr-silva+GENITIVE katt=cat | V klättrar=climb | M så=so-degree högt=high-adv | P upp=up i=in en=INDEFINITE tall=pine-tree | L2 att=that-clause | S2 ingen=nobody | V2 kan=can nå=reach | O2 den=it:den .
     story.2:
@@ -325,8 +346,11 @@ in-what-order:
     earlier-past.1:
       say: L2 när=when-link | S2 jag=i | V2 kom=arrive+PAST>reach [ fram=arrive+PART ] | P2 till=to ambassaden=embassy+DEFINITE | V hade=PAST_PERFECT@earlier-past-with(hade) | S den=it:den | T redan=already | Vb stängt=close+SUPINE .
       also:
-        - S V T Vb L2 S2 V2 P2 / L2 S2 V2 P2 V S Vb T
+        - S V (T Vb) L2 S2 V2 P2 / L2 S2 V2 P2 V S Vb T
         - ambassaden hade redan stängt när jag kom fram.
+        - ambassaden hade redan stängt när jag kom fram till den.
+        - när jag kom fram hade ambassaden redan stängt.
+        - när jag kom fram till den hade ambassaden redan stängt.
       not: hade den redan stängt > den hade redan stängt @verb-first-after-clause / har den redan stängt @earlier-past-with(hade) / hade den redan stänga @verb-form-after(hade,SUPINE)
     earlier-past.2:
       say: S Mia=mia | V insåg=realize+PAST | L2 [ att=that-clause ] | S2 hon=she | V2 [ hade=PAST_PERFECT@earlier-past-with(hade) ] missförstått=misunderstand+SUPINE | O2 kundens=client+DEFINITE+GENITIVE fråga=question .
@@ -394,21 +418,25 @@ making-a-case:
       notes: either-or-with(antingen) neither-nor-with(varken) single-negative(varken)
   sentences:
     adding-a-point.1:
-      say: S den_här=this lägenheten=apartment+DEFINITE | V är=be | C inte=not bara=only mysig=cozy | Cb utan=but-rather>but@not-only-with(inte_bara,utan_också) också=also prisvärd=affordable .
+      say: S den_här=this lägenheten=apartment+DEFINITE | V är=be | C inte=not bara=only mysig=cozy | Cb utan=but-rather>but@not-only-with(inte_bara,utan_också) [ också=also ] prisvärd=affordable .
       also:
         - den här lägenheten är inte bara mysig utan prisvärd också.
         - den här lägenheten är inte bara prisvärd utan också mysig.
       not: utan också > men också @word-for-this-sense(utan,men) / och också / eller också @fixed-pair(inte_bara,utan_också)
     adding-a-point.2:
-      say: S solenergi=solar+energy | V är=be | C inte=not bara=only renare=clean+COMPARATIVE | Cb utan=but-rather>but@not-only-with(inte_bara,utan_också) också=also billigare=cheap+COMPARATIVE | M än=than kol=coal .
+      say: S solenergi=solar+energy | V är=be | C inte=not bara=only renare=clean+COMPARATIVE | Cb utan=but-rather>but@not-only-with(inte_bara,utan_också) [ också=also ] billigare=cheap+COMPARATIVE | M än=than kol=coal .
       also:
         - S V C M Cb
         - solenergi är inte bara renare än kol utan billigare också.
         - solenergi är inte bara billigare utan också renare än kol.
+        - solenergi är inte bara renare utan billigare än kol också.
+        - solenergi är inte bara billigare än kol utan också renare.
     adding-a-point.3:
-      say: S du=you | V identifierade=identify+PAST | X inte=not bara=only | O problemet=problem+DEFINITE | L2 utan=but-rather>but@not-only-with(inte_bara,utan_också) | V2 hittade=find+PAST | X2 också=also | O2 en=INDEFINITE lösning=solution .
+      say: S du=you | V identifierade=identify+PAST | X inte=not bara=only | O problemet=problem+DEFINITE | L2 utan=but-rather>but@not-only-with(inte_bara,utan_också) | V2 hittade=find+PAST | X2 [ också=also ] | O2 en=INDEFINITE lösning=solution .
       clauses: 2=main
-      also: (S V X / S X V / X V S) O L2 V2 (X2 O2)
+      also:
+        - (S V X / S X V / X V S) O L2 V2 (X2 O2)
+        - S X V O L2 X2 V2 O2
     adding-a-point.4:
       say: S vacciner=vaccine+PLURAL | V skyddar=protect | O inte=not bara=only våra=our barn=child+PLURAL | Ob utan=but-rather>but@not-only-with(inte_bara,utan_också) [ också=also ] hela=whole samhället=community+DEFINITE .
       also: vacciner skyddar inte bara våra barn utan hela samhället också.
@@ -422,20 +450,31 @@ making-a-case:
       also:
         - L V S Vb O L2 V2 O2 P2
         - (S V L / L V S) V2 O P2 L2 Vb O2
+        - S V (Vb O L2 V2 O2 P2 / V2 O P2 L2 Vb O2) ~L
       not: eller > och / antingen / utan @fixed-pair(antingen,eller)
     one-or-none.2:
-      say: S jag=i | V har=have | O varken=neither@neither-nor-with(varken) tid=time | Ob eller=nor ork=energy:ork | M för=for ett=INDEFINITE gräl=argument-quarrel .
+      say: S jag=i | V har=have | O varken=neither@neither-nor-with(varken) tid=time | Ob eller=nor ork=energy:ork | M för=for [ ett=INDEFINITE ] gräl=argument-quarrel .
       also:
         - jag har varken ork eller tid för ett gräl.
         - ett gräl har jag varken tid eller ork för.
+        - M V S O Ob / O Ob V S M
+        - jag har inte tid eller ork för ett gräl.
+        - jag har inte ork eller tid för ett gräl.
       not: varken tid eller > inte varken tid eller @single-negative(varken) / varken tid och / varken tid varken @fixed-pair(varken,eller)
     one-or-none.3:
-      say: S du=you | V kan=can | Vb lämna_in=submit | O din=your ansökan=application | M [ antingen=either@either-or-with(antingen) ] på_nätet=online | Mb eller=or personligen=in-person .
+      say: S du=you | V kan=can | Vb lämna_in=submit | O din=your ansökan=application | M antingen=either@either-or-with(antingen) på_nätet=online | Mb eller=or personligen=in-person .
       also:
         - O V S Vb M Mb
         - du kan lämna in din ansökan antingen personligen eller på nätet.
         - du kan antingen lämna in din ansökan på nätet eller personligen.
         - du kan antingen lämna in din ansökan personligen eller på nätet.
+        - antingen kan du lämna in din ansökan på nätet eller personligen.
+        - antingen kan du lämna in din ansökan personligen eller på nätet.
+        - du kan lämna in din ansökan på nätet eller personligen.
+        - du kan lämna in din ansökan personligen eller på nätet.
+        - din ansökan kan du lämna in på nätet eller personligen.
+        - din ansökan kan du antingen lämna in på nätet eller personligen.
+        - din ansökan kan du lämna in antingen personligen eller på nätet.
     one-or-none.4:
       say: S varken=neither@neither-nor-with(varken) säljaren=seller+DEFINITE eller=nor tillverkaren=manufacturer+DEFINITE | V svarade=answer+PAST | O på=on mitt=my klagomål=complaint .
       also:
@@ -511,7 +550,7 @@ adding-detail:
       clauses: 2=in-S
       also: S , S2 (V2-C2 T2) , V (T C) / T V S , S2 (V2-C2 T2) , C
     extra-information.3:
-      say: S fru_Novak=ms-novak , | S2 som=RELATIVE@extra-information | T2 sällan=seldom | V2 berömmer=praise | O2 någon=anyone , | V kallade=call-name+PAST | O min=my skiss=sketch | C [ för=for>as ] ett=INDEFINITE mästerverk=masterpiece .
+      say: S fru_Novak=ms-novak , | S2 som=RELATIVE@extra-information | T2 sällan=seldom | V2 berömmer=praise | O2 någon=anyone , | V kallade=call-name+PAST | O min=my skiss=sketch | C [ för=for>as ] [ ett=INDEFINITE ] mästerverk=masterpiece .
       clauses: 2=in-S
       not: som sällan berömmer > som berömmer sällan @frequency-before-verb / vem sällan berömmer @word-for-this-sense(som,vem) / som hon sällan berömmer @word-not-needed(hon)
     extra-information.4:
@@ -559,15 +598,15 @@ decisions:
   sentences:
     action-left-out.1:
       say: L2 i_stället_för=instead-of@instead-with(i_stället_för_att) att=INFINITIVE | V2 köpa=buy+INFINITIVE | O2 [ en=INDEFINITE ] ny=new dator=laptop | V lagade=repair+PAST | S jag=i | O den=DEFINITE gamla=old .
-      also: S V O L2 V2 O2
+      also: S V O L2 V2 O2 / S V , L2 V2 O2 , O
       not: att köpa > köpa @word-needed(att) / att köpte / att köpande @verb-form-after(att,INFINITIVE)
     action-left-out.2:
       say: S han=he | V skrev=sign+PAST | Vb under=sign+PART | O hyreskontraktet=lease+DEFINITE | L2 utan=without@without-doing-with(utan_att) att=INFINITIVE | V2 rådfråga=consult+INFINITIVE | O2 [ en=INDEFINITE ] advokat=lawyer .
-      also: L2 V2 O2 V S Vb O / O V S Vb L2 V2 O2
+      also: L2 V2 O2 V S Vb O / O V S Vb L2 V2 O2 / S V , L2 V2 O2 , Vb O
       not: att rådfråga > rådfråga @word-needed(att) / att rådfrågar / att rådfrågande @verb-form-after(att,INFINITIVE)
     action-left-out.3:
       say: S vi=we | V borde=should | Vb samarbeta=cooperate | L2 i_stället_för=instead-of@instead-with(i_stället_för_att) att=INFINITIVE | V2 skylla_på=blame+INFINITIVE | O2 varandra=each-other .
-      also: L2 V2 O2 V S Vb
+      also: L2 V2 O2 V S Vb / S V , L2 V2 O2 , Vb
     action-left-out.4:
       say: V kan=can | S du=you | Vb förstå=understand | O den_här=this filmen=movie+DEFINITE | L2 utan=without@without-doing-with(utan_att) att=INFINITIVE | V2 läsa=read+INFINITIVE | O2 undertexterna=subtitle+PLURAL+DEFINITE ?
       also: V S L2 V2 O2 Vb O
@@ -584,9 +623,10 @@ decisions:
       clauses: 2=main
       also:
         - V S X V2 O2 L2 Vb O / V S Vb O L2 X V2 O2
-        - V S Vb O L2 V2 O2 ~X
+        - V S Vb O L2 V2 O2 / V S V2 O2 L2 Vb O ~X
     preferring-an-action.3:
       say: S många=many anställda=employee+PLURAL | V föredrar=prefer@preference-with(föredra) | Vb att=INFINITIVE jobba=work | P hemma=at+home:hemma | L2 framför=in-front>than att=INFINITIVE | V2 pendla=commute+INFINITIVE | T2 varje=every dag=day .
+      also: S V Vb P L2 T2 V2 / L2 V2 T2 V S Vb P
       not: framför att pendla > till att pendla @verb-takes-preposition(föredra,framför) / framför pendla @word-needed(att) / framför att pendlar @verb-form-after(att,INFINITIVE)
     preferring-an-action.4:
       say: S vi=we | V förlorar=lose | X hellre=prefer:hellre@preference-with(hellre) | O pengar=money | L2 än=than | V2 lurar=deceive | O2 våra=our kunder=client+PLURAL .
@@ -652,7 +692,8 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: S fru_Novak=ms-novak | V insisterar=insist på=on@verb-takes-preposition(insistera,på) | L2 att=that-clause | S2 alla=all>every anställda=employee+PLURAL | V2 ska=should:ska vara=be | C2 punktliga=punctual .
       clauses: 2=O
-      not: ska vara > vara @word-needed(ska) / ska att vara / ska varit @plain-verb-with(ska)
+      also: fru Novak insisterar på att alla anställda är punktliga.
+      not: ska vara > vara @word-needed(ska) / ska att vara / ska är @plain-verb-with(ska)
     recommending-and-insisting.3:
       say: S jag=i | V föreslår=suggest | L2 [ att=that-clause@that-clause-with(att) ] | S2 vi=we | V2 skjuter_upp=postpone | O2 reklamkampanjen=advertising+campaign+DEFINITE | T2 till=to>until våren=spring+DEFINITE .
       clauses: 2=O
@@ -666,7 +707,7 @@ in-a-meeting:
     story.1:
       say: S den=DEFINITE nya=new kunden=client+DEFINITE , en=INDEFINITE förmögen=wealthy bankir=banker , | V sägs=say+PASSIVE | Vb hata=hate | O att=INFINITIVE vänta=wait .
     story.2:
-      say: S jag=i | V insisterar=insist på=on | L2 att=that-clause | S2 du=you | V2 är=be | P2 här=here | T2 prick=precisely klockan=oclock nio=nine | T2b i_morgon=tomorrow .
+      say: S jag=i | V insisterar=insist på=on | L2 att=that-clause | S2 du=you | V2 är=be | P2 här=here | T2 prick=precisely:prick klockan=oclock nio=nine | T2b i_morgon=tomorrow .
       clauses: 2=O
     story.3:
       say: S Mia=mia | V kommer=come>arrive | T tjugo=twenty minuter=minute+PLURAL för=too sent=late-adv | L2 och=and | V2 går=go>enter | M2 nervöst=nervously | P2 in_i=into ett=INDEFINITE tomt=empty konferensrum=conference-room .
@@ -696,7 +737,7 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S Omar=omar | V är=be | C optimist=optimist , | L2 medan=whereas@whereas-with(medan) | S2 hans=his fru=wife | V2 är=be | C2 pessimist=pessimist .
-      also: L2 S V C V2 S2 C2 / L2 S2 V2 C2 V S C
+      also: L2 S V C V2 S2 C2 / L2 S2 V2 C2 V S C / S2 V2 C2 , L2 S V C
       not: medan hans fru är > medan är hans fru @subject-before-verb / medan sin fru är @word-for-this-sense(hans,sin) / mellan hans fru är @word-for-this-sense(medan,mellan)
     contrasting-facts.2:
       say: S jag=i | V gillar=like | O samtida=contemporary arkitektur=architecture , | L2 medan=whereas@whereas-with(medan) | S2 min=my storebror=older-brother | V2 föredrar=prefer | O2 medeltida=medieval slott=castle+PLURAL .
@@ -708,6 +749,9 @@ two-sides:
         - befolkningen växer i städerna, medan befolkningen krymper på landsbygden.
         - befolkningen växer i städerna, medan befolkningen på landsbygden krymper.
         - i städerna växer befolkningen, medan befolkningen på landsbygden krymper.
+        - befolkningen i städerna växer, medan befolkningen krymper på landsbygden.
+        - i städerna växer befolkningen, medan befolkningen krymper på landsbygden.
+        - medan befolkningen växer i städerna krymper befolkningen på landsbygden.
     contrasting-facts.4:
       say: S du=you | V har=have | O [ en=INDEFINITE ] fast=fixed lön=salary , | L2 medan=whereas@whereas-with(medan) | S2 min=my inkomst=income | V2 ändras=change-intransitive | T2 varje=every månad=month .
       also: L2 S V O V2 S2 T2 / L2 S2 V2 T2 V S O / S2 V2 T2 , L2 S V O
@@ -722,18 +766,23 @@ two-sides:
       not: fullföljde hon > hon fullföljde @verb-second / men fullföljde hon @word-not-needed(men) / fullföljt hon @form-needed(PAST)
     despite-obstacles.2:
       say: S jag=i | V ska=FUTURE | Vb fortsätta=continue | Vc [ att=INFINITIVE ] skriva=write | L2 även_om=even-if@even-if-with(även_om) | S2 ingen=nobody | V2 ger_ut=publish:ge_ut | O2 min=my roman=novel .
-      also: L2 S2 V2 O2 V S Vb Vc
+      also:
+        - L2 S2 V2 O2 V S Vb Vc
+        - även om ingen ger ut min roman ska jag ändå fortsätta att skriva.
+        - även om ingen ger ut min roman ska jag fortsätta att skriva ändå.
+        - jag ska ändå fortsätta att skriva, även om ingen ger ut min roman.
+        - jag ska fortsätta att skriva ändå, även om ingen ger ut min roman.
       not: även_om ingen ger_ut > även_om ger_ut ingen @subject-before-verb / även_om ingen inte ger_ut @single-negative(ingen) / ändå ingen ger_ut @word-for-this-sense(även_om,ändå)
     despite-obstacles.3:
       say: M trots=despite@despite-with(trots) sin=his:sin blygsamma=modest-small pension=pension | V hjälper=help | S han=he | T alltid=always | O sina=his:sin grannar=neighbor+PLURAL | Mb generöst=generously .
-      also: M V S T (O Mb) / S V T (O Mb) M
+      also: M V S T (O Mb) / S V T (O Mb) M / S V M T (O Mb)
       not: trots > trots att @word-not-needed(att) / trots av @word-not-needed(av) / fastän @word-for-this-sense(trots,fastän)
     despite-obstacles.4:
       say: S ni=you-plural | V måste=must | Vb följa=follow>obey | O reglerna=rule+PLURAL+DEFINITE | L2 även_om=even-if@even-if-with(även_om) | S2 de=they | V2 verkar=seem | C2 absurda=absurd .
       also: L2 S2 V2 C2 V S Vb O / O V S Vb L2 S2 V2 C2
     despite-obstacles.5:
       say: M trots=despite@despite-with(trots) flera=several bakslag=setback+PLURAL | V är=be | S vi=we | T fortfarande=still | C optimistiska=optimistic | Mb om=about resultatet=outcome+DEFINITE .
-      also: S V T C Mb M / S V M T C Mb / T V S C Mb M
+      also: S V T C Mb M / S V (M T) C Mb / M V S C Mb T / T V S C Mb M
     story.1:
       say: S Nina=nina | V vill=want | Vb titta_på=watch | O stjärnorna=star+PLURAL+DEFINITE , | L2 medan=whereas | S2 Leo=leo | V2 vill=want | V2b stanna=stay | P2 vid=at>next-to den=DEFINITE öppna_spisen=fireplace+DEFINITE .
     story.2:

@@ -31,26 +31,29 @@ emphasis:
     singling-out.3:
       say: S det=PLACEHOLDER@single-out-with(det_var) | V var=be+PAST | C du=you | S2 som=RELATIVE | V2 lugnade=reassure+PAST | O2 mig=i+OBJECT | L3 när=when-link | S3 jag=i | V3 ville=want+PAST stänga=close | O3 ateljén=studio+DEFINITE .
       clauses: 2=in-C 3=under-2
-      also: L3 S3 V3 O3 V S C S2 V2 O2
+      also: L3 S3 V3 O3 V S C S2 V2 O2 / C V S S2 V2 O2 L3 S3 V3 O3 / S V C S2 , L3 S3 V3 O3 , V2 O2
       not: du som > dig som @subject-case(NOMINATIVE) / du vem @word-for-this-sense(som,vem) / du @word-needed(som)
     singling-out.4:
       say: S det=PLACEHOLDER@single-out-with(det_var) | V var=be+PAST | P i=in Tokyo=tokyo | L2 [ som=RELATIVE ] | S2 vi=we | T2 för_första_gången=first-time | V2 samarbetade=collaborate+PAST | O2 kring=around:kring>on ett=INDEFINITE stort=large projekt=project .
       clauses: 2=in-P
-      also: S V P L2 S2 V2 (O2 T2)
+      also: (S V P / P V S) L2 S2 (T2 V2 O2 / V2 (O2 T2))
     singling-out.5:
       say: S det=PLACEHOLDER@single-out-with(det_är) | V är=be | C hans=his sarkasm=sarcasm , | Cb inte=not hans=his kritik=criticism , | S2 som=RELATIVE | V2 sårar=offend | O2 hans=his kolleger=colleague+PLURAL .
       clauses: 2=in-C
-      also: S V C S2 V2 O2 , Cb / C , Cb , V S S2 V2 O2
+      also:
+        - S V C S2 V2 O2 , Cb / C , Cb , V S S2 V2 O2
+        - S S2 V2 O2 V C , Cb
+        - vad som sårar hans kolleger är hans sarkasm, inte hans kritik.
       not: som sårar > att sårar @word-for-this-sense(som,att) / vad sårar @word-for-this-sense(som,vad) / sårar @word-needed(som)
     leading-up.1:
       say: S det=it>what@lead-up-with(det_som) | O2 [ som=RELATIVE ] | S2 jag=i | V2 behöver=need | V är=be | C ett=INDEFINITE rymligt=spacious rum=room med=with bra=good ventilation=ventilation .
       clauses: 2=in-S
-      also: C V S O2 S2 V2
+      also: (C V S / S V C) O2 S2 V2
       not: jag behöver är > behöver jag är @subject-before-verb / jag behöver @word-needed(är) / jag behöver vara @form-needed(PRESENT)
     leading-up.2:
       say: S det=it>what@lead-up-with(det) | S2 vi=we | V2 beundrar=admire | M2 mest=most | P2 hos=at:hos>about Nina=nina | V är=be | C hennes=her motståndskraft=resilience i=in svåra=difficult tider=times-period .
       clauses: 2=in-S
-      also: S S2 (V2 (M2 P2) / M2 V2 P2) V C / C V S S2 (V2 (M2 P2) / M2 V2 P2)
+      also: S S2 (V2 (M2 P2) / M2 V2 P2) V C / (C V S / S V C) S2 (V2 (M2 P2) / M2 V2 P2)
     leading-up.3:
       say: S det=it>what@lead-up-with(det_som) | S2 som=RELATIVE>what | V2 oroar=worry-someone | O2 forskarna=researcher+PLURAL+DEFINITE | V är=be | C förlusten=loss+DEFINITE av=of biologisk_mångfald=biodiversity i=in våra=our floder=river+PLURAL .
       clauses: 2=in-S
@@ -64,7 +67,9 @@ emphasis:
     leading-up.5:
       say: S det=it>what@lead-up-with(det) | S2 du=you | V2 bör=should:bör göra=do | T2 först=first-adv | V är=be | L3 att=INFINITIVE | V3 koppla_ur=unplug+INFINITIVE | O3 alla=all>every apparater=appliance+PLURAL i=in köket=kitchen+DEFINITE .
       clauses: 2=in-S 3=C
-      also: S S2 T2 V2 V L3 V3 O3 / L3 V3 O3 V S S2 (V2 T2)
+      also:
+        - S S2 T2 V2 V L3 V3 O3 / L3 V3 O3 V S S2 (V2 T2)
+        - S S2 V2 V (L3 T2) V3 O3
     story.1:
       say: T varje=every morgon=morning | V upptäckte=discover+PAST | S herr_Silva=mr-silva | L2 att=that-clause | S2 ännu_en=other:ännu_en planta=seedling | V2 hade=PAST_PERFECT försvunnit=disappear+SUPINE | P2 från=from hans=his trädgård=garden .
       clauses: 2=O
@@ -106,34 +111,43 @@ whatever-happens:
       not: hur trött Sara än är > hur Sara än är trött @opener-first(hur) / hur trött är Sara än @subject-before-verb / hur trött Sara är än @word-before-word(än,är)
     no-matter-how.2:
       say: M2@opener-first(hur) hur=how mycket=much | S2 du=you | X2 än=no-matter:än@no-matter-with(än) | V2 smickrar=flatter | O2 mig=i+OBJECT | V tänker=plan-verb:tänka>FUTURE | S jag=i | X inte=not | Vb låna=lend:låna | R dig=you+OBJECT | O min=my bil=car .
-      also: S V X Vb R O , M2 S2 X2 V2 O2
+      also:
+        - S V X Vb R O , M2 S2 X2 V2 O2
+        - M2 X2 S2 V2 O2 V S X Vb R O
       not: än smickrar > smickrar än @word-before-word(än,smickrar) / även smickrar / ännu smickrar @fixed-pair(hur,än)
     no-matter-how.3:
       say: T2@opener-first(hur) hur=how ofta=often | S2 vi=we | X2 än=no-matter:än@no-matter-with(än) | V2 städar=clean-verb | O2 balkongen=balcony+DEFINITE | V kommer=return | S duvorna=pigeon+PLURAL+DEFINITE | T alltid=always | Vb tillbaka=return+PART .
       also: S V T Vb , T2 S2 X2 V2 O2 / T2 S2 X2 V2 O2 V T S Vb
-      not: kommer duvorna alltid > duvorna kommer alltid / duvorna alltid kommer / alltid kommer duvorna @verb-first-after-clause
+      not: kommer duvorna alltid > duvorna kommer alltid / duvorna alltid kommer @verb-first-after-clause / komma duvorna alltid @form-needed(PRESENT)
     no-matter-how.4:
       say: S en=INDEFINITE journalist=journalist | V måste=must | Vb kontrollera=check | O varje=every rykte=rumor , | L2 oavsett=no-matter@no-matter-with(oavsett) | C2@opener-first(hur) hur=how trovärdigt=plausible | S2 det=it | V2 låter=sound-verb .
-      also: L2 C2 S2 V2 V S Vb O
+      also:
+        - L2 C2 S2 V2 V S Vb O
+        - O V S Vb , L2 C2 S2 V2 / O , L2 C2 S2 V2 , V S Vb
     no-matter-how.5:
       say: C2@opener-first(hur) hur=how avskräckande=daunting | S2 uppgiften=task+DEFINITE | X2 än=no-matter:än@no-matter-with(än) | V2 kan=may verka=seem | V kommer=FUTURE | S de_här=this+PLURAL kvinnorna=woman+PLURAL+DEFINITE | Vb [ att=INFINITIVE ] slutföra=finish | O den=it:den .
       also: S V Vb S2 , C2 O X2 V2 / C2 X2 S2 V2 V S Vb O / S V Vb O , C2 S2 X2 V2
     covering-every-case.1:
       say: S2 vad=what>whatever som=LINKER | X2 än=no-matter:än>whatever@no-matter-with(vad_som_än) | V2 händer=happen | P2 på=on>at jobbet=work-noun:ett_jobb+DEFINITE | V kan=can | S du=you | T alltid=always | Vb anförtro=confide dig=REFLEXIVE | R åt=to:åt>in mig=i+OBJECT .
-      also: S V T Vb R , S2 X2 V2 P2
+      also:
+        - S V T Vb R , S2 X2 V2 P2
+        - S V T , S2 X2 V2 P2 , Vb R / S V , S2 X2 V2 P2 , T Vb R
       not: som än händer > som händer än @word-before-word(än,händer) / som händer @word-needed(än) / som även händer @fixed-pair(vad,än)
     covering-every-case.2:
       say: S den=that:den>whoever | S2 som=RELATIVE>whoever@relative-with(den_som) | V2 konstruerade=design-verb+PAST | O2 den_här=this sinnrika=ingenious mekanismen=mechanism+DEFINITE | V visste=know+PAST | O mycket=much | Ob om=about klockor=clock+PLURAL .
       clauses: 2=in-S
     covering-every-case.3:
       say: S vi=we | V måste=must | Vb betala=pay | O fakturan=invoice+DEFINITE | L2 vare_sig=whether:vare_sig@whether-or-not-with(vare_sig) | S2 vi=we | V2 gillar=like | O2 resultatet=result+DEFINITE | X2@fixed-pair(vare_sig,eller_inte) eller=or inte=not .
-      also: L2 S2 V2 O2 X2 V S Vb O
+      also:
+        - L2 S2 V2 O2 X2 V S Vb O
+        - O V S Vb L2 S2 V2 O2 X2 / S V , L2 S2 V2 O2 X2 , Vb O
       not: eller inte > och inte @fixed-pair(vare_sig,eller) / eller nej @word-for-this-sense(inte,nej) / inte @word-needed(eller)
     covering-every-case.4:
       say: P2@opener-first(vart) vart=where-to>wherever | S2 Mia=mia | X2 än=no-matter:än>wherever@no-matter-with(än) | V2 går=go | V tar=take | S hon=she | Vb med=with [ sig=REFLEXIVE ] | O ett=INDEFINITE skissblock=sketchbook och=and några=a-few pennor=pencil+PLURAL .
       also:
         - P2 (S2 X2) V2 V S (Vb O) / S2 V (Vb O) P2 S X2 V2 / P2 S X2 V2 V S2 (Vb O)
         - vart Mia än går tar hon med sig några pennor och ett skissblock.
+        - Mia tar med sig några pennor och ett skissblock vart hon än går.
     covering-every-case.5:
       say: O2@opener-first(vilken) vilken=which>whichever resrutt=itinerary | S2 du=you | X2 än=no-matter:än>whichever@no-matter-with(än) | V2 väljer=choose | V tillbringar=spend-time | S du=you | O två=two nätter=night+PLURAL | P på=on halvön=peninsula+DEFINITE .
       also: S V O P , O2 S2 X2 V2
@@ -176,7 +190,7 @@ hindsight:
       not: hade laddat > har laddat @unreal-past-with(hade) / hade ladda / hade laddade @verb-form-after(hade,SUPINE)
     another-present.2:
       say: L2 om=if | S2 du=you | V2 hade=PAST_PERFECT | V2b haft=have+SUPINE>wear | O2 bättre=good+COMPARATIVE skor=shoe+PLURAL | V skulle=CONDITIONAL@mixed-condition | S du=you | X inte=not | Vb ha=have | O skavsår=blister+PLURAL | T nu=now .
-      also: (L2 S2 V2 / L2 S2 / V2 S2) V2b O2 V S X Vb O T / (S V X Vb O T / T V S X Vb O) L2 (S2 V2 / S2) V2b O2 ~L2 ~V2
+      also: (L2 S2 V2 / L2 S2 / V2 S2) V2b O2 V S (X Vb O T / (X T) Vb O) / (S V X Vb O T / T V S X Vb O) L2 (S2 V2 / S2) V2b O2 ~L2 ~V2
       not: skulle du inte > du skulle inte / du inte skulle @verb-first-after-clause / ska du inte @unreal-result-with(skulle)
     another-present.3:
       say: S han=he | V skulle=CONDITIONAL@mixed-condition | Vb vara=be | C snickare=carpenter | T i_dag=today | L2 om=if | S2 han=he | V2 hade=PAST_PERFECT | V2b fullföljt=finish:fullfölja+SUPINE | O2 sin=his:sin lärlingstid=apprenticeship .
@@ -199,13 +213,16 @@ hindsight:
       not: kan inte ha > inte kan ha / kan ha inte @negation-after-verb / kan inte har @plain-verb-with(kan)
     deducing-the-past.3:
       say: S jag=i | V kan=may@past-deduction-with(kan_ha) | Vb ha=PERFECT slarvat_bort=misplace+SUPINE | O kvittot=receipt+DEFINITE | L2 medan=while | S2 jag=i | V2 städade=tidy-verb+PAST | O2 kontoret=office+DEFINITE .
-      also: L2 S2 V2 O2 V S Vb O / O V S Vb L2 S2 V2 O2
+      also: L2 S2 V2 O2 V S Vb O / O V S Vb L2 S2 V2 O2 / S V , L2 S2 V2 O2 , Vb O
     deducing-the-past.4:
       say: S elementen=radiator+PLURAL+DEFINITE | V är=be | C kalla=cold , | L2 så=so | S2 värmen=heating+DEFINITE | V2 måste=must-deduction@past-deduction-with(måste_ha) [ ha=PERFECT ] stängts_av=stop:stängas_av+SUPINE | T2 under=during natten=night+DEFINITE .
       clauses: 2=main
+      also:
+        - elementen är kalla, så under natten måste värmen ha stängts av.
+        - elementen är kalla, så värmen måste under natten ha stängts av.
     deducing-the-past.5:
       say: S bergsklättrarna=mountaineer+PLURAL+DEFINITE | V kan=may@past-deduction-with(kan_ha) | Vb ha=PERFECT vänt_om=turn-back+SUPINE | M på_grund_av=because-of den=DEFINITE svåra=difficult terrängen=terrain+DEFINITE .
-      also: M V S Vb
+      also: M V S Vb / S V M Vb
       not: ha > har / hade / att ha @plain-verb-with(kan)
     story.1:
       say: S Mia=mia | V hittade=find+PAST | O en=INDEFINITE bukett=bouquet violer=violet+PLURAL | P vid=at dörren=door+DEFINITE till=to>of sin=her:sin ateljé=studio , | L2 men=but | X2 det=PLACEHOLDER | V2 fanns=exist+PAST | S2@existing-thing-after-verb ingen=none lapp=note .
@@ -248,31 +265,39 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 efter=after@after-with(efter_att_ha) att=INFINITIVE | V2 ha=PERFECT+INFINITIVE granskat=scrutinize+SUPINE | O2 varje=every sida=page i=in>of kontraktet=contract+DEFINITE | V skrev=sign+PAST | S fru_Novak=ms-novak | T till_slut=finally | Vb under=sign+PART | O [ det=it ] .
-      also: L2 V2 O2 V (S Vb O T / T S Vb O) / (S V T / T V S) Vb O L2 V2 O2
+      also:
+        - L2 V2 O2 V (S Vb O T / T S Vb O) / (S V T / T V S) Vb O L2 V2 O2
+        - S V Vb O T L2 V2 O2 / S V , L2 V2 O2 , T Vb O
+        - efter att ha granskat varje sida skrev fru Novak till slut under kontraktet.
+        - fru Novak skrev till slut under kontraktet efter att ha granskat varje sida.
+        - till slut skrev fru Novak under kontraktet efter att ha granskat varje sida.
       not: att ha granskat > ha granskat @word-needed(att) / att har granskat @verb-form-after(att,INFINITIVE) / att ha granska @verb-form-after(ha,SUPINE)
     act-after-act.2:
       say: L2 efter=after@after-with(efter_att_ha) att=INFINITIVE | V2 ha=PERFECT+INFINITIVE vuxit_upp=grow-up+SUPINE | P2 i=in Kanada=canada | V är=be | S jag=i | C van=accustomed | M vid=at>to långa=long , kalla=cold vintrar=winter+PLURAL .
       also:
-        - S V C M L2 V2 P2
+        - S V C M L2 V2 P2 / S V , L2 V2 P2 , C M
         - efter att ha vuxit upp i Kanada är jag van vid kalla, långa vintrar.
+        - jag är van vid kalla, långa vintrar efter att ha vuxit upp i Kanada.
     act-after-act.3:
       say: L2 efter=after@after-with(efter_att_ha) att=INFINITIVE | V2 ha=PERFECT+INFINITIVE renoverat=renovate+SUPINE | O2 köket=kitchen+DEFINITE | V hade=have+PAST | S vi=we | O inga=none pengar=money | Vb kvar=remain:kvar | M till=to>for nya=new möbler=furniture .
-      also: S V O Vb M L2 V2 O2
+      also: S V O (Vb M) L2 V2 O2 / L2 V2 O2 V S O M Vb / S V , L2 V2 O2 , O Vb M
       not: hade vi > vi hade @verb-first-after-clause / haft vi @form-needed(PAST) / hade @word-needed(vi)
     act-after-act.4:
       say: L2 efter=after@after-with(efter_att_ha) att=INFINITIVE | V2 ha=PERFECT+INFINITIVE samlat_in=collect:samla_in+SUPINE | O2 tillräckligt=enough med=with prover=specimen+PLURAL | V återvände=return:återvända+PAST | S forskarna=researcher+PLURAL+DEFINITE | P till=to laboratoriet=laboratory+DEFINITE .
-      also: S V P L2 V2 O2
+      also: S V P L2 V2 O2 / S V , L2 V2 O2 , P
     act-after-act.5:
       say: L2 efter=after@after-with(efter_att_ha) att=INFINITIVE | V2 ha=PERFECT+INFINITIVE blivit=PASSIVE+SUPINE lurad=cheat-swindle+PARTICIPLE | T2@duration-after-verb en_gång=once | V är=be | S Tom=tom | T nu=now | C misstänksam=wary | M mot=toward>of ovanligt=unusually billiga=cheap erbjudanden=offer-noun+PLURAL .
-      also: (S V T / T V S) C M L2 (V2 T2) / L2 (T2 V2) V S (T C-M)
+      also:
+        - (S V T / T V S) C M L2 (V2 T2) / L2 (T2 V2) V S (T C-M)
+        - S V T , L2 V2 T2 , C M / S V , L2 V2 T2 , T C M
       not: ha blivit lurad > ha bli lurad @verb-form-after(ha,SUPINE) / ha blivit lura @form-needed(PARTICIPLE) / har blivit lurad @verb-form-after(att,INFINITIVE)
     accompanying-circumstance.1:
       say: S Leo=leo | V sprang=run+PAST | P längs=along perrongen=platform+DEFINITE | M med=with@accompanying-with(med) biljetten=ticket+DEFINITE [ i_ett_fast_grepp=clutch:i_ett_fast_grepp ] i=in ena=one handen=hand+DEFINITE .
-      also: M V S P
+      also: M V S P / S V M P
       not: med biljetten > biljetten @word-needed(med) / biljetten med @word-before-noun(med) / medan biljetten @word-for-this-sense(med,medan)
     accompanying-circumstance.2:
-      say: S vi=we | V väntade=wait+PAST | O på=on>for sista=last bussen=bus+DEFINITE | M med=with@accompanying-with(med) fingrarna=finger+PLURAL+DEFINITE stela=numb+PLURAL av=of>because-of köld=cold-noun .
-      also: M V S O
+      say: S vi=we | V väntade=wait+PAST | O på=on>for sista=last bussen=bus+DEFINITE | M med=with@accompanying-with(med) fingrarna=finger+PLURAL+DEFINITE stela=numb:stel+PLURAL av=of>because-of köld=cold-noun .
+      also: M V S O / S V M O
       not: fingrarna stela > fingrarna stel / fingrarna stelt @adjective-agrees / fingrarna var stela @word-not-needed(var)
     accompanying-circumstance.3:
       say: S de=DEFINITE två=two äldre=elderly vännerna=friend+PLURAL+DEFINITE | V satt=sit+PAST | P i=in trädgården=garden+DEFINITE | Vb och=and@progressive-with(satt_och) mindes=reminisce:minnas+PAST | O sin=their:sin ungdom=youth .
@@ -338,11 +363,12 @@ reports:
       say: S indragningen=suspension:en_indragning+DEFINITE@action-as-noun-with(-ning) av=of färjeförbindelsen=ferry+service-transport+DEFINITE | V har=PERFECT gjort=make+SUPINE>leave-in-state | O flera=several>a-few byar=village+PLURAL | C helt=completely isolerade=isolated .
     formal-links.1:
       say: M med_hänsyn_till=in-view-of@formal-link-with(med_hänsyn_till) de=DEFINITE strukturella=structural skadorna=damage+PLURAL+DEFINITE | V förblir=remain | S biblioteket=library+DEFINITE | C stängt=closed | T tills_vidare=indefinitely .
-      also: M V S T C / S V (C T) M / T V S C M / S V M C T
+      also: M V S T C / S V (C T) M / T V S C M / S V M (C T)
       not: förblir biblioteket stängt > biblioteket förblir stängt @verb-second / förblir biblioteket stängd / förblir biblioteket stängda @adjective-agrees
     formal-links.2:
       say: S jag=i | V skriver=write | M angående=with-regard-to@formal-link-with(angående) fakturan=invoice+DEFINITE | O2 [ som=RELATIVE ] | S2 du=you | V2 skickade=send+PAST | T2 förra=last-previous veckan=week+DEFINITE .
       clauses: 2=in-M
+      also: S V M O2 S2 T2 V2
       not: angående > angående till @word-not-needed(till) / med angående @word-not-needed(med) / angående av @word-not-needed(av)
     formal-links.3:
       say: M till_följd_av=owing-to@formal-link-with(till_följd_av) [ ett=INDEFINITE ] tekniskt=technical fel=malfunction | V har=PERFECT | S vi=we | Vb varit_tvungna=must:vara_tvungen+SUPINE att=INFINITIVE skjuta_upp=postpone | O ditt=your besök=visit-noun>appointment .
@@ -354,7 +380,7 @@ reports:
     formal-links.5:
       say: M i_fråga_om=in-terms-of@formal-link-with(i_fråga_om) kostnad=cost-noun | V är=be | S skillnaden=difference+DEFINITE mellan=between de=DEFINITE två=two alternativen=option+PLURAL+DEFINITE | C försumbar=negligible .
       also:
-        - S V (C M)
+        - S V (C M) / S M V C
         - skillnaden i fråga om kostnad mellan de två alternativen är försumbar.
         - i fråga om kostnad är skillnaden försumbar mellan de två alternativen.
     story.1:
@@ -392,7 +418,7 @@ careful-claims:
       notes: partial-denial-with(inte_nödvändigtvis) word-before-word(inte,alltid)
   sentences:
     tendencies-and-appearances.1:
-      say: S människor=people med=with stillasittande=sedentary jobb=job+PLURAL | V tenderar=tend@tendency-with(tenderar_att) | Vb att=INFINITIVE lida=suffer | O av=of>from ryggsmärtor=back-body+pain+PLURAL och=and trötthet=fatigue .
+      say: S människor=people med=with stillasittande=sedentary jobb=job+PLURAL | V tenderar=tend@tendency-with(tenderar_att) | Vb [ att=INFINITIVE ] lida=suffer | O av=of>from ryggsmärtor=back-body+pain+PLURAL och=and trötthet=fatigue .
       also: människor med stillasittande jobb tenderar att lida av trötthet och ryggsmärtor.
       not: att lida > till lida @word-for-this-sense(att,till) / att lidande / att lidit @verb-form-after(att,INFINITIVE)
     tendencies-and-appearances.2:
@@ -402,7 +428,7 @@ careful-claims:
         - den nya medicinen tycks lindra smärta utan allvarliga biverkningar.
       not: tycks lindra > tycker lindra @word-for-this-sense(tycks,tycker) / tycks lindrar / tycks att lindra @plain-verb-with(tycks)
     tendencies-and-appearances.3:
-      say: S jag=i | V brukar=tend:bruka@tendency-with(brukar) | Vb lita_på=trust | O min=my intuition=intuition | L2 när=when-link | S2 jag=i | V2 måste=must bestämma=decide mig=REFLEXIVE | M2 snabbt=quickly .
+      say: S jag=i | V brukar=tend:bruka@tendency-with(brukar) | Vb lita_på=trust | O min=my intuition=intuition | L2 när=when-link | S2 jag=i | V2 måste=must bestämma=decide [ mig=REFLEXIVE ] | M2 snabbt=quickly .
       also: L2 S2 (V2 M2) V S Vb O / S V Vb O L2 S2 M2 V2
     tendencies-and-appearances.4:
       say: S den_här=this målningen=painting+DEFINITE | V verkar=seem@seeming-with(verkar) | Vb föreställa=portray | O en=INDEFINITE bondfamilj=peasant+family | S2 som=RELATIVE | V2 återvänder=return:återvända | P2 från=from åkrarna=field+PLURAL+DEFINITE .
@@ -412,6 +438,7 @@ careful-claims:
       also:
         - L2 S2 V2 C2 V S C Vb
         - elever är mer benägna att dagdrömma när lektionerna är enformiga och långa.
+        - när lektionerna är enformiga och långa är elever mer benägna att dagdrömma.
       not: benägna att dagdrömma > benägen att dagdrömma @adjective-agrees / benägna att dagdrömmer @verb-form-after(att,INFINITIVE) / benägna till dagdrömma @word-for-this-sense(att,till)
     partial-denial.1:
       say: S dyra=expensive material=material+PLURAL | V är=be | X inte=not | Xb nödvändigtvis=necessarily@partial-denial-with(inte_nödvändigtvis) | C mer=more hållbara=durable | M än=than billiga=cheap .
@@ -419,7 +446,9 @@ careful-claims:
     partial-denial.2:
       say: S det=PLACEHOLDER | V är=be | X inte=not@partial-denial-with(det_är_inte_så_att) | C så=thus | L2 att=that-clause | S2 jag=i | V2 är=be | C2 cynisk=cynical , | S3 jag=i | V3 behöver=need | X3 bara=only>simply | O3 trovärdiga=credible bevis=evidence+PLURAL .
       clauses: 3=main
-      also: S V X C L2 S2 V2 C2 , S3 X3 V3 O3
+      also:
+        - S V X C L2 S2 V2 C2 , S3 X3 V3 O3
+        - jag är inte cynisk, jag behöver bara trovärdiga bevis.
     partial-denial.3:
       say: S inte=not@partial-denial-with(inte_allt) allt=everything | O2 [ som=RELATIVE ] | S2 ett=INDEFINITE företag=company | M2 lagligt=legally | V2 kan=can göra=do | V är=be | C etiskt=ethical .
       clauses: 2=in-S
@@ -430,6 +459,9 @@ careful-claims:
     partial-denial.4:
       say: S vi=we | V är=be | X inte=not | C helt=entirely@partial-denial-with(inte_helt) övertygade=convinced om=about | L2 att=that-clause | S2 fördelarna=advantage+PLURAL+DEFINITE | V2 uppväger=outweigh | O2 nackdelarna=drawback+PLURAL+DEFINITE .
       clauses: 2=O
+      also:
+        - vi är inte helt övertygade att fördelarna uppväger nackdelarna.
+        - att fördelarna uppväger nackdelarna är vi inte helt övertygade om.
       not: inte helt > helt inte @word-before-word(inte,helt) / inte hela / inte hel @adverb-with(-t)
     partial-denial.5:
       say: S de=DEFINITE kunnigaste=knowledgeable+SUPERLATIVE experterna=expert+PLURAL+DEFINITE | V är=be | X inte=not | T alltid=always@partial-denial-with(inte_alltid) | C de=DEFINITE bästa=good+SUPERLATIVE lärarna=teacher+PLURAL+DEFINITE .
@@ -469,7 +501,7 @@ negotiating:
   sentences:
     setting-terms.1:
       say: S vi=we | V skriver=sign | Vb under=sign+PART | O kontraktet=contract+DEFINITE | L2 på_villkor=on-condition-that@provided-with(på_villkor_att) att=that-clause | S2 du=you | V2 lagar=repair | O2 vattenledningarna=plumbing+DEFINITE .
-      also: L2 S2 V2 O2 V S Vb O
+      also: L2 S2 V2 O2 V S Vb O / O V S Vb L2 S2 V2 O2
       not: att du lagar > du lagar @word-needed(att) / att lagar du @subject-before-verb / som du lagar @word-for-this-sense(att,som)
     setting-terms.2:
       say: S jag=i | V byter=swap | O skift=shift | M med=with dig=you+OBJECT , | L2 förutsatt=provided-that@provided-with(förutsatt_att) att=that-clause | S2 du=you | V2 säger_till=tell:säga_till | R2 chefen=manager+DEFINITE | T2 i_förväg=beforehand .
@@ -480,7 +512,9 @@ negotiating:
       also: L2 S2 V2 O2 V S Vb P / L2 S V2 O2 V S2 Vb P
     setting-terms.4:
       say: S hon=she | V testamenterade=bequeath+PAST | O sitt=her:sin hus=house | R till=to staden=town+DEFINITE | L2 på_villkor=on-condition-that@provided-with(på_villkor_att) att=that-clause | S2 det=it | V2 skulle=FUTURE+PAST bli=become | C2 [ ett=INDEFINITE ] bibliotek=library .
-      also: L2 S2 V2 C2 V S O R
+      also:
+        - L2 S2 V2 C2 V S O R / (O V S R / R V S O / S V R O) L2 S2 V2 C2
+        - hon testamenterade sitt hus till staden på villkor att det blir ett bibliotek.
       not: det skulle bli > det bli @word-needed(skulle) / skulle det bli @subject-before-verb / det skulle blir @plain-verb-with(skulle)
     setting-terms.5:
       say: S banken=bank+DEFINITE | V finansierar=finance-verb | O projektet=project+DEFINITE , | L2 förutsatt=provided-that@provided-with(förutsatt_att) att=that-clause | S2 en=INDEFINITE erfaren=experienced ingenjör=engineer | V2 övervakar=oversee | O2 det=it .
@@ -492,20 +526,26 @@ negotiating:
     taking-precautions.2:
       say: S vi=we | V måste=must | Vb bekräfta=confirm | O bokningen=booking+DEFINITE | T i_dag=today , | L2@linker-takes-first-place(annars) annars=otherwise@otherwise-with(annars) | V2 förlorar=forfeit | S2 vi=we | O2 vår=our handpenning=deposit .
       clauses: 2=main
-      also: (T V S Vb O / O V S Vb T / S V T Vb O) , L2 V2 S2 O2
+      also:
+        - (T V S Vb O / O V S Vb T / S V T Vb O) , L2 V2 S2 O2
+        - (S V Vb O T / T V S Vb O) , S2 V2 (L2 O2)
       not: annars förlorar vi > annars vi förlorar / vi annars förlorar @linker-takes-first-place(annars) / annat förlorar vi @word-for-this-sense(annars,annat)
     taking-precautions.3:
       say: S jag=i | V har=PERFECT | Vb tagit_med=bring+SUPINE | O några=a-few prover=sample+PLURAL | L2 ifall=in-case@in-case-with(ifall) | S2 kunderna=client+PLURAL+DEFINITE | V2 vill=want | V2b jämföra=compare | O2 färgerna=color+PLURAL+DEFINITE .
-      also: L2 S2 V2 V2b O2 V S Vb O
+      also: L2 S2 V2 V2b O2 V S Vb O / O V S Vb L2 S2 V2 V2b O2
     taking-precautions.4:
       say: S du=you | V måste=must | Vb pruta=haggle | P på=on>at den_här=this marknaden=market+DEFINITE , | L2@linker-takes-first-place(annars) annars=otherwise@otherwise-with(annars) | V2 betalar=pay | S2 du=you | O2 dubbelt=twice:dubbelt så=so-degree>as mycket=much .
       clauses: 2=main
-      also: P V S Vb , L2 V2 S2 O2
+      also:
+        - P V S Vb , L2 V2 S2 O2
+        - (S V Vb P / P V S Vb) , S2 V2 (L2 O2)
       not: annars betalar du > annars du betalar / du annars betalar @linker-takes-first-place(annars) / annorlunda betalar du @word-for-this-sense(annars,annorlunda)
     taking-precautions.5:
       say: X [ vänligen=please:vänligen ] | V formulera=formulate+IMPERATIVE | O era=your:er krav=requirement+PLURAL | M tydligt=clearly , | L2@linker-takes-first-place(annars) annars=otherwise@otherwise-with(annars) | V2 uppstår=arise>exist | X2 [ det=PLACEHOLDER ] | S2 missförstånd=misunderstanding+PLURAL | T2 [ redan=already ] från=from början=outset .
       clauses: 2=main
-      also: X V (O M) , L2 V2 X2 (S2 T2) / V X O M , L2 V2 X2 S2 T2
+      also:
+        - X V (O M) , L2 V2 X2 (S2 T2) / V X O M , L2 V2 X2 S2 T2
+        - X V O M , S2 V2 L2 T2
     story.1:
       say: S Mia=mia | V ville=want+PAST | Vb hyra=rent-verb | O herr_Silvas=mr-silva+GENITIVE tomma=empty verkstad=workshop | L2 men=but | V2 befarade=fear-verb+PAST | L3 att=that-clause | S3 priset=price+DEFINITE | V3 skulle=FUTURE+PAST vara=be | C3 oöverkomligt=prohibitive .
       clauses: 2=main 3=O2
@@ -564,7 +604,9 @@ drama:
       not: insåg jag > jag insåg @verb-first-after-clause / inser jag / insett jag @tense-matches-time
     not-until-then.2:
       say: L2 inte=not förrän=until:förrän@only-after-with(inte_förrän) | S2 dimman=fog+DEFINITE | V2 lättade=clear-disperse+PAST | V såg=see+PAST | S vi=we | O slottets=castle+DEFINITE+GENITIVE silhuett=silhouette .
-      also: vi såg inte slottets silhuett förrän dimman lättade.
+      also:
+        - vi såg inte slottets silhuett förrän dimman lättade.
+        - slottets silhuett såg vi inte förrän dimman lättade.
       not: förrän dimman lättade såg vi > förrän dimman lättade vi såg @verb-first-after-clause / tills dimman lättade såg vi @fixed-pair(inte,förrän) / förrän lättade dimman såg vi @subject-before-verb
     not-until-then.3:
       say: T först=first-adv>only@only-after-with(först_efter) efter=after en=INDEFINITE lång=long utredning=investigation | V erkände=admit+PAST | S direktören=director+DEFINITE | L2 att=that-clause | S2 han=he | V2 [ hade=PAST_PERFECT ] tagit_emot=take:ta_emot+SUPINE | O2 mutor=bribe+PLURAL .
@@ -613,6 +655,7 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S han=he | V talar=speak>talk | R till=to sina=his:sin kolleger=colleague+PLURAL | L2 som_om=as-if@as-if-with(som_om) | S2 de=they | V2 vore=be+SUBJUNCTIVE@subjunctive-for-unreal | C2 hans=his underordnade=subordinate+PLURAL .
+      also: R V S L2 S2 V2 C2
       not: de vore > vore de @subject-before-verb / de vara @subjunctive-for-unreal / dem vore @subject-case(NOMINATIVE)
     imagined-likeness.2:
       say: S hon=she | V log=smile+PAST | M självbelåtet=smugly , | L2 som_om=as-if@as-if-with(som_om) | S2 hon=she | V2 [ hade=PAST_PERFECT ] vetat=know+SUPINE | O2 svaret=answer-noun+DEFINITE | T2 från=from början=beginning .
@@ -621,13 +664,13 @@ likeness:
     imagined-likeness.3:
       say: M varför=why | V tittar=look | S du=you | O på=on>at mig=i+OBJECT | L2 som_om=as-if@as-if-with(som_om) | S2 jag=i | V2 [ hade=PAST_PERFECT ] sagt=say+SUPINE | O2 något=something okänsligt=insensitive ?
     imagined-likeness.4:
-      say: S den=DEFINITE gamla=old tvättmaskinen=washing-machine+DEFINITE | V dundrar=rumble | L2 som_om=as-if@as-if-with(som_om) | S2 ett=INDEFINITE tåg=train | V2 passerade=pass+PAST@past-form-for-unreal | P2 genom=through köket=kitchen+DEFINITE .
+      say: S den=DEFINITE gamla=old tvättmaskinen=washing-machine+DEFINITE | V dundrar=rumble | L2 som_om=as-if@as-if-with(som_om) | S2 ett=INDEFINITE tåg=train | V2 passerade=pass+PAST@past-form-for-unreal | P2 [ genom=through ] köket=kitchen+DEFINITE .
       not: ett tåg passerade > passerade ett tåg @subject-before-verb / ett tåg passera / ett tåg passerande @past-form-for-unreal
     imagined-likeness.5:
       say: S vi=we | V använder=use | O vatten=water | L2 som_om=as-if@as-if-with(som_om) | S2 vår=our planets=planet+GENITIVE resurser=resource+PLURAL | V2 vore=be+SUBJUNCTIVE | C2 obegränsade=limitless .
     drawing-a-parallel.1:
       say: L2 precis_som=just-as@just-as-with(precis_som) | S2 en=INDEFINITE löpare=runner | V2 behöver=need | O2 uthållighet=stamina | V behöver=need | S en=INDEFINITE författare=writer | O tålamod=patience .
-      also: S V O , L2 S2 V2 O2
+      also: S V O , L2 S2 V2 O2 / S V , L2 S2 V2 O2 , O
       not: behöver en författare > en författare behöver @verb-first-after-clause / behöva en författare @form-needed(PRESENT) / som behöver en författare @word-not-needed(som)
     drawing-a-parallel.2:
       say: L2 precis_som=just-as@just-as-with(precis_som) | S2 en=INDEFINITE låt=song | V2 kan=can | V2b väcka=evoke | O2 minnen=memory-recollection+PLURAL | V kan=can | S en=INDEFINITE välbekant=familiar doft=smell-noun | Vb [ göra=do ] | O det=it>thus@stand-in-word(göra_det) .
@@ -638,7 +681,7 @@ likeness:
       not: så försvagar svek > så svek försvagar @verb-second / som försvagar svek @word-for-this-sense(så,som) / så försvaga svek @form-needed(PRESENT)
     drawing-a-parallel.4:
       say: L2 precis_som=just-as@just-as-with(precis_som) | S2 jag=i | V2 lärde_mig=learn+PAST | O2 av=from:av min=my företrädare=predecessor | V kommer=FUTURE | S du=you | Vb [ att=INFINITIVE ] lära_dig=learn | O av=from:av mig=i+OBJECT .
-      also: S V Vb O , L2 S2 V2 O2
+      also: S V Vb O , L2 S2 V2 O2 / S V , L2 S2 V2 O2 , Vb O
       not: kommer du > du kommer @verb-first-after-clause / komma du @form-needed(PRESENT) / som kommer du @word-not-needed(som)
     drawing-a-parallel.5:
       say: S barn=child+PLURAL | V behöver=need>rely | O sina=their:sin föräldrar=parent+PLURAL | L3 för_att=so-that>for | V3 känna=feel+INFINITIVE | O3 trygghet=reassurance , | L2 precis_som=just-as@just-as-with(precis_som) | S2 växter=plant+PLURAL | V2 behöver=need>rely | O2 ljus=light .
@@ -679,15 +722,18 @@ degrees:
     even-less-likely.1:
       say: S Omar=omar | V kan=can | X knappt=barely | Vb koka=boil | O [ ett=INDEFINITE ] ägg=egg , | L2@linker-first än_mindre=let-alone@let-alone-with(än_mindre) | V2 laga=prepare:laga | O2 en=INDEFINITE avancerad=elaborate:avancerad middag=dinner .
       clauses: 2=main
+      also: X V S Vb O , L2 V2 O2
       not: laga > att laga / lagar / lagat @plain-verb-with(kan)
     even-less-likely.2:
       say: S jag=i | V har=have | X inte=not | O tid=time | L2 [ att=INFINITIVE ] | V2 läsa=read+INFINITIVE | O2 sammanfattningen=synopsis+DEFINITE , | O2b än_mindre=let-alone@let-alone-with(än_mindre) hela=whole manuset=screenplay+DEFINITE .
+      also: O2 V S X O L2 V2 , O2b
       not: än_mindre > än_färre / än_lite / mindre_än @fixed-expression(än_mindre)
     even-less-likely.3:
       say: S vi=we | V har=afford | X inte=not | Vb råd_med=afford+PART | O en=INDEFINITE lägenhet=apartment i_förorten=suburban , | Ob än_mindre=let-alone@let-alone-with(än_mindre) ett=INDEFINITE hus=house vid=at>on vattnet=water+DEFINITE>waterfront .
       also: O V S X Vb , Ob
     even-less-likely.4:
       say: S inte=not ens=even:ens ett=INDEFINITE proffs=professional-noun | V skulle=CONDITIONAL kunna=can arbeta=work:arbeta | M med=with sådan=such precision=precision , | Sb@long-phrase-last än_mindre=let-alone@let-alone-with(än_mindre) en=INDEFINITE amatör=amateur .
+      also: S , Sb , V M
       not: inte ens > ens inte @word-before-word(inte,ens) / inte jämn @word-for-this-sense(ens,jämn) / ens @word-needed(inte)
     even-less-likely.5:
       say: S han=he | V visade=show+PAST | T aldrig=never | O [ någon=any ] ånger=remorse , | L2@linker-takes-first-place(än_mindre) än_mindre=let-alone@let-alone-with(än_mindre) | V2 bad=apologize+PAST | S2 han=he | V2b om_ursäkt=apologize+PART | O2 för=for sitt=his:sin oförlåtliga=inexcusable beteende=behavior .

@@ -21,7 +21,9 @@ understatement:
     double-negative.1:
       say: X det=PLACEHOLDER | V är=be | Xb inte=not | C ovanligt=unusual@double-negative | L2 att=that-clause | S2 priserna=price+PLURAL+DEFINITE | V2 svänger=fluctuate | T2 [ vid=at ] den_här=this tiden=time+DEFINITE på=on>of året=year+DEFINITE .
       clauses: 2=S
-      also: T2 V X Xb C L2 S2 V2 / L2 S2 V2 T2 V Xb C ~X
+      also:
+        - T2 V X Xb C L2 S2 V2 / L2 S2 V2 T2 V Xb C ~X
+        - X V Xb C (L2 S2 T2 / T2 L2 S2) V2 / X V T2 Xb C L2 S2 V2
       not: inte ovanligt > ovanligt inte @word-before-word(inte,ovanligt) / inte ovanlig @adjective-agrees / ingen ovanligt @word-for-this-sense(inte,ingen)
     double-negative.2:
       say: S ditt=your förslag=proposal | V saknar=lack>be+without@double-negative | X inte=not | O förtjänster=merit+PLURAL , | L2 men=but | S2 [ det=it ] | V2 behöver=need | O2 en=INDEFINITE mer=more realistisk=realistic budget=budget .
@@ -33,13 +35,17 @@ understatement:
     double-negative.4:
       say: S jag=i | V kan=can | X inte=not | Vb säga=say | L2 att=that-clause | S2 jag=i | X2 inte=not>none@double-negative | V2 känner=feel | O2 [ någon=any ] nostalgi=nostalgia över=over>for mina=my år=year+PLURAL som=as student=student .
       clauses: 2=O
+      also: S V X Vb L2 X2 S2 V2 O2 / L2 S2 X2 V2 O2 V S X Vb
     double-negative.5:
       say: S vi=we | V är=be | X inte=not | C omedvetna=unaware+PLURAL@double-negative | M om=about>of riskerna=risk+PLURAL+DEFINITE med=with en=INDEFINITE så=so-degree>such strapatsrik=arduous resa=journey .
+      also: riskerna med en så strapatsrik resa är vi inte omedvetna om.
       not: är inte omedvetna > inte är omedvetna @negation-after-verb / är inte omedveten @adjective-agrees / är ingen omedvetna @word-for-this-sense(inte,ingen)
     dry-irony.1:
       say: L2 att=INFINITIVE | V2 tappa_bort=lose:tappa_bort+INFINITIVE | O2 tre=three paraplyer=umbrella+PLURAL | T2 på=on>in en=one vecka=week | V är=be | X knappast=hardly-ironic@understatement-with(knappast) | C [ något=any ] bevis=proof på=on>of [ ett=INDEFINITE ] ofelbart=infallible minne=memory .
       clauses: 2=S
-      also: L2 T2 V2 O2 V X C
+      also:
+        - L2 T2 V2 O2 V X C
+        - att tappa bort tre paraplyer på en vecka är knappast ett bevis på något ofelbart minne.
       not: är knappast > knappast är @verb-first-after-clause / är hårt @word-for-this-sense(knappast,hårt) / är ingen knappast @single-negative(knappast)
     dry-irony.2:
       say: S vårt=our hotell=hotel mellan=between flygplatsen=airport+DEFINITE och=and motorvägen=highway+DEFINITE | V var=be+PAST | C allt_annat_än=anything-but@understatement-with(allt_annat_än) fridfullt=tranquil .
@@ -47,14 +53,20 @@ understatement:
       not: allt_annat_än fridfullt > allt_annat_men fridfullt / allt_annat_som fridfullt @fixed-expression(allt_annat_än) / allt_annat_än fridfull @adjective-agrees
     dry-irony.3:
       say: M att_döma_av=judging-by ditt=your meddelande=message | V är=be | S korthet=brevity | X inte=not precis=exactly@understatement-with(inte_precis) | C din=your största=great-degree+SUPERLATIVE styrka=strong-point .
-      also: S V X C , M / S V , M , X C / M V C X S
+      also:
+        - S V X C , M / S V , M , X C / M V C X S
+        - C V X S , M
+        - att döma av ditt meddelande är korthet inte din största styrka precis.
+        - att döma av ditt meddelande är inte korthet precis din största styrka.
+        - att döma av ditt meddelande är inte korthet din största styrka precis.
+        - korthet är inte din största styrka precis, att döma av ditt meddelande.
     dry-irony.4:
       say: S två=two morötter=carrot+PLURAL och=and en=INDEFINITE kall=cold potatis=potato | V är=be | X knappast=hardly-ironic@understatement-with(knappast) | C någon=any överdådig=opulent middag=dinner .
       also: en kall potatis och två morötter är knappast någon överdådig middag.
       not: är knappast någon > är knappast ingen @single-negative(knappast) / knappast är någon @verb-second / är knappast något @noun-gender(middag,COMMON_GENDER)
     dry-irony.5:
       say: S hennes=her förklaring=explanation , | X@aside-after-phrase full=full av=of teknisk=technical jargong=jargon , | V var=be+PAST | C allt_annat_än=anything-but@understatement-with(allt_annat_än) upplysande=helpful:upplysande | M för=for>to en=INDEFINITE nybörjare=beginner .
-      also: M V S , X , C
+      also: M V S , X , C / S , X , V M C / X V S C M
     story.1:
       say: T efter=after timmar=hour+PLURAL av=of mödosamt=painstaking arbete=work-noun | V serverade=serve+PAST | S Omar=omar | R Sara=sara | O en=INDEFINITE helt=completely svart=black födelsedagstårta=birthday+cake .
     story.2:
@@ -99,12 +111,13 @@ speeches:
       also: L2 S2 V2 O2 S3 V3 , O V S Vb Ob
       not: ska eftervärlden tänka > eftervärlden ska tänka @verb-after-question-word / ska tänka eftervärlden @subject-after-verb-in-question / ska eftervärlden att tänka @plain-verb-with(ska)
     rhetorical-question.3:
-      say: C till=to vilken=which>what@rhetorical-question nytta=use-benefit | V är=be | S [ en=INDEFINITE ] stor=great-degree talang=talent | M utan=without uthålligheten=tenacity+DEFINITE | L2 att=INFINITIVE | V2 slutföra=finish+INFINITIVE | O2 arbetet=work-noun+DEFINITE ?
+      say: C till=to vilken=which>what@rhetorical-question nytta=use-benefit | V är=be | S [ en=INDEFINITE ] stor=great-degree talang=talent | M@manner-after-verb utan=without uthålligheten=tenacity+DEFINITE | L2 att=INFINITIVE | V2 slutföra=finish+INFINITIVE | O2 arbetet=work-noun+DEFINITE ?
       clauses: 2=in-M
       also: M L2 V2 O2 , C V S
     rhetorical-question.4:
       say: M hur=how@rhetorical-question | V skulle=CONDITIONAL | S jag=i | Vb kunna=can | Vc tolerera=condone | O [ ett=INDEFINITE ] så=so-degree>such hjärtlöst=callous beteende=behavior | L2 och=and | X2 ändå=nevertheless | V2@verb-before-object kalla=call-name | O2 mig=self:sig | C2 läkare=doctor ?
       clauses: 2=main
+      also: M V S Vb Vc O L2 V2 O2 C2 X2
     rhetorical-question.5:
       say: V tror=believe | S ni=you-plural | X verkligen=really@rhetorical-question | L2 [ att=that-clause ] | S2 rent=clean vatten=water | X2 bara=only | V2 är=be | C2 en=INDEFINITE handelsvara=commodity som=like-similar alla=all>any andra=other ?
       clauses: 2=O
@@ -120,6 +133,7 @@ speeches:
         - L2 S V C V2 S2 C2 / L2 S2 V2 C2 V S C / S2 V2 C2 , L2 S V C
         - berömmelse är flyktig och högljudd, medan äkta vänskap är varaktig och stillsam.
         - berömmelse är flyktig och högljudd, medan äkta vänskap är stillsam och varaktig.
+        - berömmelse är högljudd och flyktig, medan äkta vänskap är varaktig och stillsam.
     balanced-opposites.3:
       say: S vi=we | V har=PERFECT | X inte=not | Vb kommit=come+SUPINE | L2 för_att=so-that | V2 sörja=lament+INFINITIVE | O2 det_förflutna=past-noun | L3 utan=but-rather@parallel-halves för_att=so-that | V3 förbereda=prepare+INFINITIVE [ oss=REFLEXIVE ] | O3 för=for framtiden=future+DEFINITE .
       clauses: 3=beside-2
@@ -128,7 +142,9 @@ speeches:
     balanced-opposites.4:
       say: P i=in ensamhet=solitude@parallel-halves | V lärde=learn+PAST | S jag=i | Vb mig=REFLEXIVE>learn | Vc förstå=understand | O mig_själv=self , | L2 och=and | P2 i=in sällskap=companionship | V2 lärde=learn+PAST | S2 jag=i | V2b mig=REFLEXIVE>learn | V2c förstå=understand | O2 andra=other+PLURAL .
       clauses: 2=main
-      also: (P V S Vb Vc O / S V Vb Vc O P) , L2 (P2 V2 S2 V2b V2c O2 / S2 V2 V2b V2c O2 P2)
+      also:
+        - (P V S Vb Vc O / S V Vb Vc O P) , L2 (P2 V2 S2 V2b V2c O2 / S2 V2 V2b V2c O2 P2)
+        - P V S Vb Vc O L2 P2 (V2c O2 / O2) / S V Vb Vc O P L2 (V2c O2 / O2) P2 ~V2 ~S2 ~V2b ~V2c
     balanced-opposites.5:
       say: M med=with varje=every ny=new vän=friend | V minskar=diminish | S våra=our sorger=sorrow+PLURAL , | L2 och=and@parallel-halves | S2 vår=our glädje=joy | V2 mångdubblas=multiply .
       clauses: 2=main
@@ -172,7 +188,9 @@ contracts:
     rights-and-duties.1:
       say: S hyresgästen=tenant+DEFINITE | V har=have>be | O rätt=right-entitlement>entitled@formal-right-with(ha_rätt_att) | Vb att=INFINITIVE använda=use | Ob trädgården=garden+DEFINITE | L2 och=and | V2 är=be | C2 skyldig=obliged@formal-duty-with(vara_skyldig_att) | V2b att=INFINITIVE sköta=maintain | O2 den=it:den .
       clauses: 2=main
-      also: S V2 C2 V2b Ob L2 V O Vb O2
+      also:
+        - S V2 C2 V2b Ob L2 V O Vb O2
+        - hyresgästen har rätt att använda och är skyldig att sköta trädgården.
       not: har rätt > är rätt / har höger / har riktig @fixed-expression(ha_rätt_att)
     rights-and-duties.2:
       say: S alla=all anställda=employee+PLURAL | V är=be | C skyldiga=obliged+PLURAL>require@formal-duty-with(vara_skyldig_att) | Vb att=INFINITIVE följa=adhere | O laboratoriets=laboratory+DEFINITE+GENITIVE strikta=stringent säkerhetsregler=safety+rule+PLURAL .
@@ -197,10 +215,13 @@ contracts:
       not: upphör avtalet > avtalet upphör @verb-first-after-clause / upphöra avtalet @form-needed(PRESENT) / att avtalet upphör @word-not-needed(att)
     remote-condition.2:
       say: V2@verb-first-in-condition skulle=CONDITIONAL>if@remote-condition-with(skulle) | S2 du=you | X2 inte=not>fail-to | V2b återbetala=repay | O2 lånet=loan+DEFINITE | T2 i_tid=on-time | V tillkommer=accrue | S ytterligare=additional ränta=interest-money .
+      also: V2 (S2 X2) (V2b-O2 T2) V S
       not: skulle du inte återbetala > du skulle inte återbetala @verb-first-in-condition / borde du inte återbetala @word-for-this-sense(skulle,borde) / skulle du inte att återbetala @plain-verb-with(skulle)
     remote-condition.3:
       say: L2 om=if>case | S2 en=INDEFINITE tvist=dispute | X2 mot_förmodan=unlikely:mot_förmodan@remote-condition-with(mot_förmodan) | V2 skulle=CONDITIONAL | V2b uppstå=arise | V ska=FUTURE | S en=INDEFINITE oberoende=independent expert=expert | Vb medla=mediate .
-      also: (L2 (S2 X2) V2 / V2 (S2 X2)) V2b V S Vb / S V Vb L2 (S2 X2) V2 V2b ~L2
+      also:
+        - (L2 (S2 X2) V2 / V2 (S2 X2)) V2b V S Vb / S V Vb L2 (S2 X2) V2 V2b ~L2
+        - (L2 S2 V2 / V2 S2) V2b X2 V S Vb / S V Vb L2 S2 V2 V2b X2 ~L2
     remote-condition.4:
       say: V2@verb-first-in-condition skulle=CONDITIONAL>if@remote-condition-with(skulle) | S2 [ något=any ] tvivel=doubt-noun | V2b uppstå=arise | M2 om=about målningens=painting+DEFINITE+GENITIVE äkthet=authenticity | V återbetalar=refund-verb | S vi=we | O hela=whole köpesumman=price:en_köpesumma+DEFINITE .
       also: V2 S2 M2 V2b V S O
@@ -248,7 +269,9 @@ research:
     to-what-extent.2:
       say: S vi=we | V vet=know | T@frequency-after-verb ännu=yet:ännu | X inte=not | M2 i=in>to vilken=which utsträckning=extent@extent-with(i_vilken_utsträckning) | S2 buller=noise:ett_buller | V2 hindrar=hinder | O2 kommunikationen=communication+DEFINITE mellan=between valar=whale+PLURAL .
       clauses: 2=O
-      also: (S V X T / T V S X) M2 S2 V2 O2 / M2 S2 V2 O2 V S (T X)
+      also:
+        - (S V X T / T V S X) M2 S2 V2 O2 / M2 S2 V2 O2 V S (T X)
+        - S V X M2 S2 V2 O2 T
       not: buller hindrar > hindrar buller @indirect-question-order / att buller hindrar @word-not-needed(att) / buller hindra @form-needed(PRESENT)
     to-what-extent.3:
       say: S en=INDEFINITE hypotes=hypothesis | V är=be | C användbar=useful | X endast=only:endast | L2 i_den_mån=extent:i_den_mån@extent-with(i_den_mån) | S2 den=it:den | V2 kan=can prövas=test-verb+PASSIVE .
@@ -264,8 +287,13 @@ research:
       clauses: 2=O
       not: betyder inte att > inte betyder att @negation-after-verb / menar inte att @word-for-this-sense(betyda,mena) / betyder inte som @word-for-this-sense(att,som)
     denying-an-inference.2:
-      say: L2 [ bara=only för=because:för_att ] att=that-clause | S2 en=INDEFINITE framstående=eminent professor=professor | V2 stöder=support | O2 en=INDEFINITE teori=theory | V betyder=mean@deny-inference-with(betyder_inte_att) | S [ det=it ] | X inte=not | L3 att=that-clause | S3 den=it:den | V3 är=be | C3 riktig=correct .
+      say: L2 bara=only för=because:för_att att=that-clause | S2 en=INDEFINITE framstående=eminent professor=professor | V2 stöder=support | O2 en=INDEFINITE teori=theory | V betyder=mean@deny-inference-with(betyder_inte_att) | S [ det=it ] | X inte=not | L3 att=that-clause | S3 den=it:den | V3 är=be | C3 riktig=correct .
       clauses: 3=O
+      also:
+        - att en framstående professor stöder en teori betyder inte att den är riktig.
+        - bara att en framstående professor stöder en teori betyder inte att den är riktig.
+        - en teori är inte riktig bara för att en framstående professor stöder den.
+        - L2 S2 V2 O2 V X S L3 S3 V3 C3
       not: betyder det inte > inte betyder det @verb-first-after-clause / menar det inte @word-for-this-sense(betyda,mena) / betyda det inte @form-needed(PRESENT)
     denying-an-inference.3:
       say: S förändringen=change-noun+DEFINITE | V är=be | C nästan=almost omärklig=imperceptible , | L2 men=but | M2 av=from:av det=it | V2 följer=follow-logically@deny-inference-with(av_det_följer_inte) | X2 inte=not | L3 att=that-clause | S3 vi=we | V3 kan=can ignorera=ignore | O3 den=it:den .
@@ -319,7 +347,7 @@ diplomacy:
       also: (X V S / X , S V / S V , X ,) L2 (X2 S2) V2 C2 / S V L2 (X2 S2) V2 C2 , X
       not: om > att @word-for-this-sense(om,att) / som / om att @indirect-question-with(om)
     softened-disagreement.2:
-      say: S jag=i | V förstår=understand | O din=your frustration=frustration , | L2 men=but | S2 jag=i | V2 är=be | X2 inte=not | C2 säker=certain@soften-with(inte_säker_på) [ på=on ] | L3 att=that-clause | S3 han=he | V3 agerade=act+PAST | M3 av=of>because-of illvilja=malice .
+      say: S jag=i | V förstår=understand | O din=your frustration=frustration , | L2 men=but | S2 [ jag=i ] | V2 är=be | X2 inte=not | C2 säker=certain@soften-with(inte_säker_på) [ på=on ] | L3 att=that-clause | S3 han=he | V3 agerade=act+PAST | M3 av=of>because-of illvilja=malice .
       clauses: 2=main 3=O2
       not: är inte säker på > inte är säker på @negation-after-verb / är inte säker till @fixed-pair(säker,på) / är inte säkert på @adjective-agrees
     softened-disagreement.3:
@@ -331,8 +359,9 @@ diplomacy:
       also:
         - S V (M O) , L2 (S2 X2) V2 C2 / L2 (S2 X2) V2 C2 V S (M O)
         - vi ser saken lite annorlunda, eftersom lönsamheten inte är vårt enda intresse.
+        - eftersom lönsamheten inte är vårt enda intresse ser vi saken lite annorlunda.
     softened-disagreement.5:
-      say: S jag=i | X kanske=perhaps@soften-with(kanske) | V har=have>be | O fel=mistaken:ha_fel , | L2 men=but | S2 de_här=this+PLURAL siffrorna=figure-number+PLURAL+DEFINITE | V2 verkar=seem | X2 inte=not | V2b styrka=substantiate | O2 ditt=your påstående=claim-noun .
+      say: S jag=i | X kanske=perhaps@soften-with(kanske) | V@verb-after-subject har=have>be | O fel=mistaken:ha_fel , | L2 men=but | S2 de_här=this+PLURAL siffrorna=figure-number+PLURAL+DEFINITE | V2 verkar=seem | X2 inte=not | V2b styrka=substantiate | O2 ditt=your påstående=claim-noun .
       clauses: 2=main
       also: (S V X / X (V S)) O , L2 S2 V2 X2 V2b O2
       not: har fel > är fel / har felaktig / fel har @fixed-expression(ha_fel)
@@ -343,7 +372,10 @@ diplomacy:
     tactful-refusal.2:
       say: S vi=we | V beklagar=regret@tactful-refusal-with(vi_beklagar) | L2 att=that-clause | S2 vi=we | X2 inte=not | V2 har=have>be | O2 möjlighet=possibility>able | V2b att=INFINITIVE subventionera=subsidize | O2b er=your:er festival=festival | T2 i_år=this+year .
       clauses: 2=O
-      also: S V L2 S2 (T2 X2) V2 O2 V2b O2b
+      also:
+        - S V L2 S2 (T2 X2) V2 O2 V2b O2b
+        - S V L2 X2 S2 V2 O2 V2b O2b T2 / S V L2 S2 X2 V2 O2 T2 V2b O2b
+        - vi beklagar att vi inte har möjlighet att i år subventionera er festival.
       not: inte har möjlighet > har inte möjlighet @negation-before-verb-in-subclause / inte är möjlighet / inte har möjlig @fixed-expression(ha_möjlighet_att)
     tactful-refusal.3:
       say: S jag=i | V är=be | C rörd=touched | M över=over>by ert=your:er förtroende=trust-noun , | L2 men=but | S2 jag=i | V2 vill=want>prefer | X2 helst=prefer:helst@soften-with(helst_inte) | X2b inte=not | V2b agera=act | C2 [ som=as ] mellanhand=intermediary .
@@ -355,8 +387,10 @@ diplomacy:
       also: (S V X / X V S) Vb O , L2 (X2 V2 S2 C2 / S2 V2 (X2 C2))
       not: tyvärr är mitt schema > tyvärr mitt schema är / mitt schema tyvärr är @verb-second / tyvärr är min schema @possessive-agrees
     tactful-refusal.5:
-      say: L2 även_om=even-if>although | S2 vi=we | X2 inte=not | V2 är=be | C2 främmande=averse | M2 för=for>to [ ett=INDEFINITE ] framtida=future-adj samarbete=collaboration | V kan=can | S vi=we | X tyvärr=unfortunately@tactful-refusal-with(tyvärr) | Xb inte=not | Vb acceptera=accept | O dessa=this:denna+PLURAL villkor=terms .
-      also: (S V X Xb Vb O / X V S Xb Vb O / O V S X Xb Vb) , L2 S2 X2 V2 C2 M2
+      say: L2 även_om=even-if>although | S2 vi=we | X2 inte=not | V2 är=be | C2 främmande=averse:främmande | M2 för=for>to [ ett=INDEFINITE ] framtida=future-adj samarbete=collaboration | V kan=can | S vi=we | X tyvärr=unfortunately@tactful-refusal-with(tyvärr) | Xb inte=not | Vb acceptera=accept | O dessa=this:denna+PLURAL villkor=terms .
+      also:
+        - (S V X Xb Vb O / X V S Xb Vb O / O V S X Xb Vb) , L2 S2 X2 V2 C2 M2
+        - L2 X2 S2 V2 C2 M2 V S X Xb Vb O / L2 S2 X2 V2 C2 M2 V S Xb Vb O , X
     story.1:
       say: S Omar=omar , | S2 som=RELATIVE | V2 ansåg=consider-regard+PAST | O2 sig=self:sig | V2b vara=be | C2 en=INDEFINITE virtuos=virtuoso på=on gitarr=guitar , | V erbjöd_sig=offer:erbjuda_sig+PAST | Vb att=INFINITIVE spela=play-music | P på=on>in Toms=tom+GENITIVE restaurang=restaurant | T varje=every kväll=evening .
       clauses: 2=in-S
@@ -425,7 +459,7 @@ literature:
       also: (T V S Vb O / S V (T Vb-O)) L2 (T2 V2-O2)
       not: skulle han minnas > han skulle minnas @verb-second / skulle han minns / skulle han att minnas @plain-verb-with(skulle)
     foreshadowing.3:
-      say: S ingen=nobody av=of oss=we+OBJECT | V anade=suspect:ana+PAST | T då=at-that-time | L2 att=that-clause | S2 det=DEFINITE stilla=gentle regnet=rain+DEFINITE | V2 förebådade=herald+PAST@foreshadow-with(förebåda) | O2 århundradets=century+DEFINITE+GENITIVE översvämning=flood .
+      say: S ingen=nobody av=of oss=we+OBJECT | V anade=suspect:ana+PAST | T då=at-that-time | L2 att=that-clause | S2 det=DEFINITE stilla=gentle:stilla regnet=rain+DEFINITE | V2 förebådade=herald+PAST@foreshadow-with(förebåda) | O2 århundradets=century+DEFINITE+GENITIVE översvämning=flood .
       clauses: 2=O
       also: T V S L2 S2 V2 O2 / L2 S2 V2 O2 V S T
     foreshadowing.4:
@@ -502,7 +536,9 @@ layers:
         - min storebror, som för övrigt avskyr långa tal, talade nästan i två timmar.
     the-aside.3:
       say: S bergsvägen=mountain+road+DEFINITE | V är=be , | L2 som=as@extra-information | S2 du=you | X2 troligen=probably | V2 minns=remember , | C notoriskt=notoriously förrädisk=treacherous | T på=on>in vintern=winter+DEFINITE .
-      also: L2 S2 X2 V2 V S C T / S , L2 S2 X2 V2 , V C T / S V C T , L2 S2 X2 V2 / T V S , L2 S2 X2 V2 , C / T V S C , L2 S2 X2 V2
+      also:
+        - L2 S2 X2 V2 V S C T / S , L2 S2 X2 V2 , V C T / S V C T , L2 S2 X2 V2 / T V S , L2 S2 X2 V2 , C / T V S C , L2 S2 X2 V2
+        - L2 S2 X2 V2 V S T C / S V , L2 S2 X2 V2 , T C
       not: som du troligen minns > som du minns troligen @adverb-before-verb / som minns du troligen @subject-before-verb / hur du troligen minns @word-for-this-sense(som,hur)
     the-aside.4:
       say: S hennes=her likhet=resemblance med=with>to sin=her:sin mamma=mother | V är=be , | L2@extra-information och=and | S2 jag=i | V2 överdriver=exaggerate | X2 inte=not , | C rent_av=really:rent_av kuslig=uncanny .
@@ -551,18 +587,22 @@ near-misses:
       not: vore det inte för > det vore inte för @verb-first-in-condition / är det inte för @subjunctive-for-unreal / vore det inte till @fixed-expression(vore_det_inte_för)
     deciding-factor.2:
       say: L2 om=if | S2 det=PLACEHOLDER | X2 inte=not | V2 hade=PAST_PERFECT | V2b varit=be+SUPINE@were-it-not-with(om_det_inte_hade_varit_för) | M2 för=for ditt=your kloka=wise råd=counsel | V hade=PAST_PERFECT>CONDITIONAL | S jag=i | Vb skrivit_under=sign+SUPINE | O det_där=that kontraktet=contract+DEFINITE .
-      also: (L2 S2 X2 / V2 S2 X2) V2b M2 V S Vb O / S V Vb O L2 S2 (X2 V2 / X2) V2b M2 ~L2 ~V2
+      also:
+        - (L2 S2 X2 / V2 S2 X2) V2b M2 V S Vb O / S V Vb O L2 S2 (X2 V2 / X2) V2b M2 ~L2 ~V2
+        - L2 X2 S2 (V2 V2b / V2b) M2 V S Vb O / S V Vb O L2 X2 S2 (V2 V2b / V2b) M2 ~V2
       not: inte hade varit > hade inte varit @negation-before-verb-in-subclause / inte har varit @unreal-past-with(hade) / inte hade vara @verb-form-after(hade,SUPINE)
     deciding-factor.3:
       say: V2@verb-first-in-condition vore=be+SUBJUNCTIVE@were-it-not-with(vore_det_inte_för) | S2 det=PLACEHOLDER | X2 inte=not | M2 för=for det=DEFINITE dagliga=daily slitet=drudgery+DEFINITE med=with>of disken=dishes+DEFINITE | V skulle=CONDITIONAL | S mitt=my jobb=job | Vb vara=be | C perfekt=perfect .
       also: S V Vb C , V2 S2 X2 M2
     deciding-factor.4:
       say: M utan=without@were-it-not-with(utan) vår=our målvakts=goalkeeper+GENITIVE anmärkningsvärda=remarkable smidighet=agility | V hade=PAST_PERFECT>CONDITIONAL | S vi=we | Vb förlorat=lose-game+SUPINE | O finalen=final-match+DEFINITE .
-      also: S V Vb O M
+      also: S V (Vb-O M)
       not: hade vi förlorat > vi hade förlorat @verb-second / hade vi förlora / hade vi förlorar @verb-form-after(hade,SUPINE)
     deciding-factor.5:
       say: L2 om=if | S2 det=PLACEHOLDER | X2 inte=not | V2 vore=be+SUBJUNCTIVE@were-it-not-with(om_det_inte_vore_för) | M2 för=for hans=his blyghet=timidity | V skulle=CONDITIONAL | S alla=everyone | Vb känna_till=know:känna_till | O hans=his fallenhet=aptitude för=for musik=music .
-      also: S V Vb O L2 S2 X2 V2 M2 / V2 S2 X2 M2 V S Vb O ~L2
+      also:
+        - S V Vb O L2 S2 X2 V2 M2 / V2 S2 X2 M2 V S Vb O ~L2
+        - L2 X2 S2 V2 M2 V S Vb O / S V Vb O L2 X2 S2 V2 M2
     on-the-verge.1:
       say: S företaget=company+DEFINITE | V var=be+PAST | C på=on gränsen=verge+DEFINITE@on-the-verge-with(på_gränsen_till) till=to>of kollaps=collapse-noun | L2 när=when-link | S2 en=INDEFINITE filantrop=philanthropist | V2 betalade=pay+PAST | O2 dess=its skulder=debt+PLURAL .
       also: L2 S2 V2 O2 V S C / L2 S V C V2 S2 O2
@@ -614,7 +654,7 @@ economy:
     leaving-out-repeats.1:
       say: S vissa=some:vissa [ människor=people ] | V finner=find:finna | O lyckan=happiness+DEFINITE | P i=in spontanitet=spontaneity , | L2 [ och=and ] | S2 andra=other+PLURAL@repeat-left-out | P2 i=in en=INDEFINITE noga=carefully:noga planerad=plan-verb+PARTICIPLE rutin=routine .
       clauses: 2=main
-      not: andra i > annan i @plural-form / andra @word-needed(i) / andra gör i @word-not-needed(gör)
+      not: andra i > annan i @plural-form / andras i @subject-case(NOMINATIVE) / andra gör i @word-not-needed(gör)
     leaving-out-repeats.2:
       say: S min=my lillasyster=younger-sister | V har=have | O fallenhet=knack | Ob för=for naturvetenskap=science | L2 och=and | S2 jag=i@repeat-left-out | O2 för=for matlagning=cooking .
       clauses: 2=main
@@ -629,9 +669,11 @@ economy:
       clauses: 2=main
       also: (M V S O / S V O M / O V S M) L2 (M2 O2)
     leaving-out-repeats.5:
-      say: S hon=she | V hade=PAST_PERFECT | Vb kunnat=can+SUPINE spela=feign | C sjuk=sick>illness | L2 för_att=so-that | V2 slippa=avoid:slippa+INFINITIVE | O2 mötet=meeting+DEFINITE , | L3 men=but | S3 [ hon=she ] | V3 valde=choose+PAST | V3b att=INFINITIVE låta_bli=not:låta_bli@repeat-left-out .
+      say: S hon=she | V hade=PAST_PERFECT | Vb kunnat=can+SUPINE spela=feign:spela | C sjuk=sick>illness | L2 för_att=so-that | V2 slippa=avoid:slippa+INFINITIVE | O2 mötet=meeting+DEFINITE , | L3 men=but | S3 [ hon=she ] | V3 valde=choose+PAST | V3b att=INFINITIVE låta_bli=not:låta_bli@repeat-left-out .
       clauses: 3=main
-      also: L2 V2 O2 V S Vb C , L3 S3 V3 V3b
+      also:
+        - L2 V2 O2 V S Vb C , L3 S3 V3 V3b
+        - S V , L2 V2 O2 , Vb C , L3 S3 V3 V3b
     former-and-latter.1:
       say: S jag=i | V har=have | O en=INDEFINITE katt=cat och=and en=INDEFINITE hund=dog , | S2 den=DEFINITE förra=former-first@former-latter-with(den_förra,den_senare) | C2 lat=lazy | L3 och=and | S3 den=DEFINITE senare=latter | C3 energisk=energetic .
       clauses: 2=main 3=main
@@ -691,7 +733,7 @@ the-last-word:
     conceding-then-returning.1:
       say: X visserligen=admittedly@concede-return-with(visserligen,men) | V är=be | S metoden=method+DEFINITE | C föråldrad=outmoded , | L2 men=but | S2 den=it:den | V2 fungerar=work-function | T2 fortfarande=still | M2@manner-after-verb bättre=well+COMPARATIVE än=than någon=any annan=other .
       clauses: 2=main
-      also: (X V S / S V X) C , L2 (S2 V2 T2 / T2 V2 S2) M2 / S V X C L2 V2 T2 M2 ~S2
+      also: (X V S / S V X) C , L2 (S2 V2 (T2 M2) / T2 V2 S2 M2) / (X V S / S V X) C L2 V2 T2 M2 ~S2
       not: visserligen är metoden > visserligen metoden är / metoden visserligen är @verb-second / visserligen att metoden är @word-not-needed(att)
     conceding-then-returning.2:
       say: X det=PLACEHOLDER | V är=be | C sant=true@concede-return-with(det_är_sant_att,men) | L2 att=that-clause | S2 många=many uppgifter=task+PLURAL | V2 kan=can automatiseras=automate+PASSIVE , | L3 men=but | S3 det=DEFINITE mänskliga=human omdömet=judgment+DEFINITE | V3 förblir=remain | C3 avgörande=paramount .
@@ -705,11 +747,14 @@ the-last-word:
     conceding-then-returning.4:
       say: S jag=i | V medger=concede@concede-return-with(jag_medger,men) | L2 att=that-clause | S2 du=you | V2 var=be+PAST | C2 trött=tired , | L3 men=but | S3 det=it>that | V3 ursäktar=excuse-verb | X3 inte=not | O3 dina=your nedlåtande=disparaging kommentarer=remark+PLURAL .
       clauses: 2=O 3=main
+      also: (L2 S2 V2 C2 V S / S V S2 V2 C2) , L3 S3 V3 X3 O3 ~L2
       not: men det ursäktar inte > utan det ursäktar inte @word-for-this-sense(men,utan) / men det inte ursäktar @negation-after-verb / men ursäkta det inte @form-needed(PRESENT)
     conceding-then-returning.5:
       say: X visst=of-course:visst@concede-return-with(visst,men) | V hade=have+PAST | S vi=we | O [ våra=our ] betänkligheter=qualm+PLURAL , | L2 men=but | S2 faktum=fact | V2 kvarstår=remain:kvarstå | L3 att=that-clause | S3 planen=plan+DEFINITE | V3 lyckades=succeed+PAST .
       clauses: 2=main 3=in-S2
-      also: X , S V O , L2 S2 V2 L3 S3 V3 / S V X O , L2 S2 V2 L3 S3 V3
+      also:
+        - X , S V O , L2 S2 V2 L3 S3 V3 / S V X O , L2 S2 V2 L3 S3 V3
+        - (X V S O / S V X O) , L2 S2 V2 , S3 V3 ~L3
     all-the-more.1:
       say: S hennes=her framgång=success | V är=be | C desto=all-the-more@all-the-more-with(desto_mer) mer=more anmärkningsvärd=remarkable | L2 eftersom=because | S2 hon=she | X2 inte=not>nobody | V2 hade=have+PAST | O2 någon=anyone>nobody | V2b att=INFINITIVE ta_efter=emulate .
       also: L2 S2 X2 V2 O2 V2b V S C

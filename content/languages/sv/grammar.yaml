@@ -306,7 +306,7 @@ notes:
   verb-takes-case: Den eller det som kompletterar $1 får formen $2. Lär dig dem tillsammans.
   subject-case: Subjektet får formen $1, som visar dess roll var det än står.
   object-case: Den eller det som berörs av handlingen får formen $1.
-  receiver-case: Den som man ger, visar eller berättar något för får formen $1.
+  receiver-case: Mottagaren av det som ges, visas eller berättas får formen $1.
   owner-case: Den som något tillhör får formen $1.
   experiencer-case: Den som känner, behöver eller har något får formen $1.
   complement-case: Vid det här verbet får det som någon är eller blir formen $1.
@@ -359,7 +359,7 @@ notes:
   negative-concord: $1 nekar inte på egen hand. Verbet måste också vara nekat.
   single-negative: $1 gör redan satsen nekande, så det behövs ingen negation till.
   split-verb: $1 är ett verb i två delar, som kan stå åtskilda i meningen.
-  light-verb: $1 bildar ett verb tillsammans med ett annat ord. Det andra ordet bär betydelsen.
+  light-verb: $1 bildar ett enda verb tillsammans med ett annat ord. Det andra ordet bär betydelsen.
   compound-verb-nuance: Efter ett annat verb förlorar $1 sin egen betydelse och visar fullbordan, riktning eller vem som gynnas.
   perfective-for-whole: Den här verbformen framställer handlingen som en enda avslutad helhet.
   imperfective-for-ongoing: Den här verbformen framställer handlingen som pågående eller upprepad, utan tanke på slutet.
@@ -397,11 +397,11 @@ notes:
   time-from-context: Verbet böjs inte i tempus. Tidsord eller situationen visar när det händer.
   impersonal-no-subject: Meningen beskriver en situation där ingen handlar, så den saknar subjekt.
   no-linker-needed: Satserna står helt enkelt bredvid varandra. Ordningen och innehållet visar hur de hänger ihop.
-  verb-singular-before-subject: Ett verb som står före sitt subjekt har singular, hur många det än gäller. Det böjs bara efter genus.
+  verb-singular-before-subject: Ett verb som står före sitt subjekt står i singular, hur många det än gäller. Det böjs bara efter genus.
   number-opposite-gender: Talen tre till tio får feminin ändelse vid maskulina substantiv och saknar den vid feminina.
   subjunctive-for-future: Efter $1 står en framtida händelse i konjunktiv, inte i vanligt presens eller futurum.
   form-of-word: "$1 har en egen form för den här användningen: $2."
-  person-ending-on: Här läggs ändelsen som visar vem det gäller till $1.
+  person-ending-on: Här är det $1 som får ändelsen som visar vem det gäller.
   subject-as-owner: I den här typen av sats markeras subjektet som en ägare, och verbet får motsvarande possessivändelse.
   neutral-degree-word: Ett ensamt beskrivande ord antyder en jämförelse. $1 gör det till ett vanligt påstående och behöver inte betyda ”mycket”.
   sums-up-before-verb: $1 sammanfattar alla personer, saker eller fall som nämnts före och står framför verbet.
@@ -425,8 +425,8 @@ notes:
   have-as-existence: Att någon har något uttrycks med $1, som att saken finns hos eller för ägaren.
   existence-with: $1 säger att något finns eller befinner sig någonstans.
   absence-with: $1 säger att något inte finns eller att någon inte har det.
-  like-with: Med $1 är den som gillar något subjekt, och det omtyckta är objekt.
-  liked-thing-is-subject: Med $1 är det omtyckta eller önskade subjekt, inte personen som känner så.
+  like-with: Med $1 är subjektet den som gillar något, och objektet är det som gillas.
+  liked-thing-is-subject: Med $1 är subjektet det som någon gillar eller vill ha, inte personen själv.
   want-with: $1 säger vad någon vill ha eller göra.
   command-form: Använd imperativ när du säger åt någon att göra något. Lyssnaren behöver inte nämnas.
   negative-command-with: Använd $1 när du säger åt någon att inte göra något.
@@ -540,7 +540,7 @@ notes:
   not-so-much-with: $1 väger två beskrivningar mot varandra och väljer den mer träffande.
   double-negative: Här tar två negationer ut varandra och ger ett försiktigt eller tillspetsat ja.
   understatement-with: $1 uttrycker saken torrt och låter lyssnaren förstå något mycket starkare.
-  rhetorical-question: Frågan väntar sig inget svar. Den gör en poäng genom att antyda att svaret är självklart.
+  rhetorical-question: Frågan kräver inget svar. Den slår fast något genom att antyda att svaret är självklart.
   parallel-halves: Båda halvorna är byggda på samma sätt, så orden som skiljer dem åt framträder.
   formal-duty-with: I formella texter anger $1 vad någon är skyldig att göra.
   formal-right-with: I formella texter anger $1 vad någon har rätt att göra.

@@ -8,7 +8,7 @@ quotes: ” ”
 readings: none
 dictionary: sv
 accepted-words: Novak Anki söndagste instrumentalis lokativ prepositionskasus oblik jussiv frågeledet artighetsord artighetsordet sägeverbet vidhängt mängdord rörelseverb tidsord possessivändelse
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

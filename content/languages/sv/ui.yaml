@@ -210,7 +210,7 @@ patterns.growing: På god väg
 patterns.new: Inte påbörjat
 
 progress.title: Framsteg
-progress.power-how: Ett mönster är inlärt när du har kommit ihåg alla dess fem meningar under flera dagar. Högre nivåer ger mer byggstyrka.
+progress.power-how: Ett mönster är inlärt när du har kommit ihåg alla fem meningarna i det under flera dagar. Högre nivåer ger mer byggstyrka.
 progress.mastered: Inlärda mönster
 progress.units: Avklarade avsnitt
 progress.of: "{{done}} av {{total}}"
@@ -288,7 +288,7 @@ about.privacy: Integritet
 about.privacy-text: Appen har inga konton, ingen reklam och ingen spårning. Dina framsteg och inspelningar stannar på enheten och säkerhetskopieras inte till molnet. Vill du flytta dina framsteg exporterar du en säkerhetskopia i Inställningar.
 about.course: Så gjordes kursen
 about.course-text: Kursen har skrivits och granskats av AI-språkmodeller. Ingen modersmålstalare har granskat den, så den kan innehålla fel.
-about.checked: Så noga har varje språk kontrollerats
+about.checked: Så har varje språk kontrollerats
 about.reviews: "Oberoende modellgranskningar: {{number}}"
 about.blind-solve: En annan modell har löst ett urval av övningarna utan att se svaren.
 about.spelled: Stavningen har kontrollerats mot en ordlista.

@@ -367,7 +367,7 @@ fall-asleep: somna
 fear-verb: befara
 feed: mata
 feel: känna
-feign: spela
+feign: låtsas
 fight: kämpa
 finance-verb: finansiera
 find: hitta
@@ -717,26 +717,26 @@ yawn: gäspa
 ability: en förmåga
 accident: en olycka
 accountant: en revisor
-accuracy: en noggrannhet
+accuracy: (en) noggrannhet
 address: en adress
 admirer: en beundrare
 advantage: en fördel
-advertising: en reklam
+advertising: (en) reklam
 advice: ett råd
 afternoon: en eftermiddag
-agility: en smidighet
+agility: (en) smidighet
 agreement: ett avtal
 airline: ett flygbolag
 airport: en flygplats
 alarm-clock: en väckarklocka
 amateur: en amatör
-amazement: en häpnad
+amazement: (en) häpnad
 amount: en mängd
 animal: ett djur
 ankle: en fotled
 annex: ett annex
 anniversary: en årsdag
-anonymity: en anonymitet
+anonymity: (en) anonymitet
 answer-noun: ett svar
 anthology: en antologi
 anthropology: (en) antropologi
@@ -753,7 +753,7 @@ apprenticeship: en lärlingstid
 april: april
 aptitude: en fallenhet
 architect: en arkitekt
-architecture: en arkitektur
+architecture: (en) arkitektur
 area: ett område
 argument-quarrel: ett gräl
 armchair: en fåtölj
@@ -762,9 +762,9 @@ article: en artikel
 artifact: ett föremål
 artist: en konstnär
 assistant: en assistent
-attention: en uppmärksamhet
+attention: (en) uppmärksamhet
 audience: en publik
-authenticity: en äkthet
+authenticity: (en) äkthet
 author: en författare
 back-body: en rygg
 backpack: en ryggsäck
@@ -793,7 +793,7 @@ beneficiary: en arvinge
 bestseller: en bästsäljare
 bicycle: en cykel
 bill: en räkning
-biodiversity: en biologisk mångfald
+biodiversity: (en) biologisk mångfald
 biology: (en) biologi
 birthday: en födelsedag
 blanket: en filt
@@ -814,7 +814,7 @@ bracelet: ett armband
 branch: en gren
 bread: ett bröd
 breakfast: en frukost
-brevity: en korthet
+brevity: (en) korthet
 bribe: en muta
 bridge: en bro
 brochure: en broschyr
@@ -856,7 +856,7 @@ cherry: ett körsbär
 chess: (ett) schack
 child: ett barn
 chimney: en skorsten
-chocolate: en choklad
+chocolate: (en) choklad
 circle: en cirkel
 claim-noun: ett påstående
 classroom: ett klassrum
@@ -870,7 +870,7 @@ coal: (ett) kol
 coast: en kust
 coat: en rock
 coffee: (ett) kaffe
-cold-noun: en köld
+cold-noun: (en) köld
 collaboration: ett samarbete
 collapse-noun: en kollaps
 colleague: en kollega
@@ -889,9 +889,9 @@ concert: en konsert
 conductor: en dirigent
 conference: en konferens
 conference-room: ett konferensrum
-confidence: ett självförtroende
+confidence: (ett) självförtroende
 conjecture: en gissning
-consternation: en bestörtning
+consternation: (en) bestörtning
 constraint: en begränsning
 consultation: ett samråd
 contest: en tävling
@@ -899,7 +899,7 @@ contract: ett kontrakt
 contractor: en entreprenör
 cook-noun: en kock
 cookie: en kaka
-cooking: en matlagning
+cooking: (en) matlagning
 copy: en kopia
 copy-imitation: en kopia
 corner: ett hörn
@@ -913,7 +913,7 @@ countryside: en landsbygd
 course-direction: en riktning
 criterion: ett kriterium
 critic: en kritiker
-criticism: en kritik
+criticism: (en) kritik
 crowd: en folkmassa
 crumb: en smula
 cup: en kopp
@@ -939,7 +939,7 @@ delivery: en leverans
 demolition: en rivning
 dentist: en tandläkare
 deposit: en handpenning
-derision: ett hån
+derision: (ett) hån
 desert: en öken
 design: en design
 desire: en önskan
@@ -953,7 +953,7 @@ director: en direktör
 discount: en rabatt
 discovery: en upptäckt
 dishes: (en) disk
-dismay: en förfäran
+dismay: (en) förfäran
 dispute: en tvist
 doctor: en läkare
 document: ett dokument
@@ -967,7 +967,7 @@ drawing: en teckning
 dress: en klänning
 driver: en förare
 drought: en torka
-drudgery: ett slit
+drudgery: (ett) slit
 duty: en skyldighet
 eagle: en örn
 ear: ett öra
@@ -1006,16 +1006,16 @@ fabric: ett tyg
 face: ett ansikte
 fact: ett faktum
 factory: en fabrik
-fame: en berömmelse
+fame: (en) berömmelse
 family: en familj
 farm: en bondgård
 father: en pappa
-fatigue: en trötthet
+fatigue: (en) trötthet
 fear: en rädsla
 fence: ett staket
 ferry: en färja
 festival: en festival
-fever: en feber
+fever: (en) feber
 field: en åker
 figure-number: en siffra
 figure-person: en gestalt
@@ -1053,19 +1053,19 @@ gallery: ett galleri
 garage: ett garage
 garden: en trädgård
 gardener: en trädgårdsmästare
-garlic: en vitlök
+garlic: (en) vitlök
 gate: en grind
 gem: en ädelsten
 genius: ett geni
 gift: en present
 glasses: glasögon
-glove: en vante
+glove: en handske
 goalkeeper: en målvakt
 goods: varor
 goose: en gås
 gourmet: en finsmakare
 graduation: en examen
-grass: ett gräs
+grass: (ett) gräs
 grievance: ett missnöje
 guest: en gäst
 guidebook: en guidebok
@@ -1073,7 +1073,7 @@ guitar: en gitarr
 gym: ett gym
 habit: en vana
 hand: en hand
-happiness: en lycka
+happiness: (en) lycka
 harbor: en hamn
 hat: en mössa
 head: ett huvud
@@ -1083,7 +1083,7 @@ heating: (en) värme
 hedge: en häck
 helicopter: en helikopter
 helmet: en hjälm
-help-noun: en hjälp
+help-noun: (en) hjälp
 hero: en hjälte
 hero-brave: en hjälte
 heroine: en hjältinna
@@ -1097,7 +1097,7 @@ hostel: ett vandrarhem
 hotel: ett hotell
 hour: en timme
 house: ett hus
-hunger: en hunger
+hunger: (en) hunger
 husband: en man
 hypothesis: en hypotes
 ice: (en) is
@@ -1126,7 +1126,7 @@ iron: (ett) järn
 island: en ö
 itinerary: en resrutt
 jacket: en kavaj
-jam: en sylt
+jam: (en) sylt
 jargon: en jargong
 jazz: (en) jazz
 job: ett jobb
@@ -1134,7 +1134,7 @@ job-interview: en intervju
 journalism: (en) journalistik
 journalist: en journalist
 journey: en resa
-joy: en glädje
+joy: (en) glädje
 judge-contest: en domare
 judgment: ett omdöme
 juice: en juice
@@ -1171,9 +1171,9 @@ loan: ett lån
 logo: en logotyp
 loss: en förlust
 luck: (en) tur
-luggage: ett bagage
+luggage: (ett) bagage
 malfunction: ett fel
-malice: en illvilja
+malice: (en) illvilja
 man: en man
 manager: en chef
 manufacturer: en tillverkare
@@ -1222,7 +1222,7 @@ moment: ett ögonblick
 monday: en måndag
 money: pengar
 month: en månad
-moonlight: ett månsken
+moonlight: (ett) månsken
 morning: en morgon
 mother: en mamma
 motorcycle: en motorcykel
@@ -1291,9 +1291,9 @@ party-contract: en part
 passenger: en passagerare
 passport: ett pass
 past-noun: det förflutna
-pasta: en pasta
+pasta: (en) pasta
 path: en stig
-patience: ett tålamod
+patience: (ett) tålamod
 patient: en patient
 payment: en betalning
 peach: en persika
@@ -1338,7 +1338,7 @@ postcard: ett vykort
 posterity: en eftervärld
 pot: en kastrull
 potato: en potatis
-precision: en precision
+precision: (en) precision
 preconception: en förutfattad mening
 predecessor: en företrädare
 presentation: en presentation
@@ -1351,7 +1351,7 @@ profession: ett yrke
 professional-noun: ett proffs
 professor: en professor
 profit: en vinst
-profitability: en lönsamhet
+profitability: (en) lönsamhet
 progress: ett framsteg
 project: ett projekt
 proof: ett bevis
@@ -1370,7 +1370,7 @@ rainbow: en regnbåge
 raincoat: en regnjacka
 reader: en läsare
 reason: en orsak
-reassurance: en trygghet
+reassurance: (en) trygghet
 receipt: ett kvitto
 recipe: ett recept
 recluse: en enstöring
@@ -1386,12 +1386,12 @@ repair-noun: en reparation
 report: en rapport
 reproach: en förebråelse
 requirement: ett krav
-research: en forskning
+research: (en) forskning
 researcher: en forskare
 resemblance: en likhet
 reservation: en bokning
 resident: en invånare
-resilience: en motståndskraft
+resilience: (en) motståndskraft
 resource: en resurs
 restaurant: en restaurang
 restoration: en restaurering
@@ -1457,11 +1457,11 @@ side: en sida
 side-effect: en biverkning
 silence: en tystnad
 silhouette: en silhuett
-simplicity: en enkelhet
+simplicity: (en) enkelhet
 situation: en situation
 sketch: en skiss
 sketchbook: ett skissblock
-sleep-noun: en sömn
+sleep-noun: (en) sömn
 slice: en skiva
 smell-noun: en doft
 smile-noun: ett leende
@@ -1471,7 +1471,7 @@ soap: en tvål
 soccer: (en) fotboll
 sofa: en soffa
 soil: (en) jord
-solitude: en ensamhet
+solitude: (en) ensamhet
 solution: en lösning
 son: en son
 song: en låt
@@ -1486,14 +1486,14 @@ speech: ett tal
 spelling: en stavning
 spice: en krydda
 spider: en spindel
-spontaneity: en spontanitet
+spontaneity: (en) spontanitet
 spoon: en sked
 spoonful: en sked
 spring: en vår
 stain: en fläck
 staircase: en trappa
 stairs: en trappa
-stamina: en uthållighet
+stamina: (en) uthållighet
 star: en stjärna
 state: ett tillstånd
 station: en station
@@ -1540,7 +1540,7 @@ tear: en tår
 technical-drawing: en ritning
 telescope: ett teleskop
 temptation: en frestelse
-tenacity: en uthållighet
+tenacity: (en) uthållighet
 tenant: en hyresgäst
 tennis: (en) tennis
 terms: villkor
@@ -1552,13 +1552,13 @@ thermometer: en termometer
 thesis: en uppsats
 thief: en tjuv
 thing: en sak
-thirst: en törst
+thirst: (en) törst
 ticket: en biljett
 tide: ett tidvatten
 time: en tid
 time-occasion: en gång
 times-period: tider
-timidity: en blyghet
+timidity: (en) blyghet
 tomato: en tomat
 tone: en ton
 top: en topp
@@ -1581,20 +1581,20 @@ tulip: en tulpan
 tunnel: en tunnel
 umbrella: ett paraply
 university: ett universitet
-use-benefit: en nytta
+use-benefit: (en) nytta
 vaccine: ett vaccin
 valley: en dal
 value: ett värde
 van: en skåpbil
 vase: en vas
 vegetable: en grönsak
-vegetation: en växtlighet
-ventilation: en ventilation
+vegetation: (en) växtlighet
+ventilation: (en) ventilation
 verge: en gräns
 vicinity: en närhet
 village: en by
 villager: en bybo
-vinegar: en vinäger
+vinegar: (en) vinäger
 violet: en viol
 violin: en fiol
 virtuoso: en virtuos
@@ -1664,7 +1664,7 @@ arduous: strapatsrik
 asleep: sovande
 astonished: häpen
 austere: stram
-averse: främmande
+averse: avvisande
 bad: dålig
 beautiful: vacker
 big: stor
@@ -1761,7 +1761,7 @@ full: full
 furious: rasande
 future-adj: framtida
 generous: generös
-gentle: stilla
+gentle: mild
 genuine: äkta
 glad: glad
 gloomy: dyster
@@ -1789,7 +1789,7 @@ impeccable: oklanderlig
 imperceptible: omärklig
 impossible: omöjlig
 independent: oberoende
-indignant: förtrytsam
+indignant: indignerad
 inexcusable: oförlåtlig
 infallible: ofelbar
 ingenious: sinnrik
@@ -1841,7 +1841,7 @@ new: ny
 next: nästa
 nice: fin
 noisy: bullrig
-numb: stel
+numb: domnad
 obliged: skyldig
 offended: förnärmad
 old: gammal
@@ -2059,7 +2059,7 @@ outside-adv: ute
 overnight: på en natt
 patiently: tålmodigt
 perhaps: kanske
-precisely: prick
+precisely: exakt
 probably: troligen
 proudly: stolt
 quickly: snabbt
