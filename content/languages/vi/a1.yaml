@@ -105,8 +105,10 @@ daily-life:
       say: S Sara=sara | V làm_việc=work | P ở=at@place-marker(ở) bệnh_viện=hospital .
       not: ở bệnh_viện > bệnh_viện ở @word-before-noun(ở) / lúc bệnh_viện / là bệnh_viện @place-marker(ở)
     saying-where.2:
-      say: S tôi=i | V sống=live | P [ ở=at ] gần=near@place-marker(gần) sông=river .
-      also: tôi ở gần sông.
+      say: S tôi=i | V sống=live | P ở=at gần=near@place-marker(gần) sông=river .
+      also:
+        - tôi ở gần sông.
+        - tôi sống gần sông.
       not: ở gần sông > gần sông ở @word-before-noun(ở) / gần ở sông @word-before-word(ở,gần) / lúc gần sông @place-marker(ở)
     saying-where.3:
       say: S chìa_khoá=key | V ở=be:ở@place-marker(ở) | P trên=on@position-noun(trên) bàn=table .
@@ -157,7 +159,7 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S tôi=i | V không=not@negation-before-verb ăn=eat | O thịt=meat .
-      not: không ăn thịt > ăn thịt không @negation-before-verb / không thịt ăn @object-after-verb / không là ăn thịt @word-not-needed(là)
+      not: không ăn thịt > ăn không thịt @negation-before-verb / không thịt ăn @object-after-verb / không là ăn thịt @word-not-needed(là)
     saying-no.2:
       say: S Mia=mia | V không=not@negation-before-verb uống=drink | O cà_phê=coffee .
       not: Mia không uống > Mia uống không @negation-before-verb / không Mia uống @word-before-word(Mia,không) / Mia không là uống @word-not-needed(là)
@@ -169,10 +171,16 @@ yes-and-no:
       not: không_phải là > không @word-for-this-sense(không_phải,không) / là không / là không_phải @negation-before-verb
     saying-no.5:
       say: S điện_thoại=phone | V không=not@negation-before-verb ở=be:ở | P trong=in túi=bag .
+      also: điện thoại không trong túi.
       not: không ở > ở không @negation-before-verb / không là / là không @word-for-this-sense(ở,là)
     yes-no-questions.1:
-      say: S chị=you:chị@polite-you(chị) | V [ có=QUESTION ] nói=speak [ được=can:được ] | O tiếng_Anh=english | X không=QUESTION@question-with(không) ?
-      also: chị có nói tiếng Anh được không?
+      say: S chị=you:chị@polite-you(chị) | V [ có=QUESTION ] nói=speak được=can:được | O tiếng_Anh=english | X không=QUESTION@question-with(không) ?
+      also:
+        - chị có nói tiếng Anh được không?
+        - V O X S
+        - chị nói tiếng Anh có được không?
+        - chị có nói tiếng Anh không?
+        - có nói tiếng Anh không chị?
       not: chị có nói > có nói chị / nói chị có @subject-before-verb / chị nói có @word-before-word(có,nói)
     yes-no-questions.2:
       say: S [ em=you:em@kin-term-as-pronoun(em) ] | V [ có=QUESTION ] cần=need | O giúp=help>help-noun | X không=QUESTION@question-with(không) ?
@@ -182,8 +190,10 @@ yes-and-no:
       say: S tàu_hoả=train | V [ có=QUESTION ] dừng=stop | P ở_đây=here | X không=QUESTION@question-with(không) ?
       also: P S V X
     yes-no-questions.4:
-      say: S Leo=leo | V [ có=QUESTION ] ở=be:ở | P khách_sạn=hotel | X không=QUESTION@question-with(không) ?
-      also: có Leo ở khách sạn không?
+      say: S Leo=leo | V có=QUESTION ở=be:ở | P khách_sạn=hotel | X không=QUESTION@question-with(không) ?
+      also:
+        - có Leo ở khách sạn không?
+        - Leo ở khách sạn không?
       not: có ở khách_sạn không > là ở khách_sạn không @word-not-needed(là) / có không ở khách_sạn @question-particle-last(không) / ở có khách_sạn không @word-before-word(có,ở)
     yes-no-questions.5:
       say: S họ=they | V [ có=QUESTION ] biết=know | O địa_chỉ=address | X không=QUESTION@question-with(không) ?
@@ -254,8 +264,12 @@ family:
       also: C V S
       not: chồng của Sara > Sara của chồng / Sara chồng / của Sara chồng @owner-after-thing
     whose-it-is.3:
-      say: S đây=this:đây | V có_phải=QUESTION@fixed-pair(có_phải,không) [ là=be ] | C ô=umbrella của=of@possession-with(của) anh=you:anh>your | X không=QUESTION ?
-      also: có phải đây là ô của anh không?
+      say: S đây=this:đây | V có_phải=QUESTION@fixed-pair(có_phải,không) là=be | C ô=umbrella của=of@possession-with(của) anh=you:anh>your | X không=QUESTION ?
+      also:
+        - có phải đây là ô của anh không?
+        - đây có phải ô của anh không?
+        - ô của anh đây có phải không?
+        - đây là ô của anh có phải không?
       not: ô của anh > anh của ô / của anh ô / anh ô @owner-after-thing
     whose-it-is.4:
       say: S mẹ=mother [ của=of@possession-with(của) ] cô_ấy=she>her | V là=be | C y_tá=nurse .
@@ -307,8 +321,11 @@ at-home:
       notes: no-verb-be
       not: lạnh > là lạnh / ở lạnh / lạnh là @adjective-is-verb
     describing-things.3:
-      say: S nhà=house [ của=of ] ông=you:ông>your@polite-you(ông) | C đẹp=beautiful@adjective-is-verb [ quá=so-degree:quá ] !
-      also: nhà của ông quá đẹp!
+      say: S nhà=house [ của=of ] ông=you:ông>your@polite-you(ông) | C đẹp=beautiful@adjective-is-verb quá=so-degree:quá !
+      also:
+        - nhà của ông quá đẹp!
+        - nhà của ông đẹp!
+        - nhà của ông quá là đẹp!
       not: ông đẹp > ông là đẹp / ông đẹp là @adjective-is-verb / em đẹp @polite-you(ông)
     describing-things.4:
       say: S khăn=towel | C [ có=QUESTION ] sạch=clean@adjective-is-verb | X không=QUESTION ?
@@ -318,11 +335,16 @@ at-home:
       also: tôi rất là mệt.
     what-is-there.1:
       say: P trong=in vườn=garden | V có=exist@existence-with(có) | S [ một=one ] [ cái=CLASSIFIER ] cây=tree .
-      also: V S P
+      also:
+        - V S P
+        - vườn có một cái cây.
       not: có một cái cây > một cái cây có @existing-thing-after-verb / có của một cái cây @word-not-needed(của) / có một con cây @classifier-for-noun(cái,cây)
     what-is-there.2:
       say: P trên=on kệ=shelf | V có=exist@existence-with(có) | S [ mấy=a-few:mấy cái=CLASSIFIER ] tách=cup .
-      also: V S P
+      also:
+        - V S P
+        - trên kệ có mấy tách.
+        - có mấy tách trên kệ.
     what-is-there.3:
       say: P trong=in phòng_tắm=bathroom | V có=exist@existence-with(có) | S vòi_sen=shower | X không=QUESTION ?
       also:
@@ -385,7 +407,7 @@ food:
   sentences:
     liking-things.1:
       say: S tôi=i | V thích=like@like-with(thích) | O sô_cô_la=chocolate .
-      not: tôi thích sô_cô_la > sô_cô_la thích tôi @like-with(thích) / tôi sô_cô_la thích @object-after-verb / tôi thích với sô_cô_la @verb-takes-direct-object(thích)
+      not: tôi thích sô_cô_la > thích tôi sô_cô_la @subject-before-verb / tôi sô_cô_la thích @object-after-verb / tôi thích với sô_cô_la @verb-takes-direct-object(thích)
     liking-things.2:
       say: S [ em=you:em ] | V [ có=QUESTION ] thích=like@like-with(thích) | O phô_mai=cheese | X không=QUESTION ?
       also: V O X S
@@ -403,13 +425,16 @@ food:
       say: S tôi=i | V muốn=want@want-with(muốn) [ ăn=eat ] | O [ một=one ] [ cái=CLASSIFIER ] bánh_mì_kẹp=sandwich .
       not: muốn ăn > ăn muốn @word-before-word(muốn,ăn) / muốn với / muốn của @verb-takes-direct-object(muốn)
     wanting-and-ordering.2:
-      say: S cô=you:cô | V [ có=QUESTION ] muốn=want@want-with(muốn) [ thêm=add ] | O đường=sugar | X không=QUESTION | Xb [ ạ=POLITE ] ?
-      also: cô có thêm đường không ạ?
+      say: S cô=you:cô | V [ có=QUESTION ] muốn=want@want-with(muốn) thêm=add | O đường=sugar | X không=QUESTION | Xb [ ạ=POLITE ] ?
+      also:
+        - cô có thêm đường không ạ?
+        - cô có muốn đường không ạ?
+        - V O X S Xb
     wanting-and-ordering.3:
       say: S cô_ấy=she | V không=not muốn=want@want-with(muốn) [ ăn=eat ] | O cơm=rice .
       not: không muốn ăn cơm > không ăn muốn cơm @word-before-word(muốn,ăn) / không cơm muốn ăn @object-after-verb / muốn không cơm @negation-before-verb
     wanting-and-ordering.4:
-      say: X [ làm_ơn=please@request-with(làm_ơn) ] | V cho=give>want | R tôi=i | O một=one [ đĩa=plate ] salad=salad .
+      say: X [ làm_ơn=please@request-with(làm_ơn) ] | V cho=give>want | R tôi=i | O [ một=one ] [ đĩa=plate ] salad=salad .
       also: V R O , X
       not: cho tôi một đĩa salad > cho một đĩa salad tôi @receiver-before-object / tôi một đĩa salad cho @verb-before-object / cho tôi đĩa một salad @word-before-word(một,đĩa)
     wanting-and-ordering.5:
@@ -492,6 +517,8 @@ shopping:
       also:
         - V S P
         - phố này có nhiều cửa hàng.
+        - phố này nhiều cửa hàng.
+        - P S ~V
     counting-and-amounts.5:
       say: S tôi=i | V có=have | O một_ít=a-little@word-before-noun(một_ít) tiền=money .
       not: một_ít tiền > tiền một_ít @word-before-noun(một_ít) / một_ít của tiền @word-not-needed(của) / một_ít cái tiền @word-not-needed(cái)
@@ -538,11 +565,11 @@ getting-to-know-you:
       also: S A V C
       not: cháu tên là gì > gì là tên cháu / gì cháu tên là @question-word-in-place / cháu tên là ai @word-for-this-sense(gì,ai)
     asking-what-who.3:
-      say: S người=CLASSIFIER phụ_nữ=woman cao=tall kia=that:kia | V là=be | C ai=who@question-word-in-place ?
+      say: S [ người=CLASSIFIER ] phụ_nữ=woman cao=tall kia=that:kia | V là=be | C ai=who@question-word-in-place ?
       also: C V S
     asking-what-who.4:
       say: S từ=word này=this | V có_nghĩa=mean [ là=be ] | C gì=what@question-word-in-place ?
-      not: có_nghĩa là gì > gì có_nghĩa là / có_nghĩa gì là @question-word-in-place / có_nghĩa là gì không @word-not-needed(không)
+      not: có_nghĩa là gì > gì có_nghĩa là / có_nghĩa gì là @question-word-in-place / có_nghĩa là ai @word-for-this-sense(gì,ai)
     asking-what-who.5:
       say: S ai=who@question-word-in-place | V có=have | O câu_hỏi=question ?
     asking-where-when.1:
@@ -559,7 +586,7 @@ getting-to-know-you:
       also: S (T V)
       not: khi_nào > khi @word-for-this-sense(khi_nào,khi) / ở khi_nào @word-not-needed(ở) / khi_nào không @word-not-needed(không)
     asking-where-when.5:
-      say: S khách=guest của=of chúng_ta=we:chúng_ta+INCLUSIVE>our | V [ ở=be:ở ] | P đâu=where:đâu@question-word-in-place ?
+      say: S khách=guest [ của=of ] chúng_ta=we:chúng_ta+INCLUSIVE>our | V [ ở=be:ở ] | P đâu=where:đâu@question-word-in-place ?
       not: ở đâu > đâu ở @question-word-in-place / ở gì @word-for-this-sense(đâu,gì) / ở đâu không @word-not-needed(không)
     story.1:
       say: P trên=on tàu_hoả=train , | S Leo=leo | V nói_chuyện=talk | M với=with một=one người=CLASSIFIER phụ_nữ=woman .
@@ -605,7 +632,9 @@ in-town:
       not: đi đến chợ > chợ đi đến @place-after-verb / đi chợ đến @word-before-noun(đến) / đi cho chợ @destination-marker(đến)
     going-and-coming.2:
       say: S [ chuyến=CLASSIFIER ] tàu_hoả=train này=this | V đến=come | P từ=from@source-marker(từ) Paris=paris .
-      also: S P V
+      also:
+        - S P V
+        - S P ~V
       not: đến từ Paris > đến Paris từ / Paris từ đến @word-before-noun(từ) / đến của Paris @source-marker(từ)
     going-and-coming.3:
       say: S xe_buýt=bus này=this | V [ có=QUESTION ] đi=go | P đến=to@destination-marker(đến) sân_bay=airport | X không=QUESTION ?
@@ -613,8 +642,13 @@ in-town:
         - xe buýt này có đi sân bay không?
         - xe buýt này có đến sân bay không?
     going-and-coming.4:
-      say: S bọn_chị=we:bọn_chị+EXCLUSIVE | V [ đi=go ] | P ra=out>to@destination-marker(ra) bãi_biển=beach | T [ vào=on:vào ] thứ_Bảy=saturday .
-      also: (S T) V P
+      say: S bọn_chị=we:bọn_chị+EXCLUSIVE | V đi=go | P ra=out>to@destination-marker(ra) bãi_biển=beach | T [ vào=on:vào ] thứ_Bảy=saturday .
+      also:
+        - (S T) V P
+        - (S T) P ~V
+        - S P T ~V
+        - bọn chị đi bãi biển vào thứ Bảy.
+        - vào thứ Bảy bọn chị đi bãi biển.
     going-and-coming.5:
       say: S tôi=i | V đi_bộ=walk | P từ=from@source-marker(từ) nhà_ga=station | Pb đến=to@destination-marker(đến) văn_phòng=office .
       also:
@@ -623,28 +657,41 @@ in-town:
         - P Pb , S V
       not: từ nhà_ga đến văn_phòng > nhà_ga từ văn_phòng đến @word-before-noun(từ) / của nhà_ga đến văn_phòng @source-marker(từ) / từ nhà_ga văn_phòng đến @word-before-noun(đến)
     giving-instructions.1:
-      say: S [ cháu=you:cháu ] | V mở=open | O cửa=door | M [ giúp=help>please cô=i:cô ] | X nhé=SOFTENER@request-with(nhé) .
+      say: S [ cháu=you:cháu ] | V mở=open | O cửa=door | M giúp=help>please cô=i:cô | X nhé=SOFTENER@request-with(nhé) .
       also:
         - S M V O X
         - S V M O X
         - S V O M ~X
+        - S V O X ~M
+        - S (V M O / M V O) ~X
+        - (V (O M) / M V O) (X S)
+        - V O (X S) ~M
+        - cháu mở cửa giúp nhé.
       not: mở cửa giúp cô nhé > cửa mở giúp cô nhé @object-after-verb / nhé mở cửa giúp cô / mở nhé cửa giúp cô @particle-last(nhé)
     giving-instructions.2:
-      say: S [ anh=you:anh ] | V rẽ=turn | P phải=right-direction:phải | Pb ở=at góc_phố=corner | X [ nhé=SOFTENER@request-with(nhé) ] .
+      say: S [ anh=you:anh ] | V rẽ=turn | P phải=right-direction:phải | Pb ở=at góc_phố=corner | X nhé=SOFTENER@request-with(nhé) .
       also:
         - Pb , S V P X
         - V P Pb (S X)
+        - (S V P Pb / Pb , S V P) ~X
+        - Pb , V P (S X)
       not: rẽ phải ở góc_phố > rẽ ở phải góc_phố @fixed-expression(rẽ_phải) / rẽ phải góc_phố ở @word-before-noun(ở) / rẽ phải lúc góc_phố @place-marker(ở)
     giving-instructions.3:
-      say: S [ anh=you:anh ] | V nhìn=look | O [ vào=into>at ] bản_đồ=map | X [ đi=IMPERATIVE@particle-last(đi) ] .
-      also: V O X S
+      say: S [ anh=you:anh ] | V nhìn=look | O [ vào=into>at ] bản_đồ=map | X đi=IMPERATIVE@particle-last(đi) .
+      also:
+        - V O X S
+        - S V O ~X
     giving-instructions.4:
-      say: S [ anh=you:anh ] | V đừng=not:đừng+IMPERATIVE@negative-command-with(đừng) quên=forget | O vé=ticket | X [ nhé=SOFTENER ] !
-      also: V O (S X)
+      say: S [ anh=you:anh ] | V đừng=not:đừng+IMPERATIVE@negative-command-with(đừng) quên=forget | O vé=ticket | X nhé=SOFTENER !
+      also:
+        - V O (S X)
+        - S V O ~X
       not: đừng quên vé > quên đừng vé / quên vé đừng @negation-before-verb / đừng vé quên @object-after-verb
     giving-instructions.5:
       say: S [ các_anh_chị=you-plural:các_anh_chị ] | X vui_lòng=please:vui_lòng@request-with(vui_lòng) | V đợi=wait | P ở_đây=here .
-      also: S X P V
+      also:
+        - S X P V
+        - X S V P
       not: vui_lòng đợi ở_đây > đợi vui_lòng ở_đây / đợi ở_đây vui_lòng @courtesy-before-verb / vui_lòng là đợi ở_đây @word-not-needed(là)
     story.1:
       say: S Mia=mia | V đi=go | P công_viên=park | M với=with con=CLASSIFIER chó=dog của=of Tom=tom .
@@ -721,6 +768,8 @@ free-time:
         - S V O Tb T
         - (S T) V O Tb
         - T Tb , S V O
+        - S T Tb V O
+        - Tb T , S V O
       not: mỗi tuần một_lần > tuần mỗi một_lần / một_lần tuần mỗi @word-before-noun(mỗi) / một_lần của mỗi tuần @word-not-needed(của)
     story.1:
       say: S Nina=nina | T thường=often | V đi=go | P ra=out>to sông=river , | L2 nhưng=but | S2 cô_ấy=she | V2 không=not biết=know>can bơi=swim .

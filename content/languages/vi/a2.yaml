@@ -25,7 +25,7 @@ yesterday:
       also: (S T) V O
       not: tôi đã sửa > tôi sửa đã @marker-before-verb(đã) / đã tôi sửa @word-before-word(tôi,đã) / tôi đã là sửa @word-not-needed(là)
     past-event.3:
-      say: T tuần=week trước=last-previous@word-after-noun(trước) | S chúng_tôi=we | V [ đã=PAST@past-with(đã) ] thăm=visit | O một=one lâu_đài=castle cổ=ancient .
+      say: T tuần=week trước=last-previous@word-after-noun(trước) | S chúng_tôi=we | V [ đã=PAST@past-with(đã) ] thăm=visit | O [ một=one ] lâu_đài=castle cổ=ancient .
       also: S (T V-O)
       not: tuần trước chúng_tôi đã thăm > trước tuần chúng_tôi đã thăm @word-after-noun(trước) / tuần trước chúng_tôi thăm đã @marker-before-verb(đã) / tuần trước chúng_tôi sẽ thăm @word-for-this-sense(đã,sẽ)
     past-event.4:
@@ -40,7 +40,10 @@ yesterday:
       not: đã không nghe_thấy > không đã nghe_thấy @word-before-word(đã,không) / đã nghe_thấy không @negation-before-verb / không nghe_thấy đã @marker-before-verb(đã)
     past-no-questions.2:
       say: T sáng_nay=this+morning | S anh=you:anh | V [ có=QUESTION ] khoá=lock | O cửa=door | X không=QUESTION@question-with(không) ?
-      also: S (T V-O) X
+      also:
+        - S (T V-O) X
+        - S V O X T
+        - T V O X S
       notes: time-from-context
       not: anh có khoá > anh có đã khoá @word-not-needed(đã) / có khoá anh @subject-before-verb / anh khoá có @word-before-word(có,khoá)
     past-no-questions.3:
@@ -48,7 +51,9 @@ yesterday:
       not: đã không tìm_thấy > không đã tìm_thấy @word-before-word(đã,không) / đã tìm_thấy không @negation-before-verb / đã đừng tìm_thấy @word-for-this-sense(không,đừng)
     past-no-questions.4:
       say: S cô=you:cô | V mua=buy | O [ chiếc=CLASSIFIER ] khăn_quàng=scarf đẹp=beautiful này=this | P ở_đâu=where@question-word-in-place | X [ ạ=POLITE ] ?
-      also: O S V P X
+      also:
+        - O S V P X
+        - O V P S X
       notes: time-from-context
     past-no-questions.5:
       say: T hôm_qua=yesterday | S Nina=nina | V không=not@past-negation-with(không) ở=be:ở | P trường_đại_học=university .
@@ -98,6 +103,8 @@ plans:
       also:
         - (T S) X (P V)
         - S X (P V) T
+        - S P X V T
+        - (T S) P X V
     future-event.3:
       say: X có_lẽ=probably | S chúng_tôi=we | V [ sẽ=FUTURE@future-with(sẽ) ] đến=arrive | T [ lúc=at:lúc ] nửa_đêm=midnight .
       also:
@@ -106,11 +113,13 @@ plans:
       not: sẽ đến > đến sẽ @marker-before-verb(sẽ) / sẽ để đến @word-not-needed(để) / đang sẽ đến @word-not-needed(đang)
     future-event.4:
       say: S em=you:em | V [ sẽ=FUTURE@future-with(sẽ) ] mời=invite | O sếp=boss | P đến=to bữa_tiệc=party | X chứ=QUESTION@question-with(chứ) ?
+      also: V O P X S
     future-event.5:
-      say: M không_có=without:không_có nước=water , | S những=PLURAL cây=plant này=this | V [ sẽ=FUTURE@future-with(sẽ) ] không=not sống=live>survive được=can:được .
+      say: M không_có=without:không_có nước=water , | S [ những=PLURAL ] cây=plant này=this | V [ sẽ=FUTURE@future-with(sẽ) ] không=not sống=live>survive được=can:được .
       also:
         - S M V
         - không có nước, những cây này sẽ sống không được.
+        - không có nước, những cây này sẽ không sống.
       not: sẽ không sống > không sẽ sống @word-before-word(sẽ,không) / không sống sẽ @marker-before-verb(sẽ) / sẽ đừng sống @word-for-this-sense(không,đừng)
     planning-to.1:
       say: S tôi=i | V muốn=want@want-with(muốn) | Vb thuê=rent-verb | O [ một=one ] căn_hộ=apartment nhỏ=small .
@@ -126,9 +135,13 @@ plans:
       also: V Vb O X S
     planning-to.4:
       say: S chúng_tôi=we | V định=plan-verb@plan-with(định) | Vb nghỉ=relax:nghỉ>spend-time | T@duration-after-verb một=one tuần=week | P ở=at vùng_biển=coast .
-      also: S V Vb P T
+      also:
+        - S V Vb P T
+        - chúng tôi định ở vùng biển một tuần.
+        - chúng tôi định ở vùng biển nghỉ một tuần.
     planning-to.5:
       say: S họ=they | V không=not muốn=want@want-with(muốn) | Vb bán=sell | O đồ_nội_thất=furniture [ của=of mình=self>their@own-possessive(mình) ] .
+      also: O , S V Vb
       not: không muốn bán > không bán muốn @word-before-word(muốn,bán) / muốn bán không @negation-before-verb / không muốn để bán @plain-verb-with(muốn)
     story.1:
       say: S ngày_mai=tomorrow | V là=be | C kỷ_niệm=anniversary ngày_cưới=wedding:ngày_cưới của=of chúng_mình=we:chúng_mình>our .
@@ -172,14 +185,19 @@ right-now:
       also:
         - P , S V O
         - Tom đang trong bếp xào hành tây.
+        - S P V O
       not: đang xào > xào đang @marker-before-verb(đang) / là xào @progressive-with(đang) / đang là xào @word-not-needed(là)
     in-progress.2:
       say: T [ bây_giờ=now ] | S tôi=i | V đang=PROGRESSIVE@progressive-with(đang) đợi=wait | P ở=at lối_vào=entrance .
-      also: S (T V-P)
+      also:
+        - S (T V-P)
+        - bây giờ tôi đang ở lối vào đợi.
       not: tôi đang đợi > tôi đợi đang @marker-before-verb(đang) / đang tôi đợi @word-before-word(tôi,đang) / tôi là đợi @progressive-with(đang)
     in-progress.3:
       say: T [ bây_giờ=now ] | S cô=you:cô | V [ có=QUESTION ] đang=PROGRESSIVE@progressive-with(đang) dùng=use | O máy_in=printer | X không=QUESTION | Xb [ ạ=POLITE ] ?
-      also: S (T V-O) X Xb
+      also:
+        - S (T V-O) X Xb
+        - T O S V X Xb
     in-progress.4:
       say: S bọn_trẻ=child:bọn_trẻ+PLURAL | V đang=PROGRESSIVE@progressive-with(đang) bơi=swim | P dưới=under>in@position-noun(dưới) hồ=lake .
       also: P , S V
@@ -206,6 +224,7 @@ right-now:
         - S V P M
         - P , S V M
         - hàng xóm đang ầm ĩ cãi nhau ngoài ban công.
+        - S P V M
       not: đang cãi_nhau ầm_ĩ > đang cãi_nhau với ầm_ĩ @word-not-needed(với) / đang cãi_nhau là ầm_ĩ @word-not-needed(là) / cãi_nhau ầm_ĩ đang @marker-before-verb(đang)
     in-what-way.5:
       say: S chúng_tôi=we | M dễ_dàng=easily@adverb-before-verb | V tìm_thấy=find | O lối_đi=path vào=into>to làng=village .
@@ -259,16 +278,20 @@ gifts-and-messages:
         - (T S) V (O R)
         - S V (O R) T
         - ngày mai tôi sẽ gửi cô Novak báo cáo.
+        - tôi sẽ gửi cô Novak báo cáo ngày mai.
       not: cho cô_Novak > cô_Novak cho @word-before-noun(cho) / để cô_Novak / lúc cô_Novak @receiver-marker(cho)
     giving-to.3:
       say: S Tom=tom | V [ đã=PAST ] cho=give>lend@split-verb(cho_mượn) | R em_gái=younger-sister | Vb mượn=borrow>lend | O một_ít=some tiền=money .
+      also: Tom đã cho em gái mượn tiền.
       not: cho em_gái mượn > cho mượn em_gái @word-before-word(em_gái,mượn) / cho em_gái để mượn @word-not-needed(để) / cho đến em_gái mượn @word-not-needed(đến)
     giving-to.4:
       say: S chúng_tôi=we | V [ đã=PAST ] mời=invite>offer | R khách=guest@receiver-before-object | Vb [ dùng=use>eat ] | O trà=tea và=and món_tráng_miệng=dessert .
       also: chúng tôi đã mời khách dùng món tráng miệng và trà.
     giving-to.5:
       say: S anh=you:anh | V [ đã=PAST ] cho=give>show@split-verb(cho_xem) | R quản_lý=manager | Vb xem=watch>show | O biên_lai=receipt | X chưa=yet+QUESTION@question-with(chưa) ?
-      also: O S V R Vb X
+      also:
+        - O S V R Vb X
+        - V R Vb O X S
       not: cho quản_lý xem biên_lai > cho xem quản_lý biên_lai @word-before-word(quản_lý,xem) / cho biên_lai xem quản_lý @receiver-before-object / cho quản_lý là xem biên_lai @word-not-needed(là)
     him-her-them.1:
       say: S tôi=i | V [ đã=PAST ] mời=invite | O cậu_ấy=he:cậu_ấy@kin-term-as-pronoun(cậu_ấy) | P đến=to dự=attend đám_cưới=wedding .
@@ -281,23 +304,33 @@ gifts-and-messages:
       also: P , S V O
       not: ôm cô_ấy > cô_ấy ôm @object-after-verb / ôm anh_ấy @word-for-this-sense(cô_ấy,anh_ấy) / ôm của cô_ấy @verb-takes-direct-object(ôm)
     him-her-them.3:
-      say: S Nina=nina | V tìm_thấy=find | O [ một=one ] [ chiếc=CLASSIFIER ] phong_bì=envelope | L2 và=and | V2 mở=open | O2 [ nó=it@stand-in-word(nó) ] | V2b [ ra=out+DIRECTIONAL ] .
+      say: S Nina=nina | V tìm_thấy=find | O [ một=one ] [ chiếc=CLASSIFIER ] phong_bì=envelope | L2 và=and | V2 mở=open | O2 nó=it@stand-in-word(nó) | V2b ra=out+DIRECTIONAL .
       clauses: 2=main
+      also:
+        - S V O L2 V2 O2 ~V2b
+        - S V O L2 V2 V2b ~O2
     him-her-them.4:
       say: T hôm_qua=yesterday | S chúng_ta=we:chúng_ta+INCLUSIVE | V [ đã=PAST ] thấy=see | O họ=they@word-never-changes(họ) | P ở=at phòng_tranh=gallery .
       also:
         - S T V O P
         - S V O (P T)
         - (T P) , S V O
+        - P , S V O T
       not: thấy họ > họ thấy @object-after-verb / thấy của họ / thấy với họ @verb-takes-direct-object(thấy)
     him-her-them.5:
-      say: T bây_giờ=now | S em=you:em | V [ có=QUESTION ] nghe=hear:nghe | O anh=i:anh@kin-term-as-pronoun(anh) [ nói=speak ] | M rõ=clearly | X không=QUESTION ?
+      say: T bây_giờ=now | S em=you:em | V [ có=QUESTION ] nghe=hear:nghe | O anh=i:anh@kin-term-as-pronoun(anh) nói=speak | M rõ=clearly | X không=QUESTION ?
       also:
         - (T S) V (O M) X
         - S V (O M) T X
         - bây giờ em nghe anh nói có rõ không?
         - bây giờ anh nói em có nghe rõ không?
         - bây giờ anh nói em nghe có rõ không?
+        - bây giờ em có nghe anh rõ không?
+        - bây giờ em có nghe rõ anh không?
+        - bây giờ em nghe anh có rõ không?
+        - em bây giờ có nghe anh rõ không?
+        - em bây giờ có nghe rõ anh không?
+        - bây giờ em có nghe rõ không?
     story.1:
       say: S ông_Silva=mr-silva | V cho=give | R Mia=mia | O một=one giỏ=basket lê=pear .
     story.2:
@@ -353,8 +386,10 @@ choosing:
       say: S chị=you:chị | V lái_xe=drive | M cẩn_thận=carefully | Mb hơn=than@comparative-with(hơn) chồng=husband [ chị=you:chị>your ] .
       not: cẩn_thận hơn > hơn cẩn_thận @word-before-word(cẩn_thận,hơn) / rất cẩn_thận hơn @word-not-needed(rất) / cẩn_thận nhất @word-for-this-sense(hơn,nhất)
     comparing-two.5:
-      say: S [ đôi=CLASSIFIER@classifier-for-noun(đôi,găng_tay) ] găng_tay=glove này=this | C [ có=QUESTION ] ấm=warm | M hơn=than@comparative-with(hơn) đôi=CLASSIFIER kia=that:kia | X không=QUESTION ?
-      also: đôi này có ấm hơn đôi găng tay kia không?
+      say: S đôi=CLASSIFIER@classifier-for-noun(đôi,găng_tay) găng_tay=glove này=this | C [ có=QUESTION ] ấm=warm | M hơn=than@comparative-with(hơn) đôi=CLASSIFIER kia=that:kia | X không=QUESTION ?
+      also:
+        - đôi này có ấm hơn đôi găng tay kia không?
+        - găng tay này có ấm hơn đôi kia không?
     most-and-equal.1:
       say: S đây=this:đây | V là=be | C [ cây=CLASSIFIER@classifier-for-noun(cây,cầu) ] cầu=bridge cổ=ancient>old nhất=most@superlative-with(nhất) | P [ cả=whole:cả ] nước=country:nước .
       also: C P V S
@@ -370,10 +405,20 @@ choosing:
         - cô tiện ngày nào nhất ạ?
         - cô tiện nhất ngày nào ạ?
     most-and-equal.4:
-      say: S căn_hộ=apartment của=of anh=i:anh>my | C không=not hiện_đại=modern | M bằng=as:bằng@equality-with(bằng) [ căn_hộ=apartment ] của=of em=you:em>your .
+      say: S căn_hộ=apartment của=of anh=i:anh>my | C không=not hiện_đại=modern | M bằng=as:bằng@equality-with(bằng) căn_hộ=apartment của=of em=you:em>your .
+      also:
+        - căn hộ anh không hiện đại bằng căn hộ của em.
+        - căn hộ của anh không hiện đại bằng căn hộ em.
+        - căn hộ anh không hiện đại bằng căn hộ em.
+        - căn hộ của anh không hiện đại bằng của em.
       not: không hiện_đại bằng > không bằng hiện_đại @word-before-word(hiện_đại,bằng) / không là hiện_đại bằng @word-not-needed(là) / không hiện_đại nhất @word-for-this-sense(bằng,nhất)
     most-and-equal.5:
-      say: S quán_cà_phê=cafe này=this | V có=have | O món_tráng_miệng=dessert ngon=delicious>good nhất=most@superlative-with(nhất) | P [ trong=in ] thị_trấn=town .
+      say: S quán_cà_phê=cafe này=this | V có=have | O món_tráng_miệng=dessert ngon=delicious>good nhất=most@superlative-with(nhất) | P trong=in thị_trấn=town .
+      also:
+        - trong thị trấn, quán cà phê này có món tráng miệng ngon nhất.
+        - quán cà phê này có món tráng miệng ngon nhất thị trấn.
+        - món tráng miệng quán cà phê này ngon nhất thị trấn.
+        - món tráng miệng quán cà phê này ngon nhất trong thị trấn.
       not: món_tráng_miệng ngon nhất > món_tráng_miệng nhất ngon @word-before-word(ngon,nhất) / ngon nhất món_tráng_miệng @adjective-after-noun / món_tráng_miệng rất ngon nhất @word-not-needed(rất)
     story.1:
       say: S Leo=leo | V cần=need | O một=one chiếc=CLASSIFIER va_li=suitcase mới=new | L2 nên=so>and | V2 đi_mua_sắm=go-shopping | M2 với=with Mia=mia .
@@ -413,7 +458,8 @@ health:
       also:
         - (S T) V O
         - O S V T
-      not: phải uống > uống phải @word-before-word(phải,uống) / phải để uống / phải là uống @plain-verb-with(phải)
+        - O (S T) V
+      not: phải uống > phải của uống / phải để uống / phải là uống @plain-verb-with(phải)
     must-do.2:
       say: S ông=you:ông | V phải=must@necessity-with(phải) tránh=avoid | O muối=salt và=and thức_ăn=food chiên_rán=fried | X [ ạ=POLITE ] .
       also: ông phải tránh thức ăn chiên rán và muối ạ.
@@ -421,12 +467,12 @@ health:
       say: S bệnh_nhân=patient | V phải=must@necessity-with(phải) ở_lại=stay | P bệnh_viện=hospital .
       not: phải ở_lại bệnh_viện > ở_lại phải bệnh_viện / ở_lại bệnh_viện phải @word-before-word(phải,ở_lại) / phải là ở_lại bệnh_viện @plain-verb-with(phải)
     must-do.4:
-      say: S chúng_tôi=we | V có=QUESTION phải=must@necessity-with(phải) đặt=book-verb>make | O lịch_hẹn=appointment | X không=QUESTION ?
+      say: S chúng_tôi=we | V [ có=QUESTION ] phải=must@necessity-with(phải) đặt=book-verb>make | O lịch_hẹn=appointment | X không=QUESTION ?
     must-do.5:
       say: S tất_cả=all khách_đến_thăm=visitor | X [ đều=all:đều@sums-up-before-verb(đều) ] | V phải=must@necessity-with(phải) rửa=wash | O tay=hand | M bằng=by>with@means-marker(bằng) xà_phòng=soap .
-      not: phải rửa tay > rửa tay phải @word-before-word(phải,rửa) / phải tay rửa @object-after-verb / phải để rửa tay @plain-verb-with(phải)
+      not: phải rửa tay > phải là rửa tay @plain-verb-with(phải) / phải tay rửa @object-after-verb / phải để rửa tay @plain-verb-with(phải)
     giving-advice.1:
-      say: S em=you:em | V nên=should@advice-with(nên) đi=go | P gặp=meet>to nha_sĩ=dentist .
+      say: S em=you:em | V nên=should@advice-with(nên) đi=go | Vb@verbs-in-time-order gặp=meet>to | O nha_sĩ=dentist .
       also:
         - em nên đi nha sĩ.
         - em nên gặp nha sĩ.
@@ -485,8 +531,12 @@ explaining-yourself:
       also: L2 S2 C2 , S V P
       not: vì tôi bị ốm > tôi bị ốm vì / tôi bị vì ốm @linker-first / vì tôi là ốm @adjective-is-verb
     because.2:
-      say: S Nina=nina | C [ rất=very ] vui=happy | L2 vì=because@reason-with(vì) | S2 [ cô_ấy=she ] | V2 [ đã=PAST ] đỗ=pass-exam | O2 kỳ_thi=exam .
-      also: L2 S2 V2 O2 , S C
+      say: S Nina=nina | C [ rất=very ] vui=happy | L2 vì=because@reason-with(vì) | S2 cô_ấy=she | V2 [ đã=PAST ] đỗ=pass-exam | O2 kỳ_thi=exam .
+      also:
+        - L2 S2 V2 O2 , S C
+        - vì Nina đã đỗ kỳ thi, cô ấy rất vui.
+        - (S C L2 V2 O2 / L2 V2 O2 , S C) ~S2
+        - Nina đã rất vui vì cô ấy đỗ kỳ thi.
     because.3:
       say: S chúng_tôi=we | V đến=arrive>be | C muộn=late | L2 vì=because@reason-with(vì) | V2 [ có=exist ] | S2 tai_nạn=accident .
       also: L2 V2 S2 , S V C
@@ -508,11 +558,14 @@ explaining-yourself:
       also: căn hộ đẹp nhưng đường phố thì lại ồn ào.
       not: nhưng đường_phố lại ồn_ào > đường_phố nhưng lại ồn_ào / đường_phố lại ồn_ào nhưng @linker-between-clauses / nhưng đường_phố là ồn_ào @adjective-is-verb
     but-so.2:
-      say: S thang_máy=elevator | V không=not hoạt_động=work-function | L2 [ nên=so@consequence-with(nên) ] | S2 [ em=you:em ] | V2 đi=go>use | O2 cầu_thang=stairs | X2 [ nhé=SOFTENER ] .
+      say: S thang_máy=elevator | V không=not hoạt_động=work-function | L2 nên=so@consequence-with(nên) | S2 [ em=you:em ] | V2 đi=go>use | O2 cầu_thang=stairs | X2 nhé=SOFTENER .
       clauses: 2=main
       also:
         - S V , S2 L2 V2 O2 X2
         - S V L2 V2 O2 (X2 S2)
+        - S V (L2 S2 / , S2 L2) V2 O2 ~X2
+        - S V , (S2 V2 O2 X2 / V2 O2 (X2 S2)) ~L2
+        - S V , S2 V2 O2 ~L2 ~X2
     but-so.3:
       say: S cháu=i:cháu | V [ đã=PAST ] gọi_điện=call | T hai_lần=twice | L2 nhưng=but@contrast-with(nhưng) | S2 ông=you:ông | V2 không=not nghe_máy=answer:nghe_máy .
       clauses: 2=main
@@ -521,9 +574,10 @@ explaining-yourself:
     but-so.4:
       say: S xe_buýt=bus | C đông=crowded | L2 nên=so@consequence-with(nên) | S2 chúng_tôi=we | V2 [ đã=PAST ] đi_bộ=walk .
       clauses: 2=main
+      also: S C , S2 V2 ~L2
       not: nên chúng_tôi đã đi_bộ > chúng_tôi đã đi_bộ nên / chúng_tôi nên đã đi_bộ @linker-between-clauses / để chúng_tôi đã đi_bộ @word-for-this-sense(nên,để)
     but-so.5:
-      say: S Omar=omar | V mắc=make:mắc | O lỗi=mistake | L2 nhưng=but@contrast-with(nhưng) | S2 [ anh_ấy=he ] | V2 đã=PAST xin_lỗi=apologize .
+      say: S Omar=omar | V mắc=make:mắc | O lỗi=mistake | L2 nhưng=but@contrast-with(nhưng) | S2 [ anh_ấy=he ] | V2 [ đã=PAST ] xin_lỗi=apologize .
       clauses: 2=main
       also: Omar đã mắc lỗi nhưng anh ấy xin lỗi.
     story.1:
@@ -578,6 +632,7 @@ travel:
         - Nina đến trường đại học bằng xe điện mỗi buổi sáng.
         - Nina đến trường đại học mỗi buổi sáng bằng xe điện.
         - Nina mỗi buổi sáng đi xe điện đến trường đại học.
+        - Nina mỗi buổi sáng đến trường đại học bằng xe điện.
     when-how-where.3:
       say: T năm_ngoái=last-previous+year | S tôi=i | V [ đã=PAST ] đi_du_lịch=travel | P xuyên=across Canada=canada | M bằng=by@means-marker(bằng) xe_buýt=bus .
       also:
@@ -596,14 +651,21 @@ travel:
       also:
         - S V O R X
         - V (O R) X S
+        - S R O X ~V
       not: mang cho tôi thực_đơn được không > được không mang cho tôi thực_đơn / mang được không cho tôi thực_đơn @question-particle-last(được_không) / mang tôi cho thực_đơn được không @word-before-word(cho,tôi)
     polite-requests.2:
       say: S [ chị=you:chị ] | V nói=speak | M chậm=slowly hơn=more | X được=can:được>can+please@request-with(được_không) không=QUESTION | Xb [ ạ=POLITE ] ?
-      also: V M X S Xb
+      also:
+        - V M X S Xb
+        - chị nói chậm được không ạ?
       not: chậm hơn được không > chậm được không hơn / được không chậm hơn @question-particle-last(được_không) / hơn chậm được không @word-before-word(chậm,hơn)
     polite-requests.3:
-      say: S [ chị=you:chị ] | V cho=give>get | R tôi=i | Vb [ xin=ask-for>please@request-with(xin) ] | O thêm=extra [ một=one ] [ cái=CLASSIFIER ] chăn=blanket | X được=can:được@request-with(được_không) không=QUESTION | Xb [ ạ=POLITE ] ?
-      also: V R Vb O X S Xb
+      say: S [ chị=you:chị ] | V cho=give>get | R tôi=i | Vb xin=ask-for>please@request-with(xin) | O thêm=extra [ một=one ] [ cái=CLASSIFIER ] chăn=blanket | X được=can:được@request-with(được_không) không=QUESTION | Xb [ ạ=POLITE ] ?
+      also:
+        - V R Vb O X S Xb
+        - tôi xin thêm một cái chăn được không ạ?
+        - (S V R O X Xb / V R O X S Xb) ~Vb
+        - tôi xin chị thêm một cái chăn được không ạ?
     polite-requests.4:
       say: S chúng_tôi=we | V để=leave-behind:để | O va_li=suitcase | P ở_đây=here | X được=may-allowed:được@permission-with(được) không=QUESTION | Xb [ ạ=POLITE ] ?
       also:
@@ -612,7 +674,9 @@ travel:
       not: để va_li ở_đây được không > để va_li được không ở_đây / được không để va_li ở_đây @question-particle-last(được_không) / để va_li ở_đây biết không @word-for-this-sense(được,biết)
     polite-requests.5:
       say: S [ anh=you:anh ] | V cho=give>lend@split-verb(cho_mượn) | R em=i:em | Vb mượn=borrow>lend | O [ cuốn=CLASSIFIER ] cẩm_nang_du_lịch=guidebook | X được=can:được>can+please@request-with(được_không) không=QUESTION ?
-      also: V R Vb O X S
+      also:
+        - V R Vb O X S
+        - em mượn anh cuốn cẩm nang du lịch được không?
     story.1:
       say: T hôm=day:hôm>on thứ_Sáu=friday , | S Omar=omar | V đi=go | P biển=coast:biển | M bằng=by tàu_hoả=train .
     story.2:
@@ -650,23 +714,29 @@ experiences:
   sentences:
     ever-never.1:
       say: S ông=you:ông | V [ đã=PAST ] từng=ever@experience-with(từng) sống=live | P ở_nước_ngoài=abroad | X chưa=yet+QUESTION@question-with(chưa) | Xb [ ạ=POLITE ] ?
+      also: ông đã sống ở nước ngoài chưa ạ?
       not: đã từng sống > đã sống từng @marker-before-verb(từng) / sẽ từng sống @word-for-this-sense(đã,sẽ) / đã từng là sống @word-not-needed(là)
     ever-never.2:
       say: S tôi=i | T chưa=yet>never@experience-with(chưa_bao_giờ) bao_giờ=ever:bao_giờ | V thấy=see | O voi=elephant hoang_dã=wild .
       also:
         - tôi chưa thấy voi hoang dã bao giờ.
         - T S V O
+        - tôi chưa thấy voi hoang dã.
+        - O S T V
       not: chưa bao_giờ thấy > bao_giờ chưa thấy @word-before-word(chưa,bao_giờ) / thấy chưa bao_giờ @frequency-before-verb / chưa bao_giờ đã thấy @word-not-needed(đã)
     ever-never.3:
       say: S Tom=tom | V [ đã=PAST ] từng=ever@experience-with(từng) thắng=win | O cuộc_thi=competition nấu_ăn=cooking [ nào=any:nào ] | X chưa=yet+QUESTION ?
+      also: Tom đã thắng cuộc thi nấu ăn nào chưa?
     ever-never.4:
       say: S chúng_tôi=we | T chưa=yet>never từng=ever@experience-with(từng) | V đến=come>be | P sa_mạc=desert .
+      also: chúng tôi chưa đến sa mạc.
       not: chưa từng đến > từng chưa đến @word-before-word(chưa,từng) / chưa đến từng @marker-before-verb(từng) / chưa đã từng đến @word-not-needed(đã)
     ever-never.5:
       say: S anh_chị=you-plural:anh_chị@kin-term-as-pronoun(anh_chị) | V [ đã=PAST ] ăn=eat | O cá=fish sống=raw | T bao_giờ=ever:bao_giờ@experience-with(bao_giờ) | X chưa=yet+QUESTION ?
       also:
         - anh chị đã bao giờ ăn cá sống chưa?
         - S V O X ~T
+        - O S V T X
       not: bao_giờ chưa > chưa bao_giờ @question-particle-last(chưa) / bao_giờ rồi @word-for-this-sense(chưa,rồi) / bao_giờ chưa rồi @word-not-needed(rồi)
     already-still-yet.1:
       say: S tôi=i | V đã=PAST thanh_toán=pay:thanh_toán | O hoá_đơn=bill | X rồi=already@already-with(rồi) .
@@ -680,14 +750,21 @@ experiences:
       say: S bọn_trẻ=child:bọn_trẻ+PLURAL | X vẫn=still@still-with(vẫn) | V [ đang=PROGRESSIVE ] ngủ=sleep>asleep | P ở=at tầng_trên=upstairs .
       also:
         - (P , S / S P) X V
+        - bọn trẻ vẫn đang ở tầng trên ngủ.
+        - bọn trẻ vẫn đang ngủ tầng trên.
       not: vẫn đang ngủ > đang vẫn ngủ @word-before-word(vẫn,đang) / đang ngủ vẫn @adverb-before-verb / vẫn là ngủ @word-not-needed(là)
     already-still-yet.3:
-      say: S chúng_tôi=we | X [ vẫn=still ] | V chưa=not+yet@not-yet-with(chưa) nhận_được=receive | O thư=letter [ của=of ] anh=you:anh>your .
-      also: O S X V
+      say: S chúng_tôi=we | X vẫn=still | V chưa=not+yet@not-yet-with(chưa) nhận_được=receive | O thư=letter [ của=of ] anh=you:anh>your .
+      also:
+        - O S X V
+        - chúng tôi vẫn không nhận được thư của anh.
+        - (S V O / O S V) ~X
       not: chưa nhận_được > nhận_được chưa @negation-before-verb / không chưa nhận_được @single-negative(chưa) / chưa đã nhận_được @word-not-needed(đã)
     already-still-yet.4:
       say: S em=you:em | X vẫn=still@still-with(vẫn) | V làm_việc=work | P ở=at công_ty=company cũ=old>same | Xb à=QUESTION ?
-      also: X V P Xb S
+      also:
+        - X V P Xb S
+        - em vẫn ở công ty cũ à?
     already-still-yet.5:
       say: S máy_bay=plane từ=from Tokyo=tokyo | X [ vẫn=still ] | V chưa=not+yet@not-yet-with(chưa) hạ_cánh=land-verb .
       not: chưa hạ_cánh > chưa hạ_cánh rồi @word-not-needed(rồi) / không hạ_cánh chưa / chưa không hạ_cánh @single-negative(chưa)
@@ -729,10 +806,14 @@ opinions:
     thinking-that.1:
       say: S tôi=i | V nghĩ=think | L2 [ rằng=that-clause@that-clause-with(rằng) ] | S2 kế_hoạch=plan này=this | C2 [ thật=really:thật ] hoàn_hảo=perfect .
       clauses: 2=O
+      also: tôi nghĩ rằng kế hoạch này thật hoàn hảo đó.
       not: nghĩ rằng > rằng nghĩ @word-before-word(nghĩ,rằng) / nghĩ đó / nghĩ mà @that-clause-with(rằng)
     thinking-that.2:
       say: S bọn_chị=we:bọn_chị | V biết=know | L2 [ là=that-clause:là@that-clause-with(là) ] | S2 em=you:em | V2 [ đã=PAST ] nói=tell | O2 sự_thật=truth .
       clauses: 2=O
+      also:
+        - bọn chị đã biết là em nói sự thật.
+        - bọn chị biết là em đã nói sự thật đó.
       not: biết là > là biết @word-before-word(biết,là) / biết đó / biết của @that-clause-with(là)
     thinking-that.3:
       say: S ông=you:ông | V [ có=QUESTION ] nghĩ=think | L2 [ rằng=that-clause@that-clause-with(rằng) ] | S2 khu_vực=area này=this | C2 an_toàn=safe | X không=QUESTION | Xb [ ạ=POLITE ] ?
@@ -743,13 +824,15 @@ opinions:
       clauses: 2=O
       not: rằng côn_trùng rất thú_vị > côn_trùng rất thú_vị rằng / côn_trùng rằng rất thú_vị @linker-first / đó côn_trùng rất thú_vị @word-for-this-sense(rằng,đó)
     thinking-that.5:
-      say: S tôi=i | V không=not biết=know | L2 [ là=that-clause:là@that-clause-with(là) ] | S2 họ=they | V2 đã=PAST kết_hôn=married:kết_hôn .
+      say: S tôi=i | V không=not biết=know | L2 [ là=that-clause:là@that-clause-with(là) ] | S2 họ=they | V2 [ đã=PAST ] kết_hôn=married:kết_hôn .
       clauses: 2=O
       also: tôi đã không biết là họ kết hôn.
     when-it-happens.1:
       say: S tôi=i | V [ thấy=feel:thấy ] thư_giãn=relax | L2 khi=when-link@when-with(khi) | V2 nghe=listen | O2 nhạc=music .
       also:
         - L2 V2 O2 , S V
+        - S L2 V2 O2 V
+        - V2 O2 , S V ~L2
       notes: shared-subject
       not: khi nghe nhạc > nghe nhạc khi / nghe khi nhạc @linker-first / khi là nghe nhạc @word-not-needed(là)
     when-it-happens.2:
@@ -757,20 +840,28 @@ opinions:
       also:
         - L2 S2 V2 , S C
         - S L2 S2 V2 C
-      not: khi trời mưa > trời mưa khi / trời khi mưa @linker-first / khi trời là mưa @word-not-needed(là)
+        - (S2 V2 , S C / S S2 V2 C) ~L2
+      not: khi trời mưa > trời mưa khi / trời khi mưa @linker-first / khi rằng trời mưa @word-not-needed(rằng)
     when-it-happens.3:
-      say: L2 khi=when-link@when-with(khi) | V2 đến=reach | P2 khách_sạn=hotel | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ anh=you:anh ] | V gọi_điện=call | R cho=to:cho em=i:em | X [ nhé=SOFTENER ] .
+      say: L2 khi=when-link@when-with(khi) | V2 đến=reach | P2 khách_sạn=hotel | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ anh=you:anh ] | V gọi_điện=call | R cho=to:cho em=i:em | X nhé=SOFTENER .
       also:
         - L2 S V2 P2 L V R X
         - S V R L2 V2 P2 X
         - V R L2 S V2 P2 X
         - L2 V2 P2 L V R (X S)
         - (S V2 P2 L / V2 P2 L S) V R X ~L2
+        - (L2 V2 P2 L S V R / L2 S V2 P2 L V R / S V R L2 V2 P2 / V R L2 S V2 P2) ~X
+        - (S V2 P2 L / V2 P2 L S) V R ~L2 ~X
+        - S L2 V2 P2 L V R X
+        - V R L2 V2 P2 (X S)
+        - S V R X , L2 V2 P2
     when-it-happens.4:
       say: L2 khi=when-link@when-with(khi) | C2 [ còn=still:còn ] nhỏ=small>child , | S chúng_tôi=we | V sống=live | P ở=at nông_thôn=countryside .
       also:
         - S V P L2 C2
         - S L2 C2 V P
+        - khi còn nhỏ, chúng tôi ở nông thôn.
+        - chúng tôi ở nông thôn khi còn nhỏ.
       notes: shared-subject
     when-it-happens.5:
       say: S cô_Novak=ms-novak | C [ rất=very ] ngạc_nhiên=surprised | L2 khi=when-link@when-with(khi) | V2 thấy=see | O2 bức_vẽ=drawing .

@@ -19,7 +19,7 @@ people-and-things:
         - Tom làm bánh → bánh mà Tom làm
   sentences:
     one-who-does.1:
-      say: S tôi=i | V quen=know-person | O một=one [ người=CLASSIFIER ] thợ_máy=mechanic | V2 [ chuyên=HABITUAL ] sửa=repair@relative-after-noun | O2 mô_tô=motorcycle cũ=old .
+      say: S tôi=i | V quen=know-person | O [ một=one ] [ người=CLASSIFIER ] thợ_máy=mechanic | V2 [ chuyên=HABITUAL ] sửa=repair@relative-after-noun | O2 mô_tô=motorcycle cũ=old .
       clauses: 2=in-O
       not: người thợ_máy chuyên sửa mô_tô cũ > người thợ_máy ai chuyên sửa mô_tô cũ @word-not-needed(ai) / chuyên sửa mô_tô cũ người thợ_máy @relative-after-noun / người thợ_máy rằng chuyên sửa mô_tô cũ @word-not-needed(rằng)
     one-who-does.2:
@@ -28,9 +28,17 @@ people-and-things:
       also: S P2 V C ~V2
       not: người phụ_nữ sống ở tầng_trên > người phụ_nữ ai sống ở tầng_trên @word-not-needed(ai) / sống ở tầng_trên của người phụ_nữ @relative-after-noun / người phụ_nữ rằng sống ở tầng_trên @word-not-needed(rằng)
     one-who-does.3:
-      say: S đây=this:đây | V có_phải=QUESTION [ là=be ] | C [ chuyến=CLASSIFIER ] phà=ferry | V2 [ đi=go@relative-after-noun ] | P2 ra=out>to đảo=island | X không=QUESTION ?
+      say: S đây=this:đây | V có_phải=QUESTION là=be | C [ chuyến=CLASSIFIER ] phà=ferry | V2 đi=go@relative-after-noun | P2 ra=out>to đảo=island | X không=QUESTION ?
       clauses: 2=in-C
-      also: có phải đây là chuyến phà đi ra đảo không?
+      also:
+        - có phải đây là chuyến phà đi ra đảo không?
+        - đây có phải chuyến phà đi ra đảo không?
+        - đây là chuyến phà đi ra đảo có phải không?
+        - đây có phải là chuyến phà đi đảo không?
+        - đây có phải chuyến phà đi đảo không?
+        - đây có phải là chuyến phà ra đảo không?
+        - đây có phải chuyến phà ra đảo không?
+        - có phải đây là chuyến phà ra đảo không?
     one-who-does.4:
       say: S bọn_chị=we:bọn_chị | V cần=need | O [ những=PLURAL ] tình_nguyện_viên=volunteer | V2 nói=speak@relative-after-noun | M2 thành_thạo=fluently | O2 hai=two ngôn_ngữ=language .
       clauses: 2=in-O
@@ -40,6 +48,10 @@ people-and-things:
     one-who-does.5:
       say: S hàng_xóm=neighbor [ của=of ] tôi=i>my | V có=have | O [ một=one ] con=CLASSIFIER chó_con=puppy | V2 sủa=bark@relative-after-noun | T2 suốt=throughout>all đêm=night .
       clauses: 2=in-O
+      also:
+        - hàng xóm của tôi có một con chó con suốt đêm sủa.
+        - hàng xóm của tôi có chó con sủa suốt đêm.
+        - hàng xóm của tôi có một chó con sủa suốt đêm.
       not: chó_con sủa suốt đêm > sủa suốt đêm chó_con @relative-after-noun / chó_con ai sủa suốt đêm @word-not-needed(ai) / chó_con rằng sủa suốt đêm @word-not-needed(rằng)
     thing-acted-on.1:
       say: S [ cái=CLASSIFIER ] bánh=pie:bánh | L2 [ mà=RELATIVE@relative-with(mà) ] | S2 Tom=tom | V2 nướng=bake | C [ rất=very ] ngon=delicious .
@@ -51,6 +63,9 @@ people-and-things:
       also:
         - O L2 S2 V2 , S V
         - cháu mở không được tài liệu mà cô đã gửi.
+        - tài liệu mà cô đã gửi, cháu mở không được.
+        - cháu không mở tài liệu mà cô đã gửi được.
+        - cháu đã không mở được tài liệu mà cô gửi.
       not: tài_liệu mà cô đã gửi > mà cô đã gửi tài_liệu @relative-after-noun / tài_liệu rằng cô đã gửi @word-for-this-sense(mà,rằng) / tài_liệu cô mà đã gửi @relative-word-first
     thing-acted-on.3:
       say: S Sara=sara | V [ đang=PROGRESSIVE ] đeo=wear:đeo | O [ chiếc=CLASSIFIER ] vòng_cổ=necklace | L2 [ mà=RELATIVE@relative-with(mà) ] | S2 Omar=omar | V2 tặng=give:tặng | R2 [ cô_ấy=she ] .
@@ -62,6 +77,9 @@ people-and-things:
     thing-acted-on.5:
       say: S [ những=PLURAL món=CLASSIFIER ] quà_lưu_niệm=souvenir | L2 [ mà=RELATIVE@relative-with(mà) ] | S2 anh=you:anh | V2 [ đã=PAST ] mua=buy | P đâu=where:đâu | X@particle-last(rồi) [ rồi=PARTICLE ] ?
       clauses: 2=in-S
+      also:
+        - những quà lưu niệm mà anh đã mua đâu rồi?
+        - món quà lưu niệm mà anh đã mua đâu rồi?
     story.1:
       say: S Mia=mia | V không=not tìm_thấy=find | O đôi=CLASSIFIER găng_tay=glove | L2 mà=RELATIVE | S2 cô_ấy=she | V2 đan=knit | T2 mùa_đông=winter năm_ngoái=last-previous+year .
       clauses: 2=in-O
@@ -102,6 +120,9 @@ arrangements:
         - (T2 L2 S2 V2 / L2 S2 V2 T2) L S V O
         - S V O (L2 T2 S2 V2 / T2 L2 S2 V2 / L2 S2 V2 T2)
         - T2 S V O L2 S2 V2
+        - L2 S2 T2 V2 L S V O
+        - L2 S2 V2 L (T2 S V O / S V O T2)
+        - T2 S2 V2 L S V O ~L2
       not: thì chúng_mình sẽ huỷ > chúng_mình sẽ thì huỷ @correlative-opens-main(thì) / nhưng chúng_mình sẽ huỷ / rằng chúng_mình sẽ huỷ @fixed-pair(nếu,thì)
     real-condition.2:
       say: L2 nếu=if@condition-with(nếu) | V2 đăng_ký=register | T2 hôm_nay=today | L@correlative-opens-main(thì) [ thì=then:thì ] | S anh=you:anh | V [ sẽ=FUTURE ] được=get:được | O giảm_giá=discount .
@@ -111,30 +132,42 @@ arrangements:
         - T2 L2 V2 L S V O
         - S V O L2 (V2 T2)
         - (S V2 T2 L / V2 T2 L S) V O ~L2
+        - L2 S T2 V2 L V O
+        - S L2 (V2 T2) L V O
     real-condition.3:
-      say: L2 nếu=if@condition-with(nếu) | S2 cơn_đau=pain | C2 nặng=heavy>bad hơn=more | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ ông=you:ông ] | V gọi_điện=call | R cho=to:cho cháu=i:cháu | T ngay=immediately | X [ nhé=SOFTENER ] .
+      say: L2 nếu=if@condition-with(nếu) | S2 cơn_đau=pain | C2 nặng=heavy>bad hơn=more | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ ông=you:ông ] | V gọi_điện=call | R cho=to:cho cháu=i:cháu | T ngay=immediately | X nhé=SOFTENER .
       also:
         - L2 S2 C2 L (S V (T R) X / V (T R) (X S))
         - S V (R T) (L2 S2 C2 X / X , L2 S2 C2)
+        - (L2 S2 C2 L S V (T R) / S V (R T) L2 S2 C2) ~X
     real-condition.4:
-      say: L2 nếu=if@condition-with(nếu) | S2 Leo=leo | V2 nhận_được=get | O2 thị_thực=visa | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ anh_ấy=he ] | V sẽ=FUTURE bay=fly | P sang=to:sang Ấn_Độ=india .
+      say: L2 nếu=if@condition-with(nếu) | S2 Leo=leo | V2 nhận_được=get | O2 thị_thực=visa | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ anh_ấy=he ] | V [ sẽ=FUTURE ] bay=fly | P sang=to:sang Ấn_Độ=india .
       also:
         - L2 V2 O2 L S2 V P
         - S2 V P L2 S V2 O2
         - L2 S V2 O2 L S2 V P
         - S2 L2 V2 O2 L V P
+        - nếu Leo nhận được thị thực thì anh ấy sẽ sang Ấn Độ.
+        - nếu nhận được thị thực thì Leo sẽ sang Ấn Độ.
       not: nếu Leo nhận_được thị_thực > Leo nhận_được thị_thực nếu / Leo nhận_được nếu thị_thực @linker-first / liệu Leo nhận_được thị_thực @word-for-this-sense(nếu,liệu)
     real-condition.5:
       say: L2 nếu=if@condition-with(nếu) | S2 [ đôi=CLASSIFIER ] xăng_đan=sandal | V2 không=not vừa=fit | L@correlative-opens-main(thì) [ thì=then:thì ] | S tôi=i | V [ có=QUESTION ] được=get:được | O hoàn_tiền=refund | X không=QUESTION ?
-      also: S V O (X L2-S2-V2)
+      also:
+        - S V O (X L2-S2-V2)
+        - nếu đôi xăng đan không vừa thì tôi có hoàn tiền được không?
+        - S2 V2 L S V O X ~L2
       not: thì tôi có được > tôi có thì được @correlative-opens-main(thì) / nên tôi có được @fixed-pair(nếu,thì) / thì có được tôi @subject-before-verb
     exception-or-requirement.1:
       say: S em=i:em | V [ sẽ=FUTURE ] không=not gọi_điện=call | R cho=to:cho chị=you:chị | L2 trừ_khi=unless@unless-with(trừ_khi) | V2 [ có=exist>be ] | S2 việc=matter:việc gấp=urgent .
-      also: L2 V2 S2 , S V R
+      also:
+        - L2 V2 S2 , S V R
+        - em sẽ không gọi điện chị trừ khi có việc gấp.
       not: trừ_khi có việc gấp > có việc gấp trừ_khi / có trừ_khi việc gấp @linker-first / trừ_khi của có việc gấp @word-not-needed(của)
     exception-or-requirement.2:
-      say: S em=you:em | V có_thể=may-allowed:có_thể mượn=borrow | O xe_tải_nhỏ=van của=of anh=i:anh>my , | L2 miễn_là=as-long-as@as-long-as-with(miễn_là) | S2 [ em=you:em ] | V2 lái=drive:lái | M2 cẩn_thận=carefully .
-      also: L2 S2 V2 M2 , S V O
+      say: S em=you:em | V có_thể=may-allowed:có_thể mượn=borrow | O xe_tải_nhỏ=van [ của=of ] anh=i:anh>my , | L2 miễn_là=as-long-as@as-long-as-with(miễn_là) | S2 [ em=you:em ] | V2 lái=drive:lái | M2 cẩn_thận=carefully .
+      also:
+        - L2 S2 V2 M2 , S V O
+        - em có thể mượn anh xe tải nhỏ, miễn là em lái cẩn thận.
       not: miễn_là em lái cẩn_thận > em lái cẩn_thận miễn_là / em miễn_là lái cẩn_thận @linker-first / bao_lâu em lái cẩn_thận @word-for-this-sense(miễn_là,bao_lâu)
     exception-or-requirement.3:
       say: S chúng_ta=we:chúng_ta | V [ sẽ=FUTURE ] không=not có=have>get | O bàn=table | L2 trừ_khi=unless@unless-with(trừ_khi) | V2 đặt_chỗ=reservation | T2 [ trước=beforehand ] .
@@ -145,6 +178,7 @@ arrangements:
       say: S nhà_trọ=hostel nào=any:nào@fixed-pair(nào,cũng) | X cũng=also | C được=fine-acceptable , | L2 miễn_là=as-long-as@as-long-as-with(miễn_là) | C2 sạch=clean .
       also:
         - L2 C2 , S X C
+        - nhà trọ nào sạch cũng được.
     exception-or-requirement.5:
       say: S dàn_nhạc=orchestra | V [ sẽ=FUTURE ] chơi=play-music | P ngoài_trời=outdoors | L2 trừ_khi=unless@unless-with(trừ_khi) | V2 [ có=exist ] | S2 bão=storm .
       also: L2 V2 S2 , S V P
@@ -183,45 +217,60 @@ what-happened:
     background-and-event.1:
       say: S tôi=i | V đang=PROGRESSIVE ủi=iron-verb | O áo_sơ_mi=shirt | L2 thì=then:thì>when-link@background-and-event(đang,thì) | S2 điện_thoại=phone | V2 reo=ring-verb .
       clauses: 2=main
+      also: V O L2 S2 S V2
       not: đang ủi áo_sơ_mi thì điện_thoại reo > ủi đang áo_sơ_mi thì điện_thoại reo @marker-before-verb(đang) / đang ủi áo_sơ_mi điện_thoại reo thì / đang thì ủi áo_sơ_mi điện_thoại reo @background-and-event(đang,thì)
     background-and-event.2:
       say: S Nina=nina | V bị_thương=hurt-injure:bị_thương | O [ ở=at ] cổ_tay=wrist | L2 trong_khi=while@when-with(trong_khi) | V2 [ đang=PROGRESSIVE ] chơi=play | O2 quần_vợt=tennis .
       also:
         - L2 V2 O2 , S V O
         - S L2 V2 O2 V O
+        - trong khi Nina đang chơi quần vợt, cổ tay bị thương.
+        - cổ tay Nina bị thương trong khi đang chơi quần vợt.
+        - trong khi đang chơi quần vợt, cổ tay Nina bị thương.
     background-and-event.3:
       say: S bọn_chị=we:bọn_chị | V đang=PROGRESSIVE đi_qua=cross | O cầu=bridge | L2 thì=then:thì>when-link@background-and-event(đang,thì) | S2 động_cơ=engine | V2 [ bỗng=suddenly ] tắt=stop:tắt .
       clauses: 2=main
       also: bọn chị đang đi qua cầu thì bỗng động cơ tắt.
       not: đang đi_qua cầu thì > đi_qua đang cầu thì @marker-before-verb(đang) / đang đi_qua cầu rằng @background-and-event(đang,thì) / là đi_qua cầu thì @progressive-with(đang)
     background-and-event.4:
-      say: L2 trong_khi=while@when-with(trong_khi) | S2 mọi_người=everyone | V2 [ đang=PROGRESSIVE ] ngủ=sleep , | S một=one tên_trộm=burglar | V [ đã=PAST ] lẻn_vào=enter:lẻn_vào | P nhà=house .
+      say: L2 trong_khi=while@when-with(trong_khi) | S2 mọi_người=everyone | V2 [ đang=PROGRESSIVE ] ngủ=sleep , | S [ một=one ] tên_trộm=burglar | V [ đã=PAST ] lẻn_vào=enter:lẻn_vào | P nhà=house .
       also: S V P L2 S2 V2
-      not: trong_khi mọi_người đang ngủ > mọi_người đang trong_khi ngủ @linker-first / trong mọi_người đang ngủ @word-for-this-sense(trong_khi,trong) / trong_khi mọi_người ngủ đang @marker-before-verb(đang)
+      not: trong_khi mọi_người đang ngủ > mọi_người đang trong_khi ngủ @linker-first / trong_khi rằng mọi_người đang ngủ @word-not-needed(rằng) / trong_khi mọi_người ngủ đang @marker-before-verb(đang)
     background-and-event.5:
       say: S anh=you:anh | V đang=PROGRESSIVE@progressive-with(đang) làm=do | O gì=what | L2 khi=when-link | V2 nghe_thấy=hear | O2 tiếng_nổ=explosion:tiếng_nổ ?
       also: L2 V2 O2 , S V O
     before-after-doing.1:
-      say: S [ em=you:em ] | V rửa=wash | O tay=hand | L2 trước_khi=before:trước_khi@before-with(trước_khi) | V2 chạm=touch | O2 [ vào=into ] vết_thương=wound | X [ nhé=SOFTENER ] .
+      say: S [ em=you:em ] | V rửa=wash | O tay=hand | L2 trước_khi=before:trước_khi@before-with(trước_khi) | V2 chạm=touch | O2 [ vào=into ] vết_thương=wound | X nhé=SOFTENER .
       also:
         - L2 V2 O2 , (S V O X / V O (X S))
         - V O L2 (S V2 O2 X / V2 O2 (X S))
+        - (S V O L2 V2 O2 / L2 V2 O2 , S V O / V O L2 S V2 O2 / L2 S V2 O2 , V O) ~X
+        - L2 S V2 O2 , V O X
+        - trước khi chạm vào vết thương, em rửa tay trước nhé.
+        - trước khi chạm vào vết thương, em rửa tay trước.
       not: trước_khi chạm vào vết_thương > chạm vào vết_thương trước_khi @linker-first / trước chạm vào vết_thương @word-for-this-sense(trước_khi,trước) / cách_đây chạm vào vết_thương @word-for-this-sense(trước_khi,cách_đây)
     before-after-doing.2:
-      say: L2 sau_khi=after:sau_khi@after-with(sau_khi) | V2 dỡ=unpack | O2 va_li=suitcase , | S Mia=mia | V ngủ=sleep>take | O một=one giấc=nap:giấc ngắn=short .
+      say: L2 sau_khi=after:sau_khi@after-with(sau_khi) | V2 dỡ=unpack | O2 va_li=suitcase , | S Mia=mia | V ngủ=sleep>take | O [ một=one ] giấc=nap:giấc ngắn=short .
       also:
         - S V O L2 V2 O2
         - S , L2 V2 O2 , V O
+        - sau khi dỡ va li, Mia ngủ một giấc.
       not: sau_khi dỡ va_li > dỡ va_li sau_khi @linker-first / sau dỡ va_li @word-for-this-sense(sau_khi,sau) / đằng_sau dỡ va_li @word-for-this-sense(sau_khi,đằng_sau)
     before-after-doing.3:
       say: S tôi=i | T luôn=always | V xem=watch>check | O dự_báo_thời_tiết=forecast:dự_báo_thời_tiết | L2 trước_khi=before:trước_khi@before-with(trước_khi) | V2 [ đi=go ] câu_cá=fish-verb .
-      also: L2 V2 , S T V O
+      also:
+        - L2 V2 , S T V O
+        - S , L2 V2 , T V O
+        - trước khi đi câu cá, tôi luôn xem trước dự báo thời tiết.
+        - trước khi đi câu cá, tôi luôn xem dự báo thời tiết trước.
+        - tôi luôn xem trước dự báo thời tiết trước khi đi câu cá.
       not: trước_khi đi câu_cá > đi câu_cá trước_khi @linker-first / trước đi câu_cá @word-for-this-sense(trước_khi,trước) / phía_trước đi câu_cá @word-for-this-sense(trước_khi,phía_trước)
     before-after-doing.4:
       say: L2 sau_khi=after:sau_khi@after-with(sau_khi) | S2 bơ=butter | V2 tan_chảy=melt , | S [ anh=you:anh ] | V thêm=add | O [ các=PLURAL ] nguyên_liệu=ingredient khác=other | Vb [ vào=into+DIRECTIONAL ] .
       also:
         - S V (O Vb) L2 S2 V2
         - (L2 S2) V2 , S V (O Vb)
+        - S2 V2 , S V (O Vb) ~L2
     before-after-doing.5:
       say: S họ=they | V [ đã=PAST ] thảo_luận=discuss | O [ về=about ] [ bản=CLASSIFIER ] thoả_thuận=agreement | L2 trước_khi=before:trước_khi@before-with(trước_khi) | V2 ký=sign .
       also:
@@ -264,10 +313,13 @@ goals:
       say: S Tom=tom | V [ đang=PROGRESSIVE ] tiết_kiệm=save-money:tiết_kiệm | O [ tiền=money ] | L2 để=so-that@purpose-with(để) | V2 mở=open | O2 nhà_hàng=restaurant .
       also:
         - L2 V2 O2 , S V O
+        - S V O V2 O2 ~L2
       not: để mở nhà_hàng > mở nhà_hàng để / mở để nhà_hàng @linker-first / đến mở nhà_hàng @word-for-this-sense(để,đến)
     own-purpose.2:
       say: S tôi=i | V tập=practice-verb:tập>do | O yoga=yoga | L2 để=so-that@purpose-with(để) | V2 giảm=reduce | O2 căng_thẳng=stress .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - S V O V2 O2 ~L2
       not: để giảm căng_thẳng > giảm căng_thẳng để @linker-first / đến giảm căng_thẳng @word-for-this-sense(để,đến) / rằng giảm căng_thẳng @purpose-with(để)
     own-purpose.3:
       say: S Nina=nina | V [ đang=PROGRESSIVE ] học=study | M chăm_chỉ=hard-adv | L2 để=so-that@purpose-with(để) | V2 nhận_được=get | O2 học_bổng=scholarship .
@@ -276,15 +328,20 @@ goals:
         - Nina đang chăm chỉ học để nhận được học bổng.
         - để nhận được học bổng, Nina đang chăm chỉ học.
     own-purpose.4:
-      say: S bọn_em=we:bọn_em | V [ đã=PAST ] leo=climb | P [ lên=up ] đồi=hill | L2 để=so-that@purpose-with(để) | V2 ngắm=watch:ngắm | O2 bình_minh=sunrise .
+      say: S bọn_em=we:bọn_em | V [ đã=PAST ] leo=climb | P lên=up đồi=hill | L2 để=so-that@purpose-with(để) | V2 ngắm=watch:ngắm | O2 bình_minh=sunrise .
       also:
         - S V P V2 O2 ~L2
         - L2 V2 O2 , S V P
         - bọn em đã lên đồi để ngắm bình minh.
         - bọn em đã lên đồi ngắm bình minh.
+        - bọn em đã leo đồi để ngắm bình minh.
+        - bọn em đã leo đồi ngắm bình minh.
+        - để ngắm bình minh, bọn em đã leo đồi.
     own-purpose.5:
       say: S [ ông=you:ông ] | V nhấn=press | O nút=button [ màu=color:màu ] xanh_lá=green | L2 để=so-that@purpose-with(để) | V2 xác_nhận=confirm | O2 thanh_toán=payment | X [ ạ=POLITE ] .
-      also: L2 V2 O2 , S V O X
+      also:
+        - L2 V2 O2 , S V O X
+        - S V O V2 O2 X ~L2
       not: để xác_nhận thanh_toán > xác_nhận thanh_toán để @linker-first / đến xác_nhận thanh_toán @word-for-this-sense(để,đến) / để là xác_nhận thanh_toán @word-not-needed(là)
     purpose-for-others.1:
       say: S [ anh=you:anh ] | V nói=speak | M chậm=slowly [ thôi=SOFTENER ] | L2 để=so-that@purpose-for-other-with(để) | S2 tôi=i | V2 dịch=translate | V2b@helper-after-verb [ được=can:được ] | O2 hết=everything:hết .
@@ -296,10 +353,13 @@ goals:
       also:
         - L2 S2 V2 , S V O
         - Omar đã kéo rèm để Sara được ngủ.
+        - để Sara được ngủ, Omar đã kéo rèm.
       not: để Sara ngủ được > Sara ngủ được để / Sara để ngủ được @linker-first / rằng Sara ngủ được @word-for-this-sense(để,rằng)
     purpose-for-others.3:
       say: S cháu=i:cháu | V [ sẽ=FUTURE ] giữ=hold:giữ | O thang=ladder | L2 để=so-that@purpose-for-other-with(để) | S2 ông=you:ông | V2 không=not [ bị=suffer:bị ] ngã=fall .
-      also: L2 S2 V2 , S V O
+      also:
+        - L2 S2 V2 , S V O
+        - cháu sẽ giữ thang, không để ông bị ngã.
       not: để ông không bị ngã > ông không bị ngã để @linker-first / để ông bị ngã không @negation-before-verb / rằng ông không bị ngã @word-for-this-sense(để,rằng)
     purpose-for-others.4:
       say: S bọn_chị=we:bọn_chị | V [ đang=PROGRESSIVE ] nói_thầm=whisper | L2 để=so-that@purpose-for-other-with(để) | S2 bọn_trẻ=child:bọn_trẻ+PLURAL | V2 không=not nghe_thấy=hear .
@@ -343,18 +403,23 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | V nói=say | L2 [ rằng=that-clause@that-clause-with(rằng) ] | S2 cô_ấy=she | C2 [ đã=PAST ] kiệt_sức=exhausted .
       clauses: 2=O
-      also: Sara đã nói rằng cô ấy kiệt sức.
+      also:
+        - Sara đã nói rằng cô ấy kiệt sức.
+        - Sara nói rằng đã kiệt sức.
       not: nói rằng > rằng nói @word-before-word(nói,rằng) / nói đó @word-for-this-sense(rằng,đó) / nói mà @word-for-this-sense(rằng,mà)
     reporting-statements.2:
       say: S chủ_nhà=landlord | V nói=tell | R với=with@verb-takes-preposition(nói,với) tôi=i | L2 [ rằng=that-clause@that-clause-with(rằng) ] | S2 tiền_thuê=rent-noun | V2 [ đã=already:đã ] bao_gồm=include | O2 tiền_điện=money+electricity .
       clauses: 2=O
-      also: chủ nhà đã nói với tôi rằng tiền thuê bao gồm tiền điện.
+      also:
+        - chủ nhà đã nói với tôi rằng tiền thuê bao gồm tiền điện.
+        - chủ nhà nói tôi rằng tiền thuê đã bao gồm tiền điện.
       not: với tôi rằng > rằng với tôi @word-before-word(với_tôi,rằng) / tôi với rằng @word-before-word(với,tôi) / với tôi mà @word-for-this-sense(rằng,mà)
     reporting-statements.3:
       say: S Nina=nina | V nói=say | L2 [ là=that-clause:là@that-clause-with(là) ] | S2 cô_ấy=she | C2 [ bị=suffer:bị ] dị_ứng=allergic | M2 [ với=with ] lạc=peanut .
       clauses: 2=O
+      also: Nina nói là bị dị ứng với lạc.
     reporting-statements.4:
-      say: S anh=you:anh | V [ đã=PAST ] bảo=tell:bảo | R em=i:em | L2 [ là=that-clause:là@that-clause-with(là) ] | S2 nước_xốt=sauce | C2 không=not cay=spicy | X [ mà=EMPHASIS ] !
+      say: S anh=you:anh | V [ đã=PAST ] bảo=tell:bảo | R [ em=i:em ] | L2 [ là=that-clause:là@that-clause-with(là) ] | S2 nước_xốt=sauce | C2 không=not cay=spicy | X [ mà=EMPHASIS ] !
       clauses: 2=O
     reporting-statements.5:
       say: S hãng_hàng_không=airline | V thông_báo=announce | L2 [ rằng=that-clause@that-clause-with(rằng) ] | S2 chuyến_bay=flight | V2 [ sẽ=FUTURE@reported-tense-stays ] [ bị=suffer:bị>be ] | C2 trễ=late:trễ .
@@ -362,11 +427,13 @@ passing-it-on:
       also: hãng hàng không thông báo là chuyến bay sẽ bị trễ.
       not: rằng chuyến_bay sẽ bị trễ > chuyến_bay sẽ bị trễ rằng @linker-first / rằng chuyến_bay bị trễ sẽ @marker-before-verb(sẽ) / rằng chuyến_bay sẽ là trễ @adjective-is-verb
     question-inside.1:
-      say: S chị=you:chị | V [ có=QUESTION ] biết=know | S2 hiệu_thuốc=pharmacy gần=near-adj nhất=most | V2 ở=be:ở | P2 đâu=where:đâu@question-word-in-place | X không=QUESTION ?
+      say: S chị=you:chị | V có=QUESTION biết=know | S2 hiệu_thuốc=pharmacy gần=near-adj nhất=most | V2 ở=be:ở | P2 đâu=where:đâu@question-word-in-place | X không=QUESTION ?
       clauses: 2=O
       also:
         - S2 V2 P2 , S V X
         - chị biết ở đâu có hiệu thuốc gần nhất không?
+        - chị biết hiệu thuốc gần nhất ở đâu không?
+        - hiệu thuốc gần nhất ở đâu, chị biết không?
       not: hiệu_thuốc gần nhất ở đâu > đâu hiệu_thuốc gần nhất ở / hiệu_thuốc gần nhất đâu ở @question-word-in-place / hiệu_thuốc nhất gần ở đâu @word-before-word(gần,nhất)
     question-inside.2:
       say: S Mia=mia | V hỏi=ask | L2 [ liệu=whether@indirect-question-with(liệu) ] | S2 giao_hàng=delivery | C2 có=QUESTION miễn_phí=free-of-charge | X2 không=QUESTION>whether .
@@ -387,14 +454,22 @@ passing-it-on:
       also:
         - giáo sư giải thích tại sao thí nghiệm đã thất bại.
         - S V S2 M2 V2
+        - M2 S2 V2 , S V
     question-inside.5:
-      say: S anh=you:anh | V kiểm_tra=check [ giúp=help>can ] | L2 [ xem=whether:xem@indirect-question-with(xem) ] | S2 bưu_kiện=package của=of tôi=i>my | V2 [ đã=PAST ] đến=arrive | X2 chưa=yet+QUESTION | X [ nhé=SOFTENER ] ?
+      say: S anh=you:anh | V kiểm_tra=check giúp=help>can | L2 xem=whether:xem@indirect-question-with(xem) | S2 bưu_kiện=package của=of tôi=i>my | V2 [ đã=PAST ] đến=arrive | X2 chưa=yet+QUESTION | X [ nhé=SOFTENER ] ?
       clauses: 2=O
       also:
         - anh xem giúp bưu kiện của tôi đã đến chưa nhé?
         - anh kiểm tra giúp tôi xem bưu kiện đã đến chưa nhé?
         - anh giúp tôi kiểm tra xem bưu kiện đã đến chưa nhé?
         - anh giúp kiểm tra xem bưu kiện của tôi đã đến chưa nhé?
+        - S V S2 V2 X2 X ~L2
+        - anh kiểm tra xem bưu kiện của tôi đã đến chưa nhé?
+        - anh kiểm tra bưu kiện của tôi đã đến chưa nhé?
+        - anh kiểm tra giúp tôi bưu kiện đã đến chưa nhé?
+        - anh xem giúp tôi bưu kiện đã đến chưa nhé?
+        - anh kiểm tra giúp bưu kiện của tôi xem đã đến chưa nhé?
+        - anh kiểm tra xem bưu kiện đã đến chưa giúp tôi nhé?
     story.1:
       say: S Leo=leo | V nói=tell | R với=with Tom=tom | L2 rằng=that-clause | T2 tối_nay=tonight | S2 một=one nhà_phê_bình=critic ẩm_thực=food:ẩm_thực nổi_tiếng=famous | V2 sẽ=FUTURE đến=come .
       clauses: 2=O
@@ -434,8 +509,11 @@ at-work:
       say: S cô_Novak=ms-novak | V [ đã=PAST ] nhờ=ask-request@ask-someone-with(nhờ) | R Mia=mia | Vb chuẩn_bị=prepare | O [ một=one ] bài_thuyết_trình=presentation .
       not: nhờ Mia > hỏi Mia @word-for-this-sense(nhờ,hỏi) / Mia nhờ @receiver-after-verb / nhờ với Mia @verb-takes-direct-object(nhờ)
     asking-someone-to.2:
-      say: S sếp=boss [ tôi=i>my ] | V bảo=tell-instruct@ask-someone-with(bảo) | R tôi=i | Vb cập_nhật=update | O trang_web=website .
-      also: sếp của tôi bảo tôi cập nhật trang web.
+      say: S sếp=boss tôi=i>my | V bảo=tell-instruct@ask-someone-with(bảo) | R tôi=i | Vb cập_nhật=update | O trang_web=website .
+      also:
+        - sếp của tôi bảo tôi cập nhật trang web.
+        - sếp bảo tôi cập nhật trang web.
+        - sếp tôi bảo cập nhật trang web.
       not: bảo tôi cập_nhật > kể tôi cập_nhật @word-for-this-sense(bảo,kể) / bảo cập_nhật tôi @word-before-word(tôi,cập_nhật) / bảo của tôi cập_nhật @verb-takes-direct-object(bảo)
     asking-someone-to.3:
       say: S cô=you:cô | V [ có=QUESTION ] muốn=want@want-with(muốn) | S2 cháu=i:cháu | V2 dự=attend | O2 cuộc_họp=meeting | X không=QUESTION | Xb [ ạ=POLITE ] ?
@@ -446,13 +524,17 @@ at-work:
       not: đừng ngắt_lời mình > ngắt_lời đừng mình / ngắt_lời mình đừng @negation-before-verb / đừng mình ngắt_lời @object-after-verb
     asking-someone-to.5:
       say: S [ anh=you:anh ] | X vui_lòng=please:vui_lòng | V yêu_cầu=ask-request:yêu_cầu@ask-someone-with(yêu_cầu) | R họ=they | Vb giao=deliver | O hàng=goods | T [ vào=on:vào ] thứ_Hai=monday .
-      also: S X V R T Vb O
+      also:
+        - S X V R T Vb O
+        - X S V R (Vb-O T)
     how-long-since.1:
       say: S Sara=sara | V [ đã=PAST ] làm_việc=work | P ở=at phòng_khám=clinic này=this | T [ được=for-duration:được@duration-with(được) ] sáu=six năm=year | X [ rồi=already ] .
       also:
         - S V T P X
         - Sara đã làm việc cho phòng khám này được sáu năm rồi.
         - Sara làm việc ở phòng khám này đã được sáu năm rồi.
+        - Sara đã làm việc được sáu năm rồi ở phòng khám này.
+        - Sara làm việc cho phòng khám này đã được sáu năm rồi.
       not: được sáu năm > cho sáu năm @word-for-this-sense(được,cho) / lúc sáu năm @duration-with(được) / sáu năm được @word-before-word(được,sáu_năm)
     how-long-since.2:
       say: S cháu=you:cháu | V [ đã=PAST ] làm=do>be | C nhà_báo=journalist | T [ được=for-duration:được@duration-with(được) ] bao_lâu=how-long | X [ rồi=already ] ?
@@ -463,10 +545,14 @@ at-work:
       also:
         - T , S V O
         - chúng tôi đã đợi anh quyết định từ thứ Ba.
+        - S T V O
+        - O , S V T
       not: từ thứ_Ba > thứ_Ba từ @word-before-noun(từ) / được thứ_Ba @word-for-this-sense(từ,được) / cách_đây thứ_Ba @word-for-this-sense(từ,cách_đây)
     how-long-since.4:
       say: S anh_ấy=he | V [ đã=PAST ] thất_nghiệp=unemployed | L2 từ=since@since-with(từ) khi=when-link | S2 nhà_máy=factory | V2 đóng_cửa=close:đóng_cửa .
-      also: L2 S2 V2 , S V
+      also:
+        - L2 S2 V2 , S V
+        - S L2 S2 V2 V
     how-long-since.5:
       say: S tôi=i | V [ đã=PAST ] phân_tích=analyze | O [ những=PLURAL ] kết_quả=result này=this | T [ được=for-duration:được@duration-with(được) ] ba=three tiếng=hour:tiếng | X [ rồi=already ] .
       also:
@@ -516,6 +602,7 @@ then-and-now:
       also:
         - S T V O Tb
         - T (Tb S) V O
+        - S T Tb V O
       not: trước_đây tôi > trước_khi tôi @word-for-this-sense(trước_đây,trước_khi) / cách_đây tôi @word-for-this-sense(trước_đây,cách_đây) / trước_đây tôi dùng @word-not-needed(dùng)
     past-habits.2:
       say: T trước_đây=formerly:trước_đây | S ông_Silva=mr-silva | V từng=once-formerly@past-habit-with(từng) thiết_kế=design-verb | O động_cơ=engine [ cho=for ] tàu_thuỷ=ship .
@@ -524,22 +611,29 @@ then-and-now:
         - S V O ~T
         - trước đây ông Silva thiết kế động cơ cho tàu thuỷ.
         - ông Silva trước đây thiết kế động cơ cho tàu thuỷ.
+        - trước đây ông Silva từng thiết kế động cơ của tàu thuỷ.
+        - ông Silva từng thiết kế động cơ của tàu thuỷ.
+        - ông Silva trước đây từng thiết kế động cơ của tàu thuỷ.
       not: từng thiết_kế > từng của thiết_kế @word-not-needed(của) / sẽ thiết_kế @word-for-this-sense(từng,sẽ) / từng để thiết_kế @plain-verb-with(từng)
     past-habits.3:
       say: T ngày_xưa=formerly:ngày_xưa@past-habit-with(ngày_xưa) | S chúng_mình=we:chúng_mình | V [ thường=HABITUAL ] bơi=swim | P [ ở=at ] gần=near thác_nước=waterfall .
-      also: S T V P
+      also:
+        - S T V P
+        - S V P T
       not: chúng_mình thường bơi > chúng_mình thường để bơi @plain-verb-with(thường) / chúng_mình dùng bơi @past-habit-with(thường) / thường bơi chúng_mình @subject-before-verb
     past-habits.4:
       say: T trước_đây=formerly:trước_đây@past-habit-with(trước_đây) | S cô=you:cô | V có=QUESTION [ hay=HABITUAL ] sưu_tầm=collect | O bưu_thiếp=postcard | X không=QUESTION | Xb [ ạ=POLITE ] ?
       also:
         - S T V O X Xb
         - trước đây cô có sưu tầm bưu thiếp hay không ạ?
+        - S V O T X Xb
     past-habits.5:
       say: T trước_đây=formerly:trước_đây@past-habit-with(trước_đây) | S bố_mẹ=parent tôi=i>my | V [ thường=HABITUAL ] không=not khoá=lock | O cửa=door .
       also:
         - S T V O
         - trước đây bố mẹ tôi không thường khoá cửa.
         - bố mẹ tôi trước đây không thường khoá cửa.
+        - S V O T
     start-stop-become.1:
       say: S Mia=mia | V [ đã=PAST ] bắt_đầu=start@start-stop-with(bắt_đầu) | Vb đến=come>go | P phòng_tập=gym .
       not: bắt_đầu đến > đến bắt_đầu @word-before-word(bắt_đầu,đến) / bắt_đầu để đến / bắt_đầu là đến @plain-verb-with(bắt_đầu)
@@ -556,7 +650,7 @@ then-and-now:
       say: S tôi=i | V [ đã=PAST ] thôi=stop-doing@start-stop-with(thôi) | Vb cạo_râu=shave | L2 vì=because | V2 muốn=want | O2 nuôi=grow:nuôi râu=beard .
       also: L2 V2 O2 , S V Vb
     start-stop-become.5:
-      say: S khí_hậu=climate | P [ ở=at>in ] vùng=region này=this | V đang=PROGRESSIVE [ trở_nên=become:trở_nên@become-with(trở_nên) ] | C khô=dry hơn=more .
+      say: S khí_hậu=climate | P [ ở=at>in ] vùng=region này=this | V [ đang=PROGRESSIVE ] [ trở_nên=become:trở_nên@become-with(trở_nên) ] | C khô=dry hơn=more .
       also: P S V C
       not: trở_nên khô hơn > trở_thành khô hơn @word-for-this-sense(trở_nên,trở_thành) / khô hơn trở_nên @complement-after-verb / trở_nên hơn khô @word-before-word(khô,hơn)
     story.1:
@@ -600,24 +694,36 @@ the-news:
       also: bão đã làm hỏng cây cầu cũ.
       not: bị bão làm_hỏng > được bão làm_hỏng @word-for-this-sense(bị,được) / bị làm_hỏng bão @doer-before-verb / là bão làm_hỏng @passive-with(bị)
     what-was-done.2:
-      say: T hôm_qua=yesterday , | S hai=two người=CLASSIFIER đàn_ông=man | V [ đã=PAST ] bị=suffer:bị+PASSIVE@passive-with(bị) bắt_giữ=arrest | P ở=at biên_giới=border .
+      say: T hôm_qua=yesterday , | S hai=two [ người=CLASSIFIER ] đàn_ông=man | V [ đã=PAST ] bị=suffer:bị+PASSIVE@passive-with(bị) bắt_giữ=arrest | P ở=at biên_giới=border .
       also:
         - S (T V P / V (P T))
         - (T P) , S V
         - P , S V T
-      not: bị bắt_giữ > được bắt_giữ @word-for-this-sense(bị,được) / bắt_giữ bị @word-before-word(bị,bắt_giữ) / là bắt_giữ @passive-with(bị)
+      not: bị bắt_giữ > bị của bắt_giữ @word-not-needed(của) / bắt_giữ bị @word-before-word(bị,bắt_giữ) / là bắt_giữ @passive-with(bị)
     what-was-done.3:
       say: S thư_viện=library | V [ sẽ=FUTURE ] [ được=get:được+PASSIVE@passive-with(được) ] xây_lại=rebuild | T [ vào=in:vào ] năm=year sau=next .
       also: (S T) V
       not: sẽ được xây_lại > được sẽ xây_lại @word-before-word(sẽ,được) / sẽ là xây_lại @passive-with(được) / được xây_lại sẽ @marker-before-verb(sẽ)
     what-was-done.4:
-      say: S một=one loài=species nhện=spider hiếm=rare | V [ đã=PAST ] được=get:được+PASSIVE@passive-with(được) phát_hiện=discover | P trong=in hang_động=cave .
-      also: P , S V
+      say: S [ một=one ] loài=species nhện=spider hiếm=rare | V [ đã=PAST ] được=get:được+PASSIVE@passive-with(được) phát_hiện=discover | P trong=in hang_động=cave .
+      also:
+        - P , S V
+        - trong hang động đã phát hiện được một loài nhện hiếm.
+        - đã phát hiện được một loài nhện hiếm trong hang động.
+        - đã phát hiện một loài nhện hiếm trong hang động.
+        - loài nhện hiếm đã được phát hiện trong một hang động.
+        - trong một hang động, loài nhện hiếm đã được phát hiện.
+        - đã phát hiện được loài nhện hiếm trong một hang động.
     what-was-done.5:
       say: S chúng_tôi=we | V [ đã=PAST ] không=not được=get:được+PASSIVE@passive-with(được) cảnh_báo=warn | O về=about [ những=PLURAL ] rủi_ro=risk [ đó=that ] .
+      also: O , S V
     people-in-general.1:
       say: P ở=at>in Ấn_Độ=india , | S người_ta=people@people-in-general-with(người_ta) | V nấu_ăn=cook:nấu_ăn | M với=with nhiều=many [ loại=kind ] gia_vị=spice khác_nhau=different .
-      also: S (P V-M)
+      also:
+        - S (P V-M)
+        - ở Ấn Độ, người ta nấu ăn với các loại gia vị khác nhau.
+        - ở Ấn Độ, người ta nấu ăn với những loại gia vị khác nhau.
+        - S V M P
       not: người_ta > một @word-for-this-sense(người_ta,một) / các người_ta @word-not-needed(các) / những người_ta @word-not-needed(những)
     people-in-general.2:
       say: S người_ta=people@people-in-general-with(người_ta) | V lãng_phí=waste | O [ một=one ] lượng=amount thức_ăn=food khổng_lồ=huge .
@@ -632,12 +738,16 @@ the-news:
         - (P T) S V O M
         - (P O) S T V M
         - S T V O M P
+        - O P S T V M
     people-in-general.5:
       say: P ở=at>in [ các=PLURAL ] làng=village ven_biển=coastal , | S người_ta=people@people-in-general-with(người_ta) | T thường=generally | V ăn=eat | O nhiều=much cá=fish hơn=more .
       also:
         - ở các làng ven biển, người ta thường ăn cá nhiều hơn.
         - P , T S V O
         - S (P T-V-O)
+        - S T V O P
+        - người ta ở các làng ven biển thường ăn cá nhiều hơn.
+        - người ta thường ăn cá nhiều hơn ở các làng ven biển.
       not: người_ta thường ăn > một thường ăn @word-for-this-sense(người_ta,một) / thường ăn người_ta @subject-before-verb / người_ta thường bị ăn @word-not-needed(bị)
     story.1:
       say: S người_ta=people | T hiếm_khi=rarely | V đọc=read | O những=PLURAL bài_báo=article nghiêm_túc=serious:nghiêm_túc về=about kinh_tế=economy của=of Leo=leo .
@@ -672,8 +782,12 @@ guessing:
       notes: deduction-with(chắc_hẳn) seeming-with(có_vẻ)
   sentences:
     what-may-be.1:
-      say: X có_thể=may@possibility-with(có_thể) | S chìa_khoá=key | V ở=be:ở | P [ trong=in ] ba_lô=backpack [ của=of ] anh=you:anh>your .
-      also: S X V P
+      say: X có_thể=may@possibility-with(có_thể) | S chìa_khoá=key | V ở=be:ở | P trong=in ba_lô=backpack [ của=of ] anh=you:anh>your .
+      also:
+        - S X V P
+        - (X S) P ~V
+        - có thể chìa khoá ở ba lô của anh.
+        - chìa khoá có thể ở ba lô của anh.
       not: có_thể chìa_khoá ở > chìa_khoá ở có_thể @adverb-before-verb / chìa_khoá biết ở @word-for-this-sense(có_thể,biết) / chìa_khoá được_phép ở @word-for-this-sense(có_thể,được_phép)
     what-may-be.2:
       say: X có_thể=may@possibility-with(có_thể) | S cô=you:cô | V [ bị=suffer:bị>have ] | O nhiễm_trùng=infection nhẹ=mild .
@@ -681,13 +795,18 @@ guessing:
       not: có_thể cô bị > cô bị có_thể @adverb-before-verb / cô được_phép bị @word-for-this-sense(có_thể,được_phép) / có_thể cô được @word-for-this-sense(bị,được)
     what-may-be.3:
       say: T tối_nay=tonight | X có_thể=may@possibility-with(có_thể) | V [ sẽ=FUTURE ] có=exist | S bão_tuyết=snowstorm .
-      also: X (T V-S)
+      also:
+        - X (T V-S)
+        - tối nay sẽ có thể có bão tuyết.
     what-may-be.4:
       say: S [ anh_chị=you-plural:anh_chị ] | V đừng=not:đừng+IMPERATIVE ăn=eat | O [ những=PLURAL cây=CLASSIFIER ] nấm=mushroom đó=that , | L2 [ vì=because ] | S2 [ chúng=they:chúng ] | X2 có_thể=may@possibility-with(có_thể) | C2 có_độc=poisonous .
       also:
         - S V O , L2 X2 S2 C2
         - L2 (S2 X2) C2 , S V O
         - L2 O X2 C2 , S V S2
+        - O S V , L2 (S2 X2) C2
+        - anh chị đừng ăn những nấm đó, vì chúng có thể có độc.
+        - anh chị đừng ăn cây nấm đó, vì có thể có độc.
     what-may-be.5:
       say: X có_thể=may@possibility-with(có_thể) | S chúng_ta=we:chúng_ta | V [ sẽ=FUTURE ] không=not [ kịp=on-time:kịp ] đến=reach | P bến_cảng=harbor | T trước=before hoàng_hôn=sunset .
       also:
@@ -697,20 +816,25 @@ guessing:
         - chúng ta có thể sẽ không đến kịp bến cảng trước hoàng hôn.
         - có thể chúng ta sẽ không đến bến cảng kịp trước hoàng hôn.
         - chúng ta có thể sẽ không đến bến cảng kịp trước hoàng hôn.
+        - X T S V P
       not: có_thể chúng_ta sẽ không kịp > chúng_ta sẽ không kịp có_thể @word-before-word(có_thể,không) / có_thể chúng_ta không sẽ kịp @word-before-word(sẽ,không) / có_thể chúng_ta sẽ đừng kịp @word-for-this-sense(không,đừng)
     must-or-seems.1:
-      say: X chắc_hẳn=must-deduction@deduction-with(chắc_hẳn) | S cháu=you:cháu | C rất=very tự_hào=proud | M về=about con_gái=daughter [ mình=self>your ] .
+      say: X chắc_hẳn=must-deduction@deduction-with(chắc_hẳn) | S cháu=you:cháu | C [ rất=very ] tự_hào=proud | M về=about con_gái=daughter [ mình=self>your ] .
       also: S X C M
     must-or-seems.2:
       say: S cô_Novak=ms-novak | X có_vẻ=seem@seeming-with(có_vẻ) | C hài_lòng=satisfied | M với=with sự_tiến_bộ=progress của=of tôi=i>my .
       also: X S C M
       not: có_vẻ hài_lòng > hài_lòng có_vẻ @adverb-before-verb / có_vẻ để hài_lòng @word-not-needed(để) / xuất_hiện hài_lòng @word-for-this-sense(có_vẻ,xuất_hiện)
     must-or-seems.3:
-      say: X chắc_hẳn=must-deduction@deduction-with(chắc_hẳn) | V có=exist | S lỗi=mistake | P trong=in những=PLURAL phép_tính=calculation này=this .
+      say: X chắc_hẳn=must-deduction@deduction-with(chắc_hẳn) | V có=exist | S lỗi=mistake | P trong=in [ những=PLURAL ] phép_tính=calculation này=this .
       also:
         - (P X) V S
         - những phép tính này chắc hẳn có lỗi.
         - chắc hẳn những phép tính này có lỗi.
+        - chắc hẳn có lỗi ở những phép tính này.
+        - chắc hẳn có lỗi ở trong những phép tính này.
+        - ở trong những phép tính này chắc hẳn có lỗi.
+        - chắc hẳn ở trong những phép tính này có lỗi.
       not: chắc_hẳn có lỗi > có chắc_hẳn lỗi @adverb-before-verb / chắc_hẳn ở lỗi @existence-with(có) / chắc_hẳn để có lỗi @word-not-needed(để)
     must-or-seems.4:
       say: S giá=price | P [ ở=at ] khách_sạn=hotel này=this | X có_vẻ=seem@seeming-with(có_vẻ) | C hợp_lý=reasonable .
@@ -720,6 +844,7 @@ guessing:
     must-or-seems.5:
       say: S [ chiếc=CLASSIFIER ] vòng_tay=bracelet này=this | C rất=very rẻ=cheap , | L2 [ nên=so ] | X2 chắc_hẳn=must-deduction@deduction-with(chắc_hẳn) | V2 là=be | C2 [ hàng=goods ] giả=fake .
       clauses: 2=main
+      also: chiếc vòng tay này rất rẻ, nên chắc hẳn hàng giả.
       not: chắc_hẳn là hàng giả > là chắc_hẳn hàng giả / là hàng chắc_hẳn giả @adverb-before-verb / chắc_hẳn là giả hàng @adjective-after-noun
     story.1:
       say: S Sara=sara | V về=return:về>come | P nhà=home | L2 và=and | V2 thấy=see>find | O2 một=one vật=object màu=color:màu đen=black kỳ_lạ=strange | P2 trên=on bàn=table .
@@ -766,7 +891,11 @@ obstacles:
         - đối với xe buýt, con phố này hẹp quá.
     too-or-enough.2:
       say: S [ con=CLASSIFIER ] dao=knife | C không=not đủ=enough@enough-with(đủ) sắc=sharp | L2 để=so-that | V2 cắt=cut | O2 [ quả=CLASSIFIER ] dứa=pineapple .
-      not: không đủ sắc > đủ không sắc @word-before-word(không,đủ) / không sắc đủ @word-before-word(đủ,sắc) / không là đủ sắc @adjective-is-verb
+      also:
+        - con dao không sắc đủ để cắt quả dứa.
+        - L2 V2 O2 , S C
+        - S C V2 O2 ~L2
+      not: không đủ sắc > đủ không sắc @word-before-word(không,đủ) / không đủ của sắc @word-not-needed(của) / không là đủ sắc @adjective-is-verb
     too-or-enough.3:
       say: S tôi=i | V không=not [ có=have ] | O đủ=enough@enough-with(đủ) kiên_nhẫn=patience:kiên_nhẫn | L2 [ để=so-that ] | V2 chơi=play | O2 cờ_vua=chess .
       not: có đủ kiên_nhẫn để > đủ có kiên_nhẫn để @word-before-word(có,đủ) / có đủ của kiên_nhẫn để @word-not-needed(của) / có đủ kiên_nhẫn rằng @word-for-this-sense(để,rằng)
@@ -777,16 +906,23 @@ obstacles:
         - đại dương có quá nhiều nhựa.
         - trong đại dương có nhiều nhựa quá.
         - có nhiều nhựa trong đại dương quá.
+        - trong đại dương quá nhiều nhựa.
+        - nhựa trong đại dương quá nhiều.
+        - đại dương có nhiều nhựa quá.
       not: quá nhiều nhựa > quá nhựa @word-needed(nhiều) / cũng nhiều nhựa @word-for-this-sense(quá,cũng) / quá nhiều của nhựa @word-not-needed(của)
     too-or-enough.5:
       say: S con_trai=son [ của=of ] chị=you:chị>your | C [ đã=already:đã ] đủ=enough@enough-with(đủ) lớn=large>old | L2 để=so-that | V2 đi_du_lịch=travel | M2 một_mình=alone | X chưa=yet+QUESTION ?
-      also: S C L2 M2 V2 X
-    against-expectation.1:
-      say: L2 mặc_dù=although@although-with(mặc_dù) | S2 lối_đi=path | C2 [ rất=very ] dốc=steep | L [ nhưng=but ] | S bọn_em=we:bọn_em | X [ vẫn=still ] | V lên_đến=reach:lên_đến | P đỉnh=top .
       also:
-        - S X V P L2 S2 C2
+        - S C L2 M2 V2 X
+        - con trai của chị đã lớn đủ để đi du lịch một mình chưa?
+        - S C V2 M2 X ~L2
+    against-expectation.1:
+      say: L2 mặc_dù=although@although-with(mặc_dù) | S2 lối_đi=path | C2 [ rất=very ] dốc=steep | L nhưng=but | S bọn_em=we:bọn_em | X [ vẫn=still ] | V lên_đến=reach:lên_đến | P đỉnh=top .
+      also:
+        - S X V P L2 S2 C2 ~L
         - S2 L2 C2 L S X V P
         - S2 C2 L S X V P ~L2
+        - (L2 S2) C2 , S X V P ~L
       not: nhưng bọn_em vẫn > nên bọn_em vẫn @fixed-pair(mặc_dù,nhưng) / nhưng vẫn bọn_em @word-before-word(bọn_em,vẫn) / bọn_em nhưng vẫn @linker-first
     against-expectation.2:
       say: L2 tuy=although:tuy@although-with(tuy) | C2 có_tài=talented | L nhưng=but | S cô_ấy=she | C không=not tự_tin=confidence:tự_tin lắm=very:lắm>much .
@@ -794,17 +930,27 @@ obstacles:
         - (S L2) C2 L C
         - (S C2 L / C2 L S) C ~L2
         - (L2 C2 , S C / S C , L2 C2) ~L
+        - tuy có tài nhưng cô ấy không tự tin.
+        - cô ấy tuy có tài nhưng không tự tin.
+        - tuy cô ấy có tài nhưng không tự tin.
       not: nhưng > nên / thì / và @fixed-pair(tuy,nhưng)
     against-expectation.3:
       say: S tôi=i | V yêu=love | O nghề=profession [ của=of mình=self>my ] , | L2 mặc_dù=although@although-with(mặc_dù) | S2 công_việc=job>it | T2 thường=often | C2 [ rất=very ] căng_thẳng=stressful .
       also:
         - L2 S2 T2 C2 , S V O
+        - (S V O , L2 T2 C2 / L2 T2 C2 , S V O) ~S2
+        - S2 L2 T2 C2 , S V O
+        - tôi rất yêu nghề của mình, mặc dù công việc thường căng thẳng.
+        - mặc dù công việc thường căng thẳng, tôi rất yêu nghề của mình.
+        - tôi yêu nghề, mặc dù công việc của mình thường rất căng thẳng.
+        - tôi rất yêu nghề, mặc dù công việc của mình thường căng thẳng.
     against-expectation.4:
-      say: L2 mặc_dù=although@although-with(mặc_dù) | T2 thường=often | V2 cãi_nhau=argue | L [ nhưng=but ] | S họ=they | X [ vẫn=still ] | V tôn_trọng=respect-verb | O nhau=each-other .
+      say: L2 mặc_dù=although@although-with(mặc_dù) | T2 thường=often | V2 cãi_nhau=argue | L nhưng=but | S họ=they | X [ vẫn=still ] | V tôn_trọng=respect-verb | O nhau=each-other .
       also:
-        - S X V O L2 T2 V2
+        - S X V O L2 T2 V2 ~L
         - (L2 S) T2 V2 L X V O
         - (S T2 V2 L / T2 V2 L S) X V O ~L2
+        - L2 T2 V2 , S X V O ~L
       not: nhưng họ vẫn > nên họ vẫn @fixed-pair(mặc_dù,nhưng) / nhưng vẫn họ @word-before-word(họ,vẫn) / họ vẫn nhưng @linker-first
     against-expectation.5:
       say: S anh_ấy=he | X [ vẫn=still ] | V nhận_ra=recognize | O tôi=i | L2 mặc_dù=although@although-with(mặc_dù) | S2 tôi=i | V2 [ đang=PROGRESSIVE ] đội=wear:đội | O2 mũ_bảo_hiểm=helmet .

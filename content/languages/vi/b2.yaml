@@ -21,6 +21,9 @@ imagining:
         - L2 S V2 O2 L V O
         - nếu có thời gian nhiều hơn thì tôi sẽ học một ngôn ngữ khác.
         - tôi sẽ học một ngôn ngữ khác nếu có thời gian nhiều hơn.
+        - nếu tôi có thời gian nhiều hơn thì sẽ học một ngôn ngữ khác.
+        - S L2 V2 O2 L V O
+        - nếu có nhiều thời gian thì tôi sẽ học một ngôn ngữ khác.
       not: thì tôi sẽ học > thì tôi học sẽ @marker-before-verb(sẽ) / tôi sẽ thì học @correlative-opens-main(thì) / nhưng tôi sẽ học @fixed-pair(nếu,thì)
     unreal-condition.2:
       say: L2 giả_sử=if:giả_sử@unreal-condition-with(giả_sử) | S2 [ anh=you:anh ] | V2 là=be | C2 triệu_phú=millionaire | L@correlative-opens-main(thì) [ thì=then:thì ] | S anh=you:anh | V [ sẽ=FUTURE ] làm=do | O gì=what ?
@@ -35,7 +38,10 @@ imagining:
       not: nếu lương cao hơn > lương cao hơn nếu @linker-first / nếu lương là cao hơn @adjective-is-verb / nếu lương hơn cao @word-before-word(cao,hơn)
     unreal-condition.4:
       say: S người_đi_xe_đạp=cyclist | V sẽ=FUTURE@unreal-result-with(sẽ) cảm_thấy=feel | C an_toàn=safe hơn=more | L2 nếu=if | S2 đường_hầm=tunnel này=this | V2 có=have | O2 đèn_chiếu_sáng=lighting tốt=good hơn=more .
-      also: (L2 S2) V2 O2 , S V C
+      also:
+        - (L2 S2) V2 O2 , S V C
+        - nếu đèn chiếu sáng đường hầm này tốt hơn, người đi xe đạp sẽ cảm thấy an toàn hơn.
+        - người đi xe đạp sẽ cảm thấy an toàn hơn nếu đèn chiếu sáng đường hầm này tốt hơn.
     unreal-condition.5:
       say: L2 giả_sử=if:giả_sử@unreal-condition-with(giả_sử) | S2 ong=bee | V2 biến_mất=disappear | L@correlative-opens-main(thì) [ thì=then:thì ] | S nhiều=many loài=species cây=plant | V [ sẽ=FUTURE ] không_thể=can:không_thể+not sống_sót=survive .
       also: S V L2 S2 V2
@@ -48,15 +54,19 @@ imagining:
         - T2 , V S2 V2 O2
         - S2 V (V2-O2 T2)
         - ước gì tôi có năng lượng nhiều hơn vào buổi sáng.
+        - ước gì vào buổi sáng tôi có năng lượng nhiều hơn.
+        - ước gì tôi nhiều năng lượng hơn vào buổi sáng.
       not: ước_gì tôi có > tôi có ước_gì @verb-before-clause / chúc tôi có @word-for-this-sense(ước_gì,chúc) / ước_gì của tôi có @word-not-needed(của)
     making-wishes.2:
       say: V giá_mà=wish:giá_mà@wish-with(giá_mà) | S2 bạn_cùng_phòng=roommate [ của=of ] tôi=i>my | V2 không=not ngáy=snore | M2 to=loudly đến_thế=so-degree .
       clauses: 2=O
       not: giá_mà bạn_cùng_phòng của tôi không ngáy > bạn_cùng_phòng của tôi không giá_mà ngáy @particle-first(giá_mà) / giá_mà bạn_cùng_phòng của tôi ngáy không @negation-before-verb / giá_mà bạn_cùng_phòng của tôi không là ngáy @word-not-needed(là)
     making-wishes.3:
-      say: S Sara=sara | V ước=wish@wish-with(ước) | S2 lịch_làm_việc=schedule | P2 ở=at bệnh_viện=hospital | C2 linh_hoạt=flexible hơn=more .
+      say: S Sara=sara | V ước=wish@wish-with(ước) | S2 lịch_làm_việc=schedule | P2 [ ở=at ] bệnh_viện=hospital | C2 linh_hoạt=flexible hơn=more .
       clauses: 2=O
-      also: S V P2 S2 C2
+      also:
+        - S V P2 S2 C2
+        - Sara ước lịch làm việc của bệnh viện linh hoạt hơn.
       not: Sara ước > Sara bị ước @word-not-needed(bị) / Sara chúc @word-for-this-sense(ước,chúc) / Sara ước của @word-not-needed(của)
     making-wishes.4:
       say: V ước_gì=wish:ước_gì@wish-with(ước_gì) | S2 anh=you:anh | V2 [ có_thể=can ] ngắm=watch:ngắm>see | O2 cầu_vồng=rainbow này=this | M2 cùng=with:cùng bọn_em=we:bọn_em .
@@ -72,6 +82,7 @@ imagining:
       also:
         - T S V S2 V2 P2 X
         - cô có ước mình được sống ở một vùng ngoại ô yên tĩnh bao giờ không?
+        - cô có bao giờ ước mình được ở một vùng ngoại ô yên tĩnh không?
     story.1:
       say: M mệt_mỏi=tired:mệt_mỏi và=and ủ_rũ=gloomy , | S Tom=tom | V đang=PROGRESSIVE gọt=peel | O khoai_tây=potato | P trong=in căn=CLASSIFIER bếp=kitchen nóng_bức=hot:nóng_bức .
     story.2:
@@ -107,10 +118,13 @@ regrets:
       also:
         - S V O L2 V2 T2
         - (L2 S) V2 T2 L V O
+        - V2 T2 L S V O ~L2
       not: thì tôi đã kịp > thì tôi kịp đã @marker-before-verb(đã) / thì tôi đang kịp @unreal-past-with(đã) / nhưng tôi đã kịp @fixed-pair(nếu,thì)
     unreal-past.2:
-      say: L2 nếu=if | S2 anh=you:anh | V2 làm_theo=follow-advice>follow | O2 công_thức=recipe | L@correlative-opens-main(thì) [ thì=then:thì ] | S bánh_kếp=pancake | V đã=PAST@unreal-past-with(đã) không=not [ bị=suffer:bị ] cháy=burn-intransitive .
-      also: S V L2 S2 V2 O2
+      say: L2 nếu=if | S2 [ anh=you:anh ] | V2 làm_theo=follow-advice>follow | O2 công_thức=recipe | L@correlative-opens-main(thì) [ thì=then:thì ] | S bánh_kếp=pancake | V đã=PAST@unreal-past-with(đã) không=not [ bị=suffer:bị ] cháy=burn-intransitive .
+      also:
+        - S V L2 S2 V2 O2
+        - S2 L2 V2 O2 L S V
       not: đã không bị cháy > không đã bị cháy @word-before-word(đã,không) / đã bị cháy không @negation-before-verb / đã đừng bị cháy @word-for-this-sense(không,đừng)
     unreal-past.3:
       say: L2 nếu=if | V2 chọn=choose | O2 tuyến_đường=route khác=other | L@correlative-opens-main(thì) [ thì=then:thì ] | S chúng_mình=we:chúng_mình | V đã=PAST@unreal-past-with(đã) đến=arrive | T sớm=soon hơn=more .
@@ -119,7 +133,9 @@ regrets:
         - (L2 S) V2 O2 L V T
     unreal-past.4:
       say: L2 nếu=if | S2 trực_thăng=helicopter | V2 không=not đến=come | L@correlative-opens-main(thì) [ thì=then:thì ] | S [ các=PLURAL ] thuỷ_thủ=sailor | V đã=PAST@unreal-past-with(đã) chết_đuối=drown .
-      also: S V L2 S2 V2
+      also:
+        - S V L2 S2 V2
+        - S2 L2 V2 L S V
       not: nếu trực_thăng không đến thì > trực_thăng không đến nếu thì @linker-first / nếu trực_thăng đến không thì @negation-before-verb / nếu trực_thăng không đến nên @fixed-pair(nếu,thì)
     unreal-past.5:
       say: L2 nếu=if@unreal-past-with(nếu) | T2 [ khi_ấy=at-that-time ] | S2 công_ty=company>employer | V2 trả=pay | O2 lương=salary cao=high hơn=more | L@correlative-opens-main(thì) [ thì=then:thì ] | Xb@question-particle-first(liệu) [ liệu=whether ] | S cô_ấy=she | V có=QUESTION nghỉ_việc=resign | X không=QUESTION ?
@@ -129,6 +145,7 @@ regrets:
         - (Xb S) V X L2 (T2 S2) V2 O2
         - Xb S V L2 (T2 S2) V2 O2 X
         - L2 S2 V2 O2 L (Xb T2) S V X
+        - nếu khi ấy công ty trả cô ấy lương cao hơn thì liệu có nghỉ việc không?
     past-mistakes.1:
       say: X lẽ_ra=should:lẽ_ra@should-have-with(lẽ_ra) | S tôi=i | V nên=should đọc=read | O hợp_đồng=contract | M kỹ=carefully:kỹ hơn=more .
       also:
@@ -148,12 +165,15 @@ regrets:
       not: không nên tiêu > không tiêu nên @word-before-word(nên,tiêu) / không nên có tiêu @word-not-needed(có) / không nên là tiêu @plain-verb-with(nên)
     past-mistakes.4:
       say: X đáng_lẽ=should:đáng_lẽ@should-have-with(đáng_lẽ) | S nhà_sản_xuất=manufacturer | V phải=must cảnh_báo=warn | O khách_hàng=customer | M về=about [ những=PLURAL ] dây_điện=cable bị_lỗi=faulty .
-      also: S X V O M
+      also:
+        - S X V O M
+        - đáng lẽ nhà sản xuất phải cảnh báo những khách hàng về dây điện bị lỗi.
       not: đáng_lẽ nhà_sản_xuất phải > nhà_sản_xuất phải đáng_lẽ @word-before-word(đáng_lẽ,phải) / đáng_lẽ phải nhà_sản_xuất @subject-before-verb / đáng_lẽ nhà_sản_xuất phải để @plain-verb-with(phải)
     past-mistakes.5:
       say: Xc@question-particle-first(có_phải) có_phải=QUESTION | Xb lẽ_ra=should:lẽ_ra@should-have-with(lẽ_ra) | S tôi=i | V nên=should đáp_lại=respond | O lời_phê_bình=criticism của=of cô_ấy=she>her | M bình_tĩnh=calmly hơn=more | X không=QUESTION ?
       also:
         - (Xc Xb S) V (O M) X
+        - (Xb S) V (O M) Xc X
     story.1:
       say: S ông_Silva=mr-silva | V trở_về=return | T sau=after một=one chuyến_đi=trip dài=long | L2 và=and | V2 thấy=see>find | O2 vườn=garden nhà=home | C2 đầy=full cỏ_dại=weed .
       clauses: 2=main
@@ -191,18 +211,29 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: S tôi=i | V [ đã=PAST ] mang=bring>repair@have-done-with(mang) | O máy_tính_xách_tay=laptop | Vb@verbs-in-time-order đi=go sửa=repair | P ở=at [ một=one ] cửa_hàng=store gần=near chợ=market .
+      also:
+        - tôi đã sửa máy tính xách tay ở một cửa hàng gần chợ.
+        - tôi đã đi sửa máy tính xách tay ở một cửa hàng gần chợ.
+        - tôi có mang máy tính xách tay đi sửa ở một cửa hàng gần chợ.
+        - tôi đã mang máy tính xách tay sửa ở một cửa hàng gần chợ.
+        - tôi có sửa máy tính xách tay ở một cửa hàng gần chợ.
       not: mang máy_tính_xách_tay đi sửa > có máy_tính_xách_tay sửa @have-done-with(mang) / sửa máy_tính_xách_tay đi mang @verbs-in-time-order / mang máy_tính_xách_tay là sửa @word-not-needed(là)
-      also: tôi đã sửa máy tính xách tay ở một cửa hàng gần chợ.
     having-things-done.2:
       say: T tuần=week sau=next | S chúng_tôi=we | V [ sẽ=FUTURE ] thuê=hire:thuê>paint@have-done-with(thuê) | R [ người=person ] | Vb sơn=paint | O trần=ceiling bếp=kitchen .
       also: S (T V-R-Vb-O)
       not: thuê người sơn > sơn thuê người / sơn người thuê @verbs-in-time-order / thuê người rằng sơn @word-not-needed(rằng)
     having-things-done.3:
       say: S tôi=i | V có_thể=can thuê=hire:thuê@have-done-with(thuê) | Vb dịch=translate | O bằng_tốt_nghiệp=diploma | M sang=into:sang tiếng_Anh=english | P ở_đâu=where ?
-      also: P S V Vb O M
+      also:
+        - P S V Vb O M
+        - S V P Vb O M
+        - tôi có thể dịch bằng tốt nghiệp sang tiếng Anh ở đâu?
+        - O S V Vb M P
     having-things-done.4:
       say: S ông=you:ông | V nên=should thuê=hire:thuê@have-done-with(thuê) | R [ người=person ] | Vb làm_sạch=clean-verb:làm_sạch | O ống_khói=chimney | T trước=before mùa_đông=winter .
-      also: T , S V R Vb O
+      also:
+        - T , S V R Vb O
+        - S T V R Vb O
     having-things-done.5:
       say: S cô_Novak=ms-novak | V [ đã=PAST ] cho=CAUSATIVE@have-done-with(cho) in=print | O tờ_gấp=brochure mới=new | R cho=for hội_nghị=conference .
       not: đã cho in > đã in cho @word-before-word(cho,in) / đã khiến in @word-for-this-sense(cho,khiến) / đã là in @have-done-with(cho)
@@ -211,22 +242,33 @@ getting-things-done:
       also:
         - khách hàng đã ba lần bắt chúng tôi thay đổi thiết kế.
         - S V R Vb T O
+        - khách hàng đã bắt chúng tôi ba lần thay đổi thiết kế.
       not: bắt chúng_tôi thay_đổi > bắt thay_đổi chúng_tôi @word-before-word(chúng_tôi,thay_đổi) / bắt chúng_tôi để thay_đổi @word-not-needed(để) / bắt với chúng_tôi thay_đổi @verb-takes-direct-object(bắt)
     making-and-letting.2:
-      say: S bà_chủ_nhà=landlady | V cho_phép=let@permission-with(cho_phép) | R tôi=i | Vb cất=keep-store | O xe_đạp=bicycle | P [ ở=at ] dưới=under>in hầm=cellar .
+      say: S bà_chủ_nhà=landlady | V cho_phép=let@permission-with(cho_phép) | R tôi=i | Vb cất=keep-store | O xe_đạp=bicycle | P ở=at dưới=under>in hầm=cellar .
+      also:
+        - bà chủ nhà cho phép tôi cất xe đạp dưới hầm.
+        - bà chủ nhà cho phép tôi cất xe đạp ở hầm.
+        - bà chủ nhà của tôi cho phép cất xe đạp ở dưới hầm.
+        - bà chủ nhà của tôi cho phép cất xe đạp dưới hầm.
       not: cho_phép tôi cất > cho_phép cất tôi @word-before-word(tôi,cất) / cho_phép tôi là cất @word-not-needed(là) / cho_phép của tôi cất @verb-takes-direct-object(cho_phép)
     making-and-letting.3:
       say: S giai_điệu=melody này=this | T luôn=always | V khiến=CAUSATIVE>think@causative-with(khiến) | R tôi=i | Vb nhớ=remember>think | O [ đến=to>about ] vợ=wife [ mình=self>my ] .
       also: S V R T Vb O
       not: khiến tôi nhớ > khiến nhớ tôi @word-before-word(tôi,nhớ) / khiến tôi để nhớ @word-not-needed(để) / tôi khiến nhớ @receiver-after-verb
     making-and-letting.4:
-      say: S [ anh=you:anh ] | V đừng=not:đừng+IMPERATIVE để=let:để@permission-with(để) | R [ con=CLASSIFIER ] chó=dog | Vb nhai=chew | O thảm=rug | X [ nhé=SOFTENER>please ] .
-      also: V R Vb O (X S)
+      say: S [ anh=you:anh ] | V đừng=not:đừng+IMPERATIVE để=let:để@permission-with(để) | R [ con=CLASSIFIER ] chó=dog | Vb nhai=chew | O thảm=rug | X nhé=SOFTENER>please .
+      also:
+        - V R Vb O (X S)
+        - S V R Vb O ~X
+        - V R S Vb O X
     making-and-letting.5:
       say: T hôm_qua=yesterday | S Sara=sara và=and Omar=omar | V [ đã=PAST ] cho=let:cho@permission-with(cho) | R con_gái=daughter | Vb trang_trí=decorate | O bánh_ngọt=cake .
       also:
         - S (T V-R-Vb-O)
         - hôm qua Omar và Sara đã cho con gái trang trí bánh ngọt.
+        - Omar và Sara đã cho con gái trang trí bánh ngọt hôm qua.
+        - Omar và Sara hôm qua đã cho con gái trang trí bánh ngọt.
     story.1:
       say: S Omar=omar | V mang=bring>clean-verb | O bộ=CLASSIFIER com_lê=suit duy_nhất=only-adj | Vb@verbs-in-time-order đi=go giặt=clean-verb:giặt | L2 để=so-that>for | V2 dự=attend>for | O2 buổi_hoà_nhạc=concert của=of trường=school:trường .
     story.2:
@@ -274,18 +316,26 @@ cause-and-effect:
       also:
         - S C L2 T2 S2 V2
         - (S S2) C L2 V2 T2
+        - (S S2) C L2 T2 V2
     degree-and-result.5:
-      say: V có=exist | S nhiều=many ứng_viên=candidate | L2 đến_mức=so-degree:đến_mức>that-clause@degree-result-with(đến_mức) | S2 [ các=PLURAL cuộc=CLASSIFIER ] phỏng_vấn=job-interview | V2 kéo_dài=last-verb | T2@duration-after-verb cả=whole:cả>all tuần=week .
-      also: ứng viên nhiều đến mức các cuộc phỏng vấn kéo dài cả tuần.
+      say: V [ có=exist ] | S nhiều=many ứng_viên=candidate | L2 đến_mức=so-degree:đến_mức>that-clause@degree-result-with(đến_mức) | S2 [ các=PLURAL cuộc=CLASSIFIER ] phỏng_vấn=job-interview | V2 kéo_dài=last-verb | T2@duration-after-verb cả=whole:cả>all tuần=week .
+      also:
+        - ứng viên nhiều đến mức các cuộc phỏng vấn kéo dài cả tuần.
+        - có nhiều ứng viên đến mức cuộc phỏng vấn kéo dài cả tuần.
+        - ứng viên nhiều đến mức cuộc phỏng vấn kéo dài cả tuần.
+        - các ứng viên nhiều đến mức cuộc phỏng vấn kéo dài cả tuần.
     growing-together.1:
       say: X2 càng=more:càng@the-more-with(càng,càng) | V2 luyện_tập=practice-verb , | S tôi=i | V nói=speak | X@particle-before-focus(càng) càng=more:càng | M tự_tin=confidently [ hơn=more ] .
       also:
         - X2 V2 , S X V M
         - S X2 V2 (X V) M
+        - càng luyện tập, tôi càng tự tin nói hơn.
       not: càng luyện_tập > luyện_tập càng @adverb-before-verb / hơn luyện_tập / rất luyện_tập @the-more-with(càng,càng)
     growing-together.2:
       say: S2 khoản_vay=loan | C2 càng=more:càng@the-more-with(càng,càng) lớn=large>big | L@correlative-opens-main(thì) [ thì=then:thì ] | S tiền_trả_góp=payment:tiền_trả_góp hằng_tháng=monthly | C càng=more:càng cao=high .
-      also: khoản vay càng lớn thì hằng tháng tiền trả góp càng cao.
+      also:
+        - khoản vay càng lớn thì hằng tháng tiền trả góp càng cao.
+        - khoản vay càng cao thì tiền trả góp hằng tháng càng lớn.
       not: khoản_vay càng lớn > càng lớn khoản_vay @subject-before-complement / khoản_vay lớn càng @word-before-word(càng,lớn) / khoản_vay rất lớn @the-more-with(càng,càng)
     growing-together.3:
       say: S2 [ anh=you:anh ] | X2 càng=more:càng@the-more-with(càng,càng) | V2 dụi=rub | L@correlative-opens-main(thì) [ thì=then:thì ] | S mắt=eye | X càng=more:càng | V ngứa=itch .
@@ -305,6 +355,10 @@ cause-and-effect:
         - chúng ta dùng càng ít nhựa thì càng ít gây hại cho môi trường.
         - chúng ta dùng nhựa càng ít thì càng ít gây hại cho môi trường.
         - chúng ta dùng nhựa càng ít thì gây hại cho môi trường càng ít.
+        - dùng càng ít nhựa thì chúng ta càng ít gây hại cho môi trường.
+        - chúng ta càng dùng ít nhựa thì càng gây hại ít cho môi trường.
+        - càng dùng ít nhựa thì chúng ta càng gây hại ít cho môi trường.
+        - chúng ta dùng càng ít nhựa thì gây hại cho môi trường càng ít.
     growing-together.5:
       say: S2 hạn_hán=drought | X2 càng=more:càng>long-time@the-more-with(càng,càng) | V2 kéo_dài=last-verb | L@correlative-opens-main(thì) [ thì=then:thì ] | S lúa_mì=wheat | C càng=more:càng đắt=expensive .
       not: lúa_mì càng đắt > càng đắt lúa_mì @subject-before-complement / lúa_mì đắt càng @word-before-word(càng,đắt) / lúa_mì đắt nhất @the-more-with(càng,càng)
@@ -340,15 +394,17 @@ in-what-order:
       notes: as-soon-as-with(ngay_khi) until-with(cho_đến_khi)
   sentences:
     earlier-past.1:
-      say: L2 khi=when-link | S2 tôi=i | V2 đến=reach | L@correlative-opens-main(thì) [ thì=then:thì ] | S đại_sứ_quán=embassy | V đã=PAST>already@earlier-past-with(đã) đóng_cửa=close:đóng_cửa | X [ rồi=already ] .
+      say: L2 khi=when-link | S2 tôi=i | V2 đến=reach | L@correlative-opens-main(thì) thì=then:thì | S đại_sứ_quán=embassy | V đã=PAST>already@earlier-past-with(đã) đóng_cửa=close:đóng_cửa | X [ rồi=already ] .
       also:
-        - S V (X L2-S2-V2)
+        - S V (X L2-S2-V2) ~L
         - khi tôi đến đại sứ quán thì đã đóng cửa rồi.
         - khi tôi đến thì đại sứ quán đóng cửa rồi.
         - S2 V2 L S V X ~L2
+        - L2 S2 V2 , S V X ~L
+        - tôi đến đại sứ quán thì đã đóng cửa rồi.
       not: đã đóng_cửa rồi > đóng_cửa đã rồi @marker-before-verb(đã) / đã rồi đóng_cửa @marker-after-verb(rồi) / sẽ đóng_cửa rồi @earlier-past-with(đã)
     earlier-past.2:
-      say: S Mia=mia | V nhận_ra=realize | L2 [ rằng=that-clause ] | S2 mình=self>she | V2 [ đã=PAST@earlier-past-with(đã) ] hiểu_nhầm=misunderstand | O2 câu_hỏi=question của=of khách_hàng=client .
+      say: S Mia=mia | V nhận_ra=realize | L2 [ rằng=that-clause ] | S2 [ mình=self>she ] | V2 [ đã=PAST@earlier-past-with(đã) ] hiểu_nhầm=misunderstand | O2 câu_hỏi=question [ của=of ] khách_hàng=client .
       clauses: 2=O
       also: Mia đã nhận ra rằng mình hiểu nhầm câu hỏi của khách hàng.
       not: mình đã hiểu_nhầm > mình hiểu_nhầm đã @marker-before-verb(đã) / đã mình hiểu_nhầm @word-before-word(mình,đã) / mình đã sự hiểu_nhầm @word-not-needed(sự)
@@ -360,16 +416,31 @@ in-what-order:
         - L2 S2 V2 L O S V X
         - khi thợ ống nước đến thì chúng tôi đã sửa chỗ rò xong rồi.
         - khi thợ ống nước đến thì chúng tôi sửa xong chỗ rò rồi.
+        - chúng tôi đã sửa chỗ rò xong rồi khi thợ ống nước đến.
+        - khi thợ ống nước đến thì chúng tôi sửa chỗ rò xong rồi.
       not: đã sửa xong > sửa xong đã @marker-before-verb(đã) / đã xong sửa @result-after-verb / đang sửa xong @earlier-past-with(đã)
     earlier-past.4:
       say: L2 trước_khi=before:trước_khi | V2 [ bắt_đầu=start ] học=study | O2 sinh_học=biology , | S em=you:em | V [ đã=PAST@earlier-past-with(đã) ] từng=ever dùng=use | O kính_hiển_vi=microscope | X chưa=yet+QUESTION ?
-      also: S V O (L2-V2-O2 X)
+      also:
+        - S V O (L2-V2-O2 X)
+        - trước khi bắt đầu học sinh học, em đã dùng kính hiển vi chưa?
+        - em đã dùng kính hiển vi trước khi bắt đầu học sinh học chưa?
+        - S L2 V2 O2 V O X
+        - trước khi em bắt đầu học sinh học, đã từng dùng kính hiển vi chưa?
     earlier-past.5:
-      say: S [ các=PLURAL ] hành_khách=passenger | C [ rất=very ] giận_dữ=furious | L2 vì=because | S2 đồ_đạc=belongings [ của=of họ=they>their ] | V2 [ đã=PAST@earlier-past-with(đã) ] biến_mất=vanish .
-      also: L2 S2 V2 , S C
+      say: S [ các=PLURAL ] hành_khách=passenger | C [ rất=very ] giận_dữ=furious | L2 vì=because | S2 đồ_đạc=belongings của=of họ=they>their | V2 [ đã=PAST@earlier-past-with(đã) ] biến_mất=vanish .
+      also:
+        - L2 S2 V2 , S C
+        - các hành khách đã rất giận dữ vì đồ đạc của họ biến mất.
+        - vì đồ đạc của các hành khách đã biến mất, họ rất giận dữ.
+        - các hành khách rất giận dữ vì đồ đạc đã biến mất.
+        - các hành khách đã rất giận dữ vì đồ đạc biến mất.
+        - vì đồ đạc đã biến mất, các hành khách rất giận dữ.
     time-limits.1:
       say: S em=i:em | V [ sẽ=FUTURE ] gọi_điện=call | R cho=to:cho anh=you:anh | L2 ngay_khi=as-soon-as@as-soon-as-with(ngay_khi) | S2 hội_thảo=seminar | V2 kết_thúc=end-verb .
-      also: L2 (S2 V2) , S V R / S V R L2 V2 S2
+      also:
+        - L2 (S2 V2) , S V R / S V R L2 V2 S2
+        - em sẽ gọi điện anh ngay khi hội thảo kết thúc.
       not: ngay_khi hội_thảo kết_thúc > hội_thảo kết_thúc ngay_khi @linker-first / sớm hội_thảo kết_thúc @as-soon-as-with(ngay_khi) / ngay_khi hội_thảo sẽ kết_thúc @word-not-needed(sẽ)
     time-limits.2:
       say: S [ anh=you:anh ] | V khuấy=stir | M nhẹ_nhàng=gently | O hỗn_hợp=mixture | L2 cho_đến_khi=until@until-with(cho_đến_khi) | C2 mịn=smooth .
@@ -378,14 +449,22 @@ in-what-order:
         - S (V M) L2 O C2
     time-limits.3:
       say: L2 ngay_khi=as-soon-as@as-soon-as-with(ngay_khi) | S2 nhạc_trưởng=conductor | V2 xuất_hiện=appear , | S khán_giả=audience | V [ đã=PAST ] bắt_đầu=begin | Vb vỗ_tay=clap .
-      also: S V Vb L2 S2 V2
+      also:
+        - S V Vb L2 S2 V2
+        - ngay khi nhạc trưởng xuất hiện, khán giả đã vỗ tay.
     time-limits.4:
       say: S chúng_tôi=we | V không_thể=can:không_thể+not bắt_đầu=start | O dự_án=project | L2 cho_đến_khi=until@until-with(cho_đến_khi) | V2 nhận_được=receive | O2 [ khoản=CLASSIFIER ] thanh_toán=payment .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - dự án không thể bắt đầu cho đến khi chúng tôi nhận được khoản thanh toán.
+        - V O L2 S V2 O2
       not: cho_đến_khi nhận_được > nhận_được cho_đến_khi @linker-first / cho nhận_được @until-with(cho_đến_khi) / cho_đến_khi không nhận_được @word-not-needed(không)
     time-limits.5:
       say: S [ những=PLURAL ] người_đi_bộ=pedestrian | M kiên_nhẫn=patiently | V đợi=wait | L2 cho_đến_khi=until@until-with(cho_đến_khi) | S2 đèn_giao_thông=traffic-light | V2 chuyển=become:chuyển | C2 [ sang=into:sang ] [ màu=color:màu ] xanh=green:xanh .
-      also: S V M L2 S2 V2 C2
+      also:
+        - S V M L2 S2 V2 C2
+        - những người đi bộ kiên nhẫn đợi cho đến khi đèn giao thông xanh.
+        - những người đi bộ kiên nhẫn đợi đèn giao thông chuyển sang màu xanh.
       not: đợi cho_đến_khi > cho_đến_khi đợi @clause-after-main / đợi rằng / đợi trong @until-with(cho_đến_khi)
     story.1:
       say: S Nina=nina | V làm=do>work | O luận_văn=thesis | L2 cho_đến_khi=until | S2 máy_tính_xách_tay=laptop | M2 bỗng=suddenly | V2 hỏng=break-down | T2 lúc=at:lúc rạng_sáng=dawn .
@@ -431,15 +510,24 @@ making-a-case:
         - năng lượng mặt trời không những sạch hơn than đá mà còn rẻ hơn.
         - năng lượng mặt trời không những sạch mà còn rẻ hơn than đá.
         - năng lượng mặt trời không những rẻ hơn mà còn sạch hơn than đá.
+        - năng lượng mặt trời không những rẻ hơn than đá mà còn sạch hơn.
+        - không những năng lượng mặt trời sạch hơn mà còn rẻ hơn than đá.
       not: mà_còn rẻ > nhưng rẻ / hoặc rẻ @fixed-pair(không_những,mà_còn) / rẻ mà_còn @word-before-word(mà_còn,rẻ)
     adding-a-point.3:
       say: S cháu=you:cháu | X không_chỉ=not+only@not-only-with(không_chỉ,mà_còn) | V xác_định=identify [ được=RESULTATIVE ] | O vấn_đề=problem | L2 mà_còn=but+also | V2 tìm_ra=find:tìm_ra | O2 giải_pháp=solution .
       clauses: 2=main
-      also: cháu không chỉ xác định vấn đề mà còn tìm ra được giải pháp.
+      also:
+        - cháu không chỉ xác định vấn đề mà còn tìm ra được giải pháp.
+        - cháu không chỉ tìm ra được vấn đề mà còn xác định giải pháp.
+        - cháu không chỉ tìm ra vấn đề mà còn xác định được giải pháp.
     adding-a-point.4:
-      say: S vắc_xin=vaccine | X không_chỉ=not+only@not-only-with(không_chỉ,mà_còn) | V bảo_vệ=protect | O con_em=child:con_em chúng_ta=we:chúng_ta>our | L2 mà_còn=but+also | V2 [ bảo_vệ=protect ] | O2 cả=whole:cả cộng_đồng=community .
+      say: S vắc_xin=vaccine | X không_chỉ=not+only@not-only-with(không_chỉ,mà_còn) | V bảo_vệ=protect | O con_em=child:con_em chúng_ta=we:chúng_ta>our | L2 mà_còn=but+also | V2 bảo_vệ=protect | O2 cả=whole:cả cộng_đồng=community .
       clauses: 2=main
-      also: S V X O L2 O2
+      also:
+        - S V X O L2 O2 ~V2
+        - vắc xin không chỉ bảo vệ con em mà còn bảo vệ cả cộng đồng chúng ta.
+        - vắc xin không chỉ bảo vệ con em chúng ta mà còn bảo vệ cộng đồng.
+        - S X V O L2 O2 ~V2
     adding-a-point.5:
       say: S cô_ấy=she | X không_chỉ=not+only@not-only-with(không_chỉ,mà_còn) | V là=be | C đồng_nghiệp=colleague | L2 mà_còn=but+also | V2 là=be | C2 bạn=friend thân=close-adj nhất=most của=of tôi=i>my .
       clauses: 2=main
@@ -462,8 +550,10 @@ making-a-case:
       also: chị có thể nộp đơn trực tiếp hoặc trực tuyến.
       not: trực_tuyến hoặc trực_tiếp > trực_tuyến trực_tiếp hoặc / hoặc trực_tuyến trực_tiếp @word-before-word(hoặc,trực_tiếp) / trực_tuyến liệu trực_tiếp @either-or-with(hoặc)
     one-or-none.4:
-      say: S [ cả=both:cả>neither ] người_bán=seller lẫn=and:lẫn>nor nhà_sản_xuất=manufacturer | X đều=all:đều@sums-up-before-verb(đều) | V không=not@neither-nor-with(đều_không) trả_lời=answer | O khiếu_nại=complaint của=of tôi=i>my .
-      also: cả nhà sản xuất lẫn người bán đều không trả lời khiếu nại của tôi.
+      say: S [ cả=both:cả>neither ] người_bán=seller lẫn=and:lẫn>nor nhà_sản_xuất=manufacturer | X [ đều=all:đều@sums-up-before-verb(đều) ] | V không=not@neither-nor-with(đều_không) trả_lời=answer | O khiếu_nại=complaint của=of tôi=i>my .
+      also:
+        - cả nhà sản xuất lẫn người bán đều không trả lời khiếu nại của tôi.
+        - O , S X V
       not: đều không trả_lời > không đều trả_lời @word-before-word(đều,không) / không trả_lời đều @sums-up-before-verb(đều) / đều trả_lời không @negation-before-verb
     one-or-none.5:
       say: L [ hoặc_là=either:hoặc_là ] | S nhiệt_kế=thermometer này=this | C bị_lỗi=faulty , | L2 hoặc_là=or:hoặc_là@either-or-with(hoặc_là) | S2 em=you:em | V2 [ bị=suffer:bị>have ] | O2 sốt=fever cao=high .
@@ -504,18 +594,21 @@ adding-detail:
       notes: extra-information relative-after-noun
   sentences:
     owner-or-place.1:
-      say: S tôi=i | V có=have | O một=one [ người=CLASSIFIER ] đồng_nghiệp=colleague | L2 có=have>whose-link@whose-with(có) | S2 con_gái=daughter | V2 chơi=play-music | O2 đàn_cello=cello .
+      say: S tôi=i | V có=have | O [ một=one ] [ người=CLASSIFIER ] đồng_nghiệp=colleague | L2 có=have>whose-link@whose-with(có) | S2 con_gái=daughter | V2 chơi=play-music | O2 đàn_cello=cello .
       clauses: 2=in-O
       not: có con_gái chơi > của_ai con_gái chơi / ai con_gái chơi @whose-with(có) / có chơi con_gái @subject-before-verb
     owner-or-place.2:
-      say: S đây=this:đây | V là=be | C [ ngôi=CLASSIFIER ] nhà=house>cottage nhỏ=small | L2 [ nơi=where-link@where-clause-with(nơi) ] | S2 chúng_tôi=we | V2 [ đã=PAST ] trải_qua=spend-time:trải_qua | O2 mùa_hè=summer đầu_tiên=first | M2 cùng_nhau=together .
+      say: S đây=this:đây | V là=be | C [ ngôi=CLASSIFIER ] nhà=house>cottage [ nhỏ=small ] | L2 [ nơi=where-link@where-clause-with(nơi) ] | S2 chúng_tôi=we | V2 [ đã=PAST ] trải_qua=spend-time:trải_qua | O2 mùa_hè=summer đầu_tiên=first | M2 cùng_nhau=together .
       clauses: 2=in-C
       also: đây là ngôi nhà nhỏ nơi chúng tôi đã cùng nhau trải qua mùa hè đầu tiên.
       not: nơi chúng_tôi > ở_đâu chúng_tôi @word-for-this-sense(nơi,ở_đâu) / chúng_tôi nơi @relative-word-first / rằng chúng_tôi @where-clause-with(nơi)
     owner-or-place.3:
       say: S [ những=PLURAL ] hành_khách=passenger | L2 có=have>whose-link@whose-with(có) | S2 chuyến_bay=flight | V2 bị=suffer:bị+PASSIVE huỷ=cancel | V sẽ=FUTURE nhận_được=receive | O tiền_bồi_thường=compensation .
       clauses: 2=in-S
-      also: S V2 S2 V O ~L2
+      also:
+        - S V2 S2 V O ~L2
+        - những hành khách có chuyến bay bị huỷ nhận được tiền bồi thường.
+        - hành khách có những chuyến bay bị huỷ sẽ nhận được tiền bồi thường.
       not: có chuyến_bay > của_ai chuyến_bay / ai chuyến_bay / là chuyến_bay @whose-with(có)
     owner-or-place.4:
       say: S chị=you:chị | V [ có=QUESTION ] biết=know | O chỗ=place nào=any:nào>where-link@where-clause-with(chỗ_nào) | S2 [ tôi=i ] | V2 [ có_thể=can ] thuê=rent-verb | O2 xe_tay_ga=scooter | X không=QUESTION ?
@@ -523,26 +616,39 @@ adding-detail:
       also:
         - S V S2 V2 O2 O X
         - chị biết có chỗ nào tôi có thể thuê xe tay ga không?
+        - chị có biết chỗ tôi có thể thuê xe tay ga không?
+        - chị có biết chỗ thuê xe tay ga nào không?
     owner-or-place.5:
       say: S Leo=leo | V [ đã=PAST ] phỏng_vấn=interview-verb | O một=one tác_giả=author | L2 có=have>whose-link@whose-with(có) | S2 [ cuốn=CLASSIFIER ] tiểu_thuyết=novel đầu_tay=first:đầu_tay | V2 trở_thành=become | C2 sách_bán_chạy=bestseller .
       clauses: 2=in-O
       also:
         - Leo phỏng vấn một tác giả có cuốn tiểu thuyết đầu tay đã trở thành sách bán chạy.
         - Leo đã phỏng vấn một tác giả có tiểu thuyết đầu tay trở thành cuốn sách bán chạy.
+        - Leo đã phỏng vấn tác giả có cuốn tiểu thuyết đầu tay trở thành sách bán chạy.
+        - Leo đã phỏng vấn tác giả có tiểu thuyết đầu tay trở thành một cuốn sách bán chạy.
     extra-information.1:
       say: S [ ông=CLASSIFIER ] hàng_xóm=neighbor [ của=of ] tôi=i>my , | V2 [ vốn=RELATIVE@extra-information ] là=be | C2 kỹ_sư=engineer về_hưu=retired , | V [ đã=PAST ] sửa=repair | O kính_thiên_văn=telescope | R cho=for tôi=i>my .
       clauses: 2=in-S
       also:
         - S , V2 C2 , V R O
         - ông hàng xóm tôi, vốn là kỹ sư về hưu, đã sửa kính thiên văn của tôi.
+        - ông hàng xóm của tôi, kỹ sư về hưu, đã sửa kính thiên văn cho tôi.
+        - V2 C2 , S V (O R)
+        - ông hàng xóm, vốn là kỹ sư về hưu, đã sửa kính thiên văn cho tôi.
+        - ông hàng xóm của tôi, vốn là kỹ sư đã về hưu, sửa kính thiên văn cho tôi.
+        - ông hàng xóm, vốn là kỹ sư về hưu, đã sửa kính thiên văn của tôi.
       not: vốn là kỹ_sư > ai là kỹ_sư @word-not-needed(ai) / là vốn kỹ_sư @word-before-word(vốn,là) / rằng là kỹ_sư @word-not-needed(rằng)
     extra-information.2:
       say: S xưởng_xay_xát=mill cũ=old , | V2 [ vốn=formerly:vốn@extra-information ] bỏ_trống=empty:bỏ_trống | T2@duration-after-verb [ suốt=throughout>for ] nhiều=many thập_kỷ=decade , | T nay=now:nay | V là=be | C [ một=one ] bảo_tàng=museum .
       clauses: 2=in-S
-      also: T S , V2 T2 , V C
+      also:
+        - T S , V2 T2 , V C
+        - V2 T2 , (S T) V C
+        - S , T2 V2 , T V C
     extra-information.3:
-      say: S cô_Novak=ms-novak , | L2 người=person+RELATIVE@extra-information | T2 ít_khi=seldom | V2 khen=praise | O2 ai=anyone:ai , | V [ đã=PAST ] gọi=call-name | O bản_phác_thảo=sketch của=of tôi=i>my | C là=be kiệt_tác=masterpiece .
+      say: S cô_Novak=ms-novak , | L2 [ người=person+RELATIVE@extra-information ] | T2 ít_khi=seldom | V2 khen=praise | O2 ai=anyone:ai , | V [ đã=PAST ] gọi=call-name | O bản_phác_thảo=sketch của=of tôi=i>my | C là=be kiệt_tác=masterpiece .
       clauses: 2=in-S
+      also: T2 V2 O2 , S V O C
       not: người ít_khi khen > ai ít_khi khen @word-for-this-sense(người,ai) / nơi ít_khi khen @word-for-this-sense(người,nơi) / người khen ít_khi @frequency-before-verb
     extra-information.4:
       say: S [ tấm=CLASSIFIER ] vải=fabric này=this , | L2 [ do=by:do+RELATIVE@extra-information ] | S2 tôi=i | V2 mua=buy | P2 ở=at>in Ấn_Độ=india , | V [ được=get:được+PASSIVE ] nhuộm=dye | M [ bằng=by ] tay=hand .
@@ -550,8 +656,9 @@ adding-detail:
       also:
         - tấm vải do tôi mua ở Ấn Độ này được nhuộm bằng tay.
         - S V M , L2 S2 V2 P2
+        - tấm vải này, được tôi mua ở Ấn Độ, nhuộm bằng tay.
     extra-information.5:
-      say: S Leo=leo | T thường=often | V trở_về=return | P Cairo=cairo , | L2 nơi=where-link@where-clause-with(nơi) | S2 anh_ấy=he | V2 từng=once-formerly học=study | O2 báo_chí=journalism .
+      say: S Leo=leo | T thường=often | V trở_về=return | P Cairo=cairo , | L2 nơi=where-link@where-clause-with(nơi) | S2 [ anh_ấy=he ] | V2 từng=once-formerly học=study | O2 báo_chí=journalism .
       clauses: 2=in-P
       not: nơi anh_ấy > ở_đâu anh_ấy @word-for-this-sense(nơi,ở_đâu) / anh_ấy nơi @relative-word-first / người anh_ấy @word-for-this-sense(nơi,người)
     story.1:
@@ -596,13 +703,18 @@ decisions:
         - thay vì mua cái mới, tôi đã sửa máy tính xách tay cũ.
         - thay vì mua mới, tôi đã sửa cái máy tính xách tay cũ.
         - tôi đã sửa cái máy tính xách tay cũ thay vì mua mới.
+        - S , L2 V2 O2 , V O
+        - thay vì mua mới, tôi đã sửa máy tính xách tay cũ.
+        - tôi đã sửa máy tính xách tay cũ thay vì mua mới.
       not: thay_vì mua > mua thay_vì @linker-first / thay_vì của mua @word-not-needed(của) / thay_thế mua @word-for-this-sense(thay_vì,thay_thế)
     action-left-out.2:
       say: S anh_ấy=he | V [ đã=PAST ] ký=sign | O hợp_đồng_thuê_nhà=lease | L2 mà_không=without@without-doing-with(mà_không) | V2 hỏi_ý_kiến=consult | O2 luật_sư=lawyer .
       not: mà_không hỏi_ý_kiến luật_sư > hỏi_ý_kiến luật_sư mà_không / hỏi_ý_kiến mà_không luật_sư @linker-first / đừng hỏi_ý_kiến luật_sư @without-doing-with(mà_không)
     action-left-out.3:
-      say: S chúng_ta=we:chúng_ta | V nên=should hợp_tác=cooperate | L2 thay_vì=instead-of@instead-with(thay_vì) | V2 đổ_lỗi=blame | O2 cho=to:cho nhau=each-other .
-      also: L2 V2 O2 , S V
+      say: S chúng_ta=we:chúng_ta | V nên=should hợp_tác=cooperate | L2 thay_vì=instead-of@instead-with(thay_vì) | V2 đổ_lỗi=blame | O2 [ cho=to:cho ] nhau=each-other .
+      also:
+        - L2 V2 O2 , S V
+        - S , L2 V2 O2 , V
       not: thay_vì đổ_lỗi > đổ_lỗi thay_vì @linker-first / thay_vì của đổ_lỗi @word-not-needed(của) / thay_thế đổ_lỗi @word-for-this-sense(thay_vì,thay_thế)
     action-left-out.4:
       say: S anh=you:anh | V có_thể=can hiểu=understand | O [ bộ=CLASSIFIER ] phim=movie này=this | L2 mà_không=without@without-doing-with(mà_không) | V2 [ cần=need ] đọc=read | O2 phụ_đề=subtitle | X không=QUESTION ?
@@ -613,9 +725,15 @@ decisions:
         - S V O2 R L2 V2 O
         - L2 V2 O , S V O2 R
         - S V O R L2 V2 O2
+        - S , L2 V2 O2 , V O R
+        - thay vì bán, họ đã tặng cho một trường học cây đàn piano.
+        - thay vì bán cây đàn piano, họ đã tặng một trường học.
     preferring-an-action.1:
       say: S tôi=i | V thà=prefer:thà@preference-with(thà) | Vb đi_bộ=walk | L2 còn_hơn=than:còn_hơn | V2 đi=take-transport | O2 xe_buýt=bus đông_đúc=crowded:đông_đúc .
-      also: V S Vb L2 V2 O2
+      also:
+        - V S Vb L2 V2 O2
+        - tôi thà đi bộ còn hơn đi bằng xe buýt đông đúc.
+        - thà tôi đi bộ còn hơn đi bằng xe buýt đông đúc.
       not: thà đi_bộ còn_hơn > đi_bộ thà còn_hơn @word-before-word(thà,đi_bộ) / thà đi_bộ bằng / thà đi_bộ nhất @fixed-pair(thà,còn_hơn)
     preferring-an-action.2:
       say: S em=you:em | V thích=like>prefer | Vb thái=chop | O hành_tây=onion | L2 hay=or:hay@word-for-this-sense(hay,hoặc) | V2 gọt=peel | O2 khoai_tây=potato | M [ hơn=more>prefer ] ?
@@ -667,7 +785,7 @@ in-a-meeting:
       notes: ask-someone-with(khuyên) advice-with(nên) necessity-with(phải)
   sentences:
     said-or-believed.1:
-      say: V nghe_nói=hear+say@hearsay-with(nghe_nói) | S2 giám_đốc=director mới=new | C2 rất=very khắt_khe=demanding .
+      say: V nghe_nói=hear+say@hearsay-with(nghe_nói) | S2 giám_đốc=director mới=new | C2 [ rất=very ] khắt_khe=demanding .
       clauses: 2=O
       also: S2 V C2
       not: nghe_nói > bị nghe_nói @word-not-needed(bị) / nói nghe @fixed-expression(nghe_nói) / nghe_nói của @word-not-needed(của)
@@ -680,12 +798,21 @@ in-a-meeting:
         - dự kiến vào năm sau lợi nhuận của chúng ta sẽ tăng đáng kể.
         - vào năm sau, dự kiến lợi nhuận của chúng ta sẽ tăng đáng kể.
         - lợi nhuận năm sau của chúng ta được dự kiến sẽ tăng đáng kể.
+        - dự kiến lợi nhuận năm sau của chúng ta sẽ tăng đáng kể.
+        - dự kiến lợi nhuận của chúng ta vào năm sau sẽ tăng đáng kể.
     said-or-believed.3:
       say: S người_ta=people | V cho_rằng=believe:cho_rằng@hearsay-with(cho_rằng) | S2 [ một=one sợi=CLASSIFIER ] dây_điện=cable bị_lỗi=faulty | V2 [ đã=PAST ] gây_ra=cause | O2 vụ_cháy=fire-blaze .
       clauses: 2=O
+      also:
+        - người ta cho rằng một dây điện bị lỗi đã gây ra vụ cháy.
+        - người ta cho rằng sợi dây điện bị lỗi đã gây ra vụ cháy.
+        - người ta cho rằng dây điện bị lỗi đã gây ra một vụ cháy.
       not: người_ta cho_rằng > nó là cho_rằng @people-in-general-with(người_ta) / cho_rằng người_ta @subject-before-verb / người_ta là cho_rằng @word-not-needed(là)
     said-or-believed.4:
-      say: S hai=two tập_đoàn=corporation [ này=this ] | V được_cho_là=PASSIVE+believe:cho_là>report-verb@hearsay-with(được_cho_là) | Vb đang=PROGRESSIVE lên_kế_hoạch=plan-verb:lên_kế_hoạch | O sáp_nhập=merger .
+      say: S hai=two tập_đoàn=corporation [ này=this ] | V được_cho_là=PASSIVE+believe:cho_là>report-verb@hearsay-with(được_cho_là) | Vb [ đang=PROGRESSIVE ] lên_kế_hoạch=plan-verb:lên_kế_hoạch | O sáp_nhập=merger .
+      also:
+        - hai tập đoàn này đang được cho là lên kế hoạch sáp nhập.
+        - hai tập đoàn này được cho là đang lên kế hoạch để sáp nhập.
       not: được_cho_là đang lên_kế_hoạch > đang lên_kế_hoạch được_cho_là @word-before-word(được_cho_là,lên_kế_hoạch) / được_cho_là để lên_kế_hoạch @word-not-needed(để) / được_cho_là lên_kế_hoạch đang @marker-before-verb(đang)
     said-or-believed.5:
       say: X@comment-first [ theo=in-accordance-with ] ước_tính=estimate@hearsay-with(theo_ước_tính) , | S dự_án=project | V [ sẽ=FUTURE ] mất=take-time | T@duration-after-verb một=one thập_kỷ=decade .
@@ -740,11 +867,12 @@ two-sides:
       notes: despite-with(bất_chấp) even-if-with(cho_dù) still-with(vẫn)
   sentences:
     contrasting-facts.1:
-      say: S Omar=omar | V là=be | C người_lạc_quan=optimist , | L2 còn=whereas:còn@whereas-with(còn) | S2 vợ=wife anh_ấy=he>his | V2 [ lại=CONTRAST ] là=be | C2 người_bi_quan=pessimist .
+      say: S Omar=omar | V là=be | C người_lạc_quan=optimist , | L2 [ còn=whereas:còn@whereas-with(còn) ] | S2 vợ=wife anh_ấy=he>his | V2 [ lại=CONTRAST ] là=be | C2 người_bi_quan=pessimist .
       clauses: 2=main
+      also: vợ Omar là người bi quan, còn anh ấy lại là người lạc quan.
       not: còn vợ anh_ấy > vợ còn anh_ấy @linker-between-clauses / vẫn vợ anh_ấy @word-for-this-sense(còn,vẫn) / còn anh_ấy vợ @owner-after-thing
     contrasting-facts.2:
-      say: S tôi=i | V thích=like | O kiến_trúc=architecture đương_đại=contemporary , | L2 còn=whereas:còn@whereas-with(còn) | S2 anh_trai=older-brother tôi=i>my | V2 [ lại=CONTRAST ] thích=like>prefer | O2 lâu_đài=castle trung_cổ=medieval [ hơn=more ] .
+      say: S tôi=i | V thích=like | O kiến_trúc=architecture đương_đại=contemporary , | L2 [ còn=whereas:còn@whereas-with(còn) ] | S2 anh_trai=older-brother [ tôi=i>my ] | V2 [ lại=CONTRAST ] thích=like>prefer | O2 lâu_đài=castle trung_cổ=medieval [ hơn=more ] .
       clauses: 2=main
       also: anh trai tôi thích lâu đài trung cổ hơn, còn tôi lại thích kiến trúc đương đại.
     contrasting-facts.3:
@@ -755,7 +883,9 @@ two-sides:
         - dân số nông thôn đang giảm, trong khi dân số thành thị lại tăng.
         - trong khi dân số nông thôn đang giảm, dân số thành thị lại tăng.
         - dân số thành thị tăng, trong khi dân số nông thôn lại đang giảm.
-      not: trong_khi > trong @word-for-this-sense(trong_khi,trong) / để / rằng @whereas-with(trong_khi)
+        - dân số thành thị đang tăng, trong khi nông thôn lại giảm.
+        - trong khi dân số thành thị tăng, dân số nông thôn lại đang giảm.
+      not: trong_khi > trong @word-for-this-sense(trong_khi,trong) / lẫn / rằng @whereas-with(trong_khi)
     contrasting-facts.4:
       say: S anh=you:anh | V có=have | O lương=salary cố_định=fixed , | L2 còn=whereas:còn@whereas-with(còn) | S2 thu_nhập=income [ của=of ] em=i:em>my [ thì=TOPIC ] | V2 thay_đổi=change-intransitive | T2 mỗi=every tháng=month .
       clauses: 2=main
@@ -764,24 +894,35 @@ two-sides:
         - S2 V2 T2 , L2 S V O
         - anh có lương cố định, còn em thì thu nhập thay đổi mỗi tháng.
         - anh thì có lương cố định, còn thu nhập của em thay đổi mỗi tháng.
+        - lương anh cố định, còn thu nhập của em thì thay đổi mỗi tháng.
+        - lương anh thì cố định, còn thu nhập của em thay đổi mỗi tháng.
+        - anh có lương cố định, còn em thì thu nhập mỗi tháng thay đổi.
     contrasting-facts.5:
-      say: S cú=owl | T thường=usually | V săn_mồi=hunt | Tb [ vào=at:vào ] ban_đêm=night:ban_đêm , | L2 còn=whereas:còn@whereas-with(còn) | S2 đại_bàng=eagle | V2 săn_mồi=hunt | T2 [ vào=in:vào ] ban_ngày=daytime .
+      say: S cú=owl | T thường=usually | V săn_mồi=hunt | Tb [ vào=at:vào ] ban_đêm=night:ban_đêm , | L2 [ còn=whereas:còn@whereas-with(còn) ] | S2 đại_bàng=eagle | V2 săn_mồi=hunt | T2 [ vào=in:vào ] ban_ngày=daytime .
       clauses: 2=main
-      also: S2 V2 T2 , L2 S T V Tb
-      not: còn đại_bàng > vẫn đại_bàng @word-for-this-sense(còn,vẫn) / để đại_bàng / rằng đại_bàng @whereas-with(còn)
+      also:
+        - S2 V2 T2 , L2 S T V Tb
+        - (S T V Tb / (S Tb) T V) , L2 (S2 V2 T2 / (S2 T2) V2)
+        - S T V Tb , L2 S2 T2 ~V2
+      not: còn đại_bàng > vẫn đại_bàng @word-for-this-sense(còn,vẫn) / của đại_bàng / rằng đại_bàng @whereas-with(còn)
     despite-obstacles.1:
       say: M bất_chấp=despite@despite-with(bất_chấp) mưa=rain to=heavy-intense , | S cô_ấy=she | X [ vẫn=still ] | V hoàn_thành=finish | O [ cuộc_đua=contest:cuộc_đua ] marathon=marathon đầu_tiên=first .
       also:
         - S X V O M
         - S M X V O
         - mưa to nhưng cô ấy vẫn hoàn thành cuộc đua marathon đầu tiên.
-      not: bất_chấp mưa to > mưa to bất_chấp @word-before-noun(bất_chấp) / bất_chấp của mưa to @word-not-needed(của) / nhưng mưa to @despite-with(bất_chấp)
+        - bất chấp mưa to nhưng cô ấy vẫn hoàn thành cuộc đua marathon đầu tiên.
+      not: bất_chấp mưa to > mưa to bất_chấp @word-before-noun(bất_chấp) / bất_chấp của mưa to @word-not-needed(của) / bất_chấp nhưng mưa to @word-not-needed(nhưng)
     despite-obstacles.2:
       say: S tôi=i | V [ vẫn=still ] [ sẽ=FUTURE ] tiếp_tục=continue | Vb viết=write | L2 cho_dù=even-if@even-if-with(cho_dù) | S2 không_ai=nobody | V2 xuất_bản=publish | O2 tiểu_thuyết=novel của=of tôi=i>my .
       also:
         - L2 S2 V2 O2 , S V Vb
         - tôi sẽ vẫn tiếp tục viết cho dù không ai xuất bản tiểu thuyết của tôi.
         - cho dù không ai xuất bản tiểu thuyết của tôi, tôi sẽ vẫn tiếp tục viết.
+        - cho dù tiểu thuyết của tôi không ai xuất bản, tôi vẫn sẽ tiếp tục viết.
+        - tôi vẫn sẽ tiếp tục viết cho dù tiểu thuyết của tôi không ai xuất bản.
+        - tôi vẫn sẽ viết cho dù không ai xuất bản tiểu thuyết của tôi.
+        - cho dù không ai xuất bản tiểu thuyết của tôi, tôi vẫn sẽ viết.
       not: cho_dù không_ai xuất_bản > không_ai cho_dù xuất_bản / không_ai xuất_bản cho_dù @linker-first / cho_dù không_ai không xuất_bản @single-negative(không_ai)
     despite-obstacles.3:
       say: L2 dù=although:dù>despite@despite-with(dù) | S2 lương_hưu=pension | C2 ít_ỏi=modest-small , | S ông_ấy=he:ông_ấy | X [ vẫn=still ] | T luôn=always | M hào_phóng=generously | V giúp_đỡ=help:giúp_đỡ | O hàng_xóm=neighbor .
@@ -794,9 +935,12 @@ two-sides:
       also:
         - L2 S2 X2 C2 , S V O
         - L2 O X2 C2 , S V S2
+        - S V L2 O X2 C2
     despite-obstacles.5:
-      say: M bất_chấp=despite@despite-with(bất_chấp) một_số=several trở_ngại=setback , | S chúng_tôi=we | X vẫn=still | C lạc_quan=optimistic | Mb về=about kết_quả=outcome .
-      also: S X C Mb M
+      say: M bất_chấp=despite@despite-with(bất_chấp) một_số=several trở_ngại=setback , | S chúng_tôi=we | X [ vẫn=still ] | C lạc_quan=optimistic | Mb về=about kết_quả=outcome .
+      also:
+        - S X C Mb M
+        - S , M , X C Mb
       not: chúng_tôi vẫn lạc_quan > vẫn chúng_tôi lạc_quan @word-before-word(chúng_tôi,vẫn) / chúng_tôi lạc_quan vẫn @adverb-before-verb / nên chúng_tôi vẫn lạc_quan @word-not-needed(nên)
     story.1:
       say: S Nina=nina | V muốn=want | Vb ngắm=watch:ngắm | O sao=star:sao , | L2 còn=whereas:còn | S2 Leo=leo | V2 lại=CONTRAST muốn=want | V2b ngồi=sit>stay | P2 bên_cạnh=next-to lò_sưởi=fireplace .

@@ -8,7 +8,7 @@ quotes: “ ”
 readings: none
 dictionary: vi
 accepted-words: Mia Novak Nina Sara Leo Silva Omar Tom Cairo Canada Paris Tokyo Anki Premium MB taxi salad pizza sofa jazz yoga logo tulip cello piano marathon violet supin micrô dụi sạc nòng
-draft: true
+reviews: 1
 order:
   any=what,where,where-to,where-from,which,who,whose,how-many,how-much,how-long: question-word-in-place
   any=when,why,how: question-word-first question-word-in-place

@@ -27,7 +27,7 @@ among: trong số
 and: và
 any: bất kỳ
 anyone: bất cứ ai
-anything: bất cứ gì
+anything: bất cứ thứ gì
 anything-but: chẳng hề
 around: quanh
 as: như
