@@ -99,7 +99,7 @@ daily-life:
       also: (T S) V
       not: pada pukul sembilan > pada sembilan pukul @word-before-word(pukul,sembilan) / ke pukul sembilan @time-marker(pada) / pada sembilan @word-needed(pukul)
     saying-when.4:
-      say: S kami=we:kami+EXCLUSIVE@inclusive-we(kita,kami) | V bermain=play | O sepak_bola=soccer | T [ pada=on:pada@time-marker(pada) ] hari=day Minggu=sunday .
+      say: S kami=we:kami+EXCLUSIVE@inclusive-we(kita,kami) | V bermain=play | O sepak_bola=soccer | T [ pada=on:pada@time-marker(pada) ] [ hari=day ] Minggu=sunday .
       also: (T S) V O
       not: pada hari Minggu > pada Minggu hari @word-before-word(hari,Minggu) / atas hari Minggu @time-marker(pada) / hari Minggu pada @word-before-noun(pada)
     saying-when.5:
@@ -173,17 +173,24 @@ yes-and-no:
       notes: no-verb-be
       not: bukan > tidak @word-for-this-sense(bukan,tidak) / jangan @word-for-this-sense(bukan,jangan) / bukan adalah @word-not-needed(adalah)
     saying-no.5:
-      say: S ponselnya=phone:ponsel+DEFINITE | V tidak=not@negation-with(tidak) [ ada=be:ada ] | P di=at [ dalam=inside>in ] tas=bag .
-      also: P S V
+      say: S ponselnya=phone:ponsel+DEFINITE | V tidak=not@negation-with(tidak) ada=be:ada | P di=at [ dalam=inside>in ] tas=bag .
+      also:
+        - P S V
+        - ponselnya tidak di dalam tas.
       not: tidak ada > ada tidak @negation-before-verb / tidak adalah @word-for-this-sense(ada,adalah) / tanpa ada @word-for-this-sense(tidak,tanpa)
     yes-no-questions.1:
-      say: X [ apakah=QUESTION@question-with(apakah) ] | S Anda=you:Anda+POLITE@polite-you(Anda) | V [ bisa=can ] berbahasa=speak:berbahasa | C Inggris=english ?
+      say: X [ apakah=QUESTION@question-with(apakah) ] | S Anda=you:Anda+POLITE@polite-you(Anda) | V bisa=can berbahasa=speak:berbahasa | C Inggris=english ?
       not: apakah Anda > siapa Anda @word-for-this-sense(apakah,siapa) / apakah kamu @polite-you(Anda) / adalah Anda @question-with(apakah)
+      also:
+        - apakah Anda berbahasa Inggris?
+        - X V C ~S
     yes-no-questions.2:
       say: X [ apakah=QUESTION@question-with(apakah) ] | S [ kamu=you ] | V perlu=need | O bantuan=help-noun ?
     yes-no-questions.3:
       say: X [ apakah=QUESTION@question-with(apakah) ] | S keretanya=train+DEFINITE | V berhenti=stop | P di_sini=here ?
-      also: X P S V
+      also:
+        - X P S V
+        - X V P S
       not: apakah keretanya berhenti > keretanya berhenti apakah @question-particle-first(apakah) / adalah keretanya berhenti @question-with(apakah) / siapa keretanya berhenti @word-for-this-sense(apakah,siapa)
     yes-no-questions.4:
       say: X [ apakah=QUESTION@question-with(apakah) ] | S Leo=leo | V [ ada=be:ada ] | P di=at hotel=hotel ?
@@ -191,6 +198,7 @@ yes-and-no:
       not: apakah Leo ada > adalah Leo @question-with(apakah) / apakah Leo adalah @word-for-this-sense(ada,adalah) / siapa Leo ada @word-for-this-sense(apakah,siapa)
     yes-no-questions.5:
       say: X [ apakah=QUESTION@question-with(apakah) ] | S mereka=they | V tahu=know | O alamatnya=address+DEFINITE@definite-ending ?
+      also: X O S V
     story.1:
       say: S kucing=cat itu=that>DEFINITE | V tidak=not makan=eat , | L2 dan=and | S2 Pak_Silva=mr-silva | V2 menelepon=call | O2 Sara=sara .
       clauses: 2=main
@@ -239,6 +247,7 @@ family:
       not: punya seorang > punya sebuah / punya seekor @classifier-for-noun(seorang,kakak) / punya dengan seorang @verb-takes-direct-object(punya)
     having-something.3:
       say: X [ apakah=QUESTION ] | S Ibu=mother>you@kin-term-as-pronoun(Ibu) | V punya=have@have-with(punya) | O anak=child ?
+      also: X V O , S
     having-something.4:
       say: S mereka=they | V punya=have@have-with(punya) | O [ seorang=INDEFINITE ] putri=daughter .
     having-something.5:
@@ -311,9 +320,11 @@ at-home:
       not: Bapak indah sekali > Bapak sekali indah @word-before-word(indah,sekali) / kamu indah sekali @polite-you(Bapak) / Bapak berada indah sekali @no-verb-be
     describing-things.4:
       say: X [ apakah=QUESTION ] | S handuknya=towel+DEFINITE | C bersih=clean@adjective-is-verb ?
+      also: X C S
     describing-things.5:
       say: S saya=i | C sangat=very@word-before-word(sangat,lelah) lelah=tired@adjective-is-verb .
-      not: sangat lelah > lelah sangat @word-before-word(sangat,lelah) / banyak lelah @word-for-this-sense(sangat,banyak) / adalah sangat lelah @no-verb-be
+      not: sangat lelah > sekali lelah @word-before-word(lelah,sekali) / banyak lelah @word-for-this-sense(sangat,banyak) / adalah sangat lelah @no-verb-be
+      also: saya lelah sekali.
     what-is-there.1:
       say: V ada=exist@existence-with(ada) | S pohon=tree | P di=in kebun=garden .
       also: P V S
@@ -323,7 +334,9 @@ at-home:
       also: P V S
     what-is-there.3:
       say: X [ apakah=QUESTION ] | V ada=exist@existence-with(ada) | S pancuran=shower | P di=in kamar_mandi=bathroom ?
-      also: (X P) V S
+      also:
+        - (X P) V S
+        - X P V S
       not: ada > adalah @word-for-this-sense(ada,adalah) / berada @word-for-this-sense(ada,berada) / ada yang @word-not-needed(yang)
     what-is-there.4:
       say: V tidak=not ada=exist@absence-with(tidak_ada) | S susu=milk | P di=in kulkas=fridge .
@@ -377,7 +390,7 @@ food:
   sentences:
     liking-things.1:
       say: S saya=i | V suka=like@like-with(suka) | O cokelat=chocolate .
-      not: saya suka cokelat > cokelat suka saya @like-with(suka) / saya adalah suka cokelat @word-not-needed(adalah) / saya suka dari cokelat @word-not-needed(dari)
+      not: saya suka cokelat > saya cokelat suka @object-after-verb / saya adalah suka cokelat @word-not-needed(adalah) / saya suka dari cokelat @word-not-needed(dari)
     liking-things.2:
       say: X [ apakah=QUESTION ] | S [ kamu=you ] | V suka=like@like-with(suka) | O keju=cheese ?
     liking-things.3:
@@ -391,18 +404,24 @@ food:
     wanting-and-ordering.1:
       say: S saya=i | V mau=want@want-with(mau) | O roti_lapis=sandwich .
       not: mau > akan @word-for-this-sense(mau,akan) / adalah mau @word-not-needed(adalah) / mau kepada @verb-takes-direct-object(mau)
+      also: V O ~S
     wanting-and-ordering.2:
       say: X [ apakah=QUESTION ] | S Ibu=mother>you | V mau=want@want-with(mau) | O gula=sugar ?
-      also: X V O , S
+      also:
+        - X V O , S
+        - X V O ~S
       not: Ibu mau gula > kamu mau gula @polite-you(Ibu) / Ibu gula mau @object-after-verb / Ibu akan gula @word-for-this-sense(mau,akan)
     wanting-and-ordering.3:
       say: S dia=she | V tidak=not mau=want@want-with(mau) | O nasi=rice .
       not: tidak mau > mau tidak @negation-before-verb / tanpa mau @word-for-this-sense(tidak,tanpa) / tidak akan @word-for-this-sense(mau,akan)
     wanting-and-ordering.4:
       say: S saya=i | V mau=want@want-with(mau) [ pesan=order ] | O salad=salad , | X@courtesy-last [ ya=SOFTENER>please ] .
-      also: saya pesan salad, ya.
+      also:
+        - saya pesan salad, ya.
+        - pesan salad, ya.
+        - V O , X ~S
     wanting-and-ordering.5:
-      say: S kami=we:kami+EXCLUSIVE | V minta=ask-for>want@want-with(minta) | O jus=juice , | X@courtesy-last [ ya=SOFTENER>please ] .
+      say: S [ kami=we:kami+EXCLUSIVE ] | V minta=ask-for>want@want-with(minta) | O jus=juice , | X@courtesy-last [ ya=SOFTENER>please ] .
     story.1:
       say: S Sara=sara | C lapar=hungry | L2 dan=and | V2 mau=want | O2 sup=soup .
       clauses: 2=main
@@ -451,11 +470,14 @@ shopping:
     what-kind.1:
       say: S saya=i | V mau=want | O kemeja=shirt putih=white@adjective-after-noun .
       not: kemeja putih > putih kemeja @adjective-after-noun / kemeja dari putih @word-not-needed(dari) / kemeja di putih @word-not-needed(di)
+      also: V O ~S
     what-kind.2:
       say: S Nina=nina | V perlu=need | O sepatu=shoe baru=new@adjective-after-noun .
     what-kind.3:
       say: X [ apakah=QUESTION ] | S Bapak=father:bapak>you | V punya=have | O kotak=box [ yang=RELATIVE@modifier-linker(yang) ] besar=big@adjective-after-noun ?
-      also: X V O , S
+      also:
+        - X V O , S
+        - X V O ~S
       not: kotak yang besar > besar kotak / yang besar kotak @adjective-after-noun / kotak besar yang @word-before-word(yang,besar)
     what-kind.4:
       say: S dia=she | V suka=like | O gaun=dress merah=red@adjective-after-noun [ itu=that>DEFINITE ] .
@@ -473,15 +495,21 @@ shopping:
       also: kita perlu telur enam butir.
       not: butir telur > butir telur-telur @singular-after-number / orang telur @classifier-for-noun(butir,telur) / telur butir @word-before-noun(butir)
     counting-and-amounts.3:
-      say: S saya=i | V minta=ask-for>want | O dua=two botol=bottle@singular-after-number air=water .
+      say: S [ saya=i ] | V minta=ask-for>want | O dua=two botol=bottle@singular-after-number air=water .
       also: saya minta air dua botol.
     counting-and-amounts.4:
       say: V [ ada=exist ] | S banyak=many@word-before-noun(banyak) toko=store@singular-after-number | P di=on:di jalan=street ini=this .
-      also: P V S
+      also:
+        - P V S
+        - ada sangat banyak toko di jalan ini.
+        - di jalan ini ada sangat banyak toko.
+        - toko di jalan ini ada banyak.
       not: banyak toko > sangat toko @word-for-this-sense(banyak,sangat) / banyak dari toko @word-not-needed(dari) / banyak sebuah toko @word-not-needed(sebuah)
     counting-and-amounts.5:
       say: S saya=i | V punya=have | O sedikit=a-little@word-before-noun(sedikit) uang=money .
-      also: saya punya uang sedikit.
+      also:
+        - saya punya uang sedikit.
+        - uang saya sedikit.
     story.1:
       say: S Leo=leo | V mau=want | O mantel=coat baru=new .
     story.2:
@@ -523,7 +551,7 @@ getting-to-know-you:
       forms: di sini → di mana
   sentences:
     asking-what-who.1:
-      say: S kamu=you | V belajar=study | O apa=what@question-word-in-place ?
+      say: S [ kamu=you ] | V belajar=study | O apa=what@question-word-in-place ?
       also: V O S
       not: belajar apa > apa belajar @question-word-in-place / belajar siapa @word-for-this-sense(apa,siapa) / adalah belajar apa @word-not-needed(adalah)
     asking-what-who.2:
@@ -538,13 +566,16 @@ getting-to-know-you:
       also: S C
       not: apa arti kata ini > siapa arti kata ini @word-for-this-sense(apa,siapa) / apa kata ini arti @owner-after-thing / apa adalah arti kata ini @no-verb-be
     asking-what-who.5:
-      say: S siapa=who@word-for-this-sense(siapa,apa) [ yang=RELATIVE ] | V punya=have | O pertanyaan=question ?
-      also: yang punya pertanyaan siapa?
+      say: S siapa=who@word-for-this-sense(siapa,apa) yang=RELATIVE | V punya=have | O pertanyaan=question ?
+      also:
+        - yang punya pertanyaan siapa?
+        - siapa punya pertanyaan?
     asking-where-when.1:
       say: S kamu=you | V tinggal=live | P di=at@place-marker(di) mana=which>where ?
       also:
         - P S V
         - V P S
+        - V P ~S
       not: di mana > mana di @word-before-word(di,mana) / ke mana @word-for-this-sense(di,ke) / dari mana @word-for-this-sense(di,dari)
     asking-where-when.2:
       say: T kapan=when@word-for-this-sense(kapan,ketika) | S pestanya=party+DEFINITE | V mulai=start ?
@@ -554,17 +585,24 @@ getting-to-know-you:
       not: kapan > ketika @word-for-this-sense(kapan,ketika) / di kapan @word-not-needed(di) / kapan apakah @word-not-needed(apakah)
     asking-where-when.3:
       say: S toiletnya=restroom+DEFINITE | P di=at@place-marker(di) mana=which>where ?
-      also: P S
+      also:
+        - P S
+        - mana toiletnya?
+        - toiletnya mana?
       notes: no-verb-be
     asking-where-when.4:
       say: T kapan=when@word-for-this-sense(kapan,ketika) | S perpustakaan=library | V tutup=close:tutup ?
-      also: S (V T)
+      also:
+        - S (V T)
+        - T V S
       not: kapan > ketika @word-for-this-sense(kapan,ketika) / berapa @word-for-this-sense(kapan,berapa) / apakah kapan @word-not-needed(apakah)
     asking-where-when.5:
       say: S tamu-tamu=guest+PLURAL kita=we:kita+INCLUSIVE>our | V [ ada=be:ada ] | P di=at@place-marker(di) mana=which>where ?
       also:
         - P S
         - mana tamu-tamu kita?
+        - V P S
+        - tamu-tamu kita mana?
     story.1:
       say: S Leo=leo | V mengobrol=talk | M dengan=with seorang=INDEFINITE wanita=woman | P di=on:di kereta=train .
     story.2:
@@ -612,6 +650,7 @@ in-town:
     going-and-coming.2:
       say: S kereta=train ini=this | V [ datang=come ] | P dari=from@source-marker(dari) Paris=paris .
       not: dari Paris > Paris dari @word-before-noun(dari) / daripada Paris @word-for-this-sense(dari,daripada) / Paris @word-needed(dari)
+      also: ini kereta dari Paris.
     going-and-coming.3:
       say: X [ apakah=QUESTION ] | S bus=bus ini=this | V [ pergi=go ] | P ke=to@destination-marker(ke) bandara=airport ?
       also: apakah ini bus ke bandara?
@@ -627,9 +666,13 @@ in-town:
         - S V Pb P
         - P (S-V Pb)
         - S P Pb V
+        - S P V Pb
+        - S Pb V P
     giving-instructions.1:
       say: X [ tolong=please@request-with(tolong) ] | V buka=open+IMPERATIVE@command-form | O pintunya=door+DEFINITE .
-      also: V O , X
+      also:
+        - V O , X
+        - O X V
       not: buka > membuka / terbuka / pembuka @command-form
     giving-instructions.2:
       say: X [ silakan=please:silakan ] | V belok=turn+IMPERATIVE@command-form | P [ ke=to ] kanan=right-direction | Pb di=at sudut_jalan=corner .
@@ -687,7 +730,7 @@ free-time:
   sentences:
     being-able.1:
       say: S saya=i | V bisa=can@ability-with(bisa) berenang=swim .
-      not: bisa > tahu @word-for-this-sense(bisa,tahu) / bisa ke @word-not-needed(ke) / adalah bisa @word-not-needed(adalah)
+      not: bisa > kenal @ability-with(bisa) / bisa ke @word-not-needed(ke) / adalah bisa @word-not-needed(adalah)
     being-able.2:
       say: S Omar=omar | V bisa=can@ability-with(bisa) bermain=play-music | O gitar=guitar .
       not: bisa bermain > bermain bisa @helper-before-verb / bisa ke bermain @word-not-needed(ke) / kenal bermain @ability-with(bisa)
@@ -708,7 +751,9 @@ free-time:
       not: setiap hari > hari setiap @word-before-noun(setiap) / setiap hari-hari @singular-after-number / semua hari @word-for-this-sense(setiap,semua)
     how-often.3:
       say: S kami=we:kami+EXCLUSIVE | T kadang-kadang=sometimes@frequency-before-verb | V menonton=watch | O film=movie lama=old:lama .
-      also: T S V O
+      also:
+        - T S V O
+        - S V O T
     how-often.4:
       say: S dia=she | T selalu=always@frequency-before-verb | V mendengarkan=listen | O musik=music | P di=in mobil=car .
       also: (P S) T V O

@@ -20,15 +20,15 @@ yesterday:
     past-event.1:
       say: T kemarin=yesterday | S Mia=mia | V kehilangan=lose@time-from-context | O dompetnya=wallet+her .
       also: S (T V-O)
-      not: kehilangan > hilang @word-for-this-sense(kehilangan,hilang) / menghilang @word-for-this-sense(kehilangan,menghilang) / adalah kehilangan @word-not-needed(adalah)
+      not: kehilangan > kehilangan dari @verb-takes-direct-object(kehilangan) / menghilang @word-for-this-sense(kehilangan,menghilang) / adalah kehilangan @word-not-needed(adalah)
     past-event.2:
       say: S saya=i | V memperbaiki=repair@time-from-context | O sepeda=bicycle [ saya=i>my ] | T [ pada=on:pada ] [ hari=day ] Sabtu=saturday [ lalu=last-previous ] .
       also: (T S) V O
-      not: Sabtu lalu > lalu Sabtu @word-after-noun(lalu) / Sabtu sudah @word-for-this-sense(lalu,sudah) / Sabtu telah @word-for-this-sense(lalu,telah)
+      not: Sabtu lalu > lalu Sabtu @word-after-noun(lalu) / Sabtu belakang @word-for-this-sense(lalu,belakang) / Sabtu sebelum @word-for-this-sense(lalu,sebelum)
     past-event.3:
       say: T minggu=week lalu=last-previous@word-after-noun(lalu) | S kami=we:kami+EXCLUSIVE | V mengunjungi=visit@time-from-context | O [ sebuah=INDEFINITE ] kastel=castle kuno=ancient .
       also: S (T V-O)
-      not: minggu lalu > lalu minggu @word-after-noun(lalu) / minggu sudah @word-for-this-sense(lalu,sudah) / ke minggu lalu @word-not-needed(ke)
+      not: minggu lalu > lalu minggu @word-after-noun(lalu) / minggu melalui @word-for-this-sense(lalu,melalui) / ke minggu lalu @word-not-needed(ke)
     past-event.4:
       say: T [ tadi=earlier:tadi@past-with(tadi) ] | S Tom=tom | V membeli=buy | O jamur=mushroom segar=fresh | P di=at pasar=market .
       also:
@@ -36,8 +36,10 @@ yesterday:
         - S T V O P
         - S V O (P T)
     past-event.5:
-      say: S jalan-jalan=street+PLURAL | C kosong=empty@adjective-is-verb | T selama=during badai=storm .
-      also: T , S C
+      say: S jalanan=street:jalanan | C kosong=empty@adjective-is-verb | T selama=during badai=storm .
+      also:
+        - T , S C
+        - S T C
     past-no-questions.1:
       say: S saya=i | V tidak=not@negation-with(tidak) mendengar=hear@time-from-context | O [ bunyi=noise ] jam_beker=alarm-clock .
       not: tidak mendengar > mendengar tidak @negation-before-verb / jangan mendengar @word-for-this-sense(tidak,jangan) / tidak sudah mendengar @word-not-needed(sudah)
@@ -48,13 +50,17 @@ yesterday:
         - T , X S V O
         - apakah kamu mengunci pintu pagi tadi?
         - apakah pagi tadi kamu mengunci pintu?
+        - apakah kamu pagi tadi mengunci pintu?
+        - pagi tadi, apakah kamu mengunci pintu?
     past-no-questions.3:
-      say: S para=PLURAL@plural-with(para) turis=tourist | V tidak=not@negation-with(tidak) menemukan=find | O museum=museum [ itu=that>DEFINITE ] .
+      say: S [ para=PLURAL@plural-with(para) ] turis=tourist | V tidak=not@negation-with(tidak) menemukan=find | O museum=museum [ itu=that>DEFINITE ] .
       also: para turis itu tidak menemukan museum.
       not: tidak menemukan > menemukan tidak @negation-before-verb / tidak telah menemukan @word-not-needed(telah) / tidak ditemukan @form-needed(ACTOR_VOICE)
     past-no-questions.4:
       say: P di_mana=where | S Ibu=mother>you | V membeli=buy@time-from-context | O syal=scarf cantik=beautiful:cantik ini=this ?
-      also: S V O P
+      also:
+        - S V O P
+        - S V P O
     past-no-questions.5:
       say: T kemarin=yesterday | S Nina=nina | V tidak=not [ ada=be:ada@time-from-context ] | P di=at kampus=university:kampus .
       also: S (T V-P)
@@ -108,11 +114,16 @@ plans:
       also:
         - S X V T
         - (X S T) V
+        - S V T , X
     future-event.4:
-      say: X [ apakah=QUESTION ] | S kamu=you | V akan=FUTURE@future-with(akan) mengundang=invite | O atasanmu=boss+your | P ke=to pesta=party [ itu=that>DEFINITE ] ?
+      say: X [ apakah=QUESTION ] | S kamu=you | V [ akan=FUTURE@future-with(akan) ] mengundang=invite | O atasanmu=boss+your | P ke=to pesta=party [ itu=that>DEFINITE ] ?
     future-event.5:
       say: S tanaman-tanaman=plant+PLURAL ini=this | V tidak=not akan=FUTURE@word-before-word(tidak,akan) bertahan_hidup=survive | M tanpa=without air=water .
-      also: M , S V
+      also:
+        - M , S V
+        - S , M , V
+        - tanaman-tanaman ini tidak bertahan hidup tanpa air.
+        - tanpa air, tanaman-tanaman ini tidak bertahan hidup.
       not: tidak akan bertahan_hidup > tidak bertahan_hidup akan @marker-before-verb(akan) / jangan akan bertahan_hidup @word-for-this-sense(tidak,jangan) / tidak akan untuk bertahan_hidup @word-not-needed(untuk)
     planning-to.1:
       say: S saya=i | V ingin=want:ingin@want-with(ingin) | Vb menyewa=rent-verb | O [ sebuah=INDEFINITE ] apartemen=apartment kecil=small .
@@ -122,11 +133,11 @@ plans:
       also:
         - (T S) V Vb P
         - S V Vb T P
+        - S V T Vb P
     planning-to.3:
       say: X [ apakah=QUESTION ] | S [ kamu=you ] | V mau=want@want-with(mau) | Vb melihat=see | O pameran=exhibition baru=new [ itu=that>DEFINITE ] ?
     planning-to.4:
-      say: S kami=we:kami+EXCLUSIVE | V berencana=plan-verb@plan-with(berencana) | Vb menghabiskan=spend-time | O waktu=time seminggu=one+week | P di=on:di pesisir=coast .
-      also: kami berencana menghabiskan waktu di pesisir seminggu.
+      say: S kami=we:kami+EXCLUSIVE | V berencana=plan-verb@plan-with(berencana) | Vb menghabiskan=spend-time | O satu=one minggu=week | P di=on:di pesisir=coast .
       not: berencana menghabiskan > menghabiskan berencana @second-verb-follows / berencana ke menghabiskan @word-not-needed(ke) / berencana habis @transitive-pair(habis,menghabiskan)
     planning-to.5:
       say: S mereka=they | V tidak=not mau=want@want-with(mau) | Vb menjual=sell | O perabot=furniture [ mereka=they>their ] .
@@ -174,45 +185,62 @@ right-now:
       not: sedang menggoreng > menggoreng sedang @marker-before-verb(sedang) / adalah menggoreng @progressive-with(sedang) / sedangkan menggoreng @word-for-this-sense(sedang,sedangkan)
     in-progress.2:
       say: T sekarang=now | S saya=i | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] menunggu=wait | P di=at pintu_masuk=entrance .
-      also: S (T V-P)
+      also:
+        - S (T V-P)
+        - S V T P
+        - S V P ~T
       not: sedang menunggu > menunggu sedang @marker-before-verb(sedang) / adalah menunggu @progressive-with(sedang) / sedang untuk menunggu @word-not-needed(untuk)
     in-progress.3:
       say: X [ apakah=QUESTION ] | S Ibu=mother>you | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] memakai=use | O printer=printer | T sekarang=now ?
       also:
         - X (T S) V O
         - apakah Ibu sedang memakai printer?
+        - T X S V O
     in-progress.4:
       say: S anak-anak=child+PLURAL | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] berenang=swim | P di=in danau=lake .
-      also: P S V
+      also:
+        - P S V
+        - S P V
       not: anak-anak sedang berenang > anak-anak berenang sedang @marker-before-verb(sedang) / anak-anak adalah berenang @progressive-with(sedang) / anak-anak selama berenang @word-for-this-sense(sedang,selama)
     in-progress.5:
       say: T sekarang=now | S kami=we:kami+EXCLUSIVE | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] mengemas=pack | O koper=suitcase .
-      also: S (T V-O)
+      also:
+        - S (T V-O)
+        - S V O ~T
     in-what-way.1:
       say: S Bu_Novak=ms-novak | V berbicara=speak | M [ dengan=with>ADVERBIAL@adverb-with(dengan) ] perlahan=slowly dan=and jelas=clear>clearly .
       also:
         - Bu Novak berbicara dengan jelas dan perlahan.
         - Bu Novak berbicara perlahan dan dengan jelas.
+        - (S M) V
+        - Bu Novak berbicara jelas dan dengan perlahan.
       not: dengan > bersama @word-for-this-sense(dengan,bersama) / oleh / di @adverb-with(dengan)
     in-what-way.2:
       say: S Sara=sara | V menutup=close | O pintu=door kamar_tidur=bedroom | M pelan-pelan=quietly@doubling .
-      also: (M S) V O
+      also:
+        - (M S) V O
+        - S V M O
     in-what-way.3:
       say: X [ apakah=QUESTION ] | S saya=i | V mengucapkan=pronounce | O nama=name Anda=you:Anda+POLITE>your | M dengan=with>ADVERBIAL@adverb-with(dengan) benar=correct>correctly ?
       also:
         - X S (V M) O
         - apakah saya benar mengucapkan nama Anda?
+        - apakah benar saya mengucapkan nama Anda?
       not: dengan benar > benar dengan @word-before-word(dengan,benar) / oleh benar / bersama benar @adverb-with(dengan)
     in-what-way.4:
       say: S [ para=PLURAL ] tetangga=neighbor | V [ sedang=PROGRESSIVE ] bertengkar=argue | M dengan=with@means-marker(dengan) [ suara=voice ] keras=loud>loudly | P di=on:di balkon=balcony .
       also:
         - S V P M
         - P S V M
+        - S P V M
+        - para tetangga sedang bertengkar keras di balkon.
+        - di balkon para tetangga sedang bertengkar keras.
     in-what-way.5:
       say: S kami=we:kami+EXCLUSIVE | M dengan=with>ADVERBIAL@adverb-with(dengan) mudah=easy>easily | V menemukan=find | O jalan_setapak=path ke=to desa=village [ itu=that>DEFINITE ] .
       also:
         - (M S-V-O)
         - S V M O
+        - kami mudah menemukan jalan setapak ke desa itu.
       not: dengan mudah > mudah dengan @word-before-word(dengan,mudah) / bersama mudah / di mudah @adverb-with(dengan)
     story.1:
       say: S hari=day | C sudah=already tengah_malam=midnight , | L2 dan=and | S2 hujan=rain>rain-verb | V2 turun=descend>rain-verb | M2 dengan=with>ADVERBIAL deras=heavily .
@@ -266,6 +294,8 @@ gifts-and-messages:
       also:
         - S T V O R
         - S V O (R T)
+        - (T S) V R O
+        - S V R O T
       not: kepada Bu_Novak > Bu_Novak kepada @word-before-noun(kepada) / di Bu_Novak / atas Bu_Novak @receiver-marker(kepada)
     giving-to.3:
       say: S Tom=tom | V meminjamkan=lend | O [ sejumlah=some:sejumlah ] uang=money | R kepada=to:kepada@receiver-marker(kepada) adiknya=younger-sister:adik+his .
@@ -280,9 +310,11 @@ gifts-and-messages:
         - R , S V O
         - kami menawarkan para tamu kami teh dan hidangan penutup.
         - kami menawarkan hidangan penutup dan teh kepada para tamu kami.
+        - kami menawarkan para tamu kami hidangan penutup dan teh.
     giving-to.5:
       say: X [ apakah=QUESTION ] | S kamu=you | V [ sudah=already ] menunjukkan=show | O kuitansinya=receipt+DEFINITE | R kepada=to:kepada@receiver-marker(kepada) manajer=manager ?
       not: kepada manajer > manajer kepada @word-before-noun(kepada) / manajer @word-needed(kepada) / di manajer @receiver-marker(kepada)
+      also: X S V R O
     him-her-them.1:
       say: S saya=i | V mengundang=invite | O@pronoun-attached-after-verb ~nya=he:-nya@form-of-word(dia,-nya) | P ke=to [ pesta=party ] pernikahan=wedding .
       not: mengundang ~nya > dia mengundang @object-after-verb / mengundang kepada dia @verb-takes-direct-object(mengundang) / mengundang ~nya dia @word-not-needed(dia)
@@ -294,12 +326,15 @@ gifts-and-messages:
       say: S Nina=nina | V menemukan=find | O [ sebuah=INDEFINITE ] amplop=envelope | L2 dan=and | V2 membuka=open | O2@pronoun-attached-after-verb ~nya=it:-nya@stand-in-word(-nya) .
       clauses: 2=main
       not: membuka ~nya > membuka dia @word-for-this-sense(-nya,dia) / terbuka ~nya @transitive-pair(terbuka,membuka) / membuka kepada ~nya @verb-takes-direct-object(membuka)
+      also: Nina menemukan sebuah amplop dan dia membukanya.
     him-her-them.4:
       say: T kemarin=yesterday | S kita=we:kita+INCLUSIVE | V melihat=see | O mereka=they@word-never-changes(mereka) | P di=at galeri=gallery .
       also:
         - S V O (P T)
         - S T V O P
         - (T P) S V O
+        - P S V O T
+        - P S T V O
       not: melihat mereka > mereka melihat @object-after-verb / melihat ~nya mereka @word-not-needed(-nya) / melihat para mereka @word-not-needed(para)
     him-her-them.5:
       say: X [ apakah=QUESTION ] | T sekarang=now | S [ kamu=you ] | V bisa=can mendengar=hear | O@pronoun-attached-after-verb ~ku=i:-ku@form-of-word(aku,-ku) | M dengan=with>ADVERBIAL jelas=clear>clearly ?
@@ -307,6 +342,9 @@ gifts-and-messages:
         - X S V O (M T)
         - X S T V O M
         - T X S V O M
+        - apakah sekarang kamu bisa dengan jelas mendengarku?
+        - apakah kamu bisa dengan jelas mendengarku sekarang?
+        - apakah kamu sekarang bisa dengan jelas mendengarku?
     story.1:
       say: S Pak_Silva=mr-silva | V memberi=give | R Mia=mia | O sekeranjang=one+basket pir=pear .
     story.2:
@@ -366,6 +404,9 @@ choosing:
     comparing-two.5:
       say: X [ apakah=QUESTION ] | S sarung_tangan=glove ini=this | C lebih=more@comparative-with(lebih) hangat=warm | M daripada=than [ yang=NOMINALIZER@stand-in-word(yang) ] itu=that ?
       not: lebih hangat > hangat lebih @word-before-word(lebih,hangat) / lagi hangat @word-for-this-sense(lebih,lagi) / terhangat @comparative-with(lebih)
+      also:
+        - apakah sarung tangan yang ini lebih hangat daripada itu?
+        - apakah yang ini lebih hangat daripada sarung tangan itu?
     most-and-equal.1:
       say: S ini=this | C jembatan=bridge [ yang=RELATIVE ] paling=most@superlative-with(paling) tua=old | P di=in negara=country ini=this .
       also:
@@ -373,6 +414,9 @@ choosing:
         - ini jembatan yang tertua di negara ini.
         - jembatan ini yang paling tua di negara ini.
         - jembatan ini yang tertua di negara ini.
+        - di negara ini, ini jembatan yang tertua.
+        - di negara ini, jembatan ini yang tertua.
+        - di negara ini, jembatan ini yang paling tua.
       not: paling tua > tua paling @word-before-word(paling,tua) / paling tertua @word-not-needed(paling) / paling lebih tua @word-not-needed(lebih)
     most-and-equal.2:
       say: S Nina=nina | C se~=as:se-@equality-with(se-) tinggi=tall | M@standard-after-adjective kakaknya=older-brother:kakak+her .
@@ -382,12 +426,15 @@ choosing:
       also:
         - M , S C
         - C M S
+        - C S M
     most-and-equal.4:
       say: S apartemenku=apartment+my | X tidak=not | C se~=as:se-@equality-with(se-) modern=modern | M@standard-after-adjective apartemenmu=apartment+your .
       not: se~ modern > se~ modern daripada @word-not-needed(daripada) / sebagai modern sebagai / sangat modern @equality-with(se-)
     most-and-equal.5:
       say: S kafe=cafe ini=this | V punya=have | O hidangan_penutup=dessert terenak=delicious+SUPERLATIVE>good+most@superlative-with(ter-) | P di=in kota=town [ ini=this ] .
-      also: P , S V O
+      also:
+        - P , S V O
+        - hidangan penutup kafe ini terenak di kota ini.
     story.1:
       say: S Leo=leo | V perlu=need | O koper=suitcase baru=new | L2 dan=and | V2 pergi=go berbelanja=go-shopping | M2 bersama=with:bersama Mia=mia .
       clauses: 2=main
@@ -426,28 +473,36 @@ health:
       also:
         - (T S) V O
         - pil-pil ini harus saya minum setiap hari.
+        - setiap hari pil-pil ini harus saya minum.
       not: harus minum > minum harus @helper-before-verb / punya minum @word-for-this-sense(harus,punya) / harus ke minum @word-not-needed(ke)
     must-do.2:
       say: S Bapak=father:bapak>you | V harus=must@necessity-with(harus) menghindari=avoid | O garam=salt dan=and makanan=food yang=RELATIVE digoreng=fry+PASSIVE>fried .
-      also: Bapak harus menghindari makanan yang digoreng dan garam.
+      also:
+        - Bapak harus menghindari makanan yang digoreng dan garam.
+        - garam dan makanan yang digoreng harus dihindari Bapak.
       not: harus menghindari > menghindari harus @helper-before-verb / harus bahwa menghindari @word-not-needed(bahwa) / harus dihindari @form-needed(ACTOR_VOICE)
     must-do.3:
       say: S pasien=patient [ itu=that>DEFINITE ] | V harus=must@necessity-with(harus) [ tetap=remain ] tinggal=stay | P di=in rumah_sakit=hospital .
-      also: pasien itu harus tetap di rumah sakit.
+      also:
+        - pasien itu harus tetap di rumah sakit.
+        - pasien itu tetap harus tinggal di rumah sakit.
     must-do.4:
       say: X [ apakah=QUESTION ] | S kami=we:kami+EXCLUSIVE | V harus=must@necessity-with(harus) membuat=make | O janji_temu=appointment ?
-      not: harus membuat > membuat harus @helper-before-verb / punya membuat @word-for-this-sense(harus,punya) / adalah harus membuat @word-not-needed(adalah)
+      not: harus membuat > membuat harus @helper-before-verb / harus ke membuat @word-not-needed(ke) / adalah harus membuat @word-not-needed(adalah)
+      also: X V O ~S
     must-do.5:
       say: S semua=all pengunjung=visitor | V harus=must@necessity-with(harus) mencuci=wash | O tangan=hand | M dengan=with@means-marker(dengan) sabun=soap .
     giving-advice.1:
       say: X sebaiknya=should@advice-with(sebaiknya) | S [ kamu=you ] | V [ pergi=go ] | P ke=to dokter_gigi=dentist .
       also: S X V P
-      not: sebaiknya kamu pergi > kamu pergi sebaiknya @adverb-before-verb / sebaiknya kamu untuk pergi @word-not-needed(untuk) / terbaik kamu pergi @advice-with(sebaiknya)
+      not: sebaiknya kamu pergi > sebaiknya kamu adalah pergi @word-not-needed(adalah) / sebaiknya kamu untuk pergi @word-not-needed(untuk) / terbaik kamu pergi @advice-with(sebaiknya)
     giving-advice.2:
       say: X sebaiknya=should@advice-with(sebaiknya) | S Ibu=mother>you | V menempelkan=put:menempelkan | O es=ice | P pada=on:pada pergelangan_kaki=ankle .
-      also: S X V O P
+      also:
+        - S X V O P
+        - X V O P ~S
     giving-advice.3:
-      say: S Omar=omar | X sebaiknya=should@advice-with(sebaiknya) | V tidak=not mengangkat=carry | O perabot=furniture [ yang=RELATIVE ] berat=heavy .
+      say: S Omar=omar | X sebaiknya=should@advice-with(sebaiknya) | V tidak=not mengangkat=carry:mengangkat | O perabot=furniture [ yang=RELATIVE ] berat=heavy .
       also: X S V O
       not: sebaiknya tidak mengangkat > sebaiknya mengangkat tidak @negation-before-verb / sebaiknya tidak untuk mengangkat @word-not-needed(untuk) / sebaik tidak mengangkat @word-for-this-sense(sebaiknya,sebaik)
     giving-advice.4:
@@ -455,11 +510,14 @@ health:
       also: S X V O
       not: sebaiknya kita > sebaiknya kami @inclusive-we(kita,kami) / sebaik kita @word-for-this-sense(sebaiknya,sebaik) / sebaiknya kita ke @word-not-needed(ke)
     giving-advice.5:
-      say: X sebaiknya=should@advice-with(sebaiknya) | S [ saya=i ] | V minum=take-medicine | O [ obat=medicine ] apa=what | M untuk=for sakit_perut=stomachache ?
+      say: X sebaiknya=should@advice-with(sebaiknya) | S saya=i | V minum=take-medicine | O [ obat=medicine ] apa=what | M untuk=for sakit_perut=stomachache ?
       also:
         - S X V O M
         - M , (X S) V O
         - O X S V M
+        - X V O M ~S
+        - M , X V O ~S
+        - M , O X S V
     story.1:
       say: S Sara=sara | C demam=fever , | L2 tetapi=but | V2 ingin=want:ingin | V2b bekerja=work .
       clauses: 2=main
@@ -500,19 +558,25 @@ explaining-yourself:
   sentences:
     because.1:
       say: S saya=i | V [ tinggal=stay ] | P di=at rumah=home | L2 karena=because@reason-with(karena) | S2 [ saya=i ] | C2 sakit=sick .
-      also: L2 S2 C2 , S V P
+      also:
+        - L2 S2 C2 , S V P
+        - karena saya sakit, saya tinggal di rumah.
       not: karena saya sakit > saya sakit karena @linker-first / mengapa saya sakit @word-for-this-sense(karena,mengapa) / karena saya adalah sakit @no-verb-be
     because.2:
       say: S Nina=nina | C senang=happy | L2 karena=because@reason-with(karena) | S2 [ dia=she ] | V2 lulus=pass-exam | O2 ujian=exam .
       also:
         - L2 S2 V2 O2 , S C
+        - karena Nina lulus ujian, dia senang.
+        - S C S2 V2 O2 ~L2
       not: karena > mengapa @word-for-this-sense(karena,mengapa) / karena dari @word-not-needed(dari) / untuk @reason-with(karena)
     because.3:
       say: S kami=we:kami+EXCLUSIVE | C terlambat=late | L2 karena=because@reason-with(karena) | V2 [ ada=exist ] | S2 kecelakaan=accident .
       also: L2 V2 S2 , S C
     because.4:
       say: X [ apakah=QUESTION ] | S kamu=you | C kesal=upset | L2 karena=because@reason-with(karena) | S2 aku=i:aku+FAMILIAR | V2 tidak=not membalas=reply ?
-      also: X L2 S2 V2 , S C
+      also:
+        - X L2 S2 V2 , S C
+        - L2 S2 V2 , X S C
     because.5:
       say: S [ para=PLURAL ] pelanggan=customer | V mengeluh=complain | L2 karena=because@reason-with(karena) | S2 supnya=soup+DEFINITE | C2 dingin=cold .
       also: L2 S2 C2 , S V
@@ -535,7 +599,9 @@ explaining-yourself:
     but-so.4:
       say: S busnya=bus+DEFINITE | C penuh_sesak=crowded , | L2 jadi=so@consequence-with(jadi) | S2 kami=we:kami+EXCLUSIVE | V2 berjalan_kaki=walk .
       clauses: 2=main
-      also: S C , S2 L2 V2
+      also:
+        - S C , S2 L2 V2
+        - S C , S2 V2 ~L2
       not: jadi > menjadi @word-for-this-sense(jadi,menjadi) / terjadi @word-for-this-sense(jadi,terjadi) / jadi bahwa @word-not-needed(bahwa)
     but-so.5:
       say: S Omar=omar | V membuat=make | O kesalahan=mistake , | L2 tetapi=but@contrast-with(tetapi) | S2 [ dia=he ] | V2 [ sudah=already ] meminta_maaf=apologize .
@@ -583,16 +649,21 @@ travel:
         - boleh → bolehkah
   sentences:
     when-how-where.1:
-      say: T besok=tomorrow | S kami=we:kami+EXCLUSIVE | V [ akan=FUTURE ] [ pergi=go ] | P ke=to Paris=paris | M naik=take-transport>by@means-marker(naik) kereta=train .
+      say: T besok=tomorrow | S kami=we:kami+EXCLUSIVE | X@marker-before-verb(akan) [ akan=FUTURE ] | V pergi=go | P ke=to Paris=paris | M naik=take-transport>by@means-marker(naik) kereta=train .
       also:
-        - (T S) V (P M)
-        - S V (P M T)
+        - (T S) X V (P M)
+        - S X V (P M T)
+        - (T S) X (P M) ~V
+        - S X (P (M T) / M (P T)) ~V
+        - (T S) X M V P
+        - S X M V P T
       not: naik kereta > kereta naik @word-before-noun(naik) / oleh kereta / kepada kereta @means-marker(naik)
     when-how-where.2:
       say: T setiap=every pagi=morning | S Nina=nina | V [ pergi=go ] | P ke=to kampus=university:kampus | M naik=take-transport>by@means-marker(naik) trem=tram .
       also:
         - (T S) V (P M)
         - S V (P M T)
+        - (T S) M V P
     when-how-where.3:
       say: T tahun=year lalu=last-previous | S saya=i | V [ bepergian=travel ] | P melintasi=across Kanada=canada | M dengan=with>by@means-marker(dengan) bus=bus .
       also:
@@ -613,25 +684,36 @@ travel:
         - S V (P M T)
       not: ke desa dengan perahu > kepada desa dengan perahu @word-for-this-sense(ke,kepada) / ke desa oleh perahu @word-for-this-sense(dengan,oleh) / desa ke dengan perahu @word-before-noun(ke)
     polite-requests.1:
-      say: X@courtesy-before-verb bisa=can | Xb [ tolong=please@request-with(tolong) ] | V bawakan=bring:membawakan+APPLICATIVE | R [ saya=i ] | O menunya=menu+DEFINITE ?
+      say: X@courtesy-before-verb bisa=can | Xb tolong=please@request-with(tolong) | V bawakan=bring:membawakan+APPLICATIVE | R [ saya=i ] | O menunya=menu+DEFINITE ?
       also:
         - Xb , X V R O
         - X V R O , Xb
-      not: tolong bawakan > silakan bawakan @word-for-this-sense(tolong,silakan) / tolong terbawa @command-form / tolong ke bawakan @word-not-needed(ke)
+        - X V R O ~Xb
+        - Xb V R O ~X
+      not: tolong bawakan > silakan bawakan @word-for-this-sense(tolong,silakan) / tolong terbawa @command-form / tolong adalah bawakan @word-not-needed(adalah)
     polite-requests.2:
       say: X bisakah=can+QUESTION@request-with(bisakah) | S [ Anda=you:Anda+POLITE ] | V berbicara=speak | M lebih=more pelan=slowly:pelan ?
       not: bisakah Anda > bisakah kamu @polite-you(Anda) / apakah bisakah Anda @word-not-needed(apakah) / tahukah Anda @request-with(bisakah)
+      also: (X S) (V M)
     polite-requests.3:
       say: V@verb-first-in-question boleh=may-allowed>can@permission-with(boleh) | S@subject-after-verb-in-question [ saya=i ] | Vb minta=ask-for>get | O selimut=blanket tambahan=extra ?
-      also: S V Vb O
-      not: minta > tanya @word-for-this-sense(minta,tanya) / silakan minta @word-not-needed(silakan) / minta kepada @verb-takes-direct-object(minta)
+      also:
+        - S V Vb O
+        - boleh saya minta tambahan selimut?
+        - saya boleh minta tambahan selimut?
+      not: minta > bertanya @word-for-this-sense(minta,bertanya) / silakan minta @word-not-needed(silakan) / minta kepada @verb-takes-direct-object(minta)
     polite-requests.4:
       say: V@verb-first-in-question bolehkah=may-allowed+QUESTION@permission-with(bolehkah) | S@subject-after-verb-in-question kami=we:kami+EXCLUSIVE | Vb menitipkan=leave-behind:menitipkan | O koper=suitcase [ kami=we:kami+EXCLUSIVE>our ] | P di_sini=here ?
+      also:
+        - V Vb O P ~S
+        - P , V S Vb O
     polite-requests.5:
-      say: X@courtesy-before-verb bisa=can | Xb [ tolong=please@request-with(tolong) ] | V pinjami=lend:meminjami | R aku=i:aku+FAMILIAR | O buku_panduanmu=guidebook+your ?
+      say: X@courtesy-before-verb bisa=can | Xb tolong=please@request-with(tolong) | V pinjami=lend:meminjami | R aku=i:aku+FAMILIAR | O buku_panduanmu=guidebook+your ?
       also:
         - Xb , X V R O
         - X V R O , Xb
+        - X V R O ~Xb
+        - Xb V R O ~X
     story.1:
       say: T pada=on:pada hari=day Jumat=friday , | S Omar=omar | V pergi=go | P ke=to pesisir=coast | M naik=take-transport>by kereta=train .
     story.2:
@@ -700,6 +782,7 @@ experiences:
       not: belum menerima > tidak sudah menerima @not-yet-with(belum) / tidak belum menerima @single-negative(belum) / menerima belum @negation-before-verb
     already-still-yet.4:
       say: X [ apakah=QUESTION ] | S [ kamu=you ] | T masih=still@still-with(masih) | V bekerja=work | P di=at perusahaan=company yang=RELATIVE sama=same ?
+      also: X T V P , S
     already-still-yet.5:
       say: S pesawat=plane dari=from Tokyo=tokyo | T belum=not:belum+yet:belum@not-yet-with(belum) | V mendarat=land-verb .
     story.1:
@@ -745,16 +828,23 @@ opinions:
       also:
         - S2 C2 , S V
         - S2 S V C2
+        - saya pikir ini rencana yang sempurna.
+        - saya pikir ini rencana sempurna.
+        - saya pikir ini adalah rencana yang sempurna.
+        - saya pikir ini adalah rencana sempurna.
       not: pikir > pikir yang @word-not-needed(yang) / adalah pikir @word-not-needed(adalah) / pikir kepada @word-not-needed(kepada)
     thinking-that.2:
       say: S kami=we:kami+EXCLUSIVE | V tahu=know | L2 [ bahwa=that-clause@that-clause-with(bahwa) ] | S2 kamu=you | V2 mengatakan=tell:mengatakan | O2 yang_sebenarnya=truth:yang_sebenarnya .
       clauses: 2=O
-      not: tahu bahwa > tahu yang @word-for-this-sense(bahwa,yang) / kenal bahwa @word-for-this-sense(tahu,kenal) / bahwa tahu @linker-first
+      not: tahu bahwa > tahu untuk @that-clause-with(bahwa) / kenal bahwa @word-for-this-sense(tahu,kenal) / bahwa tahu @linker-first
     thinking-that.3:
       say: X menurut=think:menurut@word-before-noun(menurut) Bapak=father:bapak>you , | Xb [ apakah=QUESTION ] | S daerah=area ini=this | C aman=safe ?
       also:
         - Xb (X S) C
         - Xb S C X
+        - X , Xb C S
+        - apakah menurut Bapak ini daerah aman?
+        - menurut Bapak, apakah ini daerah aman?
     thinking-that.4:
       say: S Nina=nina | V berpendapat=think:berpendapat | L2 [ bahwa=that-clause@that-clause-with(bahwa) ] | S2 serangga=insect [ itu=that>TOPIC ] | C2 menakjubkan=fascinating .
       clauses: 2=O
@@ -764,7 +854,9 @@ opinions:
       not: tahu bahwa > tahu yang @word-for-this-sense(bahwa,yang) / kenal bahwa @word-for-this-sense(tahu,kenal) / tahu untuk @that-clause-with(bahwa)
     when-it-happens.1:
       say: S saya=i | V [ merasa=feel ] rileks=relax | L2 ketika=when-link@when-with(ketika) | S2 [ saya=i ] | V2 mendengarkan=listen | O2 musik=music .
-      also: L2 S2 V2 O2 , S V
+      also:
+        - L2 S2 V2 O2 , S V
+        - S , L2 V2 O2 , V
       not: ketika saya > kapan saya @word-for-this-sense(ketika,kapan) / saya ketika @linker-first / ketika bahwa saya @word-not-needed(bahwa)
     when-it-happens.2:
       say: S jalan=road ini=this | C berbahaya=dangerous | L2 kalau=if>when-link@when-with(kalau) | V2 hujan=rain-verb .
@@ -785,7 +877,11 @@ opinions:
         - S L2 C2 V P
     when-it-happens.5:
       say: S Bu_Novak=ms-novak | C terkejut=surprised | L2 ketika=when-link@when-with(ketika) | V2 melihat=see | O2 gambar=drawing [ itu=that>DEFINITE ] .
-      also: L2 V2 O2 , S C
+      also:
+        - L2 V2 O2 , S C
+        - S C V2 O2 ~L2
+        - S , L2 V2 O2 , C
+        - V2 O2 , S C ~L2
       notes: shared-subject
       not: ketika melihat > kapan melihat @word-for-this-sense(ketika,kapan) / melihat ketika @linker-first / ketika untuk melihat @word-not-needed(untuk)
     story.1:

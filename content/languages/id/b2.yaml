@@ -21,12 +21,16 @@ imagining:
         - seandainya saya punya waktu lebih banyak, saya akan belajar bahasa lain.
         - saya akan belajar bahasa lain seandainya saya punya waktu lebih banyak.
         - seandainya saya punya waktu lebih, saya akan belajar bahasa lain.
+        - saya akan belajar bahasa lain seandainya saya punya waktu lebih.
+        - seandainya saya lebih banyak punya waktu, saya akan belajar bahasa lain.
       not: seandainya > seolah-olah @word-for-this-sense(seandainya,seolah-olah) / apakah @word-for-this-sense(seandainya,apakah) / seandainya bahwa @word-not-needed(bahwa)
     unreal-condition.2:
       say: S kamu=you | V akan=FUTURE>CONDITIONAL melakukan=do | O apa=what | L2 seandainya=if:seandainya@unreal-condition-with(seandainya) | V2 jadi=become>be | C2 jutawan=millionaire ?
       also:
         - L2 V2 C2 , S V O
         - seandainya kamu jadi jutawan, akan melakukan apa?
+        - S , L2 V2 C2 , V O
+        - akan melakukan apa seandainya kamu jadi jutawan?
     unreal-condition.3:
       say: L2 seandainya=if:seandainya@unreal-condition-with(seandainya) | S2 gaji=salary kami=we:kami+EXCLUSIVE>our | C2 lebih=more tinggi=high , | S kami=we:kami+EXCLUSIVE | V akan=FUTURE>CONDITIONAL@unreal-result-with(akan) membeli=buy | O apartemen=apartment [ yang=RELATIVE ] lebih=more besar=big .
       also: S V O L2 S2 C2
@@ -36,29 +40,38 @@ imagining:
       also:
         - L2 S2 C2 , S V C
         - para pesepeda akan lebih merasa aman seandainya penerangan di terowongan ini lebih baik.
+        - seandainya penerangan di terowongan ini lebih baik, para pesepeda akan lebih merasa aman.
     unreal-condition.5:
-      say: L2 seandainya=if:seandainya@unreal-condition-with(seandainya) | S2 lebah=bee | V2 menghilang=disappear , | S banyak=many spesies=species tanaman=plant | V tidak=not akan=FUTURE>CONDITIONAL bertahan_hidup=survive .
+      say: L2 seandainya=if:seandainya@unreal-condition-with(seandainya) | S2 lebah=bee | V2 menghilang=disappear , | S banyak=many spesies=species tanaman=plant | V tidak=not [ akan=FUTURE>CONDITIONAL ] bertahan_hidup=survive .
       also: S V L2 S2 V2
       not: seandainya lebah menghilang > lebah menghilang seandainya @linker-first / seandainya lebah menghilangkan @transitive-pair(menghilang,menghilangkan) / berandai lebah menghilang @unreal-condition-with(seandainya)
     making-wishes.1:
-      say: X@particle-first(andai) andai=if:andai>wish@wish-with(andai_saja) [ saja=only:saja ] | S saya=i | V punya=have | O lebih=more banyak=much energi=energy | T pada=in:pada pagi=morning hari=day .
+      say: X@particle-first(andai) andai=if:andai>wish@wish-with(andai_saja) [ saja=only:saja ] | S saya=i | V punya=have | O lebih=more banyak=much energi=energy | T [ pada=in:pada ] pagi=morning hari=day .
       also:
         - X (T S) V O
         - andai saja saya punya energi lebih banyak pada pagi hari.
+        - andai saja saya punya energi lebih pada pagi hari.
+        - andai saja pada pagi hari saya punya energi lebih banyak.
+        - andai saja saya lebih banyak punya energi pada pagi hari.
       not: andai saja > saja andai / andai hanya @fixed-expression(andai_saja) / andai saja bahwa @word-not-needed(bahwa)
     making-wishes.2:
       say: X@particle-first(andai) andai=if:andai>wish@wish-with(andai_saja) [ saja=only:saja ] | S teman_sekamar=roommate saya=i>my | V tidak=not mendengkur=snore | M sekeras=as:se-+loud>so-degree+loudly itu=that .
-      not: andai saja teman_sekamar > ingin saja teman_sekamar / andai cuma teman_sekamar @fixed-expression(andai_saja) / andai saja untuk teman_sekamar @word-not-needed(untuk)
+      not: andai saja teman_sekamar > saja andai teman_sekamar / andai cuma teman_sekamar @fixed-expression(andai_saja) / andai saja untuk teman_sekamar @word-not-needed(untuk)
+      also: andai saja teman sekamar saya mendengkur tidak sekeras itu.
     making-wishes.3:
       say: S Sara=sara | V berharap=wish@wish-with(berharap) | S2 jadwalnya=schedule+her di=at rumah_sakit=hospital | C2 [ bisa=can ] lebih=more fleksibel=flexible .
       clauses: 2=O
-      also: Sara berharap jadwalnya bisa lebih fleksibel di rumah sakit.
-      not: berharap > harapan @wish-with(berharap) / berharap yang @word-not-needed(yang) / adalah berharap @word-not-needed(adalah)
+      also:
+        - Sara berharap jadwalnya bisa lebih fleksibel di rumah sakit.
+        - Sara berharap di rumah sakit jadwalnya bisa lebih fleksibel.
+      not: berharap > harapan @wish-with(berharap) / berharap ke @word-not-needed(ke) / adalah berharap @word-not-needed(adalah)
     making-wishes.4:
       say: X@particle-first(andai) andai=if:andai>wish@wish-with(andai_saja) [ saja=only:saja ] | S kamu=you | V bisa=can melihat=see | O pelangi=rainbow ini=this | M bersama=with:bersama kami=we:kami+EXCLUSIVE .
-      also: andai saja kamu bisa bersama kami melihat pelangi ini.
+      also:
+        - andai saja kamu bisa bersama kami melihat pelangi ini.
+        - X S M V O
     making-wishes.5:
-      say: X [ apakah=QUESTION ] | S Ibu=mother>you | T pernah=ever | V berharap=wish@wish-with(berharap) | V2 [ bisa=can ] tinggal=live | P2 di=in pinggiran_kota=suburb yang=RELATIVE tenang=quiet ?
+      say: X [ apakah=QUESTION ] | S Ibu=mother>you | T pernah=ever | V berharap=wish@wish-with(berharap) | V2 [ bisa=can ] tinggal=live | P2 di=in pinggiran_kota=suburb [ yang=RELATIVE ] tenang=quiet ?
       clauses: 2=O
       also: X T S V V2 P2
     story.1:
@@ -94,29 +107,36 @@ regrets:
       forms: harus → seharusnya
   sentences:
     unreal-past.1:
-      say: L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ tadi=earlier:tadi ] | S2 saya=i | V2 berangkat=leave | T2b lebih=more awal=early , | S saya=i | X [ pasti=must-deduction>CONDITIONAL ] | V sempat_naik=catch-transport | O kereta=train [ itu=that>DEFINITE ] .
+      say: L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ tadi=earlier:tadi ] | S2 [ saya=i ] | V2 berangkat=leave | T2b lebih=more awal=early , | S saya=i | X [ pasti=must-deduction>CONDITIONAL ] | V sempat_naik=catch-transport | O kereta=train [ itu=that>DEFINITE ] .
       also:
         - L2 (T2 S2 V2 T2b / S2 T2 V2 T2b / S2 V2 T2b T2) , (S X) V O
         - (S X) V O L2 (T2 S2 V2 T2b / S2 T2 V2 T2b / S2 V2 T2b T2)
+        - L2 (T2 S2) T2b V2 , (S X) V O
       not: seandainya > seolah-olah @word-for-this-sense(seandainya,seolah-olah) / apakah @unreal-past-with(seandainya) / seandainya bahwa @word-not-needed(bahwa)
     unreal-past.2:
-      say: L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ tadi=earlier:tadi ] | S2 kamu=you | V2 mengikuti=follow | O2 resep=recipe , | S panekuknya=pancake+DEFINITE | V tidak=not akan=FUTURE>CONDITIONAL@unreal-result-with(akan) gosong=burn-intransitive .
+      say: L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ tadi=earlier:tadi ] | S2 kamu=you | V2 mengikuti=follow | O2 resep=recipe , | S panekuknya=pancake+DEFINITE | V tidak=not [ akan=FUTURE>CONDITIONAL@unreal-result-with(akan) ] gosong=burn-intransitive .
       also:
         - L2 S2 (T2 V2-O2) , S V
         - S V L2 ((T2 S2) V2 O2 / S2 V2 O2 T2)
       not: tidak akan gosong > tidak gosong akan @marker-before-verb(akan) / tidak akan punya gosong @word-not-needed(punya) / jangan akan gosong @word-for-this-sense(tidak,jangan)
     unreal-past.3:
-      say: S kita=we:kita+INCLUSIVE | X pasti=must-deduction>CONDITIONAL | V [ sudah=already ] tiba=arrive | T lebih=more cepat=soon:cepat | L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ tadi=earlier:tadi ] | S2 [ kita=we:kita+INCLUSIVE ] | V2 memilih=choose | O2 rute=route lain=other .
+      say: S kita=we:kita+INCLUSIVE | X [ pasti=must-deduction>CONDITIONAL ] | V [ sudah=already ] tiba=arrive | T lebih=more cepat=soon:cepat | L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ tadi=earlier:tadi ] | S2 [ kita=we:kita+INCLUSIVE ] | V2 memilih=choose | O2 rute=route lain=other .
       also:
         - (S X) V T L2 ((T2 S2) V2 O2 / S2 V2 O2 T2)
         - L2 ((T2 S2) V2 O2 / S2 V2 O2 T2) , (S X) V T
+        - kita pasti sudah lebih cepat tiba seandainya tadi kita memilih rute lain.
+        - seandainya tadi kita memilih rute lain, kita pasti sudah lebih cepat tiba.
+        - kita sudah pasti tiba lebih cepat seandainya tadi kita memilih rute lain.
+        - seandainya tadi kita memilih rute lain, kita sudah pasti tiba lebih cepat.
     unreal-past.4:
-      say: L2 seandainya=if:seandainya@unreal-past-with(seandainya) | S2 helikopter=helicopter [ itu=that>DEFINITE ] | V2 tidak=not datang=come , | S para=PLURAL pelaut=sailor | X pasti=must-deduction>CONDITIONAL@unreal-result-with(pasti_sudah) | V [ sudah=already ] tenggelam=drown .
+      say: L2 seandainya=if:seandainya@unreal-past-with(seandainya) | S2 helikopter=helicopter [ itu=that>DEFINITE ] | V2 tidak=not datang=come , | S [ para=PLURAL ] pelaut=sailor | X [ pasti=must-deduction>CONDITIONAL@unreal-result-with(pasti_sudah) ] | V [ sudah=already ] tenggelam=drown .
       also:
         - L2 S2 V2 , X S V
         - (S X) V L2 S2 V2
         - seandainya helikopter tidak datang, para pelaut itu pasti sudah tenggelam.
         - para pelaut itu pasti sudah tenggelam seandainya helikopter tidak datang.
+        - seandainya helikopter itu tidak datang, para pelaut sudah pasti tenggelam.
+        - para pelaut sudah pasti tenggelam seandainya helikopter itu tidak datang.
       not: pasti sudah > pasti punya / pasti sesudah @unreal-result-with(pasti_sudah) / pasti sudah adalah @word-not-needed(adalah)
     unreal-past.5:
       say: X [ apakah=QUESTION ] | S dia=she | V [ tetap=remain ] akan=FUTURE>CONDITIONAL mengundurkan_diri=resign | L2 seandainya=if:seandainya@unreal-past-with(seandainya) | T2 [ dulu=formerly ] | S2 majikannya=employer+her | V2 membayarnya=pay+she | M2 lebih=more [ banyak=much ] ?
@@ -125,31 +145,41 @@ regrets:
         - L2 (T2 S2) V2 M2 , X S V
         - apakah dia akan tetap mengundurkan diri seandainya dulu majikannya membayarnya lebih banyak?
         - seandainya dulu majikannya membayarnya lebih banyak, apakah dia akan tetap mengundurkan diri?
+        - X L2 (T2 S2) V2 M2 , S V
+        - X S V L2 S2 V2 M2 T2
+        - apakah dia akan tetap mengundurkan diri seandainya majikannya dulu membayarnya lebih banyak?
     past-mistakes.1:
       say: X seharusnya=should:seharusnya@should-have-with(seharusnya) | S saya=i | V membaca=read | O kontrak=contract [ itu=that>DEFINITE ] | M [ dengan=with>ADVERBIAL ] lebih=more teliti=carefully:teliti .
-      also: (X S) (V-O M)
+      also:
+        - (X S) (V-O M)
+        - (X S) V M O
       not: seharusnya saya > keharusan saya @should-have-with(seharusnya) / seharusnya saya punya @word-not-needed(punya) / seharusnya saya untuk @word-not-needed(untuk)
     past-mistakes.2:
       say: X seharusnya=should:seharusnya@should-have-with(seharusnya) | S Bapak=father:bapak>you | V berkonsultasi=consult | M dengan=with dokter=doctor | L2 sebelum=before | V2 minum=take-medicine | O2 obat=medication ini=this .
       also:
         - S X V M L2 V2 O2
         - L2 V2 O2 , (X S) V M
+        - X L2 V2 O2 S V M
     past-mistakes.3:
       say: X seharusnya=should:seharusnya@should-have-with(seharusnya) | S kita=we:kita+INCLUSIVE | V tidak=not menghabiskan=spend | O seluruh=whole>all tabungan=savings [ kita=we:kita+INCLUSIVE>our ] | M untuk=for perabot=furniture .
       also:
         - S X V O M
         - kita tidak seharusnya menghabiskan seluruh tabungan kita untuk perabot.
         - tidak seharusnya kita menghabiskan seluruh tabungan kita untuk perabot.
-      not: tidak menghabiskan > menghabiskan tidak @negation-before-verb / tidak punya menghabiskan @word-not-needed(punya) / tidak dihabiskan @form-needed(ACTOR_VOICE)
+      not: tidak menghabiskan > menghabiskan tidak @negation-before-verb / tidak punya menghabiskan @word-not-needed(punya) / tidak habis @transitive-pair(habis,menghabiskan)
     past-mistakes.4:
       say: S produsen=manufacturer | X seharusnya=should:seharusnya@should-have-with(seharusnya) | V [ sudah=already ] memperingatkan=warn | O pelanggan=customer | M tentang=about kabel=cable [ yang=RELATIVE ] rusak=faulty [ itu=that>DEFINITE ] .
       also:
         - X S V O M
         - produsen itu seharusnya sudah memperingatkan pelanggan tentang kabel yang rusak.
+        - seharusnya produsen itu sudah memperingatkan pelanggan tentang kabel yang rusak.
+        - produsen sudah seharusnya memperingatkan pelanggan tentang kabel yang rusak itu.
       not: seharusnya sudah > keharusan sudah @should-have-with(seharusnya) / seharusnya untuk @word-not-needed(untuk) / seharusnya punya @word-not-needed(punya)
     past-mistakes.5:
       say: X [ apakah=QUESTION ] | Xb seharusnya=should:seharusnya@should-have-with(seharusnya) | S saya=i | V menanggapi=respond | O kritiknya=criticism+her | M [ dengan=with>ADVERBIAL ] lebih=more tenang=calmly:tenang ?
-      also: X (Xb S) (V-O M)
+      also:
+        - X (Xb S) (V-O M)
+        - X (Xb S) V M O
     story.1:
       say: S Pak_Silva=mr-silva | V kembali=return | P dari=from perjalanan=trip panjang=long | L2 dan=and | V2 mendapati=find:mendapati | O2 kebunnya=garden+his | C2 penuh=full rumput_liar=weed .
       clauses: 2=main
@@ -187,16 +217,28 @@ getting-things-done:
     having-things-done.1:
       say: S saya=i | V meminta=ask-request@have-done-with(meminta) | S2 laptop=laptop [ saya=i>my ] | V2 diperbaiki=repair+PASSIVE | P2 di=at toko=store dekat=near pasar=market .
       clauses: 2=O
-      also: P2 , S V S2 V2
+      also:
+        - P2 , S V S2 V2
+        - saya memperbaiki laptop saya di toko dekat pasar.
+        - saya meminta toko di dekat pasar memperbaiki laptop saya.
+        - saya meminta toko dekat pasar memperbaiki laptop saya.
+        - laptop saya diperbaiki di toko dekat pasar.
       not: diperbaiki > memperbaiki @form-needed(PASSIVE) / adalah diperbaiki @word-not-needed(adalah) / ke diperbaiki @word-not-needed(ke)
     having-things-done.2:
       say: S kami=we:kami+EXCLUSIVE | V [ akan=FUTURE ] menyuruh=tell-instruct@have-done-with(menyuruh_orang) | O orang=person | V2 mengecat=paint | O2 langit-langit=ceiling dapur=kitchen | T minggu=week depan=next .
       clauses: 2=C
-      also: (T S) V O V2 O2
+      also:
+        - (T S) V O V2 O2
+        - S V O T V2 O2
     having-things-done.3:
       say: P di_mana=where | S saya=i | V bisa=can meminta=ask-request@have-done-with(meminta) | S2 ijazah=diploma [ saya=i>my ] | V2 diterjemahkan=translate+PASSIVE | M2 ke=to>into [ dalam=inside ] bahasa_Inggris=english ?
       clauses: 2=O
-      also: S V S2 V2 M2 P
+      also:
+        - S V S2 V2 M2 P
+        - di mana saya bisa menerjemahkan ijazah saya ke dalam bahasa Inggris?
+        - saya bisa menerjemahkan ijazah saya ke dalam bahasa Inggris di mana?
+        - di mana ijazah saya bisa diterjemahkan ke dalam bahasa Inggris?
+        - ijazah saya bisa diterjemahkan ke dalam bahasa Inggris di mana?
       not: meminta ijazah saya diterjemahkan > punya ijazah saya diterjemahkan @have-done-with(meminta) / meminta ijazah saya menerjemahkan @form-needed(PASSIVE) / bertanya ijazah saya diterjemahkan @word-for-this-sense(meminta,bertanya)
     having-things-done.4:
       say: X sebaiknya=should | S Bapak=father:bapak>you | V menyuruh=tell-instruct@have-done-with(menyuruh_orang) | O orang=person | V2 membersihkan=clean-verb | O2 cerobong_asap=chimney | T sebelum=before musim_dingin=winter .
@@ -205,25 +247,32 @@ getting-things-done:
         - S X V O V2 O2 T
         - T , (X S) V O V2 O2
         - X T S V O V2 O2
+        - S X T V O V2 O2
     having-things-done.5:
       say: S Bu_Novak=ms-novak | V meminta=ask-request@have-done-with(meminta) | S2 brosur=brochure baru=new | V2 dicetak=print+PASSIVE | M2 untuk=for konferensi=conference [ itu=that>DEFINITE ] .
       clauses: 2=O
       also:
         - M2 , S V S2 V2
         - S V (S2 M2 V2 / V2 S2 M2)
+        - Bu Novak mencetak brosur baru untuk konferensi itu.
       not: dicetak > mencetak @form-needed(PASSIVE) / adalah dicetak @word-not-needed(adalah) / menjadi dicetak @word-not-needed(menjadi)
     making-and-letting.1:
       say: S klien=client [ itu=that>DEFINITE ] | V menyuruh=tell-instruct>CAUSATIVE@causative-with(menyuruh) | O kami=we:kami+EXCLUSIVE | Vb mengubah=change | Ob desainnya=design+DEFINITE | T tiga=three kali=time-occasion .
       also:
         - (T S) V O Vb Ob
         - S V O T Vb Ob
+        - S V O Vb T Ob
       not: menyuruh kami > melakukan kami @causative-with(menyuruh) / menyuruh dengan kami @verb-takes-direct-object(menyuruh) / menyuruh kami ke @word-not-needed(ke)
     making-and-letting.2:
       say: S ibu_kos=landlady | V mengizinkan=let:mengizinkan@permission-with(mengizinkan) | O saya=i | Vb menyimpan=keep-store | Ob sepeda=bicycle | P di=in gudang_bawah_tanah=cellar .
       not: mengizinkan saya > izin saya @permission-with(mengizinkan) / mengizinkan dengan saya @verb-takes-direct-object(mengizinkan) / mengizinkan saya bahwa @word-not-needed(bahwa)
+      also: ibu kos saya mengizinkan menyimpan sepeda di gudang bawah tanah.
     making-and-letting.3:
       say: S melodi=melody ini=this | T selalu=always | V membuat=make>CAUSATIVE@causative-with(membuat) | O saya=i | Vb teringat=remember:teringat>think | Ob [ pada=to:pada ] istri=wife [ saya=i>my ] .
-      also: S V O T Vb Ob
+      also:
+        - S V O T Vb Ob
+        - melodi ini selalu membuat saya teringat kepada istri saya.
+        - melodi ini membuat saya selalu teringat kepada istri saya.
       not: membuat saya > berbuat saya @word-for-this-sense(membuat,berbuat) / melakukan saya @causative-with(membuat) / membuat kepada saya @verb-takes-direct-object(membuat)
     making-and-letting.4:
       say: X [ tolong=please ] | V jangan=not:jangan+IMPERATIVE biarkan=let@permission-with(membiarkan) | O anjingmu=dog+your | Vb menggigiti=chew:menggigiti | Ob karpet=rug .
@@ -234,6 +283,7 @@ getting-things-done:
         - S (T V-O-Vb-Ob)
         - kemarin Omar dan Sara membiarkan putri mereka menghias kue.
         - Omar dan Sara membiarkan putri mereka menghias kue kemarin.
+        - Omar dan Sara kemarin membiarkan putri mereka menghias kue.
     story.1:
       say: S Omar=omar | V meminta=ask-request | S2 satu-satunya=only-adj setelan_jasnya=suit+his | V2 dicuci=wash+PASSIVE>clean-verb | M2 untuk=for konser=concert sekolah=school .
       clauses: 2=O
@@ -267,7 +317,10 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S supnya=soup+DEFINITE | C begitu=so-degree@degree-result-with(begitu) asin=salty | L2 sehingga=so:sehingga>that-clause | S2 tak_seorang_pun=nobody | V2 bisa=can memakannya=eat+it .
-      also: C S L2 S2 V2
+      also:
+        - C S L2 S2 V2
+        - supnya begitu asin sehingga tak seorang pun yang bisa memakannya.
+        - begitu asin supnya sehingga tak seorang pun yang bisa memakannya.
       not: begitu asin sehingga > begitu asin bahwa @word-for-this-sense(sehingga,bahwa) / begitu asin yang @word-for-this-sense(sehingga,yang) / begitu banyak asin sehingga @word-not-needed(banyak)
     degree-and-result.2:
       say: S kabutnya=fog+DEFINITE | C begitu=so-degree@degree-result-with(begitu) tebal=dense | L2 sehingga=so:sehingga>that-clause | S2 kami=we:kami+EXCLUSIVE | V2 tidak=not bisa=can melihat=see | O2 jembatan=bridge [ itu=that>DEFINITE ] .
@@ -275,33 +328,54 @@ cause-and-effect:
       not: sehingga > bahwa @word-for-this-sense(sehingga,bahwa) / untuk / daripada @consequence-with(sehingga)
     degree-and-result.3:
       say: S dia=she | V berbicara=speak | M [ dengan=with>ADVERBIAL ] begitu=so-degree@degree-result-with(begitu) percaya_diri=confidently | L2 sehingga=so:sehingga>that-clause | S2 [ para=PLURAL ] investor=investor | V2 memercayai=believe:memercayai | O2 setiap=every ucapannya=remark+her>word .
-      also: S M V L2 S2 V2 O2
+      also:
+        - S M V L2 S2 V2 O2
+        - M S V L2 S2 V2 O2
     degree-and-result.4:
       say: S hari=day itu=that | C begitu=so-degree>such@degree-result-with(begitu) melelahkan=exhausting | L2 sampai-sampai=so:sampai-sampai>that-clause@consequence-with(sampai-sampai) | S2 saya=i | V2 tertidur=fall-asleep | T2 saat=during:saat>at makan_malam=dinner .
-      also: (S C) L2 (T2 S2-V2)
+      also:
+        - (S C) L2 (T2 S2-V2)
+        - (S C) L2 S2 T2 V2
     degree-and-result.5:
       say: V [ ada=exist ] | S begitu=so-degree@degree-result-with(begitu) banyak=many kandidat=candidate | L2 sehingga=so:sehingga>that-clause | S2 wawancaranya=job-interview+DEFINITE | V2 berlangsung=last-verb | T2@duration-after-verb seminggu=one+week penuh=full>all .
-      not: kandidat sehingga > kandidat bahwa @word-for-this-sense(sehingga,bahwa) / kandidat daripada @consequence-with(sehingga) / kandidat sehingga yang @word-not-needed(yang)
+      not: kandidat sehingga > kandidat bahwa @word-for-this-sense(sehingga,bahwa) / kandidat daripada @consequence-with(sehingga) / kandidat sehingga untuk @word-not-needed(untuk)
+      also: kandidat ada begitu banyak sehingga wawancaranya berlangsung seminggu penuh.
     growing-together.1:
       say: M2@comparison-first semakin=more:semakin@the-more-with(semakin,semakin) sering=often | S2 [ saya=i ] | V2 berlatih=practice-verb , | M@comparison-first semakin=more:semakin percaya_diri=confidently | S saya=i | V berbicara=speak .
       also:
         - M2 S2 V2 , S (M V)
         - semakin saya sering berlatih, semakin percaya diri saya berbicara.
         - semakin sering saya berlatih, semakin saya percaya diri berbicara.
-      not: semakin sering > sering semakin @word-before-word(semakin,sering) / paling sering / yang lebih sering @the-more-with(semakin,semakin)
+        - semakin saya berlatih, semakin percaya diri saya berbicara.
+        - semakin saya berlatih, semakin saya percaya diri berbicara.
+        - semakin saya berlatih, saya semakin percaya diri berbicara.
+        - semakin saya sering berlatih, semakin saya percaya diri berbicara.
+        - semakin saya sering berlatih, saya semakin percaya diri berbicara.
+      not: semakin sering > sering semakin @word-before-word(semakin,sering) / paling sering / tersering @the-more-with(semakin,semakin)
     growing-together.2:
       say: C2@comparison-first semakin=more:semakin@the-more-with(semakin,semakin) besar=big | S2 pinjamannya=loan+DEFINITE , | C@comparison-first semakin=more:semakin tinggi=high [ pula=also:pula ] | S cicilan=payment:cicilan bulanannya=monthly+DEFINITE .
-      also: C2 S2 , S C
+      also:
+        - C2 S2 , S C
+        - S2 C2 , S C
       not: semakin tinggi > tinggi semakin @word-before-word(semakin,tinggi) / paling tinggi / semakin tertinggi @the-more-with(semakin,semakin)
     growing-together.3:
       say: M2@comparison-first semakin=more:semakin@the-more-with(semakin,semakin) [ sering=often ] | S2 Bapak=father:bapak>you | V2 menggosok=rub | O2 mata=eye , | C@comparison-first semakin=more:semakin gatal=itch | S rasanya=feel:terasa+its .
-      also: M2 S2 V2 O2 , S C
+      also:
+        - M2 S2 V2 O2 , S C
+        - semakin Bapak sering menggosok mata, semakin gatal rasanya.
+        - semakin Bapak sering menggosok mata, rasanya semakin gatal.
     growing-together.4:
       say: M2@comparison-first semakin=more:semakin@the-more-with(semakin,semakin) sedikit=little-amount>less | S2 kita=we:kita+INCLUSIVE | V2 memakai=use | O2 plastik=plastic , | M@comparison-first semakin=more:semakin sedikit=little-amount>less [ pula=also:pula ] | S kita=we:kita+INCLUSIVE | V merusak=harm-verb | O lingkungan=environment .
+      also:
+        - M2 S2 V2 O2 , S M V O
+        - semakin sedikit memakai plastik, semakin sedikit pula kita merusak lingkungan.
     growing-together.5:
       say: T2@comparison-first semakin=more:semakin@the-more-with(semakin,semakin) lama=long-time | S2 kekeringan=drought | V2 [ berlangsung=last-verb ] , | C@comparison-first semakin=more:semakin mahal=expensive | S [ harga=price ] gandum=wheat .
-      also: T2 S2 V2 , S C
-      not: semakin mahal > mahal semakin @word-before-word(semakin,mahal) / semakin termahal / yang lebih mahal @the-more-with(semakin,semakin)
+      also:
+        - T2 S2 V2 , S C
+        - semakin lama berlangsung kekeringan, semakin mahal harga gandum.
+        - kekeringan berlangsung semakin lama, harga gandum semakin mahal.
+      not: semakin mahal > mahal semakin @word-before-word(semakin,mahal) / semakin termahal / paling mahal @the-more-with(semakin,semakin)
     story.1:
       say: S kucing=cat Pak_Silva=mr-silva | V memanjat=climb | O pohon_pinus=pine-tree | M begitu=so-degree tinggi=high-adv | L2 sehingga=so:sehingga>that-clause | S2 tak_seorang_pun=nobody | V2 bisa=can menjangkaunya=reach:menjangkau+it .
     story.2:
@@ -337,35 +411,54 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 ketika=when-link | S2 saya=i | V2 sampai=reach , | S kedutaan=embassy [ itu=that>DEFINITE ] | T sudah=already@earlier-past-with(sudah) | V tutup=close:tutup .
-      also: S T V L2 S2 V2
+      also:
+        - S T V L2 S2 V2
+        - S , L2 S2 V2 , T V
       not: sudah > sesudah @word-for-this-sense(sudah,sesudah) / punya sudah @word-not-needed(punya) / sudah adalah @word-not-needed(adalah)
     earlier-past.2:
       say: S Mia=mia | V menyadari=realize | L2 [ bahwa=that-clause ] | S2 dia=she | V2 [ telah=PERFECT@earlier-past-with(telah) ] salah_memahami=misunderstand | O2 pertanyaan=question klien=client .
       clauses: 2=O
       not: telah salah_memahami > salah_memahami telah @marker-before-verb(telah) / setelah salah_memahami @word-for-this-sense(telah,setelah) / punya salah_memahami @earlier-past-with(telah)
+      also: S V V2 O2 ~L2 ~S2
     earlier-past.3:
       say: L2 ketika=when-link | S2 tukang_leding=plumber | V2 tiba=arrive , | S kami=we:kami+EXCLUSIVE | T sudah=already@earlier-past-with(sudah) | V memperbaiki=fix | O kebocorannya=leak-noun+DEFINITE .
       also: S T V O L2 S2 V2
-      not: sudah memperbaiki > memperbaiki sudah @marker-before-verb(sudah) / sudah punya memperbaiki @word-not-needed(punya) / sudah diperbaiki @form-needed(ACTOR_VOICE)
+      not: sudah memperbaiki > memperbaiki sudah @marker-before-verb(sudah) / sudah punya memperbaiki @word-not-needed(punya) / sudah perbaikan @form-needed(ACTOR_VOICE)
     earlier-past.4:
       say: X [ apakah=QUESTION ] | S kamu=you | T [ sudah=already@earlier-past-with(sudah) ] pernah=ever | V memakai=use | O mikroskop=microscope | L2 sebelum=before | V2 [ mulai=start ] belajar=study | O2 biologi=biology ?
       also:
         - L2 V2 O2 , X S T V O
         - X L2 V2 O2 S T V O
+        - X T S V O L2 V2 O2
+        - sebelum kamu mulai belajar biologi, apakah sudah pernah memakai mikroskop?
+        - apakah sudah pernah memakai mikroskop sebelum kamu mulai belajar biologi?
     earlier-past.5:
-      say: S [ para=PLURAL ] penumpang=passenger | C marah_besar=furious | L2 karena=because | S2 barang_bawaan=belongings mereka=they>their | V2 [ telah=PERFECT@earlier-past-with(telah) ] lenyap=vanish .
-      also: L2 S2 V2 , S C
+      say: S [ para=PLURAL ] penumpang=passenger | C marah_besar=furious | L2 karena=because | S2 barang_bawaan=belongings [ mereka=they>their ] | V2 [ telah=PERFECT@earlier-past-with(telah) ] lenyap=vanish .
+      also:
+        - L2 S2 V2 , S C
+        - karena barang bawaan para penumpang telah lenyap, mereka marah besar.
     time-limits.1:
       say: S aku=i:aku+FAMILIAR | V [ akan=FUTURE ] meneleponmu=call+you | L2 begitu=as-soon-as@as-soon-as-with(begitu) | S2 seminarnya=seminar+DEFINITE | V2 berakhir=end-verb .
-      also: L2 S2 V2 , S V
+      also:
+        - L2 S2 V2 , S V
+        - aku akan segera meneleponmu begitu seminarnya berakhir.
+        - aku akan meneleponmu segera begitu seminarnya berakhir.
+        - begitu seminarnya berakhir, aku akan segera meneleponmu.
+        - begitu seminarnya berakhir, aku akan meneleponmu segera.
+        - segera begitu seminarnya berakhir, aku akan meneleponmu.
       not: begitu > begini @word-for-this-sense(begitu,begini) / segera / sebagai segera @as-soon-as-with(begitu)
     time-limits.2:
       say: V aduk=stir+IMPERATIVE | O adonannya=mixture+DEFINITE | M perlahan=gently | L2 sampai=until@until-with(sampai) | V2 [ menjadi=become ] | C2 halus=smooth .
-      also: (V M) O L2 V2 C2
+      also:
+        - (V M) O L2 V2 C2
+        - (V M) L2 O V2 C2
       not: sampai > tiba @word-for-this-sense(sampai,tiba) / ke @until-with(sampai) / sampai bahwa @word-not-needed(bahwa)
     time-limits.3:
       say: L2 begitu=as-soon-as@as-soon-as-with(begitu) | S2 [ sang=DEFINITE ] dirigen=conductor | V2 muncul=appear , | S penonton=audience | V mulai=begin | Vb bertepuk_tangan=clap .
-      also: S V Vb L2 S2 V2
+      also:
+        - S V Vb L2 S2 V2
+        - L2 S2 V2 , S Vb ~V
+        - L2 V2 S2 , S V Vb
     time-limits.4:
       say: S kami=we:kami+EXCLUSIVE | V tidak=not bisa=can memulai=start:memulai | O proyek=project [ ini=this ] | L2 sampai=until@until-with(sampai) | S2 [ kami=we:kami+EXCLUSIVE ] | V2 menerima=receive | O2 pembayaran=payment .
       also: L2 S2 V2 O2 , S V O
@@ -416,6 +509,7 @@ making-a-case:
         - apartemen ini tidak hanya nyaman, tetapi terjangkau juga.
         - tidak hanya nyaman, apartemen ini juga terjangkau.
         - tidak hanya nyaman, tetapi apartemen ini juga terjangkau.
+        - apartemen ini tidak hanya nyaman, juga terjangkau.
       not: tidak hanya > tanpa hanya / tidak sendiri / tidak satu-satunya @not-only-with(tidak_hanya,tetapi_juga)
     adding-a-point.2:
       say: S energi=energy surya=solar | C tidak=not hanya=only@not-only-with(tidak_hanya,tetapi_juga) lebih=more bersih=clean , | Cb tetapi=but juga=also lebih=more murah=cheap | M daripada=than batu_bara=coal .
@@ -424,6 +518,8 @@ making-a-case:
         - M , S C , Cb
         - energi surya tidak hanya lebih murah, tetapi juga lebih bersih daripada batu bara.
         - tidak hanya lebih bersih, energi surya juga lebih murah daripada batu bara.
+        - energi surya tidak hanya lebih bersih, tetapi lebih murah juga daripada batu bara.
+        - energi surya tidak hanya lebih murah daripada batu bara, tetapi juga lebih bersih.
       not: tetapi juga > juga tetapi @word-before-word(tetapi,juga) / atau juga / maupun juga @not-only-with(tidak_hanya,tetapi_juga)
     adding-a-point.3:
       say: S Anda=you:Anda+POLITE | X@adverb-before-verb tidak=not hanya=only@not-only-with(tidak_hanya,tetapi_juga) | V mengidentifikasi=identify | O masalahnya=problem+DEFINITE , | L2 tetapi=but juga=also | V2 menemukan=find | O2 solusinya=solution+DEFINITE .
@@ -431,30 +527,41 @@ making-a-case:
       also:
         - tidak hanya mengidentifikasi masalahnya, Anda juga menemukan solusinya.
         - tidak hanya mengidentifikasi masalahnya, tetapi Anda juga menemukan solusinya.
+        - Anda tidak hanya mengidentifikasi masalahnya, tetapi menemukan solusinya juga.
     adding-a-point.4:
       say: S vaksin=vaccine | X@adverb-before-verb tidak=not hanya=only@not-only-with(tidak_hanya,tetapi_juga) | V melindungi=protect | O anak-anak=child+PLURAL kita=we:kita+INCLUSIVE>our , | Ob tetapi=but juga=also seluruh=whole masyarakat=community .
       also:
         - S V X O , Ob
         - vaksin tidak hanya melindungi anak-anak kita, tetapi seluruh masyarakat juga.
+        - tidak hanya anak-anak kita, vaksin juga melindungi seluruh masyarakat.
+        - vaksin tidak hanya melindungi anak-anak, tetapi juga seluruh masyarakat kita.
     adding-a-point.5:
       say: S dia=she | C bukan=not:bukan hanya=only@not-only-with(bukan_hanya,melainkan_juga) rekan_kerja=colleague [ saya=i>my ] , | Cb melainkan=but-rather juga=also teman=friend terdekat=close-adj+SUPERLATIVE saya=i>my .
-      also: bukan hanya rekan kerja saya, dia juga teman terdekat saya.
+      also:
+        - bukan hanya rekan kerja saya, dia juga teman terdekat saya.
+        - dia bukan hanya rekan kerja saya, melainkan teman terdekat saya juga.
       not: melainkan juga > juga melainkan @word-before-word(melainkan,juga) / kecuali juga / maupun juga @not-only-with(bukan_hanya,melainkan_juga)
     one-or-none.1:
       say: S kita=we:kita+INCLUSIVE | V bisa=can menunda=postpone | O konferensi=conference [ itu=that>DEFINITE ] | L2 atau=or@either-or-with(atau) | V2 mengadakannya=hold-event+it | M2 secara_daring=online .
       clauses: 2=main
-      not: atau > baik / apakah @either-or-with(atau) / atau untuk @word-not-needed(untuk)
+      not: atau > daripada / apakah @either-or-with(atau) / atau untuk @word-not-needed(untuk)
     one-or-none.2:
       say: S saya=i | V tidak=not punya=have | O waktu=time maupun=nor@neither-nor-with(maupun) tenaga=energy:tenaga | M untuk=for bertengkar=argue>argument-quarrel .
       also:
         - M , S V O
         - saya tidak punya tenaga maupun waktu untuk bertengkar.
+        - saya tidak punya baik waktu maupun tenaga untuk bertengkar.
+        - saya tidak punya baik tenaga maupun waktu untuk bertengkar.
+        - untuk bertengkar, saya tidak punya baik waktu maupun tenaga.
+        - baik waktu maupun tenaga untuk bertengkar, saya tidak punya.
+        - baik waktu maupun tenaga, saya tidak punya untuk bertengkar.
       not: maupun > meskipun @word-for-this-sense(maupun,meskipun) / maupun tidak @word-not-needed(tidak) / baik @neither-nor-with(maupun)
     one-or-none.3:
       say: S Anda=you:Anda+POLITE | V bisa=can mengajukan=submit | O permohonan=application | M secara=ADVERBIAL daring=online atau=or@either-or-with(atau) [ secara=ADVERBIAL ] langsung=in-person .
       also:
         - Anda bisa mengajukan permohonan secara langsung atau secara daring.
         - Anda bisa mengajukan permohonan secara langsung atau daring.
+        - S V M O
     one-or-none.4:
       say: S [ baik=both:baik>neither@fixed-pair(baik,maupun) ] penjual=seller maupun=nor produsen=manufacturer | V tidak=not@negative-concord(maupun) menjawab=answer | O keluhan=complaint saya=i>my .
       also: baik produsen maupun penjual tidak menjawab keluhan saya.
@@ -506,7 +613,9 @@ adding-detail:
     owner-or-place.2:
       say: S inilah=this+EMPHASIS | C pondok=cottage | P2 tempat=where-link@where-clause-with(tempat) | S2 kami=we:kami+EXCLUSIVE | V2 menghabiskan=spend-time | O2 musim_panas=summer pertama=first [ kami=we:kami+EXCLUSIVE>our ] | M2 bersama=together .
       clauses: 2=in-C
-      also: S C P2 S2 M2 V2 O2
+      also:
+        - S C P2 S2 M2 V2 O2
+        - S C P2 S2 V2 M2 O2
       not: tempat > yang / mana / ke mana @where-clause-with(tempat)
     owner-or-place.3:
       say: S [ para=PLURAL ] penumpang=passenger | L2 yang=RELATIVE>whose-link@whose-with(yang) | S2 penerbangannya=flight+their:-nya@possessive-ending | V2 dibatalkan=cancel+PASSIVE | V [ akan=FUTURE ] menerima=receive | O ganti_rugi=compensation .
@@ -515,13 +624,18 @@ adding-detail:
     owner-or-place.4:
       say: X [ apakah=QUESTION ] | S Ibu=mother>you | V tahu=know | O tempat=place+where-link@where-clause-with(tempat) | S2 saya=i | V2 bisa=can menyewa=rent-verb | O2 skuter=scooter ?
       clauses: 2=in-O
-      also: apakah Ibu tahu tempat menyewa skuter?
+      also:
+        - apakah Ibu tahu tempat menyewa skuter?
+        - apakah Ibu tahu tempat bisa menyewa skuter?
     owner-or-place.5:
       say: S Leo=leo | V mewawancarai=interview-verb | O [ seorang=INDEFINITE ] pengarang=author | L2 yang=RELATIVE>whose-link@whose-with(yang) | S2 novel=novel pertamanya=first+his | V2 menjadi=become | C2 buku_laris=bestseller .
       clauses: 2=in-O
+      also: S V O L2 S2 C2 ~V2
     extra-information.1:
       say: S tetangga=neighbor saya=i>my , | X@aside-after-phrase [ seorang=INDEFINITE ] pensiunan=retired@extra-information insinyur=engineer , | V memperbaiki=repair | O teleskop=telescope saya=i>my .
-      also: tetangga saya, seorang insinyur pensiunan, memperbaiki teleskop saya.
+      also:
+        - tetangga saya, seorang insinyur pensiunan, memperbaiki teleskop saya.
+        - seorang pensiunan insinyur, tetangga saya, memperbaiki teleskop saya.
     extra-information.2:
       say: S penggilingan=mill tua=old [ itu=that>DEFINITE ] , | S2 yang=RELATIVE@extra-information | C2 kosong=empty | T2 [ selama=for-duration ] puluhan_tahun=decade:puluhan_tahun , | T kini=now:kini | V menjadi=become>be | C museum=museum .
       clauses: 2=in-S
@@ -530,15 +644,25 @@ adding-detail:
         - T S , S2 (T2 C2) , V C
         - penggilingan tua yang kosong selama puluhan tahun itu kini menjadi museum.
         - penggilingan tua yang selama puluhan tahun kosong itu kini menjadi museum.
+        - kini penggilingan tua yang kosong selama puluhan tahun itu menjadi museum.
+        - kini penggilingan tua yang selama puluhan tahun kosong itu menjadi museum.
+        - penggilingan tua itu, yang kosong selama puluhan tahun, kini adalah museum.
+        - penggilingan tua itu, yang selama puluhan tahun kosong, kini adalah museum.
+        - penggilingan tua yang kosong selama puluhan tahun itu kini adalah museum.
+        - penggilingan tua yang selama puluhan tahun kosong itu kini adalah museum.
+        - kini penggilingan tua itu, yang kosong selama puluhan tahun, adalah museum.
       not: yang > apa @word-for-this-sense(yang,apa) / bahwa @word-for-this-sense(yang,bahwa) / yang adalah @no-verb-be
     extra-information.3:
       say: S Bu_Novak=ms-novak , | S2 yang=RELATIVE@extra-information | T2 jarang=seldom | V2 memuji=praise | O2 [ orang=people>anyone ] , | V menyebut=call-name | O sketsa=sketch saya=i>my | C [ sebuah=INDEFINITE ] mahakarya=masterpiece .
       clauses: 2=in-S
       not: yang > siapa @word-for-this-sense(yang,siapa) / yang dia @word-not-needed(dia) / bahwa @word-for-this-sense(yang,bahwa)
+      also: Bu Novak, yang jarang memuji orang, menyebut bahwa sketsa saya sebuah mahakarya.
     extra-information.4:
       say: S kain=fabric ini=this , | S2 yang=RELATIVE@extra-information | E2 saya=i | V2 beli=buy+OBJECT_VOICE | P2 di=in India=india , | V diwarnai=dye+PASSIVE | M dengan=with>by tangan=hand .
       clauses: 2=in-S
-      also: kain yang saya beli di India ini diwarnai dengan tangan.
+      also:
+        - kain yang saya beli di India ini diwarnai dengan tangan.
+        - kain ini, yang diwarnai dengan tangan, saya beli di India.
       not: saya beli > saya membeli / saya dibeli @form-needed(OBJECT_VOICE) / beli saya @doer-before-verb
     extra-information.5:
       say: S Leo=leo | T sering=often | V kembali=return | P ke=to Kairo=cairo , | P2 tempat=where-link@extra-information | S2 dia=he | T2 pernah=once-formerly | V2 belajar=study | O2 jurnalistik=journalism .
@@ -583,10 +707,15 @@ decisions:
         - S V O L2 V2 O2
         - alih-alih membeli yang baru, saya memperbaiki laptop lama.
         - saya memperbaiki laptop lama alih-alih membeli yang baru.
+        - S , L2 V2 O2 , V O
+        - alih-alih membeli baru, saya memperbaiki laptop yang lama.
+        - saya memperbaiki laptop yang lama alih-alih membeli baru.
       not: alih-alih > beralih @word-for-this-sense(alih-alih,beralih) / alih-alih dari @word-not-needed(dari) / alih-alih bahwa @word-not-needed(bahwa)
     action-left-out.2:
       say: S dia=he | V menandatangani=sign | O kontrak_sewa=lease [ itu=that>DEFINITE ] | L2 tanpa=without@without-doing-with(tanpa) | V2 berkonsultasi=consult | M2 dengan=with pengacara=lawyer .
-      also: L2 V2 M2 , S V O
+      also:
+        - L2 V2 M2 , S V O
+        - S , L2 V2 M2 , V O
       not: tanpa berkonsultasi > tanpa tidak berkonsultasi @single-negative(tanpa) / tanpa untuk berkonsultasi @word-not-needed(untuk) / berkonsultasi tanpa @linker-first
     action-left-out.3:
       say: S kita=we:kita+INCLUSIVE | X sebaiknya=should | V bekerja_sama=cooperate , | L2 bukannya=instead-of:bukannya@instead-with(bukannya) | V2 saling=each-other menyalahkan=blame .
@@ -594,14 +723,16 @@ decisions:
         - X S V , L2 V2
         - L2 V2 , (X S) V
     action-left-out.4:
-      say: X [ apakah=QUESTION ] | S kamu=you | V bisa=can mengerti=understand | O film=movie ini=this | L2 tanpa=without@without-doing-with(tanpa) | V2 membaca=read | O2 teks_terjemahannya=subtitle+DEFINITE ?
+      say: X [ apakah=QUESTION ] | S [ kamu=you ] | V bisa=can mengerti=understand | O film=movie ini=this | L2 tanpa=without@without-doing-with(tanpa) | V2 membaca=read | O2 teks_terjemahannya=subtitle+DEFINITE ?
       also:
         - L2 V2 O2 , X S V O
         - X L2 V2 O2 S V O
       not: tanpa membaca > tanpa tidak membaca @single-negative(tanpa) / tanpa dari membaca @word-not-needed(dari) / membaca tanpa @linker-first
     action-left-out.5:
       say: L2 alih-alih=instead-of@instead-with(alih-alih) | V2 menjual=sell | O2 piano=piano [ mereka=they>their ] , | S mereka=they | V menyumbangkannya=donate+it | R ke=to [ sebuah=INDEFINITE ] sekolah=school .
-      also: S V R L2 V2 O2
+      also:
+        - S V R L2 V2 O2
+        - S , L2 V2 O2 , V R
     preferring-an-action.1:
       say: S saya=i | V lebih=more suka=like>prefer@preference-with(lebih_suka) | Vb berjalan_kaki=walk | L2 daripada=than | V2 naik=take-transport | O2 bus=bus [ yang=RELATIVE ] penuh_sesak=crowded .
       also: L2 V2 O2 , S V Vb
@@ -672,10 +803,13 @@ in-a-meeting:
       also:
         - (S V T) Vb M
         - (S V) Vb (M T)
+        - laba kita diperkirakan akan secara signifikan naik tahun depan.
       not: diperkirakan > memperkirakan / mengira @form-needed(PASSIVE) / adalah diperkirakan @word-not-needed(adalah)
     said-or-believed.3:
       say: S kebakaran=fire-blaze [ itu=that>DEFINITE ] | V diduga=suspect+PASSIVE>believe@hearsay-with(diduga) | Vb disebabkan=cause+PASSIVE | E [ oleh=by ] kabel=cable [ yang=RELATIVE ] rusak=faulty .
-      also: V S Vb E
+      also:
+        - V S Vb E
+        - diduga kebakaran disebabkan oleh kabel yang rusak itu.
     said-or-believed.4:
       say: S kedua=both:kedua>two perusahaan=corporation [ itu=that>DEFINITE ] | V dikabarkan=report-verb+PASSIVE@hearsay-with(dikabarkan) | Vb [ sedang=PROGRESSIVE ] merencanakan=plan-verb:merencanakan | O merger=merger .
       also: V S Vb O
@@ -686,7 +820,10 @@ in-a-meeting:
     recommending-and-insisting.1:
       say: S saya=i | V menyarankan=recommend | L2 [ agar=so-that:agar>that-clause@ask-someone-with(agar) ] | S2 Ibu=mother>you | V2 membuat=make | O2 cadangan=backup data=data .
       clauses: 2=O
-      also: saya menyarankan Ibu agar membuat cadangan data.
+      also:
+        - saya menyarankan Ibu agar membuat cadangan data.
+        - saya menyarankan agar membuat cadangan data Ibu.
+        - saya menyarankan agar Ibu membuat data cadangan.
       not: agar > yang / sehingga @ask-someone-with(agar) / agar ke @word-not-needed(ke)
     recommending-and-insisting.2:
       say: S Bu_Novak=ms-novak | V menuntut=demand>insist | L2 [ agar=so-that:agar>that-clause@ask-someone-with(agar) ] | S2 setiap=every karyawan=employee | C2 tepat_waktu=punctual .
@@ -696,11 +833,14 @@ in-a-meeting:
       say: S saya=i | V mengusulkan=suggest | L2 [ agar=so-that:agar>that-clause@ask-someone-with(agar) ] | S2 kita=we:kita+INCLUSIVE | V2 menunda=postpone | O2 kampanye=campaign iklan=advertising | T2 sampai=until musim_semi=spring .
       clauses: 2=O
       not: agar kita > yang kita / sehingga kita @ask-someone-with(agar) / agar kami @inclusive-we(kita,kami)
+      also:
+        - S V L2 V2 O2 T2 ~S2
+        - S V S2 L2 V2 O2 T2
     recommending-and-insisting.4:
       say: S [ para=PLURAL ] pekerja=worker | V menuntut=demand | L2 [ agar=so-that:agar>that-clause@ask-someone-with(agar) ] | S2 perusahaan=company | V2 menaikkan=raise | O2 upah=wage [ mereka=they>their ] .
       clauses: 2=O
       also: S V S2 L2 V2 O2
-      not: agar perusahaan menaikkan > yang perusahaan menaikkan @ask-someone-with(agar) / agar perusahaan naik @transitive-pair(naik,menaikkan) / agar perusahaan ke menaikkan @word-not-needed(ke)
+      not: agar perusahaan menaikkan > yang perusahaan menaikkan @ask-someone-with(agar) / agar perusahaan naik @transitive-pair(naik,menaikkan) / agar perusahaan adalah menaikkan @word-not-needed(adalah)
     recommending-and-insisting.5:
       say: X [ apakah=QUESTION ] | S Ibu=mother>you | V menyarankan=recommend | L2 [ agar=so-that:agar>that-clause@ask-someone-with(agar) ] | S2 saya=i | V2 mencari=look-for | O2 pemasok=supplier lain=other ?
       clauses: 2=O
@@ -744,7 +884,9 @@ two-sides:
     contrasting-facts.2:
       say: S saya=i | V suka=like | O arsitektur=architecture kontemporer=contemporary , | L2 sedangkan=whereas@whereas-with(sedangkan) | S2 kakak=older-brother:kakak saya=i>my | V2 lebih_suka=prefer | O2 kastel=castle abad_pertengahan=medieval .
       clauses: 2=main
-      also: S2 V2 O2 , L2 S V O
+      also:
+        - S2 V2 O2 , L2 S V O
+        - saya lebih suka arsitektur kontemporer, sedangkan kakak saya suka kastel abad pertengahan.
     contrasting-facts.3:
       say: S [ jumlah=amount ] penduduk=population perkotaan=urban | V bertambah=grow , | L2 sedangkan=whereas@whereas-with(sedangkan) | S2 [ jumlah=amount ] penduduk=population pedesaan=rural | V2 menyusut=shrink .
       clauses: 2=main
@@ -756,33 +898,46 @@ two-sides:
       also:
         - S V O , L2 (T2 S2) V2
         - S2 (V2 T2) , L2 S V O
+        - gaji kamu tetap, sedangkan penghasilanku berubah-ubah setiap bulan.
     contrasting-facts.5:
-      say: S burung_hantu=owl | T biasanya=usually | V berburu=hunt | Tb [ pada=at:pada ] malam_hari=night , | L2 sedangkan=whereas@whereas-with(sedangkan) | S2 elang=eagle | V2 [ berburu=hunt ] | T2 [ pada=in:pada ] siang_hari=daytime .
+      say: S burung_hantu=owl | T biasanya=usually | V berburu=hunt | Tb [ pada=at:pada ] malam_hari=night , | L2 sedangkan=whereas@whereas-with(sedangkan) | S2 elang=eagle | V2 berburu=hunt | T2 [ pada=in:pada ] siang_hari=daytime .
       clauses: 2=main
       also:
         - T S V Tb , L2 S2 V2 T2
+        - elang berburu pada siang hari, sedangkan burung hantu biasanya berburu pada malam hari.
+        - (S T) V Tb , L2 S2 T2 ~V2
+        - elang biasanya berburu pada siang hari, sedangkan burung hantu berburu pada malam hari.
       not: sedangkan elang > elang sedangkan @linker-between-clauses / sambil elang @word-for-this-sense(sedangkan,sambil) / daripada elang @whereas-with(sedangkan)
     despite-obstacles.1:
       say: L2 meskipun=despite@despite-with(meskipun) | S2 hujan=rain | C2 deras=heavy-intense , | S dia=she | V [ berhasil=manage ] menyelesaikan=finish | O maraton=marathon pertamanya=first+her .
-      also: S V O L2 S2 C2
+      also:
+        - S V O L2 S2 C2
+        - S , L2 S2 C2 , V O
       not: meskipun hujan deras > hujan deras meskipun @linker-first / meskipun dari hujan deras @word-not-needed(dari) / maupun hujan deras @word-for-this-sense(meskipun,maupun)
     despite-obstacles.2:
       say: S saya=i | V [ akan=FUTURE ] terus=continue | Vb menulis=write | L2 sekalipun=even-if@even-if-with(sekalipun) | S2 tak_seorang_pun=nobody | V2 menerbitkan=publish | O2 novel=novel saya=i>my .
       also:
         - L2 S2 V2 O2 , S V Vb
         - saya akan menulis terus sekalipun tak seorang pun menerbitkan novel saya.
+        - sekalipun tak seorang pun menerbitkan novel saya, saya akan menulis terus.
       not: sekalipun > sekali @word-for-this-sense(sekalipun,sekali) / sekaligus @word-for-this-sense(sekalipun,sekaligus) / sekalipun bahwa @word-not-needed(bahwa)
     despite-obstacles.3:
       say: L2 meskipun=despite@despite-with(meskipun) | S2 uang_pensiunnya=pension+his | C2 pas-pasan=modest-small , | S dia=he | T selalu=always | V membantu=help | O tetangganya=neighbor+his | M dengan_murah_hati=generously .
       also:
         - L2 S2 C2 , S (T M) V O
         - S (T V O M / T M V O / M T V O) L2 S2 C2
+        - L2 S2 C2 , M S T V O
+        - S , L2 S2 C2 , T V O M
     despite-obstacles.4:
       say: S kalian=you-plural | V harus=must mematuhi=obey | O peraturan=rule | L2 sekalipun=even-if@even-if-with(sekalipun) | V2 tampak=seem:tampak | C2 konyol=absurd .
-      also: L2 V2 C2 , S V O
+      also:
+        - L2 V2 C2 , S V O
+        - sekalipun peraturan tampak konyol, kalian harus mematuhi.
     despite-obstacles.5:
       say: L2 meskipun=despite@despite-with(meskipun) | V2 ada=exist | S2 beberapa=several kendala=setback , | S kami=we:kami+EXCLUSIVE | C tetap=remain>still@still-with(tetap) optimistis=optimistic | M dengan=with>about hasilnya=outcome+DEFINITE .
-      also: S C M L2 V2 S2
+      also:
+        - S C M L2 V2 S2
+        - S , L2 V2 S2 , C M
       not: meskipun ada > meskipun dari @word-needed(ada) / meskipun adalah @word-for-this-sense(ada,adalah) / maupun ada @word-for-this-sense(meskipun,maupun)
     story.1:
       say: S Nina=nina | V ingin=want:ingin | Vb mengamati=watch:mengamati | O bintang=star , | L2 sedangkan=whereas | S2 Leo=leo | V2 ingin=want:ingin | V2b tetap=remain>stay | P2 di_samping=next-to perapian=fireplace .

@@ -21,19 +21,25 @@ understatement:
         - X C L2 (T2 S2) V2
         - (S2 (V2 T2) / T2 S2 V2) X C ~L2
         - T2 , X C L2 S2 V2
+        - V2 S2 T2 X C ~L2
+        - L2 (S2 V2 T2 / T2 S2 V2) , X C
+        - X C S2 V2 T2 ~L2
       not: bukan hal > tidak hal @word-for-this-sense(bukan,tidak) / hal bukan @negation-before-denied / jangan hal @word-for-this-sense(bukan,jangan)
     double-negative.2:
       say: S usulan=proposal Anda=you:Anda+POLITE>your | X bukannya=not:bukannya@double-negative | C tanpa=without kelebihan=merit , | L2 tetapi=but | V2 membutuhkan=need:membutuhkan | O2 anggaran=budget [ yang=RELATIVE ] lebih=more realistis=realistic .
       clauses: 2=main
       not: bukannya tanpa > tanpa bukannya @word-before-word(bukannya,tanpa) / jangan tanpa @word-for-this-sense(bukannya,jangan) / bukannya adalah tanpa @word-not-needed(adalah)
+      also: X S C , L2 V2 O2
     double-negative.3:
       say: T sekarang=now pun=even:pun , | S perdamaian=reconciliation [ antara=between ] kedua=both:kedua>two keluarga=family [ itu=that>DEFINITE ] | X bukan=not:bukan@double-negative | C tidak=not mungkin=possible>impossible .
       also:
         - S X C , T
         - S T X C
+        - T , X C S
+        - X C S T
       not: bukan tidak > tidak bukan @word-before-word(bukan,tidak) / tidak tidak @word-for-this-sense(bukan,tidak) / tanpa tidak @word-for-this-sense(bukan,tanpa)
     double-negative.4:
-      say: S saya=i | V tidak=not bisa=can mengatakan=say:mengatakan | L2 [ bahwa=that-clause ] | S2 saya=i | V2 tidak=not@double-negative merindukan=feel:merasakan+nostalgia | O2 masa=times-period>year kuliah=lecture>student [ saya=i>my ] .
+      say: S saya=i | V tidak=not bisa=can mengatakan=say:mengatakan | L2 [ bahwa=that-clause ] | S2 [ saya=i ] | V2 tidak=not@double-negative merindukan=nostalgia:rindu>feel+nostalgia | O2 masa=times-period>year kuliah=lecture>student [ saya=i>my ] .
       clauses: 2=O
     double-negative.5:
       say: S kami=we:kami+EXCLUSIVE | X bukannya=not:bukannya@double-negative | V tidak=not menyadari=realize>unaware | O risiko=risk perjalanan=journey [ yang=RELATIVE ] seberat=as:se-+arduous itu=that>such .
@@ -41,11 +47,15 @@ understatement:
     dry-irony.1:
       say: V2 kehilangan=lose | O2 tiga=three payung=umbrella | T2 dalam=in:dalam seminggu=one+week | X jelas=clear>hardly-ironic bukan=not:bukan@understatement-with(jelas_bukan) | C bukti=proof ingatan=memory [ yang=RELATIVE ] sempurna=infallible .
       clauses: 2=S
-      also: jelas, kehilangan tiga payung dalam seminggu bukan bukti ingatan yang sempurna.
+      also:
+        - jelas, kehilangan tiga payung dalam seminggu bukan bukti ingatan yang sempurna.
+        - T2 V2 O2 X C
       not: bukan > tidak @word-for-this-sense(bukan,tidak) / jangan @word-for-this-sense(bukan,jangan) / bukan adalah @word-not-needed(adalah)
     dry-irony.2:
       say: S hotel=hotel kami=we:kami+EXCLUSIVE>our | P di_antara=among>between bandara=airport dan=and jalan_tol=highway [ itu=that>DEFINITE ] | C jauh=far>anything-but@understatement-with(jauh_dari) dari=from [ kata=word ] tenang=tranquil .
-      also: hotel kami di antara jalan tol dan bandara itu jauh dari kata tenang.
+      also:
+        - hotel kami di antara jalan tol dan bandara itu jauh dari kata tenang.
+        - hotel kami itu di antara bandara dan jalan tol, jauh dari kata tenang.
       not: jauh dari > dari jauh / jauh kepada / sejauh dari @fixed-expression(jauh_dari)
     dry-irony.3:
       say: M dilihat_dari=judging-by pesanmu=message+your , | S keringkasan=brevity | X [ sepertinya=seem:sepertinya>exactly@understatement-with(sepertinya_bukan) ] | Xb bukan=not:bukan | C kelebihan=strong-point terbesarmu=great-degree+SUPERLATIVE+your .
@@ -53,6 +63,8 @@ understatement:
         - M , X S Xb C
         - (S X) Xb C , M
         - S , M , X Xb C
+        - M , C X Xb S
+        - M , X C Xb S
     dry-irony.4:
       say: S dua=two wortel=carrot dan=and sebutir=one+CLASSIFIER kentang=potato dingin=cold | V sulit=difficult>hardly-ironic@understatement-with(sulit_disebut) disebut=call-name+PASSIVE>be | C makan_malam=dinner [ yang=RELATIVE ] mewah=opulent .
       also: sebutir kentang dingin dan dua wortel sulit disebut makan malam yang mewah.
@@ -60,7 +72,9 @@ understatement:
     dry-irony.5:
       say: S penjelasannya=explanation+her , | S2 [ yang=RELATIVE ] | C2 penuh=full jargon=jargon teknis=technical , | C jauh=far>anything-but@understatement-with(jauh_dari) dari=from [ kata=word ] bermanfaat=helpful | R bagi=for:bagi pemula=beginner .
       clauses: 2=in-S
-      also: R , S , S2 C2 , C
+      also:
+        - R , S , S2 C2 , C
+        - S , S2 C2 , R C
     story.1:
       say: L2 setelah=after | T2 berjam-jam=hour+PLURAL | V2 bekerja=work>work-noun | M2 dengan=with>ADVERBIAL telaten=painstaking , | S Omar=omar | V menyajikan=serve | O kue=cake ulang_tahun=birthday yang=RELATIVE hitam_legam=black:hitam_legam | R kepada=to:kepada Sara=sara .
     story.2:
@@ -106,6 +120,7 @@ speeches:
       also:
         - (C S M T / (C T) S M) L2 S2 V2 O2 S3 E3 V3
         - L2 S2 V2 O2 S3 E3 V3 , (C S (T M) / (C T) S M)
+        - apa pendapat anak cucu kita kelak jika kita menghamburkan semua yang kita warisi?
     rhetorical-question.3:
       say: C apalah=what+EMPHASIS@rhetorical-question gunanya=use-benefit+its | S bakat=talent besar=great-degree | M tanpa=without kegigihan=tenacity | L2 [ untuk=LINKER ] | V2 menyelesaikan=finish | O2 pekerjaan=work-noun ?
       clauses: 2=in-M
@@ -116,7 +131,9 @@ speeches:
     rhetorical-question.4:
       say: X mana=which>how@rhetorical-question mungkin=possible>can | S saya=i | V memaklumi=condone | O perilaku=behavior tak_berperasaan=callous seperti_itu=such | L2 dan=and | X2 tetap=nevertheless | V2 menyebut=call-name | O2 diri=self [ saya=i>my ] | C2 dokter=doctor ?
       clauses: 2=main
-      also: S X V O L2 X2 V2 O2 C2
+      also:
+        - S X V O L2 X2 V2 O2 C2
+        - X S X2 V2 O2 C2 L2 V O
       not: mana mungkin > mungkin mana / siapa mungkin / mana barangkali @fixed-expression(mana_mungkin)
     rhetorical-question.5:
       say: X [ apakah=QUESTION@rhetorical-question ] | S Anda=you-plural:Anda+POLITE [ sekalian=all:sekalian ] | Xb sungguh=really | V percaya=believe | L2 [ bahwa=that-clause ] | S2 air=water bersih=clean | V2 hanyalah=only+be | C2 komoditas=commodity seperti=like-similar yang=NOMINALIZER lain=other ?
@@ -124,6 +141,8 @@ speeches:
       also:
         - X Xb S V L2 S2 V2 C2
         - apakah Anda sekalian sungguh percaya bahwa air bersih hanyalah seperti komoditas yang lain?
+        - apakah Anda sekalian sungguh percaya bahwa air bersih hanyalah seperti komoditas lain?
+        - apakah Anda sekalian sungguh percaya bahwa air yang bersih hanyalah seperti komoditas lain?
     balanced-opposites.1:
       say: S kepercayaan=trust-noun | V dibangun=build+PASSIVE | T [ selama=during ] bertahun-tahun=many+year , | L2 tetapi=but@parallel-halves | V2 hilang=lose:hilang | T2 dalam=in:dalam hitungan=calculation:hitungan detik=second-time .
       clauses: 2=main
@@ -135,6 +154,8 @@ speeches:
       also:
         - S2 C2 , L2 S C
         - ketenaran itu fana dan riuh, sedangkan persahabatan sejati itu abadi dan tenang.
+        - ketenaran itu fana dan riuh, sedangkan persahabatan sejati itu tenang dan abadi.
+        - ketenaran itu riuh dan fana, sedangkan persahabatan sejati itu abadi dan tenang.
     balanced-opposites.3:
       say: S kita=we:kita+INCLUSIVE | V datang=come | L2 bukan=not:bukan@fixed-pair(bukan,melainkan) untuk=so-that:untuk | V2 meratapi=lament | O2 masa_lalu=past-noun , | L3 melainkan=but-rather@parallel-halves [ untuk=so-that:untuk ] | V3 menyiapkan=prepare | O3 masa_depan=future .
       clauses: 3=beside-2
@@ -145,13 +166,18 @@ speeches:
     balanced-opposites.4:
       say: M dalam=in:dalam kesendirian=solitude | S saya=i | V belajar=learn | Vb memahami=understand:memahami | O diri=self [ sendiri=own ] , | L2 [ dan=and@parallel-halves ] | M2 dalam=in:dalam kebersamaan=companionship | S2 [ saya=i ] | V2 belajar=learn | V2b memahami=understand:memahami | O2 orang=people lain=other .
       clauses: 2=main
-      also: (M S-V-Vb-O) , L2 (M2 S2-V2-V2b-O2)
+      also:
+        - (M S-V-Vb-O) , L2 (M2 S2-V2-V2b-O2)
+        - saya belajar memahami diri saya sendiri dalam kesendirian, dan belajar memahami orang lain dalam kebersamaan.
+        - dalam kesendirian saya belajar memahami diri saya sendiri, dan dalam kebersamaan belajar memahami orang lain.
+        - S V Vb O M , L2 V2b O2 M2 ~V2
     balanced-opposites.5:
       say: M dengan=with setiap=every teman=friend baru=new , | S kesedihan=sorrow kita=we:kita+INCLUSIVE>our | V berkurang=diminish | L2 dan=and@parallel-halves | S2 kegembiraan=joy [ kita=we:kita+INCLUSIVE>our ] | V2 berlipat_ganda=multiply .
       clauses: 2=main
       also:
         - S V L2 S2 V2 M
         - M , S2 V2 L2 S V
+        - S2 V2 L2 S V M
       not: berkurang > mengurangi @transitive-pair(berkurang,mengurangi) / pengurangan @parallel-halves / adalah berkurang @word-not-needed(adalah)
     story.1:
       say: S pemerintah_kota=town:pemerintah_kota | V berencana=plan-verb | Vb membongkar=demolish | O jembatan=bridge tua=old yang=RELATIVE terbengkalai=derelict , | L2 maka=so:maka | S2 Pak_Silva=mr-silva | V2 berdiri=stand-up | L3 untuk=so-that:untuk | V3 berbicara=speak .
@@ -196,6 +222,7 @@ contracts:
     rights-and-duties.2:
       say: S semua=all karyawan=employee | V diwajibkan=require+PASSIVE@formal-duty-with(diwajibkan) | Vb [ untuk=LINKER ] menaati=adhere | O peraturan=rule keselamatan=safety laboratorium=laboratory yang=RELATIVE ketat=stringent .
       not: diwajibkan > kewajiban @form-needed(PASSIVE) / diwajibkan bahwa @word-not-needed(bahwa) / diwajibkan ke @word-not-needed(ke)
+      also: semua karyawan laboratorium diwajibkan untuk menaati peraturan keselamatan yang ketat.
     rights-and-duties.3:
       say: S kontrak=contract [ tersebut=that:tersebut ] | V menetapkan=stipulate | L2 [ bahwa=that-clause ] | S2 kami=we:kami+EXCLUSIVE | V2 wajib=obliged>must@formal-duty-with(wajib) membayar=pay | O2 setiap=every faktur=invoice | T2 dalam_waktu=within tiga_puluh=thirty hari=day .
       clauses: 2=O
@@ -206,6 +233,7 @@ contracts:
         - S , M , V Vb O
         - S V Vb O M
         - selaku ahli waris tunggal, Anda berhak menolak atau menerima warisan tersebut.
+        - Anda, selaku ahli waris tunggal, berhak menolak atau menerima warisan tersebut.
     rights-and-duties.5:
       say: S setiap=every peserta=participant | V berhak=entitled>have+right-entitlement@formal-right-with(berhak) | O atas=over:atas>to@verb-takes-preposition(berhak,atas) anonimitas=anonymity , | S2 yang=RELATIVE | V2 wajib=obliged>duty dilindungi=protect+PASSIVE | E2 [ oleh=by ] [ para=PLURAL ] peneliti=researcher .
       clauses: 2=in-O
@@ -216,21 +244,28 @@ contracts:
         - L2 S2 V2 V2b O2 , (S T) V
         - S (V T) L2 S2 V2 V2b O2
         - apabila salah satu pihak lalai memenuhi kewajiban kontraktualnya, perjanjian ini akan seketika berakhir.
+        - perjanjian ini akan seketika berakhir apabila salah satu pihak lalai memenuhi kewajiban kontraktualnya.
       not: apabila > sebaiknya @remote-condition-with(apabila) / apalagi @word-for-this-sense(apabila,apalagi) / apabila bahwa @word-not-needed(bahwa)
     remote-condition.2:
       say: L2 apabila=if:apabila@remote-condition-with(apabila) | S2 [ Anda=you:Anda+POLITE ] | V2 tidak=not>fail-to melunasi=repay | O2 pinjaman=loan | T2 tepat_waktu=on-time , | S Anda=you:Anda+POLITE | V [ akan=FUTURE ] dikenai=accrue:dikenai | O bunga=interest-money tambahan=additional .
-      also: S V O L2 S2 V2 O2 T2
+      also:
+        - S V O L2 S2 V2 O2 T2
+        - apabila Anda tidak tepat waktu melunasi pinjaman, Anda akan dikenai bunga tambahan.
+        - apabila tidak melunasi pinjaman Anda tepat waktu, Anda akan dikenai bunga tambahan.
+        - apabila Anda tidak melunasi pinjaman tepat waktu, Anda akan dikenai tambahan bunga.
+        - Anda akan dikenai tambahan bunga apabila Anda tidak melunasi pinjaman tepat waktu.
     remote-condition.3:
-      say: L2 dalam=in:dalam hal=thing>case@remote-condition-with(dalam_hal) | V2@verb-before-new-subject terjadi=happen | S2 sengketa=dispute , | S [ seorang=INDEFINITE ] pakar=expert independen=independent | V akan=FUTURE menengahi=mediate .
+      say: L2 dalam=in:dalam hal=thing>case@remote-condition-with(dalam_hal) | V2@verb-before-new-subject terjadi=happen | S2 sengketa=dispute , | S [ seorang=INDEFINITE ] pakar=expert independen=independent | V [ akan=FUTURE ] menengahi=mediate .
       also:
         - L2 S2 V2 , S V
         - S V L2 (V2 S2)
       not: dalam hal > hal dalam / ke hal / dalam benda @fixed-expression(dalam_hal)
     remote-condition.4:
-      say: L2 sekiranya=if:sekiranya@remote-condition-with(sekiranya) | V2@verb-before-new-subject timbul=arise | S2 keraguan=doubt-noun | M2 mengenai=about:mengenai keaslian=authenticity lukisan=painting [ tersebut=that:tersebut ] , | S kami=we:kami+EXCLUSIVE | V akan=FUTURE mengembalikan=refund-verb | O seluruh=whole pembayarannya=payment+DEFINITE>price .
+      say: L2 sekiranya=if:sekiranya@remote-condition-with(sekiranya) | V2@verb-before-new-subject timbul=arise | S2 keraguan=doubt-noun | M2 mengenai=about:mengenai keaslian=authenticity lukisan=painting [ tersebut=that:tersebut ] , | S kami=we:kami+EXCLUSIVE | V [ akan=FUTURE ] mengembalikan=refund-verb | O seluruh=whole pembayarannya=payment+DEFINITE>price .
       also:
         - L2 S2 (M2 V2) , S V O
         - S V O L2 (V2 S2 M2 / S2 (M2 V2))
+        - kami akan mengembalikan seluruh pembayarannya sekiranya timbul keraguan mengenai keaslian lukisan tersebut.
       not: sekiranya > perkiraan / mengira @remote-condition-with(sekiranya) / sekiranya untuk @word-not-needed(untuk)
     remote-condition.5:
       say: L2 sekiranya=if:sekiranya@remote-condition-with(sekiranya) | S2 [ para=PLURAL ] pembeli=buyer | V2 mundur=withdraw | M2 dari=from jual_beli=sale [ ini=this ] , | S mereka=they | V [ akan=FUTURE ] kehilangan=forfeit | O uang_muka=deposit | M secara_permanen=irrevocably .
@@ -238,6 +273,11 @@ contracts:
         - L2 S2 V2 M2 , (S M) V O
         - S (V-O M) L2 S2 V2 M2
         - para pembeli akan kehilangan uang muka secara permanen sekiranya mereka mundur dari jual beli ini.
+        - sekiranya para pembeli mundur dari jual beli ini, mereka akan secara permanen kehilangan uang muka.
+        - sekiranya mundur dari jual beli ini, para pembeli akan kehilangan uang muka mereka secara permanen.
+        - sekiranya mundur dari jual beli ini, para pembeli akan kehilangan uang muka secara permanen.
+        - para pembeli akan kehilangan uang muka mereka secara permanen sekiranya mundur dari jual beli ini.
+        - para pembeli akan kehilangan uang muka secara permanen sekiranya mundur dari jual beli ini.
     story.1:
       say: L2 sebelum=before | V2 menitipkan=leave-behind:menitipkan | O2 kucingnya=cat+his , | S Pak_Silva=mr-silva | V menyerahkan=hand-verb | O kontrak=contract terperinci=detailed | R kepada=to:kepada Mia=mia .
     story.2:
@@ -289,9 +329,15 @@ research:
     to-what-extent.4:
       say: S saya=i | V [ telah=PERFECT ] meremehkan=underestimate | M2 seberapa=how-much:seberapa@extent-with(seberapa_jauh) jauh=far>degree | S2 prasangka=preconception saya=i>my [ sendiri=own ] | V2 dapat=can:dapat mendistorsi=skew | O2 hasilnya=result+DEFINITE .
       clauses: 2=O
+      also:
+        - saya sendiri telah meremehkan seberapa jauh prasangka saya dapat mendistorsi hasilnya.
+        - saya telah meremehkan seberapa jauh prasangka sendiri dapat mendistorsi hasilnya.
     to-what-extent.5:
       say: M sejauh=as:se-+far>extent@extent-with(sejauh_mana) mana=which | S ketepatan=accuracy prakiraan=forecast:prakiraan Anda=you:Anda+POLITE>your | V bergantung=depend | O pada=on:pada@verb-takes-preposition(bergantung,pada) data=data meteorologi=meteorological setempat=local ?
-      also: S M V O
+      also:
+        - S M V O
+        - S V M O
+        - S V O M
       not: sejauh mana > mana sejauh / sejauh siapa / menjauh mana @fixed-expression(sejauh_mana)
     denying-an-inference.1:
       say: S korelasi=correlation [ antara=between ] dua=two hal=thing | V tidak=not berarti=mean@deny-inference-with(tidak_berarti) | L2 [ bahwa=that-clause ] | S2 yang=NOMINALIZER satu=one | V2 menyebabkan=cause | O2 yang=NOMINALIZER lain=other .
@@ -300,19 +346,25 @@ research:
     denying-an-inference.2:
       say: L2 hanya=only karena=because | S2 [ seorang=INDEFINITE ] profesor=professor terkemuka=eminent | V2 mendukung=support | O2 suatu=INDEFINITE teori=theory , | V bukan=not:bukan berarti=mean@deny-inference-with(bukan_berarti) | S3 teori=theory>it itu=that>DEFINITE | C3 benar=correct .
       clauses: 3=C
-      also: bukan berarti suatu teori benar hanya karena seorang profesor terkemuka mendukung teori itu.
+      also:
+        - bukan berarti suatu teori benar hanya karena seorang profesor terkemuka mendukung teori itu.
+        - seorang profesor terkemuka mendukung suatu teori bukan berarti teori itu benar.
       not: bukan berarti > bukan arti / jangan berarti / tanpa berarti @fixed-expression(bukan_berarti)
     denying-an-inference.3:
       say: S perubahannya=change-noun+DEFINITE | C hampir=almost tak_kentara=imperceptible , | L2 tetapi=but | S2 [ itu=that ] | V2 bukan=not:bukan berarti=follow-logically@deny-inference-with(bukan_berarti) | S3 kita=we:kita+INCLUSIVE | V3 boleh=may-allowed>can mengabaikannya=ignore+it .
       clauses: 2=main 3=C2
+      also: perubahannya itu hampir tak kentara, tetapi bukan berarti kita boleh mengabaikannya.
     denying-an-inference.4:
       say: S ditemukannya=find+PASSIVE+NOMINALIZER artefak=artifact ini=this di_sini=here | X tidak=not [ serta-merta=necessarily:serta-merta@deny-inference-with(tidak_serta-merta) ] | V membuktikan=prove | L2 [ bahwa=that-clause ] | S2 benda=object>they itu=that>DEFINITE | V2 dibuat=make+PASSIVE | P2 di_sini=here .
       clauses: 2=O
       not: membuktikan bahwa > membuktikan yang @word-for-this-sense(bahwa,yang) / bukti bahwa @form-needed(ACTOR_VOICE) / membuktikan untuk @that-clause-with(bahwa)
+      also: ditemukannya benda ini di sini tidak serta-merta membuktikan bahwa artefak itu dibuat di sini.
     denying-an-inference.5:
       say: M dari=from bukti=evidence seminim=as:se-+meager itu=that>such , | S kita=we:kita+INCLUSIVE>one-general | V tidak=not dapat=can:dapat menyimpulkan=conclude@deny-inference-with(tidak_dapat_menyimpulkan) | L2 [ bahwa=that-clause ] | S2 bahan_tambahan_pangan=food-additive ini=this | C2 tidak_berbahaya=harmless .
       clauses: 2=O
-      also: S V (M L2-S2-C2)
+      also:
+        - S V (M L2-S2-C2)
+        - S , M , V L2 S2 C2
     story.1:
       say: S Nina=nina | V sedang=PROGRESSIVE mengukur=measure | M2 sejauh=as:se-+far>extent mana=which | S2 warna=color | V2 memengaruhi=influence-verb | O2 perilaku=behavior lebah=bee .
       clauses: 2=O
@@ -362,7 +414,7 @@ diplomacy:
       clauses: 2=main 3=O2
       not: kurang yakin > yakin kurang @word-before-word(kurang,yakin) / kekurangan yakin / mengurangi yakin @soften-with(kurang)
     softened-disagreement.3:
-      say: X@comment-first bisa_jadi=quite-possibly | S kamu=you | C benar=right-person , | L2 tapi=but:tapi | X2 bukankah=not:bukan+QUESTION@soften-with(bukankah) | S2 nada=tone yang=RELATIVE lebih=more bersahabat=conciliatory | V2 [ akan=FUTURE>CONDITIONAL ] lebih=more membantu=help | O2 [ kita=we:kita+INCLUSIVE ] ?
+      say: X@comment-first bisa_jadi=quite-possibly | S kamu=you | C benar=right-person , | L2 tapi=but:tapi | X2 bukankah=not:bukan+QUESTION@soften-with(bukankah) | S2 nada=tone [ yang=RELATIVE ] lebih=more bersahabat=conciliatory | V2 [ akan=FUTURE>CONDITIONAL ] lebih=more membantu=help | O2 [ kita=we:kita+INCLUSIVE ] ?
       clauses: 2=main
       also: (X S) C , L2 (X2 S2) V2 O2
     softened-disagreement.4:
@@ -370,6 +422,8 @@ diplomacy:
       also:
         - L2 S2 X2 C2 , S V O M
         - kami melihat persoalan ini secara sedikit berbeda sebab keuntungan bukan pertimbangan kami satu-satunya.
+        - S M V O L2 S2 X2 C2
+        - sebab keuntungan bukan pertimbangan kami satu-satunya, kami melihat persoalan ini secara sedikit berbeda.
     softened-disagreement.5:
       say: X barangkali=perhaps@soften-with(barangkali) | S saya=i | C keliru=mistaken , | L2 tetapi=but | S2 angka-angka=figure-number+PLURAL ini=this | X2 tampaknya=seem | V2 kurang=less:kurang>not@soften-with(kurang) mendukung=substantiate | O2 pernyataan=claim-noun Anda=you:Anda+POLITE>your .
       clauses: 2=main
@@ -380,6 +434,8 @@ diplomacy:
       also:
         - L2 S2 V2 O2 , S (M V)
         - (M S V / S (M V)) L2 S2 V2 O2
+        - meskipun saya sangat menghargai penawaran baik Bapak, saya harus dengan berat hati menolaknya.
+        - meskipun saya menghargai penawaran baik Bapak, dengan sangat berat hati saya harus menolaknya.
       not: berat hati > berat jantung / berat kepala / keberatan hati @fixed-expression(dengan_berat_hati)
     tactful-refusal.2:
       say: S kami=we:kami+EXCLUSIVE | V menyesal=regret | L2 [ karena=because>that-clause ] | V2 belum=not:belum+yet:belum@tactful-refusal-with(belum_dapat) dapat=can:dapat>able | V2b menyubsidi=subsidize | O2 festival=festival Anda=you:Anda+POLITE>your | T2 tahun=year ini=this .
@@ -393,16 +449,21 @@ diplomacy:
       also:
         - S C M , L2 S2 X2 V2 C2
         - aku terharu atas kepercayaan kalian, tapi rasanya aku lebih baik tidak menjadi perantara.
+        - S C M , L2 X2 V2 C2 ~S2
     tactful-refusal.4:
       say: X@comment-first [ sebenarnya=really:sebenarnya ] | S saya=i | M dengan_senang_hati=gladly | V mau=want>CONDITIONAL menyunting=edit | O antologi=anthology [ itu=that>DEFINITE ] , | L2 [ tetapi=but ] | X2 sayangnya=unfortunately@tactful-refusal-with(sayangnya) | S2 jadwal=schedule saya=i>my | C2 penuh=full .
       clauses: 2=main
-      also: ((X S) (M V-O) / X M S V O) , L2 (X2 S2) C2
+      also:
+        - ((X S) (M V-O) / X M S V O) , L2 (X2 S2) C2
+        - sebenarnya saya mau dengan senang hati menyunting antologi itu, tetapi sayangnya jadwal saya penuh.
+        - saya sebenarnya mau dengan senang hati menyunting antologi itu, tetapi sayangnya jadwal saya penuh.
       not: sayangnya > tersayang / kesayangan / menyayangi @tactful-refusal-with(sayangnya)
     tactful-refusal.5:
       say: L2 meskipun=although | S2 [ kami=we:kami+EXCLUSIVE ] | C2 tidak=not keberatan=averse | M2 dengan=with kerja_sama=collaboration di=in masa=times-period mendatang=future-adj , | X sayangnya=unfortunately@tactful-refusal-with(sayangnya) | S kami=we:kami+EXCLUSIVE | V tidak=not dapat=can:dapat menerima=accept | O persyaratan=terms ini=this .
       also:
         - L2 S2 C2 M2 , S X V O
         - (S X) V O L2 S2 C2 M2
+        - X , L2 S2 C2 M2 , S V O
     story.1:
       say: S Omar=omar , | S2 yang=RELATIVE | V2 menganggap=consider-regard | O2 dirinya=self+his | C2 maestro=virtuoso gitar=guitar , | V menawarkan=offer diri=self | Vb untuk=LINKER bermain=play-music | P di=in restoran=restaurant Tom=tom | T setiap=every malam=evening .
       clauses: 2=in-S
@@ -439,53 +500,87 @@ literature:
       notes: foreshadow-with(kelak) future-with(akan)
   sentences:
     setting-a-scene.1:
-      say: S danau=lake | V berkilauan=shimmer | P di_bawah=under>in sinar_bulan=moonlight , | L2 [ dan=and ] | S2 lonceng=bell | P2 di=at kejauhan=distant+NOMINALIZER | V2 bergema=echo-verb@time-from-context | P2b di=at sepanjang=along>through lembah=valley .
+      say: S danau=lake | V berkilauan=shimmer | P di_bawah=under>in sinar_bulan=moonlight , | L2 [ dan=and ] | S2 lonceng=bell | P2 di=at kejauhan=distant+NOMINALIZER | V2 bergema=echo-verb@time-from-context | P2b [ di=at ] sepanjang=along>through lembah=valley .
       clauses: 2=main
-      also: (S V P / (P S) V) , L2 (S2 P2) V2 P2b
+      also:
+        - (S V P / (P S) V) , L2 (S2 P2) V2 P2b
+        - (S V P / (P S) V) , L2 S2 V2 P2 P2b
+        - (S V P / (P S) V) , L2 P2 V2 S2 P2b
     setting-a-scene.2:
       say: P di=at ujung=end kebun_buah=orchard | V@verb-before-new-subject berdirilah=stand+EMPHASIS@literary-form(berdirilah) | S [ sebuah=INDEFINITE ] rumah=house bersahaja=austere dengan=with tangga=staircase kayu=wooden [ yang=RELATIVE ] reyot=rickety .
-      also: V (S P)
+      also:
+        - V (S P)
+        - di ujung kebun buah berdirilah sebuah rumah yang bersahaja dengan tangga kayu reyot.
       not: berdirilah sebuah > dirikanlah sebuah @word-for-this-sense(berdirilah,dirikanlah) / mendirikan sebuah @transitive-pair(berdiri,mendirikan) / berdirilah seekor @classifier-for-noun(sebuah,rumah)
     setting-a-scene.3:
       say: P di_luar=outside-adv | S angin_kencang=gale | V bertiup=blow , | L2 sementara=while:sementara@whereas-with(sementara) | P2 di_dalam=inside-adv | S2 [ para=PLURAL ] musafir=traveler | V2 berkerumun=huddle | P2b di=at sekeliling=around lilin=candle yang=RELATIVE berkedip-kedip=flicker .
       clauses: 2=main
-      also: (P (S V) / S (V P)) , L2 (P2 S2) V2 P2b
+      also:
+        - (P (S V) / S (V P)) , L2 (P2 S2) V2 P2b
+        - L2 (P S V / S (V P)) , (P2 S2) V2 P2b
+        - (P S V / S (V P)) , L2 S2 V2 P2 P2b
+        - (P (S V) / S (V P)) , L2 P2 V2 S2 P2b
       not: sementara > sambil @word-for-this-sense(sementara,sambil) / melainkan @word-for-this-sense(sementara,melainkan) / sementara bahwa @word-not-needed(bahwa)
     setting-a-scene.4:
-      say: P tinggi=high di_atas=over kota=town yang=RELATIVE terlelap=sleep:terlelap , | S [ seekor=INDEFINITE ] burung_hantu=owl | V bertengger=perch | M sendirian=solitary | Pb di=on:di balkon=balcony besi=iron [ nan=RELATIVE@literary-form(nan) ] berukir=ornate .
+      say: P tinggi=high di_atas=over kota=town yang=RELATIVE terlelap=sleep:terlelap , | S [ seekor=INDEFINITE ] burung_hantu=owl | V bertengger=perch | M sendirian=solitary | Pb di=on:di balkon=balcony besi=iron nan=RELATIVE@literary-form(nan) berukir=ornate .
       also:
         - P , (S M V / V S M) Pb
         - S (V M) Pb , P
         - P , Pb , S (V M)
+        - tinggi di atas kota nan terlelap, seekor burung hantu bertengger sendirian di balkon besi yang berukir.
+        - tinggi di atas kota nan terlelap, seekor burung hantu bertengger sendirian di balkon besi berukir.
+        - tinggi di atas kota yang terlelap, seekor burung hantu bertengger sendirian di balkon besi berukir.
+        - tinggi di atas kota yang terlelap, seekor burung hantu sendirian bertengger di balkon besi berukir.
+        - tinggi di atas kota yang terlelap, bertengger seekor burung hantu sendirian di balkon besi berukir.
+        - seekor burung hantu bertengger sendirian di balkon besi berukir, tinggi di atas kota yang terlelap.
+        - seekor burung hantu bertengger sendirian di balkon besi berukir nan tinggi di atas kota yang terlelap.
+        - di atas kota yang terlelap, seekor burung hantu bertengger sendirian di balkon besi berukir nan tinggi.
       not: balkon besi nan berukir > nan berukir balkon besi / besi balkon berukir nan @adjective-after-noun / balkon besi berukir nan @word-before-word(nan,berukir)
     setting-a-scene.5:
       say: S air_laut=tide:air_laut | V [ tengah=PROGRESSIVE@literary-form(tengah) ] surut=ebb , | L2 [ dan=and ] | S2 pelabuhan=harbor [ yang=RELATIVE ] lengang=empty:lengang [ itu=that>DEFINITE ] | V2 berbau=smell | C2 garam=salt .
       clauses: 2=main
+      also: S2 V2 C2 , L2 S V
     foreshadowing.1:
-      say: M [ sedikit=a-little pun=even:pun ] | S ia=she:ia | V tak=not:tak menyangka=suspect:menyangka>know | L2 [ bahwa=that-clause ] | S2 hal_sepele=trifle ini=this | T2 [ kelak=later:kelak@foreshadow-with(kelak) ] | V2 akan=FUTURE mengubah=change | O2 jalan=course-direction hidupnya=life+her .
+      say: M sedikit=a-little pun=even:pun | S ia=she:ia | V tak=not:tak menyangka=suspect:menyangka>know | L2 [ bahwa=that-clause ] | S2 hal_sepele=trifle ini=this | T2 [ kelak=later:kelak@foreshadow-with(kelak) ] | V2 akan=FUTURE mengubah=change | O2 jalan=course-direction hidupnya=life+her .
       clauses: 2=O
       also:
         - (M S V / S (M V)) L2 ((S2 T2) V2 O2 / S2 V2 O2 T2)
         - ia tak sedikit pun menyangka bahwa hal sepele ini kelak akan mengubah jalan hidupnya.
+        - tak sedikit pun ia menyangka bahwa hal sepele ini kelak akan mengubah jalan hidupnya.
+        - S V L2 ((S2 T2) V2 O2 / S2 V2 O2 T2) ~M
       not: akan mengubah > akan berubah @transitive-pair(berubah,mengubah) / mengubah akan @marker-before-verb(akan) / akan untuk mengubah @word-not-needed(untuk)
     foreshadowing.2:
       say: T bertahun-tahun=year+PLURAL kemudian=later , | S ia=he:ia | V akan=FUTURE@foreshadow-with(akan) mengenang=reminisce>remember | O senyumnya=smile-noun+her yang=RELATIVE penuh_teka-teki=inscrutable | L2 dan=and | T2 akhirnya=finally | V2 memahami=understand:memahami | O2 artinya=meaning+its .
       clauses: 2=main
-      also: S (T V-O) L2 T2 V2 O2
+      also:
+        - S (T V-O) L2 T2 V2 O2
+        - bertahun-tahun kemudian, ia mengenang senyumnya yang penuh teka-teki dan akhirnya memahami artinya.
     foreshadowing.3:
       say: T waktu_itu=at-that-time | S tak_seorang_pun=nobody di_antara=among kami=we:kami+EXCLUSIVE | V menduga=suspect@foreshadow-with(tak_seorang_pun_menduga) | L2 [ bahwa=that-clause ] | S2 gerimis=rain:gerimis [ itu=that>DEFINITE ] | V2 menandakan=herald | O2 [ datangnya=come+NOMINALIZER ] banjir=flood terbesar=big+SUPERLATIVE abad=century ini=this .
       clauses: 2=O
-      also: S (T V) L2 S2 V2 O2
+      also:
+        - S (T V) L2 S2 V2 O2
+        - waktu itu tak seorang pun di antara kami yang menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - tak seorang pun di antara kami waktu itu yang menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - tak seorang pun di antara kami yang waktu itu menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - tak seorang pun di antara kami yang menduga waktu itu bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - waktu itu di antara kami tak seorang pun menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - waktu itu di antara kami tak seorang pun yang menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - di antara kami tak seorang pun waktu itu menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
+        - di antara kami waktu itu tak seorang pun yang menduga bahwa gerimis itu menandakan datangnya banjir terbesar abad ini.
       not: bahwa > yang @word-for-this-sense(bahwa,yang) / untuk / agar @that-clause-with(bahwa)
     foreshadowing.4:
       say: S itu=it | T [ kelak=later:kelak@foreshadow-with(kelak) ] | V menjadi=become>be | C musim_panas=summer terakhir=last mereka=they>their bersama=together | Tb sebelum=before keretakan=rift [ di_antara=among>between ] keluarga=family mereka=they>their .
       also:
         - T S V C Tb
         - Tb , (S T) V C
+        - itu kelak menjadi musim panas bersama terakhir mereka sebelum keretakan di antara keluarga mereka.
     foreshadowing.5:
       say: T kelak=later:kelak>eventually@foreshadow-with(kelak) | S waktu=time | V [ akan=FUTURE ] membuktikan=prove>vindicate | S2 saya=i | C2 benar=right-person>vindicate , | L3 tetapi=but | T3 malam=evening itu=that | S3 peringatan=warning saya=i>my | V3 disambut=receive:menyambut+PASSIVE | M3 [ dengan=with ] cemoohan=derision .
       clauses: 2=O 3=main
-      also: ((T S) V S2 C2 / S V S2 C2 T) , L3 ((T3 S3) V3 M3 / S3 V3 M3 T3)
+      also:
+        - ((T S) V S2 C2 / S V S2 C2 T) , L3 ((T3 S3) V3 M3 / S3 V3 M3 T3)
+        - (T S) V S2 C2 , L3 T3 S3 V3 M3
       not: kelak waktu akan > kelak waktu akan untuk @word-not-needed(untuk) / kelak kali akan @word-for-this-sense(waktu,kali) / kelak waktu sedang @foreshadow-with(akan)
     story.1:
       say: S kabut=fog | V terhampar=lie | P di_atas=over sungai=river , | L2 dan=and | S2 sesosok=one+figure-person tubuh=body merana=forlorn | V2 duduk=sit | V2b menunggu=wait | O2 bus=bus terakhir=last .
@@ -524,6 +619,7 @@ layers:
       say: S aku=i:aku+FAMILIAR | V menduga=suspect | L2 [ bahwa=that-clause ] | S2 pria=man | S3 yang=RELATIVE@nested-clauses | V3 menjual=sell | O3 jam=clock antik=antique ini=this | R3 kepada=to:kepada kita=we:kita+INCLUSIVE | V2 [ telah=PERFECT ] mengarang=fabricate | O2 seluruh=whole cerita=story asal-usulnya=origin+its .
       clauses: 2=O 3=in-S2
       not: pria yang > pria siapa @word-for-this-sense(yang,siapa) / yang pria @relative-after-noun / pria yang dia @word-not-needed(dia)
+      also: S V L2 S2 S3 V3 R3 O3 V2 O2
     nested-clauses.2:
       say: S kurator=curator [ itu=that>DEFINITE ] | V mengakui=admit | L2 [ bahwa=that-clause ] | S2 vas=vase | S3 yang=RELATIVE@nested-clauses | V3 dibeli=buy+PASSIVE | E3@doer-after-verb museum=museum | V2 [ adalah=be ] | C2 tiruan=copy-imitation .
       clauses: 2=O 3=in-S2
@@ -535,12 +631,15 @@ layers:
       also:
         - S V L2 S2 L3 (T3 S3) V3 T2 V2 P2
         - S V S2 L3 S3 (V3 T3) L2 T2 V2 P2
+        - apakah kamu tahu para sopir yang truknya bertabrakan kemarin masih ada di rumah sakit?
     nested-clauses.4:
       say: S saya=i | C senang=glad | L2 [ karena=because>that-clause ] | S2 bab=chapter | S3 yang=RELATIVE@nested-clauses | V3 dianggap=consider-regard+PASSIVE | C3 mubazir=superfluous | E3 oleh=by editor=editor saya=i>my | V2 menjadi=become | C2 favorit=favorite pembaca=reader .
       clauses: 3=in-S2
       also:
         - S C L2 S2 S3 (E3 V3) C3 V2 C2
         - saya senang karena bab yang dianggap editor saya mubazir menjadi favorit pembaca.
+        - saya senang karena bab yang dianggap oleh editor saya mubazir menjadi favorit pembaca.
+        - saya senang karena bab yang dianggap mubazir oleh editor menjadi favorit pembaca.
       not: dianggap > menganggap / beranggapan @form-needed(PASSIVE) / adalah dianggap @word-not-needed(adalah)
     nested-clauses.5:
       say: S [ para=PLURAL ] dokter=doctor | V memperingatkan=warn | L2 bahwa=that-clause | S2 orang=people | S3 yang=RELATIVE@nested-clauses | M3 terlalu=too sedikit=little-amount | V3 tidur=sleep | C2 lebih=more rentan=prone | M2 [ terhadap=to:terhadap ] infeksi=infection .
@@ -549,11 +648,13 @@ layers:
         - S V L2 S2 S3 V3 M3 C2 M2
         - S V , S2 S3 (V3 M3) C2 M2 ~L2
     the-aside.1:
-      say: S keputusan=decision [ itu=that>DEFINITE ] , | X@aside-after-phrase harus=must diakui=admit+PASSIVE>say@extra-information , | V diambil=take+PASSIVE>make | M terlalu=too cepat=quickly:cepat dan=and tanpa=without musyawarah=consultation [ apa_pun=anything>any ] .
+      say: S keputusan=decision [ itu=that>DEFINITE ] , | X@aside-after-phrase harus=must diakui=admit+PASSIVE>say@extra-information , | V diambil=take+PASSIVE>make | M terlalu=too cepat=quickly:cepat [ dan=and ] tanpa=without musyawarah=consultation [ apa_pun=anything>any ] .
       also:
         - X , S V M
         - S V M , X
         - keputusan itu, harus diakui, diambil tanpa musyawarah apa pun dan terlalu cepat.
+        - keputusan itu, harus diakui, terlalu cepat diambil dan tanpa musyawarah apa pun.
+        - harus diakui, keputusan itu terlalu cepat diambil dan tanpa musyawarah apa pun.
       not: harus diakui > harus mengakui / diakui harus / harus pengakuan @fixed-expression(harus_diakui)
     the-aside.2:
       say: S kakak=older-brother:kakak saya=i>my , | S2 yang=RELATIVE | X2@aside-after-phrase omong-omong=incidentally@extra-information | V2 membenci=abhor | O2 pidato=speech panjang=long , | V berbicara=speak | T [ selama=for-duration ] hampir=almost dua=two jam=hour .
@@ -562,12 +663,15 @@ layers:
         - T S , S2 X2 V2 O2 , V
         - X2 , S , S2 V2 O2 , V T
         - kakak saya, yang omong-omong membenci pidato panjang, berbicara hampir selama dua jam.
+        - S , X2 , S2 V2 O2 , V T
+        - S , S2 X2 V2 O2 , T V
     the-aside.3:
       say: S jalan=road pegunungan=mountain:pegunungan [ itu=that>DEFINITE ] , | L2 seperti=like-similar>as@extra-information [ yang=RELATIVE ] | X2 mungkin=may>probably | E2 Ibu=mother>you | V2 ingat=remember , | C terkenal=notoriously rawan=treacherous | T pada=in:pada musim_dingin=winter .
       also:
         - L2 (X2 E2) V2 , (S C T / (T S) C)
         - S , L2 (X2 E2) V2 , (C T)
         - (T S-C) , L2 (X2 E2) V2
+        - jalan pegunungan itu, seperti yang mungkin diingat Ibu, terkenal rawan pada musim dingin.
       not: Ibu ingat > Ibu diingat / Ibu mengingat @form-needed(OBJECT_VOICE) / kamu ingat @polite-you(Ibu)
     the-aside.4:
       say: S kemiripannya=resemblance+her dengan=with ibunya=mother+her , | L2 [ dan=and ] | S2 saya=i | V2 tidak=not melebih-lebihkan=exaggerate@extra-information , | C sungguh=really mencengangkan=uncanny .
@@ -575,6 +679,7 @@ layers:
       also:
         - S C , L2 S2 V2
         - S2 V2 , S C
+        - C S , L2 S2 V2
     the-aside.5:
       say: S metode=method kami=we:kami+EXCLUSIVE>our , | L2 kalau=if@extra-information [ memang=admittedly ] | V2 bisa=can disebut=call-name+PASSIVE | C2 metode=method , | T awalnya=at-first | C agak=rather serampangan=haphazard .
       also:
@@ -620,12 +725,17 @@ near-misses:
         - M , ((S X) V T / (T S) X V)
         - (S X) V T M
         - kalau bukan karena subsidi tahunan, teater itu pasti sudah sejak dulu tutup.
+        - kalau bukan karena subsidi tahunan, teater itu sudah pasti tutup sejak dulu.
+        - kalau bukan karena subsidi tahunan, sudah sejak dulu teater itu tutup.
+        - teater itu pasti sudah sejak dulu tutup kalau bukan karena subsidi tahunan.
+        - kalau bukan karena subsidi tahunan itu, teater pasti sudah tutup sejak dulu.
       not: kalau bukan karena > bukan kalau karena / kalau jangan karena / kalau bukan kepada @fixed-expression(kalau_bukan_karena)
     deciding-factor.2:
       say: M kalau=if bukan=not:bukan@were-it-not-with(kalau_bukan_karena) karena=because-of nasihat=counsel bijak=wise Ibu=mother>your , | S saya=i | X [ pasti=must-deduction>CONDITIONAL ] | V sudah=already menandatangani=sign | O kontrak=contract itu=that .
       also:
         - M , X S V O
         - (S X) V O M
+        - kalau bukan karena nasihat bijak Ibu, saya sudah pasti menandatangani kontrak itu.
     deciding-factor.3:
       say: M kalau=if bukan=not:bukan@were-it-not-with(kalau_bukan_karena) karena=because-of jemunya=drudgery:rasa_jemu | V2 mencuci=wash | O2 piring=dishes | T2 setiap=every>daily hari=day>daily , | S pekerjaan=job saya=i>my | X pasti=must-deduction>CONDITIONAL | C sempurna=perfect .
       clauses: 2=in-M
@@ -634,11 +744,13 @@ near-misses:
         - (S X) C M (V2-O2 T2)
       not: kalau bukan karena > karena bukan kalau / kalau bukan sehingga / kapan bukan karena @fixed-expression(kalau_bukan_karena)
     deciding-factor.4:
-      say: M tanpa=without@were-it-not-with(tanpa) ketangkasan=agility kiper=goalkeeper kami=we:kami+EXCLUSIVE>our yang=RELATIVE mengagumkan=remarkable , | S kami=we:kami+EXCLUSIVE | X pasti=must-deduction>CONDITIONAL | V [ sudah=already ] kalah=lose-game | P di=in final=final-match .
+      say: M tanpa=without@were-it-not-with(tanpa) ketangkasan=agility kiper=goalkeeper kami=we:kami+EXCLUSIVE>our yang=RELATIVE mengagumkan=remarkable , | S kami=we:kami+EXCLUSIVE | X [ pasti=must-deduction>CONDITIONAL ] | V [ sudah=already ] kalah=lose-game | P di=in final=final-match .
       also:
         - M , X S V P
         - (S X) V P M
         - tanpa ketangkasan mengagumkan kiper kami, kami pasti sudah kalah di final.
+        - tanpa ketangkasan kiper kami yang mengagumkan, kami sudah pasti kalah di final.
+        - kami pasti sudah kalah di final tanpa ketangkasan mengagumkan kiper kami.
     deciding-factor.5:
       say: M andai=if:andai bukan=not:bukan@were-it-not-with(andai_bukan_karena) karena=because-of sifat_pemalunya=timidity+his , | S semua_orang=everyone | X pasti=must-deduction>CONDITIONAL | V tahu=know | O [ tentang=about ] bakat=aptitude musiknya=music+his .
       also:
@@ -647,7 +759,10 @@ near-misses:
       not: andai bukan karena > bukan andai karena / andai jangan karena / andai bukan supaya @fixed-expression(andai_bukan_karena)
     on-the-verge.1:
       say: S perusahaan=company [ itu=that>DEFINITE ] | V [ berada=be:berada ] | P di=at ambang=verge@on-the-verge-with(di_ambang) keruntuhan=collapse-noun | L2 ketika=when-link | S2 [ seorang=INDEFINITE ] dermawan=philanthropist | V2 membayar=pay | O2 utangnya=debt+its .
-      also: L2 S2 V2 O2 , S V P
+      also:
+        - L2 S2 V2 O2 , S V P
+        - L2 S V P , S2 V2 O2
+        - S2 V2 O2 L2 S V P
       not: di ambang keruntuhan > di keruntuhan ambang @word-before-noun(di_ambang) / ke ambang keruntuhan / atas ambang keruntuhan @fixed-expression(di_ambang)
     on-the-verge.2:
       say: S sungai-sungai=river+PLURAL ini=this | T dulu=formerly | V dipenuhi=teem | O ikan=fish | S2 yang=RELATIVE | T2 kini=now:kini | V2 [ berada=be:berada ] | P2 di=at ambang=verge@on-the-verge-with(di_ambang) kepunahan=extinction .
@@ -659,6 +774,10 @@ near-misses:
         - L2 V2 O2 , S X V O
         - X S V O L2 V2 O2
         - saya sudah hampir menegur asisten saya ketika saya menyadari kesalahan sendiri.
+        - saya hampir menegur asisten ketika saya menyadari kesalahan saya sendiri.
+        - ketika sudah hampir menegur asisten saya, saya menyadari kesalahan saya sendiri.
+        - ketika saya sudah hampir menegur asisten saya, saya menyadari kesalahan sendiri.
+        - saya menyadari kesalahan saya sendiri ketika sudah hampir menegur asisten saya.
       not: hampir menegur > menegur hampir @adverb-before-verb / hampir dari menegur @word-not-needed(dari) / hampir ke menegur @word-not-needed(ke)
     on-the-verge.4:
       say: L2 setelah=after | T2 bertahun-tahun=year+PLURAL | V2 menerka-nerka=speculate>conjecture , | S [ para=PLURAL ] ilmuwan=scientist | X [ tinggal=remain:tinggal ] selangkah_lagi=about-to:selangkah_lagi>verge@on-the-verge-with(selangkah_lagi) | V mengungkap=unravel | O misteri=mystery [ itu=that>DEFINITE ] .
@@ -671,6 +790,9 @@ near-misses:
       also:
         - M , S C L2 X2 V2
         - C S M L2 X2 V2
+        - S C L2 X2 V2 M
+        - S , M , C L2 X2 V2
+        - begitu gembira karena kabar itu sehingga dia nyaris menangis.
       not: nyaris menangis > menangis nyaris @adverb-before-verb / nyaris dari menangis @word-not-needed(dari) / nyaris adalah menangis @word-not-needed(adalah)
     story.1:
       say: S Tom=tom | X sudah=already hampir=almost>verge | V tertidur=fall-asleep | L2 ketika=when-link | S2 anjingnya=dog+his | V2 mulai=begin | V2b menggonggong=bark | M2 histeris=hysterically .
@@ -704,25 +826,33 @@ economy:
     leaving-out-repeats.1:
       say: S sebagian=some orang=people | V menemukan=find | O kebahagiaan=happiness | P dalam=in:dalam spontanitas=spontaneity , | L2 [ dan=and ] | S2 sebagian=some lagi=again>other@repeat-left-out | P2 dalam=in:dalam rutinitas=routine [ yang=RELATIVE ] terencana=plan-verb:terencana rapi=carefully:rapi .
       clauses: 2=main
-      not: sebagian lagi > lagi sebagian @word-before-word(sebagian,lagi) / lain @word-needed(sebagian) / sebagian lagi melakukan @repeat-left-out
+      not: sebagian lagi > lagi sebagian @word-before-word(sebagian,lagi) / lain sebagian @word-before-word(sebagian,lain) / sebagian lagi melakukan @repeat-left-out
+      also:
+        - sebagian orang menemukan kebahagiaan dalam spontanitas, dan sebagian lain dalam rutinitas yang terencana rapi.
+        - sebagian orang menemukan kebahagiaan dalam spontanitas, dan sebagian yang lain dalam rutinitas terencana rapi.
     leaving-out-repeats.2:
       say: S adik=younger-sister:adik saya=i>my | V punya=have | O bakat=knack | P dalam=in:dalam sains=science , | L2 [ sedangkan=whereas>and ] | S2 saya=i@repeat-left-out | P2 dalam=in:dalam memasak=cooking .
       clauses: 2=main
-      also: S2 V O P2 , L2 S P
+      also:
+        - S2 V O P2 , L2 S P
+        - adik saya punya bakat sains, sedangkan saya memasak.
       not: sedangkan saya > sedangkan saya melakukan @repeat-left-out / melainkan saya @word-for-this-sense(sedangkan,melainkan) / saya sedangkan @linker-between-clauses
     leaving-out-repeats.3:
-      say: S kritikus=critic pertama=first | V menyebut=call-name | O novel=novel itu=that>DEFINITE | C puitis=lyrical , | S2 yang=NOMINALIZER@stand-in-word(yang) kedua=second | C2 sentimental=sentimental@repeat-left-out , | L3 [ dan=and ] | S3 yang=NOMINALIZER ketiga=third | C3 membosankan=tedious .
+      say: S kritikus=critic pertama=first | V menyebut=call-name | O novel=novel [ itu=that>DEFINITE ] | C puitis=lyrical , | S2 yang=NOMINALIZER@stand-in-word(yang) kedua=second | C2 sentimental=sentimental@repeat-left-out , | L3 [ dan=and ] | S3 yang=NOMINALIZER ketiga=third | C3 membosankan=tedious .
       clauses: 2=main 3=main
     leaving-out-repeats.4:
-      say: S kami=we:kami+EXCLUSIVE | V mengalokasikan=allot | O dua=two jam=hour | R untuk=for presentasi=presentation | Ob dan=and hanya=only@repeat-left-out sepuluh=ten menit=minute | Rb untuk=for pertanyaan=question .
+      say: S kami=we:kami+EXCLUSIVE | V mengalokasikan=allot | O dua=two jam=hour | R untuk=for presentasi=presentation | Ob [ dan=and ] hanya=only@repeat-left-out sepuluh=ten menit=minute | Rb untuk=for pertanyaan=question .
       also:
         - R , S V O Ob Rb
         - kami mengalokasikan dua jam untuk presentasi dan untuk pertanyaan hanya sepuluh menit.
         - untuk presentasi kami mengalokasikan dua jam, dan untuk pertanyaan hanya sepuluh menit.
+        - kami hanya mengalokasikan sepuluh menit untuk pertanyaan dan dua jam untuk presentasi.
     leaving-out-repeats.5:
       say: S dia=she | V bisa=can [ saja=PARTICLE ] berpura-pura=feign | C sakit=sick>illness | L2 untuk=so-that:untuk | V2 menghindari=avoid | O2 rapat=meeting , | L3 tetapi=but | S3 [ dia=she ] | V3 tidak=not mau=want>choose@repeat-left-out .
       clauses: 3=main
-      also: L2 V2 O2 , S V C , L3 S3 V3
+      also:
+        - L2 V2 O2 , S V C , L3 S3 V3
+        - bisa saja dia berpura-pura sakit untuk menghindari rapat, tetapi dia tidak mau.
       not: tidak mau > tidak mau untuk @word-not-needed(untuk) / tidak mau ke @word-not-needed(ke) / mau tidak @negation-before-verb
     former-and-latter.1:
       say: S saya=i | V punya=have | O [ seekor=INDEFINITE ] kucing=cat dan=and [ seekor=INDEFINITE ] anjing=dog , | S2 yang=NOMINALIZER pertama=first>former-first@former-latter-with(yang_pertama,yang_kedua) | C2 malas=lazy | L3 [ dan=and ] | S3 yang=NOMINALIZER kedua=second>latter | C3 lincah=energetic .
@@ -735,7 +865,8 @@ economy:
         - gedung tambahan dan gedung utama masing-masing memiliki dua belas dan dua puluh kamar.
       not: masing-masing > setiap @word-for-this-sense(masing-masing,setiap) / saling @word-for-this-sense(masing-masing,saling) / masing-masing dari @word-not-needed(dari)
     former-and-latter.3:
-      say: L2 jika=if:jika | S2 [ saya=i ] | V2 harus=must memilih=choose | O2 antara=between sanjungan=flattery dan=and kritik=criticism [ yang=RELATIVE ] jujur=candid , | S saya=i | V lebih_suka=prefer | O yang=NOMINALIZER terakhir=last>latter@former-latter-with(yang_pertama,yang_terakhir) .
+      say: L2 jika=if:jika | S2 [ saya=i ] | V2 harus=must memilih=choose | O2 [ antara=between ] sanjungan=flattery dan=and kritik=criticism [ yang=RELATIVE ] jujur=candid , | S saya=i | V lebih_suka=prefer | O yang=NOMINALIZER terakhir=last>latter@former-latter-with(yang_pertama,yang_terakhir) .
+      also: S V O L2 S2 V2 O2
     former-and-latter.4:
       say: S putra=son dan=and putri=daughter mereka=they>their | X masing-masing=respectively@respectively-with(masing-masing) | V belajar=study | O zoologi=zoology dan=and antropologi=anthropology .
       also:
@@ -744,7 +875,7 @@ economy:
     former-and-latter.5:
       say: S kami=we:kami+EXCLUSIVE | V mempertimbangkan=consider | O [ baik=both:baik ] kayu=wood maupun=and:maupun baja=steel , | L2 tetapi=but | S2 hanya=only yang=NOMINALIZER terakhir=last>latter@former-latter-with(yang_pertama,yang_terakhir) | C2 [ yang=FOCUS ] cukup=sufficiently awet=durable .
       clauses: 2=main
-      not: hanya yang terakhir > hanya terakhir @word-needed(yang) / hanya yang akhirnya / hanya yang berakhir @former-latter-with(yang_pertama,yang_terakhir)
+      not: hanya yang terakhir > hanya terakhir @word-needed(yang) / hanya yang pengakhiran / hanya yang berakhir @former-latter-with(yang_pertama,yang_terakhir)
     story.1:
       say: S Tom=tom dan=and Omar=omar | V mengikuti=take-part | O lomba=contest memasak=cooking sup=soup , | S2 yang_pertama=former-first | M2@manner-after-subject dengan_percaya_diri=confidently | L3 dan=and | S3 yang=NOMINALIZER kedua=second>latter | M3@manner-after-subject tanpa_sengaja=by-mistake .
       clauses: 2=main 3=main
@@ -780,48 +911,67 @@ the-last-word:
     conceding-then-returning.1:
       say: S metode=method ini=this | X memang=admittedly@concede-return-with(memang,tetapi) | C ketinggalan_zaman=outmoded , | L2 tetapi=but | T2 masih=still | V2 berfungsi=work-function | M2 lebih=more baik=well:baik daripada=than yang=NOMINALIZER lain=other .
       clauses: 2=main
-      also: X S C , L2 T2 V2 M2
+      also:
+        - X S C , L2 T2 V2 M2
+        - S X C , L2 T2 M2 ~V2
       not: tetapi > melainkan @word-for-this-sense(tetapi,melainkan) / maupun @concede-return-with(memang,tetapi) / tetapi bahwa @word-not-needed(bahwa)
     conceding-then-returning.2:
       say: C [ memang=admittedly@concede-return-with(memang,tetapi) ] benar=true | L2 [ bahwa=that-clause ] | S2 banyak=many tugas=task | V2 dapat=can:dapat diotomatiskan=automate+PASSIVE , | L3 tetapi=but | S3 pertimbangan=judgment manusia=human | V3 tetap=remain | C3 [ yang=NOMINALIZER ] terpenting=paramount .
       clauses: 2=S 3=main
-      also: C L2 S2 V2 , L3 C3 V3 S3
+      also:
+        - C L2 S2 V2 , L3 C3 V3 S3
+        - banyak tugas memang dapat diotomatiskan, tetapi pertimbangan manusia tetap yang terpenting.
+        - benar bahwa banyak tugas memang dapat diotomatiskan, tetapi pertimbangan manusia tetap yang terpenting.
+        - benar memang bahwa banyak tugas dapat diotomatiskan, tetapi pertimbangan manusia tetap yang terpenting.
     conceding-then-returning.3:
       say: S dia=he | X boleh=may-allowed>may@concede-return-with(boleh_saja,tetapi) [ saja=PARTICLE ] | C [ seorang=INDEFINITE ] penyendiri=recluse , | L2 tetapi=but | S2 [ dia=he ] | T2 tidak_pernah=never | V2 menolak=refuse | V2b membantu=help | O2 tetangga=neighbor .
       clauses: 2=main
-      also: X S C , L2 S2 T2 V2 V2b O2
+      also:
+        - X S C , L2 S2 T2 V2 V2b O2
+        - S C , L2 S2 T2 V2 V2b O2 ~X
       not: boleh saja > saja boleh / boleh hanya / membolehkan saja @fixed-expression(boleh_saja)
     conceding-then-returning.4:
       say: V kuakui=i:ku-+concede@concede-return-with(kuakui,tapi) | S2 kamu=you | X2 [ memang=admittedly ] | C2 lelah=tired , | L3 tapi=but:tapi | S3 itu=that | V3 tidak=not membenarkan=excuse-verb | O3 ucapanmu=remark+your yang=RELATIVE merendahkan=disparaging .
       clauses: 2=O 3=main
-      also: (V X2) S2 C2 , L3 S3 V3 O3
+      also:
+        - (V X2) S2 C2 , L3 S3 V3 O3
+        - S2 X2 C2 , V , L3 S3 V3 O3
     conceding-then-returning.5:
-      say: X tentu_saja=of-course@concede-return-with(tentu_saja,tetapi) | S kami=we:kami+EXCLUSIVE | V punya=have | O keraguan=qualm , | L2 tetapi=but | X2@comment-first kenyataannya=fact+DEFINITE | S2 rencana=plan itu=that>DEFINITE | V2 berhasil=succeed .
+      say: X tentu_saja=of-course@concede-return-with(tentu_saja,tetapi) | S kami=we:kami+EXCLUSIVE | V punya=have | O keraguan=qualm , | L2 tetapi=but | X2@comment-first kenyataannya=fact+DEFINITE | S2 rencana=plan [ itu=that>DEFINITE ] | V2 berhasil=succeed .
       clauses: 2=main
       also: (X S) V O , L2 (X2 S2) V2
       not: tetapi kenyataannya > melainkan kenyataannya @word-for-this-sense(tetapi,melainkan) / tetapi pernyataan @word-for-this-sense(kenyataannya,pernyataan) / maupun kenyataannya @concede-return-with(tentu_saja,tetapi)
     all-the-more.1:
       say: S keberhasilannya=success+her | C semakin=all-the-more@all-the-more-with(semakin) mengagumkan=remarkable | L2 karena=because | S2 dia=she | V2 tidak=not punya=have | O2 siapa_pun=anyone>nobody | M2 untuk=so-that:untuk diteladani=emulate+PASSIVE .
       also: L2 S2 V2 O2 M2 , S C
-      not: semakin mengagumkan > mengagumkan semakin @word-before-word(semakin,mengagumkan) / semua lagi mengagumkan @all-the-more-with(semakin) / semakin paling mengagumkan @word-not-needed(paling)
+      not: semakin mengagumkan > mengagumkan semakin @word-before-word(semakin,mengagumkan) / semakin adalah mengagumkan @no-verb-be / semakin paling mengagumkan @word-not-needed(paling)
     all-the-more.2:
       say: S keheningan=silence [ itu=that>DEFINITE ] | X [ justru=but-rather:justru>EMPHASIS ] | C semakin=all-the-more@all-the-more-with(semakin) mencekam=unnerving | L2 karena=because | S2 rumah=house [ itu=that>DEFINITE ] | C2 penuh=full anak-anak=child+PLURAL .
       also:
         - S C X L2 S2 C2
         - X L2 S2 C2 , S C
         - L2 S2 C2 , S X C
+        - X S C L2 S2 C2
     all-the-more.3:
       say: S saya=i | M semakin=all-the-more@all-the-more-with(semakin) | V menghargai=value-verb | O kunjungan=visit-noun Anda=you:Anda+POLITE>your | L2 karena=because | S2 Anda=you:Anda+POLITE | C2 begitu=so-degree sibuk=busy .
-      also: L2 S2 C2 , S M V O
+      also:
+        - L2 S2 C2 , S M V O
+        - M S V O L2 S2 C2
+        - L2 S2 C2 , M S V O
       not: semakin menghargai > menghargai semakin @word-before-word(semakin,menghargai) / semakin berharga @word-for-this-sense(menghargai,berharga) / semakin paling menghargai @word-not-needed(paling)
     all-the-more.4:
-      say: S kesalahan=mistake itu=that>DEFINITE | C semakin=all-the-more@all-the-more-with(semakin) ironis=ironic | L2 karena=because | V2 muncul=appear | P2 dalam=in:dalam [ sebuah=INDEFINITE ] buku=book tentang=about ketepatan=accuracy .
-      also: L2 V2 P2 , S C
+      say: S kesalahan=mistake [ itu=that>DEFINITE ] | C semakin=all-the-more@all-the-more-with(semakin) ironis=ironic | L2 karena=because | V2 muncul=appear | P2 dalam=in:dalam [ sebuah=INDEFINITE ] buku=book tentang=about ketepatan=accuracy .
+      also:
+        - L2 V2 P2 , S C
+        - L2 V2 P2 , C S
     all-the-more.5:
       say: S kita=we:kita+INCLUSIVE | M semakin=all-the-more@all-the-more-with(semakin) | V membutuhkan=need:membutuhkan | O perpustakaan=library ini=this | L2 karena=because | V2 tidak=not ada=exist | S2 yang=NOMINALIZER lain=other | P2 di=in sekitar=vicinity [ sini=here ] .
       also:
         - S M V O L2 P2 V2 S2
         - L2 (P2 V2-S2) , S M V O
+        - karena tidak ada perpustakaan lain di sekitar sini, kita semakin membutuhkan yang ini.
+        - karena di sekitar sini tidak ada perpustakaan lain, kita semakin membutuhkan yang ini.
+        - kita semakin membutuhkan yang ini karena tidak ada perpustakaan lain di sekitar sini.
       not: kita semakin membutuhkan > kita membutuhkan semakin @word-before-word(semakin,membutuhkan) / kami semakin membutuhkan @inclusive-we(kita,kami) / kita semakin paling membutuhkan @word-not-needed(paling)
     story.1:
       say: T sepuluh=ten tahun=year | L2 setelah=after | V2 tiba=arrive | P2 di=in kota=town itu=that>DEFINITE , | S Mia=mia | V mengundang=invite | O semua=all temannya=friend+her | M untuk=for makan_malam=dinner .

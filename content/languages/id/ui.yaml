@@ -249,7 +249,7 @@ settings.theme.colourful: Berwarna
 settings.learning: Belajar
 settings.speaking: Latihan berbicara
 settings.readings: Cara baca di atas kata
-settings.typing: Ketik kalimat yang sudah hafal di Latihan
+settings.typing: Ketik kalimat yang sudah dihafal di Latihan
 settings.listening: Soal menyimak di Latihan
 settings.tile-speech: Bacakan kartu saat diketuk
 settings.rate: Kecepatan suara

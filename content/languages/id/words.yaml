@@ -257,7 +257,7 @@ call-name: menyebut
 calm-verb: menenangkan
 can: bisa
 cancel: membatalkan
-carry: mengangkat
+carry: membawa
 catch: menangkap
 catch-fire: terbakar
 catch-transport: sempat naik
@@ -667,7 +667,7 @@ tell-instruct: menyuruh
 tend: cenderung
 test-verb: menguji
 thank: berterima kasih
-think: pikir
+think: berpikir
 throw: melempar
 tidy-verb: merapikan
 tie: mengikat
@@ -678,7 +678,7 @@ treat-medically: mengobati
 trust: memercayai
 try: mencoba
 try-on: mencoba
-turn: belok
+turn: berbelok
 turn-back: berbalik arah
 turn-off: mematikan
 turn-out: ternyata
@@ -1314,7 +1314,7 @@ photo: foto
 piano: piano
 picnic: piknik
 pie: pai
-piece: potong
+piece: potongan
 pigeon: merpati
 pill: pil
 pine-tree: pohon pinus
@@ -1462,7 +1462,7 @@ situation: situasi
 sketch: sketsa
 sketchbook: buku sketsa
 sleep-noun: tidur
-slice: iris
+slice: irisan
 smell-noun: aroma
 smile-noun: senyum
 snail: siput
@@ -2103,4 +2103,4 @@ well: dengan baik
 wholly: sepenuhnya
 wistfully: penuh damba
 yesterday: kemarin
-yet: masih
+yet: sejauh ini
