@@ -68,7 +68,9 @@ export class Readings {
     const lower = text.toLowerCase();
     let latin = lower;
     for (const [letters, said] of this.letters) if (latin.includes(letters)) latin = latin.replaceAll(letters, said);
-    latin = transliterate(latin).replace(/^./, (letter) => (lower === text ? letter : letter.toUpperCase()));
+    latin = latin
+      .replace(/\P{Script=Latin}+/gu, (letters) => transliterate(letters))
+      .replace(/^./, (letter) => (lower === text ? letter : letter.toUpperCase()));
     this.known.set(text, latin);
     return latin;
   }

@@ -57,6 +57,11 @@ describe('also', () => {
     ]);
   });
 
+  test('of two identical tiles in a phrase, the optional one keeps its turn', () => {
+    const fields = { say: 'O [ noch=neither ] thee=tea noch=nor melk=water', also: 'noch melk noch thee' };
+    expect(answers(fields).slice(2)).toEqual(['Noch melk noch thee', 'Melk noch thee']);
+  });
+
   test('an opening mark moves inside where the order says so', () => {
     const say = '¿ V vienes=come | L2 si=if | V2 llueve=rain ?';
     expect(answers({ say, also: 'L2 V2 , ¿ V' })[1]).toBe('Si llueve, ¿vienes?');

@@ -44,6 +44,18 @@ function cutIntoTiles(text: string, tiles: Tile[], language: Language): Order {
   return best;
 }
 
+/** In "[neither] A neither B", the first may be left out whichever noun it stands with. */
+function withTwinsInOrder(order: number[], tiles: Tile[]): number[] {
+  const left = [...order].sort((one, other) => one - other);
+  return order.flatMap((tile) => {
+    const { text, phrase } = tiles[tile]!;
+    return left.splice(
+      left.findIndex((twin) => tiles[twin]!.text === text && tiles[twin]!.phrase === phrase),
+      1,
+    );
+  });
+}
+
 /** An `also` entry that is a plain sentence made of the tiles. */
 export function parseWrittenOrder(text: string, said: Said, settings: Settings): Order {
   const { language } = settings;
@@ -58,5 +70,5 @@ export function parseWrittenOrder(text: string, said: Said, settings: Settings):
     if (!right) return said.say.gaps.at(-1)!;
     return left || cut.gaps.at(-1) ? gap : said.say.gaps[0]!;
   });
-  return { tiles: cut.tiles, gaps };
+  return { tiles: withTwinsInOrder(cut.tiles, said.tiles), gaps };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { type TextLanguage, useInterfaceLanguage } from '../i18n/interface';
 import { faceOf } from './fonts';
 import { useTheme } from './theme';
@@ -19,6 +19,9 @@ const styles = StyleSheet.create({
   start: { textAlign: Platform.OS === 'web' ? undefined : 'left' },
   centred: { textAlign: 'center' },
 });
+
+/** A browser would break a Korean line in the middle of a word. */
+const WHOLE_WORDS = { wordBreak: 'keep-all' } as TextStyle;
 
 export interface Props extends TextProps {
   size?: keyof typeof sizes;
@@ -53,6 +56,7 @@ export function Text({
         : { accessibilityLanguage: tag })}
       style={[
         sizes[size],
+        web && tag.startsWith('ko') && WHOLE_WORDS,
         faceOf(language ?? spoken, bold),
         centred ? styles.centred : styles.start,
         { color: color ?? (quiet ? theme.quiet : theme.text) },

@@ -39,3 +39,12 @@ test('from B1 a story’s question is asked in the target language, with its tra
   await learner.tap('story.translate');
   await expect(page.getByText(unit.questions[0].source.text)).toBeVisible();
 });
+
+test('a learner who starts at C2 finishes its first unit on ru→hi, which opens the second', async ({ page }) => {
+  const learner = await new Learner(page, 'ru', 'hi').start('C2', '/?store=premium');
+  const [first, second] = learner.route.units.slice(50);
+  await learner.openUnit(first);
+  await learner.playTo('end', first);
+  await learner.tap('action.continue');
+  await expect(learner.byId(`unit-${second.id}`)).toHaveAccessibleName(new RegExp(learner.t('status.available')));
+});

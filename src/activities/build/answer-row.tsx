@@ -36,12 +36,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'flex-start',
     gap: SPACE,
-    minHeight: 128,
     padding: 10,
     borderRadius: 18,
     borderWidth: 1.5,
     borderStyle: 'dashed',
   },
+  roomy: { minHeight: 128 },
   slot: {
     minWidth: 64,
     minHeight: TARGET,
@@ -133,7 +133,7 @@ export function AnswerRow({
       role="group"
       aria-label={t('build.answer')}
       testID="answer"
-      style={[styles.row, { borderColor: theme.line }]}
+      style={[styles.row, !guidance && styles.roomy, { borderColor: theme.line }]}
     >
       <Marks gap={say.gaps[0]!} />
       {parts}

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { bandOf, roleOf } from '../../course/roles';
 import type { Sentence } from '../../course/route';
 import { wordContext } from '../../course/wording';
@@ -20,7 +20,10 @@ interface Props {
   marked?: number;
 }
 
+/** A step down for a long sentence, and one for a short screen. */
+const SIZES = ['sentence', 'large', 'body'] as const;
 const LONG_PROMPT = 60;
+const SHORT_SCREEN = 700;
 
 const styles = StyleSheet.create({ mark: { borderRadius: 6 } });
 
@@ -28,6 +31,7 @@ const styles = StyleSheet.create({ mark: { borderRadius: 6 } });
 export const Prompt = memo(function Prompt({ task, sentence, hidden, marked }: Props): ReactElement {
   const t = useTranslate();
   const route = useRoute();
+  const { height } = useWindowDimensions();
   const { bands } = useTheme();
   const { source, target, prompt } = sentence;
   const context = wordContext(route, target.context, t);
@@ -52,7 +56,7 @@ export const Prompt = memo(function Prompt({ task, sentence, hidden, marked }: P
         {task}
       </Heading>
       {!hidden && (
-        <Text testID="prompt" size={prompt.length > LONG_PROMPT ? 'large' : 'sentence'} bold>
+        <Text testID="prompt" size={SIZES[Number(prompt.length > LONG_PROMPT) + Number(height < SHORT_SCREEN)]} bold>
           {marked === undefined ? prompt : markedPrompt(marked)}
         </Text>
       )}

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   compact: { paddingVertical: 2, borderRadius: 11 },
+  asWritten: { columnGap: 0 },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 7, maxWidth: '100%' },
   gloss: { maxWidth: 120, alignSelf: 'center' },
 });
@@ -54,9 +55,9 @@ export function RoleBand({ run, chosen, compact, onPress, onLayout }: Props): Re
       <Text size="caption" bold color={text}>
         {t(`role.${run.role}`)}
       </Text>
-      <Direction language={language} style={[styles.words, compact && { columnGap: language.spaced ? 4 : 0 }]}>
-        {run.tokens.map(({ tile, written, gloss }, at) => (
-          <Word key={at} word={tile} onPress={onPress}>
+      <Direction language={language} style={[styles.words, compact && styles.asWritten]}>
+        {run.tokens.map(({ tile, written, gloss, spaceAfter }, at) => (
+          <Word key={at} word={tile} spaceAfter={compact && spaceAfter ? 4 : 0} onPress={onPress}>
             <Ruby text={written} reading={compact ? undefined : tile.reading} size={compact ? 'body' : 'large'} bold />
             {!compact && (
               <Text size="caption" centred color={text} style={styles.gloss}>
