@@ -23,7 +23,7 @@ imagining:
         - если бы у меня было времени больше, я бы выучила ещё один язык.
       not: было > есть / будет @past-form-for-unreal / были @verb-agrees
     unreal-condition.2:
-      say: O что=what | X бы=CONDITIONAL@unreal-result-with(бы) | S ты=you | V делал=do , | L2 если=if бы=CONDITIONAL@unreal-condition-with(если_бы) | V2 был=be+PAST | C2 миллионером=millionaire .
+      say: O что=what | X бы=CONDITIONAL@unreal-result-with(бы) | S ты=you | V делал=do , | L2 если=if бы=CONDITIONAL@unreal-condition-with(если_бы) | V2 был=be+PAST | C2 миллионером=millionaire ?
       also:
         - (O X S V / O S X V / O S V X / S X O V / S O X V) , L2 (V2 C2)
         - L2 S V2 C2 , O (X V)
