@@ -75,6 +75,7 @@ describe('check', () => {
     ['de/a1.yaml', (text) => text.replace(/^ +not:.*\n/gm, ''), /at least 3 sentences of "who-does-what" need a "not"/],
     ['de/a1.yaml', (text) => text.replace(/=[a-z-]+(:[^ +@>]+)?/g, '=tea'), /has 1 new words to match/],
     ['de/a1.yaml', (text) => `${text}\n  - : [`, /not valid YAML/],
+    ['de/a2.yaml', (text) => text.replace(/(say: .*) \?$/m, '$1 .'), /is a question, but it ends with a full stop/],
     ['de/words.yaml', (text) => text.replace(/^tea:.*\n/m, ''), /words.yaml:1: missing tea/],
     ['de/words.yaml', (text) => text.replace('ä', 'a\u0308'), /not in Unicode NFC/],
     [

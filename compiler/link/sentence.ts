@@ -52,6 +52,8 @@ export function linkSentence(
   if (!said) return undefined;
   checkTiles(said, saySource, scope);
   scope.text.prose(writeOut(said.tiles, said.say, scope.settings.language), saySource, english);
+  if (english?.endsWith('?') && said.say.gaps.at(-1) === '.')
+    saySource.fault('this is a question, but it ends with a full stop');
 
   const ties = source.at('clauses').parseEach(String).join(' ');
   const clauses = (source.at('clauses').entries()[0] ?? saySource).parse(() =>

@@ -29,9 +29,18 @@ export function wordNote(route: Route, { id, args = [] }: NoteRef): string {
   });
 }
 
-export function glossOf({ source }: Route, { keys, sense }: Pick<Tile, 'keys' | 'sense'>, t: Phrasebook): string {
+/** Where the source sentence has its own word for a concept ("estar" for be), that is the gloss. */
+export function glossOf(
+  { source }: Route,
+  { keys, sense }: Pick<Tile, 'keys' | 'sense'>,
+  t: Phrasebook,
+  sourceKeys: string[] = [],
+): string {
+  const inSource = (concept: string): string => sourceKeys.find((key) => conceptOf(key) === concept) ?? concept;
   const word = (all: string[]): string => {
-    const glosses = all.map((key) => (isLabel(key) ? source.labels[key] : source.words[conceptOf(key)]?.text));
+    const glosses = all.map((key) =>
+      isLabel(key) ? source.labels[key] : source.words[inSource(conceptOf(key))]?.text,
+    );
     return [...new Set(glosses)].join(' · ');
   };
   const [literal, meant] = [word(keys), word(sense ?? keys)];

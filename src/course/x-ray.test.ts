@@ -1,3 +1,4 @@
+import { routeOf } from '../../test/course/routes';
 import { t, written } from '../../test/course/written';
 import { wordContext, wordNote } from './wording';
 import { xRay } from './x-ray';
@@ -22,6 +23,13 @@ test('a verb that holds its subject joins both, and a literal gloss joins by its
   const say = 'V tengo=have+i>be+i | O hambre=hunger>hungry .';
   expect(meanings(say, 'S I=i | V am=be | C hungry=hungry .')).toEqual(['I am', 'hungry']);
   expect(explained({ say })[1].tokens[0].gloss).toBe('hunger, here: hungry');
+});
+
+test('a pronoun means itself where the source has only an ending, and a gloss is the source sentence’s own word', () => {
+  const route = routeOf('es', 'de');
+  const sentence = route.sentence('explaining-yourself/because.1');
+  const runs = xRay(route, sentence, sentence.target.say, t);
+  expect([runs[0].meaning, runs.at(-1).meaning, runs.at(-1).tokens[0].gloss]).toEqual(['yo', 'estoy', 'estar']);
 });
 
 test('a shared preposition alone draws no line', () => {

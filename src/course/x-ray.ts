@@ -1,3 +1,4 @@
+import { isLabel } from './keys';
 import type { Language, Order, PackSentence, Tile } from './pack';
 import { type Role, roleOf } from './roles';
 import type { Route, Sentence } from './route';
@@ -70,17 +71,25 @@ function meaningOf(phrases: number[], { tiles, say }: PackSentence): string {
 /** Each part of a sentence in one of its accepted orders: what it is, what it means and why it stands there. */
 export function xRay(route: Route, sentence: Sentence, order: Order, t: Phrasebook): ExplainedRun[] {
   return runsOf(sentence.target, order, route.target.language).map((run) => {
+    const sourcePhrases = sentence.links[run.phrase]!;
+    const sourceKeys = sentence.source.tiles.flatMap(({ phrase, keys, wrong }) =>
+      !wrong && sourcePhrases.includes(phrase) ? keys : [],
+    );
     const tokens = run.tokens.map((token) => ({
       ...token,
-      gloss: glossOf(route, token.tile, t),
+      gloss: glossOf(route, token.tile, t, sourceKeys),
       note: token.tile.note && wordNote(route, token.tile.note),
     }));
-    const sourcePhrases = sentence.links[run.phrase]!;
+    // "I" has a line to a verb whose ending says it, but does not mean that verb.
+    const isEnding =
+      run.role !== 'verb' &&
+      sourcePhrases.every((phrase) => sentence.source.phrases[phrase]!.label.startsWith('V')) &&
+      tokens.every(({ tile }) => tile.keys.every((key) => isLabel(key) || route.target.words[key]?.pos === 'other'));
     return {
       ...run,
       tokens,
       sourcePhrases,
-      meaning: meaningOf(sourcePhrases, sentence.source) || tokens.map(({ gloss }) => gloss).join(' + '),
+      meaning: (!isEnding && meaningOf(sourcePhrases, sentence.source)) || tokens.map(({ gloss }) => gloss).join(' + '),
       why: whyHere(route, sentence.target, order, run.phrase, t),
     };
   });

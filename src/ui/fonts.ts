@@ -14,14 +14,20 @@ const faces = StyleSheet.create({
   systemBold: { fontWeight: '700' },
 });
 
-/** iOS picks Han shapes by the device's languages unless a font is named. */
-const HAN_FONTS: Record<string, string> = Platform.OS === 'ios' ? { ja: 'Hiragino Sans', zh: 'PingFang SC' } : {};
+const ARABIC = '"Noto Sans Arabic", system-ui, sans-serif';
+
+/** Unless a font is named, iOS picks Han shapes by the device's languages, and a browser may mix two Arabic fonts. */
+const NAMED_FONTS: Record<string, string> = Platform.select<Record<string, string>>({
+  ios: { ja: 'Hiragino Sans', zh: 'PingFang SC' },
+  web: { ar: ARABIC, fa: ARABIC, ur: ARABIC },
+  default: {},
+});
 
 /** Nunito has Latin and Cyrillic. Other scripts are set wholly in the system's font, so that no word mixes two. */
 export function faceOf({ nativeName, tag }: TextLanguage, bold: boolean): TextStyle {
   if (/^[\p{Script=Latin}\p{Script=Cyrillic}]/u.test(nativeName)) return bold ? faces.ownBold : faces.own;
   const face = bold ? faces.systemBold : faces.system;
-  const fontFamily = HAN_FONTS[tag.slice(0, 2)];
+  const fontFamily = NAMED_FONTS[tag.slice(0, 2)];
   return fontFamily ? { ...face, fontFamily } : face;
 }
 

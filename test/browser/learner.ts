@@ -89,11 +89,11 @@ export class Learner {
     );
   }
 
-  async saved(unitId = this.route.units[0].id): Promise<UnitRecord> {
-    return (await savedIn(this.page)).routes[this.route.id].progress[unitId];
+  async saved(unitId = this.route.units[0]!.id): Promise<UnitRecord> {
+    return (await savedIn(this.page)).routes[this.route.id]!.progress[unitId]!;
   }
 
-  openUnit(unit: Unit = this.route.units[0]): Promise<void> {
+  openUnit(unit: Unit = this.route.units[0]!): Promise<void> {
     return this.press(this.byId(`unit-${unit.id}`));
   }
 
@@ -121,13 +121,13 @@ export class Learner {
 
   longestSentence(): Sentence {
     const lengthOf = (id: string): number =>
-      this.route.target.sentences[id].tiles.reduce((sum, { text }) => sum + text.length + 3, 0);
+      this.route.target.sentences[id]!.tiles.reduce((sum, { text }) => sum + text.length + 3, 0);
     const ids = this.route.patterns.flatMap(({ sentenceIds }) => sentenceIds);
     return this.route.sentence(ids.reduce((longest, id) => (lengthOf(id) > lengthOf(longest) ? id : longest)));
   }
 
   async place({ target }: Sentence, tiles = target.say.tiles): Promise<void> {
-    for (const tile of tiles) await this.press(this.tile('bank', target.tiles[tile].text));
+    for (const tile of tiles) await this.press(this.tile('bank', target.tiles[tile]!.text));
   }
 
   async build(): Promise<Sentence> {
@@ -142,7 +142,7 @@ export class Learner {
     const { tiles, say, mistakes } = (await this.sentence()).target;
     const faulty = this.byId('faulty').getByRole('button');
     const [, ...shown] = await labelsOf(faulty);
-    const said = say.tiles.map((tile) => tiles[tile].text);
+    const said = say.tiles.map((tile) => tiles[tile]!.text);
     const { from, to } = mistakes!.find((mistake) =>
       mistake.versions.some(({ spellings }) => {
         const [, ...words] = said.toSpliced(
@@ -175,14 +175,14 @@ export class Learner {
     const question = unit.questions
       .flatMap(({ source, target }) => [source, target])
       .find(({ text }) => text === asked)!;
-    await this.press(this.tile('options', question.answers[0]));
+    await this.press(this.tile('options', question.answers[0]!));
     await expect(this.text('build.right')).toBeVisible();
   }
 
   /** Answers everything rightly until a step of this kind is on screen. Gives the kinds met on the way. */
   async playTo(
     stop: StepKind,
-    unit: Unit = this.route.units[0],
+    unit: Unit = this.route.units[0]!,
     look?: (kind: StepKind) => Promise<void>,
   ): Promise<StepKind[]> {
     const met: StepKind[] = [];

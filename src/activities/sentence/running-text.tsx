@@ -13,16 +13,20 @@ export interface RunningTextProps {
 
 interface Props extends RunningTextProps {
   text: string;
+  /** Leaves the readings out, where only some words have one. */
+  plain?: boolean;
   words: { written: string; tile?: Tile; spaceAfter?: boolean }[];
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 3 },
+});
 
 /** Target-language text with its readings. A screen reader gets it whole, and a long press looks up one word. */
-export function RunningText({ text, words, large, onPress }: Props): ReactElement {
+export function RunningText({ text, words, plain, large, onPress }: Props): ReactElement {
   const { language } = useRoute().target;
   // Where words are not spaced, their readings still must be.
-  const spacesAll = useSetting('readings') && language.hasReadings && !language.spaced;
+  const spacesAll = useSetting('readings') && language.hasReadings && !plain && !language.spaced;
   return (
     <Direction
       language={language}
@@ -40,7 +44,12 @@ export function RunningText({ text, words, large, onPress }: Props): ReactElemen
           onPress={onPress}
           spaceAfter={(spaceAfter ?? language.spaced) || spacesAll ? (large ? 7 : 5) : 0}
         >
-          <Ruby text={written} reading={tile?.reading} size={large ? 'sentence' : 'large'} bold={large} />
+          <Ruby
+            text={written}
+            reading={plain ? undefined : tile?.reading}
+            size={large ? 'sentence' : 'large'}
+            bold={large}
+          />
         </Word>
       ))}
     </Direction>

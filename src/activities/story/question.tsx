@@ -55,7 +55,9 @@ export function Question({ unit, number, onAnswer, onContinue }: Props): ReactEl
         </Text>
       );
     const storyTiles = unit.storyIds.flatMap((id) => route.sentence(id).target.tiles);
-    return <RunningText text={text} words={wordsOf(text, route.target, storyTiles)} large={large} onPress={onPress} />;
+    return (
+      <RunningText plain text={text} words={wordsOf(text, route.target, storyTiles)} large={large} onPress={onPress} />
+    );
   }
 
   return (
