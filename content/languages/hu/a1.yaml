@@ -805,7 +805,7 @@ free-time:
     story.6:
       say: S Nina=nina | T most=now már=already | V tud=can | Vb úszni=swim .
     story.7:
-      say: S Silva_úr=mr-silva | L@particle-second(pedig) pedig=and:pedig | T mindennap=every+day | O@focus-before-verb húsz=twenty fényképet=photo | V@verb-after-focus küld=send | M a=DEFINITE macskájáról=cat+his+about !
+      say: S Silva_úr=mr-silva | L pedig=and:pedig | T mindennap=every+day | O@focus-before-verb húsz=twenty fényképet=photo | V@verb-after-focus küld=send | M a=DEFINITE macskájáról=cat+his+about !
   questions:
     - Milyen gyakran gyakorol együtt Nina és Silva úr? | Minden szombaton. | Minden reggel. | Minden vasárnap.
     - Mi van Silva úr fényképein? | A macskája. | A kertje. | A folyó.
