@@ -15,8 +15,8 @@ order:
   S: subject-first subject-before-verb subject-after-verb-in-question thing-after-experiencer subject-after-verb subject-before-complement subject-after-complement
   V=exist: verb-first-in-question verb-before-new-subject
   V=INFINITIVE: second-verb-follows infinitive-first
-  V=i,you,he,she,it,we,you-plural,they: verb-first-in-command verb-first-no-subject verb-first-in-question verb-after-question-word verb-after-subject verb-after-opener verb-before-object verb-before-clause verb-after-linker focus-last subject-in-verb
-  V: verb-first-in-command verb-first-no-subject verb-first-in-question verb-after-question-word verb-after-subject verb-after-opener verb-before-object verb-before-clause verb-after-experiencer verb-after-linker verbs-together verb-after-object
+  V=i,you,he,she,it,we,you-plural,they: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-after-opener verb-first-no-subject verb-first-in-question verb-before-object verb-before-clause focus-last subject-in-verb
+  V: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-after-opener verb-first-no-subject verb-first-in-question verb-before-object verb-before-clause verb-after-experiencer verbs-together verb-after-object
   # Vb holds the verb's clitics (jsem, bych, se, si); Vc and Vd hold infinitives and participles.
   Vb=AUXILIARY,CONDITIONAL,REFLEXIVE: clitic-second clitic-cluster
   Vb: second-verb-follows verbs-together
@@ -35,6 +35,7 @@ order:
   T: time-first time-after-subject time-before-verb time-before-place time-after-verb
   P: place-first place-after-verb place-after-subject place-before-verb
   M=than: standard-after-adjective
+  M=bravely,calmly,carefully,easily,fiercely,generously,gently,heavily,instinctively,loudly,nervously,patiently,proudly,quickly,quietly,reluctantly,secretly,silently,wistfully: manner-before-verb focus-last
   M: manner-first manner-before-verb detail-after-description detail-before-description manner-after-verb
   L: linker-between-clauses linker-opens-sentence linker-first linker-after-subject linker-before-verb linker-after-verb
   X=VOCATIVE: address-first address-last
