@@ -452,7 +452,7 @@ food:
     wanting-and-ordering.1:
       say: S [ ја=i ] | V желим=want@want-with(желети) | O сендвич=sandwich .
       also: (S V O)
-      not: желим > жели / желети @verb-agrees / сам желим @word-not-needed(сам)
+      not: желим > жели / желети @verb-agrees / је желим @word-not-needed(је)
     wanting-and-ordering.2:
       say: X да=QUESTION | Xb ли=QUESTION | V желите=want+you:ви@want-with(желети) | O шећер=sugar ?
       also: V Xb O / V O ~X ~Xb
