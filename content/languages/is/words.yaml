@@ -1924,6 +1924,7 @@ stuffy: loftlaus
 suburban: í úthverfi
 superficial: yfirborðskenndur
 superfluous: óþarfur
+surprised: hissa
 tacit: þegjandi
 tactful: nærgætinn
 talented: hæfileikaríkur
