@@ -773,7 +773,7 @@ free-time:
     story.2:
       say: S господин_Силва=mr-silva | V плува=swim | P там=there | T всяка=every сутрин=morning .
     story.3:
-      say: V можете=can+you:Вие ли=QUESTION | Vb да=LINKER ме=i+ACCUSATIVE научите=teach ?
+      say: V можете=can+you:Вие ли=QUESTION | Vb да=LINKER ме=i+ACCUSATIVE научите=teach:научавам ?
     story.4:
       say: "X да=yes , | L но=but | S и=also:и аз=i | V имам_нужда=need | O от=of:от помощ=help-noun : | V2 не=not мога=can+i да=LINKER изпращам=send | O2 снимки=photo+PLURAL ."
       clauses: 2=main
