@@ -1330,7 +1330,7 @@ plate: talíř
 platform: nástupiště
 plumber: instalatér
 plumbing: potrubí
-population: obyvatelstvo
+population: populace
 porch: veranda
 portrait: portrét
 possibility: možnost
