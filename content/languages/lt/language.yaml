@@ -31,7 +31,7 @@ order:
   V=exist: verb-before-new-subject
   V=CONVERB,INFINITIVE: infinitive-first
   S: subject-first thing-after-experiencer subject-before-verb subject-before-complement subject-after-verb subject-after-complement
-  V: verb-first-in-command verb-after-experiencer verb-after-subject verb-after-question-word verb-after-linker verb-first-no-subject verb-before-object verb-before-clause verb-after-opener verb-after-object
+  V: verb-first-in-command verb-after-experiencer verb-after-subject verb-after-question-word verb-first-no-subject verb-after-linker verb-before-object verb-after-opener verb-before-clause verb-after-object
   Vb: second-verb-follows verbs-together
   O: object-after-receiver object-after-verb object-before-verb object-after-subject object-before-receiver
   R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
