@@ -426,6 +426,8 @@ notes:
   neutral-degree-word: { args: word }
   sums-up-before-verb: { args: word }
   result-reachable: { args: word }
+  verb-partner-position: {}
+  verb-marks-definite-object: {}
   # Words: general notes for mistakes
   word-needed: { args: word }
   word-not-needed: { args: word }

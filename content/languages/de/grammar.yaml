@@ -561,3 +561,5 @@ notes:
   respectively-with: "$1 ordnet zwei Aufzählungen der Reihe nach einander zu: das Erste dem Ersten, das Zweite dem Zweiten."
   concede-return-with: $1 räumt etwas ein, und $2 führt zu dem zurück, was man eigentlich sagen will.
   all-the-more-with: $1 sagt, dass etwas aus einem bestimmten Grund noch stärker gilt als ohnehin.
+  verb-partner-position: "Eine Vorsilbe oder ein Wort, das eng zum Verb gehört, steht normalerweise direkt davor. Bei einer Verneinung, einem betonten Wort oder einer Aufforderung rückt es dahinter."
+  verb-marks-definite-object: "Das Verb hat zwei Reihen von Endungen: eine für ein bestimmtes Objekt und eine für alle anderen Fälle, auch ohne Objekt."

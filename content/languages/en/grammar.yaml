@@ -420,6 +420,8 @@ notes:
   neutral-degree-word: A describing word alone suggests a comparison. $1 makes it a plain statement, and need not mean very.
   sums-up-before-verb: $1 gathers up all the people, things or cases named before it, and stands ahead of the verb.
   result-reachable: Between an action and its result, $1 says whether that result can be reached.
+  verb-partner-position: A prefix or word that forms a unit with the verb normally stands just before it. A negative, a stressed word or a command sends it behind.
+  verb-marks-definite-object: "The verb has two sets of endings: one for a definite object, and one for any other object or none."
   # Words: general notes for mistakes
   word-needed: This construction is incomplete without $1.
   word-not-needed: The other words already do the job, so $1 is one word too many.

@@ -560,3 +560,5 @@ notes:
   neutral-degree-word: Por sí solo, un adjetivo sugiere comparación. Con $1 es una simple afirmación, y esa palabra no siempre significa «muy».
   sums-up-before-verb: $1 abarca a todas las personas, cosas o casos nombrados antes, y va delante del verbo.
   result-reachable: Entre una acción y su resultado, $1 dice si ese resultado se puede alcanzar.
+  verb-partner-position: "El prefijo o la palabra que forma una unidad con el verbo suele ir justo delante. Con una negación, una palabra destacada o una orden, pasa detrás."
+  verb-marks-definite-object: "El verbo tiene dos series de terminaciones: una para un objeto definido y otra para cualquier otro objeto, o si no lo hay."

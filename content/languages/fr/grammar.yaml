@@ -560,3 +560,5 @@ notes:
   respectively-with: "$1 associe deux listes dans l’ordre : le premier avec le premier, le second avec le second."
   concede-return-with: $1 concède un point, et $2 ramène à ce que le locuteur veut vraiment dire.
   all-the-more-with: $1 indique qu’une raison particulière renforce encore quelque chose.
+  verb-partner-position: "Un préfixe ou un mot qui fait corps avec le verbe se place normalement juste avant lui. Avec une négation, un mot mis en relief ou un ordre, il passe derrière."
+  verb-marks-definite-object: "Le verbe a deux séries de terminaisons, l’une pour un objet défini, l’autre quand l’objet est indéfini ou absent."

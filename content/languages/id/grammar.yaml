@@ -560,3 +560,5 @@ notes:
   respectively-with: $1 memasangkan dua daftar secara berurutan, yang pertama dengan yang pertama dan yang kedua dengan yang kedua.
   concede-return-with: $1 mengakui suatu hal, lalu $2 kembali ke apa yang sebenarnya ingin disampaikan.
   all-the-more-with: $1 menyatakan bahwa alasan tertentu membuat sesuatu lebih kuat lagi daripada biasanya.
+  verb-partner-position: "Awalan atau kata yang menyatu dengan kata kerja biasanya berada tepat di depannya. Jika ada ingkaran, kata yang ditekankan, atau perintah, letaknya pindah ke belakang."
+  verb-marks-definite-object: "Kata kerja punya dua kelompok akhiran: satu untuk objek yang sudah tertentu, satu lagi untuk objek lain atau jika tanpa objek."

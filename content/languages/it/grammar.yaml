@@ -561,3 +561,5 @@ notes:
   respectively-with: "$1 abbina due elenchi in ordine: il primo con il primo, il secondo con il secondo."
   concede-return-with: $1 concede un punto, e $2 riporta a ciò che si vuole dire davvero.
   all-the-more-with: $1 dice che un certo motivo rende qualcosa ancora più forte di quanto sarebbe altrimenti.
+  verb-partner-position: "Un prefisso o una parola che fa tutt'uno con il verbo di solito sta subito prima. Con una negazione, una parola in rilievo o un comando passa dopo."
+  verb-marks-definite-object: "Il verbo ha due serie di desinenze: una per un oggetto determinato, l'altra quando l'oggetto è indeterminato o manca."

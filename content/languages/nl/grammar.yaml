@@ -560,3 +560,5 @@ notes:
   respectively-with: "$1 koppelt twee opsommingen op volgorde: het eerste aan het eerste, het tweede aan het tweede."
   concede-return-with: $1 geeft iets toe, en $2 keert terug naar wat de spreker eigenlijk wil zeggen.
   all-the-more-with: $1 zegt dat iets om een bepaalde reden nog sterker geldt.
+  verb-partner-position: "Een voorvoegsel of woord dat één geheel vormt met het werkwoord, staat er gewoonlijk vlak voor. Bij een ontkenning, een benadrukt woord of een bevel komt het erachter."
+  verb-marks-definite-object: "Het werkwoord heeft twee reeksen uitgangen: één bij een bepaald lijdend voorwerp, en één als dat onbepaald is of ontbreekt."

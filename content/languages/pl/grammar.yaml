@@ -561,3 +561,5 @@ notes:
   respectively-with: "$1 łączy po kolei dwa wyliczenia: pierwsze z pierwszym, drugie z drugim."
   concede-return-with: $1 przyznaje w czymś rację, a $2 wraca do tego, co mówiący naprawdę chce powiedzieć.
   all-the-more-with: $1 mówi, że pewna przyczyna dodatkowo coś wzmacnia.
+  verb-partner-position: "Przedrostek lub słowo, które tworzy całość z czasownikiem, zwykle stoi tuż przed nim. Przy przeczeniu, akcentowanym słowie lub rozkazie przechodzi za czasownik."
+  verb-marks-definite-object: "Czasownik ma dwa zestawy końcówek: jeden przy dopełnieniu określonym, drugi przy każdym innym lub gdy dopełnienia nie ma."

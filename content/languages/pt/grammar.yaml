@@ -561,3 +561,5 @@ notes:
   respectively-with: "$1 associa duas listas pela ordem: o primeiro com o primeiro, o segundo com o segundo."
   concede-return-with: $1 admite um ponto, e $2 volta ao que o falante realmente quer dizer.
   all-the-more-with: $1 diz que certo motivo torna algo ainda mais intenso do que seria sem ele.
+  verb-partner-position: "O prefixo ou a palavra que forma uma unidade com o verbo costuma vir logo antes dele. Com uma negação, uma palavra enfatizada ou uma ordem, passa para depois."
+  verb-marks-definite-object: "O verbo tem duas séries de terminações: uma para um objeto definido e outra para quando o objeto é indefinido ou não existe."

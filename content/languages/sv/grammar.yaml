@@ -561,3 +561,5 @@ notes:
   respectively-with: "$1 parar ihop två uppräkningar i tur och ordning: första med första, andra med andra."
   concede-return-with: $1 medger något, och $2 leder tillbaka till det som talaren egentligen vill säga.
   all-the-more-with: $1 säger att ett visst skäl gör något ännu starkare än det annars skulle vara.
+  verb-partner-position: "Ett prefix eller ord som bildar en enhet med verbet står normalt precis före det. Vid en negation, ett betonat ord eller en uppmaning hamnar det efter."
+  verb-marks-definite-object: "Verbet har två uppsättningar ändelser: en när objektet är bestämt och en när det är obestämt eller saknas."

@@ -560,3 +560,5 @@ notes:
   neutral-degree-word: Sıfat tek başına kullanılınca karşılaştırma sezdirir. $1 onu düz bir yargıya çevirir ve her zaman “çok” anlamına gelmez.
   sums-up-before-verb: $1 kendinden önce anılan bütün kişileri, şeyleri ya da durumları kapsar ve fiilden önce gelir.
   result-reachable: $1 eylemle sonucunun arasına girerek o sonuca ulaşılıp ulaşılamayacağını bildirir.
+  verb-partner-position: "Fiille bir bütün oluşturan ön ek ya da sözcük genellikle fiilin hemen önünde durur. Olumsuzluk, vurgulu bir sözcük ya da emir varsa fiilin arkasına geçer."
+  verb-marks-definite-object: "Fiilin iki dizi eki vardır: biri belirli nesneyle, öteki nesne belirsizken ya da hiç yokken kullanılır."

@@ -561,3 +561,5 @@ notes:
   respectively-with: "$1 ghép hai dãy theo thứ tự: thứ nhất với thứ nhất, thứ hai với thứ hai."
   concede-return-with: $1 thừa nhận một ý, rồi $2 quay về điều người nói thật sự muốn nói.
   all-the-more-with: $1 cho biết có một lý do khiến điều gì đó càng mạnh hơn bình thường.
+  verb-partner-position: "Tiền tố hoặc từ gắn liền với động từ thường đứng ngay trước nó. Khi có phủ định, từ được nhấn mạnh hoặc mệnh lệnh, nó chuyển ra sau động từ."
+  verb-marks-definite-object: "Động từ có hai bộ đuôi: một bộ dùng với tân ngữ xác định, bộ kia dùng với tân ngữ khác hoặc khi không có tân ngữ."

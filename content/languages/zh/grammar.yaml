@@ -560,3 +560,5 @@ notes:
   form-of-word: $1在这种用法中有专门的形式：$2。
   person-ending-on: 在这里，表示人称的词尾加在$1上。
   subject-as-owner: 在这类分句中，主语像所有者一样带标记，动词则带上相应的所属词尾。
+  verb-partner-position: "与动词构成一体的前缀或词通常紧挨在动词前面。遇到否定、被强调的词或命令时，它要移到动词后面。"
+  verb-marks-definite-object: "动词有两套词尾：宾语是特指时用一套，宾语不是特指或没有宾语时用另一套。"
