@@ -13,9 +13,12 @@ draft: true
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
-  Xb=QUESTION,whether: clitic-second
+  Xb=QUESTION: clitic-second question-particle-after-focus(ли)
   X=QUESTION: question-particle-first(да_ли)
   X=REFLEXIVE,IMPERSONAL,PASSIVE: clitic-second clitic-cluster word-before-word($Vb,се)
+  X=REFLEXIVE: reflexive-verb(се)
+  X=IMPERSONAL: people-in-general-with(се)
+  X=PASSIVE: passive-with(се)
   X=please: courtesy-before-verb courtesy-last
   X=yes,no,sorry,excuse-me,thank-you,congratulations: response-first
   X=VOCATIVE: address-first address-last
