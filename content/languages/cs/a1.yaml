@@ -237,7 +237,7 @@ yes-and-no:
     story.6:
       say: X ano=yes , | L a=and | S Mia=mia | O ji=she>cat | V krmí=feed | Xb taky=also:taky .
     story.7:
-      say: X pane_Silvo=mr-silva+VOCATIVE , | S ta=that kočka=cat | O lékaře=doctor | V@focus-last nepotřebuje=not+need !
+      say: X pane_Silvo=mr-silva+VOCATIVE , | S ta=that kočka=cat | O@topic-before-comment lékaře=doctor | V@focus-last nepotřebuje=not+need !
   questions:
     - Kde vidí Sára kočku? | Na zahradě. | Pod postelí. | Blízko řeky.
     - Kdo kočku krmí? | Tom a Mia. | Sára a Omar. | Leo a Nina.
@@ -483,12 +483,12 @@ food:
     story.4:
       say: V@verb-before-new-subject líbí=like:líbit_se | Vb se=REFLEXIVE | E mi=i+DATIVE | S@focus-last ta=that miska=bowl .
     story.5:
-      say: S Omar=omar | O polévku=soup | V ochutná=taste-verb | L2 a=and | V2 volá=call:volat | P2 do=to restaurace=restaurant .
+      say: S Omar=omar | O@topic-before-comment polévku=soup | V@focus-last ochutná=taste-verb | L2 a=and | V2 volá=call:volat | P2 do=to restaurace=restaurant .
       clauses: 2=main
     story.6:
       say: V chtěli=want | Vb bychom=CONDITIONAL+we | O pizzu=pizza , | X prosím=please .
     story.7:
-      say: S číšník=waiter | T už=already | O jejich=their adresu=address | V@focus-last zná=know:znát .
+      say: S číšník=waiter | T už=already | O@topic-before-comment jejich=their adresu=address | V@focus-last zná=know:znát .
   questions:
     - Co se Sáře líbí? | Miska. | Polévka. | Chléb.
     - Co Omar objednává? | Pizzu. | Salát. | Rýži.
@@ -732,7 +732,7 @@ in-town:
       say: S Mia=mia | V čeká=wait | T deset=ten minut=minute | L2 a=and | T2 potom=then | O2@topic-before-comment tu=that kost=bone | V2@focus-last koupí=buy .
       clauses: 2=main
     story.7:
-      say: T teď=now | Vb si=REFLEXIVE | S pes=dog | O cestu=way-route domů=home:domů | V@focus-last pamatuje=remember !
+      say: T teď=now | Vb si=REFLEXIVE | S pes=dog | O@topic-before-comment cestu=way-route domů=home:domů | V@focus-last pamatuje=remember !
   questions:
     - Kam běží pes? | Na trh. | Na nádraží. | Na pláž.
     - Co Mia koupí? | Kost. | Mapu. | Lístek.

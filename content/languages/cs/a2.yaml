@@ -52,7 +52,7 @@ yesterday:
       also: V Vb O T / T Vb (V O) / O Vb (T V)
       not: zamkl jsi > jsi zamkl @clitic-second / zamkla jsi / zamkl jste @form-matches-listener
     past-no-questions.3:
-      say: S turisté=tourist+PLURAL | O [ to=that ] muzeum=museum | V@focus-last nenašli=not+find+PAST@negative-in-verb .
+      say: S turisté=tourist+PLURAL | O@topic-before-comment [ to=that ] muzeum=museum | V@focus-last nenašli=not+find+PAST@negative-in-verb .
       also: S V O / O (S V)
       not: nenašli > nejsou našli @past-negation-with(nenašli) / nenašel @verb-agrees / ne našli @negative-in-verb
     past-no-questions.4:
@@ -309,7 +309,7 @@ gifts-and-messages:
     story.1:
       say: S pan_Silva=mr-silva | V dal=give+PAST | R Mii=mia+DATIVE | O košík=basket hrušek=pear+GENITIVE .
     story.2:
-      say: S Mia=mia | O hrušky=pear+PLURAL | V@focus-last nesnáší=hate , | L2 a_tak=so:a_tak | O2 je=they+ACCUSATIVE | V2 dala=give+PAST+she | R2 Sáře=sara+DATIVE .
+      say: S Mia=mia | O@topic-before-comment hrušky=pear+PLURAL | V@focus-last nesnáší=hate , | L2 a_tak=so:a_tak | O2 je=they+ACCUSATIVE | V2 dala=give+PAST+she | R2 Sáře=sara+DATIVE .
       clauses: 2=main
     story.3:
       say: S Sára=sara | T už=already | V měla=have+PAST | O spoustu=plenty ovoce=fruit | L2 a=and | V2 odnesla=take-somewhere+PAST | O2 je=they+ACCUSATIVE | R2 Tomovi=tom+DATIVE .
@@ -340,7 +340,7 @@ choosing:
         - špatný → horší
         - opatrně → opatrněji
     most-and-equal:
-      name: Co je nej a co je stejné
+      name: Nejvyšší a stejná míra
       shape:
         - S je nej+C
         - S je stejně C jako …
@@ -402,7 +402,7 @@ choosing:
     story.5:
       say: S deset=ten dalších=other:další cestujících=passenger+GENITIVE | V mělo=have+PAST | O úplně=completely>exactly stejný=same kufr=suitcase .
     story.6:
-      say: P v=in>at hotelu=hotel | S Leo=leo | O kufr=suitcase | V otevřel=open+PAST | L2 a=and | V2 našel=find+PAST | O2 svatební_šaty=wedding-dress .
+      say: P v=in>at hotelu=hotel | S Leo=leo | O@topic-before-comment kufr=suitcase | V@focus-last otevřel=open+PAST | L2 a=and | V2 našel=find+PAST | O2 svatební_šaty=wedding-dress .
       clauses: 2=main
   questions:
     - Proč si Leo vybral černý kufr? | Byl nejoblíbenější. | Byl nejlevnější. | Byl nejlehčí.
@@ -519,7 +519,7 @@ explaining-yourself:
     because.2:
       say: S Nina=nina | V je=be | C šťastná=happy , | L2 protože=because@reason-with(protože) | V2 složila=pass-exam+PAST+she | O2 zkoušku=exam .
       also: S V C , L2 O2 V2 / L2 (V2 O2) , (S V) C / L2 S (V2 O2) , V C
-      not: protože > proč @word-for-this-sense(protože,proč) / kvůli @word-for-this-sense(protože,kvůli) / protože že @word-not-needed(že)
+      not: protože > proč @word-for-this-sense(protože,proč) / kvůli @word-for-this-sense(protože,kvůli) / pro @reason-with(protože)
     because.3:
       say: V přijeli=arrive:přijet+PAST>be | Vb jsme=AUXILIARY+we | T pozdě=late-adv>late , | L2 protože=because@reason-with(protože) | V2b se=REFLEXIVE | V2 stala=happen+PAST>exist | S2@new-subject-last nehoda=accident .
       also: T Vb V , L2 V2b V2 S2 / L2 V2b V2 S2 , V Vb T
@@ -537,8 +537,12 @@ explaining-yourself:
     but-so.2:
       say: S výtah=elevator | V nefunguje=not+work-function , | L2 tak=so:tak@consequence-with(tak) | V2 jdi=go+IMPERATIVE>use | P2 po=along:po schodech=stairs .
       clauses: 2=main
-      also: V S , L2 V2 P2
-      not: tak jdi > protože jdi @word-for-this-sense(tak,protože) / tak že jdi @word-not-needed(že) / tak jděte @form-matches-listener
+      also:
+        - V S , L2 V2 P2
+        - jdi po schodech, protože výtah nefunguje.
+        - jdi po schodech, protože nefunguje výtah.
+        - protože výtah nefunguje, jdi po schodech.
+      not: tak jdi > protože jdi @word-for-this-sense(tak,protože) / tak jít @command-form / tak jděte @form-matches-listener
     but-so.3:
       say: V volala=call:volat+PAST | Vb jsem=AUXILIARY+i | T dvakrát=twice , | L2 ale=but@contrast-with(ale) | V2 nezvedl=not+raise:zvednout+PAST>not+answer | V2b jste=AUXILIARY+you+POLITE | O2 to=it .
       clauses: 2=main

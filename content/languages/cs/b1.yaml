@@ -219,7 +219,7 @@ what-happened:
     before-after-doing.4:
       say: L2 až=when-link:až>after@after-with(až) | V2b se=REFLEXIVE | S2 máslo=butter | V2 rozpustí=melt+FUTURE , | V přidej=add+IMPERATIVE | O ostatní=other:ostatní přísady=ingredient+PLURAL .
       also: L2 V2b V2 S2 , V O / (V O) , L2 V2b (S2 V2)
-      not: až > po @word-for-this-sense(až,po) / potom @word-for-this-sense(až,potom) / za @after-with(až)
+      not: až > po @word-for-this-sense(až,po) / od / za @after-with(až)
     before-after-doing.5:
       say: O@topic-first dohodu=agreement | V projednali=discuss+PAST+they , | L2 než=before:než@before-with(než) | O2 ji=she>it | V2 podepsali=sign+PAST+they .
       also: V O , L2 O2 V2 / L2 O2 V2 , (O V) / L2 (O V2) , V O2
@@ -447,11 +447,11 @@ at-work:
     how-long-since.1:
       say: S Sára=sara | V pracuje=work@present-for-continuing | P na=on>at této=this klinice=clinic | Tb@particle-before-focus(už) [ už=already>for-duration ] | T šest=six let=year+GENITIVE .
       also: (S (V P) / P (S V)) Tb T / S Tb (V P T) / S V Tb (T P) / P S Tb (V T) / P Tb S V T
-      not: pracuje > je pracuje / má pracovala / je pracovat @present-for-continuing
+      not: pracuje > je pracuje / má pracuje / je pracovat @present-for-continuing
     how-long-since.2:
       say: T jak_dlouho=how-long | Tb [ už=already ] | V jste=be+you@present-for-continuing | C novinářem=journalist+INSTRUMENTAL@complement-case(INSTRUMENTAL) ?
       also: T V Tb C
-      not: jste > máte byl @present-for-continuing / jsi @form-matches-listener / být @verb-agrees
+      not: jste > máte jste @present-for-continuing / jsi @form-matches-listener / být @verb-agrees
     how-long-since.3:
       say: V čekáme=wait+we@present-for-continuing | O na=for:na vaše=your:váš rozhodnutí=decision | T [ už=already ] od=since@since-with(od) úterý=tuesday .
       also: (V O T)
@@ -475,7 +475,7 @@ at-work:
       say: V chci=want+i , | L2 abyste=so-that+you | O2@topic-first tuhle=this:tenhle nádhernou=magnificent sušenku=cookie | V2 poslala=send | R2 pekaři=baker+DATIVE .
       clauses: 2=O
     story.5:
-      say: S Mia=mia | V přikývne=nod | L2 a=and | M2 potají=secretly | V2 poděkuje=thank | R2 hrnku=cup+DATIVE s=with kávou=coffee , | S3 který=RELATIVE | O3 tu=that stopu=mark | V3 zanechal=leave-behind:zanechat+PAST .
+      say: S Mia=mia | V přikývne=nod | L2 a=and | M2 potají=secretly | V2 poděkuje=thank | R2 hrnku=cup+DATIVE s=with kávou=coffee , | S3 který=RELATIVE | O3@topic-before-comment tu=that stopu=mark | V3 zanechal=leave-behind:zanechat+PAST .
       clauses: 2=main 3=in-R2
   questions:
     - Kdo potřebuje logo? | Pekař. | Lékař. | Kadeřník.

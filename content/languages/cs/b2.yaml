@@ -105,7 +105,7 @@ regrets:
       also: L2 (V2 O2) , (S Vb V / V Vb S) / S Vb V , L2 (V2 O2)
       not: by se > se by @clitic-cluster / bys se @verb-agrees / jsou se @unreal-result-with(by)
     unreal-past.3:
-      say: V dorazili=arrive | Vb bychom=CONDITIONAL+we | T dřív=soon+COMPARATIVE , | L2 kdybychom=if:kdyby+we | V2c byli=AUXILIARY+PAST@unreal-past-with(kdybychom_byli) | V2 zvolili=choose:zvolit | O2 jinou=other trasu=route .
+      say: V dorazili=arrive | Vb bychom=CONDITIONAL+we | T dřív=soon+COMPARATIVE , | L2 kdybychom=if:kdyby+we | V2c@word-before-word(byli,zvolili) byli=AUXILIARY+PAST@unreal-past-with(kdybychom_byli) | V2 zvolili=choose:zvolit | O2 jinou=other trasu=route .
       also:
         - L2 V2c V2 O2 , V Vb T / V2c Vb V T , L2 V2 O2 / L2 V2 O2 , V2c Vb V T
         - L2 V2 O2 , V Vb T / V Vb T , L2 V2 O2 ~V2c
@@ -618,7 +618,7 @@ decisions:
       also: (M Vb V O / V Vb M O) , L2 (V2 O2)
       not: raději bychom přišli > raději přišli bychom @clitic-second / raději bychom přijít @verb-form-after(bychom,PARTICIPLE) / raději bychom přišel @verb-agrees
     preferring-an-action.5:
-      say: S Sára=sara | O problémy=problem+PLURAL | M raději=prefer:raději@preference-with(raději) | V řeší=solve , | L2 než=than aby=so-that>than | V2b si=REFLEXIVE | O2@topic-before-comment na=on>about ně=they | V2 stěžovala=complain .
+      say: S Sára=sara | O@topic-before-comment problémy=problem+PLURAL | M raději=prefer:raději@preference-with(raději) | V řeší=solve , | L2 než=than aby=so-that>than | V2b si=REFLEXIVE | O2@topic-before-comment na=on>about ně=they | V2 stěžovala=complain .
       also: (S (O M V) / O S M V) , L2 V2b (O2 V2)
     story.1:
       say: S prestižní=prestigious nemocnice=hospital v=in Kanadě=canada | V nabídne=offer | R Sáře=sara+DATIVE | O dobře_placené=well-paid místo=place>job ředitelky=director:ředitelka .
@@ -755,7 +755,7 @@ two-sides:
     contrasting-facts.5:
       say: S sovy=owl+PLURAL | T obvykle=usually | V loví=hunt | Tb@focus-last v=at:v noci=night , | L2 zatímco=whereas:zatímco@whereas-with(zatímco) | S2 orli=eagle+PLURAL | V2 [ loví=hunt ] | T2@focus-last ve=in dne=daytime .
       also: S V T Tb , L2 S2 V2 T2 / L2 S (T V) Tb , S2 V2 T2
-      not: zatímco > během @word-for-this-sense(zatímco,během) / mezi / proti @whereas-with(zatímco)
+      not: zatímco > kdy / mezi / proti @whereas-with(zatímco)
     despite-obstacles.1:
       say: M navzdory=despite@despite-with(navzdory) silnému=heavy-intense dešti=rain+DATIVE | V dokončila=finish+PAST+she | O [ svůj=her:svůj ] první=first maraton=marathon .
       also: (M V O)

@@ -47,7 +47,7 @@ emphasis:
         - S , O2 (M2 V2 M2b) , V C / C V S , O2 M2 (V2 M2b)
         - (M2 V2 M2b) C ~O2 ~V
     leading-up.3:
-      say: S [ to=that:to@lead-up-with(co) ] , | S2 co=RELATIVE>what | O2 výzkumníky=researcher+PLURAL | V2 znepokojuje=worry-someone , | V je=be | C@focus-last ztráta=loss biodiverzity=biodiversity v=in našich=our řekách=river+PLURAL .
+      say: S [ to=that:to@lead-up-with(co) ] , | S2 co=RELATIVE>what | O2@topic-before-comment výzkumníky=researcher+PLURAL | V2 znepokojuje=worry-someone , | V je=be | C@focus-last ztráta=loss biodiverzity=biodiversity v=in našich=our řekách=river+PLURAL .
       clauses: 2=in-S
       also:
         - S , S2 V2 O2 , V C / C V S , S2 (O2 V2)
@@ -59,7 +59,7 @@ emphasis:
       also: S , O2 V2 T2 , V C / C V S , O2 (T2 V2) / T2 V S , O2 V2 , C
       not: procházka > procházku / procházce / procházky @complement-case(NOMINATIVE)
     leading-up.5:
-      say: S první=first>first-adv@lead-up-with(první) , | O2 co=RELATIVE>what | V2b byste=CONDITIONAL+you | V2 měl=should | V2c udělat=do , | V je=be | V3 odpojit=unplug+INFINITIVE | O3 všechny=all>every spotřebiče=appliance+PLURAL | P3 v=in kuchyni=kitchen .
+      say: S první=first>first-adv@lead-up-with(první) , | O2 co=RELATIVE>what | V2b byste=CONDITIONAL+you | V2 měl=should | V2c udělat=do:udělat , | V je=be | V3 odpojit=unplug+INFINITIVE | O3 všechny=all>every spotřebiče=appliance+PLURAL | P3 v=in kuchyni=kitchen .
       clauses: 2=in-S 3=C
       also: S , O2 V2b V2 V2c , V V3 P3 O3 / V3 (O3 P3) V S , O2 V2b V2 V2c
     story.1:
@@ -162,7 +162,7 @@ whatever-happens:
     story.3:
       say: L2 ať=no-matter>whether | O2@topic-first nástroj=instrument | V2 máš=have+you , | X2@repeat-left-out nebo=or ne=not , | S deset=ten dětí=child+GENITIVE | V očekává=expect | O koncert=concert .
     story.4:
-      say: V rozdal=hand-out+PAST+he | O hrnce=pot+PLURAL a=and vařečky=wooden+spoon:vařečka | L2 a=and | S2 spontánní=spontaneous koncert=concert | V2 měl=have+PAST>be | O2 fenomenální=phenomenal úspěch=success .
+      say: V rozdal=hand-out+PAST+he | O hrnce=pot+PLURAL a=and vařečky=spoon:vařečka+wooden | L2 a=and | S2 spontánní=spontaneous koncert=concert | V2 měl=have+PAST>be | O2 fenomenální=phenomenal úspěch=success .
       clauses: 2=main
     story.5:
       say: S to=that:to | V je=be | C to=that:to>thing nejlepší=good+SUPERLATIVE , | S2 co=RELATIVE | T2 kdy=ever:kdy | P2 z=from>out tvých=your hrnců=pot+PLURAL | V2 vzešlo=come:vzejít+PAST .
@@ -267,7 +267,7 @@ saying-it-briefly:
         - bušící srdce → s bušícím srdcem
   sentences:
     act-after-act.1:
-      say: T po=after@after-with(po) prostudování=scrutinize+VERBAL_NOUN každé=every stránky=page+GENITIVE | S paní_Nováková=ms-novak | O smlouvu=contract | Tb konečně=finally | V podepsala=sign+PAST .
+      say: T po=after@after-with(po) prostudování=scrutinize+VERBAL_NOUN každé=every stránky=page+GENITIVE | S paní_Nováková=ms-novak | O@topic-before-comment smlouvu=contract | Tb konečně=finally | V podepsala=sign+PAST .
       also: T (S O Tb) V / T S Tb V O / T (Tb V S O / V S Tb O) / S (T O) Tb V / S T Tb V O / S (O Tb V / Tb V O) T
       not: prostudování > prostudovat / prostudovala / prostudovaná @action-as-noun-with(prostudování)
     act-after-act.2:

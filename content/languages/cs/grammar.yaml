@@ -397,7 +397,7 @@ notes:
   time-from-context: Sloveso se podle času nemění. Kdy se děj odehrává, ukazují časové výrazy nebo situace.
   impersonal-no-subject: Tato věta popisuje situaci, v níž nikdo nejedná, a proto nemá podmět.
   no-linker-needed: Věty prostě stojí vedle sebe. Jak spolu souvisejí, vyplývá z jejich pořadí a smyslu.
-  verb-singular-before-subject: Sloveso, které stojí před podmětem, zůstává v jednotném čísle bez ohledu na počet. Shoduje se jen v rodě.
+  verb-singular-before-subject: Sloveso, které stojí před podmětem, zůstává v jednotném čísle bez ohledu na počet. Shoduje se jen v rodu.
   number-opposite-gender: Číslovky od tří do deseti mají u jmen mužského rodu ženskou koncovku a u jmen ženského rodu ji ztrácejí.
   subjunctive-for-future: Po výrazu $1 se děj, který teprve nastane, vyjadřuje konjunktivem, ne běžným přítomným nebo budoucím časem.
   form-of-word: Slovo $1 má pro toto užití zvláštní tvar $2.
