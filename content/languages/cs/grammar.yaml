@@ -406,6 +406,8 @@ notes:
   neutral-degree-word: Samotné přídavné jméno naznačuje srovnání. Výraz $1 z něj dělá prosté tvrzení a nemusí znamenat velmi.
   sums-up-before-verb: Výraz $1 shrnuje všechny osoby, věci nebo případy uvedené před ním a stojí před slovesem.
   result-reachable: Výraz $1 mezi dějem a jeho výsledkem říká, zda lze výsledku dosáhnout.
+  verb-partner-position: Předpona nebo slovo, které tvoří se slovesem celek, stojí obvykle těsně před ním. Při záporu, zdůrazněném slově nebo rozkazu se přesouvá za ně.
+  verb-marks-definite-object: Sloveso má dvě řady koncovek. Jednu pro určitý předmět, druhou pro jakýkoli jiný nebo žádný.
   word-needed: Bez výrazu $1 je tato vazba neúplná.
   word-not-needed: Ostatní slova už stačí, takže výraz $1 je tu navíc.
   fixed-pair: Výrazy $1 a $2 tvoří dvojici. Jeden si žádá druhý.
