@@ -29,6 +29,7 @@ order:
   S=mia,nina,sara,ms-novak,leo,omar,tom,mr-silva: subject-first subject-before-verb new-subject-last
   M=than: standard-after-adjective
   V=exist: verb-before-new-subject
+  E=by: doer-after-verb doer-before-verb
   V=CONVERB,INFINITIVE: infinitive-first
   S: subject-first thing-after-experiencer subject-before-verb subject-before-complement subject-after-verb subject-after-complement
   V: verb-first-in-command verb-after-experiencer verb-after-subject verb-after-question-word verb-first-no-subject verb-after-linker verb-before-object verb-after-opener verb-before-clause verb-after-object
