@@ -178,7 +178,7 @@ notes:
   pronoun-attached-after-verb: { claim: after V, manual: true }
   pronoun-early: { claim: before S/O/R/T/P/M/C/X, manual: true }
   clitic-second: { claim: second, manual: true }
-  clitic-cluster: { claim: just-after S/V/O/R/E/X/L, manual: true }
+  clitic-cluster: { claim: just-after S/V/Vb/Vc/Ob/Xb/O/R/E/X/L, manual: true }
   # Order: complement, topic, focus and the one who feels or has
   complement-after-verb: { claim: after V }
   complement-before-verb: { claim: before V }
@@ -189,7 +189,7 @@ notes:
   topic-before-comment: { claim: before V/C, manual: true }
   subject-after-topic: { claim: after A }
   focus-before-verb: { claim: just-before V, manual: true }
-  verb-after-focus: { claim: just-after S/O/C/T/P/R/M/E/X, manual: true }
+  verb-after-focus: { claim: just-after S/O/C/T/P/Tb/Pb/Mb/R/M/E/X, manual: true }
   focus-last: { claim: last, manual: true }
   emphasis-first: { claim: first, manual: true }
   experiencer-first: { claim: first }
@@ -284,6 +284,7 @@ notes:
   infinitive-first: { claim: first, when: sub, manual: true }
   reporting-verb-after-quote: { claim: before S, manual: true }
   subject-after-particle: { args: word, claim: after L/X/V, manual: true }
+  verb-after-clitics: { claim: after V/Vb/O/R/E/X, manual: true }
   # Words: order inside a phrase
   adjective-before-noun: {}
   adjective-after-noun: {}

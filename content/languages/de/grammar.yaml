@@ -563,3 +563,4 @@ notes:
   all-the-more-with: $1 sagt, dass etwas aus einem bestimmten Grund noch stärker gilt als ohnehin.
   verb-partner-position: "Eine Vorsilbe oder ein Wort, das eng zum Verb gehört, steht normalerweise direkt davor. Bei einer Verneinung, einem betonten Wort oder einer Aufforderung rückt es dahinter."
   verb-marks-definite-object: "Das Verb hat zwei Reihen von Endungen: eine für ein bestimmtes Objekt und eine für alle anderen Fälle, auch ohne Objekt."
+  verb-after-clitics: "Kurze, unbetonte Wörter nehmen zuerst ihren festen Platz ein, und das Verb kommt danach."

@@ -278,6 +278,7 @@ notes:
   infinitive-first: This verb form needs no subject of its own. It opens its group, and the details follow.
   reporting-verb-after-quote: After quoted words, the verb of saying comes before the speaker.
   subject-after-particle: $1 cannot be followed straight by a verb. The subject comes first, as a noun or an attached pronoun.
+  verb-after-clitics: Short, unstressed words take their fixed place first, and the verb comes after them.
   # Words: order inside a phrase
   adjective-before-noun: A describing word goes before its noun.
   adjective-after-noun: The noun comes first, and the word that describes it follows.

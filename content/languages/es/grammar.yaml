@@ -562,3 +562,4 @@ notes:
   result-reachable: Entre una acción y su resultado, $1 dice si ese resultado se puede alcanzar.
   verb-partner-position: "El prefijo o la palabra que forma una unidad con el verbo suele ir justo delante. Con una negación, una palabra destacada o una orden, pasa detrás."
   verb-marks-definite-object: "El verbo tiene dos series de terminaciones: una para un objeto definido y otra para cualquier otro objeto, o si no lo hay."
+  verb-after-clitics: "Las palabras cortas y átonas ocupan primero su lugar fijo, y el verbo va después."

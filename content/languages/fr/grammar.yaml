@@ -562,3 +562,4 @@ notes:
   all-the-more-with: $1 indique qu’une raison particulière renforce encore quelque chose.
   verb-partner-position: "Un préfixe ou un mot qui fait corps avec le verbe se place normalement juste avant lui. Avec une négation, un mot mis en relief ou un ordre, il passe derrière."
   verb-marks-definite-object: "Le verbe a deux séries de terminaisons, l’une pour un objet défini, l’autre quand l’objet est indéfini ou absent."
+  verb-after-clitics: "Les petits mots non accentués prennent d’abord leur place fixe, et le verbe vient après eux."

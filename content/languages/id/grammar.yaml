@@ -562,3 +562,4 @@ notes:
   all-the-more-with: $1 menyatakan bahwa alasan tertentu membuat sesuatu lebih kuat lagi daripada biasanya.
   verb-partner-position: "Awalan atau kata yang menyatu dengan kata kerja biasanya berada tepat di depannya. Jika ada ingkaran, kata yang ditekankan, atau perintah, letaknya pindah ke belakang."
   verb-marks-definite-object: "Kata kerja punya dua kelompok akhiran: satu untuk objek yang sudah tertentu, satu lagi untuk objek lain atau jika tanpa objek."
+  verb-after-clitics: "Kata-kata pendek tak bertekanan lebih dulu menempati posisi tetapnya, lalu kata kerja menyusul."

@@ -563,3 +563,4 @@ notes:
   all-the-more-with: $1 dice che un certo motivo rende qualcosa ancora più forte di quanto sarebbe altrimenti.
   verb-partner-position: "Un prefisso o una parola che fa tutt'uno con il verbo di solito sta subito prima. Con una negazione, una parola in rilievo o un comando passa dopo."
   verb-marks-definite-object: "Il verbo ha due serie di desinenze: una per un oggetto determinato, l'altra quando l'oggetto è indeterminato o manca."
+  verb-after-clitics: "Le parole brevi e atone prendono per prime il loro posto fisso, e il verbo viene dopo."

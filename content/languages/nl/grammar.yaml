@@ -562,3 +562,4 @@ notes:
   all-the-more-with: $1 zegt dat iets om een bepaalde reden nog sterker geldt.
   verb-partner-position: "Een voorvoegsel of woord dat één geheel vormt met het werkwoord, staat er gewoonlijk vlak voor. Bij een ontkenning, een benadrukt woord of een bevel komt het erachter."
   verb-marks-definite-object: "Het werkwoord heeft twee reeksen uitgangen: één bij een bepaald lijdend voorwerp, en één als dat onbepaald is of ontbreekt."
+  verb-after-clitics: "Korte, onbeklemtoonde woorden nemen eerst hun vaste plaats in, en het werkwoord komt daarna."

@@ -563,3 +563,4 @@ notes:
   all-the-more-with: $1 mówi, że pewna przyczyna dodatkowo coś wzmacnia.
   verb-partner-position: "Przedrostek lub słowo, które tworzy całość z czasownikiem, zwykle stoi tuż przed nim. Przy przeczeniu, akcentowanym słowie lub rozkazie przechodzi za czasownik."
   verb-marks-definite-object: "Czasownik ma dwa zestawy końcówek: jeden przy dopełnieniu określonym, drugi przy każdym innym lub gdy dopełnienia nie ma."
+  verb-after-clitics: "Krótkie, nieakcentowane słowa najpierw zajmują swoje stałe miejsce, a czasownik stoi po nich."

@@ -563,3 +563,4 @@ notes:
   all-the-more-with: $1 diz que certo motivo torna algo ainda mais intenso do que seria sem ele.
   verb-partner-position: "O prefixo ou a palavra que forma uma unidade com o verbo costuma vir logo antes dele. Com uma negação, uma palavra enfatizada ou uma ordem, passa para depois."
   verb-marks-definite-object: "O verbo tem duas séries de terminações: uma para um objeto definido e outra para quando o objeto é indefinido ou não existe."
+  verb-after-clitics: "As palavras curtas e átonas ocupam primeiro seu lugar fixo, e o verbo vem depois delas."

@@ -563,3 +563,4 @@ notes:
   all-the-more-with: $1 säger att ett visst skäl gör något ännu starkare än det annars skulle vara.
   verb-partner-position: "Ett prefix eller ord som bildar en enhet med verbet står normalt precis före det. Vid en negation, ett betonat ord eller en uppmaning hamnar det efter."
   verb-marks-definite-object: "Verbet har två uppsättningar ändelser: en när objektet är bestämt och en när det är obestämt eller saknas."
+  verb-after-clitics: "Korta, obetonade ord tar först sin fasta plats, och verbet kommer efter dem."

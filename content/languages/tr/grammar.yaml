@@ -562,3 +562,4 @@ notes:
   result-reachable: $1 eylemle sonucunun arasına girerek o sonuca ulaşılıp ulaşılamayacağını bildirir.
   verb-partner-position: "Fiille bir bütün oluşturan ön ek ya da sözcük genellikle fiilin hemen önünde durur. Olumsuzluk, vurgulu bir sözcük ya da emir varsa fiilin arkasına geçer."
   verb-marks-definite-object: "Fiilin iki dizi eki vardır: biri belirli nesneyle, öteki nesne belirsizken ya da hiç yokken kullanılır."
+  verb-after-clitics: "Kısa, vurgusuz sözcükler önce sabit yerlerini alır; fiil onlardan sonra gelir."

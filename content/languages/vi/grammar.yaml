@@ -563,3 +563,4 @@ notes:
   all-the-more-with: $1 cho biết có một lý do khiến điều gì đó càng mạnh hơn bình thường.
   verb-partner-position: "Tiền tố hoặc từ gắn liền với động từ thường đứng ngay trước nó. Khi có phủ định, từ được nhấn mạnh hoặc mệnh lệnh, nó chuyển ra sau động từ."
   verb-marks-definite-object: "Động từ có hai bộ đuôi: một bộ dùng với tân ngữ xác định, bộ kia dùng với tân ngữ khác hoặc khi không có tân ngữ."
+  verb-after-clitics: "Các từ ngắn, không mang trọng âm đứng vào vị trí cố định trước, rồi mới đến động từ."

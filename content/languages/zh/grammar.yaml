@@ -562,3 +562,4 @@ notes:
   subject-as-owner: 在这类分句中，主语像所有者一样带标记，动词则带上相应的所属词尾。
   verb-partner-position: "与动词构成一体的前缀或词通常紧挨在动词前面。遇到否定、被强调的词或命令时，它要移到动词后面。"
   verb-marks-definite-object: "动词有两套词尾：宾语是特指时用一套，宾语不是特指或没有宾语时用另一套。"
+  verb-after-clitics: "不重读的小词先占据固定的位置，动词放在它们后面。"
