@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next silently picks wrong forms.
-import 'intl-pluralrules';
+import './i18n/plural-rules';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';

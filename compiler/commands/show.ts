@@ -57,7 +57,9 @@ function sentenceLines(id: string, route: Route, t: Translate, brief: boolean): 
 function unitLines(unit: Unit, route: Route, t: Translate, brief: boolean): string[] {
   const words = unit.wordIds.map((id) => route.word(id)).map((word) => `${withReading(word)} = ${word.meaning}`);
   const sentences = (ids: string[]): string[] =>
-    ids.filter((id) => route.hasSentence(id)).flatMap((id) => sentenceLines(id, route, t, brief));
+    ids
+      .filter((id) => route.hasSentence(id) && id in route.source.sentences)
+      .flatMap((id) => sentenceLines(id, route, t, brief));
   return [
     `# ${unit.level} ${unit.order}  ${unit.title}  (${unit.id})`,
     `Words: ${words.join('; ')}`,

@@ -83,7 +83,7 @@ export class Route {
   }
 
   hasSentence(id: string): boolean {
-    return Object.hasOwn(this.source.sentences, id) && Object.hasOwn(this.target.sentences, id);
+    return Object.hasOwn(this.target.sentences, id);
   }
 
   sentence(id: string): Sentence {

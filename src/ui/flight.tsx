@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
 import { layout } from './layout';
 import { FLIGHT_MS, HOME, Move, type Offset } from './motion';
 
@@ -9,13 +10,14 @@ export interface Flier {
 
 export interface FlightProps {
   ref: Ref<Flier>;
+  unseen?: boolean;
   children: ReactElement;
 }
 
-export function Flight({ ref, children }: FlightProps): ReactNode {
+export function Flight({ ref, unseen, children }: FlightProps): ReactNode {
   const [from, flyFrom] = useState<Offset>();
   useImperativeHandle(ref, () => ({ flyFrom }), []);
-  if (!from) return children;
+  if (unseen || !from) return <View style={[layout.grow, unseen && layout.unseen]}>{children}</View>;
   return (
     <Move
       from={{ translateX: from.x, translateY: from.y }}

@@ -6,7 +6,7 @@ import { layout } from './layout';
 import { FLIGHT_MS } from './motion';
 
 /** In a browser Moti draws each frame on the main thread, where the next tap waits. The browser's own animation does not. */
-export function Flight({ ref, children }: FlightProps): ReactNode {
+export function Flight({ ref, unseen, children }: FlightProps): ReactNode {
   const view = useRef<View & HTMLElement>(null);
   const moves = useAnimator() !== undefined;
   useImperativeHandle(ref, () => ({
@@ -19,7 +19,7 @@ export function Flight({ ref, children }: FlightProps): ReactNode {
     },
   }));
   return (
-    <View ref={view} style={[layout.grow, layout.untouchable]}>
+    <View ref={view} style={[layout.grow, layout.untouchable, unseen && layout.unseen]}>
       {children}
     </View>
   );

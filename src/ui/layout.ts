@@ -5,6 +5,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
+  unseen: { opacity: 0 },
   untouchable: { pointerEvents: 'none' },
   within: { maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },

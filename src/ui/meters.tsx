@@ -35,7 +35,7 @@ export function Bar({ label, value, coming = 0 }: Props): ReactElement {
   return (
     <View accessible {...meterProps(label, value)} style={[styles.track, { backgroundColor: line }]}>
       <View style={{ width: `${100 * value}%`, backgroundColor: accent }} />
-      <View style={{ width: `${100 * coming}%`, backgroundColor: accent, opacity: PALE }} />
+      {coming > 0 && <View style={{ width: `${100 * coming}%`, backgroundColor: accent, opacity: PALE }} />}
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   return (
     <Direction
       language={language}
-      {...{ lang: language.tag }}
+
       role="main"
       style={[layout.fill, { backgroundColor: page }]}
     >

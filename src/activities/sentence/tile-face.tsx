@@ -18,6 +18,7 @@ interface Props {
 const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
+    justifyContent: 'center',
     minWidth: TARGET,
     minHeight: TARGET,
     paddingHorizontal: 11,
@@ -27,7 +28,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 4,
   },
   dense: { paddingHorizontal: 7, paddingVertical: 0 },
-  unseen: { opacity: 0 },
   cross: { position: 'absolute', top: -8, end: -6 },
 });
 
@@ -46,8 +46,8 @@ export function Face({
     gap: [line, line],
   }[look];
   return (
-    <View style={[styles.face, dense && styles.dense, layout.centre, { backgroundColor, borderColor }]}>
-      <View style={[layout.within, look === 'gap' && styles.unseen]}>{children}</View>
+    <View style={[styles.face, dense && styles.dense, { backgroundColor, borderColor }]}>
+      {look === 'gap' ? <View style={layout.unseen}>{children}</View> : children}
       {look === 'wrong' && (
         <View testID="wrong-mark" style={styles.cross}>
           <Badge of={X} size={22} tint={{ fill: wrong.text, text: card }} />

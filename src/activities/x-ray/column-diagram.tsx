@@ -82,7 +82,7 @@ export function ColumnDiagram(props: DiagramProps): ReactElement {
     <View testID="column-diagram" style={styles.frame}>
       <View style={[styles.column, { marginStart: margin, width: room * SHARES.source, gap: gapOf(sourceHeights) }]}>
         {sourceRuns.map((run, at) => (
-          <SourceChip key={at} {...props} run={run} onLayout={measureSource(at)} />
+          <SourceChip key={at} {...props} run={run} onLayout={measureSource[at]} />
         ))}
       </View>
       <View
@@ -98,7 +98,7 @@ export function ColumnDiagram(props: DiagramProps): ReactElement {
               compact
               chosen={at === chosen}
               onPress={() => onChoose(at)}
-              onLayout={measureTarget(at)}
+              onLayout={measureTarget[at]}
             />
           </Reveal>
         ))}

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, Pressable, StyleSheet } from 'react-native';
 import { Circle, G, Path } from 'react-native-svg';
 import { bandOf } from '../../course/roles';
@@ -18,18 +18,21 @@ export interface DiagramProps {
   onChoose: (run: number) => void;
 }
 
-type Measure = (at: number) => (event: LayoutChangeEvent) => void;
+type Measure = (event: LayoutChangeEvent) => void;
 
 /** The width or height of each of several boxes, once all have been laid out. */
-export function useSizes(count: number, side: 'width' | 'height'): [number[] | undefined, Measure] {
-  const [sizes, setSizes] = useState<number[]>(() => Array<number>(count).fill(0));
-  const measure = useCallback<Measure>(
-    (at) =>
-      ({ nativeEvent: { layout } }) =>
-        setSizes((known) => (known[at] === layout[side] ? known : known.with(at, layout[side]))),
-    [side],
-  );
-  return [sizes.includes(0) ? undefined : sizes, measure];
+export function useSizes(count: number, side: 'width' | 'height'): [number[] | undefined, Measure[]] {
+  const [sizes, setSizes] = useState<number[]>();
+  // Boxes report one by one, and the diagram is drawn again only when the last has.
+  const [measures] = useState(() => {
+    const known = Array<number>(count).fill(0);
+    return known.map((_, at): Measure => ({ nativeEvent: { layout } }) => {
+      if (known[at] === layout[side]) return;
+      known[at] = layout[side];
+      if (!known.includes(0)) setSizes([...known]);
+    });
+  });
+  return [sizes, measures];
 }
 
 const styles = StyleSheet.create({
@@ -38,7 +41,7 @@ const styles = StyleSheet.create({
 
 interface ChipProps extends Pick<DiagramProps, 'targetRuns' | 'chosen' | 'onChoose'> {
   run: Run;
-  onLayout: (event: LayoutChangeEvent) => void;
+  onLayout?: Measure;
 }
 
 /** A phrase of the learner's own sentence, in the colour of the role that it has there. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useRoute } from '../../state/hooks';
 import { Direction } from '../../ui/direction';
+import { layout } from '../../ui/layout';
 import { Reveal } from '../../ui/motion';
 import { RoleBand } from '../sentence/role-band';
 import { type DiagramProps, Lines, SourceChip, useSizes } from './diagram-parts';
@@ -13,7 +14,6 @@ const LINES_HEIGHT = 88;
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  unseen: { opacity: 0 },
   row: { flexDirection: 'row', justifyContent: 'center', gap: GAP },
 });
 
@@ -33,10 +33,10 @@ export function RowDiagram({ onTooWide, ...props }: DiagramProps & { onTooWide: 
     spansOf(widths, GAP, width).map((span) => [rtl ? width - middleOf(span) : middleOf(span), y]);
 
   return (
-    <View testID="row-diagram" style={[styles.frame, !ready && styles.unseen]}>
+    <View testID="row-diagram" style={[styles.frame, !ready && layout.unseen]}>
       <Direction language={source.language} style={styles.row}>
         {sourceRuns.map((run, at) => (
-          <SourceChip key={at} {...props} run={run} onLayout={measureSource(at)} />
+          <SourceChip key={at} {...props} run={run} onLayout={measureSource[at]} />
         ))}
       </Direction>
       <Svg aria-hidden width={width} height={LINES_HEIGHT}>
@@ -52,7 +52,7 @@ export function RowDiagram({ onTooWide, ...props }: DiagramProps & { onTooWide: 
       <Direction language={target.language} style={styles.row}>
         {targetRuns.map((run, at) => (
           <Reveal key={at} turn={at}>
-            <RoleBand run={run} chosen={at === chosen} onPress={() => onChoose(at)} onLayout={measureTarget(at)} />
+            <RoleBand run={run} chosen={at === chosen} onPress={() => onChoose(at)} onLayout={measureTarget[at]} />
           </Reveal>
         ))}
       </Direction>

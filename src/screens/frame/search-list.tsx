@@ -24,6 +24,8 @@ const styles = StyleSheet.create({
 
 function PlainRows<T>({ items, renderItem }: RowsProps<T>): ReactElement {
   const t = useTranslate();
+  // Until the list is scrolled, a keystroke has only the rows in view to fill.
+  const [scrolled, setScrolled] = useState(false);
   const { bottom } = useSafeAreaInsets();
   return (
     <FlatList
@@ -31,7 +33,8 @@ function PlainRows<T>({ items, renderItem }: RowsProps<T>): ReactElement {
       // Keyed by place, so that a search refills the rows instead of making new ones.
       keyExtractor={(_, at) => String(at)}
       initialNumToRender={7}
-      windowSize={2}
+      windowSize={scrolled ? 7 : 1.1}
+      onScroll={() => setScrolled(true)}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListEmptyComponent={
         <Text quiet centred>

@@ -32,7 +32,7 @@ const LINKS = [
   ['settings', Settings],
 ] as const;
 
-const CARDS_IN_VIEW = 5;
+const CARDS_IN_VIEW = 4;
 
 const styles = StyleSheet.create({ route: { flex: 1, paddingStart: 12 } });
 

@@ -1,7 +1,7 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { InterfaceProvider } from '../../i18n/interface';
 import { RouteContext, useAppState, useSetting } from '../../state/hooks';
 import { useVoiceFor, VoiceContext } from '../../state/voice';
@@ -21,9 +21,6 @@ export function RootLayout(): ReactElement | null {
   const speak = useVoiceFor(route?.target.language.tag);
   const animator = useLoadedAnimator();
   const fontsReady = useFontsReady();
-  useEffect(() => {
-    if (Platform.OS === 'web' && spoken) document.documentElement.lang = spoken.language.tag;
-  }, [spoken]);
 
   return (
     <ThemeContext value={theme}>

@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, and even the polyfill's test for it would slow the start.
+export {};
