@@ -104,7 +104,7 @@ arrangements:
       notes: unless-with(осим_ако) as-long-as-with(док_год)
   sentences:
     real-condition.1:
-      say: L2 ако=if@condition-with(ако) | T2 сутра=tomorrow | V2 буде=AUXILIARY+FUTURE падала=rain-verb | S2 киша=rain-verb+PART , | V отказаћемо=cancel+FUTURE+we | O пикник=picnic .
+      say: L2 ако=if@condition-with(ако) | T2 сутра=tomorrow | V2 буде=FUTURE падала=rain-verb | S2 киша=rain-verb+PART , | V отказаћемо=cancel+FUTURE+we | O пикник=picnic .
       also: L2 (T2 V2 S2) , V O / V O L2 (T2 V2 S2)
       not: буде падала > буде падати @verb-form-after(буде,PARTICIPLE) / буде падао @verb-agrees-gender / падала @word-needed(буде)
     real-condition.2:

@@ -27,6 +27,9 @@ order:
   V=LINKER: second-verb-follows
   Vb=not: negation-before-verb
   Vb=AUXILIARY,FUTURE,CONDITIONAL: clitic-second clitic-cluster verb-first-in-question
+  Vb=AUXILIARY: auxiliary-forms-tense($Vb,PAST)
+  Vb=FUTURE: auxiliary-forms-tense($Vb,FUTURE)
+  Vb=CONDITIONAL: auxiliary-forms-tense($Vb,CONDITIONAL)
   V=rain-verb: verb-before-new-subject
   V=CONVERB: infinitive-first
   # The stressed forms of бити (није, био, биће, буде, јесте) stand where any verb does; only the rest are clitics.
