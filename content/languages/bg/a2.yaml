@@ -74,7 +74,7 @@ yesterday:
     story.4:
       say: X Нина=nina , | S ти=you ли=QUESTION@question-particle-after-focus(ли) | V изяде=eat:изяждам+PAST | O цялата=whole+DEFINITE торта=cake ?
     story.5:
-      say: X не=no , | Xb дори=even | Xc не=not | V съм=AUXILIARY+i | O@clitic-cluster я=it:тя+ACCUSATIVE | Vb виждала=see+PARTICIPLE !
+      say: X не=no , | Xb дори=even | V@helper-before-verb не=not съм=AUXILIARY+i | O@clitic-cluster я=it:тя+ACCUSATIVE | Vb виждала=see+PARTICIPLE !
     story.6:
       say: T тогава=then:тогава | S Том=tom | V забеляза=notice+PAST | O сладко=jam | P по=on:по носа=nose+DEFINITE на=of кучето=dog+DEFINITE си=own:си>his .
   questions:
@@ -303,7 +303,7 @@ gifts-and-messages:
       clauses: 2=main
       not: го отвори > отвори го @pronoun-before-verb / я отвори / ги отвори @word-agrees-with(го,плик)
     him-her-them.4:
-      say: T вчера=yesterday | O ги=they+ACCUSATIVE@object-case(ACCUSATIVE) | V видяхме=see+PAST+we | P в=at галерията=gallery+DEFINITE .
+      say: T вчера=yesterday | O ги=they+ACCUSATIVE@object-case(ACCUSATIVE) | V@verb-after-clitics видяхме=see+PAST+we | P в=at галерията=gallery+DEFINITE .
       also: V O (P T) / P O V T / T P O V
       not: ги видяхме > видяхме ги @pronoun-before-verb / им видяхме / видяхме те @object-case(ACCUSATIVE)
     him-her-them.5:

@@ -419,7 +419,7 @@ at-work:
       clauses: 2=O
       also: V P2 V2 S2 / V V2 S2 P2
     asking-someone-to.4:
-      say: S Омар=omar | V каза=tell-instruct+PAST | R на=to учениците=student:ученик+PLURAL+DEFINITE [ си=own:си>his ] | L2 да=LINKER@ask-someone-with(да) | X2 не=not | O2 го=he+ACCUSATIVE | V2@verb-after-negation прекъсват=interrupt .
+      say: S Омар=omar | V каза=tell-instruct+PAST | R на=to учениците=student:ученик+PLURAL+DEFINITE [ си=own:си>his ] | L2 да=LINKER@ask-someone-with(да) | X2 не=not | O2 го=he+ACCUSATIVE | V2@verb-after-clitics прекъсват=interrupt .
       clauses: 2=O
       also: R S V L2 X2 O2 V2
       not: да не го прекъсват > да го не прекъсват @word-before-word(не,го) / да не прекъсват го @pronoun-before-verb / да не го прекъсвайте @verb-form-after(да,PRESENT)

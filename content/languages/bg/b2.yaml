@@ -68,7 +68,7 @@ imagining:
       say: V иска=wish | E ми=i+DATIVE | X се=REFLEXIVE>wish | V2 да=LINKER имах=have+IMPERFECT+i | O2 яхта=yacht | M2 вместо=instead-of ресторант=restaurant .
       clauses: 2=O
     story.3:
-      say: L2 ако=if | V2 имаше=have+IMPERFECT+you | O2 яхта=yacht , | O какво=what | V щеше=CONDITIONAL да=LINKER правиш=do+you | T по=PARTICLE цял=whole>all ден=day ?
+      say: L2 ако=if | V2 имаше=have+IMPERFECT+you | O2 яхта=yacht , | O какво=what | V@verb-after-focus щеше=CONDITIONAL да=LINKER правиш=do+you | T по=PARTICLE цял=whole>all ден=day ?
     story.4:
       say: V щях=CONDITIONAL+i да=LINKER отплавам=sail:отплавам | P до=to:до някой=some:някой остров=island | L2 и=and | V2 да=LINKER готвя=cook | O2 рибена=fish:рибен яхния=stew | R2 за=for селяните=villager+PLURAL+DEFINITE .
       clauses: 2=main
@@ -767,7 +767,7 @@ two-sides:
     contrasting-facts.3:
       say: S градското=urban+DEFINITE население=population | V расте=grow , | L2 а=whereas:а@whereas-with(а) | S2 селското=rural+DEFINITE [ население=population ] | V2 намалява=shrink .
       clauses: 2=main
-      also: селското население намалява, а градското население расте.
+      also: селското население намалява, а градското расте.
       not: а > отколкото / въпреки / вместо @whereas-with(а)
     contrasting-facts.4:
       say: S ти=you | V имаш=have | O твърда=fixed заплата=salary , | L2 докато=whereas@whereas-with(докато) | S2 моите=my+DEFINITE доходи=income+PLURAL | V2 се=REFLEXIVE променят=change-intransitive | T2 всеки=every месец=month .

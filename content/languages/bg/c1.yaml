@@ -40,7 +40,7 @@ emphasis:
       also: C V S , O2 V2
       not: от което > което @verb-takes-preposition(имам_нужда,от) / от какво / от който @fixed-pair(това,което)
     leading-up.2:
-      say: S това=this:това@lead-up-with(това_…_което) , | O2 на=to което=RELATIVE | M2 най-много=most | V2 се=REFLEXIVE възхищаваме=admire+we | P2 у=at:у>about Нина=nina , | V е=be | C устойчивостта=resilience+DEFINITE ѝ=her:ѝ в=in трудни=difficult времена=times-period .
+      say: S това=this:това@lead-up-with(това_…_което) , | O2 на=to което=RELATIVE | M2 най-много=most | V2@verb-after-focus се=REFLEXIVE възхищаваме=admire+we | P2 у=at:у>about Нина=nina , | V е=be | C устойчивостта=resilience+DEFINITE ѝ=her:ѝ в=in трудни=difficult времена=times-period .
       clauses: 2=in-S
       also: S , O2 V2 (M2 P2) , V C / C V S , O2 (M2 V2) P2
     leading-up.3:
@@ -124,7 +124,7 @@ whatever-happens:
         - колкото и задачата да изглежда непосилна, тези жени ще я завършат.
         - тези жени ще завършат задачата, колкото и непосилна да изглежда.
     covering-every-case.1:
-      say: S2@opener-first(каквото) каквото=whatever@no-matter-with(каквото_и_да) и=even:и | V2 да=LINKER се=REFLEXIVE случи=happen | P2 в=at работата=work-noun+DEFINITE , | T винаги=always | V можеш=can+you | Vb да=LINKER ми=i+DATIVE се=REFLEXIVE довериш=confide .
+      say: S2@opener-first(каквото) каквото=whatever@no-matter-with(каквото_и_да) и=even:и | V2 да=LINKER се=REFLEXIVE случи=happen | P2 в=at работата=work-noun+DEFINITE , | T винаги=always | V@helper-before-verb можеш=can+you | Vb да=LINKER ми=i+DATIVE се=REFLEXIVE довериш=confide .
       also: S2 V2 P2 , V T Vb / (T V) Vb , S2 V2 P2
       not: каквото и да > какво и да @word-for-this-sense(каквото,какво) / каквото и @word-needed(да) / каквото да и @fixed-expression(каквото_и_да)
     covering-every-case.2:
@@ -179,14 +179,14 @@ hindsight:
       notes: past-deduction-with(трябва_да_е) form-needed(PERFECT) word-never-changes(трябва)
   sentences:
     another-present.1:
-      say: L2 ако=if | T2 снощи=last-night | V2 бях=PAST_PERFECT+i заредил=charge-battery | O2 телефона=phone+DEFINITE [ си=own:си>my ] , | T сега=now | V нямаше=not+CONDITIONAL@mixed-condition да=LINKER сме=AUXILIARY+we се=REFLEXIVE изгубили=lost:изгубвам_се .
+      say: L2 ако=if | T2 снощи=last-night | V2 бях=PAST_PERFECT+i заредил=charge-battery | O2 телефона=phone+DEFINITE [ си=own:си>my ] , | T сега=now | V@helper-before-verb нямаше=not+CONDITIONAL@mixed-condition | Vb да=LINKER сме=AUXILIARY+we се=REFLEXIVE изгубили=lost:изгубвам_се .
       also:
-        - L2 (T2 V2 O2 / V2 O2 T2 / V2 T2 O2) , (T V) / (T V) , L2 (T2 V2-O2)
+        - L2 (T2 V2 O2 / V2 O2 T2 / V2 T2 O2) , (T V Vb / V (T Vb)) / (T V Vb / V (T Vb)) , L2 (T2 V2-O2)
         - ако снощи си бях заредил телефона, сега нямаше да сме се изгубили.
         - ако си бях заредил телефона снощи, сега нямаше да сме се изгубили.
       not: бях заредил > бих заредя / заредя / имах заредил @unreal-past-with(ако_бях_заредил)
     another-present.2:
-      say: L2 ако=if | V2 беше=PAST_PERFECT+you обула=wear:обувам | O2 по-добри=good+COMPARATIVE обувки=shoe+PLURAL , | T сега=now | V нямаше=not+CONDITIONAL@mixed-condition | Vb да=LINKER имаш=have+you | O пришки=blister+PLURAL .
+      say: L2 ако=if | V2 беше=PAST_PERFECT+you обула=wear:обувам | O2 по-добри=good+COMPARATIVE обувки=shoe+PLURAL , | T сега=now | V@helper-before-verb нямаше=not+CONDITIONAL@mixed-condition | Vb да=LINKER имаш=have+you | O пришки=blister+PLURAL .
       also: L2 V2 O2 , V (T Vb-O) / (T V Vb O / V Vb O T / V T Vb O) , L2 V2 O2
       not: да имаш > да имаше / да имала @verb-form-after(да,PRESENT) / имаш @word-needed(да)
     another-present.3:
@@ -272,7 +272,7 @@ saying-it-briefly:
         - V2 P2 , C V M ~S
       not: израснала > израснал @form-matches-speaker / имайки израснала @word-not-needed(имайки) / израснали @verb-agrees
     act-after-act.3:
-      say: L2 след=after@after-with(след_като) като=LINKER | V2 ремонтирахме=renovate+PAST+we | O2 кухнята=kitchen+DEFINITE , | X не=not>none | E ни=we+DATIVE | V@verb-after-negation останаха=remain+PAST | S пари=money | M за=for нови=new мебели=furniture .
+      say: L2 след=after@after-with(след_като) като=LINKER | V2 ремонтирахме=renovate+PAST+we | O2 кухнята=kitchen+DEFINITE , | X не=not>none | E ни=we+DATIVE | V@verb-after-clitics останаха=remain+PAST | S пари=money | M за=for нови=new мебели=furniture .
       also: X E V S M , L2 V2 O2 / L2 V2 O2 , (M X E V S / S M X E V)
       not: след като > след @word-needed(като) / след да / след че @fixed-pair(след,като)
     act-after-act.4:
@@ -656,7 +656,7 @@ likeness:
         - усмихна се самодоволно, сякаш знаеше отговора от самото начало.
         - M V , L2 (T2 V2-O2) ~S
     imagined-likeness.3:
-      say: M защо=why | O ме=i+ACCUSATIVE | V@verb-before-clause гледаш=look+you | Mb [ така=thus ] , | L2 сякаш=as-if@as-if-with(сякаш) | V2 съм=AUXILIARY+i казал=say+PARTICIPLE | O2 нещо=something нетактично=insensitive ?
+      say: M защо=why | O ме=i+ACCUSATIVE | V@verb-after-clitics гледаш=look+you | Mb [ така=thus ] , | L2 сякаш=as-if@as-if-with(сякаш) | V2 съм=AUXILIARY+i казал=say+PARTICIPLE | O2 нещо=something нетактично=insensitive ?
       also: M Mb O V , L2 V2 O2
       not: сякаш > като ако / както ако / дали @as-if-with(сякаш)
     imagined-likeness.4:

@@ -7,7 +7,12 @@ alphabet: а-ъ ьюяѝ
 quotes: „ “
 readings: automatic
 dictionary: bg
-accepted-words: Anki
+accepted-words: >-
+  Anki Сара Лео двайсет дванайсет четирийсет хостел професорка професорката пекарна продължиха няколкото биоразнообразие
+  хитроумен фериботен фериботната предшественичка предшественичката камо болеше начисли артефакт артефакти контрапродуктивен
+  контрапродуктивна уредничка уредничката ед мн партитив вършител вършителя вършителят вършителите комитатив абесив инесив
+  елатив илатив адесив алатив супересив сублатив делатив есив транслатив терминатив перфект юсив супин герундий наречна
+  Премиум интернет нулирай нулира МБ
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
@@ -16,11 +21,11 @@ order:
   # "ли" stays in the verb's phrase. Such a verb stands ahead of its subject because it is what is asked about.
   V=QUESTION: verb-after-subject verb-first-no-subject emphasis-first verb-after-opener
   # These phrases open with a word that may start a clause; only the present of "съм" may not.
-  V=not,PAST,IMPERFECT,PAST_PERFECT,FUTURE,CONDITIONAL,LINKER: verb-after-question-word verb-first-in-command verb-after-subject verb-first-no-subject verb-after-opener
+  V=not,PAST,IMPERFECT,PAST_PERFECT,FUTURE,CONDITIONAL,LINKER: verb-after-question-word verb-first-in-command verb-after-subject verb-after-linker verb-first-no-subject verb-after-opener
   V=be: verb-after-question-word verb-after-subject clitic-second
   V=CONVERB: infinitive-first
   V=exist: verb-after-opener verb-first-no-subject
-  V: verb-after-question-word verb-first-in-command verb-after-subject verb-after-experiencer verb-first-no-subject verb-after-linker verb-after-opener verb-before-object verb-before-clause verb-after-object
+  V: verb-after-question-word verb-first-in-command verb-after-subject verb-after-experiencer verb-after-linker verb-first-no-subject verb-after-opener verb-before-object verb-before-clause
   Vb: second-verb-follows verbs-together
   # Only the short, unstressed pronouns carry a case label.
   O=ACCUSATIVE: pronoun-before-verb clitic-second clitic-cluster
