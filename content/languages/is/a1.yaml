@@ -262,6 +262,7 @@ family:
       not: regnhlífin þín > þín regnhlífin @owner-after-thing / regnhlífin þinn / regnhlífin þitt @possessive-agrees
     whose-it-is.4:
       say: S mamma=mother hennar=her@owner-after-thing | V er=be | C hjúkrunarfræðingur=nurse .
+      also: hennar mamma er hjúkrunarfræðingur.
       not: hennar > hún / hana / henni @owner-case(GENITIVE)
     whose-it-is.5:
       say: S foreldrar=parent+PLURAL okkar=our@owner-after-thing | V eiga=have | O bóndabæ=farm .
@@ -333,7 +334,10 @@ at-home:
       not: er sturta > eru sturta @verb-agrees / hefur sturta @existence-with(er) / er sturtu @subject-case(NOMINATIVE)
     what-is-there.4:
       say: X það=PLACEHOLDER | V er=exist | S@existing-thing-after-verb engin=none@absence-with(engin) mjólk=milk | P í=in ísskápnum=fridge+DEFINITE .
-      also: (P V S / S V P) ~X
+      also:
+        - (P V S / S V P) ~X
+        - það er ekki mjólk í ísskápnum.
+        - í ísskápnum er ekki mjólk.
       not: engin > enginn / ekkert @noun-gender(mjólk,FEMININE) / ekki engin @single-negative(engin)
     what-is-there.5:
       say: X það=PLACEHOLDER@existence-with(það_er) | V er=exist | S@existing-thing-after-verb mús=mouse | P í=in herberginu=room+DEFINITE mínu=my !

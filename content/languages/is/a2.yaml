@@ -174,7 +174,9 @@ right-now:
       not: er að steikja > er steikja @word-needed(að) / er að steikir @one-verb-changes / að steikja @word-needed(er)
     in-progress.2:
       say: S ég=i | V er=be+PROGRESSIVE@progressive-with(vera_að) | Vb að=INFINITIVE bíða=wait | P við=next-to>at innganginn=entrance+DEFINITE | T núna=now .
-      also: (T V S (Vb P) / S V (T Vb P))
+      also:
+        - (T V S (Vb P) / S V (T Vb P))
+        - P V S Vb T
       not: er að bíða > er bíða @word-needed(að) / er að beðið @verb-form-after(að,INFINITIVE) / ert að bíða @verb-agrees
     in-progress.3:
       say: V ertu=be+you@contraction(ert,þú) | Vb að=INFINITIVE@progressive-with(vera_að) nota=use | O prentarann=printer+DEFINITE | T núna=now ?
@@ -628,7 +630,9 @@ experiences:
       not: búið > búa / bjóst / býrð @verb-form-after(hafa,SUPINE)
     ever-never.2:
       say: S ég=i | V hef=AUXILIARY@auxiliary-forms-tense(hafa,PERFECT) | T aldrei=never | Vb séð=see+SUPINE | O villtan=wild fíl=elephant .
-      also: (T V S Vb O / O V S T Vb)
+      also:
+        - (T V S Vb O / O V S T Vb)
+        - ég hef ekki séð villtan fíl.
       not: aldrei séð > séð aldrei @frequency-before-verb / ekki aldrei séð @single-negative(aldrei) / aldrei sjá @verb-form-after(hafa,SUPINE)
     ever-never.3:
       say: V hefur=AUXILIARY | S Tom=tom | T einhvern_tíma=ever@experience-with(einhvern_tíma) | Vb unnið=win+SUPINE | O matreiðslukeppni=cooking+competition ?
@@ -638,7 +642,9 @@ experiences:
       not: unnið > vinna / vann / vinnur @verb-form-after(hafa,SUPINE)
     ever-never.4:
       say: S við=we | V höfum=AUXILIARY@auxiliary-forms-tense(hafa,PERFECT) | T aldrei=never | Vb komið=come+SUPINE>be | P í=in>to eyðimörk=desert .
-      also: (T V S Vb P / P V S T Vb)
+      also:
+        - (T V S Vb P / P V S T Vb)
+        - við höfum ekki komið í eyðimörk.
       not: höfum aldrei > aldrei höfum @verb-second / hafa aldrei @verb-agrees / höfum ekki aldrei @single-negative(aldrei)
     ever-never.5:
       say: V hafið=AUXILIARY | S þið=you-plural | T einhvern_tíma=ever@experience-with(einhvern_tíma) | Vb borðað=eat+SUPINE | O hráan=raw fisk=fish ?

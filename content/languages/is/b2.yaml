@@ -76,7 +76,7 @@ imagining:
       say: S ég=i | V vildi=want+SUBJUNCTIVE>wish | L2 að=that-clause | S2 ég=i | V2 ætti=have+PAST+SUBJUNCTIVE | O2 snekkju=yacht | M2 í_staðinn_fyrir=instead-of veitingastað=restaurant .
       clauses: 2=O
     story.3:
-      say: L2 ef=if | S2 þú=you | V2 ættir=have+PAST+SUBJUNCTIVE | O2 snekkju=yacht , | O hvað=what | V@verb-before-subject-after(hvað) myndirðu=CONDITIONAL+you | Vb gera=do | T allan=all daginn=day+DEFINITE ?
+      say: L2 ef=if | S2 þú=you | V2 ættir=have+PAST+SUBJUNCTIVE | O2 snekkju=yacht , | O hvað=what | V@verb-before-subject-after(hvað) myndir=CONDITIONAL | S þú=you | Vb gera=do | T allan=all daginn=day+DEFINITE ?
     story.4:
       say: S ég=i | V myndi=CONDITIONAL | Vb sigla=sail | P út=out í=in>to eyju=island | L2 og=and | V2 elda=cook | O2 fiskipottrétt=fish+stew | R2 handa=for:handa þorpsbúunum=villager+PLURAL+DEFINITE .
       clauses: 2=main
@@ -275,7 +275,7 @@ cause-and-effect:
       say: C2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) stærra=big+COMPARATIVE | L2@linker-before-verb sem=as | S2 lánið=loan+DEFINITE | V2 er=be , | C@comparison-first því=all-the-more:því hærri=high+COMPARATIVE | V@verb-before-subject-after(því) eru=be | S mánaðargreiðslurnar=monthly+payment+PLURAL+DEFINITE .
       not: hærri eru mánaðargreiðslurnar > hærri mánaðargreiðslurnar eru @verb-second / háar eru mánaðargreiðslurnar / hæstar eru mánaðargreiðslurnar @form-needed(COMPARATIVE)
     growing-together.3:
-      say: M2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) meira=more | L2@linker-before-verb sem=as | S2 þú=you | V2 nuddar=rub | O2 augun=eye+PLURAL+DEFINITE , | M@comparison-first því=all-the-more:því meira=more | V@verb-before-subject-after(því) klæjar=itch | E þig=you+ACCUSATIVE@experiencer-case(ACCUSATIVE) | P [ í=in þau=they ] .
+      say: M2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) meira=more | L2@linker-before-verb sem=as | S2 þú=you | V2 nuddar=rub | O2 augun=eye+PLURAL+DEFINITE , | M@comparison-first því=all-the-more:því meira=more | V@verb-after-focus klæjar=itch | E þig=you+ACCUSATIVE@experiencer-case(ACCUSATIVE) | P [ í=in þau=they ] .
     growing-together.4:
       say: O2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) minna=less plast=plastic | L2@linker-before-verb sem=as | S2 við=we | V2 notum=use , | M@comparison-first því=all-the-more:því minna=less | V@verb-before-subject-after(því) sköðum=harm-verb | S við=we | O umhverfið=environment+DEFINITE .
       also: því minna sem við notum plast, því minna sköðum við umhverfið.

@@ -127,7 +127,7 @@ whatever-happens:
     covering-every-case.4:
       say: L2 hvert=where-to>wherever@no-matter-with(hvert_sem) sem=wherever+PART | S2 Mía=mia | V2 fer=go | V tekur=take | S hún=she | M [ með=with sér=REFLEXIVE ] | O skissubók=sketchbook og=and nokkra=a-few blýanta=pencil+PLURAL .
       also: (L2 S2 V2 V S O M / S2 V (M O) L2 S V2)
-      not: hvert sem Mía fer > hvar sem Mía fara @word-for-this-sense(hvert,hvar) / hvert Mía fer @word-needed(sem) / hvert sem fer Mía @subject-before-verb
+      not: hvert sem Mía fer > hvert sem Mía fara @verb-agrees / hvert Mía fer @word-needed(sem) / hvert sem fer Mía @subject-before-verb
     covering-every-case.5:
       say: O2@opener-first(hvaða) hvaða=which>whichever@no-matter-with(hvaða_…_sem) ferðaáætlun=itinerary | L2@linker-before-verb sem=whichever+PART | S2 þú=you | V2 velur=choose | V gistir=spend-time:gista | S þú=you | T tvær=two nætur=night+PLURAL | P á=on skaganum=peninsula+DEFINITE .
       also: (O2 L2 S2 V2 V S P T / S V (T P) , O2 L2 S2 V2)

@@ -560,3 +560,6 @@ notes:
   respectively-with: "$1 parar saman tvær upptalningar í röð: fyrsta lið við fyrsta og annan við annan."
   concede-return-with: $1 fellst á eitt atriði og $2 snýr aftur að því sem mælandinn vill í raun segja.
   all-the-more-with: $1 segir að tiltekin ástæða geri eitthvað enn sterkara en ella.
+  verb-after-clitics: Stutt, áherslulaus orð fara fyrst á sinn fasta stað og sögnin kemur á eftir þeim.
+  verb-partner-position: Forskeyti eða orð sem myndar heild með sögninni stendur venjulega næst á undan henni. Neitun, áhersluorð eða skipun færir það aftur fyrir hana.
+  verb-marks-definite-object: "Sögnin hefur tvenns konar endingar: aðrar með ákveðnu andlagi en hinar með öðru andlagi eða engu."

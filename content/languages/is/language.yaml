@@ -7,7 +7,36 @@ alphabet: a-z áðéíóúýþæö
 quotes: „ “
 readings: none
 dictionary: is
-accepted-words: Novak Anki Premium
+accepted-words: >-
+  Anki Leós Mía Míu Novak Premium Silva Tom Toms afmælisköku afmæliskökunni afturbeygt aldingarðsins ananasinn
+  andlagsins appi appinu appið appsins atviksmynd auglýsingaherferðinni aukasetning aukasetningar aukasetningu aukateppi
+  aðalatburðinum aðalatburðurinn aðalsetning aðalsetningarinnar aðalsetningin aðalsetningu aðalsetningunni biddu birgi
+  blanda brúðarkjóll brúðkaupsafmælið burðarvirki bændafjölskyldu dauðlanga djasstónleikunum drambsömu dúndra
+  eftirréttina eftirrétturinn eignarendingu eignarmynd eldhúsloftið endurgreiðum endurskrifar fagmál ferjusiglinga
+  ferðahandbók ferðahandbókina fiskipottrétt fiskrétt fjallvegurinn fjárfestarnir fjóluvönd fljótfærnislegri flughræddur
+  flækingskettling forgrunn frakka frakkar frakki frakkinn framhaldsstig frumlagi frumlaginu frumlagið frumlagsins
+  fulllært fulllærð fylgiorð fylgiorðin fylgiorðum gerandafall gerandann gerandanum gerundium gervifrumlag
+  graskersplantan grátbáðu gítarsnilling gölluðu hanna heimsending heimsendingin hjólreiðamönnum hlustunaræfingar
+  hrelling hreyfingarsagnir hríðfalla hugvitssamlegur hvatningarháttur hárgreiðslumaður háskólanemarnir hávaðasamur
+  innborguninni innifela innskráning innskráningar járnsvölum kanóinn karlkynsorði kekkjalaus kk kryddum kurteisisorð
+  kurteisisorðið kvenhetjan kvenhetjunnar kvenhetjunni kvenkynsendingu kvenkynsorði kvk kyrrsetustörfum kálsúpunni
+  lautarferð lautarferðinni leigusalinn lestarstöð lestarstöðina loftlausa lykilorðinu magnorðið matargagnrýnandi
+  matreiðslukeppni metsala minjagripirnir miðaldakastala mállíkan mállíkana mállíkön mánaðargreiðslurnar mánaðarlegur
+  mælandans móðurmálshafi nafnorðaflokkur neitunarsögn niðurníddur nostur nostursamur notkunarmælingar notkunarskilmálar
+  námsleiðina núliðin núliðinni núllstilla nútímabyggingarlist ofmetur orðabókarmynd paraðu persónuvernd
+  persónuverndarstefna pottréttur prufutímanum regnkápa rútínu safnritinu safnvörðurinn sagnfylling samningsskyldur
+  samviskusamri setningakraftur siðlegur sjávarsíða skildagatíð skissa skissubók skissuna skriffinnskulegur skrælir
+  skólatónleikana skýjaafrit smákaka smáplanta smáplantan snekkja spurnarliðurinn stafsetningarvillur steikarpanna
+  steikarpönnunni stressandi strætóbílstjórinn stundvísir svartsýnismaður svefnskortur sviptifall sáttfúsari
+  sætisnúmerið síðarnefndur sólundum súpukeppninni talgervilsins talhraði talningarorð talæfingar tedrykkja tedrykkjan
+  tengiorð tengiorðið tengiorðs tengisérhljóð tilvitnunarorð tilvísunarorðs tilvísunarsetning tilvísunarsetningin
+  tilvísunarsetningu tilvísunarsetninguna tilvísunarsetningunni tregafullur tungumálapar tímaliður tímaorð tómatsúpu
+  tónfallið túlípani uppbyggðir uppfærðu upprifjunum uppáhaldsbók uppáhaldsbókina varapott varfærnar verknaðarheiti
+  verslunarstjóranum verðlaunapeningnum verðlaunapeningur vespa veðurfræðilegur veðurspána villiblóm villts vistaðrar
+  vitsmunalegur viturlegur viðbótarvextir viðskeytt vísindakona vísindakonurnar yfirborðskenndur yfirfarin áherslulaus
+  áhersluorð ársáskrift ásökunarorðs æfingadagar íhuguðum óafsakanlegri óafsakanlegur ólokin ómerkjanleg ómerkjanlegur
+  ónærgætinn ónærgætið óræðs óskháttur ótiltekið óundirbúnu öryggisreglunum útdráttinn útgangspunkturinn útprentað
+  útsettara útsettur þolandann þolandanum þrífum þáliðin
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
