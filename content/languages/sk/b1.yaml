@@ -606,7 +606,7 @@ the-news:
       also: O Vb S (V Vc) / S Vb V O Vc
       not: by nemal > nemal by @clitic-second / by nemali / by nemala @verb-agrees
     people-in-general.4:
-      say: M ako=how | Vb sa=REFLEXIVE>people@people-in-general-with(sa) | P tu=here | T zvyčajne=normally | V oslavuje=celebrate | S svadba=wedding ?
+      say: M ako=how | Vb sa=REFLEXIVE>people@people-in-general-with(sa) | P tu=here | T zvyčajne=normally | V@verb-before-subject-after(ako) oslavuje=celebrate | S svadba=wedding ?
       also: M Vb (P T) (V S) / M Vb T V S P / M Vb P S T V / M Vb P V (T S)
     people-in-general.5:
       say: P v=in pobrežných=coastal dedinách=village+PLURAL | S ľudia=people@people-in-general-with(ľudia) | T spravidla=generally | V jedia=eat | O viac=more rýb=fish+PLURAL+GENITIVE .
