@@ -37,7 +37,7 @@ first-sentences:
     who-does-what.3:
       say: V potrebujeme=need+we@subject-in-verb | O taxík=taxi .
       also: O V
-      not: taxík > taxíka / taxíku / taxíkom @object-case(ACCUSATIVE)
+      not: taxík > taxíkmi / taxíku / taxíkom @object-case(ACCUSATIVE)
     who-does-what.4:
       say: S Omar=omar | V kupuje=buy:kupovať@verb-agrees | O chlieb=bread .
       also: S O V / O V S
@@ -152,7 +152,7 @@ daily-life:
     story.1:
       say: S Omar=omar | V pracuje=work | P v=in>at škole=school .
     story.2:
-      say: T dnes=today | Vb sa=REFLEXIVE | V zobudí=wake-up+he | Tb@focus-last neskoro=late-adv .
+      say: T dnes=today | Vb sa=REFLEXIVE | V@verb-after-clitics zobudí=wake-up+he | Tb@focus-last neskoro=late-adv .
     story.3:
       say: V raňajkuje=eat:raňajkovať+breakfast+he | P v=in>on autobuse=bus .
     story.4:
@@ -241,7 +241,7 @@ yes-and-no:
     story.4:
       say: T večer=in+evening | S Sára=sara | V vidí=see | O Toma=tom a=and mačku=cat | P v=in záhrade=garden .
     story.5:
-      say: X Tom=tom , | S ty=you | O tú=that mačku=cat | V@focus-last kŕmiš=feed ?
+      say: X Tom=tom , | S ty=you | O@topic-before-comment tú=that mačku=cat | V@focus-last kŕmiš=feed ?
     story.6:
       say: X áno=yes , | L a=and | S Mia=mia | O ju=she>cat | V kŕmi=feed | Xb@focus-last tiež=also:tiež .
     story.7:
@@ -370,7 +370,9 @@ at-home:
       not: čisté > čistý / čistá / čistí @adjective-agrees
     describing-things.5:
       say: V som=be+i | C veľmi=very unavená=tired+FEMININE@form-matches-speaker .
-      also: veľmi som unavená.
+      also:
+        - veľmi som unavená.
+        - unavená som veľmi.
       not: unavená > unavený @form-matches-speaker / unavené / unavení @adjective-agrees
     what-is-there.1:
       say: P v=in záhrade=garden | V je=exist@existence-with(je) | S@new-subject-last strom=tree .
@@ -505,7 +507,7 @@ food:
     story.6:
       say: V chceli=want | Vb by=CONDITIONAL sme=AUXILIARY+we | O pizzu=pizza , | X prosím=please .
     story.7:
-      say: S čašník=waiter | T už=already | O ich=their adresu=address | V@focus-last pozná=know:poznať .
+      say: S čašník=waiter | T už=already | O@topic-before-comment ich=their adresu=address | V@focus-last pozná=know:poznať .
   questions:
     - Čo sa Sáre páči? | Miska. | Polievka. | Chlieb.
     - Čo Omar objedná? | Pizzu. | Šalát. | Ryžu.
@@ -618,7 +620,7 @@ getting-to-know-you:
       say: O čo=what@question-word-first | V študuješ=study+you ?
       not: čo študuješ > kto študuješ @animate-or-thing(kto,čo) / čo študujete @form-matches-listener / čo robíš študuješ @word-not-needed(robíš)
     asking-what-who.2:
-      say: M ako=how>what | Vb sa=REFLEXIVE@reflexive-verb(sa) | V voláte=call-name:volať_sa+you:vy>be+your+name@fixed-expression(ako_sa_voláte) ?
+      say: M ako=how>what | Vb sa=REFLEXIVE@reflexive-verb(sa) | V@verb-after-clitics voláte=call-name:volať_sa+you:vy>be+your+name@fixed-expression(ako_sa_voláte) ?
       not: ako sa voláte > čo sa voláte @fixed-expression(ako_sa_voláte) / ako voláte sa @clitic-second / ako sa voláš @form-matches-listener
     asking-what-who.3:
       say: C kto=who@animate-or-thing(kto,čo) | V je=be | S tá=that vysoká=tall žena=woman ?
@@ -636,7 +638,7 @@ getting-to-know-you:
       say: P kde=where@word-for-this-sense(kde,kam) | V bývaš=live+you ?
       not: kde bývaš > kam bývaš @word-for-this-sense(kde,kam) / kde bývate @form-matches-listener / kde robíš bývaš @word-not-needed(robíš)
     asking-where-when.2:
-      say: T kedy=when@word-for-this-sense(kedy,keď) | Vb [ sa=REFLEXIVE ] | V začína=start:začínať_sa | S oslava=party ?
+      say: T kedy=when@word-for-this-sense(kedy,keď) | Vb [ sa=REFLEXIVE ] | V@verb-after-clitics začína=start:začínať_sa | S oslava=party ?
       also: T Vb S V / S Vb V T
       not: kedy sa začína > keď sa začína @word-for-this-sense(kedy,keď) / kedy začína sa @clitic-second / kedy sa začínajú @verb-agrees
     asking-where-when.3:
@@ -644,7 +646,7 @@ getting-to-know-you:
       also: S V P
       not: kde je > kam je @word-for-this-sense(kde,kam) / kde @word-needed(je) / kde sú @verb-agrees
     asking-where-when.4:
-      say: T kedy=when@question-word-first | Vb [ sa=REFLEXIVE ] | V zatvára=close:zatvárať | S knižnica=library ?
+      say: T kedy=when@question-word-first | Vb [ sa=REFLEXIVE ] | V@verb-after-clitics zatvára=close:zatvárať | S knižnica=library ?
       also: T Vb S V / S Vb V T
     asking-where-when.5:
       say: P kde=where@question-word-first | V sú=be | S naši=our hostia=guest+PLURAL ?
@@ -660,7 +662,7 @@ getting-to-know-you:
       say: S moja=my mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra | P tam=there | X tiež=also:tiež | V pracuje=work | L2 a=and | S2 jej=her šéfka=boss:šéfka | V2 je=be | C2 veľmi=very prísna=strict !
       clauses: 2=main
     story.5:
-      say: M ako=how>what | Vb sa=REFLEXIVE | V volá=call-name:volať_sa>be+name | S vaša=your:váš mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra ?
+      say: M ako=how>what | Vb sa=REFLEXIVE | V@verb-after-clitics volá=call-name:volať_sa>be+name | S vaša=your:váš mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra ?
     story.6:
       say: V volá=call-name:volať_sa+she>be+her+name | Vb sa=REFLEXIVE | C Mia=mia .
     story.7:
@@ -718,15 +720,15 @@ in-town:
     giving-instructions.1:
       say: V otvorte=open+IMPERATIVE+POLITE@command-form | O dvere=door , | X [ prosím=please ] .
       also: X , V O / V , X , O
-      not: otvorte > otvor @form-matches-listener / otvorili / otvárate @command-form
+      not: otvorte > otvor @form-matches-listener / ste otvorte @word-not-needed(ste) / robte otvoriť @command-form
     giving-instructions.2:
       say: P na=on>at rohu=corner | V odbočte=turn+IMPERATIVE+POLITE@command-form | Pb doprava=right-direction .
       also: V (P Pb) / Pb V P
-      not: odbočte > odboč @form-matches-listener / odbočili / odbočiť @command-form
+      not: odbočte > odboč @form-matches-listener / ste odbočte @word-not-needed(ste) / robte odbočiť @command-form
     giving-instructions.3:
       say: V pozri=look:pozrieť_sa+IMPERATIVE@command-form | Vb [ sa=REFLEXIVE ] | O na=on>at@verb-takes-preposition(pozrieť_sa,na) mapu=map .
       also: O Vb V
-      not: pozri sa > sa pozri @clitic-second / pozrite sa @form-matches-listener / pozrieť sa @command-form
+      not: pozri sa > sa pozri @clitic-second / pozrite sa @form-matches-listener / pozri ťa @reflexive-verb(sa)
     giving-instructions.4:
       say: V nezabudni=not+forget+IMPERATIVE@negative-in-verb | Vb [ si=REFLEXIVE ] | O lístok=ticket !
       also: O Vb V
@@ -734,7 +736,7 @@ in-town:
     giving-instructions.5:
       say: V počkajte=wait:počkať+IMPERATIVE+PLURAL@command-form | P@place-after-verb tu=here , | X [ prosím=please ] .
       also: X , (V P) / V , X , P / P V , X / P , X , V
-      not: počkajte > počkaj @form-matches-listener / počkali / čakáte @command-form
+      not: počkajte > počkaj @form-matches-listener / ste počkajte @word-not-needed(ste) / buďte počkať @command-form
     story.1:
       say: S Mia=mia | V ide=go | M s=with Tomovým=tom+POSSESSIVE psom=dog | P do=to parku=park .
     story.2:
@@ -749,10 +751,10 @@ in-town:
       say: P tam=there | Vb si=REFLEXIVE | S pes=dog | V sadne=sit-down>sit | L2 a=and | V2 pozerá=look | V2b sa=REFLEXIVE | O2 na=on>at veľkú=big kosť=bone .
       clauses: 2=main
     story.6:
-      say: S Mia=mia | V čaká=wait | T desať=ten minút=minute | L2 a=and | T2 potom=then | O2 kosť=bone | V2@focus-last kúpi=buy .
+      say: S Mia=mia | V čaká=wait | T desať=ten minút=minute | L2 a=and | T2 potom=then | O2@topic-before-comment kosť=bone | V2@focus-last kúpi=buy .
       clauses: 2=main
     story.7:
-      say: T teraz=now | Vb si=REFLEXIVE | Tb už=already | S pes=dog | O cestu=way-route domov=home | V@focus-last pamätá=remember !
+      say: T teraz=now | Vb si=REFLEXIVE | Tb už=already | S pes=dog | O@topic-before-comment cestu=way-route domov=home | V@focus-last pamätá=remember !
   questions:
     - Kam beží pes? | Na trh. | Na stanicu. | Na pláž.
     - Čo Mia kúpi? | Kosť. | Mapu. | Lístok.

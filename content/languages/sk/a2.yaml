@@ -30,11 +30,11 @@ yesterday:
       also: S (T V O) / T (S V O) / O (S T V)
       not: stratila > stratil / stratilo @verb-agrees-gender / je stratila @word-not-needed(je)
     past-event.2:
-      say: T v=on:v sobotu=saturday | Vb som=AUXILIARY+i@auxiliary-forms-tense(som,PAST) [ si=REFLEXIVE ] | V opravil=repair+PAST | O bicykel=bicycle .
+      say: T v=on:v sobotu=saturday | Vb som=AUXILIARY+i@auxiliary-forms-tense(som,PAST) [ si=REFLEXIVE ] | V@verb-after-clitics opravil=repair+PAST | O bicykel=bicycle .
       also: T Vb O V / V Vb (T O) / O Vb (T V)
       not: som si opravil > opravil som si @clitic-second / si som opravil @clitic-cluster / som si opravila @form-matches-speaker
     past-event.3:
-      say: T minulý=last-previous týždeň=week | Vb sme=AUXILIARY+we@auxiliary-forms-tense(sme,PAST) | V navštívili=visit+PAST | O starobylý=ancient hrad=castle .
+      say: T minulý=last-previous týždeň=week | Vb sme=AUXILIARY+we@auxiliary-forms-tense(sme,PAST) | V@verb-after-clitics navštívili=visit+PAST | O starobylý=ancient hrad=castle .
       also: T Vb O V / V Vb (T O) / O Vb (T V)
       not: sme navštívili > navštívili sme @clitic-second / sme navštívil @verb-agrees / sme navštíviť @form-needed(PAST)
     past-event.4:
@@ -57,7 +57,7 @@ yesterday:
       also: S O V / O (S V)
       not: nenašli > nie našli @negative-in-verb / nenašiel @verb-agrees / sú nenašli @word-not-needed(sú)
     past-no-questions.4:
-      say: P kde=where | Vb ste=AUXILIARY+you:vy@polite-you(ste) | V kúpili=buy+PAST | O tento=this krásny=beautiful šál=scarf ?
+      say: P kde=where | Vb ste=AUXILIARY+you:vy@polite-you(ste) | V@verb-after-clitics kúpili=buy+PAST | O tento=this krásny=beautiful šál=scarf ?
       also: P Vb O V / O Vb (P V)
       not: ste kúpili > kúpili ste @clitic-second / ste kúpila @verb-agrees / si kúpila @form-matches-listener
     past-no-questions.5:
@@ -150,7 +150,7 @@ plans:
     story.5:
       say: O čo=what | V budeme=FUTURE+we@auxiliary-forms-tense(budeme,FUTURE) | T teraz=now | Vb jesť=eat ?
     story.6:
-      say: V neboj=not+worry+IMPERATIVE | Vb sa=REFLEXIVE , | T2 včera=yesterday | V2b som=AUXILIARY+i | V2 rezervovala=book-verb+PAST | O2 stôl=table | P2 v=in>at reštaurácii=restaurant .
+      say: V neboj=not+worry+IMPERATIVE | Vb sa=REFLEXIVE , | T2 včera=yesterday | V2b som=AUXILIARY+i | V2@verb-after-clitics rezervovala=book-verb+PAST | O2 stôl=table | P2 v=in>at reštaurácii=restaurant .
       clauses: 2=main
   questions:
     - Čo chcel Omar pripraviť? | Cestoviny. | Rybu. | Tortu.
@@ -179,11 +179,11 @@ right-now:
     in-progress.1:
       say: S Tom=tom | V smaží=fry@simple-form-for-progress | P v=in kuchyni=kitchen | O cibuľu=onion .
       also: S (V P O) / P (S V) O / O (S V) P
-      not: smaží > je smaží @word-not-needed(je) / je smažiť / je smažiaci @simple-form-for-progress
+      not: smaží > je smaží @word-not-needed(je) / je smažiaci @simple-form-for-progress / smažia @verb-agrees
     in-progress.2:
       say: T teraz=now | V čakám=wait+i@simple-form-for-progress | P pri=at vchode=entrance .
       also: (T V P)
-      not: čakám > som čakám @word-not-needed(som) / som čakať / som čakajúci @simple-form-for-progress
+      not: čakám > som čakám @word-not-needed(som) / som čakanie / som čakajúci @simple-form-for-progress
     in-progress.3:
       say: V používate=use+you:vy@imperfective-for-ongoing | T teraz=now | O tlačiareň=printer ?
       also: (V T O)
@@ -191,9 +191,9 @@ right-now:
     in-progress.4:
       say: S deti=child+PLURAL | V plávajú=swim@simple-form-for-progress | P v=in jazere=lake .
       also: S P V / P (S V)
-      not: plávajú > sú plávajú @word-not-needed(sú) / sú plávať @simple-form-for-progress / pláva @verb-agrees
+      not: plávajú > sú plávajú @word-not-needed(sú) / sú plávanie @simple-form-for-progress / pláva @verb-agrees
     in-progress.5:
-      say: T práve=now:práve | Vb [ si=REFLEXIVE ] | V balíme=pack+we@imperfective-for-ongoing | O kufre=suitcase+PLURAL .
+      say: T práve=now:práve | Vb [ si=REFLEXIVE ] | V@verb-after-clitics balíme=pack+we@imperfective-for-ongoing | O kufre=suitcase+PLURAL .
       also: V Vb T O / O Vb T V
       not: si balíme > balíme si @clitic-second / sme si balíme @word-not-needed(sme) / sme si baliť @simple-form-for-progress
     in-what-way.1:
@@ -214,7 +214,7 @@ right-now:
       also: S Vb (M V P) / P Vb (S M V)
       not: hlasno > hlasný / hlasná / hlasné @form-needed(ADVERBIAL)
     in-what-way.5:
-      say: M ľahko=easily@form-of-word(ľahký,ľahko) | Vb sme=AUXILIARY+we | V našli=find+PAST | O chodník=path do=to dediny=village .
+      say: M ľahko=easily@form-of-word(ľahký,ľahko) | Vb sme=AUXILIARY+we | V@verb-after-clitics našli=find+PAST | O chodník=path do=to dediny=village .
       also: O Vb (V M) / V Vb (M O)
     story.1:
       say: V@verb-before-new-subject je=be | S@new-subject-last polnoc=midnight | L2 a=and | M2@manner-before-verb silno=heavily | V2 prší=rain-verb .
@@ -293,7 +293,7 @@ gifts-and-messages:
       clauses: 2=main
       not: otvorila ju > ju otvorila @clitic-second / otvorila ho @noun-gender(obálka,FEMININE) / otvorila ona @object-case(ACCUSATIVE)
     him-her-them.4:
-      say: T včera=yesterday | Vb sme=AUXILIARY+we | O ich=they+ACCUSATIVE@word-before-word(sme,ich) | V videli=see+PAST | P v=in>at galérii=gallery .
+      say: T včera=yesterday | Vb sme=AUXILIARY+we | O ich=they+ACCUSATIVE@word-before-word(sme,ich) | V@verb-after-clitics videli=see+PAST | P v=in>at galérii=gallery .
       also: T Vb O P V / V Vb O (T P) / P Vb O (T V)
       not: sme ich > ich sme @clitic-cluster / sme oni / sme im @object-case(ACCUSATIVE)
     him-her-them.5:
@@ -302,7 +302,7 @@ gifts-and-messages:
     story.1:
       say: S pán_Silva=mr-silva | V dal=give+PAST | R Mii=mia+DATIVE | O košík=basket hrušiek=of+pear+PLURAL .
     story.2:
-      say: S Mia=mia | O hrušky=pear+PLURAL | V@focus-last neznáša=hate , | L2 a=and tak=so:tak | O2 ich=they | V2 dala=give+she | R2 Sáre=sara+DATIVE .
+      say: S Mia=mia | O@topic-before-comment hrušky=pear+PLURAL | V@focus-last neznáša=hate , | L2 a=and tak=so:tak | O2 ich=they | V2@verb-after-clitics dala=give+she | R2 Sáre=sara+DATIVE .
       clauses: 2=main
     story.3:
       say: S Sára=sara | T už=already | V mala=have+PAST | O veľa=plenty:veľa ovocia=fruit | L2 a=and | V2 zaniesla=take-somewhere | O2 ich=they | R2 Tomovi=tom+DATIVE .
@@ -313,7 +313,7 @@ gifts-and-messages:
     story.5:
       say: X ďakujem=thank-you , | S vaše=your:váš hrušky=pear+PLURAL | V sú=be | C oveľa=much:oveľa lepšie=good+COMPARATIVE | M ako=than moje=my !
     story.6:
-      say: T potom=then | Vb si=REFLEXIVE | V všimol=notice+he | P v=in Tomovej=tom+POSSESSIVE ruke=hand | O@focus-last svoj=his:svoj vlastný=own košík=basket .
+      say: T potom=then | Vb si=REFLEXIVE | V@verb-after-clitics všimol=notice+he | P v=in Tomovej=tom+POSSESSIVE ruke=hand | O@focus-last svoj=his:svoj vlastný=own košík=basket .
   questions:
     - Kto dal hrušky Tomovi? | Sára. | Mia. | Pán Silva.
     - Čo Tom urobil s hruškami? | Upiekol ich. | Predal ich. | Urobil z nich džús.
@@ -345,7 +345,7 @@ choosing:
     comparing-two.1:
       say: S autobus=bus | V je=be | C lacnejší=cheap+COMPARATIVE@comparative-with(-ejší) | M ako=than@than-with(ako) vlak=train .
       also: C M V S / C V S M
-      not: lacnejší > lacný @form-needed(COMPARATIVE) / viac lacnejší @word-not-needed(viac) / lacnejšia @adjective-agrees
+      not: lacnejší > najlacnejší @form-needed(COMPARATIVE) / viac lacnejší @word-not-needed(viac) / lacnejšia @adjective-agrees
     comparing-two.2:
       say: S toto=this kreslo=armchair | V je=be | C pohodlnejšie=comfortable+COMPARATIVE@comparative-with(-ejšie) | M ako=than pohovka=sofa .
       also: C M V S
@@ -456,7 +456,7 @@ health:
       say: V mali=should@advice-with(mali_by_sme) | Vb by=CONDITIONAL sme=AUXILIARY+we sa=REFLEXIVE | Vc riadiť=follow-advice+INFINITIVE | O radou=advice+INSTRUMENTAL@verb-takes-case(riadiť_sa,INSTRUMENTAL) lekárky=doctor:lekárka+GENITIVE .
       also: O Vb V Vc / V Vb O Vc
     giving-advice.5:
-      say: O čo=what | Vb by=CONDITIONAL som=AUXILIARY+i [ si=REFLEXIVE ] | V mala=should@advice-with(mala_by_som) | Vc vziať=take>take-medicine | M na=on>for bolesť_brucha=stomachache ?
+      say: O čo=what | Vb by=CONDITIONAL som=AUXILIARY+i [ si=REFLEXIVE ] | V@verb-after-clitics mala=should@advice-with(mala_by_som) | Vc vziať=take>take-medicine | M na=on>for bolesť_brucha=stomachache ?
       also: O Vb V M Vc / O Vb M V Vc
     story.1:
       say: S Sára=sara | V mala=have+PAST | O horúčku=fever , | L2 ale=but | V2 chcela=want+PAST | V2b pracovať=work .
@@ -471,7 +471,7 @@ health:
     story.5:
       say: X samozrejme=of-course , | V mala=should+she | Vb by=CONDITIONAL | Vc zostať=stay | P v=in posteli=bed !
     story.6:
-      say: S Omar=omar | Vb sa=REFLEXIVE | V usmial=smile | L2 a=and | M2 mlčky=silently | R2 jej=she+DATIVE | V2 podal=give:podať | O2 zrkadlo=mirror .
+      say: S Omar=omar | Vb sa=REFLEXIVE | V usmial=smile | L2 a=and | M2 mlčky=silently | R2 jej=she+DATIVE | V2@verb-after-clitics podal=give:podať | O2 zrkadlo=mirror .
       clauses: 2=main
     story.7:
       say: S Sára=sara | Vb sa=REFLEXIVE | V zasmiala=laugh:zasmiať_sa | L2 a=and | V2 poslúchla=follow-advice:poslúchnuť | O2 vlastnú=own radu=advice .
@@ -511,7 +511,7 @@ explaining-yourself:
       say: V meškali=be+late:meškať+PAST | Vb sme=AUXILIARY+we , | L2 lebo=because:lebo@reason-with(lebo) | V2b sa=REFLEXIVE | V2@verb-before-new-subject stala=happen>exist | S2@new-subject-last nehoda=accident .
       not: lebo sa stala > lebo stala sa / sa lebo stala @clitic-second / kvôli sa stala @reason-with(lebo)
     because.4:
-      say: V si=be+you | C nahnevaná=upset , | L2 lebo=because:lebo@reason-with(lebo) | V2b som=AUXILIARY+i | V2 neodpísal=not+reply+PAST ?
+      say: V si=be+you | C nahnevaná=upset , | L2 lebo=because:lebo@reason-with(lebo) | V2b som=AUXILIARY+i | V2@verb-after-clitics neodpísal=not+reply+PAST ?
       also: C V , L2 V2b V2
       not: som neodpísal > neodpísal som @clitic-second / som neodpísala @form-matches-speaker / som neodpísať @form-needed(PAST)
     because.5:
@@ -531,7 +531,7 @@ explaining-yourself:
       also: M Vb V , L2 V2 V2b
       not: nezdvihli ste > nezdvihnúť ste @form-needed(PAST) / nezdvihol ste @verb-agrees / nezdvihol si @form-matches-listener
     but-so.4:
-      say: S autobus=bus | V bol=be+PAST | C preplnený=crowded , | L2 preto=so@consequence-with(preto) | V2b sme=AUXILIARY+we | V2 išli=go+PAST>walk | M2 pešo=walk+PART .
+      say: S autobus=bus | V bol=be+PAST | C preplnený=crowded , | L2 preto=so@consequence-with(preto) | V2b sme=AUXILIARY+we | V2@verb-after-clitics išli=go+PAST>walk | M2 pešo=walk+PART .
       clauses: 2=main
       also: S V C , V2 V2b L2 M2
       not: sme išli > išli sme @clitic-second / sme išla @verb-agrees / sme ísť @form-needed(PAST)
@@ -541,7 +541,7 @@ explaining-yourself:
       also: S O V , L2 V2 V2b
       not: ospravedlnil sa > ospravedlnil si / ospravedlnil @reflexive-verb(sa) / ospravedlnila sa @verb-agrees-gender
     story.1:
-      say: S Mia=mia | T často=often | V mešká=be+late:meškať , | L2 preto=so | V2b si=REFLEXIVE | V2 kúpila=buy+she | O2 tri=three budíky=alarm-clock+PLURAL .
+      say: S Mia=mia | T často=often | V mešká=be+late:meškať , | L2 preto=so | V2b si=REFLEXIVE | V2@verb-after-clitics kúpila=buy+she | O2 tri=three budíky=alarm-clock+PLURAL .
       clauses: 2=main
     story.2:
       say: T nasledujúce=next:nasledujúci ráno=morning | V dorazila=reach+she | P do=to kancelárie=office | Tb@focus-last skoro=early .
@@ -592,14 +592,14 @@ travel:
       also: S V (T P M) / (S T V / T S V / T V S) (P M) / P (S V) (T M) / S P V (T M) / M (S V) (T P)
       not: električkou > električka / električku @means-case(INSTRUMENTAL) / s električkou @word-not-needed(s)
     when-how-where.3:
-      say: T minulý=last-previous rok=year | Vb som=AUXILIARY+i | V precestoval=travel:precestovať+across | O Kanadu=canada | M@focus-last autobusom=by+bus+INSTRUMENTAL@means-case(INSTRUMENTAL) .
+      say: T minulý=last-previous rok=year | Vb som=AUXILIARY+i | V@verb-after-clitics precestoval=travel:precestovať+across | O Kanadu=canada | M@focus-last autobusom=by+bus+INSTRUMENTAL@means-case(INSTRUMENTAL) .
       also: T Vb (V O M) / O Vb (T V M) / M Vb (T V O) / V Vb (T O M)
     when-how-where.4:
       say: V pôjdete=go+you:vy+FUTURE | T dnes_večer=tonight | P na=to:na letisko=airport | M@focus-last taxíkom=by+taxi+INSTRUMENTAL@means-case(INSTRUMENTAL) ?
       also: V (T P M) / T V (P M) / P (V T) M / P V M T
       not: taxíkom > taxík / taxíku @means-case(INSTRUMENTAL) / s taxíkom @word-not-needed(s)
     when-how-where.5:
-      say: T na=on>at poludnie=noon | Vb sa=REFLEXIVE | V vrátili=return+they | M člnom=by+boat+INSTRUMENTAL@means-case(INSTRUMENTAL) | P do=to dediny=village .
+      say: T na=on>at poludnie=noon | Vb sa=REFLEXIVE | V@verb-after-clitics vrátili=return+they | M člnom=by+boat+INSTRUMENTAL@means-case(INSTRUMENTAL) | P do=to dediny=village .
       also: T Vb (V M P) / V Vb (T M P) / P Vb (T V M) / M Vb (T V P)
     polite-requests.1:
       say: V mohli=can@request-with(mohli_by_ste) | Vb by=CONDITIONAL ste=AUXILIARY+you:vy | R [ mi=i+DATIVE ] | Vc priniesť=bring | O jedálny_lístok=menu , | X [ prosím=please ] ?
@@ -661,14 +661,14 @@ experiences:
       also: V Vb P T / P Vb T V / T Vb V P
       not: žili ste niekedy > žili ste nikdy @word-for-this-sense(niekedy,nikdy) / ste žili niekedy @clitic-second / máte žili niekedy @auxiliary-forms-tense(ste,PAST)
     ever-never.2:
-      say: T nikdy=never@negative-concord(nikdy) | Vb som=AUXILIARY+i | V nevidela=not+see+PAST | O divého=wild slona=elephant .
+      say: T nikdy=never@negative-concord(nikdy) | Vb som=AUXILIARY+i | V@verb-after-clitics nevidela=not+see+PAST | O divého=wild slona=elephant .
       also: T Vb O V / O Vb (T V) / V Vb (T O)
       not: som nevidela > som videla @negative-concord(nikdy) / nevidela som @clitic-second / som nevidel @form-matches-speaker
     ever-never.3:
       say: V vyhral=win+PAST | T [ už=already ] | S Tom=tom | Tb niekedy=ever@experience-with(už_niekedy) | O súťaž=competition vo=in varení=cooking ?
       also: V (T S Tb / T Tb S / S T Tb) O / S (T Tb V / T V Tb / V T Tb) O / T (S Tb V / Tb S V / Tb V S) O
     ever-never.4:
-      say: T nikdy=never@negative-concord(nikdy) | Vb sme=AUXILIARY+we | V neboli=not+be+PAST | P na=on>to púšti=desert .
+      say: T nikdy=never@negative-concord(nikdy) | Vb sme=AUXILIARY+we | V@verb-after-clitics neboli=not+be+PAST | P na=on>to púšti=desert .
       also: T Vb P V / P Vb (T V) / V Vb (T P)
       not: sme neboli > sme boli @negative-concord(nikdy) / neboli sme @clitic-second / sme nebola @verb-agrees
     ever-never.5:
@@ -678,7 +678,7 @@ experiences:
         - V Vb Tb O / O Vb Tb V / V Vb O Tb ~T
         - V Vb T O / T Vb V O ~Tb
     already-still-yet.1:
-      say: T už=already@already-with(už) | Vb som=AUXILIARY+i | V zaplatil=pay+PAST | O účet=bill .
+      say: T už=already@already-with(už) | Vb som=AUXILIARY+i | V@verb-after-clitics zaplatil=pay+PAST | O účet=bill .
       also: O Vb T V / T Vb O V / V Vb T O
       not: už som zaplatil > som už zaplatil / už zaplatil som @clitic-second / už mám zaplatil @auxiliary-forms-tense(som,PAST)
     already-still-yet.2:
@@ -704,7 +704,7 @@ experiences:
     story.1:
       say: V hrali=play-music+PAST | Vb ste=AUXILIARY+you:vy | T niekedy=ever | O na=on hudobnom_nástroji=musical-instrument ?
     story.2:
-      say: T stále=still | V mám=have+i | O husle=violin , | L2 ale=but | T2 nikdy=never | V2b som=AUXILIARY+i | V2 nehral=not+play-music | M2 bez=without manželky=wife .
+      say: T stále=still | V mám=have+i | O husle=violin , | L2 ale=but | T2 nikdy=never | V2b som=AUXILIARY+i | V2@verb-after-clitics nehral=not+play-music | M2 bez=without manželky=wife .
       clauses: 2=main
     story.3:
       say: T v=in ten=that večer=evening | S Omar=omar | V zahral=play-music:zahrať | P v=in záhrade=garden | O jej=her obľúbenú=favorite pieseň=song .
@@ -712,7 +712,7 @@ experiences:
       say: S pán_Silva=mr-silva | M mlčky=silently>in+silence | V počúval=listen | L2 a=and | T2 potom=then | V2 zmizol=disappear | P2 v=in>into dome=house .
       clauses: 2=main
     story.5:
-      say: T o=after:o>later minútu=minute | Vb sa=REFLEXIVE | V vrátil=return+he | M s=with husľami=violin .
+      say: T o=after:o>later minútu=minute | Vb sa=REFLEXIVE | V@verb-after-clitics vrátil=return+he | M s=with husľami=violin .
     story.6:
       say: O@topic-first záver=ending | Vb ste=AUXILIARY+you:vy sa=REFLEXIVE | T ešte=yet | V@focus-last nenaučili=not+learn , | L2 tak=so:tak | O2 vás=you:vy | O2b ho=he>it | V2 naučím=teach+i+FUTURE .
       clauses: 2=main
@@ -742,7 +742,7 @@ opinions:
       also: V Vb , L2 V2 S2 C2
       not: že > čo / aby / ktorý @that-clause-with(že)
     thinking-that.2:
-      say: V vieme=know+we , | L2 že=that-clause@that-clause-with(že) | V2b si=AUXILIARY+you | V2 povedala=tell+PAST | O2 pravdu=truth .
+      say: V vieme=know+we , | L2 že=that-clause@that-clause-with(že) | V2b si=AUXILIARY+you | V2@verb-after-clitics povedala=tell+PAST | O2 pravdu=truth .
       clauses: 2=O
       not: že si povedala > že povedala si @clitic-second / si povedala @word-needed(že) / že si povedal @form-matches-listener
     thinking-that.3:
@@ -770,7 +770,7 @@ opinions:
       say: V zavolaj=call+IMPERATIVE | R [ mi=i+DATIVE ] , | L2 keď=when-link@when-with(keď) | V2 dorazíš=reach+you+FUTURE | P2 do=to hotela=hotel .
       also: L2 (V2 P2) , V R / V R , L2 P2 V2
     when-it-happens.4:
-      say: L2 keď=when-link@when-with(keď) | V2b sme=AUXILIARY+we | V2 boli=be+PAST | C2 deti=child+PLURAL , | V bývali=live+PAST | Vb sme=AUXILIARY+we | P na=on>in vidieku=countryside .
+      say: L2 keď=when-link@when-with(keď) | V2b sme=AUXILIARY+we | V2@verb-after-clitics boli=be+PAST | C2 deti=child+PLURAL , | V bývali=live+PAST | Vb sme=AUXILIARY+we | P na=on>in vidieku=countryside .
       also: (V Vb P / P Vb V) , L2 V2b V2 C2
       not: keď sme boli > keď boli sme @clitic-second / kedy sme boli @word-for-this-sense(keď,kedy) / keď sme bol @verb-agrees
     when-it-happens.5:
@@ -779,17 +779,17 @@ opinions:
     story.1:
       say: S Leo=leo | V dal=give+PAST | R Mii=mia+DATIVE | O poviedku=story:poviedka bez=without mena=name autora=author .
     story.2:
-      say: L2 keď=when-link | O2 ju=she>it | V2 dočítala=finish:dočítať+she , | V opýtal=ask+he>ask-for+he | Vb sa=REFLEXIVE | O na=on jej=her názor=opinion .
+      say: L2 keď=when-link | O2 ju=she>it | V2@verb-after-clitics dočítala=finish:dočítať+she , | V opýtal=ask+he>ask-for+he | Vb sa=REFLEXIVE | O na=on jej=her názor=opinion .
     story.3:
       say: V myslím=think+i | Vb si=REFLEXIVE , | L2 že=that-clause | S2 autor=author | V2 má=have | O2 talent=talent | L3 a=and | V3 mal=should | V3b by=CONDITIONAL | V3c pokračovať=continue .
       clauses: 2=O 3=beside-2
     story.4:
       say: L ale=but | S ja=i | V nemeškám=not+be+late:meškať | T@focus-last vždy=always , | X@address-last Leo=leo !
     story.5:
-      say: M ako=how | Vb si=AUXILIARY+you | V vedela=know+PAST , | L2 že=that-clause | V2b som=AUXILIARY | O2 ju=she>it | V2 napísal=write:napísať | S2@new-subject-last ja=i ?
+      say: M ako=how | Vb si=AUXILIARY+you | V@verb-after-clitics vedela=know+PAST , | L2 že=that-clause | V2b som=AUXILIARY | O2 ju=she>it | V2@verb-after-clitics napísal=write:napísať | S2@new-subject-last ja=i ?
       clauses: 2=O
     story.6:
-      say: O@topic-first všetko=everything | Vb som=AUXILIARY+i | V pochopila=understand:pochopiť , | L2 keď=when-link | S2 hrdinova=hero+POSSESSIVE mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra | V2 zmeškala=miss | O2 tri=three vlaky=train+PLURAL .
+      say: O@topic-first všetko=everything | Vb som=AUXILIARY+i | V@verb-after-clitics pochopila=understand:pochopiť , | L2 keď=when-link | S2 hrdinova=hero+POSSESSIVE mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra | V2 zmeškala=miss | O2 tri=three vlaky=train+PLURAL .
   questions:
     - Čo si Mia myslí o autorovi? | Má talent. | Mal by prestať. | Je nudný.
     - Čo Mii prezradilo, že poviedku napísal Leo? | Hrdinova mladšia sestra. | Názov. | Meno autora.

@@ -53,7 +53,7 @@ people-and-things:
       also: S , O2 S2 V2 , V C / C V S , O2 (S2 V2)
       not: ktorý > ktorého / ktorú / ktoré @relative-word-form
     thing-acted-on.2:
-      say: V nemôžem=not+can+i | Vb otvoriť=open | O dokument=document , | O2 ktorý=RELATIVE+ACCUSATIVE@relative-with(ktorý) | V2b ste=AUXILIARY+you:vy | V2 poslali=send+PAST .
+      say: V nemôžem=not+can+i | Vb otvoriť=open | O dokument=document , | O2 ktorý=RELATIVE+ACCUSATIVE@relative-with(ktorý) | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics poslali=send+PAST .
       clauses: 2=in-O
       also: O , O2 V2b V2 , (V Vb)
       not: ktorý ste poslali > ste poslali @word-needed(ktorý) / ktorý poslali ste @clitic-second / ktorú ste poslali @relative-word-form
@@ -62,11 +62,11 @@ people-and-things:
       clauses: 2=in-O
       also: S (V P) O , O2 R2 (S2 V2)
     thing-acted-on.4:
-      say: S účtovník=accountant , | O2 ktorého=RELATIVE+ACCUSATIVE@relative-word-form | V2b sme=AUXILIARY+we | V2 zamestnali=hire+PAST , | V je=be | C veľmi=very spoľahlivý=reliable .
+      say: S účtovník=accountant , | O2 ktorého=RELATIVE+ACCUSATIVE@relative-word-form | V2b sme=AUXILIARY+we | V2@verb-after-clitics zamestnali=hire+PAST , | V je=be | C veľmi=very spoľahlivý=reliable .
       clauses: 2=in-S
       not: ktorého > ktorý / ktorému / ktorú @relative-word-form
     thing-acted-on.5:
-      say: P kde=where | V sú=be | S [ tie=that ] suveníry=souvenir+PLURAL , | O2 ktoré=RELATIVE+PLURAL@relative-word-form | V2b si=AUXILIARY+you | V2 kúpil=buy+PAST ?
+      say: P kde=where | V sú=be | S [ tie=that ] suveníry=souvenir+PLURAL , | O2 ktoré=RELATIVE+PLURAL@relative-word-form | V2b si=AUXILIARY+you | V2@verb-after-clitics kúpil=buy+PAST ?
       clauses: 2=in-S
     story.1:
       say: S Mia=mia | V nemôže=not+can | Vb nájsť=find | O rukavice=glove+PLURAL , | O2 ktoré=RELATIVE | V2 uplietla=knit+she | T2 minulú=last-previous zimu=winter .
@@ -110,7 +110,7 @@ arrangements:
       also: L2 (T2 V2 V2b / V2 (T2 V2b)) , (V O) / (V O) , L2 (T2 V2 V2b / V2 (T2 V2b))
       not: ak bude > keby bude @word-for-this-sense(ak,keby) / či bude @word-for-this-sense(ak,či) / ak je @auxiliary-forms-tense(bude,FUTURE)
     real-condition.2:
-      say: L2 ak=if@condition-with(ak) | V2b sa=REFLEXIVE | V2 zaregistrujete=register+you:vy | T2@focus-last dnes=today , | V dostanete=get+you:vy+FUTURE | O zľavu=discount .
+      say: L2 ak=if@condition-with(ak) | V2b sa=REFLEXIVE | V2@verb-after-clitics zaregistrujete=register+you:vy | T2@focus-last dnes=today , | V dostanete=get+you:vy+FUTURE | O zľavu=discount .
       also: L2 V2b (V2 T2) , (V O) / (V O) , L2 V2b (V2 T2)
       not: ak sa zaregistrujete > ak zaregistrujete sa @clitic-second / keby sa zaregistrujete @word-for-this-sense(ak,keby) / ak sa budete zaregistrovať @perfective-for-whole
     real-condition.3:
@@ -146,7 +146,7 @@ arrangements:
     story.2:
       say: S Nina=nina | V váha=hesitate , | L2 pretože=because | V2b si=REFLEXIVE | T2 stále=still | V2 pamätá=remember+she | O2 jeho=his hroznú=horrible kapustovú=cabbage:kapustový polievku=soup .
     story.3:
-      say: L2 ak=if>unless | R2 nám=we+DATIVE | V2 nepomôžeš=not+help+you , | V prídeme=miss-event+we | M so=with>and Sárou=sara | O o=about>miss-event džezový=jazz:džezový koncert=concert .
+      say: L2 ak=if>unless | R2 nám=we+DATIVE | V2@verb-after-clitics nepomôžeš=not+help+you , | V prídeme=miss-event+we | M so=with>and Sárou=sara | O o=about>miss-event džezový=jazz:džezový koncert=concert .
     story.4:
       say: V prídem=come+i , | L2 pokiaľ=as-long-as | V2 sľúbiš=promise+you , | L3 že=that-clause | V3 nebudeš=not+FUTURE+you variť=cook !
       clauses: 3=O2
@@ -191,7 +191,7 @@ what-happened:
       also: (S Vb O V / O Vb S V) , L2 V2 O2 / L2 (S V2) O2 , V Vb O / L2 V2 O2 , (S Vb V / V Vb S) O / S Vb , L2 V2 O2 , V O
       not: hrala > hrá @tense-matches-time / hral @verb-agrees-gender / hrajúca @imperfective-for-ongoing
     background-and-event.3:
-      say: V prechádzali=cross+IMPERFECTIVE@imperfective-for-ongoing | Vb sme=AUXILIARY+we | P [ cez=across ] most=bridge , | L2 keď=when-link | V2b sa=REFLEXIVE | V2 zastavil=stop:zastaviť_sa+PERFECTIVE@perfective-for-whole | S2@new-subject-last motor=engine .
+      say: V prechádzali=cross+IMPERFECTIVE@imperfective-for-ongoing | Vb sme=AUXILIARY+we | P [ cez=across ] most=bridge , | L2 keď=when-link | V2b sa=REFLEXIVE | V2@verb-after-clitics zastavil=stop:zastaviť_sa+PERFECTIVE@perfective-for-whole | S2@new-subject-last motor=engine .
       also: (V Vb P / P Vb V) , L2 V2b (V2 S2) / L2 V2b (V2 S2) , V Vb P
       not: sa zastavil > zastavil sa @clitic-second / sa zastaví @tense-matches-time / sa zastavila @verb-agrees-gender
     background-and-event.4:
@@ -199,12 +199,12 @@ what-happened:
       also: L2 S2 V2 , (V P S / S V P / V S P) / (P V S / S V P) , L2 S2 V2 / S , L2 S2 V2 , V P
       not: kým všetci spali > počas všetci spali @word-for-this-sense(kým,počas) / kým všetci spal / kým všetci spať @verb-agrees
     background-and-event.5:
-      say: O čo=what | Vb ste=AUXILIARY+you:vy | V robili=do+IMPERFECTIVE@imperfective-for-ongoing , | L2 keď=when-link | V2b ste=AUXILIARY+you:vy | V2 začuli=hear:začuť+PERFECTIVE | O2 výbuch=explosion ?
+      say: O čo=what | Vb ste=AUXILIARY+you:vy | V@verb-after-clitics robili=do+IMPERFECTIVE@imperfective-for-ongoing , | L2 keď=when-link | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics začuli=hear:začuť+PERFECTIVE | O2 výbuch=explosion ?
       also: O Vb V , L2 V2b O2 V2 / L2 V2b (V2 O2) , O Vb V
     before-after-doing.1:
-      say: V umy=wash+IMPERATIVE | Vb si=REFLEXIVE>your | O ruky=hand+PLURAL , | L2 skôr=earlier>before@before-with(skôr_ako) ako=than>before | V2b sa=REFLEXIVE | V2 dotkneš=touch+you | O2 rany=wound+GENITIVE .
+      say: V umy=wash+IMPERATIVE | Vb si=REFLEXIVE>your | O ruky=hand+PLURAL , | L2 skôr=earlier>before@before-with(skôr_ako) ako=than>before | V2b sa=REFLEXIVE | V2@verb-after-clitics dotkneš=touch+you | O2 rany=wound+GENITIVE .
       also: V Vb O , L2 V2b O2 V2 / L2 V2b (V2 O2) , V Vb O / O Vb V , L2 V2b (V2 O2)
-      not: skôr ako > skôr @word-needed(ako) / pred / pred ako @before-with(skôr_ako)
+      not: skôr ako > skôr od / pred / pred ako @before-with(skôr_ako)
     before-after-doing.2:
       say: T po=after@after-with(po) vybalení=unpack+VERBAL_NOUN kufra=suitcase+GENITIVE | Vb si=REFLEXIVE | S Mia=mia | M krátko=short:krátko | V zdriemla=nap:zdriemnuť_si>take+nap .
       also: S Vb (T M V) / T Vb S V M
@@ -220,9 +220,9 @@ what-happened:
       also: (O T V)
       not: podpísaním > podpísanie / podpísať / podpísali @preposition-takes-case(pred,INSTRUMENTAL)
     story.1:
-      say: S Leo=leo | V čakal=wait | M s=with Miou=mia | P na=on>at letisku=airport , | L2 keď=when-link | V2b si=REFLEXIVE | V2 všimol=notice+he | O2 problém=problem .
+      say: S Leo=leo | V čakal=wait | M s=with Miou=mia | P na=on>at letisku=airport , | L2 keď=when-link | V2b si=REFLEXIVE | V2@verb-after-clitics všimol=notice+he | O2 problém=problem .
     story.2:
-      say: T pred=before odchodom=leave:odchod z=from domu=home:dom | Vb som=AUXILIARY+i | V dal=give>put | O pas=passport | P na=on>in bezpečné=safe miesto=place , | L2 ale=but | P2 kam=where-to>where ?
+      say: T pred=before odchodom=leave:odchod z=from domu=home:dom | Vb som=AUXILIARY+i | V@verb-after-clitics dal=give>put | O pas=passport | P na=on>in bezpečné=safe miesto=place , | L2 ale=but | P2 kam=where-to>where ?
       clauses: 2=main
     story.3:
       say: L2 keď=when-link>after | S2 Mia=mia | V2 prehľadala=search-through | O2 všetku=all jeho=his batožinu=luggage , | V vzdychla=sigh | Vb si=REFLEXIVE | L3 a=and | V3 sadla=sit-down | V3b si=REFLEXIVE .
@@ -256,11 +256,11 @@ goals:
       notes: purpose-for-other-with(aby) verb-form-after(aby,PAST) verb-agrees-gender
   sentences:
     own-purpose.1:
-      say: S Tom=tom | V šetrí=save-money | O [ peniaze=money ] , | L2 aby=so-that@purpose-with(aby) | V2b [ si=REFLEXIVE ] | V2 otvoril=open@verb-form-after(aby,PAST) | O2 reštauráciu=restaurant .
+      say: S Tom=tom | V šetrí=save-money | O [ peniaze=money ] , | L2 aby=so-that@purpose-with(aby) | V2b [ si=REFLEXIVE ] | V2@verb-after-clitics otvoril=open@verb-form-after(aby,PAST) | O2 reštauráciu=restaurant .
       also: L2 V2b V2 O2 , S V O / S V2b V O , L2 V2 O2 / L2 V2b S V2 O2 , V O / S O V , L2 V2b V2 O2
       not: otvoril > otvoriť / otvorí @verb-form-after(aby,PAST) / otvorila @verb-agrees-gender
     own-purpose.2:
-      say: V cvičím=practice-verb+i>do+i | O jogu=yoga , | L2 aby=so-that@purpose-with(aby) | V2b som=AUXILIARY+i | V2 znížila=reduce | O2 stres=stress .
+      say: V cvičím=practice-verb+i>do+i | O jogu=yoga , | L2 aby=so-that@purpose-with(aby) | V2b som=AUXILIARY+i | V2@verb-after-clitics znížila=reduce | O2 stres=stress .
       also: O V , L2 V2b V2 O2 / L2 V2b V2 O2 , V O
       not: som znížila > znížiť @verb-form-after(aby,PAST) / znížila som @clitic-second / som znížil @form-matches-speaker
     own-purpose.3:
@@ -268,13 +268,13 @@ goals:
       also: S V M , L2 V2 O2 / L2 V2 O2 , S (M V) / L2 S V2 O2 , (M V)
       not: získala > získať / získa @verb-form-after(aby,PAST) / získal @verb-agrees-gender
     own-purpose.4:
-      say: V vyšli=climb:vyjsť | Vb sme=AUXILIARY+we | P na=on kopec=hill , | L2 aby=so-that@purpose-with(aby) | V2b sme=AUXILIARY+we | V2 videli=see>watch | O2 východ_slnka=sunrise .
+      say: V vyšli=climb:vyjsť | Vb sme=AUXILIARY+we | P na=on kopec=hill , | L2 aby=so-that@purpose-with(aby) | V2b sme=AUXILIARY+we | V2@verb-after-clitics videli=see>watch | O2 východ_slnka=sunrise .
       also: P Vb V , L2 V2b V2 O2 / L2 V2b V2 O2 , V Vb P
     own-purpose.5:
-      say: V stlačte=press+IMPERATIVE | O zelené=green tlačidlo=button , | L2 aby=so-that@purpose-with(aby) | V2b ste=AUXILIARY+you:vy | V2 potvrdili=confirm | O2 platbu=payment .
+      say: V stlačte=press+IMPERATIVE | O zelené=green tlačidlo=button , | L2 aby=so-that@purpose-with(aby) | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics potvrdili=confirm | O2 platbu=payment .
       also: V O , L2 V2b O2 V2 / L2 V2b (V2 O2) , V O
     purpose-for-others.1:
-      say: V hovorte=speak+IMPERATIVE | M pomaly=slowly , | L2 aby=so-that@purpose-for-other-with(aby) | V2b som=AUXILIARY+i | V2 mohol=can | O2 všetko=everything | V2c preložiť=translate .
+      say: V hovorte=speak+IMPERATIVE | M pomaly=slowly , | L2 aby=so-that@purpose-for-other-with(aby) | V2b som=AUXILIARY+i | V2@verb-after-clitics mohol=can | O2 všetko=everything | V2c preložiť=translate .
       also: V M , L2 V2b (V2 V2c O2 / O2 V2 V2c) / L2 V2b (V2 (V2c O2) / O2 V2 V2c) , V M
       not: som mohol > môžem @verb-form-after(aby,PAST) / mohol som @clitic-second / som mohla @form-matches-speaker
     purpose-for-others.2:
@@ -282,7 +282,7 @@ goals:
       also: S (V O) , L2 (S2 V2) V2b / L2 (S2 V2) V2b , (S V) O
       not: mohla > môže / môcť @verb-form-after(aby,PAST) / mohol @verb-agrees-gender
     purpose-for-others.3:
-      say: V podržím=hold:podržať+i+FUTURE | R [ vám=you:vy+DATIVE ] | O rebrík=ladder , | L2 aby=so-that@purpose-for-other-with(aby) | V2b ste=AUXILIARY+you:vy | V2 nespadli=not+fall .
+      say: V podržím=hold:podržať+i+FUTURE | R [ vám=you:vy+DATIVE ] | O rebrík=ladder , | L2 aby=so-that@purpose-for-other-with(aby) | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics nespadli=not+fall .
       also: O R V , L2 V2b V2 / L2 V2b V2 , (V R O / O R V)
     purpose-for-others.4:
       say: V šepkáme=whisper+we , | L2 aby=so-that@purpose-for-other-with(aby) | O2 nás=we+ACCUSATIVE | S2 deti=child+PLURAL | V2 nepočuli=not+hear .
@@ -411,16 +411,16 @@ at-work:
       also: S (V O) , L2 (V2 O2)
       not: pripravila > pripraviť / pripraví @verb-form-after(aby,PAST) / pripravil @verb-agrees-gender
     asking-someone-to.2:
-      say: S [ moja=my ] šéfka=boss:šéfka | R mi=i+DATIVE | V povedala=tell-instruct , | L2 aby=so-that@ask-someone-with(aby) | V2b som=AUXILIARY+i | V2 aktualizovala=update | O2 webovú_stránku=website .
+      say: S [ moja=my ] šéfka=boss:šéfka | R mi=i+DATIVE | V povedala=tell-instruct , | L2 aby=so-that@ask-someone-with(aby) | V2b som=AUXILIARY+i | V2@verb-after-clitics aktualizovala=update | O2 webovú_stránku=website .
       clauses: 2=O
       also: S R V , L2 V2b O2 V2
     asking-someone-to.3:
-      say: V chcete=want+you:vy , | L2 aby=so-that@ask-someone-with(aby) | V2b som=AUXILIARY+i sa=REFLEXIVE | V2 zúčastnila=attend | O2 na=on porade=meeting ?
+      say: V chcete=want+you:vy , | L2 aby=so-that@ask-someone-with(aby) | V2b som=AUXILIARY+i sa=REFLEXIVE | V2@verb-after-clitics zúčastnila=attend | O2 na=on porade=meeting ?
       clauses: 2=O
       also: V , L2 V2b O2 V2
       not: aby som sa > že som sa / ma sa @ask-someone-with(aby) / aby sa som @clitic-cluster
     asking-someone-to.4:
-      say: S Omar=omar | V povedal=tell-instruct | R [ svojim=his:svoj ] študentom=student+PLURAL+DATIVE , | L2 aby=so-that@ask-someone-with(aby) | O2 ho=he+ACCUSATIVE | V2 neprerušovali=not+interrupt .
+      say: S Omar=omar | V povedal=tell-instruct | R [ svojim=his:svoj ] študentom=student+PLURAL+DATIVE , | L2 aby=so-that@ask-someone-with(aby) | O2 ho=he+ACCUSATIVE | V2@verb-after-clitics neprerušovali=not+interrupt .
       clauses: 2=O
       also: S R V , L2 O2 V2 / R S V , L2 O2 V2
       not: ho neprerušovali > neprerušovali ho @clitic-second / ho neprerušovať / ho neprerušujú @verb-form-after(aby,PAST)
@@ -459,7 +459,7 @@ at-work:
       say: V chcem=want+i , | L2 aby=so-that | V2b ste=AUXILIARY+you:vy | O2@topic-before-comment túto=this nádhernú=magnificent sušienku=cookie | V2 poslali=send | R2 pekárovi=baker+DATIVE .
       clauses: 2=O
     story.5:
-      say: S Mia=mia | V prikývne=nod | L2 a=and | M2 v_duchu=secretly:v_duchu | V2 poďakuje=thank | R2 šálke=cup kávy=coffee , | S3 ktorá=RELATIVE | O3 tú=that stopu=mark | V3 zanechala=leave-behind:zanechať .
+      say: S Mia=mia | V prikývne=nod | L2 a=and | M2 v_duchu=secretly:v_duchu | V2 poďakuje=thank | R2 šálke=cup kávy=coffee , | S3 ktorá=RELATIVE | O3@topic-before-comment tú=that stopu=mark | V3 zanechala=leave-behind:zanechať .
       clauses: 2=main 3=in-R2
   questions:
     - Kto potrebuje logo? | Pekár. | Lekár. | Kaderník.
@@ -490,7 +490,7 @@ then-and-now:
         - lekárka → stať sa lekárkou
   sentences:
     past-habits.1:
-      say: T kedysi=formerly | Vb som=AUXILIARY+i | V hrávala=play-music:hrávať+HABITUAL@past-habit-with(hrávala) | O na=on flaute=flute | Tb@focus-last každý=every deň=day .
+      say: T kedysi=formerly | Vb som=AUXILIARY+i | V@verb-after-clitics hrávala=play-music:hrávať+HABITUAL@past-habit-with(hrávala) | O na=on flaute=flute | Tb@focus-last každý=every deň=day .
       also:
         - T Vb (V O Tb) / O Vb T (V Tb) / V Vb T (O Tb) / Tb Vb T V O
         - V Vb (O Tb) / Tb Vb V O / O Vb V Tb ~T
@@ -500,7 +500,7 @@ then-and-now:
       also: T (S V) O / S V T O
       not: navrhoval > navrhuje / navrhne @tense-matches-time / navrhovala @verb-agrees-gender
     past-habits.3:
-      say: T kedysi=formerly@past-habit-with(kedysi) | Vb sme=AUXILIARY+we | V chodievali=go:chodievať+HABITUAL@past-habit-with(chodievali) | Vc plávať=swim | P k=toward>near vodopádu=waterfall .
+      say: T kedysi=formerly@past-habit-with(kedysi) | Vb sme=AUXILIARY+we | V@verb-after-clitics chodievali=go:chodievať+HABITUAL@past-habit-with(chodievali) | Vc plávať=swim | P k=toward>near vodopádu=waterfall .
       also:
         - T Vb (V P) Vc / P Vb T V Vc / V Vb T (Vc P) / Vc Vb T V P
         - V Vb (Vc P) / P Vb V Vc / Vc Vb V P ~T
@@ -526,7 +526,7 @@ then-and-now:
       also: S Vb T V Vc C / S Vb V Vc (C T) / T Vb (S V) Vc C
       not: výskumníčkou > výskumníčka / výskumníčku / výskumníčke @complement-case(INSTRUMENTAL)
     start-stop-become.4:
-      say: V prestal=stop-doing@start-stop-with(prestať) | Vb som=AUXILIARY+i sa=REFLEXIVE | Vc holiť=shave , | L2 pretože=because | V2b som=AUXILIARY+i | V2 chcel=want [ mať=have ] | O2 bradu=beard .
+      say: V prestal=stop-doing@start-stop-with(prestať) | Vb som=AUXILIARY+i sa=REFLEXIVE | Vc holiť=shave , | L2 pretože=because | V2b som=AUXILIARY+i | V2@verb-after-clitics chcel=want [ mať=have ] | O2 bradu=beard .
       also: L2 V2b V2 O2 , V Vb Vc / Vc Vb V , L2 V2b V2 O2
     start-stop-become.5:
       say: S podnebie=climate v=in tomto=this regióne=region | Vb sa=REFLEXIVE | V stáva=become:stávať_sa@become-with(stávať_sa) | C suchším=dry+COMPARATIVE+INSTRUMENTAL .
@@ -536,7 +536,7 @@ then-and-now:
         - podnebie sa v tomto regióne stáva suchším.
         - podnebie sa stáva v tomto regióne suchším.
     story.1:
-      say: S pán_Silva=mr-silva | T kedysi=formerly | V tancovával=dance:tancovávať+HABITUAL | M s=with manželkou=wife | P pri=at>next-to fontáne=fountain .
+      say: S pán_Silva=mr-silva | T kedysi=formerly | V tancoval=dance+IMPERFECTIVE | M s=with manželkou=wife | P pri=at>next-to fontáne=fountain .
     story.2:
       say: L2 keď=when-link>after | V2 zomrela=die+she , | V prestal=stop-doing+he | P tam=there | Vb chodiť=go:chodiť | L3 a=and | V3 zostal=remain>become | C3 osamelý=lonely .
       clauses: 3=main
@@ -549,7 +549,7 @@ then-and-now:
     story.5:
       say: S aj=also moja=my manželka=wife | E mi=i+DATIVE>my | V stúpala=step-verb:stúpať | P na=on nohy=foot+PLURAL !
   questions:
-    - Kde kedysi tancovával pán Silva s manželkou? | Pri fontáne. | Na moste. | Vo svojej záhrade.
+    - Kde kedysi tancoval pán Silva s manželkou? | Pri fontáne. | Na moste. | Vo svojej záhrade.
     - Kto tancuje s pánom Silvom teraz? | Omarova dcéra. | Omarova manželka. | Omarova mama.
 
 the-news:
@@ -595,7 +595,7 @@ the-news:
       say: Ob@topic-first na=on>about riziká=risk+PLURAL | O nás=we+ACCUSATIVE | V@focus-last neupozornili=not+warn+they@people-in-general-with(neupozornili) .
       also: V O Ob / O (V Ob)
     people-in-general.1:
-      say: P v=in Indii=india | Vb sa=REFLEXIVE>people@people-in-general-with(sa) | V varí=cook | M s=with mnohými=many:mnohý rôznymi=different koreninami=spice+PLURAL .
+      say: P v=in Indii=india | Vb sa=REFLEXIVE>people@people-in-general-with(sa) | V@verb-after-clitics varí=cook | M s=with mnohými=many:mnohý rôznymi=different koreninami=spice+PLURAL .
       also: P Vb M V / M Vb V P
       not: sa varí > varí sa @clitic-second / sa varím / sa variť @people-in-general-with(varí_sa)
     people-in-general.2:
@@ -745,7 +745,10 @@ obstacles:
       also: (V S) C , L2 (V2 M2)
     against-expectation.1:
       say: L2 hoci=although@although-with(hoci) | V2 bol=be+PAST | S2 chodník=path | C2 strmý=steep , | V dorazili=reach | Vb sme=AUXILIARY+we | P na=to:na vrchol=top .
-      also: L2 (V2 S2) C2 , (V Vb P / P Vb V) / (V Vb P / P Vb V) , L2 (V2 S2) C2
+      also:
+        - chodník bol strmý, ale dorazili sme na vrchol.
+        - chodník bol strmý, ale na vrchol sme dorazili.
+        - L2 (V2 S2) C2 , (V Vb P / P Vb V) / (V Vb P / P Vb V) , L2 (V2 S2) C2
       not: hoci > napriek @word-for-this-sense(hoci,napriek) / hoci ale @word-not-needed(ale) / aby @although-with(hoci)
     against-expectation.2:
       say: L2 hoci=although@although-with(hoci) | V2 je=be+she | C2 talentovaná=talented , | V nemá=not+have+she | O veľa=much sebavedomia=confidence+GENITIVE .
@@ -761,7 +764,7 @@ obstacles:
         - L2 V2b (T2 V2) , V Vb / V Vb , L2 V2b (T2 V2) ~M
       not: hoci sa často hádajú > hoci často hádajú sa @clitic-second / napriek sa často hádajú @word-for-this-sense(hoci,napriek) / hoci sa často hádať @verb-agrees
     against-expectation.5:
-      say: V spoznal=recognize+he | O ma=i+ACCUSATIVE , | L2 aj=also>even+although@although-with(aj_keď) keď=when-link>although | V2b som=AUXILIARY+i | V2 mal=have>wear | O2 prilbu=helmet .
+      say: V spoznal=recognize+he | O ma=i+ACCUSATIVE , | L2 aj=also>even+although@although-with(aj_keď) keď=when-link>although | V2b som=AUXILIARY+i | V2@verb-after-clitics mal=have>wear | O2 prilbu=helmet .
       also: L2 V2b V2 O2 , V O
     story.1:
       say: S Tomova=tom+POSSESSIVE reštaurácia=restaurant | V je=be | M na=for:na Nininu=nina+POSSESSIVE narodeninovú=birthday:narodeninový oslavu=party | C@focus-last príliš=too malá=small .

@@ -18,15 +18,15 @@ imagining:
       notes: wish-with(kiežby) wish-with(želal_by_si) past-form-for-unreal
   sentences:
     unreal-condition.1:
-      say: L2 keby=if:keby@unreal-condition-with(keby) | V2b som=AUXILIARY+i | V2 mala=have@past-form-for-unreal | O2 viac=more času=time , | V naučila=learn | Vb by=CONDITIONAL@unreal-result-with(by) som=AUXILIARY+i sa=REFLEXIVE | O ďalší=other:ďalší jazyk=language .
+      say: L2 keby=if:keby@unreal-condition-with(keby) | V2b som=AUXILIARY+i | V2@verb-after-clitics mala=have@past-form-for-unreal | O2 viac=more času=time , | V naučila=learn | Vb by=CONDITIONAL@unreal-result-with(by) som=AUXILIARY+i sa=REFLEXIVE | O ďalší=other:ďalší jazyk=language .
       also: (V Vb O / O Vb V) , L2 V2b V2 O2
       not: by som sa > som by sa / by sa som @clitic-cluster / som sa @unreal-result-with(by)
     unreal-condition.2:
-      say: O čo=what | Vb by=CONDITIONAL@unreal-result-with(by) si=AUXILIARY+you | V robil=do , | L2 keby=if:keby@unreal-condition-with(keby) | V2b si=AUXILIARY+you | V2 bol=be | C2 milionárom=millionaire+INSTRUMENTAL ?
+      say: O čo=what | Vb by=CONDITIONAL@unreal-result-with(by) si=AUXILIARY+you | V@verb-after-clitics robil=do , | L2 keby=if:keby@unreal-condition-with(keby) | V2b si=AUXILIARY+you | V2@verb-after-clitics bol=be | C2 milionárom=millionaire+INSTRUMENTAL ?
       also: L2 V2b V2 C2 , O Vb V
       not: keby si bol > keby budeš @past-form-for-unreal / keby bol si @clitic-second / keby by si bol @word-not-needed(by)
     unreal-condition.3:
-      say: L2 keby=if:keby@unreal-condition-with(keby) | V2b sme=AUXILIARY+we>our | V2 mali=have>be | O2 vyššie=high+COMPARATIVE platy=salary+PLURAL , | V kúpili=buy | Vb by=CONDITIONAL sme=AUXILIARY+we [ si=REFLEXIVE ] | O väčší=big+COMPARATIVE byt=apartment .
+      say: L2 keby=if:keby@unreal-condition-with(keby) | V2b sme=AUXILIARY+we>our | V2@verb-after-clitics mali=have>be | O2 vyššie=high+COMPARATIVE platy=salary+PLURAL , | V kúpili=buy | Vb by=CONDITIONAL sme=AUXILIARY+we [ si=REFLEXIVE ] | O väčší=big+COMPARATIVE byt=apartment .
       also: (V Vb O / O Vb V) , L2 V2b V2 O2
     unreal-condition.4:
       say: S cyklisti=cyclist+PLURAL | Vb by=CONDITIONAL@unreal-result-with(by) sa=REFLEXIVE | V cítili=feel:cítiť_sa | C bezpečnejšie=safe+COMPARATIVE , | L2 keby=if:keby | V2 mal=have@past-form-for-unreal | S2 tento=this tunel=tunnel | O2 lepšie=good+COMPARATIVE osvetlenie=lighting .
@@ -36,7 +36,7 @@ imagining:
       say: L2 keby=if:keby@unreal-condition-with(keby) | V2 zmizli=disappear | S2 včely=bee+PLURAL , | S mnohé=many:mnohý druhy=species+PLURAL rastlín=plant+PLURAL+GENITIVE | Vb by=CONDITIONAL | V neprežili=not+survive .
       also: L2 (V2 S2) , (S Vb V / V Vb S) / S Vb V , L2 (V2 S2)
     making-wishes.1:
-      say: X@particle-first(kiežby) kiežby=OPTATIVE>wish@wish-with(kiežby) | Vb som=AUXILIARY+i | V mal=have@past-form-for-unreal | T ráno=in+morning | O viac=more energie=energy .
+      say: X@particle-first(kiežby) kiežby=OPTATIVE>wish@wish-with(kiežby) | Vb som=AUXILIARY+i | V@verb-after-clitics mal=have@past-form-for-unreal | T ráno=in+morning | O viac=more energie=energy .
       also: X Vb (T V O / V O T)
       not: som mal > mám / som mať @past-form-for-unreal / mal som @clitic-second
     making-wishes.2:
@@ -48,24 +48,24 @@ imagining:
       clauses: 2=O
       also: S Vb V , L2 (P2 V2 O2 / V2 O2 P2)
     making-wishes.4:
-      say: X@particle-first(kiežby) kiežby=OPTATIVE>wish@wish-with(kiežby) | Vb si=AUXILIARY+you | V mohol=can | Vc vidieť=see | O túto=this dúhu=rainbow | M s=with nami=we .
+      say: X@particle-first(kiežby) kiežby=OPTATIVE>wish@wish-with(kiežby) | Vb si=AUXILIARY+you | V@verb-after-clitics mohol=can | Vc vidieť=see | O túto=this dúhu=rainbow | M s=with nami=we .
       also: X Vb (V (Vc O M) / O V Vc M / M V Vc O)
       not: si mohol > môžeš @past-form-for-unreal / mohol si @clitic-second / si mohla @form-matches-listener
     making-wishes.5:
-      say: V želáte=wish+you:vy@wish-with(želať_si) | Vb si=REFLEXIVE | T niekedy=ever , | L2 aby=so-that | V2b ste=AUXILIARY+you:vy | V2 bývali=live | P2 na=on>in tichom=quiet predmestí=suburb ?
+      say: V želáte=wish+you:vy@wish-with(želať_si) | Vb si=REFLEXIVE | T niekedy=ever , | L2 aby=so-that | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics bývali=live | P2 na=on>in tichom=quiet predmestí=suburb ?
       clauses: 2=O
       also: T Vb V , L2 V2b V2 P2
     story.1:
       say: S unavený=tired a=and zachmúrený=gloomy Tom=tom | V šúpe=peel | O zemiaky=potato+PLURAL | P vo=in svojej=his:svoj horúcej=hot kuchyni=kitchen .
     story.2:
-      say: X@particle-first(kiežby) kiežby=OPTATIVE>wish | Vb som=AUXILIARY+i | V mal=have | M namiesto=instead-of reštaurácie=restaurant | O@focus-last jachtu=yacht .
+      say: X@particle-first(kiežby) kiežby=OPTATIVE>wish | Vb som=AUXILIARY+i | V@verb-after-clitics mal=have | M namiesto=instead-of reštaurácie=restaurant | O@focus-last jachtu=yacht .
     story.3:
-      say: L2 keby=if:keby | V2b si=AUXILIARY+you | V2 mal=have | O2 jachtu=yacht , | O čo=what | Vb by=CONDITIONAL si=AUXILIARY+you | T celý=whole>all deň=day | V@focus-last robil=do ?
+      say: L2 keby=if:keby | V2b si=AUXILIARY+you | V2@verb-after-clitics mal=have | O2 jachtu=yacht , | O čo=what | Vb by=CONDITIONAL si=AUXILIARY+you | T celý=whole>all deň=day | V@focus-last robil=do ?
     story.4:
       say: V doplavil=sail:doplaviť_sa | Vb by=CONDITIONAL som=AUXILIARY+i sa=REFLEXIVE | P na=to:na ostrov=island | L2 a=and | V2 varil=cook | R2 dedinčanom=for+villager+PLURAL | O2 rybací=fish:rybací guláš=stew .
       clauses: 2=main
     story.5:
-      say: X gratulujem=congratulations , | T práve=just | Vb si=AUXILIARY+you | V otvoril=open | O ďalšiu=other:ďalší reštauráciu=restaurant !
+      say: X gratulujem=congratulations , | T práve=just | Vb si=AUXILIARY+you | V@verb-after-clitics otvoril=open | O ďalšiu=other:ďalší reštauráciu=restaurant !
   questions:
     - Čo robí Tom, kým sníva? | Šúpe zemiaky. | Umýva riad. | Pečie chlieb.
     - Čo by Tom robil na ostrove? | Varil by ľuďom. | Spal by na pláži. | Staval by dom.
@@ -94,17 +94,17 @@ regrets:
         - mal som, mala som, mali sme
   sentences:
     unreal-past.1:
-      say: L2 keby=if:keby | V2b som=AUXILIARY+i | V2 [ bola=be+PAST_PERFECT ] odišla=leave | T2 skôr=earlier>early , | V bola=be+PAST_PERFECT@unreal-past-with(bola_by_som) | Vb by=CONDITIONAL som=AUXILIARY+i | Vc stihla=catch-transport | O vlak=train .
+      say: L2 keby=if:keby | V2b som=AUXILIARY+i | V2@verb-after-clitics [ bola=be+PAST_PERFECT ] odišla=leave | T2 skôr=earlier>early , | V bola=be+PAST_PERFECT@unreal-past-with(bola_by_som) | Vb by=CONDITIONAL som=AUXILIARY+i | Vc stihla=catch-transport | O vlak=train .
       also:
         - L2 V2b (V2 T2) , (V Vb (Vc O) / O Vb V Vc) / (V Vb (Vc O) / O Vb V Vc) , L2 V2b (V2 T2)
         - L2 V2b (V2 T2) , (Vc Vb O / O Vb Vc) / (Vc Vb O / O Vb Vc) , L2 V2b (V2 T2) ~V
       not: by som stihla > som by stihla @clitic-cluster / som stihla @unreal-result-with(by) / by som stihnúť @past-form-for-unreal
     unreal-past.2:
-      say: L2 keby=if:keby | V2b si=AUXILIARY+you | V2 [ bol=be+PAST_PERFECT@unreal-past-with(keby_si_bol) ] dodržal=follow:dodržať | O2 recept=recipe , | S palacinky=pancake+PLURAL | Vb by=CONDITIONAL sa=REFLEXIVE | V nepripálili=not+burn-intransitive .
+      say: L2 keby=if:keby | V2b si=AUXILIARY+you | V2@verb-after-clitics [ bol=be+PAST_PERFECT@unreal-past-with(keby_si_bol) ] dodržal=follow:dodržať | O2 recept=recipe , | S palacinky=pancake+PLURAL | Vb by=CONDITIONAL sa=REFLEXIVE | V nepripálili=not+burn-intransitive .
       also: L2 V2b V2 O2 , V Vb S / S Vb V , L2 V2b (V2 O2)
       not: by sa nepripálili > sa by nepripálili @clitic-cluster / nepripálili by sa @clitic-second / by sa nepripália @past-form-for-unreal
     unreal-past.3:
-      say: V boli=be+PAST_PERFECT@unreal-past-with(boli_by_sme) | Vb by=CONDITIONAL sme=AUXILIARY+we | Vc prišli=arrive | T skôr=earlier>soon , | L2 keby=if:keby | V2b sme=AUXILIARY+we [ si=REFLEXIVE ] | V2 [ boli=be+PAST_PERFECT ] vybrali=choose | O2 inú=other trasu=route .
+      say: V boli=be+PAST_PERFECT@unreal-past-with(boli_by_sme) | Vb by=CONDITIONAL sme=AUXILIARY+we | Vc prišli=arrive | T skôr=earlier>soon , | L2 keby=if:keby | V2b sme=AUXILIARY+we [ si=REFLEXIVE ] | V2@verb-after-clitics [ boli=be+PAST_PERFECT ] vybrali=choose | O2 inú=other trasu=route .
       also:
         - L2 V2b V2 O2 , V Vb Vc T
         - Vc Vb T , L2 V2b V2 O2 / L2 V2b V2 O2 , Vc Vb T ~V
@@ -122,7 +122,7 @@ regrets:
       also: V Vb (O Vc M) / O Vb V (Vc M)
       not: prečítať > prečítal / prečítam / prečítaný @verb-form-after(mal_som,INFINITIVE)
     past-mistakes.2:
-      say: T pred=before užitím=take-medicine:užiť+VERBAL_NOUN tohto=this lieku=medication | Vb ste=AUXILIARY+you:vy sa=REFLEXIVE | V mali=should:mať+PAST@should-have-with(mali_ste) | Vc poradiť=consult | O s=with lekárom=doctor .
+      say: T pred=before užitím=take-medicine:užiť+VERBAL_NOUN tohto=this lieku=medication | Vb ste=AUXILIARY+you:vy sa=REFLEXIVE | V@verb-after-clitics mali=should:mať+PAST@should-have-with(mali_ste) | Vc poradiť=consult | O s=with lekárom=doctor .
       also: V Vb (Vc O T) / T Vb V O Vc / O Vb V Vc T
     past-mistakes.3:
       say: V nemali=not+should:mať+PAST@should-have-with(nemali_sme) | Vb sme=AUXILIARY+we | Vc minúť=spend | O všetky=all [ svoje=our:svoj ] úspory=savings | M na=on nábytok=furniture .
@@ -172,14 +172,14 @@ getting-things-done:
       also: V Vb (Vc O P) / O Vb V Vc P / P Vb V Vc O
       not: opraviť > opravil / opravím / opravenie @verb-form-after(dať,INFINITIVE)
     having-things-done.2:
-      say: T budúci=next týždeň=week | Vb [ si=REFLEXIVE ] | V dáme=give+we>CAUSATIVE+we@have-done-with(dať) | Vc vymaľovať=paint | O strop=ceiling | P v=in kuchyni=kitchen .
+      say: T budúci=next týždeň=week | Vb [ si=REFLEXIVE ] | V@verb-after-clitics dáme=give+we>CAUSATIVE+we@have-done-with(dať) | Vc vymaľovať=paint | O strop=ceiling | P v=in kuchyni=kitchen .
       also: T Vb V (Vc O P) / O P Vb V Vc T / V Vb (T Vc O P / Vc O P T) / P Vb T V Vc O / O P Vb (T V) Vc
     having-things-done.3:
-      say: P kde=where | Vb [ si=REFLEXIVE ] | V môžem=can+i | Vc dať=give>CAUSATIVE@have-done-with(dať) | Vd preložiť=translate | O diplom=diploma | M do=into angličtiny=english ?
+      say: P kde=where | Vb [ si=REFLEXIVE ] | V@verb-after-clitics môžem=can+i | Vc dať=give>CAUSATIVE@have-done-with(dať) | Vd preložiť=translate | O diplom=diploma | M do=into angličtiny=english ?
       also: P Vb (V (Vc O) Vd M / V Vc Vd M O / O V Vc Vd M)
       not: dať preložiť > dám preložiť @verb-form-after(môžem,INFINITIVE) / dať preložím / dať preložil @verb-form-after(dať,INFINITIVE)
     having-things-done.4:
-      say: T pred=before zimou=winter | Vb by=CONDITIONAL ste=AUXILIARY+you:vy [ si=REFLEXIVE ] | V mali=should | Vc dať=give>CAUSATIVE@have-done-with(dať) | Vd vyčistiť=clean-verb | O komín=chimney .
+      say: T pred=before zimou=winter | Vb by=CONDITIONAL ste=AUXILIARY+you:vy [ si=REFLEXIVE ] | V@verb-after-clitics mali=should | Vc dať=give>CAUSATIVE@have-done-with(dať) | Vd vyčistiť=clean-verb | O komín=chimney .
       also: T Vb V (Vc O) Vd / V Vb (T Vc (Vd O) / Vc (Vd O T) / O (T Vc-Vd)) / O Vb V (T Vc-Vd)
     having-things-done.5:
       say: S pani_Nováková=ms-novak | V dala=give>CAUSATIVE@have-done-with(dať) | M na=for:na konferenciu=conference | Vb vytlačiť=print | O nové=new brožúry=brochure+PLURAL .
@@ -251,7 +251,7 @@ cause-and-effect:
       also: S V C , L2 (O2 V2 (S2 V2b) / S2 O2 V2 V2b)
       not: taká slaná , že > taký slaná , že @adjective-agrees / taká slaná , ako / príliš slaná , že @fixed-pair(taká,že)
     degree-and-result.2:
-      say: S hmla=fog | V bola=be+PAST | C taká=such>so-degree@degree-result-with(taká_…_že) hustá=dense , | L2 že=that-clause | V2b sme=AUXILIARY+we | V2 nevideli=not+see | O2 most=bridge .
+      say: S hmla=fog | V bola=be+PAST | C taká=such>so-degree@degree-result-with(taká_…_že) hustá=dense , | L2 že=that-clause | V2b sme=AUXILIARY+we | V2@verb-after-clitics nevideli=not+see | O2 most=bridge .
       also: (S V C / V C S) , L2 V2b (V2 O2)
       not: že sme nevideli > že nevideli sme @clitic-second / ako sme nevideli / čo sme nevideli @fixed-pair(taká,že)
     degree-and-result.3:
@@ -259,7 +259,7 @@ cause-and-effect:
       also: M V , L2 S2 V2 O2
       not: tak > taká / taký / také @word-for-this-sense(tak,taký)
     degree-and-result.4:
-      say: V bol=be+PAST | S@clitic-second [ to=it ] | C taký=such@degree-result-with(taký_…_že) vyčerpávajúci=exhausting deň=day , | L2 že=that-clause | V2b som=AUXILIARY+i | V2 zaspala=fall-asleep | T2 pri=at večeri=dinner .
+      say: V bol=be+PAST | S@clitic-second [ to=it ] | C taký=such@degree-result-with(taký_…_že) vyčerpávajúci=exhausting deň=day , | L2 že=that-clause | V2b som=AUXILIARY+i | V2@verb-after-clitics zaspala=fall-asleep | T2 pri=at večeri=dinner .
       also:
         - (V S) C , L2 V2b (V2 T2)
         - deň bol taký vyčerpávajúci, že som zaspala pri večeri.
@@ -279,7 +279,7 @@ cause-and-effect:
         - čím je úver väčší, tým vyššie sú mesačné splátky.
       not: väčší > veľký / najväčší @form-needed(COMPARATIVE) / väčšia @adjective-agrees
     growing-together.3:
-      say: M2@comparison-first čím=LINKER@the-more-with(čím,tým) viac=more | V2b si=REFLEXIVE>your | V2 šúchate=rub+you:vy | O2 oči=eye+PLURAL , | M@comparison-first tým=LINKER viac=more | O@pronoun-before-verb [ vás=you:vy@clitic-second ] | V budú=FUTURE+they svrbieť=itch .
+      say: M2@comparison-first čím=LINKER@the-more-with(čím,tým) viac=more | V2b si=REFLEXIVE>your | V2@verb-after-clitics šúchate=rub+you:vy | O2 oči=eye+PLURAL , | M@comparison-first tým=LINKER viac=more | O@pronoun-before-verb [ vás=you:vy@clitic-second ] | V budú=FUTURE+they svrbieť=itch .
       also: M2 V2b O2 V2 , M O V
     growing-together.4:
       say: O2@comparison-first čím=LINKER@the-more-with(čím,tým) menej=less plastov=plastic+PLURAL | V2 používame=use+we , | M@comparison-first tým=LINKER menej=less | V škodíme=harm-verb+we | O životnému_prostrediu=environment+DATIVE .
@@ -298,7 +298,7 @@ cause-and-effect:
     story.2:
       say: M2@comparison-first čím=LINKER hlasnejšie=loudly+COMPARATIVE | S2 susedia=neighbor+PLURAL | V2 kričia=shout , | M@comparison-first tým=LINKER ďalej=far+COMPARATIVE | P po=along:po konári=branch | V@subject-in-verb lezie=crawl+it .
     story.3:
-      say: S Leo=leo | V vylezie=climb | P na=on strom=tree , | L2 ale=but | V2 dostane=get>become | O2 taký=such>so-degree strach=fear>scared , | L3 že=that-clause | V3b sa=REFLEXIVE | V3 nemôže=not+can+he | V3c pohnúť=move .
+      say: S Leo=leo | V vylezie=climb | P na=on strom=tree , | L2 ale=but | V2 dostane=get>become | O2 taký=such>so-degree strach=fear>scared , | L3 že=that-clause | V3b sa=REFLEXIVE | V3@verb-after-clitics nemôže=not+can+he | V3c pohnúť=move .
       clauses: 2=main 3=under-2
     story.4:
       say: S mačka=cat | V zívne=yawn , | V2 prekročí=step-verb:prekročiť+over | O2 ho=he | L3 a=and | V3 zlezie=descend | M3 na=for:na večeru=dinner .
@@ -327,7 +327,7 @@ in-what-order:
       notes: as-soon-as-with(len_čo) until-with(kým) empty-negative(kým)
   sentences:
     earlier-past.1:
-      say: L2 keď=when-link | V2b som=AUXILIARY+i | V2 dorazil=reach | P2 na=to:na veľvyslanectvo=embassy , | T už=already@earlier-past-with(už) | V bolo=be+it | C zatvorené=close+PARTICIPLE .
+      say: L2 keď=when-link | V2b som=AUXILIARY+i | V2@verb-after-clitics dorazil=reach | P2 na=to:na veľvyslanectvo=embassy , | T už=already@earlier-past-with(už) | V bolo=be+it | C zatvorené=close+PARTICIPLE .
       also: L2 V2b (V2 P2) , (T V) C
       not: bolo > bude @tense-matches-time / bol / bola @verb-agrees-gender
     earlier-past.2:
@@ -340,20 +340,20 @@ in-what-order:
       also: L2 (V2 S2) , (O Vb (T V) Vc / (T Vb V / V Vb T) (O Vc)) / (O Vb (T V) Vc / T Vb V (O Vc)) , L2 (V2 S2)
       not: opravený > opravili / opravíme @form-needed(PARTICIPLE) / opravená @adjective-agrees
     earlier-past.4:
-      say: V použila=use:použiť | Vb si=AUXILIARY+you | T niekedy=ever | O mikroskop=microscope | Tb predtým=before:predtým@earlier-past-with(predtým) , | L2 ako=than>before | V2b si=AUXILIARY+you | V2 začala=start | V2c študovať=study | O2 biológiu=biology ?
+      say: V použila=use:použiť | Vb si=AUXILIARY+you | T niekedy=ever | O mikroskop=microscope | Tb predtým=before:predtým@earlier-past-with(predtým) , | L2 ako=than>before | V2b si=AUXILIARY+you | V2@verb-after-clitics začala=start | V2c študovať=study | O2 biológiu=biology ?
       also: V Vb O T Tb , L2 V2b V2 V2c O2 / Tb , L2 V2b V2 V2c O2 , (V Vb T / Vb T V) O / V Vb (T Tb) , L2 V2b V2 V2c O2 , O
     earlier-past.5:
       say: S cestujúci=passenger+PLURAL | V boli=be+PAST | C rozzúrení=furious , | L2 pretože=because | E2 im=they+DATIVE>their | V2@verb-before-new-subject zmizli=vanish@perfective-for-whole | S2@new-subject-last veci=belongings .
       also: S V C , L2 E2 S2 V2 / L2 E2 V2 S2 , (S V) C
     time-limits.1:
-      say: V zavolám=call+i+FUTURE | R ti=you+DATIVE , | L2 len_čo=as-soon-as@as-soon-as-with(len_čo) | V2b [ sa=REFLEXIVE ] | V2 skončí=end-verb | S2 seminár=seminar .
+      say: V zavolám=call+i+FUTURE | R ti=you+DATIVE , | L2 len_čo=as-soon-as@as-soon-as-with(len_čo) | V2b [ sa=REFLEXIVE ] | V2@verb-after-clitics skončí=end-verb | S2 seminár=seminar .
       also: V R , L2 V2b S2 V2 / L2 V2b (V2 S2) , V R
       not: sa skončí > skončí sa @clitic-second / sa bude skončiť @perfective-for-whole / sa skončil @tense-matches-time
     time-limits.2:
       say: O@topic-first zmes=mixture | M jemne=gently | V miešaj=stir+IMPERATIVE , | L2 kým=until@until-with(kým) | V2 nebude=not+be+FUTURE>become@empty-negative(kým) | C2 hladká=smooth .
       also: (O M V) , L2 V2 C2 / (M V) , L2 (O V2) C2 / L2 (O V2) C2 , M V
     time-limits.3:
-      say: L2 len_čo=as-soon-as@as-soon-as-with(len_čo) | V2b sa=REFLEXIVE | V2 objavila=appear | S2 dirigentka=conductor:dirigentka , | S publikum=audience | V začalo=begin | Vb tlieskať=clap .
+      say: L2 len_čo=as-soon-as@as-soon-as-with(len_čo) | V2b sa=REFLEXIVE | V2@verb-after-clitics objavila=appear | S2 dirigentka=conductor:dirigentka , | S publikum=audience | V začalo=begin | Vb tlieskať=clap .
       also: L2 V2b (V2 S2) , (S V) Vb / S V Vb , L2 V2b (V2 S2)
     time-limits.4:
       say: V nemôžeme=not+can+we | Vb začať=start | O projekt=project , | L2 kým=until@until-with(kým) | V2 nedostaneme=not+receive+we>receive+we@empty-negative(kým) | O2 platbu=payment .
@@ -362,19 +362,19 @@ in-what-order:
     time-limits.5:
       say: S chodci=pedestrian+PLURAL | M trpezlivo=patiently | V čakali=wait , | L2 kým=until@until-with(kým) | P2 na=on semafore=traffic-light | V2@verb-before-new-subject nenaskočila=not+become:naskočiť>become@empty-negative(kým) | S2@new-subject-last zelená=green .
       also: S (M V) , L2 (P2 V2 S2 / V2 (P2 S2)) / L2 (P2 V2) S2 , S (M V)
-      not: kým > do / počas / odkedy @until-with(kým)
+      not: kým > do / počas / pred @until-with(kým)
     story.1:
       say: S Nina=nina | V pracovala=work | O na=on diplomovke=thesis , | L2 až=until:až kým=until | V2b sa=REFLEXIVE | E2 jej=she+DATIVE>her | T2 na=on>at úsvite=dawn | M2 zrazu=suddenly | V2 nepokazil=not+break-down>break-down@empty-negative(kým) | S2@new-subject-last notebook=laptop .
     story.2:
-      say: T nikdy=never | Vb si=REFLEXIVE | V neurobila=not+make+she | O zálohu=backup , | L2 a=and tak=so:tak | M2 v=in slzách=tear+PLURAL | V2 zavolala=call+she | R2 Tomovi=tom+DATIVE .
+      say: T nikdy=never | Vb si=REFLEXIVE | V@verb-after-clitics neurobila=not+make+she | O zálohu=backup , | L2 a=and tak=so:tak | M2@manner-before-verb v=in slzách=tear+PLURAL | V2 zavolala=call+she | R2 Tomovi=tom+DATIVE .
       clauses: 2=main
     story.3:
-      say: L2 len_čo=as-soon-as | O2 tú=that správu=news | V2 počul=hear+he , | V priniesol=bring+he | R jej=she+DATIVE | O vytlačenú=print+PARTICIPLE kópiu=copy .
+      say: L2 len_čo=as-soon-as | O2@topic-before-comment tú=that správu=news | V2 počul=hear+he , | V priniesol=bring+he | R jej=she+DATIVE | O vytlačenú=print+PARTICIPLE kópiu=copy .
     story.4:
       say: V zabudla=forget+she , | L2 že=that-clause | R2 mu=he+DATIVE | T2 v=on:v nedeľu=sunday | V2 poslala=send+she | O2 pracovnú_verziu=draft .
       clauses: 2=O
     story.5:
-      say: O@emphasis-first ničomu=nothing+DATIVE | Vb som=AUXILIARY+i | V nerozumel=not+understand , | L2 ale=but | M2@manner-before-verb hrdo=proudly | O2 ju=she>it | V2 ukazujem=show:ukazovať+i | R2 každému=every zákazníkovi=customer+DATIVE !
+      say: O@emphasis-first ničomu=nothing+DATIVE | Vb som=AUXILIARY+i | V@verb-after-clitics nerozumel=not+understand , | L2 ale=but | M2@manner-before-verb hrdo=proudly | O2 ju=she>it | V2@verb-after-clitics ukazujem=show:ukazovať+i | R2 každému=every zákazníkovi=customer+DATIVE !
       clauses: 2=main
   questions:
     - Na čo Nina zabudla? | Že Tom má pracovnú verziu. | Na svoje heslo. | Na dátum skúšky.
@@ -406,7 +406,7 @@ making-a-case:
         - S V C M , L Cb
         - slnečná energia je nielen lacnejšia, ale aj čistejšia ako uhlie.
     adding-a-point.3:
-      say: L@fixed-pair(nielenže,ale_aj) nielenže=not+only+that-clause@not-only-with(nielenže,ale_aj) | Vb ste=AUXILIARY+you:vy | V odhalili=identify | O problém=problem , | L2 ale=but | V2 našli=find | V2b [ ste=AUXILIARY+you:vy ] | X2@particle-before-focus(aj) aj=also | O2 riešenie=solution .
+      say: L@fixed-pair(nielenže,ale_aj) nielenže=not+only+that-clause@not-only-with(nielenže,ale_aj) | Vb ste=AUXILIARY+you:vy | V@verb-after-clitics odhalili=identify | O problém=problem , | L2 ale=but | V2 našli=find | V2b [ ste=AUXILIARY+you:vy ] | X2@particle-before-focus(aj) aj=also | O2 riešenie=solution .
       clauses: 2=main
       also: L Vb (V O) , L2 (V2 V2b X2 O2 / X2 V2b V2 O2)
     adding-a-point.4:
@@ -447,7 +447,7 @@ making-a-case:
     story.2:
       say: S ani=neither Mia=mia , | Sb ani=nor Leo=leo | V nedokážu=not+can:dokázať | Vb zjesť=eat:zjesť | O viac=more ako=than jednu=one lyžičku=spoonful .
     story.3:
-      say: X úprimne=frankly povedané=say+PARTICIPLE , | V musíš=must+you | L@either-or-with(buď_…_alebo) buď=either | Vb zmeniť=change | O recept=recipe , | L2 alebo=or | V2b si=REFLEXIVE | V2 nájsť=find | O2 odvážnejších=brave+COMPARATIVE priateľov=friend+PLURAL .
+      say: X úprimne=frankly povedané=say+PARTICIPLE , | V musíš=must+you | L@either-or-with(buď_…_alebo) buď=either | Vb zmeniť=change | O recept=recipe , | L2 alebo=or | V2b si=REFLEXIVE | V2@verb-after-clitics nájsť=find | O2 odvážnejších=brave+COMPARATIVE priateľov=friend+PLURAL .
       clauses: 2=main
     story.4:
       say: S trochu=slightly urazený=offended Tom=tom | V pridá=add | O ocot=vinegar | L2 a=and | V2 podáva=serve | O2 dezert=dessert | C2 ako=as šalát=salad .
@@ -493,7 +493,7 @@ adding-detail:
       also: O V S , S2 V2
       not: ktorých > ktorí / ktoré / ktorého @relative-word-form
     owner-or-place.4:
-      say: V poznáte=know:poznať+you:vy | O [ nejaké=some ] miesto=place , | P2 kde=where-link@where-clause-with(kde) | V2b si=REFLEXIVE | V2 môžem=can+i | V2c prenajať=rent-verb | O2 skúter=scooter ?
+      say: V poznáte=know:poznať+you:vy | O [ nejaké=some ] miesto=place , | P2 kde=where-link@where-clause-with(kde) | V2b si=REFLEXIVE | V2@verb-after-clitics môžem=can+i | V2c prenajať=rent-verb | O2 skúter=scooter ?
       clauses: 2=in-O
       not: kde si môžem > kde môžem si @clitic-second / ktoré si môžem / čo si môžem @where-clause-with(kde)
     owner-or-place.5:
@@ -516,7 +516,7 @@ adding-detail:
       also: S , S2 (T2 O2 V2) , (V O) C
       not: ktorá > kto @relative-with(ktorá) / ktorý / ktorú @relative-word-form
     extra-information.4:
-      say: S táto=this látka=fabric , | O2 ktorú=RELATIVE+ACCUSATIVE@extra-information | V2b som=AUXILIARY+i | V2 kúpil=buy | P2 v=in Indii=india , | V bola=be>PASSIVE | Vb farbená=dye+PARTICIPLE | M ručne=by+hand:ručne .
+      say: S táto=this látka=fabric , | O2 ktorú=RELATIVE+ACCUSATIVE@extra-information | V2b som=AUXILIARY+i | V2@verb-after-clitics kúpil=buy | P2 v=in Indii=india , | V bola=be>PASSIVE | Vb farbená=dye+PARTICIPLE | M ručne=by+hand:ručne .
       clauses: 2=in-S
       also: S , O2 V2b (V2 P2) , V (Vb M)
       not: ktorú > ktorá / ktorý / ktorej @relative-word-form
@@ -560,14 +560,14 @@ decisions:
       forms: rád → radšej → najradšej
   sentences:
     action-left-out.1:
-      say: L2 namiesto=instead-of@instead-with(namiesto) [ toho=it+GENITIVE ] , aby=so-that | V2b som=AUXILIARY+i [ si=REFLEXIVE ] | V2 kúpila=buy | O2 nový=new notebook=laptop , | V opravila=repair | Vb som=AUXILIARY+i | O [ ten=that ] starý=old .
+      say: L2 namiesto=instead-of@instead-with(namiesto) [ toho=it+GENITIVE ] , aby=so-that | V2b som=AUXILIARY+i [ si=REFLEXIVE ] | V2@verb-after-clitics kúpila=buy | O2 nový=new notebook=laptop , | V opravila=repair | Vb som=AUXILIARY+i | O [ ten=that ] starý=old .
       also:
         - L2 V2b V2 O2 , Vb V O / V Vb O , L2 V2b V2 O2
         - opravila som ten starý notebook namiesto toho, aby som si kúpila nový.
         - namiesto toho, aby som kúpila nový notebook, opravila som si ten starý.
       not: kúpila > kúpiť / kúpim @verb-form-after(aby,PAST) / kúpil @form-matches-speaker
     action-left-out.2:
-      say: V podpísal=sign+he | O nájomnú_zmluvu=lease | L2 bez=without@without-doing-with(bez_toho) toho=it+GENITIVE , aby=so-that | V2b sa=REFLEXIVE | V2 poradil=consult | O2 s=with právnikom=lawyer .
+      say: V podpísal=sign+he | O nájomnú_zmluvu=lease | L2 bez=without@without-doing-with(bez_toho) toho=it+GENITIVE , aby=so-that | V2b sa=REFLEXIVE | V2@verb-after-clitics poradil=consult | O2 s=with právnikom=lawyer .
       also: (V O) L2 V2b (V2 O2) / L2 V2b V2 O2 , V O
       not: sa poradil > sa poradiť / sa poradí @verb-form-after(aby,PAST) / poradil sa @clitic-second
     action-left-out.3:
@@ -581,7 +581,7 @@ decisions:
       say: L2 namiesto=instead-of@instead-with(namiesto) [ toho=it+GENITIVE ] , aby=so-that | O2@topic-before-comment [ svoj=their:svoj ] klavír=piano | V2 predali=sell , | V darovali=donate+they | O ho=he>it | R škole=to+school+DATIVE .
       also: L2 (O2 V2) , (V O) R / (O2 V) R L2 O V2
     preferring-an-action.1:
-      say: M@preference-with(radšej) radšej=gladly+COMPARATIVE>prefer@form-of-word(rád,radšej) | V pôjdem=go+i>walk+i | Mb pešo=walk+PART , | L2 ako=than | V2b by=CONDITIONAL som=AUXILIARY+i | V2 cestovala=take-transport | M2 preplneným=crowded autobusom=bus+INSTRUMENTAL .
+      say: M@preference-with(radšej) radšej=gladly+COMPARATIVE>prefer@form-of-word(rád,radšej) | V pôjdem=go+i>walk+i | Mb pešo=walk+PART , | L2 ako=than | V2b by=CONDITIONAL som=AUXILIARY+i | V2@verb-after-clitics cestovala=take-transport | M2 preplneným=crowded autobusom=bus+INSTRUMENTAL .
       also: V M Mb , L2 V2b V2 M2
       not: radšej > rada / najradšej @form-needed(COMPARATIVE) / lepšia @preference-with(radšej)
     preferring-an-action.2:
@@ -592,7 +592,7 @@ decisions:
       say: S mnohí=many:mnohý zamestnanci=employee+PLURAL | M radšej=gladly+COMPARATIVE>prefer@preference-with(radšej) | V pracujú=work | P doma=at+home:doma , | L2 ako=than | V2b by=CONDITIONAL | T2 každý=every deň=day | V2 dochádzali=commute .
       also: S (M V) P , L2 V2b (T2 V2)
     preferring-an-action.4:
-      say: M@preference-with(radšej) radšej=gladly+COMPARATIVE>prefer@form-of-word(rád,radšej) | V prídeme=lose:prísť_o+we | O o=about>PART peniaze=money , | L2 ako=than | V2b by=CONDITIONAL sme=AUXILIARY+we | V2 klamali=deceive | O2 [ svojich=our:svoj ] klientov=client+PLURAL .
+      say: M@preference-with(radšej) radšej=gladly+COMPARATIVE>prefer@form-of-word(rád,radšej) | V prídeme=lose:prísť_o+we | O o=about>PART peniaze=money , | L2 ako=than | V2b by=CONDITIONAL sme=AUXILIARY+we | V2@verb-after-clitics klamali=deceive | O2 [ svojich=our:svoj ] klientov=client+PLURAL .
       also: (M V) O , L2 V2b (V2 O2)
       not: ako > že / od / čo @than-with(ako)
     preferring-an-action.5:
@@ -609,7 +609,7 @@ decisions:
       say: L tak=then:tak | V zostaňme=stay+we+IMPERATIVE | P v=in meste=town , | P2 kde=where-link | V2 si=be+you | C2 šťastná=happy .
       clauses: 2=in-P
     story.5:
-      say: E Sáre=sara+DATIVE | Vb sa=REFLEXIVE | V uľaví=be+relieved:uľaviť_sa | L2 a=and | S2 Omar=omar | V2b sa=REFLEXIVE | V2 prizná=confess , | L3 že=that-clause | X3 aj_tak=anyway | V3 stratil=lose+he | O3 ich=their pasy=passport+PLURAL .
+      say: E Sáre=sara+DATIVE | Vb sa=REFLEXIVE | V@verb-after-clitics uľaví=be+relieved:uľaviť_sa | L2 a=and | S2 Omar=omar | V2b sa=REFLEXIVE | V2 prizná=confess , | L3 že=that-clause | X3 aj_tak=anyway | V3 stratil=lose+he | O3 ich=their pasy=passport+PLURAL .
       clauses: 2=main 3=O2
   questions:
     - Prečo Sára to miesto nechce? | Radšej lieči pacientov. | Plat je nízky. | V Kanade je príliš zima.
@@ -633,7 +633,9 @@ in-a-meeting:
   sentences:
     said-or-believed.1:
       say: S nová=new riaditeľka=director:riaditeľka | V je=be | X vraj=EVIDENTIAL>say@hearsay-with(vraj) | C veľmi=very náročná=demanding .
-      also: X (S V) C / S X V C
+      also:
+        - X (S V) C / S X V C
+        - nová riaditeľka je, hovorí sa, veľmi náročná.
       not: je vraj > je hovorená / sa hovorí @hearsay-with(vraj) / vraj @word-needed(je)
     said-or-believed.2:
       say: V očakáva=expect | Vb sa=REFLEXIVE@people-in-general-with(sa) , | L2 že=that-clause | S2 naše=our zisky=profit+PLURAL | T2 budúci=next rok=year | M2 výrazne=significantly | V2 stúpnu=rise+FUTURE .
@@ -652,7 +654,7 @@ in-a-meeting:
       clauses: 2=S
       not: sa , že > sa , aby / sa , čo @that-clause-with(že) / sa @word-needed(že)
     recommending-and-insisting.1:
-      say: V odporúčam=recommend+i | R [ vám=you:vy+DATIVE ] , | L2 aby=so-that>that-clause@ask-someone-with(aby) | V2b ste=AUXILIARY+you:vy [ si=REFLEXIVE ] | V2 urobili=make | O2 zálohu=backup [ svojich=your:svoj ] údajov=of+data .
+      say: V odporúčam=recommend+i | R [ vám=you:vy+DATIVE ] , | L2 aby=so-that>that-clause@ask-someone-with(aby) | V2b ste=AUXILIARY+you:vy [ si=REFLEXIVE ] | V2@verb-after-clitics urobili=make | O2 zálohu=backup [ svojich=your:svoj ] údajov=of+data .
       clauses: 2=O
       not: urobili > urobíte / urobiť / urobte @verb-form-after(aby,PAST)
     recommending-and-insisting.2:
@@ -670,7 +672,7 @@ in-a-meeting:
       also: S V , L2 R2 S2 O2 V2
       not: zvýšila > zvýši / zvýšiť @verb-form-after(aby,PAST) / zvýšili @verb-agrees
     recommending-and-insisting.5:
-      say: V odporúčate=recommend+you:vy | R [ mi=i+DATIVE ] , | L2 aby=so-that>that-clause@ask-someone-with(aby) | V2b som=AUXILIARY+i [ si=REFLEXIVE ] | V2 hľadal=look-for | O2 iného=other dodávateľa=supplier ?
+      say: V odporúčate=recommend+you:vy | R [ mi=i+DATIVE ] , | L2 aby=so-that>that-clause@ask-someone-with(aby) | V2b som=AUXILIARY+i [ si=REFLEXIVE ] | V2@verb-after-clitics hľadal=look-for | O2 iného=other dodávateľa=supplier ?
       clauses: 2=O
     story.1:
       say: S nový=new klient=client , bohatý=wealthy bankár=banker , | X vraj=EVIDENTIAL>say | V neznáša=hate | O čakanie=wait+VERBAL_NOUN .
@@ -743,7 +745,7 @@ two-sides:
       say: M napriek=despite@despite-with(napriek) [ svojmu=his:svoj ] skromnému=modest-small dôchodku=pension+DATIVE | T vždy=always | Mb štedro=generously | V pomáha=help:pomáhať+he | R susedom=neighbor+PLURAL+DATIVE .
       also: M (T Mb V R) / (T Mb V R / R T (Mb V) / T V R Mb) M
     despite-obstacles.4:
-      say: O@topic-first pravidlá=rule+PLURAL | V musíte=must+you-plural | Vb dodržiavať=obey:dodržiavať , | L2 aj=also>even-if@even-if-with(aj_keď) keď=when-link>even-if | V2b sa=REFLEXIVE | V2 zdajú=seem+they | C2 absurdné=absurd .
+      say: O@topic-first pravidlá=rule+PLURAL | V musíte=must+you-plural | Vb dodržiavať=obey:dodržiavať , | L2 aj=also>even-if@even-if-with(aj_keď) keď=when-link>even-if | V2b sa=REFLEXIVE | V2@verb-after-clitics zdajú=seem+they | C2 absurdné=absurd .
       also: V (Vb O) , L2 V2b V2 C2 / L2 V2b V2 C2 , (O V Vb / V (Vb O))
     despite-obstacles.5:
       say: M napriek=despite@despite-with(napriek) niekoľkým=several neúspechom=setback+PLURAL+DATIVE | V vidíme=see+we>be+we | O výsledok=outcome | T stále=still | C@focus-last optimisticky=optimistic+ADVERBIAL .
@@ -752,12 +754,12 @@ two-sides:
     story.1:
       say: S Nina=nina | V chce=want | Vb pozorovať=watch:pozorovať | O hviezdy=star+PLURAL , | L2 zatiaľ_čo=whereas | S2 Leo=leo | V2 chce=want | V2b zostať=stay | P2 pri=at>next-to kozube=fireplace .
     story.2:
-      say: P@topic-first na=on>up ten=that kopec=hill | V pôjdem=go+i+FUTURE , | L2 aj=also>even-if keby=if:keby>even-if | V2b som=AUXILIARY+i | V2 musela=must | V2c ísť=go | M2 sama=alone .
+      say: P@topic-first na=on>up ten=that kopec=hill | V pôjdem=go+i+FUTURE , | L2 aj=also>even-if keby=if:keby>even-if | V2b som=AUXILIARY+i | V2@verb-after-clitics musela=must | V2c ísť=go | M2 sama=alone .
     story.3:
       say: M napriek=despite ľadovému=icy vetru=wind | R jej=she+DATIVE>her | S Leo=leo | V nesie=carry | O ďalekohľad=telescope | L2 a=and | T2@frequency-before-verb neustále=constantly | V2 šomre=grumble .
       clauses: 2=main
     story.4:
-      say: P na=on>at vrchole=top | Vb sa=REFLEXIVE | V pozrie=look:pozrieť_sa+he | O do=into>through ďalekohľadu=telescope | L2 a=and | V2 zhíkne=gasp | M2 od=from:od>in úžasu=amazement .
+      say: P na=on>at vrchole=top | Vb sa=REFLEXIVE | V@verb-after-clitics pozrie=look:pozrieť_sa+he | O do=into>through ďalekohľadu=telescope | L2 a=and | V2 zhíkne=gasp | M2 od=from:od>in úžasu=amazement .
       clauses: 2=main
     story.5:
       say: T o=after:o dve=two hodiny=hour+PLURAL neskôr=later | S Nina=nina | M zúfalo=desperately | V chce=want | Vb ísť=go | P domov=home , | L2 zatiaľ_čo=whereas | S2 Leo=leo | V2 odmieta=refuse:odmietať | V2b odísť=leave .

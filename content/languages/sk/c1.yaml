@@ -23,7 +23,7 @@ emphasis:
       also: S O V C / O V C S
       not: takým krásnym > taká krásna / také krásne / takú krásnu @complement-case(INSTRUMENTAL)
     singling-out.3:
-      say: S@emphasis-first práve=FOCUS@single-out-with(práve) vy=you:vy | Vb ste=AUXILIARY | O ma=i+ACCUSATIVE | V upokojili=reassure , | L2 keď=when-link | V2b som=AUXILIARY+i | V2 chcela=want | V2c zatvoriť=close | O2 ateliér=studio .
+      say: S@emphasis-first práve=FOCUS@single-out-with(práve) vy=you:vy | Vb ste=AUXILIARY | O ma=i+ACCUSATIVE | V upokojili=reassure , | L2 keď=when-link | V2b som=AUXILIARY+i | V2@verb-after-clitics chcela=want | V2c zatvoriť=close | O2 ateliér=studio .
       also: (S Vb O V / V Vb O S) , L2 V2b V2 (V2c O2) / L2 V2b V2 (V2c O2) , (S Vb O V / V Vb O S)
       not: vy ste ma > vy ste mi @object-case(ACCUSATIVE) / vy ma ste @clitic-cluster / vy ma @auxiliary-forms-tense(ste,PAST)
     singling-out.4:
@@ -60,7 +60,7 @@ emphasis:
       also: S , O2 V2 T2 , V C / C V S , O2 (T2 V2) / T2 V S , O2 V2 , C / T2 V C S , O2 V2 / T2 S , O2 V2 , V C
       not: čo > ktorý / že / kto @relative-with(čo)
     leading-up.5:
-      say: S prvé=first>first-adv@lead-up-with(prvé) , | O2 čo=RELATIVE>what | V2b by=CONDITIONAL ste=AUXILIARY+you:vy | V2 mali=should urobiť=do:urobiť , | V je=be | C odpojiť=unplug | O všetky=all>every spotrebiče=appliance+PLURAL | P v=in kuchyni=kitchen .
+      say: S prvé=first>first-adv@lead-up-with(prvé) , | O2 čo=RELATIVE>what | V2b by=CONDITIONAL ste=AUXILIARY+you:vy | V2@verb-after-clitics mali=should urobiť=do:urobiť , | V je=be | C odpojiť=unplug | O všetky=all>every spotrebiče=appliance+PLURAL | P v=in kuchyni=kitchen .
       clauses: 2=in-S
       also: S , O2 V2b V2 , V C P O / C O P V S , O2 V2b V2
     story.1:
@@ -109,7 +109,7 @@ whatever-happens:
         - S2 V (R T C / T (R C)) , L2 V2 C2 / L2 V2 C2 , S2 V (R T C / T (R C))
       not: akokoľvek > čokoľvek / kedykoľvek / ktokoľvek @no-matter-with(akokoľvek)
     no-matter-how.2:
-      say: L2 nech=no-matter:nech | R2 mi=i+DATIVE | V2 lichotíš=flatter+you | M2 akokoľvek=no-matter:akokoľvek>how+much@no-matter-with(akokoľvek) , | O@topic-first [ svoje=my:svoj ] auto=car | R ti=you+DATIVE | V@focus-last nepožičiam=not+lend+i+FUTURE .
+      say: L2 nech=no-matter:nech | R2 mi=i+DATIVE | V2@verb-after-clitics lichotíš=flatter+you | M2 akokoľvek=no-matter:akokoľvek>how+much@no-matter-with(akokoľvek) , | O@topic-first [ svoje=my:svoj ] auto=car | R ti=you+DATIVE | V@focus-last nepožičiam=not+lend+i+FUTURE .
       also: L2 R2 (V2 M2) , (O R V / V R O) / (O R V / V R O) , L2 R2 (V2 M2)
       not: nech mi lichotíš > nech lichotíš mi @clitic-second / nech ma lichotíš @verb-takes-case(lichotiť,DATIVE) / nech mi lichotiť @verb-agrees
     no-matter-how.3:
@@ -143,12 +143,12 @@ whatever-happens:
         - P2 V2 S2 , V Vb O / S2 Vb V O , P2 V2 / P2 V2 , S2 Vb V O
         - kamkoľvek Mia ide, berie si niekoľko ceruziek a skicár.
     covering-every-case.5:
-      say: L2 nech=no-matter:nech | V2b si=REFLEXIVE | V2 vyberiete=choose+you:vy | O2 ktorúkoľvek=whichever@no-matter-with(ktorúkoľvek) trasu=itinerary , | V strávite=spend-time+you:vy+FUTURE | O dve=two noci=night+PLURAL | P na=on polostrove=peninsula .
+      say: L2 nech=no-matter:nech | V2b si=REFLEXIVE | V2@verb-after-clitics vyberiete=choose+you:vy | O2 ktorúkoľvek=whichever@no-matter-with(ktorúkoľvek) trasu=itinerary , | V strávite=spend-time+you:vy+FUTURE | O dve=two noci=night+PLURAL | P na=on polostrove=peninsula .
       also:
         - L2 V2b V2 O2 , (V O P) / (V O P) , L2 V2b V2 O2
         - O2 V2b V2 , (V O P) ~L2
     story.1:
-      say: S Omar=omar | V sľúbil=promise | R dcére=daughter+DATIVE , | L2 že=that-clause | P2 na=on>at jej=her oslave=party | V2 zahrá=play-music:zahrať+he | O2 na=on gitare=guitar , | L3 nech=no-matter:nech | V3b sa=REFLEXIVE | V3 stane=happen | S3 čokoľvek=whatever .
+      say: S Omar=omar | V sľúbil=promise | R dcére=daughter+DATIVE , | L2 že=that-clause | P2 na=on>at jej=her oslave=party | V2 zahrá=play-music:zahrať+he | O2 na=on gitare=guitar , | L3 nech=no-matter:nech | V3b sa=REFLEXIVE | V3@verb-after-clitics stane=happen | S3 čokoľvek=whatever .
       clauses: 2=O 3=under-2
     story.2:
       say: T v=in ten=that deň=day | O@topic-before-comment gitaru=guitar | V nemohol=not+can+he | Vb nájsť=find , | L2 nech=no-matter:nech | V2 hľadal=search+he | M2 akokoľvek=no-matter:akokoľvek>how usilovne=hard-adv .
@@ -186,11 +186,11 @@ hindsight:
       also: L2 V2b (T2 V2 O2) , (V Vb T / T Vb V) C / (V Vb T / T Vb V) C , L2 V2b (T2 V2 O2)
       not: neboli by sme > nebudeme / neboli sme @unreal-result-with(by) / neboli sme by @clitic-cluster
     another-present.2:
-      say: L2 keby=if:keby@mixed-condition | V2b si=AUXILIARY+you | V2 [ bola=be+PAST_PERFECT ] mala=have>wear | O2 lepšie=good+COMPARATIVE topánky=shoe+PLURAL , | V nemala=not+have | Vb by=CONDITIONAL si=AUXILIARY+you | T teraz=now | O pľuzgiere=blister+PLURAL .
+      say: L2 keby=if:keby@mixed-condition | V2b si=AUXILIARY+you | V2@verb-after-clitics [ bola=be+PAST_PERFECT ] mala=have>wear | O2 lepšie=good+COMPARATIVE topánky=shoe+PLURAL , | V nemala=not+have | Vb by=CONDITIONAL si=AUXILIARY+you | T teraz=now | O pľuzgiere=blister+PLURAL .
       also: L2 V2b V2 O2 , T Vb V O / (V Vb T / T Vb V) O , L2 V2b V2 O2
       not: nemala by si > nemáš by / nemať by si @past-form-for-unreal / nemala si by @clitic-cluster
     another-present.3:
-      say: T dnes=today | Vb by=CONDITIONAL@mixed-condition | V bol=be+he | C stolárom=carpenter+INSTRUMENTAL , | L2 keby=if:keby | V2 [ bol=be+PAST_PERFECT ] dokončil=finish+he | O2 učňovskú_školu=apprenticeship .
+      say: T dnes=today | Vb by=CONDITIONAL@mixed-condition | V@verb-after-clitics bol=be+he | C stolárom=carpenter+INSTRUMENTAL , | L2 keby=if:keby | V2 [ bol=be+PAST_PERFECT ] dokončil=finish+he | O2 učňovskú_školu=apprenticeship .
       also: V Vb T C , L2 V2 O2 / L2 V2 O2 , (T Vb V / V Vb T) C
       not: dokončil > dokončí / dokončiť @past-form-for-unreal / dokončila @verb-agrees-gender
     another-present.4:
@@ -204,11 +204,11 @@ hindsight:
       also: (S V (O Vb) / O (S V) Vb / S O V Vb) , L2 ((P2 V2) S2 / S2 V2 P2) / L2 (P2 V2) S2 , S V (O Vb)
       not: zjesť > zjedol / zje @verb-form-after(musel,INFINITIVE) / mať zjesť @word-not-needed(mať)
     deducing-the-past.2:
-      say: S [ tvoj=your ] pas=passport | V nemohol=not+can+PAST@past-deduction-with(nemohol) | Vb prepadnúť=expire , | L2 veď=because:veď | V2b si=AUXILIARY+you | O2 ho=he>it | V2 obnovil=renew | T2@focus-last len=only minulý=last-previous rok=year .
+      say: S [ tvoj=your ] pas=passport | V nemohol=not+can+PAST@past-deduction-with(nemohol) | Vb prepadnúť=expire , | L2 veď=because:veď | V2b si=AUXILIARY+you | O2 ho=he>it | V2@verb-after-clitics obnovil=renew | T2@focus-last len=only minulý=last-previous rok=year .
       also: S (V Vb) , L2 (V2b O2 (V2 T2) / T2 V2b O2 V2)
       not: nemohol prepadnúť > nemohol prepadol @verb-form-after(nemohol,INFINITIVE) / nemohla prepadnúť @verb-agrees-gender / nemohol mať prepadnúť @word-not-needed(mať)
     deducing-the-past.3:
-      say: X možno=perhaps>may@possibility-with(možno) | Vb som=AUXILIARY+i | O@topic-before-comment [ tú=that ] účtenku=receipt | V zapatrošil=misplace , | L2 keď=when-link>while | V2b som=AUXILIARY+i | V2 upratoval=tidy-verb | O2 kanceláriu=office .
+      say: X možno=perhaps>may@possibility-with(možno) | Vb som=AUXILIARY+i | O@topic-before-comment [ tú=that ] účtenku=receipt | V zapatrošil=misplace , | L2 keď=when-link>while | V2b som=AUXILIARY+i | V2@verb-after-clitics upratoval=tidy-verb | O2 kanceláriu=office .
       also: (X Vb V O / O Vb X V) , L2 V2b V2 O2 / L2 V2b V2 O2 , X Vb (O V)
     deducing-the-past.4:
       say: S radiátory=radiator+PLURAL | V sú=be | C studené=cold , | L2 takže=so:takže | S2 kúrenie=heating | V2b sa=REFLEXIVE | V2 muselo=must-deduction+PAST@past-deduction-with(muselo) | T2 počas=during noci=night | V2c vypnúť=turn-off>stop .
@@ -225,13 +225,13 @@ hindsight:
       say: V@verb-before-new-subject musel=must-deduction | R ti=you+DATIVE | O ich=they | P tu=here | Vb nechať=leave-behind | S@new-subject-last nejaký=some plachý=timid ctiteľ=admirer | L2 a=and | T2 potom=then | V2 utiecť=run-away .
       clauses: 2=main
     story.3:
-      say: L2 keby=if:keby | V2b som=AUXILIARY+i | V2 bola=be+PAST_PERFECT prišla=come | P2 do=to práce=work-noun | T2@focus-last načas=on-time , | V vedela=know | Vb by=CONDITIONAL som=AUXILIARY+i , | C3 kto=who | S3 to=it | V3 je=be .
+      say: L2 keby=if:keby | V2b som=AUXILIARY+i | V2@verb-after-clitics bola=be+PAST_PERFECT prišla=come | P2 do=to práce=work-noun | T2@focus-last načas=on-time , | V vedela=know | Vb by=CONDITIONAL som=AUXILIARY+i , | C3 kto=who | S3 to=it | V3 je=be .
       clauses: 3=O
     story.4:
       say: V špekulovali=speculate+they | T@duration-after-verb celý=whole>all deň=day , | L2 až=until:až kým=until | P2 dnu=inside-adv:dnu | V2@verb-before-new-subject nevbehol=not+rush-in>rush-in | S2@new-subject-last Omar=omar , | S3 ktorý=RELATIVE | V3 hľadal=look-for | O3 svoj=his:svoj darček=gift pre=for Sáru=sara .
       clauses: 3=in-S2
     story.5:
-      say: O@topic-first tie=that kvety=flower+PLURAL | Vb som=AUXILIARY+i | P tu=here | V musel=must-deduction nechať=leave-behind , | L2 keď=when-link>while | V2b som=AUXILIARY+i si=REFLEXIVE | V2 zaväzoval=tie | O2 šnúrku=shoelace !
+      say: O@topic-first tie=that kvety=flower+PLURAL | Vb som=AUXILIARY+i | P tu=here | V musel=must-deduction nechať=leave-behind , | L2 keď=when-link>while | V2b som=AUXILIARY+i si=REFLEXIVE | V2@verb-after-clitics zaväzoval=tie | O2 šnúrku=shoelace !
   questions:
     - Pre koho boli kvety v skutočnosti? | Pre Sáru. | Pre Miu. | Pre Ninu.
     - Prečo asi Omar kvety odložil? | Aby si zaviazal šnúrku. | Aby zdvihol telefón. | Aby pohľadal kľúče.
@@ -265,13 +265,13 @@ saying-it-briefly:
       also: S O T Tb V / S O Tb V T / T O Tb S V
       not: preštudovaní > preštudovanie / preštudovať / preštudovala @preposition-takes-case(po,LOCATIVE)
     act-after-act.2:
-      say: L2 keďže=because:keďže@reason-with(keďže) | V2b som=AUXILIARY+i | V2 vyrástla=grow-up | P2 v=in Kanade=canada , | V som=be+i | C zvyknutá=accustomed | O@detail-after-description na=on>to dlhé=long studené=cold zimy=winter+PLURAL .
+      say: L2 keďže=because:keďže@reason-with(keďže) | V2b som=AUXILIARY+i | V2@verb-after-clitics vyrástla=grow-up | P2 v=in Kanade=canada , | V som=be+i | C zvyknutá=accustomed | O@detail-after-description na=on>to dlhé=long studené=cold zimy=winter+PLURAL .
       also:
         - L2 V2b V2 P2 , (O V) C / (V C O / O V C) , L2 V2b V2 P2
         - keďže som vyrástla v Kanade, som zvyknutá na studené dlhé zimy.
       not: som vyrástla > vyrástla som @clitic-second / som vyrástol @form-matches-speaker / som vyrásť @form-needed(PAST)
     act-after-act.3:
-      say: T po=after@after-with(po) rekonštrukcii=renovate:rekonštrukcia kuchyne=kitchen+GENITIVE | E nám=we+DATIVE | V nezostali=not+remain | S [ žiadne=none ] peniaze=money | M na=for:na nový=new nábytok=furniture .
+      say: T po=after@after-with(po) rekonštrukcii=renovate:rekonštrukcia kuchyne=kitchen+GENITIVE | E nám=we+DATIVE | V@verb-after-clitics nezostali=not+remain | S [ žiadne=none ] peniaze=money | M na=for:na nový=new nábytok=furniture .
       also: T E M V S / V E S M T / M E T V S / V E T S M
     act-after-act.4:
       say: T po=after@after-with(po) zozbieraní=collect:zozbierať+VERBAL_NOUN dostatku=enough:dostatok vzoriek=specimen+PLURAL | Vb sa=REFLEXIVE | S výskumníčky=researcher:výskumníčka+PLURAL | V vrátili=return | P do=to laboratória=laboratory .
@@ -361,12 +361,12 @@ reports:
       also: M (V S) (C T) / S (V M) (C T) / S V (C T) M
       not: poškodenie > poškodeniu / poškodením / poškodení @preposition-takes-case(vzhľadom_na,ACCUSATIVE)
     formal-links.2:
-      say: V píšem=write+i | R [ vám=you:vy+DATIVE ] | M v_súvislosti_s=with-regard-to@formal-link-with(v_súvislosti_s) faktúrou=invoice , | O2 ktorú=RELATIVE | V2b ste=AUXILIARY+you:vy | V2 poslali=send | T2 minulý=last-previous týždeň=week .
+      say: V píšem=write+i | R [ vám=you:vy+DATIVE ] | M v_súvislosti_s=with-regard-to@formal-link-with(v_súvislosti_s) faktúrou=invoice , | O2 ktorú=RELATIVE | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics poslali=send | T2 minulý=last-previous týždeň=week .
       clauses: 2=in-M
       also: V R M , O2 V2b T2 V2
       not: faktúrou > faktúra / faktúru / faktúre @preposition-takes-case(v_súvislosti_s,INSTRUMENTAL)
     formal-links.3:
-      say: M z_dôvodu=owing-to@formal-link-with(z_dôvodu) technickej=technical poruchy=malfunction+GENITIVE | Vb sme=AUXILIARY+we | V museli=must+PAST | O váš=your:váš termín=appointment | Vc odložiť=postpone .
+      say: M z_dôvodu=owing-to@formal-link-with(z_dôvodu) technickej=technical poruchy=malfunction+GENITIVE | Vb sme=AUXILIARY+we | V@verb-after-clitics museli=must+PAST | O váš=your:váš termín=appointment | Vc odložiť=postpone .
       also: M Vb (V Vc O / O V Vc) / (O Vb V / V Vb O) (M Vc) / V Vb Vc O M / O Vb M V Vc / V Vb M Vc O
     formal-links.4:
       say: M v_súlade_s=in-accordance-with@formal-link-with(v_súlade_s) novými=new pravidlami=rule+PLURAL | V musia=must | S všetci=all žiadatelia=applicant+PLURAL | Vb spĺňať=meet-satisfy | O rovnaké=same kritériá=criterion+PLURAL .
@@ -424,7 +424,7 @@ careful-claims:
         - S2 , V Vb , V2 O2 M2 ~L2
       not: zdá sa , že > sa zdá , že @clitic-second / zdá , že @reflexive-verb(sa) / zdá sa , aby @that-clause-with(že)
     tendencies-and-appearances.3:
-      say: V zvyknem=tend+i@tendency-with(zvyknúť) | Vb dôverovať=trust | O [ svojej=my:svoj ] intuícii=intuition+DATIVE , | L2 keď=when-link | V2b sa=REFLEXIVE | V2 musím=must+i | M2 rýchlo=quickly | V2c rozhodnúť=decide .
+      say: V zvyknem=tend+i@tendency-with(zvyknúť) | Vb dôverovať=trust | O [ svojej=my:svoj ] intuícii=intuition+DATIVE , | L2 keď=when-link | V2b sa=REFLEXIVE | V2@verb-after-clitics musím=must+i | M2 rýchlo=quickly | V2c rozhodnúť=decide .
       also: (V Vb O / O V Vb) , L2 V2b V2 (M2 V2c) / L2 V2b V2 (M2 V2c) , V Vb O
       not: dôverovať > dôverujem / dôverovala / dôvera @verb-form-after(zvyknem,INFINITIVE)
     tendencies-and-appearances.4:
@@ -441,7 +441,7 @@ careful-claims:
       also: S (V X) Vb C M
       not: nemusia byť > nemusia sú @verb-form-after(nemusia,INFINITIVE) / nemusí byť @verb-agrees / nie musia byť @negative-in-verb
     partial-denial.2:
-      say: X@negation-first nie=not@partial-denial-with(nie_že_by) že=that-clause | Vb by=CONDITIONAL som=AUXILIARY+i | V bola=be | C cynická=cynical , | X2 len=only>simply | V2 potrebujem=need+i | O2 dôveryhodné=credible dôkazy=evidence .
+      say: X@negation-first nie=not@partial-denial-with(nie_že_by) že=that-clause | Vb by=CONDITIONAL som=AUXILIARY+i | V@verb-after-clitics bola=be | C cynická=cynical , | X2 len=only>simply | V2 potrebujem=need+i | O2 dôveryhodné=credible dôkazy=evidence .
       clauses: 2=main
       also: X Vb V C , V2 X2 O2
       not: by som bola > som by bola @clitic-cluster / bola by som @clitic-second / by som byť @past-form-for-unreal
@@ -473,7 +473,7 @@ careful-claims:
       say: S Sára=sara | V čítala=read | M ďalej=far+COMPARATIVE>continue | L2 a=and | V2 zistila=discover:zistiť , | L3 že=that-clause | S3 hrdinka=heroine | V3 má=have | O3 zábudlivého=forgetful manžela=husband s=with gitarou=guitar .
       clauses: 2=main 3=O2
     story.5:
-      say: L2 keď=when-link>on-reflection | O2@pronoun-before-verb o=about tom=it>on-reflection | V2 tak=thus uvažujem=wonder+i>on-reflection , | V zdá=seem+she | Vb sa=REFLEXIVE | E mi=i+DATIVE , | L3 že=that-clause | V3 je=be | S3 to=it>she | C3 veľmi=very vnímavá=perceptive žena=woman s=with nesmiernou=immense trpezlivosťou=patience .
+      say: L2 keď=when-link>on-reflection | O2@pronoun-before-verb o=about tom=it>on-reflection | V2 tak=thus uvažujem=wonder+i>on-reflection , | V zdá=seem | Vb sa=REFLEXIVE | E mi=i+DATIVE , | L3 že=that-clause | V3 je=be | S3 to=it>she | C3 veľmi=very vnímavá=perceptive žena=woman s=with nesmiernou=immense trpezlivosťou=patience .
       clauses: 3=S
   questions:
     - Čo Sára najprv kritizuje? | Hrdinkin sarkazmus. | Pomalý dej. | Dlhé opisy.
@@ -506,7 +506,7 @@ negotiating:
       say: S návštevníci=visitor+PLURAL | V smú=may-allowed | Vb vstúpiť=enter:vstúpiť | P do=into laboratória=laboratory | L2 pod_podmienkou=on-condition-that@provided-with(pod_podmienkou) , že=that-clause | V2 budú=FUTURE+they dodržiavať=comply | O2 bezpečnostné=safety:bezpečnostný pravidlá=rule+PLURAL .
       also: (S V P Vb / P V S Vb) L2 V2 O2 / L2 V2 O2 , (V S) Vb P
     setting-terms.4:
-      say: O@topic-first [ svoj=her:svoj ] dom=house | V odkázala=bequeath+she | R mestu=to+town+DATIVE | L2 pod_podmienkou=on-condition-that@provided-with(pod_podmienkou) , že=that-clause | V2b sa=REFLEXIVE | V2 stane=become+it | C2 knižnicou=library+INSTRUMENTAL .
+      say: O@topic-first [ svoj=her:svoj ] dom=house | V odkázala=bequeath+she | R mestu=to+town+DATIVE | L2 pod_podmienkou=on-condition-that@provided-with(pod_podmienkou) , že=that-clause | V2b sa=REFLEXIVE | V2@verb-after-clitics stane=become+it | C2 knižnicou=library+INSTRUMENTAL .
       also: (O V R) L2 V2b V2 C2 / L2 V2b V2 C2 , V (O R)
       not: že sa stane > že stane sa @clitic-second / aby sa stane @fixed-pair(pod_podmienkou,že) / že sa stať @verb-agrees
     setting-terms.5:
@@ -568,14 +568,14 @@ drama:
       notes: only-after-with(až) particle-before-focus(až)
   sentences:
     instant-succession.1:
-      say: L2 sotva=no-sooner@as-soon-as-with(sotva) | V2b sme=AUXILIARY+we | V2 nastúpili=climb:nastúpiť | P2 do=into kanoe=canoe , | V začalo=begin+it | Vb sa=REFLEXIVE | Vc potápať=sink-verb .
+      say: L2 sotva=no-sooner@as-soon-as-with(sotva) | V2b sme=AUXILIARY+we | V2@verb-after-clitics nastúpili=climb:nastúpiť | P2 do=into kanoe=canoe , | V začalo=begin+it | Vb sa=REFLEXIVE | Vc potápať=sink-verb .
       also: L2 V2b P2 V2 , V Vb Vc / V Vb Vc , L2 V2b V2 P2
       not: sme nastúpili > nastúpili sme @clitic-second / nastúpime @tense-matches-time / sme nastúpiť @form-needed(PAST)
     instant-succession.2:
       say: L2 len_čo=as-soon-as>no-sooner@as-soon-as-with(len_čo) | S2 búrka=storm | V2 dorazila=reach | P2 do=to mesta=town , | S svetlá=light-lamp+PLURAL | V začali=begin | Vb blikať=flicker .
       also: L2 (S2 V2 P2) , (S V Vb / V (Vb S)) / S V Vb , L2 (S2 V2 P2)
     instant-succession.3:
-      say: L2 sotva=hardly@as-soon-as-with(sotva) | V2b som=AUXILIARY+i | V2 otvoril=open | O2 bránu=gate , | V@verb-before-new-subject zaútočila=attack | O na=on mňa=i | S@new-subject-last zúrivá=ferocious hus=goose .
+      say: L2 sotva=hardly@as-soon-as-with(sotva) | V2b som=AUXILIARY+i | V2@verb-after-clitics otvoril=open | O2 bránu=gate , | V@verb-before-new-subject zaútočila=attack | O na=on mňa=i | S@new-subject-last zúrivá=ferocious hus=goose .
       also: L2 V2b (V2 O2) , (V O S / S (O V)) / S O V , L2 V2b V2 O2
       not: som otvoril > otvoril som @clitic-second / otvorím @tense-matches-time / som otvorila @form-matches-speaker
     instant-succession.4:
@@ -586,7 +586,7 @@ drama:
       say: L2 sotva=barely@as-soon-as-with(sotva) | S2 Tom=tom | V2 položil=put | O2 rybu=fish | P2 na=on stôl=table , | V@verb-before-new-subject vrhla=pounce | Vb sa=REFLEXIVE | O na=on ňu=she>it | S@new-subject-last mačka=cat .
       also: (L2 (S2 V2) / S2 L2 V2) (O2 P2) , (V Vb O S / S Vb (O V)) / S Vb O V , L2 S2 V2 (O2 P2)
     not-until-then.1:
-      say: L2 až=only:až@only-after-with(až) keď=when-link>after | V2b som=AUXILIARY+i | V2 zaplatil=pay , | V uvedomil=realize | Vb som=AUXILIARY+i si=REFLEXIVE , | C3 aký=how:aký | V3b som=AUXILIARY+i | V3 bol=be | C3b naivný=naive .
+      say: L2 až=only:až@only-after-with(až) keď=when-link>after | V2b som=AUXILIARY+i | V2@verb-after-clitics zaplatil=pay , | V uvedomil=realize | Vb som=AUXILIARY+i si=REFLEXIVE , | C3 aký=how:aký | V3b som=AUXILIARY+i | V3@verb-after-clitics bol=be | C3b naivný=naive .
       clauses: 3=O
       also: L2 V2b V2 , (V Vb) , C3 (V3b V3 C3b / C3b V3b V3) / V Vb , C3 (V3b V3 C3b / C3b V3b V3) , L2 V2b V2 / C3 V3b V3 C3b , Vb V , L2 V2b V2
       not: až keď > až kedy @word-for-this-sense(keď,kedy) / až po / až pri @when-with(keď)
@@ -608,7 +608,7 @@ drama:
     story.1:
       say: L2 sotva=no-sooner | S2 Leo=leo | V2 dorazil=reach | P2 na=to:na most=bridge , | V uvidel=see:uvidieť+he | P v=in rieke=river | O@focus-last malú=small ruku=hand .
     story.2:
-      say: M@manner-before-verb inštinktívne=instinctively | Vb sa=REFLEXIVE | V vrhol=plunge+he | P do=into ľadovej=icy vody=water | L2 a=and | M2@manner-before-verb urputne=fiercely | V2 bojoval=fight | O2 s=with>against prúdom=current-water .
+      say: M@manner-before-verb inštinktívne=instinctively | Vb sa=REFLEXIVE | V@verb-after-clitics vrhol=plunge+he | P do=into ľadovej=icy vody=water | L2 a=and | M2@manner-before-verb urputne=fiercely | V2 bojoval=fight | O2 s=with>against prúdom=current-water .
       clauses: 2=main
     story.3:
       say: L2 až=only:až keď=when-link>after | V2 doplával=swim:doplávať+he | P2 späť=back , | V všimol=notice+he | Vb si=REFLEXIVE , | L3 že=that-clause | V3 zachránil=rescue+he | O3 veľkú=large bábiku=doll .
@@ -642,10 +642,10 @@ likeness:
       also: O Vb V , L2 V2 C2
       not: boli > sú / byť @past-form-for-unreal / by boli @word-not-needed(by)
     imagined-likeness.2:
-      say: M@manner-before-verb samoľúbo=smugly | Vb sa=REFLEXIVE | V usmiala=smile+she , | L2 akoby=as-if@as-if-with(akoby) | O2@topic-before-comment odpoveď=answer-noun | V2 poznala=know:poznať+she | T2@focus-last od=from:od začiatku=beginning .
+      say: M@manner-before-verb samoľúbo=smugly | Vb sa=REFLEXIVE | V@verb-after-clitics usmiala=smile+she , | L2 akoby=as-if@as-if-with(akoby) | O2@topic-before-comment odpoveď=answer-noun | V2 poznala=know:poznať+she | T2@focus-last od=from:od začiatku=beginning .
       also: (M Vb V / V Vb M) , L2 (O2 V2 T2)
     imagined-likeness.3:
-      say: M prečo=why | Vb [ sa=REFLEXIVE ] | O na=on>at mňa=i | V pozeráš=look+you , | L2 akoby=as-if@as-if-with(akoby) | V2b som=AUXILIARY+i | V2 povedal=say | O2 niečo=something netaktné=insensitive ?
+      say: M prečo=why | Vb [ sa=REFLEXIVE ] | O na=on>at mňa=i | V pozeráš=look+you , | L2 akoby=as-if@as-if-with(akoby) | V2b som=AUXILIARY+i | V2@verb-after-clitics povedal=say | O2 niečo=something netaktné=insensitive ?
       also: M Vb V O , L2 V2b V2 O2
       not: som povedal > poviem @past-form-for-unreal / povedal som @clitic-second / som povedala @form-matches-speaker
     imagined-likeness.4:
@@ -681,7 +681,7 @@ likeness:
       say: V vytiahol=take-out+he | O úplne=completely čiernu=black panvicu=frying-pan | L2 a=and | V2 držal=hold | O2 ju=she>it , | L3 akoby=as-if | S3@clitic-second to=it | V3 bol=be | C3 vzácny=precious drahokam=gem .
       clauses: 2=main 3=under-2
     story.4:
-      say: O@topic-first túto=this | Vb som=AUXILIARY+i | V spálil=burn | T v=on:v svoj=my:svoj prvý=first deň=day v=in kuchyni=kitchen>cook-noun | L2 a=and | S2 hasiči=firefighter+PLURAL | V2 museli=must | V2b prísť=come | M2 dvakrát=twice .
+      say: O@topic-first túto=this | Vb som=AUXILIARY+i | V@verb-after-clitics spálil=burn | T v=on:v svoj=my:svoj prvý=first deň=day v=in kuchyni=kitchen>cook-noun | L2 a=and | S2 hasiči=firefighter+PLURAL | V2 museli=must | V2b prísť=come | M2 dvakrát=twice .
       clauses: 2=main
     story.5:
       say: V zasmiala=laugh:zasmiať_sa+she | Vb sa=REFLEXIVE , | V2 začala=begin | M2 odznova=again:odznova | L3 a=and | P3 nad=over sporákom=stove | T3 teraz=now | V3@verb-before-new-subject visia=hang | S3@new-subject-last dve=two čierne=black panvice=frying-pan+PLURAL .
@@ -723,7 +723,7 @@ degrees:
       say: S ani=even:ani@negative-concord(ani) profesionál=professional-noun | Vb by=CONDITIONAL | V nedokázal=not+can:dokázať | Vc pracovať=work | M s=with takou=such presnosťou=precision , | L@let-alone-with(nieto_ešte) nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] | Sb@focus-last amatér=amateur .
       also: M Vb V Vc S , L Sb / S Vb M V Vc , L Sb / S , L Sb , Vb V Vc M
     even-less-likely.5:
-      say: T nikdy=never | V neprejavil=not+show:prejaviť+he | O [ žiadnu=none>any ] ľútosť=remorse , | L2 nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] aby=so-that | V2b sa=REFLEXIVE | V2 ospravedlnil=apologize | O2 za=for:za svoje=his:svoj neodpustiteľné=inexcusable správanie=behavior .
+      say: T nikdy=never | V neprejavil=not+show:prejaviť+he | O [ žiadnu=none>any ] ľútosť=remorse , | L2 nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] aby=so-that | V2b sa=REFLEXIVE | V2@verb-after-clitics ospravedlnil=apologize | O2 za=for:za svoje=his:svoj neodpustiteľné=inexcusable správanie=behavior .
       also: (T V O) , L2 V2b (V2 O2)
     correcting-an-impression.1:
       say: S dedinčania=villager+PLURAL | X ani_zďaleka=far-from@far-from-with(ani_zďaleka) | V neboli=not+be | C nepriateľskí=hostile , | L2 [ naopak=but-rather:naopak ] , | V2 pozvali=invite | O2 nás=we | P2 na=to:na spoločné=together:spoločný>share jedlo=meal .
@@ -734,7 +734,7 @@ degrees:
       say: S hodnota=value tohto=this prsteňa=of+ring | V nie=not je=be | C [ ani=even:ani ] tak=so-degree@not-so-much-with(ani_tak_…_ako) finančná=financial , | Cb ako=as [ skôr=rather:skôr ] citová=sentimental:citový .
       not: ako skôr > že skôr / od skôr / aby skôr @fixed-pair(ani_tak,ako)
     correcting-an-impression.3:
-      say: S tieto=this byrokratické=bureaucratic postupy=procedure+PLURAL | X ani_zďaleka=far-from@far-from-with(ani_zďaleka) | V nešetria=not+save-economize | O čas=time , | L2 [ naopak=but-rather:naopak ] , | M2@manner-before-verb nesmierne=enormously | E2 nám=we+DATIVE>our | V2 komplikujú=complicate | O2 prácu=work-noun .
+      say: S tieto=this byrokratické=bureaucratic postupy=procedure+PLURAL | X ani_zďaleka=far-from@far-from-with(ani_zďaleka) | V nešetria=not+save-economize | O čas=time , | L2 [ naopak=but-rather:naopak ] , | M2@manner-before-verb nesmierne=enormously | E2 nám=we+DATIVE>our | V2@verb-after-clitics komplikujú=complicate | O2 prácu=work-noun .
       clauses: 2=main
       also: S (X V O / O X V) , L2 , (M2 E2 (V2 O2) / O2 E2 M2 V2 / V2 E2 (O2 M2))
     correcting-an-impression.4:
@@ -756,7 +756,7 @@ degrees:
       say: O@topic-first jej=her výskum=research | X ani_zďaleka=far-from | V@focus-last nekritizoval=not+criticize+he , | L2 naopak=but-rather:naopak , | V2 nazval=call-name | O2 ho=he>it | C2 podnetným=insightful | L3 a=and | V3 ponúkol=offer | R3 jej=she+DATIVE | O3 spoluprácu=collaboration>collaborate .
       clauses: 2=main 3=main
     story.5:
-      say: V mračil=frown+he | Vb sa=REFLEXIVE | L2 len=only preto=so>because , že=that-clause>because | V2b si=REFLEXIVE | V2 nechal=leave-behind+he | O2 okuliare=glasses | P2 vo=in>on vlaku=train .
+      say: V mračil=frown+he | Vb sa=REFLEXIVE | L2 len=only preto=so>because , že=that-clause>because | V2b si=REFLEXIVE | V2@verb-after-clitics nechal=leave-behind+he | O2 okuliare=glasses | P2 vo=in>on vlaku=train .
   questions:
     - Čo profesor ponúkol? | Že bude s Ninou spolupracovať. | Že vydá jej prednášku. | Že opraví jej chyby.
     - Prečo sa profesor mračil? | Nemal okuliare. | Zle počul. | Bolela ho hlava.

@@ -270,6 +270,7 @@ notes:
   infinitive-first: Tento slovesný tvar nepotrebuje vlastný podmet. Stojí na začiatku svojej skupiny a podrobnosti idú za ním.
   reporting-verb-after-quote: Po priamej reči stojí uvádzacie sloveso pred tým, kto hovorí.
   subject-after-particle: Za slovom $1 nemôže hneď nasledovať sloveso. Najprv príde podmet, buď ako podstatné meno, alebo ako pripojené zámeno.
+  verb-after-clitics: Najprv zaujmú svoje pevné miesto krátke neprízvučné slová a sloveso nasleduje až za nimi.
   adjective-before-noun: Prídavné meno stojí pred podstatným menom.
   adjective-after-noun: Najprv stojí podstatné meno a za ním slovo, ktoré ho opisuje.
   word-before-noun: $1 stojí pred podstatným menom, ku ktorému patrí.
@@ -406,6 +407,8 @@ notes:
   neutral-degree-word: Samotné prídavné meno naznačuje porovnanie. $1 z neho robí obyčajné tvrdenie a nemusí znamenať veľmi.
   sums-up-before-verb: $1 zhŕňa všetky predtým uvedené osoby, veci alebo prípady a stojí pred slovesom.
   result-reachable: $1 medzi dejom a jeho výsledkom hovorí, či sa výsledok dá dosiahnuť.
+  verb-partner-position: Predpona alebo slovo, ktoré tvorí so slovesom celok, zvyčajne stojí tesne pred ním. Zápor, zdôraznené slovo alebo rozkaz ho presunie za sloveso.
+  verb-marks-definite-object: "Sloveso má dva súbory koncoviek: jeden pre určitý predmet a druhý pre iný alebo žiadny predmet."
   word-needed: Bez slova $1 je táto konštrukcia neúplná.
   word-not-needed: Ostatné slová už stačia, takže $1 je tu navyše.
   fixed-pair: "$1 a $2 tvoria dvojicu: jedno si žiada druhé."
