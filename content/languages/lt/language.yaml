@@ -30,7 +30,7 @@ order:
   M=than: standard-after-adjective
   V=exist: verb-before-new-subject
   E=by: doer-after-verb doer-before-verb
-  V=CONVERB,INFINITIVE: infinitive-first
+  V=CONVERB,INFINITIVE,PARTICIPLE: infinitive-first
   S: subject-first thing-after-experiencer subject-before-verb subject-before-complement subject-after-verb subject-after-complement
   V: verb-first-in-command verb-after-experiencer verb-after-subject verb-after-question-word verb-first-no-subject verb-after-linker verb-before-object verb-after-opener verb-before-clause verb-after-object
   Vb: second-verb-follows verbs-together
@@ -38,9 +38,9 @@ order:
   R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
   C: complement-after-object complement-after-verb complement-after-subject complement-first complement-before-verb
   E: experiencer-first experiencer-before-verb experiencer-after-verb
-  T: time-first time-before-verb time-after-subject time-before-place
-  P: place-first place-after-verb place-before-verb place-after-subject
-  M: manner-before-verb detail-before-description detail-after-description manner-after-verb manner-first
+  T: time-first time-before-verb time-after-subject detail-between-verbs time-before-place
+  P: place-first detail-between-verbs place-after-verb place-before-verb place-after-subject
+  M: manner-before-verb detail-before-description detail-after-description detail-between-verbs manner-after-verb manner-first
   M=despite,because-of,owing-to,in-view-of,in-accordance-with,in-terms-of,instead-of: manner-first
   L: linker-between-clauses linker-opens-sentence linker-first linker-before-verb
   X: adverb-before-verb adverb-after-verb
