@@ -384,7 +384,7 @@ at-home:
       also: S (V P) / P S V
       not: kambaryje > kambarį / kambario / kambariui @location-case(LOCATIVE)
     story.1:
-      say: S Mijos=mia butas=apartment | C gražus=nice , | L2 bet=but | P2 jame=it:jis+in | V2 nėra=not+exist | S2 kėdžių=chair .
+      say: S Mijos=mia butas=apartment | C gražus=nice , | L2 bet=but | P2 jame=it:jis+in | V2 nėra=not+exist | S2@new-subject-last kėdžių=chair .
       clauses: 2=main
     story.2:
       say: T šiandien=today | S@new-subject-last jos=her gimtadienis=birthday , | L2 o=and:o | S2 ji=she | C2 viena=alone .

@@ -791,7 +791,7 @@ opinions:
     story.4:
       say: L bet=but | S aš=i | T ne=not visada=always | V vėluoju=late:vėluoti , | X@address-last Leo=leo !
     story.5:
-      say: M kaip=how | V supratai=understand+you>know , | L2 kad=that-clause | O2 jį=it:jis | V2 parašiau=write | S2@new-subject-last aš=i ?
+      say: M kaip=how | V supratai=understand+you>know , | L2 kad=that-clause | O2 jį=it:jis | V2 parašiau=write:parašyti | S2@new-subject-last aš=i ?
       clauses: 2=O
     story.6:
       say: O viską=everything | V supratau=understand+i , | L2 kai=when-link | S2 herojaus=hero jaunesnė_sesuo=younger-sister | V2 nespėjo=miss | O2 į=to tris=three traukinius=train .

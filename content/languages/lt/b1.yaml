@@ -298,7 +298,7 @@ goals:
     story.4:
       say: S vienintelis=only-adj šviesus=bright langas=window gatvėje=street+in | T netrukus=soon | V pritraukia=attract | O smalsią=curious minią=crowd .
     story.5:
-      say: T kitą=next vakarą=evening | S Tomas=tom | O šviesą=light-lamp | V išjungia=turn-off | M@focus-last pats=self .
+      say: T kitą=next vakarą=evening | S Tomas=tom | O@topic-before-comment šviesą=light-lamp | V išjungia=turn-off | M@focus-last pats=self .
   questions:
     - Ką parduoda Tomas? | Furgoną. | Viryklę. | Butą.
     - Kas pritraukia žmones į restoraną? | Šviesa lange. | Maisto kvapas. | Mažos kainos.

@@ -61,7 +61,7 @@ imagining:
       also: X (E T V) (Vb P)
       not: gyventi > gyvenote / gyvenate / gyventumėte @one-verb-changes
     story.1:
-      say: C pavargęs=tired ir=and paniuręs=gloomy | S Tomas=tom | P karštoje=hot savo=his:savo virtuvėje=kitchen+in | V skuta=peel | O bulves=potato .
+      say: S pavargęs=tired ir=and paniuręs=gloomy Tomas=tom | P karštoje=hot savo=his:savo virtuvėje=kitchen+in | V skuta=peel | O bulves=potato .
     story.2:
       say: V norėčiau=wish+i | M vietoj=instead-of:vietoj restorano=restaurant | Vb turėti=have | O jachtą=yacht .
     story.3:
@@ -330,7 +330,7 @@ in-what-order:
       clauses: 2=O
       also: S V , L2 (O2 V2) V2b
     earlier-past.3:
-      say: L2 kai=when-link | V2@verb-before-new-subject atvyko=arrive | S2 santechnikas=plumber , | S [ mes=we ] | T jau=already | V buvome=be+AUXILIARY | Vb sutvarkę=fix+PARTICIPLE@earlier-past-with(buvome_sutvarkę) | O nuotėkį=leak-noun .
+      say: L2 kai=when-link | V2@verb-before-new-subject atvyko=arrive | S2@new-subject-last santechnikas=plumber , | S [ mes=we ] | T jau=already | V buvome=be+AUXILIARY | Vb sutvarkę=fix+PARTICIPLE@earlier-past-with(buvome_sutvarkę) | O nuotėkį=leak-noun .
       also: L2 (V2 S2) , (S (T V) (Vb O) / (S O) (T V) Vb) / (S (T V) (Vb O) / (S O) (T V) Vb) , L2 (V2 S2)
       not: sutvarkę > sutvarkėme / sutvarkome @form-needed(PARTICIPLE) / sutvarkęs @plural-form
     earlier-past.4:
@@ -348,7 +348,7 @@ in-what-order:
       say: M atsargiai=carefully>gently | V maišyk=stir+IMPERATIVE | O masę=mixture:masė , | L2 kol=until@until-with(kol) | S2 [ ji=it:ji ] | V2 taps=become+FUTURE | C2 vientisa=smooth .
       also: (M V O) , L2 S2 (V2 C2) / L2 S2 V2 C2 , M V O
     time-limits.3:
-      say: L2 kai_tik=as-soon-as@as-soon-as-with(kai_tik) | V2@verb-before-new-subject pasirodė=appear | S2 dirigentė=conductor:dirigentė , | S publika=audience | V pradėjo=begin | Vb ploti=clap .
+      say: L2 kai_tik=as-soon-as@as-soon-as-with(kai_tik) | V2@verb-before-new-subject pasirodė=appear | S2@new-subject-last dirigentė=conductor:dirigentė , | S publika=audience | V pradėjo=begin | Vb ploti=clap .
       also: L2 (V2 S2) , S (V Vb) / S V Vb , L2 (V2 S2)
       not: kai_tik pasirodė > kai_tik pasirodys @tense-matches-time / kai_tik pasirodyti @verb-agrees / kaip_tik pasirodė @word-for-this-sense(kai_tik,kaip_tik)
     time-limits.4:
@@ -356,11 +356,11 @@ in-what-order:
       also: (S V (Vb O) / (S O) (V Vb)) , L2 (V2 O2) / L2 (V2 O2) , (S V Vb O / (S O) (V Vb)) / L2 S V2 O2 , V Vb O
       not: kol negausime > kol negauti @verb-agrees / prieš negausime / nuo negausime @until-with(kol)
     time-limits.5:
-      say: S pėstieji=pedestrian+PLURAL | M kantriai=patiently | V laukė=wait , | L2 kol=until@until-with(kol) | V2@verb-before-new-subject užsidegs=appear:užsidegti+FUTURE>become | S2 žalia=green [ šviesoforo=traffic-light ] šviesa=light-lamp .
+      say: S pėstieji=pedestrian+PLURAL | M kantriai=patiently | V laukė=wait , | L2 kol=until@until-with(kol) | V2@verb-before-new-subject užsidegs=appear:užsidegti+FUTURE>become | S2@new-subject-last žalia=green [ šviesoforo=traffic-light ] šviesa=light-lamp .
       also: (S (M V) / M S V) , L2 (V2 S2) / L2 V2 S2 , S M V
       not: kol > prieš / nuo / per @until-with(kol)
     story.1:
-      say: S Nina=nina | V rašė=write>work | O baigiamąjį_darbą=thesis , | L2 kol=until | T2 paryčiais=dawn:paryčiai | M2 staiga=suddenly | V2@verb-before-new-subject sugedo=break-down | S2 jos=her kompiuteris=laptop:kompiuteris .
+      say: S Nina=nina | V rašė=write>work | O baigiamąjį_darbą=thesis , | L2 kol=until | T2 paryčiais=dawn:paryčiai | M2 staiga=suddenly | V2@verb-before-new-subject sugedo=break-down | S2@new-subject-last jos=her kompiuteris=laptop:kompiuteris .
     story.2:
       say: O@topic-first atsarginės_kopijos=backup | S ji=she | T niekada=never | V nebuvo=not+be+AUXILIARY | Vb pasidariusi=make:pasidaryti , | L2 tad=so:tad | M2 verkdama=cry>tear | V2 paskambino=call:paskambinti | R2 Tomui=tom .
       clauses: 2=main
@@ -454,7 +454,7 @@ making-a-case:
       say: X atvirai=frankly kalbant=speak , | V turi=must+you | Xb@particle-before-focus(arba) arba=either | Vb pakeisti=change:pakeisti | O receptą=recipe , | L2 arba=or | V2 susirasti=find:susirasti | O2 drąsesnių=brave+COMPARATIVE draugų=friend .
       clauses: 2=main
     story.4:
-      say: C šiek_tiek=slightly įsižeidęs=offended | S Tomas=tom | V įpila=add:įpilti | O acto=vinegar | L2 ir=and | V2 patiekia=serve | O2 desertą=dessert | C2 kaip=as salotas=salad .
+      say: S šiek_tiek=slightly įsižeidęs=offended Tomas=tom | V įpila=add:įpilti | O acto=vinegar | L2 ir=and | V2 patiekia=serve | O2 desertą=dessert | C2 kaip=as salotas=salad .
       clauses: 2=main
     story.5:
       say: S draugai=friend | O viską=everything | V suvalgo=eat:suvalgyti | L2 ir=and | V2 pavadina=call-name:pavadinti | O2 jį=he | C2 genijumi=genius .
@@ -515,7 +515,7 @@ adding-detail:
       also: S , S2 (T2 V2 C2) , (T V) C / T S , S2 (T2 V2 C2) , V C
       not: kuris > kurį / kuri @relative-word-form / kas @word-for-this-sense(kuris,kas)
     extra-information.3:
-      say: S ponia_Novak=ms-novak , | S2 kuri=RELATIVE@extra-information | T2 retai=seldom | O2 ką=anyone:kas | V2 giria=praise , | V pavadino=call-name:pavadinti | O mano=my eskizą=sketch | C šedevru=masterpiece+INSTRUMENTAL .
+      say: S ponia_Novak=ms-novak , | S2 kuri=RELATIVE@extra-information | T2 retai=seldom | O2@pronoun-before-verb ką=anyone:kas | V2 giria=praise , | V pavadino=call-name:pavadinti | O mano=my eskizą=sketch | C šedevru=masterpiece+INSTRUMENTAL .
       clauses: 2=in-S
       also: S , S2 T2 O2 V2 , (V O C) / O S , S2 T2 O2 V2 , V C
       not: kuri > kuris / kurią / kurios @relative-word-form
@@ -769,7 +769,7 @@ two-sides:
       say: S [ jūs=you-plural ] | V privalote=must:privalėti | Vb laikytis=obey:laikytis | O taisyklių=rule+PLURAL , | L2 net_jei=even-if@even-if-with(net_jei) | S2 [ jos=they:jos ] | V2 atrodo=seem | C2 absurdiškos=absurd .
       also: (S V (Vb O) / (S O) (V Vb)) , L2 S2 (V2 C2) / L2 S2 V2 C2 , (S V (Vb O) / O S V Vb)
     despite-obstacles.5:
-      say: M nepaisant=despite@despite-with(nepaisant) kelių=several nesėkmių=setback+PLURAL+GENITIVE , | O dėl=about:dėl baigties=outcome | S [ mes=we ] | T vis_dar=still | V esame=be | C nusiteikę_optimistiškai=optimistic:nusiteikęs_optimistiškai .
+      say: M nepaisant=despite@despite-with(nepaisant) kelių=several nesėkmių=setback+PLURAL+GENITIVE , | O@topic-before-comment dėl=about:dėl baigties=outcome | S [ mes=we ] | T vis_dar=still | V esame=be | C@complement-after-verb nusiteikę_optimistiškai=optimistic:nusiteikęs_optimistiškai .
       also: M , (S (T V) C O / (S O) (T V) C) / (S (T V) C O / (S O) T V C) , M / S , M , T V C O
     story.1:
       say: S Nina=nina | V nori=want | Vb stebėti=watch:stebėti | O žvaigždes=star , | L2 o=whereas | S2 Leo=leo | V2 nori=want | V2b likti=stay | P2 prie=at>next-to židinio=fireplace .

@@ -561,3 +561,6 @@ notes:
   respectively-with: "$1 iš eilės susieja du sąrašus: pirmą narį su pirmu, antrą – su antru."
   concede-return-with: $1 žymi tai, kas pripažįstama, o $2 grąžina prie to, ką kalbėtojas iš tiesų nori pasakyti.
   all-the-more-with: $1 rodo, kad dėl tam tikros priežasties kas nors yra dar stipriau, nei būtų be jos.
+  verb-after-clitics: Pirma savo nustatytą vietą užima trumpi nekirčiuoti žodeliai, o veiksmažodis eina po jų.
+  verb-partner-position: Su veiksmažodžiu visumą sudarantis priešdėlis ar žodis paprastai eina prieš pat jį. Neigiant, pabrėžiant kitą žodį ar liepiant jis nukeliamas už veiksmažodžio.
+  verb-marks-definite-object: "Veiksmažodis turi dvejopas galūnes: vienos vartojamos su apibrėžtu papildiniu, kitos – su bet kokiu kitu arba be papildinio."

@@ -7,7 +7,12 @@ alphabet: a-z ąčęėįšųūž
 quotes: „ “
 readings: none
 dictionary: lt
-accepted-words: Novak Anki Premium
+accepted-words: >-
+  Novak Anki Premium Mija Miją Mijos Mijai Sara Sarai Saros Leo Tokijas Tokijo Tokijuje
+  dubenėlis Dubenėlis Nesijaudink ingredientas ingredientus kepėjas kepėjui Kepėjui spėlionė Spėlionės spėlionių
+  bestseleris bestseleriu aikteli fosilija fosiliją pameistrystė pameistrystę skalbyklė palikuonys
+  bepradedanti beužmiegąs beužsidegąs nebepakeisi abliatyvas partityvas konjunktyvas konjunktyvu jusyvas supinas
+  gerundijus Įterpinys Patyrėjas analitikos debesiją Gimtakalbiai
 draft: true
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
