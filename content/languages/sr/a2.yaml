@@ -72,7 +72,7 @@ yesterday:
     story.4:
       say: Xc Нина=nina+VOCATIVE , | X да=QUESTION | Xb ли=QUESTION | Vb си=AUXILIARY | S ти=you | V појела=eat:појести | O цео=whole колач=cake:колач ?
     story.5:
-      say: X не=no , | Vb нисам=not+AUXILIARY+i | O га=it:он | Xb@particle-before-focus(ни) ни=even:ни | V видела=see !
+      say: X не=no , | Vb нисам=not+AUXILIARY+i | O га=it:он | Xb@particle-before-focus(ни) ни=even:ни | V@verb-after-clitics видела=see !
     story.6:
       say: T онда=then | Vb је=AUXILIARY | S Том=tom | V приметио=notice | O џем=jam | P на=on носу=nose свог=his:свој пса=dog .
   questions:
@@ -147,7 +147,7 @@ plans:
       say: T следеће=next вечери=evening | E Омару=omar+DATIVE | Vb је=AUXILIARY | V загорео=burn-intransitive>burn | S сос=sauce , | L2 а=and:а | V2 уништио=ruin | V2b је=AUXILIARY | O2 и=also:и тигањ=pan .
       clauses: 2=main
     story.5:
-      say: O шта=what | Vb ћемо=FUTURE+we | T сада=now | V јести=eat ?
+      say: O шта=what | Vb ћемо=FUTURE+we | T сада=now | V@verb-after-clitics јести=eat ?
     story.6:
       say: V не=not брини=worry+IMPERATIVE , | T2 јуче=yesterday | V2b сам=AUXILIARY+i | V2 резервисала=book-verb | O2 сто=table | P2 у=in ресторану=restaurant .
       clauses: 2=main
@@ -300,7 +300,7 @@ gifts-and-messages:
       also: V Vb O P T / T Vb O (V P) / P Vb O (V T)
       not: смо их > их смо @clitic-cluster / смо они / смо им @object-case(ACCUSATIVE)
     him-her-them.5:
-      say: X да=QUESTION | Xb ли=QUESTION | O ме=i+ACCUSATIVE@form-of-word(ја,ме) | T сада=now | M јасно=clearly | V чујеш=hear+you ?
+      say: X да=QUESTION | Xb ли=QUESTION | O ме=i+ACCUSATIVE@form-of-word(ја,ме) | T сада=now | M јасно=clearly | V@verb-after-clitics чујеш=hear+you ?
       also: X Xb O (T M V) / V Xb O (T M) / V O (T M) / T O (M V) ~X ~Xb
       not: ме сада > сада ме @clitic-second / ја сада / ми сада @object-case(ACCUSATIVE)
     story.1:

@@ -40,7 +40,7 @@ emphasis:
       also: C V S S2 E2 V2
       not: што ми треба > које ми треба @fixed-expression(оно_што) / што треба ми @clitic-second / што ме треба @experiencer-case(DATIVE)
     leading-up.2:
-      say: S оно=that:онај>what | O2 чему=RELATIVE+DATIVE>what@verb-takes-case(дивити_се,DATIVE) | X2 се=REFLEXIVE | P2 код=at>about Нине=nina | M2 највише=most | V2 дивимо=admire+we | V јесте=be+EMPHASIS | C њена=her издржљивост=resilience у=in тешким=difficult временима=times-period .
+      say: S оно=that:онај>what | O2 чему=RELATIVE+DATIVE>what@verb-takes-case(дивити_се,DATIVE) | X2 се=REFLEXIVE | P2 код=at>about Нине=nina | M2 највише=most | V2@verb-after-clitics дивимо=admire+we | V јесте=be+EMPHASIS | C њена=her издржљивост=resilience у=in тешким=difficult временима=times-period .
       clauses: 2=in-S
       also: S O2 X2 M2 V2 P2 V C / C V S O2 X2 (P2 M2-V2)
     leading-up.3:

@@ -2044,7 +2044,7 @@ nervously: нервозно
 never: никада
 nevertheless: ипак
 normally: обично
-notoriously: озлоглашено
+notoriously: злогласно
 now: сада
 of-course: наравно
 often: често
