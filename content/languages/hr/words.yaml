@@ -2069,7 +2069,7 @@ rarely: rijetko
 rather: prilično
 really: doista
 reluctantly: nevoljko
-respectively: redom
+respectively: odnosno
 right-direction: desno
 secretly: potajno
 seldom: rijetko
