@@ -144,7 +144,7 @@ daily-life:
     story.1:
       say: S Omar=omar | V radi=work | P u=in školi=school .
     story.2:
-      say: T danas=today | Vc se=REFLEXIVE | V@reflexive-verb(se) budi=wake-up:buditi_se+he | Tb@focus-last kasno=late-adv .
+      say: T danas=today | Vb se=REFLEXIVE | V@verb-after-clitics budi=wake-up:buditi_se+he | Tb@focus-last kasno=late-adv .
     story.3:
       say: V doručkuje=eat:doručkovati+breakfast+he | P u=in autobusu=bus .
     story.4:
@@ -621,8 +621,8 @@ getting-to-know-you:
       say: P gdje=where@question-word-first | V je=be | S toalet=restroom ?
       not: gdje je toalet > gdje toalet je @clitic-second / kamo je toalet @word-for-this-sense(gdje,kamo) / gdje su toalet @verb-agrees
     asking-where-when.4:
-      say: T kada=when@question-word-first | Vc se=REFLEXIVE | V@verb-before-subject-after(kada) zatvara=close:zatvarati | S knjižnica=library ?
-      also: T Vc S V
+      say: T kada=when@question-word-first | Vb se=REFLEXIVE | V@verb-after-clitics zatvara=close:zatvarati | S knjižnica=library ?
+      also: T Vb S V
       not: kada se zatvara > kada zatvara se / se kada zatvara @clitic-second / kada se zatvaraju @verb-agrees
     asking-where-when.5:
       say: P gdje=where@question-word-first | V su=be | S naši=our gosti=guest+PLURAL ?
@@ -637,7 +637,7 @@ getting-to-know-you:
       say: P ondje=there | V radi=work | S@new-subject-last i=and>also moja=my mlađa=young+COMPARATIVE sestra=younger-sister:sestra , | L2 a=and:a | S2 šefica=boss:šefica | E2c joj=she+DATIVE>her | V2 je=be | C2 vrlo=very stroga=strict !
       clauses: 2=main
     story.5:
-      say: M kako=how>what | Vc se=REFLEXIVE | V@verb-before-subject-after(kako) zove=call-name:zvati_se>name | S vaša=your:vaš+POLITE sestra=younger-sister:sestra ?
+      say: M kako=how>what | Vb se=REFLEXIVE | V@verb-after-clitics zove=call-name:zvati_se>name | S vaša=your:vaš+POLITE sestra=younger-sister:sestra ?
     story.6:
       say: V zove=call-name:zvati_se+she>name | Vc se=REFLEXIVE | C Mia=mia .
     story.7:

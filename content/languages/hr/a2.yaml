@@ -288,8 +288,8 @@ gifts-and-messages:
       say: S Nina=nina | Vc je=AUXILIARY | V pronašla=find | O omotnicu=envelope | L2 i=and | V2 otvorila=open | O2c je=she+ACCUSATIVE>it@noun-gender(omotnica,FEMININE) .
       clauses: 2=main
     him-her-them.4:
-      say: T jučer=yesterday | Vc smo=AUXILIARY+we | Oc ih=they+ACCUSATIVE@clitic-cluster | V@auxiliary-forms-tense(biti,PERFECT) vidjeli=see | P u=in>at galeriji=gallery .
-      also: V Vc Oc (T P) / P Vc Oc (T V) / T Vc Oc P V
+      say: T jučer=yesterday | Vb smo=AUXILIARY+we | Oc ih=they+ACCUSATIVE@clitic-cluster | V@verb-after-clitics vidjeli=see | P u=in>at galeriji=gallery .
+      also: V Vb Oc (T P) / P Vb Oc (T V) / T Vb Oc P V
       not: smo ih > ih smo @clitic-cluster / smo im / smo oni @object-case(ACCUSATIVE)
     him-her-them.5:
       say: V čuješ=hear+you [ li=QUESTION ] | Oc me=i+ACCUSATIVE@clitic-cluster | T sada=now | M jasno=clearly ?
@@ -591,11 +591,11 @@ travel:
         - prošle sam godine autobusom putovao po Kanadi.
         - prošle sam godine putovao po Kanadi autobusom.
     when-how-where.4:
-      say: Vc hoćete=FUTURE+you+POLITE li=QUESTION | T večeras=tonight | V@verb-form-after(hoćete,INFINITIVE) ići=go | M taksijem=taxi+INSTRUMENTAL@means-case(INSTRUMENTAL) | P u=to zračnu_luku=airport ?
-      also: Vc (T V M P)
+      say: Vb hoćete=FUTURE+you+POLITE li=QUESTION | T večeras=tonight | V@verb-after-clitics ići=go | M taksijem=taxi+INSTRUMENTAL@means-case(INSTRUMENTAL) | P u=to zračnu_luku=airport ?
+      also: Vb (T V M P)
     when-how-where.5:
-      say: T u=in>at podne=noon | Vc su=AUXILIARY+they se=REFLEXIVE | M čamcem=boat+INSTRUMENTAL@means-case(INSTRUMENTAL) | V@auxiliary-forms-tense(biti,PERFECT) vratili=return | P u=to selo=village .
-      also: V Vc (T M P) / T Vc (V M P) / P Vc (V M T) / M Vc (T V P)
+      say: T u=in>at podne=noon | Vb su=AUXILIARY+they se=REFLEXIVE | M čamcem=boat+INSTRUMENTAL@means-case(INSTRUMENTAL) | V@verb-after-clitics vratili=return | P u=to selo=village .
+      also: V Vb (T M P) / T Vb (V M P) / P Vb (V M T) / M Vb (T V P)
       not: čamcem > čamac / čamcu @means-case(INSTRUMENTAL) / od čamcem @word-not-needed(od)
     polite-requests.1:
       say: V možete=can+you+POLITE@request-with(možete_li) li=QUESTION | Rc mi=i+DATIVE | Vb donijeti=bring | O jelovnik=menu , | X [ molim_vas=please:molim_vas ] ?

@@ -295,7 +295,7 @@ goals:
     story.1:
       say: S Tom=tom | V prodaje=sell:prodavati | O svoj=own:svoj>his kombi=van | L2 da=so-that | V2c bi=CONDITIONAL | V2 kupio=buy | O2 opremu=equipment za=for novi=new restoran=restaurant .
     story.2:
-      say: T prve=first večeri=evening | P u=in četvrti=neighborhood | V@absence-with(nema) nema=not+have>not+exist | O struje=electricity .
+      say: T prve=first večeri=evening | P u=in četvrti=neighborhood | V nema=not+have>not+exist | O struje=electricity .
     story.3:
       say: S gospodin_Silva=mr-silva | V donosi=bring:donositi | O svijeće=candle | L2 kako=so-that:kako | V2c bi=CONDITIONAL | S2 Tom=tom | V2 mogao=can | V2b kuhati=cook .
     story.4:
@@ -492,11 +492,11 @@ then-and-now:
       also: T Vc (Tb V O) / Tb Vc T V O / O Vc T (V Tb) / V Vc T (O Tb)
       not: svirala > sviram @tense-matches-time / svirao @form-matches-speaker / svirati @auxiliary-forms-tense(biti,PERFECT)
     past-habits.2:
-      say: S gospodin_Silva=mr-silva | T nekad=once-formerly@past-habit-with(nekad) | Vc@auxiliary-forms-tense(biti,PERFECT) je=AUXILIARY@clitic-cluster | V projektirao=design-verb:projektirati | O motore=engine za=for brodove=ship .
+      say: S gospodin_Silva=mr-silva | T nekad=once-formerly@past-habit-with(nekad) | Vc je=AUXILIARY@clitic-cluster | V projektirao=design-verb:projektirati | O motore=engine za=for brodove=ship .
       also: S Vc (T V) O / T Vc S V O / S V Vc T O
     past-habits.3:
-      say: T nekad=once-formerly@past-habit-with(nekad) | Vc smo=AUXILIARY+we | V@auxiliary-forms-tense(biti,PERFECT) plivali=swim | P blizu=near slapa=waterfall .
-      also: T Vc P V / P Vc T V / V Vc (T P)
+      say: T nekad=once-formerly@past-habit-with(nekad) | Vb smo=AUXILIARY+we | V@verb-after-clitics plivali=swim | P blizu=near slapa=waterfall .
+      also: T Vb P V / P Vb T V / V Vb (T P)
       not: smo plivali > plivali @word-needed(smo) / smo plivati / smo plivamo @auxiliary-forms-tense(biti,PERFECT)
     past-habits.4:
       say: Vc jeste=AUXILIARY+you+POLITE li=QUESTION | T nekad=once-formerly | V skupljali=collect+IMPERFECTIVE@imperfective-for-ongoing | O razglednice=postcard ?
@@ -589,7 +589,7 @@ the-news:
       say: Vc nismo=not+AUXILIARY+we@passive-with(biti) | V [ bili=be+PAST ] upozoreni=warn+PASSIVE | O na=on>about rizike=risk .
       also: O Vc V
     people-in-general.1:
-      say: P u=in Indiji=india | Vc se=IMPERSONAL>people@people-in-general-with(se) | V@people-in-general-with(kuha_se) kuha=cook | M s=with mnogo=many različitih=different začina=spice .
+      say: P u=in Indiji=india | Vb se=IMPERSONAL>people@people-in-general-with(se) | V@verb-after-clitics kuha=cook | M s=with mnogo=many različitih=different začina=spice .
       not: se kuha > sebe kuha @people-in-general-with(se) / se kuhaju @form-needed(SINGULAR) / se kuhati @form-needed(PRESENT)
     people-in-general.2:
       say: S ljudi=people@people-in-general-with(ljudi) | V bacaju=waste | O ogromne=huge količine=amount hrane=food .
@@ -601,8 +601,8 @@ the-news:
       not: treba vjerovati > treba vjeruje / treba vjerovao @verb-form-after(treba,INFINITIVE) / trebati vjerovati @people-in-general-with(treba)
       notes: impersonal-no-subject
     people-in-general.4:
-      say: M kako=how | Vc se=IMPERSONAL>people@people-in-general-with(se) | P ovdje=here | T obično=normally | V@verb-before-subject-after(kako) slavi=celebrate | S vjenčanje=wedding ?
-      also: M Vc (P T-V S) / M Vc T (P V) S
+      say: M kako=how | Vb se=IMPERSONAL>people@people-in-general-with(se) | P ovdje=here | T obično=normally | V@verb-after-clitics slavi=celebrate | S vjenčanje=wedding ?
+      also: M Vb (P T-V S) / M Vb T (P V) S
     people-in-general.5:
       say: P u=in primorskim=coastal selima=village | X uglavnom=generally | Vc se=IMPERSONAL>people@people-in-general-with(se) | V jede=eat | O više=more ribe=fish .
       also:
@@ -650,8 +650,8 @@ guessing:
       also: V X O
       not: možda imate > možda imati @verb-agrees / može imate @word-for-this-sense(možda,može) / možda imaš @form-matches-listener
     what-may-be.3:
-      say: T večeras=tonight | Vc bi=CONDITIONAL | V@auxiliary-forms-tense(bi,CONDITIONAL) moglo=may@possibility-with(moglo_bi) | Vb@second-verb-follows biti=be+INFINITIVE>exist | O mećave=snowstorm+GENITIVE .
-      also: V Vc (T Vb-O) / O Vc V Vb T
+      say: T večeras=tonight | Vb bi=CONDITIONAL | V@verb-after-clitics moglo=may@possibility-with(moglo_bi) | Vd@second-verb-follows biti=be+INFINITIVE>exist | O mećave=snowstorm+GENITIVE .
+      also: V Vb (T Vd-O) / O Vb V Vd T
       not: večeras bi moglo > bi večeras moglo @clitic-second / večeras moglo @word-needed(bi) / večeras bi može @auxiliary-forms-tense(bi,CONDITIONAL)
     what-may-be.4:
       say: V nemojte=not+IMPERATIVE+PLURAL | Vb jesti=eat | O te=that gljive=mushroom | L2 jer=because | V2c bi=CONDITIONAL | V2 mogle=may+they@possibility-with(mogle_bi) | V2b@second-verb-follows biti=be+INFINITIVE | C2 otrovne=poisonous .

@@ -166,7 +166,7 @@ getting-things-done:
       also: V Vc O Vb P / O Vc V Vb P / P (V Vc) Vb O
       not: popraviti > popravio / popravim @verb-form-after(dati,INFINITIVE) / da popraviti @word-not-needed(da)
     having-things-done.2:
-      say: T sljedeći=next tjedan=week | V@auxiliary-forms-tense(htjeti,FUTURE) dat/dati=give>CAUSATIVE@have-done-with(dati) | Vc ćemo=FUTURE+we | Vb oličiti=paint | O strop=ceiling u=in kuhinji=kitchen .
+      say: T sljedeći=next tjedan=week | V dat/dati=give>CAUSATIVE@have-done-with(dati) | Vc ćemo=FUTURE+we | Vb oličiti=paint | O strop=ceiling u=in kuhinji=kitchen .
       also:
         - V Vc (T Vb-O) / O V Vc Vb T
         - sljedeći tjedan ćemo dati oličiti strop u kuhinji.
@@ -196,7 +196,7 @@ getting-things-done:
       also: S Rc V L2 (V2 O2 P2)
       not: mi dopušta > me dopušta / ja dopušta @verb-takes-case(dopuštati,DATIVE) / mi dopuštam @verb-agrees
     making-and-letting.3:
-      say: S ova=this melodija=melody | T uvijek=always | Oc@pronoun-before-verb me=i@clitic-cluster | V navede=CAUSATIVE@causative-with(navesti) | L2 da=that-clause | V2 pomislim=think:pomisliti+i | O2 na=on>about [ svoju=own:svoj>my ] suprugu=wife .
+      say: S ova=this melodija=melody | T uvijek=always | Oc me=i@clitic-cluster | V navede=CAUSATIVE@causative-with(navesti) | L2 da=that-clause | V2 pomislim=think:pomisliti+i | O2 na=on>about [ svoju=own:svoj>my ] suprugu=wife .
       clauses: 2=O
       also:
         - (S Oc T / T Oc S) V L2 V2 O2
@@ -208,7 +208,7 @@ getting-things-done:
     making-and-letting.5:
       say: S Sara=sara i=and Omar=omar | Vc su=AUXILIARY | T jučer=yesterday | V dopustili=let@permission-with(dopustiti) | R [ svojoj=own:svoj>their ] kćeri=daughter+DATIVE | L2 da=that-clause | V2 ukrasi=decorate | O2 tortu=cake .
       clauses: 2=O
-      also: (S (Vc T) / T Vc S) (V R) L2 V2 O2 / S (V Vc) (T R) L2 V2 O2 / S (V Vc) R L2 (T V2-O2)
+      also: (S (Vc T) / T Vc S) (V R) L2 V2 O2 / S (V Vc) (T R) L2 V2 O2
       not: ukrasi > ukrasila / ukrašena @verb-form-after(da,PRESENT) / bi ukrasi @word-not-needed(bi)
     story.1:
       say: S Omar=omar | M za=for školski=school:školski koncert=concert | V daje=give:davati>CAUSATIVE | Vb očistiti=clean-verb | O svoje=own:svoj>his jedino=only-adj odijelo=suit .
@@ -276,8 +276,8 @@ cause-and-effect:
       also: L2 V2 (S2 C2) , (L V (S C) / S V C / C V S) ~L
       not: veći > velik / najveći @form-needed(COMPARATIVE) / veća @adjective-agrees
     growing-together.3:
-      say: L2 što=as:što@the-more-with(što,to) | M2@comparison-first više=more | V2 trljate=rub+you+POLITE | O2 oči=eye , | L@correlative-opens-main(to) to=that | Vc će=FUTURE+they | Oc vas=you+POLITE | M više=more | V@verb-form-after(će,INFINITIVE) svrbjeti=itch .
-      also: L2 M2 V2 O2 , (M Vc Oc V / L Vc Oc V M) ~L
+      say: L2 što=as:što@the-more-with(što,to) | M2@comparison-first više=more | V2 trljate=rub+you+POLITE | O2 oči=eye , | L@correlative-opens-main(to) to=that | Vb će=FUTURE+they | Oc vas=you+POLITE | M više=more | V@verb-after-clitics svrbjeti=itch .
+      also: L2 M2 V2 O2 , (M Vb Oc V / L Vb Oc V M) ~L
     growing-together.4:
       say: L2 što=as:što@the-more-with(što,to) | O2@comparison-first manje=less plastike=plastic | V2 koristimo=use+we , | L@correlative-opens-main(to) [ to=that ] | M@comparison-first manje=less | V štetimo=harm-verb+we | O okolišu=environment+DATIVE .
       also: što manje koristimo plastike, to manje štetimo okolišu.
@@ -290,7 +290,7 @@ cause-and-effect:
     story.2:
       say: L2 što=as:što | S2 susjedi=neighbor | M2 glasnije=loudly+COMPARATIVE | V2 viču=shout , | L@correlative-opens-main(to) to=that | S ona=she>it | M dalje=far+COMPARATIVE | V puže=crawl | P po=along:po grani=branch .
     story.3:
-      say: S Leo=leo | Vc se=REFLEXIVE | V popne=climb | P na=on stablo=tree , | L2 ali=but | V2c se=REFLEXIVE | M2 toliko=so-degree:toliko | V2 uplaši=become+scared:uplašiti_se | L3 da=that-clause | V3c se=REFLEXIVE | V3 ne=not može=can+he | V3b pomaknuti=move .
+      say: S Leo=leo | Vc se=REFLEXIVE | V popne=climb | P na=on stablo=tree , | L2 ali=but | V2c se=REFLEXIVE | M2 toliko=so-degree:toliko | V2 uplaši=scared:uplašiti_se | L3 da=that-clause | V3c se=REFLEXIVE | V3 ne=not može=can+he | V3b pomaknuti=move .
       clauses: 2=main 3=under-2
     story.4:
       say: S mačka=cat | V zijevne=yawn:zijevnuti , | V2 prijeđe=cross:prijeći>step-verb | P2 preko=across>over njega=he | L3 i=and | V3 siđe=descend | P3 na=on>for večeru=dinner .
@@ -412,7 +412,7 @@ making-a-case:
       say: V možemo=can+we | L [ ili=either@either-or-with(ili) ] | Vb odgoditi=postpone | O konferenciju=conference | L2 ili=or | O2c je=she>it | V2 održati=hold-event | M2 putem_interneta=online .
       clauses: 2=main
       also:
-        - V L Vb O L2 V2 O2c M2 / (V O) L Vb L2 O2c V2 M2
+        - (V O) L Vb L2 O2c V2 M2
         - (V O) L Vb L2 V2 M2 ~O2c
     one-or-none.2:
       say: V nemam=not+have+i@negative-concord(ni) | O [ ni=neither ] vremena=time | Ob ni=nor@neither-nor-with(ni) energije=energy | M za=for svađu=argument-quarrel .

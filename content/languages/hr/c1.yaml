@@ -96,7 +96,7 @@ whatever-happens:
       forms: tko god, što god, kamo god, koji god
   sentences:
     no-matter-how.1:
-      say: L2 koliko=how-much>how god=no-matter:god@no-matter-with(koliko_god) | S2 Sara=sara | V2 bila=be+PARTICIPLE | C2 umorna=tired , | T@time-first uvijek=always | V@verb-before-object je=be+she@clitic-second | C obzirna=tactful | M prema=toward>with [ svojim=own:svoj>her ] pacijentima=patient .
+      say: L2 koliko=how-much>how god=no-matter:god@no-matter-with(koliko_god) | S2 Sara=sara | V2 bila=be+PARTICIPLE | C2 umorna=tired , | T@time-first uvijek=always | V je=be+she@clitic-second | C obzirna=tactful | M prema=toward>with [ svojim=own:svoj>her ] pacijentima=patient .
       also: L2 (C2 (S2 V2) / S2 C2 V2) , T V C M / L2 (V2 C2) , S2 V (T-C M) / S2 V (T-C M) , L2 (V2 C2) / L2 S2 V2 C2 , M V T C
       not: bila umorna > biti umorna @verb-form-after(koliko_god,PARTICIPLE) / bio umorna @verb-agrees-gender / bila umoran @adjective-agrees
     no-matter-how.2:
@@ -116,8 +116,8 @@ whatever-happens:
         - L2 V2c (S2 V2 C2) , S Vc Oc V / S Vc V S2 , L2 V2c (V2 C2) ~Oc
         - ma koliko se zadatak činio zastrašujućim, ove će ga žene završiti.
     covering-every-case.1:
-      say: S2@opener-first(što_god) što_god=whatever@no-matter-with(god) | V2c se=REFLEXIVE | V2 dogodilo=happen+PARTICIPLE | P2 na=on>at poslu=work-noun , | T uvijek=always | Rc@pronoun-before-verb mi=i+DATIVE@clitic-second | Vc se=REFLEXIVE | V@one-verb-changes možeš=can+you | Vb povjeriti=confide .
-      also: S2 V2c (V2 P2) , (T Rc Vc V / V Rc Vc T) Vb / (T Rc Vc V / V Rc Vc T) Vb , S2 V2c (V2 P2)
+      say: S2@opener-first(što_god) što_god=whatever@no-matter-with(god) | V2c se=REFLEXIVE | V2 dogodilo=happen+PARTICIPLE | P2 na=on>at poslu=work-noun , | T uvijek=always | Rc mi=i+DATIVE@clitic-second | Vb se=REFLEXIVE | V@verb-after-clitics možeš=can+you | Vd povjeriti=confide .
+      also: S2 V2c (V2 P2) , (T Rc Vb V / V Rc Vb T) Vd / (T Rc Vb V / V Rc Vb T) Vd , S2 V2c (V2 P2)
       not: mi se možeš > se mi možeš @clitic-cluster / me se možeš @verb-takes-case(povjeriti_se,DATIVE) / mi se moći @verb-agrees
     covering-every-case.2:
       say: S2@opener-first(tko_god) tko_god=whoever@no-matter-with(god) | V2c je=AUXILIARY | V2 osmislio=design-verb | O2 ovaj=this domišljati=ingenious mehanizam=mechanism , | V znao=know | Vc je=AUXILIARY | O mnogo=much | Ob o=about satovima=clock .
@@ -490,7 +490,7 @@ negotiating:
       not: poštuju > poštovati / poštovali @verb-form-after(da,PRESENT) / poštuje @verb-agrees
     setting-terms.4:
       say: O@topic-first [ svoju=own:svoj>her ] kuću=house | Vc je=AUXILIARY | V oporučno_ostavila=bequeath+she | R gradu=town | L2 pod_uvjetom=on-condition-that@provided-with(pod_uvjetom_da) da=that-clause | V2 postane=become+it | C2 knjižnica=library .
-      also: (V Vc (O R) / R Vc (V O) / O V Vc R) L2 V2 C2 / L2 V2 C2 , O Vc V R
+      also: (V Vc (O R) / R Vc (V O)) L2 V2 C2 / L2 V2 C2 , O Vc V R
     setting-terms.5:
       say: S banka=bank | Vc će=FUTURE | V financirati=finance-verb | O projekt=project | L2 uz_uvjet=provided-that@provided-with(uz_uvjet_da) da=that-clause | O2c ga=he>it | V2 nadzire=oversee | S2@new-subject-last iskusan=experienced inženjer=engineer .
       also: S Vc (V O) L2 O2c (V2 S2) / L2 O2c (V2 S2) , S Vc V O
@@ -597,13 +597,13 @@ drama:
     story.1:
       say: L2 tek_što=no-sooner | V2c je=AUXILIARY | V2 stigao=reach | P2 do=to:do mosta=bridge , | S Leo=leo | Vc je=AUXILIARY | P u=in rijeci=river | V ugledao=see:ugledati | O malenu=small ruku=hand .
     story.2:
-      say: M nagonski=instinctively | Vc je=AUXILIARY | V@auxiliary-forms-tense(biti,PERFECT) skočio=plunge+he | P u=into ledenu=icy vodu=water | L2 i=and | M2 žestoko=fiercely | V2c se=REFLEXIVE | V2 borio=fight | O2 protiv=against struje=current-water .
+      say: M nagonski=instinctively | Vb je=AUXILIARY | V@verb-after-clitics skočio=plunge+he | P u=into ledenu=icy vodu=water | L2 i=and | M2 žestoko=fiercely | V2c se=REFLEXIVE | V2 borio=fight | O2 protiv=against struje=current-water .
       clauses: 2=main
     story.3:
       say: L2 tek=only:tek kad=when-link>after | V2c je=AUXILIARY | V2 doplivao=swim:doplivati+he | P2 natrag=back , | V primijetio=notice+he | Vc je=AUXILIARY | L3 da=that-clause | V3c je=AUXILIARY | V3 spasio=rescue+he | O3 veliku=large lutku=doll .
       clauses: 3=O
     story.4:
-      say: S situacija=situation | Vc se=REFLEXIVE | V činila=seem | C smiješnom=ludicrous | L2 sve_dok=until:sve_dok | R2c mu=he+DATIVE | M2 u=in suzama=tear | V2c nije=not+AUXILIARY | V2 pritrčala=come+run:pritrčati | S2@new-subject-last Sarina=sara+POSSESSIVE mala=small:mali kći=daughter .
+      say: S situacija=situation | Vc se=REFLEXIVE | V činila=seem | C smiješnom=ludicrous | L2 sve_dok=until:sve_dok | R2c mu=he+DATIVE | M2 u=in suzama=tear | V2c nije=not+AUXILIARY | V2 pritrčala=run:pritrčati+come | S2@new-subject-last Sarina=sara+POSSESSIVE mala=small:mali kći=daughter .
     story.5:
       say: T cijeli=whole>all dan=day | V traži=search+she | O tu=that lutku=doll | L2 pa=so | V2 si=be+you | T2 sada=now | C2 njezin=her junak=hero .
       clauses: 2=main
@@ -631,8 +631,8 @@ likeness:
       also: V M L2 V2 E2c C2
       not: su mu > mu su @clitic-cluster / bi mu @verb-form-after(kao_da,PRESENT) / mu @word-needed(su)
     imagined-likeness.2:
-      say: M samodopadno=smugly | Vc se=REFLEXIVE | V@reflexive-verb(se) nasmiješila=smile+she , | L2 kao_da=as-if@as-if-with(kao_da) | V2c je=AUXILIARY | T2 od=from:od početka=beginning | V2 znala=know+she | O2 odgovor=answer-noun .
-      also: (M Vc V / V Vc M) , L2 V2c (T2 V2 O2)
+      say: M samodopadno=smugly | Vb se=REFLEXIVE | V@verb-after-clitics nasmiješila=smile+she , | L2 kao_da=as-if@as-if-with(kao_da) | V2c je=AUXILIARY | T2 od=from:od početka=beginning | V2 znala=know+she | O2 odgovor=answer-noun .
+      also: (M Vb V / V Vb M) , L2 V2c (T2 V2 O2)
     imagined-likeness.3:
       say: M zašto=why | Oc me=i | V gledaš=look+you | L2 kao_da=as-if@as-if-with(kao_da) | V2c sam=AUXILIARY+i | V2 rekao=say | O2 nešto=something netaktično=insensitive ?
       also: M Oc V L2 V2c O2 V2

@@ -154,7 +154,7 @@ speeches:
       say: S on=he>it | Vc je=AUXILIARY | O nas=we+EMPHASIS | V podupirao=support | T u=in našoj=our mladosti=youth , | L2 a=and:a | S2 mi=we | O2 njega=he+EMPHASIS>it | V2 moramo=must | V2b poduprijeti=support:poduprijeti | T2 u=in njegovoj=its starosti=old-age .
       clauses: 2=main
     story.4:
-      say: T nakon=after gromoglasnog=resounding pljeska=applause | S netko=someone | Vc je=AUXILIARY | V upitao=ask:upitati | T2 koliko=how-much>how-long | V2c bi=CONDITIONAL | V2@verb-before-subject-after(koliko) trajalo=take-time | S2 planiranje=plan-verb+VERBAL_NOUN popravaka=repair-noun .
+      say: T nakon=after gromoglasnog=resounding pljeska=applause | S netko=someone | Vc je=AUXILIARY | V upitao=ask:upitati | T2 koliko=how-much>how-long | V2b bi=CONDITIONAL | V2@verb-after-clitics trajalo=take-time | S2 planiranje=plan-verb+VERBAL_NOUN popravaka=repair-noun .
       clauses: 2=O
     story.5:
       say: S gospodin_Silva=mr-silva | V izvadio=take-out>take | Vc je=AUXILIARY | P iz=from torbe=bag | O pedantne=meticulous nacrte=technical-drawing | O2 koje=RELATIVE | V2c je=AUXILIARY | V2 dovršio=finish:dovršiti+he | T2 dvadeset=twenty godina=year ranije=earlier .
@@ -181,7 +181,7 @@ contracts:
       forms: ako ne otplatite → ne otplatite li
   sentences:
     rights-and-duties.1:
-      say: S najmoprimac=tenant | V ima=have>be | O pravo=right-entitlement>entitled@formal-right-with(imati_pravo) | Vb koristiti=use | Ob vrt=garden | L2 i=and | C2 dužan=obliged@formal-duty-with(biti_dužan) | O2c ga=he>it | V2 je=be | V2b održavati=maintain .
+      say: S najmoprimac=tenant | V ima=have | O pravo=right-entitlement>entitled@formal-right-with(imati_pravo) | Vb koristiti=use | Ob vrt=garden | L2 i=and | C2 dužan=obliged@formal-duty-with(biti_dužan) | O2c ga=he>it | V2@word-before-word(ga,je) je=be | V2b održavati=maintain .
       clauses: 2=main
       also: S V O Vb Ob L2 C2 V2 V2b O2c
       not: dužan ga je > dužan je ga @clitic-cluster / ga je dužan @clitic-second / dužna ga je @adjective-agrees
@@ -227,7 +227,7 @@ contracts:
     story.1:
       say: L2 prije=before nego=than što=that-clause:što | V2c je=AUXILIARY | V2 ostavio=leave-behind | O2 mačku=cat | P2 kod=at>with Mije=mia , | S gospodin_Silva=mr-silva | V uručio=hand-verb | Rc joj=she+DATIVE | Vc je=AUXILIARY | O detaljan=detailed ugovor=contract .
     story.2:
-      say: S mačka=cat | V ima=have>be | O pravo=right-entitlement>entitled na=on>to kauč=sofa , | L2 a=and:a | S2 vi=you:vi+POLITE | V2 ste=be | C2 dužni=obliged | V2b poslužiti=serve | O2 doručak=breakfast | T2 u=in>at pet=five .
+      say: S mačka=cat | V ima=have | O pravo=right-entitlement>entitled na=on>to kauč=sofa , | L2 a=and:a | S2 vi=you:vi+POLITE | V2 ste=be | C2 dužni=obliged | V2b poslužiti=serve | O2 doručak=breakfast | T2 u=in>at pet=five .
       clauses: 2=main
     story.3:
       say: V2@verb-first-in-condition ne=not>fail-to probudite=wake-up+you+POLITE li=if:li | V2c se=REFLEXIVE , | S mačka=cat | Vc će=FUTURE | M bez=without odgode=delay:odgoda | V izraziti=express | O svoje=own:svoj>its nezadovoljstvo=grievance .
@@ -267,7 +267,7 @@ research:
       clauses: 2=O
       also: V T M2 S2 V2 O2 / M2 S2 V2 O2 , T V
     to-what-extent.3:
-      say: S hipoteza=hypothesis | V je=be | C korisna=useful | M samo=only u=in>to [ onoj=that:onaj ] mjeri=extent@extent-with(u_onoj_mjeri) | M2 u=in kojoj=RELATIVE | V2c se=PASSIVE | V2@verb-form-after(moći,INFINITIVE) može=can | V2b provjeriti=test-verb .
+      say: S hipoteza=hypothesis | V je=be | C korisna=useful | M samo=only u=in>to [ onoj=that:onaj ] mjeri=extent@extent-with(u_onoj_mjeri) | M2 u=in kojoj=RELATIVE | V2b@clitic-second se=PASSIVE | V2@verb-after-clitics može=can | V2d provjeriti=test-verb .
       clauses: 2=in-M
       not: kojoj se može > kojoj može se @clitic-second / koju se može / kojem se može @relative-word-form
     to-what-extent.4:
@@ -421,7 +421,7 @@ literature:
     setting-a-scene.1:
       say: S jezero=lake | Vc je=AUXILIARY | V svjetlucalo=shimmer@imperfective-for-ongoing | P na=on>in mjesečini=moonlight , | L2 a=and:a | P2 dolinom=valley+INSTRUMENTAL | V2c je=AUXILIARY | V2@verb-before-new-subject odjekivalo=echo-verb | S2@new-subject-last daleko=distant zvono=bell .
       clauses: 2=main
-      also: (S Vc (V P) / P Vc (V S)) , L2 (P2 (V2c V2) S2 / S2 (V2c V2) P2)
+      also: (S Vc (V P) / P Vc (V S)) , L2 (P2 V2c V2 S2 / S2 (V2c V2) P2)
       not: svjetlucalo > svjetlucao / svjetlucala @verb-agrees-gender / svjetlucati @auxiliary-forms-tense(biti,PERFECT)
     setting-a-scene.2:
       say: P na=on>at kraju=end voćnjaka=orchard | V@verb-before-new-subject stajala=stand@imperfective-for-ongoing | Vc je=AUXILIARY | S@new-subject-last stroga=austere kuća=house s=with klimavim=rickety drvenim=wooden stubištem=staircase .
@@ -471,7 +471,7 @@ literature:
       say: P nad=over:nad rijekom=river | Vc je=AUXILIARY | V@verb-before-new-subject ležala=lie | S@new-subject-last magla=fog , | L2 a=and:a | S2 snuždena=forlorn prilika=figure-person | V2 sjedila=sit | V2c je=AUXILIARY | V3 čekajući=wait+CONVERB | O3 posljednji=last autobus=bus .
       clauses: 2=main 3=under-2
     story.2:
-      say: V bio=be+PAST | Vc je=AUXILIARY | S to=it | C Leo=leo , | S2 koji=RELATIVE | V2c je=AUXILIARY | V2@auxiliary-forms-tense(biti,PERFECT) tugovao=brood | M2 zbog=because-of>about romana=novel | O3 koji=RELATIVE | V3c je=AUXILIARY | T3 već=already | V3 odbilo=reject | S3@new-subject-last devet=nine izdavača=publisher .
+      say: V bio=be+PAST | Vc je=AUXILIARY | S to=it | C Leo=leo , | S2 koji=RELATIVE | V2b je=AUXILIARY | V2@verb-after-clitics tugovao=brood | M2 zbog=because-of>about romana=novel | O3 koji=RELATIVE | V3c je=AUXILIARY | T3 već=already | V3 odbilo=reject | S3@new-subject-last devet=nine izdavača=publisher .
       clauses: 2=in-C 3=in-M2
     story.3:
       say: V ostavio=leave-behind+he | Vc je=AUXILIARY | O rukopis=manuscript | P na=on klupi=bench | V2 ne=not sluteći=suspect+CONVERB>know | L3 da=that-clause | V3c će=FUTURE se=REFLEXIVE | S3 on=he>it | V3 vratiti=return | T3 u_roku_od=within tjedan=week dana=day .
@@ -525,7 +525,7 @@ layers:
       clauses: 2=O 3=in-S2
       also: S V L2 V2 (S2 S3 (M3 V3) C2 O2 / O2 C2 S2 S3 (M3 V3))
     the-aside.1:
-      say: S odluka=decision | Vc je=AUXILIARY , | X@aside-after-phrase mora=must se=IMPERSONAL reći=say , | V donesena=bring+PASSIVE>make | M prebrzo=too+quickly i=and bez=without [ ikakva=any:ikakav ] savjetovanja=consultation .
+      say: S odluka=decision | Vc je=AUXILIARY , | X@extra-information mora=must se=IMPERSONAL reći=say , | V donesena=bring+PASSIVE>make | M prebrzo=too+quickly i=and bez=without [ ikakva=any:ikakav ] savjetovanja=consultation .
       also: X , S Vc V M / S Vc V , X , M / S Vc V M , X / S , X , V Vc M
       not: donesena > donesen / doneseno @verb-agrees-gender / donijeti @form-needed(PASSIVE)
     the-aside.2:
@@ -556,7 +556,7 @@ layers:
       say: S Leo=leo | Vc se=REFLEXIVE | V bojao=fear-verb | L2 da=that-clause | V2c će=FUTURE | R2c mu=he+DATIVE | S2 prijatelji=friend | S3 koji=RELATIVE | V3c su=AUXILIARY | V3 nadahnuli=inspire | O3 njegove=his likove=character-story | V2 zamjeriti=resent | O2 svoje=own:svoj>their portrete=portrait .
       clauses: 2=O 3=in-S2
     story.2:
-      say: S roman=novel | Vc je=AUXILIARY , | X@aside-after-phrase mora=must se=IMPERSONAL priznati=admit , | M potanko=in-detail | V opisivao=describe | O sve=all njihove=their mušice=idiosyncrasy .
+      say: S roman=novel | Vc je=AUXILIARY , | X@extra-information mora=must se=IMPERSONAL priznati=admit , | M potanko=in-detail | V opisivao=describe | O sve=all njihove=their mušice=idiosyncrasy .
     story.3:
       say: X@comment-first na=on>to njegovo=his zaprepaštenje=consternation , | S gospođa_Novak=ms-novak , uzor=model-original za=for njegovu=his oholu=haughty kraljicu=queen , | V zatražila=ask-for>ask-request | Vc je=AUXILIARY | L2 da=that-clause | O2c ga=he | V2 vidi=see .
       clauses: 2=O
@@ -632,7 +632,7 @@ near-misses:
     story.1:
       say: S Tom=tom | X samo_što=about-to>verge | Vc@empty-negative(samo_što) nije=not+AUXILIARY | V zaspao=fall-asleep | L2 kad=when-link | V2c je=AUXILIARY | S2 njegov=his pas=dog | V2 počeo=begin | M2@adverb-before-verb histerično=hysterically | V2b lajati=bark .
     story.2:
-      say: V2 ne=not>unable mogavši=can+CONVERB>unable | V2b smiriti=calm-verb | O2 životinju=animal , | M nevoljko=reluctantly | Oc ju=she>it@clitic-second | Vc je=AUXILIARY | V@auxiliary-forms-tense(biti,PERFECT) slijedio=follow+he | P do=to:do restorana=restaurant .
+      say: V2 ne=not>unable mogavši=can+CONVERB>unable | V2b smiriti=calm-verb | O2 životinju=animal , | M nevoljko=reluctantly | Oc ju=she>it@clitic-second | Vb je=AUXILIARY | V@verb-after-clitics slijedio=follow+he | P do=to:do restorana=restaurant .
     story.3:
       say: P u=in kuhinji=kitchen | Vc se=REFLEXIVE | S oprljena=singe krpa=towel:krpa na=on vrućem=hot štednjaku=stove | X samo_što=about-to | V nije=not+AUXILIARY@empty-negative(samo_što) zapalila=catch-fire .
     story.4:
@@ -714,7 +714,7 @@ economy:
       say: S Omar=omar | Vc je=AUXILIARY | M zgranuto=aghast | V otkrio=discover | L2 da=that-clause | V2c je=AUXILIARY | R2 sucima=judge-contest | V2 odnio=take-somewhere+he>carry | O2 Tomov=tom+POSSESSIVE rezervni=spare lonac=pot .
       clauses: 2=O
     story.5:
-      say: S Tom=tom | Vc je=AUXILIARY | M velikodušno=magnanimous | V prihvatio=accept>be | O poraz=lose-game:poraz od=from:od>to samoga=self:sam sebe=self | L2 pa=so | V2c je=AUXILIARY | S2 on=he | V2 zadržao=keep | O2 medalju=medal , | L3 a=and:a | S3 Omar=omar | O3 cvijeće=flower:cvijeće .
+      say: S Tom=tom | Vc je=AUXILIARY | M velikodušno=magnanimous | V prihvatio=accept | O poraz=lose-game:poraz od=from:od>to samoga=self:sam sebe=self | L2 pa=so | V2c je=AUXILIARY | S2 on=he | V2 zadržao=keep | O2 medalju=medal , | L3 a=and:a | S3 Omar=omar | O3 cvijeće=flower:cvijeće .
       clauses: 2=main 3=main
   questions:
     - Zašto je Omar pobijedio? | Zabunom je poslužio Tomovu juhu. | Upotrijebio je rijetke začine. | Suci su obožavali luk.

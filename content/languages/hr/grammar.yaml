@@ -561,3 +561,7 @@ notes:
   respectively-with: "Izraz $1 redom sparuje dva niza: prvo s prvim, drugo s drugim."
   concede-return-with: Izrazom $1 nešto se priznaje, a $2 vraća na ono što govornik zapravo želi reći.
   all-the-more-with: Izraz $1 kaže da je nešto zbog određenoga razloga još jače nego što bi inače bilo.
+  verb-after-clitics: Kratke, nenaglašene riječi najprije zauzimaju svoje stalno mjesto, a glagol dolazi iza njih.
+  verb-partner-position: Prefiks ili riječ koja s glagolom čini cjelinu obično stoji neposredno ispred njega. Uz nijekanje, naglašenu riječ ili zapovijed seli se iza njega.
+  verb-marks-definite-object: "Glagol ima dva niza nastavaka: jedan za određeni objekt, a drugi za svaki drugi objekt ili kad objekta nema."
+  clitic-delayed: Iza duljega uvodnog izraza, umetka ili druge rečenice kratke, nenaglašene riječi pričekaju sljedeću naglašenu riječ i dolaze iza nje.
