@@ -21,7 +21,8 @@ order:
   X=also: particle-before-focus(ka)
   X=even: particle-before-focus(isegi)
   M=than: standard-after-adjective
-  S: subject-first subject-before-verb thing-after-experiencer subject-after-verb-in-question subject-after-verb-second subject-after-verb subject-before-complement subject-after-complement
+  L=so: linker-takes-first-place($L)
+  S: thing-after-experiencer subject-first subject-before-verb subject-after-verb-in-question subject-after-verb-second subject-after-verb subject-before-complement subject-after-complement
   V: verb-first-after-clause verb-first-in-command verb-first-no-subject verb-first-in-question verb-after-subject verb-after-question-word verb-after-experiencer verb-second verb-after-opener verb-last-in-subclause verb-after-object verb-before-object
   Vb: second-verb-last second-verb-follows verbs-together
   O: object-between-verbs object-after-receiver object-after-verb object-before-verb object-after-subject thing-after-experiencer

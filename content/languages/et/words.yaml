@@ -2082,7 +2082,7 @@ smugly: üleolevalt
 sometimes: mõnikord
 somewhat: mõnevõrra
 soon: varsti
-still: ikka
+still: ikka veel
 substantially: oluliselt
 suddenly: äkki
 sufficiently: piisavalt
