@@ -65,14 +65,14 @@ yesterday:
     story.1:
       say: T ieri=yesterday , | S Tom=tom | V a=PAST făcut=make>bake | O un=INDEFINITE tort=cake | R pentru=for Nina=nina .
     story.2:
-      say: O l-~=it+ACCUSATIVE | V a=PAST+he lăsat=leave-behind | P pe=on un=INDEFINITE scaun=chair | L2 și=and | V2 a=PAST ieșit=go-out .
+      say: O l-~=it+ACCUSATIVE | V@verb-after-clitics a=PAST+he lăsat=leave-behind | P pe=on un=INDEFINITE scaun=chair | L2 și=and | V2 a=PAST ieșit=go-out .
       clauses: 2=main
     story.3:
       say: T o=one oră=hour mai_târziu=later , | S farfuria=plate+DEFINITE | V era=be+IMPERFECT | C goală=empty .
     story.4:
       say: X Nina=nina , | S tu=you | V ai=PAST mâncat=eat | O tot=all>whole tortul=cake+DEFINITE ?
     story.5:
-      say: Xb nu=no , | Xc nici=nor>even măcar=even:măcar | X nu=not | O l-~=it+ACCUSATIVE | V am=PAST+i văzut=see !
+      say: Xb nu=no , | Xc nici=nor>even măcar=even:măcar | X nu=not | O l-~=it+ACCUSATIVE | V@verb-after-clitics am=PAST+i văzut=see !
     story.6:
       say: T apoi=then | S Tom=tom | V a=PAST observat=notice | O gem=jam | P pe=on nasul=nose+DEFINITE câinelui=dog+GENITIVE său=his:său .
   questions:
@@ -115,7 +115,7 @@ plans:
       say: X probabil=probably | V vom=FUTURE+we@future-with(vom) ajunge=arrive | T la=at miezul_nopții=midnight .
       also: V (X T) / T (X V)
     future-event.4:
-      say: V o=she+ACCUSATIVE@pronoun-repeats-noun(o) vei=FUTURE+you@future-with(vei) invita=invite | O pe=OBJECT șefa=boss+FEMININE+DEFINITE [ ta=your ] | P la=to petrecere=party ?
+      say: V o=she+ACCUSATIVE@pronoun-repeats-noun(o) vei=FUTURE+you@future-with(vei) invita=invite | O pe=OBJECT șefa=boss+FEMININE+DEFINITE ta=your | P la=to petrecere=party ?
       also: V P O / O V P
       not: o vei invita > vei o invita @word-before-word(o,vei) / o vei invitat @verb-form-after(vei,INFINITIVE) / o vei să invita @word-not-needed(să)
     future-event.5:
@@ -205,7 +205,7 @@ right-now:
       also: S V O M / M , S V O
       not: a închis încet > a încet închis @manner-after-verb / a închis înceată / a închis încete @word-never-changes(încet)
     in-what-way.3:
-      say: R v-~=you+DATIVE+POLITE>your | V am=PAST+i pronunțat=pronounce | M corect=correctly@word-never-changes(corect) | O numele=name+DEFINITE ?
+      say: R v-~=you+DATIVE+POLITE>your | V@verb-after-clitics am=PAST+i pronunțat=pronounce | M corect=correctly@word-never-changes(corect) | O numele=name+DEFINITE ?
       also: R V O M
     in-what-way.4:
       say: S vecinii=neighbor+PLURAL+DEFINITE | V se=REFLEXIVE ceartă=argue | M zgomotos=loudly:zgomotos@word-never-changes(zgomotos) | P pe=on balcon=balcony .
@@ -281,30 +281,30 @@ gifts-and-messages:
       say: V [ i-~=she+DATIVE@pronoun-repeats-noun(îi) ] ai=PAST+you arătat=show | O bonul=receipt+DEFINITE | R directoarei=manager:directoare+DATIVE@receiver-case(DATIVE) ?
       also: V R O
     him-her-them.1:
-      say: O l-~=he+ACCUSATIVE@object-case(ACCUSATIVE) | V am=PAST+i invitat=invite | P la=to nuntă=wedding .
+      say: O l-~=he+ACCUSATIVE@object-case(ACCUSATIVE) | V@verb-after-clitics am=PAST+i invitat=invite | P la=to nuntă=wedding .
       not: l-~ am invitat > am invitat ~-l / am îl invitat @pronoun-before-verb / am invitat el @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Leo=leo | V a=PAST îmbrățișat=hug | O ~-o=she+ACCUSATIVE@object-case(ACCUSATIVE) | P la=at aeroport=airport .
       also: P , S V O
       not: a îmbrățișat ~-o > o a îmbrățișat / a o îmbrățișat @pronoun-attached-after-verb / a îmbrățișat ea @object-case(ACCUSATIVE)
     him-her-them.3:
-      say: S Nina=nina | V a=PAST găsit=find | O un=INDEFINITE plic=envelope | L2 și=and | O2 l-~=it+ACCUSATIVE@word-agrees-with(l-,plic) | V2@verb-after-object a=PAST deschis=open .
+      say: S Nina=nina | V a=PAST găsit=find | O un=INDEFINITE plic=envelope | L2 și=and | O2 l-~=it+ACCUSATIVE@word-agrees-with(l-,plic) | V2@verb-after-clitics a=PAST deschis=open .
       clauses: 2=main
       not: l-~ a deschis > a deschis ~-l @pronoun-before-verb / a deschis ~-o / le-~ a deschis @word-agrees-with(l-,plic)
     him-her-them.4:
-      say: O i-~=they+ACCUSATIVE@object-case(ACCUSATIVE) | V am=PAST+we văzut=see | T ieri=yesterday | P la=at galerie=gallery .
+      say: O i-~=they+ACCUSATIVE@object-case(ACCUSATIVE) | V@verb-after-clitics am=PAST+we văzut=see | T ieri=yesterday | P la=at galerie=gallery .
       also: T O V P / O V P T
     him-her-them.5:
-      say: O mă=i+ACCUSATIVE@object-case(ACCUSATIVE) | V auzi=hear+you | M clar=clearly | T acum=now ?
+      say: O mă=i+ACCUSATIVE@object-case(ACCUSATIVE) | V@verb-after-clitics auzi=hear+you | M clar=clearly | T acum=now ?
       also: T O V M / O V T M
       not: mă auzi > auzi mă @pronoun-before-verb / eu auzi / îmi auzi @object-case(ACCUSATIVE)
     story.1:
       say: S domnul_Silva=mr-silva | V i-~=she+DATIVE a=PAST dat=give | R Miei=mia+DATIVE | O un=INDEFINITE coș=basket cu=with>of pere=pear+PLURAL .
     story.2:
-      say: S Mia=mia | V urăște=hate | O perele=pear+PLURAL+DEFINITE , | L2 așa_că=so | R2b i=she+DATIVE@pronoun-repeats-noun(i) | O2 le-~=they+ACCUSATIVE | V2 a=PAST+she dat=give | R2@receiver-after-verb Sarei=sara+DATIVE .
+      say: S Mia=mia | V urăște=hate | O perele=pear+PLURAL+DEFINITE , | L2 așa_că=so | R2b i=she+DATIVE@pronoun-repeats-noun(i) | O2 le-~=they+ACCUSATIVE | V2@verb-after-clitics a=PAST+she dat=give | R2@receiver-after-verb Sarei=sara+DATIVE .
       clauses: 2=main
     story.3:
-      say: S Sara=sara | V avea=have+IMPERFECT | T deja=already | O destule=enough>plenty fructe=fruit+PLURAL | L2 și=and | R2b i=he+DATIVE@pronoun-repeats-noun(i) | O2 le-~=they+ACCUSATIVE | V2 a=PAST dus=take-somewhere | R2@receiver-after-verb lui=DATIVE Tom=tom .
+      say: S Sara=sara | V avea=have+IMPERFECT | T deja=already | O destule=enough>plenty fructe=fruit+PLURAL | L2 și=and | R2b i=he+DATIVE@pronoun-repeats-noun(i) | O2 le-~=they+ACCUSATIVE | V2@verb-after-clitics a=PAST dus=take-somewhere | R2@receiver-after-verb lui=DATIVE Tom=tom .
       clauses: 2=main
     story.4:
       say: S Tom=tom | O le-~=they+ACCUSATIVE | V a=PAST copt=bake | M cu=with miere=honey | L2 și=and | V2 i-~=he+DATIVE a=PAST adus=bring | O2 desertul=dessert+DEFINITE | R2 domnului_Silva=mr-silva+DATIVE .
@@ -458,7 +458,7 @@ health:
     story.5:
       say: V ar=CONDITIONAL trebui=must>should | Vb să=SUBJUNCTIVE stea=stay:a_sta+she | P în=in pat=bed , | X@aside-after-phrase desigur=of-course !
     story.6:
-      say: S Omar=omar | V a=PAST zâmbit=smile | L2 și=and | R2 i-~=she+DATIVE | V2 a=PAST dat=give | M2 în_tăcere=silently | O2 o=INDEFINITE oglindă=mirror .
+      say: S Omar=omar | V a=PAST zâmbit=smile | L2 și=and | R2 i-~=she+DATIVE | V2@verb-after-clitics a=PAST dat=give | M2 în_tăcere=silently | O2 o=INDEFINITE oglindă=mirror .
       clauses: 2=main
     story.7:
       say: S Sara=sara | V a=PAST râs=laugh | L2 și=and | V2 și-~=REFLEXIVE+DATIVE>her a=PAST urmat=follow-advice | O2 propriul=own sfat=advice .
@@ -693,7 +693,7 @@ experiences:
     story.5:
       say: T un=one minut=minute mai_târziu=later , | V s-a=REFLEXIVE+PAST+he întors=return | M cu=with vioara=violin+DEFINITE .
     story.6:
-      say: T încă=yet | X nu=not | V ați=PAST+you+POLITE învățat=learn | O finalul=ending+DEFINITE , | L2 așa_că=so | O2 vă=you+ACCUSATIVE+POLITE | V2 învăț=teach:a_învăța | S2@focus-last eu=i .
+      say: T încă=yet | X nu=not | V ați=PAST+you+POLITE învățat=learn | O finalul=ending+DEFINITE , | L2 așa_că=so | O2 vă=you+ACCUSATIVE+POLITE | V2@verb-after-clitics învăț=teach:a_învăța | S2@focus-last eu=i .
       clauses: 2=main
   questions:
     - Unde a cântat Omar melodia? | În grădină. | În bucătărie. | La școală.

@@ -43,29 +43,29 @@ people-and-things:
       clauses: 2=in-O
       also: S V O S2 T2 V2
     thing-acted-on.1:
-      say: S plăcinta=pie+DEFINITE | O2 pe=OBJECT@object-marker(pe) care=RELATIVE | V2 a=PAST copt=bake ~-o=it+ACCUSATIVE@pronoun-repeats-noun(o) | S2 Tom=tom | V este=be | C delicioasă=delicious .
+      say: S plăcinta=pie+DEFINITE | O2 pe=OBJECT@object-marker(pe) care=RELATIVE | V2@verb-after-opener a=PAST copt=bake ~-o=it+ACCUSATIVE@pronoun-repeats-noun(o) | S2 Tom=tom | V este=be | C delicioasă=delicious .
       clauses: 2=in-S
       also: S O2 S2 V2 V C / V C S O2 (V2 S2)
       not: copt ~-o > copt @pronoun-repeats-noun(o) / copt ~-l / copt ~-le @word-agrees-with(o,plăcinta)
     thing-acted-on.2:
-      say: X nu=not | V pot=can+i | Vb să=SUBJUNCTIVE deschid=open | O documentul=document+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | V2 l-~=it+ACCUSATIVE@pronoun-repeats-noun(îl) ați=PAST+you+POLITE trimis=send .
+      say: X nu=not | V pot=can+i | Vb să=SUBJUNCTIVE deschid=open | O documentul=document+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | V2@verb-after-opener l-~=it+ACCUSATIVE@pronoun-repeats-noun(îl) ați=PAST+you+POLITE trimis=send .
       clauses: 2=in-O
       not: pe care l-~ > care l-~ @object-marker(pe) / pe care @pronoun-repeats-noun(îl) / pe cine l-~ @word-for-this-sense(care,cine)
     thing-acted-on.3:
-      say: S Sara=sara | V poartă=wear | O colierul=necklace+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | R2 i=she+DATIVE | V2 l-~=it+ACCUSATIVE@pronoun-repeats-noun(îl) a=PAST dăruit=give:a_dărui | S2 Omar=omar .
+      say: S Sara=sara | V poartă=wear | O colierul=necklace+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | R2 i=she+DATIVE | V2@verb-after-clitics l-~=it+ACCUSATIVE@pronoun-repeats-noun(îl) a=PAST dăruit=give:a_dărui | S2 Omar=omar .
       clauses: 2=in-O
       also: S V O O2 S2 R2 V2
     thing-acted-on.4:
-      say: S contabilul=accountant+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | V2 l-~=he+ACCUSATIVE@pronoun-repeats-noun(îl) am=PAST+we angajat=hire | V este=be | C de=of mare=big>very încredere=trust-noun>reliable .
+      say: S contabilul=accountant+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | V2@verb-after-opener l-~=he+ACCUSATIVE@pronoun-repeats-noun(îl) am=PAST+we angajat=hire | V este=be | C de=of mare=big>very încredere=trust-noun>reliable .
       clauses: 2=in-S
       also: V C S O2 V2
     thing-acted-on.5:
-      say: P unde=where | V sunt=be | S suvenirurile=souvenir+PLURAL+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | V2 le-~=they+ACCUSATIVE@pronoun-repeats-noun(le) ai=PAST+you cumpărat=buy ?
+      say: P unde=where | V sunt=be | S suvenirurile=souvenir+PLURAL+DEFINITE | O2 pe=OBJECT care=RELATIVE@relative-with(pe_care) | V2@verb-after-opener le-~=they+ACCUSATIVE@pronoun-repeats-noun(le) ai=PAST+you cumpărat=buy ?
       clauses: 2=in-S
       also: S O2 V2 P V
       not: pe care le-~ > pe care l-~ @word-agrees-with(le,suvenirurile) / pe care @pronoun-repeats-noun(le) / care le-~ @object-marker(pe)
     story.1:
-      say: S Mia=mia | X nu=not | V găsește=find | O mănușile=glove+PLURAL+DEFINITE | O2 pe=OBJECT care=RELATIVE | V2 le-~=they+ACCUSATIVE a=PAST+she tricotat=knit | T2 iarna=winter+DEFINITE trecută=last-previous .
+      say: S Mia=mia | X nu=not | V găsește=find | O mănușile=glove+PLURAL+DEFINITE | O2 pe=OBJECT care=RELATIVE | V2@verb-after-opener le-~=they+ACCUSATIVE a=PAST+she tricotat=knit | T2 iarna=winter+DEFINITE trecută=last-previous .
       clauses: 2=in-O
     story.2:
       say: V îl=he+ACCUSATIVE întreabă=ask+she | O pe=OBJECT domnul_Silva=mr-silva , | Ob@aside-after-phrase vecinul=neighbor+DEFINITE | S2 care=RELATIVE | V2 observă=notice | O2 totul=everything .
@@ -76,7 +76,7 @@ people-and-things:
     story.4:
       say: P în=in subsolul=basement+DEFINITE lui=his , | S trei=three pisoi=kitten+PLURAL mititei=tiny:mititel | V dorm=sleep | Pb pe=on mănuși=glove+PLURAL .
     story.5:
-      say: S Mia=mia | V o=she+ACCUSATIVE iartă=forgive | O pe=OBJECT mama=mother+DEFINITE lor=their | L2 și=and | R2 îi=she+DATIVE | V2 aduce=bring | O2 și=also:și un=INDEFINITE fular=scarf .
+      say: S Mia=mia | V o=she+ACCUSATIVE iartă=forgive | O pe=OBJECT mama=mother+DEFINITE lor=their | L2 și=and | R2 îi=she+DATIVE | V2@verb-after-clitics aduce=bring | O2 și=also:și un=INDEFINITE fular=scarf .
       clauses: 2=main
   questions:
     - Unde sunt mănușile? | Într-un subsol. | Într-o grădină. | Sub un pat.
@@ -124,7 +124,7 @@ arrangements:
         - pot să primesc înapoi banii dacă sandalele nu mi se potrivesc?
         - dacă sandalele nu mi se potrivesc, pot să primesc înapoi banii?
     exception-or-requirement.1:
-      say: X nu=not | O te=you+ACCUSATIVE | V voi=FUTURE+i suna=call | L2 decât=only:decât>unless@unless-with(decât_dacă) dacă=if | V2 este=be | C2 urgent=urgent .
+      say: X nu=not | O te=you+ACCUSATIVE | V@verb-after-clitics voi=FUTURE+i suna=call | L2 decât=only:decât>unless@unless-with(decât_dacă) dacă=if | V2 este=be | C2 urgent=urgent .
       not: decât dacă > dacă decât @word-before-word(decât,dacă) / decât că / decât @unless-with(decât_dacă)
     exception-or-requirement.2:
       say: V poți=can+you>may-allowed | Vb să=SUBJUNCTIVE împrumuți=borrow | O duba=van+DEFINITE mea=my | L2 atâta=as-long-as@as-long-as-with(atâta_timp_cât) timp=time cât=as-long-as+PART | V2 conduci=drive+you | M2 cu_atenție=carefully .
@@ -143,11 +143,11 @@ arrangements:
       say: S orchestra=orchestra+DEFINITE | V va=FUTURE cânta=play-music | P în_aer_liber=outdoors | L2 dacă=if>unless@unless-with(dacă_nu) | X2 nu=not | V2 este=be>exist | S2@existing-thing-after-verb furtună=storm .
       also: L2 X2 V2 S2 , S V P / S , L2 X2 V2 S2 , V P
     story.1:
-      say: L2 dacă=if | V2 stai=stay:a_sta+you>babysit | M2 cu=with copilul=child+DEFINITE>babysit | T2 sâmbătă=saturday , | R îți=you+DATIVE | V gătesc=cook+i | O cina=dinner+DEFINITE .
+      say: L2 dacă=if | V2 stai=stay:a_sta+you>babysit | M2 cu=with copilul=child+DEFINITE>babysit | T2 sâmbătă=saturday , | R îți=you+DATIVE | V@verb-after-clitics gătesc=cook+i | O cina=dinner+DEFINITE .
     story.2:
       say: S Nina=nina | V ezită=hesitate , | L2 pentru_că=because | T2 încă=still | V2 își=REFLEXIVE amintește=remember+she | O2 oribila=horrible+DEFINITE lui=his supă=soup de=of varză=cabbage .
     story.3:
-      say: S eu=i și=and Sara=sara | V vom=FUTURE rata=miss-event | O concertul=concert+DEFINITE de=of jazz=jazz | L2 dacă=if>unless | X2 nu=not | O2 ne=we+ACCUSATIVE | V2 ajuți=help+you .
+      say: S eu=i și=and Sara=sara | V vom=FUTURE rata=miss-event | O concertul=concert+DEFINITE de=of jazz=jazz | L2 dacă=if>unless | X2 nu=not | O2 ne=we+ACCUSATIVE | V2@verb-after-clitics ajuți=help+you .
     story.4:
       say: V vin=come+i , | L2 atâta_timp_cât=as-long-as | V2 promiți=promise+you | V2b să=SUBJUNCTIVE nu=not gătești=cook !
     story.5:
@@ -222,7 +222,7 @@ what-happened:
       say: L2 înainte=before | V2 să=SUBJUNCTIVE plec=leave+i | P2 de=from:de acasă=home:acasă , | V mi-~=i+DATIVE>my am=PAST+i pus=put | O pașaportul=passport+DEFINITE | P într-un=in+INDEFINITE loc=place sigur=safe , | L3 dar=but | P3 unde=where ?
       clauses: 3=main
     story.3:
-      say: L2 după_ce=after:după_ce | R2 i-~=he+DATIVE>his | V2 a=PAST scotocit=search-through | P2 prin=through toate=all bagajele=luggage+PLURAL+DEFINITE , | S Mia=mia | V a=PAST oftat=sigh | L3 și=and | V3 s-a=REFLEXIVE+PAST așezat=sit-down .
+      say: L2 după_ce=after:după_ce | R2 i-~=he+DATIVE>his | V2@verb-after-clitics a=PAST scotocit=search-through | P2 prin=through toate=all bagajele=luggage+PLURAL+DEFINITE , | S Mia=mia | V a=PAST oftat=sigh | L3 și=and | V3 s-a=REFLEXIVE+PAST așezat=sit-down .
       clauses: 3=main
     story.4:
       say: S Leo=leo | T tocmai=just | V chema=call:a_chema+IMPERFECT | O un=INDEFINITE taxi=taxi | L2 când=when-link , | M2 deodată=suddenly , | S2 ea=she | V2 a=PAST chicotit=giggle .
@@ -254,26 +254,36 @@ goals:
       forms: ca să doarmă Sara, ca Sara să doarmă
   sentences:
     own-purpose.1:
-      say: S Tom=tom | V strânge=save-money:a_strânge | O bani=money | L2 [ ca=so-that@purpose-with(ca_să) ] | V2 să=SUBJUNCTIVE deschidă=open | O2 un=INDEFINITE restaurant=restaurant .
-      also: L2 V2 O2 , S V O
+      say: S Tom=tom | V strânge=save-money:a_strânge | O bani=money | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE deschidă=open | O2 un=INDEFINITE restaurant=restaurant .
+      also:
+        - S V O V2 O2 ~L2
+        - L2 V2 O2 , S V O
       not: ca să deschidă > ca să deschide @verb-form-after(să,SUBJUNCTIVE) / pentru să deschidă @purpose-with(ca_să) / ca deschidă @word-needed(să)
     own-purpose.2:
-      say: V fac=do+i | O yoga=yoga | L2 [ ca=so-that@purpose-with(ca_să) ] | V2 să=SUBJUNCTIVE reduc=reduce+i | O2 stresul=stress+DEFINITE .
-      also: L2 V2 O2 , V O
+      say: V fac=do+i | O yoga=yoga | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE reduc=reduce+i | O2 stresul=stress+DEFINITE .
+      also:
+        - V O V2 O2 ~L2
+        - L2 V2 O2 , V O
       not: ca să > că să / pentru să / pentru @purpose-with(ca_să)
     own-purpose.3:
-      say: S Nina=nina | V învață=learn>study | M din_greu=hard-adv | L2 [ ca=so-that@purpose-with(ca_să) ] | V2 să=SUBJUNCTIVE obțină=get | O2 o=INDEFINITE bursă=scholarship .
-      also: L2 V2 O2 , S V M / S , L2 V2 O2 , V M
+      say: S Nina=nina | V învață=learn>study | M din_greu=hard-adv | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE obțină=get | O2 o=INDEFINITE bursă=scholarship .
+      also:
+        - S V M V2 O2 ~L2
+        - L2 V2 O2 , S V M / S , L2 V2 O2 , V M
     own-purpose.4:
-      say: V am=PAST+we urcat=climb | P pe=on deal=hill | L2 [ ca=so-that@purpose-with(ca_să) ] | V2 să=SUBJUNCTIVE privim=watch:a_privi+we | O2 răsăritul=sunrise+DEFINITE .
-      also: L2 V2 O2 , V P
+      say: V am=PAST+we urcat=climb | P pe=on deal=hill | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE privim=watch:a_privi+we | O2 răsăritul=sunrise+DEFINITE .
+      also:
+        - V P V2 O2 ~L2
+        - L2 V2 O2 , V P
     own-purpose.5:
       say: V apăsați=press+IMPERATIVE+POLITE | O butonul=button+DEFINITE verde=green | L2 pentru=for>so-that@purpose-with(pentru_a) | V2@infinitive-first a=INFINITIVE confirma=confirm | O2 plata=payment+DEFINITE .
       also: L2 V2 O2 , V O
       not: a confirma > confirma @word-needed(a) / a confirmați / a confirmat @verb-form-after(pentru_a,INFINITIVE)
     purpose-for-others.1:
-      say: V vorbiți=speak+IMPERATIVE+POLITE | M rar=slowly:rar , | L2 [ ca=so-that@purpose-for-other-with(ca_să) ] | V2 să=SUBJUNCTIVE pot=can+i | V2b traduce=translate+INFINITIVE | O2 totul=everything .
-      also: L2 V2 V2b O2 , V M
+      say: V vorbiți=speak+IMPERATIVE+POLITE | M rar=slowly:rar , | L2 ca=so-that@purpose-for-other-with(ca_să) | V2 să=SUBJUNCTIVE pot=can+i | V2b traduce=translate+INFINITIVE | O2 totul=everything .
+      also:
+        - V M , V2 V2b O2 ~L2
+        - L2 V2 V2b O2 , V M
     purpose-for-others.2:
       say: S Omar=omar | V a=PAST tras=pull>close | O draperiile=curtain:draperie+PLURAL+DEFINITE | L2 ca=so-that@purpose-for-other-with(ca_…_să) | S2 Sara=sara | V2 să=SUBJUNCTIVE poată=can | V2b dormi=sleep+INFINITIVE .
       also:
@@ -281,8 +291,10 @@ goals:
         - S V O V2 (V2b S2) ~L2
       not: ca Sara să poată > ca să Sara poată @word-before-word(Sara,să) / ca Sara să poate @verb-form-after(să,SUBJUNCTIVE) / că Sara să poată @word-for-this-sense(ca,că)
     purpose-for-others.3:
-      say: V țin=hold@present-for-future | S [ eu=i ] | O scara=ladder+DEFINITE , | L2 [ ca=so-that@purpose-for-other-with(ca_să) ] | V2 să=SUBJUNCTIVE nu=not cădeți=fall+you+POLITE .
-      also: S V O , L2 V2 / L2 V2 , (V S) O
+      say: V țin=hold@present-for-future | S [ eu=i ] | O scara=ladder+DEFINITE , | L2 ca=so-that@purpose-for-other-with(ca_să) | V2 să=SUBJUNCTIVE nu=not cădeți=fall+you+POLITE .
+      also:
+        - (V S) O , V2 ~L2
+        - S V O , L2 V2 / L2 V2 , (V S) O
       not: să nu cădeți > nu să cădeți @word-before-word(să,nu) / nu cădeți @word-needed(să) / să nu cazi @form-matches-listener
     purpose-for-others.4:
       say: V vorbim=speak+we | M în_șoaptă=whisper:în_șoaptă | L2 ca=so-that@purpose-for-other-with(ca_să) | V2@clause-after-main să=SUBJUNCTIVE nu=not ne=we+ACCUSATIVE audă=hear | S2 copiii=child+PLURAL+DEFINITE .
@@ -342,7 +354,7 @@ passing-it-on:
       say: S Nina=nina | V spune=say | L2 că=that-clause@that-clause-with(că) | V2 este=be+she | C2 alergică=allergic+FEMININE | M2@detail-after-description la=to arahide=peanut+PLURAL .
       clauses: 2=O
     reporting-statements.4:
-      say: R mi-~=i+DATIVE | V ai=PAST+you spus=tell | L2 că=that-clause | S2 sosul=sauce+DEFINITE | X2 nu=not | V2 e=be@reported-tense-stays | C2 picant=spicy !
+      say: R mi-~=i+DATIVE | V@verb-after-clitics ai=PAST+you spus=tell | L2 că=that-clause | S2 sosul=sauce+DEFINITE | X2 nu=not | V2 e=be@reported-tense-stays | C2 picant=spicy !
       clauses: 2=O
       also: R V L2 X2 V2 C2 S2
     reporting-statements.5:
@@ -436,13 +448,13 @@ at-work:
     how-long-since.1:
       say: S Sara=sara | V lucrează=work@present-for-continuing | P la=at această=this clinică=clinic | T de=since:de>for-duration@since-with(de) șase=six ani=year+PLURAL .
       also: S V T P / T (S V) P
-      not: de > pentru / din / în @since-with(de)
+      not: de > de când / din / de pentru @since-with(de)
     how-long-since.2:
       say: T de=since:de@since-with(de) cât=how-much>how-long [ timp=time ] | V sunteți=be+you+POLITE@present-for-continuing | C jurnalist=journalist ?
     how-long-since.3:
       say: V așteptăm=wait+we@present-for-continuing | O decizia=decision+DEFINITE dumneavoastră=your:dumneavoastră+POLITE | T de=since:de@since-with(de) marți=tuesday .
       also: (T V) O
-      not: de > din / pentru / de când @since-with(de)
+      not: de > din / de în / de când @since-with(de)
     how-long-since.4:
       say: S [ el=he ] | V este=be@present-for-continuing | C șomer=unemployed | L2 de=since@since-with(de_când) când=when-link | V2 s-a=REFLEXIVE+PAST închis=close | S2 fabrica=factory+DEFINITE .
       also: S V C L2 S2 V2 / L2 (V2 S2) , S V C
@@ -754,7 +766,7 @@ obstacles:
       also: V O , L2 V2 T2
       not: deși > deși că @word-not-needed(că) / în_ciuda @word-for-this-sense(deși,în_ciuda) / deși să @word-not-needed(să)
     against-expectation.5:
-      say: O m-~=i+ACCUSATIVE | V a=PAST+he recunoscut=recognize , | L2 deși=although@although-with(deși) | V2 purtam=wear+i+IMPERFECT | O2 cască=helmet .
+      say: O m-~=i+ACCUSATIVE | V@verb-after-clitics a=PAST+he recunoscut=recognize , | L2 deși=although@although-with(deși) | V2 purtam=wear+i+IMPERFECT | O2 cască=helmet .
       also: L2 V2 O2 , O V
     story.1:
       say: S restaurantul=restaurant+DEFINITE lui=GENITIVE Tom=tom | V este=be | C prea=too mic=small | M@detail-after-description pentru=for petrecerea=party+DEFINITE de=of ziua=day+DEFINITE>birthday Ninei=nina+GENITIVE .

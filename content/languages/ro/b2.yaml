@@ -269,7 +269,7 @@ cause-and-effect:
       say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | S2 împrumutul=loan+DEFINITE | V2 este=be | C2 mai=COMPARATIVE>more mare=big , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | S ratele=payment:rată+PLURAL+DEFINITE lunare=monthly | V sunt=be | C mai=COMPARATIVE>more mari=big>high .
       also: L2 (S2 V2 C2 / V2 (C2 S2) / C2 V2 S2) , L (S V C / V (C S) / C V S) / S V L C L2 (S2 V2 C2 / V2 C2 S2)
     growing-together.3:
-      say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | V2 vă=you+DATIVE>your frecați=rub+you+POLITE | M2 mai=COMPARATIVE>more mult=much | O2 ochii=eye+PLURAL+DEFINITE , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | O vă=you+ACCUSATIVE | V vor=FUTURE+they mânca=eat>itch | M mai=COMPARATIVE>more tare=heavily .
+      say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | V2 vă=you+DATIVE>your frecați=rub+you+POLITE | M2 mai=COMPARATIVE>more mult=much | O2 ochii=eye+PLURAL+DEFINITE , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | O vă=you+ACCUSATIVE | V@verb-after-clitics vor=FUTURE+they mânca=eat>itch | M mai=COMPARATIVE>more tare=heavily .
       also:
         - L2 V2 (M2 O2) , L (O-V M)
         - cu cât vă frecați mai tare ochii, cu atât vă vor mânca mai mult.
@@ -337,7 +337,7 @@ in-what-order:
       also: S V C L2 S2 E2 V2 / L2 (S2 E2-V2) , S V C
       not: dispăruseră > dispăruse @verb-agrees / aveau dispărut @earlier-past-with(dispăruseră) / dispărut @form-needed(PAST_PERFECT)
     time-limits.1:
-      say: O te=you+ACCUSATIVE | V sun=call+i@present-for-future | L2 imediat=immediately>as-soon-as@as-soon-as-with(imediat_ce) ce=as-soon-as+PART | V2 se=REFLEXIVE termină=end-verb | S2 seminarul=seminar+DEFINITE .
+      say: O te=you+ACCUSATIVE | V@verb-after-clitics sun=call+i@present-for-future | L2 imediat=immediately>as-soon-as@as-soon-as-with(imediat_ce) ce=as-soon-as+PART | V2 se=REFLEXIVE termină=end-verb | S2 seminarul=seminar+DEFINITE .
       also: O V L2 S2 V2 / L2 (V2 S2) , O V
       not: imediat ce > imediat să / imediat ca / imediat de @as-soon-as-with(imediat_ce)
     time-limits.2:
@@ -362,7 +362,7 @@ in-what-order:
     story.3:
       say: L2 imediat_ce=as-soon-as | V2 a=PAST auzit=hear | O2 vestea=news+DEFINITE , | S el=he | R i-~=she+DATIVE | V a=PAST adus=bring | O un=INDEFINITE exemplar=copy tipărit=print .
     story.4:
-      say: S ea=she | V uitase=forget+PAST_PERFECT | L2 că=that-clause | R2 îi=he+DATIVE | V2 trimisese=send+PAST_PERFECT | T2 duminică=sunday | O2 o=INDEFINITE ciornă=draft .
+      say: S ea=she | V uitase=forget+PAST_PERFECT | L2 că=that-clause | R2 îi=he+DATIVE | V2@verb-after-clitics trimisese=send+PAST_PERFECT | T2 duminică=sunday | O2 o=INDEFINITE ciornă=draft .
       clauses: 2=O
     story.5:
       say: X nu=not | V am=PAST+i înțeles=understand | O nimic=nothing , | L2 dar=but | V2 le-~=they+DATIVE am=PAST+i arătat=show | O2 ~-o=it+ACCUSATIVE | M2 cu_mândrie=proudly | R2 tuturor=all+DATIVE>every clienților=customer+PLURAL+DATIVE !
@@ -443,7 +443,7 @@ making-a-case:
       say: M puțin=slightly jignit=offended , | S Tom=tom | V adaugă=add | O niște=some oțet=vinegar | L2 și=and | V2 servește=serve | O2 desertul=dessert+DEFINITE | C2@complement-after-object ca=as salată=salad .
       clauses: 2=main
     story.5:
-      say: S prietenii=friend+PLURAL+DEFINITE lui=his | V mănâncă=eat | O tot=all>everything | L2 și=and | O2 îl=he+ACCUSATIVE | V2 numesc=call-name | C2 geniu=genius .
+      say: S prietenii=friend+PLURAL+DEFINITE lui=his | V mănâncă=eat | O tot=all>everything | L2 și=and | O2 îl=he+ACCUSATIVE | V2@verb-after-clitics numesc=call-name | C2 geniu=genius .
       clauses: 2=main
   questions:
     - Ce adaugă Tom în mâncare? | Oțet. | Miere. | Smântână.
@@ -501,7 +501,7 @@ adding-detail:
       clauses: 2=in-S
       also: S , S2 V2 (T2 O2) , V O C
     extra-information.4:
-      say: S țesătura=fabric+DEFINITE aceasta=this , | O2 pe=OBJECT care=RELATIVE@extra-information | V2 am=PAST+i cumpărat=buy ~-o=it+ACCUSATIVE@pronoun-repeats-noun(o) | P2 din=from:din>in India=india , | V a=PAST fost=be+PASSIVE vopsită=dye | M de=by:de mână=hand .
+      say: S țesătura=fabric+DEFINITE aceasta=this , | O2 pe=OBJECT care=RELATIVE@extra-information | V2@verb-after-opener am=PAST+i cumpărat=buy ~-o=it+ACCUSATIVE@pronoun-repeats-noun(o) | P2 din=from:din>in India=india , | V a=PAST fost=be+PASSIVE vopsită=dye | M de=by:de mână=hand .
       clauses: 2=in-S
       not: pe care > care @object-marker(pe) / pe cine @word-for-this-sense(care,cine) / pe ce @relative-with(pe_care)
     extra-information.5:
@@ -562,7 +562,7 @@ decisions:
       also: L2 V2 O2 , V Vb O
       not: să citești > citind / de citești @without-doing-with(fără_să) / citești @word-needed(să)
     action-left-out.5:
-      say: L2 în_loc=instead-of@instead-with(în_loc_să) | V2 să=SUBJUNCTIVE [ ~-și=REFLEXIVE+DATIVE>their ] vândă=sell | O2 pianul=piano+DEFINITE , | O l-~=it+ACCUSATIVE | V au=PAST+they donat=donate | R@receiver-after-verb unei=INDEFINITE+DATIVE școli=school .
+      say: L2 în_loc=instead-of@instead-with(în_loc_să) | V2 să=SUBJUNCTIVE [ ~-și=REFLEXIVE+DATIVE>their ] vândă=sell | O2 pianul=piano+DEFINITE , | O l-~=it+ACCUSATIVE | V@verb-after-clitics au=PAST+they donat=donate | R@receiver-after-verb unei=INDEFINITE+DATIVE școli=school .
       also: O V R , L2 V2 O2
     preferring-an-action.1:
       say: V prefer=prefer+i@preference-with(a_prefera_…_decât) | Vb să=SUBJUNCTIVE merg=go>walk | M pe_jos=walk+PART | L2 decât=than | V2 să=SUBJUNCTIVE iau=take-transport | O2 un=INDEFINITE autobuz=bus aglomerat=crowded .
@@ -679,7 +679,7 @@ in-a-meeting:
     story.4:
       say: V am=PAST+we pierdut=lose | O clientul=client+DEFINITE | M din_cauza=because-of mea=my>i ?
     story.5:
-      say: V este=be+he+PASSIVE așteptat=wait>expect | T la=at zece=ten , | L2 dar=but | V2 am=PAST+i spus=say | O2 nouă=nine | L3 pentru_că=because | O3 vă=you+ACCUSATIVE+POLITE | V3 cunosc=know-person+i>know | M3 bine=well .
+      say: V este=be+he+PASSIVE așteptat=wait>expect | T la=at zece=ten , | L2 dar=but | V2 am=PAST+i spus=say | O2 nouă=nine | L3 pentru_că=because | O3 vă=you+ACCUSATIVE+POLITE | V3@verb-after-clitics cunosc=know-person+i>know | M3 bine=well .
       clauses: 2=main 3=under-2
   questions:
     - Cât întârzie Mia? | Douăzeci de minute. | Cinci minute. | O oră.

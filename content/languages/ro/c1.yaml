@@ -114,7 +114,7 @@ whatever-happens:
       also: S V T C M , C2 V2 / S , C2 V2 , V T C M / C2 V2 S , (V T) C M / C2 V2 , S T V C M
       not: oricât de > oricât @word-needed(de) / oricum de / orice de @no-matter-with(oricât_de)
     no-matter-how.2:
-      say: M2@opener-first(oricât) oricât=no-matter:oricât+much@no-matter-with(oricât) | O2 m-~=i+ACCUSATIVE | V2 ai=CONDITIONAL+you flata=flatter , | Xb [ tot=still:tot ] | X nu=not | R ~-ți=you+DATIVE | V împrumut=lend+i | O mașina=car+DEFINITE [ mea=my ] .
+      say: M2@opener-first(oricât) oricât=no-matter:oricât+much@no-matter-with(oricât) | O2 m-~=i+ACCUSATIVE | V2@verb-after-clitics ai=CONDITIONAL+you flata=flatter , | Xb [ tot=still:tot ] | X nu=not | R ~-ți=you+DATIVE | V@verb-after-clitics împrumut=lend+i | O mașina=car+DEFINITE [ mea=my ] .
       also: Xb X R V O , M2 O2 V2
     no-matter-how.3:
       say: T2@opener-first(oricât) oricât=no-matter:oricât@no-matter-with(oricât) de=LINKER des=often | V2 am=CONDITIONAL+we curăța=clean-verb | O2 balconul=balcony+DEFINITE , | S porumbeii=pigeon+PLURAL+DEFINITE | V se=REFLEXIVE întorc=return | T mereu=always .
@@ -211,7 +211,7 @@ hindsight:
       also: (S V Vb / V Vb S) O , L2 (V2 (S2 P2) / P2 V2 S2) / L2 (V2 S2 P2 / P2 V2 S2) , (S V Vb / V Vb S) O
       not: fi mâncat > a mâncat / aibă mâncat @past-deduction-with(trebuie_să_fi) / fii mâncat @word-never-changes(să_fi)
     deducing-the-past.2:
-      say: S pașaportul=passport+DEFINITE tău=your | X nu=not | V se=REFLEXIVE poate=can@past-deduction-with(nu_se_poate_să_fi) | Vb să=SUBJUNCTIVE fi=PERFECT expirat=expire , | L2 pentru_că=because | O2 l-~=it+ACCUSATIVE | V2 ai=PAST+you reînnoit=renew | T2 abia=only:abia anul=year+DEFINITE trecut=last-previous .
+      say: S pașaportul=passport+DEFINITE tău=your | X nu=not | V se=REFLEXIVE poate=can@past-deduction-with(nu_se_poate_să_fi) | Vb să=SUBJUNCTIVE fi=PERFECT expirat=expire , | L2 pentru_că=because | O2 l-~=it+ACCUSATIVE | V2@verb-after-clitics ai=PAST+you reînnoit=renew | T2 abia=only:abia anul=year+DEFINITE trecut=last-previous .
       also: (S X V Vb / X V Vb S) , L2 (O2-V2 T2) / L2 O2 V2 T2 , S X V Vb
     deducing-the-past.3:
       say: V se=REFLEXIVE poate=may@possibility-with(se_poate_să_fi) | Vb să=SUBJUNCTIVE fi=PERFECT rătăcit=misplace | S eu=i | O bonul=receipt+DEFINITE | L2 în_timp_ce=while | V2 făceam=make+i+IMPERFECT>tidy-verb ordine=tidy-verb+PART | P2 în=in birou=office .
@@ -370,7 +370,7 @@ reports:
       also: S V C T , M / S , M , V C T / M , S V T C
       not: având > avut / avea / fiind @fixed-expression(având_în_vedere)
     formal-links.2:
-      say: R [ vă=you+DATIVE+POLITE ] | V scriu=write+i | M cu=with privire=with-regard-to@formal-link-with(cu_privire_la) la=to factura=invoice+DEFINITE | O2 pe=OBJECT care=RELATIVE | V2 ați=PAST+you+POLITE trimis=send ~-o=it+ACCUSATIVE | T2 săptămâna=week+DEFINITE trecută=last-previous .
+      say: R [ vă=you+DATIVE+POLITE ] | V scriu=write+i | M cu=with privire=with-regard-to@formal-link-with(cu_privire_la) la=to factura=invoice+DEFINITE | O2 pe=OBJECT care=RELATIVE | V2@verb-after-opener ați=PAST+you+POLITE trimis=send ~-o=it+ACCUSATIVE | T2 săptămâna=week+DEFINITE trecută=last-previous .
       clauses: 2=in-M
       not: cu privire la > cu privire de / în privire la / cu privire @fixed-expression(cu_privire_la)
     formal-links.3:
@@ -451,7 +451,7 @@ careful-claims:
       also: X L V C ; (X2 V2 V2b / V2 V2b X2) O2
       not: nu că > nu ca / nu ce @partial-denial-with(nu_că) / fără că @negation-with(nu)
     partial-denial.3:
-      say: S nu=not@partial-denial-with(nu_tot) tot=all>everything | O2 ce=RELATIVE | V2 poate=can | V2b face=do+INFINITIVE | M2 legal=legally | S2 o=INDEFINITE firmă=company | V este=be | C etic=ethical .
+      say: S nu=not@partial-denial-with(nu_tot) tot=all>everything | O2 ce=RELATIVE | V2@verb-after-opener poate=can | V2b face=do+INFINITIVE | M2 legal=legally | S2 o=INDEFINITE firmă=company | V este=be | C etic=ethical .
       clauses: 2=in-S
       also: S O2 (V2 V2b S2 M2 / S2 V2 V2b M2) V C
       not: nu tot ce > nu tot care / nu tot că @relative-with(ce) / nu toți ce @word-for-this-sense(tot,toți)
@@ -543,7 +543,7 @@ negotiating:
     story.2:
       say: V a=PAST+she pregătit=prepare | O un=INDEFINITE discurs=speech elaborat=elaborate , | L2 în_caz_că=in-case | V2 ar=CONDITIONAL fi=PERFECT trebuit=must | V2b să=SUBJUNCTIVE se=REFLEXIVE tocmească=haggle | M2 cu=with el=he .
     story.3:
-      say: O îl=it+ACCUSATIVE | V puteți=can+you+POLITE>may-allowed | Vb folosi=use | M gratis=for-free , | L2 cu_condiția=on-condition-that | V2 să=SUBJUNCTIVE beți=drink+you+POLITE | O2 ceai=tea | M2 cu=with mine=i | T2 duminica=sunday+DEFINITE .
+      say: O îl=it+ACCUSATIVE | V@verb-after-clitics puteți=can+you+POLITE>may-allowed | Vb folosi=use | M gratis=for-free , | L2 cu_condiția=on-condition-that | V2 să=SUBJUNCTIVE beți=drink+you+POLITE | O2 ceai=tea | M2 cu=with mine=i | T2 duminica=sunday+DEFINITE .
     story.4:
       say: V trebuie=must | Vb să=SUBJUNCTIVE mă=i+ACCUSATIVE lăsați=let+you+POLITE | V2 să=SUBJUNCTIVE aduc=bring | S2 eu=i | O2 prăjitura=cake:prăjitură+DEFINITE ; | L3 altfel=otherwise , | X3 nu=not | V3 pot=can+i | V3b accepta=accept | O3 oferta=offer-noun+DEFINITE dumneavoastră=your:dumneavoastră+POLITE .
       clauses: 2=O 3=main

@@ -560,3 +560,7 @@ notes:
   respectively-with: "$1 pune în corespondență două înșiruiri: primul cu primul, al doilea cu al doilea."
   concede-return-with: $1 admite un lucru, iar $2 revine la ce vrea de fapt să spună vorbitorul.
   all-the-more-with: $1 arată că un anumit motiv face ceva și mai puternic decât ar fi altfel.
+  manner-after-subject: Când verbul este omis, cuvintele care arată modul vin direct după subiect.
+  verb-after-clitics: Cuvintele scurte, neaccentuate, își ocupă întâi locul fix, iar verbul vine după ele.
+  verb-partner-position: Prefixul sau cuvântul care formează un tot cu verbul stă de obicei chiar în fața lui. Negația, un cuvânt accentuat sau imperativul îl trimite după verb.
+  verb-marks-definite-object: "Verbul are două serii de terminații: una pentru un complement direct hotărât și alta pentru celelalte cazuri, inclusiv când complementul lipsește."

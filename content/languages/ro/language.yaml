@@ -7,7 +7,7 @@ alphabet: a-z ăâîșț
 quotes: „ ”
 readings: none
 dictionary: ro
-accepted-words: Novak Anki
+accepted-words: Novak Anki hostel predecesoarea jusiv Învaț-o subînțeleg cloud geacă
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
@@ -30,7 +30,7 @@ order:
   A=DEFINITE,with-regard-to,in-terms-of,about: topic-first topic-before-comment
   C: complement-after-verb complement-first complement-after-subject complement-after-object complement-before-verb
   T=often,always,already,ever,never,rarely,seldom,sometimes: frequency-after-verb
-  T=just,still,yet: marker-before-verb($T)
+  T=just,still,yet: frequency-after-verb marker-before-verb($T)
   T=for-duration,long-time: duration-after-verb
   T: time-first time-after-verb time-after-subject time-before-verb
   P: place-first place-after-verb place-before-verb place-after-subject
@@ -43,4 +43,4 @@ order:
   X=yes,no,sorry,excuse-me,thank-you,congratulations: response-first
   X=mia,nina,sara,leo,omar,tom,mr-silva,ms-novak: address-first address-last
   X=perhaps,probably,unfortunately,frankly,of-course,admittedly,incidentally: comment-first
-  X: adverb-before-verb adverb-after-verb
+  X: adverb-after-verb adverb-before-verb
