@@ -1613,7 +1613,7 @@ warning: hoiatus
 washing-machine: pesumasin
 watch-noun: käekell
 water: vesi
-waterfall: juga
+waterfall: kosk
 waterfront: veeäär
 wave: laine
 way: viis
