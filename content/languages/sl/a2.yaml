@@ -115,7 +115,7 @@ plans:
     future-event.4:
       say: X [ ali=QUESTION ] | Vb boš=FUTURE+you@future-with(boš) | P na=to:na zabavo=party | V povabila=invite | O [ svojo=your:svoj ] šefinjo=boss:šefinja ?
       also: X Vb (P V O) / P Vb V O / O Vb V P
-      not: povabila > povabiti / povabiš @verb-form-after(boš,PARTICIPLE) / povabil @verb-agrees-gender
+      not: povabila > povabiti @verb-form-after(boš,PARTICIPLE) / povabilo / povabil @verb-agrees-gender
     future-event.5:
       say: S te=this rastline=plant+PLURAL | M brez=without vode=water | Vb ne=not@negation-before-verb bodo=FUTURE | V preživele=survive .
       also: S Vb V M / M S Vb V

@@ -270,6 +270,7 @@ goals:
     own-purpose.3:
       say: S Nina=nina | X se=REFLEXIVE | M pridno=hard-adv:pridno | V uči=study:učiti_se , | L2 da=so-that@purpose-with(da_bi) | V2b bi=CONDITIONAL | V2 dobila=get | O2 štipendijo=scholarship .
       also:
+        - Nina se pridno uči, da dobi štipendijo.
         - S X V M , L2 V2b V2 O2 / L2 V2b V2 O2 , X S (M V)
         - da bi Nina dobila štipendijo, se pridno uči.
       not: da bi dobila > za dobiti @purpose-with(da_bi) / da bi dobi @verb-form-after(bi,PARTICIPLE) / da dobila @word-needed(bi)
@@ -296,7 +297,9 @@ goals:
       also: V , L2 O2 V2b (V2 S2) / L2 O2 (S2 V2b V2 / V2b V2 S2) , V
     purpose-for-others.5:
       say: V narisala=draw:narisati+she | Vb je=PAST | O diagram=diagram , | L2 da=so-that@purpose-for-other-with(da_bi) | V2b bi=CONDITIONAL | X2 [ lahko=can:lahko ] | S2 vsi=everyone | V2 razumeli=understand .
-      also: (V Vb O / O Vb V) , L2 V2b ((X2 S2) V2 / X2 V2 S2) / L2 V2b (X2 S2) V2 , Vb V O
+      also:
+        - (V Vb O / O Vb V) , L2 V2b ((X2 S2) V2 / X2 V2 S2) / L2 V2b (X2 S2) V2 , Vb V O
+        - narisala je diagram, da lahko vsi razumejo.
       not: razumeli > razumeti / razumejo @verb-form-after(bi,PARTICIPLE) / razumel @verb-agrees
     story.1:
       say: S Tom=tom | V proda=sell | O kombi=van , | L2 da=so-that | V2b bi=CONDITIONAL | V2 kupil=buy | O2 opremo=equipment | M2 za=for svojo=his:svoj novo=new restavracijo=restaurant .
@@ -423,7 +426,9 @@ at-work:
     asking-someone-to.2:
       say: S [ moja=my ] šefinja=boss:šefinja | R mi=i+DATIVE | Vb je=PAST | V naročila=tell-instruct , | L2 naj=should:naj@ask-someone-with(naj) | V2 posodobim=update+i | O2 spletno_stran=website .
       clauses: 2=O
-      also: S R Vb V , L2 O2 V2
+      also:
+        - S R Vb V , L2 O2 V2
+        - moja šefinja mi je naročila posodobiti spletno stran.
       not: naj posodobim > naj posodobiti / naj posodobila @verb-form-after(naj,PRESENT) / posodobim @word-needed(naj)
     asking-someone-to.3:
       say: X [ ali=QUESTION ] | V želite=want:želeti+you+POLITE , | L2 da=that-clause@ask-someone-with(da) | X2 se=REFLEXIVE | V2 udeležim=attend+i@verb-takes-case(udeležiti_se,GENITIVE) | O2 sestanka=meeting ?
@@ -654,13 +659,15 @@ guessing:
     what-may-be.2:
       say: X morda=perhaps>may@possibility-with(morda) | V imate=have+you+POLITE | O blago=mild okužbo=infection .
       also: V X O
-      not: morda imate > morda imeti @verb-agrees / morda imaš @polite-you(imate) / morete imate @possibility-with(morda)
+      not: morda imate > morda imeti @verb-agrees / morda imaš @polite-you(imate) / morda ste imate @word-not-needed(ste)
     what-may-be.3:
       say: T nocoj=tonight | V bo=be+FUTURE>exist | X morda=perhaps>may@possibility-with(morda) | S@new-subject-last snežni_metež=snowstorm .
       also: X V (T S) / S V X T
     what-may-be.4:
       say: V ne=not jejta=eat+IMPERATIVE+DUAL@dual-for-two | O tistih=that gob=mushroom , | L2 ker=because | V2b bi=CONDITIONAL | X2 lahko=may:lahko@possibility-with(bi_lahko) | V2 bile=be+PARTICIPLE+they | C2 strupene=poisonous .
-      also: (V O) , L2 V2b (X2 V2) C2 / V O , X2 V2b V2 C2 / L2 V2b (X2 V2) C2 , (V O) ~L2
+      also:
+        - (V O) , L2 V2b (X2 V2) C2 / V O , X2 V2b V2 C2 / L2 V2b (X2 V2) C2 , (V O) ~L2
+        - ne jejta tistih gob, ker so lahko strupene.
       not: bile > biti / so @verb-form-after(bi,PARTICIPLE) / bili @verb-agrees-gender
     what-may-be.5:
       say: X morda=perhaps>may@possibility-with(morda) | Vb ne=not bova=FUTURE+we+DUAL | V dosegla=reach | O pristanišča=harbor | T pred=before sončnim_zahodom=sunset .
@@ -668,7 +675,11 @@ guessing:
       not: ne bova dosegla > bova ne dosegla @word-before-word(ne,bova) / ne bova doseči @verb-form-after(bova,PARTICIPLE) / ne doseči @verb-agrees
     must-or-seems.1:
       say: X@comment-first gotovo=must-deduction:gotovo@deduction-with(gotovo) | V ste=be+you+POLITE | C zelo=very ponosni=proud | M na=on>of [ svojo=your:svoj ] hčerko=daughter .
-      also: M V X C / X V M C
+      also:
+        - na svojo hčerko morate biti zelo ponosni.
+        - zelo ponosni morate biti na svojo hčerko.
+        - M V X C / X V M C
+        - morate biti zelo ponosni na svojo hčerko.
       not: gotovo ste > gotovo biti @verb-agrees / gotovi ste @word-never-changes(gotovo) / morate ste @one-verb-changes
     must-or-seems.2:
       say: S gospa_Novak=ms-novak | X se=REFLEXIVE | V zdi=seem@seeming-with(zdeti_se) | C zadovoljna=satisfied | M z=with mojim=my napredkom=progress .

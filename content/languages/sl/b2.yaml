@@ -200,7 +200,7 @@ getting-things-done:
       say: X [ prosim=please ] , | V ne=not dovoli=let+IMPERATIVE@permission-with(dovoliti) | R [ svojemu=your:svoj ] psu=dog+DATIVE , | L2 da=that-clause | V2 žveči=chew | O2 preprogo=rug .
       clauses: 2=O
       also: X , R V , L2 V2 O2 / (V R) , L2 V2 O2 , X / V , X , R , L2 V2 O2 / (V R) , X , L2 V2 O2
-      not: svojemu psu , da žveči > svojega psa , da žveči @verb-takes-case(dovoliti,DATIVE) / svojemu psu , da žvečiti / svojemu psu , da žvečiš @verb-agrees
+      not: svojemu psu , da žveči > svojega psa , da žveči @verb-takes-case(dovoliti,DATIVE) / svojemu psu , da žvečijo / svojemu psu , da žvečiš @verb-agrees
     making-and-letting.5:
       say: S Sara=sara in=and Omar=omar | Vb sta=PAST+DUAL | T včeraj=yesterday | R [ svoji=their:svoj ] hčerki=daughter+DATIVE | V dovolila=let@permission-with(dovoliti) | Vc okrasiti=decorate | O torto=cake .
       also:
@@ -551,7 +551,9 @@ decisions:
   sentences:
     action-left-out.1:
       say: L2 namesto=instead-of@instead-with(namesto_da_bi) da=that-clause | V2b bi=CONDITIONAL | V2 kupila=buy | O2 nov=new prenosnik=laptop , | Vb sem=PAST+i | V popravila=repair | O starega=old .
-      also: (V Vb O / O Vb V) , L2 V2b V2 O2 / L2 V2b V2 O2 , Vb O V
+      also:
+        - (V Vb O / O Vb V) , L2 V2b V2 O2 / L2 V2b V2 O2 , Vb O V
+        - namesto da kupim nov prenosnik, sem popravila starega.
       not: da bi kupila > bi kupila @word-needed(da) / da bi kupiti / da bi kupim @verb-form-after(bi,PARTICIPLE)
     action-left-out.2:
       say: V podpisal=sign+he | Vb je=PAST | O najemno_pogodbo=lease , | L2 ne=not>without@without-doing-with(ne_da_bi) da=that-clause>without | V2b bi=CONDITIONAL | X2 se=REFLEXIVE | V2@verb-after-clitics posvetoval=consult | M2 z=with odvetnikom=lawyer .

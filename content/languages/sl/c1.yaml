@@ -646,8 +646,8 @@ likeness:
         - pisatelj potrebuje potrpljenje tako kot tekač vzdržljivost.
       not: kot tekač > kako tekač @word-for-this-sense(kot,kako) / kot da tekač @word-for-this-sense(tako_kot,kot_da) / kot tekaču @subject-case(NOMINATIVE)
     drawing-a-parallel.2:
-      say: L2 [ tako=just-as+PART ] kot=just-as@just-as-with(tako_kot) | X2 lahko=can:lahko | S2 pesem=song | V2 obudi=evoke | O2 spomine=memory-recollection , | L@correlative-opens-main(tako) [ tako=thus ] | O jih=they | X@clitic-cluster lahko=can:lahko | S@new-subject-last tudi=also znan=familiar vonj=smell-noun .
-      also: L2 (S2 X2 V2 O2 / X2 O2 V2 S2 / O2 X2 V2 S2) , L O X S
+      say: L2 [ tako=just-as+PART ] kot=just-as@just-as-with(tako_kot) | X2 lahko=can:lahko | S2 pesem=song | V2 obudi=evoke | O2 spomine=memory-recollection , | L@correlative-opens-main(tako) [ tako=thus ] | O jih=they | V@verb-after-clitics lahko=can:lahko | S@new-subject-last tudi=also znan=familiar vonj=smell-noun .
+      also: L2 (S2 X2 V2 O2 / X2 O2 V2 S2 / O2 X2 V2 S2) , L O V S
       notes: repeat-left-out
     drawing-a-parallel.3:
       say: L2 [ tako=just-as+PART ] kot=just-as@just-as-with(tako_kot) | S2 zajedavci=parasite | V2 slabijo=weaken | O2 drevo=tree , | L@correlative-opens-main(tako) [ tako=thus ] | S prevara=deceit | V slabi=weaken | O prijateljstvo=friendship .

@@ -76,7 +76,7 @@ labels:
   VOLITIONAL: namera
   NECESSITATIVE: nujnost
   POTENTIAL: zmožnost
-  EVIDENTIAL: slišano ali sklepano
+  EVIDENTIAL: govorica ali sklep
   PRESUMPTIVE: domneva
   INFINITIVE: nedoločnik
   SUPINE: supin

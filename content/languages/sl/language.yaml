@@ -7,10 +7,13 @@ alphabet: a-p r-v z čšž
 quotes: » «
 readings: none
 dictionary: sl
-accepted-words: Anki Premium
+accepted-words: >-
+  Anki Premium Ja ja hostel razpakirati razpakirala rojstnodneven rojstnodnevne rojstnodnevno intervjuvati intervjuval
+  kontraproduktiven kontraproduktivna partitiv perfekt perfektom konjunktiv konjunktivom jusiv supin gerundij Ogovor
+  rekanja Poročani poštev Tapnite Ponastavi ponastaviti odprtokodna
 draft: true
 # V is the verb that carries the meaning. The auxiliary (sem, bom, bi, nisem) is Vb, wherever it stands.
-# Negated forms and the participle bil are stressed, so their entries come before those of the clitics.
+# Negated forms, imeti and the participle bil are stressed, so their entries come before those of the clitics.
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first
@@ -27,7 +30,7 @@ order:
   Vb=be: second-verb-follows verbs-together
   Vc=be: second-verb-follows verbs-together
   V=IMPERATIVE: verb-first-in-command
-  V=not,PAST,PARTICIPLE: verb-after-subject verb-before-object verbs-together verb-after-linker verb-after-opener verb-first-no-subject verb-after-object
+  V=not,have,PAST,PARTICIPLE: verb-after-subject verb-before-object verbs-together verb-after-linker verb-after-opener verb-first-no-subject verb-after-object
   V=be: clitic-second verb-first-in-question clitic-cluster
   O=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster
   R=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster

@@ -1941,7 +1941,7 @@ tranquil: miren
 treacherous: zahrbten
 true: resničen
 unable: nezmožen
-unaware: neseznanjen
+unaware: neobveščen
 uncanny: srhljiv
 unemployed: brezposeln
 unequivocal: nedvoumen
