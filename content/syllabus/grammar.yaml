@@ -284,7 +284,7 @@ notes:
   infinitive-first: { claim: first, when: sub, manual: true }
   reporting-verb-after-quote: { claim: before S, manual: true }
   subject-after-particle: { args: word, claim: after L/X/V, manual: true }
-  verb-after-clitics: { claim: after V/Vb/O/R/E/X, manual: true }
+  verb-after-clitics: { claim: after V/Vb/Vc/O/R/E/X, manual: true }
   # Words: order inside a phrase
   adjective-before-noun: {}
   adjective-after-noun: {}

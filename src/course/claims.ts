@@ -69,7 +69,7 @@ export function claimHolds(claim: Claim, phrase: number, sentence: PackSentence,
       case 'first':
         return ahead.every((part) => part.label === undefined);
       case 'second':
-        return at > 0 && ahead.length <= 1;
+        return at > 0 && ahead.filter((part) => part.label !== undefined).length <= 1;
       case 'last':
         return parts.slice(at + 1).every((part) => isParticle(part) || part.clause !== undefined);
       case 'clause-before':
