@@ -21,7 +21,7 @@ order:
   X=also: particle-before-focus(ka)
   X=even: particle-before-focus(isegi)
   M=than: standard-after-adjective
-  L=so: linker-takes-first-place($L)
+  L=so,otherwise: linker-takes-first-place($L)
   S: thing-after-experiencer subject-first subject-before-verb subject-after-verb-in-question subject-after-verb-second subject-after-verb subject-before-complement subject-after-complement
   V: verb-first-after-clause verb-first-in-command verb-first-no-subject verb-first-in-question verb-after-subject verb-after-question-word verb-after-experiencer verb-second verb-after-opener verb-last-in-subclause verb-after-object verb-before-object
   Vb: second-verb-last second-verb-follows verbs-together
