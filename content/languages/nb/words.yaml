@@ -1499,7 +1499,7 @@ state: en tilstand
 station: en stasjon
 steel: et stål
 stew: en gryterett
-stomachache: et mageknip
+stomachache: en magesmerte
 store: en butikk
 storm: en storm
 story: en historie
