@@ -1036,7 +1036,7 @@ fog: mjegull
 food: ushqim
 food-additive: aditiv ushqimor
 foot: këmbë
-forecast: parashikim
+forecast: parashikim i motit
 fossil: fosil
 fountain: shatërvan
 friday: e premte
