@@ -331,7 +331,7 @@ at-home:
       also: C V
     what-is-there.1:
       say: P aias=garden+in | V on=exist@existence-with(on) | S@existing-thing-after-verb puu=tree .
-      not: aias > aed / aeda / aiale @location-case(INESSIVE)
+      not: aias > aia / aeda / aiale @location-case(INESSIVE)
     what-is-there.2:
       say: P riiulil=shelf+on | V on=exist@existence-with(on) | S@existing-thing-after-verb tassid=cup+PLURAL .
       not: riiulil on > riiul on / riiulile on @location-case(ADESSIVE) / riiulil olema @existence-with(on)

@@ -210,7 +210,7 @@ right-now:
       say: S [ me=we ] | V leidsime=find+PAST | M kergesti=easily@adverb-with(-sti) | O külla=village+to viiva=lead-to+PARTICIPLE raja=path .
       also: S V O M / O V S M / M V S O
     story.1:
-      say: V@verb-before-new-subject on=be | S kesköö=midnight | L2 ja=and | V2 sajab=rain-verb | M2 kõvasti=heavily .
+      say: V@verb-before-new-subject on=be | S@existing-thing-after-verb kesköö=midnight | L2 ja=and | V2 sajab=rain-verb | M2 kõvasti=heavily .
       clauses: 2=main
     story.2:
       say: S härra_Silva=mr-silva | V otsib=look-for | P aias=garden+in | O oma=own>his kassi=cat .
@@ -502,14 +502,14 @@ explaining-yourself:
       also: S V C , S2 (L2 V2) C2 / S2 V C2 , L2 S V2 C
       not: aga > vaid @word-for-this-sense(aga,vaid) / ega / aga et @contrast-with(aga)
     but-so.2:
-      say: S lift=elevator | V ei=not tööta=work-function , | L2 [ nii_et=so:nii_et@consequence-with(nii_et) ] | V2 kasuta=use+IMPERATIVE | O2 treppi=stairs .
+      say: S lift=elevator | V ei=not tööta=work-function , | L2@linker-between-clauses [ nii_et=so:nii_et@consequence-with(nii_et) ] | V2 kasuta=use+IMPERATIVE | O2 treppi=stairs .
       clauses: 2=main
       not: nii_et > et / nii_kui / sest_et @consequence-with(nii_et)
     but-so.3:
       say: S [ ma=i ] | V helistasin=call+PAST | T@duration-after-verb kaks_korda=twice , | L2 aga=but@contrast-with(aga) | S2 te=you:teie+POLITE | V2 ei=not vastanud=answer+PAST .
       clauses: 2=main
       also: (S V T / T (V S)) , (L2 S2) V2
-      not: aga > vaid @word-for-this-sense(aga,vaid) / või / aga et @contrast-with(aga)
+      not: aga > vaid @word-for-this-sense(aga,vaid) / ega / aga et @contrast-with(aga)
     but-so.4:
       say: S buss=bus | V oli=be+PAST | C rahvast_täis=crowded , | L2 seega=so@consequence-with(seega) | V2 läksime=go+PAST>walk | S2 [ me=we ] | M2 jala=walk:jala_minema+PART .
       clauses: 2=main

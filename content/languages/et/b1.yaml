@@ -132,7 +132,7 @@ arrangements:
       also: (S V O / O S V) , L2 E2 (V2 S2) / L2 E2 (V2 S2) , (V S O / S O V)
       not: ole broneeringut > ole broneering @negation-case(PARTITIVE) / on broneeringut / oleme broneeringut @plain-verb-with(ei)
     exception-or-requirement.4:
-      say: V@verb-before-new-subject sobib=fit>be+fine-acceptable | S iga=every>any hostel=hostel , | L2 kui=as-long-as@as-long-as-with(kui_vaid) | S2 see=it | X2 [ vaid=as-long-as+PART ] | C2 puhas=clean | V2@verb-last-after(kui) on=be .
+      say: V@verb-before-new-subject sobib=fit>be+fine-acceptable | S@new-subject-last iga=every>any hostel=hostel , | L2 kui=as-long-as@as-long-as-with(kui_vaid) | S2 see=it | X2 [ vaid=as-long-as+PART ] | C2 puhas=clean | V2@verb-last-after(kui) on=be .
       also: (V S) , L2 (S2 X2) (C2 V2) / L2 (S2 X2) (C2 V2) , V S
       not: kui > kas @word-for-this-sense(kui,kas) / nii_pikk_kui / millal @as-long-as-with(kui_vaid)
     exception-or-requirement.5:

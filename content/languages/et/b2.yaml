@@ -45,12 +45,12 @@ imagining:
       say: S [ ma=i ] | V sooviksin=wish+CONDITIONAL@wish-with(sooviksin) , | L2 et=that-clause | S2 [ mu=my ] toakaaslane=roommate | V2 ei=not norskaks=snore+CONDITIONAL | M2 nii=so-degree valjusti=loudly .
       clauses: 2=O
       also: S V , L2 S2 M2 V2
-      not: norskaks > norska / norsanud / norskama @form-needed(CONDITIONAL)
+      not: norskaks > norsata / norsanud / norskama @form-needed(CONDITIONAL)
     making-wishes.3:
       say: S Sara=sara | V soovib=wish@wish-with(soovima) , | L2 et=that-clause | S2 tema=her töögraafik=schedule:töögraafik | P2@place-after-subject haiglas=hospital+in | V2 oleks=be+CONDITIONAL | C2 paindlikum=flexible+COMPARATIVE .
       clauses: 2=O
       also: S V , L2 (S2 V2 P2 C2 / P2 V2 S2 C2 / S2 P2 C2 V2)
-      not: oleks > oli / on / olla @form-needed(CONDITIONAL)
+      not: oleks > oli / olema / olla @form-needed(CONDITIONAL)
     making-wishes.4:
       say: S [ me=we ] | V sooviksime=wish+CONDITIONAL@wish-with(sooviksime) , | L2 et=that-clause | S2 [ sa=you ] | V2 saaksid=can+CONDITIONAL | O2 seda=this vikerkaart=rainbow | M2 [ koos=with ] meiega=we+with | V2b näha=see .
       clauses: 2=O
@@ -62,7 +62,7 @@ imagining:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V soovite=wish@wish-with(soovima) | T mõnikord=sometimes>ever , | L2 et=that-clause | V2 elaksite=live+CONDITIONAL+you | P2 vaikses=quiet äärelinnas=suburb+in ?
       clauses: 2=O
       also: (X S (V T) / V S T) , L2 (V2 P2) / X V T , L2 S V2 P2
-      not: elaksite > elasite / elate / elama @form-needed(CONDITIONAL)
+      not: elaksite > elasite / elada / elama @form-needed(CONDITIONAL)
     story.1:
       say: M väsinult=tired+ADVERBIAL ja=and mornilt=gloomy+ADVERBIAL | V koorib=peel | S Tom=tom | P oma=own>his kuumas=hot köögis=kitchen+in | O kartuleid=potato+PLURAL .
     story.2:
@@ -348,7 +348,7 @@ in-what-order:
     time-limits.2:
       say: V sega=stir+IMPERATIVE | O massi=mixture:mass | M õrnalt=gently , | L2 kuni=until@until-with(kuni) | S2 see=it | V2 muutub=become:muutuma | C2 ühtlaseks=smooth+TRANSLATIVE .
       also: V (O M) , L2 S2 (V2 C2)
-      not: kuni > saadik / kuna / kunagi @until-with(kuni)
+      not: kuni > saadik / ajani / kunagi @until-with(kuni)
     time-limits.3:
       say: L2 niipea=as-soon-as@as-soon-as-with(niipea_kui) kui=as-soon-as+PART | S2 dirigent=conductor | V2 ilmus=appear+PAST , | V hakkas=begin+PAST | S publik=audience | Vb plaksutama=clap .
       also: L2 V2 S2 , V S Vb / S V Vb , L2 (S2 V2)
@@ -592,7 +592,7 @@ decisions:
     preferring-an-action.4:
       say: S [ me=we ] | X pigem=rather:pigem>prefer@preference-with(pigem_…_kui) | V kaotame=lose | O raha=money | L2 kui=than | V2 petame=deceive | O2 [ oma=own>our ] kliente=client+PLURAL .
       also: (S (X V) / X (S V)) O L2 (V2 O2)
-      not: kui > nagu / vaid / sest @fixed-pair(pigem,kui)
+      not: kui > nagu / vaid / et @fixed-pair(pigem,kui)
     preferring-an-action.5:
       say: S Sara=sara | X pigem=rather:pigem>prefer@preference-with(pigem_…_kui) | V lahendab=solve | O probleeme=problem+PLURAL | L2 kui=than | V2 kurdab=complain | O2 nende=they:need üle=about:üle .
       also: (S (X V) / X V S) O L2 (V2 O2)

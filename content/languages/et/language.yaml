@@ -7,7 +7,17 @@ alphabet: a-z šžõäöü
 quotes: „ “
 readings: none
 dictionary: et
-accepted-words: Mia Novak Anki
+accepted-words: >-
+  Mia Novak Anki Omar Tom Silva Tomi Tomil garaažis Miat Silvat Garaažist dušš šokolaad Tomile Indiast tšekki
+  Silvale Oranž Kairosse Novakit Kanada ülakorrusel Tokyo Silvalt Indiasse kaubikut hostel Omari džässikontserdist
+  Niinat kaubiku Kaubiku Üürileandja Mial esmaspäeval esmaspäevast Šokolaadiküpsisest purskkaevu Purskkaevu Silvaga
+  Indias Ärge vikerkaart umbrohtu umbrohuga brošüürid investorid tšellot töölesõidule Kanadas hinnanguliselt
+  nüüdisaegne Tokyos Omaril tšeki hajameelne rahastab kalliskivi žargooni kognitiivseid meteoroloogilistest
+  muinasesemete kasumlikkus Omarile esmatähtsaks häirivam külaskäiku umbmäärane naissugu kaudkääne jussiiv
+  umbisikuline olemasolul teadaolevale Teadaolev teadaolevast naissoo naissoost omastusliite Kaudkõnes Kaudküsimuse
+  teadaoleva Argikeeles Kõrgtase Premium brauseri saidil Lähtesta lähtestada analüütikat varundata Kairo India
+  Pariis rahastama muinasese tähelepanu menuk brošüür tšello purskkaev garaaž investor žargoon džäss üürileandja
+  esmaspäev pitsa vikerkaar tšekk kaubik külaskäik umbrohi kognitiivne meteoroloogiline oranž esmatähtis
 draft: true
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first

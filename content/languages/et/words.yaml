@@ -1663,7 +1663,7 @@ apprehensive: ärev
 arduous: vaevarikas
 asleep: unes
 astonished: hämmastunud
-austere: karm
+austere: karmi ilmega
 averse: vastu
 bad: halb
 beautiful: ilus
@@ -1721,7 +1721,7 @@ durable: vastupidav
 easy: lihtne
 eccentric: ekstsentriline
 elaborate: põhjalik
-elated: ülirõõmus
+elated: vaimustuses
 elderly: eakas
 elegant: elegantne
 embarrassed: kohmetu
@@ -2044,7 +2044,7 @@ nervously: närviliselt
 never: mitte kunagi
 nevertheless: ikkagi
 normally: tavaliselt
-notoriously: teadagi
+notoriously: kurikuulsalt
 now: nüüd
 of-course: muidugi
 often: sageli
