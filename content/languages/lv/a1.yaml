@@ -665,7 +665,9 @@ in-town:
   sentences:
     going-and-coming.1:
       say: S Toms=tom | V iet=go | P uz=to@destination-marker(uz) tirgu=market+ACCUSATIVE .
-      also: (S P) V / P V S
+      also:
+        - (S P) V / P V S
+        - Toms iet tirgū.
       not: tirgu > tirgus / tirgū / tirgum @preposition-takes-case(uz,ACCUSATIVE)
     going-and-coming.2:
       say: S šis=this vilciens=train | V nāk=come | P no=from@source-marker(no) Parīzes=paris+GENITIVE .
@@ -780,14 +782,14 @@ free-time:
       say: S Nīna=nina | T bieži=often | V iet=go | P uz=to upi=river , | L2 bet=but | S2 viņa=she | V2 neprot=not+can:prast | V2b peldēt=swim .
       clauses: 2=main
     story.2:
-      say: S Silvas_kungs=mr-silva | P tur=there | V peld=swim | T katru=every rītu=morning .
+      say: S Silvas_kungs=mr-silva | P tur=there | V peld=swim | T@focus-last katru=every rītu=morning .
     story.3:
       say: X vai=QUESTION | S jūs=you:jūs+POLITE | R man=i+DATIVE | V varat=can | Vb iemācīt=teach ?
     story.4:
       say: "X jā=yes , | L bet=but | E man=i+DATIVE | Xb@particle-after-focus(arī) arī=also | V vajag=need | O@thing-after-experiencer palīdzību=help-noun : | S2 es=i | V2 neprotu=not+can:prast | V2b sūtīt=send | O2 fotogrāfijas=photo+PLURAL ."
       clauses: 2=main
     story.5:
-      say: S viņi=they | M kopā=together | V vingrinās=practice-verb | T katru=every sestdienu=saturday .
+      say: S viņi=they | M kopā=together | V vingrinās=practice-verb | T@focus-last katru=every sestdienu=saturday .
     story.6:
       say: T tagad=now | S Nīna=nina | V prot=can:prast | Vb peldēt=swim .
     story.7:

@@ -410,11 +410,11 @@ at-work:
         - otrdiena → kopš otrdienas
   sentences:
     asking-someone-to.1:
-      say: S Novākas_kundze=ms-novak | V lūdza=ask-request+PAST | R Mijai=mia+DATIVE | Vb sagatavot=prepare+INFINITIVE@ask-someone-with(sagatavot) | O prezentāciju=presentation .
+      say: S Novākas_kundze=ms-novak | V lūdza=ask-request+PAST | R@receiver-after-verb Mijai=mia+DATIVE | Vb sagatavot=prepare+INFINITIVE@ask-someone-with(sagatavot) | O@object-after-verb prezentāciju=presentation .
       also: (S R) V Vb O / S V R O Vb / O S V (R Vb) / S V (O Vb) R
       not: sagatavot > sagatavo / sagatavotu / sagatavoja @verb-form-after(lūgt,INFINITIVE)
     asking-someone-to.2:
-      say: S [ mana=my ] priekšniece=boss | R man=i+DATIVE@verb-takes-case(likt,DATIVE) | V lika=tell-instruct+PAST | Vb atjaunināt=update+INFINITIVE | O mājaslapu=website .
+      say: S [ mana=my ] priekšniece=boss | R man=i+DATIVE@verb-takes-case(likt,DATIVE) | V lika=tell-instruct+PAST | Vb atjaunināt=update+INFINITIVE | O@object-after-verb mājaslapu=website .
       also: (S (R V) / R S V) (Vb O) / O S (R V) Vb
       not: man > mani / es / manis @verb-takes-case(likt,DATIVE)
     asking-someone-to.3:
@@ -423,10 +423,10 @@ at-work:
       also: X S V , L2 ((S2 P2) V2 / P2 V2 S2)
       not: lai es piedalītos > mani piedalīties @word-needed(lai) / lai es piedalīties / lai es piedalīšos @verb-form-after(lai,CONDITIONAL)
     asking-someone-to.4:
-      say: S Omars=omar | V lika=tell-instruct+PAST | R [ saviem=own:savs>his ] skolēniem=student:skolēns+PLURAL+DATIVE | O@object-between-verbs [ viņu=he+ACCUSATIVE ] | Vb nepārtraukt=not+interrupt@ask-someone-with(nepārtraukt) .
+      say: S Omars=omar | V lika=tell-instruct+PAST | R@receiver-after-verb [ saviem=own:savs>his ] skolēniem=student:skolēns+PLURAL+DATIVE | O@object-between-verbs [ viņu=he+ACCUSATIVE ] | Vb nepārtraukt=not+interrupt@ask-someone-with(nepārtraukt) .
       also: (S (V R) / R S V) (O Vb)
     asking-someone-to.5:
-      say: X [ lūdzu=please ] , | V palūdziet=ask-request:palūgt+IMPERATIVE | R viņiem=they+DATIVE | Vb piegādāt=deliver@ask-someone-with(piegādāt) | O preces=goods | T@focus-last pirmdien=monday:pirmdien+on .
+      say: X [ lūdzu=please ] , | V palūdziet=ask-request:palūgt+IMPERATIVE | R viņiem=they+DATIVE | Vb piegādāt=deliver@ask-someone-with(piegādāt) | O@object-after-verb preces=goods | T@focus-last pirmdien=monday:pirmdien+on .
       also: (X , V R / V , X , R / V R , X ,) (Vb O T) / V R (Vb O T) , X
     how-long-since.1:
       say: S Sāra=sara | P šajā=this klīnikā=clinic+in | V strādā=work@present-for-continuing | T@duration-after-verb [ jau=already ] sešus=six gadus=year+PLURAL+for-duration@time-case(ACCUSATIVE) .
@@ -447,7 +447,7 @@ at-work:
       also: S (V O T) / O S (V T) / T S V O
       not: stundas > stundām / stundās / stunda @time-case(ACCUSATIVE)
     story.1:
-      say: S Novākas_kundze=ms-novak | V lūdz=ask-request | R Mijai=mia+DATIVE | Vb izstrādāt=design-verb:izstrādāt | O logotipu=logo | Rb maiznīcai=bakery+DATIVE .
+      say: S Novākas_kundze=ms-novak | V lūdz=ask-request | R@receiver-after-verb Mijai=mia+DATIVE | Vb izstrādāt=design-verb:izstrādāt | O@object-after-verb logotipu=logo | Rb maiznīcai=bakery+DATIVE .
     story.2:
       say: S es=i | V zīmēju=draw | T kopš=since pirmdienas=monday , | L2 un=and | S2 visas=all>every idejas=idea+PLURAL | V2 ir=be | C2 nederīgas=useless !
       clauses: 2=main

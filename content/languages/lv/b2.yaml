@@ -189,22 +189,22 @@ getting-things-done:
       also: S V (M Vb) O / (S M) V Vb O
       not: nodrukāt > nodrukāja / nodrukā / nodrukājusi @verb-form-after(likt,INFINITIVE)
     making-and-letting.1:
-      say: S klients=client | R mums=we+DATIVE | V lika=CAUSATIVE+PAST@causative-with(likt) | T@detail-between-verbs trīs=three reizes=time-occasion+PLURAL | Vb mainīt=change | O dizainu=design .
+      say: S klients=client | R mums=we+DATIVE | V lika=CAUSATIVE+PAST@causative-with(likt) | T@detail-between-verbs trīs=three reizes=time-occasion+PLURAL | Vb mainīt=change | O@object-after-verb dizainu=design .
       also: S (R V) (T Vb O) / S (T R V) Vb O / T S (R V) Vb O
       not: mums > mūs / mēs / mūsos @verb-takes-case(likt,DATIVE)
     making-and-letting.2:
-      say: S [ mana=my ] saimniece=landlady | R [ man=i+DATIVE ] | V ļauj=let@permission-with(ļaut) | Vb glabāt=keep-store | O velosipēdu=bicycle | P pagrabā=cellar+in .
+      say: S [ mana=my ] saimniece=landlady | R [ man=i+DATIVE ] | V ļauj=let@permission-with(ļaut) | Vb glabāt=keep-store | O@object-after-verb velosipēdu=bicycle | P pagrabā=cellar+in .
       also: S (R V) (Vb O P) / O S (R V) Vb P / R S V Vb O P
     making-and-letting.3:
-      say: S šī=this melodija=melody | R man=i+DATIVE | T vienmēr=always | V liek=CAUSATIVE@causative-with(likt) | Vb domāt=think | O par=about [ manu=my ] sievu=wife .
+      say: S šī=this melodija=melody | R man=i+DATIVE | T vienmēr=always | V liek=CAUSATIVE@causative-with(likt) | Vb domāt=think | O@object-after-verb par=about [ manu=my ] sievu=wife .
       also: (S (R T V) / R S T V / T S (R V)) Vb O
       not: domāt > domāju / domā / domātu @verb-form-after(likt,INFINITIVE)
     making-and-letting.4:
-      say: X [ lūdzu=please ] , | V neļauj=not+let+IMPERATIVE@permission-with(ļaut) | R [ savam=own:savs>your ] sunim=dog+DATIVE | Vb grauzt=gnaw>chew | O paklāju=rug .
+      say: X [ lūdzu=please ] , | V neļauj=not+let+IMPERATIVE@permission-with(ļaut) | R@receiver-after-verb [ savam=own:savs>your ] sunim=dog+DATIVE | Vb grauzt=gnaw>chew | O@object-after-verb paklāju=rug .
       also: (X , V / V , X ,) R (Vb O) / V R (Vb O) , X
       not: sunim > suni / suns / suņa @verb-takes-case(ļaut,DATIVE)
     making-and-letting.5:
-      say: S Sāra=sara un=and Omars=omar | T vakar=yesterday | V ļāva=let+PAST@permission-with(ļaut) | R [ savai=own:savs>their ] meitai=daughter+DATIVE | Vb izrotāt=decorate | O kūku=cake .
+      say: S Sāra=sara un=and Omars=omar | T vakar=yesterday | V ļāva=let+PAST@permission-with(ļaut) | R@receiver-after-verb [ savai=own:savs>their ] meitai=daughter+DATIVE | Vb izrotāt=decorate | O@object-after-verb kūku=cake .
       also:
         - (S T) (V R) (Vb O) / S V R (T Vb O / Vb O T)
         - Omars un Sāra vakar ļāva savai meitai izrotāt kūku.
@@ -212,7 +212,7 @@ getting-things-done:
     story.1:
       say: M skolas=school+GENITIVE koncertam=concert+for | S Omars=omar | V liek=CAUSATIVE | Vb iztīrīt=clean-verb:iztīrīt | O savu=own:savs>his vienīgo=only-adj uzvalku=suit .
     story.2:
-      say: T pirms=before aiziešanas=leave+VERBAL_NOUN | S viņš=he | V ļauj=let | R meitai=daughter+DATIVE | Vb ēst=eat | O ķiršus=cherry+PLURAL | P viņam=he+DATIVE>his klēpī=lap+in .
+      say: T pirms=before aiziešanas=leave+VERBAL_NOUN | S viņš=he | V ļauj=let | R@receiver-after-verb meitai=daughter+DATIVE | Vb ēst=eat | O@object-after-verb ķiršus=cherry+PLURAL | P viņam=he+DATIVE>his klēpī=lap+in .
     story.3:
       say: P uz=on viņa=his žaketes=jacket | V@verb-before-new-subject parādās=appear | S@new-subject-last sarkans=red traips=stain , | L2 un=and | S2 Sāra=sara | V2 liek=CAUSATIVE | R2 viņam=he+DATIVE | V2b stāvēt=stand | M2 nekustīgi=still-motionless+ADVERBIAL .
       clauses: 2=main
@@ -358,7 +358,7 @@ in-what-order:
       say: S viņa=she | V bija=AUXILIARY+PAST aizmirsusi=forget+PARTICIPLE , | L2 ka=that-clause | T2 svētdien=sunday:svētdien+on | V2 bija=AUXILIARY+PAST nosūtījusi=send:nosūtīt+PARTICIPLE | R2 viņam=he+DATIVE | O2 melnrakstu=draft .
       clauses: 2=O
     story.5:
-      say: S es=i | O@pronoun-before-verb neko=nothing | V nesapratu=not+understand+PAST , | L2 bet=but | M2@manner-before-verb lepni=proudly | V2 rādu=show+i | O2 to=it | R2 katram=every klientam=customer+DATIVE !
+      say: S es=i | O@pronoun-before-verb neko=nothing | V nesapratu=not+understand+PAST , | L2 bet=but | M2@manner-before-verb lepni=proudly | V2 rādu=show:rādīt+i | O2 to=it | R2 katram=every klientam=customer+DATIVE !
       clauses: 2=main
   questions:
     - Ko Nīna bija aizmirsusi? | Ka Tomam ir melnraksts. | Savu paroli. | Eksāmena datumu.
@@ -647,7 +647,7 @@ in-a-meeting:
       clauses: 2=S
       also: S2 , V , V2 T2 ~L2
     recommending-and-insisting.1:
-      say: S [ es=i ] | R [ jums=you:jūs+POLITE+DATIVE ] | V iesaku=recommend | Vb izveidot=make:izveidot@verb-form-after(ieteikt,INFINITIVE) | O [ savu=own:savs>your ] datu=data+GENITIVE rezerves_kopiju=backup .
+      say: S [ es=i ] | R [ jums=you:jūs+POLITE+DATIVE ] | V iesaku=recommend | Vb izveidot=make:izveidot@verb-form-after(ieteikt,INFINITIVE) | O@object-after-verb [ savu=own:savs>your ] datu=data+GENITIVE rezerves_kopiju=backup .
       also: (S (R V) / R S V) Vb O
     recommending-and-insisting.2:
       say: S Novākas_kundze=ms-novak | V uzstāj=insist , | L2 lai=so-that>that-clause | S2 katrs=every darbinieks=employee | V2 būtu=be+CONDITIONAL@demand-takes-form(CONDITIONAL) | C2 punktuāls=punctual .
@@ -664,7 +664,7 @@ in-a-meeting:
       also: S V , L2 S2 O2 V2
       not: paaugstinātu > paaugstināt / paaugstināja / paaugstinās @demand-takes-form(CONDITIONAL)
     recommending-and-insisting.5:
-      say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | R [ man=i+DATIVE ] | V iesakāt=recommend | Vb meklēt=look-for@verb-form-after(ieteikt,INFINITIVE) | O citu=other piegādātāju=supplier ?
+      say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | R [ man=i+DATIVE ] | V iesakāt=recommend | Vb meklēt=look-for@verb-form-after(ieteikt,INFINITIVE) | O@object-after-verb citu=other piegādātāju=supplier ?
       also: X S V R Vb O
     story.1:
       say: S jaunais=new klients=client , turīgs=wealthy baņķieris=banker , | V ienīstot=hate+EVIDENTIAL>hate+say@hearsay-form | O gaidīšanu=wait+VERBAL_NOUN .

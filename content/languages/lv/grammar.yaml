@@ -205,6 +205,7 @@ notes:
   manner-after-verb: Vispirms nosauc darbību, tad piebilst, kā, kāpēc, cik vai ar ko kopā.
   manner-before-verb: Kā, kāpēc, cik vai ar ko kopā – to pasaka pirms darbības vārda.
   manner-after-object: Darbības vārds un papildinātājs paliek kopā, un apstākļi tiem seko.
+  manner-after-subject: Ja darbības vārds ir izlaists, vārdi, kas pasaka, kā, seko tūlīt aiz teikuma priekšmeta.
   manner-first: Cēlonis vai apstāklis var būt sākumā kā fons turpmākajam.
   detail-before-description: Vārdus, kas rāda pazīmes mēru vai to precizē, liek pirms tās.
   detail-after-description: Vispirms nosauc pazīmi, tad vārdus, kas rāda tās mēru vai to precizē.
@@ -406,6 +407,8 @@ notes:
   neutral-degree-word: Īpašības vārds viens pats liek domāt par salīdzinājumu. $1 to padara par vienkāršu apgalvojumu un ne vienmēr nozīmē ļoti.
   sums-up-before-verb: $1 apkopo visus iepriekš nosauktos cilvēkus, lietas vai gadījumus un ir pirms darbības vārda.
   result-reachable: Starp darbību un tās rezultātu $1 rāda, vai šo rezultātu var sasniegt.
+  verb-partner-position: Priedēklis vai vārds, kas ar darbības vārdu veido vienu veselumu, parasti ir tieši pirms tā. Noliegums, uzsvērts vārds vai pavēle to pārceļ aiz darbības vārda.
+  verb-marks-definite-object: Darbības vārdam ir divējādas galotnes – vienas lieto ar noteiktu papildinātāju, otras ar jebkuru citu vai bez tā.
   word-needed: Bez $1 šī konstrukcija nav pilnīga.
   word-not-needed: Pārējie vārdi jau visu pasaka, tāpēc $1 ir lieks.
   fixed-pair: $1 un $2 darbojas pārī – ja lieto vienu, vajag arī otru.

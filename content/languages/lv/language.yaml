@@ -7,7 +7,10 @@ alphabet: a-pr-vz āčēģīķļņšūž
 quotes: „ ”
 readings: none
 dictionary: lv
-accepted-words: Anki Premium
+accepted-words: >-
+  Anki Premium Omars Omar Omara Omaram Sāra Sāras Sārai Sāru Nīna Nīnas Nīnai Nīnu Nīnā Novākas
+  pabūtu brīvdabā ananass ananasu ciena cukurūdens cukurūdeni samiernieciskāks satraucošāks
+  nekatrā skaitāmvārds skaitāmvārdu jusīvs supīns gerundijs saistītājvārds Saistītājvārds mērāmā
 draft: true
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
