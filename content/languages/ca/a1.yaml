@@ -262,9 +262,10 @@ family:
       also: C V S
       not: el marit de la Sara > la Sara marit / de la Sara marit @owner-after-thing / el marit la Sara @word-needed(de)
     whose-it-is.3:
-      say: S [ aquest=this ] | V és=be | C el=DEFINITE teu=your@possessive-agrees paraigua=umbrella ?
+      say: S aquest=this | V és=be | C el=DEFINITE teu=your@possessive-agrees paraigua=umbrella ?
       also:
         - V S C / V C , S / C V S
+        - V C ~S
         - aquest paraigua és teu?
         - és teu, aquest paraigua?
         - aquest paraigua és el teu?
@@ -484,9 +485,11 @@ shopping:
       also: S E V
       not: vestit vermell > vermell vestit @adjective-after-noun / vestit vermella / vestit vermells @adjective-agrees
     what-kind.5:
-      say: V és=be | C [ un=INDEFINITE ] bon=good@form-of-word(bo,bon) preu=price .
+      say: V és=be | C un=INDEFINITE bon=good@form-of-word(bo,bon) preu=price .
       not: bon > bo @form-of-word(bo,bon) / bona / bons @adjective-agrees
-      also: és un preu bo.
+      also:
+        - és un preu bo.
+        - és bon preu.
     counting-and-amounts.1:
       say: S [ en=DEFINITE ] Tom=tom | V compra=buy | O tres=three@word-before-noun(tres) tomàquets=tomato+PLURAL .
       not: tres tomàquets > tres tomàquet @plural-form / tomàquets tres @word-before-noun(tres) / tres de tomàquets @word-not-needed(de)
@@ -731,7 +734,7 @@ free-time:
     story.2:
       say: S el=DEFINITE senyor_Silva=mr-silva | P@pronoun-before-verb hi=there:hi | V neda=swim | T cada=every matí=morning .
     story.3:
-      say: R me=i | O n'~=of+it | V pot=can+you+POLITE | Vb ensenyar=teach ?
+      say: R me=i | O ~'n=of+it | V pot=can+you+POLITE | Vb ensenyar=teach ?
     story.4:
       say: "X sí=yes , | L però=but | S jo=i | Xb també=also | V necessito=need | O ajuda=help-noun : | V2 no=not sé=know+i>can+i | V2b enviar=send | O2 fotos=photo ."
       clauses: 2=main

@@ -349,9 +349,10 @@ choosing:
       say: S aquests=this guants=glove | V són=be | C més=more@comparative-with(més) calents=warm | M que=than aquells=that ?
       also: V (C S) M / V C M , S
     most-and-equal.1:
-      say: S [ aquest=this ] | V és=be | C el=DEFINITE pont=bridge més=most@superlative-with(el_més) antic=old:antic | P del=of+DEFINITE>in país=country .
+      say: S aquest=this | V és=be | C el=DEFINITE pont=bridge més=most@superlative-with(el_més) antic=old:antic | P del=of+DEFINITE>in país=country .
       also:
         - C P V S
+        - V C P ~S
         - aquest pont és el més antic del país.
       not: més antic > molt antic @superlative-with(el_més) / el més antic @word-not-needed(el) / més antiga @adjective-agrees
     most-and-equal.2:
@@ -488,7 +489,9 @@ explaining-yourself:
     but-so.1:
       say: S el=DEFINITE pis=apartment | V és=be | C bonic=nice , | L2 però=but@contrast-with(però) | S2 el=DEFINITE carrer=street | V2 és=be | C2 sorollós=noisy .
       clauses: 2=main
-      also: S2 V2 C2 , L2 S V C
+      also:
+        - S2 V2 C2 , L2 S V C
+        - el pis és bonic, malgrat el carrer sorollós.
       not: però > sinó @word-for-this-sense(però,sinó) / per / malgrat @contrast-with(però)
     but-so.2:
       say: S l'~=DEFINITE ascensor=elevator | V no=not funciona=work-function , | L2 o_sigui_que=so:o_sigui_que@consequence-with(o_sigui_que) | V2 fes_servir=use+IMPERATIVE | O2 les=DEFINITE escales=stairs .
@@ -499,9 +502,11 @@ explaining-yourself:
       clauses: 2=main
       not: però > sinó @word-for-this-sense(però,sinó) / malgrat / per @contrast-with(però)
     but-so.4:
-      say: S l'~=DEFINITE autobús=bus | V anava=go+IMPERFECT>be | C ple_de_gent=crowded , | L2 [ i=and ] per_això=so@consequence-with(per_això) | V2 vam=PAST+we anar_a_peu=walk:anar_a_peu .
+      say: S l'~=DEFINITE autobús=bus | V anava=go+IMPERFECT>be | C ple_de_gent=crowded , | L2 i=and per_això=so@consequence-with(per_això) | V2 vam=PAST+we anar_a_peu=walk:anar_a_peu .
       clauses: 2=main
-      also: l'autobús anava ple de gent i vam anar a peu.
+      also:
+        - l'autobús anava ple de gent i vam anar a peu.
+        - l'autobús anava ple de gent; per això vam anar a peu.
       not: per_això > tan / per / per_aquest @consequence-with(per_això)
     but-so.5:
       say: S [ l'~=DEFINITE ] Omar=omar | V va=PAST cometre=make:cometre | O un=INDEFINITE error=mistake , | L2 però=but@contrast-with(però) | V2 es=REFLEXIVE va=PAST+he disculpar=apologize .

@@ -22,10 +22,11 @@ people-and-things:
       also: V C , S S2 V2 P2
       not: que viu > qui viu @word-for-this-sense(que,qui) / viu @word-needed(que) / que viuen @verb-agrees
     one-who-does.3:
-      say: S [ aquest=this ] | V és=be | C el=DEFINITE ferri=ferry | S2 que=RELATIVE@relative-with(que) | V2 va=go | P2 a=to l'~=DEFINITE illa=island ?
+      say: S aquest=this | V és=be | C el=DEFINITE ferri=ferry | S2 que=RELATIVE@relative-with(que) | V2 va=go | P2 a=to l'~=DEFINITE illa=island ?
       clauses: 2=in-C
       also:
         - V S C S2 V2 P2 / C S2 V2 P2 V S
+        - V C S2 V2 P2 ~S
         - aquest ferri és el que va a l'illa?
         - és aquest ferri el que va a l'illa?
     one-who-does.4:
@@ -696,7 +697,12 @@ obstacles:
       also: V C L2 V2 M2 , S / V (C S) L2 V2 M2
     against-expectation.1:
       say: L2 tot_i_que=although@although-with(tot_i_que) | S2 el=DEFINITE camí=path | V2 era=be+IMPERFECT | C2 costerut=steep , | V vam=PAST+we arribar=reach | P al=to+DEFINITE cim=top .
-      also: V P , L2 S2 V2 C2
+      also:
+        - V P , L2 S2 V2 C2
+        - malgrat el camí costerut, vam arribar al cim.
+        - tot i el camí costerut, vam arribar al cim.
+        - vam arribar al cim malgrat el camí costerut.
+        - vam arribar al cim tot i el camí costerut.
       not: tot_i_que > tot_i / malgrat / encara @although-with(tot_i_que)
     against-expectation.2:
       say: L2 tot_i_que=although@although-with(tot_i_que) | V2 té=have+she>be+she | O2 talent=talent>talented , | V no=not té=have+she | O gaire=much:gaire confiança=confidence [ en=in ella=she mateixa=self ] .

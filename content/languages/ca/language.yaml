@@ -7,7 +7,7 @@ alphabet: a-z àçèéíïòóúü
 quotes: « »
 readings: none
 dictionary: ca
-accepted-words: Novak Anki
+accepted-words: Novak Anki d'ell d'ella
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

@@ -1920,13 +1920,13 @@ stressful: estressant
 strict: estricte
 stringent: rigorós
 structural: estructural
-stuffy: resclosit
+stuffy: sufocant
 suburban: dels afores
 superficial: superficial
 superfluous: superflu
 surprised: sorprès
 tacit: tàcit
-tactful: delicat
+tactful: amb tacte
 talented: talentós
 tall: alt
 technical: tècnic
