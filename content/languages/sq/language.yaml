@@ -12,6 +12,7 @@ order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   S: subject-first subject-before-verb subject-after-verb-in-question subject-after-verb subject-before-complement subject-after-complement
   V: verb-first-in-command verb-after-question-word verb-after-subject verb-after-experiencer verb-after-linker verb-first-no-subject verb-after-opener verb-before-object verb-before-clause
+  V=GERUND: infinitive-first
   Vb: second-verb-follows
   O=i,you,he,she,it,we,you-plural,they: pronoun-before-verb
   O=DEFINITE,ACCUSATIVE: topic-first
@@ -28,10 +29,12 @@ order:
   M=than: standard-after-adjective
   M: manner-first detail-after-description manner-after-verb manner-before-verb detail-before-description
   L: linker-between-clauses linker-opens-sentence linker-first linker-after-subject linker-after-verb
+  L=thus: correlative-opens-main(ashtu)
+  X=also: particle-before-focus(edhe)
   X=QUESTION: question-particle-first(a)
   X=please: courtesy-before-verb courtesy-last
   X=yes,no,sorry,excuse-me,thank-you,congratulations: response-first
   X=mia,nina,sara,leo,omar,tom,mr-silva,ms-novak: address-first address-last
   X=perhaps,probably,frankly,unfortunately,of-course,admittedly,with-all-due-respect,on-reflection,judging-by: comment-first
   X=wish: particle-first(ah_sikur)
-  X: adverb-before-verb adverb-after-verb
+  X: adverb-after-verb adverb-before-verb
