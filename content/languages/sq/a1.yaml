@@ -700,8 +700,10 @@ in-town:
       also: O V
       not: shiko hartën > shikoni hartën @form-matches-listener / shikoj hartën @command-form / shiko hartës @object-case(ACCUSATIVE)
     giving-instructions.4:
-      say: V mos=not:mos@negative-command-with(mos) [ e=OBJECT@pronoun-repeats-noun(e) ] harro=forget+IMPERATIVE | O biletën=ticket+ACCUSATIVE !
-      also: O V
+      say: V mos=not:mos@negative-command-with(mos) e=OBJECT@pronoun-repeats-noun(e) harro=forget+IMPERATIVE | O biletën=ticket+ACCUSATIVE !
+      also:
+        - O V
+        - mos harro biletën!
       not: mos e harro > nuk e harro / jo e harro @negative-command-with(mos) / e mos harro @word-before-word(mos,e)
     giving-instructions.5:
       say: V prisni=wait+IMPERATIVE+PLURAL@command-form | P këtu=here , | X [ ju_lutem=please ] .

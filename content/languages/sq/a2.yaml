@@ -44,16 +44,24 @@ yesterday:
       say: S rrugët=street+PLURAL | V ishin=be+IMPERFECT@imperfective-for-ongoing | C bosh=empty | T gjatë=during stuhisë=storm+ABLATIVE .
       also: (T S) V C / T V C S / V C S T
     past-no-questions.1:
-      say: V nuk=not@past-negation-with(nuk) [ e=OBJECT@pronoun-repeats-noun(e) ] dëgjova=hear+i+AORIST | O orën_me_zile=alarm-clock .
-      also: O V
+      say: V nuk=not@past-negation-with(nuk) e=OBJECT@pronoun-repeats-noun(e) dëgjova=hear+i+AORIST | O orën_me_zile=alarm-clock .
+      also:
+        - O V
+        - nuk dëgjova orën me zile.
       not: nuk e dëgjova > e nuk dëgjova @word-before-word(nuk,e) / jo e dëgjova @past-negation-with(nuk) / nuk e dëgjuar @form-needed(AORIST)
     past-no-questions.2:
-      say: X [ a=QUESTION ] | V [ e=OBJECT ] kyçe=lock+you+AORIST@perfective-for-whole | O derën=door | T sot=today>this në=in mëngjes=morning ?
-      also: (X-V O T)
+      say: X [ a=QUESTION ] | V e=OBJECT kyçe=lock+you+AORIST@perfective-for-whole | O derën=door | T sot=today>this në=in mëngjes=morning ?
+      also:
+        - (X-V O T)
+        - a kyçe derën sot në mëngjes?
+        - sot në mëngjes a kyçe derën?
+        - a kyçe sot në mëngjes derën?
       not: e kyçe > kyçe e @pronoun-before-verb / e kyçët @form-matches-listener / e kyçur @form-needed(AORIST)
     past-no-questions.3:
-      say: S turistët=tourist+PLURAL | V nuk=not@past-negation-with(nuk) [ e=OBJECT ] gjetën=find+AORIST | O muzeun=museum .
-      also: (S O) V / O V S / V (S O)
+      say: S turistët=tourist+PLURAL | V nuk=not@past-negation-with(nuk) e=OBJECT gjetën=find+AORIST | O muzeun=museum .
+      also:
+        - (S O) V / O V S / V (S O)
+        - turistët nuk gjetën muzeun.
       not: nuk e gjetën > nuk e gjeti @verb-agrees / e gjetën nuk @negation-before-verb / jo e gjetën @past-negation-with(nuk)
     past-no-questions.4:
       say: P ku=where | V e=OBJECT@pronoun-repeats-noun(e) bletë=buy+you:ju+AORIST@polite-you(bletë) | O këtë=this shall=scarf të=LINKER bukur=beautiful ?
@@ -192,8 +200,12 @@ right-now:
         - tani pres te hyrja.
       not: po pres > pres po @marker-before-verb(po) / jam pres @progressive-with(po) / po pritur @verb-form-after(po,PRESENT)
     in-progress.3:
-      say: X [ a=QUESTION ] | V po=PROGRESSIVE@progressive-with(po) [ e=OBJECT ] përdorni=use+you:ju | O printerin=printer | T tani=now ?
-      also: (X-V O T)
+      say: X [ a=QUESTION ] | V po=PROGRESSIVE@progressive-with(po) e=OBJECT përdorni=use+you:ju | O printerin=printer | T tani=now ?
+      also:
+        - (X-V O T)
+        - a po përdorni printerin tani?
+        - tani a po përdorni printerin?
+        - a po përdorni tani printerin?
       not: po e përdorni > e po përdorni @word-before-word(po,e) / jeni e përdorni @progressive-with(po) / po e përdor @polite-you(përdorni)
     in-progress.4:
       say: S fëmijët=child+PLURAL | V po=PROGRESSIVE@progressive-with(po) notojnë=swim | P në=in liqen=lake .
@@ -220,8 +232,11 @@ right-now:
       also: S V P M / (P S) V M / P V (S M)
       not: po grinden me_zë_të_lartë > po me_zë_të_lartë grinden @manner-after-verb / po grinden i lartë @fixed-expression(me_zë_të_lartë) / po grindet me_zë_të_lartë @verb-agrees
     in-what-way.5:
-      say: V [ e=OBJECT ] gjetëm=find+we+AORIST | M lehtë=easily@form-of-word(i_lehtë,lehtë) | O shtegun=path për=for>to në=to fshat=village .
-      also: V O M / O V M / M V O
+      say: V e=OBJECT gjetëm=find+we+AORIST | M lehtë=easily@form-of-word(i_lehtë,lehtë) | O shtegun=path për=for>to në=to fshat=village .
+      also:
+        - V O M / O V M / M V O
+        - gjetëm lehtë shtegun për në fshat.
+        - gjetëm shtegun për në fshat lehtë.
       not: e gjetëm lehtë > e lehtë gjetëm @manner-after-verb / e gjetëm i lehtë / e gjetëm lehta @form-of-word(i_lehtë,lehtë)
     story.1:
       say: V është=be | C mesnatë=midnight | L2 dhe=and | V2 po=PROGRESSIVE bie_shi=rain-verb | M2 me_rrëmbim=heavily .
@@ -509,8 +524,11 @@ explaining-yourself:
       also: L2 V2 C2 , V P / P V , L2 V2 C2
       not: sepse jam > jam sepse @linker-first / sepse @word-needed(jam) / për_shkak_të jam @word-for-this-sense(sepse,për_shkak_të)
     because.2:
-      say: S Nina=nina | V është=be | C e=LINKER lumtur=happy , | L2 sepse=because@reason-with(sepse) | V2 [ e=OBJECT ] kaloi=pass-exam+she+AORIST | O2 provimin=exam .
-      also: L2 V2 O2 , S V C / S V C , L2 O2 V2
+      say: S Nina=nina | V është=be | C e=LINKER lumtur=happy , | L2 sepse=because@reason-with(sepse) | V2 e=OBJECT kaloi=pass-exam+she+AORIST | O2 provimin=exam .
+      also:
+        - L2 V2 O2 , S V C / S V C , L2 O2 V2
+        - Nina është e lumtur, sepse kaloi provimin.
+        - sepse kaloi provimin, Nina është e lumtur.
       not: sepse e kaloi > e sepse kaloi @linker-first / sepse e kaluar @form-needed(AORIST) / për e kaloi @reason-with(sepse)
     because.3:
       say: V u=REFLEXIVE vonuam=late:vonohem+we+AORIST , | L2 sepse=because@reason-with(sepse) | V2 pati=exist+AORIST | O2@existing-thing-after-verb [ një=INDEFINITE ] aksident=accident .
@@ -687,16 +705,24 @@ experiences:
       say: X [ a=QUESTION ] | V keni=PERFECT+you-plural ngrënë=eat+PARTICIPLE | T ndonjëherë=ever@experience-with(ndonjëherë) | O peshk=fish të=LINKER gjallë=raw ?
       also: X V O T / O X V T / T X V O
     already-still-yet.1:
-      say: V [ e=OBJECT ] kam=PERFECT+i paguar=pay+PARTICIPLE | T tashmë=already@already-with(tashmë) | O faturën=bill .
-      also: (V T O)
+      say: V e=OBJECT kam=PERFECT+i paguar=pay+PARTICIPLE | T tashmë=already@already-with(tashmë) | O faturën=bill .
+      also:
+        - (V T O)
+        - kam paguar tashmë faturën.
+        - tashmë kam paguar faturën.
+        - kam paguar faturën tashmë.
       not: e kam paguar tashmë > e tashmë kam paguar @pronoun-before-verb / e kam paguar ende @word-for-this-sense(tashmë,ende) / kam e paguar tashmë @word-before-word(e,kam)
     already-still-yet.2:
       say: S fëmijët=child+PLURAL | V [ po=PROGRESSIVE ] flenë=sleep>asleep | T ende=still@still-with(ende) | P lart=upstairs .
       also: (S P) (T V) / S T V P / S V P T / T V S P
       not: po flenë ende > po ende flenë @marker-before-verb(po) / po fle ende @verb-agrees / po flenë kurrë @still-with(ende)
     already-still-yet.3:
-      say: V nuk=not [ e=OBJECT ] kemi=PERFECT+we marrë=receive+PARTICIPLE | T ende=yet@not-yet-with(nuk_…_ende) | O letrën=letter tuaj=your:juaj .
-      also: (V T O)
+      say: V nuk=not e=OBJECT kemi=PERFECT+we marrë=receive+PARTICIPLE | T ende=yet@not-yet-with(nuk_…_ende) | O letrën=letter tuaj=your:juaj .
+      also:
+        - (V T O)
+        - nuk kemi marrë ende letrën tuaj.
+        - ende nuk kemi marrë letrën tuaj.
+        - nuk kemi marrë letrën tuaj ende.
       not: nuk e kemi marrë ende > nuk ende e kemi marrë @negation-before-verb / e kemi marrë ende / jo e kemi marrë ende @not-yet-with(nuk_…_ende)
     already-still-yet.4:
       say: X [ a=QUESTION ] | V punon=work+you | T ende=still@still-with(ende) | R për=for të_njëjtën=same kompani=company ?

@@ -453,15 +453,23 @@ at-work:
       also: C T V
       not: prej sa_kohësh jeni > sa_kohësh prej jeni @word-before-noun(prej) / prej sa_kohësh je @polite-you(jeni) / nga sa_kohësh jeni @word-for-this-sense(prej,nga)
     how-long-since.3:
-      say: V [ po=PROGRESSIVE ] [ e=OBJECT ] presim=wait+we@present-for-continuing | O vendimin=decision tuaj=your:juaj | T që_nga=since@since-with(që_nga) e_marta=tuesday .
-      also: T V O / V T O / O V T
+      say: V [ po=PROGRESSIVE ] e=OBJECT presim=wait+we@present-for-continuing | O vendimin=decision tuaj=your:juaj | T që_nga=since@since-with(që_nga) e_marta=tuesday .
+      also:
+        - T V O / V T O / O V T
+        - po presim vendimin tuaj që nga e marta.
+        - që nga e marta po presim vendimin tuaj.
+        - po presim që nga e marta vendimin tuaj.
       not: që_nga e_marta > që_nga të_martës @preposition-takes-case(që_nga,NOMINATIVE) / për e_marta @since-with(që_nga) / e_marta që_nga @word-before-noun(që_nga)
     how-long-since.4:
       say: S [ ai=he ] | V është=be@present-for-continuing | C i=LINKER papunë=unemployed | L2 që_kur=since:që_kur@since-with(që_kur) | V2 u=REFLEXIVE mbyll=close+AORIST | S2 fabrika=factory .
       also: S V C L2 S2 V2 / L2 (S2 V2) , S V C / S , L2 V2 S2 , V C
     how-long-since.5:
-      say: V [ po=PROGRESSIVE ] [ i=OBJECT ] analizoj=analyze+i@present-for-continuing | O këto=this rezultate=result | T prej=since:prej>for-duration tri=three orësh=hour+ABLATIVE@preposition-takes-case(prej,ABLATIVE) .
-      also: T V O / V T O / O V T
+      say: V [ po=PROGRESSIVE ] i=OBJECT analizoj=analyze+i@present-for-continuing | O këto=this rezultate=result | T prej=since:prej>for-duration tri=three orësh=hour+ABLATIVE@preposition-takes-case(prej,ABLATIVE) .
+      also:
+        - T V O / V T O / O V T
+        - po analizoj këto rezultate prej tri orësh.
+        - prej tri orësh po analizoj këto rezultate.
+        - po analizoj prej tri orësh këto rezultate.
       not: orësh > orë / orët / ora @preposition-takes-case(prej,ABLATIVE)
     story.1:
       say: S zonja_Novak=ms-novak | V i=DATIVE kërkon=ask-request | R Mias=mia | V2 të=SUBJUNCTIVE krijojë=create>design-verb | O2 një=INDEFINITE logo=logo | R2 për=for një=INDEFINITE furrë_buke=bakery .
@@ -672,8 +680,10 @@ guessing:
       also: V Vb (O T)
       not: të ketë > të ka / ka / të pasur @verb-form-after(mund,SUBJUNCTIVE)
     what-may-be.4:
-      say: V mos=not:mos [ i=OBJECT ] hani=eat+IMPERATIVE | O ato=that kërpudha=mushroom , | L2 sepse=because | V2 mund=may@possibility-with(mund) | V2b të=SUBJUNCTIVE jenë=be+they | C2 helmuese=poisonous .
-      also: O V , L2 V2 V2b C2
+      say: V mos=not:mos i=OBJECT hani=eat+IMPERATIVE | O ato=that kërpudha=mushroom , | L2 sepse=because | V2 mund=may@possibility-with(mund) | V2b të=SUBJUNCTIVE jenë=be+they | C2 helmuese=poisonous .
+      also:
+        - O V , L2 V2 V2b C2
+        - mos hani ato kërpudha, sepse mund të jenë helmuese.
       not: mund të jenë > mundin të jenë @word-never-changes(mund) / mund të janë @verb-form-after(të,SUBJUNCTIVE) / mund të jetë @verb-agrees
     what-may-be.5:
       say: V mund=may@possibility-with(mund) | Vb të=SUBJUNCTIVE mos=not:mos@negation-with(mos) arrijmë=reach+we | P në=to port=harbor | T para=before perëndimit_të_diellit=sunset .
@@ -768,8 +778,13 @@ obstacles:
         - L2 C2 , S V O ~V2
       not: megjithëse është > megjithëse jetë @verb-form-after(megjithëse,INDICATIVE) / është megjithëse @linker-first / me_gjithë është @word-for-this-sense(megjithëse,me_gjithë)
     against-expectation.3:
-      say: V [ e=OBJECT ] dua=love+i | O profesionin=profession tim=my , | L2 megjithëse=although@although-with(megjithëse) | T2 shpesh=often | V2 është=be+it | C2 stresues=stressful .
-      also: (V O) , L2 (T2 V2 C2 / V2 T2 C2 / V2 C2 T2) / L2 (T2 V2) C2 , (V O)
+      say: V e=OBJECT dua=love+i | O profesionin=profession tim=my , | L2 megjithëse=although@although-with(megjithëse) | T2 shpesh=often | V2 është=be+it | C2 stresues=stressful .
+      also:
+        - (V O) , L2 (T2 V2 C2 / V2 T2 C2 / V2 C2 T2) / L2 (T2 V2) C2 , (V O)
+        - dua profesionin tim, megjithëse shpesh është stresues.
+        - dua profesionin tim, megjithëse është shpesh stresues.
+        - megjithëse shpesh është stresues, dua profesionin tim.
+        - megjithëse është shpesh stresues, dua profesionin tim.
     against-expectation.4:
       say: L2 megjithëse=although@although-with(megjithëse) | V2 grinden=argue+they | T2 shpesh=often , | S [ ata=they ] | V [ e=OBJECT ] respektojnë=respect-verb | O njëri-tjetrin=each-other .
       also: L2 T2 V2 , S V O / S V O , L2 (V2 T2) / L2 S (V2 T2) , V O / S , L2 (V2 T2) , V O

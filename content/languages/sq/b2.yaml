@@ -23,7 +23,10 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 [ po=if:po@unreal-condition-with(po_të) ] | V2 të=SUBJUNCTIVE kisha=have+i+IMPERFECT@past-form-for-unreal | O2 më_shumë=more kohë=time , | V do=CONDITIONAL të=SUBJUNCTIVE mësoja=learn+i | O një=INDEFINITE gjuhë=language tjetër=other .
-      also: V O , L2 V2 O2
+      also:
+        - V O , L2 V2 O2
+        - po të kisha më shumë kohë, do të mësoja një tjetër gjuhë.
+        - do të mësoja një tjetër gjuhë, po të kisha më shumë kohë.
       not: do të mësoja > do të mësova / mësova / do të mësuar @unreal-result-with(do_të_mësoja)
     unreal-condition.2:
       say: O çfarë=what | V do=CONDITIONAL të=SUBJUNCTIVE bëje=do+you | L2 po=if:po@unreal-condition-with(po_të) | V2 të=SUBJUNCTIVE ishe=be+you+IMPERFECT | C2 milioner=millionaire ?
@@ -127,7 +130,9 @@ regrets:
       not: duhej të ishit > duhej të kishit @auxiliary-choice(këshillohem,jam) / duheshit të ishit @word-never-changes(duhej) / duhej të ishe @polite-you(ishit)
     past-mistakes.3:
       say: V nuk=not duhej=should+IMPERFECT@should-have-with(duhej_të_kishim) | Vb t'i=SUBJUNCTIVE+OBJECT kishim=PAST_PERFECT+we shpenzuar=spend | O të_gjitha=all kursimet=savings [ tona=our ] | M për=for>on mobilie=furniture .
-      also: V Vb M O / O V Vb M
+      also:
+        - V Vb M O / O V Vb M
+        - nuk duhej t'i kishim shpenzuar kursimet tona të gjitha për mobilie.
     past-mistakes.4:
       say: S prodhuesi=manufacturer | V duhej=should+IMPERFECT@should-have-with(duhej_të_kishte) | Vb t'i=SUBJUNCTIVE+OBJECT kishte=PAST_PERFECT paralajmëruar=warn | O klientët=customer | M për=about kabllot=cable me_defekt=faulty .
       also: M S V Vb O
@@ -175,8 +180,11 @@ getting-things-done:
         - mbaj → më lë të mbaj
   sentences:
     having-things-done.1:
-      say: V [ e=OBJECT ] çova=take-somewhere+i+AORIST@have-done-with(çova_për_ta_riparuar) | O laptopin=laptop | M për=for ta=INFINITIVE+it riparuar=repair | P në=in>at një=INDEFINITE dyqan=store afër=near tregut=market .
-      also: V O P M / O V (M P)
+      say: V e=OBJECT çova=take-somewhere+i+AORIST@have-done-with(çova_për_ta_riparuar) | O laptopin=laptop | M për=for ta=INFINITIVE+it riparuar=repair | P në=in>at një=INDEFINITE dyqan=store afër=near tregut=market .
+      also:
+        - V O P M / O V (M P)
+        - çova laptopin për ta riparuar në një dyqan afër tregut.
+        - çova laptopin në një dyqan afër tregut për ta riparuar.
       not: për ta riparuar > për ta riparoj / për ta riparova @verb-form-after(për_të,PARTICIPLE) / ta për riparuar @word-before-word(për,ta)
     having-things-done.2:
       say: T javën=week e=LINKER ardhshme=next | V [ do=FUTURE të=SUBJUNCTIVE ] na=we+DATIVE lyejnë=paint+they@have-done-with(na_lyejnë) | O tavanin=ceiling e=of kuzhinës=kitchen .
@@ -327,13 +335,22 @@ in-what-order:
       also: L2 V2 P2 , S T V / S (V T) L2 V2 P2
       not: ishte mbyllur > është mbyllur @tense-matches-time / ishte mbyllet @verb-form-after(ishte,PARTICIPLE) / ishin mbyllur @verb-agrees
     earlier-past.2:
-      say: S Mia=mia | V vuri_re=notice+AORIST>realize | L2 se=that-clause | V2 [ e=OBJECT ] kishte=PAST_PERFECT+she@earlier-past-with(kishte) keqkuptuar=misunderstand | O2 pyetjen=question e=of klientit=client .
+      say: S Mia=mia | V vuri_re=notice+AORIST>realize | L2 se=that-clause | V2 e=OBJECT kishte=PAST_PERFECT+she@earlier-past-with(kishte) keqkuptuar=misunderstand | O2 pyetjen=question e=of klientit=client .
       clauses: 2=O
-      also: S V L2 O2 V2
+      also:
+        - S V L2 O2 V2
+        - Mia vuri re se kishte keqkuptuar pyetjen e klientit.
       not: kishte keqkuptuar > ishte keqkuptuar @auxiliary-choice(keqkuptoj,kam) / kishte keqkuptoj @verb-form-after(kishte,PARTICIPLE) / keqkuptuar kishte @word-before-word(kishte,keqkuptuar)
     earlier-past.3:
-      say: L2 kur=when-link | V2 mbërriti=arrive+AORIST | S2 hidrauliku=plumber , | S [ ne=we ] | V [ e=OBJECT ] kishim=PAST_PERFECT+we@earlier-past-with(kishim) rregulluar=fix | T [ tashmë=already ] | O rrjedhjen=leak-noun .
-      also: L2 (V2 S2) , S (V T O) / S (V T O) L2 (V2 S2)
+      say: L2 kur=when-link | V2 mbërriti=arrive+AORIST | S2 hidrauliku=plumber , | S [ ne=we ] | V e=OBJECT kishim=PAST_PERFECT+we@earlier-past-with(kishim) rregulluar=fix | T [ tashmë=already ] | O rrjedhjen=leak-noun .
+      also:
+        - L2 (V2 S2) , S (V T O) / S (V T O) L2 (V2 S2)
+        - kur mbërriti hidrauliku, ne kishim rregulluar tashmë rrjedhjen.
+        - kur mbërriti hidrauliku, ne tashmë kishim rregulluar rrjedhjen.
+        - kur hidrauliku mbërriti, ne kishim rregulluar tashmë rrjedhjen.
+        - kur hidrauliku mbërriti, ne tashmë kishim rregulluar rrjedhjen.
+        - ne kishim rregulluar tashmë rrjedhjen kur mbërriti hidrauliku.
+        - ne tashmë kishim rregulluar rrjedhjen kur mbërriti hidrauliku.
     earlier-past.4:
       say: X [ a=QUESTION ] | V kishe=PAST_PERFECT+you@earlier-past-with(kishe) përdorur=use | T ndonjëherë=ever | O mikroskop=microscope | L2 para_se=before:para_se | V2 të=SUBJUNCTIVE filloje=start+you | V2b të=SUBJUNCTIVE studioje=study | O2 biologji=biology ?
       also: X V O T L2 V2 V2b O2 / L2 V2 V2b O2 , X V (T O)
@@ -572,8 +589,12 @@ decisions:
       also: V O , L2 V2 O2
       not: të blija > të bleva / blerë @verb-form-after(në_vend_që,SUBJUNCTIVE) / blija @word-needed(të)
     action-left-out.2:
-      say: S [ ai=he ] | V [ e=OBJECT ] nënshkroi=sign+AORIST | O kontratën_e_qirasë=lease | L2 pa=without@without-doing-with(pa) | V2@infinitive-first u=REFLEXIVE këshilluar=consult+PARTICIPLE | M2 me=with [ një=INDEFINITE ] avokat=lawyer .
-      also: L2 V2 M2 , S V O / S , L2 V2 M2 , V O / (O S) V L2 V2 M2
+      say: S [ ai=he ] | V e=OBJECT nënshkroi=sign+AORIST | O kontratën_e_qirasë=lease | L2 pa=without@without-doing-with(pa) | V2@infinitive-first u=REFLEXIVE këshilluar=consult+PARTICIPLE | M2 me=with [ një=INDEFINITE ] avokat=lawyer .
+      also:
+        - L2 V2 M2 , S V O / S , L2 V2 M2 , V O / (O S) V L2 V2 M2
+        - ai nënshkroi kontratën e qirasë pa u këshilluar me një avokat.
+        - pa u këshilluar me një avokat, ai nënshkroi kontratën e qirasë.
+        - ai, pa u këshilluar me një avokat, nënshkroi kontratën e qirasë.
       not: pa u këshilluar > pa u këshillua / pa këshillohet @verb-form-after(pa,PARTICIPLE) / pa nuk u këshilluar @word-not-needed(nuk)
     action-left-out.3:
       say: V duhet=should | Vb të=SUBJUNCTIVE bashkëpunojmë=cooperate+we , | L2 në_vend=instead-of@instead-with(në_vend_që) [ që=that-clause:që ] | V2 të=SUBJUNCTIVE fajësojmë=blame | O2 njëri-tjetrin=each-other .
@@ -756,8 +777,11 @@ two-sides:
       also: S V O , M / S , M , V O
       not: pavarësisht shiut > pavarësisht shiu / pavarësisht shiun @preposition-takes-case(pavarësisht,ABLATIVE) / megjithëse shiut @word-for-this-sense(pavarësisht,megjithëse)
     despite-obstacles.2:
-      say: V do=FUTURE të=SUBJUNCTIVE vazhdoj=continue+i | Vb të=SUBJUNCTIVE shkruaj=write | L2 edhe_nëse=even-if@even-if-with(edhe_nëse) | S2 askush=nobody | V2 nuk=not [ e=OBJECT ] boton=publish | O2 romanin=novel tim=my .
-      also: V Vb L2 (O2 V2 S2 / V2 S2 O2) / L2 (S2 V2 O2 / O2 V2 S2 / V2 S2 O2) , V Vb
+      say: V do=FUTURE të=SUBJUNCTIVE vazhdoj=continue+i | Vb të=SUBJUNCTIVE shkruaj=write | L2 edhe_nëse=even-if@even-if-with(edhe_nëse) | S2 askush=nobody | V2 nuk=not e=OBJECT boton=publish | O2 romanin=novel tim=my .
+      also:
+        - V Vb L2 (O2 V2 S2 / V2 S2 O2) / L2 (S2 V2 O2 / O2 V2 S2 / V2 S2 O2) , V Vb
+        - do të vazhdoj të shkruaj edhe nëse askush nuk boton romanin tim.
+        - edhe nëse askush nuk boton romanin tim, do të vazhdoj të shkruaj.
       not: edhe_nëse askush nuk > edhe_nëse askush @negative-concord(askush) / me_gjithë askush nuk @even-if-with(edhe_nëse) / edhe_nëse askush mos @word-for-this-sense(nuk,mos)
     despite-obstacles.3:
       say: M pavarësisht=despite@despite-with(pavarësisht) pensionit=pension+ABLATIVE [ të_tij=his ] modest=modest-small , | S [ ai=he ] | V [ i=OBJECT ] ndihmon=help | T gjithmonë=always | Mb bujarisht=generously | O fqinjët=neighbor .

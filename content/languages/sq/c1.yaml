@@ -570,8 +570,11 @@ drama:
       also: T V O , L2 S2 O2 V2
       not: kisha hapur > kem hapur @tense-matches-time / kisha hap @verb-form-after(kisha,PARTICIPLE) / isha hapur @auxiliary-choice(hap,kam)
     instant-succession.4:
-      say: T@marker-before-verb(sapo) sapo=no-sooner@as-soon-as-with(sapo_…_kur) | V [ i=OBJECT ] kishin=PAST_PERFECT+they blerë=buy | O aksionet=share-stock , | L2 [ kur=when-link>than ] | S2 çmimi=price | V2 ra_ndjeshëm=plummet+AORIST .
-      also: (T-V O) , L2 (S2 V2)
+      say: T@marker-before-verb(sapo) sapo=no-sooner@as-soon-as-with(sapo_…_kur) | V i=OBJECT kishin=PAST_PERFECT+they blerë=buy | O aksionet=share-stock , | L2 [ kur=when-link>than ] | S2 çmimi=price | V2 ra_ndjeshëm=plummet+AORIST .
+      also:
+        - (T-V O) , L2 (S2 V2)
+        - sapo kishin blerë aksionet, kur çmimi ra ndjeshëm.
+        - sapo kishin blerë aksionet, kur ra ndjeshëm çmimi.
     instant-succession.5:
       say: S Tomi=tom | T@marker-before-verb(sapo) sapo=just>barely@as-soon-as-with(sapo_…_kur) | V [ e=OBJECT ] kishte=PAST_PERFECT vënë=put | O peshkun=fish | P mbi=on tavolinë=table , | L2 [ kur=when-link ] | S2 macja=cat | V2 iu=it+REFLEXIVE sul=pounce+AORIST .
       also: (S T V / T V S / T S V) (O P) , L2 (S2 V2)
@@ -581,8 +584,13 @@ drama:
       also: V C3 V3 L2 V2 / V L2 V2 C3 V3
       not: vetëm pasi > vetëm pas / vetëm pastaj / vetme pasi @only-after-with(vetëm_pasi)
     not-until-then.2:
-      say: L2 vetëm=only>not@only-after-with(vetëm_kur) kur=when-link>until | V2 u=REFLEXIVE davarit=clear-disperse+AORIST | S2 mjegulla=fog , | V [ e=OBJECT ] pamë=see+we+AORIST | O siluetën=silhouette e=of kështjellës=castle .
-      also: L2 S2 V2 , V O / (V O) L2 (S2 V2)
+      say: L2 vetëm=only>not@only-after-with(vetëm_kur) kur=when-link>until | V2 u=REFLEXIVE davarit=clear-disperse+AORIST | S2 mjegulla=fog , | V e=OBJECT pamë=see+we+AORIST | O siluetën=silhouette e=of kështjellës=castle .
+      also:
+        - L2 S2 V2 , V O / (V O) L2 (S2 V2)
+        - vetëm kur u davarit mjegulla, pamë siluetën e kështjellës.
+        - vetëm kur mjegulla u davarit, pamë siluetën e kështjellës.
+        - pamë siluetën e kështjellës vetëm kur u davarit mjegulla.
+        - pamë siluetën e kështjellës vetëm kur mjegulla u davarit.
     not-until-then.3:
       say: T@emphasis-first vetëm=only@only-after-with(vetëm_pas) pas=after një=INDEFINITE hetimi=investigation të=LINKER gjatë=long | S drejtori=director | V pranoi=admit+AORIST | L2 se=that-clause | V2 kishte=PAST_PERFECT marrë=take | O2 ryshfete=bribe .
       clauses: 2=O
@@ -643,8 +651,10 @@ likeness:
       say: S lavatriçja=washing-machine e=LINKER vjetër=old | V gjëmon=rumble | L2 sikur=as-if@as-if-with(sikur) | V2@verb-before-new-subject të=SUBJUNCTIVE kalonte=pass+IMPERFECT | S2 një=INDEFINITE tren=train | P2 përmes=through kuzhinës=kitchen .
       also: S V L2 (S2 V2 P2)
     imagined-likeness.5:
-      say: V [ e=OBJECT ] përdorim=use+we | O ujin=water | L2 sikur=as-if@as-if-with(sikur) | S2 burimet=resource e=of planetit=planet tonë=our | V2 të=SUBJUNCTIVE ishin=be+IMPERFECT | C2 të=LINKER pakufishme=limitless .
-      also: (V O) L2 (S2 V2-C2)
+      say: V e=OBJECT përdorim=use+we | O ujin=water | L2 sikur=as-if@as-if-with(sikur) | S2 burimet=resource e=of planetit=planet tonë=our | V2 të=SUBJUNCTIVE ishin=be+IMPERFECT | C2 të=LINKER pakufishme=limitless .
+      also:
+        - (V O) L2 (S2 V2-C2)
+        - përdorim ujin sikur burimet e planetit tonë të ishin të pakufishme.
       not: të ishin > të qenë @verb-form-after(të,SUBJUNCTIVE) / të ishte / të ishim @verb-agrees
     drawing-a-parallel.1:
       say: L2 ashtu_si=just-as@just-as-with(ashtu_si) | S2 vrapuesi=runner | V2 ka=have nevojë=necessity:nevojë>need | O2 për=for qëndrueshmëri=stamina , | L [ ashtu=thus ] | X [ edhe=also ] | S shkrimtari=writer | V ka=have nevojë=necessity:nevojë>need | O për=for durim=patience .

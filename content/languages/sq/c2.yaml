@@ -204,8 +204,12 @@ contracts:
       also: S (V T) L2 S2 V2 O2 / L2 S2 V2 O2 , (S T V / V T S)
       not: nuk i përmbush > mos i përmbush @word-for-this-sense(nuk,mos) / nuk i përmbushë @verb-form-after(në_rast_se,INDICATIVE) / i nuk përmbush @word-before-word(nuk,i)
     remote-condition.2:
-      say: L2 në_rast_se=in-case>if@remote-condition-with(në_rast_se) | V2 nuk=not>fail-to [ e=OBJECT ] shlyeni=repay+you:ju | O2 kredinë=loan | T2 në_kohë=on-time , | V@verb-before-new-subject [ do=FUTURE të=SUBJUNCTIVE ] grumbullohet=accrue | S@new-subject-last kamatë=interest-money shtesë=additional .
-      also: L2 (V2 T2 O2 / O2 V2 T2) , V S / V S L2 V2 (O2 T2)
+      say: L2 në_rast_se=in-case>if@remote-condition-with(në_rast_se) | V2 nuk=not>fail-to e=OBJECT shlyeni=repay+you:ju | O2 kredinë=loan | T2 në_kohë=on-time , | V@verb-before-new-subject [ do=FUTURE të=SUBJUNCTIVE ] grumbullohet=accrue | S@new-subject-last kamatë=interest-money shtesë=additional .
+      also:
+        - L2 (V2 T2 O2 / O2 V2 T2) , V S / V S L2 V2 (O2 T2)
+        - në rast se nuk shlyeni kredinë në kohë, do të grumbullohet kamatë shtesë.
+        - në rast se nuk shlyeni në kohë kredinë, do të grumbullohet kamatë shtesë.
+        - do të grumbullohet kamatë shtesë në rast se nuk shlyeni kredinë në kohë.
       not: në_rast_se > në_rast @word-needed(se) / megjithëse / për_shkak_të @remote-condition-with(në_rast_se)
     remote-condition.3:
       say: M në=in rastin=case@remote-condition-with(në_rastin_e) pak=a-little>unlikely të=LINKER mundshëm=likely>unlikely të=of një=INDEFINITE mosmarrëveshjeje=dispute , | V@verb-before-new-subject do=FUTURE të=SUBJUNCTIVE ndërmjetësojë=mediate | S@new-subject-last një=INDEFINITE eksperte=expert+FEMININE e=LINKER pavarur=independent .
@@ -336,9 +340,11 @@ diplomacy:
       also: X , V L2 V2 (C2 S2) / V , X , L2 S2 V2 C2 / V L2 S2 V2 C2 , X
       not: se mos > se jo / sepse / sesa @indirect-question-with(mos)
     softened-disagreement.2:
-      say: V [ e=OBJECT ] kuptoj=understand+i | O mërzinë=frustration tënde=your , | L2 por=but | V2 nuk=not jam=be+i | C2 i=LINKER sigurt=certain@soften-with(nuk_jam_i_sigurt) | L3 se=that-clause | S3 [ ai=he ] | V3 veproi=act+AORIST | M3 nga=from>because-of ligësia=malice .
+      say: V e=OBJECT kuptoj=understand+i | O mërzinë=frustration tënde=your , | L2 por=but | V2 nuk=not jam=be+i | C2 i=LINKER sigurt=certain@soften-with(nuk_jam_i_sigurt) | L3 se=that-clause | S3 [ ai=he ] | V3 veproi=act+AORIST | M3 nga=from>because-of ligësia=malice .
       clauses: 2=main 3=O2
-      also: O V , L2 V2 C2 L3 S3 V3 M3
+      also:
+        - O V , L2 V2 C2 L3 S3 V3 M3
+        - kuptoj mërzinë tënde, por nuk jam i sigurt se ai veproi nga ligësia.
       not: i sigurt > e sigurt @form-matches-speaker / të sigurt @adjective-agrees / siguri @fixed-expression(jam_i_sigurt)
     softened-disagreement.3:
       say: X fare_mirë=quite-possibly | V mund=may@soften-with(mund) | Vb të=SUBJUNCTIVE kesh=have+you>be të_drejtë=right-entitlement>right-person , | L2 por=but | X2 [ a=QUESTION ] | V2@verb-before-subject-after(a) nuk=not do=CONDITIONAL të=SUBJUNCTIVE na=we ndihmonte=help | M2 më_shumë=more | S2@new-subject-last një=INDEFINITE ton=tone më=COMPARATIVE pajtues=conciliatory ?
@@ -586,7 +592,9 @@ near-misses:
       not: kishim humbur > kemi humbur @unreal-result-with(do_të_kishim) / ishim humbur @auxiliary-choice(humb,kam) / kishim humbëm @verb-form-after(kishim,PARTICIPLE)
     deciding-factor.5:
       say: L2 [ po=if:po ] | V2 të=SUBJUNCTIVE mos=not:mos@were-it-not-with(po_të_mos_ishte) ishte=be | S2 ndrojtja=timidity e_tij=his , | S të_gjithë=everyone | V do=CONDITIONAL të=SUBJUNCTIVE dinin=know | O për=about prirjen=aptitude e_tij=his për=for muzikë=music .
-      also: S V O , L2 V2 S2 / L2 V2 S2 , V S O
+      also:
+        - S V O , L2 V2 S2 / L2 V2 S2 , V S O
+        - po të mos ishte ndrojtja e tij, të gjithë do të dinin prirjen e tij për muzikë.
     on-the-verge.1:
       say: S kompania=company | V ishte=be+IMPERFECT | C në=in>on prag=verge@on-the-verge-with(në_prag_të) të=of falimentimit=collapse-noun | L2 kur=when-link | S2 një=INDEFINITE bamirëse=philanthropist+FEMININE | R2@pronoun-before-verb i=DATIVE>its | V2 pagoi=pay+AORIST | O2 borxhet=debt .
       also: L2 S2 R2 V2 O2 , S V C / S V C L2 R2 V2 O2 S2 / L2 S V C , S2 R2 V2 O2
@@ -639,9 +647,11 @@ economy:
         - i dyti, e dyta → të dytin, të dytën
   sentences:
     leaving-out-repeats.1:
-      say: S disa=some [ njerëz=people ] | V [ e=OBJECT ] gjejnë=find | O lumturinë=happiness | P te=at>in spontaniteti=spontaneity , | L2 [ kurse=whereas>and ] | S2 të_tjerë=other@repeat-left-out | P2 te=at>in një=INDEFINITE rutinë=routine e=LINKER planifikuar=plan-verb:planifikoj me_kujdes=carefully .
+      say: S disa=some [ njerëz=people ] | V e=OBJECT gjejnë=find | O lumturinë=happiness | P te=at>in spontaniteti=spontaneity , | L2 [ kurse=whereas>and ] | S2 të_tjerë=other@repeat-left-out | P2 te=at>in një=INDEFINITE rutinë=routine e=LINKER planifikuar=plan-verb:planifikoj me_kujdes=carefully .
       clauses: 2=main
-      also: (S O) V P , L2 S2 P2
+      also:
+        - (S O) V P , L2 S2 P2
+        - disa njerëz gjejnë lumturinë te spontaniteti, kurse të tjerë te një rutinë e planifikuar me kujdes.
       notes: repeat-left-out
     leaving-out-repeats.2:
       say: S motra=younger-sister:motër ime=my e=LINKER vogël=small>younger-sister | V ka=have | O dhunti=knack | M për=for shkencë=science , | L2 kurse=whereas>and | S2 unë=i@repeat-left-out | M2@repeat-left-out për=for gatim=cooking .
