@@ -205,6 +205,7 @@ notes:
   manner-after-verb: Nævn først handlingen, og tilføj så hvordan, hvorfor, hvor meget eller med hvem.
   manner-before-verb: Hvordan, hvorfor, hvor meget eller med hvem siges før verbet.
   manner-after-object: Verbet og dets objekt holder sammen, og omstændighederne kommer bagefter.
+  manner-after-subject: Når verbet er udeladt, står de ord, der fortæller hvordan, lige efter subjektet.
   manner-first: En årsag eller omstændighed kan indlede sætningen som baggrund for resten.
   detail-before-description: Ord, der måler eller afgrænser en beskrivelse, står foran den.
   detail-after-description: Giv først beskrivelsen og så de ord, der måler eller afgrænser den.

@@ -7,7 +7,7 @@ alphabet: a-z æøåé
 quotes: » «
 readings: none
 dictionary: da
-accepted-words: Novak Anki
+accepted-words: Novak Anki Premium instrumentalis konditionalis jussiv gerundium påhængt
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
@@ -15,6 +15,7 @@ order:
   X=PLACEHOLDER: placeholder-subject(der)
   S=PLACEHOLDER: subject-after-verb-in-question subject-after-verb-second placeholder-subject($S)
   S: subject-after-verb-in-question subject-after-verb-second subject-first subject-before-verb subject-after-verb subject-before-complement
+  V=INFINITIVE: infinitive-first
   V: verb-first-in-command verb-after-question-word verb-first-after-clause verb-first-in-question verb-first-no-subject verb-second verb-after-subject verb-after-linker verb-before-object verb-after-opener
   Vb: second-verb-follows
   O=DEFINITE,this,that,it,he,she,they,you,my,your,his,her,our,their,latter: emphasis-first
