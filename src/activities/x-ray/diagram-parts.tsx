@@ -18,6 +18,9 @@ export interface DiagramProps {
   onChoose: (run: number) => void;
 }
 
+/** A column is too narrow for more, and the cards below have the same words at any size. */
+const MOST_FONT_SCALE = 1.4;
+
 type Measure = (event: LayoutChangeEvent) => void;
 
 /** The width or height of each of several boxes, once all have been laid out. */
@@ -56,7 +59,7 @@ export function SourceChip({ run, targetRuns, chosen, onChoose, onLayout }: Chip
       onPress={() => targetRuns.some(joins) && onChoose(targetRuns.findIndex(joins))}
       style={[styles.chip, frame]}
     >
-      <Text bold color={text}>
+      <Text bold color={text} maxFontSizeMultiplier={MOST_FONT_SCALE}>
         {writtenRun(run).trimEnd()}
       </Text>
     </Pressable>

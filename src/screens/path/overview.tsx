@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '../../i18n/interface';
 import { dueSentenceIds } from '../../learning/due';
 import { useRoute } from '../../state/hooks';
@@ -12,24 +12,31 @@ import type { Standing } from '../frame/use-standing';
 import { PowerRing } from '../progress/power-ring';
 
 const styles = StyleSheet.create({
-  power: { flexGrow: 1, flexBasis: 160, padding: 12 },
-  due: { flexGrow: 1, flexBasis: 110, justifyContent: 'center', gap: 0, paddingVertical: 10 },
+  power: { flexGrow: 1, padding: 12 },
+  due: { flexGrow: 1, justifyContent: 'center', gap: 0, paddingVertical: 10 },
 });
 
 export function Overview({ standing: { progress, now } }: { standing: Standing }): ReactElement {
   const t = useTranslate();
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const due = dueSentenceIds(useRoute(), progress, now).length;
   const { fill, text } = due > 0 ? theme.main : { fill: theme.card, text: theme.text };
   return (
     <View style={layout.buttons}>
-      <CardButton onPress={() => router.push('/progress')} style={[layout.row, styles.power]}>
+      <CardButton
+        onPress={() => router.push('/progress')}
+        style={[layout.row, styles.power, { flexBasis: 160 * fontScale }]}
+      >
         <PowerRing progress={progress} size={56} />
         <Text size="small" bold style={layout.fill}>
           {t('path.power')}
         </Text>
       </CardButton>
-      <CardButton onPress={() => router.push('/review')} style={[styles.due, { backgroundColor: fill }]}>
+      <CardButton
+        onPress={() => router.push('/review')}
+        style={[styles.due, { backgroundColor: fill, flexBasis: 110 * fontScale }]}
+      >
         <Text testID="due" size="sentence" bold color={text}>
           {due}
         </Text>
