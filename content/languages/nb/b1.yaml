@@ -263,7 +263,7 @@ goals:
       say: S Nina=nina | V studerer=study | M hardt=hard-adv | L2 for=for>so-that@purpose-with(for_å) | V2@infinitive-first å=INFINITIVE få=get | O2 [ et=INDEFINITE ] stipend=scholarship .
       also: L2 V2 O2 V S M
     own-purpose.4:
-      say: S vi=we | V gikk=walk+PAST>climb | P opp=up [ på=on ] åsen=hill:en_ås+DEFINITE | L2 for=for>so-that@purpose-with(for_å) | V2@infinitive-first å=INFINITIVE se=see>watch | O2 soloppgangen=sunrise+DEFINITE .
+      say: S vi=we | V gikk=walk+PAST>climb | P opp=up [ på=on ] åsen=hill+DEFINITE | L2 for=for>so-that@purpose-with(for_å) | V2@infinitive-first å=INFINITIVE se=see>watch | O2 soloppgangen=sunrise+DEFINITE .
       also:
         - L2 V2 O2 V S P
         - vi gikk opp åsen for å se på soloppgangen.

@@ -1088,7 +1088,7 @@ hero: en helt
 hero-brave: en helt
 heroine: en heltinne
 highway: en motorvei
-hill: en bakke
+hill: en ås
 holiday: en fridag
 home: et hjem
 honey: en honning
