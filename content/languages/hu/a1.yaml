@@ -140,7 +140,7 @@ daily-life:
       also: P (S V) / S V P / V (S P)
       not: az ágy alatt > alatt az ágy / az alatt ágy @word-after-noun(alatt) / az ágyon alatt @word-not-needed(-on)
     saying-where.5:
-      say: P@verb-partner-position otthon=home+at | V vagyunk=be+we@be-for-state(van) .
+      say: P@verb-partner-position otthon=home+at | V@verb-after-focus vagyunk=be+we@be-for-state(van) .
       not: otthon > haza @word-for-this-sense(otthon,haza) / otthonon @word-not-needed(-on) / otthonra @word-not-needed(-ra)
     story.1:
       say: S Omar=omar | P@focus-before-verb egy=INDEFINITE iskolában=school+in | V@verb-after-focus dolgozik=work .
@@ -153,7 +153,7 @@ daily-life:
     story.5:
       say: L de=but | S a=DEFINITE gyerekek=child+PLURAL | V nincsenek=be+not | P@verb-partner-position ott=there .
     story.6:
-      say: S Sára=sara | T kilenc=nine órakor=oclock+at | V telefonál=call:telefonál .
+      say: S Sára=sara | T@focus-before-verb kilenc=nine órakor=oclock+at | V@verb-after-focus telefonál=call:telefonál .
     story.7:
       say: X Omar=omar , | T ma=today | S@verb-partner-position ünnepnap=holiday | V van=be !
   questions:
@@ -193,7 +193,9 @@ yes-and-no:
       also: Xb V , X
     saying-no.4:
       say: X nem=not@negation-with(nem) | V vagyunk=be+we | C@verb-partner-position turisták=tourist+PLURAL .
-      also: X C V
+      also:
+        - X C V
+        - C X V
     saying-no.5:
       say: S a=DEFINITE telefon=phone | V nincs=be+not@negative-verb(nincs) | P@verb-partner-position a=DEFINITE táskában=bag+in .
       also:
@@ -362,7 +364,9 @@ at-home:
     describing-things.3:
       say: C gyönyörű=beautiful | S a=DEFINITE háza=house+your+POLITE@possessive-ending !
       notes: no-verb-be
-      also: S C
+      also:
+        - S C
+        - háza gyönyörű!
     describing-things.4:
       say: C tiszták=clean+PLURAL@adjective-agrees | S a=DEFINITE törölközők=towel+PLURAL ?
       also: S C
@@ -371,7 +375,7 @@ at-home:
       say: M nagyon=very | C fáradt=tired | V@verb-after-object vagyok=be+i@subject-in-verb .
       also: C V M
     what-is-there.1:
-      say: V@verb-before-new-subject van=exist@existence-with(van) | S@existing-thing-after-verb egy=INDEFINITE fa=tree | P a=DEFINITE kertben=garden+in .
+      say: V@verb-before-new-subject van=exist@existence-with(van) | S@existing-thing-after-verb [ egy=INDEFINITE ] fa=tree | P a=DEFINITE kertben=garden+in .
       also: P (V S) / V P S / S V P
       not: van egy fa > vannak egy fa @verb-agrees / van egy fát @subject-case(NOMINATIVE) / van fa egy @word-before-noun(egy)
     what-is-there.2:
@@ -386,7 +390,7 @@ at-home:
       also: P (V S) / V P S / S V P
       not: nincs > nem van / van nem @absence-with(nincs) / nincsenek @verb-agrees
     what-is-there.5:
-      say: S@verb-partner-position [ egy=INDEFINITE ] egér=mouse | V van=exist@existence-with(van) | P a=DEFINITE szobámban=room+my+in !
+      say: S@verb-partner-position [ egy=INDEFINITE ] egér=mouse | V van=exist@existence-with(van) | P [ a=DEFINITE ] szobámban=room+my+in !
       also: P (V S) / V (P S)
     story.1:
       say: S Mia=mia lakása=apartment+her | C szép=nice , | L2 de=but | V2@verb-before-new-subject nincs=exist+none | P2 benne=it+in | S2 szék=chair .
@@ -456,6 +460,7 @@ food:
       also:
         - O V
         - szendvicset akarok.
+        - akarok szendvicset.
       not: akarok egy szendvicset > akarom egy szendvicset @verb-marks-definite-object / akarok egy szendvics @object-case(ACCUSATIVE) / akarek egy szendvicset @vowel-harmony
     wanting-and-ordering.2:
       say: V kér=want:kér+you+POLITE@want-with(kér) | O cukrot=sugar+ACCUSATIVE@stem-changes(cukor) ?
@@ -463,12 +468,15 @@ food:
       not: kér cukrot > kérsz cukrot @form-matches-listener / kéri cukrot @verb-marks-definite-object / kér cukor @object-case(ACCUSATIVE)
     wanting-and-ordering.3:
       say: S [ ő=she ] | X nem=not | V kér=want:kér@want-with(kér) | O@verb-partner-position rizst=rice+ACCUSATIVE .
-      also: (S O) X V / O X V S
+      also:
+        - (S O) X V / O X V S
+        - X V S O
     wanting-and-ordering.4:
       say: O@focus-before-verb egy=INDEFINITE salátát=salad+ACCUSATIVE | V@verb-after-focus kérek=want:kér+i@want-with(kér) | X [ szépen=nice+ADVERBIAL>please@request-with(szépen) ] .
       also:
         - V X O
         - salátát kérek szépen.
+        - kérek szépen salátát.
       not: salátát kérek > saláta kérek / salátával kérek @object-case(ACCUSATIVE) / salátát kérok @vowel-harmony
     wanting-and-ordering.5:
       say: O@focus-before-verb gyümölcslevet=juice+ACCUSATIVE@stem-changes(gyümölcslé) | V@verb-after-focus kérünk=want:kér+we@want-with(kér) | X [ szépen=nice+ADVERBIAL>please ] .
@@ -515,7 +523,7 @@ shopping:
         - kettő → két üveg víz
   sentences:
     what-kind.1:
-      say: O@focus-before-verb [ egy=INDEFINITE ] fehér=white@adjective-before-noun inget=shirt+ACCUSATIVE | V szeretnék=want:szeretne+i .
+      say: O@focus-before-verb [ egy=INDEFINITE ] fehér=white@adjective-before-noun inget=shirt+ACCUSATIVE | V@verb-after-focus szeretnék=want:szeretne+i .
       also: V O
       not: fehér inget > fehéret inget @word-never-changes(fehér) / inget fehér @adjective-before-noun / fehér ing @object-case(ACCUSATIVE)
     what-kind.2:
@@ -538,7 +546,7 @@ shopping:
       also: S O V / O V S / V (S O)
       not: három paradicsomot > három paradicsomokat @singular-after-number / hármat paradicsomot @word-never-changes(három) / három paradicsom @object-case(ACCUSATIVE)
     counting-and-amounts.2:
-      say: O@focus-before-verb hat=six tojásra=egg+SUBLATIVE@singular-after-number | V van=exist>need | S@verb-partner-position szükségünk=necessity+our>need+we .
+      say: O@focus-before-verb hat=six tojásra=egg+SUBLATIVE@singular-after-number | V@verb-after-focus van=exist>need | S@verb-partner-position szükségünk=necessity+our>need+we .
       also: S V O
       not: tojásra > tojásokra @singular-after-number / tojást @verb-takes-case(szüksége_van,SUBLATIVE) / tojásre @vowel-harmony
     counting-and-amounts.3:
@@ -546,7 +554,7 @@ shopping:
       also: V O
       not: üveg vizet > üvegek vizet / üveg vizeket @singular-after-number / üveg víz @object-case(ACCUSATIVE)
     counting-and-amounts.4:
-      say: P ebben=this+in@word-agrees-with(ebben,utcában) az=DEFINITE utcában=street+in | S sok=many bolt=store@singular-after-number | V van=exist .
+      say: P ebben=this+in@word-agrees-with(ebben,utcában) az=DEFINITE utcában=street+in | S@focus-before-verb sok=many bolt=store@singular-after-number | V@verb-after-focus van=exist .
       also: S V P / P V S / V (S P)
     counting-and-amounts.5:
       say: V@verb-before-new-subject van=exist>have | S egy=INDEFINITE kis=small>a-little pénzem=money+my@possessive-ending .
@@ -690,7 +698,9 @@ in-town:
       also: P V T / T V P / V (T P) / P T V
     going-and-coming.5:
       say: P az=DEFINITE állomástól=station+from@source-marker(-tól) | Pb az=DEFINITE irodáig=office+to@destination-marker(-ig) | M@focus-before-verb gyalog=walk:gyalog | V@verb-after-focus megyek=go+i .
-      also: (P Pb M-V)
+      also:
+        - (P Pb M-V)
+        - P Pb V M / P V M Pb
     giving-instructions.1:
       say: X [ kérem=please ] , | V nyissa=open+IMPERATIVE+POLITE@command-form | Vb ki=open+PART@split-verb(kinyit) | O az=DEFINITE ajtót=door+ACCUSATIVE !
       also: V Vb O , X / V Vb , X , O / X , O V Vb / O V Vb , X
@@ -703,7 +713,7 @@ in-town:
       also: O V Vb
       not: nézd meg > meg nézd @verb-partner-position / nézz meg @verb-marks-definite-object / nézze meg @form-matches-listener
     giving-instructions.4:
-      say: X ne=not@negative-command-with(ne) | V felejtsd=forget+IMPERATIVE | Vb el=forget+PART@split-verb(elfelejt) | O a=DEFINITE jegyedet=ticket+your !
+      say: X ne=not@negative-command-with(ne) | V felejtsd=forget+IMPERATIVE | Vb el=forget+PART@split-verb(elfelejt) | O [ a=DEFINITE ] jegyedet=ticket+your !
       also: O X V Vb / Vb X V O / O Vb X V
       not: ne felejtsd el > nem felejtsd el @negative-command-with(ne) / ne el felejtsd @verb-partner-position / ne felejts el @verb-marks-definite-object
     giving-instructions.5:
@@ -771,7 +781,9 @@ free-time:
       also: (S X-V Vb)
     being-able.5:
       say: T holnap=tomorrow | V tudunk=can+we@ability-with(tud) | Vb jönni=come+INFINITIVE .
-      also: V (T Vb)
+      also:
+        - V (T Vb)
+        - T Vb V / Vb V T
     how-often.1:
       say: S Leó=leo | T gyakran=often | V utazik=travel@present-for-habit .
       also: T V S / S V T

@@ -22,11 +22,11 @@ yesterday:
         - nincs → nem volt
   sentences:
     past-event.1:
-      say: S Mia=mia | T tegnap=yesterday | V elveszítette=lose+PAST@verb-marks-definite-object | O a=DEFINITE pénztárcáját=wallet+her .
+      say: S Mia=mia | T tegnap=yesterday | V elveszítette=lose+PAST@verb-marks-definite-object | O [ a=DEFINITE ] pénztárcáját=wallet+her .
       also: (S T V O)
       not: elveszítette > elveszíti @tense-matches-time / elveszített @verb-marks-definite-object / elveszítettem @verb-agrees
     past-event.2:
-      say: T szombaton=saturday+on | V megjavítottam=repair+PAST+i@past-with(-ott) | O a=DEFINITE biciklimet=bicycle+my .
+      say: T szombaton=saturday+on | V megjavítottam=repair+PAST+i@past-with(-ott) | O [ a=DEFINITE ] biciklimet=bicycle+my .
       also: (T V O)
     past-event.3:
       say: T [ a=DEFINITE ] múlt=last-previous héten=week+on | V megnéztünk=visit:megnéz+PAST+we@past-with(-t) | O egy=INDEFINITE ősi=ancient várat=castle .
@@ -34,10 +34,14 @@ yesterday:
       not: megnéztünk > megnézünk @tense-matches-time / megnéztük @verb-marks-definite-object / megnéztunk @vowel-harmony
     past-event.4:
       say: S Tom=tom | O@verb-partner-position friss=fresh gombát=mushroom | V vett=buy+PAST@stem-changes(vesz) | P a=DEFINITE piacon=market+at .
-      also: (S O-V P) / S V (O P)
+      also:
+        - (S O-V P) / S V (O P)
+        - (S P) V O / P V S O / V S (O P)
     past-event.5:
       say: T a=DEFINITE vihar=storm alatt=during | C üresek=empty+PLURAL | V@verb-after-object voltak=be+PAST@form-of-word(van,volt) | S az=DEFINITE utcák=street+PLURAL .
-      also: (T C-V S)
+      also:
+        - (T C-V S)
+        - S T V C / T V (C S)
       not: üresek voltak > üresek volt @verb-agrees / üres voltak @adjective-agrees / üresek vantak @stem-changes(van)
     past-no-questions.1:
       say: X nem=not | V hallottam=hear+PAST+i@past-with(-ott) | O az=DEFINITE ébresztőórát=alarm-clock .
@@ -62,7 +66,7 @@ yesterday:
     story.1:
       say: T tegnap=yesterday | S Tom=tom | V sütött=bake | O egy=INDEFINITE tortát=cake | R Ninának=nina+for .
     story.2:
-      say: P@verb-partner-position egy=INDEFINITE széken=chair+on | V hagyta=leave-behind+he+it , | L2 és=and | V2 elment=go-out .
+      say: P@verb-partner-position egy=INDEFINITE széken=chair+on | V@verb-after-focus hagyta=leave-behind+he+it , | L2 és=and | V2 elment=go-out .
       clauses: 2=main
     story.3:
       say: T egy=one órával=hour később=later | S a=DEFINITE tányér=plate | C üres=empty | V volt=be .
@@ -103,14 +107,27 @@ plans:
       not: felhívom > felhívtam @tense-matches-time / felhívok @verb-marks-definite-object / felhívni @verb-agrees
     future-event.2:
       say: S Leó=leo | T@focus-before-verb [ a=DEFINITE ] jövő=next:jövő héten=week+on | V@verb-after-focus jön=return:visszajön@present-for-future | Vb vissza=return:visszajön+PART | P Indiából=india+from .
-      also: (S T-V-Vb P) / S T V P Vb
+      also:
+        - (S T-V-Vb P) / S T V P Vb
+        - Leó a jövő héten visszajön Indiából.
+        - a jövő héten Leó visszajön Indiából.
+        - a jövő héten visszajön Leó Indiából.
+        - a jövő héten visszajön Indiából Leó.
+        - Leó visszajön Indiából a jövő héten.
+        - Leó visszajön a jövő héten Indiából.
     future-event.3:
       say: X valószínűleg=probably | T@focus-before-verb éjfélkor=midnight+at | V@verb-after-focus fogunk=FUTURE+we@future-with(fog) | Vb megérkezni=arrive:megérkezik+INFINITIVE .
-      also: T V (X Vb)
+      also:
+        - T V (X Vb)
+        - valószínűleg éjfélkor megérkezünk.
+        - éjfélkor valószínűleg megérkezünk.
+        - valószínűleg megérkezünk éjfélkor.
       not: fogunk megérkezni > fogunk megérkezünk @one-verb-changes / leszünk megérkezni @future-with(fog) / fogjuk megérkezni @verb-marks-definite-object
     future-event.4:
-      say: Vc meg=invite+PART@split-verb(meghív) | V fogod=FUTURE+you@future-with(fog) | Vb hívni=invite+INFINITIVE | O a=DEFINITE főnöködet=boss+your | P a=DEFINITE buliba=party+to ?
-      also: (Vc-V-Vb O P)
+      say: Vc meg=invite+PART@split-verb(meghív) | V fogod=FUTURE+you@future-with(fog) | Vb hívni=invite+INFINITIVE | O [ a=DEFINITE ] főnöködet=boss+your | P a=DEFINITE buliba=party+to ?
+      also:
+        - (Vc-V-Vb O P)
+        - Vc V O Vb P
     future-event.5:
       say: S ezek=this+PLURAL a=DEFINITE növények=plant+PLURAL | X nem=not | V fogják=FUTURE@future-with(fog) | Vb túlélni=survive+INFINITIVE | M víz=water nélkül=without .
       also: (S X-V-Vb M) / S X V M Vb
@@ -120,21 +137,30 @@ plans:
       also:
         - V (O Vb) / Vb V O
         - kis lakást szeretnék bérelni.
+        - szeretnék kis lakást bérelni.
       not: szeretnék bérelni > szeretnék bérelek / szeretnék bérel @verb-form-after(szeretne,INFINITIVE) / szeretném bérelni @verb-marks-definite-object
     planning-to.2:
-      say: S Nina=nina | O@verb-partner-position azt=that@pronoun-repeats-noun(azt) | V tervezi=plan-verb@plan-with(tervez) , | L2 [ hogy=that-clause ] | T2 jövőre=next:jövőre+year | P2 külföldön=abroad | V2@verb-after-focus tanul=study .
+      say: S Nina=nina | O@verb-partner-position azt=that@pronoun-repeats-noun(azt) | V tervezi=plan-verb@plan-with(tervez) , | L2 [ hogy=that-clause ] | T2 jövőre=next:jövőre+year | P2@focus-before-verb külföldön=abroad | V2@verb-after-focus tanul=study .
       clauses: 2=Ob
-      also: (S O V / O V S) , L2 (T2 P2-V2)
+      also:
+        - (S O V / O V S) , L2 (T2 P2-V2)
+        - S V , L2 (T2 P2-V2) ~O
+        - (S T2) O V , L2 P2 V2
     planning-to.3:
       say: Vc meg=see:megnéz+PART@split-verb(megnéz) | V akarod=want+you@want-with(akar) | Vb nézni=see:megnéz+INFINITIVE | O az=DEFINITE új=new kiállítást=exhibition ?
-      also: O Vc V Vb
+      also:
+        - O Vc V Vb
+        - akarod megnézni az új kiállítást?
+        - az új kiállítást akarod megnézni?
       not: meg akarod nézni > akarod nézni meg @verb-partner-position / meg akarsz nézni @verb-marks-definite-object / meg akarod nézed @one-verb-changes
     planning-to.4:
       say: O@verb-partner-position azt=that@pronoun-repeats-noun(azt) | V tervezzük=plan-verb+we@plan-with(tervez) , | L2 [ hogy=that-clause ] | V2 eltöltünk=spend-time:eltölt+we | O2 egy=one hetet=week | P2 a=DEFINITE tengerparton=coast+on .
       clauses: 2=Ob
-      also: O V , L2 (V2 O2 P2)
+      also:
+        - O V , L2 (V2 O2 P2)
+        - V , L2 (V2 O2 P2) ~O
     planning-to.5:
-      say: X nem=not | V akarják=want+they@want-with(akar) | Vb eladni=sell+INFINITIVE | O a=DEFINITE bútoraikat=furniture+their .
+      say: X nem=not | V akarják=want+they@want-with(akar) | Vb eladni=sell+INFINITIVE | O [ a=DEFINITE ] bútoraikat=furniture+their .
       also: O X V Vb / X V O Vb
       not: akarják eladni > akarnak eladni @verb-marks-definite-object / akarják eladják / akarni eladják @one-verb-changes
     story.1:
@@ -186,10 +212,10 @@ right-now:
       also: (V T O)
       not: használja > van használni @simple-form-for-progress / használ @verb-marks-definite-object / használod @form-matches-listener
     in-progress.4:
-      say: S a=DEFINITE gyerekek=child+PLURAL | T [ éppen=now:éppen@progressive-with(éppen) ] | P a=DEFINITE tóban=lake+in | V úsznak=swim .
+      say: S a=DEFINITE gyerekek=child+PLURAL | T [ éppen=now:éppen@progressive-with(éppen) ] | P@focus-before-verb a=DEFINITE tóban=lake+in | V@verb-after-focus úsznak=swim .
       also: (S T P V)
     in-progress.5:
-      say: T@focus-before-verb most=now | V@verb-after-focus pakoljuk=pack+we@simple-form-for-progress | O a=DEFINITE bőröndjeinket=suitcase+PLURAL+our .
+      say: T@focus-before-verb most=now | V@verb-after-focus pakoljuk=pack+we@simple-form-for-progress | O [ a=DEFINITE ] bőröndjeinket=suitcase+PLURAL+our .
       also: (T V O)
       not: pakoljuk > vagyunk pakolni / vagyunk pakoljuk @simple-form-for-progress / pakolunk @verb-marks-definite-object
     in-what-way.1:
@@ -204,7 +230,7 @@ right-now:
       also: (S M-V O) / S V (M O)
       not: halkan > halk / halkat @adverb-with(-an) / halken @vowel-harmony
     in-what-way.3:
-      say: M@focus-before-verb helyesen=correctly@adverb-with(-en) | V@verb-after-focus ejtettem=pronounce+i | Vb [ ki=pronounce+PART ] | O a=DEFINITE nevét=name+your+POLITE ?
+      say: M@focus-before-verb helyesen=correctly@adverb-with(-en) | V@verb-after-focus ejtettem=pronounce+i | Vb [ ki=pronounce+PART ] | O [ a=DEFINITE ] nevét=name+your+POLITE ?
       also: O M V Vb / M V O Vb
     in-what-way.4:
       say: S a=DEFINITE szomszédok=neighbor+PLURAL | M hangosan=loudly@adverb-with(-an) | V veszekednek=argue | P az=DEFINITE erkélyen=balcony+on .
@@ -212,7 +238,9 @@ right-now:
       not: hangosan > hangos / hangosak @adverb-with(-an) / hangosen @vowel-harmony
     in-what-way.5:
       say: M könnyen=easily@adverb-with(-en) | V megtaláltuk=find:megtalál+we | O a=DEFINITE faluba=village+to vezető=lead-to+PARTICIPLE ösvényt=path .
-      also: O M V / V (M O)
+      also:
+        - O M V / V (M O)
+        - O V M
     story.1:
       say: S@verb-partner-position éjfél=midnight | V van=be , | L2 és=and | V2 szakad=rain-verb:szakad+heavily | S2 az=DEFINITE eső=rain>rain-verb .
       clauses: 2=main
@@ -255,15 +283,17 @@ gifts-and-messages:
         - hallod őt, hallasz engem
   sentences:
     giving-to.1:
-      say: S Mia=mia | V adott=give | O egy=INDEFINITE sálat=scarf | R a=DEFINITE bátyjának=older-brother+her+DATIVE@receiver-case(DATIVE) .
+      say: S Mia=mia | V adott=give | O egy=INDEFINITE sálat=scarf | R [ a=DEFINITE ] bátyjának=older-brother+her+DATIVE@receiver-case(DATIVE) .
       also: S (V O R) / R V (S O) / (R S) (O V) / O V (S R) / V (S O R)
       not: bátyjának > bátyja / bátyját @receiver-case(DATIVE) / bátyjánek @vowel-harmony
     giving-to.2:
       say: T holnap=tomorrow | V elküldöm=send:elküld+i | O a=DEFINITE jelentést=report | R Novak_asszonynak=ms-novak+DATIVE@receiver-case(DATIVE) .
       also: (T V O R)
     giving-to.3:
-      say: S Tom=tom | V kölcsönadott=lend | O egy=INDEFINITE kis=small:kis>some pénzt=money | R a=DEFINITE húgának=younger-sister+his+DATIVE@receiver-case(DATIVE) .
-      also: (S R) V O / S V R O / R V (S O) / V (S O R)
+      say: S Tom=tom | V kölcsönadott=lend | O egy=INDEFINITE kis=small:kis>some pénzt=money | R [ a=DEFINITE ] húgának=younger-sister+his+DATIVE@receiver-case(DATIVE) .
+      also:
+        - (S R) V O / S V R O / R V (S O) / V (S O R)
+        - S O V R
       not: húgának > húgát / húgához @receiver-case(DATIVE) / húgánek @vowel-harmony
     giving-to.4:
       say: O@verb-partner-position teát=tea és=and desszertet=dessert | V kínáltunk=offer:kínál+we | R [ a=DEFINITE ] vendégeinknek=guest+PLURAL+our+DATIVE@receiver-case(DATIVE) .
@@ -281,7 +311,9 @@ gifts-and-messages:
       not: őt > ő / neki / övé @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Leó=leo | V megölelte=hug@verb-marks-definite-object | O [ őt=she+ACCUSATIVE ] | P a=DEFINITE repülőtéren=airport+at .
-      also: (S V-O P) / S V P O
+      also:
+        - (S V-O P) / S V P O
+        - V S O P / P V S O
       not: megölelte őt > megölelt őt @verb-marks-definite-object / megölelte ő / megölelte neki @object-case(ACCUSATIVE)
     him-her-them.3:
       say: S Nina=nina | V talált=find | O egy=INDEFINITE borítékot=envelope , | L2 és=and | V2 kinyitotta=open+it@verb-marks-definite-object .
@@ -294,7 +326,9 @@ gifts-and-messages:
       not: láttuk őket > láttunk őket @verb-marks-definite-object / láttuk ők / láttuk nekik @object-case(ACCUSATIVE)
     him-her-them.5:
       say: T most=now | M@focus-before-verb tisztán=clearly:tisztán | V@verb-after-focus hallasz=hear+you | O [ engem=i+ACCUSATIVE@form-of-word(én,engem) ] ?
-      also: M V (T O) / T V (O M) / V (O T M)
+      also:
+        - M V (T O) / T V (O M) / V (O T M)
+        - (T O) M V / O M V T
     story.1:
       say: S Silva_úr=mr-silva | V adott=give | R Miának=mia+DATIVE | O egy=INDEFINITE kosár=basket körtét=pear .
     story.2:
@@ -348,7 +382,7 @@ choosing:
       say: S a=DEFINITE forgalom=traffic | T ma=today | C rosszabb=bad+COMPARATIVE@comparative-with(-bb) , | M mint=than tegnap=yesterday .
       also: (T C S) , M
     comparing-two.4:
-      say: S [ te=you ] | M@focus-before-verb óvatosabban=carefully+COMPARATIVE@comparative-with(-bb) | V@verb-after-focus vezetsz=drive , | Mb mint=than a=DEFINITE férjed=husband+your .
+      say: S [ te=you ] | M@focus-before-verb óvatosabban=carefully+COMPARATIVE@comparative-with(-bb) | V@verb-after-focus vezetsz=drive , | Mb mint=than [ a=DEFINITE ] férjed=husband+your .
     comparing-two.5:
       say: S ez=this a=DEFINITE kesztyű=glove | C melegebb=warm+COMPARATIVE@comparative-with(-bb) , | M mint=than@than-with(mint) az=that ?
       also: C S , M
@@ -358,7 +392,7 @@ choosing:
       also: C S
       not: legrégebbi > legrégi / legtöbb régi / régebbi leg @form-of-word(régi,legrégebbi)
     most-and-equal.2:
-      say: S Nina=nina | C olyan=as:olyan@equality-with(olyan) magas=tall , | M@standard-after-adjective mint=as a=DEFINITE bátyja=older-brother+her .
+      say: S Nina=nina | C olyan=as:olyan@equality-with(olyan) magas=tall , | M@standard-after-adjective mint=as [ a=DEFINITE ] bátyja=older-brother+her .
       also: C S , M
       not: olyan magas > olyan magasabb / mint magas / úgy magas @equality-with(olyan)
     most-and-equal.3:
@@ -367,13 +401,17 @@ choosing:
         - E S C
         - melyik a legalkalmasabb nap önnek?
         - önnek melyik a legalkalmasabb nap?
+        - melyik önnek a legalkalmasabb nap?
+        - S E C
     most-and-equal.4:
-      say: S az=DEFINITE én=my lakásom=apartment+my | X nem=not | C olyan=as:olyan@equality-with(olyan) modern=modern , | M@standard-after-adjective mint=as a=DEFINITE tiéd=your:tiéd .
+      say: S [ az=DEFINITE én=my ] lakásom=apartment+my | X nem=not | C olyan=as:olyan@equality-with(olyan) modern=modern , | M@standard-after-adjective mint=as a=DEFINITE tiéd=your:tiéd .
       also: X C S , M
       not: olyan modern > olyan modernebb / mint modern / úgy modern @equality-with(olyan)
     most-and-equal.5:
       say: P@focus-before-verb ebben=this+in a=DEFINITE kávézóban=cafe+in | V@verb-after-focus vannak=exist>have | S a=DEFINITE város=town legjobb=good+SUPERLATIVE@form-of-word(jó,legjobb) desszertjei=dessert+PLURAL+POSSESSIVE .
-      also: S P V
+      also:
+        - S P V
+        - P S V
     story.1:
       say: E Leónak=leo+DATIVE | S@verb-partner-position új=new bőrönd=suitcase | V kellett=need:kell , | L2 és=and | V2 elment=go-shopping vásárolni=go-shopping | M2 Miával=mia+with .
       clauses: 2=main
@@ -417,7 +455,11 @@ health:
   sentences:
     must-do.1:
       say: T mindennap=every+day | Vc be=take-medicine+PART | V@helper-before-verb kell=must@necessity-with(kell) | Vb vennem=take-medicine+INFINITIVE+i@person-ending-on(venni) | O ezeket=this+PLURAL a=DEFINITE tablettákat=pill+PLURAL .
-      also: (T Vc-V-Vb O)
+      also:
+        - (T Vc-V-Vb O)
+        - ezeket a tablettákat kell mindennap bevennem.
+        - ezeket a tablettákat kell bevennem mindennap.
+        - mindennap ezeket a tablettákat kell bevennem.
       not: kell vennem > kellek vennem @word-never-changes(kell) / kell veszem / kell veszek @verb-form-after(kell,INFINITIVE)
     must-do.2:
       say: Vb@verb-partner-position kerülnie=avoid+INFINITIVE+you+POLITE@person-ending-on(kerülni) | V kell=must@necessity-with(kell) | O a=DEFINITE sót=salt és=and az=DEFINITE olajban_sült=fried ételeket=food+PLURAL .
@@ -434,16 +476,20 @@ health:
       also: O V Vb / V Vb O / Vb V O
     must-do.5:
       say: E minden=all:minden látogatónak=visitor+DATIVE@experiencer-case(DATIVE) | M@focus-before-verb szappannal=soap+with | V@verb-after-focus kell=must | O kezet=hand | Vb mosnia=wash+INFINITIVE .
-      also: E M O V Vb / E O V Vb M / M V E O Vb / M V O Vb E
+      also:
+        - E M O V Vb / E O V Vb M / M V E O Vb / M V O Vb E
+        - E O V M Vb
       not: látogatónak > látogató / látogatót @experiencer-case(DATIVE) / látogatóknak @singular-after-number
     giving-advice.1:
       say: Vc el=go:elmegy+PART | V kellene=should@advice-with(kellene) | Vb menned=go:elmegy+INFINITIVE+you | P [ a=DEFINITE ] fogorvoshoz=dentist+to .
       also:
         - P V Vb ~Vc
         - Vb V P ~Vc
+        - a fogorvoshoz kellene elmenned.
+        - Vc V P Vb / P Vc V Vb
       not: kellene menned > kellenél menned @word-never-changes(kellene) / kellene mész @verb-form-after(kellene,INFINITIVE) / kellene mennie @form-matches-listener
     giving-advice.2:
-      say: Vb@verb-partner-position tennie=put+INFINITIVE+you+POLITE | V kellene=should@advice-with(kellene) | O egy=INDEFINITE kis=small:kis>some jeget=ice | P a=DEFINITE bokájára=ankle+your+on .
+      say: Vb@verb-partner-position tennie=put+INFINITIVE+you+POLITE | V kellene=should@advice-with(kellene) | O egy=INDEFINITE kis=small:kis>some jeget=ice | P [ a=DEFINITE ] bokájára=ankle+your+on .
       also:
         - Vb V P O / O V (Vb P) / P O V Vb / P Vb V O / V (Vb O) P
         - jeget kellene tennie a bokájára.
@@ -453,7 +499,9 @@ health:
       not: Omarnak > Omar / Omart @experiencer-case(DATIVE) / Omarnek @vowel-harmony
     giving-advice.4:
       say: Vc meg=follow-advice+PART | V kellene=should@advice-with(kellene) | Vb fogadnunk=follow-advice+INFINITIVE+we | O az=DEFINITE orvos=doctor tanácsát=advice+POSSESSIVE .
-      also: O Vc V Vb
+      also:
+        - O Vc V Vb
+        - az orvos tanácsát kellene megfogadnunk.
       not: kellene fogadnunk > kellenénk fogadnunk @word-never-changes(kellene) / kellene fogadunk @verb-form-after(kellene,INFINITIVE) / kellene fogadnünk @vowel-harmony
     giving-advice.5:
       say: O mit=what | V kellene=should@advice-with(kellene) | Vb bevennem=take-medicine+INFINITIVE+i | M hasfájásra=stomachache+for ?
@@ -496,7 +544,7 @@ explaining-yourself:
       notes: contrast-with(de) consequence-with(ezért)
   sentences:
     because.1:
-      say: P@verb-partner-position otthon=home | V maradok=stay+i , | L2 mert=because@reason-with(mert) | C2 beteg=sick | V2 vagyok=be+i .
+      say: P@verb-partner-position otthon=home | V@verb-after-focus maradok=stay+i , | L2 mert=because@reason-with(mert) | C2 beteg=sick | V2 vagyok=be+i .
       not: mert > miért @word-for-this-sense(mert,miért) / miatt @word-for-this-sense(mert,miatt) / hogy @reason-with(mert)
     because.2:
       say: S Nina=nina | C boldog=happy , | L2 mert=because@reason-with(mert) | V2 átment=pass-exam+she | O2 a=DEFINITE vizsgán=exam+on .
@@ -506,6 +554,7 @@ explaining-yourself:
       not: mert > miatt @word-for-this-sense(mert,miatt) / miért @word-for-this-sense(mert,miért) / amely @fixed-pair(azért,mert)
     because.4:
       say: M@focus-before-verb [ azért=that+because-of@fixed-pair(azért,mert) ] | V@verb-after-focus haragszol=upset:haragszik+you , | L2 mert=because | X2 nem=not | V2 válaszoltam=reply+i ?
+      also: V M , L2 X2 V2
     because.5:
       say: S a=DEFINITE vendégek=customer:vendég+PLURAL | V panaszkodtak=complain , | L2 mert=because@reason-with(mert) | C2 hideg=cold | V2 volt=be | S2 a=DEFINITE leves=soup .
       also: (S V) , L2 (C2-V2 S2)
@@ -524,9 +573,9 @@ explaining-yourself:
       clauses: 2=main
       also: V T , L2 X2 V2 V2b
     but-so.4:
-      say: C zsúfolt=crowded | V volt=be | S a=DEFINITE busz=bus , | L2 ezért=so@consequence-with(ezért) | M2 gyalog=walk:gyalog | V2 mentünk=go+we>walk+we .
+      say: C zsúfolt=crowded | V volt=be | S a=DEFINITE busz=bus , | L2 ezért=so@consequence-with(ezért) | M2@focus-before-verb gyalog=walk:gyalog | V2@verb-after-focus mentünk=go+we>walk+we .
       clauses: 2=main
-      also: S C V , L2 M2 V2
+      also: (S C-V) , L2 (M2 V2)
       not: ezért > miért / miatt / hanem @consequence-with(ezért)
     but-so.5:
       say: S Omar=omar | V hibázott=make:hibázik+mistake , | L2 de=but@contrast-with(de) | O2@verb-partner-position bocsánatot=sorry+ACCUSATIVE>apologize | V2 kért=ask-for+he>apologize+he .
@@ -581,35 +630,49 @@ travel:
       not: vonattal > vonatval @form-by-previous-sound(-tal) / vonattel @vowel-harmony / vonat @means-marker(-val)
     when-how-where.2:
       say: S Nina=nina | T minden=every reggel=morning | M@focus-before-verb villamossal=tram+by@means-marker(-val) | V@verb-after-focus megy=go | P az=DEFINITE egyetemre=university+to .
-      also: (S T M-V P) / (S T) (P V) M
+      also:
+        - (S T M-V P) / (S T) (P V) M
+        - (S T) M P V
       not: villamossal > villamosval @form-by-previous-sound(-sal) / villamossel @vowel-harmony / villamos @means-marker(-val)
     when-how-where.3:
       say: T tavaly=last-previous:tavaly+year | M@focus-before-verb busszal=bus+by@means-marker(-val) | V@verb-after-focus utaztam=travel:átutazik+i | Vb át=travel:átutazik+PART | P Kanadán=canada+across .
-      also: (T M-V-Vb P) / T M V P Vb / T V Vb (P M)
+      also:
+        - (T M-V-Vb P) / T M V P Vb / T V Vb (P M)
+        - tavaly busszal átutaztam Kanadán.
+        - tavaly átutaztam Kanadán busszal.
+        - tavaly átutaztam busszal Kanadán.
+        - átutaztam tavaly busszal Kanadán.
     when-how-where.4:
       say: T ma_este=tonight | M@focus-before-verb taxival=taxi+by@means-marker(-val) | V@verb-after-focus megy=go+you+POLITE | P a=DEFINITE repülőtérre=airport+to ?
       also: (T M V P)
       not: taxival > taxivel @vowel-harmony / taxi / taxit @means-marker(-val)
     when-how-where.5:
       say: T délben=noon+at | M@focus-before-verb csónakkal=boat+by@means-marker(-val) | V@verb-after-focus tértek=return+they | Vb vissza=return+PART | P a=DEFINITE faluba=village+to .
-      also: (T M-V-Vb P) / (T-V-Vb M P)
+      also:
+        - (T M-V-Vb P) / (T-V-Vb M P)
+        - T M V P Vb
+        - délben csónakkal visszatértek a faluba.
+        - délben visszatértek csónakkal a faluba.
+        - délben visszatértek a faluba csónakkal.
     polite-requests.1:
       say: V idehozná=bring:idehoz+CONDITIONAL+you@request-with(-ná) | R [ nekem=i+DATIVE ] | O az=DEFINITE étlapot=menu , | X [ kérem=please ] ?
       also: (V O R / O V R) , X / X , (V (R O) / O V R) / V R , X , O
       not: idehozná > idehozna @verb-marks-definite-object / idehoznád @form-matches-listener / idehozné @vowel-harmony
     polite-requests.2:
       say: V tudna=can+CONDITIONAL+you@request-with(tudna) | M lassabban=slowly+COMPARATIVE | Vb beszélni=speak+INFINITIVE , | X [ kérem=please ] ?
-      also: X , V M Vb / V , X , M Vb / V Vb M , X / M V Vb , X
+      also:
+        - X , V M Vb / V , X , M Vb / V Vb M , X / M V Vb , X
+        - X , (V Vb M / M V Vb)
       not: tudna > tudná @verb-marks-definite-object / tudnál @form-matches-listener / tudne @vowel-harmony
     polite-requests.3:
       say: V kaphatnék=get+can+CONDITIONAL+i@request-with(-hatnék) | O egy=INDEFINITE plusz=extra takarót=blanket , | X [ kérem=please ] ?
       also: X , (V O) / V , X , O / O V , X
     polite-requests.4:
-      say: P@verb-partner-position itt=here | V hagyhatjuk=leave-behind+may-allowed+we@permission-with(-hat) | O a=DEFINITE bőröndjeinket=suitcase+PLURAL+our ?
+      say: P@verb-partner-position itt=here | V@verb-after-focus hagyhatjuk=leave-behind+may-allowed+we@permission-with(-hat) | O [ a=DEFINITE ] bőröndjeinket=suitcase+PLURAL+our ?
       also: O P V / V (P O)
       not: hagyhatjuk > hagyhatunk @verb-marks-definite-object / hagyhetjük @vowel-harmony / hagyhatni @verb-agrees
     polite-requests.5:
-      say: V kölcsönadnád=lend+CONDITIONAL+you@request-with(-nád) | R [ nekem=i+DATIVE ] | O az=DEFINITE útikönyvedet=guidebook+your , | X [ kérlek=please:kérlek ] ?
+      say: V kölcsönadnád=lend+CONDITIONAL+you@request-with(-nád) | R [ nekem=i+DATIVE ] | O [ az=DEFINITE ] útikönyvedet=guidebook+your , | X [ kérlek=please:kérlek ] ?
       also: (V O R / O V R) , X / X , (V (R O) / O V R) / V R , X , O
     story.1:
       say: T pénteken=friday+on | S Omar=omar | M@focus-before-verb vonattal=train+by | V@verb-after-focus utazott=travel>go | P a=DEFINITE tengerpartra=coast+to .
@@ -648,7 +711,11 @@ experiences:
   sentences:
     ever-never.1:
       say: V@emphasis-first élt=live+PAST+you+POLITE | T [ már=already@experience-with(már) ] [ valaha=ever ] | P külföldön=abroad ?
-      also: P V T / V P T
+      also:
+        - P V T / V P T
+        - élt valaha már külföldön?
+        - élt már külföldön valaha?
+        - valaha élt már külföldön?
     ever-never.2:
       say: T [ még=yet ] soha=never@negative-concord(soha) | X nem=not | V láttam=see+PAST+i | O vadon_élő=wild:vadon_élő elefántot=elephant .
       also:
@@ -658,10 +725,14 @@ experiences:
         - még nem láttam soha vadon élő elefántot.
         - még nem láttam vadon élő elefántot.
         - nem láttam még vadon élő elefántot.
+        - soha még nem láttam vadon élő elefántot.
+        - vadon élő elefántot még nem láttam soha.
       not: nem láttam > láttam @negative-concord(soha) / láttam nem @negation-before-verb / nincs láttam @past-negation-with(nem)
     ever-never.3:
       say: V@emphasis-first nyert=win+PAST | T [ már=already@experience-with(már) ] | Tb [ valaha=ever ] | S Tom=tom | O főzőversenyt=competition:főzőverseny+cooking ?
-      also: S V T (Tb O) / V (T S) (Tb O) / V T Tb O S / O V T Tb S
+      also:
+        - S V T (Tb O) / V (T S) (Tb O) / V T Tb O S / O V T Tb S
+        - S Tb V T O / S V Tb T O
       not: nyert > nyerte @verb-marks-definite-object / nyertél / nyertek @verb-agrees
     ever-never.4:
       say: T [ még=yet ] soha=never@negative-concord(soha) | X nem=not | V voltunk=be+PAST+we | P [ a=DEFINITE ] sivatagban=desert+in .
@@ -672,20 +743,28 @@ experiences:
         - még nem voltunk soha a sivatagban.
         - még nem voltunk a sivatagban.
         - nem voltunk még a sivatagban.
+        - soha még nem voltunk a sivatagban.
+        - a sivatagban még nem voltunk soha.
       not: nem voltunk > voltunk @negative-concord(soha) / voltunk nem @negation-before-verb / ne voltunk @past-negation-with(nem)
     ever-never.5:
       say: V@emphasis-first ettetek=eat+PAST+you-plural | T [ már=already@experience-with(már) ] [ valaha=ever ] | O nyers=raw halat=fish ?
-      also: O V T / V O T
+      also:
+        - O V T / V O T
+        - ettetek valaha már nyers halat?
+        - ettetek már nyers halat valaha?
+        - valaha ettetek már nyers halat?
     already-still-yet.1:
       say: T már=already@already-with(már) | V kifizettem=pay:kifizet+i | O a=DEFINITE számlát=bill .
       also: O (T V) / V (T O)
     already-still-yet.2:
       say: S a=DEFINITE gyerekek=child+PLURAL | T még=still:még@still-with(még_mindig) [ mindig=always>still ] | V alszanak=sleep>asleep | P fent=upstairs .
       also: (S T-V P) / (S T-P-V)
-      not: még mindig > mindig még @word-before-word(még,mindig) / már mindig / még soha @still-with(még_mindig)
+      not: még mindig > mindig még @word-before-word(még,mindig) / még minden / még soha @still-with(még_mindig)
     already-still-yet.3:
-      say: T még=yet@not-yet-with(még_nem) | X nem=not | V kaptuk=receive:megkap+we | Vb meg=receive:megkap+PART | O a=DEFINITE levelét=letter+your+POLITE .
-      also: (T-X-V-Vb O) / (X-V-(T Vb) O) / X V Vb O T
+      say: T még=yet@not-yet-with(még_nem) | X nem=not | V kaptuk=receive:megkap+we | Vb meg=receive:megkap+PART | O [ a=DEFINITE ] levelét=letter+your+POLITE .
+      also:
+        - (T-X-V-Vb O) / (X-V-(T Vb) O) / X V Vb O T
+        - T O X V Vb
       not: még nem kaptuk meg > még nem megkaptuk @verb-partner-position / nem még kaptuk meg @word-before-word(még,nem) / még nincs kaptuk meg @not-yet-with(még_nem)
     already-still-yet.4:
       say: T még=still:még@still-with(még_mindig) [ mindig=always>still ] | P@focus-before-verb ugyanannál=same+at a=DEFINITE cégnél=company+at | V@verb-after-focus dolgozol=work+you ?
@@ -736,7 +815,9 @@ opinions:
     thinking-that.1:
       say: M@verb-partner-position úgy=thus:úgy | V gondolom=think+i@verb-marks-definite-object , | L2 [ hogy=that-clause@that-clause-with(hogy) ] | S2 ez=this a=DEFINITE terv=plan | C2 tökéletes=perfect .
       clauses: 2=O
-      also: M V , L2 C2 S2 / S2 , M V , C2 / S2 C2 , M V
+      also:
+        - M V , L2 C2 S2 / S2 , M V , C2 / S2 C2 , M V
+        - V , L2 (S2 C2) ~M
       not: gondolom , hogy > gondolok , hogy @verb-marks-definite-object / gondolom , ami / gondolom , mint @that-clause-with(hogy)
     thinking-that.2:
       say: V tudjuk=know+we@verb-marks-definite-object , | L2 [ hogy=that-clause@that-clause-with(hogy) ] | O2@verb-partner-position igazat=true+ACCUSATIVE>truth | V2 mondtál=tell+you .
@@ -761,10 +842,10 @@ opinions:
       not: amikor > amit / amelyik / aki @when-with(amikor)
     when-it-happens.2:
       say: S ez=this az=DEFINITE út=road | C veszélyes=dangerous , | L2 amikor=when-link@when-with(amikor) | V2 esik=rain-verb | S2 [ az=DEFINITE eső=rain>rain-verb ] .
-      also: C S , L2 V2 S2 / L2 V2 S2 , (S C) / S , L2 V2 S2 , C
+      also: (S C) , L2 (V2 S2) / L2 (V2 S2) , (S C) / S , L2 (V2 S2) , C
     when-it-happens.3:
       say: V hívj=call+IMPERATIVE | Vb [ fel=call+PART ] , | L2 amikor=when-link@when-with(amikor) | V2 odaérsz=reach:odaér+you | P2 a=DEFINITE szállodába=hotel+to !
-      also: L2 V2 P2 , V Vb
+      also: V Vb , L2 P2 V2 / L2 (V2 P2) , V Vb
     when-it-happens.4:
       say: L2 amikor=when-link@when-with(amikor) | C2 gyerekek=child+PLURAL | V2 voltunk=be+we , | P@focus-before-verb vidéken=countryside+in | V@verb-after-focus éltünk=live+we .
       also: P V , L2 C2 V2

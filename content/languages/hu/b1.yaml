@@ -31,11 +31,13 @@ people-and-things:
       clauses: 2=in-S
       also: C S , S2 P2 V2 / S C , S2 P2 V2
     one-who-does.3:
-      say: S ez=this | C [ az=that ] a=DEFINITE komp=ferry , | S2 amelyik=RELATIVE@relative-with(amelyik) | P2@verb-partner-position a=DEFINITE szigetre=island+to | V2 megy=go ?
+      say: S ez=this | C az=that a=DEFINITE komp=ferry , | S2 amelyik=RELATIVE@relative-with(amelyik) | P2@verb-partner-position a=DEFINITE szigetre=island+to | V2 megy=go ?
       clauses: 2=in-C
       also:
         - S C , S2 V2 P2
         - ez a komp megy a szigetre?
+        - ez a komp az, amelyik a szigetre megy?
+        - ez a komp, amelyik a szigetre megy?
       not: amelyik > aki @animate-or-thing(aki,amelyik) / amelyiket @relative-word-form / melyik @word-for-this-sense(amelyik,melyik)
     one-who-does.4:
       say: O@focus-before-verb [ olyan=such:olyan ] önkéntesekre=volunteer+PLURAL | V@verb-after-focus van=exist>need | S@verb-partner-position szükségünk=necessity+our>need+we , | S2 akik=RELATIVE+PLURAL@relative-word-form | M2 folyékonyan=fluently | V2 beszélnek=speak | O2 két=two nyelvet=language .
@@ -45,25 +47,35 @@ people-and-things:
     one-who-does.5:
       say: E [ a=DEFINITE ] szomszédaimnak=neighbor+PLURAL+my | V van=exist>have | S egy=INDEFINITE kiskutyájuk=puppy+their , | S2 amelyik=RELATIVE@relative-with(amelyik) | T2 egész=whole>all éjjel=night:éjjel | V2 ugat=bark .
       clauses: 2=in-S
-      also: (E V S / V (E S)) , S2 (T2 V2)
+      also:
+        - (E V S / V (E S)) , S2 (T2 V2)
+        - E S V , S2 (T2 V2)
     thing-acted-on.1:
-      say: S a=DEFINITE pite=pie , | O2 amit=RELATIVE+ACCUSATIVE@relative-word-form | S2@focus-before-verb Tom=tom | V2 sütött=bake , | C [ nagyon=very ] finom=delicious .
+      say: S a=DEFINITE pite=pie , | O2 amit=RELATIVE+ACCUSATIVE@relative-word-form | S2@focus-before-verb Tom=tom | V2@verb-after-focus sütött=bake , | C [ nagyon=very ] finom=delicious .
       clauses: 2=in-S
-      also: C S , O2 (S2 V2)
+      also:
+        - C S , O2 (S2 V2)
+        - S C , O2 S2 V2
       not: amit > ami @relative-word-form / akit @animate-or-thing(akit,amit) / hogy @relative-with(amit)
     thing-acted-on.2:
       say: X nem=not | V tudom=can+i | Vb megnyitni=open:megnyit | O [ azt=that ] a=DEFINITE dokumentumot=document , | O2 amelyet=RELATIVE+ACCUSATIVE@relative-word-form | V2 küldött=send+you+POLITE .
       clauses: 2=in-O
-      also: O , O2 V2 , X V Vb / O X V Vb , O2 V2
+      also:
+        - O , O2 V2 , X V Vb / O X V Vb , O2 V2
+        - X V O Vb , O2 V2
+        - nem tudom megnyitni a küldött dokumentumot.
+        - a küldött dokumentumot nem tudom megnyitni.
       not: amelyet küldött > amely küldött / amelyeket küldött @relative-word-form / amelyet küldte @verb-marks-definite-object
     thing-acted-on.3:
-      say: S Sára=sara | O@focus-before-verb [ azt=that ] a=DEFINITE nyakláncot=necklace | V@verb-after-focus viseli=wear , | O2 amit=RELATIVE+ACCUSATIVE@relative-with(amit) | S2@focus-before-verb Omar=omar | V2 adott=give | R2 [ neki=she+DATIVE ] .
+      say: S Sára=sara | O@focus-before-verb [ azt=that ] a=DEFINITE nyakláncot=necklace | V@verb-after-focus viseli=wear , | O2 amit=RELATIVE+ACCUSATIVE@relative-with(amit) | S2@focus-before-verb Omar=omar | V2@verb-after-focus adott=give | R2 [ neki=she+DATIVE ] .
       clauses: 2=in-O
-      also: (S O V / O V S / S V O) , O2 S2 (V2 R2)
+      also: (S O V / O V S / S V O) , O2 S2 V2 R2 / S O V , O2 (S2 R2) V2
     thing-acted-on.4:
       say: S a=DEFINITE könyvelő=accountant , | O2 akit=RELATIVE+ACCUSATIVE@relative-word-form | V2 felvettünk=hire+we , | C nagyon=very megbízható=reliable .
       clauses: 2=in-S
-      also: C S , O2 V2
+      also:
+        - C S , O2 V2
+        - S C , O2 V2
       not: akit > aki / akiket @relative-word-form / amit @animate-or-thing(akit,amit)
     thing-acted-on.5:
       say: P hol=where | V vannak=be | S [ azok=that+PLURAL ] a=DEFINITE szuvenírek=souvenir+PLURAL , | O2 amiket=RELATIVE+PLURAL+ACCUSATIVE@relative-word-form | V2 vettél=buy+you ?
@@ -111,14 +123,16 @@ arrangements:
       say: L2 ha=if@condition-with(ha) | T2 ma=today | V2 regisztrál=register+you+POLITE , | O@verb-partner-position kedvezményt=discount | V@verb-after-object kap=get+you@present-for-future .
       also: L2 (T2 V2) , (O V) / (O V) , L2 (T2 V2)
     real-condition.3:
-      say: T azonnal=immediately | V hívjon=call+IMPERATIVE+POLITE | Vb [ fel=call+PART ] , | L2 ha=if@condition-with(ha) | V2 erősödik=become:erősödik+bad | S2 a=DEFINITE fájdalom=pain !
+      say: T@time-before-verb azonnal=immediately | V hívjon=call+IMPERATIVE+POLITE | Vb [ fel=call+PART ] , | L2 ha=if@condition-with(ha) | V2 erősödik=become:erősödik+bad | S2 a=DEFINITE fájdalom=pain !
       also: (T V-Vb) , L2 (V2 S2) / L2 (V2 S2) , (T V-Vb)
     real-condition.4:
-      say: L2 ha=if@condition-with(ha) | S2 Leó=leo | V2 megkapja=get:megkap@present-for-future | O2 a=DEFINITE vízumát=visa+his , | P@verb-partner-position Indiába=india+to | V@verb-after-focus repül=fly+he .
-      also: L2 (S2 V2 O2) , (P V) / L2 V2 O2 , S2 P V / S2 P V , L2 (V2 O2) / S2 , L2 V2 O2 , P V
-      not: megkapja > megkapni @present-for-future / megkap @verb-marks-definite-object / megkapom @verb-agrees
+      say: L2 ha=if@condition-with(ha) | S2 Leó=leo | V2 megkapja=get:megkap@present-for-future | O2 [ a=DEFINITE ] vízumát=visa+his , | P@verb-partner-position Indiába=india+to | V@verb-after-focus repül=fly+he .
+      also:
+        - L2 (S2 V2 O2) , (P V) / L2 V2 O2 , S2 P V / S2 P V , L2 (V2 O2) / S2 , L2 V2 O2 , P V
+        - (P V S2 / S2 V P) , L2 (V2 O2)
+      not: megkapja > megkapni @verb-agrees / megkap @verb-marks-definite-object / megkapom @verb-agrees
     real-condition.5:
-      say: V visszakaphatom=get:visszakap+can+i | O a=DEFINITE pénzemet=money+my>refund , | L2 ha=if@condition-with(ha) | X2 nem=not | C2 jó=good>fit | S2 a=DEFINITE szandál=sandal ?
+      say: V visszakaphatom=get:visszakap+can+i | O [ a=DEFINITE ] pénzemet=money+my>refund , | L2 ha=if@condition-with(ha) | X2 nem=not | C2 jó=good>fit | S2 a=DEFINITE szandál=sandal ?
       also: (V O) , L2 (X2-C2 S2) / L2 (X2-C2 S2) , (V O)
       not: ha nem jó > ha nem jó van @no-verb-be / ha ne jó @negation-with(nem) / vajon nem jó @condition-with(ha)
     exception-or-requirement.1:
@@ -126,12 +140,12 @@ arrangements:
       also: L2 X2 C2 , X V Vb
       not: hacsak nem sürgős > hacsak sürgős / hacsak ne sürgős @fixed-pair(hacsak,nem) / hacsak sürgős nem @negation-before-denied
     exception-or-requirement.2:
-      say: V kölcsönveheted=borrow+may-allowed+you | O a=DEFINITE furgonomat=van+my , | L2 feltéve=as-long-as@provided-with(feltéve) , hogy=that-clause | M2 óvatosan=carefully | V2 vezetsz=drive+you .
+      say: V kölcsönveheted=borrow+may-allowed+you | O [ a=DEFINITE ] furgonomat=van+my , | L2 feltéve=as-long-as@provided-with(feltéve) , hogy=that-clause | M2 óvatosan=carefully | V2 vezetsz=drive+you .
       also: (V O) , L2 M2 V2 / L2 M2 V2 , (V O)
       not: feltéve , hogy > feltéve , mert / feltéve , mint / hogy feltéve @fixed-pair(feltéve,hogy)
     exception-or-requirement.3:
       say: X nem=not | V kapunk=get+we | O asztalt=table , | L2 hacsak=unless@unless-with(hacsak) | V2 nincs=exist+not>have | S2 foglalásunk=reservation+our .
-      also: (X-V O) , L2 V2 S2 / L2 V2 S2 , (X-V O)
+      also: (X-V O) , L2 (V2 S2) / L2 (V2 S2) , (X-V O)
       not: nincs > nem van @contraction(nem,van) / nincsenek @verb-agrees / nem nincs @negative-verb(nincs)
     exception-or-requirement.4:
       say: S bármelyik=any hostel=hostel | V megfelel=fine-acceptable:megfelel , | L2 feltéve=as-long-as@provided-with(feltéve) , hogy=that-clause | C2 tiszta=clean .
@@ -180,8 +194,10 @@ what-happened:
       not: vasaltam > vasalok @tense-matches-time / voltam vasalni / voltam vasaltam @simple-form-for-progress
     background-and-event.2:
       say: E Ninának=nina+DATIVE | V megsérült=hurt-injure:megsérül | S a=DEFINITE csuklója=wrist+her , | L2 miközben=while@background-and-event(teniszezett,megsérült) | V2 teniszezett=play:teniszezik+tennis+she .
-      also: (E V S / E S V / V E S) , L2 V2 / L2 V2 , (E V S / V E S) / E , L2 V2 , V S
-      not: miközben > alatt / során @word-for-this-sense(miközben,alatt) / amit @when-with(miközben)
+      also:
+        - (E V S / E S V / V E S) , L2 V2 / L2 V2 , (E V S / V E S) / E , L2 V2 , V S
+        - L2 V2 , E S V
+      not: miközben > alatt @word-for-this-sense(miközben,alatt) / során @word-for-this-sense(miközben,során) / amit @when-with(miközben)
     background-and-event.3:
       say: T [ éppen=now:éppen@progressive-with(éppen) ] | P@focus-before-verb a=DEFINITE hídon=bridge+on | V@verb-after-focus mentünk=cross:átmegy+we | Vb át=cross:átmegy+PART , | L2 amikor=when-link | V2 leállt=stop:leáll | S2 a=DEFINITE motor=engine .
       also: (T (P V-Vb) / P V (T Vb)) , L2 (V2 S2) / L2 (V2 S2) , (T (P V-Vb) / P V (T Vb))
@@ -197,23 +213,29 @@ what-happened:
       also: V O , L2 (V2 O2) / L2 (V2 O2) , V O
       not: mielőtt > előtt @word-for-this-sense(mielőtt,előtt) / elé / elöl @before-with(mielőtt)
     before-after-doing.2:
-      say: L2 miután=after:miután@after-with(miután) | V2 kicsomagolta=unpack | O2 a=DEFINITE bőröndjét=suitcase+her , | S Mia=mia | V szunyókált=nap:szunyókál | M egy=INDEFINITE kicsit=small>short .
-      also: L2 (V2 O2) , (S (V M) / V (S M) / M V S) / L2 S (V2 O2) , (V M) / S (V M) , L2 (V2 O2) / S , L2 (V2 O2) , (V M)
+      say: L2 miután=after:miután@after-with(miután) | V2 kicsomagolta=unpack | O2 [ a=DEFINITE ] bőröndjét=suitcase+her , | S Mia=mia | V szunyókált=nap:szunyókál | M egy=INDEFINITE kicsit=small>short .
+      also:
+        - L2 (V2 O2) , (S (V M) / V (S M) / M V S) / L2 S (V2 O2) , (V M) / S (V M) , L2 (V2 O2) / S , L2 (V2 O2) , (V M)
+        - L2 V2 S O2 , (V M)
       not: miután kicsomagolta > után kicsomagolta @word-for-this-sense(miután,után) / miután kicsomagolni @verb-agrees / miután kicsomagolja @tense-matches-time
     before-after-doing.3:
       say: T mindig=always | V megnézem=check:megnéz+i | O az=DEFINITE előrejelzést=forecast , | L2 mielőtt=before:mielőtt@before-with(mielőtt) | V2b@verb-partner-position horgászni=fish-verb | V2 megyek=go+i .
-      also: (T-V O) , L2 (V2b V2) / L2 (V2b V2) , (T-V O)
+      also:
+        - (T-V O) , L2 (V2b V2) / L2 (V2b V2) , (T-V O)
+        - T , L2 (V2b V2) , V O
     before-after-doing.4:
       say: L2 miután=after:miután@after-with(miután) | V2 elolvadt=melt | S2 a=DEFINITE vaj=butter , | V add=add+IMPERATIVE | Vb hozzá=add+PART | O a=DEFINITE többi=other:többi hozzávalót=ingredient !
       also: L2 (V2 S2) , (V-Vb O) / (V-Vb O) , L2 (V2 S2)
     before-after-doing.5:
       say: V megbeszélték=discuss+they | O a=DEFINITE megállapodást=agreement , | L2 mielőtt=before:mielőtt@before-with(mielőtt) | V2 aláírták=sign+they+it [ volna=CONDITIONAL ] .
-      also: O V , L2 V2 / L2 V2 , (V O) / L2 V2 O , V
+      also:
+        - O V , L2 V2 / L2 V2 , (V O) / L2 V2 O , V
+        - O , L2 V2 , V / L2 O V2 , V
       not: mielőtt aláírták > előtt aláírták @word-for-this-sense(mielőtt,előtt) / mielőtt aláírni @verb-agrees / mielőtt aláírják @tense-matches-time
     story.1:
       say: S Leó=leo | T éppen=now:éppen | P a=DEFINITE repülőtéren=airport+at | V várakozott=wait:várakozik | M Miával=mia+with , | L2 amikor=when-link | V2 észrevett=notice+he | O2 egy=INDEFINITE problémát=problem .
     story.2:
-      say: L2 mielőtt=before:mielőtt | V2 elindultam=leave+i | P2 otthonról=home+from , | P@verb-partner-position biztos=certain>safe helyre=place+to | V tettem=put+i | O az=DEFINITE útlevelemet=passport+my , | L3 de=but | P3 hová=where-to>where ?
+      say: L2 mielőtt=before:mielőtt | V2 elindultam=leave+i | P2 otthonról=home+from , | P@verb-partner-position biztos=certain>safe helyre=place+to | V@verb-after-focus tettem=put+i | O az=DEFINITE útlevelemet=passport+my , | L3 de=but | P3 hová=where-to>where ?
       clauses: 3=main
     story.3:
       say: L2 miután=after:miután | V2 átkutatta=search-through | O2 Leó=leo>his összes=all poggyászát=luggage , | S Mia=mia | V sóhajtott=sigh , | L3 és=and | V3 leült=sit-down .
@@ -236,7 +258,7 @@ goals:
       forms:
         - kap → hogy kapjak, hogy kapj, hogy kapjon
         - nyit → hogy nyisson
-        - megnézzük → hogy megnézzük
+        - csökkentem → hogy csökkentsem
     purpose-for-others:
       name: Amit más kedvéért teszünk
       shape:
@@ -249,11 +271,13 @@ goals:
   sentences:
     own-purpose.1:
       say: S Tom=tom | M@focus-before-verb [ azért=so-that@fixed-pair(azért,hogy) ] | V@verb-after-focus spórol=save-money+money , | L2 hogy=so-that@purpose-with(hogy) | V2 nyisson=open:nyit+SUBJUNCTIVE | O2 [ egy=INDEFINITE ] éttermet=restaurant .
-      also: (S M-V) , L2 (V2 O2)
+      also:
+        - (S M-V) , L2 (V2 O2)
+        - S V M , L2 (V2 O2) / M , L2 (V2 O2) , S V
       not: nyisson > nyitni / nyit @form-needed(SUBJUNCTIVE) / nyissa @verb-marks-definite-object
     own-purpose.2:
       say: M@focus-before-verb [ azért=so-that@fixed-pair(azért,hogy) ] | V@verb-after-focus jógázom=yoga:jógázik+do+i , | L2 hogy=so-that@purpose-with(hogy) | V2 csökkentsem=reduce+SUBJUNCTIVE+i | O2 a=DEFINITE stresszt=stress .
-      also: M V , L2 O2 V2 / L2 V2 O2 , V
+      also: (M V) , L2 (V2 O2) / M , L2 (V2 O2) , V
       not: csökkentsem > csökkenteni / csökkentem @form-needed(SUBJUNCTIVE) / csökkentsek @verb-marks-definite-object
     own-purpose.3:
       say: S Nina=nina | M keményen=hard-adv | V tanul=study , | L2 hogy=so-that@purpose-with(hogy) | O2@verb-partner-position ösztöndíjat=scholarship | V2 kapjon=get+SUBJUNCTIVE .
@@ -261,13 +285,15 @@ goals:
       not: kapjon > kapni / kap @form-needed(SUBJUNCTIVE) / kapja @verb-marks-definite-object
     own-purpose.4:
       say: V felmásztunk=climb+we | P a=DEFINITE dombra=hill+to , | L2 hogy=so-that@purpose-with(hogy) | V2 megnézzük=watch:megnéz+SUBJUNCTIVE+we | O2 a=DEFINITE napfelkeltét=sunrise .
-      also: V P , L2 (V2 O2) / L2 V2 O2 , V P
+      also: (V P) , L2 (V2 O2) / L2 (V2 O2) , V P
     own-purpose.5:
       say: V nyomja=press+IMPERATIVE+POLITE | Vb meg=press+PART | O a=DEFINITE zöld=green gombot=button , | L2 hogy=so-that@purpose-with(hogy) | V2 megerősítse=confirm+SUBJUNCTIVE | O2 a=DEFINITE fizetést=payment !
       also: (V-Vb O) , L2 (V2 O2) / L2 (V2 O2) , (V-Vb O)
     purpose-for-others.1:
       say: V beszéljen=speak+IMPERATIVE+POLITE | M lassan=slowly , | L2 hogy=so-that@purpose-for-other-with(hogy) | O2 mindent=everything | V2c le=translate+PART | V2 tudjak=can+SUBJUNCTIVE+i | V2b fordítani=translate+INFINITIVE !
-      also: (V M) , L2 (O2 V2c V2 V2b / V2c V2 (V2b O2))
+      also:
+        - (V M) , L2 (O2 V2c V2 V2b / V2c V2 (V2b O2))
+        - L2 (O2 V2c V2 V2b / V2c V2 (V2b O2)) , V M
     purpose-for-others.2:
       say: S Omar=omar | V behúzta=close:behúz | O a=DEFINITE függönyt=curtain , | L2 hogy=so-that@purpose-for-other-with(hogy) | S2 Sára=sara | V2 tudjon=can+SUBJUNCTIVE | V2b aludni=sleep .
       also: (S V O / V S O) , L2 (S2 (V2 V2b) / V2 (S2 V2b) / V2b V2 S2) / L2 S2 (V2 V2b) , S V O
@@ -278,7 +304,9 @@ goals:
       not: ne essen > nem essen @negation-with(ne) / ne esik / ne esni @form-needed(SUBJUNCTIVE)
     purpose-for-others.4:
       say: M@focus-before-verb [ azért=so-that@fixed-pair(azért,hogy) ] | V@verb-after-focus suttogunk=whisper+we , | L2 hogy=so-that | S2 a=DEFINITE gyerekek=child+PLURAL | X2 ne=not@negation-with(ne) | V2 halljanak=hear:meghall+SUBJUNCTIVE | V2b [ meg=hear:meghall+PART ] | O2 [ minket=we+ACCUSATIVE ] .
-      also: M V , L2 (S2 (X2-V2 V2b) O2 / (X2-V2 V2b) (O2 S2))
+      also:
+        - M V , L2 (S2 (X2-V2 V2b) O2 / (X2-V2 V2b) (O2 S2))
+        - V M , L2 (S2 X2 V2 V2b O2 / X2 V2 V2b O2 S2) / M , L2 (S2 X2 V2 V2b O2 / X2 V2 V2b O2 S2) , V
       not: ne halljanak > nem halljanak @negation-with(ne) / ne hallanak @form-needed(SUBJUNCTIVE) / ne halljon @verb-agrees
     purpose-for-others.5:
       say: V rajzolt=draw+she | O egy=INDEFINITE ábrát=diagram , | L2 hogy=so-that@purpose-for-other-with(hogy) | S2 mindenki=everyone | V2 megértse=understand:megért+SUBJUNCTIVE .
@@ -330,7 +358,7 @@ passing-it-on:
       also: (S O-V) , L2 (C2 M2)
       not: mondja , hogy > mond , hogy @verb-marks-definite-object / mondja , ami / mondja , mint @that-clause-with(hogy)
     reporting-statements.4:
-      say: O@verb-partner-position azt=that | V mondtad=tell+you , | L2 [ hogy=that-clause ] | X2 nem=not | C2 csípős=spicy@reported-tense-stays | S2 a=DEFINITE szósz=sauce !
+      say: O@verb-partner-position [ azt=that ] | V mondtad=tell+you , | L2 [ hogy=that-clause ] | X2 nem=not | C2 csípős=spicy@reported-tense-stays | S2 a=DEFINITE szósz=sauce !
       clauses: 2=Ob
       also: O V , L2 S2 X2 C2
       not: nem csípős > nincs csípős / nem van csípős @no-verb-be / ne csípős @negation-with(nem)
@@ -359,7 +387,9 @@ passing-it-on:
     question-inside.5:
       say: Vc meg=check:megnéz+PART | V tudná=can+CONDITIONAL+you | Vb nézni=check:megnéz , | L2 [ hogy=that-clause ] | V2 megérkezett=arrive:megérkezik ~-e=whether@indirect-question-with(-e) | S2 a=DEFINITE csomagom=package+my ?
       clauses: 2=O
-      also: Vc V Vb , L2 S2 V2
+      also:
+        - Vc V Vb , L2 S2 V2
+        - meg tudná nézni, hogy csomagom megérkezett-e?
       not: hogy megérkezett ~-e a csomagom > hogy megérkezett a csomagom ~-e @word-before-word(megérkezett,-e) / ha megérkezett ~-e a csomagom @word-not-needed(ha) / hogy megérkezni ~-e a csomagom @verb-agrees
     story.1:
       say: S Leó=leo | O@verb-partner-position azt=that | V mondja=tell | R Tomnak=tom+DATIVE , | L2 hogy=that-clause | T2 ma_este=tonight | S2@focus-before-verb egy=INDEFINITE híres=famous ételkritikus=critic:ételkritikus+food | V2 jön=come .
@@ -368,7 +398,7 @@ passing-it-on:
       say: S Tom=tom | X nem=not | V tudja=know , | C2 ki=who | S2 a=DEFINITE kritikus=critic , | L3 ezért=so | S3 minden=every vendég=guest | V3 kap=get | O3 egy=INDEFINITE ingyenes=free-of-charge desszertet=dessert .
       clauses: 2=O 3=main
     story.3:
-      say: T éjfélkor=midnight+at | S Leó=leo | V telefonál=call:telefonál , | L2 és=and | V2 megkérdezi=ask , | M3 jól=well | V3 sikerült=succeed>go ~-e=whether | S3 az=DEFINITE este=evening .
+      say: T éjfélkor=midnight+at | S Leó=leo | V telefonál=call:telefonál , | L2 és=and | V2 megkérdezi=ask , | M3 jól=well | V3@verb-after-focus sikerült=succeed>go ~-e=whether | S3 az=DEFINITE este=evening .
       clauses: 2=main 3=O2
     story.4:
       say: S mindenki=everyone | V el_volt_ragadtatva=delighted:el_van_ragadtatva+be , | L2 de=but | S2 melyik=which vendég=guest | V2 volt=be | C2 a=DEFINITE kritikus=critic ?
@@ -404,7 +434,7 @@ at-work:
     asking-someone-to.1:
       say: S Novak_asszony=ms-novak | V megkérte=ask-request | O Miát=mia , | L2 [ hogy=that-clause@ask-someone-with(hogy) ] | V2 készítsen=prepare+IMPERATIVE@demand-takes-form(IMPERATIVE) | O2 [ egy=INDEFINITE ] prezentációt=presentation .
       clauses: 2=Ob
-      also: (S V O) , L2 V2 O2
+      also: (S V O) , L2 (V2 O2)
       not: készítsen > készíteni / készít @demand-takes-form(IMPERATIVE) / készítse @verb-marks-definite-object
     asking-someone-to.2:
       say: S [ a=DEFINITE ] főnököm=boss+my | V szólt=tell-instruct | R [ nekem=i+DATIVE ] , | L2 [ hogy=that-clause ] | V2 frissítsem=update+IMPERATIVE+i@demand-takes-form(IMPERATIVE) | O2 a=DEFINITE honlapot=website .
@@ -432,12 +462,12 @@ at-work:
       say: T mióta=how-long:mióta@since-with(mióta) | V dolgozik=work+you+POLITE>be+you@present-for-continuing | C újságíróként=journalist+as ?
       also: C T V
     how-long-since.3:
-      say: T kedd=tuesday óta=since@since-with(óta) | V várunk=wait+we@present-for-continuing | O a=DEFINITE döntésére=decision+your+POLITE .
+      say: T@focus-before-verb kedd=tuesday óta=since@since-with(óta) | V@verb-after-focus várunk=wait+we@present-for-continuing | O [ a=DEFINITE ] döntésére=decision+your+POLITE .
       also: O T V / T O V / V (O T)
       not: kedd óta várunk > óta kedd várunk @word-after-noun(óta) / kedden óta várunk @word-not-needed(-en) / kedd óta várjuk @verb-marks-definite-object
     how-long-since.4:
-      say: X [ azóta=since:azóta@fixed-pair(azóta,amióta) ] | C munkanélküli=unemployed , | L2 amióta=since:amióta@since-with(amióta) | V2 bezárt=close:bezár | S2 a=DEFINITE gyár=factory .
-      also: X C , L2 S2 V2 / L2 (V2 S2) , X C
+      say: T@time-before-verb [ azóta=since:azóta@fixed-pair(azóta,amióta) ] | C@focus-last munkanélküli=unemployed , | L2 amióta=since:amióta@since-with(amióta) | V2 bezárt=close:bezár | S2 a=DEFINITE gyár=factory .
+      also: T C , L2 S2 V2 / L2 (V2 S2) , T C / C T , L2 (V2 S2)
     how-long-since.5:
       say: T@focus-before-verb három=three órája=hour+for-duration@form-of-word(óra,órája) | V@verb-after-focus elemzem=analyze+i@present-for-continuing | O ezeket=this+PLURAL az=DEFINITE eredményeket=result+PLURAL .
       also: O T V / T O V / O V T
@@ -446,7 +476,7 @@ at-work:
       say: S Novak_asszony=ms-novak | V megkéri=ask-request | O Miát=mia , | L2 hogy=that-clause | V2 tervezzen=design-verb+IMPERATIVE | O2 logót=logo | R2 egy=INDEFINITE pékségnek=bakery+for .
       clauses: 2=Ob
     story.2:
-      say: T hétfő=monday óta=since | V rajzolok=draw+i , | L2 és=and | S2 minden=every ötletem=idea+my | C2 használhatatlan=useless !
+      say: T@focus-before-verb hétfő=monday óta=since | V@verb-after-focus rajzolok=draw+i , | L2 és=and | S2 minden=every ötletem=idea+my | C2 használhatatlan=useless !
       clauses: 2=main
     story.3:
       say: S Novak_asszony=ms-novak | O tíz=ten rajzot=drawing | V elutasít=reject , | L2 de=but | O2 egy=INDEFINITE egyszerű=plain barna=brown kört=circle | T2 sokáig=long-time | V2@verb-after-focus bámul=stare .
@@ -495,7 +525,7 @@ then-and-now:
       say: V@emphasis-first gyűjtött=collect+PAST+you+POLITE | T régen=formerly:régen@past-habit-with(régen) | O képeslapokat=postcard+PLURAL ?
       also: T (V O) / (V O) T
     past-habits.5:
-      say: S [ a=DEFINITE ] szüleim=parent+PLURAL+my | T régen=formerly:régen@past-habit-with(régen) | X nem=not | V zárták=lock+PAST | Vb [ be=lock+PART ] | O az=DEFINITE ajtajukat=door+their .
+      say: S [ a=DEFINITE ] szüleim=parent+PLURAL+my | T régen=formerly:régen@past-habit-with(régen) | X nem=not | V zárták=lock+PAST | Vb [ be=lock+PART ] | O [ az=DEFINITE ] ajtajukat=door+their .
       also: (S T X-V-Vb O)
       not: nem zárták be > nem bezárták @verb-partner-position / nem zártak be @verb-marks-definite-object / nem zárta be @verb-agrees
     start-stop-become.1:
@@ -503,7 +533,7 @@ then-and-now:
       also: S V Vb P / V S (P Vb) / V P Vb S
       not: járni > jár / járt / járás @verb-form-after(elkezd,INFINITIVE)
     start-stop-become.2:
-      say: V@emphasis-first abbahagyta=stop-doing@start-stop-with(abbahagy) | S a=DEFINITE lányotok=daughter+your | O az=DEFINITE éjszakai=night köhögést=cough+VERBAL_NOUN ?
+      say: V@emphasis-first abbahagyta=stop-doing@start-stop-with(abbahagy) | S [ a=DEFINITE ] lányotok=daughter+your | O az=DEFINITE éjszakai=night köhögést=cough+VERBAL_NOUN ?
       also: (V S O)
     start-stop-become.3:
       say: S Nina=nina | T a=DEFINITE diplomaszerzés=graduation után=after | C@verb-partner-position kutató=researcher | V akar=want | Vb lenni=become+INFINITIVE@become-with(lesz) .
@@ -541,7 +571,7 @@ the-news:
       shape:
         - O+t V+ták
         - O+t V S
-      notes: topic-first object-case(ACCUSATIVE) people-in-general-with(-nak/-nek)
+      notes: topic-first object-case(ACCUSATIVE) passive-with(letartóztattak)
       forms:
         - újjáépít → a könyvtárat újjáépítik
         - letartóztat → letartóztattak két férfit
@@ -568,7 +598,11 @@ the-news:
       not: könyvtárat jövőre újjáépítik > könyvtár jövőre újjáépítik @object-case(ACCUSATIVE) / könyvtárat jövőre újjáépítenek @verb-marks-definite-object / könyvtárat jövőre újjáépítették @tense-matches-time
     what-was-done.4:
       say: O@focus-before-verb [ egy=INDEFINITE ] ritka=rare pókot=spider+ACCUSATIVE | V@verb-after-focus fedeztek=discover+IMPERSONAL@passive-with(fedeztek_fel) | Vb fel=discover+PART | P egy=INDEFINITE barlangban=cave+in .
-      also: P O V Vb / P V Vb O
+      also:
+        - P O V Vb / P V Vb O
+        - felfedeztek egy ritka pókot egy barlangban.
+        - egy barlangban felfedeztek egy ritka pókot.
+        - felfedeztek egy barlangban egy ritka pókot.
     what-was-done.5:
       say: X nem=not | V figyelmeztettek=warn+IMPERSONAL@passive-with(figyelmeztettek) | O minket=we+ACCUSATIVE | M a=DEFINITE kockázatokra=risk+PLURAL+about .
       also: (X-V O M)
@@ -582,9 +616,11 @@ the-news:
       not: pazarolnak > pazarol @verb-agrees / pazarolják @verb-marks-definite-object / pazarolnek @vowel-harmony
     people-in-general.3:
       say: X nem=not | V szabad=may-allowed>should+one-general@people-in-general-with(szabad) | Vb elhinni=believe:elhisz+INFINITIVE | O minden=every szalagcímet=headline .
-      also: X V O Vb / X O V Vb
+      also:
+        - X V O Vb / X O V Vb
+        - O X V Vb
     people-in-general.4:
-      say: P itt=here | T általában=normally | M hogyan=how | V@verb-after-focus ünnepelnek=celebrate+people@people-in-general-with(-nek) | O egy=INDEFINITE esküvőt=wedding ?
+      say: P itt=here | T általában=normally | M hogyan=how | V@verb-after-focus ünnepelnek=celebrate+people@people-in-general-with(-nek) | O [ egy=INDEFINITE ] esküvőt=wedding ?
       also: (P T M-V O)
     people-in-general.5:
       say: P a=DEFINITE tengerparti=coastal falvakban=village+PLURAL+in | T általában=generally | O@focus-before-verb több=more halat=fish | V@verb-after-focus esznek=eat+people@people-in-general-with(-nek) .
@@ -627,7 +663,7 @@ guessing:
       forms: elégedett → elégedettnek tűnik
   sentences:
     what-may-be.1:
-      say: V lehet=may@possibility-with(lehet) , | L2 [ hogy=that-clause ] | S2 a=DEFINITE kulcsok=key+PLURAL | P2@verb-partner-position a=DEFINITE hátizsákodban=backpack+your+in | V2 vannak=be .
+      say: V lehet=may@possibility-with(lehet) , | L2 [ hogy=that-clause ] | S2 a=DEFINITE kulcsok=key+PLURAL | P2@verb-partner-position [ a=DEFINITE ] hátizsákodban=backpack+your+in | V2 vannak=be .
       clauses: 2=S
       also: V , L2 P2 V2 S2 / S2 V , L2 P2 V2
       not: vannak > lenni / van @verb-agrees / legyenek @form-needed(INDICATIVE)
@@ -654,10 +690,12 @@ guessing:
       clauses: 2=S
       also: V , L2 (X2-V2-V2b O2 T2) / T2 V , L2 X2 V2 V2b O2 / O2 V , L2 X2 V2 V2b T2
     must-or-seems.1:
-      say: S [ ön=you+POLITE ] | X biztosan=must-deduction@deduction-with(biztosan) | C nagyon=very büszke=proud | M a=DEFINITE lányára=daughter+your@verb-takes-case(büszke,SUBLATIVE) .
-      also: (S M) X C / X C S M
+      say: S [ ön=you+POLITE ] | X biztosan=must-deduction@deduction-with(biztosan) | C nagyon=very büszke=proud | M [ a=DEFINITE ] lányára=daughter+your@verb-takes-case(büszke,SUBLATIVE) .
+      also:
+        - (S M) X C / X C S M
+        - X S C M / S C X M
     must-or-seems.2:
-      say: S Novak_asszony=ms-novak | C elégedettnek=satisfied+DATIVE@complement-case(DATIVE) | V tűnik=seem@seeming-with(tűnik) | M a=DEFINITE fejlődésemmel=progress+my+with .
+      say: S Novak_asszony=ms-novak | C elégedettnek=satisfied+DATIVE@complement-case(DATIVE) | V tűnik=seem@seeming-with(tűnik) | M [ a=DEFINITE ] fejlődésemmel=progress+my+with .
       also: (S C-V M)
       not: elégedettnek > elégedett / elégedetten @complement-case(DATIVE) / elégedettnak @vowel-harmony
     must-or-seems.3:
@@ -715,7 +753,9 @@ obstacles:
       also: (S X-C M) , L2 (V2 O2) / M , L2 V2 O2 , (S X-C)
     too-or-enough.3:
       say: V@verb-before-new-subject nincs=exist+not>have+not | S elég=enough@enough-with(elég) türelmem=patience+my | M a=DEFINITE sakkozáshoz=play:sakkozik+chess+VERBAL_NOUN .
-      also: M V S
+      also:
+        - M V S
+        - V M S
       not: nincs elég türelmem > nincs elég türelmet @possessive-ending / nem van elég türelmem @contraction(nem,van) / nincs eleget türelmem @word-never-changes(elég)
     too-or-enough.4:
       say: S@focus-before-verb túl=too@too-much-with(túl) sok=much műanyag=plastic | V@verb-after-focus van=exist | P az=DEFINITE óceánban=ocean+in .
@@ -723,7 +763,9 @@ obstacles:
       not: túl sok műanyag > túl műanyag @word-needed(sok) / sok túl műanyag @word-before-word(túl,sok) / túl sok műanyagok @singular-after-number
     too-or-enough.5:
       say: C elég=enough@enough-with(elég) idős=old:idős | S a=DEFINITE fia=son+your+POLITE | M [ ahhoz=that+to@fixed-pair(ahhoz,hogy) ] , | L2 hogy=so-that | M2 egyedül=alone | V2 utazzon=travel+SUBJUNCTIVE ?
-      also: (S C M / C M S / C S M) , L2 (M2 V2)
+      also:
+        - (S C M / C M S / C S M) , L2 (M2 V2)
+        - fia elég idős ahhoz, hogy egyedül utazzon?
     against-expectation.1:
       say: L2 bár=although@although-with(bár) | C2 meredek=steep | V2 volt=be | S2 az=DEFINITE ösvény=path , | V felértünk=reach:felér+we | P a=DEFINITE csúcsra=top:csúcs+to .
       also: L2 (C2-V2 S2) , (V P) / (V P) , L2 (C2-V2 S2)
@@ -733,8 +775,8 @@ obstacles:
       also: L2 C2 , S V / (V S) , L2 C2
       not: bár tehetséges > bár tehetséges van @no-verb-be / ellenére tehetséges @word-for-this-sense(bár,ellenére) / bárcsak tehetséges @word-for-this-sense(bár,bárcsak)
     against-expectation.3:
-      say: V szeretem=love+i | O a=DEFINITE szakmámat=profession+my , | L2 bár=although@although-with(bár) | X2@adverb-before-verb gyakran=often | C2 stresszes=stressful .
-      also: O V , L2 X2 C2 / L2 X2 C2 , (V O)
+      say: V szeretem=love+i | O [ a=DEFINITE ] szakmámat=profession+my , | L2 bár=although@although-with(bár) | T2@time-before-verb gyakran=often | C2@focus-last stresszes=stressful .
+      also: O V , L2 T2 C2 / L2 T2 C2 , (V O)
     against-expectation.4:
       say: L2 bár=although@although-with(bár) | T2 gyakran=often | V2 veszekednek=argue+they , | X [ mégis=nevertheless ] | V tisztelik=respect-verb+they | O egymást=each-other .
       also: L2 (T2 V2) , (X-V O) / (V O) , L2 (T2 V2)

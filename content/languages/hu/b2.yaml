@@ -25,7 +25,7 @@ imagining:
       also: L2 C2 V2 , O V
       not: lennél > vagy / voltál / legyél @form-needed(CONDITIONAL)
     unreal-condition.3:
-      say: L2 ha=if | C2 magasabb=high+COMPARATIVE | V2 lenne=be+CONDITIONAL@unreal-condition-with(lenne) | S2 a=DEFINITE fizetésünk=salary+our , | V vennénk=buy+CONDITIONAL+we | O [ egy=INDEFINITE ] nagyobb=big+COMPARATIVE lakást=apartment .
+      say: L2 ha=if | C2 magasabb=high+COMPARATIVE | V2 lenne=be+CONDITIONAL@unreal-condition-with(lenne) | S2 [ a=DEFINITE ] fizetésünk=salary+our , | V vennénk=buy+CONDITIONAL+we | O [ egy=INDEFINITE ] nagyobb=big+COMPARATIVE lakást=apartment .
       also: L2 (C2-V2 S2) , (V O) / (V O) , L2 (C2-V2 S2)
     unreal-condition.4:
       say: S a=DEFINITE kerékpárosok=cyclist+PLURAL | C nagyobb=big+COMPARATIVE biztonságban=safety+in>safe | V éreznék=feel+CONDITIONAL@unreal-result-with(-nék) | O magukat=self+PLURAL , | L2 ha=if | P2 ebben=this+in az=DEFINITE alagútban=tunnel+in | C2 jobb=good+COMPARATIVE | V2@verb-after-focus lenne=be+CONDITIONAL>have | S2 a=DEFINITE világítás=lighting .
@@ -39,16 +39,18 @@ imagining:
       also: X (T (S V)) / X V T S
       not: lenne > van / lesz / volt @verb-form-after(bárcsak,CONDITIONAL)
     making-wishes.2:
-      say: X@particle-first(bárcsak) bárcsak=wish:bárcsak | Xb ne=not@negation-with(ne) | V horkolna=snore+CONDITIONAL | M ilyen=so-degree:ilyen hangosan=loudly | S a=DEFINITE szobatársam=roommate+my !
+      say: X@particle-first(bárcsak) bárcsak=wish:bárcsak | Xb ne=not@negation-with(ne) | V horkolna=snore+CONDITIONAL | M ilyen=so-degree:ilyen hangosan=loudly | S [ a=DEFINITE ] szobatársam=roommate+my !
       also: X S Xb V M / X Xb V S M / S X Xb V M
       not: horkolna > horkol / horkolt @verb-form-after(bárcsak,CONDITIONAL) / horkolná @verb-marks-definite-object
     making-wishes.3:
-      say: S Sára=sara | O@verb-partner-position azt=that | V kívánja=wish , | X2@particle-first(bárcsak) bárcsak=OPTATIVE@wish-with(bárcsak) | C2 rugalmasabb=flexible+COMPARATIVE | V2@verb-after-focus lenne=be+CONDITIONAL | S2 a=DEFINITE kórházi=hospital beosztása=schedule+her .
+      say: S Sára=sara | O@verb-partner-position azt=that | V kívánja=wish , | X2@particle-first(bárcsak) bárcsak=OPTATIVE@wish-with(bárcsak) | C2 rugalmasabb=flexible+COMPARATIVE | V2@verb-after-focus lenne=be+CONDITIONAL | S2 [ a=DEFINITE ] kórházi=hospital beosztása=schedule+her .
       clauses: 2=Ob
       also: (S O-V) , X2 (C2-V2 S2)
     making-wishes.4:
       say: X@particle-first(bárcsak) bárcsak=wish:bárcsak@wish-with(bárcsak) | V láthatnád=see+can+CONDITIONAL+you | M velünk=we+with [ együtt=together ] | O ezt=this a=DEFINITE szivárványt=rainbow !
-      also: X (V M O)
+      also:
+        - X (V M O)
+        - bárcsak együtt láthatnád velünk ezt a szivárványt!
       not: láthatnád > láthatod / láthattad @verb-form-after(bárcsak,CONDITIONAL) / láthatnál @verb-marks-definite-object
     making-wishes.5:
       say: V@emphasis-first kívánja=wish+you+POLITE | T néha=sometimes>ever , | L2 [ hogy=that-clause ] | X2@particle-first(bárcsak) bárcsak=OPTATIVE@wish-with(bárcsak) | P2@focus-before-verb [ egy=INDEFINITE ] csendes=quiet kertvárosban=suburb+in | V2@verb-after-focus élne=live+CONDITIONAL+you ?
@@ -86,7 +88,7 @@ regrets:
       forms: kell → kellene → kellett volna
   sentences:
     unreal-past.1:
-      say: L2 ha=if | T2 korábban=earlier>early | V2 indultam=leave:indul+i volna=CONDITIONAL@unreal-past-with(volna) , | V elértem=catch-transport+i volna=CONDITIONAL | O a=DEFINITE vonatot=train .
+      say: L2 ha=if | T2@focus-before-verb korábban=earlier>early | V2@verb-after-focus indultam=leave:indul+i volna=CONDITIONAL@unreal-past-with(volna) , | V elértem=catch-transport+i volna=CONDITIONAL | O a=DEFINITE vonatot=train .
       also: L2 T2 V2 , O V / (V O) , L2 T2 V2
       not: elértem volna > elértem volnék @word-never-changes(volna) / elérem volna @verb-form-before(volna,PAST) / volna elértem @word-before-word(elértem,volna)
     unreal-past.2:
@@ -94,15 +96,17 @@ regrets:
       also: L2 (V2 O2) , (X-V-Vb S) / (X-V-Vb S) , L2 (V2 O2)
       not: követted volna > követted volnál @word-never-changes(volna) / követnéd volna @verb-form-before(volna,PAST) / követted lenne @word-for-this-sense(volna,lenne)
     unreal-past.3:
-      say: T hamarabb=soon:hamar+COMPARATIVE | V megérkeztünk=arrive:megérkezik+we volna=CONDITIONAL@unreal-past-with(volna) , | L2 ha=if | O2@focus-before-verb [ egy=INDEFINITE ] másik=other útvonalat=route | V2 választottunk=choose+we volna=CONDITIONAL .
-      also: L2 O2 V2 , T V
+      say: T@time-before-verb hamarabb=soon:hamar+COMPARATIVE | V megérkeztünk=arrive:megérkezik+we volna=CONDITIONAL@unreal-past-with(volna) , | L2 ha=if | O2@focus-before-verb [ egy=INDEFINITE ] másik=other útvonalat=route | V2@verb-after-focus választottunk=choose+we volna=CONDITIONAL .
+      also: L2 O2 V2 , (T V) / V T , L2 O2 V2
     unreal-past.4:
       say: L2 ha=if | X2 nem=not | V2 jött=come volna=CONDITIONAL@unreal-past-with(volna) | S2 a=DEFINITE helikopter=helicopter , | S a=DEFINITE tengerészek=sailor+PLURAL | V vízbe=water+into>drown fulladtak=drown volna=CONDITIONAL .
       also: L2 (X2-V2 S2) , (S V) / (S V) , L2 (X2-V2 S2)
       not: fulladtak volna > fulladtak volnának @word-never-changes(volna) / fulladnak volna @verb-form-before(volna,PAST) / fulladtak @word-needed(volna)
     unreal-past.5:
-      say: V felmondott=resign+she volna=CONDITIONAL@unreal-past-with(volna) , | L2 ha=if | S2 a=DEFINITE munkáltatója=employer+her | O2@focus-before-verb többet=more | V2@verb-after-focus fizetett=pay volna=CONDITIONAL | R2 [ neki=she+DATIVE ] ?
-      also: V , L2 (S2 O2-V2-R2) / L2 (S2 O2-V2-R2) , V
+      say: V felmondott=resign+she volna=CONDITIONAL@unreal-past-with(volna) , | L2 ha=if | S2 [ a=DEFINITE ] munkáltatója=employer+her | O2@focus-before-verb többet=more | V2@verb-after-focus fizetett=pay volna=CONDITIONAL | R2 [ neki=she+DATIVE ] ?
+      also:
+        - V , L2 (S2 O2-V2-R2) / L2 (S2 O2-V2-R2) , V
+        - V , L2 (O2 V2 S2 R2 / S2 R2 O2 V2)
     past-mistakes.1:
       say: M@focus-before-verb figyelmesebben=carefully:figyelmesen+COMPARATIVE | V@verb-after-focus kellett=must+PAST>should volna=CONDITIONAL@should-have-with(kellett_volna) | Vb elolvasnom=read:elolvas+INFINITIVE+i | O a=DEFINITE szerződést=contract .
       also: O M V Vb / M V O Vb
@@ -111,7 +115,7 @@ regrets:
       say: R@verb-partner-position orvoshoz=doctor+to | V kellett=must+PAST>should volna=CONDITIONAL@should-have-with(kellett_volna) | Vb fordulnia=turn+INFINITIVE+you>consult+you , | L2 mielőtt=before:mielőtt | V2 bevette=take-medicine+you | O2 ezt=this a=DEFINITE gyógyszert=medication .
       also: R V Vb , L2 O2 V2 / L2 (V2 O2) , R V Vb
     past-mistakes.3:
-      say: X nem=not | V kellett=must+PAST>should volna=CONDITIONAL@should-have-with(kellett_volna) | O az=DEFINITE összes=all megtakarításunkat=savings+our | M bútorra=furniture+on | Vb költenünk=spend+INFINITIVE+we .
+      say: X nem=not | V kellett=must+PAST>should volna=CONDITIONAL@should-have-with(kellett_volna) | O [ az=DEFINITE ] összes=all megtakarításunkat=savings+our | M bútorra=furniture+on | Vb költenünk=spend+INFINITIVE+we .
       also: X V (O M Vb) / O X V M Vb
       not: kellett volna > kellettünk volna @word-never-changes(kellett) / kellene volna @verb-form-before(volna,PAST) / volna kellett @word-before-word(kellett,volna)
     past-mistakes.4:
@@ -119,7 +123,7 @@ regrets:
       also: (E Vb-V O M)
       not: gyártónak > gyártó / gyártót @experiencer-case(DATIVE) / gyártónek @vowel-harmony
     past-mistakes.5:
-      say: M@focus-before-verb nyugodtabban=calmly+COMPARATIVE | V@verb-after-focus kellett=must+PAST>should volna=CONDITIONAL@should-have-with(kellett_volna) | Vb reagálnom=respond+INFINITIVE+i | O a=DEFINITE kritikájára=criticism+her+to ?
+      say: M@focus-before-verb nyugodtabban=calmly+COMPARATIVE | V@verb-after-focus kellett=must+PAST>should volna=CONDITIONAL@should-have-with(kellett_volna) | Vb reagálnom=respond+INFINITIVE+i | O [ a=DEFINITE ] kritikájára=criticism+her+to ?
       also: O M V Vb / M V O Vb
     story.1:
       say: S Silva_úr=mr-silva | V visszatér=return | P egy=INDEFINITE hosszú=long utazásról=trip+from , | L2 és=and | O2 a=DEFINITE kertjét=garden+his | C2 gazzal=weed+with tele=full | V2@verb-after-focus találja=find .
@@ -129,7 +133,7 @@ regrets:
     story.3:
       say: T aztán=then | V felfedeznek=discover+they | O egy=INDEFINITE óriási=enormous tököt=pumpkin | P a=DEFINITE sövény=hedge mögött=behind .
     story.4:
-      say: L2 ha=if | P2 itt=here | V2 lettem=be+i volna=CONDITIONAL , | O ezt=this a=DEFINITE növényt=plant is=also | V kihúztam=remove:kihúz+i volna=CONDITIONAL | M a=DEFINITE gazzal=weed+with együtt=together .
+      say: L2 ha=if | P2@verb-partner-position itt=here | V2 lettem=be+i volna=CONDITIONAL , | O@object-before-verb ezt=this a=DEFINITE növényt=plant is=also | V kihúztam=remove:kihúz+i volna=CONDITIONAL | M a=DEFINITE gazzal=weed+with együtt=together .
     story.5:
       say: S a=DEFINITE tök=pumpkin | O@verb-partner-position díjat=prize | V nyer=win , | S2 Omar=omar | L2 pedig=and:pedig | T2 most=now már=already | M2 büszkén=proudly | V2 nevezi=call-name | O2 magát=self | C2 kertésznek=gardener+DATIVE .
       clauses: 2=main
@@ -161,19 +165,24 @@ getting-things-done:
         - jut → juttat
   sentences:
     having-things-done.1:
-      say: V megjavíttattam=repair+CAUSATIVE+i@have-done-with(-tat) | O a=DEFINITE laptopomat=laptop+my | P egy=INDEFINITE boltban=store+at | Pb a=DEFINITE piac=market közelében=near .
-      also: (V O (P Pb))
+      say: V megjavíttattam=repair+CAUSATIVE+i@have-done-with(-tat) | O [ a=DEFINITE ] laptopomat=laptop+my | P egy=INDEFINITE boltban=store+at | Pb a=DEFINITE piac=market közelében=near .
+      also:
+        - (V O (P Pb))
+        - Pb V O P
       not: megjavíttattam > megjavíttettem @vowel-harmony / megjavíttatok @verb-marks-definite-object / megjavultam @transitive-pair(megjavul,megjavíttat)
     having-things-done.2:
       say: T [ a=DEFINITE ] jövő=next:jövő héten=week | V kifestetjük=paint:kifest+CAUSATIVE+we@have-done-with(-et) | O a=DEFINITE konyha=kitchen mennyezetét=ceiling+POSSESSIVE .
       also: (T V O)
       not: kifestetjük > kifestetünk @verb-marks-definite-object / kifestatjuk @vowel-harmony / kifestettük @tense-matches-time
     having-things-done.3:
-      say: P hol=where | V tudom=can+i | Vb lefordíttatni=translate+CAUSATIVE+INFINITIVE@have-done-with(-tat) | O a=DEFINITE diplomámat=diploma+my | M angolra=english+into ?
+      say: P hol=where | V tudom=can+i | Vb lefordíttatni=translate+CAUSATIVE+INFINITIVE@have-done-with(-tat) | O [ a=DEFINITE ] diplomámat=diploma+my | M angolra=english+into ?
       also: P V (Vb O M) / O P V (Vb M)
     having-things-done.4:
-      say: Vc ki=clean-verb+PART | V kellene=should | Vb tisztíttatnia=clean-verb+CAUSATIVE+you@have-done-with(-tat) | O a=DEFINITE kéményét=chimney+your | T [ a=DEFINITE ] tél=winter előtt=before .
-      also: (Vc-V-Vb O T)
+      say: Vc ki=clean-verb+PART | V kellene=should | Vb tisztíttatnia=clean-verb+CAUSATIVE+you@have-done-with(-tat) | O [ a=DEFINITE ] kéményét=chimney+your | T [ a=DEFINITE ] tél=winter előtt=before .
+      also:
+        - (Vc-V-Vb O T)
+        - a tél előtt kellene kitisztíttatnia a kéményét.
+        - a kéményét a tél előtt kellene kitisztíttatnia.
     having-things-done.5:
       say: S Novak_asszony=ms-novak | O@verb-partner-position új=new prospektusokat=brochure+PLURAL | V nyomtattatott=print+CAUSATIVE@have-done-with(-tat) | M a=DEFINITE konferenciára=conference+for .
       also: (S O-V M) / S V (O M)
@@ -183,19 +192,19 @@ getting-things-done:
       also: (S T-V-E O) / T V (S E) O / S V E (T O) / S T V O E
       not: velünk > minket / mi / tőlünk @agent-with(-vel)
     making-and-letting.2:
-      say: S [ a=DEFINITE ] főbérlőm=landlady+my | V megengedi=let:megenged@permission-with(megenged) , | L2 hogy=that-clause | P2@verb-partner-position a=DEFINITE pincében=cellar+in | V2 tartsam=keep-store+SUBJUNCTIVE+i | O2 a=DEFINITE biciklimet=bicycle+my .
+      say: S [ a=DEFINITE ] főbérlőm=landlady+my | V megengedi=let:megenged@permission-with(megenged) , | L2 hogy=that-clause | P2@verb-partner-position a=DEFINITE pincében=cellar+in | V2 tartsam=keep-store+SUBJUNCTIVE+i | O2 [ a=DEFINITE ] biciklimet=bicycle+my .
       clauses: 2=O
       also: (S V) , L2 (P2-V2 O2)
       not: tartsam > tartani / tartom @form-needed(SUBJUNCTIVE) / tartsak @verb-marks-definite-object
     making-and-letting.3:
-      say: S ez=this a=DEFINITE dallam=melody | T mindig=always | O@focus-before-verb a=DEFINITE feleségemet=wife+my | V@verb-after-focus juttatja=reach:jut+CAUSATIVE>think@causative-with(-tat) | P@verb-partner-position [ az=DEFINITE ] eszembe=mind:ész+my+into>think+i .
+      say: S ez=this a=DEFINITE dallam=melody | T mindig=always | O@focus-before-verb [ a=DEFINITE ] feleségemet=wife+my | V@verb-after-focus juttatja=reach:jut+CAUSATIVE>think@causative-with(-tat) | P@verb-partner-position [ az=DEFINITE ] eszembe=mind:ész+my+into>think+i .
       also: (S T-(O V P / P V O))
     making-and-letting.4:
-      say: X [ kérlek=please:kérlek ] , | Xb ne=not | V hagyd=let:hagy+IMPERATIVE@permission-with(hagy) , | L2 hogy=that-clause | S2 a=DEFINITE kutyád=dog+your | V2 rágja=chew+SUBJUNCTIVE | O2 a=DEFINITE szőnyeget=rug !
+      say: X [ kérlek=please:kérlek ] , | Xb ne=not | V hagyd=let:hagy+IMPERATIVE@permission-with(hagy) , | L2 hogy=that-clause | S2 [ a=DEFINITE ] kutyád=dog+your | V2 rágja=chew+SUBJUNCTIVE | O2 a=DEFINITE szőnyeget=rug !
       clauses: 2=O
       also: X , Xb V , L2 (S2 V2 O2) / Xb V , L2 (S2 V2 O2) , X / Xb V , X , L2 (S2 V2 O2)
     making-and-letting.5:
-      say: S Sára=sara és=and Omar=omar | T tegnap=yesterday | V megengedte=let:megenged@permission-with(megenged) | R a=DEFINITE lányuknak=daughter+their+DATIVE , | L2 hogy=that-clause | V2 feldíszítse=decorate+SUBJUNCTIVE | O2 a=DEFINITE tortát=cake .
+      say: S Sára=sara és=and Omar=omar | T tegnap=yesterday | V megengedte=let:megenged@permission-with(megenged) | R [ a=DEFINITE ] lányuknak=daughter+their+DATIVE , | L2 hogy=that-clause | V2 feldíszítse=decorate+SUBJUNCTIVE | O2 a=DEFINITE tortát=cake .
       clauses: 2=O
       also: ((S T) (V R) / S V (T R) / T V S R) , L2 (V2 O2) / S V R , L2 (T V2 O2)
       not: lányuknak > lányukat / lányuk / lányukhoz @verb-takes-case(megenged,DATIVE)
@@ -242,7 +251,7 @@ cause-and-effect:
       also: (C-V S) , L2 (X2-V2 O2)
       not: hogy > mint / ami / amit @fixed-pair(olyan,hogy)
     degree-and-result.3:
-      say: M olyan=so-degree@degree-result-with(olyan) magabiztosan=confidently | V beszélt=speak+she , | L2 hogy=that-clause | S2 a=DEFINITE befektetők=investor+PLURAL | O2 minden=every szavát=word+her | V2 elhitték=believe:elhisz .
+      say: M@focus-before-verb olyan=so-degree@degree-result-with(olyan) magabiztosan=confidently | V@verb-after-focus beszélt=speak+she , | L2 hogy=that-clause | S2 a=DEFINITE befektetők=investor+PLURAL | O2 minden=every szavát=word+her | V2 elhitték=believe:elhisz .
       also: M V , L2 (S2 O2 V2)
       not: olyan magabiztosan > olyan magabiztos @adverb-with(-an) / annyi magabiztosan @word-for-this-sense(olyan,annyi) / olyan magabiztosabban @word-not-needed(-bb)
     degree-and-result.4:
@@ -252,29 +261,34 @@ cause-and-effect:
       say: S@focus-before-verb annyi=many:annyi+so-degree@degree-result-with(annyi) jelentkező=candidate | V@verb-after-focus volt=exist , | L2 hogy=that-clause | S2 az=DEFINITE állásinterjúk=job-interview+PLURAL | T2 egész=whole>all héten=week [ át=through:át ] | V2 tartottak=last-verb .
       also: S V , L2 (S2 T2 V2)
     growing-together.1:
-      say: M2@comparison-first minél=LINKER@the-more-with(minél,annál) többet=more | V2 gyakorolok=practice-verb+i , | M@comparison-first annál=that+than magabiztosabban=confidently+COMPARATIVE | V@verb-after-focus beszélek=speak+i .
+      say: M2@comparison-first minél=LINKER@the-more-with(minél,annál) többet=more | V2@verb-after-focus gyakorolok=practice-verb+i , | M@comparison-first annál=that+than magabiztosabban=confidently+COMPARATIVE | V@verb-after-focus beszélek=speak+i .
       also: M V , M2 V2
       not: annál magabiztosabban > annál magabiztosan @form-needed(COMPARATIVE) / minél magabiztosabban / olyan magabiztosabban @fixed-pair(minél,annál)
     growing-together.2:
       say: C2@comparison-first minél=LINKER@the-more-with(minél,annál) nagyobb=big+COMPARATIVE | S2 a=DEFINITE hitel=loan , | C@comparison-first annál=that+than magasabb=high+COMPARATIVE | S a=DEFINITE havi=monthly törlesztőrészlet=payment:törlesztőrészlet .
-      also: C2 S2 , S C / (C S) , C2 S2
+      also:
+        - C2 S2 , S C / (C S) , C2 S2
+        - S2 C2 , (C S)
       not: minél nagyobb > minél nagy / minél legnagyobb @form-needed(COMPARATIVE) / annál nagyobb @fixed-pair(minél,annál)
     growing-together.3:
-      say: M2@comparison-first minél=LINKER@the-more-with(minél,annál) többet=more | V2 dörzsöli=rub+you+POLITE | O2 a=DEFINITE szemét=eye+your , | M@comparison-first annál=that+than jobban=well+COMPARATIVE>more | V@verb-after-focus fog=FUTURE | Vb viszketni=itch .
+      say: M2@comparison-first minél=LINKER@the-more-with(minél,annál) többet=more | V2@verb-after-focus dörzsöli=rub+you+POLITE | O2 a=DEFINITE szemét=eye+your , | M@comparison-first annál=that+than jobban=well+COMPARATIVE>more | V@verb-after-focus fog=FUTURE | Vb viszketni=itch .
       also:
         - M V Vb , M2 V2 O2
         - minél jobban dörzsöli a szemét, annál többet fog viszketni.
+        - O2 M2 V2 , M V Vb
     growing-together.4:
-      say: O2@comparison-first minél=LINKER@the-more-with(minél,annál) kevesebb=less műanyagot=plastic | V2 használunk=use+we , | M@comparison-first annál=that+than kevésbé=less:kevésbé | V@verb-after-focus károsítjuk=harm-verb+we | O a=DEFINITE környezetet=environment .
-      also: M V O , O2 V2
+      say: O2@comparison-first minél=LINKER@the-more-with(minél,annál) kevesebb=less műanyagot=plastic | V2@verb-after-focus használunk=use+we , | M@comparison-first annál=that+than kevésbé=less:kevésbé | V@verb-after-focus károsítjuk=harm-verb+we | O a=DEFINITE környezetet=environment .
+      also:
+        - M V O , O2 V2
+        - O2 V2 , O M V
       not: minél kevesebb > minél kevés / minél legkevesebb @form-needed(COMPARATIVE) / annál kevesebb @fixed-pair(minél,annál)
     growing-together.5:
-      say: T2@comparison-first minél=LINKER@the-more-with(minél,annál) tovább=long-time+COMPARATIVE | V2 tartott=last-verb | S2 az=DEFINITE aszály=drought , | C@comparison-first annál=that+than drágább=expensive+COMPARATIVE | V@verb-after-focus lett=become | S a=DEFINITE búza=wheat .
+      say: T2@comparison-first minél=LINKER@the-more-with(minél,annál) tovább=long-time+COMPARATIVE | V2@verb-after-focus tartott=last-verb | S2 az=DEFINITE aszály=drought , | C@comparison-first annál=that+than drágább=expensive+COMPARATIVE | V@verb-after-focus lett=become | S a=DEFINITE búza=wheat .
       also: (T2-V2 S2) , (C-V S) / (C-V S) , T2 V2 S2
     story.1:
       say: S Silva_úr=mr-silva macskája=cat+POSSESSIVE | P@focus-before-verb olyan=so-degree magasra=high-adv:magasra | V@verb-after-focus mászik=climb:mászik | Pb egy=INDEFINITE fenyőfán=pine-tree+on , | L2 hogy=that-clause | S2 senki=nobody | X2 sem=not:sem | V2 tudja=can | V2b elérni=reach+it .
     story.2:
-      say: M2@comparison-first minél=LINKER hangosabban=loudly+COMPARATIVE | V2 kiabálnak=shout | S2 a=DEFINITE szomszédok=neighbor+PLURAL , | P@comparison-first annál=that+than messzebbre=far+COMPARATIVE | V@verb-after-focus kúszik=crawl+it | Pb az=DEFINITE ágon=branch+on .
+      say: M2@comparison-first minél=LINKER hangosabban=loudly+COMPARATIVE | V2@verb-after-focus kiabálnak=shout | S2 a=DEFINITE szomszédok=neighbor+PLURAL , | P@comparison-first annál=that+than messzebbre=far+COMPARATIVE | V@verb-after-focus kúszik=crawl+it | Pb az=DEFINITE ágon=branch+on .
     story.3:
       say: S Leó=leo | V felmászik=climb | P a=DEFINITE fára=tree+to , | L2 de=but | M2 annyira=so-degree:annyira | V2 megijed=scared:megijed+become , | L3 hogy=that-clause | V3b@emphasis-first mozdulni=move | X3 sem=not:sem | V3 tud=can+he .
       clauses: 2=main 3=under-2
@@ -314,21 +328,26 @@ in-what-order:
       not: félreértette > félreértett @verb-marks-definite-object / volt félreértette @word-not-needed(volt) / félreérteni @verb-agrees
     earlier-past.3:
       say: L2 mire=when-link:mire | V2 megérkezett=arrive:megérkezik | S2 a=DEFINITE vízvezeték-szerelő=plumber , | T már=already@earlier-past-with(már) | V megszüntettük=fix:megszüntet+we | O a=DEFINITE szivárgást=leak-noun .
-      also: L2 (V2 S2) , (T-V O) / (T-V O) , L2 (V2 S2)
+      also:
+        - L2 (V2 S2) , (T-V O) / (T-V O) , L2 (V2 S2)
+        - L2 (V2 S2) , V T O
       not: megszüntettük > megszüntetjük @tense-matches-time / megszüntettünk @verb-marks-definite-object / voltunk megszüntettük @word-not-needed(voltunk)
     earlier-past.4:
       say: V@emphasis-first használtál=use+you | T [ már=already@earlier-past-with(már) ] [ valaha=ever ] | O mikroszkópot=microscope , | L2 mielőtt=before:mielőtt | V2 elkezdtél=start+you | O2 biológiát=biology | V2b tanulni=study ?
       also: V (T O) , L2 V2 (O2 V2b) / L2 V2 (O2 V2b) , V (T O)
     earlier-past.5:
-      say: S az=DEFINITE utasok=passenger+PLURAL | C dühösek=furious+PLURAL | V voltak=be , | L2 mert=because | V2 eltűnt=vanish+PAST@earlier-past-with(eltűnt) | S2 a=DEFINITE holmijuk=belongings+their .
+      say: S az=DEFINITE utasok=passenger+PLURAL | C dühösek=furious+PLURAL | V voltak=be , | L2 mert=because | V2 eltűnt=vanish+PAST@earlier-past-with(eltűnt) | S2 [ a=DEFINITE ] holmijuk=belongings+their .
       also: (S C-V) , L2 (V2 S2)
     time-limits.1:
       say: V felhívlak=call+i+you , | L2 amint=as-soon-as@as-soon-as-with(amint) | V2 véget=end>end-verb ér=reach:ér>end-verb | S2 a=DEFINITE szeminárium=seminar .
       also: V , L2 S2 V2 / L2 (V2 S2) , V
       not: amint > amit / mint / amilyen @as-soon-as-with(amint)
     time-limits.2:
-      say: V keverd=stir+IMPERATIVE | M óvatosan=gently | O a=DEFINITE masszát=mixture:massza , | L2 amíg=until@until-with(amíg) | C2 sima=smooth | X2@empty-negative(amíg) [ nem=not ] | V2@verb-after-object lesz=become !
-      also: (V M O) , L2 C2 X2 V2
+      say: V keverd=stir+IMPERATIVE | M óvatosan=gently | O a=DEFINITE masszát=mixture:massza , | L2 amíg=until@until-with(amíg) | C2 sima=smooth | X2@empty-negative(amíg) nem=not | V2@verb-after-object lesz=become !
+      also:
+        - (V M O) , L2 (C2 X2-V2)
+        - (V M O) , L2 C2 V2 ~X2
+        - L2 (C2 X2-V2) , (V M) O
     time-limits.3:
       say: L2 amint=as-soon-as@as-soon-as-with(amint) | V2 megjelent=appear | S2 a=DEFINITE karmester=conductor , | S a=DEFINITE közönség=audience | Vb@verb-partner-position tapsolni=clap | V kezdett=begin .
       also: L2 (V2 S2) , (S Vb-V) / (S Vb-V) , L2 (V2 S2) / S , L2 (V2 S2) , Vb V
@@ -338,8 +357,10 @@ in-what-order:
       also: ((T X-V-Vb O) / T X V O Vb) , L2 ((V2b X2-V2) O2) / L2 ((V2b X2-V2) O2) , T (X-V-Vb O)
       not: meg nem kapjuk > nem megkapjuk @split-verb(megkap) / meg ne kapjuk @word-for-this-sense(nem,ne) / meg nem kapunk @verb-marks-definite-object
     time-limits.5:
-      say: S a=DEFINITE gyalogosok=pedestrian+PLURAL | M türelmesen=patiently | V vártak=wait , | L2 amíg=until@until-with(amíg) | S2 a=DEFINITE jelzőlámpa=traffic-light | C2 zöldre=green+to | X2@empty-negative(amíg) [ nem=not ] | V2@verb-after-subject váltott=become:vált .
-      also: (S M-V) , L2 (S2 C2-X2-V2) / L2 (S2 C2-X2-V2) , (S M-V) / S V M , L2 (S2 C2-X2-V2) / S M V , L2 S2 X2 V2 C2
+      say: S a=DEFINITE gyalogosok=pedestrian+PLURAL | M türelmesen=patiently | V vártak=wait , | L2 amíg=until@until-with(amíg) | S2 a=DEFINITE jelzőlámpa=traffic-light | C2 zöldre=green+to | X2@empty-negative(amíg) nem=not | V2@verb-after-subject váltott=become:vált .
+      also:
+        - ((S M-V) / S V M) , L2 (S2 (C2 X2-V2)) / L2 (S2 (C2 X2-V2)) , (S M-V)
+        - ((S M-V) / S V M) , L2 (S2 C2-V2) ~X2
     story.1:
       say: S Nina=nina | O@focus-before-verb a=DEFINITE szakdolgozatán=thesis+her+on | V@verb-after-focus dolgozott=work , | L2 amíg=until | T2 hajnalban=dawn+at | M2 hirtelen=suddenly | V2b@split-verb(elromlik) el=break-down+PART | X2@empty-negative(amíg) nem=not | V2@verb-after-linker romlott=break-down | S2 a=DEFINITE laptopja=laptop+her .
     story.2:
@@ -387,20 +408,25 @@ making-a-case:
         - nemcsak azonosította a problémát, hanem talált is megoldást.
     adding-a-point.4:
       say: S a=DEFINITE védőoltások=vaccine+PLURAL | O@focus-before-verb nemcsak=not+only@not-only-with(nemcsak,hanem) [ a=DEFINITE ] gyerekeinket=child+PLURAL+our | V@verb-after-focus védik=protect , | L@fixed-pair(nemcsak,hanem) hanem=but-rather>but | Ob az=DEFINITE egész=whole közösséget=community [ is=also ] .
-      also: S O , L Ob V / O V S , L Ob
+      also:
+        - S O , L Ob V / O V S , L Ob
+        - S V O , L Ob
     adding-a-point.5:
-      say: S [ ő=she ] | C nemcsak=not+only@not-only-with(nemcsak,hanem) [ a=DEFINITE ] kollégám=colleague+my , | L@fixed-pair(nemcsak,hanem) hanem=but-rather>but | Cb a=DEFINITE legközelebbi=close-adj+SUPERLATIVE barátom=friend+my is=also .
+      say: S [ ő=she ] | C nemcsak=not+only@not-only-with(nemcsak,hanem) [ a=DEFINITE ] kollégám=colleague+my , | L@fixed-pair(nemcsak,hanem) hanem=but-rather>but | Cb [ a=DEFINITE ] legközelebbi=close-adj+SUPERLATIVE barátom=friend+my is=also .
       not: hanem > és / mint / vagy @fixed-pair(nemcsak,hanem)
     one-or-none.1:
       say: L@either-or-with(vagy) [ vagy=either ] | V elhalaszthatjuk=postpone+can+we | O a=DEFINITE konferenciát=conference , | L2 vagy=or@either-or-with(vagy) | V2 megtarthatjuk=hold-event+can+it | M2 online=online .
       clauses: 2=main
       also: (L-V O) , L2 (V2 M2) / O L (V2 M2) , L2 V / L (V2 M2) O , L2 V / L V2 O M2 , L2 V
     one-or-none.2:
-      say: S sem=neither@neither-nor-with(sem) időm=time+my , sem=nor energiám=energy+my | V nincs=exist+not>have | M a=DEFINITE veszekedéshez=argument-quarrel+for .
+      say: S sem=neither@neither-nor-with(sem) időm=time+my , sem=nor energiám=energy+my | V nincs=exist+not>have | M [ a=DEFINITE ] veszekedésre=argument-quarrel+for .
       also:
         - (S V M)
-        - sem energiám, sem időm nincs a veszekedéshez.
-        - nincs sem energiám, sem időm a veszekedéshez.
+        - sem energiám, sem időm nincs a veszekedésre.
+        - nincs sem energiám, sem időm a veszekedésre.
+        - a veszekedésre sem energiám, sem időm nincs.
+        - sem időm nincs, sem energiám a veszekedésre.
+        - nincs időm, sem energiám a veszekedésre.
       not: nincs > van / vannak @negative-concord(sem) / nem van @contraction(nem,van)
     one-or-none.3:
       say: O [ a=DEFINITE ] kérelmét=application+your+POLITE | M@focus-before-verb [ vagy=either ] online=online , vagy=or@either-or-with(vagy) személyesen=in-person | V@verb-after-focus nyújthatja=submit+can+you | Vb be=submit+PART .
@@ -408,6 +434,12 @@ making-a-case:
         - M V Vb O
         - a kérelmét vagy személyesen, vagy online nyújthatja be.
         - vagy személyesen, vagy online nyújthatja be a kérelmét.
+        - a kérelmét benyújthatja vagy online, vagy személyesen.
+        - a kérelmét benyújthatja vagy személyesen, vagy online.
+        - benyújthatja a kérelmét vagy online, vagy személyesen.
+        - benyújthatja a kérelmét vagy személyesen, vagy online.
+        - a kérelmét vagy online nyújthatja be, vagy személyesen.
+        - vagy online nyújthatja be a kérelmét, vagy személyesen.
     one-or-none.4:
       say: S@subject-before-verb sem=neither@neither-nor-with(sem) az=DEFINITE eladó=seller , sem=nor a=DEFINITE gyártó=manufacturer | X nem=not | V válaszolt=answer | O [ a=DEFINITE ] panaszomra=complaint+my .
       also:
@@ -416,7 +448,7 @@ making-a-case:
         - a panaszomra sem a gyártó, sem az eladó nem válaszolt.
       not: nem válaszolt > válaszolt @negative-concord(sem) / ne válaszolt @negation-with(nem) / válaszolt nem @negation-before-verb
     one-or-none.5:
-      say: L@either-or-with(vagy) vagy=either | C hibás=faulty | S ez=this a=DEFINITE hőmérő=thermometer , | L2 vagy=or@either-or-with(vagy) | S2@verb-partner-position magas=high lázad=fever+your | V2 van=exist>have .
+      say: L@either-or-with(vagy) [ vagy=either ] | C hibás=faulty | S ez=this a=DEFINITE hőmérő=thermometer , | L2 vagy=or@either-or-with(vagy) | S2@verb-partner-position magas=high lázad=fever+your | V2 van=exist>have .
       clauses: 2=main
       also: L S C , L2 S2 V2 / S L C , L2 S2 V2 / L S2 V2 , L2 (C S)
       not: vagy magas > sem magas / hanem magas / mint magas @fixed-pair(vagy,vagy)
@@ -464,7 +496,9 @@ adding-detail:
     owner-or-place.2:
       say: S ez=this | C [ az=that ] a=DEFINITE házikó=cottage , | P2 ahol=where-link@where-clause-with(ahol) | O2 [ az=DEFINITE ] első=first közös=together:közös nyarunkat=summer+our | V2@verb-after-object töltöttük=spend-time+we .
       clauses: 2=in-C
-      also: S C , P2 V2 O2
+      also:
+        - S C , P2 V2 O2
+        - ez a házikó az, ahol az első közös nyarunkat töltöttük.
       not: ahol > ahová @word-for-this-sense(ahol,ahová) / amely / ahonnan @where-clause-with(ahol)
     owner-or-place.3:
       say: S [ azok=that+PLURAL ] az=DEFINITE utasok=passenger+PLURAL , | O2 akiknek=whose-link+PLURAL@whose-with(akiknek) [ a=DEFINITE ] járatát=flight+POSSESSIVE | V2 törölték=cancel:töröl+IMPERSONAL , | O@verb-partner-position kártérítést=compensation | V kapnak=receive .
@@ -487,7 +521,7 @@ adding-detail:
         - Leó egy szerzővel készített interjút, akinek az első regénye sikerkönyv lett.
         - Leó interjút készített egy szerzővel, akinek sikerkönyv lett az első regénye.
     extra-information.1:
-      say: S [ a=DEFINITE ] szomszédom=neighbor+my , | S2 aki=RELATIVE@extra-information | C2 nyugdíjas=retired mérnök=engineer , | V megjavította=repair | O a=DEFINITE távcsövemet=telescope+my .
+      say: S [ a=DEFINITE ] szomszédom=neighbor+my , | S2 aki=RELATIVE@extra-information | C2 nyugdíjas=retired mérnök=engineer , | V megjavította=repair | O [ a=DEFINITE ] távcsövemet=telescope+my .
       clauses: 2=in-S
       also: S , S2 C2 , O V / (O V) S , S2 C2
       not: aki > ami @animate-or-thing(aki,ami) / akit / akik @relative-word-form
@@ -497,7 +531,7 @@ adding-detail:
       also: S , S2 (T2 V2 C2 / C2 V2 T2) , T C / T C S , S2 T2 (C2 V2)
       not: amely > aki @animate-or-thing(aki,amely) / amelyet / amelyek @relative-word-form
     extra-information.3:
-      say: S Novak_asszony=ms-novak , | S2 aki=RELATIVE@extra-information | T2@focus-before-verb ritkán=seldom | V2@verb-after-focus dicsér=praise | O2 [ bárkit=anyone ] , | C remekműnek=masterpiece+DATIVE | V nevezte=call-name | O a=DEFINITE vázlatomat=sketch+my .
+      say: S Novak_asszony=ms-novak , | S2 aki=RELATIVE@extra-information | T2@focus-before-verb ritkán=seldom | V2@verb-after-focus dicsér=praise | O2 [ bárkit=anyone ] , | C remekműnek=masterpiece+DATIVE | V nevezte=call-name | O [ a=DEFINITE ] vázlatomat=sketch+my .
       clauses: 2=in-S
       also: S , S2 T2 V2 O2 , O C V / O S , S2 T2 V2 O2 , C V
     extra-information.4:
@@ -562,10 +596,11 @@ decisions:
       also: (V O) L2 (V2 O2) / L2 (V2 O2) , (V O)
       not: olvasnád > olvasni / olvasva @form-needed(CONDITIONAL) / olvasnál @verb-marks-definite-object
     action-left-out.5:
-      say: L2 ahelyett=instead-of:ahelyett@instead-with(ahelyett) , hogy=that-clause | V2 eladták=sell volna=CONDITIONAL | O2 a=DEFINITE zongorájukat=piano+their , | R@verb-partner-position egy=INDEFINITE iskolának=school+DATIVE | V@verb-after-focus adományozták=donate+they+it .
+      say: L2 ahelyett=instead-of:ahelyett@instead-with(ahelyett) , hogy=that-clause | V2 eladták=sell volna=CONDITIONAL | O2 [ a=DEFINITE ] zongorájukat=piano+their , | R@verb-partner-position egy=INDEFINITE iskolának=school+DATIVE | V@verb-after-focus adományozták=donate+they+it .
       also: L2 O2 V2 , R V / R V , L2 (V2 O2) / (O2 R-V) , L2 V2 / L2 V2 , (O2 R-V) / O2 L2 V2 , R V
     preferring-an-action.1:
       say: M inkább=prefer:inkább@preference-with(inkább) | V gyalogolok=walk+i , | L2 mint=than [ hogy=that-clause ] | P2@verb-partner-position [ egy=INDEFINITE ] zsúfolt=crowded buszra=bus+on | V2 szálljak=take-transport:száll+SUBJUNCTIVE+i .
+      also: V M , L2 P2 V2 / M V , L2 V2 P2 / L2 P2 V2 , M V
       not: inkább > több / nagyon / leginkább @preference-with(inkább)
     preferring-an-action.2:
       say: M inkább=prefer:inkább@preference-with(inkább) | O@focus-before-verb a=DEFINITE hagymát=onion | V@verb-after-focus aprítanád=chop+CONDITIONAL+you , | L2 vagy=or | O2@focus-before-verb a=DEFINITE krumplit=potato | V2@verb-after-focus hámoznád=peel+CONDITIONAL+you ?
@@ -573,15 +608,21 @@ decisions:
       also: (M (O V) / O V M) , L2 (O2 V2) / O V , L2 M O2 V2 / M O2 V2 , L2 O V
     preferring-an-action.3:
       say: S sok=many alkalmazott=employee | M@focus-before-verb szívesebben=gladly+COMPARATIVE>prefer@preference-with(szívesebben) | V@verb-after-focus dolgozik=work | P otthon=home+at , | L2 mint=than | V2 ingázik=commute | T2 mindennap=every+day .
-      also: S M V P , L2 T2 V2 / M V (S P) , L2 (V2 T2)
+      also:
+        - S M V P , L2 T2 V2 / M V (S P) , L2 (V2 T2)
+        - S P M V , L2 (V2 T2)
       not: szívesebben > szívesen / legszívesebben @form-needed(COMPARATIVE) / szívesebb @adverb-with(-en)
     preferring-an-action.4:
       say: M inkább=prefer:inkább@preference-with(inkább) | O@verb-partner-position pénzt=money | V@verb-after-focus veszítünk=lose:veszít+we , | L2 mint=than [ hogy=that-clause ] | V2 becsapjuk=deceive+SUBJUNCTIVE+we | O2 [ az=DEFINITE ] ügyfeleinket=client+PLURAL+our .
-      also: M (O V) , L2 (V2 O2)
+      also:
+        - M (O V) , L2 (V2 O2)
+        - L2 (V2 O2) , M O V
       not: mint hogy becsapjuk > mint hogy becsapni @form-needed(SUBJUNCTIVE) / mint hogy becsapjunk @verb-marks-definite-object / hanem hogy becsapjuk @fixed-pair(inkább,mint)
     preferring-an-action.5:
       say: S Sára=sara | M inkább=prefer:inkább@preference-with(inkább) | V megoldja=solve | O a=DEFINITE problémákat=problem+PLURAL , | L2 mint=than [ hogy=that-clause ] | V2 panaszkodjon=complain+SUBJUNCTIVE | M2 [ miattuk=because-of+they ] .
-      also: (S M-V O) , L2 (V2 M2)
+      also:
+        - (S M-V O) , L2 (V2 M2)
+        - S M O V , L2 (V2 M2)
     story.1:
       say: S egy=INDEFINITE rangos=prestigious kanadai=canada kórház=hospital | O@verb-partner-position jól_fizető=well-paid igazgatói=director állást=job | V ajánl=offer:ajánl | R Sárának=sara+DATIVE .
     story.2:
@@ -631,7 +672,9 @@ in-a-meeting:
     said-or-believed.3:
       say: M@verb-partner-position úgy=thus:úgy | V vélik=believe:vél+IMPERSONAL@hearsay-with(úgy_vélik) , | L2 [ hogy=that-clause ] | S2@focus-before-verb [ egy=INDEFINITE ] hibás=faulty kábel=cable | V2@verb-after-focus okozta=cause | O2 a=DEFINITE tüzet=fire-blaze .
       clauses: 2=O
-      also: M V , L2 O2 S2 V2
+      also:
+        - M V , L2 O2 S2 V2
+        - O2 , M V , L2 S2 V2
     said-or-believed.4:
       say: X@comment-first [ a=DEFINITE ] hírek=news+PLURAL>report-verb szerint=in-accordance-with:szerint@hearsay-with(szerint) | S a=DEFINITE két=two nagyvállalat=corporation | O@verb-partner-position egyesülést=merger | V tervez=plan-verb .
       also: (X S O-V)
@@ -643,7 +686,9 @@ in-a-meeting:
     recommending-and-insisting.1:
       say: O@verb-partner-position [ azt=that ] | V javaslom=recommend:javasol+i , | L2 [ hogy=that-clause ] | V2 készítsen=make+IMPERATIVE+you@demand-takes-form(IMPERATIVE) | O2 biztonsági_mentést=backup | M2 [ az=DEFINITE ] adatairól=data+your+about .
       clauses: 2=Ob
-      also: O V , L2 (V2 M2 O2 / M2 V2 O2)
+      also:
+        - O V , L2 (V2 M2 O2 / M2 V2 O2)
+        - O V , L2 (O2 V2 M2 / M2 O2 V2)
       not: készítsen > készít / készíteni @demand-takes-form(IMPERATIVE) / készítse @verb-marks-definite-object
     recommending-and-insisting.2:
       say: S Novak_asszony=ms-novak | V ragaszkodik=insist | O ahhoz=that+to@verb-takes-case(ragaszkodik,ALLATIVE) , | L2 hogy=that-clause | S2 minden=every alkalmazott=employee | C2 pontos=punctual | V2 legyen=be+IMPERATIVE@demand-takes-form(IMPERATIVE) .
@@ -655,9 +700,12 @@ in-a-meeting:
       clauses: 2=Ob
       also: O V , L2 (V2-V2b O2 T2)
     recommending-and-insisting.4:
-      say: S a=DEFINITE munkások=worker+PLURAL | O@verb-partner-position [ azt=that ] | V követelték=demand , | L2 hogy=that-clause | S2 a=DEFINITE cég=company | V2 emelje=raise+IMPERATIVE@demand-takes-form(IMPERATIVE) | V2b [ fel=raise+PART ] | O2 a=DEFINITE bérüket=wage+their .
+      say: S a=DEFINITE munkások=worker+PLURAL | O@verb-partner-position [ azt=that ] | V követelték=demand , | L2 hogy=that-clause | S2 a=DEFINITE cég=company | V2 emelje=raise+IMPERATIVE@demand-takes-form(IMPERATIVE) | V2b [ fel=raise+PART ] | O2 [ a=DEFINITE ] bérüket=wage+their .
       clauses: 2=Ob
-      also: (S O-V) , L2 (S2 V2-V2b O2)
+      also:
+        - (S O-V) , L2 (S2 V2-V2b O2)
+        - a munkások azt követelték, hogy a cég felemelje a bérüket.
+        - S O V , (S2 V2-V2b) O2 ~L2
       not: emelje > emeli / emelte / emelni @demand-takes-form(IMPERATIVE)
     recommending-and-insisting.5:
       say: O@verb-partner-position [ azt=that ] | V javasolja=recommend:javasol+you+POLITE , | L2 [ hogy=that-clause ] | V2 keressek=look-for+IMPERATIVE+i@demand-takes-form(IMPERATIVE) | O2 [ egy=INDEFINITE ] másik=other beszállítót=supplier ?
@@ -702,7 +750,7 @@ two-sides:
       also: L2 S C , S2 C2
       not: míg > még @word-for-this-sense(míg,még) / hanem / mint @whereas-with(míg)
     contrasting-facts.2:
-      say: S én=i | O@focus-before-verb a=DEFINITE kortárs=contemporary építészetet=architecture | V@verb-after-focus szeretem=like , | L2 míg=whereas@whereas-with(míg) | S2 [ a=DEFINITE ] bátyám=older-brother+my | M2 inkább=prefer:inkább | O2@focus-before-verb a=DEFINITE középkori=medieval várakat=castle+PLURAL | V2@verb-after-focus [ kedveli=like:kedvel>prefer ] .
+      say: S én=i | O@focus-before-verb a=DEFINITE kortárs=contemporary építészetet=architecture | V@verb-after-focus szeretem=like , | L2 míg=whereas@whereas-with(míg) | S2 [ a=DEFINITE ] bátyám=older-brother+my | M2 [ inkább=prefer:inkább ] | O2@focus-before-verb a=DEFINITE középkori=medieval várakat=castle+PLURAL | V2@verb-after-focus [ kedveli=like:kedvel>prefer ] .
       clauses: 2=main
       also:
         - S (O V) , L2 S2 (M2 (O2 V2) / O2 V2 M2) / L2 S (O V) , S2 M2 O2 V2
@@ -727,7 +775,7 @@ two-sides:
       also: (M V O)
       not: eső ellenére > ellenére eső @word-after-noun(ellenére) / esőt ellenére @word-not-needed(-t) / eső bár @word-for-this-sense(ellenére,bár)
     despite-obstacles.2:
-      say: M akkor=then:akkor>even-if is=also>even-if@even-if-with(akkor_is) | V folytatom=continue+i | O az=DEFINITE írást=write+VERBAL_NOUN , | L2 ha=if>even-if | S2 senki=nobody | X2 nem=not | V2 adja=publish | V2b ki=publish+PART | O2 a=DEFINITE regényemet=novel+my .
+      say: M akkor=then:akkor>even-if is=also>even-if@even-if-with(akkor_is) | V folytatom=continue+i | O az=DEFINITE írást=write+VERBAL_NOUN , | L2 ha=if>even-if | S2 senki=nobody | X2 nem=not | V2 adja=publish | V2b ki=publish+PART | O2 [ a=DEFINITE ] regényemet=novel+my .
       also: (M V O) , L2 (S2 X2-V2-V2b O2) / L2 (S2 X2-V2-V2b O2) , M V O / M , L2 (S2 X2-V2-V2b O2) , V O
     despite-obstacles.3:
       say: M [ a=DEFINITE ] szerény=modest-small nyugdíja=pension+his ellenére=despite@despite-with(ellenére) | T mindig=always | Mb nagylelkűen=generously | V segít=help+he | R [ a=DEFINITE ] szomszédainak=neighbor+PLURAL+his .
@@ -738,7 +786,7 @@ two-sides:
       also: (M Vc-V-Vb O) , L2 C2 V2 / L2 C2 V2 , M Vc V Vb O / M , L2 C2 V2 , Vc V Vb O
       not: akkor is > is akkor @word-before-word(akkor,is) / akkor sem @word-for-this-sense(is,sem) / ellenére is @even-if-with(akkor_is)
     despite-obstacles.5:
-      say: M több=several kudarc=setback ellenére=despite@despite-with(ellenére) | T még=still:még mindig=always>still | C bizakodóak=optimistic+PLURAL | V@verb-after-object vagyunk=be+we | Mb a=DEFINITE végeredménnyel=outcome+with kapcsolatban=with-regard-to>about .
+      say: M több=several kudarc=setback ellenére=despite@despite-with(ellenére) | T még=still:még [ mindig=always>still ] | C bizakodóak=optimistic+PLURAL | V@verb-after-object vagyunk=be+we | Mb a=DEFINITE végeredménnyel=outcome+with kapcsolatban=with-regard-to>about .
       also: (M T-C-V Mb)
     story.1:
       say: S Nina=nina | O@focus-before-verb a=DEFINITE csillagokat=star+PLURAL | V@verb-after-focus akarja=want | Vb nézni=watch , | S2 Leó=leo | L2 viszont=whereas:viszont | P2@focus-before-verb a=DEFINITE kandalló=fireplace mellett=next-to | V2@verb-after-focus akar=want | V2b maradni=stay .
@@ -746,7 +794,7 @@ two-sides:
     story.2:
       say: M akkor=then:akkor>even-if is=also>even-if | V felmegyek=go:felmegy+up+i | P a=DEFINITE dombra=hill+to , | L2 ha=if>even-if | M2@focus-before-verb egyedül=alone | V2@verb-after-focus kell=must | V2b mennem=go+i .
     story.3:
-      say: M a=DEFINITE jeges=icy szél=wind ellenére=despite | S Leó=leo | V cipeli=carry | O Nina=nina>her távcsövét=telescope , | L2 és=and | T2 folyton=constantly | V2 zsörtölődik=grumble .
+      say: M a=DEFINITE jeges=icy szél=wind ellenére=despite | S Leó=leo | V cipeli=carry | O Nina=nina>her távcsövét=telescope , | L2 és=and | T2@frequency-before-verb folyton=constantly | V2 zsörtölődik=grumble .
       clauses: 2=main
     story.4:
       say: P a=DEFINITE dombtetőn=top:dombtető+at | V belenéz=look:belenéz+he | Pb a=DEFINITE távcsőbe=telescope+into , | L2 és=and | M2 az=DEFINITE ámulattól=amazement+from | V2 eláll_a_lélegzete=gasp .

@@ -21,20 +21,20 @@ emphasis:
       also:
         - (S-V-Vb O P)
         - (S-V O P) ~Vb
-      not: találta meg > meg találta @verb-partner-position / talált meg @verb-marks-definite-object / találták meg @verb-agrees
+      not: találta meg > talált meg @verb-marks-definite-object / találtam meg / találták meg @verb-agrees
     singling-out.2:
-      say: O ezt=this a=DEFINITE dizájnt=design | S@focus-before-verb az=DEFINITE egyszerűsége=simplicity+its@focus-before-verb | V@verb-after-focus teszi=make:tesz | C ilyen=so-degree:ilyen gyönyörűvé=beautiful+TRANSLATIVE .
+      say: O ezt=this a=DEFINITE dizájnt=design | S@focus-before-verb [ az=DEFINITE ] egyszerűsége=simplicity+its@focus-before-verb | V@verb-after-focus teszi=make:tesz | C ilyen=so-degree:ilyen gyönyörűvé=beautiful+TRANSLATIVE .
       also: S V (C O)
       not: gyönyörűvé > gyönyörű / gyönyörűt @complement-case(TRANSLATIVE) / gyönyörűvá @vowel-harmony
     singling-out.3:
       say: S@focus-before-verb ön=you+POLITE | V@verb-after-focus nyugtatott=reassure | Vb meg=reassure+PART@split-verb(megnyugtat) | O [ engem=i+ACCUSATIVE ] , | L2 amikor=when-link | V2c be=close:bezár+PART | V2 akartam=want+i | V2b zárni=close:bezár | O2 a=DEFINITE stúdiót=studio .
       also: (S-V-Vb O) , L2 (V2c-V2-V2b O2) / L2 (V2c-V2-V2b O2) , S V Vb O
-      not: nyugtatott meg > meg nyugtatott @verb-partner-position / nyugtattál meg @verb-agrees / nyugtatta meg @verb-marks-definite-object
+      not: nyugtatott meg > nyugtattam meg / nyugtattál meg @verb-agrees / nyugtatta meg @verb-marks-definite-object
     singling-out.4:
       say: P@focus-before-verb Tokióban=tokyo+in@focus-before-verb | V@verb-after-focus dolgoztunk=work+we>collaborate+we | T először=first-time | M együtt=together>collaborate | O egy=INDEFINITE nagy=large projekten=project+on .
       also: P V (T M O) / T P V (M O) / O P V (T M)
     singling-out.5:
-      say: X@negation-before-denied nem=not | S@focus-before-verb a=DEFINITE kritikája=criticism+his | V@verb-after-focus sérti=offend | O a=DEFINITE kollégáit=colleague+PLURAL+his , | L@fixed-pair(nem,hanem) hanem=but-rather@single-out-with(hanem) | Sb@focus-last a=DEFINITE gúnyolódása=sarcasm:gúnyolódás+his .
+      say: X@negation-before-denied nem=not | S@focus-before-verb a=DEFINITE kritikája=criticism+his | V@verb-after-focus sérti=offend | O [ a=DEFINITE ] kollégáit=colleague+PLURAL+his , | L@fixed-pair(nem,hanem) hanem=but-rather@single-out-with(hanem) | Sb@focus-last a=DEFINITE gúnyolódása=sarcasm:gúnyolódás+his .
       also:
         - X S , L Sb V O / O X S V , L Sb / O X S , L Sb V
         - (Sb-V O) , X S ~L
@@ -49,12 +49,16 @@ emphasis:
     leading-up.2:
       say: O2 amit=RELATIVE+ACCUSATIVE>what@lead-up-with(amit) | M2 [ a=DEFINITE ] leginkább=most:leginkább | V2 csodálunk=admire+we | P2 Ninában=nina+in , | S@relative-correlative(ami,az) [ az=that ] | C a=DEFINITE nehéz=difficult időkben=times-period+in mutatott=show:mutat+PARTICIPLE lelkiereje=resilience+her .
       clauses: 2=in-S
-      also: O2 P2 M2 V2 , S C
+      also:
+        - O2 P2 M2 V2 , S C
+        - C S , O2 (M2-V2 P2)
       not: amit > ami @object-case(ACCUSATIVE) / mit @word-for-this-sense(amit,mit) / hogy @lead-up-with(amit)
     leading-up.3:
-      say: S2 ami=RELATIVE>what@lead-up-with(ami) | V2 aggasztja=worry-someone | O2 a=DEFINITE kutatókat=researcher+PLURAL , | S@relative-correlative(ami,az) [ az=that ] | C a=DEFINITE biológiai_sokféleség=biodiversity csökkenése=loss:csökkenés | P a=DEFINITE folyóinkban=river+PLURAL+our+in .
+      say: S2 ami=RELATIVE>what@lead-up-with(ami) | V2 aggasztja=worry-someone | O2 a=DEFINITE kutatókat=researcher+PLURAL , | S@relative-correlative(ami,az) [ az=that ] | C a=DEFINITE biológiai_sokféleség=biodiversity csökkenése=loss:csökkenés | P [ a=DEFINITE ] folyóinkban=river+PLURAL+our+in .
       clauses: 2=in-S
-      also: S2 (V2 O2) , S (C P)
+      also:
+        - S2 (V2 O2) , S (C P)
+        - (C P) S , S2 (V2 O2)
       not: ami aggasztja > amit aggasztja @subject-case(NOMINATIVE) / aki aggasztja @animate-or-thing(aki,ami) / ami aggaszt @verb-marks-definite-object
     leading-up.4:
       say: S minden=everything>all@lead-up-with(minden) , | O2 amire=RELATIVE | T2 egy=INDEFINITE unalmas=tedious értekezlet=meeting után=after | V2 vágyom=want:vágyik+i , | C egy=INDEFINITE frissítő=refreshing séta=walk-noun .
@@ -106,29 +110,28 @@ whatever-happens:
         - hová → bárhová
   sentences:
     no-matter-how.1:
-      say: C2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) fáradt=tired [ is=even:is ] , | S Sára=sara | T mindig=always | C tapintatos=tactful | M a=DEFINITE betegeivel=patient+PLURAL+her+with .
+      say: C2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) fáradt=tired [ is=even:is ] , | S Sára=sara | T mindig=always | C tapintatos=tactful | M [ a=DEFINITE ] betegeivel=patient+PLURAL+her+with .
       also: C2 S , (T-C M) / C2 , S (T-C M) / S , C2 , (T-C M) / S (T-C M) , C2
       not: bármilyen fáradt > bármi fáradt / bármelyik fáradt @no-matter-with(bármilyen) / fáradt bármilyen @word-before-word(bármilyen,fáradt)
     no-matter-how.2:
-      say: M2@opener-first(bármennyit) bármennyit=no-matter:bármennyi+much@no-matter-with(bármennyit) | V2 hízelegsz=flatter+you | X2 [ is=even:is ] | R2 [ nekem=i+DATIVE ] , | X nem=not | V adom=lend+i | Vb kölcsön=lend+PART | O az=DEFINITE autómat=car+my .
-      also: M2 (V2 X2) R2 , (X-V-Vb O) / (X-V-Vb O) , M2 (V2 X2) R2
+      say: M2@opener-first(bármennyit) bármennyit=no-matter:bármennyi+much@no-matter-with(bármennyit) | V2@verb-after-focus hízelegsz=flatter+you | X2 [ is=even:is ] | R2 [ nekem=i+DATIVE ] , | X nem=not | V adom=lend+i | Vb kölcsön=lend+PART | O [ az=DEFINITE ] autómat=car+my .
+      also:
+        - M2 (V2 X2) R2 , (X-V-Vb O) / (X-V-Vb O) , M2 (V2 X2) R2
+        - M2 (V2 X2) R2 , X V O Vb
       not: bármennyit > mennyit / bármilyen / bármelyik @no-matter-with(bármennyit)
     no-matter-how.3:
-      say: T2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) gyakran=often | V2 takarítjuk=clean-verb:takarít+we | X2 [ is=even:is ] | O2 az=DEFINITE erkélyt=balcony , | S a=DEFINITE galambok=pigeon+PLURAL | T mindig=always | V visszatérnek=return .
+      say: T2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) gyakran=often | V2@verb-after-focus takarítjuk=clean-verb:takarít+we | X2 [ is=even:is ] | O2 az=DEFINITE erkélyt=balcony , | S a=DEFINITE galambok=pigeon+PLURAL | T mindig=always | V visszatérnek=return .
       also: T2 (V2 X2) O2 , (S T-V) / (S T-V) , T2 (V2 X2) O2
     no-matter-how.4:
-      say: E egy=INDEFINITE újságírónak=journalist+DATIVE | O minden=every híresztelést=rumor | Vb@verb-partner-position ellenőriznie=check | V kell=must , | M2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) hihetően=plausible | V2 hangzik=sound-verb | X2 [ is=even:is ] .
+      say: E egy=INDEFINITE újságírónak=journalist+DATIVE | O minden=every híresztelést=rumor | Vb@verb-partner-position ellenőriznie=check | V kell=must , | M2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) hihetően=plausible | V2@verb-after-focus hangzik=sound-verb | X2 [ is=even:is ] .
       also: (E O Vb-V) , M2 (V2 X2) / M2 (V2 X2) , E (O Vb-V) / E O , M2 (V2 X2) , Vb V
     no-matter-how.5:
       say: C2@opener-first(bármilyen) bármilyen=no-matter:bármilyen@no-matter-with(bármilyen) ijesztőnek=daunting+DATIVE | V2 tűnik=seem | X2 [ is=even:is ] | S2 a=DEFINITE feladat=task , | S ezek=this+PLURAL a=DEFINITE nők=woman+PLURAL | V elvégzik=finish:elvégez+it .
       also: (C2-(V2 X2) S2) , (S V) / S V , C2 (V2 X2) S2
       not: bármilyen ijesztőnek > bármi ijesztőnek / bármennyi ijesztőnek @no-matter-with(bármilyen) / bármilyen ijesztő @complement-case(DATIVE)
     covering-every-case.1:
-      say: S2@opener-first(bármi) bármi=whatever@no-matter-with(bármi) | V2 történik=happen | X2 [ is=even:is ] | P2 a=DEFINITE munkahelyeden=work-noun:munkahely+your+at , | R nekem=i+DATIVE | T mindig=always | V kiöntheted=confide+can+you a=DEFINITE szívedet=heart+your>confide .
-      also:
-        - S2 (V2 X2) P2 , (R T-V) / (R T-V) , S2 (V2 X2) P2
-        - bármi történik is a munkahelyeden, mindig kiöntheted nekem a szívedet.
-        - bármi is történik a munkahelyeden, mindig kiöntheted nekem a szívedet.
+      say: S2@opener-first(bármi) bármi=whatever@no-matter-with(bármi) | V2 történik=happen | X2 [ is=even:is ] | P2 [ a=DEFINITE ] munkahelyeden=work-noun:munkahely+your+at , | R nekem=i+DATIVE | T mindig=always | V kiöntheted=confide+can+you | O a=DEFINITE szívedet=heart+your>confide .
+      also: (S2-(V2 X2) P2) , (R T V O / T V (R O)) / (R T V O / T V (R O)) , S2 (V2 X2) P2
       not: bármi > bármit @subject-case(NOMINATIVE) / bárki @animate-or-thing(bárki,bármi) / bármilyen @word-for-this-sense(bármi,bármilyen)
     covering-every-case.2:
       say: S2@opener-first(bárki) bárki=whoever@no-matter-with(bárki) | V2 tervezte=design-verb | X2 [ is=even:is ] | O2 ezt=this az=DEFINITE elmés=ingenious szerkezetet=mechanism , | O sokat=much | V tudott=know | M az=DEFINITE órákról=clock+PLURAL+about .
@@ -140,7 +143,7 @@ whatever-happens:
       also: (Vc-V-Vb O) , L2 (V2 S2 , L3 X3 / V2 , L3 X3 S2) / L2 (V2 S2 , L3 X3 / V2 , L3 X3 S2) , (Vc-V-Vb O)
       not: akár nem > akár ne / akár nincs @negation-with(nem) / bár nem @fixed-pair(akár,akár)
     covering-every-case.4:
-      say: P2@opener-first(bárhová) bárhová=wherever:bárhová@no-matter-with(bárhová) | V2 megy=go | X2 [ is=even:is ] | S2 Mia=mia , | V visz=take:visz+she | M [ magával=self+with ] | O egy=INDEFINITE vázlatfüzetet=sketchbook és=and néhány=a-few ceruzát=pencil .
+      say: P2@opener-first(bárhová) bárhová=wherever:bárhová@no-matter-with(bárhová) | V2@verb-after-focus megy=go | X2 [ is=even:is ] | S2 Mia=mia , | V visz=take:visz+she | M [ magával=self+with ] | O egy=INDEFINITE vázlatfüzetet=sketchbook és=and néhány=a-few ceruzát=pencil .
       also:
         - (P2-(V2 X2) S2) , (V (M O) / O (V M) / M V O) / P2 (V2 X2) , S2 (V M) O / S2 (V M) O , P2 (V2 X2)
         - bárhová megy is Mia, visz magával néhány ceruzát és egy vázlatfüzetet.
@@ -151,12 +154,12 @@ whatever-happens:
       say: S Omar=omar | V megígérte=promise | R a=DEFINITE lányának=daughter+his , | L2 hogy=that-clause | V2b@verb-partner-position gitározni=play-music:gitározik+guitar | V2 fog=FUTURE | P2 a=DEFINITE zsúrján=party:zsúr+her+at , | S3@opener-first(bármi) bármi=whatever | V3 történjék=happen+SUBJUNCTIVE | X3 is=even:is .
       clauses: 2=O 3=under-2
     story.2:
-      say: T aznap=that:aznap+day | X nem=not | V találta=find+he | O a=DEFINITE gitárját=guitar+his , | M2@opener-first(akárhogy) akárhogy=no-matter:akárhogy+hard-adv | V2 kereste=search | X2 is=even:is .
+      say: T aznap=that:aznap+day | X nem=not | V találta=find+he | O a=DEFINITE gitárját=guitar+his , | M2@opener-first(akárhogy) akárhogy=no-matter:akárhogy+hard-adv | V2@verb-after-focus kereste=search | X2 is=even:is .
     story.3:
       say: L2 akár=whether:akár | V2 van=exist>have | S2 hangszered=instrument+your , | L3 akár=or:akár | V3 nincs=exist+not , | S tíz=ten gyerek=child | O@verb-partner-position koncertet=concert | V vár=expect .
       clauses: 3=beside-2
     story.4:
-      say: O@focus-before-verb fazekakat=pot+PLURAL és=and fakanalakat=spoon:fakanál+wooden+PLURAL | V@verb-after-focus osztott=hand-out+he | Vb ki=hand-out+PART , | L2 és=and | S2 a=DEFINITE rögtönzött=spontaneous koncert=concert | C2 fergeteges=phenomenal siker=success | V2 lett=become>be .
+      say: O@focus-before-verb fazekakat=pot+PLURAL és=and fakanalakat=spoon:fakanál+wooden+PLURAL | V@verb-after-focus osztott=hand-out+he | Vb ki=hand-out+PART , | L2 és=and | S2 a=DEFINITE rögtönzött=spontaneous:rögtönzött koncert=concert | C2 fergeteges=phenomenal siker=success | V2 lett=become>be .
       clauses: 2=main
     story.5:
       say: S ez=this>that | C a=DEFINITE legjobb=good+SUPERLATIVE dolog=thing , | S2 ami=RELATIVE | T2 valaha=ever | V2 kikerült=come:kikerül+out | P2 a=DEFINITE fazekaidból=pot+PLURAL+your+from .
@@ -183,11 +186,11 @@ hindsight:
       forms: lejárt → lejárhatott → nem járhatott le
   sentences:
     another-present.1:
-      say: L2 ha=if | T2 tegnap_este=last-night | V2 feltöltöttem=charge-battery+i volna=CONDITIONAL | O2 a=DEFINITE telefonomat=phone+my , | T most=now | X nem=not | V lennénk=be+CONDITIONAL+we@mixed-condition | C eltévedve=lost:eltéved+CONVERB .
+      say: L2 ha=if | T2 tegnap_este=last-night | V2 feltöltöttem=charge-battery+i volna=CONDITIONAL | O2 [ a=DEFINITE ] telefonomat=phone+my , | T most=now | X nem=not | V lennénk=be+CONDITIONAL+we@mixed-condition | C eltévedve=lost:eltéved+CONVERB .
       also: L2 (T2 V2 O2) , (T X V C / X V (T C)) / (T X V C / X V (T C)) , L2 (T2 V2 O2)
       not: feltöltöttem volna > feltölteném @mixed-condition / feltöltöttem @word-needed(volna) / feltöltöttem volnék @word-never-changes(volna)
     another-present.2:
-      say: L2 ha=if | O2@focus-before-verb jobb=good+COMPARATIVE cipőt=shoe | V2 viseltél=wear+you volna=CONDITIONAL , | T most=now | X nem=not | V lennének=exist+CONDITIONAL>have@mixed-condition | S vízhólyagjaid=blister+PLURAL+your .
+      say: L2 ha=if | O2@focus-before-verb jobb=good+COMPARATIVE cipőt=shoe | V2@verb-after-focus viseltél=wear+you volna=CONDITIONAL , | T most=now | X nem=not | V lennének=exist+CONDITIONAL>have@mixed-condition | S vízhólyagjaid=blister+PLURAL+your .
       also: L2 (O2 V2) , (T X V S / X V (T S)) / (T X V S / X V (T S)) , L2 (O2 V2)
       not: lennének > vannak / voltak @mixed-condition / lennél @verb-agrees
     another-present.3:
@@ -195,17 +198,17 @@ hindsight:
       also: (T C-V) , L2 (V2 O2) / L2 (V2 O2) , (T C-V)
       not: lenne > van / volt / legyen @mixed-condition
     another-present.4:
-      say: L2 ha=if | X2 nem=not | V2 herdálták=squander+they volna=CONDITIONAL | V2b el=squander+PART | O2 az=DEFINITE örökségüket=inheritance+their , | T még=still:még mindig=always>still | C [ az=DEFINITE ] övék=their:övék>own-verb+they | V@verb-after-object lenne=be+CONDITIONAL>own-verb@mixed-condition | S a=DEFINITE gyümölcsös=orchard .
+      say: L2 ha=if | X2 nem=not | V2 herdálták=squander+they volna=CONDITIONAL | V2b el=squander+PART | O2 [ az=DEFINITE ] örökségüket=inheritance+their , | T még=still:még mindig=always>still | C [ az=DEFINITE ] övék=their>own-verb+they | V@verb-after-object lenne=be+CONDITIONAL>own-verb@mixed-condition | S a=DEFINITE gyümölcsös=orchard .
       also: L2 (X2-V2-V2b O2) , (T-C-V S) / (T-C-V S) , L2 (X2-V2-V2b O2)
     another-present.5:
-      say: C orvos=doctor | V lenne=be+CONDITIONAL@mixed-condition | T ma=today | S Sára=sara , | L2 ha=if | S2 a=DEFINITE szülei=parent+PLURAL+her | X2 nem=not | V2 hoztak=bring>sacrifice-verb volna=CONDITIONAL | O2 annyi=much:annyi+so-degree áldozatot=sacrifice>sacrifice-verb ?
+      say: C orvos=doctor | V lenne=be+CONDITIONAL@mixed-condition | T ma=today | S Sára=sara , | L2 ha=if | S2 [ a=DEFINITE ] szülei=parent+PLURAL+her | X2 nem=not | V2 hoztak=bring>sacrifice-verb volna=CONDITIONAL | O2 annyi=much:annyi+so-degree áldozatot=sacrifice>sacrifice-verb ?
       also: (C-V T S) , L2 (S2 X2 V2 O2 / X2 V2 (S2 O2)) / L2 (S2 X2-V2-O2) , (C-V T S)
     deducing-the-past.1:
       say: S valaki=someone | X biztosan=must-deduction@past-deduction-with(biztosan) | V megette=eat:megeszik | O a=DEFINITE tortát=cake , | L2 mert=because | P2 mindenhol=everywhere | S2@verb-partner-position morzsák=crumb+PLURAL | V2 vannak=exist .
       also: ((S X) V O / X V (S O) / O (S X) V / O X V S) , L2 (P2 S2-V2) / S X V O , L2 P2 V2 S2
       not: biztosan megette > kellett megette @past-deduction-with(biztosan) / biztosan megevett @verb-marks-definite-object / biztosan megenni @verb-agrees
     deducing-the-past.2:
-      say: S az=DEFINITE útleveled=passport+your | X nem=not | V járhatott=expire+can+PAST@past-deduction-with(-hatott) | Vb le=expire+PART , | L2 mert=because | T2@focus-before-verb csak=only tavaly=last-previous:tavaly+year | V2@verb-after-focus újítottad=renew+you+it | V2b meg=renew+PART .
+      say: S [ az=DEFINITE ] útleveled=passport+your | X nem=not | V járhatott=expire+can+PAST@past-deduction-with(-hatott) | Vb le=expire+PART , | L2 mert=because | T2@focus-before-verb [ csak=only ] tavaly=last-previous:tavaly+year | V2@verb-after-focus újítottad=renew+you+it | V2b meg=renew+PART .
       also: X V Vb S , L2 T2 V2 V2b
       not: járhatott le > lejárhatott @verb-partner-position / járhetett le @vowel-harmony / járhattál le @verb-agrees
     deducing-the-past.3:
@@ -218,7 +221,12 @@ hindsight:
       also: (C S) , L2 (T2 X2-V2 S2)
     deducing-the-past.5:
       say: S a=DEFINITE hegymászók=mountaineer+PLURAL | M@focus-before-verb a=DEFINITE nehéz=difficult terep=terrain miatt=because-of | V@verb-after-focus fordulhattak=turn-back+may+PAST@past-deduction-with(-hattak) | Vb vissza=turn-back+PART .
-      also: M V Vb S
+      also:
+        - M V Vb S
+        - a hegymászók visszafordulhattak a nehéz terep miatt.
+        - a hegymászók a nehéz terep miatt visszafordulhattak.
+        - a nehéz terep miatt a hegymászók visszafordulhattak.
+        - a nehéz terep miatt visszafordulhattak a hegymászók.
       not: fordulhattak > fordulhatott @verb-agrees / fordulhettek @vowel-harmony / lehet fordulni @past-deduction-with(-hattak)
     story.1:
       say: S Mia=mia | O@focus-before-verb egy=INDEFINITE csokor=bouquet ibolyát=violet | V@verb-after-focus talált=find | P a=DEFINITE stúdiója=studio+her ajtajában=door+at , | L2 de=but | S2@topic-first üzenet=note | X2 nem=not>none | V2 volt=exist | P2 mellette=next-to+it .
@@ -233,7 +241,7 @@ hindsight:
       say: T egész=whole>all nap=day | V találgattak=speculate+they , | L2 mígnem=until:mígnem | V2@verb-before-new-subject berohant=rush-in | S2 Omar=omar , | S3 aki=RELATIVE | O3@focus-before-verb a=DEFINITE Sárának=sara+for szánt=allot+PARTICIPLE ajándékát=gift+his | V3@verb-after-focus kereste=look-for .
       clauses: 3=in-S2
     story.5:
-      say: X biztosan=must-deduction | P@verb-partner-position itt=here | V hagytam=leave-behind+i | O a=DEFINITE virágot=flower , | L2 miközben=while | V2 megkötöttem=tie+i | O2 a=DEFINITE cipőfűzőmet=shoelace+my !
+      say: X biztosan=must-deduction | P@verb-partner-position itt=here | V@verb-after-focus hagytam=leave-behind+i | O a=DEFINITE virágot=flower , | L2 miközben=while | V2 megkötöttem=tie+i | O2 a=DEFINITE cipőfűzőmet=shoelace+my !
   questions:
     - Kinek szánták valójában a virágot? | Sárának. | Miának. | Ninának.
     - Miért tehette le Omar a virágot? | Hogy megkösse a cipőfűzőjét. | Hogy felvegye a telefont. | Hogy megkeresse a kulcsát.
@@ -259,8 +267,10 @@ saying-it-briefly:
         - emleget → emlegetve
   sentences:
     act-after-act.1:
-      say: O2 a=DEFINITE szerződés=contract minden=every oldalát=page | V2@converb-before-main áttanulmányozva=scrutinize+CONVERB@after-with(-va) | S Novak_asszony=ms-novak | T végül=finally:végül | V aláírta=sign | O [ azt=it ] .
-      also: (O2 V2) (S T) V O / S , (O2 V2) , T V O
+      say: O2@object-before-verb a=DEFINITE szerződés=contract minden=every oldalát=page | V2@converb-before-main áttanulmányozva=scrutinize+CONVERB@after-with(-va) | S Novak_asszony=ms-novak | T végül=finally:végül | V aláírta=sign | O [ azt=it ] .
+      also:
+        - (O2 V2) (S T) V O / S , (O2 V2) , T V O
+        - (O2 V2) T V S O
       not: áttanulmányozva > áttanulmányozni / áttanulmányozás @form-needed(CONVERB) / áttanulmányozve @vowel-harmony
     act-after-act.2:
       say: P2 Kanadában=canada+in | V2@converb-before-main felnőve=grow-up+CONVERB@shared-subject | V hozzászoktam=accustomed:hozzászokik+i | O a=DEFINITE hosszú=long , hideg=cold telekhez=winter+PLURAL+to .
@@ -282,7 +292,7 @@ saying-it-briefly:
         - miután már egyszer átverték, Tom most óvatos a szokatlanul olcsó ajánlatokkal.
         - miután egyszer átverték, Tom most már óvatos a szokatlanul olcsó ajánlatokkal.
     accompanying-circumstance.1:
-      say: S Leó=leo | V végigfutott=run:végigfut+along | P a=DEFINITE peronon=platform+on , | P2 egyik=one:egyik kezében=hand+in | O2 a=DEFINITE jegyét=ticket+his | V2@verb-after-object szorongatva=clutch+CONVERB@accompanying-with(-va) .
+      say: S Leó=leo | V végigfutott=run:végigfut+along | P a=DEFINITE peronon=platform+on , | P2 egyik=one:egyik kezében=hand+in | O2 [ a=DEFINITE ] jegyét=ticket+his | V2@verb-after-object szorongatva=clutch+CONVERB@accompanying-with(-va) .
       also: S V P , (P2 O2 V2) / S , (P2 O2 V2) , V P / (P2 O2 V2) (S V) P
       not: szorongatva > szorongatni / szorongató @form-needed(CONVERB) / szorongatve @vowel-harmony
     accompanying-circumstance.2:
@@ -293,14 +303,19 @@ saying-it-briefly:
       also: (S (P V) / P V S) , (O2 V2) / S O2 V2 (V P) / O2 V2 (S (P V) / V (S P))
       not: emlegetve > emlegetni / emlegetés @form-needed(CONVERB) / emlegetva @vowel-harmony
     accompanying-circumstance.4:
-      say: X nem=not | V tudok=can+i | O a=DEFINITE munkámra=work-noun+my+on | Vb koncentrálni=concentrate , | L2 miközben=while@accompanying-with(miközben) | S2 autók=car+PLURAL | V2 dudálnak=honk | P2 az=DEFINITE ablakom=window+my előtt=in-front>outside-of .
+      say: X nem=not | V tudok=can+i | O [ a=DEFINITE ] munkámra=work-noun+my+on | Vb koncentrálni=concentrate , | L2 miközben=while@accompanying-with(miközben) | S2 autók=car+PLURAL | V2 dudálnak=honk | P2 [ az=DEFINITE ] ablakom=window+my előtt=in-front>outside-of .
       also: (X V (O Vb) / O X V Vb) , L2 (S2-V2 P2) / L2 (S2-V2 P2) , X V (O Vb)
     accompanying-circumstance.5:
       say: S az=DEFINITE utasok=passenger+PLURAL | M2 a=DEFINITE hosszú=long késés=delay miatt=because-of>about | V2@converb-before-main zsörtölődve=grumble+CONVERB@accompanying-with(-ve) | V hagyták=leave:elhagy | Vb el=leave:elhagy+PART | O a=DEFINITE fülledt=stuffy vonatot=train .
-      also: (S M2-V2-V-Vb O) / S V2 V Vb O M2
+      also:
+        - (S M2-V2-V-Vb O) / S V2 V Vb O M2
+        - az utasok elhagyták a fülledt vonatot, a hosszú késés miatt zsörtölődve.
+        - az utasok elhagyták a fülledt vonatot, zsörtölődve a hosszú késés miatt.
+        - az utasok a hosszú késés miatt zsörtölődve elhagyták a fülledt vonatot.
+        - a hosszú késés miatt zsörtölődve az utasok elhagyták a fülledt vonatot.
       not: zsörtölődve > zsörtölődni / zsörtölődés @form-needed(CONVERB) / zsörtölődva @vowel-harmony
     story.1:
-      say: O2 az=DEFINITE éttermet=restaurant | T2 éjszakára=night+for | V2@converb-before-main bezárva=close:bezár+CONVERB | S Tom=tom | V meghallotta=hear:meghall , | L3 hogy=that-clause | S3 valami=something | V3 zizeg=rustle | P3 a=DEFINITE dobozok=box+PLURAL között=among .
+      say: O2@object-before-verb az=DEFINITE éttermet=restaurant | T2 éjszakára=night+for | V2@converb-before-main bezárva=close:bezár+CONVERB | S Tom=tom | V meghallotta=hear:meghall , | L3 hogy=that-clause | S3 valami=something | V3 zizeg=rustle | P3 a=DEFINITE dobozok=box+PLURAL között=among .
       clauses: 3=O
     story.2:
       say: Mb dobogó=pound-beat+PARTICIPLE szívvel=heart+with , | M serpenyővel=frying-pan+with a=DEFINITE kezében=hand+his+in | V@verb-after-focus lopakodott=creep+he | P a=DEFINITE zaj=noise felé=toward .
@@ -374,8 +389,11 @@ reports:
         - a múlt héten küldött számlával kapcsolatban írok.
       not: számlával > számla / számlát / számlára @postposition-takes-case(kapcsolatban,INSTRUMENTAL)
     formal-links.3:
-      say: M műszaki=technical meghibásodás=malfunction miatt=owing-to@formal-link-with(miatt) | Vc el=postpone+PART | V kellett=must+PAST | Vb halasztanunk=postpone+we | O az=DEFINITE időpontját=appointment+your+POLITE .
-      also: (M Vc-V-Vb O)
+      say: M műszaki=technical meghibásodás=malfunction miatt=owing-to@formal-link-with(miatt) | Vc el=postpone+PART | V kellett=must+PAST | Vb halasztanunk=postpone+we | O [ az=DEFINITE ] időpontját=appointment+your+POLITE .
+      also:
+        - (M Vc-V-Vb O)
+        - műszaki meghibásodás miatt kellett elhalasztanunk az időpontját.
+        - az időpontját műszaki meghibásodás miatt kellett elhalasztanunk.
     formal-links.4:
       say: M az=DEFINITE új=new szabályok=rule+PLURAL értelmében=in-accordance-with@formal-link-with(értelmében) | E minden=all:minden pályázónak=applicant+DATIVE | O@focus-before-verb ugyanazokat=same+PLURAL a=DEFINITE kritériumokat=criterion+PLURAL | V@verb-after-focus kell=must | Vb teljesítenie=meet-satisfy:teljesít .
       also: (M E O-V-Vb) / (M E) Vb V O
@@ -387,7 +405,7 @@ reports:
       say: S Nina=nina jelentése=report | V kimutatta=show:kimutat , | L2 hogy=that-clause | S2 a=DEFINITE vad=wild növényzet=vegetation eltávolítása=removal | C2 káros=detrimental | M2 a=DEFINITE város=town méheire=bee+PLURAL+to .
       clauses: 2=O
     story.2:
-      say: M ezekre=this+PLURAL az=DEFINITE eredményekre=result+PLURAL tekintettel=in-view-of | O@focus-before-verb egy=INDEFINITE olyan=such:olyan rét=meadow létrehozását=create+VERBAL_NOUN | V@verb-after-focus javaslom=recommend:javasol+i , | P2 ahol=where-link>where | V2 virulhatnak=flourish+can | S2 a=DEFINITE vadvirágok=wildflower+PLURAL .
+      say: M ezekre=this+PLURAL az=DEFINITE eredményekre=result+PLURAL tekintettel=in-view-of | O@focus-before-verb egy=INDEFINITE olyan=such:olyan rét=meadow létrehozását=create+VERBAL_NOUN | V@verb-after-focus javaslom=recommend:javasol+i , | P2 ahol=where-link>where | V2@verb-before-new-subject virulhatnak=flourish+can | S2 a=DEFINITE vadvirágok=wildflower+PLURAL .
       clauses: 2=in-O
     story.3:
       say: M anyagi=financial korlátok=constraint+PLURAL miatt=owing-to | S a=DEFINITE város=town | O@focus-before-verb csak=only egy=INDEFINITE díjat=prize | V@verb-after-focus tudott=can | Vb felajánlani=offer | R a=DEFINITE legtöbb=most méhet=bee vonzó=attract+PARTICIPLE kertnek=garden+for .
@@ -430,7 +448,7 @@ careful-claims:
       also: M V , L2 S2 (M2 V2 O2) / S2 , M V , L2 (M2 V2 O2) / M V , L2 M2 V2 (S2 O2)
       not: úgy tűnik > olyan tűnik / azt tűnik / úgy tűnnek @fixed-expression(úgy_tűnik)
     tendencies-and-appearances.3:
-      say: C hajlamos=tend@tendency-with(hajlamos) | V vagyok=be+i | O a=DEFINITE megérzéseimben=intuition+PLURAL+my | Vb bízni=trust+INFINITIVE , | L2 amikor=when-link | M2@focus-before-verb gyorsan=quickly | V2@verb-after-focus kell=must | V2b döntenem=decide+i .
+      say: C hajlamos=tend@tendency-with(hajlamos) | V vagyok=be+i | O [ a=DEFINITE ] megérzéseimben=intuition+PLURAL+my | Vb bízni=trust+INFINITIVE , | L2 amikor=when-link | M2@focus-before-verb gyorsan=quickly | V2@verb-after-focus kell=must | V2b döntenem=decide+i .
       also: C V (O Vb) , L2 M2 (V2 V2b) / L2 M2 (V2 V2b) , C V (O Vb)
       not: bízni > bízom / bízva / bízik @verb-form-after(hajlamos,INFINITIVE)
     tendencies-and-appearances.4:
@@ -498,17 +516,26 @@ negotiating:
   sentences:
     setting-terms.1:
       say: M@focus-before-verb azzal_a_feltétellel=on-condition-that@provided-with(azzal_a_feltétellel) | V@verb-after-focus írjuk=sign+we | Vb alá=sign+PART | O a=DEFINITE szerződést=contract , | L2 hogy=that-clause | V2 megjavítja=repair+you+POLITE | O2 a=DEFINITE vízvezetéket=plumbing .
-      also: (M-V-Vb O) , L2 (V2 O2)
+      also:
+        - (M-V-Vb O) , L2 (V2 O2)
+        - aláírjuk a szerződést azzal a feltétellel, hogy megjavítja a vízvezetéket.
+        - a szerződést aláírjuk azzal a feltétellel, hogy megjavítja a vízvezetéket.
+        - aláírjuk a szerződést azzal a feltétellel, hogy a vízvezetéket megjavítja.
+        - azzal a feltétellel, hogy megjavítja a vízvezetéket, aláírjuk a szerződést.
       not: hogy megjavítja > mert megjavítja @fixed-pair(azzal_a_feltétellel,hogy) / hogy megjavítani @verb-agrees / hogy megjavít @verb-marks-definite-object
     setting-terms.2:
-      say: V cserélek=swap+i | M veled=you+with | O műszakot=shift , | L2 feltéve=provided-that@provided-with(feltéve) , hogy=that-clause | T2 előre=beforehand | V2 szólsz=tell:szól+you | R2 a=DEFINITE vezetőnek=manager+DATIVE .
+      say: V cserélek=swap+i | M veled=you+with | O műszakot=shift , | L2 feltéve=provided-that@provided-with(feltéve) , hogy=that-clause | T2@verb-partner-position előre=beforehand | V2 szólsz=tell:szól+you | R2 a=DEFINITE vezetőnek=manager+DATIVE .
       also: (V (M O) / O V M) , L2 (T2 V2 R2) / L2 (T2 V2 R2) , (V (M O) / O V M)
       not: feltéve , hogy > feltéve , mint / feltéve , mert / hogy feltéve @fixed-pair(feltéve,hogy)
     setting-terms.3:
-      say: S a=DEFINITE látogatók=visitor+PLURAL | M@focus-before-verb azzal_a_feltétellel=on-condition-that@provided-with(azzal_a_feltétellel) | V@verb-after-focus léphetnek=enter+may-allowed | Vb [ be=enter+PART ] | P a=DEFINITE laboratóriumba=laboratory+into , | L2 hogy=that-clause | V2 betartják=comply+they | O2 a=DEFINITE biztonsági=safety szabályokat=rule+PLURAL .
-      also: (S M-V-Vb P) , L2 (V2 O2)
+      say: S a=DEFINITE látogatók=visitor+PLURAL | M@focus-before-verb azzal_a_feltétellel=on-condition-that@provided-with(azzal_a_feltétellel) | V@verb-after-focus léphetnek=enter+may-allowed | Vb be=enter+PART | P a=DEFINITE laboratóriumba=laboratory+into , | L2 hogy=that-clause | V2 betartják=comply+they | O2 a=DEFINITE biztonsági=safety szabályokat=rule+PLURAL .
+      also:
+        - (S M-V-Vb P) , L2 (V2 O2)
+        - a látogatók beléphetnek a laboratóriumba azzal a feltétellel, hogy betartják a biztonsági szabályokat.
+        - a látogatók beléphetnek a laboratóriumba azzal a feltétellel, hogy a biztonsági szabályokat betartják.
+        - (S M-V P) , L2 (V2 O2) ~Vb
     setting-terms.4:
-      say: M@focus-before-verb azzal_a_feltétellel=on-condition-that@provided-with(azzal_a_feltétellel) | V@verb-after-focus hagyta=bequeath:hagy+she | O a=DEFINITE házát=house+her | R a=DEFINITE városra=town+to , | L2 hogy=that-clause | C2 könyvtár=library | V2 legyen=become+SUBJUNCTIVE | M2 [ belőle=it+from ] .
+      say: M@focus-before-verb azzal_a_feltétellel=on-condition-that@provided-with(azzal_a_feltétellel) | V@verb-after-focus hagyta=bequeath:hagy+she | O [ a=DEFINITE ] házát=house+her | R a=DEFINITE városra=town+to , | L2 hogy=that-clause | C2 könyvtár=library | V2 legyen=become+SUBJUNCTIVE | M2 [ belőle=it+from ] .
       also: (M V (O R) / O M V R) , L2 C2 V2 M2 / (O R-V) M , L2 C2 V2 M2
     setting-terms.5:
       say: S a=DEFINITE bank=bank | V finanszírozza=finance-verb | O a=DEFINITE projektet=project , | L2 feltéve=provided-that@provided-with(feltéve) , hogy=that-clause | S2@focus-before-verb [ egy=INDEFINITE ] tapasztalt=experienced mérnök=engineer | V2@verb-after-focus felügyeli=oversee+it .
@@ -520,7 +547,10 @@ negotiating:
     taking-precautions.2:
       say: T ma=today | Vc meg=confirm+PART | V kell=must | Vb erősítenünk=confirm+we | O a=DEFINITE foglalást=booking , | L2 különben=otherwise@otherwise-with(különben) | V2 elveszítjük=forfeit+we | O2 a=DEFINITE foglalót=deposit .
       clauses: 2=main
-      also: (T Vc-V-Vb O) , L2 (V2 O2)
+      also:
+        - (T Vc-V-Vb O) , L2 (V2 O2)
+        - ma kell megerősítenünk a foglalást, különben elveszítjük a foglalót.
+        - a foglalást ma kell megerősítenünk, különben elveszítjük a foglalót.
       not: különben > külön @word-for-this-sense(különben,külön) / különösen @word-for-this-sense(különben,különösen) / hacsak @otherwise-with(különben)
     taking-precautions.3:
       say: V hoztam=bring+i | O néhány=a-few mintát=sample , | L2 hátha=in-case@in-case-with(hátha) | S2 az=DEFINITE ügyfelek=client+PLURAL | V2c össze=compare+PART | V2 akarják=want | V2b hasonlítani=compare | O2 a=DEFINITE színeket=color+PLURAL .
@@ -534,7 +564,9 @@ negotiating:
     taking-precautions.5:
       say: X [ kérem=please ] , | M@focus-before-verb világosan=clearly:világosan | V@verb-after-focus fogalmazzák=formulate+IMPERATIVE+POLITE | Vb meg=formulate+PART | O [ a=DEFINITE ] követelményeiket=requirement+PLURAL+your , | L2 különben=otherwise@otherwise-with(különben) | T2 kezdettől=outset+from [ fogva=since:fogva ] | S2@verb-partner-position félreértések=misunderstanding+PLURAL | V2 lesznek=exist+FUTURE .
       clauses: 2=main
-      also: X , (M V-Vb O) , L2 (T2 (S2 V2))
+      also:
+        - X , (M V-Vb O) , L2 (T2 (S2 V2))
+        - ((M V-Vb O) , X / V Vb , X , (M O)) , L2 (T2 (S2 V2))
     story.1:
       say: S Mia=mia | Vc ki=rent-verb:kibérel+PART | V akarta=want | Vb bérelni=rent-verb:kibérel | O Silva_úr=mr-silva üres=empty műhelyét=workshop , | L2 de=but | V2 félt=fear-verb , | L3 hogy=that-clause | C3 megfizethetetlen=prohibitive | V3 lesz=be+FUTURE | S3 az=DEFINITE ára=price .
       clauses: 2=main 3=O2
@@ -576,7 +608,9 @@ drama:
       not: alighogy > aligha @word-for-this-sense(alighogy,aligha) / majdnem / nehogy @as-soon-as-with(alighogy)
     instant-succession.2:
       say: L2 alighogy=no-sooner@as-soon-as-with(alighogy) | S2 a=DEFINITE vihar=storm | V2 elérte=reach | O2 a=DEFINITE várost=town , | S a=DEFINITE lámpák=light-lamp+PLURAL | T [ máris=already:máris ] | Vb@verb-partner-position pislákolni=flicker | V kezdtek=begin .
-      also: L2 (S2 V2 O2) , (S T-Vb-V) / (S T-Vb-V) , L2 (S2 V2 O2)
+      also:
+        - L2 (S2 V2 O2) , (S T-Vb-V) / (S T-Vb-V) , L2 (S2 V2 O2)
+        - L2 (S2 V2 O2) , S T V Vb
       not: alighogy > aligha @word-for-this-sense(alighogy,aligha) / hamarabb / nehogy @as-soon-as-with(alighogy)
     instant-succession.3:
       say: M2@focus-before-verb alig=hardly@as-soon-as-with(alig) | V2@verb-after-focus nyitottam=open+i | V2b ki=open+PART | O2 a=DEFINITE kaput=gate , | T [ máris=already:máris ] | V@verb-before-new-subject megtámadott=attack+i | S egy=INDEFINITE ádáz=ferocious liba=goose .
@@ -621,7 +655,7 @@ drama:
       say: L2 csak=only miután=after:miután | V2 visszaúszott=swim:visszaúszik+back+he , | T@focus-before-verb akkor=at-that-time | V@verb-after-focus vette=notice | Vb észre=notice+PART , | L3 hogy=that-clause | O3@focus-before-verb egy=INDEFINITE nagy=large játék_babát=doll:játék_baba | V3@verb-after-focus mentett=rescue | V3b meg=rescue+PART .
       clauses: 3=O
     story.4:
-      say: S a=DEFINITE helyzet=situation | C nevetségesnek=ludicrous+DATIVE | V tűnt=seem , | L2 mígnem=until:mígnem | S2 Sára=sara kislánya=daughter:kislánya+small | M2 könnyek=tear+PLURAL között=among | V2 odafutott=run:odafut | P2 hozzá=he+toward .
+      say: S a=DEFINITE helyzet=situation | C nevetségesnek=ludicrous+DATIVE | V@verb-after-object tűnt=seem , | L2 mígnem=until:mígnem | S2 Sára=sara kislánya=daughter:kislánya+small | M2 könnyek=tear+PLURAL között=among | V2 odafutott=run:odafut | P2 hozzá=he+toward .
     story.5:
       say: T egész=whole>all nap=day | O@focus-before-verb ezt=this>that a=DEFINITE babát=doll | V@verb-after-focus kereste=search+she , | L2 úgyhogy=so:úgyhogy | T2 most=now | S2@focus-before-verb te=you | V2@verb-after-focus vagy=be | C2 a=DEFINITE hőse=hero:hős+her .
       clauses: 2=main
@@ -655,7 +689,9 @@ likeness:
       not: mondtam volna > mondjak @verb-form-after(mintha,CONDITIONAL) / mondanék volna @verb-form-before(volna,PAST) / mondtam volnék @word-never-changes(volna)
     imagined-likeness.4:
       say: S a=DEFINITE régi=old mosógép=washing-machine | M@focus-before-verb úgy=thus:úgy | V@verb-after-focus dübörög=rumble , | L2 mintha=as-if@as-if-with(mintha) | S2@focus-before-verb [ egy=INDEFINITE ] vonat=train | V2@verb-after-focus haladna=pass:áthalad+CONDITIONAL | V2b át=pass:áthalad+PART | P2 a=DEFINITE konyhán=kitchen+through .
-      also: (S M-V) , L2 (S2 V2 (V2b P2) / P2 S2 V2 V2b)
+      also:
+        - (S M-V) , L2 (S2 V2 (V2b P2) / P2 S2 V2 V2b)
+        - a régi mosógép úgy dübörög, mintha egy vonat áthaladna a konyhán.
       not: haladna > halad / haladjon / haladni @verb-form-after(mintha,CONDITIONAL)
     imagined-likeness.5:
       say: M@focus-before-verb úgy=thus:úgy | V@verb-after-focus használjuk=use+we | O a=DEFINITE vizet=water , | L2 mintha=as-if@as-if-with(mintha) | S2 [ a=DEFINITE ] bolygónk=planet+our erőforrásai=resource+PLURAL | C2 korlátlanok=limitless+PLURAL | V2 lennének=be+CONDITIONAL .
@@ -668,16 +704,20 @@ likeness:
     drawing-a-parallel.2:
       say: L2 ahogy=just-as@just-as-with(ahogy) | S2 egy=INDEFINITE dal=song | O2@focus-before-verb emlékeket=memory-recollection+PLURAL | V2@verb-after-focus idézhet=evoke+can | V2b fel=evoke+PART , | L@correlative-opens-main(úgy) úgy=thus:úgy | S@focus-last egy=INDEFINITE ismerős=familiar illat=smell-noun:illat is=also .
       notes: repeat-left-out
-      also: L2 S2 V2 V2b O2 , L S / L2 S2 , L S O2 V2 V2b
+      also:
+        - L2 S2 V2 V2b O2 , L S / L2 S2 , L S O2 V2 V2b
+        - ahogy egy dal felidézhet emlékeket, úgy egy ismerős illat is.
+        - ahogy egy dal, úgy egy ismerős illat is felidézhet emlékeket.
+        - S O2 V2 V2b , L2 S2 ~L
     drawing-a-parallel.3:
-      say: L2 ahogy=just-as@just-as-with(ahogy) | S2 az=DEFINITE élősködők=parasite+PLURAL | V2 gyengítik=weaken | O2 a=DEFINITE fát=tree , | L@correlative-opens-main(úgy) úgy=thus:úgy | V gyengíti=weaken | S a=DEFINITE megtévesztés=deceit | O a=DEFINITE barátságot=friendship .
+      say: L2 ahogy=just-as@just-as-with(ahogy) | S2 az=DEFINITE élősködők=parasite+PLURAL | V2 gyengítik=weaken | O2 a=DEFINITE fát=tree , | L@correlative-opens-main(úgy) úgy=thus:úgy | V@verb-before-object gyengíti=weaken | S a=DEFINITE megtévesztés=deceit | O a=DEFINITE barátságot=friendship .
       also:
         - L2 (S2 V2 O2) , (L (V S O) / S L V O) / (S L-V O) , L2 (S2 V2 O2)
         - L2 S2 V2 O2 , L S O ~V
         - (S L-V O) , L2 S2 O2 ~V2
       not: ahogy > hogyan @word-for-this-sense(ahogy,hogyan) / mintha @word-for-this-sense(ahogy,mintha) / amilyen @fixed-pair(ahogy,úgy)
     drawing-a-parallel.4:
-      say: L2 ahogy=just-as@just-as-with(ahogy) | S2 én=i | V2 tanultam=learn:tanul | P2 az=DEFINITE elődömtől=predecessor+my+from , | L@correlative-opens-main(úgy) úgy=thus:úgy | V fog=FUTURE | S ön=you+POLITE [ is=also ] | Vb tanulni=learn:tanul | P tőlem=i+from .
+      say: L2 ahogy=just-as@just-as-with(ahogy) | S2 én=i | V2 tanultam=learn:tanul | P2 [ az=DEFINITE ] elődömtől=predecessor+my+from , | L@correlative-opens-main(úgy) úgy=thus:úgy | V fog=FUTURE | S ön=you+POLITE [ is=also ] | Vb tanulni=learn:tanul | P tőlem=i+from .
       also: L2 S2 (V2 P2) , (L V (S Vb P) / L S (Vb V P / P V Vb / V Vb P) / S L V (Vb P)) / S L V (Vb P) , L2 S2 (V2 P2)
       not: úgy > olyan / annál / mint @fixed-pair(ahogy,úgy)
     drawing-a-parallel.5:
@@ -738,21 +778,31 @@ degrees:
       say: T soha=never | X nem=not | V mutatott=show:mutat+he | O megbánást=remorse , | L2 nemhogy=let-alone@let-alone-with(nemhogy) | V2 bocsánatot=sorry>apologize kért=ask-for>apologize volna=CONDITIONAL | M2 [ a=DEFINITE ] megbocsáthatatlan=inexcusable viselkedéséért=behavior+his+for .
       also: (T X-V O) , L2 (V2 M2)
     correcting-an-impression.1:
-      say: S a=DEFINITE falusiak=villager+PLURAL | X korántsem=far-from@far-from-with(korántsem) | V voltak=be | C ellenségesek=hostile+PLURAL , | L2 sőt=even:sőt | V2 meghívtak=invite | O2 minket=we+ACCUSATIVE , | L3 hogy=so-that | V3 együnk=eat+SUBJUNCTIVE+we>share+meal | M3 velük=they+with>their .
+      say: S a=DEFINITE falusiak=villager+PLURAL | X korántsem=far-from@far-from-with(korántsem) | V voltak=be | C ellenségesek=hostile+PLURAL , | L2 [ sőt=even:sőt ] | V2 meghívtak=invite | O2 minket=we+ACCUSATIVE , | L3 hogy=so-that | V3 együnk=eat+SUBJUNCTIVE+we>share+meal | M3 velük=they+with>their .
       clauses: 2=main 3=under-2
       also: (S X-V-C) , L2 V2 O2 , L3 (V3 M3)
       not: korántsem voltak > korántsem nem voltak @single-negative(korántsem) / messze voltak @far-from-with(korántsem) / korántsem volt @verb-agrees
     correcting-an-impression.2:
-      say: S ennek=this+of a=DEFINITE gyűrűnek=ring+of az=DEFINITE értéke=value | X nem=not | C annyira=so-degree:annyira@not-so-much-with(nem_annyira) anyagi=financial , | L@fixed-pair(annyira,mint) mint=as | Cb [ inkább=rather:inkább ] érzelmi=sentimental .
-      also: ennek a gyűrűnek az értéke inkább érzelmi, mint anyagi.
+      say: S ennek=this+of a=DEFINITE gyűrűnek=ring+of az=DEFINITE értéke=value | X nem=not | C annyira=so-degree:annyira@not-so-much-with(nem_annyira) anyagi=financial , | L@fixed-pair(annyira,mint) mint=as | Cb inkább=rather:inkább érzelmi=sentimental .
+      also:
+        - ennek a gyűrűnek az értéke inkább érzelmi, mint anyagi.
+        - X C S , L Cb / X C , L Cb S
+        - ennek a gyűrűnek az értéke nem annyira anyagi, mint érzelmi.
+        - ennek a gyűrűnek nem annyira anyagi, mint inkább érzelmi az értéke.
+        - ennek a gyűrűnek nem annyira anyagi, mint érzelmi az értéke.
       not: mint inkább > hogy inkább / vagy inkább / mintha inkább @fixed-pair(annyira,mint)
     correcting-an-impression.3:
-      say: S ezek=this+PLURAL a=DEFINITE bürokratikus=bureaucratic eljárások=procedure+PLURAL | X korántsem=far-from@far-from-with(korántsem) | V takarítanak=save-economize | Vb meg=save-economize+PART | O időt=time , | L2 sőt=even:sőt | M2 rendkívül=enormously | V2 megnehezítik=complicate | O2 a=DEFINITE munkánkat=work-noun+our .
+      say: S ezek=this+PLURAL a=DEFINITE bürokratikus=bureaucratic eljárások=procedure+PLURAL | X korántsem=far-from@far-from-with(korántsem) | V takarítanak=save-economize | Vb meg=save-economize+PART | O időt=time , | L2 sőt=even:sőt | M2 rendkívül=enormously | V2 megnehezítik=complicate | O2 [ a=DEFINITE ] munkánkat=work-noun+our .
       clauses: 2=main
       also: S X (V Vb O / O V Vb) , L2 (M2-V2 O2)
     correcting-an-impression.4:
-      say: S [ a=DEFINITE ] sikere=success+her | X@negation-before-denied nem=not | M@focus-before-verb annyira=so-degree:annyira@not-so-much-with(nem_annyira) a=DEFINITE szerencséből=luck+from | V@verb-after-focus fakad=come:fakad , | L@fixed-pair(annyira,mint) mint=as | Mb@focus-last [ inkább=rather:inkább ] a=DEFINITE lelkiismeretes=conscientious munkából=work-noun+from .
-      also: S X M , L Mb V / X M V S , L Mb
+      say: S [ a=DEFINITE ] sikere=success+her | X@negation-before-denied nem=not | M@focus-before-verb annyira=so-degree:annyira@not-so-much-with(nem_annyira) [ a=DEFINITE ] szerencséből=luck+from | V@verb-after-focus fakad=come:fakad , | L@fixed-pair(annyira,mint) mint=as | Mb@focus-last inkább=rather:inkább [ a=DEFINITE ] lelkiismeretes=conscientious munkából=work-noun+from .
+      also:
+        - S X M , L Mb V / X M V S , L Mb
+        - a sikere nem annyira a szerencséből fakad, mint a lelkiismeretes munkából.
+        - a sikere nem annyira a szerencséből, mint a lelkiismeretes munkából fakad.
+        - nem annyira a szerencséből fakad a sikere, mint a lelkiismeretes munkából.
+        - a sikere inkább a lelkiismeretes munkából fakad, mint a szerencséből.
       not: annyira > annyi @word-for-this-sense(annyira,annyi) / olyan / amennyire @not-so-much-with(nem_annyira)
     correcting-an-impression.5:
       say: S [ a=DEFINITE ] könyve=book+your+POLITE | X korántsem=far-from@far-from-with(korántsem) | C felszínes=superficial , | L2 [ sőt=even:sőt ] | O2@focus-before-verb mély=profound kérdéseket=question+PLURAL | V2@verb-after-focus vet=raise-question | V2b fel=raise-question+PART | M2 az=DEFINITE igazságtalanságról=injustice+about .

@@ -125,7 +125,10 @@ speeches:
     balanced-opposites.1:
       say: S a=DEFINITE bizalom=trust-noun | T@focus-before-verb hosszú=long>many évek=year+PLURAL alatt=during | V@verb-after-focus épül=build:felépül | Vb [ fel=build:felépül+PART ] , | L2 de=but | T2@focus-before-verb másodpercek=second-time+PLURAL alatt=during@parallel-halves | V2@verb-after-focus vész=lose:elvész | V2b el=lose:elvész+PART .
       clauses: 2=main
-      also: T V Vb S , L2 T2 V2 V2b / S T2 V2 V2b , L2 T V Vb
+      also:
+        - T V Vb S , L2 T2 V2 V2b / S T2 V2 V2b , L2 T V Vb
+        - a bizalom hosszú évek alatt épül fel, de másodpercek alatt elvész.
+        - hosszú évek alatt épül fel a bizalom, de másodpercek alatt elvész.
       not: épül fel > épít fel @transitive-pair(épül,épít) / épülnek fel / épülni fel @verb-agrees
     balanced-opposites.2:
       say: S a=DEFINITE hírnév=fame | C hangos=loud és=and múlékony=ephemeral , | S2 az=DEFINITE igaz=genuine barátság=friendship | L2 viszont=whereas:viszont@parallel-halves | C2 csendes=quiet és=and tartós=lasting .
@@ -144,7 +147,10 @@ speeches:
       say: P a=DEFINITE magányban=solitude+in | O@focus-before-verb önmagamat=self:önmaga | V@verb-after-focus tanultam=learn+i | Vb [ meg=learn+PART ] | Vc megérteni=understand:megért , | P2 a=DEFINITE társaságban=companionship+in | L2@whereas-with(pedig) pedig=and:pedig@parallel-halves | O2@focus-last másokat=other:más+PLURAL .
       clauses: 2=main
       notes: repeat-left-out
-      also: P V Vb (Vc O) , P2 L2 O2 / O P V Vb Vc , O2 L2 P2 / P O , P2 L2 O2 V Vb Vc
+      also:
+        - P V Vb (Vc O) , P2 L2 O2 / O P V Vb Vc , O2 L2 P2 / P O , P2 L2 O2 V Vb Vc
+        - a magányban megtanultam megérteni önmagamat, a társaságban pedig másokat.
+        - a magányban megtanultam önmagamat megérteni, a társaságban pedig másokat.
     balanced-opposites.5:
       say: M minden=every új=new baráttal=friend+with | V@verb-after-opener csökkennek=diminish | S [ a=DEFINITE ] bánataink=sorrow+PLURAL+our , | L2 és=and | V2@parallel-halves sokasodnak=multiply@parallel-halves | S2 [ az=DEFINITE ] örömeink=joy+PLURAL+our .
       clauses: 2=main
@@ -198,7 +204,10 @@ contracts:
     rights-and-duties.3:
       say: S a=DEFINITE szerződés=contract | V kiköti=stipulate@formal-duty-with(kiköt) , | L2 hogy=that-clause | O2 minden=every számlát=invoice | T2 harminc=thirty napon=day belül=within | V2c ki=pay:kifizet+PART | V2 kell=must | V2b fizetnünk=pay:kifizet+we .
       clauses: 2=O
-      also: S V , L2 (O2 T2 V2c-V2-V2b)
+      also:
+        - S V , L2 (O2 T2 V2c-V2-V2b)
+        - a szerződés kiköti, hogy minden számlát harminc napon belül kell kifizetnünk.
+        - a szerződés kiköti, hogy harminc napon belül kell kifizetnünk minden számlát.
     rights-and-duties.4:
       say: M egyedüli=sole:egyedüli örökösként=beneficiary+as | E [ önnek=you+POLITE+DATIVE ] | S@verb-partner-position joga=right-entitlement+your@formal-right-with(joga_van) | V van=exist>have | Vb elfogadni=accept vagy=or visszautasítani=refuse | O az=DEFINITE örökséget=inheritance .
       also:
@@ -226,7 +235,13 @@ contracts:
       not: jogvita esetén > jogvita eseten @possessive-ending / jogvitát esetén @word-not-needed(-t) / jogvita amennyiben @word-for-this-sense(esetén,amennyiben)
     remote-condition.4:
       say: L2 amennyiben=if:amennyiben@remote-condition-with(amennyiben) | S2 [ bármilyen=any:bármilyen ] kétség=doubt-noun | V2 merülne=arise+CONDITIONAL | V2b fel=arise+PART | M2 a=DEFINITE festmény=painting eredetiségével=authenticity kapcsolatban=with-regard-to>about , | V visszatérítjük=refund-verb+we | O a=DEFINITE teljes=whole:teljes árat=price .
-      also: L2 (S2-V2-V2b M2) , (V O) / (V O) , L2 (S2-V2-V2b M2)
+      also:
+        - L2 (S2-V2-V2b M2) , (V O) / (V O) , L2 (S2-V2-V2b M2)
+        - amennyiben bármilyen kétség felmerülne a festmény eredetiségével kapcsolatban, visszatérítjük a teljes árat.
+        - amennyiben a festmény eredetiségével kapcsolatban bármilyen kétség felmerülne, visszatérítjük a teljes árat.
+        - amennyiben bármilyen kétség felmerülne a festmény eredetiségével kapcsolatban, a teljes árat visszatérítjük.
+        - amennyiben a festmény eredetiségével kapcsolatban bármilyen kétség felmerülne, a teljes árat visszatérítjük.
+        - visszatérítjük a teljes árat, amennyiben bármilyen kétség felmerülne a festmény eredetiségével kapcsolatban.
     remote-condition.5:
       say: L2 amennyiben=if:amennyiben@remote-condition-with(amennyiben) | S2 a=DEFINITE vevők=buyer+PLURAL | V2 elállnának=withdraw+CONDITIONAL | O2 az=DEFINITE adásvételtől=sale+from , | M végérvényesen=irrevocably | V elveszítenék=forfeit+CONDITIONAL+they | O a=DEFINITE foglalót=deposit .
       also: L2 (S2 V2 O2) , (M-V O) / S2 (M-V O) , L2 (V2 O2) / M V O , L2 (S2 V2 O2) / L2 V2 O2 , S2 (M-V O) / S2 , L2 V2 O2 , (M-V O)
@@ -299,7 +314,7 @@ research:
       also: (S C) , L2 (M2 X2-V2) , L3 V3
       not: ebből > ezt / ehhez / ebben @verb-takes-case(következik,ELATIVE)
     denying-an-inference.4:
-      say: S az=that , | L2 hogy=that-clause | O2 ezeket=this+PLURAL a=DEFINITE leleteket=artifact+PLURAL | P2@focus-before-verb itt=here | V2@verb-after-focus találták=find+IMPERSONAL , | T [ még=yet ] | X nem=not | V bizonyítja=prove@deny-inference-with(még_nem_bizonyítja) , | L3 hogy=that-clause | P3 itt=here [ is=also ] | V3 készültek=make:készül+they .
+      say: S az=that , | L2 hogy=that-clause | O2 ezeket=this+PLURAL a=DEFINITE leleteket=artifact+PLURAL | P2@focus-before-verb itt=here | V2@verb-after-focus találták=find+IMPERSONAL , | T [ még=yet ] | X nem=not | V bizonyítja=prove@deny-inference-with(még_nem_bizonyítja) , | L3 hogy=that-clause | P3@focus-before-verb itt=here [ is=also ] | V3@verb-after-focus készültek=make:készül+they .
       clauses: 2=in-S 3=O
       also: S , L2 P2 V2 O2 , T X V , L3 P3 V3
     denying-an-inference.5:
@@ -311,9 +326,9 @@ research:
       say: S Nina=nina | O@verb-partner-position azt=that | V mérte=measure , | L2 hogy=that-clause | S2 a=DEFINITE szín=color | M2 milyen=which:milyen mértékben=extent+in | V2@verb-after-focus befolyásolja=influence-verb | O2 a=DEFINITE méhek=bee+PLURAL viselkedését=behavior .
       clauses: 2=Ob
     story.2:
-      say: S az=DEFINITE eredményei=result+PLURAL+her | C egyértelműnek=unequivocal+DATIVE | V tűntek=seem , | L2 hiszen=because:hiszen | S2 szinte=almost:szinte minden=every méh=bee | P2@focus-before-verb a=DEFINITE Sára=sara kerítése=fence melletti=next-to kék=blue virágokhoz=flower+PLURAL+to | V2@verb-after-focus repült=fly .
+      say: S az=DEFINITE eredményei=result+PLURAL+her | C egyértelműnek=unequivocal+DATIVE | V@verb-after-object tűntek=seem , | L2 hiszen=because:hiszen | S2 szinte=almost:szinte minden=every méh=bee | P2@focus-before-verb a=DEFINITE Sára=sara kerítése=fence melletti=next-to kék=blue virágokhoz=flower+PLURAL+to | V2@verb-after-focus repült=fly .
     story.3:
-      say: S az=that>fact , | L2 hogy=that-clause | P2 ott=there | V2 gyülekeznek=gather+they , | T még=yet | X nem=not | V bizonyítja=prove , | L3 hogy=that-clause | V3 jobban=well+COMPARATIVE>prefer szeretik=like+they>prefer | O3 a=DEFINITE kéket=blue .
+      say: S az=that>fact , | L2 hogy=that-clause | P2@focus-before-verb ott=there | V2@verb-after-focus gyülekeznek=gather+they , | T még=yet | X nem=not | V bizonyítja=prove , | L3 hogy=that-clause | V3 jobban=well+COMPARATIVE>prefer szeretik=like+they>prefer | O3 a=DEFINITE kéket=blue .
       clauses: 2=in-S 3=O
     story.4:
       say: V kiderült=turn-out , | L2 hogy=that-clause | S2 Sára=sara kislánya=daughter:kislánya+small | M2 suttyomban=surreptitiously | O2@focus-before-verb cukros=sugar vizet=water | V2@verb-after-focus szolgált=serve | V2b fel=serve+PART | R2 a=DEFINITE méheknek=bee+PLURAL+DATIVE .
@@ -343,12 +358,12 @@ diplomacy:
       notes: tactful-refusal-with(sajnos) tactful-refusal-with(nem_áll_módunkban)
   sentences:
     softened-disagreement.1:
-      say: X@comment-first minden_tiszteletem_mellett=with-all-due-respect | O@focus-before-verb azon=that+on | V@verb-after-focus tűnődöm=wonder+i@soften-with(azon_tűnődöm) , | L2 [ hogy=that-clause ] | X2 nem=not | V2 lehet=be+may ~-e=whether | S2 ez=this a=DEFINITE taktika=tactic | C2 némileg=somewhat kontraproduktív=counterproductive .
+      say: X@comment-first minden_tiszteletem_mellett=with-all-due-respect | O@focus-before-verb azon=that+on | V@verb-after-focus tűnődöm=wonder+i@soften-with(azon_tűnődöm) , | L2 [ hogy=that-clause ] | X2 nem=not | V2 lehet=be+may ~-e=whether | S2@subject-after-verb ez=this a=DEFINITE taktika=tactic | C2 némileg=somewhat kontraproduktív=counterproductive .
       clauses: 2=Ob
       also: X (O V) , L2 (S2 X2 V2 C2 / X2 V2 (S2 C2))
       not: azon > azt / arra / abban @verb-takes-case(tűnődik,SUPERESSIVE)
     softened-disagreement.2:
-      say: V megértem=understand:megért+i | O a=DEFINITE bosszúságodat=frustration+your , | L2 de=but | X2 nem=not | V2 vagyok=be+i | C2 biztos=certain@soften-with(nem_vagyok_biztos) | M2 [ benne=it+in ] , | L3 hogy=that-clause | M3@focus-before-verb rosszindulatból=malice+because-of | V3@verb-after-focus cselekedett=act+he .
+      say: V megértem=understand:megért+i | O [ a=DEFINITE ] bosszúságodat=frustration+your , | L2 de=but | X2 nem=not | V2 vagyok=be+i | C2 biztos=certain@soften-with(nem_vagyok_biztos) | M2 [ benne=it+in ] , | L3 hogy=that-clause | M3@focus-before-verb rosszindulatból=malice+because-of | V3@verb-after-focus cselekedett=act+he .
       clauses: 2=main 3=O2
       also:
         - (V O) , L2 X2 V2 (C2 M2) , L3 M3 V3
@@ -371,16 +386,16 @@ diplomacy:
       also: L2 (X2 V2) O2 , (X Vc-V-Vb) / X Vc V Vb O2 , L2 (X2 V2) / X Vc V Vb , L2 (X2 V2) O2 / L2 (X2 V2) , (X-Vc-V-Vb O2)
       not: sajnos > sajnál / sajnálatos / sajnálat @tactful-refusal-with(sajnos)
     tactful-refusal.2:
-      say: V sajnáljuk=regret+we , | L2 hogy=that-clause | T2 idén=year:idén+this | X2 nem=not | V2 áll=stand>able módunkban=way+our+in>able+we@tactful-refusal-with(nem_áll_módunkban) | V2b támogatni=support>subsidize | O2 [ a=DEFINITE ] fesztiváljukat=festival+your+POLITE .
+      say: V sajnáljuk=regret+we , | L2 [ hogy=that-clause ] | T2 idén=year:idén+this | X2 nem=not | V2 áll=stand>able módunkban=way+our+in>able+we@tactful-refusal-with(nem_áll_módunkban) | V2b támogatni=support>subsidize | O2 [ a=DEFINITE ] fesztiváljukat=festival+your+POLITE .
       clauses: 2=O
       also: V , L2 (T2 X2 V2 (V2b O2) / X2 V2 (T2 V2b O2) / (T2 O2) X2 V2 V2b)
       not: áll módunkban > állunk módunkban / áll módunkra / ül módunkban @fixed-expression(módjában_áll)
     tactful-refusal.3:
-      say: V@emphasis-first meghat=touched:meghat+i | S a=DEFINITE bizalmatok=trust-noun+your , | L2 de=but | M2 inkább=prefer:inkább@tactful-refusal-with(inkább_nem) | X2 nem=not | V2 lennék=be+CONDITIONAL+i>act+i | C2 közvetítő=intermediary .
+      say: V@emphasis-first meghat=touched:meghat+i | S [ a=DEFINITE ] bizalmatok=trust-noun+your , | L2 de=but | M2 inkább=prefer:inkább@tactful-refusal-with(inkább_nem) | X2 nem=not | V2 lennék=be+CONDITIONAL+i>act+i | C2 közvetítő=intermediary .
       clauses: 2=main
       also: (V S) , L2 (M2-X2-V2 C2)
     tactful-refusal.4:
-      say: M szívesen=gladly | V szerkeszteném=edit+CONDITIONAL+i | O az=DEFINITE antológiát=anthology , | L2 de=but | X2 sajnos=unfortunately@tactful-refusal-with(sajnos) | C2 tele=full | V2 van=be | S2 a=DEFINITE naptáram=schedule:naptár+my .
+      say: M szívesen=gladly | V szerkeszteném=edit+CONDITIONAL+i | O az=DEFINITE antológiát=anthology , | L2 de=but | X2 sajnos=unfortunately@tactful-refusal-with(sajnos) | C2 tele=full | V2 van=be | S2 [ a=DEFINITE ] naptáram=schedule:naptár+my .
       clauses: 2=main
       also: (M-V O) , L2 (X2 C2-V2 S2)
       not: szerkeszteném > szerkesztenék @verb-marks-definite-object / szerkeszteni / szerkesszem @form-needed(CONDITIONAL)
@@ -425,13 +440,15 @@ literature:
     setting-a-scene.1:
       say: S a=DEFINITE tó=lake | V csillámlott=shimmer@imperfective-for-ongoing | P a=DEFINITE holdfényben=moonlight+in , | L2 s=and:s@literary-form(s) | S2 [ egy=INDEFINITE ] távoli=distant harangszó=bell:harangszó | V2 visszhangzott=echo-verb | P2 a=DEFINITE völgyben=valley+in .
       clauses: 2=main
-      also: (S V P) , L2 (S2-V2 P2)
+      also:
+        - (S V P) , L2 (S2-V2 P2)
+        - (S V P) , L2 P2 V2 S2
     setting-a-scene.2:
       say: P a=DEFINITE gyümölcsös=orchard végében=end+at | S@verb-partner-position [ egy=INDEFINITE ] rideg=austere ház=house | V állt=stand@imperfective-for-ongoing , | M rozoga=rickety falépcsővel=staircase:falépcső+wooden+with .
       also: P V S M / S V (P M) / V P S M / S M V P
       not: végében > végébe / végéből @location-case(INESSIVE) / végben @possessive-ending
     setting-a-scene.3:
-      say: P odakint=outside-adv:odakint | S szélvihar=gale | V tombolt=blow:tombol@imperfective-for-ongoing , | L2 míg=while:míg | P2 odabent=inside-adv:odabent | S2 az=DEFINITE utazók=traveler+PLURAL | P2b@focus-before-verb egy=INDEFINITE pislákoló=flicker+PARTICIPLE gyertya=candle körül=around | V2 kuporogtak=huddle .
+      say: P odakint=outside-adv:odakint | S szélvihar=gale | V tombolt=blow:tombol@imperfective-for-ongoing , | L2 míg=while:míg | P2 odabent=inside-adv:odabent | S2 az=DEFINITE utazók=traveler+PLURAL | P2b@focus-before-verb egy=INDEFINITE pislákoló=flicker+PARTICIPLE gyertya=candle körül=around | V2@verb-after-focus kuporogtak=huddle .
       also: (P S-V) , L2 (P2 S2 P2b-V2) / P S V , L2 (P2 S2) V2 P2b / L2 P S V , (P2 S2 P2b-V2)
     setting-a-scene.4:
       say: P magasan=high-adv>high az=DEFINITE alvó=sleep+PARTICIPLE város=town fölött=over | S [ egy=INDEFINITE ] magányos=solitary bagoly=owl | V gubbasztott=perch@imperfective-for-ongoing | Pb egy=INDEFINITE díszes=ornate vaserkélyen=balcony:vaserkély+iron+on .
@@ -447,7 +464,9 @@ literature:
     foreshadowing.1:
       say: X nem=not [ is=even:is ] | V sejtette=suspect:sejt+she>know+she , | L2 hogy=that-clause | S2 ez=this az=DEFINITE apróság=trifle | V2c meg=change+PART | V2 fogja=FUTURE@foreshadow-with(fog) | V2b változtatni=change | O2 [ az=DEFINITE ] élete=life+her menetét=course-direction .
       clauses: 2=O
-      also: X V , L2 (S2 V2c-V2-V2b O2)
+      also:
+        - X V , L2 (S2 V2c-V2-V2b O2)
+        - nem is sejtette, hogy ez az apróság fogja megváltoztatni az élete menetét.
       not: fogja > fogta / fogná @foreshadow-with(fog) / fog @verb-marks-definite-object
     foreshadowing.2:
       say: T évekkel=year+PLURAL később=later | Tb [ majd=later:majd@foreshadow-with(majd) ] | V@verb-before-object felidézi=evoke+he>remember+he | O a=DEFINITE nő=woman>her kifürkészhetetlen=inscrutable mosolyát=smile-noun , | L2 és=and | T2 végre=finally | V2 megérti=understand:megért | O2 [ a=DEFINITE ] jelentését=meaning+its .
@@ -456,7 +475,9 @@ literature:
     foreshadowing.3:
       say: T akkor=at-that-time [ még=yet@foreshadow-with(akkor_még) ] | S egyikünk=one:egyik+we>nobody+we | X sem=not:sem | V sejtette=suspect:sejt , | L2 hogy=that-clause | S2 a=DEFINITE szelíd=gentle eső=rain | O2@focus-before-verb az=DEFINITE évszázad=century árvizét=flood | V2@verb-after-focus jelzi=herald | V2b [ előre=herald+PART ] .
       clauses: 2=O
-      also: (T S-X-V) , L2 (S2 O2-V2-V2b)
+      also:
+        - (T S-X-V) , L2 (S2 O2-V2-V2b)
+        - (T S-X-V) , L2 S2 V2b V2 O2
       not: sem sejtette > sem nem sejtette @single-negative(sem) / sem sejtett @verb-marks-definite-object / ne sejtette @negation-with(sem)
     foreshadowing.4:
       say: S@focus-before-verb ez=this>it | V@verb-after-focus lett=become>be@foreshadow-with(lett) | C [ az=DEFINITE ] utolsó=last közös=together:közös nyaruk=summer+their | T a=DEFINITE családjaik=family+PLURAL+their közötti=between viszály=rift előtt=before .
@@ -464,7 +485,9 @@ literature:
     foreshadowing.5:
       say: S az=DEFINITE idő=time | T végül=eventually@foreshadow-with(végül) | O@focus-before-verb engem=i+ACCUSATIVE | V@verb-after-focus igazolt=vindicate , | L2 de=but | T2 aznap=that:aznap este=evening | M2@focus-before-verb gúnnyal=derision+with | V2@verb-after-focus fogadták=receive:fogad+IMPERSONAL | O2 [ a=DEFINITE ] figyelmeztetésemet=warning+my .
       clauses: 2=main
-      also: ((S T) (O V) / T O V S) , L2 (T2 M2-V2 O2)
+      also:
+        - ((S T) (O V) / T O V S) , L2 (T2 M2-V2 O2)
+        - (S T) V , L2 (T2 M2-V2 O2) ~O
       not: engem igazolt > engem igazolta @verb-marks-definite-object / én igazolt @object-case(ACCUSATIVE) / engem igazoltam @verb-agrees
     story.1:
       say: S@verb-partner-position köd=fog | V ült=sit>lie | P a=DEFINITE folyón=river+on , | L2 s=and:s | S2 egy=INDEFINITE elárvult=forlorn alak=figure-person | V2 üldögélt=sit:üldögél , | O3@object-before-verb az=DEFINITE utolsó=last buszra=bus+for | V3@verb-after-object várva=wait+CONVERB .
@@ -588,11 +611,11 @@ near-misses:
       also: L2 (X2-V2 S2) , (S T-V) / (S T-V) , L2 (X2-V2 S2)
       not: bezárt volna > bezár volna / bezárna volna @verb-form-before(volna,PAST) / bezárt lenne @word-for-this-sense(volna,lenne)
     deciding-factor.2:
-      say: L2 ha=if | X2 nem=not | V2 lett=be volna=CONDITIONAL@were-it-not-with(ha_nem_lett_volna) | S2 a=DEFINITE bölcs=wise tanácsa=counsel+your+POLITE , | V aláírtam=sign+i volna=CONDITIONAL | O [ azt=that ] a=DEFINITE szerződést=contract .
+      say: L2 ha=if | X2 nem=not | V2 lett=be volna=CONDITIONAL@were-it-not-with(ha_nem_lett_volna) | S2 [ a=DEFINITE ] bölcs=wise tanácsa=counsel+your+POLITE , | V aláírtam=sign+i volna=CONDITIONAL | O [ azt=that ] a=DEFINITE szerződést=contract .
       also: L2 (X2-V2 S2) , (V O) / (V O) , L2 (X2-V2 S2)
       not: lett volna > van volna / lesz volna / lenne volna @verb-form-before(volna,PAST)
     deciding-factor.3:
-      say: L2 ha=if | X2 nem=not | V2 lenne=be+CONDITIONAL@were-it-not-with(ha_nem_lenne) | S2 a=DEFINITE mosogatás=wash:mosogat+dishes mindennapi=daily nyűge=drudgery , | C tökéletes=perfect | V@verb-after-object lenne=be+CONDITIONAL | S a=DEFINITE munkám=work-noun+my>job+my .
+      say: L2 ha=if | X2 nem=not | V2 lenne=be+CONDITIONAL@were-it-not-with(ha_nem_lenne) | S2 a=DEFINITE mosogatás=wash:mosogat+dishes mindennapi=daily nyűge=drudgery , | C tökéletes=perfect | V@verb-after-object lenne=be+CONDITIONAL | S [ a=DEFINITE ] munkám=work-noun+my>job+my .
       also:
         - L2 (X2-V2 S2) , (C-V S) / (C-V S) , L2 (X2-V2 S2)
         - ha nem lenne a mindennapi mosogatás nyűge, tökéletes lenne a munkám.
@@ -631,7 +654,7 @@ near-misses:
     story.3:
       say: P a=DEFINITE konyhában=kitchen+in | S egy=INDEFINITE megperzselt=singe+PARTICIPLE konyharuha=towel:konyharuha | X már-már=almost:már-már>about-to | V meggyulladt=catch-fire | Pb a=DEFINITE forró=hot tűzhelyen=stove+on .
     story.4:
-      say: L2 ha=if | V2@verb-before-new-subject nincs=be+not | S2 a=DEFINITE hős=heroic kutyája=dog+his , | S Tom=tom | O mindent=everything | V elveszített=lose volna=CONDITIONAL .
+      say: L2 ha=if | V2@verb-before-new-subject nincs=be+not | S2 a=DEFINITE hős=heroic:hős kutyája=dog+his , | S Tom=tom | O mindent=everything | V elveszített=lose volna=CONDITIONAL .
     story.5:
       say: S a=DEFINITE hős=hero-brave | L azonban=however | V ügyet_sem_vetett=ignore:ügyet_sem_vet | O a=DEFINITE tűzhelyre=stove , | L2 és=and | M2 vágyakozva=wistfully | V2 nézte=gaze | O2 a=DEFINITE hűtőszekrényt=refrigerator .
       clauses: 2=main
@@ -705,7 +728,7 @@ economy:
         - a fiuk zoológiát, és a lányuk antropológiát tanul.
         - a fiuk zoológiát, illetve a lányuk antropológiát tanul.
     former-and-latter.5:
-      say: O a=DEFINITE fát=wood és=and az=DEFINITE acélt=steel is=also>both | V mérlegeltük=consider+we , | L2 de=but | S2@focus-before-verb csak=only az=DEFINITE utóbbi=latter@former-latter-with(előbbi,utóbbi) | V2@verb-after-focus volt=be | C2 kellően=sufficiently tartós=durable .
+      say: O@object-before-verb a=DEFINITE fát=wood és=and az=DEFINITE acélt=steel is=also>both | V mérlegeltük=consider+we , | L2 de=but | S2@focus-before-verb csak=only az=DEFINITE utóbbi=latter@former-latter-with(előbbi,utóbbi) | V2@verb-after-focus volt=be | C2 kellően=sufficiently tartós=durable .
       clauses: 2=main
       also: (O V) , L2 (S2-V2 C2)
       not: utóbbi > utóbb / utána @former-latter-with(előbbi,utóbbi) / utóbbit @subject-case(NOMINATIVE)
@@ -775,7 +798,12 @@ the-last-word:
       not: nyugtalanítóbb > nyugtalanító / legnyugtalanítóbb / több nyugtalanító @form-needed(COMPARATIVE)
     all-the-more.3:
       say: M annál=that+than>all-the-more@all-the-more-with(annál_is_inkább) [ is=also>all-the-more ] inkább=more:inkább>all-the-more | V értékelem=value-verb+i | O [ a=DEFINITE ] látogatását=visit-noun+your+POLITE , | L2 mert=because | S2 [ ön=you+POLITE ] | C2 olyan=so-degree elfoglalt=busy .
-      also: (M-V O) , L2 S2 C2 / V O , M , L2 S2 C2
+      also:
+        - (M-V O) , L2 S2 C2 / V O , M , L2 S2 C2
+        - annál is inkább értékelem a látogatását, mert ön nagyon elfoglalt.
+        - a látogatását annál is inkább értékelem, mert ön nagyon elfoglalt.
+        - értékelem a látogatását, annál is inkább, mert ön nagyon elfoglalt.
+        - nagyon értékelem a látogatását, annál is inkább, mert ön olyan elfoglalt.
       not: inkább > nagyon / leginkább / sok @fixed-expression(annál_is_inkább)
     all-the-more.4:
       say: S a=DEFINITE hiba=mistake | M annál=that+than>all-the-more@all-the-more-with(annál_is) [ is=also>all-the-more ] | C ironikusabb=ironic+COMPARATIVE , | L2 mert=because | P2@focus-before-verb egy=INDEFINITE pontosságról=accuracy+about szóló=speak:szól+PARTICIPLE>about könyvben=book+in | V2@verb-after-focus szerepel=appear:szerepel .

@@ -271,6 +271,7 @@ notes:
   infinitive-first: Ennek az igealaknak nem kell saját alany. A szerkezet élén áll, a részletek pedig követik.
   reporting-verb-after-quote: Az idézet után az idéző ige megelőzi a beszélőt.
   subject-after-particle: $1 után nem állhat rögtön ige. Előbb az alany jön, főnévként vagy hozzátoldott névmásként.
+  verb-after-clitics: Előbb a rövid, hangsúlytalan szavak foglalják el a kötött helyüket, az ige pedig utánuk áll.
   adjective-before-noun: A jelző a főnév előtt áll.
   adjective-after-noun: Előbb a főnév áll, utána a jelzője.
   word-before-noun: $1 az előtt a főnév előtt áll, amelyhez tartozik.

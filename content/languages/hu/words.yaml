@@ -148,7 +148,7 @@ than: mint
 thank-you: köszönöm
 that: az
 that-clause: hogy
-their: az ő (övék)
+their: övék
 then: aztán
 they: ők
 thirty: harminc
@@ -1775,7 +1775,7 @@ haughty: gőgös
 heavy: nehéz
 heavy-intense: heves
 helpful: hasznos
-heroic: hős
+heroic: hősies
 high: magas
 horrible: borzalmas
 hostile: ellenséges
@@ -1911,7 +1911,7 @@ spacious: tágas
 spare: tartalék
 special: különleges
 spicy: csípős
-spontaneous: rögtönzött
+spontaneous: spontán
 steep: meredek
 still-motionless: mozdulatlan
 strange: furcsa
