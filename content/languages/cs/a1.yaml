@@ -147,7 +147,7 @@ daily-life:
     story.1:
       say: S Omar=omar | V pracuje=work | P ve=in škole=school .
     story.2:
-      say: T dnes=today | Vb se=REFLEXIVE | V probouzí=wake-up:probouzet_se+he | Tb pozdě=late-adv .
+      say: T dnes=today | Vb se=REFLEXIVE | V@verb-after-clitics probouzí=wake-up:probouzet_se+he | Tb pozdě=late-adv .
     story.3:
       say: V snídá=eat:snídat+breakfast+he | P v=in autobuse=bus .
     story.4:
@@ -218,7 +218,7 @@ yes-and-no:
       also: (V P S)
     yes-no-questions.4:
       say: V je=be@verb-first-in-question | S Leo=leo | P v=in hotelu=hotel+LOCATIVE ?
-      also: V P S / S V P
+      also: V P S / S V P / P V S
     yes-no-questions.5:
       say: V znají=know:znát+they@question-by-intonation | O [ tu=that ] adresu=address+ACCUSATIVE ?
       also: O V
@@ -292,6 +292,7 @@ family:
       not: nemáme auto > ne máme auto / máme ne auto @negative-in-verb / nemáme autu @object-case(ACCUSATIVE)
     whose-it-is.1:
       say: S to=this:to | V je=be | C moje=my@possessive-agrees rodina=family .
+      also: V S C
       not: moje > můj / moji / mého @possessive-agrees
     whose-it-is.2:
       say: S Omar=omar | V je=be | C Sářin=sara+POSSESSIVE@owner-before-thing manžel=husband .
@@ -366,6 +367,7 @@ at-home:
       also: S V C / V C S
     describing-things.5:
       say: V jsem=be+i | C velmi=very unavená=tired+FEMININE@form-matches-speaker .
+      also: unavená jsem velmi.
       not: unavená > unavený @form-matches-speaker / unavené / unaveně @adjective-agrees
     what-is-there.1:
       say: P na=on>in zahradě=garden+LOCATIVE | V je=be>exist@existence-with(je) | S@new-subject-last strom=tree .
@@ -380,7 +382,7 @@ at-home:
       also: P V S / V S P
     what-is-there.4:
       say: P v=in ledničce=fridge+LOCATIVE | V není=not+be>not+exist@absence-with(není) | S@new-subject-last [ žádné=none ] mléko=milk .
-      also: P S V / S (P V)
+      also: P S V / S (P V) / V S P
       not: není > je @negative-concord(žádné) / nejsou @verb-agrees / ne je @form-of-word(je,není)
     what-is-there.5:
       say: P v=in mém=my pokoji=room+LOCATIVE | V je=be>exist@existence-with(je) | S@new-subject-last myš=mouse !
@@ -443,7 +445,7 @@ food:
       not: máš ráda > máš rád / máš rádi @form-matches-listener / jsi ráda @like-with(mít_rád)
     liking-things.3:
       say: S moje=my dcera=daughter | V nemá=not+have>not+like | Vc ráda=like+FEMININE@like-with(mít_rád) | O zeleninu=vegetable+ACCUSATIVE .
-      also: (S O) (V Vc) / O V S Vc / S V O Vc / O V Vc S
+      also: (S O) (V Vc) / O V S Vc / S V O Vc / O V Vc S / S Vc V O
       not: ráda zeleninu > rád zeleninu / rádi zeleninu @word-agrees-with(ráda,dcera) / ráda zelenina @object-case(ACCUSATIVE)
     liking-things.4:
       say: S tahle=this:tenhle restaurace=restaurant | Vb se=REFLEXIVE | E nám=we+DATIVE@experiencer-case(DATIVE) | V líbí=like:líbit_se@liked-thing-is-subject(líbit_se) .
@@ -466,11 +468,11 @@ food:
       not: nechce rýži > nechce rýžu @object-case(ACCUSATIVE) / nechci rýži / nechceš rýži @verb-agrees
     wanting-and-ordering.4:
       say: V chtěla=want+FEMININE | Vb bych=CONDITIONAL+i@request-with(chtěla_bych) | O salát=salad , | X [ prosím=please ] .
-      also: V Vb X O / X , V Vb O / O Vb V , X
+      also: V Vb X O / X , V Vb O / O Vb V , X / O Vb X V
       not: chtěla bych > bych chtěla @clitic-second / chtěl bych @form-matches-speaker / chtít bych @form-needed(PARTICIPLE)
     wanting-and-ordering.5:
       say: V chtěli=want+PLURAL | Vb bychom=CONDITIONAL+we@request-with(chtěli_bychom) | O džus=juice , | X [ prosím=please ] .
-      also: V Vb X O / X , V Vb O / O Vb V , X
+      also: V Vb X O / X , V Vb O / O Vb V , X / O Vb X V
       not: chtěli bychom > bychom chtěli @clitic-second / chtěli bych / chtěl bychom @verb-agrees
     story.1:
       say: S Sára=sara | V má=have>be | O hlad=hunger>hungry | L2 a=and | V2 chce=want | O2 polévku=soup .
@@ -541,7 +543,9 @@ shopping:
       not: dobrá > dobrý / dobré / dobře @adjective-agrees
     counting-and-amounts.1:
       say: S Tom=tom | V kupuje=buy:kupovat | O tři=three rajčata=tomato+PLURAL@number-takes-form(tři,PLURAL) .
-      also: S O V / O (S V)
+      also:
+        - S O V / O (S V)
+        - rajčata kupuje Tom tři.
       not: rajčata > rajče / rajčete @number-takes-form(tři,PLURAL) / rajčat @object-case(ACCUSATIVE)
     counting-and-amounts.2:
       say: V potřebujeme=need+we | O šest=six vajec=egg+PLURAL+GENITIVE@number-takes-form(šest,GENITIVE) .
@@ -603,7 +607,7 @@ getting-to-know-you:
       say: O co=what@question-word-first | V studuješ=study+you ?
       not: co studuješ > co jsi studuješ @word-not-needed(jsi) / co děláš studovat @word-not-needed(děláš) / kdo studuješ @word-for-this-sense(co,kdo)
     asking-what-who.2:
-      say: M jak=how>what@fixed-expression(jak_se_jmenujete) | Vb se=REFLEXIVE | V jmenujete=call-name:jmenovat_se+you>your+name ?
+      say: M jak=how>what@fixed-expression(jak_se_jmenujete) | Vb se=REFLEXIVE | V@verb-after-clitics jmenujete=call-name:jmenovat_se+you>your+name ?
       not: jak se jmenujete > co se jmenujete @word-for-this-sense(jak,co) / jak jmenujete se @clitic-second / jak jmenujete @reflexive-verb(se)
     asking-what-who.3:
       say: C kdo=who@question-word-first | V je=be | S ta=that vysoká=tall žena=woman ?
@@ -640,7 +644,7 @@ getting-to-know-you:
       say: P tam=there | V pracuje=work | X i=also:i | S@new-subject-last moje=my mladší_sestra=younger-sister | L2 a=and | S2 její=her šéfová=boss:šéfová | V2 je=be | C2 velmi=very přísná=strict !
       clauses: 2=main
     story.5:
-      say: M jak=how>what | Vb se=REFLEXIVE | V jmenuje=call-name:jmenovat_se>name | S vaše=your:váš mladší_sestra=younger-sister ?
+      say: M jak=how>what | Vb se=REFLEXIVE | V@verb-after-clitics jmenuje=call-name:jmenovat_se>name | S vaše=your:váš mladší_sestra=younger-sister ?
     story.6:
       say: V jmenuje=call-name:jmenovat_se+she>her+name | Vb se=REFLEXIVE | C Mia=mia .
     story.7:
@@ -698,7 +702,7 @@ in-town:
       not: do kanceláře > do kancelář / do kanceláři @preposition-takes-case(do,GENITIVE) / v kanceláře @destination-marker(do)
     giving-instructions.1:
       say: V otevřete=open+IMPERATIVE+POLITE@command-form | X [ prosím=please ] | O dveře=door .
-      also: V O , X / X , V O / O X V
+      also: (V O) , X / X , (V O) / O X V
       not: otevřete > otevři @form-matches-listener / otevříte / otevřte @command-form
     giving-instructions.2:
       say: P na=on>at rohu=corner | V zahněte=turn+IMPERATIVE+POLITE@command-form | Pb doprava=right-direction .
@@ -774,7 +778,7 @@ free-time:
       not: umíš tančit > umíš tančíš @verb-form-after(umíš,INFINITIVE) / víš tančit @word-for-this-sense(umět,vědět) / znáš tančit @word-for-this-sense(umět,znát)
     being-able.4:
       say: S [ můj=my ] otec=father | V neumí=not+can:umět@negative-in-verb | Vc zpívat=sing+INFINITIVE .
-      also: S Vc V / Vc (S V)
+      also: S Vc V / Vc (S V) / V S Vc
     being-able.5:
       say: V můžeme=can+we@skill-or-possibility(umět,moct) | Vc přijít=come+INFINITIVE | T zítra=tomorrow .
       also: V T Vc / T (V Vc) / Vc V T
@@ -787,12 +791,12 @@ free-time:
       also: T V
       not: každý den > každá den / každé den @noun-gender(den,MASCULINE) / každý dne @time-case(ACCUSATIVE)
     how-often.3:
-      say: T někdy=sometimes@frequency-before-verb | Vb se=REFLEXIVE | V díváme=watch:dívat_se+we | O na=on staré=old filmy=movie+PLURAL .
+      say: T někdy=sometimes@frequency-before-verb | Vb se=REFLEXIVE | V@verb-after-clitics díváme=watch:dívat_se+we | O na=on staré=old filmy=movie+PLURAL .
       also: T Vb O V / V Vb T O / O Vb (T V)
       not: někdy se díváme > někdy díváme se / se někdy díváme @clitic-second / někdy díváme @reflexive-verb(se)
     how-often.4:
       say: P v=in autě=car | T vždycky=always@frequency-before-verb | V poslouchá=listen+she | O hudbu=music+ACCUSATIVE .
-      also: (P T V) O / (T V) O P / O (T V) P / O P (T V) / V O (T P) / P V O T / O V P T
+      also: (P T V) O / (T V) O P / O (T V) P / O P (T V) / V O (T P) / P V O T / O V P T / P (T O) V / T P O V
     how-often.5:
       say: V hrají=play+they | O tenis=tennis | T@focus-last jednou=once týdně=every+week:týdně@fixed-expression(jednou_týdně) .
       also: (V O T)

@@ -29,11 +29,11 @@ yesterday:
       also: S (T V O) / T (S V O) / O (S V T)
       not: ztratila > ztratil @verb-agrees-gender / ztratí @tense-matches-time / je ztratila @word-not-needed(je)
     past-event.2:
-      say: T v=on:v sobotu=saturday | Vb jsem=AUXILIARY+i@auxiliary-forms-tense(jsem,PAST) [ si=REFLEXIVE ] | V opravil=repair+PAST | O kolo=bicycle .
+      say: T v=on:v sobotu=saturday | Vb jsem=AUXILIARY+i@auxiliary-forms-tense(jsem,PAST) [ si=REFLEXIVE ] | V@verb-after-clitics opravil=repair+PAST | O kolo=bicycle .
       also: T Vb O V / V Vb (T O) / O Vb (T V)
       not: jsem si opravil > si jsem opravil @clitic-cluster / opravil jsem si @clitic-second / jsem si opravila @form-matches-speaker
     past-event.3:
-      say: T minulý=last-previous týden=week | Vb jsme=AUXILIARY+we@auxiliary-forms-tense(jsme,PAST) | V navštívili=visit+PAST+PLURAL | O starobylý=ancient hrad=castle .
+      say: T minulý=last-previous týden=week | Vb jsme=AUXILIARY+we@auxiliary-forms-tense(jsme,PAST) | V@verb-after-clitics navštívili=visit+PAST+PLURAL | O starobylý=ancient hrad=castle .
       also: T Vb O V / V Vb (T O) / O Vb (T V)
       not: jsme navštívili > navštívili jsme @clitic-second / jsme navštívil @verb-agrees / navštívíme @tense-matches-time
     past-event.4:
@@ -41,7 +41,7 @@ yesterday:
       also: S (P V O) / P (S V O) / O (S V P)
     past-event.5:
       say: T během=during bouřky=storm+GENITIVE | V byly=be+PAST+PLURAL@verb-agrees-gender | S ulice=street+PLURAL | C prázdné=empty .
-      also: S V (T C) / S T V C / T S V C / T V C S
+      also: S V (T C) / S T V C / T S V C / T V C S / C V (T S)
       not: byly > byli @verb-agrees-gender / byl / bylo @verb-agrees
     past-no-questions.1:
       say: V neslyšela=not+hear+PAST@past-negation-with(neslyšela) | Vb jsem=AUXILIARY+i | O budík=alarm-clock .
@@ -56,7 +56,7 @@ yesterday:
       also: S V O / O (S V)
       not: nenašli > nejsou našli @past-negation-with(nenašli) / nenašel @verb-agrees / ne našli @negative-in-verb
     past-no-questions.4:
-      say: P kde=where | Vb jste=AUXILIARY+you+POLITE@polite-you(jste) | V koupila=buy+PAST+FEMININE@form-matches-listener | O tuhle=this:tenhle krásnou=beautiful šálu=scarf ?
+      say: P kde=where | Vb jste=AUXILIARY+you+POLITE@polite-you(jste) | V@verb-after-clitics koupila=buy+PAST+FEMININE@form-matches-listener | O tuhle=this:tenhle krásnou=beautiful šálu=scarf ?
       also: P Vb O V / O Vb V P
       not: jste koupila > koupila jste @clitic-second / jsi koupila / jste koupil @form-matches-listener
     past-no-questions.5:
@@ -87,7 +87,7 @@ plans:
       shape:
         - T V O
         - T budu V+t
-      notes: present-for-future perfective-for-whole future-with(budu)
+      notes: future-with(zavolám) perfective-for-whole verb-form-after(budu,IMPERFECTIVE)
       forms:
         - zavolat → zavolám
         - vrátit se → vrátí se
@@ -124,11 +124,11 @@ plans:
       not: nepřežijí > nebudou přežít @future-with(nepřežijí) / nepřežije @verb-agrees / ne přežijí @negative-in-verb
     planning-to.1:
       say: V chci=want+i@want-with(chtít) | Vb si=REFLEXIVE | Vc pronajmout=rent-verb+INFINITIVE | O malý=small byt=apartment .
-      also: O Vb V Vc
+      also: O Vb V Vc / V Vb O Vc / Vc Vb V O
       not: chci si pronajmout > si chci pronajmout @clitic-second / chci si pronajmu / chci si pronajala @verb-form-after(chci,INFINITIVE)
     planning-to.2:
       say: S Nina=nina | V plánuje=plan-verb@plan-with(plánovat) | T příští=next rok=year | Vc studovat=study+INFINITIVE | P v_zahraničí=abroad .
-      also: (S T V / T S V / T V S) Vc P / S V Vc (T P) / S V P Vc T / P (S V) (T Vc)
+      also: (S T V / T S V / T V S) Vc P / S V (Vc T P) / T (S V) P Vc / P (S V) (T Vc)
       not: studovat > studuje / studovala / studují @verb-form-after(plánuje,INFINITIVE)
     planning-to.3:
       say: V chceš=want+you@want-with(chtít) | Vc vidět=see+INFINITIVE | O [ tu=that ] novou=new výstavu=exhibition ?
@@ -136,7 +136,7 @@ plans:
       not: chceš vidět > chceš vidíš / chceš viděl @verb-form-after(chceš,INFINITIVE) / chcete vidět @form-matches-listener
     planning-to.4:
       say: V plánujeme=plan-verb+we@plan-with(plánovat) | Vc strávit=spend-time+INFINITIVE | O týden=week | P na=on pobřeží=coast .
-      also: V Vc P O / V O Vc P / V P Vc O / P V Vc O / O V Vc P
+      also: V Vc P O / V O Vc P / V P Vc O / P V Vc O / O V Vc P / O P V Vc
     planning-to.5:
       say: V nechtějí=not+want+they@negative-in-verb | Vc prodat=sell+INFINITIVE | O [ svůj=their:svůj@own-possessive(svůj) ] nábytek=furniture .
       also: V O Vc / O (V Vc) / Vc O V
@@ -153,7 +153,7 @@ plans:
     story.5:
       say: O co=what | T teď=now | V budeme=FUTURE+we | Vc jíst=eat ?
     story.6:
-      say: V neboj=not+worry+IMPERATIVE | Vb se=REFLEXIVE , | T2 včera=yesterday | V2b jsem=AUXILIARY+i | V2 rezervovala=book-verb+PAST | O2 stůl=table | P2 v=in>at restauraci=restaurant .
+      say: V neboj=not+worry+IMPERATIVE | Vb se=REFLEXIVE , | T2 včera=yesterday | V2b jsem=AUXILIARY+i | V2@verb-after-clitics rezervovala=book-verb+PAST | O2 stůl=table | P2 v=in>at restauraci=restaurant .
       clauses: 2=main
   questions:
     - Co chtěl Omar udělat? | Těstoviny. | Rybu. | Dort.
@@ -203,7 +203,7 @@ right-now:
       say: S paní_Nováková=ms-novak | V mluví=speak | M@focus-last pomalu=slowly a=and zřetelně=clearly@adverb-with(-ě) .
       also:
         - paní Nováková mluví zřetelně a pomalu.
-        - M V S
+        - M V S / S M V
       not: zřetelně > zřetelný / zřetelná / zřetelné @adverb-with(-ě)
     in-what-way.2:
       say: S Sára=sara | M tiše=quietly@form-of-word(tichý,tiše) | V zavřela=close+PAST | O dveře=door ložnice=bedroom+GENITIVE .
@@ -211,13 +211,13 @@ right-now:
       not: tiše > tichý / tiché / tichě @form-of-word(tichý,tiše)
     in-what-way.3:
       say: V vyslovil=pronounce+PAST | Vb jsem=AUXILIARY+i | O vaše=your:váš jméno=name | M@focus-last správně=correctly@adverb-with(-ě) ?
-      also: V Vb M O / O Vb V M
+      also: V Vb M O / O Vb V M / M Vb V O
       not: správně > správný / správná / správnou @adverb-with(-ě)
     in-what-way.4:
       say: S sousedé=neighbor+PLURAL | Vb se=REFLEXIVE | M hlasitě=loudly@adverb-with(-ě) | V hádají=argue | P na=on balkoně=balcony .
       also: S Vb (M V P) / P Vb (S M V)
     in-what-way.5:
-      say: M snadno=easily@form-of-word(snadný,snadno) | Vb jsme=AUXILIARY+we | V našli=find+PAST | O cestu=path:cesta do=to vesnice=village .
+      say: M snadno=easily@form-of-word(snadný,snadno) | Vb jsme=AUXILIARY+we | V@verb-after-clitics našli=find+PAST | O cestu=path:cesta do=to vesnice=village .
       also: O Vb (V M) / V Vb (M O) / M Vb O V
     story.1:
       say: V@verb-before-new-subject je=be | S půlnoc=midnight | L2 a=and | M2@manner-before-verb hustě=heavily | V2 prší=rain-verb .
@@ -292,12 +292,14 @@ gifts-and-messages:
       not: jsem ho > ho jsem @clitic-cluster / jsem on / jsem mu @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Leo=leo | O ji=she+ACCUSATIVE@form-of-word(ona,ji) | P na=on>at letišti=airport | V objal=hug+PAST .
-      also: S O V P / P O (S V)
+      also: S O V P / P O (S V) / V O (S P)
       not: Leo ji > ji Leo @clitic-second / Leo ona / Leo ní @form-of-word(ona,ji)
     him-her-them.3:
       say: S Nina=nina | V našla=find+PAST | O obálku=envelope | L2 a=and | V2 otevřela=open+PAST | O2 ji=she+ACCUSATIVE>it@noun-gender(obálka,FEMININE) .
       clauses: 2=main
-      also: (S O V / O V S) L2 V2 O2
+      also:
+        - (S O V / O V S) L2 V2 O2
+        - S (V L2 V2 O / O V L2 V2) ~O2
       not: otevřela ji > ji otevřela @clitic-second / otevřela ho @noun-gender(obálka,FEMININE) / otevřela ona @object-case(ACCUSATIVE)
     him-her-them.4:
       say: V viděli=see+PAST | Vb jsme=AUXILIARY+we | O je=they+ACCUSATIVE@clitic-cluster | T včera=yesterday | P v=in>at galerii=gallery .
@@ -309,7 +311,7 @@ gifts-and-messages:
     story.1:
       say: S pan_Silva=mr-silva | V dal=give+PAST | R Mii=mia+DATIVE | O košík=basket hrušek=pear+GENITIVE .
     story.2:
-      say: S Mia=mia | O@topic-before-comment hrušky=pear+PLURAL | V@focus-last nesnáší=hate , | L2 a_tak=so:a_tak | O2 je=they+ACCUSATIVE | V2 dala=give+PAST+she | R2 Sáře=sara+DATIVE .
+      say: S Mia=mia | O@topic-before-comment hrušky=pear+PLURAL | V@focus-last nesnáší=hate , | L2 a_tak=so:a_tak | O2 je=they+ACCUSATIVE | V2@verb-after-clitics dala=give+PAST+she | R2 Sáře=sara+DATIVE .
       clauses: 2=main
     story.3:
       say: S Sára=sara | T už=already | V měla=have+PAST | O spoustu=plenty ovoce=fruit | L2 a=and | V2 odnesla=take-somewhere+PAST | O2 je=they+ACCUSATIVE | R2 Tomovi=tom+DATIVE .
@@ -359,7 +361,7 @@ choosing:
       not: pohodlnější než > pohodlné než / pohodlněji než @comparative-with(-ější) / pohodlnější od @than-with(než)
     comparing-two.3:
       say: T dnes=today | V je=be | S provoz=traffic | C horší=bad+COMPARATIVE@form-of-word(špatný,horší) | M než=than včera=yesterday .
-      also: (S V T / S T V / T S V) C M / T V C S M
+      also: (S V T / S T V / T S V) C M / T V C S M / S V C T M
       not: horší > špatnější / špatný / hůř @form-of-word(špatný,horší)
     comparing-two.4:
       say: V řídíš=drive+you | M opatrněji=carefully+COMPARATIVE@comparative-with(-ěji) | Mb než=than [ tvůj=your ] manžel=husband .
@@ -369,7 +371,7 @@ choosing:
       also: S V C M / V C S M
     most-and-equal.1:
       say: S tohle=this:tenhle | V je=be | C nejstarší=old+SUPERLATIVE@superlative-with(nej-) most=bridge | P v=in zemi=country .
-      also: C P V S
+      also: C P V S / S V P C
       not: nejstarší > nejstarý / nej starý / nejstará @form-of-word(starý,nejstarší)
     most-and-equal.2:
       say: S Nina=nina | V je=be | C [ stejně=as:stejně@equality-with(stejně) ] vysoká=tall | M@standard-after-adjective jako=as její=her starší=old+COMPARATIVE bratr=older-brother .
@@ -439,6 +441,7 @@ health:
         - O Vb V Vc / V Vb O Vc
         - musíte se vyhýbat smaženým jídlům a soli.
         - smaženým jídlům a soli se musíte vyhýbat.
+        - musíte se smaženým jídlům a soli vyhýbat.
       not: musíte se vyhýbat > se musíte vyhýbat @clitic-second / musíte se vyhýbáte @verb-form-after(musíte,INFINITIVE) / musíte vyhýbat @reflexive-verb(se)
     must-do.3:
       say: S pacientka=patient:pacientka | V musí=must@necessity-with(muset) | Vc zůstat=stay+INFINITIVE | P v=in nemocnici=hospital .
@@ -456,7 +459,7 @@ health:
       not: měl bys jít > bys měl jít @clitic-second / měl bys jdeš @verb-form-after(měl_bys,INFINITIVE) / měla bys jít @form-matches-listener
     giving-advice.2:
       say: V měla=should@advice-with(měla_byste) | Vb byste=CONDITIONAL+you+POLITE [ si=REFLEXIVE ] | P na=on kotník=ankle | Vc dát=put+INFINITIVE | O led=ice .
-      also: V Vb (P Vc O) / P Vb V Vc O / O Vb V Vc P
+      also: V Vb (P Vc O) / P Vb V (Vc O) / O Vb V (Vc P)
       not: měla byste si > měla si byste @clitic-cluster / měla bys si / měl byste si @form-matches-listener
     giving-advice.3:
       say: S Omar=omar | Vb by=CONDITIONAL | V neměl=not+should@advice-with(neměl_by) | Vc nosit=carry:nosit+INFINITIVE | O těžký=heavy nábytek=furniture .
@@ -467,7 +470,7 @@ health:
       also: V Vb O Vc / O Vb (V Vc)
       not: měli bychom se > měli se bychom @clitic-cluster / měl bychom se / měli bych se @verb-agrees
     giving-advice.5:
-      say: O co=what | Vb bych=CONDITIONAL+i [ si=REFLEXIVE ] | V měla=should@advice-with(měla_bych) | Vc vzít=take-medicine:vzít_si+INFINITIVE | M na=for:na bolest_břicha=stomachache ?
+      say: O co=what | Vb bych=CONDITIONAL+i [ si=REFLEXIVE ] | V@verb-after-clitics měla=should@advice-with(měla_bych) | Vc vzít=take-medicine:vzít_si+INFINITIVE | M na=for:na bolest_břicha=stomachache ?
       also: O Vb V M Vc / O Vb M V Vc
     story.1:
       say: S Sára=sara | V měla=have+PAST | O horečku=fever , | L2 ale=but | V2 chtěla=want+PAST | V2c pracovat=work .
@@ -478,11 +481,11 @@ health:
       say: V poslyš=listen+IMPERATIVE , | S2 moje=my kamarádka=friend:kamarádka | V2 je=be | C2 nemocná=sick .
       clauses: 2=main
     story.4:
-      say: O co=what | Vb by=CONDITIONAL+she | V měla=should | Vc dělat=do ?
+      say: O co=what | Vb by=CONDITIONAL+she | V@verb-after-clitics měla=should | Vc dělat=do ?
     story.5:
-      say: X samozřejmě=of-course | Vb by=CONDITIONAL+she | V měla=should | Vc zůstat=stay | P v=in posteli=bed !
+      say: X samozřejmě=of-course | Vb by=CONDITIONAL+she | V@verb-after-clitics měla=should | Vc zůstat=stay | P v=in posteli=bed !
     story.6:
-      say: S Omar=omar | Vb se=REFLEXIVE | V usmál=smile+PAST | L2 a=and | M2 mlčky=silently | R2 jí=she+DATIVE | V2 podal=give:podat+PAST | O2 zrcadlo=mirror .
+      say: S Omar=omar | Vb se=REFLEXIVE | V usmál=smile+PAST | L2 a=and | M2 mlčky=silently | R2 jí=she+DATIVE | V2@verb-after-clitics podal=give:podat+PAST | O2 zrcadlo=mirror .
       clauses: 2=main
     story.7:
       say: S Sára=sara | Vb se=REFLEXIVE | V zasmála=laugh:zasmát_se+PAST | L2 a=and | V2 poslechla=follow-advice:poslechnout+PAST | O2 svou=her:svůj vlastní=own radu=advice .
@@ -514,22 +517,22 @@ explaining-yourself:
   sentences:
     because.1:
       say: V zůstávám=stay:zůstávat+i | P doma=home:doma , | L2 protože=because@reason-with(protože) | V2 jsem=be+i | C2 nemocná=sick .
-      also: P V , L2 V2 C2 / L2 V2 C2 , V P
+      also: P V , L2 V2 C2 / L2 V2 C2 , (V P)
       not: protože jsem > proč jsem @word-for-this-sense(protože,proč) / kvůli jsem @word-for-this-sense(protože,kvůli) / protože @word-needed(jsem)
     because.2:
       say: S Nina=nina | V je=be | C šťastná=happy , | L2 protože=because@reason-with(protože) | V2 složila=pass-exam+PAST+she | O2 zkoušku=exam .
       also: S V C , L2 O2 V2 / L2 (V2 O2) , (S V) C / L2 S (V2 O2) , V C
       not: protože > proč @word-for-this-sense(protože,proč) / kvůli @word-for-this-sense(protože,kvůli) / pro @reason-with(protože)
     because.3:
-      say: V přijeli=arrive:přijet+PAST>be | Vb jsme=AUXILIARY+we | T pozdě=late-adv>late , | L2 protože=because@reason-with(protože) | V2b se=REFLEXIVE | V2 stala=happen+PAST>exist | S2@new-subject-last nehoda=accident .
+      say: V přijeli=arrive:přijet+PAST>be | Vb jsme=AUXILIARY+we | T pozdě=late-adv>late , | L2 protože=because@reason-with(protože) | V2b se=REFLEXIVE | V2@verb-after-clitics stala=happen+PAST>exist | S2@new-subject-last nehoda=accident .
       also: T Vb V , L2 V2b V2 S2 / L2 V2b V2 S2 , V Vb T
     because.4:
-      say: V zlobíš=upset:zlobit_se+you | Vb se=REFLEXIVE , | L2 protože=because@reason-with(protože) | V2b jsem=AUXILIARY+i | V2 neodpověděl=not+reply+PAST ?
+      say: V zlobíš=upset:zlobit_se+you | Vb se=REFLEXIVE , | L2 protože=because@reason-with(protože) | V2b jsem=AUXILIARY+i | V2@verb-after-clitics neodpověděl=not+reply+PAST ?
       also: L2 V2b V2 , V Vb
       not: protože jsem neodpověděl > protože neodpověděl jsem @clitic-second / kvůli jsem neodpověděl @word-for-this-sense(protože,kvůli) / protože nejsem odpověděl @past-negation-with(neodpověděl)
     because.5:
       say: S zákazníci=customer+PLURAL | Vb si=REFLEXIVE | V stěžovali=complain+PAST , | L2 protože=because@reason-with(protože) | S2 polévka=soup | V2 byla=be+PAST | C2 studená=cold .
-      also: S Vb V , L2 V2 (S2 C2) / L2 (S2 V2) C2 , (S Vb V / V Vb S)
+      also: S Vb V , L2 V2 (S2 C2) / V Vb S , L2 (S2 V2) C2 / L2 (S2 V2) C2 , (S Vb V / V Vb S)
     but-so.1:
       say: S byt=apartment | V je=be | C hezký=nice , | L2 ale=but@contrast-with(ale) | S2 ulice=street | V2 je=be | C2 hlučná=noisy .
       clauses: 2=main
@@ -542,15 +545,17 @@ explaining-yourself:
         - jdi po schodech, protože výtah nefunguje.
         - jdi po schodech, protože nefunguje výtah.
         - protože výtah nefunguje, jdi po schodech.
+        - (S V) , V2 P2 / V2 P2 , (S V) ~L2
       not: tak jdi > protože jdi @word-for-this-sense(tak,protože) / tak jít @command-form / tak jděte @form-matches-listener
     but-so.3:
       say: V volala=call:volat+PAST | Vb jsem=AUXILIARY+i | T dvakrát=twice , | L2 ale=but@contrast-with(ale) | V2 nezvedl=not+raise:zvednout+PAST>not+answer | V2b jste=AUXILIARY+you+POLITE | O2 to=it .
       clauses: 2=main
-      also: T Vb V , L2 V2 V2b O2
+      also: (V Vb T / T Vb V) , (L2 V2 V2b O2 / V2 V2b O2 L2)
       not: nezvedl jste to > jste to nezvedl @clitic-second / nezvedl to jste @clitic-cluster / nezvedl jsi to @form-matches-listener
     but-so.4:
-      say: S autobus=bus | V byl=be+PAST | C přeplněný=crowded , | L2 takže=so@consequence-with(takže) | V2b jsme=AUXILIARY+we | V2 šly=go+PAST+FEMININE>walk | M2 pěšky=walk .
+      say: S autobus=bus | V byl=be+PAST | C přeplněný=crowded , | L2 takže=so@consequence-with(takže) | V2b jsme=AUXILIARY+we | V2@verb-after-clitics šly=go+PAST+FEMININE>walk | M2 pěšky=walk .
       clauses: 2=main
+      also: (S V C / V C S) , L2 V2b (V2 M2)
       not: takže jsme šly > takže šly jsme @clitic-second / takže jsme šla @verb-agrees / takže jsme jít @form-needed(PAST)
     but-so.5:
       say: S Omar=omar | V udělal=make+PAST | O chybu=mistake , | L2 ale=but@contrast-with(ale) | V2 omluvil=apologize+PAST+he | V2b se=REFLEXIVE .
@@ -558,7 +563,7 @@ explaining-yourself:
       also: (S O V / O V S) , L2 V2 V2b / S V O , V2 V2b L2
       not: omluvil se > se omluvil @clitic-second / omluvil @reflexive-verb(se) / omluvila se @verb-agrees-gender
     story.1:
-      say: S Mia=mia | V chodí=go:chodit>be | T často=often | Tb pozdě=late-adv>late , | L2 a_tak=so:a_tak | V2b si=REFLEXIVE | V2 koupila=buy+PAST+she | O2 tři=three budíky=alarm-clock+PLURAL .
+      say: S Mia=mia | V chodí=go:chodit>be | T často=often | Tb pozdě=late-adv>late , | L2 a_tak=so:a_tak | V2b si=REFLEXIVE | V2@verb-after-clitics koupila=buy+PAST+she | O2 tři=three budíky=alarm-clock+PLURAL .
       clauses: 2=main
     story.2:
       say: T druhý=second>next den=day ráno=morning | V dorazila=reach+PAST+she | P do=to kanceláře=office | Tb@focus-last brzy=early .
@@ -568,7 +573,7 @@ explaining-yourself:
     story.4:
       say: V volám=call:volat+i , | L2 protože=because | O2@pronoun-early na=for:na vás=you:vy | V2@verb-before-new-subject čeká=wait | S2@new-subject-last zákazník=customer .
     story.5:
-      say: X promiňte=sorry , | V mám=have+i>be+i | O zpoždění=delay>late , | L2 protože=because | E2 mi=i+DATIVE>my | V2 nezazvonil=not+ring-verb+PAST | S2@new-subject-last budík=alarm-clock .
+      say: X promiňte=sorry , | V mám=have+i>be+i | O zpoždění=delay>late , | L2 protože=because | E2 mi=i+DATIVE>my | V2@verb-after-clitics nezazvonil=not+ring-verb+PAST | S2@new-subject-last budík=alarm-clock .
     story.6:
       say: S Mia=mia | O nic=nothing@negative-concord(nic) | V neřekla=not+say+PAST , | L2 ale=but | V2 nechala=leave-behind+PAST+she | R2 šéfové=boss:šéfová+DATIVE | P2 na=on stole=desk:stůl | O2 jeden=one budík=alarm-clock .
       clauses: 2=main
@@ -610,7 +615,7 @@ travel:
       also: S (V T P M) / T (S V) (P M) / P (S V) (T M) / M (S V) (T P)
       not: tramvají > tramvaj / tramvaje / s tramvaj @means-case(INSTRUMENTAL)
     when-how-where.3:
-      say: T loni=last-previous+year | Vb jsem=AUXILIARY+i | V cestoval=travel+PAST | M autobusem=bus+by@means-case(INSTRUMENTAL) | P napříč=across:napříč Kanadou=canada .
+      say: T loni=last-previous+year | Vb jsem=AUXILIARY+i | V@verb-after-clitics cestoval=travel+PAST | M autobusem=bus+by@means-case(INSTRUMENTAL) | P napříč=across:napříč Kanadou=canada .
       also: T Vb (V M P) / V Vb (T M P) / P Vb (T V M) / M Vb (T V P)
       not: autobusem > autobus / autobusu / od autobusu @means-case(INSTRUMENTAL)
     when-how-where.4:
@@ -618,7 +623,7 @@ travel:
       also: (V T P M)
       not: pojedete > půjdete @motion-verb-kind(jet) / budete pojet @form-of-word(jet,pojedete) / pojedeš @form-matches-listener
     when-how-where.5:
-      say: T v=at:v poledne=noon | Vb se=REFLEXIVE | V vrátili=return+PAST+they | M lodí=boat+by@means-case(INSTRUMENTAL) | P do=to vesnice=village .
+      say: T v=at:v poledne=noon | Vb se=REFLEXIVE | V@verb-after-clitics vrátili=return+PAST+they | M lodí=boat+by@means-case(INSTRUMENTAL) | P do=to vesnice=village .
       also: T Vb (V M P) / V Vb (T M P) / P Vb (T V M) / M Vb (T V P)
     polite-requests.1:
       say: V mohl=can@request-with(mohl_byste) | Vb byste=CONDITIONAL+you+POLITE | R mi=i+DATIVE | X [ prosím=please ] | Vc přinést=bring+INFINITIVE | O jídelní_lístek=menu ?
@@ -626,7 +631,7 @@ travel:
       not: mohl byste mi > mohl mi byste @clitic-cluster / mohl bys mi / mohla byste mi @form-matches-listener
     polite-requests.2:
       say: V mohla=can@request-with(mohla_byste) | Vb byste=CONDITIONAL+you+POLITE | X [ prosím=please ] | Vc mluvit=speak+INFINITIVE | M pomaleji=slowly+COMPARATIVE ?
-      also: V Vb Vc M , X / V Vb Vc X M / X , V Vb Vc M
+      also: V Vb Vc M , X / V Vb Vc X M / V Vb X M Vc / X , V Vb Vc M
       not: mohla byste > byste mohla @clitic-second / mohla bys / mohl byste @form-matches-listener
     polite-requests.3:
       say: V mohla=can@request-with(mohla_bych) | Vb bych=CONDITIONAL+i | X [ prosím=please ] | Vc dostat=get+INFINITIVE | O deku=blanket navíc=extra@word-after-noun(navíc) ?
@@ -635,7 +640,7 @@ travel:
         - mohla bych prosím dostat navíc deku?
     polite-requests.4:
       say: V můžeme=can+we>may-allowed+we@permission-with(můžeme) | Vb [ si=REFLEXIVE ] | P tady=here | Vc nechat=leave-behind+INFINITIVE | O kufry=suitcase+PLURAL ?
-      also: V Vb (P Vc O) / O Vb V Vc P / P Vb V Vc O
+      also: V Vb (P Vc O) / O Vb (P V-Vc) / O Vb V P Vc / P Vb V (Vc O)
     polite-requests.5:
       say: V mohl=can@request-with(mohl_bys) | Vb bys=CONDITIONAL+you | R mi=i+DATIVE | X [ prosím=please ] | Vc půjčit=lend+INFINITIVE | O [ svého=your:svůj ] průvodce=guidebook ?
       also: V Vb R (X Vc O) / X , V Vb R (Vc O)
@@ -680,33 +685,33 @@ experiences:
       also: V Vb P T / P Vb T V / T Vb V P
       not: žil jste někdy > žil jste nikdy @word-for-this-sense(někdy,nikdy) / jste žil někdy / žil někdy jste @clitic-second
     ever-never.2:
-      say: T nikdy=never@negative-concord(nikdy) | Vb jsem=AUXILIARY+i | V neviděla=not+see+PAST | O divokého=wild slona=elephant+ACCUSATIVE .
-      also: T Vb O V / O Vb (T V) / V Vb T O
+      say: T nikdy=never@negative-concord(nikdy) | Vb jsem=AUXILIARY+i | V@verb-after-clitics neviděla=not+see+PAST | O divokého=wild slona=elephant+ACCUSATIVE .
+      also: T Vb O V / O Vb (T V) / V Vb (T O)
       not: jsem neviděla > jsem viděla @negative-concord(nikdy) / neviděla jsem @clitic-second / nejsem viděla @past-negation-with(neviděla)
     ever-never.3:
       say: V vyhrál=win+PAST | S Tom=tom | T někdy=ever@experience-with(někdy) | O soutěž=competition ve=in vaření=cooking ?
-      also: V T (S O) / S (T V) O
+      also: V T (S O) / S (T V) O / V S O T
     ever-never.4:
-      say: T nikdy=never@negative-concord(nikdy) | Vb jsme=AUXILIARY+we | V nebyli=not+be+PAST | P na=on poušti=desert .
-      also: T Vb P V / P Vb (T V) / V Vb T P
+      say: T nikdy=never@negative-concord(nikdy) | Vb jsme=AUXILIARY+we | V@verb-after-clitics nebyli=not+be+PAST | P na=on poušti=desert .
+      also: T Vb P V / P Vb (T V) / V Vb (T P)
       not: jsme nebyli > jsme byli @negative-concord(nikdy) / nebyli jsme @clitic-second / nejsme byli @past-negation-with(nebyli)
     ever-never.5:
       say: V jedli=eat+PAST+PLURAL | Vb jste=AUXILIARY+you-plural | T někdy=ever@experience-with(někdy) | O syrovou=raw rybu=fish+ACCUSATIVE ?
       also: V Vb O T / O Vb T V / T Vb V O
     already-still-yet.1:
-      say: T už=already@already-with(už) | Vb jsem=AUXILIARY+i | V zaplatil=pay+PAST | O [ ten=that ] účet=bill .
+      say: T už=already@already-with(už) | Vb jsem=AUXILIARY+i | V@verb-after-clitics zaplatil=pay+PAST | O [ ten=that ] účet=bill .
       also: T Vb O V / O (Vb T) V / V Vb T O
       not: už jsem zaplatil > už zaplatil jsem / jsem už zaplatil @clitic-second / už mám zaplatil @auxiliary-forms-tense(jsem,PAST)
     already-still-yet.2:
       say: S děti=child+PLURAL | T ještě=still:ještě@still-with(ještě) | V spí=sleep>asleep | P nahoře=upstairs .
-      also: S (T P) V / S V T P / P T V S / P S T V
+      also: S (T P) V / S V T P / P T V S / P S T V / T (V S) P
     already-still-yet.3:
       say: O@topic-first váš=your:váš dopis=letter | Vb jsme=AUXILIARY+we | T ještě=yet@not-yet-with(ještě) | V@focus-last nedostali=not+receive:dostat+PAST .
       also: T Vb (V O) / V Vb T O
       not: jsme ještě nedostali > ještě nedostali jsme @clitic-second / nejsme ještě dostali @past-negation-with(nedostali) / jsme ještě nedostal @verb-agrees
     already-still-yet.4:
       say: V pracuješ=work+you | T pořád=still@still-with(pořád) | M pro=for stejnou=same firmu=company ?
-      also: T V M / M T V
+      also: T V M / M (T V) / V M T
     already-still-yet.5:
       say: S letadlo=plane z=from Tokia=tokyo | T ještě=yet@not-yet-with(ještě) | V nepřistálo=not+land-verb+PAST .
       also: T (V S)
@@ -722,9 +727,9 @@ experiences:
       say: S pan_Silva=mr-silva | M mlčky=silently>silence | V poslouchal=listen+PAST | L2 a=and | T2 potom=then | V2 zmizel=disappear+PAST | P2 v=in domě=house .
       clauses: 2=main
     story.5:
-      say: T o=by:o minutu=minute později=later | Vb se=REFLEXIVE | V vrátil=return+PAST+he | M s=with houslemi=violin .
+      say: T o=by:o minutu=minute později=later | Vb se=REFLEXIVE | V@verb-after-clitics vrátil=return+PAST+he | M s=with houslemi=violin .
     story.6:
-      say: O@topic-first závěr=ending | Vb jste=AUXILIARY+you se=REFLEXIVE | T ještě=yet | V@focus-last nenaučil=not+learn+PAST , | L2 tak=so:tak | O2 vás=you:vy | O2b ho=it:on | V2 naučím=teach+FUTURE+i .
+      say: O@topic-first závěr=ending | Vb jste=AUXILIARY+you se=REFLEXIVE | T ještě=yet | V@focus-last nenaučil=not+learn+PAST , | L2 tak=so:tak | O2 vás=you:vy | O2b ho=it:on | V2@verb-after-clitics naučím=teach+FUTURE+i .
       clauses: 2=main
   questions:
     - Kde Omar tu píseň hrál? | Na zahradě. | V kuchyni. | Ve škole.
@@ -756,7 +761,7 @@ opinions:
       also: V Vb , L2 V2 S2 C2
       not: že > co / který / aby @that-clause-with(že)
     thinking-that.2:
-      say: V víme=know+we , | L2 že=that-clause@that-clause-with(že) | V2b jsi=AUXILIARY+you | V2 řekla=tell+PAST | O2 pravdu=truth .
+      say: V víme=know+we , | L2 že=that-clause@that-clause-with(že) | V2b jsi=AUXILIARY+you | V2@verb-after-clitics řekla=tell+PAST | O2 pravdu=truth .
       clauses: 2=O
       also: V , L2 V2b O2 V2 / L2 V2b V2 O2 , V
       not: že jsi řekla > že řekla jsi @clitic-second / jsi řekla @word-needed(že) / co jsi řekla @that-clause-with(že)
@@ -775,17 +780,17 @@ opinions:
       also: L2 V2 C2 , Vb V
     when-it-happens.1:
       say: V odpočívám=relax+i , | L2 když=when-link@when-with(když) | V2 poslouchám=listen+i | O2 hudbu=music .
-      also: L2 V2 O2 , V
+      also: L2 (V2 O2) , V / V , L2 O2 V2
       not: když poslouchám > kdy poslouchám @word-for-this-sense(když,kdy) / když poslouchat @verb-agrees / když jsem poslouchám @word-not-needed(jsem)
     when-it-happens.2:
       say: S tahle=this:tenhle silnice=road | V je=be | C nebezpečná=dangerous , | L2 když=when-link@when-with(když) | V2 prší=rain-verb@impersonal-no-subject .
-      also: L2 V2 , (S V) C / S V , L2 V2 , C
+      also: L2 V2 , (S V) C / S V , L2 V2 , C / S , L2 V2 , V C
     when-it-happens.3:
       say: V zavolej=call+IMPERATIVE | R [ mi=i+DATIVE ] , | L2 až=when-link:až+FUTURE@word-for-this-sense(až,když) | V2 dorazíš=reach+FUTURE+you | P2 do=to hotelu=hotel .
       also: L2 (V2 P2) , V R / V R , L2 P2 V2
       not: až dorazíš > až budeš dorazit @future-with(dorazíš) / až dorazit @verb-agrees / až dorazil @tense-matches-time
     when-it-happens.4:
-      say: L2 když=when-link@when-with(když) | V2b jsme=AUXILIARY+we | V2 byli=be+PAST | C2 děti=child+PLURAL , | V žili=live+PAST | Vb jsme=AUXILIARY+we | P na=on>in venkově=countryside .
+      say: L2 když=when-link@when-with(když) | V2b jsme=AUXILIARY+we | V2@verb-after-clitics byli=be+PAST | C2 děti=child+PLURAL , | V žili=live+PAST | Vb jsme=AUXILIARY+we | P na=on>in venkově=countryside .
       also: (V Vb P / P Vb V) , L2 V2b V2 C2
       not: když jsme byli > kdy jsme byli @word-for-this-sense(když,kdy) / až jsme byli @word-for-this-sense(když,až) / když byli jsme @clitic-second
     when-it-happens.5:
@@ -794,17 +799,17 @@ opinions:
     story.1:
       say: S Leo=leo | V dal=give+PAST | R Mii=mia+DATIVE | O povídku=story:povídka bez=without jména=name autora=author .
     story.2:
-      say: L2 když=when-link | O2 ji=she>it | V2 dočetla=finish:dočíst+PAST+she , | V zeptal=ask+PAST+he>ask-for+he | Vb se=REFLEXIVE | O na=on její=her názor=opinion .
+      say: L2 když=when-link | O2 ji=she>it | V2@verb-after-clitics dočetla=finish:dočíst+PAST+she , | V zeptal=ask+PAST+he>ask-for+he | Vb se=REFLEXIVE | O na=on její=her názor=opinion .
     story.3:
       say: V myslím=think+i , | L2 že=that-clause | S2 autor=author | V2 má=have | O2 talent=talent | L3 a=and | V3 měl=should | V3b by=CONDITIONAL | V3c pokračovat=continue .
       clauses: 2=O 3=beside-2
     story.4:
       say: L ale=but | S já=i | V nechodím=not+go:chodit>not+be | T vždycky=always | Tb pozdě=late-adv>late , | X Leo=leo+VOCATIVE !
     story.5:
-      say: M jak=how | Vb jsi=AUXILIARY+you | V věděla=know+PAST , | L2 že=that-clause | V2b jsem=AUXILIARY | O2 to=it | V2@verb-before-new-subject napsal=write:napsat+PAST | S2@focus-last já=i ?
+      say: M jak=how | Vb jsi=AUXILIARY+you | V@verb-after-clitics věděla=know+PAST , | L2 že=that-clause | V2b jsem=AUXILIARY | O2 to=it | V2@verb-before-new-subject napsal=write:napsat+PAST | S2@focus-last já=i ?
       clauses: 2=O
     story.6:
-      say: O@emphasis-first všechno=everything | Vb jsem=AUXILIARY+i | V pochopila=understand:pochopit+PAST , | L2 když=when-link | S2 hrdinova=hero+POSSESSIVE mladší_sestra=younger-sister | V2 zmeškala=miss+PAST | O2 tři=three vlaky=train+PLURAL .
+      say: O@emphasis-first všechno=everything | Vb jsem=AUXILIARY+i | V@verb-after-clitics pochopila=understand:pochopit+PAST , | L2 když=when-link | S2 hrdinova=hero+POSSESSIVE mladší_sestra=younger-sister | V2 zmeškala=miss+PAST | O2 tři=three vlaky=train+PLURAL .
   questions:
     - Co si Mia myslí o autorovi? | Má talent. | Měl by toho nechat. | Je nudný.
     - Podle čeho Mia poznala, že povídku napsal Leo? | Podle hrdinovy mladší sestry. | Podle názvu. | Podle podpisu.

@@ -54,20 +54,21 @@ people-and-things:
       also: S , O2 S2 V2 , V C / C V S , O2 (S2 V2)
       not: který > kterého / kterou / které @relative-word-form
     thing-acted-on.2:
-      say: V nemůžu=not+can+i | Vc otevřít=open | O [ ten=that ] dokument=document , | O2 který=RELATIVE+ACCUSATIVE@relative-with(který) | V2b jste=AUXILIARY+you | V2 poslala=send+PAST .
+      say: V nemůžu=not+can+i | Vc otevřít=open | O [ ten=that ] dokument=document , | O2 který=RELATIVE+ACCUSATIVE@relative-with(který) | V2b jste=AUXILIARY+you | V2@verb-after-clitics poslala=send+PAST .
       clauses: 2=in-O
-      also: O , O2 V2b V2 , (V Vc)
+      also: O , O2 V2b V2 , (V Vc) / V O , O2 V2b V2 , Vc
       not: který jste poslala > který poslala jste @clitic-second / jste poslala @word-needed(který) / kterou jste poslala @relative-word-form
     thing-acted-on.3:
       say: S Sára=sara | V má_na_sobě=wear | O náhrdelník=necklace , | O2 který=RELATIVE+ACCUSATIVE@relative-with(který) | R2 jí=she+DATIVE | V2@verb-before-new-subject dal=give+PAST | S2@focus-last Omar=omar .
       clauses: 2=in-O
       also: S V O , O2 R2 S2 V2 / O , O2 R2 (S2 V2) , (V S)
     thing-acted-on.4:
-      say: S účetní=accountant , | O2 kterého=RELATIVE+ACCUSATIVE@animate-object | V2b jsme=AUXILIARY+we | V2 najali=hire+PAST , | V je=be | C velmi=very spolehlivý=reliable .
+      say: S účetní=accountant , | O2 kterého=RELATIVE+ACCUSATIVE@animate-object | V2b jsme=AUXILIARY+we | V2@verb-after-clitics najali=hire+PAST , | V je=be | C velmi=very spolehlivý=reliable .
       clauses: 2=in-S
+      also: C V S , O2 V2b V2
       not: kterého jsme najali > který jsme najali / kterému jsme najali @relative-word-form / kterého najali jsme @clitic-second
     thing-acted-on.5:
-      say: P kde=where | V jsou=be | S [ ty=that ] suvenýry=souvenir+PLURAL , | O2 které=RELATIVE+PLURAL@relative-word-form | V2b jsi=AUXILIARY+you | V2 koupil=buy+PAST ?
+      say: P kde=where | V jsou=be | S [ ty=that ] suvenýry=souvenir+PLURAL , | O2 které=RELATIVE+PLURAL@relative-word-form | V2b jsi=AUXILIARY+you | V2@verb-after-clitics koupil=buy+PAST ?
       clauses: 2=in-S
       not: které > kteří / který / kterých @relative-word-form
     story.1:
@@ -113,9 +114,9 @@ arrangements:
     real-condition.1:
       say: L2 jestli=if@condition-with(jestli) | V2 bude=FUTURE@future-with(bude) | T2 zítra=tomorrow | V2c pršet=rain-verb , | V zrušíme=cancel+FUTURE+we | O piknik=picnic .
       also: L2 (V2 (T2 V2c) / T2 V2 V2c) , (V O) / (V O) , L2 (V2 (T2 V2c) / T2 V2 V2c)
-      not: jestli bude zítra pršet > kdyby bude zítra pršet @word-for-this-sense(jestli,kdyby) / jestli zítra pršelo @tense-matches-time / jestli bude zítra prší @verb-form-after(bude,INFINITIVE)
+      not: jestli bude zítra pršet > kdyby bude zítra pršet @word-for-this-sense(jestli,kdyby) / jestli budou zítra pršet @verb-agrees / jestli bude zítra prší @verb-form-after(bude,INFINITIVE)
     real-condition.2:
-      say: L2 pokud=if:pokud@condition-with(pokud) | V2b se=REFLEXIVE | V2 zaregistrujete=register+FUTURE+you | T2 dnes=today , | V dostanete=get+FUTURE+you | O slevu=discount .
+      say: L2 pokud=if:pokud@condition-with(pokud) | V2b se=REFLEXIVE | V2@verb-after-clitics zaregistrujete=register+FUTURE+you | T2 dnes=today , | V dostanete=get+FUTURE+you | O slevu=discount .
       also: L2 V2b (T2 V2) , (V O) / (V O) , L2 V2b (T2 V2)
       not: pokud se zaregistrujete > pokud zaregistrujete se @clitic-second / pokud se budete zaregistrovat @future-with(zaregistrujete_se) / kdyby se zaregistrujete @word-for-this-sense(pokud,kdyby)
     real-condition.3:
@@ -123,7 +124,9 @@ arrangements:
       also: L2 V2b (S2 V2) , (T R V / V R T) / (T R V / V R T) , L2 V2b (S2 V2)
     real-condition.4:
       say: L2 jestli=if@condition-with(jestli) | S2 Leo=leo | V2 dostane=get+FUTURE | O2 vízum=visa , | V poletí=fly+FUTURE+he | P do=to Indie=india .
-      also: L2 (S2 (V2 O2) / V2 S2 O2) , (V P) / S2 (V P) , L2 (V2 O2)
+      also:
+        - L2 (S2 (V2 O2) / V2 S2 O2) , (V P) / S2 (V P) , L2 (V2 O2)
+        - S2 , L2 V2 O2 , V P / L2 V2 O2 , (S2 V) P / P V S2 , L2 V2 O2 / V P , L2 (S2 V2) O2
       not: jestli > kdyby @word-for-this-sense(jestli,kdyby) / zda @word-for-this-sense(jestli,zda) / aby @condition-with(jestli)
     real-condition.5:
       say: V můžu=can+i | Vc dostat=get | O peníze=money>refund | M zpátky=back>refund , | L2 pokud=if:pokud@condition-with(pokud) | E2 [ mi=i+DATIVE ] | S2 sandály=sandal+PLURAL | V2 nebudou=not+FUTURE | V2c sedět=fit ?
@@ -139,20 +142,22 @@ arrangements:
       not: pokud budeš řídit > pokud budeš řídíš @verb-form-after(budeš,INFINITIVE) / pokud řídit @word-needed(budeš) / zda budeš řídit @word-for-this-sense(pokud,zda)
     exception-or-requirement.3:
       say: V nedostaneme=not+get+FUTURE+we | O stůl=table , | L2 pokud=if:pokud>unless@unless-with(pokud_ne) | V2 nebudeme=not+FUTURE+we | V2c mít=have | O2 rezervaci=reservation .
-      also: O V , L2 V2 V2c O2 / L2 V2 V2c O2 , (V O)
+      also: (V O) , L2 (V2-V2c O2) / L2 (V2-V2c O2) , (V O)
       not: nebudeme mít > ne budeme mít @negative-in-verb / nebudeme máme / nebudeme měli @verb-form-after(nebudeme,INFINITIVE)
     exception-or-requirement.4:
       say: V@verb-before-new-subject stačí=suffice>be+fine-acceptable | S@focus-last jakýkoli=any hostel=hostel , | L2 pokud=as-long-as@as-long-as-with(pokud) | V2 je=be+it | C2 čistý=clean .
       also: S V , L2 V2 C2 / L2 V2 C2 , (V S) / S , L2 V2 C2 , V
     exception-or-requirement.5:
       say: S orchestr=orchestra | V bude=FUTURE | Vc hrát=play-music | P venku=outdoors , | L2 pokud=if:pokud>unless@unless-with(pokud_ne) | V2 nebude=not+be+FUTURE>not+exist | S2@new-subject-last bouřka=storm .
-      also: L2 V2 S2 , (S V) Vc P / S , L2 V2 S2 , V Vc P / P (V S) Vc , L2 V2 S2
+      also:
+        - L2 V2 S2 , (S V) Vc P / S , L2 V2 S2 , V Vc P / P (V S) Vc , L2 V2 S2
+        - S V P Vc , L2 V2 S2 / L2 V2 S2 , (S V) P Vc
     story.1:
       say: L2 jestli=if | T2 v=on:v sobotu=saturday | V2 pohlídáš=babysit+you | O2 dceru=daughter , | V uvařím=cook:uvařit+FUTURE+i | R ti=you+DATIVE | O večeři=dinner .
     story.2:
       say: S Nina=nina | V váhá=hesitate , | L2 protože=because | V2b si=REFLEXIVE | T2 pořád=still | V2 pamatuje=remember+she | O2 jeho=his příšernou=horrible zelnou=cabbage:zelný polévku=soup .
     story.3:
-      say: L2 pokud=if:pokud>unless | O2 nám=we+DATIVE | V2 nepomůžeš=not+help+you , | V zmeškáme=miss-event+FUTURE+we | M se=with Sárou=sara | O jazzový=jazz:jazzový koncert=concert .
+      say: L2 pokud=if:pokud>unless | O2 nám=we+DATIVE | V2@verb-after-clitics nepomůžeš=not+help+you , | V zmeškáme=miss-event+FUTURE+we | M se=with Sárou=sara | O jazzový=jazz:jazzový koncert=concert .
     story.4:
       say: V přijdu=come+FUTURE+i , | L2 pokud=as-long-as | V2 slíbíš=promise+you , | L3 že=that-clause | V3 nebudeš=not+FUTURE+you | V3c vařit=cook !
       clauses: 3=O2
@@ -203,31 +208,31 @@ what-happened:
       also: L2 S2 V2 , (V P S) / (S (V P) / P (V S)) , L2 S2 V2
       not: zatímco všichni spali > během všichni spali @word-for-this-sense(zatímco,během) / zatímco všichni spí @tense-matches-time / zatímco všichni spal @verb-agrees
     background-and-event.5:
-      say: O co=what | Vb jste=AUXILIARY+you | V dělal=do+PAST+IMPERFECTIVE@background-and-event(dělal,uslyšel) , | L2 když=when-link | V2b jste=AUXILIARY+you | V2 uslyšel=hear:uslyšet+PAST+PERFECTIVE | O2 [ ten=that ] výbuch=explosion ?
+      say: O co=what | Vb jste=AUXILIARY+you | V@verb-after-clitics dělal=do+PAST+IMPERFECTIVE@background-and-event(dělal,uslyšel) , | L2 když=when-link | V2b jste=AUXILIARY+you | V2@verb-after-clitics uslyšel=hear:uslyšet+PAST+PERFECTIVE | O2 [ ten=that ] výbuch=explosion ?
       also: O Vb V , L2 V2b O2 V2 / L2 V2b (V2 O2) , O Vb V
     before-after-doing.1:
-      say: V umyj=wash+IMPERATIVE | Vb si=REFLEXIVE | O ruce=hand+PLURAL , | L2 než=before:než@before-with(než) | V2b se=REFLEXIVE | V2 dotkneš=touch+you | O2 rány=wound+GENITIVE .
+      say: V umyj=wash+IMPERATIVE | Vb si=REFLEXIVE | O ruce=hand+PLURAL , | L2 než=before:než@before-with(než) | V2b se=REFLEXIVE | V2@verb-after-clitics dotkneš=touch+you | O2 rány=wound+GENITIVE .
       also: (V Vb O / O Vb V) , L2 V2b (O2 V2) / L2 V2b (V2 O2) , V Vb O
       not: než se dotkneš > před se dotkneš @word-for-this-sense(než,před) / než dotkneš se @clitic-second / než se dotknout @verb-agrees
     before-after-doing.2:
       say: L2 když=when-link>after@after-with(když) | V2b [ si=REFLEXIVE ] | S2 Mia=mia | V2 vybalila=unpack+PAST+PERFECTIVE@perfective-for-whole | O2 kufr=suitcase , | V zdřímla=sleep:zdřímnout_si+PAST>take+nap | Vb si=REFLEXIVE | T na=for:na chvíli=moment:chvíle>short .
       also: L2 V2b (S2 V2) O2 , (T Vb V / V Vb T) / L2 V2b V2 O2 , (S2 Vb (T V) / V Vb S2 T) / S2 Vb (T V) , L2 V2b V2 O2
     before-after-doing.3:
-      say: L2 než=before:než@before-with(než) | V2 jdu=go+i | P2 na=to:na ryby=fish+PLURAL>fish-verb , | V zkontroluju=check+i | T@frequency-after-verb vždycky=always | O předpověď=forecast .
-      also: L2 V2 P2 , (T V O / O T V) / (T V O / O (T V) / V (T O)) , L2 V2 P2 / T , L2 V2 P2 , V O
+      say: L2 než=before:než@before-with(než) | V2 jdu=go+i | P2 na=to:na ryby=fish+PLURAL>fish-verb , | T vždycky=always | V zkontroluju=check+i | O předpověď=forecast .
+      also: L2 V2 P2 , (V (T O) / O (T V) / T O V) / (T V O / O (T V) / V (T O)) , L2 V2 P2 / T , L2 V2 P2 , V O
       not: než jdu > před jdu @word-for-this-sense(než,před) / než jít @verb-agrees / než šel @tense-matches-time
     before-after-doing.4:
       say: L2 až=when-link:až>after@after-with(až) | V2b se=REFLEXIVE | S2 máslo=butter | V2 rozpustí=melt+FUTURE , | V přidej=add+IMPERATIVE | O ostatní=other:ostatní přísady=ingredient+PLURAL .
       also: L2 V2b V2 S2 , V O / (V O) , L2 V2b (S2 V2)
       not: až > po @word-for-this-sense(až,po) / od / za @after-with(až)
     before-after-doing.5:
-      say: O@topic-first dohodu=agreement | V projednali=discuss+PAST+they , | L2 než=before:než@before-with(než) | O2 ji=she>it | V2 podepsali=sign+PAST+they .
+      say: O@topic-first dohodu=agreement | V projednali=discuss+PAST+they , | L2 než=before:než@before-with(než) | O2 ji=she>it | V2@verb-after-clitics podepsali=sign+PAST+they .
       also: V O , L2 O2 V2 / L2 O2 V2 , (O V) / L2 (O V2) , V O2
       not: než ji podepsali > než podepsali ji @clitic-second / než ji podepsat @verb-agrees / než ho podepsali @noun-gender(dohoda,FEMININE)
     story.1:
-      say: S Leo=leo | V čekal=wait+PAST | M s=with Miou=mia | P na=on>at letišti=airport , | L2 když=when-link | V2b si=REFLEXIVE | V2 všiml=notice+PAST+he | O2 jednoho=one problému=problem .
+      say: S Leo=leo | V čekal=wait+PAST | M s=with Miou=mia | P na=on>at letišti=airport , | L2 když=when-link | V2b si=REFLEXIVE | V2@verb-after-clitics všiml=notice+PAST+he | O2 jednoho=one problému=problem .
     story.2:
-      say: L2 než=before:než | V2b jsem=AUXILIARY+i | V2 odešel=leave+PAST | P2 z=from domova=home , | V dal=put+PAST | Vb jsem=AUXILIARY+i | O pas=passport | P na=on>in bezpečné=safe místo=place , | L3 ale=but | P3 kam=where-to>where ?
+      say: L2 než=before:než | V2b jsem=AUXILIARY+i | V2@verb-after-clitics odešel=leave+PAST | P2 z=from domova=home , | V dal=put+PAST | Vb jsem=AUXILIARY+i | O pas=passport | P na=on>in bezpečné=safe místo=place , | L3 ale=but | P3 kam=where-to>where ?
       clauses: 3=main
     story.3:
       say: L2 když=when-link>after | S2 Mia=mia | V2 prohledala=search-through+PAST | O2 všechna=all jeho=his zavazadla=luggage , | V povzdechla=sigh+PAST | Vb si=REFLEXIVE | L3 a=and | V3 posadila=sit-down+PAST | V3b se=REFLEXIVE .
@@ -264,15 +269,17 @@ goals:
   sentences:
     own-purpose.1:
       say: S Tom=tom | V šetří=save-money | O [ peníze=money ] , | L2 aby=so-that@purpose-with(aby) | V2b [ si=REFLEXIVE ] | V2 otevřel=open | O2 restauraci=restaurant .
-      also: L2 V2b V2 O2 , (S V) O / L2 V2b S V2 O2 , V O / S O V , L2 V2b V2 O2
+      also:
+        - L2 V2b V2 O2 , (S V) O / L2 V2b S V2 O2 , V O / S O V , L2 V2b V2 O2
+        - S V O , L2 V2b O2 V2
       not: aby si otevřel > aby si otevřít / aby si otevře @verb-form-after(aby,PARTICIPLE) / abych si otevřel @person-ending-on(aby)
     own-purpose.2:
       say: V cvičím=practice-verb+i>do+i | O jógu=yoga , | L2 abych=so-that+i@person-ending-on(aby) | V2 snížila=reduce | O2 stres=stress .
-      also: O V , L2 V2 O2 / L2 V2 O2 , V O
+      also: (V O) , L2 (V2 O2) / L2 (V2 O2) , V O
       not: abych snížila > abych snížit / abych snížím @verb-form-after(abych,PARTICIPLE) / abych snížil @form-matches-speaker
     own-purpose.3:
       say: S Nina=nina | M pilně=hard-adv:pilně | V studuje=study , | L2 aby=so-that@purpose-with(aby) | V2 dostala=get | O2 stipendium=scholarship .
-      also: S V M , L2 V2 O2 / L2 V2 O2 , (S (M V) / V S M) / L2 (S V2) O2 , (M V)
+      also: S (V M) , L2 (V2 O2) / L2 V2 O2 , (S (M V) / V S M) / L2 (S V2) O2 , (M V)
     own-purpose.4:
       say: V vylezli=climb+PAST | Vb jsme=AUXILIARY+we | P na=to:na kopec=hill , | L2 abychom=so-that+we@person-ending-on(aby) | V2 viděli=see>watch | O2 východ_slunce=sunrise .
       also: P Vb V , L2 V2 O2 / L2 V2 O2 , V Vb P
@@ -287,7 +294,7 @@ goals:
       not: abych mohl > abych můžu / abych moct @verb-form-after(abych,PARTICIPLE) / abych mohla @form-matches-speaker
     purpose-for-others.2:
       say: S Omar=omar | V zatáhl=close:zatáhnout+PAST | O závěsy=curtain+PLURAL , | L2 aby=so-that@purpose-for-other-with(aby) | S2 Sára=sara | V2 mohla=can | V2c spát=sleep .
-      also: S (V O) , L2 (V2 S2) V2c / L2 (V2 S2) V2c , (S V) O
+      also: (S (V O) / O (S V)) , L2 (V2 S2) V2c / L2 (V2 S2) V2c , (S V) O
       not: mohla > může / moct @verb-form-after(aby,PARTICIPLE) / mohl @verb-agrees-gender
     purpose-for-others.3:
       say: V podržím=hold:podržet+FUTURE+i | R [ vám=you:vy+DATIVE ] | O žebřík=ladder , | L2 abyste=so-that+you@person-ending-on(aby) | V2 nespadl=not+fall .
@@ -342,7 +349,7 @@ passing-it-on:
     reporting-statements.2:
       say: S pan_domácí=landlord | R mi=i+DATIVE | V řekl=tell+PAST , | L2 že=that-clause | S2 nájem=rent-noun | V2 zahrnuje=include@reported-tense-stays | O2 elektřinu=electricity .
       clauses: 2=O
-      also: S R V , L2 (S2 O2 V2 / O2 (S2 V2))
+      also: (S R V / V R S) , L2 (S2 (O2 V2) / O2 (S2 V2))
       not: mi řekl , že > řekl mi , že @clitic-second / mi řekl , co / mi řekl , aby @that-clause-with(že)
     reporting-statements.3:
       say: S Nina=nina | V říká=say:říkat , | L2 že=that-clause@that-clause-with(že) | V2 je=be+she | C2 alergická=allergic | M2 na=to:na arašídy=peanut+PLURAL .
@@ -360,7 +367,7 @@ passing-it-on:
     question-inside.1:
       say: V nevíte=not+know+you>know+you@soften-with(nevíte) , | P2 kde=where@indirect-question-with(kde) | V2 je=be | S2 nejbližší=near-adj+SUPERLATIVE lékárna=pharmacy ?
       clauses: 2=O
-      also: P2 V2 S2 , V
+      also: P2 V2 S2 , V / V , P2 S2 V2
       not: kde > kam @word-for-this-sense(kde,kam) / že kde @word-not-needed(že) / jestli kde @word-not-needed(jestli)
     question-inside.2:
       say: S Mia=mia | Vb se=REFLEXIVE | V zeptala=ask+PAST , | L2 jestli=whether@indirect-question-with(jestli) | V2 je=be@reported-tense-stays | S2 doručení=delivery | C2 zdarma=free-of-charge .
@@ -428,22 +435,22 @@ at-work:
       also: (S (V O) / O (S V)) , L2 (V2 O2)
       not: aby připravila > aby připravit / aby připraví @verb-form-after(aby,PARTICIPLE) / že připravila @ask-someone-with(aby)
     asking-someone-to.2:
-      say: S [ moje=my ] šéfová=boss:šéfová | R mi=i+DATIVE | V řekla=tell-instruct+PAST , | L2 abych=so-that+i@ask-someone-with(aby) | V2 aktualizovala=update | O2 web=website .
+      say: S [ moje=my ] šéfová=boss:šéfová | R [ mi=i+DATIVE ] | V řekla=tell-instruct+PAST , | L2 abych=so-that+i@ask-someone-with(aby) | V2 aktualizovala=update | O2 web=website .
       clauses: 2=O
-      also: S R V , L2 O2 V2
+      also: (S R V / V R S) , L2 (O2 V2)
     asking-someone-to.3:
-      say: V chcete=want+you , | L2 abych=so-that+i@ask-someone-with(aby) | V2b se=REFLEXIVE | V2 zúčastnila=attend | O2 [ té=that ] porady=meeting+GENITIVE ?
+      say: V chcete=want+you , | L2 abych=so-that+i@ask-someone-with(aby) | V2b se=REFLEXIVE | V2@verb-after-clitics zúčastnila=attend | O2 [ té=that ] porady=meeting+GENITIVE ?
       clauses: 2=O
       also: V , L2 V2b O2 V2
       not: abych se zúčastnila > mě se zúčastnit @ask-someone-with(aby) / abych zúčastnila se @clitic-second / abych se zúčastním @verb-form-after(abych,PARTICIPLE)
     asking-someone-to.4:
-      say: S Omar=omar | V řekl=tell-instruct+PAST | R [ svým=his:svůj ] žákům=student:žák+PLURAL+DATIVE , | L2 aby=so-that@ask-someone-with(aby) | O2 ho=he+ACCUSATIVE | V2 nepřerušovali=not+interrupt .
+      say: S Omar=omar | V řekl=tell-instruct+PAST | R [ svým=his:svůj ] žákům=student:žák+PLURAL+DATIVE , | L2 aby=so-that@ask-someone-with(aby) | O2 ho=he+ACCUSATIVE | V2@verb-after-clitics nepřerušovali=not+interrupt .
       clauses: 2=O
       also: (S R V / R (S V)) , L2 O2 V2
       not: ho nepřerušovali > nepřerušovali ho @clitic-second / ho nepřerušovat / ho nepřerušují @verb-form-after(aby,PARTICIPLE)
     asking-someone-to.5:
       say: V požádejte=ask-request+IMPERATIVE | O je=they+ACCUSATIVE | X [ prosím=please ] , | L2 aby=so-that@ask-someone-with(aby) | V2 doručili=deliver | O2 zboží=goods | T2 v=on:v pondělí=monday .
-      also: (V O X / X , V O) , L2 (V2 O2 T2)
+      also: (V O X / X , V O) , L2 (V2 O2 T2) / V O , L2 (V2 O2 T2) , X
     how-long-since.1:
       say: S Sára=sara | V pracuje=work@present-for-continuing | P na=on>at této=this klinice=clinic | Tb@particle-before-focus(už) [ už=already>for-duration ] | T šest=six let=year+GENITIVE .
       also: (S (V P) / P (S V)) Tb T / S Tb (V P T) / S V Tb (T P) / P S Tb (V T) / P Tb S V T
@@ -454,12 +461,19 @@ at-work:
       not: jste > máte jste @present-for-continuing / jsi @form-matches-listener / být @verb-agrees
     how-long-since.3:
       say: V čekáme=wait+we@present-for-continuing | O na=for:na vaše=your:váš rozhodnutí=decision | T [ už=already ] od=since@since-with(od) úterý=tuesday .
-      also: (V O T)
+      also:
+        - (V O T)
+        - na vaše rozhodnutí už čekáme od úterý.
+        - už čekáme na vaše rozhodnutí od úterý.
+        - už na vaše rozhodnutí čekáme od úterý.
+        - čekáme už na vaše rozhodnutí od úterý.
       not: od > z / za / před @since-with(od)
     how-long-since.4:
       say: V je=be+he@present-for-continuing | C nezaměstnaný=unemployed | T od_té_doby=since@since-with(od_té_doby) , | L2 co=when-link:co>since | V2 zavřeli=close+PAST+they | O2 továrnu=factory .
       clauses: 2=in-T
-      also: (V C) T , L2 (V2 O2) / T , L2 (V2 O2) , V C
+      also:
+        - (V C) T , L2 (V2 O2) / T , L2 (V2 O2) , V C
+        - L2 V2 O2 , V C / V C , L2 V2 O2 ~T
     how-long-since.5:
       say: O@topic-first tyhle=this:tenhle výsledky=result+PLURAL | V analyzuju=analyze+i@present-for-continuing | Tb@particle-before-focus(už) [ už=already>for-duration ] | T tři=three hodiny=hour+PLURAL .
       also: (O V Tb-T) / Tb V O T / O Tb V T / Tb O V T
@@ -512,7 +526,7 @@ then-and-now:
     past-habits.2:
       say: S pan_Silva=mr-silva | T [ dřív=formerly:dřív@past-habit-with(dřív) ] | V navrhoval=design-verb:navrhovat+PAST+IMPERFECTIVE | O motory=engine+PLURAL pro=for lodě=ship+PLURAL .
       also:
-        - S V T O / T (S V) O / O T V S
+        - S V T O / T (S V) O / O T V S / O S T V / S T O V
         - pan Silva dřív navrhoval pro lodě motory.
     past-habits.3:
       say: V chodívali=go:chodívat+PAST+HABITUAL@past-habit-with(chodívali) | Vb jsme=AUXILIARY+we | Vc plavat=swim | P k=toward>near vodopádu=waterfall .
@@ -523,7 +537,7 @@ then-and-now:
       also: V Vb O T / O Vb (T V) / T Vb V O / V Vb O ~T
     past-habits.5:
       say: S [ moji=my ] rodiče=parent+PLURAL | T [ dřív=formerly:dřív ] | V nezamykali=not+lock:zamykat+PAST+IMPERFECTIVE@imperfective-for-ongoing | O dveře=door .
-      also: S (T O) V / T S (V O) / O (S T) V
+      also: S (T O) V / T S (V O) / O (S T) V / S V T O / T V S O
       not: nezamykali > nezamknou / nezamykají @tense-matches-time / nezamykal @verb-agrees
     start-stop-become.1:
       say: S Mia=mia | V začala=start+PAST@start-stop-with(začít) | Vc chodit=go:chodit+INFINITIVE | P do=to posilovny=gym .
@@ -531,14 +545,14 @@ then-and-now:
       not: chodit > chodí / chodila @verb-form-after(začala,INFINITIVE) / přijít @verb-form-after(začala,IMPERFECTIVE)
     start-stop-become.2:
       say: V přestala=stop-doing+PAST@start-stop-with(přestat) | S vaše=your:váš dcera=daughter | T v=at:v noci=night | Vc kašlat=cough+INFINITIVE ?
-      also: (V S) (Vc T) / S T V Vc
+      also: V (S Vc T) / S V (Vc T) / S T V Vc
       not: kašlat > kašle / kašlala @verb-form-after(přestala,INFINITIVE) / zakašlat @verb-form-after(přestala,IMPERFECTIVE)
     start-stop-become.3:
       say: S Nina=nina | Vb se=REFLEXIVE | V chce=want | T po=after promoci=graduation | Vc stát=become@become-with(stát_se) | C výzkumnicí=researcher:výzkumnice+INSTRUMENTAL .
-      also: S Vb (T V Vc C / V Vc (C T)) / T Vb (S V) Vc C
+      also: S Vb (T V Vc C / V Vc (C T)) / T Vb (S V) Vc C / C Vb (S V) Vc T
       not: výzkumnicí > výzkumnice / výzkumnici / výzkumnic @complement-case(INSTRUMENTAL)
     start-stop-become.4:
-      say: V přestal=stop-doing+PAST@start-stop-with(přestat) | Vb jsem=AUXILIARY+i se=REFLEXIVE | Vc holit=shave , | L2 protože=because | V2b jsem=AUXILIARY+i | V2 chtěl=want+PAST | V2c [ mít=have ] | O2 vousy=beard .
+      say: V přestal=stop-doing+PAST@start-stop-with(přestat) | Vb jsem=AUXILIARY+i se=REFLEXIVE | Vc holit=shave , | L2 protože=because | V2b jsem=AUXILIARY+i | V2@verb-after-clitics chtěl=want+PAST | V2c [ mít=have ] | O2 vousy=beard .
       also: Vc Vb V , L2 V2b V2 V2c O2 / L2 V2b V2 V2c O2 , V Vb Vc
     start-stop-become.5:
       say: S podnebí=climate | P v=in tomto=this regionu=region | V je=be>become | C čím_dál=more:čím_dál>become@become-with(čím_dál) sušší=dry+COMPARATIVE .
@@ -586,7 +600,7 @@ the-news:
   sentences:
     what-was-done.1:
       say: S starý=old most=bridge | V byl=be+PAST@passive-with(být) | Vc poškozen=damage-verb+PASSIVE | E bouřkou=storm+by+INSTRUMENTAL@agent-with(-ou) .
-      also: S V E Vc / E V Vc S / Vc V S E
+      also: S V E Vc / E V (Vc S) / Vc V S E
       not: poškozen bouřkou > poškozena bouřkou @verb-agrees-gender / poškodit bouřkou @form-needed(PASSIVE) / poškozen bouřka @form-needed(INSTRUMENTAL)
     what-was-done.2:
       say: T včera=yesterday | V byli=be+PAST@passive-with(být) | P na=on>at hranici=border | Vc zatčeni=arrest+PASSIVE | S@new-subject-last dva=two muži=man+PLURAL .
@@ -594,16 +608,16 @@ the-news:
       not: byli na hranici zatčeni > byl na hranici zatčen / byli na hranici zatčen @verb-agrees / byli na hranici zatkli @form-needed(PASSIVE)
     what-was-done.3:
       say: S knihovna=library | V bude=be+FUTURE@passive-with(být) | Vc přestavěna=rebuild+PASSIVE | T příští=next rok=year .
-      also: S (V T) Vc / T V (S Vc) / T S V Vc
+      also: S (V T) Vc / T V (S Vc) / T S V Vc / Vc V S T
       not: přestavěna > přestavěn / přestavěno @verb-agrees-gender / přestavěla @form-needed(PASSIVE)
     what-was-done.4:
       say: P v=in jeskyni=cave | V byl=be+PAST@passive-with(být) | Vc objeven=discover+PASSIVE | S@new-subject-last vzácný=rare pavouk=spider .
-      also: S V (Vc P) / V Vc S P
+      also: S V (Vc P) / V Vc S P / P V S Vc
     what-was-done.5:
       say: V nebyli=not+be+PAST@passive-with(být) | Vb jsme=AUXILIARY+we | Vc varováni=warn+PASSIVE | O před=before>about@verb-takes-preposition(varovat,před) riziky=risk+PLURAL .
       also: V Vb O Vc / O Vb (V Vc)
     people-in-general.1:
-      say: P v=in Indii=india | Vb se=REFLEXIVE>people@people-in-general-with(se) | V vaří=cook | M s=with mnoha=many různými=different druhy=kind+PLURAL koření=spice .
+      say: P v=in Indii=india | Vb se=REFLEXIVE>people@people-in-general-with(se) | V@verb-after-clitics vaří=cook | M s=with mnoha=many [ různými=different ] druhy=kind+PLURAL koření=spice .
       also: M Vb (V P)
       not: se vaří > vaří se @clitic-second / se vařit @verb-agrees / sebe vaří @people-in-general-with(se)
     people-in-general.2:
@@ -611,7 +625,7 @@ the-news:
       also: S O V / O (S V)
     people-in-general.3:
       say: S člověk=one-general@people-in-general-with(člověk) | Vb by=CONDITIONAL | V neměl=not+should | Vc věřit=believe | O každému=every titulku=headline+DATIVE .
-      also: S Vb (V O) Vc / O Vb S (V Vc)
+      also: S Vb (V O) Vc / O Vb S (V Vc) / O Vb V S Vc
       not: člověk by neměl > člověk neměl by @clitic-second / člověk by neměli / člověk bych neměl @verb-agrees
     people-in-general.4:
       say: M jak=how | Vb se=REFLEXIVE>people@people-in-general-with(se) | P tady=here | T obvykle=normally | V@verb-before-new-subject slaví=celebrate | S svatba=wedding ?
@@ -656,7 +670,7 @@ guessing:
   sentences:
     what-may-be.1:
       say: S klíče=key+PLURAL | Vb by=CONDITIONAL | V mohly=may@possibility-with(mohly_by) | Vc být=be | P ve=in tvém=your batohu=backpack .
-      also: P Vb V Vc S / P Vb S V Vc / S Vb P V Vc
+      also: P Vb V Vc S / P Vb S V Vc / S Vb (P V) Vc
       not: by mohly být > mohly by být @clitic-second / by mohly jsou @verb-form-after(mohly_by,INFINITIVE) / by mohl být @verb-agrees
     what-may-be.2:
       say: X možná=perhaps>may@possibility-with(možná) | V máte=have+you | O lehkou=mild infekci=infection .
@@ -668,7 +682,7 @@ guessing:
       not: může přijít > může přijde @verb-form-after(může,INFINITIVE) / můžou přijít @verb-agrees / umí přijít @skill-or-possibility(umět,moct)
     what-may-be.4:
       say: V nejezte=not+eat+IMPERATIVE | O ty=that houby=mushroom+PLURAL , | L2 [ protože=because ] | V2 můžou=may+they@possibility-with(moct) | V2c být=be | C2 jedovaté=poisonous .
-      also: O V , L2 V2 V2c C2
+      also: O V , L2 V2 V2c C2 / L2 V2 V2c C2 , (V O)
     what-may-be.5:
       say: X možná=perhaps>may@possibility-with(možná) | V nedorazíme=not+reach+FUTURE+we | P do=to přístavu=harbor | T před=before západem_slunce=sunset .
       also: X (V P T) / P X (V T) / T X (V P) / (P T) X V
@@ -679,7 +693,9 @@ guessing:
     must-or-seems.2:
       say: V zdá=seem@seeming-with(zdát_se) | Vb se=REFLEXIVE , | L2 že=that-clause | S2 paní_Nováková=ms-novak | V2 je=be | M2 s=with mými=my pokroky=progress+PLURAL | C2 spokojená=satisfied .
       clauses: 2=S
-      also: V Vb , L2 ((S2 V2) (M2 C2) / M2 V2 S2 C2) / S2 V2 , V Vb , (M2 C2) ~L2
+      also:
+        - V Vb , L2 ((S2 V2) (M2 C2) / M2 V2 S2 C2) / S2 V2 , V Vb , (M2 C2) ~L2
+        - S2 Vb (V (C2 M2) / M2 V C2) / M2 Vb (S2 V) C2 ~L2 ~V2
       not: zdá se > se zdá @clitic-second / zdá @reflexive-verb(se) / zdají se @verb-agrees
     must-or-seems.3:
       say: P v=in těchto=this výpočtech=calculation+PLURAL | V musí=must-deduction@deduction-with(muset) | Vc být=be>exist | S@new-subject-last chyba=mistake .
@@ -734,7 +750,7 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S tahle=this:tenhle ulice=street | V je=be | M pro=for autobus=bus | C příliš=too@too-much-with(příliš) úzká=narrow .
-      also: S V C M / M V S C
+      also: S V C M / M (V S) C
       not: příliš úzká > příliš úzký / příliš úzce @adjective-agrees / příliš mnoho úzká @word-not-needed(mnoho)
     too-or-enough.2:
       say: S [ ten=that ] nůž=knife | V není=not+be | C dost=enough@enough-with(dost) ostrý=sharp | M na=for:na krájení=cut+VERBAL_NOUN ananasu=pineapple+GENITIVE .
@@ -763,6 +779,7 @@ obstacles:
         - (V O) , L2 V2 C2 / L2 V2 C2 , O V
         - i když je talentovaná, sebevědomí moc nemá.
         - i když je talentovaná, sebevědomí nemá moc.
+        - sebevědomí moc nemá, i když je talentovaná.
       not: i_když > navzdory @word-for-this-sense(i_když,navzdory) / i_kdyby @word-for-this-sense(i_když,i_kdyby) / přes @although-with(i_když)
     against-expectation.3:
       say: V miluju=love+i | O své=my:svůj povolání=profession , | L2 i_když=although:i_když@although-with(i_když) | V2 je=be+it | T2 často=often | C2 stresující=stressful .
@@ -771,7 +788,7 @@ obstacles:
       say: L2 přestože=although@although-with(přestože) | V2b se=REFLEXIVE | T2 často=often | V2 hádají=argue+they , | V respektují=respect-verb+they | Vb se=REFLEXIVE>each-other .
       also: L2 V2b V2 T2 , V Vb / V Vb , L2 V2b (T2 V2)
     against-expectation.5:
-      say: V poznal=recognize+PAST+he | O mě=i+ACCUSATIVE , | L2 i_když=although:i_když@although-with(i_když) | V2b jsem=AUXILIARY+i | V2 měl=have+PAST>wear | O2 helmu=helmet .
+      say: V poznal=recognize+PAST+he | O mě=i+ACCUSATIVE , | L2 i_když=although:i_když@although-with(i_když) | V2b jsem=AUXILIARY+i | V2@verb-after-clitics měl=have+PAST>wear | O2 helmu=helmet .
       also: L2 V2b V2 O2 , V O
       not: i_když jsem měl > i_když měl jsem @clitic-second / navzdory jsem měl @word-for-this-sense(i_když,navzdory) / i_když jsem měla @form-matches-speaker
     story.1:

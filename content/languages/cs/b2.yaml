@@ -22,15 +22,15 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 kdybych=if:kdyby+i@unreal-condition-with(kdyby) | V2 měla=have | O2 víc=more času=time+GENITIVE , | V naučila=learn | Vb bych=CONDITIONAL+i se=REFLEXIVE | O další=other:další jazyk=language .
-      also: (V Vb O / O Vb V) , L2 V2 O2
+      also: (V Vb O / O Vb V) , L2 V2 O2 / L2 V2 O2 , O Vb V
       not: kdybych měla > kdybych mám / kdybych mít @verb-form-after(kdybych,PARTICIPLE) / jestli měla @word-for-this-sense(kdybych,jestli)
     unreal-condition.2:
-      say: O co=what | Vb bys=CONDITIONAL+you@unreal-result-with(bys) | V dělal=do , | L2 kdybys=if:kdyby+you@person-ending-on(kdyby) | V2 byl=be | C2 milionář=millionaire ?
+      say: O co=what | Vb bys=CONDITIONAL+you@unreal-result-with(bys) | V@verb-after-clitics dělal=do , | L2 kdybys=if:kdyby+you@person-ending-on(kdyby) | V2 byl=be | C2 milionář=millionaire ?
       also: L2 V2 C2 , O Vb V
       not: bys dělal > dělal bys @clitic-second / bys děláš / bys dělat @verb-form-after(bys,PARTICIPLE)
     unreal-condition.3:
       say: L2 kdybychom=if:kdyby+we@person-ending-on(kdyby) | V2 měli=have>be | O2 vyšší=high+COMPARATIVE platy=salary+PLURAL , | V koupili=buy | Vb bychom=CONDITIONAL+we [ si=REFLEXIVE ] | O větší=big+COMPARATIVE byt=apartment .
-      also: (V Vb O / O Vb V) , L2 V2 O2
+      also: (V Vb O / O Vb V) , L2 V2 O2 / L2 V2 O2 , O Vb V
       not: koupili bychom si > bychom si koupili @clitic-second / koupili si bychom @clitic-cluster / koupili jsme si @unreal-result-with(bychom)
     unreal-condition.4:
       say: S cyklisté=cyclist+PLURAL | Vb by=CONDITIONAL se=REFLEXIVE | V cítili=feel | M bezpečněji=safe:bezpečně+COMPARATIVE , | L2 kdyby=if:kdyby@unreal-condition-with(kdyby) | V2 měl=have | S2 tento=this tunel=tunnel | O2 lepší=good+COMPARATIVE osvětlení=lighting .
@@ -39,12 +39,12 @@ imagining:
       say: L2 kdyby=if:kdyby@unreal-condition-with(kdyby) | V2 zmizely=disappear | S2 včely=bee+PLURAL , | S mnoho=many druhů=species rostlin=plant+GENITIVE | Vb by=CONDITIONAL | V nepřežilo=not+survive .
       also: L2 (S2 V2) , (S Vb V / V Vb S) / (S Vb V / V Vb S) , L2 (S2 V2)
     making-wishes.1:
-      say: X@particle-first(kéž) kéž=wish:kéž@wish-with(kéž) | Vb bych=CONDITIONAL+i | V měl=have | T ráno=morning | O víc=more energie=energy+GENITIVE .
+      say: X@particle-first(kéž) kéž=wish:kéž@wish-with(kéž) | Vb bych=CONDITIONAL+i | V@verb-after-clitics měl=have | T ráno=morning | O víc=more energie=energy+GENITIVE .
       also: X Vb T V O / X Vb V O T
       not: bych měl > měl bych @clitic-second / bych mít @verb-form-after(bych,PARTICIPLE) / bych měla @form-matches-speaker
     making-wishes.2:
       say: X@particle-first(kéž) kéž=wish:kéž@wish-with(kéž) | Vb by=CONDITIONAL | S [ moje=my ] spolubydlící=roommate | V nechrápala=not+snore | M tak=so-degree hlasitě=loudly .
-      also: X Vb S M V
+      also: X Vb S M V / X Vb V S M
       not: nechrápala > nechrápat / nechrápající @verb-form-after(by,PARTICIPLE) / nechrápal @verb-agrees-gender
     making-wishes.3:
       say: S Sára=sara | Vb by=CONDITIONAL si=REFLEXIVE | V přála=wish@wish-with(přála_by_si) , | L2 aby=so-that>that-clause | S2 její=her rozvrh=schedule v=in>at nemocnici=hospital | V2 byl=be | C2 pružnější=flexible+COMPARATIVE .
@@ -58,17 +58,18 @@ imagining:
     making-wishes.5:
       say: V přejete=wish+you@wish-with(přát_si) | Vb si=REFLEXIVE | T někdy=ever , | L2 abyste=so-that+you>you | V2 bydlela=live:bydlet | P2 na=on>in klidném=quiet:klidný předměstí=suburb ?
       clauses: 2=O
+      also: (V Vb T / T Vb V) , L2 (V2 P2)
     story.1:
       say: S unavený=tired a=and zachmuřený=gloomy Tom=tom | V loupe=peel | P ve=in své=his:svůj horké=hot kuchyni=kitchen | O brambory=potato+PLURAL .
     story.2:
-      say: X@particle-first(kéž) kéž=wish:kéž | Vb bych=CONDITIONAL+i | V měl=have | M místo=instead-of restaurace=restaurant | O jachtu=yacht .
+      say: X@particle-first(kéž) kéž=wish:kéž | Vb bych=CONDITIONAL+i | V@verb-after-clitics měl=have | M místo=instead-of restaurace=restaurant | O jachtu=yacht .
     story.3:
       say: L2 kdybys=if:kdyby+you | V2 měl=have | O2 jachtu=yacht , | O co=what | Vb bys=CONDITIONAL+you | T celý=whole>all den=day | V@focus-last dělal=do ?
     story.4:
       say: V doplul=sail:doplout | Vb bych=CONDITIONAL+i | P na=to:na nějaký=some ostrov=island | L2 a=and | V2 vařil=cook | V2b bych=CONDITIONAL+i | R2 vesničanům=villager+PLURAL+DATIVE | O2 rybí=fish:rybí guláš=stew .
       clauses: 2=main
     story.5:
-      say: X gratuluju=congratulations , | T právě=just | Vb sis=AUXILIARY+you+REFLEXIVE@contraction(jsi,si) | V otevřel=open+PAST | O další=other:další restauraci=restaurant !
+      say: X gratuluju=congratulations , | T právě=just | Vb sis=AUXILIARY+you+REFLEXIVE@contraction(jsi,si) | V@verb-after-clitics otevřel=open+PAST | O další=other:další restauraci=restaurant !
   questions:
     - Co Tom při snění dělá? | Loupe brambory. | Myje nádobí. | Peče chléb.
     - Co by Tom dělal na ostrově? | Vařil by lidem. | Spal by na pláži. | Postavil by si dům.
@@ -97,22 +98,30 @@ regrets:
         - neměli bychom → neměli jsme
   sentences:
     unreal-past.1:
-      say: L2 kdybych=if:kdyby+i | V2 [ byla=AUXILIARY+PAST@unreal-past-with(kdybych_byla) ] odešla=leave | T2 dřív=early+COMPARATIVE , | V stihla=catch-transport | Vb bych=CONDITIONAL+i | O [ ten=that ] vlak=train .
-      also: L2 (V2 T2) , (V Vb O / O Vb V) / (V Vb O / O Vb V) , L2 V2 T2
+      say: L2 kdybych=if:kdyby+i | V2 byla=AUXILIARY+PAST@unreal-past-with(kdybych_byla) | V2c odešla=leave | T2 dřív=early+COMPARATIVE , | V stihla=catch-transport | Vb bych=CONDITIONAL+i | O [ ten=that ] vlak=train .
+      also:
+        - L2 V2 (V2c T2) , (V Vb O / O Vb V) / (V Vb O / O Vb V) , L2 V2 (V2c T2)
+        - L2 (V2c T2) , (V2 Vb (V O) / O Vb V2 V) / (V2 Vb (V O) / O Vb V2 V) , L2 (V2c T2)
+        - L2 (V2c T2) , (V Vb O / O Vb V) / (V Vb O / O Vb V) , L2 (V2c T2) ~V2
       not: stihla bych > stihla jsem @unreal-result-with(bych) / bych stihla @clitic-second / stihnout bych @form-needed(PARTICIPLE)
     unreal-past.2:
       say: L2 kdybys=if:kdyby+you | V2 [ byl=AUXILIARY+PAST@unreal-past-with(kdybys_byl) ] dodržel=follow:dodržet | O2 recept=recipe , | S palačinky=pancake+PLURAL | Vb by=CONDITIONAL se=REFLEXIVE | V nespálily=not+burn-intransitive .
-      also: L2 (V2 O2) , (S Vb V / V Vb S) / S Vb V , L2 (V2 O2)
+      also:
+        - L2 (V2 O2) , (S Vb V / V Vb S) / S Vb V , L2 (V2 O2)
+        - kdybys byl recept dodržel, palačinky by se nespálily.
       not: by se > se by @clitic-cluster / bys se @verb-agrees / jsou se @unreal-result-with(by)
     unreal-past.3:
-      say: V dorazili=arrive | Vb bychom=CONDITIONAL+we | T dřív=soon+COMPARATIVE , | L2 kdybychom=if:kdyby+we | V2c@word-before-word(byli,zvolili) byli=AUXILIARY+PAST@unreal-past-with(kdybychom_byli) | V2 zvolili=choose:zvolit | O2 jinou=other trasu=route .
+      say: V dorazili=arrive | Vb bychom=CONDITIONAL+we | T dřív=soon+COMPARATIVE , | L2 kdybychom=if:kdyby+we | V2 byli=AUXILIARY+PAST@unreal-past-with(kdybychom_byli) | V2c zvolili=choose:zvolit | O2 jinou=other trasu=route .
       also:
-        - L2 V2c V2 O2 , V Vb T / V2c Vb V T , L2 V2 O2 / L2 V2 O2 , V2c Vb V T
-        - L2 V2 O2 , V Vb T / V Vb T , L2 V2 O2 ~V2c
+        - L2 V2 V2c O2 , V Vb T / T Vb V , L2 V2 V2c O2 / V2 Vb V T , L2 V2c O2 / L2 V2c O2 , V2 Vb V T
+        - L2 V2c O2 , V Vb T / (V Vb T / T Vb V) , L2 V2c O2 ~V2
       not: kdybychom > kdybych @person-ending-on(kdyby) / jestli jsme / když jsme @unreal-condition-with(kdybychom)
     unreal-past.4:
       say: L2 kdyby=if:kdyby@unreal-past-with(kdyby) | V2 nepřiletěl=not+come:přiletět | S2 vrtulník=helicopter , | S námořníci=sailor+PLURAL | Vb by=CONDITIONAL se=REFLEXIVE | V [ byli=AUXILIARY+PAST ] utopili=drown .
-      also: L2 S2 V2 , S Vb V / S Vb V , L2 (S2 V2)
+      also:
+        - L2 S2 V2 , S Vb V / S Vb V , L2 (S2 V2)
+        - kdyby nepřiletěl vrtulník, utopili by se námořníci.
+        - kdyby vrtulník nepřiletěl, utopili by se námořníci.
     unreal-past.5:
       say: V dala=give>resign | Vb by=CONDITIONAL+she | O výpověď=resign+PART , | L2 kdyby=if:kdyby@unreal-past-with(kdyby) | R2 jí=she+DATIVE | S2 zaměstnavatel=employer | V2 platil=pay:platit | M2 víc=more ?
       also: V Vb O , L2 R2 (V2 S2 M2 / S2 M2 V2) / L2 R2 (S2 V2) M2 , V Vb O
@@ -121,7 +130,7 @@ regrets:
       also: V Vb (O Vc M) / O Vb V (Vc M)
       not: přečíst > přečetl / přečtu / přečtený @verb-form-after(měl_jsem,INFINITIVE)
     past-mistakes.2:
-      say: V měl=should+PAST@should-have-with(měl_jste) | Vb jste=AUXILIARY+you se=REFLEXIVE | Vc poradit=consult | O s=with lékařem=doctor , | L2 než=before:než | V2b jste=AUXILIARY+you si=REFLEXIVE | V2 vzal=take-medicine:vzít_si+PAST | O2 tento=this lék=medication .
+      say: V měl=should+PAST@should-have-with(měl_jste) | Vb jste=AUXILIARY+you se=REFLEXIVE | Vc poradit=consult | O s=with lékařem=doctor , | L2 než=before:než | V2b jste=AUXILIARY+you si=REFLEXIVE | V2@verb-after-clitics vzal=take-medicine:vzít_si+PAST | O2 tento=this lék=medication .
       also: (V Vb (Vc O) / O Vb V Vc) , L2 V2b (V2 O2) / L2 V2b (V2 O2) , V Vb (Vc O)
     past-mistakes.3:
       say: V neměli=not+should+PAST@should-have-with(neměli_jsme) | Vb jsme=AUXILIARY+we | Vc utratit=spend | O všechny=all [ své=our:svůj ] úspory=savings | M za=for:za>on nábytek=furniture .
@@ -129,7 +138,7 @@ regrets:
       not: neměli jsme > nejsme měli @past-negation-with(neměli) / jsme neměli @clitic-second / neměl jsme @verb-agrees
     past-mistakes.4:
       say: S výrobce=manufacturer | V měl=should+PAST@should-have-with(měl) | O zákazníky=customer+PLURAL | Vc varovat=warn | Ob před=before>about vadnými=faulty kabely=cable+PLURAL .
-      also: S V (O Vc Ob) / Ob V S (O Vc) / O V S (Vc Ob)
+      also: S V (O Vc Ob) / Ob V S (O Vc) / O V S (Vc Ob) / S O V (Vc Ob)
     past-mistakes.5:
       say: V měla=should+PAST@should-have-with(měla_jsem) | Vb jsem=AUXILIARY+i | O na=to:na její=her kritiku=criticism | Vc reagovat=respond | M klidněji=calmly+COMPARATIVE ?
       also: V Vb (O Vc M) / O Vb V Vc M
@@ -180,7 +189,7 @@ getting-things-done:
       not: opravit > opravil / opravím / opraven @verb-form-after(nechal,INFINITIVE)
     having-things-done.2:
       say: T příští=next týden=week | Vb [ si=REFLEXIVE ] | V necháme=let+CAUSATIVE+we@have-done-with(nechat_si) | Vc vymalovat=paint | O strop=ceiling | P v=in kuchyni=kitchen .
-      also: T Vb V (P Vc) O / V Vb (T Vc O-P) / O P Vb (T V-Vc) / P Vb T V Vc O
+      also: T Vb V (P Vc O) / V Vb (T Vc O-P) / V Vb T (P Vc) O / O P Vb (T V-Vc) / P Vb T V Vc O
     having-things-done.3:
       say: P kde=where | Vb [ si=REFLEXIVE ] | V můžu=can+i | Vc nechat=let+CAUSATIVE@have-done-with(nechat_si) | Vd přeložit=translate | O diplom=diploma | M do=into angličtiny=english ?
       also: P Vb V (Vc (Vd O M) / O Vc Vd M)
@@ -198,11 +207,11 @@ getting-things-done:
       not: nás donutil > nám donutil / my donutil @verb-takes-case(donutit,ACCUSATIVE) / donutil nás @clitic-second
     making-and-letting.2:
       say: S [ moje=my ] paní_domácí=landlady | R mi=i+DATIVE | V dovoluje=let:dovolovat@permission-with(dovolovat) | Vc nechávat=keep-store | O kolo=bicycle | P ve=in sklepě=cellar .
-      also: S R V (Vc O P) / O R S V Vc P
+      also: S R V (Vc O P) / O R S V Vc P / P R S V Vc O
       not: mi dovoluje > já dovoluje / mnou dovoluje @verb-takes-case(dovolovat,DATIVE) / dovoluje mi @clitic-second
     making-and-letting.3:
       say: S tahle=this:tenhle melodie=melody | O mě=i+ACCUSATIVE | T vždycky=always | V přiměje=make:přimět+CAUSATIVE@causative-with(přimět) | Vc myslet=think | Ob na=on>about [ mou=my ] manželku=wife .
-      also: S O V T Vc Ob / T O S V Vc Ob
+      also: S O V T Vc Ob / T O S V Vc Ob / S O T V Ob Vc
     making-and-letting.4:
       say: V nenechávej=not+let:nechávat+IMPERATIVE@permission-with(nechat) | X [ prosím=please ] | O [ svého=your:svůj ] psa=dog+ACCUSATIVE | Vc kousat=chew | Ob koberec=rug .
       also: X , V O Vc Ob / V O Vc Ob , X / V O X Vc Ob
@@ -211,6 +220,7 @@ getting-things-done:
       also:
         - S (T V R) Vc O / T (S V R) Vc O / S V R Vc O T
         - Omar a Sára včera dovolili své dceři ozdobit dort.
+        - včera Omar a Sára dovolili své dceři ozdobit dort.
       not: dceři > dceru / dcera / dcerou @verb-takes-case(dovolit,DATIVE)
     story.1:
       say: S Omar=omar | Vb si=REFLEXIVE | V nechá=let+CAUSATIVE | M na=for:na školní=school:školní koncert=concert | Vc vyčistit=clean-verb | O svůj=his:svůj jediný=only-adj oblek=suit .
@@ -254,17 +264,17 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S polévka=soup | V byla=be+PAST | C tak=so-degree@degree-result-with(tak) slaná=salty , | L2 že=that-clause | O2 ji=she>it | S2 nikdo=nobody | V2 nemohl=not+can+PAST | V2c jíst=eat .
-      also: S V C , L2 O2 V2 (S2 V2c)
+      also: S V C , L2 O2 (V2 (S2 V2c) / S2 V2c V2)
       not: tak slaná , že > tak slaná , co / tak slaná , jak @fixed-pair(tak,že) / velmi slaná , že @degree-result-with(tak)
     degree-and-result.2:
-      say: S mlha=fog | V byla=be+PAST | C tak=so-degree@degree-result-with(tak) hustá=dense , | L2 že=that-clause | V2b jsme=AUXILIARY+we | V2 neviděli=not+see+PAST | O2 most=bridge .
+      say: S mlha=fog | V byla=be+PAST | C tak=so-degree@degree-result-with(tak) hustá=dense , | L2 že=that-clause | V2b jsme=AUXILIARY+we | V2@verb-after-clitics neviděli=not+see+PAST | O2 most=bridge .
       also: (S V C / V C S) , L2 V2b (V2 O2)
       not: že jsme neviděli > že neviděli jsme @clitic-second / co jsme neviděli / jak jsme neviděli @fixed-pair(tak,že)
     degree-and-result.3:
       say: V mluvila=speak+PAST+she | M tak=so-degree@degree-result-with(tak) sebejistě=confidently , | L2 že=that-clause | S2 investoři=investor+PLURAL | V2 věřili=believe+PAST | O2 každému=every slovu=word+DATIVE .
-      also: V M , L2 S2 O2 V2
+      also: V M , L2 (S2 O2 V2 / V2 S2 O2 / O2 S2 V2)
     degree-and-result.4:
-      say: V@verb-before-object byl=be+PAST | S@clitic-second to=it | C tak=so-degree>such@degree-result-with(tak) vyčerpávající=exhausting den=day , | L2 že=that-clause | V2b jsem=AUXILIARY+i | V2 usnula=fall-asleep+PAST | T2 u=at večeře=dinner .
+      say: V@verb-before-object byl=be+PAST | S@clitic-second to=it | C tak=so-degree>such@degree-result-with(tak) vyčerpávající=exhausting den=day , | L2 že=that-clause | V2b jsem=AUXILIARY+i | V2@verb-after-clitics usnula=fall-asleep+PAST | T2 u=at večeře=dinner .
       also: (V S) C , L2 V2b (V2 T2)
     degree-and-result.5:
       say: V bylo=be+PAST>exist | S tolik=so-degree+many:tolik@degree-result-with(tolik) kandidátů=candidate+GENITIVE , | L2 že=that-clause | S2 pohovory=job-interview+PLURAL | V2 trvaly=last-verb+PAST | T2 celý=whole>all týden=week .
@@ -286,8 +296,11 @@ cause-and-effect:
         - čím je půjčka větší, tím vyšší jsou měsíční splátky.
       not: čím větší > čím velká / čím největší @form-needed(COMPARATIVE) / jak větší @fixed-pair(čím,tím)
     growing-together.3:
-      say: M2@comparison-first čím=LINKER@the-more-with(čím,tím) víc=more | V2b si=REFLEXIVE | V2 budete=FUTURE+you | V2c mnout=rub | O2 oči=eye+PLURAL , | M@comparison-first tím=thus:tím víc=more | V@verb-after-focus budou=FUTURE+they | Vc svědit=itch .
-      also: M2 V2b (V2 O2) V2c , M V Vc
+      say: M2@comparison-first čím=LINKER@the-more-with(čím,tím) víc=more | V2b si=REFLEXIVE | V2@verb-after-clitics budete=FUTURE+you | V2c mnout=rub | O2 oči=eye+PLURAL , | M@comparison-first tím=thus:tím víc=more | V@verb-after-focus budou=FUTURE+they | Vc svědit=itch .
+      also:
+        - M2 V2b (V2 O2) V2c , M V Vc
+        - čím víc si budete mnout oči, tím budou víc svědit.
+        - čím víc si budete mnout oči, tím budou svědit víc.
     growing-together.4:
       say: O2@comparison-first čím=LINKER@the-more-with(čím,tím) méně=less plastu=plastic+GENITIVE | V2 používáme=use+we , | M@comparison-first tím=thus:tím méně=less | V škodíme=harm-verb+we | O životnímu_prostředí=environment+DATIVE .
       also:
@@ -305,13 +318,13 @@ cause-and-effect:
     story.2:
       say: M2@comparison-first čím=LINKER hlasitěji=loudly+COMPARATIVE | S2 sousedé=neighbor+PLURAL | V2 křičí=shout , | M@comparison-first tím=thus:tím dál=far+COMPARATIVE | V@verb-after-focus leze=crawl+it | P po=along:po větvi=branch .
     story.3:
-      say: S Leo=leo | V vyleze=climb | P na=to:na strom=tree , | L2 ale=but | V2 dostane=get>become | O2 takový=such>so-degree strach=fear>scared , | L3 že=that-clause | V3b se=REFLEXIVE | V3 nemůže=not+can+he | V3c pohnout=move .
+      say: S Leo=leo | V vyleze=climb | P na=to:na strom=tree , | L2 ale=but | V2 dostane=get>become | O2 takový=such>so-degree strach=fear>scared , | L3 že=that-clause | V3b se=REFLEXIVE | V3@verb-after-clitics nemůže=not+can+he | V3c pohnout=move .
       clauses: 2=main 3=under-2
     story.4:
       say: S kočka=cat | V zívne=yawn , | V2 překročí=step-verb:překročit+over | O2 ho=he | L3 a=and | V3 sleze=descend | M3 na=for:na večeři=dinner .
       clauses: 2=main 3=main
     story.5:
-      say: S pan_Silva=mr-silva | V přinese=bring | O žebřík=ladder | L2 a=and | V2 slíbí=promise , | L3 že=that-clause | O3 to=it | V3 neřekne=not+tell | R3 žádným=none>any novinářům=journalist+PLURAL+DATIVE .
+      say: S pan_Silva=mr-silva | V přinese=bring | O žebřík=ladder | L2 a=and | V2 slíbí=promise , | L3 že=that-clause | O3 to=it | V3@verb-after-clitics neřekne=not+tell | R3 žádným=none>any novinářům=journalist+PLURAL+DATIVE .
       clauses: 2=main 3=O2
   questions:
     - Proč se Leo přestane hýbat? | Má strach. | Je zraněný. | Zachytil se mu kabát.
@@ -337,7 +350,7 @@ in-what-order:
         - bude → dokud nebude
   sentences:
     earlier-past.1:
-      say: L2 když=when-link | V2b jsem=AUXILIARY+i | V2 dorazil=reach+PAST | P2 na=to:na velvyslanectví=embassy , | T už=already@earlier-past-with(už) | V bylo=be+PAST+it | C zavřené=closed>close .
+      say: L2 když=when-link | V2b jsem=AUXILIARY+i | V2@verb-after-clitics dorazil=reach+PAST | P2 na=to:na velvyslanectví=embassy , | T už=already@earlier-past-with(už) | V bylo=be+PAST+it | C zavřené=closed>close .
       also: L2 V2b (V2 P2) , (T V) C / (T V) C , L2 V2b (V2 P2)
       not: bylo > bude / je @tense-matches-time / byla @verb-agrees-gender
     earlier-past.2:
@@ -346,10 +359,10 @@ in-what-order:
       also: S Vb V , L2 (M2 V2 O2)
       not: pochopila > měla pochopila @word-not-needed(měla) / pochopit @form-needed(PAST) / pochopilo @verb-agrees-gender
     earlier-past.3:
-      say: L2 když=when-link | V2 dorazil=arrive+PAST | S2 instalatér=plumber , | V měli=have+PAST+RESULTATIVE | Vb jsme=AUXILIARY+we | T@frequency-after-verb už=already@earlier-past-with(už) | O únik_vody=leak-noun | C spravený=fix+PARTICIPLE .
+      say: L2 když=when-link | V2 dorazil=arrive+PAST | S2 instalatér=plumber , | T už=already@earlier-past-with(už) | Vb jsme=AUXILIARY+we | V@verb-after-clitics měli=have+PAST+RESULTATIVE | O únik_vody=leak-noun | C spravený=fix+PARTICIPLE .
       also: L2 (V2 S2) , (V Vb (T O) C / T Vb V (O C) / O (Vb T) V C) / (V Vb (T O) C / T Vb V (O C) / O (Vb T) V C) , L2 (V2 S2)
     earlier-past.4:
-      say: V používala=use+PAST | Vb jsi=AUXILIARY+you | T někdy=ever | O mikroskop=microscope , | L2 než=before:než@before-with(než) | V2b jsi=AUXILIARY+you | V2 začala=start+PAST | V2c studovat=study | O2 biologii=biology ?
+      say: V používala=use+PAST | Vb jsi=AUXILIARY+you | T někdy=ever | O mikroskop=microscope , | L2 než=before:než@before-with(než) | V2b jsi=AUXILIARY+you | V2@verb-after-clitics začala=start+PAST | V2c studovat=study | O2 biologii=biology ?
       also: V Vb O T , L2 V2b V2 V2c O2 / L2 V2b V2 V2c O2 , V Vb T O / V Vb T , L2 V2b V2 V2c O2 , O
     earlier-past.5:
       say: S cestující=passenger+PLURAL | V byli=be+PAST | C rozzuření=furious , | L2 protože=because | S2 jejich=their věci=belongings | V2 zmizely=vanish+PAST@perfective-for-whole .
@@ -364,7 +377,7 @@ in-what-order:
       also: (O M V) , L2 V2 C2 / L2 (O V2) C2 , (M V) / L2 V2 C2 , (O M V)
       not: dokud nebude > dokud ne bude @negative-in-verb / do nebude @until-with(dokud) / dokud nebudou @verb-agrees
     time-limits.3:
-      say: L2 jakmile=as-soon-as@as-soon-as-with(jakmile) | V2b se=REFLEXIVE | V2 objevila=appear+PAST | S2@new-subject-last dirigentka=conductor:dirigentka , | S publikum=audience | V začalo=begin+PAST | Vc tleskat=clap .
+      say: L2 jakmile=as-soon-as@as-soon-as-with(jakmile) | V2b se=REFLEXIVE | V2@verb-after-clitics objevila=appear+PAST | S2@new-subject-last dirigentka=conductor:dirigentka , | S publikum=audience | V začalo=begin+PAST | Vc tleskat=clap .
       also: L2 V2b (V2 S2) , (S V) Vc / S V Vc , L2 V2b (V2 S2)
     time-limits.4:
       say: V nemůžeme=not+can+we | Vc zahájit=start:zahájit | O projekt=project , | L2 dokud=until | V2 neobdržíme=not+receive+we>receive+we@empty-negative(dokud) | O2 platbu=payment .
@@ -376,7 +389,7 @@ in-what-order:
     story.1:
       say: S Nina=nina | V pracovala=work+PAST | O na=on diplomové_práci=thesis , | L2 dokud=until | V2b se=REFLEXIVE | E2 jí=she+DATIVE>her | T2 za=at:za úsvitu=dawn | M2 najednou=suddenly | V2 neporouchal=not+break-down+PAST>break-down | S2@new-subject-last notebook=laptop .
     story.2:
-      say: T nikdy=never | Vb si=REFLEXIVE | V neudělala=not+make+PAST+she | O zálohu=backup , | L2 a_tak=so:a_tak | M2@manner-before-verb v=in slzách=tear+PLURAL | V2 zavolala=call+PAST+she | R2 Tomovi=tom+DATIVE .
+      say: T nikdy=never | Vb si=REFLEXIVE | V@verb-after-clitics neudělala=not+make+PAST+she | O zálohu=backup , | L2 a_tak=so:a_tak | M2@manner-before-verb v=in slzách=tear+PLURAL | V2 zavolala=call+PAST+she | R2 Tomovi=tom+DATIVE .
       clauses: 2=main
     story.3:
       say: L2 jakmile=as-soon-as | O2@topic-first tu=that zprávu=news | V2 uslyšel=hear:uslyšet+PAST+he , | V přinesl=bring+PAST+he | R jí=she+DATIVE | O vytištěnou=print+PARTICIPLE kopii=copy .
@@ -384,7 +397,7 @@ in-what-order:
       say: V zapomněla=forget+PAST+she , | L2 že=that-clause | R2 mu=he+DATIVE | T2 v=on:v neděli=sunday | V2 poslala=send+PAST+she | O2 koncept=draft .
       clauses: 2=O
     story.5:
-      say: O@emphasis-first ničemu=nothing+DATIVE | Vb jsem=AUXILIARY+i | V nerozuměl=not+understand+PAST , | L2 ale=but | M2 hrdě=proudly | O2 to=it | V2 ukazuju=show:ukazovat+i | R2 každému=every zákazníkovi=customer+DATIVE !
+      say: O@emphasis-first ničemu=nothing+DATIVE | Vb jsem=AUXILIARY+i | V@verb-after-clitics nerozuměl=not+understand+PAST , | L2 ale=but | M2 hrdě=proudly | O2 to=it | V2@verb-after-clitics ukazuju=show:ukazovat+i | R2 každému=every zákazníkovi=customer+DATIVE !
       clauses: 2=main
   questions:
     - Na co Nina zapomněla? | Že Tom má koncept. | Na své heslo. | Na termín zkoušky.
@@ -416,7 +429,7 @@ making-a-case:
         - solární energie je nejen levnější, ale i čistší než uhlí.
         - solární energie je nejen čistší než uhlí, ale i levnější.
     adding-a-point.3:
-      say: L@linker-first nejenže=not+only:nejenže@not-only-with(nejenže,ale_také) | Vb jste=AUXILIARY+you | V odhalila=identify+PAST | O problém=problem , | L2 ale=but | X2@adverb-before-verb také=also | V2b jste=AUXILIARY+you | V2 našla=find+PAST | O2 řešení=solution .
+      say: L@linker-first nejenže=not+only:nejenže@not-only-with(nejenže,ale_také) | Vb jste=AUXILIARY+you | V@verb-after-clitics odhalila=identify+PAST | O problém=problem , | L2 ale=but | X2@adverb-before-verb také=also | V2b jste=AUXILIARY+you | V2@verb-after-clitics našla=find+PAST | O2 řešení=solution .
       clauses: 2=main
       also:
         - L Vb (V O) , L2 (X2 V2b V2 O2 / V2 V2b X2 O2)
@@ -424,6 +437,7 @@ making-a-case:
       not: nejenže jste odhalila > nejenže odhalila jste @clitic-second / nejenže jste odhalil @form-matches-listener / ne jste odhalila @not-only-with(nejenže,ale_také)
     adding-a-point.4:
       say: S vakcíny=vaccine+PLURAL | V chrání=protect | O nejen=not+only:nejen@not-only-with(nejen,ale_i) naše=our děti=child+PLURAL , | Ob ale=but [ i=also:i ] celou=whole komunitu=community .
+      also: vakcíny nejen chrání naše děti, ale i celou komunitu.
       not: ale i celou > ale i celá / ale i celé @adjective-agrees / nebo i celou @not-only-with(nejen,ale_i)
     adding-a-point.5:
       say: V je=be+she | C nejen=not+only:nejen@not-only-with(nejen,ale_i) moje=my kolegyně=colleague:kolegyně , | Cb ale=but i=also:i [ moje=my ] nejbližší=close-adj+SUPERLATIVE přítelkyně=friend:přítelkyně .
@@ -438,13 +452,16 @@ making-a-case:
         - V (O M)
         - na hádku nemám ani energii, ani čas.
         - nemám ani energii, ani čas na hádku.
+        - nemám na hádku ani energii, ani čas.
       not: nemám > mám @negative-concord(ani) / ne mám @negative-in-verb / nemít @verb-agrees
     one-or-none.3:
       say: O@topic-first [ svou=your:svůj ] žádost=application | V můžete=can+you | Vc podat=submit | M [ buď=either@either-or-with(buď) ] online=online , nebo=or osobně=in-person .
       also:
-        - V (O Vc) M
+        - V (O Vc) M / Vc O V M
         - svou žádost můžete podat buď osobně, nebo online.
         - můžete podat svou žádost buď osobně, nebo online.
+        - můžete svou žádost podat buď osobně, nebo online.
+        - svou žádost můžete buď podat online, nebo osobně.
     one-or-none.4:
       say: O@topic-first na=to:na mou=my stížnost=complaint | V neodpověděl=not+answer+PAST | S@new-subject-last [ ani=neither ] prodejce=seller , ani=nor@neither-nor-with(ani) výrobce=manufacturer .
       also:
@@ -462,7 +479,7 @@ making-a-case:
     story.2:
       say: S ani=neither Mia=mia , ani=nor Leo=leo | V nedokážou=not+can:dokázat | Vc sníst=eat:sníst | O víc=more než=than jednu=one lžíci=spoonful .
     story.3:
-      say: X upřímně_řečeno=frankly , | V musíš=must+you | Xb@fixed-pair(buď,nebo) buď=either | Vc změnit=change | O recept=recipe , | L2 nebo=or | V2b si=REFLEXIVE | V2 najít=find | O2 odvážnější=brave+COMPARATIVE přátele=friend+PLURAL .
+      say: X upřímně_řečeno=frankly , | V musíš=must+you | Xb@fixed-pair(buď,nebo) buď=either | Vc změnit=change | O recept=recipe , | L2 nebo=or | V2b si=REFLEXIVE | V2@verb-after-clitics najít=find | O2 odvážnější=brave+COMPARATIVE přátele=friend+PLURAL .
       clauses: 2=main
     story.4:
       say: S trochu=slightly uražený=offended Tom=tom | V přidá=add | O kapku=some:kapka octa=vinegar | L2 a=and | V2 podává=serve | O2 dezert=dessert | C2 jako=as salát=salad .
@@ -500,6 +517,7 @@ adding-detail:
     owner-or-place.1:
       say: V mám=have+i | O kolegyni=colleague:kolegyně , | S2 jejíž=whose-link+FEMININE@whose-with(jejíž) dcera=daughter | V2 hraje=play-music | O2 na=on violoncello=cello .
       clauses: 2=in-O
+      also: V O , S2 O2 V2
       not: jejíž > jehož / jejichž @word-agrees-with(jejíž,kolegyně) / čí @word-for-this-sense(jejíž,čí)
     owner-or-place.2:
       say: S tohle=this:tenhle | V je=be | C [ ta=that ] chalupa=cottage , | P2 kde=where-link@where-clause-with(kde) | V2b jsme=AUXILIARY+we | M2 spolu=together | V2@verb-before-object strávili=spend-time+PAST | O2 [ své=our:svůj ] první=first léto=summer .
@@ -511,7 +529,7 @@ adding-detail:
       also: O V S , S2 V2 V2c
       not: jejichž > čí @word-for-this-sense(jejichž,čí) / kteří / kterým @whose-with(jejichž)
     owner-or-place.4:
-      say: V znáte=know:znát+you | O [ nějaké=some ] místo=place , | P2 kde=where-link@where-clause-with(kde) | V2b si=REFLEXIVE | V2 můžu=can+i | V2c půjčit=borrow>rent-verb | O2 skútr=scooter ?
+      say: V znáte=know:znát+you | O [ nějaké=some ] místo=place , | P2 kde=where-link@where-clause-with(kde) | V2b si=REFLEXIVE | V2@verb-after-clitics můžu=can+i | V2c půjčit=borrow>rent-verb | O2 skútr=scooter ?
       clauses: 2=in-O
       also: V O , P2 V2b V2 O2 V2c
       not: kde > kam @word-for-this-sense(kde,kam) / které / že @where-clause-with(kde)
@@ -520,9 +538,11 @@ adding-detail:
       clauses: 2=in-O
       not: jehož > jejíž / jejichž @word-agrees-with(jehož,autor) / čí @word-for-this-sense(jehož,čí)
     extra-information.1:
-      say: S můj=my soused=neighbor , | S2 který=RELATIVE@extra-information | V2 je=be | C2 inženýr=engineer v_důchodu=retired , | E mi=i+DATIVE>my | V opravil=repair+PAST | O dalekohled=telescope .
+      say: S [ můj=my ] soused=neighbor , | S2 který=RELATIVE@extra-information | V2 je=be | C2 inženýr=engineer v_důchodu=retired , | E mi=i+DATIVE>my | V opravil=repair+PAST | O dalekohled=telescope .
       clauses: 2=in-S
-      also: O E V S , S2 V2 C2
+      also:
+        - O E V S , S2 V2 C2
+        - soused, který je inženýr v důchodu, opravil můj dalekohled.
       not: který > kdo @word-for-this-sense(který,kdo) / kterého / která @relative-word-form
     extra-information.2:
       say: S starý=old mlýn=mill , | S2 který=RELATIVE@extra-information | V2 byl=be+PAST | T2 [ celá=whole>for ] desetiletí=decade+PLURAL | C2 prázdný=empty , | V je=be | T dnes=today>now | C muzeem=museum+INSTRUMENTAL .
@@ -534,7 +554,7 @@ adding-detail:
       also: S , S2 (T2 O2 V2) , (V O) C
       not: která > který / kterou @relative-word-form / kdo @word-for-this-sense(která,kdo)
     extra-information.4:
-      say: S tato=this látka=fabric , | O2 kterou=RELATIVE+ACCUSATIVE@extra-information | V2b jsem=AUXILIARY+i | V2 koupil=buy+PAST | P2 v=in Indii=india , | V byla=be+PAST | Vc barvena=dye+PASSIVE | M ručně=by+hand:ručně .
+      say: S tato=this látka=fabric , | O2 kterou=RELATIVE+ACCUSATIVE@extra-information | V2b jsem=AUXILIARY+i | V2@verb-after-clitics koupil=buy+PAST | P2 v=in Indii=india , | V byla=be+PAST | Vc barvena=dye+PASSIVE | M ručně=by+hand:ručně .
       clauses: 2=in-S
       also: S , O2 V2b (V2 P2) , V (Vc M)
       not: kterou > která / který / které @relative-word-form
@@ -586,6 +606,8 @@ decisions:
         - V Vb O , L2 V2b V2 O2
         - opravila jsem ten starý notebook, místo abych si koupila nový.
         - místo abych si koupila nový, opravila jsem ten starý notebook.
+        - místo abych koupila nový notebook, opravila jsem si ten starý.
+        - opravila jsem si ten starý notebook, místo abych koupila nový.
       not: koupila > koupit / koupím @verb-form-after(abych,PARTICIPLE) / koupil @form-matches-speaker
     action-left-out.2:
       say: V podepsal=sign+PAST+he | O nájemní_smlouvu=lease , | L2 aniž=without:aniž@without-doing-with(aniž) | V2b [ by=CONDITIONAL ] se=REFLEXIVE | V2 poradil=consult | O2 s=with právníkem=lawyer .
@@ -595,15 +617,15 @@ decisions:
       say: V měli=should | Vb bychom=CONDITIONAL+we | Vc spolupracovat=cooperate , | L2 místo=instead-of@instead-with(místo_aby) abychom=so-that+we>we | V2b se=REFLEXIVE | M2 [ navzájem=each-other ] | V2 obviňovali=blame .
       also: V Vb Vc , L2 V2b V2 M2 / L2 V2b (M2 V2) , V Vb Vc
     action-left-out.4:
-      say: V rozumíš=understand+you | O tomuhle=this:tenhle filmu=movie+DATIVE , | L2 aniž=without:aniž@without-doing-with(aniž) | V2b bys=CONDITIONAL+you | V2 četl=read | O2 titulky=subtitle+PLURAL ?
-      also: O V , L2 V2b V2 O2 / L2 V2b V2 O2 , V O
+      say: V rozumíš=understand+you | O tomuhle=this:tenhle filmu=movie+DATIVE , | L2 aniž=without:aniž@without-doing-with(aniž) | V2b bys=CONDITIONAL+you | V2@verb-after-clitics četl=read | O2 titulky=subtitle+PLURAL ?
+      also: (O V) , L2 V2b (V2 O2) / L2 V2b V2 O2 , V O
       not: aniž bys četl > bez číst @word-for-this-sense(aniž,bez) / aniž četl bys @clitic-second / aniž bys číst @verb-form-after(bys,PARTICIPLE)
     action-left-out.5:
       say: L2 místo=instead-of@instead-with(místo_aby) aby=so-that+they>they | O2@topic-first [ svůj=their:svůj ] klavír=piano | V2 prodali=sell , | V darovali=donate+PAST+they | O ho=it:on | R škole=school+DATIVE .
       also: L2 V2 O2 , V O R / (O2 V) R , L2 O V2 / V R O2 , L2 O V2
     preferring-an-action.1:
-      say: M@comment-first raději=prefer:raději@preference-with(raději) | Vb bych=CONDITIONAL+i | V šla=go>walk | Mb pěšky=walk , | L2 než=than | V2 jela=take-transport | M2 přeplněným=crowded autobusem=bus .
-      also: V Vb M Mb , L2 V2 M2
+      say: M@comment-first raději=prefer:raději@preference-with(raději) | Vb bych=CONDITIONAL+i | V@verb-after-clitics šla=go>walk | Mb pěšky=walk , | L2 než=than | V2 jela=take-transport | M2 přeplněným=crowded autobusem=bus .
+      also: (V Vb (M Mb) / M Vb (V Mb)) , L2 (V2 M2)
       not: než > jako / že / od @than-with(než)
     preferring-an-action.2:
       say: V@verb-first-no-subject chceš=want+you | M raději=prefer:raději@preference-with(raději) | Vc krájet=chop | O cibuli=onion , | L2 nebo=or | V2 loupat=peel | O2 brambory=potato+PLURAL ?
@@ -611,26 +633,30 @@ decisions:
       also: (M V Vc O / V Vc M O) , L2 V2 O2 / (V M) V2 O2 , L2 Vc O
     preferring-an-action.3:
       say: S mnoho=many zaměstnanců=employee+GENITIVE | M raději=prefer:raději@preference-with(raději) | V pracuje=work | P doma=at+home:doma , | L2 než=than aby=so-that>than | T2 každý=every den=day | V2 dojíždělo=commute .
-      also: S (M V) P , L2 (T2 V2) / L2 S (T2 V2) , (M V) P / L2 (T2 V2) , S (M V) P
+      also: S (M V P) , L2 (T2 V2) / L2 S (T2 V2) , (M V) P / L2 (T2 V2) , S (M V) P
       not: než aby > jako aby / že aby / od aby @than-with(než)
     preferring-an-action.4:
-      say: M@comment-first raději=prefer:raději@preference-with(raději) | Vb bychom=CONDITIONAL+we | V přišli=lose:přijít_o | O o=lose:přijít_o+PART peníze=money , | L2 než=than [ abychom=so-that+we>we ] | V2 klamali=deceive | O2 [ své=our:svůj ] klienty=client+PLURAL .
-      also: (M Vb V O / V Vb M O) , L2 (V2 O2)
+      say: M@comment-first raději=prefer:raději@preference-with(raději) | Vb bychom=CONDITIONAL+we | V@verb-after-clitics přišli=lose:přijít_o | O o=lose:přijít_o+PART peníze=money , | L2 než=than | L2b abychom=so-that+we>we | V2 klamali=deceive | O2 [ své=our:svůj ] klienty=client+PLURAL .
+      also:
+        - (M Vb V O / V Vb M O) , L2 L2b (V2 O2) / L2 L2b (V2 O2) , (M Vb V O / V Vb M O)
+        - (M Vb V O / V Vb M O) , L2 (V2 O2) ~L2b
       not: raději bychom přišli > raději přišli bychom @clitic-second / raději bychom přijít @verb-form-after(bychom,PARTICIPLE) / raději bychom přišel @verb-agrees
     preferring-an-action.5:
       say: S Sára=sara | O@topic-before-comment problémy=problem+PLURAL | M raději=prefer:raději@preference-with(raději) | V řeší=solve , | L2 než=than aby=so-that>than | V2b si=REFLEXIVE | O2@topic-before-comment na=on>about ně=they | V2 stěžovala=complain .
-      also: (S (O M V) / O S M V) , L2 V2b (O2 V2)
+      also:
+        - (S (O M V) / O S M V) , L2 V2b (O2 V2)
+        - L2 V2b O2 V2 , S (O M V)
     story.1:
       say: S prestižní=prestigious nemocnice=hospital v=in Kanadě=canada | V nabídne=offer | R Sáře=sara+DATIVE | O dobře_placené=well-paid místo=place>job ředitelky=director:ředitelka .
     story.2:
-      say: L2 místo=instead-of aby=so-that+she>she | V2 slavila=celebrate , | V zametá=sweep+she | O terasu=terrace , | L3 aniž=without:aniž | V3b by=CONDITIONAL | V3 řekla=say | O3 slovo=word .
+      say: L2 místo=instead-of aby=so-that+she>she | V2 slavila=celebrate , | V zametá=sweep+she | O terasu=terrace , | L3 aniž=without:aniž | V3b by=CONDITIONAL | V3@verb-after-clitics řekla=say | O3 slovo=word .
     story.3:
-      say: X upřímně_řečeno=frankly , | M@comment-first raději=prefer:raději | Vb bych=CONDITIONAL+i | V léčila=treat-medically | O pacienty=patient+PLURAL , | L2 než=than | T2 celý=whole>all den=day | V2 seděla=sit | P2 na=on>in poradách=meeting+PLURAL .
+      say: X upřímně_řečeno=frankly , | M@comment-first raději=prefer:raději | Vb bych=CONDITIONAL+i | V@verb-after-clitics léčila=treat-medically | O pacienty=patient+PLURAL , | L2 než=than | T2 celý=whole>all den=day | V2 seděla=sit | P2 na=on>in poradách=meeting+PLURAL .
     story.4:
       say: L tak=then:tak | V zůstaňme=stay+IMPERATIVE+we | P ve=in městě=town , | P2 kde=where-link | V2 jsi=be+you | C2 šťastná=happy .
       clauses: 2=in-P
     story.5:
-      say: E Sáře=sara+DATIVE | Vb se=REFLEXIVE | V uleví=relieved:ulevit_se | L2 a=and | S2 Omar=omar | V2 přizná=confess , | L3 že=that-clause | X3 stejně=anyway | V3 ztratil=lose+PAST+he | O3 jejich=their pasy=passport+PLURAL .
+      say: E Sáře=sara+DATIVE | Vb se=REFLEXIVE | V@verb-after-clitics uleví=relieved:ulevit_se | L2 a=and | S2 Omar=omar | V2 přizná=confess , | L3 že=that-clause | X3 stejně=anyway | V3 ztratil=lose+PAST+he | O3 jejich=their pasy=passport+PLURAL .
       clauses: 2=main 3=O2
   questions:
     - Proč Sára to místo nechce? | Raději léčí pacienty. | Plat je nízký. | V Kanadě je příliš chladno.
@@ -672,10 +698,11 @@ in-a-meeting:
       not: předpokládá se > se předpokládá @clitic-second / je předpokládá / předpokládají se @fixed-expression(předpokládá_se)
     said-or-believed.4:
       say: S obě=both>two korporace=corporation+PLURAL | X údajně=EVIDENTIAL>report-verb@hearsay-with(údajně) | V plánují=plan-verb | O fúzi=merger .
-      also: S V X O / X (S V) O / O X V S
+      also: S V X O / X (S V) O / O X V S / S X O V
     said-or-believed.5:
       say: V odhaduje=estimate@hearsay-with(odhaduje_se) | Vb se=REFLEXIVE+IMPERSONAL , | L2 že=that-clause | S2 projekt=project | V2 potrvá=take-time+FUTURE | T2 deset=ten>decade let=year>decade .
       clauses: 2=S
+      also: V Vb , L2 V2 S2 T2
       not: odhaduje se > se odhaduje @clitic-second / je odhaduje / odhadují se @fixed-expression(odhaduje_se)
     recommending-and-insisting.1:
       say: V doporučuji=recommend+i , | L2 abyste=so-that+you>that-clause+you@ask-someone-with(aby) | V2b [ si=REFLEXIVE ] | V2 udělala=make | O2 zálohu=backup [ svých=your:svůj ] dat=data+GENITIVE .
@@ -688,11 +715,11 @@ in-a-meeting:
     recommending-and-insisting.3:
       say: V navrhuji=suggest+i , | L2 abychom=so-that+we>that-clause+we@person-ending-on(aby) | V2 odložili=postpone | O2 reklamní=advertising:reklamní kampaň=campaign | T2 na=to:na>until jaro=spring .
       clauses: 2=O
-      also: V , L2 O2 V2 T2 / V , L2 V2 T2 O2
+      also: V , L2 (O2 V2 T2)
     recommending-and-insisting.4:
       say: S dělníci=worker+PLURAL | V požadovali=demand+PAST , | L2 aby=so-that>that-clause@demand-takes-form(CONDITIONAL) | R2 [ jim=they+DATIVE>their ] | S2 firma=company | V2 zvýšila=raise | O2 mzdy=wage+PLURAL .
       clauses: 2=O
-      also: S V , L2 R2 S2 O2 V2
+      also: S V , L2 R2 (S2 O2 V2 / V2 S2 O2)
       not: zvýšila > zvýší / zvýšit @verb-form-after(aby,PARTICIPLE) / zvýšili @verb-agrees
     recommending-and-insisting.5:
       say: V doporučujete=recommend+you | R [ mi=i+DATIVE ] , | L2 abych=so-that+i>that-clause+i@person-ending-on(aby) | V2 hledal=look-for | O2 jiného=other dodavatele=supplier ?
@@ -735,6 +762,7 @@ two-sides:
     contrasting-facts.1:
       say: S Omar=omar | V je=be | C optimista=optimist , | L2 kdežto=whereas@whereas-with(kdežto) | S2 jeho=his manželka=wife | V2 [ je=be ] | C2 pesimistka=pessimist:pesimistka .
       clauses: 2=main
+      also: S2 V C2 , L2 S V2 C
       not: kdežto > kde / během / přes @whereas-with(kdežto)
     contrasting-facts.2:
       say: S já=i | V mám=have>like | Vc ráda=like+FEMININE | O současnou=contemporary architekturu=architecture , | L2 kdežto=whereas@whereas-with(kdežto) | S2 [ můj=my ] starší_bratr=older-brother | V2 dává_přednost=prefer | O2 středověkým=medieval hradům=castle+PLURAL+DATIVE .
@@ -754,7 +782,9 @@ two-sides:
         - V O , L2 S2 V2b (T2 V2) ~S
     contrasting-facts.5:
       say: S sovy=owl+PLURAL | T obvykle=usually | V loví=hunt | Tb@focus-last v=at:v noci=night , | L2 zatímco=whereas:zatímco@whereas-with(zatímco) | S2 orli=eagle+PLURAL | V2 [ loví=hunt ] | T2@focus-last ve=in dne=daytime .
-      also: S V T Tb , L2 S2 V2 T2 / L2 S (T V) Tb , S2 V2 T2
+      also:
+        - S V T Tb , L2 S2 V2 T2 / L2 S (T V) Tb , S2 V2 T2
+        - S2 V T2 , L2 S (T V2) Tb / L2 S2 V T2 , S (T V2) Tb
       not: zatímco > kdy / mezi / proti @whereas-with(zatímco)
     despite-obstacles.1:
       say: M navzdory=despite@despite-with(navzdory) silnému=heavy-intense dešti=rain+DATIVE | V dokončila=finish+PAST+she | O [ svůj=her:svůj ] první=first maraton=marathon .
@@ -768,7 +798,7 @@ two-sides:
       say: M navzdory=despite@despite-with(navzdory) [ svému=his:svůj ] skromnému=modest-small důchodu=pension+DATIVE | T vždycky=always | Mb štědře=generously | V pomáhá=help:pomáhat+he | O [ svým=his:svůj ] sousedům=neighbor+PLURAL+DATIVE .
       also: M (T Mb V O) / (T (Mb V O) / O T (Mb V)) M
     despite-obstacles.4:
-      say: V musíte=must+you-plural | Vc dodržovat=obey:dodržovat | O pravidla=rule+PLURAL , | L2 i_když=even-if@even-if-with(i_když) | V2b se=REFLEXIVE | V2 zdají=seem+they | C2 absurdní=absurd .
+      say: V musíte=must+you-plural | Vc dodržovat=obey:dodržovat | O pravidla=rule+PLURAL , | L2 i_když=even-if@even-if-with(i_když) | V2b se=REFLEXIVE | V2@verb-after-clitics zdají=seem+they | C2 absurdní=absurd .
       also: (O V) Vc , L2 V2b V2 C2 / L2 V2b V2 C2 , (V (Vc O) / O V Vc)
     despite-obstacles.5:
       say: M navzdory=despite@despite-with(navzdory) několika=several nezdarům=setback+PLURAL+DATIVE | V jsme=be+we | Mb ohledně=with-regard-to>about výsledku=outcome | T stále=still:stále | C optimističtí=optimistic .
@@ -783,7 +813,7 @@ two-sides:
       say: M navzdory=despite ledovému=icy větru=wind | E jí=she+DATIVE>her | S Leo=leo | V nese=carry | O dalekohled=telescope | L2 a=and | T2@frequency-before-verb neustále=constantly | V2 reptá=grumble .
       clauses: 2=main
     story.4:
-      say: P na=on>at vrcholu=top | Vb se=REFLEXIVE | V podívá=look:podívat_se+he | M dalekohledem=telescope+through | L2 a=and | M2 úžasem=amazement+INSTRUMENTAL | V2 zalapá_po_dechu=gasp .
+      say: P na=on>at vrcholu=top | Vb se=REFLEXIVE | V@verb-after-clitics podívá=look:podívat_se+he | M dalekohledem=telescope+through | L2 a=and | M2 úžasem=amazement+INSTRUMENTAL | V2 zalapá_po_dechu=gasp .
       clauses: 2=main
     story.5:
       say: T o=by:o dvě=two hodiny=hour později=later | V chce=want | S Nina=nina | M zoufale=desperately | P domů=home:domů , | L2 kdežto=whereas | S2 Leo=leo | V2 odmítá=refuse:odmítat | V2c odejít=leave .

@@ -17,19 +17,28 @@ emphasis:
   sentences:
     singling-out.1:
       say: O@topic-first [ tu=that ] zkamenělinu=fossil | P u=at>near starého=old mostu=bridge | V@verb-before-new-subject našla=find+PAST | S@focus-last právě=precisely:právě+EMPHASIS@single-out-with(právě) Nina=nina .
-      also: S (V O P) / O V (P S) / P (V O) S
+      also:
+        - S (V O P) / O V (P S) / P (V O) S
+        - tu zkamenělinu u starého mostu našla Nina.
+        - tu zkamenělinu našla u starého mostu Nina.
       not: právě Nina > právě Ninu / právě Ninou @subject-case(NOMINATIVE) / právo Nina @single-out-with(právě)
     singling-out.2:
       say: S@emphasis-first právě=precisely:právě+EMPHASIS@single-out-with(právě) jednoduchost=simplicity | V činí=make:činit | O tento=this návrh=design | C tak=so-degree krásným=beautiful+INSTRUMENTAL .
       also: S O V C / O V C S / C (V O) S
       not: krásným > krásnou / krásná / krásného @complement-case(INSTRUMENTAL)
     singling-out.3:
-      say: S@emphasis-first právě=precisely:právě+EMPHASIS@single-out-with(právě) vy=you:vy | Vb jste=AUXILIARY | O mě=i+ACCUSATIVE | V uklidnila=reassure+PAST , | L2 když=when-link | V2b jsem=AUXILIARY+i | V2 chtěla=want+PAST | V2c zavřít=close | O2 ateliér=studio .
-      also: (S Vb O V / V Vb O S) , L2 V2b V2 (V2c O2) / L2 V2b V2 (V2c O2) , (S Vb O V / V Vb O S)
+      say: S@emphasis-first právě=precisely:právě+EMPHASIS@single-out-with(právě) vy=you:vy | Vb jste=AUXILIARY | O mě=i+ACCUSATIVE | V uklidnila=reassure+PAST , | L2 když=when-link | V2b jsem=AUXILIARY+i | V2@verb-after-clitics chtěla=want+PAST | V2c zavřít=close | O2 ateliér=studio .
+      also:
+        - (S Vb O V / V Vb O S) , L2 V2b V2 (V2c O2) / L2 V2b V2 (V2c O2) , (S Vb O V / V Vb O S)
+        - vy jste mě uklidnila, když jsem chtěla zavřít ateliér.
+        - když jsem chtěla zavřít ateliér, uklidnila jste mě vy.
       not: vy jste mě > vy mě jste @clitic-cluster / vás jste mě @subject-case(NOMINATIVE) / ty jsi mě @form-matches-listener
     singling-out.4:
       say: P@emphasis-first právě=precisely:právě+EMPHASIS@single-out-with(právě) v=in Tokiu=tokyo | Vb jsme=AUXILIARY+we | T poprvé=first-time | V spolupracovaly=collaborate+PAST+FEMININE | O na=on velkém=large projektu=project .
-      also: P Vb V (T O) / T Vb (V O) P / O Vb (T V) P
+      also:
+        - P Vb (V T O) / T Vb (V O) P / O Vb (T V) P
+        - na velkém projektu jsme poprvé spolupracovaly v Tokiu.
+        - poprvé jsme na velkém projektu spolupracovaly v Tokiu.
     singling-out.5:
       say: O@topic-first [ jeho=his ] kolegy=colleague+PLURAL | V uráží=offend | S@focus-last [ právě=precisely:právě+EMPHASIS@single-out-with(právě) ] jeho=his sarkasmus=sarcasm , ne=not [ jeho=his ] kritika=criticism .
       also:
@@ -59,7 +68,7 @@ emphasis:
       also: S , O2 V2 T2 , V C / C V S , O2 (T2 V2) / T2 V S , O2 V2 , C
       not: procházka > procházku / procházce / procházky @complement-case(NOMINATIVE)
     leading-up.5:
-      say: S první=first>first-adv@lead-up-with(první) , | O2 co=RELATIVE>what | V2b byste=CONDITIONAL+you | V2 měl=should | V2c udělat=do:udělat , | V je=be | V3 odpojit=unplug+INFINITIVE | O3 všechny=all>every spotřebiče=appliance+PLURAL | P3 v=in kuchyni=kitchen .
+      say: S první=first>first-adv@lead-up-with(první) , | O2 co=RELATIVE>what | V2b byste=CONDITIONAL+you | V2@verb-after-clitics měl=should | V2c udělat=do:udělat , | V je=be | V3 odpojit=unplug+INFINITIVE | O3 všechny=all>every spotřebiče=appliance+PLURAL | P3 v=in kuchyni=kitchen .
       clauses: 2=in-S 3=C
       also: S , O2 V2b V2 V2c , V V3 P3 O3 / V3 (O3 P3) V S , O2 V2b V2 V2c
     story.1:
@@ -107,18 +116,26 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: L2 ať=no-matter@no-matter-with(ať) | V2 je=be | S2 Sára=sara | C2 jakkoli=any+how:jakkoli unavená=tired , | M@topic-first ke=toward>with svým=her:svůj pacientům=patient+PLURAL | V je=be+she | T@frequency-after-verb vždy=always:vždy | C taktní=tactful .
-      also: L2 (V2 S2) C2 , (M V T C / (V T) (M C) / V M T C) / S2 V (T (M C) / M T C) , L2 V2 C2 / L2 V2 C2 , S2 V (T (M C) / M T C)
+      also:
+        - L2 (V2 S2) C2 , (M V T C / (V T) (M C) / V M T C) / S2 V (T (M C) / M T C) , L2 V2 C2 / L2 V2 C2 , S2 V (T (M C) / M T C)
+        - jakkoli je Sára unavená, ke svým pacientům je vždy taktní.
+        - jakkoli je Sára unavená, je vždy taktní ke svým pacientům.
+        - C2 (S2 V2) , (M V T C / (V T) (M C) / V M T C) ~L2
       not: jakkoli > jakákoli / cokoli / kdokoli @fixed-pair(ať,jakkoli)
     no-matter-how.2:
-      say: L2 ať=no-matter@no-matter-with(ať) | O2 mi=i+DATIVE | V2 lichotíš=flatter+you | M2 sebevíc=how+much:sebevíc , | O@topic-first [ své=my:svůj ] auto=car | R ti=you+DATIVE | V nepůjčím=not+lend+FUTURE+i .
+      say: L2 ať=no-matter@no-matter-with(ať) | O2 mi=i+DATIVE | V2@verb-after-clitics lichotíš=flatter+you | M2 sebevíc=how+much:sebevíc , | O@topic-first [ své=my:svůj ] auto=car | R ti=you+DATIVE | V@verb-after-clitics nepůjčím=not+lend+FUTURE+i .
       also: L2 O2 (V2 M2) , (O R V / V R O) / (O R V / V R O) , L2 O2 (V2 M2)
       not: ať mi > aby mi / jestli mi @fixed-pair(ať,sebevíc) / ať mě @verb-takes-case(lichotit,DATIVE)
     no-matter-how.3:
       say: L2 ať=no-matter@no-matter-with(ať) | V2 čistíme=clean-verb:čistit+we | O2 balkon=balcony | T2 jakkoli=any+how:jakkoli často=often , | S holubi=pigeon+PLURAL | Vb se=REFLEXIVE | T vždycky=always | V vrátí=return .
-      also: L2 (V2 O2) T2 , (S Vb (T V) / T Vb S V) / S Vb (T V) , L2 (V2 O2) T2
+      also:
+        - L2 (V2 O2) T2 , (S Vb (T V) / T Vb S V) / S Vb (T V) , L2 (V2 O2) T2
+        - T2 (V2 O2) , S Vb (T V) / S Vb (T V) , T2 (V2 O2) ~L2
     no-matter-how.4:
       say: S novinář=journalist | V musí=must | Vc ověřit=check:ověřit | O každou=every fámu=rumor , | L2 ať=no-matter@no-matter-with(ať) | V2 zní=sound-verb+it | C2 jakkoli=any+how:jakkoli věrohodně=plausible .
-      also: (S V O Vc / O V S Vc) , L2 V2 C2 / S V O , L2 V2 C2 , Vc / O , L2 V2 C2 , V S Vc / L2 V2 C2 , S V (Vc O)
+      also:
+        - (S V O Vc / O V S Vc) , L2 V2 C2 / S V O , L2 V2 C2 , Vc / O , L2 V2 C2 , V S Vc / L2 V2 C2 , S V (Vc O)
+        - S V (Vc O) , C2 V2 / C2 V2 , S V (Vc O) ~L2
       not: jakkoli věrohodně > jakýkoli věrohodně / cokoli věrohodně @fixed-pair(ať,jakkoli) / jakkoli věrohodný @form-needed(ADVERBIAL)
     no-matter-how.5:
       say: L2 ať=no-matter@no-matter-with(ať) | V2b se=REFLEXIVE | S2 úkol=task | V2 zdá=seem | C2 jakkoli=any+how:jakkoli náročný=daunting , | S tyto=this ženy=woman+PLURAL | O ho=it:on | V dokončí=finish+FUTURE .
@@ -128,7 +145,7 @@ whatever-happens:
         - jakkoli náročný se úkol zdá, tyto ženy ho dokončí.
         - jakkoli se úkol zdá náročný, tyto ženy ho dokončí.
     covering-every-case.1:
-      say: L2 ať=no-matter@no-matter-with(ať) | V2b se=REFLEXIVE | P2 v=in>at práci=work-noun | V2 stane=happen | S2@focus-last cokoli=whatever , | T vždycky=always | Vb@word-before-word(se,mi) se=REFLEXIVE | R mi=i+DATIVE | V můžeš=can+you | Vc svěřit=confide .
+      say: L2 ať=no-matter@no-matter-with(ať) | V2b se=REFLEXIVE | P2 v=in>at práci=work-noun | V2 stane=happen | S2@focus-last cokoli=whatever , | T vždycky=always | Vb se=REFLEXIVE | R mi=i+DATIVE | V@verb-after-clitics můžeš=can+you | Vc svěřit=confide .
       also:
         - L2 V2b (P2 V2 S2 / V2 (P2 S2)) , (T Vb R V Vc / V Vb R (T Vc)) / (T Vb R V Vc / V Vb R (T Vc)) , L2 V2b (P2 V2 S2 / V2 (P2 S2))
         - S2 V2b (P2 V2) , (T Vb R V Vc / V Vb R T Vc) ~L2
@@ -155,7 +172,7 @@ whatever-happens:
         - O2 V2b V2 , V (O P) ~L2
       not: kteroukoli > kterýkoli / kterákoli / kterékoli @word-agrees-with(kteroukoli,trasu)
     story.1:
-      say: S Omar=omar | V slíbil=promise+PAST | R dceři=daughter+DATIVE , | L2 že=that-clause | P2 na=on>at její=her oslavě=party | V2 zahraje=play-music:zahrát+FUTURE+he | O2 na=on kytaru=guitar , | L3 ať=no-matter | V3b se=REFLEXIVE | V3 stane=happen | S3 cokoli=whatever .
+      say: S Omar=omar | V slíbil=promise+PAST | R dceři=daughter+DATIVE , | L2 že=that-clause | P2 na=on>at její=her oslavě=party | V2 zahraje=play-music:zahrát+FUTURE+he | O2 na=on kytaru=guitar , | L3 ať=no-matter | V3b se=REFLEXIVE | V3@verb-after-clitics stane=happen | S3 cokoli=whatever .
       clauses: 2=O 3=under-2
     story.2:
       say: T toho=that dne=day | V nemohl=not+can+PAST+he | O kytaru=guitar | Vc najít=find , | L2 ať=no-matter | V2 hledal=search+PAST+he | M2 sebevíc=how+much:sebevíc>hard-adv .
@@ -194,11 +211,11 @@ hindsight:
       also: L2 V2b (T2 V2 O2) , (V Vb T / T Vb V) C / (V Vb T / T Vb V) C , L2 V2b (T2 V2 O2)
       not: nebyli bychom > nejsme / nebyli jsme @unreal-result-with(bychom) / bychom nebyli @clitic-second
     another-present.2:
-      say: L2 kdyby=if:kdyby@mixed-condition | V2b sis=REFLEXIVE+you@person-ending-on(si) | V2 vzala=take>wear | O2 lepší=good+COMPARATIVE boty=shoe+PLURAL , | V neměla=not+have | Vb bys=CONDITIONAL+you | T teď=now | O puchýře=blister+PLURAL .
+      say: L2 kdyby=if:kdyby@mixed-condition | V2b sis=REFLEXIVE+you@person-ending-on(si) | V2@verb-after-clitics vzala=take>wear | O2 lepší=good+COMPARATIVE boty=shoe+PLURAL , | V neměla=not+have | Vb bys=CONDITIONAL+you | T teď=now | O puchýře=blister+PLURAL .
       also: L2 V2b V2 O2 , T Vb (V O) / (V Vb T O / T Vb (V O)) , L2 V2b V2 O2
       not: neměla bys > neměla jsi @unreal-result-with(bys) / bys neměla @clitic-second / nemít bys @form-needed(PARTICIPLE)
     another-present.3:
-      say: T dnes=today | Vb by=CONDITIONAL+he | V byl=be | C tesařem=carpenter+INSTRUMENTAL , | L2 kdyby=if:kdyby+he@mixed-condition | V2 [ byl=AUXILIARY+PAST ] dokončil=finish | O2 učení=apprenticeship .
+      say: T dnes=today | Vb by=CONDITIONAL+he | V@verb-after-clitics byl=be | C tesařem=carpenter+INSTRUMENTAL , | L2 kdyby=if:kdyby+he@mixed-condition | V2 [ byl=AUXILIARY+PAST ] dokončil=finish | O2 učení=apprenticeship .
       also: (V Vb T / T Vb V) C , L2 (V2 O2) / L2 (V2 O2) , (V Vb T / T Vb V) C
     another-present.4:
       say: L2 kdyby=if:kdyby+they@mixed-condition | V2 [ byli=AUXILIARY+PAST ] nepromrhali=not+squander | O2 [ své=their:svůj ] dědictví=inheritance , | V vlastnili=own-verb | Vb by=CONDITIONAL+they | O [ ten=that ] sad=orchard | T@focus-last dodnes=still:dodnes .
@@ -206,17 +223,19 @@ hindsight:
       not: vlastnili by > by vlastnili @clitic-second / vlastní by / vlastnit by @form-needed(PARTICIPLE)
     another-present.5:
       say: V byla=be | Vb by=CONDITIONAL | T dnes=today | S Sára=sara | C lékařkou=doctor:lékařka+INSTRUMENTAL , | L2 kdyby=if:kdyby@mixed-condition | S2 její=her rodiče=parent+PLURAL | O2 tolik=so-degree+much:tolik | V2 neobětovali=not+sacrifice-verb ?
-      also: V Vb (T S) C , L2 S2 (O2 V2) / L2 S2 (O2 V2) , V Vb (T S) C
+      also:
+        - V Vb (T S) C , L2 S2 (O2 V2) / L2 S2 (O2 V2) , V Vb (T S) C
+        - S Vb (T V) C , L2 S2 (O2 V2)
     deducing-the-past.1:
       say: S někdo=someone | V musel=must-deduction+PAST@past-deduction-with(musel) | Vc sníst=eat:sníst | O [ ten=that ] dort=cake , | L2 protože=because | P2 všude=everywhere | V2 jsou=be>exist | S2@new-subject-last drobky=crumb+PLURAL .
       also: (S (V (O Vc) / O V Vc) / O (S V) Vc) , L2 ((P2 V2) S2 / S2 V2 P2) / L2 (P2 V2) S2 , (S V) (O Vc)
       not: musel sníst > musel snědl / musí mít snědl @verb-form-after(musel,INFINITIVE) / museli sníst @verb-agrees
     deducing-the-past.2:
-      say: S [ tvůj=your ] pas=passport | V nemohl=not+can+PAST@past-deduction-with(nemohl) | Vc propadnout=expire , | L2 protože=because | V2b sis=AUXILIARY+you+REFLEXIVE@contraction(jsi,si) | O2 ho=it:on | V2 obnovil=renew+PAST | T2 teprve=only:teprve loni=last-previous+year .
+      say: S [ tvůj=your ] pas=passport | V nemohl=not+can+PAST@past-deduction-with(nemohl) | Vc propadnout=expire , | L2 protože=because | V2b sis=AUXILIARY+you+REFLEXIVE@contraction(jsi,si) | O2 ho=it:on | V2@verb-after-clitics obnovil=renew+PAST | T2 teprve=only:teprve loni=last-previous+year .
       also: S (V Vc) , L2 V2b O2 (V2 T2) / L2 V2b O2 (V2 T2) , (S V) Vc
       not: nemohl propadnout > nemohl propadl / nemůže mít propadl @verb-form-after(nemohl,INFINITIVE) / nemohla propadnout @verb-agrees-gender
     deducing-the-past.3:
-      say: X možná=perhaps>may@possibility-with(možná) | Vb jsem=AUXILIARY+i | O@topic-before-comment [ tu=that ] účtenku=receipt | V@focus-last [ někam=misplace+PART ] založil=misplace+PAST , | L2 když=when-link>while | V2b jsem=AUXILIARY+i | V2 uklízel=tidy-verb+PAST | O2 kancelář=office .
+      say: X možná=perhaps>may@possibility-with(možná) | Vb jsem=AUXILIARY+i | O@topic-before-comment [ tu=that ] účtenku=receipt | V@focus-last [ někam=misplace+PART ] založil=misplace+PAST , | L2 když=when-link>while | V2b jsem=AUXILIARY+i | V2@verb-after-clitics uklízel=tidy-verb+PAST | O2 kancelář=office .
       also: (X Vb V O / O Vb X V) , L2 V2b V2 O2 / L2 V2b V2 O2 , (X Vb (V O) / O Vb X V)
     deducing-the-past.4:
       say: S radiátory=radiator+PLURAL | V jsou=be | C studené=cold , | L2 takže=so | V2b se=REFLEXIVE | S2 topení=heating | V2 muselo=must-deduction+PAST@past-deduction-with(muselo) | T2 během=during noci=night | V2c vypnout=stop:vypnout_se .
@@ -239,7 +258,7 @@ hindsight:
       say: V spekulovaly=speculate+PAST+they | T celý=whole>all den=day , | L2 dokud=until | P2 dovnitř=inside-adv:dovnitř>rush-in | V2 nevtrhl=not+rush-in+PAST>rush-in | S2@new-subject-last Omar=omar , | S3 který=RELATIVE | V3 hledal=look-for+PAST | O3 svůj=his:svůj dárek=gift pro=for Sáru=sara .
       clauses: 3=in-S2
     story.5:
-      say: V musel=must-deduction+PAST | Vb jsem=AUXILIARY+i | P tady=here | O ty=that květiny=flower+PLURAL | Vc nechat=leave-behind , | L2 když=when-link>while | V2b jsem=AUXILIARY+i si=REFLEXIVE | V2 zavazoval=tie+PAST | O2 tkaničku=shoelace !
+      say: V musel=must-deduction+PAST | Vb jsem=AUXILIARY+i | P tady=here | O ty=that květiny=flower+PLURAL | Vc nechat=leave-behind , | L2 když=when-link>while | V2b jsem=AUXILIARY+i si=REFLEXIVE | V2@verb-after-clitics zavazoval=tie+PAST | O2 tkaničku=shoelace !
   questions:
     - Pro koho byly květiny doopravdy? | Pro Sáru. | Pro Miu. | Pro Ninu.
     - Proč Omar květiny nejspíš odložil? | Aby si zavázal tkaničku. | Aby zvedl telefon. | Aby našel klíče.
@@ -271,7 +290,7 @@ saying-it-briefly:
       also: T (S O Tb) V / T S Tb V O / T (Tb V S O / V S Tb O) / S (T O) Tb V / S T Tb V O / S (O Tb V / Tb V O) T
       not: prostudování > prostudovat / prostudovala / prostudovaná @action-as-noun-with(prostudování)
     act-after-act.2:
-      say: L2 jelikož=because:jelikož@reason-with(jelikož) | V2b jsem=AUXILIARY+i | V2 vyrostla=grow-up+PAST@perfective-for-whole | P2 v=in Kanadě=canada , | V jsem=be+i | C zvyklá=accustomed | M na=to:na dlouhé=long studené=cold zimy=winter+PLURAL .
+      say: L2 jelikož=because:jelikož@reason-with(jelikož) | V2b jsem=AUXILIARY+i | V2@verb-after-clitics vyrostla=grow-up+PAST@perfective-for-whole | P2 v=in Kanadě=canada , | V jsem=be+i | C zvyklá=accustomed | M na=to:na dlouhé=long studené=cold zimy=winter+PLURAL .
       also:
         - L2 V2b (V2 P2) , (V (C M) / M V C) / (V (C M) / M V C) , L2 V2b V2 P2
         - jelikož jsem vyrostla v Kanadě, jsem zvyklá na studené dlouhé zimy.
@@ -285,20 +304,26 @@ saying-it-briefly:
       not: nasbírání > nasbírat / nasbíraly / nasbírané @action-as-noun-with(nasbírání)
     act-after-act.5:
       say: L2 poté=after:poté@after-with(poté) , co=when-link:co | V2 byl=be+PAST | T2 jednou=once | V2c podveden=cheat-swindle+PASSIVE , | V je=be | T teď=now | S Tom=tom | M vůči=toward:vůči neobvykle=unusually levným=cheap nabídkám=offer-noun+PLURAL | C obezřetný=wary .
-      also: L2 (V2 T2) V2c , (V (T S) / S V T / T V S) (M C) / L2 (V2 S) T2 V2c , (V T) (M C) / S V T (M C) , L2 V2 T2 V2c / S , L2 V2 T2 V2c , V T (M C)
+      also:
+        - L2 (V2 T2) V2c , (V (T S) / S V T / T V S) (M C) / L2 (V2 S) T2 V2c , (V T) (M C) / S V T (M C) , L2 V2 T2 V2c / S , L2 V2 T2 V2c , V T (M C)
+        - L2 V2 T2 V2c , S T V (M C) / S T V (M C) , L2 V2 T2 V2c
     accompanying-circumstance.1:
-      say: S Leo=leo | V běžel=run+PAST | P po=along:po nástupišti=platform | L2 a=and | P2 v=in jedné=one ruce=hand | X2 [ přitom=while:přitom@accompanying-with(přitom) ] | V2 svíral=clutch+PAST | O2 jízdenku=ticket:jízdenka .
+      say: S Leo=leo | V běžel=run+PAST | P po=along:po nástupišti=platform | L2 a=and | P2 v=in [ jedné=one ] ruce=hand | X2 [ přitom=while:přitom@accompanying-with(přitom) ] | V2 svíral=clutch+PAST | O2 jízdenku=ticket:jízdenka .
       clauses: 2=main
-      also: (S V P / P V S) L2 ((P2 X2) V2 O2 / (V2 X2) (P2 O2) / P2 V2 X2 O2)
+      also: (S V P / P V S) L2 ((P2 X2) V2 O2 / (V2 X2) (P2 O2) / P2 V2 X2 O2 / O2 X2 V2 P2)
       not: svíral > svírat / svírání @verb-agrees / svírala @verb-agrees-gender
     accompanying-circumstance.2:
       say: V čekaly=wait+PAST+FEMININE | Vb jsme=AUXILIARY+we | O na=for:na poslední=last autobus=bus | M s=with@accompanying-with(s) prsty=finger+PLURAL ztuhlými=numb chladem=cold-noun+because-of .
-      also: M Vb V O / O Vb V M / V Vb M O
+      also:
+        - M Vb V O / O Vb V M / V Vb M O
+        - čekaly jsme na poslední autobus s prsty chladem ztuhlými.
+        - čekaly jsme na poslední autobus s chladem ztuhlými prsty.
+        - s chladem ztuhlými prsty jsme čekaly na poslední autobus.
       not: ztuhlými > ztuhlý / ztuhlých / ztuhlým @preposition-takes-case(s,INSTRUMENTAL)
     accompanying-circumstance.3:
       say: S dva=two postarší=elderly přátelé=friend+PLURAL | V seděli=sit+PAST | P na=on>in zahradě=garden | L2 a=and | V2 vzpomínali=reminisce+PAST@imperfective-for-ongoing | O2 na=on>about [ své=their:svůj ] mládí=youth .
       clauses: 2=main
-      also: P V S L2 V2 O2
+      also: (P V S / S P V) L2 V2 O2
     accompanying-circumstance.4:
       say: V nemůžu=not+can+i | Vb se=REFLEXIVE | Vc soustředit=concentrate | O na=on práci=work-noun , | L2 když=when-link>with@accompanying-with(když) | E2 [ mi=i+DATIVE>my ] | P2 za=behind>outside-of oknem=window | V2 troubí=honk | S2@new-subject-last auta=car+PLURAL .
       also: (V Vb (Vc O) / O Vb V Vc) , L2 E2 (P2 V2 S2) / L2 E2 (P2 V2 S2) , V Vb (Vc O)
@@ -373,12 +398,12 @@ reports:
       also: M (V S) (C T) / S V (M C T) / S M V (C T)
       not: vzhledem k > vzhledem na / vzhledem z / vzhledem @fixed-expression(vzhledem_k)
     formal-links.2:
-      say: V píšu=write+i | R [ vám=you:vy+DATIVE ] | M ohledně=with-regard-to@formal-link-with(ohledně) faktury=invoice+GENITIVE , | O2 kterou=RELATIVE | V2b jste=AUXILIARY+you | V2 poslal=send+PAST | T2 minulý=last-previous týden=week .
+      say: V píšu=write+i | R [ vám=you:vy+DATIVE ] | M ohledně=with-regard-to@formal-link-with(ohledně) faktury=invoice+GENITIVE , | O2 kterou=RELATIVE | V2b jste=AUXILIARY+you | V2@verb-after-clitics poslal=send+PAST | T2 minulý=last-previous týden=week .
       clauses: 2=in-M
       also: V R M , O2 V2b T2 V2
       not: faktury > faktura / fakturu / faktuře @preposition-takes-case(ohledně,GENITIVE)
     formal-links.3:
-      say: M z_důvodu=owing-to@formal-link-with(z_důvodu) technické=technical závady=malfunction+GENITIVE | Vb jsme=AUXILIARY+we | V museli=must+PAST | O váš=your:váš termín=appointment | Vc odložit=postpone .
+      say: M z_důvodu=owing-to@formal-link-with(z_důvodu) technické=technical závady=malfunction+GENITIVE | Vb jsme=AUXILIARY+we | V@verb-after-clitics museli=must+PAST | O váš=your:váš termín=appointment | Vc odložit=postpone .
       also: M Vb V Vc O / V Vb (O Vc M) / O Vb (V (Vc M) / M V Vc) / M Vb O V Vc
     formal-links.4:
       say: M v_souladu_s=in-accordance-with@formal-link-with(v_souladu_s) novými=new pravidly=rule+INSTRUMENTAL | V musí=must | S všichni=all uchazeči=applicant+PLURAL | Vc splňovat=meet-satisfy | O stejná=same kritéria=criterion+PLURAL .
@@ -387,13 +412,13 @@ reports:
     formal-links.5:
       say: M z_hlediska=in-terms-of@formal-link-with(z_hlediska) nákladů=cost-noun+GENITIVE | V je=be | S rozdíl=difference mezi=between oběma=both>two variantami=option+PLURAL | C zanedbatelný=negligible .
       also:
-        - S V (M C)
+        - S V (M C) / M S V C
         - z hlediska nákladů je mezi oběma variantami zanedbatelný rozdíl.
     story.1:
       say: S Ninina=nina+POSSESSIVE zpráva=report | V ukázala=show+PAST , | L2 že=that-clause | S2 odstraňování=removal divoké=wild vegetace=vegetation | V2 škodí=harm-verb>be+detrimental | O2 městským=town:městský včelám=bee+PLURAL+DATIVE .
       clauses: 2=O
     story.2:
-      say: M vzhledem_k=in-view-of těmto=this výsledkům=result+PLURAL | V doporučuji=recommend+i | Vc založit=create:založit | O louku=meadow , | P2 kde=where-link>where | V2b se=REFLEXIVE | V2 bude=FUTURE | V2c dařit=flourish:dařit_se | E2 lučním_květinám=wildflower+PLURAL+DATIVE .
+      say: M vzhledem_k=in-view-of těmto=this výsledkům=result+PLURAL | V doporučuji=recommend+i | Vc založit=create:založit | O louku=meadow , | P2 kde=where-link>where | V2b se=REFLEXIVE | V2@verb-after-clitics bude=FUTURE | V2c dařit=flourish:dařit_se | E2 lučním_květinám=wildflower+PLURAL+DATIVE .
       clauses: 2=in-O
     story.3:
       say: M z_důvodu=owing-to finančních=financial omezení=constraint | V mohlo=can+PAST | S město=town | Vc nabídnout=offer | O jen=only cenu=prize za=for:za zahradu=garden s=with největším=big+SUPERLATIVE>most počtem=amount:počet včel=bee+GENITIVE .
@@ -435,14 +460,14 @@ careful-claims:
         - lidé se sedavým zaměstnáním mají sklon trpět únavou a bolestmi zad.
       not: trpět > trpí / trpěli / trpící @verb-form-after(mají_sklon,INFINITIVE)
     tendencies-and-appearances.2:
-      say: V zdá=seem@seeming-with(zdá_se) | Vb se=REFLEXIVE , | L2 že=that-clause | S2 nový=new lék=medicine | V2 zmírňuje=alleviate | O2 bolest=pain , | L3 aniž=without:aniž | V3b by=CONDITIONAL | V3 způsoboval=cause:způsobovat | O3 vážné=serious vedlejší_účinky=side-effect+PLURAL .
+      say: V zdá=seem@seeming-with(zdá_se) | Vb se=REFLEXIVE , | L2 že=that-clause | S2 nový=new lék=medicine | V2 zmírňuje=alleviate | O2 bolest=pain , | L3 aniž=without:aniž | V3b by=CONDITIONAL | V3@verb-after-clitics způsoboval=cause:způsobovat | O3 vážné=serious vedlejší_účinky=side-effect+PLURAL .
       clauses: 2=S 3=under-2
       also:
         - V Vb , L2 S2 O2 V2 , L3 V3b V3 O3
         - S2 , V Vb , (V2 O2) , L3 V3b V3 O3 ~L2
       not: zdá se > se zdá @clitic-second / zdá @reflexive-verb(se) / zdají se @verb-agrees
     tendencies-and-appearances.3:
-      say: V mám_sklon=tend+i@tendency-with(mít_sklon) | Vc důvěřovat=trust | O [ své=my:svůj ] intuici=intuition+DATIVE , | L2 když=when-link | V2b se=REFLEXIVE | V2 musím=must+i | M2 rychle=quickly | V2c rozhodnout=decide .
+      say: V mám_sklon=tend+i@tendency-with(mít_sklon) | Vc důvěřovat=trust | O [ své=my:svůj ] intuici=intuition+DATIVE , | L2 když=when-link | V2b se=REFLEXIVE | V2@verb-after-clitics musím=must+i | M2 rychle=quickly | V2c rozhodnout=decide .
       also: V Vc O , L2 V2b V2 V2c M2 / L2 V2b V2 (M2 V2c) , V Vc O
       not: důvěřovat > důvěřuji / důvěřovala / důvěřuje @verb-form-after(mám_sklon,INFINITIVE)
     tendencies-and-appearances.4:
@@ -459,7 +484,7 @@ careful-claims:
       also: S X V C M
       not: nejsou nutně > nejsou nutný / nejsou nutná @form-needed(ADVERBIAL) / není nutně @verb-agrees
     partial-denial.2:
-      say: X@negation-first ne=not@partial-denial-with(ne_že_by) | L2 že=that-clause | V2b bych=CONDITIONAL+i | V2 byla=be | C2 cynická=cynical , | X3 jen=only>simply | V3 potřebuji=need+i | O3 věrohodné=credible důkazy=evidence .
+      say: X@negation-first ne=not@partial-denial-with(ne_že_by) | L2 že=that-clause | V2b bych=CONDITIONAL+i | V2@verb-after-clitics byla=be | C2 cynická=cynical , | X3 jen=only>simply | V3 potřebuji=need+i | O3 věrohodné=credible důkazy=evidence .
       clauses: 3=main
       also: X L2 V2b V2 C2 , V3 X3 O3
       not: ne že bych byla > ne že byla bych @clitic-second / ne že bych být @verb-form-after(bych,PARTICIPLE) / ne co bych byla @fixed-expression(ne_že_by)
@@ -487,7 +512,7 @@ careful-claims:
       say: S Sára=sara | V četla=read+PAST | M dál=far+COMPARATIVE>continue | L2 a=and | V2 zjistila=discover:zjistit+PAST , | L3 že=that-clause | S3 hrdinka=heroine | V3 má=have | O3 zapomnětlivého=forgetful manžela=husband s=with kytarou=guitar .
       clauses: 2=main 3=O2
     story.5:
-      say: T po_zralé_úvaze=on-reflection | Vb se=REFLEXIVE | E mi=i+DATIVE | V zdá=seem , | L2 že=that-clause | V2 je=be | S2@clitic-second to=it>she | C2 velmi=very vnímavá=perceptive žena=woman s=with nesmírnou=immense trpělivostí=patience .
+      say: T po_zralé_úvaze=on-reflection | Vb se=REFLEXIVE | E mi=i+DATIVE | V@verb-after-clitics zdá=seem , | L2 že=that-clause | V2 je=be | S2@clitic-second to=it>she | C2 velmi=very vnímavá=perceptive žena=woman s=with nesmírnou=immense trpělivostí=patience .
       clauses: 2=S
   questions:
     - Co Sára zpočátku kritizuje? | Hrdinčin sarkasmus. | Pomalý děj. | Dlouhé popisy.
@@ -522,7 +547,7 @@ negotiating:
       also: (S V P Vc / P (V S) Vc) M , L2 V2 O2 / M , L2 V2 O2 , (V S) (Vc P)
       not: že > co / který / jak @fixed-pair(pod_podmínkou,že)
     setting-terms.4:
-      say: V odkázala=bequeath+PAST+she | O [ svůj=her:svůj ] dům=house | R městu=town+DATIVE | M pod_podmínkou=on-condition-that@provided-with(pod_podmínkou) , | L2 že=that-clause | V2b se=REFLEXIVE | V2 stane=become+FUTURE+it | C2 knihovnou=library+INSTRUMENTAL .
+      say: V odkázala=bequeath+PAST+she | O [ svůj=her:svůj ] dům=house | R městu=town+DATIVE | M pod_podmínkou=on-condition-that@provided-with(pod_podmínkou) , | L2 že=that-clause | V2b se=REFLEXIVE | V2@verb-after-clitics stane=become+FUTURE+it | C2 knihovnou=library+INSTRUMENTAL .
       also: (V R O / O (V R) / R V O) M , L2 V2b V2 C2 / M , L2 V2b V2 C2 , V (O R)
     setting-terms.5:
       say: S banka=bank | V bude=FUTURE | O projekt=project | Vc financovat=finance-verb | M za_předpokladu=provided-that@provided-with(za_předpokladu) , | L2 že=that-clause | O2@pronoun-early na=on něj=it:on | V2 bude=FUTURE | V2c dohlížet=oversee | S2@new-subject-last zkušený=experienced inženýr=engineer .
@@ -587,14 +612,14 @@ drama:
         - teprve až se rozplyne
   sentences:
     instant-succession.1:
-      say: L2 sotva=no-sooner@as-soon-as-with(sotva) | V2b jsme=AUXILIARY+we | V2 nasedli=climb:nasednout+PAST | P2 do=into kánoe=canoe , | V začala=begin+PAST+it | Vb se=REFLEXIVE | Vc potápět=sink-verb .
+      say: L2 sotva=no-sooner@as-soon-as-with(sotva) | V2b jsme=AUXILIARY+we | V2@verb-after-clitics nasedli=climb:nasednout+PAST | P2 do=into kánoe=canoe , | V začala=begin+PAST+it | Vb se=REFLEXIVE | Vc potápět=sink-verb .
       also: L2 V2b P2 V2 , V Vb Vc / V Vb Vc , L2 V2b (V2 P2)
       not: sotva jsme nasedli > sotva nasedli jsme @clitic-second / sotva nasedneme @tense-matches-time / sotva jsme nasednout @form-needed(PAST)
     instant-succession.2:
       say: L2 sotva=no-sooner@as-soon-as-with(sotva) | S2 bouřka=storm | V2 dorazila=reach+PAST | P2 do=to města=town , | V začala=begin+PAST | S světla=light-lamp+PLURAL | Vc blikat=flicker .
       also: L2 (S2 V2 P2) , (V (S Vc) / S V Vc) / S V Vc , L2 (S2 V2 P2)
     instant-succession.3:
-      say: L2 sotva=hardly@as-soon-as-with(sotva) | V2b jsem=AUXILIARY+i | V2 otevřel=open+PAST | O2 branku=gate , | V napadla=attack+PAST | O mě=i+ACCUSATIVE | S@new-subject-last zuřivá=ferocious husa=goose .
+      say: L2 sotva=hardly@as-soon-as-with(sotva) | V2b jsem=AUXILIARY+i | V2@verb-after-clitics otevřel=open+PAST | O2 branku=gate , | V napadla=attack+PAST | O mě=i+ACCUSATIVE | S@new-subject-last zuřivá=ferocious husa=goose .
       also: L2 V2b (V2 O2) , (V O S / S O V) / (V O S / S O V) , L2 V2b V2 O2
       not: sotva jsem otevřel > sotva otevřel jsem @clitic-second / sotva otevřu @tense-matches-time / těžko jsem otevřít @as-soon-as-with(sotva)
     instant-succession.4:
@@ -605,7 +630,7 @@ drama:
       also: (L2 (S2 V2) (O2 P2) / L2 S2 O2 V2 P2 / S2 L2 V2 (O2 P2)) , (V Vb O S / S Vb (O V))
       not: položil > položí / bude pokládat @tense-matches-time / položila @verb-agrees-gender
     not-until-then.1:
-      say: L2 teprve=only:teprve@only-after-with(teprve) když=when-link>after | V2b jsem=AUXILIARY+i | V2 zaplatil=pay+PAST , | V uvědomil=realize+PAST | Vb jsem=AUXILIARY+i si=REFLEXIVE , | C3 jak=how naivní=naive | V3b jsem=AUXILIARY+i | V3 byl=be+PAST .
+      say: L2 teprve=only:teprve@only-after-with(teprve) když=when-link>after | V2b jsem=AUXILIARY+i | V2@verb-after-clitics zaplatil=pay+PAST , | V uvědomil=realize+PAST | Vb jsem=AUXILIARY+i si=REFLEXIVE , | C3 jak=how naivní=naive | V3b jsem=AUXILIARY+i | V3@verb-after-clitics byl=be+PAST .
       clauses: 3=O
       also:
         - V Vb , C3 V3b V3 , L2 V2b V2 / C3 V3b V3 , Vb V , L2 V2b V2
@@ -628,11 +653,12 @@ drama:
         - (O V) , L2 V2 P2
         - až dorazíte na vrchol, teprve uvidíte celé panorama.
         - celé panorama uvidíte, až dorazíte na vrchol.
+        - uvidíte celé panorama, až dorazíte na vrchol.
       not: dorazíte > budete dorazit @future-with(dorazíte) / jste dorazili @tense-matches-time / dorazíš @form-matches-listener
     story.1:
       say: L2 sotva=no-sooner | S2 Leo=leo | V2 došel=reach:dojít+PAST | P2 k=to:k mostu=bridge , | V uviděl=see:uvidět+PAST+he | P v=in řece=river | O malou=small ruku=hand .
     story.2:
-      say: M instinktivně=instinctively | Vb se=REFLEXIVE | V vrhl=plunge+PAST+he | P do=into ledové=icy vody=water | L2 a=and | M2 urputně=fiercely | V2 bojoval=fight+PAST | O2 s=with>against proudem=current-water .
+      say: M instinktivně=instinctively | Vb se=REFLEXIVE | V@verb-after-clitics vrhl=plunge+PAST+he | P do=into ledové=icy vody=water | L2 a=and | M2 urputně=fiercely | V2 bojoval=fight+PAST | O2 s=with>against proudem=current-water .
       clauses: 2=main
     story.3:
       say: L2 teprve=only:teprve když=when-link>after | V2 doplaval=swim:doplavat+PAST+he | P2 zpátky=back , | V všiml=notice+PAST+he | Vb si=REFLEXIVE , | L3 že=that-clause | V3 zachránil=rescue+PAST+he | O3 velkou=large panenku=doll .
@@ -660,14 +686,14 @@ likeness:
       notes: just-as-with(stejně_jako) parallel-halves
   sentences:
     imagined-likeness.1:
-      say: V mluví=talk+he | M se=with svými=his:svůj kolegy=colleague+PLURAL , | L2 jako=as-if@as-if-with(jako_by) | V2b by=CONDITIONAL+they | V2 byli=be | C2 jeho=his podřízení=subordinate+PLURAL .
+      say: V mluví=talk+he | M se=with svými=his:svůj kolegy=colleague+PLURAL , | L2 jako=as-if@as-if-with(jako_by) | V2b by=CONDITIONAL+they | V2@verb-after-clitics byli=be | C2 jeho=his podřízení=subordinate+PLURAL .
       also: M V , L2 V2b V2 C2
       not: by byli > by jsou / by být @verb-form-after(by,PARTICIPLE) / byli by @clitic-second
     imagined-likeness.2:
-      say: M@manner-before-verb samolibě=smugly | Vb se=REFLEXIVE | V usmála=smile+PAST+she , | L2 jako=as-if@as-if-with(jako_by) | V2b by=CONDITIONAL+she | V2 znala=know:znát | O2 odpověď=answer-noun | T2 od=from:od začátku=beginning .
+      say: M@manner-before-verb samolibě=smugly | Vb se=REFLEXIVE | V@verb-after-clitics usmála=smile+PAST+she , | L2 jako=as-if@as-if-with(jako_by) | V2b by=CONDITIONAL+she | V2@verb-after-clitics znala=know:znát | O2 odpověď=answer-noun | T2 od=from:od začátku=beginning .
       also: (M Vb V / V Vb M) , L2 V2b (V2 O2 T2)
     imagined-likeness.3:
-      say: M proč=why | Vb se=REFLEXIVE | O@pronoun-before-verb na=on>at mě=i | V díváš=look+you , | L2 jako=as-if@as-if-with(jako_by) | V2b bych=CONDITIONAL+i | V2 řekl=say | O2 něco=something netaktního=insensitive ?
+      say: M proč=why | Vb se=REFLEXIVE | O@pronoun-before-verb na=on>at mě=i | V díváš=look+you , | L2 jako=as-if@as-if-with(jako_by) | V2b bych=CONDITIONAL+i | V2@verb-after-clitics řekl=say | O2 něco=something netaktního=insensitive ?
       also: M Vb (O V) , L2 V2b (V2 O2)
       not: bych řekl > bych řeknu / bych říct @verb-form-after(bych,PARTICIPLE) / řekl bych @clitic-second
     imagined-likeness.4:
@@ -684,8 +710,12 @@ likeness:
         - S V O L2 S2 O2 ~V2
       not: stejně_jako > stejně_než / stejný_jako / stejně_že @fixed-expression(stejně_jako)
     drawing-a-parallel.2:
-      say: L2 stejně_jako=just-as@just-as-with(stejně_jako) | V2 může=can | O2 vzpomínky=memory-recollection+PLURAL | V2c vyvolat=evoke | S2@focus-last píseň=song , | V dokáže=can:dokázat | O to=it@stand-in-word(to) | S@focus-last i=also:i>thus známá=familiar vůně=smell-noun .
-      also: L2 ((S2 V2) (V2c O2) / O2 V2 V2c S2 / V2 O2 V2c S2) , (V O S / S O V)
+      say: L2 stejně_jako=just-as@just-as-with(stejně_jako) | S2 píseň=song | V2 může=can | V2c vyvolat=evoke | O2 vzpomínky=memory-recollection+PLURAL , | V dokáže=can:dokázat | O to=it@stand-in-word(to) | S@focus-last i=also:i>thus známá=familiar vůně=smell-noun .
+      also:
+        - L2 ((S2 V2) (V2c O2) / O2 V2 V2c S2 / V2 O2 V2c S2) , (V O S / S O V)
+        - L2 S2 V2 (S V2c O2) / S V2 (V2c O2) L2 S2 ~V ~O
+        - L2 S2 V (S V2c O2) / S V (V2c O2) L2 S2 ~V2 ~O
+        - L2 (S2 V) (V2c O2) , (V2 O S / S O V2)
     drawing-a-parallel.3:
       say: L2 stejně_jako=just-as@just-as-with(stejně_jako) | S2 paraziti=parasite+PLURAL | V2 oslabují=weaken | O2 strom=tree , | V oslabuje=weaken | S [ i=also:i>thus ] klam=deceit | O přátelství=friendship .
       also:
@@ -702,14 +732,14 @@ likeness:
       say: S děti=child+PLURAL | V spoléhají=rely | O na=on útěchu=reassurance [ svých=their:svůj ] rodičů=parent+GENITIVE , | L2 stejně_jako=just-as@just-as-with(stejně_jako) | S2 rostliny=plant+PLURAL | V2 [ spoléhají=rely ] | O2 na=on světlo=light .
       also: L2 (S2 V) O2 , (S V2) O / S V O , L2 V2 S2 O2
     story.1:
-      say: S Tomova=tom+POSSESSIVE nová=new učednice=apprentice:učednice | V zírala=stare+PAST | O na=on>at svou=her:svůj spálenou=burn+PARTICIPLE omáčku=sauce , | L2 jako=as-if | V2b by=CONDITIONAL | V2 nastal=happen:nastat>end-verb | S2@new-subject-last konec=end světa=world .
+      say: S Tomova=tom+POSSESSIVE nová=new učednice=apprentice:učednice | V zírala=stare+PAST | O na=on>at svou=her:svůj spálenou=burn+PARTICIPLE omáčku=sauce , | L2 jako=as-if | V2b by=CONDITIONAL | V2@verb-after-clitics nastal=happen:nastat>end-verb | S2@new-subject-last konec=end světa=world .
     story.2:
       say: L2 stejně_jako=just-as | V2b se=REFLEXIVE | S2 dítě=child | V2 učí=learn:učit_se | V2c chodit=walk:chodit | M2 díky=by:díky pádům=fall:pád+PLURAL , | V učí=learn:učit_se | Vb se=REFLEXIVE | S kuchař=cook-noun | M díky=through:díky chybám=mistake+PLURAL .
     story.3:
       say: V vytáhl=take-out+PAST+he | O úplně=completely černou=black pánev=frying-pan | L2 a=and | V2 držel=hold+PAST | O2 ji=she>it , | L3 jako=as-if | V3b by=CONDITIONAL | S3@clitic-second to=it | V3 byl=be | C3 vzácný=precious:vzácný drahokam=gem .
       clauses: 2=main 3=under-2
     story.4:
-      say: O@topic-first tuhle=this:tenhle | Vb jsem=AUXILIARY+i | V spálil=burn+PAST | T svůj=my:svůj první=first den=day v=in kuchyni=kitchen>cook-noun | L2 a=and | S2 hasiči=firefighter+PLURAL | V2 museli=must+PAST | V2c přijet=come:přijet | T2 dvakrát=twice .
+      say: O@topic-first tuhle=this:tenhle | Vb jsem=AUXILIARY+i | V@verb-after-clitics spálil=burn+PAST | T svůj=my:svůj první=first den=day v=in kuchyni=kitchen>cook-noun | L2 a=and | S2 hasiči=firefighter+PLURAL | V2 museli=must+PAST | V2c přijet=come:přijet | T2 dvakrát=twice .
       clauses: 2=main
     story.5:
       say: V zasmála=laugh:zasmát_se+PAST+she | Vb se=REFLEXIVE , | V2 začala=begin+PAST | M2 znovu=again | L3 a=and | P3 nad=over sporákem=stove | T3 teď=now | V3@verb-before-new-subject visí=hang | S3@new-subject-last dvě=two černé=black pánve=frying-pan+PLURAL .
@@ -733,7 +763,7 @@ degrees:
       notes: far-from-with(zdaleka_ne) not-so-much-with(ani_tak)
   sentences:
     even-less-likely.1:
-      say: S Omar=omar | X sotva=barely | V umí=can:umět | Vc uvařit=boil | O vejce=egg , | L2 natož=let-alone@let-alone-with(natož) | V2 připravit=prepare+INFINITIVE | O2 složitou=elaborate:složitý večeři=dinner .
+      say: S Omar=omar | X sotva=barely | V umí=can:umět | Vc uvařit=boil | O vejce=egg , | L2 natož=let-alone@let-alone-with(natož) | V2 [ připravit=prepare+INFINITIVE ] | O2 složitou=elaborate:složitý večeři=dinner .
       also: S V (X Vc) O , L2 V2 O2
       not: natož > nechat sám / nechť / načež @let-alone-with(natož)
     even-less-likely.2:
@@ -751,12 +781,14 @@ degrees:
       also: (S Vb (V M) Vc / M Vb V Vc S / M Vb S V Vc) , Sb / S , Sb , Vb V Vc M
       not: nedokázal > dokázal @negative-concord(ani) / nedokáže / nedokázat @verb-form-after(by,PARTICIPLE)
     even-less-likely.5:
-      say: T nikdy=never | V neprojevil=not+show:projevit+PAST+he | O [ žádnou=none>any ] lítost=remorse , | L2 natož=let-alone@let-alone-with(natož_aby) aby=so-that>let-alone | V2b se=REFLEXIVE | V2 omluvil=apologize | M2 za=for:za své=his:svůj neomluvitelné=inexcusable chování=behavior .
+      say: T nikdy=never | V neprojevil=not+show:projevit+PAST+he | O [ žádnou=none>any ] lítost=remorse , | L2 natož=let-alone@let-alone-with(natož_aby) aby=so-that>let-alone | V2b se=REFLEXIVE | V2@verb-after-clitics omluvil=apologize | M2 za=for:za své=his:svůj neomluvitelné=inexcusable chování=behavior .
       also: (T V O) , L2 V2b (V2 M2)
     correcting-an-impression.1:
-      say: S vesničané=villager+PLURAL | X zdaleka=far-from@far-from-with(zdaleka_ne) | V nebyli=not+be+PAST | C nepřátelští=hostile , | L2 naopak=but-rather:naopak | O2 nás=we+ACCUSATIVE | V2 pozvali=invite+PAST | M2 ke=to:k společnému=together:společný>share jídlu=meal .
+      say: S vesničané=villager+PLURAL | X zdaleka=far-from@far-from-with(zdaleka_ne) | V nebyli=not+be+PAST | C nepřátelští=hostile , | L2 naopak=but-rather:naopak | O2 nás=we+ACCUSATIVE | V2@verb-after-clitics pozvali=invite+PAST | M2 ke=to:k společnému=together:společný>share jídlu=meal .
       clauses: 2=main
-      also: S (X V) C , (L2 O2 V2 / V2 O2 L2) M2
+      also:
+        - S (X V) C , (L2 O2 V2 / V2 O2 L2) M2
+        - S (X V) C , V2 O2 M2 ~L2
       not: nebyli > byli @negative-concord(zdaleka) / ne byli @negative-in-verb / nebyl @verb-agrees
     correcting-an-impression.2:
       say: S hodnota=value tohoto=this prstenu=ring+GENITIVE | V není=not+be | C [ ani=even:ani@not-so-much-with(ani_tak) ] tak=so-degree finanční=financial , | Cb jako=as [ spíš=rather:spíš ] citová=sentimental:citový .
@@ -764,7 +796,10 @@ degrees:
     correcting-an-impression.3:
       say: S tyto=this byrokratické=bureaucratic postupy=procedure+PLURAL | X zdaleka=far-from@far-from-with(zdaleka_ne) | V nešetří=not+save-economize | O čas=time , | L2 naopak=but-rather:naopak | E2 nám=we+DATIVE>our | M2 nesmírně=enormously | V2 komplikují=complicate | O2 práci=work-noun .
       clauses: 2=main
-      also: S (X-V O) , L2 E2 (M2-V2 O2)
+      also:
+        - S (X-V O) , L2 E2 (M2-V2 O2)
+        - S X V O , (M2 E2 V2 O2 / V2 E2 M2 O2 / O2 E2 M2 V2) ~L2
+        - S X V O , (O2 E2 L2 M2 V2 / M2 E2 L2 V2 O2)
     correcting-an-impression.4:
       say: S její=her úspěch=success | V nepramení=not+come:pramenit | M [ ani=even:ani@not-so-much-with(ani_tak) ] tak=so-degree ze=from štěstí=luck , | Mb jako=as [ spíš=rather:spíš ] ze=from svědomité=conscientious práce=work-noun .
       not: jako > než / že / co @fixed-pair(tak,jako)
@@ -780,10 +815,10 @@ degrees:
       say: X@comment-first k=to:k jejímu=her zděšení=dismay | Vb se=REFLEXIVE | S profesor=professor | T celou=whole>throughout přednášku=lecture | V mračil=frown+PAST | L2 a=and | T2 potom=then | V2 zvedl=raise:zvednout+PAST | O2 ruku=hand .
       clauses: 2=main
     story.4:
-      say: O@topic-first její=her výzkum=research | X vůbec=far-from:vůbec_ne | V nekritizoval=not+criticize+PAST+he , | L2 naopak=but-rather:naopak | O2 ho=it:on | V2 označil=call-name:označit+PAST | C2 za=as:za podnětný=insightful | L3 a=and | V3 nabídl=offer+PAST | R3 jí=she+DATIVE | O3 spolupráci=collaboration>collaborate .
+      say: O@topic-first její=her výzkum=research | X vůbec=far-from:vůbec_ne | V nekritizoval=not+criticize+PAST+he , | L2 naopak=but-rather:naopak | O2 ho=it:on | V2@verb-after-clitics označil=call-name:označit+PAST | C2 za=as:za podnětný=insightful | L3 a=and | V3 nabídl=offer+PAST | R3 jí=she+DATIVE | O3 spolupráci=collaboration>collaborate .
       clauses: 2=main 3=main
     story.5:
-      say: V mračil=frown+PAST+he | Vb se=REFLEXIVE | M jen=only proto=so:proto>because , | L2 že=that-clause>because | V2b si=REFLEXIVE | V2 nechal=leave-behind+PAST+he | O2 brýle=glasses | P2 ve=in vlaku=train .
+      say: V mračil=frown+PAST+he | Vb se=REFLEXIVE | M jen=only proto=so:proto>because , | L2 že=that-clause>because | V2b si=REFLEXIVE | V2@verb-after-clitics nechal=leave-behind+PAST+he | O2 brýle=glasses | P2 ve=in vlaku=train .
   questions:
     - Co profesor nabídl? | Že bude s Ninou spolupracovat. | Že její přednášku vydá. | Že jí opraví chyby.
     - Proč se profesor mračil? | Neměl brýle. | Špatně slyšel. | Bolela ho hlava.

@@ -36,8 +36,8 @@ understatement:
       clauses: 2=O
       also: V Vc , L2 M2 (V2 O2) / L2 V2 O2 M2 , (V Vc)
     double-negative.5:
-      say: V@verb-before-object nejsou=not+be | E nám=we+DATIVE | C neznámá=not+familiar>unaware@double-negative | S rizika=risk+PLURAL tak=so-degree>such namáhavé=arduous cesty=journey+GENITIVE .
-      also: S E (V C)
+      say: S rizika=risk+PLURAL tak=so-degree>such namáhavé=arduous cesty=journey+GENITIVE | E nám=we+DATIVE | V nejsou=not+be | C neznámá=not+familiar>unaware@double-negative .
+      also: S E C V / V E C S
     dry-irony.1:
       say: V2 ztratit=lose+INFINITIVE | O2 tři=three deštníky=umbrella+PLURAL | T2 za=in:za [ jeden=one ] týden=week | V není=not+be | X zrovna=exactly:zrovna>hardly-ironic@understatement-with(není_zrovna) | C důkaz=proof neomylné=infallible paměti=memory+GENITIVE .
       clauses: 2=S
@@ -99,7 +99,7 @@ speeches:
       also: S (T V) O (V2 O2)
       not: nepodlehl > podlehl @negative-concord(nikdy) / nepodlehli / nepodlehneme @verb-agrees
     rhetorical-question.2:
-      say: O co=what@rhetorical-question | Vb si=REFLEXIVE | Ob@pronoun-early o=about nás=we | V pomyslí=think:pomyslet_si+FUTURE | S potomci=posterity , | L2 jestliže=if:jestliže | V2 promrháme=squander+FUTURE+we | O2 všechno=everything , | O3 co=RELATIVE | V3b jsme=AUXILIARY+we | V3 zdědili=inherit+PAST ?
+      say: O co=what@rhetorical-question | Vb si=REFLEXIVE | Ob@pronoun-early o=about nás=we | V pomyslí=think:pomyslet_si+FUTURE | S potomci=posterity , | L2 jestliže=if:jestliže | V2 promrháme=squander+FUTURE+we | O2 všechno=everything , | O3 co=RELATIVE | V3b jsme=AUXILIARY+we | V3@verb-after-clitics zdědili=inherit+PAST ?
       clauses: 3=in-O2
       also: O Vb (Ob V S) , L2 V2 O2 , O3 V3b V3 / L2 V2 O2 , O3 V3b V3 , O Vb (Ob V S) / O Vb (Ob V S) , L2 O2 , O3 V3b V3 , V2
     rhetorical-question.3:
@@ -108,7 +108,7 @@ speeches:
       also: C V S M O2 V2
       not: čemu > co / čeho / čím @preposition-takes-case(k,DATIVE)
     rhetorical-question.4:
-      say: M jak=how@rhetorical-question | Vb bych=CONDITIONAL+i | V mohla=can | Vc omlouvat=condone | O tak=so-degree>such bezcitné=callous chování=behavior | L2 a=and | X2 přesto=nevertheless | V2b si=REFLEXIVE+self | V2 říkat=say:říkat>call-name | C2 lékařka=doctor:lékařka ?
+      say: M jak=how@rhetorical-question | Vb bych=CONDITIONAL+i | V@verb-after-clitics mohla=can | Vc omlouvat=condone | O tak=so-degree>such bezcitné=callous chování=behavior | L2 a=and | X2 přesto=nevertheless | V2b si=REFLEXIVE+self | V2@verb-after-clitics říkat=say:říkat>call-name | C2 lékařka=doctor:lékařka ?
       clauses: 2=main
       also: M Vb V O Vc L2 X2 V2b V2 C2 / M Vb V (Vc O) L2 V2 V2b X2 C2
     rhetorical-question.5:
@@ -117,7 +117,7 @@ speeches:
       also: (X V) , L2 (S2 V2) C2
       not: každé jiné > každý jiný / každá jiná / každou jinou @noun-gender(zboží,NEUTER)
     balanced-opposites.1:
-      say: S důvěra=trust-noun | Vb se=REFLEXIVE | V buduje=build | T mnoho=many let=year+GENITIVE , | L2 ale=but@parallel-halves | V2 ztrácí=lose:ztrácet | V2b se=REFLEXIVE | T2 během=during>in vteřin=second-time+PLURAL .
+      say: S důvěra=trust-noun | Vb se=REFLEXIVE | V buduje=build | T mnoho=many let=year+GENITIVE , | L2 ale=but@parallel-halves | V2 ztrácí=lose:ztrácet | V2b se=REFLEXIVE | T2 během=during>in [ několika=a-few ] vteřin=second-time+PLURAL .
       clauses: 2=main
       also: S Vb (V T) , L2 (V2 V2b T2 / T2 V2b V2) / S Vb V T , V2 V2b L2 T2
       not: ale ztrácí se > ale se ztrácí @clitic-second / ale ztrácejí se / ale ztrácet se @verb-agrees
@@ -127,13 +127,16 @@ speeches:
       also:
         - S2 V C2 , L2 S V2 C
         - sláva je pomíjivá a hlučná, kdežto opravdové přátelství je trvalé a tiché.
+        - sláva je pomíjivá a hlučná, kdežto opravdové přátelství je tiché a trvalé.
+        - sláva je hlučná a pomíjivá, kdežto opravdové přátelství je trvalé a tiché.
       not: tiché a trvalé > tichá a trvalá / tichý a trvalý / tiší a trvalí @noun-gender(přátelství,NEUTER)
     balanced-opposites.3:
       say: V nepřišli=not+come+PAST | Vb jsme=AUXILIARY+we | Vc oplakávat=lament | O minulost=past-noun , | L2 nýbrž=but-rather@parallel-halves | V2 připravit=prepare:připravit_se | V2b se=REFLEXIVE | O2 na=for:na budoucnost=future .
       clauses: 2=main
+      also: V Vb (Vc O) , L2 (V2 V2b) O2
       not: nepřišli jsme > přišli jsme @fixed-pair(ne-,nýbrž) / nejsme přišli @past-negation-with(nepřišli) / jsme nepřišli @clitic-second
     balanced-opposites.4:
-      say: P v=in samotě=solitude | Vb jsem=AUXILIARY+i se=REFLEXIVE | V naučil=learn+PAST | Vc rozumět=understand | O sobě=self:sebe+DATIVE | L2 a=and@parallel-halves | P2 ve=in společnosti=companionship | V2 [ rozumět=understand ] | O2 druhým=other:druhý+PLURAL+DATIVE .
+      say: P v=in samotě=solitude | Vb jsem=AUXILIARY+i se=REFLEXIVE | V@verb-after-clitics naučil=learn+PAST | Vc rozumět=understand | O sobě=self:sebe+DATIVE | L2 a=and@parallel-halves | P2 ve=in společnosti=companionship | V2 [ rozumět=understand ] | O2 druhým=other:druhý+PLURAL+DATIVE .
       clauses: 2=main
       also: V Vb P Vc O L2 P2 V2 O2 / Vc O Vb V P L2 V2 O2 P2 / P2 Vb V Vc O2 L2 P V2 O
       not: sobě > sebe / sebou / se @verb-takes-case(rozumět,DATIVE)
@@ -150,7 +153,7 @@ speeches:
       say: S on=he>it | V podpíral=support:podpírat+PAST | O@parallel-halves nás=we | T v=in našem=our mládí=youth | L2 a=and | S2 my=we | V2 musíme=must | V2c podepřít=support:podepřít | O2@parallel-halves jeho=he>it | T2 v=in jeho=its stáří=old-age .
       clauses: 2=main
     story.4:
-      say: T po=after bouřlivém=resounding potlesku=applause | Vb se=REFLEXIVE | S někdo=someone | V zeptal=ask+PAST , | T2 jak_dlouho=how-long | V2b by=CONDITIONAL | V2 trvalo=take-time | V2c naplánovat=plan-verb:naplánovat | O2 opravy=repair-noun+PLURAL .
+      say: T po=after bouřlivém=resounding potlesku=applause | Vb se=REFLEXIVE | S někdo=someone | V zeptal=ask+PAST , | T2 jak_dlouho=how-long | V2b by=CONDITIONAL | V2@verb-after-clitics trvalo=take-time | V2c naplánovat=plan-verb:naplánovat | O2 opravy=repair-noun+PLURAL .
       clauses: 2=O
     story.5:
       say: S pan_Silva=mr-silva | V vytáhl=take-out+PAST>take | P z=from tašky=bag | O precizní=meticulous výkresy=technical-drawing+PLURAL , | O2 které=RELATIVE | V2 dokončil=finish+PAST+he | T2 o=by:o dvacet=twenty let=year+GENITIVE dříve=earlier .
@@ -184,9 +187,9 @@ contracts:
         - jestliže nesplatíte → nesplatíte-li
   sentences:
     rights-and-duties.1:
-      say: S nájemce=tenant | V je=be | C oprávněn=entitled@formal-right-with(je_oprávněn) | Vc užívat=use:užívat | O zahradu=garden | L2 a=and | V2 [ je=be ] | C2 povinen=obliged@formal-duty-with(je_povinen) | O2@word-before-word(ji,udržovat) ji=she>it | V2c udržovat=maintain .
-      clauses: 2=main
-      also: S V C O Vc L2 V2 C2 O2 V2c / S V C2 (V2c O) L2 V2 C O2 Vc
+      say: S nájemce=tenant | V je=be | C oprávněn=entitled@formal-right-with(je_oprávněn) | Vc užívat=use:užívat | O zahradu=garden | L2 a=and | V2 [ je=be ] | C2 povinen=obliged@formal-duty-with(je_povinen) | O3@pronoun-before-verb ji=she>it | V3@verb-after-clitics udržovat=maintain .
+      clauses: 2=main 3=in-C2
+      also: S V C (O Vc) L2 V2 C2 (O3 V3) / S V C2 (V3 O) L2 V2 C (O3 Vc)
       not: povinen > povinna / povinni / povinně @adjective-agrees
     rights-and-duties.2:
       say: S všichni=all zaměstnanci=employee+PLURAL | V jsou=be | C povinni=obliged>require@formal-duty-with(jsou_povinni) | Vc dodržovat=adhere | O přísná=stringent bezpečnostní=safety:bezpečnostní pravidla=rule+PLURAL laboratoře=laboratory+GENITIVE .
@@ -210,7 +213,9 @@ contracts:
       not: na anonymitu > k anonymitu / pro anonymitu @verb-takes-preposition(právo,na) / na anonymita @preposition-takes-case(na,ACCUSATIVE)
     remote-condition.1:
       say: L2 pokud=if:pokud@remote-condition-with(pokud_by) | V2b by=CONDITIONAL | S2 kterákoli=any:kterýkoli strana=party-contract | V2 nesplnila=not+fulfill>fail-to+fulfill | O2 [ své=its:svůj ] smluvní=contractual závazky=obligation+PLURAL , | S dohoda=agreement | T okamžitě=immediately | V zanikne=end-verb:zaniknout+FUTURE .
-      also: L2 V2b S2 (V2 O2) , S (T V) / S (T V) , L2 V2b S2 (V2 O2)
+      also:
+        - L2 V2b S2 (V2 O2) , S (T V) / S (T V) , L2 V2b S2 (V2 O2)
+        - L2 V2b S2 V2 O2 , V (S T)
       not: nesplnila > nesplnit @verb-form-after(by,PARTICIPLE) / nesplnilo / nesplnil @verb-agrees-gender
     remote-condition.2:
       say: V2@word-before-word(nesplatíte,-li) nesplatíte=not+repay+you>fail-to+repay+you | L2@particle-second(-li) ~-li=if:-li@remote-condition-with(-li) | O2 půjčku=loan | T2 včas=on-time , | V budou=FUTURE | Vc narůstat=accrue | S@new-subject-last další=additional úroky=interest-money+PLURAL .
@@ -221,12 +226,12 @@ contracts:
       also: M (S V O / O V S) / (S V O / O V S) M / S (M V) O / O M V S
       not: sporu > spor / sporem / spory @form-needed(GENITIVE)
     remote-condition.4:
-      say: L2 pokud=if:pokud@remote-condition-with(pokud_by) | V2b by=CONDITIONAL | V2 vznikla=arise | S2@new-subject-last [ jakákoli=any ] pochybnost=doubt-noun o=about pravosti=authenticity obrazu=painting+GENITIVE , | V vrátíme=refund-verb+FUTURE+we | O plnou=full>whole cenu=price .
+      say: L2 pokud=if:pokud@remote-condition-with(pokud_by) | V2b by=CONDITIONAL | V2@verb-after-clitics vznikla=arise | S2@new-subject-last [ jakákoli=any ] pochybnost=doubt-noun o=about pravosti=authenticity obrazu=painting+GENITIVE , | V vrátíme=refund-verb+FUTURE+we | O plnou=full>whole cenu=price .
       also:
         - V O , L2 V2b V2 S2 / L2 V2b S2 V2 , V O
         - pokud by o pravosti obrazu vznikla jakákoli pochybnost, vrátíme plnou cenu.
     remote-condition.5:
-      say: L2 pokud=if:pokud@remote-condition-with(pokud_by) | V2b by=CONDITIONAL | S2 kupující=buyer+PLURAL | O2@topic-before-comment od=from:od prodeje=sale | V2 odstoupili=withdraw , | M@manner-before-verb nenávratně=irrevocably | Vb@auxiliary-forms-tense(by,CONDITIONAL) by=CONDITIONAL+they | V přišli=forfeit | O o=forfeit+PART [ svou=their:svůj ] zálohu=deposit .
+      say: L2 pokud=if:pokud@remote-condition-with(pokud_by) | V2b by=CONDITIONAL | S2 kupující=buyer+PLURAL | O2@topic-before-comment od=from:od prodeje=sale | V2 odstoupili=withdraw , | M@manner-before-verb nenávratně=irrevocably | Vb by=CONDITIONAL+they | V@verb-after-clitics přišli=forfeit | O o=forfeit+PART [ svou=their:svůj ] zálohu=deposit .
       also: L2 V2b S2 (O2 V2) , (M Vb V O / V Vb (M O) / O Vb (M V)) / (M Vb V O / V Vb (M O)) , L2 V2b S2 (O2 V2) / S2 Vb (M V) O , L2 V2b (O2 V2)
     story.1:
       say: L2 než=before:než | S2 pan_Silva=mr-silva | V2 nechal=leave-behind+PAST | O2 svou=his:svůj kočku=cat | P2 u=at>with Mii=mia , | V předal=hand-verb+PAST | R jí=she+DATIVE | O podrobnou=detailed smlouvu=contract .
@@ -234,7 +239,7 @@ contracts:
       say: S kočka=cat | V má=have>be | O nárok=right-entitlement:nárok>entitled na=to:na pohovku=sofa | L2 a=and | S2 vy=you:vy | V2 jste=be | C2 povinna=obliged | V2c podávat=serve | O2 snídani=breakfast | T2 v=at:v pět=five .
       clauses: 2=main
     story.3:
-      say: L2 pokud=if:pokud | V2b byste=CONDITIONAL+you se=REFLEXIVE | V2 neprobudila=not+wake-up>fail-to+wake-up , | S kočka=cat | T bez=without prodlení=delay:prodlení | V vznese=express:vznést+FUTURE | O stížnost=grievance .
+      say: L2 pokud=if:pokud | V2b byste=CONDITIONAL+you se=REFLEXIVE | V2@verb-after-clitics neprobudila=not+wake-up>fail-to+wake-up , | S kočka=cat | T bez=without prodlení=delay:prodlení | V vznese=express:vznést+FUTURE | O stížnost=grievance .
     story.4:
       say: S Mia=mia | M svědomitě=diligently | V poslouchala=obey+PAST | L2 a=and | T2 za=for:za celý=whole týden=week | T2b ani=even:ani>never jednou=once>never | V2 nepřišla=not+come+PAST>be | T2c pozdě=late-adv>late .
       clauses: 2=main
@@ -270,8 +275,9 @@ research:
       clauses: 2=O
       also: (T V) , M2 (S2 V2) O2 / M2 (S2 V2) O2 , T V / T V , M2 O2 V2 S2
     to-what-extent.3:
-      say: S hypotéza=hypothesis | V je=be | C užitečná=useful | M jen=only do=to té=that míry=extent@extent-with(do_té_míry) , | M2 do=to jaké=RELATIVE | O2 ji=she>it | V2 lze=can:lze+IMPERSONAL | V2c ověřit=test-verb .
+      say: S hypotéza=hypothesis | V je=be | C užitečná=useful | M jen=only do=to té=that míry=extent@extent-with(do_té_míry) , | M2 do=to jaké=RELATIVE | O2 ji=she>it | V2@verb-after-clitics lze=can:lze+IMPERSONAL | V2c ověřit=test-verb .
       clauses: 2=in-M
+      also: (S V C / C V S) M , M2 O2 (V2 V2c)
       not: do jaké ji lze > do jaké lze ji @clitic-second / do jakou ji lze / do jaká ji lze @preposition-takes-case(do,GENITIVE)
     to-what-extent.4:
       say: V podcenila=underestimate+PAST | Vb jsem=AUXILIARY+i , | M2 do=to jaké=which:jaký míry=degree@extent-with(do_jaké_míry) | V2 mohou=can | S2 mé=my [ vlastní=own ] předsudky=preconception+PLURAL | V2c zkreslit=skew | O2 výsledky=result+PLURAL .
@@ -284,13 +290,14 @@ research:
     denying-an-inference.1:
       say: S korelace=correlation mezi=between dvěma=two věcmi=thing+PLURAL | V neznamená=not+mean@deny-inference-with(neznamená) , | L2 že=that-clause | S2 jedna=one | V2 způsobuje=cause:způsobovat | O2 druhou=other:druhý .
       clauses: 2=O
+      also: S V , L2 S2 O2 V2
       not: že > co / aby / jestli @that-clause-with(že)
     denying-an-inference.2:
       say: S [ to=that:to ] , | L2 že=that-clause>because | O2@topic-first teorii=theory | V2 podporuje=support | S2@new-subject-last významný=eminent profesor=professor , | X [ ještě=yet>only ] | V neznamená=not+mean@deny-inference-with(neznamená) , | L3 že=that-clause | V3 je=be+it | C3 správná=correct .
       clauses: 2=in-S 3=O
       also: S , L2 S2 (V2 O2) , X V , L3 V3 C3
     denying-an-inference.3:
-      say: S změna=change-noun | V je=be | C téměř=almost nepostřehnutelná=imperceptible , | L2 ale=but | M2@topic-first z=from toho=that:to | V2 nevyplývá=not+follow-logically@deny-inference-with(nevyplývá) , | L3 že=that-clause | O3 ji=she>it | V3 můžeme=can+we | V3c ignorovat=ignore .
+      say: S změna=change-noun | V je=be | C téměř=almost nepostřehnutelná=imperceptible , | L2 ale=but | M2@topic-first z=from toho=that:to | V2 nevyplývá=not+follow-logically@deny-inference-with(nevyplývá) , | L3 že=that-clause | O3 ji=she>it | V3@verb-after-clitics můžeme=can+we | V3c ignorovat=ignore .
       clauses: 2=main 3=S2
       also: S V C , (L2 V2 M2 / M2 L2 V2 / V2 M2 L2) , L3 O3 V3 V3c
       not: z toho > z to / z tím @preposition-takes-case(z,GENITIVE) / od toho @verb-takes-preposition(vyplývat,z)
@@ -339,7 +346,7 @@ diplomacy:
       notes: tactful-refusal-with(bohužel) tactful-refusal-with(obávám_se) although-with(ačkoli)
   sentences:
     softened-disagreement.1:
-      say: X@comment-first při_vší_úctě=with-all-due-respect | Vb si=REFLEXIVE | V říkám=wonder+i@soften-with(říkám_si) , | L2 zda=whether:zda | V2b by=CONDITIONAL | S2 tato=this taktika=tactic | V2 nemohla=not+may>may | V2c být=be | C2 poněkud=somewhat@soften-with(poněkud) kontraproduktivní=counterproductive .
+      say: X@comment-first při_vší_úctě=with-all-due-respect | Vb si=REFLEXIVE | V@verb-after-clitics říkám=wonder+i@soften-with(říkám_si) , | L2 zda=whether:zda | V2b by=CONDITIONAL | S2 tato=this taktika=tactic | V2 nemohla=not+may>may | V2c být=be | C2 poněkud=somewhat@soften-with(poněkud) kontraproduktivní=counterproductive .
       clauses: 2=O
       also: (X , V Vb / V Vb X) , L2 V2b S2 V2 V2c C2 / (X Vb V / X , V Vb) , L2 V2b V2 V2c S2 C2
       not: zda > pokud @word-for-this-sense(zda,pokud) / jestliže / aby @indirect-question-with(zda)
@@ -359,7 +366,7 @@ diplomacy:
         - (V O) M , L2 (S2 V2 C2 / C2 V2 S2) / L2 S2 V2 C2 , (V O) M
         - vidíme tu záležitost poněkud jinak, protože ziskovost není jedinou naší starostí.
     softened-disagreement.5:
-      say: X možná=perhaps@soften-with(možná) | Vb se=REFLEXIVE | V mýlím=mistaken:mýlit_se+i , | L2 ale=but | V2 nezdá=not+seem | V2b se=REFLEXIVE , | L3 že=that-clause | V3b by=CONDITIONAL | S3 tato=this čísla=figure-number+PLURAL | V3 dokládala=substantiate | O3 vaše=your:váš tvrzení=claim-noun .
+      say: X možná=perhaps@soften-with(možná) | Vb se=REFLEXIVE | V@verb-after-clitics mýlím=mistaken:mýlit_se+i , | L2 ale=but | V2 nezdá=not+seem | V2b se=REFLEXIVE , | L3 že=that-clause | V3b by=CONDITIONAL | S3 tato=this čísla=figure-number+PLURAL | V3 dokládala=substantiate | O3 vaše=your:váš tvrzení=claim-noun .
       clauses: 2=main 3=S2
       also: X Vb V , (L2 V2 V2b / V2 V2b L2) , L3 V3b S3 (V3 O3)
     tactful-refusal.1:
@@ -373,7 +380,7 @@ diplomacy:
       also: V , L2 ((T2 V2) C2 (V2c O2) / O2 (T2 V2) C2 V2c / V2 C2 (T2 V2c O2) / T2 O2 V2 C2 V2c)
       not: schopni > schopen / schopna / schopně @adjective-agrees
     tactful-refusal.3:
-      say: V jsem=be+i | C dojatá=touched | M vaší=your:váš důvěrou=trust-noun+by , | L2 ale=but | M2@comment-first raději=prefer:raději@tactful-refusal-with(raději_bych) | V2b bych=CONDITIONAL+i | V2 nevystupovala=not+act:vystupovat | C2 jako=as prostřednice=intermediary:prostřednice .
+      say: V jsem=be+i | C dojatá=touched | M vaší=your:váš důvěrou=trust-noun+by , | L2 ale=but | M2@comment-first raději=prefer:raději@tactful-refusal-with(raději_bych) | V2b bych=CONDITIONAL+i | V2@verb-after-clitics nevystupovala=not+act:vystupovat | C2 jako=as prostřednice=intermediary:prostřednice .
       clauses: 2=main
       also: (V (C M) / M V C) , L2 (M2 V2b (V2 C2) / C2 V2b M2 V2)
     tactful-refusal.4:
@@ -382,13 +389,13 @@ diplomacy:
       also: (M Vb (O V) / O Vb (M V)) , (L2 (X2 V2) / X2 (L2 V2)) O2
       not: rád bych > ráda bych @form-matches-speaker / bych rád @clitic-second / rádi bych @adjective-agrees
     tactful-refusal.5:
-      say: L2 ačkoli=although:ačkoli | V2b se=REFLEXIVE | V2 nebráníme=not+averse:bránit_se+we | O2 budoucí=future-adj spolupráci=collaboration+DATIVE , | O@topic-first tyto=this podmínky=terms | X bohužel=unfortunately@tactful-refusal-with(bohužel) | V nemůžeme=not+can+we | Vc přijmout=accept .
+      say: L2 ačkoli=although:ačkoli | V2b se=REFLEXIVE | V2@verb-after-clitics nebráníme=not+averse:bránit_se+we | O2 budoucí=future-adj spolupráci=collaboration+DATIVE , | O@topic-first tyto=this podmínky=terms | X bohužel=unfortunately@tactful-refusal-with(bohužel) | V nemůžeme=not+can+we | Vc přijmout=accept .
       also: L2 V2b (V2 O2) , (O X (V Vc) / X (V (O Vc) / O (V Vc)) / V X (O Vc)) / (O X (V Vc) / X V (O Vc)) , L2 V2b (V2 O2)
     story.1:
       say: S Omar=omar , | S2 který=RELATIVE | V2b se=REFLEXIVE+self | V2 považoval=consider-regard+PAST | C2 za=as:za kytarového=guitar:kytarový virtuosa=virtuoso , | V nabídl=offer+PAST , | L3 že=that-clause | V3 bude=FUTURE | T3 každý=every večer=evening | V3c hrát=play-music | P3 v=in Tomově=tom+POSSESSIVE restauraci=restaurant .
       clauses: 2=in-S 3=O
     story.2:
-      say: L2 ačkoli=although:ačkoli | V2b si=REFLEXIVE | V2 vážím=value-verb+i | O2 tvé=your nabídky=offer-noun , | V nemohl=not+can | Vb bych=CONDITIONAL+i | O tvou=your rodinu=family | Vc připravit=deprive | Ob o=of:o tvou=your společnost=companionship .
+      say: L2 ačkoli=although:ačkoli | V2b si=REFLEXIVE | V2@verb-after-clitics vážím=value-verb+i | O2 tvé=your nabídky=offer-noun , | V nemohl=not+can | Vb bych=CONDITIONAL+i | O tvou=your rodinu=family | Vc připravit=deprive | Ob o=of:o tvou=your společnost=companionship .
     story.3:
       say: S to=that:to | V je=be | M od=from:od>of tebe=you | C ohleduplné=thoughtful , | L2 ale=but | X2 možná=perhaps | O2@topic-before-comment naši=our oběť=sacrifice | M2 trochu=slightly | V2@focus-last přeceňuješ=overestimate+you .
       clauses: 2=main
@@ -446,14 +453,14 @@ literature:
       also: L2 S2 V2 O2 , V / V , L2 O2 V2 S2
       not: změní > bude změnit / bude změní @future-with(změní) / změnit @verb-agrees
     foreshadowing.2:
-      say: T po=after>later letech=year+PLURAL | Vb si=REFLEXIVE | V měl=have+PAST+he>FUTURE+he@foreshadow-with(měl) | Vc vzpomenout=remember:vzpomenout_si | O na=on její=her nevyzpytatelný=inscrutable úsměv=smile-noun | L2 a=and | T2 konečně=finally | V2 pochopit=understand:pochopit | O2 jeho=its význam=meaning .
+      say: T po=after>later letech=year+PLURAL | Vb si=REFLEXIVE | V@verb-after-clitics měl=have+PAST+he>FUTURE+he@foreshadow-with(měl) | Vc vzpomenout=remember:vzpomenout_si | O na=on její=her nevyzpytatelný=inscrutable úsměv=smile-noun | L2 a=and | T2 konečně=finally | V2 pochopit=understand:pochopit | O2 jeho=its význam=meaning .
       clauses: 2=main
       also: (T Vb V (Vc O) / V Vb T Vc O) L2 (T2 V2) O2
       not: vzpomenout > vzpomněl / vzpomene / vzpomíná @verb-form-after(měl,INFINITIVE)
     foreshadowing.3:
       say: S nikdo=nobody z=of nás=we | T tehdy=at-that-time | V netušil=not+suspect+PAST@foreshadow-with(netušil) , | L2 že=that-clause | S2 [ ten=that ] mírný=gentle déšť=rain | V2 ohlašuje=herald | O2 povodeň=flood století=century+GENITIVE .
       clauses: 2=O
-      also: (T S V / S V T) , L2 S2 V2 O2
+      also: (T (S V) / S V T) , L2 S2 V2 O2
       not: netušil > tušil @negative-concord(nikdo) / netušili / netušíme @verb-agrees
     foreshadowing.4:
       say: V@verb-before-object mělo=have+PAST>FUTURE@foreshadow-with(mělo) | S@clitic-second to=it | Vc být=be | C jejich=their poslední=last společné=together:společný léto=summer | T před=before roztržkou=rift mezi=between [ jejich=their ] rodinami=family+PLURAL .
@@ -503,7 +510,7 @@ layers:
     nested-clauses.2:
       say: S kurátorka=curator:kurátorka | V přiznala=admit+PAST , | L2 že=that-clause | S2 váza=vase , | O3 kterou=RELATIVE@nested-clauses | S3 muzeum=museum | V3 koupilo=buy+PAST , | V2 je=be | C2 kopie=copy-imitation .
       clauses: 2=O 3=in-S2
-      also: S V , L2 S2 , O3 V3 S3 , V2 C2
+      also: S V , L2 (S2 , O3 V3 S3 , V2 C2 / V2 S2 , O3 (S3 V3) , C2)
       not: kterou > která / které / který @relative-word-form
     nested-clauses.3:
       say: V nevíš=not+know+you>know+you , | L2 jestli=whether | V2 jsou=be | S2 [ ti=that ] řidiči=driver+PLURAL , | S3 jejichž=whose-link@nested-clauses kamiony=truck+PLURAL | V3b se=REFLEXIVE | T3 včera=yesterday | V3 srazily=collide+PAST , | T2@frequency-after-verb pořád=still | P2 v=in nemocnici=hospital ?
@@ -516,16 +523,20 @@ layers:
     nested-clauses.5:
       say: S lékaři=doctor+PLURAL | V varují=warn , | L2 že=that-clause | S2 lidé=people , | S3 kteří=RELATIVE@nested-clauses | V3 spí=sleep | M3 příliš=too málo=little-amount , | V2 jsou=be | C2 náchylnější=prone+COMPARATIVE | M2 k=to:k infekcím=infection+PLURAL .
       clauses: 2=O 3=in-S2
-      also: S V , L2 (S2 , S3 (V3 M3) , V2 (C2 M2) / (M2 V2 C2 / C2 M2 V2) S2 , S3 (V3 M3))
+      also:
+        - S V , L2 (S2 , S3 (V3 M3) , V2 (C2 M2) / (M2 V2 C2 / C2 M2 V2) S2 , S3 (V3 M3))
+        - S V , L2 V2 S2 , S3 (V3 M3) , (C2 M2)
       not: kteří > které / který / kterých @relative-word-form
     the-aside.1:
       say: S rozhodnutí=decision | V bylo=be+PAST , | X@aside-after-phrase nutno=necessary>must@fixed-expression(nutno_říci) říci=say , | Vc učiněno=make:učinit+PASSIVE | M@manner-after-verb příliš=too rychle=quickly a=and bez=without [ jakékoli=any ] konzultace=consultation .
       also: S , X , V Vc M / X , S V Vc M / S V Vc , X , M / S V Vc M , X
       not: nutno říci > nutno řekl / nutný říci / nutno říká @fixed-expression(nutno_říci)
     the-aside.2:
-      say: S můj=my starší_bratr=older-brother , | S2 který=RELATIVE | X2@aside-after-phrase mimochodem=incidentally@extra-information | V2 nesnáší=abhor | O2 dlouhé=long projevy=speech+PLURAL , | V mluvil=speak+PAST | T téměř=almost dvě=two hodiny=hour+PLURAL .
+      say: S [ můj=my ] starší_bratr=older-brother , | S2 který=RELATIVE | X2@aside-after-phrase mimochodem=incidentally@extra-information | V2 nesnáší=abhor | O2 dlouhé=long projevy=speech+PLURAL , | V mluvil=speak+PAST | T téměř=almost dvě=two hodiny=hour+PLURAL .
       clauses: 2=in-S
-      also: S , S2 (X2 O2) V2 , V T / T V S , S2 X2 (V2 O2)
+      also:
+        - S , S2 (X2 O2) V2 , V T / T V S , S2 X2 (V2 O2)
+        - S , S2 V2 X2 O2 , V T
       not: který > kdo @word-for-this-sense(který,kdo) / kterého / které @relative-word-form
     the-aside.3:
       say: S [ ta=that ] horská=mountain:horský silnice=road | V je=be , | L2 jak=as:jak@extra-information | V2b si=REFLEXIVE | X2 asi=probably | V2 pamatujete=remember+you , | T v=in zimě=winter | C pověstně=notoriously zrádná=treacherous .
@@ -535,8 +546,8 @@ layers:
       clauses: 2=main
       also: S , L2 X2 V2 , V C / S V C , L2 X2 V2
     the-aside.5:
-      say: S naše=our metoda=method , | L2 pokud=if:pokud@extra-information | O2 ji=she>it | V2 lze=can:lze+one-general | V2c nazvat=call-name | C2 metodou=method+INSTRUMENTAL , | V byla=be+PAST | T zpočátku=at-first | C poměrně=rather nahodilá=haphazard .
-      also: S , L2 O2 V2 (V2c C2) , (V T) C / S V , L2 O2 V2 V2c C2 , T C / T V S , L2 O2 V2 V2c C2 , C / S V T C , L2 O2 V2 V2c C2
+      say: S naše=our metoda=method , | L2 pokud=if:pokud@extra-information | O2 ji=she>it | V2@verb-after-clitics lze=can:lze+one-general | V2c nazvat=call-name | C2 metodou=method+INSTRUMENTAL , | V byla=be+PAST | T zpočátku=at-first | C poměrně=rather nahodilá=haphazard .
+      also: S , L2 O2 (V2 (V2c C2) / C2 (V2 V2c)) , (V T) C / S V , L2 O2 V2 V2c C2 , T C / T V S , L2 O2 V2 V2c C2 , C / S V T C , L2 O2 V2 V2c C2
       not: nazvat > nazve / nazval / nazývá @verb-form-after(lze,INFINITIVE)
     story.1:
       say: S Leo=leo | Vb se=REFLEXIVE | V bál=fear-verb+PAST , | L2 že=that-clause | R2 mu=he+DATIVE | S2 přátelé=friend+PLURAL , | S3 kteří=RELATIVE | V3 inspirovali=inspire+PAST | O3 jeho=his postavy=character-story+PLURAL , | V2 budou=FUTURE | O2 své=their:svůj portréty=portrait+PLURAL | V2c mít_za_zlé=resent .
@@ -580,7 +591,7 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: M nebýt=not+be@were-it-not-with(nebýt) každoroční=annual dotace=subsidy+GENITIVE , | S divadlo=theater | Vb by=CONDITIONAL | T [ už=already ] dávno=long-ago | V zavřelo=close .
-      also: M , (T Vb (S V) / S Vb V T) / S Vb (T V) , M / S Vb M T V
+      also: M , (T Vb (S V) / S Vb V T / V Vb S T) / S Vb (T V) , M / S Vb M T V / M Vb S T V
       not: nebýt > nebyl / není / ne být @were-it-not-with(nebýt)
     deciding-factor.2:
       say: M nebýt=not+be@were-it-not-with(nebýt) vaší=your:váš moudré=wise rady=counsel+GENITIVE , | V podepsala=sign | Vb bych=CONDITIONAL+i | O tu=that smlouvu=contract .
@@ -588,7 +599,7 @@ near-misses:
       not: vaší moudré rady > vaše moudrá rada / vaši moudrou radu / pro vaši moudrou radu @verb-takes-case(nebýt,GENITIVE)
     deciding-factor.3:
       say: M nebýt=not+be@were-it-not-with(nebýt) každodenní=daily dřiny=drudgery+GENITIVE s=with>of mytím=wash:mýt+VERBAL_NOUN nádobí=dishes , | V byla=be | Vb by=CONDITIONAL | S moje=my práce=job | C dokonalá=perfect .
-      also: M , S Vb V C / S Vb V C , M
+      also: M , S Vb V C / S Vb V C , M / M Vb (S V) C
       not: dřiny > dřina / dřinu / dřinou @verb-takes-case(nebýt,GENITIVE)
     deciding-factor.4:
       say: M bez=without@were-it-not-with(bez) pozoruhodné=remarkable mrštnosti=agility naší=our brankářky=goalkeeper:brankářka+GENITIVE | Vb bychom=CONDITIONAL+we | O@topic-before-comment finále=final-match | V@focus-last prohrály=lose-game+FEMININE .
@@ -606,7 +617,7 @@ near-misses:
       also: (S Vb T / T Vb S) V O , S2 (V2 T2) C2
       not: na pokraji > v pokraji / na pokraj / na pokrajem @fixed-expression(na_pokraji)
     on-the-verge.3:
-      say: T už=already | Vb jsem=AUXILIARY+i se=REFLEXIVE | V chystala=prepare:chystat_se+PAST>verge@on-the-verge-with(chystat_se) | Vc pokárat=rebuke | O [ svého=my:svůj ] asistenta=assistant , | L2 když=when-link | V2b jsem=AUXILIARY+i si=REFLEXIVE | V2 všimla=notice+PAST | O2 [ své=my:svůj ] vlastní=own chyby=mistake+GENITIVE .
+      say: T už=already | Vb jsem=AUXILIARY+i se=REFLEXIVE | V@verb-after-clitics chystala=prepare:chystat_se+PAST>verge@on-the-verge-with(chystat_se) | Vc pokárat=rebuke | O [ svého=my:svůj ] asistenta=assistant , | L2 když=when-link | V2b jsem=AUXILIARY+i si=REFLEXIVE | V2@verb-after-clitics všimla=notice+PAST | O2 [ své=my:svůj ] vlastní=own chyby=mistake+GENITIVE .
       also: (T Vb V / V Vb T) (Vc O) , L2 V2b V2 O2 / L2 V2b V2 O2 , T Vb V (Vc O)
       not: pokárat > pokárala / pokárám / pokárání @verb-form-after(chystat_se,INFINITIVE)
     on-the-verge.4:
@@ -664,11 +675,11 @@ economy:
       also: (S O V / O V S) C , S2 C2 L3 S3 C3
       not: druhý > druhého / druhému / druhým @subject-case(NOMINATIVE)
     leaving-out-repeats.4:
-      say: M@topic-first na=for:na prezentaci=presentation | Vb jsme=AUXILIARY+we | V vyhradily=allot+PAST+FEMININE | O dvě=two hodiny=hour+PLURAL | L2 a=and | M2@topic-first na=for:na otázky=question+PLURAL | O2@focus-last jen=only@repeat-left-out deset=ten minut=minute+GENITIVE .
+      say: M@topic-first na=for:na prezentaci=presentation | Vb jsme=AUXILIARY+we | V@verb-after-clitics vyhradily=allot+PAST+FEMININE | O dvě=two hodiny=hour+PLURAL | L2 a=and | M2@topic-first na=for:na otázky=question+PLURAL | O2@focus-last jen=only@repeat-left-out deset=ten minut=minute+GENITIVE .
       clauses: 2=main
       also: (M Vb V O / V Vb (O M) / O Vb V M) L2 (M2 O2)
     leaving-out-repeats.5:
-      say: V mohla=can+PAST+she | Vc předstírat=feign | O nemoc=illness , | L2 aby=so-that | V2b se=REFLEXIVE | V2 vyhnula=avoid:vyhnout_se | O2 poradě=meeting+DATIVE , | L3 ale=but | V3 nechtěla=not+want+PAST+she>not+choose+she@repeat-left-out .
+      say: V mohla=can+PAST+she | Vc předstírat=feign | O nemoc=illness , | L2 aby=so-that | V2b se=REFLEXIVE | V2@verb-after-clitics vyhnula=avoid:vyhnout_se | O2 poradě=meeting+DATIVE , | L3 ale=but | V3 nechtěla=not+want+PAST+she>not+choose+she@repeat-left-out .
       clauses: 3=main
       also: V (Vc O) , L2 V2b (V2 O2) , L3 V3 / L2 V2b (V2 O2) , V Vc O , L3 V3
     former-and-latter.1:
@@ -703,7 +714,7 @@ economy:
       say: S Omar=omar | M@manner-before-verb zděšeně=aghast:zděšeně | V zjistil=discover:zjistit+PAST , | L2 že=that-clause | R2@receiver-before-object porotcům=judge-contest+PLURAL+DATIVE | V2 odnesl=carry:odnést+PAST+he | O2 Tomův=tom+POSSESSIVE náhradní=spare hrnec=pot .
       clauses: 2=O
     story.5:
-      say: S Tom=tom | V přijal=accept+PAST>be | O porážku=lose-game:porážka od=from:od sebe=self:sebe samého=self | M velkomyslně=magnanimous:velkomyslně , | L2 a_tak=so:a_tak | V2b si=REFLEXIVE | V2 nechal=keep+PAST+he | O2 medaili=medal | L3 a=and | S3 Omar=omar | O3 květiny=flower+PLURAL .
+      say: S Tom=tom | V přijal=accept+PAST>be | O porážku=lose-game:porážka od=from:od sebe=self:sebe samého=self | M velkomyslně=magnanimous:velkomyslně , | L2 a_tak=so:a_tak | V2b si=REFLEXIVE | V2@verb-after-clitics nechal=keep+PAST+he | O2 medaili=medal | L3 a=and | S3 Omar=omar | O3 květiny=flower+PLURAL .
       clauses: 2=main 3=main
   questions:
     - Proč Omar vyhrál? | Omylem podával Tomovu polévku. | Použil vzácné koření. | Porotci milovali cibuli.
@@ -740,11 +751,11 @@ the-last-word:
       also: ((X V) C / C X V) , L2 (T2 (V2 (V2c O2) / O2 V2 V2c) / O2 T2 V2 V2c / V2c O2 T2 V2)
       not: neodmítl > odmítl @negative-concord(nikdy) / neodmítla @verb-agrees-gender / ne odmítl @negative-in-verb
     conceding-then-returning.4:
-      say: V uznávám=concede+i@concede-return-with(uznávám,ale) , | L2 že=that-clause | V2b jsi=AUXILIARY+you | V2 byl=be+PAST | C2 unavený=tired , | L3 ale=but | S3 to=that:to | V3 neomlouvá=not+excuse-verb | O3 tvé=your pohrdavé=disparaging poznámky=remark+PLURAL .
+      say: V uznávám=concede+i@concede-return-with(uznávám,ale) , | L2 že=that-clause | V2b jsi=AUXILIARY+you | V2@verb-after-clitics byl=be+PAST | C2 unavený=tired , | L3 ale=but | S3 to=that:to | V3 neomlouvá=not+excuse-verb | O3 tvé=your pohrdavé=disparaging poznámky=remark+PLURAL .
       clauses: 2=O 3=main
       also: V , L2 V2b V2 C2 , ((L3 S3) (V3 O3) / L3 O3 S3 V3)
     conceding-then-returning.5:
-      say: X samozřejmě=of-course@concede-return-with(samozřejmě,ale) | Vb jsme=AUXILIARY+we | V měli=have+PAST | O [ své=our:svůj ] pochybnosti=qualm+PLURAL , | L2 ale=but | C2@topic-first faktem=fact:fakt+INSTRUMENTAL | V2 zůstává=remain:zůstávat , | L3 že=that-clause | S3 plán=plan | V3 vyšel=succeed:vyjít+PAST .
+      say: X samozřejmě=of-course@concede-return-with(samozřejmě,ale) | Vb jsme=AUXILIARY+we | V@verb-after-clitics měli=have+PAST | O [ své=our:svůj ] pochybnosti=qualm+PLURAL , | L2 ale=but | C2@topic-first faktem=fact:fakt+INSTRUMENTAL | V2 zůstává=remain:zůstávat , | L3 že=that-clause | S3 plán=plan | V3 vyšel=succeed:vyjít+PAST .
       clauses: 2=main 3=S2
       also: (X Vb V O / V Vb X O / O Vb X V) , (L2 C2) V2 , L3 S3 V3
       not: faktem > faktu / fakty / faktům @complement-case(INSTRUMENTAL)
@@ -754,21 +765,22 @@ the-last-word:
       not: pozoruhodnější > pozoruhodný / nejpozoruhodnější / pozoruhodně @form-needed(COMPARATIVE)
     all-the-more.2:
       say: S ticho=silence | V bylo=be+PAST | C o_to=all-the-more@all-the-more-with(o_to) znepokojivější=unnerving+COMPARATIVE , | L2 že=that-clause>because | S2 dům=house | V2 byl=be+PAST | C2 plný=full dětí=child+GENITIVE .
-      also: S V C , L2 V2 S2 C2
+      also: (S V C / C V S) , L2 (V2 S2) C2
       not: znepokojivější > znepokojivé / nejznepokojivější / znepokojivě @form-needed(COMPARATIVE)
     all-the-more.3:
       say: V vážím=value-verb+i | Vb si=REFLEXIVE | O vaší=your:váš návštěvy=visit-noun+GENITIVE | M o_to=all-the-more@all-the-more-with(o_to_víc) víc=more , | L2 že=that-clause>because | V2 jste=be+you | C2 tak=so-degree zaneprázdněná=busy .
       also: (O Vb V M / M Vb (V O)) , L2 V2 C2
       not: víc > hodně / nejvíc / mnoho @form-needed(COMPARATIVE)
     all-the-more.4:
-      say: S [ ta=that ] chyba=mistake | V je=be | C o_to=all-the-more@all-the-more-with(o_to) paradoxnější=ironic:paradoxní+COMPARATIVE , | L2 že=that-clause>because | V2b se=REFLEXIVE | V2 objevuje=appear:objevovat_se+it | P2 v=in knize=book o=about přesnosti=accuracy .
+      say: S [ ta=that ] chyba=mistake | V je=be | C o_to=all-the-more@all-the-more-with(o_to) paradoxnější=ironic:paradoxní+COMPARATIVE , | L2 že=that-clause>because | V2b se=REFLEXIVE | V2@verb-after-clitics objevuje=appear:objevovat_se+it | P2 v=in knize=book o=about přesnosti=accuracy .
+      also: C V S , L2 V2b V2 P2
     all-the-more.5:
       say: O@topic-first tuto=this knihovnu=library | V potřebujeme=need+we | M o_to=all-the-more@all-the-more-with(o_to_víc) víc=more , | L2 že=that-clause>because | P2 v=in okolí=vicinity | S2 žádná=none jiná=other | V2@focus-last není=not+be>not+exist .
       also: ((O V) M / M (O V)) , L2 (P2 S2 V2)
     story.1:
       say: T deset=ten let=year+GENITIVE po=after příjezdu=arrive:příjezd do=to>in města=town | V pozvala=invite+PAST | S Mia=mia | O všechny=all své=her:svůj přátele=friend+PLURAL | P na=to:na večeři=dinner .
     story.2:
-      say: T často=often | Vb jsem=AUXILIARY+i | O vás=you-plural | X sice=admittedly | V nechávala=let:nechávat+PAST | Vc čekat=wait , | L2 ale=but | T2 dnes_večer=tonight | V2b jsem=AUXILIARY+i | V2 dorazila=arrive+PAST | C2 první=first .
+      say: T často=often | Vb jsem=AUXILIARY+i | O vás=you-plural | X sice=admittedly | V nechávala=let:nechávat+PAST | Vc čekat=wait , | L2 ale=but | T2 dnes_večer=tonight | V2b jsem=AUXILIARY+i | V2@verb-after-clitics dorazila=arrive+PAST | C2 první=first .
       clauses: 2=main
     story.3:
       say: S vaše=your:váš přátelství=friendship | V je=be | C o_to=all-the-more cennější=precious+COMPARATIVE , | L2 že=that-clause>because | V2b jsem=AUXILIARY+i | P2 sem=here:sem | V2 přišla=come+PAST | C2 jako=as cizí_člověk=stranger .
@@ -776,8 +788,8 @@ the-last-word:
       say: M podle=by:podle tiché=tacit dohody=agreement | S nikdo=nobody | V nezmínil=not+mention+PAST , | L2 že=that-clause | E2 jí=she+DATIVE>her | S2 Leo=leo | V2 nařídil=set-clock+PAST | O2 hodinky=watch-noun | M2 o=by:o hodinu=hour dopředu=ahead .
       clauses: 2=O
     story.5:
-      say: X možná=perhaps>may | V nejste=not+be+you | T@frequency-after-verb vždycky=always | C dochvilná=punctual , | Xb milá=dear Mio=mia+VOCATIVE , | L2 ale=but | T2 vždycky=always | V2 stálo_za_to=worth:stát_za_to+PAST | O2@word-before-word(na_vás,počkat) na=for:na vás=you:vy | V2c počkat=wait:počkat>wait-noun .
-      clauses: 2=main
+      say: X možná=perhaps>may | V nejste=not+be+you | T@frequency-after-verb vždycky=always | C dochvilná=punctual , | Xb milá=dear Mio=mia+VOCATIVE , | L2 ale=but | T2 vždycky=always | V2 stálo_za_to=worth:stát_za_to+PAST | O3@pronoun-before-verb na=for:na vás=you:vy | V3@focus-last počkat=wait:počkat>wait-noun .
+      clauses: 2=main 3=S2
   questions:
     - Co Mia slavila? | Deset let ve městě. | Narozeniny. | Nový ateliér.
     - Proč dorazila první? | Leo jí přeřídil hodinky. | Jela taxíkem. | Ostatní zabloudili.

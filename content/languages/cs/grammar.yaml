@@ -270,6 +270,7 @@ notes:
   infinitive-first: Tento slovesný tvar nepotřebuje vlastní podmět. Stojí na začátku své skupiny a podrobnosti následují.
   reporting-verb-after-quote: Po přímé řeči stojí uvozovací sloveso před mluvčím.
   subject-after-particle: Za výrazem $1 nemůže stát rovnou sloveso. Nejdřív přijde podmět, ať už jako podstatné jméno, nebo připojené zájmeno.
+  verb-after-clitics: Krátká nepřízvučná slova nejdřív zaujmou své pevné místo a sloveso stojí až za nimi.
   adjective-before-noun: Přídavné jméno stojí před podstatným jménem.
   adjective-after-noun: Nejdřív stojí podstatné jméno a za ním slovo, které ho popisuje.
   word-before-noun: Výraz $1 stojí před podstatným jménem, ke kterému patří.

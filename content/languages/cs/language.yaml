@@ -8,7 +8,7 @@ quotes: „ “
 readings: none
 dictionary: cs
 accepted-words: Anki Premium Miu Miou Mio Miin Miina Miini Silvovi tančíval jusiv supinum
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first
@@ -18,19 +18,19 @@ order:
   Vb=AUXILIARY,CONDITIONAL,REFLEXIVE: clitic-second clitic-cluster
   Vc=exist: second-verb-follows
   V=exist: verb-first-in-question verb-before-new-subject
-  V=INFINITIVE: second-verb-follows infinitive-first
-  V=i,you,he,she,it,we,you-plural,they: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-after-opener verb-first-no-subject verb-first-in-question verb-before-object verb-before-clause focus-last verbs-together subject-in-verb
-  V: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-after-opener verb-first-no-subject verb-first-in-question verb-before-object verb-before-clause verb-after-experiencer verbs-together verb-after-object
+  V=INFINITIVE: second-verb-follows infinitive-first topic-first
+  V=i,you,he,she,it,we,you-plural,they: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-after-opener verb-first-no-subject verb-first-in-question verb-before-object verb-before-clause focus-last subject-in-verb
+  V: verb-first-in-command verb-after-question-word verb-after-subject verb-after-linker verb-after-opener verb-first-no-subject verb-first-in-question verb-before-object verb-before-clause verb-after-experiencer verb-after-object
   Vb: second-verb-follows verbs-together
   O=at,about,for,of,on,to,with: object-after-verb
-  O=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster topic-first word-before-word($Vb,$O)
+  O=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster topic-first
   O=ACCUSATIVE,GENITIVE,DATIVE,this,that: emphasis-first
   O: object-after-verb object-after-receiver object-after-subject
-  R=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster emphasis-first word-before-word($Vb,$R)
+  R=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster emphasis-first
   R=DATIVE: emphasis-first
   R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
   E=INSTRUMENTAL: doer-after-verb doer-before-verb
-  E=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster emphasis-first word-before-word($Vb,$E)
+  E=i,you,he,she,it,we,you-plural,they: clitic-second clitic-cluster emphasis-first
   E: experiencer-first experiencer-before-verb experiencer-after-verb
   C=INSTRUMENTAL,as: complement-after-object
   C: complement-after-verb complement-first complement-after-subject

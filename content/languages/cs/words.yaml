@@ -1880,7 +1880,7 @@ red: červený
 refreshing: osvěžující
 regular: pravidelný
 reliable: spolehlivý
-relieved: uklidněný
+relieved: s pocitem úlevy
 remarkable: pozoruhodný
 resounding: bouřlivý
 retired: v důchodu
@@ -1941,7 +1941,7 @@ tranquil: klidný
 treacherous: zrádný
 true: pravdivý
 unable: neschopný
-unaware: nevědomý
+unaware: netušící
 uncanny: neuvěřitelný
 unemployed: nezaměstnaný
 unequivocal: jednoznačný
@@ -1963,7 +1963,7 @@ whole: celý
 wild: divoký
 wise: moudrý
 wooden: dřevěný
-worth: hodný
+worth: stojící za
 young: mladý
 abroad: v zahraničí
 admittedly: sice
