@@ -20,18 +20,22 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S Mia=mia | V juo=drink@verb-agrees | O teetä=tea+PARTITIVE@partitive-amount(-tä) .
+      also: O S V
       not: juo teetä > juon teetä / juoda teetä @verb-agrees / juo tee @object-case(PARTITIVE)
     who-does-what.2:
       say: S [ minä=i ] | V puhun=speak+i@verb-agrees | O englantia=english+PARTITIVE@verb-takes-case(puhua,PARTITIVE) .
+      also: O S V
       not: puhun englantia > puhuu englantia / puhua englantia @verb-agrees / puhun englanti @verb-takes-case(puhua,PARTITIVE)
     who-does-what.3:
       say: S [ me=we ] | V tarvitsemme=need+we@verb-agrees | O taksin=taxi+OBJECT@whole-or-partial-object .
       not: tarvitsemme > tarvitsen / tarvitsee / tarvitsevat @verb-agrees
     who-does-what.4:
       say: S Omar=omar | V ostaa=buy@verb-agrees | O leipää=bread+PARTITIVE@partitive-amount(-ä) .
+      also: O S V
       not: ostaa leipää > ostan leipää / ostavat leipää @verb-agrees / ostaa leipä @object-case(PARTITIVE)
     who-does-what.5:
       say: S lapset=child+PLURAL | V syövät=eat@verb-agrees | O omenoita=apple+PLURAL+PARTITIVE@partitive-amount(-ita) .
+      also: O S V
       not: syövät > syön / syömme / syödä @verb-agrees
     who-someone-is.1:
       say: S Sara=sara | V on=be@be-for-identity(on) | C lääkäri=doctor .
@@ -92,14 +96,18 @@ daily-life:
   sentences:
     saying-when.1:
       say: S Nina=nina | V juoksee=run | T aamulla=morning+in@time-case(ADESSIVE) .
-      also: T S V
+      also:
+        - T S V
+        - T V S
       not: aamulla > aamu / aamussa @time-case(ADESSIVE) / aamullä @vowel-harmony
     saying-when.2:
       say: S [ minä=i ] | V työskentelen=work+i | T tänään=today@word-never-changes(tänään) .
       also: T S V
     saying-when.3:
       say: S pankki=bank | V aukeaa=open:aueta | T [ kello=oclock ] yhdeksältä=nine+at@time-case(ABLATIVE) .
-      also: T S V
+      also:
+        - T S V
+        - T V S
       not: yhdeksältä > yhdeksässä / yhdeksällä @time-case(ABLATIVE) / yhdeksälta @vowel-harmony
     saying-when.4:
       say: S [ me=we ] | V pelaamme=play+we | O jalkapalloa=soccer | T sunnuntaisin=sunday+every@time-marker(-sin) .
@@ -119,7 +127,9 @@ daily-life:
       not: joen > joki / joelle @postposition-takes-case(lähellä,GENITIVE) / joken @stem-changes(joki)
     saying-where.3:
       say: S avaimet=key+PLURAL | V ovat=be | P pöydällä=table+on@location-case(ADESSIVE) .
-      also: P V S
+      also:
+        - P V S
+        - P S V
       not: pöydällä > pöytä / pöydälle @location-case(ADESSIVE) / pöytällä @stem-changes(pöytä)
     saying-where.4:
       say: S kissa=cat | V nukkuu=sleep | P sängyn=bed+GENITIVE alla=under@postposition-takes-case(alla,GENITIVE) .
@@ -168,11 +178,15 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S [ minä=i ] | V en=not+i@negative-verb(en) syö=eat | O lihaa=meat+PARTITIVE@negation-case(PARTITIVE) .
-      also: O S V
+      also:
+        - O S V
+        - en minä syö lihaa.
       not: en syö > ei syö / ei syön @person-ending-on(ei) / en syön @verb-form-after(en,STEM)
     saying-no.2:
       say: S Mia=mia | V ei=not@negative-verb(ei) juo=drink | O kahvia=coffee+PARTITIVE .
-      also: O S V
+      also:
+        - O S V
+        - ei Mia juo kahvia.
       not: ei juo kahvia > en juo kahvia @verb-agrees / ei juo kahvi / ei juo kahvin @negation-case(PARTITIVE)
     saying-no.3:
       say: X anteeksi=sorry , | S [ minä=i ] | V en=not+i@negative-verb(en) ymmärrä=understand .
@@ -264,6 +278,7 @@ family:
       also:
         - S E V
         - ei meillä ole autoa.
+        - ei meillä autoa ole.
       not: ei ole autoa > ei ole auto / ei ole auton @negation-case(PARTITIVE) / emme ole autoa @word-never-changes(ei_ole)
     whose-it-is.1:
       say: S tämä=this | V on=be | C [ minun=my ] perheeni=family+my@possessive-ending .
@@ -328,6 +343,7 @@ at-home:
       not: kylmää > kylmät / kylmiä / kylmän @adjective-agrees
     describing-things.3:
       say: S [ teidän=your:teidän+POLITE ] talonne=house+your | V on=be | C kaunis=beautiful@adjective-agrees !
+      also: C S V
     describing-things.4:
       say: V ovatko=be+QUESTION | S pyyhkeet=towel+PLURAL | C puhtaita=clean+PLURAL+PARTITIVE@adjective-agrees ?
       not: puhtaita > puhdas / puhdasta / puhtaan @adjective-agrees
@@ -348,6 +364,7 @@ at-home:
       also:
         - S V P
         - ei jääkaapissa ole maitoa.
+        - S P V
       not: ole maitoa > ole maito / ole maidon @negation-case(PARTITIVE) / on maitoa @verb-form-after(ei,STEM)
     what-is-there.5:
       say: P [ minun=my ] huoneessani=room+in+my | V on=exist@existence-with(on) | S@existing-thing-after-verb hiiri=mouse !
@@ -405,7 +422,9 @@ food:
       not: juustosta > juusto / juustolta @verb-takes-case(pitää,ELATIVE) / juustostä @vowel-harmony
     liking-things.3:
       say: S [ minun=my ] tyttäreni=daughter+my | V ei=not pidä=like | O vihanneksista=vegetable+PLURAL+ELATIVE@verb-takes-case(pitää,ELATIVE) .
-      also: O S V
+      also:
+        - O S V
+        - ei minun tyttäreni pidä vihanneksista.
     liking-things.4:
       say: S [ me=we ] | V pidämme=like+we | O tästä=this+ELATIVE@word-agrees-with(tästä,ravintolasta) ravintolasta=restaurant+ELATIVE@verb-takes-case(pitää,ELATIVE) .
       also: O S V
@@ -422,7 +441,9 @@ food:
       not: sokeria > sokeri / sokerista / sokerille @object-case(PARTITIVE)
     wanting-and-ordering.3:
       say: S hän=she | V ei=not halua=want@want-with(haluta) | O riisiä=rice+PARTITIVE .
-      also: O S V
+      also:
+        - O S V
+        - ei hän halua riisiä.
       not: halua riisiä > haluaa riisiä @verb-form-after(ei,STEM) / halua riisi / halua riisin @negation-case(PARTITIVE)
     wanting-and-ordering.4:
       say: S [ minä=i ] | V haluaisin=want+CONDITIONAL+i@request-with(-isi-) | O salaatin=salad+OBJECT , | X [ kiitos=thank-you>please ] .
@@ -484,7 +505,9 @@ shopping:
       not: punaisesta > punainen / punaisen / punaista @adjective-agrees
     what-kind.5:
       say: S se=it>that | V on=be | C hyvä=good@adjective-before-noun hinta=price .
-      also: se hinta on hyvä.
+      also:
+        - se hinta on hyvä.
+        - C S V
       not: hyvä > hyvät / hyvää @adjective-agrees / hyvin @word-for-this-sense(hyvä,hyvin)
     counting-and-amounts.1:
       say: S Tom=tom | V ostaa=buy | O kolme=three tomaattia=tomato+PARTITIVE@number-takes-form(kolme,PARTITIVE) .
@@ -494,15 +517,15 @@ shopping:
       not: kananmunaa > kananmuna / kananmunan @number-takes-form(kuusi,PARTITIVE) / kananmunat @singular-after-number
     counting-and-amounts.3:
       say: S [ minä=i ] | V haluaisin=want+CONDITIONAL+i | O kaksi=two pulloa=bottle+PARTITIVE@number-takes-form(kaksi,PARTITIVE) vettä=water+PARTITIVE .
-      also: minä haluaisin vettä kaksi pulloa.
+      also:
+        - minä haluaisin vettä kaksi pulloa.
+        - vettä minä haluaisin kaksi pulloa.
       not: pulloa vettä > pullot vettä @singular-after-number / pulloa vesi / pulloa veden @number-takes-form(pullo,PARTITIVE)
     counting-and-amounts.4:
       say: P tällä=this+on kadulla=street+on | V on=exist | S monta=many kauppaa=store+PARTITIVE@number-takes-form(monta,PARTITIVE) .
     counting-and-amounts.5:
       say: E minulla=i+at | V on=be>have | S vähän=a-little rahaa=money+PARTITIVE@number-takes-form(vähän,PARTITIVE) .
-      also:
-        - minulla on rahaa vähän.
-        - rahaa minulla on vähän.
+      also: minulla on rahaa vähän.
       not: rahaa > raha / rahan / rahat @number-takes-form(vähän,PARTITIVE)
     story.1:
       say: S Leo=leo | V haluaa=want | O uuden=new takin=coat .
@@ -571,6 +594,7 @@ getting-to-know-you:
       not: missä vessa on > mihin vessa on / minne vessa on @location-case(INESSIVE) / missä onko vessa @word-not-needed(-ko)
     asking-where-when.4:
       say: T milloin=when | S kirjasto=library | V menee_kiinni=close:mennä_kiinni ?
+      also: T V S
       not: milloin > kun @word-for-this-sense(milloin,kun) / mitä @word-for-this-sense(milloin,mitä) / kuka @word-for-this-sense(milloin,kuka)
     asking-where-when.5:
       say: P missä=where@location-case(INESSIVE) | S [ meidän=our ] vieraamme=guest+PLURAL+our | V ovat=be ?
@@ -631,7 +655,9 @@ in-town:
       not: lentokentälle > lentokenttä / lentokentässä @destination-case(ALLATIVE) / lentokenttälle @stem-changes(lentokenttä)
     going-and-coming.4:
       say: S [ me=we ] | V menemme=go+we | T lauantaisin=saturday+every | P rannalle=beach+to@destination-case(ALLATIVE) .
-      also: S V P T / T S V P / P S V T
+      also:
+        - S V P T / T S V P / P S V T
+        - S T V P
       not: rannalle > ranta / rannan @destination-case(ALLATIVE) / rantalle @stem-changes(ranta)
     going-and-coming.5:
       say: S [ minä=i ] | V kävelen=walk+i | P asemalta=station+from@source-case(ABLATIVE) | Pb toimistoon=office+to@destination-case(ILLATIVE) .
@@ -698,16 +724,22 @@ free-time:
   sentences:
     being-able.1:
       say: S [ minä=i ] | V osaan=can:osata+i@skill-or-possibility(osata,voida) uida=swim+INFINITIVE .
+      also: uida minä osaan.
       not: osaan uida > osaan uin @verb-form-after(osata,INFINITIVE) / osaa uida @verb-agrees / tiedän uida @word-for-this-sense(osata,tietää)
     being-able.2:
       say: S Omar=omar | V osaa=can:osata@ability-with(osata) soittaa=play-music+INFINITIVE | O kitaraa=guitar .
-      also: O S V
+      also:
+        - O S V
+        - Omar osaa kitaraa soittaa.
       not: soittaa > pelata @word-for-this-sense(soittaa,pelata) / soita / soitan @verb-form-after(osata,INFINITIVE)
     being-able.3:
       say: V osaatko=can:osata+you+QUESTION@ability-with(osata) | S [ sinä=you ] | Vb tanssia=dance+INFINITIVE ?
       not: tanssia > tanssit / tanssii / tanssitko @verb-form-after(osata,INFINITIVE)
     being-able.4:
       say: S [ minun=my ] isäni=father+my | V ei=not osaa=can:osata@ability-with(osata) laulaa=sing+INFINITIVE .
+      also:
+        - laulaa minun isäni ei osaa.
+        - ei minun isäni osaa laulaa.
     being-able.5:
       say: S [ me=we ] | V voimme=can+we@skill-or-possibility(osata,voida) | Vb tulla=come+INFINITIVE | T huomenna=tomorrow .
       also: T S V Vb / S V T Vb
@@ -721,10 +753,14 @@ free-time:
       not: joka päivä > päivä joka @word-before-noun(joka) / joka päivät / kaikki päivä @fixed-expression(joka_päivä)
     how-often.3:
       say: S [ me=we ] | V katsomme=watch+we@present-for-habit | T joskus=sometimes | O vanhoja=old elokuvia=movie+PLURAL .
-      also: T S V O / S V O T / O S V T
+      also:
+        - T S V O / S V O T / O S V T
+        - S T V O
     how-often.4:
       say: S hän=she | V kuuntelee=listen@present-for-habit | T aina=always | O musiikkia=music | P autossa=car+in .
-      also: S V (T P) O / S V O T P / P S V T O / T P S V O
+      also:
+        - S V (T P) O / S V O T P / P S V T O / T P S V O
+        - S T V (O P) / S V O P T / T S V O P / P S V O T / P S T V O / O S V T P
       not: aina musiikkia > koskaan musiikkia @word-for-this-sense(aina,koskaan) / aina musiikki / aina musiikille @verb-takes-case(kuunnella,PARTITIVE)
     how-often.5:
       say: S he=they | V pelaavat=play | O tennistä=tennis | T kerran=once viikossa=week+in@time-case(INESSIVE) .

@@ -47,11 +47,13 @@ yesterday:
       notes: subject-in-verb
       not: kuullut > kuulin / kuuli / kuulla @past-negation-with(en_kuullut)
     past-no-questions.2:
-      say: V lukitsitko=lock+PAST+you+QUESTION@question-with(-ko) | O oven=door | T tänä=this aamuna=morning .
+      say: V lukitsitko=lock+PAST+you+QUESTION@question-with(-ko) | O oven=door | T tänä=this aamuna=morning ?
       also: V T O
     past-no-questions.3:
       say: S turistit=tourist+PLURAL | V eivät=not löytäneet=find+PAST+PLURAL@past-negation-with(eivät_löytäneet) | O museota=museum+PARTITIVE .
-      also: O S V
+      also:
+        - O S V
+        - eivät turistit löytäneet museota.
       not: eivät löytäneet > eivät löysivät @past-negation-with(eivät_löytäneet) / eivät löytänyt @plural-form / emme löytäneet @verb-agrees
     past-no-questions.4:
       say: P mistä=where-from>where@source-case(ELATIVE) | V ostitte=buy+PAST+you+POLITE@past-with(-i-) | O tämän=this kauniin=beautiful huivin=scarf ?
@@ -59,7 +61,9 @@ yesterday:
       not: mistä ostitte > mistä ostitteko @word-not-needed(-ko) / mistä ostanut @past-with(-i-) / mikä ostitte @source-case(ELATIVE)
     past-no-questions.5:
       say: S Nina=nina | V ei=not | Vb ollut=be+PAST@past-negation-with(ei_ollut) | T eilen=yesterday | P yliopistolla=university+at .
-      also: S V Vb P T / S V T Vb P / T S V Vb P / P S V (Vb T)
+      also:
+        - S V Vb P T / S V T Vb P / T S V Vb P / P S V (Vb T)
+        - T V S Vb P / V S (Vb T) P
       not: ollut > oli / olnut @past-negation-with(ei_ollut) / ole @tense-matches-time
     story.1:
       say: T eilen=yesterday | S Tom=tom | V leipoi=bake+PAST | R Ninalle=nina+for | O kakun=cake .
@@ -118,9 +122,12 @@ plans:
       also:
         - M S V
         - nämä kasvit eivät ilman vettä selviä.
+        - ilman vettä eivät nämä kasvit selviä.
+        - eivät nämä kasvit selviä ilman vettä.
       not: eivät selviä > eivät selviävät / eivät selvitä @verb-form-after(eivät,STEM) / emme selviä @verb-agrees
     planning-to.1:
       say: V haluan=want+i@want-with(haluta) | Vb vuokrata=rent-verb+INFINITIVE | O pienen=small asunnon=apartment .
+      also: O V Vb
       not: vuokrata > vuokraan / vuokrasin / vuokrannut @verb-form-after(haluta,INFINITIVE)
     planning-to.2:
       say: S Nina=nina | V aikoo=plan-verb@plan-with(aikoa) | Vb opiskella=study+INFINITIVE | T ensi=next:ensi vuonna=year | P ulkomailla=abroad .
@@ -182,33 +189,45 @@ right-now:
       not: paistaa > on paistaa @word-not-needed(on) / paistavat / paistan @verb-agrees
     in-progress.2:
       say: V odotan=wait+i@simple-form-for-progress | T nyt=now | P sisäänkäynnin=entrance luona=at:luona .
-      also: V P T / T V P / P V T
+      also:
+        - V P T / T V P / P V T
+        - T P V
       not: odotan > olen odotan @word-not-needed(olen) / olen odottaa / olen odota @simple-form-for-progress
     in-progress.3:
       say: V käytättekö=use+you+POLITE+QUESTION@simple-form-for-progress | T nyt=now | O tulostinta=printer+PARTITIVE ?
       also: V O T
     in-progress.4:
       say: S lapset=child+PLURAL | V ovat=be | Vb uimassa=swim+PROGRESSIVE@progressive-with(-massa) | P järvessä=lake+in .
-      also: S V P Vb / P S V Vb
+      also:
+        - S V P Vb / P S V Vb
+        - P V S Vb
       not: uimassa > uida / uimaan @progressive-with(-massa) / uimässä @vowel-harmony
     in-progress.5:
       say: V pakkaamme=pack+we@simple-form-for-progress | T nyt=now | O matkalaukkujamme=suitcase+PLURAL+PARTITIVE+our@whole-or-partial-object .
-      also: V O T / T V O
+      also:
+        - V O T / T V O
+        - O V T
       not: pakkaamme > olemme pakkaamme @word-not-needed(olemme) / olemme pakata @simple-form-for-progress / pakaamme @stem-changes(pakata)
     in-what-way.1:
       say: S rouva_Novak=ms-novak | V puhuu=speak | M hitaasti=slowly@adverb-with(-sti) ja=and selvästi=clearly .
-      also: rouva Novak puhuu selvästi ja hitaasti.
+      also:
+        - rouva Novak puhuu selvästi ja hitaasti.
+        - M S V
       not: hitaasti > hidas / hitaan @adverb-with(-sti) / hidasti @stem-changes(hidas)
     in-what-way.2:
       say: S Sara=sara | V sulki=close+PAST | O makuuhuoneen=bedroom+GENITIVE oven=door | M hiljaa=quietly@form-of-word(hiljainen,hiljaa) .
-      also: S V M O / M S V O / O S V M
+      also:
+        - S V M O / M S V O / O S V M
+        - S M V O
     in-what-way.3:
       say: V äänsinkö=pronounce+PAST+i+QUESTION | O nimenne=name+your+POLITE | M oikein=correctly@form-of-word(oikea,oikein) ?
       also: V M O
       not: oikein > oikea / oikean / oikealle @form-of-word(oikea,oikein)
     in-what-way.4:
       say: S naapurit=neighbor+PLURAL | V riitelevät=argue | M äänekkäästi=loudly@adverb-with(-sti) | P parvekkeella=balcony+on .
-      also: S V P M / P S V M
+      also:
+        - S V P M / P S V M
+        - M S V P
       not: äänekkäästi > äänekäs / äänekkäitä @adverb-with(-sti) / äänekästi @stem-changes(äänekäs)
     in-what-way.5:
       say: V löysimme=find+PAST+we | M helposti=easily@adverb-with(-sti) | O kylään=village+to vievän=take-somewhere+PARTICIPLE polun=path .
@@ -216,6 +235,8 @@ right-now:
         - V O M / O V M / M V O
         - löysimme helposti polun kylään.
         - löysimme polun kylään helposti.
+        - polun kylään löysimme helposti.
+        - helposti löysimme polun kylään.
       not: helposti > helppo / helppoa @adverb-with(-sti) / helpposti @stem-changes(helppo)
     story.1:
       say: V@verb-before-new-subject on=be | S keskiyö=midnight , | L2 ja=and | V2 sataa=rain-verb | M2 rankasti=heavily .
@@ -269,13 +290,17 @@ gifts-and-messages:
       not: rouva_Novakille > rouva_Novak / rouva_Novakiin / rouva_Novakia @receiver-case(ALLATIVE)
     giving-to.3:
       say: S Tom=tom | V lainasi=lend+PAST | R pikkusiskolleen=younger-sister+to+his@receiver-case(ALLATIVE) | O [ vähän=a-little>some ] rahaa=money .
-      also: S V O R / R S V O
+      also:
+        - S V O R / R S V O
+        - O S V R
     giving-to.4:
       say: V tarjosimme=offer+PAST+we | R vieraillemme=guest+PLURAL+to+our@receiver-case(ALLATIVE) | O teetä=tea ja=and jälkiruokaa=dessert .
       also:
         - V O R / R V O
         - tarjosimme vieraillemme jälkiruokaa ja teetä.
         - tarjosimme jälkiruokaa ja teetä vieraillemme.
+        - vieraillemme tarjosimme jälkiruokaa ja teetä.
+        - O V R
       not: vieraillemme > vieraat / vieraitamme / vieraisiimme @receiver-case(ALLATIVE)
     giving-to.5:
       say: V näytitkö=show+PAST+you+QUESTION | O kuitin=receipt | R päällikölle=manager+to@receiver-case(ALLATIVE) ?
@@ -283,11 +308,15 @@ gifts-and-messages:
       not: päällikölle > päällikköön / päällikköä @receiver-case(ALLATIVE) / päällikkölle @stem-changes(päällikkö)
     him-her-them.1:
       say: V kutsuin=invite+PAST+i | O hänet=he+ACCUSATIVE@object-case(ACCUSATIVE) | P häihin=wedding+to .
-      also: O V P / V P O
+      also:
+        - O V P / V P O
+        - P V O
       not: hänet > hän / hänen / hänelle @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Leo=leo | V halasi=hug+PAST | O häntä=she+PARTITIVE@verb-takes-case(halata,PARTITIVE) | P lentokentällä=airport+at .
-      also: P S V O / S V P O
+      also:
+        - P S V O / S V P O
+        - O S V P
       not: häntä > hän / hänen / hänelle @verb-takes-case(halata,PARTITIVE)
     him-her-them.3:
       say: S Nina=nina | V löysi=find+PAST | O kirjekuoren=envelope | L2 ja=and | V2 avasi=open+PAST | O2 sen=it+OBJECT@form-of-word(se,sen) .
@@ -295,11 +324,15 @@ gifts-and-messages:
       not: sen > se / sille @form-of-word(se,sen) / hänet @animate-or-thing(hän,se)
     him-her-them.4:
       say: V näimme=see+PAST+we | O heidät=they+ACCUSATIVE@object-case(ACCUSATIVE) | T eilen=yesterday | P galleriassa=gallery+in .
-      also: V O P T / T V O P / P V O T / O V (T P) / V T O P
+      also:
+        - V O P T / T V O P / P V O T / O V (T P) / V T O P
+        - V T P O
       not: heidät > he / heidän / heille @object-case(ACCUSATIVE)
     him-her-them.5:
       say: V kuuletko=hear+you+QUESTION | O minut=i+ACCUSATIVE@object-case(ACCUSATIVE) | T nyt=now | M selvästi=clearly ?
-      also: V T O M / V O M T
+      also:
+        - V T O M / V O M T
+        - V M O T
     story.1:
       say: S herra_Silva=mr-silva | V antoi=give+PAST | R Mialle=mia+to | O korillisen=basket:korillinen päärynöitä=pear+PLURAL .
     story.2:
@@ -350,7 +383,9 @@ choosing:
       not: mukavampi kuin > mukavin kuin @comparative-with(-mpi) / mukavampi kuten / mukavampi että @than-with(kuin)
     comparing-two.3:
       say: T tänään=today | S ruuhka=traffic:ruuhka | V on=be | C pahempi=bad:paha+COMPARATIVE@comparative-with(-mpi) | M kuin=than eilen=yesterday .
-      also: S V T C M / T V (C S) M
+      also:
+        - S V T C M / T V (C S) M
+        - S V C T M / S T V C M / T V S C M
     comparing-two.4:
       say: V ajat=drive+you | M varovaisemmin=carefully+COMPARATIVE@comparative-with(-mmin) | Mb kuin=than miehesi=husband:mies+your .
       not: varovaisemmin kuin > varovaisempi kuin @form-of-word(varovaisempi,varovaisemmin) / varovaisimmin kuin @comparative-with(-mmin) / varovaisemmin kun @than-with(kuin)
@@ -376,6 +411,7 @@ choosing:
         - mikä on sopivin päivä teille?
     most-and-equal.4:
       say: S [ minun=my ] asuntoni=apartment+my | V ei=not ole=be | C yhtä=as:yhtä@equality-with(yhtä_…_kuin) moderni=modern | M kuin=as:kuin sinun=your .
+      also: ei minun asuntoni ole yhtä moderni kuin sinun.
       not: yhtä moderni kuin > yhtä modernimpi kuin / yksi moderni kuin / yhtä moderni että @equality-with(yhtä_…_kuin)
     most-and-equal.5:
       say: P tässä=this kahvilassa=cafe+in | V on=exist>have | S kaupungin=town+GENITIVE parhaat=good+SUPERLATIVE@superlative-with(paras) jälkiruoat=dessert+PLURAL .
@@ -419,16 +455,21 @@ health:
   sentences:
     must-do.1:
       say: E minun=i+GENITIVE@experiencer-case(GENITIVE) | V täytyy=must@necessity-with(täytyy) | Vb ottaa=take-medicine | O nämä=this+PLURAL tabletit=pill+PLURAL | T joka=every päivä=day .
-      also: E V (Vb T) O / T E V Vb O / O E V Vb T
+      also:
+        - E V (Vb T) O / T E V Vb O / O E V Vb T
+        - E V T O Vb / O V E Vb T
+        - O V Vb T ~E
       not: minun täytyy > minä täytyy / minulla täytyy @experiencer-case(GENITIVE) / minun täydyn @word-never-changes(täytyy)
     must-do.2:
       say: E teidän=you:te+POLITE+GENITIVE | V täytyy=must@necessity-with(täytyy) välttää=avoid | O suolaa=salt ja=and paistettua=fried ruokaa=food .
       also:
         - O E V
         - teidän täytyy välttää paistettua ruokaa ja suolaa.
+        - paistettua ruokaa ja suolaa teidän täytyy välttää.
       not: teidän täytyy välttää > te täytyy välttää @experiencer-case(GENITIVE) / teidän täytyy vältätte / teidän täytyy välttäkää @verb-form-after(täytyy,INFINITIVE)
     must-do.3:
       say: E potilaan=patient+GENITIVE@experiencer-case(GENITIVE) | V täytyy=must@necessity-with(täytyy) jäädä=stay | P sairaalaan=hospital+into .
+      also: P E V
       not: potilaan > potilas / potilasta / potilaalla @experiencer-case(GENITIVE)
     must-do.4:
       say: V täytyykö=must+QUESTION@necessity-with(täytyy) | E@pronoun-early meidän=we+GENITIVE | Vb varata=book-verb>make | O aika=time>appointment@object-case(NOMINATIVE) ?
@@ -438,6 +479,7 @@ health:
       also:
         - E V M O
         - vierailijoiden täytyy kaikkien pestä kätensä saippualla.
+        - M E V O
       not: täytyy pestä > täytyvät pestä @word-never-changes(täytyy) / täytyy pesevät / täytyy pesee @verb-form-after(täytyy,INFINITIVE)
     giving-advice.1:
       say: E sinun=you+GENITIVE | V pitäisi=should@advice-with(pitäisi) mennä=go | P hammaslääkäriin=dentist+to .
@@ -445,7 +487,9 @@ health:
       not: sinun pitäisi > sinä pitäisi / sinulla pitäisi @experiencer-case(GENITIVE) / sinun pitäisit @word-never-changes(pitäisi)
     giving-advice.2:
       say: E teidän=you:te+POLITE+GENITIVE | V pitäisi=should@advice-with(pitäisi) laittaa=put | P nilkkaanne=ankle+into+your | O [ vähän=a-little>some ] jäätä=ice .
-      also: E V O P / P E V O
+      also:
+        - E V O P / P E V O
+        - O E V P
     giving-advice.3:
       say: E Omarin=omar+GENITIVE | V ei=not pitäisi=should@advice-with(pitäisi) kantaa=carry | O painavia=heavy huonekaluja=furniture .
       also: O E V
@@ -456,7 +500,9 @@ health:
       not: pitäisi noudattaa > pitäisimme noudattaa @word-never-changes(pitäisi) / pitäisi noudatamme / pitäisi noudata @verb-form-after(pitäisi,INFINITIVE)
     giving-advice.5:
       say: O mitä=what | E minun=i+GENITIVE | V pitäisi=should@advice-with(pitäisi) | Vb ottaa=take-medicine | M vatsakipuun=stomachache+for ?
-      also: O E V M Vb
+      also:
+        - O E V M Vb
+        - O M E V Vb / O E M V Vb
       not: minun pitäisi > minä pitäisi / minua pitäisi @experiencer-case(GENITIVE) / minun pitäisin @word-never-changes(pitäisi)
     story.1:
       say: E Saralla=sara+at | V oli=be+PAST>have | S kuumetta=fever , | L2 mutta=but | S2 hän=she | V2 halusi=want+PAST | V2b mennä=go | P2 töihin=work-noun+to>work .
@@ -498,25 +544,30 @@ explaining-yourself:
   sentences:
     because.1:
       say: V jään=stay+i | P kotiin=home+to , | L2 koska=because@reason-with(koska) | V2 olen=be+i | C2 sairas=sick .
-      also: L2 V2 C2 , V P
-      not: koska > takia / vuoksi / siksi @reason-with(koska)
+      also:
+        - L2 V2 C2 , V P
+        - L2 V2 C2 , P V
+      not: koska > takia / vuoksi / miksi @reason-with(koska)
     because.2:
       say: S Nina=nina | V on=be | C onnellinen=happy , | L2 koska=because@reason-with(koska) | S2 hän=she | V2 läpäisi=pass-exam+PAST | O2 tenttinsä=exam+her .
       also:
         - S V C , L2 V2 O2 ~S2
         - L2 S V2 O2 , S2 V C / L2 S2 V2 O2 , S V C
+        - L2 V2 O2 , S V C ~S2
     because.3:
       say: V olimme=be+PAST+we | C myöhässä=late , | L2 koska=because@reason-with(koska) | V2 oli=AUXILIARY+PAST tapahtunut=happen+PARTICIPLE>exist | S2 onnettomuus=accident .
       also:
         - V C , L2 S2 V2 / L2 (V2 S2) , V C
         - olimme myöhässä, koska oli onnettomuus.
+        - koska oli onnettomuus, olimme myöhässä.
       not: koska > takia / miksi @reason-with(koska) / koska että @word-not-needed(että)
     because.4:
       say: V oletko=be+you+QUESTION | C pahoilla_mielin=upset , | L2 koska=because@reason-with(koska) | V2 en=not+i vastannut=reply+PAST ?
+      also: L2 V2 , V C
     because.5:
       say: S asiakkaat=customer+PLURAL | V valittivat=complain+PAST , | L2 koska=because@reason-with(koska) | S2 keitto=soup | V2 oli=be+PAST | C2 kylmää=cold .
       also: L2 S2 V2 C2 , S V
-      not: koska > vuoksi / takia @reason-with(koska) / koska siksi @word-not-needed(siksi)
+      not: koska > vuoksi / takia @reason-with(koska) / koska että @word-not-needed(että)
     but-so.1:
       say: S asunto=apartment | V on=be | C kiva=nice , | L2 mutta=but@contrast-with(mutta) | S2 katu=street | V2 on=be | C2 meluisa=noisy .
       clauses: 2=main
@@ -527,6 +578,7 @@ explaining-yourself:
     but-so.2:
       say: S hissi=elevator | V ei=not toimi=work-function , | L2 joten=so@consequence-with(joten) | V2 käytä=use+IMPERATIVE | O2 portaita=stairs .
       clauses: 2=main
+      also: S V , V2 O2 ~L2
       not: joten > jotta / kuten / takia @consequence-with(joten)
     but-so.3:
       say: V soitin=call+PAST+i | T kahdesti=twice , | L2 mutta=but@contrast-with(mutta) | V2 ette=not+you+POLITE vastannut=answer+PAST .
@@ -582,11 +634,15 @@ travel:
   sentences:
     when-how-where.1:
       say: V menemme=go+we | T huomenna=tomorrow | M junalla=train+by@means-case(ADESSIVE) | P Pariisiin=paris+to .
-      also: V (T M P) / T V (M P) / P V (T M)
+      also:
+        - V (T M P) / T V (M P) / P V (T M)
+        - M V (T P)
       not: junalla > juna / junan @means-case(ADESSIVE) / junallä @vowel-harmony
     when-how-where.2:
       say: S Nina=nina | V menee=go | T joka=every aamu=morning | M raitiovaunulla=tram+by@means-case(ADESSIVE) | P yliopistolle=university+to .
-      also: S V (T M P) / T S V (M P) / P S V (T M)
+      also:
+        - S V (T M P) / T S V (M P) / P S V (T M)
+        - M S V (T P)
       not: raitiovaunulla > raitiovaunu / raitiovaunua / raitiovaunuksi @means-case(ADESSIVE)
     when-how-where.3:
       say: T viime=last-previous vuonna=year | V matkustin=travel+PAST+i | M bussilla=bus+by@means-case(ADESSIVE) | P Kanadan=canada poikki=across .
@@ -594,31 +650,45 @@ travel:
         - V (T M P) / T V (M P) / P V (T M)
         - viime vuonna matkustin bussilla poikki Kanadan.
         - matkustin viime vuonna bussilla poikki Kanadan.
+        - M V (T P)
+        - viime vuonna matkustin poikki Kanadan bussilla.
+        - matkustin viime vuonna poikki Kanadan bussilla.
+        - matkustin bussilla poikki Kanadan viime vuonna.
     when-how-where.4:
       say: V menettekö=go+you+POLITE+QUESTION | T tänä_iltana=tonight | M taksilla=taxi+by@means-case(ADESSIVE) | P lentokentälle=airport+to ?
       also: V (T M P)
       not: taksilla > taksi / taksia @means-case(ADESSIVE) / taksillä @vowel-harmony
     when-how-where.5:
       say: S he=they | V palasivat=return+PAST | T keskipäivällä=noon+at | M veneellä=boat+by@means-case(ADESSIVE) | P kylään=village+to .
-      also: S V (T M P) / T S V (M P) / P S V (T M)
+      also:
+        - S V (T M P) / T S V (M P) / P S V (T M)
+        - M S V (T P)
       not: veneellä > vene / venettä @means-case(ADESSIVE) / venellä @form-of-word(vene,veneellä)
     polite-requests.1:
       say: V voisitteko=can+CONDITIONAL+you+QUESTION@request-with(voisitteko) | Vb tuoda=bring | R [ minulle=i+to ] | O ruokalistan=menu , | X [ kiitos=thank-you>please ] ?
-      also: V Vb O R , X
+      also:
+        - V Vb O R , X
+        - V R Vb O , X
       not: voisitteko tuoda > voisitteko tuotte / voisitteko tuokaa @verb-form-after(voida,INFINITIVE) / voisittekö tuoda @vowel-harmony
     polite-requests.2:
       say: V voisitteko=can+CONDITIONAL+you+QUESTION@request-with(voisitteko) | X [ ystävällisesti=please:ystävällisesti ] | Vb puhua=speak | M hitaammin=slowly+COMPARATIVE ?
-      also: V Vb X M
+      also:
+        - V Vb X M
+        - V Vb M X
       not: puhua > puhutte / puhukaa / puhuisitte @verb-form-after(voida,INFINITIVE)
     polite-requests.3:
       say: V saisinko=get+CONDITIONAL+i+QUESTION@request-with(saisinko) | O ylimääräisen=extra peiton=blanket , | X [ kiitos=thank-you>please ] ?
     polite-requests.4:
       say: V saisimmeko=may-allowed+CONDITIONAL+we+QUESTION@request-with(saisimmeko) | Vb jättää=leave-behind | O matkalaukkumme=suitcase+PLURAL+our | P tänne=here+to ?
-      also: V Vb P O
+      also:
+        - V Vb P O
+        - V P Vb O
       not: jättää > jätämme / jättäisimme / jätä @verb-form-after(saada,INFINITIVE)
     polite-requests.5:
       say: V voisitko=can+CONDITIONAL+you+QUESTION>can+you+please@request-with(voisitko) | Vb lainata=lend | R [ minulle=i+to ] | O opaskirjaasi=guidebook+your ?
-      also: V Vb O R
+      also:
+        - V Vb O R
+        - V R Vb O
     story.1:
       say: T perjantaina=friday+ESSIVE | S Omar=omar | V lähti=leave+PAST>go | M junalla=train+by | P rannikolle=coast+to .
     story.2:
@@ -658,26 +728,32 @@ experiences:
       notes: already-with(jo) still-with(yhä) not-yet-with(ei_vielä)
   sentences:
     ever-never.1:
-      say: V oletteko=AUXILIARY+you+POLITE+QUESTION | T koskaan=ever@experience-with(koskaan) | Vb asunut=live+PARTICIPLE | P ulkomailla=abroad ?
-      also: V Vb (T P)
+      say: V oletteko=AUXILIARY+you+POLITE+QUESTION | T [ koskaan=ever@experience-with(koskaan) ] | Vb asunut=live+PARTICIPLE | P ulkomailla=abroad ?
+      also:
+        - V Vb (T P)
+        - V T P Vb
       not: asunut > asua / asutte / asuitte @auxiliary-forms-tense(olla,PERFECT)
     ever-never.2:
       say: V en=not+i ole=AUXILIARY | T koskaan=ever>never@negative-concord(koskaan) | Vb nähnyt=see+PARTICIPLE | O villiä=wild norsua=elephant .
       also:
         - V Vb (T O) / O V (T Vb) / T V Vb O
         - en koskaan ole nähnyt villiä norsua.
+        - V T O Vb
+        - villiä norsua en koskaan ole nähnyt.
       not: en ole > olen @negative-concord(koskaan) / en olen @verb-form-after(en,STEM) / ei olen @person-ending-on(ei)
     ever-never.3:
-      say: V onko=AUXILIARY+QUESTION | S Tom=tom | T koskaan=ever@experience-with(koskaan) | Vb voittanut=win+PARTICIPLE | O ruoanlaittokilpailua=cooking+competition ?
+      say: V onko=AUXILIARY+QUESTION | S Tom=tom | T [ koskaan=ever@experience-with(koskaan) ] | Vb voittanut=win+PARTICIPLE | O ruoanlaittokilpailua=cooking+competition ?
       also: V S Vb (T O)
     ever-never.4:
       say: V emme=not+we ole=AUXILIARY | T koskaan=ever>never@negative-concord(koskaan) | Vb käyneet=go:käydä+PARTICIPLE+PLURAL>be | P aavikolla=desert+at .
       also:
         - V Vb (T P) / P V (T Vb) / T V Vb P
         - emme koskaan ole käyneet aavikolla.
+        - V T P Vb
+        - aavikolla emme koskaan ole käyneet.
       not: käyneet > käynyt @plural-form / kävimme / käydä @auxiliary-forms-tense(olla,PERFECT)
     ever-never.5:
-      say: V oletteko=AUXILIARY+you-plural+QUESTION | T koskaan=ever@experience-with(koskaan) | Vb syöneet=eat+PARTICIPLE+PLURAL | O raakaa=raw kalaa=fish ?
+      say: V oletteko=AUXILIARY+you-plural+QUESTION | T [ koskaan=ever@experience-with(koskaan) ] | Vb syöneet=eat+PARTICIPLE+PLURAL | O raakaa=raw kalaa=fish ?
       also: V Vb (T O)
       not: syöneet > syödä / söitte / syötte @auxiliary-forms-tense(olla,PERFECT)
     already-still-yet.1:
@@ -686,12 +762,15 @@ experiences:
       not: jo maksanut > enää maksanut @already-with(jo) / jo maksaa / jo maksan @auxiliary-forms-tense(olla,PERFECT)
     already-still-yet.2:
       say: S lapset=child+PLURAL | V nukkuvat=sleep>asleep | T yhä=still@still-with(yhä) | P yläkerrassa=upstairs .
-      also: S V P T / P S V T / T S V P / S T V P
+      also:
+        - S V P T / P S V T / T S V P / S T V P
+        - P S T V / P V T S
     already-still-yet.3:
       say: V emme=not+we ole=AUXILIARY | T vielä=yet@not-yet-with(ei_vielä) | Vb saaneet=receive+PARTICIPLE | O kirjettänne=letter+your .
       also:
         - V Vb (T O) / O V (T Vb) / T V Vb O
         - emme vielä ole saaneet kirjettänne.
+        - kirjettänne emme vielä ole saaneet.
       not: vielä saaneet > jo saaneet @not-yet-with(ei_vielä) / vielä saimme / vielä saada @auxiliary-forms-tense(olla,PERFECT)
     already-still-yet.4:
       say: V työskenteletkö=work+you+QUESTION | T yhä=still@still-with(yhä) | P samassa=same yrityksessä=company+in ?
@@ -703,6 +782,8 @@ experiences:
         - Tokiosta tuleva lentokone ei vielä ole laskeutunut.
         - lentokone Tokiosta ei ole vielä laskeutunut.
         - lentokone Tokiosta ei ole laskeutunut vielä.
+        - lentokone Tokiosta ei vielä ole laskeutunut.
+        - vielä ei Tokiosta tuleva lentokone ole laskeutunut.
       not: ei ole vielä > ei ole jo @not-yet-with(ei_vielä) / ei on vielä / ei olla vielä @verb-form-after(ei,STEM)
     story.1:
       say: V oletteko=AUXILIARY+you+POLITE+QUESTION | T koskaan=ever | Vb soittanut=play-music+PARTICIPLE | O mitään=any:mikään soitinta=musical-instrument ?
@@ -779,13 +860,16 @@ opinions:
       not: kun > kuin / aikana / mikä @when-with(kun)
     when-it-happens.4:
       say: L2 kun=when-link@when-with(kun) | V2 olimme=be+PAST+we | C2 lapsia=child+PLURAL , | V asuimme=live+PAST+we | P maaseudulla=countryside+in .
-      also: V P , L2 V2 C2
+      also:
+        - V P , L2 V2 C2
+        - L2 V2 C2 , P V / P V , L2 V2 C2
       not: kun > milloin @word-for-this-sense(kun,milloin) / kuin / aikana @when-with(kun)
     when-it-happens.5:
       say: S rouva_Novak=ms-novak | V oli=be+PAST | C yllättynyt=surprised , | L2 kun=when-link@when-with(kun) | S2 hän=she | V2 näki=see+PAST | O2 piirustuksen=drawing .
       also:
         - L2 S V2 O2 , S2 V C / L2 S2 V2 O2 , S V C
         - S V C , L2 V2 O2 ~S2
+        - L2 V2 O2 , S V C ~S2
     story.1:
       say: S Leo=leo | V antoi=give+PAST | R Mialle=mia+to | O tarinan=story | M ilman=without kirjoittajan=author:kirjoittaja+GENITIVE nimeä=name .
     story.2:

@@ -25,6 +25,7 @@ people-and-things:
     one-who-does.2:
       say: S nainen=woman , | S2 joka=RELATIVE@relative-with(joka) | V2 asuu=live | P2 yläkerrassa=upstairs , | V on=be | C arkkitehti=architect .
       clauses: 2=in-S
+      also: S , S2 P2 V2 , V C
       not: joka > että @relative-with(joka) / jotka / jonka @relative-word-form
     one-who-does.3:
       say: V onko=be+QUESTION | S tämä=this | C [ se=that:se ] lautta=ferry , | S2 joka=RELATIVE@relative-with(joka) | V2 menee=go | P2 saareen=island+to ?
@@ -33,14 +34,18 @@ people-and-things:
     one-who-does.4:
       say: V tarvitsemme=need+we | O vapaaehtoisia=volunteer+PLURAL , | S2 jotka=RELATIVE+PLURAL@relative-word-form | V2 puhuvat=speak | M2 sujuvasti=fluently | O2 kahta=two kieltä=language .
       clauses: 2=in-O
-      also: V O , S2 V2 O2 M2
+      also:
+        - V O , S2 V2 O2 M2
+        - V O , S2 M2 V2 O2
       not: jotka > joka / joita / joiden @relative-word-form
     one-who-does.5:
       say: E naapureillani=neighbor+PLURAL+at+my | V on=be>have | S koiranpentu=puppy , | S2 joka=RELATIVE@relative-with(joka) | V2 haukkuu=bark | T2 koko=whole>all yön=night .
       clauses: 2=in-S
+      also: E V S , S2 T2 V2
     thing-acted-on.1:
       say: S piirakka=pie , | O2 jonka=RELATIVE+OBJECT@relative-word-form | S2 Tom=tom | V2 leipoi=bake+PAST , | V on=be | C herkullista=delicious .
       clauses: 2=in-S
+      also: S , O2 V2 S2 , V C
       not: jonka > joka / jotka / jolle @relative-word-form
     thing-acted-on.2:
       say: V en=not+i voi=can avata=open | O asiakirjaa=document , | O2 jonka=RELATIVE+OBJECT@relative-word-form | V2 lähetitte=send+PAST+you+POLITE .
@@ -50,7 +55,10 @@ people-and-things:
     thing-acted-on.3:
       say: E Saralla=sara+at | V on=be yllään=wear:olla_yllä | S [ se=that:se ] kaulakoru=necklace , | O2 jonka=RELATIVE+OBJECT@relative-word-form | S2 Omar=omar | V2 antoi=give+PAST | R2 [ hänelle=she+to ] .
       clauses: 2=in-S
-      also: E V S , O2 S2 R2 V2
+      also:
+        - E V S , O2 S2 R2 V2
+        - Saralla on se kaulakoru yllään, jonka Omar antoi hänelle.
+        - yllään Saralla on se kaulakoru, jonka Omar antoi hänelle.
     thing-acted-on.4:
       say: S kirjanpitäjä=accountant , | O2 jonka=RELATIVE+OBJECT@relative-word-form | V2 palkkasimme=hire+PAST+we , | V on=be | C hyvin=very luotettava=reliable .
       clauses: 2=in-S
@@ -96,14 +104,18 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 jos=if@condition-with(jos) | T2 huomenna=tomorrow | V2 sataa=rain-verb , | V perumme=cancel+we | O piknikin=picnic .
-      also: L2 (T2 V2) , V O / V O , L2 (T2 V2)
+      also:
+        - L2 (T2 V2) , V O / V O , L2 (T2 V2)
+        - L2 (T2 V2) , O V
       not: sataa > satoi @tense-matches-time / sataako @word-not-needed(-ko) / on sataa @present-for-future
     real-condition.2:
       say: L2 jos=if@condition-with(jos) | V2 ilmoittaudutte=register+you+POLITE | T2 tänään=today , | V saatte=get+you+POLITE | O alennuksen=discount .
       also: L2 (V2 T2) , V O / V O , L2 (V2 T2)
     real-condition.3:
       say: V soittakaa=call+IMPERATIVE+POLITE | R [ minulle=i+to ] | T heti=immediately , | L2 jos=if@condition-with(jos) | S2 kipu=pain | V2 pahenee=bad:paha+COMPARATIVE+become .
-      also: V (R T) , L2 S2 V2 / L2 S2 V2 , V (R T)
+      also:
+        - V (R T) , L2 S2 V2 / L2 S2 V2 , V (R T)
+        - L2 S2 V2 , T V R
       not: jos kipu pahenee > jos kipu paheneeko @word-not-needed(-ko) / jos kipu paheta / jos kipu pahenevat @verb-agrees
     real-condition.4:
       say: L2 jos=if@condition-with(jos) | S2 Leo=leo | V2 saa=get | O2 viisuminsa=visa+his , | S hän=he | V lentää=fly | P Intiaan=india+to .
@@ -117,15 +129,22 @@ arrangements:
       not: jos > joko / joka / kuin @condition-with(jos)
     exception-or-requirement.1:
       say: V en=not+i soita=call | R [ sinulle=you+to ] , | L2 ellei=unless@unless-with(ellei) | S2 asia=matter>it | V2 ole=be | C2 kiireellinen=urgent .
-      also: L2 S2 V2 C2 , V R
+      also:
+        - L2 S2 V2 C2 , V R
+        - en soita sinulle, ellei ole kiireellinen asia.
       not: ellei asia ole > ellei asia on @verb-form-after(ellei,STEM) / ellei asia ei ole @single-negative(ellei) / ellen asia ole @person-ending-on(ellei)
     exception-or-requirement.2:
       say: V saat=may-allowed+you lainata=borrow | O pakettiautoani=van+my , | L2 kunhan=as-long-as@provided-with(kunhan) | V2 ajat=drive+you | M2 varovasti=carefully .
-      also: L2 V2 M2 , V O
+      also:
+        - L2 V2 M2 , V O
+        - O V , L2 V2 M2
       not: kunhan ajat > kuinhan ajat @provided-with(kunhan) / kunhan aja / kunhan ajamaan @verb-form-after(kunhan,PRESENT)
     exception-or-requirement.3:
       say: V emme=not+we saa=get | O pöytää=table , | L2 ellei=unless@unless-with(ellei) | E2 meillä=we+at | V2 ole=be>have | S2 varausta=reservation .
-      also: L2 E2 V2 S2 , V O
+      also:
+        - L2 E2 V2 S2 , V O
+        - O V , L2 E2 V2 S2
+        - V O , L2 V2 S2 / L2 V2 S2 , V O ~E2
       not: ole varausta > on varausta @verb-form-after(ellei,STEM) / ole varaus / ole varauksen @negation-case(PARTITIVE)
     exception-or-requirement.4:
       say: S mikä_tahansa=any hostelli=hostel | V kelpaa=fit:kelvata>fine-acceptable , | L2 kunhan=as-long-as@provided-with(kunhan) | S2 se=it | V2 on=be | C2 puhdas=clean .
@@ -134,7 +153,9 @@ arrangements:
         - S V , L2 V2 C2 ~S2
     exception-or-requirement.5:
       say: S orkesteri=orchestra | V soittaa=play-music | P ulkona=outdoors , | L2 ellei=unless@unless-with(ellei) | V2 tule=come>exist | S2 myrskyä=storm .
-      also: L2 (V2 S2) , S V P / S V P , L2 S2 V2
+      also:
+        - L2 (V2 S2) , S V P / S V P , L2 S2 V2
+        - P S V , L2 V2 S2
       not: ellei tule > ellei tulee @verb-form-after(ellei,STEM) / ellei ei tule @single-negative(ellei) / elleivät tule @person-ending-on(ellei)
     story.1:
       say: L2 jos=if | V2 olet_lapsenvahtina=babysit+you | T2 lauantaina=saturday , | V laitan=cook:laittaa+i | R sinulle=you+for | O illallisen=dinner .
@@ -172,16 +193,30 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V olin=be+PAST+i silittämässä=iron-verb+PROGRESSIVE@background-and-event(olin_silittämässä,soi) | O paitaa=shirt , | L2 kun=when-link | S2 puhelin=phone | V2 soi=ring-verb+PAST .
-      also: L2 S2 V2 , V O / L2 V O , S2 V2 / S2 V2 , L2 V O
+      also:
+        - L2 S2 V2 , V O / L2 V O , S2 V2 / S2 V2 , L2 V O
+        - silitin paitaa, kun puhelin soi.
+        - kun puhelin soi, silitin paitaa.
+        - kun silitin paitaa, puhelin soi.
+        - puhelin soi, kun silitin paitaa.
+        - olin paitaa silittämässä, kun puhelin soi.
       not: silittämässä > silittää / silitin / silittämään @progressive-with(-mässä)
     background-and-event.2:
       say: S Nina=nina | V satutti=hurt-injure+PAST | O ranteensa=wrist+her , | L2 kun=when-link>while | S2 hän=she | V2 oli=be+PAST pelaamassa=play+PROGRESSIVE@background-and-event(oli_pelaamassa,satutti) | O2 tennistä=tennis .
       also:
         - L2 S V2 O2 , S2 V O / L2 S2 V2 O2 , S V O / S V2 O2 , L2 S2 V O
         - S V O , L2 V2 O2 ~S2
+        - L2 V2 O2 , S V O ~S2
+        - Nina satutti ranteensa, kun hän oli tennistä pelaamassa.
     background-and-event.3:
       say: V olimme=be+PAST+we ylittämässä=cross+PROGRESSIVE@background-and-event(olimme_ylittämässä,sammui) | O siltaa=bridge , | L2 kun=when-link | S2 moottori=engine | V2 sammui=stop:sammua+PAST .
-      also: L2 S2 V2 , V O / L2 V O , S2 V2 / S2 V2 , L2 V O
+      also:
+        - L2 S2 V2 , V O / L2 V O , S2 V2 / S2 V2 , L2 V O
+        - ylitimme siltaa, kun moottori sammui.
+        - kun moottori sammui, ylitimme siltaa.
+        - kun ylitimme siltaa, moottori sammui.
+        - moottori sammui, kun ylitimme siltaa.
+        - olimme siltaa ylittämässä, kun moottori sammui.
       not: ylittämässä > ylittää / ylitimme @progressive-with(-mässä) / ylittämassa @vowel-harmony
     background-and-event.4:
       say: L2 sillä_aikaa_kun=while@background-and-event(nukkuivat,tunkeutui) | S2 kaikki=everyone | V2 nukkuivat=sleep+PAST , | P taloon=house+into | V@verb-before-new-subject tunkeutui=enter:tunkeutua+PAST | S@new-subject-last murtovaras=burglar .
@@ -199,13 +234,19 @@ what-happened:
       also:
         - S2 V O , L2 S V2 O2 / L2 S V2 O2 , S2 V O
         - S2 V O , L2 V2 O2 ~S
+        - L2 V2 O2 , S2 V O ~S
+        - kun Mia oli purkanut matkalaukkunsa, hän otti sen jälkeen lyhyet nokoset.
     before-after-doing.3:
       say: V tarkistan=check+i | T aina=always | O sääennusteen=forecast , | L2 ennen=before@before-with(ennen_kuin) kuin=than | V2 lähden=leave+i>go kalastamaan=fish-verb .
-      also: V O T , L2 V2 / L2 V2 , V (T O) / T L2 V2 , V O
+      also:
+        - V O T , L2 V2 / L2 V2 , V (T O) / T L2 V2 , V O
+        - T V O , L2 V2 / L2 V2 , T V O / O V T , L2 V2
       not: kuin lähden > lähden @word-needed(kuin) / kuin lähteä / kuin lähtemässä @verb-form-after(ennen_kuin,PRESENT)
     before-after-doing.4:
       say: L2 [ sen=it jälkeen=after@after-with(sen_jälkeen_kun) ] kun=when-link | S2 voi=butter | V2 on=AUXILIARY sulanut=melt+PARTICIPLE , | V lisää=add+IMPERATIVE | O muut=other:muu ainekset=ingredient+PLURAL .
-      also: V O , L2 S2 V2
+      also:
+        - V O , L2 S2 V2
+        - kun voi on sulanut, lisää sen jälkeen muut ainekset.
       not: sen jälkeen kun > jälkeen / se jälkeen kun / sen jälkeen että @fixed-expression(sen_jälkeen_kun)
     before-after-doing.5:
       say: S he=they | V keskustelivat=discuss+PAST | O sopimuksesta=agreement+about , | L2 ennen=before@before-with(ennen_kuin) kuin=than | V2 allekirjoittivat=sign+PAST+they | O2 sen=it .
@@ -250,25 +291,37 @@ goals:
   sentences:
     own-purpose.1:
       say: S Tom=tom | V säästää=save-money | O [ rahaa=money ] | V2@infinitive-first avatakseen=open+so-that+he@purpose-with(-kse-) | O2 ravintolan=restaurant .
-      also: V2 O2 S V O
+      also:
+        - V2 O2 S V O
+        - O2 V2 S V O / S V O O2 V2
       not: avatakseen > avata / jotta avata @purpose-with(-kse-) / avatakseni @shared-subject
     own-purpose.2:
       say: V harrastan=do:harrastaa+i | O joogaa=yoga | V2@infinitive-first vähentääkseni=reduce+so-that+i@purpose-with(-kse-) | O2 stressiä=stress .
-      also: V2 O2 V O
+      also:
+        - V2 O2 V O
+        - O2 V2 V O / V O O2 V2
       not: vähentääkseni > vähentää @purpose-with(-kse-) / vähentääkseen / vähentääksesi @shared-subject
     own-purpose.3:
       say: S Nina=nina | V opiskelee=study | M ahkerasti=hard-adv | V2@infinitive-first saadakseen=get+so-that+she@purpose-with(-kse-) | O2 stipendin=scholarship .
-      also: (V2 O2) S V M / S V M O2 V2
+      also:
+        - (V2 O2) S V M / S V M O2 V2
+        - S M V V2 O2 / (V2 O2) S M V
     own-purpose.4:
       say: V kiipesimme=climb+PAST+we | P kukkulalle=hill+to | V2@infinitive-first katsomaan=watch+so-that@purpose-with(-maan) | O2 auringonnousua=sunrise .
-      also: V P O2 V2 / V V2 O2 P
+      also:
+        - V P O2 V2 / V V2 O2 P
+        - P V V2 O2 / (V2 O2) V P
       not: katsomaan > katsoa / katsomasta / jotta katsoa @purpose-with(-maan)
     own-purpose.5:
       say: V painakaa=press+IMPERATIVE+POLITE | O vihreää=green painiketta=button | V2@infinitive-first vahvistaaksenne=confirm+so-that+you@purpose-with(-kse-) | O2 maksun=payment .
-      also: (V2 O2) V O
+      also:
+        - (V2 O2) V O
+        - V O O2 V2
     purpose-for-others.1:
       say: V puhukaa=speak+IMPERATIVE+POLITE | M hitaasti=slowly , | L2 jotta=so-that@purpose-for-other-with(jotta) | V2 voin=can+i kääntää=translate | O2 kaiken=everything .
-      also: L2 V2 O2 , V M
+      also:
+        - L2 V2 O2 , V M
+        - puhukaa hitaasti, jotta voin kaiken kääntää.
       not: jotta voin > varten voin / jotka voin @purpose-for-other-with(jotta) / jotta voida @verb-agrees
     purpose-for-others.2:
       say: S Omar=omar | V sulki=close+PAST | O verhot=curtain+PLURAL , | L2 jotta=so-that@purpose-for-other-with(jotta) | S2 Sara=sara | V2 voisi=can+CONDITIONAL nukkua=sleep .
@@ -280,7 +333,10 @@ goals:
       not: ette putoa > ei putoatte @person-ending-on(ei) / ette putoatte / ette putoaa @verb-form-after(ette,STEM)
     purpose-for-others.4:
       say: V kuiskaamme=whisper+we , | L2 jotta=so-that@purpose-for-other-with(jotta) | S2 lapset=child+PLURAL | V2 eivät=not kuulisi=hear+CONDITIONAL | O2 [ meitä=we ] .
-      also: L2 S2 V2 O2 , V
+      also:
+        - L2 S2 V2 O2 , V
+        - kuiskaamme, jotta lapset eivät meitä kuulisi.
+        - kuiskaamme, jotta eivät lapset kuulisi meitä.
     purpose-for-others.5:
       say: S hän=she | V piirsi=draw+PAST | O kaavion=diagram , | L2 jotta=so-that@purpose-for-other-with(jotta) | S2 kaikki=everyone | V2 ymmärtäisivät=understand+CONDITIONAL .
       also: L2 S2 V2 , S V O
@@ -331,6 +387,9 @@ passing-it-on:
     reporting-statements.4:
       say: S [ sinähän=you+EMPHASIS ] | V sanoit=say+PAST+you>tell | R [ minulle=i+to ] , | L2 että=that-clause@that-clause-with(että) | S2 kastike=sauce | V2 ei=not ole=be@reported-tense-stays | C2 tulista=spicy !
       clauses: 2=O
+      also:
+        - S R V , L2 S2 V2 C2
+        - sinähän sanoit minulle, että ei kastike ole tulista!
     reporting-statements.5:
       say: S lentoyhtiö=airline | V ilmoitti=announce+PAST , | L2 että=that-clause@that-clause-with(että) | S2 lento=flight | V2 on=be@reported-tense-stays | C2 myöhässä=late .
       clauses: 2=O
@@ -346,6 +405,7 @@ passing-it-on:
     question-inside.3:
       say: V en=not+i muista=remember , | M2 kuinka=how>how-much@indirect-question-with(kuinka_paljon) paljon=much>how-much | S2 vakuutus=insurance | V2 maksaa=cost .
       clauses: 2=O
+      also: V , M2 V2 S2
     question-inside.4:
       say: S professori=professor | V selitti=explain+PAST , | M2 miksi=why@indirect-question-with(miksi) | S2 koe=experiment | V2 epäonnistui=fail+PAST .
       clauses: 2=O
@@ -398,6 +458,7 @@ at-work:
   sentences:
     asking-someone-to.1:
       say: S rouva_Novak=ms-novak | V pyysi=ask-request+PAST | O Miaa=mia+PARTITIVE | V2@infinitive-first valmistelemaan=prepare:valmistella+ILLATIVE@ask-someone-with(-maan) | O2 esityksen=presentation .
+      also: S V O O2 V2
       not: valmistelemaan > valmistella / valmistelee / valmistelemasta @ask-someone-with(-maan)
     asking-someone-to.2:
       say: S pomoni=boss+my | V käski=tell-instruct+PAST | E2@doer-before-verb minun=i+GENITIVE@verb-takes-case(käskeä,GENITIVE) | V2@verb-before-object päivittää=update+INFINITIVE | O2 verkkosivuston=website .
@@ -411,29 +472,28 @@ at-work:
       say: S Omar=omar | V kielsi=tell-instruct:kieltää+NEGATIVE+PAST>tell-instruct | O oppilaitaan=student:oppilas+PLURAL+his | V2@infinitive-first keskeyttämästä=interrupt+ELATIVE>not+interrupt@fixed-pair(kieltää,-mästä) | O2 [ häntä=he ] .
     asking-someone-to.5:
       say: V pyytäkää=ask-request+IMPERATIVE+POLITE | X@adverb-after-verb [ ystävällisesti=please:ystävällisesti ] | O heitä=they+PARTITIVE | V2@infinitive-first toimittamaan=deliver+ILLATIVE@ask-someone-with(-maan) | O2 tavarat=goods | T2 maanantaina=monday .
-      also: (V (X O) / X V O) V2 (O2 T2)
+      also:
+        - (V (X O) / X V O) V2 (O2 T2)
+        - (V (X O) / X V O) T2 V2 O2
       not: heitä toimittamaan > he toimittamaan @verb-takes-case(pyytää,PARTITIVE) / heitä toimittaa / heitä toimittavat @ask-someone-with(-maan)
     how-long-since.1:
-      say: S Sara=sara | V on=AUXILIARY työskennellyt=work+PARTICIPLE@perfect-for-continuing | P tällä=this klinikalla=clinic+at | T@duration-after-verb kuusi=six vuotta=year .
-      also: S V T P / T S V P / P S V T
+      say: S Sara=sara | V on=AUXILIARY | Vb työskennellyt=work+PARTICIPLE@perfect-for-continuing | P tällä=this klinikalla=clinic+at | T@duration-after-verb kuusi=six vuotta=year .
+      also: S V (Vb T) P / T S V Vb P / P S V (Vb T)
       not: on työskennellyt > on työskennellä / on työskentelee @auxiliary-forms-tense(olla,PERFECT) / ovat työskennellyt @verb-agrees
     how-long-since.2:
       say: T kuinka=how>how-long kauan=long-time>how-long | V olette=AUXILIARY+you+POLITE ollut=be+PARTICIPLE@perfect-for-continuing | C toimittajana=journalist+ESSIVE ?
+      also: kuinka kauan olette toimittajana ollut?
     how-long-since.3:
-      say: V olemme=AUXILIARY+we odottaneet=wait+PARTICIPLE@perfect-for-continuing | O päätöstänne=decision+your | T tiistaista=tuesday+from lähtien=since@since-with(lähtien) .
-      also:
-        - V T O / T V O / O V T
-        - olemme tiistaista lähtien odottaneet päätöstänne.
+      say: V olemme=AUXILIARY+we | Vb odottaneet=wait+PARTICIPLE@perfect-for-continuing | O päätöstänne=decision+your | T tiistaista=tuesday+from lähtien=since@since-with(lähtien) .
+      also: V (Vb T) O / T V Vb O / O V (Vb T)
       not: tiistaista > tiistai / tiistain / tiistaina @postposition-takes-case(lähtien,ELATIVE)
     how-long-since.4:
       say: S hän=he | V on=AUXILIARY ollut=be+PARTICIPLE | C työttömänä=unemployed+ESSIVE | T siitä=it+from lähtien=since@since-with(siitä_lähtien) , | L2 kun=when-link | O2@topic-first tehdas=factory | V2 suljettiin=close+PASSIVE+PAST .
       also: T , L2 O2 V2 , S V C
       not: siitä lähtien > lähtien @word-needed(siitä) / sen lähtien / se lähtien @postposition-takes-case(lähtien,ELATIVE)
     how-long-since.5:
-      say: V olen=AUXILIARY+i analysoinut=analyze+PARTICIPLE@perfect-for-continuing | O näitä=this+PLURAL tuloksia=result+PLURAL | T@duration-after-verb kolme=three tuntia=hour .
-      also:
-        - V T O / T V O / O V T
-        - olen kolme tuntia analysoinut näitä tuloksia.
+      say: V olen=AUXILIARY+i | Vb analysoinut=analyze+PARTICIPLE@perfect-for-continuing | O näitä=this+PLURAL tuloksia=result+PLURAL | T@duration-after-verb kolme=three tuntia=hour .
+      also: V (Vb T) O / T V Vb O / O V (Vb T)
     story.1:
       say: S rouva_Novak=ms-novak | V pyytää=ask-request | O Miaa=mia | V2@infinitive-first suunnittelemaan=design-verb | R2 leipomolle=bakery+for | O2 logon=logo .
     story.2:
@@ -475,11 +535,16 @@ then-and-now:
   sentences:
     past-habits.1:
       say: E minulla=i+at | V oli=be+PAST tapana=habit+ESSIVE@past-habit-with(oli_tapana) | Vb soittaa=play-music | O huilua=flute | T joka=every päivä=day .
-      also: E V (Vb T) O / T E V Vb O
+      also:
+        - E V (Vb T) O / T E V Vb O
+        - O E V Vb T
+        - minulla oli joka päivä tapana soittaa huilua.
       not: minulla oli tapana > minä olin tapana / minulle oli tapana @experiencer-case(ADESSIVE) / minulla olin tapana @word-never-changes(oli_tapana)
     past-habits.2:
       say: S herra_Silva=mr-silva | V suunnitteli=design-verb+PAST | T ennen=formerly@past-habit-with(ennen) | O moottoreita=engine+PLURAL | P laivoihin=ship+PLURAL+for .
-      also: (S V T / T S V) (O P) / S V O P T
+      also:
+        - (S V T / T S V) (O P) / S V O P T
+        - S T V (O P) / S V P T O
     past-habits.3:
       say: E meillä=we+at | V oli=be+PAST tapana=habit+ESSIVE@past-habit-with(oli_tapana) | Vb uida=swim | P vesiputouksen=waterfall lähellä=near .
       also: P E V Vb
@@ -496,13 +561,16 @@ then-and-now:
       not: käydä > käy / käymässä / käynyt @verb-form-after(alkaa,INFINITIVE)
     start-stop-become.2:
       say: V onko=AUXILIARY+QUESTION | S tyttärenne=daughter+your | Vb lakannut=stop-doing+PARTICIPLE@start-stop-with(lakata) | Vc yskimästä=cough+ELATIVE@fixed-pair(lakata,-mästä) | T öisin=night+at ?
-      also: V S Vb T Vc
+      also:
+        - V S Vb T Vc
+        - V S T Vb Vc
       not: yskimästä > yskiä / yskimään / yskii @fixed-pair(lakata,-mästä)
     start-stop-become.3:
       say: S Nina=nina | V haluaa=want | Vb tulla=come>become | C tutkijaksi=researcher+TRANSLATIVE@complement-case(TRANSLATIVE) | T valmistumisensa=graduation+her jälkeen=after .
       also:
         - T S V Vb C / S V T Vb C / S V Vb T C
         - S V (C T) / T S V C ~Vb
+        - T V S Vb C
       not: tutkijaksi > tutkija / tutkijaa / tutkijan @complement-case(TRANSLATIVE)
     start-stop-become.4:
       say: V lakkasin=stop-doing+PAST+i@start-stop-with(lakata) | Vb ajamasta_partaani=shave+ELATIVE@fixed-pair(lakata,-masta) , | L2 koska=because | V2 halusin=want+PAST+i | V2b [ kasvattaa=grow:kasvattaa ] | O2 parran=beard .
@@ -558,7 +626,9 @@ the-news:
       not: vaurioitui myrskyssä > vaurioitti myrskyssä @transitive-pair(vaurioitua,vaurioittaa) / vaurioitui myrskyltä / vaurioitui myrskyn @form-needed(INESSIVE)
     what-was-done.2:
       say: O@topic-first kaksi=two miestä=man | V pidätettiin=arrest+PASSIVE+PAST@passive-with(-ttiin) | T eilen=yesterday | P rajalla=border+at .
-      also: O V P T / P V (T O) / T V (P O) / T P V O / T O V P
+      also:
+        - O V P T / P V (T O) / T V (P O) / T P V O / T O V P
+        - P T V O / P O V T / T P O V
       not: pidätettiin > pidätetään @tense-matches-time / oli pidätettiin @word-not-needed(oli) / pidättettiin @stem-changes(pidättää)
     what-was-done.3:
       say: O@topic-first kirjasto=library@object-case(NOMINATIVE) | V rakennetaan=build+PASSIVE>rebuild@passive-with(-taan) | M uudelleen=again>rebuild | T ensi=next:ensi vuonna=year .
@@ -566,13 +636,19 @@ the-news:
       not: kirjasto rakennetaan > kirjaston rakennetaan @object-case(NOMINATIVE) / kirjasto rakennettiin @tense-matches-time / kirjasto rakentetaan @stem-changes(rakentaa)
     what-was-done.4:
       say: P luolasta=cave+from | V on=AUXILIARY löydetty=discover+PASSIVE+PARTICIPLE@passive-with(on_löydetty) | O harvinainen=rare hämähäkki=spider@object-case(NOMINATIVE) .
-      also: O V P / V O P
+      also:
+        - O V P / V O P
+        - harvinainen hämähäkki on luolasta löydetty.
     what-was-done.5:
       say: O@topic-first meitä=we+PARTITIVE | V ei=not varoitettu=warn+PASSIVE+PAST@passive-with(ei_varoitettu) | M riskeistä=risk+PLURAL+about .
-      also: M O V / M V O
+      also:
+        - M O V / M V O
+        - meitä ei riskeistä varoitettu.
+        - riskeistä ei meitä varoitettu.
+        - ei meitä varoitettu riskeistä.
       not: ei varoitettu > emme varoitettu @word-never-changes(ei) / ei varoitettiin / ei varoitti @past-negation-with(ei_varoitettu)
     people-in-general.1:
-      say: P Intiassa=india+in | V käytetään=use+PASSIVE>people+cook@people-in-general-with(-tään) | M ruoanlaitossa=cooking+in>cook | O monia=many erilaisia=different mausteita=spice+PLURAL .
+      say: P Intiassa=india+in | V käytetään=use+PASSIVE>people+cook@people-in-general-with(-tään) | M ruoanlaitossa=cooking+in>cook | O monia=many [ erilaisia=different ] mausteita=spice+PLURAL .
       also: P V O M / (P M) V O / M V P O
       not: käytetään > käytetä / käyttävät @people-in-general-with(-tään) / käyttetään @stem-changes(käyttää)
     people-in-general.2:
@@ -580,11 +656,16 @@ the-news:
       also: M O V
     people-in-general.3:
       say: O@topic-first jokaista=every:jokainen otsikkoa=headline | V ei=not pidä=should:pitää>one-general+should@people-in-general-with(ei_pidä) uskoa=believe .
-      also: V O
+      also:
+        - V O
+        - ei jokaista otsikkoa pidä uskoa.
+        - ei pidä jokaista otsikkoa uskoa.
       not: pidä uskoa > pitää uskoa @verb-form-after(ei,STEM) / pidä uskotaan / pidä uskoo @verb-form-after(ei_pidä,INFINITIVE)
     people-in-general.4:
       say: M miten=how:miten | P täällä=here | T tavallisesti=normally | V juhlitaan=celebrate+PASSIVE>people+celebrate@people-in-general-with(-taan) | O häitä=wedding ?
-      also: M (P V (T O) / O (P T V) / P O (T V) / T V O P)
+      also:
+        - M (P V (T O) / O (P T V) / P O (T V) / T V O P)
+        - M (T P V O / T V P O / P T O V)
       not: juhlitaan > juhlia / juhlivat @people-in-general-with(-taan) / juhlitään @vowel-harmony
     people-in-general.5:
       say: P rannikon=coastal kylissä=village+PLURAL+in | V syödään=eat+PASSIVE>people+eat@people-in-general-with(-dään) | T yleensä=generally | O enemmän=more kalaa=fish .
@@ -593,6 +674,11 @@ the-news:
         - rannikon kylissä syödään yleensä kalaa enemmän.
         - rannikon kylissä syödään kalaa yleensä enemmän.
         - kalaa syödään yleensä enemmän rannikon kylissä.
+        - T V P O
+        - kalaa syödään rannikon kylissä yleensä enemmän.
+        - rannikon kylissä kalaa syödään yleensä enemmän.
+        - yleensä rannikon kylissä syödään kalaa enemmän.
+        - yleensä kalaa syödään enemmän rannikon kylissä.
       not: syödään > syödä / syövät @people-in-general-with(-dään) / on syödään @word-not-needed(on)
     story.1:
       say: O@topic-first Leon=leo+GENITIVE vakavia=serious talousartikkeleita=economy+article+PLURAL | V luetaan=read+PASSIVE>people+read | T harvoin=rarely .
@@ -641,17 +727,24 @@ guessing:
       not: saattaa olla > saatatte olla @word-never-changes(saattaa) / saattaa on / saattaa olette @verb-form-after(saattaa,INFINITIVE)
     what-may-be.3:
       say: T tänä_iltana=tonight | V saattaa=may@possibility-with(saattaa) tulla=come>exist | S lumimyrsky=snowstorm .
-      also: S V T / V S T
+      also:
+        - S V T / V S T
+        - T S V
+        - lumimyrsky saattaa tänä iltana tulla.
     what-may-be.4:
       say: V älkää=not+IMPERATIVE+PLURAL syökö=eat | O noita=that+PLURAL sieniä=mushroom+PLURAL , | L2 koska=because | S2 ne=they:ne | V2 voivat=can>may@possibility-with(voida) olla=be | C2 myrkyllisiä=poisonous .
       also: L2 S2 V2 C2 , V O
       not: voivat olla > voivat ovat / voivat ole @verb-form-after(voida,INFINITIVE) / voitte olla @verb-agrees
     what-may-be.5:
       say: V emme=not+we | X ehkä=perhaps>may@possibility-with(ehkä) | Vb ehdi=reach:ehtiä | P satamaan=harbor+to | T ennen=before auringonlaskua=sunset .
-      also: (V X Vb / X V Vb / V Vb X) (P T) / T V X Vb P / P V X Vb T
+      also:
+        - (V X Vb / X V Vb / V Vb X) (P T) / T V X Vb P / P V X Vb T
+        - T X V Vb P / X V T Vb P / V X T Vb P
     must-or-seems.1:
       say: V olette=be+you+POLITE | X varmaan=probably:varmaan>must-deduction@deduction-with(varmaan) | C hyvin=very ylpeä=proud | M tyttärestänne=daughter+of+your .
-      also: (V X) (C M)
+      also:
+        - (V X) (C M)
+        - M V X C
     must-or-seems.2:
       say: S rouva_Novak=ms-novak | V vaikuttaa=seem@seeming-with(vaikuttaa) | C tyytyväiseltä=satisfied+ABLATIVE@complement-case(ABLATIVE) | M edistymiseeni=progress+with+my .
       also: S V M C / M S V C
@@ -714,7 +807,10 @@ obstacles:
       also: S V M C / M S V C
     too-or-enough.3:
       say: E minulla=i+at | V ei=not ole=be>have | S tarpeeksi=enough@enough-with(tarpeeksi) kärsivällisyyttä=patience | V2@infinitive-first pelata=play | O2 shakkia=chess .
-      also: minulla ei ole kärsivällisyyttä pelata shakkia.
+      also:
+        - minulla ei ole kärsivällisyyttä pelata shakkia.
+        - minulla ei ole kärsivällisyyttä tarpeeksi pelata shakkia.
+        - E V S O2 V2
       not: kärsivällisyyttä > kärsivällisyys / kärsivällisyyden / kärsivällisyydestä @number-takes-form(tarpeeksi,PARTITIVE)
     too-or-enough.4:
       say: P valtameressä=ocean+in | V on=exist | S liikaa=too:liikaa+much@too-much-with(liikaa) muovia=plastic .
@@ -722,26 +818,37 @@ obstacles:
         - valtameressä on muovia liikaa.
         - muovia on valtameressä liikaa.
         - muovia on liikaa valtameressä.
+        - S V P
       not: liikaa muovia > liian muovia @word-for-this-sense(liikaa,liian) / liikaa muovi / liikaa muovin @number-takes-form(liikaa,PARTITIVE)
     too-or-enough.5:
       say: V onko=be+QUESTION | S poikanne=son+your | C tarpeeksi=enough@enough-with(tarpeeksi) vanha=old | V2@infinitive-first matkustamaan=travel | M2 yksin=alone ?
       also: V S C M2 V2
     against-expectation.1:
       say: L2 vaikka=although@although-with(vaikka) | S2 polku=path | V2 oli=be+PAST | C2 jyrkkä=steep , | V pääsimme=reach+PAST+we | P huipulle=top+to .
-      also: V P , L2 S2 V2 C2
+      also:
+        - V P , L2 S2 V2 C2
+        - L2 S2 V2 C2 , P V / P V , L2 S2 V2 C2
       not: vaikka > huolimatta / huolimatta että @although-with(vaikka) / vaikka että @word-not-needed(että)
     against-expectation.2:
       say: L2 vaikka=although@although-with(vaikka) | S2 hän=she | V2 on=be | C2 lahjakas=talented , | E hänellä=she+at | V ei=not ole=be>have | S paljon=much itseluottamusta=confidence .
-      also: E V S , L2 S2 V2 C2
+      also:
+        - E V S , L2 S2 V2 C2
+        - vaikka hän on lahjakas, hänellä ei ole itseluottamusta paljon.
+        - vaikka hän on lahjakas, itseluottamusta hänellä ei ole paljon.
+        - vaikka hän on lahjakas, ei hänellä ole paljon itseluottamusta.
+        - hänellä ei ole itseluottamusta paljon, vaikka hän on lahjakas.
     against-expectation.3:
       say: V rakastan=love+i | O ammattiani=profession+my , | L2 vaikka=although@although-with(vaikka) | S2 se=it | V2 on=be | T2 usein=often | C2 stressaava=stressful .
-      also: V O , L2 S2 (V2 T2) C2 / L2 S2 (V2 T2) C2 , V O
+      also:
+        - V O , L2 S2 (V2 T2) C2 / L2 S2 (V2 T2) C2 , V O
+        - V O , L2 (T2 S2 V2 C2 / S2 V2 C2 T2) / L2 T2 S2 V2 C2 , V O
       not: vaikka > huolimatta / vaan @although-with(vaikka) / vaikka että @word-not-needed(että)
     against-expectation.4:
       say: L2 vaikka=although@although-with(vaikka) | S2 he=they | V2 riitelevät=argue | T2 usein=often , | S he=they | V kunnioittavat=respect-verb | O toisiaan=each-other .
       also:
         - L2 S2 (V2 T2) , S V O / S V O , L2 S2 (V2 T2)
         - S V O , L2 (V2 T2) ~S2
+        - L2 T2 S2 V2 , S V O / S V O , L2 T2 S2 V2
     against-expectation.5:
       say: S hän=he | V tunnisti=recognize+PAST | O minut=i , | L2 vaikka=although@although-with(vaikka) | E2 minulla=i+at | V2 oli=be+PAST>wear | S2 kypärä=helmet | P2 [ päässä=head+in>wear ] .
       also: S V O , L2 E2 V2 (S2 P2) / L2 E2 V2 (S2 P2) , S V O

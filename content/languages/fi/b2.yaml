@@ -25,6 +25,9 @@ imagining:
         - V O , L2 E2 V2 S2
         - jos minulla olisi aikaa enemmän, opettelisin uuden kielen.
         - L2 V2 S2 , V O / V O , L2 V2 S2 ~E2
+        - opettelisin uuden kielen, jos minulla olisi aikaa enemmän.
+        - jos aikaa olisi enemmän, opettelisin uuden kielen.
+        - opettelisin uuden kielen, jos aikaa olisi enemmän.
       not: olisi > oli / ollut @form-needed(CONDITIONAL) / olisin @word-never-changes(olisi)
     unreal-condition.2:
       say: O mitä=what | V tekisit=do+CONDITIONAL+you@unreal-result-with(-isi-) , | L2 jos=if | V2 olisit=be+CONDITIONAL+you | C2 miljonääri=millionaire ?
@@ -39,16 +42,27 @@ imagining:
         - L2 P2 V2 S2 , S V O C / S V O C P2 , L2 (V2 S2)
         - pyöräilijät tuntisivat olonsa turvallisemmaksi, jos valaistus olisi parempi tässä tunnelissa.
         - pyöräilijät tuntisivat olonsa turvallisemmaksi, jos valaistus tässä tunnelissa olisi parempi.
+        - jos valaistus olisi parempi tässä tunnelissa, pyöräilijät tuntisivat olonsa turvallisemmaksi.
+        - jos valaistus tässä tunnelissa olisi parempi, pyöräilijät tuntisivat olonsa turvallisemmaksi.
+        - pyöräilijät tuntisivat olonsa turvallisemmaksi, jos valaistus olisi tässä tunnelissa parempi.
+        - pyöräilijät tuntisivat olonsa turvallisemmaksi, jos tässä tunnelissa valaistus olisi parempi.
+        - jos tässä tunnelissa valaistus olisi parempi, pyöräilijät tuntisivat olonsa turvallisemmaksi.
+        - jos valaistus olisi tässä tunnelissa parempi, pyöräilijät tuntisivat olonsa turvallisemmaksi.
     unreal-condition.5:
       say: L2 jos=if | S2 mehiläiset=bee+PLURAL | V2 katoaisivat=disappear+CONDITIONAL@unreal-condition-with(jos_…_-isi-) , | S monet=many kasvilajit=plant+species+PLURAL | V eivät=not selviäisi=survive+CONDITIONAL .
       also: S V , L2 S2 V2
       not: selviäisi > selviäisivät @one-verb-changes / selvinneet / selvitä @form-needed(CONDITIONAL)
     making-wishes.1:
       say: X@particle-first(kunpa) kunpa=wish:kunpa@wish-with(kunpa) | E minulla=i+at | V olisi=be+CONDITIONAL>have | T aamuisin=morning+in | S enemmän=more energiaa=energy .
-      also: X E V S T / X (T E) V S
+      also:
+        - X E V S T / X (T E) V S
+        - kunpa minulla olisi aamuisin energiaa enemmän.
+        - kunpa minulla olisi energiaa enemmän aamuisin.
+        - X (T V S / V (T S)) ~E
       not: olisi > on / oli @verb-form-after(kunpa,CONDITIONAL) / olisin @word-never-changes(olisi)
     making-wishes.2:
       say: X@particle-first(kunpa) kunpa=wish:kunpa@wish-with(kunpa) | S kämppäkaverini=roommate+my | V ei=not kuorsaisi=snore+CONDITIONAL | M niin=so-degree äänekkäästi=loudly .
+      also: kunpa ei kämppäkaverini kuorsaisi niin äänekkäästi.
       not: kuorsaisi > kuorsaa / kuorsannut / kuorsata @verb-form-after(kunpa,CONDITIONAL)
     making-wishes.3:
       say: S Sara=sara | V toivoo=wish , | L2 että=that-clause | S2 hänen=her työaikansa=schedule:työaika+her | P2 sairaalassa=hospital+in | V2 olisi=be+CONDITIONAL@wish-with(olisi) | C2 joustavampi=flexible+COMPARATIVE .
@@ -95,7 +109,9 @@ regrets:
   sentences:
     unreal-past.1:
       say: L2 jos=if | V2 olisin=AUXILIARY+CONDITIONAL+i@unreal-past-with(olisin_lähtenyt) lähtenyt=leave+PARTICIPLE | T2 aikaisemmin=early+COMPARATIVE , | V olisin=AUXILIARY+CONDITIONAL+i ehtinyt=catch-transport+PARTICIPLE | P junaan=train+into .
-      also: V P , L2 V2 T2
+      also:
+        - V P , L2 V2 T2
+        - jos olisin aikaisemmin lähtenyt, olisin ehtinyt junaan.
       not: olisin lähtenyt > olin lähtenyt @form-needed(CONDITIONAL) / olisin lähteä / olisin lähdin @verb-form-after(olisin,PARTICIPLE)
     unreal-past.2:
       say: L2 jos=if | V2 olisit=AUXILIARY+CONDITIONAL+you@unreal-past-with(olisit_seurannut) seurannut=follow+PARTICIPLE | O2 reseptiä=recipe , | S letut=pancake+PLURAL | V eivät=not olisi=AUXILIARY+CONDITIONAL palaneet=burn-intransitive+PARTICIPLE .
@@ -110,21 +126,32 @@ regrets:
       not: olisivat hukkuneet > olivat hukkuneet @form-needed(CONDITIONAL) / olisivat hukkunut @plural-form / olisivat hukkuivat @verb-form-after(olisivat,PARTICIPLE)
     unreal-past.5:
       say: V olisiko=AUXILIARY+CONDITIONAL+QUESTION | S hän=she | Vb irtisanoutunut=resign+PARTICIPLE , | L2 jos=if | S2 työnantaja=employer | V2 olisi=AUXILIARY+CONDITIONAL@unreal-past-with(olisi_maksanut) maksanut=pay+PARTICIPLE | R2 [ hänelle=she+to ] | M2 enemmän=more ?
-      also: L2 S2 V2 (R2 M2) , V S Vb / V S Vb , L2 S2 V2 M2 R2
+      also:
+        - L2 S2 V2 (R2 M2) , V S Vb / V S Vb , L2 S2 V2 M2 R2
+        - olisiko hän irtisanoutunut, jos työnantaja olisi hänelle maksanut enemmän?
     past-mistakes.1:
       say: E minun=i+GENITIVE | V olisi=AUXILIARY+CONDITIONAL pitänyt=should+PARTICIPLE@should-have-with(olisi_pitänyt) | Vb lukea=read | O sopimus=contract | M huolellisemmin=carefully:huolellisesti+COMPARATIVE .
-      also: E V Vb M O / O E V Vb M
+      also:
+        - E V Vb M O / O E V Vb M
+        - E V M Vb O
+        - O V Vb M / V Vb O M ~E
       not: olisi pitänyt > olisin pitänyt @word-never-changes(olisi) / olisi pitää / olisi piti @should-have-with(olisi_pitänyt)
     past-mistakes.2:
       say: E teidän=you:te+POLITE+GENITIVE | V olisi=AUXILIARY+CONDITIONAL pitänyt=should+PARTICIPLE@should-have-with(olisi_pitänyt) | Vb kysyä_neuvoa=consult | R lääkäriltä=doctor+from | T ennen=before tämän=this lääkkeen=medication+GENITIVE ottamista=take-medicine+VERBAL_NOUN .
-      also: T E V Vb R / E V T Vb R
+      also:
+        - T E V Vb R / E V T Vb R
+        - E V Vb T R / E V R Vb T / T E V R Vb
     past-mistakes.3:
       say: E meidän=we+GENITIVE | V ei=not olisi=AUXILIARY+CONDITIONAL pitänyt=should+PARTICIPLE@should-have-with(olisi_pitänyt) | Vb kuluttaa=spend | O kaikkia=all säästöjämme=savings+our | M huonekaluihin=furniture+into .
-      also: E V Vb M O / O E V Vb M
+      also:
+        - E V Vb M O / O E V Vb M
+        - M E V Vb O
       not: meidän ei olisi > me ei olisi / meillä ei olisi @experiencer-case(GENITIVE) / meidän emme olisi @word-never-changes(ei_olisi)
     past-mistakes.4:
       say: E valmistajan=manufacturer+GENITIVE | V olisi=AUXILIARY+CONDITIONAL pitänyt=should+PARTICIPLE@should-have-with(olisi_pitänyt) | Vb varoittaa=warn | O asiakkaita=customer+PLURAL | M viallisista=faulty johdoista=cable+PLURAL+about .
-      also: E V Vb M O / M E V Vb O
+      also:
+        - E V Vb M O / M E V Vb O
+        - O E V Vb M
       not: varoittaa > varoittanut / varoitti / varoittamaan @verb-form-after(olisi_pitänyt,INFINITIVE)
     past-mistakes.5:
       say: V olisiko=AUXILIARY+CONDITIONAL+QUESTION | E@pronoun-early minun=i+GENITIVE | Vb pitänyt=should+PARTICIPLE@should-have-with(olisi_pitänyt) vastata=respond | O hänen=her kritiikkiinsä=criticism+to+her | M rauhallisemmin=calmly+COMPARATIVE ?
@@ -170,7 +197,9 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: V korjautin=repair+CAUSATIVE+PAST+i@have-done-with(korjauttaa) | O kannettavani=laptop+my | P liikkeessä=store:liike+in | Pb torin=market lähellä=near .
-      also: V O Pb P / O V P Pb
+      also:
+        - V O Pb P / O V P Pb
+        - V (P Pb) O / (P Pb) V O / O V Pb P
       not: korjautin > korjaannuin @transitive-pair(korjaantua,korjauttaa) / olin korjattu / tein korjata @have-done-with(korjauttaa)
     having-things-done.2:
       say: V maalautamme=paint+CAUSATIVE+we@have-done-with(maalauttaa) | O keittiön=kitchen+GENITIVE katon=ceiling | T ensi=next:ensi viikolla=week .
@@ -187,10 +216,14 @@ getting-things-done:
         - O V Vb T ~E
     having-things-done.5:
       say: S rouva_Novak=ms-novak | V painatti=print:painaa+CAUSATIVE+PAST@have-done-with(painattaa) | O uudet=new esitteet=brochure+PLURAL | M konferenssia=conference varten=for .
-      also: S V M O / M S V O
+      also:
+        - S V M O / M S V O
+        - O S V M
     making-and-letting.1:
       say: S asiakas=client | V pani=put:panna+PAST>make@causative-with(panna) | O meidät=we+ACCUSATIVE | Vb muuttamaan=change+ILLATIVE | Ob ulkoasua=design:ulkoasu | T kolme=three kertaa=time-occasion .
-      also: S V O (T Vb) Ob / T S V O Vb Ob
+      also:
+        - S V O (T Vb) Ob / T S V O Vb Ob
+        - S V T O Vb Ob
       not: meidät muuttamaan > meidät muuttaa / meidät muutimme @fixed-pair(panna,-maan) / me muuttamaan @object-case(ACCUSATIVE)
     making-and-letting.2:
       say: S vuokraemäntäni=landlady+my | V antaa=let@permission-with(antaa) | E2@doer-before-verb minun=i+GENITIVE | V2@verb-before-object säilyttää=keep-store | O2 pyörääni=bicycle+my | P2 kellarissa=cellar+in .
@@ -199,11 +232,14 @@ getting-things-done:
       not: minun säilyttää > minut säilyttää / minua säilyttää @form-needed(GENITIVE) / minun säilytän @verb-form-after(antaa,INFINITIVE)
     making-and-letting.3:
       say: S tämä=this sävelmä=melody | V saa=get>make@causative-with(saada) | O minut=i+ACCUSATIVE | T aina=always | Vb ajattelemaan=think+ILLATIVE | Ob vaimoani=wife+my .
-      also: S V T O Vb Ob / S V O Vb T Ob / S T V O Vb Ob
+      also:
+        - S V T O Vb Ob / S V O Vb T Ob / S T V O Vb Ob
+        - T S V O Vb Ob
       not: ajattelemaan > ajatella / ajattelen / ajattelemasta @fixed-pair(saada,-maan)
     making-and-letting.4:
-      say: X ole_hyvä=please | V äläkä=not+IMPERATIVE+and anna=let@permission-with(antaa) | E2@doer-before-verb koirasi=dog+GENITIVE+your | V2@verb-before-object pureskella=chew | O2 mattoa=rug .
+      say: V älä=not+IMPERATIVE anna=let@permission-with(antaa) | E2@doer-before-verb koirasi=dog+GENITIVE+your | V2@verb-before-object pureskella=chew | O2 mattoa=rug , | X [ ole_kiltti=please ] .
       clauses: 2=O
+      also: X , V E2 V2 O2
     making-and-letting.5:
       say: S Sara=sara ja=and Omar=omar | V antoivat=let+PAST@permission-with(antaa) | T eilen=yesterday | E2@doer-before-verb tyttärensä=daughter+GENITIVE+their | V2@verb-before-object koristella=decorate | O2 kakun=cake .
       clauses: 2=O
@@ -211,6 +247,7 @@ getting-things-done:
         - T S V E2 V2 O2 / S V E2 (T V2) O2 / S V E2 V2 O2 T
         - Omar ja Sara antoivat eilen tyttärensä koristella kakun.
         - Omar ja Sara antoivat tyttärensä koristella kakun eilen.
+        - eilen Omar ja Sara antoivat tyttärensä koristella kakun.
     story.1:
       say: S Omar=omar | V pesettää=wash+CAUSATIVE>clean-verb | O ainoan=only-adj pukunsa=suit+his | M koulun=school+GENITIVE konserttia=concert varten=for .
     story.2:
@@ -253,6 +290,7 @@ cause-and-effect:
       not: niin > joten / sellainen / siis @degree-result-with(niin_…_että)
     degree-and-result.2:
       say: S sumu=fog | V oli=be+PAST | C niin=so-degree@degree-result-with(niin_…_että) sakea=dense , | L2 että=that-clause | V2 emme=not+we nähneet=see+PAST | O2 siltaa=bridge .
+      also: S V C , L2 O2 V2
       not: että > kuin / joka / kuten @fixed-pair(niin,että)
     degree-and-result.3:
       say: S hän=she | V puhui=speak+PAST | M niin=so-degree@degree-result-with(niin_…_että) itsevarmasti=confidently , | L2 että=that-clause | S2 sijoittajat=investor+PLURAL | V2 uskoivat=believe+PAST | O2 joka=every sanan=word .
@@ -273,16 +311,22 @@ cause-and-effect:
       not: isompi > iso / isoin / enemmän iso @form-needed(COMPARATIVE)
     growing-together.3:
       say: M2@comparison-first mitä=LINKER@the-more-with(mitä,sitä) enemmän=more | V2 hierotte=rub+you+POLITE | O2 silmiänne=eye+PLURAL+your , | M@comparison-first sitä=LINKER enemmän=more | S ne=they:ne | V kutisevat=itch .
-      also: M2 O2 V2 , M S V
+      also:
+        - M2 O2 V2 , M S V
+        - S V M , M2 V2 O2
     growing-together.4:
       say: O2@comparison-first mitä=LINKER@the-more-with(mitä,sitä) vähemmän=less muovia=plastic | V2 käytämme=use+we , | M@comparison-first sitä=LINKER vähemmän=less | V vahingoitamme=harm-verb+we | O ympäristöä=environment .
       also:
         - V O M , O2 V2
         - mitä vähemmän käytämme muovia, sitä vähemmän vahingoitamme ympäristöä.
         - vahingoitamme ympäristöä sitä vähemmän, mitä vähemmän käytämme muovia.
+        - O2 V2 , M O V / V M O , O2 V2
+        - mitä vähemmän käytämme muovia, sitä vähemmän ympäristöä vahingoitamme.
     growing-together.5:
       say: T2@comparison-first mitä=LINKER@the-more-with(mitä,sitä) kauemmin=long-time+COMPARATIVE | S2 kuivuus=drought | V2 kesti=last-verb+PAST , | C@comparison-first sitä=LINKER kalliimmaksi=expensive+COMPARATIVE | S vehnä=wheat | V tuli=come+PAST>become .
-      also: T2 S2 V2 , C V S / S V C , T2 S2 V2
+      also:
+        - T2 S2 V2 , C V S / S V C , T2 S2 V2
+        - T2 V2 S2 , C (S V)
       not: mitä > mikä / kuinka / se @the-more-with(mitä,sitä)
     story.1:
       say: S herra_Silvan=mr-silva+GENITIVE kissa=cat | V kiipeää=climb | P niin=so-degree korkealle=high-adv | Pb mäntyyn=pine-tree+into , | L2 ettei=that-clause+not | S2 kukaan=anyone>nobody | V2 ylety=reach:ylettyä | O2 siihen=it+to .
@@ -321,26 +365,43 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 kun=when-link | V2 pääsin=reach+PAST+i | P2 suurlähetystölle=embassy+to , | S se=it | V oli=AUXILIARY+PAST@earlier-past-with(oli_mennyt) | T jo=already | Vb mennyt_kiinni=close:mennä_kiinni+PARTICIPLE .
-      also: S V T Vb , L2 V2 P2
+      also:
+        - S V T Vb , L2 V2 P2
+        - L2 V2 P2 , S (V Vb T / T V Vb) / S V Vb T , L2 V2 P2
     earlier-past.2:
       say: S Mia=mia | V tajusi=realize+PAST , | L2 että=that-clause | S2 [ hän=she ] | V2 oli=AUXILIARY+PAST@earlier-past-with(oli_ymmärtänyt) ymmärtänyt=understand+PARTICIPLE>misunderstand | O2 asiakkaan=client+GENITIVE kysymyksen=question | M2 väärin=misunderstand+PART .
       clauses: 2=O
-      also: S V , L2 S2 V2 M2 O2
+      also:
+        - S V , L2 S2 V2 M2 O2
+        - Mia tajusi, että hän ymmärsi asiakkaan kysymyksen väärin.
+        - Mia tajusi, että hän ymmärsi väärin asiakkaan kysymyksen.
+        - Mia ymmärsi, että hän oli ymmärtänyt asiakkaan kysymyksen väärin.
       not: ymmärtänyt > ymmärsi / ymmärtää / ymmärrä @auxiliary-forms-tense(oli,PAST_PERFECT)
     earlier-past.3:
       say: L2 kun=when-link | S2 putkimies=plumber | V2 saapui=arrive+PAST , | V olimme=AUXILIARY+PAST+we@earlier-past-with(olimme_korjanneet) | T jo=already | Vb korjanneet=fix+PARTICIPLE | O vuodon=leak-noun .
-      also: V (T Vb O / Vb (T O)) , L2 S2 V2 / L2 S2 V2 , V Vb (T O)
+      also:
+        - V (T Vb O / Vb (T O)) , L2 S2 V2 / L2 S2 V2 , V Vb (T O)
+        - L2 S2 V2 , O V T Vb
       not: olimme jo korjanneet > olemme jo korjanneet @tense-matches-time / olimme jo korjannut @plural-form / olimme jo korjasimme @one-verb-changes
     earlier-past.4:
-      say: V olitko=AUXILIARY+PAST+you+QUESTION@earlier-past-with(olit_käyttänyt) | T koskaan=ever | Vb käyttänyt=use+PARTICIPLE | O mikroskooppia=microscope , | L2 ennen=before kuin=than | V2 aloit=start+PAST+you opiskella=study | O2 biologiaa=biology ?
-      also: V Vb (T O) , L2 V2 O2 / L2 V2 O2 , V T Vb O
+      say: V olitko=AUXILIARY+PAST+you+QUESTION@earlier-past-with(olit_käyttänyt) | T [ koskaan=ever ] | Vb käyttänyt=use+PARTICIPLE | O mikroskooppia=microscope , | L2 ennen=before kuin=than | V2 aloit=start+PAST+you opiskella=study | O2 biologiaa=biology ?
+      also:
+        - V Vb (T O) , L2 V2 O2 / L2 V2 O2 , V T Vb O
+        - L2 V2 O2 , V Vb (T O)
     earlier-past.5:
       say: S matkustajat=passenger+PLURAL | V olivat=be+PAST | C raivoissaan=furious , | L2 koska=because | S2 heidän=their tavaransa=belongings+their | V2 olivat=AUXILIARY+PAST@earlier-past-with(olivat_kadonneet) kadonneet=vanish+PARTICIPLE .
-      also: L2 S2 V2 , S V C
+      also:
+        - L2 S2 V2 , S V C
+        - matkustajat olivat raivoissaan, koska heidän tavaransa katosivat.
+        - koska heidän tavaransa katosivat, matkustajat olivat raivoissaan.
       not: kadonneet > kadonnut @plural-form / katosivat / katoavat @auxiliary-forms-tense(olivat,PAST_PERFECT)
     time-limits.1:
       say: V soitan=call+i | R [ sinulle=you+to ] | L2 heti=immediately>as-soon-as@as-soon-as-with(heti_kun) , kun=when-link | S2 seminaari=seminar | V2 päättyy=end-verb .
-      also: L2 S2 V2 , V R
+      also:
+        - L2 S2 V2 , V R
+        - kun seminaari päättyy, soitan sinulle heti.
+        - kun seminaari päättyy, soitan heti sinulle.
+        - soitan heti sinulle, kun seminaari päättyy.
       not: kun > kuin / että / kuten @as-soon-as-with(heti_kun)
     time-limits.2:
       say: V sekoita=stir+IMPERATIVE | O seosta=mixture | M varovasti=gently , | L2 kunnes=until@until-with(kunnes) | S2 se=it | V2 muuttuu=change-intransitive>become | C2 tasaiseksi=smooth+TRANSLATIVE .
@@ -351,12 +412,18 @@ in-what-order:
       also:
         - S V Vb , L2 S2 V2 / L2 S2 V2 , V S Vb
         - kun kapellimestari ilmestyi, yleisö alkoi heti taputtaa.
+        - yleisö alkoi heti taputtaa, kun kapellimestari ilmestyi.
+        - kun kapellimestari ilmestyi, yleisö alkoi taputtaa heti.
     time-limits.4:
       say: V emme=not+we voi=can aloittaa=start:aloittaa | O hanketta=project , | L2 ennen=before>until@until-with(ei_…_ennen_kuin) kuin=than | V2 saamme=receive+we | O2 maksun=payment .
-      also: L2 V2 O2 , V O / O V , L2 V2 O2
+      also:
+        - L2 V2 O2 , V O / O V , L2 V2 O2
+        - L2 V2 O2 , O V
     time-limits.5:
       say: S jalankulkijat=pedestrian+PLURAL | V odottivat=wait+PAST | M kärsivällisesti=patiently , | L2 kunnes=until@until-with(kunnes) | S2 liikennevalo=traffic-light | V2 vaihtui=change-intransitive:vaihtua+PAST>become | C2 vihreäksi=green+TRANSLATIVE .
-      also: M S V , L2 S2 V2 C2
+      also:
+        - M S V , L2 S2 V2 C2
+        - S M V , L2 S2 V2 C2
       not: kunnes > asti @word-for-this-sense(kunnes,asti) / saakka @word-for-this-sense(kunnes,saakka) / mennessä @word-for-this-sense(kunnes,mennessä)
     story.1:
       say: S Nina=nina | V teki=do+PAST>work | O opinnäytetyötään=thesis+her , | L2 kunnes=until | S2 hänen=her kannettavansa=laptop+her | V2 hajosi=break-down+PAST | M2 yhtäkkiä=suddenly | T2 aamunkoitossa=dawn+at .
@@ -396,23 +463,33 @@ making-a-case:
       also:
         - tämä asunto on paitsi edullinen myös viihtyisä.
         - tämä on paitsi viihtyisä myös edullinen asunto.
+        - tämä on paitsi edullinen myös viihtyisä asunto.
       not: myös > mutta / vaan / liian @fixed-pair(paitsi,myös)
     adding-a-point.2:
       say: S aurinkoenergia=solar+energy | V on=be | C paitsi=not+only:paitsi@not-only-with(paitsi,myös) puhtaampaa=clean+COMPARATIVE | Cb myös=also halvempaa=cheap+COMPARATIVE | M kuin=than kivihiili=coal .
-      also: aurinkoenergia on paitsi halvempaa myös puhtaampaa kuin kivihiili.
+      also:
+        - aurinkoenergia on paitsi halvempaa myös puhtaampaa kuin kivihiili.
+        - S V C M , Cb
     adding-a-point.3:
       say: V ette=not+you+POLITE | X ainoastaan=only:ainoastaan@not-only-with(ei_ainoastaan,vaan_myös) | Vb tunnistanut=identify+PAST | O ongelmaa=problem | L2 vaan=but-rather>but | V2 löysitte=find+PAST+you | X2 [ myös=also ] | O2 ratkaisun=solution .
       clauses: 2=main
-      also: V (X Vb) O L2 (V2 X2) O2
+      also:
+        - V (X Vb) O L2 (V2 X2) O2
+        - V Vb X O L2 (V2 X2) O2 / V X Vb O L2 V2 O2 X2
+        - ette vain tunnistanut ongelmaa vaan löysitte myös ratkaisun.
+        - ette vain tunnistanut ongelmaa vaan myös löysitte ratkaisun.
+        - ette tunnistanut vain ongelmaa vaan löysitte myös ratkaisun.
       not: vaan > mutta @word-for-this-sense(vaan,mutta) / vain @word-for-this-sense(vaan,vain) / vai @word-for-this-sense(vaan,vai)
     adding-a-point.4:
       say: S rokotteet=vaccine+PLURAL | V eivät=not suojaa=protect | O vain=only@not-only-with(ei_vain,vaan_myös) lapsiamme=child+PLURAL+our | Ob vaan=but-rather>but [ myös=also ] koko=whole yhteisöä=community .
+      also: rokotteet eivät vain suojaa lapsiamme vaan myös koko yhteisöä.
     adding-a-point.5:
       say: S hän=she | V ei=not ole=be | C vain=only@not-only-with(ei_vain,vaan_myös) kollegani=colleague+my | Cb vaan=but-rather>but [ myös=also ] läheisin=close-adj+SUPERLATIVE ystäväni=friend+my .
       not: vaan > mutta @word-for-this-sense(vaan,mutta) / vai / paitsi @not-only-with(ei_vain,vaan_myös)
     one-or-none.1:
       say: V voimme=can+we | X@particle-before-focus(joko) [ joko=either@either-or-with(joko_…_tai) ] | Vb lykätä=postpone | O konferenssia=conference | L2 tai=or | V2 järjestää=hold-event | O2 sen=it | P2 verkossa=online .
       clauses: 2=main
+      also: X V Vb O L2 V2 O2 P2
       not: tai > vai @word-for-this-sense(tai,vai) / eikä / eli @fixed-pair(joko,tai)
     one-or-none.2:
       say: E minulla=i+at | V ei=not>neither ole=be>have | S aikaa=time | Sb eikä=nor@neither-nor-with(ei_…_eikä) energiaa=energy | M riitelyyn=argument-quarrel:riitely+for .
@@ -426,6 +503,7 @@ making-a-case:
       also:
         - O V M Mb
         - voitte jättää hakemuksenne joko henkilökohtaisesti tai verkossa.
+        - hakemuksenne voitte jättää joko henkilökohtaisesti tai verkossa.
     one-or-none.4:
       say: O@topic-first valitukseeni=complaint+to+my | V ei=not>neither vastannut=answer+PAST | S myyjä=seller | Sb eikä=nor@neither-nor-with(ei_…_eikä) valmistaja=manufacturer .
       also:
@@ -433,11 +511,16 @@ making-a-case:
         - valitukseeni ei myyjä eikä valmistaja vastannut.
         - valitukseeni ei vastannut valmistaja eikä myyjä.
         - ei valmistaja eikä myyjä vastannut valitukseeni.
+        - ei myyjä eikä valmistaja valitukseeni vastannut.
+        - valitukseeni ei valmistaja eikä myyjä vastannut.
       not: eikä > vai / joko / enkä @neither-nor-with(ei_…_eikä)
     one-or-none.5:
-      say: L@particle-first(joko) joko=either@either-or-with(joko_…_tai) | S tämä=this lämpömittari=thermometer | V on=be | C viallinen=faulty | L2 tai=or | E2 sinulla=you+at | V2 on=be>have | S2 korkea=high kuume=fever .
+      say: L@particle-first(joko) [ joko=either@either-or-with(joko_…_tai) ] | S tämä=this lämpömittari=thermometer | V on=be | C viallinen=faulty | L2 tai=or | E2 sinulla=you+at | V2 on=be>have | S2 korkea=high kuume=fever .
       clauses: 2=main
-      also: L E2 V2 S2 L2 S V C / S V L C L2 E2 V2 S2
+      also:
+        - L E2 V2 S2 L2 S V C / S V L C L2 E2 V2 S2
+        - E2 V2 L S2 L2 S V C
+        - joko tämä on viallinen lämpömittari tai sinulla on korkea kuume.
     story.1:
       say: S Tomin=tom+GENITIVE uusi=new jälkiruoka=dessert | V sisältää=contain | O paitsi=not+only:paitsi persikoita=peach+PLURAL | Ob myös=also oliiveja=olive+PLURAL .
     story.2:
@@ -502,20 +585,28 @@ adding-detail:
     extra-information.2:
       say: S vanha=old mylly=mill , | S2 joka=RELATIVE@extra-information | V2 oli=be+PAST | C2 tyhjillään=empty | T2@duration-after-verb vuosikymmeniä=decade+PLURAL , | V on=be | T nyt=now | C museo=museum .
       clauses: 2=in-S
-      also: S , S2 V2 (T2 C2) , V T C / T S , S2 V2 (T2 C2) , V C / S , S2 T2 V2 C2 , V T C
+      also:
+        - S , S2 V2 (T2 C2) , V T C / T S , S2 V2 (T2 C2) , V C / S , S2 T2 V2 C2 , V T C
+        - S , S2 V2 (T2 C2) , V C T
     extra-information.3:
       say: S rouva_Novak=ms-novak , | S2 joka=RELATIVE@extra-information | T2@frequency-before-verb harvoin=seldom | V2 kehuu=praise | O2 ketään=anyone , | V kutsui=call-name+PAST | O luonnostani=sketch+my | C mestariteokseksi=masterpiece+TRANSLATIVE .
       clauses: 2=in-S
-      also: S , S2 V2 T2 O2 , V O C / S , S2 T2 O2 V2 , V O C
+      also:
+        - S , S2 V2 T2 O2 , V O C / S , S2 T2 O2 V2 , V O C
+        - S , S2 V2 O2 T2 , V O C
     extra-information.4:
       say: O@topic-first tämä=this kangas=fabric , | O2 jonka=RELATIVE+OBJECT@extra-information | V2 ostin=buy+PAST+i | P2 Intiasta=india+from , | V on=AUXILIARY värjätty=dye+PASSIVE | M käsin=hand+by .
       clauses: 2=in-O
-      also: tämä kangas, jonka ostin Intiasta, on käsin värjätty.
+      also:
+        - tämä kangas, jonka ostin Intiasta, on käsin värjätty.
+        - O , O2 P2 V2 , V M
       not: jonka > joka / jotka / jossa @relative-word-form
     extra-information.5:
       say: S Leo=leo | V palaa=return | T usein=often | P Kairoon=cairo+to , | P2 jossa=where-link@extra-information | S2 [ hän=he ] | V2 opiskeli=study+PAST | T2 aikoinaan=once-formerly | O2 journalistiikkaa=journalism .
       clauses: 2=in-P
-      also: (S V T / T S V) P , P2 S2 (V2 T2 O2 / T2 V2 O2 / V2 O2 T2)
+      also:
+        - (S V T / T S V) P , P2 S2 (V2 T2 O2 / T2 V2 O2 / V2 O2 T2)
+        - S (T V P / V P T) , P2 S2 (V2 T2 O2 / T2 V2 O2 / V2 O2 T2)
       not: jossa > johon / joka / joissa @relative-word-form
     story.1:
       say: S Mia=mia , | S2 joka=RELATIVE | V2 rakastaa=adore | O2 vanhoja=old kirjoja=book+PLURAL , | V löytää=find | P torilla=market+at | Pb yhden=one sellaisen=such>they välistä=between+from>in | O valokuvan=photo .
@@ -562,7 +653,9 @@ decisions:
       not: sen sijaan että > sijaan / se sijaan että / sen sijaan kuin @fixed-expression(sen_sijaan_että)
     action-left-out.2:
       say: S hän=he | V allekirjoitti=sign+PAST | O vuokrasopimuksen=lease | V2@infinitive-first kysymättä=ask+ABESSIVE>without+consult@without-doing-with(-mättä) | O2 [ neuvoa=advice>consult ] | R2 asianajajalta=lawyer+from .
-      also: S V O (V2 R2 O2 / R2 (O2 V2)) / V2 (O2 R2) S V O
+      also:
+        - S V O (V2 R2 O2 / R2 (O2 V2)) / V2 (O2 R2) S V O
+        - (O2 R2) V2 S V O / S V O O2 V2 R2 / S V O O2 R2 V2 / V2 R2 O2 S V O
       not: kysymättä > ilman kysyä @without-doing-with(-mättä) / ilman kysymättä @word-not-needed(ilman) / kysymatta @vowel-harmony
     action-left-out.3:
       say: E meidän=we+GENITIVE | V pitäisi=should tehdä_yhteistyötä=cooperate | L2 sen=it sijaan=instead-of@instead-with(sen_sijaan_että) , että=that-clause | V2 syytämme=blame+we | O2 toisiamme=each-other .
@@ -575,18 +668,26 @@ decisions:
       not: lukematta > ilman lukea / ei lukea @without-doing-with(-matta) / ilman lukematta @word-not-needed(ilman)
     action-left-out.5:
       say: L2 sen=it sijaan=instead-of@instead-with(sen_sijaan_että) että=that-clause | V2 olisivat=AUXILIARY+CONDITIONAL myyneet=sell+PARTICIPLE | O2 pianonsa=piano+their , | S he=they | V lahjoittivat=donate+PAST | O sen=it | R koululle=school+to .
-      also: S V (O2 R) , L2 V2 O / S V O R , L2 V2 O2
+      also:
+        - S V (O2 R) , L2 V2 O / S V O R , L2 V2 O2
+        - L2 V2 O2 , S V R O / S V R O2 , L2 V2 O / L2 V2 O , S V (O2 R)
     preferring-an-action.1:
       say: V kävelen=walk+i | M mieluummin=gladly+COMPARATIVE>prefer@preference-with(mieluummin) | L2 kuin=than | V2 menen=take-transport+i | M2 täpötäydellä=crowded bussilla=bus+by .
-      also: M V L2 V2 M2
+      also:
+        - M V L2 V2 M2
+        - (V M) L2 M2 V2
       not: kuin menen > kun menen @than-with(kuin) / kuin mennä / kuin menemään @parallel-halves
     preferring-an-action.2:
       say: V pilkotko=chop+you+QUESTION | M mieluummin=gladly+COMPARATIVE>prefer@preference-with(mieluummin) | O sipulit=onion+PLURAL | L2 vai=or:vai@word-for-this-sense(vai,tai) | V2 kuoritko=peel+you+QUESTION | O2 perunat=potato+PLURAL ?
       clauses: 2=main
-      also: V O M L2 V2 O2 / V2 M O2 L2 V O / V O L2 V2 M O2
+      also:
+        - V O M L2 V2 O2 / V2 M O2 L2 V O / V O L2 V2 M O2
+        - V2 O2 M L2 V O
     preferring-an-action.3:
       say: S monet=many työntekijät=employee+PLURAL | V työskentelevät=work | M mieluummin=gladly+COMPARATIVE>prefer@preference-with(mieluummin) | P kotona=home+at | L2 kuin=than | V2 kulkevat_töihin=commute | T2 joka=every päivä=day .
-      also: S (V (M P) / M V P) L2 (V2 T2)
+      also:
+        - S (V (M P) / M V P) L2 (V2 T2)
+        - S (V (M P) / M V P) L2 T2 V2 / M S V P L2 V2 T2
     preferring-an-action.4:
       say: V menetämme=lose+we | M mieluummin=gladly+COMPARATIVE>prefer@preference-with(mieluummin) | O rahaa=money | L2 kuin=than | V2 petämme=deceive+we | O2 asiakkaitamme=client+PLURAL+our .
       also: (M V O / V O M) L2 V2 O2
@@ -636,7 +737,9 @@ in-a-meeting:
     said-or-believed.2:
       say: S2 voittojemme=profit+PLURAL+GENITIVE+our | V@verb-after-opener odotetaan=expect+PASSIVE@hearsay-with(odotetaan) | V2 kasvavan=grow+PARTICIPLE>rise | M2 merkittävästi=significantly | T2 ensi=next:ensi vuonna=year .
       clauses: 2=O
-      also: S2 V (V2 T2) M2 / T2 (S2 V) V2 M2
+      also:
+        - S2 V (V2 T2) M2 / T2 (S2 V) V2 M2
+        - S2 V M2 V2 T2 / V S2 V2 (M2 T2) / S2 V T2 M2 V2
       not: kasvavan > kasvaa / kasvavat / kasvamaan @form-of-word(kasvaa,kasvavan)
     said-or-believed.3:
       say: S2 viallisen=faulty johdon=cable+GENITIVE | V@verb-after-opener uskotaan=believe+PASSIVE@hearsay-with(uskotaan) | V2 aiheuttaneen=cause+PAST+PARTICIPLE | O2 tulipalon=fire-blaze .
@@ -654,7 +757,10 @@ in-a-meeting:
     recommending-and-insisting.1:
       say: V suosittelen=recommend+i , | L2 että=that-clause@ask-someone-with(että) | V2 teette=make+you+POLITE | M2 tiedoistanne=data+from+your | O2 varmuuskopion=backup .
       clauses: 2=O
-      also: V , L2 V2 O2 M2
+      also:
+        - V , L2 V2 O2 M2
+        - suosittelen tekemään tiedoistanne varmuuskopion.
+        - suosittelen tekemään varmuuskopion tiedoistanne.
       not: teette > tehdä / tekemään / tehnyt @verb-agrees
     recommending-and-insisting.2:
       say: S rouva_Novak=ms-novak | V vaatii=insist , | L2 että=that-clause@ask-someone-with(että) | S2 jokainen=every:jokainen työntekijä=employee | V2 on=be | C2 täsmällinen=punctual .
@@ -710,17 +816,23 @@ two-sides:
       not: kun_taas > kuin_taas / missä_taas @fixed-expression(kun_taas) / vaan @word-for-this-sense(kun_taas,vaan)
     contrasting-facts.2:
       say: S [ minä=i ] | V pidän=like+i | O nykyarkkitehtuurista=contemporary+architecture , | L2 kun_taas=whereas@whereas-with(kun_taas) | S2 isoveljeni=older-brother+my | V2 pitää=like>prefer | M2 [ enemmän=more>prefer ] | O2 keskiaikaisista=medieval linnoista=castle+PLURAL .
-      also: S V O , L2 S2 V2 O2 M2 / S2 V2 M2 O2 , L2 S V O
+      also:
+        - S V O , L2 S2 V2 O2 M2 / S2 V2 M2 O2 , L2 S V O
+        - S2 V2 O2 M2 , L2 S V O
     contrasting-facts.3:
       say: S kaupunkien=town+PLURAL+GENITIVE>urban väestö=population | V kasvaa=grow , | L2 kun_taas=whereas@whereas-with(kun_taas) | S2 maaseudun=rural [ väestö=population ] | V2 vähenee=diminish>shrink .
       also: maaseudun väestö vähenee, kun taas kaupunkien väestö kasvaa.
       not: kun_taas > kuin_taas / että_taas @fixed-expression(kun_taas) / aikana @word-for-this-sense(kun_taas,aikana)
     contrasting-facts.4:
       say: E sinulla=you+at | V on=be>have | S kiinteä=fixed palkka=salary , | L2 kun_taas=whereas@whereas-with(kun_taas) | S2 [ minun=my ] tuloni=income+my | V2 vaihtelevat=fluctuate>change-intransitive | T2 joka=every kuukausi=month .
-      also: S2 V2 T2 , L2 E V S
+      also:
+        - S2 V2 T2 , L2 E V S
+        - E V S , L2 S2 T2 V2
     contrasting-facts.5:
       say: S pöllöt=owl+PLURAL | V metsästävät=hunt | T yleensä=usually | Tb öisin=night+at , | L2 kun_taas=whereas@whereas-with(kun_taas) | S2 kotkat=eagle+PLURAL | V2 [ metsästävät=hunt ] | T2 päiväsaikaan=daytime+in .
-      also: (T S) V Tb , L2 S2 V2 T2 / S2 V T2 , L2 S V2 T Tb
+      also:
+        - (T S) V Tb , L2 S2 V2 T2 / S2 V T2 , L2 S V2 T Tb
+        - S V Tb T , L2 S2 V2 T2 / S2 V T2 , L2 S T V2 Tb
       not: kun_taas > kuin_taas / missä_taas @fixed-expression(kun_taas) / sijaan @word-for-this-sense(kun_taas,sijaan)
     despite-obstacles.1:
       say: M rankasta=heavy-intense sateesta=rain+ELATIVE huolimatta=despite@despite-with(huolimatta) | S hän=she | V juoksi=run+PAST>finish | O ensimmäisen=first maratoninsa=marathon+her | P loppuun=end+to>finish .
@@ -728,6 +840,8 @@ two-sides:
         - M S V P O / S V (O P) M / S V M (O P)
         - huolimatta rankasta sateesta hän juoksi ensimmäisen maratoninsa loppuun.
         - hän juoksi ensimmäisen maratoninsa loppuun huolimatta rankasta sateesta.
+        - huolimatta rankasta sateesta hän juoksi loppuun ensimmäisen maratoninsa.
+        - hän juoksi loppuun ensimmäisen maratoninsa huolimatta rankasta sateesta.
       not: sateesta > sade / sateen / sadetta @postposition-takes-case(huolimatta,ELATIVE)
     despite-obstacles.2:
       say: V jatkan=continue+i | O kirjoittamista=write+VERBAL_NOUN , | L2 vaikka=even-if@even-if-with(vaikka_…_-isi) | S2 kukaan=anyone>nobody | V2 ei=not julkaisisi=publish+CONDITIONAL | O2 romaaniani=novel+my .
@@ -735,11 +849,19 @@ two-sides:
         - L2 S2 V2 O2 , V O / V O , L2 O2 V2 S2
         - jatkan kirjoittamista, vaikka ei kukaan julkaisisi romaaniani.
         - jatkan kirjoittamista, vaikka romaaniani ei kukaan julkaisisi.
+        - L2 O2 V2 S2 , V O
+        - vaikka ei kukaan julkaisisi romaaniani, jatkan kirjoittamista.
+        - vaikka romaaniani ei kukaan julkaisisi, jatkan kirjoittamista.
+        - jatkan kirjoittamista, vaikka kukaan ei romaaniani julkaisisi.
     despite-obstacles.3:
       say: M vaatimattomasta=modest-small eläkkeestään=pension+ELATIVE+his huolimatta=despite@despite-with(huolimatta) | S hän=he | V auttaa=help | T aina=always | O naapureitaan=neighbor+PLURAL+his | Mb anteliaasti=generously .
       also:
         - (M S V / S V M) (T (O Mb) / O T Mb) / S V (T (O Mb) / O T Mb) M
         - huolimatta vaatimattomasta eläkkeestään hän auttaa aina naapureitaan anteliaasti.
+        - M S T V (O Mb) / S T V (O Mb) M
+        - hän auttaa aina naapureitaan anteliaasti huolimatta vaatimattomasta eläkkeestään.
+        - huolimatta vaatimattomasta eläkkeestään hän auttaa aina anteliaasti naapureitaan.
+        - huolimatta vaatimattomasta eläkkeestään hän auttaa naapureitaan aina anteliaasti.
     despite-obstacles.4:
       say: E teidän=you-plural+GENITIVE | V täytyy=must noudattaa=obey:noudattaa | O sääntöjä=rule+PLURAL , | L2 vaikka=even-if@even-if-with(vaikka_…_-isi) | S2 ne=they:ne | V2 vaikuttaisivat=seem+CONDITIONAL | C2 järjettömiltä=absurd .
       also: L2 S2 V2 C2 , E V O / O E V , L2 S2 V2 C2
@@ -750,6 +872,8 @@ two-sides:
         - (M V) (T (C Mb) / Mb T C) / V (T (C Mb) / Mb T C) M
         - huolimatta useista takaiskuista olemme yhä optimistisia lopputuloksen suhteen.
         - olemme yhä optimistisia lopputuloksen suhteen huolimatta useista takaiskuista.
+        - V M T (C Mb) / V T M (C Mb) / M T V C Mb
+        - huolimatta useista takaiskuista olemme yhä lopputuloksen suhteen optimistisia.
       not: takaiskuista > takaiskut / takaiskuja / takaiskujen @postposition-takes-case(huolimatta,ELATIVE)
     story.1:
       say: S Nina=nina | V haluaa=want | Vb katsella=watch:katsella | O tähtiä=star+PLURAL , | L2 kun_taas=whereas | S2 Leo=leo | V2 haluaa=want | V2b jäädä=stay | P2 takan=fireplace ääreen=next-to:ääreen .

@@ -193,8 +193,8 @@ notes:
   time-after-verb: Aika tulee verbin jälkeen, ellei sitä siirretä alkuun taustaksi.
   time-after-subject: Aika tulee varhain, heti sen henkilön tai asian jälkeen, josta lause kertoo.
   time-before-place: Kun molemmat mainitaan, aika tulee yleensä ennen paikkaa.
-  frequency-before-verb: Lyhyet sanat, jotka vastaavat kysymykseen kuinka usein tai joko, tulevat ennen pääverbiä.
-  frequency-after-verb: Lyhyet sanat, jotka vastaavat kysymykseen kuinka usein tai joko, seuraavat aikamuodossa taipuvaa verbiä.
+  frequency-before-verb: Lyhyet sanat, jotka kertovat, kuinka usein jotakin tapahtuu tai onko se jo tapahtunut, tulevat ennen pääverbiä.
+  frequency-after-verb: Lyhyet sanat, jotka kertovat, kuinka usein jotakin tapahtuu tai onko se jo tapahtunut, seuraavat aikamuodossa taipuvaa verbiä.
   duration-after-verb: Tekemisen kesto tai kertojen määrä sanotaan verbin jälkeen.
   place-first: Paikka voi aloittaa lauseen ja antaa taustan sille, mitä siellä on tai tapahtuu.
   place-after-verb: Verbi tulee ensin, ja paikka kertoo sen jälkeen, missä, mihin tai mistä.
@@ -270,6 +270,7 @@ notes:
   infinitive-first: Tämä verbimuoto ei tarvitse omaa subjektia. Se aloittaa oman jaksonsa, ja yksityiskohdat seuraavat.
   reporting-verb-after-quote: Lainauksen jälkeen sanomista ilmaiseva verbi tulee ennen puhujaa.
   subject-after-particle: Sanan $1 jälkeen ei voi tulla suoraan verbiä. Ensin tulee subjekti, joko substantiivi tai liitepronomini.
+  verb-after-clitics: Lyhyet, painottomat sanat asettuvat ensin omalle paikalleen, ja verbi tulee niiden jälkeen.
   adjective-before-noun: Kuvaileva sana tulee substantiivin eteen.
   adjective-after-noun: Substantiivi tulee ensin ja sitä kuvaileva sana sen jälkeen.
   word-before-noun: $1 tulee sen substantiivin eteen, johon se kuuluu.
@@ -399,13 +400,15 @@ notes:
   no-linker-needed: Lauseet ovat vain peräkkäin. Niiden yhteys selviää järjestyksestä ja merkityksestä.
   verb-singular-before-subject: Subjektia edeltävä verbi pysyy yksikössä, oli tekijöitä kuinka monta tahansa. Se taipuu vain suvun mukaan.
   number-opposite-gender: Luvut kolmesta kymmeneen saavat feminiinin päätteen maskuliinisen substantiivin kanssa ja jäävät ilman sitä feminiinisen kanssa.
-  subjunctive-for-future: Sanan $1 jälkeen tuleva tapahtuma ilmaistaan subjunktiivilla eikä tavallisella preesensillä tai futuurilla.
+  subjunctive-for-future: Kun tapahtuma on vasta tulossa, sanan $1 jälkeen käytetään subjunktiivia eikä tavallista preesensiä tai futuuria.
   form-of-word: "Sanalla $1 on tähän käyttöön oma muotonsa: $2."
   person-ending-on: Persoonan osoittava pääte liittyy tässä sanaan $1.
   subject-as-owner: Tällaisessa rakenteessa subjekti merkitään kuin omistaja, ja verbi saa vastaavan omistusliitteen.
   neutral-degree-word: Pelkkä kuvaileva sana vihjaa vertailuun. $1 tekee siitä tavallisen toteamuksen eikä välttämättä vahvista sitä.
   sums-up-before-verb: $1 kokoaa yhteen kaikki edellä mainitut henkilöt, asiat tai tapaukset ja tulee ennen verbiä.
   result-reachable: Tekemisen ja tuloksen välissä $1 kertoo, voiko tuloksen saavuttaa.
+  verb-partner-position: Verbiin kiinteästi kuuluva etuliite tai sana on yleensä juuri verbin edellä. Kielto, painollinen sana tai käsky siirtää sen verbin jälkeen.
+  verb-marks-definite-object: "Verbillä on kahdet päätteet: toisia käytetään, kun objekti on määräinen, ja toisia, kun objekti on muunlainen tai sitä ei ole."
   word-needed: Rakenne jää vajaaksi, jos $1 puuttuu.
   word-not-needed: Muut sanat riittävät jo, joten $1 on liikaa.
   fixed-pair: "$1 ja $2 toimivat parina: kun käytät toista, tarvitset toisenkin."

@@ -6,7 +6,7 @@ capitals: standard
 alphabet: a-z åäöšž
 quotes: ” ”
 readings: none
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
@@ -27,7 +27,7 @@ order:
   T: time-first time-after-verb time-before-verb time-after-subject
   P: place-first place-after-verb place-before-verb place-after-subject
   M=than: standard-after-adjective
-  M: manner-first detail-after-description manner-after-object manner-after-verb detail-before-description manner-before-verb
+  M: manner-first detail-after-description manner-after-verb manner-after-object detail-before-description manner-before-verb
   L: linker-between-clauses linker-opens-sentence linker-first linker-after-verb linker-after-subject
   X=please: courtesy-before-verb courtesy-last
   X=yes,no,sorry,excuse-me,thank-you,congratulations: response-first

@@ -176,7 +176,7 @@ story.reread: Lue tarina uudelleen
 speak.title: Sano ääneen
 speak.record: Äänitä
 speak.stop: Lopeta
-speak.play: Toista
+speak.play: Toista äänite
 speak.recording: Äänitetään… enintään 15 sekuntia
 speak.private: Äänite pysyy tällä laitteella ja poistetaan, kun poistut sovelluksesta.
 speak.reason: Mikrofonilla voit äänittää lauseen ja kuunnella omaa puhettasi. Äänitteet pysyvät aina laitteellasi.
