@@ -151,7 +151,7 @@ arrangements:
     story.4:
       say: S jeg=i | V kommer=come | L2 så_lenge=as-long-as | S2 du=you | V2 lover=promise | V2b å=INFINITIVE ikke=not lage_mat=cook !
     story.5:
-      say: T på=on lørdag=saturday | V bestiller=order | S Omar=omar | O pizza=pizza , | L2 og=and | S2 datteren=daughter+DEFINITE hans=his | V2 takker=thank | O2 Nina=nina | M2 hjertelig=warmly:hjertelig .
+      say: T på=on lørdag=saturday | V bestiller=order | S Omar=omar | O pizza=pizza , | L2 og=and | S2 datteren=daughter+DEFINITE hans=his | V2 takker=thank | O2 Nina=nina | M2 hjertelig=warmly .
       clauses: 2=main
   questions:
     - Hvor vil Omar og Sara gå? | På konsert. | I bryllup. | På restaurant.

@@ -66,7 +66,7 @@ imagining:
       say: V skulle=CONDITIONAL@wish-with(skulle_ønske) | S du=you | T av_og_til=sometimes>ever | Vb ønske=wish | L2 [ at=that-clause ] | S2 du=you | V2 bodde=live+PAST@past-form-for-unreal | P2 i=in en=INDEFINITE rolig=quiet:rolig forstad=suburb ?
       clauses: 2=O
     story.1:
-      say: C trøtt=tired og=and nedstemt=gloomy:nedstemt | V står=stand>PROGRESSIVE | S Tom=tom | Vb og=and skreller=peel | O poteter=potato+PLURAL | P på=on>in det=DEFINITE varme=hot kjøkkenet=kitchen+DEFINITE sitt=his:sin .
+      say: C trøtt=tired og=and nedstemt=gloomy | V står=stand>PROGRESSIVE | S Tom=tom | Vb og=and skreller=peel | O poteter=potato+PLURAL | P på=on>in det=DEFINITE varme=hot kjøkkenet=kitchen+DEFINITE sitt=his:sin .
     story.2:
       say: S jeg=i | V skulle=CONDITIONAL | Vb ønske=wish | S2 jeg=i | V2 hadde=have+PAST | O2 en=INDEFINITE yacht=yacht | M2 i_stedet_for=instead-of en=INDEFINITE restaurant=restaurant .
       clauses: 2=O

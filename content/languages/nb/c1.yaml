@@ -251,7 +251,7 @@ hindsight:
       say: S Mia=mia | V fant=find+PAST | O en=INDEFINITE bukett=bouquet fioler=violet+PLURAL | P ved=at døren=door+DEFINITE til=to>of studioet=studio+DEFINITE sitt=her:sin , | L2 men=but | S2 det=PLACEHOLDER | V2 var=be+PAST>exist | S2b@existing-thing-after-verb ingen=none lapp=note | P2 der=there .
       clauses: 2=main
     story.2:
-      say: S en=INDEFINITE sjenert=timid:sjenert beundrer=admirer | V må=must-deduction | Vb ha=PERFECT lagt=leave-behind+PARTICIPLE | O dem=they+OBJECT | Vc igjen=leave-behind+PART | R til=to>for deg=you+OBJECT | L2 og=and | V2 stukket_av=run-away+PARTICIPLE .
+      say: S en=INDEFINITE sjenert=timid beundrer=admirer | V må=must-deduction | Vb ha=PERFECT lagt=leave-behind+PARTICIPLE | O dem=they+OBJECT | Vc igjen=leave-behind+PART | R til=to>for deg=you+OBJECT | L2 og=and | V2 stukket_av=run-away+PARTICIPLE .
       clauses: 2=main
     story.3:
       say: L2 hvis=if | S2 jeg=i | V2 hadde=PAST_PERFECT | V2b kommet=come+PARTICIPLE | P2 på=on>to jobb=job>work-noun | T2 i_tide=on-time , | V ville=CONDITIONAL | S jeg=i | Vb visst=know+PARTICIPLE | C3@opener-first(hvem) hvem=who | S3 det=it | V3 er=be .
@@ -472,14 +472,14 @@ careful-claims:
         - alt som et firma lovlig kan gjøre, er ikke etisk.
       not: ikke alt > ingen alt @word-for-this-sense(ikke,ingen) / ikke all @form-of-word(all,alt) / alt ikke @word-before-word(ikke,alt)
     partial-denial.4:
-      say: S vi=we | V er=be | X ikke=not | C helt=entirely:helt@partial-denial-with(ikke_helt) overbevist=convinced | L2 om=about at=that-clause | S2 fordelene=advantage+PLURAL+DEFINITE | V2 oppveier=outweigh | O2 ulempene=drawback+PLURAL+DEFINITE .
+      say: S vi=we | V er=be | X ikke=not | C helt=entirely@partial-denial-with(ikke_helt) overbevist=convinced | L2 om=about at=that-clause | S2 fordelene=advantage+PLURAL+DEFINITE | V2 oppveier=outweigh | O2 ulempene=drawback+PLURAL+DEFINITE .
       clauses: 2=O
     partial-denial.5:
       say: S de=DEFINITE+PLURAL mest=most kunnskapsrike=knowledgeable ekspertene=expert+PLURAL+DEFINITE | V er=be | X ikke=not | T alltid=always@partial-denial-with(ikke_alltid) | C de=DEFINITE+PLURAL beste=good+SUPERLATIVE lærerne=teacher+PLURAL+DEFINITE .
       also: (C V X T S / X T V S C)
       not: er ikke alltid > ikke alltid er / ikke er alltid @negation-after-verb / er ingen alltid @word-for-this-sense(ikke,ingen)
     story.1:
-      say: C engstelig=apprehensive | V ba=ask-request+PAST | S Leo=leo | O Sara=sara | Ob om=about>for hennes=her oppriktige=candid:oppriktig mening=opinion om=about>of det=DEFINITE første=first kapittelet=chapter+DEFINITE i=in romanen=novel+DEFINITE hans=his .
+      say: C engstelig=apprehensive | V ba=ask-request+PAST | S Leo=leo | O Sara=sara | Ob om=about>for hennes=her oppriktige=candid mening=opinion om=about>of det=DEFINITE første=first kapittelet=chapter+DEFINITE i=in romanen=novel+DEFINITE hans=his .
     story.2:
       say: S det=PLACEHOLDER | V er=be | X ikke=not | C det=that | L2 at=that-clause | S2 kapittelet=chapter+DEFINITE | V2 er=be | C2 dårlig=bad , | L3 men=but | S3 heltinnen=heroine+DEFINITE din=your | V3 har_en_tendens_til=tend | V3b å=INFINITIVE være=be | C3 fryktelig=terribly sarkastisk=sarcastic .
       clauses: 2=Cb 3=main
@@ -521,7 +521,7 @@ negotiating:
         - L2 S2 (V2 (R2 T2) / T2 V2 R2) , V S O M
       not: forutsatt at > forutsette at @fixed-expression(forutsatt_at) / forutsatt som @word-for-this-sense(at,som) / at forutsatt @word-before-word(forutsatt,at)
     setting-terms.3:
-      say: S besøkende=visitor+PLURAL | V kan=can>may-allowed | Vb gå=go:gå>enter | P inn_i=into laboratoriet=laboratory+DEFINITE | L2 på_betingelse_av=on-condition-that@provided-with(på_betingelse_av_at) at=that-clause | S2 de=they | V2 overholder=comply:overholde | O2 sikkerhetsreglene=safety+rule+PLURAL+DEFINITE .
+      say: S besøkende=visitor+PLURAL | V kan=can>may-allowed | Vb gå=go:gå>enter | P inn_i=into laboratoriet=laboratory+DEFINITE | L2 på_betingelse_av=on-condition-that@provided-with(på_betingelse_av_at) at=that-clause | S2 de=they | V2 overholder=comply | O2 sikkerhetsreglene=safety+rule+PLURAL+DEFINITE .
       also:
         - L2 S2 V2 O2 , V S Vb P
         - på betingelse av at besøkende overholder sikkerhetsreglene, kan de gå inn i laboratoriet.
@@ -683,7 +683,7 @@ likeness:
     imagined-likeness.4:
       say: S den=DEFINITE gamle=old vaskemaskinen=washing-machine+DEFINITE | V rumler=rumble | L2 som_om=as-if@as-if-with(som_om) | S2 et=INDEFINITE tog=train | V2 kjørte=drive+PAST>pass | P2 gjennom=through kjøkkenet=kitchen+DEFINITE .
     imagined-likeness.5:
-      say: S vi=we | V bruker=use | O vann=water | L2 som_om=as-if@as-if-with(som_om) | S2 planetens=planet+DEFINITE+GENITIVE ressurser=resource+PLURAL | V2 var=be+PAST@past-form-for-unreal | C2 ubegrensede=limitless:ubegrenset+PLURAL .
+      say: S vi=we | V bruker=use | O vann=water | L2 som_om=as-if@as-if-with(som_om) | S2 planetens=planet+DEFINITE+GENITIVE ressurser=resource+PLURAL | V2 var=be+PAST@past-form-for-unreal | C2 ubegrensede=limitless+PLURAL .
       also: O V S L2 S2 V2 C2
       not: som_om > som_at / om_som / så_om @fixed-expression(som_om)
     drawing-a-parallel.1:

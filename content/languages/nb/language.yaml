@@ -7,7 +7,7 @@ alphabet: a-z æøåé
 quotes: « »
 readings: none
 dictionary: nb
-accepted-words: Novak Anki
+accepted-words: Novak Anki Appen Dataene Datoen Eiendomsordet Firmaet Hovedpoenget Husvertinnen Høflighetsordet Klimaet Landsbyboerne Leo Leos MB Mias Naboen Naboene Noe Noen Omars Oppslagsform Poenget Premium Relativpronomenet Saras Setningsstyrke Silva Spørreleddet Søndagsteen Talehastighet Temaet Tidsord Verbformen adverbform appen appens beboer beboere broen bruksanalyse butikkontoen dataene datoene eiendomsendelsen eneboer fakturaen firmaet følelsesmessig gerundium hovedpoenget husvertinne hvitløkssaus høflighetsord jussiv kanoen kontraktsmessig kontraktsmessige kontraproduktiv kålsuppen landsbyboer landsbyboerne laptop laptopen matkritiker mi mislykkes morsmålsbrukere naboen naboene naboer noe noen ordparene panoramaet pianoet poeng poenget poengtert preposisjonskasus relativpronomen risikoen sitatord sofaen språkpar studioet telleord tidsord verandaen verbform verbformen ytringsverbet
 draft: true
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

@@ -286,7 +286,7 @@ commute: pendle
 compare: sammenligne
 complain: klage
 complicate: komplisere
-comply: etterkomme
+comply: overholde
 concede: medgi
 concentrate: konsentrere seg
 conclude: konkludere
@@ -1676,7 +1676,7 @@ brown: brun
 bureaucratic: byråkratisk
 busy: opptatt
 callous: hjerteløs
-candid: åpenhjertig
+candid: oppriktig
 certain: sikker
 cheap: billig
 chilly: kjølig
@@ -1721,7 +1721,7 @@ durable: holdbar
 easy: lett
 eccentric: eksentrisk
 elaborate: forseggjort
-elated: oppstemt
+elated: overlykkelig
 elderly: eldre
 elegant: elegant
 embarrassed: flau
@@ -1764,7 +1764,7 @@ generous: sjenerøs
 gentle: mild
 genuine: ekte
 glad: glad
-gloomy: dyster
+gloomy: nedstemt
 good: god
 great-degree: stor
 green: grønn
@@ -1807,7 +1807,7 @@ late: forsinket
 latter: sistnevnte
 lazy: lat
 likely: sannsynlig
-limitless: grenseløs
+limitless: ubegrenset
 local: lokal
 lonely: ensom
 long: lang
@@ -1852,7 +1852,7 @@ orange-color: oransje
 ornate: utsmykket
 outmoded: avleggs
 painstaking: møysommelig
-paramount: overordnet
+paramount: avgjørende
 perceptive: skarpsindig
 perfect: perfekt
 phenomenal: fenomenal
@@ -1921,7 +1921,7 @@ strict: streng
 stringent: streng
 structural: strukturell
 stuffy: innestengt
-suburban: forstadspreget
+suburban: i forstaden
 superficial: overfladisk
 superfluous: overflødig
 surprised: overrasket
@@ -1933,7 +1933,7 @@ technical: teknisk
 tedious: kjedelig
 third: tredje
 thoughtful: omtenksom
-timid: sky
+timid: sjenert
 tiny: bitte liten
 tired: trøtt
 touched: rørt
@@ -1968,7 +1968,7 @@ young: ung
 abroad: i utlandet
 admittedly: riktignok
 again: igjen
-ahead: forut
+ahead: frem
 all-the-more: desto mer
 almost: nesten
 already: allerede
@@ -1997,7 +1997,7 @@ earlier: tidligere
 early: tidlig
 easily: lett
 enormously: enormt
-entirely: fullstendig
+entirely: helt
 eventually: til slutt
 ever: noen gang
 everywhere: overalt
@@ -2098,7 +2098,7 @@ unfortunately: dessverre
 unusually: uvanlig
 upstairs: ovenpå
 usually: vanligvis
-warmly: varmt
+warmly: hjertelig
 well: godt
 wholly: helt
 wistfully: lengselsfullt
