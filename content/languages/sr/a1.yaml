@@ -29,7 +29,7 @@ first-sentences:
     who-does-what.3:
       say: V@verb-before-new-subject треба=need@liked-thing-is-subject(требати) | E нам=we+DATIVE@experiencer-case(DATIVE) | S такси=taxi .
       also: S E V
-      not: треба нам > нам треба @clitic-second / треба нас @experiencer-case(DATIVE) / требамо нам @liked-thing-is-subject(требати)
+      not: треба нам > нам треба @clitic-second / треба нас @experiencer-case(DATIVE) / требају нам @verb-agrees
     who-does-what.4:
       say: S Омар=omar | V купује=buy:куповати@verb-agrees | O хлеб=bread .
       also: (S V O)
@@ -190,35 +190,37 @@ yes-and-no:
       also: (S V O)
       not: не пије кафу > пије не кафу @negation-before-verb / није пије кафу @negation-with(не) / не пије кафа @object-case(ACCUSATIVE)
     saying-no.3:
-      say: X извините=sorry , | V не=not@negation-with(не) разумем=understand+i .
+      say: X извините=sorry , | V@verb-first-no-subject не=not@negation-with(не) разумем=understand+i .
       also: V , X
       notes: subject-in-verb
     saying-no.4:
       say: S [ ми=we ] | V нисмо=be+not@negative-in-verb | C туристи=tourist+PLURAL .
-      also: S V C / C V / V S C
+      also: C V / V S C / S C V / C V S
       not: нисмо > не смо / смо не @negative-in-verb / нису @verb-agrees
     saying-no.5:
       say: S телефон=phone | V није=be+not@negative-in-verb | P у=in торби=bag .
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - (S P) V
       not: није > не је / је не @negative-in-verb / нисам @verb-agrees
     yes-no-questions.1:
       say: X да=QUESTION | Xb ли=QUESTION@question-with(да_ли) | V говорите=speak+you:ви | O енглески=english ?
-      also: X Xb (V O) / V Xb O / V O ~X ~Xb
+      also: X Xb (V O) / V Xb O / (V O) ~X ~Xb
       not: да ли говорите > ли говорите @particle-second(ли) / ли да говорите @word-before-word(да,ли) / да ли говориш @form-matches-listener
     yes-no-questions.2:
       say: X да=QUESTION | Xb ли=QUESTION@question-with(да_ли) | E ти=you+DATIVE@experiencer-case(DATIVE) | V треба=need | S помоћ=help-noun ?
-      also: X Xb E (V S) / V Xb E S / V E S ~X ~Xb
+      also: X Xb E (V S) / V Xb E S / V E S / S E V ~X ~Xb
       not: ли ти треба > ти ли треба / ли треба ти @clitic-cluster / ли те треба @experiencer-case(DATIVE)
     yes-no-questions.3:
       say: X да=QUESTION | Xb ли=QUESTION@question-with(да_ли) | S воз=train | V стаје=stop:стајати | P овде=here ?
-      also: X Xb (S V P) / V Xb (S P) / S (V P) / P V S ~X ~Xb
+      also: X Xb (S V P) / V Xb (S P) / (S V P) ~X ~Xb
     yes-no-questions.4:
       say: X да=QUESTION | Xb ли=QUESTION@question-with(да_ли) | V је=be | S Лео=leo | P у=in хотелу=hotel ?
-      also: X Xb V P S / V Xb S P / S V P ~X ~Xb
+      also: X Xb V P S / V Xb (S P) / S V P / P V S ~X ~Xb
       not: да ли је Лео > да ли Лео је @clitic-second / да је ли Лео @clitic-cluster / ли је Лео @particle-second(ли)
     yes-no-questions.5:
       say: X да=QUESTION | Xb ли=QUESTION@question-with(да_ли) | S [ они=they ] | V знају=know | O адресу=address+ACCUSATIVE ?
-      also: X Xb (S V O) / V Xb S O / S V O ~X ~Xb
+      also: X Xb (S V O) / V Xb (S O) / S (V O) / V S O ~X ~Xb
       not: да ли они > ли они @particle-second(ли) / да они ли @fixed-expression(да_ли) / да ли су они @word-not-needed(су)
     story.1:
       say: S мачка=cat | V не=not једе=eat | L2 и=and | S2 господин_Силва=mr-silva | V2 зове=call | O2 Сару=sara .
@@ -226,7 +228,7 @@ yes-and-no:
     story.2:
       say: X да=QUESTION | Xb ли=QUESTION | E мачки=cat+DATIVE | V треба=need | S лек=medicine ?
     story.3:
-      say: X извините=sorry , | V не=not знам=know+i .
+      say: X извините=sorry , | V@verb-first-no-subject не=not знам=know+i .
     story.4:
       say: T увече=in+evening | S Сара=sara | V види=see | O Тома=tom и=and мачку=cat | P у=in башти=garden .
     story.5:
@@ -271,7 +273,7 @@ family:
       notes: subject-in-verb
     having-something.3:
       say: X да=QUESTION | Xb ли=QUESTION | V имате=have+you:ви@have-with(имати) | O децу=child+PLURAL+ACCUSATIVE ?
-      also: V Xb O / V O ~X ~Xb
+      also: X Xb O V / V Xb O / (V O) ~X ~Xb
     having-something.4:
       say: S [ они=they ] | V имају=have | O ћерку=daughter+ACCUSATIVE@object-case(ACCUSATIVE) .
       also: (S V O)
@@ -282,6 +284,7 @@ family:
       not: немамо > не имамо / имамо не / нисмо имамо @negative-in-verb
     whose-it-is.1:
       say: S ово=this | V је=be | C моја=my@possessive-agrees породица=family .
+      also: C V S
       not: моја > мој / моје / моји @possessive-agrees
     whose-it-is.2:
       say: S Омар=omar | V је=be | C Сарин=sara+POSSESSIVE@possessive-agrees муж=husband .
@@ -357,7 +360,7 @@ at-home:
         - ваша је кућа прелепа!
     describing-things.4:
       say: X да=QUESTION | Xb ли=QUESTION | V су=be | S пешкири=towel+PLURAL | C чисти=clean+PLURAL@adjective-agrees ?
-      also: X Xb V C S / S V C ~X ~Xb
+      also: X Xb V C S / S V C / C V S ~X ~Xb
       not: чисти > чист / чисте / чиста @adjective-agrees
     describing-things.5:
       say: M@detail-before-description веома=very | V сам=be+i | C уморна=tired+FEMININE@form-matches-speaker .
@@ -373,7 +376,7 @@ at-home:
       not: на полици су > су на полици @clitic-second / на полици је @verb-agrees / на полицу су @location-case(LOCATIVE)
     what-is-there.3:
       say: X да=QUESTION | Xb ли=QUESTION | P у=in купатилу=bathroom | V постоји=exist@existence-with(постоји) | S@new-subject-last туш=shower ?
-      also: X Xb V (S P) / V Xb (S P) / P V S ~X ~Xb
+      also: X Xb (S V P) / V Xb (S P) / P V S / V (S P) ~X ~Xb
     what-is-there.4:
       say: P у=in фрижидеру=fridge | V нема=not+have>not+exist@absence-with(нема) | O@existing-thing-after-verb млека=milk+GENITIVE@negation-case(GENITIVE) .
       also: (P V O)
@@ -434,9 +437,9 @@ food:
       not: чоколаду > чоколада / чоколади / чоколадом @object-case(ACCUSATIVE)
     liking-things.2:
       say: X да=QUESTION | Xb ли=QUESTION | V волиш=like+you@like-with(волети) | O сир=cheese ?
-      also: X Xb O V / V Xb O / V O ~X ~Xb
+      also: X Xb O V / V Xb O / (V O) ~X ~Xb
     liking-things.3:
-      say: S моја=my ћерка=daughter | V не=not воли=like@like-with(волети) | O поврће=vegetable .
+      say: S [ моја=my ] ћерка=daughter | V не=not воли=like@like-with(волети) | O поврће=vegetable .
       also: (S V O)
       not: не воли > не свиђа @like-with(волети) / воли не @negation-before-verb / не волим @verb-agrees
     liking-things.4:
@@ -455,24 +458,24 @@ food:
       not: желим > жели / желети @verb-agrees / је желим @word-not-needed(је)
     wanting-and-ordering.2:
       say: X да=QUESTION | Xb ли=QUESTION | V желите=want+you:ви@want-with(желети) | O шећер=sugar ?
-      also: V Xb O / V O ~X ~Xb
+      also: X Xb O V / V Xb O / (V O) ~X ~Xb
     wanting-and-ordering.3:
       say: S [ она=she ] | V не=not жели=want@want-with(желети) | O пиринач=rice .
       also: (S V O)
       not: не жели > жели не @negation-before-verb / није жели @negation-with(не) / не желим @verb-agrees
     wanting-and-ordering.4:
-      say: S ја=i | V@clitic-second бих=CONDITIONAL>want@request-with(бих) | O салату=salad+ACCUSATIVE , | X молим_вас=please .
-      also: X , S V O / O V S , X / O V , X / X , O V ~S
+      say: S ја=i | V@clitic-second бих=CONDITIONAL>want@request-with(бих) | O салату=salad+ACCUSATIVE , | X [ молим_вас=please ] .
+      also: X , (S V O / O V S / O V) / (O V S / O V) , X / S V , X , O ~S
       not: ја бих салату > бих ја салату @clitic-second / ја бих салата @object-case(ACCUSATIVE) / ја бисмо салату @verb-agrees
     wanting-and-ordering.5:
-      say: S ми=we | V@clitic-second бисмо=CONDITIONAL>want@request-with(бисмо) | O сок=juice , | X молим_вас=please .
-      also: X , S V O / O V S , X / O V , X / X , O V ~S
+      say: S ми=we | V@clitic-second бисмо=CONDITIONAL>want@request-with(бисмо) | O сок=juice , | X [ молим_вас=please ] .
+      also: X , (S V O / O V S / O V) / (O V S / O V) , X / S V , X , O ~S
       not: ми бисмо > бисмо ми @clitic-second / ми бих / ми бисте @verb-agrees
     story.1:
       say: S Сара=sara | V је=be | C гладна=hungry | L2 и=and | V2 жели=want | O2 супу=soup .
       clauses: 2=main
     story.2:
-      say: S Омар=omar | V кува=cook , | L2 али=but | S2 његова=his супа=soup | V2 је=be | C2 веома=very слана=salty .
+      say: S Омар=omar | V кува=cook , | L2 али=but | V2 је=be | S2 његова=his супа=soup | C2 веома=very слана=salty .
       clauses: 2=main
     story.3:
       say: X да=QUESTION | Xb ли=QUESTION | E ти=you+DATIVE | Xc се=REFLEXIVE | V свиђа=like:свиђати_се | S моја=my супа=soup ?
@@ -520,7 +523,7 @@ shopping:
       not: нове > нови / нова / ново @adjective-agrees
     what-kind.3:
       say: X да=QUESTION | Xb ли=QUESTION | V имате=have+you:ви | O велику=big@adjective-before-noun кутију=box+ACCUSATIVE ?
-      also: V Xb O / V O ~X ~Xb
+      also: X Xb O V / V Xb O / (V O) ~X ~Xb
       not: велику > велика / велики / велико @adjective-agrees
     what-kind.4:
       say: V@verb-before-new-subject свиђа=like:свиђати_се | E јој=she+DATIVE | X се=REFLEXIVE | S црвена=red@adjective-before-noun хаљина=dress .
@@ -546,7 +549,7 @@ shopping:
     counting-and-amounts.3:
       say: V желео=want | Vb бих=CONDITIONAL+i | O две=two@word-agrees-with(две,флаша) флаше=bottle воде=water+GENITIVE@number-takes-form(флаша,GENITIVE) .
       also: O Vb V
-      not: две флаше воде > два флаше воде @noun-gender(флаша,FEMININE) / две флаша воде @number-takes-form(две,GENITIVE) / две флаше вода @number-takes-form(флаша,GENITIVE)
+      not: две флаше воде > два флаше воде @noun-gender(флаша,FEMININE) / две флаша воде @form-of-word(флаша,флаше) / две флаше вода @number-takes-form(флаша,GENITIVE)
     counting-and-amounts.4:
       say: P у=in овој=this улици=street | V има=have>exist@existence-with(има) | S@existing-thing-after-verb много=many продавница=store+PLURAL+GENITIVE@number-takes-form(много,GENITIVE) .
       also:
@@ -554,6 +557,7 @@ shopping:
         - много има продавница у овој улици.
         - продавница има много у овој улици.
         - у овој улици продавница има много.
+        - продавница у овој улици има много.
     counting-and-amounts.5:
       say: V имам=have+i | O мало=a-little новца=money+GENITIVE@number-takes-form(мало,GENITIVE) .
       also:
@@ -677,22 +681,28 @@ in-town:
       not: Париза > Париз / Паризу / Паризом @source-case(GENITIVE)
     going-and-coming.3:
       say: X да=QUESTION | Xb ли=QUESTION | S овај=this аутобус=bus | V иде=go | P на=to:на@destination-marker(на) аеродром=airport ?
-      also: X Xb (S V P) / V Xb (S P) / S V P ~X ~Xb
+      also: X Xb (S V P) / V Xb (S P) / S (V P) / V S P / P V S ~X ~Xb
     going-and-coming.4:
       say: T суботом=saturday+INSTRUMENTAL | V идемо=go+we | P на=to:на плажу=beach+ACCUSATIVE@destination-case(ACCUSATIVE) .
       also: (T V P)
       not: на плажу > на плажа / на плажом @destination-case(ACCUSATIVE) / у плажу @destination-marker(на)
     going-and-coming.5:
       say: V идем=go+i>walk+i | M пешке=walk+PART | P од=from:од@fixed-pair(од,до) станице=station+GENITIVE до=to:до канцеларије=office+GENITIVE .
-      also: (V M P)
+      also:
+        - (V M P)
+        - од станице идем пешке до канцеларије.
+        - од станице пешке идем до канцеларије.
+        - идем од станице пешке до канцеларије.
+        - до канцеларије идем пешке од станице.
+        - идем пешке до канцеларије од станице.
       not: станице до канцеларије > станицу до канцеларије @source-case(GENITIVE) / станице до канцеларију / станице до канцеларији @preposition-takes-case(до,GENITIVE)
     giving-instructions.1:
-      say: V отворите=open+IMPERATIVE@command-form | O врата=door , | X молим_вас=please .
+      say: V отворите=open+IMPERATIVE@command-form | O врата=door , | X [ молим_вас=please ] .
       also: X , (V O) / V , X , O / O V , X
       not: отворите > отвори @form-matches-listener / отвориш / отворили @command-form
     giving-instructions.2:
       say: P на=on>at углу=corner | V скрените=turn+IMPERATIVE@command-form | Pb десно=right-direction .
-      also: V (P Pb) / P Pb V
+      also: V (P Pb) / P Pb V / Pb V P
       not: скрените > скрени @form-matches-listener / скренеш / скренули @command-form
     giving-instructions.3:
       say: V погледај=look:погледати+IMPERATIVE@command-form | O мапу=map+ACCUSATIVE .
@@ -703,7 +713,7 @@ in-town:
       also: O V
       not: не заборави > заборави не @negation-before-verb / ниси заборави @negative-command-with(не) / не заборавите @form-matches-listener
     giving-instructions.5:
-      say: V сачекајте=wait:сачекати+IMPERATIVE@command-form | P овде=here , | X молим_вас=please .
+      say: V сачекајте=wait:сачекати+IMPERATIVE@command-form | P овде=here , | X [ молим_вас=please ] .
       also: X , (V P) / V , X , P / P V , X
     story.1:
       say: S Мија=mia | V иде=go | P у=to:у парк=park | M с=with Томовим=tom+POSSESSIVE псом=dog .
@@ -752,23 +762,33 @@ free-time:
       also:
         - V S Vb
         - ја знам пливати.
+        - Vb V
+        - знам ја пливати.
+        - пливати знам.
       not: да пливам > да пливати @verb-form-after(да,PRESENT) / пливам @word-needed(да) / пливам да @verb-linker(да)
     being-able.2:
       say: S Омар=omar | V зна=know>can@skill-or-possibility(знати,моћи) | Vb да=LINKER свира=play-music | O гитару=guitar+ACCUSATIVE .
       also:
-        - V S Vb O / O (S V-Vb) / S O V Vb
+        - V S Vb O / O (S V-Vb) / S (O V) Vb
         - Омар зна свирати гитару.
+        - Омар зна гитару свирати.
+        - Омар гитару зна свирати.
+        - зна Омар свирати гитару.
+        - гитару зна свирати Омар.
+        - гитару Омар зна свирати.
       not: да свира > да свирати @verb-form-after(да,PRESENT) / свира @word-needed(да) / да игра @word-for-this-sense(свирати,играти)
     being-able.3:
       say: X да=QUESTION | Xb ли=QUESTION | V знаш=know+you>can+you@skill-or-possibility(знати,моћи) | Vb да=LINKER плешеш=dance+you ?
       also: V Xb Vb / V Vb ~X ~Xb
     being-able.4:
-      say: S мој=my отац=father | V не=not зна=know>can@skill-or-possibility(знати,моћи) | Vb да=LINKER пева=sing .
+      say: S [ мој=my ] отац=father | V не=not зна=know>can@skill-or-possibility(знати,моћи) | Vb да=LINKER пева=sing .
       also: V (S Vb)
       not: не зна да пева > зна не да пева @negation-before-verb / не зна пева @word-needed(да) / не знам да пева @verb-agrees
     being-able.5:
       say: V можемо=can+we@skill-or-possibility(знати,моћи) | Vb да=LINKER дођемо=come+we | T сутра=tomorrow .
-      also: (V T) Vb
+      also:
+        - (V T) Vb
+        - можемо да сутра дођемо.
       not: можемо да дођемо > знамо да дођемо @skill-or-possibility(знати,моћи) / можемо дођемо @word-needed(да) / моћи да дођемо @verb-agrees
     how-often.1:
       say: S Лео=leo | T често=often | V путује=travel@present-for-habit .
@@ -783,7 +803,7 @@ free-time:
       also: (T V O)
     how-often.4:
       say: S [ она=she ] | T увек=always | V слуша=listen@present-for-habit | O музику=music+ACCUSATIVE | P у=in ауту=car .
-      also: (S T P) V O / (S O P) T V / (S O) T V P / T S V O P / S V T O P
+      also: S (T V O P) / (S T P) V O / (S O P) T V / O S T V P / T S V (O P) / P S V T O
       not: слуша музику > је слуша музику @word-not-needed(је) / слушати музику @present-for-habit / слуша на музику @verb-takes-direct-object(слушати)
     how-often.5:
       say: S [ оне=they+FEMININE ] | V играју=play | O тенис=tennis | T једном=once недељно=every+week@form-of-word(недеља,недељно) .

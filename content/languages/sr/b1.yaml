@@ -28,25 +28,25 @@ people-and-things:
     one-who-does.2:
       say: S жена=woman | S2 која=RELATIVE+FEMININE@relative-word-form | V2 живи=live | P2 на_спрату=upstairs | V је=be | C архитекта=architect .
       clauses: 2=in-S
-      also: S S2 V2 P2 C V / C V S S2 V2 P2
+      also: S S2 (V2 P2) (C V) / C V S S2 (V2 P2)
       not: која > који / коју / које @relative-word-form
     one-who-does.3:
       say: X да=QUESTION | Xb ли=QUESTION | V је=be | S ово=this | C трајект=ferry | S2 који=RELATIVE@relative-with(који) | V2 иде=go | P2 на=to:на острво=island ?
       clauses: 2=in-C
-      also: (V Xb S / S V) C S2 V2 P2 ~X ~Xb
+      also: (X Xb V S / V Xb S / S V) C S2 (V2 P2) ~X ~Xb
     one-who-does.4:
       say: V@verb-before-new-subject требају=need | E нам=we+DATIVE | S волонтери=volunteer | S2 који=RELATIVE+PLURAL@relative-word-form | M2 течно=fluently | V2 говоре=speak | O2 два=two језика=language .
       clauses: 2=in-S
-      also: V E S S2 (M2 V2 O2)
+      also: V E S S2 (M2 V2 O2) / S S2 (M2 V2 O2) V E
     one-who-does.5:
-      say: S моје=my комшије=neighbor | V имају=have | O штене=puppy | S2 које=RELATIVE+NEUTER@relative-word-form | V2 лаје=bark | T2 целу=whole>all ноћ=night .
+      say: S [ моје=my ] комшије=neighbor | V имају=have | O штене=puppy | S2 које=RELATIVE+NEUTER@relative-word-form | V2 лаје=bark | T2 целу=whole>all ноћ=night .
       clauses: 2=in-O
-      also: S V O S2 T2 V2
+      also: (S V) O S2 (T2 V2)
       not: које > који / која @relative-word-form / шта @relative-with(које)
     thing-acted-on.1:
-      say: S пита=pie | O2 коју=RELATIVE+ACCUSATIVE@relative-word-form | V2b је=AUXILIARY | S2 Том=tom | V2 испекао=bake | C укусна=delicious | V је=be .
+      say: S пита=pie | O2 коју=RELATIVE+ACCUSATIVE@relative-word-form | V2b је=AUXILIARY | S2 Том=tom | V2 испекао=bake | M@detail-before-description [ веома=very ] | V је=be | C укусна=delicious .
       clauses: 2=in-S
-      also: S O2 V2b (S2 V2) (C V) / C V S O2 V2b (S2 V2)
+      also: S O2 V2b (S2 V2) ((M V) C / C V) / C V S O2 V2b (S2 V2)
       not: коју > која / који / којој @relative-word-form
     thing-acted-on.2:
       say: V не=not могу=can+i | Vb да=LINKER отворим=open | O документ=document | O2 који=RELATIVE+ACCUSATIVE@relative-with(који) | V2b сте=AUXILIARY+you:ви | V2 послали=send .
@@ -56,7 +56,7 @@ people-and-things:
     thing-acted-on.3:
       say: S Сара=sara | V носи=wear | O огрлицу=necklace | O2 коју=RELATIVE+ACCUSATIVE@relative-word-form | R2 јој=she+DATIVE | V2b је=AUXILIARY | S2 Омар=omar | V2 поклонио=give:поклонити .
       clauses: 2=in-O
-      also: S V O O2 R2 V2b V2 S2
+      also: (S V) O O2 R2 V2b (V2 S2) / O O2 R2 V2b (V2 S2) (S V)
       not: коју јој је > која јој је @relative-word-form / коју је јој @clitic-cluster / јој је @word-needed(коју)
     thing-acted-on.4:
       say: S рачуновођа=accountant | O2 кога=RELATIVE+ACCUSATIVE@animate-object | V2b смо=AUXILIARY+we | V2 запослиле=hire | M@detail-before-description веома=very | V је=be | C поуздан=reliable .
@@ -115,12 +115,12 @@ arrangements:
       say: T одмах=immediately | O ме=i+ACCUSATIVE | V позовите=call:позвати+IMPERATIVE | L2 ако=if@condition-with(ако) | X2 се=REFLEXIVE | S2 бол=pain | V2 погорша=become:погоршати_се+bad .
       also: (T O V / V O T) L2 X2 (S2 V2) / L2 X2 (S2 V2) , (T O V / V O T)
     real-condition.4:
-      say: L2 ако=if@condition-with(ако) | S2 Лео=leo | V2 добије=get@present-for-future | O2 визу=visa , | V одлетеће=fly:одлетети+FUTURE+he | P у=to:у Индију=india .
-      also: V P L2 S2 V2 O2 / L2 V2 S2 O2 , V P
+      say: L2 ако=if@condition-with(ако) | S2 Лео=leo | V2 добије=get@present-for-future | O2 визу=visa , | V@verb-first-no-subject одлетеће=fly:одлетети+FUTURE+he | P у=to:у Индију=india .
+      also: V P L2 S2 V2 O2 / L2 (S2 V2 O2) , V P / V S2 P L2 V2 O2
       not: добије > добиће / добити / добио @verb-form-after(ако,PRESENT)
     real-condition.5:
       say: V@verb-first-in-question могу=can+i | Xb ли=QUESTION | Vb да=LINKER добијем=get | O повраћај_новца=refund | L2 ако=if@condition-with(ако) | E2 [ ми=i+DATIVE ] | S2 сандале=sandal | V2 не=not одговарају=fit ?
-      also: L2 E2 (S2 V2) , V Xb Vb O / V Xb Vb O L2 E2 V2 S2
+      also: L2 E2 (S2 V2) , V Xb Vb O / V Xb Vb O L2 E2 V2 S2 / V Xb , L2 E2 (S2 V2) , Vb O / V Vb O L2 E2 (S2 V2) ~Xb
     exception-or-requirement.1:
       say: Vb нећу=not+FUTURE+i | O те=you+ACCUSATIVE | V звати=call , | L2 осим=unless+PART ако=unless@unless-with(осим_ако) | V2 није=be+not@empty-negative(осим_ако) | C2 хитно=urgent .
       also:
@@ -129,20 +129,23 @@ arrangements:
         - ако није хитно, нећу те звати.
       not: осим ако > ако осим @fixed-expression(осим_ако) / осим @word-needed(ако) / без ако @unless-with(осим_ако)
     exception-or-requirement.2:
-      say: V можеш=can+you>may-allowed+you | Vb да=LINKER позајмиш=borrow | O мој=my комби=van | L2 док=as-long-as год=as-long-as+PART@as-long-as-with(док_год) | V2 возиш=drive+you | M2 пажљиво=carefully .
-      also: (V-Vb O) L2 (V2 M2) / L2 (V2 M2) , V Vb O
+      say: V можеш=can+you>may-allowed+you | Vb да=LINKER позајмиш=borrow | O мој=my комби=van | L2 док=as-long-as@as-long-as-with(док_год) [ год=as-long-as+PART ] | V2 возиш=drive+you | M2 пажљиво=carefully .
+      also: (V (Vb O) / O V Vb) L2 (V2 M2) / L2 (V2 M2) , (V (Vb O) / O V Vb)
       not: док год возиш > год док возиш @fixed-expression(док_год) / год возиш @word-needed(док) / док год возити @verb-agrees
     exception-or-requirement.3:
       say: Vb нећемо=not+FUTURE+we | V добити=get | O сто=table | L2 ако=if>unless | V2 немамо=not+have+we@negative-in-verb | O2 резервацију=reservation .
-      also: L2 (V2 O2) , Vb V O / O Vb V L2 V2 O2
+      also: L2 (V2 O2) , (Vb-V O) / (Vb-V O) L2 (V2 O2)
     exception-or-requirement.4:
-      say: S сваки=every>any хостел=hostel | V је=be | C у_реду=fine-acceptable | L2 док=as-long-as год=as-long-as+PART@as-long-as-with(док_год) | V2 је=be+it:он | C2 чист=clean .
-      also: C V S L2 V2 C2 / L2 V2 C2 , (S V C / C V S)
+      say: S сваки=every>any хостел=hostel | V је=be | C у_реду=fine-acceptable | L2 док=as-long-as@as-long-as-with(док_год) [ год=as-long-as+PART ] | V2 је=be+it:он | C2 чист=clean .
+      also:
+        - C V S L2 V2 C2 / L2 V2 C2 , (S V C / C V S)
+        - S V , L2 V2 C2 , C
+        - сваки је хостел у реду док год је чист.
+        - док год је чист, сваки је хостел у реду.
       not: год је чист > год чист је @clitic-second / год чист @word-needed(је) / год је чиста @adjective-agrees
     exception-or-requirement.5:
       say: S оркестар=orchestra | Vb ће=FUTURE | V свирати=play-music | P на_отвореном=outdoors , | L2 осим=unless+PART ако=unless@unless-with(осим_ако) | V2 буде=be+PRESENT>exist | S2@existing-thing-after-verb олује=storm+GENITIVE .
-      also:
-        - S Vb P V , L2 V2 S2 / L2 V2 S2 , S Vb (V P)
+      also: (S Vb (V P) / P Vb (S V)) , L2 V2 S2 / L2 V2 S2 , S Vb (V P) / S Vb , L2 V2 S2 , V P
       not: осим ако > ако осим @fixed-expression(осим_ако) / осим @word-needed(ако) / без ако @unless-with(осим_ако)
     story.1:
       say: L2 ако=if | T2 у=in суботу=saturday | V2 причуваш_дете=babysit:причувати_дете+you , | V скуваћу=cook:скувати+FUTURE+i | R ти=you+DATIVE | O вечеру=dinner .
@@ -182,25 +185,27 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V пеглао=iron-verb+IMPERFECTIVE@imperfective-for-ongoing | Vb сам=AUXILIARY+i | O кошуљу=shirt | L2 кад=when-link | V2b је=AUXILIARY | V2@verb-before-new-subject зазвонио=ring-verb:зазвонити+PERFECTIVE@perfective-for-whole | S2@new-subject-last телефон=phone .
-      also: V Vb O L2 V2b S2 V2 / L2 V2b (V2 S2) , V Vb O
+      also: (V Vb O / O Vb V) L2 V2b (V2 S2) / L2 V2b (V2 S2) , (V Vb O / O Vb V)
       not: пеглао сам > пеглајући сам @form-needed(PAST) / пеглала сам @form-matches-speaker / сам пеглао @clitic-second
     background-and-event.2:
       say: S Нина=nina | Vb је=AUXILIARY | V повредила=hurt-injure+PERFECTIVE | O ручни_зглоб=wrist | L2 док=while | V2b је=AUXILIARY+she | V2 играла=play+IMPERFECTIVE@imperfective-for-ongoing | O2 тенис=tennis .
-      also: S Vb O V L2 V2b V2 O2 / L2 V2b V2 O2 , S Vb V O / L2 V2b S V2 O2 , V Vb O / S Vb , L2 V2b V2 O2 , V O
+      also:
+        - S Vb O V L2 V2b V2 O2 / L2 V2b V2 O2 , S Vb V O / L2 V2b S V2 O2 , V Vb O / S Vb , L2 V2b V2 O2 , V O
+        - O Vb S V L2 V2b V2 O2 / S Vb V O L2 V2b O2 V2
       not: док је играла > док је одиграла @imperfective-for-ongoing / док играла је @clitic-second / током је играла @word-for-this-sense(док,током)
     background-and-event.3:
       say: V прелазили=cross+IMPERFECTIVE@imperfective-for-ongoing | Vb смо=AUXILIARY+we | O мост=bridge | L2 кад=when-link | V2b је=AUXILIARY | S2 мотор=engine | V2 стао=stop+PERFECTIVE@perfective-for-whole .
-      also: V Vb O L2 V2b V2 S2 / L2 V2b (S2 V2) , V Vb O
+      also: (V Vb O / O Vb V) L2 V2b (V2 S2) / L2 V2b (S2 V2) , V Vb O
     background-and-event.4:
       say: L2 док=while | V2b су=AUXILIARY | S2 сви=everyone | V2 спавали=sleep+IMPERFECTIVE@imperfective-for-ongoing , | S провалник=burglar | Vb је=AUXILIARY | V ушао=enter+PERFECTIVE | P у=into кућу=house .
-      also: L2 V2b S2 V2 , (S Vb P V / P Vb (V S) / V Vb (S P)) / (S Vb (V P) / P Vb V S) L2 V2b S2 V2 / S Vb , L2 V2b S2 V2 , V P
+      also: L2 V2b (S2 V2) , (S Vb (P V) / P Vb (V S) / V Vb (S P)) / (S Vb (V P) / P Vb (V S) / V Vb (S P)) L2 V2b (S2 V2) / S Vb , L2 V2b S2 V2 , V P / P Vb , L2 V2b S2 V2 , V S
       not: су сви спавали > сви спавали су @clitic-second / сви спавали @word-needed(су) / је сви спавао @verb-agrees
     background-and-event.5:
       say: O шта=what | Vb сте=AUXILIARY+you:ви | V радили=do+IMPERFECTIVE@imperfective-for-ongoing | L2 кад=when-link | V2b сте=AUXILIARY+you:ви | V2 чули=hear | O2 експлозију=explosion ?
       also: L2 V2b V2 O2 , O Vb V
     before-after-doing.1:
       say: V опери=wash+IMPERATIVE | O руке=hand | L2 пре=before@before-with(пре_него_што) него_што=before+PART | V2 додирнеш=touch+you | O2 рану=wound .
-      also: L2 V2 O2 , (V O) / O V L2 V2 O2
+      also: L2 (V2 O2) , (V O) / (V O) L2 (V2 O2)
       not: него_што додирнеш > додирнеш @word-needed(него_што) / него_што додирнути / него_што додирнуо @verb-form-after(пре_него_што,PRESENT)
     before-after-doing.2:
       say: L2 након=after:након@after-with(након_што) што=after+PART | V2b је=AUXILIARY | V2 распаковала=unpack | O2 кофер=suitcase , | S Мија=mia | Vb је=AUXILIARY | M кратко=short | V одремала=sleep:одремати>take+nap .
@@ -215,7 +220,9 @@ what-happened:
       not: што се путер > се путер @word-needed(што) / што путер се @clitic-second / да се путер @fixed-expression(након_што)
     before-after-doing.5:
       say: V размотрили=discuss | Vb су=AUXILIARY+they | O уговор=agreement | L2 пре=before@before-with(пре_него_што) него_што=before+PART | V2b су=AUXILIARY | O2 га=it:он+ACCUSATIVE | V2 потписали=sign .
-      also: O Vb V L2 V2b O2 V2 / L2 V2b O2 V2 , (V Vb O / O Vb V) / L2 V2b V2 O , V Vb O2
+      also:
+        - O Vb V L2 V2b O2 V2 / L2 V2b O2 V2 , (V Vb O / O Vb V) / L2 V2b V2 O , V Vb O2
+        - V Vb O L2 V2b V2 ~O2
       not: него_што су га > су га @word-needed(него_што) / него_што га су @clitic-cluster / него_што га @word-needed(су)
     story.1:
       say: S Лео=leo | Vb је=AUXILIARY | M с=with Мијом=mia | V чекао=wait | P на=on аеродрому=airport | L2 кад=when-link | V2b је=AUXILIARY | V2 приметио=notice | O2 проблем=problem .
@@ -258,33 +265,38 @@ goals:
   sentences:
     own-purpose.1:
       say: S Том=tom | V штеди=save-money | O [ новац=money ] | L2 да=so-that@purpose-with(да_би) | V2b би=CONDITIONAL | V2 отворио=open | O2 ресторан=restaurant .
-      also: L2 V2b V2 O2 , S V O / S O V L2 V2b V2 O2
+      also: L2 V2b V2 O2 , S V O / L2 V2b S V2 O2 , V O / S V O L2 V2b O2 V2 / S , L2 V2b V2 O2 , V O / S O V L2 V2b V2 O2
       not: да би отворио > за отворити @purpose-with(да_би) / да отворио би @clitic-second / да бих отворио @verb-agrees
     own-purpose.2:
       say: V вежбам=practice-verb+i>do+i | O јогу=yoga | L2 да=so-that@purpose-with(да_бих) | V2b бих=CONDITIONAL+i | V2 смањила=reduce | O2 стрес=stress .
-      also: O V L2 V2b V2 O2 / L2 V2b V2 O2 , V O
+      also: (V O) L2 V2b (V2 O2) / L2 V2b V2 O2 , (V O)
       not: да бих смањила > за смањити @purpose-with(да_бих) / да смањила @word-needed(бих) / да бих смањио @form-matches-speaker
     own-purpose.3:
       say: S Нина=nina | M вредно=hard-adv | V учи=study:учити | L2 да=so-that@purpose-with(да_би) | V2b би=CONDITIONAL | V2 добила=get | O2 стипендију=scholarship .
-      also: S V M L2 V2b V2 O2 / L2 V2b V2 O2 , S (M V)
+      also: (S (V M) / M V S) L2 V2b (V2 O2) / L2 V2b V2 O2 , S (M V) / L2 V2b S V2 O2 , (M V) / S , L2 V2b V2 O2 , (M V)
     own-purpose.4:
       say: V попели=climb | Vb смо=AUXILIARY+we | X се=REFLEXIVE | P на=on брдо=hill | L2 да=so-that@purpose-with(да) | V2 гледамо=watch+we | O2 излазак_сунца=sunrise .
-      also: P Vb X V L2 V2 O2
+      also: (V Vb X P / P Vb X V) L2 (V2 O2) / L2 V2 O2 , V Vb X P
       not: да гледамо > за гледамо @purpose-with(да) / гледамо да @linker-first / да гледали @verb-form-after(да,PRESENT)
     own-purpose.5:
       say: V притисните=press+IMPERATIVE | O зелено=green дугме=button | L2 да=so-that@purpose-with(да_бисте) | V2b бисте=CONDITIONAL+you:ви | V2 потврдили=confirm | O2 уплату=payment .
-      also: L2 V2b V2 O2 , V O
+      also: L2 V2b V2 O2 , (V O) / (V O) L2 V2b (V2 O2)
       not: бисте потврдили > потврдили бисте @clitic-second / потврдили @word-needed(бисте) / бих потврдили @verb-agrees
     purpose-for-others.1:
-      say: V говорите=speak+IMPERATIVE | M полако=slowly | L2 да=so-that@purpose-for-other-with(да_бих) | V2b бих=CONDITIONAL+i | V2 могао=can | O2 све=everything | V2c да=LINKER преведем=translate .
+      say: V говорите=speak+IMPERATIVE | M полако=slowly | L2 да=so-that@purpose-for-other-with(да_бих) | V2b бих=CONDITIONAL+i | V2 могао=can | V2c да=LINKER преведем=translate | O2 све=everything .
       also:
         - (V M) L2 V2b (O2 V2 V2c / V2 (O2 V2c)) / L2 V2b (O2 V2 V2c / V2 (O2 V2c)) , V M
         - говорите полако да бих могао да све преведем.
         - говорите полако да све преведем.
+        - (V M) V2c O2 ~L2 ~V2b ~V2
+        - да бих могао да све преведем, говорите полако.
+        - полако говорите да бих могао да све преведем.
       not: бих могао > бисте могао @verb-agrees / могао бих @clitic-second / бих могла @form-matches-speaker
     purpose-for-others.2:
       say: S Омар=omar | Vb је=AUXILIARY | V навукао=close:навући | O завесе=curtain | L2 да=so-that@purpose-for-other-with(да_би) | V2b би=CONDITIONAL | S2 Сара=sara | V2 могла=can | V2c да=LINKER спава=sleep .
-      also: L2 V2b S2 V2 V2c , S Vb V O / S Vb O V L2 V2b S2 V2 V2c
+      also:
+        - L2 V2b (S2 V2) V2c , S Vb (V O) / (S Vb (V O) / O Vb S V / V Vb S O) L2 V2b (S2 V2) V2c / S Vb , L2 V2b S2 V2 V2c , V O
+        - Омар је навукао завесе да Сара спава.
       not: би Сара могла > Сара могла би @clitic-second / би Сара могао @verb-agrees-gender / Сара могла @word-needed(би)
     purpose-for-others.3:
       say: V држаћу=hold+FUTURE+i | O мердевине=ladder | L2 да=so-that@purpose-for-other-with(да) | V2 не=not паднете=fall+you:ви .
@@ -295,7 +307,9 @@ goals:
       also: V L2 O2 V2 S2 / L2 O2 (S2 V2) , V / V L2 S2 V2 ~O2
     purpose-for-others.5:
       say: V нацртала=draw:нацртати | Vb је=AUXILIARY+she | O дијаграм=diagram | L2 да=so-that@purpose-for-other-with(да_би) | V2b би=CONDITIONAL | S2 сви=everyone | V2 могли=can | V2c да=LINKER разумеју=understand .
-      also: L2 V2b S2 V2 V2c , V Vb O / (V Vb O / O Vb V) L2 V2b (S2 V2) V2c
+      also:
+        - L2 V2b S2 V2 V2c , V Vb O / (V Vb O / O Vb V) L2 V2b (S2 V2) V2c
+        - нацртала је дијаграм да сви разумеју.
       not: би сви могли > сви могли би @clitic-second / би сви могла @verb-agrees / сви могли @word-needed(би)
     story.1:
       say: S Том=tom | V продаје=sell:продавати | O комби=van | L2 да=so-that | V2b би=CONDITIONAL | V2 купио=buy | O2 опрему=equipment за=for свој=his:свој нови=new ресторан=restaurant .
@@ -336,12 +350,14 @@ passing-it-on:
     reporting-statements.2:
       say: S станодавац=landlord | R ми=i+DATIVE | Vb је=AUXILIARY | V рекао=tell | L2 да=that-clause | S2 кирија=rent-noun | V2 укључује=include@reported-tense-stays | O2 струју=electricity .
       clauses: 2=O
-      also: V R Vb S L2 S2 V2 O2
+      also: (S R Vb V / V R Vb S) L2 (S2 V2 O2 / S2 O2 V2)
       not: ми је рекао да > је ми рекао да @clitic-cluster / ме је рекао да @receiver-case(DATIVE) / ми је рекао то @that-clause-with(да)
     reporting-statements.3:
       say: S Нина=nina | V каже=say:казати | L2 да=that-clause@that-clause-with(да) | V2 је=be+she | C2 алергична=allergic | M2 на=on>to кикирики=peanut .
       clauses: 2=O
-      also: (S V) L2 V2 (C2 M2)
+      also:
+        - (S V) L2 V2 (C2 M2)
+        - S V2 , V , C2 M2 ~L2
     reporting-statements.4:
       say: V рекао=tell | Vb си=AUXILIARY+you | R ми=i+DATIVE | L2 да=that-clause | S2 сос=sauce | V2 није=be+not@reported-tense-stays | C2 љут=spicy !
       clauses: 2=O
@@ -349,7 +365,7 @@ passing-it-on:
     reporting-statements.5:
       say: S авио-компанија=airline | Vb је=AUXILIARY | V саопштила=announce | L2 да=that-clause | V2b ће=FUTURE@reported-tense-stays | S2 лет=flight | V2 каснити=late:каснити .
       clauses: 2=O
-      also: S Vb V L2 V2b V2 S2
+      also: (S Vb V / S V Vb / V Vb S) L2 V2b (S2 V2)
       not: ће лет каснити > би лет каснити @reported-tense-stays / лет каснити ће @clitic-second / ће лет каснио @verb-form-after(ће,INFINITIVE)
     question-inside.1:
       say: X да=QUESTION | Xb ли=QUESTION | V знате=know+you:ви | P2 где=where@indirect-question-with(где) | V2 је=be | S2 најближа=near-adj:близак+SUPERLATIVE апотека=pharmacy ?
@@ -362,6 +378,7 @@ passing-it-on:
       also:
         - (S Vb V / V Vb S) L2 V2 (S2 C2)
         - Мија је питала је ли достава бесплатна.
+        - питала је Мија је ли достава бесплатна.
       not: да ли > ако @word-for-this-sense(да_ли,ако) / ли да @fixed-expression(да_ли) / да @word-needed(ли)
     question-inside.3:
       say: V не=not могу=can+i | L да=LINKER | X се=REFLEXIVE | Vb сетим=remember:сетити_се | M2 колико=how-much@indirect-question-with(колико) | V2 кошта=cost | S2 осигурање=insurance .
@@ -370,12 +387,12 @@ passing-it-on:
     question-inside.4:
       say: S професорка=professor:професорка | Vb је=AUXILIARY | V објаснила=explain | M2 зашто=why@indirect-question-with(зашто) | V2b је=AUXILIARY | S2 експеримент=experiment | V2 пропао=fail .
       clauses: 2=O
-      also: (S Vb V / V Vb S) M2 V2b (S2 V2)
+      also: (S Vb V / V Vb S) M2 V2b (S2 V2) / M2 V2b (S2 V2) , V Vb S
     question-inside.5:
-      say: V@verb-first-in-question можете=can+you:ви | Xb ли=QUESTION | Vb да=LINKER проверите=check | L2 да=whether+PART ли=whether@indirect-question-with(да_ли) | V2b је=AUXILIARY | V2 стигао=arrive | S2 мој=my пакет=package ?
+      say: V@verb-first-in-question можете=can+you:ви | Xb ли=QUESTION | Vb да=LINKER проверите=check | L2 да=whether+PART ли=whether@indirect-question-with(да_ли) | V2b је=AUXILIARY | V2 стигао=arrive | S2 [ мој=my ] пакет=package ?
       clauses: 2=O
       also:
-        - V Xb Vb L2 V2b S2 V2
+        - (V Xb / V) Vb L2 V2b (S2 V2) ~Xb
         - можете ли да проверите је ли стигао мој пакет?
         - можете ли да проверите је ли мој пакет стигао?
         - да ли можете да проверите је ли стигао мој пакет?
@@ -426,29 +443,39 @@ at-work:
     asking-someone-to.1:
       say: S госпођа_Новак=ms-novak | Vb је=AUXILIARY | V замолила=ask-request | O Мију=mia | L2 да=LINKER@ask-someone-with(да) | V2 припреми=prepare | O2 презентацију=presentation .
       clauses: 2=Ob
-      also: (S V Vb O / S Vb O V / O Vb S V) L2 V2 O2
+      also: (S (V Vb) O / S Vb O V / O Vb S V / V Vb S O) L2 (V2 O2)
       not: да припреми > припремити @ask-someone-with(да) / да припремила @verb-form-after(да,PRESENT) / припреми @word-needed(да)
     asking-someone-to.2:
       say: S [ моја=my ] шефица=boss:шефица | R ми=i+DATIVE | Vb је=AUXILIARY | V рекла=tell-instruct | L2 да=LINKER@ask-someone-with(да) | V2 ажурирам=update+i | O2 сајт=website .
       clauses: 2=O
-      also: (S R Vb V / V R Vb S) L2 (V2 O2)
+      also:
+        - (S R Vb V / V R Vb S) L2 (V2 O2)
+        - моја шефица је рекла да ажурирам сајт.
+        - S Vb V L2 O2 V2 ~R
     asking-someone-to.3:
       say: X да=QUESTION | Xb ли=QUESTION | V желите=want+you:ви | L2 да=LINKER@ask-someone-with(да) | V2 присуствујем=attend+i | O2 састанку=meeting+DATIVE@verb-takes-case(присуствовати,DATIVE) ?
       clauses: 2=O
-      also: (V Xb / V) L2 V2 O2 ~X ~Xb
+      also: (X Xb V / V Xb / V) L2 (V2 O2) ~X ~Xb
       not: да присуствујем > ме присуствовати @ask-someone-with(да) / да присуствовати @verb-form-after(да,PRESENT) / присуствујем @word-needed(да)
     asking-someone-to.4:
       say: S Омар=omar | Vb је=AUXILIARY | V рекао=tell-instruct | R [ својим=his:свој ] ученицима=student:ученик | L2 да=LINKER@ask-someone-with(да) | O2 га=he+ACCUSATIVE | V2 не=not прекидају=interrupt .
       clauses: 2=O
-      also: (S Vb R V / R Vb S V / V Vb S R) L2 O2 V2
+      also:
+        - (S Vb R V / R Vb S V / V Vb S R) L2 O2 V2
+        - S V Vb R L2 O2 V2
       not: да га не прекидају > да не га прекидају / да не прекидају га @clitic-second / да га не прекидати @verb-form-after(да,PRESENT)
     asking-someone-to.5:
       say: X [ молим_вас=please ] , | V тражите=ask-request:тражити+IMPERATIVE | M од=from:од њих=they | L2 да=LINKER@ask-someone-with(да) | V2 испоруче=deliver | O2 робу=goods | T2 у=in понедељак=monday .
       clauses: 2=O
-      also: X , V M L2 (V2 O2 T2) / V M L2 (V2 O2 T2) , X / V M , X , L2 (V2 O2 T2)
+      also:
+        - X , V M L2 (V2 O2 T2) / V M L2 (V2 O2 T2) , X / V M , X , L2 (V2 O2 T2)
+        - X , M V L2 (V2 O2 T2) / V , X , M L2 (V2 O2 T2)
     how-long-since.1:
       say: S Сара=sara | V ради=work@present-for-continuing | P на=on>at овој=this клиници=clinic | T [ већ=already>for-duration ] шест=six година=year .
-      also: (S V P T)
+      also:
+        - (S V P T)
+        - Сара већ ради на овој клиници шест година.
+        - Сара већ ради шест година на овој клиници.
       not: већ шест година > за шест година / у шест година @duration-with(већ) / већ шест године @number-takes-form(шест,GENITIVE)
     how-long-since.2:
       say: T колико=how-long дуго=how-long+PART | V сте=be+you:ви@present-for-continuing | C новинар=journalist ?
@@ -460,10 +487,12 @@ at-work:
     how-long-since.4:
       say: C незапослен=unemployed | V је=be+he@present-for-continuing | L2 откад=since:откад@since-with(откад) | X2 се=REFLEXIVE | S2 фабрика=factory | V2 затворила=close:затворити_се .
       also: C V L2 X2 V2 S2 / L2 X2 (S2 V2) , C V
-      not: откад > од @word-for-this-sense(откад,од) / одакле @word-for-this-sense(откад,одакле) / већ @since-with(откад)
+      not: откад > од @word-for-this-sense(откад,од) / одакле @word-for-this-sense(откад,одакле) / из @since-with(откад)
     how-long-since.5:
       say: V анализирам=analyze+i@present-for-continuing | O ове=this резултате=result | T [ већ=already>for-duration ] три=three сата=hour .
-      also: (V O T)
+      also:
+        - (V O T)
+        - већ анализирам ове резултате три сата.
       not: анализирам > сам анализирајући / била анализирам / анализирати @present-for-continuing
     story.1:
       say: S госпођа_Новак=ms-novak | V тражи=ask-request:тражити | R од=from:од Мије=mia | L2 да=LINKER | V2 осмисли=design-verb:осмислити | O2 лого=logo за=for пекару=bakery .
@@ -505,43 +534,47 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T некада=formerly@past-habit-with(некада) | Vb сам=AUXILIARY+i | V свирала=play-music+IMPERFECTIVE | O флауту=flute | Tb сваки=every дан=day .
-      also: T Vb (V O Tb) / V Vb (T O) Tb / O Vb T (V Tb) / Tb Vb T V O
+      also: T Vb (V O Tb) / V Vb (T O Tb) / O Vb T (V Tb) / Tb Vb T V O / V Vb (O Tb) / Tb Vb V O ~T
       not: свирала > одсвирала @imperfective-for-ongoing / свирати @form-needed(PAST) / свирао @form-matches-speaker
     past-habits.2:
       say: S господин_Силва=mr-silva | Vb је=AUXILIARY | T некада=formerly@past-habit-with(некада) | V пројектовао=design-verb | O моторе=engine за=for бродове=ship .
-      also: T Vb S V O / S T Vb V O / S Vb V T O
+      also: T Vb S (V O) / S T Vb V O / S Vb (V T O) / O Vb (T S) V / O Vb T V S
     past-habits.3:
       say: T некада=formerly@past-habit-with(некада) | Vb смо=AUXILIARY+we | V пливали=swim+IMPERFECTIVE | P близу=near водопада=waterfall .
-      also: T Vb P V / V Vb (T P) / P Vb T V
-      not: смо пливали > пливали смо @clitic-second / смо пливати @form-needed(PAST) / пливали @word-needed(смо)
+      also: T Vb P V / V Vb (T P) / P Vb (T V)
+      not: смо пливали > смо пливао @verb-agrees / смо пливати @form-needed(PAST) / пливали @word-needed(смо)
     past-habits.4:
       say: X да=QUESTION | Xb ли=QUESTION | Vb сте=AUXILIARY+you:ви | T некада=formerly | V скупљали=collect+IMPERFECTIVE@imperfective-for-ongoing | O разгледнице=postcard ?
-      also: X Xb Vb V (T O) / T Vb V O / V Vb T O ~X ~Xb
+      also: X Xb Vb (T V O) / X Xb Vb V O / T Vb V O / V Vb (T O) ~X ~Xb ~T
     past-habits.5:
-      say: S моји=my родитељи=parent | T некада=formerly | Vb нису=not+AUXILIARY | V закључавали=lock:закључавати+IMPERFECTIVE@imperfective-for-ongoing | O врата=door .
-      also: T S Vb V O / S Vb T V O / S T O Vb V
+      say: S [ моји=my ] родитељи=parent | T некада=formerly | Vb нису=not+AUXILIARY | V закључавали=lock:закључавати+IMPERFECTIVE@imperfective-for-ongoing | O врата=door .
+      also: (T S) (Vb-V O) / S Vb T V O / S Vb V (T O) / O (S T) Vb V / T Vb S V O
       not: нису закључавали > не закључавали @past-negation-with(нису) / нису закључавати @form-needed(PAST) / није закључавао @verb-agrees
     start-stop-become.1:
       say: S Мија=mia | Vb је=AUXILIARY | V почела=start@start-stop-with(почети) | Vc да=LINKER иде=go+IMPERFECTIVE | P у=to:у теретану=gym .
-      also: V Vb S Vc P
+      also: V Vb S Vc P / S Vb V P Vc / P Vb S V Vc
       not: да иде > да оде @verb-form-after(почети,IMPERFECTIVE) / иде @word-needed(да) / да ишла @verb-form-after(да,PRESENT)
     start-stop-become.2:
-      say: X да=QUESTION | Xb ли=QUESTION | Vb је=AUXILIARY | S ваша=your:ваш ћерка=daughter | V престала=stop-doing@start-stop-with(престати) | Vc да=LINKER кашље=cough | T ноћу=night ?
-      also: (X Xb Vb S / Vb Xb S / S Vb) V (Vc T) ~X ~Xb
+      say: X да=QUESTION | Xb ли=QUESTION | Vb је=AUXILIARY | S [ ваша=your:ваш ] ћерка=daughter | V престала=stop-doing@start-stop-with(престати) | Vc да=LINKER кашље=cough | T ноћу=night ?
+      also:
+        - (X Xb Vb S / Vb Xb S / S Vb) (V (Vc T) / T V Vc) / (X Xb Vb / Vb Xb) V S (Vc T) ~X ~Xb
+        - да ли је ваша ћерка престала да ноћу кашље?
+        - је ли ваша ћерка престала да ноћу кашље?
     start-stop-become.3:
       say: S Нина=nina | T после=after дипломирања=graduation | V жели=want | L да=LINKER | Vb постане=become@become-with(постати) | C истраживачица=researcher:истраживачица .
-      also: (S-V T) L Vb C / S V L (T Vb-C)
+      also: (S V T) L Vb C / S V L (T Vb-C)
     start-stop-become.4:
       say: V престао=stop-doing@start-stop-with(престати) | Vb сам=AUXILIARY+i | L да=LINKER | X се=REFLEXIVE | Vc бријем=shave+IMPERFECTIVE | L2 јер=because | V2b сам=AUXILIARY+i | V2 желео=want | O2 браду=beard .
+      also: V Vb L X Vc L2 V2b O2 V2
       not: да се бријем > да се обријем @verb-form-after(престати,IMPERFECTIVE) / да бријем се @clitic-cluster / се бријем @word-needed(да)
     start-stop-become.5:
       say: S клима=climate | P у=in овом=this региону=region | V постаје=become:постајати@become-with(постајати) | C [ све=more:све ] сувља=dry+COMPARATIVE .
-      also: P S V C / S V C P
+      also: P (S V) C / S V (C P)
       not: постаје > се постаје @word-not-needed(се) / је постаје @word-not-needed(је) / постају @verb-agrees
     story.1:
       say: S господин_Силва=mr-silva | Vb је=AUXILIARY | T некада=formerly | V плесао=dance | M са=with својом=his:свој женом=wife | P поред=next-to фонтане=fountain .
     story.2:
-      say: L2 након_што=after:након_што | V2b је=AUXILIARY | S2 она=she | V2 умрла=die , | V престао=stop-doing | Vb је=AUXILIARY+he | Vc да=LINKER иде=go | P тамо=there | L3 и=and | V3 постао=become | V3b је=AUXILIARY | C3 усамљен=lonely .
+      say: L2 након_што=after:након_што | V2b је=AUXILIARY | S2 она=she | V2 умрла=die , | V@verb-first-no-subject престао=stop-doing | Vb је=AUXILIARY+he | Vc да=LINKER иде=go | P тамо=there | L3 и=and | V3 постао=become | V3b је=AUXILIARY | C3 усамљен=lonely .
       clauses: 3=main
     story.3:
       say: T једне=one недеље=sunday | O га=he | S Омар=omar | V одводи=take-somewhere:одводити | P тамо=there | L2 и=and | V2 почиње=start:почињати | V2b да=LINKER свира=play-music | O2 њену=her омиљену=favorite песму=song .
@@ -582,42 +615,51 @@ the-news:
     what-was-done.1:
       say: S стари=old мост=bridge | Vb је=AUXILIARY@passive-with(је) | V оштећен=damage-verb+PASSIVE | M у=in>by олуји=storm .
       also:
-        - S V Vb M / S Vb M V / M Vb (V S) / V Vb S M
+        - S V Vb M / S Vb M V / M Vb (V S) / V Vb (S M)
         - стари је мост оштећен у олуји.
       not: оштећен > оштећена / оштећено @verb-agrees-gender / оштетити @form-needed(PASSIVE)
     what-was-done.2:
       say: T јуче=yesterday | Vb су=AUXILIARY@passive-with(су) | P на=on>at граници=border | V@verb-before-new-subject ухапшена=arrest+PASSIVE@word-agrees-with(ухапшена,два) | S@new-subject-last два=two мушкарца=man .
-      also: T Vb (P V S) / S Vb (T P V) / S V Vb (T P) / P Vb (T V S)
+      also:
+        - T Vb (P V S) / S Vb (T P V) / S V Vb (T P) / P Vb (T V S) / V Vb (S T P) / S T Vb (V P)
+        - два су мушкарца јуче ухапшена на граници.
+        - два су мушкарца ухапшена јуче на граници.
     what-was-done.3:
       say: S библиотека=library | Vb ће=FUTURE | V бити=be+INFINITIVE@passive-with(бити) обновљена=rebuild+PASSIVE | T следеће=next године=year .
-      also: S Vb T V / T Vb (S V) / T S Vb V
+      also:
+        - S Vb T V / T Vb (S V) / T S Vb V
+        - следеће ће године библиотека бити обновљена.
+        - библиотека ће бити следеће године обновљена.
       not: бити обновљена > обновљена @word-needed(бити) / бити обновљен @verb-agrees-gender / бити обновила @form-needed(PASSIVE)
     what-was-done.4:
       say: P у=in пећини=cave | Vb је=AUXILIARY@passive-with(је) | V@verb-before-new-subject откривен=discover+PASSIVE | S@new-subject-last редак=rare паук=spider .
-      also: S (Vb V) P / V Vb (S P) / S Vb P V
+      also: S (Vb V) P / V Vb (S P) / S Vb P V / P Vb S V
       not: је откривен > је откривена @verb-agrees-gender / се откривен / има откривен @passive-with(је)
     what-was-done.5:
       say: Vb нисмо=not+AUXILIARY+we | V [ били=be+PAST ] упозорени=warn+PASSIVE@form-needed(PASSIVE) | O на=on>about@verb-takes-preposition(упозорити,на) ризике=risk .
-      also: O Vb V
+      also: (O Vb) V
       not: упозорени > упозорен @verb-agrees / упозорити / упозоримо @form-needed(PASSIVE)
     people-in-general.1:
       say: P у=in Индији=india | X се=IMPERSONAL>people@people-in-general-with(се) | V кува=cook | M с=with много=many различитих=different зачина=spice .
-      also: P V X M / V X M P / M X V P
+      also: P V X M / V X (M P) / M X (V P) / P X M V
       not: у Индији се кува > се у Индији кува @clitic-second / у Индији се кувати @form-needed(THIRD_PERSON) / у Индији себе кува @people-in-general-with(се)
     people-in-general.2:
       say: S људи=people@people-in-general-with(људи) | V бацају=waste | O огромне=huge количине=amount хране=food .
-      also: O (S V)
+      also: (S V O)
     people-in-general.3:
       say: V не=not треба=should+IMPERSONAL>should+one-general@people-in-general-with(не_треба) | Vb веровати=believe+INFINITIVE | O сваком=every наслову=headline+DATIVE .
       also: (V O) Vb
       not: не треба веровати > један не треба веровати @word-not-needed(један) / не треба верује @form-needed(INFINITIVE) / није треба веровати @negation-with(не)
     people-in-general.4:
-      say: M како=how | X се=IMPERSONAL>people@people-in-general-with(се) | P овде=here | T обично=normally | V@people-in-general-with(се) слави=celebrate | S свадба=wedding ?
+      say: M како=how | X се=IMPERSONAL>people@people-in-general-with(се) | P овде=here | T обично=normally | V@verb-before-new-subject слави=celebrate | S свадба=wedding ?
       also: M X (P T V S)
     people-in-general.5:
       say: P у=in приморским=coastal селима=village | X се=IMPERSONAL>people@people-in-general-with(се) | M углавном=generally | V једе=eat | O више=more рибе=fish .
-      also: P M X V O / M X (P V-O) / P (X V) M O
-      not: једе > једу / једем / јести @word-never-changes(једе_се)
+      also:
+        - P M X V O / M X (P V O) / P (X V) M O / P X M O V / O X (M V) P / M X V O P
+        - у приморским се селима углавном једе више рибе.
+        - у приморским селима се углавном више једе рибе.
+      not: једе > јео / једем / јести @word-never-changes(једе_се)
     story.1:
       say: S људи=people | T ретко=rarely | V читају=read | O Леове=leo+POSSESSIVE озбиљне=serious чланке=article о=about привреди=economy .
     story.2:
@@ -656,36 +698,36 @@ guessing:
   sentences:
     what-may-be.1:
       say: S кључеви=key | V су=be | X можда=perhaps>may@possibility-with(можда) | P у=in твом=your ранцу=backpack .
-      also: X V (S P) / P V X S
+      also: X V (S P) / P V X S / S V P X
       not: кључеви су можда > су кључеви можда @clitic-second / кључеви можда @word-needed(су) / кључеви можда бити @verb-agrees
     what-may-be.2:
       say: X@comment-first можда=perhaps>may@possibility-with(можда) | V имате=have+you:ви | O благу=mild инфекцију=infection .
-      also: V X O
+      also: V (X O) / (X O) V
       not: можда имате > можда имати @verb-agrees / могући имате / смете имате @possibility-with(можда)
     what-may-be.3:
       say: T вечерас=tonight | Vb ће=FUTURE | X можда=perhaps>may@possibility-with(можда) | V бити=be+INFINITIVE>exist | S@existing-thing-after-verb мећаве=snowstorm .
-      also: X Vb (T V-S) / X Vb V T S / T Vb V X S
+      also: X Vb (T V S) / T Vb (X V S) / S Vb X (V T)
     what-may-be.4:
       say: V не=not једите=eat+IMPERATIVE | O те=that печурке=mushroom | L2 јер=because | V2 су=be+they | X2 можда=perhaps>may@possibility-with(можда) | C2 отровне=poisonous .
       also: (V O) L2 (V2 X2) C2 / V O , X2 V2 C2 ~L2
     what-may-be.5:
       say: X@comment-first можда=perhaps>may@possibility-with(можда) | Vb нећемо=not+FUTURE+we | V стићи=reach | P у=to:у луку=harbor | T пре=before заласка_сунца=sunset .
-      also: X Vb (V P T) / T X Vb V P / P X Vb V T / Vb X V P T
+      also: X Vb (V P T) / T X Vb V P / P X Vb V T / Vb X V (P T) / X T Vb V P / X P Vb V T
       not: нећемо стићи > не стићи @future-with(нећемо) / не ћемо стићи @negative-in-verb / нећемо стигли @verb-form-after(нећемо,INFINITIVE)
     must-or-seems.1:
       say: X@comment-first мора=must-deduction@deduction-with(мора_да) да=must-deduction+PART | V сте=be+you:ви | C веома=very поносни=proud | M на=on>of [ своју=your:свој ] ћерку=daughter .
-      also: X V M C
+      also: X V M C / M X V C
       not: мора да сте > морате да сте @word-never-changes(мора_да) / мора сте @word-needed(да) / мора да си @form-matches-listener
     must-or-seems.2:
       say: S госпођа_Новак=ms-novak | V делује=seem@seeming-with(деловати) | C задовољна=satisfied | M мојим=my напретком=progress+INSTRUMENTAL .
-      also: M S V C
+      also: M S V C / S V M C / S M V C / V S C M
     must-or-seems.3:
       say: X@comment-first мора=must-deduction@deduction-with(мора_да) да=must-deduction+PART | V@verb-before-new-subject постоји=exist | S@existing-thing-after-verb грешка=mistake | P у=in овим=this прорачунима=calculation .
-      also: (X P) V S
+      also: (X P) (V S) / X V P S / X S V P
       not: мора да постоји > мора постоји @word-needed(да) / морају да постоји @word-never-changes(мора_да) / мора да постоје @verb-agrees
     must-or-seems.4:
       say: S цене=price | P у=in овом=this хотелу=hotel | V делују=seem@seeming-with(деловати) | C разумно=reasonable .
-      also: P S V C / S V C P
+      also: (S P) (V C) / S (V C) P / (V C) S P
       not: делују > делује @verb-agrees / се делују @word-not-needed(се) / су делују @word-not-needed(су)
     must-or-seems.5:
       say: S ова=this наруквица=bracelet | V је=be | C веома=very јефтина=cheap , | L2 [ па=so ] | X2 мора=must-deduction@deduction-with(мора_да) да=must-deduction+PART | V2 је=be | C2 лажна=fake .
@@ -693,6 +735,8 @@ guessing:
       also:
         - ова је наруквица веома јефтина, па мора да је лажна.
         - ова наруквица веома је јефтина, па мора да је лажна.
+        - веома је јефтина ова наруквица, па мора да је лажна.
+        - C V S , L2 X2 V2 C2
     story.1:
       say: S Сара=sara | V долази=come:долазити | P кући=home | L2 и=and | P2 на=on столу=table | V2 налази=find:налазити | O2 чудан=strange црни=black предмет=object .
       clauses: 2=main
@@ -733,47 +777,54 @@ obstacles:
     too-or-enough.1:
       say: S ова=this улица=street | V је=be | C превише=too@too-much-with(превише) уска=narrow | M за=for аутобус=bus .
       also:
-        - S V M C / M V S C
+        - S V M C / M V (S C) / C V S M
         - ова је улица превише уска за аутобус.
         - ова улица превише је уска за аутобус.
         - превише је уска ова улица за аутобус.
+        - ова је улица за аутобус превише уска.
       not: уска за аутобус > узак за аутобус @adjective-agrees / ужа за аутобус @too-much-with(превише) / уска за аутобусу @preposition-takes-case(за,ACCUSATIVE)
     too-or-enough.2:
       say: S нож=knife | V није=be+not | C довољно=enough@enough-with(довољно) оштар=sharp | L2 да=LINKER | V2 исече=cut | O2 ананас=pineapple .
       also:
-        - V S C L2 V2 O2
+        - (V S) C L2 (V2 O2)
         - нож није оштар довољно да исече ананас.
       not: довољно оштар да > довољан оштар да @word-never-changes(довољно) / довољно оштар за @verb-linker(да) / довољно оштро да @adjective-agrees
     too-or-enough.3:
       say: V немам=not+have+i | O довољно=enough стрпљења=patience+GENITIVE@number-takes-form(довољно,GENITIVE) | L2 да=LINKER | V2 играм=play | O2 шах=chess .
+      also:
+        - (V O) L2 (V2 O2) / L2 V2 O2 V O
+        - немам стрпљења довољно да играм шах.
       not: стрпљења > стрпљење / стрпљењу / стрпљењем @number-takes-form(довољно,GENITIVE)
     too-or-enough.4:
       say: P у=in океану=ocean | V има=have>exist | S@existing-thing-after-verb превише=too+much@too-much-with(превише) пластике=plastic+GENITIVE .
       also:
         - (P V S)
         - превише има пластике у океану.
+        - пластике има превише у океану.
+        - пластике у океану има превише.
+        - у океану пластике има превише.
       not: пластике > пластика / пластику / пластиком @number-takes-form(превише,GENITIVE)
     too-or-enough.5:
       say: X да=QUESTION | Xb ли=QUESTION | V је=be | S ваш=your:ваш син=son | C довољно=enough@enough-with(довољно) велики=big>old | L2 да=LINKER | V2 путује=travel | M2 сам=alone ?
       also: (X Xb V S / V Xb S / S V) C L2 (V2 M2) ~X ~Xb
     against-expectation.1:
-      say: L2 иако=although@although-with(иако) | V2b је=AUXILIARY | S2 стаза=path | V2 била=be+PAST | C2 стрма=steep , | V стигли=reach | Vb смо=AUXILIARY+we | P до=to:до врха=top .
-      also: L2 V2b (S2 V2-C2) , (V Vb P / P Vb V) / (V Vb P / P Vb V) L2 V2b S2 V2 C2
+      say: L2 иако=although@although-with(иако) | V2b је=AUXILIARY | S2 стаза=path | V2 била=be+PAST | C2 стрма=steep , | V@verb-first-no-subject стигли=reach | Vb смо=AUXILIARY+we | P до=to:до врха=top .
+      also: L2 V2b (S2 V2 C2) , (V Vb P / P Vb V) / (V Vb P / P Vb V) L2 V2b (S2 V2 C2)
       not: иако је стаза била > упркос је стаза била @word-for-this-sense(иако,упркос) / иако стаза била је @clitic-second / иако стаза била @word-needed(је)
     against-expectation.2:
       say: L2 иако=although@although-with(иако) | V2 је=be+she | C2 талентована=talented , | V нема=not+have+she | O много=much самопоуздања=confidence .
-      also: V O L2 V2 C2 / L2 C2 , V O ~V2
+      also: (V O) L2 V2 C2 / L2 V2 C2 , O V / L2 C2 , V O ~V2
       not: иако је талентована > иако талентована је / је иако талентована @clitic-second / упркос је талентована @word-for-this-sense(иако,упркос)
     against-expectation.3:
       say: V волим=love+i | O своју=my:свој@own-possessive(свој) професију=profession , | L2 иако=although@although-with(иако) | V2 је=be+it:она | T2 често=often | C2 стресна=stressful .
-      also: L2 V2 T2 C2 , (V O) / O V , L2 V2 T2 C2
+      also: L2 V2 (T2 C2) , (V O) / (V O) , L2 V2 (T2 C2)
     against-expectation.4:
       say: L2 иако=although@although-with(иако) | X2 се=REFLEXIVE | T2 често=often | V2 свађају=argue+they , | V поштују=respect-verb+they | O једно_друго=each-other .
       also: L2 X2 (T2 V2) , (V O) / (V O) L2 X2 (T2 V2)
       not: иако се често свађају > иако често свађају се @clitic-second / упркос се често свађају @word-for-this-sense(иако,упркос) / иако често свађају @reflexive-verb(се)
     against-expectation.5:
       say: V препознао=recognize | O ме=i+ACCUSATIVE | Vb је=AUXILIARY+he | L2 иако=although@although-with(иако) | V2b сам=AUXILIARY+i | V2 носио=wear | O2 кацигу=helmet .
-      also: L2 V2b V2 O2 , V O Vb
+      also: L2 V2b (V2 O2) , V O Vb / V O Vb L2 V2b O2 V2
     story.1:
       say: S Томов=tom+POSSESSIVE ресторан=restaurant | V је=be | C премали=too+small | M за=for Нинину=nina+POSSESSIVE рођенданску=birthday:рођендански журку=party .
     story.2:

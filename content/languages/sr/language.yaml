@@ -7,7 +7,7 @@ alphabet: а-и к-ш ђјљњћџ
 quotes: „ “
 readings: automatic
 accepted-words: Anki
-draft: true
+reviews: 1
 # V is the verb that carries the meaning, wherever it stands. A helping verb (сам, ћу, бих, нисам) is always Vb,
 # and a verb that completes V takes the next free letter.
 order:

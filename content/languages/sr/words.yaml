@@ -2044,7 +2044,7 @@ nervously: нервозно
 never: никада
 nevertheless: ипак
 normally: обично
-notoriously: злогласно
+notoriously: пословично
 now: сада
 of-course: наравно
 often: често
