@@ -734,7 +734,7 @@ opinions:
     when-it-happens.1:
       say: S ek=i | V ontspan=relax | L2 wanneer=when-link@when-with(wanneer) | S2 ek=i | O2 [ na=to ] musiek=music | V2 luister=listen .
       also: L2 S2 O2 V2 , V S
-      not: wanneer ek > toe ek @word-for-this-sense(wanneer,toe) / wanneer @word-needed(ek) / ek wanneer @linker-first
+      not: wanneer ek > wanneer my @word-for-this-sense(ek,my) / wanneer @word-needed(ek) / ek wanneer @linker-first
     when-it-happens.2:
       say: S hierdie=this pad=road | V is=be | C gevaarlik=dangerous | L2 wanneer=when-link@when-with(wanneer) | S2 dit=it | V2 reën=rain-verb .
       also: L2 S2 V2 , V S C

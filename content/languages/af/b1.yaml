@@ -411,7 +411,7 @@ at-work:
     how-long-since.2:
       say: T hoe_lank=how-long | V is=be@present-for-continuing | S u=you:u+POLITE | Tb [ al=already ] | C [ ’n=INDEFINITE ] joernalis=journalist ?
       also: T Tb V S C
-      not: is u al > het u al / gewees u al @present-for-continuing / u is al @verb-after-question-word
+      not: is u al > wees u al @form-of-word(wees,is) / gewees u al @present-for-continuing / u is al @verb-after-question-word
     how-long-since.3:
       say: S ons=we | V wag=wait@present-for-continuing | T [ al=already ] | Tb sedert=since@since-with(sedert) Dinsdag=tuesday | O op=on>for u=your:u+POLITE besluit=decision .
       also: S V Tb T O / (T Tb) V S O / Tb V S T O / S V T O Tb

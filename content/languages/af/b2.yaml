@@ -316,7 +316,7 @@ in-what-order:
       also:
         - S V T C L2 S2 P2 V2
         - die ambassade was reeds gesluit toe ek aankom.
-      not: was dit reeds > dit was reeds / dit reeds was @verb-first-after-clause / had dit reeds @form-of-word(is,was)
+      not: was dit reeds > dit was reeds / dit reeds was @verb-first-after-clause / gewees dit reeds @form-of-word(is,was)
     earlier-past.2:
       say: S Mia=mia | V het=PAST | Vb besef=realize | L2 dat=that-clause | S2 sy=she | O2 die=DEFINITE kliënt=client se=POSSESSIVE vraag=question | V2b verkeerd=mistaken>misunderstand verstaan=understand>misunderstand | V2 het=PAST@earlier-past-with(het) .
       clauses: 2=O

@@ -367,7 +367,7 @@ fall-asleep: aan die slaap raak
 fear-verb: vrees
 feed: kos gee
 feel: voel
-feign: voorgee
+feign: voorwend
 fight: veg
 finance-verb: finansier
 find: vind
@@ -1605,7 +1605,7 @@ voice: stem
 volcano: vulkaan
 volunteer: vrywilliger
 wage: loon
-wait-noun: gewag
+wait-noun: wagtyd
 waiter: kelner
 walk-noun: wandeling
 wallet: beursie
@@ -2048,7 +2048,7 @@ notoriously: berug
 now: nou
 of-course: natuurlik
 often: dikwels
-on-reflection: by nadere insien
+on-reflection: by nader insien
 on-time: betyds
 once: een keer
 once-formerly: vroeër
