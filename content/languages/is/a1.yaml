@@ -323,7 +323,7 @@ at-home:
       not: mjög þreytt > mjög þreyttur @form-matches-speaker / þreytt mjög @word-before-word(mjög,þreytt) / mjög þreyttar @adjective-agrees
     what-is-there.1:
       say: X það=PLACEHOLDER@existence-with(það_er) | V er=exist | S@existing-thing-after-verb tré=tree | P í=in garðinum=garden+DEFINITE .
-      also: P V S ~X
+      also: (P V S / S V P) ~X
       not: það er > það eru @verb-agrees / það hefur @existence-with(það_er) / það @word-needed(er)
     what-is-there.2:
       say: X það=PLACEHOLDER | V eru=exist@verb-agrees | S@existing-thing-after-verb bollar=cup+PLURAL | P á=on hillunni=shelf+DEFINITE .
@@ -396,7 +396,9 @@ food:
       not: þér ostur góður > þú ostur góður / þig ostur góður @experiencer-case(DATIVE) / þér ostur góð @adjective-agrees
     liking-things.3:
       say: E dóttur=daughter+DATIVE@experiencer-case(DATIVE) minni=my | V finnst=seem:finnast>like | S grænmeti=vegetable | X ekki=not | C gott=good>like .
-      also: (S V E X C / E V X S C)
+      also:
+        - (S V E X C / E V X S C)
+        - E V X C S
     liking-things.4:
       say: E okkur=we+DATIVE@experiencer-case(DATIVE) | V finnst=seem:finnast>like | S þessi=this veitingastaður=restaurant | C góður=good>like .
       also: S V E C
@@ -607,7 +609,9 @@ in-town:
       not: ströndina > ströndinni / ströndin / strandarinnar @destination-case(ACCUSATIVE)
     going-and-coming.5:
       say: S ég=i | V geng=walk | P frá=from@source-marker(frá) lestarstöðinni=station+DEFINITE+DATIVE | Pb á=on>to skrifstofuna=office+DEFINITE+ACCUSATIVE .
-      also: (S V Pb P / P V S Pb)
+      also:
+        - (S V Pb P / P V S Pb)
+        - Pb V S P
       not: lestarstöðinni > lestarstöðin / lestarstöðina / lestarstöðvarinnar @preposition-takes-case(frá,DATIVE)
     giving-instructions.1:
       say: X [ vinsamlegast=please ] | V opnaðu=open+IMPERATIVE@command-form | O dyrnar=door+DEFINITE .

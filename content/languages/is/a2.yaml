@@ -28,7 +28,9 @@ yesterday:
       not: týndi > týnir @tense-matches-time / týndu @verb-agrees / týnt @form-needed(PAST)
     past-event.2:
       say: S ég=i | V gerði=repair+PAST@split-verb(gera_við) | Vb við=repair+PART | O hjólið=bicycle+DEFINITE [ mitt=my ] | T á=on laugardaginn=saturday+DEFINITE .
-      also: (T V S Vb O / S V T Vb O)
+      also:
+        - (T V S Vb O / S V T Vb O)
+        - O V S Vb T
       not: gerði > gerðir / gerðum @verb-agrees / gert @form-needed(PAST)
     past-event.3:
       say: S við=we | V heimsóttum=visit+PAST@stem-changes(heimsækja) | O fornan=ancient kastala=castle | T í=in síðustu=last-previous viku=week .
@@ -43,20 +45,25 @@ yesterday:
       not: voru > var / vorum @verb-agrees / verið @form-needed(PAST)
     past-no-questions.1:
       say: S ég=i | V heyrði=hear+PAST | X ekki=not@past-negation-with(ekki) | O í=in@verb-takes-preposition(heyra,í) vekjaraklukkunni=alarm-clock+DEFINITE .
+      also: (X V S O / O V S X)
       not: heyrði ekki > ekki heyrði @negation-after-verb / gerði ekki heyra @word-not-needed(gerði) / heyrðir ekki @verb-agrees
     past-no-questions.2:
       say: V læstir=lock+PAST@verb-agrees | S þú=you | O dyrunum=door+DEFINITE | T í=in>this morgun=morning@fixed-expression(í_morgun) ?
       not: læstir þú > læsti þú @verb-agrees / gerðir þú læsa @word-not-needed(gerðir) / læstum þú @verb-agrees
     past-no-questions.3:
       say: S ferðamennirnir=tourist+PLURAL+DEFINITE | V fundu=find+PAST@stem-changes(finna) | X ekki=not | O safnið=museum+DEFINITE .
-      also: (S V O X / O V S X)
+      also:
+        - (S V O X / O V S X)
+        - X V S O
       not: fundu ekki > ekki fundu @negation-after-verb / fann ekki @verb-agrees / fundið ekki @form-needed(PAST)
     past-no-questions.4:
       say: P hvar=where | V keyptir=buy+PAST@verb-agrees | S þú=you | O þennan=this fallega=beautiful trefil=scarf ?
       not: keyptir þú > þú keyptir @verb-after-question-word / keypti þú @verb-agrees / keypt þú @form-needed(PAST)
     past-no-questions.5:
       say: S Nína=nina | V var=be+PAST | X ekki=not@past-negation-with(ekki) | P í=in>at háskólanum=university+DEFINITE | T í_gær=yesterday .
-      also: (T V S X P / S V X T P)
+      also:
+        - (T V S X P / S V X T P)
+        - (P V S X T / S V T X P)
     story.1:
       say: T í_gær=yesterday | V bakaði=bake+PAST | S Tom=tom | O köku=cake | R handa=for:handa Nínu=nina .
     story.2:
@@ -102,24 +109,32 @@ plans:
       not: hringi > hringdi @tense-matches-time / mun hringi @one-verb-changes / hringir @verb-agrees
     future-event.2:
       say: S Leó=leo | V kemur=come>return@present-for-future | Vb til_baka=back>return | P frá=from Indlandi=india | T í=in næstu=next viku=week .
-      also: (T V S Vb P / S V Vb T P / S V T Vb P)
+      also:
+        - (T V S Vb P / S V Vb T P / S V T Vb P)
+        - (P V S Vb T / S V P Vb T)
       not: kemur > kom @tense-matches-time / mun kemur @one-verb-changes / kem @verb-agrees
     future-event.3:
       say: S við=we | V komum=arrive@present-for-future | X líklega=probably | T á=at miðnætti=midnight .
       also: (X V S T / T V S X)
     future-event.4:
       say: V ætlarðu=plan-verb+you@plan-with(ætla_að) | Vb að=INFINITIVE bjóða=invite | O yfirmanni=boss þínum=your | P í=in>to veisluna=party+DEFINITE ?
+      also: ætlarðu að bjóða þínum yfirmanni í veisluna?
       not: að bjóða > bjóða @word-needed(að) / að býður @one-verb-changes / boðið @verb-form-after(ætla,INFINITIVE)
     future-event.5:
       say: S þessar=this plöntur=plant+PLURAL | V munu=FUTURE@future-with(munu) | X ekki=not | Vb lifa=survive [ af=survive+PART ] | M án=without vatns=water .
-      also: M V S X Vb
+      also:
+        - M V S X Vb
+        - þessar plöntur lifa ekki af án vatns.
+        - án vatns lifa þessar plöntur ekki af.
       not: munu ekki lifa > munu ekki að lifa @plain-verb-with(munu) / mun ekki lifa @verb-agrees / munu lifa ekki @negation-after-verb
     planning-to.1:
       say: S ég=i | V vil=want@plain-verb-with(vilja) | Vb leigja=rent-verb | O litla=small íbúð=apartment .
       not: leigja > að leigja @plain-verb-with(vilja) / leigi @one-verb-changes / leigt @verb-form-after(vilja,INFINITIVE)
     planning-to.2:
       say: S Nína=nina | V ætlar=plan-verb@plan-with(ætla_að) | Vb að=INFINITIVE læra=study | P erlendis=abroad | T á=on næsta=next ári=year .
-      also: (T V S Vb P / S V T Vb P)
+      also:
+        - (T V S Vb P / S V T Vb P)
+        - S V Vb T P
       not: ætlar að læra > ætlar læra @word-needed(að) / ætlar að lærir @one-verb-changes / ætla að læra @verb-agrees
     planning-to.3:
       say: V viltu=want+you@plain-verb-with(vilja) | Vb sjá=see | O nýju=new sýninguna=exhibition+DEFINITE ?
@@ -170,7 +185,10 @@ right-now:
   sentences:
     in-progress.1:
       say: S Tom=tom | V er=be+PROGRESSIVE@progressive-with(vera_að) | Vb að=INFINITIVE steikja=fry | O lauk=onion | P í=in eldhúsinu=kitchen+DEFINITE .
-      also: (P V S Vb O / S V P Vb O)
+      also:
+        - (P V S Vb O / S V P Vb O)
+        - Tom steikir lauk í eldhúsinu.
+        - í eldhúsinu steikir Tom lauk.
       not: er að steikja > er steikja @word-needed(að) / er að steikir @one-verb-changes / að steikja @word-needed(er)
     in-progress.2:
       say: S ég=i | V er=be+PROGRESSIVE@progressive-with(vera_að) | Vb að=INFINITIVE bíða=wait | P við=next-to>at innganginn=entrance+DEFINITE | T núna=now .
@@ -208,6 +226,7 @@ right-now:
       also:
         - (P V S Vb M / S V P Vb M)
         - nágrannarnir rífast hátt á svölunum.
+        - á svölunum rífast nágrannarnir hátt.
     in-what-way.5:
       say: S við=we | V fundum=find+PAST | M auðveldlega=easily@adverb-with(-lega) | O stíginn=path+DEFINITE að=to:að þorpinu=village+DEFINITE .
       also: (S V O M / M V S O / O V S M)
@@ -258,7 +277,9 @@ gifts-and-messages:
       not: eldri_bróður sínum > eldri_bróðir sínum / eldri_bróður sinn @receiver-case(DATIVE) / til eldri_bróður sínum @word-not-needed(til)
     giving-to.2:
       say: S ég=i | V sendi=send | R frú_Novak=ms-novak@receiver-before-object | O skýrsluna=report+DEFINITE | T á_morgun=tomorrow .
-      also: (T V S R O / O V S R T)
+      also:
+        - (T V S R O / O V S R T)
+        - R V S O T
     giving-to.3:
       say: S Tom=tom | V lánaði=lend+PAST | R yngri_systur=younger-sister+DATIVE@receiver-case(DATIVE) sinni=his:sinn | O [ smá=some:smá ] pening=money .
       also: R V S O
@@ -339,7 +360,9 @@ choosing:
       not: þægilegri > þægilegur / þægilegastur @form-needed(COMPARATIVE) / þægilegra @adjective-agrees
     comparing-two.3:
       say: T í_dag=today | V er=be | S umferðin=traffic+DEFINITE | C verri=bad+COMPARATIVE@form-of-word(slæmur,verri) | M en=than í_gær=yesterday .
-      also: (S V C T M / S T V C M / S V T C M)
+      also:
+        - (S V C T M / S T V C M / S V T C M)
+        - S V C M ~T
       not: verri > slæmari @form-of-word(slæmur,verri) / meira verri @word-not-needed(meira) / verst @form-needed(COMPARATIVE)
     comparing-two.4:
       say: S þú=you | V keyrir=drive | M varlegar=carefully+COMPARATIVE@comparative-with(-ar) | Mb en=than maðurinn=husband:maður+DEFINITE þinn=your .
@@ -401,7 +424,9 @@ health:
   sentences:
     must-do.1:
       say: S ég=i | V verð=must@necessity-with(verða_að) | Vb að=INFINITIVE taka=take-medicine | O þessar=this töflur=pill+PLURAL | T á=on hverjum=every degi=day .
-      also: (T V S Vb O / O V S Vb T)
+      also:
+        - (T V S Vb O / O V S Vb T)
+        - S V T Vb O
       not: verð að taka > verð taka @word-needed(að) / verð að tek @one-verb-changes / verður að taka @verb-agrees
     must-do.2:
       say: S þú=you | V verður=must@necessity-with(verða_að) | Vb að=INFINITIVE forðast=avoid | O salt=salt og=and steiktan=fried mat=food .
@@ -417,6 +442,7 @@ health:
       not: að panta > panta @word-needed(að) / að pöntum @one-verb-changes / pantað @verb-form-after(þurfa,INFINITIVE)
     must-do.5:
       say: S allir=all gestir=visitor+PLURAL | V verða=must@necessity-with(verða_að) | Vb að=INFINITIVE þvo=wash [ sér=REFLEXIVE@reflexive-verb(sér) | O um=about ] hendurnar=hand+PLURAL+DEFINITE | M með=with sápu=soap .
+      also: gestir verða allir að þvo sér um hendurnar með sápu.
     giving-advice.1:
       say: S þú=you | V ættir=should+SUBJUNCTIVE@advice-with(ætti_að) | Vb að=INFINITIVE fara=go | P til=to tannlæknis=dentist+GENITIVE@preposition-takes-case(til,GENITIVE) .
       not: ættir að fara > ættir fara @word-needed(að) / ætti að fara @verb-agrees / ættir að ferð @one-verb-changes
@@ -475,7 +501,9 @@ explaining-yourself:
       not: af_því_að ég er veik > af_hverju ég er veik @word-for-this-sense(af_því_að,af_hverju) / vegna ég er veik @word-for-this-sense(af_því_að,vegna) / af_því_að er ég veik @subject-before-verb
     because.2:
       say: S Nína=nina | V er=be | C glöð=happy | L2 af_því_að=because@reason-with(af_því_að) | S2 hún=she | V2 náði=pass-exam+PAST | O2 prófinu=exam+DEFINITE .
-      also: L2 S2 V2 O2 V S C
+      also:
+        - L2 S2 V2 O2 V S C
+        - L2 S V2 O2 V S2 C
       not: hún náði prófinu > náði hún prófinu @subject-before-verb / hún prófinu náði @object-after-verb / náði prófinu @word-needed(hún)
     because.3:
       say: S við=we | V vorum=be+PAST | C sein=late | L2 af_því_að=because@reason-with(af_því_að) | X2 það=PLACEHOLDER | V2 varð=become+PAST>exist | S2 slys=accident .
@@ -496,6 +524,7 @@ explaining-yourself:
     but-so.2:
       say: S lyftan=elevator+DEFINITE | V virkar=work-function | X ekki=not | L2 svo=so@consequence-with(svo) | V2 notaðu=use+IMPERATIVE | O2 stigann=stairs+DEFINITE .
       clauses: 2=main
+      also: S V X , V2 O2 ~L2
     but-so.3:
       say: S ég=i | V hringdi=call+PAST | T tvisvar=twice | L2 en=but@contrast-with(en) | S2 þú=you | V2 svaraðir=answer+PAST | X2 ekki=not .
       clauses: 2=main
@@ -550,11 +579,15 @@ travel:
   sentences:
     when-how-where.1:
       say: S við=we | V förum=go | M með=by@means-marker(með) lest=train | P til=to Parísar=paris+GENITIVE | T á_morgun=tomorrow .
-      also: (S V (M P T) / T V S (M P))
-      not: með lest til Parísar > af lest til Parísar @means-marker(með) / með lest til París @preposition-takes-case(til,GENITIVE) / með lest í Parísar @destination-marker(til)
+      also:
+        - (S V (M P T) / T V S (M P))
+        - P V S (M T)
+      not: með lest til Parísar > af lest til Parísar @means-marker(með) / með lest til París @preposition-takes-case(til,GENITIVE) / með lest að Parísar @destination-marker(til)
     when-how-where.2:
       say: S Nína=nina | V fer=go | M með=by@means-marker(með) sporvagni=tram+DATIVE | P í=in>to háskólann=university+DEFINITE | T á=on hverjum=every morgni=morning .
-      also: (S V (M P T) / T V S (M P))
+      also:
+        - (S V (M P T) / T V S (M P))
+        - P V S (M T)
       not: með sporvagni > við sporvagni @means-marker(með) / með sporvagns @means-case(DATIVE) / sporvagni @word-needed(með)
     when-how-where.3:
       say: T í_fyrra=last-previous+year | V ferðaðist=travel+PAST | S ég=i | P [ þvert=across+PART ] yfir=across Kanada=canada | M með=by@means-marker(með) rútu=bus:rúta .
@@ -578,7 +611,9 @@ travel:
       not: fengið > fá / að fá / fæ @verb-form-after(geta,SUPINE)
     polite-requests.4:
       say: V megum=may-allowed@plain-verb-with(mega) | S við=we | Vb skilja=leave-behind | O ferðatöskurnar=suitcase+PLURAL+DEFINITE [ okkar=our ] | Vc eftir=leave-behind+PART | P hér=here ?
-      also: V S Vb (Vc O P / O P Vc)
+      also:
+        - V S Vb (Vc O P / O P Vc)
+        - V S Vb P Vc O
       not: skilja > að skilja @plain-verb-with(mega) / skiljum @one-verb-changes / skilið @verb-form-after(mega,INFINITIVE)
     polite-requests.5:
       say: V gætirðu=can+SUBJUNCTIVE+you@request-with(gætirðu) | X [ nokkuð=SOFTENER>please ] | Vb lánað=lend+SUPINE | R mér=i | O ferðahandbókina=guidebook+DEFINITE [ þína=your ] ?
@@ -657,7 +692,9 @@ experiences:
       not: búinn að borga > búin að borga @form-matches-speaker / búinn borga @word-needed(að) / búinn að borgað @verb-form-after(að,INFINITIVE)
     already-still-yet.2:
       say: S börnin=child+PLURAL+DEFINITE | V eru=be | T enn=still@still-with(enn) | C sofandi=asleep | P uppi=upstairs .
-      also: (S V T P C / P V S T C / T V S C P)
+      also:
+        - (S V T P C / P V S T C / T V S C P)
+        - S V C P T
       not: eru enn > enn eru @verb-second / eru en @word-for-this-sense(enn,en) / er enn @verb-agrees
     already-still-yet.3:
       say: S við=we | V höfum=AUXILIARY | X ekki=not | T enn=yet@not-yet-with(ekki_enn) | Vb fengið=receive+SUPINE | O bréfið=letter+DEFINITE þitt=your .
@@ -710,7 +747,7 @@ opinions:
       clauses: 2=O
       not: sé > er / vera @verb-form-after(halda_að,SUBJUNCTIVE) / séu @verb-agrees
     thinking-that.2:
-      say: S við=we | V vitum=know | L2 að=that-clause@that-clause-with(að) | S2 þú=you | V2 sagðir=tell+PAST@verb-form-after(vita_að,INDICATIVE) | O2 sannleikann=truth+DEFINITE .
+      say: S við=we | V vitum=know | L2 [ að=that-clause@that-clause-with(að) ] | S2 þú=you | V2 sagðir=tell+PAST@verb-form-after(vita_að,INDICATIVE) | O2 sannleikann=truth+DEFINITE .
       clauses: 2=O
       not: að þú sagðir > sem þú sagðir @word-for-this-sense(að,sem) / að sagðir þú @subject-before-verb / að þú sagði @verb-agrees
     thinking-that.3:

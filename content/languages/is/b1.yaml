@@ -21,6 +21,7 @@ people-and-things:
     one-who-does.2:
       say: S konan=woman+DEFINITE | L2 sem=RELATIVE@relative-with(sem) | V2 býr=live | P2 uppi=upstairs | V er=be | C arkitekt=architect .
       clauses: 2=in-S
+      also: S L2 P2 V2 V C
       not: sem býr > hver býr @word-for-this-sense(sem,hver) / býr @word-needed(sem) / sem hún býr @word-not-needed(hún)
     one-who-does.3:
       say: V er=be | S þetta=this | C ferjan=ferry+DEFINITE | L2 sem=RELATIVE@relative-with(sem) | V2 fer=go | P2 [ út=out ] í=in>to eyjuna=island+DEFINITE ?
@@ -33,6 +34,7 @@ people-and-things:
     one-who-does.5:
       say: S nágrannar=neighbor+PLURAL mínir=my | V eiga=have | O hvolp=puppy | L2 sem=RELATIVE@relative-with(sem) | V2 geltir=bark | T2 alla=all nóttina=night+DEFINITE .
       clauses: 2=in-O
+      also: mínir nágrannar eiga hvolp sem geltir alla nóttina.
     thing-acted-on.1:
       say: S bakan=pie+DEFINITE | L2 sem=RELATIVE@relative-with(sem) | S2 Tom=tom | V2 bakaði=bake+PAST | V er=be | C ljúffeng=delicious .
       clauses: 2=in-S
@@ -91,7 +93,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 ef=if@condition-with(ef) | S2 [ það=PLACEHOLDER ] | V2 rignir=rain-verb | T2 á_morgun=tomorrow | V aflýsum=cancel | S við=we | O lautarferðinni=picnic+DEFINITE .
-      also: S V O L2 S2 V2 T2
+      also:
+        - S V O L2 S2 V2 T2
+        - S V O T2 L2 S2 V2
       not: rignir > rigni @verb-form-after(ef,INDICATIVE) / rigndi @tense-matches-time / mun rignir @one-verb-changes
     real-condition.2:
       say: L2 ef=if@condition-with(ef) | S2 þú=you | V2 skráir=register þig=REFLEXIVE | T2 í_dag=today | V færð=get | S þú=you | O afslátt=discount .
@@ -102,7 +106,7 @@ arrangements:
       also: (V O T L2 S2 V2 C2 / L2 S2 V2 C2 , V (T O))
     real-condition.4:
       say: L2 ef=if@condition-with(ef) | S2 Leó=leo | V2 fær=get | O2 vegabréfsáritun=visa | V flýgur=fly | S hann=he | P til=to Indlands=india .
-      also: (S V P L2 S2 V2 O2 / S2 V P L2 S V2 O2)
+      also: (S2 V P L2 S V2 O2 / L2 S V2 O2 V S2 P)
       not: flýgur hann > hann flýgur @verb-first-after-clause / fljúga hann @verb-agrees / flaug hann @tense-matches-time
     real-condition.5:
       say: V get=can | S ég=i | Vb fengið=get+SUPINE | O endurgreiðslu=refund | L2 ef=if@condition-with(ef) | S2 sandalarnir=sandal+PLURAL+DEFINITE | V2 passa=fit | X2 ekki=not ?
@@ -117,7 +121,9 @@ arrangements:
       also: (S V Vb C O L2 S2 V2 M2 / L2 S2 V2 M2 V S Vb (O C))
     exception-or-requirement.3:
       say: S við=we | V fáum=get | X ekki=not | O borð=table | L2 nema=unless@unless-with(nema) | S2 við=we | V2 eigum=have+SUBJUNCTIVE | C2 pantað=book-verb+PARTICIPLE>reservation .
-      also: L2 S2 V2 C2 V S X O
+      also:
+        - L2 S2 V2 C2 V S X O
+        - við fáum ekki borð nema eiga pantað.
       not: nema við eigum > án við eigum @unless-with(nema) / nema eigum við @subject-before-verb / nema við eiga @verb-agrees
     exception-or-requirement.4:
       say: S hvaða=which>any farfuglaheimili=hostel sem_er=any+PART | V dugar=suffice:duga>be+fine-acceptable | L2 svo_framarlega_sem=as-long-as@as-long-as-with(svo_framarlega_sem) | S2 það=it | V2 er=be | C2 hreint=clean .
@@ -127,6 +133,7 @@ arrangements:
       also:
         - L2 X2 V2 S2 V S P
         - (S V P L2 S2 V2 / L2 S2 V2 V S P) ~X2
+        - S V P L2 V2 S2 ~X2
       not: komi > kemur / koma / kom @verb-form-after(nema,SUBJUNCTIVE)
     story.1:
       say: L2 ef=if | S2 þú=you | V2 passar=babysit | T2 á=on laugardaginn=saturday+DEFINITE | V skal=VOLITIONAL | S ég=i | Vb elda=cook | O kvöldmat=dinner | R handa=for:handa þér=you .
@@ -198,14 +205,15 @@ what-happened:
       also: (V Vb O L2 S2 V2 / L2 S2 V2 , V (O Vb))
       not: eftir að smjörið bráðnar > eftir smjörið bráðnar @word-needed(að) / eftir að bráðnar smjörið @subject-before-verb / eftir að smjörið bráðna @verb-agrees
     before-after-doing.5:
-      say: S þau=they | V ræddu=discuss+PAST | O samninginn=agreement+DEFINITE | L2 áður_en=before@before-with(áður_en) | S2 þau=they | V2 skrifuðu=write+PAST>sign undir=under>sign | O2 [ hann=he>it ] .
+      say: S þau=they | V ræddu=discuss+PAST | O samninginn=agreement+DEFINITE | L2 áður_en=before@before-with(áður_en) | S2 þau=they | V2 skrifuðu=write+PAST>sign undir=under>sign | O2 hann=he>it .
       also:
         - L2 S2 V2 O2 V S O
         - áður en þau skrifuðu undir samninginn ræddu þau hann.
+        - (S V O L2 S2 V2 / L2 S2 V2 V S O) ~O2
     story.1:
       say: S Leó=leo | V var=be+PAST | Vb að=INFINITIVE bíða=wait | P á=at flugvellinum=airport+DEFINITE | M með=with Míu=mia | L2 þegar=when-link | S2 hann=he | V2 tók_eftir=notice+PAST | O2 vandamáli=problem .
     story.2:
-      say: L2 áður_en=before | S2 ég=i | V2 fór=leave+PAST | P2 að_heiman=from+home | V setti=put+PAST | S ég=i | O vegabréfið=passport+DEFINITE mitt=my | P á=on>in öruggan=safe stað=place , | L3 en=but | P3 hvar=where ?
+      say: L2 áður_en=before | S2 ég=i | V2 fór=leave+PAST | P2 að_heiman=from+home | V@verb-first-after-clause setti=put+PAST | S@subject-after-verb-second ég=i | O vegabréfið=passport+DEFINITE mitt=my | P á=on>in öruggan=safe stað=place , | L3 en=but | P3 hvar=where ?
       clauses: 3=main
     story.3:
       say: L2 eftir=after | V2 að=INFINITIVE hafa=AUXILIARY | V2b leitað=search-through+SUPINE | P2 í=in öllum=all farangrinum=luggage+DEFINITE hans=his | V andvarpaði=sigh+PAST | S Mía=mia | L3 og=and | V3 settist=sit-down+PAST .
@@ -278,7 +286,7 @@ goals:
     story.3:
       say: S herra_Silva=mr-silva | V kemur_með=bring | O kerti=candle+PLURAL | L2 svo_að=so-that:svo_að | S2 Tom=tom | V2 geti=can+SUBJUNCTIVE | V2b eldað=cook+SUPINE .
     story.4:
-      say: S eini=only-adj upplýsti=bright:upplýstur glugginn=window+DEFINITE í=in>on götunni=street+DEFINITE | V laðar=attract | T fljótlega=soon | Vb að=attract+PART | O forvitinn=curious mannfjölda=crowd .
+      say: S eini=only-adj upplýsti=bright:upplýstur glugginn=window+DEFINITE í=in>on götunni=street+DEFINITE | V laðar=attract | T fljótlega=soon | Vb að=attract+PART sér=REFLEXIVE | O forvitinn=curious mannfjölda=crowd .
     story.5:
       say: T næsta=next kvöld=evening | V slekkur=turn-off | S Tom=tom | O ljósin=light-lamp+PLURAL+DEFINITE | M sjálfur=self .
   questions:
@@ -339,7 +347,7 @@ passing-it-on:
       clauses: 2=O
       not: af_hverju tilraunin mistókst > af_hverju mistókst tilraunin @indirect-question-order / af_því tilraunin mistókst @word-for-this-sense(af_hverju,af_því) / af_hverju tilraunin mistókust @verb-agrees
     question-inside.5:
-      say: V gætirðu=can+SUBJUNCTIVE+you | Vb athugað=check+SUPINE | L2 hvort=whether@indirect-question-with(hvort) | S2 pakkinn=package+DEFINITE minn=my | V2 sé=be+SUBJUNCTIVE | V2b kominn=arrive+PARTICIPLE ?
+      say: V gætirðu=can+SUBJUNCTIVE+you | Vb athugað=check+SUPINE | L2 hvort=whether@indirect-question-with(hvort) | S2 pakkinn=package+DEFINITE [ minn=my ] | V2 sé=be+SUBJUNCTIVE | V2b kominn=arrive+PARTICIPLE ?
       clauses: 2=O
     story.1:
       say: S Leó=leo | V segir=tell | R Tom=tom | L2 að=that-clause | S2 frægur=famous matargagnrýnandi=food+critic | V2 komi=come+SUBJUNCTIVE | T2 í_kvöld=tonight .
@@ -391,6 +399,7 @@ at-work:
     asking-someone-to.2:
       say: S yfirmaður=boss minn=my | V sagði=tell-instruct+PAST | R mér=i+DATIVE | V2@infinitive-first að=INFINITIVE@ask-someone-with(að) uppfæra=update | O2 vefsíðuna=website+DEFINITE .
       clauses: 2=O
+      also: minn yfirmaður sagði mér að uppfæra vefsíðuna.
       not: mér að uppfæra > mig að uppfæra @receiver-case(DATIVE) / mér uppfæra @word-needed(að) / mér að uppfæri @form-needed(INFINITIVE)
     asking-someone-to.3:
       say: V viltu=want+you | L2 [ að=that-clause@ask-someone-with(að) ] | S2 ég=i | V2 mæti=attend+SUBJUNCTIVE | P2 á=on>to fundinn=meeting+DEFINITE ?
@@ -399,27 +408,34 @@ at-work:
     asking-someone-to.4:
       say: S Ómar=omar | V sagði=tell-instruct+PAST | R nemendum=student:nemandi+PLURAL [ sínum=his:sinn ] | V2@infinitive-first að=INFINITIVE@ask-someone-with(að) grípa=interrupt | X2@negation-after-denied ekki=not | V2b fram_í=interrupt+PART | O2 [ fyrir=for sér=REFLEXIVE>he ] .
       clauses: 2=O
+      also: Ómar sagði sínum nemendum að grípa ekki fram í fyrir sér.
     asking-someone-to.5:
       say: X [ vinsamlegast=please ] | V biddu=ask-request+IMPERATIVE | O þau=they | V2@infinitive-first að=INFINITIVE@ask-someone-with(að) afhenda=deliver | O2 vörurnar=goods+DEFINITE | T2 á=on mánudaginn=monday+DEFINITE .
       clauses: 2=Ob
       also: (V O X V2 O2 T2 / V O V2 O2 T2 , X)
     how-long-since.1:
       say: S Sara=sara | V hefur=AUXILIARY@perfect-for-continuing | Vb unnið=work+SUPINE | P á=at þessari=this læknastofu=clinic | T í=for-duration@duration-with(í) sex=six ár=year+PLURAL .
-      also: (S V Vb T P / T V S Vb P / P V S Vb T)
+      also:
+        - (S V Vb T P / T V S Vb P / P V S Vb T)
+        - S V T Vb P
       not: í sex ár > fyrir sex ár / síðan sex ár @duration-with(í) / í sex árum @time-case(ACCUSATIVE)
     how-long-since.2:
       say: T hversu_lengi=how-long | V hefur=AUXILIARY@perfect-for-continuing | S þú=you | Vb verið=be+SUPINE | C blaðamaður=journalist ?
       not: hefur þú verið > þú hefur verið @verb-after-question-word / hefur þú vera @verb-form-after(hafa,SUPINE) / hef þú verið @verb-agrees
     how-long-since.3:
       say: S við=we | V höfum=AUXILIARY | Vb beðið=wait+SUPINE | O eftir=after>for ákvörðun=decision þinni=your | T síðan=since@since-with(síðan) á=on þriðjudag=tuesday .
-      also: (T V S Vb O / S V Vb T O)
+      also:
+        - (T V S Vb O / S V Vb T O)
+        - við höfum beðið eftir þinni ákvörðun síðan á þriðjudag.
       not: höfum beðið > bíðum @perfect-for-continuing / höfum bíða @verb-form-after(hafa,SUPINE) / hafa beðið @verb-agrees
     how-long-since.4:
       say: S hann=he | V hefur=AUXILIARY | Vb verið=be+SUPINE | C atvinnulaus=unemployed | L2 síðan=since@since-with(síðan) | S2 verksmiðjunni=factory+DEFINITE+DATIVE@verb-takes-case(loka,DATIVE) | V2 var=PASSIVE+PAST | V2b lokað=close+PARTICIPLE .
       also: L2 S2 V2 V2b V S Vb C
     how-long-since.5:
       say: S ég=i | V hef=AUXILIARY | Vb verið=be+SUPINE | Vc að=INFINITIVE greina=analyze | O þessar=this niðurstöður=result+PLURAL | T í=for-duration@duration-with(í) þrjá=three klukkutíma=hour+PLURAL .
-      also: (T V S Vb Vc O / S V Vb T Vc O / O V S Vb Vc T)
+      also:
+        - (T V S Vb Vc O / S V Vb T Vc O / O V S Vb Vc T)
+        - S V T Vb Vc O
     story.1:
       say: S frú_Novak=ms-novak | V biður=ask-request | O Míu=mia | V2@infinitive-first að=INFINITIVE hanna=design-verb | O2 merki=logo | R2 fyrir=for bakarí=bakery .
       clauses: 2=Ob
@@ -477,6 +493,10 @@ then-and-now:
       also: V S T O
     past-habits.5:
       say: S foreldrar=parent+PLURAL mínir=my | V voru=be+PAST | X ekki=not | C vanir=accustomed@past-habit-with(voru_vanir_að) | Vb að=INFINITIVE læsa=lock | O dyrunum=door+DEFINITE .
+      also:
+        - mínir foreldrar voru ekki vanir að læsa dyrunum.
+        - foreldrar mínir voru vanir að læsa ekki dyrunum.
+        - X V S C Vb O
     start-stop-become.1:
       say: S Mía=mia | V er=be | Vb byrjuð=start+PARTICIPLE@start-stop-with(byrja_að) | Vc að=INFINITIVE fara=go | P í=in>to ræktina=gym:ræktin .
       not: byrjuð að fara > byrjaður að fara @adjective-agrees / byrjuð fara @word-needed(að) / byrjuð að fer @form-needed(INFINITIVE)
@@ -518,7 +538,8 @@ the-news:
       shape:
         - S var Vb
         - S verður Vb
-      notes: passive-with(vera) verb-agrees-gender
+        - S V+st
+      notes: passive-with(vera) verb-agrees-gender transitive-pair(skemmast,skemma)
       forms:
         - hann var handtekinn, hún var handtekin, þeir voru handteknir
         - endurbyggja → verður endurbyggt
@@ -540,7 +561,9 @@ the-news:
       not: skemmdist > skemmdi @transitive-pair(skemmast,skemma) / var skemmdist @word-not-needed(var) / skemmdust @verb-agrees
     what-was-done.2:
       say: S tveir=two menn=man+PLURAL | V voru=PASSIVE+PAST@passive-with(vera) | Vb handteknir=arrest+PARTICIPLE | P við=next-to>at landamærin=border+DEFINITE | T í_gær=yesterday .
-      also: (T V S Vb P / P V S Vb T / S V Vb T P / S V T Vb P / T V Vb S P)
+      also:
+        - (T V S Vb P / P V S Vb T / S V Vb T P / S V T Vb P / T V Vb S P)
+        - P V Vb S T
       not: voru handteknir > voru handtekinn / voru handteknar @adjective-agrees / var handteknir @verb-agrees
     what-was-done.3:
       say: S bókasafnið=library+DEFINITE | V verður=PASSIVE+FUTURE@passive-with(verða) | Vb endurbyggt=rebuild+PARTICIPLE | T á=on næsta=next ári=year .
@@ -551,6 +574,7 @@ the-news:
       also: (P V S Vb / P V Vb S / Vb V S P)
     what-was-done.5:
       say: S við=we | V vorum=PASSIVE+PAST@passive-with(vera) | X ekki=not | Vb vöruð=warn+PARTICIPLE | O við=against:við>about áhættunni=risk+DEFINITE .
+      also: X V S Vb O
     people-in-general.1:
       say: P á=on>in Indlandi=india | V eldar=cook | S fólk=people@people-in-general-with(fólk) | M með=with mörgum=many ólíkum=different kryddum=spice+PLURAL .
       also: (S P V M / S V M P)
@@ -560,11 +584,15 @@ the-news:
       not: fólk sóar > fólk sóa / fólk sóum @verb-form-after(fólk,SINGULAR) / fólki sóar @subject-case(NOMINATIVE)
     people-in-general.3:
       say: S maður=one-general@people-in-general-with(maður) | V ætti=should+SUBJUNCTIVE | X ekki=not | Vb að=INFINITIVE trúa=believe | O öllum=all>every fyrirsögnum=headline+PLURAL .
-      also: X V S Vb O
+      also:
+        - X V S Vb O
+        - O V S X Vb
       not: maður ætti > einn ætti @word-for-this-sense(maður,einn) / manni ætti @subject-case(NOMINATIVE) / maður ættu @verb-agrees
     people-in-general.4:
       say: M hvernig=how | V fagnar=celebrate | S fólk=people@people-in-general-with(fólk) | T venjulega=normally | O brúðkaupi=wedding | P hér=here ?
-      also: M V S (P T O / O T P / O P T)
+      also:
+        - M V S (P T O / O T P / O P T)
+        - M V S P O T
     people-in-general.5:
       say: P í=in sjávarþorpum=coastal+village+PLURAL | V borðar=eat | S fólk=people@people-in-general-with(fólk) | T yfirleitt=generally | O meiri=more fisk=fish .
       also: (S P V T O / S V T O P / T V S (P O))
@@ -615,7 +643,7 @@ guessing:
       not: gætir verið > gætir vera @verb-form-after(geta,SUPINE) / gæti verið / gætu verið @verb-agrees
     what-may-be.3:
       say: X það=PLACEHOLDER | V gæti=may+SUBJUNCTIVE@possibility-with(gæti) | Vb komið=come+SUPINE>exist | S@existing-thing-after-verb bylur=snowstorm | T í_kvöld=tonight .
-      also: (T V Vb S / S V Vb T) ~X
+      also: (T V Vb S / T V S Vb / S V Vb T) ~X
       not: komið > koma / að koma / kemur @verb-form-after(geta,SUPINE)
     what-may-be.4:
       say: X ekki=not | V@verb-after-negation borða=eat | O þessa=this>that sveppi=mushroom+PLURAL | L2 því=because:því_að [ að=that-clause ] | S2 þeir=they | V2 gætu=may+SUBJUNCTIVE@possibility-with(gæti) | V2b verið=be+SUPINE | C2 eitraðir=poisonous .
@@ -628,6 +656,7 @@ guessing:
       not: hlýtur að vera > hlýtur vera @word-needed(að) / hlýtur að ert @one-verb-changes / hlýt að vera @verb-agrees
     must-or-seems.2:
       say: S frú_Novak=ms-novak | V virðist=seem@seeming-with(virðast) | Vb [ vera=be ] | C ánægð=satisfied | M með=with framfarir=progress mínar=my .
+      also: frú Novak virðist vera ánægð með mínar framfarir.
       not: virðist vera ánægð > virðist að vera ánægð @plain-verb-with(virðast) / virðast vera ánægð @verb-agrees / virðist vera ánægður @adjective-agrees
     must-or-seems.3:
       say: X það=PLACEHOLDER | V hlýtur=must-deduction@deduction-with(hljóta_að) | Vb að=INFINITIVE vera=exist | S@existing-thing-after-verb villa=mistake:villa | P í=in þessum=this útreikningum=calculation+PLURAL .
@@ -638,7 +667,9 @@ guessing:
       also: (S V C P / P V S C)
     must-or-seems.5:
       say: S þetta=this armband=bracelet | V er=be | C mjög=very ódýrt=cheap | L2 svo=so [ að=so+PART ] | S2 það=it | V2 hlýtur=must-deduction@deduction-with(hljóta_að) | V2b að=INFINITIVE vera=be | C2 óekta=fake .
-      also: þetta er mjög ódýrt armband svo að það hlýtur að vera óekta.
+      also:
+        - þetta er mjög ódýrt armband svo að það hlýtur að vera óekta.
+        - S V C , S2 V2 V2b C2 ~L2
     story.1:
       say: S Sara=sara | V kemur=come | P heim=home:heim | L2 og=and | V2 finnur=find | O2 skrýtinn=strange svartan=black hlut=object | P2 á=on borðinu=table+DEFINITE .
       clauses: 2=main
@@ -651,7 +682,7 @@ guessing:
       say: S Ómar=omar | V virðist=seem | C vandræðalegur=embarrassed | L2 og=and | V2 setur=put | M2 þegjandi=silently>quietly | O2 kerti=candle | P2 á=on hlutinn=object+DEFINITE>it .
       clauses: 2=main
     story.5:
-      say: S Sara=sara | V kyssir=kiss | O hann=he | L2 og=and | V2 borðar=eat | M2 af_hugrekki=bravely:af_hugrekki | O2 bita=piece af=of afmæliskökunni=birthday+cake+DEFINITE sinni=her:sinn .
+      say: S Sara=sara | V kyssir=kiss | O hann=he | L2 og=and | V2 borðar=eat | M2 hugrökk=brave>bravely | O2 bita=piece af=of afmæliskökunni=birthday+cake+DEFINITE sinni=her:sinn .
       clauses: 2=main
   questions:
     - Hvað heldur Sara að hluturinn sé? | Steinn. | Hattur. | Leikfang.
@@ -706,7 +737,9 @@ obstacles:
       not: sé hæfileikarík hefur hún > er hæfileikarík hefur hún @verb-form-after(þótt,SUBJUNCTIVE) / sé hæfileikarík hún hefur @verb-first-after-clause / sé hæfileikarík en hefur hún @word-not-needed(en)
     against-expectation.3:
       say: S ég=i | V elska=love | O starfið=profession+DEFINITE mitt=my | L2 þótt=although@although-with(þótt) | S2 það=it | V2 sé=be+SUBJUNCTIVE | T2 oft=often | C2 stressandi=stressful .
-      also: (L2 S2 V2 T2 C2 V S O / S V O L2 T2 V2 S2 C2)
+      also:
+        - (L2 S2 V2 T2 C2 V S O / S V O L2 T2 V2 S2 C2)
+        - L2 O V2 T2 C2 V S S2
     against-expectation.4:
       say: L2 þótt=although@although-with(þótt) | S2 þau=they | V2 rífist=argue+SUBJUNCTIVE | T2 oft=often | V virða=respect-verb | S þau=they | O hvort_annað=each-other .
       also: S V O L2 S2 V2 T2

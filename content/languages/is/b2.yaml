@@ -28,16 +28,20 @@ imagining:
       also:
         - S V Vb O L2 S2 V2 O2
         - V2 S2 O2 V S Vb O ~L2
+        - S V Vb O V2 S2 O2 ~L2
       not: myndi ég læra > ég myndi læra @verb-first-after-clause / myndi ég að læra @plain-verb-with(myndi) / mun ég læra @unreal-result-with(myndi)
     unreal-condition.2:
       say: O hvað=what | V myndir=CONDITIONAL@unreal-result-with(myndi) | S þú=you | Vb gera=do | L2 ef=if | S2 þú=you | V2 værir=be+PAST+SUBJUNCTIVE | C2 milljónamæringur=millionaire ?
-      also: L2 S2 V2 C2 , O V S Vb
+      also:
+        - L2 S2 V2 C2 , O V S Vb
+        - O V S Vb V2 S2 C2 ~L2
       not: værir > varst @subjunctive-for-unreal / sért @past-form-for-unreal / væri @verb-agrees
     unreal-condition.3:
-      say: L2 ef=if | S2 launin=salary+DEFINITE okkar=our | V2 væru=be+PAST+SUBJUNCTIVE@subjunctive-for-unreal | C2 hærri=high+COMPARATIVE | V myndum=CONDITIONAL | S við=we | Vb kaupa=buy | O stærri=big+COMPARATIVE íbúð=apartment .
+      say: L2 ef=if | S2 launin=salary+DEFINITE [ okkar=our ] | V2 væru=be+PAST+SUBJUNCTIVE@subjunctive-for-unreal | C2 hærri=high+COMPARATIVE | V myndum=CONDITIONAL | S við=we | Vb kaupa=buy | O stærri=big+COMPARATIVE íbúð=apartment .
       also:
         - S V Vb O L2 S2 V2 C2
         - V2 S2 C2 V S Vb O ~L2
+        - S V Vb O V2 S2 C2 ~L2
       not: væru > voru @subjunctive-for-unreal / séu @past-form-for-unreal / væri @verb-agrees
     unreal-condition.4:
       say: E hjólreiðamönnum=cyclist+PLURAL+DATIVE | V fyndist=feel:finnast+PAST+SUBJUNCTIVE | S þeir=they | C öruggari=safe+COMPARATIVE | L2 ef=if | X2 [ það=PLACEHOLDER ] | V2@verb-before-new-subject væri=be+PAST+SUBJUNCTIVE>have@subjunctive-for-unreal | S2 betri=good+COMPARATIVE lýsing=lighting | P2 í=in þessum=this göngum=tunnel .
@@ -46,17 +50,21 @@ imagining:
         - L2 (X2 V2 S2 P2 / S2 V2 P2 / P2 V2 S2) V E S C
         - hjólreiðamönnum fyndist þeir öruggari ef lýsing væri betri í þessum göngum.
         - hjólreiðamönnum fyndist þeir öruggari ef lýsing í þessum göngum væri betri.
+        - ef lýsing væri betri í þessum göngum fyndist hjólreiðamönnum þeir öruggari.
+        - ef lýsing í þessum göngum væri betri fyndist hjólreiðamönnum þeir öruggari.
+        - (V2 S2 P2 V E S C / E V S C V2 S2 P2) ~L2
     unreal-condition.5:
-      say: L2 ef=if | S2 býflugur=bee+PLURAL | V2 hyrfu=disappear+PAST+SUBJUNCTIVE@subjunctive-for-unreal | V myndu=CONDITIONAL | S margar=many plöntutegundir=plant+species+PLURAL | X ekki=not | Vb lifa=survive af=survive+PART .
+      say: L2 ef=if | S2 býflugur=bee+PLURAL | V2 hyrfu=disappear+PAST+SUBJUNCTIVE@subjunctive-for-unreal | V myndu=CONDITIONAL | S margar=many plöntutegundir=plant+species+PLURAL | X ekki=not | Vb lifa=survive [ af=survive+PART ] .
       also:
         - S V X Vb L2 S2 V2
         - V2 S2 V S X Vb ~L2
+        - S V X Vb V2 S2 ~L2
     making-wishes.1:
       say: S ég=i | V vildi=want+SUBJUNCTIVE>wish@wish-with(vildi_að) | L2 [ að=that-clause ] | S2 ég=i | V2 hefði=have:hafa+PAST+SUBJUNCTIVE | O2 meiri=more orku=energy | T2 á=on>in morgnana=morning+PLURAL+DEFINITE .
       clauses: 2=O
       not: hefði > hafði / hef @subjunctive-for-unreal / hafi @past-form-for-unreal
     making-wishes.2:
-      say: S ég=i | V vildi=want+SUBJUNCTIVE>wish@wish-with(vildi_að) | L2 að=that-clause | S2 herbergisfélagi=roommate minn=my | V2 hryti=snore+PAST+SUBJUNCTIVE | X2 ekki=not | M2 svona=so-degree:svona hátt=loudly .
+      say: S ég=i | V vildi=want+SUBJUNCTIVE>wish@wish-with(vildi_að) | L2 [ að=that-clause ] | S2 herbergisfélagi=roommate minn=my | V2 hryti=snore+PAST+SUBJUNCTIVE | X2 ekki=not | M2 svona=so-degree:svona hátt=loudly .
       clauses: 2=O
       not: hryti > hraut / hrýtur @subjunctive-for-unreal / hrytu @verb-agrees
     making-wishes.3:
@@ -129,10 +137,14 @@ regrets:
       not: hefðu sjómennirnir drukknað > sjómennirnir hefðu drukknað @verb-first-after-clause / höfðu sjómennirnir drukknað @unreal-past-with(hefðu) / hefðu sjómennirnir drukkna @verb-form-after(hafa,SUPINE)
     unreal-past.5:
       say: V hefði=AUXILIARY+CONDITIONAL@unreal-past-with(hefði) | S hún=she | Vb sagt_upp=resign+SUPINE | L2 ef=if | S2 vinnuveitandinn=employer+DEFINITE | V2 hefði=AUXILIARY+PAST+SUBJUNCTIVE | V2b borgað=pay+SUPINE | R2 [ henni=she ] | O2 meira=more ?
-      also: L2 S2 V2 V2b R2 O2 , V S Vb
+      also:
+        - L2 S2 V2 V2b R2 O2 , V S Vb
+        - V S Vb V2 S2 V2b R2 O2 ~L2
     past-mistakes.1:
       say: S ég=i | V hefði=AUXILIARY+CONDITIONAL | Vb átt=should+SUPINE@should-have-with(hefði_átt_að) | Vc að=INFINITIVE lesa=read | O samninginn=contract+DEFINITE | M vandlegar=carefully:vandlega+COMPARATIVE .
-      also: O V S Vb Vc M
+      also:
+        - O V S Vb Vc M
+        - S V Vb Vc M O
       not: átt að lesa > eiga að lesa @verb-form-after(hafa,SUPINE) / átt lesa @word-needed(að) / átt að lesið @verb-form-after(að,INFINITIVE)
     past-mistakes.2:
       say: S þú=you | V hefðir=AUXILIARY+CONDITIONAL | Vb átt=should+SUPINE@should-have-with(hefði_átt_að) | Vc að=INFINITIVE ráðfæra=consult þig=REFLEXIVE | O við=with:við lækni=doctor | L2 áður_en=before | S2 þú=you | V2 tókst=take-medicine+PAST | O2 þetta=this lyf=medication .
@@ -187,7 +199,9 @@ getting-things-done:
       not: gera > að gera @plain-verb-with(láta) / gert / gerði @verb-form-after(láta,INFINITIVE)
     having-things-done.2:
       say: S við=we | V látum=let:láta@have-done-with(láta) | Vb mála=paint | O eldhúsloftið=kitchen+ceiling+DEFINITE | T í=in næstu=next viku=week .
-      also: T V S Vb O
+      also:
+        - T V S Vb O
+        - S V T Vb O
       not: mála > að mála @plain-verb-with(láta) / málað / málum @verb-form-after(láta,INFINITIVE)
     having-things-done.3:
       say: P hvar=where | V get=can | S ég=i | Vb látið=let:láta+SUPINE@have-done-with(láta) | Vc þýða=translate | O prófskírteinið=diploma+DEFINITE [ mitt=my ] | M á=on>into ensku=english ?
@@ -200,7 +214,9 @@ getting-things-done:
       not: lét prenta > lét að prenta @plain-verb-with(láta) / hafði prenta @have-done-with(láta) / lét prentaði @one-verb-changes
     making-and-letting.1:
       say: S viðskiptavinurinn=client+DEFINITE | V lét=let:láta+PAST@causative-with(láta) | O okkur=we | Vb breyta=change | Ob hönnuninni=design+DEFINITE | T þrisvar=three:þrisvar [ sinnum=time-occasion+PLURAL ] .
-      also: (T V S O Vb Ob / S V O T Vb Ob)
+      also:
+        - (T V S O Vb Ob / S V O T Vb Ob)
+        - S V O Vb T Ob
       not: breyta > að breyta @plain-verb-with(láta) / breytum / breytt @verb-form-after(láta,INFINITIVE)
     making-and-letting.2:
       say: S leigusalinn=landlady+DEFINITE [ minn=my ] | V leyfir=let@permission-with(leyfa) | R@receiver-after-verb mér=i+DATIVE | Vb að=INFINITIVE geyma=keep-store | O hjólið=bicycle+DEFINITE [ mitt=my ] | P í=in kjallaranum=cellar+DEFINITE .
@@ -266,22 +282,46 @@ cause-and-effect:
       also: C V S L2 S2 V2 T2
     degree-and-result.5:
       say: S umsækjendurnir=candidate+PLURAL+DEFINITE | V voru=be+PAST>exist | C svo=so-degree@degree-result-with(svo_…_að) margir=many | L2 að=that-clause | S2 viðtölin=job-interview+PLURAL+DEFINITE | V2 stóðu=last-verb+PAST | T2 alla=all vikuna=week+DEFINITE .
-      also: C V S L2 S2 V2 T2
+      also:
+        - C V S L2 S2 V2 T2
+        - umsækjendurnir voru svo margir að viðtölin stóðu vikuna alla.
       not: svo margir að > mjög margir að / svo margir sem @fixed-pair(svo,að) / svo mörg að @adjective-agrees
     growing-together.1:
-      say: M2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) meira=more | L2@linker-before-verb sem=as | S2 ég=i | V2 æfi=practice-verb [ mig=REFLEXIVE ] , | M@comparison-first því=all-the-more:því öruggari=safe+COMPARATIVE>confidently | V@verb-before-subject-after(því) verð=become | S ég=i | Vb í=in að=INFINITIVE tala=speak .
+      say: M2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) meira=more | L2@linker-before-verb sem=as | S2 ég=i | V2 æfi=practice-verb mig=REFLEXIVE , | M@comparison-first því=all-the-more:því öruggari=safe+COMPARATIVE>confidently | V@verb-before-subject-after(því) verð=become | S ég=i | Vb í=in að=INFINITIVE tala=speak .
+      also:
+        - ég verð öruggari í að tala því meira sem ég æfi mig.
+        - ég verð því öruggari í að tala því meira sem ég æfi mig.
+        - því meira sem ég æfi mig, því öruggari í að tala verð ég.
+        - því meira sem ég æfi mig í að tala, því öruggari verð ég.
+        - því meira sem ég æfi, því öruggari verð ég í að tala.
+        - ég verð öruggari í að tala því meira sem ég æfi.
       not: verð ég > ég verð @verb-second / verður ég @verb-agrees / sem verð ég @word-not-needed(sem)
     growing-together.2:
       say: C2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) stærra=big+COMPARATIVE | L2@linker-before-verb sem=as | S2 lánið=loan+DEFINITE | V2 er=be , | C@comparison-first því=all-the-more:því hærri=high+COMPARATIVE | V@verb-before-subject-after(því) eru=be | S mánaðargreiðslurnar=monthly+payment+PLURAL+DEFINITE .
+      also:
+        - mánaðargreiðslurnar eru hærri því stærra sem lánið er.
+        - mánaðargreiðslurnar eru því hærri því stærra sem lánið er.
+        - mánaðargreiðslurnar eru því hærri sem lánið er stærra.
       not: hærri eru mánaðargreiðslurnar > hærri mánaðargreiðslurnar eru @verb-second / háar eru mánaðargreiðslurnar / hæstar eru mánaðargreiðslurnar @form-needed(COMPARATIVE)
     growing-together.3:
       say: M2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) meira=more | L2@linker-before-verb sem=as | S2 þú=you | V2 nuddar=rub | O2 augun=eye+PLURAL+DEFINITE , | M@comparison-first því=all-the-more:því meira=more | V@verb-after-focus klæjar=itch | E þig=you+ACCUSATIVE@experiencer-case(ACCUSATIVE) | P [ í=in þau=they ] .
+      also:
+        - þig klæjar meira í þau því meira sem þú nuddar augun.
+        - þig klæjar því meira í þau því meira sem þú nuddar augun.
     growing-together.4:
       say: O2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) minna=less plast=plastic | L2@linker-before-verb sem=as | S2 við=we | V2 notum=use , | M@comparison-first því=all-the-more:því minna=less | V@verb-before-subject-after(því) sköðum=harm-verb | S við=we | O umhverfið=environment+DEFINITE .
-      also: því minna sem við notum plast, því minna sköðum við umhverfið.
+      also:
+        - því minna sem við notum plast, því minna sköðum við umhverfið.
+        - við sköðum umhverfið minna því minna plast sem við notum.
+        - við sköðum umhverfið því minna því minna plast sem við notum.
+        - við sköðum umhverfið því minna sem við notum minna plast.
       not: sköðum við > við sköðum @verb-second / skaða við @verb-agrees / sem sköðum við @word-not-needed(sem)
     growing-together.5:
       say: T2@comparison-first því=all-the-more:því@the-more-with(því_…_sem,því) lengur=long-time+COMPARATIVE | L2@linker-before-verb sem=as | S2 þurrkurinn=drought+DEFINITE | V2 stóð=last-verb+PAST , | C@comparison-first því=all-the-more:því dýrara=expensive+COMPARATIVE | V@verb-before-subject-after(því) varð=become+PAST | S hveitið=wheat+DEFINITE .
+      also:
+        - hveitið varð dýrara því lengur sem þurrkurinn stóð.
+        - hveitið varð því dýrara því lengur sem þurrkurinn stóð.
+        - hveitið varð því dýrara sem þurrkurinn stóð lengur.
       not: lengur sem > lengi sem / lengst sem @form-needed(COMPARATIVE) / lengur en @fixed-pair(því,sem)
     story.1:
       say: S köttur=cat herra_Silva=mr-silva | V klifrar=climb | M svo=so-degree hátt=high-adv | P upp=up í=in furu=pine-tree | L2 að=that-clause | S2 enginn=nobody | V2 nær=reach:ná | O2 til=to hans=he>it .
@@ -321,15 +361,18 @@ in-what-order:
       notes: as-soon-as-with(um_leið_og) until-with(þangað_til) fixed-pair(ekki,fyrr_en)
   sentences:
     earlier-past.1:
-      say: L2 þegar=when-link | S2 ég=i | V2 kom=reach+PAST | P2 að=to:að sendiráðinu=embassy+DEFINITE | V var=be+PAST | T [ þegar=already ] | Vb búið=ready:búinn>already@earlier-past-with(var_búið_að) | Vc að=INFINITIVE loka=close | O [ því=it ] .
+      say: L2 þegar=when-link | S2 ég=i | V2 kom=reach+PAST | P2 að=to:að sendiráðinu=embassy+DEFINITE | V var=be+PAST | T þegar=already | Vb búið=ready:búinn>already@earlier-past-with(var_búið_að) | Vc að=INFINITIVE loka=close | O [ því=it ] .
       notes: impersonal-no-subject
       also:
-        - (T V Vb Vc O L2 S2 V2 P2 / Vb V Vc O L2 S2 V2 P2)
+        - T V Vb Vc O L2 S2 V2 P2
+        - (L2 S2 V2 P2 V Vb Vc O / Vb V Vc O L2 S2 V2 P2) ~T
         - búið var að loka sendiráðinu þegar ég kom.
+        - þegar ég kom var búið að loka sendiráðinu.
+        - þegar ég kom var þegar búið að loka sendiráðinu.
     earlier-past.2:
       say: S Mía=mia | V áttaði=realize+PAST sig=REFLEXIVE | Ob á=on [ því=it ] | L2 að=that-clause | S2 hún=she | V2 hafði=AUXILIARY+PAST@earlier-past-with(hafði) | V2b misskilið=misunderstand+SUPINE | O2 spurningu=question viðskiptavinarins=client+DEFINITE+GENITIVE .
       clauses: 2=O
-      not: hafði misskilið > hafði misskilja / hafði misskildi @verb-form-after(hafa,SUPINE) / var misskilið @earlier-past-with(hafði)
+      not: hafði misskilið > hafði misskilja / hafði misskilin @verb-form-after(hafa,SUPINE) / var misskilið @earlier-past-with(hafði)
     earlier-past.3:
       say: L2 þegar=when-link | S2 píparinn=plumber+DEFINITE | V2 kom=arrive+PAST | V höfðum=AUXILIARY+PAST@earlier-past-with(höfðum) | S við=we | T [ þegar=already ] | Vb lagað=fix+SUPINE | O lekann=leak-noun+DEFINITE .
       also: S V T Vb O L2 S2 V2
@@ -340,7 +383,7 @@ in-what-order:
     earlier-past.5:
       say: S farþegarnir=passenger+PLURAL+DEFINITE | V voru=be+PAST | C bálreiðir=furious | L2 af_því_að=because | S2 eigur=belongings þeirra=their | V2 höfðu=AUXILIARY+PAST@earlier-past-with(höfðu) | V2b horfið=vanish+SUPINE .
       also: L2 S2 V2 V2b V S C
-      not: höfðu horfið > höfðu hverfa / höfðu hurfu @verb-form-after(hafa,SUPINE) / hafði horfið @verb-agrees
+      not: höfðu horfið > höfðu hverfa / höfðu horfnar @verb-form-after(hafa,SUPINE) / hafði horfið @verb-agrees
     time-limits.1:
       say: S ég=i | V hringi=call | O [ í=in>to þig=you ] | L2 um_leið_og=as-soon-as@as-soon-as-with(um_leið_og) | S2 málstofunni=seminar+DEFINITE+DATIVE@verb-takes-case(ljúka,DATIVE) | V2 lýkur=end-verb .
       also: L2 S2 V2 V S O
@@ -355,6 +398,7 @@ in-what-order:
       not: byrjuðu áheyrendur > áheyrendur byrjuðu @verb-first-after-clause / byrjaði áheyrendur @verb-agrees / byrjuðu áheyrendum @subject-case(NOMINATIVE)
     time-limits.4:
       say: S við=we | V getum=can | X ekki=not | Vb byrjað=start+SUPINE | O á=on verkefninu=project+DEFINITE | L2 fyrr_en=until:fyrr_en@fixed-pair(ekki,fyrr_en) | S2 við=we | V2 fáum=receive | O2 greiðsluna=payment+DEFINITE .
+      also: O V S X Vb L2 S2 V2 O2
     time-limits.5:
       say: S [ gangandi=walk+PARTICIPLE ] vegfarendur=pedestrian+PLURAL | V biðu=wait+PAST | M þolinmóðir=patiently:þolinmóður | L2 þangað_til=until@until-with(þangað_til) | S2 umferðarljósið=traffic-light+DEFINITE | V2 varð=become+PAST | C2 grænt=green .
       also: (L2 S2 V2 C2 V S M / M V S L2 S2 V2 C2)
@@ -396,7 +440,7 @@ making-a-case:
         - þessi íbúð er ekki aðeins ódýr heldur líka notaleg.
       not: heldur > en @word-for-this-sense(heldur,en) / og / nema @fixed-pair(ekki_aðeins,heldur)
     adding-a-point.2:
-      say: S sólarorka=solar+energy | V er=be | C ekki=not aðeins=only hreinni=clean+COMPARATIVE | Cb heldur=but-rather>but@not-only-with(ekki_aðeins,heldur_líka) líka=also ódýrari=cheap+COMPARATIVE | M en=than kol=coal .
+      say: S sólarorka=solar+energy | V er=be | C ekki=not aðeins=only hreinni=clean+COMPARATIVE | Cb heldur=but-rather>but@not-only-with(ekki_aðeins,heldur_líka) [ líka=also ] ódýrari=cheap+COMPARATIVE | M en=than kol=coal .
       also:
         - S V C M Cb
         - ekki aðeins er sólarorka hreinni heldur líka ódýrari en kol.
@@ -442,6 +486,7 @@ making-a-case:
       also:
         - O V S
         - hvorki framleiðandinn né seljandinn svaraði kvörtun minni.
+        - hvorki seljandinn né framleiðandinn svaraði minni kvörtun.
       not: né framleiðandinn svaraði > og framleiðandinn svaraði / hvorki framleiðandinn svaraði @fixed-pair(hvorki,né) / né framleiðandinn svaraði ekki @single-negative(hvorki)
     one-or-none.5:
       say: L@linker-takes-first-place(annaðhvort) annaðhvort=either@either-or-with(annaðhvort_…_eða) | V er=be | S þessi=this hitamælir=thermometer | C bilaður=faulty:bilaður | L2 eða=or | S2 þú=you | V2 ert=be>have með=with>have | O2 háan=high hita=fever .
@@ -449,6 +494,8 @@ making-a-case:
       also:
         - S V L C L2 S2 V2 O2
         - annaðhvort ert þú með háan hita eða þessi hitamælir er bilaður.
+        - S V C L2 S2 V2 O2 ~L
+        - þú ert annaðhvort með háan hita eða þessi hitamælir er bilaður.
     story.1:
       say: S nýi=new eftirrétturinn=dessert+DEFINITE hans=his Toms=tom+GENITIVE | V inniheldur=contain | O ekki=not aðeins=only ferskjur=peach+PLURAL | Ob heldur=but-rather>but líka=also ólífur=olive+PLURAL .
     story.2:
@@ -504,6 +551,7 @@ adding-detail:
     extra-information.1:
       say: S nágranni=neighbor minn=my , | L2 sem=RELATIVE@extra-information | V2 er=be | C2 verkfræðingur=engineer á_eftirlaunum=retired , | V gerði=repair+PAST við=repair+PART | O sjónaukann=telescope+DEFINITE minn=my .
       clauses: 2=in-S
+      also: nágranni minn, verkfræðingur á eftirlaunum, gerði við sjónaukann minn.
       not: sem er > hver er @word-for-this-sense(sem,hver) / sem hann er @word-not-needed(hann) / sem eru @verb-agrees
     extra-information.2:
       say: S gamla=old myllan=mill+DEFINITE , | L2 sem=RELATIVE@extra-information | V2 stóð=stand+PAST>be | C2 tóm=empty | T2 í=for-duration>for áratugi=decade+PLURAL , | V er=be | T núna=now | C safn=museum .
@@ -511,7 +559,7 @@ adding-detail:
       also: (S , L2 (V2 C2 T2 / T2 V2 C2) , V (T C) / T V S , L2 V2 C2 T2 , C)
       not: sem stóð > hvaða stóð @relative-with(sem) / sem hún stóð @word-not-needed(hún) / að stóð @word-for-this-sense(sem,að)
     extra-information.3:
-      say: S frú_Novak=ms-novak , | L2 sem=RELATIVE@extra-information | V2 hrósar=praise | T2 sjaldan=seldom | O2 nokkrum=anyone , | V kallaði=call-name+PAST | O skissuna=sketch+DEFINITE mína=my | C meistaraverk=masterpiece .
+      say: S frú_Novak=ms-novak , | L2 sem=RELATIVE@extra-information | V2 hrósar=praise | T2 sjaldan=seldom | O2 [ nokkrum=anyone ] , | V kallaði=call-name+PAST | O skissuna=sketch+DEFINITE mína=my | C meistaraverk=masterpiece .
       clauses: 2=in-S
       also: S , L2 T2 V2 O2 , V O C
     extra-information.4:
@@ -519,7 +567,7 @@ adding-detail:
       clauses: 2=in-S
       not: sem ég keypti > ég keypti @word-needed(sem) / hvað ég keypti @relative-with(sem) / sem ég keypti það @word-not-needed(það)
     extra-information.5:
-      say: S Leó=leo | V fer=go>return | T oft=often | Vb aftur=again>return | P til=to Kaíró=cairo , | L2 þar_sem=where-link@extra-information | S2 hann=he | V2 lærði=study+PAST | T2 eitt_sinn=once-formerly | O2 blaðamennsku=journalism .
+      say: S Leó=leo | V fer=go>return | T oft=often | Vb [ aftur=again>return ] | P til=to Kaíró=cairo , | L2 þar_sem=where-link@extra-information | S2 hann=he | V2 lærði=study+PAST | T2 eitt_sinn=once-formerly | O2 blaðamennsku=journalism .
       clauses: 2=in-P
       also: (S V T / T V S) Vb P , L2 S2 (V2 (T2 O2) / T2 V2 O2)
     story.1:
@@ -579,15 +627,21 @@ decisions:
       also: (S V Vb X L2 V2 O2 / X V S Vb L2 V2 O2 / X L2 V2 O2 V S Vb)
       not: ganga en > geng en @one-verb-changes / ganga sem / ganga af @fixed-pair(frekar,en)
     preferring-an-action.2:
-      say: Xb@question-particle-first(hvort) [ hvort=whether ] | V viltu=want+you>prefer+you | X frekar=rather>prefer@preference-with(frekar) | Vb saxa=chop | O laukinn=onion+DEFINITE | L2 eða=or | V2@verb-first-no-subject skræla=peel | O2 kartöflurnar=potato+PLURAL+DEFINITE ?
+      say: Xb@question-particle-first(hvort) [ hvort=whether ] | V@verb-before-object viltu=want+you>prefer+you | X frekar=rather>prefer@preference-with(frekar) | Vb saxa=chop | O laukinn=onion+DEFINITE | L2 eða=or | V2@verb-first-no-subject skræla=peel | O2 kartöflurnar=potato+PLURAL+DEFINITE ?
       clauses: 2=main
-      also: Xb V X V2 O2 L2 Vb O
+      also:
+        - Xb V X V2 O2 L2 Vb O
+        - Xb V (Vb O L2 V2 O2 / V2 O2 L2 Vb O) ~X
     preferring-an-action.3:
       say: S margir=many starfsmenn=employee+PLURAL | V vilja=want>prefer | X frekar=rather>prefer@preference-with(frekar_…_en) | Vb vinna=work | P heima=at+home:heima | L2 en=than | V2 [ að=INFINITIVE ] ferðast=travel>commute | P2 til=to vinnu=work-noun>commute | T2 á=on hverjum=every degi=day .
-      also: S V (X Vb P / Vb P X) L2 V2 (P2 T2)
+      also:
+        - S V (X Vb P / Vb P X) L2 V2 (P2 T2)
+        - (X V S Vb P L2 V2 P2 T2 / X L2 V2 P2 T2 V S Vb P)
     preferring-an-action.4:
-      say: S við=we | V viljum=want>prefer | X frekar=rather>prefer@preference-with(frekar_…_en) | Vb tapa=lose:tapa | O peningum=money | L2 en=than | V2 blekkja=deceive | O2 viðskiptavini=client+PLURAL okkar=our .
-      also: (S V Vb O X L2 V2 O2 / X V S Vb O L2 V2 O2 / X L2 V2 O2 V S Vb O)
+      say: S við=we | V viljum=want>prefer | X frekar=rather>prefer@preference-with(frekar_…_en) | Vb tapa=lose:tapa | O peningum=money | L2 en=than | V2 blekkja=deceive | O2 viðskiptavini=client+PLURAL [ okkar=our ] .
+      also:
+        - (S V Vb O X L2 V2 O2 / X V S Vb O L2 V2 O2 / X L2 V2 O2 V S Vb O)
+        - við viljum frekar tapa peningum en blekkja okkar viðskiptavini.
       not: en blekkja > sem blekkja @fixed-pair(frekar,en) / en blekkjum / en blekkt @form-needed(INFINITIVE)
     preferring-an-action.5:
       say: S Sara=sara | V vill=want>prefer | X frekar=rather>prefer@preference-with(frekar_…_en) | Vb leysa=solve | O vandamál=problem+PLURAL | L2 en=than | V2 kvarta=complain | O2 yfir=over>about þeim=they .
@@ -699,10 +753,14 @@ two-sides:
       notes: despite-with(þrátt_fyrir) preposition-takes-case(þrátt_fyrir,ACCUSATIVE) even-if-with(jafnvel_þótt) verb-form-after(þótt,SUBJUNCTIVE)
   sentences:
     contrasting-facts.1:
-      say: S Ómar=omar | V er=be | C bjartsýnn=optimistic>optimist | L2 en=whereas@whereas-with(en) | S2 konan=wife+DEFINITE hans=his | V2 [ er=be ] | X2 [ hins_vegar=however ] | C2 svartsýn=pessimist:svartsýnn .
+      say: S Ómar=omar | V er=be | C bjartsýnn=optimistic>optimist | L2 en=whereas@whereas-with(en) | S2 konan=wife+DEFINITE hans=his | V2 er=be | X2 hins_vegar=however | C2 svartsýn=pessimist:svartsýnn .
       clauses: 2=main
       also:
-        - S2 V C2 L2 S V2 X2 C
+        - (S V C L2 X2 V2 S2 C2 / S2 V C2 L2 (S V2 X2 / X2 V2 S) C)
+        - (S V C L2 S2 V2 C2 / S2 V C2 L2 S V2 C) ~X2
+        - (S V C L2 S2 X2 C2 / S2 V C2 L2 S X2 C) ~V2
+        - (S V C L2 S2 C2 / S2 V C2 L2 S C) ~V2 ~X2
+        - S V C , (S2 V2 X2 / X2 V2 S2) C2 ~L2
       not: en konan hans er > heldur konan hans er @word-for-this-sense(en,heldur) / en er konan hans @linker-between-clauses / en konan sín er @form-of-word(hann,hans)
     contrasting-facts.2:
       say: S ég=i | V er=be>like | C hrifin=like:vera_hrifinn_af | M af=of nútímabyggingarlist=contemporary+architecture | L2 en=whereas@whereas-with(en) | S2 eldri_bróðir=older-brother minn=my | V2 kýs=choose:kjósa>prefer | X2 [ frekar=rather>prefer ] | O2 miðaldakastala=medieval+castle+PLURAL .
@@ -712,14 +770,19 @@ two-sides:
       say: E íbúum=resident+PLURAL+DATIVE>population@verb-takes-case(fjölga,DATIVE) | V fjölgar=grow:fjölga | P í_þéttbýli=urban | L2 en=whereas@whereas-with(en) | V2 fækkar=shrink:fækka | X2 [ hins_vegar=however ] | P2 í_dreifbýli=rural .
       clauses: 2=main
       also:
-        - (E P V / P V E / E V P) L2 (V2 X2 P2 / P2 V2 X2)
+        - (E P V / P V E / E V P) L2 (V2 X2 P2 / X2 V2 P2 / P2 V2 X2)
         - E V2 P2 L2 V X2 P
     contrasting-facts.4:
-      say: S þú=you | V ert=be>have með=with>have | O föst=fixed laun=salary | L2 en=whereas@whereas-with(en) | S2 tekjur=income mínar=my | V2 breytast=change-intransitive | X2 [ hins_vegar=however ] | T2 í=in hverjum=every mánuði=month .
+      say: S þú=you | V ert=be>have með=with>have | O föst=fixed laun=salary | L2 en=whereas@whereas-with(en) | S2 tekjur=income mínar=my | V2 breytast=change-intransitive | X2 hins_vegar=however | T2 í=in hverjum=every mánuði=month .
       clauses: 2=main
       also:
+        - S V O L2 X2 V2 S2 T2
+        - (S V O L2 (S2 V2 T2 / T2 V2 S2) / S2 V2 T2 L2 S V O) ~X2
+        - S V O , (S2 V2 X2 / X2 V2 S2) T2 ~L2
         - þú ert með föst laun en mínar tekjur breytast hins vegar í hverjum mánuði.
-        - S2 V2 T2 L2 S V O
+        - þú ert með föst laun en mínar tekjur breytast í hverjum mánuði.
+        - þú ert með föst laun en hins vegar breytast mínar tekjur í hverjum mánuði.
+        - tekjur mínar breytast í hverjum mánuði en þú ert hins vegar með föst laun.
       not: en tekjur mínar breytast hins_vegar > heldur tekjur mínar breytast hins_vegar @word-for-this-sense(en,heldur) / en hins_vegar tekjur mínar breytast @verb-second / en tekjur mínar breyta hins_vegar @transitive-pair(breytast,breyta)
     contrasting-facts.5:
       say: S uglur=owl+PLURAL | V veiða=hunt | T venjulega=usually | Tb á=at nóttunni=night+DEFINITE | L2 en=whereas@whereas-with(en) | S2 ernir=eagle+PLURAL | V2 [ veiða=hunt ] | T2 á=on>in daginn=daytime+DEFINITE .
@@ -736,7 +799,9 @@ two-sides:
       not: gefi > gefur / gefa @verb-form-after(þótt,SUBJUNCTIVE) / gefir @verb-agrees
     despite-obstacles.3:
       say: M þrátt_fyrir=despite@despite-with(þrátt_fyrir) lág=modest-small eftirlaun=pension | V hjálpar=help | S hann=he | O nágrönnum=neighbor+PLURAL sínum=his:sinn | T alltaf=always | Mb af_örlæti=generously .
-      also: (M V S T O Mb / S V (O T) Mb M)
+      also:
+        - (M V S T O Mb / S V (O T) Mb M)
+        - S V M T O Mb
     despite-obstacles.4:
       say: S þið=you-plural | V verðið=must | Vb að=INFINITIVE hlýða=obey | O reglunum=rule+PLURAL+DEFINITE | L2 [ jafnvel=even ] þótt=although>even-if@even-if-with(jafnvel_þótt) | S2 þær=they | V2 virðist=seem+SUBJUNCTIVE | C2 fáránlegar=absurd .
       also: L2 S2 V2 C2 V S Vb O

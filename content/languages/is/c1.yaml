@@ -35,7 +35,9 @@ emphasis:
     singling-out.5:
       say: S það=PLACEHOLDER@single-out-with(það_er_…_sem) | V er=be | C kaldhæðni=sarcasm hans=his , | Cb@aside-after-phrase ekki=not gagnrýni=criticism [ hans=his ] , | L2 sem=RELATIVE | V2 móðgar=offend | O2 vinnufélagana=colleague+PLURAL+DEFINITE .
       clauses: 2=in-C
-      also: S V C L2 V2 O2 , Cb
+      also:
+        - S V C L2 V2 O2 , Cb
+        - C , Cb , V S L2 V2 O2
     leading-up.1:
       say: S það=it>what@lead-up-with(það_sem) | L2 sem=RELATIVE | S2 ég=i | V2 þarf=need | V er=be | C rúmgott=spacious herbergi=room með=with góðri=good loftræstingu=ventilation .
       clauses: 2=in-S
@@ -96,15 +98,24 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: L2 sama=no-matter@no-matter-with(sama_hversu) | C2@opener-first(hversu) hversu=how:hversu þreytt=tired | S2 Sara=sara | V2 er=be , | L@correlative-opens-main(þá) [ þá=then ] | V er=be | S hún=she | T alltaf=always | C nærgætin=tactful | M við=with:við sjúklinga=patient+PLURAL sína=her:sinn .
-      also: (S2 V T C M , L2 C2 S V2 / S V T C M , L2 C2 S2 V2)
+      also:
+        - S2 V T C M , L2 C2 S V2
+        - L2 C2 S V2 , L V S2 T C M
+        - L2 C2 S2 V2 , S V T C M
       not: hversu þreytt Sara er > hversu Sara þreytt er @opener-first(hversu) / hversu þreytt er Sara @subject-before-verb / hvernig þreytt Sara er @word-for-this-sense(hversu,hvernig)
     no-matter-how.2:
       say: L2 sama=no-matter@no-matter-with(sama_hversu) | M2@opener-first(hversu) hversu=how:hversu mikið=much | S2 þú=you | V2 smjaðrar=flatter | O2 [ fyrir=for mér=i ] , | L@correlative-opens-main(þá) [ þá=then ] | V lána=lend | S ég=i | R þér=you | X ekki=not | O bílinn=car+DEFINITE [ minn=my ] .
-      also: S V R X O , L2 M2 S2 V2 O2
+      also:
+        - S V R X O , L2 M2 S2 V2 O2
+        - (L2 M2 S2 V2 O2 , L V S R O X / S V R O X , L2 M2 S2 V2 O2)
+        - L2 M2 S2 V2 O2 , S V R X O
       not: lána ég þér ekki > ég lána þér ekki @verb-second / lána ég þig ekki @receiver-case(DATIVE) / ekki lána ég þér @negation-after-verb
     no-matter-how.3:
       say: L2 sama=no-matter@no-matter-with(sama_hversu) | T2@opener-first(hversu) hversu=how:hversu oft=often | S2 við=we | V2 þrífum=clean-verb:þrífa | O2 svalirnar=balcony+DEFINITE , | L@correlative-opens-main(þá) [ þá=then ] | V koma=come>return | S dúfurnar=pigeon+PLURAL+DEFINITE | T alltaf=always | Vb aftur=again>return .
-      also: S V T Vb , L2 T2 S2 V2 O2
+      also:
+        - S V T Vb , L2 T2 S2 V2 O2
+        - L2 T2 S2 V2 O2 , (S V T / T V S) Vb
+        - T V S Vb , L2 T2 S2 V2 O2
     no-matter-how.4:
       say: S blaðamaður=journalist | V verður=must | Vb að=INFINITIVE sannreyna=check:sannreyna | O allan=all>every orðróm=rumor , | L2 sama=no-matter@no-matter-with(sama_hversu) | C2@opener-first(hversu) hversu=how:hversu sennilegur=plausible | S2 hann=he>it | V2 virðist=seem>sound-verb .
       also:
@@ -112,7 +123,10 @@ whatever-happens:
       not: hversu sennilegur hann virðist > hvernig sennilegur hann virðist @word-for-this-sense(hversu,hvernig) / hversu sennilegur virðist hann @subject-before-verb / hversu sennilegt hann virðist @adjective-agrees
     no-matter-how.5:
       say: L2 sama=no-matter@no-matter-with(sama_hversu) | C2@opener-first(hversu) hversu=how:hversu yfirþyrmandi=daunting | S2 verkefnið=task+DEFINITE | V2 virðist=seem , | L@correlative-opens-main(þá) [ þá=then ] | V munu=FUTURE | S þessar=this konur=woman+PLURAL | Vb klára=finish | O það=it .
-      also: (S V Vb O , L2 C2 S2 V2 / S V Vb S2 , L2 C2 O V2)
+      also:
+        - (S V Vb O , L2 C2 S2 V2 / S V Vb S2 , L2 C2 O V2)
+        - L2 C2 S2 V2 , S V Vb O
+        - L2 C2 O V2 , L V S Vb S2
     covering-every-case.1:
       say: L2 hvað=what>whatever@no-matter-with(hvað_sem) sem=whatever+PART | V2 gerist=happen | P2 í=in>at vinnunni=work-noun+DEFINITE | V getur=can | S þú=you | T alltaf=always | Vb leitað=search>confide | O til=to mín=i .
       also: S V T Vb O , L2 V2 P2
@@ -126,7 +140,11 @@ whatever-happens:
       not: eða ekki > eða nei / né ekki / og ekki @fixed-pair(hvort_sem,eða_ekki)
     covering-every-case.4:
       say: L2 hvert=where-to>wherever@no-matter-with(hvert_sem) sem=wherever+PART | S2 Mía=mia | V2 fer=go | V tekur=take | S hún=she | M [ með=with sér=REFLEXIVE ] | O skissubók=sketchbook og=and nokkra=a-few blýanta=pencil+PLURAL .
-      also: (L2 S2 V2 V S O M / S2 V (M O) L2 S V2)
+      also:
+        - (L2 S2 V2 V S O M / S2 V (M O) L2 S V2)
+        - L2 S V2 V S2 (M O)
+        - hvert sem Mía fer tekur hún með sér nokkra blýanta og skissubók.
+        - Mía tekur með sér nokkra blýanta og skissubók hvert sem hún fer.
       not: hvert sem Mía fer > hvert sem Mía fara @verb-agrees / hvert Mía fer @word-needed(sem) / hvert sem fer Mía @subject-before-verb
     covering-every-case.5:
       say: O2@opener-first(hvaða) hvaða=which>whichever@no-matter-with(hvaða_…_sem) ferðaáætlun=itinerary | L2@linker-before-verb sem=whichever+PART | S2 þú=you | V2 velur=choose | V gistir=spend-time:gista | S þú=you | T tvær=two nætur=night+PLURAL | P á=on skaganum=peninsula+DEFINITE .
@@ -171,12 +189,14 @@ hindsight:
       also:
         - S V X C T L2 S2 V2 V2b O2 T2
         - (V2 S2 V2b O2 T2 V S X C T / S V X C T V2 S2 V2b O2 T2) ~L2
+        - (T V S X C L2 S2 V2 V2b O2 T2 / L2 S2 V2 V2b O2 T2 V S (X T) C)
       not: værum við > við værum @verb-first-after-clause / erum við / vorum við @subjunctive-for-unreal
     another-present.2:
       say: L2 ef=if | S2 þú=you | V2 hefðir=AUXILIARY+PAST+SUBJUNCTIVE | V2b verið=be+SUPINE>wear | O2 í=in betri=good+COMPARATIVE skóm=shoe+PLURAL | V værir=be+PAST+SUBJUNCTIVE>have@mixed-condition | S þú=you | X ekki=not | O með=with blöðrur=blister+PLURAL | T núna=now .
       also:
         - S V X O T L2 S2 V2 V2b O2
         - (V2 S2 V2b O2 V S X O T / S V X O T V2 S2 V2b O2) ~L2
+        - (T V S X O L2 S2 V2 V2b O2 / L2 S2 V2 V2b O2 V S (X T) O)
       not: værir > ert / varst @subjunctive-for-unreal / sért @past-form-for-unreal
     another-present.3:
       say: S hann=he | V væri=be+PAST+SUBJUNCTIVE@mixed-condition | C smiður=carpenter | T í_dag=today | L2 ef=if | S2 hann=he | V2 hefði=AUXILIARY+PAST+SUBJUNCTIVE | V2b klárað=finish+SUPINE | O2 iðnnámið=apprenticeship+DEFINITE .
@@ -196,10 +216,12 @@ hindsight:
         - V S C T V2 S2 X2 V2b O2 ~L2
     deducing-the-past.1:
       say: S einhver=someone | V hlýtur=must-deduction@past-deduction-with(hlýtur_að_hafa) | Vb að=INFINITIVE hafa=AUXILIARY borðað=eat+SUPINE | O kökuna=cake+DEFINITE , | L2 því=because:því_að [ að=that-clause ] | X2 það=PLACEHOLDER | V2 er=exist | S2 mylsna=crumb | P2 alls_staðar=everywhere .
-      also: S V Vb O , L2 (S2 V2 P2 / P2 V2 S2) ~X2
+      also:
+        - S V Vb O , L2 (S2 V2 P2 / P2 V2 S2) ~X2
+        - S V Vb O , L2 X2 V2 P2 S2
       not: hafa borðað > hafa borða @verb-form-after(hafa,SUPINE) / hefur borðað @one-verb-changes / borðað @word-needed(hafa)
     deducing-the-past.2:
-      say: S vegabréfið=passport+DEFINITE þitt=your | V getur=can@past-deduction-with(getur_ekki_verið) | X ekki=not | Vb verið=be+SUPINE | C útrunnið=expire+PARTICIPLE , | L2 því=because:því_að [ að=that-clause ] | S2 þú=you | V2 endurnýjaðir=renew+PAST | O2 það=it | T2 [ bara=only:bara ] í_fyrra=last-previous+year .
+      say: S vegabréfið=passport+DEFINITE [ þitt=your ] | V getur=can@past-deduction-with(getur_ekki_verið) | X ekki=not | Vb verið=be+SUPINE | C útrunnið=expire+PARTICIPLE , | L2 því=because:því_að [ að=that-clause ] | S2 þú=you | V2 endurnýjaðir=renew+PAST | O2 það=it | T2 [ bara=only:bara ] í_fyrra=last-previous+year .
     deducing-the-past.3:
       say: S ég=i | V gæti=may+SUBJUNCTIVE@possibility-with(gæti_hafa) | Vb hafa=AUXILIARY týnt=misplace+SUPINE | O kvittuninni=receipt+DEFINITE | L2 meðan=while | S2 ég=i | V2 var=be+PAST | V2b að=INFINITIVE taka_til=tidy-verb | P2 á=on skrifstofunni=office+DEFINITE .
       also: L2 S2 V2 V2b P2 V S Vb O
@@ -214,7 +236,7 @@ hindsight:
       say: S Mía=mia | V fann=find+PAST | O fjóluvönd=violet+bouquet | P við=next-to>at dyrnar=door+DEFINITE á=on>of vinnustofunni=studio+DEFINITE sinni=her:sinn , | L2 en=but | S2 enginn=none miði=note | V2 fylgdi=follow:fylgja+PAST>exist .
       clauses: 2=main
     story.2:
-      say: S feiminn=timid aðdáandi=admirer | V hlýtur=must-deduction | Vb að=INFINITIVE hafa=AUXILIARY skilið=leave-behind+SUPINE | O þær=they | Vc eftir=leave-behind+PART | R handa=for:handa þér=you | L2 og=and | V2 hlaupið_burt=run-away+SUPINE .
+      say: S feiminn=timid aðdáandi=admirer | V hlýtur=must-deduction | Vb að=INFINITIVE hafa=AUXILIARY skilið=leave-behind+SUPINE | O blómin=flower+PLURAL+DEFINITE>they | Vc eftir=leave-behind+PART | R handa=for:handa þér=you | L2 og=and | V2 hlaupið_burt=run-away+SUPINE .
       clauses: 2=main
     story.3:
       say: L2 ef=if | S2 ég=i | V2 hefði=AUXILIARY+PAST+SUBJUNCTIVE | V2b mætt=attend+SUPINE>come | P2 í=in>to vinnuna=work-noun+DEFINITE | T2 á_réttum_tíma=on-time | V vissi=know+PAST+SUBJUNCTIVE | S ég=i | C3 hver=who | S3 það=it | V3 er=be .
@@ -261,6 +283,8 @@ saying-it-briefly:
         - S V C M L2 S2 V2 P2
         - þar sem ég ólst upp í Kanada er ég vön köldum og löngum vetrum.
         - þar sem ég ólst upp í Kanada er ég vön löngum, köldum vetrum.
+        - ég er vön löngum, köldum vetrum þar sem ég ólst upp í Kanada.
+        - ég er vön köldum og löngum vetrum þar sem ég ólst upp í Kanada.
     act-after-act.3:
       say: L2 eftir=after@after-with(eftir_að_hafa) | V2 að=INFINITIVE hafa=AUXILIARY | V2b gert=renovate+SUPINE | V2c upp=renovate+PART | O2 eldhúsið=kitchen+DEFINITE | V áttum=have+PAST | S við=we | O enga=none peninga=money | C [ eftir=remain:vera_eftir ] | M fyrir=for nýjum=new húsgögnum=furniture .
       also: (L2 V2 V2b O2 V2c V S O C M / S V O C M L2 V2 V2b (V2c O2))
@@ -270,8 +294,10 @@ saying-it-briefly:
       also: S V Vb P L2 V2 V2b O2
       not: að hafa safnað > hafa safnað @word-needed(að) / að hafa safna / að hafa söfnuðu @verb-form-after(hafa,SUPINE)
     act-after-act.5:
-      say: L2 eftir=after@after-with(eftir_að_hafa) | V2 að=INFINITIVE hafa=AUXILIARY | V2b verið=PASSIVE svikinn=cheat-swindle+PARTICIPLE | T2 einu_sinni=once | V er=be | S Tom=tom | T [ nú=now:nú ] | C á_varðbergi=wary | M gagnvart=toward:gagnvart>of óvenju=unusually ódýrum=cheap tilboðum=offer-noun+PLURAL .
-      also: (L2 V2 T2 V2b V S T C M / (S V T / T V S) C M L2 V2 (V2b T2))
+      say: L2 eftir=after@after-with(eftir_að_hafa) | V2 að=INFINITIVE hafa=AUXILIARY | V2b verið=PASSIVE svikinn=cheat-swindle+PARTICIPLE | T2 einu_sinni=once | V er=be | S Tom=tom | T nú=now:nú | C á_varðbergi=wary | M gagnvart=toward:gagnvart>of óvenju=unusually ódýrum=cheap tilboðum=offer-noun+PLURAL .
+      also:
+        - (L2 V2 T2 V2b V S T C M / (S V T / T V S) C M L2 V2 (V2b T2))
+        - (L2 V2 (V2b T2) V S C M / S V C M L2 V2 (V2b T2)) ~T
     accompanying-circumstance.1:
       say: S Leó=leo | V hljóp=run+PAST | P eftir=along brautarpallinum=platform+DEFINITE | L2 og=and@accompanying-with(og) | V2 ríghélt=clutch+PAST | O2 í=in miðann=ticket+DEFINITE | M2 með=with>in annarri=other>one hendi=hand .
       clauses: 2=main
@@ -363,7 +389,9 @@ reports:
       not: tæknilegrar bilunar > tæknileg bilun / tæknilegri bilun @preposition-takes-case(vegna,GENITIVE) / af tæknilegrar bilunar @word-not-needed(af)
     formal-links.4:
       say: M samkvæmt=in-accordance-with@formal-link-with(samkvæmt) nýju=new reglunum=rule+PLURAL+DEFINITE+DATIVE | V verða=must | S allir=all umsækjendur=applicant+PLURAL | Vb að=INFINITIVE uppfylla=meet-satisfy | O sömu=same skilyrði=criterion+PLURAL .
-      also: (S V Vb O M / S V M Vb O)
+      also:
+        - (S V Vb O M / S V M Vb O)
+        - samkvæmt nýju reglunum verða umsækjendur allir að uppfylla sömu skilyrði.
       not: nýju reglunum > nýju reglurnar / nýju reglnanna @preposition-takes-case(samkvæmt,DATIVE) / með nýju reglunum @word-not-needed(með)
     formal-links.5:
       say: M@manner-first hvað=what>in-terms-of kostnað=cost-noun varðar=in-terms-of+PART@formal-link-with(hvað_…_varðar) | V er=be | S munurinn=difference+DEFINITE á=on>between kostunum=option+PLURAL+DEFINITE tveimur=two | C óverulegur=negligible .
@@ -371,11 +399,12 @@ reports:
         - S V C M
         - hvað varðar kostnað er munurinn á kostunum tveimur óverulegur.
         - munurinn á kostunum tveimur er óverulegur hvað varðar kostnað.
+        - S V , M , C
     story.1:
-      say: S skýrsla=report Nínu=nina+GENITIVE | V sýndi=show+PAST | L2 að=that-clause | S2 eyðing=removal villts=wild gróðurs=vegetation+GENITIVE | V2 var=be+PAST | C2 skaðleg=detrimental | R2 býflugum=bee+PLURAL+DATIVE bæjarins=town+DEFINITE+GENITIVE .
+      say: S skýrsla=report Nínu=nina+GENITIVE | V sýndi=show+PAST | L2 að=that-clause | S2 eyðing=removal:eyðing villts=wild gróðurs=vegetation+GENITIVE | V2 var=be+PAST | C2 skaðleg=detrimental | R2 býflugum=bee+PLURAL+DATIVE bæjarins=town+DEFINITE+GENITIVE .
       clauses: 2=O
     story.2:
-      say: M í_ljósi=in-view-of þessara=this niðurstaðna=result+PLURAL+GENITIVE | V mæli=recommend | S ég=i | Vb með=recommend+PART því=it | Vc að=INFINITIVE útbúa=create | O engi=meadow | L2 þar_sem=where-link>where | S2 villiblóm=wildflower+PLURAL | V2 geta=can | V2b dafnað=flourish+SUPINE .
+      say: M í_ljósi=in-view-of þessara=this niðurstaðna=result+PLURAL+GENITIVE | V mæli=recommend | S ég=i | Vb með=recommend+PART því=it | Vc að=INFINITIVE útbúa=create:útbúa | O engi=meadow | L2 þar_sem=where-link>where | S2 villiblóm=wildflower+PLURAL | V2 geta=can | V2b dafnað=flourish+SUPINE .
       clauses: 2=in-O
     story.3:
       say: M vegna=owing-to þröngs=narrow>constraint fjárhags=financial:fjárhagur | V gat=can+PAST | S bærinn=town+DEFINITE | X aðeins=only | Vb boðið=offer+SUPINE | O verðlaun=prize fyrir=for garðinn=garden+DEFINITE með=with flestum=most:flestir býflugum=bee+PLURAL .
@@ -424,8 +453,10 @@ careful-claims:
       also:
         - L2 S2 V2 C2 V S C Vb
         - nemendur eru líklegri til að láta hugann reika þegar kennslustundirnar eru einhæfar og langar.
+        - þegar kennslustundirnar eru einhæfar og langar eru nemendur líklegri til að láta hugann reika.
     partial-denial.1:
       say: S dýr=expensive efni=material+PLURAL | V eru=be | X ekki=not endilega=necessarily@partial-denial-with(ekki_endilega) | C endingarbetri=durable+COMPARATIVE | M en=than ódýr=cheap .
+      also: ekki eru dýr efni endilega endingarbetri en ódýr.
       not: eru ekki endilega > eru endilega ekki @word-before-word(ekki,endilega) / ekki endilega eru @negation-after-verb / eru engin endilega @partial-denial-with(ekki_endilega)
     partial-denial.2:
       say: S það=PLACEHOLDER | V er=be | X ekki=not@partial-denial-with(það_er_ekki_það_að) | Cb [ það=it ] | L2 að=that-clause | S2 ég=i | V2 sé=be+SUBJUNCTIVE | C2 tortryggin=cynical , | S3 ég=i | V3 þarf=need | X3 bara=only:bara>simply | O3 trúverðugar=credible sannanir=evidence .
@@ -438,6 +469,7 @@ careful-claims:
     partial-denial.4:
       say: S við=we | V erum=be | X ekki=not alveg=entirely@partial-denial-with(ekki_alveg) | C sannfærð=convinced um=about | L2 að=that-clause | S2 kostirnir=advantage+PLURAL+DEFINITE | V2 vegi=outweigh+SUBJUNCTIVE þyngra=heavy+COMPARATIVE>outweigh | M2 en=than gallarnir=drawback+PLURAL+DEFINITE .
       clauses: 2=O
+      also: ekki erum við alveg sannfærð um að kostirnir vegi þyngra en gallarnir.
       not: erum ekki alveg > erum alveg ekki @word-before-word(ekki,alveg) / ekki alveg erum @negation-after-verb / eru ekki alveg @verb-agrees
     partial-denial.5:
       say: S fróðustu=knowledgeable+SUPERLATIVE sérfræðingarnir=expert+PLURAL+DEFINITE | V eru=be | X ekki=not@partial-denial-with(ekki_alltaf) | T alltaf=always | C bestu=good+SUPERLATIVE kennararnir=teacher+PLURAL+DEFINITE .
@@ -502,7 +534,9 @@ negotiating:
     taking-precautions.2:
       say: S við=we | V verðum=must | Vb að=INFINITIVE staðfesta=confirm | O bókunina=booking+DEFINITE | T í_dag=today , | L2@linker-takes-first-place(annars) annars=otherwise@otherwise-with(annars) | V2 töpum=forfeit | S2 við=we | O2 innborguninni=deposit+DEFINITE .
       clauses: 2=main
-      also: T V S Vb O , L2 V2 S2 O2
+      also:
+        - T V S Vb O , L2 V2 S2 O2
+        - (S V T Vb O / O V S Vb T) , L2 V2 S2 O2
       not: annars töpum við > annars við töpum @linker-takes-first-place(annars) / annað töpum við @otherwise-with(annars) / annars tapa við @verb-agrees
     taking-precautions.3:
       say: S ég=i | V kom=come+PAST>bring | O með=with nokkur=a-few sýnishorn=sample+PLURAL | L2 ef=if>in-case | S2 viðskiptavinirnir=client+PLURAL+DEFINITE | V2 skyldu=should:skulu+SUBJUNCTIVE@in-case-with(ef_…_skyldu) | V2b vilja=want | V2c bera=compare | V2d saman=compare+PART | O2 litina=color+PLURAL+DEFINITE .
@@ -550,19 +584,25 @@ drama:
       notes: only-after-with(ekki_…_fyrr_en) fixed-pair(ekki,fyrr_en)
   sentences:
     instant-succession.1:
-      say: S við=we | V vorum=be+PAST | T ekki=not>no-sooner fyrr=no-sooner@as-soon-as-with(ekki_fyrr_…_en) | Vb komin=come+PARTICIPLE>climb | P út=out í=in>into kanóinn=canoe+DEFINITE | L2 en=than | S2 hann=he>it | V2 byrjaði=begin+PAST | V2b að=INFINITIVE sökkva=sink-verb .
-      also: T V S Vb P L2 S2 V2 V2b
+      say: S við=we | V vorum=be+PAST | T ekki=not>no-sooner fyrr=no-sooner@as-soon-as-with(ekki_fyrr_…_en) | Vb komin=come+PARTICIPLE>climb | P [ út=out ] í=in>into kanóinn=canoe+DEFINITE | L2 en=than | S2 hann=he>it | V2 byrjaði=begin+PAST | V2b að=INFINITIVE sökkva=sink-verb .
+      also:
+        - T V S Vb P L2 S2 V2 V2b
+        - ekki vorum við fyrr komin út í kanóinn en hann byrjaði að sökkva.
       not: en > sem / og / enn @fixed-pair(ekki_fyrr,en)
     instant-succession.2:
       say: S óveðrið=storm+DEFINITE | V hafði=AUXILIARY+PAST | T ekki=not>no-sooner fyrr=no-sooner@as-soon-as-with(ekki_fyrr_…_en) | Vb náð=reach:ná+SUPINE | P til=to bæjarins=town+DEFINITE | L2 en=than | S2 ljósin=light-lamp+PLURAL+DEFINITE | V2 byrjuðu=begin+PAST | V2b að=INFINITIVE flökta=flicker .
-      also: T V S Vb P L2 S2 V2 V2b
+      also:
+        - T V S Vb P L2 S2 V2 V2b
+        - ekki hafði óveðrið fyrr náð til bæjarins en ljósin byrjuðu að flökta.
     instant-succession.3:
       say: S ég=i | V hafði=AUXILIARY+PAST | X varla=hardly@as-soon-as-with(varla_…_þegar) | Vb opnað=open+SUPINE | O hliðið=gate+DEFINITE | L2 þegar=when-link | S2 grimm=ferocious gæs=goose | V2 réðst=attack+PAST | O2 á=on mig=i .
       also: (S V X / X V S) Vb O L2 (S2 V2 O2 / O2 V2 S2)
       not: ég hafði varla opnað > varla ég hafði opnað @verb-second / ég hef varla opnað @earlier-past-with(hafði) / ég hafði varla opna @verb-form-after(hafa,SUPINE)
     instant-succession.4:
       say: S þau=they | V höfðu=AUXILIARY+PAST | T ekki=not>no-sooner fyrr=no-sooner@as-soon-as-with(ekki_fyrr_…_en) | Vb keypt=buy+SUPINE | O hlutabréfin=share-stock+PLURAL+DEFINITE | L2 en=than | S2 verðið=price+DEFINITE | V2 hríðféll=plummet+PAST .
-      also: T V S Vb O L2 S2 V2
+      also:
+        - T V S Vb O L2 S2 V2
+        - ekki höfðu þau fyrr keypt hlutabréfin en verðið hríðféll.
       not: ekki fyrr keypt > fyrr ekki keypt @word-before-word(ekki,fyrr) / ekki fyrst keypt @fixed-pair(ekki_fyrr,en) / ekki fyrr kaupa @verb-form-after(hafa,SUPINE)
     instant-succession.5:
       say: S Tom=tom | V hafði=AUXILIARY+PAST | X varla=barely@as-soon-as-with(varla_…_þegar) | Vb sett=put+SUPINE | O fiskinn=fish+DEFINITE | P á=on borðið=table+DEFINITE | L2 þegar=when-link | S2 kötturinn=cat+DEFINITE | V2 stökk=pounce+PAST | P2 á=on hann=he>it .
@@ -644,6 +684,9 @@ likeness:
         - L2 S2 V2 V2b O2 V S X Vb O
         - S V X V2b O2 , L2 S2 V2 Vb O
         - kunnugleg lykt getur vakið minningar rétt eins og lag.
+        - kunnugleg lykt getur líka vakið minningar, rétt eins og lag.
+        - rétt eins og lag getur kunnugleg lykt líka vakið minningar.
+        - kunnugleg lykt getur líka vakið minningar, rétt eins og lag getur gert.
     drawing-a-parallel.3:
       say: L2 rétt_eins_og=just-as@just-as-with(rétt_eins_og) | S2 sníkjudýr=parasite+PLURAL | V2 veikja=weaken | O2 tré=tree | V veikja=weaken | S svik=deceit | O vináttu=friendship .
       also: S V O , L2 S2 V2 O2
@@ -701,12 +744,14 @@ degrees:
       not: húsi > hús / húss / húsið @verb-takes-case(hafa_efni_á,DATIVE)
     even-less-likely.4:
       say: S jafnvel=even fagmaður=professional-noun | V gæti=can+SUBJUNCTIVE | X ekki=not | Vb unnið=work+SUPINE | M af=of>with slíkri=such nákvæmni=precision , | Sb@long-phrase-last hvað_þá=let-alone@let-alone-with(hvað_þá) áhugamaður=amateur .
+      also: fagmaður gæti jafnvel ekki unnið af slíkri nákvæmni, hvað þá áhugamaður.
     even-less-likely.5:
       say: S hann=he | V sýndi=show+PAST | T aldrei=never | O [ neina=any:neinn ] iðrun=remorse , | L2 hvað_þá=let-alone@let-alone-with(hvað_þá_að) að=that-clause | S2 hann=he | V2 bæðist_afsökunar=apologize+PAST+SUBJUNCTIVE | O2 á=on>for óafsakanlegri=inexcusable hegðun=behavior [ sinni=his:sinn ] .
       also: T V S O , L2 S2 V2 O2
     correcting-an-impression.1:
       say: S þorpsbúarnir=villager+PLURAL+DEFINITE | V voru=be+PAST | X síður_en_svo=far-from:síður_en_svo@far-from-with(síður_en_svo) | C fjandsamlegir=hostile | L2 heldur=but-rather | V2 buðu=invite+PAST | O2 okkur=we | V2b að=INFINITIVE borða=eat>meal | M2 með=with>share sér=REFLEXIVE .
       clauses: 2=main
+      also: X V S C L2 V2 O2 V2b M2
       not: heldur buðu > nema buðu @fixed-pair(síður_en_svo,heldur) / heldur bauð @verb-agrees / heldur boðið @form-needed(PAST)
     correcting-an-impression.2:
       say: S gildi=value þessa=this hrings=ring+GENITIVE | V er=be | C ekki=not svo=so-degree mjög=very>much@not-so-much-with(ekki_svo_mjög_…_heldur) fjárhagslegt=financial | Cb heldur=but-rather>as [ frekar=rather ] tilfinningalegt=sentimental .
@@ -720,6 +765,7 @@ degrees:
     correcting-an-impression.5:
       say: S bókin=book+DEFINITE þín=your | V er=be | X síður_en_svo=far-from:síður_en_svo@far-from-with(síður_en_svo) | C yfirborðskennd=superficial | L2 heldur=but-rather | V2 vekur=raise-question | O2 djúpar=profound spurningar=question+PLURAL um=about óréttlæti=injustice .
       clauses: 2=main
+      also: X V S C L2 V2 O2
       not: heldur vekur > nema vekur @fixed-pair(síður_en_svo,heldur) / heldur vekja @verb-agrees / heldur vaknar @transitive-pair(vakna,vekja)
     story.1:
       say: T fyrir=before:fyrir fyrsta=first opinbera=public fyrirlesturinn=lecture+DEFINITE sinn=her:sinn | V gat=can+PAST | S Nína=nina | X ekki=not | Vb slakað_á=relax+SUPINE , | L2 hvað_þá=let-alone | V2 sofið=sleep+SUPINE .
@@ -729,7 +775,7 @@ degrees:
       say: M henni=she+DATIVE>her til=to hrellingar=dismay | V hleypti=frown+PAST | S prófessorinn=professor+DEFINITE | Vb brúnum=frown+PART | T allan=all>throughout fyrirlesturinn=lecture+DEFINITE | L2 og=and | V2 rétti=raise:rétta_upp+PAST | T2 svo=then:svo | V2b upp=up>raise | O2 hönd=hand .
       clauses: 2=main
     story.4:
-      say: S hann=he | V gagnrýndi=criticize+PAST | O rannsókn=research hennar=her | X síður_en_svo=far-from:síður_en_svo | L2 heldur=but-rather | V2 kallaði=call-name+PAST | O2 hana=she>it | C2 skarplega=insightful | L3 og=and | V3 bauð=offer+PAST | O3 samstarf=collaboration>collaborate .
+      say: S hann=he | V gagnrýndi=criticize+PAST | X síður_en_svo=far-from:síður_en_svo | O rannsókn=research hennar=her | L2 heldur=but-rather | V2 kallaði=call-name+PAST | O2 hana=she>it | C2 skarplega=insightful | L3 og=and | V3 bauð=offer+PAST | O3 samstarf=collaboration>collaborate .
       clauses: 2=main 3=main
     story.5:
       say: S hann=he | V hafði=AUXILIARY+PAST | X aðeins=only | Vb hleypt_brúnum=frown+SUPINE | L2 af_því_að=because | S2 hann=he | V2 hafði=AUXILIARY+PAST | V2b gleymt=forget+SUPINE>leave-behind | O2 gleraugunum=glasses+DEFINITE | P2 í=in>on lestinni=train+DEFINITE .

@@ -28,6 +28,7 @@ understatement:
     double-negative.2:
       say: S tillaga=proposal þín=your | V er=be | X ekki=not | C án=without@double-negative kosta=merit+GENITIVE , | L2 en=but | S2 [ hún=she>it ] | V2 þarf=need | O2 raunhæfari=realistic+COMPARATIVE fjárhagsáætlun=budget .
       clauses: 2=main
+      also: þín tillaga er ekki án kosta, en hún þarf raunhæfari fjárhagsáætlun.
       not: kosta > kostir / kostum / kosti @preposition-takes-case(án,GENITIVE)
     double-negative.3:
       say: S sátt=reconciliation milli=between fjölskyldnanna=family+PLURAL+DEFINITE tveggja=two | V er=be | X ekki=not | C ómöguleg=impossible@double-negative , | T jafnvel=even núna=now .
@@ -38,10 +39,10 @@ understatement:
       clauses: 2=O
       also: (S V X / X V S) Vb L2 S2 V2 (X2 O2)
     double-negative.5:
-      say: E okkur=we+DATIVE@experiencer-case(DATIVE) | V er=be | X ekki=not | C ókunnugt=unaware@double-negative | M um=about>of áhættuna=risk+DEFINITE af=of svo=so-degree>such erfiðri=arduous ferð=journey .
+      say: E okkur=we+DATIVE@experiencer-case(DATIVE) | V er=be | X ekki=not | C ókunnugt=unaware:ókunnugur@double-negative | M um=about>of áhættuna=risk+DEFINITE af=of svo=so-degree>such erfiðri=arduous ferð=journey .
       also: X V E C M
     dry-irony.1:
-      say: V2@infinitive-first að=INFINITIVE týna=lose | O2 þremur=three regnhlífum=umbrella+PLURAL | T2 á=on>in einni=one viku=week | V er=be | X varla=hardly-ironic@understatement-with(varla) | C sönnun=proof um=about>of óbrigðult=infallible minni=memory .
+      say: V2@infinitive-first að=INFINITIVE týna=lose | O2 þremur=three regnhlífum=umbrella+PLURAL | T2 á=on>in einni=one viku=week | V er=be | X varla=hardly-ironic@understatement-with(varla) | C sönnun=proof fyrir=for>of óbrigðulu=infallible minni=memory .
       clauses: 2=S
       not: er varla sönnun > varla er sönnun @verb-second / er varla sönnunar @complement-case(NOMINATIVE) / eru varla sönnun @verb-agrees
     dry-irony.2:
@@ -51,7 +52,10 @@ understatement:
     dry-irony.3:
       say: M miðað_við=judging-by skilaboðin=message+DEFINITE [ þín=your ] | V er=be | S það=PLACEHOLDER | X ekki=not beinlínis=exactly:beinlínis@understatement-with(ekki_beinlínis) | C þín=your sterkasta_hlið=strong-point:sterk_hlið+SUPERLATIVE | V2@infinitive-first að=INFINITIVE vera=be | C2 stuttorður=brevity:stuttorður .
       clauses: 2=Sb
-      also: S V X C V2 C2 , M
+      also:
+        - S V X C V2 C2 , M
+        - (M V X C V2 C2 / V2 C2 V X C , M) ~S
+        - S V , M , X C V2 C2
     dry-irony.4:
       say: S tvær=two gulrætur=carrot+PLURAL og=and köld=cold kartafla=potato | V eru=be | X varla=hardly-ironic@understatement-with(varla) | C ríkulegur=opulent kvöldmatur=dinner .
       also:
@@ -126,6 +130,8 @@ speeches:
       also:
         - S2 V C2 L2 S V2 C
         - frægðin er hverful og hávær en sönn vinátta er varanleg og hljóðlát.
+        - frægðin er hverful og hávær en sönn vinátta er hljóðlát og varanleg.
+        - frægðin er hávær og hverful en sönn vinátta er varanleg og hljóðlát.
     balanced-opposites.3:
       say: S við=we | V erum=be | X ekki=not | Vb komin=come+PARTICIPLE | L2 til_að=so-that | V2 harma=lament | O2 fortíðina=past-noun+DEFINITE | L3 heldur=but-rather@fixed-pair(ekki,heldur) [ til_að=so-that ] | V3 búa=prepare:búa_sig_undir okkur=REFLEXIVE | O3 undir=under>for framtíðina=future+DEFINITE .
       also: (S V Vb X / X V S Vb) L2 V2 O2 L3 V3 O3
@@ -136,6 +142,9 @@ speeches:
       also:
         - S V Vb O M L2 S2 V2 V2b O2 M2
         - í einveru lærði ég að skilja mig sjálfan og í félagsskap lærði ég að skilja aðra.
+        - (S V Vb O M L2 O2 M2 / M V S Vb O L2 M2 O2) ~V2b
+        - S V Vb O M L2 M2 V2 S2 V2b O2
+        - S V M Vb O L2 S2 V2 M2 V2b O2
       not: einveru lærði ég > einveru ég lærði @verb-second / einvera lærði ég @preposition-takes-case(í,DATIVE) / einveru lærðir ég @verb-agrees
     balanced-opposites.5:
       say: M með=with hverjum=every nýjum=new vini=friend | V minnka=diminish@parallel-halves | S sorgir=sorrow+PLURAL okkar=our | L2 og=and | S2 gleðin=joy+DEFINITE | V2 margfaldast=multiply .
@@ -150,7 +159,7 @@ speeches:
       say: S hún=she>it | V studdi=support+PAST | O okkur=we | T í=in æsku=youth okkar=our | L2 og=and | S2 við=we | V2 verðum=must | V2b að=INFINITIVE styðja=support | O2 hana=she>it | T2 í=in elli=old-age hennar=her>its .
       clauses: 2=main
     story.4:
-      say: T eftir=after dynjandi=resounding lófatak=applause | V spurði=ask+PAST | S einhver=someone | O2 hversu=how:hversu>how-long langan=long tíma=time | V2 tæki=take-time+PAST+SUBJUNCTIVE | V2b að=INFINITIVE skipuleggja=plan-verb:skipuleggja | O2b viðgerðirnar=repair-noun+PLURAL+DEFINITE .
+      say: T eftir=after dynjandi=resounding lófatak=applause | V spurði=ask+PAST | S einhver=someone | O2 hversu=how:hversu>how-long langan=long tíma=time | V2@verb-after-opener tæki=take-time+PAST+SUBJUNCTIVE | V2b að=INFINITIVE skipuleggja=plan-verb:skipuleggja | O2b viðgerðirnar=repair-noun+PLURAL+DEFINITE .
       clauses: 2=O
     story.5:
       say: S herra_Silva=mr-silva | V tók=take+PAST | P upp=up úr=from:úr töskunni=bag+DEFINITE | O nákvæmar=meticulous teikningar=technical-drawing+PLURAL | L2 sem=RELATIVE | S2 hann=he | V2 hafði=AUXILIARY+PAST | V2b klárað=finish+SUPINE | T2 tuttugu=twenty árum=year+PLURAL áður=earlier .
@@ -216,7 +225,7 @@ contracts:
       clauses: 3=S2
       also: S V Vb V2 M2 V2b L3 S3 V3
     remote-condition.4:
-      say: V2@verb-first-in-condition vakni=arise+SUBJUNCTIVE+if@remote-condition-with(vakni) | S2 [ einhver=someone>any ] vafi=doubt-noun | M2 um=about uppruna=authenticity málverksins=painting+DEFINITE+GENITIVE | V endurgreiðum=refund-verb | S við=we | O fullt=full>whole verð=price .
+      say: V2@verb-first-in-condition vakni=arise+SUBJUNCTIVE+if@remote-condition-with(vakni) | S2 [ einhver=someone>any ] vafi=doubt-noun | M2 um=about uppruna=origin>authenticity málverksins=painting+DEFINITE+GENITIVE | V endurgreiðum=refund-verb | S við=we | O fullt=full>whole verð=price .
       also: S V O V2 S2 M2
       not: vakni > vaknar / vakna @form-needed(SUBJUNCTIVE) / veki @transitive-pair(vakna,vekja)
     remote-condition.5:
@@ -337,9 +346,11 @@ diplomacy:
       notes: tactful-refusal-with(því_miður) verb-form-after(þótt,SUBJUNCTIVE) soften-with(helst_ekki)
   sentences:
     softened-disagreement.1:
-      say: X með_fullri_virðingu=with-all-due-respect@soften-with(með_fullri_virðingu) | V velti=wonder | S ég=i | Ob [ því=it ] | Vb fyrir=wonder+PART mér=REFLEXIVE | L2 hvort=whether | S2 þessi=this aðferð=tactic | V2 gæti=may+SUBJUNCTIVE | V2b verið=be+SUPINE | C2 heldur=somewhat:heldur til_ógagns=counterproductive .
+      say: X með_fullri_virðingu=with-all-due-respect@soften-with(með_fullri_virðingu) | V velti=wonder | S ég=i | Ob [ því=it ] | Vb fyrir=wonder+PART mér=REFLEXIVE | L2 hvort=whether | S2 þessi=this aðferð=tactic | V2 gæti=may+SUBJUNCTIVE | V2b verið=be+SUPINE | C2 [ heldur=somewhat:heldur ] til_ógagns=counterproductive .
       clauses: 2=O
-      also: (X , S V Ob Vb L2 S2 V2 V2b C2 / S V Ob Vb , X , L2 S2 V2 V2b C2 / S V Ob Vb L2 S2 V2 V2b C2 , X)
+      also:
+        - (X , S V Ob Vb L2 S2 V2 V2b C2 / S V Ob Vb , X , L2 S2 V2 V2b C2 / S V Ob Vb L2 S2 V2 V2b C2 , X)
+        - með fullri virðingu velti ég því fyrir mér hvort þessi aðferð gæti heldur verið til ógagns.
       not: hvort þessi aðferð gæti > ef þessi aðferð gæti @word-for-this-sense(hvort,ef) / hvort gæti þessi aðferð @indirect-question-order / hvort þessi aðferð gætu @verb-agrees
     softened-disagreement.2:
       say: S ég=i | V skil=understand | O gremju=frustration þína=your , | L2 en=but | S2 [ ég=i ] | V2 er=be | X2 ekki=not | C2 viss=certain@soften-with(ekki_viss_um) um=about | L3 að=that-clause | S3 hann=he | V3 hafi=AUXILIARY+SUBJUNCTIVE | V3b gert=do+SUPINE>act | O3 þetta=this | M3 af=of>because-of illgirni=malice .
@@ -522,11 +533,11 @@ layers:
         - eldri bróðir minn, sem hefur vel að merkja andstyggð á löngum ræðum, talaði næstum í tvo klukkutíma.
         - eldri bróðir minn, sem vel að merkja hefur andstyggð á löngum ræðum, talaði næstum í tvo klukkutíma.
     the-aside.3:
-      say: S fjallvegurinn=mountain+road+DEFINITE | V er=be , | L2 eins_og=as:eins_og@extra-information | S2 þú=you | V2 manst=remember | X2 líklega=probably , | C alræmdur=notoriously:alræmdur fyrir=for hættur=risk:hætta+PLURAL>treacherous | T á=on>in veturna=winter+PLURAL+DEFINITE .
+      say: S fjallvegurinn=mountain+road+DEFINITE | V er=be , | L2 eins_og=as:eins_og@extra-information | S2 þú=you | V2 manst=remember | X2 líklega=probably , | C alræmdur=notoriously:alræmdur fyrir=for að=INFINITIVE vera=be varasamur=treacherous | T á=on>in veturna=winter+PLURAL+DEFINITE .
       also: (L2 S2 (V2 X2) V S C T / S V , L2 S2 X2 V2 , C T / S , L2 S2 (V2 X2) , V C T / S V C T , L2 S2 (V2 X2))
       not: þú manst > manst þú @subject-before-verb / þú man / þú muna @verb-agrees
     the-aside.4:
-      say: S hún=she>her | V er=be , | L2 og=and@extra-information | S2 ég=i | V2 ýki=exaggerate | X2 ekki=not , | C hreint=really:hreint ótrúlega=uncanny+ADVERBIAL lík=resemblance:líkur | M móður=mother:móðir+DATIVE sinni=her:sinn .
+      say: S hún=she>her | V er=be , | L2 og=and@extra-information | S2 ég=i | V2 ýki=exaggerate | X2 ekki=not , | C [ hreint=really:hreint ] ótrúlega=uncanny+ADVERBIAL lík=resemblance:líkur | M móður=mother:móðir+DATIVE sinni=her:sinn .
       also: (S V C M , L2 S2 V2 X2 / S , L2 S2 V2 X2 , V C M)
     the-aside.5:
       say: S aðferð=method okkar=our , | L2 ef=if | C2 aðferð=method | V2 skyldi=should:skulu+SUBJUNCTIVE>can@fixed-expression(ef_…_skyldi_kalla) | V2b kalla=call-name , | V@verb-after-subject var=be+PAST | C frekar=rather handahófskennd=haphazard | T í_fyrstu=at-first .
@@ -604,7 +615,9 @@ near-misses:
       also: (S V T / T V S) M L2 (V2 T2) C2
     on-the-verge.3:
       say: S ég=i | V var=be+PAST | C við_það=about-to>verge@on-the-verge-with(við_það_að) | Vb að=INFINITIVE ávíta=rebuke | O aðstoðarmann=assistant minn=my | L2 þegar=when-link | S2 ég=i | V2 tók_eftir=notice+PAST | O2 [ mínum=my ] eigin=own mistökum=mistake .
-      also: L2 S2 V2 O2 V S C Vb O
+      also:
+        - L2 S2 V2 O2 V S C Vb O
+        - ég var við það að ávíta aðstoðarmann minn þegar ég tók eftir eigin mistökum mínum.
       not: að ávíta > ávíta @word-needed(að) / að ávítað / að ávítaði @form-needed(INFINITIVE)
     on-the-verge.4:
       say: T eftir=after margra=many ára=year+PLURAL+GENITIVE getgátur=conjecture+PLURAL | V eru=be | S vísindamenn=scientist+PLURAL | C við_það=about-to>verge@on-the-verge-with(við_það_að) | Vb að=INFINITIVE leysa=unravel | O ráðgátuna=mystery+DEFINITE .
@@ -669,6 +682,7 @@ economy:
     former-and-latter.1:
       say: S ég=i | V á=have | O kött=cat og=and hund=dog ; | S2 sá=that fyrrnefndi=former-first@former-latter-with(sá_fyrrnefndi,sá_síðarnefndi) | V2 er=be | C2 latur=lazy | L3 en=but>and | S3 sá=that síðarnefndi=latter | C3 fjörugur=energetic .
       clauses: 2=main 3=main
+      also: ég á hund og kött; sá fyrrnefndi er fjörugur en sá síðarnefndi latur.
       not: sá fyrrnefndi > sá fyrrnefndur @definite-repeated / sú fyrrnefndi / það fyrrnefndi @noun-gender(köttur,MASCULINE)
     former-and-latter.2:
       say: P í=in aðalbyggingunni=main:aðal+building+DEFINITE og=and viðbyggingunni=annex+DEFINITE | V eru=be>have | S tuttugu=twenty og=and tólf=twelve herbergi=room+PLURAL , | M í_þeirri_röð=respectively@respectively-with(í_þeirri_röð) .
@@ -723,9 +737,11 @@ the-last-word:
         - mikið → þeim mun meira
   sentences:
     conceding-then-returning.1:
-      say: X vissulega=admittedly@concede-return-with(vissulega,en) | V er=be | S aðferðin=method+DEFINITE | C úrelt=outmoded , | L2 en=but | S2 [ hún=she>it ] | V2 virkar=work-function | T2 enn=still | M2 betur=well+COMPARATIVE | M2b en=than nokkur=any önnur=other .
+      say: X vissulega=admittedly@concede-return-with(vissulega,en) | V er=be | S aðferðin=method+DEFINITE | C úrelt=outmoded , | L2 en=but | S2 hún=she>it | V2 virkar=work-function | X2 samt=nevertheless>still | M2 betur=well+COMPARATIVE | M2b en=than nokkur=any önnur=other .
       clauses: 2=main
-      also: S V X C , L2 S2 V2 T2 M2 M2b
+      also:
+        - (X V S / S V X) C , L2 (S2 V2 X2 / X2 V2 S2) M2 M2b
+        - (X V S / S V X) C , L2 V2 X2 M2 M2b ~S2
       not: er aðferðin úrelt > aðferðin er úrelt @verb-second / er aðferðin úreltur @adjective-agrees / er aðferðina úrelt @subject-case(NOMINATIVE)
     conceding-then-returning.2:
       say: S það=PLACEHOLDER | V er=be | C rétt=correct>true@concede-return-with(það_er_rétt,en) | L2 að=that-clause | C2 hægt=possible:hægt>can | V2 er=be | V2b að=INFINITIVE gera=do>automate | O2 mörg=many verkefni=task+PLURAL | C2b sjálfvirk=automate+PART , | L3 en=but | S3 mannleg=human dómgreind=judgment | V3 er=be>remain | T3 enn=still>remain | C3 mikilvægust=paramount .

@@ -458,7 +458,7 @@ notes:
   relative-with: $1 tengir tilvísunarsetningu við nafnorð og skýrir við hvað er átt.
   relative-word-form: Tilvísunarfornafnið lagar sig að nafnorðinu en fallið ræðst af hlutverki þess í eigin setningu.
   relative-by-verb-form: Með sagnmyndinni $1 getur heil setning lýst nafnorði án tilvísunarorðs.
-  relative-correlative: $1 hefur tilvísunarsetninguna og $2 vísar til hennar í aðalsetningunni.
+  relative-correlative: $1 stendur fremst í tilvísunarsetningunni og $2 vísar til hennar í aðalsetningunni.
   condition-with: $1 auðkennir skilyrði sem vel getur ræst. Hin setningin lýsir afleiðingunni.
   unless-with: $1 auðkennir eina tilvikið þar sem aðalsetningin ætti ekki við.
   as-long-as-with: $1 segir að eitt gildi svo lengi sem annað gildir.

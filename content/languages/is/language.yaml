@@ -30,14 +30,14 @@ accepted-words: >-
   steikarpönnunni stressandi strætóbílstjórinn stundvísir svartsýnismaður svefnskortur sviptifall sáttfúsari
   sætisnúmerið síðarnefndur sólundum súpukeppninni talgervilsins talhraði talningarorð talæfingar tedrykkja tedrykkjan
   tengiorð tengiorðið tengiorðs tengisérhljóð tilvitnunarorð tilvísunarorðs tilvísunarsetning tilvísunarsetningin
-  tilvísunarsetningu tilvísunarsetninguna tilvísunarsetningunni tregafullur tungumálapar tímaliður tímaorð tómatsúpu
+  tilvísunarsetningu tilvísunarsetningunni tregafullur tungumálapar tímaliður tímaorð tómatsúpu
   tónfallið túlípani uppbyggðir uppfærðu upprifjunum uppáhaldsbók uppáhaldsbókina varapott varfærnar verknaðarheiti
   verslunarstjóranum verðlaunapeningnum verðlaunapeningur vespa veðurfræðilegur veðurspána villiblóm villts vistaðrar
   vitsmunalegur viturlegur viðbótarvextir viðskeytt vísindakona vísindakonurnar yfirborðskenndur yfirfarin áherslulaus
   áhersluorð ársáskrift ásökunarorðs æfingadagar íhuguðum óafsakanlegri óafsakanlegur ólokin ómerkjanleg ómerkjanlegur
   ónærgætinn ónærgætið óræðs óskháttur ótiltekið óundirbúnu öryggisreglunum útdráttinn útgangspunkturinn útprentað
   útsettara útsettur þolandann þolandanum þrífum þáliðin
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,where-link: relative-after-noun

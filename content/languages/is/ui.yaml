@@ -276,7 +276,7 @@ backup.summary: "Köflum lokið: {{units}} · Atriði í upprifjun: {{items}}"
 backup.warning: Allri framvindu í þessu tæki verður skipt út. Premium fylgir ekki öryggisafriti.
 backup.confirm: Skipta út
 backup.done: Öryggisafrit flutt inn.
-backup.cut-off: Afritið er ófullkomið eða skemmt. Engu var breytt.
+backup.cut-off: Afritið er skemmt eða í það vantar gögn. Engu var breytt.
 backup.foreign: Skráin er ekki öryggisafrit úr þessu appi. Engu var breytt.
 backup.newer: Afritið er úr nýrri útgáfu. Uppfærðu appið fyrst. Engu var breytt.
 backup.too-large: Skráin er stærri en 20 MB og getur því ekki verið öryggisafrit. Engu var breytt.

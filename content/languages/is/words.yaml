@@ -305,7 +305,7 @@ cooperate: vinna saman
 cost: kosta
 cough: hósta
 crawl: skríða
-create: útbúa
+create: skapa
 creep: læðast
 criticize: gagnrýna
 cross: fara yfir
@@ -361,7 +361,7 @@ explain: útskýra
 express: tjá
 fabricate: skálda
 fail: mistakast
-fail-to: vanrækja
+fail-to: láta hjá líða
 fall: detta
 fall-asleep: sofna
 fear-verb: óttast
@@ -508,7 +508,7 @@ pass: fara hjá
 pass-exam: ná
 pay: borga
 peel: skræla
-perch: tróna
+perch: tylla sér
 pin-verb: næla
 plan-verb: ætla
 play: spila
@@ -764,7 +764,7 @@ artist: listamaður
 assistant: aðstoðarmaður
 attention: athygli
 audience: áheyrendur
-authenticity: uppruni
+authenticity: ósvikinn uppruni
 author: höfundur
 back-body: bak
 backpack: bakpoki
@@ -1380,7 +1380,7 @@ refund: endurgreiðsla
 region: svæði
 remark: athugasemd
 remorse: iðrun
-removal: eyðing
+removal: brottnám
 rent-noun: leiga
 repair-noun: viðgerð
 report: skýrsla
@@ -1941,7 +1941,7 @@ tranquil: friðsæll
 treacherous: varasamur
 true: sannur
 unable: ófær
-unaware: ókunnugur
+unaware: ómeðvitaður
 uncanny: ótrúlegur
 unemployed: atvinnulaus
 unequivocal: ótvíræður
