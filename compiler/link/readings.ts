@@ -1,18 +1,10 @@
-import { transliterate } from 'transliteration';
-import { toRomaji } from 'wanakana';
 import type { Spelling } from '../../src/course/pack';
 import type { Settings } from '../read/settings';
 import type { Source } from '../read/source';
+import { romanise, romaniseKana } from './romanise';
 
 const NOT_LATIN = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
 const KANA = /^[\p{Script_Extensions=Hiragana}\p{Script_Extensions=Katakana}\P{L}]+$/u;
-
-/** Where wanakana gives what is typed on a keyboard (`kafye`), not what is said (`kafe`). */
-const HEPBURN = Object.fromEntries(
-  'を=o てぃ=ti でぃ=di とぅ=tu ふぁ=fa ふぃ=fi ふぇ=fe ふぉ=fo しぇ=she じぇ=je ちぇ=che うぃ=wi うぇ=we うぉ=wo'
-    .split(' ')
-    .map((pair) => pair.split('=')),
-);
 
 export class Readings {
   readonly missing = new Set<string>();
@@ -42,7 +34,7 @@ export class Readings {
       if (!this.missing.has(spelling.text)) source.fault(`"${spelling.text}" has no reading in readings.yaml`);
       this.missing.add(spelling.text);
     } else if (this.kind === 'kana') {
-      spelling.reading = toRomaji(reading, { customRomajiMapping: HEPBURN });
+      spelling.reading = romaniseKana(reading);
       if (reading !== spelling.text) spelling.kana = reading;
     } else {
       spelling.reading = reading;
@@ -68,9 +60,7 @@ export class Readings {
     const lower = text.toLowerCase();
     let latin = lower;
     for (const [letters, said] of this.letters) if (latin.includes(letters)) latin = latin.replaceAll(letters, said);
-    latin = latin
-      .replace(/\P{Script=Latin}+/gu, (letters) => transliterate(letters))
-      .replace(/^./, (letter) => (lower === text ? letter : letter.toUpperCase()));
+    latin = romanise(latin).replace(/^./, (letter) => (lower === text ? letter : letter.toUpperCase()));
     this.known.set(text, latin);
     return latin;
   }
