@@ -44,7 +44,9 @@ first-sentences:
       not: Sara je > je Sara @clitic-second / Sara @word-needed(je) / Sara sam @verb-agrees
     who-someone-is.2:
       say: S ja=i | V sam=be@verb-agrees | C studentica=student:studentica@form-matches-speaker .
-      also: C V ~S
+      also:
+        - C V ~S
+        - C V S
       not: ja sam studentica > sam studentica @clitic-second / ja je studentica / ja si studentica @verb-agrees
     who-someone-is.3:
       say: S on=he | V je=be@be-for-identity(biti) | C učitelj=teacher .
@@ -110,7 +112,10 @@ daily-life:
       not: danas radim > u danas radim @word-not-needed(u) / danas jesam radim @word-not-needed(jesam) / danas raditi @verb-agrees
     saying-when.3:
       say: S banka=bank | Vc se=REFLEXIVE@reflexive-verb(se) | V otvara=open:otvarati | T@focus-last u=in>at@time-marker(u) devet=nine [ sati=oclock ] .
-      also: S Vc T V / T Vc (S V)
+      also:
+        - S Vc T V / T Vc (S V)
+        - T S Vc V
+        - u devet se sati otvara banka.
       not: u devet sati > na devet sati / devet sati @time-marker(u) / u devet sat @number-takes-form(devet,GENITIVE)
     saying-when.4:
       say: T nedjeljom=sunday+INSTRUMENTAL@time-case(INSTRUMENTAL) | V igramo=play+we | O nogomet=soccer .
@@ -215,6 +220,7 @@ yes-and-no:
         - V P S
         - vlak staje ovdje?
         - vlak ovdje staje?
+        - ovdje staje vlak?
     yes-no-questions.4:
       say: V je=be li=QUESTION@question-with(li) | S Leo=leo | P u=in hotelu=hotel+LOCATIVE ?
       also:
@@ -361,8 +367,9 @@ at-home:
       also:
         - C V S
         - vaša je kuća prekrasna!
+        - S C V
     describing-things.4:
-      say: V jesu=be@form-of-word(su,jesu) li=QUESTION | S ručnici=towel+PLURAL | C čisti=clean+PLURAL@adjective-agrees ?
+      say: V jesu=be@form-of-word(su,jesu) [ li=QUESTION ] | S ručnici=towel+PLURAL | C čisti=clean+PLURAL@adjective-agrees ?
       also: V C S
       not: čisti > čist / čiste / čisto @adjective-agrees
     describing-things.5:
@@ -451,6 +458,7 @@ food:
       also:
         - S Ec Vc V
         - ovaj nam se restoran sviđa.
+        - S V Ec Vc
       not: sviđa nam se > sviđa se nam @clitic-cluster / sviđamo nam se @liked-thing-is-subject(sviđati_se) / sviđa nas se @experiencer-case(DATIVE)
     liking-things.5:
       say: S djeca=child+PLURAL | V obožavaju=love:obožavati@like-with(obožavati) | O sladoled=ice-cream .
@@ -538,6 +546,7 @@ shopping:
       also:
         - S Ec Vc V
         - crvena joj se haljina sviđa.
+        - S V Ec Vc
     what-kind.5:
       say: S to=that | V je=be | C dobra=good@adjective-agrees cijena=price .
       also: dobra je to cijena.
@@ -551,7 +560,9 @@ shopping:
       also: O V
     counting-and-amounts.3:
       say: V htio=want:htjeti | Vc bih=CONDITIONAL+i | O dvije=two+FEMININE@word-agrees-with(dvije,boce) boce=bottle vode=water+GENITIVE .
-      also: O Vc V
+      also:
+        - O Vc V
+        - O V Vc
       not: dvije boce vode > dva boce vode @noun-gender(boca,FEMININE) / dvije boce vodu @number-takes-form(boca,GENITIVE) / dvije boca vode @form-of-word(boca,boce)
     counting-and-amounts.4:
       say: P u=in ovoj=this ulici=street | V ima=have>exist | O mnogo=many trgovina=store+GENITIVE+PLURAL@number-takes-form(mnogo,GENITIVE) .
@@ -669,6 +680,7 @@ in-town:
       forms:
         - otvoriti → otvori, otvorite
         - pogledati → pogledaj, pogledajte
+        - ne zaboravi = nemoj zaboraviti
   sentences:
     going-and-coming.1:
       say: S Tom=tom | V ide=go | P na=on>to tržnicu=market+ACCUSATIVE@destination-case(ACCUSATIVE) .
@@ -693,7 +705,9 @@ in-town:
       not: ureda > ured / uredu / uredom @preposition-takes-case(do,GENITIVE)
     giving-instructions.1:
       say: V otvorite=open+IMPERATIVE+POLITE@command-form | O vrata=door , | X [ molim_vas=please:molim_vas ] .
-      also: X , V O / V , X , O
+      also:
+        - X , V O / V , X , O
+        - O V , X / X , O V
       not: otvorite > otvori @form-matches-listener / otvorim / otvorili @command-form
     giving-instructions.2:
       say: P na=on>at uglu=corner+LOCATIVE | V skrenite=turn+IMPERATIVE+POLITE@command-form | Pb desno=right-direction .
@@ -760,7 +774,9 @@ free-time:
       not: plivati > plivam / pliva / plivao @verb-form-after(znati,INFINITIVE)
     being-able.2:
       say: S Omar=omar | V zna=know>can@skill-or-possibility(znati,moći) | Vb svirati=play-music+INFINITIVE | O gitaru=guitar+ACCUSATIVE .
-      also: (S V) Vb O / S O V Vb / O V Vb S
+      also:
+        - (S V) Vb O / S O V Vb / O V Vb S
+        - S V O Vb / O S V Vb
       not: svirati > svira / svirao @verb-form-after(znati,INFINITIVE) / igrati @word-for-this-sense(svirati,igrati)
     being-able.3:
       say: V znaš=know+you>can@ability-with(znati) [ li=QUESTION ] | Vb plesati=dance+INFINITIVE ?
@@ -785,11 +801,15 @@ free-time:
       also: (T V O)
     how-often.4:
       say: S [ ona=she ] | P u=in autu=car+LOCATIVE | T uvijek=always@frequency-before-verb | V sluša=listen | O glazbu=music+ACCUSATIVE .
-      also: (S P T) V O / S T V (O P) / S O T V P / S V O T P
+      also:
+        - (S P T) V O / S T V (O P) / S O T V P / S V O T P
+        - S V T (O P) / S O (T P) V / (S P) V T O
       not: sluša glazbu > sluša na glazbu @verb-takes-direct-object(slušati) / sluša glazba @object-case(ACCUSATIVE) / slušati glazbu @verb-agrees
     how-often.5:
-      say: S [ oni=they ] | V igraju=play | O tenis=tennis | T@focus-last jednom=once tjedno=week+ADVERBIAL@fixed-expression(jednom_tjedno) .
-      also: S (V O T) / T S V O
+      say: S [ one=they+FEMININE ] | V igraju=play | O tenis=tennis | T@focus-last jednom=once tjedno=week+ADVERBIAL@fixed-expression(jednom_tjedno) .
+      also:
+        - S (V O T) / T S V O
+        - O S (V T) / T S O V
       not: jednom tjedno > jedan tjedno / jednom tjedan / jedno tjedno @fixed-expression(jednom_tjedno)
     story.1:
       say: S Nina=nina | T često=often | V ide=go | P na=on>to rijeku=river , | L2 ali=but | V2 ne=not zna=know+she>can | V2b plivati=swim .

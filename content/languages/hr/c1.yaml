@@ -16,32 +16,50 @@ emphasis:
   sentences:
     singling-out.1:
       say: X@emphasis-first upravo=precisely:upravo@single-out-with(upravo) | Vc je=AUXILIARY | S Nina=nina | V pronašla=find | O fosil=fossil | P blizu=near starog=old mosta=bridge .
-      also: X (Vc S) (P V-O) / O Vc (P V) X S / O P V Vc X S / O Vc X S V P
+      also:
+        - X (Vc S) (P V-O) / O Vc (P V) X S / O P V Vc X S / O Vc X S V P
+        - O P Vc V X S
+        - O P (V Vc) S / O Vc (P V) S ~X
       not: upravo je Nina > je upravo Nina @clitic-second / upravo je Ninu @subject-case(NOMINATIVE) / upravo je Nina koja @word-not-needed(koja)
     singling-out.2:
       say: X@emphasis-first upravo=precisely:upravo@single-out-with(upravo) | S jednostavnost=simplicity | V čini=make:činiti | O ovaj=this dizajn=design | C tako=so-degree lijepim=beautiful+INSTRUMENTAL .
-      also: X S O V C / O C V X S / O X S V C
+      also:
+        - X S O V C / O C V X S / O X S V C
+        - O V C X S
+        - O (C V) S ~X
       not: lijepim > lijepa / lijepom / lijepoga @form-of-word(lijep,lijepim)
     singling-out.3:
       say: X@emphasis-first upravo=precisely:upravo@single-out-with(upravo) | Vc ste=AUXILIARY | Oc me=i | S vi=you:vi+POLITE | V ohrabrili=reassure | L2 kad=when-link | V2c sam=AUXILIARY+i | V2 htjela=want:htjeti | V2b zatvoriti=close | O2 studio=studio .
-      also: X S Vc Oc V L2 V2c V2 V2b O2 / L2 V2c V2 V2b O2 , X (S Vc-Oc) V
+      also:
+        - X S Vc Oc V L2 V2c V2 V2b O2 / L2 V2c V2 V2b O2 , X (S Vc-Oc) V
+        - V Vc Oc X S L2 V2c V2 V2b O2 / L2 V2c V2 V2b O2 , V Vc Oc X S
+        - S Vc Oc V L2 V2c V2 V2b O2 / L2 V2c V2 V2b O2 , (S Vc Oc V / V Vc Oc S) ~X
       not: ste me > me ste @clitic-cluster / ste mi @object-case(ACCUSATIVE) / je me @verb-agrees
     singling-out.4:
       say: X@emphasis-first upravo=precisely:upravo@single-out-with(upravo) | Vc smo=AUXILIARY+we | P u=in Tokiju=tokyo | T prvi_put=first-time | V surađivale=collaborate | O na=on velikom=large projektu=project .
-      also: X P Vc T V O / T Vc (V O) X P / O (T Vc) V X P
+      also:
+        - X P Vc T V O / T Vc (V O) X P / O (T Vc) V X P
+        - X (Vc P) V T O
+        - T Vc V O P / P Vc T V O ~X
     singling-out.5:
       say: O@topic-first kolege=colleague | V@verb-before-new-subject vrijeđa=offend | S@focus-last [ upravo=precisely:upravo@single-out-with(upravo) ] njegov=his sarkazam=sarcasm , | L2 [ a=and:a ] | S2@repeat-left-out ne=not [ njegova=his ] kritika=criticism .
       clauses: 2=main
-      also: S , L2 S2 , V O / S V O , L2 S2
+      also:
+        - S , L2 S2 , V O / S V O , L2 S2
+        - S O V , L2 S2 / S , L2 S2 , O V
     leading-up.1:
       say: S ono=that:onaj@lead-up-with(ono_što) | S2 što=RELATIVE>what | E2c mi=i+DATIVE | V2 treba=need | V@verb-after-subject jest=be@form-of-word(je,jest) | C prostrana=spacious soba=room s=with dobrom=good ventilacijom=ventilation .
       clauses: 2=in-S
-      also: C V S S2 E2c V2
+      also:
+        - C V S S2 E2c V2
+        - V2 E2c C ~S ~S2 ~V
       not: što mi treba > što treba mi @clitic-second / koji mi treba @fixed-pair(ono,što) / mi treba @word-needed(što)
     leading-up.2:
       say: S ono=that:onaj@lead-up-with(ono_čemu) | O2 čemu=RELATIVE+DATIVE>what@verb-takes-case(diviti_se,DATIVE) | V2c se=REFLEXIVE | P2 kod=at>about Nine=nina | M2 najviše=most | V2 divimo=admire+we | V@verb-after-subject jest=be | C njezina=her otpornost=resilience u=in teškim=difficult vremenima=times-period .
       clauses: 2=in-S
-      also: S O2 V2c M2 (V2 P2) V C / C V S O2 V2c (P2 M2-V2)
+      also:
+        - S O2 V2c M2 (V2 P2) V C / C V S O2 V2c (P2 M2-V2)
+        - S O2 V2c (P2 V2-M2) V C
       not: čemu > što / čega / čime @verb-takes-case(diviti_se,DATIVE)
     leading-up.3:
       say: S ono=that:onaj@lead-up-with(ono_što) | S2 što=RELATIVE>what | V2 zabrinjava=worry-someone | O2 istraživače=researcher | V@verb-after-subject jest=be | C gubitak=loss bioraznolikosti=biodiversity u=in našim=our rijekama=river .
@@ -101,11 +119,15 @@ whatever-happens:
       not: bila umorna > biti umorna @verb-form-after(koliko_god,PARTICIPLE) / bio umorna @verb-agrees-gender / bila umoran @adjective-agrees
     no-matter-how.2:
       say: L2 koliko=how-much>much god=no-matter:god@no-matter-with(koliko_god) | R2c mi=i+DATIVE | V2 laskao=flatter+PARTICIPLE , | Vc neću=not+FUTURE+i | Rc ti=you+DATIVE | V posuditi=lend | O [ svoj=own:svoj>my ] auto=car .
-      also: L2 R2c V2 , O Rc Vc V / (Vc Rc V O / O Rc Vc V) , L2 R2c V2
+      also:
+        - L2 R2c V2 , O Rc Vc V / (Vc Rc V O / O Rc Vc V) , L2 R2c V2
+        - L2 R2c V2 , Vc Rc O V
       not: mi laskao > me laskao @verb-takes-case(laskati,DATIVE) / laskao mi @clitic-second / mi laskati @verb-form-after(koliko_god,PARTICIPLE)
     no-matter-how.3:
       say: L2 koliko=how-much>how god=no-matter:god@no-matter-with(koliko_god) | T2 često=often | V2 čistili=clean-verb:čistiti+PARTICIPLE | O2 balkon=balcony , | S golubovi=pigeon | Vc se=REFLEXIVE | T uvijek=always | V vrate=return .
-      also: S Vc T V , L2 T2 V2 O2 / L2 T2 V2 O2 , T Vc (V S)
+      also:
+        - S Vc T V , L2 T2 V2 O2 / L2 T2 V2 O2 , T Vc (V S)
+        - L2 T2 O2 V2 , S Vc T V / S Vc , L2 T2 V2 O2 , T V
     no-matter-how.4:
       say: S novinar=journalist | V mora=must | Vb provjeriti=check | O svaku=every glasinu=rumor , | L2 ma=no-matter:ma@no-matter-with(ma_koliko) koliko=how-much>how | M2 uvjerljivo=plausible | V2 zvučala=sound-verb+PARTICIPLE .
       also: S (V-Vb O) , L2 (M2 V2) / L2 (M2 V2) , S V Vb O / S O , L2 (M2 V2) , V Vb / O , L2 (M2 V2) , S V Vb
@@ -115,14 +137,22 @@ whatever-happens:
       also:
         - L2 V2c (S2 V2 C2) , S Vc Oc V / S Vc V S2 , L2 V2c (V2 C2) ~Oc
         - ma koliko se zadatak činio zastrašujućim, ove će ga žene završiti.
+        - S Vc Oc V , L2 V2c S2 V2 C2 / L2 C2 V2c (S2 V2) , S Vc Oc V
+        - ove će žene završiti zadatak, ma koliko se činio zastrašujućim.
+        - ove će žene završiti zadatak, ma koliko se zastrašujućim činio.
+        - ma koliko se zadatak zastrašujućim činio, ove će ga žene završiti.
+        - ma koliko se zastrašujućim činio zadatak, ove će ga žene završiti.
+        - ma koliko se zastrašujućim zadatak činio, ove će ga žene završiti.
     covering-every-case.1:
       say: S2@opener-first(što_god) što_god=whatever@no-matter-with(god) | V2c se=REFLEXIVE | V2 dogodilo=happen+PARTICIPLE | P2 na=on>at poslu=work-noun , | T uvijek=always | Rc mi=i+DATIVE@clitic-second | Vb se=REFLEXIVE | V@verb-after-clitics možeš=can+you | Vd povjeriti=confide .
       also: S2 V2c (V2 P2) , (T Rc Vb V / V Rc Vb T) Vd / (T Rc Vb V / V Rc Vb T) Vd , S2 V2c (V2 P2)
       not: mi se možeš > se mi možeš @clitic-cluster / me se možeš @verb-takes-case(povjeriti_se,DATIVE) / mi se moći @verb-agrees
     covering-every-case.2:
-      say: S2@opener-first(tko_god) tko_god=whoever@no-matter-with(god) | V2c je=AUXILIARY | V2 osmislio=design-verb | O2 ovaj=this domišljati=ingenious mehanizam=mechanism , | V znao=know | Vc je=AUXILIARY | O mnogo=much | Ob o=about satovima=clock .
+      say: S2@opener-first(tko_god) tko_god=whoever@no-matter-with(god) | V2c [ je=AUXILIARY ] | V2 osmislio=design-verb | O2 ovaj=this domišljati=ingenious mehanizam=mechanism , | V znao=know | Vc je=AUXILIARY | O mnogo=much | Ob o=about satovima=clock .
       clauses: 2=S
-      also: S2 V2c V2 O2 , (O Vc V Ob / Ob Vc (V O))
+      also:
+        - S2 V2c V2 O2 , (O Vc V Ob / Ob Vc (V O))
+        - S2 V2c V2 O2 , (O Vc Ob V / V Vc Ob O)
     covering-every-case.3:
       say: V moramo=must+we | Vb platiti=pay | O račun=invoice , | V2@verb-first-in-condition sviđao=like:sviđati_se+PARTICIPLE | E2c nam=we+DATIVE | V2c se=REFLEXIVE | S2 rezultat=result | X2@whether-or-not-with(ili_ne) ili=or>whether ne=not .
       also: (O V-Vb) , V2 E2c V2c (S2 X2) / V2 E2c V2c (S2 X2) , (O V-Vb)
@@ -132,9 +162,12 @@ whatever-happens:
       also:
         - P2 S V2 , V O / S V O P2 V2 / S , P2 V2 , V O
         - kamo god išla, Mia nosi nekoliko olovaka i blok za crtanje.
+        - kamo god Mia išla, nosi nekoliko olovaka i blok za crtanje.
     covering-every-case.5:
       say: O2@opener-first(koju_god) koju_god=whichever@no-matter-with(god) rutu=itinerary | V2 odabrali=choose+PARTICIPLE , | V provest=spend-time | Vc ćete=FUTURE+you+POLITE | O dvije=two noći=night | P na=on poluotoku=peninsula .
-      also: O2 V2 , (V Vc P O / O V Vc P) / V Vc (O P) , O2 V2
+      also:
+        - O2 V2 , (V Vc P O / O V Vc P) / V Vc (O P) , O2 V2
+        - O2 V2 , P V Vc O
       not: rutu odabrali > ruta odabrali @object-case(ACCUSATIVE) / rutu odabrati @verb-form-after(koju_god,PARTICIPLE) / rutu odabrao @form-matches-listener
     story.1:
       say: S Omar=omar | Vc je=AUXILIARY | V obećao=promise | R kćeri=daughter | L2 da=that-clause | V2c će=FUTURE | P2 na=on>at njezinoj=her zabavi=party | V2 svirati=play-music | O2 gitaru=guitar , | S3@opener-first(što_god) što_god=whatever | V3c se=REFLEXIVE | V3 dogodilo=happen .
@@ -170,42 +203,61 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 da=if:da@mixed-condition | V2c sam=AUXILIARY+i | T2 sinoć=last-night | V2 napunio=charge-battery | O2 mobitel=phone:mobitel , | T sada=now | Vc ne=not bismo=CONDITIONAL+we | V bili=be+PARTICIPLE | C izgubljeni=lost .
-      also: L2 V2c (T2 V2 O2) , (T Vc) V C / (T Vc) V C L2 V2c (T2 V2 O2) / L2 V2c T2 V2 O2 , Vc V C T
+      also:
+        - L2 V2c (T2 V2 O2) , (T Vc) V C / (T Vc) V C L2 V2c (T2 V2 O2) / L2 V2c T2 V2 O2 , Vc V C T
+        - L2 V2c (T2 V2 O2) , Vc V (T C)
       not: ne bismo bili > bismo ne bili @word-before-word(ne,bismo) / ne bismo biti @auxiliary-forms-tense(bismo,CONDITIONAL) / ne bih bili @verb-agrees
     another-present.2:
       say: L2 da=if:da@mixed-condition | V2c si=AUXILIARY+you | V2 nosila=wear | O2 bolje=good+COMPARATIVE cipele=shoe , | T sada=now | Vc ne=not bi=CONDITIONAL+you | V imala=have | O žuljeve=blister .
-      also: L2 V2c V2 O2 , Vc (T V O) / (T Vc) V O L2 V2c V2 O2
+      also:
+        - L2 V2c V2 O2 , Vc (T V O) / (T Vc) V O L2 V2c V2 O2
+        - Vc (T V O) L2 V2c V2 O2
       not: da si nosila > da nosila si @clitic-second / da nosila @word-needed(si) / da si nosio @form-matches-listener
     another-present.3:
       say: T danas=today | Vc bi=CONDITIONAL+he@mixed-condition | V bio=be+PARTICIPLE | C stolar=carpenter | L2 da=if:da | V2c je=AUXILIARY | V2 završio=finish+he | O2 naukovanje=apprenticeship .
       also: V Vc (T C) L2 V2c V2 O2 / L2 V2c V2 O2 , (T Vc V C / V Vc (T C))
     another-present.4:
       say: L2 da=if:da@mixed-condition | V2c nisu=not+AUXILIARY+they | V2 protratili=squander | O2 [ svoje=own:svoj>their ] nasljedstvo=inheritance , | T još=still | Vc bi=CONDITIONAL@clitic-second | V posjedovali=own-verb+they | O voćnjak=orchard .
-      also: T Vc V O L2 V2c V2 O2
+      also:
+        - T Vc V O L2 V2c V2 O2
+        - L2 V2c V2 O2 , (V Vc T O / O Vc T V)
       not: još bi posjedovali > bi još posjedovali @clitic-second / još posjedovali @word-needed(bi) / još bi posjeduju @auxiliary-forms-tense(bi,CONDITIONAL)
     another-present.5:
       say: Vc bi=CONDITIONAL@mixed-condition li=QUESTION | S Sara=sara | T danas=today | V bila=be+PARTICIPLE | C liječnica=doctor:liječnica | L2 da=if:da | S2 njezini=her roditelji=parent | V2c nisu=not+AUXILIARY | O2 toliko=so-degree:toliko+much | V2 žrtvovali=sacrifice-verb ?
-      also: Vc ((S T) V C / S V C T) L2 S2 V2c (O2 V2) / L2 S2 V2c (O2 V2) , Vc (S T) V C
+      also:
+        - Vc ((S T) V C / S V C T) L2 S2 V2c (O2 V2) / L2 S2 V2c (O2 V2) , Vc (S T) V C
+        - Vc (S T) V C L2 V2c S2 (O2 V2)
     deducing-the-past.1:
       say: X mora_da=must-deduction:mora_da@past-deduction-with(mora_da) | Vc je=AUXILIARY | S netko=someone | V pojeo=eat:pojesti | O tortu=cake | L2 jer=because | P2 posvuda=everywhere | V2 ima=have>exist | O2 mrvica=crumb .
-      also: (X-Vc S) V O L2 (P2 V2 O2)
+      also:
+        - (X-Vc S) V O L2 (P2 V2 O2)
+        - X Vc (O V S / O S V / S O V) L2 (P2 V2 O2)
+        - (X-Vc S) V O , (P2 V2 O2) ~L2
       not: je netko pojeo > netko pojeo @word-needed(je) / je netko pojesti @auxiliary-forms-tense(biti,PERFECT) / netko pojeo je @clitic-second
     deducing-the-past.2:
       say: V nije=not+be | C moguće=possible>can@past-deduction-with(nije_moguće_da) | L2 da=that-clause | E2c ti=you+DATIVE>your | V2c je=AUXILIARY | S2 putovnica=passport | V2 istekla=expire | L3 jer=because | V3c si=AUXILIARY+you | O3c je=she>it | V3 obnovio=renew | T3 tek=only:tek prošle=last-previous godine=year .
       clauses: 2=S
-      also: V C L2 E2c V2c (S2 V2) L3 V3c O3c (V3 T3)
+      also:
+        - V C L2 E2c V2c (S2 V2) L3 V3c O3c (V3 T3)
+        - V C L2 E2c V2c (S2 V2) , (V3 V3c O3c T3 / T3 V3c O3c V3) ~L3
     deducing-the-past.3:
       say: X možda=perhaps>may@possibility-with(možda) | Vc sam=AUXILIARY+i | V zametnuo=misplace | O račun=receipt | L2 dok=while | V2c sam=AUXILIARY+i | V2 pospremao=tidy-verb | O2 ured=office .
-      also: (X Vc O V / O Vc X V) L2 V2c V2 O2 / L2 V2c V2 O2 , X Vc V O / X Vc , L2 V2c V2 O2 , V O
+      also:
+        - (X Vc O V / O Vc X V) L2 V2c V2 O2 / L2 V2c V2 O2 , X Vc V O / X Vc , L2 V2c V2 O2 , V O
+        - L2 V2c V2 O2 , (X Vc O V / O Vc X V)
       not: možda sam zametnuo > možda zametnuo @word-needed(sam) / mogu sam zametnuo @word-for-this-sense(možda,mogu) / možda sam zametnuti @auxiliary-forms-tense(biti,PERFECT)
     deducing-the-past.4:
       say: S radijatori=radiator | V su=be | C hladni=cold | L2 pa=so | V2c je=AUXILIARY | S2 grijanje=heating | X2 sigurno=must-deduction@past-deduction-with(sigurno) | V2 stalo=stop | T2 tijekom=during noći=night .
       clauses: 2=main
-      also: S V C L2 V2c ((S2 X2) (V2 T2) / (X2 T2) (V2 S2) / S2 T2 X2 V2 / X2 V2 S2 T2)
+      also:
+        - S V C L2 V2c ((S2 X2) (V2 T2) / (X2 T2) (V2 S2) / S2 T2 X2 V2 / X2 V2 S2 T2)
+        - S V C , (S2 V2c X2 (V2 T2) / S2 V2c T2 X2 V2 / X2 V2c (S2 V2 T2)) ~L2
       not: stalo > stao / stala @verb-agrees-gender / stati @auxiliary-forms-tense(biti,PERFECT)
     deducing-the-past.5:
       say: S planinari=mountaineer | Vc su=AUXILIARY se=REFLEXIVE | X možda=perhaps>may@possibility-with(možda) | V vratili=turn-back | M zbog=because-of teškog=difficult terena=terrain .
-      also: S Vc (X M) V / X Vc S (V M) / M (S Vc) X V
+      also:
+        - S Vc (X M) V / X Vc S (V M) / M (S Vc) X V
+        - X Vc M S V / S Vc V X M
     story.1:
       say: S Mia=mia | Vc je=AUXILIARY | P pred=in-front:pred vratima=door svog=own:svoj>her studija=studio | V pronašla=find | O buket=bouquet ljubičica=violet , | L2 ali=but | O2 poruke=note | V2c nije=not+AUXILIARY | V2 bilo=be+PAST>exist .
       clauses: 2=main
@@ -244,43 +296,58 @@ saying-it-briefly:
         - stišću → stišćući
   sentences:
     act-after-act.1:
-      say: V2 proučivši=scrutinize+CONVERB@shared-subject | O2 svaku=every stranicu=page ugovora=contract , | S gospođa_Novak=ms-novak | X napokon=finally | Oc ga=he>it | Vc je=AUXILIARY | V potpisala=sign .
-      also: V2 O2 , S Oc Vc X V / S , V2 O2 , X Oc Vc V / V2 O2 , X Oc Vc S V
+      say: V2 proučivši=scrutinize+CONVERB@shared-subject | O2 svaku=every stranicu=page ugovora=contract , | S gospođa_Novak=ms-novak | X napokon=finally | Oc [ ga=he>it ] | Vc je=AUXILIARY | V potpisala=sign .
+      also:
+        - V2 O2 , S Oc Vc X V / S , V2 O2 , X Oc Vc V / V2 O2 , X Oc Vc S V
+        - S Oc Vc , V2 O2 , X V
       not: proučivši > proučiti / proučila / proučena @form-needed(CONVERB)
     act-after-act.2:
       say: V2 odrastavši=grow-up+CONVERB@shared-subject | P2 u=in Kanadi=canada , | V navikla=accustomed:naviknuti | Vc sam=AUXILIARY+i | O na=on>to duge=long , hladne=cold zime=winter .
       also:
         - V Vc O , V2 P2
         - odrastavši u Kanadi, navikla sam na hladne, duge zime.
+        - V2 P2 , O (V Vc)
       not: navikla sam > sam navikla @clitic-second / navikao sam @form-matches-speaker / navikla @word-needed(sam)
     act-after-act.3:
       say: V2 preuredivši=renovate+CONVERB@shared-subject | O2 kuhinju=kitchen , | V ostali=remain | Vc smo=AUXILIARY+we | C bez=without>none novca=money | M za=for novi=new namještaj=furniture .
       also: V Vc C M , V2 O2
     act-after-act.4:
       say: V2 prikupivši=collect:prikupiti+CONVERB@after-with(-vši) | O2 dovoljno=enough uzoraka=specimen , | S istraživačice=researcher:istraživačica | Vc su=AUXILIARY se=REFLEXIVE | V vratile=return | P u=to laboratorij=laboratory .
-      also: S Vc V P , V2 O2 / S Vc , V2 O2 , V P
+      also:
+        - S Vc V P , V2 O2 / S Vc , V2 O2 , V P
+        - V2 O2 , S V Vc P / S , V2 O2 , V Vc P
       not: prikupivši > prikupiti / prikupile / prikupljene @form-needed(CONVERB)
     act-after-act.5:
       say: T2 jednom=once | V2@shared-subject prevaren=cheat-swindle+PASSIVE , | S Tom=tom | V je=be | T sada=now | C oprezan=wary | M s=with neobično=unusually jeftinim=cheap ponudama=offer-noun .
-      also: (T2 V2) , (S V T / T V S) C M / S V , T2 V2 , T C M / S , T2 V2 , T V C M
+      also:
+        - (T2 V2) , (S V T / T V S) C M / S V , T2 V2 , T C M / S , T2 V2 , T V C M
+        - (T2 V2) , S V T M C
     accompanying-circumstance.1:
       say: S Leo=leo | Vc je=AUXILIARY | V trčao=run | P duž=along perona=platform | V2 stišćući=clutch+CONVERB@accompanying-with(-ći) | O2 kartu=ticket | P2 u=in [ jednoj=one ] ruci=hand .
-      also: S Vc V P (V2 O2 P2) / V2 (O2 P2) , S Vc V P / S Vc , V2 (O2 P2) , V P
+      also:
+        - S Vc V P (V2 O2 P2) / V2 (O2 P2) , S Vc V P / S Vc , V2 (O2 P2) , V P
+        - S Vc P V V2 (O2 P2)
       not: stišćući > stiskati / stišće / stisnut @form-needed(CONVERB)
     accompanying-circumstance.2:
       say: V čekale=wait | Vc smo=AUXILIARY+we | O posljednji=last autobus=bus , | M prstiju=finger+GENITIVE@accompanying-with(prstiju_ukočenih) ukočenih=numb | Mb od=from:od>because-of hladnoće=cold-noun .
       also:
         - M Mb , V Vc O
         - čekale smo posljednji autobus, ukočenih prstiju od hladnoće.
+        - O (Vc V) , M Mb
     accompanying-circumstance.3:
       say: S dva=two postarija=elderly prijatelja=friend | V sjedila=sit | Vc su=AUXILIARY | P u=in vrtu=garden | V2 prisjećajući=reminisce+CONVERB@accompanying-with(-ći) | V2c se=REFLEXIVE | O2 [ svoje=own:svoj>their ] mladosti=youth .
       also:
         - (S Vc (V P) / P Vc V S) V2 V2c O2 / V2 V2c O2 , S (V Vc) P
         - dva su postarija prijatelja sjedila u vrtu prisjećajući se svoje mladosti.
+        - P V Vc S V2 V2c O2
+        - dva su postarija prijatelja u vrtu sjedila prisjećajući se svoje mladosti.
+        - prisjećajući se svoje mladosti, dva su postarija prijatelja sjedila u vrtu.
       not: prisjećajući se > prisjećati se @form-needed(CONVERB) / prisjećajući @reflexive-verb(se) / prisjećajuća se @word-never-changes(prisjećajući)
     accompanying-circumstance.4:
       say: V ne=not mogu=can+i | Vc se=REFLEXIVE | Vb usredotočiti=concentrate | O na=on posao=work-noun | L2 dok=while>with@accompanying-with(dok) | E2c [ mi=i+DATIVE>my ] | S2 auti=car | V2 trube=honk | P2 pod=under:pod>outside-of prozorom=window .
-      also: V Vc Vb O L2 E2c (S2 V2 P2) / L2 E2c (S2 V2 P2) , V Vc Vb O
+      also:
+        - V Vc Vb O L2 E2c (S2 V2 P2) / L2 E2c (S2 V2 P2) , V Vc Vb O
+        - (O Vc V Vb / V Vc O Vb) L2 E2c (S2 V2 P2)
     accompanying-circumstance.5:
       say: S putnici=passenger | Vc su=AUXILIARY | V izašli=exit>leave | P iz=from zagušljivog=stuffy vlaka=train | V2 gunđajući=grumble+CONVERB@accompanying-with(-ći) | M2 zbog=because-of>about dugog=long kašnjenja=delay .
       also: V2 M2 , S Vc V P / S Vc , V2 M2 , V P / S Vc P V V2 M2
@@ -321,6 +388,7 @@ reports:
   sentences:
     naming-an-action.1:
       say: S obnova=restoration@action-as-noun-with(obnova) starog=old mosta=bridge+GENITIVE | V trajat=take-time | Vc će=FUTURE | T najmanje=at-least dvije=two godine=year .
+      also: T V Vc S
       not: starog mosta > stari most / starom mostu @owner-case(GENITIVE) / od starog mosta @word-not-needed(od)
     naming-an-action.2:
       say: S rušenje=demolition@action-as-noun-with(-nje) kazališta=theater+GENITIVE | V izazvalo=provoke | Vc je=AUXILIARY | O val=wave pritužbi=complaint lokalnih=local stanovnika=resident .
@@ -339,10 +407,16 @@ reports:
         - naša je suradnja sa sveučilištem dovela do otkrića nove vrste.
     naming-an-action.5:
       say: S obustava=suspension@action-as-noun-with(obustava) trajektne=ferry:trajektni linije=service-transport | V ostavila=leave-in-state | Vc je=AUXILIARY | O nekoliko=a-few sela=village | C potpuno=completely odsječenima=isolated .
-      also: S Vc (V O) C / S O Vc V C
+      also:
+        - S Vc (V O) C / S O Vc V C
+        - S (V Vc) C O
+        - obustava je trajektne linije ostavila nekoliko sela potpuno odsječenima.
+        - obustava trajektne linije nekoliko je sela ostavila potpuno odsječenima.
     formal-links.1:
       say: M@manner-first s_obzirom_na=in-view-of@formal-link-with(s_obzirom_na) konstrukcijska=structural oštećenja=damage , | S knjižnica=library | Vc će=FUTURE | V ostati=remain | C zatvorena=closed | T do_daljnjega=indefinitely .
-      also: M , S Vc (T V) C / S Vc (T V-C) M / S Vc , M , (T V-C)
+      also:
+        - M , S Vc (T V) C / S Vc (T V-C) M / S Vc , M , (T V-C)
+        - M , S Vc V T C / S Vc V T C M
       not: konstrukcijska oštećenja > konstrukcijskih oštećenja / konstrukcijskim oštećenjima @preposition-takes-case(s_obzirom_na,ACCUSATIVE) / konstrukcijski oštećenja @adjective-agrees
     formal-links.2:
       say: V pišem=write+i | Rc [ vam=you+POLITE+DATIVE ] | M u_vezi_s=with-regard-to@formal-link-with(u_vezi_s) računom=invoice | O2 koji=RELATIVE | V2c ste=AUXILIARY+you+POLITE | V2 poslali=send | T2 prošli=last-previous tjedan=week .
@@ -354,6 +428,10 @@ reports:
       also:
         - M Vc V Vb O / V Vc (M Vb-O) / O (V Vc) Vb M
         - zbog tehničkog smo kvara morali odgoditi vaš termin.
+        - M V Vc O Vb / O Vc M V Vb
+        - vaš smo termin morali odgoditi zbog tehničkog kvara.
+        - vaš smo termin zbog tehničkog kvara morali odgoditi.
+        - zbog tehničkog kvara vaš smo termin morali odgoditi.
     formal-links.4:
       say: M@manner-first u_skladu_s=in-accordance-with@formal-link-with(u_skladu_s) novim=new pravilima=rule | S svi=all pristupnici=applicant | V moraju=must | Vb zadovoljiti=meet-satisfy | O iste=same kriterije=criterion .
       also: S (M V) Vb O / S V Vb O M
@@ -363,6 +441,7 @@ reports:
       also:
         - M S V C / S (M C-V) / S V (M C) / S M V C
         - u pogledu troškova razlika je između dviju mogućnosti zanemariva.
+        - M C V S
     story.1:
       say: S Ninino=nina+POSSESSIVE izvješće=report | V pokazalo=show | Vc je=AUXILIARY | L2 da=that-clause | V2 je=be | S2 uklanjanje=removal divljeg=wild raslinja=vegetation | C2 štetno=detrimental | M2 za=for gradske=urban>town pčele=bee .
       clauses: 2=O
@@ -412,7 +491,9 @@ careful-claims:
       not: čini se da > čini da @reflexive-verb(se) / se čini da @clitic-second / čine se da @form-needed(SINGULAR)
     tendencies-and-appearances.3:
       say: C sklona=prone>tend@tendency-with(biti_sklon) | V sam=be+i | Vb vjerovati=trust | O [ svojoj=own:svoj>my ] intuiciji=intuition | L2 kad=when-link | V2 moram=must+i | M2@adverb-before-verb brzo=quickly | V2b odlučiti=decide .
-      also: C V Vb O L2 (V2 V2b M2 / M2 V2 V2b) / L2 V2 (M2 V2b) , C V Vb O
+      also:
+        - C V Vb O L2 (V2 V2b M2 / M2 V2 V2b) / L2 V2 (M2 V2b) , C V Vb O
+        - L2 M2 V2 V2b , C V Vb O
       not: sklona sam vjerovati > sklon sam vjerovati @form-matches-speaker / sklona sam vjerujem @verb-form-after(sklona_sam,INFINITIVE) / sam sklona vjerovati @clitic-second
     tendencies-and-appearances.4:
       say: V čini=seem@seeming-with(čini_se) | Vc se=REFLEXIVE | L2 da=that-clause | S2 ova=this slika=painting | V2 prikazuje=portray | O2 obitelj=family seljaka=peasant | S3 koja=RELATIVE | V3c se=REFLEXIVE | V3 vraća=return:vraćati_se | P3 s=from:s polja=field .
@@ -424,6 +505,7 @@ careful-claims:
         - L2 V2 S2 C2 , S V C O
         - učenici su skloniji sanjarenju kad su satovi jednolični i dugi.
         - kad su satovi jednolični i dugi, učenici su skloniji sanjarenju.
+        - S V , L2 V2 S2 C2 , C O
     partial-denial.1:
       say: S skupi=expensive materijali=material | V nisu=not+be | X nužno=necessarily@partial-denial-with(nisu_nužno) | C izdržljiviji=durable+COMPARATIVE | M od=than:od jeftinih=cheap .
       also: V (S X) C M
@@ -431,7 +513,9 @@ careful-claims:
     partial-denial.2:
       say: V nije=not+be@partial-denial-with(nije_da) | L2 da=that-clause | V2 sam=be+i | C2 cinična=cynical , | X3 samo=only>simply | V3 trebam=need+i | O3 vjerodostojne=credible dokaze=evidence .
       clauses: 2=S 3=main
-      also: V L2 V2 C2 , V3 X3 O3
+      also:
+        - V L2 V2 C2 , V3 X3 O3
+        - nisam cinična, samo trebam vjerodostojne dokaze.
       not: nije da sam > nisam da sam @fixed-expression(nije_da) / nije sam @word-needed(da) / nije sam da @clitic-second
     partial-denial.3:
       say: V@negation-first nije=not+be@partial-denial-with(nije_sve) | C etično=ethical | S@long-phrase-last sve=everything | O2 što=RELATIVE | S2 tvrtka=company | V2 može=can | M2@adverb-before-verb zakonito=legally | V2b učiniti=do:učiniti .
@@ -486,33 +570,48 @@ negotiating:
       also: V Vc (O M) L2 (T2 V2 R2) / L2 (T2 V2 R2) , V Vc (O M)
     setting-terms.3:
       say: S posjetitelji=visitor | V smiju=may-allowed | Vb ući=enter | P u=into laboratorij=laboratory | L2 pod_uvjetom=on-condition-that@provided-with(pod_uvjetom_da) da=that-clause | V2 poštuju=comply+they | O2 sigurnosna=safety:sigurnosni pravila=rule .
-      also: (S P) V Vb L2 V2 O2 / L2 V2 O2 , S V Vb P
+      also:
+        - (S P) V Vb L2 V2 O2 / L2 V2 O2 , S V Vb P
+        - S V P Vb L2 V2 O2
+        - L2 S V2 O2 , V Vb P
       not: poštuju > poštovati / poštovali @verb-form-after(da,PRESENT) / poštuje @verb-agrees
     setting-terms.4:
-      say: O@topic-first [ svoju=own:svoj>her ] kuću=house | Vc je=AUXILIARY | V oporučno_ostavila=bequeath+she | R gradu=town | L2 pod_uvjetom=on-condition-that@provided-with(pod_uvjetom_da) da=that-clause | V2 postane=become+it | C2 knjižnica=library .
-      also: (V Vc (O R) / R Vc (V O)) L2 V2 C2 / L2 V2 C2 , O Vc V R
+      say: M oporučno=bequeath+PART | Vc je=AUXILIARY | V ostavila=bequeath+she | O kuću=house | R gradu=town | L2 pod_uvjetom=on-condition-that@provided-with(pod_uvjetom_da) da=that-clause | V2 postane=become+it | C2 knjižnica=library .
+      also:
+        - (M Vc (V O R) / O Vc (M-V R) / R Vc (M-V O) / O M Vc V R) L2 V2 C2 / L2 V2 C2 , (O Vc M V R / M Vc V (O R))
+        - (V Vc (O R) / O (Vc V) R / R Vc V O) L2 V2 C2 ~M
     setting-terms.5:
       say: S banka=bank | Vc će=FUTURE | V financirati=finance-verb | O projekt=project | L2 uz_uvjet=provided-that@provided-with(uz_uvjet_da) da=that-clause | O2c ga=he>it | V2 nadzire=oversee | S2@new-subject-last iskusan=experienced inženjer=engineer .
-      also: S Vc (V O) L2 O2c (V2 S2) / L2 O2c (V2 S2) , S Vc V O
+      also:
+        - S Vc (V O) L2 O2c (V2 S2) / L2 O2c (V2 S2) , S Vc V O
+        - L2 (O V2 S2 / S2 V2 O) , S Vc O2c V
       not: ga nadzire > nadzire ga @clitic-second / ga nadzirati @verb-form-after(da,PRESENT) / mu nadzire @object-case(ACCUSATIVE)
     taking-precautions.1:
       say: V sačuvajte=keep:sačuvati+IMPERATIVE+POLITE | O primjerak=copy ugovora=agreement | L2 za_slučaj_da=in-case@in-case-with(za_slučaj_da) | V2c se=REFLEXIVE | S2 izvođač=contractor | V2 predomisli=change-mind .
-      also: L2 V2c S2 V2 , V O
+      also:
+        - L2 V2c S2 V2 , V O
+        - V O L2 V2c V2 S2
       not: se izvođač predomisli > izvođač predomisli se @clitic-second / izvođač predomisli @reflexive-verb(se) / se izvođač predomisliti @verb-form-after(da,PRESENT)
     taking-precautions.2:
       say: V moramo=must+we | T danas=today | Vb potvrditi=confirm | O rezervaciju=booking , | L2 inače=otherwise@otherwise-with(inače) | V2c ćemo=FUTURE+we | V2 izgubiti=forfeit | O2 polog=deposit .
       clauses: 2=main
-      also: (V (T Vb O) / T V Vb O / O V (Vb T)) , L2 V2c V2 O2
+      also:
+        - (V (T Vb O) / T V Vb O / O V (Vb T)) , L2 V2c V2 O2
+        - (V (T Vb O) / T V Vb O / O (V T) Vb / O V Vb T) , L2 V2c (V2 O2)
       not: inače ćemo izgubiti > ćemo inače izgubiti @clitic-second / inače izgubiti @word-needed(ćemo) / inače ćemo izgubimo @verb-form-after(ćemo,INFINITIVE)
     taking-precautions.3:
       say: V donijela=bring | Vc sam=AUXILIARY+i | O nekoliko=a-few uzoraka=sample | L2 za_slučaj_da=in-case@in-case-with(za_slučaj_da) | S2 klijenti=client | V2 žele=want | V2b usporediti=compare | O2 boje=color .
-      also: L2 S2 V2 V2b O2 , V Vc O
+      also:
+        - L2 S2 V2 V2b O2 , V Vc O
+        - O (Vc V) L2 S2 V2 V2b O2
+        - nekoliko sam uzoraka donijela za slučaj da klijenti žele usporediti boje.
     taking-precautions.4:
       say: P na=on>at ovoj=this tržnici=market | V moraš=must+you | Vc se=REFLEXIVE | Vb cjenkati=haggle , | L2 inače=otherwise@otherwise-with(inače) | V2c ćeš=FUTURE+you | V2 platiti=pay | M2 dvaput=twice više=more>much .
       clauses: 2=main
       also:
         - (P Vc V Vb / V Vc (Vb P)) , L2 V2c V2 M2
         - na ovoj se tržnici moraš cjenkati, inače ćeš platiti dvaput više.
+        - P (V Vc) Vb , L2 V2c M2 V2
     taking-precautions.5:
       say: X [ molim_vas=please:molim_vas ] , | M jasno=clearly | V formulirajte=formulate+IMPERATIVE | O [ svoje=own:svoj>your ] zahtjeve=requirement , | L2 inače=otherwise@otherwise-with(inače) | V2c će=FUTURE | T2 od=from:od početka=outset | V2 biti=be+INFINITIVE>exist | O2 nesporazuma=misunderstanding .
       clauses: 2=main
@@ -553,7 +652,10 @@ drama:
   sentences:
     instant-succession.1:
       say: L2 tek_što=no-sooner@as-soon-as-with(tek_što) | V2c smo=AUXILIARY+we | V2 ušli=enter>climb | P2 u=into kanu=canoe , | V počeo=begin+it | Vc je=AUXILIARY | Vb tonuti=sink-verb .
-      also: V Vc Vb L2 V2c V2 P2
+      also:
+        - V Vc Vb L2 V2c V2 P2
+        - tek što smo ušli, kanu je počeo tonuti.
+        - kanu je počeo tonuti tek što smo ušli.
       not: počeo je tonuti > je počeo tonuti @clitic-second / nego počeo je tonuti @word-not-needed(nego) / počeo je potonuti @verb-form-after(početi,IMPERFECTIVE)
     instant-succession.2:
       say: L2 tek_što=no-sooner@as-soon-as-with(tek_što) | V2c je=AUXILIARY | S2 oluja=storm | V2 stigla=reach | P2 do=to:do grada=town , | S svjetla=light-lamp | Vc su=AUXILIARY | V počela=begin | Vb treperiti=flicker .
@@ -587,6 +689,7 @@ drama:
       also:
         - (T Vc S / S Vc T) V L2 V2c V2 O2 / S Vc V L2 V2c V2 O2 T
         - tek je nakon duge istrage direktor priznao da je primao mito.
+        - S Vc V T L2 V2c V2 O2
     not-until-then.4:
       say: S ove=this sjemenke=seed | Vc neće=not+FUTURE | V proklijati=sprout | L2 [ sve=all ] dok=until:dok | S2 tlo=soil | V2 ne=not@empty-negative(dok) bude=be+PERFECTIVE | C2 dovoljno=enough toplo=warm .
       also: L2 S2 V2 C2 , S Vc V
@@ -627,7 +730,7 @@ likeness:
       notes: just-as-with(kao_što) fixed-pair(kao_što,tako)
   sentences:
     imagined-likeness.1:
-      say: M s=with kolegama=colleague | V razgovara=talk+he | L2 kao_da=as-if@as-if-with(kao_da) | V2 su=be+they | E2c mu=he+DATIVE>his | C2 podređeni=subordinate .
+      say: M s=with kolegama=colleague | V razgovara=talk+he | L2 kao_da=as-if@as-if-with(kao_da) | V2 su=be+they | E2c [ mu=he+DATIVE>his ] | C2 podređeni=subordinate .
       also: V M L2 V2 E2c C2
       not: su mu > mu su @clitic-cluster / bi mu @verb-form-after(kao_da,PRESENT) / mu @word-needed(su)
     imagined-likeness.2:
@@ -646,22 +749,34 @@ likeness:
       also: O V L2 V2 S2 C2
     drawing-a-parallel.1:
       say: L2 kao_što=just-as@just-as-with(kao_što) | E2 trkaču=runner+DATIVE | V2 treba=need | S2 izdržljivost=stamina , | L@correlative-opens-main(tako) tako=thus | E [ i=and>also ] piscu=writer+DATIVE | V treba=need | S strpljenje=patience .
-      also: piscu treba strpljenje kao što trkaču treba izdržljivost.
+      also:
+        - piscu treba strpljenje kao što trkaču treba izdržljivost.
+        - L2 E2 V2 S2 , L E S ~V
+        - L2 E2 V2 S2 , E V S ~L
       not: piscu > pisca / piscem / pisci @experiencer-case(DATIVE)
     drawing-a-parallel.2:
       say: L2 kao_što=just-as@just-as-with(kao_što) | S2 pjesma=song | V2 može=can | V2b probuditi=evoke | O2 uspomene=memory-recollection , | L@correlative-opens-main(tako) tako=thus | O [ to=that ] | V može=can | S@new-subject-last i=and>also poznat=familiar miris=smell-noun .
-      also: L2 S2 V2 V2b O2 , L S (O V)
+      also:
+        - L2 S2 V2 V2b O2 , L S (O V)
+        - L2 S2 V2 V2b O2 , (O V S / S O V) / S V V2b O2 , L2 O V2 S2 ~L
     drawing-a-parallel.3:
       say: L2 kao_što=just-as@just-as-with(kao_što) | S2 nametnici=parasite | V2 slabe=weaken | O2 stablo=tree , | L@correlative-opens-main(tako) tako=thus [ i=and>also ] | S obmana=deceit | V slabi=weaken | O prijateljstvo=friendship .
-      also: S V O L2 S2 V2 O2 ~L
+      also:
+        - S V O L2 S2 V2 O2 ~L
+        - L2 S2 V2 O2 , S V O ~L
+        - kao što nametnici slabe stablo, i obmana slabi prijateljstvo.
       not: tako > takav / nego / toliki @fixed-pair(kao_što,tako)
     drawing-a-parallel.4:
       say: L2 kao_što=just-as@just-as-with(kao_što) | V2c sam=AUXILIARY | S2 [ ja=i ] | V2 učila=learn:učiti | M2 od=from:od [ svoje=own:svoj>my ] prethodnice=predecessor:prethodnica , | L@correlative-opens-main(tako) tako=thus | Vc ćete=FUTURE | S [ i=and>also ] vi=you:vi+POLITE | V učiti=learn:učiti | M od=from:od mene=i .
-      also: L2 V2c S2 V2 M2 , L Vc S M V / S Vc V M L2 V2c S2 V2 M2 ~L
+      also:
+        - L2 V2c S2 V2 M2 , L Vc S M V / S Vc V M L2 V2c S2 V2 M2 ~L
+        - L2 V2c S2 V2 M2 , S Vc V M ~L
       not: od mene > od me @form-of-word(ja,mene) / od ja / od meni @preposition-takes-case(od,GENITIVE)
     drawing-a-parallel.5:
       say: S djeca=child+PLURAL | Vc se=REFLEXIVE | M za=for utjehu=reassurance | V oslanjaju=rely | O na=on roditelje=parent , | L2 [ baš=exactly ] kao_što=just-as@just-as-with(kao_što) | V2c se=REFLEXIVE | S2 biljke=plant | V2 oslanjaju=rely | O2 na=on svjetlost=light .
-      also: S Vc V O M , L2 V2c S2 V2 O2 / L2 V2c S2 V2 O2 , S Vc (M V-O)
+      also:
+        - S Vc V O M , L2 V2c S2 V2 O2 / L2 V2c S2 V2 O2 , S Vc (M V-O)
+        - (M Vc S V O / S Vc V M O) , L2 V2c S2 V2 O2
     story.1:
       say: S Tomova=tom+POSSESSIVE nova=new naučnica=apprentice:naučnica | V zurila=stare | Vc je=AUXILIARY | O u=in>at svoj=own:svoj>her zagorjeli=burn-intransitive>burn umak=sauce | L2 kao_da=as-if | V2 je=be | S2 kraj=end>end-verb svijeta=world .
     story.2:
@@ -696,7 +811,9 @@ degrees:
     even-less-likely.1:
       say: S Omar=omar | X jedva=barely | V zna=know>can | Vb skuhati=boil | O jaje=egg , | L2 a_kamoli=let-alone@let-alone-with(a_kamoli) | V2 pripremiti=prepare | O2 složenu=elaborate:složen večeru=dinner .
       clauses: 2=main
-      also: S X (V O) Vb , L2 V2 O2
+      also:
+        - S X (V O) Vb , L2 V2 O2
+        - S V X Vb O , L2 V2 O2
       not: pripremiti > pripremio / pripremim / pripremljen @form-needed(INFINITIVE)
     even-less-likely.2:
       say: V nemam=not+have+i | O vremena=time | Vb pročitati=read:pročitati | Ob [ ni=nor>even ] sažetak=synopsis , | L2 a_kamoli=let-alone@let-alone-with(a_kamoli) | O2@repeat-left-out cijeli=whole scenarij=screenplay .
@@ -707,12 +824,16 @@ degrees:
     even-less-likely.3:
       say: V ne=not možemo=can+we | Rc [ si=self+DATIVE ] | Vb priuštiti=afford | O [ ni=nor>even ] stan=apartment u=in predgrađu=suburb>suburban , | L2 a_kamoli=let-alone@let-alone-with(a_kamoli) | O2@repeat-left-out kuću=house na=on obali=waterfront .
       clauses: 2=main
-      also: O V Rc Vb , L2 O2
+      also:
+        - O V Rc Vb , L2 O2
+        - (O Rc V Vb / V Vb Rc O) , L2 O2
       not: kuću > kuća / kući / kućom @object-case(ACCUSATIVE)
     even-less-likely.4:
       say: S [ čak=even ] ni=nor>even profesionalac=professional-noun | Vc ne=not bi=CONDITIONAL | V mogao=can | Vb raditi=work | M s=with takvom=such preciznošću=precision , | L2 a_kamoli=let-alone@let-alone-with(a_kamoli) | S2@repeat-left-out amater=amateur .
       clauses: 2=main
-      also: M (S Vc-V-Vb) , L2 S2 / S , L2 S2 , Vc V Vb M
+      also:
+        - M (S Vc-V-Vb) , L2 S2 / S , L2 S2 , Vc V Vb M
+        - S (Vc V M / M Vc V) Vb , L2 S2
       not: ne bi > bi @negative-concord(ni) / bi ne @word-before-word(ne,bi) / ne bih @verb-agrees
     even-less-likely.5:
       say: T nikad=never | Vc nije=not+AUXILIARY | V pokazao=show+he | O nikakvo=none:nikakav>any kajanje=remorse , | L2 a_kamoli=let-alone@let-alone-with(a_kamoli) | V2c se=REFLEXIVE | V2 ispričao=apologize | M2 za=for [ svoje=own:svoj>his ] neoprostivo=inexcusable ponašanje=behavior .
@@ -724,17 +845,20 @@ degrees:
       say: S mještani=villager | L ne_samo_da=far-from:ne_samo_da_ne@far-from-with(ne_samo_da_ne) | Vc nisu=not+AUXILIARY | V bili=be+PAST | C neprijazni=hostile | L2 nego=but-rather | V2c su=AUXILIARY | O2c nas=we | V2 pozvali=invite | L3 da=that-clause | M3 s=with njima=they>their | V3 podijelimo=share+we | O3 obrok=meal .
       clauses: 2=main 3=O2
       also: (S L) Vc V C L2 V2c O2c V2 L3 (M3 V3 O3 / V3 (M3 O3))
-      not: nego su nas > ali su nas @word-for-this-sense(nego,ali) / nego nas su @clitic-cluster / nego su nam @object-case(ACCUSATIVE)
+      not: nego su nas > ali su nas @word-for-this-sense(nego,ali) / nego nas @word-needed(su) / nego su nam @object-case(ACCUSATIVE)
     correcting-an-impression.2:
       say: S vrijednost=value ovog=this prstena=ring | V nije=not+be | C toliko=so-degree:toliko+much@not-so-much-with(ne_toliko) financijska=financial | Cb koliko=as:koliko sentimentalna=sentimental .
+      also: V S C Cb
       not: koliko > kao / od / kolika @fixed-pair(toliko,koliko)
     correcting-an-impression.3:
-      say: S ovi=this birokratski=bureaucratic postupci=procedure | L ne_samo_da=far-from:ne_samo_da_ne@far-from-with(ne_samo_da_ne) | V ne=not štede=save-economize | O vrijeme=time | L2 nego=but-rather | E2c nam=we+DATIVE>our | M2 silno=enormously | V2 otežavaju=complicate | O2 posao=work-noun .
+      say: S ovi=this birokratski=bureaucratic postupci=procedure | L ne_samo_da=far-from:ne_samo_da_ne@far-from-with(ne_samo_da_ne) | V ne=not štede=save-economize | O vrijeme=time | L2 nego=but-rather | E2c [ nam=we+DATIVE>our ] | M2 silno=enormously | V2 otežavaju=complicate | O2 posao=work-noun .
       clauses: 2=main
       also: (S L) V O L2 E2c (M2-V2 O2) / S L E2c V O L2 M2 V2 O2
     correcting-an-impression.4:
       say: S njezin=her uspjeh=success | V ne=not proizlazi=come:proizlaziti | M toliko=so-degree:toliko+much@not-so-much-with(ne_toliko) iz=from sreće=luck | Mb koliko=as:koliko iz=from savjesnog=conscientious rada=work-noun:rad .
-      also: njezin uspjeh proizlazi ne toliko iz sreće koliko iz savjesnog rada.
+      also:
+        - njezin uspjeh proizlazi ne toliko iz sreće koliko iz savjesnog rada.
+        - V S M Mb
       not: toliko > takav / mnogo / vrlo @fixed-pair(toliko,koliko)
     correcting-an-impression.5:
       say: S vaša=your:vaš+POLITE knjiga=book | L ne_samo_da=far-from:ne_samo_da_ne@far-from-with(ne_samo_da_ne) | V nije=not+be | C površna=superficial | L2 nego=but-rather | V2 otvara=raise-question | O2 duboka=profound pitanja=question o=about nepravdi=injustice .

@@ -29,7 +29,10 @@ understatement:
       also: (S V) C , L2 (E2c V2) S2
     double-negative.3:
       say: S pomirenje=reconciliation [ između=between ] dviju=two obitelji=family | V nije=not+be | C nemoguće=impossible@double-negative | T [ čak=even ] ni=nor>even sada=now .
-      also: (S T) V C
+      also:
+        - (S T) V C
+        - S V T C
+        - T V C S / V C S T
       not: nemoguće > nemoguć / nemoguća / nemogući @adjective-agrees
     double-negative.4:
       say: V ne=not mogu=can+i | Vb reći=say | L2 da=that-clause | V2 ne=not@double-negative osjećam=feel+i | O2 nostalgiju=nostalgia za=for [ svojim=own:svoj>my ] studentskim=student:studentski godinama=year .
@@ -48,18 +51,25 @@ understatement:
         - S Vc V C
         - naš je hotel između zračne luke i autoceste bio sve samo ne miran.
         - naš hotel između autoceste i zračne luke bio je sve samo ne miran.
+        - naš je hotel između autoceste i zračne luke bio sve samo ne miran.
       not: miran > mirna / mirno / mirnog @adjective-agrees
     dry-irony.3:
       say: X sudeći_po=judging-by tvojoj=your poruci=message , | S sažetost=brevity | Ec ti=you+DATIVE>your | V nije=not+be | Xb baš=exactly@understatement-with(nije_baš) | C najjača_strana=strong-point+SUPERLATIVE .
-      also: X , S Ec Xb V C / S Ec (V Xb) C , X / S Ec , X , (V Xb) C
+      also:
+        - X , S Ec Xb V C / S Ec (V Xb) C , X / S Ec , X , (V Xb) C
+        - X , V Ec (S Xb) C
     dry-irony.4:
       say: S dvije=two mrkve=carrot i=and hladan=cold krumpir=potato | X@understatement-with(teško_da) teško_da=hardly-ironic | V su=be | C raskošna=opulent večera=dinner .
       also:
         - X V S C
         - hladan krumpir i dvije mrkve teško da su raskošna večera.
+        - teško da su hladan krumpir i dvije mrkve raskošna večera.
     dry-irony.5:
       say: S njezino=her objašnjenje=explanation , | Cb@aside-after-phrase puno=full stručnog=technical:stručni žargona=jargon , | R početniku=beginner+DATIVE | Vc je=AUXILIARY | V bilo=be+PAST | C sve_samo_ne=anything-but@understatement-with(sve_samo_ne) korisno=helpful .
-      also: S , Cb , V Vc (R C) / R Vc S , Cb , V C
+      also:
+        - S , Cb , V Vc (R C) / R Vc S , Cb , V C
+        - njezino je objašnjenje, puno stručnog žargona, bilo sve samo ne korisno početniku.
+        - njezino je objašnjenje, puno stručnog žargona, početniku bilo sve samo ne korisno.
       not: korisno > koristan / korisna / korisnom @adjective-agrees
     story.1:
       say: T nakon=after više=more>several sati=hour mukotrpnog=painstaking rada=work-noun:rad | S Omar=omar | Vc je=AUXILIARY | R Sari=sara | V poslužio=serve | O potpuno=completely crnu=black rođendansku=birthday:rođendanski tortu=cake .
@@ -111,11 +121,15 @@ speeches:
     rhetorical-question.4:
       say: M kako=how@rhetorical-question | Vc bih=CONDITIONAL+i | V mogla=can | Vb odobravati=condone | O tako=so-degree>such bešćutno=callous ponašanje=behavior , | L2 a=and:a | X2 ipak=nevertheless | O2c se=self | V2 nazivati=call-name:nazivati | C2 liječnicom=doctor:liječnica+INSTRUMENTAL ?
       clauses: 2=main
+      also: M Vc V Vb O , L2 X2 (V2 O2c C2 / O2c C2 V2)
       not: bih mogla > mogla bih @clitic-second / bih mogao @form-matches-speaker / bih moći @auxiliary-forms-tense(bih,CONDITIONAL)
     rhetorical-question.5:
       say: X@question-particle-first(zar) zar=QUESTION@rhetorical-question | Xb doista=really | V@verb-before-clause vjerujete=believe+you-plural | L2 da=that-clause | V2 je=be | S2 čista=clean voda=water | C2 samo=only roba=commodity kao=as>like-similar [ i=and>also ] svaka=every>any druga=other ?
       clauses: 2=O
-      also: Xb V L2 V2 S2 C2 ~X
+      also:
+        - Xb V L2 V2 S2 C2 ~X
+        - X V Xb L2 V2 S2 C2
+        - vjerujete li doista da je čista voda samo roba kao i svaka druga?
       not: zar doista > li doista @question-particle-after-focus(li) / ako doista @question-with(zar) / zar ste doista @word-not-needed(ste)
     balanced-opposites.1:
       say: S povjerenje=trust-noun | Vc se=PASSIVE | V gradi=build | T godinama=year+INSTRUMENTAL , | L2 a=but:a@parallel-halves | V2 gubi=lose:gubiti | V2c [ se=PASSIVE ] | T2 u=in nekoliko=a-few sekundi=second-time .
@@ -123,11 +137,14 @@ speeches:
       also: S Vc T V , L2 (V2 V2c T2 / T2 V2c V2)
       not: godinama > godine / godina / godini @time-case(INSTRUMENTAL)
     balanced-opposites.2:
-      say: S slava=fame | V je=be | C glasna=loud i=and prolazna=ephemeral , | L2 a=whereas:a@parallel-halves | S2 pravo=genuine prijateljstvo=friendship | C2 tiho=quiet i=and trajno=lasting .
+      say: S slava=fame | V je=be | C glasna=loud i=and prolazna=ephemeral , | L2 [ a=whereas:a@parallel-halves ] | S2 pravo=genuine prijateljstvo=friendship | C2 tiho=quiet i=and trajno=lasting .
       clauses: 2=main
       also:
         - S2 V C2 , L2 S C
         - slava je prolazna i glasna, a pravo prijateljstvo trajno i tiho.
+        - slava je prolazna i glasna, a pravo prijateljstvo tiho i trajno.
+        - slava je glasna i prolazna, a pravo prijateljstvo trajno i tiho.
+        - pravo je prijateljstvo tiho i trajno, a slava glasna i prolazna.
       not: tiho i trajno > tih i trajan / tiha i trajno / tiho i trajan @adjective-agrees
       notes: repeat-left-out
     balanced-opposites.3:
@@ -136,15 +153,22 @@ speeches:
       also: Vc V Vb O , L2 V2 V2c O2
       not: nego > ali @word-for-this-sense(nego,ali) / osim @word-for-this-sense(nego,osim) / nego da @word-not-needed(da)
     balanced-opposites.4:
-      say: P u=in samoći=solitude | Vc sam=AUXILIARY+i | V naučio=learn | Vb razumjeti=understand | O sebe=self , | L2 a=and:a@parallel-halves | P2 u=in društvu=companionship | O2@repeat-left-out druge=other .
+      say: P u=in samoći=solitude | Vc sam=AUXILIARY+i | V naučio=learn | Vb razumjeti=understand | O sebe=self , | L2 [ a=and:a@parallel-halves ] | P2 u=in društvu=companionship | O2@repeat-left-out druge=other .
       clauses: 2=main
-      also: (V Vc P Vb O / P V Vc Vb O) , L2 P2 O2 / (O Vc V Vb P / V Vc Vb O P) , L2 O2 P2
+      also:
+        - (V Vc P Vb O / P V Vc Vb O) , L2 P2 O2 / (O Vc V Vb P / V Vc Vb O P) , L2 O2 P2
+        - P Vc V O Vb , L2 P2 O2
     balanced-opposites.5:
       say: M@manner-first sa=with svakim=every novim=new prijateljem=friend | S naše=our tuge=sorrow | Vc se=REFLEXIVE | V smanjuju=diminish , | L2 a=and:a@parallel-halves | S2 radosti=joy | V2 množe=multiply .
       clauses: 2=main
       also:
         - S Vc M V , L2 S2 V2 / M V Vc S , L2 (V2 S2) / M S V Vc , L2 S2 V2 / S Vc V , L2 S2 V2 M
         - sa svakim novim prijateljem naše se tuge smanjuju, a radosti množe.
+        - M Vc S V , L2 S2 V2 / M Vc V S , L2 (V2 S2)
+        - naše se tuge sa svakim novim prijateljem smanjuju, a radosti množe.
+        - naše se tuge smanjuju, a radosti množe sa svakim novim prijateljem.
+        - sa svakim novim prijateljem tuge se smanjuju, a radosti množe.
+        - sa svakim se novim prijateljem naše tuge smanjuju, a radosti množe.
     story.1:
       say: S grad=town | Vc je=AUXILIARY | V planirao=plan-verb | Vb srušiti=demolish | O oronuli=derelict stari=old most=bridge | L2 pa=so | V2c je=AUXILIARY | S2 gospodin_Silva=mr-silva | V2 ustao=stand-up | L3 da=so-that | V3 progovori=speak:progovoriti .
       clauses: 2=main 3=under-2
@@ -195,7 +219,9 @@ contracts:
     rights-and-duties.3:
       say: S ugovor=contract | V propisuje=stipulate@formal-duty-with(propisivati) | L2 da=that-clause | O2 svaki=every račun=invoice | V2 moramo=must+we | V2b platiti=pay | T2 u_roku_od=within trideset=thirty dana=day .
       clauses: 2=O
-      also: S V L2 (V2 (V2b O2 T2) / T2 V2 V2b O2)
+      also:
+        - S V L2 (V2 (V2b O2 T2) / T2 V2 V2b O2)
+        - S V L2 O2 (V2 T2) V2b
     rights-and-duties.4:
       say: M@manner-first kao=as jedina=sole nasljednica=beneficiary:nasljednica | V imate=have+you+POLITE | O pravo=right-entitlement@formal-right-with(imati_pravo) | Vb prihvatiti=accept ili=or odbiti=refuse | Ob nasljedstvo=inheritance .
       also:
@@ -208,7 +234,9 @@ contracts:
       also: S V O , O2 V2 C2 V2b S2
     remote-condition.1:
       say: V2@verb-first-in-condition ne=not>fail-to ispuni=fulfill li=if:li@remote-condition-with(li) | S2 bilo_koja=any strana=party-contract | O2 [ svoje=own:svoj>its ] ugovorne=contractual obveze=obligation , | S ugovor=agreement | T odmah=immediately | V prestaje=end-verb:prestajati .
-      also: V2 S2 O2 , S V T / S (T V) V2 S2 O2
+      also:
+        - V2 S2 O2 , S V T / S (T V) V2 S2 O2
+        - V2 S2 O2 , T V S / V2 O2 S2 , S (T V)
       not: ne ispuni li > ne li ispuni / li ne ispuni @word-before-word(ne_ispuni,li) / ne ispuniti li @verb-agrees
     remote-condition.2:
       say: V2@verb-first-in-condition ne=not>fail-to otplatite=repay+you+POLITE li=if:li@remote-condition-with(li) | O2 kredit=loan | T2 na_vrijeme=on-time , | V@verb-before-new-subject obračunavat=accrue | Vc će=FUTURE se=REFLEXIVE | S@new-subject-last dodatne=additional kamate=interest-money .
@@ -216,14 +244,20 @@ contracts:
       not: ne otplatite li > ne li otplatite @word-before-word(ne_otplatite,li) / ne otplatiti li @verb-agrees / ne otplatiš li @form-matches-listener
     remote-condition.3:
       say: M@manner-first u=in malo_vjerojatnom=unlikely slučaju=case@remote-condition-with(u_slučaju) spora=dispute | V@verb-before-new-subject posredovat=mediate | Vc će=FUTURE | S@new-subject-last neovisna=independent stručnjakinja=expert:stručnjakinja .
-      also: M S V Vc / S V Vc M
+      also:
+        - M S V Vc / S V Vc M
+        - V Vc S M
       not: spora > spor / sporu / sporom @preposition-takes-case(u_slučaju,GENITIVE)
     remote-condition.4:
       say: V2@verb-first-in-condition pojavi=arise li=if:li@remote-condition-with(li) | V2c se=REFLEXIVE | S2 [ ikakva=any:ikakav ] sumnja=doubt-noun u=in>about autentičnost=authenticity slike=painting , | V vratit=refund-verb | Vc ćemo=FUTURE+we | O cijeli=whole iznos=amount:iznos>price .
-      also: V Vc O V2 V2c S2
+      also:
+        - V Vc O V2 V2c S2
+        - V2 V2c S2 , O V Vc
     remote-condition.5:
       say: L2 kad=when-link>if@remote-condition-with(kad_bi) | V2c bi=CONDITIONAL | S2 kupci=buyer | V2 odustali=withdraw | O2 od=from:od kupoprodaje=sale:kupoprodaja , | M nepovratno=irrevocably | Vc bi=CONDITIONAL+they@clitic-second | V izgubili=forfeit | O [ svoj=own:svoj>their ] polog=deposit .
-      also: L2 V2c S2 V2 O2 , (V Vc (M O) / O Vc M V) / S2 Vc M V O L2 V2c V2 O2 / L2 V2c V2 O2 , S2 Vc M V O
+      also:
+        - L2 V2c S2 V2 O2 , (V Vc (M O) / O Vc M V) / S2 Vc M V O L2 V2c V2 O2 / L2 V2c V2 O2 , S2 Vc M V O
+        - M Vc V O L2 V2c S2 V2 O2
     story.1:
       say: L2 prije=before nego=than što=that-clause:što | V2c je=AUXILIARY | V2 ostavio=leave-behind | O2 mačku=cat | P2 kod=at>with Mije=mia , | S gospodin_Silva=mr-silva | V uručio=hand-verb | Rc joj=she+DATIVE | Vc je=AUXILIARY | O detaljan=detailed ugovor=contract .
     story.2:
@@ -232,7 +266,7 @@ contracts:
     story.3:
       say: V2@verb-first-in-condition ne=not>fail-to probudite=wake-up+you+POLITE li=if:li | V2c se=REFLEXIVE , | S mačka=cat | Vc će=FUTURE | M bez=without odgode=delay:odgoda | V izraziti=express | O svoje=own:svoj>its nezadovoljstvo=grievance .
     story.4:
-      say: S Mia=mia | Vc je=AUXILIARY | M marljivo=diligently | V slušala=obey:slušati | L2 i=and | T2 cijeli=whole tjedan=week | T2b nijednom=never:nijednom | V2c nije=not+AUXILIARY | V2 zakasnila=late:zakasniti .
+      say: S Mia=mia | Vc se=REFLEXIVE | M marljivo=diligently | V pridržavala=adhere>obey | O ugovora=contract | L2 i=and | T2 cijeli=whole tjedan=week | T2b nijednom=never:nijednom | V2c nije=not+AUXILIARY | V2 zakasnila=late:zakasniti .
       clauses: 2=main
     story.5:
       say: L2 kad=when-link | V2c se=REFLEXIVE | S2 gospodin_Silva=mr-silva | V2 vratio=return , | S njezini=her zapanjeni=astonished klijenti=client | V preklinjali=beg | Vc su=AUXILIARY | Oc ga=he | L3 da=that-clause | V3 produlji=prolong | O3 ugovor=contract .
@@ -273,7 +307,9 @@ research:
     to-what-extent.4:
       say: V podcijenila=underestimate | Vc sam=AUXILIARY+i | M2 u=in>to kojoj=which mjeri=extent>degree@extent-with(u_kojoj_mjeri) | S2 [ moje=my ] vlastite=own predrasude=preconception | V2 mogu=can | V2b iskriviti=skew | O2 rezultate=result .
       clauses: 2=O
-      also: podcijenila sam u kojoj mjeri moje predrasude mogu iskriviti rezultate.
+      also:
+        - podcijenila sam u kojoj mjeri moje predrasude mogu iskriviti rezultate.
+        - V Vc M2 V2 S2 V2b O2
     to-what-extent.5:
       say: M u=in>to kojoj=which mjeri=extent@extent-with(u_kojoj_mjeri) | S točnost=accuracy vaših=your:vaš+POLITE prognoza=forecast | V ovisi=depend | O o=about>on@verb-takes-preposition(ovisiti,o) lokalnim=local meteorološkim=meteorological podacima=data ?
       also: M V S O / M O V S
@@ -290,7 +326,9 @@ research:
     denying-an-inference.3:
       say: S promjena=change-noun | V je=be | C gotovo=almost neprimjetna=imperceptible , | L2 ali=but | M2 iz=from toga=that | V2 ne=not proizlazi=follow-logically@deny-inference-with(ne_proizlazi_da) | L3 da=that-clause | O3c je=she>it | V3 možemo=can+we | V3b zanemariti=ignore .
       clauses: 2=main 3=S2
-      also: S V C , L2 V2 M2 L3 O3c V3 V3b
+      also:
+        - S V C , L2 V2 M2 L3 O3c V3 V3b
+        - S V C , L2 V2 L3 O3c V3 V3b ~M2
       not: toga > to / tome / tim @preposition-takes-case(iz,GENITIVE)
     denying-an-inference.4:
       say: L2 to=that@fixed-pair(to,što) što=that-clause:što | V2c su=AUXILIARY | S2 ovi=this artefakti=artifact | V2 pronađeni=find+PASSIVE | P2 ovdje=here | V ne=not dokazuje=prove@deny-inference-with(ne_dokazuje_da) | L3 da=that-clause | V3c su=AUXILIARY+they | P3 ovdje=here | V3 [ i=and>also ] napravljeni=make+PASSIVE .
@@ -302,6 +340,7 @@ research:
       also:
         - (M Vc V Vb / V Vc (M Vb)) L2 V2 S2 C2
         - iz tako se oskudnih dokaza ne može zaključiti da je ovaj prehrambeni aditiv bezopasan.
+        - V Vc Vb L2 V2 S2 C2 M
       not: ne može se > ne se može @clitic-second / ne mogu se @form-needed(SINGULAR) / nije može se @negation-with(ne)
     story.1:
       say: S Nina=nina | Vc je=AUXILIARY | V mjerila=measure | M2 koliko=how-much>extent | S2 boja=color | V2 utječe=influence-verb | O2 na=on ponašanje=behavior pčela=bee .
@@ -350,19 +389,24 @@ diplomacy:
     softened-disagreement.3:
       say: X možda=perhaps>may@soften-with(možda) | V si=be+you | C [ i=and>quite-possibly ] u_pravu=right-person , | L2 ali=but | V2c ne=not bi=CONDITIONAL li=QUESTION@soften-with(ne_bi_li) | R2c nam=we+DATIVE | S2 pomirljiviji=conciliatory+COMPARATIVE ton=tone | M2 više=more | V2 pomogao=help ?
       clauses: 2=main
-      also: X V C , L2 V2c R2c (S2 V2 M2 / M2 V2 S2)
+      also:
+        - X V C , L2 V2c R2c (S2 V2 M2 / M2 V2 S2)
+        - X V C , L2 V2c R2c V2 M2 S2
       not: li nam > nam li @clitic-cluster / li nas @verb-takes-case(pomoći,DATIVE) / li za nam @word-not-needed(za)
     softened-disagreement.4:
       say: S [ mi=we ] | O stvar=matter | V vidimo=see | M malo=slightly@soften-with(malo) drukčije=differently | L2 jer=because | S2 isplativost=profitability | V2 nije=not+be | C2 naša=our jedina=sole briga=concern .
       also:
         - S (O V M) L2 S2 V2 C2
         - mi stvar vidimo malo drukčije jer isplativost nije jedina naša briga.
+        - S (O V) M L2 C2 V2 S2
+        - S (O V) M , S2 V2 C2 ~L2
     softened-disagreement.5:
       say: X možda=perhaps@soften-with(možda) | V griješim=mistaken:griješiti+i , | L2 ali=but | V2 čini=seem | V2c se=REFLEXIVE | L3 da=that-clause | S3 ove=this brojke=figure-number | V3 ne=not potkrepljuju=substantiate | O3 vašu=your:vaš+POLITE tvrdnju=claim-noun .
       clauses: 2=main 3=S2
       also:
         - X V , L2 S3 , V2 V2c , V3 O3 ~L3
         - možda griješim, ali ne čini se da ove brojke potkrepljuju vašu tvrdnju.
+        - X V , L2 V2c V2 L3 S3 V3 O3
     tactful-refusal.1:
       say: L2 iako=although | V2 cijenim=appreciate+i | O2 vašu=your:vaš+POLITE velikodušnu=generous ponudu=proposition , | V bojim=fear-verb+i>regret@tactful-refusal-with(bojim_se) | Vc se=REFLEXIVE | L3 da=that-clause | O3c je=she>it | V3 moram=must+i | V3b odbiti=decline .
       clauses: 3=O
@@ -371,11 +415,16 @@ diplomacy:
     tactful-refusal.2:
       say: C žao=sorry:žao>regret@tactful-refusal-with(žao_nam_je) | Ec nam=we+DATIVE | V je=be | L2 što=that-clause:što | T2 ove=this godine=year | V2 nismo=not+be+we | C2 u=in mogućnosti=possibility>able | V2b subvencionirati=subsidize | O2 vaš=your:vaš festival=festival .
       clauses: 2=S
-      also: C Ec V L2 (V2 C2 (T2 V2b-O2) / V2 T2 C2 V2b O2 / O2 T2 V2 C2 V2b)
+      also:
+        - C Ec V L2 (V2 C2 (T2 V2b-O2) / V2 T2 C2 V2b O2 / O2 T2 V2 C2 V2b)
+        - C Ec V L2 V2 C2 V2b T2 O2
       not: nam je > je nam @clitic-cluster / nas je @experiencer-case(DATIVE) / nam smo @form-needed(THIRD_PERSON)
     tactful-refusal.3:
       say: C dirnuta=touched | V sam=be+i | M vašim=your:vaš povjerenjem=trust-noun+INSTRUMENTAL , | L2 ali=but | M2 radije=gladly+COMPARATIVE>prefer@tactful-refusal-with(radije_ne_bih) | V2c ne=not bih=CONDITIONAL+i | V2 bila=be+PARTICIPLE>act | C2 posrednica=intermediary:posrednica .
       clauses: 2=main
+      also:
+        - M (V C) , L2 M2 V2c V2 C2
+        - vašim sam povjerenjem dirnuta, ali radije ne bih bila posrednica.
       not: ne bih bila > ne bih bio @form-matches-speaker / ne bih biti @auxiliary-forms-tense(bih,CONDITIONAL) / ne bila bih @clitic-second
     tactful-refusal.4:
       say: M rado=gladly | Vc bih=CONDITIONAL+i | V uredio=edit | O antologiju=anthology , | L2 ali=but | S2 raspored=schedule | E2c mi=i+DATIVE>my | V2 je=be | X2 nažalost=unfortunately@tactful-refusal-with(nažalost) | C2 pun=full .
@@ -419,24 +468,37 @@ literature:
       notes: foreshadow-with(će) reported-tense-stays
   sentences:
     setting-a-scene.1:
-      say: S jezero=lake | Vc je=AUXILIARY | V svjetlucalo=shimmer@imperfective-for-ongoing | P na=on>in mjesečini=moonlight , | L2 a=and:a | P2 dolinom=valley+INSTRUMENTAL | V2c je=AUXILIARY | V2@verb-before-new-subject odjekivalo=echo-verb | S2@new-subject-last daleko=distant zvono=bell .
+      say: S jezero=lake | Vc je=AUXILIARY | V svjetlucalo=shimmer@imperfective-for-ongoing | P na=on>in mjesečini=moonlight , | L2 [ a=and:a ] | P2 dolinom=valley+INSTRUMENTAL | V2c je=AUXILIARY | V2@verb-before-new-subject odjekivalo=echo-verb | S2@new-subject-last daleko=distant zvono=bell .
       clauses: 2=main
-      also: (S Vc (V P) / P Vc (V S)) , L2 (P2 V2c V2 S2 / S2 (V2c V2) P2)
+      also:
+        - (S Vc (V P) / P Vc (V S)) , L2 (P2 V2c V2 S2 / S2 (V2c V2) P2)
+        - jezero je svjetlucalo na mjesečini, a daleko je zvono odjekivalo dolinom.
+        - jezero je na mjesečini svjetlucalo, a daleko je zvono odjekivalo dolinom.
+        - na mjesečini je svjetlucalo jezero, a daleko je zvono odjekivalo dolinom.
       not: svjetlucalo > svjetlucao / svjetlucala @verb-agrees-gender / svjetlucati @auxiliary-forms-tense(biti,PERFECT)
     setting-a-scene.2:
       say: P na=on>at kraju=end voćnjaka=orchard | V@verb-before-new-subject stajala=stand@imperfective-for-ongoing | Vc je=AUXILIARY | S@new-subject-last stroga=austere kuća=house s=with klimavim=rickety drvenim=wooden stubištem=staircase .
       also:
         - P Vc V S / S V Vc P
         - na kraju voćnjaka stajala je stroga kuća s drvenim klimavim stubištem.
+        - na kraju je voćnjaka stajala stroga kuća s klimavim drvenim stubištem.
+        - stroga je kuća s klimavim drvenim stubištem stajala na kraju voćnjaka.
       not: stajala > stajao / stajalo @verb-agrees-gender / stajati @auxiliary-forms-tense(biti,PERFECT)
     setting-a-scene.3:
       say: P vani=outside-adv | Vc je=AUXILIARY | V@verb-before-new-subject puhao=blow@imperfective-for-ongoing | S@new-subject-last olujni_vjetar=gale , | L2 dok=while | V2c su=AUXILIARY se=REFLEXIVE | P2 unutra=inside-adv | S2 putnici=traveler | V2 stiskali=huddle | P2b oko=around treperave=flicker:treperav svijeće=candle .
-      also: (P Vc V S / S (Vc V) P) , L2 V2c (P2 S2) V2 P2b / L2 Vc P V S , (P2 V2c S2 / S2 V2c P2) V2 P2b
+      also:
+        - (P Vc V S / S (Vc V) P) , L2 V2c (P2 S2) V2 P2b / L2 Vc P V S , (P2 V2c S2 / S2 V2c P2) V2 P2b
+        - P Vc V S , L2 V2c (P2 P2b V2 S2 / S2 V2 P2 P2b)
     setting-a-scene.4:
       say: P visoko=high-adv>high iznad=over usnulog=asleep>sleep grada=town , | Pb na=on kićenom=ornate željeznom=iron:željezni balkonu=balcony , | V@verb-before-new-subject čučala=perch | Vc je=AUXILIARY | S@new-subject-last osamljena=solitary sova=owl .
-      also: P (S (V Vc) Pb / V Vc (S Pb)) / S (V Vc) (P Pb) / Pb , P , V Vc S
+      also:
+        - P (S (V Vc) Pb / V Vc (S Pb)) / S (V Vc) (P Pb) / Pb , P , V Vc S
+        - P , Pb , S (V Vc)
+        - visoko iznad usnulog grada osamljena je sova čučala na kićenom željeznom balkonu.
+        - osamljena je sova čučala na kićenom željeznom balkonu visoko iznad usnulog grada.
+        - osamljena je sova čučala visoko iznad usnulog grada, na kićenom željeznom balkonu.
     setting-a-scene.5:
-      say: S plima=tide | Vc se=REFLEXIVE | V povlačila=ebb@imperfective-for-ongoing , | L2 a=and:a | S2 prazna=empty luka=harbor | V2 mirisala=smell | V2c je=AUXILIARY | M2 na=on>of@verb-takes-preposition(mirisati,na) sol=salt .
+      say: S plima=tide | Vc se=REFLEXIVE | V povlačila=ebb@imperfective-for-ongoing , | L2 [ a=and:a ] | S2 prazna=empty luka=harbor | V2 mirisala=smell | V2c je=AUXILIARY | M2 na=on>of@verb-takes-preposition(mirisati,na) sol=salt .
       clauses: 2=main
       also:
         - (S Vc V / V Vc S) , L2 S2 (V2 V2c) M2
@@ -450,7 +512,9 @@ literature:
     foreshadowing.2:
       say: T mnogo=many godina=year poslije=later | V sjetit=remember:sjetiti_se+he | Vc će=FUTURE@foreshadow-with(će) se=REFLEXIVE | O njezina=her zagonetnog=inscrutable osmijeha=smile-noun | L2 i=and | T2 napokon=finally | V2 shvatiti=understand:shvatiti | O2 njegovo=its značenje=meaning .
       clauses: 2=main
-      also: V Vc (T O) L2 T2 V2 O2
+      also:
+        - V Vc (T O) L2 T2 V2 O2
+        - poslije mnogo godina sjetit će se njezina zagonetnog osmijeha i napokon shvatiti njegovo značenje.
       not: će se > se će @clitic-cluster / će @reflexive-verb(se) / bi se @foreshadow-with(će)
     foreshadowing.3:
       say: S nitko=nobody od=of nas=we | T tada=at-that-time | Vc nije=not+AUXILIARY | V slutio=suspect@foreshadow-with(nije_slutio) | L2 da=that-clause | S2 blaga=gentle kiša=rain | V2 najavljuje=herald@reported-tense-stays | O2 poplavu=flood stoljeća=century .
@@ -467,6 +531,10 @@ literature:
         - (S Vc Rc T / T Vc Rc S) V , L2 (V2c (T2 S2) V2 / (T2 S2) (V2 V2c) / T2 V2c S2 V2 / S2 V2c T2 V2) M2
         - vrijeme će mi naposljetku dati za pravo, ali te je večeri moje upozorenje primljeno s podsmijehom.
         - vrijeme će mi naposljetku dati za pravo, ali te večeri moje je upozorenje primljeno s podsmijehom.
+        - vrijeme će mi naposljetku dati za pravo, ali moje je upozorenje te večeri primljeno s podsmijehom.
+        - naposljetku će mi vrijeme dati za pravo, ali moje je upozorenje te večeri primljeno s podsmijehom.
+        - naposljetku će mi vrijeme dati za pravo, ali te je večeri moje upozorenje primljeno s podsmijehom.
+        - naposljetku će mi vrijeme dati za pravo, ali te večeri moje je upozorenje primljeno s podsmijehom.
     story.1:
       say: P nad=over:nad rijekom=river | Vc je=AUXILIARY | V@verb-before-new-subject ležala=lie | S@new-subject-last magla=fog , | L2 a=and:a | S2 snuždena=forlorn prilika=figure-person | V2 sjedila=sit | V2c je=AUXILIARY | V3 čekajući=wait+CONVERB | O3 posljednji=last autobus=bus .
       clauses: 2=main 3=under-2
@@ -516,7 +584,7 @@ layers:
       clauses: 2=O 3=in-S2
       also: V V2 (S2 S3 V3c S3b (T3 V3) T2 P2 / T2 P2 S2 S3 V3c S3b (T3 V3) / S2 S3 S3b V3c (T3 V3) T2 P2)
     nested-clauses.4:
-      say: C drago=dear>glad | Ec mi=i+DATIVE | V je=be | L2 što=that-clause:što | V2c je=AUXILIARY | S2 poglavlje=chapter | O3 koje=RELATIVE@nested-clauses | V3c je=AUXILIARY | S3 moja=my urednica=editor:urednica | V3 smatrala=consider-regard | C3 suvišnim=superfluous | V2 postalo=become | C2 omiljeno=favorite | M2 među=among čitateljima=reader .
+      say: C drago=dear>glad | Ec mi=i+DATIVE | V je=be | L2 što=that-clause:što | V2c je=AUXILIARY | S2 poglavlje=chapter | O3 koje=RELATIVE@nested-clauses | V3c je=AUXILIARY | S3 [ moja=my ] urednica=editor:urednica | V3 smatrala=consider-regard | C3 suvišnim=superfluous | V2 postalo=become | C2 omiljeno=favorite | M2 među=among čitateljima=reader .
       clauses: 2=S 3=in-S2
       also: C Ec V L2 V2c S2 O3 V3c S3 V3 C3 M2 V2 C2
       not: postalo > postala / postao @verb-agrees-gender / postati @auxiliary-forms-tense(biti,PERFECT)
@@ -526,19 +594,31 @@ layers:
       also: S V L2 V2 (S2 S3 (M3 V3) C2 O2 / O2 C2 S2 S3 (M3 V3))
     the-aside.1:
       say: S odluka=decision | Vc je=AUXILIARY , | X@extra-information mora=must se=IMPERSONAL reći=say , | V donesena=bring+PASSIVE>make | M prebrzo=too+quickly i=and bez=without [ ikakva=any:ikakav ] savjetovanja=consultation .
-      also: X , S Vc V M / S Vc V , X , M / S Vc V M , X / S , X , V Vc M
+      also:
+        - X , S Vc V M / S Vc V , X , M / S Vc V M , X / S , X , V Vc M
+        - X , S V Vc M
+        - odluka je, mora se reći, donesena bez ikakva savjetovanja i prebrzo.
       not: donesena > donesen / doneseno @verb-agrees-gender / donijeti @form-needed(PASSIVE)
     the-aside.2:
       say: S moj=my stariji=old+COMPARATIVE brat=older-brother:brat , | S2 koji=RELATIVE@extra-information | V2c se=REFLEXIVE | X2 inače=incidentally | V2 gnuša=abhor | O2 dugih=long govora=speech , | V govorio=speak | Vc je=AUXILIARY | T gotovo=almost dva=two sata=hour .
       clauses: 2=in-S
-      also: S , S2 V2c X2 V2 O2 , T Vc V
+      also:
+        - S , S2 V2c X2 V2 O2 , T Vc V
+        - S , S2 V2c X2 O2 V2 , V Vc T
+        - moj je stariji brat, koji se inače gnuša dugih govora, govorio gotovo dva sata.
+        - stariji brat, koji se inače gnuša dugih govora, govorio je gotovo dva sata.
+        - moj stariji brat, koji se inače gnuša dugih govora, gotovo je dva sata govorio.
       not: govorio je > je govorio @clitic-second / govorio @word-needed(je) / govorila je @verb-agrees-gender
     the-aside.3:
-      say: S planinska=mountain:planinski cesta=road , | L2 kao_što=as:kao_što@extra-information | V2c se=REFLEXIVE | X2@adverb-before-verb vjerojatno=probably | V2 sjećate=remember+you+POLITE , | T zimi=in+winter:zimi | V je=be@clitic-cluster | C notorno=notoriously varljiva=treacherous .
+      say: S planinska=mountain:planinski cesta=road , | L2 kao_što=as:kao_što@extra-information | V2c se=REFLEXIVE | X2@adverb-before-verb vjerojatno=probably | V2 sjećate=remember+you+POLITE , | T zimi=in+winter:zimi | V je=be@clitic-cluster | C notorno=notoriously opasna=dangerous>treacherous .
       also:
         - L2 V2c X2 V2 , S (V (T C) / T V C) / S V , L2 V2c X2 V2 , (T C) / S V (T C) , L2 V2c X2 V2 / L2 V2c X2 V2 , T V S C / T V S , L2 V2c X2 V2 , C
-        - planinska je cesta, kao što se vjerojatno sjećate, zimi notorno varljiva.
-        - kao što se vjerojatno sjećate, planinska je cesta zimi notorno varljiva.
+        - planinska je cesta, kao što se vjerojatno sjećate, zimi notorno opasna.
+        - kao što se vjerojatno sjećate, planinska je cesta zimi notorno opasna.
+        - planinska je cesta zimi notorno opasna, kao što se vjerojatno sjećate.
+        - planinska je cesta, kao što se vjerojatno sjećate, notorno opasna zimi.
+        - kao što se vjerojatno sjećate, planinska je cesta notorno opasna zimi.
+        - planinska je cesta zimi, kao što se vjerojatno sjećate, notorno opasna.
     the-aside.4:
       say: S njezina=her sličnost=resemblance s=with>to majkom=mother , | L2 [ i=and ] | V2 ne=not pretjerujem=exaggerate+i@extra-information , | X doista=really | V je=be | C nevjerojatna=uncanny .
       also:
@@ -551,6 +631,9 @@ layers:
         - S , L2 V2c S2 V2 V2b C2 , V Vc (T C) / S Vc , L2 V2c S2 V2 V2b C2 , (T V) C / T Vc S , L2 V2c S2 V2 V2b C2 , V C / S Vc T V C , L2 V2c S2 V2 V2b C2
         - naša je metoda, ako se to može nazvati metodom, isprva bila prilično nasumična.
         - naša metoda, ako se može nazvati metodom, isprva je bila prilično nasumična.
+        - naša je metoda isprva bila prilično nasumična, ako se to može nazvati metodom.
+        - naša je metoda, ako se to može nazvati metodom, bila isprva prilično nasumična.
+        - naša je metoda, ako se može nazvati metodom, isprva bila prilično nasumična.
       not: isprva je bila > je isprva bila @clitic-second / isprva bila @word-needed(je) / isprva je bio @verb-agrees-gender
     story.1:
       say: S Leo=leo | Vc se=REFLEXIVE | V bojao=fear-verb | L2 da=that-clause | V2c će=FUTURE | R2c mu=he+DATIVE | S2 prijatelji=friend | S3 koji=RELATIVE | V3c su=AUXILIARY | V3 nadahnuli=inspire | O3 njegove=his likove=character-story | V2 zamjeriti=resent | O2 svoje=own:svoj>their portrete=portrait .
@@ -588,10 +671,13 @@ near-misses:
     deciding-factor.1:
       say: L2 da=if:da | V2 nema=not+have>not+be@were-it-not-with(da_nema) | O2 godišnje=annual subvencije=subsidy+GENITIVE , | S kazalište=theater | Vc bi=CONDITIONAL se=REFLEXIVE | T odavno=long-ago | V zatvorilo=close .
       also: L2 V2 O2 , (S Vc (T V) / T Vc (S V)) / (S Vc (T V) / T Vc (S V)) L2 V2 O2
-      not: subvencije > subvencija / subvenciju / subvenciji @negation-case(GENITIVE)
+      not: subvencije > subvencijom / subvenciju / subvenciji @negation-case(GENITIVE)
     deciding-factor.2:
       say: L2 da=if:da | V2c nije=not+AUXILIARY | V2 bilo=be+PAST@were-it-not-with(da_nije_bilo) | O2 vašeg=your:vaš+POLITE mudrog=wise savjeta=counsel+GENITIVE , | V potpisala=sign | Vc bih=CONDITIONAL+i | O taj=that ugovor=contract .
-      also: V Vc O L2 V2c V2 O2 / L2 V2c V2 O2 , O Vc V
+      also:
+        - V Vc O L2 V2c V2 O2 / L2 V2c V2 O2 , O Vc V
+        - O (Vc V) L2 V2c V2 O2
+        - da nije bilo vašeg mudrog savjeta, taj bih ugovor potpisala.
       not: nije bilo > nije bio / nisu bilo @impersonal-no-subject / ne bilo @past-negation-with(nije)
     deciding-factor.3:
       say: L2 da=if:da | V2 nema=not+have>not+be@were-it-not-with(da_nema) | O2 svakodnevne=daily muke=drudgery s=with pranjem=wash:prati+VERBAL_NOUN posuđa=dishes , | S moj=my posao=job | V bio=be+PARTICIPLE | Vc bi=CONDITIONAL | C savršen=perfect .
@@ -616,6 +702,7 @@ near-misses:
       also:
         - (S T Vc / T Vc S) V M S2 V2 T2 C2
         - ove su rijeke nekoć vrvjele ribama koje su sada na rubu izumiranja.
+        - S V Vc T M S2 V2 T2 C2
       not: izumiranja > izumiranje / izumiranju / izumiranjem @preposition-takes-case(na_rubu,GENITIVE)
     on-the-verge.3:
       say: X samo_što=about-to>verge@on-the-verge-with(samo_što_nisam) | Vc@empty-negative(samo_što) nisam=not+AUXILIARY+i | V ukorila=rebuke | O [ svog=own:svoj>my ] pomoćnika=assistant | L2 kad=when-link | V2c sam=AUXILIARY+i | V2 primijetila=notice | O2 vlastitu=own pogrešku=mistake .
@@ -629,6 +716,8 @@ near-misses:
       also:
         - M Vc V C L2 V2c V2 C2
         - tako je bila ushićena viješću da je bila na rubu suza.
+        - V Vc M C L2 V2c V2 C2
+        - tako je ushićena bila viješću da je bila na rubu suza.
     story.1:
       say: S Tom=tom | X samo_što=about-to>verge | Vc@empty-negative(samo_što) nije=not+AUXILIARY | V zaspao=fall-asleep | L2 kad=when-link | V2c je=AUXILIARY | S2 njegov=his pas=dog | V2 počeo=begin | M2@adverb-before-verb histerično=hysterically | V2b lajati=bark .
     story.2:
@@ -659,14 +748,15 @@ economy:
       notes: former-latter-with(prvi,drugi) literary-form(potonji) respectively-with(odnosno)
   sentences:
     leaving-out-repeats.1:
-      say: S neki=some:neki [ ljudi=people ] | O sreću=happiness | V pronalaze=find:pronalaziti | P u=in spontanosti=spontaneity , | L2 a=and:a@whereas-with(a) | S2 drugi=other | P2 u=in pažljivo=carefully planiranoj=plan-verb+PASSIVE rutini=routine .
+      say: S neki=some:neki [ ljudi=people ] | O sreću=happiness | V pronalaze=find:pronalaziti | P u=in spontanosti=spontaneity , | L2 [ a=and:a@whereas-with(a) ] | S2 drugi=other | P2 u=in pažljivo=carefully planiranoj=plan-verb+PASSIVE rutini=routine .
       clauses: 2=main
       also: (S V O / O S V) P , L2 S2 P2
       not: drugi > druge / drugima / drugih @subject-case(NOMINATIVE)
       notes: repeat-left-out
     leaving-out-repeats.2:
-      say: S moja=my mlađa=young+COMPARATIVE sestra=younger-sister:sestra | V ima=have | O smisla=knack | M za=for znanost=science , | L2 a=and:a@whereas-with(a) | S2 ja=i | M2@repeat-left-out za=for kuhanje=cooking .
+      say: S [ moja=my ] mlađa=young+COMPARATIVE sestra=younger-sister:sestra | V ima=have | O smisla=knack | M za=for znanost=science , | L2 [ a=and:a@whereas-with(a) ] | S2 ja=i | M2@repeat-left-out za=for kuhanje=cooking .
       clauses: 2=main
+      also: S M V O , L2 S2 M2
       not: ja > mene / meni / me @subject-case(NOMINATIVE)
     leaving-out-repeats.3:
       say: S prvi=first kritičar=critic | V nazvao=call-name | Vc je=AUXILIARY | O roman=novel | C lirskim=lyrical , | S2 drugi=second | C2 sentimentalnim=sentimental@complement-case(INSTRUMENTAL) , | L3 [ a=and:a ] | S3 treći=third | C3 zamornim=tedious .
@@ -678,23 +768,28 @@ economy:
       not: zamornim > zamornog / zamornom / zamorna @complement-case(INSTRUMENTAL)
       notes: repeat-left-out
     leaving-out-repeats.4:
-      say: R prezentaciji=presentation+DATIVE | Vc smo=AUXILIARY+we | V dodijelile=allot | O dva=two sata=hour , | L2 a=and:a@whereas-with(a) | R2 pitanjima=question+DATIVE | O2 samo=only deset=ten minuta=minute .
+      say: R prezentaciji=presentation+DATIVE | Vc smo=AUXILIARY+we | V dodijelile=allot | O dva=two sata=hour , | L2 [ a=and:a@whereas-with(a) ] | R2 pitanjima=question+DATIVE | O2 samo=only deset=ten minuta=minute .
       clauses: 2=main
-      also: (R Vc V O / V Vc (R O) / O (Vc V) R) , L2 (R2 O2)
+      also:
+        - (R Vc V O / V Vc (R O) / O (Vc V) R) , L2 (R2 O2)
+        - dva smo sata dodijelile prezentaciji, a samo deset minuta pitanjima.
+        - dva smo sata dodijelile prezentaciji, a pitanjima samo deset minuta.
       notes: repeat-left-out
     leaving-out-repeats.5:
       say: V mogla=can+she | Vc je=AUXILIARY | Vb odglumiti=feign | O bolest=illness | L2 da=so-that | V2 izbjegne=avoid:izbjeći | O2 sastanak=meeting , | L3 ali=but | V3c nije=not+AUXILIARY | V3 htjela=want:htjeti>choose@repeat-left-out .
       clauses: 3=main
       also: L2 V2 O2 , V Vc Vb O , L3 V3c V3
     former-and-latter.1:
-      say: V imam=have+i | O mačku=cat i=and psa=dog – | S2 prva=former-first@former-latter-with(prva,drugi) | V2 je=be | C2 lijena=lazy , | L3 a=and:a | S3 drugi=second>latter | C3 živahan=energetic .
+      say: V imam=have+i | O mačku=cat i=and psa=dog – | S2 prva=former-first@former-latter-with(prva,drugi) | V2 je=be | C2 lijena=lazy , | L3 [ a=and:a ] | S3 drugi=second>latter | C3 živahan=energetic .
       clauses: 2=main 3=main
+      also: V O – S2 C2 , L3 S3 C3 ~V2
       not: prva > prvi / prvo / prvu @word-agrees-with(prva,mačka)
     former-and-latter.2:
       say: S glavna=main zgrada=building i=and aneks=annex | V imaju=have | O dvadeset=twenty , odnosno=respectively@respectively-with(odnosno) dvanaest=twelve soba=room .
       not: odnosno > odnosni / odnosna / odnosnih @word-never-changes(odnosno)
     former-and-latter.3:
       say: L2 ako=if | V2 moram=must+i | V2b birati=choose:birati | O2 između=between laskanja=flattery i=and iskrene=candid kritike=criticism , | V više_volim=prefer+i | O [ ovo=this ] potonje=latter@stand-in-word(potonje) .
+      also: L2 V2 V2b O2 , O V
     former-and-latter.4:
       say: S njihovi=their sin=son i=and kći=daughter | V studiraju=study | O zoologiju=zoology , odnosno=respectively@respectively-with(odnosno) antropologiju=anthropology .
       not: antropologiju > antropologija / antropologiji / antropologijom @object-case(ACCUSATIVE)
@@ -749,7 +844,9 @@ the-last-word:
     conceding-then-returning.3:
       say: X možda=perhaps>may@concede-return-with(možda,ali) | V je=be+he | C samotnjak=recluse , | L2 ali=but | T2 nikad=never | V2c nije=not+AUXILIARY | V2 odbio=refuse | V2b pomoći=help | R2 susjedu=neighbor+DATIVE .
       clauses: 2=main
-      also: X V C , L2 (V2c T2 V2 V2b R2 / R2 T2 V2c V2 V2b)
+      also:
+        - X V C , L2 (V2c T2 V2 V2b R2 / R2 T2 V2c V2 V2b)
+        - X V C , L2 T2 V2c V2 R2 V2b / C V X , L2 T2 V2c V2 V2b R2
       not: nije odbio > odbio @negative-concord(nikad) / ne odbio @past-negation-with(nije) / nije odbiti @auxiliary-forms-tense(biti,PERFECT)
     conceding-then-returning.4:
       say: V priznajem=concede+i@concede-return-with(priznajem,ali) | L2 da=that-clause | V2c si=AUXILIARY+you | V2 bio=be+PAST | C2 umoran=tired , | L3 ali=but | S3 to=that | V3 ne=not opravdava=excuse-verb | O3 tvoje=your podcjenjivačke=disparaging primjedbe=remark .
@@ -761,6 +858,8 @@ the-last-word:
       also:
         - X Vc V O , L2 S2 V2 L3 V3c S3 V3
         - naravno, imali smo svojih dvojbi, ali ostaje činjenica da je plan uspio.
+        - naravno, imali smo svojih dvojbi, ali činjenica ostaje da je plan uspio.
+        - imali smo, naravno, svojih dvojbi, ali ostaje činjenica da je plan uspio.
     all-the-more.1:
       say: S njezin=her uspjeh=success | V je=be | C tim=all-the-more:tim@all-the-more-with(tim) dojmljiviji=remarkable:dojmljiv+COMPARATIVE | L2 što=because:što | V2c se=REFLEXIVE | V2 nije=not+AUXILIARY imala=have+she | O2 na=on koga=anyone:tko>nobody | V2b ugledati=emulate .
       also:

@@ -564,4 +564,3 @@ notes:
   verb-after-clitics: Kratke, nenaglašene riječi najprije zauzimaju svoje stalno mjesto, a glagol dolazi iza njih.
   verb-partner-position: Prefiks ili riječ koja s glagolom čini cjelinu obično stoji neposredno ispred njega. Uz nijekanje, naglašenu riječ ili zapovijed seli se iza njega.
   verb-marks-definite-object: "Glagol ima dva niza nastavaka: jedan za određeni objekt, a drugi za svaki drugi objekt ili kad objekta nema."
-  clitic-delayed: Iza duljega uvodnog izraza, umetka ili druge rečenice kratke, nenaglašene riječi pričekaju sljedeću naglašenu riječ i dolaze iza nje.

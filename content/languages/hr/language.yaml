@@ -8,7 +8,7 @@ quotes: „ ”
 readings: none
 dictionary: hr
 accepted-words: Anki Premium Mia Mije Miji Miju Mijom Mijin Mijina Mijini Mijinu Mijinom Leo Lea Leu Leove Leovi Leovoj Leovu Nine Nini Ninino Nininim Nininu Omar Omarov Omarova Omarove Sarinoj Silva Silve Silvi Silvu Silvom Tomov Tomovim Tomovoj Tomovu Tokija Tokiju pizza pizzu Pizzu svrbjeti pesimistica vratarka vratarke partitiv konjunktiv jusiv supin gerund priložni sročne jesni odvaguje nadopunjuje pristupnik svijetao
-draft: true
+reviews: 1
 # V is the verb that carries the meaning, and Vb an infinitive that depends on it.
 # The letter c is kept for helping verbs and clitics: Vc (sam, ću, bih, se, nisam), and the pronouns Oc, Rc and Ec.
 # A clitic verb is Vb instead where V has the note verb-after-clitics, whose claim does not count Vc.
@@ -17,12 +17,12 @@ order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   Vc=QUESTION: verb-first-in-question
   Vb=QUESTION: verb-first-in-question
-  Vb=AUXILIARY,FUTURE,CONDITIONAL,REFLEXIVE,IMPERSONAL: clitic-second clitic-delayed clitic-cluster word-before-word($Oc,$Vb) word-before-word($Rc,$Vb)
+  Vb=AUXILIARY,FUTURE,CONDITIONAL,REFLEXIVE,IMPERSONAL: clitic-second clitic-cluster word-before-word($Oc,$Vb) word-before-word($Rc,$Vb)
   Vc=not: negation-before-verb
-  Vc=AUXILIARY,FUTURE,CONDITIONAL,REFLEXIVE,IMPERSONAL,PASSIVE: clitic-second clitic-delayed clitic-cluster word-before-word($Oc,$Vc) word-before-word($Rc,$Vc) word-before-word($Ec,$Vc)
-  Oc=i,you,you-plural,he,she,it,we,they,self: clitic-second clitic-delayed clitic-cluster
-  Rc=i,you,you-plural,he,she,it,we,they,self: clitic-second clitic-delayed clitic-cluster
-  Ec=i,you,you-plural,he,she,it,we,they: clitic-second clitic-delayed clitic-cluster
+  Vc=AUXILIARY,FUTURE,CONDITIONAL,REFLEXIVE,IMPERSONAL,PASSIVE: clitic-second clitic-cluster word-before-word($Oc,$Vc) word-before-word($Rc,$Vc) word-before-word($Ec,$Vc)
+  Oc=i,you,you-plural,he,she,it,we,they,self: clitic-second clitic-cluster
+  Rc=i,you,you-plural,he,she,it,we,they,self: clitic-second clitic-cluster
+  Ec=i,you,you-plural,he,she,it,we,they: clitic-second clitic-cluster
   S: subject-first subject-after-verb-in-question subject-before-verb subject-before-complement subject-after-complement subject-after-verb
   Vb=INFINITIVE: second-verb-follows verbs-together
   V=IMPERATIVE: verb-first-in-command
@@ -30,7 +30,7 @@ order:
   V=CONVERB: infinitive-first
   # Of the forms of "biti", only the short present is a clitic: not nije, bio, biti or bude.
   V=not,PAST,INFINITIVE,PARTICIPLE,PERFECTIVE: verb-after-subject verb-after-linker verb-after-question-word verb-before-object verb-first-no-subject verb-after-object verb-after-opener verb-before-clause
-  V=be,COPULA: clitic-second clitic-delayed clitic-cluster word-before-word($Ec,$V) word-before-word($Rc,$V)
+  V=be,COPULA: clitic-second clitic-cluster word-before-word($Ec,$V) word-before-word($Rc,$V)
   V: verb-after-subject verb-after-linker verb-first-no-subject verb-after-question-word verb-after-experiencer verb-before-object verb-after-object verb-after-opener verb-before-clause
   Vb: second-verb-follows verbs-together
   O: object-after-receiver object-before-receiver object-after-verb object-before-verb object-after-subject

@@ -332,7 +332,7 @@ diminish: smanjivati se
 dine: večerati
 disappear: nestati
 discover: otkriti
-discuss: raspraviti
+discuss: raspravljati
 disperse: razići se
 do: raditi
 donate: donirati
