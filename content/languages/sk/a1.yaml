@@ -28,7 +28,7 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S Mia=mia | V pije=drink@verb-agrees | O čaj=tea .
-      also: S O V / O V S
+      also: S O V / O (S V)
       not: pije > pijem / pijú / piť @verb-agrees
     who-does-what.2:
       say: S [ ja=i ] | V hovorím=speak@subject-in-verb | M po_anglicky=english:po_anglicky .
@@ -40,11 +40,11 @@ first-sentences:
       not: taxík > taxíkmi / taxíku / taxíkom @object-case(ACCUSATIVE)
     who-does-what.4:
       say: S Omar=omar | V kupuje=buy:kupovať@verb-agrees | O chlieb=bread .
-      also: S O V / O V S
+      also: S O V / O (S V)
       not: kupuje > kupujem / kupujú / kupovať @verb-agrees
     who-does-what.5:
       say: S deti=child+PLURAL | V jedia=eat@verb-agrees | O jablká=apple+PLURAL .
-      also: S O V / O V S
+      also: S O V / O (S V)
       not: jedia > je / jeme / jesť @verb-agrees
     who-someone-is.1:
       say: S Sára=sara | V je=be@be-for-identity(je) | C lekárka=doctor:lekárka+FEMININE .
@@ -118,7 +118,7 @@ daily-life:
     saying-when.3:
       say: S banka=bank | V otvára=open:otvárať | T@focus-last o=at:o@time-marker(o) deviatej=nine:deviaty [ hodine=oclock ] .
       also: S T V / T (S V)
-      not: o deviatej > v deviatej / na deviatej @time-marker(o) / o deväť @form-of-word(deväť,deviatej)
+      not: o deviatej > s deviatej / na deviatej @time-marker(o) / o deväť @form-of-word(deväť,deviatej)
     saying-when.4:
       say: T v=on:v@time-marker(v) nedeľu=sunday+ACCUSATIVE | V hrávame=play:hrávať+we@present-for-habit | O futbal=soccer .
       also: (T V O)
@@ -129,7 +129,7 @@ daily-life:
       not: v noci > v noc @time-case(LOCATIVE) / noci v @word-before-noun(v) / na noci @time-marker(v)
     saying-where.1:
       say: S Sára=sara | V pracuje=work | P v=in>at nemocnici=hospital+LOCATIVE@preposition-takes-case(v,LOCATIVE) .
-      also: S P V / P V S
+      also: S P V / P (S V)
       not: nemocnici > nemocnica / nemocnicu / nemocnicou @preposition-takes-case(v,LOCATIVE)
     saying-where.2:
       say: V bývam=live+i | P blízko=near rieky=river+GENITIVE@preposition-takes-case(blízko,GENITIVE) .
@@ -142,7 +142,7 @@ daily-life:
       not: stole > stôl / stola / stolom @location-case(LOCATIVE)
     saying-where.4:
       say: S mačka=cat | V spí=sleep | P pod=under posteľou=bed+INSTRUMENTAL@preposition-takes-case(pod,INSTRUMENTAL) .
-      also: S P V / P V S
+      also: S P V / P (S V)
       not: posteľou > posteľ / posteli / postele @preposition-takes-case(pod,INSTRUMENTAL)
     saying-where.5:
       say: V sme=be+we | P doma=at+home:doma@word-for-this-sense(doma,domov) .
@@ -226,7 +226,7 @@ yes-and-no:
       not: zastavuje > zastavujú / zastavovať @verb-agrees / je zastavuje @word-not-needed(je)
     yes-no-questions.4:
       say: V je=be@verb-first-in-question | S Leo=leo | P v=in>at hoteli=hotel+LOCATIVE ?
-      also: S V P / V P S
+      also: S V P / V P S / P V S
     yes-no-questions.5:
       say: V poznajú=know:poznať+they@question-by-intonation | O [ tú=that ] adresu=address+ACCUSATIVE ?
       also: O V
@@ -543,7 +543,7 @@ shopping:
       not: bielu > biely / biela / biele @adjective-agrees
     what-kind.2:
       say: S Nina=nina | V potrebuje=need | O nové=new+PLURAL@adjective-before-noun topánky=shoe+PLURAL .
-      also: S O V / O V S
+      also: S O V / O (S V)
       not: nové > nový / nová / novú @adjective-agrees
     what-kind.3:
       say: V máte=have+you:vy | O veľkú=big+FEMININE@adjective-agrees škatuľu=box+ACCUSATIVE ?
@@ -558,7 +558,7 @@ shopping:
       not: dobrá > dobrý / dobré / dobrú @adjective-agrees
     counting-and-amounts.1:
       say: S Tom=tom | V kupuje=buy:kupovať | O tri=three paradajky=tomato+PLURAL@number-takes-form(tri,PLURAL) .
-      also: S O V / O V S
+      also: S O V / O (S V)
       not: paradajky > paradajka / paradajku @plural-form / paradajok @object-case(ACCUSATIVE)
     counting-and-amounts.2:
       say: V potrebujeme=need+we | O šesť=six vajec=egg+PLURAL+GENITIVE@number-takes-form(šesť,GENITIVE) .
@@ -719,7 +719,9 @@ in-town:
       not: kancelárie > kancelária / kanceláriu / kancelárii @preposition-takes-case(do,GENITIVE)
     giving-instructions.1:
       say: V otvorte=open+IMPERATIVE+POLITE@command-form | O dvere=door , | X [ prosím=please ] .
-      also: X , V O / V , X , O
+      also:
+        - X , V O / V , X , O
+        - O , X , V
       not: otvorte > otvor @form-matches-listener / ste otvorte @word-not-needed(ste) / robte otvoriť @command-form
     giving-instructions.2:
       say: P na=on>at rohu=corner | V odbočte=turn+IMPERATIVE+POLITE@command-form | Pb doprava=right-direction .
@@ -787,7 +789,9 @@ free-time:
       not: plávať > plávam / pláva / plával @verb-form-after(viem,INFINITIVE)
     being-able.2:
       say: S Omar=omar | V vie=can:vedieť@ability-with(vedieť) | Vb hrať=play-music+INFINITIVE | O na=on@verb-takes-preposition(hrať,na) gitare=guitar .
-      also: S V O Vb / S O V Vb / O V (S Vb) / O S V Vb
+      also:
+        - S V O Vb / S O V Vb / O V (S Vb) / O S V Vb
+        - S (Vb O) V / Vb O (S V)
       not: hrať na gitare > hrá na gitare @verb-form-after(vie,INFINITIVE) / hrať gitare / hrať v gitare @verb-takes-preposition(hrať,na)
     being-able.3:
       say: V vieš=can:vedieť+you@ability-with(vedieť) | Vb tancovať=dance+INFINITIVE ?
@@ -798,7 +802,7 @@ free-time:
       also: S Vb V / Vb (S V)
     being-able.5:
       say: V môžeme=can+we@skill-or-possibility(vedieť,môcť) | Vb prísť=come+INFINITIVE | T@focus-last zajtra=tomorrow .
-      also: T (V Vb) / V T Vb / Vb V T
+      also: T (V Vb) / V T Vb / Vb (V T)
       not: prísť > prídeme / príde / prišli @verb-form-after(môžeme,INFINITIVE)
     how-often.1:
       say: S Leo=leo | T často=often | V cestuje=travel@present-for-habit .

@@ -39,10 +39,10 @@ yesterday:
       not: sme navštívili > navštívili sme @clitic-second / sme navštívil @verb-agrees / sme navštíviť @form-needed(PAST)
     past-event.4:
       say: S Tom=tom | V kúpil=buy+PAST@perfective-for-whole | P na=on>at trhu=market | O@focus-last čerstvé=fresh huby=mushroom+PLURAL .
-      also: S (P V O) / P (S V) O / O (S V) P
+      also: S (P V O) / P (S V) O / O (S V) P / O S P V
     past-event.5:
       say: T počas=during búrky=storm+GENITIVE | V boli=be+PAST+PLURAL@verb-agrees | S ulice=street+PLURAL | C prázdne=empty .
-      also: S V (T C) / (S T) V C / T V C S
+      also: S V (T C) / (S T) V C / T V C S / C V (S T)
       not: boli > bol / bola @verb-agrees / sú boli @word-not-needed(sú)
     past-no-questions.1:
       say: V nepočula=not+hear+PAST@negative-in-verb | Vb som=AUXILIARY+i | O budík=alarm-clock .
@@ -62,7 +62,7 @@ yesterday:
       not: ste kúpili > kúpili ste @clitic-second / ste kúpila @verb-agrees / si kúpila @form-matches-listener
     past-no-questions.5:
       say: S Nina=nina | T včera=yesterday | V nebola=not+be+PAST@negative-in-verb | P na=on>at univerzite=university .
-      also: S (T V P) / T (S V P) / P (S T) V
+      also: S (T V P) / T (S V P) / P (S T V)
     story.1:
       say: T včera=yesterday | S Tom=tom | V upiekol=bake+PAST | R pre=for Ninu=nina | O tortu=cake .
     story.2:
@@ -111,21 +111,23 @@ plans:
       not: vráti > bude vrátiť @perfective-for-whole / bude vráti @word-not-needed(bude) / vrátil @tense-matches-time
     future-event.3:
       say: X pravdepodobne=probably:pravdepodobne | V prídeme=arrive+we+FUTURE@perfective-for-whole | T o=at:o polnoci=midnight .
-      also: V X T / T X V / X T V
+      also: V X T / T X V / X T V / T V X
     future-event.4:
       say: V pozveš=invite+you+FUTURE@perfective-for-whole | O [ svoju=your:svoj@own-possessive(svoj) ] šéfku=boss:šéfka | P na=to:na oslavu=party ?
       also: (V O P)
       not: pozveš > budeš pozvať @perfective-for-whole / budeš pozveš @word-not-needed(budeš) / pozvete @form-matches-listener
     future-event.5:
       say: S tieto=this rastliny=plant+PLURAL | M bez=without vody=water | V neprežijú=not+survive+FUTURE@perfective-for-whole .
-      also: S V M / M S V
+      also: S V M / M (S V)
     planning-to.1:
       say: V chcem=want+i@want-with(chcieť) | Vb si=REFLEXIVE | Vc prenajať=rent-verb+INFINITIVE | O malý=small byt=apartment .
       also: O Vb V Vc / Vc Vb V O / V Vb O Vc
-      not: si prenajať > prenajať si @clitic-second / si prenajmem / si prenajala @verb-form-after(chcem,INFINITIVE)
+      not: si prenajať > sa prenajať @reflexive-verb(si) / si prenajmem / si prenajala @verb-form-after(chcem,INFINITIVE)
     planning-to.2:
       say: S Nina=nina | V plánuje=plan-verb@plan-with(plánovať) | T budúci=next rok=year | Vb študovať=study+INFINITIVE | P v_zahraničí=abroad .
-      also: S V (T Vb P) / (S T V / T S V / T V S) (Vb P) / P (S V) Vb T
+      also:
+        - S V (T Vb P) / (S T V / T S V / T V S) (Vb P) / P (S V) Vb T
+        - S V Vb (T P) / Vb P (S V) T
       not: študovať > študuje / študovala / študujúca @verb-form-after(plánuje,INFINITIVE)
     planning-to.3:
       say: V chceš=want+you@want-with(chcieť) | Vb vidieť=see+INFINITIVE | O [ tú=that ] novú=new výstavu=exhibition ?
@@ -133,7 +135,9 @@ plans:
       not: vidieť > vidíš / videl / vidí @verb-form-after(chceš,INFINITIVE)
     planning-to.4:
       say: V plánujeme=plan-verb+we@plan-with(plánovať) | Vb stráviť=spend-time+INFINITIVE | O týždeň=week | P na=on pobreží=coast .
-      also: V (Vb O P) / P V Vb O / O V Vb P
+      also:
+        - V (Vb O P) / P V Vb O / O V Vb P
+        - O P V Vb / P V O Vb
     planning-to.5:
       say: V nechcú=not+want+they@want-with(chcieť) | Vb predať=sell+INFINITIVE | O [ svoj=their:svoj@own-possessive(svoj) ] nábytok=furniture .
       also: V O Vb / O (V Vb)
@@ -177,9 +181,9 @@ right-now:
         - pomalý → pomaly
   sentences:
     in-progress.1:
-      say: S Tom=tom | V smaží=fry@simple-form-for-progress | P v=in kuchyni=kitchen | O cibuľu=onion .
+      say: S Tom=tom | V praží=fry@simple-form-for-progress | P v=in kuchyni=kitchen | O cibuľu=onion .
       also: S (V P O) / P (S V) O / O (S V) P
-      not: smaží > je smaží @word-not-needed(je) / je smažiaci @simple-form-for-progress / smažia @verb-agrees
+      not: praží > je praží @word-not-needed(je) / je pražiť @simple-form-for-progress / pražia @verb-agrees
     in-progress.2:
       say: T teraz=now | V čakám=wait+i@simple-form-for-progress | P pri=at vchode=entrance .
       also: (T V P)
@@ -201,10 +205,13 @@ right-now:
       also:
         - S M V / M V S
         - pani Nováková hovorí zreteľne a pomaly.
+        - pani Nováková zreteľne a pomaly hovorí.
       not: zreteľne > zreteľná / zreteľný / zreteľnú @form-needed(ADVERBIAL)
     in-what-way.2:
       say: S Sára=sara | M potichu=quietly@form-of-word(tichý,potichu) | V zatvorila=close+PAST | O dvere=door spálne=bedroom+GENITIVE .
-      also: S (M V O) / M (S V) O / O S (M V)
+      also:
+        - S (M V O) / M (S V) O / O S (M V)
+        - O V S M / O M V S
     in-what-way.3:
       say: V vyslovil=pronounce+PAST | Vb som=AUXILIARY+i | O vaše=your:váš meno=name | M@focus-last správne=correctly@form-of-word(správny,správne) ?
       also: V Vb M O / M Vb (V O) / O Vb V M
@@ -215,7 +222,9 @@ right-now:
       not: hlasno > hlasný / hlasná / hlasné @form-needed(ADVERBIAL)
     in-what-way.5:
       say: M ľahko=easily@form-of-word(ľahký,ľahko) | Vb sme=AUXILIARY+we | V@verb-after-clitics našli=find+PAST | O chodník=path do=to dediny=village .
-      also: O Vb (V M) / V Vb (M O)
+      also:
+        - O Vb (V M) / V Vb (M O)
+        - M Vb O V
     story.1:
       say: V@verb-before-new-subject je=be | S@new-subject-last polnoc=midnight | L2 a=and | M2@manner-before-verb silno=heavily | V2 prší=rain-verb .
       clauses: 2=main
@@ -277,6 +286,8 @@ gifts-and-messages:
         - R Vb V O / V Vb O R / O Vb V R
         - ponúkli sme hosťom dezert a čaj.
         - hosťom sme ponúkli dezert a čaj.
+        - R Vb O V / O Vb R V
+        - ponúkli sme dezert a čaj hosťom.
     giving-to.5:
       say: V ukázal=show+PAST | Vb si=AUXILIARY+you | O účtenku=receipt | R vedúcej=manager:vedúca+DATIVE@receiver-case(DATIVE) ?
       also: V Vb R O / O Vb (V R) / R Vb (V O)
@@ -287,10 +298,11 @@ gifts-and-messages:
     him-her-them.2:
       say: S Leo=leo | O ju=she+ACCUSATIVE@form-of-word(ona,ju) | V objal=hug+PAST | P na=on>at letisku=airport .
       also: S O P V / P O (S V)
-      not: ju objal > objal ju @clitic-second / ona objal / jej objal @object-case(ACCUSATIVE)
+      not: ju objal > ňu objal @form-of-word(ona,ju) / ona objal / jej objal @object-case(ACCUSATIVE)
     him-her-them.3:
       say: S Nina=nina | V našla=find+PAST | O obálku=envelope | L2 a=and | V2 otvorila=open+PAST | O2 ju=she+ACCUSATIVE>it@word-agrees-with(ju,obálka) .
       clauses: 2=main
+      also: S O V L2 V2 O2
       not: otvorila ju > ju otvorila @clitic-second / otvorila ho @noun-gender(obálka,FEMININE) / otvorila ona @object-case(ACCUSATIVE)
     him-her-them.4:
       say: T včera=yesterday | Vb sme=AUXILIARY+we | O ich=they+ACCUSATIVE@word-before-word(sme,ich) | V@verb-after-clitics videli=see+PAST | P v=in>at galérii=gallery .
@@ -348,7 +360,9 @@ choosing:
       not: lacnejší > najlacnejší @form-needed(COMPARATIVE) / viac lacnejší @word-not-needed(viac) / lacnejšia @adjective-agrees
     comparing-two.2:
       say: S toto=this kreslo=armchair | V je=be | C pohodlnejšie=comfortable+COMPARATIVE@comparative-with(-ejšie) | M ako=than pohovka=sofa .
-      also: C M V S
+      also:
+        - C M V S
+        - C V S M
       not: pohodlnejšie ako > pohodlnejší ako / pohodlnejšia ako @adjective-agrees / pohodlnejšie z @than-with(ako)
     comparing-two.3:
       say: T dnes=today | V je=be | S premávka=traffic | C horšia=bad+COMPARATIVE@form-of-word(zlý,horší) | M ako=than včera=yesterday .
@@ -356,16 +370,23 @@ choosing:
       not: horšia > horší / horšie @adjective-agrees / viac horšia @word-not-needed(viac)
     comparing-two.4:
       say: V šoféruješ=drive+you | M opatrnejšie=carefully+COMPARATIVE@comparative-with(-ejšie) | Mb ako=than [ tvoj=your ] manžel=husband .
-      also: M V Mb
+      also:
+        - M V Mb
+        - M Mb V
     comparing-two.5:
       say: V sú=be | S tieto=this rukavice=glove+PLURAL | C teplejšie=warm+COMPARATIVE@comparative-with(-ejšie) | M ako=than tamtie=that:tamten ?
-      also: S V C M
+      also:
+        - S V C M
+        - V C S M
     most-and-equal.1:
       say: S toto=this | V je=be | C najstarší=old+SUPERLATIVE@superlative-with(naj-) most=bridge | P v=in krajine=country .
-      also: C P V S / S V P C
+      also:
+        - C P V S / S V P C
+        - P V S C
       not: najstarší > najstaršia / najstaršie @adjective-agrees / najviac najstarší @word-not-needed(najviac)
     most-and-equal.2:
-      say: S Nina=nina | V je=be | C [ taká=such>as@equality-with(taký_…_ako) ] vysoká=tall | M@standard-after-adjective ako=as jej=her starší=old+COMPARATIVE>older-brother brat=older-brother:brat .
+      say: S Nina=nina | V je=be | C [ taká=such>as@equality-with(taký_…_ako) ] vysoká=tall | M@standard-after-adjective ako=as [ jej=her ] starší=old+COMPARATIVE>older-brother brat=older-brother:brat .
+      also: C M V S
       not: taká vysoká > taký vysoká / taká vysoký @adjective-agrees / ako vysoká @fixed-pair(taká,ako)
     most-and-equal.3:
       say: S ktorý=which deň=day | V je=be | R pre=for vás=you:vy | C najvhodnejší=convenient+SUPERLATIVE@superlative-with(naj-) ?
@@ -374,12 +395,14 @@ choosing:
         - ktorý je pre vás najvhodnejší deň?
         - ktorý je najvhodnejší deň pre vás?
     most-and-equal.4:
-      say: S môj=my byt=apartment | V nie=not je=be | C taký=such>as@equality-with(taký_…_ako) moderný=modern | M@standard-after-adjective ako=as tvoj=your .
+      say: S môj=my byt=apartment | V nie=not je=be | C [ taký=such>as@equality-with(taký_…_ako) ] moderný=modern | M@standard-after-adjective ako=as tvoj=your .
       also: S C M V
       not: taký moderný > taký modernejší @equality-with(taký_…_ako) / ako moderný @fixed-pair(taký,ako) / taká moderný @adjective-agrees
     most-and-equal.5:
       say: S táto=this kaviareň=cafe | V má=have | O najlepšie=good+SUPERLATIVE@form-of-word(dobrý,najlepší) dezerty=dessert+PLURAL | P v=in meste=town .
-      also: O P V S / S V P O / P V (S O)
+      also:
+        - O P V S / S V P O / P V (S O)
+        - O V P S
     story.1:
       say: S Leo=leo | V potreboval=need+PAST | O nový=new kufor=suitcase | L2 a=and | V2 išiel=go>go-shopping | M2 s=with Miou=mia | V2b nakupovať=go-shopping .
       clauses: 2=main
@@ -421,7 +444,9 @@ health:
   sentences:
     must-do.1:
       say: O@topic-first tieto=this tabletky=pill+PLURAL | V musím=must+i@necessity-with(musieť) | Vb užívať=take-medicine+INFINITIVE | T@focus-last každý=every deň=day .
-      also: V (Vb O T) / T V (Vb O) / O V T Vb
+      also:
+        - V (Vb O T) / T V (Vb O) / O V T Vb
+        - O T V Vb
       not: užívať > užívam / užíval / užíva @verb-form-after(musím,INFINITIVE)
     must-do.2:
       say: V musíte=must+you:vy@necessity-with(musieť) | Vb sa=REFLEXIVE | Vc vyhýbať=avoid+INFINITIVE | O soli=salt+DATIVE@verb-takes-case(vyhýbať_sa,DATIVE) a=and vyprážaným=fried jedlám=food+PLURAL+DATIVE .
@@ -429,17 +454,22 @@ health:
         - O Vb V Vc / V Vb O Vc / Vc Vb V O
         - musíte sa vyhýbať vyprážaným jedlám a soli.
         - vyprážaným jedlám a soli sa musíte vyhýbať.
+        - musíte sa vyprážaným jedlám a soli vyhýbať.
       not: musíte sa vyhýbať > sa musíte vyhýbať @clitic-second / musíte vyhýbať @reflexive-verb(sa) / musíte sa vyhýbate @verb-form-after(musíte,INFINITIVE)
     must-do.3:
       say: S pacientka=patient:pacientka | V musí=must@necessity-with(musieť) | Vb zostať=stay+INFINITIVE | P v=in nemocnici=hospital .
-      also: S V P Vb / P V (S Vb)
+      also:
+        - S V P Vb / P V (S Vb)
+        - S P V Vb / P S V Vb
       not: musí zostať > musí zostane @verb-form-after(musí,INFINITIVE) / musieť zostať / musia zostať @verb-agrees
     must-do.4:
       say: V musíme=must+we@necessity-with(musieť) | Vb [ si=REFLEXIVE ] | Vc dohodnúť=make:dohodnúť+INFINITIVE | O termín=appointment ?
       also: V Vb O Vc / O Vb V Vc
     must-do.5:
       say: S všetci=all návštevníci=visitor+PLURAL | Vb si=REFLEXIVE | V musia=must@necessity-with(musieť) | Vc umyť=wash+INFINITIVE | O ruky=hand+PLURAL | M mydlom=with+soap+INSTRUMENTAL@means-case(INSTRUMENTAL) .
-      also: S Vb V (Vc O M) / O Vb (S V) Vc M / S Vb O V Vc M
+      also:
+        - S Vb V (Vc O M) / O Vb (S V) Vc M / S Vb O V Vc M
+        - M Vb (S V) Vc O / O Vb V (Vc M) S
     giving-advice.1:
       say: V mal=should@advice-with(mal_by_si) | Vb by=CONDITIONAL si=AUXILIARY+you | Vc ísť=go+INFINITIVE | P k=to:k zubárovi=dentist+DATIVE .
       also: P Vb V Vc / V Vb P Vc
@@ -450,14 +480,18 @@ health:
       not: by ste si > ste by si / by si ste / si by ste @clitic-cluster
     giving-advice.3:
       say: S Omar=omar | Vb by=CONDITIONAL | V nemal=not+should@advice-with(nemal_by) | Vc nosiť=carry:nosiť+INFINITIVE | O ťažký=heavy nábytok=furniture .
-      also: S Vb O (V Vc) / O Vb S (V Vc) / S Vb V O Vc
+      also:
+        - S Vb O (V Vc) / O Vb S (V Vc) / S Vb V O Vc
+        - O Vb V (S Vc)
       not: by nemal nosiť > nemal by nosiť @clitic-second / by nemala nosiť @verb-agrees-gender / by nemal nosí @verb-form-after(nemal_by,INFINITIVE)
     giving-advice.4:
       say: V mali=should@advice-with(mali_by_sme) | Vb by=CONDITIONAL sme=AUXILIARY+we sa=REFLEXIVE | Vc riadiť=follow-advice+INFINITIVE | O radou=advice+INSTRUMENTAL@verb-takes-case(riadiť_sa,INSTRUMENTAL) lekárky=doctor:lekárka+GENITIVE .
       also: O Vb V Vc / V Vb O Vc
     giving-advice.5:
       say: O čo=what | Vb by=CONDITIONAL som=AUXILIARY+i [ si=REFLEXIVE ] | V@verb-after-clitics mala=should@advice-with(mala_by_som) | Vc vziať=take>take-medicine | M na=on>for bolesť_brucha=stomachache ?
-      also: O Vb V M Vc / O Vb M V Vc
+      also:
+        - O Vb V M Vc / O Vb M V Vc
+        - O M Vb V Vc
     story.1:
       say: S Sára=sara | V mala=have+PAST | O horúčku=fever , | L2 ale=but | V2 chcela=want+PAST | V2b pracovať=work .
       clauses: 2=main
@@ -505,7 +539,9 @@ explaining-yourself:
       not: pretože > prečo @word-for-this-sense(pretože,prečo) / pre / kvôli @reason-with(pretože)
     because.2:
       say: S Nina=nina | V je=be | C šťastná=happy , | L2 pretože=because@reason-with(pretože) | V2 urobila=make+she>pass-exam+she | O2 skúšku=exam .
-      also: S V C , L2 O2 V2 / L2 V2 O2 , (S V) C / L2 S V2 O2 , V C
+      also:
+        - S V C , L2 O2 V2 / L2 V2 O2 , (S V) C / L2 S V2 O2 , V C
+        - S V , L2 V2 O2 , C / S , L2 V2 O2 , V C
       not: pretože > prečo @word-for-this-sense(pretože,prečo) / pre / kvôli @reason-with(pretože)
     because.3:
       say: V meškali=be+late:meškať+PAST | Vb sme=AUXILIARY+we , | L2 lebo=because:lebo@reason-with(lebo) | V2b sa=REFLEXIVE | V2@verb-before-new-subject stala=happen>exist | S2@new-subject-last nehoda=accident .
@@ -516,7 +552,9 @@ explaining-yourself:
       not: som neodpísal > neodpísal som @clitic-second / som neodpísala @form-matches-speaker / som neodpísať @form-needed(PAST)
     because.5:
       say: S zákazníci=customer+PLURAL | Vb sa=REFLEXIVE | V sťažovali=complain+PAST , | L2 pretože=because@reason-with(pretože) | S2 polievka=soup | V2 bola=be+PAST | C2 studená=cold .
-      also: S Vb V , L2 V2 (S2 C2) / L2 (S2 V2) C2 , S Vb V
+      also:
+        - S Vb V , L2 V2 (S2 C2) / L2 (S2 V2) C2 , S Vb V
+        - L2 (S2 V2) C2 , V Vb S
     but-so.1:
       say: S byt=apartment | V je=be | C pekný=nice , | L2 ale=but@contrast-with(ale) | S2 ulica=street | V2 je=be | C2 hlučná=noisy .
       clauses: 2=main
@@ -524,6 +562,9 @@ explaining-yourself:
     but-so.2:
       say: S výťah=elevator | V nefunguje=not+work-function , | L2 tak=so:tak@consequence-with(tak) | V2 choď=go+IMPERATIVE>use | P2 po=along:po schodoch=stairs .
       clauses: 2=main
+      also:
+        - V S , L2 V2 P2
+        - (S V) , V2 P2 ~L2
       not: tak choď > tak choďte @form-matches-listener / tak ísť @command-form / aby choď @consequence-with(tak)
     but-so.3:
       say: V volala=call:volať+PAST | Vb som=AUXILIARY+i | M dvakrát=twice , | L2 ale=but@contrast-with(ale) | V2 nezdvihli=not+raise>not+answer | V2b ste=AUXILIARY+you:vy .
@@ -533,7 +574,9 @@ explaining-yourself:
     but-so.4:
       say: S autobus=bus | V bol=be+PAST | C preplnený=crowded , | L2 preto=so@consequence-with(preto) | V2b sme=AUXILIARY+we | V2@verb-after-clitics išli=go+PAST>walk | M2 pešo=walk+PART .
       clauses: 2=main
-      also: S V C , V2 V2b L2 M2
+      also:
+        - S V C , V2 V2b L2 M2
+        - S V C , V2 V2b M2 ~L2
       not: sme išli > išli sme @clitic-second / sme išla @verb-agrees / sme ísť @form-needed(PAST)
     but-so.5:
       say: S Omar=omar | V urobil=make+PAST | O chybu=mistake , | L2 ale=but@contrast-with(ale) | V2 ospravedlnil=apologize+he | V2b sa=REFLEXIVE .
@@ -614,10 +657,14 @@ travel:
       also:
         - X , V Vb Vc O / V Vb , X , Vc O / V Vb Vc , X , O
         - mohla by som dostať navyše deku, prosím?
+        - prosím, mohla by som dostať navyše deku?
+        - mohla by som, prosím, dostať navyše deku?
       not: mohla by som > mohol by som @form-matches-speaker / mohla som by @word-before-word(by,som) / by som mohla @clitic-second
     polite-requests.4:
       say: V môžeme=may-allowed:môcť+we@permission-with(môcť) | Vb [ si=REFLEXIVE ] | P tu=here | Vc nechať=leave-behind | O kufre=suitcase+PLURAL ?
-      also: V Vb (P Vc O) / O Vb V Vc P / O Vb P V Vc / P Vb V Vc O
+      also:
+        - V Vb (P Vc O) / O Vb V Vc P / O Vb P V Vc / P Vb V Vc O
+        - P Vb V O Vc
     polite-requests.5:
       say: V mohol=can@request-with(mohol_by_si) | Vb by=CONDITIONAL si=AUXILIARY+you | R mi=i+DATIVE | Vc požičať=lend | O [ svojho=your:svoj ] sprievodcu=guidebook , | X [ prosím=please ] ?
       also: X , V Vb R (Vc O) / V Vb R , X , (Vc O) / V Vb R Vc , X , O / V Vb R O Vc , X
@@ -677,9 +724,11 @@ experiences:
         - T Vb (Tb V) O / O Vb T Tb V
         - V Vb Tb O / O Vb Tb V / V Vb O Tb ~T
         - V Vb T O / T Vb V O ~Tb
+        - V Vb T O Tb / V Vb O T Tb / T Tb Vb V O
     already-still-yet.1:
       say: T už=already@already-with(už) | Vb som=AUXILIARY+i | V@verb-after-clitics zaplatil=pay+PAST | O účet=bill .
-      also: O Vb T V / T Vb O V / V Vb T O
+      also:
+        - O Vb T V / T Vb O V / V Vb T O
       not: už som zaplatil > som už zaplatil / už zaplatil som @clitic-second / už mám zaplatil @auxiliary-forms-tense(som,PAST)
     already-still-yet.2:
       say: S deti=child+PLURAL | T ešte=still:ešte@still-with(ešte_stále) [ stále=still ] | V spia=sleep>be+asleep | P hore=upstairs .
@@ -687,6 +736,11 @@ experiences:
         - S (T V P) / P (S T V)
         - deti stále spia hore.
         - deti hore stále spia.
+        - deti spia stále hore.
+        - hore deti stále spia.
+        - hore stále spia deti.
+        - T V S P
+        - deti stále ešte spia hore.
     already-still-yet.3:
       say: O@topic-first váš=your:váš list=letter | Vb sme=AUXILIARY+we | T ešte=yet@not-yet-with(ešte) | V@focus-last nedostali=not+receive+PAST .
       also: T Vb (V O) / V Vb T O
@@ -697,9 +751,13 @@ experiences:
         - V (T P)
         - ešte pracuješ v tej istej firme?
         - pracuješ ešte v tej istej firme?
+        - pracuješ stále ešte v tej istej firme?
+        - stále ešte pracuješ v tej istej firme?
     already-still-yet.5:
       say: S lietadlo=plane z=from Tokia=tokyo | T ešte=yet@not-yet-with(ešte) | V nepristálo=not+land-verb+PAST .
-      also: T (S V)
+      also:
+        - T (S V)
+        - z Tokia ešte lietadlo nepristálo.
       not: nepristálo > nie pristálo @negative-in-verb / nepristál @verb-agrees-gender / nie nepristálo @word-not-needed(nie)
     story.1:
       say: V hrali=play-music+PAST | Vb ste=AUXILIARY+you:vy | T niekedy=ever | O na=on hudobnom_nástroji=musical-instrument ?
@@ -739,11 +797,14 @@ opinions:
     thinking-that.1:
       say: V myslím=think+i | Vb [ si=REFLEXIVE ] , | L2 že=that-clause@that-clause-with(že) | S2 tento=this plán=plan | V2 je=be | C2 dokonalý=perfect .
       clauses: 2=O
-      also: V Vb , L2 V2 S2 C2
+      also:
+        - V Vb , L2 V2 S2 C2
+        - S2 V2 , V Vb , C2 / S2 V2 C2 , V Vb ~L2
       not: že > čo / aby / ktorý @that-clause-with(že)
     thinking-that.2:
       say: V vieme=know+we , | L2 že=that-clause@that-clause-with(že) | V2b si=AUXILIARY+you | V2@verb-after-clitics povedala=tell+PAST | O2 pravdu=truth .
       clauses: 2=O
+      also: V , L2 V2b O2 V2
       not: že si povedala > že povedala si @clitic-second / si povedala @word-needed(že) / že si povedal @form-matches-listener
     thinking-that.3:
       say: V myslíte=think+you:vy | Vb [ si=REFLEXIVE ] , | L2 že=that-clause@that-clause-with(že) | S2 táto=this oblasť=area | V2 je=be | C2 bezpečná=safe ?
@@ -760,7 +821,9 @@ opinions:
       not: nevedel som > nepoznal som @word-for-this-sense(vedieť,poznať) / som nevedel @clitic-second / nevedela som @form-matches-speaker
     when-it-happens.1:
       say: L2 keď=when-link@when-with(keď) | V2 počúvam=listen+i | O2 hudbu=music , | V oddychujem=relax+i .
-      also: V , L2 V2 O2
+      also:
+        - V , L2 V2 O2
+        - L2 O2 V2 , V
       not: keď > kedy @word-for-this-sense(keď,kedy) / počas / pri @when-with(keď)
     when-it-happens.2:
       say: S táto=this cesta=road | V je=be | C nebezpečná=dangerous , | L2 keď=when-link@when-with(keď) | V2 prší=rain-verb .
@@ -768,10 +831,14 @@ opinions:
       not: keď prší > kedy prší @word-for-this-sense(keď,kedy) / keď ono prší @impersonal-no-subject / počas prší @when-with(keď)
     when-it-happens.3:
       say: V zavolaj=call+IMPERATIVE | R [ mi=i+DATIVE ] , | L2 keď=when-link@when-with(keď) | V2 dorazíš=reach+you+FUTURE | P2 do=to hotela=hotel .
-      also: L2 (V2 P2) , V R / V R , L2 P2 V2
+      also:
+        - L2 (V2 P2) , V R / V R , L2 P2 V2
+        - L2 (V2 P2) , V R
     when-it-happens.4:
       say: L2 keď=when-link@when-with(keď) | V2b sme=AUXILIARY+we | V2@verb-after-clitics boli=be+PAST | C2 deti=child+PLURAL , | V bývali=live+PAST | Vb sme=AUXILIARY+we | P na=on>in vidieku=countryside .
-      also: (V Vb P / P Vb V) , L2 V2b V2 C2
+      also:
+        - (V Vb P / P Vb V) , L2 V2b V2 C2
+        - L2 V2b V2 C2 , P Vb V
       not: keď sme boli > keď boli sme @clitic-second / kedy sme boli @word-for-this-sense(keď,kedy) / keď sme bol @verb-agrees
     when-it-happens.5:
       say: S pani_Nováková=ms-novak | V bola=be+PAST | C prekvapená=surprised , | L2 keď=when-link@when-with(keď) | V2 uvidela=see:uvidieť+she | O2 [ tú=that ] kresbu=drawing .

@@ -16,7 +16,9 @@ emphasis:
   sentences:
     singling-out.1:
       say: S@emphasis-first práve=FOCUS@single-out-with(práve) Nina=nina | V našla=find | O [ tú=that ] skamenelinu=fossil | P pri=at>near starom=old moste=bridge .
-      also: S (V O P) / (O P V) S
+      also:
+        - S (V O P) / (O P V) S
+        - S V O P
       not: práve Nina > Nina je práve @word-not-needed(je) / práve Ninu / práve Ninou @subject-case(NOMINATIVE)
     singling-out.2:
       say: S@emphasis-first práve=FOCUS@single-out-with(práve) jednoduchosť=simplicity | V robí=make:robiť | O tento=this dizajn=design | C takým=such>so-degree krásnym=beautiful+INSTRUMENTAL .
@@ -28,10 +30,15 @@ emphasis:
       not: vy ste ma > vy ste mi @object-case(ACCUSATIVE) / vy ma ste @clitic-cluster / vy ma @auxiliary-forms-tense(ste,PAST)
     singling-out.4:
       say: P@emphasis-first práve=FOCUS@single-out-with(práve) v=in Tokiu=tokyo | Vb sme=AUXILIARY+we | T prvýkrát=first-time | V spolupracovali=collaborate | O na=on veľkom=large projekte=project .
-      also: P Vb V (T O) / T Vb (V O) P / O Vb (T V) P
+      also:
+        - P Vb V (T O) / T Vb (V O) P / O Vb (T V) P
+        - P Vb O (T V) / P Vb T O V / T Vb V P O
     singling-out.5:
       say: O@topic-first [ jeho=his ] kolegov=colleague+PLURAL | V@verb-before-new-subject uráža=offend | S@single-out-with(práve) [ práve=FOCUS@single-out-with(práve) ] jeho=his sarkazmus=sarcasm , | Sb@long-phrase-last nie=not [ jeho=his ] kritika=criticism .
-      also: S , Sb , V O / S V O , Sb
+      also:
+        - S , Sb , V O / S V O , Sb
+        - S , Sb , O V
+        - S O V , Sb
     leading-up.1:
       say: S to=that , | O2 čo=RELATIVE>what@lead-up-with(čo) | V2 potrebujem=need+i , | V je=be | C@focus-last priestranná=spacious miestnosť=room:miestnosť s=with dobrým=good vetraním=ventilation .
       clauses: 2=in-S
@@ -62,7 +69,9 @@ emphasis:
     leading-up.5:
       say: S prvé=first>first-adv@lead-up-with(prvé) , | O2 čo=RELATIVE>what | V2b by=CONDITIONAL ste=AUXILIARY+you:vy | V2@verb-after-clitics mali=should urobiť=do:urobiť , | V je=be | C odpojiť=unplug | O všetky=all>every spotrebiče=appliance+PLURAL | P v=in kuchyni=kitchen .
       clauses: 2=in-S
-      also: S , O2 V2b V2 , V C P O / C O P V S , O2 V2b V2
+      also:
+        - S , O2 V2b V2 , V C P O / C O P V S , O2 V2b V2
+        - S , O2 V2b V2 , V P C O
     story.1:
       say: T každé=every ráno=morning | S pán_Silva=mr-silva | V zistil=discover:zistiť , | L2 že=that-clause | E2 mu=he+DATIVE>his | P2 zo=from záhrady=garden | V2@verb-before-new-subject zmizla=disappear | S2@new-subject-last ďalšia=other:ďalší priesada=seedling .
       clauses: 2=O
@@ -107,46 +116,69 @@ whatever-happens:
       also:
         - L2 V2 S2 C2 , (R V T C / (V T) (R C))
         - S2 V (R T C / T (R C)) , L2 V2 C2 / L2 V2 C2 , S2 V (R T C / T (R C))
+        - L2 S2 V2 C2 , (R V T C / (V T) (R C)) / S2 , L2 V2 C2 , V (R T C / T (R C))
+        - C2 (V2 S2) , (R V T C / (V T) (R C)) ~L2
       not: akokoľvek > čokoľvek / kedykoľvek / ktokoľvek @no-matter-with(akokoľvek)
     no-matter-how.2:
       say: L2 nech=no-matter:nech | R2 mi=i+DATIVE | V2@verb-after-clitics lichotíš=flatter+you | M2 akokoľvek=no-matter:akokoľvek>how+much@no-matter-with(akokoľvek) , | O@topic-first [ svoje=my:svoj ] auto=car | R ti=you+DATIVE | V@focus-last nepožičiam=not+lend+i+FUTURE .
-      also: L2 R2 (V2 M2) , (O R V / V R O) / (O R V / V R O) , L2 R2 (V2 M2)
+      also:
+        - L2 R2 (V2 M2) , (O R V / V R O) / (O R V / V R O) , L2 R2 (V2 M2)
+        - M2 R2 V2 , (O R V / V R O) / (O R V / V R O) , M2 R2 V2 ~L2
       not: nech mi lichotíš > nech lichotíš mi @clitic-second / nech ma lichotíš @verb-takes-case(lichotiť,DATIVE) / nech mi lichotiť @verb-agrees
     no-matter-how.3:
       say: L2 nech=no-matter:nech | V2 čistíme=clean-verb:čistiť+we | O2 balkón=balcony | T2@focus-last akokoľvek=no-matter:akokoľvek>how@no-matter-with(akokoľvek) často=often , | S holuby=pigeon+PLURAL | Vb sa=REFLEXIVE | T vždy=always | V vrátia=return .
-      also: L2 (V2 (O2 T2) / O2 V2 T2) , S Vb (T V) / S Vb (T V) , L2 (V2 O2) T2
+      also:
+        - L2 (V2 (O2 T2) / O2 V2 T2) , S Vb (T V) / S Vb (T V) , L2 (V2 O2) T2
+        - L2 T2 (V2 O2) , S Vb (T V) / L2 (V2 O2) T2 , T Vb (S V)
+        - T2 (V2 O2) , S Vb (T V) / S Vb (T V) , T2 (V2 O2) ~L2
     no-matter-how.4:
       say: S novinár=journalist | V musí=must | Vb overiť=check:overiť | O každú=every fámu=rumor , | L2 nech=no-matter:nech | V2 znie=sound-verb+it | C2 akokoľvek=no-matter:akokoľvek>how@no-matter-with(akokoľvek) vierohodne=plausible+ADVERBIAL .
-      also: (S V O Vb / O V S Vb) , L2 V2 C2 / L2 V2 C2 , S V (Vb O) / O , L2 V2 C2 , V S Vb
+      also:
+        - (S V O Vb / O V S Vb) , L2 V2 C2 / L2 V2 C2 , S V (Vb O) / O , L2 V2 C2 , V S Vb
+        - S V (Vb O) , C2 V2 ~L2
+        - S V O , L2 V2 C2 , Vb
       not: akokoľvek > akákoľvek / čokoľvek / kdekoľvek @no-matter-with(akokoľvek)
     no-matter-how.5:
       say: L2 nech=no-matter:nech | V2b sa=REFLEXIVE | S2 úloha=task | V2 zdá=seem | C2 akokoľvek=no-matter:akokoľvek>how@no-matter-with(akokoľvek) náročná=daunting , | S tieto=this ženy=woman+PLURAL | O ju=she>it | V dokončia=finish+FUTURE .
-      also: L2 V2b V2 S2 C2 , S O V / S O V , L2 V2b (S2 V2) C2
+      also:
+        - L2 V2b V2 S2 C2 , S O V / S O V , L2 V2b (S2 V2) C2
+        - C2 V2b (S2 V2) , S O V ~L2
+        - L2 V2b (S2 V2) C2 , V O S
     covering-every-case.1:
       say: L2 nech=no-matter:nech | V2b sa=REFLEXIVE | P2 v=in>at práci=work-noun | V2 stane=happen | S2@focus-last čokoľvek=whatever@no-matter-with(čokoľvek) , | V môžeš=can+you | Vb sa=REFLEXIVE | R mi=i+DATIVE | T vždy=always | Vc zdôveriť=confide .
       also:
         - L2 V2b (P2 V2 S2 / V2 (P2 S2)) , (T Vb R V Vc / V Vb R (T Vc)) / (T Vb R V Vc / V Vb R (T Vc)) , L2 V2b (P2 V2) S2
         - S2 V2b (P2 V2) , (T Vb R V Vc / V Vb R T Vc) ~L2
+        - L2 V2b S2 (P2 V2) , (T Vb R V Vc / V Vb R (T Vc)) / (T Vb R V Vc / V Vb R (T Vc)) , L2 V2b V2 S2 P2
+        - (T Vb R V Vc / V Vb R T Vc) , S2 V2b (P2 V2) ~L2
       not: čokoľvek > ktokoľvek @animate-or-thing(ktokoľvek,čokoľvek) / akýkoľvek / nič @no-matter-with(čokoľvek)
     covering-every-case.2:
       say: S2@opener-first(ktokoľvek) ktokoľvek=whoever@no-matter-with(ktokoľvek) | V2 navrhol=design-verb | O2 tento=this dômyselný=ingenious mechanizmus=mechanism , | V vedel=know | Ob o=about hodinách=clock | O@focus-last veľa=much .
       clauses: 2=S
-      also: S2 (V2 O2) , (V (Ob O) / Ob V O)
+      also:
+        - S2 (V2 O2) , (V (Ob O) / Ob V O)
+        - S2 (V2 O2) , (O V Ob / Ob O V)
       not: ktokoľvek > kohokoľvek / komukoľvek / kýmkoľvek @subject-case(NOMINATIVE)
     covering-every-case.3:
       say: O@topic-first faktúru=invoice | V musíme=must+we | Vb zaplatiť=pay , | L2 či=whether@whether-or-not-with(či_…_alebo_nie) | V2b sa=REFLEXIVE | E2 nám=we+DATIVE | S2 výsledok=result | V2 páči=like:páčiť_sa , | X2@whether-or-not-with(či_…_alebo_nie) alebo=or nie=not .
-      also: (O V Vb / V (Vb O)) , L2 V2b E2 (S2 V2) , X2 / L2 V2b E2 (S2 V2) , X2 , (O V Vb / V (Vb O))
+      also:
+        - (O V Vb / V (Vb O)) , L2 V2b E2 (S2 V2) , X2 / L2 V2b E2 (S2 V2) , X2 , (O V Vb / V (Vb O))
+        - (O V Vb / V (Vb O)) , L2 V2b E2 S2 V2 , X2
       not: či > ak @word-for-this-sense(či,ak) / že / keby @whether-or-not-with(či_…_alebo_nie)
     covering-every-case.4:
       say: P2@opener-first(kamkoľvek) kamkoľvek=wherever@no-matter-with(kamkoľvek) | S2 Mia=mia | V2 ide=go , | V berie=take:brať+she | Vb [ si=REFLEXIVE ] | O skicár=sketchbook a=and niekoľko=a-few ceruziek=pencil+PLURAL .
       also:
         - P2 V2 S2 , V Vb O / S2 Vb V O , P2 V2 / P2 V2 , S2 Vb V O
         - kamkoľvek Mia ide, berie si niekoľko ceruziek a skicár.
+        - S2 , P2 V2 , Vb V O / S2 Vb , P2 V2 , V O
+        - kamkoľvek ide Mia, berie si niekoľko ceruziek a skicár.
+        - Mia si berie niekoľko ceruziek a skicár, kamkoľvek ide.
     covering-every-case.5:
-      say: L2 nech=no-matter:nech | V2b si=REFLEXIVE | V2@verb-after-clitics vyberiete=choose+you:vy | O2 ktorúkoľvek=whichever@no-matter-with(ktorúkoľvek) trasu=itinerary , | V strávite=spend-time+you:vy+FUTURE | O dve=two noci=night+PLURAL | P na=on polostrove=peninsula .
+      say: L2 nech=no-matter:nech | V2b [ si=REFLEXIVE ] | V2@verb-after-clitics vyberiete=choose+you:vy | O2 ktorúkoľvek=whichever@no-matter-with(ktorúkoľvek) trasu=itinerary , | V strávite=spend-time+you:vy+FUTURE | O dve=two noci=night+PLURAL | P na=on polostrove=peninsula .
       also:
         - L2 V2b V2 O2 , (V O P) / (V O P) , L2 V2b V2 O2
         - O2 V2b V2 , (V O P) ~L2
+        - (V O P) , O2 V2b V2 ~L2
     story.1:
       say: S Omar=omar | V sľúbil=promise | R dcére=daughter+DATIVE , | L2 že=that-clause | P2 na=on>at jej=her oslave=party | V2 zahrá=play-music:zahrať+he | O2 na=on gitare=guitar , | L3 nech=no-matter:nech | V3b sa=REFLEXIVE | V3@verb-after-clitics stane=happen | S3 čokoľvek=whatever .
       clauses: 2=O 3=under-2
@@ -187,37 +219,53 @@ hindsight:
       not: neboli by sme > nebudeme / neboli sme @unreal-result-with(by) / neboli sme by @clitic-cluster
     another-present.2:
       say: L2 keby=if:keby@mixed-condition | V2b si=AUXILIARY+you | V2@verb-after-clitics [ bola=be+PAST_PERFECT ] mala=have>wear | O2 lepšie=good+COMPARATIVE topánky=shoe+PLURAL , | V nemala=not+have | Vb by=CONDITIONAL si=AUXILIARY+you | T teraz=now | O pľuzgiere=blister+PLURAL .
-      also: L2 V2b V2 O2 , T Vb V O / (V Vb T / T Vb V) O , L2 V2b V2 O2
+      also:
+        - L2 V2b V2 O2 , T Vb V O / (V Vb T / T Vb V) O , L2 V2b V2 O2
+        - L2 V2b V2 O2 , (O Vb T V / V Vb O T)
       not: nemala by si > nemáš by / nemať by si @past-form-for-unreal / nemala si by @clitic-cluster
     another-present.3:
       say: T dnes=today | Vb by=CONDITIONAL@mixed-condition | V@verb-after-clitics bol=be+he | C stolárom=carpenter+INSTRUMENTAL , | L2 keby=if:keby | V2 [ bol=be+PAST_PERFECT ] dokončil=finish+he | O2 učňovskú_školu=apprenticeship .
-      also: V Vb T C , L2 V2 O2 / L2 V2 O2 , (T Vb V / V Vb T) C
+      also:
+        - V Vb T C , L2 V2 O2 / L2 V2 O2 , (T Vb V / V Vb T) C
+        - V Vb C T , L2 V2 O2 / L2 V2 O2 , V Vb C T
       not: dokončil > dokončí / dokončiť @past-form-for-unreal / dokončila @verb-agrees-gender
     another-present.4:
       say: L2 keby=if:keby@mixed-condition | V2 nepremrhali=not+squander+they | O2 [ svoje=their:svoj ] dedičstvo=inheritance , | O@topic-first sad=orchard | Vb by=CONDITIONAL | T stále=still | V@focus-last vlastnili=own-verb+they .
-      also: L2 (V2 O2) , (O Vb (T V) / T Vb (V O) / V Vb T O) / (O Vb (T V) / T Vb (V O)) , L2 (V2 O2)
+      also:
+        - L2 (V2 O2) , (O Vb (T V) / T Vb (V O) / V Vb T O) / (O Vb (T V) / T Vb (V O)) , L2 (V2 O2)
+        - L2 (V2 O2) , V Vb O T / V Vb (T O) , L2 (V2 O2)
     another-present.5:
-      say: V bola=be | Vb by=CONDITIONAL@mixed-condition | S Sára=sara | T dnes=today | C lekárkou=doctor:lekárka+INSTRUMENTAL , | L2 keby=if:keby | S2 jej=her rodičia=parent+PLURAL | O2 toľko=so-degree+much:toľko | V2 neobetovali=not+sacrifice-verb ?
-      also: V Vb (S T) C , L2 S2 (O2 V2) / L2 S2 (O2 V2) , V Vb (S T) C
+      say: V bola=be | Vb by=CONDITIONAL@mixed-condition | S Sára=sara | T dnes=today | C lekárkou=doctor:lekárka+INSTRUMENTAL , | L2 keby=if:keby | S2 [ jej=her ] rodičia=parent+PLURAL | O2 toľko=so-degree+much:toľko | V2 neobetovali=not+sacrifice-verb ?
+      also:
+        - V Vb (S T) C , L2 S2 (O2 V2) / L2 S2 (O2 V2) , V Vb (S T) C
+        - S Vb (T V) C , L2 S2 (O2 V2)
     deducing-the-past.1:
       say: S niekto=someone | V musel=must-deduction+PAST@past-deduction-with(musel) | O [ tú=that ] tortu=cake | Vb zjesť=eat:zjesť , | L2 pretože=because | P2 všade=everywhere | V2 sú=exist | S2@new-subject-last omrvinky=crumb+PLURAL .
       also: (S V (O Vb) / O (S V) Vb / S O V Vb) , L2 ((P2 V2) S2 / S2 V2 P2) / L2 (P2 V2) S2 , S V (O Vb)
       not: zjesť > zjedol / zje @verb-form-after(musel,INFINITIVE) / mať zjesť @word-not-needed(mať)
     deducing-the-past.2:
       say: S [ tvoj=your ] pas=passport | V nemohol=not+can+PAST@past-deduction-with(nemohol) | Vb prepadnúť=expire , | L2 veď=because:veď | V2b si=AUXILIARY+you | O2 ho=he>it | V2@verb-after-clitics obnovil=renew | T2@focus-last len=only minulý=last-previous rok=year .
-      also: S (V Vb) , L2 (V2b O2 (V2 T2) / T2 V2b O2 V2)
+      also:
+        - S (V Vb) , L2 (V2b O2 (V2 T2) / T2 V2b O2 V2)
+        - S V Vb , T2 V2b O2 V2 / S V Vb , V2 V2b O2 T2 ~L2
       not: nemohol prepadnúť > nemohol prepadol @verb-form-after(nemohol,INFINITIVE) / nemohla prepadnúť @verb-agrees-gender / nemohol mať prepadnúť @word-not-needed(mať)
     deducing-the-past.3:
       say: X možno=perhaps>may@possibility-with(možno) | Vb som=AUXILIARY+i | O@topic-before-comment [ tú=that ] účtenku=receipt | V zapatrošil=misplace , | L2 keď=when-link>while | V2b som=AUXILIARY+i | V2@verb-after-clitics upratoval=tidy-verb | O2 kanceláriu=office .
-      also: (X Vb V O / O Vb X V) , L2 V2b V2 O2 / L2 V2b V2 O2 , X Vb (O V)
+      also:
+        - (X Vb V O / O Vb X V) , L2 V2b V2 O2 / L2 V2b V2 O2 , X Vb (O V)
+        - L2 V2b V2 O2 , O Vb X V / (X Vb (V O) / O Vb X V) , L2 V2b O2 V2
     deducing-the-past.4:
       say: S radiátory=radiator+PLURAL | V sú=be | C studené=cold , | L2 takže=so:takže | S2 kúrenie=heating | V2b sa=REFLEXIVE | V2 muselo=must-deduction+PAST@past-deduction-with(muselo) | T2 počas=during noci=night | V2c vypnúť=turn-off>stop .
       clauses: 2=main
-      also: S V C , L2 ((S2 V2b) (V2 (T2 V2c) / T2 V2 V2c) / (T2 V2b) (V2 (V2c S2) / S2 V2 V2c))
+      also:
+        - S V C , L2 ((S2 V2b) (V2 (T2 V2c) / T2 V2 V2c) / (T2 V2b) (V2 (V2c S2) / S2 V2 V2c))
+        - S V C , L2 V2b V2 (S2 (T2 V2c) / T2 (S2 V2c) / V2c S2 T2)
       not: muselo > musel / musela @verb-agrees-gender / museli @verb-agrees
     deducing-the-past.5:
       say: S horolezci=mountaineer+PLURAL | Vb sa=REFLEXIVE | X možno=perhaps>may@possibility-with(možno) | V otočili=turn-back | M pre=because-of náročný=difficult:náročný terén=terrain .
-      also: S Vb (X V M) / X Vb S (V M) / M Vb S X V
+      also:
+        - S Vb (X V M) / X Vb S (V M) / M Vb S X V
+        - X Vb M S V / M Vb X S V
     story.1:
       say: S Mia=mia | V našla=find | P pri=at dverách=door svojho=her:svoj ateliéru=studio | O kyticu=bouquet fialiek=of+violet+PLURAL , | L2 ale=but | V2 nebol=not+exist | P2@pronoun-early pri=at nej=she>it | S2@new-subject-last žiadny=none odkaz=note .
       clauses: 2=main
@@ -262,41 +310,60 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: T po=after@after-with(po) preštudovaní=scrutinize+VERBAL_NOUN každej=every strany=page zmluvy=of+contract | O ju=she>it | S pani_Nováková=ms-novak | Tb konečne=finally | V podpísala=sign .
-      also: S O T Tb V / S O Tb V T / T O Tb S V
+      also:
+        - S O T Tb V / S O Tb V T / T O Tb S V
+        - T O Tb V S / T O S V Tb
       not: preštudovaní > preštudovanie / preštudovať / preštudovala @preposition-takes-case(po,LOCATIVE)
     act-after-act.2:
       say: L2 keďže=because:keďže@reason-with(keďže) | V2b som=AUXILIARY+i | V2@verb-after-clitics vyrástla=grow-up | P2 v=in Kanade=canada , | V som=be+i | C zvyknutá=accustomed | O@detail-after-description na=on>to dlhé=long studené=cold zimy=winter+PLURAL .
       also:
         - L2 V2b V2 P2 , (O V) C / (V C O / O V C) , L2 V2b V2 P2
         - keďže som vyrástla v Kanade, som zvyknutá na studené dlhé zimy.
+        - L2 V2b V2 P2 , V O C / V O C , L2 V2b V2 P2
+        - som zvyknutá na studené dlhé zimy, keďže som vyrástla v Kanade.
       not: som vyrástla > vyrástla som @clitic-second / som vyrástol @form-matches-speaker / som vyrásť @form-needed(PAST)
     act-after-act.3:
       say: T po=after@after-with(po) rekonštrukcii=renovate:rekonštrukcia kuchyne=kitchen+GENITIVE | E nám=we+DATIVE | V@verb-after-clitics nezostali=not+remain | S [ žiadne=none ] peniaze=money | M na=for:na nový=new nábytok=furniture .
-      also: T E M V S / V E S M T / M E T V S / V E T S M
+      also:
+        - T E M V S / V E S M T / M E T V S / V E T S M
+        - T E V M S / M E V S T / T E S M V
     act-after-act.4:
       say: T po=after@after-with(po) zozbieraní=collect:zozbierať+VERBAL_NOUN dostatku=enough:dostatok vzoriek=specimen+PLURAL | Vb sa=REFLEXIVE | S výskumníčky=researcher:výskumníčka+PLURAL | V vrátili=return | P do=to laboratória=laboratory .
-      also: S Vb (T V P)
+      also:
+        - S Vb (T V P)
+        - T Vb V S P / P Vb S V T
       not: zozbieraní > zozbieranie / zozbierať / zozbierali @preposition-takes-case(po,LOCATIVE)
     act-after-act.5:
       say: L2 keďže=because:keďže@reason-with(keďže) | O2 ho=he | T2 [ už=already ] raz=once | V2 podviedli=cheat-swindle+they , | S Tom=tom | V je=be | T teraz=now | M pri=at>of nezvyčajne=unusually lacných=cheap ponukách=offer-noun+PLURAL | C opatrný=wary .
-      also: L2 O2 T2 V2 , (S V T / V (S T) / T V S) (M C) / (S V T / T V S) (M C) , L2 O2 T2 V2 / S , L2 O2 T2 V2 , V T (M C)
+      also:
+        - L2 O2 T2 V2 , (S V T / V (S T) / T V S) (M C) / (S V T / T V S) (M C) , L2 O2 T2 V2 / S , L2 O2 T2 V2 , V T (M C)
+        - L2 O2 T2 V2 , S T V (M C) / L2 O2 T2 V2 , M V (S T) C
     accompanying-circumstance.1:
       say: S Leo=leo | V bežal=run | P po=along:po nástupišti=platform , | V2@infinitive-first zvierajúc=clutch+CONVERB@accompanying-with(zvierajúc) | P2 v=in [ jednej=one ] ruke=hand | O2 lístok=ticket .
-      also: S V P , (V2 P2 O2) / V2 (P2 O2) , (S V) P / S , V2 (P2 O2) , V P
+      also:
+        - S V P , (V2 P2 O2) / V2 (P2 O2) , (S V) P / S , V2 (P2 O2) , V P
+        - P V S , V2 (P2 O2) / S V , V2 (P2 O2) , P / P2 V2 O2 , (S V) P
       not: zvierajúc > zvierať / zvieraný / zvieranie @form-needed(CONVERB)
     accompanying-circumstance.2:
       say: V čakali=wait | Vb sme=AUXILIARY+we | O na=on>for posledný=last autobus=bus | M s=with@accompanying-with(s) prstami=finger+PLURAL+INSTRUMENTAL skrehnutými=numb od=because-of:od zimy=cold-noun .
-      also: M Vb V O / O Vb V M / V Vb M O
+      also:
+        - M Vb V O / O Vb V M / V Vb M O
+        - čakali sme na posledný autobus s prstami od zimy skrehnutými.
+        - čakali sme na posledný autobus s od zimy skrehnutými prstami.
       not: prstami skrehnutými > prsty skrehnuté / prstov skrehnutými @preposition-takes-case(s,INSTRUMENTAL) / prstami skrehnuté @adjective-agrees
     accompanying-circumstance.3:
       say: S dvaja=two starší=elderly priatelia=friend+PLURAL | V sedeli=sit | P v=in záhrade=garden , | V2@infinitive-first spomínajúc=reminisce+CONVERB@accompanying-with(spomínajúc) | O2 na=on>about [ svoju=their:svoj ] mladosť=youth .
-      also: P V S , V2 O2 / V2 O2 , (S V) P / S , V2 O2 , V P
+      also:
+        - P V S , V2 O2 / V2 O2 , (S V) P / S , V2 O2 , V P
+        - S P V , V2 O2
     accompanying-circumstance.4:
       say: V nemôžem=not+can+i | Vb sa=REFLEXIVE | Vc sústrediť=concentrate | O na=on prácu=work-noun , | L2 keď=when-link>with@accompanying-with(keď) | E2 [ mi=i+DATIVE>my ] | P2 pod=under>outside-of oknom=window | V2@verb-before-new-subject trúbia=honk | S2@new-subject-last autá=car+PLURAL .
       also: (V Vb (Vc O) / O Vb V Vc) , L2 E2 (P2 V2 S2) / L2 E2 (P2 V2 S2) , V Vb (Vc O)
     accompanying-circumstance.5:
       say: S cestujúci=passenger+PLURAL | V vystúpili=leave:vystúpiť | P z=from dusného=stuffy vlaku=train , | V2@infinitive-first šomrúc=grumble+CONVERB@accompanying-with(šomrúc) | O2 na=on>about dlhé=long meškanie=delay .
-      also: V2 O2 , (S V) P / S , V2 O2 , V P
+      also:
+        - V2 O2 , (S V) P / S , V2 O2 , V P
+        - P (V S) , V2 O2 / S P V , V2 O2
       not: šomrúc > šomrať / šomranie / šomre @form-needed(CONVERB)
     story.1:
       say: L2 keď=when-link | S2 Tom=tom | T2 na=for:na noc=night | V2 zatvoril=close | O2 reštauráciu=restaurant , | V začul=hear:začuť , | L3 ako=as | P3 medzi=among škatuľami=box+PLURAL | S3 niečo=something | V3 šuchoce=rustle .
@@ -348,17 +415,23 @@ reports:
       not: zbúranie divadla > zbúrať divadla @form-needed(VERBAL_NOUN) / zbúranie divadlo / zbúranie divadle @form-needed(GENITIVE)
     naming-an-action.3:
       say: S pravidelná=regular kontrola=inspection@action-as-noun-with(kontrola) vybavenia=of+equipment+GENITIVE | M podstatne=substantially | V znižuje=reduce:znižovať | O pravdepodobnosť=likelihood nehody=of+accident .
-      also: S V (M O) / O M V S
+      also:
+        - S V (M O) / O M V S
+        - S O M V
     naming-an-action.4:
       say: S naša=our spolupráca=collaboration s=with univerzitou=university | V viedla=lead-to | O k=to:k objavu=discovery+DATIVE@action-as-noun-with(objav) nového=new druhu=of+species .
       also: O V S
       not: objavu > objaviť / objav / objavom @preposition-takes-case(k,DATIVE)
     naming-an-action.5:
       say: T po=after prerušení=suspension@action-as-noun-with(prerušenie) trajektovej=ferry:trajektový dopravy=service-transport+GENITIVE | V zostalo=remain>leave-in-state | S niekoľko=a-few dedín=village+PLURAL | C úplne=completely izolovaných=isolated .
-      also: T S V C / S V (T C)
+      also:
+        - T S V C / S V (T C)
+        - T V C S / S T V C
     formal-links.1:
       say: M vzhľadom_na=in-view-of@formal-link-with(vzhľadom_na) poškodenie=damage konštrukcie=structural:konštrukcia | V zostane=remain+FUTURE | S knižnica=library | C zatvorená=closed | T na_neurčito=indefinitely .
-      also: M (V S) (C T) / S (V M) (C T) / S V (C T) M
+      also:
+        - M (V S) (C T) / S (V M) (C T) / S V (C T) M
+        - S V T M C / S V C M T
       not: poškodenie > poškodeniu / poškodením / poškodení @preposition-takes-case(vzhľadom_na,ACCUSATIVE)
     formal-links.2:
       say: V píšem=write+i | R [ vám=you:vy+DATIVE ] | M v_súvislosti_s=with-regard-to@formal-link-with(v_súvislosti_s) faktúrou=invoice , | O2 ktorú=RELATIVE | V2b ste=AUXILIARY+you:vy | V2@verb-after-clitics poslali=send | T2 minulý=last-previous týždeň=week .
@@ -367,14 +440,22 @@ reports:
       not: faktúrou > faktúra / faktúru / faktúre @preposition-takes-case(v_súvislosti_s,INSTRUMENTAL)
     formal-links.3:
       say: M z_dôvodu=owing-to@formal-link-with(z_dôvodu) technickej=technical poruchy=malfunction+GENITIVE | Vb sme=AUXILIARY+we | V@verb-after-clitics museli=must+PAST | O váš=your:váš termín=appointment | Vc odložiť=postpone .
-      also: M Vb (V Vc O / O V Vc) / (O Vb V / V Vb O) (M Vc) / V Vb Vc O M / O Vb M V Vc / V Vb M Vc O
+      also:
+        - M Vb (V Vc O / O V Vc) / (O Vb V / V Vb O) (M Vc) / V Vb Vc O M / O Vb M V Vc / V Vb M Vc O
+        - M Vb V O Vc
     formal-links.4:
       say: M v_súlade_s=in-accordance-with@formal-link-with(v_súlade_s) novými=new pravidlami=rule+PLURAL | V musia=must | S všetci=all žiadatelia=applicant+PLURAL | Vb spĺňať=meet-satisfy | O rovnaké=same kritériá=criterion+PLURAL .
-      also: M S V Vb O / S V (M Vb-O)
+      also:
+        - M S V Vb O / S V (M Vb-O)
+        - M V Vb S O / S M V Vb O
       not: pravidlami > pravidlá / pravidiel / pravidlám @preposition-takes-case(v_súlade_s,INSTRUMENTAL)
     formal-links.5:
       say: M z_hľadiska=in-terms-of@formal-link-with(z_hľadiska) nákladov=cost-noun+GENITIVE | V je=be | S rozdiel=difference medzi=between oboma=both>two možnosťami=option+PLURAL | C zanedbateľný=negligible .
-      also: S V (M C) / S M V C / M S V C
+      also:
+        - S V (M C) / S M V C / M S V C
+        - z hľadiska nákladov je medzi oboma možnosťami zanedbateľný rozdiel.
+        - medzi oboma možnosťami je z hľadiska nákladov zanedbateľný rozdiel.
+        - z hľadiska nákladov je medzi oboma možnosťami rozdiel zanedbateľný.
     story.1:
       say: S Ninina=nina+POSSESSIVE správa=report | V ukázala=show , | L2 že=that-clause | S2 odstraňovanie=removal divej=wild zelene=vegetation | V2 škodí=harm-verb>be+detrimental | O2 včelám=bee+PLURAL+DATIVE v=in meste=town .
       clauses: 2=O
@@ -415,18 +496,21 @@ careful-claims:
       also:
         - O V Vb S
         - ľudia so sedavým zamestnaním zvyknú trpieť únavou a bolesťami chrbta.
-      not: zvyknú trpieť > zvyknú trpia / zvyknú trpeli @verb-form-after(zvyknú,INFINITIVE) / zvykne trpieť @verb-agrees
+      not: zvyknú trpieť > zvyknú trpí / zvyknú trpeli @verb-form-after(zvyknú,INFINITIVE) / zvykne trpieť @verb-agrees
     tendencies-and-appearances.2:
       say: V zdá=seem@seeming-with(zdá_sa) | Vb sa=REFLEXIVE , | L2 že=that-clause | S2 nový=new liek=medicine | V2 zmierňuje=alleviate | O2 bolesť=pain | M2 bez=without vážnych=serious vedľajších_účinkov=side-effect+PLURAL .
       clauses: 2=S
       also:
         - V Vb , L2 S2 O2 V2 M2
         - S2 , V Vb , V2 O2 M2 ~L2
+        - V Vb , L2 S2 M2 V2 O2
       not: zdá sa , že > sa zdá , že @clitic-second / zdá , že @reflexive-verb(sa) / zdá sa , aby @that-clause-with(že)
     tendencies-and-appearances.3:
       say: V zvyknem=tend+i@tendency-with(zvyknúť) | Vb dôverovať=trust | O [ svojej=my:svoj ] intuícii=intuition+DATIVE , | L2 keď=when-link | V2b sa=REFLEXIVE | V2@verb-after-clitics musím=must+i | M2 rýchlo=quickly | V2c rozhodnúť=decide .
-      also: (V Vb O / O V Vb) , L2 V2b V2 (M2 V2c) / L2 V2b V2 (M2 V2c) , V Vb O
-      not: dôverovať > dôverujem / dôverovala / dôvera @verb-form-after(zvyknem,INFINITIVE)
+      also:
+        - (V Vb O / O V Vb) , L2 V2b V2 (M2 V2c) / L2 V2b V2 (M2 V2c) , V Vb O
+        - V O Vb , L2 V2b V2 (M2 V2c) / L2 V2b V2 (M2 V2c) , V O Vb / V Vb O , L2 V2b M2 V2 V2c / L2 V2b M2 V2 V2c , V Vb O
+      not: dôverovať > dôveruje / dôverovala / dôvera @verb-form-after(zvyknem,INFINITIVE)
     tendencies-and-appearances.4:
       say: S tento=this obraz=painting | X zrejme=probably:zrejme>seem@seeming-with(zrejme) | V zobrazuje=portray | O rodinu=family roľníkov=of+peasant+PLURAL | V2@infinitive-first vracajúcich=return:vracať_sa+PARTICIPLE | V2b sa=REFLEXIVE | P2 z=from poľa=field .
       clauses: 2=in-O
@@ -436,6 +520,8 @@ careful-claims:
       also:
         - S Vb (M V) , L2 (V2 S2) C2 / L2 (V2 S2) C2 , S Vb (M V)
         - študenti sa ľahšie zasnívajú, keď sú hodiny jednotvárne a dlhé.
+        - L2 (V2 S2) C2 , M Vb S V / M Vb S V , L2 (V2 S2) C2
+        - keď sú hodiny jednotvárne a dlhé, študenti sa ľahšie zasnívajú.
     partial-denial.1:
       say: S drahé=expensive materiály=material+PLURAL | V nemusia=not+must@partial-denial-with(nemusia) | Vb byť=be | X [ nevyhnutne=necessarily ] | C odolnejšie=durable+COMPARATIVE | M ako=than [ tie=that ] lacné=cheap .
       also: S (V X) Vb C M
@@ -448,7 +534,9 @@ careful-claims:
     partial-denial.3:
       say: S nie=not@partial-denial-with(nie_všetko) všetko=everything , | O2 čo=RELATIVE | V2 môže=can | S2 firma=company | M2 legálne=legally | V2b robiť=do , | V je=be | C etické=ethical .
       clauses: 2=in-S
-      also: S , O2 ((V2 S2) (M2 V2b) / S2 M2 V2 V2b) , V C
+      also:
+        - S , O2 ((V2 S2) (M2 V2b) / S2 M2 V2 V2b) , V C
+        - S , O2 V2 M2 V2b S2 , V C
       not: nie všetko > nie všetci / nie každý / žiadne všetko @partial-denial-with(nie_všetko)
     partial-denial.4:
       say: V nie=not sme=be+we | C celkom=entirely@partial-denial-with(nie_celkom) presvedčení=convinced , | L2 že=that-clause | S2 výhody=advantage+PLURAL | V2 prevažujú=outweigh | O2 nad=over nevýhodami=drawback+PLURAL .
@@ -456,12 +544,14 @@ careful-claims:
       also:
         - V C , L2 S2 O2 V2
         - nie celkom sme presvedčení, že výhody prevažujú nad nevýhodami.
+        - L2 S2 V2 O2 , V C
     partial-denial.5:
       say: S najerudovanejší=knowledgeable+SUPERLATIVE odborníci=expert+PLURAL | V nie=not sú=be | T vždy=always@partial-denial-with(nie_vždy) | C najlepšími=good+SUPERLATIVE učiteľmi=teacher+PLURAL+INSTRUMENTAL .
       also:
         - C V T S
         - najerudovanejší odborníci nie vždy sú najlepšími učiteľmi.
         - nie vždy sú najerudovanejší odborníci najlepšími učiteľmi.
+        - S T V C
     story.1:
       say: S Leo=leo | M s=with obavami=fear:obava>apprehensive | V požiadal=ask-request | O Sáru=sara | Ob o=about>for úprimný=candid názor=opinion na=on prvú=first kapitolu=chapter svojho=his:svoj románu=novel .
     story.2:
@@ -497,17 +587,25 @@ negotiating:
   sentences:
     setting-terms.1:
       say: O@topic-first zmluvu=contract | V podpíšeme=sign+we+FUTURE | L2 pod_podmienkou=on-condition-that@provided-with(pod_podmienkou) , že=that-clause | V2 opravíte=repair+you:vy | O2 potrubie=plumbing .
-      also: V O L2 V2 O2 / L2 V2 O2 , (O V)
+      also:
+        - V O L2 V2 O2 / L2 V2 O2 , (O V)
+        - (O V) L2 O2 V2
       not: že opravíte > aby opravíte / čo opravíte @fixed-pair(pod_podmienkou,že) / že opraviť @verb-agrees
     setting-terms.2:
       say: V vymením=swap+i+FUTURE | Vb si=REFLEXIVE | M@pronoun-early s=with tebou=you | O zmenu=shift | L2 za_predpokladu=provided-that@provided-with(za_predpokladu) , že=that-clause | O2 [ to=it ] | T2 vopred=beforehand | V2 povieš=tell+you | R2 vedúcej=manager:vedúca+DATIVE .
-      also: (V Vb (M O) / O Vb (M V)) L2 O2 (T2 V2 R2) / L2 O2 (T2 V2 R2) , (V Vb (M O) / Vb M V O)
+      also:
+        - (V Vb (M O) / O Vb (M V)) L2 O2 (T2 V2 R2) / L2 O2 (T2 V2 R2) , (V Vb (M O) / Vb M V O)
+        - (O Vb V M / M Vb (O V)) L2 O2 (T2 V2 R2)
     setting-terms.3:
       say: S návštevníci=visitor+PLURAL | V smú=may-allowed | Vb vstúpiť=enter:vstúpiť | P do=into laboratória=laboratory | L2 pod_podmienkou=on-condition-that@provided-with(pod_podmienkou) , že=that-clause | V2 budú=FUTURE+they dodržiavať=comply | O2 bezpečnostné=safety:bezpečnostný pravidlá=rule+PLURAL .
-      also: (S V P Vb / P V S Vb) L2 V2 O2 / L2 V2 O2 , (V S) Vb P
+      also:
+        - (S V P Vb / P V S Vb) L2 V2 O2 / L2 V2 O2 , (V S) Vb P
+        - L2 V2 O2 , (V S) P Vb / P V Vb S L2 V2 O2
     setting-terms.4:
       say: O@topic-first [ svoj=her:svoj ] dom=house | V odkázala=bequeath+she | R mestu=to+town+DATIVE | L2 pod_podmienkou=on-condition-that@provided-with(pod_podmienkou) , že=that-clause | V2b sa=REFLEXIVE | V2@verb-after-clitics stane=become+it | C2 knižnicou=library+INSTRUMENTAL .
-      also: (O V R) L2 V2b V2 C2 / L2 V2b V2 C2 , V (O R)
+      also:
+        - (O V R) L2 V2b V2 C2 / L2 V2b V2 C2 , V (O R)
+        - L2 V2b V2 C2 , O V R
       not: že sa stane > že stane sa @clitic-second / aby sa stane @fixed-pair(pod_podmienkou,že) / že sa stať @verb-agrees
     setting-terms.5:
       say: S banka=bank | V bude=FUTURE | O projekt=project | Vb financovať=finance-verb | L2 za_predpokladu=provided-that@provided-with(za_predpokladu) , že=that-clause | O2@pronoun-early naň=on+it | V2 bude=FUTURE | V2b dohliadať=oversee | S2@new-subject-last skúsený=experienced inžinier=engineer .
@@ -515,34 +613,43 @@ negotiating:
       not: že > aby / čo / či @fixed-pair(za_predpokladu,že)
     taking-precautions.1:
       say: V nechajte=keep+IMPERATIVE | Vb si=REFLEXIVE | O kópiu=copy dohody=of+agreement | L2 pre_prípad=in-case@in-case-with(pre_prípad) , že=that-clause | V2b by=CONDITIONAL si=REFLEXIVE | O2 to=it | S2 dodávateľ=contractor | V2 rozmyslel=change-mind .
-      also: (V Vb O / O Vb V) L2 V2b O2 (S2 V2) / L2 V2b O2 S2 V2 , (Vb V) O
+      also:
+        - (V Vb O / O Vb V) L2 V2b O2 (S2 V2) / L2 V2b O2 S2 V2 , (Vb V) O
+        - L2 V2b O2 V2 S2 , (Vb V) O
       not: by si to > si by to / to by si / by to si @clitic-cluster
     taking-precautions.2:
       say: O@topic-first rezerváciu=booking | V musíme=must+we | Vb potvrdiť=confirm | T@focus-last dnes=today , | L2 inak=otherwise@otherwise-with(inak) | V2 prídeme=forfeit+we+FUTURE | O2 o=about>PART zálohu=deposit .
       clauses: 2=main
-      also: (O V T Vb / V (O Vb T) / T V (Vb O)) , L2 V2 O2
+      also:
+        - (O V T Vb / V (O Vb T) / T V (Vb O)) , L2 V2 O2
+        - O T V Vb , L2 V2 O2
       not: inak > iný / iné / aby @otherwise-with(inak)
     taking-precautions.3:
       say: V priniesla=bring | Vb som=AUXILIARY+i | O niekoľko=a-few vzoriek=sample+PLURAL | L2 pre_prípad=in-case@in-case-with(pre_prípad) , že=that-clause | V2b by=CONDITIONAL | S2 klienti=client+PLURAL | V2 chceli=want | V2c porovnať=compare | O2 farby=color+PLURAL .
-      also: V Vb O L2 V2b (S2 V2) (V2c O2) / L2 V2b (S2 V2) V2c O2 , (Vb V) O
-      not: chceli > chcú / chcieť @verb-form-after(by,PAST) / chcel @verb-agrees
+      also:
+        - V Vb O L2 V2b (S2 V2) (V2c O2) / L2 V2b (S2 V2) V2c O2 , (Vb V) O
+        - O Vb V L2 V2b (S2 V2) (V2c O2) / L2 V2b (S2 V2) O2 V2c , (Vb V) O
+      not: chceli > chce / chcieť @verb-form-after(by,PAST) / chcel @verb-agrees
     taking-precautions.4:
-      say: P na=on>at tomto=this trhu=market | V musíš=must+you | Vb zjednávať=haggle , | L2 inak=otherwise@otherwise-with(inak) | V2 zaplatíš=pay+you+FUTURE | O2 dvakrát=twice toľko=as+much:toľko .
+      say: P na=on>at tomto=this trhu=market | V musíš=must+you | Vb vyjednávať=haggle | O [ o=about>haggle cene=price>haggle ] , | L2 inak=otherwise@otherwise-with(inak) | V2 zaplatíš=pay+you+FUTURE | O2 dvakrát=twice toľko=as+much:toľko .
       clauses: 2=main
-      also: V (P Vb) , L2 V2 O2
+      also: (P V (Vb O) / V (P Vb O)) , L2 V2 O2
     taking-precautions.5:
       say: X [ prosím=please ] , | V sformulujte=formulate+IMPERATIVE | O [ svoje=your:svoj ] požiadavky=requirement+PLURAL | M jasne=clearly:jasne , | L2 inak=otherwise@otherwise-with(inak) | V2 budú=FUTURE | T2 od=from:od začiatku=outset | V2b vznikať=arise:vznikať>exist | S2@new-subject-last nedorozumenia=misunderstanding+PLURAL .
       clauses: 2=main
-      also: (X , (V O M) / V , X , (O M) / V O M , X) , L2 ((V2 T2) V2b S2 / V2 V2b (S2 T2))
+      also:
+        - (X , (V O M) / V , X , (O M) / V O M , X) , L2 ((V2 T2) V2b S2 / V2 V2b (S2 T2))
+        - (X , (V O M) / V , X , (O M) / V (O M) , X) , L2 (S2 V2 (V2b T2) / V2 T2 V2b S2)
+        - (O , X , (V M) / V O , X , M) , L2 ((V2 T2) V2b S2 / V2 V2b (S2 T2))
     story.1:
       say: S Mia=mia | Vb si=REFLEXIVE | V chcela=want | Vc prenajať=rent-verb | O prázdnu=empty dielňu=workshop pána_Silvu=mr-silva+GENITIVE , | L2 ale=but | V2 obávala=fear-verb | V2b sa=REFLEXIVE , | L3 že=that-clause | S3 cena=price | V3 bude=be+FUTURE | C3 neúnosná=prohibitive .
       clauses: 2=main 3=O2
     story.2:
-      say: V pripravila=prepare+she | Vb si=REFLEXIVE | O prepracovaný=elaborate prejav=speech | L2 pre_prípad=in-case , že=that-clause | V2b by=CONDITIONAL | M2 s=with ním=he | V2 musela=must+she | V2c zjednávať=haggle .
+      say: V pripravila=prepare+she | Vb si=REFLEXIVE | O prepracovaný=elaborate prejav=speech | L2 pre_prípad=in-case , že=that-clause | V2b by=CONDITIONAL | M2 s=with ním=he | V2 musela=must+she | V2c vyjednávať=haggle .
     story.3:
       say: V môžete=may-allowed:môcť+you:vy | O ju=she>it | Vb používať=use | M zadarmo=for-free | L2 pod_podmienkou=on-condition-that , že=that-clause | M2@pronoun-early so=with mnou=i | V2 budete=FUTURE+you:vy | T2 v=on:v nedeľu=sunday | V2b piť=drink | O2 čaj=tea .
     story.4:
-      say: V musíte=must+you:vy | R mi=i+DATIVE | Vb dovoliť=let | Vc nosiť=bring:nosiť | O koláč=cake:koláč , | L2 inak=otherwise | O2@topic-before-comment vašu=your:váš ponuku=offer-noun | V2 nemôžem=not+can+i | V2b prijať=accept .
+      say: V musíte=must+you:vy | R mi=i+DATIVE | Vb dovoliť=let | Vc nosiť=bring:nosiť | O@object-after-verb koláč=cake:koláč , | L2 inak=otherwise | O2@topic-before-comment vašu=your:váš ponuku=offer-noun | V2 nemôžem=not+can+i | V2b prijať=accept .
       clauses: 2=main
     story.5:
       say: S ich=their nedeľný=sunday:nedeľný čaj=tea | Vb sa=REFLEXIVE | V stal=become | C jediným=only-adj stretnutím=appointment:stretnutie , | P2 na=for:na ktoré=RELATIVE | S2 Mia=mia | T2 nikdy=never | V2 nemeškala=not+be+late:meškať .
@@ -569,11 +676,15 @@ drama:
   sentences:
     instant-succession.1:
       say: L2 sotva=no-sooner@as-soon-as-with(sotva) | V2b sme=AUXILIARY+we | V2@verb-after-clitics nastúpili=climb:nastúpiť | P2 do=into kanoe=canoe , | V začalo=begin+it | Vb sa=REFLEXIVE | Vc potápať=sink-verb .
-      also: L2 V2b P2 V2 , V Vb Vc / V Vb Vc , L2 V2b V2 P2
+      also:
+        - L2 V2b P2 V2 , V Vb Vc / V Vb Vc , L2 V2b V2 P2
+        - sotva sme nastúpili, kanoe sa začalo potápať.
       not: sme nastúpili > nastúpili sme @clitic-second / nastúpime @tense-matches-time / sme nastúpiť @form-needed(PAST)
     instant-succession.2:
       say: L2 len_čo=as-soon-as>no-sooner@as-soon-as-with(len_čo) | S2 búrka=storm | V2 dorazila=reach | P2 do=to mesta=town , | S svetlá=light-lamp+PLURAL | V začali=begin | Vb blikať=flicker .
-      also: L2 (S2 V2 P2) , (S V Vb / V (Vb S)) / S V Vb , L2 (S2 V2 P2)
+      also:
+        - L2 (S2 V2 P2) , (S V Vb / V (Vb S)) / S V Vb , L2 (S2 V2 P2)
+        - S , L2 S2 V2 P2 , V Vb
     instant-succession.3:
       say: L2 sotva=hardly@as-soon-as-with(sotva) | V2b som=AUXILIARY+i | V2@verb-after-clitics otvoril=open | O2 bránu=gate , | V@verb-before-new-subject zaútočila=attack | O na=on mňa=i | S@new-subject-last zúrivá=ferocious hus=goose .
       also: L2 V2b (V2 O2) , (V O S / S (O V)) / S O V , L2 V2b V2 O2
@@ -584,7 +695,9 @@ drama:
       not: kúpili > kúpia @tense-matches-time / kúpiť @form-needed(PAST) / mali kúpili @word-not-needed(mali)
     instant-succession.5:
       say: L2 sotva=barely@as-soon-as-with(sotva) | S2 Tom=tom | V2 položil=put | O2 rybu=fish | P2 na=on stôl=table , | V@verb-before-new-subject vrhla=pounce | Vb sa=REFLEXIVE | O na=on ňu=she>it | S@new-subject-last mačka=cat .
-      also: (L2 (S2 V2) / S2 L2 V2) (O2 P2) , (V Vb O S / S Vb (O V)) / S Vb O V , L2 S2 V2 (O2 P2)
+      also:
+        - (L2 (S2 V2) / S2 L2 V2) (O2 P2) , (V Vb O S / S Vb (O V)) / S Vb O V , L2 S2 V2 (O2 P2)
+        - sotva Tom položil rybu na stôl, mačka sa na ňu vrhla.
     not-until-then.1:
       say: L2 až=only:až@only-after-with(až) keď=when-link>after | V2b som=AUXILIARY+i | V2@verb-after-clitics zaplatil=pay , | V uvedomil=realize | Vb som=AUXILIARY+i si=REFLEXIVE , | C3 aký=how:aký | V3b som=AUXILIARY+i | V3@verb-after-clitics bol=be | C3b naivný=naive .
       clauses: 3=O
@@ -592,19 +705,25 @@ drama:
       not: až keď > až kedy @word-for-this-sense(keď,kedy) / až po / až pri @when-with(keď)
     not-until-then.2:
       say: L2 až=only:až>until@only-after-with(až) keď=when-link | V2b sa=REFLEXIVE | S2 hmla=fog | V2 rozplynula=clear-disperse , | V uvideli=see:uvidieť | Vb sme=AUXILIARY+we | O siluetu=silhouette hradu=of+castle .
-      also: L2 V2b V2 S2 , V Vb O / (O Vb V / V Vb O) , L2 V2b (S2 V2)
+      also:
+        - L2 V2b V2 S2 , V Vb O / (O Vb V / V Vb O) , L2 V2b (S2 V2)
+        - L2 V2b (S2 V2) , Vb V O
       not: až keď > nie až keď @word-not-needed(nie) / až kedy @word-for-this-sense(keď,kedy) / až po @when-with(keď)
     not-until-then.3:
       say: T@emphasis-first až=only:až@only-after-with(až) po=after dlhom=long vyšetrovaní=investigation | S riaditeľ=director | V priznal=admit , | L2 že=that-clause | V2 bral=take:brať | O2 úplatky=bribe+PLURAL .
       clauses: 2=O
-      also: (T V S / S (T V)) , L2 V2 O2 / S V , L2 V2 O2 , T / L2 V2 O2 , (V S) T
+      also:
+        - (T V S / S (T V)) , L2 V2 O2 / S V , L2 V2 O2 , T / L2 V2 O2 , (V S) T
+        - (T (S V) / S (T V)) , L2 O2 V2
       not: až po > po až @word-before-word(až,po) / až keď / až potom @after-with(po)
     not-until-then.4:
       say: S tieto=this semená=seed+PLURAL | V vyklíčia=sprout+FUTURE , | L2 až=only:až>until@only-after-with(až) keď=when-link | V2 bude=be+FUTURE | S2 pôda=soil | C2 dosť=enough teplá=warm .
       also: S V , L2 S2 V2 C2 / L2 (V2 S2) C2 , (S V)
     not-until-then.5:
       say: L2 až=only:až@only-after-with(až) keď=when-link | V2 dorazíte=reach+you-plural | P2 na=to:na vrchol=summit , | V uvidíte=see:uvidieť+you-plural+FUTURE | O celú=whole panorámu=panorama .
-      also: (V O) , L2 V2 P2
+      also:
+        - (V O) , L2 V2 P2
+        - L2 P2 V2 , V O
     story.1:
       say: L2 sotva=no-sooner | S2 Leo=leo | V2 dorazil=reach | P2 na=to:na most=bridge , | V uvidel=see:uvidieť+he | P v=in rieke=river | O@focus-last malú=small ruku=hand .
     story.2:
@@ -639,14 +758,18 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: V rozpráva=talk+he | Vb sa=REFLEXIVE | O s=with>to kolegami=colleague+PLURAL , | L2 akoby=as-if@as-if-with(akoby) | V2 boli=be+they | C2 jeho=his podriadení=subordinate+PLURAL .
-      also: O Vb V , L2 V2 C2
+      also:
+        - O Vb V , L2 V2 C2
+        - O Vb V , L2 V2 C2
       not: boli > sú / byť @past-form-for-unreal / by boli @word-not-needed(by)
     imagined-likeness.2:
       say: M@manner-before-verb samoľúbo=smugly | Vb sa=REFLEXIVE | V@verb-after-clitics usmiala=smile+she , | L2 akoby=as-if@as-if-with(akoby) | O2@topic-before-comment odpoveď=answer-noun | V2 poznala=know:poznať+she | T2@focus-last od=from:od začiatku=beginning .
       also: (M Vb V / V Vb M) , L2 (O2 V2 T2)
     imagined-likeness.3:
       say: M prečo=why | Vb [ sa=REFLEXIVE ] | O na=on>at mňa=i | V pozeráš=look+you , | L2 akoby=as-if@as-if-with(akoby) | V2b som=AUXILIARY+i | V2@verb-after-clitics povedal=say | O2 niečo=something netaktné=insensitive ?
-      also: M Vb V O , L2 V2b V2 O2
+      also:
+        - M Vb V O , L2 V2b V2 O2
+        - M Vb (O V) , L2 V2b O2 V2
       not: som povedal > poviem @past-form-for-unreal / povedal som @clitic-second / som povedala @form-matches-speaker
     imagined-likeness.4:
       say: S stará=old práčka=washing-machine | V rachotí=rumble , | L2 akoby=as-if@as-if-with(akoby) | P2 cez=through kuchyňu=kitchen | V2@verb-before-new-subject prechádzal=pass | S2@new-subject-last vlak=train .
@@ -654,21 +777,34 @@ likeness:
       not: prechádzal > prechádza / prechádzať @past-form-for-unreal / prechádzala @verb-agrees-gender
     imagined-likeness.5:
       say: O@topic-first vodu=water | V používame=use+we | M [ tak=thus ] , | L2 akoby=as-if@as-if-with(akoby) | V2 boli=be | S2 zdroje=resource+PLURAL našej=our planéty=planet+GENITIVE | C2 neobmedzené=limitless .
-      also: (O V) M , L2 (V2 S2) C2
+      also:
+        - (O V) M , L2 (V2 S2) C2
+        - (O V) M , L2 V2 C2 S2
     drawing-a-parallel.1:
       say: L2 tak_ako=just-as@just-as-with(tak_ako) | S2 bežec=runner | V2 potrebuje=need | O2 výdrž=stamina , | S [ aj=also>thus ] spisovateľ=writer | V potrebuje=need | O trpezlivosť=patience .
-      also: L2 (S2 V2) O2 , (S V) O / S V O , L2 S2 V2 O2
+      also:
+        - L2 (S2 V2) O2 , (S V) O / S V O , L2 S2 V2 O2
+        - S V O , L2 V2 S2 O2
+        - S V O , L2 S2 O2 ~V2
       not: tak_ako > akoby @word-for-this-sense(tak_ako,akoby) / taký / než @just-as-with(tak_ako)
     drawing-a-parallel.2:
-      say: L2 tak_ako=just-as@just-as-with(tak_ako) | V2 môže=can | O2 spomienky=memory-recollection+PLURAL | V2b vyvolať=evoke | S2@focus-last pieseň=song , | V@verb-before-new-subject dokáže=can:dokázať | O to=it@stand-in-word(to) | S@new-subject-last aj=also>thus známa=familiar vôňa=smell-noun .
-      also: L2 (V2 O2 V2b S2 / (S2 V2) V2b O2 / O2 V2 V2b S2) , (V O S / S O V)
+      say: L2 tak_ako=just-as@just-as-with(tak_ako) | S2 pieseň=song | V2 môže=can | V2b vyvolať=evoke | O2 spomienky=memory-recollection+PLURAL , | V@verb-before-new-subject dokáže=can:dokázať | O to=it@stand-in-word(to) | S@new-subject-last aj=also>thus známa=familiar vôňa=smell-noun .
+      also:
+        - L2 (V2 O2 V2b S2 / (S2 V2) V2b O2 / O2 V2 V2b S2) , (V O S / S O V)
+        - L2 (S2 V) V2b O2 , V2 O S
+        - S V2 V2b O2 , L2 O V S2
     drawing-a-parallel.3:
       say: L2 tak_ako=just-as@just-as-with(tak_ako) | S2 parazity=parasite+PLURAL | V2 oslabujú=weaken | O2 strom=tree , | S [ aj=also>thus ] klamstvo=deceit | V oslabuje=weaken | O priateľstvo=friendship .
-      also: L2 (S2 V2) O2 , (S V) O / S V O , L2 S2 V2 O2
+      also:
+        - L2 (S2 V2) O2 , (S V) O / S V O , L2 S2 V2 O2
+        - S V O , L2 S2 O2 ~V2
+        - S V O , L2 V2 S2 O2
       not: tak_ako > akoby @word-for-this-sense(tak_ako,akoby) / také / než @just-as-with(tak_ako)
     drawing-a-parallel.4:
       say: L2 tak_ako=just-as@just-as-with(tak_ako) | V2b som=AUXILIARY+i sa=REFLEXIVE | S2 [ ja=i ] | V2 učila=learn:učiť_sa | O2 od=from:od [ svojej=my:svoj ] predchodkyne=predecessor:predchodkyňa , | S [ aj=also>thus ] vy=you:vy | Vb sa=REFLEXIVE | V budete=FUTURE | Vc učiť=learn:učiť_sa | O odo=from:od@form-of-word(od,odo) mňa=i .
-      also: L2 V2b (S2 V2) O2 , (S Vb V Vc / V Vb (S Vc)) O / S Vb V Vc O , L2 V2b (S2 V2) O2
+      also:
+        - L2 V2b (S2 V2) O2 , (S Vb V Vc / V Vb (S Vc)) O / S Vb V Vc O , L2 V2b (S2 V2) O2
+        - L2 V2b (S2 V2) O2 , S Vb (V O Vc / O V Vc) / L2 S2 V2b V2 O2 , S Vb V Vc O
     drawing-a-parallel.5:
       say: S deti=child+PLURAL | V hľadajú=look-for>rely | O istotu=reassurance | P u=at:u>on [ svojich=their:svoj ] rodičov=parent+PLURAL , | L2 tak_ako=just-as@just-as-with(tak_ako) | S2 rastliny=plant+PLURAL | V2 [ hľadajú=look-for>rely ] | O2 svetlo=light .
       also: S (V O P) , L2 S2 V2 O2 / L2 S2 V O2 , S V2 (O P)
@@ -681,7 +817,7 @@ likeness:
       say: V vytiahol=take-out+he | O úplne=completely čiernu=black panvicu=frying-pan | L2 a=and | V2 držal=hold | O2 ju=she>it , | L3 akoby=as-if | S3@clitic-second to=it | V3 bol=be | C3 vzácny=precious drahokam=gem .
       clauses: 2=main 3=under-2
     story.4:
-      say: O@topic-first túto=this | Vb som=AUXILIARY+i | V@verb-after-clitics spálil=burn | T v=on:v svoj=my:svoj prvý=first deň=day v=in kuchyni=kitchen>cook-noun | L2 a=and | S2 hasiči=firefighter+PLURAL | V2 museli=must | V2b prísť=come | M2 dvakrát=twice .
+      say: O@topic-first túto=this | Vb som=AUXILIARY+i | V@verb-after-clitics spálil=burn | T vo=on:v svoj=my:svoj prvý=first deň=day v=in kuchyni=kitchen>cook-noun | L2 a=and | S2 hasiči=firefighter+PLURAL | V2 museli=must | V2b prísť=come | M2 dvakrát=twice .
       clauses: 2=main
     story.5:
       say: V zasmiala=laugh:zasmiať_sa+she | Vb sa=REFLEXIVE , | V2 začala=begin | M2 odznova=again:odznova | L3 a=and | P3 nad=over sporákom=stove | T3 teraz=now | V3@verb-before-new-subject visia=hang | S3@new-subject-last dve=two čierne=black panvice=frying-pan+PLURAL .
@@ -707,13 +843,16 @@ degrees:
     even-less-likely.1:
       say: S Omar=omar | X sotva=barely | V vie=can:vedieť | Vb uvariť=boil | O vajce=egg , | L2 nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] | V2 pripraviť=prepare | O2 zložitú=elaborate:zložitý večeru=dinner .
       clauses: 2=main
-      also: S V (X Vb) O , L2 V2 O2
+      also:
+        - S V (X Vb) O , L2 V2 O2
+        - S (X V Vb / V X Vb) O , L2 O2 ~V2
       not: pripraviť > pripravil / príprava / pripravený @verb-form-after(vie,INFINITIVE)
     even-less-likely.2:
       say: V nemám=not+have+i | O čas=time | Vb prečítať=read:prečítať | Ob [ ani=even:ani ] synopsu=synopsis , | L@let-alone-with(nieto_ešte) nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] | Oc celý=whole scenár=screenplay .
       also:
         - nemám ani čas prečítať synopsu, nieto ešte celý scenár.
         - nemám čas ani prečítať synopsu, nieto ešte celý scenár.
+        - Ob V O Vb , L Oc
       not: nieto ešte > ešte nieto @fixed-expression(nieto_ešte) / nechať ešte / niečo ešte @let-alone-with(nieto_ešte)
     even-less-likely.3:
       say: V nemôžeme=not+can+we | Vb si=REFLEXIVE | Vc dovoliť=afford | O [ ani=even:ani ] byt=apartment na=on predmestí=suburb>suburban , | L@let-alone-with(nieto_ešte) nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] | Ob dom=house na=on nábreží=waterfront .
@@ -721,9 +860,11 @@ degrees:
       not: nemôžeme si > môžeme si @negative-concord(ani) / si nemôžeme @clitic-second / nemôžeme sa @reflexive-verb(si)
     even-less-likely.4:
       say: S ani=even:ani@negative-concord(ani) profesionál=professional-noun | Vb by=CONDITIONAL | V nedokázal=not+can:dokázať | Vc pracovať=work | M s=with takou=such presnosťou=precision , | L@let-alone-with(nieto_ešte) nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] | Sb@focus-last amatér=amateur .
-      also: M Vb V Vc S , L Sb / S Vb M V Vc , L Sb / S , L Sb , Vb V Vc M
+      also:
+        - M Vb V Vc S , L Sb / S Vb M V Vc , L Sb / S , L Sb , Vb V Vc M
+        - M Vb S V Vc , L Sb / S Vb V M Vc , L Sb
     even-less-likely.5:
-      say: T nikdy=never | V neprejavil=not+show:prejaviť+he | O [ žiadnu=none>any ] ľútosť=remorse , | L2 nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] aby=so-that | V2b sa=REFLEXIVE | V2@verb-after-clitics ospravedlnil=apologize | O2 za=for:za svoje=his:svoj neodpustiteľné=inexcusable správanie=behavior .
+      say: T nikdy=never | V neprejavil=not+show:prejaviť+he | O [ žiadnu=none>any ] ľútosť=remorse , | L2 nieto=let-alone@let-alone-with(nieto_ešte) [ ešte=let-alone+PART ] aby=so-that | V2b sa=REFLEXIVE | V2@verb-after-clitics ospravedlnil=apologize | O2 za=for:za [ svoje=his:svoj ] neodpustiteľné=inexcusable správanie=behavior .
       also: (T V O) , L2 V2b (V2 O2)
     correcting-an-impression.1:
       say: S dedinčania=villager+PLURAL | X ani_zďaleka=far-from@far-from-with(ani_zďaleka) | V neboli=not+be | C nepriateľskí=hostile , | L2 [ naopak=but-rather:naopak ] , | V2 pozvali=invite | O2 nás=we | P2 na=to:na spoločné=together:spoločný>share jedlo=meal .
@@ -736,7 +877,9 @@ degrees:
     correcting-an-impression.3:
       say: S tieto=this byrokratické=bureaucratic postupy=procedure+PLURAL | X ani_zďaleka=far-from@far-from-with(ani_zďaleka) | V nešetria=not+save-economize | O čas=time , | L2 [ naopak=but-rather:naopak ] , | M2@manner-before-verb nesmierne=enormously | E2 nám=we+DATIVE>our | V2@verb-after-clitics komplikujú=complicate | O2 prácu=work-noun .
       clauses: 2=main
-      also: S (X V O / O X V) , L2 , (M2 E2 (V2 O2) / O2 E2 M2 V2 / V2 E2 (O2 M2))
+      also:
+        - S (X V O / O X V) , L2 , (M2 E2 (V2 O2) / O2 E2 M2 V2 / V2 E2 (O2 M2))
+        - S V X O , L2 , M2 E2 V2 O2
     correcting-an-impression.4:
       say: S jej=her úspech=success | V nepramení=not+come:prameniť | M [ ani=even:ani ] tak=so-degree@not-so-much-with(ani_tak_…_ako) zo=from šťastia=luck , | Mb ako=as [ skôr=rather:skôr ] zo=from svedomitej=conscientious práce=work-noun .
     correcting-an-impression.5:

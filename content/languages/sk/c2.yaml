@@ -21,7 +21,9 @@ understatement:
     double-negative.1:
       say: V nie=not je=be | C nezvyčajné=unusual@double-negative , | L2 že=that-clause | S2 ceny=price+PLURAL | T2 v=at:v tomto=this ročnom=year:ročný období=time:obdobie | V2 kolíšu=fluctuate .
       clauses: 2=S
-      also: V C , L2 (S2 T2 V2) / T2 V C , L2 (S2 V2) / V T2 C , L2 S2 V2 / L2 S2 (T2 V2) , V C
+      also:
+        - V C , L2 (S2 T2 V2) / T2 V C , L2 (S2 V2) / V T2 C , L2 S2 V2 / L2 S2 (T2 V2) , V C
+        - V C , L2 S2 T2 V2
       not: nie je nezvyčajné > nie je nezvyčajný / nie je nezvyčajná @form-needed(NEUTER) / nie nezvyčajné @word-needed(je)
     double-negative.2:
       say: S váš=your:váš návrh=proposal | V nie=not je=be | C bez=without@double-negative predností=merit+PLURAL , | L2 ale=but | V2 potrebuje=need+it | O2 realistickejší=realistic+COMPARATIVE rozpočet=budget .
@@ -29,20 +31,29 @@ understatement:
       not: predností > prednosť / prednosťami / prednostiam @preposition-takes-case(bez,GENITIVE)
     double-negative.3:
       say: S zmierenie=reconciliation medzi=between oboma=both>two rodinami=family+PLURAL | V nie=not je=be | C nemožné=impossible@double-negative | T@focus-last ani=even:ani teraz=now .
-      also: S (T V) C / T (V (S C) / S V C)
+      also:
+        - S (T V) C / T (V (S C) / S V C)
+        - S T C V
       not: nie je nemožné > je nemožné @negative-concord(ani) / nie je nemožný / nie je nemožná @adjective-agrees
     double-negative.4:
       say: V nemôžem=not+can+i | Vb povedať=say , | L2 že=that-clause | V2 necítim=not+feel+i@double-negative | O2 [ žiadnu=none ] nostalgiu=nostalgia | O2b za=for:za študentskými=student:študentský rokmi=year+PLURAL .
       clauses: 2=O
-      also: V Vb , L2 (O2b V2) O2
+      also:
+        - V Vb , L2 (O2b V2) O2
+        - V Vb , L2 (O2 O2b V2 / O2b O2 V2)
     double-negative.5:
       say: S riziká=risk+PLURAL takej=such namáhavej=arduous cesty=journey+GENITIVE | E nám=we+DATIVE | V nie=not sú=be | C neznáme=unaware:neznámy@double-negative .
-      also: nie sú nám neznáme riziká takej namáhavej cesty.
+      also:
+        - nie sú nám neznáme riziká takej namáhavej cesty.
+        - S E C V / E S V C
+        - nie sú nám riziká takej namáhavej cesty neznáme.
     dry-irony.1:
       say: S stratiť=lose+INFINITIVE tri=three dáždniky=umbrella+PLURAL za=in:za [ jeden=one ] týždeň=week | V je=be | X sotva=hardly-ironic@understatement-with(sotva) | C dôkazom=proof+INSTRUMENTAL neomylnej=infallible pamäti=memory+GENITIVE .
       also:
         - S X V C
         - stratiť za jeden týždeň tri dáždniky je sotva dôkazom neomylnej pamäti.
+        - stratiť za jeden týždeň tri dáždniky sotva je dôkazom neomylnej pamäti.
+        - za jeden týždeň stratiť tri dáždniky je sotva dôkazom neomylnej pamäti.
       not: je sotva > nie je sotva @word-not-needed(nie) / sú sotva / byť sotva @verb-agrees
     dry-irony.2:
       say: S náš=our hotel=hotel medzi=between letiskom=airport a=and diaľnicou=highway | V bol=be | C všetko=everything>anything-but , len=only>anything-but@understatement-with(len_nie) nie=not>anything-but pokojný=tranquil .
@@ -56,13 +67,17 @@ understatement:
       also: M , V S X C / M , S X V C / S V X C , M / S , M , V X C
     dry-irony.4:
       say: S dve=two mrkvy=carrot+PLURAL a=and studený=cold zemiak=potato | V nie=not sú=be | X práve=exactly:práve>hardly-ironic@understatement-with(nie_práve) | C honosná=opulent večera=dinner .
-      also: studený zemiak a dve mrkvy nie sú práve honosná večera.
+      also:
+        - studený zemiak a dve mrkvy nie sú práve honosná večera.
+        - S X V C
       not: nie sú práve > nie práve @word-needed(sú) / nie sú pravý / nie sú právo @understatement-with(nie_práve)
     dry-irony.5:
       say: S jej=her vysvetlenie=explanation plné=full odborného=technical:odborný žargónu=jargon | V bolo=be | R pre=for>to začiatočníka=beginner | C všetko=everything>anything-but , len=only>anything-but@understatement-with(len_nie) nie=not>anything-but užitočné=helpful .
-      also: S V C R / R V S C
+      also:
+        - S V C R / R V S C
+        - jej vysvetlenie plné odborného žargónu bolo pre začiatočníka všetko, len užitočné nie.
     story.1:
-      say: T po=after hodinách=hour+PLURAL mravčej=painstaking práce=work-noun | S Omar=omar | V naservíroval=serve:naservírovať | R Sáre=sara+DATIVE | O úplne=completely čiernu=black narodeninovú=birthday:narodeninový tortu=cake .
+      say: T po=after hodinách=hour+PLURAL mravčej=painstaking:mravčí práce=work-noun | S Omar=omar | V naservíroval=serve:naservírovať | R Sáre=sara+DATIVE | O úplne=completely čiernu=black narodeninovú=birthday:narodeninový tortu=cake .
     story.2:
       say: C@topic-first majstrovské_dielo=masterpiece | S@clitic-second to=it | X práve=exactly:práve>hardly-ironic | V nie=not je=be , | L2 ale=but | S2 stred=middle | V2 nie=not je=be | C2 celkom=entirely bez=without chuti=flavor .
       clauses: 2=main
@@ -76,7 +91,7 @@ understatement:
       say: T po=after desiatich=ten rokoch=year+PLURAL manželstva=marriage , | X@aside-after-phrase môj=my drahý=dear , | V nebola=not+be | S táto=this pohroma=calamity | C celkom=wholly nečakaná=unexpected .
   questions:
     - Čo sa stalo, keď Omar skúsil odrezať kúsok torty? | Zlomil sa nôž. | Spadol tanier. | Poranil si prst.
-    - Prečo Tom priniesol tortu? | Sára ju objednala. | Omar ho zavolal na pomoc. | Zvýšila sa v reštaurácii.
+    - Prečo Tom priniesol tortu? | Sára ju objednala. | Omar ho zavolal na pomoc. | Zostala v reštaurácii navyše.
 
 speeches:
   title: Prejavy
@@ -103,7 +118,9 @@ speeches:
     rhetorical-question.2:
       say: O čo=what@rhetorical-question | Vb si=REFLEXIVE | Ob@pronoun-early o=about nás=we | V pomyslia=think:pomyslieť_si+FUTURE | S potomkovia=posterity , | L2 ak=if | V2 premrháme=squander+we | O2 všetko=everything , | O3 čo=RELATIVE | V3b sme=AUXILIARY+we | V3@verb-after-clitics zdedili=inherit ?
       clauses: 3=in-O2
-      also: O Vb (Ob V S) , L2 V2 O2 , O3 V3b V3 / L2 V2 O2 , O3 V3b V3 , O Vb (Ob V S) / O Vb Ob V S , L2 O2 , O3 V3b V3 , V2
+      also:
+        - O Vb (Ob V S) , L2 V2 O2 , O3 V3b V3 / L2 V2 O2 , O3 V3b V3 , O Vb (Ob V S) / O Vb Ob V S , L2 O2 , O3 V3b V3 , V2
+        - O Vb S (Ob V) , L2 O2 , O3 V3b V3 , V2
     rhetorical-question.3:
       say: M načo=why:načo>what+use-benefit@rhetorical-question | V je=be | S veľký=great-degree talent=talent | Mb bez=without vytrvalosti=tenacity | V2@infinitive-first dokončiť=finish | O2 dielo=work-noun:dielo ?
       clauses: 2=in-Mb
@@ -112,7 +129,9 @@ speeches:
     rhetorical-question.4:
       say: M ako=how@rhetorical-question | Vb by=CONDITIONAL som=AUXILIARY+i | V@verb-after-clitics mohla=can | Vc tolerovať=condone | O také=such bezcitné=callous správanie=behavior | L2 a=and | T2 naďalej=still:naďalej>nevertheless | V2b sa=REFLEXIVE>self | V2@verb-after-clitics nazývať=call-name:nazývať | C2 lekárkou=doctor:lekárka+INSTRUMENTAL ?
       clauses: 2=main
-      also: M Vb V (Vc O) L2 (T2 V2b V2 / V2 V2b T2) C2
+      also:
+        - M Vb V (Vc O) L2 (T2 V2b V2 / V2 V2b T2) C2
+        - M Vb O V Vc L2 T2 V2b V2 C2
       not: by som mohla > mohla by som @clitic-second / som by mohla @clitic-cluster / by som mohol @form-matches-speaker
     rhetorical-question.5:
       say: X@comment-first naozaj=really@rhetorical-question | V veríte=believe+you-plural , | L2 že=that-clause | S2 čistá=clean voda=water | V2 je=be | C2 len=only tovar=commodity ako=like-similar každý=every>any iný=other ?
@@ -121,13 +140,17 @@ speeches:
     balanced-opposites.1:
       say: S dôvera=trust-noun | Vb sa=REFLEXIVE | V buduje=build | T@focus-last dlhé=long>many roky=year+PLURAL , | L2 ale=but@parallel-halves | V2 stratí=lose | V2b sa=REFLEXIVE | T2@focus-last za=in:za pár=a-few:pár sekúnd=second-time+PLURAL .
       clauses: 2=main
-      also: S Vb (V T) , L2 (V2 V2b T2 / T2 V2b V2)
+      also:
+        - S Vb (V T) , L2 (V2 V2b T2 / T2 V2b V2)
+        - T Vb S V , L2 (V2 V2b T2 / T2 V2b V2)
       not: sa buduje > buduje sa @clitic-second / sa budujú / sa budovať @verb-agrees
     balanced-opposites.2:
       say: S sláva=fame | V je=be | C hlučná=loud:hlučný a=and pominuteľná=ephemeral , | L2 kým=whereas:kým@parallel-halves | S2 pravé=genuine priateľstvo=friendship | V2 [ je=be ] | C2 tiché=quiet a=and trvalé=lasting .
       also:
         - L2 S V C , S2 V2 C2 / S2 V C2 , L2 S V2 C / L2 S2 V C2 , S V2 C
         - sláva je pominuteľná a hlučná, kým pravé priateľstvo je trvalé a tiché.
+        - sláva je pominuteľná a hlučná, kým pravé priateľstvo je tiché a trvalé.
+        - sláva je hlučná a pominuteľná, kým pravé priateľstvo je trvalé a tiché.
       not: tiché > tichá / tichý / tichí @adjective-agrees
     balanced-opposites.3:
       say: V neprišli=not+come | Vb sme=AUXILIARY+we | Vc oplakávať=lament | O minulosť=past-noun , | L2 ale=but-rather@parallel-halves | V2 pripraviť=prepare:pripraviť_sa | V2b sa=REFLEXIVE | O2 na=for:na budúcnosť=future .
@@ -140,7 +163,9 @@ speeches:
     balanced-opposites.5:
       say: M s=with každým=every novým=new priateľom=friend | Vb sa=REFLEXIVE | S naše=our žiale=sorrow+PLURAL | V zmenšujú=diminish | L2 a=and@parallel-halves | S2 [ naše=our ] radosti=joy+PLURAL | V2b [ sa=REFLEXIVE ] | V2 násobia=multiply .
       clauses: 2=main
-      also: S Vb M V L2 S2 V2b V2 / M Vb V S L2 V2 V2b S2 / S Vb V L2 S2 V2b V2 M / M Vb S2 V2 L2 S V2b V
+      also:
+        - S Vb M V L2 S2 V2b V2 / M Vb V S L2 V2 V2b S2 / S Vb V L2 S2 V2b V2 M / M Vb S2 V2 L2 S V2b V
+        - S Vb V M L2 S2 V2b V2 / M Vb V S L2 S2 V2b V2
       not: násobia > násobí / násobiť / násobíme @verb-agrees
     story.1:
       say: S mesto=town | V plánovalo=plan-verb | Vb zbúrať=demolish | O starý=old schátraný=derelict most=bridge , | L2 a=and tak=so:tak | S2 pán_Silva=mr-silva | V2 vstal=stand-up , | L3 aby=so-that | V3 prehovoril=speak:prehovoriť .
@@ -189,10 +214,14 @@ contracts:
     rights-and-duties.3:
       say: S zmluva=contract | V stanovuje=stipulate@formal-duty-with(stanovovať) , | L2 že=that-clause | O2@topic-first každú=every faktúru=invoice | V2 musíme=must+we | V2b uhradiť=pay:uhradiť | T2@focus-last do=within tridsiatich=thirty dní=day+PLURAL .
       clauses: 2=O
-      also: S V , L2 (V2 (O2 V2b T2) / O2 V2 T2 V2b / T2 V2 V2b O2)
+      also:
+        - S V , L2 (V2 (O2 V2b T2) / O2 V2 T2 V2b / T2 V2 V2b O2)
+        - S V , L2 T2 V2 O2 V2b
     rights-and-duties.4:
       say: M ako=as jediná=sole dedička=beneficiary:dedička | V máte=have+you:vy | O právo=right-entitlement@formal-right-with(mať_právo) | Ob dedičstvo=inheritance | Vb prijať=accept | L@either-or-with(alebo) alebo=or | Vc odmietnuť=refuse .
-      also: M V O (Ob Vc L Vb / Vb L Vc Ob / Vc L Vb Ob) / V M O (Ob Vb-L-Vc) / Ob V M O Vb L Vc
+      also:
+        - M V O (Ob Vc L Vb / Vb L Vc Ob / Vc L Vb Ob) / V M O (Ob Vb-L-Vc) / Ob V M O Vb L Vc
+        - V O (Ob Vb-L-Vc) M / M V O Vb Ob L Vc
     rights-and-duties.5:
       say: S každý=every účastník=participant | V má=have | O právo=right-entitlement@formal-right-with(mať_právo) na=to:na anonymitu=anonymity , | O2 ktorú=RELATIVE | V2 sú=be>have | S2 výskumníci=researcher+PLURAL | C2 povinní=obliged>duty@formal-duty-with(povinný) | V2b chrániť=protect .
       clauses: 2=in-O
@@ -200,11 +229,15 @@ contracts:
       not: na anonymitu > na anonymite / na anonymita @preposition-takes-case(právo_na,ACCUSATIVE) / k anonymitu @verb-takes-preposition(mať_právo,na)
     remote-condition.1:
       say: L2 ak=if | V2b by=CONDITIONAL@remote-condition-with(ak_by) | S2 niektorá=any:niektorý strana=party-contract | V2 nesplnila=not+fulfill>fail-to+fulfill | O2 [ svoje=its:svoj ] zmluvné=contractual záväzky=obligation+PLURAL , | S dohoda=agreement | T okamžite=immediately | V zanikne=end-verb:zaniknúť+FUTURE .
-      also: L2 V2b S2 (V2 O2) , S (T V) / S (T V) , L2 V2b S2 (V2 O2)
+      also:
+        - L2 V2b S2 (V2 O2) , S (T V) / S (T V) , L2 V2b S2 (V2 O2)
+        - L2 V2b S2 (V2 O2) , (T V S / V S T)
       not: nesplnila > nesplniť @verb-form-after(by,PAST) / nesplnil / nesplnilo @verb-agrees-gender
     remote-condition.2:
       say: L2 ak=if | V2b by=CONDITIONAL@remote-condition-with(ak_by) ste=AUXILIARY+you:vy | O2@topic-before-comment úver=loan | V2 nesplatili=not+repay>fail-to+repay | T2 načas=on-time , | V@verb-before-new-subject budú=FUTURE narastať=accrue | S@new-subject-last dodatočné=additional úroky=interest-money+PLURAL .
-      also: L2 V2b (O2 V2 T2) , (V S) / (V S) , L2 V2b (O2 V2 T2)
+      also:
+        - L2 V2b (O2 V2 T2) , (V S) / (V S) , L2 V2b (O2 V2 T2)
+        - ak by ste úver nesplatili načas, budú dodatočné úroky narastať.
       not: ak by ste > ak ste by @clitic-cluster / by ste @word-needed(ak) / ak by si @form-matches-listener
     remote-condition.3:
       say: M v=in nepravdepodobnom=unlikely prípade=case@remote-condition-with(v_prípade) sporu=of+dispute | V@verb-before-new-subject sprostredkuje=mediate+FUTURE | O dohodu=agreement>mediate | S@new-subject-last nezávislá=independent odborníčka=expert:odborníčka .
@@ -212,10 +245,15 @@ contracts:
       not: sporu > spor / sporom / spore @preposition-takes-case(v_prípade,GENITIVE)
     remote-condition.4:
       say: L2 ak=if | V2b by=CONDITIONAL@remote-condition-with(ak_by) | V2@verb-before-new-subject vznikla=arise | S2@new-subject-last [ akákoľvek=any ] pochybnosť=doubt-noun o=about pravosti=authenticity obrazu=painting+GENITIVE , | V vrátime=refund-verb+we+FUTURE | O celú=whole sumu=price:suma .
-      also: L2 V2b S2 V2 , V O / (V O) , L2 V2b V2 S2
+      also:
+        - L2 V2b S2 V2 , V O / (V O) , L2 V2b V2 S2
+        - ak by o pravosti obrazu vznikla akákoľvek pochybnosť, vrátime celú sumu.
+        - L2 V2b V2 S2 , O V
     remote-condition.5:
       say: L2 ak=if | V2b by=CONDITIONAL@remote-condition-with(ak_by) | S2 kupujúci=buyer+PLURAL | V2 odstúpili=withdraw | O2 od=from:od kúpy=sale:kúpa , | V prišli=forfeit+they | Vb by=CONDITIONAL | M nenávratne=irrevocably | O o=about>PART [ svoju=their:svoj ] zálohu=deposit .
-      also: L2 V2b S2 (V2 O2) , (V Vb (M O) / M Vb V O / O Vb (M V)) / (V Vb M / M Vb V) O , L2 V2b S2 (V2 O2) / S2 Vb (M V) O , L2 V2b (V2 O2)
+      also:
+        - L2 V2b S2 (V2 O2) , (V Vb (M O) / M Vb V O / O Vb (M V)) / (V Vb M / M Vb V) O , L2 V2b S2 (V2 O2) / S2 Vb (M V) O , L2 V2b (V2 O2)
+        - L2 V2b O2 S2 V2 , (V Vb M / M Vb V) O
     story.1:
       say: L2 skôr=earlier>before ako=than>before | S2 pán_Silva=mr-silva | V2 nechal=leave-behind | O2 svoju=his:svoj mačku=cat | P2 u=at:u>with Mie=mia , | V odovzdal=hand-verb:odovzdať | R jej=she+DATIVE | O podrobnú=detailed zmluvu=contract .
     story.2:
@@ -252,7 +290,9 @@ research:
     to-what-extent.1:
       say: S štúdia=study-noun | V skúma=examine , | M2 do=to akej=which:aký miery=extent@extent-with(do_akej_miery) | S2 nedostatok=lack-noun spánku=of+sleep-noun | V2 ovplyvňuje=affect | O2 kognitívne=cognitive schopnosti=ability+PLURAL .
       clauses: 2=O
-      also: S V , M2 V2 S2 O2
+      also:
+        - S V , M2 V2 S2 O2
+        - M2 S2 V2 O2 , V S
       not: akej miery > aká miera / akej miera / akej miere @preposition-takes-case(do,GENITIVE)
     to-what-extent.2:
       say: T ešte=yet | V nevieme=not+know+we , | M2 do=to akej=which:aký miery=extent@extent-with(do_akej_miery) | S2 hluk=noise | V2 sťažuje=hinder | O2 komunikáciu=communication medzi=between veľrybami=whale+PLURAL .
@@ -262,13 +302,18 @@ research:
     to-what-extent.3:
       say: S hypotéza=hypothesis | V je=be | C užitočná=useful | M len=only do=to tej=that miery=extent@extent-with(do_tej_miery) , | M2 do=to akej=RELATIVE | V2b sa=REFLEXIVE | V2@verb-after-clitics dá=can:dať_sa | V2c overiť=test-verb .
       clauses: 2=in-M
+      also: C V S M , M2 V2b V2 V2c
     to-what-extent.4:
       say: V podcenila=underestimate | Vb som=AUXILIARY+i , | M2 nakoľko=how-much:nakoľko>degree@extent-with(nakoľko) | V2 môžu=can | S2 moje=my [ vlastné=own ] predsudky=preconception+PLURAL | V2b skresliť=skew | O2 výsledky=result+PLURAL .
       clauses: 2=O
-      also: V Vb , M2 ((V2 S2) (V2b O2) / (V2 O2) V2b S2)
+      also:
+        - V Vb , M2 ((V2 S2) (V2b O2) / (V2 O2) V2b S2)
+        - V Vb , M2 S2 O2 V2 V2b
     to-what-extent.5:
       say: M do=to akej=which:aký miery=extent@extent-with(do_akej_miery) | V závisí=depend | S presnosť=accuracy vašich=your:váš predpovedí=forecast:predpoveď+PLURAL | O od=from:od>on miestnych=local meteorologických=meteorological údajov=data ?
-      also: M S V O
+      also:
+        - M S V O
+        - M V O S / M O V S
       not: akej > aký / aká / akú @preposition-takes-case(do,GENITIVE)
     denying-an-inference.1:
       say: S korelácia=correlation medzi=between dvoma=two vecami=thing+PLURAL | X [ ešte=yet ] | V neznamená=not+mean@deny-inference-with(ešte_neznamená) , | L2 že=that-clause | S2 jedna=one | V2 spôsobuje=cause:spôsobovať | O2 druhú=other:druhý .
@@ -277,12 +322,16 @@ research:
     denying-an-inference.2:
       say: S [ to=that>only ] , | L2 že=that-clause>because | O2@topic-first teóriu=theory | V2@verb-before-new-subject podporuje=support | S2@new-subject-last významný=eminent profesor=professor , | X [ ešte=yet ] | V neznamená=not+mean@deny-inference-with(ešte_neznamená) , | L3 že=that-clause | V3 je=be+it | C3 správna=correct .
       clauses: 2=in-S 3=O
-      also: S , L2 S2 (V2 O2) , X V , L3 V3 C3
+      also:
+        - S , L2 S2 (V2 O2) , X V , L3 V3 C3
+        - S , L2 O2 S2 V2 , X V , L3 V3 C3
       not: neznamená > nie znamená @negative-in-verb / neznamenajú / neznamenať @verb-agrees
     denying-an-inference.3:
       say: S zmena=change-noun | V je=be | C takmer=almost nebadateľná=imperceptible , | L2 ale=but | M2@topic-first z=from toho=it | V2 nevyplýva=not+follow-logically@deny-inference-with(nevyplýva) , | L3 že=that-clause | O3 ju=she>it | V3@verb-after-clitics môžeme=can+we | V3b ignorovať=ignore .
       clauses: 2=main 3=S2
-      also: S V C , L2 V2 M2 , L3 O3 V3 V3b
+      also:
+        - S V C , L2 V2 M2 , L3 O3 V3 V3b
+        - S V C , L2 M2 V2 , L3 O3 V3b V3
       not: z toho > z to / z tom @preposition-takes-case(z,GENITIVE) / od toho @verb-takes-preposition(vyplývať,z)
     denying-an-inference.4:
       say: S [ to=that ] , | L2 že=that-clause | V2b sa=REFLEXIVE | S2 tieto=this artefakty=artifact+PLURAL | V2 našli=find | P2@focus-last tu=here , | X [ ešte=yet ] | V nedokazuje=not+prove@deny-inference-with(ešte_nedokazuje) , | L3 že=that-clause | P3@clitic-second tu=here | V3 boli=be>PASSIVE | V3b vyrobené=make:vyrobiť+PARTICIPLE .
@@ -329,7 +378,9 @@ diplomacy:
     softened-disagreement.1:
       say: X pri_všetkej_úcte=with-all-due-respect | V uvažujem=wonder+i@soften-with(uvažujem) , | L2 či=whether | S2 táto=this taktika=tactic | V2 nie=not>may je=be | C2 trochu=somewhat kontraproduktívna=counterproductive .
       clauses: 2=O
-      also: (X V / V , X) , L2 (S2 V2) C2 / V , L2 S2 V2 C2 , X
+      also:
+        - (X V / V , X) , L2 (S2 V2) C2 / V , L2 S2 V2 C2 , X
+        - X V , L2 S2 C2 V2
       not: či > ak @word-for-this-sense(či,ak) / aby / keby @indirect-question-with(či)
     softened-disagreement.2:
       say: V chápem=understand:chápať+i | O tvoju=your frustráciu=frustration , | L2 ale=but | V2 nie=not som=be+i | V2b [ si=REFLEXIVE ] | C2 istý=certain@soften-with(nie_som_si_istý) , | L3 či=whether>that-clause | V3 konal=act+he | M3 zo=from>because-of zlomyseľnosti=malice .
@@ -339,11 +390,15 @@ diplomacy:
     softened-disagreement.3:
       say: X možno=perhaps>may+quite-possibly@soften-with(možno) | V máš=have+you>be+you | O pravdu=truth>right-person , | L2 ale=but | V2@verb-first-in-question nepomohol=not+help | V2b by=CONDITIONAL@soften-with(by) | R2 nám=we+DATIVE | M2 viac=more | S2@new-subject-last zmierlivejší=conciliatory+COMPARATIVE tón=tone ?
       clauses: 2=main
-      also: (X V) O , L2 (V2 V2b R2 (M2 S2) / S2 V2b R2 V2 M2)
+      also:
+        - (X V) O , L2 (V2 V2b R2 (M2 S2) / S2 V2b R2 V2 M2)
+        - (X V) O , L2 (S2 V2b R2 M2 V2 / M2 V2b R2 V2 S2)
       not: by nám > nám by @clitic-cluster / by nás / by my @verb-takes-case(pomôcť,DATIVE)
     softened-disagreement.4:
       say: V vidíme=see+we | O [ tú=that ] vec=matter | M trochu=slightly@soften-with(trochu) inak=differently , | L2 keďže=because:keďže | S2 ziskovosť=profitability | V2 nie=not je=be | C2 naším=our jediným=sole záujmom=concern .
-      also: (V O) M , L2 (S2 V2 C2 / C2 V2 S2) / L2 S2 V2 C2 , (V O) M
+      also:
+        - (V O) M , L2 (S2 V2 C2 / C2 V2 S2) / L2 S2 V2 C2 , (V O) M
+        - L2 C2 V2 S2 , (V O) M
     softened-disagreement.5:
       say: X možno=perhaps@soften-with(možno) | Vb sa=REFLEXIVE | V@verb-after-clitics mýlim=be+mistaken:mýliť_sa+i , | L2 ale=but | S2 tieto=this čísla=figure-number+PLURAL | O2@topic-before-comment vaše=your:váš tvrdenie=claim-noun | X2 zrejme=probably:zrejme>seem@soften-with(zrejme) | V2 nepotvrdzujú=not+substantiate .
       clauses: 2=main
@@ -351,12 +406,16 @@ diplomacy:
     tactful-refusal.1:
       say: L2 hoci=although | O2@topic-before-comment vašu=your:váš štedrú=generous ponuku=proposition | M2 [ veľmi=very ] | V2 oceňujem=appreciate+i , | V obávam=fear-verb+i>regret+i@tactful-refusal-with(obávam_sa) | Vb sa=REFLEXIVE , | L3 že=that-clause | O3 [ ju=she>it ] | V3 musím=must+i | V3b odmietnuť=decline .
       clauses: 3=O
-      also: L2 M2 V2 O2 , V Vb , L3 O3 V3 V3b / V Vb , L3 O3 V3 V3b , L2 (O2 M2-V2)
+      also:
+        - L2 M2 V2 O2 , V Vb , L3 O3 V3 V3b / V Vb , L3 O3 V3 V3b , L2 (O2 M2-V2)
+        - L2 V2 O2 , V Vb , L3 O3 V3 V3b
       not: obávam sa , že > obávam , že / obávam si , že @reflexive-verb(sa) / obávam sa , čo @that-clause-with(že)
     tactful-refusal.2:
       say: V ľutujeme=regret+we@tactful-refusal-with(ľutujeme) , | L2 že=that-clause | O2@topic-before-comment váš=your:váš festival=festival | T2 tento=this rok=year | V2 nemôžeme=not+can+we>not+able+we | V2b dotovať=subsidize .
       clauses: 2=O
-      also: V , L2 (T2 (O2 V2 V2b / V2 (O2 V2b)) / V2 (O2 T2 V2b) / O2 V2 (T2 V2b))
+      also:
+        - V , L2 (T2 (O2 V2 V2b / V2 (O2 V2b)) / V2 (O2 T2 V2b) / O2 V2 (T2 V2b))
+        - V , L2 O2 V2 V2b T2
       not: nemôžeme dotovať > nemôžeme dotujeme / nemôžeme dotovali @verb-form-after(nemôžeme,INFINITIVE) / nemôcť dotovať @verb-agrees
     tactful-refusal.3:
       say: V som=be+i | C dojatá=touched | M vašou=your:váš dôverou=by+trust-noun+INSTRUMENTAL , | L2 ale=but | M2@preference-with(radšej) radšej=gladly+COMPARATIVE>prefer@tactful-refusal-with(radšej_by_som) | V2b by=CONDITIONAL som=AUXILIARY+i | V2@verb-after-clitics nevystupovala=not+act:vystupovať | C2 ako=as sprostredkovateľka=intermediary:sprostredkovateľka .
@@ -365,11 +424,19 @@ diplomacy:
     tactful-refusal.4:
       say: M@manner-before-verb rád=gladly | Vb by=CONDITIONAL som=AUXILIARY+i | O@topic-before-comment [ tú=that ] antológiu=anthology | V redigoval=edit , | L2 ale=but , | X2 žiaľ=unfortunately@tactful-refusal-with(žiaľ) , | V2 mám=have+i>be+my | O2 plný=full program=schedule:program .
       clauses: 2=main
-      also: (M Vb (O V) / O Vb (M V)) , (L2 , X2 , V2 O2 / L2 V2 , X2 , O2 / L2 V2 O2 , X2)
+      also:
+        - (M Vb (O V) / O Vb (M V)) , (L2 , X2 , V2 O2 / L2 V2 , X2 , O2 / L2 V2 O2 , X2)
+        - (M Vb (O V) / O Vb (M V)) , L2 O2 V2 , X2 / (M Vb (O V) / O Vb (M V)) , L2 , X2 , O2 V2
+        - (M Vb (O V) / O Vb (M V)) , X2 , V2 O2 ~L2
+        - rád by som tú antológiu redigoval, ale program mám, žiaľ, plný.
+        - rád by som tú antológiu redigoval, ale, žiaľ, program mám plný.
+        - rád by som tú antológiu redigoval, ale, žiaľ, mám program plný.
       not: rád by som > rada by som @form-matches-speaker / rád som by @clitic-cluster / by som rád @clitic-second
     tactful-refusal.5:
       say: L2 hoci=although | V2b sa=REFLEXIVE | O2@topic-before-comment budúcej=future-adj spolupráci=collaboration+DATIVE | V2 nebránime=not+averse:brániť_sa+we , | O@topic-first tieto=this podmienky=terms , | X@aside-after-phrase žiaľ=unfortunately@tactful-refusal-with(žiaľ) , | V nemôžeme=not+can+we | Vb prijať=accept .
-      also: L2 V2b (O2 V2) , (O , X , V Vb / X , (O V Vb / V (O Vb)) / V , X , (O Vb)) / (O , X , V Vb / X , (O V Vb / V (O Vb))) , L2 V2b (O2 V2)
+      also:
+        - L2 V2b (O2 V2) , (O , X , V Vb / X , (O V Vb / V (O Vb)) / V , X , (O Vb)) / (O , X , V Vb / X , (O V Vb / V (O Vb))) , L2 V2b (O2 V2)
+        - L2 V2b (O2 V2) , (O V , X , Vb / O , X , Vb V / O Vb , X , V / V O , X , Vb / (O V Vb / V Vb O) , X)
     story.1:
       say: S Omar=omar , | S2 ktorý=RELATIVE | V2b sa=REFLEXIVE>self | V2 považoval=consider-regard | C2 za=for:za>as gitarového=guitar:gitarový virtuóza=virtuoso , | Vb sa=REFLEXIVE | V ponúkol=offer , | L3 že=that-clause | V3 bude=FUTURE | T3 každý=every večer=evening | V3b hrať=play-music | P3 v=in Tomovej=tom+POSSESSIVE reštaurácii=restaurant .
       clauses: 2=in-S 3=O
@@ -407,7 +474,9 @@ literature:
     setting-a-scene.1:
       say: S jazero=lake | Vb sa=REFLEXIVE | V trblietalo=shimmer@imperfective-for-ongoing | P v=in mesačnom_svite=moonlight | L2 a=and | P2 údolím=through+valley+INSTRUMENTAL | V2b sa=REFLEXIVE | V2@verb-before-new-subject ozýval=echo-verb | S2@new-subject-last vzdialený=distant zvon=bell .
       clauses: 2=main
-      also: (S Vb (V P) / P Vb (V S)) L2 (P2 V2b V2 S2 / S2 V2b V2 P2)
+      also:
+        - (S Vb (V P) / P Vb (V S)) L2 (P2 V2b V2 S2 / S2 V2b V2 P2)
+        - (P2 V2b V2 S2 / S2 V2b V2 P2) L2 (S Vb (V P) / P Vb (V S))
       not: sa trblietalo > trblietalo sa @clitic-second / sa trblietal / sa trblietala @verb-agrees-gender
     setting-a-scene.2:
       say: P na=on>at konci=end sadu=of+orchard | V@verb-before-new-subject stál=stand@imperfective-for-ongoing | S@new-subject-last strohý=austere dom=house s=with rozheganým=rickety dreveným=wooden schodiskom=staircase .
@@ -416,18 +485,23 @@ literature:
         - na konci sadu stál strohý dom s dreveným rozheganým schodiskom.
       not: stál > stála / stálo @verb-agrees-gender / stáli @verb-agrees
     setting-a-scene.3:
-      say: P vonku=outside-adv | V@verb-before-new-subject fúkal=blow@imperfective-for-ongoing | S@new-subject-last víchor=gale , | L2 kým=while | P2 vnútri=inside-adv | V2b sa=REFLEXIVE | S2 pocestní=traveler+PLURAL | V2 chúlili=huddle | P2b okolo=around blikajúcej=flicker+PARTICIPLE sviečky=candle .
-      also: P V S , L2 (V2b (P2 S2) V2 / S2 V2b (P2 V2) / P2 V2b V2 S2) P2b / L2 P V S , (P2 V2b S2 / S2 V2b P2) V2 P2b / P V S , L2 P2 V2b P2b V2 S2
+      say: P vonku=outside-adv | V@verb-before-new-subject fúkal=blow@imperfective-for-ongoing | S@new-subject-last víchor=gale , | L2 kým=while | P2 vnútri=inside-adv | V2b sa=REFLEXIVE | S2 pocestní=traveler:pocestný+PLURAL | V2 chúlili=huddle | P2b okolo=around blikajúcej=flicker+PARTICIPLE sviečky=candle .
+      also:
+        - P V S , L2 (V2b (P2 S2) V2 / S2 V2b (P2 V2) / P2 V2b V2 S2) P2b / L2 P V S , (P2 V2b S2 / S2 V2b P2) V2 P2b / P V S , L2 P2 V2b P2b V2 S2
+        - S V P , L2 P2 V2b S2 V2 P2b
     setting-a-scene.4:
       say: P vysoko=high-adv>high nad=over spiacim=sleep+PARTICIPLE mestom=town | V@verb-before-new-subject sedela=perch@imperfective-for-ongoing | Pb na=on zdobenom=ornate železnom=iron:železný balkóne=balcony | S@new-subject-last osamelá=solitary sova=owl .
       also:
         - P (V S Pb / Pb V S / S V Pb) / S V (P Pb) / Pb P V S
         - vysoko nad spiacim mestom sedela na železnom zdobenom balkóne osamelá sova.
+        - Pb V P S / S P V Pb
       not: sedela > sedel / sedelo @verb-agrees-gender / sedieť @form-needed(PAST)
     setting-a-scene.5:
       say: S príliv=tide | V ustupoval=ebb@imperfective-for-ongoing | L2 a=and | S2 prázdny=empty prístav=harbor | V2 voňal=smell | M2 soľou=salt+INSTRUMENTAL .
       clauses: 2=main
-      also: V S L2 S2 V2 M2 / S2 V2 M2 L2 S V
+      also:
+        - V S L2 S2 V2 M2 / S2 V2 M2 L2 S V
+        - S V L2 S2 M2 V2
     foreshadowing.1:
       say: X [ ani=even:ani ] | V netušila=not+suspect+she>not+know+she@foreshadow-with(netušila) , | L2 že=that-clause | S2 táto=this maličkosť=trifle | V2 zmení=change+FUTURE@reported-tense-stays | O2 beh=course-direction jej=her života=life+GENITIVE .
       clauses: 2=O
@@ -436,20 +510,26 @@ literature:
     foreshadowing.2:
       say: T po=after>later rokoch=year+PLURAL | Vb si=REFLEXIVE | V@verb-after-clitics mal=have+he>FUTURE+he@foreshadow-with(mal) | Vc spomenúť=remember:spomenúť_si | O na=on jej=her záhadný=inscrutable úsmev=smile-noun | L2 a=and | T2 konečne=finally | V2 pochopiť=understand:pochopiť | O2 jeho=its význam=meaning .
       clauses: 2=main
-      also: (T Vb V (Vc O) / O Vb V (T Vc) / V Vb T Vc O) L2 (T2 V2) O2
+      also:
+        - (T Vb V (Vc O) / O Vb V (T Vc) / V Vb T Vc O) L2 (T2 V2) O2
+        - T Vb V (Vc O) L2 T2 O2 V2
       not: spomenúť > spomenul / spomenie / spomína @verb-form-after(mal,INFINITIVE)
     foreshadowing.3:
       say: S nikto=nobody z=of nás=we | T vtedy=at-that-time | V netušil=not+suspect@foreshadow-with(netušil) , | L2 že=that-clause | S2 [ ten=that ] jemný=gentle dážď=rain | V2 ohlasuje=herald@reported-tense-stays | O2 povodeň=flood storočia=of+century .
       clauses: 2=O
-      also: (T (S V) / S V T) , L2 S2 V2 O2
+      also:
+        - (T (S V) / S V T) , L2 S2 V2 O2
+        - L2 S2 V2 O2 , (S T) V
       not: netušil > tušil @negative-concord(nikto) / netušili / netušiť @verb-agrees
     foreshadowing.4:
-      say: V malo=have>FUTURE@foreshadow-with(malo) | S@clitic-second to=it | Vb byť=be | C ich=their posledné=last spoločné=together:spoločný leto=summer | T pred=before roztržkou=rift medzi=between ich=their rodinami=family+PLURAL .
+      say: V malo=have>FUTURE@foreshadow-with(malo) | S@clitic-second to=it | Vb byť=be | C ich=their posledné=last spoločné=together:spoločný leto=summer | T pred=before roztržkou=rift medzi=between [ ich=their ] rodinami=family+PLURAL .
       also: S V Vb C T / T S V Vb C
     foreshadowing.5:
       say: S čas=time | R mi=i+DATIVE | V mal=have>FUTURE@foreshadow-with(mal) | T napokon=eventually | Vb dať_za_pravdu=vindicate , | L2 ale=but | T2 v=in ten=that večer=evening | V2b sa=REFLEXIVE | S2 moje=my varovanie=warning | V2 stretlo=meet>receive | M2 s=with výsmechom=derision .
       clauses: 2=main
-      also: (S R (V T) / T R (V S)) Vb , L2 (T2 V2b S2 V2 / S2 V2b (T2 V2)) M2
+      also:
+        - (S R (V T) / T R (V S)) Vb , L2 (T2 V2b S2 V2 / S2 V2b (T2 V2)) M2
+        - (S R (V T) / T R (V S)) Vb , L2 S2 V2b V2 M2 T2
     story.1:
       say: P nad=over riekou=river | V@verb-before-new-subject ležala=lie | S@new-subject-last hmla=fog | L2 a=and | S2 akási=some:akýsi opustená=forlorn postava=figure-person | V2 sedela=sit , | V3@infinitive-first čakajúc=wait+CONVERB | O3 na=on>for posledný=last autobus=bus .
       clauses: 2=main 3=under-2
@@ -491,12 +571,16 @@ layers:
     nested-clauses.2:
       say: S kurátorka=curator:kurátorka | V priznala=admit , | L2 že=that-clause | S2 váza=vase , | O3 ktorú=RELATIVE@nested-clauses | S3 múzeum=museum | V3 kúpilo=buy , | V2 je=be@reported-tense-stays | C2 kópia=copy-imitation .
       clauses: 2=O 3=in-S2
-      also: S V , L2 S2 , O3 V3 S3 , V2 C2
+      also:
+        - S V , L2 S2 , O3 V3 S3 , V2 C2
+        - S V , L2 V2 S2 , O3 (S3 V3) , C2
       not: ktorú > ktorá / ktoré / ktorej @relative-word-form
     nested-clauses.3:
       say: V vieš=know+you , | L2 či=whether | S2 vodiči=driver+PLURAL , | S3 ktorých=whose-link:ktorých@nested-clauses kamióny=truck+PLURAL | V3b sa=REFLEXIVE | T3 včera=yesterday | V3 zrazili=collide , | V2 sú=be | T2 stále=still | P2 v=in nemocnici=hospital ?
       clauses: 2=O 3=in-S2
-      also: V , L2 S2 , S3 V3b V3 T3 , V2 T2 P2 / V , L2 V2 S2 , S3 V3b (T3 V3) , T2 P2 / V , L2 V2 T2 P2 S2 , S3 V3b (T3 V3)
+      also:
+        - V , L2 S2 , S3 V3b V3 T3 , V2 T2 P2 / V , L2 V2 S2 , S3 V3b (T3 V3) , T2 P2 / V , L2 V2 T2 P2 S2 , S3 V3b (T3 V3)
+        - V , L2 S2 , S3 V3b (T3 V3) , T2 V2 P2
     nested-clauses.4:
       say: V som=be+i | C rád=glad , | L2 že=that-clause | S2 kapitola=chapter , | O3 ktorú=RELATIVE@nested-clauses | S3 [ moja=my ] redaktorka=editor:redaktorka | V3 považovala=consider-regard | C3 za=for:za>as zbytočnú=superfluous , | V2b sa=REFLEXIVE | V2 stala=become | E2 u=at:u čitateľov=reader+PLURAL | C2 najobľúbenejšou=favorite+SUPERLATIVE .
       clauses: 2=O 3=in-S2
@@ -504,7 +588,9 @@ layers:
     nested-clauses.5:
       say: S lekári=doctor+PLURAL | V varujú=warn:varovať , | L2 že=that-clause | S2 ľudia=people , | S3 ktorí=RELATIVE@nested-clauses | V3 spia=sleep | M3 príliš=too málo=little-amount , | V2 sú=be | C2 náchylnejší=prone+COMPARATIVE | O2@detail-after-description na=to:na infekcie=infection+PLURAL .
       clauses: 2=O 3=in-S2
-      also: S V , L2 S2 , S3 (V3 M3) , V2 (C2 O2) / S V , L2 (O2 V2 C2 / C2 O2 V2) S2 , S3 V3 M3
+      also:
+        - S V , L2 S2 , S3 (V3 M3) , V2 (C2 O2) / S V , L2 (O2 V2 C2 / C2 O2 V2) S2 , S3 V3 M3
+        - S V , L2 S2 , S3 (V3 M3) , V2 C2 O2
       not: ktorí > ktoré / ktorých @relative-word-form / kto @relative-with(ktorí)
     the-aside.1:
       say: S rozhodnutie=decision , | X@aside-after-phrase treba=must:treba@extra-information povedať=say , | V padlo=fall:padnúť>make | M príliš=too rýchlo=quickly a=and bez=without akejkoľvek=any konzultácie=consultation .
@@ -513,22 +599,28 @@ layers:
         - rozhodnutie, treba povedať, padlo bez akejkoľvek konzultácie a príliš rýchlo.
       not: povedať > povie / povedal / povedané @verb-form-after(treba,INFINITIVE)
     the-aside.2:
-      say: S môj=my starší=old+COMPARATIVE>older-brother brat=older-brother:brat , | S2 ktorý=RELATIVE , | X2@aside-after-phrase mimochodom=incidentally@extra-information , | V2 neznáša=abhor | O2 dlhé=long prejavy=speech+PLURAL , | V hovoril=speak | T@duration-after-verb takmer=almost dve=two hodiny=hour+PLURAL .
+      say: S [ môj=my ] starší=old+COMPARATIVE>older-brother brat=older-brother:brat , | S2 ktorý=RELATIVE , | X2@aside-after-phrase mimochodom=incidentally@extra-information , | V2 neznáša=abhor | O2 dlhé=long prejavy=speech+PLURAL , | V hovoril=speak | T@duration-after-verb takmer=almost dve=two hodiny=hour+PLURAL .
       clauses: 2=in-S
-      also: S , S2 , X2 , O2 V2 , V T / S , S2 O2 , X2 , V2 , V T
+      also:
+        - S , S2 , X2 , O2 V2 , V T / S , S2 O2 , X2 , V2 , V T
+        - S , S2 , X2 , V2 O2 , T V / X2 , S , S2 V2 O2 , V T
     the-aside.3:
       say: S horská=mountain:horský cesta=road , | L2 ako=as@extra-information | V2b si=REFLEXIVE | X2 asi=probably | V2 pamätáte=remember+you:vy , | V je=be | T v=in zime=winter | C povestne=notoriously zradná=treacherous .
-      also: S , L2 V2b X2 V2 , V C T / L2 V2b X2 V2 , (S V (T C) / T V S C) / S V , L2 V2b X2 V2 , (T C) / S V (T C) , L2 V2b X2 V2 / S V T , L2 V2b X2 V2 , C
+      also:
+        - S , L2 V2b X2 V2 , V C T / L2 V2b X2 V2 , (S V (T C) / T V S C) / S V , L2 V2b X2 V2 , (T C) / S V (T C) , L2 V2b X2 V2 / S V T , L2 V2b X2 V2 , C
+        - T V S , L2 V2b X2 V2 , C
       not: si asi pamätáte > asi pamätáte si @clitic-second / si asi pamätáš @form-matches-listener / si asi pamätať @verb-agrees
     the-aside.4:
       say: S jej=her podobnosť=resemblance s=with>to matkou=mother:matka , | L2 a=and@extra-information | X2@clitic-second [ to=EMPHASIS ] | V2 nepreháňam=not+exaggerate+i , | V je=be | C priam=really:priam zarážajúca=uncanny .
       also: S V , L2 X2 V2 , C / S V C , L2 X2 V2
     the-aside.5:
       say: S naša=our metóda=method , | L2 ak=if@extra-information | V2b sa=REFLEXIVE>one-general | S2@clitic-cluster [ to=it ] | V2 dá=can:dať_sa | V2c nazvať=call-name | C2 metódou=method+INSTRUMENTAL , | V bola=be | T spočiatku=at-first | C dosť=rather chaotická=haphazard .
-      also: S , L2 V2b S2 (V2-V2c C2) , (V (T C) / T V C) / T V S , L2 V2b S2 V2 V2c C2 , C / S V T C , L2 V2b S2 V2 V2c C2
+      also:
+        - S , L2 V2b S2 (V2-V2c C2) , (V (T C) / T V C) / T V S , L2 V2b S2 V2 V2c C2 , C / S V T C , L2 V2b S2 V2 V2c C2
+        - S V T , L2 V2b S2 V2 V2c C2 , C / L2 V2b S2 V2 V2c C2 , (S V T / T V S) C / S , L2 V2b S2 V2 C2 V2c , V T C
       not: sa to dá > to sa dá @clitic-cluster / dá sa to @clitic-second / sa to dať @verb-agrees
     story.1:
-      say: S Leo=leo | Vb sa=REFLEXIVE | V obával=fear-verb , | L2 že=that-clause | S2 priatelia=friend+PLURAL , | S3 ktorí=RELATIVE | V3 inšpirovali=inspire | O3 jeho=his postavy=character-story+PLURAL , | R2 mu=he+DATIVE | V2 budú=FUTURE | O2 svoje=their:svoj portréty=portrait+PLURAL | V2b zazlievať=resent .
+      say: S Leo=leo | Vb sa=REFLEXIVE | V obával=fear-verb , | L2 že=that-clause | S2 priatelia=friend+PLURAL , | S3 ktorí=RELATIVE | V3 inšpirovali=inspire | O3 jeho=his postavy=character-story+PLURAL , | R2 mu=he+DATIVE | V2 budú=FUTURE | O2@object-between-verbs svoje=their:svoj portréty=portrait+PLURAL | V2b zazlievať=resent .
       clauses: 2=O 3=in-S2
     story.2:
       say: S román=novel , | X@aside-after-phrase treba=must:treba priznať=admit , | M podrobne=in-detail | V opisoval=describe | O všetky=all ich=their zvláštnosti=idiosyncrasy+PLURAL .
@@ -564,7 +656,9 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: M nebyť=not+be@were-it-not-with(nebyť) každoročnej=annual dotácie=subsidy+GENITIVE , | S divadlo=theater | Vb by=CONDITIONAL sa=REFLEXIVE | T [ už=already ] dávno=long-ago | V zatvorilo=close .
-      also: M , (S Vb V T / T Vb S V) / S Vb (T V) , M
+      also:
+        - M , (S Vb V T / T Vb S V) / S Vb (T V) , M
+        - S Vb , M , T V / M , T Vb V S
       not: dotácie > dotácia / dotáciu / dotáciou @negation-case(GENITIVE)
     deciding-factor.2:
       say: M nebyť=not+be@were-it-not-with(nebyť) vašej=your:váš múdrej=wise rady=counsel+GENITIVE , | V bola=be+PAST_PERFECT | Vb by=CONDITIONAL som=AUXILIARY+i | O [ tú=that ] zmluvu=contract | Vc podpísala=sign .
@@ -574,17 +668,25 @@ near-misses:
       not: rady > rada / radu / radou @negation-case(GENITIVE)
     deciding-factor.3:
       say: M nebyť=not+be@were-it-not-with(nebyť) každodennej=daily driny=drudgery+GENITIVE s=with>of umývaním=wash:umývať+VERBAL_NOUN riadu=dishes , | S moja=my práca=job | Vb by=CONDITIONAL | V bola=be | C dokonalá=perfect .
-      also: M , V Vb S C / S Vb V C , M
+      also:
+        - M , V Vb S C / S Vb V C , M
+        - S Vb , M , V C
     deciding-factor.4:
       say: M bez=without@were-it-not-with(bez) pozoruhodnej=remarkable obratnosti=agility našej=our brankárky=goalkeeper:brankárka | Vb by=CONDITIONAL sme=AUXILIARY+we | O@topic-before-comment finále=final-match | V@focus-last prehrali=lose-game .
-      also: M Vb V O / O Vb (M V) / V Vb O M
+      also:
+        - M Vb V O / O Vb (M V) / V Vb O M
+        - O Vb V M
       not: by sme > sme by @clitic-cluster / by som / by sú @verb-agrees
     deciding-factor.5:
       say: L2 keby=if:keby | V2 nebolo=not+be@were-it-not-with(keby_nebolo) | S2 jeho=his plachosti=timidity+GENITIVE@negation-case(GENITIVE) , | S všetci=everyone | Vb by=CONDITIONAL | V vedeli=know | O o=about jeho=his nadaní=aptitude na=for:na hudbu=music .
-      also: L2 V2 S2 , (O Vb V S / V Vb (S O)) / (S Vb V O / O Vb V S) , L2 V2 S2
+      also:
+        - L2 V2 S2 , (O Vb V S / V Vb (S O)) / (S Vb V O / O Vb V S) , L2 V2 S2
+        - L2 V2 S2 , (S Vb O V / O Vb S V) / S Vb O V , L2 V2 S2
     on-the-verge.1:
       say: S firma=company | V bola=be | C na=on pokraji=verge@on-the-verge-with(na_pokraji) krachu=of+collapse-noun , | L2 keď=when-link | O2@topic-first jej=her>its dlhy=debt+PLURAL | V2@verb-before-new-subject zaplatila=pay | S2@new-subject-last [ istá=INDEFINITE ] filantropka=philanthropist:filantropka .
-      also: S V C , L2 S2 (V2 O2) / L2 (O2 V2 S2 / S2 V2 O2) , (S V) C
+      also:
+        - S V C , L2 S2 (V2 O2) / L2 (O2 V2 S2 / S2 V2 O2) , (S V) C
+        - L2 S2 O2 V2 , (S V) C
       not: krachu > krach / krachom / krachovať @preposition-takes-case(na_pokraji,GENITIVE)
     on-the-verge.2:
       say: S tieto=this rieky=river+PLURAL | Vb sa=REFLEXIVE | T kedysi=formerly | V hemžili=teem | O rybami=with+fish+PLURAL , | S2 ktoré=RELATIVE | V2 sú=be | T2 dnes=today>now | C2 na=on pokraji=verge@on-the-verge-with(na_pokraji) vyhynutia=of+extinction .
@@ -593,14 +695,20 @@ near-misses:
       not: vyhynutia > vyhynutie / vyhynutím / vyhynúť @preposition-takes-case(na_pokraji,GENITIVE)
     on-the-verge.3:
       say: T už-už=about-to>verge@on-the-verge-with(už-už) | Vb som=AUXILIARY+i sa=REFLEXIVE | V@verb-after-clitics chystala=prepare:chystať_sa>verge | Vc pokarhať=rebuke | O [ svojho=my:svoj ] asistenta=assistant , | L2 keď=when-link | V2b som=AUXILIARY+i si=REFLEXIVE | V2@verb-after-clitics všimla=notice | O2 vlastnú=own chybu=mistake .
-      also: (T Vb V O Vc / V Vb T Vc O) , L2 V2b V2 O2 / L2 V2b V2 O2 , T Vb V Vc O
+      also:
+        - (T Vb V O Vc / V Vb T Vc O) , L2 V2b V2 O2 / L2 V2b V2 O2 , T Vb V Vc O
+        - L2 V2b V2 O2 , (T Vb V O Vc / V Vb T Vc O)
       not: pokarhať > pokarhala / pokarhám / pokarhanie @verb-form-after(chystať_sa,INFINITIVE)
     on-the-verge.4:
       say: T po=after rokoch=year+PLURAL dohadov=of+conjecture+PLURAL | V sú=be | S vedci=scientist+PLURAL | C na=on prahu=verge:prah@on-the-verge-with(na_prahu) rozlúštenia=unravel+VERBAL_NOUN záhady=mystery .
-      also: S V (T C) / T S V C
+      also:
+        - S V (T C) / T S V C
+        - S T V C
     on-the-verge.5:
       say: V bola=be+she | M z=from>by tej=that správy=news | C taká=such>so-degree nadšená=elated , | L2 že=that-clause | V2 mala=have+she>be+she | O2 slzy=tear+PLURAL | P2 na=on krajíčku=verge:krajíček@fixed-expression(mať_slzy_na_krajíčku) .
-      also: (V (M C) / M V C) , L2 (V2 (O2 P2) / O2 V2 P2)
+      also:
+        - (V (M C) / M V C) , L2 (V2 (O2 P2) / O2 V2 P2)
+        - C V M , L2 V2 O2 P2
     story.1:
       say: S Tom=tom | T už-už=about-to>verge | V zaspával=fall-asleep:zaspávať , | L2 keď=when-link | S2 jeho=his pes=dog | V2 začal=begin | M2 hystericky=hysterically | V2b štekať=bark .
     story.2:
@@ -638,25 +746,34 @@ economy:
     leaving-out-repeats.1:
       say: S niektorí=some:niektorý [ ľudia=people ] | V nachádzajú=find:nachádzať | O šťastie=happiness | P v=in spontánnosti=spontaneity , | S2 iní=other@repeat-left-out | P2 v=in starostlivo=carefully:starostlivo naplánovanej=plan-verb:naplánovať+PARTICIPLE rutine=routine .
       clauses: 2=main
-      also: (S O V / O V S) P , S2 P2
+      also:
+        - (S O V / O V S) P , S2 P2
+        - S V P O , S2 P2
       not: iní > iných / iným / inými @subject-case(NOMINATIVE)
     leaving-out-repeats.2:
-      say: S moja=my mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra | V má=have | O vlohy=knack | Ob na=for:na vedu=science | L2 [ a=and ] | S2 ja=i@repeat-left-out | O2 na=for:na varenie=cooking .
+      say: S [ moja=my ] mladšia=young+COMPARATIVE>younger-sister sestra=younger-sister:sestra | V má=have | O vlohy=knack | Ob na=for:na vedu=science | L2 a=and | S2 ja=i@repeat-left-out | O2 na=for:na varenie=cooking .
       clauses: 2=main
+      also: S V O Ob , S2 O2 ~L2
       not: ja > mňa / mne @subject-case(NOMINATIVE) / ja má @verb-agrees
     leaving-out-repeats.3:
-      say: S prvý=first kritik=critic | V nazval=call-name | O román=novel | C lyrickým=lyrical , | S2 druhý=second@repeat-left-out | C2 sentimentálnym=sentimental | L3 [ a=and ] | S3 tretí=third | C3 únavným=tedious .
+      say: S prvý=first kritik=critic | V nazval=call-name | O román=novel | C lyrickým=lyrical , | S2 druhý=second@repeat-left-out | C2 sentimentálnym=sentimental | L3 a=and | S3 tretí=third | C3 únavným=tedious .
       clauses: 2=main 3=main
-      also: (S O V / O V S) C , S2 C2 L3 S3 C3
+      also:
+        - (S O V / O V S) C , S2 C2 L3 S3 C3
+        - (S (V O) / O V S) C , S2 C2 , S3 C3 ~L3
       not: únavným > únavný / únavného / únavne @complement-case(INSTRUMENTAL)
     leaving-out-repeats.4:
       say: M@topic-first na=to:na prezentáciu=presentation | Vb sme=AUXILIARY+we | V@verb-after-clitics vyhradili=allot | O dve=two hodiny=hour+PLURAL | L2 a=and@repeat-left-out | M2@topic-first na=to:na otázky=question+PLURAL | O2@focus-last len=only desať=ten minút=minute+PLURAL .
       clauses: 2=main
-      also: (M Vb V O / V Vb (O M) / O Vb V M) L2 (M2 O2)
+      also:
+        - (M Vb V O / V Vb (O M) / O Vb V M) L2 (M2 O2)
+        - (M Vb V O / V Vb (O M) / O Vb V M) , (M2 O2) ~L2
     leaving-out-repeats.5:
       say: V mohla=can+she | Vb predstierať=feign | O chorobu=illness , | L2 aby=so-that | V2b sa=REFLEXIVE | V2@verb-after-clitics vyhla=avoid:vyhnúť_sa | O2 porade=meeting+DATIVE , | L3 ale=but | V3 nechcela=not+want+she>not+choose+she@repeat-left-out .
       clauses: 3=main
-      also: V Vb O , L2 V2b O2 V2 , L3 V3 / L2 V2b (V2 O2) , V Vb O , L3 V3
+      also:
+        - V Vb O , L2 V2b O2 V2 , L3 V3 / L2 V2b (V2 O2) , V Vb O , L3 V3
+        - V O Vb , L2 V2b V2 O2 , L3 V3
     former-and-latter.1:
       say: V mám=have+i | O mačku=cat a=and psa=dog , | S2 [ tá=that ] prvá=former-first@former-latter-with(prvá,druhý) | V2 je=be | C2 lenivá=lazy , | S3 [ ten=that ] druhý=latter | C3 energický=energetic .
       clauses: 2=main 3=main
@@ -667,14 +784,18 @@ economy:
       not: izieb > izby / izba / izbami @number-takes-form(dvanásť,GENITIVE)
     former-and-latter.3:
       say: L2 ak=if | V2b [ si=REFLEXIVE ] | V2@verb-after-clitics musím=must+i | V2c vybrať=choose | O2 medzi=between lichôtkami=flattery a=and úprimnou=candid kritikou=criticism , | V uprednostňujem=prefer+i | O to=that druhé=latter@former-latter-with(to_prvé,to_druhé) .
-      also: V O , L2 V2b V2 V2c O2
+      also:
+        - V O , L2 V2b V2 V2c O2
+        - L2 V2b (V2 O2 V2c / O2 V2 V2c) , V O
     former-and-latter.4:
       say: S ich=their syn=son a=and dcéra=daughter | V študujú=study | O zoológiu=zoology , respektíve=respectively:respektíve@respectively-with(respektíve) antropológiu=anthropology .
       also: ich dcéra a syn študujú antropológiu, respektíve zoológiu.
     former-and-latter.5:
       say: V zvažovali=consider | Vb sme=AUXILIARY+we | O drevo=wood aj=also>both+and oceľ=steel , | L2 ale=but | S2 len=only [ tá=that ] druhá=latter@former-latter-with(to_prvé,tá_druhá) | V2 bola=be | C2 dostatočne=sufficiently odolná=durable .
       clauses: 2=main
-      also: V Vb O , L2 C2 V2 S2
+      also:
+        - V Vb O , L2 C2 V2 S2
+        - O Vb V , L2 (S2 V2 C2 / C2 V2 S2)
       not: druhá > druhý / druhé / druhú @word-agrees-with(druhá,oceľ)
     story.1:
       say: S Tom=tom a=and Omar=omar | Vb sa=REFLEXIVE | V prihlásili=take-part:prihlásiť_sa | P do=into súťaže=contest vo=in varení=cooking polievky=soup , | S2 prvý=former-first | M2@manner-after-subject sebaisto=confidently , | S3 druhý=latter | M3@manner-after-subject omylom=by-mistake .
@@ -713,7 +834,9 @@ the-last-word:
     conceding-then-returning.1:
       say: S [ tá=that ] metóda=method | V je=be | X síce=admittedly@concede-return-with(síce,ale) | C zastaraná=outmoded , | L2 ale=but | T2 stále=still | V2 funguje=work-function+it | M2 lepšie=well+COMPARATIVE | M2b ako=than ktorákoľvek=whichever>any iná=other .
       clauses: 2=main
-      also: (S (V X) / X V S) C , L2 (T2 V2) M2 M2b
+      also:
+        - (S (V X) / X V S) C , L2 (T2 V2) M2 M2b
+        - S V C , L2 (T2 V2) M2 M2b ~X
       not: ale > alebo / lebo / takže @fixed-pair(síce,ale)
     conceding-then-returning.2:
       say: V je=be | C pravda=truth>true@concede-return-with(je_pravda,no) , | L2 že=that-clause | S2 mnohé=many:mnohý úlohy=task+PLURAL | V2b sa=REFLEXIVE | V2 dajú=can:dať_sa | V2c automatizovať=automate , | L3 no=but:no | S3 ľudský=human úsudok=judgment | V3 zostáva=remain:zostávať | C3 prvoradý=paramount .
@@ -722,27 +845,38 @@ the-last-word:
     conceding-then-returning.3:
       say: V je=be+he | X síce=admittedly>may@concede-return-with(síce,ale) | C samotár=recluse , | L2 ale=but | T2 nikdy=never | V2 neodmietol=not+refuse+he | V2b pomôcť=help | R2 susedovi=neighbor+DATIVE .
       clauses: 2=main
-      also: ((V X) C / C X V) , L2 (T2 V2 (V2b R2) / R2 T2 V2 V2b / T2 R2 V2 V2b)
+      also:
+        - ((V X) C / C X V) , L2 (T2 V2 (V2b R2) / R2 T2 V2 V2b / T2 R2 V2 V2b)
+        - V C , L2 T2 V2 (V2b R2) ~X
+        - (V X) C , L2 (V2b R2) T2 V2
       not: ale > alebo / lebo / preto @fixed-pair(síce,ale)
     conceding-then-returning.4:
       say: V uznávam=concede+i@concede-return-with(uznávam,ale) , | L2 že=that-clause | V2b si=AUXILIARY+you | V2@verb-after-clitics bol=be | C2 unavený=tired , | L3 ale=but | S3 to=that | V3 neospravedlňuje=not+excuse-verb | O3 tvoje=your pohŕdavé=disparaging poznámky=remark+PLURAL .
       clauses: 2=O 3=main
-      also: V , L2 V2b V2 C2 , L3 (O3 S3 V3 / V3 S3 O3)
+      also:
+        - V , L2 V2b V2 C2 , L3 (O3 S3 V3 / V3 S3 O3)
+        - V , L2 V2b V2 C2 , L3 S3 O3 V3
       not: že si bol > že bol si @clitic-second / aby si bol @that-clause-with(že) / že si bola @form-matches-listener
     conceding-then-returning.5:
       say: X samozrejme=of-course@concede-return-with(samozrejme,ale) , | V mali=have | Vb sme=AUXILIARY+we | O [ svoje=our:svoj ] pochybnosti=qualm+PLURAL , | L2 ale=but | C2@fixed-expression(faktom_zostáva) faktom=fact+INSTRUMENTAL | V2 zostáva=remain:zostávať , | L3 že=that-clause | S3 plán=plan | V3 vyšiel=succeed:vyjsť .
       clauses: 2=main 3=S2
-      also: (X , V Vb O / V Vb , X , O / X , O Vb V / O Vb , X , V) , L2 (C2 V2) , L3 S3 V3
+      also:
+        - (X , V Vb O / V Vb , X , O / X , O Vb V / O Vb , X , V) , L2 (C2 V2) , L3 S3 V3
+        - X , V Vb O , L2 (C2 V2) , L3 V3 S3
     all-the-more.1:
       say: S jej=her úspech=success | V je=be | C o_to=all-the-more:o_to@all-the-more-with(o_to) pozoruhodnejší=remarkable+COMPARATIVE , | L2 že=that-clause>because | V2 nemala=not+have+she | O2 koho=someone:kto>nobody | V2b nasledovať=emulate .
-      also: C V S , L2 V2 O2 V2b
+      also:
+        - C V S , L2 V2 O2 V2b
+        - jej úspech je pozoruhodnejší o to, že nemala koho nasledovať.
       not: pozoruhodnejší > pozoruhodný / najpozoruhodnejší @form-needed(COMPARATIVE) / pozoruhodnejšia @adjective-agrees
     all-the-more.2:
       say: S ticho=silence | V bolo=be | C o_to=all-the-more:o_to@all-the-more-with(o_to) znepokojujúcejšie=unnerving+COMPARATIVE , | L2 že=that-clause>because | S2 dom=house | V2 bol=be | C2 plný=full detí=of+child+PLURAL .
       also: (S V C / C V S) , L2 (S2 V2) C2
     all-the-more.3:
       say: O@topic-first vašu=your:váš návštevu=visit-noun | Vb si=REFLEXIVE | V@verb-after-clitics vážim=value-verb+i | M o_to=all-the-more:o_to@all-the-more-with(o_to_viac) viac=more , | L2 že=that-clause>because | V2 ste=be+you:vy | C2 taká=such>so-degree zaneprázdnená=busy .
-      also: (V Vb O M / M Vb (V O)) , L2 V2 C2
+      also:
+        - (V Vb O M / M Vb (V O)) , L2 V2 C2
+        - O Vb M V , L2 V2 C2
       not: viac > veľa / veľmi / najviac @form-needed(COMPARATIVE)
     all-the-more.4:
       say: S [ tá=that ] chyba=mistake | V je=be | C o_to=all-the-more:o_to@all-the-more-with(o_to) paradoxnejšia=ironic:paradoxný+COMPARATIVE , | L2 že=that-clause>because | V2b sa=REFLEXIVE | V2@verb-after-clitics objavuje=appear:objavovať_sa+it | P2 v=in knihe=book o=about presnosti=accuracy .
@@ -750,7 +884,9 @@ the-last-word:
       not: že > aby / ako / než @fixed-pair(o_to,že)
     all-the-more.5:
       say: O@topic-first túto=this knižnicu=library | V potrebujeme=need+we | M o_to=all-the-more:o_to@all-the-more-with(o_to_viac) viac=more , | L2 že=that-clause>because | P2 v=in okolí=vicinity | S2 [ žiadna=none ] iná=other | V2@focus-last nie=not je=exist .
-      also: ((O V) M / M (V O)) , L2 (P2 S2 V2)
+      also:
+        - ((O V) M / M (V O)) , L2 (P2 S2 V2)
+        - O M V , L2 (P2 S2 V2)
     story.1:
       say: T desať=ten rokov=year+PLURAL po=after príchode=arrive:príchod do=to>in mesta=town | V pozvala=invite | S Mia=mia | O všetkých=all svojich=her:svoj priateľov=friend+PLURAL | P na=to:na večeru=dinner .
     story.2:

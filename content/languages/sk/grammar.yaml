@@ -296,7 +296,7 @@ notes:
   plural-form: Ide o viac osôb alebo vecí, preto je slovo v množnom čísle.
   plural-with: $1 ukazuje, že ide o viac osôb alebo vecí.
   word-never-changes: V tomto použití má $1 stále rovnaký tvar a neprispôsobuje sa iným slovám.
-  doubling: Zdvojenie slova môže vyjadriť rozmanitosť alebo jeho význam zosilniť či zmierniť.
+  doubling: Zdvojenie slova môže vyjadriť rozmanitosť či opakovanie alebo jeho význam zosilniť či zmierniť.
   singular-after-number: Počet už vyjadruje číslovka alebo výraz množstva, preto podstatné meno zostáva v jednotnom čísle.
   number-takes-form: Pri slove $1 má počítaná alebo meraná vec tvar nazývaný $2.
   dual-for-two: Presne dve osoby alebo veci majú osobitný tvar, odlišný od množného čísla.

@@ -13,7 +13,7 @@ accepted-words: >-
   Leove Leovej Leovi Omarova Omarove Omarovu Toma Tomov Tomova Tomovej Tomovi Tomovom Tomovu Tomovým
   hrdinkin ohrýzajúce padaním pochodujúca precvičovaním spiaci spiacim synopsa synopsu ťuknutí zvyknutá zvyknutý
   citovacie časovaným jusív konjunktívom partitív priebehový supínum zmierňujúce
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

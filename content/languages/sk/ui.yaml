@@ -215,10 +215,10 @@ progress.mastered: Zvládnuté vzory
 progress.units: Dokončené lekcie
 progress.of: "{{done}} z {{total}}"
 progress.days: Posledných 30 dní
-progress.streak_one: "{{count}} deň v rade"
-progress.streak_few: "{{count}} dni v rade"
-progress.streak_many: "{{count}} dňa v rade"
-progress.streak_other: "{{count}} dní v rade"
+progress.streak_one: "{{count}} deň za sebou"
+progress.streak_few: "{{count}} dni za sebou"
+progress.streak_many: "{{count}} dňa za sebou"
+progress.streak_other: "{{count}} dní za sebou"
 progress.studied: "Dni s precvičovaním: {{number}}"
 
 paywall.title: Odomknite si celý kurz
@@ -238,7 +238,7 @@ paywall.restore: Obnoviť nákup
 paywall.manage: Spravovať predplatné
 paywall.nothing: Nenašlo sa aktívne predplatné
 paywall.pending: Váš nákup čaká na schválenie. Premium sa odomkne, len čo obchod nákup potvrdí.
-paywall.failed: Obchodu sa to nepodarilo dokončiť.
+paywall.failed: Obchod nedokázal požiadavku dokončiť.
 paywall.active: Premium je aktívne
 paywall.privacy: Ochrana súkromia
 paywall.terms: Podmienky používania

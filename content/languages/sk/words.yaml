@@ -164,7 +164,7 @@ twelve: dvanásť
 twenty: dvadsať
 two: dva
 under: pod
-unless: ibaže by
+unless: ak nie
 until: kým
 up: hore
 very: veľmi
@@ -389,7 +389,7 @@ forget: zabudnúť
 forgive: odpustiť
 formulate: sformulovať
 frown: mračiť sa
-fry: smažiť
+fry: pražiť
 fulfill: splniť
 gasp: zhíknuť
 gather: zhromažďovať sa
@@ -405,7 +405,7 @@ grab: chytiť
 grow: rásť
 grow-up: vyrásť
 grumble: šomrať
-haggle: zjednávať
+haggle: vyjednávať
 hand-out: rozdať
 hand-verb: podať
 hang: visieť
@@ -1569,7 +1569,7 @@ traffic: premávka
 traffic-light: semafor
 train: vlak
 tram: električka
-traveler: pocestný
+traveler: cestovateľ
 tree: strom
 trifle: maličkosť
 trip: cesta
@@ -1851,7 +1851,7 @@ opulent: honosný
 orange-color: oranžový
 ornate: zdobený
 outmoded: zastaraný
-painstaking: mravčí
+painstaking: prácny
 paramount: prvoradý
 perceptive: vnímavý
 perfect: dokonalý
