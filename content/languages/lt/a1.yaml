@@ -118,7 +118,9 @@ daily-life:
       not: devintą valandą > devinta valanda / devintoje valandoje / devynios valandos @time-case(ACCUSATIVE)
     saying-when.4:
       say: T sekmadieniais=sunday+PLURAL+INSTRUMENTAL@time-case(INSTRUMENTAL) | S [ mes=we ] | V žaidžiame=play | O futbolą=soccer .
-      also: S (V O T) / T S O V / O S (V T)
+      also:
+        - S (V O T) / T S O V / O S (V T)
+        - T O S V
       not: sekmadieniais > sekmadieniai / sekmadieniuose @time-case(INSTRUMENTAL) / ant sekmadieniais @word-not-needed(ant)
     saying-when.5:
       say: S jis=he | V rašo=write | T naktį=night+ACCUSATIVE@time-case(ACCUSATIVE) .
@@ -542,6 +544,7 @@ shopping:
       also:
         - S O V / O S V
         - aš norėčiau dviejų vandens butelių.
+        - dviejų vandens butelių aš norėčiau.
       not: vandens > vanduo / vandenį / vandeniu @number-takes-form(butelis,GENITIVE)
     counting-and-amounts.4:
       say: P šioje=this gatvėje=street+in | V [ yra=exist ] | S@new-subject-last daug=many parduotuvių=store+PLURAL+GENITIVE@number-takes-form(daug,GENITIVE) .
@@ -606,14 +609,18 @@ getting-to-know-you:
       notes: no-verb-be
     asking-what-who.3:
       say: C kas=who | V [ yra=be ] | S ta=that aukšta=tall moteris=woman ?
-      also: C S V
+      also:
+        - C S V
+        - S C V
     asking-what-who.4:
       say: O ką=what+ACCUSATIVE@object-case(ACCUSATIVE) | V reiškia=mean | S šis=this žodis=word ?
       also: O S V / S O V
       not: ką > kas / ko / kuo @object-case(ACCUSATIVE)
     asking-what-who.5:
       say: S kas=who@subject-case(NOMINATIVE) | V turi=have | O klausimą=question ?
-      also: S O V
+      also:
+        - S O V
+        - O S V
       not: kas turi > ką turi / ko turi @subject-case(NOMINATIVE) / kas turėti @verb-agrees
     asking-where-when.1:
       say: P kur=where | S [ tu=you ] | V gyveni=live ?
@@ -693,7 +700,9 @@ in-town:
       also: S (V P T) / T S P V / P S (V T)
     going-and-coming.5:
       say: P iš=from@source-marker(iš) stoties=station+GENITIVE | Pb į=to@destination-marker(į) biurą=office+ACCUSATIVE | S [ aš=i ] | V einu=walk | M@focus-last [ pėsčiomis=walk:eiti_pėsčiomis ] .
-      also: S (V M P-Pb) / S (V M Pb-P) / (P Pb) S (V M) / P S (V M Pb)
+      also:
+        - S (V M P-Pb) / S (V M Pb-P) / (P Pb) S (V M) / P S (V M Pb)
+        - S (P V M Pb) / M S V P Pb
       not: stoties į biurą > stotis į biurą / stotį į biurą @preposition-takes-case(iš,GENITIVE) / stoties į biure @preposition-takes-case(į,ACCUSATIVE)
     giving-instructions.1:
       say: X [ prašau=please ] , | V atidarykite=open+IMPERATIVE+POLITE@command-form | O duris=door .
@@ -702,7 +711,7 @@ in-town:
     giving-instructions.2:
       say: P ties=at:ties kampu=corner | V sukite=turn+IMPERATIVE+POLITE@command-form | Pb į_dešinę=right-direction .
       also: (P V Pb)
-      not: sukite > suk @form-matches-listener / suka / sukate @command-form
+      not: sukite > suk @form-matches-listener / suka / suko @command-form
     giving-instructions.3:
       say: V pažiūrėk=look:pažiūrėti+IMPERATIVE@command-form | O į=to>at@verb-takes-preposition(pažiūrėti,į) žemėlapį=map .
       also:
@@ -775,7 +784,9 @@ free-time:
       not: nemoka dainuoti > nemoka dainuoja @one-verb-changes / nemoku dainuoti / nemokėti dainuoti @verb-agrees
     being-able.5:
       say: S [ mes=we ] | V galime=can@skill-or-possibility(mokėti,galėti) | Vb ateiti=come | T rytoj=tomorrow .
-      also: S (V Vb T) / T S (V Vb) / Vb S V T
+      also:
+        - S (V Vb T) / T S (V Vb) / Vb S V T
+        - Vb T S V / T Vb S V
       not: galime ateiti > galime ateiname @one-verb-changes / gali ateiti @verb-agrees / mokame ateiti @skill-or-possibility(mokėti,galėti)
     how-often.1:
       say: S Leo=leo | T dažnai=often | V keliauja=travel@present-for-habit .
@@ -790,7 +801,9 @@ free-time:
       also: S (V O T) / T S (V O) / O S (V T)
     how-often.4:
       say: P automobilyje=car+in | S ji=she | T visada=always | V klausosi=listen@present-for-habit | O muzikos=music+GENITIVE@verb-takes-case(klausytis,GENITIVE) .
-      also: S (P T-V O) / S T (P V O) / (P S) (T O) V / P S O V T / O S (P T V) / T S V (O P)
+      also:
+        - S (P T-V O) / S T (P V O) / (P S) (T O) V / P S O V T / O S (P T V) / T S V (O P)
+        - S (P T V O) / P S (T V O) / (P T) S V O
       not: muzikos > muzika / muzikai / muzikoje @verb-takes-case(klausytis,GENITIVE)
     how-often.5:
       say: S jie=they | V žaidžia=play | O tenisą=tennis | T kartą=once per=during>every savaitę=week+ACCUSATIVE@preposition-takes-case(per,ACCUSATIVE) .

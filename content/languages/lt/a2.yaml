@@ -55,7 +55,9 @@ yesterday:
       not: muziejaus > muziejų / muziejus / muziejui @negation-case(GENITIVE)
     past-no-questions.4:
       say: P kur=where | S [ jūs=you:jūs+POLITE ] | V pirkote=buy+PAST@form-matches-listener | O šį=this gražų=beautiful šaliką=scarf ?
-      also: P S O V / O P S V
+      also:
+        - P S O V / O P S V
+        - S P V O / P O S V / P V S O
     past-no-questions.5:
       say: S Ninos=nina+GENITIVE@negation-case(GENITIVE) | T vakar=yesterday | V nebuvo=not+be+PAST@past-negation-with(nebuvo) | P universitete=university+in .
       also: S (T V P) / T (S V P) / P (S T V)
@@ -105,7 +107,9 @@ plans:
       also: S (V P T) / T (S V P) / P (S V T)
     future-event.3:
       say: S [ mes=we ] | X tikriausiai=probably | V atvyksime=arrive+FUTURE@future-with(-sime) | T vidurnaktį=midnight .
-      also: S (X V T) / X S (V T) / T S X V
+      also:
+        - S (X V T) / X S (V T) / T S X V
+        - (X T) S V
       not: atvyksime > būsime atvykti @word-not-needed(būsime) / atvyks / atvyksiu @verb-agrees
     future-event.4:
       say: X [ ar=QUESTION ] | S [ tu=you ] | V pakviesi=invite+FUTURE@future-with(-si) | O [ savo=your:savo ] viršininkę=boss:viršininkė | P į=to vakarėlį=party ?
@@ -120,14 +124,18 @@ plans:
       not: noriu išsinuomoti > noriu išsinuomoju / noriu išsinuomosiu @one-verb-changes / nori išsinuomoti @verb-agrees
     planning-to.2:
       say: T kitais=next metais=year+INSTRUMENTAL | S Nina=nina | V planuoja=plan-verb@plan-with(planuoti) | Vb studijuoti=study | P užsienyje=abroad .
-      also: S V (T Vb P) / (S T) V (Vb P) / S (Vb P) V T / (Vb P) S V T / P S V Vb T
+      also:
+        - S V (T Vb P) / (S T) V (Vb P) / S (Vb P) V T / (Vb P) S V T / P S V Vb T
+        - (T P) S V Vb / T S P V Vb
       not: studijuoti > studijuoja / studijuos @one-verb-changes / į studijuoti @word-not-needed(į)
     planning-to.3:
       say: X [ ar=QUESTION ] | S [ tu=you ] | V nori=want@want-with(norėti) | Vb pamatyti=see:pamatyti | O naują=new parodą=exhibition ?
       also: X (S V O Vb / (S O) V Vb)
     planning-to.4:
       say: S [ mes=we ] | V planuojame=plan-verb@plan-with(planuoti) | Vb praleisti=spend-time | O savaitę=week | P pajūryje=coast+in .
-      also: S V (Vb O P) / (S O) V Vb P / (S P) V Vb O / S O P V Vb
+      also:
+        - S V (Vb O P) / (S O) V Vb P / (S P) V Vb O / S O P V Vb
+        - (S P) V O Vb / O P S V Vb
       not: planuojame praleisti > planuojame praleidžiame / planuojame praleisime @one-verb-changes / planuoja praleisti @verb-agrees
     planning-to.5:
       say: S jie=they | V nenori=not+want | Vb parduoti=sell | O [ savo=their:savo ] baldų=furniture+GENITIVE@negation-case(GENITIVE) .
@@ -197,6 +205,7 @@ right-now:
         - S M V / M (S V) / V S M
         - ponia Novak kalba aiškiai ir lėtai.
         - ponia Novak aiškiai ir lėtai kalba.
+        - aiškiai ir lėtai kalba ponia Novak.
       not: lėtai ir aiškiai > lėta ir aiški / lėtai ir aiški / lėtas ir aiškiai @adverb-with(-ai)
     in-what-way.2:
       say: S Sara=sara | M tyliai=quietly@adverb-with(-iai) | V uždarė=close | O miegamojo=bedroom duris=door .
@@ -274,6 +283,8 @@ gifts-and-messages:
         - mes pasiūlėme svečiams deserto ir arbatos.
         - mes svečiams pasiūlėme deserto ir arbatos.
         - svečiams mes pasiūlėme deserto ir arbatos.
+        - O S (V R)
+        - mes pasiūlėme deserto ir arbatos svečiams.
       not: svečiams > svečius / svečiai / svečiais @receiver-case(DATIVE)
     giving-to.5:
       say: X [ ar=QUESTION ] | S [ tu=you ] | V parodei=show | O kvitą=receipt | R vadovei=manager:vadovė+DATIVE@receiver-case(DATIVE) ?
@@ -290,7 +301,9 @@ gifts-and-messages:
     him-her-them.3:
       say: S Nina=nina | V rado=find | O voką=envelope | L2 ir=and | O2 [ jį=it:jis+ACCUSATIVE@noun-gender(vokas,MASCULINE) ] | V2 atplėšė=open:atplėšti .
       clauses: 2=main
-      also: (S (V O) / V S O) L2 (O2 V2)
+      also:
+        - (S (V O) / V S O) L2 (O2 V2)
+        - O S V L2 (O2 V2)
       not: jį > ją @noun-gender(vokas,MASCULINE) / juos @word-agrees-with(jį,voką) / jo @object-case(ACCUSATIVE)
     him-her-them.4:
       say: T vakar=yesterday | S [ mes=we ] | O juos=they+ACCUSATIVE@form-of-word(jie,juos) | V matėme=see | P galerijoje=gallery+in .
@@ -298,7 +311,9 @@ gifts-and-messages:
       not: juos > jie / jiems / jais @object-case(ACCUSATIVE)
     him-her-them.5:
       say: X [ ar=QUESTION ] | T dabar=now | S [ tu=you ] | O mane=i+ACCUSATIVE@form-of-word(aš,mane) | M aiškiai=clearly | V girdi=hear ?
-      also: X (S (T O M V) / T S (O M V) / M S (T O V))
+      also:
+        - X (S (T O M V) / T S (O M V) / M S (T O V))
+        - X (O S (T M V) / (T M) S (O V) / T O S (M V))
     story.1:
       say: S ponas_Silva=mr-silva | V padovanojo=give:padovanoti | R Mijai=mia | O pintinę=basket kriaušių=pear .
     story.2:
@@ -351,10 +366,12 @@ choosing:
       not: patogesnis > daugiau patogus / patogus @comparative-with(-esnis) / patogesnė @adjective-agrees
     comparing-two.3:
       say: T šiandien=today | S spūstys=traffic:spūstys | V [ yra=be ] | C didesnės=big+COMPARATIVE>bad | M negu=than@than-with(negu) vakar=yesterday .
-      also: S T V C M / T V C S M / S V T C M
+      also:
+        - S T V C M / T V C S M / S V T C M
+        - S V C T M
       not: didesnės > didelės / didžiausios @comparative-with(-esnis) / didesnis @adjective-agrees
     comparing-two.4:
-      say: S [ tu=you ] | V vairuoji=drive | M atsargiau=carefully+more@comparative-with(-iau) | Mb negu=than tavo=your vyras=husband .
+      say: S [ tu=you ] | V vairuoji=drive | M atsargiau=carefully+more@comparative-with(-iau) | Mb negu=than [ tavo=your ] vyras=husband .
       also: S M (V Mb) / V S M Mb
       not: atsargiau > atsargiai / daugiau atsargiai @comparative-with(-iau) / atsargesnė @form-needed(ADVERBIAL)
     comparing-two.5:
@@ -367,6 +384,7 @@ choosing:
       not: seniausias > labiausiai senas @superlative-with(-iausias) / seniausia / seniausią @adjective-agrees
     most-and-equal.2:
       say: S Nina=nina | V [ yra=be ] | C tokia=such>as@equality-with(tokia_pat) [ pat=same:pat>as ] aukšta=tall | M@standard-after-adjective kaip=as [ jos=her ] vyresnis_brolis=older-brother .
+      also: Nina yra aukšta kaip jos vyresnis brolis.
       not: tokia pat aukšta kaip > toks pat aukšta kaip @adjective-agrees / tokia pat aukšta negu @fixed-pair(tokia_pat,kaip) / tokia pat aukštesnė kaip @equality-with(tokia_pat)
     most-and-equal.3:
       say: S kuri=which diena=day | E jums=you:jūs+DATIVE | C patogiausia=convenient+most@superlative-with(-iausia) ?
@@ -377,13 +395,18 @@ choosing:
       not: jums patogiausia > jums patogiausias / jums patogiausiai @adjective-agrees / jūs patogiausia @experiencer-case(DATIVE)
     most-and-equal.4:
       say: S mano=my butas=apartment | V nėra=not+be | C toks=such>as@fixed-pair(toks,kaip) modernus=modern | M@standard-after-adjective kaip=as tavo=your .
-      also: V S C M
+      also:
+        - V S C M
+        - mano butas nėra modernus kaip tavo.
+        - S C M V
       not: toks modernus kaip > toks modernus negu @fixed-pair(toks,kaip) / tokia modernus kaip @adjective-agrees / toks modernesnis kaip @equality-with(toks)
     most-and-equal.5:
       say: S šios=this kavinės=cafe+GENITIVE desertai=dessert+PLURAL | V [ yra=be>have ] | C geriausi=good+SUPERLATIVE@superlative-with(-iausi) | P mieste=town+in .
       also:
         - S V P C / (C P) V S
         - geriausi desertai mieste yra šios kavinės.
+        - (S P) V C
+        - geriausi mieste desertai yra šios kavinės.
     story.1:
       say: E Leo=leo | V reikėjo=need | O naujo=new lagamino=suitcase , | L2 tad=so:tad | S2 jis=he | M2 su=with Mija=mia | V2 išėjo_apsipirkti=go-shopping .
       clauses: 2=main
@@ -434,6 +457,7 @@ health:
         - (S O) V Vb
         - jūs turite vengti kepto maisto ir druskos.
         - kepto maisto ir druskos jūs turite vengti.
+        - S V O Vb
       not: vengti druskos > vengiate druskos @one-verb-changes / vengti druską / vengti druska @verb-takes-case(vengti,GENITIVE)
     must-do.3:
       say: S pacientė=patient:pacientė | V turi=must@necessity-with(turėti) | Vb likti=stay | P ligoninėje=hospital+in .
@@ -447,7 +471,7 @@ health:
       say: S visi=all lankytojai=visitor+PLURAL | V privalo=must:privalėti@necessity-with(privalėti) | Vb nusiplauti=wash:nusiplauti+REFLEXIVE | O rankas=hand+PLURAL | M [ su=with ] muilu=soap .
       also: S V (Vb O M) / (S O) V Vb M / O M S V Vb / (Vb O M / O M Vb / O Vb M) V S
     giving-advice.1:
-      say: E tau=you+DATIVE | V reikėtų=should:reikėtų@advice-with(reikėtų) | Vb nueiti=go:nueiti | P pas=to:pas@word-for-this-sense(pas,į) odontologą=dentist .
+      say: E [ tau=you+DATIVE ] | V reikėtų=should:reikėtų@advice-with(reikėtų) | Vb nueiti=go:nueiti | P pas=to:pas@word-for-this-sense(pas,į) odontologą=dentist .
       also: (E V) (Vb P) / (E P) V Vb
       not: tau reikėtų nueiti > tu reikėtų nueiti @experiencer-case(DATIVE) / tau reikėtų nueini / tau reikėtų nueik @verb-form-after(reikėtų,INFINITIVE)
     giving-advice.2:
@@ -503,11 +527,15 @@ explaining-yourself:
   sentences:
     because.1:
       say: S [ aš=i ] | V lieku=stay | P namie=home:namie , | L2 nes=because@reason-with(nes) | V2 sergu=sick:sirgti+i .
-      also: (S P) V , L2 V2
+      also:
+        - (S P) V , L2 V2
+        - (V P) , L2 S V2
       not: nes sergu > dėl sergu @word-for-this-sense(nes,dėl) / sergu nes @linker-first / kodėl sergu @word-for-this-sense(nes,kodėl)
     because.2:
       say: S Nina=nina | V [ yra=be ] | C laiminga=happy , | L2 nes=because@reason-with(nes) | V2 išlaikė=pass-exam+she | O2 egzaminą=exam .
-      also: S V C , L2 O2 V2
+      also:
+        - S V C , L2 O2 V2
+        - C V S , L2 (V2 O2)
     because.3:
       say: S [ mes=we ] | V pavėlavome=late:pavėluoti , | L2 nes=because@reason-with(nes) | V2 įvyko=happen:įvykti>exist | S2@new-subject-last avarija=accident .
       also: (S V) , L2 (V2 S2)
@@ -517,7 +545,9 @@ explaining-yourself:
       also: X (S M) V , L2 V2
     because.5:
       say: S klientai=customer+PLURAL | V skundėsi=complain , | L2 nes=because@reason-with(nes) | S2 sriuba=soup | V2 buvo=be | C2 šalta=cold .
-      also: S V , L2 (S2 V2 C2)
+      also:
+        - S V , L2 (S2 V2 C2)
+        - V S , L2 S2 V2 C2
       not: nes sriuba > dėl sriuba @word-for-this-sense(nes,dėl) / sriuba nes @linker-first / nes sriubos @subject-case(NOMINATIVE)
     but-so.1:
       say: S butas=apartment | C gražus=nice , | L2 bet=but@contrast-with(bet) | S2 gatvė=street | C2 triukšminga=noisy .
@@ -527,16 +557,21 @@ explaining-yourself:
     but-so.2:
       say: S liftas=elevator | V neveikia=not+work-function , | L2 [ todėl=so@consequence-with(todėl) ] | V2 lipk=climb+IMPERATIVE>use | M2 laiptais=stairs+INSTRUMENTAL .
       clauses: 2=main
-      also: (S V) , L2 (V2 M2)
+      also:
+        - (S V) , L2 (V2 M2)
+        - lipk laiptais, nes liftas neveikia.
+        - lipk laiptais, nes neveikia liftas.
       not: todėl > nes / kad / dėl @consequence-with(todėl)
     but-so.3:
       say: S [ aš=i ] | V skambinau=call | T du=two>twice kartus=time-occasion>twice , | L2 bet=but@contrast-with(bet) | S2 [ jūs=you:jūs ] | V2 neatsiliepėte=not+answer:atsiliepti .
       clauses: 2=main
       also: (S T) V , L2 S2 V2
     but-so.4:
-      say: S autobusas=bus | V buvo=be | C sausakimšas=crowded , | L2 todėl=so@consequence-with(todėl) | S2 [ mes=we ] | V2 ėjome=walk | M2 pėsčiomis=walk:eiti_pėsčiomis .
+      say: S autobusas=bus | V buvo=be | C sausakimšas=crowded , | L2 todėl=so@consequence-with(todėl) | S2 [ mes=we ] | V2 ėjome=walk | M2 [ pėsčiomis=walk:eiti_pėsčiomis ] .
       clauses: 2=main
-      also: S (V C) , L2 S2 (V2 M2)
+      also:
+        - S (V C) , L2 S2 (V2 M2)
+        - C V S , L2 S2 (V2 M2)
       not: todėl > kodėl / kad / dėl @consequence-with(todėl)
     but-so.5:
       say: S Omaras=omar | V padarė=make | O klaidą=mistake , | L2 bet=but@contrast-with(bet) | V2 atsiprašė=apologize+he .
@@ -609,7 +644,9 @@ travel:
       not: valtimi > valtis / valtį / valties @means-case(INSTRUMENTAL)
     polite-requests.1:
       say: X [ ar=QUESTION ] | V galėtumėte=can+you+CONDITIONAL@request-with(galėtumėte) | R [ man=i+DATIVE ] | Vb atnešti=bring | O meniu=menu ?
-      also: X (V (R Vb O) / R V Vb O)
+      also:
+        - X (V (R Vb O) / R V Vb O)
+        - X (O V (R Vb) / R V O Vb)
       not: galėtumėte man atnešti > galėtum man atnešti @form-matches-listener / galėtumėte man atneškite / galėtumėte man atnešate @one-verb-changes
     polite-requests.2:
       say: X [ ar=QUESTION ] | V galėtumėte=can+you+CONDITIONAL@request-with(galėtumėte) | Vb kalbėti=speak | M@focus-last lėčiau=slowly+more ?
@@ -624,7 +661,9 @@ travel:
       also: X (V (P Vb O) / P V (Vb O) / O V (Vb P) / O P V Vb)
     polite-requests.5:
       say: X [ ar=QUESTION ] | V galėtum=can+you+CONDITIONAL@request-with(galėtum) | R [ man=i+DATIVE ] | Vb paskolinti=lend | O [ savo=your:savo ] kelionių_vadovą=guidebook ?
-      also: X (V (R Vb O) / R V Vb O)
+      also:
+        - X (V (R Vb O) / R V Vb O)
+        - X (O V (R Vb) / R V O Vb)
       not: man paskolinti savo > mane paskolinti savo @receiver-case(DATIVE) / man paskolina savo @one-verb-changes / man paskolinti tavo @own-possessive(savo)
     story.1:
       say: T penktadienį=friday | S Omaras=omar | M traukiniu=train+by | V važiavo=go:važiuoti | P į=to pajūrį=coast .
@@ -666,14 +705,16 @@ experiences:
   sentences:
     ever-never.1:
       say: X [ ar=QUESTION ] | S [ jūs=you:jūs ] | T [ kada_nors=ever@experience-with(kada_nors) ] | V esate=be+AUXILIARY | Vb gyvenęs=live+PARTICIPLE@auxiliary-forms-tense(būti,PERFECT) | P užsienyje=abroad ?
-      also: X (S (T V) (Vb P) / S V Vb (T P) / T S V Vb P / (S P) (T V) Vb / S T P V Vb)
+      also:
+        - X (S (T V) (Vb P) / S V Vb (T P) / T S V Vb P / (S P) (T V) Vb / S T P V Vb)
+        - X S T (Vb P) ~V
       not: esate gyvenęs > esate gyvenusi @form-matches-listener / esate gyventi @form-needed(PARTICIPLE) / turite gyvenęs @auxiliary-forms-tense(būti,PERFECT)
     ever-never.2:
       say: S [ aš=i ] | T niekada=never@negative-concord(niekada) | V nesu=not+be+AUXILIARY | Vb mačiusi=see+PARTICIPLE+FEMININE@verb-agrees-gender | O laukinio=wild dramblio=elephant .
       also: (S T V / T S V / S V T) (Vb O) / (S O) (T V) Vb / S T O V Vb / (S O) V Vb T / S V Vb O T
       not: nesu mačiusi > esu mačiusi @negative-concord(niekada) / nesu matęs @form-matches-speaker / nesu matyti @form-needed(PARTICIPLE)
     ever-never.3:
-      say: X [ ar=QUESTION ] | S Tomas=tom | T [ kada_nors=ever@experience-with(kada_nors) ] | V yra=be+AUXILIARY | Vb laimėjęs=win+PARTICIPLE | O kulinarijos=cooking konkursą=competition ?
+      say: X [ ar=QUESTION ] | S Tomas=tom | T [ kada_nors=ever@experience-with(kada_nors) ] | V [ yra=be+AUXILIARY ] | Vb laimėjęs=win+PARTICIPLE | O kulinarijos=cooking konkursą=competition ?
       also: X ((S T V) Vb O / S (T V) O Vb / S V Vb (T O))
     ever-never.4:
       say: S [ mes=we ] | T niekada=never@negative-concord(niekada) | V nesame=not+be+AUXILIARY | Vb buvę=be+PARTICIPLE+PLURAL | P dykumoje=desert+in .
@@ -681,14 +722,18 @@ experiences:
       not: nesame buvę > esame buvę @negative-concord(niekada) / nesame buvęs @plural-form / nesame būti @form-needed(PARTICIPLE)
     ever-never.5:
       say: X [ ar=QUESTION ] | S [ jūs=you-plural ] | T [ kada_nors=ever@experience-with(kada_nors) ] | V esate=be+AUXILIARY | Vb valgę=eat+PARTICIPLE+PLURAL | O žalios=raw žuvies=fish ?
-      also: X (S (T V) (Vb O) / S V Vb (T O) / T S V Vb O / (S O) (T V) Vb)
+      also:
+        - X (S (T V) (Vb O) / S V Vb (T O) / T S V Vb O / (S O) (T V) Vb)
+        - X S T (Vb O) ~V
       not: valgę > valgęs @plural-form / valgyti / valgo @form-needed(PARTICIPLE)
     already-still-yet.1:
       say: S [ aš=i ] | T jau=already@already-with(jau) | V apmokėjau=pay:apmokėti | O sąskaitą=bill .
       also: S (T O) V / O S T V / T S V O / S V T O
     already-still-yet.2:
       say: S vaikai=child+PLURAL | T vis_dar=still@still-with(vis_dar) | V miega=sleep>asleep | P viršuje=upstairs .
-      also: (S P) T V / S T P V / P T V S
+      also:
+        - (S P) T V / S T P V / P T V S
+        - T S V P
       not: miega > yra miega @word-not-needed(yra) / miegoti / miegame @verb-agrees
     already-still-yet.3:
       say: S [ mes=we ] | T dar=yet@not-yet-with(dar) | V negavome=not+receive | O jūsų=your:jūsų laiško=letter+GENITIVE .
@@ -700,7 +745,9 @@ experiences:
       not: dirbi > esi dirbi @word-not-needed(esi) / dirba / dirbti @verb-agrees
     already-still-yet.5:
       say: S lėktuvas=plane iš=from Tokijo=tokyo | T dar=yet@not-yet-with(dar) | V nenusileido=not+land-verb .
-      also: T V S / S V T
+      also:
+        - T V S / S V T
+        - iš Tokijo lėktuvas dar nenusileido.
       not: dar nenusileido > ne dar nusileido / dar ne nusileido @negative-in-verb / jau nenusileido @word-for-this-sense(dar,jau)
     story.1:
       say: X ar=QUESTION | T kada_nors=ever | V esate=be+you+AUXILIARY | Vb grojęs=play-music | O kokiu=any:koks muzikos_instrumentu=musical-instrument ?
@@ -741,10 +788,16 @@ opinions:
       also:
         - S V , L2 S2 C2 V2
         - S2 , V , V2 C2
+        - S2 , S V , V2 C2 / S2 V2 C2 , S V
+        - S V , L2 C2 V2 S2
     thinking-that.2:
       say: S [ mes=we ] | V žinome=know , | L2 kad=that-clause@that-clause-with(kad) | S2 [ tu=you ] | V2 pasakei=tell | O2 tiesą=truth .
       clauses: 2=O
-      also: S V , L2 (S2 O2 V2 / O2 V2 S2)
+      also:
+        - S V , L2 (S2 O2 V2 / O2 V2 S2)
+        - mes žinome tai, kad tu pasakei tiesą.
+        - S V , S2 (V2 O2) ~L2
+        - L2 S2 (V2 O2) , S V
       not: kad > kas / tai / tas @that-clause-with(kad)
     thinking-that.3:
       say: X [ ar=QUESTION ] | S [ jūs=you:jūs ] | V manote=think , | L2 [ kad=that-clause@that-clause-with(kad) ] | S2 šis=this rajonas=area | C2 saugus=safe ?
@@ -752,7 +805,7 @@ opinions:
       also: X S V , L2 C2 S2
       not: kad > kas / ką / kuris @that-clause-with(kad)
     thinking-that.4:
-      say: S Nina=nina | V mano=think , | L2 kad=that-clause@that-clause-with(kad) | S2 vabzdžiai=insect+PLURAL | V2 [ yra=be ] | C2 nuostabūs=fascinating .
+      say: S Nina=nina | V mano=think , | L2 [ kad=that-clause@that-clause-with(kad) ] | S2 vabzdžiai=insect+PLURAL | V2 [ yra=be ] | C2 nuostabūs=fascinating .
       clauses: 2=O
       also: S V , L2 S2 C2 V2
       not: kad vabzdžiai > kas vabzdžiai @that-clause-with(kad) / kad vabzdžius / kad vabzdžių @subject-case(NOMINATIVE)
@@ -763,11 +816,15 @@ opinions:
       not: kad > ką / tai / tas @that-clause-with(kad)
     when-it-happens.1:
       say: S [ aš=i ] | V atsipalaiduoju=relax , | L2 kai=when-link@when-with(kai) | V2 klausausi=listen+i | O2 muzikos=music .
-      also: S V , L2 O2 V2 / L2 (V2 O2) , S V / L2 S V2 O2 , V / V , L2 S V2 O2
+      also:
+        - S V , L2 O2 V2 / L2 (V2 O2) , S V / L2 S V2 O2 , V / V , L2 S V2 O2
+        - S , L2 (V2 O2) , V
       not: kai klausausi > kaip klausausi @word-for-this-sense(kai,kaip) / kai klausytis @verb-agrees / per klausausi @when-with(kai)
     when-it-happens.2:
       say: S šis=this kelias=road | V [ yra=be ] | C pavojingas=dangerous , | L2 kai=when-link@when-with(kai) | V2 lyja=rain-verb .
-      also: L2 V2 , S V C / S , L2 V2 , V C
+      also:
+        - L2 V2 , S V C / S , L2 V2 , V C
+        - L2 V2 , S C V
       notes: impersonal-no-subject
     when-it-happens.3:
       say: V paskambink=call:paskambinti+IMPERATIVE | R [ man=i ] , | L2 kai=when-link@when-with(kai) | V2 pasieksi=reach+you+FUTURE@tense-matches-time | O2 viešbutį=hotel .

@@ -35,12 +35,14 @@ people-and-things:
       clauses: 2=in-C
       also: X S C , S2 P2 V2
     one-who-does.4:
-      say: E mums=we+DATIVE | V reikia=need | O savanorių=volunteer+PLURAL , | S2 kurie=RELATIVE+PLURAL@relative-word-form | M2 laisvai=fluently | V2 kalba=speak | M2b dviem=two kalbomis=language+INSTRUMENTAL .
+      say: E [ mums=we+DATIVE ] | V reikia=need | O savanorių=volunteer+PLURAL , | S2 kurie=RELATIVE+PLURAL@relative-word-form | M2 laisvai=fluently | V2 kalba=speak | M2b dviem=two kalbomis=language+INSTRUMENTAL .
       clauses: 2=in-O
-      also: (E V) O , S2 (M2 V2 M2b)
+      also:
+        - (E V) O , S2 (M2 V2 M2b)
+        - O , S2 (M2 V2 M2b) , E V
       not: kurie > kurių / kuris / kuriuos @relative-word-form
     one-who-does.5:
-      say: S mano=my kaimynai=neighbor+PLURAL | V turi=have | O šuniuką=puppy , | S2 kuris=RELATIVE@relative-word-form | V2 loja=bark | T2 visą=all naktį=night .
+      say: S [ mano=my ] kaimynai=neighbor+PLURAL | V turi=have | O šuniuką=puppy , | S2 kuris=RELATIVE@relative-word-form | V2 loja=bark | T2 visą=all naktį=night .
       clauses: 2=in-O
       also: S V O , S2 T2 V2
       not: kuris > kurį / kuri / kurio @relative-word-form
@@ -61,7 +63,9 @@ people-and-things:
     thing-acted-on.4:
       say: S buhalteris=accountant , | O2 kurį=RELATIVE+ACCUSATIVE@relative-word-form | S2 [ mes=we ] | V2 pasamdėme=hire , | V [ yra=be ] | C labai=very patikimas=reliable .
       clauses: 2=in-S
-      also: S , O2 V2 S2 , V C
+      also:
+        - S , O2 V2 S2 , V C
+        - C V S , O2 S2 V2
       not: kurį > kuris / kuriam @relative-word-form / kad @word-for-this-sense(kurį,kad)
     thing-acted-on.5:
       say: P kur=where | V [ yra=be ] | S suvenyrai=souvenir+PLURAL , | O2 kuriuos=RELATIVE+PLURAL+ACCUSATIVE@relative-word-form | S2 [ tu=you ] | V2 nupirkai=buy:nupirkti ?
@@ -118,28 +122,40 @@ arrangements:
       also: (T V R) , L2 (S2 V2) / L2 (S2 V2) , (T V R)
     real-condition.4:
       say: L2 jei=if@condition-with(jei) | S2 Leo=leo | V2 gaus=get+FUTURE | O2 vizą=visa , | S [ jis=he ] | V skris=fly+FUTURE | P į=to Indiją=india .
-      also: L2 S2 (V2 O2) , S (V P) / S2 (V P) , L2 S (V2 O2) / L2 V2 O2 , S2 V P / S2 , L2 V2 O2 , V P / P S2 V , L2 V2 O2
+      also:
+        - L2 S2 (V2 O2) , S (V P) / S2 (V P) , L2 S (V2 O2) / L2 V2 O2 , S2 V P / S2 , L2 V2 O2 , V P / P S2 V , L2 V2 O2
+        - L2 S (V2 O2) , S2 V P
+        - L2 S2 (V2 O2) , P S V
       not: jei Leo gaus > ar Leo gaus @word-for-this-sense(jei,ar) / jei Leo gauti / jei Leo gausi @verb-agrees
     real-condition.5:
       say: X [ ar=QUESTION ] | V galėsiu=can+i+FUTURE | Vb atgauti=get:atgauti | O pinigus=money>refund , | L2 jei=if@condition-with(jei) | S2 basutės=sandal+PLURAL | V2 netiks=not+fit+FUTURE ?
       also: X (V (Vb O) / O V Vb) , L2 (S2 V2) / L2 (S2 V2) , X (V (Vb O) / O V Vb)
     exception-or-requirement.1:
-      say: S [ aš=i ] | R tau=you | V neskambinsiu=not+call+FUTURE , | L2 nebent=unless@unless-with(nebent) | S2 reikalas=matter>it | V2 bus=be+FUTURE | C2 skubus=urgent .
+      say: S [ aš=i ] | R [ tau=you ] | V neskambinsiu=not+call+FUTURE , | L2 nebent=unless@unless-with(nebent) | S2 reikalas=matter>it | V2 bus=be+FUTURE | C2 skubus=urgent .
       also: (S (R V) / R S V) , L2 (S2 (V2 C2) / V2 C2 S2)
       not: nebent > išskyrus / be / negu @unless-with(nebent)
     exception-or-requirement.2:
       say: S [ tu=you ] | V gali=may-allowed | Vb pasiskolinti=borrow | O mano=my furgoną=van , | L2 jei=if>as-long-as@provided-with(jei_tik) [ tik=only ] | V2 vairuosi=drive+you+FUTURE | M2@focus-last atsargiai=carefully .
-      also: (S V Vb O / (S O) V Vb) , L2 (V2 M2) / L2 (V2 M2) , S V Vb O / V Vb O , L2 S (V2 M2) / L2 S (V2 M2) , V Vb O
+      also:
+        - (S V Vb O / (S O) V Vb) , L2 (V2 M2) / L2 (V2 M2) , S V Vb O / V Vb O , L2 S (V2 M2) / L2 S (V2 M2) , V Vb O
+        - S V O Vb , L2 (V2 M2) / L2 (V2 M2) , (S V O Vb / (S O) V Vb)
     exception-or-requirement.3:
       say: S [ mes=we ] | V negausime=not+get+FUTURE | O staliuko=table:staliukas , | L2 jei=if>unless@condition-with(jei) | V2 neturėsime=not+have+we+FUTURE | O2 rezervacijos=reservation .
-      also: (S (V O) / O S V) , L2 (V2 O2) / L2 (V2 O2) , S (V O) / L2 S V2 O2 , (V O) / (V O) , L2 S V2 O2
+      also:
+        - (S (V O) / O S V) , L2 (V2 O2) / L2 (V2 O2) , S (V O) / L2 S V2 O2 , (V O) / (V O) , L2 S V2 O2
+        - L2 (V2 O2) , O S V
       not: jei neturėsime > ar neturėsime @word-for-this-sense(jei,ar) / jei neturėti @verb-agrees / be neturėsime @condition-with(jei)
     exception-or-requirement.4:
       say: V@verb-before-new-subject tiks=fit+FUTURE>fine-acceptable | S@new-subject-last bet_kokie=any svečių_namai=hostel , | L2 jei=if>as-long-as@provided-with(jei_tik) [ tik=only ] | S2 [ jie=they>it ] | V2 bus=be+FUTURE | C2 švarūs=clean .
-      also: (V S) , L2 S2 (V2 C2) / L2 S2 V2 C2 , (V S)
+      also:
+        - (V S) , L2 S2 (V2 C2) / L2 S2 V2 C2 , (V S)
+        - S , L2 S2 V2 C2 , V
+        - L2 S2 C2 V2 , (V S)
     exception-or-requirement.5:
       say: S orkestras=orchestra | V gros=play-music+FUTURE | P lauke=outdoors , | L2 nebent=unless@unless-with(nebent) | V2 kiltų=arise+CONDITIONAL>exist | S2@new-subject-last audra=storm .
-      also: S (V P) , L2 (V2 S2)
+      also:
+        - S (V P) , L2 (V2 S2)
+        - P (V S) , L2 (V2 S2)
       not: nebent > išskyrus / be / negu @unless-with(nebent)
     story.1:
       say: L2 jei=if | T2 šeštadienį=saturday | V2 prižiūrėsi_vaiką=babysit+you , | V pagaminsiu=cook:pagaminti+i | R tau=you | O vakarienę=dinner .
@@ -180,7 +196,9 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S [ aš=i ] | V lyginau=iron-verb+IMPERFECTIVE@background-and-event(lyginau,suskambėjo) | O marškinius=shirt , | L2 kai=when-link | V2@verb-before-new-subject suskambėjo=ring-verb+PERFECTIVE | S2@new-subject-last telefonas=phone .
-      also: S (V O) , L2 (V2 S2) / L2 (V2 S2) , S (V O)
+      also:
+        - S (V O) , L2 (V2 S2) / L2 (V2 S2) , S (V O)
+        - L2 S (V O) , (V2 S2) / (V2 S2) , L2 S (V O)
       not: lyginau > lyginsiu @tense-matches-time / buvau lyginau / buvau lyginti @word-not-needed(buvau)
     background-and-event.2:
       say: S Nina=nina | V susižeidė=hurt-injure+PERFECTIVE | O riešą=wrist | V2 žaisdama=play+while+CONVERB@background-and-event(žaisdama,susižeidė) | O2 tenisą=tennis .
@@ -188,10 +206,14 @@ what-happened:
       not: žaisdama > žaisdamas / žaisdami @verb-agrees-gender / žaidžiant @word-for-this-sense(žaisdama,žaidžiant)
     background-and-event.3:
       say: S [ mes=we ] | V važiavome=go:važiuoti+IMPERFECTIVE>cross@background-and-event(važiavome,užgeso) | P per=across tiltą=bridge , | L2 kai=when-link | V2@verb-before-new-subject užgeso=stop:užgesti | S2@new-subject-last variklis=engine .
-      also: S (V P) , L2 (V2 S2) / L2 (V2 S2) , S (V P) / L2 S (V P) , (V2 S2)
+      also:
+        - S (V P) , L2 (V2 S2) / L2 (V2 S2) , S (V P) / L2 S (V P) , (V2 S2)
+        - (V2 S2) , L2 S (V P)
     background-and-event.4:
       say: L2 kol=while | S2 visi=everyone | V2 miegojo=sleep+IMPERFECTIVE@background-and-event(miegojo,įėjo) , | P į=into namą=house | V@verb-before-new-subject įėjo=enter+PERFECTIVE | S@new-subject-last įsilaužėlis=burglar .
-      also: L2 S2 V2 , (P V S) / (P (V S) / S (V P)) , L2 S2 V2 / S , L2 S2 V2 , V P
+      also:
+        - L2 S2 V2 , (P V S) / (P (V S) / S (V P)) , L2 S2 V2 / S , L2 S2 V2 , V P
+        - L2 V2 S2 , (P V S / S V P)
       not: miegojo > miega / miegos @tense-matches-time / buvo miegoti @word-not-needed(buvo)
     background-and-event.5:
       say: O ką=what | S [ jūs=you:jūs ] | V veikėte=do:veikti+IMPERFECTIVE@background-and-event(veikėte,išgirdote) , | L2 kai=when-link | V2 išgirdote=hear:išgirsti+you+PERFECTIVE | O2 sprogimą=explosion ?
@@ -199,7 +221,9 @@ what-happened:
       not: išgirdote > išgirstate / išgirsite @tense-matches-time / išgirsti @verb-agrees
     before-after-doing.1:
       say: L2 prieš=before@before-with(prieš) | V2 liesdamas=touch+CONVERB@shared-subject | O2 žaizdą=wound | V nusiplauk=wash:nusiplauti+IMPERATIVE | O rankas=hand+PLURAL .
-      also: L2 V2 O2 O V / (V O) L2 V2 O2
+      also:
+        - L2 V2 O2 O V / (V O) L2 V2 O2
+        - L2 O2 V2 (V O) / O L2 V2 O2 V
       not: liesdamas > lieti / liesti @verb-form-after(prieš,CONVERB) / liesdama @form-matches-listener
     before-after-doing.2:
       say: V2 išsikrovusi=unpack+after+PARTICIPLE@after-with(išsikrovusi) | O2 lagaminą=suitcase , | S Mija=mia | T trumpam=short:trumpam | V prigulė=nap:prigulti .
@@ -214,7 +238,9 @@ what-happened:
       also: L2 (S2 V2) , (V O) / (V O) , L2 (S2 V2)
     before-after-doing.5:
       say: S jie=they | V aptarė=discuss | O sutartį=agreement | L2 prieš=before@before-with(prieš) | O2 [ ją=it:ji ] | V2 pasirašydami=sign+CONVERB@shared-subject .
-      also: (S (V O) / O S V) L2 (O2 V2) / (S L2-O2-V2) (V O) / (S L2-V2-O) (O2 V)
+      also:
+        - (S (V O) / O S V) L2 (O2 V2) / (S L2-O2-V2) (V O) / (S L2-V2-O) (O2 V)
+        - (S L2-V2-O2) (V O) / (S O) L2 O2 V2 V / L2 O2 V2 O S V
       not: pasirašydami > pasirašė / pasirašyti @verb-form-after(prieš,CONVERB) / pasirašydamas @plural-form
     story.1:
       say: S Leo=leo | M su=with Mija=mia | V laukė=wait | P oro_uoste=airport+in , | L2 kai=when-link | V2 pastebėjo=notice | O2 problemą=problem .
@@ -255,11 +281,15 @@ goals:
   sentences:
     own-purpose.1:
       say: S Tomas=tom | V taupo=save-money | O [ pinigus=money ] , | L2 kad=so-that@purpose-with(kad) | V2 atidarytų=open+CONDITIONAL | O2 restoraną=restaurant .
-      also: (S (V O) / O S V) , L2 (V2 O2) / L2 V2 O2 , S (V O)
+      also:
+        - (S (V O) / O S V) , L2 (V2 O2) / L2 V2 O2 , S (V O)
+        - S , L2 V2 O2 , V O
       not: atidarytų > atidaryti / atidaro / atidarė @verb-form-after(kad,CONDITIONAL)
     own-purpose.2:
       say: S [ aš=i ] | V užsiimu=do:užsiimti | O joga=yoga+INSTRUMENTAL , | L2 kad=so-that@purpose-with(kad) | V2 sumažinčiau=reduce+i+CONDITIONAL | O2 stresą=stress .
-      also: (S (V O) / O S V) , L2 (V2 O2) / L2 V2 O2 , S (V O)
+      also:
+        - (S (V O) / O S V) , L2 (V2 O2) / L2 V2 O2 , S (V O)
+        - S , L2 V2 O2 , V O
       not: sumažinčiau > sumažinti / sumažinu / sumažinau @verb-form-after(kad,CONDITIONAL)
     own-purpose.3:
       say: S Nina=nina | M stropiai=hard-adv | V mokosi=study:mokytis , | L2 kad=so-that@purpose-with(kad) | V2 gautų=get+CONDITIONAL | O2 stipendiją=scholarship .
@@ -267,7 +297,9 @@ goals:
       not: gautų > gauti / gauna @verb-form-after(kad,CONDITIONAL) / gaučiau @verb-agrees
     own-purpose.4:
       say: S [ mes=we ] | V užlipome=climb:užlipti | P ant=on kalvos=hill | V2 pažiūrėti=watch:pažiūrėti+so-that+INFINITIVE@purpose-with(pažiūrėti) | O2 saulėtekio=sunrise+GENITIVE@form-needed(GENITIVE) .
-      also: (S (V P) / P S V) (V2 O2) / (V2 O2) S V P
+      also:
+        - (S (V P) / P S V) (V2 O2) / (V2 O2) S V P
+        - S V V2 O2 P
     own-purpose.5:
       say: V2 norėdami=want+CONVERB>so-that@purpose-with(norėdami) | V2b patvirtinti=confirm | O2 mokėjimą=payment , | V paspauskite=press+IMPERATIVE | O žalią=green mygtuką=button .
       also: V2 (V2b O2) , (V O) / V O , V2 (V2b O2)
@@ -277,11 +309,15 @@ goals:
       not: galėčiau > galiu / galėti @verb-form-after(kad,CONDITIONAL) / galėtų @verb-agrees
     purpose-for-others.2:
       say: S Omaras=omar | V užtraukė=close:užtraukti | O užuolaidas=curtain+PLURAL , | L2 kad=so-that@purpose-for-other-with(kad) | S2 Sara=sara | V2 galėtų=can+CONDITIONAL | V2b miegoti=sleep .
-      also: (S (V O) / O S V) , L2 S2 (V2 V2b) / L2 S2 V2 V2b , S (V O)
+      also:
+        - (S (V O) / O S V) , L2 S2 (V2 V2b) / L2 S2 V2 V2b , S (V O)
+        - S , L2 S2 V2 V2b , V O
       not: galėtų > gali / galėjo / galėti @verb-form-after(kad,CONDITIONAL)
     purpose-for-others.3:
       say: S [ aš=i ] | V palaikysiu=hold:palaikyti+FUTURE | O kopėčias=ladder , | L2 kad=so-that@purpose-for-other-with(kad) | S2 [ jūs=you:jūs ] | V2 nenukristumėte=not+fall:nukristi+CONDITIONAL .
-      also: (S O) V , L2 S2 V2 / L2 S2 V2 , S (V O)
+      also:
+        - (S O) V , L2 S2 V2 / L2 S2 V2 , S (V O)
+        - (O V S / S V O) , L2 (S2 V2)
       not: nenukristumėte > nenukrisite / nenukristi / nenukrintate @verb-form-after(kad,CONDITIONAL)
     purpose-for-others.4:
       say: S [ mes=we ] | V šnibždamės=whisper , | L2 kad=so-that@purpose-for-other-with(kad) | S2 vaikai=child+PLURAL | O2 [ mūsų=we+GENITIVE ] | V2 negirdėtų=not+hear+CONDITIONAL .
@@ -324,13 +360,15 @@ passing-it-on:
       also: S V , L2 S2 (C2 V2 / C2) ~V2
       not: kad ji yra > kad ji esu / kad ji būti @verb-agrees / ką ji yra @that-clause-with(kad)
     reporting-statements.2:
-      say: S šeimininkas=landlord | R man=i | V sakė=say>tell , | L2 [ kad=that-clause ] | S2 elektra=electricity | V2 įeina=enter>include@reported-tense-stays | P2 į=into nuomos=rent-noun kainą=price .
+      say: S šeimininkas=landlord | R [ man=i ] | V sakė=say>tell , | L2 [ kad=that-clause ] | S2 elektra=electricity | V2 įeina=enter>include@reported-tense-stays | P2 į=into nuomos=rent-noun kainą=price .
       clauses: 2=O
       also: (S (R V) / R S V) , L2 (S2 (V2 P2) / P2 (V2 S2))
     reporting-statements.3:
       say: S Nina=nina | V sako=say , | L2 kad=that-clause@that-clause-with(kad) | S2 [ ji=she ] | V2 [ yra=be ] | C2 alergiška=allergic | M2 žemės_riešutams=peanut+DATIVE .
       clauses: 2=O
-      also: S V , L2 S2 (V2 M2) C2
+      also:
+        - S V , L2 S2 (V2 M2) C2
+        - S V , L2 M2 S2 V2 C2
       not: kad > ką / kas / tai @that-clause-with(kad)
     reporting-statements.4:
       say: S [ tu=you ] | R [ man=i ] | V sakei=say>tell , | L2 [ kad=that-clause@that-clause-with(kad) ] | S2 padažas=sauce | V2 nėra=not+be@reported-tense-stays | C2 aštrus=spicy !
@@ -340,7 +378,9 @@ passing-it-on:
     reporting-statements.5:
       say: S oro_bendrovė=airline | V paskelbė=announce , | L2 kad=that-clause | S2 skrydis=flight | V2 vėluos=late:vėluoti+FUTURE@reported-tense-stays .
       clauses: 2=O
-      also: S V , L2 V2 S2
+      also:
+        - S V , L2 V2 S2
+        - L2 S2 V2 , (S V)
       not: vėluos > vėluotų @reported-tense-stays / vėluoti @verb-agrees / bus vėluoti @word-not-needed(bus)
     question-inside.1:
       say: X [ ar=QUESTION ] | S [ jūs=you:jūs ] | V žinote=know , | P2 kur=where@indirect-question-with(kur) | V2 [ yra=be ] | S2 artimiausia=near-adj+SUPERLATIVE vaistinė=pharmacy ?
@@ -349,7 +389,9 @@ passing-it-on:
     question-inside.2:
       say: S Mija=mia | V paklausė=ask , | L2 ar=whether@indirect-question-with(ar) | S2 pristatymas=delivery | V2 [ yra=be@reported-tense-stays ] | C2 nemokamas=free-of-charge .
       clauses: 2=O
-      also: S V , L2 (S2 V2 C2)
+      also:
+        - S V , L2 (S2 V2 C2)
+        - L2 S2 V2 C2 , (S V)
       not: ar > jei @word-for-this-sense(ar,jei) / arba @word-for-this-sense(ar,arba) / kad ar @word-not-needed(kad)
     question-inside.3:
       say: S [ aš=i ] | V neprisimenu=not+remember , | M2 kiek=how-much@indirect-question-with(kiek) | V2 kainuoja=cost | S2 draudimas=insurance .
@@ -411,7 +453,7 @@ at-work:
       also: S (V R) (V2 O2) / (V2 O2) S V R / R S V V2 O2
       not: Mijos paruošti > Mijai paruošti @verb-takes-case(paprašyti,GENITIVE) / Mijos paruošia @form-needed(INFINITIVE) / Mijos kad paruošti @word-not-needed(kad)
     asking-someone-to.2:
-      say: S [ mano=my ] viršininkė=boss:viršininkė | V liepė=tell-instruct | R man=i+DATIVE@verb-takes-case(liepti,DATIVE) | V2 atnaujinti=update+INFINITIVE | O2 svetainę=website .
+      say: S [ mano=my ] viršininkė=boss:viršininkė | V liepė=tell-instruct | R [ man=i+DATIVE@verb-takes-case(liepti,DATIVE) ] | V2 atnaujinti=update+INFINITIVE | O2 svetainę=website .
       clauses: 2=O
       also: (S (V R) / R S V) (V2 O2) / (V2 O2) R V S
       not: man atnaujinti > mane atnaujinti / manęs atnaujinti @verb-takes-case(liepti,DATIVE) / man atnaujinu @form-needed(INFINITIVE)
@@ -430,22 +472,30 @@ at-work:
       also: X , (V R) (V2 O2 T2) / V R (V2 O2 T2) , X / V R , X , (V2 O2 T2)
     how-long-since.1:
       say: S Sara=sara | P šioje=this klinikoje=clinic+in | V dirba=work@present-for-continuing | Tb@particle-before-focus(jau) [ jau=already ] | T šešerius=six:šešeri@form-of-word(šeši,šešeri) metus=year+for-duration+ACCUSATIVE .
-      also: S (P V Tb-T) / P S (V Tb-T) / (S P) Tb V T / S Tb V (P T) / Tb T S (V P)
+      also:
+        - S (P V Tb-T) / P S (V Tb-T) / (S P) Tb V T / S Tb V (P T) / Tb T S (V P)
+        - Tb T P (V S)
       not: šešerius metus > šešeri metai / šešeriems metams @time-case(ACCUSATIVE) / šešis metus @form-of-word(šeši,šešeri)
     how-long-since.2:
       say: T kiek_laiko=how-long | S [ jūs=you:jūs ] | V dirbate=work>be@present-for-continuing | C žurnalistu=journalist+INSTRUMENTAL@complement-case(INSTRUMENTAL) ?
-      also: T S C V / C T S V
+      also:
+        - T S C V / C T S V
+        - S T V C
     how-long-since.3:
       say: S [ mes=we ] | V laukiame=wait@present-for-continuing | O jūsų=your:jūsų sprendimo=decision | T nuo=since@since-with(nuo) antradienio=tuesday+GENITIVE .
       also: S (V O T) / T S (V O) / O S (V T)
       not: nuo antradienio > nuo antradienį / nuo antradienis @preposition-takes-case(nuo,GENITIVE) / iš antradienio @word-for-this-sense(nuo,iš)
     how-long-since.4:
       say: S jis=he | V [ yra=be@present-for-continuing ] | C bedarbis=unemployed | T nuo=since@since-with(nuo_tada) tada=then , | L2 kai=when-link>since | V2@verb-before-new-subject užsidarė=close:užsidaryti | S2@new-subject-last gamykla=factory .
-      also: (S V C / C S V) T , L2 (V2 S2) / T , L2 (V2 S2) , S V C
+      also:
+        - (S V C / C S V) T , L2 (V2 S2) / T , L2 (V2 S2) , S V C
+        - S T , L2 (V2 S2) , V C
       not: nuo tada > iš tada @word-for-this-sense(nuo,iš) / tada nuo @word-before-word(nuo,tada) / per tada @since-with(nuo)
     how-long-since.5:
       say: S [ aš=i ] | V analizuoju=analyze@present-for-continuing | O šiuos=this rezultatus=result+PLURAL | Tb@particle-before-focus(jau) [ jau=already ] | T tris=three valandas=hour+for-duration+ACCUSATIVE@time-case(ACCUSATIVE) .
-      also: S (V O Tb-T) / O S (V Tb-T) / Tb T S V O / (S O) Tb V T / S Tb V O T
+      also:
+        - S (V O Tb-T) / O S (V Tb-T) / Tb T S V O / (S O) Tb V T / S Tb V O T
+        - Tb T (S O) V
       not: tris valandas > trims valandoms / trijų valandų / tris valandos @time-case(ACCUSATIVE)
     story.1:
       say: S ponia_Novak=ms-novak | V paprašo=ask-request | R Mijos=mia | V2 sukurti=create+INFINITIVE>design-verb | O2 kepyklos=bakery logotipą=logo .
@@ -489,7 +539,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ anksčiau=earlier ] | S [ aš=i ] | Tb kasdien=every+day:kasdien | V grodavau=play-music+PAST+HABITUAL@past-habit-with(-dav-) | O fleita=flute+INSTRUMENTAL .
-      also: (T S) (Tb V O) / O (T S) (V Tb) / Tb S V O
+      also:
+        - (T S) (Tb V O) / O (T S) (V Tb) / Tb S V O
+        - S (T Tb V O) / T Tb S V O
       not: grodavau > grodavo / grodavai @verb-agrees / grosiu @tense-matches-time
     past-habits.2:
       say: S ponas_Silva=mr-silva | T [ anksčiau=earlier ] | V projektuodavo=design-verb+PAST+HABITUAL@past-habit-with(-dav-) | O laivų=ship+PLURAL+GENITIVE variklius=engine+PLURAL .
@@ -516,11 +568,15 @@ then-and-now:
       not: kosėti > kosėja / kosėjo / kosės @one-verb-changes
     start-stop-become.3:
       say: V2 baigusi=finish+after+PARTICIPLE>after+graduation | O2 studijas=study-noun:studijos>graduation | S Nina=nina | V nori=want | Vb tapti=become@become-with(tapti) | C tyrėja=researcher:tyrėja+INSTRUMENTAL@complement-case(INSTRUMENTAL) .
-      also: (V2-O2 S) V (Vb C) / S V (V2-O2 Vb-C) / C S V Vb V2 O2
+      also:
+        - (V2-O2 S) V (Vb C) / S V (V2-O2 Vb-C) / C S V Vb V2 O2
+        - (O2-V2 S) V (Vb C)
       not: tyrėja > tyrėją / tyrėjos / į tyrėją @complement-case(INSTRUMENTAL)
     start-stop-become.4:
       say: S [ aš=i ] | V nustojau=stop-doing@start-stop-with(nustoti) | Vb skustis=shave , | L2 nes=because | V2 norėjau=want+i | O2 barzdos=beard .
-      also: (S (V Vb) / Vb S V) , L2 (V2 O2)
+      also:
+        - (S (V Vb) / Vb S V) , L2 (V2 O2)
+        - V Vb , L2 S (V2 O2)
     start-stop-become.5:
       say: S šio=this regiono=region+GENITIVE klimatas=climate | V tampa=become@become-with(tapti) | C [ vis=constantly:vis ] sausesnis=dry+COMPARATIVE .
       also: S C V / C V S
@@ -537,7 +593,7 @@ then-and-now:
       say: S mažoji=small Omaro=omar dukra=daughter | V čiumpa=grab | O poną_Silvą=mr-silva | M už=by:už rankų=hand , | L2 ir=and | S2 jie=they | V2 šoka=dance .
       clauses: 2=main
     story.5:
-      say: S mano=my žmona=wife | X irgi=also:irgi | V mindavo=step-verb+HABITUAL | R man=i>my | P ant=on kojų=foot !
+      say: S mano=my žmona=wife | X irgi=also:irgi | V mindavo=step-verb+HABITUAL | R man=i>my | P ant=on kojų=foot:koja !
   questions:
     - Kur ponas Silva šokdavo su žmona? | Prie fontano. | Ant tilto. | Savo sode.
     - Kas dabar šoka su ponu Silva? | Omaro dukra. | Omaro žmona. | Omaro mama.
@@ -570,14 +626,20 @@ the-news:
       not: apgadintas audros > apgadinta audros @verb-agrees-gender / apgadintas audra / apgadintas audrai @form-needed(GENITIVE)
     what-was-done.2:
       say: T vakar=yesterday | P pasienyje=border:pasienis+in | V@verb-before-new-subject [ buvo=be+AUXILIARY ] | Vb sulaikyti=arrest+PASSIVE@passive-with(sulaikyti) | S@new-subject-last du=two vyrai=man+PLURAL .
-      also: T (P V-Vb S) / P (T V-Vb S) / S (T P V-Vb)
+      also:
+        - T (P V-Vb S) / P (T V-Vb S) / S (T P V-Vb)
+        - (T P) S V Vb / S V (T P Vb)
     what-was-done.3:
       say: S biblioteka=library | V bus=be+AUXILIARY+FUTURE | Vb atstatyta=rebuild+PASSIVE@passive-with(atstatyta) | T kitais=next metais=year .
-      also: (S T) V Vb / T V Vb S
+      also:
+        - (S T) V Vb / T V Vb S
+        - S V T Vb
       not: atstatyta > atstatytas @verb-agrees-gender / atstatys / atstatė @passive-with(atstatyta)
     what-was-done.4:
       say: P urve=cave+in | V@verb-before-new-subject [ buvo=be+AUXILIARY ] | Vb aptiktas=discover:aptikti+PASSIVE@passive-with(aptiktas) | S@new-subject-last retas=rare voras=spider .
-      also: S (P V-Vb) / V Vb S P
+      also:
+        - S (P V-Vb) / V Vb S P
+        - P S V Vb
       not: aptiktas > aptikta @verb-agrees-gender / aptiko / aptikti @passive-with(aptiktas)
     what-was-done.5:
       say: S [ mes=we ] | V nebuvome=not+be+AUXILIARY | Vb įspėti=warn+PASSIVE+PLURAL@passive-with(įspėti) | O apie=about riziką=risk .
@@ -585,13 +647,17 @@ the-news:
       not: įspėti > įspėtas @plural-form / įspėjome / įspėjo @passive-with(įspėti)
     people-in-general.1:
       say: P Indijoje=india+in | S [ žmonės=people@people-in-general-with(žmonės) ] | V gamina=cook | M su=with daugybe=plenty>many įvairių=different:įvairus prieskonių=spice+PLURAL .
-      also: S P V M / M P S V
+      also:
+        - S P V M / M P S V
+        - S V (M P)
     people-in-general.2:
       say: S žmonės=people@people-in-general-with(žmonės) | V iššvaisto=waste:iššvaistyti | O didžiulį=huge kiekį=amount maisto=food+GENITIVE .
       also:
         - (S O) V
         - žmonės iššvaisto didžiulį maisto kiekį.
         - maisto žmonės iššvaisto didžiulį kiekį.
+        - O V S
+        - didžiulį maisto kiekį žmonės iššvaisto.
       not: žmonės iššvaisto > žmones iššvaisto / žmonių iššvaisto @subject-case(NOMINATIVE) / žmonės iššvaistau @verb-agrees
     people-in-general.3:
       say: V nereikėtų=not+should:reikėtų+IMPERSONAL@impersonal-no-subject | Vb tikėti=believe | O kiekviena=every antrašte=headline+INSTRUMENTAL@verb-takes-case(tikėti,INSTRUMENTAL) .
@@ -607,7 +673,10 @@ the-news:
         - (P T) (V O) / O T V P / T O V P
         - pajūrio kaimuose paprastai daugiau valgoma žuvies.
         - pajūrio kaimuose žuvies paprastai valgoma daugiau.
-      not: valgoma > valgomas / valgomi @word-never-changes(valgoma) / valgyti @people-in-general-with(valgoma)
+        - T V O P
+        - pajūrio kaimuose paprastai žuvies valgoma daugiau.
+        - paprastai pajūrio kaimuose žuvies valgoma daugiau.
+      not: valgoma > valgomas / valgomi @form-needed(NEUTER) / valgyti @people-in-general-with(valgoma)
     story.1:
       say: S žmonės=people | T retai=rarely | V skaito=read | O rimtus=serious Leo=leo straipsnius=article apie=about ekonomiką=economy .
     story.2:
@@ -645,7 +714,9 @@ guessing:
   sentences:
     what-may-be.1:
       say: S raktai=key+PLURAL | V gali=may@possibility-with(gali) | Vb būti=be | P tavo=your kuprinėje=backpack+in .
-      also: P V Vb S / S P V Vb / V Vb , S P
+      also:
+        - P V Vb S / S P V Vb / V Vb , S P
+        - gali būti, raktai yra tavo kuprinėje.
       not: gali būti > gali yra / gali bus @one-verb-changes / galime būti @verb-agrees
     what-may-be.2:
       say: E jums=you:jūs+DATIVE@experiencer-case(DATIVE) | V gali=may@possibility-with(gali) | Vb būti=be>have | S lengva=mild infekcija=infection .
@@ -656,7 +727,9 @@ guessing:
       not: kilti > kyla / kils / kilo @one-verb-changes
     what-may-be.4:
       say: V nevalgykite=not+eat+IMPERATIVE | O tų=that grybų=mushroom+PLURAL , | L2 [ nes=because ] | S2 [ jie=they ] | V2 gali=may@possibility-with(gali) | V2b būti=be | C2 nuodingi=poisonous .
-      also: (V O) , L2 S2 (V2-V2b C2)
+      also:
+        - (V O) , L2 S2 (V2-V2b C2)
+        - nevalgykite tų grybų, nes, gali būti, jie yra nuodingi.
       not: būti nuodingi > yra nuodingi @one-verb-changes / būti nuodingas / būti nuodingus @adjective-agrees
     what-may-be.5:
       say: S [ mes=we ] | V galime=may@possibility-with(galime) | Vb nepasiekti=not+reach | O uosto=harbor | T iki=until:iki>before saulėlydžio=sunset .
@@ -667,11 +740,15 @@ guessing:
       also: (S X) (M-V O) / O (S X) M V / (S X) M O V
     must-or-seems.2:
       say: S ponia_Novak=ms-novak | V atrodo=seem@seeming-with(atrodo) | C patenkinta=satisfied | M mano=my pažanga=progress+INSTRUMENTAL .
-      also: V , S (C M) / (S M) V C / S , V , M C
+      also:
+        - V , S (C M) / (S M) V C / S , V , M C
+        - V , M S C / M , V , S C
       not: patenkinta > patenkintas / patenkintą / patenkintai @adjective-agrees
     must-or-seems.3:
       say: P šiuose=this skaičiavimuose=calculation+PLURAL+in | X tikriausiai=probably>must-deduction@deduction-with(tikriausiai) | V yra=exist | S@new-subject-last klaida=mistake .
-      also: X (P V-S) / (S X) V P / P V X S
+      also:
+        - X (P V-S) / (S X) V P / P V X S
+        - (P X) S ~V
       not: tikriausiai yra > tikriausiai būti @verb-agrees / tikriausias yra / tikriausią yra @deduction-with(tikriausiai)
     must-or-seems.4:
       say: S šio=this viešbučio=hotel+GENITIVE kainos=price+PLURAL | V atrodo=seem@seeming-with(atrodo) | C priimtinos=reasonable .
@@ -727,7 +804,9 @@ obstacles:
       also: S V C V2 O2 / (S O2-V2) V C
     too-or-enough.3:
       say: S [ aš=i ] | V neturiu=not+have | O pakankamai=enough@enough-with(pakankamai) kantrybės=patience+GENITIVE | V2 žaisti=play+INFINITIVE | O2 šachmatais=chess+INSTRUMENTAL .
-      also: S (V O) (V2 O2) / (V2 O2) S V O
+      also:
+        - S (V O) (V2 O2) / (V2 O2) S V O
+        - O (V2 O2) S V / S O V2 O2 V
       not: kantrybės > kantrybė / kantrybę / kantrybei @number-takes-form(pakankamai,GENITIVE)
     too-or-enough.4:
       say: P vandenyne=ocean+in | V [ yra=exist ] | S@new-subject-last per=too@too-much-with(per_daug) daug=much plastiko=plastic+GENITIVE .
@@ -738,7 +817,9 @@ obstacles:
       not: per daug plastiko > daug per plastiko @word-before-word(per,daug) / per daug plastikas / per daug plastiką @number-takes-form(per_daug,GENITIVE)
     too-or-enough.5:
       say: X [ ar=QUESTION ] | S jūsų=your:jūsų sūnus=son | T [ jau=already ] | C pakankamai=enough@enough-with(pakankamai) didelis=big>old , | L2 kad=so-that | V2 keliautų=travel+CONDITIONAL | M2 vienas=alone ?
-      also: X (S T) C , L2 (V2 M2)
+      also:
+        - X (S T) C , L2 (V2 M2)
+        - ar jūsų sūnus jau pakankamai didelis keliauti vienas?
       not: keliautų > keliauti / keliauja / keliavo @verb-form-after(kad,CONDITIONAL)
     against-expectation.1:
       say: L2 nors=although@although-with(nors) | S2 takas=path | V2 buvo=be | C2 status=steep , | S [ mes=we ] | V pasiekėme=reach | O viršūnę=top .
@@ -749,15 +830,22 @@ obstacles:
       also: L2 S2 V2 C2 , (E (V O) / O E V) / (E (V O) / O E V) , L2 S2 V2 C2
     against-expectation.3:
       say: S [ aš=i ] | V myliu=love | O savo=my:savo profesiją=profession , | L2 nors=although@although-with(nors) | S2 [ ji=it:ji ] | T2 dažnai=often | V2 kelia=cause:kelti>be | O2 stresą=stress>stressful .
-      also: (S (V O) / O S V) , L2 (S2 T2) V2 O2 / L2 (S2 T2) V2 O2 , (S (V O) / O S V)
+      also:
+        - (S (V O) / O S V) , L2 (S2 T2) V2 O2 / L2 (S2 T2) V2 O2 , (S (V O) / O S V)
+        - S V O , L2 S2 (T2 V2 O2) / L2 S2 (T2 V2 O2) , S V O
+        - (S (V O) / O S V) , L2 (S2 T2) O2 V2 / L2 (S2 T2) O2 V2 , (S (V O) / O S V)
       not: nors > nepaisant @word-for-this-sense(nors,nepaisant) / vietoj / negu @although-with(nors)
     against-expectation.4:
       say: L2 nors=although@although-with(nors) | T2 dažnai=often | V2 ginčijasi=argue+they , | S jie=they | V gerbia=respect-verb | O vienas_kitą=each-other .
-      also: L2 (T2 V2) , S (V O) / S (V O) , L2 (T2 V2) / L2 S (T2 V2) , (V O) / S , L2 T2 V2 , (V O)
+      also:
+        - L2 (T2 V2) , S (V O) / S (V O) , L2 (T2 V2) / L2 S (T2 V2) , (V O) / S , L2 T2 V2 , (V O)
+        - (V O) , L2 S (T2 V2)
       not: nors dažnai ginčijasi > nepaisant dažnai ginčijasi @word-for-this-sense(nors,nepaisant) / dažnai ginčijasi nors @linker-first / nors dažnai ginčytis @verb-agrees
     against-expectation.5:
       say: S jis=he | O mane=i | V atpažino=recognize , | L2 nors=although@although-with(nors) | S2 [ aš=i ] | V2 dėvėjau=wear | O2 šalmą=helmet .
-      also: (S (O V) / O S V) , L2 S2 (V2 O2) / L2 S2 (V2 O2) , S (O V)
+      also:
+        - (S (O V) / O S V) , L2 S2 (V2 O2) / L2 S2 (V2 O2) , S (O V)
+        - L2 S2 (V2 O2) , O S V
     story.1:
       say: S Tomo=tom restoranas=restaurant | V yra=be | C per=too mažas=small | R Ninos=nina gimtadienio=birthday vakarėliui=party+for .
     story.2:

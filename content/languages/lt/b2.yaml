@@ -17,14 +17,16 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 jei=if | V2 turėčiau=have+i+CONDITIONAL@unreal-condition-with(jei_turėčiau) | O2 daugiau=more laiko=time , | V išmokčiau=learn+i+CONDITIONAL@unreal-result-with(išmokčiau) | O dar=more:dar>other vieną=one kalbą=language .
-      also: L2 (V2 O2) , (V O) / (V O) , L2 (V2 O2)
+      also:
+        - L2 (V2 O2) , (V O) / (V O) , L2 (V2 O2)
+        - jei laiko turėčiau daugiau, išmokčiau dar vieną kalbą.
       not: turėčiau > turėjau / turėti @form-needed(CONDITIONAL) / būčiau turėti @word-not-needed(būčiau)
     unreal-condition.2:
       say: O ką=what | S [ tu=you ] | V darytum=do+CONDITIONAL@unreal-result-with(darytum) , | L2 jei=if | V2 būtum=be+you+CONDITIONAL | C2 milijonierius=millionaire ?
       also: O (S V) , L2 (V2 C2) / L2 (V2 C2) , O S V / O V , L2 S V2 C2 / L2 S V2 C2 , O V
       not: būtum > buvai / būti @form-needed(CONDITIONAL) / būtumėte @verb-agrees
     unreal-condition.3:
-      say: L2 jei=if | S2 mūsų=our atlyginimai=salary+PLURAL | V2 būtų=be+CONDITIONAL@unreal-condition-with(jei_būtų) | C2 didesni=big+COMPARATIVE>high , | V nusipirktume=buy:nusipirkti+we+CONDITIONAL | O didesnį=big+COMPARATIVE butą=apartment .
+      say: L2 jei=if | S2 [ mūsų=our ] atlyginimai=salary+PLURAL | V2 būtų=be+CONDITIONAL@unreal-condition-with(jei_būtų) | C2 didesni=big+COMPARATIVE>high , | V nusipirktume=buy:nusipirkti+we+CONDITIONAL | O didesnį=big+COMPARATIVE butą=apartment .
       also: L2 (S2 V2 C2) , (V O) / (V O) , L2 S2 (V2 C2)
     unreal-condition.4:
       say: S dviratininkai=cyclist+PLURAL | V jaustųsi=feel+CONDITIONAL@unreal-result-with(jaustųsi) | M saugiau=safe:saugiai+COMPARATIVE , | L2 jei=if | P2 šiame=this tunelyje=tunnel+in | V2 būtų=exist+CONDITIONAL>have | S2@new-subject-last geresnis=good+COMPARATIVE apšvietimas=lighting .
@@ -34,10 +36,13 @@ imagining:
         - dviratininkai jaustųsi saugiau, jei šiame tunelyje apšvietimas būtų geresnis.
         - jei apšvietimas šiame tunelyje būtų geresnis, dviratininkai jaustųsi saugiau.
         - jei šiame tunelyje apšvietimas būtų geresnis, dviratininkai jaustųsi saugiau.
+        - M V S , L2 P2 V2 S2 / L2 P2 V2 S2 , M V S
       not: būtų > buvo / būti / yra @form-needed(CONDITIONAL)
     unreal-condition.5:
       say: L2 jei=if | S2 bitės=bee+PLURAL | V2 išnyktų=disappear:išnykti+CONDITIONAL@unreal-condition-with(jei_išnyktų) , | S daugelis=many:daugelis augalų=plant+PLURAL rūšių=species | V neišgyventų=not+survive+CONDITIONAL .
-      also: L2 (S2 V2) , (S V) / (S V) , L2 (S2 V2)
+      also:
+        - L2 (S2 V2) , (S V) / (S V) , L2 (S2 V2)
+        - S , L2 (S2 V2) , V
     making-wishes.1:
       say: S [ aš=i ] | V norėčiau=wish+CONDITIONAL@wish-with(norėčiau) | T rytais=morning+PLURAL | Vb turėti=have | O daugiau=more energijos=energy .
       also: S V (T Vb O) / (S T) V (Vb O)
@@ -50,14 +55,16 @@ imagining:
     making-wishes.3:
       say: S Sara=sara | V norėtų=wish+CONDITIONAL@wish-with(norėtų) , | L2 kad=that-clause | S2 [ jos=her ] grafikas=schedule:grafikas | P2 ligoninėje=hospital+in | V2 būtų=be+CONDITIONAL | C2 lankstesnis=flexible+more .
       clauses: 2=O
-      also: S V , L2 (S2 P2) (V2 C2)
+      also:
+        - S V , L2 (S2 P2) (V2 C2)
+        - S V , L2 S2 V2 (C2 P2)
       not: būtų > buvo / yra / būti @verb-form-after(kad,CONDITIONAL)
     making-wishes.4:
       say: S [ mes=we ] | V norėtume=wish+CONDITIONAL@wish-with(norėtume) , | L2 kad=that-clause | V2 galėtum=can+you+CONDITIONAL | V2b pamatyti=see:pamatyti | O2 šią=this vaivorykštę=rainbow | M2 [ kartu=together ] su=with mumis=we .
       clauses: 2=O
       also: S V , L2 (V2 (V2b O2 M2) / O2 V2 (V2b M2) / M2 V2 V2b O2)
     making-wishes.5:
-      say: X [ ar=QUESTION ] | E jums=you:jūs+DATIVE | T kada_nors=ever | V norisi=wish:norėtis@wish-with(norisi) | Vb gyventi=live | P ramiame=quiet:ramus priemiestyje=suburb+in ?
+      say: X [ ar=QUESTION ] | E [ jums=you:jūs+DATIVE ] | T kada_nors=ever | V norisi=wish:norėtis@wish-with(norisi) | Vb gyventi=live | P ramiame=quiet:ramus priemiestyje=suburb+in ?
       also: X (E T V) (Vb P)
       not: gyventi > gyvenote / gyvenate / gyventumėte @one-verb-changes
     story.1:
@@ -95,7 +102,9 @@ regrets:
   sentences:
     unreal-past.1:
       say: L2 jei=if | V2 būčiau=be+i+CONDITIONAL | V2b išėjusi=leave+PARTICIPLE@unreal-past-with(būčiau_išėjusi) | T2 anksčiau=early+COMPARATIVE , | V būčiau=be+i+CONDITIONAL | Vb spėjusi=catch-transport+PARTICIPLE | O į=to traukinį=train .
-      also: L2 (V2 (V2b T2) / T2 V2 V2b) , (V-Vb O) / (V-Vb O) , L2 (V2 (V2b T2) / T2 V2 V2b)
+      also:
+        - L2 (V2 (V2b T2) / T2 V2 V2b) , (V-Vb O) / (V-Vb O) , L2 (V2 (V2b T2) / T2 V2 V2b)
+        - L2 (V2 (V2b T2) / T2 V2 V2b) , V O Vb
       not: išėjusi > išėjau / išeiti @form-needed(PARTICIPLE) / išėjęs @form-matches-speaker
     unreal-past.2:
       say: L2 jei=if | S2 [ tu=you ] | V2 būtum=be+CONDITIONAL | V2b laikęsis=follow:laikytis+PARTICIPLE@unreal-past-with(būtum_laikęsis) | O2 recepto=recipe , | S blynai=pancake+PLURAL | V nebūtų=not+be+CONDITIONAL | Vb pridegę=burn-intransitive+PARTICIPLE .
@@ -103,10 +112,14 @@ regrets:
       not: pridegę > pridegė / pridegti @form-needed(PARTICIPLE) / pridegęs @plural-form
     unreal-past.3:
       say: V būtume=be+we+CONDITIONAL | Vb atvykę=arrive+PARTICIPLE@unreal-past-with(būtume_atvykę) | T anksčiau=early+COMPARATIVE>soon , | L2 jei=if | V2 būtume=be+we+CONDITIONAL | V2b pasirinkę=choose+PARTICIPLE | O2 kitą=other maršrutą=route .
-      also: (V (Vb T) / T V Vb) , L2 V2 (V2b O2) / L2 V2 (V2b O2) , (V (Vb T) / T V Vb)
+      also:
+        - (V (Vb T) / T V Vb) , L2 V2 (V2b O2) / L2 V2 (V2b O2) , (V (Vb T) / T V Vb)
+        - (V (Vb T) / T V Vb) , L2 O2 V2 V2b
     unreal-past.4:
       say: L2 jei=if | S2 sraigtasparnis=helicopter | V2 nebūtų=not+be+CONDITIONAL | V2b atskridęs=come:atskristi+PARTICIPLE@unreal-past-with(nebūtų_atskridęs) , | S jūreiviai=sailor+PLURAL | V būtų=be+CONDITIONAL | Vb nuskendę=drown+PARTICIPLE .
-      also: L2 (S2 V2-V2b) , (S V-Vb) / S V Vb , L2 (S2 V2-V2b)
+      also:
+        - L2 (S2 V2-V2b) , (S V-Vb) / S V Vb , L2 (S2 V2-V2b)
+        - V Vb S , L2 (S2 V2-V2b) / S , L2 (S2 V2-V2b) , V Vb
       not: nuskendę > nuskendo / nuskęsti @form-needed(PARTICIPLE) / nuskendęs @plural-form
     unreal-past.5:
       say: X [ ar=QUESTION ] | S ji=she | V būtų=be+CONDITIONAL | Vb išėjusi=leave+PARTICIPLE>resign@unreal-past-with(būtų_išėjusi) | P iš=from darbo=job>resign , | L2 jei=if | S2 darbdavys=employer | R2 [ jai=she ] | V2 būtų=be+CONDITIONAL | V2b mokėjęs=pay+PARTICIPLE | M2 daugiau=more ?
@@ -180,7 +193,7 @@ getting-things-done:
       say: P kur=where | S [ aš=i ] | V galėčiau=can+CONDITIONAL | Vb išsiversti=translate:išsiversti+REFLEXIVE@have-done-with(išsiversti) | O [ savo=my:savo ] diplomą=diploma | M į=into anglų_kalbą=english ?
       also: P S V (Vb O M) / P S O V Vb M
     having-things-done.4:
-      say: T iki=until:iki>before žiemos=winter | E jums=you:jūs+DATIVE | V reikėtų=should:reikėtų | Vb išsivalyti=clean-verb:išsivalyti+REFLEXIVE@have-done-with(išsivalyti) | O kaminą=chimney .
+      say: T iki=until:iki>before žiemos=winter | E [ jums=you:jūs+DATIVE ] | V reikėtų=should:reikėtų | Vb išsivalyti=clean-verb:išsivalyti+REFLEXIVE@have-done-with(išsivalyti) | O kaminą=chimney .
       also: (E V) (T Vb O) / (T E) V (Vb O) / O E V Vb T / O (T E) V Vb
       not: išsivalyti > išvalytis @form-of-word(išvalyti,išsivalyti) / išsivalote / išvalytas @verb-form-after(reikėtų,INFINITIVE)
     having-things-done.5:
@@ -192,7 +205,7 @@ getting-things-done:
       also: S (V O) (T Vb Ob) / S (T V O) Vb Ob / T S (V O) Vb Ob / Ob S (V O) Vb T
       not: mus > mums / mes / mumis @verb-takes-case(priversti,ACCUSATIVE)
     making-and-letting.2:
-      say: S [ mano=my ] šeimininkė=landlady | V leidžia=let@permission-with(leisti) | R man=i+DATIVE | Vb laikyti=keep-store | O dviratį=bicycle | P rūsyje=cellar+in .
+      say: S [ mano=my ] šeimininkė=landlady | V leidžia=let@permission-with(leisti) | R [ man=i+DATIVE ] | Vb laikyti=keep-store | O dviratį=bicycle | P rūsyje=cellar+in .
       also: (S (V R) / R S V) (Vb O P) / O S (V R) (Vb P)
       not: man laikyti > mane laikyti / aš laikyti @verb-takes-case(leisti,DATIVE) / man laikau @one-verb-changes
     making-and-letting.3:
@@ -208,6 +221,7 @@ getting-things-done:
         - (T S) (V R) (Vb O) / S (V R) (T Vb-O) / S R T V Vb O / (T S) (V Vb O) R
         - vakar Omaras ir Sara leido savo dukrai papuošti tortą.
         - Omaras ir Sara vakar leido savo dukrai papuošti tortą.
+        - Omaras ir Sara leido savo dukrai papuošti tortą vakar.
     story.1:
       say: T prieš=before>for mokyklos=school koncertą=concert | S Omaras=omar | V atiduoda=give:atiduoti | Vb išvalyti=clean-verb:išvalyti | O vienintelį=only-adj savo=his:savo kostiumą=suit .
     story.2:
@@ -258,12 +272,17 @@ cause-and-effect:
       also: (S V C / S C V / C V S / V C S) , L2 (S2 (V2 T2) / T2 S2 V2)
       not: tokia > toks / tokią / tokios @adjective-agrees
     degree-and-result.5:
-      say: S kandidatų=candidate+PLURAL+GENITIVE | V buvo=exist | M tiek=so-degree:tiek@degree-result-with(tiek_…_kad) [ daug=many ] , | L2 kad=that-clause | S2 pokalbiai=job-interview+PLURAL | V2 truko=last-verb | T2 visą=all savaitę=week .
-      also: (S V M / V M S / M (S V)) , L2 (S2 (V2 T2) / T2 V2 S2)
+      say: S kandidatų=candidate+PLURAL+GENITIVE | V buvo=exist | M tiek=so-degree:tiek@degree-result-with(tiek_…_kad) [ daug=many ] , | L2 kad=that-clause | S2 pokalbiai=job-interview:pokalbis+PLURAL | V2 truko=last-verb | T2 visą=all savaitę=week .
+      also:
+        - (S V M / V M S / M (S V)) , L2 (S2 (V2 T2) / T2 V2 S2)
+        - (S V M / V M S / M (S V)) , L2 T2 S2 V2
       not: kandidatų > kandidatai / kandidatus / kandidatas @number-takes-form(tiek_daug,GENITIVE)
     growing-together.1:
       say: M2@comparison-first kuo=as:kuo@the-more-with(kuo,tuo) daugiau=more | V2 praktikuojuosi=practice-verb:praktikuotis+i , | M@comparison-first tuo=so-degree:tuo užtikrinčiau=confidently+more | V@verb-after-focus kalbu=speak+i .
-      also: V M , M2 V2
+      also:
+        - V M , M2 V2
+        - M V , M2 V2
+        - kuo daugiau praktikuojuosi, tuo kalbu užtikrinčiau.
       not: tuo užtikrinčiau > tuo užtikrintai / tuo užtikrinčiausiai @form-needed(COMPARATIVE) / toks užtikrinčiau @fixed-pair(kuo,tuo)
     growing-together.2:
       say: C2@comparison-first kuo=as:kuo@the-more-with(kuo,tuo) didesnė=big+COMPARATIVE | S2 paskola=loan , | C@comparison-first tuo=so-degree:tuo didesnės=big+COMPARATIVE>high | S mėnesinės=monthly įmokos=payment:įmoka+PLURAL .
@@ -278,9 +297,12 @@ cause-and-effect:
       also:
         - M2 (V2 O2) , M (O V)
         - kuo labiau trinsite akis, tuo daugiau jas niežės.
+        - O2 V M , M2 O V2
     growing-together.4:
       say: M2@comparison-first kuo=as:kuo@the-more-with(kuo,tuo) mažiau=less | O2 plastiko=plastic | V2 naudojame=use:naudoti+we , | M@comparison-first tuo=so-degree:tuo mažiau=less | V kenkiame=harm-verb+we | O aplinkai=environment+DATIVE@verb-takes-case(kenkti,DATIVE) .
-      also: M2 (O2 V2) , M (V O)
+      also:
+        - M2 (O2 V2) , M (V O)
+        - (O V) M , M2 (O2 V2)
       not: tuo mažiau > tuo mažai / tuo mažiausiai @form-needed(COMPARATIVE) / negu mažiau @fixed-pair(kuo,tuo)
     growing-together.5:
       say: T2@comparison-first kuo=as:kuo@the-more-with(kuo,tuo) ilgiau=long-time+COMPARATIVE | V2 truko=last-verb | S2 sausra=drought , | C@comparison-first tuo=so-degree:tuo brangesni=expensive+more | V darėsi=become:darytis | S kviečiai=wheat .
@@ -288,6 +310,8 @@ cause-and-effect:
         - T2 (V2 S2) , C (V S)
         - kuo ilgiau truko sausra, tuo kviečiai darėsi brangesni.
         - kuo sausra truko ilgiau, tuo kviečiai darėsi brangesni.
+        - S V C , T2 (V2 S2)
+        - kuo ilgiau sausra truko, tuo kviečiai darėsi brangesni.
     story.1:
       say: S pono_Silvos=mr-silva katė=cat | V įlipa=climb:įlipti | P į=into pušį=pine-tree | M taip=so-degree aukštai=high-adv , | L2 kad=that-clause | S2 niekas=nobody | V2 negali=not+can | O2 jos=it:ji | V2b pasiekti=reach .
     story.2:
@@ -323,7 +347,9 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 kai=when-link | V2 pasiekiau=reach+i | O2 ambasadą=embassy , | S ji=it:ji | T jau=already | V buvo=be+AUXILIARY | Vb užsidariusi=close:užsidaryti+PARTICIPLE@earlier-past-with(buvo_užsidariusi) .
-      also: L2 (V2 O2) , S (T V) Vb / S (T V) Vb , L2 V2 O2
+      also:
+        - L2 (V2 O2) , S (T V) Vb / S (T V) Vb , L2 V2 O2
+        - kai pasiekiau ambasadą, ji jau užsidarė.
       not: užsidariusi > užsidarė / užsidaryti @form-needed(PARTICIPLE) / užsidaręs @verb-agrees-gender
     earlier-past.2:
       say: S Mija=mia | V suvokė=realize:suvokti , | L2 kad=that-clause | V2 buvo=be+she+AUXILIARY | V2b ne_taip_supratusi=misunderstand+PARTICIPLE@earlier-past-with(buvo_supratusi) | O2 kliento=client klausimą=question .
@@ -331,33 +357,44 @@ in-what-order:
       also: S V , L2 (O2 V2) V2b
     earlier-past.3:
       say: L2 kai=when-link | V2@verb-before-new-subject atvyko=arrive | S2@new-subject-last santechnikas=plumber , | S [ mes=we ] | T jau=already | V buvome=be+AUXILIARY | Vb sutvarkę=fix+PARTICIPLE@earlier-past-with(buvome_sutvarkę) | O nuotėkį=leak-noun .
-      also: L2 (V2 S2) , (S (T V) (Vb O) / (S O) (T V) Vb) / (S (T V) (Vb O) / (S O) (T V) Vb) , L2 (V2 S2)
+      also:
+        - L2 (V2 S2) , (S (T V) (Vb O) / (S O) (T V) Vb) / (S (T V) (Vb O) / (S O) (T V) Vb) , L2 (V2 S2)
+        - kai atvyko santechnikas, mes jau sutvarkėme nuotėkį.
+        - kai santechnikas atvyko, mes jau sutvarkėme nuotėkį.
       not: sutvarkę > sutvarkėme / sutvarkome @form-needed(PARTICIPLE) / sutvarkęs @plural-form
     earlier-past.4:
       say: X [ ar=QUESTION ] | V buvai=be+you+AUXILIARY | T [ kada_nors=ever ] | Vb naudojusis=use+PARTICIPLE@earlier-past-with(buvai_naudojusis) | O mikroskopu=microscope | L2 prieš=before | V2 pradėdama=start+CONVERB | V2b studijuoti=study | O2 biologiją=biology ?
       also: X ((V T) (Vb O) L2 V2 V2b O2 / L2 V2 V2b O2 (V T) (Vb O)) / L2 V2 V2b O2 , X (V T) Vb O
     earlier-past.5:
-      say: S keleiviai=passenger+PLURAL | V buvo=be | C įsiutę=furious , | L2 nes=because | S2 jų=their daiktai=belongings | V2 buvo=be+AUXILIARY | V2b dingę=vanish+PARTICIPLE@earlier-past-with(buvo_dingę) .
+      say: S keleiviai=passenger+PLURAL | V buvo=be | C įsiutę=furious , | L2 nes=because | S2 [ jų=their ] daiktai=belongings | V2 buvo=be+AUXILIARY | V2b dingę=vanish+PARTICIPLE@earlier-past-with(buvo_dingę) .
       also: S V C , L2 V2 V2b S2
       not: dingę > dingti / dingsta @form-needed(PARTICIPLE) / dingusios @verb-agrees-gender
     time-limits.1:
       say: S [ aš=i ] | V paskambinsiu=call:paskambinti+FUTURE | R [ tau=you ] , | L2 kai_tik=as-soon-as@as-soon-as-with(kai_tik) | V2 baigsis=end-verb+FUTURE | S2 seminaras=seminar .
-      also: S (V R) , L2 (V2 S2) / L2 (V2 S2) , S (V R)
+      also:
+        - S (V R) , L2 (V2 S2) / L2 (V2 S2) , S (V R)
+        - R S V , L2 (V2 S2)
       not: baigsis > baigėsi @tense-matches-time / baigtis @verb-agrees / baigs @transitive-pair(baigtis,baigti)
     time-limits.2:
       say: M atsargiai=carefully>gently | V maišyk=stir+IMPERATIVE | O masę=mixture:masė , | L2 kol=until@until-with(kol) | S2 [ ji=it:ji ] | V2 taps=become+FUTURE | C2 vientisa=smooth .
       also: (M V O) , L2 S2 (V2 C2) / L2 S2 V2 C2 , M V O
     time-limits.3:
       say: L2 kai_tik=as-soon-as@as-soon-as-with(kai_tik) | V2@verb-before-new-subject pasirodė=appear | S2@new-subject-last dirigentė=conductor:dirigentė , | S publika=audience | V pradėjo=begin | Vb ploti=clap .
-      also: L2 (V2 S2) , S (V Vb) / S V Vb , L2 (V2 S2)
+      also:
+        - L2 (V2 S2) , S (V Vb) / S V Vb , L2 (V2 S2)
+        - S , L2 (V2 S2) , V Vb
       not: kai_tik pasirodė > kai_tik pasirodys @tense-matches-time / kai_tik pasirodyti @verb-agrees / kaip_tik pasirodė @word-for-this-sense(kai_tik,kaip_tik)
     time-limits.4:
       say: S [ mes=we ] | V negalime=not+can | Vb pradėti=start | O projekto=project , | L2 kol=until@until-with(kol) | V2 negausime=not+receive+we+FUTURE@empty-negative(kol) | O2 apmokėjimo=payment:apmokėjimas .
-      also: (S V (Vb O) / (S O) (V Vb)) , L2 (V2 O2) / L2 (V2 O2) , (S V Vb O / (S O) (V Vb)) / L2 S V2 O2 , V Vb O
+      also:
+        - (S V (Vb O) / (S O) (V Vb)) , L2 (V2 O2) / L2 (V2 O2) , (S V Vb O / (S O) (V Vb)) / L2 S V2 O2 , V Vb O
+        - S V Vb O , L2 (V2 O2) / V Vb O , L2 S (V2 O2)
       not: kol negausime > kol negauti @verb-agrees / prieš negausime / nuo negausime @until-with(kol)
     time-limits.5:
       say: S pėstieji=pedestrian+PLURAL | M kantriai=patiently | V laukė=wait , | L2 kol=until@until-with(kol) | V2@verb-before-new-subject užsidegs=appear:užsidegti+FUTURE>become | S2@new-subject-last žalia=green [ šviesoforo=traffic-light ] šviesa=light-lamp .
-      also: (S (M V) / M S V) , L2 (V2 S2) / L2 V2 S2 , S M V
+      also:
+        - (S (M V) / M S V) , L2 (V2 S2) / L2 V2 S2 , S M V
+        - pėstieji kantriai laukė, kol užsidegs šviesoforo žalia šviesa.
       not: kol > prieš / nuo / per @until-with(kol)
     story.1:
       say: S Nina=nina | V rašė=write>work | O baigiamąjį_darbą=thesis , | L2 kol=until | T2 paryčiais=dawn:paryčiai | M2 staiga=suddenly | V2@verb-before-new-subject sugedo=break-down | S2@new-subject-last jos=her kompiuteris=laptop:kompiuteris .
@@ -401,6 +438,7 @@ making-a-case:
       also:
         - S V C M , Cb / S M V C , Cb
         - saulės energija yra ne tik pigesnė, bet ir švaresnė už anglį.
+        - saulės energija yra ne tik pigesnė už anglį, bet ir švaresnė.
     adding-a-point.3:
       say: S [ jūs=you:jūs ] | X@particle-before-focus(ne_tik) ne=not@not-only-with(ne_tik,bet_ir) tik=only | V nustatėte=identify | O problemą=problem , | L2 bet=but ir=also:ir | V2 radote=find | O2 sprendimą=solution .
       clauses: 2=main
@@ -408,7 +446,9 @@ making-a-case:
       not: bet ir > ir bet @word-before-word(bet,ir) / bet nei / arba ir @not-only-with(ne_tik,bet_ir)
     adding-a-point.4:
       say: S skiepai=vaccine | V saugo=protect | O ne=not@not-only-with(ne_tik,bet_ir) tik=only mūsų=our vaikus=child+PLURAL , | Ob bet=but ir=also:ir visą=whole bendruomenę=community .
-      also: S O V , Ob
+      also:
+        - S O V , Ob
+        - O , Ob V S
       not: bet ir visą bendruomenę > bet ir visai bendruomenei @object-case(ACCUSATIVE) / ir bet visą bendruomenę @word-before-word(bet,ir) / bet nei visą bendruomenę @not-only-with(ne_tik,bet_ir)
     adding-a-point.5:
       say: S ji=she | V [ yra=be ] | C ne=not@not-only-with(ne_tik,bet_ir) tik=only mano=my kolegė=colleague:kolegė , | Cb bet=but ir=also:ir artimiausia=close-adj+SUPERLATIVE draugė=friend:draugė .
@@ -421,12 +461,14 @@ making-a-case:
       also:
         - (S V (X Vb O / O X Vb / X O Vb) / (S O) V X Vb) , L2 (V2 O2) M2
         - mes galime arba surengti konferenciją internetu, arba ją atidėti.
+        - (S V X Vb O / (S O) V X Vb) , L2 (V2 O2 M2)
     one-or-none.2:
       say: S [ aš=i ] | V neturiu=not+have@negative-concord(nei) | O nei=neither@neither-nor-with(nei) laiko=time , nei=nor jėgų=strength+PLURAL>energy | R ginčams=argument-quarrel+for .
       also:
         - (S R) V O / O (S R) V / S V R O
         - aš neturiu nei jėgų, nei laiko ginčams.
         - ginčams aš neturiu nei jėgų, nei laiko.
+        - aš neturiu laiko nei jėgų ginčams.
       not: neturiu nei laiko > turiu nei laiko @negative-concord(nei) / neturiu nei laiką @negation-case(GENITIVE) / neturiu arba laiko @neither-nor-with(nei)
     one-or-none.3:
       say: O@topic-first prašymą=application | S [ jūs=you:jūs ] | V galite=can | Vb pateikti=submit | M [ arba=either ] internetu=online , arba=or@either-or-with(arba) asmeniškai=in-person .
@@ -434,6 +476,7 @@ making-a-case:
         - S (V Vb O) M / O Vb S V M / Vb O S V M
         - prašymą jūs galite pateikti arba asmeniškai, arba internetu.
         - jūs galite pateikti prašymą arba asmeniškai, arba internetu.
+        - S V M Vb O / (S O) V M Vb
       not: arba asmeniškai > nei asmeniškai / bet asmeniškai / negu asmeniškai @either-or-with(arba)
     one-or-none.4:
       say: S nei=neither@neither-nor-with(nei) pardavėjas=seller , nei=nor gamintojas=manufacturer | V neatsakė=not+answer@negative-concord(nei) | O į=to mano=my skundą=complaint .
@@ -441,6 +484,7 @@ making-a-case:
         - S O V / O (S V)
         - nei gamintojas, nei pardavėjas neatsakė į mano skundą.
         - į mano skundą neatsakė nei gamintojas, nei pardavėjas.
+        - nei gamintojas, nei pardavėjas į mano skundą neatsakė.
       not: nei gamintojas neatsakė > nei gamintojas atsakė @negative-concord(nei) / arba gamintojas neatsakė / negu gamintojas neatsakė @neither-nor-with(nei)
     one-or-none.5:
       say: L@particle-first(arba) arba=either@either-or-with(arba) | S šis=this termometras=thermometer | C sugedęs=faulty , | L2 arba=or | S2 [ tu=you ] | M2 smarkiai=heavily>high | V2 karščiuoji=have+fever .
@@ -492,6 +536,7 @@ adding-detail:
         - S C , P2 (M2 V2 O2)
         - tai tas namelis, kuriame kartu praleidome savo pirmąją vasarą.
         - tai tas namelis, kuriame praleidome savo pirmąją vasarą kartu.
+        - tai tas namelis, kuriame praleidome kartu savo pirmąją vasarą.
       not: kuriame > kurioje / kuris / kurį @relative-word-form
     owner-or-place.3:
       say: S keleiviai=passenger+PLURAL , | S2 kurių=whose-link+PLURAL@whose-with(kurių) skrydžiai=flight+PLURAL | V2 [ buvo=be+AUXILIARY ] | V2b atšaukti=cancel+PASSIVE , | V gaus=receive+FUTURE | O kompensaciją=compensation .
@@ -508,7 +553,9 @@ adding-detail:
       also: S V O , S2 C2 V2
     extra-information.1:
       say: S mano=my kaimynas=neighbor , | C@aside-after-phrase į_pensiją_išėjęs=retired@extra-information inžinierius=engineer , | V sutaisė=repair:sutaisyti | R man=i>my | O teleskopą=telescope .
-      also: S , C , (V R O) / (O R) V S , C / C , S , (V R) O
+      also:
+        - S , C , (V R O) / (O R) V S , C / C , S , (V R) O
+        - kaimynas, į pensiją išėjęs inžinierius, sutaisė mano teleskopą.
     extra-information.2:
       say: S senasis=old+DEFINITE malūnas=mill , | S2 kuris=RELATIVE@extra-information | T2 dešimtmečius=decade+PLURAL+for-duration | V2 stovėjo=stand>be | C2 tuščias=empty , | T dabar=now | V [ yra=be ] | C muziejus=museum .
       clauses: 2=in-S
@@ -522,7 +569,9 @@ adding-detail:
     extra-information.4:
       say: S šis=this audinys=fabric , | O2 kurį=RELATIVE+ACCUSATIVE@extra-information | V2 pirkau=buy+i | P2 Indijoje=india+in , | V [ buvo=be+AUXILIARY ] | Vb dažytas=dye+PASSIVE | M rankomis=hand+by .
       clauses: 2=in-S
-      also: S , O2 (V2 P2) , V (Vb M)
+      also:
+        - S , O2 (V2 P2) , V (Vb M)
+        - S , O2 (V2 P2) , M V Vb
       not: kurį > kuris / kurią @relative-word-form / kad @word-for-this-sense(kurį,kad)
     extra-information.5:
       say: S Leo=leo | T dažnai=often | V grįžta=return | P į=to Kairą=cairo , | P2 kur=where-link@extra-information | T2 kadaise=once-formerly | V2 studijavo=study+he | O2 žurnalistiką=journalism .
@@ -575,7 +624,9 @@ decisions:
       not: pirkusi > pirkti / pirkau @verb-form-after(užuot,PARTICIPLE) / pirkęs @form-matches-speaker
     action-left-out.2:
       say: S jis=he | V pasirašė=sign | O nuomos_sutartį=lease | V2 nepasitaręs=without+consult+PARTICIPLE@without-doing-with(nepasitaręs) | O2 su=with teisininku=lawyer .
-      also: (S (V O) / O S V) (V2 O2) / (S V2-O2) (V O)
+      also:
+        - (S (V O) / O S V) (V2 O2) / (S V2-O2) (V O)
+        - (S O2-V2) (V O)
       not: nepasitaręs > be pasitarti @without-doing-with(nepasitaręs) / nepasitarusi @verb-agrees-gender / nepasitarti @form-needed(PARTICIPLE)
     action-left-out.3:
       say: L2 užuot=instead-of@instead-with(užuot) | V2 kaltinę=blame+PARTICIPLE | O2 vieni_kitus=each-other , | S [ mes=we ] | V turėtume=should:turėti+CONDITIONAL | Vb bendradarbiauti=cooperate .
@@ -586,7 +637,9 @@ decisions:
       not: neskaitydamas > be skaityti / neskaityti @without-doing-with(neskaitydamas) / neskaitydama @form-matches-listener
     action-left-out.5:
       say: L2 užuot=instead-of@instead-with(užuot) | V2 pardavę=sell+PARTICIPLE | O2 [ savo=their:savo ] pianiną=piano , | S jie=they | V padovanojo=donate | O [ jį=it:jis ] | R mokyklai=school .
-      also: L2 (V2 O2) , S (V O R) / S , L2 (V2 O2) , (V O) R / S (V O2) R , L2 (O V2) / L2 (O V2) , S (V O2) R
+      also:
+        - L2 (V2 O2) , S (V O R) / S , L2 (V2 O2) , (V O) R / S (V O2) R , L2 (O V2) / L2 (O V2) , S (V O2) R
+        - (S (V O2 R) / O2 S V R) , L2 (O V2) / L2 (O V2) , (S (V O2 R) / O2 S V R) / S (V O) R , L2 V2 O2
       not: pardavę > parduoti / pardavė @verb-form-after(užuot,PARTICIPLE) / pardavęs @plural-form
     preferring-an-action.1:
       say: S [ aš=i ] | M verčiau=prefer:verčiau@preference-with(verčiau) | V eisiu=walk+FUTURE | Mb [ pėsčiomis=walk:eiti_pėsčiomis ] , | L2 negu=than | V2 važiuosiu=take-transport+FUTURE | M2 sausakimšu=crowded autobusu=bus .
@@ -597,8 +650,10 @@ decisions:
       clauses: 2=main
       also: X (S M) ((V O) , L2 (V2 O2) / V2 O2 , L2 V O)
     preferring-an-action.3:
-      say: S daugelis=many:daugelis darbuotojų=employee+PLURAL | M mieliau=gladly+COMPARATIVE>prefer@preference-with(mieliau) | V dirba=work | P namuose=home+in , | L2 negu=than | T2 kasdien=every+day:kasdien | V2 važinėja=commute | P2 į=to darbą=work-noun>commute .
-      also: S M (V P) , L2 (T2 V2 P2)
+      say: S daugelis=many:daugelis darbuotojų=employee+PLURAL | M mieliau=gladly+COMPARATIVE>prefer@preference-with(mieliau) | V dirba=work | P namuose=home+in , | L2 negu=than | T2 kasdien=every+day:kasdien | V2 važinėja=commute | P2 [ į=to darbą=work-noun>commute ] .
+      also:
+        - S M (V P) , L2 (T2 V2 P2)
+        - S (V P) M , L2 (T2 V2 P2)
       not: mieliau > mielai / mieliausiai @form-needed(COMPARATIVE) / mielesnis @form-needed(ADVERBIAL)
     preferring-an-action.4:
       say: S [ mes=we ] | M verčiau=prefer:verčiau@preference-with(verčiau) | V prarastume=lose+CONDITIONAL | O pinigus=money , | L2 negu=than | V2 apgautume=deceive+CONDITIONAL | O2 [ savo=our:savo ] klientus=client+PLURAL .
@@ -606,7 +661,9 @@ decisions:
       not: negu apgautume > už apgautume @word-for-this-sense(negu,už) / nuo apgautume @than-with(negu) / negu apgautų @verb-agrees
     preferring-an-action.5:
       say: S Sara=sara | M mieliau=gladly+COMPARATIVE>prefer@preference-with(mieliau) | V sprendžia=solve | O problemas=problem+PLURAL , | L2 negu=than | O2 jomis=they:jos+INSTRUMENTAL@verb-takes-case(skųstis,INSTRUMENTAL) | V2 skundžiasi=complain .
-      also: (S M (V O) / (S O) M V) , L2 (O2 V2)
+      also:
+        - (S M (V O) / (S O) M V) , L2 (O2 V2)
+        - S (V O) M , L2 (O2 V2)
     story.1:
       say: S prestižinė=prestigious Kanados=canada ligoninė=hospital | V pasiūlo=offer | R Sarai=sara | O gerai_mokamą=well-paid direktorės=director:direktorė darbą=job .
     story.2:
@@ -645,25 +702,27 @@ in-a-meeting:
       say: V sakoma=say+PASSIVE+IMPERSONAL@hearsay-with(sakoma) , | L2 [ kad=that-clause ] | S2 naujoji=new+DEFINITE direktorė=director:direktorė | V2 [ yra=be ] | C2 labai=very reikli=demanding .
       clauses: 2=S
       also: S2 , V , V2 C2
-      not: sakoma > sakomas / sakomi / sakomos @word-never-changes(sakoma)
+      not: sakoma > sakomas / sakomi / sakomos @form-needed(NEUTER)
     said-or-believed.2:
-      say: V tikimasi=expect+PASSIVE+IMPERSONAL@hearsay-with(tikimasi) , | L2 kad=that-clause | T2 kitais=next metais=year | S2 mūsų=our pelnas=profit | M2 gerokai=significantly | V2 išaugs=rise:išaugti+FUTURE .
+      say: V tikimasi=expect+PASSIVE+IMPERSONAL@hearsay-with(tikimasi) , | L2 [ kad=that-clause ] | T2 kitais=next metais=year | S2 mūsų=our pelnas=profit | M2 gerokai=significantly | V2 išaugs=rise:išaugti+FUTURE .
       clauses: 2=S
-      also: V , L2 (T2 (S2 M2-V2) / S2 (T2 M2 V2) / T2 S2 V2 M2) / T2 V , L2 S2 M2 V2
+      also:
+        - V , L2 (T2 (S2 M2-V2) / S2 (T2 M2 V2) / T2 S2 V2 M2) / T2 V , L2 S2 M2 V2
+        - S2 , V , (T2 M2-V2) / (T2 S2) , V , M2 V2
     said-or-believed.3:
       say: V manoma=think+PASSIVE+IMPERSONAL>believe@hearsay-with(manoma) , | L2 [ kad=that-clause ] | O2@topic-first gaisrą=fire-blaze | V2 sukėlė=cause | S2@new-subject-last netvarkingas=faulty:netvarkingas laidas=cable .
       clauses: 2=S
       also: V , L2 S2 (V2 O2) / O2 , V , V2 S2 / S2 , V , V2 O2
-      not: manoma > manomas / manomi / manomą @word-never-changes(manoma)
+      not: manoma > manomas / manomi / manomą @form-needed(NEUTER)
     said-or-believed.4:
-      say: V pranešama=report-verb+PASSIVE+IMPERSONAL@hearsay-with(pranešama) , | L2 kad=that-clause | S2 [ šios=this ] dvi=two korporacijos=corporation+PLURAL | V2 planuoja=plan-verb | O2 susijungimą=merger .
+      say: V pranešama=report-verb+PASSIVE+IMPERSONAL@hearsay-with(pranešama) , | L2 [ kad=that-clause ] | S2 [ šios=this ] dvi=two korporacijos=corporation+PLURAL | V2 planuoja=plan-verb | O2 susijungimą=merger .
       clauses: 2=S
-      also: V , L2 (S2 O2 V2 / O2 V2 S2) / S2 , V , V2 O2 ~L2
+      also: V , L2 (S2 O2 V2 / O2 V2 S2) / S2 , V , V2 O2
     said-or-believed.5:
       say: V skaičiuojama=estimate+PASSIVE+IMPERSONAL@hearsay-with(skaičiuojama) , | L2 [ kad=that-clause ] | S2 projektas=project | V2 užtruks=take-time+FUTURE | T2@duration-after-verb dešimtmetį=decade .
       clauses: 2=S
       also: V , L2 S2 T2 V2 / S2 , V , V2 T2
-      not: skaičiuojama , kad > skaičiuojamas , kad / skaičiuojami , kad @word-never-changes(skaičiuojama) / skaičiuojama , kas @that-clause-with(kad)
+      not: skaičiuojama , kad > skaičiuojamas , kad / skaičiuojami , kad @form-needed(NEUTER) / skaičiuojama , kas @that-clause-with(kad)
     recommending-and-insisting.1:
       say: S [ aš=i ] | V rekomenduoju=recommend@advice-with(rekomenduoti) | R [ jums=you:jūs+DATIVE ] | V2 pasidaryti=make:pasidaryti+INFINITIVE | O2 atsarginę=spare>backup duomenų=data kopiją=copy>backup .
       clauses: 2=O
@@ -684,7 +743,9 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: S darbininkai=worker+PLURAL | V reikalavo=demand , | L2 kad=that-clause | S2 įmonė=company | V2 pakeltų=raise+CONDITIONAL@demand-takes-form(CONDITIONAL) | R2 [ jiems=they>their ] | O2 algas=wage+PLURAL .
       clauses: 2=O
-      also: S V , L2 (S2 (V2 R2 O2) / R2 S2 V2 O2)
+      also:
+        - S V , L2 (S2 (V2 R2 O2) / R2 S2 V2 O2)
+        - S V , L2 R2 O2 V2 S2
       not: pakeltų > pakelti / pakėlė / pakelia @demand-takes-form(CONDITIONAL)
     recommending-and-insisting.5:
       say: X [ ar=QUESTION ] | S [ jūs=you:jūs ] | V rekomenduojate=recommend@advice-with(rekomenduoti) | R [ man=i+DATIVE ] | V2 ieškoti=look-for+INFINITIVE | O2 kito=other tiekėjo=supplier ?
@@ -723,29 +784,37 @@ two-sides:
       notes: despite-with(nepaisant) preposition-takes-case(nepaisant,GENITIVE) even-if-with(net_jei)
   sentences:
     contrasting-facts.1:
-      say: S Omaras=omar | V [ yra=be ] | C optimistas=optimist , | L2 o=whereas@whereas-with(o) | S2 jo=his žmona=wife – | C2 pesimistė=pessimist:pesimistė .
+      say: S Omaras=omar | V [ yra=be ] | C optimistas=optimist , | L2 o=whereas@whereas-with(o) | S2 [ jo=his ] žmona=wife – | C2 pesimistė=pessimist:pesimistė .
       clauses: 2=main
       also: S – C , L2 S2 V C2 / S2 V C2 , L2 S – C
       not: o jo > kol jo @word-for-this-sense(o,kol) / negu jo @whereas-with(o) / o savo @word-for-this-sense(jo,savo)
     contrasting-facts.2:
       say: E man=i+DATIVE | V patinka=like | S šiuolaikinė=contemporary architektūra=architecture , | L2 o=whereas@whereas-with(o) | S2 [ mano=my ] vyresnis_brolis=older-brother | V2 labiau_mėgsta=prefer | O2 viduramžių=medieval pilis=castle+PLURAL .
       clauses: 2=main
-      also: E (V S) , L2 S2 (V2 O2) / S2 V2 O2 , L2 E V S
+      also:
+        - E (V S) , L2 S2 (V2 O2) / S2 V2 O2 , L2 E V S
+        - S (E V) , L2 S2 (V2 O2)
     contrasting-facts.3:
       say: S miesto=urban gyventojų=population+GENITIVE | V daugėja=multiply>grow , | L2 o=whereas@whereas-with(o) | S2 kaimo=rural gyventojų=population+GENITIVE | V2 mažėja=shrink .
       clauses: 2=main
       also:
         - S2 V2 , L2 S V / V S , L2 (S2 V2)
         - miesto gyventojų daugėja, o kaimo – mažėja.
+        - S V , L2 V2 S2
+        - kaimo gyventojų mažėja, o miesto – daugėja.
       not: o > negu / arba / kad @whereas-with(o)
     contrasting-facts.4:
       say: S tu=you | V gauni=get>have | O pastovų=fixed atlyginimą=salary , | L2 o=whereas@whereas-with(o) | S2 mano=my pajamos=income | T2 kas=every:kas mėnesį=month | V2 keičiasi=change-intransitive .
       clauses: 2=main
-      also: (S V O / V O) , L2 (S2 (T2 V2) / T2 S2 V2) / S2 (T2 V2) , L2 S V O ~S
+      also:
+        - (S V O / V O) , L2 (S2 (T2 V2) / T2 S2 V2) / S2 (T2 V2) , L2 S V O ~S
+        - S O V , L2 S2 (T2 V2)
     contrasting-facts.5:
       say: S pelėdos=owl+PLURAL | T paprastai=usually | V medžioja=hunt | Tb naktį=night , | L2 o=whereas@whereas-with(o) | S2 ereliai=eagle+PLURAL – | T2 dieną=daytime .
       clauses: 2=main
-      also: (S T) (V Tb) , L2 S2 – T2 / S V T Tb , L2 S2 – T2 / (S2 T) V T2 , L2 S – Tb
+      also:
+        - (S T) (V Tb) , L2 S2 – T2 / S V T Tb , L2 S2 – T2 / (S2 T) V T2 , L2 S – Tb
+        - Tb T V S , L2 T2 – S2 / T Tb V S , L2 T2 – S2 / S Tb T V , L2 S2 – T2
       notes: repeat-left-out
       not: o ereliai > ereliai o @linker-between-clauses / negu ereliai / kad ereliai @whereas-with(o)
     despite-obstacles.1:
@@ -764,13 +833,16 @@ two-sides:
       also:
         - M , (S T (Mb V R) / (S R) T (Mb V)) / S T (Mb V R) , M / S , M , T Mb V R
         - nepaisant savo kuklios pensijos, jis visada dosniai padeda kaimynams.
+        - M , (S Mb T V R / T S Mb V R / S V R T Mb / S V T Mb R)
       not: kuklios pensijos > kukli pensija / kuklią pensiją / kukliai pensijai @preposition-takes-case(nepaisant,GENITIVE)
     despite-obstacles.4:
       say: S [ jūs=you-plural ] | V privalote=must:privalėti | Vb laikytis=obey:laikytis | O taisyklių=rule+PLURAL , | L2 net_jei=even-if@even-if-with(net_jei) | S2 [ jos=they:jos ] | V2 atrodo=seem | C2 absurdiškos=absurd .
       also: (S V (Vb O) / (S O) (V Vb)) , L2 S2 (V2 C2) / L2 S2 V2 C2 , (S V (Vb O) / O S V Vb)
     despite-obstacles.5:
       say: M nepaisant=despite@despite-with(nepaisant) kelių=several nesėkmių=setback+PLURAL+GENITIVE , | O@topic-before-comment dėl=about:dėl baigties=outcome | S [ mes=we ] | T vis_dar=still | V esame=be | C@complement-after-verb nusiteikę_optimistiškai=optimistic:nusiteikęs_optimistiškai .
-      also: M , (S (T V) C O / (S O) (T V) C) / (S (T V) C O / (S O) T V C) , M / S , M , T V C O
+      also:
+        - M , (S (T V) C O / (S O) (T V) C) / (S (T V) C O / (S O) T V C) , M / S , M , T V C O
+        - M , (S T C O / (S O) T C) ~V
     story.1:
       say: S Nina=nina | V nori=want | Vb stebėti=watch:stebėti | O žvaigždes=star , | L2 o=whereas | S2 Leo=leo | V2 nori=want | V2b likti=stay | P2 prie=at>next-to židinio=fireplace .
       clauses: 2=main

@@ -25,6 +25,7 @@ understatement:
     double-negative.2:
       say: S jūsų=your:jūsų pasiūlymas=proposal | C ne=not@double-negative be=without privalumų=merit+PLURAL , | L2 tačiau=but:tačiau | E2 [ jam=it:jis+DATIVE ] | V2 reikia=need | O2 realesnio=realistic+more biudžeto=budget .
       clauses: 2=main
+      also: S C , L2 (V2 E2 O2 / E2 O2 V2)
       not: ne be privalumų > be ne privalumų @word-before-word(ne,be) / ne be privalumai / ne be privalumus @preposition-takes-case(be,GENITIVE)
     double-negative.3:
       say: S [ šių=this ] dviejų=two šeimų=family+PLURAL susitaikymas=reconciliation | V nėra=not+be@double-negative | C neįmanomas=impossible | T net=even [ ir=also:ir ] dabar=now .
@@ -33,7 +34,9 @@ understatement:
     double-negative.4:
       say: S [ aš=i ] | V negaliu=not+can | Vb sakyti=say , | L2 kad=that-clause | V2 nejaučiu=not+feel:jausti+i@double-negative | O2 [ jokios=none ] nostalgijos=nostalgia | R2 studijų=study-noun:studijos>student metams=year .
       clauses: 2=O
-      also: S V Vb , L2 (V2 O2 R2)
+      also:
+        - S V Vb , L2 (V2 O2 R2)
+        - V Vb , L2 S (V2 O2 R2)
     double-negative.5:
       say: S tokios=such varginančios=arduous kelionės=journey pavojai=risk:pavojus+PLURAL | E mums=we+DATIVE | V nėra=not+be@double-negative | C nežinomi=not+know+PASSIVE>unaware .
       also: E (S V-C) / S V E C
@@ -66,6 +69,8 @@ understatement:
       also:
         - S , C , X V R / C S (R X-V) / R S , C , X V
         - techninio žargono pilnas jos paaiškinimas pradedančiajam anaiptol nepadėjo.
+        - jos techninio žargono pilnas paaiškinimas pradedančiajam anaiptol nepadėjo.
+        - techninio žargono pilnas jos paaiškinimas anaiptol nepadėjo pradedančiajam.
     story.1:
       say: T po=after kelių=several valandų=hour kruopštaus=painstaking darbo=work-noun | S Omaras=omar | V patiekė=serve | R Sarai=sara | O visiškai=completely juodą=black gimtadienio=birthday tortą=cake .
     story.2:
@@ -115,11 +120,14 @@ speeches:
       also:
         - S O , L2 V2 O2 O3 V3 / L2 V2 O2 (V3 O3) , S O
         - kokia iš didelio talento nauda, jei trūksta atkaklumo užbaigti darbą?
+        - kokia didelio talento nauda, jei trūksta atkaklumo užbaigti darbą?
       not: kokia > koks / kokią / kokie @word-agrees-with(kokia,nauda)
     rhetorical-question.4:
       say: M kaip=how@rhetorical-question | S [ aš=i ] | V galėčiau=can+CONDITIONAL | Vb pateisinti=condone | O tokį=such beširdišką=callous elgesį=behavior | L2 ir=and | X2 vis_tiek=nevertheless:vis_tiek | V2 vadinti=call-name | O2 save=self:savęs | C2 gydytoja=doctor:gydytoja+INSTRUMENTAL ?
       clauses: 2=main
-      also: M S V (Vb O) L2 X2 (V2 O2) C2
+      also:
+        - M S V (Vb O) L2 X2 (V2 O2) C2
+        - M (S V) Vb O L2 (X2 (V2 O2) C2 / O2 X2 V2 C2)
     rhetorical-question.5:
       say: X@particle-first(nejaugi) nejaugi=really:nejaugi@rhetorical-question | S [ jūs=you-plural ] | V tikite=believe , | L2 kad=that-clause | S2 švarus=clean vanduo=water | V2 [ yra=be ] | C2 tik=only prekė=commodity , | M2 kaip=like-similar [ ir=also:ir ] bet_kuri=any:bet_kuris kita=other ?
       clauses: 2=O
@@ -127,7 +135,9 @@ speeches:
     balanced-opposites.1:
       say: S pasitikėjimas=trust-noun | V kuriamas=build:kurti+PASSIVE | T daugelį=many:daugelis metų=year , | L2 o=but:o@parallel-halves | V2 prarandamas=lose+PASSIVE | T2 per=within [ kelias=a-few ] sekundes=second-time+PLURAL .
       clauses: 2=main
-      also: S T V , L2 (V2 T2)
+      also:
+        - S T V , L2 (V2 T2)
+        - S V T , L2 T2 V2
       not: prarandamas > prarandama / prarandami @adjective-agrees / praranda @passive-with(prarandamas)
     balanced-opposites.2:
       say: S šlovė=fame | C triukšminga=noisy>loud ir=and trumpalaikė=ephemeral , | L2 o=whereas@parallel-halves | S2 tikra=genuine draugystė=friendship – | C2 tyli=quiet ir=and ilgalaikė=lasting .
@@ -135,6 +145,8 @@ speeches:
       also:
         - S2 C2 , L2 S – C
         - šlovė trumpalaikė ir triukšminga, o tikra draugystė – ilgalaikė ir tyli.
+        - šlovė trumpalaikė ir triukšminga, o tikra draugystė – tyli ir ilgalaikė.
+        - šlovė triukšminga ir trumpalaikė, o tikra draugystė – ilgalaikė ir tyli.
       not: o > negu / kad / arba @whereas-with(o)
     balanced-opposites.3:
       say: S [ mes=we ] | V atėjome=come | X2@particle-before-focus(ne) ne=not | V2 apraudoti=lament+INFINITIVE | O2 praeities=past-noun , | L3 o=but-rather@fixed-pair(ne,o) | V3 pasirengti=prepare:pasirengti+INFINITIVE | O3 ateičiai=future+DATIVE .
@@ -144,11 +156,17 @@ speeches:
     balanced-opposites.4:
       say: P vienatvėje=solitude+in | V išmokau=learn+i | Vb suprasti=understand | O save=self:savęs , | L2 o=and:o@parallel-halves | P2 draugijoje=companionship+in – | V2 [ suprasti=understand ] | O2 kitus=other .
       clauses: 2=main
-      also: (Vb O) V P , L2 (V2 O2) – P2 / P V O Vb , L2 P2 – (V2 O2)
+      also:
+        - (Vb O) V P , L2 (V2 O2) – P2 / P V O Vb , L2 P2 – (V2 O2)
+        - (V (Vb O) / O V Vb) P , L2 ((V2 O2) – P2 / P2 – V2 O2)
+        - P V Vb O , L2 P2 – O2 V2
     balanced-opposites.5:
-      say: M su=with kiekvienu=every nauju=new draugu=friend | S mūsų=our sielvartų=sorrow+PLURAL | V mažėja=diminish , | L2 o=and:o@parallel-halves | S2 džiaugsmų=joy+PLURAL | V2 daugėja=multiply .
+      say: M su=with kiekvienu=every nauju=new draugu=friend | S [ mūsų=our ] sielvartų=sorrow+PLURAL | V mažėja=diminish , | L2 o=and:o@parallel-halves | S2 džiaugsmų=joy+PLURAL | V2 daugėja=multiply .
       clauses: 2=main
-      also: M V S , L2 (S2 V2) / S (M V) , L2 S2 V2 / S V , L2 S2 V2 M
+      also:
+        - M V S , L2 (S2 V2) / S (M V) , L2 S2 V2 / S V , L2 S2 V2 M
+        - M S V , L2 V2 S2
+        - su kiekvienu nauju draugu mūsų džiaugsmų daugėja, o sielvartų mažėja.
     story.1:
       say: S miestas=town | V ketino=plan-verb:ketinti | Vb nugriauti=demolish | O apleistą=derelict senąjį=old tiltą=bridge , | L2 todėl=so | S2 ponas_Silva=mr-silva | V2 atsistojo=stand-up | V2b kalbėti=speak .
       clauses: 2=main
@@ -196,19 +214,24 @@ contracts:
       also:
         - O V Vb S
         - visi darbuotojai privalo laikytis laboratorijos griežtų saugos taisyklių.
+        - (S O) V Vb
       not: laikytis > laikosi / laikytųsi / laikysis @one-verb-changes
     rights-and-duties.3:
       say: P sutartyje=contract+in | V numatyta=stipulate+PASSIVE , | L2 kad=that-clause | O2@topic-first kiekvieną=every sąskaitą=invoice | V2 privalome=must:privalėti+we@formal-duty-with(privalome) | V2b apmokėti=pay:apmokėti | T2 per=within trisdešimt=thirty dienų=day+PLURAL .
       clauses: 2=S
-      also: P V , L2 (V2 (V2b O2 T2) / T2 V2 V2b O2 / O2 V2b V2 T2)
+      also:
+        - P V , L2 (V2 (V2b O2 T2) / T2 V2 V2b O2 / O2 V2b V2 T2)
+        - P V , L2 O2 (V2 T2) V2b
     rights-and-duties.4:
-      say: C@topic-first kaip=as vienintelė=sole įpėdinė=beneficiary:įpėdinė , | S [ jūs=you:jūs ] | V turite=have | O teisę=right-entitlement@formal-right-with(turite_teisę) | V2 priimti=accept+INFINITIVE | O2 palikimą=inheritance | L3 arba=or | O3 jo=it:jis+GENITIVE | V3 atsisakyti=refuse .
+      say: C@topic-first kaip=as vienintelė=sole įpėdinė=beneficiary:įpėdinė , | S [ jūs=you:jūs ] | V turite=have | O teisę=right-entitlement@formal-right-with(turite_teisę) | V2 priimti=accept+INFINITIVE | O2 palikimą=inheritance | L3 arba=or | O3 [ jo=it:jis+GENITIVE ] | V3 atsisakyti=refuse .
       clauses: 2=in-O 3=beside-2
       also: (C , S / S , C ,) V O (V2 O2) L3 (O3 V3)
     rights-and-duties.5:
       say: S kiekvienas=every dalyvis=participant | V turi=have | O teisę=right-entitlement@formal-right-with(turi_teisę_į) į=to anonimiškumą=anonymity , | O2 kurią=RELATIVE | S2 tyrėjai=researcher+PLURAL | V2 privalo=must:privalėti>duty@formal-duty-with(privalo) | V2b ginti=protect:ginti .
       clauses: 2=in-O
-      also: S V O , O2 (V2 V2b) S2
+      also:
+        - S V O , O2 (V2 V2b) S2
+        - S V O , O2 S2 V2b V2
       not: į anonimiškumą > į anonimiškumo / į anonimiškumas @preposition-takes-case(į,ACCUSATIVE) / ant anonimiškumo @fixed-pair(teisė,į)
     remote-condition.1:
       say: E2@doer-before-verb kuriai_nors=any:kuris_nors šaliai=party-contract+DATIVE | V2@verb-before-object neįvykdžius=if+fail-to+fulfill:įvykdyti@remote-condition-with(neįvykdžius) | O2 [ savo=its:savo ] sutartinių=contractual įsipareigojimų=obligation+PLURAL , | S sutartis=agreement | T nedelsiant=immediately:nedelsiant | V nutraukiama=end-verb:nutraukti+PASSIVE .
@@ -220,13 +243,19 @@ contracts:
       not: negrąžintumėte > negrąžinti / negrąžindamas @form-needed(CONDITIONAL) / negrąžintum @form-matches-listener
     remote-condition.3:
       say: L2 jeigu=if:jeigu>case | X2 [ vis_dėlto=nevertheless>unlikely@remote-condition-with(jeigu_vis_dėlto) ] | V2@verb-before-new-subject kiltų=arise+CONDITIONAL | S2@new-subject-last ginčas=dispute , | V@verb-before-new-subject tarpininkaus=mediate+FUTURE | S@new-subject-last nepriklausoma=independent ekspertė=expert:ekspertė .
-      also: L2 (X2 (V2 S2) / S2 X2 V2) , (V S) / (V S) , L2 X2 V2 S2
+      also:
+        - L2 (X2 (V2 S2) / S2 X2 V2) , (V S) / (V S) , L2 X2 V2 S2
+        - (V S) , L2 (X2 S2) V2
     remote-condition.4:
       say: V2 kilus=if+arise+CONVERB@remote-condition-with(kilus) | S2 [ kokių_nors=any:koks_nors ] abejonių=doubt-noun+PLURAL | O2 dėl=about:dėl paveikslo=painting autentiškumo=authenticity , | S [ mes=we ] | V grąžinsime=refund-verb+FUTURE | O visą=whole sumą=price:suma .
-      also: S (V O) , V2 S2 O2 / O2 V2 S2 , S V O
+      also:
+        - S (V O) , V2 S2 O2 / O2 V2 S2 , S V O
+        - V2 S2 O2 , (S O) V
     remote-condition.5:
       say: L2 jeigu=if:jeigu | S2 pirkėjai=buyer+PLURAL | V2 atsisakytų=refuse+CONDITIONAL>withdraw@remote-condition-with(jeigu_atsisakytų) | O2 sandorio=sale:sandoris , | S [ jie=they ] | M negrįžtamai=irrevocably | V prarastų=forfeit+CONDITIONAL | O užstatą=deposit .
-      also: L2 S2 (V2 O2) , S (M V O) / S2 (M V O) , L2 S V2 O2
+      also:
+        - L2 S2 (V2 O2) , S (M V O) / S2 (M V O) , L2 S V2 O2
+        - L2 S (V2 O2) , S2 (M V O) / S2 , L2 V2 O2 , (M V O)
       not: atsisakytų > atsisakyti / atsisakius @form-needed(CONDITIONAL) / atsisakytume @verb-agrees
     story.1:
       say: L2 prieš=before | V2 palikdamas=leave-behind+CONVERB | O2 katę=cat | R2 Mijai=mia , | S ponas_Silva=mr-silva | V įteikė=hand-verb | R jai=she | O išsamią=detailed sutartį=contract .
@@ -271,39 +300,52 @@ research:
       clauses: 2=O
       also: (S T) V , M2 (S2 (V2 R2) V2b / S2 V2 V2b R2 / R2 V2b V2 S2) / M2 S2 V2 R2 V2b , S T V
     to-what-extent.3:
-      say: S hipotezė=hypothesis | C naudinga=useful | M tik=only tiek=so-degree:tiek>extent@extent-with(tiek\,_kiek) , | L2 kiek=as:kiek | O2 ją=it:ji | V2 galima=can+IMPERSONAL | V2b patikrinti=test-verb .
-      also: S (C M) , L2 (O2 V2) V2b
+      say: S hipotezė=hypothesis | C naudinga=useful | M [ tik=only ] tiek=so-degree:tiek>extent@extent-with(tiek\,_kiek) , | L2 kiek=as:kiek | O2 ją=it:ji | V2 galima=can+IMPERSONAL | V2b patikrinti=test-verb .
+      also:
+        - S (C M) , L2 (O2 V2) V2b
+        - S (C M) , L2 V2 V2b O2
       not: kiek > negu / kas / kuo @fixed-pair(tiek,kiek)
     to-what-extent.4:
       say: S [ aš=i ] | M nepakankamai=not+sufficiently>underestimate | V įvertinau=value-verb:įvertinti>underestimate , | M2 kaip=how>degree@extent-with(kaip_smarkiai) smarkiai=heavily>degree | S2 mano=my [ pačios=own:pats ] išankstinės_nuostatos=preconception+PLURAL | V2 gali=can | V2b iškreipti=skew | O2 rezultatus=result+PLURAL .
       clauses: 2=O
-      also: S M V , M2 O2 V2 V2b S2
+      also:
+        - S M V , M2 O2 V2 V2b S2
+        - S (M V) , M2 S2 V2 (V2b O2)
+        - aš nepakankamai įvertinau, kaip mano pačios išankstinės nuostatos gali smarkiai iškreipti rezultatus.
     to-what-extent.5:
       say: M kokiu=which:koks mastu=extent@extent-with(kokiu_mastu) | S jūsų=your:jūsų prognozių=forecast+PLURAL tikslumas=accuracy | V priklauso=depend | O nuo=from:nuo vietinių=local meteorologinių=meteorological duomenų=data ?
-      also: M O V S / M S O V
+      also:
+        - M O V S / M S O V
+        - M V S O
       not: kokiu mastu > koks mastas / kokį mastą / kokiam mastui @form-needed(INSTRUMENTAL)
     denying-an-inference.1:
       say: S koreliacija=correlation tarp=between dviejų=two dalykų=thing:dalykas+PLURAL | X [ dar=yet ] | V nereiškia=not+mean@deny-inference-with(dar_nereiškia) , | L2 kad=that-clause | S2 vienas=one | V2 sukelia=cause | O2 kitą=other .
       clauses: 2=O
-      also: S X V , L2 S2 O2 V2
+      also:
+        - S X V , L2 S2 O2 V2
+        - dviejų dalykų koreliacija dar nereiškia, kad vienas sukelia kitą.
       not: kad > kas / ką / kuris @that-clause-with(kad)
     denying-an-inference.2:
       say: S [ vien=only:vien ] tai=that:tai , | L2 kad=that-clause>because | O2@topic-first teoriją=theory | V2 palaiko=support | S2@new-subject-last žymus=eminent profesorius=professor , | X [ dar=yet ] | V nereiškia=not+mean@deny-inference-with(dar_nereiškia) , | L3 jog=that-clause:jog | S3 ji=it:ji | C3 teisinga=correct .
       clauses: 2=in-S 3=O
-      also: S , L2 S2 V2 O2 , X V , L3 S3 C3 / S , L3 (S2 V2 O2 / O2 V2 S2) , X V , L2 S3 C3
+      also:
+        - S , L2 S2 V2 O2 , X V , L3 S3 C3 / S , L3 (S2 V2 O2 / O2 V2 S2) , X V , L2 S3 C3
+        - S , L2 (S2 O2 V2) , X V , L3 S3 C3
     denying-an-inference.3:
       say: S pokytis=change-noun | C beveik=almost nepastebimas=imperceptible , | L2 tačiau=but:tačiau | M2 iš=from to=that | V2 neišplaukia=not+follow-logically@deny-inference-with(iš_to_neišplaukia) , | L3 kad=that-clause | V3 galime=can+we | O3 jo=it:jis | V3b nepaisyti=ignore .
       clauses: 2=main 3=S2
       also: S C , L2 M2 V2 , L3 (O3 V3-V3b)
       not: iš to > iš tai / iš tą / iš tuo @preposition-takes-case(iš,GENITIVE)
     denying-an-inference.4:
-      say: S tai=that:tai , | L2 kad=that-clause | S2 šie=this dirbiniai=artifact+PLURAL | V2 rasti=find+PASSIVE | P2 čia=here , | X [ dar=yet ] | V neįrodo=not+prove@deny-inference-with(dar_neįrodo) , | L3 kad=that-clause | S3 jie=they | P3 čia=here | X3@particle-before-focus(ir) [ ir=EMPHASIS ] | V3 pagaminti=make:pagaminti+PASSIVE .
+      say: S tai=that:tai , | L2 kad=that-clause | S2 šie=this dirbiniai=artifact+PLURAL | V2 rasti=find+PASSIVE | P2 čia=here , | X [ dar=yet ] | V neįrodo=not+prove@deny-inference-with(dar_neįrodo) , | L3 kad=that-clause | S3 [ jie=they ] | P3 čia=here | X3@particle-before-focus(ir) [ ir=EMPHASIS ] | V3 pagaminti=make:pagaminti+PASSIVE .
       clauses: 2=in-S 3=O
       also: S , L2 (S2 (V2 P2) / P2 V2 S2) , X V , L3 ((S3 P3) X3 V3 / S3 V3 P3)
     denying-an-inference.5:
       say: M iš=from tokių=such menkų=meager įrodymų=evidence | V negalima=not+can+IMPERSONAL@deny-inference-with(negalima_spręsti) | Vb spręsti=conclude , | L2 kad=that-clause | S2 šis=this maisto_priedas=food-additive | V2 [ yra=be ] | C2 nekenksmingas=harmless .
       clauses: 2=O
-      also: V (M Vb) , L2 S2 V2 C2
+      also:
+        - V (M Vb) , L2 S2 V2 C2
+        - M Vb V , L2 S2 V2 C2
       not: negalima spręsti > negalimas spręsti / negalimi spręsti @impersonal-no-subject / negalima sprendžia @verb-form-after(negalima,INFINITIVE)
     story.1:
       say: S Nina=nina | V matavo=measure , | M2 kokiu=which:koks mastu=extent | S2 spalva=color | V2 veikia=influence-verb | O2 bičių=bee elgesį=behavior .
@@ -342,17 +384,23 @@ diplomacy:
     softened-disagreement.1:
       say: X su_visa_pagarba=with-all-due-respect , | S [ aš=i ] | V svarstau=wonder@soften-with(svarstau\,_ar) , | L2 ar=whether | S2 ši=this taktika=tactic | V2 nebūtų=not+be+CONDITIONAL | C2 [ kiek=somewhat ] žalinga=counterproductive .
       clauses: 2=O
-      also: X , S V , L2 V2 S2 C2
+      also:
+        - X , S V , L2 V2 S2 C2
+        - S V , X , L2 S2 V2 C2
       not: ar > jei @word-for-this-sense(ar,jei) / arba @word-for-this-sense(ar,arba) / negu @indirect-question-with(ar)
     softened-disagreement.2:
       say: S [ aš=i ] | V suprantu=understand | O tavo=your apmaudą=frustration , | L2 bet=but | V2 nesu=not+be+i | C2 tikras=certain@soften-with(nesu_tikras) , | L3 kad=that-clause | S3 jis=he | M3 [ taip=thus ] | V3 pasielgė=act:pasielgti | M3b iš=because-of:iš piktos_valios=malice .
       clauses: 2=main 3=O2
-      also: (S V O / O S V) , L2 V2 C2 , L3 ((S3 M3) V3 M3b / S3 V3 M3 M3b / S3 M3b M3 V3)
+      also:
+        - (S V O / O S V) , L2 V2 C2 , L3 ((S3 M3) V3 M3b / S3 V3 M3 M3b / S3 M3b M3 V3)
+        - V O , L2 S V2 C2 , L3 S3 (M3 V3) M3b
       not: tikras > tikra @form-matches-speaker / tikrą / tikri @adjective-agrees
     softened-disagreement.3:
       say: X galbūt=perhaps>may+quite-possibly@soften-with(galbūt) | S tu=you | C [ ir=EMPHASIS ] teisus=right-person , | L2 bet=but | X2 ar=QUESTION | S2 taikesnis=conciliatory+more tonas=tone | R2 [ mums=we ] | V2 nepadėtų=not+help+CONDITIONAL | M2 labiau=more:labiau ?
       clauses: 2=main
-      also: (X S) C , L2 X2 (S2 (R2 V2 M2) / R2 (M2 V2) S2 / V2 R2 M2 S2 / R2 S2 V2 M2)
+      also:
+        - (X S) C , L2 X2 (S2 (R2 V2 M2) / R2 (M2 V2) S2 / V2 R2 M2 S2 / R2 S2 V2 M2)
+        - (X S) C , L2 X2 (R2 S2 M2 V2 / V2 R2 S2 M2)
     softened-disagreement.4:
       say: S [ mes=we ] | O@topic-before-comment šį=this reikalą=matter | V matome=see | M@focus-last šiek_tiek=slightly@soften-with(šiek_tiek) kitaip=differently , | L2 nes=because | S2 pelningumas=profitability | V2 nėra=not+be | C2 vienintelis=sole mūsų=our rūpestis=concern .
       also:
@@ -362,7 +410,9 @@ diplomacy:
     softened-disagreement.5:
       say: X galbūt=perhaps@soften-with(galbūt) | S [ aš=i ] | V klystu=mistaken:klysti , | L2 bet=but | S2 šie=this skaičiai=figure-number+PLURAL , | X2 regis=seem:regis@soften-with(regis) , | V2 nepagrindžia=not+substantiate | O2 jūsų=your:jūsų teiginio=claim-noun .
       clauses: 2=main
-      also: (X S) V , L2 (S2 , X2 , (V2 O2) / S2 O2 , X2 , V2) / X S V , L2 , X2 , S2 (V2 O2)
+      also:
+        - (X S) V , L2 (S2 , X2 , (V2 O2) / S2 O2 , X2 , V2) / X S V , L2 , X2 , S2 (V2 O2)
+        - (X S) V , L2 O2 S2 , X2 , V2
       not: teiginio > teiginį / teiginys / teiginiui @negation-case(GENITIVE)
     tactful-refusal.1:
       say: L2 nors=although | M2 [ labai=very ] | V2 vertinu=appreciate+i | O2 jūsų=your:jūsų dosnų=generous pasiūlymą=proposition , | X deja=unfortunately>regret@tactful-refusal-with(deja) , | V turiu=must+i | O [ jo=it:jis ] | Vb atsisakyti=decline .
@@ -375,13 +425,15 @@ diplomacy:
       clauses: 2=O 3=in-O2
       also: V , L2 (V2 O2 (T2 V3-O3) / (T2 O3) V3 V2 O2)
     tactful-refusal.3:
-      say: O mane=i | V jaudina=touched:jaudinti | S@new-subject-last jūsų=your:jūsų pasitikėjimas=trust-noun , | L2 bet=but | S2 [ aš=i ] | M2 verčiau=prefer:verčiau@tactful-refusal-with(verčiau) | V2 nebūčiau=not+be+CONDITIONAL>act | C2 tarpininkė=intermediary:tarpininkė .
+      say: O mane=i | V sujaudino=touched:sujaudinti | S@new-subject-last jūsų=your:jūsų pasitikėjimas=trust-noun , | L2 bet=but | S2 [ aš=i ] | M2 verčiau=prefer:verčiau@tactful-refusal-with(verčiau) | V2 nebūčiau=not+be+CONDITIONAL>act | C2 tarpininkė=intermediary:tarpininkė .
       clauses: 2=main
       also: (O V S / S (O V)) , L2 ((S2 M2) V2 C2 / C2 S2 M2 V2)
     tactful-refusal.4:
       say: S [ aš=i ] | M mielai=gladly | V redaguočiau=edit+CONDITIONAL | O antologiją=anthology , | L2 bet=but , | X2 deja=unfortunately@tactful-refusal-with(deja) , | S2 mano=my darbotvarkė=schedule | C2 užpildyta=full:užpildytas .
       clauses: 2=main
-      also: ((S M) V O / (S O) M V) , L2 (, X2 , S2 C2 / S2 , X2 , C2)
+      also:
+        - ((S M) V O / (S O) M V) , L2 (, X2 , S2 C2 / S2 , X2 , C2)
+        - S M V O , X2 , S2 C2 ~L2
       not: redaguočiau > redaguoti / būčiau redaguoti @form-needed(CONDITIONAL) / redaguotų @verb-agrees
     tactful-refusal.5:
       say: L2 nors=although | V2 nesame=not+be+we | C2 nusistatę=averse | O2 prieš=against bendradarbiavimą=collaboration ateityje=future+in>future-adj , | O@topic-first šių=this sąlygų=terms , | X deja=unfortunately@tactful-refusal-with(deja) , | V@helper-before-verb negalime=not+can+we | Vb priimti=accept .
@@ -431,11 +483,15 @@ literature:
       also:
         - S V P
         - sodo gale stūksojo rūstus namas su mediniais išklibusiais laiptais.
+        - P S V
       not: gale > galas / galą / galo @location-case(LOCATIVE)
     setting-a-scene.3:
       say: P lauke=outside-adv | V@verb-before-new-subject siautė=blow:siausti@imperfective-for-ongoing | S@new-subject-last vėtra=gale , | L2 o=whereas>while | P2 viduje=inside-adv | S2 keliautojai=traveler+PLURAL | V2 glaudėsi=huddle | P2b aplink=around mirgančią=flicker žvakę=candle .
       clauses: 2=main
-      also: (P V S / S V P) , L2 (P2 (S2 V2 P2b) / S2 P2 V2 P2b)
+      also:
+        - (P V S / S V P) , L2 (P2 (S2 V2 P2b) / S2 P2 V2 P2b)
+        - (P V S) , L2 S2 V2 P2 P2b
+        - (P V S / S V P) , L2 (S2 P2 P2b V2 / S2 V2 P2b P2)
     setting-a-scene.4:
       say: P aukštai=high-adv virš=over miegančio=sleep miesto=town , | Pb ant=on puošnaus=ornate geležinio=iron:geležinis balkono=balcony , | V@verb-before-new-subject tupėjo=perch@imperfective-for-ongoing | S@new-subject-last vieniša=solitary pelėda=owl .
       also:
@@ -449,7 +505,9 @@ literature:
     foreshadowing.1:
       say: S ji=she | X@particle-before-focus(nė) [ nė=even:nė ] | V nenutuokė=not+know:nutuokti@foreshadow-with(nė_nenutuokė) , | L2 kad=that-clause | S2 ši=this smulkmena=trifle | V2 pakeis=change:pakeisti+FUTURE | O2 jos=her gyvenimo=life eigą=course-direction .
       clauses: 2=O
-      also: X V S , L2 S2 V2 O2 / L2 S2 V2 O2 , S X V
+      also:
+        - X V S , L2 S2 V2 O2 / L2 S2 V2 O2 , S X V
+        - S X V , L2 (S2 O2 V2 / O2 V2 S2)
       not: nenutuokė > nutuokė @negative-concord(nė) / nenutuokiau / nenutuokti @verb-agrees
     foreshadowing.2:
       say: T po=after>later daugelio=many:daugelis metų=year | S jis=he | V prisimins=remember+FUTURE@foreshadow-with(prisimins) | O mįslingą=inscrutable jos=her šypseną=smile-noun | L2 ir=and | T2 pagaliau=finally | V2 supras=understand+FUTURE | O2 jos=its:jos prasmę=meaning .
@@ -457,10 +515,14 @@ literature:
       also:
         - S T V O L2 T2 V2 O2
         - po daugelio metų jis prisimins jos mįslingą šypseną ir pagaliau supras jos prasmę.
+        - (T S) V O L2 (T2 V2 O2)
     foreshadowing.3:
       say: T tuomet=at-that-time | S niekas=nobody iš=from mūsų=we | V neįtarė=not+suspect@foreshadow-with(tuomet_niekas_neįtarė) , | L2 kad=that-clause | S2 švelnus=gentle lietus=rain | V2 pranašauja=herald@reported-tense-stays | O2 šimtmečio=century potvynį=flood .
       clauses: 2=O
-      also: S (T V) , L2 S2 V2 O2
+      also:
+        - S (T V) , L2 S2 V2 O2
+        - tuomet iš mūsų niekas neįtarė, kad švelnus lietus pranašauja šimtmečio potvynį.
+        - (T S) V , L2 (S2 O2 V2 / O2 V2 S2)
       not: neįtarė > įtarė @negative-concord(niekas) / neįtarti / neįtariau @verb-agrees
     foreshadowing.4:
       say: E@topic-first tai=that vasarai=summer+DATIVE | V@verb-after-opener buvo_lemta=must:būti_lemta>be@foreshadow-with(buvo_lemta) | Vb tapti=become | C paskutine=last+INSTRUMENTAL , | O2 kurią=RELATIVE | S2 jos=they:jos | V2 praleido=spend-time | M2 kartu=together | T2 iki=until:iki>before [ savo=their:savo ] šeimų=family+PLURAL nesantaikos=rift .
@@ -470,7 +532,9 @@ literature:
     foreshadowing.5:
       say: S laikas=time | T galiausiai=eventually | V parodys=show+FUTURE>vindicate@foreshadow-with(parodys) , | L2 kad=that-clause | V2 buvau=be+i | C2 teisi=right-person>vindicate , | L3 bet=but | T3 tą=that vakarą=evening | S3 mano=my įspėjimas=warning | V3 sulaukė=receive:sulaukti | O3 [ tik=only ] pašaipų=derision .
       clauses: 2=O 3=main
-      also: (S T) V , L2 V2 C2 , L3 (T3 S3) V3 O3
+      also:
+        - (S T) V , L2 V2 C2 , L3 (T3 S3) V3 O3
+        - (S T) V , L2 V2 C2 , L3 S3 V3 O3 T3
     story.1:
       say: P virš=over upės=river | V@verb-before-new-subject tvyrojo=lie:tvyroti | S@new-subject-last rūkas=fog , | L2 o=and:o | S2 vieniša=forlorn figūra=figure-person | V2 sėdėjo=sit | V3 laukdama=wait+CONVERB | O3 paskutinio=last autobuso=bus .
       clauses: 2=main 3=under-2
@@ -512,18 +576,23 @@ layers:
     nested-clauses.2:
       say: S kuratorė=curator:kuratorė | V pripažino=admit , | L2 kad=that-clause | S2 vaza=vase , | O3 kurią=RELATIVE@nested-clauses | V3 nupirko=buy:nupirkti | S3@new-subject-last muziejus=museum , | V2 [ yra=be@reported-tense-stays ] | C2 kopija=copy-imitation .
       clauses: 2=O 3=in-S2
-      also: S V , L2 S2 , O3 S3 V3 , V2 C2
+      also:
+        - S V , L2 S2 , O3 S3 V3 , V2 C2
+        - S V , L2 C2 V2 S2 , O3 (S3 V3)
       not: kurią > kuri / kurį / kurios @relative-word-form
     nested-clauses.3:
       say: X [ ar=QUESTION ] | V žinai=know+you , | L2 ar=whether | S2 vairuotojai=driver+PLURAL , | S3 kurių=whose-link@nested-clauses sunkvežimiai=truck+PLURAL | T3 vakar=yesterday | V3 susidūrė=collide , | T2 vis_dar=still | V2 [ yra=be ] | P2 ligoninėje=hospital+in ?
       clauses: 2=O 3=in-S2
-      also: X V , L2 S2 , S3 (T3 V3) , (T2 V2) P2
+      also:
+        - X V , L2 S2 , S3 (T3 V3) , (T2 V2) P2
+        - X V , L2 T2 V2 P2 S2 , S3 (T3 V3)
     nested-clauses.4:
       say: V džiaugiuosi=glad:džiaugtis+i , | L2 kad=that-clause | S2 skyrius=chapter , | O3 kurį=RELATIVE@nested-clauses | S3 [ mano=my ] redaktorė=editor:redaktorė | V3 laikė=consider-regard | C3 nereikalingu=superfluous , | V2 tapo=become | C2 skaitytojų=reader+PLURAL mėgstamiausiu=favorite .
       clauses: 2=O 3=in-S2
       also:
         - V , L2 C2 V2 S2 , O3 S3 V3 C3
         - džiaugiuosi, kad skyrius, kurį mano redaktorė laikė nereikalingu, tapo mėgstamiausiu skaitytojų.
+        - V , L2 S2 , O3 (C3 V3 S3 / S3 C3 V3) , V2 C2
     nested-clauses.5:
       say: S gydytojai=doctor+PLURAL | V įspėja=warn , | L2 kad=that-clause | S2 žmonės=people , | S3 kurie=RELATIVE@nested-clauses | M3 per=too mažai=little-amount | V3 miega=sleep , | V2 [ yra=be ] | C2 imlesni=prone:imlus+more | O2 infekcijoms=infection+PLURAL+DATIVE .
       clauses: 2=O 3=in-S2
@@ -536,7 +605,7 @@ layers:
         - sprendimas, reikia pasakyti, buvo priimtas be jokių konsultacijų ir per greitai.
       not: pasakyti > pasakytas / pasako / pasakė @fixed-expression(reikia_pasakyti)
     the-aside.2:
-      say: S mano=my vyresnis_brolis=older-brother , | S2 kuris=RELATIVE , | X2 beje=incidentally@extra-information , | V2 nepakenčia=abhor | O2 ilgų=long kalbų=speech+PLURAL , | V kalbėjo=speak | T beveik=almost dvi=two valandas=hour+PLURAL .
+      say: S [ mano=my ] vyresnis_brolis=older-brother , | S2 kuris=RELATIVE , | X2 beje=incidentally@extra-information , | V2 nepakenčia=abhor | O2 ilgų=long kalbų=speech+PLURAL , | V kalbėjo=speak | T beveik=almost dvi=two valandas=hour+PLURAL .
       clauses: 2=in-S
       also: S , S2 , X2 , (V2 O2) , (V T) / S , S2 O2 , X2 , V2 , V T
       not: kuris > kurį / kurio / kuri @relative-word-form
@@ -544,11 +613,13 @@ layers:
       say: S kalnų=mountain kelias=road , | X@aside-after-phrase kaip=as tikriausiai=probably prisimenate=remember+you@extra-information , | T žiemą=winter | V garsėja=famous:garsėti>notoriously | O [ savo=its:savo ] klastingumu=treacherous:klastingumas .
       also: (X , S / S , X ,) (T V-O) / T S , X , V O / X , T S V O / S T , X , V O
     the-aside.4:
-      say: S jos=her panašumas=resemblance į=to motiną=mother:motina – | X@aside-after-phrase [ ir=and ] aš=i neperdedu=not+exaggerate@extra-information – | V [ yra=be ] | C tiesiog=simply>really neįtikėtinas=uncanny .
+      say: S jos=her panašumas=resemblance į=to motiną=mother:motina – | X@aside-after-phrase [ ir=and ] [ aš=i ] neperdedu=not+exaggerate@extra-information – | V [ yra=be ] | C [ tiesiog=simply>really ] neįtikėtinas=uncanny .
       also: S V C , X / S V – X – C
     the-aside.5:
       say: S mūsų=our metodas=method , | L2 jei=if@extra-information | O2 jį=it:jis | X2 [ apskritai=generally:apskritai ] | V2 galima=can+IMPERSONAL | V2b vadinti=call-name | C2 metodu=method+INSTRUMENTAL , | T iš_pradžių=at-first | V buvo=be | C gana=rather padrikas=haphazard .
-      also: S , L2 ((O2 X2) V2 / X2 V2 O2) V2b C2 , (T V-C) / T S , L2 ((O2 X2) V2 / X2 V2 O2) V2b C2 , V C
+      also:
+        - S , L2 ((O2 X2) V2 / X2 V2 O2) V2b C2 , (T V-C) / T S , L2 ((O2 X2) V2 / X2 V2 O2) V2b C2 , V C
+        - S , L2 X2 V2 V2b O2 C2 , (T V-C) / S , L2 (O2 X2) V2 V2b C2 , V T C
       not: metodu > metodą / metodo / metodui @complement-case(INSTRUMENTAL)
     story.1:
       say: S Leo=leo | V bijojo=fear-verb , | L2 kad=that-clause | S2 draugai=friend , | S3 kurie=RELATIVE | V3 įkvėpė=inspire | O3 jo=his veikėjus=character-story , | V2 įsižeis=resent | O2 dėl=because-of savo=their:savo portretų=portrait .
@@ -585,7 +656,9 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 jei=if ne=not@were-it-not-with(jei_ne) | S2 kasmetinė=annual subsidija=subsidy , | S teatras=theater | T [ jau=already ] seniai=long-ago | V būtų=be+CONDITIONAL | Vb užsidaręs=close:užsidaryti+PARTICIPLE .
-      also: L2 S2 , (S (T V) Vb / S V Vb T / T S V Vb) / S (T V) Vb , L2 S2 / S , L2 S2 , (T V) Vb
+      also:
+        - L2 S2 , (S (T V) Vb / S V Vb T / T S V Vb) / S (T V) Vb , L2 S2 / S , L2 S2 , (T V) Vb
+        - jei ne kasmetinė subsidija, teatras jau būtų seniai užsidaręs.
       not: kasmetinė subsidija > kasmetinę subsidiją / kasmetinei subsidijai / kasmetine subsidija @form-needed(NOMINATIVE)
     deciding-factor.2:
       say: L2 jei=if ne=not@were-it-not-with(jei_ne) | S2 jūsų=your:jūsų išmintingas=wise patarimas=counsel , | S [ aš=i ] | V būčiau=be+CONDITIONAL | Vb pasirašiusi=sign+PARTICIPLE | O tą=that sutartį=contract .
@@ -605,28 +678,42 @@ near-misses:
       also:
         - L2 S2 , (V O) Vb / (V-Vb O) , L2 S2
         - jei ne mūsų vartininkės įspūdingas vikrumas, būtume pralaimėjusios finalą.
+        - būtume pralaimėjusios finalą, jei ne mūsų vartininkės įspūdingas vikrumas.
     deciding-factor.5:
       say: L2 jei=if ne=not@were-it-not-with(jei_ne) | S2 [ jo=his ] drovumas=timidity , | S visi=everyone | V žinotų=know+CONDITIONAL | O apie=about jo=his gabumus=aptitude muzikai=music+DATIVE .
-      also: L2 S2 , O (V S) / (S V O / O V S) , L2 S2
+      also:
+        - L2 S2 , O (V S) / (S V O / O V S) , L2 S2
+        - L2 S2 , S O V
       not: drovumas > drovumo / drovumą / drovumui @form-needed(NOMINATIVE)
     on-the-verge.1:
       say: S įmonė=company | V buvo=be | P ant=on žlugimo=collapse-noun ribos=verge@on-the-verge-with(ant_…_ribos) , | L2 kai=when-link | S2 [ viena=one ] filantropė=philanthropist:filantropė | V2 sumokėjo=pay:sumokėti | O2 jos=its:jos skolas=debt+PLURAL .
-      also: S V P , L2 O2 V2 S2 / L2 S2 V2 O2 , S V P
+      also:
+        - S V P , L2 O2 V2 S2 / L2 S2 V2 O2 , S V P
+        - L2 S V P , (S2 V2 O2 / O2 V2 S2)
+        - S V P , L2 S2 O2 V2 / L2 O2 V2 S2 , S V P
       not: ribos > riba / ribą / riboje @preposition-takes-case(ant,GENITIVE)
     on-the-verge.2:
       say: P šiose=this upėse=river+PLURAL+in | T kadaise=formerly | V@verb-before-new-subject knibždėjo=teem | S@new-subject-last žuvų=fish+PLURAL , | S2 kurios=RELATIVE | T2 dabar=now | V2 [ yra=be ] | P2 ant=on išnykimo=extinction ribos=verge@on-the-verge-with(ant_…_ribos) .
       clauses: 2=in-S
-      also: (P T) V S , S2 (T2 V2) P2
+      also:
+        - (P T) V S , S2 (T2 V2) P2
+        - (P T) V S , S2 V2 P2 T2
       not: išnykimo > išnykimas / išnykimą / išnykti @form-needed(GENITIVE)
     on-the-verge.3:
       say: S [ aš=i ] | T [ jau=already ] | V buvau=be+AUXILIARY | Vb bepradedanti=begin+PARTICIPLE>verge@on-the-verge-with(buvau_bepradedanti) | Vc barti=rebuke:barti | O padėjėją=assistant , | L2 kai=when-link | V2 pastebėjau=notice+i | O2 savo=my:savo [ pačios=own:pats ] klaidą=mistake .
-      also: S (T V) Vb (Vc O) , L2 V2 O2 / L2 V2 O2 , S (T V) Vb Vc O
+      also:
+        - S (T V) Vb (Vc O) , L2 V2 O2 / L2 V2 O2 , S (T V) Vb Vc O
+        - L2 S (T V) Vb Vc O , V2 O2
     on-the-verge.4:
       say: T po=after daugelio=many:daugelis metų=year spėlionių=conjecture | S mokslininkai=scientist+PLURAL | Tb tuoj_tuoj=about-to>verge@on-the-verge-with(tuoj_tuoj) | V įmins=unravel+FUTURE | O [ šią=this ] paslaptį=mystery .
-      also: S T Tb V O / T (S O) Tb V / S Tb V O T
+      also:
+        - S T Tb V O / T (S O) Tb V / S Tb V O T
+        - po daugelio spėlionių metų mokslininkai tuoj tuoj įmins šią paslaptį.
     on-the-verge.5:
       say: S naujiena=news | O ją=she | M taip=so-degree | V pradžiugino=elated:pradžiuginti , | L2 kad=that-clause | S2 [ ji=she ] | X2 vos=barely>verge@nearly-with(vos_ne-) | V2 neapsiverkė=not+cry:apsiverkti>tear .
-      also: (S (O M V) / O (S M-V)) , L2 S2 X2 V2
+      also:
+        - (S (O M V) / O (S M-V)) , L2 S2 X2 V2
+        - M (O V) S , L2 S2 X2 V2
       not: vos neapsiverkė > neapsiverkė vos @word-before-word(vos,neapsiverkė) / vos neapsiverkti / vos neapsiverkiau @verb-agrees
     story.1:
       say: S Tomas=tom | T jau=already | V buvo=be+AUXILIARY | Vb beužmiegąs=about-to+fall-asleep , | L2 kai=when-link | S2 jo=his šuo=dog | V2 ėmė=begin:imti | M2 pašėlusiai=hysterically | V2b loti=bark .
@@ -663,12 +750,16 @@ economy:
     leaving-out-repeats.1:
       say: R@topic-first vieniems=one+PLURAL+DATIVE>some+people | O laimę=happiness | V@verb-before-new-subject teikia=give:teikti>find | S@new-subject-last spontaniškumas=spontaneity , | L2 [ o=and:o ] | R2@topic-first kitiems=other+DATIVE@repeat-left-out – | S2@new-subject-last kruopščiai=carefully:kruopščiai suplanuota=plan-verb:suplanuoti rutina=routine .
       clauses: 2=main
-      also: (O R V S / R S V O) , L2 R2 – S2 / R O V S2 , L2 R2 – S
+      also:
+        - (O R V S / R S V O) , L2 R2 – S2 / R O V S2 , L2 R2 – S
+        - R V O S , L2 R2 – S2 / S (V O) R , L2 S2 – R2
       not: kitiems > kiti / kitus / kitais @parallel-halves
     leaving-out-repeats.2:
       say: S [ mano=my ] jaunesnė_sesuo=younger-sister | V turi=have | O gabumų=knack | R@focus-last mokslui=science+DATIVE , | L2 o=and:o | S2 aš=i@repeat-left-out – | R2@focus-last kulinarijai=cooking+DATIVE .
       clauses: 2=main
-      also: S O V R , L2 S2 – R2
+      also:
+        - S O V R , L2 S2 – R2
+        - S V R O , L2 S2 – R2
       not: kulinarijai > kulinarija / kulinariją / kulinarijos @parallel-halves
     leaving-out-repeats.3:
       say: S pirmasis=first kritikas=critic | V pavadino=call-name:pavadinti | O romaną=novel | C lyrišku=lyrical , | S2 antrasis=second@repeat-left-out – | C2 sentimentaliu=sentimental , | L3 [ o=and:o ] | S3 trečiasis=third – | C3 nuobodžiu=tedious .
@@ -682,7 +773,9 @@ economy:
     leaving-out-repeats.5:
       say: S ji=she | V galėjo=can+PAST | Vb apsimesti=feign | C serganti=sick>illness , | L2 kad=so-that | V2 išvengtų=avoid:išvengti+CONDITIONAL | O2 susirinkimo=meeting , | L3 bet=but | V3 nepanoro=not+want:panorti>choose@repeat-left-out .
       clauses: 3=main
-      also: S V Vb C , L2 O2 V2 , L3 V3 / L2 V2 O2 , S V Vb C , L3 V3
+      also:
+        - S V Vb C , L2 O2 V2 , L3 V3 / L2 V2 O2 , S V Vb C , L3 V3
+        - S , L2 V2 O2 , V Vb C , L3 V3
     former-and-latter.1:
       say: S [ aš=i ] | V turiu=have | O katę=cat ir=and šunį=dog – | S2 pirmoji=former-first+FEMININE@former-latter-with(pirmoji,pastarasis) | C2 tingi=lazy , | L3 [ o=and:o ] | S3 pastarasis=latter | C3 energingas=energetic .
       clauses: 2=main 3=main
@@ -741,7 +834,10 @@ the-last-word:
     conceding-then-returning.1:
       say: X tiesa=admittedly@concede-return-with(tiesa,tačiau) , | S metodas=method | C pasenęs=outmoded , | L2 tačiau=but:tačiau | S2 [ jis=it:jis ] | T2 vis_dar=still | V2 veikia=work-function | M2 geriau=well+COMPARATIVE | M2b už=than:už bet_kurį=any:bet_kuris kitą=other .
       clauses: 2=main
-      also: S , X , C , L2 S2 T2 V2 M2 M2b
+      also:
+        - S , X , C , L2 S2 T2 V2 M2 M2b
+        - X , S C , L2 (T2 S2 V2 M2 M2b / S2 T2 M2 V2 M2b)
+        - tiesa, kad metodas pasenęs, tačiau jis vis dar veikia geriau už bet kurį kitą.
       not: tačiau > negu / kad / nebent @concede-return-with(tiesa,tačiau)
     conceding-then-returning.2:
       say: C tiesa=truth>true@concede-return-with(tiesa,tačiau) , | L2 [ kad=that-clause ] | O2@topic-first daugelį=many:daugelis užduočių=task+PLURAL | V2 galima=can+IMPERSONAL | V2b automatizuoti=automate , | L3 tačiau=but:tačiau | S3 žmogaus=person>human nuovoka=judgment | V3 išlieka=remain:išlikti | C3 svarbiausia=paramount .
@@ -758,6 +854,7 @@ the-last-word:
       also:
         - V , L2 V2 C2 , L3 (S3 O3) V3
         - pripažįstu, kad buvai pavargęs, bet tai nepateisina niekinamų tavo pastabų.
+        - V , L2 C2 V2 , L3 S3 V3 O3 / V2 C2 , V , L3 S3 V3 O3
       not: bet > negu / nebent / užuot @concede-return-with(pripažįstu,bet)
     conceding-then-returning.5:
       say: X žinoma=of-course@concede-return-with(žinoma,bet) , | S [ mes=we ] | V turėjome=have | O dvejonių=qualm+PLURAL , | L2 bet=but | S2 faktas=fact | V2 lieka=remain | C2 faktu=fact+INSTRUMENTAL@fixed-expression(faktas_lieka_faktu) – | S3 planas=plan | V3 pavyko=succeed .
@@ -765,22 +862,33 @@ the-last-word:
       also: (X , (S O) V / O , X , S V / S , X , V O) , L2 S2 V2 C2 – S3 V3
     all-the-more.1:
       say: S jos=her sėkmė=success | C dar=even:dar>all-the-more@all-the-more-with(dar) įspūdingesnė=remarkable+COMPARATIVE | M dėl=because-of to=that , | L2 kad=that-clause>because | S2 ji=she | V2 neturėjo=not+have | O2@object-between-verbs kuo=anyone:kas>nobody | V2b sekti=emulate .
-      also: S C M , L2 V2 O2 V2b / M , L2 S2 V2 O2 V2b , S C ~S2
+      also:
+        - S C M , L2 V2 O2 V2b / M , L2 S2 V2 O2 V2b , S C ~S2
+        - S M C , L2 S2 V2 O2 V2b
       not: įspūdingesnė > įspūdingiausia @form-needed(COMPARATIVE) / įspūdingesnis / įspūdingiau @adjective-agrees
     all-the-more.2:
       say: S tyla=silence | V buvo=be | C dar=even:dar>all-the-more@all-the-more-with(dar) nejaukesnė=unnerving+COMPARATIVE | M dėl=because-of to=that , | L2 kad=that-clause>because | S2 namas=house | V2 buvo=be | C2 pilnas=full vaikų=child+PLURAL .
-      also: M , L2 S2 V2 C2 , S V C
+      also:
+        - M , L2 S2 V2 C2 , S V C
+        - tyla buvo dar nejaukesnė dėl to, kad namas buvo vaikų pilnas.
+        - S (V M) C , L2 S2 V2 C2
       not: nejaukesnė > nejaukiausia @form-needed(COMPARATIVE) / nejaukesnis / nejaukiau @adjective-agrees
     all-the-more.3:
       say: O@topic-first jūsų=your:jūsų apsilankymą=visit-noun | S [ aš=i ] | V vertinu=value-verb | M@focus-last dar_labiau=all-the-more@all-the-more-with(dar_labiau) , | L2 nes=because | V2 esate=be+you | C2 tokia=such>so-degree užsiėmusi=busy .
       also: (S (O V M) / O S M V / M S V O) , L2 V2 C2
     all-the-more.4:
       say: S klaida=mistake | C dar=even:dar>all-the-more@all-the-more-with(dar) ironiškesnė=ironic+COMPARATIVE | M dėl=because-of to=that , | L2 kad=that-clause>because | S2 [ ji=it:ji ] | V2 įsivėlė=appear:įsivelti | P2 į=into knygą=book apie=about tikslumą=accuracy .
-      also: M , L2 S2 V2 P2 , S C
+      also:
+        - M , L2 S2 V2 P2 , S C
+        - klaida tuo ironiškesnė, kad ji įsivėlė į knygą apie tikslumą.
+        - klaida dar ironiškesnė tuo, kad ji įsivėlė į knygą apie tikslumą.
+        - S M C , L2 S2 V2 P2
       not: dėl to > dėl tai / dėl tą / dėl tuo @preposition-takes-case(dėl,GENITIVE)
     all-the-more.5:
       say: O@topic-first šios=this bibliotekos=library | E mums=we+DATIVE | V reikia=need | M@focus-last dar_labiau=all-the-more@all-the-more-with(dar_labiau) , | L2 nes=because | S2 kitos=other | P2 apylinkėje=vicinity+in | V2 nėra=not+exist .
-      also: (E (O V M) / O E (V M)) , L2 (S2 P2 V2)
+      also:
+        - (E (O V M) / O E (V M)) , L2 (S2 P2 V2)
+        - M E V O , L2 (S2 P2 V2)
     story.1:
       say: T praėjus=pass>after dešimčiai=ten metų=year nuo=since atvykimo=arrive:atvykimas į=to miestą=town , | S Mija=mia | V pakvietė=invite | O visus=all savo=her:savo draugus=friend | M@focus-last vakarienės=dinner .
     story.2:

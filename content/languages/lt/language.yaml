@@ -13,7 +13,7 @@ accepted-words: >-
   bestseleris bestseleriu aikteli fosilija fosiliją pameistrystė pameistrystę skalbyklė palikuonys
   bepradedanti beužmiegąs beužsidegąs nebepakeisi abliatyvas partityvas konjunktyvas konjunktyvu jusyvas supinas
   gerundijus Įterpinys Patyrėjas analitikos debesiją Gimtakalbiai
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

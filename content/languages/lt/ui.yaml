@@ -266,7 +266,7 @@ settings.reset: Ištrinti pažangą
 settings.reset-ask: Ištrinti šios kalbų poros pažangą?
 settings.reset-note: Bus ištrinti jos pamokų, kartojimo ir žodžių duomenys. Šio veiksmo atšaukti negalėsite.
 
-objections.title: Jūsų manymu teisingi atsakymai
+objections.title: Atsakymai, kuriuos laikote teisingais
 objections.note: Jie lieka šiame įrenginyje, nebent juos eksportuosite.
 objections.export: Eksportuoti sąrašą
 objections.clear: Išvalyti sąrašą

@@ -308,7 +308,7 @@ crawl: ropoti
 create: sukurti
 creep: sėlinti
 criticize: kritikuoti
-cross: kirsti
+cross: pereiti
 cry: verkti
 cut: pjauti
 damage-verb: apgadinti
@@ -1035,7 +1035,7 @@ flute: fleita
 fog: rūkas
 food: maistas
 food-additive: maisto priedas
-foot: koja
+foot: pėda
 forecast: prognozė
 fossil: fosilija
 fountain: fontanas
@@ -1130,7 +1130,7 @@ jam: uogienė
 jargon: žargonas
 jazz: džiazas
 job: darbas
-job-interview: pokalbis
+job-interview: darbo pokalbis
 journalism: žurnalistika
 journalist: žurnalistas
 journey: kelionė
@@ -1652,7 +1652,7 @@ absurd: absurdiškas
 accustomed: pripratęs
 additional: papildomas
 affordable: nebrangus
-afraid: išsigandęs
+afraid: bijantis
 aghast: pasibaisėjęs
 allergic: alergiškas
 alone: vienas
