@@ -117,7 +117,9 @@ daily-life:
       also: (T S) V
     saying-where.1:
       say: S Сара=sara | V работи=work | P в=at@place-marker(в) болница=hospital .
-      also: P V S / S P V
+      also:
+        - P V S / S P V
+        - P S V
       not: в болница > болница @word-needed(в) / болница в @word-before-noun(в) / във болница @form-by-next-sound(в)
     saying-where.2:
       say: S [ аз=i ] | V живея=live | P близо_до=near@place-marker(близо_до) реката=river+DEFINITE@definite-ending .
@@ -128,7 +130,9 @@ daily-life:
       not: са на масата > на масата @word-needed(са) / е на масата @verb-agrees / са масата на @word-before-noun(на)
     saying-where.4:
       say: S котката=cat+DEFINITE | V спи=sleep | P под=under@place-marker(под) леглото=bed+DEFINITE .
-      also: P V S / S P V
+      also:
+        - P V S / S P V
+        - P S V
       not: под леглото > леглото под @word-before-noun(под) / под на леглото @word-not-needed(на) / под от леглото @word-not-needed(от)
     saying-where.5:
       say: S ние=we | V сме=be | P вкъщи=at+home:вкъщи .
@@ -192,7 +196,7 @@ yes-and-no:
     yes-no-questions.1:
       say: S [ Вие=you:Вие+POLITE@polite-you(Вие) ] | V говорите=speak ли=QUESTION@question-particle-after-focus(ли) | O английски=english ?
       also: S O V / V S O
-      not: говорите ли > ли говориш / говориш ли @verb-agrees / сте говорите ли @word-not-needed(сте)
+      not: говорите ли > говори ли / говориш ли @verb-agrees / сте говорите ли @word-not-needed(сте)
     yes-no-questions.2:
       say: V имаш=have+you ли=QUESTION@question-particle-after-focus(ли) нужда=need:нужда | O от=of:от помощ=help-noun ?
       also:
@@ -211,7 +215,7 @@ yes-and-no:
     yes-no-questions.4:
       say: S Лео=leo | P@focus-before-verb в=at хотела=hotel+DEFINITE ли=QUESTION@question-particle-after-focus(ли) | V@verb-after-focus е=be ?
       also: P V S
-      not: в хотела ли е > в ли хотела е / в хотела е ли @question-particle-after-focus(ли) / в хотела ли @word-needed(е)
+      not: в хотела ли е > в ли хотела е / ли в хотела е @question-particle-after-focus(ли) / в хотела ли @word-needed(е)
     yes-no-questions.5:
       say: S [ те=they ] | V знаят=know ли=QUESTION@question-particle-after-focus(ли) | O адреса=address+DEFINITE ?
       also: V S O / S O V
@@ -259,7 +263,9 @@ family:
   sentences:
     having-something.1:
       say: S Том=tom | V има=have@have-with(има) | O куче=dog .
-      also: O V S
+      also:
+        - O V S
+        - S O V
       not: има > имам / имат @verb-agrees / е има @word-not-needed(е)
     having-something.2:
       say: S [ аз=i ] | V имам=have@have-with(имам) | O по-голям_брат=older-brother .
@@ -289,6 +295,8 @@ family:
       also:
         - C V S
         - това ли е твоят чадър?
+        - твоят ли чадър е това?
+        - това твоят ли чадър е?
       not: твоят > твоята / твоето @possessive-agrees / ти @form-of-word(ти,твоят)
     whose-it-is.4:
       say: S майка=mother ѝ=her:ѝ@word-after-noun(ѝ) | V е=be | C медицинска_сестра=nurse .
@@ -449,11 +457,19 @@ food:
       not: не иска > иска не @negation-before-verb / не искам @verb-agrees / не е иска @word-not-needed(е)
     wanting-and-ordering.4:
       say: V бих=CONDITIONAL+i@request-with(бих_искала) искала=want+FEMININE | O [ една=one ] салата=salad , | X [ моля=please ] .
-      also: X , V O / O V , X
+      also:
+        - X , V O / O V , X
+        - V , X , O
+        - искам една салата, моля.
+        - моля, искам една салата.
       not: бих искала > бих искал @form-matches-speaker / бих искам @verb-form-after(бих,PARTICIPLE) / бих искали @verb-agrees
     wanting-and-ordering.5:
       say: V бихме=CONDITIONAL+we@request-with(бихме_искали) искали=want+PLURAL | O сок=juice , | X [ моля=please ] .
-      also: X , V O / O V , X
+      also:
+        - X , V O / O V , X
+        - V , X , O
+        - искаме сок, моля.
+        - моля, искаме сок.
       not: бихме искали > бихме искаме @verb-form-after(бихме,PARTICIPLE) / бихме искал / бих искали @verb-agrees
     story.1:
       say: S Сара=sara | V е=be | C гладна=hungry | L2 и=and | V2 иска=want | O2 супа=soup .
@@ -667,7 +683,9 @@ in-town:
       not: на плаж > плаж @word-needed(на) / плаж на @word-before-noun(на) / при плаж @destination-marker(на)
     going-and-coming.5:
       say: S [ аз=i ] | V ходя=go:ходя>walk | M пеша=walk:пеша | P от=from@source-marker(от) гарата=station+DEFINITE | Pb до=to:до@destination-marker(до) офиса=office+DEFINITE .
-      also: S V P Pb M / (S P-Pb) V M / S M V P Pb
+      also:
+        - S V P Pb M / (S P-Pb) V M / S M V P Pb
+        - S V M Pb P / S P V (M Pb) / S V P M Pb
     giving-instructions.1:
       say: V отворете=open+IMPERATIVE+POLITE@command-form | O вратата=door+DEFINITE , | X [ моля=please ] .
       also: X , V O / V , X , O
@@ -747,7 +765,11 @@ free-time:
       also: S Vb V / V Vb S
     being-able.5:
       say: S [ ние=we ] | V можем=can@ability-with(мога) | Vb да=LINKER дойдем=come+PERFECTIVE | T утре=tomorrow .
-      also: (S T) V Vb / S V T Vb
+      also:
+        - (S T) V Vb / S V T Vb
+        - ние ще можем да дойдем утре.
+        - утре ние ще можем да дойдем.
+        - ние утре ще можем да дойдем.
       not: да дойдем > дойдем @word-needed(да) / да дойде @verb-agrees / ще дойдем @verb-linker(да)
     how-often.1:
       say: S Лео=leo | T често=often | V пътува=travel@present-for-habit .

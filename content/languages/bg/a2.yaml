@@ -21,12 +21,13 @@ yesterday:
         - беше → не беше
   sentences:
     past-event.1:
-      say: T вчера=yesterday | S Мия=mia | V загуби=lose+PAST@perfective-for-whole | O портфейла=wallet+DEFINITE си=own:си>her@own-possessive(си) .
+      say: T вчера=yesterday | S Мия=mia | V загуби=lose+PAST@perfective-for-whole | O портфейла=wallet+DEFINITE [ си=own:си>her@own-possessive(си) ] .
       also:
         - S (T V O / V O T / V T O)
         - вчера Мия си загуби портфейла.
         - Мия си загуби портфейла вчера.
         - Мия вчера си загуби портфейла.
+        - Мия си загуби вчера портфейла.
       not: загуби > ще загуби @tense-matches-time / загубих / загубиха @verb-agrees
     past-event.2:
       say: T в=on:в събота=saturday | V поправих=repair+PAST+i@past-with(-х) | O колелото=bicycle+DEFINITE [ си=own:си>my ] .
@@ -34,6 +35,8 @@ yesterday:
         - V (O T)
         - в събота си поправих колелото.
         - поправих си колелото в събота.
+        - O V T
+        - поправих си в събота колелото.
     past-event.3:
       say: T миналата=last-previous+DEFINITE седмица=week | S [ ние=we ] | V посетихме=visit+PAST@past-with(-хме) | O [ един=one+INDEFINITE ] старинен=ancient замък=castle .
       also: S (T V O / V O T / V T O)
@@ -51,7 +54,9 @@ yesterday:
       not: не чух > чух не @negation-before-verb / не съм чух @word-not-needed(съм) / нямах чух @past-negation-with(не)
     past-no-questions.2:
       say: S [ ти=you ] | V заключи=lock+PAST ли=QUESTION@question-particle-after-focus(ли) | O вратата=door+DEFINITE | T тази=this сутрин=morning ?
-      also: (S T) V O / S V T O / S O V T
+      also:
+        - (S T) V O / S V T O / S O V T
+        - V S (O T) / S (O T) V
       not: заключи ли > заключиш ли @tense-matches-time / заключих ли @verb-agrees / беше заключи ли @word-not-needed(беше)
     past-no-questions.3:
       say: S туристите=tourist+PLURAL+DEFINITE | V не=not@past-negation-with(не) намериха=find+PAST | O музея=museum+DEFINITE .
@@ -105,19 +110,25 @@ plans:
   sentences:
     future-event.1:
       say: T утре=tomorrow | V ще=FUTURE@future-with(ще) се=REFLEXIVE обадя=call+i | R на=to зъболекаря=dentist+DEFINITE .
-      also: V (R T) / R V T
+      also:
+        - V (R T) / R V T
+        - T R V
       not: ще се обадя > се ще обадя @word-before-word(ще,се) / ще обадя се @pronoun-before-verb / се обадя @word-needed(ще)
     future-event.2:
       say: S Лео=leo | V ще=FUTURE@future-with(ще) се=REFLEXIVE върне=return | P от=from Индия=india | T следващата=next+DEFINITE седмица=week .
       also: (S T) V P / S V T P / T V S P
     future-event.3:
       say: X вероятно=probably | V ще=FUTURE@future-with(ще) пристигнем=arrive+we | T в=at полунощ=midnight .
-      also: V X T / (T X) V
+      also:
+        - V X T / (T X) V
+        - V T X
     future-event.4:
       say: V ще=FUTURE@future-with(ще) поканиш=invite:поканвам+you ли=QUESTION | O шефката=boss:шефка+DEFINITE [ си=own:си>your ] | P на=to партито=party+DEFINITE ?
       also:
         - V P O / O V P / P V O
         - ще си поканиш ли шефката на партито?
+        - ще си поканиш ли на партито шефката?
+        - на партито ще си поканиш ли шефката?
       not: ще поканиш ли > ще ли поканиш / ли ще поканиш @question-particle-after-focus(ли) / щеш поканиш ли @word-never-changes(ще)
     future-event.5:
       say: S тези=this растения=plant+PLURAL | V няма=not+FUTURE@negation-with(няма_да) да=LINKER оцелеят=survive | M без=without вода=water .
@@ -186,7 +197,9 @@ right-now:
       not: пържи > е пържи @word-not-needed(е) / е пържещ @simple-form-for-progress / пържа @verb-agrees
     in-progress.2:
       say: T сега=now | V чакам=wait+i@simple-form-for-progress | P на=at:на входа=entrance+DEFINITE .
-      also: V (P T) / T P V
+      also:
+        - V (P T) / T P V
+        - P V T
       not: чакам > съм чакам @word-not-needed(съм) / съм чакане @simple-form-for-progress / изчакам @imperfective-for-ongoing
     in-progress.3:
       say: V използвате=use+you:Вие@simple-form-for-progress ли=QUESTION | O принтера=printer+DEFINITE | T в_момента=now:в_момента ?
@@ -201,12 +214,14 @@ right-now:
         - V (O T)
         - сега си стягаме куфарите.
         - стягаме си куфарите сега.
+        - стягаме си сега куфарите.
       not: стягаме > стегнем @imperfective-for-ongoing / сме стягаме @word-not-needed(сме) / сме стягайки @simple-form-for-progress
     in-what-way.1:
       say: S госпожа_Новак=ms-novak | V говори=speak | M бавно=slowly@adverb-with(-о) и=and ясно=clearly .
       also:
         - M V S
         - госпожа Новак говори ясно и бавно.
+        - S M V
       not: бавно и ясно > бавна и ясна / бавен и ясно / бавно и ясна @adverb-with(-о)
     in-what-way.2:
       say: S Сара=sara | M тихо=quietly@adverb-with(-о) | V затвори=close+PAST | O вратата=door+DEFINITE на=of спалнята=bedroom+DEFINITE .
@@ -221,9 +236,12 @@ right-now:
         - правилно ли Ви произнесох името?
         - произнесох ли Ви името правилно?
         - произнесох ли Ви правилно името?
+        - името Ви произнесох ли правилно?
     in-what-way.4:
       say: S съседите=neighbor+PLURAL+DEFINITE | V се=REFLEXIVE карат=argue | M шумно=loudly:шумно@adverb-with(-о) | P на=on балкона=balcony+DEFINITE .
-      also: S M V P / (P S) (V M) / S V P M
+      also:
+        - S M V P / (P S) (V M) / S V P M
+        - P (M V) S
     in-what-way.5:
       say: M лесно=easily@adverb-with(-о) | V намерихме=find+PAST+we | O пътеката=path+DEFINITE към=toward>to селото=village+DEFINITE .
       also: V (M O) / O (V M)
@@ -286,18 +304,23 @@ gifts-and-messages:
         - V O R / R V O
         - предложихме на гостите си десерт и чай.
         - предложихме десерт и чай на гостите си.
+        - на гостите си предложихме десерт и чай.
       not: на гостите > гостите @word-needed(на) / до гостите / в гостите @receiver-marker(на)
     giving-to.5:
       say: S [ ти=you ] | V показа=show+PAST ли=QUESTION | O касовата_бележка=receipt+DEFINITE | R на=to@receiver-marker(на) управителката=manager:управителка+DEFINITE ?
-      also: S V R O / S R V O / S O V R
+      also:
+        - S V R O / S R V O / S O V R
+        - V S (O R)
     him-her-them.1:
       say: V поканих=invite:поканвам+PAST+i | O го=he+ACCUSATIVE@object-case(ACCUSATIVE) | P на=to сватбата=wedding+DEFINITE .
       also: P O V
       not: поканих го > го поканих @clitic-second / поканих той / поканих му @object-case(ACCUSATIVE)
     him-her-them.2:
       say: S Лео=leo | O я=she+ACCUSATIVE@object-case(ACCUSATIVE) | V прегърна=hug+PAST | P на=at:на летището=airport+DEFINITE .
-      also: (P S) O V
-      not: я прегърна > прегърна я @pronoun-before-verb / тя прегърна / ѝ прегърна @object-case(ACCUSATIVE)
+      also:
+        - (P S) O V
+        - P O V S
+      not: я прегърна > прегърна я @pronoun-before-verb / прегърна тя / ѝ прегърна @object-case(ACCUSATIVE)
     him-her-them.3:
       say: S Нина=nina | V намери=find+PAST | O [ един=one+INDEFINITE ] плик=envelope | L2 и=and | O2 го=it:той+ACCUSATIVE@word-agrees-with(го,плик) | V2@verb-after-linker отвори=open+PAST .
       clauses: 2=main
@@ -361,14 +384,18 @@ choosing:
       not: по-удобно > по-удобен / по-удобна @adjective-agrees / повече удобно @comparative-with(по-)
     comparing-two.3:
       say: T днес=today | S трафикът=traffic+DEFINITE | V е=be | C по-тежък=heavy+COMPARATIVE>bad@comparative-with(по-) | M от=than вчера=yesterday .
-      also: S T V C M
+      also:
+        - S T V C M
+        - S V (C T) M
     comparing-two.4:
       say: S [ ти=you ] | V караш=drive | M по-внимателно=carefully+more@comparative-with(по-) | Mb от=than съпруга=husband+DEFINITE си=own:си>your .
       also: S M V Mb
       not: по-внимателно от > по-внимателен от @adverb-with(-о) / по-внимателно като / по-внимателно че @than-with(от)
     comparing-two.5:
       say: S тези=this ръкавици=glove+PLURAL | C@focus-before-verb по-топли=warm+COMPARATIVE@comparative-with(по-) ли=QUESTION | V@verb-after-focus са=be | M от=than онези=that ?
-      also: C V S M
+      also:
+        - C V S M
+        - тези ръкавици по-топли от онези ли са?
     most-and-equal.1:
       say: S това=this:това | V е=be | C най-старият=old+SUPERLATIVE@superlative-with(най-) мост=bridge | P в=in страната=country+DEFINITE .
       also: C P V S / P S V C
@@ -378,7 +405,9 @@ choosing:
       not: колкото > колко @word-for-this-sense(колкото,колко) / от / отколкото @equality-with(колкото)
     most-and-equal.3:
       say: S кой=which ден=day | V е=be | C най-удобен=convenient+most@superlative-with(най-) | E за=for Вас=you:Вие+POLITE ?
-      also: E S V C / S E V C
+      also:
+        - E S V C / S E V C
+        - S V E C
       not: най-удобен > най-удобна / най-удобни @adjective-agrees / най-много удобен @superlative-with(най-)
     most-and-equal.4:
       say: S моят=my+DEFINITE апартамент=apartment | V не=not е=be | C толкова=as:толкова@fixed-pair(толкова,колкото) модерен=modern , | M@standard-after-adjective колкото=as:колкото твоят=your+DEFINITE .
@@ -439,13 +468,16 @@ health:
       not: да остане > остане @word-needed(да) / да остана / да останат @verb-agrees
     must-do.4:
       say: V трябва=must@necessity-with(трябва) ли=QUESTION | Vb да=LINKER [ си=REFLEXIVE ] запишем=book-verb:записвам+we>make | O час=hour>appointment ?
-      also: O V Vb
+      also:
+        - O V Vb
+        - V O Vb
     must-do.5:
-      say: S всички=all посетители=visitor+PLURAL | V трябва=must@word-never-changes(трябва) | Vb да=LINKER мият=wash | O ръцете=hand+PLURAL+DEFINITE си=own:си>their | M със=with сапун=soap .
+      say: S всички=all посетители=visitor+PLURAL | V трябва=must@word-never-changes(трябва) | Vb да=LINKER мият=wash | O ръцете=hand+PLURAL+DEFINITE [ си=own:си>their ] | M със=with сапун=soap .
       also:
         - S V Vb M O / V S Vb O M
         - всички посетители трябва да си мият ръцете със сапун.
         - трябва всички посетители да си мият ръцете със сапун.
+        - всички посетители трябва да си мият със сапун ръцете.
       not: трябва да мият > трябват да мият @word-never-changes(трябва) / трябва да мие @verb-agrees / трябва мият @word-needed(да)
     giving-advice.1:
       say: V добре=well>should@advice-with(добре_е_да) е=COPULA>should | Vb да=LINKER отидеш=go+you | P на=to зъболекар=dentist .
@@ -512,16 +544,26 @@ explaining-yourself:
       also:
         - L2 V2 O2 , S V C
         - Нина е щастлива, защото си издържа изпита.
+        - C V S , L2 V2 O2
+        - защото си издържа изпита, Нина е щастлива.
     because.3:
       say: V закъсняхме=late:закъснявам+PAST+we , | L2 защото=because@reason-with(защото) | V2 имаше=exist+IMPERFECT | O2 катастрофа=accident:катастрофа .
-      also: L2 V2 O2 , V
+      also:
+        - L2 V2 O2 , V
+        - закъсняхме заради катастрофа.
+        - заради катастрофа закъсняхме.
       not: защото > заради @word-for-this-sense(защото,заради) / защо @word-for-this-sense(защото,защо) / защото че @word-not-needed(че)
     because.4:
       say: C@focus-before-verb разстроена=upset ли=QUESTION | V си=be+you , | L2 защото=because@reason-with(защото) | V2 не=not отговорих=reply+PAST+i ?
-      also: защото не отговорих ли си разстроена?
+      also:
+        - защото не отговорих ли си разстроена?
+        - разстроена си, защото не отговорих ли?
     because.5:
       say: S клиентите=customer+PLURAL+DEFINITE | V се=REFLEXIVE оплакаха=complain+PAST , | L2 защото=because@reason-with(защото) | S2 супата=soup+DEFINITE | V2 беше=be+PAST | C2 студена=cold .
-      also: L2 S2 V2 C2 , S V
+      also:
+        - L2 S2 V2 C2 , S V
+        - S V , L2 V2 C2 S2
+        - клиентите се оплакаха от супата, защото беше студена.
       not: защото > защо @word-for-this-sense(защото,защо) / поради @word-for-this-sense(защото,поради) / защото от @word-not-needed(от)
     but-so.1:
       say: S апартаментът=apartment+DEFINITE | V е=be | C хубав=nice , | L2 но=but@contrast-with(но) | S2 улицата=street+DEFINITE | V2 е=be | C2 шумна=noisy .
@@ -531,7 +573,10 @@ explaining-yourself:
     but-so.2:
       say: S асансьорът=elevator+DEFINITE | V не=not работи=work-function , | L2 затова=so@consequence-with(затова) | V2 използвай=use+IMPERATIVE | O2 стълбите=stairs+DEFINITE .
       clauses: 2=main
-      also: V S , L2 V2 O2
+      also:
+        - V S , L2 V2 O2
+        - S V , V2 O2 ~L2
+        - използвай стълбите, защото асансьорът не работи.
       not: затова > защото @word-for-this-sense(затова,защото) / толкова / защо @consequence-with(затова)
     but-so.3:
       say: V обадих=call+PAST+i се=REFLEXIVE | T два_пъти=twice , | L2 но=but@contrast-with(но) | S2 [ Вие=you:Вие+POLITE ] | V2 не=not вдигнахте=raise:вдигам+PAST>answer .
@@ -540,7 +585,9 @@ explaining-yourself:
     but-so.4:
       say: S автобусът=bus+DEFINITE | V беше=be+PAST | C претъпкан=crowded , | L2 затова=so@consequence-with(затова) | V2 отидохме=go+PAST+we>walk | M2 пеша=walk:пеша .
       clauses: 2=main
-      also: C V S , L2 V2 M2
+      also:
+        - C V S , L2 V2 M2
+        - S V C , L2 M2 V2
     but-so.5:
       say: S Омар=omar | V направи=make:направя+PAST | O грешка=mistake , | L2 но=but@contrast-with(но) | V2 се=REFLEXIVE извини=apologize+PAST+he .
       clauses: 2=main
@@ -590,12 +637,15 @@ travel:
       not: с влак > от влак @means-marker(с) / влак @word-needed(с) / със влак @form-by-next-sound(с)
     when-how-where.2:
       say: T всяка=every сутрин=morning | S Нина=nina | V ходи=go:ходя | P до=to:до университета=university+DEFINITE | M с=with>by@means-marker(с) трамвай=tram .
-      also: (T S) V (P M) / S V (P M T)
+      also:
+        - (T S) V (P M) / S V (P M T)
+        - (T S) M V P / P S (T V) M
       not: с трамвай > по трамвай / от трамвай @means-marker(с) / трамвай с @word-before-noun(с)
     when-how-where.3:
       say: T миналата=last-previous+DEFINITE година=year | V пътувах=travel+PAST+i | P през=across Канада=canada | M с=with>by@means-marker(с) автобус=bus .
       also:
         - T V M P / V (P M T) / P V M T
+        - T M V P
     when-how-where.4:
       say: M@focus-before-verb с=with>by@means-marker(с) такси=taxi ли=QUESTION | V@verb-after-focus ще=FUTURE отидете=go+you:Вие | P до=to:до летището=airport+DEFINITE | T довечера=tonight ?
       also:
@@ -615,18 +665,24 @@ travel:
         - върнаха се с лодка в селото по обед.
         - върнаха се в селото по обед с лодка.
         - върнаха се по обед в селото с лодка.
+        - върнаха се по обед с лодка в селото.
+        - върнаха се с лодка по обед в селото.
       not: с лодка > чрез лодка @means-marker(с) / лодка @word-needed(с) / лодка с @word-before-noun(с)
     polite-requests.1:
       say: V бихте=CONDITIONAL+you:Вие>can@request-with(бихте_ли) ли=QUESTION | R@clitic-cluster ми=i+DATIVE | Vb донесли=bring+PARTICIPLE | O менюто=menu+DEFINITE , | X [ моля=please ] ?
       also: X , V R Vb O / V R Vb , X , O
-      not: ли ми донесли > ми ли донесли @word-before-word(ли,ми) / ли ми донесете @verb-form-after(бихте,PARTICIPLE) / ли ме донесли @receiver-case(DATIVE)
+      not: ли ми донесли > ми ли донесли @word-before-word(ли,ми) / ли ми донесе @verb-form-after(бихте,PARTICIPLE) / ли ме донесли @receiver-case(DATIVE)
     polite-requests.2:
       say: V бихте=CONDITIONAL+you:Вие>can@request-with(бихте_ли) ли=QUESTION | Vb говорили=speak+PARTICIPLE | M по-бавно=slowly+more , | X [ моля=please ] ?
-      also: X , V Vb M / V Vb , X , M
+      also:
+        - X , V Vb M / V Vb , X , M
+        - V , X , Vb M
       not: говорили > говорите / да говорите @verb-form-after(бихте,PARTICIPLE) / говорила @word-agrees-with(говорили,бихте)
     polite-requests.3:
       say: V може=may-allowed>can@request-with(може_ли) ли=QUESTION | Vb [ да=LINKER получа=get+i ] | O допълнително=extra одеяло=blanket , | X [ моля=please ] ?
-      also: X , V Vb O / V , X , Vb O
+      also:
+        - X , V Vb O / V , X , Vb O
+        - V Vb , X , O
     polite-requests.4:
       say: V може=may-allowed@permission-with(може_ли) ли=QUESTION | Vb да=LINKER оставим=leave-behind+we | O куфарите=suitcase+PLURAL+DEFINITE [ си=own:си>our ] | P тук=here ?
       also:
@@ -634,6 +690,8 @@ travel:
         - може ли да си оставим куфарите тук?
         - може ли да си оставим тук куфарите?
         - може ли тук да си оставим куфарите?
+        - (V O) Vb P
+        - тук може ли да си оставим куфарите?
       not: може ли да > може ли @word-needed(да) / ли може да / може да ли @question-particle-after-focus(ли)
     polite-requests.5:
       say: V би=CONDITIONAL+you>can@request-with(би_ли) ли=QUESTION | R@clitic-cluster ми=i+DATIVE | Vb заел=lend:заемам+PARTICIPLE | O пътеводителя=guidebook+DEFINITE [ си=own:си>your ] , | X [ моля_те=please:моля_те ] ?
@@ -697,7 +755,9 @@ experiences:
       also: T V O / V O T / O V T
     already-still-yet.1:
       say: T вече=already@already-with(вече) | V платих=pay+PAST+i | O сметката=bill+DEFINITE .
-      also: V (T O) / O T V
+      also:
+        - V (T O) / O T V
+        - O V T
     already-still-yet.2:
       say: S децата=child+PLURAL+DEFINITE | T още=still@still-with(още) | V спят=sleep>asleep | P на_горния_етаж=upstairs .
       also: (S P) T V / S V T P
@@ -707,6 +767,8 @@ experiences:
       also:
         - V (T O) / O T V
         - още не сме Ви получили писмото.
+        - O V T
+        - не сме още получили писмото Ви.
       not: не сме получили > сме не получили @negation-before-verb / не сме получихме @verb-form-after(сме,PARTICIPLE) / нямаме получили @auxiliary-forms-tense(съм,PERFECT)
     already-still-yet.4:
       say: T@focus-before-verb още=still@still-with(още) ли=QUESTION | V@verb-after-focus работиш=work+you | P в=in>for същата=same фирма=company ?
@@ -715,9 +777,13 @@ experiences:
         - още работиш ли в същата фирма?
         - още в същата фирма ли работиш?
         - в същата фирма ли работиш още?
+        - работиш ли в същата фирма още?
     already-still-yet.5:
       say: S самолетът=plane+DEFINITE от=from Токио=tokyo | T още=yet@not-yet-with(още_не) | V не=not е=AUXILIARY кацнал=land-verb+PARTICIPLE .
-      also: S V T / T V S
+      also:
+        - S V T / T V S
+        - V T S
+        - самолетът от Токио не е още кацнал.
       not: още не е кацнал > не още е кацнал @word-before-word(още,не) / още е не кацнал @negation-before-verb / още не е кацна @verb-form-after(е,PARTICIPLE)
     story.1:
       say: V свирили=play-music+PARTICIPLE ли=QUESTION сте=AUXILIARY+you:Вие | T някога=ever | O на=on музикален_инструмент=musical-instrument ?
@@ -757,7 +823,9 @@ opinions:
     thinking-that.1:
       say: V мисля=think+i , | L2 че=that-clause@that-clause-with(че) | S2 този=this план=plan | V2 е=be | C2 идеален=perfect .
       clauses: 2=O
-      also: S2 V , L2 V2 C2
+      also:
+        - S2 V , L2 V2 C2
+        - S2 V2 C2 , V / S2 , V , V2 C2 ~L2
       not: че > какво / който / да @that-clause-with(че)
     thinking-that.2:
       say: V знаем=know+we , | L2 че=that-clause@that-clause-with(че) | V2 си=AUXILIARY+you казала=tell+PARTICIPLE | O2 истината=truth+DEFINITE .
@@ -766,6 +834,7 @@ opinions:
     thinking-that.3:
       say: V мислите=think+you:Вие ли=QUESTION , | L2 че=that-clause@that-clause-with(че) | S2 този=this район=area | V2 е=be | C2 безопасен=safe ?
       clauses: 2=O
+      also: S2 V , L2 V2 C2
     thinking-that.4:
       say: S Нина=nina | V смята=think:смятам , | L2 че=that-clause@that-clause-with(че) | S2 насекомите=insect+PLURAL+DEFINITE@definite-for-general | V2 са=be | C2 удивителни=fascinating .
       clauses: 2=O
@@ -783,7 +852,9 @@ opinions:
       not: отпускам се , когато > се отпускам , когато @clitic-second / отпускам се , кога @word-for-this-sense(когато,кога) / отпускам се , когато да @word-not-needed(да)
     when-it-happens.2:
       say: S този=this път=road | V е=be | C опасен=dangerous , | L2 когато=when-link@when-with(когато) | V2 вали=rain-verb .
-      also: L2 V2 , S V C / S , L2 V2 , V C
+      also:
+        - L2 V2 , S V C / S , L2 V2 , V C
+        - C V S , L2 V2
     when-it-happens.3:
       say: V обади=call+IMPERATIVE | R ми=i+DATIVE | X@clitic-cluster се=REFLEXIVE>call , | L2 когато=when-link@when-with(когато) | V2 стигнеш=reach+you@present-for-future | P2 в=in хотела=hotel+DEFINITE .
       also:
@@ -792,7 +863,9 @@ opinions:
       not: когато стигнеш > когато ще стигнеш @present-for-future / кога стигнеш @word-for-this-sense(когато,кога) / когато да стигнеш @word-not-needed(да)
     when-it-happens.4:
       say: L2 когато=when-link@when-with(когато) | V2 бяхме=be+PAST+we | C2 деца=child+PLURAL , | V живеехме=live+IMPERFECT+we | P на=in:на село=village>countryside .
-      also: V P , L2 V2 C2
+      also:
+        - V P , L2 V2 C2
+        - L2 V2 C2 , P V / P V , L2 V2 C2
       not: когато бяхме > кога бяхме @word-for-this-sense(когато,кога) / когато сме / когато бъдем @tense-matches-time
     when-it-happens.5:
       say: S госпожа_Новак=ms-novak | V се=REFLEXIVE изненада=surprised:изненадвам_се+PAST , | L2 когато=when-link@when-with(когато) | V2 видя=see+PAST+she | O2 рисунката=drawing+DEFINITE .

@@ -101,7 +101,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 ако=if@condition-with(ако) | T2 утре=tomorrow | V2 вали=rain-verb@present-for-future , | V ще=FUTURE отменим=cancel+we | O пикника=picnic+DEFINITE .
-      also: (L2 V2 T2 / T2 , L2 V2) , V O / V O , L2 (T2 V2)
+      also:
+        - (L2 V2 T2 / T2 , L2 V2) , V O / V O , L2 (T2 V2)
+        - T2 V O , L2 V2 / V O T2 , L2 V2 / L2 V2 , (T2 V-O)
       not: ако > дали @word-for-this-sense(ако,дали) / ако да @word-not-needed(да) / ако че @word-not-needed(че)
     real-condition.2:
       say: L2 ако=if@condition-with(ако) | V2 се=REFLEXIVE запишете=register+you:Вие | T2 днес=today , | V ще=FUTURE получите=get+you:Вие | O отстъпка=discount .
@@ -113,24 +115,33 @@ arrangements:
     real-condition.4:
       say: L2 ако=if@condition-with(ако) | S2 Лео=leo | V2 получи=get | O2 визата=visa+DEFINITE [ си=own:си>his ] , | V ще=FUTURE лети=fly+he | P за=for>to Индия=india .
       also:
-        - V P , L2 S2 V2 O2 / S2 V P , L2 V2 O2 / L2 V2 O2 , S2 V P
+        - S2 , L2 V2 O2 , V P / S2 V P , L2 V2 O2 / L2 V2 O2 , S2 V P
         - ако Лео си получи визата, ще лети за Индия.
         - ако си получи визата, Лео ще лети за Индия.
         - Лео ще лети за Индия, ако си получи визата.
       not: получи > да получи @word-not-needed(да) / получа / получат @verb-agrees
     real-condition.5:
       say: V мога=can+i ли=QUESTION | Vb да=LINKER [ си=REFLEXIVE ] получа=get | O парите=money+DEFINITE>refund | M обратно=back>refund , | L2 ако=if@condition-with(ако) | S2 сандалите=sandal+PLURAL+DEFINITE | V2 не=not [ ми=i+DATIVE ] станат=fit ?
-      also: V Vb (O M) , L2 (S2 V2) / L2 (S2 V2) , V Vb (O M)
+      also:
+        - V Vb (O M) , L2 (S2 V2) / L2 (S2 V2) , V Vb (O M)
+        - мога ли да получа парите си обратно, ако сандалите не ми станат?
+        - мога ли да получа обратно парите си, ако сандалите не ми станат?
+        - мога ли да получа парите си обратно, ако не ми станат сандалите?
+        - мога ли да получа обратно парите си, ако не ми станат сандалите?
+        - ако сандалите не ми станат, мога ли да получа парите си обратно?
+        - ако сандалите не ми станат, мога ли да получа обратно парите си?
+        - ако не ми станат сандалите, мога ли да получа парите си обратно?
     exception-or-requirement.1:
       say: V няма=not+FUTURE да=LINKER ти=you+DATIVE се=REFLEXIVE обаждам=call+i , | L2 освен_ако=unless@unless-with(освен_ако) | V2@verb-after-linker [ не=not@empty-negative(освен_ако) ] е=be | C2 спешно=urgent .
       also: L2 V2 C2 , V
-      not: освен_ако > освен / без ако / освен дали @fixed-expression(освен_ако)
+      not: освен_ако > освен / без / освен дали @fixed-expression(освен_ако)
     exception-or-requirement.2:
-      say: V можеш=can+you>may-allowed да=LINKER вземеш=take>borrow | O микробуса=van+DEFINITE ми=my:ми , | L2 стига_да=as-long-as@provided-with(стига_да) | V2 караш=drive+you | M2 внимателно=carefully .
+      say: V можеш=can+you>may-allowed да=LINKER вземеш=take>borrow | O микробуса=van+DEFINITE [ ми=my:ми ] , | L2 стига_да=as-long-as@provided-with(стига_да) | V2 караш=drive+you | M2 внимателно=carefully .
       also:
         - L2 V2 M2 , V O
         - можеш да ми вземеш микробуса, стига да караш внимателно.
-      not: стига_да > стига @word-needed(да) / стига ако @fixed-expression(стига_да) / стига_да ще @word-not-needed(ще)
+        - стига да караш внимателно, можеш да ми вземеш микробуса.
+      not: стига_да > стига @word-needed(да) / стига като @fixed-expression(стига_да) / стига_да ще @word-not-needed(ще)
     exception-or-requirement.3:
       say: V няма=not+FUTURE да=LINKER получим=get+we | O маса=table , | L2 освен_ако=unless@unless-with(освен_ако) | V2@verb-after-linker нямаме=have:нямам+not+we@empty-negative(освен_ако) | O2 резервация=reservation .
       also: L2 V2 O2 , (V O) / O V , L2 V2 O2
@@ -186,13 +197,16 @@ what-happened:
         - Нина си нарани китката, докато играеше тенис.
         - докато играеше тенис, Нина си нарани китката.
         - докато Нина играеше тенис, си нарани китката.
+        - Нина, докато играеше тенис, си нарани китката.
       not: докато играеше > през играеше @word-for-this-sense(докато,през) / докато беше играе @form-needed(IMPERFECT) / докато да играеше @word-not-needed(да)
     background-and-event.3:
       say: V пресичахме=cross+IMPERFECT+we@background-and-event(пресичахме,спря) | O моста=bridge+DEFINITE , | L2 когато=when-link | S2 двигателят=engine+DEFINITE | V2 спря=stop+PAST .
       also: V O , L2 V2 S2 / L2 (S2 V2) , V O
     background-and-event.4:
       say: L2 докато=while | S2 всички=everyone | V2 спяха=sleep+IMPERFECT@background-and-event(спяха,влезе) , | P в=into къщата=house+DEFINITE | V@verb-before-new-subject влезе=enter+PAST | S@new-subject-last крадец=burglar .
-      also: L2 S2 V2 , (S V P / V S P) / (P V S / S V P / V S P) , L2 S2 V2
+      also:
+        - L2 S2 V2 , (S V P / V S P) / (P V S / S V P / V S P) , L2 S2 V2
+        - L2 V2 S2 , (P V S / S V P)
       not: спяха > спеше @verb-agrees / бяха спят / бяха спейки @form-needed(IMPERFECT)
     background-and-event.5:
       say: O какво=what | V правехте=do+IMPERFECT+you:Вие@background-and-event(правехте,чухте) , | L2 когато=when-link | V2 чухте=hear+PAST+you:Вие | O2 взрива=explosion+DEFINITE ?
@@ -208,6 +222,12 @@ what-happened:
         - след като си разопакова куфара, Мия подремна малко.
         - Мия подремна малко, след като си разопакова куфара.
         - след като разопакова куфара, Мия си подремна малко.
+        - S M V , L2 V2 O2
+        - след като Мия си разопакова куфара, подремна малко.
+        - след като си разопакова куфара, Мия малко подремна.
+        - Мия малко подремна, след като си разопакова куфара.
+        - Мия, след като си разопакова куфара, подремна малко.
+        - Мия си подремна малко, след като разопакова куфара.
       not: след като > след @word-needed(като) / след да @fixed-pair(след,като) / после че @after-with(след_като)
     before-after-doing.3:
       say: T винаги=always | V проверявам=check+i | O прогнозата=forecast+DEFINITE , | L2 преди=before@before-with(преди_да) да=LINKER | V2 отида=go+i | P2 за=for риба=fish>fish-verb .
@@ -220,6 +240,7 @@ what-happened:
       also:
         - L2 O2 V2 , S V O
         - преди да подпишат споразумението, те го обсъдиха.
+        - S , L2 O2 V2 , V O
       not: да го подпишат > да го подписаха @verb-form-after(преди_да,PRESENT) / да подпишат го @pronoun-before-verb / го подпишат @word-needed(да)
     story.1:
       say: S Лео=leo | V чакаше=wait+IMPERFECT | P на=at:на летището=airport+DEFINITE | M с=with Мия=mia , | L2 когато=when-link | V2 забеляза=notice+PAST+he | O2 проблем=problem .
@@ -256,13 +277,16 @@ goals:
       also:
         - L2 V2 O2 , S V O
         - Том спестява пари да отвори ресторант.
+        - S , L2 V2 O2 , V O
       not: за да > за @word-needed(да) / за че @purpose-with(за_да) / за да ще @word-not-needed(ще)
     own-purpose.2:
       say: V правя=do+i | O йога=yoga , | L2 за_да=so-that@purpose-with(за_да) | V2 намаля=reduce+i | O2 стреса=stress+DEFINITE .
       also: L2 V2 O2 , V O / O V , L2 V2 O2
     own-purpose.3:
       say: S Нина=nina | V учи=study | M усилено=hard-adv , | L2 за_да=so-that@purpose-with(за_да) | V2 получи=get | O2 стипендия=scholarship .
-      also: S M V , L2 V2 O2 / L2 V2 O2 , S (V M)
+      also:
+        - S M V , L2 V2 O2 / L2 V2 O2 , S (V M)
+        - S , L2 V2 O2 , (V M)
       not: за_да получи > за получи @word-needed(да) / заради получи @purpose-with(за_да) / за_да ще получи @word-not-needed(ще)
     own-purpose.4:
       say: V качихме=climb+PAST+we | X се=REFLEXIVE>climb | P на=on хълма=hill+DEFINITE , | L2 за_да=so-that@purpose-with(за_да) | V2 гледаме=watch+we | O2 изгрева=sunrise+DEFINITE .
@@ -280,6 +304,7 @@ goals:
       also:
         - S V O , L2 V2 V2b S2 / L2 V2 (S2 V2b) , S V O
         - Омар дръпна завесите, за да спи Сара.
+        - за да спи Сара, Омар дръпна завесите.
       not: може Сара > Сара може @verb-before-subject-after(за_да) / можа Сара @verb-form-after(за_да,PRESENT) / могат Сара @verb-agrees
     purpose-for-others.3:
       say: V ще=FUTURE държа=hold+i | O стълбата=ladder+DEFINITE , | L2 за_да=so-that@purpose-for-other-with(за_да) | V2 не=not паднете=fall+you:Вие .
@@ -294,6 +319,7 @@ goals:
       also:
         - S V O , L2 V2 V2b S2 / L2 V2 (S2 V2b) , S V O
         - тя начерта схема, за да разберат всички.
+        - за да разберат всички, тя начерта схема.
     story.1:
       say: S Том=tom | V продава=sell | O микробуса=van+DEFINITE си=own:си>his , | L2 за_да=so-that | V2 купи=buy | O2 оборудване=equipment за=for новия=new+DEFINITE си=own:си>his ресторант=restaurant .
     story.2:
@@ -366,7 +392,7 @@ passing-it-on:
       also: S V M2 V2 S2
       not: защо > че защо @word-not-needed(че) / дали защо @word-not-needed(дали) / за защо @word-not-needed(за)
     question-inside.5:
-      say: V бихте=CONDITIONAL+you:Вие>can ли=QUESTION проверили=check | L2 дали=whether@indirect-question-with(дали) | S2 колетът=package+DEFINITE ми=my:ми | V2 е=AUXILIARY пристигнал=arrive+PARTICIPLE ?
+      say: V бихте=CONDITIONAL+you:Вие>can ли=QUESTION проверили=check | L2 дали=whether@indirect-question-with(дали) | S2 колетът=package+DEFINITE [ ми=my:ми ] | V2 е=AUXILIARY пристигнал=arrive+PARTICIPLE ?
       clauses: 2=O
       also:
         - V (L2 V2 S2 / S2 L2 V2)
@@ -413,6 +439,7 @@ at-work:
     asking-someone-to.2:
       say: S шефката=boss:шефка+DEFINITE | R ми=i+DATIVE | V каза=tell-instruct+PAST | V2 да=LINKER@ask-someone-with(да) обновя=update+i | O2 сайта=website+DEFINITE .
       clauses: 2=O
+      also: V R S V2 O2
       not: да обновя > да обнових / да ще обновя @verb-form-after(да,PRESENT) / обновя @word-needed(да)
     asking-someone-to.3:
       say: V искате=want+you:Вие ли=QUESTION | S2 [ аз=i ] | V2 да=LINKER@ask-someone-with(да) присъствам=attend | P2 на=at:на съвещанието=meeting+DEFINITE ?
@@ -429,7 +456,9 @@ at-work:
       also: (X , V O / V O , X ,) (V2 O2 T2 / T2 V2 O2 / V2 T2 O2) / V O (V2-O2 T2) , X
     how-long-since.1:
       say: S Сара=sara | V работи=work@present-for-continuing | P в=at тази=this клиника=clinic | T от=since>for-duration@since-with(от) шест=six години=year+PLURAL .
-      also: (S T) V P / S V T P / P S V T
+      also:
+        - (S T) V P / S V T P / P S V T
+        - T V S P
       not: от шест години > откакто шест години @word-for-this-sense(от,откакто) / из шест години @since-with(от) / от шест година @plural-form
     how-long-since.2:
       say: T от=since@since-with(от) колко_време=how-long | V сте=be+you:Вие@present-for-continuing | C журналист=journalist ?
@@ -444,6 +473,7 @@ at-work:
       also:
         - S V C , L2 V2 S2 / L2 (S2 V2) , S V C
         - C V , L2 (S2 V2) / L2 (S2 V2) , (V C) ~S
+        - S , L2 (S2 V2) , V C
       not: откакто > от @word-for-this-sense(откакто,от) / откога @word-for-this-sense(откакто,откога) / от че @since-with(откакто)
     how-long-since.5:
       say: V анализирам=analyze+i@present-for-continuing | O тези=this резултати=result+PLURAL | T от=since>for-duration@since-with(от) три=three часа=hour .
@@ -487,7 +517,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ преди=formerly:преди ] | V свирех=play-music+IMPERFECT+i@past-habit-with(свирех) | O на=on флейта=flute | Tb всеки=every ден=day .
-      also: T (Tb V) O
+      also:
+        - T (Tb V) O
+        - V O Tb T / (Tb V) O T
       not: свирех > свиря @tense-matches-time / изсвирех @imperfective-for-ongoing / бях свиря @form-needed(IMPERFECT)
     past-habits.2:
       say: T [ някога=formerly ] | S господин_Силва=mr-silva | V проектираше=design-verb+IMPERFECT@past-habit-with(проектираше) | O двигатели=engine+PLURAL за=for кораби=ship+PLURAL .
@@ -498,7 +530,9 @@ then-and-now:
       not: плувахме > плуваме @tense-matches-time / бяхме плуваме @form-needed(IMPERFECT) / сме плувахме @word-not-needed(сме)
     past-habits.4:
       say: V събирахте=collect+IMPERFECT+you:Вие@past-habit-with(събирахте) ли=QUESTION | O картички=postcard+PLURAL | T [ преди=formerly:преди ] ?
-      also: (T V) O / O V T
+      also:
+        - (T V) O / O V T
+        - V T O
     past-habits.5:
       say: T [ преди=formerly:преди ] | S родителите=parent+PLURAL+DEFINITE ми=my:ми | V не=not заключваха=lock+IMPERFECT@past-habit-with(заключваха) | O вратата=door+DEFINITE .
       also: S (T V O / V O T / V T O)
@@ -509,10 +543,14 @@ then-and-now:
       not: да ходи > да отиде @verb-form-after(започна_да,IMPERFECTIVE) / ходи @word-needed(да) / да ходеше @verb-form-after(да,PRESENT)
     start-stop-become.2:
       say: S дъщеря=daughter ви=your:ви | V спря=stop-doing+PAST@start-stop-with(спирам) ли=QUESTION | Vb да=LINKER кашля=cough | T нощем=night:нощем+at ?
-      also: V S (Vb T) / V Vb (S T) / S (V T) Vb / T S V Vb
+      also:
+        - V S (Vb T) / V Vb (S T) / S (V T) Vb / T S V Vb
+        - T V S Vb
     start-stop-become.3:
       say: T след=after дипломирането=graduation+DEFINITE | S Нина=nina | V иска=want | Vb да=LINKER стане=become@become-with(ставам) | C изследователка=researcher:изследователка .
-      also: S (V Vb C T / V T Vb C / T V Vb C)
+      also:
+        - S (V Vb C T / V T Vb C / T V Vb C)
+        - S V Vb T C
       not: да стане > да се стане @word-not-needed(се) / стане @word-needed(да) / да стане в @word-not-needed(в)
     start-stop-become.4:
       say: V спрях=stop-doing+PAST+i@start-stop-with(спирам) | Vb да=LINKER се=REFLEXIVE бръсна=shave , | L2 защото=because | V2 исках=want+IMPERFECT+i | O2 брада=beard .
@@ -564,7 +602,9 @@ the-news:
       not: повреден от > повредил от @form-needed(PASSIVE) / повредена от @verb-agrees-gender / повреден на @agent-with(от)
     what-was-done.2:
       say: T вчера=yesterday | P на=at:на границата=border+DEFINITE | V@verb-before-new-subject бяха=AUXILIARY+PAST арестувани=arrest+PASSIVE@passive-with(бяха_арестувани) | S@new-subject-last двама=two:двама@form-of-word(два,двама) мъже=man+PLURAL .
-      also: S V (P T) / (T S) V P / T V (S P) / (P T) (V S) / P V S T
+      also:
+        - S V (P T) / (T S) V P / T V (S P) / (P T) (V S) / P V S T
+        - (T P S) V / P S V T
     what-was-done.3:
       say: S библиотеката=library+DEFINITE | V ще=FUTURE бъде=AUXILIARY възстановена=rebuild+PASSIVE@passive-with(ще_бъде_възстановена) | T догодина=next+year:догодина .
       also: T (S V) / S T V
@@ -574,6 +614,7 @@ the-news:
       also:
         - S V P
         - открит е рядък паяк в една пещера.
+        - открит е в една пещера рядък паяк.
     what-was-done.5:
       say: V не=not бяхме=AUXILIARY+PAST+we предупредени=warn+PASSIVE@passive-with(бяхме_предупредени) | O за=about рисковете=risk+PLURAL+DEFINITE .
       also: O V
@@ -587,17 +628,21 @@ the-news:
     people-in-general.2:
       say: S хората=people+DEFINITE@definite-for-general | V разхищават=waste | O огромно=huge количество=amount храна=food .
       also: O V S
-      not: хората разхищават > хората разхищава / човек разхищаваш @verb-agrees / хората се разхищават @word-not-needed(се)
+      not: хората разхищават > хората разхищава / хората разхищаваш @verb-agrees / хората са разхищават @word-not-needed(са)
     people-in-general.3:
       say: S човек=one-general@people-in-general-with(човек) | V не=not бива=should:бива | Vb да=LINKER вярва=believe | O на=to всяко=every заглавие=headline .
-      also: V S Vb O / S V O Vb
+      also:
+        - V S Vb O / S V O Vb
+        - O S V Vb / V Vb S O
       not: да вярва > да вярват @verb-agrees / вярва @word-needed(да) / да е вярва @word-not-needed(е)
     people-in-general.4:
       say: M как=how | T обикновено=normally | V@verb-before-subject-after(как) се=IMPERSONAL>people@people-in-general-with(се) празнува=celebrate | S сватба=wedding | P тук=here ?
       also: M (T V) (S P) / M V S P T / M V S T P / P M (T V) S / P M V S T / T M V (S P) / (P T) M V S / M (P T) V S
     people-in-general.5:
       say: P в=in крайбрежните=coastal+DEFINITE села=village+PLURAL | T по_принцип=generally | V@verb-before-new-subject се=IMPERSONAL>people@people-in-general-with(се) яде=eat | S@new-subject-last повече=more риба=fish .
-      also: T (P V S / V S P) / P V (T S)
+      also:
+        - T (P V S / V S P) / P V (T S)
+        - P V S T
       not: се яде > се ядат @verb-agrees / яде се @pronoun-before-verb / е яде @people-in-general-with(се)
     story.1:
       say: S хората=people+DEFINITE | T рядко=rarely | V четат=read | O сериозните=serious+DEFINITE статии=article+PLURAL на=of Лео=leo за=about икономиката=economy+DEFINITE .
@@ -638,23 +683,30 @@ guessing:
         - V (S Vb P / Vb P S)
         - ключовете може да са ти в раницата.
         - може ключовете да са ти в раницата.
+        - може да са ти в раницата ключовете.
       not: да са > да @word-needed(са) / да е @verb-agrees / че са @verb-linker(да)
     what-may-be.2:
       say: V може=may@possibility-with(може_да) | Vb да=LINKER имате=have+you:Вие | O лека=mild инфекция=infection .
       not: да имате > че имате @verb-linker(да) / да ще имате @word-not-needed(ще) / да имали @verb-form-after(да,PRESENT)
     what-may-be.3:
       say: T довечера=tonight | V може=may@possibility-with(може_да) | Vb да=LINKER има=exist | O снежна_буря=snowstorm .
-      also: V (T Vb O / Vb O T) / O V Vb T
+      also:
+        - V (T Vb O / Vb O T) / O V Vb T
+        - V Vb T O
     what-may-be.4:
       say: V не=not яжте=eat+IMPERATIVE | O тези=this>that гъби=mushroom+PLURAL , | L2 защото=because | V2 може=may@possibility-with(може_да) да=LINKER са=be+they | C2 отровни=poisonous .
-      also: O V , L2 V2 C2
+      also:
+        - O V , L2 V2 C2
+        - V O , V2 C2 ~L2
     what-may-be.5:
-      say: V може=may@possibility-with(може_да) | Vb да=LINKER не=not@word-before-word(да,не) стигнем=reach+we | P до=to:до пристанището=harbor+DEFINITE | T преди=before залез=sunset .
+      say: V може=may@possibility-with(може_да) | Vb да=LINKER не=not@word-before-word(да,не) стигнем=reach+we | P [ до=to:до ] пристанището=harbor+DEFINITE | T преди=before залез=sunset .
       also: (T V) Vb P / V Vb T P / P V Vb T
       not: да не стигнем > да стигнем не @negation-before-verb / да няма стигнем @negation-with(не) / не стигнем @word-needed(да)
     must-or-seems.1:
       say: X сигурно=must-deduction:сигурно@deduction-with(сигурно) | M много=very | V се=REFLEXIVE гордеете=proud:гордея_се+you:Вие | O с=with дъщеря=daughter си=own:си>your .
-      also: X V (M O) / M X V O / M V X O
+      also:
+        - X V (M O) / M X V O / M V X O
+        - M V O X / O X M V
       not: сигурно > сигурна / сигурен / сигурни @word-never-changes(сигурно)
     must-or-seems.2:
       say: S госпожа_Новак=ms-novak | V изглежда=seem@seeming-with(изглежда) | C доволна=satisfied | M от=from>with напредъка=progress+DEFINITE ми=my:ми .
@@ -670,7 +722,9 @@ guessing:
     must-or-seems.5:
       say: S тази=this гривна=bracelet | V е=be | C много=very евтина=cheap , | L2 така_че=so:така_че | X2 сигурно=must-deduction:сигурно@deduction-with(сигурно) | V2 е=be | C2 фалшива=fake .
       clauses: 2=main
-      also: (S V C / C V S) , L2 (X2 V2 C2 / V2 X2 C2)
+      also:
+        - (S V C / C V S) , L2 (X2 V2 C2 / V2 X2 C2)
+        - S V C , X2 V2 C2 ~L2
     story.1:
       say: S Сара=sara | V се=REFLEXIVE прибира=come:прибирам_се | P вкъщи=home:вкъщи | L2 и=and | V2 намира=find | P2 на=on масата=table+DEFINITE | O2 странен=strange черен=black предмет=object .
       clauses: 2=main
@@ -711,14 +765,18 @@ obstacles:
       not: твърде тясна > тясна твърде @word-before-word(твърде,тясна) / твърде тесен / твърде тясно @adjective-agrees
     too-or-enough.2:
       say: S ножът=knife+DEFINITE | V не=not е=be | C достатъчно=enough@enough-with(достатъчно) остър=sharp , | L2 за_да=so-that | V2 нареже=cut:нарязвам | O2 ананаса=pineapple+DEFINITE .
-      also: V C S , L2 V2 O2
+      also:
+        - V C S , L2 V2 O2
+        - ножът не е остър достатъчно, за да нареже ананаса.
       not: достатъчно остър > достатъчен остър @word-never-changes(достатъчно) / достатъчно остро @adjective-agrees / достатъчно от остър @word-not-needed(от)
     too-or-enough.3:
       say: V нямам=have:нямам+not+i | O достатъчно=enough@enough-with(достатъчно) търпение=patience , | L2 за_да=so-that | V2 играя=play+i | O2 шах=chess .
       also: L2 V2 O2 , V O
     too-or-enough.4:
       say: P в=in океана=ocean+DEFINITE | V има=exist | O твърде=too@too-much-with(твърде_много) много=much пластмаса=plastic .
-      also: (V O) P
+      also:
+        - (V O) P
+        - V P O
       not: твърде много > твърде @word-needed(много) / много твърде @word-before-word(твърде,много) / твърде много на @word-not-needed(на)
     too-or-enough.5:
       say: S синът=son+DEFINITE Ви=your:Ви+POLITE | C@focus-before-verb достатъчно=enough@enough-with(достатъчно) голям=big>old ли=QUESTION | V@verb-after-focus е=be , | L2 за_да=so-that | V2 пътува=travel | M2 сам=alone ?
@@ -741,6 +799,7 @@ obstacles:
         - обичам си професията, въпреки че често е стресираща.
         - въпреки че често е стресираща, обичам си професията.
         - въпреки че често е стресираща, си обичам професията.
+        - обичам си професията, въпреки че е често стресираща.
     against-expectation.4:
       say: L2 въпреки_че=although@although-with(въпреки_че) | T2 често=often | V2 се=REFLEXIVE карат=argue+they , | S те=they | V се=RECIPROCAL>each-other уважават=respect-verb .
       also:

@@ -30,11 +30,16 @@ imagining:
       not: беше > би / ще беше / би беше @unreal-condition-with(ако_беше)
     unreal-condition.3:
       say: L2 ако=if | S2 заплатите=salary+PLURAL+DEFINITE ни=our:ни | V2 бяха=be+PAST@past-form-for-unreal | C2 по-високи=high+COMPARATIVE , | V щяхме=CONDITIONAL+we@unreal-result-with(щяхме_да) да=LINKER [ си=REFLEXIVE ] купим=buy | O по-голям=big+COMPARATIVE апартамент=apartment .
-      also: V O , L2 (S2 V2-C2) / L2 V2 C2 S2 , V O
+      also:
+        - V O , L2 (S2 V2-C2) / L2 V2 C2 S2 , V O
+        - ако ни бяха по-високи заплатите, щяхме да си купим по-голям апартамент.
+        - щяхме да си купим по-голям апартамент, ако ни бяха по-високи заплатите.
       not: щяхме да > щяхме @word-needed(да) / бихме да @verb-form-after(бихме,PARTICIPLE) / щяха да @verb-agrees
     unreal-condition.4:
       say: S велосипедистите=cyclist+PLURAL+DEFINITE | V биха=CONDITIONAL@unreal-result-with(биха) се=REFLEXIVE чувствали=feel | C по-сигурни=safe:сигурен+COMPARATIVE , | L2 ако=if | S2 този=this тунел=tunnel | V2 имаше=have+IMPERFECT | O2 по-добро=good+COMPARATIVE осветление=lighting .
-      also: L2 S2 V2 O2 , S V C
+      also:
+        - L2 S2 V2 O2 , S V C
+        - S , L2 S2 V2 O2 , V C
     unreal-condition.5:
       say: L2 ако=if | S2 пчелите=bee+PLURAL+DEFINITE | V2 изчезнеха=disappear+IMPERFECT@past-form-for-unreal , | S много=many растителни=plant:растителен видове=species+PLURAL | V не=not биха=CONDITIONAL оцелели=survive .
       also: L2 V2 S2 , S V / S V , L2 (S2 V2)
@@ -50,14 +55,16 @@ imagining:
       also: V E X V2 M2 S2
       not: да не хъркаше > да хъркаше не @negation-before-verb / не хъркаше @word-needed(да) / че не хъркаше @verb-linker(да)
     making-wishes.3:
-      say: E на=to Сара=sara | Eb ѝ=she+DATIVE@pronoun-repeats-noun(ѝ) | V се=REFLEXIVE иска=wish | S2 графикът=schedule+DEFINITE ѝ=her:ѝ | P2@place-after-subject в=at болницата=hospital+DEFINITE | V2 да=LINKER беше=be+PAST@past-form-for-unreal | C2 по-гъвкав=flexible+more .
+      say: E на=to Сара=sara | Eb ѝ=she+DATIVE@pronoun-repeats-noun(ѝ) | V се=REFLEXIVE иска=wish | S2 графикът=schedule+DEFINITE [ ѝ=her:ѝ ] | P2@place-after-subject в=at болницата=hospital+DEFINITE | V2 да=LINKER беше=be+PAST@past-form-for-unreal | C2 по-гъвкав=flexible+more .
       clauses: 2=O
       also: E Eb V (P2 S2 V2 C2 / V2 C2 S2 P2 / S2 V2 C2 P2)
       not: на Сара ѝ се > Сара се @word-needed(ѝ) / на Сара я се @experiencer-case(DATIVE) / на Сара се ѝ @clitic-cluster
     making-wishes.4:
       say: V иска=wish@wish-with(иска_ни_се) | E ни=we+DATIVE | X се=REFLEXIVE>wish | V2 [ да=LINKER можеше=can+IMPERFECT+you ] да=LINKER видиш=see | O2 тази=this дъга=rainbow | M2 [ заедно=together ] с=with нас=we .
       clauses: 2=O
-      also: V E X V2 M2 O2
+      also:
+        - V E X V2 M2 O2
+        - иска ни се да можеше заедно с нас да видиш тази дъга.
     making-wishes.5:
       say: V иска=wish@wish-with(иска_Ви_се) ли=QUESTION | E@clitic-cluster Ви=you:Вие+DATIVE | X се=REFLEXIVE>wish | T понякога=sometimes>ever | V2 да=LINKER живеехте=live+IMPERFECT | P2 в=in тихо=quiet предградие=suburb ?
       clauses: 2=O
@@ -112,7 +119,9 @@ regrets:
       not: не беше дошъл > не беше дойде @verb-form-after(беше,PARTICIPLE) / нямаше дошъл @auxiliary-forms-tense(беше,PAST_PERFECT) / не бях дошъл @verb-agrees
     unreal-past.5:
       say: S [ тя=she ] | V щеше=CONDITIONAL@unreal-result-with(щеше_да) ли=QUESTION | Vb да=LINKER напусне=resign , | L2 ако=if | S2 работодателят=employer+DEFINITE | R2 ѝ=she+DATIVE | V2 беше=PAST_PERFECT плащал=pay | M2 повече=more ?
-      also: V S Vb , L2 S2 R2 V2 M2 / L2 S2 R2 V2 M2 , (S V) Vb
+      also:
+        - V S Vb , L2 S2 R2 V2 M2 / L2 S2 R2 V2 M2 , (S V) Vb
+        - S V Vb , L2 R2 V2 M2 S2 / V Vb S , L2 S2 R2 V2 M2
     past-mistakes.1:
       say: V трябваше=must+PAST>should@should-have-with(трябваше_да) | Vb да=LINKER прочета=read:прочитам+i | O договора=contract+DEFINITE | M по-внимателно=carefully+more .
       also: V (Vb M) O / M V Vb O / O V Vb M
@@ -125,6 +134,7 @@ regrets:
       also:
         - V Vb M O
         - не трябваше да си харчим всичките спестявания за мебели.
+        - V O Vb M
       not: трябваше да харчим > трябвахме да харчим @word-never-changes(трябваше) / трябваше да харчихме / трябваше да харчили @verb-form-after(да,PRESENT)
     past-mistakes.4:
       say: S производителят=manufacturer+DEFINITE | V трябваше=must+PAST>should@should-have-with(трябваше_да) | Vb да=LINKER предупреди=warn | O клиентите=customer+PLURAL+DEFINITE | Ob за=about дефектните=faulty+DEFINITE кабели=cable+PLURAL .
@@ -157,10 +167,10 @@ getting-things-done:
     having-things-done:
       name: Възлагаме работа на друг
       shape:
-        - давам O на ремонт
+        - V+ха ми O
         - поръчвам да V+т O
-        - ще ни V+т O
-      notes: have-done-with(давам) have-done-with(поръчвам_да) left-unsaid
+        - давам O за …
+      notes: left-unsaid have-done-with(поръчвам_да) have-done-with(давам)
       forms:
         - ще боядисваме → ще ни боядисват
         - да преведа → да ми преведат
@@ -176,27 +186,47 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: V поправиха=repair+PAST+they | R ми=i+DATIVE@receiver-case(DATIVE) | O лаптопа=laptop+DEFINITE | P в=at [ един=one+INDEFINITE ] магазин=store близо_до=near пазара=market+DEFINITE .
-      also: P R V O / O R V P
+      also:
+        - P R V O / O R V P
+        - поправиха лаптопа ми в един магазин близо до пазара.
+        - в един магазин близо до пазара поправиха лаптопа ми.
       notes: left-unsaid
       not: поправиха ми > ми поправиха @clitic-second / поправиха ме / поправиха аз @receiver-case(DATIVE)
     having-things-done.2:
       say: T следващата=next+DEFINITE седмица=week | V ще=FUTURE ни=we+DATIVE@receiver-case(DATIVE) боядисват=paint+they | O тавана=ceiling+DEFINITE в=in кухнята=kitchen+DEFINITE .
-      also: V (O T) / O V T
+      also:
+        - V (O T) / O V T
+        - следващата седмица ще боядисват тавана в кухнята ни.
+        - следващата седмица ще боядисват тавана ни в кухнята.
+        - следващата седмица ще боядисват тавана в кухнята.
+        - ще боядисват тавана в кухнята ни следващата седмица.
+        - ще боядисват тавана ни в кухнята следващата седмица.
       notes: left-unsaid
       not: ще ни боядисват > ни ще боядисват @word-before-word(ще,ни) / ще боядисват ни @pronoun-before-verb / ще нас боядисват @receiver-case(DATIVE)
     having-things-done.3:
-      say: P къде=where | V мога=can+i | Vb да=LINKER дам=give@have-done-with(давам_за_превод) | O дипломата=diploma+DEFINITE си=own:си>my | M за=for превод=translate:превод+VERBAL_NOUN на=into:на английски=english ?
+      say: P къде=where | V мога=can+i | Vb да=LINKER дам=give@have-done-with(давам_за_превод) | O дипломата=diploma+DEFINITE [ си=own:си>my ] | M за=for превод=translate:превод+VERBAL_NOUN на=into:на английски=english ?
       also:
         - P V Vb M O
         - къде мога да си дам дипломата за превод на английски?
+        - къде мога да си преведа дипломата на английски?
+        - къде мога да преведа дипломата си на английски?
+        - къде да дам дипломата си за превод на английски?
       not: за превод > за преведена / за преведа / преведе @have-done-with(давам_за_превод)
     having-things-done.4:
       say: V добре=well>should е=COPULA>should | Vb да=LINKER повикате=call:повиквам+you:Вие@have-done-with(повиквам_някого_да) | O някого=someone | V2 да=LINKER [ Ви=you:Вие+DATIVE ] почисти=clean-verb:почиствам | O2 комина=chimney+DEFINITE | T преди=before зимата=winter+DEFINITE .
-      also: (T V) Vb O V2 O2 / V Vb O T V2 O2
+      also:
+        - V T Vb O V2 O2 / V Vb O T V2 O2
+        - V Vb O V2 T O2
+        - добре е да повикате някого да почисти комина Ви преди зимата.
+        - добре е преди зимата да повикате някого да почисти комина Ви.
+        - преди зимата е добре да повикате някого да почисти комина Ви.
+        - преди зимата е добре да повикате някого да Ви почисти комина.
     having-things-done.5:
       say: S госпожа_Новак=ms-novak | V поръча=order+PAST@have-done-with(поръчвам_да) | V2 да=LINKER отпечатат=print+they | O2 нови=new брошури=brochure+PLURAL | M2 за=for конференцията=conference+DEFINITE .
       clauses: 2=O
-      also: M2 S V V2 O2 / S V M2 V2 O2
+      also:
+        - M2 S V V2 O2 / S V M2 V2 O2
+        - S V V2 M2 O2
       not: да отпечатат > отпечатат @word-needed(да) / да отпечатаха / да отпечатали @verb-form-after(да,PRESENT)
     making-and-letting.1:
       say: S клиентът=client+DEFINITE | O ни=we+ACCUSATIVE | V накара=make:накарвам+CAUSATIVE+PAST@causative-with(накара) | V2 да=LINKER променим=change | O2 дизайна=design+DEFINITE | T2 три=three пъти=time-occasion .
@@ -209,6 +239,7 @@ getting-things-done:
       also:
         - S R V V2 P2 O2
         - хазяйката ми позволява да си държа колелото в мазето.
+        - хазяйката ми позволява да си държа в мазето колелото.
       not: ми позволява да > ме позволява да @verb-takes-case(позволявам,DATIVE) / ми позволява @word-needed(да) / ми позволява че @verb-linker(да)
     making-and-letting.3:
       say: S тази=this мелодия=melody | T винаги=always | O ме=i+ACCUSATIVE | V кара=make:карам+CAUSATIVE@causative-with(кара) | V2 да=LINKER мисля=think+i | O2 за=about съпругата=wife+DEFINITE си=own:си>my .
@@ -219,13 +250,18 @@ getting-things-done:
     making-and-letting.4:
       say: X [ моля_те=please:моля_те ] , | V не=not позволявай=let+IMPERATIVE@permission-with(позволявам) | R на=to кучето=dog+DEFINITE [ си=own:си>your ] | V2 да=LINKER дъвче=chew | O2 килима=rug+DEFINITE .
       clauses: 2=O
-      also: V R V2 O2 , X / V , X , R V2 O2
+      also:
+        - V R V2 O2 , X / V , X , R V2 O2
+        - моля те, не позволявай кучето да дъвче килима.
+        - не позволявай кучето да дъвче килима, моля те.
     making-and-letting.5:
       say: T вчера=yesterday | S Сара=sara и=and Омар=omar | V позволиха=let+PAST@permission-with(позволявам) | R на=to дъщеря=daughter си=own:си>their | V2 да=LINKER украси=decorate | O2 тортата=cake+DEFINITE .
       clauses: 2=O
       also:
         - S (T V) R V2 O2 / S V R V2 O2 T
         - вчера Омар и Сара позволиха на дъщеря си да украси тортата.
+        - Омар и Сара вчера позволиха на дъщеря си да украси тортата.
+        - Омар и Сара позволиха на дъщеря си да украси тортата вчера.
     story.1:
       say: M за=for училищния=school:училищен+DEFINITE концерт=concert | S Омар=omar | V дава=give | O единствения=only-adj+DEFINITE си=own:си>his костюм=suit | Mb на=to химическо_чистене=clean-verb:химическо_чистене .
     story.2:
@@ -262,26 +298,35 @@ cause-and-effect:
       also:
         - (S V C / C V S) , L2 (S2 V2 V2b / V2 V2b S2)
         - толкова беше солена супата, че никой не можа да я изяде.
+        - супата толкова беше солена, че никой не можа да я изяде.
       not: че > колкото / да / като @fixed-pair(толкова,че)
     degree-and-result.2:
       say: S мъглата=fog+DEFINITE | V беше=be+PAST | C толкова=so-degree@degree-result-with(толкова_…_че) гъста=dense , | L2 че=that-clause | V2 не=not виждахме=see+IMPERFECT+we | O2 моста=bridge+DEFINITE .
       also:
         - C V S , L2 V2 O2
         - толкова беше гъста мъглата, че не виждахме моста.
+        - (S V C / C V S) , L2 O2 V2
       not: толкова > твърде / колкото / колко @fixed-pair(толкова,че)
     degree-and-result.3:
       say: S [ тя=she ] | V говореше=speak+IMPERFECT | M толкова=so-degree@degree-result-with(толкова_…_че) уверено=confidently , | L2 че=that-clause | S2 инвеститорите=investor+PLURAL+DEFINITE | V2 повярваха=believe:повярвам+PAST | O2 на=to всяка=every [ нейна=her ] дума=word .
       also: S M V , L2 S2 V2 O2 / M V S , L2 S2 V2 O2
     degree-and-result.4:
       say: S денят=day+DEFINITE | V беше=be+PAST | C толкова=so-degree>such@degree-result-with(толкова_…_че) изтощителен=exhausting , | L2 че=that-clause | V2 заспах=fall-asleep+PAST+i | T2 на=at:на вечеря=dinner .
-      also: (S V C / C V S) , L2 (V2 T2)
+      also:
+        - (S V C / C V S) , L2 (V2 T2)
+        - толкова беше изтощителен денят, че заспах на вечеря.
     degree-and-result.5:
       say: V имаше=exist+IMPERFECT | O толкова=so-degree@degree-result-with(толкова_…_че) [ много=many ] кандидати=candidate+PLURAL , | L2 че=that-clause | S2 интервютата=job-interview+PLURAL+DEFINITE | V2 продължиха=last-verb+PAST | T2@duration-after-verb цяла=whole>all седмица=week .
       also: (V O) , L2 (S2 V2 T2 / T2 V2 S2)
       not: че > за да / отколкото / за @fixed-pair(толкова,че)
     growing-together.1:
       say: M2@comparison-first колкото=as:колкото@the-more-with(колкото,толкова) повече=more | V2 се=REFLEXIVE упражнявам=practice-verb+i , | M@comparison-first толкова=so-degree по-уверено=confidently+more | V@verb-after-focus говоря=speak+i .
-      also: колкото повече се упражнявам, говоря толкова по-уверено.
+      also:
+        - колкото повече се упражнявам, говоря толкова по-уверено.
+        - (V M) , M2 V2
+        - колкото повече се упражнявам, толкова говоря по-уверено.
+        - колкото се упражнявам повече, толкова по-уверено говоря.
+        - колкото се упражнявам повече, толкова говоря по-уверено.
       not: колкото повече > колко повече @word-for-this-sense(колкото,колко) / колкото много @form-needed(COMPARATIVE) / повече @word-needed(колкото)
     growing-together.2:
       say: C2@comparison-first колкото=as:колкото@the-more-with(колкото,толкова) по-голям=big+COMPARATIVE | V2 е=be | S2 заемът=loan+DEFINITE , | C@comparison-first толкова=so-degree по-високи=high+COMPARATIVE | V@verb-after-focus са=be | S месечните=monthly+DEFINITE вноски=payment:вноска+PLURAL .
@@ -291,19 +336,27 @@ cause-and-effect:
         - колкото заемът е по-голям, толкова месечните вноски са по-високи.
         - колкото заемът е по-голям, толкова по-високи са месечните вноски.
         - колкото по-голям е заемът, толкова месечните вноски са по-високи.
+        - S V C , C2 V2 S2
+        - колкото по-голям е заемът, толкова са по-високи месечните вноски.
+        - колкото е по-голям заемът, толкова месечните вноски са по-високи.
       not: толкова по-високи > толкова най-високи @form-needed(COMPARATIVE) / колкото по-високи / такива по-високи @fixed-pair(колкото,толкова)
     growing-together.3:
-      say: M2@comparison-first колкото=as:колкото@the-more-with(колкото,толкова) повече=more | V2 търкате=rub+you:Вие | O2 очите=eye+PLURAL+DEFINITE си=own:си>your , | M@comparison-first толкова=so-degree повече=more | V@verb-after-focus ще=FUTURE [ Ви=you:Вие+ACCUSATIVE ] сърбят=itch+they .
+      say: M2@comparison-first колкото=as:колкото@the-more-with(колкото,толкова) повече=more | V2 търкате=rub+you:Вие | O2 очите=eye+PLURAL+DEFINITE [ си=own:си>your ] , | M@comparison-first толкова=so-degree повече=more | V@verb-after-focus ще=FUTURE [ Ви=you:Вие+ACCUSATIVE ] сърбят=itch+they .
       also: колкото повече си търкате очите, толкова повече ще Ви сърбят.
     growing-together.4:
       say: O2@comparison-first колкото=as:колкото@the-more-with(колкото,толкова) по-малко=less пластмаса=plastic | V2 използваме=use+we , | M@comparison-first толкова=so-degree по-малко=less | V@verb-after-focus вредим=harm-verb+we | O на=to околната_среда=environment+DEFINITE .
-      also: колкото по-малко използваме пластмаса, толкова по-малко вредим на околната среда.
+      also:
+        - колкото по-малко използваме пластмаса, толкова по-малко вредим на околната среда.
+        - V M O , O2 V2
+        - колкото използваме по-малко пластмаса, толкова по-малко вредим на околната среда.
       not: толкова > отколкото / колко / такова @fixed-pair(колкото,толкова)
     growing-together.5:
       say: T2@comparison-first колкото=as:колкото@the-more-with(колкото,толкова) по-дълго=long-time+COMPARATIVE | V2 продължаваше=last-verb+IMPERFECT | S2 сушата=drought+DEFINITE , | C@comparison-first толкова=so-degree по-скъпа=expensive+more | V@verb-after-focus ставаше=become+IMPERFECT | S пшеницата=wheat+DEFINITE .
       also:
         - колкото по-дълго продължаваше сушата, толкова пшеницата ставаше по-скъпа.
         - колкото сушата продължаваше по-дълго, толкова пшеницата ставаше по-скъпа.
+        - S V C , T2 V2 S2
+        - колкото сушата продължаваше по-дълго, толкова по-скъпа ставаше пшеницата.
     story.1:
       say: S котката=cat+DEFINITE на=of господин_Силва=mr-silva | V се=REFLEXIVE качва=climb | M толкова=so-degree високо=high-adv | P на=on един=one+INDEFINITE бор=pine-tree , | L2 че=that-clause | S2 никой=nobody | V2 не=not може=can | V2b да=LINKER я=it:тя+ACCUSATIVE стигне=reach .
     story.2:
@@ -337,20 +390,28 @@ in-what-order:
       notes: as-soon-as-with(щом) until-with(докато) empty-negative(докато)
   sentences:
     earlier-past.1:
-      say: L2 когато=when-link | V2 стигнах=reach+PAST+i | P2 до=to:до посолството=embassy+DEFINITE , | S [ то=it ] | T вече=already | V беше=PAST_PERFECT@earlier-past-with(беше_затворило) затворило=close .
+      say: L2 когато=when-link | V2 стигнах=reach+PAST+i | P2 [ до=to:до ] посолството=embassy+DEFINITE , | S [ то=it ] | T вече=already | V беше=PAST_PERFECT@earlier-past-with(беше_затворило) затворило=close .
       also:
         - L2 V2 P2 , S V T / S (T V) , L2 V2 P2
         - когато стигнах до посолството, то беше вече затворило.
+        - когато стигнах, посолството вече беше затворило.
+        - посолството вече беше затворило, когато стигнах.
       not: беше затворило > беше затворил @verb-agrees-gender / имаше затворило @auxiliary-forms-tense(беше,PAST_PERFECT) / беше затвори @verb-form-after(беше,PARTICIPLE)
     earlier-past.2:
       say: S Мия=mia | V осъзна=realize+PAST , | L2 че=that-clause | V2 беше=PAST_PERFECT+she@earlier-past-with(беше_разбрала) разбрала=understand>misunderstand | M2 погрешно=by-mistake:погрешно>misunderstand | O2 въпроса=question+DEFINITE на=of клиента=client+DEFINITE .
       clauses: 2=O
-      also: S V , L2 (M2 V2 O2 / V2 O2 M2)
+      also:
+        - S V , L2 (M2 V2 O2 / V2 O2 M2)
+        - Мия осъзна, че беше погрешно разбрала въпроса на клиента.
     earlier-past.3:
       say: L2 когато=when-link | S2 водопроводчикът=plumber+DEFINITE | V2 пристигна=arrive+PAST , | S [ ние=we ] | T вече=already | V бяхме=PAST_PERFECT@earlier-past-with(бяхме_оправили) оправили=fix | O теча=leak-noun+DEFINITE .
       also:
         - L2 (S2 V2) , S (T V) O / S T V O , L2 (S2 V2)
         - когато водопроводчикът пристигна, ние бяхме вече оправили теча.
+        - L2 (S2 V2) , S V O T
+        - когато пристигна водопроводчикът, ние бяхме вече оправили теча.
+        - ние бяхме вече оправили теча, когато водопроводчикът пристигна.
+        - ние бяхме вече оправили теча, когато пристигна водопроводчикът.
       not: бяхме оправили > бяхме оправил @verb-agrees / имахме оправили @auxiliary-forms-tense(бяхме,PAST_PERFECT) / бяхме оправим @verb-form-after(бяхме,PARTICIPLE)
     earlier-past.4:
       say: V беше=PAST_PERFECT+you@earlier-past-with(беше_използвала) ли=QUESTION | Vb използвала=use | T [ някога=ever ] | O микроскоп=microscope , | L2 преди=before да=LINKER | V2 започнеш=start+you | V2b да=LINKER учиш=study | O2 биология=biology ?
@@ -358,6 +419,9 @@ in-what-order:
         - V (T Vb O / Vb O T) , L2 V2 V2b O2 / L2 V2 V2b O2 , V (T Vb) O
         - използвала ли беше някога микроскоп, преди да започнеш да учиш биология?
         - преди да започнеш да учиш биология, използвала ли беше някога микроскоп?
+        - T V Vb O , L2 V2 V2b O2 / L2 V2 V2b O2 , (T V Vb O / V Vb O T)
+        - някога използвала ли беше микроскоп, преди да започнеш да учиш биология?
+        - използвала ли беше микроскоп някога, преди да започнеш да учиш биология?
     earlier-past.5:
       say: S пътниците=passenger+PLURAL+DEFINITE | V бяха=be+PAST | C бесни=furious , | L2 защото=because | S2 вещите=belongings+DEFINITE им=their:им | V2 бяха=PAST_PERFECT@earlier-past-with(бяха_изчезнали) изчезнали=vanish .
       also:
@@ -378,13 +442,17 @@ in-what-order:
         - L2 V2 S2 , S V Vb / S V Vb , L2 (S2 V2)
         - щом диригентката се появи, публиката веднага започна да ръкопляска.
         - щом се появи диригентката, публиката веднага започна да ръкопляска.
+        - публиката веднага започна да ръкопляска, щом диригентката се появи.
+        - публиката веднага започна да ръкопляска, щом се появи диригентката.
     time-limits.4:
       say: V не=not можем=can+we да=LINKER започнем=start | O проекта=project+DEFINITE , | L2 докато=until@until-with(докато) | V2 не=not@empty-negative(докато) получим=receive+we | O2 плащането=payment+DEFINITE .
       also: L2 V2 O2 , V O
       not: докато не > до не @word-for-this-sense(докато,до) / докато няма @empty-negative(докато) / докато не ще @present-for-future
     time-limits.5:
       say: S пешеходците=pedestrian+PLURAL+DEFINITE | V чакаха=wait+PAST | M търпеливо=patiently , | L2 докато=until@until-with(докато) | S2 светофарът=traffic-light+DEFINITE | V2 [ не=not ] светна=light:светвам+PAST>become | C2 зелено=green .
-      also: S (V M) , L2 S2 V2 C2 / L2 S2 V2 C2 , S (V M)
+      also:
+        - S (V M) , L2 S2 V2 C2 / L2 S2 V2 C2 , S (V M)
+        - S (V M) , L2 V2 C2 S2
     story.1:
       say: S Нина=nina | V работи=work+PAST | O по=on:по дипломната=thesis+DEFINITE си=own:си>her работа=work-noun>thesis , | L2 докато=until | T2 на=at:на разсъмване=dawn | S2 лаптопът=laptop+DEFINITE ѝ=her:ѝ | M2 изведнъж=suddenly | V2 не=not се=REFLEXIVE развали=break-down+PAST .
     story.2:
@@ -449,16 +517,25 @@ making-a-case:
         - тя не само е моя колежка, но и най-близката ми приятелка.
         - тя не е само моя колежка, но и най-близката ми приятелка.
         - тя ми е не само колежка, но и най-близката моя приятелка.
+        - тя ми е не само колежка, но и най-близката приятелка.
+        - тя е не само колежка, но и най-близката ми приятелка.
+        - не само е моя колежка, но и най-близката ми приятелка.
+        - не е само моя колежка, но и най-близката ми приятелка.
     one-or-none.1:
-      say: V можем=can+we | L@linker-before-verb [ или=either@either-or-with(или) ] | Vb да=LINKER отложим=postpone | O конференцията=conference+DEFINITE , | L2 или=or | V2 да=LINKER я=it:тя+ACCUSATIVE проведем=hold-event | M2 онлайн=online .
+      say: V можем=can+we | L@linker-before-verb или=either@either-or-with(или) | Vb да=LINKER отложим=postpone | O конференцията=conference+DEFINITE , | L2 или=or | V2 да=LINKER я=it:тя+ACCUSATIVE проведем=hold-event | M2 онлайн=online .
       clauses: 2=main
       also:
         - L V Vb O , L2 V2 M2
         - можем или да проведем конференцията онлайн, или да я отложим.
+        - V Vb O L2 V2 M2 ~L
+        - можем да проведем конференцията онлайн или да я отложим.
     one-or-none.2:
       say: V нямам=have:нямам+not+i@negative-concord(нито) | O нито=neither@neither-nor-with(нито) време=time , | Ob нито=nor сили=strength+PLURAL>energy | M за=for кавги=argument-quarrel+PLURAL .
       also:
         - M V O , Ob / V Ob , O M
+        - V O M , Ob / M V Ob , O
+        - нямам време, нито сили за кавги.
+        - нямам време или сили за кавги.
       not: нямам нито > нямам нищо / нямам или @fixed-pair(нито,нито) / не нямам нито @negative-in-verb
     one-or-none.3:
       say: V можете=can+you:Вие да=LINKER подадете=submit | O заявлението=application+DEFINITE [ си=own:си>your ] | M или=either@either-or-with(или) онлайн=online , | Mb или=or лично=in-person .
@@ -467,12 +544,15 @@ making-a-case:
         - можете да подадете заявлението си онлайн или лично.
         - можете да подадете заявлението си лично или онлайн.
         - можете да си подадете заявлението или онлайн, или лично.
+        - можете да си подадете заявлението онлайн или лично.
+        - можете да си подадете заявлението или лично, или онлайн.
+        - можете да си подадете заявлението лично или онлайн.
       not: или онлайн > нито онлайн / дали онлайн / ли онлайн @fixed-pair(или,или)
     one-or-none.4:
-      say: S нито=neither@neither-nor-with(нито) продавачът=seller+DEFINITE , | Sb нито=nor производителят=manufacturer+DEFINITE | V отговориха=answer+PAST | O на=to оплакването=complaint+DEFINITE ми=my:ми .
+      say: S нито=neither@neither-nor-with(нито) продавачът=seller+DEFINITE , | Sb нито=nor производителят=manufacturer+DEFINITE | V [ не=not ] отговориха=answer+PAST | O на=to оплакването=complaint+DEFINITE ми=my:ми .
       also:
         - Sb , S V O / O S , Sb V
-        - нито продавачът, нито производителят ми отговориха на оплакването.
+        - нито продавачът, нито производителят не ми отговориха на оплакването.
       not: нито производителят > или производителят / нищо производителят / но производителят @fixed-pair(нито,нито)
     one-or-none.5:
       say: L@linker-first или=either@either-or-with(или) | S този=this термометър=thermometer | V е=be | C повреден=faulty:повреден , | L2 или=or | V2 имаш=have+you | O2 висока=high температура=fever .
@@ -517,9 +597,11 @@ adding-detail:
       clauses: 2=in-O
       not: чиято > чийто @possessive-agrees / чия @word-for-this-sense(чиято,чия) / който @whose-with(чиято)
     owner-or-place.2:
-      say: S това=this:това | V е=be | C вилата=cottage+DEFINITE , | P2 където=where-link@where-clause-with(където) | V2 прекарахме=spend-time+PAST+we | O2 първото=first+DEFINITE си=own:си>our лято=summer | M2 заедно=together .
+      say: S това=this:това | V е=be | C вилата=cottage+DEFINITE , | P2 където=where-link@where-clause-with(където) | V2 прекарахме=spend-time+PAST+we | O2 първото=first+DEFINITE [ си=own:си>our ] лято=summer | M2 заедно=together .
       clauses: 2=in-C
-      also: S V C , P2 (M2 V2) O2
+      also:
+        - S V C , P2 (M2 V2) O2
+        - това е вилата, където си прекарахме първото лято заедно.
       not: където > къде @word-for-this-sense(където,къде) / която @where-clause-with(където) / където че @word-not-needed(че)
     owner-or-place.3:
       say: S пътниците=passenger+PLURAL+DEFINITE , | S2 чиито=whose-link@whose-with(чиито) полети=flight+PLURAL | V2 бяха=AUXILIARY+PAST отменени=cancel+PASSIVE , | V ще=FUTURE получат=receive | O обезщетение=compensation .
@@ -529,6 +611,7 @@ adding-detail:
     owner-or-place.4:
       say: V знаете=know+you:Вие ли=QUESTION | O място=place , | P2 където=where-link@where-clause-with(където) | V2 мога=can+i да=LINKER наема=rent-verb | O2 скутер=scooter ?
       clauses: 2=in-O
+      also: знаете ли място, където да наема скутер?
     owner-or-place.5:
       say: S Лео=leo | V интервюира=interview-verb+PAST | O автор=author , | S2 чийто=whose-link@whose-with(чийто) първи=first роман=novel | V2 стана=become+PAST | C2 бестселър=bestseller .
       clauses: 2=in-O
@@ -540,11 +623,14 @@ adding-detail:
         - O V S , S2 V2 C2
         - съседът ми, който е пенсиониран инженер, ми поправи телескопа.
         - S , C2 , V O ~S2 ~V2
+        - съседът ми, пенсиониран инженер, ми поправи телескопа.
       not: който > когото / което @relative-word-form / кой @word-for-this-sense(който,кой)
     extra-information.2:
       say: S старата=old+DEFINITE мелница=mill , | S2 която=RELATIVE@extra-information | T2 десетилетия=decade+PLURAL [ наред=for-duration:наред ] | V2 беше=be+PAST | C2 празна=empty , | T сега=now | V е=be | C музей=museum .
       clauses: 2=in-S
-      also: S , S2 (T2 V2-C2) , (T V C / V C T / V T C) / T S , S2 (T2 V2-C2) , V C
+      also:
+        - S , S2 (T2 V2-C2) , (T V C / V C T / V T C) / T S , S2 (T2 V2-C2) , V C
+        - S , S2 V2 T2 C2 , (T V C / V C T)
       not: която > който / което @word-agrees-with(която,мелница) / коя @word-for-this-sense(която,коя)
     extra-information.3:
       say: S госпожа_Новак=ms-novak , | S2 която=RELATIVE@extra-information | T2 рядко=seldom | V2 хвали=praise | O2 някого=anyone , | V нарече=call-name+PAST | O скицата=sketch+DEFINITE ми=my:ми | C шедьовър=masterpiece .
@@ -596,14 +682,19 @@ decisions:
       also:
         - V O , L2 V2 O2
         - поправих стария лаптоп, вместо да купувам нов.
+        - вместо да купувам нов, поправих стария лаптоп.
       not: да купувам > купувам @word-needed(да) / да купих / да купувайки @verb-form-after(вместо_да,PRESENT)
     action-left-out.2:
       say: S [ той=he ] | V подписа=sign+PAST | O договора_за_наем=lease+DEFINITE , | L2 без=without@without-doing-with(без_да) да=LINKER | V2 се=REFLEXIVE консултира=consult | O2 с=with адвокат=lawyer .
-      also: L2 V2 O2 , S V O
+      also:
+        - L2 V2 O2 , S V O
+        - S , L2 V2 O2 , V O
       not: без да > без @word-needed(да) / без че / без като @fixed-pair(без,да)
     action-left-out.3:
       say: V трябва=must>should | Vb да=LINKER [ си=RECIPROCAL ] сътрудничим=cooperate+we , | L2 вместо=instead-of@instead-with(вместо_да) | V2 да=LINKER се=RECIPROCAL обвиняваме=blame | O2 [ един_друг=each-other ] .
-      also: L2 (V2 O2) , V Vb / V Vb , L2 O2 V2
+      also:
+        - L2 (V2 O2) , V Vb / V Vb , L2 O2 V2
+        - V , L2 V2 O2 , Vb
     action-left-out.4:
       say: V можеш=can+you ли=QUESTION | Vb да=LINKER разбереш=understand | O този=this филм=movie , | L2 без=without@without-doing-with(без_да) да=LINKER | V2 четеш=read | O2 субтитрите=subtitle+DEFINITE ?
       also: L2 V2 O2 , V Vb O / V , L2 V2 O2 , Vb O
@@ -615,22 +706,29 @@ decisions:
         - S V O2 R , L2 O V2
         - V O2 R , L2 O V2 ~S
         - вместо да си продадат пианото, те го дариха на едно училище.
+        - L2 O V2 , S V O2 R / S , L2 V2 O2 , O V R
+        - L2 O V2 , V O2 R ~S
+        - вместо да си продадат пианото, го дариха на едно училище.
+        - вместо да си продадат пианото, дариха го на едно училище.
     preferring-an-action.1:
       say: V предпочитам=prefer+i@preference-with(предпочитам) | Vb да=LINKER вървя=walk [ пеша=walk:пеша ] , | L2 отколкото=than:отколкото | V2 да=LINKER се=REFLEXIVE возя=take-transport | P2 в=in претъпкан=crowded автобус=bus .
+      also: L2 V2 P2 , V Vb
       not: отколкото > от @word-for-this-sense(отколкото,от) / колко / че @than-with(отколкото)
     preferring-an-action.2:
       say: "O какво=what | V предпочиташ=prefer+you@preference-with(предпочитам) : | V2 да=LINKER нарежеш=chop | O2 лука=onion+DEFINITE | L3 или=or | V3 да=LINKER обелиш=peel:обелвам | O3 картофите=potato+PLURAL+DEFINITE ?"
       clauses: 2=Ob 3=beside-2
       also:
         - "O V : V3 O3 L3 V2 O2"
-        - V (V2 O2 L3 V3 O3 / V3 O3 L3 V2 O2) / V2 O2 V , L3 V3 O3 ~O
+        - V (V2 O2 L3 V3 O3 / V3 O3 L3 V2 O2) ~O
     preferring-an-action.3:
       say: S много=many служители=employee+PLURAL | V предпочитат=prefer@preference-with(предпочитам) | Vb да=LINKER работят=work | P вкъщи=at+home:вкъщи , | L2 отколкото=than:отколкото | V2 да=LINKER пътуват_до_работа=commute | T2 всеки=every ден=day .
       also: S V (Vb P) , L2 (T2 V2)
       not: да работят > работят @word-needed(да) / да работейки @verb-form-after(да,PRESENT) / че работят @verb-linker(да)
     preferring-an-action.4:
       say: V предпочитаме=prefer+we@preference-with(предпочитам) | Vb да=LINKER загубим=lose | O пари=money , | L2 отколкото=than:отколкото | V2 да=LINKER мамим=deceive | O2 клиентите=client+PLURAL+DEFINITE [ си=own:си>our ] .
-      also: предпочитаме да загубим пари, отколкото да си мамим клиентите.
+      also:
+        - предпочитаме да загубим пари, отколкото да си мамим клиентите.
+        - L2 V2 O2 , V Vb O
       not: отколкото да > отколкото @word-needed(да) / от да @word-for-this-sense(отколкото,от) / толкова да @than-with(отколкото)
     preferring-an-action.5:
       say: S Сара=sara | V предпочита=prefer@preference-with(предпочитам) | Vb да=LINKER решава=solve | O проблемите=problem+PLURAL+DEFINITE , | L2 отколкото=than:отколкото | V2 да=LINKER се=REFLEXIVE оплаква=complain | O2 [ от=from>about тях=they ] .
@@ -674,6 +772,7 @@ in-a-meeting:
       also:
         - S2 , V , V2 C2 ~L2
         - новата директорка се говори, че била много взискателна.
+        - S2 V2 C2 ~V ~L2
       not: говори се > се говори @clitic-second / говорят се / говори си @hearsay-with(говори_се)
     said-or-believed.2:
       say: V очаква=expect@hearsay-with(очаква_се) се=IMPERSONAL | T2 догодина=next+year:догодина | S2 печалбите=profit+PLURAL+DEFINITE ни=our:ни | V2 да=LINKER нараснат=rise | M2 значително=significantly .
@@ -684,6 +783,10 @@ in-a-meeting:
         - догодина се очаква печалбите ни значително да нараснат.
         - печалбите ни се очаква да нараснат значително догодина.
         - догодина печалбите ни се очаква да нараснат значително.
+        - V S2 V2 T2 M2
+        - печалбите ни се очаква догодина да нараснат значително.
+        - печалбите ни догодина се очаква да нараснат значително.
+        - печалбите ни се очаква значително да нараснат догодина.
     said-or-believed.3:
       say: V смята=believe:смятам@hearsay-with(смята_се) се=IMPERSONAL , | L2 че=that-clause | S2 пожарът=fire-blaze+DEFINITE | V2 е=AUXILIARY причинен=cause+PASSIVE | E2@doer-after-verb от=by дефектен=faulty кабел=cable .
       clauses: 2=O
@@ -692,6 +795,9 @@ in-a-meeting:
     said-or-believed.4:
       say: V съобщава=report-verb@hearsay-with(съобщава_се) се=IMPERSONAL , | L2 че=that-clause | S2 двете=two+DEFINITE корпорации=corporation+PLURAL | V2 планират=plan-verb | O2 сливане=merger .
       clauses: 2=O
+      also:
+        - S2 , V , V2 O2 ~L2
+        - двете корпорации се съобщава, че планират сливане.
       not: съобщава се , че > съобщават се , че @hearsay-with(съобщава_се) / се съобщава , че @clitic-second / съобщава се , да @that-clause-with(че)
     said-or-believed.5:
       say: V изчислено=estimate+PASSIVE@hearsay-with(изчислено_е) е=AUXILIARY , | L2 че=that-clause | S2 проектът=project+DEFINITE | V2 ще=FUTURE отнеме=take-time | O2 [ едно=one ] десетилетие=decade .
@@ -704,11 +810,14 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: S госпожа_Новак=ms-novak | V настоява=insist | S2 всеки=every служител=employee | V2 да=LINKER@ask-someone-with(да) бъде=be:бъда | C2 точен=punctual .
       clauses: 2=O
+      also: S V V2 C2 S2
       not: всеки служител да > да всеки служител @word-before-word(всеки_служител,да) / че всеки служител @word-for-this-sense(да,че) / всеки служител @word-needed(да)
     recommending-and-insisting.3:
       say: V предлагам=suggest+i | V2 да=LINKER@suggestion-with(предлагам_да) отложим=postpone+we | O2 рекламната=advertising:рекламен+DEFINITE кампания=campaign | T2 до=until:до пролетта=spring+DEFINITE .
       clauses: 2=O
-      also: V V2 T2 O2
+      also:
+        - V V2 T2 O2
+        - V O2 V2 T2
     recommending-and-insisting.4:
       say: S работниците=worker+PLURAL+DEFINITE | V поискаха=ask-for+PAST>demand | S2 фирмата=company+DEFINITE | V2 да=LINKER@ask-someone-with(да) повиши=raise | O2 заплатите=wage+PLURAL+DEFINITE им=their:им .
       clauses: 2=O
@@ -757,7 +866,9 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S Омар=omar | V е=be | C оптимист=optimist , | L2 докато=whereas@whereas-with(докато) | S2 съпругата=wife+DEFINITE му=his:му | V2 е=be | C2 песимистка=pessimist:песимистка .
-      also: L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+      also:
+        - L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+        - S2 V2 C2 , L2 S V C
       not: докато > докога / въпреки / през @whereas-with(докато)
     contrasting-facts.2:
       say: S аз=i | V харесвам=like | O съвременната=contemporary+DEFINITE архитектура=architecture , | L2 докато=whereas@whereas-with(докато) | S2 по-големият=older-brother+PART ми=my:ми брат=older-brother | V2 предпочита=prefer | O2 средновековните=medieval+DEFINITE замъци=castle+PLURAL .
@@ -767,7 +878,9 @@ two-sides:
     contrasting-facts.3:
       say: S градското=urban+DEFINITE население=population | V расте=grow , | L2 а=whereas:а@whereas-with(а) | S2 селското=rural+DEFINITE [ население=population ] | V2 намалява=shrink .
       clauses: 2=main
-      also: селското население намалява, а градското расте.
+      also:
+        - селското население намалява, а градското расте.
+        - S2 V2 , L2 S V
       not: а > отколкото / въпреки / вместо @whereas-with(а)
     contrasting-facts.4:
       say: S ти=you | V имаш=have | O твърда=fixed заплата=salary , | L2 докато=whereas@whereas-with(докато) | S2 моите=my+DEFINITE доходи=income+PLURAL | V2 се=REFLEXIVE променят=change-intransitive | T2 всеки=every месец=month .
@@ -781,7 +894,9 @@ two-sides:
       not: а > отколкото / през / докога @whereas-with(а)
     despite-obstacles.1:
       say: M въпреки=despite@despite-with(въпреки) силния=heavy-intense+DEFINITE дъжд=rain | S [ тя=she ] | V завърши=finish+PAST | O първия=first+DEFINITE си=own:си>her маратон=marathon .
-      also: S (V O M / M V O)
+      also:
+        - S (V O M / M V O)
+        - въпреки силния дъжд тя си завърши първия маратон.
       not: въпреки > въпреки че @word-not-needed(че) / въпреки на @word-not-needed(на) / макар @word-for-this-sense(въпреки,макар)
     despite-obstacles.2:
       say: V ще=FUTURE продължа=continue+i | Vb да=LINKER пиша=write , | L2 дори=even>even-if@even-if-with(дори_ако) ако=if | S2 никой=nobody | V2 не=not издаде=publish:издавам | O2 романа=novel+DEFINITE ми=my:ми .
@@ -792,15 +907,20 @@ two-sides:
       not: дори ако > дори че / въпреки ако / дори дали @even-if-with(дори_ако)
     despite-obstacles.3:
       say: M въпреки=despite@despite-with(въпреки) скромната=modest-small+DEFINITE си=own:си>his пенсия=pension | S [ той=he ] | T винаги=always | V помага=help | Mb щедро=generously | R на=to съседите=neighbor+PLURAL+DEFINITE [ си=own:си>his ] .
-      also: M S T (Mb V R / V R Mb) / S T (V Mb R / Mb V R / V R Mb) M
+      also:
+        - M S T (Mb V R / V R Mb) / S T (V Mb R / Mb V R / V R Mb) M
+        - S , M , T (V Mb R / Mb V R / V R Mb) / M S V T Mb R
     despite-obstacles.4:
       say: V трябва=must | Vb да=LINKER спазвате=obey:спазвам+you-plural | O правилата=rule+PLURAL+DEFINITE , | L2 дори=even>even-if@even-if-with(дори_и_да) [ и=also:и ] да=LINKER | V2 изглеждат=seem+they | C2 абсурдни=absurd .
       also:
         - L2 V2 C2 , V Vb O
       not: да изглеждат > изглеждайки / дали изглеждат @even-if-with(дори_и_да) / да ще изглеждат @word-not-needed(ще)
     despite-obstacles.5:
-      say: M въпреки=despite@despite-with(въпреки) няколкото=several+DEFINITE несполуки=setback+PLURAL | S [ ние=we ] | T все_още=still:все_още | V сме=be | C оптимисти=optimist+PLURAL>optimistic | Mb за=about изхода=outcome+DEFINITE .
-      also: S T V C Mb M / S M T V C Mb / M S V T C Mb
+      say: M въпреки=despite@despite-with(въпреки) няколкото=several+DEFINITE несполуки=setback+PLURAL | S ние=we | T все_още=still:все_още | V сме=be | C оптимисти=optimist+PLURAL>optimistic | Mb за=about изхода=outcome+DEFINITE .
+      also:
+        - S T V C Mb M / S M T V C Mb / M S V T C Mb
+        - S V T C Mb M
+        - M (T V) C Mb / T V C Mb M ~S
     story.1:
       say: S Нина=nina | V иска=want | Vb да=LINKER гледа=watch | O звездите=star+PLURAL+DEFINITE , | L2 а=whereas:а | S2 Лео=leo | V2 иска=want | V2b да=LINKER остане=stay | P2 до=next-to камината=fireplace+DEFINITE .
       clauses: 2=main

@@ -16,7 +16,10 @@ emphasis:
   sentences:
     singling-out.1:
       say: S именно=precisely:именно+FOCUS@single-out-with(именно) Нина=nina | V намери=find+PAST | O вкаменелостта=fossil+DEFINITE | P близо_до=near стария=old+DEFINITE мост=bridge .
-      also: S V P O / O P V S / P S V O
+      also:
+        - S V P O / O P V S / P S V O
+        - O V (S P)
+        - вкаменелостта близо до стария мост намери Нина.
       not: намери > която намери @word-not-needed(която) / беше намери @word-not-needed(беше) / че намери @word-not-needed(че)
     singling-out.2:
       say: S именно=precisely:именно+FOCUS@single-out-with(именно) простотата=simplicity+DEFINITE на=of този=this дизайн=design | O го=it:той+ACCUSATIVE | V прави=make | C толкова=so-degree красив=beautiful .
@@ -27,7 +30,9 @@ emphasis:
       not: ме успокоихте > ме успокои @verb-agrees / успокоихте ме @pronoun-before-verb / който ме успокоихте @word-not-needed(който)
     singling-out.4:
       say: P@emphasis-first именно=precisely:именно+FOCUS@single-out-with(именно) в=in Токио=tokyo | T за_първи_път=first-time | V работихме=work+PAST+we>collaborate | M заедно=together>collaborate | O по=on:по голям=large проект=project .
-      also: P (T V) (M O) / P V M O T / P V M T O / T V (M O) P / P T M V O
+      also:
+        - P (T V) (M O) / P V M O T / P V M T O / T V (M O) P / P T M V O
+        - V (T M) O P / V M O T P
     singling-out.5:
       say: S именно=precisely:именно+FOCUS@single-out-with(именно) сарказмът=sarcasm+DEFINITE му=his:му , | Sb а=but-rather не=not критиката=criticism+DEFINITE [ му=his:му ] | V обижда=offend | O колегите=colleague+PLURAL+DEFINITE [ му=his:му ] .
       also:
@@ -51,10 +56,12 @@ emphasis:
     leading-up.4:
       say: S всичко=everything>all@lead-up-with(всичко_…_което) , | O2 което=RELATIVE | V2 искам=want+i | T2 след=after досадно=tedious съвещание=meeting , | V е=be | C [ една=one+INDEFINITE ] освежаваща=refreshing разходка=walk-noun .
       clauses: 2=in-S
-      also: T2 S , O2 V2 , V C / C V S , O2 V2 T2 / T2 C V S , O2 V2
+      also:
+        - T2 S , O2 V2 , V C / C V S , O2 V2 T2 / T2 C V S , O2 V2
+        - S , O2 T2 V2 , V C
       not: което искам > искам @word-needed(което) / че искам / какво искам @fixed-pair(всичко,което)
     leading-up.5:
-      say: S първото=first+DEFINITE>first-adv@lead-up-with(първото_…_което) , | O2 което=RELATIVE | V2 трябва=must>should да=LINKER направите=do:направя+you:Вие , | V е=be | V3 да=LINKER изключите=turn-off:изключвам>unplug | P3 от=from контакта=unplug+PART | O3 всички=all>every уреди=appliance+PLURAL в=in кухнята=kitchen+DEFINITE .
+      say: S първото=first+DEFINITE>first-adv@lead-up-with(първото_…_което) , | O2 което=RELATIVE | V2 трябва=must>should да=LINKER направите=do:направя+you:Вие , | V е=be | V3 да=LINKER изключите=turn-off:изключвам>unplug | P3 [ от=from контакта=unplug+PART ] | O3 всички=all>every уреди=appliance+PLURAL в=in кухнята=kitchen+DEFINITE .
       clauses: 2=in-S 3=C
       also: S , O2 V2 , V V3 O3 P3 / V3 (P3 O3) V S , O2 V2
     story.1:
@@ -102,6 +109,11 @@ whatever-happens:
         - колкото и да е уморена, Сара е винаги тактична с пациентите си.
         - колкото и да е уморена Сара, винаги е тактична с пациентите си.
         - Сара винаги е тактична с пациентите си, колкото и да е уморена.
+        - C2 V2 S , V T C M / S , C2 V2 , V T C M
+        - Сара, колкото и да е уморена, винаги е тактична с пациентите си.
+        - Сара е винаги тактична с пациентите си, колкото и да е уморена.
+        - колкото и Сара да е уморена, винаги е тактична с пациентите си.
+        - колкото уморена и да е, Сара винаги е тактична с пациентите си.
       not: колкото > колко @word-for-this-sense(колкото,колко) / как / толкова @no-matter-with(колкото_и_да)
     no-matter-how.2:
       say: M2@opener-first(колкото) колкото=as:колкото>no-matter+much@no-matter-with(колкото_и_да) и=even:и | V2 да=LINKER ме=i+ACCUSATIVE ласкаеш=flatter+you , | V няма=not+FUTURE да=LINKER ти=you+DATIVE дам=give+i>lend | O колата=car+DEFINITE [ си=own:си>my ] .
@@ -109,12 +121,17 @@ whatever-happens:
       not: и да ме > и ме @word-needed(да) / и че ме / да и ме @fixed-expression(колкото_и_да)
     no-matter-how.3:
       say: T2@opener-first(колкото) колкото=as:колкото>no-matter@no-matter-with(колкото_и_да) и=even:и често=often | V2 да=LINKER чистим=clean-verb+we | O2 балкона=balcony+DEFINITE , | S гълъбите=pigeon+PLURAL+DEFINITE | T винаги=always | V се=REFLEXIVE връщат=return .
-      also: T2 V2 O2 , S V T / S (T V) , T2 V2 O2
+      also:
+        - T2 V2 O2 , S V T / S (T V) , T2 V2 O2
+        - колкото често и да чистим балкона, гълъбите винаги се връщат.
+        - колкото и да чистим често балкона, гълъбите винаги се връщат.
     no-matter-how.4:
       say: S журналистът=journalist+DEFINITE@definite-for-general | V трябва=must да=LINKER проверява=check | O всеки=every слух=rumor , | C2@opener-first(колкото) колкото=as:колкото>no-matter@no-matter-with(колкото_и_да) и=even:и правдоподобно=plausible | V2 да=LINKER звучи=sound-verb .
       also:
         - C2 V2 , S V O
         - журналистът трябва да проверява всеки слух, колкото и да звучи правдоподобно.
+        - журналистът трябва да проверява всеки слух, колкото правдоподобно и да звучи.
+        - колкото и да звучи правдоподобно, журналистът трябва да проверява всеки слух.
       not: да звучи > звучи @word-needed(да) / че звучи / ще звучи @fixed-pair(колкото_и,да)
     no-matter-how.5:
       say: C2@opener-first(колкото) колкото=as:колкото>no-matter@no-matter-with(колкото_и_да) и=even:и непосилна=daunting | V2 да=LINKER изглежда=seem | S2 задачата=task+DEFINITE , | S тези=this жени=woman+PLURAL | V ще=FUTURE я=it:тя+ACCUSATIVE завършат=finish .
@@ -123,6 +140,9 @@ whatever-happens:
         - колкото и да изглежда непосилна задачата, тези жени ще я завършат.
         - колкото и задачата да изглежда непосилна, тези жени ще я завършат.
         - тези жени ще завършат задачата, колкото и непосилна да изглежда.
+        - колкото и непосилна да изглежда, тези жени ще завършат задачата.
+        - колкото и да изглежда задачата непосилна, тези жени ще я завършат.
+        - тези жени ще завършат задачата, колкото и да изглежда непосилна.
     covering-every-case.1:
       say: S2@opener-first(каквото) каквото=whatever@no-matter-with(каквото_и_да) и=even:и | V2 да=LINKER се=REFLEXIVE случи=happen | P2 в=at работата=work-noun+DEFINITE , | T винаги=always | V@helper-before-verb можеш=can+you | Vb да=LINKER ми=i+DATIVE се=REFLEXIVE довериш=confide .
       also: S2 V2 P2 , V T Vb / (T V) Vb , S2 V2 P2
@@ -134,18 +154,29 @@ whatever-happens:
         - S2 V2 O2 , O V Ob
         - който и да е проектирал този хитроумен механизъм, знаел е много за часовниците.
     covering-every-case.3:
-      say: V трябва=must да=LINKER платим=pay+we | O фактурата=invoice+DEFINITE , | L2 независимо=no-matter:независимо дали=whether@whether-or-not-with(независимо_дали) | S2 резултатът=result+DEFINITE | E2 ни=we+DATIVE | V2 харесва=like , | X2@repeat-left-out [ или=or не=not ] .
-      also: V O , L2 E2 V2 S2 , X2 / L2 (S2 E2-V2) , X2 , V O / V O , L2 E2 V2 X2 S2
+      say: V трябва=must да=LINKER платим=pay+we | O фактурата=invoice+DEFINITE , | L2 независимо=no-matter:независимо дали=whether@whether-or-not-with(независимо_дали) | S2 резултатът=result+DEFINITE | E2 ни=we+DATIVE | V2 харесва=like , | X2@repeat-left-out или=or не=not .
+      also:
+        - V O , L2 E2 V2 S2 , X2 / L2 (S2 E2-V2) , X2 , V O / V O , L2 E2 V2 X2 S2
+        - L2 E2 V2 X2 S2 , V O
+        - трябва да платим фактурата, харесва ли ни резултатът, или не.
+        - трябва да платим фактурата, независимо харесва ли ни резултатът, или не.
+        - харесва ли ни резултатът, или не, трябва да платим фактурата.
+        - V O , L2 (S2 E2-V2) / L2 (S2 E2-V2) , V O ~X2
       not: дали > ако @word-for-this-sense(дали,ако) / ли / да @whether-or-not-with(независимо_дали)
     covering-every-case.4:
       say: P2@opener-first(където) където=wherever@no-matter-with(където_и_да) и=even:и | V2 да=LINKER отиде=go , | S Мия=mia | V взема=take | O скицник=sketchbook и=and няколко=a-few молива=pencil .
       also:
         - P2 V2 S , V O / S V O , P2 V2 / S , P2 V2 , V O
         - където и да отиде, Мия взема няколко молива и скицник.
+        - където и да отиде Мия, взема няколко молива и скицник.
+        - Мия взема няколко молива и скицник, където и да отиде.
       not: където и да > къде и да @word-for-this-sense(където,къде) / където и @word-needed(да) / където и ще @fixed-expression(където_и_да)
     covering-every-case.5:
       say: O2@opener-first(който) който=whichever@no-matter-with(който_и_да) и=even:и маршрут=itinerary | V2 да=LINKER изберете=choose+you:Вие , | V ще=FUTURE прекарате=spend-time+you:Вие | O две=two нощи=night+PLURAL | P на=on полуострова=peninsula+DEFINITE .
-      also: O2 V2 , (V P O / P V O / O V P) / V (O P) , O2 V2
+      also:
+        - O2 V2 , (V P O / P V O / O V P) / V (O P) , O2 V2
+        - който маршрут и да изберете, ще прекарате две нощи на полуострова.
+        - ще прекарате две нощи на полуострова, който маршрут и да изберете.
     story.1:
       say: S Омар=omar | V обеща=promise+PAST | R на=to дъщеря=daughter си=own:си>his , | L2 че=that-clause | V2 ще=FUTURE свири=play-music+he | O2 на=on китара=guitar | P2 на=at:на партито=party+DEFINITE ѝ=her:ѝ , | S3@opener-first(каквото) каквото=whatever и=even:и | V3 да=LINKER се=REFLEXIVE случи=happen .
       clauses: 2=O 3=under-2
@@ -184,6 +215,11 @@ hindsight:
         - L2 (T2 V2 O2 / V2 O2 T2 / V2 T2 O2) , (T V Vb / V (T Vb)) / (T V Vb / V (T Vb)) , L2 (T2 V2-O2)
         - ако снощи си бях заредил телефона, сега нямаше да сме се изгубили.
         - ако си бях заредил телефона снощи, сега нямаше да сме се изгубили.
+        - ако си бях заредил снощи телефона, сега нямаше да сме се изгубили.
+        - ако снощи бях си заредил телефона, сега нямаше да сме се изгубили.
+        - ако бях си заредил телефона снощи, сега нямаше да сме се изгубили.
+        - сега нямаше да сме се изгубили, ако снощи си бях заредил телефона.
+        - сега нямаше да сме се изгубили, ако си бях заредил телефона снощи.
       not: бях заредил > бих заредя / заредя / имах заредил @unreal-past-with(ако_бях_заредил)
     another-present.2:
       say: L2 ако=if | V2 беше=PAST_PERFECT+you обула=wear:обувам | O2 по-добри=good+COMPARATIVE обувки=shoe+PLURAL , | T сега=now | V@helper-before-verb нямаше=not+CONDITIONAL@mixed-condition | Vb да=LINKER имаш=have+you | O пришки=blister+PLURAL .
@@ -191,25 +227,42 @@ hindsight:
       not: да имаш > да имаше / да имала @verb-form-after(да,PRESENT) / имаш @word-needed(да)
     another-present.3:
       say: T днес=today | S [ той=he ] | V щеше=CONDITIONAL@mixed-condition да=LINKER е=be | C дърводелец=carpenter , | L2 ако=if | V2 беше=PAST_PERFECT завършил=finish | O2 чиракуването=apprenticeship+DEFINITE [ си=own:си>his ] .
-      also: S (T V-C) , L2 V2 O2 / L2 V2 O2 , (T S V C / S T V C / S V C T) / L2 S V2 O2 , (T V-C)
+      also:
+        - S (T V-C) , L2 V2 O2 / L2 V2 O2 , (T S V C / S T V C / S V C T) / L2 S V2 O2 , (T V-C)
+        - днес той щеше да е дърводелец, ако си беше завършил чиракуването.
+        - той днес щеше да е дърводелец, ако си беше завършил чиракуването.
+        - той щеше да е дърводелец днес, ако си беше завършил чиракуването.
+        - той щеше днес да е дърводелец, ако беше завършил чиракуването си.
+        - ако си беше завършил чиракуването, днес той щеше да е дърводелец.
+        - ако си беше завършил чиракуването, той днес щеше да е дърводелец.
+        - ако той си беше завършил чиракуването, днес щеше да е дърводелец.
     another-present.4:
       say: L2 ако=if | V2 не=not бяха=PAST_PERFECT+they пропилели=squander | O2 наследството=inheritance+DEFINITE [ си=own:си>their ] , | T още=still | V щяха=CONDITIONAL+they@mixed-condition | Vb да=LINKER притежават=own-verb | O овощната_градина=orchard+DEFINITE .
       also:
         - L2 V2 O2 , V (T Vb) O / (T V) Vb O , L2 V2 O2
         - ако не си бяха пропилели наследството, още щяха да притежават овощната градина.
+        - още щяха да притежават овощната градина, ако не си бяха пропилели наследството.
+        - ако не си бяха пропилели наследството, щяха още да притежават овощната градина.
+        - ако не бяха си пропилели наследството, още щяха да притежават овощната градина.
       not: щяха да > щеше да @verb-agrees / биха да @verb-form-after(биха,PARTICIPLE) / щяха @word-needed(да)
     another-present.5:
       say: V щеше=CONDITIONAL@mixed-condition ли=QUESTION | S Сара=sara | T днес=today | Vb да=LINKER е=be | C лекарка=doctor:лекарка , | L2 ако=if | S2 родителите=parent+PLURAL+DEFINITE ѝ=her:ѝ | V2 не=not бяха=PAST_PERFECT жертвали=sacrifice-verb | O2 толкова=so-degree [ много=much ] ?
-      also: ((V S T) Vb C / (V S) Vb C T) , L2 S2 V2 O2 / L2 S2 V2 O2 , ((V S T) Vb C / (V S) Vb C T)
+      also:
+        - ((V S T) Vb C / (V S) Vb C T) , L2 S2 V2 O2 / L2 S2 V2 O2 , ((V S T) Vb C / (V S) Vb C T)
+        - (V S) Vb T C , L2 S2 V2 O2
     deducing-the-past.1:
       say: S някой=someone | V трябва=must>must-deduction@past-deduction-with(трябва_да_е) | Vb да=LINKER е=AUXILIARY изял=eat:изяждам+PARTICIPLE | O тортата=cake+DEFINITE , | L2 защото=because | P2 навсякъде=everywhere | V2 има=exist | O2 трохи=crumb+PLURAL .
-      also: (S V) Vb O , L2 (P2 V2-O2)
+      also:
+        - (S V) Vb O , L2 (P2 V2-O2)
+        - (S V) Vb O , L2 V2 P2 O2 / L2 (P2 V2-O2) , S V Vb O
       not: да е изял > да изял @word-needed(е) / да е изяде @verb-form-after(е,PARTICIPLE) / да има изял @auxiliary-forms-tense(съм,PERFECT)
     deducing-the-past.2:
       say: S паспортът=passport+DEFINITE ти=your:ти | V не=not може=can@past-deduction-with(не_може_да_е) | Vb да=LINKER е=AUXILIARY изтекъл=expire+PARTICIPLE , | L2 защото=because | O2 го=it:той+ACCUSATIVE | V2 поднови=renew+PAST+you | T2 едва=only:едва миналата=last-previous+DEFINITE година=year .
       also:
         - (S V Vb / V S Vb / V Vb S) , L2 (O2-V2 T2)
         - не може да ти е изтекъл паспортът, защото го поднови едва миналата година.
+        - паспортът не може да ти е изтекъл, защото го поднови едва миналата година.
+        - не може да ти е изтекъл паспортът, защото едва миналата година го поднови.
     deducing-the-past.3:
       say: V може=may@past-deduction-with(може_да_съм) | Vb да=LINKER съм=AUXILIARY+i забутал=misplace+PARTICIPLE | O касовата_бележка=receipt+DEFINITE , | L2 докато=while | V2 подреждах=tidy-verb+IMPERFECT+i | O2 офиса=office+DEFINITE .
       also: L2 V2 O2 , V Vb O / V , L2 V2 O2 , Vb O
@@ -264,12 +317,17 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 след=after@after-with(след_като) като=LINKER | V2 проучи=scrutinize+PAST | O2 всяка=every страница=page от=of:от договора=contract+DEFINITE , | S госпожа_Новак=ms-novak | T най-накрая=finally | O го=it:той+ACCUSATIVE | V подписа=sign+PAST .
-      also: L2 V2 O2 , (S O V T / T S O V) / L2 S V2 O2 , T O V / S , L2 V2 O2 , T O V
+      also:
+        - L2 V2 O2 , (S O V T / T S O V) / L2 S V2 O2 , T O V / S , L2 V2 O2 , T O V
+        - S T O V , L2 V2 O2
+        - госпожа Новак най-накрая подписа договора, след като проучи всяка страница.
+        - след като проучи всяка страница, госпожа Новак най-накрая подписа договора.
     act-after-act.2:
       say: V2@infinitive-first израснала=grow-up+PARTICIPLE@shared-subject | P2 в=in Канада=canada , | S аз=i | V съм=be | C свикнала=accustomed | M с=with>to дългите=long+DEFINITE студени=cold зими=winter+PLURAL .
       also:
         - S , V2 P2 , V C M
         - V2 P2 , C V M ~S
+        - V2 P2 , V C M ~S
       not: израснала > израснал @form-matches-speaker / имайки израснала @word-not-needed(имайки) / израснали @verb-agrees
     act-after-act.3:
       say: L2 след=after@after-with(след_като) като=LINKER | V2 ремонтирахме=renovate+PAST+we | O2 кухнята=kitchen+DEFINITE , | X не=not>none | E ни=we+DATIVE | V@verb-after-clitics останаха=remain+PAST | S пари=money | M за=for нови=new мебели=furniture .
@@ -289,6 +347,8 @@ saying-it-briefly:
         - S V P , V2 P2 O2 / V2 (O2 P2) , S V P / S , V2 (O2 P2) , V P
         - Лео тичаше по перона, стискайки билета си в едната ръка.
         - стискайки билета си в едната ръка, Лео тичаше по перона.
+        - Лео, стискайки билета си в едната ръка, тичаше по перона.
+        - Лео тичаше по перона, стискайки в едната ръка билета си.
       not: стискайки > стискане / стискан @form-needed(CONVERB) / като стискайки @word-not-needed(като)
     accompanying-circumstance.2:
       say: V чакахме=wait+IMPERFECT+we | O последния=last+DEFINITE автобус=bus | M с=with@accompanying-with(с) вкочанени=numb от=from>because-of студ=cold-noun пръсти=finger+PLURAL .
@@ -302,7 +362,9 @@ saying-it-briefly:
       not: припомняйки си > си припомняйки @pronoun-attached-after-verb / припомняне си / припомняни си @form-needed(CONVERB)
     accompanying-circumstance.4:
       say: V не=not мога=can+i да=LINKER се=REFLEXIVE съсредоточа=concentrate | O върху=on:върху работата=work-noun+DEFINITE [ си=own:си>my ] , | L2 докато=while>with@accompanying-with(докато) | S2 колите=car+PLURAL+DEFINITE | V2 свирят=honk:свиря | P2 под=under>outside-of прозореца=window+DEFINITE [ ми=my:ми ] .
-      also: V O , L2 (S2 P2 V2 ) / L2 (S2 V2 P2) , V O
+      also:
+        - V O , L2 (S2 P2 V2 ) / L2 (S2 V2 P2) , V O
+        - V O , L2 P2 (V2 S2) / L2 P2 (V2 S2) , V O
     accompanying-circumstance.5:
       say: S пътниците=passenger+PLURAL+DEFINITE | V слязоха=descend+PAST>leave | P от=from задушния=stuffy+DEFINITE влак=train , | V2 мърморейки=grumble+CONVERB@accompanying-with(-йки) | M2 заради=because-of>about голямото=big+DEFINITE>long закъснение=delay .
       also: V2 M2 , S V P / S , V2 M2 , V P
@@ -347,7 +409,7 @@ reports:
       also: O V S
       not: възстановяването на > възстановяването @word-needed(на) / възстановява на / да възстанови на @form-needed(VERBAL_NOUN)
     naming-an-action.2:
-      say: S събарянето=demolition+VERBAL_NOUN@action-as-noun-with(-не) на=of театъра=theater+DEFINITE | V предизвика=provoke+PAST | O вълна=wave от=of:от оплаквания=complaint+PLURAL от=from местните=local+DEFINITE жители=resident+PLURAL .
+      say: S събарянето=demolition+VERBAL_NOUN@action-as-noun-with(-не) на=of театъра=theater+DEFINITE | V предизвика=provoke+PAST | O вълна=wave [ от=of:от ] оплаквания=complaint+PLURAL от=from местните=local+DEFINITE жители=resident+PLURAL .
       also: O V S
       not: събарянето на > събарянето @word-needed(на) / събаряйки на / събаря на @form-needed(VERBAL_NOUN)
     naming-an-action.3:
@@ -359,7 +421,9 @@ reports:
       not: откриването на > откриването @word-needed(на) / откривайки на / да открие на @form-needed(VERBAL_NOUN)
     naming-an-action.5:
       say: S спирането=suspension+VERBAL_NOUN@action-as-noun-with(-не) на=of фериботната=ferry:фериботен+DEFINITE линия=service-transport | V остави=leave-in-state+PAST | O няколко=a-few села=village+PLURAL | C напълно=completely откъснати=isolated .
-      also: S V C O
+      also:
+        - S V C O
+        - спирането на фериботната линия остави няколко села откъснати напълно.
     formal-links.1:
       say: M с_оглед=in-view-of@formal-link-with(с_оглед_на) на=of конструктивните=structural+DEFINITE повреди=damage+PLURAL | S библиотеката=library+DEFINITE | V ще=FUTURE остане=remain | C затворена=closed | T@duration-after-verb за_неопределено_време=indefinitely .
       also: S V C T M / M S V T C / S , M , V C T / M S T V C
@@ -375,6 +439,7 @@ reports:
         - наложи се да отложим часа Ви поради техническа неизправност.
         - наложи се поради техническа неизправност да отложим часа Ви.
         - поради техническа неизправност се наложи да Ви отложим часа.
+        - наложи се да Ви отложим часа поради техническа неизправност.
     formal-links.4:
       say: M съгласно=in-accordance-with@formal-link-with(съгласно) новите=new+DEFINITE правила=rule+PLURAL | S всички=all кандидати=applicant+PLURAL | V трябва=must да=LINKER отговарят=meet-satisfy | O на=to едни_и_същи=same:един_и_същ критерии=criterion+PLURAL .
       also: S V O M / S , M , V O
@@ -428,17 +493,21 @@ careful-claims:
       not: облекчава > облекчават @verb-agrees / е облекчава @word-not-needed(е) / облекчавайки @form-needed(PRESENT)
     tendencies-and-appearances.3:
       say: C склонна=tend+FEMININE@tendency-with(склонна_съм_да) | V съм=be+i | Vb да=LINKER се=REFLEXIVE доверявам=trust | O на=to интуицията=intuition+DEFINITE [ си=own:си>my ] , | L2 когато=when-link | V2 трябва=must | V2b да=LINKER реша=decide+i | M2 бързо=quickly .
-      also: C V Vb O , L2 (V2 M2) V2b / L2 V2 (V2b M2) , (C V) Vb O
+      also:
+        - C V Vb O , L2 (V2 M2) V2b / L2 V2 (V2b M2) , (C V) Vb O
+        - L2 M2 V2 V2b , (C V) Vb O
       not: склонна съм > съм склонна @clitic-second / склонен съм @form-matches-speaker / склонна @word-needed(съм)
     tendencies-and-appearances.4:
       say: S тази=this картина=painting | X като_че_ли=seem:като_че_ли@seeming-with(като_че_ли) | V изобразява=portray | O семейство=family селяни=peasant+PLURAL , | S2 които=RELATIVE | V2 се=REFLEXIVE връщат=return | P2 от=from нивите=field+PLURAL+DEFINITE .
       clauses: 2=in-O
       also: (X S V / S V X) O , S2 V2 P2
     tendencies-and-appearances.5:
-      say: S учениците=student:ученик+PLURAL+DEFINITE | V са=be | C по-склонни=tend+more>likely@tendency-with(по-склонни) | Vb да=LINKER се=REFLEXIVE отнасят_в_мечти=daydream , | L2 когато=when-link | S2 уроците=lesson+PLURAL+DEFINITE | V2 са=be | C2 дълги=long и=and еднообразни=monotonous .
+      say: S учениците=student:ученик+PLURAL+DEFINITE | V са=be | C по-склонни=tend+more>likely@tendency-with(по-склонни) | Vb да=LINKER се=REFLEXIVE унасят_в_мечти=daydream , | L2 когато=when-link | S2 уроците=lesson+PLURAL+DEFINITE | V2 са=be | C2 дълги=long и=and еднообразни=monotonous .
       also:
         - L2 S2 V2 C2 , S V C Vb
-        - учениците са по-склонни да се отнасят в мечти, когато уроците са еднообразни и дълги.
+        - учениците са по-склонни да се унасят в мечти, когато уроците са еднообразни и дълги.
+        - S , L2 S2 V2 C2 , V C Vb
+        - когато уроците са еднообразни и дълги, учениците са по-склонни да се унасят в мечти.
       not: по-склонни > по-вероятни @word-for-this-sense(склонен,вероятен) / по-склонен / по-склонно @adjective-agrees
     partial-denial.1:
       say: S скъпите=expensive+DEFINITE материали=material+PLURAL | V не=not са=be | X непременно=necessarily@partial-denial-with(не_…_непременно) | C по-издръжливи=durable+more | M от=than евтините=cheap+DEFINITE .
@@ -454,7 +523,10 @@ careful-claims:
     partial-denial.3:
       say: S не=not@partial-denial-with(не_всичко) всичко=everything , | O2 което=RELATIVE | S2 една=one+INDEFINITE фирма=company | V2 може=can | V2b да=LINKER прави=do | M2 законно=legally , | V е=be | C етично=ethical .
       clauses: 2=in-S
-      also: S , O2 S2 (V2 M2) V2b , V C / S , O2 (V2 V2b M2 / M2 V2 V2b) S2 , V C
+      also:
+        - S , O2 S2 (V2 M2) V2b , V C / S , O2 (V2 V2b M2 / M2 V2 V2b) S2 , V C
+        - не е етично всичко, което една фирма може да прави законно.
+        - не е етично всичко, което една фирма може законно да прави.
       not: не всичко > няма всичко / нито всичко / нищо всичко @partial-denial-with(не_всичко)
     partial-denial.4:
       say: V не=not сме=be+we | M напълно=entirely@partial-denial-with(не_…_напълно) | C убедени=convinced , | L2 че=that-clause | S2 предимствата=advantage+PLURAL+DEFINITE | V2 надделяват=outweigh | O2 над=over недостатъците=drawback+PLURAL+DEFINITE .
@@ -506,13 +578,19 @@ negotiating:
         - ще разменя смяната си с теб, стига да кажеш на управителката предварително.
         - ще разменя смяната си с теб, стига да кажеш предварително на управителката.
         - ще разменя смяната си с теб, стига предварително да кажеш на управителката.
-      not: стига да > стига @word-needed(да) / стига че / стига ако @fixed-pair(стига,да)
+        - ще разменя с теб смяната си, стига да кажеш на управителката предварително.
+        - стига да кажеш на управителката предварително, ще разменя смяната си с теб.
+        - стига да кажеш предварително на управителката, ще разменя смяната си с теб.
+        - стига предварително да кажеш на управителката, ще разменя смяната си с теб.
+      not: стига да > стига @word-needed(да) / стига че / стига като @fixed-pair(стига,да)
     setting-terms.3:
       say: S посетителите=visitor+PLURAL+DEFINITE | V могат=can>may-allowed да=LINKER влизат=enter | P в=into лабораторията=laboratory+DEFINITE , | L2 при_условие_че=on-condition-that@provided-with(при_условие_че) | V2 спазват=comply+they | O2 правилата=rule+PLURAL+DEFINITE за=for безопасност=safety .
-      also: L2 V2 O2 , S V P / L2 S V2 O2 , V P
+      also:
+        - L2 V2 O2 , S V P / L2 S V2 O2 , V P
+        - S , L2 V2 O2 , V P
       not: спазват > да спазват @word-not-needed(да) / спазвайки / спазване @verb-form-after(при_условие_че,PRESENT)
     setting-terms.4:
-      say: S [ тя=she ] | V завеща=bequeath+PAST | O къщата=house+DEFINITE си=own:си>her | R на=to града=town+DEFINITE , | L2 при_условие=on-condition-that@provided-with(при_условие_че) че=that-clause | V2 стане=become | C2 библиотека=library .
+      say: S [ тя=she ] | V завеща=bequeath+PAST | O къщата=house+DEFINITE [ си=own:си>her ] | R на=to града=town+DEFINITE , | L2 при_условие=on-condition-that@provided-with(при_условие_че) че=that-clause | V2 стане=become | C2 библиотека=library .
       also: S V R O , L2 V2 C2 / V (O R) , L2 S V2 C2 / L2 V2 C2 , S V (O R)
     setting-terms.5:
       say: S банката=bank+DEFINITE | V ще=FUTURE финансира=finance-verb | O проекта=project+DEFINITE , | L2 стига=provided-that@provided-with(стига_да) | V2@verb-before-new-subject да=LINKER го=it:той+ACCUSATIVE ръководи=oversee | S2@new-subject-last опитен=experienced инженер=engineer .
@@ -521,12 +599,16 @@ negotiating:
         - стига опитен инженер да ръководи проекта, банката ще го финансира.
     taking-precautions.1:
       say: V запазете=keep+IMPERATIVE | O екземпляр=copy от=of:от споразумението=agreement+DEFINITE , | L2 в_случай=in-case@in-case-with(в_случай_че) че=that-clause | S2 изпълнителят=contractor+DEFINITE | V2 размисли=change-mind .
-      also: L2 S2 V2 , V O / V O , L2 V2 S2
+      also:
+        - L2 S2 V2 , V O / V O , L2 V2 S2
+        - L2 V2 S2 , V O
       not: в_случай че > в_случай @word-needed(че) / в_случай на / в_случай дали @fixed-expression(в_случай_че)
     taking-precautions.2:
       say: V трябва=must | Vb да=LINKER потвърдим=confirm+we | O резервацията=booking+DEFINITE | T днес=today , | L2 иначе=otherwise@otherwise-with(иначе) | V2 ще=FUTURE загубим=lose+we>forfeit | O2 капарото=deposit+DEFINITE .
       clauses: 2=main
-      also: (T V Vb O / V T Vb O / V Vb T O) , L2 V2 O2
+      also:
+        - (T V Vb O / V T Vb O / V Vb T O) , L2 V2 O2
+        - O V Vb T , L2 V2 O2
       not: иначе ще > освен ще / различно ще @otherwise-with(иначе) / иначе @word-needed(ще)
     taking-precautions.3:
       say: V донесох=bring+PAST+i | O няколко=a-few мостри=sample+PLURAL , | L2 в_случай_че=in-case@in-case-with(в_случай_че) | S2 клиентите=client+PLURAL+DEFINITE | V2 искат=want | V2b да=LINKER сравнят=compare | O2 цветовете=color+PLURAL+DEFINITE .
@@ -534,12 +616,16 @@ negotiating:
     taking-precautions.4:
       say: P на=at:на този=this пазар=market | V трябва=must да=LINKER се=REFLEXIVE пазариш=haggle+you , | L2 иначе=otherwise@otherwise-with(иначе) | V2 ще=FUTURE платиш=pay+you | M2 два_пъти=twice повече=more>much .
       clauses: 2=main
-      also: (P V) , L2 (V2 M2)
+      also:
+        - (P V) , L2 (V2 M2)
+        - трябва на този пазар да се пазариш, иначе ще платиш два пъти повече.
       not: иначе > освен / вместо / друго @otherwise-with(иначе)
     taking-precautions.5:
       say: X [ моля=please ] , | V формулирайте=formulate+IMPERATIVE | O изискванията=requirement+PLURAL+DEFINITE [ си=own:си>your ] | M ясно=clearly , | L2 в_противен_случай=otherwise:в_противен_случай@otherwise-with(в_противен_случай) | V2 ще=FUTURE има=exist | O2 недоразумения=misunderstanding+PLURAL | T2 [ още=already:още ] от=from началото=outset+DEFINITE .
       clauses: 2=main
-      also: (X , V (O M) / X , M V O / V (O M) , X) , L2 (V2 O2 T2 / T2 V2 O2)
+      also:
+        - (X , V (O M) / X , M V O / V (O M) , X) , L2 (V2 O2 T2 / T2 V2 O2)
+        - X , V (O M) , L2 V2 T2 O2 / V , X , (O M) , L2 (V2-O2 T2)
     story.1:
       say: S Мия=mia | V искаше=want+IMPERFECT | Vb да=LINKER наеме=rent-verb | O празната=empty+DEFINITE работилница=workshop на=of господин_Силва=mr-silva , | L2 но=but | V2 се=REFLEXIVE опасяваше=fear-verb+IMPERFECT , | L3 че=that-clause | S3 цената=price+DEFINITE | V3 ще=FUTURE е=be | C3 непосилна=prohibitive .
       clauses: 2=main 3=O2
@@ -576,14 +662,21 @@ drama:
     instant-succession.1:
       say: T едва=no-sooner@as-soon-as-with(едва_…_и) | V се=REFLEXIVE бяхме=PAST_PERFECT+we качили=climb | P в=into кануто=canoe+DEFINITE , | L2 и=and>than | S2 [ то=it ] | V2 започна=begin+PAST | V2b да=LINKER потъва=sink-verb .
       clauses: 2=main
-      also: едва бяхме се качили в кануто, и то започна да потъва.
+      also:
+        - едва бяхме се качили в кануто, и то започна да потъва.
+        - едва се бяхме качили, и кануто започна да потъва.
       not: и > отколкото / от / колкото @fixed-pair(едва,и)
     instant-succession.2:
       say: S бурята=storm+DEFINITE | T едва=no-sooner@as-soon-as-with(едва_…_когато) | V беше=PAST_PERFECT стигнала=reach | P [ до=to:до ] града=town+DEFINITE , | L2 когато=when-link>than | S2 лампите=light-lamp+PLURAL+DEFINITE | V2 започнаха=begin+PAST | V2b да=LINKER примигват=flicker:примигвам .
-      also: T (S V) P , L2 S2 V2 V2b
+      also:
+        - T (S V) P , L2 S2 V2 V2b
+        - (S T V / T S V / T V S) P , L2 V2 V2b S2
+        - бурята беше едва стигнала до града, когато лампите започнаха да примигват.
     instant-succession.3:
       say: T едва=hardly@as-soon-as-with(едва_…_когато) | V бях=PAST_PERFECT+i отворил=open | O портата=gate+DEFINITE , | L2 когато=when-link | O2 ме=i+ACCUSATIVE | V2@verb-before-new-subject нападна=attack+PAST | S2@new-subject-last [ една=one+INDEFINITE ] свирепа=ferocious гъска=goose .
-      also: T V O , L2 S2 O2 V2
+      also:
+        - T V O , L2 S2 O2 V2
+        - бях едва отворил портата, когато ме нападна една свирепа гъска.
       not: бях отворил > бях отворих @verb-form-after(бях,PARTICIPLE) / имах отворил @auxiliary-forms-tense(бях,PAST_PERFECT) / ще отворя @tense-matches-time
     instant-succession.4:
       say: T тъкмо=just:тъкмо>no-sooner@as-soon-as-with(тъкмо_…_и) | V купиха=buy+PAST+they | O акциите=share-stock+PLURAL+DEFINITE , | L2 и=and>than | S2 цената=price+DEFINITE | V2 се=REFLEXIVE срина=plummet+PAST .
@@ -592,12 +685,15 @@ drama:
       not: и > отколкото / от / да @fixed-pair(тъкмо,и)
     instant-succession.5:
       say: S Том=tom | T едва=barely@as-soon-as-with(едва_…_когато) | V беше=PAST_PERFECT сложил=put | O рибата=fish+DEFINITE | P на=on масата=table+DEFINITE , | L2 когато=when-link | S2 котката=cat+DEFINITE | V2 се=REFLEXIVE нахвърли=pounce+PAST | P2 върху=on:върху нея=it:тя .
-      also: (S T) V (O P) , L2 (S2 V2 P2 / P2 V2 S2)
+      also:
+        - (S T) V (O P) , L2 (S2 V2 P2 / P2 V2 S2)
+        - T V S O P , L2 S2 V2 P2
+        - Том беше едва сложил рибата на масата, когато котката се нахвърли върху нея.
     not-until-then.1:
       say: L2 едва=only:едва@only-after-with(едва) след=after като=LINKER | V2 платих=pay+PAST+i , | V осъзнах=realize+PAST+i | C3 колко=how:колко наивен=naive | V3 съм=AUXILIARY+i бил=be+PARTICIPLE .
       clauses: 3=O
       also:
-        - V C3 V3 , L2 V2
+        - V C3 V3 L2 V2
         - едва след като платих, осъзнах колко съм бил наивен.
         - осъзнах колко съм бил наивен едва след като платих.
       not: едва след като > след едва като @particle-before-focus(едва) / едва след @word-needed(като) / едва след да @fixed-pair(след,като)
@@ -611,7 +707,9 @@ drama:
       also: S (T V) , L2 V2 O2 / S V , L2 V2 O2 , T / T V S , L2 V2 O2
     not-until-then.4:
       say: S тези=this семена=seed+PLURAL | V няма=not+FUTURE да=LINKER поникнат=sprout , | L2 докато=until@until-with(докато) | S2 почвата=soil+DEFINITE | V2 не=not@empty-negative(докато) стане=become>be | C2 достатъчно=enough топла=warm .
-      also: L2 S2 V2 C2 , S V / S V , L2 V2 (C2 S2)
+      also:
+        - L2 S2 V2 C2 , S V / S V , L2 V2 (C2 S2)
+        - S , L2 S2 V2 C2 , V
       not: не стане > няма стане @empty-negative(докато) / не ще стане @present-for-future / стане не @negation-before-verb
     not-until-then.5:
       say: L2 едва=only:едва@only-after-with(едва) когато=when-link | V2 стигнете=reach+you-plural | P2 [ до=to:до ] върха=summit+DEFINITE , | V ще=FUTURE видите=see+you-plural | O цялата=whole+DEFINITE панорама=panorama .
@@ -646,7 +744,7 @@ likeness:
       notes: just-as-with(както) fixed-pair(както,така_и) definite-for-general
   sentences:
     imagined-likeness.1:
-      say: S [ той=he ] | V говори=speak>talk | R на=to колегите=colleague+PLURAL+DEFINITE си=own:си>his | M [ така=thus ] , | L2 сякаш=as-if@as-if-with(сякаш) | V2 са=be+they | C2 негови=his подчинени=subordinate+PLURAL .
+      say: S [ той=he ] | V говори=speak>talk | R на=to колегите=colleague+PLURAL+DEFINITE [ си=own:си>his ] | M [ така=thus ] , | L2 сякаш=as-if@as-if-with(сякаш) | V2 са=be+they | C2 негови=his подчинени=subordinate+PLURAL .
       also: S (V M R / M V R / R V M) , L2 V2 C2
       not: сякаш са > сякаш ако са @word-not-needed(ако) / сякаш бъдат / сякаш биха @verb-form-after(сякаш,INDICATIVE)
     imagined-likeness.2:
@@ -661,7 +759,9 @@ likeness:
       not: сякаш > като ако / както ако / дали @as-if-with(сякаш)
     imagined-likeness.4:
       say: S старата=old+DEFINITE пералня=washing-machine | V боботи=rumble , | L2 като_че_ли=as-if:като_че_ли@as-if-with(като_че_ли) | P2 през=through кухнята=kitchen+DEFINITE | V2 минава=pass | S2@new-subject-last влак=train .
-      also: S V , L2 (S2 V2) P2
+      also:
+        - S V , L2 (S2 V2) P2
+        - S V , L2 P2 S2 V2
     imagined-likeness.5:
       say: V използваме=use+we | O водата=water+DEFINITE | M [ така=thus ] , | L2 сякаш=as-if@as-if-with(сякаш) | S2 ресурсите=resource+PLURAL+DEFINITE на=of планетата=planet+DEFINITE [ ни=our:ни ] | V2 са=be | C2 неизчерпаеми=limitless .
       also: (M V) O , L2 S2 V2 C2
@@ -671,21 +771,30 @@ likeness:
       also:
         - S V O , L L2 S2 V2 O2
         - S V O , L2 S2 V2 O2 ~L
+        - L2 S2 V2 O2 , L S – O ~V
+        - L2 S2 V2 O2 , S V O ~L
+        - L L2 S2 V2 O2 , S V O
       not: така > толкова / такъв / затова @fixed-pair(както,така)
     drawing-a-parallel.2:
       say: L2 както=just-as@just-as-with(както) | S2 една=one+INDEFINITE песен=song | V2 може=can да=LINKER събуди=evoke | O2 спомени=memory-recollection+PLURAL , | L@correlative-opens-main(така) така=thus | V@verb-before-new-subject може=can [ да=LINKER ги=they+ACCUSATIVE събуди=evoke ] | S@new-subject-last и=also:и [ една=one+INDEFINITE ] позната=familiar миризма=smell-noun .
-      also: L2 S2 V2 O2 , L S V
+      also:
+        - L2 S2 V2 O2 , L S V
+        - L2 S2 V2 O2 , L S ~V
     drawing-a-parallel.3:
       say: L2 както=just-as@just-as-with(както) | S2 паразитите=parasite+PLURAL+DEFINITE | V2 отслабват=weaken | O2 дървото=tree+DEFINITE , | L@correlative-opens-main(така) така=thus | S [ и=also:и ] измамата=deceit+DEFINITE | V отслабва=weaken | O приятелството=friendship+DEFINITE .
       also:
         - S V O L , L2 S2 V2 O2
         - S V O , L2 S2 V2 O2 ~L
+        - L2 S2 V2 O2 , S V O ~L
+        - L L2 S2 V2 O2 , S V O
       not: както > как @word-for-this-sense(както,как) / колкото / каквото @fixed-pair(както,така)
     drawing-a-parallel.4:
       say: L2 както=just-as@just-as-with(както) | S2 [ аз=i ] | V2 се=REFLEXIVE учих=learn:уча_се+PAST | O2 от=from предшественичката=predecessor:предшественичка+DEFINITE си=own:си>my , | L@correlative-opens-main(така) така=thus | S [ и=also:и ] Вие=you:Вие+POLITE | V ще=FUTURE се=REFLEXIVE учите=learn:уча_се | O от=from мен=i .
       also:
         - S V O , L L2 S2 V2 O2
         - S V O , L2 S2 V2 O2 ~L
+        - L2 S2 V2 O2 , S V O ~L
+        - L L2 S2 V2 O2 , S V O
       not: така > толкова / такова / колкото @fixed-pair(както,така)
     drawing-a-parallel.5:
       say: S децата=child+PLURAL+DEFINITE | V разчитат=rely | O на=on родителите=parent+PLURAL+DEFINITE [ си=own:си>their ] | M за=for утеха=reassurance , | L2 [ точно=exactly ] както=just-as@just-as-with(както) | S2 растенията=plant+PLURAL+DEFINITE | V2 [ разчитат=rely ] | O2 на=on светлината=light+DEFINITE .
@@ -726,7 +835,9 @@ degrees:
     even-less-likely.1:
       say: S Омар=omar | M едва=barely | V може=can | Vb да=LINKER свари=boil:сварявам | O [ едно=one ] яйце=egg , | L2 камо_ли=let-alone@let-alone-with(камо_ли) | V2 да=LINKER приготви=prepare | O2 сложна=elaborate вечеря=dinner .
       clauses: 2=main
-      also: (S O M V Vb / S M V O Vb) , L2 V2 O2
+      also:
+        - (S O M V Vb / S M V O Vb) , L2 V2 O2
+        - S V M Vb O , L2 V2 O2
       not: камо_ли да > камо_ли @word-needed(да) / камо да / оставям сам да @fixed-expression(камо_ли)
     even-less-likely.2:
       say: V нямам=have:нямам+not+i | O време=time | V2 да=LINKER прочета=read:прочитам | O2 резюмето=synopsis+DEFINITE , | O2b [ а=and:а ] камо_ли=let-alone@let-alone-with(камо_ли) целия=whole+DEFINITE сценарий=screenplay .
@@ -745,8 +856,9 @@ degrees:
       clauses: 2=main
       also: (S V T O / T S V O) , L2 V2 M2
     correcting-an-impression.1:
-      say: S селяните=villager+PLURAL+DEFINITE | X@particle-before-focus(не_само) не_само=not+only>far-from@far-from-with(не_само_не) [ че=that-clause ] | V не=not бяха=be+PAST | C враждебни=hostile , | L2 но=but и=even:и | O2 ни=we+ACCUSATIVE | V2 поканиха=invite:поканвам+PAST | V3 да=LINKER споделим=share | O3 трапезата=meal:трапеза+DEFINITE им=their:им .
+      say: S селяните=villager+PLURAL+DEFINITE | X@particle-before-focus(не_само) не_само=not+only>far-from@far-from-with(не_само_не) [ че=that-clause ] | V не=not бяха=be+PAST | C враждебни=hostile , | L2 но=but [ и=even:и ] | O2 ни=we+ACCUSATIVE | V2 поканиха=invite:поканвам+PAST | V3 да=LINKER споделим=share | O3 трапезата=meal:трапеза+DEFINITE им=their:им .
       clauses: 2=main 3=O2b
+      also: X S V C , L2 O2 V2 V3 O3
       not: но и > отколкото / нито / колкото @fixed-pair(не_само,но_и)
     correcting-an-impression.2:
       say: S стойността=value+DEFINITE на=of този=this пръстен=ring | V е=be | C не=not толкова=so-degree@not-so-much-with(не_толкова_…_колкото) финансова=financial , | Cb колкото=as:колкото сантиментална=sentimental .
@@ -766,6 +878,7 @@ degrees:
     correcting-an-impression.5:
       say: S книгата=book+DEFINITE Ви=your:Ви+POLITE | X далеч=far>far-from@far-from-with(далеч_не) | V не=not е=be | C повърхностна=superficial , | L2 а=but-rather | V2 повдига=raise-question | O2 дълбоки=profound въпроси=question+PLURAL за=about несправедливостта=injustice+DEFINITE .
       clauses: 2=main
+      also: S X V C , V2 O2 ~L2
     story.1:
       say: T преди=before първата=first+DEFINITE си=own:си>her публична=public лекция=lecture | S Нина=nina | V не=not можеше=can+IMPERFECT да=LINKER се=REFLEXIVE отпусне=relax , | L2 камо_ли=let-alone | V2 да=LINKER спи=sleep .
       clauses: 2=main

@@ -18,11 +18,14 @@ understatement:
     double-negative.1:
       say: V не=not е=be | C необичайно=unusual@double-negative | S2 цените=price+PLURAL+DEFINITE | V2 да=LINKER се=REFLEXIVE колебаят=fluctuate | T2 по=at:по това=this време=time на=of годината=year+DEFINITE .
       clauses: 2=S
-      also: T2 V C S2 V2 / V C (T2 S2) V2 / V C V2 S2 T2
+      also:
+        - T2 V C S2 V2 / V C (T2 S2) V2 / V C V2 S2 T2
+        - S2 V2 T2 V C
       not: не е необичайно > е не необичайно @negation-before-verb / не необичайно @word-needed(е) / не е необичайни @form-needed(NEUTER)
     double-negative.2:
       say: S предложението=proposal+DEFINITE Ви=your:Ви+POLITE | V не=not е=be | C лишено=deprive+PASSIVE>without@double-negative от=of:от достойнства=merit+PLURAL , | L2 но=but | V2 се=REFLEXIVE нуждае=need:нуждая_се | O2 от=of:от по-реалистичен=realistic+more бюджет=budget .
       clauses: 2=main
+      also: предложението Ви не е без достойнства, но се нуждае от по-реалистичен бюджет.
       not: лишено от > лишено без / лишено на @verb-takes-preposition(лишен,от) / лишена от @adjective-agrees
     double-negative.3:
       say: S помирението=reconciliation+DEFINITE между=between двете=two+DEFINITE семейства=family+PLURAL | V не=not е=be | C невъзможно=impossible@double-negative | T дори=even сега=now .
@@ -40,6 +43,7 @@ understatement:
       not: едва_ли > едва @word-for-this-sense(едва_ли,едва) / едва дали / едва или @fixed-expression(едва_ли)
     dry-irony.2:
       say: S хотелът=hotel+DEFINITE ни=our:ни между=between летището=airport+DEFINITE и=and магистралата=highway+DEFINITE | V беше=be+PAST | C всичко=everything>anything-but@far-from-with(всичко_друго_…_но_не_и) [ друго=other ] , но=but не=not [ и=also:и ] спокоен=tranquil .
+      also: хотелът ни между магистралата и летището беше всичко друго, но не и спокоен.
       not: но не и спокоен > но и спокоен @word-needed(не) / но не и спокойна @adjective-agrees / но няма и спокоен @negation-with(не)
     dry-irony.3:
       say: X@comment-first съдейки_по=judging-by съобщението=message+DEFINITE ти=your:ти , | S краткостта=brevity+DEFINITE | V не=not е=be | Xb точно=exactly@understatement-with(не_е_точно) | C най-силната=strong-point+SUPERLATIVE ти=your:ти страна=side>strong-point .
@@ -97,7 +101,9 @@ speeches:
     rhetorical-question.2:
       say: O какво=what@rhetorical-question | V ще=FUTURE [ си=REFLEXIVE ] помислят=think:помислям | Ob за=about нас=we | S потомците=posterity+DEFINITE , | L2 ако=if | V2 пропилеем=squander+we | O2 всичко=everything , | O3 което=RELATIVE | V3 сме=AUXILIARY+we наследили=inherit+PARTICIPLE ?
       clauses: 3=in-O2
-      also: (O V S Ob / S O V Ob) , L2 V2 O2 , O3 V3 / L2 V2 O2 , O3 V3 , O V (Ob S)
+      also:
+        - (O V S Ob / S O V Ob) , L2 V2 O2 , O3 V3 / L2 V2 O2 , O3 V3 , O V (Ob S)
+        - L2 V2 O2 , O3 V3 , S O V Ob
     rhetorical-question.3:
       say: C каква=what:какъв@rhetorical-question | V е=be | S ползата=use-benefit+DEFINITE от=from големия=great-degree+DEFINITE талант=talent | M без=without упоритостта=tenacity+DEFINITE | V2 да=LINKER завършиш=finish | O2 работата=work-noun+DEFINITE ?
       clauses: 2=in-M
@@ -126,6 +132,7 @@ speeches:
         - S2 V C2 , L2 S V2 C
         - славата е мимолетна и шумна, а истинското приятелство е трайно и тихо.
         - славата е мимолетна и шумна, а истинското приятелство е тихо и трайно.
+        - славата е шумна и мимолетна, а истинското приятелство е трайно и тихо.
     balanced-opposites.3:
       say: V дошли=come+PARTICIPLE сме=AUXILIARY+we | L2 не=not [ за=for>so-that ] да=LINKER | V2 оплакваме=lament | O2 миналото=past-noun+DEFINITE , | L3 а=but-rather@parallel-halves [ за=for>so-that ] да=LINKER | V3 се=REFLEXIVE подготвим=prepare:подготвям | O3 за=for бъдещето=future+DEFINITE .
       clauses: 3=beside-2
@@ -136,7 +143,9 @@ speeches:
     balanced-opposites.4:
       say: P в=in самотата=solitude+DEFINITE | V се=REFLEXIVE научих=learn+PAST+i | Vb да=LINKER разбирам=understand | O себе_си=self , | L2 а=and:а@parallel-halves | P2 сред=among хората=people+DEFINITE>companionship | V2 [ се=REFLEXIVE научих=learn+PAST+i ] | V2b да=LINKER разбирам=understand | O2 другите=other+PLURAL+DEFINITE .
       clauses: 2=main
-      also: научих се да разбирам себе си в самотата, а сред хората се научих да разбирам другите.
+      also:
+        - научих се да разбирам себе си в самотата, а сред хората се научих да разбирам другите.
+        - P V Vb O , L2 P2 – O2 ~V2b
     balanced-opposites.5:
       say: M с=with всеки=every нов=new приятел=friend | S скърбите=sorrow+PLURAL+DEFINITE ни=our:ни | V намаляват=diminish , | L2 а=and:а@parallel-halves | S2 радостите=joy+PLURAL+DEFINITE [ ни=our:ни ] | V2 се=REFLEXIVE множат=multiply .
       clauses: 2=main
@@ -184,12 +193,17 @@ contracts:
       not: е длъжен > е длъжна @adjective-agrees / има длъжен @formal-duty-with(е_длъжен) / длъжен @word-needed(е)
     rights-and-duties.2:
       say: S всички=all служители=employee+PLURAL | V са=be | C длъжни=obliged>require@formal-duty-with(длъжни) | Vb да=LINKER спазват=adhere | O строгите=stringent+DEFINITE правила=rule+PLURAL за=for безопасност=safety | P в=in лабораторията=laboratory+DEFINITE .
-      also: (P S) V C Vb O
+      also:
+        - (P S) V C Vb O
+        - S V C (Vb P) O
       not: длъжни да > длъжен да @adjective-agrees / длъжни @word-needed(да) / длъжни че @verb-linker(да)
     rights-and-duties.3:
-      say: S договорът=contract+DEFINITE | V предвижда=stipulate@formal-duty-with(предвижда) , | L2 [ че=that-clause | V2 трябва=must ] | V2b да=LINKER плащаме=pay+we | O2 всяка=every фактура=invoice | T2 в_срок_от=within:в_срок_от тридесет=thirty дни=day+PLURAL .
+      say: S договорът=contract+DEFINITE | V предвижда=stipulate@formal-duty-with(предвижда) , | L2 че=that-clause | V2 трябва=must | V2b да=LINKER плащаме=pay+we | O2 всяка=every фактура=invoice | T2 в_срок_от=within:в_срок_от тридесет=thirty дни=day+PLURAL .
       clauses: 2=O
-      also: S V , L2 (T2 V2 V2b O2 / V2 T2 V2b O2 / O2 V2 V2b T2)
+      also:
+        - S V , L2 (T2 V2 V2b O2 / V2 T2 V2b O2 / O2 V2 V2b T2)
+        - S V , L2 V2 V2b T2 O2
+        - S V (V2b O2 T2 / T2 V2b O2 / O2 V2b T2 / V2b T2 O2) ~L2 ~V2
     rights-and-duties.4:
       say: M като=as единствена=sole наследница=beneficiary:наследница | S [ Вие=you:Вие+POLITE ] | V имате=have право=right-entitlement@formal-right-with(имате_право) | Vb да=LINKER приемете=accept | O наследството=inheritance+DEFINITE | L2 или=or | V2 да=LINKER се=REFLEXIVE откажете=refuse | O2 от=from него=it .
       clauses: 2=main
@@ -203,7 +217,9 @@ contracts:
       not: право на > право към / право до @verb-takes-preposition(имам_право,на) / право @word-needed(на)
     remote-condition.1:
       say: L2 в_случай=in-case>if@remote-condition-with(в_случай_че) че=that-clause | S2 някоя=some:някой>any от=of:от страните=party-contract+PLURAL+DEFINITE | V2 не=not>fail-to изпълни=fulfill | O2 договорните=contractual+DEFINITE си=own:си>its задължения=obligation+PLURAL , | S споразумението=agreement+DEFINITE | V се=PASSIVE прекратява=end-verb:прекратявам | T незабавно=immediately:незабавно .
-      also: L2 S2 V2 O2 , S T V / S (V T) , L2 S2 V2 O2
+      also:
+        - L2 S2 V2 O2 , S T V / S (V T) , L2 S2 V2 O2
+        - в случай че някоя от страните не си изпълни договорните задължения, споразумението се прекратява незабавно.
       not: в_случай че > в_случай @word-needed(че) / в_случай на / в_случай дали @fixed-expression(в_случай_че)
     remote-condition.2:
       say: L2 в_случай_че=in-case>if@remote-condition-with(в_случай_че) | V2 не=not>fail-to погасите=repay+you:Вие | O2 заема=loan+DEFINITE | T2 в_срок=on-time:в_срок , | V@verb-before-new-subject ще=FUTURE се=PASSIVE начисли=accrue | S@new-subject-last допълнителна=additional лихва=interest-money .
@@ -272,13 +288,15 @@ research:
       also: подценила бях степента, до която собствените ми предубеждения могат да изкривят резултатите.
     to-what-extent.5:
       say: M до=to:до каква=which:какъв степен=extent@extent-with(до_каква_степен) | S точността=accuracy+DEFINITE на=of прогнозите=forecast+PLURAL+DEFINITE Ви=your:Ви+POLITE | V зависи=depend | O от=from>on местните=local+DEFINITE метеорологични=meteorological данни=data ?
-      also: M V S O / S M V O
+      also:
+        - M V S O / S M V O
+        - M V O S
     denying-an-inference.1:
       say: S корелацията=correlation+DEFINITE между=between две=two неща=thing+PLURAL | V не=not означава=mean@deny-inference-with(не_означава) , | L2 че=that-clause | S2 едното=one+DEFINITE | V2 причинява=cause | O2 другото=other+DEFINITE .
       clauses: 2=O
       not: че > което / какво / дали @that-clause-with(че)
     denying-an-inference.2:
-      say: S това=this:това>because , | L2 че=that-clause | S2 [ един=one+INDEFINITE ] изтъкнат=eminent професор=professor | V2 подкрепя=support | O2 дадена=some:даден теория=theory , | V не=not означава=mean@deny-inference-with(не_означава) , | L3 че=that-clause | S3 [ тя=it:тя ] | V3 е=be | C3 вярна=correct .
+      say: S това=this:това>because , | L2 че=that-clause | S2 [ един=one+INDEFINITE ] изтъкнат=eminent професор=professor | V2 подкрепя=support | O2 [ дадена=some:даден ] теория=theory , | V не=not означава=mean@deny-inference-with(не_означава) , | L3 че=that-clause | S3 [ тя=it:тя ] | V3 е=be | C3 вярна=correct .
       clauses: 2=in-S 3=O
       not: това , че > това , което / това , да / това , какво @that-clause-with(че)
     denying-an-inference.3:
@@ -295,7 +313,9 @@ research:
     denying-an-inference.5:
       say: M от=from толкова=so-degree>such оскъдни=meager доказателства=evidence | V не=not може=can да=LINKER се=IMPERSONAL>one-general заключи=conclude@deny-inference-with(не_може_да_се_заключи) , | L2 че=that-clause | S2 тази=this добавка_в_храните=food-additive | V2 е=be | C2 безвредна=harmless .
       clauses: 2=O
-      also: V M , L2 S2 V2 C2
+      also:
+        - V M , L2 S2 V2 C2
+        - не може от толкова оскъдни доказателства да се заключи, че тази добавка в храните е безвредна.
     story.1:
       say: S Нина=nina | V измерваше=measure+IMPERFECT | M2 доколко=how-much:доколко>extent | S2 цветът=color+DEFINITE | V2 влияе=influence-verb | O2 върху=on:върху поведението=behavior+DEFINITE на=of пчелите=bee+PLURAL+DEFINITE .
       clauses: 2=O
@@ -337,6 +357,7 @@ diplomacy:
         - V , X , L2 S2 V2 C2 / V L2 S2 V2 C2 , X / X , V L2 V2 C2 S2
         - при цялото ми уважение се питам дали тази тактика не е донякъде контрапродуктивна.
         - при цялото ми уважение, питам се дали тази тактика донякъде не е контрапродуктивна.
+        - при цялото ми уважение, питам се дали тази тактика не е контрапродуктивна донякъде.
       not: дали > ако @word-for-this-sense(дали,ако) / че / или @indirect-question-with(дали)
     softened-disagreement.2:
       say: V разбирам=understand+i | O раздразнението=frustration+DEFINITE ти=your:ти , | L2 но=but | V2 не=not съм=be+i | C2 сигурен=certain@soften-with(не_съм_сигурен) , | L3 че=that-clause | S3 [ той=he ] | V3 е=AUXILIARY действал=act+PARTICIPLE | M3 от=from>because-of злоба=malice .
@@ -374,11 +395,14 @@ diplomacy:
     tactful-refusal.3:
       say: C трогната=touched | V съм=be+i | M от=by доверието=trust-noun+DEFINITE ви=your:ви , | L2 но=but | V2 бих=CONDITIONAL+i@soften-with(бих_предпочела) предпочела=prefer | V2b да=LINKER не=not ставам=become>act | C2 посредник=intermediary .
       clauses: 2=main
+      also: M V C , L2 V2 V2b C2
       not: бих предпочела > бих предпочел @form-matches-speaker / бих предпочета / бих предпочитам @verb-form-after(бих,PARTICIPLE)
     tactful-refusal.4:
       say: M с_удоволствие=gladly | V бих=CONDITIONAL+i редактирал=edit | O антологията=anthology+DEFINITE , | L2 но=but | X2 за_съжаление=unfortunately@tactful-refusal-with(за_съжаление) , | S2 графикът=schedule+DEFINITE ми=my:ми | V2 е=be | C2 пълен=full .
       clauses: 2=main
-      also: (M V O / V M O / V O M) , L2 (X2 , S2 V2 C2 / S2 , X2 , V2 C2 / S2 V2 C2 , X2)
+      also:
+        - (M V O / V M O / V O M) , L2 (X2 , S2 V2 C2 / S2 , X2 , V2 C2 / S2 V2 C2 , X2)
+        - бих с удоволствие редактирал антологията, но за съжаление, графикът ми е пълен.
     tactful-refusal.5:
       say: L2 макар_че=although:макар_че | V2 не=not сме=be+we | C2 против=against:против>averse бъдещо=future-adj сътрудничество=collaboration , | X за_съжаление=unfortunately@tactful-refusal-with(за_съжаление) , | V не=not можем=can+we да=LINKER приемем=accept | O тези=this условия=terms .
       also: X , V O , L2 V2 C2 / L2 V2 C2 , (V O , X / O , X , V)
@@ -430,7 +454,9 @@ literature:
     setting-a-scene.3:
       say: P навън=outside-adv | V@verb-before-new-subject вилнееше=blow:вилнея+IMPERFECT@imperfective-for-ongoing | S@new-subject-last вихър=gale , | L2 а=whereas:а>while | P2 вътре=inside-adv | S2 пътниците=traveler+PLURAL+DEFINITE | V2 се=REFLEXIVE гушеха=huddle+IMPERFECT | P2b около=around трептяща=flicker+PARTICIPLE свещ=candle .
       clauses: 2=main
-      also: (P V S / S V P) , L2 (P2 S2 V2 P2b / S2 P2 V2 P2b / S2 V2 P2 P2b / P2 P2b V2 S2)
+      also:
+        - (P V S / S V P) , L2 (P2 S2 V2 P2b / S2 P2 V2 P2b / S2 V2 P2 P2b / P2 P2b V2 S2)
+        - P S V , L2 (P2 S2) V2 P2b
     setting-a-scene.4:
       say: P високо=high-adv>high над=over спящия=sleep+PARTICIPLE град=town | S самотна=solitary сова=owl | V бе=PAST_PERFECT@literary-form(бе) кацнала=perch | Pb на=on богато_украсен=ornate железен=iron:железен балкон=balcony .
       also: P , Pb , V S / S V (Pb P) / Pb P V S / P V S Pb
@@ -442,7 +468,9 @@ literature:
     foreshadowing.1:
       say: S [ тя=she ] | X [ дори=even ] | V не=not подозираше=suspect+IMPERFECT>know@foreshadow-with(не_подозираше) , | L2 че=that-clause | S2 тази=this дреболия=trifle | V2 ще=FUTURE@reported-tense-stays промени=change | O2 хода=course-direction+DEFINITE на=of живота=life+DEFINITE ѝ=her:ѝ .
       clauses: 2=O
-      also: S V X , L2 S2 V2 O2
+      also:
+        - S V X , L2 S2 V2 O2
+        - тя дори не подозираше, че тази дреболия ще ѝ промени хода на живота.
       not: ще промени > щеше промени @word-needed(да) / би промени @verb-form-after(би,PARTICIPLE) / ще променила @verb-form-after(ще,PRESENT)
     foreshadowing.2:
       say: T години=year+PLURAL по-късно=later | S [ той=he ] | V щеше=FUTURE+PAST@foreshadow-with(щеше_да) да=LINKER си=REFLEXIVE спомни=remember:спомням_си | O загадъчната=inscrutable+DEFINITE ѝ=her:ѝ усмивка=smile-noun | L2 и=and | T2 най-сетне=finally:най-сетне | V2 да=LINKER разбере=understand | O2 смисъла=meaning+DEFINITE [ ѝ=its:ѝ ] .
@@ -509,9 +537,11 @@ layers:
       clauses: 2=O 3=in-S2
       also: V L2 S2 , S3 (V3 T3) , (V2 T2) P2 / V L2 (V2 T2) P2 S2 , S3 (V3 T3)
     nested-clauses.4:
-      say: V радвам=glad:радвам_се+i се=REFLEXIVE , | L2 че=that-clause | S2 главата=chapter+DEFINITE , | O3 която=RELATIVE@nested-clauses | S3 редакторката=editor:редакторка+DEFINITE ми=my:ми | V3 смяташе=consider-regard+IMPERFECT | C3 за=for излишна=superfluous , | V2 стана=become+PAST | C2 любима=favorite на=of читателите=reader+PLURAL+DEFINITE .
+      say: V радвам=glad:радвам_се+i се=REFLEXIVE , | L2 че=that-clause | S2 главата=chapter+DEFINITE , | O3 която=RELATIVE@nested-clauses | S3 редакторката=editor:редакторка+DEFINITE [ ми=my:ми ] | V3 смяташе=consider-regard+IMPERFECT | C3 за=for излишна=superfluous , | V2 стана=become+PAST | C2 любима=favorite на=of читателите=reader+PLURAL+DEFINITE .
       clauses: 2=O 3=in-S2
-      also: V , L2 C2 V2 S2 , O3 S3 V3 C3
+      also:
+        - V , L2 C2 V2 S2 , O3 S3 V3 C3
+        - V , L2 S2 , O3 V3 C3 S3 , V2 C2
     nested-clauses.5:
       say: S лекарите=doctor+PLURAL+DEFINITE | V предупреждават=warn , | L2 че=that-clause | S2 хората=people+DEFINITE , | S3 които=RELATIVE@nested-clauses | V3 спят=sleep | M3 твърде=too малко=little-amount , | V2 са=be | C2 по-податливи=prone+more | M2 на=to инфекции=infection+PLURAL .
       clauses: 2=O 3=in-S2
@@ -536,7 +566,9 @@ layers:
       also: S V C , X / S V , X , C
     the-aside.5:
       say: S методът=method+DEFINITE ни=our:ни , | L2 ако=if@extra-information | X2 [ изобщо=even:изобщо ] | V2 може=can | V2b да=LINKER се=IMPERSONAL>one-general нарече=call-name | C2 метод=method , | T отначало=at-first | V беше=be+PAST | C доста=rather хаотичен=haphazard .
-      also: S , L2 (X2 V2) V2b C2 , (T V C / V C T / V T C) / T S , L2 (X2 V2) V2b C2 , V C
+      also:
+        - S , L2 (X2 V2) V2b C2 , (T V C / V C T / V T C) / T S , L2 (X2 V2) V2b C2 , V C
+        - (T S V C / S T V C / S V C T) , L2 (X2 V2) V2b C2
       not: ако > дали @word-for-this-sense(ако,дали) / ако че @word-not-needed(че) / ако да @condition-with(ако)
     story.1:
       say: S Лео=leo | V се=REFLEXIVE опасяваше=fear-verb+IMPERFECT , | L2 че=that-clause | S2 приятелите=friend+PLURAL+DEFINITE , | S3 които=RELATIVE | V3 бяха=PAST_PERFECT вдъхновили=inspire | O3 персонажите=character-story+PLURAL+DEFINITE му=his:му , | V2 ще=FUTURE се=REFLEXIVE засегнат=resent | O2 от=from портретите=portrait+PLURAL+DEFINITE си=own:си>their .
@@ -601,7 +633,9 @@ near-misses:
       also: (T S V / S T V / S V T) O , S2 (T2 V2) C2
     on-the-verge.3:
       say: T тъкмо=just:тъкмо>verge@nearly-with(тъкмо_щях_да) | V щях=FUTURE+PAST+i да=LINKER смъмря=rebuke | O асистента=assistant+DEFINITE си=own:си>my , | L2 когато=when-link | V2 забелязах=notice+PAST+i | O2 собствената=own+DEFINITE си=own:си>my грешка=mistake .
-      also: L2 V2 O2 , T V O
+      also:
+        - L2 V2 O2 , T V O
+        - щях тъкмо да смъмря асистента си, когато забелязах собствената си грешка.
       not: щях да смъмря > щях смъмря @word-needed(да) / щях да смъмрих @verb-form-after(да,PRESENT) / бях да смъмря @nearly-with(тъкмо_щях_да)
     on-the-verge.4:
       say: T след=after години=year+PLURAL [ на=of ] догадки=conjecture+PLURAL | S учените=scientist+PLURAL+DEFINITE | V са=be | C на_път=verge:на_път@on-the-verge-with(на_път_да) | Vb да=LINKER разгадаят=unravel | O мистерията=mystery:мистерия+DEFINITE .
@@ -672,14 +706,18 @@ economy:
       not: първата > първият / първото / първите @word-agrees-with(първата,котка)
     former-and-latter.2:
       say: S главната=main+DEFINITE сграда=building и=and пристройката=annex+DEFINITE | V имат=have | X съответно=respectively@respectively-with(съответно) | O двайсет=twenty и=and дванайсет=twelve стаи=room+PLURAL .
-      also: S (X V O / V O X)
+      also:
+        - S (X V O / V O X)
+        - главната сграда и пристройката имат двайсет и съответно дванайсет стаи.
       not: съответно > съответен / съответна / съответното @word-never-changes(съответно)
     former-and-latter.3:
       say: L2 ако=if | V2 трябва=must да=LINKER избирам=choose+i | O2 между=between ласкателството=flattery+DEFINITE и=and откровената=candid+DEFINITE критика=criticism , | V предпочитам=prefer+i | O второто=latter@former-latter-with(първото,второто) .
       also: V O , L2 V2 O2
     former-and-latter.4:
       say: S синът=son+DEFINITE [ им=their:им ] и=and дъщеря=daughter им=their:им | V учат=study | X съответно=respectively@respectively-with(съответно) | O зоология=zoology и=and антропология=anthropology .
-      also: S (X V O / V O X)
+      also:
+        - S (X V O / V O X)
+        - синът им и дъщеря им учат зоология и съответно антропология.
       not: учат съответно > учи съответно @verb-agrees / учат съответни @word-never-changes(съответно) / учат съответен @word-never-changes(съответно)
     former-and-latter.5:
       say: V обмислихме=consider+PAST+we | O [ и=both:и ] дървото=wood+DEFINITE , и=and стоманата=steel+DEFINITE , | L2 но=but | S2 само=only втората=latter+FEMININE@word-agrees-with(втората,стомана) | V2 беше=be+PAST | C2 достатъчно=sufficiently издръжлива=durable .

@@ -13,7 +13,7 @@ accepted-words: >-
   контрапродуктивна уредничка уредничката ед мн партитив вършител вършителя вършителят вършителите комитатив абесив инесив
   елатив илатив адесив алатив супересив сублатив делатив есив транслатив терминатив перфект юсив супин герундий наречна
   Премиум интернет нулирай нулира МБ
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

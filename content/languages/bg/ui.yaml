@@ -76,7 +76,7 @@ placement.result: Предлагаме да започнете от {{level}}
 placement.score: "Верни отговори: {{right}} от {{total}}"
 placement.other: Избери друго ниво
 
-path.power: Сила в изреченията
+path.power: Сила в съставянето на изречения
 path.due: за преговор
 path.growing: "Модели в процес на усвояване: {{number}}"
 path.level-share: "Усвоени модели от {{level}}: {{done}} от {{total}}"

@@ -313,7 +313,7 @@ cry: плача
 cut: режа
 damage-verb: повреждам
 dance: танцувам
-daydream: отнасям се в мечти
+daydream: унасям се в мечти
 deceive: мамя
 decide: решавам
 decline: отказвам
