@@ -24,7 +24,9 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S Mia=mia | V pije=drink@verb-agrees | O čaj=tea .
-      also: O V S / S O V
+      also:
+        - O V S / S O V
+        - O S V
       not: pije > pijem / piješ / piti @verb-agrees
     who-does-what.2:
       say: V govorim=speak+i@subject-in-verb | M angleško=english:angleško .
@@ -38,11 +40,15 @@ first-sentences:
       notes: subject-in-verb
     who-does-what.4:
       say: S Omar=omar | V kupi=buy@verb-agrees | O kruh=bread .
-      also: O V S / S O V
+      also:
+        - O V S / S O V
+        - O S V
       not: kupi > kupim / kupijo / kupiti @verb-agrees
     who-does-what.5:
       say: S otroci=child+PLURAL | V jedo=eat@verb-agrees | O jabolka=apple+PLURAL .
-      also: O V S / S O V
+      also:
+        - O V S / S O V
+        - O S V
       not: jedo > je / jem / jesti @verb-agrees
     who-someone-is.1:
       say: S Sara=sara | V je=be@be-for-identity(je) | C zdravnica=doctor:zdravnica .
@@ -118,7 +124,9 @@ daily-life:
       not: danes delam > v danes delam @word-not-needed(v) / danes sem delam @word-not-needed(sem) / danes delati @verb-agrees
     saying-when.3:
       say: S banka=bank | X se=REFLEXIVE@reflexive-verb(se) | V odpre=open | T@focus-last ob=at:ob@time-marker(ob) devetih=nine+oclock@preposition-takes-case(ob,LOCATIVE) .
-      also: S X T V / T X (S V)
+      also:
+        - S X T V / T X (S V)
+        - V X S T
       not: ob devetih > ob devet @preposition-takes-case(ob,LOCATIVE) / v devetih / na devetih @time-marker(ob)
     saying-when.4:
       say: T ob=on:ob@time-marker(ob) nedeljah=sunday+PLURAL | V igrava=play+we+DUAL@dual-for-two | O nogomet=soccer .
@@ -195,7 +203,9 @@ yes-and-no:
       not: ne jem mesa > jem ne mesa @negation-before-verb / ne jem meso @negation-case(GENITIVE) / nisem jem mesa @negation-with(ne)
     saying-no.2:
       say: S Mia=mia | V ne=not@negation-before-verb pije=drink | O kave=coffee+GENITIVE@negation-case(GENITIVE) .
-      also: S O V / O (S V)
+      also:
+        - S O V / O (S V)
+        - O V S
       not: ne pije kave > pije ne kave @negation-before-verb / ne pije kavo @negation-case(GENITIVE) / ni pije kave @negation-with(ne)
     saying-no.3:
       say: X oprostite=sorry , | V ne=not@negation-before-verb razumem=understand+i .
@@ -221,7 +231,9 @@ yes-and-no:
       also: X (S V P)
     yes-no-questions.4:
       say: X [ ali=QUESTION@question-with(ali) ] | V je=be | S Leo=leo | P v=in hotelu=hotel ?
-      also: X V P S / S V P
+      also:
+        - X V P S / S V P
+        - P V S
       not: ali je Leo > je ali Leo @question-particle-first(ali) / ali Leo @word-needed(je) / ali so Leo @verb-agrees
     yes-no-questions.5:
       say: X [ ali=QUESTION@question-with(ali) ] | V poznata=know:poznati+they+DUAL@dual-for-two | O naslov=address ?
@@ -273,7 +285,9 @@ family:
   sentences:
     having-something.1:
       say: S Tom=tom | V ima=have@have-with(imeti) | O psa=dog+ACCUSATIVE@animate-object .
-      also: O V S / S O V
+      also:
+        - O V S / S O V
+        - O S V
       not: ima psa > ima pes @animate-object / imam psa / imeti psa @verb-agrees
     having-something.2:
       say: V imam=have+i@have-with(imeti) | O starejšega_brata=older-brother+ACCUSATIVE@animate-object .
@@ -300,7 +314,10 @@ family:
       not: Sarin > Sarina / Sarino @possessive-agrees / Sara @form-of-word(Sara,Sarin)
     whose-it-is.3:
       say: X [ ali=QUESTION ] | V je=be | S to=this | C tvoj=your@possessive-agrees dežnik=umbrella ?
-      also: S V C
+      also:
+        - S V C
+        - X V C S
+        - C V S
       not: tvoj > tvoja / tvoje @possessive-agrees / ti @form-of-word(ti,tvoj)
     whose-it-is.4:
       say: S njena=her@possessive-agrees mama=mother | V je=be | C medicinska_sestra=nurse .
@@ -308,7 +325,9 @@ family:
       not: njena > njen / njeno @possessive-agrees / ona @form-of-word(ona,njena)
     whose-it-is.5:
       say: S najini=our:najin+DUAL@dual-for-two starši=parent+PLURAL | V imajo=have | O kmetijo=farm .
-      also: O V S / S O V
+      also:
+        - O V S / S O V
+        - starši imajo kmetijo.
     story.1:
       say: S Mia=mia | P v=in knjigi=book gospoda_Silve=mr-silva+GENITIVE@owner-case(GENITIVE) | V najde=find | O fotografijo=photo .
     story.2:
@@ -361,11 +380,15 @@ at-home:
       also: C V S
     describing-things.4:
       say: X [ ali=QUESTION ] | V so=be | S brisače=towel+PLURAL | C čiste=clean@adjective-agrees ?
-      also: X V C S / S V C
+      also:
+        - X V C S / S V C
+        - C V S
       not: čiste > čisti / čista / čist @adjective-agrees
     describing-things.5:
       say: M@detail-before-description zelo=very | V sem=be+i | C utrujena=tired@form-matches-speaker .
-      also: M C V / V M C
+      also:
+        - M C V / V M C
+        - C V M
       not: utrujena > utrujen @form-matches-speaker / utrujeno / utrujene @adjective-agrees
     what-is-there.1:
       say: P na=in:na vrtu=garden | V je=be>exist@existence-with(je) | S@new-subject-last drevo=tree .
@@ -377,10 +400,14 @@ at-home:
       not: polici so > polici je / polici sta @verb-agrees / polico so @location-case(LOCATIVE)
     what-is-there.3:
       say: X [ ali=QUESTION ] | V je=be>exist@existence-with(je) | P v=in kopalnici=bathroom | S@new-subject-last tuš=shower ?
-      also: X V S P / P V S
+      also:
+        - X V S P / P V S
+        - S V P
     what-is-there.4:
       say: P v=in hladilniku=fridge | V ni=be+not>exist+not@absence-with(ni) | S@new-subject-last mleka=milk+GENITIVE@negation-case(GENITIVE) .
-      also: S (V P) / P S V / V S P
+      also:
+        - S (V P) / P S V / V S P
+        - V P S
       not: ni mleka > ni mleko @negation-case(GENITIVE) / ne je mleka @negative-in-verb / ne mleka @absence-with(ni)
     what-is-there.5:
       say: P v=in moji=my sobi=room | V je=be>exist@existence-with(je) | S@new-subject-last miš=mouse !
@@ -433,17 +460,15 @@ food:
   sentences:
     liking-things.1:
       say: M@manner-before-verb rada=gladly:rad>like@form-matches-speaker | V imam=like+i@like-with(imeti_rad) | O čokolado=chocolate .
-      also: O V M / V M O
+      also: O V M / V M O / O M V
       not: rada imam čokolado > rad imam čokolado @form-matches-speaker / rada sem čokolado @fixed-expression(imeti_rad) / rada imam čokolada @object-case(ACCUSATIVE)
     liking-things.2:
       say: X [ ali=QUESTION ] | V imaš=like+you@like-with(imeti_rad) | M rada=gladly:rad>like@form-matches-listener | O sir=cheese ?
-      also: X V O M / M V O / O V M
+      also: X V O M / M V O / X O V M
       not: imaš rada > imaš rad / imaš radi @form-matches-listener / si rada @fixed-expression(imeti_rad)
     liking-things.3:
-      say: S moja=my hčerka=daughter | V ne=not mara=like:marati@like-with(marati) | O zelenjave=vegetable+GENITIVE@negation-case(GENITIVE) .
-      also:
-        - S O V / O (S V)
-        - hčerka ne mara zelenjave.
+      say: S [ moja=my ] hčerka=daughter | V ne=not mara=like:marati@like-with(marati) | O zelenjave=vegetable+GENITIVE@negation-case(GENITIVE) .
+      also: S O V / O (S V)
       not: mara zelenjave > mara zelenjavo / mara zelenjava @negation-case(GENITIVE) / maram zelenjave @verb-agrees
     liking-things.4:
       say: S ta=this restavracija=restaurant | E nama=we:midva+DUAL+DATIVE@experiencer-case(DATIVE) | V je=be>like | C všeč=like:biti_všeč@liked-thing-is-subject(všeč) .
@@ -469,12 +494,17 @@ food:
       also:
         - X , M V O / O V M , X / X , O V M / O V , X ~M
         - solato, prosim.
+        - M V , X , O / X , O V ~M
+        - prosim solato.
       not: rada bi solato > rad bi solato @form-matches-speaker / rada bi solata @object-case(ACCUSATIVE) / rada solato bi @clitic-second
     wanting-and-ordering.5:
       say: S midva=we:midva+DUAL@dual-for-two | V@clitic-second bi=CONDITIONAL>want@request-with(bi) | O sok=juice , | X prosim=please .
       also:
         - X , S V O / S V , X , O
         - sok bi, prosim.
+        - O V S , X / X , O V S
+        - sok, prosim.
+        - prosim, sok bi.
     story.1:
       say: S Sara=sara | V je=be | C lačna=hungry | L2 in=and | V2 hoče=want | O2 juho=soup .
       clauses: 2=main
@@ -532,14 +562,18 @@ shopping:
       not: veliko > velik / velika / velike @adjective-agrees
     what-kind.4:
       say: C všeč=like:biti_všeč | E ji=she+DATIVE | V je=be>like | S rdeča=red@adjective-before-noun obleka=dress .
-      also: S E V C
+      also:
+        - S E V C
+        - C S E V
     what-kind.5:
       say: S to=that:ta | V je=be | C dobra=good@adjective-agrees cena=price .
       also: C V S
       not: dobra > dober / dobro / dobri @adjective-agrees
     counting-and-amounts.1:
       say: S Tom=tom | V kupi=buy | O tri=three paradižnike=tomato+PLURAL@number-takes-form(tri,PLURAL) .
-      also: O V S / S O V
+      also:
+        - O V S / S O V
+        - O S V
       not: tri paradižnike > tri paradižnik / tri paradižnika @number-takes-form(tri,PLURAL) / trije paradižnike @object-case(ACCUSATIVE)
     counting-and-amounts.2:
       say: V potrebujeva=need+we+DUAL | O šest=six jajc=egg+PLURAL+GENITIVE@number-takes-form(šest,GENITIVE) .
@@ -557,9 +591,14 @@ shopping:
         - S V P
         - trgovin je na tej ulici veliko.
         - na tej ulici je trgovin veliko.
+        - veliko je trgovin na tej ulici.
+        - trgovin je veliko na tej ulici.
     counting-and-amounts.5:
       say: V imam=have+i | O nekaj=a-little:nekaj denarja=money+GENITIVE@number-takes-form(nekaj,GENITIVE) .
-      also: O V
+      also:
+        - O V
+        - denarja imam nekaj.
+        - nekaj imam denarja.
       not: denarja > denar / denarju @number-takes-form(nekaj,GENITIVE) / od denar @word-not-needed(od)
     story.1:
       say: S Leo=leo | V hoče=want | O nov=new plašč=coat .
@@ -672,7 +711,9 @@ in-town:
   sentences:
     going-and-coming.1:
       say: S Tom=tom | V gre=go@stem-changes(iti) | P na=to:na@destination-marker(na) tržnico=market+ACCUSATIVE@destination-case(ACCUSATIVE) .
-      also: P V S
+      also:
+        - P V S
+        - S P V
       not: na tržnico > na tržnici / na tržnica @destination-case(ACCUSATIVE) / tržnico @word-needed(na)
     going-and-coming.2:
       say: S ta=this vlak=train | V prihaja=come:prihajati | P iz=from@source-marker(iz) Pariza=paris+GENITIVE@source-case(GENITIVE) .
@@ -680,7 +721,9 @@ in-town:
       not: Pariza > Pariz / Parizu / Parizom @preposition-takes-case(iz,GENITIVE)
     going-and-coming.3:
       say: X [ ali=QUESTION ] | S ta=this avtobus=bus | V pelje=go:peljati@motion-verb-kind(peljati) | P na=to:na@destination-marker(na) letališče=airport ?
-      also: X V (S P)
+      also:
+        - X V (S P)
+        - X S P V / X P V S
       not: na letališče > na letališču @destination-case(ACCUSATIVE) / pri letališče @destination-marker(na) / letališče @word-needed(na)
     going-and-coming.4:
       say: T ob=on:ob sobotah=saturday+PLURAL | V hodiva=go:hoditi+we+DUAL@motion-verb-kind(hoditi) | P na=to:na plažo=beach+ACCUSATIVE@destination-case(ACCUSATIVE) .
@@ -691,6 +734,11 @@ in-town:
         - V P Pb / P V Pb / Pb V P
         - peš grem od postaje do pisarne.
         - grem od postaje do pisarne peš.
+        - od postaje grem do pisarne peš.
+        - do pisarne grem od postaje peš.
+        - od postaje do pisarne peš grem.
+        - peš grem do pisarne od postaje.
+        - V Pb P
       not: postaje do pisarne > postaja do pisarne @preposition-takes-case(od,GENITIVE) / postaje do pisarno / postaje do pisarni @preposition-takes-case(do,GENITIVE)
     giving-instructions.1:
       say: V odprite=open+IMPERATIVE+POLITE@command-form | O vrata=door , | X prosim=please .
@@ -698,7 +746,9 @@ in-town:
       not: odprite > odpri @polite-you(odprite) / odpreti / odprl @command-form
     giving-instructions.2:
       say: P na=at:na vogalu=corner | V zavijte=turn+IMPERATIVE+POLITE@command-form | Pb desno=right-direction .
-      also: V (P Pb) / Pb V P
+      also:
+        - V (P Pb) / Pb V P
+        - P Pb V
       not: zavijte > zavij @polite-you(zavijte) / zaviti / zavil @command-form
     giving-instructions.3:
       say: V poglej=look:pogledati+IMPERATIVE@command-form | P [ na=at:na ] zemljevid=map .
@@ -762,14 +812,18 @@ free-time:
       not: znam plavati > znam plavam / znam plaval @verb-form-after(znam,INFINITIVE) / vem plavati @word-for-this-sense(znati,vedeti)
     being-able.2:
       say: S Omar=omar | V zna=can:znati@skill-or-possibility(znati,lahko) | Vb igrati=play-music+INFINITIVE | O kitaro=guitar .
-      also: S V O Vb / O V (Vb S)
+      also:
+        - S V O Vb / O V (Vb S)
+        - O S V Vb / S O V Vb / Vb O V S
       not: zna igrati > zna igra @verb-form-after(zna,INFINITIVE) / znam igrati @verb-agrees / ve igrati @word-for-this-sense(znati,vedeti)
     being-able.3:
       say: X [ ali=QUESTION ] | V znaš=can:znati+you@ability-with(znati) | Vb plesati=dance+INFINITIVE ?
       also: Vb V
     being-able.4:
       say: S [ moj=my ] oče=father | V ne=not@negation-before-verb zna=can:znati | Vb peti=sing+INFINITIVE .
-      also: S Vb V / Vb S V
+      also:
+        - S Vb V / Vb S V
+        - Vb V S
       not: ne zna peti > ne zna poje @verb-form-after(zna,INFINITIVE) / ni zna peti @negation-with(ne) / zna peti ne @negation-before-verb
     being-able.5:
       say: X lahko=can:lahko@skill-or-possibility(znati,lahko) | V prideva=come+we+DUAL@person-ending-on(priti) | T jutri=tomorrow .
@@ -788,7 +842,9 @@ free-time:
       also: (T V O)
     how-often.4:
       say: P v=in avtu=car | T vedno=always | V posluša=listen+she@verb-takes-direct-object(poslušati) | O glasbo=music .
-      also: T (V O P) / O (T V P) / P V T O / P O T V
+      also:
+        - T (V O P) / O (T V P) / P V T O / P O T V
+        - T P V O / P T O V / V O T P / V T O P / O P T V
       not: posluša glasbo > posluša na glasbo @verb-takes-direct-object(poslušati) / posluša glasba @object-case(ACCUSATIVE) / poslušati glasbo @verb-agrees
     how-often.5:
       say: T enkrat=once na=on>every@fixed-expression(enkrat_na_teden) teden=week | V igrata=play+they+DUAL | O tenis=tennis .

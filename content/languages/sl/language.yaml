@@ -11,7 +11,7 @@ accepted-words: >-
   Anki Premium Ja ja hostel razpakirati razpakirala rojstnodneven rojstnodnevne rojstnodnevno intervjuvati intervjuval
   kontraproduktiven kontraproduktivna partitiv perfekt perfektom konjunktiv konjunktivom jusiv supin gerundij Ogovor
   rekanja Poročani poštev Tapnite Ponastavi ponastaviti odprtokodna
-draft: true
+reviews: 1
 # V is the verb that carries the meaning. The auxiliary (sem, bom, bi, nisem) is Vb, wherever it stands.
 # Negated forms, imeti and the participle bil are stressed, so their entries come before those of the clitics.
 order:

@@ -1740,7 +1740,7 @@ extra: dodaten
 fake: ponarejen
 familiar: znan
 famous: slaven
-fascinating: očarljiv
+fascinating: fascinanten
 faulty: pokvarjen
 favorite: najljubši
 ferocious: podivjan
