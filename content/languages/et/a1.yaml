@@ -24,11 +24,11 @@ first-sentences:
       not: joob > joon / jooma / joovad @verb-agrees
     who-does-what.2:
       say: S [ ma=i ] | V räägin=speak@verb-agrees | O inglise_keelt=english+PARTITIVE@object-case(PARTITIVE) .
-      also: O S V
+      also: O (S V)
       not: räägin inglise_keelt > räägib inglise_keelt / rääkima inglise_keelt @verb-agrees / räägin inglise_keel @object-case(PARTITIVE)
     who-does-what.3:
       say: S [ me=we ] | V vajame=need@verb-agrees | O taksot=taxi+PARTITIVE@verb-takes-case(vajama,PARTITIVE) .
-      also: O S V
+      also: O (S V)
       not: vajame taksot > vajame takso @verb-takes-case(vajama,PARTITIVE) / vajab taksot / vajavad taksot @verb-agrees
     who-does-what.4:
       say: S Omar=omar | V ostab=buy@verb-agrees | O leiba=bread+PARTITIVE@partitive-amount(leiba) .
@@ -107,7 +107,9 @@ daily-life:
       not: kell üheksa > üheksa kell @word-before-word(kell,üheksa) / kellal üheksa / kellas üheksa @word-never-changes(kell)
     saying-when.4:
       say: S [ me=we ] | V mängime=play | T pühapäeviti=sunday+every@form-of-word(pühapäev,pühapäeviti) | O jalgpalli=soccer .
-      also: S V O T / T (V S) O / O V S T
+      also:
+        - S V O T / T (V S) O / O V S T
+        - O S V T
     saying-when.5:
       say: S ta=he | V kirjutab=write | T öösel=night+ADESSIVE@form-of-word(öö,öösel) .
       also: T (V S)
@@ -176,6 +178,7 @@ yes-and-no:
       not: ei joo > ei joob / ei jooma @plain-verb-with(ei) / joo ei @negation-before-verb
     saying-no.3:
       say: X vabandust=sorry , | S [ ma=i ] | V ei=not@negation-with(ei) saa=understand | Vb aru=understand+PART@split-verb(aru_saama) .
+      also: S V Vb , X
       not: ei saa > ei saan @plain-verb-with(ei) / saa ei @negation-before-verb / mitte saan @negation-with(ei)
     saying-no.4:
       say: S me=we | V ei=not@negation-with(ei) ole=be@plain-verb-with(ei) | C turistid=tourist+PLURAL .
@@ -197,7 +200,9 @@ yes-and-no:
       also: X (S P V / P (V S)) / V S P
     yes-no-questions.4:
       say: X [ kas=QUESTION@question-with(kas) ] | S Leo=leo | V on=be | P hotellis=hotel+in ?
-      also: V S P
+      also:
+        - V S P
+        - X S P V
       not: kas Leo on > Leo kas on @question-particle-first(kas) / kas Leo ole @verb-agrees / kas Leo @word-needed(on)
     yes-no-questions.5:
       say: X [ kas=QUESTION@question-with(kas) ] | S nad=they | V teavad=know | O aadressi=address ?
@@ -271,6 +276,8 @@ family:
       also:
         - V S C
         - kas see vihmavari on sinu?
+        - on see vihmavari sinu?
+        - kas see vihmavari sinu on?
       not: sinu > sina / sind / sa @owner-case(GENITIVE)
     whose-it-is.4:
       say: S tema=her@owner-before-thing ema=mother | V on=be | C meditsiiniõde=nurse .
@@ -408,7 +415,7 @@ food:
       also: O (V S)
     wanting-and-ordering.1:
       say: S [ ma=i ] | V tahan=want@want-with(tahtma) | O võileiba=sandwich+PARTITIVE@verb-takes-case(tahtma,PARTITIVE) .
-      also: O S V
+      also: O (S V)
       not: tahan võileiba > tahan võileib / tahan võileivale @verb-takes-case(tahtma,PARTITIVE) / tahab võileiba @verb-agrees
     wanting-and-ordering.2:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V soovite=want:soovima@want-with(soovima) | O suhkrut=sugar+PARTITIVE ?
@@ -494,6 +501,7 @@ shopping:
       not: kuut muna > kuut munad / kuut munade @singular-after-number / muna kuut @word-before-noun(kuut)
     counting-and-amounts.3:
       say: S [ ma=i ] | V sooviksin=want:soovima+CONDITIONAL | O kaht=two+PARTITIVE pudelit=bottle+PARTITIVE@singular-after-number vett=water+PARTITIVE@number-takes-form(pudel,PARTITIVE) .
+      also: O (S V)
       not: pudelit vett > pudelid vett @singular-after-number / pudelit vesi / pudelit vee @number-takes-form(pudel,PARTITIVE)
     counting-and-amounts.4:
       say: P sellel=this tänaval=street+on | V on=exist | S@existing-thing-after-verb palju=many poode=store+PLURAL+PARTITIVE@number-takes-form(palju,PARTITIVE) .
@@ -642,9 +650,11 @@ in-town:
       not: randa > rand / rannas / ranna @destination-case(ILLATIVE)
     going-and-coming.5:
       say: S [ ma=i ] | V kõnnin=walk | P jaamast=station+ELATIVE@source-case(ELATIVE) | Pb kontorisse=office+ILLATIVE@destination-case(ILLATIVE) .
-      also: P V S Pb / P Pb (S V)
+      also:
+        - P V S Pb / P Pb (S V)
+        - S V Pb P / Pb V S P / P S V Pb
     giving-instructions.1:
-      say: X palun=please | V avage=open+IMPERATIVE+POLITE@command-form | O uks=door+NOMINATIVE@object-case(NOMINATIVE) .
+      say: X [ palun=please ] | V avage=open+IMPERATIVE+POLITE@command-form | O uks=door+NOMINATIVE@object-case(NOMINATIVE) .
       also: V X O / V O , X
       not: avage uks > avama uks / avate uks @command-form / avage ukse @form-needed(NOMINATIVE)
     giving-instructions.2:
@@ -656,10 +666,12 @@ in-town:
       not: vaata kaarti > vaatama kaarti / vaadata kaarti @command-form / vaata kaart @verb-takes-case(vaatama,PARTITIVE)
     giving-instructions.4:
       say: V ära=not:ära+IMPERATIVE@negative-command-with(ära) unusta=forget | O [ oma=own>your ] piletit=ticket+PARTITIVE !
-      also: ära oma piletit unusta!
+      also:
+        - ära oma piletit unusta!
+        - oma piletit ära unusta!
       not: ära unusta > ei unusta / mitte unusta @negative-command-with(ära) / ära unustad @command-form
     giving-instructions.5:
-      say: X palun=please | V oodake=wait+IMPERATIVE+PLURAL@command-form | P siin=here .
+      say: X [ palun=please ] | V oodake=wait+IMPERATIVE+PLURAL@command-form | P siin=here .
       also: V X P / V P , X
     story.1:
       say: S Mia=mia | V läheb=go | M Tomi=tom+GENITIVE koeraga=dog+with | P parki=park+to .
@@ -708,7 +720,7 @@ free-time:
   sentences:
     being-able.1:
       say: S [ ma=i ] | V oskan=can:oskama@skill-or-possibility(oskama,saama) | Vb ujuda=swim+INFINITIVE@verb-form-after(oskama,INFINITIVE) .
-      also: Vb S V
+      also: Vb (S V)
       not: ujuda > ujuma @form-of-word(ujuma,ujuda) / ujun / uju @verb-form-after(oskama,INFINITIVE)
     being-able.2:
       say: S Omar=omar | V oskab=can:oskama@ability-with(oskama) | O kitarri=guitar | Vb mängida=play-music+INFINITIVE .
@@ -723,7 +735,9 @@ free-time:
       not: oska laulda > oskab laulda @plain-verb-with(ei) / oska laulma @form-of-word(laulma,laulda) / oska laulab @verb-form-after(oskama,INFINITIVE)
     being-able.5:
       say: S [ me=we ] | V saame=can@skill-or-possibility(oskama,saama) | T homme=tomorrow | Vb tulla=come+INFINITIVE .
-      also: S V Vb T / T (V S) Vb
+      also:
+        - S V Vb T / T (V S) Vb
+        - Vb V S T
     how-often.1:
       say: S Leo=leo | V reisib=travel@present-for-habit | T sageli=often@frequency-after-verb .
       also: T V S
@@ -734,10 +748,14 @@ free-time:
       not: iga päev > päev iga @word-before-noun(iga) / iga päevad / iga päeval @fixed-expression(iga_päev)
     how-often.3:
       say: S [ me=we ] | V vaatame=watch | T mõnikord=sometimes@frequency-after-verb | O vanu=old filme=movie+PLURAL .
-      also: T (V S) O / S V O T / O V S T
+      also:
+        - T (V S) O / S V O T / O V S T
+        - S T V O
     how-often.4:
       say: S ta=she | V kuulab=listen | P autos=car+in | T alati=always@frequency-after-verb | O muusikat=music .
-      also: S V (P T O) / P (V S) T O / T V S P O / O V S T P
+      also:
+        - S V (P T O) / P (V S) T O / T V S P O / O V S T P
+        - (S T V / T (V S)) (P O) / P V S O T / O V S P T
     how-often.5:
       say: S nad=they | V mängivad=play | T kord=once:kord nädalas=week+INESSIVE@time-case(INESSIVE) | O tennist=tennis .
       also: S V O T / T (V S) O / O V S T

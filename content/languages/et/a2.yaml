@@ -47,7 +47,9 @@ yesterday:
       not: ei kuulnud > ei kuulsin / ei kuulis / mitte kuulsin @past-negation-with(ei_kuulnud)
     past-no-questions.2:
       say: X [ kas=QUESTION@question-with(kas) ] | S [ sa=you ] | V panid=put+PAST>lock | T täna=today>this hommikul=morning | O ukse=door | Vb lukku=lock:lukku_panema+PART@split-verb(lukku_panema) ?
-      also: X S (V O T Vb / V O Vb T / (T O) Vb V / T V O Vb) / V S (T O) Vb
+      also:
+        - X S (V O T Vb / V O Vb T / (T O) Vb V / T V O Vb) / V S (T O) Vb
+        - X T (V S) O Vb / V S O Vb T
     past-no-questions.3:
       say: S turistid=tourist+PLURAL | V ei=not leidnud=find+PAST@past-negation-with(ei_leidnud) | O muuseumi=museum .
       also: (S O) V / O V S
@@ -57,7 +59,9 @@ yesterday:
       also: P S V O / P V S O
     past-no-questions.5:
       say: S Niina=nina | V ei=not olnud=be+PAST@past-negation-with(ei_olnud) | T eile=yesterday | P ülikoolis=university+in .
-      also: S V P T / T V S P / (S T) P V / T S V P / P S T V
+      also:
+        - S V P T / T V S P / (S T) P V / T S V P / P S T V
+        - P V S T / S T V P
       not: ei olnud > ei oli / mitte oli @past-negation-with(ei_olnud) / ei ole @tense-matches-time
     story.1:
       say: T eile=yesterday | V küpsetas=bake+PAST | S Tom=tom | R Niinale=nina+for | O koogi=cake .
@@ -113,7 +117,9 @@ plans:
       also: X S (V P O / O (P V)) / V S (O P)
     future-event.5:
       say: S need=this+PLURAL taimed=plant+PLURAL | V ei=not jää=survive@present-for-future | M [ ilma=without ] veeta=water+without | Vb ellu=survive+PART .
-      also: S V Vb M / M V S Vb / (S M) Vb V / M S V Vb
+      also:
+        - S V Vb M / M V S Vb / (S M) Vb V / M S V Vb
+        - S M V Vb
       not: ei jää > ei jäävad / ei jääma @plain-verb-with(ei) / ei ole jääma @present-for-future
     planning-to.1:
       say: S [ ma=i ] | V tahan=want@want-with(tahtma) | Vb üürida=rent-verb+INFINITIVE | O väikest=small korterit=apartment .
@@ -130,11 +136,8 @@ plans:
       say: S [ me=we ] | V kavatseme=plan-verb@plan-with(kavatsema) | Vb veeta=spend-time+INFINITIVE | O nädala=week | P rannikul=coast+on .
       also: S V (Vb O P) / P V S Vb O
     planning-to.5:
-      say: S nad=they | V ei=not taha=want | O oma=own>their@own-possessive(oma) mööblit=furniture | Vb müüa=sell+INFINITIVE@form-of-word(müüma,müüa) .
-      also:
-        - S V Vb O / O S (V Vb) / O V S Vb
-        - nad ei taha mööblit müüa.
-        - nad ei taha müüa mööblit.
+      say: S nad=they | V ei=not taha=want | O [ oma=own>their@own-possessive(oma) ] mööblit=furniture | Vb müüa=sell+INFINITIVE@form-of-word(müüma,müüa) .
+      also: S V Vb O / O S (V Vb) / O V S Vb / S O Vb V
       not: müüa > müüma / müüda @form-of-word(müüma,müüa) / müüvad @one-verb-changes
     story.1:
       say: T homme=tomorrow | V on=be | S meie=our pulma-aastapäev=wedding+anniversary .
@@ -177,11 +180,15 @@ right-now:
       not: praeb > on praeb / on praadima @simple-form-for-progress / praen @verb-agrees
     in-progress.2:
       say: S [ ma=i ] | V ootan=wait@simple-form-for-progress | T praegu=now:praegu | P sissepääsu=entrance juures=at .
-      also: S V P T / T (V S) P
+      also:
+        - S V P T / T (V S) P
+        - S T V P / P V S T
       not: ootan > olen ootan / olen ootama @simple-form-for-progress / ootab @verb-agrees
     in-progress.3:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V kasutate=use@simple-form-for-progress | T praegu=now:praegu | O printerit=printer ?
-      also: X S (V T O) / V S (T O)
+      also:
+        - X S (V T O) / V S (T O)
+        - X T V S O
     in-progress.4:
       say: S lapsed=child+PLURAL | V ujuvad=swim@simple-form-for-progress | P järves=lake+in .
       also: P V S
@@ -208,7 +215,10 @@ right-now:
       also: S V M P / P V (S M)
     in-what-way.5:
       say: S [ me=we ] | V leidsime=find+PAST | M kergesti=easily@adverb-with(-sti) | O külla=village+to viiva=lead-to+PARTICIPLE raja=path .
-      also: S V O M / O V S M / M V S O
+      also:
+        - S V O M / O V S M / M V S O
+        - me leidsime kergesti raja külla.
+        - me leidsime raja külla kergesti.
     story.1:
       say: V@verb-before-new-subject on=be | S@existing-thing-after-verb kesköö=midnight | L2 ja=and | V2 sajab=rain-verb | M2 kõvasti=heavily .
       clauses: 2=main
@@ -267,6 +277,9 @@ gifts-and-messages:
       also:
         - S V O R / R V S O
         - me pakkusime oma külalistele magustoitu ja teed.
+        - me pakkusime magustoitu ja teed oma külalistele.
+        - O V S R
+        - oma külalistele pakkusime me magustoitu ja teed.
       not: külalistele > külalised / külalisi / külalistel @receiver-case(ALLATIVE)
     giving-to.5:
       say: X [ kas=QUESTION ] | S [ sa=you ] | V näitasid=show+PAST | R juhatajale=manager+ALLATIVE@receiver-case(ALLATIVE) | O tšekki=receipt ?
@@ -274,15 +287,20 @@ gifts-and-messages:
       not: juhatajale > juhatajat / juhatajal / juhatajasse @receiver-case(ALLATIVE)
     him-her-them.1:
       say: S [ ma=i ] | V kutsusin=invite+PAST | O@pronoun-early teda=he+PARTITIVE@form-of-word(tema,teda) | P pulma=wedding+to .
-      also: O (V S) P / P V S O
+      also:
+        - O (V S) P / P V S O
+        - S V P O
       not: teda > talle / tal / temat @form-of-word(tema,teda)
     him-her-them.2:
       say: S Leo=leo | V kallistas=hug+PAST | O@pronoun-early teda=she+PARTITIVE@object-case(PARTITIVE) | P lennujaamas=airport+in .
-      also: P V (S O) / O V S P
+      also:
+        - P V (S O) / O V S P
+        - S V P O
       not: teda > ta / tema / talle @object-case(PARTITIVE)
     him-her-them.3:
       say: S Niina=nina | V leidis=find+PAST | O ümbriku=envelope | L2 ja=and | V2 avas=open+PAST | O2 selle=it+GENITIVE@whole-or-partial-object .
       clauses: 2=main
+      also: Niina leidis ja avas ümbriku.
       not: selle > see / sellel / sellest @object-case(GENITIVE)
     him-her-them.4:
       say: S [ me=we ] | V nägime=see+PAST | O@pronoun-early neid=they+PARTITIVE@object-case(PARTITIVE) | T eile=yesterday | P galeriis=gallery+in .
@@ -341,13 +359,17 @@ choosing:
       not: mugavam > rohkem mugavam @word-not-needed(rohkem) / mugavamad @adjective-agrees / mugavamat @complement-case(NOMINATIVE)
     comparing-two.3:
       say: T täna=today | V on=be | S liiklus=traffic | C hullem=bad:hull+COMPARATIVE@comparative-with(-m) | M kui=than eile=yesterday .
-      also: S V T C M
+      also:
+        - S V T C M
+        - S V C T M
     comparing-two.4:
       say: S [ sa=you ] | V sõidad=drive | M ettevaatlikumalt=carefully+COMPARATIVE@comparative-with(-malt) | Mb kui=than [ su=your ] abikaasa=husband .
       not: ettevaatlikumalt > ettevaatlikum / ettevaatlik / ettevaatlikumat @form-of-word(ettevaatlikult,ettevaatlikumalt)
     comparing-two.5:
       say: X [ kas=QUESTION ] | S need=this+PLURAL kindad=glove+PLURAL | V on=be | C soojemad=warm+COMPARATIVE+PLURAL@adjective-agrees | M kui=than need=that+PLURAL [ seal=there ] ?
-      also: V S C M
+      also:
+        - V S C M
+        - kas need on soojemad kindad kui need seal?
     most-and-equal.1:
       say: S see=this | V on=be | C riigi=country+GENITIVE kõige=most@superlative-with(kõige) vanem=old+COMPARATIVE sild=bridge .
       also:
@@ -359,11 +381,17 @@ choosing:
       not: sama pikk kui > kui pikk kui / sama pikem kui / sama pikk et @equality-with(sama_…_kui)
     most-and-equal.3:
       say: S milline=which päev=day | V on=be | E teile=you:teie+for | C kõige=most@superlative-with(kõige) sobivam=convenient+COMPARATIVE ?
-      also: S E C V / S V C E
+      also:
+        - S E C V / S V C E
+        - S E V C
+        - milline on teile kõige sobivam päev?
+        - milline on kõige sobivam päev teile?
       not: kõige sobivam > kõik sobivam @superlative-with(kõige) / kõige sobivamad @adjective-agrees / sobivam kõige @word-before-word(kõige,sobivam)
     most-and-equal.4:
       say: S minu=my korter=apartment | V ei=not ole=be | C nii=so-degree>as@equality-with(nii_…_kui) moodne=modern | M@standard-after-adjective kui=as sinu=your oma=own@stand-in-word(oma) .
-      also: S C M V / C M S V
+      also:
+        - S C M V / C M S V
+        - minu oma ei ole nii moodne kui sinu korter.
     most-and-equal.5:
       say: P selles=this kohvikus=cafe+in | V on=be>have | S@existing-thing-after-verb linna=town+GENITIVE kõige=most@superlative-with(kõige) paremad=good+COMPARATIVE magustoidud=dessert+PLURAL .
       also: S V P
@@ -409,7 +437,9 @@ health:
   sentences:
     must-do.1:
       say: S [ ma=i ] | V pean=must@necessity-with(pidama) | O neid=this+PLURAL tablette=pill+PLURAL | T iga=every päev=day | Vb võtma=take-medicine@fixed-pair(pidama,-ma) .
-      also: S V (O T Vb) / O (V S) (T Vb) / T V S (O Vb)
+      also:
+        - S V (O T Vb) / O (V S) (T Vb) / T V S (O Vb)
+        - T S V (O Vb)
       not: võtma > võtta / võta @fixed-pair(pidama,-ma) / võtan @one-verb-changes
     must-do.2:
       say: S [ te=you:teie+POLITE ] | V peate=must@necessity-with(pidama) | Vb vältima=avoid | O soola=salt ja=and praetud=fried toitu=food .
@@ -417,6 +447,7 @@ health:
         - S V O Vb / O V S Vb
         - te peate vältima praetud toitu ja soola.
         - te peate praetud toitu ja soola vältima.
+        - praetud toitu ja soola peate te vältima.
       not: peate vältima > peate vältida @fixed-pair(pidama,-ma) / peate väldite @one-verb-changes / peavad vältima @verb-agrees
     must-do.3:
       say: S patsient=patient | V peab=must@necessity-with(pidama) | P haiglasse=hospital+ILLATIVE@verb-takes-case(jääma,ILLATIVE) | Vb jääma=stay .
@@ -427,7 +458,10 @@ health:
       also: X S V Vb O / V S (O Vb) / X S O (V Vb)
     must-do.5:
       say: S kõik=all külastajad=visitor+PLURAL | V peavad=must@necessity-with(pidama) | O käsi=hand+PLURAL | M seebiga=soap+with | Vb pesema=wash .
-      also: S V (O M Vb)
+      also:
+        - S V (O M Vb)
+        - O V S (M Vb)
+        - külastajad peavad kõik käsi seebiga pesema.
     giving-advice.1:
       say: S [ sa=you ] | V peaksid=should@advice-with(peaksid) | P hambaarsti=dentist juurde=to | Vb minema=go .
       also: S V Vb P
@@ -483,7 +517,7 @@ explaining-yourself:
   sentences:
     because.1:
       say: S [ ma=i ] | V jään=stay | P koju=home+ILLATIVE@verb-takes-case(jääma,ILLATIVE) , | L2 sest=because@reason-with(sest) | S2 [ ma=i ] | V2 olen=be | C2 haige=sick .
-      not: sest > pärast @word-for-this-sense(sest,pärast) / miks @word-for-this-sense(sest,miks) / tõttu @word-for-this-sense(sest,tõttu)
+      not: sest ma > ma sest @linker-first / miks ma @word-for-this-sense(sest,miks) / tõttu ma @word-for-this-sense(sest,tõttu)
     because.2:
       say: S Niina=nina | V on=be | C õnnelik=happy , | L2 sest=because@reason-with(sest) | S2 [ ta=she ] | V2 sooritas=pass-exam+PAST | O2 eksami=exam .
       not: sest ta > miks ta @word-for-this-sense(sest,miks) / ta sest @linker-first / sest teda @subject-case(NOMINATIVE)
@@ -492,7 +526,9 @@ explaining-yourself:
       also: (S V C / C V S) , L2 (V2 S2)
     because.4:
       say: X [ kas=QUESTION ] | S [ sa=you ] | V oled=be | C pahane=upset | M [ sellepärast=because:sellepärast_et ] , | L2 et=that-clause>because@reason-with(sellepärast_et) | S2 ma=i | V2 ei=not vastanud=reply+PAST ?
-      also: (X S V (C M) / V S (C M) / X S M V C) , L2 S2 V2
+      also:
+        - (X S V (C M) / V S (C M) / X S M V C) , L2 S2 V2
+        - X (S M C V / M V S C) , L2 S2 V2
     because.5:
       say: S kliendid=customer+PLURAL | V nurisesid=complain:nurisema+PAST , | L2 sest=because@reason-with(sest) | S2 supp=soup | V2 oli=be+PAST | C2 külm=cold .
       not: sest supp > tõttu supp @word-for-this-sense(sest,tõttu) / supp sest @linker-first / sest supi @subject-case(NOMINATIVE)
@@ -504,6 +540,9 @@ explaining-yourself:
     but-so.2:
       say: S lift=elevator | V ei=not tööta=work-function , | L2@linker-between-clauses [ nii_et=so:nii_et@consequence-with(nii_et) ] | V2 kasuta=use+IMPERATIVE | O2 treppi=stairs .
       clauses: 2=main
+      also:
+        - V2 O2 , S V ~L2
+        - kasuta treppi, sest et lift ei tööta.
       not: nii_et > et / nii_kui / sest_et @consequence-with(nii_et)
     but-so.3:
       say: S [ ma=i ] | V helistasin=call+PAST | T@duration-after-verb kaks_korda=twice , | L2 aga=but@contrast-with(aga) | S2 te=you:teie+POLITE | V2 ei=not vastanud=answer+PAST .
@@ -574,20 +613,30 @@ travel:
         - S V (T M P) / T (V S) (M P)
         - eelmisel aastal reisisin ma bussiga Kanada läbi.
         - eelmisel aastal reisisin ma Kanada bussiga läbi.
+        - ma reisisin eelmisel aastal bussiga Kanada läbi.
+        - ma reisisin eelmisel aastal Kanada bussiga läbi.
+        - P V S T M / M V S T P
+        - eelmisel aastal ma reisisin bussiga Kanada läbi.
     when-how-where.4:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V sõidate=go:sõitma | T täna_õhtul=tonight | M taksoga=taxi+COMITATIVE@means-case(COMITATIVE) | P lennujaama=airport+to ?
       also: (X S V / V S) (T M P) / X (S T V / T V S) (M P)
     when-how-where.5:
       say: S nad=they | V tulid=return+PAST | T keskpäeval=noon+at | M paadiga=boat+COMITATIVE@means-case(COMITATIVE) | P külasse=village+to | Vb tagasi=return+PART .
-      also: S V (T M P Vb) / T (V S) (M P Vb) / P V S (T M Vb)
+      also:
+        - S V (T M P Vb) / T (V S) (M P Vb) / P V S (T M Vb)
+        - M V S T (P Vb)
       not: paadiga > paat / paadi @means-case(COMITATIVE) / paatiga @form-of-word(paat,paadiga)
     polite-requests.1:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V saaksite=can+CONDITIONAL@request-with(saaksite) | R [ mulle=i+to ] | Xb [ palun=please ] | O menüü=menu | Vb tuua=bring ?
-      also: (X S V / V S) ((R Xb) (O Vb) / Xb Vb R O / (R (O Vb) / Vb R O) , Xb) / Xb , X S V (R (O Vb) / Vb R O)
+      also:
+        - (X S V / V S) ((R Xb) (O Vb) / Xb Vb R O / (R (O Vb) / Vb R O) , Xb) / Xb , X S V (R (O Vb) / Vb R O)
+        - (X S V / V S) (Xb (O R Vb / Vb O R) / Vb (R Xb) O / R (O Xb Vb) / O R Vb , Xb) / X S Xb V (R (O Vb) / Vb R O)
       not: tuua > tooma @form-of-word(tooma,tuua) / toob / too @verb-form-after(saama,INFINITIVE)
     polite-requests.2:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V saaksite=can+CONDITIONAL@request-with(saaksite) | Xb [ palun=please ] | M aeglasemalt=slowly+COMPARATIVE | Vb rääkida=speak ?
-      also: (X S V / V S) (Xb (M Vb) / (M Vb) , Xb / Vb Xb M) / (Xb , X S V / X S Xb V) (M Vb)
+      also:
+        - (X S V / V S) (Xb (M Vb) / (M Vb) , Xb / Vb Xb M) / (Xb , X S V / X S Xb V) (M Vb)
+        - (X S V / V S) M Xb Vb
       not: saaksite > saaksin / saaksid / saaksime @verb-agrees
     polite-requests.3:
       say: X [ kas=QUESTION ] | S [ ma=i ] | V saaksin=get+CONDITIONAL@request-with(saaksin) | Xb [ palun=please ] | O [ ühe=one ] lisateki=extra+blanket ?
@@ -595,10 +644,14 @@ travel:
       not: saaksin > saaksite / saaksid / saama @verb-agrees
     polite-requests.4:
       say: X [ kas=QUESTION ] | S [ me=we ] | V tohime=may-allowed@permission-with(tohtima) | O [ oma=own>our ] kohvrid=suitcase+PLURAL | P siia=here:siia@word-for-this-sense(siia,siin) | Vb jätta=leave-behind ?
-      also: (X S V / V S) (O P Vb)
+      also:
+        - (X S V / V S) (O P Vb)
+        - X S O (V (P Vb) / P (V Vb))
     polite-requests.5:
       say: X [ kas=QUESTION ] | S [ sa=you ] | V saaksid=can+CONDITIONAL@request-with(saaksid) | R mulle=i+to | Xb [ palun=please ] | O [ oma=own>your ] reisijuhti=guidebook | Vb laenata=lend ?
-      also: (X S V / V S) ((R Xb) (O Vb) / Xb (Vb R O / O R Vb) / (R (O Vb) / Vb R O / O R Vb) , Xb) / Xb , X S V (R (O Vb) / Vb R O)
+      also:
+        - (X S V / V S) ((R Xb) (O Vb) / Xb (Vb R O / O R Vb) / (R (O Vb) / Vb R O / O R Vb) , Xb) / Xb , X S V (R (O Vb) / Vb R O)
+        - (X S V / V S) (Xb Vb O R / Vb (R Xb) O / R (O Xb Vb)) / X S Xb V (R (O Vb) / Vb R O)
     story.1:
       say: T reedel=friday+on | V sõitis=go:sõitma+PAST | S Omar=omar | M rongiga=train+by | P rannikule=coast+to .
     story.2:
@@ -644,14 +697,18 @@ experiences:
       not: elanud > elama / elas / elada @auxiliary-forms-tense(olema,PERFECT)
     ever-never.2:
       say: S ma=i | V ei=not ole=PERFECT | T kunagi=ever>never@negative-concord(kunagi) | O metsikut=wild elevanti=elephant | Vb näinud=see+PARTICIPLE .
-      also: S V (T O Vb) / O V S T Vb / O S T Vb V / T V S (O Vb)
+      also:
+        - S V (T O Vb) / O V S T Vb / O S T Vb V / T V S (O Vb)
+        - O S V T Vb / S T V (O Vb)
       not: ei ole > olen @negative-concord(kunagi) / ei olen / ei on @plain-verb-with(ei)
     ever-never.3:
       say: X [ kas=QUESTION ] | S Tom=tom | V on=PERFECT | T kunagi=ever@experience-with(kunagi) | O kokandusvõistlust=cooking+competition | Vb võitnud=win+PARTICIPLE ?
       also: (X S V / V S) (T (O Vb) / O T Vb) / X S T (O (V Vb) / V (O Vb))
     ever-never.4:
       say: S me=we | V ei=not ole=PERFECT | T kunagi=ever>never@negative-concord(kunagi) | P kõrbes=desert+in | Vb käinud=go:käima+PARTICIPLE>be .
-      also: S V (T P Vb) / P V S T Vb / P S T Vb V / T V S (P Vb)
+      also:
+        - S V (T P Vb) / P V S T Vb / P S T Vb V / T V S (P Vb)
+        - P S V T Vb / S T V (P Vb)
       not: käinud > käisime / käima / käime @auxiliary-forms-tense(olema,PERFECT)
     ever-never.5:
       say: X [ kas=QUESTION ] | S [ te=you-plural ] | V olete=PERFECT | T kunagi=ever@experience-with(kunagi) | O toorest=raw kala=fish | Vb söönud=eat+PARTICIPLE ?
@@ -665,10 +722,15 @@ experiences:
       also: S V P T / S T V P / P V (S T) / T V S P
     already-still-yet.3:
       say: S me=we | V ei=not ole=PERFECT | O teie=your:teie kirja=letter | T veel=yet@not-yet-with(veel) | Vb [ kätte=receive+PART ] saanud=receive+PARTICIPLE .
-      also: S V T (O Vb) / O V S T Vb / O S T Vb V / S T V O Vb
+      also:
+        - S V T (O Vb) / O V S T Vb / O S T Vb V / S T V O Vb
+        - T V S (O Vb) / O S V T Vb
+        - me ei ole veel saanud teie kirja kätte.
     already-still-yet.4:
       say: X [ kas=QUESTION ] | S [ sa=you ] | V töötad=work | T ikka_veel=still@still-with(ikka_veel) | P samas=same ettevõttes=company+in ?
-      also: X S T (V P) / V S T P
+      also:
+        - X S T (V P) / V S T P
+        - X S V P T
       not: ikka_veel > enam / veel_mitte / rohkem_veel @still-with(ikka_veel)
     already-still-yet.5:
       say: S Tokyo=tokyo+GENITIVE lennuk=plane | V ei=not ole=PERFECT | T veel=yet@not-yet-with(veel) | Vb maandunud=land-verb+PARTICIPLE .
@@ -705,12 +767,15 @@ opinions:
       shape:
         - S V , kui S … V
         - kui S … V , V S
-      notes: when-with(kui) verb-last-after(kui) verb-first-after-clause
+      notes: when-with(kui) verb-first-after-clause
   sentences:
     thinking-that.1:
       say: S [ ma=i ] | V arvan=think , | L2 et=that-clause@that-clause-with(et) | S2 see=this plaan=plan | V2 on=be | C2 ideaalne=perfect .
       clauses: 2=O
-      also: ma arvan, et see on ideaalne plaan.
+      also:
+        - ma arvan, et see on ideaalne plaan.
+        - S V , S2 V2 C2 ~L2
+        - S2 V2 C2 , (S V) ~L2
       not: et > mis / kes / mida @that-clause-with(et)
     thinking-that.2:
       say: S [ me=we ] | V teame=know , | L2 et=that-clause@that-clause-with(et) | S2 [ sa=you ] | V2 rääkisid=speak+PAST>tell | O2 tõtt=truth .
@@ -723,6 +788,7 @@ opinions:
       also:
         - V S , L2 S2 V2 C2
         - kas te arvate, et see on turvaline piirkond?
+        - arvate te, et see on turvaline piirkond?
     thinking-that.4:
       say: S Niina=nina | V arvab=think , | L2 et=that-clause@that-clause-with(et) | S2 putukad=insect+PLURAL | V2 on=be | C2 põnevad=fascinating .
       clauses: 2=O
@@ -736,8 +802,18 @@ opinions:
       also: S V , L2 S2 V2 O2 / L2 S2 (O2 V2) , (V S)
       not: kui > millal @word-for-this-sense(kui,millal) / kas / kuidas @when-with(kui)
     when-it-happens.2:
-      say: S see=this tee=road | V on=be | C ohtlik=dangerous , | L2 kui=when-link@when-with(kui) | S2 [ vihma=rain ] | V2 sajab=rain-verb .
-      also: S V C , L2 V2 S2 / L2 (S2 V2) , V S C
+      say: S see=this tee=road | V on=be | C ohtlik=dangerous , | L2 kui=when-link@when-with(kui) | S2 vihma=rain | V2 sajab=rain-verb .
+      also:
+        - S V C , L2 V2 S2 / L2 (S2 V2) , V S C
+        - see tee on vihma ajal ohtlik.
+        - see tee on ohtlik vihma ajal.
+        - vihma ajal on see tee ohtlik.
+        - see on ohtlik tee, kui vihma sajab.
+        - S V C , L2 V2 ~S2
+        - L2 V2 , V S C ~S2
+        - kui vihma sajab, on see ohtlik tee.
+        - see on ohtlik tee, kui sajab vihma.
+        - kui sajab vihma, on see ohtlik tee.
       not: kui > millal @word-for-this-sense(kui,millal) / kas / ajal @when-with(kui)
     when-it-happens.3:
       say: V helista=call+IMPERATIVE | R [ mulle=i+to ] , | L2 kui=when-link@when-with(kui) | S2 [ sa=you ] | P2 hotelli=hotel+to | V2@verb-last-after(kui) jõuad=reach .

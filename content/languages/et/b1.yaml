@@ -51,7 +51,9 @@ people-and-things:
     thing-acted-on.2:
       say: S ma=i | V ei=not saa=can | Vb avada=open | O dokumenti=document , | O2 mille=RELATIVE+GENITIVE@relative-word-form | S2 [ te=you:teie+POLITE ] | V2 saatsite=send+PAST .
       clauses: 2=in-O
-      also: S V O , O2 S2 V2 , Vb / O , O2 S2 V2 , (V S Vb / S Vb V)
+      also:
+        - S V O , O2 S2 V2 , Vb / O , O2 S2 V2 , (V S Vb / S Vb V)
+        - S V O Vb , O2 S2 V2
     thing-acted-on.3:
       say: S Sara=sara | V kannab=wear | O kaelakeed=necklace , | O2 mille=RELATIVE+GENITIVE@relative-word-form | S2 Omar=omar | R2 [ talle=she+to ] | V2@verb-last-after(mille) kinkis=give:kinkima+PAST .
       clauses: 2=in-O
@@ -64,7 +66,9 @@ people-and-things:
     thing-acted-on.5:
       say: P kus=where | V on=be | S [ need=that+PLURAL ] suveniirid=souvenir+PLURAL , | O2 mis=RELATIVE@relative-with(mis) | S2 [ sa=you ] | V2 ostsid=buy+PAST ?
       clauses: 2=in-S
-      also: P S V , O2 S2 V2
+      also:
+        - P S V , O2 S2 V2
+        - P S , O2 S2 V2 , V
     story.1:
       say: S Mia=mia | V ei=not leia=find | O kindaid=glove+PLURAL , | O2 mille=RELATIVE | S2 ta=she | T2 eelmisel=last-previous talvel=winter | V2@verb-last-after(mille) kudus=knit+PAST .
       clauses: 2=in-O
@@ -102,7 +106,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 kui=if@condition-with(kui) | T2 homme=tomorrow | V2 sajab=rain-verb , | V jätame=cancel:ära_jätma | S [ me=we ] | O pikniku=picnic | Vb ära=cancel:ära_jätma+PART@split-verb(ära_jätma) .
-      also: S V (O Vb) , L2 T2 V2 / L2 T2 V2 , V S Vb O / (S V (T2 O) Vb / T2 V S O Vb) , L2 V2
+      also:
+        - S V (O Vb) , L2 T2 V2 / L2 T2 V2 , V S Vb O / (S V (T2 O) Vb / T2 V S O Vb) , L2 V2
+        - L2 V2 T2 , V S O Vb / S V O Vb , L2 V2 T2
       not: kui > kas @word-for-this-sense(kui,kas) / et / millal @condition-with(kui)
     real-condition.2:
       say: L2 kui=if@condition-with(kui) | S2 [ te=you:teie+POLITE ] | V2 registreerute=register | T2 täna=today , | V saate=get | O allahindlust=discount .
@@ -112,32 +118,45 @@ arrangements:
       also: V (R T) , L2 S2 (V2 C2) / L2 S2 (V2 C2) , V (R T)
       not: kui > kas @word-for-this-sense(kui,kas) / kuidas / millal @condition-with(kui)
     real-condition.4:
-      say: L2 kui=if@condition-with(kui) | S2 Leo=leo | O2 viisa=visa | V2@verb-last-after(kui) saab=get , | L@correlative-opens-main(siis) [ siis=then ] | V lendab=fly | S ta=he | P Indiasse=india+to .
+      say: L2 kui=if@condition-with(kui) | S2 Leo=leo | O2 viisa=visa | V2@verb-last-after(kui) saab=get , | L@correlative-opens-main(siis) siis=then | V lendab=fly | S ta=he | P Indiasse=india+to .
       also:
-        - L2 S2 V2 O2 , L V S P / S2 V P L , L2 S (O2 V2)
-        - S2 V P , L2 (O2 V2) ~S
+        - L2 S2 (V2 O2) , L (V S) P / S2 V P L , L2 S (O2 V2)
+        - L2 S2 (V2 O2) , V S P ~L
+        - S2 V P , L2 S (O2 V2) ~L
+        - S2 V P L , L2 (O2 V2) ~S
+        - S2 V P , L2 (O2 V2) ~S ~L
     real-condition.5:
       say: X [ kas=QUESTION ] | S [ ma=i ] | V saan=get | O raha=money>refund | Vb tagasi=back>refund , | L2 kui=if@condition-with(kui) | S2 sandaalid=sandal+PLURAL | V2 ei=not sobi=fit ?
-      also: (X S O Vb V / V S O Vb) , L2 S2 V2 / L2 S2 V2 , X S V O Vb
+      also:
+        - (X S O Vb V / V S O Vb) , L2 S2 V2 / L2 S2 V2 , X S V O Vb
+        - X S V Vb O , L2 S2 V2
       not: kui > et / millal / kuidas @condition-with(kui)
     exception-or-requirement.1:
       say: S ma=i | V ei=not helista=call | R [ sulle=you+to ] , | L2 kui=if>unless | S2 asi=matter>it | X2 [ just=unless+PART@unless-with(kui_just_ei) ] | C2 kiireloomuline=urgent | V2@verb-last-after(kui) ei=not ole=be .
-      also: S (V R) , L2 S2 (X2 (C2 V2) / V2 X2 C2) / L2 S2 (X2 (C2 V2) / V2 X2 C2) , (V S R / S R V)
+      also:
+        - S (V R) , L2 S2 (X2 (C2 V2) / V2 X2 C2) / L2 S2 (X2 (C2 V2) / V2 X2 C2) , (V S R / S R V)
+        - S (V R) , L2 (S2 X2) (V2 C2) / L2 (S2 X2) (V2 C2) , (V S R / S R V)
     exception-or-requirement.2:
       say: S [ sa=you ] | V võid=may-allowed:võima | O mu=my kaubikut=van | Vb laenata=borrow , | L2 peaasi_et=as-long-as:peaasi_et@provided-with(peaasi_et) | V2 sõidad=drive+you | M2 ettevaatlikult=carefully .
       also: (S V (O Vb) / O V S Vb) , L2 (V2 M2) / V (O Vb) , L2 S (V2 M2)
       not: peaasi_et > nii_pikk_kui / peaasi_mis / sama_pikalt_et @provided-with(peaasi_et)
     exception-or-requirement.3:
       say: S me=we | V ei=not saa=get | O lauda=table , | L2 kui=if>unless@unless-with(kui_…_ei) | E2 [ meil=we+ADESSIVE ] | V2 ei=not ole=be>have | S2 broneeringut=reservation .
-      also: (S V O / O S V) , L2 E2 (V2 S2) / L2 E2 (V2 S2) , (V S O / S O V)
+      also:
+        - (S V O / O S V) , L2 E2 (V2 S2) / L2 E2 (V2 S2) , (V S O / S O V)
+        - S O V , L2 E2 (V2 S2)
       not: ole broneeringut > ole broneering @negation-case(PARTITIVE) / on broneeringut / oleme broneeringut @plain-verb-with(ei)
     exception-or-requirement.4:
       say: V@verb-before-new-subject sobib=fit>be+fine-acceptable | S@new-subject-last iga=every>any hostel=hostel , | L2 kui=as-long-as@as-long-as-with(kui_vaid) | S2 see=it | X2 [ vaid=as-long-as+PART ] | C2 puhas=clean | V2@verb-last-after(kui) on=be .
-      also: (V S) , L2 (S2 X2) (C2 V2) / L2 (S2 X2) (C2 V2) , V S
+      also:
+        - (V S) , L2 (S2 X2) (C2 V2) / L2 (S2 X2) (C2 V2) , V S
+        - (V S) , L2 S2 V2 X2 C2
       not: kui > kas @word-for-this-sense(kui,kas) / nii_pikk_kui / millal @as-long-as-with(kui_vaid)
     exception-or-requirement.5:
       say: S orkester=orchestra | V mängib=play-music | P õues=outdoors , | L2 kui=if>unless | X2 [ just=unless+PART@unless-with(kui_just_ei) ] | S2 tormi=storm | V2@verb-last-after(kui) ei=not tule=come>exist .
-      also: S V P , L2 (X2 V2) S2 / L2 X2 (S2 V2) , V S P / S V P , L2 S2 X2 V2
+      also:
+        - S V P , L2 (X2 V2) S2 / L2 X2 (S2 V2) , V S P / S V P , L2 S2 X2 V2
+        - L2 S2 X2 V2 , V S P
       not: ei tule > mitte tuleb @negation-with(ei) / ei tuleb / ei tulema @plain-verb-with(ei)
     story.1:
       say: L2 kui=if | S2 sa=you | T2 laupäeval=saturday+on | O2 last=child>babysit | V2@verb-last-after(kui) hoiad=hold>babysit , | V teen=make>cook | S ma=i | R sulle=you+for | O õhtusöögi=dinner .
@@ -178,7 +197,9 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S [ ma=i ] | V triikisin=iron-verb+PAST | X [ parajasti=PROGRESSIVE@progressive-with(parajasti) ] | O särki=shirt+PARTITIVE@whole-or-partial-object , | L2 kui=when-link | S2 telefon=phone | V2 helises=ring-verb+PAST .
-      also: (S (V X) O / S V O X) , L2 (S2 V2) / L2 (S2 V2) , V S X O
+      also:
+        - (S (V X) O / S V O X) , L2 (S2 V2) / L2 (S2 V2) , V S X O
+        - X V S O , L2 (S2 V2) / L2 S (X O V / V X O) , V2 S2 / S2 V2 , L2 S (X O V / V X O)
       not: särki > särgi @whole-or-partial-object / särk / särgil @object-case(PARTITIVE)
     background-and-event.2:
       say: S Niina=nina | V vigastas=hurt-injure+PAST | O [ oma=own>her ] rannet=wrist , | L2 kui=when-link>while@when-with(kui) | S2 ta=she | O2 tennist=tennis | V2@verb-last-after(kui) mängis=play+PAST .
@@ -188,17 +209,25 @@ what-happened:
       not: mängis > mängib @tense-matches-time / oli mängima / oli mängis @simple-form-for-progress
     background-and-event.3:
       say: S [ me=we ] | V ületasime=cross+PAST | X [ parajasti=PROGRESSIVE@progressive-with(parajasti) ] | O silda=bridge+PARTITIVE@whole-or-partial-object , | L2 kui=when-link | S2 mootor=engine | V2 seiskus=stop:seiskuma+PAST .
-      also: S X V O , L2 S2 V2 / L2 S2 V2 , V S X O / L2 S X O V , V2 S2 / S2 V2 , L2 S X O V
+      also:
+        - S X V O , L2 S2 V2 / L2 S2 V2 , V S X O / L2 S X O V , V2 S2 / S2 V2 , L2 S X O V
+        - S (V (X O) / X V O) , L2 (S2 V2) / X V S O , L2 S2 V2 / L2 S V X O , V2 S2 / S2 V2 , L2 S V X O
       not: silda > silla @whole-or-partial-object / sild / sillale @object-case(PARTITIVE)
     background-and-event.4:
       say: L2 sel_ajal_kui=while@when-with(sel_ajal_kui) | S2 kõik=everyone | V2 magasid=sleep+PAST , | V sisenes=enter+PAST | P majja=house+into | S@new-subject-last murdvaras=burglar .
-      also: L2 S2 V2 , V S P / (S V P / P V S) , L2 S2 V2
+      also:
+        - L2 S2 V2 , V S P / (S V P / P V S) , L2 S2 V2
+        - S V , L2 S2 V2 , P
     background-and-event.5:
       say: O mida=what | S [ te=you:teie+POLITE ] | X [ parajasti=PROGRESSIVE@progressive-with(parajasti) ] | V tegite=do+PAST , | L2 kui=when-link | O2 plahvatust=explosion | V2@verb-last-after(kui) kuulsite=hear+PAST+you ?
-      also: O S (X V) , L2 (O2 V2) / O (X V) , L2 S (O2 V2) / L2 (O2 V2) , O S X V
+      also:
+        - O S (X V) , L2 (O2 V2) / O (X V) , L2 S (O2 V2) / L2 (O2 V2) , O S X V
+        - L2 S (O2 V2) , O X V / O V S X , L2 (O2 V2)
     before-after-doing.1:
       say: V pese=wash+IMPERATIVE | O käsi=hand+PLURAL , | L2 enne=before@before-with(enne_kui) kui=than | S2 [ sa=you ] | O2 haava=wound | V2@verb-last-after(enne_kui) puudutad=touch .
-      also: V O , L2 S2 V2 O2 / L2 S2 (O2 V2) , V O
+      also:
+        - V O , L2 S2 V2 O2 / L2 S2 (O2 V2) , V O
+        - pese enne käsi, kui sa haava puudutad.
       not: enne kui > enne @word-needed(kui) / enne et / ees kui @before-with(enne_kui)
     before-after-doing.2:
       say: T pärast=after@after-with(pärast) kohvri=suitcase+GENITIVE lahtipakkimist=unpack+VERBAL_NOUN | V tegi=make+PAST>take | S Mia=mia | O lühikese=short uinaku=nap .
@@ -206,13 +235,18 @@ what-happened:
       not: lahtipakkimist > lahtipakkimine / lahtipakkimise @preposition-takes-case(pärast,PARTITIVE) / lahti_pakkima @form-needed(VERBAL_NOUN)
     before-after-doing.3:
       say: S [ ma=i ] | V vaatan=look>check | T enne=before@before-with(enne) kalale=fish+to>fish-verb minekut=go+VERBAL_NOUN | Tb alati=always | O ilmateadet=forecast .
-      also: S V (T Tb O) / T V S (Tb O) / Tb T V S O / Tb V S (T O) / O V S Tb T
+      also:
+        - S V (T Tb O) / T V S (Tb O) / Tb T V S O / Tb V S (T O) / O V S Tb T
+        - S Tb V (T O) / T S V Tb O
     before-after-doing.4:
       say: L2 pärast_seda=after:pärast_seda@after-with(pärast_seda_kui) kui=when-link | S2 või=butter | V2 on=PERFECT | V2b sulanud=melt , | V lisa=add+IMPERATIVE | O ülejäänud=other:ülejäänud koostisosad=ingredient+PLURAL .
       also:
         - L2 S2 V2b V2 , V O / V O , L2 S2 (V2 V2b)
         - kui või on sulanud, lisa ülejäänud koostisosad.
         - lisa ülejäänud koostisosad, kui või on sulanud.
+        - kui või sulanud on, lisa ülejäänud koostisosad.
+        - lisa ülejäänud koostisosad, kui või sulanud on.
+        - O V , L2 S2 (V2 V2b)
     before-after-doing.5:
       say: S nad=they | V arutasid=discuss+PAST | O lepingut=agreement | T enne=before@before-with(enne) [ selle=it+GENITIVE ] allkirjastamist=sign+VERBAL_NOUN .
       also: S V T O / T (V S) O / O V S T
@@ -273,7 +307,9 @@ goals:
       also: V O , L2 V2 O2 / L2 (O2 V2) , V O
     purpose-for-others.1:
       say: V rääkige=speak+IMPERATIVE | M aeglaselt=slowly , | L2 et=so-that@purpose-for-other-with(et) | S2 [ ma=i ] | V2 saaksin=can+CONDITIONAL | O2 kõike=everything | V2b tõlkida=translate .
-      also: V M , L2 S2 (V2 V2b O2 / O2 V2b V2) / L2 S2 (V2 (O2 V2b) / O2 V2b V2) , V M
+      also:
+        - V M , L2 S2 (V2 V2b O2 / O2 V2b V2) / L2 S2 (V2 (O2 V2b) / O2 V2b V2) , V M
+        - V M , L2 S2 O2 V2 V2b
       not: saaksin > saada / saama @form-needed(CONDITIONAL) / saaksid @verb-agrees
     purpose-for-others.2:
       say: S Omar=omar | V tõmbas=pull+PAST>close | O kardinad=curtain+PLURAL | Vb ette=in-front:ette>close , | L2 et=so-that@purpose-for-other-with(et) | S2 Sara=sara | V2 saaks=can+CONDITIONAL | V2b magada=sleep .
@@ -285,7 +321,9 @@ goals:
       not: kukuks > kukkuda / kukkuma / kukute @form-needed(CONDITIONAL)
     purpose-for-others.4:
       say: S [ me=we ] | V sosistame=whisper , | L2 et=so-that@purpose-for-other-with(et) | S2 lapsed=child+PLURAL | O2 [ meid=we ] | V2 ei=not kuuleks=hear+CONDITIONAL .
-      also: S V , L2 S2 V2 O2 / L2 S2 (O2 V2) , (S V)
+      also:
+        - S V , L2 S2 V2 O2 / L2 S2 (O2 V2) , (S V)
+        - S V , L2 O2 S2 V2
     purpose-for-others.5:
       say: S ta=she | V joonistas=draw+PAST | O skeemi=diagram , | L2 et=so-that@purpose-for-other-with(et) | S2 kõik=everyone | V2b aru=understand+PART | V2@verb-last-after(et) saaksid=understand+CONDITIONAL .
       also: S V O , L2 S2 V2 V2b / L2 S2 (V2 V2b) , V S O
@@ -341,12 +379,13 @@ passing-it-on:
       clauses: 2=O
       not: hilineb > oleks hilinema / oli hilineda @reported-tense-stays / hilinevad @verb-agrees
     question-inside.1:
-      say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V teate=know , | P2 kus=where@indirect-question-with(kus) | V2 on=be | S2 lähim=near-adj+SUPERLATIVE apteek=pharmacy ?
+      say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V teate=know , | P2 kus=where@indirect-question-with(kus) | V2 on=be | S2 lähim=near-adj:lähedane+SUPERLATIVE apteek=pharmacy ?
       clauses: 2=O
       also: (X S V / V S) , P2 (V2 S2)
     question-inside.2:
       say: S Mia=mia | V küsis=ask+PAST , | L2 kas=whether@indirect-question-with(kas) | S2 kohaletoimetamine=delivery | V2 on=be@reported-tense-stays | C2 tasuta=free-of-charge .
       clauses: 2=O
+      also: S V , L2 S2 C2 V2
       not: kas > kui @word-for-this-sense(kas,kui) / et / või @indirect-question-with(kas)
     question-inside.3:
       say: S ma=i | V ei=not mäleta=remember , | M2 kui_palju=how-much@indirect-question-with(kui_palju) | S2 kindlustus=insurance | V2 maksab=cost .
@@ -438,7 +477,9 @@ at-work:
       not: teisipäevast > teisipäeval / teisipäev / teisipäeva @postposition-takes-case(saadik,ELATIVE)
     how-long-since.4:
       say: S ta=he | V on=PERFECT | Vb [ olnud=be+PARTICIPLE ] | C töötu=unemployed | T sellest=it+ELATIVE saadik=since@since-with(sellest_saadik) , | L2 kui=when-link | O2 tehas=factory | V2 suleti=close+IMPERSONAL+PAST .
-      also: S V C Vb T , L2 O2 V2 / T , L2 O2 V2 , V S (C Vb)
+      also:
+        - S V C Vb T , L2 O2 V2 / T , L2 O2 V2 , V S (C Vb)
+        - S V T (C Vb) , L2 O2 V2 / S V T , L2 O2 V2 , (C Vb)
     how-long-since.5:
       say: S [ ma=i ] | V olen=PERFECT@auxiliary-forms-tense(olema,PERFECT) | O neid=this+PLURAL tulemusi=result+PLURAL | T kolm=three tundi=hour | Vb analüüsinud=analyze .
       also: S V (O T Vb) / T V S (O Vb) / O V S (T Vb)
@@ -484,7 +525,10 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T varem=formerly@past-habit-with(varem) | V mängisin=play-music+PAST | S [ ma=i ] | Tb iga=every päev=day | O flööti=flute .
-      also: (T (V S) / S V T) (Tb O) / S V O T Tb / O V S T Tb
+      also:
+        - (T (V S) / S V T) (Tb O) / S V O T Tb / O V S T Tb
+        - S T V (Tb O)
+        - S V (Tb O) ~T
       not: mängisin > mängin @tense-matches-time / kasutasin mängida @past-habit-with(varem) / mängis @verb-agrees
     past-habits.2:
       say: S härra_Silva=mr-silva | V projekteeris=design-verb:projekteerima+PAST | T varem=formerly@past-habit-with(varem) | O laevamootoreid=ship+engine+PLURAL .
@@ -492,21 +536,29 @@ then-and-now:
       not: projekteeris > projekteerib @tense-matches-time / projekteerisin / projekteerima @verb-agrees
     past-habits.3:
       say: T vanasti=formerly:vanasti@past-habit-with(vanasti) | V ujusime=swim+PAST | S [ me=we ] | P kose=waterfall lähedal=near .
-      also: T S V P / S V (T P) / P V S T
+      also:
+        - T S V P / S V (T P) / P V S T
+        - S T V P
     past-habits.4:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V kogusite=collect+PAST | T varem=formerly@past-habit-with(varem) | O postkaarte=postcard+PLURAL ?
       also: X (S T (V O) / T (V S) O / S V O T) / V S T O
     past-habits.5:
-      say: T vanasti=formerly:vanasti@past-habit-with(vanasti) | V ei=not lukustanud=lock+PAST | S mu=my vanemad=parent+PLURAL | O [ oma=own>their ] ust=door .
-      also: S V (T O) / (T S) (O V)
+      say: T vanasti=formerly:vanasti@past-habit-with(vanasti) | V ei=not lukustanud=lock+PAST | S [ mu=my ] vanemad=parent+PLURAL | O [ oma=own>their ] ust=door .
+      also:
+        - S V (T O) / (T S) (O V)
+        - O S T V / O V S T
       not: lukustanud > lukusta @tense-matches-time / lukustasid / lukustas @past-negation-with(ei_lukustanud)
     start-stop-become.1:
       say: S Mia=mia | V on=PERFECT | Vb hakanud=begin>start@start-stop-with(hakkama) | P jõusaalis=gym+in | Vc käima=go:käima .
-      also: S V (Vb Vc P / P Vc Vb)
+      also:
+        - S V (Vb Vc P / P Vc Vb)
+        - S V P Vb Vc
       not: käima > käia / käib / käimine @fixed-pair(hakkama,-ma)
     start-stop-become.2:
       say: X [ kas=QUESTION ] | S teie=your:teie tütar=daughter | T öösiti=night+every | Xb enam=more:enam>stop-doing@start-stop-with(enam_ei) | V ei=not köhi=cough ?
-      also: X S (T Xb V)
+      also:
+        - X S (T Xb V)
+        - X T (S Xb V / V S Xb)
     start-stop-become.3:
       say: S Niina=nina | V tahab=want | T pärast=after [ ülikooli=university ] lõpetamist=graduation | C teadlaseks=researcher+TRANSLATIVE@complement-case(TRANSLATIVE) | Vb saada=become .
       also: S V (T C Vb) / T V S (C Vb)
@@ -573,11 +625,16 @@ the-news:
       not: ehitatakse > ehitab / ehitama @form-needed(IMPERSONAL) / on ehitatakse @word-not-needed(on)
     what-was-done.4:
       say: P koopast=cave+from | V on=PERFECT | Vb avastatud=discover+IMPERSONAL@passive-with(on_avastatud) | O@focus-last haruldane=rare ämblik=spider .
-      also: O V (P Vb) / P V O Vb
+      also:
+        - O V (P Vb) / P V O Vb
+        - koopast avastati haruldane ämblik.
+        - haruldane ämblik avastati koopast.
       not: avastatud > avastati / avastada / avastatakse @form-needed(PARTICIPLE)
     what-was-done.5:
       say: O@topic-first meid=we+PARTITIVE | V ei=not hoiatatud=warn+IMPERSONAL+PAST@passive-with(ei_hoiatatud) | M riskide=risk+PLURAL eest=about:eest@verb-takes-preposition(hoiatama,eest) .
-      also: (O M) V
+      also:
+        - (O M) V
+        - M V O
       not: hoiatatud > hoiatati / hoiatasime / hoiatatakse @past-negation-with(ei_hoiatatud)
     people-in-general.1:
       say: P Indias=india+in | V kasutatakse=use+IMPERSONAL>people+cook@people-in-general-with(-takse) | T toiduvalmistamisel=cooking:toiduvalmistamine+at>cook | O palju=many erinevaid=different vürtse=spice+PLURAL .
@@ -599,6 +656,8 @@ the-news:
         - X V P O / O V X P
         - rannakülades süüakse kala üldiselt rohkem.
         - rannakülades süüakse üldiselt kala rohkem.
+        - üldiselt süüakse rannakülades kala rohkem.
+        - kala süüakse rannakülades üldiselt rohkem.
       not: süüakse > sööb @people-in-general-with(süüakse) / söötakse / söödakse @form-of-word(sööma,süüakse)
     story.1:
       say: O@topic-first Leo=leo+GENITIVE tõsiseid=serious majandusartikleid=economy+article+PLURAL | V loetakse=read+IMPERSONAL | T harva=rarely .
@@ -652,11 +711,15 @@ guessing:
       also: (V (O Vb) / O V Vb) , L2 S2 V2 (V2b C2)
     what-may-be.5:
       say: S me=we | V ei=not pruugi=may:pruukima@possibility-with(ei_pruugi) | T enne=before päikeseloojangut=sunset | P sadamasse=harbor+to | Vb jõuda=reach .
-      also: S V (T P Vb) / T V S (P Vb) / P V S (T Vb)
+      also:
+        - S V (T P Vb) / T V S (P Vb) / P V S (T Vb)
+        - S T P Vb V
       not: pruugi > pruugime / pruugib / pruukima @plain-verb-with(ei)
     must-or-seems.1:
       say: S [ te=you:teie+POLITE ] | V olete=be | X kindlasti=certain:kindlasti>must-deduction@deduction-with(kindlasti) | M [ oma=own>your ] tütre=daughter üle=over:üle>of | C väga=very uhke=proud .
-      also: S V (X C M / M X C) / X V S (M C)
+      also:
+        - S V (X C M / M X C) / X V S (M C)
+        - (S X) V (M C)
     must-or-seems.2:
       say: S proua_Novak=ms-novak | V tundub=seem@seeming-with(tunduma) | M minu=my edusammudega=progress+with | C rahul=satisfied | Vb [ olevat=be+PARTICIPLE ] .
       also: S V (M C Vb) / M V S (C Vb)
@@ -719,6 +782,8 @@ obstacles:
       also:
         - E V S , L2 V2 O2 / L2 (O2 V2) , V E S
         - E V S (O2 V2) ~L2
+        - mul ei ole kannatlikkust piisavalt, et malet mängida.
+        - mul ei ole kannatlikkust piisavalt, et mängida malet.
     too-or-enough.4:
       say: P ookeanis=ocean+in | V on=exist | S@existing-thing-after-verb liiga=too@too-much-with(liiga_palju) palju=much plasti=plastic .
       also:
@@ -731,21 +796,34 @@ obstacles:
       also: (X S V / V S) C , L2 (M2 V2)
     against-expectation.1:
       say: L2 kuigi=although@although-with(kuigi) | S2 rada=path | V2 oli=be+PAST | C2 järsk=steep , | V jõudsime=reach+PAST | S [ me=we ] | P tippu=top+to .
-      also: S V P , L2 S2 V2 C2
+      also:
+        - S V P , L2 S2 V2 C2
+        - L2 S2 C2 V2 , V S P / S V P , L2 S2 C2 V2
+        - L2 S2 (V2 C2) , S V P
       not: kuigi > hoolimata / vaatamata @although-with(kuigi) / kuigi et @word-not-needed(et)
     against-expectation.2:
       say: L2 kuigi=although@although-with(kuigi) | S2 ta=she | V2 on=be | C2 andekas=talented , | V ei=not ole=be>have | E tal=she+ADESSIVE | S eriti=much:eriti enesekindlust=confidence .
-      also: E V S , L2 S2 V2 C2 / L2 S2 V2 C2 , E V S
+      also:
+        - E V S , L2 S2 V2 C2 / L2 S2 V2 C2 , E V S
+        - L2 S2 C2 V2 , (V E) S / E V S , L2 S2 C2 V2 / L2 S2 V2 C2 , E S V / E S V , L2 S2 V2 C2
     against-expectation.3:
-      say: S [ ma=i ] | V armastan=love | O oma=own>my ametit=profession , | L2 kuigi=although@although-with(kuigi) | S2 see=it | V2 on=be | T2 sageli=often | C2 pingeline=stressful .
-      also: S V O , L2 T2 V2 S2 C2 / L2 (S2 V2 T2 / T2 V2 S2) C2 , V S O
+      say: S [ ma=i ] | V armastan=love | O [ oma=own>my ] ametit=profession , | L2 kuigi=although@although-with(kuigi) | S2 see=it | V2 on=be | T2 sageli=often | C2 pingeline=stressful .
+      also:
+        - S V O , L2 T2 V2 S2 C2 / L2 (S2 V2 T2 / T2 V2 S2) C2 , V S O
+        - S V O , L2 S2 T2 (V2 C2)
+        - L2 S2 V2 T2 C2 , S V O
       not: kuigi see > hoolimata see @although-with(kuigi) / see kuigi @linker-first / kuigi et see @word-not-needed(et)
     against-expectation.4:
       say: L2 kuigi=although@although-with(kuigi) | S2 nad=they | V2 tülitsevad=argue | T2 sageli=often , | V austavad=respect-verb | S nad=they | O teineteist=each-other .
-      also: L2 S2 T2 V2 , V S O / S V O , L2 S2 (V2 T2)
+      also:
+        - L2 S2 T2 V2 , V S O / S V O , L2 S2 (V2 T2)
+        - S V O , L2 (V2 T2) ~S2
+        - L2 S2 (T2 V2) , S V O
     against-expectation.5:
       say: S ta=he | V tundis=recognize+PAST | O mu=i | Vb ära=recognize+PART , | L2 kuigi=although@although-with(kuigi) | S2 [ ma=i ] | V2 kandsin=wear+PAST | O2 kiivrit=helmet .
-      also: S V O Vb , L2 S2 O2 V2 / L2 S2 (V2 O2) , V S O Vb
+      also:
+        - S V O Vb , L2 S2 O2 V2 / L2 S2 (V2 O2) , V S O Vb
+        - L2 S2 (V2 O2) , S V O Vb
       not: kuigi > vaatamata / isegi_et / hoolimata @although-with(kuigi)
     story.1:
       say: S Tomi=tom+GENITIVE restoran=restaurant | V on=be | M Niina=nina+GENITIVE sünnipäevapeo=birthday+party jaoks=for | C liiga=too väike=small .

@@ -20,11 +20,19 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 kui=if | E2 mul=i+ADESSIVE | V2 oleks=be+CONDITIONAL>have@unreal-condition-with(oleks) | S2 rohkem=more aega=time , | V õpiksin=learn+CONDITIONAL@unreal-result-with(õpiksin) | S [ ma=i ] | O veel=more:veel>other üht=one keelt=language .
-      also: S V O , L2 E2 (V2 S2) / L2 E2 S2 V2 , V S O
+      also:
+        - S V O , L2 E2 (V2 S2) / L2 E2 S2 V2 , V S O
+        - V2 E2 S2 , V S O ~L2
+        - kui mul oleks rohkem aega, õpiksin ma üht keelt veel.
+        - kui mul oleks aega rohkem, õpiksin ma veel üht keelt.
+        - ma õpiksin üht keelt veel, kui mul oleks rohkem aega.
+        - ma õpiksin veel üht keelt, kui mul oleks aega rohkem.
       not: õpiksin > õppisin / õppima @form-needed(CONDITIONAL) / õppiksin @form-of-word(õppima,õpiksin)
     unreal-condition.2:
       say: O mida=what | S [ sa=you ] | V teeksid=do+CONDITIONAL , | L2 kui=if | S2 [ sa=you ] | V2 oleksid=be+CONDITIONAL@unreal-condition-with(oleksid) | C2 miljonär=millionaire ?
-      also: O S V , L2 S2 C2 V2 / L2 S2 (V2 C2) , O S V
+      also:
+        - O S V , L2 S2 C2 V2 / L2 S2 (V2 C2) , O S V
+        - O V S , L2 S2 (V2 C2)
       not: oleksid > olid / olla @form-needed(CONDITIONAL) / oleksime @verb-agrees
     unreal-condition.3:
       say: L2 kui=if | S2 meie=our palgad=salary+PLURAL | V2 oleksid=be+CONDITIONAL | C2 kõrgemad=high+COMPARATIVE , | V ostaksime=buy+CONDITIONAL@unreal-result-with(ostaksime) | S [ me=we ] | O suurema=big+COMPARATIVE korteri=apartment .
@@ -34,13 +42,24 @@ imagining:
       not: ostaksime > ostsime / ostma @form-needed(CONDITIONAL) / ostaksid @verb-agrees
     unreal-condition.4:
       say: S jalgratturid=cyclist+PLURAL | V tunneksid=feel+CONDITIONAL@unreal-result-with(tunneksid) | O end=self>feel@reflexive-verb(end) | M turvalisemalt=safe:turvaliselt+COMPARATIVE , | L2 kui=if | P2 selles=this tunnelis=tunnel+in | V2 oleks=be+CONDITIONAL>have | S2 parem=good+COMPARATIVE valgustus=lighting .
-      also: S V O M , L2 P2 S2 V2 / L2 P2 (V2 S2) , V (S O) M
+      also:
+        - S V O M , L2 P2 S2 V2 / L2 P2 (V2 S2) , V (S O) M
+        - V2 P2 S2 , V (S O) M ~L2
+        - jalgratturid tunneksid end turvalisemalt, kui valgustus selles tunnelis oleks parem.
+        - jalgratturid tunneksid end turvalisemalt, kui selles tunnelis oleks valgustus parem.
+        - jalgratturid tunneksid end selles tunnelis turvalisemalt, kui valgustus oleks parem.
     unreal-condition.5:
       say: L2 kui=if | S2 mesilased=bee+PLURAL | V2 kaoksid=disappear+CONDITIONAL@unreal-condition-with(kaoksid) , | V ei=not jääks=survive+CONDITIONAL | S paljud=many taimeliigid=plant+species+PLURAL | Vb ellu=survive+PART .
-      also: L2 S2 V2 , (V Vb S / S Vb V) / S V Vb , L2 S2 V2
+      also:
+        - L2 S2 V2 , (V Vb S / S Vb V) / S V Vb , L2 S2 V2
+        - L2 V2 S2 , V S Vb / S V Vb , L2 V2 S2
+        - V2 S2 , V S Vb ~L2
     making-wishes.1:
       say: V@emphasis-first oleks=be+CONDITIONAL>have | E mul=i+ADESSIVE | X vaid=only:vaid>wish@wish-with(oleks_vaid) | T hommikuti=morning+every | S rohkem=more energiat=energy !
-      also: V (E X (T S) / X E T S / E T X S)
+      also:
+        - V (E X (T S) / X E T S / E T X S)
+        - V X E S T
+        - oleks mul vaid hommikuti energiat rohkem!
     making-wishes.2:
       say: S [ ma=i ] | V sooviksin=wish+CONDITIONAL@wish-with(sooviksin) , | L2 et=that-clause | S2 [ mu=my ] toakaaslane=roommate | V2 ei=not norskaks=snore+CONDITIONAL | M2 nii=so-degree valjusti=loudly .
       clauses: 2=O
@@ -58,6 +77,9 @@ imagining:
         - S V , L2 S2 (V2 (O2 M2 V2b) / (O2 M2) V2b V2)
         - me sooviksime, et sa saaksid seda vikerkaart meiega koos näha.
         - me sooviksime, et sa saaksid meiega koos seda vikerkaart näha.
+        - me sooviksime, et sa saaksid näha seda vikerkaart meiega koos.
+        - me sooviksime, et sa saaksid seda vikerkaart näha meiega koos.
+        - me sooviksime, et sa saaksid meiega koos näha seda vikerkaart.
     making-wishes.5:
       say: X [ kas=QUESTION ] | S [ te=you:teie+POLITE ] | V soovite=wish@wish-with(soovima) | T mõnikord=sometimes>ever , | L2 et=that-clause | V2 elaksite=live+CONDITIONAL+you | P2 vaikses=quiet äärelinnas=suburb+in ?
       clauses: 2=O
@@ -111,7 +133,10 @@ regrets:
       not: järginud > järgima / järgisid / järgida @form-needed(PARTICIPLE)
     unreal-past.3:
       say: S [ me=we ] | V oleksime=be+CONDITIONAL | T varem=earlier>soon | Vb kohale_jõudnud=arrive:kohale_jõudma+PARTICIPLE , | L2 kui=if | V2 oleksime=be+CONDITIONAL+we@unreal-past-with(oleksime_valinud) | V2b valinud=choose+PARTICIPLE | O2 teise=other marsruudi=route .
-      also: S V (T Vb) , L2 V2 (V2b O2) / V T Vb , L2 S V2 (V2b O2) / L2 S V2 (V2b O2) , V (T Vb) / L2 V2 (V2b O2) , V S (T Vb)
+      also:
+        - S V (T Vb) , L2 V2 (V2b O2) / V T Vb , L2 S V2 (V2b O2) / L2 S V2 (V2b O2) , V (T Vb) / L2 V2 (V2b O2) , V S (T Vb)
+        - S V T Vb , L2 O2 (V2 V2b) / L2 S O2 (V2 V2b) , V T Vb
+        - V2 S (V2b O2) , V T Vb ~L2
     unreal-past.4:
       say: L2 kui=if | S2 helikopter=helicopter | V2 poleks=not+be+CONDITIONAL@contraction(ei,oleks) | V2b tulnud=come+PARTICIPLE , | V oleksid=be+CONDITIONAL@unreal-past-with(oleksid_uppunud) | S meremehed=sailor+PLURAL | Vb uppunud=drown+PARTICIPLE .
       also:
@@ -126,6 +151,9 @@ regrets:
       also:
         - S V (O M Vb)
         - lepingut oleksin ma pidanud hoolikamalt lugema.
+        - ma oleksin lepingut hoolikamalt lugema pidanud.
+        - ma oleksin lepingut pidanud hoolikamalt lugema.
+        - lepingut oleksin ma pidanud lugema hoolikamalt.
       not: lugema > lugenud / lugeda / lugesin @fixed-pair(pidama,-ma)
     past-mistakes.2:
       say: S [ te=you:teie+POLITE ] | V oleksite=be+CONDITIONAL pidanud=must+PARTICIPLE>should@should-have-with(oleksite_pidanud) | T enne=before selle=this ravimi=medication võtmist=take-medicine+VERBAL_NOUN | M arstiga=doctor+with | Vb nõu_pidama=consult .
@@ -133,18 +161,32 @@ regrets:
         - S V (T M Vb)
         - enne selle ravimi võtmist oleksite te pidanud arstiga nõu pidama.
         - enne selle ravimi võtmist oleksite te pidanud nõu pidama arstiga.
+        - te oleksite enne selle ravimi võtmist pidanud arstiga nõu pidama.
+        - te oleksite enne selle ravimi võtmist arstiga nõu pidama pidanud.
     past-mistakes.3:
       say: S me=we | V ei=not oleks=be+CONDITIONAL tohtinud=may-allowed+PARTICIPLE>should@should-have-with(ei_oleks_tohtinud) | O kõiki=all [ oma=own>our ] sääste=savings | M mööblile=furniture+on | Vb kulutada=spend .
-      also: S V (O M Vb)
+      also:
+        - S V (O M Vb)
+        - me ei oleks kõiki oma sääste tohtinud mööblile kulutada.
+        - me ei oleks kõiki oma sääste mööblile kulutada tohtinud.
+        - kõiki oma sääste ei oleks me tohtinud mööblile kulutada.
+        - me ei oleks tohtinud oma kõiki sääste mööblile kulutada.
     past-mistakes.4:
       say: S tootja=manufacturer | V oleks=be+CONDITIONAL pidanud=must+PARTICIPLE>should@should-have-with(oleks_pidanud) | O kliente=customer+PLURAL | M vigaste=faulty kaablite=cable+PLURAL eest=about:eest | Vb hoiatama=warn .
-      also: S V (O M Vb)
+      also:
+        - S V (O M Vb)
+        - tootja oleks kliente pidanud vigaste kaablite eest hoiatama.
+        - tootja oleks kliente vigaste kaablite eest hoiatama pidanud.
+        - vigaste kaablite eest oleks tootja pidanud kliente hoiatama.
       not: pidanud > pidama / peab / pidi @form-needed(PARTICIPLE)
     past-mistakes.5:
       say: X [ kas=QUESTION ] | S [ ma=i ] | V oleksin=be+CONDITIONAL pidanud=must+PARTICIPLE>should@should-have-with(oleksin_pidanud) | O tema=her kriitikale=criticism+to | M rahulikumalt=calmly+COMPARATIVE | Vb reageerima=respond ?
       also:
         - X S V (O M Vb)
         - oleksin ma pidanud tema kriitikale rahulikumalt reageerima?
+        - kas ma oleksin tema kriitikale pidanud rahulikumalt reageerima?
+        - kas ma oleksin tema kriitikale rahulikumalt reageerima pidanud?
+        - oleksin ma pidanud reageerima tema kriitikale rahulikumalt?
       not: reageerima > reageerinud / reageerida / reageerisin @fixed-pair(pidama,-ma)
     story.1:
       say: S härra_Silva=mr-silva | V tuleb=return | P pikalt=long reisilt=trip+from | Vb tagasi=return+PART | L2 ja=and | V2 leiab=find | V2b eest=find+PART | O2 umbrohtu=weed täis=full aia=garden .
@@ -185,11 +227,16 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: S [ ma=i ] | V lasin=let:laskma+CAUSATIVE+PAST@have-done-with(laskma) | O [ oma=own>my ] sülearvuti=laptop | P turu=market lähedal=near [ asuvas=be:asuma+PARTICIPLE ] poes=store+in | Vb [ ära=repair+PART ] parandada=repair .
-      also: S V (O P Vb) / O V S (P Vb) / P V S O Vb
+      also:
+        - S V (O P Vb) / O V S (P Vb) / P V S O Vb
+        - ma lasin oma sülearvuti ära parandada poes turu lähedal.
+        - ma lasin oma sülearvuti poes turu lähedal ära parandada.
       not: parandada > parandatud / parandasin @verb-form-after(laskma,INFINITIVE) / parandama @form-of-word(parandama,parandada)
     having-things-done.2:
       say: S [ me=we ] | V laseme=let:laskma+CAUSATIVE@have-done-with(laskma) | T järgmisel=next nädalal=week | O köögi=kitchen+GENITIVE lae=ceiling | Vb [ üle=paint+PART ] värvida=paint .
-      also: S V (T O Vb) / T V S (O Vb) / O V S (T Vb)
+      also:
+        - S V (T O Vb) / T V S (O Vb) / O V S (T Vb)
+        - T S V (O Vb)
     having-things-done.3:
       say: P kus=where | S [ ma=i ] | V saan=can | Vb lasta=let:laskma+CAUSATIVE@have-done-with(laskma) | O [ oma=own>my ] diplomi=diploma | M inglise_keelde=english+into | Vc tõlkida=translate ?
       also: P (S V) (Vb O M Vc / O (Vb M Vc / M Vc Vb / M Vb Vc / Vb Vc M) / Vb (O Vc) M) / P S O M Vc Vb V
@@ -199,7 +246,9 @@ getting-things-done:
       not: puhastada > puhastatud / puhastate @verb-form-after(laskma,INFINITIVE) / puhastama @form-of-word(puhastama,puhastada)
     having-things-done.5:
       say: S proua_Novak=ms-novak | V laskis=let:laskma+CAUSATIVE+PAST@have-done-with(laskma) | M konverentsiks=conference+for | O uued=new brošüürid=brochure+PLURAL | Vb trükkida=print .
-      also: S V (M O Vb) / M V S (O Vb)
+      also:
+        - S V (M O Vb) / M V S (O Vb)
+        - O V S (M Vb)
       not: trükkida > trükitud / trükkis @verb-form-after(laskma,INFINITIVE) / trükkima @form-of-word(trükkima,trükkida)
     making-and-letting.1:
       say: S klient=client | V sundis=make:sundima+CAUSATIVE+PAST@causative-with(sundima) | O meid=we+PARTITIVE | Ob kujundust=design | T kolm=three korda=time-occasion | Vb muutma=change .
@@ -207,11 +256,15 @@ getting-things-done:
       not: muutma > muuta / muutsime / muutnud @fixed-pair(sundima,-ma)
     making-and-letting.2:
       say: S [ mu=my ] majaperenaine=landlady | V lubab=let@permission-with(lubama) | E@doer-after-verb mul=i+ADESSIVE | O [ oma=own>my ] jalgratast=bicycle | P keldris=cellar+in | Vb hoida=keep-store .
-      also: S V E (O P Vb)
+      also:
+        - S V E (O P Vb)
+        - O V S E (P Vb)
       not: mul > mind / ma / minust @verb-takes-case(lubama,ADESSIVE)
     making-and-letting.3:
       say: S see=this meloodia=melody | V paneb=put>CAUSATIVE@causative-with(panema) | O mind=i+PARTITIVE | T alati=always | Ob oma=own>my naisele=wife+to | Vb mõtlema=think:mõtlema .
-      also: (S V O T / T V S O) (Ob Vb)
+      also:
+        - (S V O T / T V S O) (Ob Vb)
+        - S V T O (Ob Vb)
       not: mõtlema > mõelda / mõtlen / mõtleb @fixed-pair(panema,-ma)
     making-and-letting.4:
       say: X [ palun=please ] | V ära=not:ära+IMPERATIVE | Vb lase=let:laskma@permission-with(laskma) | E@doer-after-verb [ oma=own>your ] koeral=dog+ADESSIVE | O vaipa=rug | Vc närida=chew .
@@ -221,6 +274,10 @@ getting-things-done:
       also:
         - (S V (T E) / T V S E) (O Vb) / S V E (O Vb) T
         - Omar ja Sara lubasid eile oma tütrel kooki kaunistada.
+        - eile lubasid Omar ja Sara oma tütrel kooki kaunistada.
+        - S V E O T Vb
+        - Omar ja Sara lubasid oma tütrel eile kooki kaunistada.
+        - Omar ja Sara lubasid eile oma tütrel kaunistada kooki.
     story.1:
       say: S Omar=omar | V laseb=let:laskma+CAUSATIVE | O oma=own>his ainsa=only-adj ülikonna=suit | M koolikontserdiks=school+concert+for | Vb ära=clean-verb+PART puhastada=clean-verb .
     story.2:
@@ -256,7 +313,10 @@ cause-and-effect:
       not: et > kui / mis / sest @fixed-pair(nii,et)
     degree-and-result.2:
       say: S udu=fog | V oli=be+PAST | C nii=so-degree@degree-result-with(nii_…_et) tihe=dense , | L2 et=that-clause | S2 me=we | V2 ei=not näinud=see+PAST | O2 silda=bridge .
-      also: S V C , L2 (S2 O2) V2
+      also:
+        - S V C , L2 (S2 O2) V2
+        - V C S , L2 S2 (O2 V2)
+        - udu oli väga tihe, nii et me ei näinud silda.
       not: nii > väga / kui @degree-result-with(nii_…_et) / nii palju @word-not-needed(palju)
     degree-and-result.3:
       say: S ta=she | V rääkis=speak+PAST | M nii=so-degree@degree-result-with(nii_…_et) enesekindlalt=confidently , | L2 et=that-clause | S2 investorid=investor+PLURAL | V2 uskusid=believe+PAST | O2 iga=every sõna=word .
@@ -281,7 +341,9 @@ cause-and-effect:
       also: M2 S2 (O2 V2) , M (S V)
     growing-together.4:
       say: M2@comparison-first mida=LINKER@the-more-with(mida,seda) vähem=less | S2 [ me=we ] | O2 plasti=plastic | V2 kasutame=use , | M@comparison-first seda=that vähem=less | V kahjustame=harm-verb | S [ me=we ] | O keskkonda=environment .
-      also: M2 ((S2 O2) V2 / S2 V2 O2) , M (V S O / S (V O))
+      also:
+        - M2 ((S2 O2) V2 / S2 V2 O2) , M (V S O / S (V O))
+        - S V O M , M2 ((S2 O2) V2 / S2 V2 O2)
     growing-together.5:
       say: T2@comparison-first mida=LINKER@the-more-with(mida,seda) kauem=long-time+COMPARATIVE | S2 põud=drought | V2 kestis=last-verb+PAST , | C@comparison-first seda=that kallimaks=expensive+COMPARATIVE+TRANSLATIVE | V muutus=become:muutuma+PAST | S nisu=wheat .
       also: T2 (S2 V2) , C (V S) / S V C , T2 (S2 V2)
@@ -331,6 +393,10 @@ in-what-order:
       also:
         - S V , L2 S2 (V2 V2b O2 / O2 (V2 V2b))
         - Mia taipas, et ta oli mõistnud kliendi küsimust valesti.
+        - Mia taipas, et ta oli kliendi küsimust mõistnud valesti.
+        - Mia taipas, et ta mõistis kliendi küsimust valesti.
+        - Mia taipas, et ta mõistis valesti kliendi küsimust.
+        - Mia taipas, et ta kliendi küsimust valesti mõistis.
       not: mõistnud > mõistis / mõistma / mõista @auxiliary-forms-tense(olema,PAST_PERFECT)
     earlier-past.3:
       say: L2 kui=when-link | S2 torumees=plumber | V2 saabus=arrive+PAST , | V olime=PAST_PERFECT@earlier-past-with(olime_kõrvaldanud) | S [ me=we ] | O lekke=leak-noun | T juba=already | Vb kõrvaldanud=fix:kõrvaldama+PARTICIPLE .
@@ -340,10 +406,12 @@ in-what-order:
       say: X [ kas=QUESTION ] | S [ sa=you ] | V olid=PAST_PERFECT@earlier-past-with(olid_kasutanud) | T kunagi=ever | O mikroskoopi=microscope | Vb kasutanud=use , | L2 enne_kui=before:enne_kui | V2 hakkasid=begin+PAST>start+you | O2 bioloogiat=biology | V2b õppima=study ?
       also: (X S V / V S) (T (O Vb) / O T Vb) , L2 (V2 (O2 V2b) / O2 V2b V2) / X V T O Vb , L2 S (V2 (O2 V2b) / O2 V2b V2) / L2 (V2 O2 V2b / O2 V2b V2) , X S V T O Vb
     earlier-past.5:
-      say: S reisijad=passenger+PLURAL | V olid=be+PAST | C maruvihased=furious , | L2 sest=because | S2 nende=their asjad=belongings | V2 olid=PAST_PERFECT@earlier-past-with(olid_kadunud) kadunud=vanish+PARTICIPLE .
+      say: S reisijad=passenger+PLURAL | V olid=be+PAST | C maruvihased=furious , | L2 sest=because | S2 [ nende=their ] asjad=belongings | V2 olid=PAST_PERFECT@earlier-past-with(olid_kadunud) kadunud=vanish+PARTICIPLE .
     time-limits.1:
       say: S [ ma=i ] | V helistan=call | R [ sulle=you+to ] , | L2 niipea=as-soon-as@as-soon-as-with(niipea_kui) kui=as-soon-as+PART | S2 seminar=seminar | V2 lõpeb=end-verb .
-      also: L2 S2 V2 , V S R
+      also:
+        - L2 S2 V2 , V S R
+        - S V R , L2 V2 S2 / L2 V2 S2 , V S R
       not: niipea kui > niipea et / niivõrd kui @as-soon-as-with(niipea_kui) / niipea @word-needed(kui)
     time-limits.2:
       say: V sega=stir+IMPERATIVE | O massi=mixture:mass | M õrnalt=gently , | L2 kuni=until@until-with(kuni) | S2 see=it | V2 muutub=become:muutuma | C2 ühtlaseks=smooth+TRANSLATIVE .
@@ -354,7 +422,9 @@ in-what-order:
       also: L2 V2 S2 , V S Vb / S V Vb , L2 (S2 V2)
     time-limits.4:
       say: S me=we | V ei=not saa=can | O projekti=project | Vb alustada=start | T enne=before>until@until-with(enne_kui) , | L2 kui=than>until | V2 oleme=PERFECT+we | O2 makse=payment | V2b [ kätte=receive+PART ] saanud=receive .
-      also: (S V (O Vb T) / O V S (Vb T)) , L2 V2 (O2 V2b) / S V O Vb T , L2 O2 (V2 V2b) / T L2 V2 (O2 V2b) , (V S (O Vb) / S O Vb V)
+      also:
+        - (S V (O Vb T) / O V S (Vb T)) , L2 V2 (O2 V2b) / S V O Vb T , L2 O2 (V2 V2b) / T L2 V2 (O2 V2b) , (V S (O Vb) / S O Vb V)
+        - T (V S (O Vb) / S O Vb V) , L2 V2 (O2 V2b)
     time-limits.5:
       say: S jalakäijad=pedestrian+PLURAL | V ootasid=wait+PAST | M kannatlikult=patiently , | L2 kuni=until@until-with(kuni) | S2 valgusfoor=traffic-light | C2 roheliseks=green+TRANSLATIVE | V2@verb-last-after(kuni) läks=go+PAST>become .
       also: (S V M / M V S) , L2 S2 (C2 V2)
@@ -401,12 +471,14 @@ making-a-case:
         - päikeseenergia ei ole mitte ainult kivisöest puhtam, vaid ka odavam.
         - päikeseenergia ei ole mitte ainult puhtam, vaid ka kivisöest odavam.
         - S V C , Cb M
+        - päikeseenergia ei ole mitte ainult puhtam kivisöest, vaid ka odavam.
     adding-a-point.3:
       say: S te=you:teie+POLITE | X mitte=not:mitte ainult=only@not-only-with(mitte_ainult,vaid_ka) | V ei=not tuvastanud=identify+PAST | O probleemi=problem , | L2 vaid=but-rather | V2 leidsite=find+PAST | X2 ka=also | O2 lahenduse=solution .
       clauses: 2=main
       also:
         - S (X V) O , L2 (V2 (X2 O2) / X2 V2 O2)
         - te ei tuvastanud ainult probleemi, vaid leidsite ka lahenduse.
+        - te ei tuvastanud ainult probleemi, vaid leidsite lahenduse ka.
     adding-a-point.4:
       say: S vaktsiinid=vaccine+PLURAL | V ei=not kaitse=protect | O [ mitte=not:mitte ] ainult=only@not-only-with(mitte_ainult,vaid_ka) meie=our lapsi=child+PLURAL , | Ob vaid=but-rather [ ka=also ] tervet=whole:terve kogukonda=community .
       not: vaid > aga @word-for-this-sense(vaid,aga) / kuigi / või @not-only-with(mitte_ainult,vaid_ka)
@@ -422,19 +494,31 @@ making-a-case:
       also:
         - E V S M / M V E S / M E V S
         - mul ei ole tülitsemiseks ei energiat ega aega.
+        - mul ei ole ei energiat ega aega tülitsemiseks.
+        - tülitsemiseks ei ole mul ei energiat ega aega.
       not: ega > vaid / mitte / aga @fixed-pair(ei,ega)
     one-or-none.3:
       say: S [ te=you:teie+POLITE ] | V saate=can | O [ oma=own>your ] avalduse=application | Vb esitada=submit | M [ kas=either@either-or-with(kas_…_või) ] veebis=online või=or isiklikult=in-person .
       also:
         - S V (Vb O M / O M Vb) / O V S Vb M
         - te saate oma avalduse esitada kas isiklikult või veebis.
+        - te saate esitada oma avalduse kas isiklikult või veebis.
+        - oma avalduse saate te esitada kas isiklikult või veebis.
+        - te saate oma avalduse kas isiklikult või veebis esitada.
       not: või > ega / vaid / kui @fixed-pair(kas,või)
     one-or-none.4:
-      say: S [ ei=neither ] müüja=seller ega=nor@neither-nor-with(ei_…_ega) tootja=manufacturer | V ei=not vastanud=answer+PAST | O mu=my kaebusele=complaint+to .
+      say: S ei=neither müüja=seller ega=nor@neither-nor-with(ei_…_ega) tootja=manufacturer | V ei=not vastanud=answer+PAST | O mu=my kaebusele=complaint+to .
       also:
         - O V S / S O V
         - ei tootja ega müüja ei vastanud mu kaebusele.
         - mu kaebusele ei vastanud ei tootja ega müüja.
+        - ei müüja ega tootja vastanud mu kaebusele.
+        - ei tootja ega müüja vastanud mu kaebusele.
+        - müüja ega tootja ei vastanud mu kaebusele.
+        - tootja ega müüja ei vastanud mu kaebusele.
+        - müüja ega tootja mu kaebusele ei vastanud.
+        - mu kaebusele ei vastanud müüja ega tootja.
+        - mu kaebusele ei vastanud tootja ega müüja.
       not: ei vastanud > vastas / vastasid @negative-concord(ega) / ei vastas @past-negation-with(ei_vastanud)
     one-or-none.5:
       say: L@particle-first(kas) [ kas=either@either-or-with(kas_…_või) ] | S see=this kraadiklaas=thermometer | V on=be | C vigane=faulty | L2 või=or | E2 sul=you+ADESSIVE | V2 on=be>have | S2 kõrge=high palavik=fever .
@@ -576,10 +660,20 @@ decisions:
       not: lugemata > lugema / lugeda / loed @without-doing-with(-mata)
     action-left-out.5:
       say: L2 selle_asemel=instead-of@instead-with(selle_asemel_et) et=that-clause | O2 [ oma=own>their ] klaver=piano | V2@infinitive-last [ maha=sell+PART ] müüa=sell+INFINITIVE , | V annetasid=donate+PAST | S nad=they | O selle=it | R koolile=school+to .
-      also: L2 O2 V2 , S V O R / S V O R , L2 O2 V2
+      also:
+        - L2 O2 V2 , S V O R / S V O R , L2 O2 V2
+        - L2 V2 O2 , V S O R
+        - selle asemel et müüa oma klaver maha, annetasid nad selle koolile.
+        - selle asemel et müüa maha oma klaver, annetasid nad selle koolile.
     preferring-an-action.1:
       say: S [ ma=i ] | X pigem=rather:pigem>prefer@preference-with(pigem_…_kui) | V kõnnin=walk | L2 kui=than | V2 sõidan=take-transport | M2 rahvast_täis=crowded bussiga=bus+by .
-      also: (S (X V) / X (S V)) L2 (V2 M2)
+      also:
+        - (S (X V) / X (S V)) L2 (V2 M2)
+        - ma pigem kõnnin, kui et sõidan rahvast täis bussiga.
+        - ma kõnnin pigem, kui et sõidan rahvast täis bussiga.
+        - pigem kõnnin ma, kui et sõidan rahvast täis bussiga.
+        - pigem ma kõnnin, kui et sõidan rahvast täis bussiga.
+        - ma pigem kõnnin, kui et rahvast täis bussiga sõidan.
       not: kui > nagu / et / vaid @fixed-pair(pigem,kui)
     preferring-an-action.2:
       say: X [ kas=QUESTION ] | S [ sa=you ] | V eelistad=prefer@preference-with(eelistama) | O sibulaid=onion+PLURAL | Vb hakkida=chop | L2 või=or | O2 kartuleid=potato+PLURAL | V2@verb-after-object koorida=peel ?
@@ -588,14 +682,24 @@ decisions:
       not: hakkida > hakkima @form-of-word(hakkima,hakkida) / hakid / haki @verb-form-after(eelistama,INFINITIVE)
     preferring-an-action.3:
       say: S paljud=many töötajad=employee+PLURAL | V eelistavad=prefer@preference-with(eelistama) | O kodus=home+in töötamist=work+VERBAL_NOUN | Ob igapäevasele=every+day töölesõidule=commute+VERBAL_NOUN+ALLATIVE@than-with(-le) .
-      also: S V Ob O / Ob V S O
+      also:
+        - S V Ob O / Ob V S O
+        - paljud töötajad eelistavad töötamist kodus igapäevasele töölesõidule.
     preferring-an-action.4:
       say: S [ me=we ] | X pigem=rather:pigem>prefer@preference-with(pigem_…_kui) | V kaotame=lose | O raha=money | L2 kui=than | V2 petame=deceive | O2 [ oma=own>our ] kliente=client+PLURAL .
-      also: (S (X V) / X (S V)) O L2 (V2 O2)
+      also:
+        - (S (X V) / X (S V)) O L2 (V2 O2)
+        - me pigem kaotame raha, kui et petame oma kliente.
+        - me kaotame pigem raha, kui et petame oma kliente.
+        - pigem kaotame me raha, kui et petame oma kliente.
+        - pigem me kaotame raha, kui et petame oma kliente.
+        - me pigem kaotame raha, kui et oma kliente petame.
       not: kui > nagu / vaid / et @fixed-pair(pigem,kui)
     preferring-an-action.5:
       say: S Sara=sara | X pigem=rather:pigem>prefer@preference-with(pigem_…_kui) | V lahendab=solve | O probleeme=problem+PLURAL | L2 kui=than | V2 kurdab=complain | O2 nende=they:need üle=about:üle .
-      also: (S (X V) / X V S) O L2 (V2 O2)
+      also:
+        - (S (X V) / X V S) O L2 (V2 O2)
+        - X S V O L2 (V2 O2)
     story.1:
       say: S üks=one mainekas=prestigious Kanada=canada+GENITIVE haigla=hospital | V pakub=offer | R Sarale=sara+to | O hästi_tasustatud=well-paid tööd=job direktorina=director+as .
     story.2:
@@ -638,7 +742,9 @@ in-a-meeting:
     said-or-believed.2:
       say: V eeldatakse=expect:eeldama+IMPERSONAL@hearsay-with(eeldatakse) , | L2 et=that-clause | S2 meie=our kasum=profit | V2 kasvab=grow>rise | T2 järgmisel=next aastal=year | M2 märkimisväärselt=significantly .
       clauses: 2=O
-      also: V , L2 (S2 (V2 M2 T2 / T2 M2 V2) / T2 V2 S2 M2)
+      also:
+        - V , L2 (S2 (V2 M2 T2 / T2 M2 V2) / T2 V2 S2 M2)
+        - V , L2 S2 T2 V2 M2
     said-or-believed.3:
       say: V arvatakse=think+IMPERSONAL>believe@hearsay-with(arvatakse) , | L2 et=that-clause | O2@topic-first tulekahju=fire-blaze | V2 põhjustas=cause+PAST | S2@new-subject-last vigane=faulty kaabel=cable .
       clauses: 2=O
@@ -727,7 +833,7 @@ two-sides:
       also: (S V (Vb T Tb / T (Vb Tb)) / T V S Vb Tb) , (S2 L2) T2
       not: seevastu > vastu / sest / ega @whereas-with(seevastu)
     despite-obstacles.1:
-      say: M tugevast=heavy-intense vihmast=rain+ELATIVE hoolimata=despite@despite-with(hoolimata) | V lõpetas=finish+PAST | S ta=she | O oma=own>her esimese=first maratoni=marathon .
+      say: M tugevast=heavy-intense vihmast=rain+ELATIVE hoolimata=despite@despite-with(hoolimata) | V lõpetas=finish+PAST | S ta=she | O [ oma=own>her ] esimese=first maratoni=marathon .
       also:
         - S V (M O)
         - hoolimata tugevast vihmast lõpetas ta oma esimese maratoni.
@@ -736,7 +842,9 @@ two-sides:
       not: tugevast vihmast > tugev vihm / tugeva vihma / tugevale vihmale @postposition-takes-case(hoolimata,ELATIVE)
     despite-obstacles.2:
       say: S [ ma=i ] | V jätkan=continue | O kirjutamist=write+VERBAL_NOUN , | L2 isegi=even>even-if@even-if-with(isegi_kui) kui=if | S2 keegi=anyone>nobody | O2 mu=my romaani=novel | V2 ei=not avalda=publish .
-      also: S V O , L2 (S2 V2 O2 / O2 (S2 V2)) / L2 (S2 (O2 V2) / O2 (S2 V2)) , V S O
+      also:
+        - S V O , L2 (S2 V2 O2 / O2 (S2 V2)) / L2 (S2 (O2 V2) / O2 (S2 V2)) , V S O
+        - L2 S2 (O2 V2) , S V O / S V O , L2 O2 V2 S2
       not: isegi kui > isegi et / ise kui / isegi kas @even-if-with(isegi_kui)
     despite-obstacles.3:
       say: M [ oma=own>his ] tagasihoidlikust=modest-small pensionist=pension+ELATIVE hoolimata=despite@despite-with(hoolimata) | V aitab=help | S ta=he | O naabreid=neighbor+PLURAL | T alati=always | Mb heldelt=generously .
@@ -750,9 +858,18 @@ two-sides:
         - tagasihoidlikust pensionist hoolimata aitab ta alati heldelt oma naabreid.
         - ta aitab oma naabreid alati heldelt, hoolimata tagasihoidlikust pensionist.
         - ta aitab naabreid alati heldelt, hoolimata oma tagasihoidlikust pensionist.
+        - ta aitab hoolimata oma tagasihoidlikust pensionist naabreid alati heldelt.
+        - ta aitab alati heldelt oma naabreid, hoolimata tagasihoidlikust pensionist.
+        - ta aitab oma naabreid alati heldelt, tagasihoidlikust pensionist hoolimata.
+        - hoolimata tagasihoidlikust pensionist aitab ta alati oma naabreid heldelt.
+        - hoolimata oma tagasihoidlikust pensionist aitab ta alati naabreid heldelt.
+        - tagasihoidlikust pensionist hoolimata aitab ta alati oma naabreid heldelt.
+        - ta aitab tagasihoidlikust pensionist hoolimata oma naabreid alati heldelt.
     despite-obstacles.4:
       say: S [ te=you-plural ] | V peate=must | O reegleid=rule+PLURAL | Vb järgima=obey:järgima , | L2 isegi=even>even-if@even-if-with(isegi_kui) kui=if | S2 need=they:need | V2 tunduvad=seem | C2 absurdsed=absurd .
-      also: (S V (O Vb) / O V S Vb) , L2 S2 (V2 C2) / L2 S2 (V2 C2) , V S (O Vb)
+      also:
+        - (S V (O Vb) / O V S Vb) , L2 S2 (V2 C2) / L2 S2 (V2 C2) , V S (O Vb)
+        - L2 S2 (V2 C2) , S V (O Vb)
     despite-obstacles.5:
       say: M mitmest=several tagasilöögist=setback+ELATIVE hoolimata=despite@despite-with(hoolimata) | V oleme=be | S [ me=we ] | Mb tulemuse=outcome suhtes=about:suhtes | T endiselt=still:endiselt | C optimistlikud=optimistic .
       also:
@@ -762,6 +879,8 @@ two-sides:
         - hoolimata mitmest tagasilöögist oleme me endiselt optimistlikud tulemuse suhtes.
         - me oleme tulemuse suhtes endiselt optimistlikud, hoolimata mitmest tagasilöögist.
         - me oleme hoolimata mitmest tagasilöögist tulemuse suhtes endiselt optimistlikud.
+        - me oleme endiselt tulemuse suhtes optimistlikud, hoolimata mitmest tagasilöögist.
+        - me oleme hoolimata mitmest tagasilöögist endiselt tulemuse suhtes optimistlikud.
       not: tagasilöögist > tagasilöök / tagasilööki / tagasilöögile @postposition-takes-case(hoolimata,ELATIVE)
     story.1:
       say: S Niina=nina | V tahab=want | O tähti=star+PLURAL | Vb vaadata=watch , | S2 Leo=leo | L2@linker-after-subject aga=whereas:aga | V2 tahab=want | P2 kamina=fireplace juurde=to>next-to | V2b jääda=stay .

@@ -28,10 +28,15 @@ emphasis:
       not: just teie > just te @form-of-word(te,teie) / just teid @subject-case(NOMINATIVE) / just teie kes @word-not-needed(kes)
     singling-out.4:
       say: P@emphasis-first just=EMPHASIS@single-out-with(just) Tokyos=tokyo+in | V tegime=do+PAST>collaborate | S [ me=we ] | T esimest_korda=first-time | M suures=large projektis=project+in | O koostööd=collaboration>collaborate .
-      also: P (V S) (T (M O) / M T O) / (S V T / T V S) (M O) P
+      also:
+        - P (V S) (T (M O) / M T O) / (S V T / T V S) (M O) P
+        - P V S O T M
     singling-out.5:
       say: O@topic-first kolleege=colleague+PLURAL | V solvab=offend | S [ just=EMPHASIS@single-out-with(just) ] tema=his sarkasm=sarcasm , | Sb@aside-after-phrase mitte=not:mitte kriitika=criticism .
-      also: S , Sb , V O / S V O , Sb
+      also:
+        - S , Sb , V O / S V O , Sb
+        - tema kolleege solvab just sarkasm, mitte kriitika.
+        - just sarkasm, mitte kriitika, solvab tema kolleege.
       not: mitte > ei / pole / ära @negation-with(mitte)
     leading-up.1:
       say: S see=that@lead-up-with(see) , | O2 mida=RELATIVE>what | S2 [ ma=i ] | V2 vajan=need , | V on=be | C hea=good ventilatsiooniga=ventilation+with avar=spacious tuba=room .
@@ -41,13 +46,20 @@ emphasis:
         - O2 S2 V2 , V C ~S
         - see, mida ma vajan, on avar hea ventilatsiooniga tuba.
         - see, mida ma vajan, on avar tuba hea ventilatsiooniga.
+        - mida ma vajan, on avar hea ventilatsiooniga tuba.
+        - mida ma vajan, on avar tuba hea ventilatsiooniga.
+        - avar hea ventilatsiooniga tuba on see, mida ma vajan.
+        - avar tuba hea ventilatsiooniga on see, mida ma vajan.
       not: mida > keda @animate-or-thing(kes,mis) / mille / millel @relative-word-form
     leading-up.2:
       say: M kõige=most rohkem=more | V imetleme=admire | S [ me=we ] | P Niina=nina juures=at>about | O@focus-last tema=her vastupidavust=resilience rasketel=difficult aegadel=times-period+in .
-      also: S V (M P) O / P V S M O / M S V P O
+      also:
+        - S V (M P) O / P V S M O / M S V P O
+        - P S V M O / O V S P M
     leading-up.3:
       say: E teadlastele=researcher+PLURAL+ALLATIVE | V teeb_muret=worry-someone@lead-up-with(teeb_muret) | S@new-subject-last elurikkuse=biodiversity+GENITIVE kadu=loss meie=our jõgedes=river+PLURAL+in .
-      also: S V E
+      also:
+        - S V E
       not: teadlastele > teadlased / teadlasi / teadlaste @experiencer-case(ALLATIVE)
     leading-up.4:
       say: S ainus=only-adj>all@lead-up-with(ainus) , | O2 mida=RELATIVE | S2 [ ma=i ] | T2 pärast=after tüütut=tedious koosolekut=meeting | V2@verb-last-after(mida) tahan=want , | V on=be | C värskendav=refreshing jalutuskäik=walk-noun .
@@ -93,18 +105,24 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: C2@opener-first(ükskõik_kui) ükskõik=no-matter@no-matter-with(ükskõik_kui) kui=how:kui väsinud=tired | S2 Sara=sara | X2 [ ka=PARTICLE ] | V2 on=be , | M patsientidega=patient+PLURAL+with | V on=be | S ta=she | T alati=always | C taktitundeline=tactful .
-      also: C2 S2 X2 V2 , (V S) (T (M C) / M T C) / S2 V (T (M C) / M T C) , C2 S X2 V2
+      also:
+        - C2 S2 X2 V2 , (V S) (T (M C) / M T C) / S2 V (T (M C) / M T C) , C2 S X2 V2
+        - C2 S X2 V2 , (V S2) (T (M C) / M T C)
       not: ükskõik kui > ükskõik kuidas @word-for-this-sense(kui,kuidas) / kui ükskõik @word-before-word(ükskõik,kui) / ükskõik nii @no-matter-with(ükskõik_kui)
     no-matter-how.2:
       say: M2@opener-first(ükskõik_kui) ükskõik=no-matter@no-matter-with(ükskõik_kui) kui=how:kui palju=much | S2 sa=you | O2 mind=i | X2 [ ka=PARTICLE ] | V2 meelitad=flatter , | O@emphasis-first [ oma=own>my ] autot=car | S ma=i | R sulle=you+to | V ei=not laena=lend .
-      also: M2 S2 (O2 X2) V2 , ((S V) (R O) / S R O V / O S R V) / (S V (R O) / S R O V / O S R V) , M2 S2 (O2 X2) V2
+      also:
+        - M2 S2 (O2 X2) V2 , ((S V) (R O) / S R O V / O S R V) / (S V (R O) / S R O V / O S R V) , M2 S2 (O2 X2) V2
+        - M2 S2 (O2 X2) V2 , O (S V) R
     no-matter-how.3:
       say: T2@opener-first(ükskõik_kui) ükskõik=no-matter@no-matter-with(ükskõik_kui) kui=how:kui sageli=often | S2 me=we | O2 rõdu=balcony | V2 puhastame=clean-verb , | S tuvid=pigeon+PLURAL | V tulevad=return | T alati=always | Vb tagasi=return+PART .
       also: T2 S2 (O2 V2) , ((S V) T / T V S) Vb / S V T Vb , T2 S2 (O2 V2)
       not: kui > kuidas @word-for-this-sense(kui,kuidas) / nii / mis @no-matter-with(ükskõik_kui)
     no-matter-how.4:
       say: S ajakirjanik=journalist | V peab=must | Vb kontrollima=check | O iga=every kuulujuttu=rumor , | C2@opener-first(ükskõik_kui) ükskõik=no-matter@no-matter-with(ükskõik_kui) kui=how:kui usutavalt=plausible+ADVERBIAL | S2 see=it | V2 kõlab=sound-verb .
-      also: S V O Vb , C2 S2 V2 / C2 S2 V2 , (V S) (Vb O)
+      also:
+        - S V O Vb , C2 S2 V2 / C2 S2 V2 , (V S) (Vb O)
+        - O V S Vb , C2 S2 V2
       not: kui > kuidas @word-for-this-sense(kui,kuidas) / nii / et @no-matter-with(ükskõik_kui)
     no-matter-how.5:
       say: C2@opener-first(kui) kui=how:kui>no-matter+how@no-matter-with(kui_…_ka_ei) hirmutav=daunting | S2 ülesanne=task | X2 ka=PARTICLE | V2 ei=not@empty-negative(kui_…_ka) tunduks=seem+CONDITIONAL , | S need=this+PLURAL naised=woman+PLURAL | V viivad=finish:lõpule_viima | O selle=it | Vb lõpule=finish:lõpule_viima+PART .
@@ -128,6 +146,10 @@ whatever-happens:
       also:
         - P2 S2 V2 , (V S) (Vb O) / S2 V (Vb O) , P2 S V2
         - ükskõik kuhu Mia läheb, võtab ta kaasa mõne pliiatsi ja visandiploki.
+        - ükskõik kuhu Mia läheb, võtab ta mõne pliiatsi ja visandiploki kaasa.
+        - ükskõik kuhu Mia läheb, ta võtab kaasa mõne pliiatsi ja visandiploki.
+        - Mia võtab kaasa mõne pliiatsi ja visandiploki, ükskõik kuhu ta läheb.
+        - P2 S V2 , V S2 (Vb O)
       not: kuhu > kus @word-for-this-sense(kuhu,kus) / kui / kes @no-matter-with(ükskõik_kuhu)
     covering-every-case.5:
       say: O2@opener-first(ükskõik_millise) ükskõik=no-matter>whichever@no-matter-with(ükskõik_milline) millise=which marsruudi=itinerary | S2 te=you:teie+POLITE | V2 valite=choose , | V veedate=spend-time+you | P poolsaarel=peninsula+on | O kaks=two ööd=night .
@@ -166,31 +188,44 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 kui=if | S2 [ ma=i ] | V2 oleksin=be+CONDITIONAL@mixed-condition | T2 eile_õhtul=last-night | O2 telefoni=phone | V2b laadinud=charge-battery+PARTICIPLE , | V ei=not oleks=be+CONDITIONAL | S me=we | T praegu=now:praegu | C eksinud=lost .
-      also: L2 S2 (V2 (T2 O2 V2b) / T2 O2 V2b V2) , (V S T / S V T) C / S V T C , L2 S2 (V2 (T2 O2 V2b) / T2 O2 V2b V2)
+      also:
+        - L2 S2 (V2 (T2 O2 V2b) / T2 O2 V2b V2) , (V S T / S V T) C / S V T C , L2 S2 (V2 (T2 O2 V2b) / T2 O2 V2b V2)
+        - V2 S2 (T2 O2) V2b , V S T C ~L2
       not: laadinud > laadisin / laadima / laadida @form-needed(PARTICIPLE)
     another-present.2:
       say: L2 kui=if | S2 [ sa=you ] | V2 oleksid=be+CONDITIONAL@mixed-condition | V2b kandnud=wear+PARTICIPLE | O2 paremaid=good+COMPARATIVE kingi=shoe+PLURAL , | V ei=not oleks=be+CONDITIONAL>have | E sul=you+ADESSIVE | T nüüd=now | S ville=blister+PLURAL .
-      also: L2 S2 (V2 (V2b O2) / O2 V2b V2) , (V E) T S / E V (T S) , L2 S2 (V2 (V2b O2) / O2 V2b V2)
+      also:
+        - L2 S2 (V2 (V2b O2) / O2 V2b V2) , (V E) T S / E V (T S) , L2 S2 (V2 (V2b O2) / O2 V2b V2)
+        - V2 S2 (V2b O2) , V E T S ~L2
+        - L2 S2 V2 (V2b O2) , V E S T / T V E S , L2 S2 V2 (V2b O2)
     another-present.3:
       say: S ta=he | V oleks=be+CONDITIONAL@mixed-condition | T praegu=now:praegu>today | C puusepp=carpenter , | L2 kui=if | S2 [ ta=he ] | V2 oleks=be+CONDITIONAL | O2 väljaõppe=apprenticeship:väljaõpe | V2b lõpetanud=finish+PARTICIPLE .
-      also: (S V (T C) / T V S C) , L2 S2 (V2 (O2 V2b) / O2 V2b V2) / L2 S (V2 (O2 V2b) / O2 V2b V2) , V S2 T C
+      also:
+        - (S V (T C) / T V S C) , L2 S2 (V2 (O2 V2b) / O2 V2b V2) / L2 S (V2 (O2 V2b) / O2 V2b V2) , V S2 T C
+        - V2 S (O2 V2b) , V S2 T C ~L2
       not: oleks praegu > oli praegu / on praegu / olema praegu @unreal-result-with(oleks)
     another-present.4:
       say: L2 kui=if | S2 nad=they | V2 poleks=not+be+CONDITIONAL | O2 [ oma=own>their ] pärandit=inheritance | V2b [ ära=squander+PART ] raisanud=squander+PARTICIPLE , | V kuuluks=belong+CONDITIONAL>own-verb@mixed-condition | S viljapuuaed=orchard | T ikka_veel=still | E neile=they+to .
-      also: L2 S2 ((V2 O2) V2b / V2 V2b O2 / O2 V2b V2) , V (S (T E) / E T S / E S T) / (S V (T E) / E V T S) , L2 S2 ((V2 O2) V2b / V2 V2b O2 / O2 V2b V2)
+      also:
+        - L2 S2 ((V2 O2) V2b / V2 V2b O2 / O2 V2b V2) , V (S (T E) / E T S / E S T) / (S V (T E) / E V T S) , L2 S2 ((V2 O2) V2b / V2 V2b O2 / O2 V2b V2)
+        - V2 S2 O2 V2b , V S T E ~L2
       not: kuuluks > kuulus / kuuluma / kuulunud @unreal-result-with(kuuluks)
     another-present.5:
       say: X [ kas=QUESTION ] | S Sara=sara | V oleks=be+CONDITIONAL@mixed-condition | T praegu=now:praegu>today | C arst=doctor , | L2 kui=if | S2 [ tema=her ] vanemad=parent+PLURAL | V2 poleks=not+be+CONDITIONAL | O2 nii=so-degree palju=much | V2b ohverdanud=sacrifice-verb+PARTICIPLE ?
       also: (X S V / V S) (T C) , L2 S2 (V2 (O2 V2b) / O2 V2b V2) / L2 S2 V2 (O2 V2b) , X S V T C
     deducing-the-past.1:
-      say: S keegi=someone | V peab=must-deduction@past-deduction-with(peab_olema_söönud) olema=PERFECT | O koogi=cake | Vb ära=eat+PART söönud=eat+PARTICIPLE , | L2 sest=because | P2 kõikjal=everywhere | V2 on=exist | S2@existing-thing-after-verb puru=crumb .
+      say: S keegi=someone | V peab=must-deduction@past-deduction-with(peab_olema_söönud) olema=PERFECT | O koogi=cake | Vb [ ära=eat+PART ] söönud=eat+PARTICIPLE , | L2 sest=because | P2 kõikjal=everywhere | V2 on=exist | S2@existing-thing-after-verb puru=crumb .
       also:
         - S V (O Vb) , L2 (P2 V2 S2 / S2 V2 P2)
         - keegi peab koogi ära söönud olema, sest kõikjal on puru.
+        - keegi peab koogi olema ära söönud, sest kõikjal on puru.
+        - keegi peab koogi ära söönud olema, sest puru on kõikjal.
       not: söönud > sõi / sööma / süüa @form-needed(PARTICIPLE)
     deducing-the-past.2:
       say: S su=your pass=passport | V ei=not saa=can@past-deduction-with(ei_saa_olla) | Vb olla=PERFECT | Vc aegunud=expire+PARTICIPLE , | L2 sest=because | S2 [ sa=you ] | V2 uuendasid=renew+PAST | O2 seda=it | T2 alles=only:alles eelmisel=last-previous aastal=year .
-      also: S V (Vb Vc) , L2 (S2 V2 O2 T2 / T2 (V2 S2) O2)
+      also:
+        - S V (Vb Vc) , L2 (S2 V2 O2 T2 / T2 (V2 S2) O2)
+        - S V (Vb Vc) , L2 S2 T2 V2 O2
       not: olla > olema @form-of-word(olema,olla) / on / oli @verb-form-after(saama,INFINITIVE)
     deducing-the-past.3:
       say: S [ ma=i ] | V võisin=may+PAST@past-deduction-with(võisin) | O tšeki=receipt | T kontorit=office koristades=tidy-verb+while | Vb [ ära=misplace+PART ] kaotada=misplace .
@@ -199,10 +234,15 @@ hindsight:
     deducing-the-past.4:
       say: S radiaatorid=radiator+PLURAL | V on=be | C külmad=cold , | L2 seega=so | V2 on=PERFECT | S2 küte=heating | X2 ilmselt=probably:ilmselt>must-deduction@past-deduction-with(ilmselt) | T2 öösel=night+during | V2b välja_lülitunud=stop:välja_lülituma .
       clauses: 2=main
-      also: S V C , (L2 V2 (S2 X2 T2) / L2 S2 V2 (X2 T2) / L2 X2 V2 (S2 T2) / S2 V2 L2 (X2 T2)) V2b
+      also:
+        - S V C , (L2 V2 (S2 X2 T2) / L2 S2 V2 (X2 T2) / L2 X2 V2 (S2 T2) / S2 V2 L2 (X2 T2)) V2b
+        - S V C , (L2 V2 (S2 X2) / S2 V2 L2 X2) V2b T2
     deducing-the-past.5:
       say: S mägironijad=mountaineer+PLURAL | V võisid=may+PAST@past-deduction-with(võisid) | M raske=difficult maastiku=terrain tõttu=because-of:tõttu | Vb tagasi=turn-back+PART pöörduda=turn-back .
-      also: S V Vb M / M V S Vb
+      also:
+        - S V Vb M / M V S Vb
+        - mägironijad võisid raske maastiku tõttu pöörduda tagasi.
+        - mägironijad võisid pöörduda tagasi raske maastiku tõttu.
     story.1:
       say: S Mia=mia | V leidis=find+PAST | P oma=own>her stuudio=studio ukse=door tagant=behind+from>at | O kannikesekimbu=violet+bouquet , | L2 aga=but | S2 sedelit=note | V2 ei=not olnud=exist+PAST .
       clauses: 2=main
@@ -243,29 +283,45 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: V2@infinitive-first uurinud=scrutinize+PARTICIPLE@after-with(-nud) | V2b läbi=scrutinize+PART | O2 lepingu=contract+GENITIVE iga=every lehekülje=page , | V kirjutas=sign:alla_kirjutama+PAST | S proua_Novak=ms-novak | O sellele=it | T lõpuks=finally | Vb alla=sign:alla_kirjutama+PART .
-      also: (V2 (V2b O2) / O2 V2b V2) , V S (O T) Vb
+      also:
+        - (V2 (V2b O2) / O2 V2b V2) , V S (O T) Vb
+        - S , V2 (V2b O2) , V (O T) Vb
+        - O2 V2b V2 S V (O T) Vb / V2 (V2b O2) , V S T Vb O
       not: uurinud > uurima / uurida / uurib @form-needed(PARTICIPLE)
     act-after-act.2:
       say: V2@infinitive-first olles=be+CONVERB@shared-subject | P2 Kanadas=canada+in | V2b üles_kasvanud=grow-up+PARTICIPLE , | V olen=be | S [ ma=i ] | C harjunud=accustomed | M pikkade=long külmade=cold talvedega=winter+PLURAL+with .
       also:
         - V2 (P2 V2b) , V S (C M) / S V (C M) , V2 (P2 V2b)
         - olles Kanadas üles kasvanud, olen ma harjunud külmade pikkade talvedega.
+        - P2 V2b V2 , V S (C M)
+        - P2 V2b , V S (C M) ~V2
+        - olles Kanadas üles kasvanud, olen ma külmade pikkade talvedega harjunud.
+        - olles üles kasvanud Kanadas, olen ma harjunud külmade pikkade talvedega.
+        - Kanadas üles kasvanud, olen ma harjunud külmade pikkade talvedega.
       not: olles > olema / olla / omades @form-of-word(olema,olles)
     act-after-act.3:
       say: T pärast=after@after-with(pärast) köögi=kitchen+GENITIVE renoveerimist=renovate+VERBAL_NOUN | V ei=not jäänud=remain+PAST | E meil=we+ADESSIVE | M uue=new mööbli=furniture jaoks=for | S raha=money .
       also: (T V E / E V T) (M S) / E V (M S) T / T E (M S) V
     act-after-act.4:
       say: V2@infinitive-first kogunud=collect+PARTICIPLE@after-with(-nud) | O2 piisavalt=enough proove=specimen+PLURAL , | V naasid=return:naasma+PAST | S teadlased=researcher+PLURAL | P laborisse=laboratory+to .
-      also: O2 V2 , V S P / S , V2 O2 , V P / S V P , V2 O2
+      also:
+        - O2 V2 , V S P / S , V2 O2 , V P / S V P , V2 O2
+        - O2 V2 S V P / S , O2 V2 , V P
       not: kogunud > koguma / koguda / koguvad @form-needed(PARTICIPLE)
     act-after-act.5:
       say: V2@infinitive-first olles=be+CONVERB@shared-subject | T2 kord=once:kord | V2b petta=cheat-swindle saanud=get+PARTICIPLE>PASSIVE , | V on=be | S Tom=tom | T nüüd=now | M ebatavaliselt=unusually odavate=cheap pakkumiste=offer-noun+PLURAL suhtes=about:suhtes | C ettevaatlik=wary .
-      also: V2 (T2 V2b) , V S (T (M C) / M T C) / S , V2 T2 V2b , V T (M C) / S V T (M C) , V2 T2 V2b
+      also:
+        - V2 (T2 V2b) , V S (T (M C) / M T C) / S , V2 T2 V2b , V T (M C) / S V T (M C) , V2 T2 V2b
+        - T2 V2b , V S T (M C) ~V2
+        - T2 V2b S V T (M C) ~V2
+        - saanud kord petta, on Tom nüüd ebatavaliselt odavate pakkumiste suhtes ettevaatlik.
+        - olles kord saanud petta, on Tom nüüd ebatavaliselt odavate pakkumiste suhtes ettevaatlik.
     accompanying-circumstance.1:
       say: S Leo=leo | V jooksis=run+PAST | P mööda=along perrooni=platform , | V2@infinitive-first pigistades=clutch+CONVERB@accompanying-with(-des) | P2 ühes=one käes=hand+in | O2 [ oma=own>his ] piletit=ticket .
       also:
         - S V P , (V2 (P2 O2) / (P2 O2) V2) / (V2 (P2 O2) , / (P2 O2) V2) V S P / S V (P2 O2) V2 P
         - Leo jooksis perrooni mööda, pigistades ühes käes oma piletit.
+        - Leo jooksis perrooni mööda, pigistades oma piletit ühes käes.
       not: pigistades > pigistama / pigistada / pigistav @accompanying-with(-des)
     accompanying-circumstance.2:
       say: S [ me=we ] | V ootasime=wait+PAST | O viimast=last bussi=bus , | S2 sõrmed=finger+PLURAL | M2 külmast=cold-noun+from>because-of | C2 tuimad=numb .
@@ -277,7 +333,9 @@ saying-it-briefly:
       not: meenutades > meenutada / meenutav / meenutamine @accompanying-with(-des)
     accompanying-circumstance.4:
       say: S ma=i | V ei=not suuda=can:suutma | O tööle=work-noun+on | Vb keskenduda=concentrate , | L2 kui=when-link>with@accompanying-with(kui) | S2 autod=car+PLURAL | P2 akna=window taga=behind>outside-of | V2@verb-last-after(kui) tuututavad=honk .
-      also: S V (O Vb) , L2 (S2 P2 V2 / S2 V2 P2 / P2 (S2 V2)) / L2 (S2 (P2 V2) / P2 (S2 V2)) , V S (O Vb)
+      also:
+        - S V (O Vb) , L2 (S2 P2 V2 / S2 V2 P2 / P2 (S2 V2)) / L2 (S2 (P2 V2) / P2 (S2 V2)) , V S (O Vb)
+        - O V S Vb , L2 (S2 P2) V2
     accompanying-circumstance.5:
       say: S reisijad=passenger+PLURAL | V lahkusid=leave+PAST | P umbsest=stuffy rongist=train+from , | V2@infinitive-first torisedes=grumble+CONVERB@accompanying-with(-des) | M2 pika=long hilinemise=delay:hilinemine üle=about:üle .
       also: S V (P M2-V2) / (M2 V2 / V2 M2 ,) V S P
@@ -343,12 +401,14 @@ reports:
         - (M V S / S V M) (T C) / S V (T C) M
         - arvestades konstruktsioonikahjustusi, jääb raamatukogu määramata ajaks suletuks.
         - arvestades konstruktsioonikahjustusi, jääb raamatukogu suletuks määramata ajaks.
+        - raamatukogu jääb määramata ajaks suletuks, arvestades konstruktsioonikahjustusi.
     formal-links.2:
       say: S [ ma=i ] | V kirjutan=write | M seoses=with-regard-to@formal-link-with(seoses) arvega=invoice+COMITATIVE , | O2 mille=RELATIVE | S2 [ te=you:teie+POLITE ] | T2 eelmisel=last-previous nädalal=week | V2@verb-last-after(mille) saatsite=send+PAST .
       clauses: 2=in-M
       also:
         - S V M , O2 S2 V2 T2
         - ma kirjutan arvega seoses, mille te eelmisel nädalal saatsite.
+        - ma kirjutan arvega seoses, mille te saatsite eelmisel nädalal.
       not: arvega > arve / arvele / arvest @preposition-takes-case(seoses,COMITATIVE)
     formal-links.3:
       say: M tehnilise=technical rikke=malfunction+GENITIVE tõttu=owing-to@formal-link-with(tõttu) | V pidime=must+PAST | S [ me=we ] | O teie=your:teie vastuvõtuaja=appointment | Vb edasi=postpone+PART lükkama=postpone .
@@ -359,6 +419,8 @@ reports:
       also:
         - (M V S / S V M) (Vb O) / S V Vb O M
         - uutele reeglitele vastavalt peavad kõik taotlejad täitma samu kriteeriume.
+        - uutele reeglitele vastavalt peavad kõik taotlejad samu kriteeriume täitma.
+        - kõik taotlejad peavad uutele reeglitele vastavalt täitma samu kriteeriume.
       not: uutele reeglitele > uued reeglid / uute reeglite / uusi reegleid @preposition-takes-case(vastavalt,ALLATIVE)
     formal-links.5:
       say: M maksumuse=cost-noun+GENITIVE poolest=in-terms-of@formal-link-with(poolest) | V on=be | S erinevus=difference kahe=two variandi=option vahel=between | C tühine=negligible .
@@ -367,6 +429,9 @@ reports:
         - maksumuse poolest on kahe variandi vahel tühine erinevus.
         - maksumuse poolest on kahe variandi vahel erinevus tühine.
         - maksumuse poolest on kahe variandi erinevus tühine.
+        - kahe variandi erinevus on maksumuse poolest tühine.
+        - kahe variandi vahel on maksumuse poolest tühine erinevus.
+        - kahe variandi vahel on erinevus maksumuse poolest tühine.
     story.1:
       say: S Niina=nina+GENITIVE aruanne=report | V näitas=show+PAST , | L2 et=that-clause | S2 loodusliku=wild:looduslik taimestiku=vegetation eemaldamine=removal | V2 on=be | E2 linna=town+GENITIVE mesilastele=bee+PLURAL+to | C2 kahjulik=detrimental .
       clauses: 2=O
@@ -408,6 +473,7 @@ careful-claims:
       also:
         - S V M Vb / M V Vb S
         - istuva tööga inimesed kipuvad kannatama väsimuse ja seljavalu all.
+        - istuva tööga inimesed kipuvad väsimuse ja seljavalu all kannatama.
       not: kannatama > kannatada / kannata @fixed-pair(kippuma,-ma) / kannatavad @one-verb-changes
     tendencies-and-appearances.2:
       say: S uus=new ravim=medicine | V näib=seem:näima@seeming-with(näima) | Vb leevendavat=alleviate | O valu=pain | M [ ilma=without ] tõsiseid=serious kõrvaltoimeid=side-effect+PLURAL põhjustamata=cause+without .
@@ -428,6 +494,7 @@ careful-claims:
       also:
         - S V Vb M , L2 S2 V2 C2 / L2 S2 V2 C2 , V S (M Vb)
         - õpilased kipuvad rohkem unistama, kui tunnid on üksluised ja pikad.
+        - kui tunnid on üksluised ja pikad, kipuvad õpilased rohkem unistama.
     partial-denial.1:
       say: S kallid=expensive materjalid=material+PLURAL | V ei=not ole=be | X tingimata=necessarily@partial-denial-with(ei_ole_tingimata) | C vastupidavamad=durable+COMPARATIVE | M kui=than odavad=cheap .
       not: ei ole tingimata > ei on tingimata @plain-verb-with(ei) / mitte on tingimata @negation-with(ei) / on ei tingimata @negation-before-verb
@@ -438,7 +505,9 @@ careful-claims:
     partial-denial.3:
       say: S [ mitte=not:mitte@partial-denial-with(mitte_kõik) ] kõik=everything , | O2 mida=RELATIVE | S2 ettevõte=company | V2 võib=can:võima | M2 seaduslikult=legally | V2b teha=do , | V ei=not ole=be | C eetiline=ethical .
       clauses: 2=in-S
-      also: S , O2 S2 (V2 V2b M2 / M2 (V2b V2)) , V C
+      also:
+        - S , O2 S2 (V2 V2b M2 / M2 (V2b V2)) , V C
+        - S , O2 S2 M2 V2 V2b , V C / C V S , O2 S2 V2 M2 V2b
       not: mitte kõik > ei kõik / ära kõik @negation-with(mitte) / kõik mitte @word-before-word(mitte,kõik)
     partial-denial.4:
       say: S me=we | V ei=not ole=be | M päris=entirely:päris@partial-denial-with(ei_ole_päris) | C veendunud=convinced , | L2 et=that-clause | S2 eelised=advantage+PLURAL | V2 kaaluvad=outweigh | O2 puudused=drawback+PLURAL | V2b üles=outweigh+PART .
@@ -493,9 +562,11 @@ negotiating:
       not: et > mis / kas / sest @fixed-pair(tingimusel,et)
     setting-terms.4:
       say: S ta=she | V pärandas=bequeath+PAST | O [ oma=own>her ] maja=house | R linnale=town+to | M tingimusel=on-condition-that@provided-with(tingimusel) , | L2 et=that-clause | A2@topic-first sellest=it+ELATIVE | V2 saab=become | S2@new-subject-last raamatukogu=library .
-      also: (S V R O / O V S R) M , L2 A2 V2 S2
+      also:
+        - (S V R O / O V S R) M , L2 A2 V2 S2
+        - M , L2 A2 V2 S2 , V S (O R)
     setting-terms.5:
-      say: S pank=bank | V rahastab=finance-verb | O projekti=project | M eeldusel=provided-that@provided-with(eeldusel) , | L2 et=that-clause | O2@topic-first selle=it üle=over:üle | V2 teeb_järelevalvet=oversee:järelevalvet_tegema | S2@new-subject-last kogenud=experienced insener=engineer .
+      say: S pank=bank | V rahastab=finance-verb | O projekti=project | M eeldusel=provided-that@provided-with(eeldusel) , | L2 et=that-clause | O2@topic-first [ selle=it üle=over:üle ] | V2 teeb_järelevalvet=oversee:järelevalvet_tegema | S2@new-subject-last kogenud=experienced insener=engineer .
       also: S V O M , L2 S2 (V2 O2) / M , L2 (O2 V2 S2 / S2 V2 O2) , V S O
       not: eeldusel > eeldus / eelduses / eeldusele @form-of-word(eeldus,eeldusel)
     taking-precautions.1:
@@ -513,7 +584,9 @@ negotiating:
     taking-precautions.4:
       say: P sellel=this turul=market+at | V pead=must | S [ sa=you ] | Vb tingima=haggle , | L2 muidu=otherwise@otherwise-with(muidu) | V2 maksad=pay+you | M2 kaks_korda=twice rohkem=more>much .
       clauses: 2=main
-      also: S V (P Vb) , L2 V2 M2 / (P V Vb / V P Vb) , L2 V2 S M2
+      also:
+        - S V (P Vb) , L2 V2 M2 / (P V Vb / V P Vb) , L2 V2 S M2
+        - P S V Vb , L2 V2 M2
       not: muidu > muidu et @word-not-needed(et) / muu / ega @otherwise-with(muidu)
     taking-precautions.5:
       say: X [ palun=please ] | V sõnastage=formulate+IMPERATIVE | O [ oma=own>your ] nõuded=requirement+PLURAL | M selgelt=clearly , | L2 muidu=otherwise@otherwise-with(muidu) | V2 tekib=arise>exist | T2 algusest_peale=outset+from | S2@new-subject-last arusaamatusi=misunderstanding+PLURAL .
@@ -552,26 +625,41 @@ drama:
   sentences:
     instant-succession.1:
       say: T@emphasis-first vaevalt=no-sooner@as-soon-as-with(vaevalt_…_kui) | V olime=PAST_PERFECT | S [ me=we ] | P kanuusse=canoe+into | Vb roninud=climb , | L2 kui=when-link>than | S2 see=it | V2 hakkas=begin+PAST | V2b uppuma=sink-verb .
-      also: (T V S / S V T) (P Vb) , L2 S2 (V2 V2b)
+      also:
+        - (T V S / S V T) (P Vb) , L2 S2 (V2 V2b)
+        - S V P T Vb , L2 S2 (V2 V2b)
       not: kui > et / nagu / millal @fixed-pair(vaevalt,kui)
     instant-succession.2:
       say: T@emphasis-first vaevalt=no-sooner@as-soon-as-with(vaevalt_…_kui) | V oli=PAST_PERFECT | S torm=storm | P linna=town+to | Vb jõudnud=reach , | L2 kui=when-link>than | S2 tuled=light-lamp+PLURAL | V2 hakkasid=begin+PAST | V2b vilkuma=flicker .
-      also: (T V S / S V T) (P Vb) , L2 S2 (V2 V2b)
+      also:
+        - (T V S / S V T) (P Vb) , L2 S2 (V2 V2b)
+        - (T V S / S V T) (P Vb) , L2 V2 (S2 V2b)
+        - vaevalt jõudis torm linna, kui tuled hakkasid vilkuma.
+        - vaevalt jõudis torm linna, kui tuled vilkuma hakkasid.
+        - S V P T Vb , L2 S2 (V2 V2b)
       not: jõudnud > jõudis / jõudma / jõuda @auxiliary-forms-tense(olema,PAST_PERFECT)
     instant-succession.3:
       say: T@emphasis-first vaevalt=hardly@as-soon-as-with(vaevalt_…_kui) | V olin=PAST_PERFECT | S [ ma=i ] | O värava=gate | Vb avanud=open , | L2 kui=when-link | O2@pronoun-early mind=i | V2 ründas=attack+PAST | S2@new-subject-last raevukas=ferocious hani=goose .
-      also: (T V S / S V T) (O Vb) , L2 (O2 V2 S2 / S2 (O2 V2))
+      also:
+        - (T V S / S V T) (O Vb) , L2 (O2 V2 S2 / S2 (O2 V2))
+        - S V O T Vb , L2 (O2 V2 S2 / S2 (O2 V2))
       not: kui > et / nagu / millal @fixed-pair(vaevalt,kui)
     instant-succession.4:
       say: T@emphasis-first vaevalt=no-sooner@as-soon-as-with(vaevalt_…_kui) | V olid=PAST_PERFECT | S nad=they | O aktsiad=share-stock+PLURAL | Vb ostnud=buy , | L2 kui=when-link>than | S2 hind=price | M2 järsult=steep+ADVERBIAL>plummet | V2@verb-last-after(kui) langes=fall:langema+PAST>plummet .
-      also: (T V S / S V T) (O Vb) , L2 S2 (M2 V2)
+      also:
+        - (T V S / S V T) (O Vb) , L2 S2 (M2 V2)
+        - S V O T Vb , L2 S2 (M2 V2)
     instant-succession.5:
       say: T@emphasis-first vaevalt=barely:vaevalt@as-soon-as-with(vaevalt_…_kui) | V oli=PAST_PERFECT | S Tom=tom | O kala=fish | P lauale=table+on | Vb pannud=put , | L2 kui=when-link | S2 kass=cat | P2 selle=it kallale=on:kallale | V2@verb-last-after(kui) kargas=pounce+PAST .
-      also: (T V S / S V T) (O P Vb / Vb O P) , L2 S2 (P2 V2)
+      also:
+        - (T V S / S V T) (O P Vb / Vb O P) , L2 S2 (P2 V2)
+        - S V O T (P Vb) , L2 S2 (P2 V2)
     not-until-then.1:
       say: T@emphasis-first alles=only:alles@only-after-with(alles) pärast=after maksmist=pay+VERBAL_NOUN | V taipasin=realize+PAST | S [ ma=i ] , | C2 kui=how:kui naiivne=naive | S2 [ ma=i ] | V2 olin=PAST_PERFECT | V2b [ olnud=be ] .
       clauses: 2=O
-      also: (T V S / S V T) , C2 S2 (V2 V2b)
+      also:
+        - (T V S / S V T) , C2 S2 (V2 V2b)
+        - T S V , C2 S2 (V2 V2b)
       not: alles pärast > pärast alles @word-before-word(alles,pärast) / kuni pärast / enam pärast @only-after-with(alles)
     not-until-then.2:
       say: T@emphasis-first alles=only:alles>not+until@only-after-with(alles) [ siis=then ] , | L2 kui=when-link | S2 udu=fog | V2 hajus=clear-disperse+PAST , | V nägime=see+PAST | S [ me=we ] | O lossi=castle+GENITIVE siluetti=silhouette .
@@ -625,7 +713,7 @@ likeness:
     imagined-likeness.2:
       say: S ta=she | V naeratas=smile+PAST | M üleolevalt=smugly , | L2 justkui=as-if@as-if-with(justkui) | V2@verb-before-subject-after(justkui) oleks=be+CONDITIONAL | S2 [ ta=she ] | O2 vastust=answer-noun | T2 algusest_peale=beginning+from | V2b teadnud=know+PARTICIPLE .
       also: S V M , L2 (V2 S2) (O2 T2 V2b)
-      not: teadnud > teadis / teadma / teada @form-needed(PARTICIPLE)
+      not: teadnud > teades / teadma / teada @form-needed(PARTICIPLE)
     imagined-likeness.3:
       say: M miks=why | S [ sa=you ] | V vaatad=look | O mind=i , | L2 nagu=as-if:nagu@as-if-with(nagu) | V2@verb-before-subject-after(nagu) oleksin=be+CONDITIONAL | S2 [ ma=i ] | O2 midagi=something taktitut=insensitive | V2b öelnud=say+PARTICIPLE ?
       also: M (S (V O) / V S O) , L2 (V2 S2) (O2 V2b)
@@ -634,13 +722,17 @@ likeness:
       also: S V , L2 (V2 P2 S2 / S2 V2 P2 / P2 V2 S2)
       not: sõidaks > sõitma / sõita / sõitnud @form-needed(CONDITIONAL)
     imagined-likeness.5:
-      say: S [ me=we ] | V kasutame=use | O vett=water , | L2 justkui=as-if@as-if-with(justkui) | V2@verb-before-subject-after(justkui) oleksid=be+CONDITIONAL | S2 meie=our planeedi=planet+GENITIVE ressursid=resource+PLURAL | C2 piiramatud=limitless .
+      say: S [ me=we ] | V kasutame=use | O vett=water , | L2 justkui=as-if@as-if-with(justkui) | V2@verb-before-subject-after(justkui) oleksid=be+CONDITIONAL | S2 [ meie=our ] planeedi=planet+GENITIVE ressursid=resource+PLURAL | C2 piiramatud=limitless .
       also: S V O , L2 S2 V2 C2
     drawing-a-parallel.1:
       say: L2 [ nii=thus ] nagu=just-as@just-as-with(nii_nagu) | S2 jooksja=runner | V2 vajab=need | O2 vastupidavust=stamina , | V vajab=need | S kirjanik=writer | O kannatlikkust=patience .
       also:
         - S V O , L2 S2 V2 O2
         - nagu jooksja vajab vastupidavust, nii vajab kirjanik kannatlikkust.
+        - L2 (S2 O2 V2 / V2 S2 O2) , V S O
+        - S V O L2 S2 O2 ~V2
+        - nagu jooksja vastupidavust vajab, nii vajab kirjanik kannatlikkust.
+        - nagu vajab jooksja vastupidavust, nii vajab kirjanik kannatlikkust.
       not: nagu > kuidas / mis / kas @just-as-with(nii_nagu)
     drawing-a-parallel.2:
       say: L2 [ nii=thus ] nagu=just-as@just-as-with(nii_nagu) | S2 laul=song | V2 võib=can:võima | O2 mälestusi=memory-recollection+PLURAL | V2b äratada=evoke , | V võib=can:võima | O seda=it@stand-in-word(seda) | Vb [ teha=do ] | S@new-subject-last ka=also tuttav=familiar lõhn=smell-noun .
@@ -648,21 +740,31 @@ likeness:
         - L2 S2 V2 (O2 V2b) , V (O-Vb S)
         - nagu laul võib mälestusi äratada, nii võib seda teha ka tuttav lõhn.
         - nagu laul võib äratada mälestusi, nii võib seda teha ka tuttav lõhn.
+        - ka tuttav lõhn võib mälestusi äratada, nii nagu laul võib seda teha.
+        - nii nagu laul võib ka tuttav lõhn mälestusi äratada.
+        - nagu laul võib mälestusi äratada, nii võib ka tuttav lõhn seda teha.
+        - nagu laul võib äratada mälestusi, nii võib ka tuttav lõhn seda teha.
     drawing-a-parallel.3:
       say: L2 [ nii=thus ] nagu=just-as@just-as-with(nii_nagu) | S2 parasiidid=parasite+PLURAL | V2 nõrgestavad=weaken | O2 puud=tree , | V nõrgestab=weaken | S pettus=deceit | O sõprust=friendship .
       also:
         - L2 S2 O2 V2 , V S O / S V O , L2 S2 V2 O2
         - nagu parasiidid nõrgestavad puud, nii nõrgestab pettus sõprust.
+        - S V O L2 S2 O2 ~V2
+        - L2 V2 S2 O2 , V S O
+        - nagu parasiidid puud nõrgestavad, nii nõrgestab pettus sõprust.
       not: nagu > kuidas / mis / kas @just-as-with(nii_nagu)
     drawing-a-parallel.4:
-      say: L2 [ nii=thus ] nagu=just-as@just-as-with(nii_nagu) | S2 mina=i | V2 õppisin=learn+PAST | M2 oma=own>my eelkäijalt=predecessor+from , | V õpite=learn | S teie=you:teie+POLITE | M minult=i+from .
+      say: L2 [ nii=thus ] nagu=just-as@just-as-with(nii_nagu) | S2 mina=i | V2 õppisin=learn+PAST | M2 [ oma=own>my ] eelkäijalt=predecessor+from , | V õpite=learn | S teie=you:teie+POLITE | M minult=i+from .
       also:
         - L2 S2 M2 V2 , V S M / S V M , L2 S2 (V2 M2)
         - nagu mina õppisin oma eelkäijalt, nii õpite teie minult.
+        - nagu mina oma eelkäijalt õppisin, nii õpite teie minult.
       not: nagu > kuidas / mis / kas @just-as-with(nii_nagu)
     drawing-a-parallel.5:
       say: S lapsed=child+PLURAL | V vajavad=need>rely | M [ oma=own>their ] vanematelt=parent+PLURAL+from | O kindlustunnet=reassurance , | L2 [ nii=thus ] nagu=just-as@just-as-with(nii_nagu) | S2 taimed=plant+PLURAL | V2 [ vajavad=need>rely ] | O2 valgust=light .
-      also: S V O M , L2 S2 V2 O2 / L2 S2 V2 O2 , V S (M O)
+      also:
+        - S V O M , L2 S2 V2 O2 / L2 S2 V2 O2 , V S (M O)
+        - nagu taimed vajavad valgust, nii vajavad lapsed oma vanematelt kindlustunnet.
     story.1:
       say: S Tomi=tom+GENITIVE uus=new õpilane=apprentice:õpilane | V põrnitses=stare+PAST | O oma=own>her kõrbenud=burn-intransitive+PARTICIPLE kastet=sauce , | L2 nagu=as-if:nagu | V2@verb-before-subject-after(nagu) oleks=be+CONDITIONAL | S2 maailmalõpp=world+end | C2 käes=hand+in>end-verb .
     story.2:
@@ -701,6 +803,8 @@ degrees:
       also:
         - S V (X Vb O / O X Vb) , Xb
         - Omar oskab vaevu muna keeta, keeruka õhtusöögi valmistamisest rääkimata.
+        - Omar oskab vaevu keeta muna, keeruka õhtusöögi valmistamisest rääkimata.
+        - S X V (O Vb) , Xb
       not: valmistamisest > valmistamine / valmistamist / valmistada @preposition-takes-case(rääkimata,ELATIVE)
     even-less-likely.2:
       say: E mul=i+ADESSIVE | V ei=not ole=be>have | S aega=time | O [ isegi=even ] sisukokkuvõtet=synopsis | Vb lugeda=read , | X@long-phrase-last rääkimata=let-alone@let-alone-with(rääkimata) kogu=whole stsenaariumist=screenplay+ELATIVE .
@@ -709,6 +813,10 @@ degrees:
         - mul ei ole isegi aega sisukokkuvõtet lugeda, rääkimata kogu stsenaariumist.
         - mul ei ole aega isegi sisukokkuvõtet lugeda, kogu stsenaariumist rääkimata.
         - mul ei ole aega lugeda isegi sisukokkuvõtet, kogu stsenaariumist rääkimata.
+        - O V E S Vb , X
+        - mul ei ole isegi aega lugeda sisukokkuvõtet, rääkimata kogu stsenaariumist.
+        - mul ei ole isegi aega sisukokkuvõtet lugeda, kogu stsenaariumist rääkimata.
+        - E V O S Vb , X
       not: stsenaariumist > stsenaarium / stsenaariumi / stsenaariumile @preposition-takes-case(rääkimata,ELATIVE)
     even-less-likely.3:
       say: S me=we | V ei=not saa=can | Vb endale=self+to>afford lubada=afford | O [ isegi=even ] äärelinnakorterit=suburban+apartment , | X@long-phrase-last rääkimata=let-alone@let-alone-with(rääkimata) veeäärsest=waterfront majast=house+ELATIVE .
@@ -718,6 +826,7 @@ degrees:
         - me ei saa lubada endale isegi äärelinnakorterit, rääkimata veeäärsest majast.
         - me ei saa endale lubada isegi äärelinnakorterit, veeäärsest majast rääkimata.
         - me ei saa endale isegi äärelinnakorterit lubada, veeäärsest majast rääkimata.
+        - me ei saa lubada endale isegi äärelinnakorterit, veeäärsest majast rääkimata.
     even-less-likely.4:
       say: S isegi=even professionaal=professional-noun | V ei=not suudaks=can:suutma+CONDITIONAL | M sellise=such täpsusega=precision+with | Vb töötada=work , | X@long-phrase-last rääkimata=let-alone@let-alone-with(rääkimata) amatöörist=amateur+ELATIVE .
       also:
@@ -726,7 +835,7 @@ degrees:
         - isegi professionaal ei suudaks töötada sellise täpsusega, amatöörist rääkimata.
       not: amatöörist > amatöör / amatööri / amatööril @preposition-takes-case(rääkimata,ELATIVE)
     even-less-likely.5:
-      say: S ta=he | V ei=not ilmutanud=show:ilmutama+PAST | T kunagi=ever>never | O [ mingit=any:mingi ] kahetsust=remorse , | L2@linker-takes-first-place(ammugi) ammugi=let-alone:ammugi@let-alone-with(ammugi) | V2 ei=not vabandanud=apologize+PAST | S2 [ ta=he ] | M2 oma=own>his andestamatu=inexcusable käitumise=behavior pärast=because-of>for .
+      say: S ta=he | V ei=not ilmutanud=show:ilmutama+PAST | T kunagi=ever>never | O [ mingit=any:mingi ] kahetsust=remorse , | L2@linker-takes-first-place(ammugi) ammugi=let-alone:ammugi@let-alone-with(ammugi) | V2 ei=not vabandanud=apologize+PAST | S2 [ ta=he ] | M2 [ oma=own>his ] andestamatu=inexcusable käitumise=behavior pärast=because-of>for .
       clauses: 2=main
       also: (S V (T O) / T V S O) , L2 (V2 S2 M2 / S2 (V2 M2))
     correcting-an-impression.1:

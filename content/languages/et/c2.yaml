@@ -29,17 +29,21 @@ understatement:
     double-negative.3:
       say: S kahe=two pere=family+GENITIVE leppimine=reconciliation | V ei=not ole=be | T isegi=even praegu=now:praegu | C võimatu=impossible@double-negative .
       also: S V C T / T V S C
-      not: võimatu > võimatut @complement-case(NOMINATIVE) / ebavõimalik / võimata @form-of-word(võimalik,võimatu)
+      not: võimatu > võimatut @complement-case(NOMINATIVE) / ebavõimalik / võimalikuta @form-of-word(võimalik,võimatu)
     double-negative.4:
       say: S [ ma=i ] | V ei=not saa=can | Vb öelda=say , | L2 et=that-clause | S2 [ ma=i ] | V2 ei=not@double-negative tunneks=feel+CONDITIONAL | M2 [ oma=own>my ] üliõpilasaastate=student+year+PLURAL järele=for:järele | O2 nostalgiat=nostalgia .
       clauses: 2=O
       also: S V Vb , L2 S2 (V2 O2 M2 / M2 O2 V2)
     double-negative.5:
       say: S nii=so-degree>such vaevarikka=arduous teekonna=journey+GENITIVE riskid=risk+PLURAL | V ei=not ole=be | E meile=we+to | C teadmata=know+without>unaware@double-negative .
-      also: E V (C S)
+      also:
+        - E V (C S)
+        - S E C V
     dry-irony.1:
       say: S kolme=three vihmavarju=umbrella kaotamine=lose+VERBAL_NOUN | T ühe=one nädalaga=week+within | V ei=not ole=be | X just=exactly:just>hardly-ironic@understatement-with(ei_ole_just) | C eksimatu=infallible mälu=memory+GENITIVE tõend=proof .
-      also: T S V X C / S T X C V / S T C X V
+      also:
+        - T S V X C / S T X C V / S T C X V
+        - kolme vihmavarju ühe nädalaga kaotamine ei ole just eksimatu mälu tõend.
     dry-irony.2:
       say: S meie=our hotell=hotel | P@place-after-subject lennujaama=airport ja=and kiirtee=highway vahel=between | V oli=be+PAST | C kõike=everything>anything-but@understatement-with(kõike_muud_kui) muud=other:muu kui=than rahulik=tranquil .
       also: meie hotell kiirtee ja lennujaama vahel oli kõike muud kui rahulik.
@@ -93,24 +97,30 @@ speeches:
     rhetorical-question.1:
       say: S kes=who@rhetorical-question meist=we+among | V poleks=not+be+CONDITIONAL | T kunagi=ever>never | Vb järele_andnud=succumb | O@long-phrase-last kiusatusele=temptation+to | O2 raske=difficult ülesanne=task | V2@infinitive-last edasi_lükata=postpone ?
       clauses: 2=in-O
-      also: S (V T) Vb O (O2 V2)
+      also:
+        - S (V T) Vb O (O2 V2)
+        - S V T O Vb O2 V2
       not: meist > meid / meil / meile @form-of-word(meie,meist)
     rhetorical-question.2:
       say: O mida=what | V arvavad=think | M meist=we+about | S järelpõlved=posterity+PLURAL , | L2 kui=if | S2 [ me=we ] | V2 raiskame=squander | V2b [ ära=squander+PART ] | O2 kõik=everything , | O3 mille=RELATIVE | V3 oleme=PERFECT+we | V3b pärinud=inherit ?
       clauses: 3=in-O2
       notes: rhetorical-question
-      also: O (V (M S) / S (M V)) , L2 S2 V2 V2b O2 , O3 (V3 V3b) / O (V (M S) / S M V) , L2 V2 V2b O2 , O3 S2 (V3 V3b) / L2 S2 V2 V2b O2 , O3 (V3 V3b) , O (V (M S) / S M V)
+      also:
+        - O (V (M S) / S (M V)) , L2 S2 V2 V2b O2 , O3 (V3 V3b) / O (V (M S) / S M V) , L2 V2 V2b O2 , O3 S2 (V3 V3b) / L2 S2 V2 V2b O2 , O3 (V3 V3b) , O (V (M S) / S M V)
+        - O (V (M S) / S M V) , L2 S2 (V2 O2 V2b , O3 (V3 V3b) / O2 , O3 (V3 V3b) , V2b V2)
     rhetorical-question.3:
       say: S mis=what@rhetorical-question kasu=use-benefit | V on=be | M suurest=great-degree andest=talent+ELATIVE , | L2 kui=if>without | V2@verb-before-new-subject puudub=lack>without | S2 visadus=tenacity | O3 töö=work-noun | V3@infinitive-last lõpetada=finish ?
       clauses: 3=in-S2
-      also: S (V M) , L2 V2 S2 (O3 V3) / L2 V2 S2 O3 V3 , S V M
+      also:
+        - S (V M) , L2 V2 S2 (O3 V3) / L2 V2 S2 O3 V3 , S V M
+        - S (V M) , L2 S2 O3 V3 V2
       not: suurest andest > suur anne / suurt annet / suure ande @verb-takes-case(kasu_olema,ELATIVE)
     rhetorical-question.4:
       say: M kuidas=how@rhetorical-question | S [ ma=i ] | V saaksin=can+CONDITIONAL | O sellist=such südametut=callous käitumist=behavior | Vb heaks_kiita=condone | L2 ja=and | O2 end=self | X2 ikkagi=nevertheless | C2 arstiks=doctor+TRANSLATIVE | V2@verb-after-object nimetada=call-name ?
       clauses: 2=main
       also: M (S V) (O Vb) L2 ((O2 X2) C2 V2 / V2 (O2 X2) C2 / X2 V2 O2 C2)
     rhetorical-question.5:
-      say: X [ kas=QUESTION ] | S [ te=you-plural ] | Xb tõesti=really@rhetorical-question | V usute=believe , | L2 et=that-clause | S2 puhas=clean vesi=water | V2 on=be | C2 vaid=only:vaid kaup=commodity nagu=like-similar iga=every>any teine=other ?
+      say: X [ kas=QUESTION ] | S [ te=you-plural ] | Xb tõesti=really@rhetorical-question | V usute=believe , | L2 et=that-clause | S2 puhas=clean vesi=water | V2 on=be | C2 [ vaid=only:vaid ] kaup=commodity nagu=like-similar iga=every>any teine=other ?
       clauses: 2=O
       also: (X (S V Xb / Xb (S V)) / V S Xb) , L2 S2 V2 C2
       not: nagu iga teine > nagu teine iga / kuidas iga teine / nagu iga teist @fixed-expression(nagu_iga_teine)
@@ -126,6 +136,9 @@ speeches:
       also:
         - S V C , L2 S2 C2
         - kuulsus on üürike ja kärarikas, tõeline sõprus aga püsiv ja vaikne.
+        - kuulsus on üürike ja kärarikas, tõeline sõprus aga vaikne ja püsiv.
+        - kuulsus on kärarikas ja üürike, tõeline sõprus aga püsiv ja vaikne.
+        - kuulsus on üürike ja kärarikas, aga tõeline sõprus püsiv ja vaikne.
     balanced-opposites.3:
       say: S me=we | V ei=not tulnud=come+PAST | X [ mitte=not:mitte ] | O minevikku=past-noun | Vb taga_nutma=lament , | L2 vaid=but-rather@parallel-halves | O2 tulevikuks=future+for | V2@verb-after-object valmistuma=prepare:valmistuma .
       clauses: 2=main
@@ -177,13 +190,14 @@ contracts:
     rights-and-duties.1:
       say: E üürnikul=tenant+ADESSIVE | V on=be | S õigus=right-entitlement>entitled@formal-right-with(on_õigus) | O2 aeda=garden | V2@infinitive-last kasutada=use | Sb ja=and kohustus=obligation>obliged@formal-duty-with(on_kohustus) | O3 seda=it | V3@infinitive-last hooldada=maintain .
       clauses: 2=in-S 3=in-Sb
-      also: E V (S (O2 V2) Sb (O3 V3))
+      also: E V S (O2 V2) Sb (O3 V3)
       not: üürnikul > üürnik / üürnikku / üürnikule @experiencer-case(ADESSIVE)
     rights-and-duties.2:
       say: S kõik=all töötajad=employee+PLURAL | V on=be | C kohustatud=obliged>require@formal-duty-with(on_kohustatud) | Vb järgima=adhere:järgima | O labori=laboratory+GENITIVE rangeid=stringent ohutusreegleid=safety+rule+PLURAL .
       also:
         - S V C O Vb / O V C Vb S
         - kõik töötajad on kohustatud järgima rangeid labori ohutusreegleid.
+        - kõik töötajad on kohustatud rangeid labori ohutusreegleid järgima.
       not: järgima > järgida / järgivad / järgimine @fixed-pair(kohustatud,-ma)
     rights-and-duties.3:
       say: S leping=contract | V sätestab=stipulate@formal-duty-with(sätestama) , | L2 et=that-clause | S2 [ me=we ] | V2 peame=must | O2 iga=every arve=invoice | V2b tasuma=pay:tasuma | T2 kolmekümne=thirty päeva=day jooksul=within .
@@ -203,7 +217,7 @@ contracts:
       also:
         - L2 S2 V2 (O2 V2b V2c / V2c (O2 V2b) / O2 V2c V2b) , V S T / S V T , L2 S2 V2 (O2 V2b V2c / V2c (O2 V2b))
         - V2 S2 (O2 V2b V2c / V2c (O2 V2b)) , V S T ~L2
-      not: jätma > jätta / jätab / jätnud @fixed-pair(peaks,-ma)
+      not: jätma > jätta / jätmas / jätnud @fixed-pair(peaks,-ma)
     remote-condition.2:
       say: L2 [ juhul=case:juht@remote-condition-with(juhul_kui) ] kui=if | S2 te=you:teie+POLITE | O2 laenu=loan | T2 tähtajaks=on-time:tähtajaks | V2b tagasi=repay+PART | V2@verb-last-after(kui) ei=not maksa=repay , | V lisandub=accrue | S täiendav=additional intress=interest-money .
       also: L2 S2 (V2 (O2 T2 V2b) / (O2 T2) V2b V2) , V S / S V , L2 S2 (V2 (O2 T2 V2b) / (O2 T2) V2b V2)
@@ -216,7 +230,7 @@ contracts:
       also:
         - L2 (M2 V2 (V2b S2) / V2 V2b S2 M2) , V S O / S V O , L2 (M2 V2 (V2b S2) / V2 V2b S2 M2)
         - V2 M2 (V2b S2) , V S O ~L2
-      not: tekkima > tekkida / tekib / tekkinud @fixed-pair(peaks,-ma)
+      not: tekkima > tekkida / tekkimas / tekkinud @fixed-pair(peaks,-ma)
     remote-condition.5:
       say: L2 kui=if | S2 ostjad=buyer+PLURAL | V2 peaksid=should@remote-condition-with(peaksid) | O2 tehingust=sale:tehing+from | V2b taganema=withdraw , | V kaotaksid=lose+CONDITIONAL>forfeit | S nad=they | M pöördumatult=irrevocably | O [ oma=own>their ] tagatisraha=deposit .
       also:
@@ -269,22 +283,29 @@ research:
       also: S V (C M) , L2 O2 (V2 V2b)
       not: kuivõrd > kuidas / kuigi / sest @fixed-pair(niivõrd,kuivõrd)
     to-what-extent.4:
-      say: S [ ma=i ] | V olin=PAST_PERFECT alahinnanud=underestimate , | M2 mil=which:mis määral=degree@extent-with(mil_määral) | V2 võivad=can:võima | S2 mu=my enda=own:enda eelarvamused=preconception+PLURAL | O2 tulemusi=result+PLURAL | V2b moonutada=skew .
+      say: S [ ma=i ] | V olin=PAST_PERFECT alahinnanud=underestimate , | M2 mil=which:mis määral=degree@extent-with(mil_määral) | V2 võivad=can:võima | S2 mu=my [ enda=own:enda ] eelarvamused=preconception+PLURAL | O2 tulemusi=result+PLURAL | V2b moonutada=skew .
       clauses: 2=O
       also: S V , M2 ((V2 S2) (O2 V2b) / S2 O2 V2b V2)
     to-what-extent.5:
       say: M mil=which:mis määral=extent@extent-with(mil_määral) | V sõltub=depend | S teie=your:teie prognooside=forecast:prognoos+PLURAL täpsus=accuracy | O kohalikest=local meteoroloogilistest=meteorological andmetest=data+ELATIVE ?
-      also: M S (V O)
+      also:
+        - M S (V O)
+        - M V O S
       not: mil määral > mil määr / mil määrale / kes määral @fixed-expression(mil_määral)
     denying-an-inference.1:
       say: S korrelatsioon=correlation kahe=two asja=thing vahel=between | V ei=not tähenda=mean@deny-inference-with(ei_tähenda) , | L2 et=that-clause | S2 üks=one | V2 põhjustab=cause | O2 teist=other .
       clauses: 2=O
-      also: S V , L2 S2 O2 V2
+      also:
+        - S V , L2 S2 O2 V2
+        - kahe asja korrelatsioon ei tähenda, et üks põhjustab teist.
+        - kahe asja korrelatsioon ei tähenda, et üks teist põhjustab.
       not: ei tähenda > ei tähendab / ei tähendama @plain-verb-with(ei) / mitte tähendab @negation-with(ei)
     denying-an-inference.2:
       say: S [ ainuüksi=only:ainuüksi ] see=that , | L2 et=that-clause>because | S2 väljapaistev=eminent professor=professor | O2 teooriat=theory | V2@verb-last-after(et) toetab=support , | V ei=not tähenda=mean@deny-inference-with(ei_tähenda) | T [ veel=yet ] , | L3 et=that-clause | S3 see=it | V3 on=be | C3 õige=correct .
       clauses: 2=in-S 3=O
-      also: S , L2 (S2 (O2 V2) / O2 V2 S2) , V T , L3 S3 (V3 C3)
+      also:
+        - S , L2 (S2 (O2 V2) / O2 V2 S2) , V T , L3 S3 (V3 C3)
+        - S , L2 S2 (O2 V2) , T V , L3 S3 (V3 C3)
     denying-an-inference.3:
       say: S muutus=change-noun | V on=be | C peaaegu=almost märkamatu=imperceptible , | L2 kuid=but:kuid | M2 sellest=it+ELATIVE | V2 ei=not järeldu=follow-logically@deny-inference-with(ei_järeldu) , | L3 et=that-clause | S3 [ me=we ] | V3 võime=can:võima | O3 seda=it | V3b eirata=ignore .
       clauses: 2=main 3=S2
@@ -338,7 +359,9 @@ diplomacy:
   sentences:
     softened-disagreement.1:
       say: X kogu_lugupidamise_juures=with-all-due-respect , | Xb kas=QUESTION>whether | S see=this taktika=tactic | V ei=not või=may@soften-with(kas_…_ei_või) | Vb osutuda=turn-out:osutuma>be | Xc [ hoopis=rather:hoopis ] | C mõnevõrra=somewhat kahjulikuks=counterproductive ?
-      also: X , Xb S (V Xc (C Vb) / Xc C Vb V)
+      also:
+        - X , Xb S (V Xc (C Vb) / Xc C Vb V)
+        - X , Xb (V S (Xc (C Vb) / Vb Xc C) / S Xc V (C Vb))
     softened-disagreement.2:
       say: S [ ma=i ] | V mõistan=understand:mõistma | O su=your meelehärmi=frustration , | L2 kuid=but:kuid | S2 [ ma=i ] | V2 ei=not ole=be | C2 kindel=certain@soften-with(ma_ei_ole_kindel) , | L3 et=that-clause | S3 ta=he | V3 tegutses=act+PAST | M3 pahatahtlikkusest=malice+because-of .
       clauses: 2=main 3=O2
@@ -347,7 +370,9 @@ diplomacy:
     softened-disagreement.3:
       say: E sul=you+ADESSIVE | V võib=may | X vabalt=quite-possibly | S õigus=right-person | Vb olla=be , | L2 aga=but | X2 kas=QUESTION | S2 leplikum=conciliatory+COMPARATIVE toon=tone | V2 ei=not aitaks=help+CONDITIONAL@soften-with(kas_…_ei_aitaks) | O2 meid=we | M2 rohkem=more ?
       clauses: 2=main
-      also: E V X (S Vb) , L2 X2 (S2 (V2 O2 M2 / O2 M2 V2) / O2 V2 (M2 S2))
+      also:
+        - E V X (S Vb) , L2 X2 (S2 (V2 O2 M2 / O2 M2 V2) / O2 V2 (M2 S2))
+        - E V X (S Vb) , L2 X2 V2 (S2 O2) M2
       not: sul > sa / sind / sulle @experiencer-case(ADESSIVE)
     softened-disagreement.4:
       say: S [ me=we ] | V näeme=see | O asja=matter | M veidi=slightly@soften-with(veidi) teisiti=differently , | L2 kuna=because:kuna | S2 kasumlikkus=profitability | V2 ei=not ole=be | C2 meie=our ainus=sole mure=concern .
@@ -359,7 +384,9 @@ diplomacy:
       not: kinnitavat > kinnitavad / kinnitama / kinnitada @fixed-pair(näima,-vat)
     tactful-refusal.1:
       say: L2 kuigi=although | S2 [ ma=i ] | V2 hindan=appreciate | M2 [ väga=very ] | O2 teie=your:teie heldet=generous pakkumist=proposition , | V pean=must+i | X kahjuks=unfortunately>regret@tactful-refusal-with(kahjuks) | Vb ära_ütlema=decline .
-      also: L2 S2 (V2 (M2 O2) / M2 V2 O2 / O2 M2 V2) , V X Vb / L2 V2 (M2 O2) , V S2 X Vb / (S2 V X / X V S2) Vb , L2 V2 (M2 O2) / (V X) Vb , L2 S2 V2 (M2 O2)
+      also:
+        - L2 S2 (V2 (M2 O2) / M2 V2 O2 / O2 M2 V2) , V X Vb / L2 V2 (M2 O2) , V S2 X Vb / (S2 V X / X V S2) Vb , L2 V2 (M2 O2) / (V X) Vb , L2 S2 V2 (M2 O2)
+        - L2 S2 V2 (M2 O2) , X V Vb
       not: kahjuks > kahju / kahjulik / kahjuga @tactful-refusal-with(kahjuks)
     tactful-refusal.2:
       say: X kahjuks=unfortunately>regret@tactful-refusal-with(kahjuks) | V@verb-second ei=not ole=be | E meil=we+ADESSIVE | C võimalik=possible>able | O teie=your:teie festivali=festival | T tänavu=this+year | Vb rahaliselt_toetada=subsidize .
@@ -376,7 +403,9 @@ diplomacy:
       also: (S V (O M) / S M V O / M V S O) , L2 (X2 V2 S2 / S2 V2 X2) C2
     tactful-refusal.5:
       say: L2 kuigi=although | S2 me=we | V2 ei=not ole=be | C2 edasise=future-adj:edasine koostöö=collaboration vastu=against>averse , | V ei=not saa=can | S me=we | X kahjuks=unfortunately@tactful-refusal-with(kahjuks) | O nende=this+PLURAL tingimustega=terms+with | Vb nõustuda=agree-consent>accept .
-      also: L2 S2 (V2 C2) , V S (X (O Vb) / O X Vb) / (S V X / X V S) (O Vb) , L2 S2 (V2 C2)
+      also:
+        - L2 S2 (V2 C2) , V S (X (O Vb) / O X Vb) / (S V X / X V S) (O Vb) , L2 S2 (V2 C2)
+        - L2 S2 (V2 C2) , (S (V X) / X V S) (O Vb)
     story.1:
       say: S Omar=omar , | S2 kes=RELATIVE | V2 pidas=consider-regard+PAST | O2 end=self | C2 kitarrivirtuoosiks=guitar+virtuoso , | V pakkus=offer+PAST | O end=self>offer | T igal=every õhtul=evening | P Tomi=tom+GENITIVE restorani=restaurant+to | Vb mängima=play-music .
       clauses: 2=in-S
@@ -422,12 +451,14 @@ literature:
         - S V P
         - viljapuuaia lõpus seisis karmi ilmega maja logiseva puutrepiga.
         - viljapuuaia lõpus seisis karmi ilmega logiseva puutrepiga maja.
+        - karmi ilmega logiseva puutrepiga maja seisis viljapuuaia lõpus.
     setting-a-scene.3:
       say: P väljas=outside-adv | V puhus=blow+PAST | S@new-subject-last tormituul=gale , | P2 sees=inside-adv | L2@particle-second(aga) aga=whereas:aga>while | V2 kössitasid=huddle+PAST | S2 rändurid=traveler+PLURAL | P2b väreleva=flicker:värelema+PARTICIPLE küünla=candle ümber=around .
       clauses: 2=main
       also:
         - (P V S / S V P) , (L2 P2 V2 S2 / P2 V2 (L2 S2) / P2 L2 V2 S2 / (S2 L2) V2 P2) P2b
         - väljas puhus tormituul, sees aga kössitasid rändurid ümber väreleva küünla.
+        - väljas puhus tormituul, aga sees kössitasid rändurid ümber väreleva küünla.
       not: küünla > küünal / küünalt / küünlal @postposition-takes-case(ümber,GENITIVE)
     setting-a-scene.4:
       say: P kõrgel=high-adv>high magava=sleep+PARTICIPLE linna=town kohal=over | V@verb-before-new-subject istus=perch+PAST | Pb kaunistatud=ornate raudrõdul=iron+balcony+on | S@new-subject-last üksik=solitary öökull=owl .
@@ -450,10 +481,16 @@ literature:
     foreshadowing.3:
       say: S keegi=anyone>nobody meist=we+among | V ei=not aimanud=suspect:aimama+PAST@foreshadow-with(ei_aimanud) | T tollal=at-that-time , | L2 et=that-clause | S2 tasane=gentle:tasane vihm=rain | V2 kuulutas=herald+PAST | O2 sajandi=century+GENITIVE üleujutust=flood .
       clauses: 2=O
-      also: (T (V S) / S T V) , L2 S2 V2 O2
+      also:
+        - (T (V S) / S T V) , L2 S2 V2 O2
+        - meist ei aimanud tollal keegi, et tasane vihm kuulutas sajandi üleujutust.
+        - tollal ei aimanud meist keegi, et tasane vihm kuulutas sajandi üleujutust.
+        - meist keegi ei aimanud tollal, et tasane vihm kuulutas sajandi üleujutust.
     foreshadowing.4:
       say: S see=it | V pidi=must+PAST@foreshadow-with(pidi) | Vb jääma=remain>be | C nende=their viimaseks=last ühiseks=together:ühine suveks=summer+TRANSLATIVE | T enne=before peredevahelist=family+between lõhet=rift .
-      also: S V C Vb T / S V T Vb C / T V S Vb C
+      also:
+        - S V C Vb T / S V T Vb C / T V S Vb C
+        - see jäi nende viimaseks ühiseks suveks enne peredevahelist lõhet.
       not: jääma > jääda / jäi / jäänud @fixed-pair(pidi,-ma)
     foreshadowing.5:
       say: S aeg=time | V pidi=must+PAST@foreshadow-with(pidi) | R@pronoun-early mulle=i+to | T lõpuks=eventually | Vb õiguse_andma=vindicate , | L2 kuid=but:kuid | T2 tol=that:too õhtul=evening | V2 võeti=receive:vastu_võtma+IMPERSONAL+PAST | O2 mu=my hoiatus=warning | V2b vastu=receive:vastu_võtma+PART | M2 pilkega=derision+with .
@@ -495,7 +532,9 @@ layers:
     nested-clauses.1:
       say: S [ ma=i ] | V kahtlustan=suspect , | L2 et=that-clause | S2 mees=man , | S3 kes=RELATIVE@nested-clauses | R3 meile=we+to | O3 selle=this antiikse=antique kella=clock | V3@verb-last-after(kes) müüs=sell+PAST , | V2 mõtles=fabricate+PAST | O2 kogu=whole [ selle=its ] päritoluloo=origin+story | V2b välja=fabricate+PART .
       clauses: 2=O 3=in-S2
-      also: S V , L2 S2 , S3 ((R3 O3) V3 / V3 (R3 O3)) , V2 (O2 V2b)
+      also:
+        - S V , L2 S2 , S3 ((R3 O3) V3 / V3 (R3 O3)) , V2 (O2 V2b)
+        - S V , L2 S2 , S3 ((R3 O3) V3 / V3 (R3 O3)) , O2 V2b V2
       not: kes > mis @animate-or-thing(kes,mis) / keda / kelle @relative-word-form
     nested-clauses.2:
       say: S kuraator=curator | V tunnistas=admit+PAST , | L2 et=that-clause | S2 vaas=vase , | O3 mille=RELATIVE@nested-clauses | S3 muuseum=museum | V3 oli=PAST_PERFECT | V3b ostnud=buy , | V2 on=be | C2 koopia=copy-imitation .
@@ -522,7 +561,7 @@ layers:
       also: O , X , V M / X , O V M / O V M , X
       not: ütlema > öelda / ütleb / öeldud @fixed-pair(pidama,-ma)
     the-aside.2:
-      say: S mu=my vanem_vend=older-brother , | S2 kes=RELATIVE | X2@aside-after-phrase muide=incidentally@extra-information | V2 jälestab=abhor | O2 pikki=long kõnesid=speech+PLURAL , | V rääkis=speak+PAST | T peaaegu=almost kaks=two tundi=hour .
+      say: S [ mu=my ] vanem_vend=older-brother , | S2 kes=RELATIVE | X2@aside-after-phrase muide=incidentally@extra-information | V2 jälestab=abhor | O2 pikki=long kõnesid=speech+PLURAL , | V rääkis=speak+PAST | T peaaegu=almost kaks=two tundi=hour .
       clauses: 2=in-S
       also: S , S2 (X2 V2 O2) , V T
       not: kes > mis @animate-or-thing(kes,mis) / keda / kelle @relative-word-form
@@ -577,8 +616,13 @@ near-misses:
       also: S V (M T Vb / T Vb M)
       not: toetuseta > toetus / toetust / toetusega @preposition-takes-case(ilma,ABESSIVE)
     deciding-factor.2:
-      say: L2 [ kui=if ] | V2@verb-before-new-subject poleks=not+be+CONDITIONAL@were-it-not-with(kui_poleks_olnud) [ olnud=be+PARTICIPLE ] | S2 teie=your:teie tarka=wise nõuannet=counsel+PARTITIVE , | V oleksin=be+CONDITIONAL | S [ ma=i ] | O selle=that lepingu=contract | Vb allkirjastanud=sign .
-      also: L2 V2 S2 , V S Vb O / S V (O Vb) , L2 V2 S2
+      say: L2 kui=if | V2@verb-before-new-subject poleks=not+be+CONDITIONAL@were-it-not-with(kui_poleks_olnud) [ olnud=be+PARTICIPLE ] | S2 teie=your:teie tarka=wise nõuannet=counsel+PARTITIVE , | V oleksin=be+CONDITIONAL | S [ ma=i ] | O selle=that lepingu=contract | Vb allkirjastanud=sign .
+      also:
+        - L2 (V2 S2) , V S (O Vb) / S V (O Vb) , L2 (V2 S2)
+        - V2 S2 , V S (O Vb) ~L2
+        - S V (O Vb) , V2 S2 ~L2
+        - kui poleks teie tarka nõuannet olnud, oleksin ma selle lepingu allkirjastanud.
+        - poleks teie tarka nõuannet olnud, oleksin ma selle lepingu allkirjastanud.
       not: tarka nõuannet > tark nõuanne / targa nõuande / targale nõuandele @negation-case(PARTITIVE)
     deciding-factor.3:
       say: L2 kui=if | V2@verb-before-new-subject poleks=not+be+CONDITIONAL@were-it-not-with(kui_poleks) | S2 igapäevast=daily tüütut=tedious>drudgery nõudepesu=dishes+wash , | V oleks=be+CONDITIONAL | S mu=my töö=job | C ideaalne=perfect .
@@ -587,9 +631,13 @@ near-misses:
         - V2 S2 , V S C ~L2
         - kui poleks tüütut igapäevast nõudepesu, oleks mu töö ideaalne.
         - mu töö oleks ideaalne, kui poleks tüütut igapäevast nõudepesu.
+        - kui tüütut igapäevast nõudepesu poleks, oleks mu töö ideaalne.
+        - poleks tüütut igapäevast nõudepesu, oleks mu töö ideaalne.
     deciding-factor.4:
       say: M [ ilma=without@were-it-not-with(ilma) ] [ meie=our ] väravavahi=goalkeeper+GENITIVE märkimisväärse=remarkable väleduseta=agility+without | V oleksime=be+CONDITIONAL | S [ me=we ] | O finaali=final-match | Vb kaotanud=lose-game .
-      also: M V S Vb O / S V (M O Vb)
+      also:
+        - M V S Vb O / S V (M O Vb)
+        - S V M O Vb / O V S M Vb
     deciding-factor.5:
       say: L2 kui=if | V2@verb-before-new-subject poleks=not+be+CONDITIONAL@were-it-not-with(kui_poleks) | S2 tema=his ujedust=timidity+PARTITIVE , | V teaksid=know+CONDITIONAL | S kõik=everyone | O tema=his muusikaandest=music+aptitude+about .
       also:
@@ -614,7 +662,9 @@ near-misses:
       not: lahendamise > lahendamine / lahendamist / lahendada @postposition-takes-case(lävel,GENITIVE)
     on-the-verge.5:
       say: S ta=she | V oli=be+PAST | M uudisest=news+from | C nii=so-degree vaimustuses=elated , | L2 et=that-clause | S2 [ ta=she ] | V2 oli=be+PAST | V2b nutma=cry>tear puhkemas=begin:puhkema>verge@on-the-verge-with(-mas) .
-      also: (S V (M C) / M V S C) , L2 S2 V2 V2b
+      also:
+        - (S V (M C) / M V S C) , L2 S2 V2 V2b
+        - ta oli uudisest nii vaimustuses, et ta oli puhkemas nutma.
     story.1:
       say: S Tom=tom | V oli=be+PAST | T just=just:just>verge | Vb magama_jäämas=fall-asleep , | L2 kui=when-link | S2 tema=his koer=dog | V2 hakkas=begin+PAST | M2 hüsteeriliselt=hysterically | V2b haukuma=bark .
     story.2:
@@ -672,6 +722,8 @@ economy:
         - S V (M O Vb) , L2 S2 V2 M2
         - koosoleku vältimiseks oleks ta võinud haigust teeselda, kuid ta otsustas teisiti.
         - koosoleku vältimiseks oleks ta võinud teeselda haigust, kuid ta otsustas teisiti.
+        - ta oleks koosoleku vältimiseks võinud haigust teeselda, kuid ta otsustas teisiti.
+        - ta oleks koosoleku vältimiseks võinud teeselda haigust, kuid ta otsustas teisiti.
     former-and-latter.1:
       say: E mul=i+ADESSIVE | V on=be>have | S kass=cat ja=and koer=dog , | S2 esimene=former-first@former-latter-with(esimene,teine) | V2 [ on=be ] | C2 laisk=lazy | L3 ja=and | S3 teine=second>latter | C3 energiline=energetic .
       clauses: 2=main 3=main
@@ -682,7 +734,9 @@ economy:
       not: vastavalt > vastav / vastavat / vastama @respectively-with(vastavalt)
     former-and-latter.3:
       say: L2 kui=if | S2 [ ma=i ] | V2 pean=must | V2b valima=choose | M2 meelituste=flattery+PLURAL ja=and ausa=candid kriitika=criticism vahel=between , | V eelistan=prefer+i | O viimast=latter@former-latter-with(esimene,viimane) .
-      also: L2 S2 V2 M2 V2b , V O / L2 V2 (V2b M2) , V S2 O
+      also:
+        - L2 S2 V2 M2 V2b , V O / L2 V2 (V2b M2) , V S2 O
+        - S2 V O , L2 V2 (V2b M2) / V O , L2 S2 V2 (V2b M2) / L2 S2 M2 V2b V2 , V O
       not: viimast > viimane / viimase / viimases @verb-takes-case(eelistama,PARTITIVE)
     former-and-latter.4:
       say: S nende=their poeg=son ja=and tütar=daughter | V õpivad=study | X vastavalt=respectively@respectively-with(vastavalt) | O zooloogiat=zoology ja=and antropoloogiat=anthropology .
@@ -730,6 +784,9 @@ the-last-word:
     conceding-then-returning.1:
       say: S meetod=method | V on=be | X küll=admittedly:küll@concede-return-with(küll,kuid) | C vananenud=outmoded , | L2 kuid=but:kuid | S2 [ see=it ] | V2 töötab=work-function | T2 endiselt=still:endiselt | M2 paremini=well+COMPARATIVE | M2b kui=than ükski=any:ükski teine=other .
       clauses: 2=main
+      also:
+        - S V X C , L2 T2 V2 S2 M2 M2b
+        - see meetod on küll vananenud, kuid töötab endiselt paremini kui ükski teine.
       not: paremini > hästi / parem / hästimini @form-of-word(hästi,paremini)
     conceding-then-returning.2:
       say: V@verb-before-clause [ on=be ] | C tõsi=true@concede-return-with(tõsi,ent) , | L2 et=that-clause | O2@topic-first paljusid=many ülesandeid=task+PLURAL | V2 saab=can | V2b automatiseerida=automate , | L3 ent=but:ent | S3 inimese=person+GENITIVE>human otsustusvõime=judgment | V3 jääb=remain | C3 esmatähtsaks=paramount+TRANSLATIVE .
@@ -755,7 +812,9 @@ the-last-word:
       not: seda > see / selle / kõik @all-the-more-with(seda)
     all-the-more.2:
       say: S vaikus=silence | V oli=be+PAST | C seda=that>all-the-more@all-the-more-with(seda) häirivam=unnerving+COMPARATIVE , | L2 et=that-clause>because | S2 maja=house | V2 oli=be+PAST | M2 lapsi=child+PLURAL+PARTITIVE | C2 täis=full .
-      also: S V C , L2 S2 (V2 C2 M2 / M2 C2 V2)
+      also:
+        - S V C , L2 S2 (V2 C2 M2 / M2 C2 V2)
+        - C V S , L2 S2 V2 (M2 C2)
       not: häirivam > häiriv / häirivaim / häirivat @form-of-word(häiriv,häirivam)
     all-the-more.3:
       say: S [ ma=i ] | V hindan=value-verb | O teie=your:teie külaskäiku=visit-noun | M seda=that>all-the-more@all-the-more-with(seda_enam) enam=more:enam , | L2 et=that-clause>because | S2 [ te=you:teie+POLITE ] | V2 olete=be | C2 nii=so-degree hõivatud=busy .
@@ -766,9 +825,12 @@ the-last-word:
       also:
         - S V C , L2 S2 P2 V2
         - see viga on seda iroonilisem, et esineb täpsusest rääkivas raamatus.
+        - C V S , L2 S2 V2 P2
     all-the-more.5:
       say: S [ me=we ] | V vajame=need | O seda=this raamatukogu=library | M seda_enam=all-the-more@all-the-more-with(seda_enam) , | L2 et=that-clause>because | P2 lähikonnas=vicinity+in | S2 [ ühtki=any:ükski>none ] teist=other | V2@verb-last-after(et) ei=not ole=exist .
-      also: (S V O M / O V S M / M V S O) , L2 (P2 (S2 V2) / S2 (P2 V2))
+      also:
+        - (S V O M / O V S M / M V S O) , L2 (P2 (S2 V2) / S2 (P2 V2))
+        - S V M O , L2 P2 (S2 V2)
     story.1:
       say: T kümme=ten aastat=year pärast=after linna=town+to saabumist=arrive+VERBAL_NOUN | V kutsus=invite+PAST | S Mia=mia | O kõik=all oma=own>her sõbrad=friend+PLURAL | P õhtusöögile=dinner+to .
     story.2:

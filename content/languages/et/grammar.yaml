@@ -413,7 +413,7 @@ notes:
   word-not-needed: Teistest sõnadest juba piisab, seega on $1 liigne.
   fixed-pair: $1 ja $2 käivad paaris, üks nõuab teist.
   fixed-expression: $1 on püsiväljend. Õpi see tervikuna, sõnu ja nende järjekorda muutmata.
-  verb-takes-preposition: Sõna $1 seob tema laiendiga $2. Õpi need koos selgeks.
+  verb-takes-preposition: Sõna $1 laiendiga käib kaasas $2. Õpi need koos selgeks.
   verb-takes-direct-object: Sõnale $1 lisandub sihitis otse, ilma siduva sõnata.
   word-for-this-sense: Selles tähenduses on õige $1. Sarnast sõna $2 kasutatakse muudes olukordades.
   form-needed: See tarind nõuab vormi „$1“.

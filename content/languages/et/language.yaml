@@ -18,7 +18,7 @@ accepted-words: >-
   teadaoleva Argikeeles Kõrgtase Premium brauseri saidil Lähtesta lähtestada analüütikat varundata Kairo India
   Pariis rahastama muinasese tähelepanu menuk brošüür tšello purskkaev garaaž investor žargoon džäss üürileandja
   esmaspäev pitsa vikerkaar tšekk kaubik külaskäik umbrohi kognitiivne meteoroloogiline oranž esmatähtis
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

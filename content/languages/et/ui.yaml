@@ -79,7 +79,7 @@ placement.other: Vali teine tase
 path.power: Lauseehitusjõud
 path.due: ootab kordamist
 path.growing: "Mustreid õppimisel: {{number}}"
-path.level-share: "Taseme {{level}} mustreid selge: {{done}}/{{total}}"
+path.level-share: "Taseme {{level}} mustreid omandatud: {{done}}/{{total}}"
 path.resume: Jätka · samm {{step}}/{{total}}
 path.free-units: Taseme A1 kolm esimest õppetükki on tasuta.
 path.show-free: Näita neid

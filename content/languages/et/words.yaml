@@ -1671,7 +1671,7 @@ big: suur
 black: must
 blue: sinine
 brave: julge
-bright: valge
+bright: hele
 brown: pruun
 bureaucratic: bürokraatlik
 busy: hõivatud
@@ -1834,7 +1834,7 @@ monotonous: üksluine
 monthly: igakuine
 naive: naiivne
 narrow: kitsas
-near-adj: lähedane
+near-adj: lähedal asuv
 necessary: vajalik
 negligible: tühine
 new: uus
