@@ -12,8 +12,8 @@ order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place question-word-before-verb
   S: subject-first thing-after-experiencer subject-after-topic subject-before-verb subject-before-complement subject-after-complement subject-after-verb
   V=CONVERB: converb-before-main
-  V=if,unless,as-long-as,when-link,while,although,even-if,because,as-soon-as,until,since,despite,no-matter,provided-that: clause-before-main
-  V=INFINITIVE,so-that: main-verb-before-helper infinitive-last
+  V=if,unless,as-long-as,when-link,while,although,even-if,because,as-soon-as,until,since,despite,no-matter,provided-that,so-that: clause-before-main
+  V=INFINITIVE: main-verb-before-helper infinitive-last
   V: relative-before-noun verb-last verbs-together verb-after-object verb-after-subject verb-after-experiencer verb-before-object
   Vb=can,must,should,must-deduction,may,AUXILIARY: helper-after-verb
   Vb: verb-last verbs-together
