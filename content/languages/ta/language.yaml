@@ -15,7 +15,7 @@ order:
   V=if,unless,as-long-as,when-link,while,although,even-if,because,as-soon-as,until,since,despite,no-matter,provided-that,so-that: clause-before-main
   V=INFINITIVE: main-verb-before-helper infinitive-last
   V: relative-before-noun verb-last verbs-together verb-after-object verb-after-subject verb-after-experiencer verb-before-object
-  Vb=can,must,should,must-deduction,may,AUXILIARY: helper-after-verb
+  Vb=can,must,should,must-deduction,may: helper-after-verb
   Vb: verb-last verbs-together
   O: object-after-receiver object-before-verb object-after-subject object-before-receiver
   R: receiver-before-object receiver-before-verb receiver-after-object detail-before-description
