@@ -29,7 +29,7 @@ first-sentences:
       not: vorbesc > vorbește / vorbești / vorbim @verb-agrees
       notes: subject-in-verb
     who-does-what.3:
-      say: V avem=have+we>need@verb-agrees nevoie=need | O de=of@verb-takes-preposition(a_avea_nevoie,de) un=INDEFINITE taxi=taxi .
+      say: V avem=have+we>need@verb-agrees nevoie=need | O de=of@verb-takes-preposition(a_avea_nevoie,de) [ un=INDEFINITE ] taxi=taxi .
       not: de un taxi > un taxi @verb-takes-preposition(a_avea_nevoie,de) / de taxi un @word-before-noun(un) / de o taxi @article-agrees
       notes: subject-in-verb
     who-does-what.4:
@@ -109,13 +109,18 @@ daily-life:
       not: la ora nouă > în ora nouă / pe ora nouă @time-marker(la) / la nouă ora @word-before-word(ora,nouă)
     saying-when.4:
       say: T duminica=sunday+DEFINITE@form-of-word(duminică,duminica) | V jucăm=play+we | O fotbal=soccer .
-      also: V (O T)
+      also:
+        - V (O T)
+        - O V T
       not: duminica > pe duminica @word-not-needed(pe) / la duminica @word-not-needed(la) / în duminica @word-not-needed(în)
     saying-when.5:
       say: S [ el=he ] | V scrie=write | T noaptea=night+DEFINITE@form-of-word(noapte,noaptea) .
-      also: (S T) V
+      also:
+        - (S T) V
+        - T V S
     saying-where.1:
       say: S Sara=sara | V lucrează=work | P la=at@place-marker(la) [ un=INDEFINITE ] spital=hospital .
+      also: P V S
       not: la un spital > un spital @word-needed(la) / un spital la @word-before-noun(la) / la o spital @article-agrees
     saying-where.2:
       say: V locuiesc=live+i | P lângă=next-to>near@place-marker(lângă) râu=river .
@@ -131,6 +136,7 @@ daily-life:
       not: sub pat > pat sub @word-before-noun(sub) / sub de pat @word-not-needed(de) / sub la pat @word-not-needed(la)
     saying-where.5:
       say: S [ noi=we ] | V suntem=be | P acasă=at+home:acasă .
+      also: S P V
     story.1:
       say: S Omar=omar | V lucrează=work | P la=at o=INDEFINITE școală=school .
     story.2:
@@ -175,6 +181,7 @@ yes-and-no:
       not: nu mănânc > mănânc nu @negation-before-verb / nu mănâncă / nu mănânci @verb-agrees
     saying-no.2:
       say: S Mia=mia | X nu=not@negation-with(nu) | V bea=drink | O cafea=coffee .
+      also: S O X V
       not: nu bea > bea nu @negation-before-verb / nu beau @verb-agrees / nu face bea @word-not-needed(face)
     saying-no.3:
       say: Xb scuze=sorry , | X nu=not@negation-with(nu) | V înțeleg=understand+i .
@@ -189,20 +196,26 @@ yes-and-no:
       not: nu este > nu sunt / nu ești @verb-agrees / fără este @negation-with(nu)
     yes-no-questions.1:
       say: V vorbiți=speak+you+POLITE@polite-you(vorbiți) | O engleză=english ?
+      also: O V
       not: vorbiți > faceți vorbiți @word-not-needed(faceți) / sunteți vorbiți @word-not-needed(sunteți) / vorbi @verb-agrees
       notes: question-by-intonation
     yes-no-questions.2:
       say: V ai=have+you>need nevoie=need | O de=of@verb-takes-preposition(a_avea_nevoie,de) ajutor=help-noun ?
+      also: O V
       not: ai nevoie de > ai nevoie @verb-takes-preposition(a_avea_nevoie,de) / ești nevoie de / faci nevoie de @fixed-expression(a_avea_nevoie)
       notes: question-by-intonation
     yes-no-questions.3:
       say: S trenul=train+DEFINITE | V oprește=stop:a_opri | P aici=here ?
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - S P V
       not: oprește > opresc / opri @verb-agrees / face oprește @word-not-needed(face)
       notes: question-by-intonation
     yes-no-questions.4:
       say: S Leo=leo | V este=be | P la=at hotel=hotel ?
-      also: V (S P) / P V S
+      also:
+        - V (S P) / P V S
+        - S P V
       notes: question-by-intonation
     yes-no-questions.5:
       say: S [ ei=they ] | V știu=know | O adresa=address+DEFINITE ?
@@ -278,7 +291,9 @@ family:
       not: soțul Sarei > soțul Sara / soțul de Sara @owner-case(GENITIVE) / Sarei soțul @owner-after-thing
     whose-it-is.3:
       say: S [ aceasta=this+FEMININE ] | V este=be | C umbrela=umbrella+DEFINITE ta=your@possessive-agrees ?
-      also: V S C / C V S
+      also:
+        - V S C / C V S
+        - V C S
       not: umbrela ta > umbrela tău @possessive-agrees / ta umbrela @owner-after-thing / umbrelă ta @definite-ending
     whose-it-is.4:
       say: S mama=mother+DEFINITE ei=her@owner-after-thing | V este=be | C asistentă_medicală=nurse .
@@ -348,18 +363,24 @@ at-home:
       not: este > sunt / ești @verb-agrees / este are @word-not-needed(are)
     what-is-there.2:
       say: P pe=on raft=shelf | V sunt=be>exist@existence-with(sunt) | S@existing-thing-after-verb [ niște=some ] cești=cup+PLURAL .
-      also: V (S P)
+      also:
+        - V (S P)
+        - S V P
       not: sunt > este / suntem @verb-agrees / sunt au @word-not-needed(au)
     what-is-there.3:
       say: V există=exist@existence-with(există) | S@existing-thing-after-verb [ un=INDEFINITE ] duș=shower | P în=in baie=bathroom ?
-      also: (P V) S
+      also:
+        - (P V) S
+        - V P S
     what-is-there.4:
       say: X nu=not | V este=be>exist@absence-with(nu_este) | S@existing-thing-after-verb lapte=milk | P în=in frigider=fridge .
       also: P X V S / X V P S / S X V P
       not: nu este > este nu @negation-before-verb / nu sunt @verb-agrees / nu @word-needed(este)
     what-is-there.5:
       say: V este=be>exist@existence-with(este) | S@existing-thing-after-verb un=INDEFINITE șoarece=mouse | P în=in camera=room+DEFINITE mea=my !
-      also: (P V) S / S V P
+      also:
+        - (P V) S / S V P
+        - V P S
       not: un șoarece > o șoarece @article-agrees / șoarece un @word-before-noun(un) / de un șoarece @word-not-needed(de)
     story.1:
       say: S apartamentul=apartment+DEFINITE Miei=mia+GENITIVE | V este=be | C drăguț=nice , | L2 dar=but | X2 nu=not | V2 are=have | O2 scaune=chair+PLURAL .
@@ -416,14 +437,18 @@ food:
       not: îți place > tu place @experiencer-case(DATIVE) / îți placi @liked-thing-is-subject(a_plăcea) / place îți @pronoun-before-verb
     liking-things.3:
       say: E fiicei=daughter+DATIVE mele=my | X nu=not | V@verb-after-experiencer îi=she+DATIVE@pronoun-repeats-noun(îi) plac=like@liked-thing-is-subject(plac) | S legumele=vegetable+PLURAL+DEFINITE .
-      also: S X V E / X V S E
+      also:
+        - S X V E / X V S E
+        - E S X V / X V E S
       not: îi plac > îi place @liked-thing-is-subject(a_plăcea) / plac @pronoun-repeats-noun(îi) / o plac @experiencer-case(DATIVE)
     liking-things.4:
       say: E ne=we+DATIVE | V place=like@liked-thing-is-subject(place) | S restaurantul=restaurant+DEFINITE acesta=this@word-after-noun(acesta) .
       also: S E V
     liking-things.5:
       say: E copiilor=child+PLURAL+DATIVE@experiencer-case(DATIVE) | V le=they+DATIVE@pronoun-repeats-noun(le) place=like>love | M [ mult=much ] | S înghețata=ice-cream+DEFINITE .
-      also: E V S M / S V M E
+      also:
+        - E V S M / S V M E
+        - V M (E S) / V E M S / E S V M
       not: copiilor le place > copiii le place @experiencer-case(DATIVE) / copiilor le plac @liked-thing-is-subject(a_plăcea) / copiilor place le @pronoun-before-verb
     wanting-and-ordering.1:
       say: V vreau=want+i@want-with(vreau) | O un=INDEFINITE sandviș=sandwich .
@@ -500,6 +525,7 @@ shopping:
       not: rochia roșie > roșie rochia @adjective-after-noun / rochia roșu / rochia roșii @adjective-agrees
     what-kind.5:
       say: S [ acesta=this>that ] | V este=be | C un=INDEFINITE preț=price bun=good@adjective-after-noun .
+      also: V C S
     counting-and-amounts.1:
       say: S Tom=tom | V cumpără=buy | O trei=three roșii=tomato+PLURAL@plural-form .
       not: trei roșii > trei roșie @plural-form / trei de roșii @word-not-needed(de) / roșii trei @word-before-noun(trei)
@@ -515,6 +541,7 @@ shopping:
         - V (S P) / S V P
         - pe strada aceasta sunt magazine multe.
         - sunt magazine multe pe strada aceasta.
+        - sunt pe strada aceasta magazine multe.
       not: multe magazine > mulți magazine / mult magazine @word-agrees-with(multe,magazine) / multe magazin @plural-form
     counting-and-amounts.5:
       say: V am=have+i | O ceva=something>a-little@partitive-amount(ceva) bani=money .
@@ -720,13 +747,16 @@ free-time:
       not: să cânte > să cântă / să cânta @verb-form-after(să,SUBJUNCTIVE) / cânte @word-needed(să)
     being-able.3:
       say: V știi=know+you>can@ability-with(știi_să) | Vb să=SUBJUNCTIVE dansezi=dance+you ?
+      also: Vb V
       not: să dansezi > dansezi @word-needed(să) / să dansa @verb-form-after(să,SUBJUNCTIVE) / de dansezi @verb-linker(să)
     being-able.4:
       say: S tatăl=father+DEFINITE meu=my | X nu=not | V știe=know>can@ability-with(știe_să) | Vb să=SUBJUNCTIVE cânte=sing .
       also: X V Vb S
     being-able.5:
       say: V putem=can+we@skill-or-possibility(a_ști,a_putea) | Vb să=SUBJUNCTIVE venim=come+we | T mâine=tomorrow .
-      also: (T V) Vb
+      also:
+        - (T V) Vb
+        - V T Vb
       not: să venim > venim @word-needed(să) / să vin / să vină @verb-agrees
     how-often.1:
       say: S Leo=leo | V călătorește=travel@present-for-habit | T des=often .

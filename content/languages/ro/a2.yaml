@@ -24,8 +24,10 @@ yesterday:
         - Ai încuiat ușa. → Ai încuiat ușa?
   sentences:
     past-event.1:
-      say: S Mia=mia | V și-~=REFLEXIVE+DATIVE>her@own-possessive(își) a=PAST@past-with(a) pierdut=lose | O portofelul=wallet+DEFINITE | T ieri=yesterday .
-      also: (T S) V O / S V T O
+      say: S Mia=mia | V [ și-~=REFLEXIVE+DATIVE>her@own-possessive(își) ] a=PAST@past-with(a) pierdut=lose | O portofelul=wallet+DEFINITE | T ieri=yesterday .
+      also:
+        - (T S) V O / S V T O
+        - T V S O
       not: a pierdut > a pierde @verb-form-after(a,PARTICIPLE) / am pierdut / au pierdut @verb-agrees
     past-event.2:
       say: T sâmbătă=saturday | V [ mi-~=i+DATIVE>my ] am=PAST+i@past-with(am) reparat=repair | O bicicleta=bicycle+DEFINITE .
@@ -37,20 +39,25 @@ yesterday:
         - V (O T)
         - săptămâna trecută am vizitat un străvechi castel.
         - am vizitat un străvechi castel săptămâna trecută.
+        - am vizitat săptămâna trecută un străvechi castel.
     past-event.4:
       say: S Tom=tom | V a=PAST@past-with(a) cumpărat=buy | O ciuperci=mushroom+PLURAL proaspete=fresh | P de_la=from>at piață=market .
       also: S V P O / P , S V O
       not: a cumpărat > cumpărat @past-with(a) / au cumpărat @verb-agrees / are cumpărat @past-with(a)
     past-event.5:
       say: S străzile=street+PLURAL+DEFINITE | V au=PAST@past-with(au) fost=be | C pustii=empty:pustiu | T în_timpul=during furtunii=storm+GENITIVE .
-      also: T , S V C / S V T C
+      also:
+        - T , S V C / S V T C
+        - S , T , V C / T V C S
       not: au fost > a fost @verb-agrees / sunt fost @auxiliary-forms-tense(a_avea,PAST) / au fi @verb-form-after(au,PARTICIPLE)
     past-no-questions.1:
       say: X nu=not@past-negation-with(nu) | V am=PAST+i auzit=hear | O deșteptătorul=alarm-clock+DEFINITE .
       not: nu am auzit > am nu auzit / am auzit nu @negation-before-verb / nu auzit @word-needed(am)
     past-no-questions.2:
       say: V ai=PAST+you@past-with(ai) încuiat=lock | O ușa=door+DEFINITE | T azi-dimineață=today+morning>this+morning ?
-      also: (T V) O
+      also:
+        - (T V) O
+        - V T O
       not: ai încuiat > încuiat ai @word-before-word(ai,încuiat) / ai încuie / ai încuiată @verb-form-after(ai,PARTICIPLE)
       notes: question-by-intonation
     past-no-questions.3:
@@ -60,7 +67,9 @@ yesterday:
       say: P de_unde=where-from>where | V ați=PAST+you+POLITE@polite-you(ați) cumpărat=buy | O fularul=scarf+DEFINITE acesta=this frumos=beautiful ?
     past-no-questions.5:
       say: S Nina=nina | X nu=not@past-negation-with(nu) | V a=PAST fost=be | T ieri=yesterday | P la=at universitate=university .
-      also: (T S) X V P / S X V P T
+      also:
+        - (T S) X V P / S X V P T
+        - T X V S P
       not: nu a fost > a nu fost / a fost nu @negation-before-verb / nu fost @word-needed(a)
     story.1:
       say: T ieri=yesterday , | S Tom=tom | V a=PAST făcut=make>bake | O un=INDEFINITE tort=cake | R pentru=for Nina=nina .
@@ -109,13 +118,17 @@ plans:
       not: voi suna > voi sunat / voi sune @verb-form-after(voi,INFINITIVE) / voi să suna @word-not-needed(să)
     future-event.2:
       say: S Leo=leo | V se=REFLEXIVE [ va=FUTURE@future-with(va) ] întoarce=return | P din=from:din India=india | T săptămâna=week+DEFINITE viitoare=next:viitor .
-      also: T , S V P / S V T P / T V S P
+      also:
+        - T , S V P / S V T P / T V S P
+        - S T V P
       not: se va întoarce > va se întoarce @word-before-word(se,va) / se vor întoarce @verb-agrees / se va întors @verb-form-after(va,INFINITIVE)
     future-event.3:
       say: X probabil=probably | V vom=FUTURE+we@future-with(vom) ajunge=arrive | T la=at miezul_nopții=midnight .
-      also: V (X T) / T (X V)
+      also:
+        - V (X T) / T (X V)
+        - X T V
     future-event.4:
-      say: V o=she+ACCUSATIVE@pronoun-repeats-noun(o) vei=FUTURE+you@future-with(vei) invita=invite | O pe=OBJECT șefa=boss+FEMININE+DEFINITE ta=your | P la=to petrecere=party ?
+      say: V o=she+ACCUSATIVE@pronoun-repeats-noun(o) vei=FUTURE+you@future-with(vei) invita=invite | O pe=OBJECT șefa=boss+FEMININE+DEFINITE [ ta=your ] | P la=to petrecere=party ?
       also: V P O / O V P
       not: o vei invita > vei o invita @word-before-word(o,vei) / o vei invitat @verb-form-after(vei,INFINITIVE) / o vei să invita @word-not-needed(să)
     future-event.5:
@@ -128,7 +141,9 @@ plans:
       not: să închiriez > închiriez @word-needed(să) / să închiria @verb-form-after(să,SUBJUNCTIVE) / că închiriez @word-for-this-sense(să,că)
     planning-to.2:
       say: S Nina=nina | V plănuiește=plan-verb@plan-with(plănuiește) | Vb să=SUBJUNCTIVE studieze=study | P în_străinătate=abroad | T anul=year+DEFINITE viitor=next:viitor .
-      also: T , S V Vb P / S V (T Vb) P
+      also:
+        - T , S V Vb P / S V (T Vb) P
+        - S V Vb T P / S T V Vb P
       not: să studieze > să studiază / să studia @verb-form-after(să,SUBJUNCTIVE) / studieze @word-needed(să)
     planning-to.3:
       say: V vrei=want+you@want-with(vrei) | Vb să=SUBJUNCTIVE vezi=see+you | O noua=new+DEFINITE expoziție=exhibition ?
@@ -184,11 +199,15 @@ right-now:
       not: prăjește > este prăjind @simple-form-for-progress / este prăjește @word-not-needed(este) / prăjesc @verb-agrees
     in-progress.2:
       say: T acum=now | V aștept=wait+i@simple-form-for-progress | P la=at intrare=entrance .
-      also: V (T P)
+      also:
+        - V (T P)
+        - P V T
       not: aștept > sunt așteptând / așteptând @simple-form-for-progress / sunt aștept @word-not-needed(sunt)
     in-progress.3:
       say: V folosiți=use+you+POLITE@simple-form-for-progress | O imprimanta=printer+DEFINITE | T acum=now ?
-      also: (T V) O
+      also:
+        - (T V) O
+        - V T O
     in-progress.4:
       say: S copiii=child+PLURAL+DEFINITE | V înoată=swim@simple-form-for-progress | P în=in lac=lake .
       also: P V S
@@ -201,11 +220,11 @@ right-now:
       also: doamna Novak vorbește clar și rar.
       not: rar și clar > rară și clară / rar și clară / rare și clare @word-never-changes(clar)
     in-what-way.2:
-      say: S Sara=sara | V a=PAST închis=close | M încet=quietly@word-never-changes(încet) | O ușa=door+DEFINITE dormitorului=bedroom+GENITIVE .
+      say: S Sara=sara | V a=PAST închis=close | M încet=quietly:încet@word-never-changes(încet) | O ușa=door+DEFINITE dormitorului=bedroom+GENITIVE .
       also: S V O M / M , S V O
       not: a închis încet > a încet închis @manner-after-verb / a închis înceată / a închis încete @word-never-changes(încet)
     in-what-way.3:
-      say: R v-~=you+DATIVE+POLITE>your | V@verb-after-clitics am=PAST+i pronunțat=pronounce | M corect=correctly@word-never-changes(corect) | O numele=name+DEFINITE ?
+      say: R [ v-~=you+DATIVE+POLITE>your ] | V@verb-after-clitics am=PAST+i pronunțat=pronounce | M corect=correctly@word-never-changes(corect) | O numele=name+DEFINITE ?
       also: R V O M
     in-what-way.4:
       say: S vecinii=neighbor+PLURAL+DEFINITE | V se=REFLEXIVE ceartă=argue | M zgomotos=loudly:zgomotos@word-never-changes(zgomotos) | P pe=on balcon=balcony .
@@ -213,7 +232,9 @@ right-now:
       not: zgomotos > zgomotoși / zgomotoasă @word-never-changes(zgomotos) / cu zgomotos @word-not-needed(cu)
     in-what-way.5:
       say: V am=PAST+we găsit=find | M ușor=easily@word-never-changes(ușor) | O poteca=path+DEFINITE spre=toward>to sat=village .
-      also: V O M
+      also:
+        - V O M
+        - M V O
     story.1:
       say: V@verb-before-new-subject este=be | S miezul_nopții=midnight | L2 și=and | V2 plouă=rain-verb | M2 tare=heavily .
       clauses: 2=main
@@ -293,7 +314,9 @@ gifts-and-messages:
       not: l-~ a deschis > a deschis ~-l @pronoun-before-verb / a deschis ~-o / le-~ a deschis @word-agrees-with(l-,plic)
     him-her-them.4:
       say: O i-~=they+ACCUSATIVE@object-case(ACCUSATIVE) | V@verb-after-clitics am=PAST+we văzut=see | T ieri=yesterday | P la=at galerie=gallery .
-      also: T O V P / O V P T
+      also:
+        - T O V P / O V P T
+        - P O V T / T , P , O V
     him-her-them.5:
       say: O mă=i+ACCUSATIVE@object-case(ACCUSATIVE) | V@verb-after-clitics auzi=hear+you | M clar=clearly | T acum=now ?
       also: T O V M / O V T M
@@ -344,6 +367,7 @@ choosing:
       not: mai ieftin > ieftin mai @word-before-word(mai,ieftin) / mult ieftin @comparative-with(mai) / mai ieftină @adjective-agrees
     comparing-two.2:
       say: S acest=this fotoliu=armchair | V este=be | C mai=COMPARATIVE>more@comparative-with(mai) comod=comfortable | M decât=than canapeaua=sofa+DEFINITE .
+      also: V C S M
       not: decât > de / că / din @than-with(decât)
     comparing-two.3:
       say: T azi=today | S traficul=traffic+DEFINITE | V este=be | C mai=COMPARATIVE>more@comparative-with(mai) rău=bad | M decât=than ieri=yesterday .
@@ -413,13 +437,16 @@ health:
   sentences:
     must-do.1:
       say: V trebuie=must@necessity-with(trebuie) | Vb să=SUBJUNCTIVE iau=take-medicine+i | O aceste=this+PLURAL pastile=pill+PLURAL | T în=in fiecare=every zi=day .
-      also: T V Vb O / V Vb T O
+      also:
+        - T V Vb O / V Vb T O
+        - V T Vb O
       not: trebuie să iau > trebuiesc să iau @word-never-changes(trebuie) / trebuie iau @word-needed(să) / trebuie să lua @verb-form-after(să,SUBJUNCTIVE)
     must-do.2:
       say: V trebuie=must@necessity-with(trebuie) | Vb să=SUBJUNCTIVE evitați=avoid+you+POLITE | O sarea=salt+DEFINITE și=and mâncarea=food+DEFINITE prăjită=fried .
       also: trebuie să evitați mâncarea prăjită și sarea.
     must-do.3:
       say: S pacienta=patient+FEMININE+DEFINITE | V trebuie=must@necessity-with(trebuie) | Vb să=SUBJUNCTIVE rămână=stay | P în=in spital=hospital .
+      also: V Vb S P
       not: să rămână > să rămâne / să rămas @verb-form-after(să,SUBJUNCTIVE) / rămână @word-needed(să)
     must-do.4:
       say: V trebuie=must@word-never-changes(trebuie) | Vb să=SUBJUNCTIVE facem=make+we | O [ o=INDEFINITE ] programare=appointment ?
@@ -435,7 +462,9 @@ health:
       also: V Vb P O
     giving-advice.3:
       say: S Omar=omar | X nu=not | V ar=CONDITIONAL trebui=must>should@advice-with(ar_trebui) | Vb să=SUBJUNCTIVE care=carry | O mobilă=furniture grea=heavy .
-      also: Omar ar trebui să nu care mobilă grea.
+      also:
+        - Omar ar trebui să nu care mobilă grea.
+        - X V Vb S O
       not: nu ar trebui să care > ar nu trebui să care @negation-before-verb / nu ar trebui să cară @verb-form-after(să,SUBJUNCTIVE) / nu ar trebui care @word-needed(să)
     giving-advice.4:
       say: V ar=CONDITIONAL trebui=must>should@word-never-changes(ar_trebui) | Vb să=SUBJUNCTIVE urmăm=follow-advice+we | O sfatul=advice+DEFINITE medicului=doctor+GENITIVE .
@@ -494,6 +523,7 @@ explaining-yourself:
       also:
         - L2 V2 O2 , S V C / S , L2 V2 O2 , V C
         - Nina este fericită că a luat examenul.
+        - L2 S V2 O2 , V C
       not: pentru că > pentru / pentru ca / pentru să @reason-with(pentru_că)
     because.3:
       say: V am=PAST+we întârziat=late:a_întârzia | L2 pentru_că=because@reason-with(pentru_că) | V2 a=PAST fost=be>exist | S2@existing-thing-after-verb un=INDEFINITE accident=accident .
@@ -508,12 +538,17 @@ explaining-yourself:
     but-so.1:
       say: S apartamentul=apartment+DEFINITE | V este=be | C drăguț=nice , | L2 dar=but@contrast-with(dar) | S2 strada=street+DEFINITE | V2 este=be | C2 zgomotoasă=noisy .
       clauses: 2=main
-      also: S2 V2 C2 , L2 S V C
+      also:
+        - S2 V2 C2 , L2 S V C
+        - (S V C / V C S) , L2 (S2 V2 C2 / V2 C2 S2)
+        - S V C , L2 S2 , C2 ~V2
       not: dar strada > ci strada @word-for-this-sense(dar,ci) / strada dar @linker-between-clauses / dar că strada @word-not-needed(că)
     but-so.2:
       say: S liftul=elevator+DEFINITE | X nu=not | V funcționează=work-function , | L2 așa=so@consequence-with(așa_că) că=so+PART | V2 folosește=use+IMPERATIVE | O2 scările=stairs+DEFINITE .
       clauses: 2=main
-      also: X V S , L2 V2 O2
+      also:
+        - X V S , L2 V2 O2
+        - S X V , V2 O2 ~L2
       not: așa că > așa ca / așa să / așa de @consequence-with(așa_că)
     but-so.3:
       say: V am=PAST+i sunat=call | T de_două_ori=twice , | L2 dar=but@contrast-with(dar) | X2 nu=not | V2 ați=PAST+you+POLITE răspuns=answer .
@@ -572,22 +607,30 @@ travel:
   sentences:
     when-how-where.1:
       say: T mâine=tomorrow | V vom=FUTURE+we merge=go | P la=to Paris=paris | M cu=with>by@means-marker(cu) trenul=train+DEFINITE .
-      also: T V M P / V (T P M)
+      also:
+        - T V M P / V (T P M)
+        - P V (T M)
       not: cu trenul > de trenul / prin trenul @means-marker(cu) / trenul cu @word-before-noun(cu)
     when-how-where.2:
       say: S Nina=nina | V merge=go | T în=in fiecare=every dimineață=morning | P la=to universitate=university | M cu=with>by@means-marker(cu) tramvaiul=tram+DEFINITE .
-      also: S V (T P M) / T , S V (P M)
+      also:
+        - S V (T P M) / T , S V (P M)
+        - S T V (P M)
     when-how-where.3:
       say: T anul=year+DEFINITE trecut=last-previous | V am=PAST+i traversat=cross>travel+across | O Canada=canada | M cu=with>by@means-marker(cu) autobuzul=bus+DEFINITE .
       also: T V M O / V (T O M)
       not: cu autobuzul > de autobuzul / pe autobuzul / autobuzul @means-marker(cu)
     when-how-where.4:
       say: V mergeți=go+you+POLITE@present-for-future | T diseară=tonight | P la=to aeroport=airport | M cu=with>by@means-marker(cu) taxiul=taxi+DEFINITE ?
-      also: V (T P M) / T V (P M)
+      also:
+        - V (T P M) / T V (P M)
+        - P V (T M)
       not: cu taxiul > de taxiul / prin taxiul @means-marker(cu) / taxiul cu @word-before-noun(cu)
     when-how-where.5:
       say: T la=at prânz=noon | V s-au=REFLEXIVE+PAST+they întors=return | P în=in>to sat=village | M cu=with>by@means-marker(cu) barca=boat+DEFINITE .
-      also: T V M P / V (T P M)
+      also:
+        - T V M P / V (T P M)
+        - P V (T M)
     polite-requests.1:
       say: V ați=CONDITIONAL+you+POLITE@request-with(ați_putea) putea=can | Vb să=SUBJUNCTIVE ~-mi=i+DATIVE aduceți=bring | O meniul=menu+DEFINITE , | X [ vă_rog=please ] ?
       also: X , V Vb O / V , X , Vb O / V Vb , X , O
@@ -601,9 +644,13 @@ travel:
       also:
         - X , V Vb O / V , X , Vb O / V Vb , X , O
         - aș putea să primesc în plus o pătură, vă rog?
+        - vă rog, aș putea să primesc în plus o pătură?
+        - aș putea, vă rog, să primesc în plus o pătură?
     polite-requests.4:
       say: V putem=can+we>may-allowed@permission-with(putem) | Vb să=SUBJUNCTIVE [ ne=we+DATIVE>our ] lăsăm=leave-behind | O valizele=suitcase+PLURAL+DEFINITE | P aici=here ?
-      also: V Vb P O
+      also:
+        - V Vb P O
+        - P V Vb O
       not: să ne lăsăm > ne lăsăm @word-needed(să) / să lăsăm ne @pronoun-before-verb / să ne lăsat @verb-form-after(să,SUBJUNCTIVE)
     polite-requests.5:
       say: V ai=CONDITIONAL+you@request-with(ai_putea) putea=can | Vb să=SUBJUNCTIVE ~-mi=i+DATIVE împrumuți=lend | O ghidul=guidebook+DEFINITE [ tău=your ] , | X [ te_rog=please:te_rog ] ?
@@ -668,7 +715,9 @@ experiences:
       not: plătit deja > deja plătit @word-before-word(plătit,deja) / plătit încă @word-for-this-sense(deja,încă) / plătind deja @verb-form-after(am,PARTICIPLE)
     already-still-yet.2:
       say: S copiii=child+PLURAL+DEFINITE | T încă=still@still-with(încă) | V dorm=sleep>asleep | P la_etaj=upstairs .
-      also: S V (T P) / P , S (T V)
+      also:
+        - S V (T P) / P , S (T V)
+        - T V S P
     already-still-yet.3:
       say: T încă=yet@not-yet-with(încă_nu) | X nu=not | V am=PAST+we primit=receive | O scrisoarea=letter+DEFINITE dumneavoastră=your:dumneavoastră+POLITE .
       also: X V (T O)
@@ -738,7 +787,10 @@ opinions:
       clauses: 2=O
     when-it-happens.1:
       say: V mă=REFLEXIVE+i relaxez=relax | L2 când=when-link@when-with(când) | V2 ascult=listen+i | O2 muzică=music .
-      also: L2 V2 O2 , V
+      also:
+        - L2 V2 O2 , V
+        - mă relaxez ascultând muzică.
+        - ascultând muzică, mă relaxez.
       not: când ascult > când să ascult @word-not-needed(să) / când ascultând @verb-form-after(când,INDICATIVE) / ascult când @linker-first
     when-it-happens.2:
       say: S acest=this drum=road | V este=be | C periculos=dangerous | L2 când=when-link@when-with(când) | V2 plouă=rain-verb .

@@ -107,12 +107,14 @@ arrangements:
       also: L2 T2 V2 , V O / V O L2 (V2 T2) / T2 , L2 V2 , V O
       not: dacă plouă > dacă să plouă @word-not-needed(să) / dacă plouat @verb-form-after(dacă,INDICATIVE) / plouă dacă @linker-first
     real-condition.2:
-      say: L2 dacă=if@condition-with(dacă) | V2 vă=REFLEXIVE+you înscrieți=register+POLITE | T2 azi=today , | V veți=FUTURE+you+POLITE primi=receive>get | O o=INDEFINITE reducere=discount .
-      also: V O L2 V2 T2 / L2 T2 V2 , V O
+      say: L2 dacă=if@condition-with(dacă) | V2 vă=REFLEXIVE+you înscrieți=register+POLITE | T2 azi=today , | V veți=FUTURE+you+POLITE primi=receive>get | O [ o=INDEFINITE ] reducere=discount .
+      also:
+        - V O L2 V2 T2 / L2 T2 V2 , V O
+        - V O L2 T2 V2
       not: vă înscrieți > înscrieți vă @pronoun-before-verb / să vă înscrieți @word-not-needed(să) / se înscrieți @reflexive-verb(vă)
     real-condition.3:
       say: V sunați=call+IMPERATIVE+POLITE | O ~-mă=i+ACCUSATIVE | T imediat=immediately | L2 dacă=if@condition-with(dacă) | S2 durerea=pain+DEFINITE | V2 devine=become | C2 mai=COMPARATIVE>more puternică=heavy-intense>bad .
-      also: L2 S2 V2 C2 , V O T
+      also: V O T L2 V2 (C2 S2) / L2 (S2 V2 C2 / V2 (C2 S2)) , V O T
     real-condition.4:
       say: L2 dacă=if@condition-with(dacă) | V2 obține=get | O2 viza=visa+DEFINITE , | S Leo=leo | V va=FUTURE zbura=fly | P în=in>to India=india .
       also: S V P L2 V2 O2 / L2 (S V2) O2 , V P / S , L2 V2 O2 , V P
@@ -123,18 +125,29 @@ arrangements:
         - V Vb O L2 X2 E2 V2 S2 / L2 (S2 X2-E2-V2) , V Vb O
         - pot să primesc înapoi banii dacă sandalele nu mi se potrivesc?
         - dacă sandalele nu mi se potrivesc, pot să primesc înapoi banii?
+        - pot să primesc înapoi banii dacă nu mi se potrivesc sandalele?
+        - dacă nu mi se potrivesc sandalele, pot să primesc înapoi banii?
+        - primesc banii înapoi dacă sandalele nu mi se potrivesc?
     exception-or-requirement.1:
       say: X nu=not | O te=you+ACCUSATIVE | V@verb-after-clitics voi=FUTURE+i suna=call | L2 decât=only:decât>unless@unless-with(decât_dacă) dacă=if | V2 este=be | C2 urgent=urgent .
       not: decât dacă > dacă decât @word-before-word(decât,dacă) / decât că / decât @unless-with(decât_dacă)
     exception-or-requirement.2:
-      say: V poți=can+you>may-allowed | Vb să=SUBJUNCTIVE împrumuți=borrow | O duba=van+DEFINITE mea=my | L2 atâta=as-long-as@as-long-as-with(atâta_timp_cât) timp=time cât=as-long-as+PART | V2 conduci=drive+you | M2 cu_atenție=carefully .
-      also: L2 V2 M2 , V Vb O
+      say: V poți=can+you>may-allowed | Vb să=SUBJUNCTIVE împrumuți=borrow:a_împrumuta | O duba=van+DEFINITE mea=my | L2 atâta=as-long-as@as-long-as-with(atâta_timp_cât) timp=time cât=as-long-as+PART | V2 conduci=drive+you | M2 cu_atenție=carefully .
+      also:
+        - L2 V2 M2 , V Vb O
+        - poți să împrumuți duba mea cât timp conduci cu atenție.
+        - cât timp conduci cu atenție, poți să împrumuți duba mea.
       not: cât > ca / decât / cum @as-long-as-with(atâta_timp_cât)
     exception-or-requirement.3:
       say: X nu=not | V vom=FUTURE+we primi=receive>get | O [ o=INDEFINITE ] masă=table | L2 dacă=if>unless@unless-with(dacă_nu) | X2 nu=not | V2 avem=have+we | O2 rezervare=reservation .
       also:
         - L2 X2 V2 O2 , X V O
         - nu vom primi masă dacă nu avem o rezervare.
+        - dacă nu avem o rezervare, nu vom primi masă.
+        - nu vom primi o masă fără să avem rezervare.
+        - nu vom primi o masă fără rezervare.
+        - fără rezervare nu vom primi o masă.
+        - nu vom primi masă fără o rezervare.
       not: dacă nu avem > dacă avem nu @negation-before-verb / dacă să nu avem @word-not-needed(să) / fără avem @unless-with(dacă_nu)
     exception-or-requirement.4:
       say: S orice=any:orice hostel=hostel | V este=be | C bun=good>fine-acceptable | L2 atâta_timp_cât=as-long-as@as-long-as-with(atâta_timp_cât) | V2 este=be | C2 curat=clean .
@@ -186,7 +199,10 @@ what-happened:
       not: călcam > eram călcând @form-needed(IMPERFECT) / calc @tense-matches-time / eram călcam @word-not-needed(eram)
     background-and-event.2:
       say: S Nina=nina | V s-a=REFLEXIVE+PAST lovit=hurt-injure:a_se_lovi | P la=at încheietură=wrist | L2 în_timp_ce=while | V2 juca=play+she+IMPERFECT@imperfective-for-ongoing | O2 tenis=tennis .
-      also: L2 V2 O2 , S V P / S , L2 V2 O2 , V P / L2 S V2 O2 , V P
+      also:
+        - L2 V2 O2 , S V P / S , L2 V2 O2 , V P / L2 S V2 O2 , V P
+        - Nina s-a lovit la încheietură jucând tenis.
+        - jucând tenis, Nina s-a lovit la încheietură.
       not: juca > joacă @tense-matches-time / jucând / jucat @form-needed(IMPERFECT)
     background-and-event.3:
       say: V traversam=cross+we+IMPERFECT@background-and-event(traversam,s-a_oprit) | O podul=bridge+DEFINITE | L2 când=when-link | V2 s-a=REFLEXIVE+PAST oprit=stop | S2@new-subject-last motorul=engine+DEFINITE .
@@ -208,7 +224,9 @@ what-happened:
       not: după ce > după / după că / după să @after-with(după_ce)
     before-after-doing.3:
       say: V verific=check+i | T mereu=always | O prognoza=forecast+DEFINITE | L2 înainte=before@before-with(înainte_să) | V2 să=SUBJUNCTIVE merg=go+i | P2 la=to pescuit=fish-verb+SUPINE .
-      also: (T V O / V O T) L2 V2 P2 / L2 V2 P2 , (V T) O / T , L2 V2 P2 , V O
+      also:
+        - (T V O / V O T) L2 V2 P2 / L2 V2 P2 , (V T) O / T , L2 V2 P2 , V O
+        - L2 V2 P2 , V O T / V T , L2 V2 P2 , O
     before-after-doing.4:
       say: L2 după=after@after-with(după_ce) ce=after+PART | V2 se=REFLEXIVE topește=melt | S2 untul=butter+DEFINITE , | V adaugă=add+IMPERATIVE | O celelalte=other:celălalt ingrediente=ingredient+PLURAL .
       also: L2 S2 V2 , V O / V O L2 (V2 S2)
@@ -258,6 +276,7 @@ goals:
       also:
         - S V O V2 O2 ~L2
         - L2 V2 O2 , S V O
+        - S , L2 V2 O2 , V O
       not: ca să deschidă > ca să deschide @verb-form-after(să,SUBJUNCTIVE) / pentru să deschidă @purpose-with(ca_să) / ca deschidă @word-needed(să)
     own-purpose.2:
       say: V fac=do+i | O yoga=yoga | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE reduc=reduce+i | O2 stresul=stress+DEFINITE .
@@ -266,7 +285,7 @@ goals:
         - L2 V2 O2 , V O
       not: ca să > că să / pentru să / pentru @purpose-with(ca_să)
     own-purpose.3:
-      say: S Nina=nina | V învață=learn>study | M din_greu=hard-adv | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE obțină=get | O2 o=INDEFINITE bursă=scholarship .
+      say: S Nina=nina | V învață=learn>study | M din_greu=hard-adv | L2 ca=so-that@purpose-with(ca_să) | V2 să=SUBJUNCTIVE obțină=get | O2 [ o=INDEFINITE ] bursă=scholarship .
       also:
         - S V M V2 O2 ~L2
         - L2 V2 O2 , S V M / S , L2 V2 O2 , V M
@@ -289,6 +308,7 @@ goals:
       also:
         - S V O L2 V2 (V2b S2) / L2 (S2 V2-V2b) , S V O
         - S V O V2 (V2b S2) ~L2
+        - L2 V2 S2 V2b , S V O
       not: ca Sara să poată > ca să Sara poată @word-before-word(Sara,să) / ca Sara să poate @verb-form-after(să,SUBJUNCTIVE) / că Sara să poată @word-for-this-sense(ca,că)
     purpose-for-others.3:
       say: V țin=hold@present-for-future | S [ eu=i ] | O scara=ladder+DEFINITE , | L2 ca=so-that@purpose-for-other-with(ca_să) | V2 să=SUBJUNCTIVE nu=not cădeți=fall+you+POLITE .
@@ -346,9 +366,9 @@ passing-it-on:
       clauses: 2=O
       not: că este > să este @word-for-this-sense(că,să) / este @word-needed(că) / că fie @verb-form-after(că,INDICATIVE)
     reporting-statements.2:
-      say: S proprietarul=landlord+DEFINITE | R mi-~=i+DATIVE | V a=PAST spus=tell | L2 că=that-clause | S2 chiria=rent-noun+DEFINITE | V2 include=include@reported-tense-stays | O2 [ și=also:și ] curentul=electricity:curent+DEFINITE .
+      say: S proprietarul=landlord+DEFINITE | R mi-~=i+DATIVE | V a=PAST spus=tell | L2 că=that-clause | P2 în=in chirie=rent-noun | V2@verb-after-opener este=be+PASSIVE@reported-tense-stays inclus=include | S2 [ și=also:și ] curentul=electricity:curent+DEFINITE .
       clauses: 2=O
-      also: R V S L2 S2 V2 O2
+      also: (S R V / R V S) L2 (P2 V2 S2 / S2 V2 P2 / V2 (S2 P2))
       not: mi-~ a spus că > m-~ a spus că @receiver-case(DATIVE) / mi-~ a spus ca / mi-~ a spus ce @that-clause-with(că)
     reporting-statements.3:
       say: S Nina=nina | V spune=say | L2 că=that-clause@that-clause-with(că) | V2 este=be+she | C2 alergică=allergic+FEMININE | M2@detail-after-description la=to arahide=peanut+PLURAL .
@@ -360,6 +380,7 @@ passing-it-on:
     reporting-statements.5:
       say: S compania_aeriană=airline+DEFINITE | V a=PAST anunțat=announce | L2 că=that-clause | S2 zborul=flight+DEFINITE | V2 va=FUTURE@reported-tense-stays avea=have | O2 întârziere=delay>late .
       clauses: 2=O
+      also: S V L2 V2 O2 S2
       not: va avea > va avut @verb-form-after(va,INFINITIVE) / vor avea @verb-agrees / să avea @reported-tense-stays
     question-inside.1:
       say: V știți=know+you+POLITE | P2 unde=where@indirect-question-with(unde) | V2 este=be | S2 cea_mai=SUPERLATIVE apropiată=near-adj farmacie=pharmacy ?
@@ -381,7 +402,7 @@ passing-it-on:
       clauses: 2=O
       also: S V M2 S2 V2
     question-inside.5:
-      say: V ați=CONDITIONAL+you+POLITE putea=can | Vb să=SUBJUNCTIVE verificați=check | L2 dacă=whether@indirect-question-with(dacă) | V2 a=PAST ajuns=arrive | S2 coletul=package+DEFINITE meu=my ?
+      say: V ați=CONDITIONAL+you+POLITE putea=can | Vb să=SUBJUNCTIVE verificați=check | L2 dacă=whether@indirect-question-with(dacă) | V2 a=PAST ajuns=arrive | S2 coletul=package+DEFINITE [ meu=my ] ?
       clauses: 2=O
       also: V Vb L2 S2 V2
     story.1:
@@ -447,21 +468,30 @@ at-work:
       also: (X , V R / V R , X ,) V2 (O2 T2) / V R V2 (O2 T2) , X
     how-long-since.1:
       say: S Sara=sara | V lucrează=work@present-for-continuing | P la=at această=this clinică=clinic | T de=since:de>for-duration@since-with(de) șase=six ani=year+PLURAL .
-      also: S V T P / T (S V) P
+      also:
+        - S V T P / T (S V) P
+        - S T V P
       not: de > de când / din / de pentru @since-with(de)
     how-long-since.2:
       say: T de=since:de@since-with(de) cât=how-much>how-long [ timp=time ] | V sunteți=be+you+POLITE@present-for-continuing | C jurnalist=journalist ?
+      also: V C T
     how-long-since.3:
       say: V așteptăm=wait+we@present-for-continuing | O decizia=decision+DEFINITE dumneavoastră=your:dumneavoastră+POLITE | T de=since:de@since-with(de) marți=tuesday .
-      also: (T V) O
+      also:
+        - (T V) O
+        - V T O
       not: de > din / de în / de când @since-with(de)
     how-long-since.4:
       say: S [ el=he ] | V este=be@present-for-continuing | C șomer=unemployed | L2 de=since@since-with(de_când) când=when-link | V2 s-a=REFLEXIVE+PAST închis=close | S2 fabrica=factory+DEFINITE .
-      also: S V C L2 S2 V2 / L2 (V2 S2) , S V C
+      also:
+        - S V C L2 S2 V2 / L2 (V2 S2) , S V C
+        - S , L2 (V2 S2) , V C
       not: de când > din când / de că / când de @since-with(de_când)
     how-long-since.5:
       say: V analizez=analyze+i@present-for-continuing | O aceste=this+PLURAL rezultate=result+PLURAL | T de=since:de>for-duration@since-with(de) trei=three ore=hour+PLURAL .
-      also: (T V) O
+      also:
+        - (T V) O
+        - V T O
     story.1:
       say: S doamna_Novak=ms-novak | V o=she+ACCUSATIVE roagă=ask-request | O pe=OBJECT Mia=mia | V2 să=SUBJUNCTIVE creeze=create>design-verb | O2 o=INDEFINITE siglă=logo | R2 pentru=for o=INDEFINITE brutărie=bakery .
       clauses: 2=Ob
@@ -514,10 +544,12 @@ then-and-now:
       also: V (T P) / P V T
       not: înotam > eram înotam @word-not-needed(eram) / înotat / înotând @form-needed(IMPERFECT)
     past-habits.4:
-      say: V colecționați=collect+you+POLITE+IMPERFECT@past-habit-with(colecționați) | O cărți_poștale=postcard+PLURAL | T pe_vremuri=formerly ?
-      also: (T V) O
+      say: V colecționați=collect+you+POLITE+IMPERFECT@past-habit-with(colecționați) | O cărți_poștale=postcard+PLURAL | T [ pe_vremuri=formerly ] ?
+      also:
+        - (T V) O
+        - V T O
     past-habits.5:
-      say: T [ pe_vremuri=formerly ] , | S părinții=parent+PLURAL+DEFINITE mei=my | X nu=not | V încuiau=lock+IMPERFECT@past-habit-with(încuiau) | O ușa=door+DEFINITE .
+      say: T [ pe_vremuri=formerly ] , | S părinții=parent+PLURAL+DEFINITE [ mei=my ] | X nu=not | V încuiau=lock+IMPERFECT@past-habit-with(încuiau) | O ușa=door+DEFINITE .
       also: S X V (O T) / S T X V O
       not: încuiau > încuia @verb-agrees / încuiat / încuind @form-needed(IMPERFECT)
     start-stop-become.1:
@@ -529,7 +561,9 @@ then-and-now:
       not: să tușească > tușind / tușească @start-stop-with(a_înceta_să) / să tușește @verb-form-after(să,SUBJUNCTIVE)
     start-stop-become.3:
       say: S Nina=nina | V vrea=want | Vb să=SUBJUNCTIVE devină=become@become-with(a_deveni) | C cercetătoare=researcher+FEMININE | T după=after absolvire=graduation .
-      also: T , S V Vb C / S , T , V Vb C / S V Vb T C
+      also:
+        - T , S V Vb C / S , T , V Vb C / S V Vb T C
+        - S V T Vb C
     start-stop-become.4:
       say: V am=PAST+i încetat=stop-doing@start-stop-with(a_înceta_să) | Vb să=SUBJUNCTIVE mă=REFLEXIVE bărbieresc=shave | L2 pentru_că=because | V2 voiam=want+i+IMPERFECT | O2 barbă=beard .
       also: L2 V2 O2 , V Vb
@@ -577,39 +611,53 @@ the-news:
   sentences:
     what-was-done.1:
       say: S podul=bridge+DEFINITE vechi=old | V a=PAST fost=be+PASSIVE@passive-with(a_fost) avariat=damage-verb:a_avaria | E de=by:de@agent-with(de) furtună=storm .
-      not: avariat de > avariată de @verb-agrees-gender / avariat cu / avariat la @agent-with(de)
+      not: avariat de > avariată de @verb-agrees-gender / avariat cu / avariat din @agent-with(de)
     what-was-done.2:
       say: S doi=two bărbați=man+PLURAL | V au=PAST fost=be+PASSIVE@passive-with(au_fost) arestați=arrest+PLURAL | T ieri=yesterday | P la=at graniță=border .
-      also: S V P T / T , S V P / (T P) (S V) / T V (S P) / P V T S / P , S V T
+      also:
+        - S V P T / T , S V P / (T P) (S V) / T V (S P) / P V T S / P , S V T
+        - V (S T P)
       not: fost arestați > fost arestat / fost arestate @word-agrees-with(arestați,bărbați) / arestați fost @word-before-word(fost,arestați)
     what-was-done.3:
       say: S biblioteca=library+DEFINITE | V va=FUTURE fi=be+PASSIVE@passive-with(va_fi) reconstruită=rebuild+FEMININE | T anul=year+DEFINITE viitor=next:viitor .
-      also: T (S V)
+      also:
+        - T (S V)
+        - S T V
       not: fi reconstruită > fi reconstruit @verb-agrees-gender / reconstruită @word-needed(fi) / fost reconstruită @verb-form-after(va,INFINITIVE)
     what-was-done.4:
       say: S un=INDEFINITE păianjen=spider rar=rare | V a=PAST fost=be+PASSIVE@passive-with(a_fost) descoperit=discover | P într-o=in+INDEFINITE peșteră=cave .
-      also: P V S / V (S P)
+      also:
+        - P V S / V (S P)
+        - P , S V
     what-was-done.5:
       say: X nu=not | V am=PAST+we fost=be+PASSIVE@passive-with(am_fost) avertizați=warn+PLURAL | M cu_privire_la=with-regard-to>about riscuri=risk+PLURAL .
       also: M X V
     people-in-general.1:
       say: P în=in India=india | V se=IMPERSONAL>people@people-in-general-with(se) gătește=cook | M cu=with multe=many condimente=spice+PLURAL diferite=different .
-      also: V (M P)
+      also:
+        - V (M P)
+        - în India gătești cu multe condimente diferite.
       not: se gătește > gătește se @pronoun-before-verb / se gătești / își gătești @people-in-general-with(se_gătește)
     people-in-general.2:
       say: V@verb-before-new-subject se=IMPERSONAL>people@people-in-general-with(se) risipește=waste | S o=INDEFINITE cantitate=amount uriașă=huge de=of mâncare=food .
       also:
         - S V
         - se risipește o uriașă cantitate de mâncare.
+        - o uriașă cantitate de mâncare se risipește.
       not: se risipește > se risipesc @verb-agrees / risipește se @pronoun-before-verb / este risipește @people-in-general-with(se)
     people-in-general.3:
       say: X nu=not | V trebuie=must>should | Vb să=SUBJUNCTIVE crezi=believe+you>believe+one-general@people-in-general-with(să_crezi) | O orice=any:orice>every titlu=headline [ de=of ziar=newspaper ] .
+      also:
+        - să nu crezi orice titlu de ziar.
+        - trebuie să nu crezi orice titlu de ziar.
     people-in-general.4:
       say: M cum=how | V se=IMPERSONAL>people@people-in-general-with(se) sărbătorește=celebrate | T de_obicei=usually>normally | S o=INDEFINITE nuntă=wedding | P aici=here ?
       also: M V (T S P) / P M V (T S) / T , M V (S P) / (T P) M V S
     people-in-general.5:
       say: P în=in satele=village+PLURAL+DEFINITE de_pe=on coastă=coast>coastal | V se=IMPERSONAL>people@people-in-general-with(se) mănâncă=eat | T în_general=generally | S mai=COMPARATIVE>more mult=much pește=fish .
-      also: T , P V S / P , T , V S / T , V S P / V T S P / P V S , T
+      also:
+        - T , P V S / P , T , V S / T , V S P / V T S P / P V S , T
+        - V S P , T / (V T) P S
       not: se mănâncă > se mănânc @verb-agrees / mănâncă se @pronoun-before-verb / este mănâncă @people-in-general-with(se)
     story.1:
       say: S lumea=world+DEFINITE>people | V citește=read | T rar=rarely | O articolele=article+PLURAL+DEFINITE serioase=serious ale=POSSESSIVE lui=GENITIVE Leo=leo despre=about economie=economy .
@@ -651,14 +699,18 @@ guessing:
   sentences:
     what-may-be.1:
       say: S cheile=key+PLURAL+DEFINITE | V ar=CONDITIONAL putea=can>may@possibility-with(ar_putea) | Vb fi=be+INFINITIVE | P în=in rucsacul=backpack+DEFINITE tău=your .
-      also: P V Vb S
+      also:
+        - P V Vb S
+        - V Vb (P S)
     what-may-be.2:
       say: V s-ar=REFLEXIVE+CONDITIONAL putea=may@possibility-with(s-ar_putea) | Vb să=SUBJUNCTIVE aveți=have+you+POLITE | O o=INDEFINITE infecție=infection ușoară=mild .
       also: s-ar putea să aveți o ușoară infecție.
       not: s-ar putea să > v-ați putea să @word-never-changes(s-ar_putea) / s-ar putea că @word-for-this-sense(să,că) / s-ar putea @word-needed(să)
     what-may-be.3:
       say: V@verb-before-new-subject s-ar=REFLEXIVE+CONDITIONAL putea=may@possibility-with(s-ar_putea) | Vb să=SUBJUNCTIVE fie=be>exist | S@existing-thing-after-verb viscol=snowstorm | T la_noapte=tonight:la_noapte .
-      also: T V Vb S / V Vb T S
+      also:
+        - T V Vb S / V Vb T S
+        - V T Vb S
       not: să fie > să este / să fost @verb-form-after(să,SUBJUNCTIVE) / fie @word-needed(să)
     what-may-be.4:
       say: X nu=not | V mâncați=eat+IMPERATIVE+PLURAL | O ciupercile=mushroom+PLURAL+DEFINITE acelea=that+PLURAL , | L2 [ pentru_că=because ] | V2 ar=CONDITIONAL putea=can+they>may@possibility-with(ar_putea) | V2b fi=be+INFINITIVE | C2 otrăvitoare=poisonous .
@@ -726,7 +778,7 @@ obstacles:
       notes: although-with(deși) linker-first
   sentences:
     too-or-enough.1:
-      say: S strada=street+DEFINITE aceasta=this+FEMININE | V este=be | C prea=too@too-much-with(prea) îngustă=narrow | M@detail-after-description pentru=for un=INDEFINITE autobuz=bus .
+      say: S strada=street+DEFINITE aceasta=this+FEMININE | V este=be | C prea=too@too-much-with(prea) îngustă=narrow | M@detail-after-description pentru=for [ un=INDEFINITE ] autobuz=bus .
       also:
         - M , S V C / V C S M
         - strada aceasta este mult prea îngustă pentru un autobuz.
@@ -757,10 +809,14 @@ obstacles:
         - X V O , L2 V2 C2
         - deși este talentată, nu prea are multă încredere în sine.
         - deși este talentată, nu prea are încredere în sine.
+        - nu prea are multă încredere în sine, deși este talentată.
+        - nu prea are încredere în sine, deși este talentată.
       not: deși este > deși fie / deși să fie @verb-form-after(deși,INDICATIVE) / deși că este @word-not-needed(că)
     against-expectation.3:
       say: V îmi=i+DATIVE>my iubesc=love+i | O profesia=profession+DEFINITE , | L2 deși=although@although-with(deși) | V2 este=be | T2 adesea=often:adesea | C2 stresantă=stressful .
-      also: V O , L2 (T2 V2 C2 / V2 C2 T2) / L2 (V2 T2) C2 , V O
+      also:
+        - V O , L2 (T2 V2 C2 / V2 C2 T2) / L2 (V2 T2) C2 , V O
+        - L2 V2 C2 T2 , V O
     against-expectation.4:
       say: L2 deși=although@although-with(deși) | V2 se=RECIPROCAL ceartă=argue+they | T2 des=often , | V se=RECIPROCAL>each-other respectă=respect-verb+they | O [ unul_pe_altul=each-other ] .
       also: V O , L2 V2 T2

@@ -21,7 +21,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 dacă=if | V2 aș=CONDITIONAL+i@unreal-condition-with(aș_avea) avea=have | O2 mai=COMPARATIVE>more mult=much timp=time , | V aș=CONDITIONAL+i@unreal-result-with(aș) învăța=learn | O încă=still>other o=INDEFINITE limbă=language .
-      also: V O L2 V2 O2
+      also:
+        - V O L2 V2 O2
+        - dacă aș avea timp mai mult, aș învăța încă o limbă.
       not: aș avea > aș am / aș avut @verb-form-after(aș,INFINITIVE) / avea aș @word-before-word(aș,avea)
     unreal-condition.2:
       say: O ce=what | V ai=CONDITIONAL+you@unreal-result-with(ai_face) face=do | L2 dacă=if | V2 ai=CONDITIONAL+you fi=be | C2 milionar=millionaire ?
@@ -29,24 +31,33 @@ imagining:
       not: ai fi > ai ești / ai fii @verb-form-after(ai,INFINITIVE) / să fii @form-needed(CONDITIONAL)
     unreal-condition.3:
       say: L2 dacă=if | S2 salariile=salary+PLURAL+DEFINITE [ noastre=our ] | V2 ar=CONDITIONAL@unreal-condition-with(ar_fi) fi=be | C2 mai=COMPARATIVE>more mari=big>high , | V am=CONDITIONAL+we@unreal-result-with(am_cumpăra) cumpăra=buy | O un=INDEFINITE apartament=apartment mai=COMPARATIVE>more mare=big .
-      also: V O L2 (S2 V2) C2 / L2 V2 S2 C2 , V O
+      also:
+        - V O L2 (S2 V2) C2 / L2 V2 S2 C2 , V O
+        - L2 V2 C2 S2 , V O / V O L2 V2 C2 S2
     unreal-condition.4:
       say: S bicicliștii=cyclist+PLURAL+DEFINITE | V s-ar=REFLEXIVE+CONDITIONAL@unreal-result-with(s-ar) simți=feel:a_se_simți | C mai=COMPARATIVE>more în_siguranță=safe:în_siguranță | L2 dacă=if | S2 acest=this tunel=tunnel | V2 ar=CONDITIONAL avea=have | O2 [ un=INDEFINITE ] iluminat=lighting mai=COMPARATIVE>more bun=good .
-      also: L2 (S2 V2) O2 , S V C
+      also:
+        - L2 (S2 V2) O2 , S V C
+        - S V C L2 V2 S2 O2 / S , L2 S2 V2 O2 , V C
     unreal-condition.5:
       say: L2 dacă=if | S2 albinele=bee+PLURAL+DEFINITE | V2 ar=CONDITIONAL@unreal-condition-with(ar_dispărea) dispărea=disappear , | S multe=many specii=species+PLURAL de=of plante=plant+PLURAL | X nu=not | V ar=CONDITIONAL supraviețui=survive .
-      also: L2 V2 S2 , S X V / S X V L2 (S2 V2)
+      also:
+        - L2 V2 S2 , S X V / S X V L2 (S2 V2)
+        - L2 (S2 V2) , X V S
       not: ar dispărea > ar dispar / ar dispărut @verb-form-after(ar,INFINITIVE) / aș dispărea @verb-agrees
     making-wishes.1:
       say: V aș=CONDITIONAL+i vrea=want>wish@wish-with(aș_vrea_să) | V2 să=SUBJUNCTIVE am=have+i | O2 mai=COMPARATIVE>more multă=much energie=energy | T2 dimineața=morning+DEFINITE .
       clauses: 2=O
-      also: T2 V V2 O2 / V (T2 V2) O2
+      also:
+        - T2 V V2 O2 / V (T2 V2) O2
+        - V V2 T2 O2
+        - aș vrea să am energie mai multă dimineața.
       not: să am > că am @word-for-this-sense(să,că) / să aveam / să avea @verb-form-after(să,SUBJUNCTIVE)
     making-wishes.2:
-      say: V aș=CONDITIONAL+i vrea=want>wish@wish-with(aș_vrea) | L2 ca=that-clause:ca@fixed-pair(ca,să) | S2 colega=roommate+FEMININE+DEFINITE [ mea=my ] de_cameră=roommate+PART | V2 să=SUBJUNCTIVE nu=not sforăie=snore | M2 atât_de=so-degree tare=loudly .
+      say: V aș=CONDITIONAL+i vrea=want>wish@wish-with(aș_vrea) | V2@content-after-verb să=SUBJUNCTIVE nu=not sforăie=snore | M2 atât_de=so-degree tare=loudly | S2 colega=roommate+FEMININE+DEFINITE [ mea=my ] de_cameră=roommate+PART .
       clauses: 2=O
-      also: V V2 (M2 S2) ~L2
-      not: să nu sforăie > nu să sforăie @word-before-word(să,nu) / nu sforăie @fixed-pair(ca,să) / să nu sforăia @verb-form-after(să,SUBJUNCTIVE)
+      also: V V2 S2 M2 / S2 V V2 M2
+      not: să nu sforăie > nu să sforăie @word-before-word(să,nu) / că nu sforăie @word-for-this-sense(să,că) / să nu sforăia @verb-form-after(să,SUBJUNCTIVE)
     making-wishes.3:
       say: S Sara=sara | V și-ar=REFLEXIVE+CONDITIONAL dori=wish@wish-with(și-ar_dori) | L2 ca=that-clause:ca@fixed-pair(ca,să) | S2 programul=schedule+DEFINITE [ ei=her ] de_la=from>at spital=hospital | V2 să=SUBJUNCTIVE fie=be | C2 mai=COMPARATIVE>more flexibil=flexible .
       clauses: 2=O
@@ -98,7 +109,9 @@ regrets:
       not: fi plecat > avea plecat @unreal-past-with(aș_fi_plecat) / fi plecând @verb-form-after(aș_fi,PARTICIPLE) / plecat @word-needed(fi)
     unreal-past.2:
       say: L2 dacă=if | V2 ai=CONDITIONAL+you fi=PERFECT@unreal-past-with(ai_fi_urmat) urmat=follow | O2 rețeta=recipe+DEFINITE , | S clătitele=pancake+PLURAL+DEFINITE | X nu=not | V s-ar=REFLEXIVE+CONDITIONAL fi=PERFECT ars=burn-intransitive .
-      also: L2 V2 O2 , X V S / (S X-V) L2 V2 O2
+      also:
+        - L2 V2 O2 , X V S / (S X-V) L2 V2 O2
+        - S , L2 V2 O2 , X V
       not: fi ars > fi arse @word-never-changes(ars) / avea ars @unreal-past-with(s-ar_fi_ars) / ars @word-needed(fi)
     unreal-past.3:
       say: V am=CONDITIONAL+we fi=PERFECT@unreal-past-with(am_fi_ajuns) ajuns=arrive | T mai=COMPARATIVE>more repede=quickly>soon | L2 dacă=if | V2 am=CONDITIONAL+we fi=PERFECT ales=choose | O2 [ un=INDEFINITE ] alt=other traseu=route .
@@ -109,7 +122,9 @@ regrets:
       not: fi înecat > fi înecați @word-never-changes(înecat) / fost înecat @unreal-past-with(s-ar_fi_înecat) / înecat @word-needed(fi)
     unreal-past.5:
       say: V ar=CONDITIONAL fi=PERFECT@unreal-past-with(ar_fi_demisionat) demisionat=resign | S [ ea=she ] | L2 dacă=if | S2 angajatorul=employer+DEFINITE | V2 ar=CONDITIONAL fi=PERFECT plătit=pay | O2 ~-o=she+ACCUSATIVE | M2 mai_mult=more ?
-      also: (V S) L2 (S2 V2-O2) M2 / L2 (S2 V2-O2) M2 , (V S)
+      also:
+        - (V S) L2 (S2 V2-O2) M2 / L2 (S2 V2-O2) M2 , (V S)
+        - (V S) L2 V2 O2 M2 S2 / L2 V2 O2 M2 S2 , (V S)
     past-mistakes.1:
       say: V ar=CONDITIONAL fi=PERFECT trebuit=must>should@should-have-with(ar_fi_trebuit) | Vb să=SUBJUNCTIVE citesc=read+i | O contractul=contract+DEFINITE | M mai=COMPARATIVE>more atent=carefully:atent .
       also: V Vb M O
@@ -122,13 +137,16 @@ regrets:
       also:
         - X V Vb M O
         - ar fi trebuit să nu ne cheltuim toate economiile pe mobilă.
+        - ar fi trebuit să nu ne cheltuim pe mobilă toate economiile.
       not: nu ar fi > ar nu fi / ar fi nu @negation-before-verb / nu am fi @word-never-changes(ar_fi_trebuit)
     past-mistakes.4:
       say: S producătorul=manufacturer+DEFINITE | V ar=CONDITIONAL fi=PERFECT trebuit=must>should@should-have-with(ar_fi_trebuit) | Vb să=SUBJUNCTIVE avertizeze=warn | O clienții=customer+PLURAL+DEFINITE | M cu_privire_la=with-regard-to>about cablurile=cable+PLURAL+DEFINITE defecte=faulty .
       not: să avertizeze > să avertizat / să avertizează @verb-form-after(să,SUBJUNCTIVE) / avertizeze @word-needed(să)
     past-mistakes.5:
       say: X@question-particle-first(oare) [ oare=QUESTION ] | V ar=CONDITIONAL fi=PERFECT trebuit=must>should@should-have-with(ar_fi_trebuit) | Vb să=SUBJUNCTIVE răspund=respond+i | M mai=COMPARATIVE>more calm=calmly | O la=to criticile=criticism+PLURAL+DEFINITE ei=her ?
-      also: (X V) Vb (M O)
+      also:
+        - (X V) Vb (M O)
+        - V Vb (M O) , X
     story.1:
       say: S domnul_Silva=mr-silva | V se=REFLEXIVE întoarce=return | P dintr-o=from:din+INDEFINITE călătorie=trip lungă=long | L2 și=and | V2 își=REFLEXIVE+DATIVE>his găsește=find | O2 grădina=garden+DEFINITE | C2@complement-after-object plină=full de=of buruieni=weed+PLURAL .
       clauses: 2=main
@@ -170,39 +188,54 @@ getting-things-done:
         - plec → mă lasă să plec
   sentences:
     having-things-done.1:
-      say: V [ mi-~=i+DATIVE>my ] am=PAST+i dat=give@have-done-with(a_da_la_reparat) | O laptopul=laptop+DEFINITE | M la=to reparat=repair+SUPINE | P la=at un=INDEFINITE magazin=store de=LINKER lângă=next-to>near piață=market .
-      also: V M O P / V O P M
+      say: V [ mi-~=i+DATIVE>my ] am=PAST+i dat=give@have-done-with(a_da_la_reparat) | O laptopul=laptop+DEFINITE | M la=to reparat=repair+SUPINE | P la=at un=INDEFINITE magazin=store [ de=LINKER ] lângă=next-to>near piață=market .
+      also:
+        - V M O P / V O P M
+        - mi-am reparat laptopul la un magazin de lângă piață.
       not: la reparat > la repara / la repară @verb-form-after(la,SUPINE) / să reparat @have-done-with(a_da_la_reparat)
     having-things-done.2:
       say: T săptămâna=week+DEFINITE viitoare=next:viitor | V chemăm=call:a_chema+we@have-done-with(a_chema_pe_cineva_să) | O pe=OBJECT cineva=someone | V2 să=SUBJUNCTIVE zugrăvească=paint:a_zugrăvi | O2 tavanul=ceiling+DEFINITE bucătăriei=kitchen+GENITIVE .
       also: V (O T) V2 O2 / V O V2 O2 T
     having-things-done.3:
       say: P unde=where | V pot=can+i | Vb să=SUBJUNCTIVE [ ~-mi=i+DATIVE>my ] dau=give@have-done-with(a_da_la_tradus) | O diploma=diploma+DEFINITE | M la=to tradus=translate+SUPINE | Mb în=into engleză=english ?
-      also: P V Vb M (O Mb)
+      also:
+        - P V Vb M (O Mb)
+        - unde pot traduce diploma în engleză?
+        - unde pot traduce în engleză diploma?
       not: la tradus > la traduce / la tradusă @verb-form-after(la,SUPINE) / tradus @word-needed(la)
     having-things-done.4:
       say: V ar=CONDITIONAL trebui=must>should | Vb să=SUBJUNCTIVE puneți=put+you+POLITE@have-done-with(a_pune_pe_cineva_să) | O pe=OBJECT cineva=someone | V2 să=SUBJUNCTIVE [ vă=you+DATIVE>your ] curețe=clean-verb | O2 hornul=chimney+DEFINITE | T2 înainte=before de=of iarnă=winter .
       clauses: 2=Ob
-      also: T2 , V Vb O V2 O2 / V Vb O V2 T2 O2
+      also:
+        - T2 , V Vb O V2 O2 / V Vb O V2 T2 O2
+        - V Vb O T2 V2 O2 / V , T2 , Vb O V2 O2
     having-things-done.5:
       say: S doamna_Novak=ms-novak | V a=PAST dat=give@have-done-with(a_da_la_tipărit) | M la=to tipărit=print+SUPINE | O broșuri=brochure+PLURAL noi=new | Mb pentru=for conferință=conference .
       also:
         - S V O (M Mb) / Mb , S V (M O) / S V M Mb O
         - doamna Novak a dat la tipărit noi broșuri pentru conferință.
+        - pentru conferință, doamna Novak a dat la tipărit noi broșuri.
+        - doamna Novak a dat noi broșuri la tipărit pentru conferință.
       not: la tipărit > la tipări / la tipărite @verb-form-after(la,SUPINE) / tipărit @word-needed(la)
     making-and-letting.1:
       say: S clientul=client+DEFINITE | O ne-~=we+ACCUSATIVE | V a=PAST pus=put>CAUSATIVE@causative-with(a_pune_să) | V2 să=SUBJUNCTIVE schimbăm=change+we | O2 designul=design+DEFINITE | T2 de=LINKER trei=three ori=time-occasion:oară+PLURAL .
       clauses: 2=Ob
-      also: S O V (T2 V2) O2 / T2 O V S V2 O2
+      also:
+        - S O V (T2 V2) O2 / T2 O V S V2 O2
+        - O V S V2 (O2 T2)
       not: să schimbăm > schimbăm @word-needed(să) / să schimba @verb-form-after(să,SUBJUNCTIVE) / să schimbe @verb-agrees
     making-and-letting.2:
       say: S proprietara=landlady+DEFINITE | O mă=i+ACCUSATIVE | V lasă=let@permission-with(a_lăsa_să) | V2 să=SUBJUNCTIVE [ ~-mi=i+DATIVE>my ] țin=keep-store+i | O2 bicicleta=bicycle+DEFINITE | P2 în=in pivniță=cellar .
       clauses: 2=Ob
-      also: S O V V2 P2 O2
+      also:
+        - S O V V2 P2 O2
+        - O V S V2 (O2 P2)
     making-and-letting.3:
       say: S melodia=melody+DEFINITE aceasta=this | O mă=i+ACCUSATIVE | V face=make@causative-with(a_face_să) | T mereu=always | V2 să=SUBJUNCTIVE mă=REFLEXIVE gândesc=think:a_se_gândi | O2 la=at>about soția=wife+DEFINITE mea=my .
       clauses: 2=Ob
-      also: (S T) O V V2 O2 / S O V V2 T O2
+      also:
+        - (S T) O V V2 O2 / S O V V2 T O2
+        - T O V S V2 O2
       not: să mă gândesc > mă gândesc @word-needed(să) / să gândesc mă @pronoun-before-verb / că mă gândesc @word-for-this-sense(să,că)
     making-and-letting.4:
       say: Xb [ te_rog=please:te_rog ] , | X nu=not | V [ ~-ți=you+DATIVE>your ] lăsa=let+IMPERATIVE@permission-with(a_lăsa_să) | O câinele=dog+DEFINITE | V2 să=SUBJUNCTIVE roadă=gnaw>chew | O2 covorul=rug+DEFINITE .
@@ -215,6 +248,9 @@ getting-things-done:
       also:
         - S V (T O) V2 O2 / S V O V2 (O2 T)
         - ieri, Omar și Sara au lăsat-o pe fiica lor să decoreze tortul.
+        - S T V O V2 O2
+        - Omar și Sara au lăsat-o ieri pe fiica lor să decoreze tortul.
+        - Omar și Sara au lăsat-o pe fiica lor să decoreze tortul ieri.
     story.1:
       say: S Omar=omar | V își=REFLEXIVE+DATIVE>his dă=give | O singurul=only-adj costum=suit | M la=to curățat=clean-verb+SUPINE | Mb pentru=for concertul=concert+DEFINITE școlii=school+GENITIVE .
     story.2:
@@ -246,11 +282,11 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S supa=soup+DEFINITE | V era=be+IMPERFECT | C atât=so-degree de=LINKER sărată=salty , | L2 încât=that-clause:încât@degree-result-with(încât) | S2 nimeni=nobody | X2 nu=not | V2 a=PAST putut=can | V2b să=SUBJUNCTIVE o=it+ACCUSATIVE mănânce=eat .
-      also: (S V C / C V S) , L2 (S2 X2 V2 V2b / X2 V2 (S2 V2b))
+      also: (S V C / C V S / V C S) , L2 (S2 X2 V2 V2b / X2 V2 (S2 V2b))
       not: atât de > atât @word-needed(de) / atâtă de @word-never-changes(atât_de) / foarte @fixed-pair(atât_de,încât)
     degree-and-result.2:
       say: S ceața=fog+DEFINITE | V era=be+IMPERFECT | C atât=so-degree de=LINKER densă=dense , | L2 încât=that-clause:încât@degree-result-with(încât) | X2 nu=not | V2 vedeam=see+we+IMPERFECT | O2 podul=bridge+DEFINITE .
-      also: C V S , L2 X2 V2 O2
+      also: (C V) S , L2 X2 V2 O2
       not: încât > decât / cât / ca @fixed-pair(atât_de,încât)
     degree-and-result.3:
       say: S [ ea=she ] | V a=PAST vorbit=speak | M cu=with atâta=so-degree:atât încredere=confidence>confidently , | L2 încât=that-clause:încât@degree-result-with(încât) | S2 investitorii=investor+PLURAL+DEFINITE | V2 au=PAST crezut=believe | O2 fiecare=every cuvânt=word .
@@ -261,23 +297,34 @@ cause-and-effect:
       not: încât > decât / cât / ca @fixed-pair(atât_de,încât)
     degree-and-result.5:
       say: V au=PAST fost=be>exist | S@existing-thing-after-verb atât=so-degree de=LINKER mulți=many candidați=candidate+PLURAL , | L2 încât=that-clause:încât@degree-result-with(încât) | S2 interviurile=job-interview+PLURAL+DEFINITE | V2 au=PAST durat=last-verb | T2@duration-after-verb toată=all săptămâna=week+DEFINITE .
+      also: S V , L2 S2 V2 T2
     growing-together.1:
       say: L2@linker-first cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | V2 exersez=practice-verb+i | M2 mai=COMPARATIVE>more mult=much , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | V vorbesc=speak+i | M cu=with mai=COMPARATIVE>more multă=much încredere=confidence>confidently .
-      also: V M L2 V2 M2 ~L
+      also:
+        - V M L2 V2 M2 ~L
+        - L2 M2 V2 , L V M
       not: cu_atât > atât_de / încât / decât @the-more-with(cu_cât,cu_atât)
     growing-together.2:
       say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | S2 împrumutul=loan+DEFINITE | V2 este=be | C2 mai=COMPARATIVE>more mare=big , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | S ratele=payment:rată+PLURAL+DEFINITE lunare=monthly | V sunt=be | C mai=COMPARATIVE>more mari=big>high .
-      also: L2 (S2 V2 C2 / V2 (C2 S2) / C2 V2 S2) , L (S V C / V (C S) / C V S) / S V L C L2 (S2 V2 C2 / V2 C2 S2)
+      also:
+        - L2 (S2 V2 C2 / V2 (C2 S2) / C2 V2 S2) , L (S V C / V (C S) / C V S) / S V L C L2 (S2 V2 C2 / V2 C2 S2)
+        - L2 C2 S2 , L C S ~V2 ~V
     growing-together.3:
       say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | V2 vă=you+DATIVE>your frecați=rub+you+POLITE | M2 mai=COMPARATIVE>more mult=much | O2 ochii=eye+PLURAL+DEFINITE , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | O vă=you+ACCUSATIVE | V@verb-after-clitics vor=FUTURE+they mânca=eat>itch | M mai=COMPARATIVE>more tare=heavily .
       also:
         - L2 V2 (M2 O2) , L (O-V M)
         - cu cât vă frecați mai tare ochii, cu atât vă vor mânca mai mult.
         - cu cât vă frecați ochii mai tare, cu atât mai mult vă vor mânca.
+        - L2 M2 V2 O2 , L (O-V M)
+        - cu cât vă frecați ochii mai tare, cu atât vă vor mânca mai mult.
+        - cu cât vă frecați mai tare ochii, cu atât mai mult vă vor mânca.
       not: mai tare > tare @comparative-with(mai) / tare mai @word-before-word(mai,tare) / foarte tare @comparative-with(mai)
     growing-together.4:
       say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | V2 folosim=use+we | O2 mai_puțin=less plastic=plastic , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | V dăunăm=harm-verb+we | M mai_puțin=less | O mediului=environment+DATIVE@verb-takes-case(a_dăuna,DATIVE) .
-      also: L2 (V2 O2) , L (V (M O) / M V O)
+      also:
+        - L2 (V2 O2) , L (V (M O) / M V O)
+        - V (L-M O) L2 V2 O2
+        - cu cât folosim plastic mai puțin, cu atât dăunăm mai puțin mediului.
     growing-together.5:
       say: L2 cu_cât=as:cu_cât@the-more-with(cu_cât,cu_atât) | S2 seceta=drought+DEFINITE | V2 dura=last-verb+IMPERFECT | T2 mai=COMPARATIVE>more mult=much>long-time , | L@correlative-opens-main(cu_atât) cu_atât=so-degree:cu_atât | S grâul=wheat+DEFINITE | V devenea=become+IMPERFECT | C mai=COMPARATIVE>more scump=expensive .
       also: L2 (S2 V2 T2 / V2 (T2 S2) / T2 V2 S2) , L (S V C / V (C S) / C V S) / S V L C L2 (S2 V2 T2 / V2 T2 S2)
@@ -290,7 +337,7 @@ cause-and-effect:
       say: S Leo=leo | V se=REFLEXIVE urcă=climb | P în=in copac=tree , | L2 dar=but | V2 se=REFLEXIVE sperie=become+scared | M2 atât_de=so-degree tare=heavily , | L3 încât=that-clause:încât | X3 nu=not | V3 se=REFLEXIVE mai=still:mai poate=can+he | V3b mișca=move .
       clauses: 2=main 3=under-2
     story.4:
-      say: S pisica=cat+DEFINITE | V cască=yawn , | V2 pășește=step-verb:a_păși | P2 peste=over el=he | L3 și=and | V3 coboară=descend | M3 la=to>for cină=dinner .
+      say: S pisica=cat+DEFINITE | X doar=only | V cască=yawn , | V2 pășește=step-verb:a_păși | P2 peste=over el=he | L3 și=and | V3 coboară=descend | M3 la=to>for cină=dinner .
       clauses: 2=main 3=main
     story.5:
       say: S domnul_Silva=mr-silva | V aduce=bring | O o=INDEFINITE scară=ladder | L2 și=and | V2 promite=promise | V2b să=SUBJUNCTIVE nu=not spună=tell | R2 niciunui=none+DATIVE>any jurnalist=journalist .
@@ -333,7 +380,7 @@ in-what-order:
       say: V folosiseși=use+you+PAST_PERFECT@earlier-past-with(folosiseși) | T vreodată=ever | O un=INDEFINITE microscop=microscope | L2 înainte=before | V2 să=SUBJUNCTIVE începi=start+you | V2b să=SUBJUNCTIVE studiezi=study | O2 biologia=biology+DEFINITE ?
       also: V O T L2 V2 V2b O2 / L2 V2 V2b O2 , V (T O)
     earlier-past.5:
-      say: S pasagerii=passenger+PLURAL+DEFINITE | V erau=be+IMPERFECT | C furioși=furious | L2 pentru_că=because | E2 le=they+DATIVE>their | V2 dispăruseră=vanish+PAST_PERFECT@earlier-past-with(dispăruseră) | S2 lucrurile=belongings+DEFINITE .
+      say: S pasagerii=passenger+PLURAL+DEFINITE | V erau=be+IMPERFECT | C furioși=furious | L2 pentru_că=because | E2 [ le=they+DATIVE>their ] | V2 dispăruseră=vanish+PAST_PERFECT@earlier-past-with(dispăruseră) | S2 lucrurile=belongings+DEFINITE .
       also: S V C L2 S2 E2 V2 / L2 (S2 E2-V2) , S V C
       not: dispăruseră > dispăruse @verb-agrees / aveau dispărut @earlier-past-with(dispăruseră) / dispărut @form-needed(PAST_PERFECT)
     time-limits.1:
@@ -399,26 +446,33 @@ making-a-case:
         - S V C M , Cb
         - energia solară nu este doar mai curată, ci și mai ieftină decât cărbunele.
         - energia solară nu este doar mai curată decât cărbunele, ci și mai ieftină.
+        - energia solară este nu doar mai ieftină, ci și mai curată decât cărbunele.
+        - energia solară nu este doar mai ieftină, ci și mai curată decât cărbunele.
     adding-a-point.3:
       say: L nu=not numai=only:numai@not-only-with(nu_numai_că,ci_…_și) că=that-clause | V ați=PAST+you+POLITE identificat=identify | O problema=problem+DEFINITE , | L2 ci=but-rather>but | V2 ați=PAST+you+POLITE găsit=find | O2 și=also:și o=INDEFINITE soluție=solution .
       clauses: 2=main
       also: nu numai că ați identificat problema, ci ați și găsit o soluție.
     adding-a-point.4:
       say: S vaccinurile=vaccine+PLURAL+DEFINITE | V îi=they+ACCUSATIVE protejează=protect | O nu=not doar=only@not-only-with(nu_doar,ci_și) pe=OBJECT copiii=child+PLURAL+DEFINITE noștri=our , | Ob ci=but-rather>but [ și=also:și ] întreaga=whole+DEFINITE comunitate=community .
-      also: vaccinurile nu îi protejează doar pe copiii noștri, ci și întreaga comunitate.
+      also:
+        - vaccinurile nu îi protejează doar pe copiii noștri, ci și întreaga comunitate.
+        - vaccinurile protejează nu doar copiii noștri, ci și întreaga comunitate.
+        - vaccinurile nu protejează doar copiii noștri, ci și întreaga comunitate.
       not: ci și > iar și / decât și @not-only-with(nu_doar,ci_și) / și ci @word-before-word(ci,și)
     adding-a-point.5:
-      say: S [ ea=she ] | X nu=not | V este=be | C doar=only@not-only-with(nu_doar,ci_și) colega=colleague+FEMININE+DEFINITE mea=my , | Cb ci=but-rather>but și=also:și prietena=friend+FEMININE+DEFINITE mea=my cea_mai=SUPERLATIVE apropiată=close-adj .
+      say: S [ ea=she ] | X nu=not | V este=be | C doar=only@not-only-with(nu_doar,ci_și) colega=colleague+FEMININE+DEFINITE mea=my , | Cb ci=but-rather>but [ și=also:și ] prietena=friend+FEMININE+DEFINITE [ mea=my ] cea_mai=SUPERLATIVE apropiată=close-adj .
       also: S V X C , Cb
       not: ci și > iar și / nici și @not-only-with(nu_doar,ci_și) / și ci @word-before-word(ci,și)
     one-or-none.1:
       say: V putem=can+we | L2 fie=either@either-or-with(fie_…_fie) | V2 să=SUBJUNCTIVE amânăm=postpone | O2 conferința=conference+DEFINITE , | L3 fie=either>or | V3 să=SUBJUNCTIVE o=it+ACCUSATIVE organizăm=hold-event | M3 online=online .
       clauses: 2=O 3=beside-2
+      also: fie amânăm conferința, fie o organizăm online.
     one-or-none.2:
       say: X nu=not | V am=have+i | O [ nici=neither@neither-nor-with(nici_…_nici) ] timp=time , nici=nor energie=energy | M pentru=for [ o=INDEFINITE ] ceartă=argument-quarrel .
       also:
         - M X V O
         - nu am nici energie, nici timp pentru o ceartă.
+        - pentru o ceartă nu am nici energie, nici timp.
       not: nu am > am @negative-concord(nici) / am nu @negation-before-verb / fără am @negation-with(nu)
     one-or-none.3:
       say: V puteți=can+you+POLITE | Vb depune=submit+INFINITIVE | O cererea=application+DEFINITE | M fie=either@either-or-with(fie_…_fie) online=online , | Mb fie=either>or personal=in-person .
@@ -468,13 +522,15 @@ adding-detail:
       notes: extra-information relative-with(care) relative-after-noun
   sentences:
     owner-or-place.1:
-      say: V am=have+i | O o=INDEFINITE colegă=colleague+FEMININE | S2 a=POSSESSIVE@word-agrees-with(a,fiică) cărei=whose-link@whose-with(a_cărei) fiică=daughter | V2 cântă=play-music | O2 la=at violoncel=cello .
+      say: V am=have+i | O o=INDEFINITE colegă=colleague+FEMININE | S2 a=POSSESSIVE@word-agrees-with(a,fată) cărei=whose-link@whose-with(a_cărei) fată=daughter:fată | V2 cântă=play-music | O2 la=at violoncel=cello .
       clauses: 2=in-O
-      not: a cărei > al cărei @word-agrees-with(a,fiică) / a cărui @word-agrees-with(cărei,colegă) / a cui @whose-with(a_cărei)
+      not: a cărei > al cărei @word-agrees-with(a,fată) / a cărui @word-agrees-with(cărei,colegă) / a cui @whose-with(a_cărei)
     owner-or-place.2:
       say: S aceasta=this+FEMININE | V este=be | C căsuța=cottage+DEFINITE | P2 unde=where-link@where-clause-with(unde) | V2 am=PAST+we petrecut=spend-time | O2 prima=first [ noastră=our ] vară=summer | M2 împreună=together .
       clauses: 2=in-C
-      also: S V C P2 V2 M2 O2
+      also:
+        - S V C P2 V2 M2 O2
+        - C P2 V2 (O2 M2) V S
     owner-or-place.3:
       say: S pasagerii=passenger+PLURAL+DEFINITE | S2 ale=POSSESSIVE@word-agrees-with(ale,zboruri) căror=whose-link@whose-with(ale_căror) zboruri=flight+PLURAL | V2 au=PAST fost=be+PASSIVE anulate=cancel | V vor=FUTURE primi=receive | O despăgubiri=compensation+PLURAL .
       clauses: 2=in-S
@@ -488,7 +544,7 @@ adding-detail:
       clauses: 2=in-O
       not: al cărui > a cărui @word-agrees-with(al,roman) / al cărei @word-agrees-with(cărui,autor) / al cui @whose-with(al_cărui)
     extra-information.1:
-      say: S vecinul=neighbor+DEFINITE meu=my , | S2 care=RELATIVE@extra-information | V2 este=be | C2 inginer=engineer pensionar=retired:pensionar , | R mi-~=i+DATIVE>my | V a=PAST reparat=repair | O telescopul=telescope+DEFINITE .
+      say: S vecinul=neighbor+DEFINITE [ meu=my ] , | S2 care=RELATIVE@extra-information | V2 este=be | C2 inginer=engineer pensionar=retired:pensionar , | R mi-~=i+DATIVE>my | V a=PAST reparat=repair | O telescopul=telescope+DEFINITE .
       clauses: 2=in-S
       also: S , C2 , R V O ~S2 ~V2
       not: care > cine @word-for-this-sense(care,cine) / pe care @word-not-needed(pe) / care el @word-not-needed(el)
@@ -499,7 +555,9 @@ adding-detail:
     extra-information.3:
       say: S doamna_Novak=ms-novak , | S2 care=RELATIVE@extra-information | T2 rareori=seldom | V2 laudă=praise | O2 pe=OBJECT cineva=someone>anyone , | V a=PAST numit=call-name | O schița=sketch+DEFINITE mea=my | C@complement-after-object [ o=INDEFINITE ] capodoperă=masterpiece .
       clauses: 2=in-S
-      also: S , S2 V2 (T2 O2) , V O C
+      also:
+        - S , S2 V2 (T2 O2) , V O C
+        - S , S2 (T2 V2 O2 / V2 (T2 O2)) , V C O
     extra-information.4:
       say: S țesătura=fabric+DEFINITE aceasta=this , | O2 pe=OBJECT care=RELATIVE@extra-information | V2@verb-after-opener am=PAST+i cumpărat=buy ~-o=it+ACCUSATIVE@pronoun-repeats-noun(o) | P2 din=from:din>in India=india , | V a=PAST fost=be+PASSIVE vopsită=dye | M de=by:de mână=hand .
       clauses: 2=in-S
@@ -507,7 +565,9 @@ adding-detail:
     extra-information.5:
       say: S Leo=leo | V se=REFLEXIVE întoarce=return | T adesea=often:adesea | P la=to Cairo=cairo , | P2 unde=where-link@extra-information | V2 a=PAST+he studiat=study | T2 cândva=once-formerly | O2 jurnalismul=journalism+DEFINITE .
       clauses: 2=in-P
-      also: (S (V T) / T S V) P , P2 (V2 (T2 O2) / T2 V2 O2)
+      also:
+        - (S (V T) / T S V) P , P2 (V2 (T2 O2) / T2 V2 O2)
+        - S V P T , P2 (V2 (T2 O2) / T2 V2 O2)
       not: unde > care / încotro @where-clause-with(unde) / în unde @word-not-needed(în)
     story.1:
       say: S Mia=mia , | S2 care=RELATIVE | V2 adoră=adore | O2 cărțile=book+PLURAL+DEFINITE vechi=old , | V găsește=find | P la=at târg=market:târg | O o=INDEFINITE fotografie=photo | Pb într-una=in+one dintre=among:dintre>of ele=they .
@@ -548,7 +608,10 @@ decisions:
   sentences:
     action-left-out.1:
       say: L2 în_loc=instead-of@instead-with(în_loc_să) | V2 să=SUBJUNCTIVE cumpăr=buy+i | O2 un=INDEFINITE laptop=laptop nou=new , | V l-~=it+ACCUSATIVE am=PAST+i reparat=repair | O pe=OBJECT cel=DEFINITE@stand-in-word(cel) vechi=old .
-      also: V O , L2 V2 O2
+      also:
+        - V O , L2 V2 O2
+        - în loc să cumpăr un nou laptop, l-am reparat pe cel vechi.
+        - l-am reparat pe cel vechi, în loc să cumpăr un nou laptop.
       not: să cumpăr > de cumpăr / de cumpărând / cumpărând @instead-with(în_loc_să)
     action-left-out.2:
       say: S [ el=he ] | V a=PAST semnat=sign | O contractul_de_închiriere=lease+DEFINITE | L2 fără=without@without-doing-with(fără_să) | V2 să=SUBJUNCTIVE consulte=consult | O2 un=INDEFINITE avocat=lawyer .
@@ -559,7 +622,9 @@ decisions:
       also: L2 V2 O2 , V Vb
     action-left-out.4:
       say: V poți=can+you | Vb să=SUBJUNCTIVE înțelegi=understand | O filmul=movie+DEFINITE acesta=this | L2 fără=without@without-doing-with(fără_să) | V2 să=SUBJUNCTIVE citești=read | O2 subtitrarea=subtitle+DEFINITE ?
-      also: L2 V2 O2 , V Vb O
+      also:
+        - L2 V2 O2 , V Vb O
+        - înțelegi filmul acesta fără să citești subtitrarea?
       not: să citești > citind / de citești @without-doing-with(fără_să) / citești @word-needed(să)
     action-left-out.5:
       say: L2 în_loc=instead-of@instead-with(în_loc_să) | V2 să=SUBJUNCTIVE [ ~-și=REFLEXIVE+DATIVE>their ] vândă=sell | O2 pianul=piano+DEFINITE , | O l-~=it+ACCUSATIVE | V@verb-after-clitics au=PAST+they donat=donate | R@receiver-after-verb unei=INDEFINITE+DATIVE școli=school .
@@ -577,6 +642,7 @@ decisions:
       also:
         - L2 V2 T2 , S V Vb P
         - mulți angajați preferă să lucreze de acasă decât să facă în fiecare zi naveta.
+        - decât să facă în fiecare zi naveta, mulți angajați preferă să lucreze de acasă.
       not: să lucreze > lucrând / lucreze @word-needed(să) / să lucrează @verb-form-after(să,SUBJUNCTIVE)
     preferring-an-action.4:
       say: X@comment-first mai=COMPARATIVE bine=well>prefer@preference-with(mai_bine_…_decât) | V pierdem=lose+we | O bani=money | L2 decât=than | V2 să=SUBJUNCTIVE [ ne=we+DATIVE>our ] înșelăm=deceive | O2 clienții=client+PLURAL+DEFINITE .
@@ -650,11 +716,12 @@ in-a-meeting:
     recommending-and-insisting.1:
       say: R [ vă=you+DATIVE+POLITE ] | V recomand=recommend+i | V2 să=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) faceți=make+you+POLITE | O2 o=INDEFINITE copie_de_rezervă=backup a=POSSESSIVE>of datelor=data+GENITIVE .
       clauses: 2=O
+      also: recomand să vă faceți o copie de rezervă a datelor.
       not: să faceți > că faceți @word-for-this-sense(să,că) / faceți @word-needed(să) / să face @verb-form-after(să,SUBJUNCTIVE)
     recommending-and-insisting.2:
       say: S doamna_Novak=ms-novak | V insistă=insist | L2 ca=that-clause:ca@fixed-pair(ca,să) | S2 fiecare=every angajat=employee | V2 să=SUBJUNCTIVE fie=be@demand-takes-form(SUBJUNCTIVE) | C2 punctual=punctual .
       clauses: 2=O
-      also: S V V2 C2 S2 ~L2
+      also: S V V2 (C2 S2) ~L2
       not: să fie > este / să este @demand-takes-form(SUBJUNCTIVE) / fie @fixed-pair(ca,să)
     recommending-and-insisting.3:
       say: V propun=suggest:a_propune+i | V2 să=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) amânăm=postpone+we | O2 campania=campaign+DEFINITE de=of publicitate=advertising | T2 până=until la=to primăvară=spring .
@@ -663,6 +730,7 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: S muncitorii=worker+PLURAL+DEFINITE | V au=PAST cerut=demand | L2 ca=that-clause:ca@fixed-pair(ca,să) | S2 firma=company+DEFINITE | V2 să=SUBJUNCTIVE [ le=they+DATIVE>their ] mărească=raise:a_mări@demand-takes-form(SUBJUNCTIVE) | O2 salariile=wage+PLURAL+DEFINITE .
       clauses: 2=O
+      also: S V V2 S2 O2 ~L2
       not: mărească > mărește / mări / mărit @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.5:
       say: R [ îmi=i+DATIVE ] | V recomandați=recommend+you+POLITE | V2 să=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) caut=look-for+i | O2 [ un=INDEFINITE ] alt=other furnizor=supplier ?
@@ -705,10 +773,12 @@ two-sides:
         - vântul → în ciuda vântului
   sentences:
     contrasting-facts.1:
-      say: S Omar=omar | V este=be | C optimist=optimist , | L2 pe=whereas+PART când=whereas@whereas-with(pe_când) | S2 soția=wife+DEFINITE lui=his | V2 este=be | C2 pesimistă=pessimist+FEMININE .
+      say: S Omar=omar | V este=be | C optimist=optimist , | L2 pe=whereas+PART când=whereas@whereas-with(pe_când) | S2 soția=wife+DEFINITE [ lui=his ] | V2 este=be | C2 pesimistă=pessimist+FEMININE .
       clauses: 2=main
-      also: L2 S V C , S2 V2 C2
-      not: pe când > de când / până când @whereas-with(pe_când) / când pe @word-before-word(pe,când)
+      also:
+        - L2 S V C , S2 V2 C2
+        - S V C , L2 S2 , C2 ~V2
+      not: pe când > pe că / în când @whereas-with(pe_când) / când pe @word-before-word(pe,când)
     contrasting-facts.2:
       say: E@experiencer-first mie=i+DATIVE+EMPHASIS | V îmi=i+DATIVE place=like | S arhitectura=architecture+DEFINITE contemporană=contemporary , | L2 pe_când=whereas@whereas-with(pe_când) | S2 fratele=older-brother+DEFINITE meu=my mai_mare=older-brother+PART | V2 preferă=prefer | O2 castelele=castle+PLURAL+DEFINITE medievale=medieval .
       clauses: 2=main
@@ -726,21 +796,26 @@ two-sides:
       also:
         - S2 V2 T2 , L2 S V O / L2 S V O , S2 V2 T2
         - V O , L2 S2 V2 T2 ~S
+        - L2 S2 V2 T2 , S V O / S V O , L2 S2 T2 V2
     contrasting-facts.5:
       say: S bufnițele=owl+PLURAL+DEFINITE | V vânează=hunt | T de_obicei=usually | Tb noaptea=night+DEFINITE , | L2 pe_când=whereas@whereas-with(pe_când) | S2 vulturii=eagle+PLURAL+DEFINITE | V2 [ vânează=hunt ] | T2 ziua=day+DEFINITE>daytime .
       clauses: 2=main
-      also: (S T V / T , S V) Tb , L2 S2 V2 T2 / L2 S (V T) Tb , S2 V2 T2 / S2 V2 T2 , L2 S (V T) Tb
-      not: pe_când > de_când / ci / în_ciuda @whereas-with(pe_când)
+      also:
+        - (S T V / T , S V) Tb , L2 S2 V2 T2 / L2 S (V T) Tb , S2 V2 T2 / S2 V2 T2 , L2 S (V T) Tb
+        - S V Tb T , L2 S2 V2 T2
+      not: pe_când > în_timpul / ci / în_ciuda @whereas-with(pe_când)
     despite-obstacles.1:
       say: M în_ciuda=despite@despite-with(în_ciuda) ploii=rain+GENITIVE puternice=heavy-intense , | S [ ea=she ] | V a=PAST terminat=finish | O primul=first [ ei=her ] maraton=marathon .
-      also: S V O , M / S V , M , O
+      also:
+        - S V O , M / S V , M , O
+        - S , M , V O
       not: ploii > ploaia / ploaie / de ploaia @preposition-takes-case(în_ciuda,GENITIVE)
     despite-obstacles.2:
       say: V voi=FUTURE+i continua=continue | Vb să=SUBJUNCTIVE scriu=write | L2 chiar=even:chiar>even-if@even-if-with(chiar_dacă) dacă=if | S2 nimeni=nobody | X2 nu=not | V2 ~-mi=i+DATIVE>my publică=publish | O2 romanul=novel+DEFINITE .
       also: V Vb L2 X2 V2 (S2 O2) / L2 (S2 X2-V2) O2 , V Vb
       not: chiar dacă > chiar că / chiar să / chiar deși @even-if-with(chiar_dacă)
     despite-obstacles.3:
-      say: M în_ciuda=despite@despite-with(în_ciuda) pensiei=pension+GENITIVE modeste=modest-small , | S [ el=he ] | V își=REFLEXIVE+DATIVE>his ajută=help | T mereu=always | O vecinii=neighbor+PLURAL+DEFINITE | Mb cu_generozitate=generously .
+      say: M în_ciuda=despite@despite-with(în_ciuda) pensiei=pension+GENITIVE modeste=modest-small , | S [ el=he ] | V [ își=REFLEXIVE+DATIVE>his ] ajută=help | T mereu=always | O vecinii=neighbor+PLURAL+DEFINITE | Mb cu_generozitate=generously .
       also: M , S (V (T O Mb) / T V (O Mb)) / S (V (T O Mb) / T V (O Mb)) , M
       not: pensiei > pensia / pensie / de pensia @preposition-takes-case(în_ciuda,GENITIVE)
     despite-obstacles.4:
@@ -748,7 +823,9 @@ two-sides:
       also: L2 V2 C2 , V Vb O
     despite-obstacles.5:
       say: M în_ciuda=despite@despite-with(în_ciuda) câtorva=a-few+GENITIVE>several eșecuri=setback+PLURAL , | V suntem=be+we | T în_continuare=still:în_continuare | C optimiști=optimistic | Mb@detail-after-description în_privința=in-terms-of>about rezultatului=outcome+GENITIVE .
-      also: (V T) C Mb , M / M , T V C Mb / M , V C T Mb
+      also:
+        - (V T) C Mb , M / M , T V C Mb / M , V C T Mb
+        - V C T Mb , M
     story.1:
       say: S Nina=nina | V vrea=want | Vb să=SUBJUNCTIVE privească=watch:a_privi | O stelele=star+PLURAL+DEFINITE , | L2 pe_când=whereas | S2 Leo=leo | V2 vrea=want | V2b să=SUBJUNCTIVE rămână=stay | P2 lângă=next-to șemineu=fireplace .
       clauses: 2=main

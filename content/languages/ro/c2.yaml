@@ -1,5 +1,5 @@
 understatement:
-  title: Cu jumătate de gură
+  title: Ironie și subînțelesuri
   patterns:
     double-negative:
       name: Cum spui da negând contrariul
@@ -28,6 +28,7 @@ understatement:
     double-negative.2:
       say: S propunerea=proposal+DEFINITE dumneavoastră=your:dumneavoastră+POLITE | X nu=not | V este=be | C lipsită=lack+PARTICIPLE>without@double-negative de=of merite=merit+PLURAL , | L2 dar=but | V2 are=have+it>need nevoie=need | O2 de=of un=INDEFINITE buget=budget mai=COMPARATIVE>more realist=realistic .
       clauses: 2=main
+      also: propunerea dumneavoastră nu este fără merite, dar are nevoie de un buget mai realist.
       not: lipsită de > lipsit de @adjective-agrees / lipsită @word-needed(de) / lipsită fără @fixed-pair(lipsită,de)
     double-negative.3:
       say: S o=INDEFINITE împăcare=reconciliation între=between cele=DEFINITE două=two familii=family+PLURAL | X nu=not | V este=be | C imposibilă=impossible@double-negative | T nici=nor>even măcar=even:măcar acum=now .
@@ -102,7 +103,9 @@ speeches:
     rhetorical-question.1:
       say: S cine=who dintre=among:dintre noi=we | X nu=not | V a=PAST cedat=succumb | T niciodată=never | O ispitei=temptation+DATIVE@verb-takes-case(a_ceda,DATIVE) | V2@infinitive-first de=of a=INFINITIVE amâna=postpone | O2 o=INDEFINITE sarcină=task grea=difficult ?
       clauses: 2=in-O
-      also: S X V O V2 O2 T
+      also:
+        - S X V O V2 O2 T
+        - S T X V O V2 O2
       not: nu a cedat > a cedat @negative-concord(niciodată) / a nu cedat @negation-before-verb / nu au cedat @verb-agrees
       notes: rhetorical-question
     rhetorical-question.2:
@@ -117,18 +120,21 @@ speeches:
       also:
         - Mb V2 O2 , M V S / S Mb V2 O2 M V
         - la ce folosește un talent mare fără tenacitatea de a termina munca?
+        - fără tenacitatea de a termina munca, la ce folosește un talent mare?
       notes: rhetorical-question
     rhetorical-question.4:
-      say: M cum=how | V aș=CONDITIONAL+i putea=can | Vb să=SUBJUNCTIVE tolerez=condone | O un=INDEFINITE comportament=behavior atât_de=so-degree>such insensibil=callous | L2 și=and | V2 să=SUBJUNCTIVE mă=REFLEXIVE+i>self mai=still:mai>nevertheless numesc=call-name | C2 medic=doctor ?
+      say: M cum=how | V aș=CONDITIONAL+i putea=can | Vb să=SUBJUNCTIVE tolerez=condone | O un=INDEFINITE comportament=behavior atât_de=so-degree>such insensibil=callous | L2 și=and | V2 să=SUBJUNCTIVE mă=REFLEXIVE+i>self [ mai=still:mai>nevertheless ] numesc=call-name | C2 medic=doctor ?
       clauses: 2=main
+      also: M Vb O L2 V2 C2 ~V
       notes: rhetorical-question
     rhetorical-question.5:
-      say: X chiar=really:chiar | V credeți=believe+you-plural | L2 că=that-clause | S2 apa=water+DEFINITE curată=clean | V2 este=be | C2 doar=only o=INDEFINITE marfă=commodity ca=like-similar oricare=any:oricare alta=other ?
+      say: X chiar=really:chiar | V credeți=believe+you-plural | L2 că=that-clause | S2 apa=water+DEFINITE curată=clean | V2 este=be | C2 [ doar=only ] o=INDEFINITE marfă=commodity ca=like-similar oricare=any:oricare alta=other ?
       clauses: 2=O
+      also: V X L2 S2 V2 C2
       not: oricare alta > oricare altul @word-agrees-with(alta,marfă) / oricine alta @word-for-this-sense(oricare,oricine) / alta oricare @word-before-word(oricare,alta)
       notes: rhetorical-question
     balanced-opposites.1:
-      say: S încrederea=trust-noun+DEFINITE | V se=PASSIVE clădește=build:a_clădi | T în=in>during mulți=many ani=year+PLURAL , | L2 dar=but@contrast-with(dar) | V2 se=PASSIVE pierde=lose | T2 în=in câteva=a-few secunde=second-time+PLURAL .
+      say: S încrederea=trust-noun+DEFINITE | V se=PASSIVE clădește=build:a_clădi | T în=in>during mulți=many ani=year+PLURAL , | L2 dar=but@contrast-with(dar) | V2 se=PASSIVE pierde=lose | T2 în=in [ câteva=a-few ] secunde=second-time+PLURAL .
       clauses: 2=main
       also: încrederea se clădește în ani mulți, dar se pierde în câteva secunde.
       not: se pierde > pierde @passive-with(se) / pierde se @pronoun-before-verb / se pierd @verb-agrees
@@ -141,6 +147,7 @@ speeches:
         - faima este efemeră și zgomotoasă, pe când prietenia adevărată este durabilă și tăcută.
         - faima este efemeră și zgomotoasă, pe când prietenia adevărată este tăcută și durabilă.
         - faima este zgomotoasă și efemeră, pe când prietenia adevărată este durabilă și tăcută.
+        - S V C , L2 S2 , C2 ~V2
       notes: parallel-halves
     balanced-opposites.3:
       say: X nu=not | V am=PAST+we venit=come | L2 [ ca=so-that ] | V2 să=SUBJUNCTIVE deplângem=lament | O2 trecutul=past-noun+DEFINITE , | L3 ci=but-rather@word-for-this-sense(ci,dar) [ ca=so-that ] | V3 să=SUBJUNCTIVE pregătim=prepare | O3 viitorul=future+DEFINITE .
@@ -150,14 +157,19 @@ speeches:
     balanced-opposites.4:
       say: P în=in singurătate=solitude | V am=PAST+i învățat=learn | Vb să=SUBJUNCTIVE mă=REFLEXIVE+i înțeleg=understand | O [ pe=OBJECT mine=i>self ] , | L2 iar=and:iar@whereas-with(iar) | P2 în=in tovărășie=companionship | V2 [ am=PAST+i învățat=learn ] | V2b să=SUBJUNCTIVE ~-i=they+ACCUSATIVE înțeleg=understand | O2 pe=OBJECT ceilalți=other:celălalt+PLURAL .
       clauses: 2=main
-      also: (P V Vb O / V Vb O P / V P Vb O) , L2 P2 V2 V2b O2
+      also:
+        - (P V Vb O / V Vb O P / V P Vb O) , L2 P2 V2 V2b O2
+        - (P V Vb O / V Vb O P) , L2 V2 V2b O2 P2
+        - P V Vb O , L2 P2 , O2 ~V2b
       notes: parallel-halves
     balanced-opposites.5:
-      say: M cu=with fiecare=every prieten=friend nou=new , | S tristețile=sorrow+PLURAL+DEFINITE noastre=our | V scad=diminish , | L2 iar=and:iar@whereas-with(iar) | S2 bucuriile=joy+PLURAL+DEFINITE [ noastre=our ] | V2 se=REFLEXIVE înmulțesc=multiply .
+      say: M cu=with fiecare=every prieten=friend nou=new , | S tristețile=sorrow+PLURAL+DEFINITE [ noastre=our ] | V scad=diminish , | L2 iar=and:iar@whereas-with(iar) | S2 bucuriile=joy+PLURAL+DEFINITE [ noastre=our ] | V2 se=REFLEXIVE înmulțesc=multiply .
       clauses: 2=main
       also:
         - S V M , L2 S2 V2 / S V , L2 S2 V2 M / M , S2 V2 , L2 S V
         - cu fiecare nou prieten, tristețile noastre scad, iar bucuriile noastre se înmulțesc.
+        - tristețile noastre scad, iar bucuriile noastre se înmulțesc cu fiecare nou prieten.
+        - cu fiecare nou prieten, bucuriile noastre se înmulțesc, iar tristețile noastre scad.
       not: iar > ci @word-for-this-sense(iar,ci) / decât / nici @whereas-with(iar)
     story.1:
       say: S orașul=town+DEFINITE | V plănuia=plan-verb+IMPERFECT | Vb să=SUBJUNCTIVE demoleze=demolish | O vechiul=old+DEFINITE pod=bridge părăginit=derelict , | L2 așa_că=so | S2 domnul_Silva=mr-silva | V2 s-a=REFLEXIVE+PAST ridicat=stand-up | V3 să=SUBJUNCTIVE vorbească=speak .
@@ -174,7 +186,7 @@ speeches:
       say: S domnul_Silva=mr-silva | V a=PAST scos=take-out>take | P din=from:din geantă=bag | O planurile=plan+PLURAL+DEFINITE>technical-drawing minuțioase=meticulous:minuțios | O2 pe=OBJECT care=RELATIVE | V2@verb-after-opener le=they+ACCUSATIVE terminase=finish+he+PAST_PERFECT | T2 cu=with douăzeci=twenty de=LINKER ani=year+PLURAL înainte=before>earlier .
       clauses: 2=in-O
   questions:
-    - De ce anume le-a amintit domnul Silva ascultătorilor? | De cum au învățat să pescuiască. | De drumul spre școală. | De o mare inundație.
+    - Ce le-a amintit domnul Silva ascultătorilor? | Cum au învățat să pescuiască. | Drumul spre școală. | O mare inundație.
     - Ce avea în geantă? | Planuri pentru reparații. | Fotografii cu soția lui. | O piatră din pod.
 
 contracts:
@@ -215,6 +227,9 @@ contracts:
         - în calitate de unică beneficiară, aveți dreptul de a refuza sau de a accepta moștenirea.
         - în calitate de unică beneficiară, aveți dreptul de a accepta sau refuza moștenirea.
         - în calitate de beneficiară unică, aveți dreptul de a accepta sau refuza moștenirea.
+        - aveți dreptul de a accepta sau de a refuza moștenirea, în calitate de beneficiară unică.
+        - aveți dreptul de a accepta sau refuza moștenirea, în calitate de unică beneficiară.
+        - V , M , O V2 O2
     rights-and-duties.5:
       say: S fiecare=every participant=participant | V are=have | O dreptul=right-entitlement+DEFINITE@formal-right-with(are_dreptul_la) la=to anonimat=anonymity , | O2 pe=OBJECT care=RELATIVE | S2 cercetătorii=researcher+PLURAL+DEFINITE | V2 au=have | O2b datoria=duty+DEFINITE | V2b să=SUBJUNCTIVE ~-l=it+ACCUSATIVE protejeze=protect .
       clauses: 2=in-O
@@ -226,7 +241,9 @@ contracts:
       not: în care > în ce / de care / care @fixed-expression(în_cazul_în_care)
     remote-condition.2:
       say: L2 în_cazul_în_care=if:în_cazul_în_care@remote-condition-with(în_cazul_în_care) | X2 nu=not>fail-to | V2 restituiți=repay+you+POLITE | O2 împrumutul=loan+DEFINITE | T2 la_timp=on-time , | V@verb-before-new-subject se=REFLEXIVE vor=FUTURE acumula=accrue | S@new-subject-last dobânzi=interest-money+PLURAL suplimentare=additional .
-      also: L2 X2 V2 T2 O2 , V S / V S L2 X2 V2 (O2 T2)
+      also:
+        - L2 X2 V2 T2 O2 , V S / V S L2 X2 V2 (O2 T2)
+        - L2 X2 V2 (O2 T2) , S V / S V L2 X2 V2 (O2 T2)
       not: se vor acumula > se va acumula @verb-agrees / vor se acumula @word-before-word(se,vor) / se vor acumulat @verb-form-after(vor,INFINITIVE)
     remote-condition.3:
       say: M în=in eventualitatea=case:eventualitate+DEFINITE@remote-condition-with(în_eventualitatea) puțin_probabilă=unlikely a=POSSESSIVE unui=INDEFINITE+GENITIVE litigiu=dispute:litigiu , | S o=INDEFINITE expertă=expert+FEMININE independentă=independent | V va=FUTURE media=mediate .
@@ -236,8 +253,8 @@ contracts:
       say: L2 în_cazul_în_care=if:în_cazul_în_care@remote-condition-with(în_cazul_în_care) | V2 apare=appear>arise | S2 vreo=any îndoială=doubt-noun cu_privire_la=with-regard-to>about autenticitatea=authenticity+DEFINITE tabloului=painting+GENITIVE , | V vom=FUTURE+we rambursa=refund-verb | O prețul=price+DEFINITE | M integral=whole:integral .
       also: L2 V2 S2 , V M O / V (O M) L2 V2 S2
     remote-condition.5:
-      say: L2 dacă=if | S2 cumpărătorii=buyer+PLURAL+DEFINITE | V2 s-ar=REFLEXIVE+CONDITIONAL@remote-condition-with(dacă_s-ar_retrage) retrage=withdraw | P2 din=from:din vânzare=sale , | V ar=CONDITIONAL+they pierde=forfeit | M irevocabil=irrevocably | O avansul=deposit+DEFINITE .
-      also: L2 (S2 V2) P2 , V (M O) / S2 V (M O) L2 V2 P2 / L2 V2 P2 , S2 V (M O)
+      say: L2 dacă=if | V2 s-ar=REFLEXIVE+CONDITIONAL@remote-condition-with(dacă_s-ar_retrage) retrage=withdraw | P2 din=from:din vânzare=sale , | S cumpărătorii=buyer+PLURAL+DEFINITE | V ar=CONDITIONAL pierde=forfeit | M irevocabil=irrevocably | O avansul=deposit+DEFINITE .
+      also: L2 V2 P2 , S V O M / L2 (S V2) P2 , V (M O) / S V (M O) L2 V2 P2 / S , L2 V2 P2 , V (M O)
     story.1:
       say: L2 înainte=before de=of | V2@infinitive-first a=INFINITIVE ~-și=REFLEXIVE+DATIVE>his lăsa=leave-behind | O2 pisica=cat+DEFINITE | P2 la=at>with Mia=mia , | S domnul_Silva=mr-silva | R i-~=she+DATIVE | V a=PAST înmânat=hand-verb | O un=INDEFINITE contract=contract detaliat=detailed .
     story.2:
@@ -274,10 +291,12 @@ research:
     to-what-extent.1:
       say: S studiul=study-noun+DEFINITE | V examinează=examine | M2 în=in ce=what măsură=extent@extent-with(în_ce_măsură) | S2 lipsa=lack-noun+DEFINITE somnului=sleep-noun+GENITIVE | V2 afectează=affect | O2 capacitatea=ability+DEFINITE cognitivă=cognitive .
       clauses: 2=O
-      also: S V M2 V2 S2 O2
+      also:
+        - S V M2 V2 S2 O2
+        - studiul examinează cât afectează lipsa somnului capacitatea cognitivă.
       not: în ce măsură > la ce măsură / în ce măsura / în cât măsură @fixed-expression(în_ce_măsură)
     to-what-extent.2:
-      say: T încă=yet | X nu=not | V știm=know+we | M2 în=in ce=what>which măsură=extent@extent-with(în_ce_măsură) | S2 zgomotul=noise+DEFINITE | V2 împiedică=hinder | O2 comunicarea=communication+DEFINITE dintre=between:dintre balene=whale+PLURAL .
+      say: T încă=yet | X nu=not | V știm=know+we | M2 în=in ce=what>which măsură=extent@extent-with(în_ce_măsură) | S2 zgomotul=noise+DEFINITE | V2 îngreunează=hinder | O2 comunicarea=communication+DEFINITE dintre=between:dintre balene=whale+PLURAL .
       clauses: 2=O
       also: (T X-V) M2 (S2 V2) O2
     to-what-extent.3:
@@ -290,7 +309,9 @@ research:
       clauses: 2=in-O
     to-what-extent.5:
       say: M în=in ce=what>which măsură=extent@extent-with(în_ce_măsură) | V depinde=depend | S exactitatea=accuracy+DEFINITE prognozelor=forecast+PLURAL+GENITIVE dumneavoastră=your:dumneavoastră+POLITE | O de=of>on@verb-takes-preposition(a_depinde,de) datele=data+DEFINITE meteorologice=meteorological locale=local ?
-      also: M S V O / S M V O / M V O S
+      also:
+        - M S V O / S M V O / M V O S
+        - cât depinde exactitatea prognozelor dumneavoastră de datele meteorologice locale?
       not: în ce măsură > la ce măsură / în ce măsura / în cât măsură @fixed-expression(în_ce_măsură)
     denying-an-inference.1:
       say: S o=INDEFINITE corelație=correlation între=between două=two lucruri=thing+PLURAL | X nu=not | V înseamnă=mean@deny-inference-with(nu_înseamnă_că) | L2 că=that-clause | S2 unul=one | V2 îl=it+ACCUSATIVE provoacă=cause | O2 pe=OBJECT celălalt=other:celălalt .
@@ -349,7 +370,7 @@ diplomacy:
       notes: tactful-refusal-with(mă_tem_că) tactful-refusal-with(din_păcate)
   sentences:
     softened-disagreement.1:
-      say: X@comment-first cu_tot_respectul=with-all-due-respect , | V mă=REFLEXIVE+i întreb=wonder@soften-with(mă_întreb_dacă) | L2 dacă=whether | S2 această=this tactică=tactic | X2 nu=not | V2 ar=CONDITIONAL putea=can>may | V2b fi=be+INFINITIVE | C2 oarecum=somewhat contraproductivă=counterproductive .
+      say: X@comment-first cu_tot_respectul=with-all-due-respect , | V mă=REFLEXIVE+i întreb=wonder@soften-with(mă_întreb_dacă) | L2 dacă=whether | S2 această=this tactică=tactic | X2 [ nu=not ] | V2 ar=CONDITIONAL putea=can>may | V2b fi=be+INFINITIVE | C2 oarecum=somewhat contraproductivă=counterproductive .
       clauses: 2=O
       also: V , X , L2 S2 X2 V2 V2b C2 / V L2 S2 X2 V2 V2b C2 , X
       not: dacă > că / să / sau @indirect-question-with(dacă)
@@ -358,17 +379,21 @@ diplomacy:
       clauses: 2=main 3=O2
       not: sigur că > sigură că @form-matches-speaker / sigur ca @that-clause-with(că) / sigur de că @word-not-needed(de)
     softened-disagreement.3:
-      say: V se=REFLEXIVE poate=may@soften-with(se_poate_să) | Vb să=SUBJUNCTIVE ai=have+you | O dreptate=right-person:a_avea_dreptate , | L2 dar=but | X2 nu=not | O2 ne-~=we+ACCUSATIVE | V2@verb-after-clitics ar=CONDITIONAL ajuta=help | M2 mai_mult=more | S2 un=INDEFINITE ton=tone mai=COMPARATIVE>more împăciuitor=conciliatory ?
+      say: V [ se=REFLEXIVE ] poate=may@soften-with(se_poate_să) | Vb să=SUBJUNCTIVE ai=have+you | O dreptate=right-person:a_avea_dreptate , | L2 dar=but | X2 nu=not | O2 ne-~=we+ACCUSATIVE | V2@verb-after-clitics ar=CONDITIONAL ajuta=help | M2 mai_mult=more | S2 un=INDEFINITE ton=tone mai=COMPARATIVE>more împăciuitor=conciliatory ?
       clauses: 2=main
-      also: V Vb O , L2 S2 X2 O2 V2 M2
+      also:
+        - V Vb O , L2 S2 X2 O2 V2 M2
+        - V Vb O , L2 X2 O2 V2 S2 M2
+        - poate ai dreptate, dar nu ne-ar ajuta mai mult un ton mai împăciuitor?
+        - poate ai dreptate, dar un ton mai împăciuitor nu ne-ar ajuta mai mult?
     softened-disagreement.4:
-      say: S [ noi=we ] | V vedem=see | O chestiunea=matter+DEFINITE | M puțin=slightly@soften-with(puțin) altfel=differently , | L2 întrucât=because:întrucât | S2 rentabilitatea=profitability+DEFINITE | X2 nu=not | V2 este=be | C2 singura=only-adj>sole noastră=our preocupare=concern .
+      say: S [ noi=we ] | V vedem=see | O chestiunea=matter+DEFINITE | M puțin=slightly@soften-with(puțin) altfel=differently , | L2 întrucât=because:întrucât | S2 rentabilitatea=profitability+DEFINITE | X2 nu=not | V2 este=be | C2 singura=only-adj>sole [ noastră=our ] preocupare=concern .
       also: S V M O , L2 S2 X2 V2 C2 / L2 S2 X2 V2 C2 , S V (O M)
     softened-disagreement.5:
       say: X poate=perhaps@soften-with(poate) [ că=that-clause ] | V mă=REFLEXIVE+i înșel=mistaken:a_se_înșela , | L2 dar=but | S2 aceste=this+PLURAL cifre=figure-number+PLURAL | X2 nu=not | V2 par=seem | V2b să=SUBJUNCTIVE susțină=substantiate:a_susține | O2 afirmația=claim-noun+DEFINITE dumneavoastră=your:dumneavoastră+POLITE .
       clauses: 2=main
       also: poate că mă înșel, dar aceste cifre par să nu susțină afirmația dumneavoastră.
-      not: par să susțină > pare să susțină @verb-agrees / par să susțin @verb-form-after(să,SUBJUNCTIVE) / par susțină @word-needed(să)
+      not: par să susțină > părem să susțină @verb-agrees / par să susțin @verb-form-after(să,SUBJUNCTIVE) / par susțină @word-needed(să)
     tactful-refusal.1:
       say: M2@opener-first(oricât) oricât=no-matter:oricât>although | V2 aș=CONDITIONAL+i aprecia=appreciate | O2 propunerea=proposition+DEFINITE dumneavoastră=your:dumneavoastră+POLITE generoasă=generous , | V mă=REFLEXIVE+i tem=fear-verb>regret@tactful-refusal-with(mă_tem_că) | L3 că=that-clause | V3 trebuie=must | V3b să=SUBJUNCTIVE [ o=it+ACCUSATIVE ] refuz=decline+i .
       clauses: 3=O
@@ -377,7 +402,9 @@ diplomacy:
     tactful-refusal.2:
       say: V regretăm=regret+we@tactful-refusal-with(regretăm_că) | L2 că=that-clause | X2 nu=not | V2 suntem=be+we | C2 în_măsură=able:în_măsură | V2b să=SUBJUNCTIVE subvenționăm=subsidize | O2 festivalul=festival+DEFINITE dumneavoastră=your:dumneavoastră+POLITE | T2 anul=year+DEFINITE acesta=this .
       clauses: 2=O
-      also: V L2 (T2 X2 V2 C2 V2b O2 / X2 V2 C2 (T2 V2b) O2) / T2 , V L2 X2 V2 C2 V2b O2
+      also:
+        - V L2 (T2 X2 V2 C2 V2b O2 / X2 V2 C2 (T2 V2b) O2) / T2 , V L2 X2 V2 C2 V2b O2
+        - V L2 X2 V2 C2 V2b T2 O2
     tactful-refusal.3:
       say: V sunt=be+i | C mișcată=touched:mișcat | M@detail-after-description de=by:de încrederea=trust-noun+DEFINITE voastră=your:vostru , | L2 dar=but | V2 aș=CONDITIONAL+i prefera=prefer@tactful-refusal-with(aș_prefera_să_nu) | V2b să=SUBJUNCTIVE nu=not fiu=be>act | C2 intermediară=intermediary+FEMININE .
       clauses: 2=main
@@ -392,6 +419,10 @@ diplomacy:
       also:
         - L2 X2 V2 C2 , (X V Vb O , Xb / X V , Xb , Vb O / X V Vb , Xb , O) / Xb , X V Vb O , L2 X2 V2 C2
         - deși nu suntem împotriva unei viitoare colaborări, din păcate nu putem accepta aceste condiții.
+        - (X V Vb O , Xb / X V , Xb , Vb O / X V Vb , Xb , O) , L2 X2 V2 C2
+        - din păcate, nu putem accepta aceste condiții, deși nu suntem împotriva unei viitoare colaborări.
+        - deși nu suntem împotriva unei viitoare colaborări, nu putem, din păcate, accepta aceste condiții.
+        - deși nu suntem împotriva unei viitoare colaborări, nu putem accepta aceste condiții, din păcate.
     story.1:
       say: S Omar=omar , | S2 care=RELATIVE | V2 se=REFLEXIVE>self considera=consider-regard+IMPERFECT | C2 un=INDEFINITE virtuoz=virtuoso al=POSSESSIVE chitarei=guitar+GENITIVE , | V s-a=REFLEXIVE+PAST oferit=offer | Vb să=SUBJUNCTIVE cânte=play-music | T în=in fiecare=every seară=evening | P în=in restaurantul=restaurant+DEFINITE lui=GENITIVE Tom=tom .
       clauses: 2=in-S
@@ -433,24 +464,24 @@ literature:
     setting-a-scene.1:
       say: S lacul=lake+DEFINITE | V sclipea=shimmer+IMPERFECT@imperfective-for-ongoing | P în=in lumina_lunii=moonlight , | L2 iar=and:iar | S2 un=INDEFINITE clopot=bell îndepărtat=distant | V2 răsuna=echo-verb+IMPERFECT | P2 prin=through vale=valley .
       clauses: 2=main
-      also: (S V P / P (S V)) , L2 (S2 V2 P2 / P2 V2 S2)
+      also: (S V P / P (S V)) , L2 (S2 V2 P2 / P2 (V2 S2))
       not: sclipea > sclipeau @verb-agrees / era sclipind / sclipit @form-needed(IMPERFECT)
     setting-a-scene.2:
       say: P la=at capătul=end:capăt+DEFINITE livezii=orchard+GENITIVE | V@verb-before-new-subject se=REFLEXIVE ridica=rise+IMPERFECT>stand@imperfective-for-ongoing | S@new-subject-last o=INDEFINITE casă=house austeră=austere , cu=with [ o=INDEFINITE ] scară=staircase șubredă=rickety de_lemn=wooden .
       also:
         - S , V P
         - la capătul livezii se ridica o casă austeră, cu o scară de lemn șubredă.
+        - la capătul livezii se ridica o casă austeră, cu o șubredă scară de lemn.
+        - o casă austeră, cu o scară de lemn șubredă, se ridica la capătul livezii.
       not: se ridica > ridica @reflexive-verb(se) / se ridicau @verb-agrees / ridica se @pronoun-before-verb
     setting-a-scene.3:
       say: P afară=outside-adv | V@verb-before-new-subject sufla=blow+IMPERFECT@imperfective-for-ongoing | S@new-subject-last vijelia=gale+DEFINITE , | L2 iar=and:iar>while | P2 înăuntru=inside-adv | S2 călătorii=traveler+PLURAL+DEFINITE | V2 se=REFLEXIVE ghemuiau=huddle+IMPERFECT | P2b în_jurul=around unei=INDEFINITE+GENITIVE lumânări=candle pâlpâitoare=flicker .
       clauses: 2=main
-      also: (P V S / S V P) , L2 (P2 S2 V2 P2b / S2 V2 P2 P2b / P2 V2 S2 P2b)
+      also: (P (V S) / S V P) , L2 ((P2 S2) V2 P2b / S2 V2 P2 P2b / P2 V2 S2 P2b)
       not: se ghemuiau > se ghemuia @verb-agrees / ghemuiau @reflexive-verb(se) / se ghemuind @form-needed(IMPERFECT)
     setting-a-scene.4:
-      say: P sus=high-adv>high , deasupra=over:deasupra orașului=town+GENITIVE adormit=asleep>sleep , | S o=INDEFINITE bufniță=owl solitară=solitary | V stătea=sit:a_sta+IMPERFECT>perch@imperfective-for-ongoing cocoțată=perch+PARTICIPLE | Pb pe=on un=INDEFINITE balcon=balcony ornamentat=ornate de=of fier=iron .
-      also:
-        - P , Pb , V S / P , V S Pb / S V Pb , P / S V P , Pb
-        - sus, deasupra orașului adormit, o bufniță solitară stătea cocoțată pe un balcon de fier ornamentat.
+      say: P sus=high-adv>high , deasupra=over:deasupra orașului=town+GENITIVE adormit=asleep>sleep , | S o=INDEFINITE bufniță=owl solitară=solitary | V stătea=sit:a_sta+IMPERFECT>perch@imperfective-for-ongoing [ cocoțată=perch+PARTICIPLE ] | Pb pe=on un=INDEFINITE balcon=balcony de=of fier=iron ornamentat=ornate .
+      also: P , Pb , (V S) / P , V (S Pb) / S V Pb , P / S V P , Pb / Pb , P , V S
     setting-a-scene.5:
       say: S mareea=tide+DEFINITE | V se=REFLEXIVE retrăgea=ebb+IMPERFECT@imperfective-for-ongoing , | L2 iar=and:iar | S2 portul=harbor+DEFINITE pustiu=empty:pustiu | V2 mirosea=smell+IMPERFECT | M2 a=of:a@verb-takes-preposition(a_mirosi,a) sare=salt .
       clauses: 2=main
@@ -458,24 +489,27 @@ literature:
     foreshadowing.1:
       say: S [ ea=she ] | X [ nici=nor>even ] nu=not | V bănuia=suspect+IMPERFECT>know | L2 că=that-clause | S2 acest=this fleac=trifle | V2 avea=have+IMPERFECT>FUTURE@foreshadow-with(avea_să) | V2b să=SUBJUNCTIVE ~-i=she+DATIVE>her schimbe=change | O2 cursul=course-direction+DEFINITE vieții=life+GENITIVE .
       clauses: 2=O
+      also: X V S L2 S2 V2 V2b O2
       not: avea să > aveau să @verb-agrees / avea @word-needed(să) / ar să @foreshadow-with(avea_să)
     foreshadowing.2:
-      say: T peste=over>later ani=year+PLURAL , | S [ el=he ] | V avea=have+IMPERFECT>FUTURE@foreshadow-with(avea_să) | Vb să=SUBJUNCTIVE ~-și=REFLEXIVE amintească=remember | O zâmbetul=smile-noun+DEFINITE ei=her de_nepătruns=inscrutable | L2 și=and | V2 să=SUBJUNCTIVE ~-i=it+DATIVE>its înțeleagă=understand | T2 în_sfârșit=finally | O2 sensul=meaning+DEFINITE .
+      say: T peste=over>later ani=year+PLURAL , | S [ el=he ] | V avea=have+IMPERFECT>FUTURE@foreshadow-with(avea_să) | Vb să=SUBJUNCTIVE ~-și=REFLEXIVE amintească=remember | O zâmbetul=smile-noun+DEFINITE ei=her de_nepătruns=inscrutable | L2 și=and | V2 să=SUBJUNCTIVE [ ~-i=it+DATIVE>its ] înțeleagă=understand | T2 în_sfârșit=finally | O2 sensul=meaning+DEFINITE .
       clauses: 2=main
       also: (T , S V Vb O / S V Vb T O) L2 (V2 (T2 O2) / T2 V2 O2)
     foreshadowing.3:
       say: S niciunul=none>nobody dintre=among:dintre>of noi=we | X nu=not@negative-concord(niciunul) | V bănuia=suspect+IMPERFECT | T pe_atunci=at-that-time | L2 că=that-clause | S2 ploaia=rain+DEFINITE blândă=gentle | V2 vestea=herald+IMPERFECT@foreshadow-with(vestea) | O2 inundația=flood+DEFINITE secolului=century+GENITIVE .
       clauses: 2=O
-      also: T , S X V L2 S2 V2 O2
+      also:
+        - T , S X V L2 S2 V2 O2
+        - S T X V L2 S2 V2 O2
       not: nu bănuia > bănuia @negative-concord(niciunul) / bănuia nu @negation-before-verb / nu bănuiau @verb-agrees
     foreshadowing.4:
-      say: V avea=have+IMPERFECT>FUTURE@foreshadow-with(avea_să) | Vb să=SUBJUNCTIVE fie=be | C ultima=last lor=their vară=summer împreună=together | T înaintea=before:înaintea rupturii=rift+GENITIVE dintre=between:dintre familiile=family+PLURAL+DEFINITE lor=their .
+      say: V avea=have+IMPERFECT>FUTURE@foreshadow-with(avea_să) | Vb să=SUBJUNCTIVE fie=be | C ultima=last [ lor=their ] vară=summer împreună=together | T înaintea=before:înaintea rupturii=rift+GENITIVE dintre=between:dintre familiile=family+PLURAL+DEFINITE lor=their .
       also: T , V Vb C
       not: să fie > să este / să era @verb-form-after(să,SUBJUNCTIVE) / fie @word-needed(să)
     foreshadowing.5:
       say: S timpul=time+DEFINITE | V avea=have+IMPERFECT>FUTURE@foreshadow-with(avea_să) | Vb să=SUBJUNCTIVE ~-mi=i+DATIVE dea=give>vindicate | O dreptate=vindicate+PART | T până_la_urmă=eventually , | L2 dar=but | T2 în=in seara=evening+DEFINITE aceea=that | S2 avertismentul=warning+DEFINITE meu=my | V2 a=PAST fost=be+PASSIVE primit=receive | M2 cu=with batjocură=derision .
       clauses: 2=main
-      also: (S V Vb (O T) / T , S V Vb O / S V T Vb O) , L2 (T2 S2 V2 M2 / S2 V2 (M2 T2))
+      also: (S V Vb (O T) / T , S V Vb O / S (V T) Vb O) , L2 (T2 S2 V2 M2 / S2 V2 (M2 T2))
     story.1:
       say: S ceața=fog+DEFINITE | V zăcea=lie+IMPERFECT | P peste=over râu=river , | L2 iar=and:iar | S2 o=INDEFINITE siluetă=figure-person deznădăjduită=forlorn | V2 ședea=sit+IMPERFECT | V3 așteptând=wait+GERUND | O3 ultimul=last autobuz=bus .
       clauses: 2=main 3=under-2
@@ -483,7 +517,7 @@ literature:
       say: V era=be+IMPERFECT | C Leo=leo , | V2 frământându-se=brood+GERUND | M2 din_pricina=because-of:din_pricina>about romanului=novel+GENITIVE | O3 pe=OBJECT care=RELATIVE | V3@verb-after-opener îl=it+ACCUSATIVE respinseseră=reject+PAST_PERFECT | T3 deja=already | S3 nouă=nine edituri=publisher+PLURAL .
       clauses: 3=in-M2
     story.3:
-      say: V a=PAST+he lăsat=leave-behind | O manuscrisul=manuscript+DEFINITE | P pe=on bancă=bench , | L2 fără=without>not | V2 să=SUBJUNCTIVE bănuiască=suspect>know | L3 că=that-clause | S3 acesta=it | V3 avea=have+IMPERFECT>FUTURE | V3b să=SUBJUNCTIVE se=REFLEXIVE întoarcă=return | T3 într-o=in+INDEFINITE>within săptămână=week .
+      say: V a=PAST+he lăsat=leave-behind | O manuscrisul=manuscript+DEFINITE | P pe=on bancă=bench , | L2 fără=without>not | V2 să=SUBJUNCTIVE știe=know | L3 că=that-clause | S3 acesta=it | V3 avea=have+IMPERFECT>FUTURE | V3b să=SUBJUNCTIVE se=REFLEXIVE întoarcă=return | T3 într-o=in+INDEFINITE>within săptămână=week .
       clauses: 3=O2
     story.4:
       say: S șoferul=driver+DEFINITE autobuzului=bus+GENITIVE | O l-~=it+ACCUSATIVE | V a=PAST găsit=find , | O2 l-~=it+ACCUSATIVE | V2@verb-after-clitics a=PAST citit=read | T2 peste_noapte=overnight | L3 și=and | R3b i=she+DATIVE@pronoun-repeats-noun(i) | O3 l-~=it+ACCUSATIVE | V3@verb-after-clitics a=PAST dat=give>hand-verb | R3@receiver-after-verb fiicei=daughter+DATIVE sale=his:său , redactoare=editor+FEMININE la=at o=INDEFINITE editură=publisher .
@@ -510,11 +544,11 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: V bănuiesc=suspect+i | L2 că=that-clause | S2 bărbatul=man+DEFINITE | S3 care=RELATIVE@nested-clauses | R3 ne-~=we+DATIVE | V3 a=PAST vândut=sell | O3 acest=this ceas=clock de_epocă=antique | V2 a=PAST născocit=fabricate | O2 toată=all>whole povestea=story+DEFINITE originii=origin+GENITIVE lui=its:lui .
+      say: V bănuiesc=suspect+i | L2 că=that-clause | S2 bărbatul=man+DEFINITE | S3 care=RELATIVE@nested-clauses | R3 ne-~=we+DATIVE | V3 a=PAST vândut=sell | O3 acest=this ceas=clock de_epocă=antique | V2 a=PAST născocit=fabricate | O2 toată=all>whole povestea=story+DEFINITE originii=origin+GENITIVE [ lui=its:lui ] .
       clauses: 2=O 3=in-S2
       not: care > cine @word-for-this-sense(care,cine) / pe care @word-not-needed(pe) / care el @word-not-needed(el)
     nested-clauses.2:
-      say: S curatoarea=curator+FEMININE+DEFINITE | V a=PAST recunoscut=admit | L2 că=that-clause | S2 vaza=vase+DEFINITE | O3 pe=OBJECT care=RELATIVE@nested-clauses | V3@verb-after-opener o=it+ACCUSATIVE cumpărase=buy+PAST_PERFECT | S3 muzeul=museum+DEFINITE | V2 era=be+IMPERFECT | C2 o=INDEFINITE copie=copy-imitation .
+      say: S curatoarea=curator+FEMININE+DEFINITE | V a=PAST recunoscut=admit | L2 că=that-clause | S2 vaza=vase+DEFINITE | O3 pe=OBJECT care=RELATIVE@nested-clauses | V3@verb-after-opener o=it+ACCUSATIVE cumpărase=buy+PAST_PERFECT | S3 muzeul=museum+DEFINITE | V2 era=be+IMPERFECT | C2 [ o=INDEFINITE ] copie=copy-imitation .
       clauses: 2=O 3=in-S2
       also: S V L2 S2 O3 S3 V3 V2 C2
       not: pe care o > pe care @pronoun-repeats-noun(o) / pe care îl @word-agrees-with(o,vaza) / care o @object-marker(pe)
@@ -524,14 +558,14 @@ layers:
       also: V L2 S2 S3 V3 T3 T2 V2 P2 / V L2 (V2 T2) P2 S2 S3 V3 T3
       not: ale căror > ai căror @word-agrees-with(ale,camioane) / ale cărui @word-agrees-with(căror,șoferii) / care @whose-with(ale_căror)
     nested-clauses.4:
-      say: V mă=REFLEXIVE+i bucur=glad:a_se_bucura | L2 că=that-clause | S2 capitolul=chapter+DEFINITE | O3 pe=OBJECT care=RELATIVE@nested-clauses | S3 redactoarea=editor+FEMININE+DEFINITE mea=my | V3 îl=it+ACCUSATIVE considera=consider-regard+IMPERFECT | C3 de_prisos=superfluous | V2 a=PAST devenit=become | C2 preferatul=favorite+DEFINITE cititorilor=reader+PLURAL+GENITIVE .
+      say: V mă=REFLEXIVE+i bucur=glad:a_se_bucura | L2 că=that-clause | S2 acel=that capitol=chapter | O3 pe=OBJECT care=RELATIVE@nested-clauses | S3 redactoarea=editor+FEMININE+DEFINITE [ mea=my ] | V3 îl=it+ACCUSATIVE considera=consider-regard+IMPERFECT | C3 de_prisos=superfluous | V2 a=PAST devenit=become | C2 preferatul=favorite+DEFINITE cititorilor=reader+PLURAL+GENITIVE .
       clauses: 2=O 3=in-S2
       also: V L2 S2 O3 V3 (C3 S3) V2 C2
     nested-clauses.5:
       say: S medicii=doctor+PLURAL+DEFINITE | V avertizează=warn | L2 că=that-clause | S2 oamenii=people+DEFINITE | S3 care=RELATIVE@nested-clauses | V3 dorm=sleep | M3 prea=too puțin=little-amount | V2 sunt=be | C2 mai=COMPARATIVE>more predispuși=prone | M2@detail-after-description la=to infecții=infection+PLURAL .
       clauses: 2=O 3=in-S2
     the-aside.1:
-      say: S decizia=decision+DEFINITE , | X@aside-after-phrase trebuie=must spus=say+PARTICIPLE@word-never-changes(spus) , | V a=PAST fost=be+PASSIVE luată=take>make | M prea=too repede=quickly și=and fără=without nicio=none>any consultare=consultation .
+      say: S decizia=decision+DEFINITE , | X@aside-after-phrase trebuie=must spus=say+PARTICIPLE@word-never-changes(spus) , | V a=PAST fost=be+PASSIVE luată=take>make | M prea=too repede=quickly și=and fără=without [ nicio=none>any ] consultare=consultation .
       also:
         - X , S V M / S V , X , M / S V M , X
         - decizia, trebuie spus, a fost luată fără nicio consultare și prea repede.
@@ -542,7 +576,7 @@ layers:
       also: S , S2 V2 , X2 , O2 , V T / S , S2 V2 O2 , X2 , V T / X2 , S , S2 V2 O2 , V T
       not: care > cine @word-for-this-sense(care,cine) / pe care @word-not-needed(pe) / că @relative-with(care)
     the-aside.3:
-      say: S drumul=road+DEFINITE de=of munte=mountain , | L2 după_cum=as:după_cum@extra-information | X2 probabil=probably | V2 vă=REFLEXIVE+you amintiți=remember+POLITE , | V este=be | C cunoscut=familiar>notoriously ca=as periculos=dangerous>treacherous | T iarna=winter+DEFINITE .
+      say: S drumul=road+DEFINITE de=of munte=mountain , | L2 după_cum=as:după_cum@extra-information | X2 probabil=probably | V2 vă=REFLEXIVE+you amintiți=remember+POLITE , | V este=be | C cunoscut=familiar>notoriously ca=as [ fiind=be+GERUND ] periculos=dangerous>treacherous | T iarna=winter+DEFINITE .
       also: (S , L2 (X2 V2) , / L2 (X2 V2) , S) V C T / S V C T , L2 (X2 V2) / T , S , L2 (X2 V2) , V C / S V , L2 (X2 V2) , C T / L2 (X2 V2) , T S V C
     the-aside.4:
       say: S asemănarea=resemblance+DEFINITE [ ei=her ] cu=with>to mama=mother+DEFINITE sa=her:său , | X@aside-after-phrase și=and nu=not exagerez=exaggerate+i , | V este=be | C de-a_dreptul=really:de-a_dreptul stranie=uncanny .
@@ -586,32 +620,38 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 dacă=if | X2 nu=not | V2 ar=CONDITIONAL fi=be@were-it-not-with(dacă_nu_ar_fi) | S2@existing-thing-after-verb subvenția=subsidy+DEFINITE anuală=annual , | S teatrul=theater+DEFINITE | V s-ar=REFLEXIVE+CONDITIONAL fi=PERFECT închis=close | T de_mult=long-ago:de_mult .
-      also: L2 X2 V2 S2 , (S T V / T V S) / S V T L2 X2 V2 S2
+      also:
+        - L2 X2 V2 S2 , (S T V / T V S) / S V T L2 X2 V2 S2
+        - S , L2 X2 V2 S2 , V T / S T V L2 X2 V2 S2
       not: nu ar fi > nu ar fi pentru @word-not-needed(pentru) / ar nu fi @negation-before-verb / nu ar fie @verb-form-after(ar,INFINITIVE)
     deciding-factor.2:
       say: L2 dacă=if | X2 nu=not | V2 ar=CONDITIONAL fi=PERFECT fost=be@were-it-not-with(dacă_nu_ar_fi_fost) | S2@existing-thing-after-verb sfatul=advice+DEFINITE>counsel dumneavoastră=your:dumneavoastră+POLITE înțelept=wise , | V aș=CONDITIONAL+i fi=PERFECT semnat=sign | O acel=that contract=contract .
-      also: V O L2 X2 V2 S2
+      also:
+        - V O L2 X2 V2 S2
+        - dacă nu ar fi sfatul dumneavoastră înțelept, aș fi semnat acel contract.
       not: fi fost > fi fost pentru @word-not-needed(pentru) / avea fost @were-it-not-with(dacă_nu_ar_fi_fost) / fost @word-needed(fi)
     deciding-factor.3:
       say: L2 dacă=if | X2 nu=not | V2 ar=CONDITIONAL fi=be@were-it-not-with(dacă_nu_ar_fi) | S2@existing-thing-after-verb corvoada=drudgery+DEFINITE zilnică=daily a=POSSESSIVE spălatului=wash+VERBAL_NOUN+GENITIVE vaselor=dishes+GENITIVE , | S slujba=job:slujbă+DEFINITE mea=my | V ar=CONDITIONAL fi=be | C perfectă=perfect .
       also: S V C L2 X2 V2 S2
     deciding-factor.4:
-      say: M fără=without@were-it-not-with(fără) agilitatea=agility+DEFINITE remarcabilă=remarkable a=POSSESSIVE portăriței=goalkeeper+FEMININE+GENITIVE noastre=our , | V am=CONDITIONAL+we fi=PERFECT pierdut=lose-game | O finala=final-match+DEFINITE .
+      say: M fără=without@were-it-not-with(fără) agilitatea=agility+DEFINITE remarcabilă=remarkable a=POSSESSIVE portăriței=goalkeeper+FEMININE+GENITIVE [ noastre=our ] , | V am=CONDITIONAL+we fi=PERFECT pierdut=lose-game | O finala=final-match+DEFINITE .
       also: V O M
       not: fi pierdut > avea pierdut @unreal-past-with(am_fi_pierdut) / fi pierde @verb-form-after(am_fi,PARTICIPLE) / fi pierdute @word-never-changes(pierdut)
     deciding-factor.5:
-      say: L2 dacă=if | X2 nu=not | V2 ar=CONDITIONAL fi=be@were-it-not-with(dacă_nu_ar_fi) | S2@existing-thing-after-verb timiditatea=timidity+DEFINITE lui=his , | S toată_lumea=everyone | V ar=CONDITIONAL ști=know | O despre=about aptitudinile=aptitude+PLURAL+DEFINITE lui=his pentru=for muzică=music .
+      say: L2 dacă=if | X2 nu=not | V2 ar=CONDITIONAL fi=be@were-it-not-with(dacă_nu_ar_fi) | S2@existing-thing-after-verb timiditatea=timidity+DEFINITE [ lui=his ] , | S toată_lumea=everyone | V ar=CONDITIONAL ști=know | O despre=about aptitudinile=aptitude+PLURAL+DEFINITE lui=his pentru=for muzică=music .
       also: S V O L2 X2 V2 S2 / L2 X2 V2 S2 , V S O
     on-the-verge.1:
-      say: S firma=company+DEFINITE | V era=be+IMPERFECT | C în=in>on pragul=verge+DEFINITE@on-the-verge-with(în_pragul) prăbușirii=collapse-noun+GENITIVE | L2 când=when-link | S2 o=INDEFINITE filantroapă=philanthropist+FEMININE | R2 i-~=it+DATIVE>its | V2 a=PAST plătit=pay | O2 datoriile=debt+PLURAL+DEFINITE .
-      also: L2 S2 R2 V2 O2 , S V C
+      say: S firma=company+DEFINITE | V era=be+IMPERFECT | C în=in>on pragul=verge+DEFINITE@on-the-verge-with(în_pragul) prăbușirii=collapse-noun+GENITIVE | L2 când=when-link | S2 o=INDEFINITE filantroapă=philanthropist+FEMININE | R2 [ i-~=it+DATIVE>its ] | V2 a=PAST plătit=pay | O2 datoriile=debt+PLURAL+DEFINITE .
+      also:
+        - L2 S2 R2 V2 O2 , S V C
+        - S V C L2 R2 V2 (S2 O2)
       not: prăbușirii > prăbușirea / prăbușire / la prăbușire @preposition-takes-case(în_pragul,GENITIVE)
     on-the-verge.2:
       say: S aceste=this+PLURAL râuri=river+PLURAL | V mișunau=teem+IMPERFECT | T odinioară=formerly:odinioară | M de=of>with pești=fish+PLURAL | S2 care=RELATIVE | T2 acum=now | V2 sunt=be | C2 pe_cale=verge:pe_cale@on-the-verge-with(pe_cale_de) de=of dispariție=extinction .
       clauses: 2=in-M
-      also: (S V T / T , S V) M S2 (T2 V2 C2 / V2 (T2 C2))
+      also: (S (V T) / T , S V) M S2 (T2 V2 C2 / V2 (T2 C2))
     on-the-verge.3:
-      say: V eram=be+i+IMPERFECT | C pe=on punctul=verge:pe_punctul@on-the-verge-with(pe_punctul_de_a) | Vb de=of a=INFINITIVE ~-mi=i+DATIVE>my mustra=rebuke | O asistentul=assistant+DEFINITE | L2 când=when-link | V2 am=PAST+i observat=notice | O2 propria=own+DEFINITE [ mea=my ] greșeală=mistake .
+      say: V eram=be+i+IMPERFECT | C pe=on punctul=verge:pe_punctul@on-the-verge-with(pe_punctul_de_a) | Vb de=of a=INFINITIVE [ ~-mi=i+DATIVE>my ] mustra=rebuke | O asistentul=assistant+DEFINITE | L2 când=when-link | V2 am=PAST+i observat=notice | O2 propria=own+DEFINITE [ mea=my ] greșeală=mistake .
       also: L2 V2 O2 , V C Vb O
       not: mustra > mustru / mustrând / mustrat @verb-form-after(de_a,INFINITIVE)
     on-the-verge.4:
@@ -660,7 +700,7 @@ economy:
       not: alții > alți @form-of-word(alți,alții) / altora @subject-case(NOMINATIVE) / pe alții @word-not-needed(pe)
       notes: repeat-left-out
     leaving-out-repeats.2:
-      say: S sora=younger-sister+DEFINITE mea=my mai_mică=younger-sister+PART | V are=have | O talent=talent>knack | M la=at>for științe=science+PLURAL , | L2 iar=and:iar@whereas-with(iar) | S2 eu=i , | M2@manner-after-subject la=at>for gătit=cooking .
+      say: S sora=younger-sister+DEFINITE mea=my mai_mică=younger-sister+PART | V are=have | O talent=talent>knack | M la=at>for științe=science+PLURAL , | L2 [ iar=and:iar@whereas-with(iar) ] | S2 eu=i , | M2@manner-after-subject la=at>for gătit=cooking .
       clauses: 2=main
       not: eu > mine / mie / mă @subject-case(NOMINATIVE)
       notes: repeat-left-out
@@ -671,7 +711,9 @@ economy:
     leaving-out-repeats.4:
       say: V am=PAST+we alocat=allot | O două=two ore=hour+PLURAL | R prezentării=presentation+DATIVE | L2 și=and | O2@repeat-left-out doar=only zece=ten minute=minute+PLURAL | R2 întrebărilor=question+PLURAL+DATIVE .
       clauses: 2=main
-      also: V (O R) L2 (O2 R2)
+      also:
+        - V (O R) L2 (O2 R2)
+        - am alocat două ore prezentării și doar zece minute la întrebări.
       not: întrebărilor > întrebările / întrebări @receiver-case(DATIVE) / la întrebărilor @word-not-needed(la)
     leaving-out-repeats.5:
       say: S [ ea=she ] | V ar=CONDITIONAL fi=PERFECT putut=can | Vb să=SUBJUNCTIVE se=REFLEXIVE prefacă=feign:a_se_preface | C bolnavă=sick>illness | L2 ca=so-that | V2 să=SUBJUNCTIVE evite=avoid | O2 ședința=meeting+DEFINITE , | L3 dar=but | V3 a=PAST ales=choose | V3b să=SUBJUNCTIVE nu=not o=it+ACCUSATIVE facă=do@stand-in-word(să_o_facă) .
@@ -697,7 +739,9 @@ economy:
     former-and-latter.5:
       say: V am=PAST+we luat_în_considerare=consider | O atât=both:atât@fixed-pair(atât,cât_și) lemnul=wood+DEFINITE , cât=as:cât și=and oțelul=steel+DEFINITE , | L2 dar=but | S2 doar=only acesta=this din_urmă=latter@former-latter-with(cel_dintâi,acesta_din_urmă) | V2 era=be+IMPERFECT | C2 suficient=sufficiently de=LINKER rezistent=durable .
       clauses: 2=main
-      also: V O , L2 C2 V2 S2
+      also:
+        - V O , L2 C2 V2 S2
+        - am luat în considerare lemnul și oțelul, dar doar acesta din urmă era suficient de rezistent.
     story.1:
       say: S Tom=tom și=and Omar=omar | V au=PAST participat=take-part | O la=at concursul=contest+DEFINITE de=of supe=soup+PLURAL , | S2 cel_dintâi=former-first | M2@manner-after-subject cu_încredere=confidently , | L3 iar=and:iar | S3 cel_din_urmă=latter | M3@manner-after-subject din_greșeală=by-mistake .
       clauses: 2=main 3=main
@@ -746,7 +790,7 @@ the-last-word:
       also: (V S) C , L2 (X2 V2 T2 V2b O2 / T2 X2 V2 V2b O2 / X2 V2 V2b O2 T2)
       not: o fi > o fie / o este / o fost @form-needed(PRESUMPTIVE)
     conceding-then-returning.4:
-      say: V admit=concede+i@concede-return-with(admit_că,dar) | L2 că=that-clause | V2 erai=be+you+IMPERFECT | C2 obosit=tired , | L3 dar=but | S3 asta=this:asta>that | X3 nu=not | V3 scuză=excuse-verb | O3 remarcile=remark+PLURAL+DEFINITE tale=your disprețuitoare=disparaging .
+      say: V admit=concede+i@concede-return-with(admit_că,dar) | L2 că=that-clause | V2 erai=be+you+IMPERFECT | C2 obosit=tired , | L3 dar=but | S3 asta=this:asta>that | X3 nu=not | V3 scuză=excuse-verb | O3 remarcile=remark+PLURAL+DEFINITE [ tale=your ] disprețuitoare=disparaging .
       clauses: 2=O 3=main
       also: V2 C2 , V , L3 S3 X3 V3 O3 ~L2
     conceding-then-returning.5:
@@ -755,6 +799,7 @@ the-last-word:
       also: (X , V O / V , X , O / V O , X) , L2 C2 V2 L3 (S3 V3)
     all-the-more.1:
       say: S succesul=success+DEFINITE ei=her | V este=be | C cu=with atât=all-the-more@all-the-more-with(cu_atât_mai) mai=COMPARATIVE>more remarcabil=remarkable | L2 cu=with cât=as:cât>because | X2 nu=not | V2 a=PAST+she avut=have | O2 niciun=none>nobody model=model-original de=SUPINE urmat=follow>emulate .
+      also: C V S L2 X2 V2 O2
       not: cu cât > încât / decât / cu că @fixed-pair(cu_atât,cu_cât)
     all-the-more.2:
       say: S liniștea=silence:liniște+DEFINITE | V era=be+IMPERFECT | C cu=with atât=all-the-more@all-the-more-with(cu_atât_mai) mai=COMPARATIVE>more tulburătoare=unnerving | L2 cu=with cât=as:cât>because | S2 casa=house+DEFINITE | V2 era=be+IMPERFECT | C2 plină=full de=of copii=child+PLURAL .

@@ -243,7 +243,7 @@ blame: a învinovăți
 blow: a sufla
 boil: a fierbe
 book-verb: a rezerva
-borrow: a împrumuta
+borrow: a lua cu împrumut
 break-down: a se strica
 break-intransitive: a se rupe
 bring: a aduce
@@ -417,7 +417,7 @@ hear: a auzi
 help: a ajuta
 herald: a vesti
 hesitate: a ezita
-hinder: a împiedica
+hinder: a îngreuna
 hire: a angaja
 hit: a lovi
 hold: a ține
@@ -806,7 +806,7 @@ booking: rezervare
 border: graniță
 boss: șef
 bottle: sticlă
-bottom: fund
+bottom: partea de jos
 bouquet: buchet
 bowl: castron
 box: cutie
@@ -1390,7 +1390,7 @@ research: cercetare
 researcher: cercetător
 resemblance: asemănare
 reservation: rezervare
-resident: locatar
+resident: locuitor
 resilience: reziliență
 resource: resursă
 restaurant: restaurant
@@ -2048,7 +2048,7 @@ notoriously: notoriu
 now: acum
 of-course: desigur
 often: des
-on-reflection: la o a doua privire
+on-reflection: gândindu-mă mai bine
 on-time: la timp
 once: o dată
 once-formerly: cândva
@@ -2063,7 +2063,7 @@ precisely: tocmai
 probably: probabil
 proudly: cu mândrie
 quickly: repede
-quietly: încet
+quietly: fără zgomot
 quite-possibly: foarte posibil
 rarely: rar
 rather: destul de
