@@ -257,7 +257,7 @@ cause-and-effect:
       also: O2 S2 M2 V2 , M O V / O2 M2 V2 , (S2 M) O V
       not: பயன்படுத்துகிறோமோ > பயன்படுத்துகிறோமா / பயன்படுத்து / பயன்படுத்தும் @fixed-pair(எவ்வளவு,-ஓ)
     growing-together.5:
-      say: S2 வறட்சி=drought | V2 நீடிக்க=last-verb+INFINITIVE நீடிக்க=last-verb+INFINITIVE@in-step-with(நீடிக்க_நீடிக்க) | S கோதுமையின்=wheat+of விலை=price | V உயர்ந்தது=rise>more+expensive+become .
+      say: S2 வறட்சி=drought | V2 நீடிக்க=last-verb+INFINITIVE நீடிக்க=last-verb+INFINITIVE@in-step-with(நீடிக்க_நீடிக்க) , | S கோதுமையின்=wheat+of விலை=price | V உயர்ந்தது=rise>more+expensive+become .
     story.1:
       say: S திரு._சில்வாவின்=mr-silva+of பூனை=cat , | M யாருக்கும்=anyone>nobody எட்டாத=reach:எட்டு+not உயரத்துக்கு=high-adv | P ஒரு=INDEFINITE பைன்_மரத்தில்=pine-tree+on | V ஏறிவிடுகிறது=climb .
     story.2:

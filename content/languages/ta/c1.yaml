@@ -63,9 +63,9 @@ emphasis:
       also: S2 T2 V2 C / S2 V2 T2 C
       not: விரும்புவதெல்லாம் > விரும்பு எல்லாம் / எல்லாம் விரும்பி / விரும்பி எல்லாம் @lead-up-with(-அதெல்லாம்)
     leading-up.5:
-      say: S2 நீங்கள்=you:நீங்கள் | T2 முதலில்=first-adv | V2 செய்ய=do வேண்டியது=should+VERBAL_NOUN@lead-up-with(வேண்டியது) , | O3 சமையலறையிலுள்ள=kitchen+in எல்லா=all>every மின்சாதனங்களின்=appliance+of பிளக்கையும்=unplug+PART | V3 கழற்றுவதுதான்=unplug+VERBAL_NOUN .
-      clauses: 2=S 3=C
-      also: T2 S2 V2 , O3 V3 / O3 V3 (S2 T2) V2
+      say: S2 நீங்கள்=you:நீங்கள் | T2 முதலில்=first-adv | V2 செய்ய=do வேண்டியது=should+VERBAL_NOUN@lead-up-with(வேண்டியது) , | C சமையலறையிலுள்ள=kitchen+in எல்லா=all>every மின்சாதனங்களின்=appliance+of பிளக்கையும்=unplug+PART கழற்றுவதுதான்=unplug+VERBAL_NOUN .
+      clauses: 2=S
+      also: T2 S2 V2 , C / C (S2 T2) V2
       not: வேண்டியது > வேண்டிய / வேண்டி / வேண்டியதை @lead-up-with(வேண்டியது)
     story.1:
       say: T தினமும்=every:தினமும் காலையில்=morning+in , | P2 தன்=his:தன் தோட்டத்திலிருந்து=garden+from | S2 இன்னொரு=other:இன்னொரு நாற்று=seedling | V2 மறைந்திருப்பதைத்=disappear+VERBAL_NOUN | S திரு._சில்வா=mr-silva | V கண்டார்=see:காண்>discover .
