@@ -28,7 +28,9 @@ first-sentences:
       not: runāju > runā / runāt / runājat @verb-agrees
     who-does-what.3:
       say: E mums=we+DATIVE@experiencer-case(DATIVE) | V vajag=need | O@thing-after-experiencer taksometru=taxi+ACCUSATIVE .
-      also: (E O) V / O V E
+      also:
+        - (E O) V / O V E
+        - V O ~E
     who-does-what.4:
       say: S Omars=omar | V pērk=buy | O maizi=bread+ACCUSATIVE@object-case(ACCUSATIVE) .
       also: (S O) V / O V S
@@ -276,7 +278,9 @@ family:
       not: mašīnas > mašīnai / mašīnā / mašīnām @negation-case(GENITIVE)
     whose-it-is.1:
       say: S šī=this | V ir=be | C mana=my+FEMININE@possessive-agrees ģimene=family .
-      also: C V S
+      also:
+        - C V S
+        - šī ģimene ir mana.
       not: mana > mans / mani / manu @possessive-agrees
     whose-it-is.2:
       say: S Omars=omar | V ir=be | C Sāras=sara+GENITIVE@owner-case(GENITIVE) vīrs=husband .
@@ -348,7 +352,9 @@ at-home:
       not: tīri > tīrs / tīra / tīras @adjective-agrees
     describing-things.5:
       say: S [ es=i ] | V esmu=be | C ļoti=very nogurusi=tired+FEMININE@form-matches-speaker .
-      also: C (S V)
+      also:
+        - C (S V)
+        - es ļoti esmu nogurusi.
       not: nogurusi > noguris / noguruši / nogurušas @form-matches-speaker
     what-is-there.1:
       say: P dārzā=garden+in | V ir=exist@existence-with(ir) | S@existing-thing-after-verb koks=tree .
@@ -367,7 +373,9 @@ at-home:
       not: piena > pienu / pienam / pienā @negation-case(GENITIVE)
     what-is-there.5:
       say: P manā=my istabā=room+in | V ir=exist@existence-with(ir) | S@existing-thing-after-verb pele=mouse !
-      also: S V P
+      also:
+        - S V P
+        - P S V
       not: manā istabā > mana istaba / manu istaba @location-case(LOCATIVE) / manu istabā @possessive-agrees
     story.1:
       say: S Mijas=mia+GENITIVE dzīvoklis=apartment | V ir=be | C jauks=nice , | L2 bet=but | P2 tajā=it+in | V2 nav=not+exist | S2@new-subject-last krēslu=chair+PLURAL+GENITIVE .
@@ -423,10 +431,8 @@ food:
       also: X (E S) V
       not: siers > sieru / sieram / siera @liked-thing-is-subject(garšot)
     liking-things.3:
-      say: E manai=my meitai=daughter+DATIVE@experiencer-case(DATIVE) | V negaršo=not+like:garšot | S dārzeņi=vegetable+PLURAL .
-      also:
-        - (E S) V / S V E
-        - meitai negaršo dārzeņi.
+      say: E [ manai=my ] meitai=daughter+DATIVE@experiencer-case(DATIVE) | V negaršo=not+like:garšot | S dārzeņi=vegetable+PLURAL .
+      also: (E S) V / S V E
     liking-things.4:
       say: E mums=we+DATIVE | V patīk=like@liked-thing-is-subject(patikt) | S šis=this restorāns=restaurant .
       also: (E S) V / S V E
@@ -451,10 +457,8 @@ food:
       say: S [ es=i ] | V gribētu=want+CONDITIONAL@request-with(gribētu) | O salātus=salad+ACCUSATIVE , | X [ lūdzu=please ] .
       also: X , S V O / S , X , V O / S V , X , O / (S O) V , X
     wanting-and-ordering.5:
-      say: S mēs=we | V gribētu=want+CONDITIONAL@request-with(gribētu) | O sulu=juice+ACCUSATIVE , | X [ lūdzu=please ] .
-      also:
-        - X , S V O / S , X , V O / S V , X , O / (S O) V , X
-        - V O , X ~S
+      say: S [ mēs=we ] | V gribētu=want+CONDITIONAL@request-with(gribētu) | O sulu=juice+ACCUSATIVE , | X [ lūdzu=please ] .
+      also: X , S V O / S , X , V O / S V , X , O / (S O) V , X
       not: sulu > sula / sulai / sulā @object-case(ACCUSATIVE)
     story.1:
       say: S Sāra=sara | V ir=be | C izsalkusi=hungry | L2 un=and | V2 grib=want | O2 zupu=soup .
@@ -529,7 +533,9 @@ shopping:
       not: tomātus > tomāts @plural-form / tomāti / tomātiem @object-case(ACCUSATIVE)
     counting-and-amounts.2:
       say: E mums=we+DATIVE | V vajag=need | O@thing-after-experiencer sešas=six+FEMININE@word-agrees-with(sešas,olas) olas=egg+PLURAL .
-      also: (E O) V / O V E
+      also:
+        - (E O) V / O V E
+        - V O ~E
       not: sešas > seši / sešus / sešām @word-agrees-with(sešas,olas)
     counting-and-amounts.3:
       say: S [ es=i ] | V gribētu=want+CONDITIONAL | O divas=two+FEMININE@word-agrees-with(divas,pudeles) pudeles=bottle+PLURAL ūdens=water+GENITIVE@number-takes-form(pudele,GENITIVE) .
@@ -548,6 +554,7 @@ shopping:
       also:
         - (E S) V
         - naudas man ir mazliet.
+        - man naudas ir mazliet.
       not: naudas > naudu / naudai / naudā @number-takes-form(mazliet,GENITIVE)
     story.1:
       say: S Leo=leo | V grib=want | O jaunu=new mēteli=coat .
@@ -595,6 +602,7 @@ getting-to-know-you:
       say: C kas=who | V ir=be | S@focus-last tā=that garā=tall+DEFINITE@adjective-ending-after(tā) sieviete=woman ?
       also:
         - C S V
+        - C S ~V
       not: kas > ko / kam / kuru @complement-case(NOMINATIVE)
     asking-what-who.4:
       say: O ko=what+ACCUSATIVE@object-case(ACCUSATIVE) | V nozīmē=mean | S@focus-last šis=this vārds=word ?
@@ -614,14 +622,18 @@ getting-to-know-you:
       not: sākas > sāk @transitive-pair(sākties,sākt) / sākties / sākos @verb-agrees
     asking-where-when.3:
       say: P kur=where | V ir=be | S@focus-last tualete=restroom ?
-      also: P S V
+      also:
+        - P S V
+        - P S ~V
       not: tualete > tualeti / tualetei / tualetē @subject-case(NOMINATIVE)
     asking-where-when.4:
       say: T kad=when | V slēdz=close:slēgt@people-in-general-with(slēdz) | O bibliotēku=library+ACCUSATIVE ?
       also: T O V
     asking-where-when.5:
       say: P kur=where | V ir=be | S@focus-last mūsu=our viesi=guest+PLURAL ?
-      also: P S V
+      also:
+        - P S V
+        - P S ~V
     story.1:
       say: S Leo=leo | P vilcienā=train+in | V sarunājas=talk | M ar=with kādu=some:kāds sievieti=woman .
     story.2:
@@ -685,11 +697,15 @@ in-town:
       also: S (V M (P Pb)) / (P Pb) S (V M) / P S V (M Pb) / P S Pb V M / S P V (M Pb) / Pb S P V M / Pb S V (M P)
     giving-instructions.1:
       say: X [ lūdzu=please ] , | V atveriet=open+IMPERATIVE+POLITE@command-form | O durvis=door .
-      also: V , X , O / (V O) , X / O , X , V
-      not: atveriet > atver @form-matches-listener / atvērt / atveru @command-form
+      also:
+        - V , X , O / (V O) , X / O , X , V
+        - X , O V
+      not: atveriet > atver @form-matches-listener / atvēra / atveru @command-form
     giving-instructions.2:
       say: P uz=on>at stūra=corner+GENITIVE | V nogriezieties=turn+IMPERATIVE+POLITE@command-form | Pb pa_labi=right-direction .
-      also: V (P Pb) / Pb V P
+      also:
+        - V (P Pb) / Pb V P
+        - P Pb V
       not: nogriezieties > nogriezies @form-matches-listener / nogriežas / nogriežos @command-form
     giving-instructions.3:
       say: V paskaties=look:paskatīties+IMPERATIVE@command-form | P kartē=map+in .
@@ -700,7 +716,10 @@ in-town:
       also: O V
     giving-instructions.5:
       say: X [ lūdzu=please ] , | V pagaidiet=wait:pagaidīt+IMPERATIVE+PLURAL@command-form | P šeit=here .
-      also: V , X , P / (V P) , X / X , P V
+      also:
+        - V , X , P / (V P) , X / X , P V
+        - P , X , V
+      not: pagaidiet > pagaidi @form-matches-listener / pagaida / pagaidu @command-form
     story.1:
       say: S Mija=mia | M ar=with Toma=tom+GENITIVE suni=dog | V iet=go | P uz=to parku=park .
     story.2:
@@ -748,7 +767,9 @@ free-time:
       not: peldēt > peldu / peld / peldam @verb-form-after(prast,INFINITIVE)
     being-able.2:
       say: S Omars=omar | V prot=can:prast@ability-with(prast) | Vb spēlēt=play-music+INFINITIVE | O ģitāru=guitar .
-      also: S V O Vb / (S O) (V Vb) / (Vb O) (S V) / O V Vb S
+      also:
+        - S V O Vb / (S O) (V Vb) / (Vb O) (S V) / O V Vb S
+        - S Vb O V
       not: spēlēt > spēlē / spēlēju / spēlējam @verb-form-after(prast,INFINITIVE)
     being-able.3:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V proti=can:prast@ability-with(prast) | Vb dejot=dance+INFINITIVE ?
@@ -773,10 +794,15 @@ free-time:
       not: skatāmies > skatās / skatos / skatīties @verb-agrees
     how-often.4:
       say: S viņa=she | P mašīnā=car+in | T vienmēr=always | V klausās=listen | O mūziku=music@verb-takes-direct-object(klausīties) .
-      also: (P S T / S T P) V O / (S T) V (O P) / (S O) T V P / O (S P) T V
+      also:
+        - (P S T / S T P) V O / (S T) V (O P) / (S O) T V P / O (S P) T V
+        - (S P T) V O / (S P O) (T V) / S O T P V
     how-often.5:
       say: S viņi=they | V spēlē=play | O tenisu=tennis | T@focus-last reizi=once nedēļā=week+in@time-case(LOCATIVE) .
-      also: (S T) V O / S V T O / (S O) V T
+      also:
+        - (S T) V O / S V T O / (S O) V T
+        - (S T O) V
+        - viņi nedēļā reizi spēlē tenisu.
       not: nedēļā > nedēļa / nedēļu / nedēļas @time-case(LOCATIVE)
     story.1:
       say: S Nīna=nina | T bieži=often | V iet=go | P uz=to upi=river , | L2 bet=but | S2 viņa=she | V2 neprot=not+can:prast | V2b peldēt=swim .

@@ -30,15 +30,21 @@ yesterday:
       also: S T V O / S V (T O) / (S O) V T / (S T O) V
     past-event.3:
       say: T pagājušajā=last-previous nedēļā=week+in | S [ mēs=we ] | V apmeklējām=visit+PAST@past-with(-ām) | O senu=ancient pili=castle .
-      also: S T V O / S V (T O) / (S O) V T
+      also:
+        - S T V O / S V (T O) / (S O) V T
+        - (S T O) V
       not: apmeklējām > apmeklēsim @tense-matches-time / apmeklēja / apmeklējāt @verb-agrees
     past-event.4:
       say: S Toms=tom | P tirgū=market+in | V nopirka=buy:nopirkt+PAST@perfective-for-whole | O svaigas=fresh sēnes=mushroom+PLURAL .
-      also: P S V O / S V (P O) / (S O) V P / (O P) V S
+      also:
+        - P S V O / S V (P O) / (S O) V P / (O P) V S
+        - (S P O) V
       not: nopirka > nopirku / nopirki / nopirkām @verb-agrees
     past-event.5:
       say: T vētras=storm+GENITIVE laikā=during@postposition-takes-case(laikā,GENITIVE) | S ielas=street+PLURAL | V bija=be+PAST@past-with(bija) | C tukšas=empty .
-      also: S T V C / S V C T / T (V C) S
+      also:
+        - S T V C / S V C T / T (V C) S
+        - T C V S / S C V T
     past-no-questions.1:
       say: S [ es=i ] | V nedzirdēju=not+hear+PAST@negative-in-verb | O modinātāju=alarm-clock .
       also: (S O) V
@@ -52,11 +58,15 @@ yesterday:
       also: (S O) V / O V S
     past-no-questions.4:
       say: P kur=where | S [ jūs=you:jūs+POLITE ] | V nopirkāt=buy:nopirkt+PAST@past-with(-āt) | O šo=this skaisto=beautiful+DEFINITE šalli=scarf ?
-      also: P S O V
+      also:
+        - P S O V
+        - P O S V
       not: nopirkāt > nopirka / nopirkām / nopirkt @verb-agrees
     past-no-questions.5:
       say: S Nīna=nina | T vakar=yesterday | V nebija=not+be+PAST@past-negation-with(nebija) | P universitātē=university+in .
-      also: T S V P / S V (T P) / (S T P) V
+      also:
+        - T S V P / S V (T P) / (S T P) V
+        - (S P) V T
       not: nebija > nav @tense-matches-time / nav bija @past-negation-with(nebija) / nebiju @verb-agrees
     story.1:
       say: T vakar=yesterday | S Toms=tom | V izcepa=bake:izcept+PAST | R Nīnai=nina+DATIVE | O kūku=cake .
@@ -101,25 +111,33 @@ plans:
       not: piezvanīšu > piezvanīju @tense-matches-time / piezvanīs / piezvanīsi @verb-agrees
     future-event.2:
       say: S Leo=leo | T nākamajā=next nedēļā=week+in | V atgriezīsies=return+FUTURE@future-with(-sies) | P no=from Indijas=india .
-      also: T S V P / S V (T P) / (S P) V T / (T P) V S / (S T) P V
+      also:
+        - T S V P / S V (T P) / (S P) V T / (T P) V S / (S T) P V
+        - (S P) T V / T P S V
       not: atgriezīsies > atgriezās @tense-matches-time / atgriezīšos / atgriezīsimies @verb-agrees
     future-event.3:
       say: S [ mēs=we ] | X droši_vien=probably | V ieradīsimies=arrive+FUTURE@future-with(-simies) | T pusnaktī=midnight+at .
       also: X S V T / S V X T / (S X T) V
     future-event.4:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V uzaicināsi=invite+FUTURE@future-with(-si) | O [ savu=own:savs>your ] priekšnieci=boss | P uz=to ballīti=party ?
-      also: X (S (V O P) / P S V O / O S V P)
+      also:
+        - X (S (V O P) / P S V O / O S V P)
+        - X (O P) S V
       not: uzaicināsi > uzaicinās / uzaicināšu @verb-agrees / būsi uzaicināt @future-with(-si)
     future-event.5:
       say: S šie=this+PLURAL augi=plant+PLURAL | M bez=without ūdens=water | V neizdzīvos=not+survive+FUTURE@future-with(-s) .
       also: S V M / M (S V)
     planning-to.1:
       say: S [ es=i ] | V gribu=want@want-with(gribēt) | Vb noīrēt=rent-verb+INFINITIVE | O mazu=small dzīvokli=apartment .
-      also: S V O Vb / O S V Vb
+      also:
+        - S V O Vb / O S V Vb
+        - S O V Vb
       not: noīrēt > noīrēju / noīrēšu / noīrē @verb-form-after(gribēt,INFINITIVE)
     planning-to.2:
       say: S Nīna=nina | T nākamgad=next+year:nākamgad | V plāno=plan-verb@plan-with(plānot) | Vb studēt=study+INFINITIVE | P ārzemēs=abroad .
-      also: T S V Vb P / S V (T Vb P) / (Vb P) S V T
+      also:
+        - T S V Vb P / S V (T Vb P) / (Vb P) S V T
+        - (S T) (V P) Vb / (S P) V Vb T / P S T V Vb
       not: studēt > studē / studēs / studēja @verb-form-after(plānot,INFINITIVE)
     planning-to.3:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V gribi=want@want-with(gribēt) | Vb redzēt=see+INFINITIVE | O jauno=new+DEFINITE izstādi=exhibition ?
@@ -169,27 +187,36 @@ right-now:
   sentences:
     in-progress.1:
       say: S Toms=tom | P virtuvē=kitchen+in | V cep=fry@simple-form-for-progress | O sīpolus=onion+PLURAL .
-      also: P S V O / S V (P O) / (S O) V P / (O P) V S
+      also:
+        - P S V O / S V (P O) / (S O) V P / (O P) V S
+        - (S P O) V
       not: cep > ir cep / ir cept @simple-form-for-progress / cepu @verb-agrees
     in-progress.2:
       say: S [ es=i ] | T pašlaik=now:pašlaik | V gaidu=wait@simple-form-for-progress | P pie=at ieejas=entrance .
-      also: T S V P / S V (T P) / (S T P) V
+      also:
+        - T S V P / S V (T P) / (S T P) V
+        - (S P) V T
       not: gaidu > esmu gaidu / esmu gaidīt @simple-form-for-progress / gaida @verb-agrees
     in-progress.3:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | T pašlaik=now:pašlaik | V izmantojat=use@simple-form-for-progress | O printeri=printer ?
-      also: X (T S V O / S V (T O) / (S T O) V)
+      also:
+        - X (T S V O / S V (T O) / (S T O) V)
+        - X (S O) V T
     in-progress.4:
       say: S bērni=child+PLURAL | V peldas=swim:peldēties@simple-form-for-progress | P ezerā=lake+in .
       also: (S P) V / P V S
     in-progress.5:
       say: S [ mēs=we ] | T pašlaik=now:pašlaik | V kravājam=pack@simple-form-for-progress | O [ savus=own:savs>our ] koferus=suitcase+PLURAL .
-      also: T S V O / S V (T O) / (S T O) V
+      also:
+        - T S V O / S V (T O) / (S T O) V
+        - (S O) V T
       not: kravājam > esam kravājam / esam kravāt @simple-form-for-progress / kravā @verb-agrees
     in-what-way.1:
       say: S Novākas_kundze=ms-novak | V runā=speak | M@focus-last lēni=slowly@adverb-with(-i) un=and skaidri=clearly .
       also:
         - S M V / M V S
         - Novākas kundze runā skaidri un lēni.
+        - Novākas kundze skaidri un lēni runā.
       not: lēni > lēna / lēns / lēnas @adverb-with(-i)
     in-what-way.2:
       say: S Sāra=sara | M klusi=quietly@adverb-with(-i) | V aizvēra=close+PAST | O guļamistabas=bedroom+GENITIVE durvis=door .
@@ -200,7 +227,9 @@ right-now:
       not: pareizi > pareizs / pareiza / pareizais @adverb-with(-i)
     in-what-way.4:
       say: S kaimiņi=neighbor+PLURAL | P uz=on balkona=balcony | M skaļi=loudly@adverb-with(-i) | V strīdas=argue .
-      also: S (M V) P / (S P) (M V) / P M V S
+      also:
+        - S (M V) P / (S P) (M V) / P M V S
+        - S V P M / S M P V
       not: skaļi > skaļš / skaļie / skaļus @adverb-with(-i)
     in-what-way.5:
       say: S [ mēs=we ] | M viegli=easily@adverb-with(-i) | V atradām=find+PAST | O taku=path uz=to ciemu=village .
@@ -252,7 +281,9 @@ gifts-and-messages:
       also: S (V R O) / R S V O / O S V R / (O R) V S
     giving-to.2:
       say: S [ es=i ] | T rīt=tomorrow | V nosūtīšu=send:nosūtīt+FUTURE | O ziņojumu=report | R Novākas_kundzei=ms-novak+DATIVE@receiver-case(DATIVE) .
-      also: (S T) (V O R) / S (V O R) T / S V T (O R) / (S O) T V R / (S R) T V O / (O R) S V T / O S (R V) T
+      also:
+        - (S T) (V O R) / S (V O R) T / S V T (O R) / (S O) T V R / (S R) T V O / (O R) S V T / O S (R V) T
+        - (O R T) S V / R S V O T
       not: Novākas_kundzei > Novākas_kundze / Novākas_kundzi / uz Novākas_kundze @receiver-case(DATIVE)
     giving-to.3:
       say: S Toms=tom | V aizdeva=lend+PAST | R [ savai=own:savs>his ] jaunākajai_māsai=younger-sister+DATIVE@receiver-case(DATIVE) | O nedaudz=some naudas=money+GENITIVE .
@@ -264,6 +295,7 @@ gifts-and-messages:
         - mēs piedāvājām saviem viesiem desertu un tēju.
         - mēs saviem viesiem piedāvājām desertu un tēju.
         - saviem viesiem mēs piedāvājām desertu un tēju.
+        - mēs piedāvājām desertu un tēju saviem viesiem.
       not: viesiem > viesi / viesus / viesos @receiver-case(DATIVE)
     giving-to.5:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V parādīji=show+PAST | O čeku=receipt | R vadītājai=manager:vadītāja+DATIVE@receiver-case(DATIVE) ?
@@ -279,15 +311,21 @@ gifts-and-messages:
     him-her-them.3:
       say: S Nīna=nina | V atrada=find+PAST | O aploksni=envelope | L2 un=and | O2 [ to=it+ACCUSATIVE@object-case(ACCUSATIVE) ] | V2 atvēra=open+PAST .
       clauses: 2=main
-      also: S (V O) L2 (O2 V2)
+      also:
+        - S (V O) L2 (O2 V2)
+        - O S V L2 (O2 V2)
       not: to > tas / tai / tam @object-case(ACCUSATIVE)
     him-her-them.4:
       say: S [ mēs=we ] | O viņus=they+ACCUSATIVE@object-case(ACCUSATIVE) | T vakar=yesterday | V redzējām=see+PAST | P galerijā=gallery+in .
-      also: (S T) (O V) P / S (O V) (T P) / (S T P) (O V) / (S O) T (V P) / (S P) O V T
+      also:
+        - (S T) (O V) P / S (O V) (T P) / (S T P) (O V) / (S O) T (V P) / (S P) O V T
+        - (S T O P) V / (S T O) V P / (S O P) V T
       not: viņus > viņi / viņiem / viņos @object-case(ACCUSATIVE)
     him-her-them.5:
       say: X [ vai=QUESTION ] | S [ tu=you ] | O mani=i+ACCUSATIVE@form-of-word(es,mani) | T tagad=now | M skaidri=clearly | V dzirdi=hear ?
-      also: X ((S T) (O M V) / S O T (M V) / S O (M V) T / S (M V) O T / S V O (M T))
+      also:
+        - X ((S T) (O M V) / S O T (M V) / S O (M V) T / S (M V) O T / S V O (M T))
+        - X ((S O T) (M V) / S M O V T / S V T O M)
     story.1:
       say: S Silvas_kungs=mr-silva | V iedeva=give+PAST | R Mijai=mia+DATIVE | O grozu=basket ar=with bumbieriem=pear+PLURAL .
     story.2:
@@ -354,6 +392,7 @@ choosing:
         - S V P C / C P V S / (P S) V C
         - šis tilts ir visvecākais valstī.
         - šis tilts ir valstī visvecākais.
+        - P C V S
       not: visvecākais > visvecs / visvairāk vecs @form-of-word(vecs,visvecākais) / visvecākā @adjective-agrees
     most-and-equal.2:
       say: S Nīna=nina | V ir=be | C tikpat=as:tikpat@equality-with(tikpat_…_kā) gara=tall | M@standard-after-adjective kā=as [ viņas=her ] vecākais_brālis=older-brother .
@@ -365,6 +404,8 @@ choosing:
         - kura jums ir visērtākā diena?
         - kura ir jums visērtākā diena?
         - kura ir visērtākā diena jums?
+        - S C V E / S E C V
+        - S E C ~V
       not: visērtākā > visērtākais / visērtāko @adjective-agrees / visērta @form-of-word(ērta,visērtākā)
     most-and-equal.4:
       say: S mans=my dzīvoklis=apartment | V nav=not+be | C tik=as:tik@equality-with(tik_…_kā) moderns=modern | M@standard-after-adjective kā=as tavējais=your:tavējais .
@@ -412,7 +453,9 @@ health:
   sentences:
     must-do.1:
       say: E man=i+DATIVE | T katru=every dienu=day | V [ ir=AUXILIARY ] jālieto=must+take-medicine@necessity-with(jā-) | O šīs=this+PLURAL tabletes=pill+PLURAL .
-      also: T E V O / E V (T O) / (E O) V T / (E T O) V
+      also:
+        - T E V O / E V (T O) / (E O) V T / (E T O) V
+        - man ir katru dienu jālieto šīs tabletes.
       not: man > es / mani / mans @experiencer-case(DATIVE)
     must-do.2:
       say: E jums=you:jūs+POLITE+DATIVE | V [ ir=AUXILIARY ] jāizvairās=must+avoid@necessity-with(jā-) | O no=from@verb-takes-preposition(izvairīties,no) sāls=salt un=and cepta=fried ēdiena=food .
@@ -429,14 +472,18 @@ health:
       also: X (E O) V
     must-do.5:
       say: E visiem=all apmeklētājiem=visitor+PLURAL+DATIVE | V [ ir=AUXILIARY ] jāmazgā=must+wash@necessity-with(jā-) | O rokas=hand+PLURAL | M ar=with ziepēm=soap .
-      also: E (V O M) / O E V M
+      also:
+        - E (V O M) / O E V M
+        - (O M) V E / (O M) E V / M E V O
     giving-advice.1:
       say: E tev=you+DATIVE | V vajadzētu=should@advice-with(vajadzētu) | Vb aiziet=go:aiziet | P pie=at>to zobārsta=dentist .
       also: E V P Vb / (E P) V Vb
       not: tev > tu / tevi / tavs @experiencer-case(DATIVE)
     giving-advice.2:
       say: E jums=you:jūs+POLITE+DATIVE | V vajadzētu=should@advice-with(vajadzētu) | Vb uzlikt=put:uzlikt | P uz=on potītes=ankle | O nedaudz=some ledus=ice+GENITIVE .
-      also: E V (Vb P O) / (E P) V Vb O
+      also:
+        - E V (Vb P O) / (E P) V Vb O
+        - (E P) V O Vb / (E O) V Vb P
     giving-advice.3:
       say: E Omaram=omar+DATIVE | V nevajadzētu=not+should@advice-with(vajadzētu) | Vb nest=carry | O smagas=heavy mēbeles=furniture .
       also: E V O Vb / (E O) (V Vb)
@@ -447,7 +494,9 @@ health:
       not: paklausīt > paklausām / paklausītu / paklausa @verb-form-after(vajadzētu,INFINITIVE)
     giving-advice.5:
       say: O ko=what | E [ man=i+DATIVE ] | V vajadzētu=should@advice-with(vajadzētu) | Vb lietot=take-medicine | M pret=against>for vēdersāpēm=stomachache ?
-      also: O E (V M) Vb
+      also:
+        - O E (V M) Vb
+        - (O M) E V Vb
     story.1:
       say: E Sārai=sara+DATIVE | V bija=be+PAST>have | S drudzis=fever , | L2 bet=but | S2 viņa=she | V2 gribēja=want+PAST | V2b strādāt=work .
       clauses: 2=main
@@ -487,7 +536,9 @@ explaining-yourself:
   sentences:
     because.1:
       say: S [ es=i ] | V palieku=stay | P mājās=home+LOCATIVE , | L2 jo=because@reason-with(jo) | V2 esmu=be+i | C2 slima=sick .
-      also: (S P) V , L2 V2 C2 / V P , L2 S V2 C2
+      also:
+        - (S P) V , L2 V2 C2 / V P , L2 S V2 C2
+        - P V , L2 S V2 C2
       not: jo > dēļ / kāpēc / lai @reason-with(jo)
     because.2:
       say: S Nīna=nina | V ir=be | C laimīga=happy , | L2 jo=because@reason-with(jo) | S2 [ viņa=she ] | V2 nokārtoja=pass-exam+PAST | O2 eksāmenu=exam .
@@ -497,7 +548,10 @@ explaining-yourself:
       not: jo > dēļ / kāpēc / lai @reason-with(jo)
     because.4:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V esi=be | C sarūgtināta=upset | L2 tāpēc=because:tāpēc_ka@reason-with(tāpēc_ka) , ka=because:tāpēc_ka+PART | S2 [ es=i ] | V2 neatbildēju=not+reply+PAST ?
-      also: vai tu tāpēc esi sarūgtināta, ka es neatbildēju?
+      also:
+        - vai tu tāpēc esi sarūgtināta, ka es neatbildēju?
+        - vai tu esi sarūgtināta, ka es neatbildēju?
+        - vai tu esi tāpēc sarūgtināta, ka es neatbildēju?
       not: ka > kā / kas / lai @fixed-pair(tāpēc,ka)
     because.5:
       say: S klienti=customer+PLURAL | V sūdzējās=complain+PAST , | L2 jo=because@reason-with(jo) | S2 zupa=soup | V2 bija=be+PAST | C2 auksta=cold .
@@ -519,6 +573,7 @@ explaining-yourself:
     but-so.4:
       say: S autobuss=bus | V bija=be+PAST | C pārpildīts=crowded , | L2 tāpēc=so@consequence-with(tāpēc) | S2 [ mēs=we ] | V2 gājām=go+PAST>walk | M2 kājām=foot+INSTRUMENTAL>walk .
       clauses: 2=main
+      also: S V C , L2 S2 M2 V2
       not: tāpēc > kāpēc / dēļ / tik @consequence-with(tāpēc)
     but-so.5:
       say: S Omars=omar | V pieļāva=let:pieļaut+PAST>make | O kļūdu=mistake , | L2 bet=but@contrast-with(bet) | S2 [ viņš=he ] | V2 atvainojās=apologize+PAST .
@@ -565,39 +620,52 @@ travel:
   sentences:
     when-how-where.1:
       say: T rīt=tomorrow | S [ mēs=we ] | V brauksim=go:braukt+FUTURE@motion-verb-kind(braukt) | P uz=to Parīzi=paris | M ar=with>by@means-marker(ar) vilcienu=train .
-      also: (S T) (V P M) / S V (T P M) / (S P) T V M / (S M) V P T / (S P) (M V) T / T (P S V M / M S V P)
+      also:
+        - (S T) (V P M) / S V (T P M) / (S P) T V M / (S M) V P T / (S P) (M V) T / T (P S V M / M S V P)
+        - S (T V P M)
       not: ar vilcienu > ar vilciens / ar vilciena @preposition-takes-case(ar,INSTRUMENTAL) / pa vilcienu @means-marker(ar)
     when-how-where.2:
       say: S Nīna=nina | T katru=every rītu=morning | V brauc=go:braukt@motion-verb-kind(braukt) | P uz=to universitāti=university | M ar=with>by@means-marker(ar) tramvaju=tram .
-      also: (S T) (V P M) / S V (T P M) / (S P) T V M / (S M) V P T / (S P) (M V) T / T (P S V M / M S V P)
+      also:
+        - (S T) (V P M) / S V (T P M) / (S P) T V M / (S M) V P T / (S P) (M V) T / T (P S V M / M S V P)
+        - S (T V P M)
       not: brauc > iet / staigā @motion-verb-kind(braukt) / braucu @verb-agrees
     when-how-where.3:
       say: T pagājušajā=last-previous gadā=year+in | S [ es=i ] | M ar=with>by@means-marker(ar) autobusu=bus | V ceļoju=travel+PAST | P pāri=across Kanādai=canada+DATIVE .
-      also: (S T) (V P M) / S V (T P M) / (S P) T V M / (S M) V P T / (S P) (M V) T / T (P S V M / M S V P)
+      also:
+        - (S T) (V P M) / S V (T P M) / (S P) T V M / (S M) V P T / (S P) (M V) T / T (P S V M / M S V P)
+        - S (T V P M)
     when-how-where.4:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | T šovakar=tonight | V brauksiet=go:braukt+FUTURE | P uz=to lidostu=airport | M ar=with>by@means-marker(ar) taksometru=taxi ?
-      also: X ((S T) (V P M) / S V (T P M) / (S P) T V M / S M V P T / S P (M V) T / T P S V M)
+      also:
+        - X ((S T) (V P M) / S V (T P M) / (S P) T V M / S M V P T / S P (M V) T / T P S V M)
+        - X (S (T V P M) / P S V M T / T M S V P)
       not: uz lidostu > uz lidosta / uz lidostā @preposition-takes-case(uz,ACCUSATIVE) / lidostai @destination-marker(uz)
     when-how-where.5:
       say: T pusdienlaikā=noon+at | S viņi=they | M ar=with>by@means-marker(ar) laivu=boat | V atgriezās=return+PAST | P ciemā=village+LOCATIVE@verb-takes-case(atgriezties,LOCATIVE) .
-      also: (S T) (V P M) / S V (T P M) / (S P) (T V M) / (S M) V P T / T (P S V M / M S V P)
+      also:
+        - (S T) (V P M) / S V (T P M) / (S P) (T V M) / (S M) V P T / T (P S V M / M S V P)
+        - S (T V P M)
     polite-requests.1:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] , | Xb [ lūdzu=please ] , | V varētu=can+CONDITIONAL@request-with(varētu) | R [ man=i+DATIVE ] | Vb atnest=bring | O ēdienkarti=menu ?
       also:
         - (X S , Xb , / Xb , X S) (V (R Vb) O / R V Vb O / V Vb O R)
         - X S (V (R Vb) O / R V Vb O / V Vb O R) , Xb
         - X S (V , Xb , (R Vb) / R , Xb , V Vb / (R V) , Xb , Vb / V (R Vb) , Xb ,) O
-      not: atnest > atnesiet / atnestu / atnes @verb-form-after(varētu,INFINITIVE)
+        - X S , Xb , (R V) O Vb / X S (R V) O Vb , Xb
+      not: atnest > atnesat / atnesāt / atnes @verb-form-after(varētu,INFINITIVE)
     polite-requests.2:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] , | Xb [ lūdzu=please ] , | V varētu=can+CONDITIONAL@request-with(varētu) | Vb runāt=speak | M lēnāk=slowly+COMPARATIVE ?
       also: (X S , Xb , V / Xb , X S V / X S V , Xb ,) (Vb M) / X S V (Vb M) , Xb / X S V Vb , Xb , M
-      not: runāt > runājiet / runājat / runātu @verb-form-after(varētu,INFINITIVE)
+      not: runāt > runājat / runājāt / runā @verb-form-after(varētu,INFINITIVE)
     polite-requests.3:
       say: X [ vai=QUESTION ] | S [ es=i ] , | Xb [ lūdzu=please ] , | V varētu=can+CONDITIONAL@request-with(varētu) | Vb dabūt=get | O papildu=extra segu=blanket ?
       also: (X S , Xb , V / Xb , X S V / X S V , Xb ,) (Vb O) / X S V (Vb O) , Xb / X S V Vb , Xb , O
     polite-requests.4:
       say: X [ vai=QUESTION ] | S [ mēs=we ] | V drīkstam=may-allowed@permission-with(drīkstēt) | P@detail-between-verbs šeit=here | Vb atstāt=leave-behind | O [ savus=own:savs>our ] koferus=suitcase+PLURAL ?
-      also: X (S V (P Vb O) / (S P) V Vb O / (S O) V (Vb P))
+      also:
+        - X (S V (P Vb O) / (S P) V Vb O / (S O) V (Vb P))
+        - X S (O P) V Vb
       not: drīkstam > drīkstu / drīkstat / drīkstēt @verb-agrees
     polite-requests.5:
       say: X [ vai=QUESTION ] | S [ tu=you ] , | Xb [ lūdzu=please ] , | V varētu=can+CONDITIONAL@request-with(varētu) | R [ man=i+DATIVE ] | Vb aizdot=lend | O [ savu=own:savs>your ] ceļvedi=guidebook ?
@@ -605,6 +673,7 @@ travel:
         - (X S , Xb , / Xb , X S) (V (R Vb) O / R V Vb O / V Vb O R)
         - X S (V (R Vb) O / R V Vb O / V Vb O R) , Xb
         - X S (V , Xb , (R Vb) / R , Xb , V Vb / (R V) , Xb , Vb / V (R Vb) , Xb ,) O
+        - X S , Xb , (R V) O Vb / X S (R V) O Vb , Xb
     story.1:
       say: T piektdien=friday:piektdien+on | S Omars=omar | M ar=with>by vilcienu=train | V brauca=go:braukt+PAST | P uz=to piekrasti=coast .
     story.2:
@@ -645,32 +714,46 @@ experiences:
   sentences:
     ever-never.1:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | T kādreiz=ever@experience-with(kādreiz) | V esat=AUXILIARY+PERFECT | Vb dzīvojis=live+PARTICIPLE@verb-agrees-gender | P ārzemēs=abroad ?
-      also: X (S (T V) / T S V) (Vb P) / X S V Vb (T P)
+      also:
+        - X (S (T V) / T S V) (Vb P) / X S V Vb (T P)
+        - X S (T P) V Vb
       not: dzīvojis > dzīvot / dzīvojat @verb-form-after(esat,PARTICIPLE) / dzīvojusi @form-matches-listener
     ever-never.2:
       say: S [ es=i ] | T nekad=never@negative-concord(nekad) | V neesmu=not+AUXILIARY+PERFECT | Vb redzējusi=see+PARTICIPLE@verb-agrees-gender | O savvaļas=wild ziloni=elephant .
-      also: (S (T V) / T S V) Vb O / (S T O) V Vb
+      also:
+        - (S (T V) / T S V) Vb O / (S T O) V Vb
+        - S T V O Vb / (S O) V Vb T / S V Vb O T
       not: neesmu > esmu @negative-concord(nekad) / nav / neesi @verb-agrees
     ever-never.3:
       say: X [ vai=QUESTION ] | S Toms=tom | T kādreiz=ever@experience-with(kādreiz) | V ir=AUXILIARY+PERFECT | Vb uzvarējis=win+PARTICIPLE | P kulinārijas=cooking konkursā=competition+in ?
-      also: X (S (T V) / T S V) (Vb P) / X S V Vb (T P)
+      also:
+        - X (S (T V) / T S V) (Vb P) / X S V Vb (T P)
+        - X S (T P) V Vb
       not: uzvarējis > uzvarēt / uzvar @verb-form-after(ir,PARTICIPLE) / uzvarējusi @verb-agrees-gender
     ever-never.4:
       say: S [ mēs=we ] | T nekad=never@negative-concord(nekad) | V neesam=not+AUXILIARY+PERFECT | Vb bijuši=be+PARTICIPLE | P tuksnesī=desert+in .
-      also: (S (T V) / T S V) (Vb P) / (S T P) V Vb
+      also:
+        - (S (T V) / T S V) (Vb P) / (S T P) V Vb
+        - (S P) V Vb T / S V Vb P T
     ever-never.5:
       say: X [ vai=QUESTION ] | S [ jūs=you-plural ] | T kādreiz=ever@experience-with(kādreiz) | V esat=AUXILIARY+PERFECT | Vb ēduši=eat+PARTICIPLE | O jēlu=raw zivi=fish ?
-      also: X (S (T V) / T S V) (Vb O) / X S V Vb (T O)
+      also:
+        - X (S (T V) / T S V) (Vb O) / X S V Vb (T O)
+        - X S (T O) V Vb
     already-still-yet.1:
       say: S [ es=i ] | T jau=already@already-with(jau) | V esmu=AUXILIARY+PERFECT | Vb samaksājis=pay:samaksāt+PARTICIPLE | O rēķinu=bill .
-      also: S (T V) (Vb O) / (S O) (T V) Vb / S T O V Vb
+      also:
+        - S (T V) (Vb O) / (S O) (T V) Vb / S T O V Vb
+        - S V O T Vb
       not: samaksājis > samaksāt / samaksā @verb-form-after(esmu,PARTICIPLE) / samaksājusi @form-matches-speaker
     already-still-yet.2:
       say: S bērni=child+PLURAL | T joprojām=still@still-with(joprojām) | V guļ=sleep>asleep | P augšstāvā=upstairs .
       also: (S P) T V / S T P V / P T V S / T S V P / S V (T P)
     already-still-yet.3:
       say: S [ mēs=we ] | T vēl=yet@not-yet-with(vēl) | V neesam=not+AUXILIARY+PERFECT | Vb saņēmuši=receive+PARTICIPLE | O jūsu=your:jūsu+POLITE vēstuli=letter .
-      also: (S V T / T S V) Vb O / (S T O) V Vb
+      also:
+        - (S V T / T S V) Vb O / (S T O) V Vb
+        - S T V O Vb / (S O) V T Vb
       not: saņēmuši > saņemt / saņemam @verb-form-after(neesam,PARTICIPLE) / saņēmis @verb-agrees
     already-still-yet.4:
       say: X [ vai=QUESTION ] | S [ tu=you ] | T joprojām=still@still-with(joprojām) | V strādā=work | P tajā_pašā=same uzņēmumā=company+in ?
@@ -715,7 +798,9 @@ opinions:
     thinking-that.1:
       say: S [ es=i ] | V domāju=think , | L2 [ ka=that-clause@that-clause-with(ka) ] | S2 šis=this plāns=plan | V2 ir=be | C2 ideāls=perfect .
       clauses: 2=O
-      also: es domāju, ka šis ir ideāls plāns.
+      also:
+        - es domāju, ka šis ir ideāls plāns.
+        - S2 , S V , V2 C2 ~L2
       not: ka > kas / ko / tas @that-clause-with(ka)
     thinking-that.2:
       say: S [ mēs=we ] | V zinām=know , | L2 ka=that-clause@that-clause-with(ka) | S2 [ tu=you ] | V2 pateici=tell+PAST | O2 patiesību=truth .
@@ -741,16 +826,20 @@ opinions:
       also:
         - L2 V2 O2 , S V
         - kad es klausos mūziku, atslābinos.
-      not: kad > kas / tad / ko @when-with(kad)
+        - S , L2 V2 O2 , V / V , L2 S V2 O2 / S V , L2 O2 V2
+      not: kad > kas / kurš / ko @when-with(kad)
     when-it-happens.2:
       say: S šis=this ceļš=road | V ir=be | C bīstams=dangerous , | L2 kad=when-link@when-with(kad) | V2 līst=rain-verb .
       also:
         - L2 V2 , S V C / S , L2 V2 , V C
         - šis ir bīstams ceļš, kad līst.
+        - kad līst, šis ir bīstams ceļš.
       not: kad līst > kad tas līst @impersonal-no-subject / kas līst @when-with(kad) / līst kad @linker-first
     when-it-happens.3:
       say: V piezvani=call:piezvanīt+IMPERATIVE | R [ man=i+DATIVE ] , | L2 kad=when-link@when-with(kad) | V2 nonāksi=reach:nonākt+you+FUTURE@tense-matches-time | P2 viesnīcā=hotel+in .
-      also: L2 (V2 P2) , V R / V R , L2 P2 V2
+      also:
+        - L2 (V2 P2) , V R / V R , L2 P2 V2
+        - L2 V2 P2 , R V
       not: nonāksi > nonāci @tense-matches-time / nonākt / nonāku @verb-agrees
     when-it-happens.4:
       say: L2 kad=when-link@when-with(kad) | V2 bijām=be+we+PAST | C2 bērni=child+PLURAL , | S [ mēs=we ] | V dzīvojām=live+PAST | P laukos=countryside+in .
@@ -758,6 +847,7 @@ opinions:
         - (S V P / (S P) V) , L2 V2 C2 / L2 V2 C2 , S P V
         - kad mēs bijām bērni, dzīvojām laukos.
         - dzīvojām laukos, kad mēs bijām bērni.
+        - S , L2 V2 C2 , V P
     when-it-happens.5:
       say: S Novākas_kundze=ms-novak | V bija=be+PAST | C pārsteigta=surprised , | L2 kad=when-link@when-with(kad) | V2 ieraudzīja=see:ieraudzīt+PAST | O2 zīmējumu=drawing .
       also:
@@ -771,7 +861,7 @@ opinions:
       say: S es=i | V domāju=think , | L2 ka=that-clause | E2 autoram=author+DATIVE | V2 ir=be>have | S2 talants=talent | L3 un=and | E3 viņam=he+DATIVE | V3 vajadzētu=should | V3b turpināt=continue .
       clauses: 2=O 3=beside-2
     story.4:
-      say: L bet=but | S es=i | X taču=EMPHASIS | V nekavēju=not+miss:kavēt>not+late+be | T@focus-last vienmēr=always , | Xb Leo=leo !
+      say: L bet=but | S es=i | X taču=EMPHASIS | T ne=not vienmēr=always | V kavēju=miss:kavēt>late+be , | Xb Leo=leo !
     story.5:
       say: M kā=how | S tu=you | V zināji=know+PAST , | L2 ka=that-clause | O2 to=it | V2 uzrakstīju=write:uzrakstīt+PAST | S2@new-subject-last es=i ?
       clauses: 2=O

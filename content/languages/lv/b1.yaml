@@ -25,7 +25,9 @@ people-and-things:
     one-who-does.1:
       say: S [ es=i ] | V pazīstu=know-person | O mehāniķi=mechanic , | S2 kurš=RELATIVE+MASCULINE@relative-word-form | V2 labo=repair:labot | O2 vecus=old motociklus=motorcycle+PLURAL .
       clauses: 2=in-O
-      also: O , S2 V2 O2 , S V
+      also:
+        - O , S2 V2 O2 , S V
+        - S V O , S2 O2 V2
       not: kurš > kuru / kura / kuram @relative-word-form
     one-who-does.2:
       say: S sieviete=woman , | S2 kura=RELATIVE+FEMININE@relative-word-form | V2 dzīvo=live | P2 augšstāvā=upstairs , | V ir=be | C arhitekte=architect:arhitekte .
@@ -33,8 +35,13 @@ people-and-things:
       also: S , S2 P2 V2 , V C / C V S , S2 V2 P2
       not: kura > kurš / kuru / kurai @relative-word-form
     one-who-does.3:
-      say: X [ vai=QUESTION ] | S šis=this | V ir=be | C [ tas=that ] prāmis=ferry , | S2 kas=RELATIVE@relative-with(kas) | V2 iet=go | P2 uz=to salu=island ?
+      say: X [ vai=QUESTION ] | S šis=this | V ir=be | C tas=that prāmis=ferry , | S2 kas=RELATIVE@relative-with(kas) | V2 iet=go | P2 uz=to salu=island ?
       clauses: 2=in-C
+      also:
+        - vai šis ir prāmis, kas iet uz salu?
+        - vai tas ir prāmis, kas iet uz salu?
+        - vai šis prāmis ir tas, kas iet uz salu?
+        - vai tas ir šis prāmis, kas iet uz salu?
     one-who-does.4:
       say: E mums=we+DATIVE | V vajag=need | O@thing-after-experiencer brīvprātīgos=volunteer+PLURAL , | S2 kuri=RELATIVE+PLURAL@relative-word-form | M2 brīvi=fluently | V2 runā=speak | O2 divās=two valodās=language+PLURAL+in .
       clauses: 2=in-O
@@ -65,6 +72,7 @@ people-and-things:
     thing-acted-on.5:
       say: P kur=where | V ir=be | S@focus-last suvenīri=souvenir+PLURAL , | O2 kurus=RELATIVE+PLURAL+ACCUSATIVE@relative-word-form | S2 [ tu=you ] | V2 nopirki=buy:nopirkt+PAST ?
       clauses: 2=in-S
+      also: P V S , O2 V2 S2
       not: kurus > kuri / kuru / kuras @relative-word-form
     story.1:
       say: S Mija=mia | V nevar=not+can | Vb atrast=find | O cimdus=glove+PLURAL , | O2 ko=RELATIVE+ACCUSATIVE | V2 noadīja=knit:noadīt+PAST | T2 pagājušajā=last-previous ziemā=winter+in .
@@ -78,7 +86,7 @@ people-and-things:
     story.4:
       say: P viņa=his pagrabā=basement+in | Pb uz=on cimdiem=glove+PLURAL | V@verb-before-new-subject guļ=sleep | S@new-subject-last trīs=three maziņi=tiny kaķēni=kitten+PLURAL .
     story.5:
-      say: S Mija=mia | V piedod=forgive | R to=their:to mātei=mother+DATIVE | L2 un=and | V2 atnes=bring | R2 viņai=she+DATIVE | O2 arī=also šalli=scarf .
+      say: S Mija=mia | V piedod=forgive | R kaķēnu=kitten+PLURAL+GENITIVE>their mātei=mother+DATIVE | L2 un=and | V2 atnes=bring | R2 viņai=she+DATIVE | O2 arī=also šalli=scarf .
       clauses: 2=main
   questions:
     - Kur ir cimdi? | Pagrabā. | Dārzā. | Zem gultas.
@@ -103,7 +111,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 ja=if@condition-with(ja) | T2 rīt=tomorrow | V2 līs=rain-verb+FUTURE , | S [ mēs=we ] | V atcelsim=cancel+FUTURE | O pikniku=picnic .
-      also: L2 (T2 V2) , (S (V O) / O S V) / (S (V O) / O S V) , L2 (T2 V2)
+      also:
+        - L2 (T2 V2) , (S (V O) / O S V) / (S (V O) / O S V) , L2 (T2 V2)
+        - L2 (T2 V2) , S O V / S O V , L2 (T2 V2)
       not: līs > lija / līt @tense-matches-time / tas līs @impersonal-no-subject
     real-condition.2:
       say: L2 ja=if@condition-with(ja) | S2 [ jūs=you:jūs+POLITE ] | V2 reģistrēsieties=register+FUTURE | T2@focus-last šodien=today , | V saņemsiet=get:saņemt+you+FUTURE | O atlaidi=discount .
@@ -113,7 +123,9 @@ arrangements:
       not: ja > vai / jā / lai @condition-with(ja)
     real-condition.3:
       say: T@time-before-verb nekavējoties=immediately | V zvaniet=call+IMPERATIVE | R [ man=i+DATIVE ] , | L2 ja=if@condition-with(ja) | S2 sāpes=pain | V2 kļūst=become | C2 stiprākas=heavy-intense+COMPARATIVE>bad+COMPARATIVE .
-      also: (T V R / V (R T)) , L2 S2 V2 C2 / L2 S2 V2 C2 , (T (V R) / V (R T))
+      also:
+        - (T V R / V (R T)) , L2 S2 V2 C2 / L2 S2 V2 C2 , (T (V R) / V (R T))
+        - (T V R) , L2 S2 V2 C2 / L2 S2 V2 C2 , R T V
     real-condition.4:
       say: L2 ja=if@condition-with(ja) | S2 Leo=leo | V2 dabūs=get+FUTURE | O2 vīzu=visa , | S [ viņš=he ] | V lidos=fly+FUTURE | P uz=to Indiju=india .
       also:
@@ -124,27 +136,34 @@ arrangements:
       not: dabūs > dabūt / dabūšu / dabūsi @verb-agrees
     real-condition.5:
       say: X [ vai=QUESTION ] | S [ es=i ] | V varu=can | Vb dabūt=get | O naudu=money>refund | P atpakaļ=back>refund , | L2 ja=if@condition-with(ja) | S2 sandales=sandal+PLURAL | V2 neder=not+fit ?
-      also: X S V (Vb (O P) / O Vb P) , L2 (S2 V2) / L2 (S2 V2) , X S V (Vb (O P) / O Vb P)
+      also:
+        - X S V (Vb (O P) / O Vb P) , L2 (S2 V2) / L2 (S2 V2) , X S V (Vb (O P) / O Vb P)
+        - X S (O V Vb P / V P Vb O) , L2 S2 V2 / X , L2 S2 V2 , S V Vb (O P)
     exception-or-requirement.1:
       say: S [ es=i ] | R [ tev=you+DATIVE ] | V nezvanīšu=not+call+FUTURE , | L2 ja=if>unless@unless-with(ja_vien_…_ne-) [ vien=only:vien>unless ] | S2 [ tas=it ] | V2 nebūs=not+be+FUTURE | C2 steidzami=urgent .
       also: S (R V) , L2 S2 V2 C2 / L2 S2 V2 C2 , S (R V)
       not: nebūs > nebija @tense-matches-time / nebūšu / nebūt @verb-agrees
     exception-or-requirement.2:
       say: S [ tu=you ] | V vari=can>may-allowed | Vb aizņemties=borrow | O manu=my furgonu=van , | L2 ja=if>as-long-as@provided-with(ja_vien) [ vien=only:vien>as-long-as ] | V2 brauksi=drive+you+FUTURE | M2 uzmanīgi=carefully .
-      also: (S V (Vb O) / O S V Vb) , L2 (V2 M2) / L2 (V2 M2) , S V (Vb O) / L2 S (V2 M2) , V Vb O / V Vb O , L2 S (V2 M2)
-      not: ja vien > vien ja / ja viens / vai vien @fixed-expression(ja_vien)
+      also:
+        - (S V (Vb O) / O S V Vb) , L2 (V2 M2) / L2 (V2 M2) , S V (Vb O) / L2 S (V2 M2) , V Vb O / V Vb O , L2 S (V2 M2)
+        - S O V Vb , L2 (V2 M2) / L2 (V2 M2) , (S O) V Vb
+      not: ja vien > jā vien / ja viens / vai vien @fixed-expression(ja_vien)
     exception-or-requirement.3:
       say: S [ mēs=we ] | V nedabūsim=not+get+FUTURE | O galdiņu=table:galdiņš , | L2 ja=if>unless@unless-with(ja_…_ne-) | E2 [ mums=we+DATIVE ] | V2 nebūs=not+be+FUTURE>not+have | S2 rezervācijas=reservation+GENITIVE .
-      also: (S (V O) / O S V) , L2 E2 V2 S2 / L2 E2 V2 S2 , (S (V O) / O S V)
+      also:
+        - (S (V O) / O S V) , L2 E2 V2 S2 / L2 E2 V2 S2 , (S (V O) / O S V)
+        - S V O , L2 E2 S2 V2 / L2 E2 S2 V2 , S (V O)
     exception-or-requirement.4:
       say: V@verb-before-new-subject derēs=fit+FUTURE>fine-acceptable | S@new-subject-last jebkurš=any hostelis=hostel , | L2 ja=if>as-long-as@provided-with(ja_vien) [ vien=only:vien>as-long-as ] | S2 tas=it | V2 ir=be | C2 tīrs=clean .
       also:
         - S V , L2 S2 V2 C2 / L2 S2 V2 C2 , (V S) / S , L2 S2 V2 C2 , V
         - (S V) , L2 V2 C2 ~S2
+        - L2 V2 C2 , (S V) / S , L2 V2 C2 , V ~S2
     exception-or-requirement.5:
       say: S orķestris=orchestra | V spēlēs=play-music+FUTURE | P brīvdabā=outdoors , | L2 ja=if>unless@unless-with(ja_vien_…_ne-) [ vien=only:vien>unless ] | V2 nebūs=not+exist+FUTURE | S2@new-subject-last vētras=storm+GENITIVE .
       also: L2 (V2 S2) , S V P / S V P , L2 S2 V2 / S , L2 V2 S2 , V P
-      not: ja vien > vien ja / ja viens / vai vien @fixed-expression(ja_vien)
+      not: ja vien > jā vien / ja viens / vai vien @fixed-expression(ja_vien)
     story.1:
       say: L2 ja=if | S2 tu=you | T2 sestdien=saturday:sestdien+on | V2 pieskatīsi=babysit+FUTURE | O2 bērnu=child>babysit , | S es=i | R tev=you+DATIVE | V pagatavošu=cook:pagatavot+FUTURE | O vakariņas=dinner .
     story.2:
@@ -184,22 +203,28 @@ what-happened:
       also:
         - S V O , L2 S2 V2 / L2 (V2 S2) , S V O
         - kad es gludināju kreklu, iezvanījās telefons.
+        - kad es gludināju kreklu, telefons iezvanījās.
+        - telefons iezvanījās, kad es gludināju kreklu.
       not: gludināju > gludināšu @tense-matches-time / biju gludināt / biju gludināju @simple-form-for-progress
     background-and-event.2:
       say: S Nīna=nina | V savainoja=hurt-injure+PAST | O plaukstas_locītavu=wrist , | L2 kad=when-link>while | V2 spēlēja=play+PAST@background-and-event(spēlēja,savainoja) | O2 tenisu=tennis .
       also:
         - L2 V2 O2 , S V O / S , L2 V2 O2 , V O / (O S) V , L2 V2 O2
         - kad Nīna spēlēja tenisu, savainoja plaukstas locītavu.
+        - Nīna spēlēja tenisu, kad savainoja plaukstas locītavu.
     background-and-event.3:
       say: S [ mēs=we ] | V šķērsojām=cross+PAST@background-and-event(šķērsojām,apstājās) | O tiltu=bridge , | L2 kad=when-link | V2@verb-before-new-subject apstājās=stop+PAST | S2@new-subject-last dzinējs=engine .
       also:
         - S V O , L2 S2 V2 / L2 (V2 S2) , S V O
         - kad mēs šķērsojām tiltu, apstājās dzinējs.
         - kad mēs šķērsojām tiltu, dzinējs apstājās.
+        - dzinējs apstājās, kad mēs šķērsojām tiltu.
       not: apstājās > apstāsies @tense-matches-time / apstājāmies / apstāties @verb-agrees
     background-and-event.4:
       say: L2 kamēr=while | S2 visi=everyone | V2 gulēja=sleep+PAST@background-and-event(gulēja,iekļuva) , | P mājā=house+in | V@verb-before-new-subject iekļuva=enter:iekļūt+PAST | S@new-subject-last kramplauzis=burglar .
-      also: L2 S2 V2 , S (V P) / (P V S / S (V P)) , L2 S2 V2 / S , L2 S2 V2 , V P
+      also:
+        - L2 S2 V2 , S (V P) / (P V S / S (V P)) , L2 S2 V2 / S , L2 S2 V2 , V P
+        - L2 S2 V2 , P S V / P , L2 S2 V2 , V S
     background-and-event.5:
       say: O ko=what | S [ jūs=you:jūs+POLITE ] | V darījāt=do+PAST , | L2 kad=when-link | V2 izdzirdējāt=hear:izdzirdēt+you+PAST@background-and-event(darījāt,izdzirdējāt) | O2 sprādzienu=explosion ?
       also: L2 V2 O2 , O S V / L2 S V2 O2 , O V / O V , L2 S V2 O2
@@ -210,10 +235,17 @@ what-happened:
       not: pieskaries > pieskarties / pieskaras / pieskaros @verb-agrees
     before-after-doing.2:
       say: L2 [ pēc_tam=after:pēc_tam@after-with(pēc_tam_kad) ] kad=when-link>after | S2 Mija=mia | V2 bija=AUXILIARY+PAST izkravājusi=unpack+PARTICIPLE | O2 koferi=suitcase , | S [ viņa=she ] | M mazliet=a-little>short | V nosnaudās=sleep:nosnausties+PAST>nap .
-      also: L2 S2 (V2 O2) , S (M V) / S2 (M V) , L2 S V2 O2 / L2 S V2 O2 , S2 (M V) / S2 , L2 S V2 O2 , M V
+      also:
+        - L2 S2 (V2 O2) , S (M V) / S2 (M V) , L2 S V2 O2 / L2 S V2 O2 , S2 (M V) / S2 , L2 S V2 O2 , M V
+        - izkravājusi koferi, Mija mazliet nosnaudās.
+        - koferi izkravājusi, Mija mazliet nosnaudās.
+        - Mija, izkravājusi koferi, mazliet nosnaudās.
+        - pēc tam kad Mija bija koferi izkravājusi, viņa mazliet nosnaudās.
     before-after-doing.3:
       say: S [ es=i ] | T vienmēr=always | V pārbaudu=check | O [ laika=time>forecast ] prognozi=forecast , | L2 pirms=before@before-with(pirms) | V2 eju=go+i makšķerēt=fish-verb .
-      also: (S T V O / T S V O / O S T V) , L2 V2 / L2 V2 , S T V O / L2 S V2 , T V O / S T , L2 V2 , V O / S , L2 V2 , T V O / T V O , L2 S V2
+      also:
+        - (S T V O / T S V O / O S T V) , L2 V2 / L2 V2 , S T V O / L2 S V2 , T V O / S T , L2 V2 , V O / S , L2 V2 , T V O / T V O , L2 S V2
+        - S O T V , L2 V2 / L2 V2 , (T S V O / S O T V)
       not: pirms > priekšā / agrāk / vispirms @before-with(pirms)
     before-after-doing.4:
       say: L2 [ pēc_tam=after:pēc_tam@after-with(pēc_tam_kad) ] kad=when-link>after | S2 sviests=butter | V2 [ ir=AUXILIARY ] izkusis=melt+PARTICIPLE , | V pievieno=add+IMPERATIVE | O pārējās=other:pārējais sastāvdaļas=ingredient+PLURAL .
@@ -225,6 +257,9 @@ what-happened:
         - S (V O) , L2 (O2 V2) / L2 (O2 V2) , S (V O)
         - pirms parakstīja līgumu, viņi to apsprieda.
         - pirms viņi parakstīja līgumu, to apsprieda.
+        - S , L2 (O2 V2) , V O / L2 S (O2 V2) , V O
+        - pirms līgumu parakstīja, viņi to apsprieda.
+        - pirms parakstīja līgumu, viņi apsprieda to.
     story.1:
       say: S Leo=leo | M kopā=together ar=with Miju=mia | V gaidīja=wait+PAST | P lidostā=airport+in , | L2 kad=when-link | V2 pamanīja=notice+PAST | O2 problēmu=problem .
     story.2:
@@ -263,7 +298,9 @@ goals:
   sentences:
     own-purpose.1:
       say: S Toms=tom | V krāj=save-money | O [ naudu=money ] , | L2 lai=so-that@purpose-with(lai) | V2 atvērtu=open+CONDITIONAL | O2 restorānu=restaurant .
-      also: L2 V2 O2 , S V O / S , L2 V2 O2 , V O / (S O) V , L2 V2 O2
+      also:
+        - L2 V2 O2 , S V O / S , L2 V2 O2 , V O / (S O) V , L2 V2 O2
+        - S V O , L2 O2 V2
       not: atvērtu > atvērt / atvērs / atvēra @verb-form-after(lai,CONDITIONAL)
     own-purpose.2:
       say: S [ es=i ] | V nodarbojos=do:nodarboties | O ar=with jogu=yoga , | L2 lai=so-that@purpose-with(lai) | V2 mazinātu=reduce+CONDITIONAL | O2 stresu=stress .
@@ -271,14 +308,20 @@ goals:
       not: mazinātu > mazināt / mazināšu / mazināju @verb-form-after(lai,CONDITIONAL)
     own-purpose.3:
       say: S Nīna=nina | M cītīgi=hard-adv | V mācās=study:mācīties , | L2 lai=so-that@purpose-with(lai) | V2 saņemtu=get:saņemt+CONDITIONAL | O2 stipendiju=scholarship .
-      also: L2 V2 O2 , S (M V) / S , L2 V2 O2 , M V / S V M , L2 V2 O2
+      also:
+        - L2 V2 O2 , S (M V) / S , L2 V2 O2 , M V / S V M , L2 V2 O2
+        - S M V , L2 O2 V2
       not: lai > priekš / par / uz @purpose-with(lai)
     own-purpose.4:
       say: S [ mēs=we ] | V uzkāpām=climb+PAST | P pakalnā=hill+in , | L2 lai=so-that@purpose-with(lai) | V2 vērotu=watch:vērot+CONDITIONAL | O2 saullēktu=sunrise .
-      also: L2 V2 O2 , S V P / S , L2 V2 O2 , V P / (S P) V , L2 V2 O2
+      also:
+        - L2 V2 O2 , S V P / S , L2 V2 O2 , V P / (S P) V , L2 V2 O2
+        - S V P , L2 O2 V2
     own-purpose.5:
       say: V nospiediet=press+IMPERATIVE | O zaļo=green+DEFINITE pogu=button , | L2 lai=so-that@purpose-with(lai) | V2 apstiprinātu=confirm+CONDITIONAL | O2 maksājumu=payment .
-      also: L2 (V2 O2) , V O / V O , L2 O2 V2
+      also:
+        - L2 (V2 O2) , V O / V O , L2 O2 V2
+        - O V , L2 V2 O2
     purpose-for-others.1:
       say: V runājiet=speak+IMPERATIVE | M lēni=slowly , | L2 lai=so-that@purpose-for-other-with(lai) | S2 es=i | V2 varētu=can+CONDITIONAL | O2@object-between-verbs visu=everything | V2b iztulkot=translate .
       also: V M , L2 S2 (V2 (O2 V2b) / O2 V2 V2b) / L2 S2 (V2 (O2 V2b) / O2 V2 V2b) , V M
@@ -288,7 +331,9 @@ goals:
       also: L2 S2 V2 V2b , S V O / (S O) V , L2 S2 V2 V2b / S , L2 S2 V2 V2b , V O
     purpose-for-others.3:
       say: S [ es=i ] | V pieturēšu=hold:pieturēt+FUTURE | O kāpnes=ladder , | L2 lai=so-that@purpose-for-other-with(lai) | S2 jūs=you:jūs+POLITE | V2 nenokristu=not+fall:nokrist+CONDITIONAL .
-      also: L2 S2 V2 , S (V O) / (S O) V , L2 S2 V2
+      also:
+        - L2 S2 V2 , S (V O) / (S O) V , L2 S2 V2
+        - S , L2 S2 V2 , V O
       not: nenokristu > nenokrist / nenokritīsiet / nenokrita @verb-form-after(lai,CONDITIONAL)
     purpose-for-others.4:
       say: S [ mēs=we ] | V čukstam=whisper , | L2 lai=so-that@purpose-for-other-with(lai) | S2 bērni=child+PLURAL | O2 [ mūs=we+ACCUSATIVE ] | V2 nedzirdētu=not+hear+CONDITIONAL .
@@ -296,7 +341,9 @@ goals:
       not: nedzirdētu > nedzirdēt / nedzirdēs / nedzirdēja @verb-form-after(lai,CONDITIONAL)
     purpose-for-others.5:
       say: S viņa=she | V uzzīmēja=draw:uzzīmēt+PAST | O shēmu=diagram , | L2 lai=so-that@purpose-for-other-with(lai) | S2 visi=everyone | V2 varētu=can+CONDITIONAL | V2b saprast=understand .
-      also: L2 S2 V2 V2b , S V O / (S O) V , L2 S2 V2 V2b / S V O , L2 (V2 V2b) S2
+      also:
+        - L2 S2 V2 V2b , S V O / (S O) V , L2 S2 V2 V2b / S V O , L2 (V2 V2b) S2
+        - S , L2 S2 V2 V2b , V O
     story.1:
       say: S Toms=tom | V pārdod=sell | O savu=own:savs>his furgonu=van , | L2 lai=so-that | V2 nopirktu=buy:nopirkt+CONDITIONAL | O2 aprīkojumu=equipment | R2 savam=own:savs>his jaunajam=new restorānam=restaurant+DATIVE .
     story.2:
@@ -333,11 +380,15 @@ passing-it-on:
     reporting-statements.2:
       say: S saimnieks=landlord | R man=i+DATIVE | V teica=tell:teikt+PAST , | L2 ka=that-clause | P2 īrē=rent-noun+in | V2@verb-before-new-subject [ ir=be@reported-tense-stays ] iekļauta=include+PASSIVE | S2@new-subject-last elektrība=electricity .
       clauses: 2=O
-      also: (S (R V) / R S V) , L2 (P2 V2 S2 / S2 (V2 P2) / P2 S2 V2)
+      also:
+        - (S (R V) / R S V) , L2 (P2 V2 S2 / S2 (V2 P2) / P2 S2 V2)
+        - saimnieks man teica, ka elektrība ir īrē iekļauta.
     reporting-statements.3:
       say: S Nīna=nina | V saka=say , | L2 ka=that-clause@that-clause-with(ka) | S2 [ viņa=she ] | V2 ir=be | C2 alerģiska=allergic | M2 pret=against>to zemesriekstiem=peanut+PLURAL .
       clauses: 2=O
-      also: S V , L2 (S2 M2) V2 C2
+      also:
+        - S V , L2 (S2 M2) V2 C2
+        - S V , L2 S2 V2 M2 C2
       not: ka > kas / ko / tas @that-clause-with(ka)
     reporting-statements.4:
       say: S [ tu=you ] | R man=i+DATIVE | V teici=tell:teikt+PAST , | L2 ka=that-clause | S2 mērce=sauce | V2 nav=not+be@reported-tense-stays | C2 asa=spicy !
@@ -353,6 +404,7 @@ passing-it-on:
     question-inside.1:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | V zināt=know , | P2 kur=where@indirect-question-with(kur) | V2 ir=be | S2@focus-last tuvākā=near-adj+SUPERLATIVE aptieka=pharmacy ?
       clauses: 2=O
+      also: X S V , P2 S2 V2
     question-inside.2:
       say: S Mija=mia | V jautāja=ask+PAST , | L2 vai=whether@indirect-question-with(vai) | S2 piegāde=delivery | V2 ir=be | C2 bez_maksas=free-of-charge:bez_maksas .
       clauses: 2=O
@@ -367,10 +419,10 @@ passing-it-on:
       clauses: 2=O
       also: S V , M2 V2 S2
     question-inside.5:
-      say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | V varētu=can+CONDITIONAL | Vb pārbaudīt=check , | L2 vai=whether@indirect-question-with(vai) | S2 mana=my paka=package | V2 [ ir=AUXILIARY ] pienākusi=arrive:pienākt+PARTICIPLE ?
+      say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | V varētu=can+CONDITIONAL | Vb pārbaudīt=check , | L2 vai=whether@indirect-question-with(vai) | S2 [ mana=my ] paka=package | V2 [ ir=AUXILIARY ] pienākusi=arrive:pienākt+PARTICIPLE ?
       clauses: 2=O
       also: X S V Vb , L2 V2 S2
-      not: vai mana > kas mana / ko mana / lai mana @indirect-question-with(vai)
+      not: vai mana > kas mana / ko mana / kurš mana @indirect-question-with(vai)
     story.1:
       say: S Leo=leo | V pasaka=tell | R Tomam=tom+DATIVE , | L2 ka=that-clause | T2 šovakar=tonight | V2@verb-before-new-subject ieradīsies=come:ierasties+FUTURE | S2@new-subject-last slavens=famous restorānu=restaurant>food kritiķis=critic .
       clauses: 2=O
@@ -427,24 +479,34 @@ at-work:
       also: (S (V R) / R S V) (O Vb)
     asking-someone-to.5:
       say: X [ lūdzu=please ] , | V palūdziet=ask-request:palūgt+IMPERATIVE | R viņiem=they+DATIVE | Vb piegādāt=deliver@ask-someone-with(piegādāt) | O@object-after-verb preces=goods | T@focus-last pirmdien=monday:pirmdien+on .
-      also: (X , V R / V , X , R / V R , X ,) (Vb O T) / V R (Vb O T) , X
+      also:
+        - (X , V R / V , X , R / V R , X ,) (Vb O T) / V R (Vb O T) , X
+        - X , R V (Vb O T)
     how-long-since.1:
       say: S Sāra=sara | P šajā=this klīnikā=clinic+in | V strādā=work@present-for-continuing | T@duration-after-verb [ jau=already ] sešus=six gadus=year+PLURAL+for-duration@time-case(ACCUSATIVE) .
-      also: S (P V T) / P S (V T) / T S V P
+      also:
+        - S (P V T) / P S (V T) / T S V P
+        - T (S P) V / (T P) V S
       not: sešus gadus > sešiem gadiem / seši gadus / sešus gadiem @time-case(ACCUSATIVE)
     how-long-since.2:
       say: T cik_ilgi=how-long | S [ jūs=you:jūs+POLITE ] | Tb [ jau=already ] | V esat=be@present-for-continuing | C žurnālists=journalist ?
-      also: T (Tb S V / S V Tb) C
+      also:
+        - T (Tb S V / S V Tb) C
+        - Tb T S V C
     how-long-since.3:
       say: S [ mēs=we ] | V gaidām=wait@present-for-continuing | O jūsu=your:jūsu+POLITE lēmumu=decision | T@focus-last kopš=since@since-with(kopš) otrdienas=tuesday+GENITIVE .
-      also: (S T) V O / (S O) V T / S V T O
+      also:
+        - (S T) V O / (S O) V T / S V T O
+        - (S T O) V
       not: otrdienas > otrdiena / otrdienu / otrdienā @preposition-takes-case(kopš,GENITIVE)
     how-long-since.4:
       say: S viņš=he | V ir=be@present-for-continuing | C bez_darba=unemployed , | L2 kopš=since@since-with(kopš) | V2 slēdza=close:slēgt+PAST | O2 rūpnīcu=factory .
       also: (S V C / C S V) , L2 (V2 O2) / L2 (V2 O2) , S V C / S , L2 (V2 O2) , V C
     how-long-since.5:
       say: S [ es=i ] | V analizēju=analyze@present-for-continuing | O šos=this+PLURAL rezultātus=result+PLURAL | T@duration-after-verb [ jau=already ] trīs=three stundas=hour+PLURAL+for-duration .
-      also: S (V O T) / O S (V T) / T S V O
+      also:
+        - S (V O T) / O S (V T) / T S V O
+        - T (S O) V
       not: stundas > stundām / stundās / stunda @time-case(ACCUSATIVE)
     story.1:
       say: S Novākas_kundze=ms-novak | V lūdz=ask-request | R@receiver-after-verb Mijai=mia+DATIVE | Vb izstrādāt=design-verb:izstrādāt | O@object-after-verb logotipu=logo | Rb maiznīcai=bakery+DATIVE .
@@ -458,7 +520,7 @@ at-work:
       say: S es=i | V gribu=want , | L2 lai=so-that | S2 jūs=you:jūs+POLITE | V2 nosūtītu=send:nosūtīt+CONDITIONAL | O2 šo=this lielisko=magnificent cepumu=cookie | R2 maizniekam=baker+DATIVE .
       clauses: 2=O
     story.5:
-      say: S Mija=mia | V pamāj=nod | L2 un=and | M2@manner-before-verb klusībā=secretly | V2 pateicas=thank | R2 kafijas=coffee krūzei=cup+DATIVE , | S3 kas=RELATIVE | V3 atstāja=leave-behind+PAST | O3 šo=this nospiedumu=mark .
+      say: S Mija=mia | V pamāj=nod | L2 un=and | M2@manner-before-verb klusībā=secretly:klusībā | V2 pateicas=thank | R2 kafijas=coffee krūzei=cup+DATIVE , | S3 kas=RELATIVE | V3 atstāja=leave-behind+PAST | O3 šo=this nospiedumu=mark .
       clauses: 2=main 3=in-R2
   questions:
     - Kam vajag logotipu? | Maizniekam. | Ārstam. | Frizierim.
@@ -489,25 +551,35 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T agrāk=formerly@past-habit-with(agrāk) | S [ es=i ] | Tb katru=every dienu=day | V spēlēju=play-music+PAST | O flautu=flute .
-      also: (T S) (Tb V O) / O (S T) V Tb / Tb (S T) V O
+      also:
+        - (T S) (Tb V O) / O (S T) V Tb / Tb (S T) V O
+        - S Tb T V O / (S O) T (Tb V) / T Tb S V O
       not: spēlēju > spēlēšu @tense-matches-time / spēlēja / spēlēt @verb-agrees
     past-habits.2:
       say: S Silvas_kungs=mr-silva | T agrāk=formerly@past-habit-with(agrāk) | V projektēja=design-verb+PAST | O kuģu=ship+PLURAL+GENITIVE dzinējus=engine+PLURAL .
-      also: T S V O / S V T O / (O T) V S
+      also:
+        - T S V O / S V T O / (O T) V S
+        - (S T O) V / S V O T
     past-habits.3:
       say: S [ mēs=we ] | V mēdzām=tend+PAST>HABITUAL@past-habit-with(mēdzām) | Vb peldēties=swim:peldēties | P pie=at>near ūdenskrituma=waterfall .
       also: (S P) V Vb / S V P Vb
-      not: peldēties > peldējāmies / peldamies / peldējās @verb-form-after(mēgt,INFINITIVE)
+      not: peldēties > peldēsimies / peldamies / peldējās @verb-form-after(mēgt,INFINITIVE)
     past-habits.4:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | T agrāk=formerly@past-habit-with(agrāk) | V kolekcionējāt=collect+PAST | O pastkartes=postcard+PLURAL ?
-      also: X (T S V O / S V (T O))
+      also:
+        - X (T S V O / S V (T O))
+        - X (S T O) V
       not: kolekcionējāt > kolekcionējat / kolekcionēsiet @tense-matches-time / kolekcionēja @verb-agrees
     past-habits.5:
-      say: S mani=my vecāki=parent:vecāki+PLURAL | T [ agrāk=formerly ] | V nemēdza=not+tend+PAST@past-habit-with(nemēdza) | Vb aizslēgt=lock | O durvis=door .
-      also: (S T) V (Vb O) / (S T O) V Vb
+      say: S [ mani=my ] vecāki=parent:vecāki+PLURAL | T [ agrāk=formerly ] | V nemēdza=not+tend+PAST@past-habit-with(nemēdza) | Vb aizslēgt=lock | O durvis=door .
+      also:
+        - (S T) V (Vb O) / (S T O) V Vb
+        - S V T Vb O
     start-stop-become.1:
       say: S Mija=mia | V [ ir=AUXILIARY ] sākusi=start+PARTICIPLE@start-stop-with(sākt) | Vb iet=go | P uz=to sporta_zāli=gym .
-      also: P S V Vb
+      also:
+        - P S V Vb
+        - S (V P) Vb
       not: iet > gāja / gājusi / ies @verb-form-after(sākt,INFINITIVE)
     start-stop-become.2:
       say: X [ vai=QUESTION ] | S [ jūsu=your:jūsu ] meita=daughter | V [ ir=AUXILIARY ] pārstājusi=stop-doing+PARTICIPLE@start-stop-with(pārstāt) | T@detail-between-verbs naktīs=night+PLURAL+in | Vb klepot=cough ?
@@ -515,14 +587,20 @@ then-and-now:
       not: klepot > klepo / klepoja / klepojusi @verb-form-after(pārstāt,INFINITIVE)
     start-stop-become.3:
       say: T pēc=after [ augstskolas=university:augstskola ] absolvēšanas=graduation | S Nīna=nina | V grib=want | Vb kļūt=become@become-with(kļūt) | C par=as:par@verb-takes-preposition(kļūt,par) pētnieci=researcher:pētniece .
-      also: S (T V) Vb C / S V Vb C T
+      also:
+        - S (T V) Vb C / S V Vb C T
+        - S V Vb T C
       not: par pētnieci > pētniece / pētnieci @verb-takes-preposition(kļūt,par) / par pētniece @preposition-takes-case(par,ACCUSATIVE)
     start-stop-become.4:
       say: S [ es=i ] | V pārstāju=stop-doing+PAST@start-stop-with(pārstāt) | Vb skūties=shave , | L2 jo=because | V2 gribēju=want+i+PAST | O2 bārdu=beard .
-      also: Vb S V , L2 V2 O2 / V Vb , L2 S V2 O2
+      also:
+        - Vb S V , L2 V2 O2 / V Vb , L2 S V2 O2
+        - S Vb V , L2 V2 O2
     start-stop-become.5:
       say: S klimats=climate | P šajā=this reģionā=region+in | V kļūst=become@become-with(kļūt) | C sausāks=dry+COMPARATIVE .
-      also: P S V C / S V C P
+      also:
+        - P S V C / S V C P
+        - P V C S / S V P C
     story.1:
       say: S Silvas_kungs=mr-silva | V mēdza=tend+PAST>HABITUAL | Vb dejot=dance | M ar=with sievu=wife | P pie=at>next-to strūklakas=fountain .
     story.2:
@@ -567,7 +645,10 @@ the-news:
       not: sabojāts > sabojāta @verb-agrees-gender / sabojāt / sabojāja @verb-form-after(tika,PARTICIPLE)
     what-was-done.2:
       say: T vakar=yesterday | P uz=on>at robežas=border | V@verb-before-new-subject [ tika=PASSIVE+PAST@passive-with(tikt) ] aizturēti=arrest+PARTICIPLE | S@new-subject-last divi=two vīrieši=man+PLURAL .
-      also: P T V S / (S T P) V / (S T) V P / S V (P T) / T V S P / (S P) V T
+      also:
+        - P T V S / (S T P) V / (S T) V P / S V (P T) / T V S P / (S P) V T
+        - P V S T
+        - divi vīrieši tika vakar aizturēti uz robežas.
       not: aizturēti > aizturēts @verb-agrees / aizturētas @verb-agrees-gender / aizturēt @verb-form-after(tika,PARTICIPLE)
     what-was-done.3:
       say: S bibliotēka=library | V tiks=PASSIVE+FUTURE@passive-with(tikt) | Vb atjaunota=rebuild+PARTICIPLE | T@focus-last nākamgad=next+year:nākamgad .
@@ -575,14 +656,18 @@ the-news:
       not: tiks > tika @tense-matches-time / tikšu @verb-agrees / kļūs @passive-with(tikt)
     what-was-done.4:
       say: P [ kādā=some:kāds ] alā=cave+in | V@verb-before-new-subject [ ir=AUXILIARY ] atklāts=discover+PASSIVE@passive-with(ir_atklāts) | S@new-subject-last rets=rare zirneklis=spider .
-      also: S (V P)
+      also:
+        - S (V P)
+        - P S V / V S P
     what-was-done.5:
       say: S [ mēs=we ] | V netikām=not+PASSIVE+PAST@passive-with(tikt) | Vb brīdināti=warn+PARTICIPLE | O par=about riskiem=risk+PLURAL .
       also: (S O) (V Vb) / S V O Vb
     people-in-general.1:
-      say: P Indijā=india+in | V gatavo=cook+people@people-in-general-with(gatavo) | M ar=with daudzām=many:daudzi dažādām=different garšvielām=spice+PLURAL .
-      also: M V P
-      not: gatavo > gatavot / gatavojot / gatavots @people-in-general-with(gatavo)
+      say: P Indijā=india+in | V gatavo=cook+people@people-in-general-with(gatavo) | M ar=with daudzām=many:daudzi dažādām=different:dažāds garšvielām=spice+PLURAL .
+      also:
+        - M V P
+        - P M V
+      not: gatavo > gatavot / gatavošana / gatavots @people-in-general-with(gatavo)
     people-in-general.2:
       say: S cilvēki=people@people-in-general-with(cilvēki) | V izšķiež=waste | O milzīgu=huge daudzumu=amount pārtikas=food:pārtika+GENITIVE .
       also:
@@ -594,8 +679,10 @@ the-news:
       not: nevajadzētu > viens nevajadzētu @word-not-needed(viens) / tas nevajadzētu @word-not-needed(tas) / cilvēki nevajadzētu @experiencer-case(DATIVE)
     people-in-general.4:
       say: M kā=how | P šeit=here | T parasti=normally | V svin=celebrate+people@people-in-general-with(svin) | O kāzas=wedding ?
-      also: M (T P V O / (P T O) V / T V O P)
-      not: svin > svinēšana / svinot / svinēts @people-in-general-with(svin)
+      also:
+        - M (T P V O / (P T O) V / T V O P)
+        - M ((O T) V P / T V P O)
+      not: svin > svinēšana / svinošs / svinēts @people-in-general-with(svin)
     people-in-general.5:
       say: P piekrastes=coastal ciemos=village+PLURAL+in | T parasti=generally | V ēd=eat+people@people-in-general-with(ēd) | O vairāk=more zivju=fish+PLURAL+GENITIVE .
       also:
@@ -636,7 +723,9 @@ guessing:
   sentences:
     what-may-be.1:
       say: S atslēgas=key+PLURAL | V varētu=may+CONDITIONAL@possibility-with(varētu) | Vb būt=be | P tavā=your mugursomā=backpack+in .
-      also: P V Vb S
+      also:
+        - P V Vb S
+        - P S V Vb
       not: būt > ir / būs / būtu @verb-form-after(varētu,INFINITIVE)
     what-may-be.2:
       say: E jums=you:jūs+POLITE+DATIVE | V varētu=may+CONDITIONAL@possibility-with(varētu) | Vb būt=be>have | S viegla=mild infekcija=infection .
@@ -644,7 +733,9 @@ guessing:
       not: jums > jūs / jūsu / jūsos @experiencer-case(DATIVE)
     what-may-be.3:
       say: T šovakar=tonight | V varētu=may+CONDITIONAL@possibility-with(varētu) | Vb būt=exist | S@existing-thing-after-verb sniegputenis=snowstorm .
-      also: S V Vb T / V Vb S T
+      also:
+        - S V Vb T / V Vb S T
+        - (S T) V Vb
       not: būt > ir / būs / būtu @verb-form-after(varētu,INFINITIVE)
     what-may-be.4:
       say: V neēdiet=not+eat+IMPERATIVE | O tās=that+PLURAL sēnes=mushroom+PLURAL , | L2 [ jo=because ] | S2 [ tās=they:tās ] | V2 var=may@possibility-with(var) | V2b būt=be | C2 indīgas=poisonous .
@@ -654,7 +745,9 @@ guessing:
       also: (X S) (V O T) / T (X S) (V O) / O (X S) (V T) / S (O T) X V / S T X V O
     must-or-seems.1:
       say: S [ jūs=you:jūs+POLITE ] | X noteikti=must-deduction@deduction-with(noteikti) | V esat=be | C ļoti=very lepna=proud | M par=about>of [ savu=own:savs>your ] meitu=daughter .
-      also: (X S V / S V X) C M / (M S) X V C
+      also:
+        - (X S V / S V X) C M / (M S) X V C
+        - S X (M V) C
     must-or-seems.2:
       say: S Novākas_kundze=ms-novak | V šķiet=seem@seeming-with(šķist) | C apmierināta=satisfied | M ar=with manu=my progresu=progress .
       also: (S M) V C / S V M C / V , S C M
@@ -670,7 +763,9 @@ guessing:
     must-or-seems.5:
       say: S šī=this rokassprādze=bracelet | V ir=be | C ļoti=very lēta=cheap , | L2 tātad=so:tātad | S2 [ tā=it ] | X2 noteikti=must-deduction@deduction-with(noteikti) | V2 [ ir=be ] | C2 viltota=fake .
       clauses: 2=main
-      also: S V C , L2 (X2 S2 V2 / S2 V2 X2) C2
+      also:
+        - S V C , L2 (X2 S2 V2 / S2 V2 X2) C2
+        - šī ir ļoti lēta rokassprādze, tātad tā noteikti ir viltota.
     story.1:
       say: S Sāra=sara | V pārnāk=come:pārnākt | P mājās=home | L2 un=and | P2 uz=on galda=table | V2 atrod=find | O2 dīvainu=strange melnu=black priekšmetu=object .
       clauses: 2=main
@@ -715,7 +810,9 @@ obstacles:
       not: sagrieztu > sagriezt / sagriezīs / sagrieza @verb-form-after(lai,CONDITIONAL)
     too-or-enough.3:
       say: E man=i+DATIVE | V nepietiek=not+suffice>not+have+enough@enough-with(pietikt) | S pacietības=patience+GENITIVE , | L2 lai=so-that | V2 spēlētu=play+CONDITIONAL | O2 šahu=chess .
-      also: L2 V2 O2 , E (V S) / (E S) V , L2 V2 O2
+      also:
+        - L2 V2 O2 , E (V S) / (E S) V , L2 V2 O2
+        - E V S , L2 O2 V2
       not: pacietības > pacietību / pacietībai / pacietībā @verb-takes-case(pietikt,GENITIVE)
     too-or-enough.4:
       say: P okeānā=ocean+in | V ir=exist | S@existing-thing-after-verb pārāk=too@too-much-with(pārāk_daudz) daudz=much plastmasas=plastic+GENITIVE .
@@ -723,25 +820,33 @@ obstacles:
         - S V P
         - plastmasas okeānā ir pārāk daudz.
         - okeānā plastmasas ir pārāk daudz.
+        - V S P
     too-or-enough.5:
-      say: X [ vai=QUESTION ] | S jūsu=your:jūsu+POLITE dēls=son | V ir=be | C pietiekami=enough@enough-with(pietiekami) liels=big>old , | L2 lai=so-that | V2 ceļotu=travel+CONDITIONAL | M2 viens=alone ?
+      say: X [ vai=QUESTION ] | S [ jūsu=your:jūsu+POLITE ] dēls=son | V ir=be | C pietiekami=enough@enough-with(pietiekami) liels=big>old , | L2 lai=so-that | V2 ceļotu=travel+CONDITIONAL | M2 viens=alone ?
       also: X S V C , L2 M2 V2
     against-expectation.1:
       say: L2 lai_gan=although@although-with(lai_gan) | S2 taka=path | V2 bija=be+PAST | C2 stāva=steep , | S [ mēs=we ] | V sasniedzām=reach+PAST | O virsotni=top .
-      also: L2 S2 V2 C2 , (S O) V / (S (V O) / O S V) , L2 S2 V2 C2
-      not: lai_gan > par_spīti / neskatoties / tomēr @although-with(lai_gan)
+      also:
+        - L2 S2 V2 C2 , (S O) V / (S (V O) / O S V) , L2 S2 V2 C2
+        - S , L2 S2 V2 C2 , (V O)
+      not: lai_gan > par_spīti / neskatoties / gan_lai @although-with(lai_gan)
     against-expectation.2:
       say: L2 lai_gan=although@although-with(lai_gan) | S2 viņa=she | V2 ir=be | C2 talantīga=talented , | E viņai=she+DATIVE | V nav=not+be>not+have | S lielas=great-degree>much pašpārliecības=confidence+GENITIVE .
       also:
         - (E V S / S E V) , L2 S2 V2 C2 / L2 S2 V2 C2 , (S E) V
         - E V S , L2 V2 C2 / L2 V2 C2 , E V S ~S2
+        - E S V , L2 S2 V2 C2 / E , L2 S2 V2 C2 , V S
     against-expectation.3:
       say: S [ es=i ] | V mīlu=love | O savu=own:savs>my profesiju=profession , | L2 lai_gan=although@although-with(lai_gan) | S2 tā=it | T2 bieži=often | V2 rada=create:radīt>be | O2 stresu=stress>stressful .
-      also: S (V O) , L2 (S2 T2) V2 O2 / L2 (S2 T2) V2 O2 , S (V O)
+      also:
+        - S (V O) , L2 (S2 T2) V2 O2 / L2 (S2 T2) V2 O2 , S (V O)
+        - O S V , L2 (S2 T2) V2 O2 / L2 (S2 T2) V2 O2 , O S V
       not: lai_gan > par_spīti / neskatoties / gan_lai @although-with(lai_gan)
     against-expectation.4:
       say: L2 lai_gan=although@although-with(lai_gan) | S2 viņi=they | T2 bieži=often | V2 strīdas=argue , | S [ viņi=they ] | V ciena=respect-verb | O viens_otru=each-other .
-      also: L2 S2 (T2 V2) , S (V O) / S2 (V O) , L2 S (T2 V2) / L2 T2 V2 , S2 (V O)
+      also:
+        - L2 S2 (T2 V2) , S (V O) / S2 (V O) , L2 S (T2 V2) / L2 T2 V2 , S2 (V O)
+        - S2 , L2 T2 V2 , (V O)
     against-expectation.5:
       say: S viņš=he | O mani=i+ACCUSATIVE | V atpazina=recognize+PAST , | L2 lai_gan=although@although-with(lai_gan) | E2 man=i+DATIVE | P2 [ galvā=head+in>wear ] | V2 bija=be+PAST>wear | S2 ķivere=helmet .
       also: S (O V) , L2 (E2 (P2 V2) S2 / P2 E2 V2 S2 / E2 V2 S2 P2) / L2 (E2 (P2 V2) S2 / P2 E2 V2 S2 / E2 V2 S2 P2) , S (O V)

@@ -19,15 +19,17 @@ imagining:
       notes: wish-with(kaut) verb-form-after(kaut,CONDITIONAL)
   sentences:
     unreal-condition.1:
-      say: L2 ja=if | E2 man=i+DATIVE | V2 būtu=be+CONDITIONAL>have@unreal-condition-with(būtu) | S2 vairāk=more laika=time+GENITIVE , | S [ es=i ] | V iemācītos=learn:iemācīties+CONDITIONAL@unreal-result-with(-tos) | O vēl=more:vēl>other vienu=one>other valodu=language .
+      say: L2 ja=if | E2 [ man=i+DATIVE ] | V2 būtu=be+CONDITIONAL>have@unreal-condition-with(būtu) | S2 vairāk=more laika=time+GENITIVE , | S [ es=i ] | V iemācītos=learn:iemācīties+CONDITIONAL@unreal-result-with(-tos) | O vēl=more:vēl>other vienu=one>other valodu=language .
       also: S V O , L2 E2 V2 S2
       not: būtu > ir / bija / būs @form-needed(CONDITIONAL)
     unreal-condition.2:
-      say: O ko=what | S tu=you | V darītu=do+CONDITIONAL@unreal-result-with(-tu) , | L2 ja=if | V2 būtu=be+CONDITIONAL@unreal-condition-with(būtu) | C2 miljonārs=millionaire ?
-      also: L2 V2 C2 , O S V / L2 S V2 C2 , O V / O V , L2 S V2 C2
+      say: O ko=what | S [ tu=you ] | V darītu=do+CONDITIONAL@unreal-result-with(-tu) , | L2 ja=if | V2 būtu=be+CONDITIONAL@unreal-condition-with(būtu) | C2 miljonārs=millionaire ?
+      also:
+        - L2 V2 C2 , O S V / L2 S V2 C2 , O V / O V , L2 S V2 C2
+        - O S , L2 V2 C2 , V
       not: būtu > esi / biji / būsi @form-needed(CONDITIONAL)
     unreal-condition.3:
-      say: L2 ja=if | S2 mūsu=our algas=salary+PLURAL | V2 būtu=be+CONDITIONAL@unreal-condition-with(būtu) | C2 augstākas=high+COMPARATIVE , | S [ mēs=we ] | V nopirktu=buy:nopirkt+CONDITIONAL | O lielāku=big+COMPARATIVE dzīvokli=apartment .
+      say: L2 ja=if | S2 [ mūsu=our ] algas=salary+PLURAL | V2 būtu=be+CONDITIONAL@unreal-condition-with(būtu) | C2 augstākas=high+COMPARATIVE , | S [ mēs=we ] | V nopirktu=buy:nopirkt+CONDITIONAL | O lielāku=big+COMPARATIVE dzīvokli=apartment .
       also: (S V O / O S V) , L2 S2 V2 C2
       not: nopirktu > nopirkām / nopirkt / nopērkam @form-needed(CONDITIONAL)
     unreal-condition.4:
@@ -38,11 +40,14 @@ imagining:
         - ja apgaismojums šajā tunelī būtu labāks, riteņbraucēji justos drošāk.
         - riteņbraucēji justos drošāk, ja šajā tunelī apgaismojums būtu labāks.
         - ja šajā tunelī apgaismojums būtu labāks, riteņbraucēji justos drošāk.
+        - L2 P2 V2 S2 , S M V
     unreal-condition.5:
       say: L2 ja=if | S2 bites=bee+PLURAL | V2 izzustu=disappear:izzust+CONDITIONAL@unreal-condition-with(-tu) , | S daudzas=many:daudzi augu=plant+PLURAL+GENITIVE sugas=species+PLURAL | V neizdzīvotu=not+survive+CONDITIONAL .
-      also: L2 (S2 V2) , (S V) / (S V) , L2 (S2 V2)
+      also:
+        - L2 (S2 V2) , (S V) / (S V) , L2 (S2 V2)
+        - S , L2 S2 V2 , V
     making-wishes.1:
-      say: X@particle-first(kaut) kaut=OPTATIVE>wish@wish-with(kaut) | E man=i+DATIVE | T no=from>in rītiem=morning+PLURAL | V būtu=be+CONDITIONAL>have | S vairāk=more enerģijas=energy+GENITIVE !
+      say: X@particle-first(kaut) kaut=OPTATIVE>wish@wish-with(kaut) | E [ man=i+DATIVE ] | T no=from>in rītiem=morning+PLURAL | V būtu=be+CONDITIONAL>have | S vairāk=more enerģijas=energy+GENITIVE !
       also: X (T E V S / E V (T S))
       not: būtu > ir / bija / būs @verb-form-after(kaut,CONDITIONAL)
     making-wishes.2:
@@ -55,9 +60,11 @@ imagining:
       also: S V , L2 P2 S2 V2 C2
       not: būtu > bija / būs / būt @verb-form-after(lai,CONDITIONAL)
     making-wishes.4:
-      say: S mēs=we | V vēlētos=wish+CONDITIONAL@wish-with(vēlētos) , | L2 lai=so-that | S2 tu=you | V2 varētu=can+CONDITIONAL | V2b redzēt=see | O2 šo=this varavīksni=rainbow | M2 [ kopā=together ] ar=with mums=we .
+      say: S [ mēs=we ] | V vēlētos=wish+CONDITIONAL@wish-with(vēlētos) , | L2 lai=so-that | S2 tu=you | V2 varētu=can+CONDITIONAL | V2b redzēt=see | O2 šo=this varavīksni=rainbow | M2 [ kopā=together ] ar=with mums=we .
       clauses: 2=O
-      also: S V , L2 S2 (V2 (V2b O2 M2) / O2 V2 (V2b M2) / M2 V2 V2b O2)
+      also:
+        - S V , L2 S2 (V2 (V2b O2 M2) / O2 V2 (V2b M2) / M2 V2 V2b O2)
+        - S V , L2 S2 (O2 M2) V2 V2b / S V , L2 O2 S2 V2 V2b M2
     making-wishes.5:
       say: X [ vai=QUESTION ] | S [ jūs=you:jūs+POLITE ] | T kādreiz=ever | V vēlaties=wish , | L2 kaut=OPTATIVE@wish-with(kaut) | V2 dzīvotu=live+CONDITIONAL | P2 klusā=quiet piepilsētā=suburb+in ?
       clauses: 2=O
@@ -95,39 +102,53 @@ regrets:
       notes: should-have-with(vajadzēja) experiencer-case(DATIVE)
   sentences:
     unreal-past.1:
-      say: L2 ja=if | S2 es=i | V2 būtu=AUXILIARY+CONDITIONAL@unreal-past-with(būtu_izgājusi) izgājusi=leave:iziet+PARTICIPLE | T2@focus-last agrāk=early+COMPARATIVE , | S [ es=i ] | V būtu=AUXILIARY+CONDITIONAL paspējusi=catch-transport+PARTICIPLE | O uz=to vilcienu=train .
+      say: L2 ja=if | S2 [ es=i ] | V2 būtu=AUXILIARY+CONDITIONAL@unreal-past-with(būtu_izgājusi) izgājusi=leave:iziet+PARTICIPLE | T2@focus-last agrāk=early+COMPARATIVE , | S [ es=i ] | V būtu=AUXILIARY+CONDITIONAL paspējusi=catch-transport+PARTICIPLE | O uz=to vilcienu=train .
       also:
-        - L2 S2 (V2 T2) , S V O / S2 V O , L2 S (V2 T2) / L2 V2 T2 , S2 V O
-        - V O , L2 S2 V2 T2
+        - L2 S2 (V2 T2) , S V O / S V O , L2 S2 (V2 T2)
+        - ja es būtu agrāk izgājusi, es būtu paspējusi uz vilcienu.
+        - es būtu paspējusi uz vilcienu, ja es būtu agrāk izgājusi.
       not: izgājusi > iziet / izgāju @verb-form-after(būtu,PARTICIPLE) / izgājis @form-matches-speaker
     unreal-past.2:
       say: L2 ja=if | S2 [ tu=you ] | V2 būtu=AUXILIARY+CONDITIONAL@unreal-past-with(būtu_ievērojis) ievērojis=follow:ievērot+PARTICIPLE | O2 recepti=recipe , | S pankūkas=pancake+PLURAL | V nebūtu=not+AUXILIARY+CONDITIONAL piedegušas=burn-intransitive+PARTICIPLE .
-      also: S V , L2 S2 (V2 O2) / L2 S2 O2 V2 , S V
+      also:
+        - S V , L2 S2 (V2 O2) / L2 S2 O2 V2 , S V
+        - ja tu būtu recepti ievērojis, pankūkas nebūtu piedegušas.
       not: piedegušas > piedeguši @verb-agrees-gender / piedegt / piedega @verb-form-after(nebūtu,PARTICIPLE)
     unreal-past.3:
-      say: S mēs=we | V būtu=AUXILIARY+CONDITIONAL ieradušies=arrive+PARTICIPLE | T@focus-last ātrāk=quickly+COMPARATIVE>soon , | L2 ja=if | V2 būtu=AUXILIARY+CONDITIONAL@unreal-past-with(būtu_izvēlējušies) izvēlējušies=choose+PARTICIPLE | O2 citu=other maršrutu=route .
-      also: L2 V2 O2 , S (V T) / L2 S V2 O2 , V T / S T V , L2 V2 O2
+      say: S [ mēs=we ] | V būtu=AUXILIARY+CONDITIONAL ieradušies=arrive+PARTICIPLE | T@focus-last ātrāk=quickly+COMPARATIVE>soon , | L2 ja=if | V2 būtu=AUXILIARY+CONDITIONAL@unreal-past-with(būtu_izvēlējušies) izvēlējušies=choose+PARTICIPLE | O2 citu=other maršrutu=route .
+      also:
+        - L2 V2 O2 , S (V T) / L2 S V2 O2 , V T / S T V , L2 V2 O2
+        - V T , L2 S V2 O2
+        - mēs būtu ātrāk ieradušies, ja būtu izvēlējušies citu maršrutu.
+        - ja būtu izvēlējušies citu maršrutu, mēs būtu ātrāk ieradušies.
+        - ja mēs būtu izvēlējušies citu maršrutu, būtu ātrāk ieradušies.
     unreal-past.4:
       say: L2 ja=if | S2 helikopters=helicopter | V2 nebūtu=not+AUXILIARY+CONDITIONAL@unreal-past-with(nebūtu_ieradies) ieradies=come:ierasties+PARTICIPLE , | S jūrnieki=sailor+PLURAL | V būtu=AUXILIARY+CONDITIONAL noslīkuši=drown+PARTICIPLE .
       also: S V , L2 (S2 V2) / L2 V2 S2 , S V
       not: nebūtu > nebija / nav / nebūs @form-needed(CONDITIONAL)
     unreal-past.5:
       say: X [ vai=QUESTION ] | S viņa=she | V būtu=AUXILIARY+CONDITIONAL@unreal-past-with(būtu_aizgājusi) aizgājusi=leave+PARTICIPLE>resign | P no=from>resign darba=job>resign , | L2 ja=if | S2 darba_devējs=employer | R2 [ viņai=she+DATIVE ] | V2 būtu=AUXILIARY+CONDITIONAL | V2b maksājis=pay+PARTICIPLE | M2 vairāk=more ?
-      also: X S V P , L2 (S2 (R2 V2 V2b / V2 (R2 V2b)) / R2 S2 V2 V2b) M2 / L2 S2 (R2 V2 V2b / V2 (R2 V2b)) M2 , X S V P
+      also:
+        - X S V P , L2 (S2 (R2 V2 V2b / V2 (R2 V2b)) / R2 S2 V2 V2b) M2 / L2 S2 (R2 V2 V2b / V2 (R2 V2b)) M2 , X S V P
+        - X S (V P) , L2 S2 (R2 V2) (M2 V2b)
     past-mistakes.1:
       say: E [ man=i+DATIVE ] | V vajadzēja=should:vajadzēt+PAST@should-have-with(vajadzēja) | M@detail-between-verbs uzmanīgāk=carefully+COMPARATIVE | Vb izlasīt=read:izlasīt | O līgumu=contract .
       also: E V (M Vb O) / (E O) V (M Vb)
       not: izlasīt > izlasījis / izlasīju / izlasītu @verb-form-after(vajadzēja,INFINITIVE)
     past-mistakes.2:
-      say: E jums=you:jūs+POLITE+DATIVE | V vajadzēja=should:vajadzēt+PAST@should-have-with(vajadzēja) | Vb konsultēties=consult | O ar=with ārstu=doctor | T@long-phrase-last pirms=before šī=this medikamenta=medication+GENITIVE lietošanas=take-medicine+VERBAL_NOUN .
+      say: E [ jums=you:jūs+POLITE+DATIVE ] | V vajadzēja=should:vajadzēt+PAST@should-have-with(vajadzēja) | Vb konsultēties=consult | O ar=with ārstu=doctor | T@long-phrase-last pirms=before šī=this medikamenta=medication+GENITIVE lietošanas=take-medicine+VERBAL_NOUN .
       also: (E T) V (Vb O) / E V T Vb O / E V O Vb T
     past-mistakes.3:
-      say: E mums=we+DATIVE | V nevajadzēja=not+should:vajadzēt+PAST@should-have-with(nevajadzēja) | Vb iztērēt=spend | O visus=all [ savus=own:savs>our ] ietaupījumus=savings | M mēbelēm=furniture+for .
-      also: E V (Vb O M) / O E V Vb M
+      say: E [ mums=we+DATIVE ] | V nevajadzēja=not+should:vajadzēt+PAST@should-have-with(nevajadzēja) | Vb iztērēt=spend | O visus=all [ savus=own:savs>our ] ietaupījumus=savings | M mēbelēm=furniture+for .
+      also:
+        - E V (Vb O M) / O E V Vb M
+        - E O V Vb M / (E M) V Vb O
       not: nevajadzēja > nevajadzējām / nevajadzēju / nevajadzējuši @word-never-changes(nevajadzēja)
     past-mistakes.4:
       say: E ražotājam=manufacturer+DATIVE | V vajadzēja=should:vajadzēt+PAST@should-have-with(vajadzēja) | Vb brīdināt=warn | O klientus=customer+PLURAL | Ob par=about bojātajiem=faulty kabeļiem=cable+PLURAL .
-      also: E V (Vb O Ob) / Ob E V (Vb O) / E O V Vb Ob
+      also:
+        - E V (Vb O Ob) / Ob E V (Vb O) / E O V Vb Ob
+        - E Ob V (Vb O)
       not: ražotājam > ražotājs / ražotāja / ražotājā @experiencer-case(DATIVE)
     past-mistakes.5:
       say: X [ vai=QUESTION ] | E [ man=i+DATIVE ] | V vajadzēja=should:vajadzēt+PAST@should-have-with(vajadzēja) | M@detail-between-verbs mierīgāk=calmly+COMPARATIVE | Vb reaģēt=respond | O uz=to viņas=her kritiku=criticism ?
@@ -169,12 +190,16 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: R man=i+DATIVE>i+my@have-done-with(man_salaboja) | V salaboja=repair+PAST | O klēpjdatoru=laptop | P veikalā=store+in pie=at>near tirgus=market .
-      also: (R O) V P / P R (V O)
+      also:
+        - (R O) V P / P R (V O)
+        - (R P O) V / R (P V) O
       not: man > es / mani / mans @have-done-with(man_salaboja)
       notes: left-unsaid
     having-things-done.2:
       say: T nākamnedēļ=next+week:nākamnedēļ | R mums=we+DATIVE@have-done-with(mums_krāsos) | V krāsos=paint+FUTURE | O virtuves=kitchen+GENITIVE griestus=ceiling .
-      also: R T V O / R V (O T) / (R O) V T / O R T V
+      also:
+        - R T V O / R V (O T) / (R O) V T / O R T V
+        - (R T O) V
       notes: left-unsaid
     having-things-done.3:
       say: P kur=where | S [ es=i ] | V varu=can | Vb nodot=hand-verb:nodot>CAUSATIVE@have-done-with(nodot) | O [ savu=own:savs>my ] diplomu=diploma | M tulkošanai=translate:tulkot+VERBAL_NOUN+for angļu_valodā=english+in ?
@@ -182,11 +207,15 @@ getting-things-done:
       not: nodot > nododu / nodots / nodošu @verb-form-after(varēt,INFINITIVE)
     having-things-done.4:
       say: T pirms=before ziemas=winter | E jums=you:jūs+POLITE+DATIVE | V vajadzētu=should | Vb likt=CAUSATIVE@have-done-with(likt) | Vc iztīrīt=clean-verb:iztīrīt | O skursteni=chimney .
-      also: (T E V / E (T V)) (Vb (Vc O) / O Vb Vc) / E V (Vb (Vc O) / O Vb Vc) T / O E V Vb Vc T
+      also:
+        - (T E V / E (T V)) (Vb (Vc O) / O Vb Vc) / E V (Vb (Vc O) / O Vb Vc) T / O E V Vb Vc T
+        - E V Vb T Vc O / (E O) T V Vb Vc
       not: iztīrīt > iztīrīts / iztīra / iztīrījis @verb-form-after(likt,INFINITIVE)
     having-things-done.5:
       say: S Novākas_kundze=ms-novak | V lika=CAUSATIVE+PAST@have-done-with(likt) | Vb nodrukāt=print:nodrukāt | O jaunas=new brošūras=brochure+PLURAL | M konferencei=conference+for .
-      also: S V (M Vb) O / (S M) V Vb O
+      also:
+        - S V (M Vb) O / (S M) V Vb O
+        - (O M) S V Vb
       not: nodrukāt > nodrukāja / nodrukā / nodrukājusi @verb-form-after(likt,INFINITIVE)
     making-and-letting.1:
       say: S klients=client | R mums=we+DATIVE | V lika=CAUSATIVE+PAST@causative-with(likt) | T@detail-between-verbs trīs=three reizes=time-occasion+PLURAL | Vb mainīt=change | O@object-after-verb dizainu=design .
@@ -201,7 +230,9 @@ getting-things-done:
       not: domāt > domāju / domā / domātu @verb-form-after(likt,INFINITIVE)
     making-and-letting.4:
       say: X [ lūdzu=please ] , | V neļauj=not+let+IMPERATIVE@permission-with(ļaut) | R@receiver-after-verb [ savam=own:savs>your ] sunim=dog+DATIVE | Vb grauzt=gnaw>chew | O@object-after-verb paklāju=rug .
-      also: (X , V / V , X ,) R (Vb O) / V R (Vb O) , X
+      also:
+        - (X , V / V , X ,) R (Vb O) / V R (Vb O) , X
+        - X , R V Vb O / V R , X , Vb O
       not: sunim > suni / suns / suņa @verb-takes-case(ļaut,DATIVE)
     making-and-letting.5:
       say: S Sāra=sara un=and Omars=omar | T vakar=yesterday | V ļāva=let+PAST@permission-with(ļaut) | R@receiver-after-verb [ savai=own:savs>their ] meitai=daughter+DATIVE | Vb izrotāt=decorate | O@object-after-verb kūku=cake .
@@ -209,6 +240,10 @@ getting-things-done:
         - (S T) (V R) (Vb O) / S V R (T Vb O / Vb O T)
         - Omars un Sāra vakar ļāva savai meitai izrotāt kūku.
         - vakar Omars un Sāra ļāva savai meitai izrotāt kūku.
+        - S R T V Vb O / S R V Vb O T
+        - Omars un Sāra vakar savai meitai ļāva izrotāt kūku.
+        - Omars un Sāra ļāva savai meitai vakar izrotāt kūku.
+        - Omars un Sāra ļāva savai meitai izrotāt kūku vakar.
     story.1:
       say: M skolas=school+GENITIVE koncertam=concert+for | S Omars=omar | V liek=CAUSATIVE | Vb iztīrīt=clean-verb:iztīrīt | O savu=own:savs>his vienīgo=only-adj uzvalku=suit .
     story.2:
@@ -240,14 +275,16 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S zupa=soup | V bija=be+PAST | C tik=so-degree@degree-result-with(tik_…_ka) sāļa=salty , | L2 ka=that-clause | S2 neviens=nobody | O2 [ to=it ] | V2 nevarēja=not+can+PAST | V2b ēst=eat .
-      also: S V C , L2 (S2 V2 (O2 V2b) / O2 S2 V2 V2b / O2 V2 V2b S2)
+      also:
+        - S V C , L2 (S2 V2 (O2 V2b) / O2 S2 V2 V2b / O2 V2 V2b S2)
+        - S V C , L2 (O2 V2 S2 V2b / (S2 O2) V2b V2)
       not: nevarēja > varēja @negative-concord(neviens) / nevarēju / nevarēt @verb-agrees
     degree-and-result.2:
       say: S migla=fog | V bija=be+PAST | C tik=so-degree@degree-result-with(tik_…_ka) bieza=dense , | L2 ka=that-clause | S2 [ mēs=we ] | V2 nevarējām=not+can+PAST | V2b saredzēt=see:saredzēt | O2 tiltu=bridge .
       also: (S V C / V C S) , L2 (S2 V2 (V2b O2) / (S2 O2) V2 V2b)
       not: tik > ļoti / cik / daudz @fixed-pair(tik,ka)
     degree-and-result.3:
-      say: S viņa=she | V runāja=speak+PAST | M tik=so-degree@degree-result-with(tik_…_ka) pārliecinoši=confidently , | L2 ka=that-clause | S2 investori=investor+PLURAL | V2 ticēja=believe+PAST | O2 katram=every vārdam=word+DATIVE .
+      say: S viņa=she | V runāja=speak+PAST | M tik=so-degree@degree-result-with(tik_…_ka) pārliecināti=confidently , | L2 ka=that-clause | S2 investori=investor+PLURAL | V2 ticēja=believe+PAST | O2 katram=every vārdam=word+DATIVE .
       also: S (V M) , L2 S2 (V2 O2)
       not: ka > kas / nekā / ko @fixed-pair(tik,ka)
     degree-and-result.4:
@@ -255,10 +292,12 @@ cause-and-effect:
       also: (S V C / V C S) , L2 (S2 (V2 T2) / T2 S2 V2)
     degree-and-result.5:
       say: V bija=exist+PAST | S@existing-thing-after-verb tik=so-degree@degree-result-with(tik_daudz_…_ka) daudz=many kandidātu=candidate+PLURAL+GENITIVE , | L2 ka=that-clause | S2 intervijas=job-interview:intervija+PLURAL | V2 ilga=last-verb+PAST | T2@duration-after-verb visu=all nedēļu=week .
-      also: kandidātu bija tik daudz, ka intervijas ilga visu nedēļu.
+      also:
+        - kandidātu bija tik daudz, ka intervijas ilga visu nedēļu.
+        - V S , L2 S2 T2 V2
     growing-together.1:
-      say: M2@comparison-first jo=LINKER@the-more-with(jo,jo) vairāk=more | S2 [ es=i ] | V2 vingrinos=practice-verb , | M@comparison-first jo=LINKER pārliecinošāk=confidently+COMPARATIVE | S [ es=i ] | V runāju=speak .
-      not: pārliecinošāk > pārliecinoši / vispārliecinošāk / pārliecinošs @form-needed(COMPARATIVE)
+      say: M2@comparison-first jo=LINKER@the-more-with(jo,jo) vairāk=more | S2 [ es=i ] | V2 vingrinos=practice-verb , | M@comparison-first jo=LINKER pārliecinātāk=confidently+COMPARATIVE | S [ es=i ] | V runāju=speak .
+      not: pārliecinātāk > pārliecināti / vispārliecinātāk / pārliecināts @form-needed(COMPARATIVE)
     growing-together.2:
       say: C2@comparison-first jo=LINKER@the-more-with(jo,jo) lielāks=big+COMPARATIVE | V2@verb-after-opener [ ir=be ] | S2 aizdevums=loan , | C@comparison-first jo=LINKER augstāki=high+COMPARATIVE | V@verb-after-opener [ ir=be ] | S ikmēneša=monthly maksājumi=payment+PLURAL .
       also: C2 (S2 V2) , C (S V)
@@ -271,6 +310,8 @@ cause-and-effect:
       also:
         - O2 S2 V2 , M O V / O2 V2 , M S2 (V O)
         - jo mazāk mēs izmantojam plastmasas, jo mazāk kaitējam videi.
+        - jo mazāk mēs izmantojam plastmasas, jo mazāk videi kaitējam.
+        - jo mazāk izmantojam plastmasas, jo mazāk mēs kaitējam videi.
     growing-together.5:
       say: T2@comparison-first jo=LINKER@the-more-with(jo,jo) ilgāk=long-time+COMPARATIVE | V2 turpinājās=last-verb:turpināties+PAST | S2 sausums=drought , | C@comparison-first jo=LINKER dārgāki=expensive+COMPARATIVE | V@verb-after-opener kļuva=become+PAST | S kvieši=wheat .
       also: T2 (V2 S2) , C (V S)
@@ -316,7 +357,10 @@ in-what-order:
     earlier-past.2:
       say: S Mija=mia | V saprata=realize+PAST , | L2 ka=that-clause | V2 bija=AUXILIARY+PAST@earlier-past-with(bija) | V2b pārpratusi=misunderstand+PARTICIPLE | O2 klienta=client+GENITIVE jautājumu=question .
       clauses: 2=O
-      also: S V , L2 (V2 O2) V2b
+      also:
+        - S V , L2 (V2 O2) V2b
+        - S V , L2 (V2b O2) ~V2
+        - Mija saprata, ka pārprata klienta jautājumu.
       not: pārpratusi > pārprata / pārprast @verb-form-after(bija,PARTICIPLE) / pārpratis @verb-agrees-gender
     earlier-past.3:
       say: L2 kad=when-link | V2@verb-before-new-subject ieradās=arrive+PAST | S2@new-subject-last santehniķis=plumber , | S [ mēs=we ] | T jau=already | V bijām=AUXILIARY+PAST@earlier-past-with(bijām) | Vb novērsuši=fix:novērst+PARTICIPLE | O noplūdi=leak-noun .
@@ -324,10 +368,15 @@ in-what-order:
       not: bijām > esam / būsim @tense-matches-time / bija @verb-agrees
     earlier-past.4:
       say: X [ vai=QUESTION ] | S [ tu=you ] | T kādreiz=ever | V biji=AUXILIARY+PAST@earlier-past-with(biji) | Vb izmantojusi=use+PARTICIPLE | O mikroskopu=microscope , | L2 pirms=before | V2 sāki=start+you+PAST | V2b studēt=study | O2 bioloģiju=biology ?
-      also: X S (T V) (Vb O) , L2 V2 V2b O2 / L2 V2 V2b O2 , X S (T V) Vb O / L2 S V2 V2b O2 , X (T V) Vb O / X , L2 V2 V2b O2 , S (T V) Vb O / X S , L2 V2 V2b O2 , (T V) Vb O
+      also:
+        - X S (T V) (Vb O) , L2 V2 V2b O2 / L2 V2 V2b O2 , X S (T V) Vb O / L2 S V2 V2b O2 , X (T V) Vb O / X , L2 V2 V2b O2 , S (T V) Vb O / X S , L2 V2 V2b O2 , (T V) Vb O
+        - X (T V) Vb O , L2 S V2 V2b O2
     earlier-past.5:
       say: S pasažieri=passenger+PLURAL | V bija=be+PAST | C nikni=furious , | L2 jo=because | S2 viņu=their mantas=belongings | V2 bija=AUXILIARY+PAST@earlier-past-with(bija) pazudušas=vanish+PARTICIPLE .
-      also: S V C , L2 V2 S2
+      also:
+        - S V C , L2 V2 S2
+        - pasažieri bija nikni, jo viņu mantas pazuda.
+        - pasažieri bija nikni, jo pazuda viņu mantas.
       not: pazudušas > pazuda / pazust @verb-form-after(bija,PARTICIPLE) / pazuduši @verb-agrees-gender
     time-limits.1:
       say: S [ es=i ] | R [ tev=you+DATIVE ] | V piezvanīšu=call:piezvanīt+FUTURE , | L2 tiklīdz=as-soon-as@as-soon-as-with(tiklīdz) | S2 seminārs=seminar | V2 beigsies=end-verb+FUTURE .
@@ -335,14 +384,21 @@ in-what-order:
       not: beigsies > beidzās @tense-matches-time / beigties / beigšos @verb-agrees
     time-limits.2:
       say: M@manner-before-verb viegli=gently | V maisi=stir+IMPERATIVE | O masu=mixture , | L2 līdz=until@until-with(līdz) | S2 [ tā=it ] | V2 kļūst=become | C2 viendabīga=smooth .
-      also: (M V O) , L2 S2 V2 C2
+      also:
+        - (M V O) , L2 S2 V2 C2
+        - L2 S2 V2 C2 , M V O
       not: līdz > uz / kopš / pie @until-with(līdz)
     time-limits.3:
       say: L2 tiklīdz=as-soon-as@as-soon-as-with(tiklīdz) | V2@verb-before-new-subject parādījās=appear+PAST | S2@new-subject-last diriģente=conductor:diriģente , | S publika=audience | V sāka=begin+PAST | Vb aplaudēt=clap .
-      also: L2 S2 V2 , S V Vb / S V Vb , L2 (S2 V2)
+      also:
+        - L2 S2 V2 , S V Vb / S V Vb , L2 (S2 V2)
+        - S , L2 (S2 V2) , V Vb
     time-limits.4:
       say: S [ mēs=we ] | V nevaram=not+can | Vb sākt=start | O projektu=project , | L2 kamēr=while>until@until-with(kamēr_…_ne-) | V2 neesam=not+AUXILIARY+we saņēmuši=receive+PARTICIPLE | O2 maksājumu=payment .
-      also: (S V (Vb O) / (S O) (V Vb)) , L2 (V2 O2) / L2 (V2 O2) , (S V (Vb O) / (S O) (V Vb)) / L2 S V2 O2 , V Vb O
+      also:
+        - (S V (Vb O) / (S O) (V Vb)) , L2 (V2 O2) / L2 (V2 O2) , (S V (Vb O) / (S O) (V Vb)) / L2 S V2 O2 , V Vb O
+        - V Vb O , L2 S V2 O2
+        - mēs nevaram sākt projektu, kamēr neesam maksājumu saņēmuši.
       not: neesam > esam @until-with(kamēr_…_ne-) / nav / neesmu @verb-agrees
     time-limits.5:
       say: S gājēji=pedestrian+PLURAL | M pacietīgi=patiently | V gaidīja=wait+PAST , | L2 līdz=until@until-with(līdz) | P2 luksoforā=traffic-light+in | V2@verb-before-new-subject parādījās=appear+PAST>become | S2@new-subject-last zaļā=green gaisma=light-lamp .
@@ -394,7 +450,9 @@ making-a-case:
     adding-a-point.3:
       say: S [ jūs=you:jūs+POLITE ] | X@particle-before-focus(ne_tikai) ne=not tikai=only@not-only-with(ne_tikai,bet_arī) | V konstatējāt=identify+PAST | O problēmu=problem , | L2 bet=but | X2@particle-before-focus(arī) arī=also | V2 atradāt=find+you+PAST | O2 risinājumu=solution .
       clauses: 2=main
-      also: S X V O , L2 V2 X2 O2
+      also:
+        - S X V O , L2 V2 X2 O2
+        - S X (O V) , L2 X2 (O2 V2)
       not: ne > nē / nav / nekā @fixed-pair(ne_tikai,bet_arī)
     adding-a-point.4:
       say: S vakcīnas=vaccine+PLURAL | V aizsargā=protect | O ne=not tikai=only@not-only-with(ne_tikai,bet_arī) mūsu=our bērnus=child+PLURAL , | Ob bet=but [ arī=also ] visu=whole sabiedrību=community .
@@ -408,12 +466,18 @@ making-a-case:
     one-or-none.1:
       say: S [ mēs=we ] | V varam=can | O@object-between-verbs konferenci=conference | L vai_nu=either@either-or-with(vai_nu_…_vai) | Vb atlikt=postpone , | L2 vai=or | V2 rīkot=hold-event | M2 tiešsaistē=online .
       clauses: 2=main
-      also: S V L (Vb O) , L2 V2 M2 / (S O) V L Vb , L2 V2 M2 / (S (V O) / O S V) L V2 M2 , L2 Vb / S V L V2 O M2 , L2 Vb
+      also:
+        - S V L (Vb O) , L2 V2 M2 / (S O) V L Vb , L2 V2 M2 / (S (V O) / O S V) L V2 M2 , L2 Vb / S V L V2 O M2 , L2 Vb
+        - S L V Vb O , L2 V2 M2 / S V O L Vb , L2 M2 V2
+        - (S V (Vb O) / (S O) V Vb) L2 V2 M2 ~L
     one-or-none.2:
       say: E man=i+DATIVE | V nav=not+be>not+have | S ne=neither@neither-nor-with(ne_…_ne) laika=time+GENITIVE , ne=nor spēka=strength+GENITIVE>energy | M strīdam=argument-quarrel+for .
       also:
         - (E M) V S
         - man nav ne spēka, ne laika strīdam.
+        - E V M S
+        - strīdam man nav ne spēka, ne laika.
+        - man strīdam nav ne spēka, ne laika.
       not: nav > ir @negative-concord(ne_…_ne) / neesmu / nebūt @absence-with(nav)
     one-or-none.3:
       say: S [ jūs=you:jūs+POLITE ] | V varat=can | Vb iesniegt=submit | O [ savu=own:savs>your ] pieteikumu=application | M vai_nu=either@either-or-with(vai_nu_…_vai) tiešsaistē=online , vai=or klātienē=in-person .
@@ -422,17 +486,25 @@ making-a-case:
         - jūs varat iesniegt savu pieteikumu vai nu klātienē, vai tiešsaistē.
         - savu pieteikumu jūs varat iesniegt vai nu klātienē, vai tiešsaistē.
         - jūs varat iesniegt savu pieteikumu tiešsaistē vai klātienē.
+        - jūs varat savu pieteikumu iesniegt vai nu klātienē, vai tiešsaistē.
+        - jūs savu pieteikumu varat iesniegt vai nu klātienē, vai tiešsaistē.
+        - savu pieteikumu jūs varat iesniegt tiešsaistē vai klātienē.
+        - jūs varat iesniegt savu pieteikumu klātienē vai tiešsaistē.
       not: vai > un / ne / bet @fixed-pair(vai_nu,vai)
     one-or-none.4:
       say: S ne=neither@neither-nor-with(ne_…_ne) pārdevējs=seller , ne=nor ražotājs=manufacturer | V neatbildēja=not+answer+PAST | O uz=to manu=my sūdzību=complaint .
       also:
         - O (V S) / S O V
         - ne ražotājs, ne pārdevējs neatbildēja uz manu sūdzību.
+        - uz manu sūdzību neatbildēja ne ražotājs, ne pārdevējs.
+        - ne ražotājs, ne pārdevējs uz manu sūdzību neatbildēja.
       not: neatbildēja > atbildēja @negative-concord(ne_…_ne) / neatbildēju / neatbildēt @verb-agrees
     one-or-none.5:
       say: L@linker-first vai_nu=either@either-or-with(vai_nu_…_vai) | S šis=this termometrs=thermometer | V ir=be | C bojāts=faulty , | L2 vai=or [ arī=also ] | E2 tev=you+DATIVE | V2 [ ir=be>have ] | S2 augsta=high temperatūra=fever:temperatūra .
       clauses: 2=main
-      also: L E2 V2 S2 , L2 S V C / S L V C , L2 E2 V2 S2
+      also:
+        - L E2 V2 S2 , L2 S V C / S L V C , L2 E2 V2 S2
+        - S V C , L2 E2 V2 S2 ~L
     story.1:
       say: P Toma=tom+GENITIVE jaunajā=new desertā=dessert+in | V@verb-before-new-subject ir=be>contain | S@existing-thing-after-verb ne=not tikai=only persiki=peach+PLURAL , | Sb@new-subject-last bet=but arī=also olīvas=olive+PLURAL .
     story.2:
@@ -492,7 +564,9 @@ adding-detail:
     extra-information.1:
       say: S mans=my kaimiņš=neighbor , | S2 [ kurš=RELATIVE@extra-information | V2 ir=be ] | C2 pensionēts=retired inženieris=engineer , | V salaboja=repair+PAST | O manu=my teleskopu=telescope .
       clauses: 2=in-S
-      also: O V S , S2 V2 C2
+      also:
+        - O V S , S2 V2 C2
+        - S , S2 V2 C2 , O V
       not: kurš > kuru / kura / kuram @relative-word-form
     extra-information.2:
       say: S vecās=old dzirnavas=mill , | S2 kas=RELATIVE@extra-information | T2 gadu=year+PLURAL>decade desmitiem=ten+PLURAL>decade | V2 stāvēja=stand+PAST>be | C2 tukšas=empty , | T tagad=now | V ir=be | C muzejs=museum .
@@ -501,12 +575,16 @@ adding-detail:
     extra-information.3:
       say: S Novākas_kundze=ms-novak , | S2 kura=RELATIVE@extra-information | T2 reti=seldom | O2@pronoun-before-verb kādu=anyone | V2 slavē=praise , | V nosauca=call-name:nosaukt+PAST | O manu=my skici=sketch | C par=as:par šedevru=masterpiece .
       clauses: 2=in-S
-      also: S , S2 (T2 (O2 V2) / O2 (T2 V2)) , (V O) C
+      also:
+        - S , S2 (T2 (O2 V2) / O2 (T2 V2)) , (V O) C
+        - S , S2 T2 (O2 V2) , (O C V / V C O) / O S , S2 T2 (O2 V2) , V C / O C V S , S2 T2 (O2 V2)
       not: kura > kurš / kuru / kurai @relative-word-form
     extra-information.4:
       say: S šis=this audums=fabric , | O2 kuru=RELATIVE+ACCUSATIVE@extra-information | S2 [ es=i ] | V2 nopirku=buy:nopirkt+PAST | P2 Indijā=india+in , | V [ ir=AUXILIARY ] | Vb krāsots=dye+PASSIVE | M ar=with>by rokām=hand+PLURAL .
       clauses: 2=in-S
-      also: S , O2 S2 (V2 P2) , V (Vb M)
+      also:
+        - S , O2 S2 (V2 P2) , V (Vb M)
+        - S , O2 S2 (V2 P2) , M V Vb
       not: kuru > kurš / kuram / kura @relative-word-form
     extra-information.5:
       say: S Leo=leo | T bieži=often | V atgriežas=return | P Kairā=cairo+LOCATIVE , | P2 kur=where-link@extra-information | S2 [ viņš=he ] | T2 kādreiz=once-formerly | V2 studēja=study+PAST | O2 žurnālistiku=journalism .
@@ -564,28 +642,37 @@ decisions:
       also: E V Vb , L2 O2 V2
     action-left-out.4:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V vari=can | Vb saprast=understand | O šo=this filmu=movie , | V2@infinitive-first nelasot=not+read+CONVERB>without+read@without-doing-with(ne-_…_-ot) | O2 subtitrus=subtitle ?
-      also: X (S V (Vb O) / (S O) V Vb) , (V2 O2) / X S , V2 O2 , V Vb O / X , V2 O2 , S V Vb O
+      also:
+        - X (S V (Vb O) / (S O) V Vb) , (V2 O2) / X S , V2 O2 , V Vb O / X , V2 O2 , S V Vb O
+        - V2 O2 , X S V Vb O
       not: nelasot > bez lasīt / nelasīt / bez lasot @without-doing-with(ne-_…_-ot)
     action-left-out.5:
       say: L2 tā_vietā=instead-of:tā_vietā@instead-with(tā_vietā) , lai=so-that>instead-of | O2 [ savas=own:savs>their ] klavieres=piano | V2@focus-last pārdotu=sell+CONDITIONAL , | S viņi=they | O tās=it | V ziedoja=donate+PAST | R skolai=school+DATIVE .
-      also: L2 (O2 V2) , S (O V) R / S L2 (O2 V2) , (O V) R / S (V O2) R L2 (O V2)
+      also:
+        - L2 (O2 V2) , S (O V) R / S L2 (O2 V2) , (O V) R / S (V O2) R L2 (O V2)
+        - S V R O2 L2 (O V2) / L2 (O V2) , S (O2 V R)
     preferring-an-action.1:
       say: S es=i | M labāk=well+COMPARATIVE>prefer@preference-with(labāk_…_nekā) | V ietu=go+CONDITIONAL>walk | Mb kājām=foot+INSTRUMENTAL>walk , | L2 nekā=than | V2 brauktu=take-transport+CONDITIONAL | M2 ar=with pārpildītu=crowded autobusu=bus .
       also:
         - (S (M V) / M S V) Mb , L2 V2 M2
         - M V Mb , L2 V2 M2 ~S
+        - S M Mb V , L2 V2 M2
       not: labāk > labi / labs / vislabāk @fixed-pair(labāk,nekā)
     preferring-an-action.2:
-      say: X [ vai=QUESTION ] | S tu=you | M labāk=well+COMPARATIVE>prefer@preference-with(labāk) | V grieztu=chop+CONDITIONAL | O sīpolus=onion+PLURAL | L2 vai=or | V2 mizotu=peel+CONDITIONAL | O2 kartupeļus=potato+PLURAL ?
+      say: X [ vai=QUESTION ] | S [ tu=you ] | M labāk=well+COMPARATIVE>prefer@preference-with(labāk) | V grieztu=chop+CONDITIONAL | O sīpolus=onion+PLURAL | L2 vai=or | V2 mizotu=peel+CONDITIONAL | O2 kartupeļus=potato+PLURAL ?
       clauses: 2=main
       also: X (S M) (V O L2 V2 O2 / V2 O2 L2 V O)
     preferring-an-action.3:
       say: S daudzi=many:daudzi darbinieki=employee+PLURAL | M labprātāk=gladly+COMPARATIVE>prefer@preference-with(labprātāk_…_nekā) | V strādā=work | P mājās=home+LOCATIVE , | L2 nekā=than | T2 katru=every dienu=day | V2 braukā=go:braukāt>commute uz=to>commute darbu=work-noun>commute .
-      also: S M (V P) , L2 (T2 V2)
+      also:
+        - S M (V P) , L2 (T2 V2)
+        - M S V P , L2 (T2 V2) / S V P M , L2 (T2 V2)
       not: nekā > par / no / ka @than-with(nekā)
     preferring-an-action.4:
-      say: S mēs=we | M labāk=well+COMPARATIVE>prefer@preference-with(labāk_…_nekā) | V zaudētu=lose:zaudēt+CONDITIONAL | O naudu=money , | L2 nekā=than | V2 maldinātu=deceive+CONDITIONAL | O2 [ savus=own:savs>our ] klientus=client+PLURAL .
-      also: (S M) V O , L2 (V2 O2)
+      say: S [ mēs=we ] | M labāk=well+COMPARATIVE>prefer@preference-with(labāk_…_nekā) | V zaudētu=lose:zaudēt+CONDITIONAL | O naudu=money , | L2 nekā=than | V2 maldinātu=deceive+CONDITIONAL | O2 [ savus=own:savs>our ] klientus=client+PLURAL .
+      also:
+        - (S M) V O , L2 (V2 O2)
+        - S M O V , L2 (V2 O2)
       not: maldinātu > maldinot / maldināja / maldināšana @parallel-halves
     preferring-an-action.5:
       say: S Sāra=sara | M labprātāk=gladly+COMPARATIVE>prefer@preference-with(labprātāk_…_nekā) | V risina=solve | O problēmas=problem+PLURAL , | L2 nekā=than | O2 [ par=about tām=they:tās ] | V2 sūdzas=complain .
@@ -632,12 +719,18 @@ in-a-meeting:
     said-or-believed.2:
       say: V [ ir=AUXILIARY ] gaidāms=expect+PASSIVE@hearsay-with(gaidāms) , | L2 ka=that-clause | T2 nākamgad=next+year:nākamgad | S2 mūsu=our peļņa=profit | M2 ievērojami=significantly | V2 pieaugs=rise+FUTURE .
       clauses: 2=S
-      also: V , L2 ((T2 S2) (M2 V2) / S2 (M2 V2) T2 / T2 M2 V2 S2)
+      also:
+        - V , L2 ((T2 S2) (M2 V2) / S2 (M2 V2) T2 / T2 M2 V2 S2)
+        - T2 V , L2 S2 (M2 V2)
       not: pieaugs > pieauga @tense-matches-time / pieaugt / pieaugsim @verb-agrees
     said-or-believed.3:
       say: V tiek=PASSIVE uzskatīts=believe:uzskatīt+PARTICIPLE@hearsay-with(tiek_uzskatīts) , | L2 ka=that-clause | O2@topic-first ugunsgrēku=fire-blaze | V2@verb-before-new-subject izraisīja=cause+PAST | S2@new-subject-last bojāts=faulty kabelis=cable .
       clauses: 2=S
-      also: V , L2 S2 V2 O2
+      also:
+        - V , L2 S2 V2 O2
+        - V , L2 S2 O2 V2
+        - uzskata, ka ugunsgrēku izraisīja bojāts kabelis.
+        - uzskata, ka bojāts kabelis izraisīja ugunsgrēku.
       not: uzskatīts > uzskatīt / uzskata / uzskatīja @verb-form-after(tiek,PARTICIPLE)
     said-or-believed.4:
       say: S abas=both>two korporācijas=corporation+PLURAL | V plānojot=plan-verb+EVIDENTIAL>plan-verb+report-verb@hearsay-form | O apvienošanos=merger .
@@ -656,7 +749,9 @@ in-a-meeting:
       not: būtu > būt / būs / bija @demand-takes-form(CONDITIONAL)
     recommending-and-insisting.3:
       say: S [ es=i ] | V ierosinu=suggest | Vb atlikt=postpone@verb-form-after(ierosināt,INFINITIVE) | O reklāmas=advertising kampaņu=campaign | T@focus-last līdz=until pavasarim=spring .
-      also: S V (O Vb T) / O S V Vb T
+      also:
+        - S V (O Vb T) / O S V Vb T
+        - S O V Vb T
       not: atlikt > atliktu / atlika / atlikts @verb-form-after(ierosināt,INFINITIVE)
     recommending-and-insisting.4:
       say: S strādnieki=worker+PLURAL | V pieprasīja=demand+PAST , | L2 lai=so-that>that-clause | S2 uzņēmums=company | V2 paaugstinātu=raise:paaugstināt+CONDITIONAL@demand-takes-form(CONDITIONAL) | O2 [ viņu=their ] algas=wage+PLURAL .
@@ -708,11 +803,15 @@ two-sides:
     contrasting-facts.2:
       say: E man=i+DATIVE | V patīk=like | S mūsdienu=contemporary arhitektūra=architecture , | L2 savukārt=whereas:savukārt@whereas-with(savukārt) | S2 [ mans=my ] vecākais_brālis=older-brother | V2 dod_priekšroku=prefer | O2 viduslaiku=medieval pilīm=castle+PLURAL+DATIVE .
       clauses: 2=main
-      also: E V S , S2 L2 V2 O2 / S2 V2 O2 , (L2 E) V S
+      also:
+        - E V S , S2 L2 V2 O2 / S2 V2 O2 , (L2 E) V S
+        - E V S , (L2 S2) O2 V2
     contrasting-facts.3:
       say: S pilsētu=urban iedzīvotāju_skaits=population | V aug=grow , | L2 turpretī=whereas@whereas-with(turpretī) | S2 lauku=rural iedzīvotāju_skaits=population | V2 sarūk=shrink .
       clauses: 2=main
-      also: S V , S2 L2 V2 / S2 V2 , (L2 S) V
+      also:
+        - S V , S2 L2 V2 / S2 V2 , (L2 S) V
+        - pilsētu iedzīvotāju skaits aug, turpretī lauku – sarūk.
       not: turpretī > pretī / pret / nekā @whereas-with(turpretī)
     contrasting-facts.4:
       say: E tev=you+DATIVE | V ir=be>have | S fiksēta=fixed alga=salary , | L2 turpretī=whereas@whereas-with(turpretī) | S2 mani=my ienākumi=income | T2 katru=every mēnesi=month | V2 mainās=change-intransitive .
@@ -722,7 +821,9 @@ two-sides:
     contrasting-facts.5:
       say: S pūces=owl+PLURAL | T parasti=usually | V medī=hunt | Tb@focus-last naktī=night+in , | L2 savukārt=whereas:savukārt@whereas-with(savukārt) | S2 ērgļi=eagle+PLURAL | V2 [ medī=hunt ] | T2@focus-last dienā=daytime+in .
       clauses: 2=main
-      also: ((S T) V Tb / S V T Tb) , (L2 S2) V2 T2 / Tb T V S , (L2 T2) V2 S2
+      also:
+        - ((S T) V Tb / S V T Tb) , (L2 S2) V2 T2 / Tb T V S , (L2 T2) V2 S2
+        - S2 V T2 , (L2 S) T V2 Tb
     despite-obstacles.1:
       say: M par_spīti=despite@despite-with(par_spīti) stiprajam=heavy-intense lietum=rain+DATIVE , | S viņa=she | V pabeidza=finish+PAST | O [ savu=own:savs>her ] pirmo=first maratonu=marathon .
       also: S , M , V O / (S V O / O S V) , M

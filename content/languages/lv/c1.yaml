@@ -16,18 +16,24 @@ emphasis:
   sentences:
     singling-out.1:
       say: S@emphasis-first tieši=exactly>FOCUS@single-out-with(tieši) Nīna=nina | V atrada=find+PAST | O fosiliju=fossil | P pie=at>near vecā=old tilta=bridge .
-      also: S (V O P) / (O P) V S
-      not: tieši > tiešs / tieša / tiešā @word-never-changes(tieši)
+      also:
+        - S (V O P) / (O P) V S
+        - P S V O
+      not: tieši > tiešs / tiešu / tiešais @word-never-changes(tieši)
     singling-out.2:
       say: S@emphasis-first tieši=exactly>FOCUS@single-out-with(tieši) vienkāršība=simplicity | V padara=make:padarīt | O šo=this dizainu=design>design+it | C tik=so-degree skaistu=beautiful .
-      also: S O V C / (O C) V S / O S V C
+      also:
+        - S O V C / (O C) V S / O S V C
+        - O V C S
       not: skaistu > skaists / skaisti / skaista @adjective-agrees
     singling-out.3:
       say: S@emphasis-first tieši=exactly>FOCUS@single-out-with(tieši) jūs=you:jūs+POLITE | O mani=i+ACCUSATIVE | V nomierinājāt=reassure+PAST , | L2 kad=when-link | S2 [ es=i ] | V2 gribēju=want+PAST | V2b slēgt=close:slēgt | O2 studiju=studio .
       also: (S (O V) / O V S) , L2 S2 V2 (V2b O2) / L2 S2 V2 (V2b O2) , (S (O V) / O V S)
     singling-out.4:
       say: P@emphasis-first tieši=exactly>FOCUS@single-out-with(tieši) Tokijā=tokyo+in | S [ mēs=we ] | T pirmoreiz=first-time | V sadarbojāmies=collaborate+PAST | M lielā=large projektā=project+in .
-      also: P S V (T M) / P T S V M / (S T M) V P / (S T) V M P
+      also:
+        - P S V (T M) / P T S V M / (S T M) V P / (S T) V M P
+        - P S (T M) V / P S M V T
       not: tieši > tiešs / tieša / tiešais @word-never-changes(tieši)
     singling-out.5:
       say: O@topic-first kolēģus=colleague+PLURAL | V@verb-before-new-subject aizvaino=offend | S@new-subject-last [ tieši=exactly>FOCUS@single-out-with(tieši) ] viņa=his sarkasms=sarcasm , nevis=not:nevis kritika=criticism .
@@ -36,6 +42,7 @@ emphasis:
         - tieši viņa sarkasms aizvaino kolēģus, nevis kritika.
         - viņa kolēģus aizvaino tieši sarkasms, nevis kritika.
         - tieši sarkasms, nevis kritika aizvaino viņa kolēģus.
+        - tieši viņa sarkasms kolēģus aizvaino, nevis kritika.
     leading-up.1:
       say: S tas=that>what@lead-up-with(tas_…_kas) , | S2 kas=RELATIVE>what | E2 man=i+DATIVE | C2@focus-last vajadzīgs=necessary>need , | V ir=be | C plaša=spacious telpa=room:telpa ar=with labu=good ventilāciju=ventilation .
       clauses: 2=in-S
@@ -94,7 +101,11 @@ whatever-happens:
         - L2 (X2 C2 (S2 V2) / C2 (S2 X2-V2)) , (S (T V) C M / (S M) T V C)
         - (S2 (T V) C M / (S2 M) T V C) , L2 (X2 C2 S / C2 S X2) V2
         - L2 (X2 C2 S / C2 S X2) V2 , (S2 (T V) C M / (S2 M) T V C)
-      not: cik > kā / tik / daudz @fixed-expression(lai_cik)
+        - L2 X2 C2 (S2 V2) , S T (V M) C / S2 , L2 X2 C2 S V2 , (T V C M / M T V C)
+        - L2 (X2 C2) V2 , S2 (T V C M / M T V C) / S2 (T V C M / M T V C) , L2 (X2 C2) V2 / S2 , L2 (X2 C2) V2 , T V C M ~S
+        - L2 C2 X2 S2 V2 , S (T V C M / M T V C)
+        - lai cik arī nogurusi Sāra būtu, viņa vienmēr ir taktiska pret pacientiem.
+      not: cik > ko / tik / daudz @fixed-expression(lai_cik)
     no-matter-how.2:
       say: L2 lai=no-matter:lai@no-matter-with(lai_kā) | M2@opener-first(kā) kā=how>how+much | S2 tu=you | R2 man=i+DATIVE | V2 glaimotu=flatter+CONDITIONAL , | O@topic-first [ savu=own:savs>my ] mašīnu=car | S [ es=i ] | R [ tev=you+DATIVE ] | V neaizdošu=not+lend+FUTURE .
       also: L2 M2 S2 (R2 V2) , (S (R V) O / S (R O) V / O S R V) / (S (R V) O / S (R O) V / O S R V) , L2 M2 S2 (R2 V2)
@@ -108,9 +119,13 @@ whatever-happens:
         - O , L2 C2 S2 V2 , E V / L2 C2 S2 V2 , E V O / O E V , L2 C2 S2 V2
         - lai cik ticamas baumas izklausītos, žurnālistam tās visas ir jāpārbauda.
         - lai cik ticamas izklausītos baumas, žurnālistam tās visas ir jāpārbauda.
+        - E O V , L2 C2 S2 V2 / E V O , L2 C2 V2 S2
+        - E V O , L2 C2 V2 ~S2
     no-matter-how.5:
       say: L2 lai=no-matter:lai@no-matter-with(lai_cik) | C2@opener-first(cik) cik=how:cik biedējošs=daunting | V2@verb-after-opener šķistu=seem+CONDITIONAL | S2 uzdevums=task , | S šīs=this+PLURAL sievietes=woman+PLURAL | O to=it | V pabeigs=finish+FUTURE .
-      also: L2 C2 (V2 S2) , S (O V) / S (O V) , L2 C2 (V2 S2)
+      also:
+        - L2 C2 (V2 S2) , S (O V) / S (O V) , L2 C2 (V2 S2)
+        - lai cik uzdevums šķistu biedējošs, šīs sievietes to pabeigs.
       not: lai cik > cik lai / lai tik / ja cik @fixed-expression(lai_cik)
     covering-every-case.1:
       say: L2 lai=no-matter:lai>whatever@no-matter-with(lai_kas) | S2@opener-first(kas) kas=what>whatever | X2 [ arī=PARTICLE ] | V2 notiktu=happen+CONDITIONAL | P2 darbā=work-noun+at , | S [ tu=you ] | T vienmēr=always | V vari=can | R@object-between-verbs man=i+DATIVE | Vb uzticēties=confide .
@@ -120,10 +135,16 @@ whatever-happens:
       not: kas > ko / kam / ka @subject-case(NOMINATIVE)
     covering-every-case.2:
       say: L2 lai=no-matter:lai>whoever@no-matter-with(lai_kurš) | S2@opener-first(kurš) kurš=who:kurš>whoever | X2 [ arī=PARTICLE ] | V2 būtu=AUXILIARY+CONDITIONAL projektējis=design-verb+PARTICIPLE | O2 šo=this atjautīgo=ingenious mehānismu=mechanism , | S viņš=he>whoever | M daudz=much | V zināja=know+PAST | O par=about pulksteņiem=clock+PLURAL .
-      also: L2 (S2 X2) (V2 O2) , (S (M V O) / O S (M V))
+      also:
+        - L2 (S2 X2) (V2 O2) , (S (M V O) / O S (M V))
+        - L2 S2 O2 X2 V2 , S (M V O)
     covering-every-case.3:
-      say: E mums=we+DATIVE | V [ ir=AUXILIARY ] jāsamaksā=must+pay:samaksāt | O rēķins=invoice | M neatkarīgi_no_tā=no-matter:neatkarīgi_no_tā , | L2 vai=whether@whether-or-not-with(vai_…_vai_ne) | S2 rezultāts=result | E2 mums=we+DATIVE | V2 patīk=like | X2@particle-last(vai_ne) [ vai=or ne=not ] .
-      also: (E V O / (E O) V) M , L2 ((S2 E2) V2 X2 / E2 V2 (S2 X2)) / M , L2 ((S2 E2) V2 X2 / E2 V2 (S2 X2)) , (E V O / (E O) V)
+      say: E mums=we+DATIVE | V [ ir=AUXILIARY ] jāsamaksā=must+pay:samaksāt | O rēķins=invoice | M neatkarīgi_no_tā=no-matter:neatkarīgi_no_tā , | L2 vai=whether@whether-or-not-with(vai_…_vai_ne) | S2 rezultāts=result | E2 [ mums=we+DATIVE ] | V2 patīk=like | X2@particle-last(vai_ne) vai=or ne=not .
+      also:
+        - (E V O / (E O) V) M , L2 ((S2 E2) V2 / E2 V2 S2) X2 / M , L2 ((S2 E2) V2 / E2 V2 S2) X2 , (E V O / (E O) V)
+        - (E V O / (E O) V) M , L2 ((S2 E2) V2 / E2 V2 S2) / M , L2 ((S2 E2) V2 / E2 V2 S2) , (E V O / (E O) V) ~X2
+        - (E V O / (E O) V) , L2 ((S2 E2) V2 / E2 V2 S2) X2 / L2 ((S2 E2) V2 / E2 V2 S2) X2 , (E V O / (E O) V) ~M
+        - (E V O / (E O) V) , V2 E2 S2 X2 / V2 E2 S2 X2 , (E V O / (E O) V) ~M ~L2
       not: vai rezultāts > ja rezultāts / kas rezultāts / lai rezultāts @whether-or-not-with(vai_…_vai_ne)
     covering-every-case.4:
       say: L2 lai=no-matter:lai>wherever@no-matter-with(lai_kur) | P2@opener-first(kur) kur=where>wherever | S2 Mija=mia | X2 [ arī=PARTICLE ] | V2 ietu=go+CONDITIONAL , | S viņa=she | V ņem=take līdzi=with:līdzi | O skiču_bloku=sketchbook un=and dažus=a-few zīmuļus=pencil+PLURAL .
@@ -131,6 +152,8 @@ whatever-happens:
         - L2 (P2 (S2 X2) / X2 P2 S2) V2 , S V O / L2 (P2 (S X2) / X2 P2 S) V2 , S2 V O / S2 V O , L2 (P2 (S X2) / X2 P2 S) V2 / L2 (P2 X2) V2 S2 , S V O
         - lai kur Mija arī ietu, viņa ņem līdzi dažus zīmuļus un skiču bloku.
         - lai kur Mija arī ietu, viņa līdzi ņem skiču bloku un dažus zīmuļus.
+        - S2 , L2 P2 (S X2) V2 , V O
+        - L2 (P2 X2) V2 , S2 V O / S2 V O , L2 (P2 X2) V2 / S2 , L2 (P2 X2) V2 , V O ~S
     covering-every-case.5:
       say: L2 lai=no-matter:lai>whichever@no-matter-with(lai_kuru) | O2@opener-first(kuru) kuru=which>whichever maršrutu=itinerary | S2 jūs=you:jūs+POLITE | V2 izvēlētos=choose+CONDITIONAL , | O@topic-first divas=two naktis=night+PLURAL | V pavadīsiet=spend-time+you+FUTURE | P pussalā=peninsula+in .
       also: L2 O2 S2 V2 , (O V P) / (O V P) , L2 O2 S2 V2 / L2 O2 V2 , S2 (O V P) / S2 (O V P) , L2 O2 V2
@@ -169,16 +192,21 @@ hindsight:
       forms: ir apēdis → būs apēdis
   sentences:
     another-present.1:
-      say: L2 ja=if | S2 es=i | T2 vakarnakt=last-night | V2 būtu=AUXILIARY+CONDITIONAL@mixed-condition uzlādējis=charge-battery+PARTICIPLE | O2 telefonu=phone , | S mēs=we | T tagad=now | V nebūtu=not+be+CONDITIONAL | C apmaldījušies=lost .
-      also: L2 (S2 (T2 V2 O2) / T2 S2 V2 O2) , ((S T) V C / S V (T C)) / ((S T) V C / S V T C) , L2 (S2 (T2 V2 O2) / T2 S2 V2 O2)
+      say: L2 ja=if | S2 es=i | T2 vakarnakt=last-night | V2 būtu=AUXILIARY+CONDITIONAL@mixed-condition uzlādējis=charge-battery+PARTICIPLE | O2 telefonu=phone , | S [ mēs=we ] | T tagad=now | V nebūtu=not+be+CONDITIONAL | C apmaldījušies=lost .
+      also:
+        - L2 (S2 (T2 V2 O2) / T2 S2 V2 O2) , ((S T) V C / S V (T C)) / ((S T) V C / S V T C) , L2 (S2 (T2 V2 O2) / T2 S2 V2 O2)
+        - ja es būtu vakarnakt uzlādējis telefonu, mēs tagad nebūtu apmaldījušies.
+        - L2 T2 V2 O2 , (S T) V C ~S2
       not: nebūtu > neesam / nebijām / nebūsim @form-needed(CONDITIONAL)
     another-present.2:
-      say: L2 ja=if | S2 [ tu=you ] | V2 būtu=AUXILIARY+CONDITIONAL@mixed-condition uzvilkusi=wear:uzvilkt+PARTICIPLE | O2 labākas=good+COMPARATIVE kurpes=shoe+PLURAL , | E tev=you+DATIVE | T tagad=now | V nebūtu=not+be+CONDITIONAL>not+have | S tulznu=blister+PLURAL+GENITIVE .
+      say: L2 ja=if | S2 [ tu=you ] | V2 būtu=AUXILIARY+CONDITIONAL@mixed-condition uzvilkusi=wear:uzvilkt+PARTICIPLE | O2 labākas=good+COMPARATIVE kurpes=shoe+PLURAL , | E [ tev=you+DATIVE ] | T tagad=now | V nebūtu=not+be+CONDITIONAL>not+have | S tulznu=blister+PLURAL+GENITIVE .
       also: L2 S2 V2 O2 , ((E T) (V S) / E V (T S)) / ((E T) V S / E V (T S)) , L2 S2 V2 O2
       not: uzvilkusi > uzvilkt / uzvilki @verb-form-after(būtu,PARTICIPLE) / uzvilcis @form-matches-listener
     another-present.3:
       say: S viņš=he | T šodien=today | V būtu=be+CONDITIONAL@mixed-condition | C galdnieks=carpenter , | L2 ja=if | V2 būtu=AUXILIARY+CONDITIONAL pabeidzis=finish+PARTICIPLE | O2 amata_mācības=apprenticeship .
-      also: ((S T) V C / S V (T C)) , L2 V2 O2 / L2 V2 O2 , (S T) V C / L2 S V2 O2 , T V C
+      also:
+        - ((S T) V C / S V (T C)) , L2 V2 O2 / L2 V2 O2 , (S T) V C / L2 S V2 O2 , T V C
+        - T V C , L2 S V2 O2
     another-present.4:
       say: L2 ja=if | S2 [ viņi=they ] | V2 nebūtu=not+AUXILIARY+CONDITIONAL@mixed-condition izšķērdējuši=squander+PARTICIPLE | O2 [ savu=own:savs>their ] mantojumu=inheritance , | S augļu_dārzs=orchard | T joprojām=still | V piederētu=belong+CONDITIONAL>own-verb | E viņiem=they+DATIVE .
       also: L2 S2 V2 O2 , (S (E T) V / (E T) V S / E S T V) / (S T V E / S (E T) V / (E T) V S) , L2 S2 V2 O2
@@ -188,7 +216,9 @@ hindsight:
       also: X ((S T) V C / S V (T C)) , L2 S2 (V2 (O2 V2b) / O2 V2 V2b) / L2 S2 V2 (O2 V2b) , X (S T) V C
     deducing-the-past.1:
       say: S kāds=someone | X noteikti=must-deduction@past-deduction-with(noteikti) | V [ ir=AUXILIARY ] | Vb apēdis=eat:apēst+PARTICIPLE | O kūku=cake , | L2 jo=because | P2 visur=everywhere | V2 ir=exist | S2@existing-thing-after-verb drupačas=crumb+PLURAL .
-      also: ((S X) V Vb O / S V X Vb O / (S X O) V Vb) , L2 (P2 V2 S2 / S2 V2 P2)
+      also:
+        - ((S X) V Vb O / S V X Vb O / (S X O) V Vb) , L2 (P2 V2 S2 / S2 V2 P2)
+        - ((S X) V O Vb / O X V (S Vb)) , L2 (P2 V2 S2 / S2 V2 P2)
       not: apēdis > apēst / apēdu @verb-form-after(ir,PARTICIPLE) / apēduši @verb-agrees
     deducing-the-past.2:
       say: S tavas=your pases=passport+GENITIVE termiņš=date:termiņš>passport | V nevar=not+can@past-deduction-with(nevar_būt) | Vb būt=AUXILIARY beidzies=expire+PARTICIPLE , | L2 jo=because | S2 [ tu=you ] | O2 to=it | V2 atjaunoji=renew+PAST | T2@focus-last tikai=only pagājušajā=last-previous gadā=year+in .
@@ -196,12 +226,14 @@ hindsight:
       not: būt > ir / bija / būs @verb-form-after(nevar,INFINITIVE)
     deducing-the-past.3:
       say: X iespējams=possible>may@past-deduction-with(iespējams) , | S [ es=i ] | V nozaudēju=misplace+PAST | O čeku=receipt , | L2 kad=when-link>while | V2 kārtoju=tidy-verb+i+PAST | O2 biroju=office .
-      also: (X , S (V O) / S , X , (V O) / X , O S V / O S , X , V) , L2 V2 O2 / L2 V2 O2 , (X , S / S , X ,) V O / L2 S V2 O2 , X , V O
+      also:
+        - (X , S (V O) / S , X , (V O) / X , O S V / O S , X , V) , L2 V2 O2 / L2 V2 O2 , (X , S / S , X ,) V O / L2 S V2 O2 , X , V O
+        - X , (V O) , L2 S V2 O2 / X , L2 V2 O2 , S V O
     deducing-the-past.4:
       say: S radiatori=radiator+PLURAL | V ir=be | C auksti=cold , | L2 tātad=so:tātad | S2 apkure=heating | T2 naktī=night+in | V2 būs=AUXILIARY+FUTURE>must-deduction@past-deduction-with(būs) | V2b izslēgusies=stop:izslēgties+PARTICIPLE .
       clauses: 2=main
       also: S V C , L2 (T2 S2 V2 V2b / S2 V2 (V2b T2) / T2 V2 V2b S2)
-      not: izslēgusies > izslēgties / izslēdzās @verb-form-after(būs,PARTICIPLE) / izslēdzies @verb-agrees-gender
+      not: izslēgusies > izslēgties / izslēdzas @verb-form-after(būs,PARTICIPLE) / izslēdzies @verb-agrees-gender
     deducing-the-past.5:
       say: S alpīnisti=mountaineer+PLURAL , | X iespējams=possible>may@past-deduction-with(iespējams) , | V griezās_atpakaļ=turn-back+PAST | M@focus-last sarežģītā=difficult:sarežģīts reljefa=terrain+GENITIVE dēļ=because-of@postposition-takes-case(dēļ,GENITIVE) .
       also: X , (S (V M) / M S V) / S , X , M V / (M S) , X , V
@@ -246,20 +278,25 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: V2@infinitive-first izpētījusi=scrutinize+PARTICIPLE@shared-subject | O2 katru=every līguma=contract+GENITIVE lappusi=page , | S Novākas_kundze=ms-novak | O to=it | T beidzot=finally | V parakstīja=sign+PAST .
-      also: (V2 O2) , (S O T V / (S T) (O V)) / S , V2 O2 , (O T V / T (O V)) / S (O T V / T (O V)) , V2 O2
+      also:
+        - (V2 O2) , (S O T V / (S T) (O V)) / S , V2 O2 , (O T V / T (O V)) / S (O T V / T (O V)) , V2 O2
+        - izpētījusi līguma katru lappusi, Novākas kundze to beidzot parakstīja.
       not: izpētījusi > izpētījis @verb-agrees-gender / izpētīt / izpētīšana @form-needed(PARTICIPLE)
     act-after-act.2:
       say: V2@infinitive-first uzaugusi=grow-up+PARTICIPLE@shared-subject | P2 Kanādā=canada+in , | S [ es=i ] | V esmu=be | C pieradusi=accustomed | M pie=at>to garām=long , aukstām=cold ziemām=winter+PLURAL .
       also:
         - (V2 P2) , (S V C M / (S M) V C) / S , (V2 P2) , V C M / S V C M , V2 P2
         - uzaugusi Kanādā, es esmu pieradusi pie aukstām, garām ziemām.
+        - (V2 P2) , S V M C
     act-after-act.3:
       say: V2@infinitive-first izremontējuši=renovate+PARTICIPLE@shared-subject | O2 virtuvi=kitchen , | S [ mēs=we ] | V palikām=remain+PAST>remain+have | C bez=without>none naudas=money | M jaunām=new mēbelēm=furniture+for .
       also: S , V2 O2 , V C M / O2 V2 , S V C M / S V C M , V2 O2
       not: izremontējuši > izremontējis / izremontējusi @verb-agrees / izremontēt @form-needed(PARTICIPLE)
     act-after-act.4:
       say: V2@infinitive-first savākušas=collect:savākt+PARTICIPLE@shared-subject | O2 pietiekami=enough [ daudz=many ] paraugu=specimen+PLURAL+GENITIVE , | S pētnieces=researcher:pētniece+PLURAL | V atgriezās=return+PAST | P laboratorijā=laboratory+LOCATIVE .
-      also: S , V2 O2 , V P / S V P , V2 O2
+      also:
+        - S , V2 O2 , V P / S V P , V2 O2
+        - O2 V2 , S V P
       not: savākušas > savākuši @verb-agrees-gender / savākusi @verb-agrees / savākt @form-needed(PARTICIPLE)
     act-after-act.5:
       say: T2@time-before-verb reiz=once:reiz | V2@converb-before-main apkrāpts=cheat-swindle+PASSIVE+PARTICIPLE@shared-subject , | S Toms=tom | T tagad=now | V ir=be | C piesardzīgs=wary | M pret=toward:pret>of neparasti=unusually lētiem=cheap piedāvājumiem=offer-noun+PLURAL .
@@ -273,11 +310,15 @@ saying-it-briefly:
       also: (S M) V O / (S O) V M
     accompanying-circumstance.3:
       say: S abi=both>two sirmie=elderly draugi=friend+PLURAL | V sēdēja=sit+PAST | P dārzā=garden+in , | V2@infinitive-first atcerēdamies=remember+PARTICIPLE>reminisce@accompanying-with(-damies) | O2 [ savu=own:savs>their ] jaunību=youth .
-      also: V2 O2 , S V P / S , V2 O2 , V P / P V S , V2 O2 / S V P , O2 V2
+      also:
+        - V2 O2 , S V P / S , V2 O2 , V P / P V S , V2 O2 / S V P , O2 V2
+        - (S P) V , V2 O2
       not: atcerēdamies > atcerēdamās @verb-agrees-gender / atcerēties / atceramies @form-needed(PARTICIPLE)
     accompanying-circumstance.4:
       say: E2@doer-before-verb mašīnām=car+PLURAL+DATIVE | V2@clause-before-main taurējot=honk+CONVERB@accompanying-with(-ot) | P2 aiz=behind>outside-of loga=window , | S [ es=i ] | V nevaru=not+can | Vb koncentrēties=concentrate | O darbam=work-noun+DATIVE .
-      also: (E2 (V2 P2) / P2 (E2 V2)) , S V Vb O / S V Vb O , (E2 (V2 P2) / P2 (E2 V2))
+      also:
+        - (E2 (V2 P2) / P2 (E2 V2)) , S V Vb O / S V Vb O , (E2 (V2 P2) / P2 (E2 V2))
+        - E2 (V2 P2) , S (V O) Vb / S V O Vb , E2 (V2 P2)
     accompanying-circumstance.5:
       say: S pasažieri=passenger+PLURAL | V izkāpa=leave:izkāpt+PAST | P no=from smacīgā=stuffy vilciena=train , | V2@infinitive-first kurnēdami=grumble+PARTICIPLE@accompanying-with(-dami) | O2 par=about ilgo=long:ilgs kavēšanos=delay .
       also: V2 O2 , S V P / S , V2 O2 , V P / (S P) V , V2 O2
@@ -335,10 +376,14 @@ reports:
       not: atklāšanas > atklāt @action-as-noun-with(-šana) / atklāšana / atklāšanu @preposition-takes-case(pie,GENITIVE)
     naming-an-action.5:
       say: S prāmju=ferry+PLURAL+GENITIVE satiksmes=service-transport+GENITIVE apturēšana=suspension@action-as-noun-with(-šana) | O@object-before-verb vairākus=several>a-few ciemus=village+PLURAL | V [ ir=AUXILIARY ] atstājusi=leave-in-state+PARTICIPLE | C pilnīgi=completely izolētus=isolated .
-      also: S V (O C) / O S V C
+      also:
+        - S V (O C) / O S V C
+        - prāmju satiksmes apturēšana ir vairākus ciemus atstājusi pilnīgi izolētus.
     formal-links.1:
       say: M ņemot_vērā=in-view-of@formal-link-with(ņemot_vērā) konstrukciju=structural bojājumus=damage+PLURAL , | S bibliotēka=library | V paliks=remain+FUTURE | C slēgta=closed | T@duration-after-verb uz_nenoteiktu_laiku=indefinitely .
-      also: (M , S / S , M ,) (V-C T) / S (V-C T) , M
+      also:
+        - (M , S / S , M ,) (V-C T) / S (V-C T) , M
+        - M , S V T C / S V T C , M
       not: bojājumus > bojājumi / bojājumiem / bojājumos @preposition-takes-case(ņemot_vērā,ACCUSATIVE)
     formal-links.2:
       say: S [ es=i ] | V rakstu=write | M saistībā_ar=with-regard-to@formal-link-with(saistībā_ar) rēķinu=invoice , | O2 ko=RELATIVE+ACCUSATIVE | S2 [ jūs=you:jūs+POLITE ] | V2 nosūtījāt=send:nosūtīt+PAST | T2 pagājušajā=last-previous nedēļā=week+in .
@@ -401,7 +446,9 @@ careful-claims:
       also: S2 , V , V2 O2 , V3 O3 / V , L2 S2 O2 V2 , V3 O3 / V , L2 S2 , V3 O3 , V2 O2
     tendencies-and-appearances.3:
       say: S [ es=i ] | V mēdzu=tend@tendency-with(mēgt) | Vb uzticēties=trust | O [ savai=own:savs>my ] intuīcijai=intuition+DATIVE , | L2 kad=when-link | E2 [ man=i+DATIVE ] | V2 jāizlemj=must+decide | M2@focus-last ātri=quickly .
-      also: S V Vb O , L2 E2 M2 V2 / L2 E2 (V2 M2) , S V Vb O
+      also:
+        - S V Vb O , L2 E2 M2 V2 / L2 E2 (V2 M2) , S V Vb O
+        - S (V O) Vb , L2 E2 (V2 M2) / L2 M2 E2 V2 , S V Vb O
       not: uzticēties > uzticos / uzticas / uzticoties @verb-form-after(mēgt,INFINITIVE)
     tendencies-and-appearances.4:
       say: P šajā=this gleznā=painting+in , | X šķiet=seem@seeming-with(šķiet) , | V@verb-before-new-subject [ ir=AUXILIARY ] attēlota=portray+PASSIVE | S@new-subject-last zemnieku=peasant+PLURAL+GENITIVE ģimene=family , | S2 kas=RELATIVE | V2 atgriežas=return | P2 no=from lauka=field .
@@ -412,10 +459,13 @@ careful-claims:
       also:
         - (S V (T Vb) / T S V Vb) , L2 S2 V2 C2 / L2 S2 V2 C2 , S (T V Vb / V (T Vb))
         - studenti biežāk mēdz aizsapņoties, kad nodarbības ir vienmuļas un garas.
+        - kad nodarbības ir vienmuļas un garas, studenti biežāk mēdz aizsapņoties.
       not: mēdz > mēgt / mēdzu / mēdzam @verb-agrees
     partial-denial.1:
       say: S dārgi=expensive materiāli=material+PLURAL | T ne=not@partial-denial-with(ne_vienmēr) vienmēr=always>necessarily | V ir=be | C izturīgāki=durable+COMPARATIVE | M par=than:par lētiem=cheap .
-      also: T S V C M
+      also:
+        - T S V C M
+        - S T V M C
       not: ne vienmēr > nē vienmēr / vienmēr ne / ne nekad @fixed-expression(ne_vienmēr)
     partial-denial.2:
       say: V nav=not+be@partial-denial-with(nav_tā) | C tā=thus , | L2 ka=that-clause | S2 es=i | V2 būtu=be+CONDITIONAL | C2 ciniska=cynical ; | E3 man=i+DATIVE | X3 vienkārši=simply | V3 vajag=need | O3@thing-after-experiencer ticamus=credible pierādījumus=evidence .
@@ -424,7 +474,9 @@ careful-claims:
     partial-denial.3:
       say: S ne=not@partial-denial-with(ne_viss) viss=everything , | O2 ko=RELATIVE+ACCUSATIVE | S2 uzņēmums=company | V2 var=can | M2@detail-between-verbs likumīgi=legally | V2b darīt=do , | V ir=be | C ētisks=ethical .
       clauses: 2=in-S
-      also: S , O2 (S2 M2 V2 V2b / S2 V2 V2b M2 / M2 V2 V2b S2) , V C
+      also:
+        - S , O2 (S2 M2 V2 V2b / S2 V2 V2b M2 / M2 V2 V2b S2) , V C
+        - C V S , O2 S2 (V2 M2) V2b
       not: ne viss > nē viss / viss ne / nekas viss @fixed-expression(ne_viss)
     partial-denial.4:
       say: S [ mēs=we ] | V neesam=not+be | M pilnīgi=entirely@partial-denial-with(neesam_pilnīgi) | C pārliecināti=convinced , | L2 ka=that-clause | S2 priekšrocības=advantage+PLURAL | V2 atsver=outweigh | O2 trūkumus=drawback+PLURAL .
@@ -432,7 +484,9 @@ careful-claims:
       also: (S M-C) V , L2 S2 V2 O2 / S V M C , L2 (S2 O2 V2 / O2 V2 S2)
     partial-denial.5:
       say: S zinošākie=knowledgeable+SUPERLATIVE eksperti=expert+PLURAL | T ne=not@partial-denial-with(ne_vienmēr) vienmēr=always | V ir=be | C labākie=good+SUPERLATIVE skolotāji=teacher+PLURAL .
-      also: T S V C
+      also:
+        - T S V C
+        - C T V S
       not: ir > būt / esam / esat @verb-agrees
     story.1:
       say: M bažu=qualm+GENITIVE>apprehensive pilns=full>feel , | S Leo=leo | V lūdza=ask-request+PAST | R@receiver-after-verb Sārai=sara+DATIVE | O@object-after-verb atklātu=candid viedokli=opinion par=about sava=own:savs>his romāna=novel+GENITIVE pirmo=first nodaļu=chapter .
@@ -475,7 +529,9 @@ negotiating:
       also: S (V M O) , L2 (S2 (T2 V2 R2) / T2 S2 V2 R2) / L2 S2 (T2 V2 R2) , S (V M O)
     setting-terms.3:
       say: S apmeklētāji=visitor+PLURAL | V drīkst=may-allowed | Vb ieiet=enter | P laboratorijā=laboratory+LOCATIVE | L2 ar_nosacījumu=on-condition-that@provided-with(ar_nosacījumu) , ka=that-clause | S2 [ viņi=they ] | V2 ievēro=comply | O2 drošības=safety+GENITIVE noteikumus=rule+PLURAL .
-      also: (S P) V Vb L2 S2 V2 O2 / L2 S2 V2 O2 , S V Vb P
+      also:
+        - (S P) V Vb L2 S2 V2 O2 / L2 S2 V2 O2 , S V Vb P
+        - S V P Vb L2 S2 V2 O2
       not: ievēro > ievērot / ievēroju / ievērojam @verb-agrees
     setting-terms.4:
       say: S viņa=she | V novēlēja=bequeath+PAST | O [ savu=own:savs>her ] māju=house | R pilsētai=town+DATIVE | L2 ar_nosacījumu=on-condition-that@provided-with(ar_nosacījumu) , ka=that-clause | S2 tā=it | V2 kļūs=become+FUTURE | C2 par=as:par bibliotēku=library .
@@ -491,7 +547,9 @@ negotiating:
     taking-precautions.2:
       say: E mums=we+DATIVE | T šodien=today | V [ ir=AUXILIARY ] jāapstiprina=must+confirm | O rezervācija=booking , | L2 citādi=otherwise@otherwise-with(citādi) | S2 [ mēs=we ] | V2 zaudēsim=forfeit+FUTURE | O2 [ savu=own:savs>our ] iemaksu=deposit .
       clauses: 2=main
-      also: (E (T V O) / T E V O / O E (V T)) , L2 S2 (V2 O2)
+      also:
+        - (E (T V O) / T E V O / O E (V T)) , L2 S2 (V2 O2)
+        - (E T O) V , L2 S2 (V2 O2)
       not: citādi > cits / citāds / citur @otherwise-with(citādi)
     taking-precautions.3:
       say: S [ es=i ] | V atnesu=bring+PAST | O dažus=a-few paraugus=sample+PLURAL | L2 gadījumam=case+DATIVE>in-case@in-case-with(gadījumam) , ja=if>in-case | S2 klienti=client+PLURAL | V2 gribēs=want+FUTURE | V2b salīdzināt=compare | O2 krāsas=color+PLURAL .
@@ -499,7 +557,9 @@ negotiating:
     taking-precautions.4:
       say: P šajā=this tirgū=market+in | E [ tev=you+DATIVE ] | V [ ir=AUXILIARY ] jākaulējas=must+haggle , | L2 citādi=otherwise@otherwise-with(citādi) | S2 [ tu=you ] | V2 maksāsi=pay+FUTURE | M2 divreiz=twice vairāk=more>much .
       clauses: 2=main
-      also: E (P V) , L2 S2 V2 M2
+      also:
+        - E (P V) , L2 S2 V2 M2
+        - (P E) V , L2 S2 M2 V2
       not: maksāsi > maksāji @tense-matches-time / maksāt / maksāšu @verb-agrees
     taking-precautions.5:
       say: X [ lūdzu=please ] , | M@manner-before-verb skaidri=clearly | V formulējiet=formulate+IMPERATIVE | O [ savas=own:savs>your ] prasības=requirement+PLURAL , | L2 citādi=otherwise@otherwise-with(citādi) | T2 jau=already no=from sākuma=outset | V2 būs=exist+FUTURE | S2@existing-thing-after-verb pārpratumi=misunderstanding+PLURAL .
@@ -539,8 +599,10 @@ drama:
       notes: only-after-with(tikai_tad) emphasis-first
   sentences:
     instant-succession.1:
-      say: L2 tikko=no-sooner@as-soon-as-with(tikko) | S2 [ mēs=we ] | V2 bijām=AUXILIARY+PAST iekāpuši=climb:iekāpt+PARTICIPLE | P2 kanoe=canoe laivā=boat+in , | S tā=it | V sāka=begin+PAST | Vb grimt=sink-verb .
-      also: L2 S2 P2 V2 , S V Vb
+      say: L2 tikko=no-sooner@as-soon-as-with(tikko) | S2 [ mēs=we ] | V2 bijām=AUXILIARY+PAST iekāpuši=climb:iekāpt+PARTICIPLE | P2 kanoe=canoe [ laivā=boat+in ] , | S tā=it | V sāka=begin+PAST | Vb grimt=sink-verb .
+      also:
+        - L2 S2 P2 V2 , S V Vb
+        - S V Vb , L2 S2 V2 P2
       not: iekāpuši > iekāpt / iekāpa @verb-form-after(bijām,PARTICIPLE) / iekāpis @verb-agrees
     instant-succession.2:
       say: L2 tikko=no-sooner@as-soon-as-with(tikko) | S2 vētra=storm | V2 sasniedza=reach+PAST | O2 pilsētu=town , | S gaismas=light-lamp+PLURAL | V sāka=begin+PAST | Vb mirgot=flicker .
@@ -548,29 +610,35 @@ drama:
       not: sasniedza > sasniegs @tense-matches-time / sasniegt / sasniedzu @verb-agrees
     instant-succession.3:
       say: S [ es=i ] | X tik_tikko=barely>hardly@as-soon-as-with(tik_tikko_…_kad) | V biju=AUXILIARY+PAST | Vb atvēris=open+PARTICIPLE | O vārtus=gate , | L2 kad=when-link | O2 man=i+DATIVE | V2@verb-before-new-subject uzbruka=attack+PAST | S2@new-subject-last nikna=ferocious zoss=goose .
-      also: (S (X V) / X S V) Vb O , L2 (O2 V2 S2 / S2 (O2 V2))
+      also:
+        - (S (X V) / X S V) Vb O , L2 (O2 V2 S2 / S2 (O2 V2))
+        - S X (V O) Vb , L2 (O2 V2 S2 / S2 (O2 V2))
       not: kad > nekā / kas / lai @fixed-pair(tik_tikko,kad)
     instant-succession.4:
       say: L2 tikko=no-sooner@as-soon-as-with(tikko) | S2 viņi=they | V2 bija=AUXILIARY+PAST nopirkuši=buy:nopirkt+PARTICIPLE | O2 akcijas=share-stock+PLURAL , | S cena=price | V strauji_kritās=plummet+PAST .
       also: S V , L2 S2 (V2 O2) / L2 S2 (V2 O2) , (S V)
     instant-succession.5:
       say: S Toms=tom | X tik_tikko=barely@as-soon-as-with(tik_tikko_…_kad) | V bija=AUXILIARY+PAST | Vb nolicis=put+PARTICIPLE | O zivi=fish | P uz=on galda=table , | L2 kad=when-link | O2 tai=it+DATIVE | V2@verb-before-new-subject uzklupa=pounce+PAST | S2@new-subject-last kaķis=cat .
-      also: (S (X V) / X S V) Vb (O P) , L2 (O2 V2 S2 / S2 (O2 V2))
+      also:
+        - (S (X V) / X S V) Vb (O P) , L2 (O2 V2 S2 / S2 (O2 V2))
+        - S (X V) (O Vb P) , L2 (O2 V2 S2 / S2 (O2 V2))
     not-until-then.1:
-      say: T@emphasis-first tikai=only@only-after-with(tikai_pēc_tam) pēc_tam=after:pēc_tam , | L2 kad=when-link | V2 biju=AUXILIARY+i+PAST samaksājis=pay:samaksāt+PARTICIPLE , | S [ es=i ] | V sapratu=realize+PAST , | C3 cik=how:cik naivs=naive | V3@verb-after-opener biju=be+i+PAST [ bijis=be+PARTICIPLE ] .
+      say: T@emphasis-first tikai=only@only-after-with(tikai_pēc_tam) [ pēc_tam=after:pēc_tam ] , | L2 kad=when-link | V2 biju=AUXILIARY+i+PAST samaksājis=pay:samaksāt+PARTICIPLE , | S [ es=i ] | V sapratu=realize+PAST , | C3 cik=how:cik naivs=naive | V3@verb-after-opener biju=be+i+PAST [ bijis=be+PARTICIPLE ] .
       clauses: 3=O
       also: (S V , C3 V3 , / C3 V3 , S V) T , L2 V2 / T , L2 S V2 , V , C3 V3 / T , L2 V2 , V , C3 S V3
     not-until-then.2:
       say: T@emphasis-first tikai=only@only-after-with(tikai_tad) [ tad=then ] , | L2 kad=when-link>until | S2 migla=fog | V2 izklīda=clear-disperse+PAST , | S [ mēs=we ] | V ieraudzījām=see:ieraudzīt+PAST | O pils=castle+GENITIVE siluetu=silhouette .
       also: (S V O / (S O) V) T , L2 (S2 V2) / T , L2 V2 S2 , S V O
-      not: kad > kas / līdz / lai @fixed-pair(tad,kad)
+      not: kad > kas / ka / lai @fixed-pair(tad,kad)
     not-until-then.3:
       say: T@emphasis-first tikai=only@only-after-with(tikai_pēc) pēc=after ilgas=long:ilgs izmeklēšanas=investigation | S direktors=director | V atzinās=admit:atzīties+PAST | O kukuļu=bribe+PLURAL+GENITIVE ņemšanā=take+VERBAL_NOUN+LOCATIVE .
       also: (S V O / (S O) V) T / S T V O
       not: izmeklēšanas > izmeklēšana / izmeklēšanu / izmeklēšanai @preposition-takes-case(pēc,GENITIVE)
     not-until-then.4:
       say: S šīs=this+PLURAL sēklas=seed+PLURAL | V nedīgs=not+sprout+FUTURE , | L2 kamēr=while>until@until-with(kamēr_…_ne-) | S2 augsne=soil | V2 nebūs=not+be+FUTURE | C2 pietiekami=enough silta=warm .
-      also: L2 S2 V2 C2 , S V / S V , L2 V2 C2 S2
+      also:
+        - L2 S2 V2 C2 , S V / S V , L2 V2 C2 S2
+        - S , L2 S2 V2 C2 , V
       not: nebūs > nebija @tense-matches-time / nebūt / nebūšu @verb-agrees
     not-until-then.5:
       say: T@emphasis-first tikai=only@only-after-with(tikai_tad) [ tad=then ] , | L2 kad=when-link | V2 sasniegsiet=reach+you-plural+FUTURE | O2 virsotni=summit , | S [ jūs=you-plural ] | V redzēsiet=see+FUTURE | O visu=whole panorāmu=panorama .
@@ -606,14 +674,22 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S viņš=he | V runā=speak>talk | M ar=with [ saviem=own:savs>his ] kolēģiem=colleague+PLURAL | X@focus-last [ tā=thus ] , | L2 it_kā=as-if@as-if-with(it_kā) | S2 tie=they:tie | V2 būtu=be+CONDITIONAL | C2 viņa=his padotie=subordinate+PLURAL .
-      also: (S M) V X , L2 S2 V2 C2
+      also:
+        - (S M) V X , L2 S2 V2 C2
+        - S (X V) M , L2 S2 V2 C2
       not: būtu > būt / būs / bija @verb-form-after(it_kā,CONDITIONAL)
     imagined-likeness.2:
       say: S viņa=she | M pašapmierināti=smugly | V pasmaidīja=smile+PAST , | L2 it_kā=as-if@as-if-with(it_kā) | V2 būtu=AUXILIARY+CONDITIONAL zinājusi=know+PARTICIPLE | O2 atbildi=answer-noun | T2@focus-last [ jau=already ] no=from sākuma=beginning .
-      also: S (M V) , L2 (V2 O2 T2)
+      also:
+        - S (M V) , L2 (V2 O2 T2)
+        - viņa pašapmierināti pasmaidīja, it kā būtu atbildi zinājusi jau no sākuma.
+        - viņa pašapmierināti pasmaidīja, it kā būtu jau no sākuma zinājusi atbildi.
     imagined-likeness.3:
-      say: M kāpēc=why | S [ tu=you ] | V skaties=look | O uz=to>at mani=i | X@focus-last [ tā=thus ] , | L2 it_kā=as-if@as-if-with(it_kā) | S2 es=i | V2 būtu=AUXILIARY+CONDITIONAL pateicis=say:pateikt+PARTICIPLE | O2 kaut_ko=something netaktisku=insensitive ?
-      also: M S (V O X) , L2 S2 V2 O2
+      say: M kāpēc=why | S [ tu=you ] | V skaties=look | O uz=to>at mani=i | X@focus-last [ tā=thus ] , | L2 it_kā=as-if@as-if-with(it_kā) | S2 [ es=i ] | V2 būtu=AUXILIARY+CONDITIONAL pateicis=say:pateikt+PARTICIPLE | O2 kaut_ko=something netaktisku=insensitive ?
+      also:
+        - M S (V O X) , L2 S2 V2 O2
+        - kāpēc tu skaties uz mani tā, it kā es būtu kaut ko netaktisku pateicis?
+        - kāpēc tu uz mani skaties tā, it kā es būtu kaut ko netaktisku pateicis?
       not: pateicis > pateikt / pateicu @verb-form-after(būtu,PARTICIPLE) / pateikusi @form-matches-speaker
     imagined-likeness.4:
       say: S vecā=old veļasmašīna=washing-machine | V dārd=rumble | X@focus-last [ tā=thus ] , | L2 it_kā=as-if@as-if-with(it_kā) | P2 caur=through virtuvi=kitchen | V2@verb-before-new-subject brauktu=go:braukt+CONDITIONAL>pass | S2@new-subject-last vilciens=train .
@@ -631,16 +707,22 @@ likeness:
       also:
         - L2 S2 V2 V2b O2 , S O V / L2 O2 V2 V2b S2 , O V S
         - L2 S2 , S V2 V2b O2 / S V2 V2b O2 L2 S2 ~O ~V
+        - tāpat kā dziesma var raisīt atmiņas, pazīstama smarža arī to var.
+        - S V2 V2b O2 , L2 O V S2
     drawing-a-parallel.3:
       say: L2 tāpat_kā=just-as@just-as-with(tāpat_kā) | S2 parazīti=parasite+PLURAL | V2 vājina=weaken | O2 koku=tree , | L@correlative-opens-main(tā) [ tā=thus ] | S viltus=deceit | V [ vājina=weaken ] | O draudzību=friendship .
       also: S V2 O , L2 S2 V O2
       not: tāpat_kā > tāpat_nekā / tāpat_ka / tāds_kā @fixed-expression(tāpat_kā)
     drawing-a-parallel.4:
       say: L2 tāpat_kā=just-as@just-as-with(tāpat_kā) | S2 es=i | V2 mācījos=learn+PAST | O2 no=from [ savas=own:savs>my ] priekšgājējas=predecessor:priekšgājēja , | L@correlative-opens-main(tā) [ tā=thus ] | S jūs=you:jūs+POLITE | V mācīsieties=learn+FUTURE | O no=from manis=i .
-      also: S V O , L2 S2 V2 O2
+      also:
+        - S V O , L2 S2 V2 O2
+        - L2 S2 (V2 O2) , L S O V
     drawing-a-parallel.5:
       say: S bērni=child+PLURAL | V meklē=look-for>rely | O mierinājumu=reassurance | P pie=at vecākiem=parent:vecāki+PLURAL , | L2 tāpat_kā=just-as@just-as-with(tāpat_kā) | S2 augi=plant+PLURAL | V2 meklē=look-for>rely | O2 gaismu=light .
-      also: S (V O P) , L2 S2 V2 O2 / L2 S2 V O2 , S (V2 O P)
+      also:
+        - S (V O P) , L2 S2 V2 O2 / L2 S2 V O2 , S (V2 O P)
+        - S (V O P) , L2 S2 – O2 ~V2
       not: tāpat_kā > tāpat_nekā / tāpat_ka / tāds_kā @fixed-expression(tāpat_kā)
     story.1:
       say: S Toma=tom+GENITIVE jaunā=new mācekle=apprentice:mācekle | V vērās=stare+PAST | O savā=own:savs>her piededzinātajā=burn+PARTICIPLE mērcē=sauce+in , | L2 it_kā=as-if | V2@verb-before-new-subject būtu=AUXILIARY+CONDITIONAL pienācis=arrive:pienākt+PARTICIPLE>end-verb | S2@new-subject-last pasaules=world+GENITIVE gals=end .
@@ -692,14 +774,17 @@ degrees:
       not: amatieris > amatierī / amatierim / amatiera @subject-case(NOMINATIVE)
     even-less-likely.5:
       say: S viņš=he | T nekad=never | V neizrādīja=not+show:izrādīt+PAST | O [ nekādu=none>any ] nožēlu=remorse , | L2 kur_nu_vēl=let-alone@let-alone-with(kur_nu_vēl) | V2 atvainojās=apologize+PAST | O2 par=for:par [ savu=own:savs>his ] nepiedodamo=inexcusable uzvedību=behavior .
-      also: (T S V O / (S O) T V) , L2 V2 O2
+      also:
+        - (T S V O / (S O) T V) , L2 V2 O2
+        - S T O V , L2 V2 O2
     correcting-an-impression.1:
       say: S ciema_iedzīvotāji=villager+PLURAL | X nebūt=far-from:nebūt@far-from-with(nebūt) | V nebija=not+be+PAST | C naidīgi=hostile , | L2 bet=but | V2 uzaicināja=invite+PAST | O2 mūs=we+ACCUSATIVE | P2 uz=to kopīgu=together:kopīgs>share maltīti=meal .
       clauses: 2=main
       also: S (X V) C , L2 (V2 O2) P2
       not: nebija > bija @negative-concord(nebūt) / nebiju / nebijām @verb-agrees
     correcting-an-impression.2:
-      say: S šī=this gredzena=ring+GENITIVE vērtība=value | V ir=be | C ne=not tik=so-degree@not-so-much-with(ne_tik_daudz_…_cik) daudz=much finansiāla=financial , | Cb cik=as:cik sentimentāla=sentimental .
+      say: S šī=this gredzena=ring+GENITIVE vērtība=value | V ir=be | C ne=not tik=so-degree@not-so-much-with(ne_tik_daudz_…_cik) [ daudz=much ] finansiāla=financial , | Cb cik=as:cik sentimentāla=sentimental .
+      also: šī gredzena vērtība ne tik daudz ir finansiāla, cik sentimentāla.
       not: cik > par / ka / tik @fixed-pair(ne_tik_daudz,cik)
     correcting-an-impression.3:
       say: S šīs=this+PLURAL birokrātiskās=bureaucratic procedūras=procedure+PLURAL | X nevis=not:nevis>far-from@far-from-with(nevis_…_bet) | V taupa=save-economize | O laiku=time , | L2 bet=but | M2@manner-before-verb ārkārtīgi=enormously | V2 sarežģī=complicate | O2 mūsu=our darbu=work-noun .
@@ -710,7 +795,7 @@ degrees:
         - šīs birokrātiskās procedūras nevis taupa mūsu laiku, bet ārkārtīgi sarežģī darbu.
       not: bet > un / vai / nekā @fixed-pair(nevis,bet)
     correcting-an-impression.4:
-      say: S viņas=her panākumi=success | V izriet=follow-logically>come | M ne=not tik=so-degree@not-so-much-with(ne_tik_daudz_…_cik) daudz=much no=from veiksmes=luck , | Mb cik=as:cik [ no=from ] apzinīga=conscientious darba=work-noun .
+      say: S viņas=her panākumi=success | V izriet=follow-logically>come | M ne=not tik=so-degree@not-so-much-with(ne_tik_daudz_…_cik) [ daudz=much ] no=from veiksmes=luck , | Mb cik=as:cik [ no=from ] apzinīga=conscientious darba=work-noun .
       also: viņas panākumi ne tik daudz izriet no veiksmes, cik no apzinīga darba.
     correcting-an-impression.5:
       say: S jūsu=your:jūsu+POLITE grāmata=book | X nebūt=far-from:nebūt@far-from-with(nebūt) | V nav=not+be | C virspusēja=superficial – | S2 tā=it | V2 izvirza=raise-question | O2 dziļus=profound jautājumus=question+PLURAL par=about netaisnību=injustice .

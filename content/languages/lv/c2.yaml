@@ -28,7 +28,10 @@ understatement:
       not: vērtības > vērtība / vērtību / vērtībai @preposition-takes-case(bez,GENITIVE)
     double-negative.3:
       say: S izlīgums=reconciliation starp=between abām=both>two ģimenēm=family+PLURAL | V nav=not+be@double-negative | C neiespējams=impossible | T@focus-last pat=even tagad=now .
-      also: (S T) V C / T V C S
+      also:
+        - (S T) V C / T V C S
+        - S V T C
+        - pat tagad starp abām ģimenēm izlīgums nav neiespējams.
       not: neiespējams > neiespējama / neiespējamu / neiespējamas @adjective-agrees
     double-negative.4:
       say: S [ es=i ] | V nevaru=not+can | Vb teikt=say , | L2 ka=that-clause | V2 neizjustu=not+feel:izjust+CONDITIONAL@double-negative | O2 [ nekādu=none ] nostalģiju=nostalgia pēc=after>for [ saviem=own:savs>my ] studiju=study:studijas>student gadiem=year+PLURAL .
@@ -45,6 +48,7 @@ understatement:
         - trīs vienā nedēļā pazaudēti lietussargi diez vai ir nekļūdīgas atmiņas pierādījums.
         - vienā nedēļā pazaudēti trīs lietussargi diez vai ir nekļūdīgas atmiņas pierādījums.
         - diez vai trīs vienā nedēļā pazaudēti lietussargi ir nekļūdīgas atmiņas pierādījums.
+        - T S X V C
       not: diez_vai > vai_diez / diez_ja / diezgan_vai @fixed-expression(diez_vai)
     dry-irony.2:
       say: S mūsu=our viesnīca=hotel starp=between lidostu=airport un=and šoseju=highway | X nebūt=anything-but:nebūt@understatement-with(nebūt_nebija) | V nebija=not+be+PAST | C mierīga=tranquil .
@@ -63,7 +67,9 @@ understatement:
       not: greznas > grezna / grezni / grezns @adjective-agrees
     dry-irony.5:
       say: S viņas=her skaidrojums=explanation , | M@aside-after-phrase pilns=full ar=with tehnisku=technical žargonu=jargon , | E iesācējam=beginner+DATIVE | X nebūt=anything-but:nebūt@understatement-with(nebūt_nebija) | V nebija=not+be+PAST | C noderīgs=helpful .
-      also: S , M , (X V (C E) / E V X C) / E S , M , X V C / M , S E X V C
+      also:
+        - S , M , (X V (C E) / E V X C) / E S , M , X V C / M , S E X V C
+        - viņas skaidrojums, ar tehnisku žargonu pilns, iesācējam nebūt nebija noderīgs.
     story.1:
       say: T pēc=after vairāku=several stundu=hour+PLURAL+GENITIVE rūpīga=painstaking darba=work-noun | S Omars=omar | V pasniedza=serve+PAST | R Sārai=sara+DATIVE | O pilnīgi=completely melnu=black dzimšanas_dienas=birthday kūku=cake .
     story.2:
@@ -107,7 +113,9 @@ speeches:
     rhetorical-question.2:
       say: O ko=what@rhetorical-question | Ob par=about mums=we | V domās=think+FUTURE | S@focus-last pēcteči=posterity , | L2 ja=if | S2 [ mēs=we ] | V2 izšķērdēsim=squander+FUTURE | O2 visu=everything , | O3 ko=RELATIVE+ACCUSATIVE | V3 esam=AUXILIARY+we mantojuši=inherit+PARTICIPLE ?
       clauses: 3=in-O2
-      also: O (Ob V S) , L2 S2 V2 O2 , O3 V3 / L2 S2 V2 O2 , O3 V3 , O (Ob V S)
+      also:
+        - O (Ob V S) , L2 S2 V2 O2 , O3 V3 / L2 S2 V2 O2 , O3 V3 , O (Ob V S)
+        - O (Ob V S) , L2 V2 O2 , O3 S2 V3
     rhetorical-question.3:
       say: S kāds=what:kāds [ gan=EMPHASIS@rhetorical-question ] labums=use-benefit | V [ ir=be ] | M no=from liela=great-degree talanta=talent | Mb bez=without neatlaidības=tenacity | V2@infinitive-first pabeigt=finish | O2 darbu=work-noun ?
       clauses: 2=in-Mb
@@ -119,7 +127,9 @@ speeches:
     rhetorical-question.4:
       say: M kā=how | X@particle-second(gan) [ gan=EMPHASIS@rhetorical-question ] | S es=i | V varētu=can+CONDITIONAL | Vb attaisnot=condone | O tik=so-degree>such cietsirdīgu=callous rīcību=behavior:rīcība | L2 un=and | T2 joprojām=still>nevertheless | V2 saukt=call-name | O2 sevi=self | C2 par=as:par ārsti=doctor:ārste ?
       clauses: 2=main
-      also: M (X S) V Vb O L2 (T2 (V2 O2) / O2 T2 V2) C2
+      also:
+        - M (X S) V Vb O L2 (T2 (V2 O2) / O2 T2 V2) C2
+        - M X S (V O) Vb L2 T2 (V2 O2) C2
     rhetorical-question.5:
       say: X [ vai=QUESTION ] | S [ jūs=you-plural ] | Xb tiešām=really@rhetorical-question | V ticat=believe , | L2 ka=that-clause | S2 tīrs=clean ūdens=water | V2 ir=be | C2 tikai=only prece=commodity kā=like-similar jebkura=any cita=other ?
       clauses: 2=O
@@ -128,13 +138,16 @@ speeches:
     balanced-opposites.1:
       say: O@topic-first uzticību=trust-noun | V veido=build@parallel-halves | T@duration-after-verb daudzu=many:daudzi gadu=year+PLURAL+GENITIVE laikā=during , | L2 bet=but | V2 zaudē=lose:zaudēt | T2@duration-after-verb dažās=a-few sekundēs=second-time+PLURAL+in .
       clauses: 2=main
-      not: zaudē > zaudēt / zaudējot / zaudēts @parallel-halves
+      also: (O V T / O T V / T (O V) / V O T) , L2 (V2 T2)
+      not: zaudē > zaudēt / zaudēšana / zaudēts @parallel-halves
     balanced-opposites.2:
       say: S slava=fame | V ir=be | C skaļa=loud un=and gaistoša=ephemeral , | L2 bet=but>whereas@parallel-halves | S2 īsta=genuine draudzība=friendship | V2 [ ir=be ] | C2 klusa=quiet un=and paliekoša=lasting .
       clauses: 2=main
       also:
         - S2 V C2 , L2 S V2 C
         - slava ir gaistoša un skaļa, bet īsta draudzība ir paliekoša un klusa.
+        - slava ir gaistoša un skaļa, bet īsta draudzība ir klusa un paliekoša.
+        - slava ir skaļa un gaistoša, bet īsta draudzība ir paliekoša un klusa.
       not: klusa > kluss / klusi / klusu @adjective-agrees
     balanced-opposites.3:
       say: S [ mēs=we ] | V esam=AUXILIARY nākuši=come+PARTICIPLE | L2 nevis=not:nevis@parallel-halves | V2@infinitive-first apraudāt=lament | O2 pagātni=past-noun , | L3 bet=but-rather:bet [ gan=EMPHASIS ] | V3@infinitive-first gatavoties=prepare:gatavoties | O3 nākotnei=future+DATIVE .
@@ -147,6 +160,7 @@ speeches:
       also:
         - S M V Vb O , L2 M2 V2 V2b O2 / M2 S V Vb O2 , L2 M V2 V2b O / O S V Vb M , L2 O2 V2 V2b M2 / S V Vb O M , L2 V2 V2b O2 M2
         - (M S) V Vb O , L2 M2 – O2 ~V2b
+        - M S V O Vb , L2 M2 V2 (O2 V2b)
     balanced-opposites.5:
       say: M ar=with katru=every jaunu=new draugu=friend | S mūsu=our bēdas=sorrow | V sarūk=diminish@parallel-halves | L2 un=and | S2 [ mūsu=our ] prieki=joy+PLURAL | V2 vairojas=multiply .
       clauses: 2=main
@@ -200,7 +214,9 @@ contracts:
     rights-and-duties.3:
       say: S līgums=contract | V paredz=stipulate@formal-duty-with(paredzēt) , | L2 ka=that-clause | O2@topic-first katrs=every rēķins=invoice | E2 [ mums=we+DATIVE ] | V2 [ ir=AUXILIARY ] jāsamaksā=must+pay:samaksāt | T2@focus-last trīsdesmit=thirty dienu=day+PLURAL+GENITIVE laikā=within .
       clauses: 2=O
-      also: S V , L2 (E2 (O2 V2 T2) / O2 E2 T2 V2 / T2 E2 V2 O2)
+      also:
+        - S V , L2 (E2 (O2 V2 T2) / O2 E2 T2 V2 / T2 E2 V2 O2)
+        - S V , L2 (O2 E2 T2) V2
     rights-and-duties.4:
       say: M@topic-first kā=as vienīgajai=sole mantiniecei=beneficiary:mantiniece+DATIVE | E jums=you:jūs+POLITE+DATIVE | V ir=be>have | S tiesības=right-entitlement@formal-right-with(ir_tiesības) | V2@infinitive-first pieņemt=accept | O2 mantojumu=inheritance | L3 vai=or | O3 no=from tā=it | V3 atteikties=refuse .
       clauses: 2=in-S 3=beside-2
@@ -220,15 +236,19 @@ contracts:
     remote-condition.3:
       say: L2 ja=if | X2 [ tomēr=nevertheless>unlikely@remote-condition-with(ja_tomēr) ] | V2@verb-before-new-subject rastos=arise+CONDITIONAL>case | S2@new-subject-last strīds=dispute , | C@topic-first par=as:par starpnieci=intermediary:starpniece>mediate | V kļūs=become+FUTURE>mediate | S@new-subject-last neatkarīga=independent eksperte=expert:eksperte .
       also: L2 (X2 (V2 S2) / S2 X2 V2) , (C V S / S V C) / (C V S / S V C) , L2 (X2 (V2 S2) / S2 X2 V2)
-      not: rastos > rasties / radies / rodoties @form-needed(CONDITIONAL)
+      not: rastos > rasties / radusies / rašanās @form-needed(CONDITIONAL)
     remote-condition.4:
       say: L2 [ gadījumā=case+in>if@remote-condition-with(gadījumā_…_ja) ] , ja=if | V2@verb-before-new-subject radīsies=arise+FUTURE | S2 [ jebkādas=any:jebkāds ] šaubas=doubt-noun | M par=about gleznas=painting+GENITIVE autentiskumu=authenticity , | S [ mēs=we ] | V atmaksāsim=refund-verb+FUTURE | O pilnu=full>whole cenu=price .
-      also: L2 M V2 S2 , S V O / S V O , L2 (V2-S2 M)
+      also:
+        - L2 M V2 S2 , S V O / S V O , L2 (V2-S2 M)
+        - L2 S2 (M V2) , S V O
     remote-condition.5:
       say: L2 ja=if | S2 pircēji=buyer+PLURAL | V2 atkāptos=withdraw+CONDITIONAL@remote-condition-with(ja_…_-tos) | O2 no=from darījuma=sale:darījums , | S viņi=they | M neatgriezeniski=irrevocably | V zaudētu=forfeit+CONDITIONAL | O [ savu=own:savs>their ] iemaksu=deposit .
       also:
         - L2 S2 (V2 O2) , S (M V O) / S2 (M V O) , L2 S (V2 O2)
         - S2 M V O , L2 V2 O2 ~S
+        - L2 S (V2 O2) , S2 (M V O)
+        - L2 V2 O2 , S2 M V O / S2 , L2 V2 O2 , M V O ~S
       not: zaudētu > zaudēja / zaudēt / zaudējuši @form-needed(CONDITIONAL)
     story.1:
       say: L2 pirms=before | S2 Silvas_kungs=mr-silva | V2 atstāja=leave-behind+PAST | O2 kaķi=cat | P2 pie=at>with Mijas=mia , | S viņš=he | V pasniedza=hand-verb+PAST | R viņai=she+DATIVE | O detalizētu=detailed līgumu=contract .
@@ -279,10 +299,14 @@ research:
     to-what-extent.4:
       say: S [ es=i ] | V nebiju=not+AUXILIARY+PAST>underestimate pietiekami=enough>underestimate novērtējusi=value-verb+PARTICIPLE>underestimate , | M2 cik=how:cik lielā=great-degree mērā=extent+in>degree@extent-with(cik_lielā_mērā) | S2 mani=my [ pašas=own ] aizspriedumi=preconception+PLURAL | V2 var=can | V2b sagrozīt=skew | O2 rezultātus=result+PLURAL .
       clauses: 2=O
-      also: S V , M2 (O2 V2 V2b S2 / S2 V2 O2 V2b)
+      also:
+        - S V , M2 (O2 V2 V2b S2 / S2 V2 O2 V2b)
+        - es pietiekami nebiju novērtējusi, cik lielā mērā mani pašas aizspriedumi var sagrozīt rezultātus.
     to-what-extent.5:
       say: M cik=how:cik lielā=great-degree mērā=extent+in@extent-with(cik_lielā_mērā) | S jūsu=your:jūsu+POLITE prognožu=forecast+PLURAL+GENITIVE precizitāte=accuracy | V [ ir=be ] atkarīga=depend | O no=from vietējiem=local meteoroloģiskajiem=meteorological datiem=data ?
-      also: M O V S
+      also:
+        - M O V S
+        - M S O V
       not: lielā > liels / lielu / lielam @adjective-agrees
     denying-an-inference.1:
       say: S korelācija=correlation starp=between divām=two lietām=thing+PLURAL | X [ vēl=yet ] | V nenozīmē=not+mean@deny-inference-with(vēl_nenozīmē) , | L2 ka=that-clause | S2 viena=one | V2 izraisa=cause | O2 otru=other:otrs .
@@ -349,34 +373,40 @@ diplomacy:
     softened-disagreement.2:
       say: S [ es=i ] | V saprotu=understand | O tavu=your sarūgtinājumu=frustration , | L2 taču=but:taču | V2 neesmu=not+be+i@soften-with(neesmu_pārliecināts) | C2 pārliecināts=certain , | L3 ka=that-clause | S3 viņš=he | V3 rīkojās=act+PAST | M3 aiz=because-of:aiz ļaunprātības=malice .
       clauses: 2=main 3=O2
-      also: (S V O / (S O) V) , L2 V2 C2 , L3 S3 V3 M3 / V O , L2 S V2 C2 , L3 S3 V3 M3
+      also:
+        - (S V O / (S O) V) , L2 V2 C2 , L3 S3 V3 M3 / V O , L2 S V2 C2 , L3 S3 V3 M3
+        - S V O , L2 V2 C2 , L3 S3 M3 V3
     softened-disagreement.3:
       say: X@comment-first ļoti_iespējams=quite-possibly , | E tev=you+DATIVE | V [ ir=be ] | S taisnība=right-person , | L2 bet=but | X2 vai=QUESTION | S2 samiernieciskāks=conciliatory+COMPARATIVE tonis=tone | R2 mums=we+DATIVE | V2 nepalīdzētu=not+help+CONDITIONAL@soften-with(vai_…_nepalīdzētu) | M2 vairāk=more ?
       clauses: 2=main
       also: (X , E / E , X ,) V S , L2 X2 (S2 (R2 V2) M2 / S2 R2 M2 V2 / R2 (M2 V2) S2)
-      not: nepalīdzētu > nepalīdzēt / nepalīdzējis / nepalīdzam @form-needed(CONDITIONAL)
+      not: nepalīdzētu > nepalīdzēt / nepalīdzēju / nepalīdzam @form-needed(CONDITIONAL)
     softened-disagreement.4:
-      say: S [ mēs=we ] | O uz=to>at šo=this jautājumu=matter | V raugāmies=look:raudzīties>see | M@focus-last mazliet=slightly@soften-with(mazliet) citādi=differently , | L2 jo=because | S2 rentabilitāte=profitability | V2 nav=not+be | C2 mūsu=our vienīgā=sole rūpe=concern:rūpe .
-      also: (O S V M / S V O M / S M V O) , L2 S2 V2 C2
+      say: S [ mēs=we ] | O uz=to>at šo=this jautājumu=matter | V raugāmies=look:raudzīties>see | M@focus-last mazliet=slightly@soften-with(mazliet) citādi=differently , | L2 jo=because | S2 rentabilitāte=profitability | V2 nav=not+be | C2 mūsu=our vienīgais=sole apsvērums=concern:apsvērums .
+      also:
+        - (O S V M / S V O M / S M V O) , L2 S2 V2 C2
+        - S O M V , L2 S2 V2 C2
     softened-disagreement.5:
       say: X varbūt=perhaps@soften-with(varbūt) | S [ es=i ] | V kļūdos=mistaken:kļūdīties , | L2 taču=but:taču | S2 šie=this+PLURAL skaitļi=figure-number+PLURAL , | X2 šķiet=seem , | V2 nepamato=not+substantiate | O2 jūsu=your:jūsu+POLITE apgalvojumu=claim-noun .
       clauses: 2=main
       also: (X S) V , L2 (S2 , X2 , (V2 O2) / X2 , S2 (V2 O2) / S2 O2 , X2 , V2)
       not: kļūdos > kļūdās / kļūdīties / kļūdies @verb-agrees
     tactful-refusal.1:
-      say: L2 lai_arī=although:lai_arī | S2 [ es=i ] | M2 ļoti=very | V2 novērtēju=appreciate | O2 jūsu=your:jūsu+POLITE dāsno=generous piedāvājumu=proposition , | E man=i+DATIVE | X diemžēl=unfortunately>regret@tactful-refusal-with(diemžēl) | V [ ir=AUXILIARY ] jāatsakās=must+decline .
+      say: L2 lai_arī=although:lai_arī | S2 [ es=i ] | M2 ļoti=very | V2 novērtēju=appreciate | O2 jūsu=your:jūsu+POLITE dāsno=generous piedāvājumu=proposition , | E [ man=i+DATIVE ] | X diemžēl=unfortunately>regret@tactful-refusal-with(diemžēl) | V [ ir=AUXILIARY ] jāatsakās=must+decline .
       also: L2 S2 M2 V2 O2 , X E V / (E X) V , L2 S2 M2 V2 O2 / L2 (S2 O2) M2 V2 , (E X) V
       not: man > mani / manis / mans @experiencer-case(DATIVE)
     tactful-refusal.2:
       say: X diemžēl=unfortunately>regret@tactful-refusal-with(diemžēl) | T šogad=this+year:šogad | E mums=we+DATIVE | V nav=not+be | S iespējas=possibility+GENITIVE>able | Vb subsidēt=subsidize | O jūsu=your:jūsu festivālu=festival .
-      also: (X T E) V S Vb O / (X E) V S (T Vb O)
+      also:
+        - (X T E) V S Vb O / (X E) V S (T Vb O)
+        - X T V S Vb O ~E
       not: iespējas > iespējai / iespējā / iespējām @negation-case(GENITIVE)
     tactful-refusal.3:
       say: S [ es=i ] | V esmu=be | C aizkustināta=touched | M par=about>by jūsu=your:jūsu uzticību=trust-noun , | L2 taču=but:taču | M2@manner-before-verb labāk=well+COMPARATIVE>prefer@soften-with(labāk) | V2 neuzņemtos=not+take:uzņemties+CONDITIONAL>not+act | O2 starpniecību=intermediary:starpniecība .
       clauses: 2=main
       also: S V C M , L2 O2 M2 V2 / V C M , L2 S M2 V2 O2
     tactful-refusal.4:
-      say: S es=i | M labprāt=gladly | V rediģētu=edit+CONDITIONAL | O antoloģiju=anthology , | L2 taču=but:taču | X2 diemžēl=unfortunately@tactful-refusal-with(diemžēl) | S2 mans=my grafiks=schedule | V2 ir=be | C2 pilns=full .
+      say: S es=i | M labprāt=gladly | V rediģētu=edit+CONDITIONAL | O antoloģiju=anthology , | L2 taču=but:taču | X2 diemžēl=unfortunately@tactful-refusal-with(diemžēl) | S2 [ mans=my ] grafiks=schedule | V2 ir=be | C2 pilns=full .
       clauses: 2=main
       also:
         - (S M V O / (S O) M V) , L2 (X2 S2) V2 C2
@@ -424,7 +454,9 @@ literature:
     setting-a-scene.1:
       say: S ezers=lake | V vizēja=shimmer+PAST@imperfective-for-ongoing | P mēnesnīcā=moonlight+in , | L2 un=and | P2 ielejā=valley+in | V2@verb-before-new-subject atbalsojās=echo-verb+PAST | S2@new-subject-last tāls=distant zvans=bell .
       clauses: 2=main
-      also: (S (V P) / P (V S)) , L2 (P2 V2 S2 / S2 (V2 P2))
+      also:
+        - (S (V P) / P (V S)) , L2 (P2 V2 S2 / S2 (V2 P2))
+        - (S V P / P (V S)) , L2 P2 S2 V2
       not: vizēja > vizēs @tense-matches-time / vizēt / vizēju @verb-agrees
     setting-a-scene.2:
       say: P augļu_dārza=orchard+GENITIVE galā=end+in | V@verb-before-new-subject stāvēja=stand+PAST@imperfective-for-ongoing | S@new-subject-last askētiska=austere māja=house ar=with ļodzīgām=rickety koka=wooden kāpnēm=staircase .
@@ -436,7 +468,9 @@ literature:
       also: (P (V S) / S V P) , L2 ((P2 S2) V2 P2b / P2 P2b V2 S2)
     setting-a-scene.4:
       say: P augstu=high-adv>high virs=over aizmigušās=asleep>sleep pilsētas=town | Pb uz=on krāšņa=ornate dzelzs=iron+GENITIVE balkona=balcony | V@verb-before-new-subject tupēja=perch+PAST@imperfective-for-ongoing | S@new-subject-last vientuļa=solitary pūce=owl .
-      also: Pb P V S / P S V Pb / S V (P Pb) / S P V Pb
+      also:
+        - Pb P V S / P S V Pb / S V (P Pb) / S P V Pb
+        - Pb V S P
     setting-a-scene.5:
       say: S paisums=tide | V atkāpās=ebb+PAST , | L2 un=and | S2 tukšā=empty osta=harbor | V2 smaržoja=smell+PAST@imperfective-for-ongoing | M2 pēc=after>of sāls=salt .
       clauses: 2=main
@@ -455,16 +489,18 @@ literature:
     foreshadowing.3:
       say: S neviens=nobody no=of mums=we | T toreiz=at-that-time | V nenojauta=not+suspect+PAST@foreshadow-with(nenojauta) , | L2 ka=that-clause | S2 maigais=gentle lietus=rain | V2 vēsta=herald | O2 gadsimta=century+GENITIVE plūdus=flood .
       clauses: 2=O
-      also: (T S V / S V T) , L2 S2 V2 O2
+      also:
+        - (T S V / S V T) , L2 S2 V2 O2
+        - toreiz no mums neviens nenojauta, ka maigais lietus vēsta gadsimta plūdus.
+        - no mums neviens toreiz nenojauta, ka maigais lietus vēsta gadsimta plūdus.
       not: nenojauta > nojauta @negative-concord(neviens) / nenojaust / nenojautu @verb-agrees
     foreshadowing.4:
-      say: S tā=it | V izrādījās=turn-out+PAST>be@foreshadow-with(izrādījās) | C viņu=their pēdējā=last kopīgā=together:kopīgs vasara=summer | T pirms=before šķelšanās=rift starp=between [ viņu=their ] ģimenēm=family+PLURAL .
-      also:
-        - T S V C
+      say: E@topic-first tai=it+DATIVE | V@verb-after-opener bija_lemts=must:būt_lemtam+PAST@foreshadow-with(bija_lemts) | Vb kļūt=become>be | C par=as:par viņu=their pēdējo=last kopīgo=together:kopīgs vasaru=summer | T pirms=before šķelšanās=rift starp=between [ viņu=their ] ģimenēm=family+PLURAL .
+      also: T E V Vb C
     foreshadowing.5:
-      say: E laikam=time+DATIVE | V bija_lemts=must:būt_lemtam+PAST@foreshadow-with(bija_lemts) | O@object-between-verbs mani=i+ACCUSATIVE | T@detail-between-verbs galu_galā=eventually | Vb attaisnot=vindicate , | L2 taču=but:taču | T2 tovakar=that+evening:tovakar | O2@object-before-verb manu=my brīdinājumu=warning | V2 uzņēma=receive:uzņemt+PAST | M2 ar=with izsmieklu=derision .
+      say: S laiks=time | O mani=i+ACCUSATIVE | T galu_galā=eventually | V attaisnos=vindicate+FUTURE@foreshadow-with(attaisnos) , | L2 taču=but:taču | T2 tovakar=that+evening:tovakar | O2@object-before-verb manu=my brīdinājumu=warning | V2 uzņēma=receive:uzņemt+PAST | M2 ar=with izsmieklu=derision .
       clauses: 2=main
-      also: ((T E) V (O Vb) / E V (T (O Vb) / O T Vb)) , L2 (T2 O2) V2 M2
+      also: ((S T) (O V) / S O (T V)) , L2 ((T2 O2) (V2 M2) / T2 V2 O2 M2)
     story.1:
       say: P virs=over upes=river | V@verb-before-new-subject gulēja=lie+PAST | S@new-subject-last migla=fog , | L2 un=and | S2 kāds=some:kāds vientulīgs=forlorn stāvs=figure-person | V2 sēdēja=sit+PAST , | V3@infinitive-first gaidīdams=wait+PARTICIPLE | O3 pēdējo=last autobusu=bus .
       clauses: 2=main 3=under-2
@@ -499,7 +535,7 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: S [ es=i ] | V nojaušu=suspect , | L2 ka=that-clause | S2 vīrietis=man , | S3 kurš=RELATIVE@nested-clauses | R3 mums=we+DATIVE | V3 pārdeva=sell+PAST | O3 šo=this antīko=antique pulksteni=clock , | V2 [ ir=AUXILIARY ] izdomājis=fabricate+PARTICIPLE | O2 visu=whole tā=its izcelsmes=origin+GENITIVE stāstu=story .
+      say: S [ es=i ] | V nojaušu=suspect , | L2 ka=that-clause | S2 vīrietis=man , | S3 kurš=RELATIVE@nested-clauses | R3 mums=we+DATIVE | V3 pārdeva=sell+PAST | O3 šo=this antīko=antique pulksteni=clock , | V2 [ ir=AUXILIARY ] izdomājis=fabricate+PARTICIPLE | O2 visu=whole [ tā=its ] izcelsmes=origin+GENITIVE stāstu=story .
       clauses: 2=O 3=in-S2
       also: S V , L2 S2 , S3 (R3 V3 O3) , (V2 O2) / S V , L2 O2 V2 S2 , S3 (R3 V3) O3
       not: kurš > kuru / kuram / kura @relative-word-form
@@ -509,6 +545,11 @@ layers:
       also:
         - S V , L2 S2 , O3 V3 S3 , V2 C2
         - kuratore atzina, ka vāze, kuru muzejs ir nopircis, bija kopija.
+        - kuratore atzina, ka vāze, kuru muzejs nopircis, ir kopija.
+        - kuratore atzina, ka vāze, kuru muzejs nopircis, bija kopija.
+        - kuratore atzina, ka vāze, kuru nopircis muzejs, ir kopija.
+        - kuratore atzina, ka vāze, kuru nopircis muzejs, bija kopija.
+        - kuratore atzina, ka vāze, kuru ir nopircis muzejs, bija kopija.
       not: kuru > kura / kurai / kurš @relative-word-form
     nested-clauses.3:
       say: X [ vai=QUESTION ] | S [ tu=you ] | V zini=know , | L2 vai=whether | S2 šoferi=driver+PLURAL , | S3 kuru=whose-link@nested-clauses kravas_mašīnas=truck+PLURAL | T3 vakar=yesterday | V3 sadūrās=collide+PAST , | T2 joprojām=still | V2 ir=be | P2 slimnīcā=hospital+in ?
@@ -517,7 +558,9 @@ layers:
     nested-clauses.4:
       say: S [ es=i ] | V priecājos=glad:priecāties , | L2 ka=that-clause | S2 nodaļa=chapter , | O3 kuru=RELATIVE+ACCUSATIVE@nested-clauses | S3 [ mana=my ] redaktore=editor | V3 uzskatīja=consider-regard+PAST | C3 par=as:par lieku=superfluous , | V2 kļuva=become+PAST | C2 par=as:par lasītāju=reader+PLURAL+GENITIVE mīļāko=favorite .
       clauses: 2=O 3=in-S2
-      also: S V , L2 C2 V2 S2 , O3 S3 V3 C3
+      also:
+        - S V , L2 C2 V2 S2 , O3 S3 V3 C3
+        - S V , L2 S2 , O3 (S3 C3 V3 / C3 V3 S3) , V2 C2
     nested-clauses.5:
       say: S ārsti=doctor+PLURAL | V brīdina=warn , | L2 ka=that-clause | S2 cilvēki=people , | S3 kuri=RELATIVE+PLURAL@nested-clauses | V3 guļ=sleep | M3 pārāk=too maz=little-amount , | V2 ir=be | C2 uzņēmīgāki=prone+COMPARATIVE | M2 pret=against>to infekcijām=infection+PLURAL .
       clauses: 2=O 3=in-S2
@@ -528,6 +571,7 @@ layers:
       also:
         - X , S V M / S V , X , M
         - lēmums, jāsaka, tika pieņemts bez jebkādas apspriešanās un pārāk ātri.
+        - S V M , X
       not: jāsaka > jāsacīt / jāteikt / jāsaku @fixed-expression(jāsaka)
     the-aside.2:
       say: S mans=my vecākais_brālis=older-brother , | S2 kurš=RELATIVE , | X2 starp_citu=incidentally@extra-information , | V2 necieš=abhor | O2 garas=long runas=speech+PLURAL , | V runāja=speak+PAST | T@duration-after-verb gandrīz=almost divas=two stundas=hour+PLURAL .
@@ -535,7 +579,7 @@ layers:
       also: S , S2 (, X2 , (V2 O2) / O2 , X2 , V2) , (V T) / X2 , S , S2 V2 O2 , V T
       not: starp_citu > starp_cits / starp_cita / pa_citu @fixed-expression(starp_citu)
     the-aside.3:
-      say: S kalnu=mountain+PLURAL+GENITIVE ceļš=road , | L2 kā=as@extra-information | S2 [ jūs=you:jūs+POLITE ] | X2 droši_vien=probably | V2 atceraties=remember , | T ziemā=winter+in | V ir=be | C bēdīgi_slavens=notoriously:bēdīgi_slavens | M ar=with savu=own:savs viltīgumu=treacherous:viltīgums .
+      say: S kalnu=mountain+PLURAL+GENITIVE ceļš=road , | L2 kā=as@extra-information | S2 [ jūs=you:jūs+POLITE ] | X2 droši_vien=probably | V2 atceraties=remember , | T ziemā=winter+in | V ir=be | C bēdīgi_slavens=notoriously:bēdīgi_slavens | M ar=with [ savu=own:savs ] bīstamību=treacherous:bīstamība .
       also: L2 S2 X2 V2 , ((S T) V C M / S V C M T) / S , L2 S2 X2 V2 , V C M T / (T S) , L2 S2 X2 V2 , V C M
     the-aside.4:
       say: S viņas=her līdzība=resemblance ar=with māti=mother – | L2 [ un=and ] | S2 es=i | V2 nepārspīlēju=not+exaggerate@extra-information – | V ir=be | C tiešām=really pārdabiska=uncanny .
@@ -580,11 +624,15 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 ja=if | V2 nebūtu=not+be+CONDITIONAL@were-it-not-with(ja_nebūtu) | S2@focus-last ikgadējās=annual dotācijas=subsidy+GENITIVE , | S teātris=theater | T [ jau=already ] sen=long-ago | V būtu=AUXILIARY+CONDITIONAL | Vb slēgts=close:slēgt+PARTICIPLE .
-      also: L2 (V2 S2) , S (T V) Vb / S (T V) Vb , L2 (V2 S2)
+      also:
+        - L2 (V2 S2) , S (T V) Vb / S (T V) Vb , L2 (V2 S2)
+        - L2 V2 S2 , (T S V Vb / S V Vb T) / S V Vb T , L2 V2 S2
       not: nebūtu > nav / nebija / nebūs @form-needed(CONDITIONAL)
     deciding-factor.2:
-      say: L2 ja=if | V2 nebūtu=not+be+CONDITIONAL@were-it-not-with(ja_nebūtu) [ bijis=be+PARTICIPLE ] | S2@focus-last jūsu=your:jūsu+POLITE gudrā=wise padoma=counsel+GENITIVE , | S es=i | V būtu=AUXILIARY+CONDITIONAL | Vb parakstījusi=sign+PARTICIPLE | O to=that līgumu=contract .
-      also: L2 V2 S2 , S (V O) Vb / S (V Vb O / (V O) Vb) , L2 V2 S2
+      say: L2 ja=if | V2 nebūtu=not+be+CONDITIONAL@were-it-not-with(ja_nebūtu) [ bijis=be+PARTICIPLE ] | S2@focus-last jūsu=your:jūsu+POLITE gudrā=wise padoma=counsel+GENITIVE , | S [ es=i ] | V būtu=AUXILIARY+CONDITIONAL | Vb parakstījusi=sign+PARTICIPLE | O to=that līgumu=contract .
+      also:
+        - L2 V2 S2 , S (V O) Vb / S (V Vb O / (V O) Vb) , L2 V2 S2
+        - L2 V2 S2 , O S V Vb / O S V Vb , L2 V2 S2
       not: padoma > padomu / padomam / padomā @negation-case(GENITIVE)
     deciding-factor.3:
       say: L2 ja=if | V2 nebūtu=not+be+CONDITIONAL@were-it-not-with(ja_nebūtu) | S2@focus-last ikdienas=daily mocību=drudgery+GENITIVE ar=with trauku=dishes+GENITIVE mazgāšanu=wash+VERBAL_NOUN , | S mans=my darbs=job | V būtu=be+CONDITIONAL | C ideāls=perfect .
@@ -598,11 +646,15 @@ near-misses:
         - bez apbrīnojamās mūsu vārtsardzes veiklības mēs būtu zaudējušas finālā.
     deciding-factor.5:
       say: L2 ja=if | V2 nebūtu=not+be+CONDITIONAL@were-it-not-with(ja_nebūtu) | S2@focus-last viņa=his kautrības=timidity+GENITIVE , | S visi=everyone | V zinātu=know+CONDITIONAL | O par=about viņa=his dotībām=aptitude mūzikā=music+in .
-      also: L2 V2 S2 , O (V S) / (S V O / O V S) , L2 V2 S2
+      also:
+        - L2 V2 S2 , O (V S) / (S V O / O V S) , L2 V2 S2
+        - L2 V2 S2 , S O V / S O V , L2 V2 S2
       not: zinātu > zina / zināja / zinās @form-needed(CONDITIONAL)
     on-the-verge.1:
       say: S uzņēmums=company | V bija=be+PAST | P uz=on sabrukuma=collapse-noun+GENITIVE sliekšņa=verge@on-the-verge-with(uz_…_sliekšņa) , | L2 kad=when-link | S2 [ kāda=some:kāds ] mecenāte=philanthropist:mecenāte | V2 samaksāja=pay:samaksāt+PAST | O2 tā=its parādus=debt+PLURAL .
-      also: S V P , L2 O2 V2 S2 / L2 S2 V2 O2 , S V P
+      also:
+        - S V P , L2 O2 V2 S2 / L2 S2 V2 O2 , S V P
+        - kad uzņēmums bija uz sabrukuma sliekšņa, kāda mecenāte samaksāja tā parādus.
       not: sliekšņa > slieksnis / slieksnī / slieksnim @preposition-takes-case(uz,GENITIVE)
     on-the-verge.2:
       say: S šīs=this+PLURAL upes=river+PLURAL | T agrāk=formerly | V mudžēja=teem+PAST | M no=from>with zivīm=fish+PLURAL , | S2 kas=RELATIVE | T2 tagad=now | V2 ir=be | P2 uz=on izmiršanas=extinction+GENITIVE robežas=border>verge@on-the-verge-with(uz_…_robežas) .
@@ -614,13 +666,19 @@ near-misses:
       also:
         - L2 V2 O2 , S T V Vb O / S T V O Vb , L2 V2 O2
         - es jau grasījos norāt savu palīgu, kad pati pamanīju savu kļūdu.
+        - T V Vb O , L2 S V2 O2
+        - kad es jau grasījos norāt savu palīgu, pamanīju pati savu kļūdu.
       not: norāt > norāju / norāšu / norājot @verb-form-after(grasīties,INFINITIVE)
     on-the-verge.4:
       say: T pēc=after gadiem=year+PLURAL ilgiem=long:ilgs minējumiem=conjecture+PLURAL | S zinātnieki=scientist+PLURAL | V ir=be | C [ pavisam=completely:pavisam ] tuvu=near:tuvu>verge@on-the-verge-with(pavisam_tuvu) | M noslēpuma=mystery+GENITIVE atšķetināšanai=unravel+VERBAL_NOUN+DATIVE .
-      also: S T V C M / S V C M T
+      also:
+        - S T V C M / S V C M T
+        - T S V M C
     on-the-verge.5:
       say: S viņa=she | V bija=be+PAST | C tik=so-degree sajūsmināta=elated | M par=about>by [ šo=this ] ziņu=news , | L2 ka=that-clause | X2 gandrīz=almost>verge@nearly-with(gandrīz) | V2 apraudājās=cry:apraudāties+PAST>tear .
-      also: (S M) V C , L2 X2 V2
+      also:
+        - (S M) V C , L2 X2 V2
+        - S V M C , L2 X2 V2
     story.1:
       say: S Toms=tom | T jau=already gandrīz=almost>verge | V bija=AUXILIARY+PAST aizmidzis=fall-asleep+PARTICIPLE , | L2 kad=when-link | S2 viņa=his suns=dog | V2 sāka=begin+PAST | M2@detail-between-verbs histēriski=hysterically | V2b riet=bark .
     story.2:
@@ -657,7 +715,7 @@ economy:
       not: ikdienā > ikdiena / ikdienu / ikdienai @parallel-halves
       notes: repeat-left-out
     leaving-out-repeats.2:
-      say: E manai=my jaunākajai_māsai=younger-sister+DATIVE | V ir=be>have | S ķēriens=knack | M uz=to>for zinātni=science , | L2 [ bet=but>and ] | E2 man=i+DATIVE – | M2@focus-last uz=to>for kulināriju=cooking .
+      say: E [ manai=my ] jaunākajai_māsai=younger-sister+DATIVE | V ir=be>have | S ķēriens=knack | M uz=to>for zinātni=science , | L2 [ bet=but>and ] | E2 man=i+DATIVE – | M2@focus-last uz=to>for kulināriju=cooking .
       clauses: 2=main
       also: E2 V S M2 , L2 E – M / E S V M , L2 E2 – M2
       not: man > es / mani / manis @experiencer-case(DATIVE)
@@ -690,7 +748,9 @@ economy:
       not: attiecīgi > attiecīgs / attiecīga / attiecīgais @word-never-changes(attiecīgi)
     former-and-latter.3:
       say: L2 ja=if | E2 [ man=i+DATIVE ] | V2 [ ir=AUXILIARY ] jāizvēlas=must+choose | O2 starp=between glaimiem=flattery un=and atklātu=candid kritiku=criticism , | S [ es=i ] | V dodu_priekšroku=prefer | O pēdējai=last+DATIVE>latter@stand-in-word(pēdējai) .
-      also: S V O , L2 E2 V2 O2
+      also:
+        - S V O , L2 E2 V2 O2
+        - L2 E2 O2 V2 , S V O
       not: pēdējai > pēdējā / pēdējo / pēdējās @verb-takes-case(dot_priekšroku,DATIVE)
     former-and-latter.4:
       say: S viņu=their dēls=son un=and meita=daughter | V studē=study | X@particle-before-focus(attiecīgi) attiecīgi=respectively@respectively-with(attiecīgi) | O zooloģiju=zoology un=and antropoloģiju=anthropology .
@@ -737,7 +797,9 @@ the-last-word:
     conceding-then-returning.1:
       say: X jāatzīst=admittedly@concede-return-with(jāatzīst,taču) , | S metode=method | V ir=be | C novecojusi=outmoded , | L2 taču=but:taču | S2 [ tā=it ] | T2 joprojām=still | V2 darbojas=work-function | M2 labāk=well+COMPARATIVE | M2b nekā=than jebkura=any cita=other .
       clauses: 2=main
-      also: (X , S V C / S , X , V C) , L2 S2 (T2 V2) M2 M2b
+      also:
+        - (X , S V C / S , X , V C) , L2 S2 (T2 V2) M2 M2b
+        - X , S V C , L2 T2 S2 V2 M2 M2b
       not: taču > nekā / lai / nevis @contrast-with(taču)
     conceding-then-returning.2:
       say: X@comment-first tiesa=true:tiesa@concede-return-with(tiesa,tomēr) , | O@topic-first daudzus=many:daudzi uzdevumus=task+PLURAL | V var=can | Vb automatizēt=automate , | L2 tomēr=however>but | S2 cilvēka=human spriestspēja=judgment | V2 paliek=remain | C2 vissvarīgākā=paramount .
@@ -754,7 +816,7 @@ the-last-word:
       also: S V , L2 S2 V2 C2 , L3 (S3 O3) V3
       not: taču > nekā / lai / nevis @contrast-with(taču)
     conceding-then-returning.5:
-      say: "X protams=of-course@concede-return-with(protams,taču) , | E mums=we+DATIVE | V bija=be+PAST>have | S [ savas=own:savs>our ] bažas=qualm , | L2 taču=but:taču | S2 fakts=fact | V2 paliek=remain | C2 fakts=fact : | S3 plāns=plan | V3 izdevās=succeed+PAST ."
+      say: "X protams=of-course@concede-return-with(protams,taču) , | E mums=we+DATIVE | V bija=be+PAST>have | S [ savas=own:savs>our ] bažas=qualm , | L2 taču=but:taču | S2 fakts=fact | V2 paliek=remain | C2 [ fakts=fact ] : | S3 plāns=plan | V3 izdevās=succeed+PAST ."
       clauses: 2=main 3=main
       also: "(E , X , V S / S E , X , V / X , S E V) , L2 S2 V2 C2 : S3 V3"
     all-the-more.1:
@@ -766,6 +828,7 @@ the-last-word:
       say: S klusums=silence | V bija=be+PAST | C vēl_jo=all-the-more:vēl_jo@all-the-more-with(vēl_jo) satraucošāks=unnerving+COMPARATIVE | L2 tāpēc=because:tāpēc_ka , ka=because:tāpēc_ka+PART | S2 māja=house | V2 bija=be+PAST | C2 pilna=full ar=with bērniem=child+PLURAL .
       also:
         - L2 S2 V2 C2 , S V C / C S V L2 S2 V2 C2
+        - klusums bija vēl jo satraucošāks tāpēc, ka māja bija ar bērniem pilna.
     all-the-more.3:
       say: S [ es=i ] | V novērtēju=value-verb | O jūsu=your:jūsu+POLITE apciemojumu=visit-noun | M@focus-last vēl_jo_vairāk=all-the-more@all-the-more-with(vēl_jo_vairāk) | L2 tāpēc=because:tāpēc_ka , ka=because:tāpēc_ka+PART | S2 [ jūs=you:jūs+POLITE ] | V2 esat=be | C2 tik=so-degree aizņemta=busy .
       also: ((S O) (V M) / S M V O) L2 S2 V2 C2 / L2 S2 V2 C2 , S (V O M)

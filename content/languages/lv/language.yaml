@@ -11,7 +11,7 @@ accepted-words: >-
   Anki Premium Omars Omar Omara Omaram Sāra Sāras Sārai Sāru Nīna Nīnas Nīnai Nīnu Nīnā Novākas
   pabūtu brīvdabā ananass ananasu ciena cukurūdens cukurūdeni samiernieciskāks satraucošāks
   nekatrā skaitāmvārds skaitāmvārdu jusīvs supīns gerundijs saistītājvārds Saistītājvārds mērāmā
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first

@@ -1048,7 +1048,7 @@ frustration: sarūgtinājums
 frying-pan: panna
 furniture: mēbeles
 future: nākotne
-gale: viesulis
+gale: vētra
 gallery: galerija
 garage: garāža
 garden: dārzs
@@ -1712,7 +1712,7 @@ dense: biezs
 derelict: nolaists
 detailed: detalizēts
 detrimental: kaitīgs
-different: dažāds
+different: atšķirīgs
 difficult: grūts
 disparaging: nievājošs
 distant: tāls
@@ -1841,7 +1841,7 @@ new: jauns
 next: nākamais
 nice: jauks
 noisy: trokšņains
-numb: stīvs
+numb: nejutīgs
 obliged: spiests
 offended: aizvainots
 old: vecs
@@ -1987,7 +1987,7 @@ calmly: mierīgi
 carefully: uzmanīgi
 clearly: skaidri
 completely: pilnīgi
-confidently: pārliecinoši
+confidently: pārliecināti
 constantly: nemitīgi
 correctly: pareizi
 desperately: izmisīgi
@@ -2071,7 +2071,7 @@ really: tiešām
 reluctantly: negribīgi
 respectively: attiecīgi
 right-direction: pa labi
-secretly: klusībā
+secretly: slepeni
 seldom: reti
 significantly: ievērojami
 silently: klusējot
