@@ -27,12 +27,12 @@ first-sentences:
       not: pi > pimë / pinë / pini @verb-agrees
     who-does-what.2:
       say: S [ unë=i ] | V flas=speak+i@verb-agrees | O anglisht=english .
-      also: V O S
+      also: V O S / O V S
       not: flas > flet / flasim / flasin @verb-agrees
       notes: subject-in-verb
     who-does-what.3:
       say: S [ ne=we ] | V kemi=have+we@verb-agrees nevojë=necessity:nevojë>need | O për=for@verb-takes-preposition(kam_nevojë,për) [ një=INDEFINITE ] taksi=taxi .
-      also: V O S
+      also: V O S / O V S
       not: kemi nevojë për > kanë nevojë për / kam nevojë për @verb-agrees / kemi nevojë me @verb-takes-preposition(kam_nevojë,për)
     who-does-what.4:
       say: S Omari=omar | V blen=buy@verb-agrees | O bukë=bread .
@@ -118,7 +118,9 @@ daily-life:
       not: në orën nëntë > në nëntë orën @word-before-word(orën,nëntë) / në ora nëntë @preposition-takes-case(në,ACCUSATIVE) / mbi orën nëntë @word-for-this-sense(në,mbi)
     saying-when.4:
       say: S [ ne=we ] | V luajmë=play+we | O futboll=soccer | T të_dielave=sunday+PLURAL@time-case(ABLATIVE) .
-      also: (S T) V O / S V T O
+      also:
+        - (S T) V O / S V T O
+        - O V T
       not: të_dielave > në të_dielave @word-not-needed(në) / mbi të_dielave @word-not-needed(mbi) / e_diela @time-case(ABLATIVE)
     saying-when.5:
       say: S [ ai=he ] | V shkruan=write | T natën=night+ACCUSATIVE@time-case(ACCUSATIVE) .
@@ -185,7 +187,9 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S [ unë=i ] | V nuk=not@negation-before-verb ha=eat | O mish=meat .
-      also: S O V / V O S
+      also:
+        - S O V / V O S
+        - O (S V)
       not: nuk ha > ha nuk @negation-before-verb / jo ha @word-for-this-sense(nuk,jo) / mos ha @word-for-this-sense(nuk,mos)
     saying-no.2:
       say: S Mia=mia | V nuk=not@negation-before-verb pi=drink | O kafe=coffee .
@@ -221,7 +225,10 @@ yes-and-no:
       also: X V P S / S X V P / P X V S / S P V
     yes-no-questions.5:
       say: X [ a=QUESTION@question-with(a) ] | V@verb-before-subject-after(a) e=OBJECT@pronoun-repeats-noun(e) dinë=know+they | S [ ata=they ] | O adresën=address+DEFINITE ?
-      also: (X-V S O)
+      also:
+        - (X-V S O)
+        - a dinë ata adresën?
+        - ata a dinë adresën?
       not: a e dinë > e a dinë @question-particle-first(a) / a dinë e @pronoun-before-verb / a e di @verb-agrees
     story.1:
       say: S macja=cat | V nuk=not ha=eat | L2 dhe=and | S2 zoti_Silva=mr-silva | V2 i=DATIVE@pronoun-repeats-noun(i) telefonon=call | R2 Sarës=sara+DATIVE .
@@ -296,10 +303,10 @@ family:
       not: burri i Sarës > Sarës burri @owner-after-thing / burri e Sarës @word-agrees-with(i,burri) / burri i Sara @owner-case(GENITIVE)
     whose-it-is.3:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) është=be | S kjo=this | C çadra=umbrella+DEFINITE jote=your+FEMININE@possessive-agrees ?
-      also: S X V C / X V C S / C V S
+      also: S X V C / X V C S / C X V S
       not: çadra jote > jote çadra @word-after-noun(jote) / çadra yt @possessive-agrees / çadër jote @form-needed(DEFINITE)
     whose-it-is.4:
-      say: S nëna=mother+DEFINITE e_saj=her@possessive-agrees | V është=be | C infermiere=nurse .
+      say: S nëna=mother+DEFINITE e_saj=her@possessive-agrees | V është=be | C infermiere=nurse+FEMININE .
       also: V C S / C V S
       not: nëna e_saj > e_saj nëna @word-after-noun(e_saj) / nëna i_saj @possessive-agrees / nënë e_saj @form-needed(DEFINITE)
     whose-it-is.5:
@@ -355,23 +362,32 @@ at-home:
       also: V C S / C V S
     describing-things.4:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) janë=be | C të=LINKER+PLURAL@word-agrees-with(të,peshqirët) pastër=clean | S peshqirët=towel+PLURAL+DEFINITE ?
-      also: X V S C / S X V C / X C V S
+      also:
+        - X V S C / S X V C / X C V S
+        - a janë pastër peshqirët?
+        - a janë peshqirët pastër?
+        - peshqirët a janë pastër?
       not: të pastër > i pastër / e pastër @word-agrees-with(të,peshqirët) / pastër të @word-before-word(të,pastër)
     describing-things.5:
       say: S [ unë=i ] | V jam=be+i | C shumë=very e=LINKER+FEMININE@form-matches-speaker lodhur=tired .
       also:
         - C V S / V C S
         - unë jam e lodhur shumë.
+        - unë jam lodhur shumë.
       not: shumë e lodhur > shumë i lodhur @form-matches-speaker / e shumë lodhur @word-before-word(shumë,e) / shumë të lodhur @adjective-agrees
     what-is-there.1:
       say: P në=in kopsht=garden | V ka=exist@existence-with(ka) | O@existing-thing-after-verb një=INDEFINITE pemë=tree .
-      also: V (O P)
+      also:
+        - V (O P)
+        - në kopsht është një pemë.
+        - është një pemë në kopsht.
+        - një pemë është në kopsht.
       not: ka > kanë / kam @word-never-changes(ka) / është ka @word-not-needed(është)
       notes: impersonal-no-subject
     what-is-there.2:
       say: P në=in>on raft=shelf | V ka=exist@word-never-changes(ka) | O@existing-thing-after-verb filxhanë=cup+PLURAL .
       also: V (O P) / O V P
-      not: ka > janë ka @word-not-needed(janë) / është @existence-with(ka) / ata ka @impersonal-no-subject
+      not: ka > kanë @word-never-changes(ka) / është @existence-with(ka) / ata ka @impersonal-no-subject
     what-is-there.3:
       say: X [ a=QUESTION ] | V ka=exist@existence-with(ka) | O@existing-thing-after-verb dush=shower | P në=in banjë=bathroom ?
       also: P X V O / X V P O / O X V P
@@ -462,15 +478,18 @@ food:
       also: S O V / V O S / O V S
       not: nuk do > nuk dua / nuk duan @verb-agrees / do nuk @negation-before-verb
     wanting-and-ordering.4:
-      say: V do=CONDITIONAL të=SUBJUNCTIVE doja=want+i@request-with(do_të_doja) | O [ një=INDEFINITE ] sallatë=salad , | X [ ju_lutem=please ] .
+      say: V [ do=CONDITIONAL të=SUBJUNCTIVE ] doja=want+i@request-with(do_të_doja) | O [ një=INDEFINITE ] sallatë=salad , | X [ ju_lutem=please ] .
       also:
         - X , V O / V , X , O
         - dua një sallatë, ju lutem.
         - ju lutem, dua një sallatë.
+        - O V , X
       not: do të doja > të do doja @word-before-word(do,të) / do doja të @word-before-word(të,doja) / dua të doja @word-never-changes(do)
     wanting-and-ordering.5:
-      say: S [ ne=we ] | V do=CONDITIONAL të=SUBJUNCTIVE donim=want+we@request-with(do_të_donim) | O lëng_frutash=juice , | X [ ju_lutem=please ] .
-      also: X , S V O / S V , X , O
+      say: S [ ne=we ] | V [ do=CONDITIONAL të=SUBJUNCTIVE ] donim=want+we@request-with(do_të_donim) | O lëng_frutash=juice , | X [ ju_lutem=please ] .
+      also:
+        - X , S V O / S V , X , O
+        - O V S , X
     story.1:
       say: S Sara=sara | V ka=have>be | O uri=hunger>hungry | L2 dhe=and | V2 do=want | O2 supë=soup .
       clauses: 2=main
@@ -542,12 +561,12 @@ shopping:
       also: S E V
       not: duhen gjashtë vezë > duhet gjashtë vezë @verb-agrees / duhen gjashtë veza @plural-form / duhen gjashtë të vezë @word-not-needed(të)
     counting-and-amounts.3:
-      say: V do=CONDITIONAL të=SUBJUNCTIVE doja=want+i | O dy=two@word-before-noun(dy) shishe=bottle+PLURAL ujë=water .
+      say: V [ do=CONDITIONAL të=SUBJUNCTIVE ] doja=want+i | O dy=two@word-before-noun(dy) shishe=bottle+PLURAL ujë=water .
       also: O V
       not: dy shishe ujë > dy ujë shishe @word-before-word(shishe,ujë) / shishe dy ujë @word-before-noun(dy) / dy shishe të ujë @word-not-needed(të)
     counting-and-amounts.4:
       say: P në=in>on këtë=this rrugë=street | V ka=exist | O@existing-thing-after-verb shumë=many dyqane=store+PLURAL@plural-form .
-      also: V O P
+      also: V (O P) / O V P
       not: dyqane > dyqan / dyqani @plural-form / dyqanet @form-needed(INDEFINITE)
     counting-and-amounts.5:
       say: S [ unë=i ] | V kam=have+i | O pak=a-little@word-before-noun(pak) para=money .
@@ -790,7 +809,9 @@ free-time:
       not: gjithmonë muzikë > gjithmonë te muzikë @verb-takes-direct-object(dëgjoj) / çdo gjithmonë muzikë @word-not-needed(çdo) / në gjithmonë muzikë @word-not-needed(në)
     how-often.5:
       say: S [ ata=they ] | V luajnë=play+they | O tenis=tennis | T një_herë=once në=in>every@time-marker(në) javë=week .
-      also: (S T) V O / S V T O
+      also:
+        - (S T) V O / S V T O
+        - O V T
       not: një_herë në javë > një_herë javë @word-needed(në) / një_herë javë në @word-before-noun(në) / një_herë në java @preposition-takes-case(në,ACCUSATIVE)
     story.1:
       say: S Nina=nina | V shkon=go | T shpesh=often | P te=to lumi=river , | L2 por=but | V2 nuk=not di=know+she>can | V2b të=SUBJUNCTIVE notojë=swim .

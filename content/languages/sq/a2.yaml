@@ -42,7 +42,9 @@ yesterday:
       not: bleu > bleva / blenë @verb-agrees / blerë @form-needed(AORIST)
     past-event.5:
       say: S rrugët=street+PLURAL | V ishin=be+IMPERFECT@imperfective-for-ongoing | C bosh=empty | T gjatë=during stuhisë=storm+ABLATIVE .
-      also: (T S) V C / T V C S / V C S T
+      also:
+        - (T S) V C / T V C S / V C S T
+        - S V T C
     past-no-questions.1:
       say: V nuk=not@past-negation-with(nuk) e=OBJECT@pronoun-repeats-noun(e) dëgjova=hear+i+AORIST | O orën_me_zile=alarm-clock .
       also:
@@ -50,7 +52,7 @@ yesterday:
         - nuk dëgjova orën me zile.
       not: nuk e dëgjova > e nuk dëgjova @word-before-word(nuk,e) / jo e dëgjova @past-negation-with(nuk) / nuk e dëgjuar @form-needed(AORIST)
     past-no-questions.2:
-      say: X [ a=QUESTION ] | V e=OBJECT kyçe=lock+you+AORIST@perfective-for-whole | O derën=door | T sot=today>this në=in mëngjes=morning ?
+      say: X [ a=QUESTION ] | V e=OBJECT kyçe=lock+you+AORIST@perfective-for-whole | O derën=door | T [ sot=today>this ] në=in mëngjes=morning ?
       also:
         - (X-V O T)
         - a kyçe derën sot në mëngjes?
@@ -65,7 +67,9 @@ yesterday:
       not: nuk e gjetën > nuk e gjeti @verb-agrees / e gjetën nuk @negation-before-verb / jo e gjetën @past-negation-with(nuk)
     past-no-questions.4:
       say: P ku=where | V e=OBJECT@pronoun-repeats-noun(e) bletë=buy+you:ju+AORIST@polite-you(bletë) | O këtë=this shall=scarf të=LINKER bukur=beautiful ?
-      also: O P V
+      also:
+        - O P V
+        - ku bletë këtë shall të bukur?
       not: e bletë > e bleve @polite-you(bletë) / bletë e @pronoun-before-verb / e blerë @form-needed(AORIST)
     past-no-questions.5:
       say: T dje=yesterday | S Nina=nina | V nuk=not@past-negation-with(nuk) ishte=be+IMPERFECT | P në=in>at universitet=university .
@@ -112,18 +116,19 @@ plans:
   sentences:
     future-event.1:
       say: T nesër=tomorrow | V do=FUTURE@future-with(do_të) t'i=SUBJUNCTIVE+DATIVE@contraction(të,i) telefonoj=call+i | R dentistit=dentist+DATIVE .
-      also: (T V R)
+      also:
+        - (T V R)
+        - nesër i telefonoj dentistit.
+        - i telefonoj dentistit nesër.
+        - i telefonoj nesër dentistit.
+        - dentistit i telefonoj nesër.
       not: do t'i telefonoj > do të i telefonoj @contraction(të,i) / t'i do telefonoj @word-before-word(do,t'i) / do t'i telefonova @tense-matches-time
     future-event.2:
-      say: S Leo=leo | V do=FUTURE@future-with(do_të) të=SUBJUNCTIVE kthehet=return | P nga=from India=india | T javën=week e=LINKER ardhshme=next .
-      also:
-        - (T S) V P / S V T P / T V (S P)
-        - Leo kthehet nga India javën e ardhshme.
-        - javën e ardhshme Leo kthehet nga India.
-        - Leo kthehet javën e ardhshme nga India.
+      say: S Leo=leo | V [ do=FUTURE@future-with(do_të) të=SUBJUNCTIVE ] kthehet=return | P nga=from India=india | T javën=week e=LINKER ardhshme=next .
+      also: (T S) V P / S V T P / T V (S P)
       not: do të kthehet > të do kthehet @word-before-word(do,të) / do të kthehem @verb-agrees / u kthye @tense-matches-time
     future-event.3:
-      say: X me_gjasë=probably | V do=FUTURE@word-never-changes(do) të=SUBJUNCTIVE mbërrijmë=arrive+we | T në=in>at mesnatë=midnight .
+      say: X me_gjasë=probably | V [ do=FUTURE@word-never-changes(do) të=SUBJUNCTIVE ] mbërrijmë=arrive+we | T në=in>at mesnatë=midnight .
       also: V (X T) / T X V / X T V
       not: do të mbërrijmë > do të mbërritëm @verb-form-after(të,SUBJUNCTIVE) / të do mbërrijmë @word-before-word(do,të) / do jemi mbërrijmë @word-not-needed(jemi)
     future-event.4:
@@ -131,7 +136,7 @@ plans:
       also: O X V P / X V P O / P X V O
       not: ta ftosh > ta fton @verb-form-after(të,SUBJUNCTIVE) / ta ftoni @form-matches-listener / ftosh ta @word-before-word(ta,ftosh)
     future-event.5:
-      say: S këto=this+PLURAL bimë=plant | V nuk=not do=FUTURE@future-with(do_të) të=SUBJUNCTIVE mbijetojnë=survive | M pa=without ujë=water .
+      say: S këto=this+PLURAL bimë=plant | V nuk=not [ do=FUTURE@future-with(do_të) të=SUBJUNCTIVE ] mbijetojnë=survive | M pa=without ujë=water .
       also: (S V M)
     planning-to.1:
       say: V dua=want+i@want-with(dua) | Vb të=SUBJUNCTIVE marr=take+i>rent-verb | M me=with qira=rent-noun>rent-verb | O një=INDEFINITE apartament=apartment të=LINKER vogël=small .
@@ -149,7 +154,9 @@ plans:
       also: V Vb P O / P V Vb O
     planning-to.5:
       say: S [ ata=they ] | V nuk=not duan=want+they@want-with(duan) | Vb t'i=SUBJUNCTIVE+OBJECT@contraction(të,i) shesin=sell | O mobiliet=furniture [ e_tyre=their ] .
-      also: (S O) V Vb
+      also:
+        - (S O) V Vb
+        - V Vb O S
     story.1:
       say: T nesër=tomorrow | V është=be | S@new-subject-last përvjetori=anniversary i=of martesës=marriage>wedding sonë=our .
     story.2:
@@ -194,13 +201,11 @@ right-now:
       also: (P S) V O / S V P O
       not: po skuq > skuq po @marker-before-verb(po) / është po skuq @word-not-needed(është) / po skuqur @verb-form-after(po,PRESENT)
     in-progress.2:
-      say: T tani=now | V po=PROGRESSIVE@progressive-with(po) pres=wait+i | P te=at hyrja=entrance .
-      also:
-        - V (P T) / P V T
-        - tani pres te hyrja.
+      say: T tani=now | V [ po=PROGRESSIVE@progressive-with(po) ] pres=wait+i | P te=at hyrja=entrance .
+      also: V (P T) / P V T / T P V
       not: po pres > pres po @marker-before-verb(po) / jam pres @progressive-with(po) / po pritur @verb-form-after(po,PRESENT)
     in-progress.3:
-      say: X [ a=QUESTION ] | V po=PROGRESSIVE@progressive-with(po) e=OBJECT përdorni=use+you:ju | O printerin=printer | T tani=now ?
+      say: X [ a=QUESTION ] | V [ po=PROGRESSIVE@progressive-with(po) ] e=OBJECT përdorni=use+you:ju | O printerin=printer | T tani=now ?
       also:
         - (X-V O T)
         - a po përdorni printerin tani?
@@ -212,10 +217,8 @@ right-now:
       also: (S V P)
       not: po notojnë > janë notojnë @progressive-with(po) / po noton @verb-agrees / po notuar @verb-form-after(po,PRESENT)
     in-progress.5:
-      say: T tani=now | V po=PROGRESSIVE@progressive-with(po) bëjmë_gati=pack+we | O valixhet=suitcase+PLURAL .
-      also:
-        - V (O T)
-        - tani bëjmë gati valixhet.
+      say: T tani=now | V [ po=PROGRESSIVE@progressive-with(po) ] bëjmë_gati=pack+we | O valixhet=suitcase+PLURAL .
+      also: V (O T)
     in-what-way.1:
       say: S zonja_Novak=ms-novak | V flet=speak | M ngadalë=slowly dhe=and qartë=clearly@form-of-word(i_qartë,qartë) .
       also: zonja Novak flet qartë dhe ngadalë.
@@ -367,7 +370,9 @@ choosing:
   sentences:
     comparing-two.1:
       say: S autobusi=bus | V është=be | C më=COMPARATIVE@comparative-with(më) i=LINKER lirë=cheap | M se=than@than-with(se) treni=train .
-      also: V C S M / C M V S / C V S M
+      also:
+        - V C S M / C M V S / C V S M
+        - autobusi është më lirë se treni.
       not: më i lirë se > i më lirë se @word-before-word(më,i) / i lirë se @comparative-with(më) / më i lirë si @than-with(se)
     comparing-two.2:
       say: S ky=this kolltuk=armchair | V është=be | C më=more:më@comparative-with(më) i=LINKER rehatshëm=comfortable | M se=than divani=sofa .
@@ -379,13 +384,20 @@ choosing:
         - S (T V) C M / T V (S C) M
         - sot trafiku është më keq se dje.
         - trafiku sot është më keq se dje.
+        - S V C T M
+        - trafiku është më keq sot se dje.
+        - trafiku është sot më keq se dje.
     comparing-two.4:
       say: S [ ti=you ] | V [ e=OBJECT ] nget=drive+you | O [ makinën=car ] | M me=with më_shumë=more@comparative-with(më) kujdes=attention:kujdes>carefully | Mb se=than@than-with(se) burri=husband yt=your .
-      also: S V M O Mb
+      also:
+        - S V M O Mb
+        - ti e nget makinën me kujdes më shumë se burri yt.
       not: se burri yt > si burri yt / sa burri yt @than-with(se) / se yt burri @word-after-noun(yt)
     comparing-two.5:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) janë=be | S këto=this+PLURAL doreza=glove | C më=COMPARATIVE@comparative-with(më) të=LINKER ngrohta=warm | M se=than ato=that+PLURAL ?
-      also: S X V C M / X V C S M
+      also:
+        - S X V C M / X V C S M
+        - X V C M S
       not: më të ngrohta > të më ngrohta @word-before-word(më,të) / më e ngrohtë @adjective-agrees / të ngrohta @comparative-with(më)
     most-and-equal.1:
       say: S kjo=this | V është=be | C ura=bridge+DEFINITE më=SUPERLATIVE@superlative-with(më) e=LINKER vjetër=old | P në=in vend=country .
@@ -393,14 +405,23 @@ choosing:
       not: ura më e vjetër > ura e më vjetër @word-before-word(më,e) / ura më i vjetër @adjective-agrees / urë më e vjetër @form-needed(DEFINITE)
     most-and-equal.2:
       say: S Nina=nina | V është=be | C [ po=EMPHASIS ] aq=so-degree>as@equality-with(aq_…_sa) e=LINKER gjatë=tall | M@standard-after-adjective sa=as:sa vëllai=older-brother:vëlla [ i_saj=her ] i=LINKER madh=big>older-brother .
-      also: Nina është e gjatë sa vëllai i saj i madh.
+      also:
+        - Nina është e gjatë sa vëllai i saj i madh.
+        - Nina është po aq e gjatë sa vëllai i madh i saj.
+        - Nina është e gjatë sa vëllai i madh i saj.
+        - Nina është e gjatë po aq sa vëllai i saj i madh.
       not: gjatë sa > gjatë se / gjatë nga @fixed-pair(aq,sa) / gjatë @word-needed(sa)
     most-and-equal.3:
       say: S cila=which ditë=day | V është=be | C më=most:më@superlative-with(më) e=LINKER përshtatshme=convenient | E për=for ju=you:ju ?
-      also: E S V C / S V E C
+      also:
+        - E S V C / S V E C
+        - S E V C
       not: më e përshtatshme > e më përshtatshme @word-before-word(më,e) / më i përshtatshëm @adjective-agrees / më përshtatshme @word-needed(e)
     most-and-equal.4:
       say: S apartamenti=apartment im=my | V nuk=not është=be | C [ aq=so-degree>as@equality-with(aq_…_sa) ] modern=modern | M@standard-after-adjective sa=as:sa yti=your .
+      also:
+        - apartamenti im nuk është modern aq sa yti.
+        - V C S M / V C M S
     most-and-equal.5:
       say: S kjo=this kafene=cafe | V ka=have | O ëmbëlsirat=dessert+DEFINITE më=SUPERLATIVE@superlative-with(më) të=LINKER mira=good | P në=in qytet=town .
       also: P S V O
@@ -529,6 +550,7 @@ explaining-yourself:
         - L2 V2 O2 , S V C / S V C , L2 O2 V2
         - Nina është e lumtur, sepse kaloi provimin.
         - sepse kaloi provimin, Nina është e lumtur.
+        - V C S , L2 V2 O2
       not: sepse e kaloi > e sepse kaloi @linker-first / sepse e kaluar @form-needed(AORIST) / për e kaloi @reason-with(sepse)
     because.3:
       say: V u=REFLEXIVE vonuam=late:vonohem+we+AORIST , | L2 sepse=because@reason-with(sepse) | V2 pati=exist+AORIST | O2@existing-thing-after-verb [ një=INDEFINITE ] aksident=accident .
@@ -539,9 +561,12 @@ explaining-yourself:
       also:
         - C V L2 V2
         - a je mërzitur sepse nuk u përgjigja?
+        - L2 V2 , X V C
     because.5:
       say: S klientët=customer+PLURAL | V u=REFLEXIVE ankuan=complain+AORIST , | L2 sepse=because@reason-with(sepse) | S2 supa=soup | V2 ishte=be+IMPERFECT | C2 e=LINKER ftohtë=cold .
-      also: (S V) , L2 (S2 V2 C2 / V2 C2 S2 / V2 S2 C2) / L2 S2 V2 C2 , S V
+      also:
+        - (S V) , L2 (S2 V2 C2 / V2 C2 S2 / V2 S2 C2) / L2 S2 V2 C2 , S V
+        - L2 (S2 V2 C2 / V2 C2 S2 / V2 S2 C2) , (S V)
     but-so.1:
       say: S apartamenti=apartment | V është=be | C i=LINKER këndshëm=nice , | L2 por=but@contrast-with(por) | S2 rruga=street | V2 [ është=be ] | C2 e=LINKER zhurmshme=noisy .
       clauses: 2=main
@@ -549,7 +574,10 @@ explaining-yourself:
     but-so.2:
       say: S ashensori=elevator | V nuk=not punon=work-function , | L2 prandaj=so@consequence-with(prandaj) | V2 përdor=use+IMPERATIVE | O2 shkallët=stairs .
       clauses: 2=main
-      also: V S , L2 V2 O2
+      also:
+        - V S , L2 V2 O2
+        - përdor shkallët, sepse ashensori nuk punon.
+        - përdor shkallët, sepse nuk punon ashensori.
       not: prandaj > sepse / aq / megjithëse @consequence-with(prandaj)
     but-so.3:
       say: V [ ju=you:ju+DATIVE ] telefonova=call+i+AORIST | T dy_herë=twice , | L2 por=but@contrast-with(por) | V2 nuk=not u=REFLEXIVE përgjigjët=answer+you:ju+AORIST .
@@ -561,7 +589,9 @@ explaining-yourself:
     but-so.4:
       say: S autobusi=bus | V ishte=be+IMPERFECT | C plot=crowded , | L2 prandaj=so@consequence-with(prandaj) | V2 ecëm=walk+we+AORIST | M2 [ në=in këmbë=foot>walk ] .
       clauses: 2=main
-      also: V (C S) , L2 V2 M2
+      also:
+        - V (C S) , L2 V2 M2
+        - ecëm në këmbë, sepse autobusi ishte plot.
       not: prandaj > sepse / aq / nëse @consequence-with(prandaj)
     but-so.5:
       say: S Omari=omar | V bëri=make+AORIST | O [ një=INDEFINITE ] gabim=mistake , | L2 por=but@contrast-with(por) | V2 kërkoi_falje=apologize+he+AORIST .
@@ -608,7 +638,9 @@ travel:
   sentences:
     when-how-where.1:
       say: T nesër=tomorrow | V [ do=FUTURE të=SUBJUNCTIVE ] shkojmë=go+we | P në=to Paris=paris | M me=with>by@means-marker(me) tren=train .
-      also: T V M P / V (T P M) / P V (T M) / T P V M
+      also:
+        - T V M P / V (T P M) / P V (T M) / T P V M
+        - M V (T P)
       not: me tren > nga tren @means-marker(me) / me treni @preposition-takes-case(me,ACCUSATIVE) / tren me @word-before-noun(me)
     when-how-where.2:
       say: T çdo=every mëngjes=morning | S Nina=nina | V shkon=go | P në=to universitet=university | M me=with>by@means-marker(me) tramvaj=tram .
@@ -616,7 +648,9 @@ travel:
       not: me tramvaj > nga tramvaj @means-marker(me) / me tramvaji @preposition-takes-case(me,ACCUSATIVE) / tramvaj @word-needed(me)
     when-how-where.3:
       say: T vitin=year e=LINKER kaluar=last-previous | V udhëtova=travel+i+AORIST | P nëpër=across Kanada=canada | M me=with>by@means-marker(me) autobus=bus .
-      also: T V M P / V (T P M) / P V (T M)
+      also:
+        - T V M P / V (T P M) / P V (T M)
+        - M V (T P)
       not: vitin e kaluar > viti i kaluar @time-case(ACCUSATIVE) / e kaluar vitin @adjective-after-noun / vitin kaluar @word-needed(e)
     when-how-where.4:
       say: X [ a=QUESTION ] | V [ do=FUTURE të=SUBJUNCTIVE ] shkoni=go+you:ju | T sonte=tonight | P në=to aeroport=airport | M me=with>by@means-marker(me) taksi=taxi ?
@@ -625,17 +659,21 @@ travel:
       say: T në=in>at mesditë=noon | S [ ata=they ] | V u=REFLEXIVE kthyen=return+they+AORIST | P në=to fshat=village | M me=with>by@means-marker(me) varkë=boat .
       also: (T S) V (M P) / S V (T P M)
     polite-requests.1:
-      say: X [ a=QUESTION ] | V mund=can@request-with(a_mund_të) | Vb të=SUBJUNCTIVE më=i+DATIVE sillni=bring+you:ju | O menynë=menu , | Xb [ ju_lutem=please ] ?
+      say: X [ a=QUESTION ] | V mund=can@request-with(a_mund_të) | Vb të=SUBJUNCTIVE [ më=i+DATIVE ] sillni=bring+you:ju | O menynë=menu , | Xb [ ju_lutem=please ] ?
       also:
         - Xb , X V Vb O / X V Vb , Xb , O / X V , Xb , Vb O
         - a më sillni menynë, ju lutem?
+        - ju lutem, a më sillni menynë?
       not: të më sillni > më të sillni @word-before-word(të,më) / të sillni më @pronoun-before-verb / të më sjellësh @polite-you(sillni)
     polite-requests.2:
       say: X [ a=QUESTION ] | V mund=can@request-with(a_mund_të) | Vb të=SUBJUNCTIVE flisni=speak+you:ju | M më=more:më ngadalë=slowly , | Xb [ ju_lutem=please ] ?
-      also: Xb , X V Vb M / X V Vb , Xb , M / X V , Xb , Vb M
+      also:
+        - Xb , X V Vb M / X V Vb , Xb , M / X V , Xb , Vb M
+        - a flisni më ngadalë, ju lutem?
+        - ju lutem, a flisni më ngadalë?
       not: mund të flisni > mund të flasësh @polite-you(flisni) / të mund flisni @word-before-word(mund,të) / mund të folur @verb-form-after(të,SUBJUNCTIVE)
     polite-requests.3:
-      say: X [ a=QUESTION ] | V mund=can@request-with(a_mund_të) | Vb të=SUBJUNCTIVE marr=get+i | O një=INDEFINITE batanije=blanket shtesë=extra , | Xb [ ju_lutem=please ] ?
+      say: X [ a=QUESTION ] | V mund=can@request-with(a_mund_të) | Vb të=SUBJUNCTIVE marr=get+i | O [ një=INDEFINITE ] batanije=blanket shtesë=extra , | Xb [ ju_lutem=please ] ?
       also: Xb , X V Vb O / X V Vb , Xb , O / X V , Xb , Vb O
     polite-requests.4:
       say: X [ a=QUESTION ] | V mund=may-allowed@permission-with(mund) | Vb t'i=SUBJUNCTIVE+OBJECT lëmë=leave-behind+we | O valixhet=suitcase [ tona=our ] | P këtu=here ?
@@ -643,7 +681,10 @@ travel:
       not: t'i lëmë > lëmë t'i @word-before-word(t'i,lëmë) / t'i lamë @verb-form-after(të,SUBJUNCTIVE) / ta lëmë @word-agrees-with(i,valixhet)
     polite-requests.5:
       say: X [ a=QUESTION ] | V mund=can@request-with(a_mund_të) | Vb të=SUBJUNCTIVE ma=i+OBJECT@contraction(më,e) japësh_hua=lend+you | O guidën=guidebook [ tënde=your ] , | Xb [ të_lutem=please:të_lutem ] ?
-      also: Xb , X V Vb O / X V Vb , Xb , O / X V , Xb , Vb O / O X V Vb , Xb
+      also:
+        - Xb , X V Vb O / X V Vb , Xb , O / X V , Xb , Vb O / O X V Vb , Xb
+        - a ma jep hua guidën tënde, të lutem?
+        - të lutem, a ma jep hua guidën tënde?
       not: ma japësh_hua > japësh_hua ma @pronoun-before-verb / ma jep_hua @verb-form-after(të,SUBJUNCTIVE) / ma jepni_hua @form-matches-listener
     story.1:
       say: T të_premten=friday , | S Omari=omar | V shkoi=go+AORIST | P në=to bregdet=coast | M me=with>by tren=train .
@@ -695,7 +736,9 @@ experiences:
       not: nuk kam parë > kam parë @negative-concord(kurrë) / nuk kam shoh @verb-form-after(kam,PARTICIPLE) / kam nuk parë @word-before-word(nuk,kam)
     ever-never.3:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) ka=PERFECT fituar=win+PARTICIPLE | T ndonjëherë=ever@experience-with(ndonjëherë) | S@subject-after-verb Tomi=tom | O [ një=INDEFINITE ] konkurs=competition gatimi=cooking ?
-      also: X V (T S O) / S X V (T O)
+      also:
+        - X V (T S O) / S X V (T O)
+        - T X V S O / S T X V O
       not: ka fituar > ka fiton @verb-form-after(ka,PARTICIPLE) / kanë fituar @verb-agrees / fituar @word-needed(ka)
     ever-never.4:
       say: V nuk=not kemi=PERFECT+we qenë=be+PARTICIPLE | T kurrë=never@negative-concord(kurrë) | P në=in>to shkretëtirë=desert .
@@ -714,7 +757,9 @@ experiences:
       not: e kam paguar tashmë > e tashmë kam paguar @pronoun-before-verb / e kam paguar ende @word-for-this-sense(tashmë,ende) / kam e paguar tashmë @word-before-word(e,kam)
     already-still-yet.2:
       say: S fëmijët=child+PLURAL | V [ po=PROGRESSIVE ] flenë=sleep>asleep | T ende=still@still-with(ende) | P lart=upstairs .
-      also: (S P) (T V) / S T V P / S V P T / T V S P
+      also:
+        - (S P) (T V) / S T V P / S V P T / T V S P
+        - T S V P / P (V T) S
       not: po flenë ende > po ende flenë @marker-before-verb(po) / po fle ende @verb-agrees / po flenë kurrë @still-with(ende)
     already-still-yet.3:
       say: V nuk=not e=OBJECT kemi=PERFECT+we marrë=receive+PARTICIPLE | T ende=yet@not-yet-with(nuk_…_ende) | O letrën=letter tuaj=your:juaj .
@@ -726,7 +771,9 @@ experiences:
       not: nuk e kemi marrë ende > nuk ende e kemi marrë @negation-before-verb / e kemi marrë ende / jo e kemi marrë ende @not-yet-with(nuk_…_ende)
     already-still-yet.4:
       say: X [ a=QUESTION ] | V punon=work+you | T ende=still@still-with(ende) | R për=for të_njëjtën=same kompani=company ?
-      also: X T V R / X V R T / R X V T
+      also:
+        - X T V R / X V R T / R X V T
+        - T X V R
     already-still-yet.5:
       say: S avioni=plane nga=from Tokioja=tokyo | V nuk=not është=PERFECT ulur=land-verb+PARTICIPLE | T ende=yet@not-yet-with(nuk_…_ende) .
       also: (S V T)
@@ -772,7 +819,9 @@ opinions:
     thinking-that.1:
       say: V mendoj=think+i | L2 se=that-clause@that-clause-with(se) | S2 ky=this plan=plan | V2 është=be | C2 i=LINKER përsosur=perfect .
       clauses: 2=O
-      also: V L2 V2 C2 S2 / S2 V L2 V2 C2
+      also:
+        - V L2 V2 C2 S2 / S2 V L2 V2 C2
+        - S2 , V , V2 C2 / S2 V2 C2 , V ~L2
       not: se > sa / të / çfarë @that-clause-with(se)
     thinking-that.2:
       say: V [ e=it ] dimë=know+we | L2 se=that-clause@that-clause-with(se) | S2 [ ti=you ] | V2 the=tell+you+AORIST | O2 të_vërtetën=truth .
@@ -791,7 +840,9 @@ opinions:
     thinking-that.5:
       say: V nuk=not [ e=it ] dija=know+i+IMPERFECT | L2 se=that-clause@that-clause-with(se) | S2 [ ata=they ] | V2 ishin=be+IMPERFECT | C2 [ të=LINKER ] martuar=married .
       clauses: 2=O
-      also: V L2 V2 C2 S2
+      also:
+        - V L2 V2 C2 S2
+        - S2 V L2 V2 C2
     when-it-happens.1:
       say: V çlodhem=relax+i | L2 kur=when-link@when-with(kur) | V2 dëgjoj=listen+i | O2 muzikë=music .
       also: L2 V2 O2 , V
@@ -802,14 +853,16 @@ opinions:
     when-it-happens.3:
       say: R më=i+DATIVE | V@verb-after-clitics telefono=call+IMPERATIVE | L2 kur=when-link | V2 të=SUBJUNCTIVE@subjunctive-for-future(kur) arrish=reach+you | P2 në=to hotel=hotel .
       also: L2 V2 P2 , R V
-      not: të arrish > të arrin @verb-form-after(të,SUBJUNCTIVE) / arrite @subjunctive-for-future(kur) / arrish @word-needed(të)
+      not: të arrish > të arritur @verb-form-after(të,SUBJUNCTIVE) / arrite @subjunctive-for-future(kur) / arrish @word-needed(të)
     when-it-happens.4:
       say: L2 kur=when-link@when-with(kur) | V2 ishim=be+we+IMPERFECT | C2 fëmijë=child , | V jetonim=live+we+IMPERFECT | P në=in fshat=countryside .
       also: V P L2 V2 C2
       not: kur ishim > kur jemi @tense-matches-time / ishim kur @linker-first / ku ishim @word-for-this-sense(kur,ku)
     when-it-happens.5:
       say: S zonja_Novak=ms-novak | V mbeti=remain+AORIST>be | C e=LINKER habitur=surprised | L2 kur=when-link@when-with(kur) | V2 pa=see+she+AORIST | O2 vizatimin=drawing .
-      also: L2 V2 O2 , S V C / S , L2 V2 O2 , V C / L2 S V2 O2 , V C
+      also:
+        - L2 V2 O2 , S V C / S , L2 V2 O2 , V C / L2 S V2 O2 , V C
+        - V C S L2 V2 O2
       not: kur pa > kur sheh @tense-matches-time / kur parë @form-needed(AORIST) / pa kur @linker-first
     story.1:
       say: S Leo=leo | V i=DATIVE dha=give+AORIST | R Mias=mia | O një=INDEFINITE tregim=story pa=without emrin=name e=of autorit=author .

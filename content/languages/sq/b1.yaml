@@ -24,7 +24,7 @@ people-and-things:
       say: S gruaja=woman | S2 që=RELATIVE@relative-with(që) | V2 jeton=live | P2 lart=upstairs | V është=be | C arkitekte=architect+FEMININE .
       clauses: 2=in-S
       also: (V C) S S2 V2 P2
-      not: që jeton > kush jeton @word-for-this-sense(që,kush) / se jeton @word-for-this-sense(që,se) / që ajo jeton @word-not-needed(ajo)
+      not: që jeton > kush jeton @word-for-this-sense(që,kush) / se jeton @word-for-this-sense(që,se) / që jetojnë @verb-agrees
     one-who-does.3:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) është=be | S ky=this | C trageti=ferry | S2 që=RELATIVE@relative-with(që) | V2 shkon=go | P2 në=to ishull=island ?
       clauses: 2=in-C
@@ -102,8 +102,10 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 nëse=if@condition-with(nëse) | V2 bie_shi=rain-verb | T2 nesër=tomorrow , | V do=FUTURE ta=SUBJUNCTIVE+OBJECT anulojmë=cancel+we | O piknikun=picnic .
-      also: L2 (V2 T2) , (V O) / (V O) L2 (V2 T2) / T2 , L2 V2 , (V O)
-      not: nëse bie_shi > nëse bjerë_shi @verb-form-after(nëse,INDICATIVE) / nëse ra_shi @tense-matches-time / bie_shi nëse @linker-first
+      also:
+        - L2 (V2 T2) , (V O) / (V O) L2 (V2 T2) / T2 , L2 V2 , (V O)
+        - (T2 V O / V T2 O / V O T2) L2 V2
+      not: nëse bie_shi > nëse bjerë_shi @verb-form-after(nëse,INDICATIVE) / nëse rënë_shi @form-needed(PRESENT) / bie_shi nëse @linker-first
     real-condition.2:
       say: L2 nëse=if@condition-with(nëse) | V2 regjistroheni=register+you:ju | T2 sot=today , | V [ do=FUTURE të=SUBJUNCTIVE ] merrni=get+you:ju | O [ një=INDEFINITE ] zbritje=discount .
       also: L2 T2 V2 , V O / V O L2 (V2 T2)
@@ -113,11 +115,15 @@ arrangements:
       also: (R-V T) L2 (S2 V2) / L2 (S2 V2) , (R-V T)
     real-condition.4:
       say: L2 nëse=if@condition-with(nëse) | S2 Leo=leo | V2 [ e=OBJECT ] merr=get | O2 vizën=visa , | V do=FUTURE të=SUBJUNCTIVE fluturojë=fly+he | P [ për=for>to ] në=to Indi=india .
-      also: L2 V2 O2 , S2 V P / L2 V2 (S2 O2) , V P / S2 V P L2 V2 O2 / V P L2 S2 V2 O2 / S2 , L2 V2 O2 , V P
+      also:
+        - L2 V2 O2 , S2 V P / L2 V2 (S2 O2) , V P / S2 V P L2 V2 O2 / V P L2 S2 V2 O2 / S2 , L2 V2 O2 , V P
+        - V P L2 V2 S2 O2
       not: merr > marrë @verb-form-after(nëse,INDICATIVE) / marr / marrin @verb-agrees
     real-condition.5:
-      say: X [ a=QUESTION ] | V mund=can | Vb të=SUBJUNCTIVE marr=get+i | O rimbursim=refund | L2 nëse=if@condition-with(nëse) | S2 sandalet=sandal | V2 nuk=not më=i+DATIVE bien_mirë=fit ?
-      also: X V Vb O L2 V2 S2 / L2 (S2 V2) , X V Vb O
+      say: X [ a=QUESTION ] | V [ mund=can | Vb të=SUBJUNCTIVE ] marr=get+i | O rimbursim=refund | L2 nëse=if@condition-with(nëse) | S2 sandalet=sandal | V2 nuk=not [ më=i+DATIVE ] bien_mirë=fit ?
+      also:
+        - X V Vb O L2 V2 S2 / L2 (S2 V2) , X V Vb O
+        - S2 , L2 V2 , X V Vb O
       not: nuk më bien_mirë > mos më bien_mirë @word-for-this-sense(nuk,mos) / më nuk bien_mirë @word-before-word(nuk,më) / nuk më bie_mirë @verb-agrees
     exception-or-requirement.1:
       say: V nuk=not [ do=FUTURE të=SUBJUNCTIVE ] të=you+DATIVE telefonoj=call+i , | L2 përveç_nëse=unless@unless-with(përveç_nëse) | V2 është=be+it | C2 urgjente=urgent .
@@ -129,10 +135,15 @@ arrangements:
       not: ta ngasësh > ta nget / ta ngave @verb-form-after(mjafton_që,SUBJUNCTIVE) / ngasësh @word-needed(ta)
     exception-or-requirement.3:
       say: V nuk=not [ do=FUTURE të=SUBJUNCTIVE ] gjejmë=find+we>get | O tavolinë=table , | L2 përveç_nëse=unless@unless-with(përveç_nëse) | V2 kemi=have+we | O2 rezervim=reservation .
-      also: L2 V2 O2 , V O / O V , L2 V2 O2
+      also:
+        - L2 V2 O2 , V O / O V , L2 V2 O2
+        - L2 V2 O2 , O V
     exception-or-requirement.4:
       say: S çdo=every>any bujtinë=hostel | V është=be | C në_rregull=fine-acceptable , | L2 mjafton_që=as-long-as@provided-with(mjafton_që) | V2 të=SUBJUNCTIVE jetë=be+it | C2 e=LINKER pastër=clean .
-      also: L2 V2 C2 , S V C / V C S , L2 V2 C2
+      also:
+        - L2 V2 C2 , S V C / V C S , L2 V2 C2
+        - S , L2 V2 C2 , V C
+        - L2 V2 C2 , V C S
       not: të jetë > të është @verb-form-after(mjafton_që,SUBJUNCTIVE) / jetë @word-needed(të) / të jenë @verb-agrees
     exception-or-requirement.5:
       say: S orkestra=orchestra | V do=FUTURE të=SUBJUNCTIVE luajë=play-music | P jashtë=outdoors , | L2 përveç_nëse=unless@unless-with(përveç_nëse) | V2 ka=exist | O2@existing-thing-after-verb stuhi=storm .
@@ -179,7 +190,9 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V [ po=PROGRESSIVE ] hekurosja=iron-verb+i+IMPERFECT@background-and-event(po_hekurosja,ra) | O një=INDEFINITE këmishë=shirt | L2 kur=when-link | V2@verb-before-new-subject ra=ring-verb+AORIST | S2@new-subject-last telefoni=phone .
-      also: V O L2 S2 V2 / L2 (V2 S2) , V O
+      also:
+        - V O L2 S2 V2 / L2 (V2 S2) , V O
+        - L2 V O , (V2 S2) / (V2 S2) L2 V O
       not: po hekurosja > po hekuros @tense-matches-time / po hekurosur / isha hekurosja @background-and-event(po_hekurosja,ra)
     background-and-event.2:
       say: S Nina=nina | V lëndoi=hurt-injure+AORIST | O kyçin_e_dorës=wrist | L2 ndërsa=while | V2 [ po=PROGRESSIVE ] luante=play+she+IMPERFECT@background-and-event(po_luante,lëndoi) | O2 tenis=tennis .
@@ -191,7 +204,9 @@ what-happened:
       not: po kalonim > po kaluam @imperfective-for-ongoing / po kalojmë @tense-matches-time / ishim kalonim @word-not-needed(ishim)
     background-and-event.4:
       say: L2 ndërsa=while | S2 të_gjithë=everyone | V2 [ po=PROGRESSIVE ] flinin=sleep+IMPERFECT@background-and-event(po_flinin,hyri) , | S një=INDEFINITE hajdut=burglar | V hyri=enter+AORIST | P në=into shtëpi=house .
-      also: L2 (S2 V2) , (S V P / P V S / V S P / V P S) / (S V P / P V S / V S P) L2 (S2 V2)
+      also:
+        - L2 (S2 V2) , (S V P / P V S / V S P / V P S) / (S V P / P V S / V S P) L2 (S2 V2)
+        - S , L2 (S2 V2) , V P
     background-and-event.5:
       say: O çfarë=what | V [ po=PROGRESSIVE ] bënit=do+you:ju+IMPERFECT@background-and-event(po_bënit,dëgjuat) | L2 kur=when-link | V2 dëgjuat=hear+you:ju+AORIST | O2 shpërthimin=explosion ?
       also: L2 V2 O2 , O V
@@ -202,7 +217,9 @@ what-happened:
       not: të prekësh > preke / prekur @verb-form-after(para_se,SUBJUNCTIVE) / prekësh @word-needed(të)
     before-after-doing.2:
       say: L2 pasi=after:pasi@after-with(pasi) | V2 zbrazi=unpack+AORIST | O2 valixhen=suitcase , | S Mia=mia | V mori=take+AORIST | O një=INDEFINITE sy_gjumë=nap .
-      also: S V O L2 V2 O2 / S , L2 V2 O2 , V O / L2 S V2 O2 , V O
+      also:
+        - S V O L2 V2 O2 / S , L2 V2 O2 , V O / L2 S V2 O2 , V O
+        - L2 V2 S O2 , V O
       not: pasi zbrazi > pas zbrazi @word-for-this-sense(pasi,pas) / pasi zbrazur @form-needed(AORIST) / pasi zbraz @tense-matches-time
     before-after-doing.3:
       say: V [ e=OBJECT ] kontrolloj=check+i | T gjithmonë=always | O parashikimin_e_motit=forecast | L2 para_se=before:para_se@before-with(para_se) | V2 të=SUBJUNCTIVE shkoj=go | M2 për=for peshkim=fish-verb+VERBAL_NOUN .
@@ -213,7 +230,9 @@ what-happened:
       not: pasi të shkrihet > pas të shkrihet @word-for-this-sense(pasi,pas) / pasi të shkrihen @verb-agrees / pasi shkrihej @subjunctive-for-future(pasi)
     before-after-doing.5:
       say: S [ ata=they ] | V [ e=OBJECT ] diskutuan=discuss+AORIST | O marrëveshjen=agreement | L2 para_se=before:para_se@before-with(para_se) | V2 ta=SUBJUNCTIVE+it nënshkruanin=sign+IMPERFECT .
-      also: L2 V2 , S V O / S , L2 V2 , V O
+      also:
+        - L2 V2 , S V O / S , L2 V2 , V O
+        - L2 V2 O , S V / S V L2 V2 O / L2 S V2 , V O / L2 S V2 O , V / S , L2 V2 O , V
       not: ta nënshkruanin > ta nënshkruar / e nënshkruan @verb-form-after(para_se,SUBJUNCTIVE) / nënshkruanin ta @word-before-word(ta,nënshkruanin)
     story.1:
       say: S Leo=leo | V po=PROGRESSIVE priste=wait+IMPERFECT | P në=in>at aeroport=airport | M me=with Mian=mia | L2 kur=when-link | V2 vuri_re=notice+he+AORIST | O2 një=INDEFINITE problem=problem .
@@ -272,7 +291,10 @@ goals:
       also: L2 V2 O2 , V O
     purpose-for-others.1:
       say: V flisni=speak+IMPERATIVE | M ngadalë=slowly , | L2 që=so-that@purpose-for-other-with(që) | S2 [ unë=i ] | V2 [ të=SUBJUNCTIVE mund=can ] të=SUBJUNCTIVE përkthej=translate+i | O2 gjithçka=everything .
-      also: L2 S2 V2 O2 , V M
+      also:
+        - L2 S2 V2 O2 , V M
+        - V M , L2 V2 S2 O2
+        - L2 V2 S2 O2 , V M
       not: që > për / se / prandaj @purpose-for-other-with(që)
     purpose-for-others.2:
       say: S Omari=omar | V [ i=OBJECT ] mbylli=close+AORIST | O perdet=curtain , | L2 që=so-that@purpose-for-other-with(që) | S2 Sara=sara | V2 [ të=SUBJUNCTIVE mund=can ] të=SUBJUNCTIVE flinte=sleep+IMPERFECT .
@@ -288,7 +310,9 @@ goals:
       not: të mos na > të nuk na @negation-with(mos) / të na mos @word-before-word(mos,na) / të mos ne @object-case(ACCUSATIVE)
     purpose-for-others.5:
       say: S [ ajo=she ] | V vizatoi=draw+AORIST | O një=INDEFINITE skemë=diagram , | L2 që=so-that@purpose-for-other-with(që) | S2 të_gjithë=everyone | V2 [ të=SUBJUNCTIVE mund=can ] të=SUBJUNCTIVE kuptonin=understand+IMPERFECT .
-      also: S V O , L2 V2 S2 / L2 (S2 V2) , S V O
+      also:
+        - S V O , L2 V2 S2 / L2 (S2 V2) , S V O
+        - S , L2 (S2 V2) , V O
     story.1:
       say: S Tomi=tom | V shet=sell | O furgonin=van | L2 që=so-that | V2 të=SUBJUNCTIVE blejë=buy | O2 pajisje=equipment | R2 për=for restorantin=restaurant e_tij=his të=LINKER ri=new .
     story.2:
@@ -341,12 +365,16 @@ passing-it-on:
     reporting-statements.3:
       say: S Nina=nina | V thotë=say | L2 se=that-clause@that-clause-with(se) | V2 është=be+she | C2 alergjike=allergic | M2 ndaj=to:ndaj kikirikëve=peanut .
       clauses: 2=O
-      also: S V L2 M2 V2 C2
+      also:
+        - S V L2 M2 V2 C2
+        - V S L2 V2 C2 M2
       not: se është > se jetë @verb-form-after(se,INDICATIVE) / të është @that-clause-with(se) / se @word-needed(është)
     reporting-statements.4:
       say: S [ ti=you ] | R më=i+DATIVE | V@verb-after-clitics the=tell+you+AORIST | L2 se=that-clause | S2 salca=sauce | V2 nuk=not ishte=be+IMPERFECT@reported-tense-shifts | C2 djegëse=spicy !
       clauses: 2=O
-      also: (S R-V) L2 (S2 V2-C2)
+      also:
+        - (S R-V) L2 (S2 V2-C2)
+        - (S R-V) L2 V2 S2 C2 / S2 S R V L2 V2 C2
     reporting-statements.5:
       say: S kompania_ajrore=airline | V njoftoi=announce+AORIST | L2 se=that-clause | S2 fluturimi=flight | V2 do=FUTURE të=SUBJUNCTIVE vonohej=late:vonohem+IMPERFECT@reported-tense-shifts .
       clauses: 2=O
@@ -372,11 +400,13 @@ passing-it-on:
       clauses: 2=O
       also: S V M2 S2 V2
     question-inside.5:
-      say: X [ a=QUESTION ] | V mund=can | Vb të=SUBJUNCTIVE kontrolloni=check+you:ju | L2 nëse=whether@indirect-question-with(nëse) | V2 ka=PERFECT mbërritur=arrive | S2 pakoja=package ime=my ?
+      say: X [ a=QUESTION ] | V mund=can | Vb të=SUBJUNCTIVE kontrolloni=check+you:ju | L2 nëse=whether@indirect-question-with(nëse) | V2 ka=PERFECT mbërritur=arrive | S2 pakoja=package [ ime=my ] ?
       clauses: 2=O
       also:
         - X V Vb L2 S2 V2
         - mund të kontrolloni a ka mbërritur pakoja ime?
+        - S2 X V Vb L2 V2
+        - a kontrolloni nëse ka mbërritur pakoja ime?
       not: nëse ka > sikur ka @word-for-this-sense(nëse,sikur) / ka nëse @linker-first / nëse kanë @verb-agrees
     story.1:
       say: S Leo=leo | V i=DATIVE thotë=tell | R@receiver-after-verb Tomit=tom | L2 se=that-clause | T2 sonte=tonight | V2@verb-before-new-subject do=FUTURE të=SUBJUNCTIVE vijë=come | S2@new-subject-last një=INDEFINITE kritik=critic i=LINKER famshëm=famous kuzhine=kitchen>food .
@@ -446,8 +476,11 @@ at-work:
       not: t'i dorëzojnë > dorëzojnë @word-needed(të) / t'i dorëzuar / t'i dorëzuan @verb-form-after(të,SUBJUNCTIVE)
     how-long-since.1:
       say: S Sara=sara | V punon=work@present-for-continuing | P në=in>at këtë=this klinikë=clinic | T prej=since:prej>for-duration@since-with(prej) gjashtë=six vjetësh=year+ABLATIVE .
-      also: S V T P / (T S) V P / P S V T
-      not: prej gjashtë vjetësh > prej gjashtë vjet / prej gjashtë vit @preposition-takes-case(prej,ABLATIVE) / për gjashtë vjetësh @word-for-this-sense(prej,për)
+      also:
+        - S V T P / (T S) V P / P S V T
+        - T V S P
+        - P V S T / T P V S
+      not: prej gjashtë vjetësh > prej gjashtë vitet / prej gjashtë vit @preposition-takes-case(prej,ABLATIVE) / për gjashtë vjetësh @word-for-this-sense(prej,për)
     how-long-since.2:
       say: T prej=since:prej@since-with(prej) sa_kohësh=how-long | V jeni=be+you:ju@present-for-continuing | C gazetar=journalist ?
       also: C T V
@@ -459,10 +492,13 @@ at-work:
         - po presim vendimin tuaj që nga e marta.
         - që nga e marta po presim vendimin tuaj.
         - po presim që nga e marta vendimin tuaj.
+        - (T O) V
       not: që_nga e_marta > që_nga të_martës @preposition-takes-case(që_nga,NOMINATIVE) / për e_marta @since-with(që_nga) / e_marta që_nga @word-before-noun(që_nga)
     how-long-since.4:
       say: S [ ai=he ] | V është=be@present-for-continuing | C i=LINKER papunë=unemployed | L2 që_kur=since:që_kur@since-with(që_kur) | V2 u=REFLEXIVE mbyll=close+AORIST | S2 fabrika=factory .
-      also: S V C L2 S2 V2 / L2 (S2 V2) , S V C / S , L2 V2 S2 , V C
+      also:
+        - S V C L2 S2 V2 / L2 (S2 V2) , S V C / S , L2 V2 S2 , V C
+        - S , L2 S2 V2 , V C
     how-long-since.5:
       say: V [ po=PROGRESSIVE ] i=OBJECT analizoj=analyze+i@present-for-continuing | O këto=this rezultate=result | T prej=since:prej>for-duration tri=three orësh=hour+ABLATIVE@preposition-takes-case(prej,ABLATIVE) .
       also:
@@ -470,7 +506,8 @@ at-work:
         - po analizoj këto rezultate prej tri orësh.
         - prej tri orësh po analizoj këto rezultate.
         - po analizoj prej tri orësh këto rezultate.
-      not: orësh > orë / orët / ora @preposition-takes-case(prej,ABLATIVE)
+        - (T O) V
+      not: orësh > orën / orët / ora @preposition-takes-case(prej,ABLATIVE)
     story.1:
       say: S zonja_Novak=ms-novak | V i=DATIVE kërkon=ask-request | R Mias=mia | V2 të=SUBJUNCTIVE krijojë=create>design-verb | O2 një=INDEFINITE logo=logo | R2 për=for një=INDEFINITE furrë_buke=bakery .
       clauses: 2=O
@@ -513,11 +550,15 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ dikur=formerly ] | V luaja=play-music+i+IMPERFECT@past-habit-with(luaja) | O [ në=in ] flaut=flute | Tb çdo=every ditë=day .
-      also: T V Tb O / (T Tb) V O / V O Tb T / V T O Tb
+      also:
+        - T V Tb O / (T Tb) V O / V O Tb T / V T O Tb
+        - Tb V O T / V T Tb O
       not: luaja > luaj @tense-matches-time / luajtur @past-habit-with(luaja) / isha luaja @word-not-needed(isha)
     past-habits.2:
       say: T [ dikur=formerly ] | S zoti_Silva=mr-silva | V projektonte=design-verb+IMPERFECT@past-habit-with(projektonte) | O motorë=engine për=for anije=ship .
-      also: S (T V) O / S V O T
+      also:
+        - S (T V) O / S V O T
+        - S V T O
       not: projektonte > projekton @tense-matches-time / projektoja / projektonin @verb-agrees
     past-habits.3:
       say: T [ dikur=formerly ] | V notonim=swim+we+IMPERFECT@past-habit-with(notonim) | P afër=near ujëvarës=waterfall .
@@ -527,8 +568,10 @@ then-and-now:
       also: (X-V O T)
       not: mblidhnit > mblidhni @tense-matches-time / mblidhje @polite-you(mblidhnit) / mbledhur @past-habit-with(mblidhnit)
     past-habits.5:
-      say: T [ dikur=formerly ] | S prindërit=parent e_mi=my | V nuk=not [ e=OBJECT ] kyçnin=lock+IMPERFECT@past-habit-with(kyçnin) | O derën=door .
-      also: S (T V) O / S V O T
+      say: T [ dikur=formerly ] | S prindërit=parent [ e_mi=my ] | V nuk=not [ e=OBJECT ] kyçnin=lock+IMPERFECT@past-habit-with(kyçnin) | O derën=door .
+      also:
+        - S (T V) O / S V O T
+        - S V T O
       not: kyçnin > kyçin @tense-matches-time / kyçte / kyçnim @verb-agrees
     start-stop-become.1:
       say: S Mia=mia | V ka=PERFECT filluar=start@start-stop-with(filloj_të) | Vb të=SUBJUNCTIVE shkojë=go | P në=to palestër=gym .
@@ -536,7 +579,9 @@ then-and-now:
       not: të shkojë > të shkon / shkuar @verb-form-after(filloj,SUBJUNCTIVE) / shkojë @word-needed(të)
     start-stop-become.2:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) ka=PERFECT pushuar=stop-doing@start-stop-with(pushoj_së) | S@subject-after-verb vajza=daughter juaj=your:juaj | Vb së=LINKER kollituri=cough+VERBAL_NOUN | T natën=night ?
-      also: S X V Vb T / X V Vb (S T)
+      also:
+        - S X V Vb T / X V Vb (S T)
+        - T X V S Vb / (T S) X V Vb
       not: së kollituri > kollituri @word-needed(së) / së kollitet / së kollitur @form-of-word(kollitem,së_kollituri)
     start-stop-become.3:
       say: T pas=after diplomimit=graduation | S Nina=nina | V dëshiron=want:dëshiroj | Vb të=SUBJUNCTIVE bëhet=become@become-with(bëhem) | C studiuese=researcher+FEMININE .
@@ -546,8 +591,10 @@ then-and-now:
       say: V pushova=stop-doing+i+AORIST@start-stop-with(pushoj_së) | Vb së=LINKER rruari=shave+VERBAL_NOUN , | L2 sepse=because | V2 doja=want+i+IMPERFECT | V2b [ të=SUBJUNCTIVE mbaja=keep ] | O2 mjekër=beard .
       also: L2 V2 V2b O2 , V Vb
     start-stop-become.5:
-      say: S klima=climate | P@place-after-subject në=in këtë=this rajon=region | V po=PROGRESSIVE bëhet=become@become-with(bëhem) | C më=COMPARATIVE e=LINKER thatë=dry .
-      also: P S V C / S V C P / V C S P
+      say: S klima=climate | P@place-after-subject në=in këtë=this rajon=region | V [ po=PROGRESSIVE ] bëhet=become@become-with(bëhem) | C më=COMPARATIVE e=LINKER thatë=dry .
+      also:
+        - P S V C / S V C P / V C S P
+        - P V (S C)
       not: po bëhet > po bën @word-for-this-sense(bëhem,bëj) / po bëhen @verb-agrees / është bëhet @progressive-with(po)
     story.1:
       say: T dikur=formerly | S zoti_Silva=mr-silva | V kërcente=dance+IMPERFECT | M me=with gruan=wife e_tij=his | P pranë=next-to shatërvanit=fountain .
@@ -607,17 +654,22 @@ the-news:
       not: rindërtohet > rindërtojë / rindërtuar @form-needed(PASSIVE) / rindërtohen @verb-agrees
     what-was-done.4:
       say: P në=in një=INDEFINITE shpellë=cave | V@verb-before-new-subject është=PERFECT+PASSIVE@passive-with(është_zbuluar) zbuluar=discover | S@new-subject-last një=INDEFINITE merimangë=spider e=LINKER rrallë=rare .
-      also: S V P / V (S P)
+      also:
+        - S V P / V (S P)
+        - P S V
     what-was-done.5:
       say: S [ ne=we ] | V nuk=not u=PASSIVE@passive-with(u) paralajmëruam=warn+we+AORIST | M për=about rreziqet=risk+PLURAL .
-      also: (M S) V
+      also:
+        - (M S) V
+        - M V S / V S M
       not: nuk u paralajmëruam > u nuk paralajmëruam @word-before-word(nuk,u) / nuk u paralajmëruan @verb-agrees / nuk ishim paralajmëruam @passive-with(u)
     people-in-general.1:
       say: P në=in Indi=india | V gatuhet=cook+IMPERSONAL@people-in-general-with(gatuhet) | M me=with shumë=many erëza=spice të=LINKER ndryshme=different .
       also: V (M P)
       not: gatuhet > gatuhem / gatuar @people-in-general-with(gatuhet) / u gatuhet @word-not-needed(u)
     people-in-general.2:
-      say: S njerëzit=people+DEFINITE@people-in-general-with(njerëzit) | V çojnë_dëm=waste | O një=INDEFINITE sasi=amount të=LINKER stërmadhe=huge ushqimi=food+ABLATIVE .
+      say: S njerëzit=people+DEFINITE@people-in-general-with(njerëzit) | V çojnë_dëm=waste | O [ një=INDEFINITE ] sasi=amount të=LINKER stërmadhe=huge ushqimi=food+ABLATIVE .
+      also: njerëzit çojnë dëm një sasi ushqimi të stërmadhe.
       not: njerëzit çojnë_dëm > njerëzit çon_dëm @verb-agrees / njerëzve çojnë_dëm @subject-case(NOMINATIVE) / njeri çojnë_dëm @definite-for-general
     people-in-general.3:
       say: V nuk=not duhet=should+one-general | Vb besuar=believe+PARTICIPLE@people-in-general-with(duhet_besuar) | O çdo=every titull=headline .
@@ -628,7 +680,9 @@ the-news:
       also: M V (T S P) / P M V (T S) / T M V (S P) / (P T) M V S
     people-in-general.5:
       say: P në=in fshatrat=village bregdetare=coastal | T përgjithësisht=generally | V@verb-before-new-subject hahet=eat+PASSIVE@people-in-general-with(hahet) | S@new-subject-last më_shumë=more peshk=fish .
-      also: T P V S / P V T S / T V S P / V T S P
+      also:
+        - T P V S / P V T S / T V S P / V T S P
+        - P V S T / T V P S
       not: hahet > hahen @verb-agrees / ngrënë @people-in-general-with(hahet) / u hahet @word-not-needed(u)
     story.1:
       say: S njerëzit=people | V i=OBJECT lexojnë=read | T rrallë=rarely | O artikujt=article seriozë=serious të=of Leos=leo për=about ekonominë=economy .
@@ -670,9 +724,9 @@ guessing:
         - ai duket → ata duken
   sentences:
     what-may-be.1:
-      say: S çelësat=key+PLURAL | V mund=may@possibility-with(mund) | Vb të=SUBJUNCTIVE jenë=be | P në=in çantën=bag>backpack tënde=your të=of shpinës=back-body>backpack .
+      say: S çelësat=key+PLURAL | V mund=may@possibility-with(mund) | Vb të=SUBJUNCTIVE jenë=be | P në=in çantën=bag>backpack tënde=your [ të=of shpinës=back-body>backpack ] .
       also: V Vb P S / P V Vb S
-      not: jenë > janë / qenë @verb-form-after(të,SUBJUNCTIVE) / jetë @verb-agrees
+      not: jenë > janë @verb-form-after(të,SUBJUNCTIVE) / jetë / jemi @verb-agrees
     what-may-be.2:
       say: S [ ju=you:ju ] | V mund=may@possibility-with(mund) | Vb të=SUBJUNCTIVE keni=have | O [ një=INDEFINITE ] infeksion=infection të=LINKER lehtë=mild .
     what-may-be.3:
@@ -680,10 +734,11 @@ guessing:
       also: V Vb (O T)
       not: të ketë > të ka / ka / të pasur @verb-form-after(mund,SUBJUNCTIVE)
     what-may-be.4:
-      say: V mos=not:mos i=OBJECT hani=eat+IMPERATIVE | O ato=that kërpudha=mushroom , | L2 sepse=because | V2 mund=may@possibility-with(mund) | V2b të=SUBJUNCTIVE jenë=be+they | C2 helmuese=poisonous .
+      say: V mos=not:mos i=OBJECT hani=eat+IMPERATIVE | O ato=that kërpudha=mushroom , | L2 [ sepse=because ] | V2 mund=may@possibility-with(mund) | V2b të=SUBJUNCTIVE jenë=be+they | C2 helmuese=poisonous .
       also:
         - O V , L2 V2 V2b C2
         - mos hani ato kërpudha, sepse mund të jenë helmuese.
+        - L2 V2 V2b C2 , (V O)
       not: mund të jenë > mundin të jenë @word-never-changes(mund) / mund të janë @verb-form-after(të,SUBJUNCTIVE) / mund të jetë @verb-agrees
     what-may-be.5:
       say: V mund=may@possibility-with(mund) | Vb të=SUBJUNCTIVE mos=not:mos@negation-with(mos) arrijmë=reach+we | P në=to port=harbor | T para=before perëndimit_të_diellit=sunset .
@@ -695,7 +750,9 @@ guessing:
       not: duhet të jeni > duheni të jeni @word-never-changes(duhet) / duhet të jesh @polite-you(jeni) / të duhet jeni @word-before-word(duhet,të)
     must-or-seems.2:
       say: S zonja_Novak=ms-novak | V duket=seem@seeming-with(duket) | C e=LINKER kënaqur=satisfied | M me=with përparimin=progress tim=my .
-      also: M S V C / V C S M
+      also:
+        - M S V C / V C S M
+        - M V C S
       not: duket e > duken e @verb-agrees / duket i @adjective-agrees / duhet e @word-for-this-sense(duket,duhet)
     must-or-seems.3:
       say: V duhet=must-deduction@deduction-with(duhet) | Vb të=SUBJUNCTIVE ketë=exist | O@existing-thing-after-verb [ një=INDEFINITE ] gabim=mistake | P në=in këto=this llogaritje=calculation .
@@ -703,7 +760,9 @@ guessing:
       not: të ketë > të ka / ka / të pati @verb-form-after(duhet,SUBJUNCTIVE)
     must-or-seems.4:
       say: S çmimet=price+PLURAL | P@place-after-subject në=in>at këtë=this hotel=hotel | V duken=seem@seeming-with(duken) | C të=LINKER arsyeshme=reasonable .
-      also: P S V C / S V C P / V C S P
+      also:
+        - P S V C / S V C P / V C S P
+        - P V C S
     must-or-seems.5:
       say: S ky=this byzylyk=bracelet | V është=be | C shumë=very i=LINKER lirë=cheap , | L2 prandaj=so | V2 duhet=must-deduction@deduction-with(duhet) | V2b të=SUBJUNCTIVE jetë=be+it | C2 fals=fake .
       clauses: 2=main
@@ -747,7 +806,9 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S kjo=this rrugë=street | V është=be | C tepër=too@too-much-with(tepër) e=LINKER ngushtë=narrow | M për=for [ një=INDEFINITE ] autobus=bus .
-      also: (M S) V C / V C S M
+      also:
+        - (M S) V C / V C S M
+        - M V C S
       not: tepër e ngushtë > e tepër ngushtë @word-before-word(tepër,e) / tepër i ngushtë @adjective-agrees / tepërt e ngushtë @word-never-changes(tepër)
     too-or-enough.2:
       say: S thika=knife | V nuk=not është=be | C aq=so-degree>enough@enough-with(aq_…_sa) e=LINKER mprehtë=sharp | L2 sa=as:sa | V2 të=SUBJUNCTIVE presë=cut | O2 ananasin=pineapple .
@@ -759,17 +820,23 @@ obstacles:
         - L2 V2 O2 V O
         - nuk kam mjaftueshëm durim për të luajtur shah.
         - nuk kam durim mjaftueshëm për të luajtur shah.
+        - për të luajtur shah nuk kam mjaftueshëm durim.
+        - për të luajtur shah nuk kam durim mjaftueshëm.
     too-or-enough.4:
       say: P në=in oqean=ocean | V ka=exist | O@existing-thing-after-verb tepër=too@too-much-with(tepër) plastikë=plastic .
-      also: V O P
-      not: tepër plastikë > tepër plastika / tepër plastikën @form-needed(INDEFINITE) / tepër të plastikë @word-not-needed(të)
+      also: V (O P)
+      not: tepër plastikë > tepër plastikat / tepër plastikën @form-needed(INDEFINITE) / tepër të plastikë @word-not-needed(të)
     too-or-enough.5:
       say: X [ a=QUESTION ] | V@verb-before-subject-after(a) është=be | S djali=son juaj=your:juaj | C aq=so-degree>enough@enough-with(aq_…_sa) i=LINKER madh=big>old | L2 sa=as:sa | V2 të=SUBJUNCTIVE udhëtojë=travel | M2 vetëm=alone ?
       also: S X V C L2 V2 M2 / X V C S L2 V2 M2
       not: sa të udhëtojë > se të udhëtojë @fixed-pair(aq,sa) / sa të udhëton @verb-form-after(të,SUBJUNCTIVE) / sa udhëtojë @word-needed(të)
     against-expectation.1:
       say: L2 megjithëse=although@although-with(megjithëse) | S2 shtegu=path | V2 ishte=be+IMPERFECT | C2 i=LINKER pjerrët=steep , | V arritëm=reach+we+AORIST | P në=to majë=top .
-      also: V P , L2 (S2 V2-C2) / L2 V2 C2 S2 , V P
+      also:
+        - V P , L2 (S2 V2-C2) / L2 V2 C2 S2 , V P
+        - shtegu ishte i pjerrët, megjithatë arritëm në majë.
+        - megjithëse shtegu ishte i pjerrët, megjithatë arritëm në majë.
+        - L2 V2 S2 C2 , V P
       not: megjithëse > megjithatë @word-for-this-sense(megjithëse,megjithatë) / me_gjithë / përveç @although-with(megjithëse)
     against-expectation.2:
       say: L2 megjithëse=although@although-with(megjithëse) | V2 është=be+she | C2 e=LINKER talentuar=talented , | S [ ajo=she ] | V nuk=not ka=have | O shumë=much vetëbesim=confidence .
@@ -785,6 +852,7 @@ obstacles:
         - dua profesionin tim, megjithëse është shpesh stresues.
         - megjithëse shpesh është stresues, dua profesionin tim.
         - megjithëse është shpesh stresues, dua profesionin tim.
+        - L2 V2 C2 T2 , (V O)
     against-expectation.4:
       say: L2 megjithëse=although@although-with(megjithëse) | V2 grinden=argue+they | T2 shpesh=often , | S [ ata=they ] | V [ e=OBJECT ] respektojnë=respect-verb | O njëri-tjetrin=each-other .
       also: L2 T2 V2 , S V O / S V O , L2 (V2 T2) / L2 S (V2 T2) , V O / S , L2 (V2 T2) , V O

@@ -27,6 +27,7 @@ imagining:
         - V O , L2 V2 O2
         - po të kisha më shumë kohë, do të mësoja një tjetër gjuhë.
         - do të mësoja një tjetër gjuhë, po të kisha më shumë kohë.
+        - po të kisha kohë më shumë, do të mësoja një gjuhë tjetër.
       not: do të mësoja > do të mësova / mësova / do të mësuar @unreal-result-with(do_të_mësoja)
     unreal-condition.2:
       say: O çfarë=what | V do=CONDITIONAL të=SUBJUNCTIVE bëje=do+you | L2 po=if:po@unreal-condition-with(po_të) | V2 të=SUBJUNCTIVE ishe=be+you+IMPERFECT | C2 milioner=millionaire ?
@@ -34,28 +35,46 @@ imagining:
       not: ishe > jesh / je @past-form-for-unreal / qenë @verb-form-after(po_të,SUBJUNCTIVE)
     unreal-condition.3:
       say: L2 sikur=if:sikur@unreal-condition-with(sikur) | S2 rrogat=salary tona=our | V2 të=SUBJUNCTIVE ishin=be+IMPERFECT | C2 më=COMPARATIVE të=LINKER larta=high , | V do=CONDITIONAL të=SUBJUNCTIVE blinim=buy+we | O një=INDEFINITE apartament=apartment më=COMPARATIVE të=LINKER madh=big .
-      also: V O , L2 (S2 V2-C2) / L2 V2 (S2 C2) , V O
-      not: ishin > janë / jenë @past-form-for-unreal / ishte @verb-agrees
+      also:
+        - V O , L2 (S2 V2-C2) / L2 V2 (S2 C2) , V O
+        - V O , L2 V2 S2 C2
+      not: ishin > janë @past-form-for-unreal / ishte / ishim @verb-agrees
     unreal-condition.4:
       say: S çiklistët=cyclist+PLURAL | V do=CONDITIONAL@unreal-result-with(do_të) të=SUBJUNCTIVE ndiheshin=feel:ndihem | C më=COMPARATIVE të=LINKER sigurt=safe | L2 sikur=if:sikur | S2 ky=this tunel=tunnel | V2 të=SUBJUNCTIVE kishte=have+IMPERFECT | O2 ndriçim=lighting më=COMPARATIVE të=LINKER mirë=good .
-      also: L2 (S2 V2) O2 , S V C / S V C L2 V2 (S2 O2)
+      also:
+        - L2 (S2 V2) O2 , S V C / S V C L2 V2 (S2 O2)
+        - S , L2 S2 V2 O2 , V C
+        - L2 V2 O2 S2 , S V C
     unreal-condition.5:
       say: L2 sikur=if:sikur@unreal-condition-with(sikur) | V2 të=SUBJUNCTIVE zhdukeshin=disappear+IMPERFECT | S2 bletët=bee+PLURAL , | S shumë=many specie=species bimësh=plant+ABLATIVE | V nuk=not do=CONDITIONAL të=SUBJUNCTIVE mbijetonin=survive .
-      also: L2 (S2 V2) , (S V) / S V L2 (S2 V2)
-      not: të zhdukeshin > të zhduken @past-form-for-unreal / të zhdukej @verb-agrees / të zhdukur @verb-form-after(sikur,SUBJUNCTIVE)
+      also:
+        - L2 (S2 V2) , (S V) / S V L2 (S2 V2)
+        - S , L2 (S2 V2) , V
+        - V S L2 (S2 V2)
+      not: të zhdukeshin > zhduken @past-form-for-unreal / të zhdukej @verb-agrees / të zhdukur @verb-form-after(sikur,SUBJUNCTIVE)
     making-wishes.1:
       say: X@particle-first(sikur) [ ah=EMPHASIS ] sikur=if:sikur>wish@wish-with(sikur) | V të=SUBJUNCTIVE kisha=have+i+IMPERFECT | O më_shumë=more energji=energy | T në=in mëngjes=morning !
-      also: X (T V) O
-      not: të kisha > të kem / kam @past-form-for-unreal / të pata @verb-form-after(të,SUBJUNCTIVE)
+      also:
+        - X (T V) O
+        - T X V O
+        - ah sikur të kisha energji më shumë në mëngjes!
+        - ah, të kisha më shumë energji në mëngjes!
+      not: të kisha > të kam / kam @past-form-for-unreal / të pata @verb-form-after(të,SUBJUNCTIVE)
     making-wishes.2:
       say: X@particle-first(sikur) [ ah=EMPHASIS ] sikur=if:sikur>wish@wish-with(sikur) | S shoqja=friend:shoqe>roommate [ ime=my ] e=of dhomës=room>roommate | V të=SUBJUNCTIVE mos=not:mos gërhiste=snore+IMPERFECT | M kaq=so-degree:kaq fort=loudly:fort !
-      also: X V M S
+      also:
+        - X V M S
+        - X V S M
+        - ah, të mos gërhiste kaq fort shoqja ime e dhomës!
       not: të mos gërhiste > të nuk gërhiste @negation-with(mos) / të mos gërhet @past-form-for-unreal / të gërhiste mos @negation-before-verb
     making-wishes.3:
-      say: S Sara=sara | V do=CONDITIONAL të=SUBJUNCTIVE donte=want>wish@wish-with(do_të_donte) | L2 që=that-clause:që | S2 orari=schedule i_saj=her në=in>at spital=hospital | V2 të=SUBJUNCTIVE ishte=be+IMPERFECT | C2 më=more:më fleksibël=flexible .
+      say: S Sara=sara | V do=CONDITIONAL të=SUBJUNCTIVE donte=want>wish@wish-with(do_të_donte) | L2 që=that-clause:që | S2 orari=schedule [ i_saj=her ] në=in>at spital=hospital | V2 të=SUBJUNCTIVE ishte=be+IMPERFECT | C2 më=more:më fleksibël=flexible .
       clauses: 2=O
-      also: S V (L2 V2 C2 S2 / V2 C2 S2) ~L2
-      not: ishte > është / qe @verb-form-after(të,SUBJUNCTIVE) / ishin @verb-agrees
+      also:
+        - S V (L2 V2 C2 S2 / V2 C2 S2) ~L2
+        - Sara do të donte që në spital orari i saj të ishte më fleksibël.
+        - Sara do të donte që orari i saj të ishte më fleksibël në spital.
+      not: ishte > është @verb-form-after(të,SUBJUNCTIVE) / ishin / isha @verb-agrees
     making-wishes.4:
       say: V do=CONDITIONAL të=SUBJUNCTIVE donim=want+we>wish@wish-with(do_të_donim) | L2 [ që=that-clause:që ] | V2 ta=SUBJUNCTIVE+OBJECT shihje=see+you+IMPERFECT | O2 këtë=this ylber=rainbow | M2 [ bashkë=together ] me=with ne=we .
       clauses: 2=O
@@ -105,7 +124,9 @@ regrets:
       not: kisha dalë > kam dalë @unreal-past-with(po_të_kisha) / kisha dal @verb-form-after(kisha,PARTICIPLE) / isha dalë @auxiliary-choice(dal,kam)
     unreal-past.2:
       say: L2 [ po=if:po ] | V2 të=SUBJUNCTIVE kishe=PAST_PERFECT+you@unreal-past-with(po_të_kishe) ndjekur=follow | O2 recetën=recipe , | S petullat=pancake+PLURAL | V nuk=not do=CONDITIONAL të=SUBJUNCTIVE ishin=AUXILIARY djegur=burn-intransitive .
-      also: (S V) , L2 V2 O2 / L2 V2 O2 , V S
+      also:
+        - (S V) , L2 V2 O2 / L2 V2 O2 , V S
+        - S , L2 V2 O2 , V
       not: ishin djegur > kishin djegur @auxiliary-choice(digjem,jam) / janë djegur @unreal-result-with(do_të_ishin) / ishte djegur @verb-agrees
     unreal-past.3:
       say: V do=CONDITIONAL të=SUBJUNCTIVE kishim=AUXILIARY+we mbërritur=arrive | T më=COMPARATIVE shpejt=soon | L2 po=if:po | V2 të=SUBJUNCTIVE kishim=PAST_PERFECT+we@unreal-past-with(po_të_kishim) zgjedhur=choose | O2 [ një=INDEFINITE ] rrugë=route tjetër=other .
@@ -115,17 +136,22 @@ regrets:
         - po të kishim zgjedhur një tjetër rrugë, do të kishim mbërritur më shpejt.
     unreal-past.4:
       say: L2 [ po=if:po ] | V2 të=SUBJUNCTIVE mos=not:mos kishte=PAST_PERFECT@unreal-past-with(po_të_mos_kishte) ardhur=come | S2 helikopteri=helicopter , | S marinarët=sailor+PLURAL | V do=CONDITIONAL të=SUBJUNCTIVE ishin=AUXILIARY mbytur=drown .
-      also: (S V) , L2 V2 S2 / L2 V2 S2 , V S
+      also:
+        - (S V) , L2 V2 S2 / L2 V2 S2 , V S
+        - S , L2 V2 S2 , V / S2 L2 V2 , S V
+        - S V , S2 L2 V2
       not: mos kishte ardhur > nuk kishte ardhur @negation-with(mos) / mos ka ardhur @unreal-past-with(po_të_mos_kishte) / mos kishte erdhi @verb-form-after(kishte,PARTICIPLE)
     unreal-past.5:
       say: X [ a=QUESTION ] | V do=CONDITIONAL të=SUBJUNCTIVE kishte=AUXILIARY+she dhënë_dorëheqjen=resign | L2 sikur=if:sikur | S2 punëdhënësi=employer | V2 ta=SUBJUNCTIVE+she kishte=PAST_PERFECT@unreal-past-with(sikur_të_kishte) paguar=pay | M2 më_shumë=more ?
-      also: L2 (S2 V2-M2) , X V / X V L2 V2 (S2 M2) / L2 V2 S2 M2 , X V
+      also:
+        - L2 (S2 V2-M2) , X V / X V L2 V2 (S2 M2) / L2 V2 S2 M2 , X V
+        - L2 V2 M2 S2 , X V
     past-mistakes.1:
       say: V duhej=should+IMPERFECT@should-have-with(duhej_të_kisha) | Vb ta=SUBJUNCTIVE+OBJECT kisha=PAST_PERFECT+i lexuar=read | O kontratën=contract | M me=with më_shumë=more kujdes=attention:kujdes>carefully .
       also: V Vb M O / O V Vb M
       not: kisha lexuar > kam lexuar @should-have-with(duhej_të_kisha) / kisha lexoj @verb-form-after(kisha,PARTICIPLE) / isha lexuar @auxiliary-choice(lexoj,kam)
     past-mistakes.2:
-      say: V duhej=should+IMPERFECT@should-have-with(duhej_të_ishit) | Vb të=SUBJUNCTIVE ishit=PAST_PERFECT+you:ju këshilluar=consult | M me=with një=INDEFINITE mjek=doctor | L2 para_se=before:para_se | V2 të=SUBJUNCTIVE merrnit=take-medicine | O2 këtë=this ilaç=medication .
+      say: V duhej=should+IMPERFECT@should-have-with(duhej_të_ishit) | Vb të=SUBJUNCTIVE ishit=PAST_PERFECT+you:ju këshilluar=consult | M me=with [ një=INDEFINITE ] mjek=doctor | L2 para_se=before:para_se | V2 të=SUBJUNCTIVE merrnit=take-medicine | O2 këtë=this ilaç=medication .
       also: L2 V2 O2 , V Vb M
       not: duhej të ishit > duhej të kishit @auxiliary-choice(këshillohem,jam) / duheshit të ishit @word-never-changes(duhej) / duhej të ishe @polite-you(ishit)
     past-mistakes.3:
@@ -135,7 +161,9 @@ regrets:
         - nuk duhej t'i kishim shpenzuar kursimet tona të gjitha për mobilie.
     past-mistakes.4:
       say: S prodhuesi=manufacturer | V duhej=should+IMPERFECT@should-have-with(duhej_të_kishte) | Vb t'i=SUBJUNCTIVE+OBJECT kishte=PAST_PERFECT paralajmëruar=warn | O klientët=customer | M për=about kabllot=cable me_defekt=faulty .
-      also: M S V Vb O
+      also:
+        - M S V Vb O
+        - S V Vb M O / (O S) V Vb M
       not: kishte paralajmëruar > ka paralajmëruar @should-have-with(duhej_të_kishte) / kishin paralajmëruar @verb-agrees / kishte paralajmëroi @verb-form-after(kishte,PARTICIPLE)
     past-mistakes.5:
       say: X [ a=QUESTION ] | V duhej=should+IMPERFECT@should-have-with(duhej_të_isha) | Vb t'i=SUBJUNCTIVE+DATIVE isha=PAST_PERFECT+i përgjigjur=respond | M më=more:më qetë=calmly | R kritikës=criticism+DATIVE së_saj=her ?
@@ -185,23 +213,31 @@ getting-things-done:
         - V O P M / O V (M P)
         - çova laptopin për ta riparuar në një dyqan afër tregut.
         - çova laptopin në një dyqan afër tregut për ta riparuar.
+        - V M O P
       not: për ta riparuar > për ta riparoj / për ta riparova @verb-form-after(për_të,PARTICIPLE) / ta për riparuar @word-before-word(për,ta)
     having-things-done.2:
       say: T javën=week e=LINKER ardhshme=next | V [ do=FUTURE të=SUBJUNCTIVE ] na=we+DATIVE lyejnë=paint+they@have-done-with(na_lyejnë) | O tavanin=ceiling e=of kuzhinës=kitchen .
       also: V (T O)
       not: na lyejnë > lyejnë na @pronoun-before-verb / ne lyejnë @receiver-case(DATIVE) / na lyer @verb-form-after(të,SUBJUNCTIVE)
     having-things-done.3:
-      say: P ku=where | V mund=can | Vb ta=SUBJUNCTIVE+OBJECT çoj=take-somewhere+i@have-done-with(çoj_për_ta_përkthyer) | O diplomën=diploma | M për=for ta=INFINITIVE+it përkthyer=translate në=into anglisht=english ?
-      also: O P V Vb M / M , P V Vb O
+      say: P ku=where | V mund=can | Vb ta=SUBJUNCTIVE+OBJECT çoj=take-somewhere+i@have-done-with(çoj_për_ta_përkthyer) | O diplomën=diploma | M për=for ta=INFINITIVE+it përkthyer=translate [ në=into ] anglisht=english ?
+      also:
+        - O P V Vb M / M , P V Vb O
+        - P V Vb M O
+        - ku mund ta çoj për ta përkthyer diplomën në anglisht?
       not: ta përkthyer > ta përkthen @verb-form-after(për_të,PARTICIPLE) / përkthyer @word-needed(ta) / përkthyer ta @word-before-word(ta,përkthyer)
     having-things-done.4:
       say: V duhet=should | Vb të=SUBJUNCTIVE thërrisni=call:thërras+you:ju@have-done-with(thërras_dikë_që_të) | O dikë=someone | L2 [ që=so-that ] | V2 t'ju=SUBJUNCTIVE+you:ju>your pastrojë=clean-verb | O2 oxhakun=chimney | T2 para=before dimrit=winter .
-      also: T2 V Vb O L2 V2 O2 / V Vb (O T2) L2 V2 O2
+      also:
+        - T2 V Vb O L2 V2 O2 / V Vb (O T2) L2 V2 O2
+        - V Vb O L2 V2 T2 O2 / V T2 Vb O L2 V2 O2
       not: pastrojë > pastron / pastruar @verb-form-after(të,SUBJUNCTIVE) / pastroj @verb-agrees
     having-things-done.5:
       say: S zonja_Novak=ms-novak | V porositi=order+AORIST@have-done-with(porositi_të) | V2@verb-before-new-subject të=SUBJUNCTIVE shtypeshin=print+PASSIVE | S2 broshura=brochure të=LINKER reja=new | M2 për=for konferencën=conference .
       clauses: 2=O
-      also: M2 S V V2 S2 / S V (M2 V2) S2
+      also:
+        - M2 S V V2 S2 / S V (M2 V2) S2
+        - S V V2 M2 S2
     making-and-letting.1:
       say: S klienti=client | O na=we+ACCUSATIVE | V detyroi=make:detyroj+AORIST@causative-with(detyroj_të) | V2 ta=SUBJUNCTIVE+OBJECT ndryshonim=change+we | O2 dizajnin=design | T2@duration-after-verb tri=three herë=time-occasion .
       clauses: 2=C
@@ -210,7 +246,9 @@ getting-things-done:
     making-and-letting.2:
       say: S pronarja=landlady | O më=i+ACCUSATIVE | V lë=let@permission-with(lë_të) | V2 ta=SUBJUNCTIVE+OBJECT mbaj=keep-store+i | O2 biçikletën=bicycle | P2 në=in bodrum=cellar .
       clauses: 2=C
-      also: S O V (V2 P2 O2 / O2 V2 P2) / O2 S O V V2 P2
+      also:
+        - S O V (V2 P2 O2 / O2 V2 P2) / O2 S O V V2 P2
+        - O V S V2 O2 P2
       not: më lë ta > lë më ta @pronoun-before-verb / unë lë ta @object-case(ACCUSATIVE) / më lë @word-needed(të)
     making-and-letting.3:
       say: S kjo=this melodi=melody | O më=i+ACCUSATIVE | V bën=make@causative-with(bëj_të) | T gjithmonë=always | V2 të=SUBJUNCTIVE mendoj=think+i | O2 [ për=about ] gruan=wife time=my .
@@ -227,6 +265,8 @@ getting-things-done:
       also:
         - S (T V O / V T O / V O T) V2 O2 / S V O V2 O2 T
         - dje Omari dhe Sara e lanë vajzën e tyre të zbukuronte tortën.
+        - Omari dhe Sara e lanë vajzën e tyre të zbukuronte tortën dje.
+        - Omari dhe Sara dje e lanë vajzën e tyre të zbukuronte tortën.
     story.1:
       say: S Omari=omar | V çon=take-somewhere | M për=for pastrim=clean-verb+VERBAL_NOUN | O kostumin=suit e_tij=his të=LINKER vetëm=only-adj | T para=before>for koncertit=concert të=of shkollës=school .
     story.2:
@@ -236,7 +276,7 @@ getting-things-done:
       say: P në=in>on xhaketë=jacket | V@verb-before-new-subject i=he+DATIVE>his shfaqet=appear | S@new-subject-last një=INDEFINITE njollë=stain e=LINKER kuqe=red | L2 dhe=and | S2 Sara=sara | O2 e=he | V2 detyron=make:detyroj | V3 të=SUBJUNCTIVE qëndrojë=stand | M3 pa_lëvizur=still-motionless .
       clauses: 2=main 3=C2
     story.4:
-      say: M qetë=calmly , | S ajo=she | V kap_me_gjilpërë=pin-verb | O një=INDEFINITE tulipan=tulip | P mbi=over njollë=stain .
+      say: M me_qetësi=calmly:me_qetësi , | S ajo=she | V kap_me_gjilpërë=pin-verb | O një=INDEFINITE tulipan=tulip | P mbi=over njollë=stain .
     story.5:
       say: P në=in>at koncert=concert , | S kolegët=colleague | V thonë=say | L2 se=that-clause | S2 ai=he | V2 nuk=not është=PERFECT dukur=look-seem | T2 kurrë=never | C2 kaq=so-degree:kaq elegant=elegant .
       clauses: 2=O
@@ -260,31 +300,46 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S supa=soup | V ishte=be+IMPERFECT | C aq=so-degree@degree-result-with(aq_…_sa) e=LINKER kripur=salty , | L2 sa=that-clause:sa | S2 askush=nobody | V2 nuk=not mund=can | V2b ta=SUBJUNCTIVE+it hante=eat .
-      also: (S V C / C V S) , L2 (S2 V2-V2b)
+      also:
+        - (S V C / C V S) , L2 (S2 V2-V2b)
+        - supa ishte aq shumë e kripur, sa askush nuk mund ta hante.
+        - supa ishte aq shumë e kripur, sa nuk mund ta hante askush.
+        - V C S , L2 (S2 V2-V2b)
       not: aq e kripur > shumë e kripur @fixed-pair(aq,sa) / e aq kripur @word-before-word(aq,e) / aq i kripur @adjective-agrees
     degree-and-result.2:
       say: S mjegulla=fog | V ishte=be+IMPERFECT | C aq=so-degree@degree-result-with(aq_…_sa) e=LINKER dendur=dense , | L2 sa=that-clause:sa | V2 nuk=not mund=can | V2b ta=SUBJUNCTIVE+OBJECT shihnim=see+we | O2 urën=bridge .
-      also: (S V C / C V S) , L2 (O2 V2-V2b)
-      not: sa > si / sepse / nëse @fixed-pair(aq,sa)
+      also:
+        - (S V C / C V S) , L2 (O2 V2-V2b)
+        - V C S , L2 (O2 V2-V2b)
+      not: sa > si / sesa / nëse @fixed-pair(aq,sa)
     degree-and-result.3:
       say: S [ ajo=she ] | V foli=speak+AORIST | M me=with aq=so-degree@degree-result-with(aq_…_sa) vetëbesim=confidence>confidently , | L2 sa=that-clause:sa | S2 investitorët=investor | V2 besuan=believe+AORIST | O2 çdo=every fjalë=word .
-      also: M V S , L2 S2 V2 O2
+      also:
+        - M V S , L2 S2 V2 O2
+        - ajo foli aq me vetëbesim, sa investitorët besuan çdo fjalë.
+        - (S V M / M V S) , L2 V2 S2 O2
     degree-and-result.4:
       say: V ishte=be+IMPERFECT | C [ një=INDEFINITE ] ditë=day aq=so-degree>such@degree-result-with(aq_…_sa) e=LINKER lodhshme=exhausting , | L2 sa=that-clause:sa | V2 më=i+ACCUSATIVE zuri_gjumi=fall-asleep+AORIST | T2 gjatë=during>at darkës=dinner .
-      also: V C , L2 T2 V2
+      also:
+        - V C , L2 T2 V2
+        - ishte një ditë aq shumë e lodhshme, sa më zuri gjumi gjatë darkës.
       not: aq e lodhshme > shumë e lodhshme @fixed-pair(aq,sa) / e aq lodhshme @word-before-word(aq,e) / aq i lodhshëm @adjective-agrees
     degree-and-result.5:
       say: V kishte=exist+IMPERFECT | O@existing-thing-after-verb aq=so-degree@degree-result-with(aq_…_sa) [ shumë=many ] kandidatë=candidate , | L2 sa=that-clause:sa | S2 intervistat=job-interview | V2 zgjatën=last-verb+AORIST | T2@duration-after-verb gjithë=all javën=week .
-      also: (V O) , L2 (S2 V2-T2)
+      also:
+        - (V O) , L2 (S2 V2-T2)
+        - kandidatë kishte aq shumë, sa intervistat zgjatën gjithë javën.
     growing-together.1:
-      say: M2@comparison-first sa=as:sa@the-more-with(sa_më,aq_më) më=more:më shumë=much | V2 ushtrohem=practice-verb+i , | M@comparison-first aq=so-degree më=more:më e=LINKER sigurt=certain>confidently | V@verb-after-focus flas=speak+i .
+      say: M2@comparison-first sa=as:sa@the-more-with(sa_më,aq_më) më=more:më shumë=much | V2 ushtrohem=practice-verb+i , | M@comparison-first aq=so-degree më=more:më [ e=LINKER ] sigurt=certain>confidently | V@verb-after-focus flas=speak+i .
       not: aq më > më aq @word-before-word(aq,më) / sa më / ashtu më @the-more-with(sa_më,aq_më)
     growing-together.2:
       say: C2@comparison-first sa=as:sa@the-more-with(sa_më,aq_më) më=COMPARATIVE e=LINKER madhe=big | V2 [ të=SUBJUNCTIVE jetë=be ] | S2 kredia=loan , | C@comparison-first aq=so-degree më=COMPARATIVE të=LINKER larta=high | V@verb-after-focus [ janë=be ] | S pagesat=payment mujore=monthly .
       not: sa më > si më / aq më @the-more-with(sa_më,aq_më) / më sa @word-before-word(sa,më)
     growing-together.3:
       say: M2@comparison-first sa=as:sa@the-more-with(sa_më,aq_më) më_shumë=more | V2 t'i=SUBJUNCTIVE+OBJECT fërkoni=rub+you:ju | O2 sytë=eye+PLURAL , | M@comparison-first aq=so-degree më_shumë=more | V@verb-after-focus do=FUTURE t'ju=SUBJUNCTIVE+you:ju kruhen=itch+they .
-      also: O2 , M2 V2 , M V
+      also:
+        - O2 , M2 V2 , M V
+        - M2 V2 , M V O2
       not: aq > sa / ashtu / shumë @the-more-with(sa_më,aq_më)
     growing-together.4:
       say: M2@comparison-first sa=as:sa@the-more-with(sa_më,aq_më) më_pak=less | O2@focus-before-verb plastikë=plastic | V2@verb-after-focus [ të=SUBJUNCTIVE ] përdorim=use+we , | M@comparison-first aq=so-degree më_pak=less | V@verb-after-focus [ e=OBJECT ] dëmtojmë=harm-verb+we | O mjedisin=environment .
@@ -332,7 +387,10 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 kur=when-link | V2 arrita=reach+i+AORIST | P2 në=to ambasadë=embassy , | S [ ajo=it ] | V ishte=PAST_PERFECT@earlier-past-with(ishte_mbyllur) mbyllur=close | T [ tashmë=already ] .
-      also: L2 V2 P2 , S T V / S (V T) L2 V2 P2
+      also:
+        - L2 V2 P2 , S T V / S (V T) L2 V2 P2
+        - L2 V2 P2 , T S V
+        - T S V L2 V2 P2
       not: ishte mbyllur > është mbyllur @tense-matches-time / ishte mbyllet @verb-form-after(ishte,PARTICIPLE) / ishin mbyllur @verb-agrees
     earlier-past.2:
       say: S Mia=mia | V vuri_re=notice+AORIST>realize | L2 se=that-clause | V2 e=OBJECT kishte=PAST_PERFECT+she@earlier-past-with(kishte) keqkuptuar=misunderstand | O2 pyetjen=question e=of klientit=client .
@@ -351,14 +409,23 @@ in-what-order:
         - kur hidrauliku mbërriti, ne tashmë kishim rregulluar rrjedhjen.
         - ne kishim rregulluar tashmë rrjedhjen kur mbërriti hidrauliku.
         - ne tashmë kishim rregulluar rrjedhjen kur mbërriti hidrauliku.
+        - L2 (V2 S2) , T S V O
+        - kur mbërriti hidrauliku, ne kishim rregulluar rrjedhjen tashmë.
+        - T S V O L2 (V2 S2)
+        - kur hidrauliku mbërriti, ne kishim rregulluar rrjedhjen tashmë.
+        - ne kishim rregulluar tashmë rrjedhjen kur hidrauliku mbërriti.
     earlier-past.4:
       say: X [ a=QUESTION ] | V kishe=PAST_PERFECT+you@earlier-past-with(kishe) përdorur=use | T ndonjëherë=ever | O mikroskop=microscope | L2 para_se=before:para_se | V2 të=SUBJUNCTIVE filloje=start+you | V2b të=SUBJUNCTIVE studioje=study | O2 biologji=biology ?
-      also: X V O T L2 V2 V2b O2 / L2 V2 V2b O2 , X V (T O)
+      also:
+        - X V O T L2 V2 V2b O2 / L2 V2 V2b O2 , X V (T O)
+        - T X V O L2 V2 V2b O2
     earlier-past.5:
       say: S pasagjerët=passenger | V ishin=be+IMPERFECT | C të=LINKER tërbuar=furious , | L2 sepse=because | S2 sendet=belongings e_tyre=their | V2 ishin=PAST_PERFECT@earlier-past-with(ishin_zhdukur) zhdukur=vanish .
       also:
         - S V C , L2 V2 S2 / L2 S2 V2 , S V C
         - pasagjerët ishin tërbuar, sepse sendet e tyre ishin zhdukur.
+        - L2 V2 S2 , S V C
+        - pasagjerët ishin tërbuar, sepse ishin zhdukur sendet e tyre.
       not: ishin zhdukur > kishin zhdukur @auxiliary-choice(zhdukem,jam) / ishte zhdukur @verb-agrees / ishin zhduken @verb-form-after(ishin,PARTICIPLE)
     time-limits.1:
       say: V [ do=FUTURE të=SUBJUNCTIVE ] të=you+DATIVE telefonoj=call+i | L2 sapo=as-soon-as@as-soon-as-with(sapo) | V2 të=SUBJUNCTIVE@subjunctive-for-future(sapo) mbarojë=end-verb | S2 seminari=seminar .
@@ -366,20 +433,27 @@ in-what-order:
       not: të mbarojë > mbaroi / mbaronte @subjunctive-for-future(sapo) / mbarojë @word-needed(të)
     time-limits.2:
       say: V trazoje=stir+IMPERATIVE+OBJECT | M lehtë=gently | O përzierjen=mixture | L2 derisa=until@until-with(derisa) | V2 të=SUBJUNCTIVE bëhet=become+it | C2 e=LINKER njëtrajtshme=smooth .
-      also: (V O) M L2 V2 C2 / L2 V2 C2 , V (M O)
-      not: derisa të bëhet > deri të bëhet @word-for-this-sense(derisa,deri) / derisa bëhej @subjunctive-for-future(derisa) / derisa të bëhen @verb-agrees
+      also:
+        - (V O) M L2 V2 C2 / L2 V2 C2 , V (M O)
+        - M V O L2 V2 C2
+      not: derisa të bëhet > derisa të bërë @verb-form-after(të,SUBJUNCTIVE) / derisa bëhej @subjunctive-for-future(derisa) / derisa të bëhen @verb-agrees
     time-limits.3:
       say: L2 sapo=as-soon-as@as-soon-as-with(sapo) | V2 u=REFLEXIVE shfaq=appear+AORIST | S2 dirigjentja=conductor+FEMININE , | S publiku=audience | V nisi=begin+AORIST | Vb të=SUBJUNCTIVE duartrokiste=clap .
-      also: L2 S2 V2 , S V Vb / S V Vb L2 (S2 V2) / S , L2 V2 S2 , V Vb
+      also:
+        - L2 S2 V2 , S V Vb / S V Vb L2 (S2 V2) / S , L2 V2 S2 , V Vb
+        - S , L2 S2 V2 , V Vb
     time-limits.4:
       say: V nuk=not mund=can | Vb ta=SUBJUNCTIVE+OBJECT fillojmë=start+we | O projektin=project | L2 derisa=until@until-with(derisa) | V2 të=SUBJUNCTIVE marrim=receive+we | O2 pagesën=payment .
       also:
         - O V Vb L2 V2 O2 / L2 V2 O2 , (V-Vb O)
         - nuk mund të fillojmë projektin derisa ta marrim pagesën.
+        - derisa ta marrim pagesën, nuk mund të fillojmë projektin.
       not: të marrim > morëm / merrnim @subjunctive-for-future(derisa) / marrim të @word-before-word(të,marrim)
     time-limits.5:
       say: S këmbësorët=pedestrian | V pritën=wait+AORIST | M me_durim=patiently | L2 derisa=until@until-with(derisa) | S2 semafori=traffic-light | V2 u=REFLEXIVE bë=become+AORIST | C2 i=LINKER gjelbër=green .
-      also: S (V M) L2 (S2 V2-C2) / L2 S2 V2 C2 , S V M
+      also:
+        - S (V M) L2 (S2 V2-C2) / L2 S2 V2 C2 , S V M
+        - S V M L2 V2 S2 C2 / L2 V2 (S2 C2) , S V M / M S V L2 S2 V2 C2
     story.1:
       say: S Nina=nina | V punoi=work+AORIST | M për=for>on tezën=thesis | L2 derisa=until , | T2 në=in>at agim=dawn , | S2 laptopi=laptop | V2 iu=she+REFLEXIVE prish=break-down+AORIST | M2 papritur=suddenly .
     story.2:
@@ -424,6 +498,7 @@ making-a-case:
       also:
         - S V C M , Cb
         - energjia diellore jo vetëm është më e pastër, por edhe më e lirë se qymyri.
+        - energjia diellore është jo vetëm më e lirë, por edhe më e pastër se qymyri.
     adding-a-point.3:
       say: S [ ju=you:ju ] | X@particle-before-focus(jo_vetëm) jo=not:jo@not-only-with(jo_vetëm,por_edhe) vetëm=only [ që=that-clause:që ] | V identifikuat=identify+AORIST | O problemin=problem , | L2 por=but | V2 gjetët=find+AORIST | X2@particle-before-focus(edhe) edhe=also | O2 [ një=INDEFINITE ] zgjidhje=solution .
       clauses: 2=main
@@ -431,6 +506,7 @@ making-a-case:
       not: jo vetëm > nuk vetëm @word-for-this-sense(jo,nuk) / mos vetëm @word-for-this-sense(jo,mos) / vetëm jo @word-before-word(jo,vetëm)
     adding-a-point.4:
       say: S vaksinat=vaccine | V mbrojnë=protect | O jo=not:jo@not-only-with(jo_vetëm,por_edhe) vetëm=only fëmijët=child tanë=our , | Ob por=but [ edhe=also ] gjithë=whole komunitetin=community .
+      also: vaksinat jo vetëm mbrojnë fëmijët tanë, por edhe gjithë komunitetin.
       not: por edhe > edhe por @word-before-word(por,edhe) / ose edhe / por as @not-only-with(jo_vetëm,por_edhe)
     adding-a-point.5:
       say: S [ ajo=she ] | V është=be | C jo=not:jo@not-only-with(jo_vetëm,por_edhe) vetëm=only kolegia=colleague+FEMININE ime=my , | Cb por=but edhe=also mikja=friend+FEMININE ime=my më=SUPERLATIVE e=LINKER ngushtë=close-adj .
@@ -441,11 +517,14 @@ making-a-case:
       also:
         - O (V X) Vb , L2 V2 M2 / X V Vb O , L2 V2 M2
         - mund ose ta zhvillojmë konferencën online, ose ta shtyjmë.
+        - mund ose ta zhvillojmë online konferencën, ose ta shtyjmë.
     one-or-none.2:
       say: V nuk=not@negative-concord(as) kam=have+i | O [ as=neither ] kohë=time , | Ob as=nor@neither-nor-with(as_…_as) energji=energy | M për=for grindje=argument-quarrel .
       also:
         - M V O , Ob / O , Ob V M
         - nuk kam as energji, as kohë për grindje.
+        - për grindje nuk kam as energji, as kohë.
+        - M O , Ob V
       not: nuk kam > kam @negative-concord(as) / jo kam @word-for-this-sense(nuk,jo) / kam nuk @negation-before-verb
     one-or-none.3:
       say: V mund=can | Vb ta=SUBJUNCTIVE+OBJECT dorëzoni=submit+you:ju | O aplikimin=application | M [ ose=either ] online=online , | Mb ose=or@either-or-with(ose_…_ose) personalisht=in-person .
@@ -453,17 +532,21 @@ making-a-case:
         - O V Vb M , Mb
         - mund ta dorëzoni aplikimin ose personalisht, ose online.
         - aplikimin mund ta dorëzoni ose personalisht, ose online.
+        - V Vb M , Mb O
       not: ose personalisht > as personalisht / por personalisht / se personalisht @either-or-with(ose_…_ose)
     one-or-none.4:
       say: S as=neither@neither-nor-with(as_…_as) shitësi=seller , as=nor prodhuesi=manufacturer | V nuk=not@negative-concord(as) iu=DATIVE+REFLEXIVE përgjigjën=answer+AORIST | R ankesës=complaint+DATIVE sime=my .
       also:
         - R (V S) / V R S
         - as prodhuesi, as shitësi nuk iu përgjigjën ankesës sime.
+        - ankesës sime nuk iu përgjigjën as prodhuesi, as shitësi.
       not: nuk iu > iu @negative-concord(as) / iu nuk @word-before-word(nuk,iu) / jo iu @word-for-this-sense(nuk,jo)
     one-or-none.5:
       say: L@linker-first ose=either@either-or-with(ose_…_ose) | S ky=this termometër=thermometer | V është=be | C me_defekt=faulty , | L2 ose=or | S2 [ ti=you ] | V2 ke=have | O2 temperaturë=fever të=LINKER lartë=high .
       clauses: 2=main
-      also: L S2 V2 O2 , L2 S V C / L V C S , L2 S2 V2 O2 / S L V C , L2 S2 V2 O2 / S V C , L2 S2 V2 O2 ~L
+      also:
+        - L S2 V2 O2 , L2 S V C / L V C S , L2 S2 V2 O2 / S L V C , L2 S2 V2 O2 / S V C , L2 S2 V2 O2 ~L
+        - L S2 V2 O2 , L2 V C S / L V S C , L2 S2 V2 O2
     story.1:
       say: S ëmbëlsira=dessert e=LINKER re=new e=of Tomit=tom | V përmban=contain | O jo=not:jo vetëm=only pjeshkë=peach , | Ob por=but edhe=also ullinj=olive .
     story.2:
@@ -511,7 +594,9 @@ adding-detail:
     owner-or-place.2:
       say: S kjo=this | V është=be | C shtëpiza=cottage | P2 ku=where-link@where-clause-with(ku) | V2 kaluam=spend-time+we+AORIST | O2 verën=summer tonë=our të=LINKER parë=first | M2 bashkë=together .
       clauses: 2=in-C
-      also: S V C P2 V2 M2 O2
+      also:
+        - S V C P2 V2 M2 O2
+        - C P2 V2 (O2 M2) V S
       not: ku > kur / kush / e_cila @where-clause-with(ku)
     owner-or-place.3:
       say: S pasagjerët=passenger , | S2@relative-after-noun fluturimet=flight e=of të_cilëve=whose-link@whose-with(e_të_cilëve) | V2 u=PASSIVE anuluan=cancel+AORIST , | V do=FUTURE të=SUBJUNCTIVE marrin=receive | O dëmshpërblim=compensation .
@@ -532,7 +617,10 @@ adding-detail:
     extra-information.2:
       say: S mulliri=mill i=LINKER vjetër=old , | S2 i_cili=RELATIVE@extra-information | V2 ishte=be+IMPERFECT | C2 bosh=empty | T2@duration-after-verb për=for dekada=decade , | T tani=now | V është=be | C muze=museum .
       clauses: 2=in-S
-      also: S , S2 (V2 C2 T2 / T2 V2 C2 / V2 T2 C2) , (T V C / V T C / V C T) / T S , S2 (T2 V2-C2) , V C
+      also:
+        - S , S2 (V2 C2 T2 / T2 V2 C2 / V2 T2 C2) , (T V C / V T C / V C T) / T S , S2 (T2 V2-C2) , V C
+        - S , C2 T2 , (T V) C ~S2 ~V2
+        - T S , S2 V2 T2 C2 , V C
     extra-information.3:
       say: S zonja_Novak=ms-novak , | S2 e_cila=RELATIVE@extra-information | T2 rrallë=seldom | V2 lavdëron=praise | O2 ndokënd=anyone , | V e=OBJECT quajti=call-name+AORIST | O skicën=sketch time=my | C kryevepër=masterpiece .
       clauses: 2=in-S
@@ -671,7 +759,9 @@ in-a-meeting:
       not: thuhet se > thuhet @word-needed(se) / thënë se / thuhem se @hearsay-with(thuhet_se)
     said-or-believed.2:
       say: S fitimet=profit tona=our | V pritet=expect+PASSIVE@hearsay-with(pritet_të) | Vb të=SUBJUNCTIVE rriten=rise | M ndjeshëm=significantly | T vitin=year e=LINKER ardhshëm=next .
-      also: (T S) V Vb M / T V Vb M S / V Vb M S T
+      also:
+        - (T S) V Vb M / T V Vb M S / V Vb M S T
+        - S V Vb T M / S V T Vb M / V S Vb M T / T V S Vb M
       not: të rriten > rriten @word-needed(të) / të rritet @verb-agrees / të rritur @verb-form-after(të,SUBJUNCTIVE)
     said-or-believed.3:
       say: V besohet=believe+PASSIVE@hearsay-with(besohet_se) | L2 se=that-clause | O2 zjarrin=fire-blaze+DEFINITE | V2 e=OBJECT@pronoun-repeats-noun(e) shkaktoi=cause+AORIST | S2@new-subject-last një=INDEFINITE kabllo=cable me_defekt=faulty .
@@ -684,19 +774,24 @@ in-a-meeting:
     said-or-believed.4:
       say: V raportohet=report-verb+PASSIVE@hearsay-with(raportohet_se) | L2 se=that-clause | S2 dy=two korporatat=corporation | V2 [ po=PROGRESSIVE ] planifikojnë=plan-verb:planifikoj | O2 [ një=INDEFINITE ] bashkim=merger .
       clauses: 2=S
-      also: S2 V L2 V2 O2
+      also:
+        - S2 V L2 V2 O2
+        - V L2 V2 O2 S2
     said-or-believed.5:
       say: V llogaritet=estimate+PASSIVE@hearsay-with(llogaritet_se) | L2 se=that-clause | S2 projekti=project | V2 do=FUTURE të=SUBJUNCTIVE zgjasë=take-time | T2@duration-after-verb një=one dekadë=decade .
       clauses: 2=S
       also:
         - S2 V L2 V2 T2
         - projekti llogaritet të zgjasë një dekadë.
+        - V L2 V2 T2 S2
     recommending-and-insisting.1:
       say: R [ ju=you:ju+DATIVE ] | V@verb-after-clitics rekomandoj=recommend+i | L2 [ që=that-clause:që ] | V2 të=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) bëni=make+you:ju | O2 [ një=INDEFINITE ] kopje_rezervë=backup të=of të_dhënave=data [ tuaja=your:juaj ] .
       clauses: 2=O
+      also: rekomandoj që ju të bëni një kopje rezervë të të dhënave tuaja.
     recommending-and-insisting.2:
       say: S zonja_Novak=ms-novak | V këmbëngul=insist | L2 që=that-clause:që | S2 çdo=every punonjës=employee | V2 të=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) jetë=be | C2 i=LINKER përpiktë=punctual .
       clauses: 2=O
+      also: S V L2 V2 C2 S2
       not: të jetë > të është / qenë @demand-takes-form(SUBJUNCTIVE) / të jenë @verb-agrees
     recommending-and-insisting.3:
       say: V sugjeroj=suggest+i | L2 [ që=that-clause:që ] | V2 ta=SUBJUNCTIVE+OBJECT@demand-takes-form(SUBJUNCTIVE) shtyjmë=postpone+we | O2 fushatën=campaign reklamuese=advertising | T2 deri=until:deri në=in pranverë=spring .
@@ -706,6 +801,7 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: S punëtorët=worker | V kërkuan=demand+AORIST | L2 që=that-clause:që | S2 kompania=company | V2 t'u=SUBJUNCTIVE+they>their@demand-takes-form(SUBJUNCTIVE) rriste=raise:rrit+IMPERFECT | O2 pagat=wage .
       clauses: 2=O
+      also: S V L2 V2 (S2 O2)
       not: t'u rriste > t'u rriti / t'u rritur @demand-takes-form(SUBJUNCTIVE) / t'u rrisnin @verb-agrees
     recommending-and-insisting.5:
       say: X [ a=QUESTION ] | R [ më=i+DATIVE ] | V@verb-after-clitics rekomandoni=recommend+you:ju | V2 të=SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) kërkoj=look-for+i | O2 [ një=INDEFINITE ] furnitor=supplier tjetër=other ?
@@ -750,28 +846,35 @@ two-sides:
       say: S Omari=omar | V është=be | C optimist=optimist , | L2 kurse=whereas@whereas-with(kurse) | S2 gruaja=wife e_tij=his | V2 [ është=be ] | C2 pesimiste=pessimist+FEMININE .
       clauses: 2=main
       also: S2 V C2 , L2 S V2 C
-      not: kurse > sepse / sesa / derisa @whereas-with(kurse)
+      not: kurse > gjatë / sesa / përveç @whereas-with(kurse)
     contrasting-facts.2:
       say: E [ mua=i+DATIVE ] | V më=i+DATIVE pëlqen=like | S@thing-after-experiencer arkitektura=architecture bashkëkohore=contemporary , | L2 kurse=whereas@whereas-with(kurse) | S2 vëllai=older-brother:vëlla [ im=my ] i=LINKER madh=big>older-brother | V2 preferon=prefer | O2 kështjellat=castle mesjetare=medieval .
       clauses: 2=main
-      also: S2 V2 O2 , L2 E V S
+      also:
+        - S2 V2 O2 , L2 E V S
+        - (S E V / S V E) , L2 S2 V2 O2
     contrasting-facts.3:
-      say: S popullsia=population urbane=urban | V po=PROGRESSIVE rritet=grow , | L2 ndërsa=whereas:ndërsa@whereas-with(ndërsa) | S2 ajo=that>population@stand-in-word(ajo) rurale=rural | V2 po=PROGRESSIVE tkurret=shrink .
+      say: S popullsia=population urbane=urban | V [ po=PROGRESSIVE ] rritet=grow , | L2 ndërsa=whereas:ndërsa@whereas-with(ndërsa) | S2 ajo=that>population@stand-in-word(ajo) rurale=rural | V2 [ po=PROGRESSIVE ] tkurret=shrink .
       clauses: 2=main
       also:
         - L2 S V , S2 V2
-        - popullsia urbane rritet, ndërsa ajo rurale tkurret.
         - popullsia rurale po tkurret, ndërsa ajo urbane po rritet.
+        - ndërsa popullsia rurale po tkurret, ajo urbane po rritet.
+        - L2 (S V) , (S2 V2) / V S , L2 V2 S2
       not: ndërsa ajo > gjatë ajo / sesa ajo @whereas-with(ndërsa) / ndërsa ai @noun-gender(popullsi,FEMININE)
     contrasting-facts.4:
       say: S [ ti=you ] | V ke=have | O rrogë=salary fikse=fixed , | L2 kurse=whereas@whereas-with(kurse) | S2 të_ardhurat=income e_mia=my | V2 ndryshojnë=change-intransitive | T2 çdo=every muaj=month .
       clauses: 2=main
-      also: S V O , L2 (T2 S2) V2 / S2 V2 T2 , L2 S V O
+      also:
+        - S V O , L2 (T2 S2) V2 / S2 V2 T2 , L2 S V O
+        - S V O , L2 V2 T2 S2 / (T2 S2) V2 , L2 S V O
       not: kurse > sesa / sikur / përveç @whereas-with(kurse)
     contrasting-facts.5:
       say: S bufët=owl+PLURAL | T zakonisht=usually | V gjuajnë=hunt | Tb natën=night , | L2 kurse=whereas@whereas-with(kurse) | S2 shqiponjat=eagle+PLURAL | V2 [ gjuajnë=hunt ] | T2 ditën=daytime .
       clauses: 2=main
-      also: (T S V / S V T) Tb , L2 S2 V2 T2
+      also:
+        - (T S V / S V T) Tb , L2 S2 V2 T2
+        - S2 V T2 , L2 S T V2 Tb / S V Tb T , L2 S2 V2 T2
     despite-obstacles.1:
       say: M pavarësisht=despite@despite-with(pavarësisht) shiut=rain+ABLATIVE të=LINKER rrëmbyeshëm=heavy-intense , | S [ ajo=she ] | V [ e=OBJECT ] përfundoi=finish+AORIST | O maratonën=marathon e_saj=her të=LINKER parë=first .
       also: S V O , M / S , M , V O
@@ -785,14 +888,18 @@ two-sides:
       not: edhe_nëse askush nuk > edhe_nëse askush @negative-concord(askush) / me_gjithë askush nuk @even-if-with(edhe_nëse) / edhe_nëse askush mos @word-for-this-sense(nuk,mos)
     despite-obstacles.3:
       say: M pavarësisht=despite@despite-with(pavarësisht) pensionit=pension+ABLATIVE [ të_tij=his ] modest=modest-small , | S [ ai=he ] | V [ i=OBJECT ] ndihmon=help | T gjithmonë=always | Mb bujarisht=generously | O fqinjët=neighbor .
-      also: M , S (T V) (Mb O) / S (T V) (Mb O) , M / S , M , (T V) (Mb O) / M , S V O T Mb
+      also:
+        - M , S (T V) (Mb O) / S (T V) (Mb O) , M / S , M , (T V) (Mb O) / M , S V O T Mb
+        - M , T S V (Mb O) / S V O T Mb , M
       not: pensionit > pensioni / pensionin / pension @preposition-takes-case(pavarësisht,ABLATIVE)
     despite-obstacles.4:
       say: V duhet=must | Vb t'u=SUBJUNCTIVE+DATIVE bindeni=obey+you-plural | R rregullave=rule+DATIVE | L2 edhe_nëse=even-if@even-if-with(edhe_nëse) | V2 duken=seem+they | C2 absurde=absurd .
       also: L2 V2 C2 , (V-Vb R) / R V Vb L2 V2 C2 / R , L2 V2 C2 , V Vb
     despite-obstacles.5:
       say: M pavarësisht=despite@despite-with(pavarësisht) disa=several pengesave=setback+ABLATIVE , | V jemi=be+we | T ende=still | C optimistë=optimistic | Mb për=about përfundimin=outcome .
-      also: M , T V C Mb / (V T) C Mb , M
+      also:
+        - M , T V C Mb / (V T) C Mb , M
+        - V C T Mb , M / M , V C T Mb
     story.1:
       say: S Nina=nina | V dëshiron=want:dëshiroj | Vb të=SUBJUNCTIVE shikojë=watch | O yjet=star , | L2 kurse=whereas | S2 Leo=leo | V2 dëshiron=want:dëshiroj | V2b të=SUBJUNCTIVE rrijë=stay | P2 pranë=next-to oxhakut=fireplace .
       clauses: 2=main

@@ -18,29 +18,41 @@ emphasis:
       notes: lead-up-with(ajo_që) focus-last
   sentences:
     singling-out.1:
-      say: V@single-out-with(ishte_…_ajo_që) ishte=be+IMPERFECT | S Nina=nina | C [ ajo=that@single-out-with(ishte_…_ajo_që) ] | S2 që=RELATIVE | V2 [ e=OBJECT ] gjeti=find+AORIST | O2 fosilin=fossil | P2 afër=near urës=bridge së=LINKER vjetër=old .
+      say: V@single-out-with(ishte_…_ajo_që) ishte=be+IMPERFECT | S Nina=nina | C ajo=that@single-out-with(ishte_…_ajo_që) | S2 që=RELATIVE | V2 [ e=OBJECT ] gjeti=find+AORIST | O2 fosilin=fossil | P2 afër=near urës=bridge së=LINKER vjetër=old .
       clauses: 2=in-C
       also:
         - (S V) C S2 V2 (O2 P2)
         - fosilin afër urës së vjetër e gjeti Nina.
+        - (S V) S2 V2 (O2 P2) ~C
+        - C S2 V2 (O2 P2) V S
       not: ajo që > ai që @word-agrees-with(ajo,Nina) / ajo kush @word-for-this-sense(që,kush) / ajo se @word-for-this-sense(që,se)
     singling-out.2:
-      say: V@single-out-with(është_…_ajo_që) është=be | S thjeshtësia=simplicity e=of këtij=this dizajni=design | C [ ajo=that@single-out-with(është_…_ajo_që) ] | S2 që=RELATIVE | O2 e=it | V2 bën=make | C2 kaq=so-degree:kaq të=LINKER bukur=beautiful .
+      say: V@single-out-with(është_…_ajo_që) është=be | S thjeshtësia=simplicity e=of këtij=this dizajni=design | C ajo=that@single-out-with(është_…_ajo_që) | S2 që=RELATIVE | O2 e=it | V2 bën=make | C2 kaq=so-degree:kaq të=LINKER bukur=beautiful .
       clauses: 2=in-C
-      also: S V C S2 O2 V2 C2
+      also:
+        - S V C S2 O2 V2 C2
+        - (S V) S2 O2 V2 C2 ~C
+        - C S2 O2 V2 C2 V S
       not: ajo që > ai që @word-agrees-with(ajo,thjeshtësia) / ajo kush @word-for-this-sense(që,kush) / ajo @word-needed(që)
     singling-out.3:
       say: V@single-out-with(ishit_…_që) ishit=be+IMPERFECT@verb-agrees | S ju=you:ju | S2 që=RELATIVE | O2 më=i+ACCUSATIVE | V2 qetësuat=reassure+AORIST | L3 kur=when-link | V3 doja=want+i+IMPERFECT | V3b ta=SUBJUNCTIVE+OBJECT mbyllja=close | O3 studion=studio .
       clauses: 2=in-S 3=under-2
-      also: S V S2 O2 V2 L3 V3 V3b O3 / L3 V3 V3b O3 , (V S) S2 O2 V2
+      also:
+        - S V S2 O2 V2 L3 V3 V3b O3 / L3 V3 V3b O3 , (V S) S2 O2 V2
+        - S O2 V2 L3 V3 V3b O3 / L3 V3 V3b O3 , (S O2-V2) ~V ~S2
       not: ishit ju > ishte ju / ishin ju @verb-agrees / ishit juve @subject-case(NOMINATIVE)
     singling-out.4:
       say: P@emphasis-first pikërisht=precisely@single-out-with(pikërisht) në=in Tokio=tokyo | V@verb-after-focus bashkëpunuam=collaborate+we+AORIST | T për_herë_të_parë=first-time | M në=in>on një=INDEFINITE projekt=project të=LINKER madh=large .
-      also: P (T V M / V M T) / (T V) M P
+      also:
+        - P (T V M / V M T) / (T V) M P
+        - T P V M / V M T P / V T P M
     singling-out.5:
-      say: V@single-out-with(është_…_ajo_që) është=be | S sarkazma=sarcasm e_tij=his , | X@aside-after-phrase jo=not:jo kritika=criticism , | C [ ajo=that@single-out-with(është_…_ajo_që) ] | S2 që=RELATIVE | V2 [ i=OBJECT ] fyen=offend | O2 kolegët=colleague .
+      say: V@single-out-with(është_…_ajo_që) është=be | S sarkazma=sarcasm e_tij=his , | X@aside-after-phrase jo=not:jo kritika=criticism , | C ajo=that@single-out-with(është_…_ajo_që) | S2 që=RELATIVE | V2 [ i=OBJECT ] fyen=offend | O2 kolegët=colleague .
       clauses: 2=in-C
-      also: S , X , V C S2 V2 O2 / (V S) C S2 V2 O2 , X
+      also:
+        - S , X , V C S2 V2 O2 / (V S) C S2 V2 O2 , X
+        - V S , X , S2 V2 O2 / S , X , V S2 V2 O2 / (V S) S2 V2 O2 , X ~C
+        - C S2 V2 O2 V S , X
     leading-up.1:
       say: S ajo=that@lead-up-with(ajo_që) | S2 që=RELATIVE>what | V2 më=i+DATIVE duhet=need | V është=be | C@focus-last një=INDEFINITE dhomë=room e=LINKER gjerë=spacious me=with ajrim=ventilation të=LINKER mirë=good .
       clauses: 2=in-S
@@ -49,7 +61,9 @@ emphasis:
     leading-up.2:
       say: S ajo=that@lead-up-with(ajo_që) | O2 që=RELATIVE>what | V2 admirojmë=admire+we | M2 më_shumë=more>most | P2 te=at>about Nina=nina | V është=be | C@focus-last qëndresa=resilience [ e_saj=her ] në=in kohë=times-period të=LINKER vështira=difficult .
       clauses: 2=in-S
-      also: S O2 (V2 P2 M2 / M2 V2 P2 / P2 V2 M2) V C / C V S O2 V2 M2 P2 / P2 , S O2 V2 M2 V C
+      also:
+        - S O2 (V2 P2 M2 / M2 V2 P2 / P2 V2 M2) V C / C V S O2 V2 M2 P2 / P2 , S O2 V2 M2 V C
+        - C V S O2 V2 P2 M2
     leading-up.3:
       say: S ajo=that@lead-up-with(ajo_që) | S2 që=RELATIVE>what | V2 [ i=OBJECT ] shqetëson=worry-someone | O2 studiuesit=researcher | V është=be | C@focus-last humbja=loss e=of biodiversitetit=biodiversity në=in lumenjtë=river tanë=our .
       clauses: 2=in-S
@@ -58,12 +72,16 @@ emphasis:
     leading-up.4:
       say: S e_vetmja=only-adj>all@lead-up-with(e_vetmja_gjë_që) gjë=thing | O2 që=RELATIVE | V2 dua=want+i | T2 pas=after një=INDEFINITE mbledhjeje=meeting të=LINKER mërzitshme=tedious | V është=be | C@focus-last një=INDEFINITE shëtitje=walk-noun freskuese=refreshing .
       clauses: 2=in-S
-      also: T2 , S O2 V2 V C / C V S O2 V2 T2 / T2 , C V S O2 V2
+      also:
+        - T2 , S O2 V2 V C / C V S O2 V2 T2 / T2 , C V S O2 V2
+        - S O2 T2 V2 V C
       not: që dua > dua @word-needed(që) / çfarë dua @word-for-this-sense(që,çfarë) / se dua @word-for-this-sense(që,se)
     leading-up.5:
       say: S ajo=that@lead-up-with(ajo_që) | O2 që=RELATIVE>what | V2 duhet=should | V2b të=SUBJUNCTIVE bëni=do+you:ju | T2 së_pari=first-adv | V është=be | V3 të=SUBJUNCTIVE hiqni_nga_priza=unplug | O3 çdo=every pajisje=appliance në=in kuzhinë=kitchen .
       clauses: 2=in-S 3=C
-      also: T2 , S O2 V2 V2b V V3 O3 / S O2 (T2 V2) V2b V V3 O3
+      also:
+        - T2 , S O2 V2 V2b V V3 O3 / S O2 (T2 V2) V2b V V3 O3
+        - S O2 V2 V2b V T2 V3 O3
     story.1:
       say: T çdo=every mëngjes=morning , | S zoti_Silva=mr-silva | V zbulonte=discover+IMPERFECT | L2 se=that-clause | P2 nga=from kopshti=garden i_tij=his | V2@verb-before-new-subject ishte=PAST_PERFECT zhdukur=disappear | S2@new-subject-last edhe=also>other një=one fidan=seedling .
       clauses: 2=O
@@ -104,24 +122,37 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: C2@opener-first(sado) sado=no-matter@no-matter-with(sado) e=LINKER lodhur=tired | V2 [ që=that-clause:që ] të=SUBJUNCTIVE jetë=be , | S Sara=sara | V sillet=act:sillem>be | T gjithmonë=always | Mb me_takt=tactful | M me=with pacientët=patient [ e_saj=her ] .
-      also: (C2 V2 , S / C2 V2 S , / S , C2 V2 ,) (V T) Mb M / S (V T) Mb M , C2 V2
+      also:
+        - (C2 V2 , S / C2 V2 S , / S , C2 V2 ,) (V T) Mb M / S (V T) Mb M , C2 V2
+        - C2 V2 , S (V T) M Mb / C2 V2 , S V Mb T M / C2 V2 S , (V T) M Mb
+        - sado që të jetë e lodhur, Sara sillet gjithmonë me takt me pacientët e saj.
+        - S , C2 V2 , (V T) M Mb / S (V T) M Mb , C2 V2
       not: sado e > kudo e / aq e @no-matter-with(sado) / e sado @word-before-word(sado,e)
     no-matter-how.2:
       say: O2@opener-first(sado) sado=no-matter@no-matter-with(sado) lajka=flattery>flatter | V2 [ që=that-clause:që ] të=SUBJUNCTIVE më=i+DATIVE bësh=make+you>flatter , | V nuk=not [ do=FUTURE të=SUBJUNCTIVE ] ta=you+OBJECT jap=give+i>lend [ hua=loan:hua>lend ] | O makinën=car [ time=my ] .
       also:
         - O2 V2 , O V / (V O) , O2 V2
         - sado që të më bësh lajka, nuk do të ta jap hua makinën time.
+        - nuk do të ta jap hua makinën time, sado që të më bësh lajka.
+        - sado që të më bësh lajka, makinën time nuk do të ta jap hua.
+        - sado lajka që të më bësh, nuk do të ta jap makinën time hua.
       not: bësh > bën / bëre / bërë @verb-form-after(të,SUBJUNCTIVE)
     no-matter-how.3:
       say: T2@opener-first(sado) sado=no-matter@no-matter-with(sado) shpesh=often | V2 [ që=that-clause:që ] ta=SUBJUNCTIVE+OBJECT pastrojmë=clean-verb+we | O2 ballkonin=balcony , | S pëllumbat=pigeon | V kthehen=return | T gjithmonë=always .
-      also: T2 V2 O2 , (S T V) / S (V T) , T2 V2 O2
+      also:
+        - T2 V2 O2 , (S T V) / S (V T) , T2 V2 O2
+        - S , T2 V2 O2 , (V T)
+        - sado që ta pastrojmë shpesh ballkonin, pëllumbat kthehen gjithmonë.
+        - pëllumbat kthehen gjithmonë, sado që ta pastrojmë shpesh ballkonin.
     no-matter-how.4:
       say: S një=INDEFINITE gazetar=journalist | V duhet=must | Vb të=SUBJUNCTIVE verifikojë=check:verifikoj | O çdo=every thashethem=rumor , | C2@opener-first(sado) sado=no-matter@no-matter-with(sado) i=LINKER besueshëm=plausible | V2 [ që=that-clause:që ] të=SUBJUNCTIVE tingëllojë=sound-verb+it .
       also: C2 V2 , S V Vb O
       not: të tingëllojë > të tingëlloi / të tingëlluar @verb-form-after(të,SUBJUNCTIVE) / tingëllojë @word-needed(të)
     no-matter-how.5:
       say: C2@opener-first(sado) sado=no-matter@no-matter-with(sado) e=LINKER frikshme=daunting | V2 [ që=that-clause:që ] të=SUBJUNCTIVE duket=seem | S2 detyra=task , | S këto=this gra=woman+PLURAL | V do=FUTURE ta=SUBJUNCTIVE+it përfundojnë=finish .
-      also: S V , C2 V2 S2 / S , C2 V2 S2 , V
+      also:
+        - S V , C2 V2 S2 / S , C2 V2 S2 , V
+        - sado që të duket e frikshme detyra, këto gra do ta përfundojnë.
     covering-every-case.1:
       say: S2@opener-first(çfarëdo) çfarëdo=whatever@no-matter-with(çfarëdo) | V2 [ që=that-clause:që ] të=SUBJUNCTIVE ndodhë=happen | P2 në=in>at punë=work-noun , | V mund=can | Vb të=SUBJUNCTIVE më=i+DATIVE hapësh=open+you>confide | T gjithmonë=always | O zemrën=heart>confide .
       also: S2 V2 P2 , (T V Vb O / V T Vb O / V Vb O T) / (T V Vb O / V T Vb O / V Vb O T / V Vb T O) , S2 V2 P2
@@ -133,7 +164,9 @@ whatever-happens:
       not: kushdo > këdo / kujtdo @subject-case(NOMINATIVE) / kudo @word-for-this-sense(kushdo,kudo)
     covering-every-case.3:
       say: V duhet=must | Vb ta=SUBJUNCTIVE+OBJECT paguajmë=pay+we | O faturën=invoice , | V2@verb-first-in-condition na=we+DATIVE pëlqen=like | X2@whether-or-not-with(apo_jo) apo=or:apo>whether@whether-or-not-with(apo_jo) jo=not:jo | S2 rezultati=result .
-      also: (V-Vb O) , (V2 X2 S2 / V2 S2 X2 / S2 V2 X2) / V2 (X2 S2) , (V-Vb O)
+      also:
+        - (V-Vb O) , (V2 X2 S2 / V2 S2 X2 / S2 V2 X2) / V2 (X2 S2) , (V-Vb O)
+        - S2 V2 X2 , (V-Vb O)
       not: apo jo > apo nuk @word-for-this-sense(jo,nuk) / dhe jo / jo apo @whether-or-not-with(apo_jo)
     covering-every-case.4:
       say: P2@opener-first(kudo) kudo=wherever@no-matter-with(kudo) | V2 [ që=that-clause:që ] të=SUBJUNCTIVE shkojë=go , | S Mia=mia | V merr=take | M [ me=with vete=self ] | O një=INDEFINITE bllok_skicash=sketchbook dhe=and disa=a-few lapsa=pencil .
@@ -141,6 +174,7 @@ whatever-happens:
         - (P2 V2 , S / P2 V2 S , / S , P2 V2 ,) V (M O) / S V (M O) P2 V2
         - kudo që të shkojë, Mia merr me vete disa lapsa dhe një bllok skicash.
         - kudo që Mia të shkojë, merr me vete një bllok skicash dhe disa lapsa.
+        - Mia merr me vete disa lapsa dhe një bllok skicash kudo që të shkojë.
     covering-every-case.5:
       say: O2@opener-first(cilindo) cilindo=whichever@no-matter-with(cilindo) itinerar=itinerary | V2 [ që=that-clause:që ] të=SUBJUNCTIVE zgjidhni=choose+you:ju , | V do=FUTURE të=SUBJUNCTIVE kaloni=spend-time+you:ju | O dy=two net=night+PLURAL | P në=in>on gadishull=peninsula .
       also: O2 V2 , (V P O / P V O) / V (O P) , O2 V2
@@ -183,28 +217,36 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 [ po=if:po ] | V2 ta=SUBJUNCTIVE+OBJECT kisha=PAST_PERFECT+i@mixed-condition karikuar=charge-battery | O2 telefonin=phone | T2 mbrëmë=last-night , | T tani=now | V nuk=not do=CONDITIONAL të=SUBJUNCTIVE ishim=be+we | C [ të=LINKER ] humbur=lost .
-      also: L2 V2 (O2 T2) , (T V C / V T C / V C T) / (T V-C) , L2 V2 (O2 T2)
-      not: ishim > jemi / qemë / qenë @unreal-result-with(do_të_ishim)
+      also:
+        - L2 V2 (O2 T2) , (T V C / V T C / V C T) / (T V-C) , L2 V2 (O2 T2)
+        - V T C , L2 V2 (O2 T2) / T2 L2 V2 O2 , T V C
+        - V C T , L2 V2 (O2 T2)
+      not: ishim > jemi @unreal-result-with(do_të_ishim) / ishte / isha @verb-agrees
     another-present.2:
       say: L2 [ po=if:po ] | V2 të=SUBJUNCTIVE kishe=PAST_PERFECT+you@mixed-condition veshur=wear | O2 këpucë=shoe më=COMPARATIVE të=LINKER mira=good , | T tani=now | V nuk=not do=CONDITIONAL të=SUBJUNCTIVE kishe=have+you | O flluska=blister .
-      also: L2 V2 O2 , V (O T) / (T V-O) , L2 V2 O2
+      also:
+        - L2 V2 O2 , V (O T) / (T V-O) , L2 V2 O2
+        - V T O , L2 V2 O2
+        - V O T , L2 V2 O2
       not: kishe veshur > ke veshur / kesh veshur @unreal-past-with(po_të_kishe) / kishe vesh @verb-form-after(kishe,PARTICIPLE)
     another-present.3:
       say: T sot=today | S [ ai=he ] | V do=CONDITIONAL të=SUBJUNCTIVE ishte=be | C marangoz=carpenter , | L2 po=if:po | V2 ta=SUBJUNCTIVE+OBJECT kishte=PAST_PERFECT+he@mixed-condition përfunduar=finish | O2 praktikën=apprenticeship .
-      also: S (T V C / V T C / V C T) , L2 V2 O2 / L2 V2 O2 , (T S V C / S T V C / S V T C / S V C T)
-      not: ishte > jetë / është / qe @unreal-result-with(do_të_ishte)
+      also:
+        - S (T V C / V T C / V C T) , L2 V2 O2 / L2 V2 O2 , (T S V C / S T V C / S V T C / S V C T)
+        - S , L2 V2 O2 , (T V C / V T C / V C T)
+      not: ishte > jetë / është @unreal-result-with(do_të_ishte) / ishin @verb-agrees
     another-present.4:
       say: L2 [ po=if:po ] | V2 të=SUBJUNCTIVE mos=not:mos [ e=OBJECT ] kishin=PAST_PERFECT+they@mixed-condition çuar_dëm=squander | O2 trashëgiminë=inheritance , | V do=CONDITIONAL ta=SUBJUNCTIVE+OBJECT zotëronin=own-verb+they | T ende=still | O pemishten=orchard .
       also: L2 V2 O2 , (V T O) / (V T O) , L2 V2 O2
     another-present.5:
-      say: X [ a=QUESTION ] | V@verb-before-subject-after(a) do=CONDITIONAL të=SUBJUNCTIVE ishte=be | S@subject-after-verb Sara=sara | C mjeke=doctor+FEMININE | T sot=today , | L2 sikur=if:sikur | S2 prindërit=parent [ e_saj=her ] | V2 të=SUBJUNCTIVE mos=not:mos kishin=PAST_PERFECT@mixed-condition sakrifikuar=sacrifice-verb | M2 aq=so-degree shumë=much ?
+      say: X [ a=QUESTION ] | V@verb-before-subject-after(a) do=CONDITIONAL të=SUBJUNCTIVE ishte=be | S@subject-after-verb Sara=sara | C mjeke=doctor+FEMININE | T sot=today , | L2 sikur=if:sikur | S2 prindërit=parent [ e_saj=her ] | V2 të=SUBJUNCTIVE mos=not:mos kishin=PAST_PERFECT@mixed-condition sakrifikuar=sacrifice-verb | M2 aq=so-degree [ shumë=much ] ?
       also: (X V (S C T) / S X V (C T) / T X V S C / T S X V C / S T X V C) , L2 S2 V2 M2 / L2 S2 V2 M2 , (X V (S C T) / S X V (C T) / T S X V C / S T X V C)
     deducing-the-past.1:
       say: S dikush=someone | V duhet=must-deduction@past-deduction-with(duhet_të_ketë) | Vb ta=SUBJUNCTIVE+OBJECT ketë=PERFECT ngrënë=eat | O tortën=cake , | L2 sepse=because | V2 ka=exist | O2@existing-thing-after-verb thërrime=crumb | P2 kudo=everywhere .
       also: (S V Vb O / O V Vb S / V Vb S O / O S V Vb) , L2 (V2 O2 P2 / P2 V2 O2 / V2 P2 O2)
       not: ketë ngrënë > ka ngrënë @verb-form-after(të,SUBJUNCTIVE) / jetë ngrënë @auxiliary-choice(ha,kam) / ketë hëngri @verb-form-after(ketë,PARTICIPLE)
     deducing-the-past.2:
-      say: S pasaporta=passport jote=your | V nuk=not mund=can@past-deduction-with(nuk_mund_të_ketë) | Vb të=SUBJUNCTIVE ketë=PERFECT skaduar=expire , | L2 sepse=because | O2 e=it | V2@verb-after-clitics rinovove=renew+you+AORIST | T2 vetëm=only vitin=year e=LINKER kaluar=last-previous .
+      say: S pasaporta=passport [ jote=your ] | V nuk=not mund=can@past-deduction-with(nuk_mund_të_ketë) | Vb të=SUBJUNCTIVE ketë=PERFECT skaduar=expire , | L2 sepse=because | O2 e=it | V2@verb-after-clitics rinovove=renew+you+AORIST | T2 vetëm=only vitin=year e=LINKER kaluar=last-previous .
       also: (S V-Vb) , L2 (O2-V2 T2)
       not: ketë skaduar > ka skaduar @verb-form-after(të,SUBJUNCTIVE) / kenë skaduar @verb-agrees / ketë skadoi @verb-form-after(ketë,PARTICIPLE)
     deducing-the-past.3:
@@ -213,10 +255,14 @@ hindsight:
     deducing-the-past.4:
       say: S radiatorët=radiator | V janë=be | C të=LINKER ftohtë=cold , | L2 pra=so:pra | S2 ngrohja=heating | V2 duhet=must-deduction@past-deduction-with(duhet_të_jetë) | V2b të=SUBJUNCTIVE jetë=PERFECT fikur=turn-off>stop | T2 gjatë=during natës=night .
       clauses: 2=main
-      also: S V C , L2 (S2 V2-V2b T2)
+      also:
+        - S V C , L2 (S2 V2-V2b T2)
+        - V C S , L2 (S2 V2-V2b T2)
     deducing-the-past.5:
       say: S alpinistët=mountaineer | V mund=may@past-deduction-with(mund_të_jenë) | Vb të=SUBJUNCTIVE jenë=PERFECT kthyer_mbrapsht=turn-back | M për_shkak_të=because-of terrenit=terrain të=LINKER vështirë=difficult .
-      also: (M S) V Vb
+      also:
+        - (M S) V Vb
+        - M V Vb S / V Vb S M
       not: jenë > janë @verb-form-after(të,SUBJUNCTIVE) / kenë @auxiliary-choice(kthehem,jam) / jetë @verb-agrees
     story.1:
       say: S Mia=mia | V gjeti=find+AORIST | O një=INDEFINITE buqetë=bouquet me=with>of manushaqe=violet | P te=at dera=door e=of studios=studio , | L2 por=but | V2 nuk=not kishte=exist+IMPERFECT | O2 asnjë=none pusullë=note .
@@ -262,22 +308,32 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 pasi=after:pasi@after-with(pasi) | V2 shqyrtoi_imtësisht=scrutinize+AORIST | O2 çdo=every faqe=page të=of kontratës=contract , | S zonja_Novak=ms-novak | T më_në_fund=finally | O e=it | V nënshkroi=sign+AORIST .
-      also: L2 V2 O2 , (T S O V / S O V T) / (S , L2 V2 O2 , / L2 S V2 O2 ,) (T O-V) / (S T) O V , L2 V2 O2 / S O V T , L2 V2 O2
+      also:
+        - L2 V2 O2 , (T S O V / S O V T) / (S , L2 V2 O2 , / L2 S V2 O2 ,) (T O-V) / (S T) O V , L2 V2 O2 / S O V T , L2 V2 O2
+        - zonja Novak shqyrtoi imtësisht çdo faqe të kontratës, pastaj më në fund e nënshkroi.
+        - L2 V2 O2 , T O V S / T S O V , L2 V2 O2
       not: pasi > pas / pastaj / duke @after-with(pasi)
     act-after-act.2:
-      say: V2@infinitive-first e=LINKER+FEMININE rritur=grow-up+PARTICIPLE@shared-subject | P2 në=in Kanada=canada , | V jam=be+i | C [ e=LINKER ] mësuar=accustomed | M me=with>to dimra=winter të=LINKER gjatë=long dhe=and të=LINKER ftohtë=cold .
-      also: e rritur në Kanada, jam e mësuar me dimra të ftohtë dhe të gjatë.
+      say: V2@infinitive-first e=LINKER+FEMININE rritur=grow-up+PARTICIPLE@shared-subject | P2 në=in Kanada=canada , | V jam=be+i | C [ e=LINKER ] mësuar=accustomed | M me=with>to dimra=winter të=LINKER gjatë=long [ dhe=and ] të=LINKER ftohtë=cold .
+      also:
+        - e rritur në Kanada, jam e mësuar me dimra të ftohtë dhe të gjatë.
+        - e rritur në Kanada, jam mësuar me dimra të gjatë e të ftohtë.
       not: e rritur > i rritur @form-matches-speaker / e rritem / e rrita @form-needed(PARTICIPLE)
     act-after-act.3:
       say: L2 pasi=after:pasi@after-with(pasi) | V2 rinovuam=renovate+AORIST | O2 kuzhinën=kitchen , | V@verb-before-new-subject nuk=not>none na=we+DATIVE>have mbetën=remain+AORIST | S para=money | M për=for mobilie=furniture të=LINKER reja=new .
       also: V S M , L2 V2 O2 / L2 V2 O2 , M V S
     act-after-act.4:
       say: L2 me=with>as-soon-as@after-with(me_të) | V2@infinitive-first të=NOMINALIZER mbledhur=collect+PARTICIPLE | O2 mjaft=enough mostra=specimen , | S studiueset=researcher+FEMININE | V u=REFLEXIVE kthyen=return+AORIST | P në=to laborator=laboratory .
-      also: S , L2 V2 O2 , V P / S V P L2 V2 O2
+      also:
+        - S , L2 V2 O2 , V P / S V P L2 V2 O2
+        - me të mbledhur mostra mjaft, studiueset u kthyen në laborator.
       not: të mbledhur > të mblodhën / të mbledhin @verb-form-after(me_të,PARTICIPLE) / mbledhur @word-needed(të)
     act-after-act.5:
       say: V2@infinitive-first i=LINKER+MASCULINE mashtruar=cheat-swindle+PARTICIPLE@shared-subject | T2 një_herë=once , | S Tomi=tom | T tani=now | V është=be | C mosbesues=wary | M ndaj=to:ndaj>of ofertave=offer-noun jashtëzakonisht=unusually të=LINKER lira=cheap .
-      also: V2 T2 , (T S V / S V T) C M / S , V2 T2 , (T V) C M / T2 V2 , S (T V) C M
+      also:
+        - V2 T2 , (T S V / S V T) C M / S , V2 T2 , (T V) C M / T2 V2 , S (T V) C M
+        - V2 T2 , S V C T M
+        - T2 V2 , T S V C M
       not: i mashtruar > e mashtruar @adjective-agrees / i mashtroi / i mashtron @form-needed(PARTICIPLE)
     accompanying-circumstance.1:
       say: S Leo=leo | V vrapoi=run+AORIST | P përgjatë=along peronit=platform , | V2 duke=GERUND@accompanying-with(duke) shtrënguar=clutch | O2 biletën=ticket | P2 në=in njërën=one dorë=hand .
@@ -289,11 +345,15 @@ saying-it-briefly:
       not: me gishtat > duke gishtat @word-for-this-sense(me,duke) / me gishtave @preposition-takes-case(me,ACCUSATIVE) / gishtat me @word-before-noun(me)
     accompanying-circumstance.3:
       say: S dy=two miqtë=friend e=LINKER moshuar=elderly | V rrinin_ulur=sit+IMPERFECT | P në=in kopsht=garden , | V2 duke=GERUND@accompanying-with(duke) kujtuar=reminisce | O2 rininë=youth [ e_tyre=their ] .
-      also: V2 O2 , S V P / S , V2 O2 , V P / P (V S) , V2 O2
+      also:
+        - V2 O2 , S V P / S , V2 O2 , V P / P (V S) , V2 O2
+        - V2 O2 , P (V S)
     accompanying-circumstance.4:
-      say: V nuk=not mund=can | Vb të=SUBJUNCTIVE përqendrohem=concentrate+i | P në=in>on punë=work-noun | M me=with@accompanying-with(me) makinat=car | S2 që=RELATIVE | V2 u_bien_borive=honk | P2 jashtë=outside-of dritares=window [ sime=my ] .
+      say: V nuk=not [ mund=can | Vb të=SUBJUNCTIVE ] përqendrohem=concentrate+i | P në=in>on punë=work-noun | M me=with@accompanying-with(me) makinat=car | S2 që=RELATIVE | V2 u_bien_borive=honk | P2 jashtë=outside-of dritares=window [ sime=my ] .
       clauses: 2=in-M
-      also: M S2 (V2 P2) , V Vb P
+      also:
+        - M S2 (V2 P2) , V Vb P
+        - V Vb P M S2 P2 V2
     accompanying-circumstance.5:
       say: S pasagjerët=passenger | V zbritën=descend+AORIST>leave | P nga=from treni=train mbytës=stuffy , | V2 duke=GERUND@accompanying-with(duke) u=REFLEXIVE ankuar=complain>grumble | M2 për=about vonesën=delay e=LINKER gjatë=long .
       also: V2 M2 , S V P / S , V2 M2 , V P
@@ -361,21 +421,30 @@ reports:
         - pezullimi i linjës së tragetit ka lënë disa fshatra të izoluara krejtësisht.
     formal-links.1:
       say: M duke_pasur_parasysh=in-view-of@formal-link-with(duke_pasur_parasysh) dëmtimet=damage strukturore=structural , | S biblioteka=library | V do=FUTURE të=SUBJUNCTIVE mbetet=remain | C [ e=LINKER ] mbyllur=closed | T për_një_kohë_të_pacaktuar=indefinitely .
-      also: M , S V T C / S V C T , M / S , M , V C T
+      also:
+        - M , S V T C / S V C T , M / S , M , V C T
+        - S V T C , M / S , M , V T C
     formal-links.2:
       say: V [ po=PROGRESSIVE ] [ ju=you:ju+DATIVE ] shkruaj=write+i | M në_lidhje_me=with-regard-to@formal-link-with(në_lidhje_me) faturën=invoice | O2 që=RELATIVE | V2 dërguat=send+you:ju+AORIST | T2 javën=week e=LINKER kaluar=last-previous .
       clauses: 2=in-M
+      also:
+        - V M O2 T2 V2
+        - po shkruaj në lidhje me faturën që ju dërguat javën e kaluar.
       not: faturën > fatura / faturës @preposition-takes-case(në_lidhje_me,ACCUSATIVE) / të faturën @word-not-needed(të)
     formal-links.3:
-      say: M për_shkak_të=owing-to@formal-link-with(për_shkak_të) një=INDEFINITE defekti=malfunction+GENITIVE teknik=technical , | V na=we+DATIVE u=REFLEXIVE desh=must+AORIST | Vb ta=SUBJUNCTIVE+OBJECT shtynim=postpone | O takimin=appointment tuaj=your:juaj .
-      also: (V-Vb O) M / M , O V Vb
+      say: M për_shkak_të=owing-to@formal-link-with(për_shkak_të) një=INDEFINITE defekti=malfunction+GENITIVE teknik=technical , | V [ na=we+DATIVE ] u=REFLEXIVE desh=must+AORIST | Vb ta=SUBJUNCTIVE+OBJECT shtynim=postpone | O takimin=appointment tuaj=your:juaj .
+      also:
+        - (V-Vb O) M / M , O V Vb
+        - O V Vb M
       not: për_shkak_të një defekti > për_shkak_të një defekt @preposition-takes-case(për_shkak_të,GENITIVE) / sepse një defekti @word-for-this-sense(për_shkak_të,sepse) / prandaj një defekti @formal-link-with(për_shkak_të)
     formal-links.4:
       say: M në_përputhje_me=in-accordance-with@formal-link-with(në_përputhje_me) rregullat=rule e=LINKER reja=new , | S të_gjithë=all aplikantët=applicant | V duhet=must | Vb të=SUBJUNCTIVE plotësojnë=meet-satisfy | O të_njëjtat=same kritere=criterion .
       also: S V Vb O , M / S , M , V Vb O
     formal-links.5:
       say: M për_sa_i_përket=in-terms-of@formal-link-with(për_sa_i_përket) kostos=cost-noun+DATIVE , | S dallimi=difference midis=between dy=two varianteve=option | V është=be | C i=LINKER papërfillshëm=negligible .
-      also: S V C M / S , M , V C
+      also:
+        - S V C M / S , M , V C
+        - M , V C S
       not: kostos > kostoja / koston / kosto @preposition-takes-case(për_sa_i_përket,DATIVE)
     story.1:
       say: S raporti=report i=of Ninës=nina | V tregoi=show+AORIST | L2 se=that-clause | S2 heqja=removal e=of bimësisë=vegetation së=LINKER egër=wild | V2 ishte=be+IMPERFECT | C2 e=LINKER dëmshme=detrimental | M2 për=for>to bletët=bee e=of qytetit=town .
@@ -434,6 +503,8 @@ careful-claims:
       also:
         - L2 S2 V2 C2 , S V O Vb / S , L2 S2 V2 C2 , V O Vb
         - nxënësit kanë më shumë gjasa të ëndërrojnë me sy hapur kur mësimet janë monotone dhe të gjata.
+        - kur mësimet janë monotone dhe të gjata, nxënësit kanë më shumë gjasa të ëndërrojnë me sy hapur.
+        - L2 V2 C2 S2 , S V O Vb / S V O Vb L2 V2 C2 S2
     partial-denial.1:
       say: S materialet=material e=LINKER shtrenjta=expensive | V nuk=not janë=be | X domosdo=necessarily@partial-denial-with(nuk_…_domosdo) | C më=more:më të=LINKER qëndrueshme=durable | M se=than ato=that>material të=LINKER lira=cheap .
       not: nuk janë > jo janë @word-for-this-sense(nuk,jo) / janë nuk @negation-before-verb / nuk është @verb-agrees
@@ -451,7 +522,9 @@ careful-claims:
     partial-denial.4:
       say: V nuk=not jemi=be+we | M@detail-before-description plotësisht=entirely@partial-denial-with(nuk_…_plotësisht) | C të=LINKER bindur=convinced | L2 se=that-clause | S2 përparësitë=advantage | V2 peshojnë_më_shumë=outweigh | M2 se=than mangësitë=drawback .
       clauses: 2=O
-      also: V C M L2 S2 V2 M2
+      also:
+        - V C M L2 S2 V2 M2
+        - V C M L2 V2 S2 M2 / V M C L2 V2 S2 M2
     partial-denial.5:
       say: S ekspertët=expert më=most:më të=LINKER ditur=knowledgeable | V nuk=not janë=be | T gjithmonë=always@partial-denial-with(nuk_…_gjithmonë) | C mësuesit=teacher më=SUPERLATIVE të=LINKER mirë=good .
       also: V T S C
@@ -491,17 +564,25 @@ negotiating:
       not: të riparoni > riparoni / riparuat / të riparuar @verb-form-after(me_kusht_që,SUBJUNCTIVE)
     setting-terms.2:
       say: V do=FUTURE ta=SUBJUNCTIVE+OBJECT ndërroj=swap+i | O turnin=shift | M me=with ty=you , | L2 me_kusht_që=provided-that@provided-with(me_kusht_që) | V2 t'i=SUBJUNCTIVE+DATIVE thuash=tell+you | T2 paraprakisht=beforehand | R2 menaxheres=manager+FEMININE .
-      also: (V O M / V M O / O V M) , L2 (V2 T2 R2) / L2 (V2 T2 R2) , V O M
+      also:
+        - (V O M / V M O / O V M) , L2 (V2 T2 R2) / L2 (V2 T2 R2) , V O M
+        - L2 (V2 T2 R2) , (V M O / O V M)
     setting-terms.3:
       say: S vizitorët=visitor | V mund=may-allowed | Vb të=SUBJUNCTIVE hyjnë=enter | P në=into laborator=laboratory | L2 me_kusht_që=on-condition-that@provided-with(me_kusht_që) | V2 të=SUBJUNCTIVE zbatojnë=comply+they | O2 rregullat=rule e=of sigurisë=safety .
-      also: L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P / P S V Vb L2 V2 O2
+      also:
+        - L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P / P S V Vb L2 V2 O2
+        - P V Vb S L2 V2 O2
     setting-terms.4:
       say: S [ ajo=she ] | V ia=DATIVE+OBJECT la_trashëgim=bequeath+AORIST | O shtëpinë=house | R qytetit=town+DATIVE , | L2 me_kusht_që=on-condition-that@provided-with(me_kusht_që) | V2 të=SUBJUNCTIVE bëhej=become+it+IMPERFECT | C2 bibliotekë=library .
-      also: (S V R O / O S V R / S O V R) , L2 V2 C2 / L2 V2 C2 , S V (O R)
+      also:
+        - (S V R O / O S V R / S O V R) , L2 V2 C2 / L2 V2 C2 , S V (O R)
+        - (S R V O / R S V O) , L2 V2 C2
       not: të bëhej > bëhej / të bërë @verb-form-after(me_kusht_që,SUBJUNCTIVE) / të bëheshin @verb-agrees
     setting-terms.5:
       say: S banka=bank | V do=FUTURE ta=SUBJUNCTIVE+OBJECT financojë=finance-verb | O projektin=project , | L2 me_kusht_që=provided-that@provided-with(me_kusht_që) | V2@verb-before-new-subject ta=SUBJUNCTIVE+it mbikëqyrë=oversee | S2@new-subject-last një=INDEFINITE inxhinier=engineer me_përvojë=experienced .
-      also: S V O , L2 S2 V2 / L2 (V2 S2) , S V O
+      also:
+        - S V O , L2 S2 V2 / L2 (V2 S2) , S V O
+        - (O S) V , L2 (V2 S2)
       not: ta mbikëqyrë > ta mbikëqyr / ta mbikëqyri / ta mbikëqyrur @verb-form-after(me_kusht_që,SUBJUNCTIVE)
     taking-precautions.1:
       say: V mbani=keep+IMPERATIVE | O një=INDEFINITE kopje=copy të=of marrëveshjes=agreement , | L2 në_rast_se=in-case@in-case-with(në_rast_se) | S2 sipërmarrësi=contractor | V2 ndërron_mendje=change-mind .
@@ -519,7 +600,7 @@ negotiating:
       say: P në=in>at këtë=this treg=market | V duhet=must | Vb të=SUBJUNCTIVE bësh_pazar=haggle+you ; | L2 përndryshe=otherwise@otherwise-with(përndryshe) , | V2 do=FUTURE të=SUBJUNCTIVE paguash=pay+you | O2 dyfishin=twice:dyfish .
       clauses: 2=main
       also: V Vb P ; L2 , V2 O2
-      not: përndryshe > sepse / sikur / derisa @otherwise-with(përndryshe)
+      not: përndryshe > sesa / sikur / derisa @otherwise-with(përndryshe)
     taking-precautions.5:
       say: X [ ju_lutem=please ] , | V formuloni=formulate+IMPERATIVE | M qartë=clearly | O kërkesat=requirement [ tuaja=your:juaj ] ; | L2 përndryshe=otherwise@otherwise-with(përndryshe) , | V2 do=FUTURE të=SUBJUNCTIVE ketë=exist | O2@existing-thing-after-verb keqkuptime=misunderstanding | T2 që_në=since:që_në>from fillim=outset .
       clauses: 2=main
@@ -559,7 +640,9 @@ drama:
   sentences:
     instant-succession.1:
       say: L2 pa=without>no-sooner@as-soon-as-with(pa_…_mirë) | V2@infinitive-first hipur=climb:hipi+PARTICIPLE | M2 mirë=well>no-sooner | P2 në=into kanoe=canoe , | S [ ajo=it ] | V nisi=begin+AORIST | Vb të=SUBJUNCTIVE fundosej=sink-verb .
-      also: S V Vb L2 V2 M2 P2
+      also:
+        - S V Vb L2 V2 M2 P2
+        - L2 V2 P2 M2 , S V Vb
       not: pa hipur > pa hipëm / pa hipim @verb-form-after(pa,PARTICIPLE) / nuk hipur @as-soon-as-with(pa_…_mirë)
     instant-succession.2:
       say: S stuhia=storm | T@marker-before-verb(sapo) sapo=no-sooner@as-soon-as-with(sapo_…_kur) | V kishte=PAST_PERFECT arritur=reach | P në=to qytet=town , | L2 [ kur=when-link>than ] | S2 dritat=light-lamp | V2 nisën=begin+AORIST | V2b të=SUBJUNCTIVE dridheshin=flicker .
@@ -570,18 +653,20 @@ drama:
       also: T V O , L2 S2 O2 V2
       not: kisha hapur > kem hapur @tense-matches-time / kisha hap @verb-form-after(kisha,PARTICIPLE) / isha hapur @auxiliary-choice(hap,kam)
     instant-succession.4:
-      say: T@marker-before-verb(sapo) sapo=no-sooner@as-soon-as-with(sapo_…_kur) | V i=OBJECT kishin=PAST_PERFECT+they blerë=buy | O aksionet=share-stock , | L2 [ kur=when-link>than ] | S2 çmimi=price | V2 ra_ndjeshëm=plummet+AORIST .
+      say: T@marker-before-verb(sapo) sapo=no-sooner@as-soon-as-with(sapo_…_kur) | V i=OBJECT kishin=PAST_PERFECT+they blerë=buy | O aksionet=share-stock , | L2 [ kur=when-link>than ] | S2 çmimi=price | V2 ra_me_shpejtësi=plummet+AORIST .
       also:
         - (T-V O) , L2 (S2 V2)
-        - sapo kishin blerë aksionet, kur çmimi ra ndjeshëm.
-        - sapo kishin blerë aksionet, kur ra ndjeshëm çmimi.
+        - sapo kishin blerë aksionet, kur çmimi ra me shpejtësi.
+        - sapo kishin blerë aksionet, kur ra me shpejtësi çmimi.
     instant-succession.5:
       say: S Tomi=tom | T@marker-before-verb(sapo) sapo=just>barely@as-soon-as-with(sapo_…_kur) | V [ e=OBJECT ] kishte=PAST_PERFECT vënë=put | O peshkun=fish | P mbi=on tavolinë=table , | L2 [ kur=when-link ] | S2 macja=cat | V2 iu=it+REFLEXIVE sul=pounce+AORIST .
       also: (S T V / T V S / T S V) (O P) , L2 (S2 V2)
     not-until-then.1:
       say: L2 vetëm=only@only-after-with(vetëm_pasi) pasi=after:pasi | V2 pagova=pay+i+AORIST , | V [ e=it ] kuptova=realize+i+AORIST | C3@opener-first(sa) [ se=that-clause ] sa=how:sa naiv=naive | V3 kisha=PAST_PERFECT+i qenë=be .
       clauses: 3=O
-      also: V C3 V3 L2 V2 / V L2 V2 C3 V3
+      also:
+        - V C3 V3 L2 V2 / V L2 V2 C3 V3
+        - C3 V3 , V L2 V2
       not: vetëm pasi > vetëm pas / vetëm pastaj / vetme pasi @only-after-with(vetëm_pasi)
     not-until-then.2:
       say: L2 vetëm=only>not@only-after-with(vetëm_kur) kur=when-link>until | V2 u=REFLEXIVE davarit=clear-disperse+AORIST | S2 mjegulla=fog , | V e=OBJECT pamë=see+we+AORIST | O siluetën=silhouette e=of kështjellës=castle .
@@ -598,11 +683,18 @@ drama:
       not: pas një hetimi > pasi një hetimi @word-for-this-sense(pas,pasi) / pas një hetim / pas një hetimin @preposition-takes-case(pas,ABLATIVE)
     not-until-then.4:
       say: S këto=this fara=seed | V nuk=not [ do=FUTURE të=SUBJUNCTIVE ] mbijnë=sprout | L2 derisa=until@only-after-with(nuk_…_derisa) | S2 toka=soil | V2 të=SUBJUNCTIVE jetë=be | M2@detail-before-description mjaftueshëm=sufficiently>enough | C2 e=LINKER ngrohtë=warm .
-      also: S V L2 (S2 V2) (M2 C2) / L2 S2 V2 (M2 C2) , S V
+      also:
+        - S V L2 (S2 V2) (M2 C2) / L2 S2 V2 (M2 C2) , S V
+        - S V L2 V2 (M2 C2) S2
+        - L2 V2 S2 (M2 C2) , S V / L2 V2 (M2 C2) S2 , S V
       not: të jetë > të është / ishte @subjunctive-for-future(derisa) / të jenë @verb-agrees
     not-until-then.5:
       say: L2 vetëm=only@only-after-with(vetëm_kur) kur=when-link | V2 [ të=SUBJUNCTIVE ] arrini=reach+you-plural | P2 në=to majë=summit , | V do=FUTURE ta=SUBJUNCTIVE+OBJECT shihni=see+you-plural | O gjithë=whole panoramën=panorama .
-      also: (V O) L2 V2 P2
+      also:
+        - (V O) L2 V2 P2
+        - L2 V2 P2 , O V
+        - vetëm kur arrini në majë, do ta shihni të gjithë panoramën.
+        - do ta shihni të gjithë panoramën vetëm kur arrini në majë.
     story.1:
       say: S Leo=leo | T@marker-before-verb(sapo) sapo=no-sooner | V kishte=PAST_PERFECT arritur=reach | P te=at ura=bridge , | L2 kur=when-link>than | V2 pa=see+he+AORIST | O2 një=INDEFINITE dorë=hand të=LINKER vogël=small | P2 në=in lumë=river .
     story.2:
@@ -638,41 +730,55 @@ likeness:
       notes: just-as-with(ashtu_si) correlative-opens-main(ashtu) parallel-halves
   sentences:
     imagined-likeness.1:
-      say: S [ ai=he ] | V u=DATIVE+PLURAL flet=speak>talk | R kolegëve=colleague+DATIVE | L2 sikur=as-if@as-if-with(sikur) | V2 të=SUBJUNCTIVE ishin=be+they+IMPERFECT | C2 vartësit=subordinate e_tij=his .
-      also: (R S) V L2 V2 C2
-      not: sikur të ishin > nëse të ishin @as-if-with(sikur) / sikur të qenë @verb-form-after(të,SUBJUNCTIVE) / sikur të ishte @verb-agrees
+      say: S [ ai=he ] | V u=DATIVE+PLURAL flet=speak>talk | R kolegëve=colleague+DATIVE | L2 sikur=as-if@as-if-with(sikur) | V2 [ të=SUBJUNCTIVE ] ishin=be+they+IMPERFECT | C2 vartësit=subordinate e_tij=his .
+      also:
+        - (R S) V L2 V2 C2
+        - ai u flet kolegëve sikur janë vartësit e tij.
+      not: sikur të ishin > nëse të ishin @as-if-with(sikur) / sikur të janë @verb-form-after(të,SUBJUNCTIVE) / sikur të ishte @verb-agrees
     imagined-likeness.2:
       say: S [ ajo=she ] | V buzëqeshi=smile+AORIST | M me_vetëkënaqësi=smugly , | L2 sikur=as-if@as-if-with(sikur) | V2 ta=SUBJUNCTIVE+OBJECT kishte=PAST_PERFECT+she ditur=know | O2 përgjigjen=answer-noun | T2 që_në=since:që_në>from fillim=beginning .
       also: S (V M) , L2 (V2 O2 T2) / L2 V2 (O2 T2) , S V M
     imagined-likeness.3:
-      say: M pse=why | V [ po=PROGRESSIVE ] më=i+ACCUSATIVE shikon=look+you | L2 sikur=as-if@as-if-with(sikur) | V2 të=SUBJUNCTIVE kisha=PAST_PERFECT+i thënë=say | O2 diçka=something pa_takt=insensitive ?
+      say: M pse=why | V [ po=PROGRESSIVE ] më=i+ACCUSATIVE shikon=look+you | L2 sikur=as-if@as-if-with(sikur) | V2 [ të=SUBJUNCTIVE ] kisha=PAST_PERFECT+i thënë=say | O2 diçka=something pa_takt=insensitive ?
       not: sikur të kisha > nëse të kisha / sepse të kisha @as-if-with(sikur) / sikur të isha @auxiliary-choice(them,kam)
     imagined-likeness.4:
-      say: S lavatriçja=washing-machine e=LINKER vjetër=old | V gjëmon=rumble | L2 sikur=as-if@as-if-with(sikur) | V2@verb-before-new-subject të=SUBJUNCTIVE kalonte=pass+IMPERFECT | S2 një=INDEFINITE tren=train | P2 përmes=through kuzhinës=kitchen .
-      also: S V L2 (S2 V2 P2)
+      say: S lavatriçja=washing-machine e=LINKER vjetër=old | V gjëmon=rumble | L2 sikur=as-if@as-if-with(sikur) | V2@verb-before-new-subject [ të=SUBJUNCTIVE ] kalonte=pass+IMPERFECT | S2 një=INDEFINITE tren=train | P2 përmes=through kuzhinës=kitchen .
+      also:
+        - S V L2 (S2 V2 P2)
+        - V S L2 (S2 V2 P2)
     imagined-likeness.5:
-      say: V e=OBJECT përdorim=use+we | O ujin=water | L2 sikur=as-if@as-if-with(sikur) | S2 burimet=resource e=of planetit=planet tonë=our | V2 të=SUBJUNCTIVE ishin=be+IMPERFECT | C2 të=LINKER pakufishme=limitless .
+      say: V e=OBJECT përdorim=use+we | O ujin=water | L2 sikur=as-if@as-if-with(sikur) | S2 burimet=resource e=of planetit=planet tonë=our | V2 [ të=SUBJUNCTIVE ] ishin=be+IMPERFECT | C2 të=LINKER pakufishme=limitless .
       also:
         - (V O) L2 (S2 V2-C2)
         - përdorim ujin sikur burimet e planetit tonë të ishin të pakufishme.
-      not: të ishin > të qenë @verb-form-after(të,SUBJUNCTIVE) / të ishte / të ishim @verb-agrees
+        - përdorim ujin sikur të ishin të pakufishme burimet e planetit tonë.
+      not: të ishin > ishin të @word-before-word(të,ishin) / të ishte / të ishim @verb-agrees
     drawing-a-parallel.1:
       say: L2 ashtu_si=just-as@just-as-with(ashtu_si) | S2 vrapuesi=runner | V2 ka=have nevojë=necessity:nevojë>need | O2 për=for qëndrueshmëri=stamina , | L [ ashtu=thus ] | X [ edhe=also ] | S shkrimtari=writer | V ka=have nevojë=necessity:nevojë>need | O për=for durim=patience .
-      also: X S V O , L2 S2 V2 O2
-      not: ashtu_si > aq_sa / sikur / sesa @just-as-with(ashtu_si)
+      also:
+        - X S V O , L2 S2 V2 O2
+        - L2 (S2 V2) O2 , L (X-S V) O / X S V O , L2 V2 S2 O2
+      not: ashtu_si > aq / përveç / sesa @just-as-with(ashtu_si)
     drawing-a-parallel.2:
       say: M ashtu_si=just-as@just-as-with(ashtu_si) një=INDEFINITE këngë=song , | X [ edhe=also>thus ] | S një=INDEFINITE aromë=smell-noun e=LINKER njohur=familiar | V mund=can | Vb të=SUBJUNCTIVE ngjallë=evoke | O kujtime=memory-recollection .
       also: X S , M , V Vb O / X S V Vb O , M
     drawing-a-parallel.3:
       say: L2 ashtu_si=just-as@just-as-with(ashtu_si) | S2 parazitët=parasite | V2 dobësojnë=weaken | O2 pemën=tree , | L [ ashtu=thus ] | X [ edhe=also ] | S mashtrimi=deceit | V dobëson=weaken | O miqësinë=friendship .
-      also: X S V O , L2 S2 V2 O2
+      also:
+        - X S V O , L2 S2 V2 O2
+        - L2 (S2 V2) O2 , L (X-S V) O / X S V O , L2 V2 S2 O2
       not: ashtu edhe > aq edhe / sa edhe / sepse edhe @fixed-pair(ashtu_si,ashtu_edhe)
     drawing-a-parallel.4:
       say: L2 ashtu_si=just-as@just-as-with(ashtu_si) | S2 [ unë=i ] | V2 mësova=learn+AORIST | P2 nga=from paraardhësja=predecessor+FEMININE ime=my , | L [ ashtu=thus ] | X edhe=also | S ju=you:ju | V do=FUTURE të=SUBJUNCTIVE mësoni=learn | P prej=from:prej meje=i+ABLATIVE .
-      also: L2 (S2 V2) P2 , L (X-S V) P / X S V P , L2 (S2 V2) P2
+      also:
+        - L2 (S2 V2) P2 , L (X-S V) P / X S V P , L2 (S2 V2) P2
+        - L2 (S2 V2) P2 , L S V P / S V P , L2 (S2 V2) P2 ~X
+        - L2 (S2 V2) P2 , L V P / V P , L2 (S2 V2) P2 ~X ~S
     drawing-a-parallel.5:
       say: S fëmijët=child | V mbështeten=rely | O te=at>on prindërit=parent | M për=for siguri=reassurance , | L2 ashtu_si=just-as@just-as-with(ashtu_si) | S2 bimët=plant | V2 [ mbështeten=rely ] | O2 te=at>on drita=light .
-      also: (S V M O / M S V O / S M V O) , L2 S2 V2 O2 / L2 S2 V2 O2 , S V (O M)
+      also:
+        - (S V M O / M S V O / S M V O) , L2 S2 V2 O2 / L2 S2 V2 O2 , S V (O M)
+        - S V (O M) , L2 V2 S2 O2 / L2 V2 S2 O2 , S V (O M)
       not: ashtu_si > aq / sesa / sepse @just-as-with(ashtu_si)
     story.1:
       say: S praktikantja=apprentice e=LINKER re=new e=of Tomit=tom | V nguli_sytë=stare+AORIST | P te=at salca=sauce e=LINKER djegur=burn | L2 sikur=as-if | V2 të=SUBJUNCTIVE kishte=PAST_PERFECT ardhur=come | S2 fundi=end>end-verb i=of botës=world .
@@ -710,22 +816,29 @@ degrees:
     even-less-likely.1:
       say: S Omari=omar | X mezi=barely | V zien=boil | O një=INDEFINITE vezë=egg , | L2 e_jo_më=let-alone@let-alone-with(e_jo_më) | V2 të=SUBJUNCTIVE përgatitë=prepare | O2 një=INDEFINITE darkë=dinner të=LINKER ndërlikuar=complicate>elaborate .
       clauses: 2=main
+      also: X V O S , L2 V2 O2
       not: e_jo_më të > e_jo_më nuk të @word-not-needed(nuk) / e_jo_më @word-needed(të) / aq të @let-alone-with(e_jo_më)
     even-less-likely.2:
       say: V nuk=not kam=have+i | O kohë=time | Vb të=SUBJUNCTIVE lexoj=read | X [ as=neither>even ] | Ob përmbledhjen=synopsis , | Oc@let-alone-with(e_jo_më) e_jo_më=let-alone@let-alone-with(e_jo_më) gjithë=whole skenarin=screenplay .
-      also: V (X O) Vb Ob , Oc
+      also:
+        - V (X O) Vb Ob , Oc
+        - X Ob V O Vb , Oc
       not: skenarin > skenari / skenarit / skenarëve @object-case(ACCUSATIVE)
     even-less-likely.3:
-      say: V nuk=not mund=can | Vb të=SUBJUNCTIVE përballojmë=afford+we | O [ as=neither>even ] një=INDEFINITE apartament=apartment në=in periferi=suburb>suburban , | Ob@let-alone-with(e_jo_më) e_jo_më=let-alone@let-alone-with(e_jo_më) një=INDEFINITE shtëpi=house në=in>on breg=waterfront .
-      also: nuk mund as të përballojmë një apartament në periferi, e jo më një shtëpi në breg.
+      say: V nuk=not [ mund=can | Vb të=SUBJUNCTIVE ] përballojmë=afford+we | O [ as=neither>even ] një=INDEFINITE apartament=apartment në=in periferi=suburb>suburban , | Ob@let-alone-with(e_jo_më) e_jo_më=let-alone@let-alone-with(e_jo_më) një=INDEFINITE shtëpi=house në=in>on breg=waterfront .
+      also: O V Vb , Ob
       not: e_jo_më > jo_vetëm / sesa / përderisa @let-alone-with(e_jo_më)
     even-less-likely.4:
       say: S as=neither>even një=INDEFINITE profesionist=professional-noun | V nuk=not [ do=CONDITIONAL të=SUBJUNCTIVE ] mund=can | Vb të=SUBJUNCTIVE punonte=work | M me=with kaq=so-degree:kaq>such saktësi=precision , | Sb@let-alone-with(e_jo_më) e_jo_më=let-alone@let-alone-with(e_jo_më) një=INDEFINITE amator=amateur .
-      also: S , Sb , V Vb M / M V Vb S , Sb
+      also:
+        - S , Sb , V Vb M / M V Vb S , Sb
+        - S M V Vb , Sb / V Vb M S , Sb
     even-less-likely.5:
       say: S [ ai=he ] | V nuk=not tregoi=show+AORIST | T kurrë=never | O pendesë=remorse , | L2 e_jo_më=let-alone@let-alone-with(e_jo_më) | V2 të=SUBJUNCTIVE kërkonte_falje=apologize | M2 për=for sjelljen=behavior e_tij=his të=LINKER pafalshme=inexcusable .
       clauses: 2=main
-      also: S (T V O / V O T) , L2 V2 M2 / S (V T) O M2 , L2 V2
+      also:
+        - S (T V O / V O T) , L2 V2 M2 / S (V T) O M2 , L2 V2
+        - T S V O , L2 V2 M2
     correcting-an-impression.1:
       say: S fshatarët=villager | X@particle-before-focus(jo_vetëm_që) jo_vetëm_që=not:jo+only>far-from@far-from-with(jo_vetëm_që_nuk) | V nuk=not ishin=be+IMPERFECT | C armiqësorë=hostile , | L2 por=but | O2 na=we+ACCUSATIVE | V2@verb-after-clitics ftuan=invite+AORIST | V3 të=SUBJUNCTIVE hanim=eat>meal | M3 [ bashkë=together>share ] me=with ta=they>their .
       clauses: 2=main 3=C2
@@ -735,7 +848,7 @@ degrees:
       say: S vlera=value e=of kësaj=this unaze=ring | V nuk=not është=be | C aq=so-degree@not-so-much-with(jo_aq_…_sa) financiare=financial | Cb sa=as:sa sentimentale=sentimental .
       not: sa > si / që / nga @fixed-pair(aq,sa)
     correcting-an-impression.3:
-      say: S këto=this procedura=procedure burokratike=bureaucratic | X@particle-before-focus(jo_vetëm_që) jo_vetëm_që=not:jo+only>far-from@far-from-with(jo_vetëm_që_nuk) | V nuk=not kursejnë=save-economize | O kohë=time , | L2 por=but | V2 na=we+DATIVE>our [ e=OBJECT ] ndërlikojnë=complicate | M2 pa_masë=enormously | O2 punën=work-noun .
+      say: S këto=this procedura=procedure burokratike=bureaucratic | X@particle-before-focus(jo_vetëm_që) jo_vetëm_që=not:jo+only>far-from@far-from-with(jo_vetëm_që_nuk) | V nuk=not kursejnë=save-economize | O kohë=time , | L2 por=but | V2 [ na=we+DATIVE>our ] [ e=OBJECT ] ndërlikojnë=complicate | M2 pa_masë=enormously | O2 punën=work-noun .
       clauses: 2=main
       also: (S X) V O , L2 V2 (M2 O2) / X V O , L2 S V2 (M2 O2)
     correcting-an-impression.4:

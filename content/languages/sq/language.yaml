@@ -6,11 +6,11 @@ capitals: standard
 alphabet: a-v x-z çë
 quotes: “ ”
 readings: none
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first
-  S: subject-first subject-before-verb subject-after-verb-in-question subject-after-verb subject-before-complement subject-after-complement
+  S: subject-first subject-before-verb subject-after-verb subject-before-complement subject-after-complement
   V: verb-first-in-command verb-after-question-word verb-after-subject verb-after-experiencer verb-after-linker verb-first-no-subject verb-after-opener verb-before-object verb-before-clause
   V=GERUND: infinitive-first
   Vb: second-verb-follows

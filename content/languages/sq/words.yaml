@@ -513,7 +513,7 @@ pin-verb: kap me gjilpërë
 plan-verb: kam ndër mend
 play: luaj
 play-music: luaj
-plummet: bie ndjeshëm
+plummet: bie me shpejtësi
 plunge: hidhem
 portray: paraqes
 postpone: shtyj
@@ -1253,7 +1253,7 @@ nostalgia: mall
 note: pusullë
 novel: roman
 number: numër
-nurse: infermiere
+nurse: infermier
 object: send
 obligation: detyrim
 ocean: oqean
@@ -1987,7 +1987,7 @@ calmly: qetë
 carefully: me kujdes
 clearly: qartë
 completely: krejtësisht
-confidently: me siguri
+confidently: me vetëbesim
 constantly: vazhdimisht
 correctly: saktë
 desperately: me çdo kusht
@@ -2015,7 +2015,7 @@ generally: përgjithësisht
 generously: bujarisht
 gently: lehtë
 gladly: me kënaqësi
-happily: këndshëm
+happily: me gëzim
 hard-adv: fort
 hardly: mezi
 hardly-ironic: vështirë se
