@@ -261,9 +261,11 @@ family:
   sentences:
     having-something.1:
       say: E టామ్‌కు=tom+DATIVE | S [ ఒక=INDEFINITE ] కుక్క=dog | V ఉంది=exist>have@have-as-existence(ఉంది) .
+      also: S E V
       not: టామ్‌కు > టామ్ / టామ్‌ను / టామ్‌ది @experiencer-case(DATIVE)
     having-something.2:
       say: E నాకు=i+DATIVE | S [ ఒక=INDEFINITE ] అన్నయ్య=older-brother | V ఉన్నాడు=exist>have@have-as-existence(ఉన్నాడు) .
+      also: S E V
       not: ఉన్నాడు > ఉన్నాను / ఉన్నాయి @verb-agrees / ఉంది @verb-agrees-gender
     having-something.3:
       say: E మీకు=you:మీరు+POLITE+DATIVE | S పిల్లలు=child+PLURAL | V ఉన్నారా=exist+QUESTION>have@have-as-existence(ఉన్నారా) ?
@@ -271,6 +273,7 @@ family:
       not: మీకు > మీరు / మిమ్మల్ని @experiencer-case(DATIVE) / నీకు @polite-you(మీరు)
     having-something.4:
       say: E వాళ్ళకు=they+DATIVE | S [ ఒక=INDEFINITE ] కూతురు=daughter | V [ ఉంది=exist>have@have-as-existence(ఉంది) ] .
+      also: S E V
     having-something.5:
       say: E మాకు=we+EXCLUSIVE+DATIVE | S కారు=car | V లేదు=exist+not>have+not@absence-with(లేదు) .
       also: S E V

@@ -291,7 +291,7 @@ gifts-and-messages:
     story.4:
       say: S టామ్=tom | O2 వాటిని=they:అవి+ACCUSATIVE | M2 తేనెతో=honey+with | V2 బేక్_చేసి=bake+CONVERB , | O ఆ=that స్వీటును=dessert+ACCUSATIVE | R సిల్వా_గారికి=mr-silva+DATIVE | V తెచ్చిచ్చాడు=bring+give+PAST .
     story.5:
-      say: X ధన్యవాదాలు=thank-you , | S మీ=your:మీ బేరిపండ్లు=pear+PLURAL | M నావాటి=my కంటే=than | Mb చాలా=much | V బాగున్నాయి=good+be !
+      say: X ధన్యవాదాలు=thank-you , | S మీ=your:మీ బేరిపండ్లు=pear+PLURAL | M నా=my వాటి=they:అవి కంటే=than | Mb చాలా=much | V బాగున్నాయి=good+be !
     story.6:
       say: T అప్పుడు=then:అప్పుడు | S ఆయన=he:ఆయన | P టామ్=tom చేతిలో=hand+in | O తన=his:తన బుట్టనే=basket+ACCUSATIVE+EMPHASIS | V గమనించారు=notice+PAST .
   questions:

@@ -26,6 +26,7 @@ order:
   E=by,CAUSATIVE: doer-before-verb
   E: experiencer-first experiencer-before-verb
   L=that-clause,QUOTATIVE: quotative-after-quote($L)
+  L=whereas: particle-after-focus($L) linker-after-subject
   L: linker-between-clauses linker-opens-sentence linker-last linker-first linker-after-verb linker-after-subject linker-before-verb
   X=not: negation-after-denied negation-last
   X=please: courtesy-before-verb courtesy-last
