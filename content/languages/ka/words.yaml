@@ -78,7 +78,7 @@ i: მე
 if: თუ
 in: -ში
 in-accordance-with: თანახმად
-in-case: ვაითუ
+in-case: იმ შემთხვევისთვის
 in-front: წინ
 in-terms-of: თვალსაზრისით
 in-view-of: გათვალისწინებით
