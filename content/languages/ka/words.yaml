@@ -521,7 +521,7 @@ pounce: დახტომა
 pound-beat: ბაგაბუგი
 practice-verb: ვარჯიში
 praise: შექება
-prefer: მჯობინება
+prefer: ურჩევნია
 prepare: მომზადება
 press: დაჭერა
 print: დაბეჭდვა
