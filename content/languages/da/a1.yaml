@@ -152,7 +152,7 @@ yes-and-no:
         - jeg spiser → jeg spiser ikke
         - vi er → vi er ikke
     yes-no-questions:
-      name: At spørge om ja eller nej
+      name: At stille ja-nej-spørgsmål
       shape: V S O ?
       notes: verb-first-in-question subject-after-verb-in-question
       forms:
@@ -226,7 +226,7 @@ family:
         - have → jeg har, de har
         - en hund, et barn
     whose-it-is:
-      name: At sige, hvis det er
+      name: At sige, hvem noget tilhører
       shape:
         - S er min C
         - S er Saras C
@@ -242,7 +242,7 @@ family:
       not: har en hund > have en hund @form-needed(PRESENT) / har et hund @noun-gender(hund,COMMON_GENDER) / en hund har @verb-second
     having-something.2:
       say: S jeg=i | V har=have@have-with(har) | O en=INDEFINITE storebror=older-brother .
-      not: jeg har en > mig har en @have-with(har) / jeg have en @form-needed(PRESENT) / jeg har et @noun-gender(storebror,COMMON_GENDER)
+      not: jeg har en > mig har en @subject-case(NOMINATIVE) / jeg have en @form-needed(PRESENT) / jeg har et @noun-gender(storebror,COMMON_GENDER)
     having-something.3:
       say: V har=have@have-with(har) | S du=you | O børn=child+PLURAL ?
       not: har du børn > gør du har børn @word-not-needed(gør) / have du børn @form-needed(PRESENT) / har du en børn @word-not-needed(en)
@@ -250,6 +250,7 @@ family:
       say: S de=they | V har=have@have-with(har) | O en=INDEFINITE datter=daughter .
     having-something.5:
       say: S vi=we | V har=have@have-with(har) | X ikke=not | O [ nogen=any ] bil=car .
+      also: O V S X
       not: har ikke > ikke har @negation-after-verb / har nej @negation-with(ikke) / have ikke @form-needed(PRESENT)
     whose-it-is.1:
       say: S det=it>this her=here>this | V er=be | C min=my@possessive-agrees familie=family .
@@ -331,18 +332,24 @@ at-home:
       not: der er et > der har et @existence-with(der_er) / der et @word-needed(er) / der er en @noun-gender(træ,NEUTER)
     what-is-there.2:
       say: X der=PLACEHOLDER@existence-with(der_er) | V er=be>exist | S@existing-thing-after-verb kopper=cup+PLURAL | P på=on hylden=shelf+DEFINITE .
-      also: P V X S
+      also:
+        - P V X S
+        - P V S ~X
       not: der er kopper > der har kopper @existence-with(der_er) / er kopper @word-needed(der) / der kopper er @verb-second
     what-is-there.3:
       say: V er=be>exist | X der=PLACEHOLDER@existence-with(der_er) | S@existing-thing-after-verb [ en=INDEFINITE ] bruser=shower | P på=on>in badeværelset=bathroom+DEFINITE ?
       not: er der en > har der en @existence-with(der_er) / der en @word-needed(er) / er der et @noun-gender(bruser,COMMON_GENDER)
     what-is-there.4:
       say: X der=PLACEHOLDER | V er=be>exist | S@existing-thing-after-verb ingen=none@absence-with(ingen) mælk=milk | P i=in køleskabet=fridge+DEFINITE .
-      also: P V X S
+      also:
+        - P V X S
+        - P V S ~X
       not: er ingen > er nej @absence-with(ingen) / har ingen @existence-with(der_er) / ingen er @verb-second
     what-is-there.5:
       say: X der=PLACEHOLDER@existence-with(der_er) | V er=be>exist | S@existing-thing-after-verb en=INDEFINITE mus=mouse | P på=on>in mit=my værelse=room !
-      also: P V X S
+      also:
+        - P V X S
+        - P V S ~X
     story.1:
       say: S Mias=mia+POSSESSIVE lejlighed=apartment | V er=be | C dejlig=nice , | L2 men=but | X2 der=PLACEHOLDER | V2 er=be>exist | S2@existing-thing-after-verb ingen=none stole=chair+PLURAL .
       clauses: 2=main
@@ -414,10 +421,16 @@ food:
       also: O V S X Vb
       not: vil ikke have > ikke vil have / vil have ikke @negation-after-verb / vil ikke har @plain-verb-with(vil)
     wanting-and-ordering.4:
-      say: S jeg=i | V vil=want | X gerne=gladly@request-with(gerne) | Vb have=have>want | O en=INDEFINITE salat=salad , | Xb [ tak=thank-you>please ] .
+      say: S jeg=i | V vil=want | X gerne=gladly@request-with(gerne) | Vb have=have>want | O en=INDEFINITE salat=salad , | Xb tak=thank-you>please .
+      also:
+        - S V X Vb O ~Xb
+        - S V Vb O , Xb ~X
       not: vil gerne have > gerne vil have @verb-second / vil have gerne @word-before-word(gerne,have) / vil gerne har @plain-verb-with(vil)
     wanting-and-ordering.5:
-      say: S vi=we | V vil=want | X gerne=gladly@request-with(gerne) | Vb have=have>want | O juice=juice , | Xb [ tak=thank-you>please ] .
+      say: S vi=we | V vil=want | X gerne=gladly@request-with(gerne) | Vb have=have>want | O juice=juice , | Xb tak=thank-you>please .
+      also:
+        - S V X Vb O ~Xb
+        - S V Vb O , Xb ~X
     story.1:
       say: S Sara=sara | V er=be | C sulten=hungry | L2 og=and | V2 vil=want | V2b have=have>want | O2 suppe=soup .
       clauses: 2=main
@@ -486,14 +499,17 @@ shopping:
     counting-and-amounts.2:
       say: S vi=we | V skal_bruge=need:skulle_bruge | O seks=six@word-before-noun(seks) æg=egg+PLURAL .
     counting-and-amounts.3:
-      say: S jeg=i | V vil=want | X gerne=gladly | Vb have=have>want | O to=two flasker=bottle+PLURAL@plural-form vand=water .
+      say: S jeg=i | V vil=want | X [ gerne=gladly ] | Vb have=have>want | O to=two flasker=bottle+PLURAL@plural-form vand=water .
       not: flasker vand > flaske vand @plural-form / flasker af vand @word-not-needed(af) / flaskerne vand @form-needed(INDEFINITE)
     counting-and-amounts.4:
       say: X der=PLACEHOLDER | V er=be>exist | S@existing-thing-after-verb mange=many@word-for-this-sense(mange,meget) butikker=store+PLURAL | P på=on den_her=this:den_her gade=street .
-      also: P V X S
+      also:
+        - P V X S
+        - P V S ~X
       not: mange butikker > meget butikker @word-for-this-sense(mange,meget) / mange butik @plural-form / butikker mange @word-before-noun(mange)
     counting-and-amounts.5:
       say: S jeg=i | V har=have | O lidt=a-little@partitive-amount(lidt) penge=money .
+      also: O V S
       not: lidt penge > lille penge @word-for-this-sense(lidt,lille) / en lidt penge @word-not-needed(en) / penge lidt @word-before-noun(lidt)
     story.1:
       say: S Leo=leo | V vil=want | Vb have=have>want | O en=INDEFINITE ny=new frakke=coat .
@@ -612,16 +628,21 @@ in-town:
       not: til lufthavnen > lufthavnen til @word-before-noun(til) / hos lufthavnen @destination-marker(til) / til lufthavn @definite-ending
     going-and-coming.4:
       say: S vi=we | V tager=take>go@motion-verb-kind(tage) | P til=to@destination-marker(til) stranden=beach+DEFINITE | T om=on:om lørdagen=saturday+DEFINITE .
-      also: T V S P
+      also:
+        - T V S P
+        - S V T P
     going-and-coming.5:
       say: S jeg=i | V går=walk | P fra=from@source-marker(fra) stationen=station+DEFINITE | Pb til=to@destination-marker(til) kontoret=office+DEFINITE .
       also: S V Pb P / P V S Pb / P Pb V S
     giving-instructions.1:
       say: V åbn=open+IMPERATIVE@command-form | X [ venligst=please:venligst ] | O døren=door+DEFINITE .
-      also: X V O
+      also:
+        - X V O
+        - V O , X
       not: åbn > åbner / åbne / at åbne @command-form
     giving-instructions.2:
       say: V drej=turn+IMPERATIVE@command-form | P til_højre=right-direction | Pb ved=at hjørnet=corner+DEFINITE .
+      also: Pb , V P / V Pb P
       not: drej til_højre > drejer til_højre / dreje til_højre @command-form / til_højre drej @verb-first-in-command
     giving-instructions.3:
       say: V kig=look+IMPERATIVE@command-form | O på=on>at@verb-takes-preposition(kigge,på) kortet=map+DEFINITE .
@@ -705,7 +726,9 @@ free-time:
       not: vi ser nogle_gange > vi nogle_gange ser @frequency-after-verb / nogle_gange vi ser @subject-after-verb-second / vi se nogle_gange @form-needed(PRESENT)
     how-often.4:
       say: S hun=she | V lytter=listen | T altid=always | O til=to@verb-takes-preposition(lytte,til) musik=music | P i=in bilen=car+DEFINITE .
-      also: P V S T O
+      also:
+        - P V S T O
+        - T V S O P
       not: lytter altid til > altid lytter til / lytter til altid @frequency-after-verb / lytter altid @verb-takes-preposition(lytte,til)
     how-often.5:
       say: S de=they | V spiller=play | O tennis=tennis | T en_gang=once om=every:om@time-marker(om) ugen=week+DEFINITE .

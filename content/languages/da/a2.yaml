@@ -24,15 +24,21 @@ yesterday:
   sentences:
     past-event.1:
       say: S Mia=mia | V mistede=lose+PAST@past-with(-ede) | O sin=her:sin@own-possessive(sin) pung=wallet | T i_går=yesterday .
-      also: T V S O
+      also:
+        - T V S O
+        - S V T O
       not: mistede > mister @tense-matches-time / mistet / miste @form-needed(PAST)
     past-event.2:
       say: S jeg=i | V reparerede=repair+PAST@past-with(-ede) | O min=my cykel=bicycle | T i_lørdags=last-previous+saturday .
-      also: T V S O / O V S T
+      also:
+        - T V S O / O V S T
+        - S V T O
       not: jeg reparerede min cykel i_lørdags > i_lørdags jeg reparerede min cykel @subject-after-verb-second / jeg reparerer min cykel i_lørdags @tense-matches-time / jeg repareret min cykel i_lørdags @form-needed(PAST)
     past-event.3:
       say: S vi=we | V besøgte=visit+PAST@past-with(-te) | O en=INDEFINITE ældgammel=ancient borg=castle | T [ i=in ] sidste=last-previous uge=week .
-      also: T V S O
+      also:
+        - T V S O
+        - S V T O
       not: besøgte > besøger @tense-matches-time / besøgt / besøge @form-needed(PAST)
     past-event.4:
       say: S Tom=tom | V købte=buy+PAST@past-with(-te) | O friske=fresh svampe=mushroom+PLURAL | P på=on>at markedet=market+DEFINITE .
@@ -56,7 +62,9 @@ yesterday:
       not: købte du > du købte @verb-after-question-word / gjorde du købe @word-not-needed(gjorde) / købt du @form-needed(PAST)
     past-no-questions.5:
       say: S Nina=nina | V var=be+PAST | X ikke=not@past-negation-with(ikke) | P på=on>at universitetet=university+DEFINITE | T i_går=yesterday .
-      also: T V S X P
+      also:
+        - T V S X P
+        - S V T X P / P V S X T
       not: var ikke > ikke var @negation-after-verb / er ikke @tense-matches-time / var ingen @past-negation-with(ikke)
     story.1:
       say: T i_går=yesterday | V bagte=bake+PAST | S Tom=tom | O en=INDEFINITE kage=cake | R til=to>for Nina=nina .
@@ -117,7 +125,9 @@ plans:
       not: gerne leje > gerne at leje / gerne lejer @plain-verb-with(vil) / leje gerne @word-before-word(gerne,leje)
     planning-to.2:
       say: S Nina=nina | V planlægger=plan-verb@plan-with(planlægger_at) | Vb at=INFINITIVE@verb-linker(at) studere=study | P i_udlandet=abroad | T næste=next år=year .
-      also: T V S Vb P / S V T Vb P
+      also:
+        - T V S Vb P / S V T Vb P
+        - S V Vb T P
       not: at studere > studere @word-needed(at) / at studerer @verb-form-after(at,INFINITIVE) / til studere @verb-linker(at)
     planning-to.3:
       say: V vil=want@want-with(vil) | S du=you | Vb se=see | O den=DEFINITE nye=new udstilling=exhibition ?
@@ -173,6 +183,7 @@ right-now:
         - P V S Vb O
         - Tom steger løg i køkkenet.
         - i køkkenet steger Tom løg.
+        - S V P Vb O
       not: er ved at stege > er steger @word-not-needed(er) / er ved stege @word-needed(at) / er stegende @progressive-with(er_ved_at)
     in-progress.2:
       say: S jeg=i | V venter=wait@simple-form-for-progress | P ved=at indgangen=entrance+DEFINITE | T nu=now .
@@ -180,6 +191,7 @@ right-now:
       not: venter > er venter @word-not-needed(er) / er ventende @simple-form-for-progress / vente @form-needed(PRESENT)
     in-progress.3:
       say: V bruger=use@simple-form-for-progress | S du=you | O printeren=printer+DEFINITE | T [ lige=just ] nu=now ?
+      also: V S T O
       not: bruger du > er du bruger @word-not-needed(er) / er du bruge @simple-form-for-progress / gør du bruge @word-not-needed(gør)
     in-progress.4:
       say: S børnene=child+PLURAL+DEFINITE | V svømmer=swim@simple-form-for-progress | P i=in søen=lake+DEFINITE .
@@ -254,6 +266,8 @@ gifts-and-messages:
         - T V S O R / O V S R T / S V T O R
         - jeg sender fru Novak rapporten i morgen.
         - i morgen sender jeg fru Novak rapporten.
+        - jeg sender i morgen fru Novak rapporten.
+        - S V O T R
       not: til fru_Novak > fru_Novak @word-needed(til) / på fru_Novak @receiver-marker(til) / fru_Novak til @word-before-noun(til)
     giving-to.3:
       say: S Tom=tom | V lånte=lend:låne+PAST | R sin=his:sin@own-possessive(sin) lillesøster=younger-sister | O [ nogle=some ] penge=money .
@@ -276,6 +290,7 @@ gifts-and-messages:
     him-her-them.3:
       say: S Nina=nina | V fandt=find+PAST | O en=INDEFINITE kuvert=envelope | L2 og=and | V2 åbnede=open+PAST | O2 den=it:den@word-agrees-with(den,kuvert) .
       clauses: 2=main
+      also: Nina fandt og åbnede en kuvert.
       not: åbnede den > åbnede det @noun-gender(kuvert,COMMON_GENDER) / åbnede ham @word-for-this-sense(den,ham) / åbnede dem @word-agrees-with(den,kuvert)
     him-her-them.4:
       say: S vi=we | V så=see+PAST | O dem=they+OBJECT@form-of-word(de,dem) | P på=on>at galleriet=gallery+DEFINITE | T i_går=yesterday .
@@ -283,7 +298,9 @@ gifts-and-messages:
       not: så dem > så de / så deres @form-of-word(de,dem) / dem så @object-after-verb
     him-her-them.5:
       say: V kan=can | S du=you | Vb høre=hear | O mig=i+OBJECT@form-of-word(jeg,mig) | M tydeligt=clearly | T nu=now ?
-      also: V S T Vb O M / V S M Vb O T
+      also:
+        - V S T Vb O M / V S M Vb O T
+        - V S T M Vb O
     story.1:
       say: S hr._Silva=mr-silva | V gav=give+PAST | R Mia=mia | O en=INDEFINITE kurv=basket pærer=pear+PLURAL .
     story.2:
@@ -343,14 +360,18 @@ choosing:
       say: V er=be | S de_her=this:den_her+PLURAL handsker=glove+PLURAL | C varmere=warm+COMPARATIVE@comparative-with(-ere) | M end=than de_der=that+PLURAL ?
       not: varmere end > varme end @comparative-with(-ere) / varmere som / varmere af @than-with(end)
     most-and-equal.1:
-      say: S det=it>this [ her=here>this ] | V er=be | C den=DEFINITE ældste=old+SUPERLATIVE@superlative-with(-st) bro=bridge | P i=in landet=country+DEFINITE .
+      say: S det=it>this her=here>this | V er=be | C den=DEFINITE ældste=old+SUPERLATIVE@superlative-with(-st) bro=bridge | P i=in landet=country+DEFINITE .
+      also:
+        - den her bro er ældst i landet.
+        - det er den ældste bro i landet.
+        - her er den ældste bro i landet.
       not: den ældste > den ældst @adjective-ending-after(den) / den mest ældste @word-not-needed(mest) / de ældste @article-agrees
     most-and-equal.2:
       say: S Nina=nina | V er=be | C lige=exactly:lige så=as:så@equality-with(lige_så) høj=tall | M@standard-after-adjective som=as sin=her:sin storebror=older-brother .
       also: Nina er så høj som sin storebror.
       not: så høj som > så høj end @fixed-pair(lige_så,som) / så højere som / som høj som @equality-with(lige_så)
     most-and-equal.3:
-      say: S hvilken=which dag=day | V passer=fit>convenient | O dig=you+OBJECT | M bedst=well+SUPERLATIVE>most@superlative-with(bedst) ?
+      say: S hvilken=which dag=day | V passer=fit>convenient | O [ dig=you+OBJECT ] | M bedst=well+SUPERLATIVE>most@superlative-with(bedst) ?
     most-and-equal.4:
       say: S min=my lejlighed=apartment | V er=be | X ikke=not | C så=as:så@equality-with(så) moderne=modern | M@standard-after-adjective som=as din=your .
       not: så moderne som > så moderne end / som moderne som / så moderne så @fixed-pair(så,som)
@@ -566,7 +587,7 @@ travel:
       also: V S (M P T / P T M / T (P M))
     when-how-where.5:
       say: S de=they | V vendte=return+PAST | Vb tilbage=back>return | P til=to landsbyen=village+DEFINITE | M med=with>by@means-marker(med) båd=boat | T ved=at middagstid=noon .
-      also: S V Vb (P M T) / T V S Vb (P M) / S V T Vb (P M)
+      also: S V Vb ((P M) T / P T M / T (P M)) / T V S Vb (P M) / S V T Vb (P M)
     polite-requests.1:
       say: V vil=want>can | S du=you | Vb [ være_sød=please:være_sød@request-with(vil_du_være_sød_at) | Vc at=INFINITIVE ] komme_med=bring:komme_med | O menukortet=menu+DEFINITE | R [ til=to mig=i+OBJECT ] ?
       not: du være_sød at > du være_sød @word-needed(at) / være_sød du at @subject-after-verb-in-question / du at være_sød at @plain-verb-with(vil)
@@ -581,6 +602,7 @@ travel:
       not: vi stille > vi stiller / vi at stille @plain-verb-with(må) / vi stå @transitive-pair(stå,stille)
     polite-requests.5:
       say: V vil=want>can | S du=you | Vb [ være_sød=please:være_sød@request-with(vil_du_være_sød_at) | Vc at=INFINITIVE ] låne=lend:låne | R mig=i+OBJECT | O din=your guidebog=guidebook ?
+      also: låner du mig din guidebog?
       not: at låne mig > låne mig @word-needed(at) / at låner mig @verb-form-after(at,INFINITIVE) / at låne jeg @form-of-word(jeg,mig)
     story.1:
       say: T i_fredags=last-previous+friday | V tog=take+PAST>go | S Omar=omar | P ud=out til=to kysten=coast+DEFINITE | M med=with>by toget=train+DEFINITE .
@@ -700,11 +722,14 @@ opinions:
     thinking-that.1:
       say: S jeg=i | V synes=think:synes@word-for-this-sense(synes,tænke) , | L2 [ at=that-clause@that-clause-with(at) ] | S2 den_her=this:den_her plan=plan | V2 er=be | C2 perfekt=perfect .
       clauses: 2=O
-      also: S2 V2 C2 , V S
+      also:
+        - S2 V2 C2 , V S
+        - den her plan synes jeg er perfekt.
       not: at den_her plan er perfekt > at den_her plan perfekt er @complement-after-verb / at er den_her plan perfekt @subject-before-verb / som den_her plan er perfekt @that-clause-with(at)
     thinking-that.2:
       say: S vi=we | V ved=know@word-for-this-sense(vide,kende) , | L2 [ at=that-clause@that-clause-with(at) ] | S2 du=you | V2 fortalte=tell+PAST | O2 sandheden=truth+DEFINITE .
       clauses: 2=O
+      also: L2 S2 V2 O2 , V S
       not: ved , at > kender , at @word-for-this-sense(vide,kende) / ved , som @that-clause-with(at) / vide , at @form-needed(PRESENT)
     thinking-that.3:
       say: V tror=believe>think | S du=you , | L2 [ at=that-clause@that-clause-with(at) ] | S2 det_her=this:den_her område=area | V2 er=be | C2 sikkert=safe ?
@@ -713,10 +738,15 @@ opinions:
     thinking-that.4:
       say: S Nina=nina | V synes=think:synes , | L2 [ at=that-clause@that-clause-with(at) ] | S2 insekter=insect+PLURAL | V2 er=be | C2 fascinerende=fascinating .
       clauses: 2=O
-      also: S2 V2 C2 , V S
+      also:
+        - S2 V2 C2 , V S
+        - insekter synes Nina er fascinerende.
     thinking-that.5:
-      say: S jeg=i | V vidste=know+PAST | X ikke=not , | L2 [ at=that-clause@that-clause-with(at) ] | S2 de=they | V2 var=be+PAST | C2 gift=married .
+      say: S jeg=i | V vidste=know+PAST | X ikke=not , | L2 at=that-clause@that-clause-with(at) | S2 de=they | V2 var=be+PAST | C2 gift=married .
       clauses: 2=O
+      also:
+        - S V X , S2 V2 C2 ~L2
+        - L2 S2 V2 C2 , V S X
       not: vidste ikke , at de var > kendte ikke , at de var @word-for-this-sense(vide,kende) / vidste ikke , at var de @subject-before-verb / vidste ikke , som de var @that-clause-with(at)
     when-it-happens.1:
       say: S jeg=i | V slapper=relax | Vb af=relax+PART@split-verb(slappe_af) , | L2 når=when-link@when-with(når) | S2 jeg=i | V2 lytter=listen | O2 til=to musik=music .

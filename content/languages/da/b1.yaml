@@ -23,14 +23,18 @@ people-and-things:
     one-who-does.2:
       say: S kvinden=woman+DEFINITE , | S2 der=RELATIVE@relative-with(der) | V2 bor=live | P2 ovenpå=upstairs , | V er=be | C arkitekt=architect .
       clauses: 2=in-S
+      also: kvinden ovenpå er arkitekt.
       not: der bor ovenpå > hvem bor ovenpå @relative-with(der) / bor ovenpå @word-needed(der) / der ovenpå bor @place-after-verb
     one-who-does.3:
       say: V er=be | S det=it>this [ her=here>this ] | C den=DEFINITE færge=ferry , | S2 der=RELATIVE@relative-with(der) | V2 sejler=sail>go | P2 til=to øen=island+DEFINITE ?
       clauses: 2=in-C
-      also: er det den her færge, der sejler til øen?
+      also:
+        - er det den her færge, der sejler til øen?
+        - sejler den her færge til øen?
     one-who-does.4:
       say: S vi=we | V har=have>need brug_for=need | O frivillige=volunteer+PLURAL , | S2 som=RELATIVE@relative-with(som) | V2 taler=speak | O2 to=two sprog=language+PLURAL | M2 flydende=fluently .
       clauses: 2=in-O
+      also: S V O , S2 M2 V2 O2
       not: som taler > hvem taler @relative-with(som) / som de taler @word-not-needed(de) / taler @word-needed(som)
     one-who-does.5:
       say: S mine=my naboer=neighbor+PLURAL | V har=have | O en=INDEFINITE hvalp=puppy , | S2 der=RELATIVE@relative-with(der) | V2 gør=bark | T2 hele=whole>all natten=night+DEFINITE .
@@ -95,6 +99,7 @@ arrangements:
       also:
         - S V O , L2 S2 V2 T2 / S V O T2 , L2 S2 V2 / T2 V S O , L2 S2 V2
         - V2 S2 T2 , V S O ~L2
+        - L2 S2 T2 V2 , V S O
       not: aflyser vi > vi aflyser @verb-first-after-clause / aflyse vi @form-needed(PRESENT) / aflyste vi @tense-matches-time
     real-condition.2:
       say: L2 hvis=if@condition-with(hvis) | S2 du=you | V2 tilmelder=register | O2 dig=REFLEXIVE@reflexive-verb(dig) | T2 i_dag=today , | V får=get | S du=you | O rabat=discount .
@@ -108,14 +113,16 @@ arrangements:
     real-condition.4:
       say: L2 hvis=if@condition-with(hvis) | S2 Leo=leo | V2 får=get | O2 [ sit=his:sin ] visum=visa , | V flyver=fly | S han=he | P til=to Indien=india .
       also:
-        - S V P , L2 S2 V2 O2
         - Leo flyver til Indien, hvis han får sit visum.
         - hvis han får sit visum, flyver Leo til Indien.
         - V2 S2 O2 , V S P ~L2
+        - får han sit visum, flyver Leo til Indien.
       not: flyver han > han flyver @verb-first-after-clause / fløj han @tense-matches-time / flyver @word-needed(han)
     real-condition.5:
       say: V kan=can | S jeg=i | Vb få=get | O pengene=money+DEFINITE>refund tilbage=back>refund , | L2 hvis=if@condition-with(hvis) | S2 sandalerne=sandal+PLURAL+DEFINITE | X2 ikke=not | V2 passer=fit ?
-      also: L2 S2 X2 V2 , V S Vb O
+      also:
+        - L2 S2 X2 V2 , V S Vb O
+        - V S Vb O , L2 X2 S2 V2 / L2 X2 S2 V2 , V S Vb O
       not: sandalerne ikke passer > sandalerne passer ikke @negation-before-verb-in-subclause / passer sandalerne ikke @subject-before-verb / sandalerne ikke passe @form-needed(PRESENT)
     exception-or-requirement.1:
       say: S jeg=i | V ringer=call | X ikke=not | R [ til=to dig=you+OBJECT ] , | L2 medmindre=unless@unless-with(medmindre) | S2 det=it | V2 haster=be+urgent:haste .
@@ -126,7 +133,7 @@ arrangements:
       also: L2 S2 V2 M2 , V S X Vb O / O V S X Vb , L2 S2 V2 M2
       not: så_længe du kører > så_længe kører du @subject-before-verb / så_lang du kører @as-long-as-with(så_længe) / så_længe end du kører @word-not-needed(end)
     exception-or-requirement.3:
-      say: S vi=we | V får=get | X ikke=not | O [ et=INDEFINITE ] bord=table , | L2 medmindre=unless@unless-with(medmindre) | S2 vi=we | V2 har=have | O2 en=INDEFINITE reservation=reservation .
+      say: S vi=we | V får=get | X ikke=not | O [ et=INDEFINITE ] bord=table , | L2 medmindre=unless@unless-with(medmindre) | S2 vi=we | V2 har=have | O2 [ en=INDEFINITE ] reservation=reservation .
       also: L2 S2 V2 O2 , V S X O
     exception-or-requirement.4:
       say: S ethvert=any:enhver vandrerhjem=hostel | V er=be | C fint=fine-acceptable , | L2 så_længe=as-long-as@as-long-as-with(så_længe) | S2 det=it | V2 er=be | C2 rent=clean .
@@ -172,7 +179,9 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S jeg=i | V var=be+PAST | Vb ved=PROGRESSIVE@progressive-with(var_ved_at) at=INFINITIVE stryge=iron-verb | O en=INDEFINITE skjorte=shirt , | L2 da=when-link:da | S2 telefonen=phone+DEFINITE | V2 ringede=ring-verb+PAST .
-      also: L2 S2 V2 , V S Vb O
+      also:
+        - L2 S2 V2 , V S Vb O
+        - L2 S V Vb O , V2 S2 / S2 V2 , L2 S V Vb O
       not: da telefonen ringede > når telefonen ringede @word-for-this-sense(da,når) / da telefonen ringer @tense-matches-time / da telefonen ringet @form-needed(PAST)
     background-and-event.2:
       say: S Nina=nina | V slog=hurt-injure+PAST | O sit=her:sin håndled=wrist , | L2 mens=while@background-and-event(mens,slog) | S2 hun=she | V2 spillede=play+PAST | O2 tennis=tennis .
@@ -182,10 +191,14 @@ what-happened:
       not: mens hun spillede > under hun spillede @word-for-this-sense(mens,under) / mens spillede hun @subject-before-verb / mens hun spiller @tense-matches-time
     background-and-event.3:
       say: S vi=we | V var=be+PAST | Vb ved=PROGRESSIVE@progressive-with(var_ved_at) at=INFINITIVE krydse=cross | O broen=bridge+DEFINITE , | L2 da=when-link:da | S2 motoren=engine+DEFINITE | V2 gik_i_stå=stop:gå_i_stå+PAST .
-      also: L2 S2 V2 , V S Vb O
+      also:
+        - L2 S2 V2 , V S Vb O
+        - S2 V2 , L2 S V Vb O
     background-and-event.4:
       say: L2 mens=while@background-and-event(mens,trængte) | S2 alle=everyone | V2 sov=sleep+PAST , | V trængte=enter:trænge_ind+PAST | S en=INDEFINITE indbrudstyv=burglar | P ind_i=into huset=house+DEFINITE .
-      also: S V P , L2 S2 V2
+      also:
+        - S V P , L2 S2 V2
+        - S2 V2 , L2 S V P
       not: trængte en indbrudstyv > en indbrudstyv trængte @verb-first-after-clause / trænger en indbrudstyv @tense-matches-time / trængt en indbrudstyv @form-needed(PAST)
     background-and-event.5:
       say: O hvad=what | V lavede=make+PAST>do | S du=you , | L2 da=when-link:da@when-with(da) | S2 du=you | V2 hørte=hear+PAST | O2 eksplosionen=explosion+DEFINITE ?
@@ -196,7 +209,9 @@ what-happened:
       not: før du rører > før rører du @subject-before-verb / foran du rører @word-for-this-sense(før,foran) / før rører @word-needed(du)
     before-after-doing.2:
       say: L2 efter=after@after-with(efter_at) | V2 at=INFINITIVE have=AUXILIARY pakket=unpack+PARTICIPLE | O2 sin=her:sin kuffert=suitcase | V2b ud=out>unpack | V tog=take+PAST | S Mia=mia | O en=INDEFINITE kort=short lur=nap .
-      also: S V O L2 V2 O2 V2b
+      also:
+        - S V O L2 V2 O2 V2b
+        - S V L2 V2 O2 V2b O
       not: at have pakket > have pakket @word-needed(at) / at pakket @word-needed(have) / at har pakket @verb-form-after(at,INFINITIVE)
     before-after-doing.3:
       say: S jeg=i | V tjekker=check | T altid=always | O vejrudsigten=forecast+DEFINITE , | L2 før=before@before-with(før) | S2 jeg=i | V2 tager=take>go ud=out | V2b at=INFINITIVE fiske=fish-verb .
@@ -266,17 +281,21 @@ goals:
       also: V M , L2 V2 S2 V2b O2
     purpose-for-others.2:
       say: S Omar=omar | V trak=pull+PAST>close | O gardinerne=curtain+PLURAL+DEFINITE | Vb for=PART>close@split-verb(trække_for) , | L2 så=so-that:så@purpose-for-other-with(så) | S2 Sara=sara | V2 kunne=can+PAST | V2b sove=sleep .
+      also: S V O Vb , L2 V2 S2 V2b
       not: Sara kunne sove > Sara sove kunne @second-verb-follows / Sara kunne sov / Sara kunne sover @plain-verb-with(kunne)
     purpose-for-others.3:
       say: S jeg=i | V holder=hold | O stigen=ladder+DEFINITE , | L2 så=so-that:så@purpose-for-other-with(så) | S2 du=you | X2 ikke=not | V2 falder=fall [ ned=down ] .
-      also: jeg holder stigen, så falder du ikke ned.
-      not: du ikke falder > du falder ikke @negation-before-verb-in-subclause / du ikke falde @form-needed(PRESENT) / dig ikke falder @subject-case(NOMINATIVE)
+      also:
+        - jeg holder stigen, så falder du ikke ned.
+        - S V O , L2 X2 S2 V2
+      not: du ikke falder ned > du falder ned ikke @negation-before-verb-in-subclause / du ikke falde ned @form-needed(PRESENT) / dig ikke falder ned @subject-case(NOMINATIVE)
     purpose-for-others.4:
       say: S vi=we | V hvisker=whisper , | L2 så=so-that:så@purpose-for-other-with(så) | S2 børnene=child+PLURAL+DEFINITE | X2 ikke=not | V2 hører=hear | O2 os=we+OBJECT .
       also: S V , L2 (X2 S2 V2 O2 / V2 S2 O2 X2)
-      not: ikke hører os > hører os ikke / hører ikke os @negation-before-verb-in-subclause / ikke høre os @form-needed(PRESENT)
+      not: ikke hører os > ikke os hører @object-after-verb / ikke hører vi @form-of-word(vi,os) / ikke høre os @form-needed(PRESENT)
     purpose-for-others.5:
       say: S hun=she | V tegnede=draw+PAST | O et=INDEFINITE diagram=diagram , | L2 så=so-that:så@purpose-for-other-with(så) | S2 alle=everyone | V2 kunne=can+PAST | V2b forstå=understand | O2 [ det=it ] .
+      also: S V O , L2 V2 S2 V2b O2
     story.1:
       say: S Tom=tom | V sælger=sell | O sin=his:sin varevogn=van | L2 for=so-that | V2 at=INFINITIVE købe=buy | O2 udstyr=equipment | R2 til=to>for sin=his:sin nye=new restaurant=restaurant .
     story.2:
@@ -332,7 +351,9 @@ passing-it-on:
     reporting-statements.5:
       say: S flyselskabet=airline+DEFINITE | V meddelte=announce+PAST , | L2 [ at=that-clause ] | S2 flyet=flight+DEFINITE | V2 ville=FUTURE+PAST@reported-tense-shifts | V2b blive=become>be | C2 forsinket=late .
       clauses: 2=O
-      also: S2 V2 V2b C2 , V S
+      also:
+        - S2 V2 V2b C2 , V S
+        - flyselskabet meddelte, at flyet blev forsinket.
       not: ville blive > ville blev / ville at blive @plain-verb-with(ville) / blive ville @second-verb-follows
     question-inside.1:
       say: V ved=know | S du=you , | P2 hvor=where | S2 [ det=DEFINITE ] nærmeste=near-adj+SUPERLATIVE apotek=pharmacy | V2 er=be@indirect-question-order ?
@@ -351,6 +372,7 @@ passing-it-on:
     question-inside.4:
       say: S professoren=professor+DEFINITE | V forklarede=explain+PAST , | M2 hvorfor=why | S2 forsøget=experiment+DEFINITE | V2 mislykkedes=fail+PAST@indirect-question-order .
       clauses: 2=O
+      also: M2 S2 V2 , V S
     question-inside.5:
       say: V kunne=can+PAST | S du=you | Vb tjekke=check , | L2 om=whether@indirect-question-with(om) | S2 min=my pakke=package | V2 er=AUXILIARY | V2b kommet=come+PARTICIPLE>arrive ?
       clauses: 2=O
@@ -408,6 +430,7 @@ at-work:
     asking-someone-to.4:
       say: S Omar=omar | V bad=ask-request+PAST>tell-instruct | O sine=his:sin elever=student:en_elev+PLURAL | L2 om=about@ask-someone-with(om_at) | X2 ikke=not | V2 at=INFINITIVE afbryde=interrupt | O2 [ ham=he+OBJECT ] .
       clauses: 2=Ob
+      also: Omar bad sine elever ikke afbryde ham.
       not: ikke at afbryde > at afbryde ikke @negation-before-verb-in-subclause / ikke afbryde @word-needed(at) / ikke at afbryder @verb-form-after(at,INFINITIVE)
     asking-someone-to.5:
       say: V bed=ask-request+IMPERATIVE | O dem=they+OBJECT | X@adverb-after-verb [ venligst=please:venligst ] | L2 [ om=about@ask-someone-with(om_at) | V2 at=INFINITIVE ] levere=deliver | O2 varerne=goods+DEFINITE | T2 på=on mandag=monday .
@@ -415,6 +438,7 @@ at-work:
       also:
         - X V O L2 V2 O2 T2
         - bed dem venligst om at levere varerne mandag.
+        - V O L2 V2 O2 T2 , X
     how-long-since.1:
       say: S Sara=sara | V har=AUXILIARY@perfect-for-continuing | Vb arbejdet=work+PARTICIPLE | P på=on>at denne=this klinik=clinic | T i=for-duration@duration-with(i) seks=six år=year+PLURAL .
       also:
@@ -493,10 +517,13 @@ then-and-now:
       not: begyndt at gå > begyndt gå @word-needed(at) / begyndt gående @start-stop-with(begynde_at) / begyndt at går @verb-form-after(at,INFINITIVE)
     start-stop-become.2:
       say: V er=AUXILIARY | S jeres=your:jeres datter=daughter | Vb holdt=stop-doing+PARTICIPLE@start-stop-with(holde_op_med_at) op=stop-doing+PART | Vc med=with at=INFINITIVE hoste=cough | T om=at:om natten=night+DEFINITE ?
+      also: er jeres datter holdt op at hoste om natten?
       not: op med at hoste > med at hoste @word-needed(op) / op fra at hoste @verb-takes-preposition(holde_op,med) / op med at hoster @verb-form-after(at,INFINITIVE)
     start-stop-become.3:
       say: S Nina=nina | V vil=want | X [ gerne=gladly ] | Vb blive=become@become-with(blive) | C forsker=researcher@no-article | T efter=after endt_uddannelse=graduation:endt_uddannelse .
-      also: T V S X Vb C
+      also:
+        - T V S X Vb C
+        - S V T X Vb C
     start-stop-become.4:
       say: S jeg=i | V holdt=stop-doing+PAST@start-stop-with(holde_op_med_at) | Vb op=stop-doing+PART | Vc med=with at=INFINITIVE barbere=shave mig=REFLEXIVE@reflexive-verb(mig) , | L2 fordi=because | S2 jeg=i | V2 ville=want+PAST | V2b have=have>want | O2 skæg=beard .
       also: L2 S2 V2 V2b O2 , V S Vb Vc
@@ -542,7 +569,7 @@ the-news:
   sentences:
     what-was-done.1:
       say: S den=DEFINITE gamle=old bro=bridge | V blev=PASSIVE+PAST@passive-with(blev) | Vb beskadiget=damage-verb+PARTICIPLE | E af=by@agent-with(af) stormen=storm+DEFINITE .
-      not: beskadiget af > beskadige af / beskadigede af @verb-form-after(blev,PARTICIPLE) / beskadiget hos @agent-with(af)
+      not: beskadiget af > beskadige af / beskadiger af @verb-form-after(blev,PARTICIPLE) / beskadiget hos @agent-with(af)
     what-was-done.2:
       say: S to=two mænd=man+PLURAL | V blev=PASSIVE+PAST@passive-with(blev) | Vb anholdt=arrest+PARTICIPLE | P ved=at grænsen=border+DEFINITE | T i_går=yesterday .
       also: T V S Vb P / S V T Vb P / S V Vb T P / P V S (Vb T)
@@ -559,7 +586,9 @@ the-news:
       not: blev ikke advaret > ikke blev advaret / blev advaret ikke @negation-after-verb / blev ikke advare @verb-form-after(blev,PARTICIPLE)
     people-in-general.1:
       say: P i=in Indien=india | V laver=make>cook | S man=one-general>people@people-in-general-with(man) | O mad=food>cook | M med=with mange=many forskellige=different krydderier=spice+PLURAL .
-      also: S V O M P
+      also:
+        - S V O M P
+        - S V P O M / S V O P M
       not: laver man > man laver @subject-after-verb-second / laver mand @word-for-this-sense(man,mand) / laver @word-needed(man)
     people-in-general.2:
       say: S folk=people@people-in-general-with(folk) | V spilder=waste | O en=INDEFINITE enorm=enormous>huge mængde=amount mad=food .
@@ -568,11 +597,15 @@ the-news:
       not: man skal ikke > mand skal ikke @word-for-this-sense(man,mand) / skal ikke @word-needed(man) / man ikke skal @negation-after-verb
     people-in-general.4:
       say: M hvordan=how | V fejrer=celebrate | S man=one-general>people@people-in-general-with(man) | T normalt=normally | O [ et=INDEFINITE ] bryllup=wedding | P her=here ?
-      also: M V S O P T
+      also:
+        - M V S O P T
+        - M V S P T O / M V S O T P
       not: fejrer man > man fejrer @verb-after-question-word / fejrer @word-needed(man) / fejrer sig @people-in-general-with(man)
     people-in-general.5:
       say: P i=in landsbyer=village+PLURAL ved_kysten=coastal | V spiser=eat | S folk=people@people-in-general-with(folk) | X generelt=generally | O mere=more fisk=fish .
-      also: S V X O P / X V S O P / S P V X O / X V S P O
+      also:
+        - S V X O P / X V S O P / S P V X O / X V S P O
+        - S V X P O
     story.1:
       say: S folk=people | V læser=read | T sjældent=rarely | O Leos=leo+POSSESSIVE seriøse=serious:seriøs artikler=article+PLURAL om=about økonomi=economy .
     story.2:
@@ -608,11 +641,15 @@ guessing:
   sentences:
     what-may-be.1:
       say: S nøglerne=key+PLURAL+DEFINITE | V ligger=lie>be | X måske=perhaps>may@possibility-with(måske) | P i=in din=your rygsæk=backpack .
-      also: X (V S) P
+      also:
+        - X (V S) P
+        - X S V P
       not: ligger måske > måske ligger @verb-second / ligge måske @form-needed(PRESENT) / måske @word-needed(ligger)
     what-may-be.2:
       say: S du=you | V har=have | X måske=perhaps>may@possibility-with(måske) | O en=INDEFINITE mild=mild infektion=infection .
-      also: X (V S) O
+      also:
+        - X (V S) O
+        - X S V O
     what-may-be.3:
       say: X der=PLACEHOLDER | V kan=can>may@possibility-with(kan) | Vb komme=come>exist | S@existing-thing-after-verb [ en=INDEFINITE ] snestorm=snowstorm | T i_aften=tonight .
       also: T V X Vb S / X V T Vb S
@@ -623,7 +660,9 @@ guessing:
       not: kan være > kan er / kan at være @plain-verb-with(kan) / være kan @verb-second
     what-may-be.5:
       say: S vi=we | V når=reach | X måske=perhaps>may@possibility-with(måske) | Xb ikke=not | O havnen=harbor+DEFINITE | T før=before solnedgang=sunset .
-      also: X V S Xb O T / X S Xb V O T
+      also:
+        - X V S Xb O T / X S Xb V O T
+        - T V S X Xb O / O V S X Xb T
       not: når måske ikke > måske når ikke / måske ikke når @verb-second / når ikke måske @word-before-word(måske,ikke)
     must-or-seems.1:
       say: S du=you | V må=must-deduction@deduction-with(må) | Vb være=be | C meget=very stolt=proud | M af=of din=your datter=daughter .
@@ -702,7 +741,9 @@ obstacles:
       not: nåede vi > vi nåede @verb-first-after-clause / nåede @word-needed(vi) / nået vi @form-needed(PAST)
     against-expectation.2:
       say: L2 selvom=although@although-with(selvom) | S2 hun=she | V2 er=be | C2 talentfuld=talented , | V har=have | S hun=she | X ikke=not | O meget=much selvtillid=confidence .
-      also: S V X O , L2 S2 V2 C2
+      also:
+        - S V X O , L2 S2 V2 C2
+        - O V S X , L2 S2 V2 C2
       not: har hun ikke > hun har ikke / hun ikke har / ikke har hun @verb-first-after-clause
     against-expectation.3:
       say: S jeg=i | V elsker=love | O mit=my fag=profession , | L2 selvom=although@although-with(selvom) | S2 det=it | T2 ofte=often | V2 er=be | C2 stressende=stressful .

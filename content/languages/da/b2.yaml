@@ -190,13 +190,16 @@ getting-things-done:
       also:
         - S V O Vb T / T V S (Vb O) / S V T (Vb O)
         - vi får loftet malet i køkkenet i næste uge.
-      not: får malet > får male / får at male @verb-form-after(får,PARTICIPLE) / bliver malet @have-done-with(får)
+        - i næste uge får vi loftet malet i køkkenet.
+      not: får malet > får male / får at male @verb-form-after(får,PARTICIPLE) / gør malet @have-done-with(får)
     having-things-done.3:
       say: P hvor=where | V kan=can | S jeg=i | Vb få=get@have-done-with(få) | O mit=my eksamensbevis=diploma | Vc oversat=translate+PARTICIPLE | M til=to>into engelsk=english ?
       also: P V S Vb Vc O M
     having-things-done.4:
       say: S du=you | V bør=should | Vb få=get@have-done-with(få) | Vc renset=clean-verb+PARTICIPLE | O din=your skorsten=chimney | T før=before vinteren=winter+DEFINITE .
-      also: S V Vb O Vc T / T V S Vb (Vc O) / O V S Vb Vc T
+      also:
+        - S V Vb O Vc T / T V S Vb (Vc O) / O V S Vb Vc T
+        - S V T Vb (Vc O)
       not: få renset > får renset @plain-verb-with(bør) / få renser @verb-form-after(få,PARTICIPLE) / gøre renset @have-done-with(få)
     having-things-done.5:
       say: S fru_Novak=ms-novak | V fik=get+PAST@have-done-with(fik) | Vb trykt=print+PARTICIPLE | O nye=new brochurer=brochure+PLURAL | M til=to>for konferencen=conference+DEFINITE .
@@ -214,7 +217,9 @@ getting-things-done:
       not: til at tænke > tænke @causative-with(få_til_at) / at tænke @word-needed(til) / til at tænker @verb-form-after(at,INFINITIVE)
     making-and-letting.4:
       say: V lad=let+IMPERATIVE@permission-with(lade) | X [ venligst=please:venligst ] | Xb ikke=not | O din=your hund=dog | Vb tygge=chew | Ob i=in gulvtæppet=rug+DEFINITE .
-      also: X V Xb O Vb Ob
+      also:
+        - X V Xb O Vb Ob
+        - V Xb O Vb Ob , X
     making-and-letting.5:
       say: S Sara=sara og=and Omar=omar | V lod=let+PAST@permission-with(lod) | O deres=their datter=daughter | Vb pynte=decorate | Ob kagen=cake+DEFINITE | T i_går=yesterday .
       also:
@@ -277,7 +282,10 @@ cause-and-effect:
       not: jo større lånet er > jo stort lånet er / jo størst lånet er @form-needed(COMPARATIVE) / jo lånet er større @comparison-first
     growing-together.3:
       say: M2@comparison-first jo=LINKER@the-more-with(jo,jo) mere=more | S2 du=you | V2 gnider=rub dig=REFLEXIVE | P2 i=in øjnene=eye+PLURAL+DEFINITE , | M@comparison-first jo=LINKER mere=more | V klør=itch | S de=they .
-      also: de klør mere, jo mere du gnider dig i øjnene.
+      also:
+        - de klør mere, jo mere du gnider dig i øjnene.
+        - jo mere du gnider øjnene, jo mere klør de.
+        - jo mere du gnider i øjnene, jo mere klør de.
     growing-together.4:
       say: O2@comparison-first jo=LINKER@the-more-with(jo,desto) mindre=less plastik=plastic | S2 vi=we | V2 bruger=use , | M@comparison-first desto=LINKER mindre=less | V skader=harm-verb | S vi=we | O miljøet=environment+DEFINITE .
       also:
@@ -323,10 +331,16 @@ in-what-order:
       notes: as-soon-as-with(så_snart) until-with(indtil)
   sentences:
     earlier-past.1:
-      say: L2 da=when-link:da | S2 jeg=i | V2 nåede=reach+PAST [ frem=ahead>reach ] | P2 til=to ambassaden=embassy+DEFINITE , | V havde=AUXILIARY+PAST@earlier-past-with(havde) | S den=it:den | T allerede=already | Vb lukket=close+PARTICIPLE .
+      say: L2 da=when-link:da | S2 jeg=i | V2 nåede=reach+PAST frem=ahead>reach | P2 til=to ambassaden=embassy+DEFINITE , | V havde=AUXILIARY+PAST@earlier-past-with(havde) | S den=it:den | T allerede=already | Vb lukket=close+PARTICIPLE .
       also:
-        - S V T Vb , L2 S2 V2 P2 / L2 S2 V2 P2 , V S Vb T
+        - L2 S2 V2 P2 , V S Vb T
         - ambassaden havde allerede lukket, da jeg nåede frem til den.
+        - da jeg nåede til ambassaden, havde den allerede lukket.
+        - da jeg nåede ambassaden, havde den allerede lukket.
+        - da jeg nåede frem, havde ambassaden allerede lukket.
+        - da jeg nåede frem til den, havde ambassaden allerede lukket.
+        - ambassaden havde allerede lukket, da jeg nåede frem.
+        - ambassaden havde allerede lukket, da jeg nåede den.
       not: havde den allerede lukket > har den allerede lukket @earlier-past-with(havde) / den havde allerede lukket @verb-first-after-clause / havde den allerede lukke @verb-form-after(havde,PARTICIPLE)
     earlier-past.2:
       say: S Mia=mia | V indså=realize+PAST , | L2 [ at=that-clause ] | S2 hun=she | V2 havde=AUXILIARY+PAST@earlier-past-with(havde) | V2b misforstået=misunderstand+PARTICIPLE | O2 kundens=client+DEFINITE+POSSESSIVE spørgsmål=question .
@@ -334,7 +348,9 @@ in-what-order:
       not: havde misforstået > var misforstået @auxiliary-choice(misforstå,havde) / havde misforstå @verb-form-after(havde,PARTICIPLE) / misforstået havde @second-verb-follows
     earlier-past.3:
       say: L2 da=when-link:da | S2 blikkenslageren=plumber+DEFINITE | V2 kom=come+PAST>arrive , | V havde=AUXILIARY+PAST@earlier-past-with(havde) | S vi=we | T allerede=already | Vb ordnet=fix+PARTICIPLE | O utætheden=leak-noun+DEFINITE .
-      also: S V T Vb O , L2 S2 V2 / L2 S2 V2 , V S Vb O T
+      also:
+        - S V T Vb O , L2 S2 V2 / L2 S2 V2 , V S Vb O T
+        - O V S T Vb , L2 S2 V2
       not: havde vi > har vi @earlier-past-with(havde) / vi havde @verb-first-after-clause / var vi @auxiliary-choice(ordne,havde)
     earlier-past.4:
       say: V havde=AUXILIARY+PAST@earlier-past-with(havde) | S du=you | T [ nogensinde=ever ] | Vb brugt=use+PARTICIPLE | O [ et=INDEFINITE ] mikroskop=microscope , | L2 før=before | S2 du=you | V2 begyndte=start+PAST | V2b at=INFINITIVE studere=study | O2 biologi=biology ?
@@ -401,9 +417,11 @@ making-a-case:
       also:
         - S V C M , Cb
         - solenergi er ikke kun billigere, men også renere end kul.
+        - solenergi er ikke kun billigere end kul, men også renere.
     adding-a-point.3:
       say: S du=you | V identificerede=identify+PAST | X ikke=not bare=only:bare@not-only-with(ikke_bare,men_også) | O problemet=problem+DEFINITE , | L2 men=but | V2 fandt=find+PAST | X2 også=also | O2 en=INDEFINITE løsning=solution .
       clauses: 2=main
+      also: X V S O , L2 V2 X2 O2
       not: men fandt også > men også fandt @adverb-after-verb / eller fandt også @fixed-pair(ikke_bare,men_også) / men fundet også @form-needed(PAST)
     adding-a-point.4:
       say: S vacciner=vaccine+PLURAL | V beskytter=protect | O ikke=not kun=only@not-only-with(ikke_kun,men_også) vores=our børn=child+PLURAL , | Ob men=but [ også=also ] hele=whole samfundet=community+DEFINITE .
@@ -423,6 +441,7 @@ making-a-case:
       also:
         - jeg har hverken energi eller tid til et skænderi.
         - et skænderi har jeg hverken tid eller energi til.
+        - jeg har ingen tid eller energi til et skænderi.
       not: hverken tid eller > ingen hverken tid eller @single-negative(hverken) / hverken tid hverken / hverken tid og @fixed-pair(hverken,eller)
     one-or-none.3:
       say: S du=you | V kan=can | Vb aflevere=submit:aflevere | O din=your ansøgning=application | X [ enten=either@either-or-with(enten) ] | M online=online | Mb eller=or personligt=in-person .
@@ -432,7 +451,9 @@ making-a-case:
         - du kan enten aflevere din ansøgning personligt eller online.
     one-or-none.4:
       say: S hverken=neither@neither-nor-with(hverken) sælgeren=seller+DEFINITE eller=nor producenten=manufacturer+DEFINITE | V svarede=answer+PAST | O på=on min=my klage=complaint .
-      also: hverken producenten eller sælgeren svarede på min klage.
+      also:
+        - hverken producenten eller sælgeren svarede på min klage.
+        - sælgeren og producenten svarede ikke på min klage.
       not: eller producenten svarede > eller producenten svarede ikke @single-negative(hverken) / og producenten svarede / hverken producenten svarede @fixed-pair(hverken,eller)
     one-or-none.5:
       say: L@linker-takes-first-place(enten) enten=either@either-or-with(enten) | V er=be | S det_her=this:den_her termometer=thermometer | C defekt=faulty , | L2@linker-takes-first-place(eller_også) eller=or også=also | V2 har=have | S2 du=you | O2 høj=high feber=fever .
@@ -479,7 +500,9 @@ adding-detail:
     owner-or-place.2:
       say: S dette=this | V er=be | C det=DEFINITE sommerhus=cottage , | P2 hvor=where-link@where-clause-with(hvor) | S2 vi=we | V2 tilbragte=spend-time+PAST | O2 vores=our første=first sommer=summer | M2 sammen=together .
       clauses: 2=in-C
-      also: S V C , P2 S2 M2 V2 O2
+      also:
+        - S V C , P2 S2 M2 V2 O2
+        - det er dette sommerhus, hvor vi tilbragte vores første sommer sammen.
       not: hvor vi tilbragte > som vi tilbragte / hvad vi tilbragte @where-clause-with(hvor) / hvor tilbragte vi @subject-before-verb
     owner-or-place.3:
       say: S passagerer=passenger+PLURAL , | S2 hvis=whose-link@whose-with(hvis) fly=flight+PLURAL | V2 blev=PASSIVE+PAST | V2b aflyst=cancel+PARTICIPLE , | V vil=FUTURE | Vb modtage=receive | O kompensation=compensation .
@@ -507,7 +530,6 @@ adding-detail:
     extra-information.4:
       say: S dette=this stof=fabric , | O2 som=RELATIVE@extra-information | S2 jeg=i | V2 købte=buy+PAST | P2 i=in Indien=india , | V er=be+PASSIVE | Vb farvet=dye+PARTICIPLE | M i=in>by hånden=hand+DEFINITE .
       clauses: 2=in-S
-      also: S , S2 V2 P2 , V Vb M ~O2
       not: som jeg købte > der jeg købte @word-for-this-sense(som,der) / som jeg købte det @word-not-needed(det) / som købte jeg @subject-before-verb
     extra-information.5:
       say: S Leo=leo | V vender=return | T ofte=often | Vb tilbage=back>return | P til=to Kairo=cairo , | P2 hvor=where-link@extra-information | S2 han=he | T2 engang=once-formerly | V2 studerede=study+PAST | O2 journalistik=journalism .
@@ -555,7 +577,9 @@ decisions:
       not: at købe > købe @word-needed(at) / købende @instead-with(i_stedet_for_at) / at købte @verb-form-after(at,INFINITIVE)
     action-left-out.2:
       say: S han=he | V underskrev=sign+PAST | O lejekontrakten=lease+DEFINITE | L2 uden=without@without-doing-with(uden_at) | V2 at=INFINITIVE rådføre=consult sig=REFLEXIVE | O2 med=with en=INDEFINITE advokat=lawyer .
-      also: L2 V2 O2 V S O / O V S L2 V2 O2
+      also:
+        - L2 V2 O2 V S O / O V S L2 V2 O2
+        - S V L2 V2 O2 O
       not: uden at rådføre > uden rådføre @word-needed(at) / uden at rådførte @verb-form-after(at,INFINITIVE) / uden ikke at rådføre @word-not-needed(ikke)
     action-left-out.3:
       say: S vi=we | V bør=should | Vb samarbejde=cooperate | L2 i_stedet_for=instead-of@instead-with(i_stedet_for_at) | V2 at=INFINITIVE give=give>blame | R2 hinanden=each-other | O2 skylden=blame .
@@ -567,10 +591,13 @@ decisions:
       say: L2 i_stedet_for=instead-of@instead-with(i_stedet_for_at) | V2 at=INFINITIVE sælge=sell | O2 deres=their klaver=piano | V donerede=donate+PAST | S de=they | O det=it | R til=to en=INDEFINITE skole=school .
       also:
         - de donerede deres klaver til en skole i stedet for at sælge det.
+        - i stedet for at sælge det donerede de deres klaver til en skole.
     preferring-an-action.1:
       say: S jeg=i | V vil=want>prefer | X hellere=gladly+COMPARATIVE>prefer@preference-with(hellere) | Vb gå=walk | L2 end=than | V2 [ at=INFINITIVE ] tage=take-transport | O2 en=INDEFINITE overfyldt=crowded bus=bus .
-      also: X V S Vb L2 V2 O2
-      not: hellere gå end > bedre gå end @word-for-this-sense(hellere,bedre) / hellere gå som @fixed-pair(hellere,end) / hellere går end @plain-verb-with(vil)
+      also:
+        - X V S Vb L2 V2 O2
+        - hellere end at tage en overfyldt bus vil jeg gå.
+      not: hellere gå end > bedre gå end @word-for-this-sense(hellere,bedre) / hellere gå som @fixed-pair(hellere,end) / hellere at gå end @plain-verb-with(vil)
     preferring-an-action.2:
       say: V vil=want>prefer | S du=you | X helst=gladly+SUPERLATIVE>prefer@preference-with(helst) | Vb hakke=chop | O løgene=onion+PLURAL+DEFINITE | L2 eller=or | V2@verb-first-no-subject skrælle=peel | O2 kartoflerne=potato+PLURAL+DEFINITE ?
       clauses: 2=main
@@ -581,7 +608,9 @@ decisions:
       not: frem_for at pendle > til at pendle @fixed-pair(foretrække,frem_for) / frem_for pendle @word-needed(at) / frem_for at pendler @verb-form-after(at,INFINITIVE)
     preferring-an-action.4:
       say: S vi=we | V vil=want>prefer | X hellere=gladly+COMPARATIVE>prefer@preference-with(hellere) | Vb tabe=lose:tabe | O penge=money | L2 end=than | V2 [ at=INFINITIVE ] bedrage=deceive | O2 vores=our kunder=client+PLURAL .
-      also: X V S Vb O L2 V2 O2
+      also:
+        - X V S Vb O L2 V2 O2
+        - hellere end at bedrage vores kunder vil vi tabe penge.
       not: vil hellere tabe > hellere vil tabe @verb-second / vil gerne tabe @fixed-pair(hellere,end) / vil hellere at tabe @plain-verb-with(vil)
     preferring-an-action.5:
       say: S Sara=sara | V foretrækker=prefer | Vb at=INFINITIVE løse=solve | O problemer=problem+PLURAL | L2 frem_for=than:frem_for@preference-with(frem_for) | V2 at=INFINITIVE klage=complain | O2 over=over>about dem=they+OBJECT .
@@ -632,7 +661,9 @@ in-a-meeting:
     said-or-believed.3:
       say: S det=PLACEHOLDER | V menes=believe:mene+PASSIVE@hearsay-with(menes) , | L2 at=that-clause | S2 et=INDEFINITE defekt=faulty kabel=cable | V2 forårsagede=cause+PAST | O2 branden=fire-blaze+DEFINITE .
       clauses: 2=Sb
-      also: S2 V2 O2 , V S ~L2
+      also:
+        - S2 V2 O2 , V S ~L2
+        - S V , S2 V2 O2 ~L2
       not: det menes > det mener @form-needed(PASSIVE) / menes @word-needed(det) / det er menes @word-not-needed(er)
     said-or-believed.4:
       say: S de=DEFINITE+PLURAL to=two koncerner=corporation+PLURAL | V planlægger=plan-verb | X efter_sigende=EVIDENTIAL>report-verb@hearsay-with(efter_sigende) | O en=INDEFINITE fusion=merger .
@@ -643,10 +674,13 @@ in-a-meeting:
       also:
         - projektet anslås at tage et årti.
         - S2 V2 V2b O2 , V S ~L2
+        - S V , S2 V2 V2b O2 ~L2
     recommending-and-insisting.1:
-      say: S jeg=i | V anbefaler=recommend , | L2 [ at=that-clause@that-clause-with(at) ] | S2 du=you | V2 tager=take>make | O2 [ en=INDEFINITE ] sikkerhedskopi=backup af=of dine=your data=data .
+      say: S jeg=i | V anbefaler=recommend , | L2 at=that-clause@that-clause-with(at) | S2 du=you | V2 tager=take>make | O2 [ en=INDEFINITE ] sikkerhedskopi=backup af=of dine=your data=data .
       clauses: 2=O
-      also: jeg anbefaler at tage en sikkerhedskopi af dine data.
+      also:
+        - jeg anbefaler at tage en sikkerhedskopi af dine data.
+        - S V , S2 V2 O2 ~L2
       not: du tager > du tage / du tag @form-needed(PRESENT) / tager du @subject-before-verb
     recommending-and-insisting.2:
       say: S fru_Novak=ms-novak | V insisterer=insist på=on@verb-takes-preposition(insistere,på) , | L2 [ at=that-clause ] | S2 alle=all>every medarbejdere=employee+PLURAL | V2 er=be | C2 punktlige=punctual .
@@ -719,7 +753,9 @@ two-sides:
       not: gennemførte hun sit > hun gennemførte sit @subject-after-verb-second / gennemførte sit @word-needed(hun) / gennemførte hun sine @possessive-agrees
     despite-obstacles.2:
       say: S jeg=i | V bliver=continue:blive_ved | Vb ved=continue:blive_ved+PART | Vc med=with at=INFINITIVE skrive=write , | L2 selv=even>even-if hvis=if>even-if@even-if-with(selv_hvis) | S2 ingen=nobody | V2 udgiver=publish | O2 min=my roman=novel .
-      also: L2 S2 V2 O2 , V S Vb Vc
+      also:
+        - L2 S2 V2 O2 , V S Vb Vc
+        - jeg bliver ved at skrive, selv hvis ingen udgiver min roman.
       not: selv hvis ingen udgiver > selv ingen udgiver @even-if-with(selv_hvis) / selv hvis udgiver ingen @subject-before-verb / selv hvis ingen ikke udgiver @single-negative(ingen)
     despite-obstacles.3:
       say: M trods=despite@despite-with(trods) sin=his:sin beskedne=modest-small pension=pension | V hjælper=help | S han=he | T altid=always | Mb gavmildt=generously | O sine=his:sin naboer=neighbor+PLURAL .

@@ -20,11 +20,20 @@ emphasis:
     singling-out.1:
       say: S det=PLACEHOLDER@single-out-with(det_var) | V var=be+PAST | C Nina=nina , | S2 der=RELATIVE | V2 fandt=find+PAST | O2 fossilet=fossil+DEFINITE | P2 tæt_på=near den=DEFINITE gamle=old bro=bridge .
       clauses: 2=in-C
+      also:
+        - C V S , S2 V2 O2 P2
+        - S V C , S2 P2 V2 O2
       not: der fandt > hvem fandt / at fandt @relative-with(der) / fandt @word-needed(der)
     singling-out.2:
       say: S det=PLACEHOLDER@single-out-with(det_er) | V er=be | C enkelheden=simplicity+DEFINITE i=in>of dette=this design=design , | S2 der=RELATIVE | V2 gør=do>make | O2 det=it | C2 så=so-degree smukt=beautiful .
       clauses: 2=in-C
-      also: det er enkelheden, der gør dette design så smukt.
+      also:
+        - det er enkelheden, der gør dette design så smukt.
+        - det, der gør dette design så smukt, er enkelheden.
+        - det, der gør dette design så smukt, er enkelheden i det.
+        - enkelheden er det, der gør dette design så smukt.
+        - enkelheden i dette design er det, der gør det så smukt.
+        - det er enkelheden i det, der gør dette design så smukt.
     singling-out.3:
       say: S det=PLACEHOLDER@single-out-with(det_var) | V var=be+PAST | C dig=you+OBJECT@form-of-word(du,dig) , | S2 der=RELATIVE | V2 beroligede=reassure+PAST | O2 mig=i+OBJECT , | L3 da=when-link:da | S3 jeg=i | V3 ville=want+PAST | V3b lukke=close | O3 tegnestuen=studio+DEFINITE .
       clauses: 2=in-C 3=under-2
@@ -37,7 +46,11 @@ emphasis:
     singling-out.5:
       say: S det=PLACEHOLDER@single-out-with(det_er) | V er=be | C hans=his sarkasme=sarcasm , | Cb@aside-after-phrase ikke=not hans=his kritik=criticism , | S2 der=RELATIVE | V2 støder=offend | O2 hans=his kolleger=colleague+PLURAL .
       clauses: 2=in-C
-      also: S V C , S2 V2 O2 , Cb
+      also:
+        - S V C , S2 V2 O2 , Cb
+        - det, der støder hans kolleger, er hans sarkasme, ikke hans kritik.
+        - hvad der støder hans kolleger, er hans sarkasme, ikke hans kritik.
+        - hans sarkasme, ikke hans kritik, er det, der støder hans kolleger.
       not: der støder > hvad støder @relative-with(der) / der den støder @word-not-needed(den) / støder @word-needed(der)
     leading-up.1:
       say: S det=it>what@lead-up-with(det) , | S2 jeg=i | V2 har=have>need brug_for=need , | V er=be | C et=INDEFINITE rummeligt=spacious værelse=room med=with god=good ventilation=ventilation .
@@ -45,22 +58,31 @@ emphasis:
       also:
         - C V S , S2 V2
         - det, som jeg har brug for, er et rummeligt værelse med god ventilation.
+        - det er et rummeligt værelse med god ventilation, jeg har brug for.
+        - det er et rummeligt værelse med god ventilation, som jeg har brug for.
+        - et rummeligt værelse med god ventilation er det, som jeg har brug for.
       not: det , jeg har > at jeg har / som jeg har @lead-up-with(det) / det , har jeg @subject-before-verb
     leading-up.2:
       say: S det=it>what@lead-up-with(det) , | S2 vi=we | V2 beundrer=admire | M2 mest=most | M2b ved=at>about Nina=nina , | V er=be | C hendes=her modstandskraft=resilience i=in svære=difficult tider=times-period .
       clauses: 2=in-S
-      also: S , S2 (V2 M2) M2b , V C / C V S , S2 (V2 M2) M2b
+      also:
+        - S , S2 (V2 M2) M2b , V C / C V S , S2 (V2 M2) M2b
+        - det er hendes modstandskraft i svære tider, vi beundrer mest ved Nina.
     leading-up.3:
       say: S det=it>what@lead-up-with(det) , | S2 der=RELATIVE | V2 bekymrer=worry-someone | O2 forskerne=researcher+PLURAL+DEFINITE , | V er=be | C tabet=loss+DEFINITE af=of biodiversitet=biodiversity i=in vores=our floder=river+PLURAL .
       clauses: 2=in-S
       also:
         - C V S , S2 V2 O2
         - hvad der bekymrer forskerne, er tabet af biodiversitet i vores floder.
+        - det er tabet af biodiversitet i vores floder, der bekymrer forskerne.
+        - tabet af biodiversitet i vores floder er, hvad der bekymrer forskerne.
       not: det , der bekymrer > det bekymrer / hvad bekymrer @word-needed(der) / det , at bekymrer @relative-with(der)
     leading-up.4:
       say: S det=DEFINITE eneste=only-adj>all@lead-up-with(det_eneste) , | S2 jeg=i | V2 ønsker=wish>want [ mig=REFLEXIVE ] | T2 efter=after et=INDEFINITE kedeligt=tedious møde=meeting , | V er=be | C en=INDEFINITE forfriskende=refreshing gåtur=walk-noun .
       clauses: 2=in-S
-      also: C V S , S2 V2 T2 / T2 V S , S2 V2 , C / T2 V C S , S2 V2
+      also:
+        - C V S , S2 V2 T2 / T2 V S , S2 V2 , C / T2 V C S , S2 V2
+        - S , S2 T2 V2 , V C
     leading-up.5:
       say: S det=it>what@lead-up-with(det) , | S2 du=you | V2 bør=should | V2b gøre=do | T2 først=first-adv , | V er=be | C at=INFINITIVE trække_stikket_ud=unplug på=on alle=all>every apparater=appliance+PLURAL i=in køkkenet=kitchen+DEFINITE .
       clauses: 2=in-S
@@ -113,7 +135,9 @@ whatever-happens:
       not: hvor træt Sara er > hvordan træt Sara er @word-for-this-sense(hvor,hvordan) / hvor træt er Sara @subject-before-verb / hvor Sara er træt @opener-first(hvor)
     no-matter-how.2:
       say: L2 uanset=no-matter@no-matter-with(uanset_hvor) | M2@opener-first(hvor) hvor=how:hvor meget=much | S2 du=you | V2 smigrer=flatter | O2 mig=i+OBJECT , | V låner=lend:låne | S jeg=i | R@pronoun-early dig=you+OBJECT | X ikke=not | O min=my bil=car .
-      also: S V R X O , L2 M2 S2 V2 O2
+      also:
+        - S V R X O , L2 M2 S2 V2 O2
+        - L2 M2 S2 V2 O2 , V S X R O / S V X R O , L2 M2 S2 V2 O2 / O V S R X , L2 M2 S2 V2 O2
       not: låner jeg dig ikke > jeg låner dig ikke / jeg ikke låner dig @verb-first-after-clause / låne jeg dig ikke @form-needed(PRESENT)
     no-matter-how.3:
       say: L2 uanset=no-matter@no-matter-with(uanset_hvor) | T2@opener-first(hvor) hvor=how:hvor ofte=often | S2 vi=we | V2 rengør=clean-verb:rengøre | O2 altanen=balcony+DEFINITE , | V kommer=come>return | S duerne=pigeon+PLURAL+DEFINITE | T altid=always | Vb tilbage=back>return .
@@ -137,11 +161,14 @@ whatever-happens:
       clauses: 2=S
       also: hvem end der konstruerede denne sindrige mekanisme, vidste meget om ure.
     covering-every-case.3:
-      say: S vi=we | V skal=must | Vb betale=pay | O fakturaen=invoice+DEFINITE , | L2 [ uanset=no-matter@whether-or-not-with(uanset_om) ] om=whether | S2 vi=we | V2 kan=like+PART lide=like | O2 resultatet=result+DEFINITE | X2@particle-last(eller_ej) eller=or ej=not:ej .
+      say: S vi=we | V skal=must | Vb betale=pay | O fakturaen=invoice+DEFINITE , | L2 uanset=no-matter@whether-or-not-with(uanset_om) om=whether | S2 vi=we | V2 kan=like+PART lide=like | O2 resultatet=result+DEFINITE | X2@particle-last(eller_ej) eller=or ej=not:ej .
       also:
         - L2 S2 V2 O2 X2 , V S Vb O
         - vi skal betale fakturaen, uanset om vi kan lide resultatet.
         - uanset om vi kan lide resultatet, skal vi betale fakturaen.
+        - vi skal betale fakturaen, om vi kan lide resultatet eller ej.
+        - om vi kan lide resultatet eller ej, skal vi betale fakturaen.
+        - O V S Vb , L2 S2 V2 O2 X2
       not: om vi kan > hvis vi kan @word-for-this-sense(om,hvis) / om kan vi @subject-before-verb / som vi kan @whether-or-not-with(uanset_om)
     covering-every-case.4:
       say: L2 uanset=no-matter>wherever@no-matter-with(uanset_hvor) | P2@opener-first(hvor) hvor=where>wherever | S2 Mia=mia | V2 går=go [ hen=DIRECTIONAL ] , | V tager=take | S hun=she | O en=INDEFINITE skitsebog=sketchbook og=and et_par=a-few blyanter=pencil+PLURAL | Vb med=with>take .
@@ -149,6 +176,7 @@ whatever-happens:
         - Mia tager en skitsebog og et par blyanter med, uanset hvor hun går hen.
         - uanset hvor hun går hen, tager Mia en skitsebog og et par blyanter med.
         - uanset hvor Mia går hen, tager hun et par blyanter og en skitsebog med.
+        - Mia tager et par blyanter og en skitsebog med, uanset hvor hun går hen.
       not: tager hun > hun tager @verb-first-after-clause / tager @word-needed(hun) / tage hun @form-needed(PRESENT)
     covering-every-case.5:
       say: L2 uanset=no-matter>whichever@no-matter-with(uanset_hvilken) | O2@opener-first(hvilken) hvilken=which>whichever rejserute=itinerary | S2 du=you | V2 vælger=choose , | V tilbringer=spend-time | S du=you | O to=two nætter=night+PLURAL | P på=on halvøen=peninsula+DEFINITE .
@@ -193,11 +221,15 @@ hindsight:
         - S V X Vb C T , L2 S2 V2 V2b O2 T2
         - L2 S2 (T2 V2-V2b-O2) , V S (X Vb C T / T X Vb C)
         - V2 S2 V2b O2 T2 , V S X Vb C T ~L2
+        - L2 S2 V2 V2b O2 T2 , V S X T Vb C / (S V (T X) / T V S X) Vb C , L2 S2 V2 V2b O2 T2
+        - V2 S2 V2b O2 T2 , V S (T X) Vb C ~L2
     another-present.2:
       say: L2 hvis=if | S2 du=you | V2 havde=AUXILIARY+PAST@mixed-condition | V2b haft=have+PARTICIPLE>wear | O2 bedre=good+COMPARATIVE sko=shoe+PLURAL | V2c på=on>wear , | V ville=CONDITIONAL | S du=you | X ikke=not | Vb have=have | O vabler=blister+PLURAL | T nu=now .
       also:
         - S V X Vb O T , L2 S2 V2 V2b O2 V2c
         - V2 S2 V2b O2 V2c , V S X Vb O T ~L2
+        - L2 S2 V2 V2b O2 V2c , V S (T X) Vb O / (S V (T X) / T V S X) Vb O , L2 S2 V2 V2b O2 V2c
+        - V2 S2 V2b O2 V2c , V S (T X) Vb O ~L2
       not: ville du ikke have > vil du ikke have @unreal-result-with(ville) / du ville ikke have @verb-first-after-clause / ville du ikke har @plain-verb-with(ville)
     another-present.3:
       say: S han=he | V ville=CONDITIONAL@mixed-condition | Vb være=be | C tømrer=carpenter | T i_dag=today , | L2 hvis=if | S2 han=he | V2 havde=AUXILIARY+PAST | V2b afsluttet=finish:afslutte+PARTICIPLE | O2 sin=his:sin læretid=apprenticeship .
@@ -217,11 +249,14 @@ hindsight:
     deducing-the-past.1:
       say: S nogen=someone | V må=must-deduction@past-deduction-with(må_have) | Vb have=AUXILIARY spist=eat+PARTICIPLE | O kagen=cake+DEFINITE , | L2 for=because:for | X2 der=PLACEHOLDER | V2 er=be>exist | S2@existing-thing-after-verb krummer=crumb+PLURAL | P2 overalt=everywhere .
       clauses: 2=main
-      also: S V Vb O , L2 P2 V2 X2 S2
+      also:
+        - S V Vb O , L2 P2 V2 X2 S2
+        - S V Vb O , X2 V2 S2 P2 ~L2
       not: må have spist > må har spist @plain-verb-with(må) / må spist @word-needed(have) / må have spise @verb-form-after(have,PARTICIPLE)
     deducing-the-past.2:
       say: S dit=your pas=passport | V kan=can@past-deduction-with(kan_ikke_være) | X ikke=not | Vb være=AUXILIARY udløbet=expire+PARTICIPLE , | L2 for=because:for | S2 du=you | V2 fornyede=renew+PAST | O2 det=it | T2 først=only:først sidste=last-previous år=year .
       clauses: 2=main
+      also: S V X Vb , S2 V2 O2 T2 ~L2
       not: være udløbet > er udløbet @plain-verb-with(kan) / udløbet @word-needed(være) / være udløbe @verb-form-after(være,PARTICIPLE)
     deducing-the-past.3:
       say: S jeg=i | V kan=can>may@past-deduction-with(kan_have) | Vb have=AUXILIARY forlagt=misplace+PARTICIPLE | O kvitteringen=receipt+DEFINITE , | L2 mens=while | S2 jeg=i | V2 ryddede_op=tidy-verb+PAST | P2 på=on kontoret=office+DEFINITE .
@@ -230,7 +265,9 @@ hindsight:
     deducing-the-past.4:
       say: S radiatorerne=radiator+PLURAL+DEFINITE | V er=be | C kolde=cold , | L2 så=so | S2 varmen=heating+DEFINITE | V2 må=must-deduction@past-deduction-with(må_være) | V2b være=AUXILIARY gået=go+PARTICIPLE>stop | T2 i_løbet_af=during:i_løbet_af natten=night+DEFINITE .
       clauses: 2=main
-      also: S V C , L2 T2 V2 S2 V2b
+      also:
+        - S V C , L2 T2 V2 S2 V2b
+        - S V C , L2 (V2 S2 V2b T2 / S2 V2 T2 V2b)
     deducing-the-past.5:
       say: S bjergbestigerne=mountaineer+PLURAL+DEFINITE | V kan=can>may@past-deduction-with(kan_være) | Vb være=AUXILIARY vendt_om=turn-back+PARTICIPLE | M på_grund_af=because-of det=DEFINITE vanskelige=difficult:vanskelig terræn=terrain .
       also: M V S Vb / S V M Vb
@@ -274,7 +311,13 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 efter=after@after-with(efter_at_have) | V2 at=INFINITIVE have=AUXILIARY gransket=scrutinize+PARTICIPLE | O2 hver=every side=page af=of kontrakten=contract+DEFINITE | V underskrev=sign+PAST | S fru_Novak=ms-novak | O@pronoun-early den=it:den | T endelig=finally .
-      also: fru Novak underskrev endelig kontrakten efter at have gransket hver side af den.
+      also:
+        - fru Novak underskrev endelig kontrakten efter at have gransket hver side af den.
+        - fru Novak underskrev endelig kontrakten efter at have gransket hver side.
+        - endelig underskrev fru Novak kontrakten efter at have gransket hver side af den.
+        - efter at have gransket hver side af den underskrev fru Novak endelig kontrakten.
+        - efter at have gransket hver side underskrev fru Novak endelig kontrakten.
+        - (S V O T / T V S O) L2 V2 O2
       not: efter at have > havende @after-with(efter_at_have) / efter have @word-needed(at) / efter at havde @verb-form-after(at,INFINITIVE)
     act-after-act.2:
       say: L2 efter=after@after-with(efter_at_være) | V2 at=INFINITIVE være=AUXILIARY@auxiliary-choice(vokse_op,være) vokset_op=grow-up+PARTICIPLE | P2 i=in Canada=canada | V er=be | S jeg=i | C vant=accustomed | M til=to lange=long , kolde=cold vintre=winter+PLURAL .
@@ -283,7 +326,9 @@ saying-it-briefly:
         - efter at være vokset op i Canada er jeg vant til kolde, lange vintre.
     act-after-act.3:
       say: L2 efter=after@after-with(efter_at_have) | V2 at=INFINITIVE have=AUXILIARY renoveret=renovate+PARTICIPLE | O2 køkkenet=kitchen+DEFINITE | V havde=have+PAST | S vi=we | O ingen=none penge=money | C [ tilbage=back>remain ] | M@manner-after-object til=to>for nye=new møbler=furniture+PLURAL .
-      also: S V O C M L2 V2 O2
+      also:
+        - S V O C M L2 V2 O2
+        - S V L2 V2 O2 O C M
       not: renoveret køkkenet havde vi > renoveret køkkenet vi havde @verb-first-after-clause / renovere køkkenet havde vi / renoverede køkkenet havde vi @verb-form-after(have,PARTICIPLE)
     act-after-act.4:
       say: L2 efter=after@after-with(efter_at_have) | V2 at=INFINITIVE have=AUXILIARY indsamlet=collect:indsamle+PARTICIPLE | O2 nok=enough prøver=specimen+PLURAL | V vendte=return+PAST | S forskerne=researcher+PLURAL+DEFINITE | Vb tilbage=back>return | P til=to laboratoriet=laboratory+DEFINITE .
@@ -291,18 +336,25 @@ saying-it-briefly:
         - S V Vb P L2 V2 O2
         - efter at have indsamlet prøver nok vendte forskerne tilbage til laboratoriet.
         - forskerne vendte tilbage til laboratoriet efter at have indsamlet prøver nok.
+        - S V L2 V2 O2 Vb P
     act-after-act.5:
       say: L2 efter=after@after-with(efter_at_være) | V2 at=INFINITIVE være=AUXILIARY blevet=PASSIVE snydt=cheat-swindle+PARTICIPLE | T2 én_gang=once | V er=be | S Tom=tom | T nu=now | C på_vagt=wary | M over_for=toward:over_for>of usædvanligt=unusually billige=cheap tilbud=offer-noun+PLURAL .
-      also: (S V T / T V S) C M L2 V2 T2
+      also:
+        - (S V T / T V S) C M L2 V2 T2
+        - L2 T2 V2 V S T C M / L2 V2 T2 V S C M T
       not: at være blevet > at blevet @word-needed(være) / at var blevet @verb-form-after(at,INFINITIVE) / at være blive @verb-form-after(være,PARTICIPLE)
     accompanying-circumstance.1:
       say: S Leo=leo | V løb=run+PAST | P hen_ad=along:hen_ad perronen=platform+DEFINITE | M med=with@accompanying-with(med) billetten=ticket+DEFINITE knuget=clutch+PARTICIPLE | Pb i=in den=DEFINITE ene=one hånd=hand .
-      also: M Pb V S P
+      also:
+        - M Pb V S P
+        - S V M Pb P
       not: med billetten knuget > med billetten knuge / med billetten knugede / med billetten knuger @form-needed(PARTICIPLE)
     accompanying-circumstance.2:
       say: S vi=we | V ventede=wait+PAST | O på=on>for [ den=DEFINITE ] sidste=last bus=bus | M med=with@accompanying-with(med) fingre=finger+PLURAL , | S2 der=RELATIVE | V2 var=be+PAST | C2 følelsesløse=numb | M2 af=of>because-of kulde=cold-noun .
       clauses: 2=in-M
-      also: M , S2 V2 C2 M2 , V S O
+      also:
+        - M , S2 V2 C2 M2 , V S O
+        - vi ventede på den sidste bus med fingre følelsesløse af kulde.
     accompanying-circumstance.3:
       say: S de=DEFINITE+PLURAL to=two ældre=elderly venner=friend+PLURAL | V sad=sit+PAST | P i=in haven=garden+DEFINITE | Vb og=and@accompanying-with(og) mindedes=reminisce+PAST | O deres=their ungdom=youth .
       also: P V S Vb O / S V Vb O P
@@ -315,7 +367,9 @@ saying-it-briefly:
       not: dyttende biler > biler dytter / biler dytte / dytter biler @accompanying-with(-ende)
     accompanying-circumstance.5:
       say: V2@infinitive-first mukkende=grumble:mukke+PARTICIPLE@accompanying-with(-ende) | O2 over=over>about den=DEFINITE lange=long forsinkelse=delay | V forlod=leave+PAST | S passagererne=passenger+PLURAL+DEFINITE | O det=DEFINITE indelukkede=stuffy tog=train .
-      also: S V O , V2 O2
+      also:
+        - S V O , V2 O2
+        - S V , V2 O2 , O
     story.1:
       say: L2 efter=after | V2 at=INFINITIVE have=AUXILIARY lukket=close+PARTICIPLE | O2 restauranten=restaurant+DEFINITE | T2 for=for natten=night+DEFINITE | V hørte=hear+PAST | S Tom=tom | O noget=something | Vb pusle=rustle | P mellem=between>among kasserne=box+PLURAL+DEFINITE .
     story.2:
@@ -360,7 +414,9 @@ reports:
       not: nedrivningen > nedrive / nedrivende @action-as-noun-with(-ning) / den nedrivningen @word-not-needed(den)
     naming-an-action.3:
       say: S regelmæssigt=regular eftersyn=inspection@action-as-noun-with(eftersyn) af=of udstyret=equipment+DEFINITE | V mindsker=reduce | O sandsynligheden=likelihood+DEFINITE for=for>of en=INDEFINITE ulykke=accident | M væsentligt=substantially .
-      also: S V M O
+      also:
+        - S V M O
+        - regelmæssigt eftersyn af udstyret mindsker sandsynligheden væsentligt for en ulykke.
     naming-an-action.4:
       say: S vores=our samarbejde=collaboration med=with universitetet=university+DEFINITE | V førte=lead-to+PAST | O til=to opdagelsen=discovery+DEFINITE@action-as-noun-with(-else) af=of en=INDEFINITE ny=new art=species .
       not: opdagelsen af > opdage af / opdagende af @action-as-noun-with(-else) / opdagelsen @word-needed(af)
@@ -368,11 +424,14 @@ reports:
       say: S indstillingen=suspension+DEFINITE@action-as-noun-with(-ing) af=of færgefarten=ferry+service-transport+DEFINITE | V har=AUXILIARY | Vb efterladt=leave-in-state+PARTICIPLE | O flere=several>a-few landsbyer=village+PLURAL | C helt=completely isolerede=isolated .
     formal-links.1:
       say: M i_betragtning_af=in-view-of@formal-link-with(i_betragtning_af) bygningsskaderne=building+damage+PLURAL+DEFINITE | V forbliver=remain | S biblioteket=library+DEFINITE | C lukket=closed | T på_ubestemt_tid=indefinitely .
-      also: S V (C-T M)
+      also:
+        - S V (C-T M)
+        - M V S T C
       not: forbliver biblioteket lukket > biblioteket forbliver lukket / biblioteket lukket forbliver @subject-after-verb-second / forblive biblioteket lukket @form-needed(PRESENT)
     formal-links.2:
       say: S jeg=i | V skriver=write | M vedrørende=with-regard-to@formal-link-with(vedrørende) den=DEFINITE faktura=invoice , | O2 [ som=RELATIVE ] | S2 du=you | V2 sendte=send+PAST | T2 [ i=in ] sidste=last-previous uge=week .
       clauses: 2=in-M
+      also: S V M , O2 S2 T2 V2
       not: vedrørende > vedrørende til @word-not-needed(til) / vedrører / vedrørt @formal-link-with(vedrørende)
     formal-links.3:
       say: M som_følge_af=owing-to@formal-link-with(som_følge_af) en=INDEFINITE teknisk=technical fejl=malfunction | V har=AUXILIARY | S vi=we | Vb måttet=must:måtte+PARTICIPLE udskyde=postpone | O din=your tid=appointment .
@@ -449,10 +508,12 @@ careful-claims:
     partial-denial.3:
       say: S ikke=not@partial-denial-with(ikke_alt) alt=everything , | O2 [ hvad=RELATIVE ] | S2 et=INDEFINITE firma=company | M2 lovligt=legally | V2 kan=can | V2b gøre=do , | V er=be | C etisk=ethical .
       clauses: 2=in-S
-      also: S , O2 S2 V2 V2b M2 , V C
+      also:
+        - S , O2 S2 V2 V2b M2 , V C
+        - alt, hvad et firma lovligt kan gøre, er ikke etisk.
       not: ikke alt > ingen alt / nej alt @partial-denial-with(ikke_alt) / alt ikke @negation-before-denied
     partial-denial.4:
-      say: S vi=we | V er=be | X ikke=not | C helt=entirely@partial-denial-with(ikke_helt) overbeviste=convinced om=about , | L2 at=that-clause | S2 fordelene=advantage+PLURAL+DEFINITE | V2 opvejer=outweigh | O2 ulemperne=drawback+PLURAL+DEFINITE .
+      say: S vi=we | V er=be | X ikke=not | C helt=entirely@partial-denial-with(ikke_helt) overbeviste=convinced om=about , | L2 [ at=that-clause ] | S2 fordelene=advantage+PLURAL+DEFINITE | V2 opvejer=outweigh | O2 ulemperne=drawback+PLURAL+DEFINITE .
       clauses: 2=O
     partial-denial.5:
       say: S de=DEFINITE+PLURAL mest=most vidende=knowledgeable eksperter=expert+PLURAL | V er=be | X ikke=not | T altid=always@partial-denial-with(ikke_altid) | C de=DEFINITE+PLURAL bedste=good+SUPERLATIVE lærere=teacher+PLURAL .
@@ -520,7 +581,10 @@ negotiating:
     taking-precautions.2:
       say: S vi=we | V skal=must | Vb bekræfte=confirm | O reservationen=booking+DEFINITE | T i_dag=today , | L2 ellers=otherwise@otherwise-with(ellers) | V2 mister=lose>forfeit | S2 vi=we | O2 vores=our depositum=deposit .
       clauses: 2=main
-      also: (T V S Vb O / O V S Vb T) , L2 V2 S2 O2
+      also:
+        - (T V S Vb O / O V S Vb T) , L2 V2 S2 O2
+        - S V T Vb O , L2 V2 S2 O2
+        - vi skal bekræfte reservationen i dag, eller vi mister vores depositum.
       not: ellers mister vi > ellers vi mister @linker-takes-first-place(ellers) / eller mister vi @word-for-this-sense(ellers,eller) / anderledes mister vi @otherwise-with(ellers)
     taking-precautions.3:
       say: S jeg=i | V har=AUXILIARY | Vb [ taget=take+PARTICIPLE>bring ] | O et_par=a-few prøver=sample+PLURAL | Vc med=bring+PART | L2 i_tilfælde_af=in-case@in-case-with(i_tilfælde_af) , at=that-clause | S2 kunderne=client+PLURAL+DEFINITE | V2 vil=want | V2b sammenligne=compare | O2 farverne=color+PLURAL+DEFINITE .
@@ -528,7 +592,9 @@ negotiating:
     taking-precautions.4:
       say: S du=you | V skal=must | Vb prutte_om_prisen=haggle | P på=on>at det_her=this:den_her marked=market , | L2 ellers=otherwise@otherwise-with(ellers) | V2 betaler=pay | S2 du=you | O2 dobbelt=twice:dobbelt [ så=as:så meget=much ] .
       clauses: 2=main
-      also: P V S Vb , L2 V2 S2 O2
+      also:
+        - P V S Vb , L2 V2 S2 O2
+        - du skal prutte om prisen på det her marked, eller du betaler dobbelt så meget.
       not: ellers betaler du > ellers du betaler @linker-takes-first-place(ellers) / eller betaler du @word-for-this-sense(ellers,eller) / ellers betaler @word-needed(du)
     taking-precautions.5:
       say: V formuler=formulate+IMPERATIVE | X [ venligst=please:venligst ] | O jeres=your:jeres krav=requirement+PLURAL | M tydeligt=clearly , | L2 ellers=otherwise@otherwise-with(ellers) | V2 opstår=arise>exist | X2 der=PLACEHOLDER | S2@existing-thing-after-verb misforståelser=misunderstanding+PLURAL | T2 fra=from starten=outset+DEFINITE .
@@ -573,6 +639,7 @@ drama:
       not: næppe var vi > næppe vi var @verb-before-subject-after(næppe) / næppe er vi @earlier-past-with(var) / næppe var vi ikke @word-not-needed(ikke)
     instant-succession.2:
       say: T ikke_så_snart=no-sooner:ikke_så_snart@fixed-pair(ikke_så_snart,før) | V havde=AUXILIARY+PAST | S stormen=storm+DEFINITE | Vb nået=reach+PARTICIPLE | O byen=town+DEFINITE , | L2 før=before>than | S2 lyset=light-lamp+DEFINITE | V2 begyndte=begin+PAST | V2b at=INFINITIVE blinke=flicker:blinke .
+      also: S V T Vb O , L2 S2 V2 V2b
       not: før lyset > når lyset / som lyset / hvornår lyset @fixed-pair(ikke_så_snart,før)
     instant-succession.3:
       say: T næppe=hardly@fixed-pair(næppe,før) | V havde=AUXILIARY+PAST | S jeg=i | Vb åbnet=open+PARTICIPLE | O lågen=gate+DEFINITE , | L2 før=before>when-link | S2 en=INDEFINITE arrig=ferocious gås=goose | V2 angreb=attack+PAST | O2 mig=i+OBJECT .
@@ -580,6 +647,7 @@ drama:
       not: havde jeg åbnet > jeg havde åbnet @verb-before-subject-after(næppe) / har jeg åbnet @earlier-past-with(havde) / havde jeg åbne @verb-form-after(havde,PARTICIPLE)
     instant-succession.4:
       say: T ikke_så_snart=no-sooner:ikke_så_snart@fixed-pair(ikke_så_snart,før) | V havde=AUXILIARY+PAST | S de=they | Vb købt=buy+PARTICIPLE | O aktierne=share-stock+PLURAL+DEFINITE , | L2 før=before>than | S2 kursen=price:en_kurs+DEFINITE | V2 styrtdykkede=plummet+PAST .
+      also: S V T Vb O , L2 S2 V2
     instant-succession.5:
       say: S Tom=tom | V havde=AUXILIARY+PAST | X knap_nok=barely@fixed-pair(knap_nok,før) | Vb lagt=put+PARTICIPLE | O fisken=fish+DEFINITE | P på=on bordet=table+DEFINITE , | L2 før=before>when-link | S2 katten=cat+DEFINITE | V2 kastede=pounce+PAST sig=REFLEXIVE | P2 over=over>on den=it:den .
       also: X V S Vb O P , L2 S2 V2 P2
@@ -602,7 +670,10 @@ drama:
       also: X L2 S2 V2 C2 , V S / L2 S2 V2 C2 , V S X
     not-until-then.5:
       say: X@emphasis-first først=only:først@only-after-with(først) | L2 når=when-link | S2 I=you-plural | V2 har=AUXILIARY | V2b nået=reach+PARTICIPLE | O2 toppen=summit+DEFINITE , | V kan=can | S I=you-plural | Vb se=see | O hele=whole panoramaet=panorama+DEFINITE .
-      also: (S V X Vb O / O V S X Vb) , L2 S2 V2 V2b O2
+      also:
+        - (S V X Vb O / O V S X Vb) , L2 S2 V2 V2b O2
+        - først når I har nået toppen, ser I hele panoramaet.
+        - I ser først hele panoramaet, når I har nået toppen.
       not: kan I se > I kan se @verb-first-after-clause / kan se I @subject-after-verb-second / kan I ser @plain-verb-with(kan)
     story.1:
       say: T næppe=no-sooner | V havde=AUXILIARY+PAST | S Leo=leo | Vb nået=reach+PARTICIPLE | O broen=bridge+DEFINITE , | L2 før=before>than | S2 han=he | V2 så=see+PAST | O2 en=INDEFINITE lille=small hånd=hand | P2 i=in floden=river+DEFINITE .
@@ -651,22 +722,35 @@ likeness:
       not: var ubegrænsede > være ubegrænsede / været ubegrænsede @past-form-for-unreal / ubegrænsede var @complement-after-verb
     drawing-a-parallel.1:
       say: L2 ligesom=just-as@just-as-with(ligesom) | S2 en=INDEFINITE løber=runner | V2 har=have>need brug_for=need | O2 udholdenhed=stamina , | V har=have>need | S en=INDEFINITE forfatter=writer | Vb brug_for=need | O tålmodighed=patience .
-      also: S V Vb O , L2 S2 V2 O2
+      also:
+        - S V Vb O , L2 S2 V2 O2
+        - som en løber har brug for udholdenhed, har en forfatter brug for tålmodighed.
+        - en forfatter har brug for tålmodighed, som en løber har brug for udholdenhed.
       not: har en forfatter brug_for > en forfatter har brug_for @verb-first-after-clause / har brug_for en forfatter @subject-after-verb-second / som har en forfatter brug_for @word-not-needed(som)
     drawing-a-parallel.2:
       say: L2 ligesom=just-as@just-as-with(ligesom) | S2 en=INDEFINITE sang=song | V2 kan=can | V2b vække=evoke | O2 minder=memory-recollection+PLURAL , | V kan=can | S en=INDEFINITE velkendt=familiar duft=smell-noun | X også=also>thus | Vb [ gøre=do@stand-in-word(gøre_det) det=it ] .
-      also: L2 S2 V2 V2b O2 , V S Vb X / S V X V2b O2 , L2 S2 V2 Vb
+      also:
+        - L2 S2 V2 V2b O2 , V S Vb X / S V X V2b O2 , L2 S2 V2 Vb
+        - L2 S2 V2 V2b O2 , V X S Vb
+        - ligesom en sang kan en velkendt duft også vække minder.
+        - en velkendt duft kan vække minder, ligesom en sang kan gøre det.
+        - ligesom en sang kan vække minder, kan en velkendt duft det også.
     drawing-a-parallel.3:
       say: L2 ligesom=just-as@just-as-with(ligesom) | S2 parasitter=parasite+PLURAL | V2 svækker=weaken | O2 et=INDEFINITE træ=tree , | V svækker=weaken | S bedrag=deceit | O et=INDEFINITE venskab=friendship .
       also: S V O , L2 S2 V2 O2
       not: ligesom parasitter svækker > lige parasitter svækker / lignende parasitter svækker @just-as-with(ligesom) / ligesom svækker parasitter @subject-before-verb
     drawing-a-parallel.4:
       say: L2 ligesom=just-as@just-as-with(ligesom) | S2 jeg=i | V2 lærte=learn+PAST | M2 af=of>from min=my forgænger=predecessor , | V vil=FUTURE | S du=you | Vb lære=learn | M af=of>from mig=i+OBJECT .
-      also: S V Vb M , L2 S2 V2 M2
+      also:
+        - S V Vb M , L2 S2 V2 M2
+        - ligesom jeg lærte af min forgænger, lærer du af mig.
+        - du lærer af mig, ligesom jeg lærte af min forgænger.
       not: vil du lære > du vil lære @verb-first-after-clause / vil lære du @subject-after-verb-second / vil du lærer @plain-verb-with(vil)
     drawing-a-parallel.5:
       say: S børn=child+PLURAL | V er=be>rely | C afhængige=rely | M af=of tryghed=reassurance | Mb fra=from deres=their forældre=parent+PLURAL , | L2 ligesom=just-as@just-as-with(ligesom) | S2 planter=plant+PLURAL | V2 er=be>rely | C2 afhængige=rely | M2 af=of>on lys=light .
-      also: L2 S2 V2 C2 M2 , V S C M Mb
+      also:
+        - L2 S2 V2 C2 M2 , V S C M Mb
+        - S V C M Mb , L2 S2 V2 M2 ~C2
     story.1:
       say: S Toms=tom+POSSESSIVE nye=new lærling=apprentice | V stirrede=stare+PAST | O på=on>at sin=her:sin brændte=burn+PARTICIPLE sovs=sauce , | L2 som_om=as-if | S2 verden=world | V2 var=AUXILIARY+PAST | V2b gået_under=end-verb:gå_under+PARTICIPLE .
     story.2:
@@ -717,7 +801,9 @@ degrees:
         - selv ikke en fagmand kunne arbejde med sådan en præcision, endsige en amatør.
     even-less-likely.5:
       say: S han=he | V har=AUXILIARY | T aldrig=never | Vb vist=show+PARTICIPLE | O [ nogen=any ] anger=remorse , | L2 endsige=let-alone@let-alone-with(endsige) | V2 sagt_undskyld=apologize+PARTICIPLE | M2 for=for sin=his:sin utilgivelige=inexcusable opførsel=behavior .
-      also: T V S Vb O , L2 V2 M2
+      also:
+        - T V S Vb O , L2 V2 M2
+        - han har aldrig vist nogen anger for sin utilgivelige opførsel, endsige sagt undskyld.
     correcting-an-impression.1:
       say: S landsbyboerne=villager+PLURAL+DEFINITE | V var=be+PAST | X langtfra=far-from@far-from-with(langtfra) | C fjendtlige=hostile , | L2 men=but-rather | V2 inviterede=invite+PAST | O2@pronoun-early os=we+OBJECT | X2 [ tværtimod=far-from:tværtimod ] | V2b til=to at=INFINITIVE dele=share | O2b deres=their måltid=meal .
       clauses: 2=main

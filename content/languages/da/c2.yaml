@@ -24,6 +24,7 @@ understatement:
       also:
         - T2 V S X C , L2 S2 V2 / S V X C , L2 S2 T2 V2
         - L2 S2 V2 T2 , V X C ~S
+        - S V X C , S2 V2 T2 ~L2
       not: er ikke usædvanligt > ikke er usædvanligt / er usædvanligt ikke @negation-after-verb / er ingen usædvanligt @negation-with(ikke)
     double-negative.2:
       say: S dit=your forslag=proposal | V er=be | X ikke=not | C uden=without@double-negative kvaliteter=merit+PLURAL , | L2 men=but | S2 [ det=it ] | V2 kræver=require>need | O2 et=INDEFINITE mere=more realistisk=realistic budget=budget .
@@ -51,6 +52,7 @@ understatement:
       also:
         - S V X C , M / S V M X C
         - efter din besked at dømme er korthed ikke ligefrem din største styrke.
+        - M V C X S / C V X S , M
       not: ikke ligefrem > ligefrem ikke @word-before-word(ikke,ligefrem) / ikke ligeud / ingen ligefrem @understatement-with(ikke_ligefrem)
     dry-irony.4:
       say: S to=two gulerødder=carrot+PLURAL og=and en=INDEFINITE kold=cold kartoffel=potato | V er=be | X næppe=hardly-ironic@understatement-with(næppe) | C en=INDEFINITE overdådig=opulent middag=dinner .
@@ -58,7 +60,9 @@ understatement:
       not: er næppe > næppe er @verb-second / er hårdt @understatement-with(næppe) / er ikke næppe @single-negative(næppe)
     dry-irony.5:
       say: S hendes=her forklaring=explanation , | Cb@aside-after-phrase fuld=full af=of teknisk=technical jargon=jargon , | V var=be+PAST | C alt=everything>anything-but@far-from-with(alt_andet_end) andet=other end=than nyttig=helpful | M for=for>to en=INDEFINITE begynder=beginner .
-      also: M V S , Cb , C / S , Cb , V M C
+      also:
+        - M V S , Cb , C / S , Cb , V M C
+        - Cb V S C M
     story.1:
       say: T efter=after timers=hour+PLURAL+POSSESSIVE møjsommeligt=painstaking arbejde=work-noun | V serverede=serve+PAST | S Omar=omar | O en=INDEFINITE helt=completely sort=black fødselsdagskage=birthday+cake | R for=for Sara=sara .
     story.2:
@@ -95,6 +99,7 @@ speeches:
     rhetorical-question.1:
       say: S hvem=who@rhetorical-question af=of>among os=we+OBJECT | V har=AUXILIARY | T aldrig=never | Vb givet_efter=succumb+PARTICIPLE | O for=for>to fristelsen=temptation+DEFINITE | L2 til=to | V2 at=INFINITIVE udskyde=postpone | O2 en=INDEFINITE svær=difficult opgave=task ?
       clauses: 2=in-O
+      also: hvem af os har ikke givet efter for fristelsen til at udskyde en svær opgave?
       not: har aldrig > aldrig har @verb-after-question-word / har ikke aldrig @single-negative(aldrig) / er aldrig @auxiliary-choice(give_efter,har)
     rhetorical-question.2:
       say: O hvad=what@rhetorical-question | V vil=FUTURE | S eftertiden=posterity+DEFINITE | Vb tænke=think | Ob om=about os=we+OBJECT , | L2 hvis=if | S2 vi=we | V2 formøbler=squander | O2 alt=everything , | O3 [ hvad=RELATIVE ] | S3 vi=we | V3 har=AUXILIARY | V3b arvet=inherit+PARTICIPLE ?
@@ -111,6 +116,7 @@ speeches:
         - hvordan skulle jeg kunne billige så hjerteløs en opførsel og stadig kalde mig læge?
         - hvordan kunne jeg billige en så hjerteløs opførsel og stadig kalde mig læge?
         - hvordan kunne jeg billige så hjerteløs en opførsel og stadig kalde mig læge?
+        - hvordan skulle jeg billige en så hjerteløs opførsel og stadig kunne kalde mig læge?
       not: skulle jeg kunne > jeg skulle kunne @verb-after-question-word / skulle jeg at kunne / skulle jeg kunnet @plain-verb-with(skulle)
     rhetorical-question.5:
       say: V tror=believe | S I=you-plural | X virkelig=really@rhetorical-question , | L2 [ at=that-clause ] | S2 rent=clean vand=water | X2 bare=only:bare | V2 er=be | C2 en=INDEFINITE vare=commodity som=like-similar alle=all>any andre=other ?
@@ -134,11 +140,15 @@ speeches:
     balanced-opposites.4:
       say: M i=in ensomheden=solitude+DEFINITE | V lærte=learn+PAST | S jeg=i | Vb at=INFINITIVE forstå=understand | O mig=REFLEXIVE selv=self , | L2 og=and@parallel-halves | M2 i=in fællesskabet=companionship:et_fællesskab+DEFINITE | V2 [ lærte=learn+PAST | S2 jeg=i ] | V2b at=INFINITIVE forstå=understand | O2 andre=other+PLURAL .
       clauses: 2=main
-      also: S V Vb O M , L2 (S2 V2 V2b O2 M2 / M2 V2 S2 V2b O2)
+      also:
+        - S V Vb O M , L2 (S2 V2 V2b O2 M2 / M2 V2 S2 V2b O2)
+        - M V S Vb O , L2 S2 V2 V2b O2 M2
     balanced-opposites.5:
       say: M med=with hver=every ny=new ven=friend | V mindskes=diminish | S vores=our sorger=sorrow+PLURAL , | L2 og=and@parallel-halves | S2 vores=our glæder=joy+PLURAL | V2 mangedobles=multiply .
       clauses: 2=main
-      also: M V S L2 V2 S2 / S V , L2 S2 V2 M / M V2 S2 , L2 S V
+      also:
+        - M V S L2 V2 S2 / S V , L2 S2 V2 M / M V2 S2 , L2 S V
+        - S V M , L2 S2 V2
       not: mindskes vores sorger > vores sorger mindskes @subject-after-verb-second / mindske vores sorger @form-needed(PRESENT) / er mindskes vores sorger @word-not-needed(er)
     story.1:
       say: S byen=town+DEFINITE | V planlagde=plan-verb+PAST | Vb at=INFINITIVE rive=demolish | O den=DEFINITE forfaldne=derelict gamle=old bro=bridge | Vc ned=down>demolish , | L2 så=so | S2 hr._Silva=mr-silva | V2 rejste=stand-up+PAST sig=REFLEXIVE | L3 for=so-that | V3 at=INFINITIVE tale=speak .
@@ -205,21 +215,28 @@ contracts:
       not: ophører aftalen > aftalen ophører @verb-first-after-clause / ophøre aftalen / ophørt aftalen @form-needed(PRESENT)
     remote-condition.2:
       say: V2@verb-first-in-condition skulle=must+PAST>if@remote-condition-with(skulle) | S2 du=you | V2b undlade=fail-to | V2c at=INFINITIVE tilbagebetale=repay | O2 lånet=loan+DEFINITE | T2 rettidigt=on-time:rettidigt , | V påløber=accrue | X [ der=PLACEHOLDER ] | S@existing-thing-after-verb yderligere=additional renter=interest-money+PLURAL .
+      also:
+        - V2 S2 V2b T2 V2c O2 , V X S / S V , V2 S2 V2b V2c O2 T2
+        - undlader du at tilbagebetale lånet rettidigt, påløber der yderligere renter.
       not: skulle du undlade > du skulle undlade @verb-first-in-condition / skulle du undlader / skulle du undladt @plain-verb-with(skulle)
     remote-condition.3:
-      say: V2@verb-first-in-condition skulle=must+PAST>case@remote-condition-with(skulle) | X2 der=PLACEHOLDER | M2 mod_forventning=unlikely:mod_forventning | V2b opstå=arise | S2@existing-thing-after-verb en=INDEFINITE tvist=dispute , | V vil=FUTURE | S en=INDEFINITE uafhængig=independent ekspert=expert | Vb mægle=mediate .
+      say: V2@verb-first-in-condition skulle=must+PAST>case@remote-condition-with(skulle) | X2 der=PLACEHOLDER | M2 [ mod_forventning=unlikely:mod_forventning ] | V2b opstå=arise | S2@existing-thing-after-verb en=INDEFINITE tvist=dispute , | V vil=FUTURE | S en=INDEFINITE uafhængig=independent ekspert=expert | Vb mægle=mediate .
       also:
         - S V Vb , V2 X2 M2 V2b S2
         - V2 S2 M2 V2b , V S Vb ~X2
+        - V2 X2 V2b S2 M2 , V S Vb
     remote-condition.4:
       say: V2@verb-first-in-condition skulle=must+PAST>if@remote-condition-with(skulle) | X2 der=PLACEHOLDER | V2b opstå=arise | S2@existing-thing-after-verb tvivl=doubt-noun | M2 om=about maleriets=painting+DEFINITE+POSSESSIVE ægthed=authenticity , | V refunderer=refund-verb | S vi=we | O hele=whole prisen=price+DEFINITE .
-      also: S V O , V2 X2 V2b S2 M2
+      also:
+        - S V O , V2 X2 V2b S2 M2
+        - opstår der tvivl om maleriets ægthed, refunderer vi hele prisen.
       not: skulle der opstå > der skulle opstå @verb-first-in-condition / skulle der opstår / skulle der at opstå @plain-verb-with(skulle)
     remote-condition.5:
       say: L2 såfremt=if:såfremt@remote-condition-with(såfremt) | S2 køberne=buyer+PLURAL+DEFINITE | V2 skulle=CONDITIONAL | V2b trække=withdraw sig=REFLEXIVE | P2 fra=from handlen=sale:en_handel+DEFINITE , | V ville=CONDITIONAL | S de=they | M uigenkaldeligt=irrevocably | Vb fortabe=forfeit | O deres=their depositum=deposit .
       also:
         - L2 S2 V2 V2b P2 , V S Vb O M / S2 V (M Vb-O) , L2 S V2 V2b P2
         - V2 S2 V2b P2 , V S (M Vb-O) ~L2
+        - L2 S V2 V2b P2 , V S2 M Vb O
     story.1:
       say: L2 før=before | S2 hr._Silva=mr-silva | V2 efterlod=leave-behind+PAST | O2 sin=his:sin kat=cat | P2 hos=with:hos Mia=mia , | V rakte=hand-verb+PAST | S han=he | R hende=she+OBJECT | O en=INDEFINITE detaljeret=detailed kontrakt=contract .
     story.2:
@@ -291,7 +308,9 @@ research:
     denying-an-inference.5:
       say: S man=one-general | V kan=can | X ikke=not | M ud=out fra=from så=so-degree>such spinkle=meager beviser=evidence+PLURAL | Vb konkludere=conclude@deny-inference-with(kan_ikke_konkludere) , | L2 at=that-clause | S2 dette=this tilsætningsstof=food-additive | V2 er=be | C2 uskadeligt=harmless .
       clauses: 2=O
-      also: (S V X Vb M / M V S X Vb / S V M X Vb) , L2 S2 V2 C2 / S V X Vb , L2 S2 V2 C2 , M
+      also:
+        - (S V X Vb M / M V S X Vb / S V M X Vb) , L2 S2 V2 C2 / S V X Vb , L2 S2 V2 C2 , M
+        - (S V X M Vb / M V S X Vb) , S2 V2 C2 ~L2
     story.1:
       say: S Nina=nina | V målte=measure+PAST , | M2 i=in>to hvilket=which omfang=extent | S2 farver=color+PLURAL | V2 påvirker=influence-verb | O2 biers=bee+PLURAL+POSSESSIVE adfærd=behavior:en_adfærd .
       clauses: 2=O
@@ -356,7 +375,9 @@ diplomacy:
     tactful-refusal.2:
       say: S vi=we | V beklager=regret@tactful-refusal-with(vi_beklager) , | L2 [ at=that-clause ] | S2 vi=we | X2 ikke=not | V2 har=have>be | O2 mulighed=possibility>able | V2b for=for at=INFINITIVE yde_tilskud=subsidize | R2 til=to jeres=your:jeres festival=festival | T2 i_år=this+year .
       clauses: 2=O
-      also: S V , L2 S2 (T2 X2) V2 O2 V2b R2
+      also:
+        - S V , L2 S2 (T2 X2) V2 O2 V2b R2
+        - S V , S2 V2 X2 O2 V2b R2 T2
       not: ikke har mulighed for > har ikke mulighed for @negation-before-verb-in-subclause / ikke har mulighed @word-needed(for) / ikke er mulighed for @fixed-expression(have_mulighed_for)
     tactful-refusal.3:
       say: S jeg=i | V er=be | C rørt=touched | M over=over>by jeres=your:jeres tillid=trust-noun , | L2 men=but | S2 [ jeg=i ] | V2 vil=want>prefer | X2 helst=gladly+SUPERLATIVE>prefer@soften-with(helst_ikke) ikke=not | V2b optræde=act:optræde | C2 som=as mellemmand=intermediary .
@@ -413,11 +434,15 @@ literature:
       not: lå et spartansk hus > et spartansk hus lå @subject-after-verb-second / lagde et spartansk hus @transitive-pair(ligge,lægge) / ligget et spartansk hus @form-needed(PAST)
     setting-a-scene.3:
       say: P udenfor=outside-adv | V blæste=blow+PAST | S en=INDEFINITE kuling=gale , | L2 mens=while@whereas-with(mens) | S2 de=DEFINITE+PLURAL rejsende=traveler+PLURAL | P2 indenfor=inside-adv | V2 krøb_sammen=huddle+PAST | P2b omkring=around et=INDEFINITE blafrende=flicker+PARTICIPLE stearinlys=candle .
-      also: (P V S / S V P) , L2 S2 (P2 V2 P2b / V2 (P2 P2b))
+      also:
+        - (P V S / S V P) , L2 S2 (P2 V2 P2b / V2 (P2 P2b))
+        - S2 V2 P2 P2b , L2 S V P / S2 P2 V2 P2b , L2 S V P
       not: udenfor blæste en kuling > udenfor en kuling blæste @subject-after-verb-second / udenfor var blæsende en kuling @simple-form-for-progress / udenfor blæser en kuling @tense-matches-time
     setting-a-scene.4:
       say: P højt=high over=over den=DEFINITE sovende=sleep+PARTICIPLE by=town | V sad=perch+PAST | S en=INDEFINITE enlig=solitary ugle=owl | Pb på=on en=INDEFINITE udsmykket=ornate altan=balcony af=of jern=iron .
-      also: S V (P Pb) / P , Pb , V S / Pb P V S
+      also:
+        - S V (P Pb) / P , Pb , V S / Pb P V S
+        - Pb V S P
       not: sad en enlig ugle > en enlig ugle sad @subject-after-verb-second / satte en enlig ugle @transitive-pair(sidde,sætte) / siddet en enlig ugle @form-needed(PAST)
     setting-a-scene.5:
       say: S tidevandet=tide+DEFINITE | V trak=pull+PAST>ebb sig=REFLEXIVE tilbage=back>ebb , | L2 og=and | S2 den=DEFINITE tomme=empty havn=harbor | V2 lugtede=smell+PAST | M2 af=of@verb-takes-preposition(lugte,af) salt=salt .
@@ -477,7 +502,7 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: S jeg=i | V har=have>suspect [ en=INDEFINITE ] mistanke=suspect om=about , | L2 at=that-clause | S2 manden=man+DEFINITE , | S3 der=RELATIVE@nested-clauses | V3 solgte=sell+PAST | R3 os=we+OBJECT | O3 dette=this antikke=antique ur=clock , | V2 opdigtede=fabricate+PAST | O2 hele=whole historien=story+DEFINITE om=about>of dets=its oprindelse=origin .
+      say: S jeg=i | V har=have>suspect [ en=INDEFINITE ] mistanke=suspect om=about , | L2 [ at=that-clause ] | S2 manden=man+DEFINITE , | S3 der=RELATIVE@nested-clauses | V3 solgte=sell+PAST | R3 os=we+OBJECT | O3 dette=this antikke=antique ur=clock , | V2 opdigtede=fabricate+PAST | O2 hele=whole historien=story+DEFINITE om=about>of dets=its oprindelse=origin .
       clauses: 2=O 3=in-S2
       not: der solgte > hvem solgte @relative-with(der) / solgte @word-needed(der) / der han solgte @word-not-needed(han)
     nested-clauses.2:
@@ -490,15 +515,23 @@ layers:
       also: V S , L2 S2 , S3 T3 V3 , T2 V2 P2
       not: stadig er > er stadig @frequency-before-verb / de stadig er @word-not-needed(de) / stadig være @form-needed(PRESENT)
     nested-clauses.4:
-      say: S jeg=i | V er=be | C glad=glad for=for , | L2 [ at=that-clause ] | S2 det=DEFINITE kapitel=chapter , | O3 [ som=RELATIVE@nested-clauses ] | S3 min=my redaktør=editor | V3 anså=consider-regard+PAST | C3 for=for overflødigt=superfluous , | V2 blev=become+PAST | C2 læsernes=reader+PLURAL+DEFINITE+POSSESSIVE favorit=favorite:en_favorit .
+      say: S jeg=i | V er=be | C glad=glad for=for , | L2 [ at=that-clause ] | S2 det=DEFINITE kapitel=chapter , | O3 som=RELATIVE@nested-clauses | S3 min=my redaktør=editor | V3 anså=consider-regard+PAST | C3 for=for overflødigt=superfluous , | V2 blev=become+PAST | C2 læsernes=reader+PLURAL+DEFINITE+POSSESSIVE favorit=favorite:en_favorit .
       clauses: 2=O 3=in-S2
+      also:
+        - S V C , L2 S2 , S3 V3 C3 , V2 C2 ~O3
+        - jeg er glad for, at det kapitel, min redaktør anså som overflødigt, blev læsernes favorit.
     nested-clauses.5:
       say: S læger=doctor+PLURAL | V advarer=warn om=about , | L2 at=that-clause | S2 folk=people , | S3 der=RELATIVE@nested-clauses | V3 sover=sleep | M3 for=too lidt=little-amount , | V2 er=be | C2 mere=more modtagelige=prone | M2 for=for>to infektioner=infection+PLURAL .
       clauses: 2=O 3=in-S2
       also: folk, der sover for lidt, er mere modtagelige for infektioner, advarer læger.
     the-aside.1:
       say: S beslutningen=decision+DEFINITE | V blev=PASSIVE+PAST , | X@aside-after-phrase det=it skal=must siges=say+PASSIVE@fixed-expression(det_skal_siges) , | Vb truffet=make:træffe+PARTICIPLE | M for=too hurtigt=quickly og=and uden=without [ nogen=any ] høring=consultation .
-      also: S , X , V Vb M / S V Vb M , X / X , S V Vb M / S V Vb , X , M
+      also:
+        - S , X , V Vb M / S V Vb M , X / X , S V Vb M / S V Vb , X , M
+        - beslutningen blev, det skal siges, truffet uden nogen høring og for hurtigt.
+        - beslutningen blev, skal det siges, truffet for hurtigt og uden nogen høring.
+        - beslutningen, skal det siges, blev truffet for hurtigt og uden nogen høring.
+        - beslutningen blev truffet for hurtigt og uden nogen høring, skal det siges.
       not: det skal siges > det skal sige @form-needed(PASSIVE) / det skal sagt @form-needed(PASSIVE) / det siges skal @verb-second
     the-aside.2:
       say: S min=my storebror=older-brother , | S2 som=RELATIVE | X2 i_øvrigt=incidentally@extra-information | V2 afskyr=abhor | O2 lange=long taler=speech+PLURAL , | V talte=speak+PAST | T [ i=for-duration>for ] næsten=almost to=two timer=hour+PLURAL .
@@ -507,7 +540,9 @@ layers:
       not: som i_øvrigt afskyr > som afskyr i_øvrigt @adverb-before-verb / hvem i_øvrigt afskyr @word-for-this-sense(som,hvem) / i_øvrigt afskyr @word-needed(som)
     the-aside.3:
       say: S bjergvejen=mountain+road+DEFINITE | V er=be , | L2 som=as@extra-information | S2 du=you | X2 sikkert=probably:sikkert | V2 husker=remember , | C notorisk=notoriously lumsk=treacherous | T om=in:om vinteren=winter+DEFINITE .
-      also: L2 S2 X2 V2 , V S C T / S V C T , L2 S2 X2 V2 / T V S , L2 S2 X2 V2 , C
+      also:
+        - L2 S2 X2 V2 , V S C T / S V C T , L2 S2 X2 V2 / T V S , L2 S2 X2 V2 , C
+        - L2 S2 X2 V2 , V S T C / T V S C , L2 S2 X2 V2 / S , L2 S2 X2 V2 , V C T
       not: som du sikkert husker > som du husker sikkert @adverb-before-verb / som husker du sikkert @subject-before-verb / hvordan du sikkert husker @word-for-this-sense(som,hvordan)
     the-aside.4:
       say: S hendes=her lighed=resemblance med=with>to moren=mother+DEFINITE | V er=be – | L2@linker-first og=and@extra-information | S2 jeg=i | V2 overdriver=exaggerate | X2 ikke=not – | C ligefrem=really:ligefrem uhyggelig=uncanny .
@@ -564,7 +599,9 @@ near-misses:
         - V2 S2 X2 M2 , V S Vb C ~L2
     deciding-factor.4:
       say: M uden=without@were-it-not-with(uden) vores=our målmands=goalkeeper+POSSESSIVE bemærkelsesværdige=remarkable smidighed=agility | V ville=CONDITIONAL | S vi=we | Vb have=AUXILIARY tabt=lose-game+PARTICIPLE | O finalen=final-match+DEFINITE .
-      also: S V Vb O M
+      also:
+        - S V Vb O M
+        - S V M Vb O
     deciding-factor.5:
       say: L2 hvis=if@were-it-not-with(hvis_det_ikke_var_for) | S2 det=PLACEHOLDER | X2 ikke=not | V2 var=be+PAST | M2 for=for hans=his generthed=timidity , | V ville=CONDITIONAL | S alle=everyone | Vb kende=know:kende | O [ til=to>about ] hans=his anlæg=aptitude for=for musik=music .
       also:
@@ -573,7 +610,9 @@ near-misses:
       not: det ikke var > det var ikke @negation-before-verb-in-subclause / det ikke er @past-form-for-unreal / ikke var @word-needed(det)
     on-the-verge.1:
       say: S firmaet=company+DEFINITE | V var=be+PAST | C på=on randen=verge+DEFINITE@on-the-verge-with(på_randen_af) af=of [ et=INDEFINITE ] sammenbrud=collapse-noun , | L2 da=when-link:da | S2 en=INDEFINITE filantrop=philanthropist | V2 betalte=pay+PAST | O2 dets=its gæld=debt .
-      also: L2 S2 V2 O2 , V S C
+      also:
+        - L2 S2 V2 O2 , V S C
+        - L2 S V C , V2 S2 O2
       not: på randen af > til randen af / på rand af / på randen @fixed-expression(på_randen_af)
     on-the-verge.2:
       say: S disse=this+PLURAL floder=river+PLURAL | V vrimlede=teem+PAST | T engang=once-formerly>formerly | M med=with fisk=fish+PLURAL , | S2 som=RELATIVE | T2 nu=now | V2 er=be | C2 på=on randen=verge+DEFINITE@on-the-verge-with(på_randen_af) af=of udryddelse=extinction .
@@ -581,7 +620,9 @@ near-misses:
       also: (S V T / T V S) M , S2 (T2 V2-C2)
     on-the-verge.3:
       say: S jeg=i | V var=be+PAST | C på_nippet=verge:på_nippet@on-the-verge-with(på_nippet_til) | Vb til=to at=INFINITIVE irettesætte=rebuke | O min=my assistent=assistant , | L2 da=when-link:da | S2 jeg=i | V2 opdagede=notice:opdage+PAST | O2 min=my egen=own fejl=mistake .
-      also: L2 S2 V2 O2 , V S C Vb O
+      also:
+        - L2 S2 V2 O2 , V S C Vb O
+        - L2 S V C Vb O , V2 S2 O2 / S2 V2 O2 , L2 S V C Vb O
       not: til at irettesætte > at irettesætte @word-needed(til) / til irettesætte @word-needed(at) / til at irettesatte @verb-form-after(at,INFINITIVE)
     on-the-verge.4:
       say: T efter=after [ mange=many ] års=year+POSSESSIVE gisninger=conjecture+PLURAL | V er=be | S forskerne=scientist+PLURAL+DEFINITE | C på_nippet=verge:på_nippet@on-the-verge-with(på_nippet_til) | Vb til=to at=INFINITIVE opklare=unravel | O mysteriet=mystery+DEFINITE .
@@ -619,8 +660,9 @@ economy:
       notes: former-latter-with(førstnævnte,sidstnævnte) respectively-with(henholdsvis)
   sentences:
     leaving-out-repeats.1:
-      say: S nogle=some [ mennesker=people:mennesker ] | V finder=find | O lykken=happiness+DEFINITE | P i=in spontanitet=spontaneity | L2 [ og=and ] | S2 andre=other+PLURAL@repeat-left-out | P2 i=in en=INDEFINITE nøje=carefully:nøje planlagt=plan-verb+PARTICIPLE rutine=routine .
+      say: S nogle=some [ mennesker=people:mennesker ] | V finder=find | O lykken=happiness+DEFINITE | P i=in spontanitet=spontaneity | L2 og=and | S2 andre=other+PLURAL@repeat-left-out | P2 i=in en=INDEFINITE nøje=carefully:nøje planlagt=plan-verb+PARTICIPLE rutine=routine .
       clauses: 2=main
+      also: S V O P , S2 P2 ~L2
       not: andre i > anden i / andet i @plural-form / andre gør i @word-not-needed(gør)
     leaving-out-repeats.2:
       say: S min=my lillesøster=younger-sister | V har=have | O flair=knack | M for=for videnskab=science | L2 og=and | S2 jeg=i@repeat-left-out | M2@manner-after-subject for=for madlavning=cooking .
@@ -628,8 +670,9 @@ economy:
       also: S2 V O M2 L2 S M
       not: jeg for > mig for @subject-case(NOMINATIVE) / jeg gør for @word-not-needed(gør) / jeg @word-needed(for)
     leaving-out-repeats.3:
-      say: S den=DEFINITE første=first anmelder=critic | V kaldte=call-name+PAST | O romanen=novel+DEFINITE | C lyrisk=lyrical , | S2 den=DEFINITE anden=second@repeat-left-out | C2 sentimental=sentimental | L3 [ og=and ] | S3 den=DEFINITE tredje=third | C3 kedelig=tedious .
+      say: S den=DEFINITE første=first anmelder=critic | V kaldte=call-name+PAST | O romanen=novel+DEFINITE | C lyrisk=lyrical , | S2 den=DEFINITE anden=second@repeat-left-out | C2 sentimental=sentimental | L3 og=and | S3 den=DEFINITE tredje=third | C3 kedelig=tedious .
       clauses: 2=main 3=main
+      also: S V O C , S2 C2 , S3 C3 ~L3
     leaving-out-repeats.4:
       say: S vi=we | V afsatte=allot+PAST | O to=two timer=hour+PLURAL | M til=to præsentationen=presentation+DEFINITE | L2 og=and@repeat-left-out | O2@parallel-halves kun=only ti=ten minutter=minute+PLURAL | M2@parallel-halves til=to spørgsmål=question+PLURAL .
       clauses: 2=main
@@ -640,9 +683,11 @@ economy:
       also: L2 V2 O2 V S Vb O , L3 S3 V3 V3b
       not: valgte at lade_være > valgte ikke at / valgte at ikke @stand-in-word(lade_være) / valgte lade_være @word-needed(at)
     former-and-latter.1:
-      say: S jeg=i | V har=have | O en=INDEFINITE kat=cat og=and en=INDEFINITE hund=dog ; | S2 førstnævnte=former-first@former-latter-with(førstnævnte,sidstnævnte) | V2 [ er=be ] | C2 doven=lazy | L3 [ og=and ] | S3 sidstnævnte=latter | C3 energisk=energetic .
+      say: S jeg=i | V har=have | O en=INDEFINITE kat=cat og=and en=INDEFINITE hund=dog ; | S2 førstnævnte=former-first@former-latter-with(førstnævnte,sidstnævnte) | V2 [ er=be ] | C2 doven=lazy | L3 og=and | S3 sidstnævnte=latter | C3 energisk=energetic .
       clauses: 2=main 3=main
-      also: jeg har en hund og en kat; førstnævnte er energisk og sidstnævnte doven.
+      also:
+        - jeg har en hund og en kat; førstnævnte er energisk og sidstnævnte doven.
+        - S V O ; S2 V2 C2 , S3 C3 ~L3
     former-and-latter.2:
       say: S hovedbygningen=main+building+DEFINITE og=and annekset=annex+DEFINITE | V har=have | X@particle-before-focus(henholdsvis) henholdsvis=respectively@respectively-with(henholdsvis) | O tyve=twenty og=and tolv=twelve værelser=room+PLURAL .
       also:
@@ -662,7 +707,7 @@ economy:
         - deres datter og søn studerer henholdsvis antropologi og zoologi.
       not: studerer henholdsvis > henholdsvis studerer @verb-second / studerer forholdsvis @word-for-this-sense(henholdsvis,forholdsvis) / studerer henhold @respectively-with(henholdsvis)
     former-and-latter.5:
-      say: S vi=we | V overvejede=consider+PAST | O både=both træ=wood og=and stål=steel , | L2 men=but | S2 kun=only [ det=DEFINITE ] sidstnævnte=latter@former-latter-with(førstnævnte,sidstnævnte) | V2 var=be+PAST | C2 tilstrækkeligt=sufficiently holdbart=durable .
+      say: S vi=we | V overvejede=consider+PAST | O [ både=both ] træ=wood og=and stål=steel , | L2 men=but | S2 kun=only [ det=DEFINITE ] sidstnævnte=latter@former-latter-with(førstnævnte,sidstnævnte) | V2 var=be+PAST | C2 tilstrækkeligt=sufficiently holdbart=durable .
       clauses: 2=main
     story.1:
       say: S Tom=tom og=and Omar=omar | V deltog=take-part+PAST | O i=in suppekonkurrencen=soup+contest+DEFINITE , | S2 førstnævnte=former-first | M2@manner-after-subject selvsikkert=confidently | L3 og=and | S3 sidstnævnte=latter | M3@manner-after-subject ved_en_fejl=by-mistake .
@@ -714,28 +759,55 @@ the-last-word:
       clauses: 2=O 3=main
       not: det undskylder ikke > det ikke undskylder @negation-after-verb / det undskylder ingen @negation-with(ikke) / det gør ikke undskylde @word-not-needed(gør)
     conceding-then-returning.5:
-      say: X selvfølgelig=of-course@concede-return-with(selvfølgelig,men) | V havde=have+PAST | S vi=we | O [ vores=our ] betænkeligheder=qualm+PLURAL , | L2 men=but | S2 faktum=fact | V2 er=be>remain , | L3 at=that-clause | S3 planen=plan+DEFINITE | V3 lykkedes=succeed+PAST .
+      say: X selvfølgelig=of-course@concede-return-with(selvfølgelig,men) | V havde=have+PAST | S vi=we | O [ vores=our ] betænkeligheder=qualm+PLURAL , | L2 men=but | S2 faktum=fact | V2 er=be>remain , | L3 [ at=that-clause ] | S3 planen=plan+DEFINITE | V3 lykkedes=succeed+PAST .
       clauses: 2=main 3=C2
       also: S V X O , L2 S2 V2 , L3 S3 V3
     all-the-more.1:
-      say: S hendes=her succes=success | V er=be | C [ så=so-degree meget=much ] desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more bemærkelsesværdig=remarkable , | L2 fordi=because | S2 hun=she | X2 ikke=not | V2 havde=have+PAST | O2 nogen=anyone>nobody | V2b at=INFINITIVE efterligne=emulate .
+      say: S hendes=her succes=success | V er=be | C så=so-degree meget=much desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more bemærkelsesværdig=remarkable , | L2 fordi=because | S2 hun=she | X2 ikke=not | V2 havde=have+PAST | O2 nogen=anyone>nobody | V2b at=INFINITIVE efterligne=emulate .
       also:
         - L2 S2 X2 V2 O2 V2b , V S C
+        - hendes succes er desto mere bemærkelsesværdig, fordi hun ikke havde nogen at efterligne.
+        - hendes succes er så meget mere bemærkelsesværdig, fordi hun ikke havde nogen at efterligne.
+        - fordi hun ikke havde nogen at efterligne, er hendes succes desto mere bemærkelsesværdig.
+        - fordi hun ikke havde nogen at efterligne, er hendes succes så meget mere bemærkelsesværdig.
       not: desto mere > desto mest / desto meget / mere desto @fixed-expression(så_meget_desto_mere)
     all-the-more.2:
-      say: S stilheden=silence+DEFINITE | V var=be+PAST | C [ så=so-degree meget=much ] desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more foruroligende=unnerving , | L2 fordi=because | S2 huset=house+DEFINITE | V2 var=be+PAST | C2 fuldt=full af=of børn=child+PLURAL .
-      also: L2 S2 V2 C2 , V S C
+      say: S stilheden=silence+DEFINITE | V var=be+PAST | C så=so-degree meget=much desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more foruroligende=unnerving , | L2 fordi=because | S2 huset=house+DEFINITE | V2 var=be+PAST | C2 fuldt=full af=of børn=child+PLURAL .
+      also:
+        - L2 S2 V2 C2 , V S C
+        - stilheden var desto mere foruroligende, fordi huset var fuldt af børn.
+        - stilheden var så meget mere foruroligende, fordi huset var fuldt af børn.
+        - fordi huset var fuldt af børn, var stilheden desto mere foruroligende.
+        - fordi huset var fuldt af børn, var stilheden så meget mere foruroligende.
     all-the-more.3:
-      say: S jeg=i | V værdsætter=value-verb | O dit=your besøg=visit-noun | M [ så=so-degree meget=much ] desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more , | L2 fordi=because | S2 du=you | V2 har=have>be | C2 så=so-degree travlt=busy@fixed-expression(have_travlt) .
-      also: L2 S2 V2 C2 , V S O M
+      say: S jeg=i | V værdsætter=value-verb | O dit=your besøg=visit-noun | M så=so-degree meget=much desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more , | L2 fordi=because | S2 du=you | V2 har=have>be | C2 så=so-degree travlt=busy@fixed-expression(have_travlt) .
+      also:
+        - L2 S2 V2 C2 , V S O M
+        - jeg værdsætter dit besøg desto mere, fordi du har så travlt.
+        - jeg værdsætter dit besøg så meget mere, fordi du har så travlt.
+        - fordi du har så travlt, værdsætter jeg dit besøg desto mere.
+        - fordi du har så travlt, værdsætter jeg dit besøg så meget mere.
+        - S V M O , L2 S2 V2 C2
       not: desto mere > desto flere @word-for-this-sense(mere,flere) / desto mest / det mere @fixed-expression(så_meget_desto_mere)
     all-the-more.4:
-      say: S fejlen=mistake+DEFINITE | V er=be | C [ så=so-degree meget=much ] desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more ironisk=ironic , | L2 fordi=because | S2 den=it:den | V2 optræder=appear:optræde | P2 i=in en=INDEFINITE bog=book om=about nøjagtighed=accuracy .
-      also: L2 S2 V2 P2 , V S C / L2 S V2 P2 , V S2 C
+      say: S fejlen=mistake+DEFINITE | V er=be | C så=so-degree meget=much desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more ironisk=ironic , | L2 fordi=because | S2 den=it:den | V2 optræder=appear:optræde | P2 i=in en=INDEFINITE bog=book om=about nøjagtighed=accuracy .
+      also:
+        - L2 S2 V2 P2 , V S C / L2 S V2 P2 , V S2 C
+        - fejlen er desto mere ironisk, fordi den optræder i en bog om nøjagtighed.
+        - fejlen er så meget mere ironisk, fordi den optræder i en bog om nøjagtighed.
+        - fordi den optræder i en bog om nøjagtighed, er fejlen desto mere ironisk.
+        - fordi fejlen optræder i en bog om nøjagtighed, er den desto mere ironisk.
+        - fordi den optræder i en bog om nøjagtighed, er fejlen så meget mere ironisk.
       not: så meget desto mere > alt det mere / så mange desto mere @fixed-expression(så_meget_desto_mere) / så meget desto @word-needed(mere)
     all-the-more.5:
-      say: S vi=we | V har=have>need | M [ så=so-degree meget=much ] desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more | Vb brug_for=need | O dette=this bibliotek=library , | L2 fordi=because | X2@existence-with(der_er) der=PLACEHOLDER | X2b ikke=not | V2 er=be>exist | S2@existing-thing-after-verb andre=other+PLURAL | P2 i=in nærheden=vicinity+DEFINITE .
-      also: S V Vb O M , L2 X2 X2b V2 S2 P2 / L2 X2 X2b V2 S2 P2 , V S (M Vb-O)
+      say: S vi=we | V har=have>need | M så=so-degree meget=much desto=all-the-more@all-the-more-with(så_meget_desto_mere) mere=more | Vb brug_for=need | O dette=this bibliotek=library , | L2 fordi=because | X2@existence-with(der_er) der=PLACEHOLDER | X2b ikke=not | V2 er=be>exist | S2@existing-thing-after-verb andre=other+PLURAL | P2 i=in nærheden=vicinity+DEFINITE .
+      also:
+        - S V Vb O M , L2 X2 X2b V2 S2 P2 / L2 X2 X2b V2 S2 P2 , V S (M Vb-O)
+        - vi har desto mere brug for dette bibliotek, fordi der ikke er andre i nærheden.
+        - vi har så meget mere brug for dette bibliotek, fordi der ikke er andre i nærheden.
+        - vi har brug for dette bibliotek desto mere, fordi der ikke er andre i nærheden.
+        - fordi der ikke er andre i nærheden, har vi desto mere brug for dette bibliotek.
+        - fordi der ikke er andre i nærheden, har vi så meget mere brug for dette bibliotek.
     story.1:
       say: T ti=ten år=year+PLURAL efter=after sin=her:sin ankomst=arrive+VERBAL_NOUN til=to>in byen=town+DEFINITE | V inviterede=invite+PAST | S Mia=mia | O alle=all sine=her:sin venner=friend+PLURAL | P til=to middag=dinner .
     story.2:

@@ -277,11 +277,11 @@ notes:
   word-after-noun: $1 står efter det substantiv, det hører til.
   word-before-word: Når de bruges sammen, står $1 før $2.
   owner-before-thing: Først nævnes ejeren og så det, der ejes.
-  owner-after-thing: Først nævnes tingen, og så siges det, hvis den er.
+  owner-after-thing: Først nævnes tingen, og så siges det, hvem den tilhører.
   definite-known: $1 viser, at lytteren ved, hvilken person eller ting der er tale om.
   indefinite-new: $1 indfører nogen eller noget, som lytteren ikke kender endnu.
   definite-ending: Det er en endelse og ikke et selvstændigt ord, der viser, at der er tale om noget bestemt og kendt.
-  definite-for-general: Et substantiv, der betegner en hel slags eller et begreb i almindelighed, står i bestemt form.
+  definite-for-general: Et substantiv, der betegner en hel art eller et begreb i almindelighed, står i bestemt form.
   definite-repeated: Når substantivet er bestemt, markeres det ord, der beskriver det, også som bestemt.
   no-article: Et substantiv har ingen artikel, når det betegner en rolle, et stof eller en slags og ikke en bestemt ting.
   partitive-amount: $1 angiver en ubestemt mængde af noget og ikke det hele.
@@ -335,7 +335,7 @@ notes:
   position-noun: $1 betegner en placering og føjes til et substantiv for at sige, præcis hvor noget er.
   modifier-linker: $1 knytter en beskrivelse til det ord, den beskriver.
   possession-with: $1 forbinder en ejer med det, der ejes.
-  possessive-ending: En endelse på det, der ejes, viser, hvis det er.
+  possessive-ending: En endelse på det, der ejes, viser, hvem det tilhører.
   possessive-agrees: Ejestedordet retter sig efter det, der ejes.
   own-possessive: Når ejeren er subjekt i samme sætning, bruger man $1.
   ezafe-link: En bindevokal på substantivet knytter det til den beskrivelse eller ejer, der følger efter.
@@ -543,7 +543,7 @@ notes:
   not-so-much-with: $1 vejer to beskrivelser mod hinanden og vælger den ene fra til fordel for den mere præcise.
   double-negative: To nægtelser ophæver her hinanden og giver en forsigtig eller spids bekræftelse.
   understatement-with: $1 siger det tørt og lader lytteren forstå noget langt stærkere.
-  rhetorical-question: Dette spørgsmål venter ikke noget svar. Pointen er, at svaret giver sig selv.
+  rhetorical-question: Dette spørgsmål kræver ikke noget svar. Pointen er, at svaret giver sig selv.
   parallel-halves: De to halvdele er bygget ens, så de ord, der er forskellige, træder frem.
   formal-duty-with: I formelle tekster fastslår $1, hvad nogen har pligt til.
   formal-right-with: I formelle tekster fastslår $1, hvad nogen har ret til.
@@ -561,6 +561,6 @@ notes:
   repeat-left-out: Ord, der blot ville blive gentaget, udelades. Lytteren henter dem fra den anden halvdel.
   stand-in-word: $1 står i stedet for ord, der allerede er sagt, så de ikke skal gentages.
   former-latter-with: $1 viser tilbage til den første af to nævnte ting og $2 til den anden.
-  respectively-with: "$1 parrer to rækker i orden: den første med den første, den anden med den anden."
+  respectively-with: "$1 parrer to opremsninger led for led: den første med den første, den anden med den anden."
   concede-return-with: $1 indrømmer noget, og $2 vender tilbage til det, taleren egentlig vil sige.
   all-the-more-with: $1 fortæller, at en bestemt grund gør noget endnu stærkere, end det ellers ville være.

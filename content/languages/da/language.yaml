@@ -8,7 +8,7 @@ quotes: » «
 readings: none
 dictionary: da
 accepted-words: Novak Anki Premium instrumentalis konditionalis jussiv gerundium påhængt
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,whose-link,where-link: relative-word-first

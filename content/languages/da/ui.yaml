@@ -251,7 +251,7 @@ settings.theme.colourful: Farverigt
 settings.learning: Læring
 settings.speaking: Taleøvelser
 settings.readings: Udtale over ordene
-settings.typing: Skriv velkendte sætninger under repetition
+settings.typing: Skriv indlærte sætninger under repetition
 settings.listening: Lytteøvelser under repetition
 settings.tile-speech: Læs brikken op ved tryk
 settings.rate: Talehastighed

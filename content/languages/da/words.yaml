@@ -1064,7 +1064,7 @@ goalkeeper: en målmand
 goods: varer
 goose: en gås
 gourmet: en feinschmecker
-graduation: en afgangseksamen
+graduation: en dimission
 grass: græs (et)
 grievance: en utilfredshed
 guest: en gæst
@@ -1818,7 +1818,7 @@ ludicrous: latterlig
 lyrical: lyrisk
 magnanimous: storsindet
 magnificent: pragtfuld
-main: vigtigst
+main: hoved-
 married: gift
 meager: spinkel
 medieval: middelalderlig
