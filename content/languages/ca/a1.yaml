@@ -103,7 +103,9 @@ daily-life:
       not: avui > a avui @word-not-needed(a) / en avui @word-not-needed(en) / l'~ avui @word-not-needed(l')
     saying-when.3:
       say: S el=DEFINITE banc=bank | V obre=open | T a=at@time-marker(a) les=DEFINITE nou=nine .
-      also: (S T) V / T V S
+      also:
+        - (S T) V / T V S
+        - V T , S
       not: a les nou > en les nou @time-marker(a) / a nou @word-needed(les) / a la nou @article-agrees
     saying-when.4:
       say: T els=DEFINITE@time-marker(els) diumenges=sunday+PLURAL | V juguem=play+we | O a=at@verb-takes-preposition(jugar,a) futbol=soccer .
@@ -120,6 +122,7 @@ daily-life:
       not: del > de el @contraction(de,el) / al @fixed-expression(a_prop_de) / de @word-needed(el)
     saying-where.3:
       say: S les=DEFINITE claus=key | V són=be | P sobre=on@place-marker(sobre) la=DEFINITE taula=table .
+      also: V P , S
       not: són sobre la taula > és sobre la taula @verb-agrees / són la taula sobre @word-before-noun(sobre) / són sobre el taula @noun-gender(taula,FEMININE)
     saying-where.4:
       say: S el=DEFINITE gat=cat | V dorm=sleep | P sota=under@place-marker(sota) el=DEFINITE llit=bed .
@@ -255,7 +258,9 @@ family:
       not: no tenim > tenim no @negation-before-verb / no hem @word-for-this-sense(tenir,haver) / no tenir @verb-agrees
     whose-it-is.1:
       say: S aquesta=this | V és=be | C la=DEFINITE meva=my@possessive-agrees família=family .
-      also: C V S / V C ~S
+      also:
+        - C V S / V C ~S
+        - aquesta família és la meva.
       not: la meva > meva @word-needed(la) / el meu / la meu @possessive-agrees
     whose-it-is.2:
       say: S [ l'~=DEFINITE ] Omar=omar | V és=be | C el=DEFINITE marit=husband de=of@possession-with(de) [ la=DEFINITE ] Sara=sara .
@@ -269,6 +274,7 @@ family:
         - aquest paraigua és teu?
         - és teu, aquest paraigua?
         - aquest paraigua és el teu?
+        - és el teu, aquest paraigua?
       not: el teu > la teva @noun-gender(paraigua,MASCULINE) / teu @word-needed(el) / el teva @possessive-agrees
     whose-it-is.4:
       say: S la=DEFINITE seva=her@possessive-agrees mare=mother | V és=be | C infermera=nurse .
@@ -333,7 +339,7 @@ at-home:
       not: molt cansada > molt cansat @form-matches-speaker / molta cansada @word-never-changes(molt) / cansada molt @word-before-word(molt,cansada)
     what-is-there.1:
       say: V hi_ha=exist@existence-with(hi_ha) | O@existing-thing-after-verb un=INDEFINITE arbre=tree | P al=in+DEFINITE jardí=garden .
-      also: P V O
+      also: P V O / V P O
       not: hi_ha > ha / està / hi @existence-with(hi_ha)
     what-is-there.2:
       say: V hi_ha=exist@word-never-changes(hi_ha) | O@existing-thing-after-verb tasses=cup+PLURAL | P al=at+DEFINITE prestatge=shelf .
@@ -348,7 +354,7 @@ at-home:
       not: no hi_ha > hi_ha no @negation-before-verb / no ha / no està @absence-with(no_hi_ha)
     what-is-there.5:
       say: V hi_ha=exist@existence-with(hi_ha) | O@existing-thing-after-verb un=INDEFINITE ratolí=mouse | P a=in la=DEFINITE meva=my habitació=room !
-      also: P V O
+      also: P V O / V P O
     story.1:
       say: S el=DEFINITE pis=apartment de=of la=DEFINITE Mia=mia | V és=be | C bonic=nice , | L2 però=but | V2 no=not hi_ha=exist | O2 cadires=chair .
       clauses: 2=main
@@ -404,7 +410,9 @@ food:
       not: agrada el > agrades el @liked-thing-is-subject(agradar) / agrada @definite-for-general / agraden el @verb-agrees
     liking-things.3:
       say: E a=to la=DEFINITE meva=my filla=daughter | X no=not | Eb li=she>daughter@pronoun-repeats-noun(li) | V agraden=like@liked-thing-is-subject(agradar) | S les=DEFINITE verdures=vegetable .
-      also: S X Eb V E / E S X Eb V / X Eb V S , E
+      also:
+        - S X Eb V E / E S X Eb V / X Eb V S , E
+        - S X V E ~Eb
       not: agraden > agrada @liked-thing-is-subject(agradar) / agradar / agrades @verb-agrees
     liking-things.4:
       say: E ens=we | V agrada=like@liked-thing-is-subject(agradar) | S aquest=this restaurant=restaurant .
@@ -412,7 +420,9 @@ food:
       not: ens agrada > agradem / ens agradem @liked-thing-is-subject(agradar) / ens agraden @verb-agrees
     liking-things.5:
       say: E als=to+DEFINITE nens=child | Eb els=they>child@pronoun-repeats-noun(els) | V encanta=love:encantar@liked-thing-is-subject(encantar) | S el=DEFINITE gelat=ice-cream .
-      also: S Eb V E / E S Eb V / Eb V S , E
+      also:
+        - S Eb V E / E S Eb V / Eb V S , E
+        - S V E ~Eb
     wanting-and-ordering.1:
       say: V vull=want+i@want-with(voler) | O un=INDEFINITE entrepà=sandwich .
       not: vull > volo @stem-changes(voler) / voler @verb-agrees / vull a @verb-takes-direct-object(voler)
@@ -480,6 +490,7 @@ shopping:
       not: noves > nous / nova / nou @adjective-agrees
     what-kind.3:
       say: V té=have+you+POLITE | O una=INDEFINITE caixa=box gran=big@adjective-after-noun ?
+      also: té una gran caixa?
     what-kind.4:
       say: E li=she | V agrada=like | S el=DEFINITE vestit=dress vermell=red@adjective-after-noun .
       also: S E V
@@ -545,8 +556,8 @@ getting-to-know-you:
         - tu què estudies?
         - què estudies, tu?
     asking-what-who.2:
-      say: C com=how>what@fixed-expression(com_es_diu) | V es=REFLEXIVE diu=call-name:dir-se>name+be , | S [ vostè=you+POLITE>your+you ] ?
-      also: S C V
+      say: C com=how>what@fixed-expression(com_es_diu) | V es=REFLEXIVE diu=call-name:dir-se>name+be , | S@subject-after-verb [ vostè=you+POLITE>your+you ] ?
+      also: S , C V
     asking-what-who.3:
       say: C qui=who@question-word-first | V és=be | S aquella=that dona=woman alta=tall ?
       also: S , C V
@@ -585,7 +596,7 @@ getting-to-know-you:
       say: S la=DEFINITE meva=my germana_petita=younger-sister | X també=also | P@pronoun-before-verb hi=there:hi | V treballa=work , | L2 i=and | S2 la=DEFINITE seva=her cap=boss | V2 és=be | C2 molt=very estricta=strict !
       clauses: 2=main
     story.5:
-      say: C com=how>what | V es=REFLEXIVE diu=call-name:dir-se>name+be | S la=DEFINITE seva=your+POLITE germana_petita=younger-sister ?
+      say: C com=how>what | V es=REFLEXIVE diu=call-name:dir-se>name+be | S@subject-after-verb la=DEFINITE seva=your+POLITE germana_petita=younger-sister ?
     story.6:
       say: V es=REFLEXIVE diu=call-name:dir-se+she>her+name+be | C Mia=mia .
     story.7:
@@ -635,7 +646,7 @@ in-town:
       also: V (P T)
     going-and-coming.5:
       say: V vaig=go+i>walk+i | M a_peu=walk:anar_a_peu | P de=from@source-marker(de) l'~=DEFINITE estació=station | Pb a=to@destination-marker(a) l'~=DEFINITE oficina=office .
-      also: V (M P Pb) / P Pb V M
+      also: V (M P-Pb) / P Pb V M
     giving-instructions.1:
       say: V obri=open+IMPERATIVE+POLITE@command-form | O la=DEFINITE porta=door , | X [ si_us_plau=please ] .
       also: X , V O / V , X , O
@@ -708,7 +719,7 @@ free-time:
       say: S el=DEFINITE [ meu=my ] pare=father | X no=not | V sap=know>can@ability-with(saber) | Vb cantar=sing .
     being-able.5:
       say: V podem=can+we@skill-or-possibility(saber,poder) | Vb venir=come | T demà=tomorrow .
-      also: T V Vb
+      also: T V Vb / V T Vb
       not: podem venir > sabem venir @skill-or-possibility(saber,poder) / podem venim @one-verb-changes / podem de venir @word-not-needed(de)
     how-often.1:
       say: S [ en=DEFINITE ] Leo=leo | V viatja=travel@present-for-habit | T sovint=often .
@@ -720,7 +731,9 @@ free-time:
       not: cada dia > dia cada @word-before-noun(cada) / cada dies @number-takes-form(cada,SINGULAR) / cada el dia @word-not-needed(el)
     how-often.3:
       say: T de_vegades=sometimes | V mirem=watch+we@present-for-habit | O pel·lícules=movie antigues=old:antic .
-      also: V (T O)
+      also:
+        - V (T O)
+        - de vegades mirem antigues pel·lícules.
     how-often.4:
       say: S [ ella=she ] | T sempre=always | V escolta=listen@present-for-habit | O música=music | P al=in+DEFINITE cotxe=car .
       also: S V (T O) P / (P S) (T V) O / S V O P T

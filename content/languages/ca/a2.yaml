@@ -33,19 +33,22 @@ yesterday:
         - V (O T)
         - la setmana passada vam visitar un antic castell.
         - vam visitar un antic castell la setmana passada.
+        - vam visitar la setmana passada un antic castell.
       not: vam visitar > anem visitar @past-with(vam) / vam visitem @one-verb-changes / visitarem @tense-matches-time
     past-event.4:
       say: S [ en=DEFINITE ] Tom=tom | V va=PAST@past-with(va) comprar=buy | O bolets=mushroom frescos=fresh | P al=at+DEFINITE mercat=market .
       also: P , S V O / S V P O
     past-event.5:
       say: S els=DEFINITE carrers=street | V eren=be+IMPERFECT@imperfective-for-ongoing | C buits=empty | T durant=during la=DEFINITE tempesta=storm .
-      also: (T S) V C
+      also:
+        - (T S) V C
+        - T V C , S
     past-no-questions.1:
       say: X no=not@past-negation-with(no) | V@verb-after-negation vaig=PAST+i sentir=hear | O el=DEFINITE despertador=alarm-clock .
       not: no vaig sentir > vaig no sentir @negation-before-verb / no vaig sentit / no vaig sento @verb-form-after(vaig,INFINITIVE)
     past-no-questions.2:
       say: V has=PERFECT+you@tense-matches-time tancat=close>lock | O la=DEFINITE porta=door | M amb=with clau=key>lock | T aquest=this matí=morning ?
-      also: T V (O M) / V (O M) T
+      also: T V (O M) / V (O M T)
       not: has tancat > has tancar / has tanques @verb-form-after(has,PARTICIPLE) / tens tancat @auxiliary-forms-tense(haver,PERFECT)
     past-no-questions.3:
       say: S els=DEFINITE turistes=tourist | X no=not@past-negation-with(no) | V van=PAST trobar=find | O el=DEFINITE museu=museum .
@@ -104,7 +107,7 @@ plans:
       say: X probablement=probably | V arribarem=arrive+we+FUTURE@future-with(arribarem) | T a=at mitjanit=midnight .
       also: V X T / V T , X / T X V
     future-event.4:
-      say: V convidaràs=invite+you+FUTURE@future-with(-às) | O la=DEFINITE teva=your cap=boss | P a=to la=DEFINITE festa=party ?
+      say: V convidaràs=invite+you+FUTURE@future-with(-às) | O la=DEFINITE [ teva=your ] cap=boss | P a=to la=DEFINITE festa=party ?
       also: V P O
     future-event.5:
       say: S aquestes=this plantes=plant | V no=not sobreviuran=survive+FUTURE@future-with(sobreviuran) | M sense=without aigua=water .
@@ -116,10 +119,13 @@ plans:
       not: llogar > llogo @one-verb-changes / a llogar @word-not-needed(a) / de llogar @word-not-needed(de)
     planning-to.2:
       say: S [ la=DEFINITE ] Nina=nina | V té_previst=plan-verb@plan-with(tenir_previst) | Vb estudiar=study | P a_l'estranger=abroad | T l'~=DEFINITE any=year que_ve=next:que_ve .
-      also: (T S) V Vb P / S V Vb T P
+      also:
+        - (T S) V Vb P / S V Vb T P
+        - S V T Vb P
       not: estudiar > estudia / estudiarà @one-verb-changes / a estudiar @word-not-needed(a)
     planning-to.3:
-      say: V vols=want+you@want-with(voler) | Vb veure=see | O la=DEFINITE nova=new exposició=exhibition ?
+      say: V vols=want+you@want-with(voler) | Vb veure=see | O la/l'~=DEFINITE nova=new exposició=exhibition ?
+      also: vols veure l'exposició nova?
       not: veure > veus @one-verb-changes / a veure @word-not-needed(a) / vist @verb-form-after(voler,INFINITIVE)
     planning-to.4:
       say: V tenim_previst=plan-verb+we@plan-with(tenir_previst) | Vb passar=spend-time | O una=INDEFINITE setmana=week | P a=at la=DEFINITE costa=coast .
@@ -172,19 +178,28 @@ right-now:
       also:
         - P , S V O
         - en Tom està a la cuina fregint cebes.
+        - en Tom és a la cuina fregint cebes.
       not: està fregint > és fregint / fregint @progressive-with(estar) / està fregir @verb-form-after(estar,GERUND)
     in-progress.2:
       say: T [ ara=now ] | V estic=PROGRESSIVE+i@progressive-with(estar) esperant=wait+GERUND | P a=at l'~=DEFINITE entrada=entrance .
       also:
         - V (P T)
         - ara estic a l'entrada esperant.
+        - ara soc a l'entrada esperant.
+        - soc a l'entrada esperant, ara.
+        - estic a l'entrada esperant, ara.
+        - ara espero a l'entrada.
+        - espero a l'entrada, ara.
       not: estic esperant > soc esperant @progressive-with(estar) / estic espero / estic esperar @verb-form-after(estar,GERUND)
     in-progress.3:
       say: V està=PROGRESSIVE+you+POLITE@progressive-with(estar) fent_servir=use+GERUND | O la=DEFINITE impressora=printer , | T [ ara=now ] ?
       also: (T V) O
     in-progress.4:
       say: S els=DEFINITE nens=child | V estan=PROGRESSIVE@progressive-with(estar) nedant=swim+GERUND | P al=in+DEFINITE llac=lake .
-      also: els nens estan al llac nedant.
+      also:
+        - els nens estan al llac nedant.
+        - els nens són al llac nedant.
+        - P , S V
       not: estan nedant > està nedant @verb-agrees / estan nedants @word-never-changes(nedant) / són nedant @progressive-with(estar)
     in-progress.5:
       say: T [ ara=now ] | V estem=PROGRESSIVE+we@progressive-with(estar) fent=make+GERUND>pack | O les=DEFINITE maletes=suitcase .
@@ -286,7 +301,7 @@ gifts-and-messages:
       not: i el > i la / i els @word-agrees-with(el,sobre) / i l'~ @form-by-next-sound(el)
     him-her-them.4:
       say: T ahir=yesterday | O els=they@pronoun-before-verb | V vam=PAST+we veure=see | P a=at la=DEFINITE galeria=gallery .
-      also: O V (P T)
+      also: O V (P T) / T , P , O V
     him-her-them.5:
       say: T ara=now | O em=i@pronoun-before-verb | V sents=hear+you>can+hear+you | M bé=well>clearly ?
       also: O V (M T)
@@ -341,7 +356,9 @@ choosing:
       not: més còmoda que > més còmode que @adjective-agrees / més còmoda com @than-with(que) / còmoda que @word-needed(més)
     comparing-two.3:
       say: T avui=today | S el=DEFINITE trànsit=traffic | V està=be:estar | C pitjor=bad+COMPARATIVE@comparative-with(pitjor) | M que=than ahir=yesterday .
-      also: S (T V) C M / S V C T M
+      also:
+        - S (T V) C M / S V C T M
+        - T V C S M / S V C M , T
       not: pitjor que > més pitjor que @word-not-needed(més) / pitjor com / pitjor d'~ @than-with(que)
     comparing-two.4:
       say: S [ tu=you ] | V condueixes=drive+you | M amb=with més=more@comparative-with(més) compte=attention:el_compte>carefully | Mb que=than el=DEFINITE teu=your marit=husband .
@@ -354,9 +371,10 @@ choosing:
         - C P V S
         - V C P ~S
         - aquest pont és el més antic del país.
+        - V S C P
       not: més antic > molt antic @superlative-with(el_més) / el més antic @word-not-needed(el) / més antiga @adjective-agrees
     most-and-equal.2:
-      say: S [ la=DEFINITE ] Nina=nina | V és=be | C tan=as@equality-with(tan_…_com) alta=tall | M@standard-after-adjective com=as el=DEFINITE seu=her germà_gran=older-brother .
+      say: S [ la=DEFINITE ] Nina=nina | V és=be | C tan=as@equality-with(tan_…_com) alta=tall | M@standard-after-adjective com=as el=DEFINITE [ seu=her ] germà_gran=older-brother .
       not: tan alta com > tan alta que @fixed-pair(tan,com) / tant alta com @word-for-this-sense(tan,tant) / tan alt com @adjective-agrees
     most-and-equal.3:
       say: S quin=which dia=day | E li=you+POLITE | V va=go>be | M més=most@superlative-with(més) bé=well>convenient ?
@@ -416,12 +434,14 @@ health:
       not: hem de demanar > tenim que demanar @necessity-with(haver_de) / hem de demanem @one-verb-changes / hem demanar @word-needed(de)
     must-do.5:
       say: S tots=all els=DEFINITE visitants=visitor | V s'~=REFLEXIVE han=must@necessity-with(haver_de) de=must+PART | Vb rentar=wash | O les=DEFINITE mans=hand | M amb=with sabó=soap .
-      also: S V Vb M O
+      also:
+        - S V Vb M O
+        - els visitants s'han de rentar tots les mans amb sabó.
     giving-advice.1:
       say: V hauries=should+you@advice-with(hauries_de) d'~=should+PART | Vb anar=go | P al=to+DEFINITE dentista=dentist .
       not: d'~ anar > anar @word-needed(de) / que anar @advice-with(hauries_de) / de vas @one-verb-changes
     giving-advice.2:
-      say: V s'~=REFLEXIVE hauria=should+you+POLITE@advice-with(hauria_de) de=should+PART | Vb posar=put | O [ una_mica=a-little>some de=of ] gel=ice | P al=at+DEFINITE turmell=ankle .
+      say: V [ s'~=REFLEXIVE ] hauria=should+you+POLITE@advice-with(hauria_de) de=should+PART | Vb posar=put | O [ una_mica=a-little>some de=of ] gel=ice | P al=at+DEFINITE turmell=ankle .
       also: V Vb P O
     giving-advice.3:
       say: S [ l'~=DEFINITE ] Omar=omar | V no=not hauria=should@advice-with(hauria_de) de=should+PART | Vb carregar=carry:carregar | O mobles=furniture pesants=heavy .
@@ -492,11 +512,14 @@ explaining-yourself:
       also:
         - S2 V2 C2 , L2 S V C
         - el pis és bonic, malgrat el carrer sorollós.
+        - S V C , L2 S2 , C2 ~V2
       not: però > sinó @word-for-this-sense(però,sinó) / per / malgrat @contrast-with(però)
     but-so.2:
       say: S l'~=DEFINITE ascensor=elevator | V no=not funciona=work-function , | L2 o_sigui_que=so:o_sigui_que@consequence-with(o_sigui_que) | V2 fes_servir=use+IMPERATIVE | O2 les=DEFINITE escales=stairs .
       clauses: 2=main
-      also: V S , L2 V2 O2
+      also:
+        - V S , L2 V2 O2
+        - (S V) ; V2 O2 ~L2
     but-so.3:
       say: V vaig=PAST+i trucar=call | T dues_vegades=twice , | L2 però=but@contrast-with(però) | S2 [ vostè=you+POLITE ] | V2 no=not va=PAST contestar=answer .
       clauses: 2=main
@@ -567,7 +590,7 @@ travel:
       also: T V M P / V (P M T)
       not: al poble amb barca > al poble de barca @means-marker(amb) / el poble amb barca @destination-marker(a) / a el poble amb barca @contraction(a,el)
     polite-requests.1:
-      say: R em=i | V podria=can+you+POLITE+CONDITIONAL@request-with(podria) | Vb portar=bring | O la=DEFINITE carta=menu , | X [ si_us_plau=please ] ?
+      say: R [ em=i ] | V podria=can+you+POLITE+CONDITIONAL@request-with(podria) | Vb portar=bring | O la=DEFINITE carta=menu , | X [ si_us_plau=please ] ?
       also: X , R V Vb O / R V Vb , X , O / R V , X , Vb O
       not: podria portar > podries portar @form-matches-listener / podria porti @one-verb-changes / podria de portar @word-not-needed(de)
     polite-requests.2:
@@ -625,22 +648,29 @@ experiences:
   sentences:
     ever-never.1:
       say: V ha=PERFECT+you+POLITE viscut=live | T mai=ever:mai@experience-with(mai) | P a_l'estranger=abroad ?
-      also: T V P / V P , T
+      also:
+        - V P , T
+        - ha mai viscut a l'estranger?
       not: ha viscut > ha viure @verb-form-after(ha,PARTICIPLE) / té viscut @auxiliary-forms-tense(haver,PERFECT) / has viscut @form-matches-listener
     ever-never.2:
       say: X no=not | V he=PERFECT+i vist=see | T mai=never@negation-around-verb(no,mai) | O un=INDEFINITE elefant=elephant salvatge=wild .
       also:
         - T X V O / X V O T
         - T V O ~X
+        - no he mai vist un elefant salvatge.
       not: no he vist mai > he vist mai @negation-around-verb(no,mai) / no he veure mai @verb-form-after(he,PARTICIPLE) / he no vist mai @negation-before-verb
     ever-never.3:
       say: S [ en=DEFINITE ] Tom=tom | V ha=PERFECT guanyat=win | T mai=ever:mai@experience-with(mai) | O un=INDEFINITE concurs=competition de=of cuina=cooking ?
-      also: V T O , S / V T S O / S T V O / S V O T
+      also:
+        - V T O , S / V T S O / S V O , T
+        - en Tom ha mai guanyat un concurs de cuina?
+        - ha mai guanyat un concurs de cuina, en Tom?
     ever-never.4:
       say: X no=not | V hem=PERFECT+we estat=be | T mai=never@negation-around-verb(no,mai) | P al=at+DEFINITE desert=desert .
       also:
         - T X V P / X V P T
         - T V P ~X
+        - no hem mai estat al desert.
       not: no hem estat > hem estat @negation-around-verb(no,mai) / no hem estats @word-never-changes(estat) / no hem estar @verb-form-after(hem,PARTICIPLE)
     ever-never.5:
       say: V heu=PERFECT+you-plural menjat=eat | T alguna_vegada=ever@experience-with(alguna_vegada) | O peix=fish cru=raw ?
@@ -651,17 +681,23 @@ experiences:
       not: ja he pagat > ja pagat @word-needed(he) / ja he pagar @verb-form-after(he,PARTICIPLE) / ja pagat he @word-before-word(he,pagat)
     already-still-yet.2:
       say: S els=DEFINITE nens=child | T encara=still@still-with(encara) | V dormen=sleep>be+asleep+sleep | P a_dalt=upstairs .
-      also: S V (T P) / P , S T V
+      also:
+        - S V (T P) / P , S T V
+        - T V P , S / S , P , T V
     already-still-yet.3:
       say: T encara=yet@not-yet-with(encara_no) | V no=not hem=PERFECT+we rebut=receive | O la=DEFINITE seva=your+POLITE carta=letter .
-      also: V (T O)
+      also:
+        - V (T O)
+        - no hem encara rebut la seva carta.
       not: encara no hem > no encara hem @word-before-word(encara,no) / encara hem no @negation-before-verb / encara res hem @not-yet-with(encara_no)
     already-still-yet.4:
       say: T encara=still@still-with(encara) | V treballes=work+you | P a=at>for la=DEFINITE mateixa=same empresa=company ?
       also: V (T P)
     already-still-yet.5:
       say: S l'~=DEFINITE avió=plane de=from Tòquio=tokyo | T encara=yet@not-yet-with(encara_no) | V no=not ha=PERFECT aterrat=land-verb .
-      also: S V T / (T V) S
+      also:
+        - S V T / (T V) S
+        - l'avió de Tòquio no ha encara aterrat.
       not: encara no ha > no encara ha @word-before-word(encara,no) / encara ha no @negation-before-verb / encara no han @verb-agrees
     story.1:
       say: V ha=PERFECT+you+POLITE tocat=play-music | T mai=ever:mai | O algun=some instrument_musical=musical-instrument ?
@@ -669,7 +705,7 @@ experiences:
       say: T encara=still | V tinc=have+i | O un=INDEFINITE violí=violin , | L2 però=but | V2 no=not he=PERFECT+i tocat=play-music | T2 mai=never | M2 sense=without la=DEFINITE meva=my dona=wife .
       clauses: 2=main
     story.3:
-      say: T aquell=that vespre=evening , | S l'~=DEFINITE Omar=omar | V va=PAST tocar=play-music | P al=in+DEFINITE jardí=garden | O la=DEFINITE cançó=song preferida=favorite d'~=of ella=she>her .
+      say: T aquell=that vespre=evening , | S l'~=DEFINITE Omar=omar | V va=PAST tocar=play-music | P al=in+DEFINITE jardí=garden | O@long-phrase-last la=DEFINITE cançó=song preferida=favorite d'~=of ella=she>her .
     story.4:
       say: S el=DEFINITE senyor_Silva=mr-silva | V va=PAST escoltar=listen | M en=in silenci=silence | L2 i=and | T2 després=then | V2 va=PAST desaparèixer=disappear | P2 dins_de=into casa=house .
       clauses: 2=main
@@ -721,7 +757,10 @@ opinions:
       clauses: 2=O
     when-it-happens.1:
       say: V em=REFLEXIVE relaxo=relax+i | L2 quan=when-link@when-with(quan) | V2 escolto=listen+i | O2 música=music .
-      also: L2 V2 O2 , V
+      also:
+        - L2 V2 O2 , V
+        - em relaxo escoltant música.
+        - escoltant música em relaxo.
       not: quan escolto > quant escolto @word-for-this-sense(quan,quant) / quan escoltar / quan escoltant @verb-agrees
     when-it-happens.2:
       say: S aquesta=this carretera=road | V és=be | C perillosa=dangerous | L2 quan=when-link@when-with(quan) | V2 plou=rain-verb .

@@ -15,6 +15,7 @@ people-and-things:
     one-who-does.1:
       say: V conec=know-person+i | O un=INDEFINITE mecànic=mechanic | S2 que=RELATIVE@relative-with(que) | V2 arregla=repair | O2 motos=motorcycle antigues=old:antic .
       clauses: 2=in-O
+      also: conec un mecànic que arregla antigues motos.
       not: que > qui @word-for-this-sense(que,qui) / què @word-for-this-sense(que,què) / quin @relative-with(que)
     one-who-does.2:
       say: S la=DEFINITE dona=woman | S2 que=RELATIVE@relative-with(que) | V2 viu=live | P2 a_dalt=upstairs | V és=be | C arquitecta=architect+FEMININE .
@@ -29,6 +30,7 @@ people-and-things:
         - V C S2 V2 P2 ~S
         - aquest ferri és el que va a l'illa?
         - és aquest ferri el que va a l'illa?
+        - V C S2 V2 P2 , S
     one-who-does.4:
       say: V necessitem=need+we | O voluntaris=volunteer | S2 que=RELATIVE@relative-with(que) | V2 parlin=speak+SUBJUNCTIVE@subjunctive-for-unreal | O2 dues=two llengües=language | M2 amb_fluïdesa=fluently .
       clauses: 2=in-O
@@ -68,7 +70,7 @@ people-and-things:
       say: V pregunta=ask+she | R al=to+DEFINITE senyor_Silva=mr-silva , el=DEFINITE veí=neighbor | S2 que=RELATIVE | V2 s'~=REFLEXIVE adona=notice | O2 de=of tot=everything .
       clauses: 2=in-R
     story.3:
-      say: V conec=know-person+i | O una=INDEFINITE lladre=thief | S2 que=RELATIVE | V2 roba=steal | O2 coses=thing suaus=soft i=and calentones=warm .
+      say: V conec=know-person+i | O una=INDEFINITE lladre=thief | S2 que=RELATIVE | V2 roba=steal | O2 coses=thing suaus=soft i=and calentes=warm .
       clauses: 2=in-O
     story.4:
       say: P al=in+DEFINITE seu=his soterrani=basement , | S tres=three gatets=kitten diminuts=tiny | V dormen=sleep | Pb sobre=on els=DEFINITE guants=glove .
@@ -117,14 +119,14 @@ arrangements:
       also: S2 V P L2 V2 O2 / S2 , L2 V2 O2 , V P / L2 V2 O2 , S2 V P / V P L2 S2 V2 O2
       not: aconsegueix > aconsegueixi @verb-form-after(si,INDICATIVE) / aconseguiria / aconseguir @verb-form-after(si,PRESENT)
     real-condition.5:
-      say: R em=i | V poden=can+they | Vb tornar=return>get | O els=DEFINITE diners=money>refund | L2 si=if@condition-with(si) | S2 les=DEFINITE sandàlies=sandal | V2 no=not [ em=i ] van_bé=fit ?
+      say: R [ em=i ] | V poden=can+they | Vb tornar=return>get | O els=DEFINITE diners=money>refund | L2 si=if@condition-with(si) | S2 les=DEFINITE sandàlies=sandal | V2 no=not [ em=i ] van_bé=fit ?
       also: L2 (S2 V2) , R V Vb O / R V Vb O L2 V2 S2
     exception-or-requirement.1:
       say: X no=not | R et=you | V trucaré=call+i+FUTURE , | L2 tret_que=unless@unless-with(tret_que) | V2 sigui=be+it+SUBJUNCTIVE | C2 urgent=urgent .
       also: L2 V2 C2 , X R V
       not: sigui > és / serà / ser @verb-form-after(tret_que,SUBJUNCTIVE)
     exception-or-requirement.2:
-      say: V pots=may-allowed+you | Vb agafar=take>borrow | O la=DEFINITE meva=my furgoneta=van , | L2 sempre_que=as-long-as@as-long-as-with(sempre_que) | V2 condueixis=drive+you+SUBJUNCTIVE | M2 amb_compte=carefully .
+      say: V pots=may-allowed+you | Vb agafar=take>borrow | O la=DEFINITE [ meva=my ] furgoneta=van , | L2 sempre_que=as-long-as@as-long-as-with(sempre_que) | V2 condueixis=drive+you+SUBJUNCTIVE | M2 amb_compte=carefully .
       also: L2 V2 M2 , V Vb O
       not: condueixis > conduir / conduint / conduiries @verb-form-after(sempre_que,SUBJUNCTIVE)
     exception-or-requirement.3:
@@ -183,7 +185,7 @@ what-happened:
       also: L2 V2 O2 , S V P / S , L2 V2 O2 , V P / L2 S V2 O2 , V P
       not: jugava > juga @tense-matches-time / jugat / jugar @form-needed(IMPERFECT)
     background-and-event.3:
-      say: V travessàvem=cross+we+IMPERFECT@background-and-event(travessàvem,es_va_parar) | O el=DEFINITE pont=bridge | L2 quan=when-link | V2 es=REFLEXIVE va=PAST parar=stop | S2 el=DEFINITE motor=engine .
+      say: V travessàvem=cross+we+IMPERFECT@background-and-event(travessàvem,es_va_parar) | O el=DEFINITE pont=bridge | L2 quan=when-link | V2 [ es=REFLEXIVE ] va=PAST parar=stop | S2 el=DEFINITE motor=engine .
       also: L2 (V2 S2) , V O / V O L2 S2 V2
     background-and-event.4:
       say: L2 mentre=while | S2 tothom=everyone | V2 dormia=sleep+IMPERFECT@background-and-event(dormia,va_entrar) , | S un=INDEFINITE lladre=burglar | V va=PAST entrar=enter | P a=to [ la=DEFINITE ] casa=house .
@@ -247,7 +249,10 @@ goals:
       not: per obrir > obrir / perquè obrir @purpose-with(per) / per obrint @verb-form-after(per,INFINITIVE)
     own-purpose.2:
       say: V faig=do+i | O ioga=yoga | L2 per=so-that:per@purpose-with(per) | V2 reduir=reduce+INFINITIVE | O2 l'~=DEFINITE estrès=stress .
-      also: L2 V2 O2 , V O
+      also:
+        - L2 V2 O2 , V O
+        - faig ioga per a reduir l'estrès.
+        - per a reduir l'estrès, faig ioga.
       not: per reduir > per redueixo / per reduït @verb-form-after(per,INFINITIVE) / a reduir @purpose-with(per)
     own-purpose.3:
       say: S [ la=DEFINITE ] Nina=nina | V estudia=study | M de_valent=hard-adv | L2 per=so-that:per@purpose-with(per) | V2 aconseguir=get+INFINITIVE | O2 una=INDEFINITE beca=scholarship .
@@ -312,6 +317,7 @@ passing-it-on:
     reporting-statements.1:
       say: S [ la=DEFINITE ] Sara=sara | V va=PAST dir=say | L2 que=that-clause | V2 estava=be:estar+she+IMPERFECT@reported-tense-shifts | C2 esgotada=exhausted .
       clauses: 2=O
+      also: V S L2 V2 C2
       not: que estava > estava @word-needed(que) / que estant @form-needed(IMPERFECT) / de que estava @word-not-needed(de)
     reporting-statements.2:
       say: S el=DEFINITE propietari=landlord | R em=i | V va=PAST dir=tell | L2 que=that-clause | S2 el=DEFINITE lloguer=rent-noun | V2 incloïa=include+IMPERFECT@reported-tense-shifts | O2 [ l'~=DEFINITE ] electricitat=electricity .
@@ -329,6 +335,7 @@ passing-it-on:
     reporting-statements.5:
       say: S la=DEFINITE companyia_aèria=airline | V va=PAST anunciar=announce | L2 que=that-clause | S2 el=DEFINITE vol=flight | V2 arribaria=arrive+CONDITIONAL>be+arrive@reported-tense-shifts | M2 amb_retard=late .
       clauses: 2=O
+      also: S V L2 V2 M2 S2
       not: arribaria > arribi / arribés / arribar @form-needed(CONDITIONAL)
     question-inside.1:
       say: V sap=know+you+POLITE | P2 on=where@indirect-question-with(on) | V2 és=be | S2 la=DEFINITE farmàcia=pharmacy més=most propera=near-adj ?
@@ -343,13 +350,14 @@ passing-it-on:
     question-inside.3:
       say: V no=not recordo=remember+i | M2 quant=how-much@indirect-question-with(quant) | V2 costa=cost | S2 l'~=DEFINITE assegurança=insurance .
       clauses: 2=O
+      also: S2 , V M2 V2
       not: quant costa > quan costa @word-for-this-sense(quant,quan) / quanta costa @word-never-changes(quant) / quant costar @verb-agrees
     question-inside.4:
       say: S la=DEFINITE professora=professor+FEMININE | V va=PAST explicar=explain | M2 per_què=why@indirect-question-with(per_què) | V2 havia=PAST_PERFECT fracassat=fail | S2 l'~=DEFINITE experiment=experiment .
       clauses: 2=O
       also: S V M2 S2 V2
     question-inside.5:
-      say: V podria=can+you+POLITE+CONDITIONAL | Vb comprovar=check | L2 si=whether@indirect-question-with(si) | V2 ha=PERFECT arribat=arrive | S2 el=DEFINITE meu=my paquet=package ?
+      say: V podria=can+you+POLITE+CONDITIONAL | Vb comprovar=check | L2 si=whether@indirect-question-with(si) | V2 ha=PERFECT arribat=arrive | S2 el=DEFINITE [ meu=my ] paquet=package ?
       clauses: 2=O
       also: V Vb L2 S2 V2
     story.1:
@@ -415,6 +423,9 @@ at-work:
         - la Sara treballa en aquesta clínica des de fa sis anys.
         - la Sara treballa des de fa sis anys en aquesta clínica.
         - des de fa sis anys, la Sara treballa en aquesta clínica.
+        - T V S P
+        - la Sara, des de fa sis anys, treballa en aquesta clínica.
+        - la Sara treballa en aquesta clínica fa sis anys.
       not: fa > fan @word-never-changes(fa) / per / des_de @since-with(fa_…_que)
     how-long-since.2:
       say: T quant_de_temps=how-long fa=ago@since-with(fa_…_que) que=LINKER | V és=be+you+POLITE@present-for-continuing | C periodista=journalist ?
@@ -504,7 +515,7 @@ then-and-now:
       say: L2 quan=when-link>after | S2 ella=she | V2 va=PAST morir=die , | V va=PAST+he deixar=stop-doing | Vb d'~=LINKER anar=go | P ~-hi=there:hi | L3 i=and | V3 es=REFLEXIVE va=PAST quedar=become:quedar-se | C3 molt=very sol=lonely .
       clauses: 3=main
     story.3:
-      say: T un=one diumenge=sunday , | S l'~=DEFINITE Omar=omar | O l'~=he | P@pronoun-before-verb hi=there:hi | V porta=take-somewhere | L2 i=and | V2 comença=start | V2b a=to tocar=play-music | O2 la=DEFINITE cançó=song preferida=favorite d'~=of ella=she>her .
+      say: T un=one diumenge=sunday , | S l'~=DEFINITE Omar=omar | O l'~=he | P@pronoun-before-verb hi=there:hi | V porta=take-somewhere | L2 i=and | V2 comença=start | V2b a=to tocar=play-music | O2@object-after-verb la=DEFINITE cançó=song preferida=favorite d'~=of ella=she>her .
       clauses: 2=main
     story.4:
       say: S la=DEFINITE filleta=daughter+small de=of l'~=DEFINITE Omar=omar | V agafa=grab | O les=DEFINITE mans=hand del=of+DEFINITE senyor_Silva=mr-silva , | L2 i=and | S2 tots_dos=both>they | V2 ballen=dance .
@@ -538,33 +549,50 @@ the-news:
   sentences:
     what-was-done.1:
       say: S el=DEFINITE pont=bridge vell=old | V va=PAST quedar=remain>PASSIVE@passive-with(quedar) malmès=damage-verb+PARTICIPLE | E per=by@agent-with(per) la=DEFINITE tempesta=storm .
-      also: el vell pont va quedar malmès per la tempesta.
+      also:
+        - el vell pont va quedar malmès per la tempesta.
+        - la tempesta va malmetre el pont vell.
+        - la tempesta va malmetre el vell pont.
       not: malmès per > malmesa per @adjective-agrees / malmetre per @form-needed(PARTICIPLE) / malmès per_a @agent-with(per)
     what-was-done.2:
       say: S dos=two homes=man | V van=PAST ser=PASSIVE@passive-with(ser) detinguts=arrest+PARTICIPLE | T ahir=yesterday | P a=at la=DEFINITE frontera=border .
-      also: S V P T / T S V P / T V (S P) / (T P) (S V) / V S (T P)
+      also:
+        - S V P T / T S V P / T V (S P) / (T P) (S V) / V S (T P)
+        - S T V P / P S V T / P V S T
+        - ahir van detenir dos homes a la frontera.
+        - van detenir dos homes a la frontera ahir.
+        - van detenir dos homes ahir a la frontera.
+        - ahir a la frontera van detenir dos homes.
       not: ser detinguts > ser detingut @adjective-agrees / ser detenir @form-needed(PARTICIPLE) / són detinguts @one-verb-changes
     what-was-done.3:
       say: S la=DEFINITE biblioteca=library | V es=PASSIVE@passive-with(es) reconstruirà=rebuild+FUTURE | T l'~=DEFINITE any=year que_ve=next:que_ve .
-      also: T (S V) / V S T / S T V
+      also: T (S V) / V (S T) / S T V
     what-was-done.4:
       say: V@verb-before-new-subject s'~=PASSIVE@passive-with(es) ha=PERFECT descobert=discover | S una=INDEFINITE aranya=spider rara=rare | P en=in una=INDEFINITE cova=cave .
       also:
         - (P V) S / S V P
         - s'ha descobert una rara aranya en una cova.
+        - en una cova s'ha descobert una rara aranya.
+        - han descobert una aranya rara en una cova.
+        - en una cova han descobert una aranya rara.
+        - han descobert en una cova una aranya rara.
+        - han descobert una rara aranya en una cova.
       not: s'~ ha descobert > s'~ han descobert @verb-agrees / es ha descobert @form-by-next-sound(s') / s'~ ha descobrir @verb-form-after(ha,PARTICIPLE)
     what-was-done.5:
       say: X no=not | Xb@pronoun-before-verb se=IMPERSONAL@passive-with(se) | O ~'ns=we | V@verb-after-clitics va=PAST advertir=warn | M dels=of+DEFINITE>about riscos=risk .
     people-in-general.1:
       say: P a=in l'~=DEFINITE Índia=india | V es=IMPERSONAL>people@people-in-general-with(es) cuina=cook | M amb=with moltes=many espècies=spice diferents=different .
-      also: V M P
+      also:
+        - V (M P)
+        - a l'Índia cuinen amb moltes espècies diferents.
+        - cuinen amb moltes espècies diferents, a l'Índia.
       not: es cuina > es cuinen @form-needed(SINGULAR) / és cuina @word-for-this-sense(es,és) / es cuinar @form-needed(THIRD_PERSON)
     people-in-general.2:
       say: S la=DEFINITE gent=people@people-in-general-with(la_gent) | V malbarata=waste | O una=INDEFINITE quantitat=amount enorme=huge de=of menjar=food .
       also: la gent malbarata una enorme quantitat de menjar.
       not: la gent malbarata > gent malbarata @definite-for-general / els gent malbarata @article-agrees / la gent malbaratar @verb-agrees
     people-in-general.3:
-      say: V no=not t'~=REFLEXIVE has=should+you>should+one-general@people-in-general-with(tu) de=should+PART | Vb creure=believe | O tots=all>every els=DEFINITE titulars=headline .
+      say: V no=not [ t'~=REFLEXIVE ] has=should+you>should+one-general@people-in-general-with(tu) de=should+PART | Vb creure=believe | O tots=all>every els=DEFINITE titulars=headline .
     people-in-general.4:
       say: M com=how | V se=IMPERSONAL>people@people-in-general-with(se) celebra=celebrate | T normalment=normally | S un=INDEFINITE casament=wedding , | P aquí=here ?
       also: M V (T S P) / P M V (T S) / T , M V (S P) / (P T) M V S
@@ -610,8 +638,10 @@ guessing:
         - deure → dec, deus, deu, devem, deveu, deuen
   sentences:
     what-may-be.1:
-      say: X potser=perhaps>may+perhaps@possibility-with(potser) | S les=DEFINITE claus=key | V són=be | P a=in la=DEFINITE teva=your motxilla=backpack .
-      also: S X V P / S V P , X / X V P , S
+      say: X potser=perhaps>may+perhaps@possibility-with(potser) | S les=DEFINITE claus=key | V són=be | P a=in la=DEFINITE [ teva=your ] motxilla=backpack .
+      also:
+        - S X V P / S V P , X / X V P , S
+        - S V X P
       not: són > siguin @verb-form-after(potser,INDICATIVE) / ser / és @verb-agrees
     what-may-be.2:
       say: V pot=may@possibility-with(pot_ser_que) ser=be | L2 que=that-clause | V2 tingui=have+you+POLITE+SUBJUNCTIVE | O2 una=INDEFINITE infecció=infection lleu=mild .
@@ -628,13 +658,16 @@ guessing:
       say: X potser=perhaps>may+perhaps@possibility-with(potser) | V no=not arribarem=reach+we+FUTURE | P al=to+DEFINITE port=harbor | T abans_de=before la=DEFINITE posta_de_sol=sunset .
       also: X V T P / (T X) V P
     must-or-seems.1:
-      say: V deu=must-deduction+you+POLITE@deduction-with(deure) | Vb estar=be:estar | C molt=very orgullosa=proud | M de=of la=DEFINITE seva=your+POLITE filla=daughter .
-      not: deu estar > deu de estar @word-not-needed(de) / deu està @one-verb-changes / deus estar @form-matches-listener
+      say: V deu=must-deduction+you+POLITE@deduction-with(deure) | Vb estar=be:estar | C molt=very orgullosa=proud | M de=of la=DEFINITE [ seva=your+POLITE ] filla=daughter .
+      not: deu estar > deu d'~ estar @word-not-needed(de) / deu està @one-verb-changes / deus estar @form-matches-listener
     must-or-seems.2:
       say: S la=DEFINITE senyora_Novak=ms-novak | V sembla=seem@seeming-with(semblar) | C satisfeta=satisfied | M amb=with el=DEFINITE meu=my progrés=progress .
     must-or-seems.3:
       say: V hi=exist+PART deu=must-deduction@deduction-with(deure) | Vb haver=exist | O un=INDEFINITE error=mistake | P en=in aquests=this càlculs=calculation .
-      also: P V Vb O
+      also:
+        - P V Vb O
+        - hi ha d'haver un error en aquests càlculs.
+        - en aquests càlculs hi ha d'haver un error.
       not: hi deu haver > deu haver @word-needed(hi) / hi deu ha @one-verb-changes / hi deu d'~ haver @word-not-needed(de)
     must-or-seems.4:
       say: S els=DEFINITE preus=price d'~=of aquest=this hotel=hotel | V semblen=seem@seeming-with(semblar) | C raonables=reasonable .
@@ -643,6 +676,7 @@ guessing:
     must-or-seems.5:
       say: S aquesta=this polsera=bracelet | V és=be | C molt=very barata=cheap , | L2 o_sigui_que=so:o_sigui_que | V2 deu=must-deduction+it@deduction-with(deure) | V2b ser=be | C2 falsa=fake .
       clauses: 2=main
+      also: V C , S , L2 V2 V2b C2
     story.1:
       say: S la=DEFINITE Sara=sara | V arriba=arrive>come | P a=to casa=home | L2 i=and | V2 troba=find | O2 un=INDEFINITE estrany=strange objecte=object negre=black | P2 sobre=on la=DEFINITE taula=table .
       clauses: 2=main
@@ -679,11 +713,14 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S aquest=this carrer=street | V és=be | C massa=too@too-much-with(massa) estret=narrow | M per_a=for un=INDEFINITE autobús=bus .
-      also: M , S V C
-      not: massa estret > estret massa @word-before-word(massa,estret) / massa molt estret @word-not-needed(molt) / massa estreta @adjective-agrees
+      also: M , S V C / S , M , V C
+      not: massa estret > estret massa @word-before-word(massa,estret) / massa d'~ estret @word-not-needed(de) / massa estreta @adjective-agrees
     too-or-enough.2:
       say: S el=DEFINITE ganivet=knife | V no=not és=be | C prou=enough@enough-with(prou) esmolat=sharp | L2 per=so-that:per | V2 tallar=cut+INFINITIVE | O2 la=DEFINITE pinya=pineapple .
-      also: L2 V2 O2 , S V C
+      also:
+        - L2 V2 O2 , S V C
+        - el ganivet no és prou esmolat per a tallar la pinya.
+        - per a tallar la pinya, el ganivet no és prou esmolat.
       not: prou esmolat per > esmolat prou per @word-before-word(prou,esmolat) / prou esmolat a @fixed-pair(prou,per) / prou esmolat @word-needed(per)
     too-or-enough.3:
       say: V no=not tinc=have+i | O prou=enough@enough-with(prou) paciència=patience | L2 per=so-that:per | V2 jugar=play+INFINITIVE | O2 a=at escacs=chess .
@@ -691,7 +728,7 @@ obstacles:
     too-or-enough.4:
       say: V hi_ha=exist | O massa=too+much@too-much-with(massa) plàstic=plastic | P a=in l'~=DEFINITE oceà=ocean .
       also: P V O
-      not: massa plàstic > plàstic massa @word-before-noun(massa) / massa molt plàstic @word-not-needed(molt) / masses plàstic @word-never-changes(massa)
+      not: massa plàstic > plàstic massa @word-before-noun(massa) / massa el plàstic @word-not-needed(el) / masses plàstic @word-never-changes(massa)
     too-or-enough.5:
       say: S el=DEFINITE seu=your+POLITE fill=son | V és=be | C prou=enough@enough-with(prou) gran=big>old | L2 per=so-that:per | V2 viatjar=travel+INFINITIVE | M2 sol=alone ?
       also: V C L2 V2 M2 , S / V (C S) L2 V2 M2
@@ -703,16 +740,24 @@ obstacles:
         - tot i el camí costerut, vam arribar al cim.
         - vam arribar al cim malgrat el camí costerut.
         - vam arribar al cim tot i el camí costerut.
+        - L2 V2 C2 S2 , V P
+        - S2 V2 C2 , L2 V P
       not: tot_i_que > tot_i / malgrat / encara @although-with(tot_i_que)
     against-expectation.2:
-      say: L2 tot_i_que=although@although-with(tot_i_que) | V2 té=have+she>be+she | O2 talent=talent>talented , | V no=not té=have+she | O gaire=much:gaire confiança=confidence [ en=in ella=she mateixa=self ] .
-      also: V O , L2 V2 O2
+      say: L2 tot_i_que=although@although-with(tot_i_que) | V2 té=have+she>be+she | O2 talent=talent>talented , | V no=not té=have+she | O@object-after-verb gaire=much:gaire confiança=confidence [ en=in ella=she mateixa=self ] .
+      also:
+        - V O , L2 V2 O2
+        - V2 O2 , L2 V O
     against-expectation.3:
       say: E m'~=i | V encanta=love:encantar | S la=DEFINITE meva=my professió=profession , | L2 tot_i_que=although@although-with(tot_i_que) | T2 sovint=often | V2 és=be+it | C2 estressant=stressful .
-      also: (E-V S) , L2 (T2 V2 C2 / V2 (T2 C2)) / L2 (T2 V2 C2 / V2 (T2 C2)) , (E-V S)
+      also:
+        - (E-V S) , L2 (T2 V2 C2 / V2 (T2 C2)) / L2 (T2 V2 C2 / V2 (T2 C2)) , (E-V S)
+        - L2 E V S , (T2 V2) C2
     against-expectation.4:
       say: L2 tot_i_que=although@although-with(tot_i_que) | V2 discuteixen=argue+they | T2 sovint=often , | O@pronoun-before-verb es=each-other | V respecten=respect-verb+they .
-      also: L2 T2 V2 , O V / O V , L2 (V2 T2)
+      also:
+        - L2 T2 V2 , O V / O V , L2 (V2 T2)
+        - (V2 T2) , L2 O V
       not: tot_i_que discuteixen > malgrat discuteixen / tot_i discuteixen @although-with(tot_i_que) / tot_i_que discuteix @verb-agrees
     against-expectation.5:
       say: O em=i | V va=PAST+he reconèixer=recognize , | L2 tot_i_que=although@although-with(tot_i_que) | S2 [ jo=i ] | V2 portava=wear+IMPERFECT | O2 casc=helmet .

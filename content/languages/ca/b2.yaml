@@ -29,26 +29,35 @@ imagining:
       also: L2 V2 C2 , O V
       not: fossis > series / siguis / seràs @unreal-condition-with(si_fossis)
     unreal-condition.3:
-      say: L2 si=if | S2 els=DEFINITE nostres=our sous=salary | V2 fossin=be+PAST+SUBJUNCTIVE@past-form-for-unreal | C2 més=more alts=high , | V compraríem=buy+we+CONDITIONAL@unreal-result-with(compraríem) | O un=INDEFINITE pis=apartment més=more gran=big .
+      say: L2 si=if | S2 els=DEFINITE [ nostres=our ] sous=salary | V2 fossin=be+PAST+SUBJUNCTIVE@past-form-for-unreal | C2 més=more alts=high , | V compraríem=buy+we+CONDITIONAL@unreal-result-with(compraríem) | O un=INDEFINITE pis=apartment més=more gran=big .
       also: V O L2 S2 V2 C2
     unreal-condition.4:
       say: S els=DEFINITE ciclistes=cyclist | V se=REFLEXIVE sentirien=feel+CONDITIONAL@unreal-result-with(sentirien) | C més=more segurs=safe | L2 si=if | S2 aquest=this túnel=tunnel | V2 tingués=have+PAST+SUBJUNCTIVE | O2 més=more bona=good il·luminació=lighting .
-      also: L2 S2 V2 O2 , S V C / S , L2 S2 V2 O2 , V C
+      also:
+        - L2 S2 V2 O2 , S V C / S , L2 S2 V2 O2 , V C
+        - els ciclistes se sentirien més segurs si aquest túnel tingués il·luminació més bona.
+        - si aquest túnel tingués il·luminació més bona, els ciclistes se sentirien més segurs.
       not: sentirien > sentissin / sentin @unreal-result-with(sentirien) / sentiria @verb-agrees
     unreal-condition.5:
       say: L2 si=if | S2 les=DEFINITE abelles=bee | V2 desapareguessin=disappear+PAST+SUBJUNCTIVE@past-form-for-unreal , | S moltes=many espècies=species de=of plantes=plant | V no=not sobreviurien=survive+CONDITIONAL .
-      also: L2 V2 S2 , S V / S V L2 (S2 V2)
+      also:
+        - L2 V2 S2 , S V / S V L2 (S2 V2)
+        - S , L2 (S2 V2) , V
     making-wishes.1:
       say: X@particle-first(tant_de_bo) tant_de_bo=wish:tant_de_bo>i+wish@wish-with(tant_de_bo) | V tingués=have+i+PAST+SUBJUNCTIVE | O més=more energia=energy | T al=in+DEFINITE matí=morning .
-      also: (X T) V O
+      also: (X T) V O / X V T O
       not: tingués > tinc / tindria / tenia @verb-form-after(tant_de_bo,SUBJUNCTIVE)
     making-wishes.2:
-      say: X@particle-first(tant_de_bo) tant_de_bo=wish:tant_de_bo>i+wish@wish-with(tant_de_bo) | S la=DEFINITE meva=my companya_d'habitació=roommate+FEMININE | V no=not ronqués=snore+PAST+SUBJUNCTIVE | M tan=so-degree fort=loudly .
+      say: X@particle-first(tant_de_bo) tant_de_bo=wish:tant_de_bo>i+wish@wish-with(tant_de_bo) | S la=DEFINITE [ meva=my ] companya_d'habitació=roommate+FEMININE | V no=not ronqués=snore+PAST+SUBJUNCTIVE | M tan=so-degree fort=loudly .
       also: X V M , S
       not: ronqués > ronca / roncaria / roncava @verb-form-after(tant_de_bo,SUBJUNCTIVE)
     making-wishes.3:
       say: S [ la=DEFINITE ] Sara=sara | V voldria=want+CONDITIONAL>wish@wish-with(voldria_que) | L2 que=that-clause | S2 el=DEFINITE seu=her horari=schedule a=at l'~=DEFINITE hospital=hospital | V2 fos=be+PAST+SUBJUNCTIVE | C2 més=more flexible=flexible .
       clauses: 2=O
+      also:
+        - S V L2 V2 C2 S2
+        - la Sara voldria que el seu horari fos més flexible a l'hospital.
+        - la Sara voldria que a l'hospital el seu horari fos més flexible.
       not: fos > és / seria / era @subjunctive-for-unreal
     making-wishes.4:
       say: E ens=we | V agradaria=like+CONDITIONAL>wish@wish-with(ens_agradaria_que) | L2 que=that-clause | V2 poguessis=can+you+PAST+SUBJUNCTIVE | V2b veure=see | O2 aquest=this arc_de_Sant_Martí=rainbow | M2 amb=with nosaltres=we .
@@ -105,7 +114,9 @@ regrets:
       also: L2 V2 O2 , V T
     unreal-past.4:
       say: L2 si=if | V2 no=not hagués=PAST_PERFECT+SUBJUNCTIVE@unreal-past-with(si_hagués) vingut=come | S2 l'~=DEFINITE helicòpter=helicopter , | S els=DEFINITE mariners=sailor | V s'~=REFLEXIVE haurien=PERFECT+CONDITIONAL ofegat=drown .
-      also: L2 S2 V2 , S V / S V L2 (V2 S2)
+      also:
+        - L2 S2 V2 , S V / S V L2 (V2 S2)
+        - S , L2 (S2 V2) , V
       not: haurien > hagin / han @unreal-result-with(haurien) / hauria @verb-agrees
     unreal-past.5:
       say: V hauria=PERFECT+CONDITIONAL+she dimitit=resign | L2 si=if | S2 l'~=DEFINITE empresa=company>employer | R2 li=she | V2 hagués=PAST_PERFECT+SUBJUNCTIVE@unreal-past-with(si_hagués) pagat=pay | M2 més=more ?
@@ -137,7 +148,7 @@ regrets:
     story.4:
       say: L2 si=if | S2 jo=i | V2 hagués=PAST_PERFECT+SUBJUNCTIVE estat=be | P2 aquí=here , | V hauria=PERFECT+CONDITIONAL+i arrencat=remove:arrencar | O aquesta=this planta=plant | M juntament=together:juntament amb=with les=DEFINITE males_herbes=weed .
     story.5:
-      say: S la=DEFINITE carbassa=pumpkin | V guanya=win | O un=INDEFINITE premi=prize , | L2 i=and | T2 ara=now | S2 l'~=DEFINITE Omar=omar | V2 es=self proclama=call-name:proclamar | C2 jardiner=gardener | M2 amb_orgull=proudly .
+      say: S la=DEFINITE carbassa=pumpkin | V guanya=win | O un=INDEFINITE premi=prize , | L2 i=and | T2 ara=now | S2 l'~=DEFINITE Omar=omar | V2 es=self proclama=call-name:proclamar | C2 jardiner=gardener | M2@manner-after-verb amb_orgull=proudly .
       clauses: 2=main
   questions:
     - On creix la carbassa? | Darrere la bardissa. | Al costat de la reixa. | Sota un banc.
@@ -163,23 +174,25 @@ getting-things-done:
   sentences:
     having-things-done.1:
       say: V vaig=PAST+i fer=CAUSATIVE@have-done-with(fer) | Vb arreglar=repair | O el=DEFINITE portàtil=laptop | P en=at una=INDEFINITE botiga=store a_prop=near del=of+DEFINITE mercat=market .
-      also: P V Vb O
+      also: P V Vb O / V Vb P O
       not: fer arreglar > fer arreglat @verb-form-after(fer,INFINITIVE) / fer a arreglar @word-not-needed(a) / tenir arreglar @have-done-with(fer)
     having-things-done.2:
       say: T la=DEFINITE setmana=week que_ve=next:que_ve | V farem=CAUSATIVE+we+FUTURE@have-done-with(fer) | Vb pintar=paint | O el=DEFINITE sostre=ceiling de=of la=DEFINITE cuina=kitchen .
-      also: V Vb O T
+      also: V Vb (O T)
       not: pintar > pintat / pintem @verb-form-after(fer,INFINITIVE) / a pintar @word-not-needed(a)
     having-things-done.3:
       say: P on=where | V puc=can+i | Vb fer=CAUSATIVE@have-done-with(fer) traduir=translate | O el=DEFINITE [ meu=my ] diploma=diploma | M a=to>into l'~=DEFINITE anglès=english ?
       also: P V Vb M O
     having-things-done.4:
       say: V hauria=should+you+POLITE de=should+PART | Vb fer=CAUSATIVE@have-done-with(fer) netejar=clean-verb | O la=DEFINITE xemeneia=chimney | T abans_de=before l'~=DEFINITE hivern=winter .
-      also: T V Vb O
+      also: T V Vb O / V Vb T O
     having-things-done.5:
       say: S la=DEFINITE senyora_Novak=ms-novak | V va=PAST fer=CAUSATIVE@have-done-with(fer) | Vb imprimir=print | O fullets=brochure nous=new | M per_al=for+DEFINITE congrés=conference .
       also:
         - M , S V Vb O
         - la senyora Novak va fer imprimir nous fullets per al congrés.
+        - S V Vb M O
+        - per al congrés, la senyora Novak va fer imprimir nous fullets.
       not: fer imprimir > fer impresos @verb-form-after(fer,INFINITIVE) / imprimir fer @word-before-word(fer,imprimir) / tenir imprimir @have-done-with(fer)
     making-and-letting.1:
       say: S el=DEFINITE client=client | R ens=we | V va=PAST fer=CAUSATIVE@causative-with(fer) | Vb canviar=change | O el=DEFINITE disseny=design | T tres=three vegades=time-occasion .
@@ -191,7 +204,9 @@ getting-things-done:
       not: guardar > a guardar @word-not-needed(a) / guardo / guardant @verb-form-after(deixar,INFINITIVE)
     making-and-letting.3:
       say: S aquesta=this melodia=melody | T sempre=always | O em=i | V fa=CAUSATIVE@causative-with(fer) | Vb pensar=think | Ob en=in>about la=DEFINITE meva=my dona=wife .
-      also: S O V (T Vb) Ob
+      also:
+        - S O V (T Vb) Ob
+        - S O V Vb Ob T / T O V Vb Ob , S
     making-and-letting.4:
       say: X [ si_us_plau=please ] , | V no=not deixis=let+you+IMPERATIVE@permission-with(deixar) | L2 que=that-clause | S2 el=DEFINITE [ teu=your ] gos=dog | V2 mastegui=chew+SUBJUNCTIVE | O2 la=DEFINITE catifa=rug .
       clauses: 2=O
@@ -203,6 +218,8 @@ getting-things-done:
       also:
         - S (T V) L2 S2 V2 O2 / S V L2 S2 V2 O2 T
         - ahir l'Omar i la Sara van deixar que la seva filla decorés el pastís.
+        - l'Omar i la Sara van deixar que la seva filla decorés el pastís ahir.
+        - l'Omar i la Sara ahir van deixar que la seva filla decorés el pastís.
     story.1:
       say: S l'~=DEFINITE Omar=omar | V fa=CAUSATIVE | Vb netejar=clean-verb | O el=DEFINITE seu=his únic=only-adj vestit=suit | M per_al=for+DEFINITE concert=concert de=of l'~=DEFINITE escola=school .
     story.2:
@@ -243,7 +260,8 @@ cause-and-effect:
         - com menys…, menys…
   sentences:
     degree-and-result.1:
-      say: S la=DEFINITE sopa=soup | V era=be+IMPERFECT | C tan=so-degree@degree-result-with(tan_…_que) salada=salty | L2 que=that-clause | S2 ningú=nobody | X2 [ no=not ] | O2 se=REFLEXIVE la=it | V2 podia=can+IMPERFECT | V2b menjar=eat .
+      say: S la=DEFINITE sopa=soup | V era=be+IMPERFECT | C tan=so-degree@degree-result-with(tan_…_que) salada=salty | L2 que=that-clause | S2 ningú=nobody | X2 [ no=not ] | O2 [ se=REFLEXIVE ] la=it | V2 podia=can+IMPERFECT | V2b menjar=eat .
+      also: V C S L2 S2 X2 O2 V2 V2b
       not: tan > tant @word-for-this-sense(tan,tant) / molt / tanta @degree-result-with(tan_…_que)
     degree-and-result.2:
       say: S la=DEFINITE boira=fog | V era=be+IMPERFECT | C tan=so-degree@degree-result-with(tan_…_que) espessa=dense | L2 que=that-clause | V2 no=not podíem=can+we+IMPERFECT | V2b veure=see | O2 el=DEFINITE pont=bridge .
@@ -263,17 +281,22 @@ cause-and-effect:
       not: com més > el més / que més @the-more-with(com_més,més) / com molt @fixed-pair(com_més,més)
     growing-together.2:
       say: C2@comparison-first com=as@the-more-with(com_més,més) més=more gran=big | V2 és=be | S2 el=DEFINITE préstec=loan , | C@comparison-first més=more alts=high | V@verb-after-focus són=be | S els=DEFINITE pagaments=payment mensuals=monthly .
-      also: S V C C2 V2 S2
+      also:
+        - S V C C2 V2 S2
+        - C2 V2 S2 , S V C
+        - C2 S2 , C S ~V2 ~V
+        - C2 V2 S2 , C S ~V
       not: com més gran > com gran més @word-before-word(més,gran) / el més gran / tan més gran @the-more-with(com_més,més)
     growing-together.3:
-      say: M2@comparison-first com=as@the-more-with(com_més,més) més=more | V2 es=REFLEXIVE fregui=rub+you+POLITE+SUBJUNCTIVE | O2 els=DEFINITE ulls=eye , | M@comparison-first més=more | E li=you+POLITE | V picaran=itch+they+FUTURE .
+      say: M2@comparison-first com=as@the-more-with(com_més,més) més=more | V2 es=REFLEXIVE fregui=rub+you+POLITE+SUBJUNCTIVE | O2 els=DEFINITE ulls=eye , | M@comparison-first més=more | E [ li=you+POLITE ] | V picaran=itch+they+FUTURE .
+      also: E V M M2 V2 O2 / M2 V2 O2 , E V M
     growing-together.4:
-      say: O2@comparison-first com=as@the-more-with(com_menys,menys) menys=less plàstic=plastic | V2 fem_servir=use+we , | M@comparison-first menys=less | V perjudiquem=harm-verb+we | O el=DEFINITE medi_ambient=environment .
-      also: V M O O2 V2
+      say: O2@comparison-first com=as@the-more-with(com_menys,menys) menys=less plàstic=plastic | V2@verb-after-focus fem_servir=use+we , | M@comparison-first menys=less | V perjudiquem=harm-verb+we | O el=DEFINITE medi_ambient=environment .
+      also: V M O O2 V2 / O2 V2 , V M O
       not: com menys > el menys / que menys @the-more-with(com_menys,menys) / com poc @fixed-pair(com_menys,menys)
     growing-together.5:
       say: T2@comparison-first com=as@the-more-with(com_més,més) més=more>long-time+more | V2 durava=last-verb+IMPERFECT | S2 la=DEFINITE sequera=drought , | C@comparison-first més=more car=expensive | V@verb-after-focus es=REFLEXIVE tornava=become+IMPERFECT | S el=DEFINITE blat=wheat .
-      also: S V C T2 V2 S2
+      also: S V C T2 V2 S2 / T2 V2 S2 , S V C
     story.1:
       say: S el=DEFINITE gat=cat del=of+DEFINITE senyor_Silva=mr-silva | V s'~=REFLEXIVE enfila=climb:enfilar-se | M tan=so-degree amunt=high-adv | P en=in un=INDEFINITE pi=pine-tree | L2 que=that-clause | S2 ningú=nobody | X2 no=not | P2@pronoun-before-verb hi=there:hi>it | V2 pot=can | V2b arribar=reach .
     story.2:
@@ -307,15 +330,16 @@ in-what-order:
         - S V fins que S V
       notes: as-soon-as-with(tan_bon_punt) until-with(fins_que) subjunctive-for-future(fins_que)
       forms:
-        - ahir → fins que vam rebre
-        - demà → fins que rebem
+        - ahir → fins que va arribar
+        - demà → fins que arribi
   sentences:
     earlier-past.1:
-      say: L2 quan=when-link | V2 vaig=PAST+i arribar=reach | P2 a=to l'~=DEFINITE ambaixada=embassy , | T ja=already | V@earlier-past-with(havia) havia=PAST_PERFECT+it@earlier-past-with(havia) tancat=close .
+      say: L2 quan=when-link | V2 vaig=PAST+i arribar=reach | P2 a=to l'~=DEFINITE ambaixada=embassy , | T ja=already | V@earlier-past-with(havia) havia=PAST_PERFECT+it tancat=close .
       also:
         - T V L2 V2 P2
         - l'ambaixada ja havia tancat quan vaig arribar.
         - quan vaig arribar, l'ambaixada ja havia tancat.
+        - L2 V2 P2 , V T
       not: havia tancat > ha tancat / hagués tancat @earlier-past-with(havia) / havia tancar @verb-form-after(havia,PARTICIPLE)
     earlier-past.2:
       say: S [ la=DEFINITE ] Mia=mia | V es=REFLEXIVE va=PAST adonar=realize | L2 que=that-clause | V2 havia=PAST_PERFECT+she@earlier-past-with(havia) entès_malament=misunderstand | O2 la=DEFINITE pregunta=question del=of+DEFINITE client=client .
@@ -325,10 +349,13 @@ in-what-order:
       also: L2 (S2 V2) , (T V) O / (T V) O L2 (V2 S2)
       not: havíem > hem / haurem @earlier-past-with(havíem) / érem @auxiliary-forms-tense(haver,PAST_PERFECT)
     earlier-past.4:
-      say: V havies=PAST_PERFECT+you@earlier-past-with(havies) fet_servir=use | T mai=ever:mai | O un=INDEFINITE microscopi=microscope | L2 abans_de=before | V2 començar=start+INFINITIVE | V2b a=to estudiar=study | O2 biologia=biology ?
-      also: L2 V2 V2b O2 , V (T O) / (V O T / T V O) L2 V2 V2b O2
+      say: V havies=PAST_PERFECT+you@earlier-past-with(havies) fet_servir=use | T [ mai=ever:mai ] | O un=INDEFINITE microscopi=microscope | L2 abans_de=before | V2 començar=start+INFINITIVE | V2b a=to estudiar=study | O2 biologia=biology ?
+      also:
+        - L2 V2 V2b O2 , V (T O) / V O T L2 V2 V2b O2
+        - havies mai fet servir un microscopi abans de començar a estudiar biologia?
+        - abans de començar a estudiar biologia, havies mai fet servir un microscopi?
     earlier-past.5:
-      say: S els=DEFINITE passatgers=passenger | V estaven=be:estar+IMPERFECT | C furiosos=furious | L2 perquè=because | S2 les=DEFINITE seves=their pertinences=belongings | V2 havien=PAST_PERFECT@earlier-past-with(havien) desaparegut=vanish .
+      say: S els=DEFINITE passatgers=passenger | V estaven=be:estar+IMPERFECT | C furiosos=furious | L2 perquè=because | S2 les=DEFINITE [ seves=their ] pertinences=belongings | V2 havien=PAST_PERFECT@earlier-past-with(havien) desaparegut=vanish .
       also: S V C L2 V2 S2
       not: havien desaparegut > havia desaparegut @verb-agrees / havien desaparegudes @word-never-changes(desaparegut) / havien desaparèixer @verb-form-after(havien,PARTICIPLE)
     time-limits.1:
@@ -400,7 +427,9 @@ making-a-case:
       not: sinó també > però també @word-for-this-sense(sinó,però) / sinó tampoc @not-only-with(no_només,sinó_també) / si_no també @word-for-this-sense(sinó,si_no)
     adding-a-point.5:
       say: X no=not | Xb només=only@not-only-with(no_només,sinó_també) | V és=be+she | C la=DEFINITE meva=my companya=colleague [ de=of feina=work-noun ] , | Cb sinó=but-rather>but [ també=also ] la=DEFINITE meva=my millor=good+SUPERLATIVE>close-adj amiga=friend .
-      also: (X V Xb / V X Xb) C , Cb
+      also:
+        - (X V Xb / V X Xb) C , Cb
+        - no només és companya meva de feina, sinó també la meva millor amiga.
     one-or-none.1:
       say: V podem=can+we | L [ o_bé=either ] | Vb ajornar=postpone | O el=DEFINITE congrés=conference | L2 o_bé=or:o_bé@either-or-with(o_bé) | V2 fer=do>hold-event | O2 ~-lo=it | M2 en_línia=online .
       clauses: 2=main
@@ -410,14 +439,19 @@ making-a-case:
       also:
         - M V O
         - no tinc ni energia ni temps per a una discussió.
-      not: no tinc ni temps ni > tinc ni temps ni @negative-concord(ni) / no tinc ni temps o / no tinc ni temps i @fixed-pair(ni,ni)
+        - per a una discussió no tinc ni energia ni temps.
+      not: no tinc ni temps ni > tinc ni temps ni @negative-concord(ni) / no tinc ni temps no / no tinc ni temps sinó @fixed-pair(ni,ni)
     one-or-none.3:
       say: V pot=can+you+POLITE | Vb presentar=submit | O la=DEFINITE sol·licitud=application | M [ o_bé=either ] en_línia=online o_bé=or:o_bé@either-or-with(o_bé) en_persona=in-person .
       also: pot presentar la sol·licitud o bé en persona o bé en línia.
       not: o_bé en_persona > ni en_persona / sinó en_persona / però en_persona @fixed-pair(o_bé,o_bé)
     one-or-none.4:
-      say: S ni=neither@neither-nor-with(ni) el=DEFINITE venedor=seller ni=nor el=DEFINITE fabricant=manufacturer | V [ no=not ] van=PAST contestar=answer | O la=DEFINITE meva=my queixa=complaint .
-      also: ni el fabricant ni el venedor no van contestar la meva queixa.
+      say: S ni=neither@neither-nor-with(ni) el=DEFINITE venedor=seller ni=nor el=DEFINITE fabricant=manufacturer | X no=not | V van=PAST contestar=answer | O la=DEFINITE meva=my queixa=complaint .
+      also:
+        - ni el fabricant ni el venedor no van contestar la meva queixa.
+        - S V O ~X
+        - X V (O S)
+        - ni el fabricant ni el venedor van contestar la meva queixa.
       not: venedor ni > venedor o / venedor no / venedor sinó @fixed-pair(ni,ni)
     one-or-none.5:
       say: L o_bé=either@either-or-with(o_bé) | S aquest=this termòmetre=thermometer | V és=be | C defectuós=faulty | L2 o_bé=or:o_bé | V2 tens=have+you | O2 molta=much>high febre=fever .
@@ -487,6 +521,7 @@ adding-detail:
         - S , C2 , R V O ~S2 ~V2
         - el veí, que és enginyer jubilat, va arreglar el meu telescopi.
         - el veí, que és enginyer jubilat, em va arreglar el telescopi.
+        - S , S2 V2 C2 , V O ~R
       not: que > què @word-for-this-sense(que,què) / quin / qual @relative-with(que)
     extra-information.2:
       say: S el=DEFINITE vell=old molí=mill , | S2 que=RELATIVE@extra-information | V2 va=PAST estar=be:estar | C2 buit=empty | T2 durant=for-duration dècades=decade , | T ara=now | V és=be | C un=INDEFINITE museu=museum .
@@ -495,6 +530,10 @@ adding-detail:
         - S , S2 (V2 C2 T2 / T2 V2 C2 / V2 T2 C2) , (T V) C
         - el molí vell, que va estar buit durant dècades, ara és un museu.
         - el molí vell, que va estar buit durant dècades, és ara un museu.
+        - T S , S2 V2 C2 T2 , V C / S , S2 V2 C2 T2 , V C T
+        - S , C2 T2 , (T V) C ~S2 ~V2
+        - el molí vell, que durant dècades va estar buit, ara és un museu.
+        - ara el molí vell, que va estar buit durant dècades, és un museu.
       not: que > qui @word-for-this-sense(que,qui) / què @word-for-this-sense(que,què) / quin @relative-with(que)
     extra-information.3:
       say: S la=DEFINITE senyora_Novak=ms-novak , | S2 que=RELATIVE@extra-information | T2 poques_vegades=seldom | V2 elogia=praise | O2 algú=anyone , | V va=PAST qualificar=call-name:qualificar | O el=DEFINITE meu=my esbós=sketch | C d'~=of obra_mestra=masterpiece .
@@ -505,7 +544,7 @@ adding-detail:
       clauses: 2=in-S
       not: que > què @word-for-this-sense(que,què) / quina / qual @relative-with(que)
     extra-information.5:
-      say: S [ en=DEFINITE ] Leo=leo | V torna=return | T sovint=often | P al=to+DEFINITE Caire=cairo , | P2 on=where-link@extra-information | T2 temps_enrere=once-formerly | V2 va=PAST+he estudiar=study | O2 periodisme=journalism .
+      say: S [ en=DEFINITE ] Leo=leo | V torna=return | T sovint=often | P al=to+DEFINITE Caire=cairo , | P2 on=where-link@extra-information | T2 [ temps_enrere=once-formerly ] | V2 va=PAST+he estudiar=study | O2 periodisme=journalism .
       clauses: 2=in-P
       also: (S V T / S T V / T S V) P , P2 (T2 V2 O2 / V2 (O2 T2))
     story.1:
@@ -549,6 +588,7 @@ decisions:
       also:
         - V O L2 V2 O2
         - en lloc de comprar un nou portàtil, vaig arreglar el vell.
+        - vaig arreglar el vell en lloc de comprar un nou portàtil.
       not: comprar > comprant / comprat / compro @verb-form-after(en_lloc_de,INFINITIVE)
     action-left-out.2:
       say: V va=PAST+he signar=sign | O el=DEFINITE contracte_de_lloguer=lease | L2 sense=without@without-doing-with(sense) | V2 consultar=consult+INFINITIVE | O2 cap=none advocat=lawyer .
@@ -562,7 +602,8 @@ decisions:
       also: L2 V2 O2 , V Vb O
       not: llegir > llegint / llegeixes / llegit @verb-form-after(sense,INFINITIVE)
     action-left-out.5:
-      say: L2 en_lloc_de=instead-of@instead-with(en_lloc_de) | V2 vendre=sell+INFINITIVE | O2 el=DEFINITE piano=piano , | O el=it | V van=PAST+they donar=donate | R a=to una=INDEFINITE escola=school .
+      say: L2 en_lloc_de=instead-of@instead-with(en_lloc_de) | V2 vendre=sell+INFINITIVE | O2 el=DEFINITE piano=piano , | O el/~'l=it | V van=PAST+they donar=donate | R a=to una=INDEFINITE escola=school .
+      also: van donar el piano a una escola en lloc de vendre'l.
     preferring-an-action.1:
       say: V prefereixo=prefer+i@preference-with(preferir) | Vb caminar=walk | L2 que=than [ no_pas=not@than-with(que_no_pas) ] | V2 agafar=take-transport+INFINITIVE | O2 un=INDEFINITE autobús=bus ple_de_gent=crowded .
       not: caminar > caminant / camino @verb-form-after(preferir,INFINITIVE) / a caminar @word-not-needed(a)
@@ -576,7 +617,7 @@ decisions:
       not: treballar > treballant / treballen / treballat @verb-form-after(preferir,INFINITIVE)
     preferring-an-action.4:
       say: V ens=REFLEXIVE estimem_més=prefer:estimar-se_més+we@preference-with(estimar-se_més) | Vb perdre=lose | O diners=money | L2 que=than [ no_pas=not ] | V2 enganyar=deceive+INFINITIVE | O2 els=DEFINITE [ nostres=our ] clients=client .
-      not: que no_pas enganyar > com enganyar / de enganyar @than-with(que) / que no_pas enganyem @form-needed(INFINITIVE)
+      not: que no_pas enganyar > com enganyar / d'~ enganyar @than-with(que) / que no_pas enganyem @form-needed(INFINITIVE)
     preferring-an-action.5:
       say: S [ la=DEFINITE ] Sara=sara | V prefereix=prefer@preference-with(preferir) | Vb resoldre=solve | O [ els=DEFINITE ] problemes=problem | L2 que=than [ no_pas=not ] | V2 queixar=complain+INFINITIVE ~-se=REFLEXIVE | O2 ~'n=about+they .
     story.1:
@@ -619,11 +660,14 @@ in-a-meeting:
       also:
         - S2 V L2 V2 C2
         - es diu que la directora nova és molt exigent.
+        - V L2 V2 C2 , S2
       not: es diu que > es diu @word-needed(que) / és dit que @hearsay-with(es_diu_que) / es diu de que @word-not-needed(de)
     said-or-believed.2:
       say: V s'~=IMPERSONAL espera=expect@hearsay-with(s'espera_que) | L2 que=that-clause | S2 els=DEFINITE nostres=our beneficis=profit | V2 augmentin=rise+SUBJUNCTIVE | M2 considerablement=significantly | T2 l'~=DEFINITE any=year que_ve=next:que_ve .
       clauses: 2=S
-      also: V L2 (T2 S2) V2 M2 / T2 V L2 S2 V2 M2 / V L2 T2 V2 M2 S2
+      also:
+        - V L2 (T2 S2) V2 M2 / T2 V L2 S2 V2 M2 / V L2 T2 V2 M2 S2
+        - V L2 S2 V2 T2 M2 / S2 V L2 V2 M2 T2
     said-or-believed.3:
       say: V es=IMPERSONAL creu=believe@hearsay-with(es_creu_que) | L2 que=that-clause | S2 un=INDEFINITE cable=cable defectuós=faulty | V2 va=PAST causar=cause | O2 l'~=DEFINITE incendi=fire-blaze .
       clauses: 2=S
@@ -634,7 +678,9 @@ in-a-meeting:
     said-or-believed.5:
       say: V es=IMPERSONAL calcula=estimate@hearsay-with(es_calcula_que) | L2 que=that-clause | S2 el=DEFINITE projecte=project | V2 durarà=last-verb+FUTURE>take-time | T2 una=INDEFINITE dècada=decade .
       clauses: 2=S
-      also: S2 V L2 V2 T2
+      also:
+        - S2 V L2 V2 T2
+        - calculen que el projecte durarà una dècada.
       not: calcula que > calcula @word-needed(que) / calculen que @form-needed(SINGULAR) / calcula de que @word-not-needed(de)
     recommending-and-insisting.1:
       say: R [ li=you+POLITE ] | V recomano=recommend+i | L2 que=that-clause | V2 faci=make+you+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | O2 una=INDEFINITE còpia_de_seguretat=backup de=of les=DEFINITE [ seves=your+POLITE ] dades=data .
@@ -643,6 +689,7 @@ in-a-meeting:
     recommending-and-insisting.2:
       say: S la=DEFINITE senyora_Novak=ms-novak | V insisteix=insist | L2 que=that-clause | S2 tots=all>every els=DEFINITE empleats=employee | V2 siguin=be+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | C2 puntuals=punctual .
       clauses: 2=O
+      also: la senyora Novak insisteix que els empleats siguin tots puntuals.
     recommending-and-insisting.3:
       say: V suggereixo=suggest+i | L2 que=that-clause | V2 ajornem=postpone+we+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | O2 la=DEFINITE campanya=campaign de=of publicitat=advertising | T2 fins_a=until la=DEFINITE primavera=spring .
       clauses: 2=O
@@ -689,23 +736,32 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S [ l'~=DEFINITE ] Omar=omar | V és=be | C optimista=optimist , | L2 mentre_que=whereas@whereas-with(mentre_que) | S2 la=DEFINITE seva=his dona=wife | V2 és=be | C2 pessimista=pessimist .
-      also: L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+      also:
+        - L2 S V C , S2 V2 C2 / L2 S2 V2 C2 , S V C
+        - S2 V2 C2 , L2 S V C
       not: mentre_que > durant / durant_que / sinó @whereas-with(mentre_que)
     contrasting-facts.2:
       say: E@emphasis-first [ a=to mi=i ] | Eb m'~=i | V agrada=like | S l'~=DEFINITE arquitectura=architecture contemporània=contemporary , | L2 mentre_que=whereas@whereas-with(mentre_que) | S2 el=DEFINITE meu=my germà_gran=older-brother | V2 prefereix=prefer | O2 els=DEFINITE castells=castle medievals=medieval .
       also: L2 E Eb V S , S2 V2 O2 / L2 S2 V2 O2 , E Eb V S / S2 V2 O2 , L2 E Eb V S
     contrasting-facts.3:
-      say: S la=DEFINITE població=population urbana=urban | V creix=grow , | L2 mentre_que=whereas@whereas-with(mentre_que) | S2 la=DEFINITE [ població=population ] rural=rural | V2 disminueix=shrink .
+      say: S la=DEFINITE població=population urbana=urban | V creix=grow , | L2 mentre_que=whereas@whereas-with(mentre_que) | S2 la=DEFINITE població=population rural=rural | V2 disminueix=shrink .
       also:
-        - L2 S V , S2 V2 / V S , L2 V2 S2
-        - la població rural disminueix, mentre que la població urbana creix.
+        - L2 S V , S2 V2 / V S , L2 V2 S2 / S2 V2 , L2 S V / L2 S2 V2 , S V
+        - la població urbana creix, mentre que la rural disminueix.
+        - mentre que la població urbana creix, la rural disminueix.
+        - la població rural disminueix, mentre que la urbana creix.
+        - mentre que la població rural disminueix, la urbana creix.
+        - creix la població urbana, mentre que disminueix la rural.
       not: mentre_que > durant / sinó / en_canvi_de @whereas-with(mentre_que)
     contrasting-facts.4:
       say: S [ tu=you ] | V tens=have | O [ un=INDEFINITE ] sou=salary fix=fixed , | L2 mentre_que=whereas@whereas-with(mentre_que) | S2 els=DEFINITE meus=my ingressos=income | V2 canvien=change-intransitive | T2 cada=every mes=month .
       also: L2 S V O , S2 V2 T2 / L2 S2 V2 T2 , S V O / S2 V2 T2 , L2 S V O / S V O , L2 (T2 S2) V2
     contrasting-facts.5:
       say: S els=DEFINITE mussols=owl | V solen=HABITUAL>usually | Vb caçar=hunt | T de=at nit=night , | L2 mentre_que=whereas@whereas-with(mentre_que) | S2 les=DEFINITE àguiles=eagle | V2 cacen=hunt | T2 de=in dia=daytime .
-      also: L2 S V Vb T , S2 V2 T2 / L2 S2 V2 T2 , S V Vb T / S2 V2 T2 , L2 S V Vb T
+      also:
+        - L2 S V Vb T , S2 V2 T2 / L2 S2 V2 T2 , S V Vb T / S2 V2 T2 , L2 S V Vb T
+        - S V Vb T , L2 S2 , T2 ~V2
+        - T S V Vb , L2 S2 V2 T2
       not: mentre_que > durant_que / sinó_que / al_contrari_de @whereas-with(mentre_que)
     despite-obstacles.1:
       say: M malgrat=despite@despite-with(malgrat) la=DEFINITE pluja=rain intensa=heavy-intense , | V va=PAST+she acabar=finish | O la=DEFINITE seva=her primera=first marató=marathon .
@@ -715,20 +771,26 @@ two-sides:
         - va acabar la seva primera marató malgrat la intensa pluja.
       not: malgrat > malgrat de @word-not-needed(de) / encara_que / tot_i_que @despite-with(malgrat)
     despite-obstacles.2:
-      say: V continuaré=continue+i+FUTURE | Vb escrivint=write+GERUND | L2 encara_que=even-if@even-if-with(encara_que) | S2 ningú=nobody | V2 [ no=not ] publiqui=publish+SUBJUNCTIVE | O2 la=DEFINITE meva=my novel·la=novel .
-      also: L2 S2 V2 O2 , V Vb
+      say: V continuaré=continue+i+FUTURE | Vb escrivint=write+GERUND | L2 encara_que=even-if@even-if-with(encara_que) | S2 ningú=nobody | X2 no=not | V2 publiqui=publish+SUBJUNCTIVE | O2 la=DEFINITE meva=my novel·la=novel .
+      also:
+        - L2 (S2 X2-V2) O2 , V Vb / V Vb L2 X2 V2 S2 O2
+        - V Vb L2 S2 V2 O2 / L2 S2 V2 O2 , V Vb ~X2
       not: publiqui > publicar / publicaria / publicant @verb-form-after(encara_que,SUBJUNCTIVE)
     despite-obstacles.3:
-      say: M malgrat=despite@despite-with(malgrat) la=DEFINITE seva=his modesta=modest-small pensió=pension , | T sempre=always | V ajuda=help+he | O els=DEFINITE veïns=neighbor | Mb generosament=generously .
+      say: M malgrat=despite@despite-with(malgrat) la=DEFINITE [ seva=his ] modesta=modest-small pensió=pension , | T sempre=always | V ajuda=help+he | O els=DEFINITE veïns=neighbor | Mb generosament=generously .
       also:
         - M , (T V) (O Mb) / (T V) (O Mb) , M
         - malgrat la seva pensió modesta, sempre ajuda els veïns generosament.
         - malgrat la seva pensió modesta, sempre ajuda generosament els veïns.
+        - sempre ajuda els veïns generosament, malgrat la seva pensió modesta.
+        - sempre ajuda generosament els veïns, malgrat la seva pensió modesta.
     despite-obstacles.4:
       say: V heu=must+you-plural d'~=must+PART | Vb obeir=obey | O les=DEFINITE normes=rule | L2 encara_que=even-if@even-if-with(encara_que) | V2 semblin=seem+they+SUBJUNCTIVE | C2 absurdes=absurd .
-      also: L2 V2 C2 , V Vb O
+      also:
+        - L2 V2 C2 , V Vb O
+        - L2 O V2 C2 , V Vb / V Vb L2 O V2 C2
     despite-obstacles.5:
-      say: M malgrat=despite@despite-with(malgrat) diversos=several contratemps=setback , | T encara=still | V som=be+we | C optimistes=optimistic | Mb sobre=about el=DEFINITE resultat=outcome .
+      say: M malgrat=despite@despite-with(malgrat) diversos=several contratemps=setback , | T [ encara=still ] | V som=be+we | C optimistes=optimistic | Mb sobre=about el=DEFINITE resultat=outcome .
       also: (T V) C Mb , M / M , V T C Mb
       not: malgrat > malgrat de @word-not-needed(de) / malgrat que @word-not-needed(que) / tot_i_que @despite-with(malgrat)
     story.1:

@@ -23,6 +23,8 @@ emphasis:
       also:
         - S2 V2 O2 P2 V C / C V S2 V2 O2 P2
         - va ser la Nina qui va trobar el fòssil a prop del vell pont.
+        - qui va trobar el fòssil a prop del vell pont va ser la Nina.
+        - V C S2 V2 P2 O2
       not: qui > què / quina / qual @single-out-with(va_ser_…_qui)
     singling-out.2:
       say: V és=be@single-out-with(és_…_el_que) | C la=DEFINITE senzillesa=simplicity d'~=of aquest=this disseny=design | S2@opener-first(el_que) el_que=RELATIVE | O2 el=it | V2 fa=make | C2 tan=so-degree bonic=beautiful .
@@ -30,6 +32,11 @@ emphasis:
       also:
         - C V S2 O2 V2 C2 / S2 O2 V2 C2 V C
         - el que fa tan bonic aquest disseny és la senzillesa.
+        - el que fa aquest disseny tan bonic és la senzillesa.
+        - és la senzillesa el que fa tan bonic aquest disseny.
+        - és la senzillesa el que fa aquest disseny tan bonic.
+        - la senzillesa és el que fa tan bonic aquest disseny.
+        - la senzillesa és el que fa aquest disseny tan bonic.
       not: el_que > lo_que / què / el_qual @single-out-with(és_…_el_que)
     singling-out.3:
       say: V va=PAST ser=be@single-out-with(va_ser_…_qui) | C vostè=you+POLITE | S2@opener-first(qui) qui=RELATIVE | O2 em=i | V2 va=PAST tranquil·litzar=reassure | L3 quan=when-link | V3 volia=want+i+IMPERFECT | V3b tancar=close | O3 l'~=DEFINITE estudi=studio .
@@ -49,7 +56,10 @@ emphasis:
     leading-up.1:
       say: O2@opener-first(el_que) el_que=what:el_que@lead-up-with(el_que) | V2@clause-before-main necessito=need+i | V és=be | C una=INDEFINITE habitació=room espaiosa=spacious amb=with bona=good ventilació=ventilation .
       clauses: 2=S
-      also: C V O2 V2
+      also:
+        - C V O2 V2
+        - el que necessito és una espaiosa habitació amb bona ventilació.
+        - V C O2 V2
       not: el_que > lo_que / què / el_qual @lead-up-with(el_que)
     leading-up.2:
       say: O2@opener-first(el_que) el_que=what:el_que@lead-up-with(el_que) | M2 més=most | V2@clause-before-main admirem=admire+we | M2b de=of>about [ la=DEFINITE ] Nina=nina | V és=be | C la=DEFINITE [ seva=her ] resiliència=resilience en=in [ els=DEFINITE ] moments=times-period difícils=difficult .
@@ -58,12 +68,18 @@ emphasis:
     leading-up.3:
       say: S2@opener-first(el_que) el_que=what:el_que@lead-up-with(el_que) | V2@verb-after-subject preocupa=worry-someone | O2 els=DEFINITE investigadors=researcher | V és=be | C la=DEFINITE pèrdua=loss de=of biodiversitat=biodiversity als=in+DEFINITE nostres=our rius=river .
       clauses: 2=S
-      also: C V S2 V2 O2
+      also:
+        - C V S2 V2 O2
+        - V C S2 V2 O2
       not: el_que > què / que / lo_que @lead-up-with(el_que)
     leading-up.4:
       say: S l'~=DEFINITE únic=only-adj>all@lead-up-with(l'únic_que) | O2 que=RELATIVE | V2 vull=want+i | T2 després_d'~=after una=INDEFINITE reunió=meeting avorrida=tedious | V és=be | C una=INDEFINITE passejada=walk-noun refrescant=refreshing .
       clauses: 2=in-S
-      also: T2 , S O2 V2 V C / C V S O2 V2 T2
+      also:
+        - T2 , S O2 V2 V C / C V S O2 V2 T2
+        - S O2 V2 V C T2
+        - l'únic que vull després d'una avorrida reunió és una passejada refrescant.
+        - l'únic que vull després d'una reunió avorrida és una refrescant passejada.
     leading-up.5:
       say: O2@opener-first(el_que) el_que=what:el_que@lead-up-with(el_que) | V2@clause-before-main hauria=should+you+POLITE de=should+PART | V2b fer=do | T2 primer=first-adv | V és=be | V3 desendollar=unplug+INFINITIVE | O3 tots=all>every els=DEFINITE electrodomèstics=appliance de=of la=DEFINITE cuina=kitchen .
       clauses: 2=S 3=C
@@ -110,7 +126,11 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: C2@opener-first(per_més) per_més=no-matter@no-matter-with(per_més_…_que) cansada=tired que=LINKER | V2 estigui=be:estar+she+SUBJUNCTIVE , | S [ la=DEFINITE ] Sara=sara | T sempre=always | V té=have>be | O tacte=tactful:amb_tacte | M amb=with els=DEFINITE [ seus=her ] pacients=patient .
-      also: C2 (V2 S) , (T V) O M / S (T V) O M , C2 V2 / S , C2 V2 , T V O M
+      also:
+        - C2 (V2 S) , (T V) O M / S (T V) O M , C2 V2 / S , C2 V2 , T V O M
+        - per més que estigui cansada, la Sara sempre té tacte amb els seus pacients.
+        - per més que la Sara estigui cansada, sempre té tacte amb els seus pacients.
+        - la Sara sempre té tacte amb els seus pacients, per més que estigui cansada.
       not: que estigui > que està / que estar @form-needed(SUBJUNCTIVE) / estigui @word-needed(que)
     no-matter-how.2:
       say: L2 per_més_que=no-matter@no-matter-with(per_més_que) | O2 m'~=i | V2 afalaguis=flatter+you+SUBJUNCTIVE , | X no=not | R et=you | V deixaré=lend+i+FUTURE | O el=DEFINITE [ meu=my ] cotxe=car .
@@ -122,6 +142,7 @@ whatever-happens:
         - T2 V2 O2 , (S V T / T V S) / S (T V) , T2 V2 O2
         - per més que netegem sovint el balcó, els coloms sempre hi tornen.
         - per més que netegem el balcó sovint, els coloms sempre hi tornen.
+        - els coloms sempre hi tornen, per més que netegem sovint el balcó.
     no-matter-how.4:
       say: S un=INDEFINITE periodista=journalist | V ha=must de=must+PART | Vb comprovar=check | O cada=every rumor=rumor , | C2@opener-first(per_més) per_més=no-matter@no-matter-with(per_més_…_que) versemblant=plausible que=LINKER | V2 sembli=seem+it+SUBJUNCTIVE>sound-verb+it .
       also:
@@ -134,27 +155,40 @@ whatever-happens:
         - S O V , C2 V2 S2
         - S V S2 , C2 V2 ~O
         - per més que la tasca sembli descoratjadora, aquestes dones l'acabaran.
+        - C2 S2 V2 , S O V
+        - per més que sembli descoratjadora la tasca, aquestes dones l'acabaran.
+        - aquestes dones acabaran la tasca, per més que sembli descoratjadora.
     covering-every-case.1:
       say: V2@clause-before-main passi=happen+SUBJUNCTIVE el_que=whatever@no-matter-with(passi_el_que_passi) passi=happen+SUBJUNCTIVE | P2 a=at la=DEFINITE feina=work-noun , | T sempre=always | V pots=can+you | Vb confiar=confide | O@object-after-verb en=in mi=i .
-      also: V2 P2 , V (T Vb) O / (T V Vb / V (T Vb)) O , V2 P2
+      also:
+        - V2 P2 , V (T Vb) O / (T V Vb / V (T Vb)) O , V2 P2
+        - P2 , V2 , T V Vb O
       not: passi el_que passi > passa el_que passa @form-needed(SUBJUNCTIVE) / passi què passi / passi lo_que passi @fixed-expression(passi_el_que_passi)
     covering-every-case.2:
-      say: S2@opener-first(fos_qui_fos) [ fos_qui_fos=whoever@no-matter-with(fos_qui_fos) ] qui=RELATIVE>whoever | V2 va=PAST dissenyar=design-verb | O2 aquest=this mecanisme=mechanism enginyós=ingenious , | V sabia=know+IMPERFECT | M molt=much | O de=of>about rellotges=clock .
-      also: fos qui fos qui va dissenyar aquest enginyós mecanisme, sabia molt de rellotges.
+      say: S2@opener-first(fos_qui_fos) fos_qui_fos=whoever@no-matter-with(fos_qui_fos) qui=RELATIVE>whoever | V2 va=PAST dissenyar=design-verb | O2 aquest=this mecanisme=mechanism enginyós=ingenious , | V sabia=know+IMPERFECT | M molt=much | O de=of>about rellotges=clock .
+      also:
+        - fos qui fos qui va dissenyar aquest enginyós mecanisme, sabia molt de rellotges.
+        - qui va dissenyar aquest mecanisme enginyós sabia molt de rellotges.
+        - qui va dissenyar aquest enginyós mecanisme sabia molt de rellotges.
+        - qui va dissenyar aquest mecanisme enginyós, fos qui fos, sabia molt de rellotges.
+        - qui va dissenyar aquest enginyós mecanisme, fos qui fos, sabia molt de rellotges.
     covering-every-case.3:
       say: V hem=must+we de=must+PART | Vb pagar=pay | O la=DEFINITE factura=invoice | L2 tant_si=whether@whether-or-not-with(tant_si_…_com_si_no) | E2 ens=we | V2 agrada=like | S2 el=DEFINITE resultat=result | X2@repeat-left-out com_si=or no=not .
-      also: L2 (E2-V2 S2) X2 , V Vb O / V Vb O L2 S2 E2 V2 X2
+      also:
+        - L2 (E2-V2 S2) X2 , V Vb O / V Vb O L2 S2 E2 V2 X2
+        - V Vb O L2 E2 V2 X2 S2 / L2 E2 V2 X2 S2 , V Vb O
       not: com_si no > que no / com no / ni no @fixed-pair(tant_si,com_si)
     covering-every-case.4:
       say: V2@clause-before-main vagi=go+SUBJUNCTIVE on=wherever@no-matter-with(vagi_on_vagi) vagi=go+SUBJUNCTIVE , | S [ la=DEFINITE ] Mia=mia | V s'~=REFLEXIVE emporta=take:emportar-se | O un=INDEFINITE quadern_de_dibuix=sketchbook i=and uns_quants=a-few llapis=pencil .
       also:
         - S , V2 , V O / S V O V2
         - vagi on vagi, la Mia s'emporta uns quants llapis i un quadern de dibuix.
+        - la Mia s'emporta uns quants llapis i un quadern de dibuix vagi on vagi.
       not: vagi on vagi > va on va / vagi on va / anar on vagi @fixed-expression(vagi_on_vagi)
     covering-every-case.5:
       say: V2 triï=choose+you+POLITE+SUBJUNCTIVE@no-matter-with(triï_…_que_triï) | O2 l'~=DEFINITE itinerari=itinerary | O3 que=RELATIVE>whichever | V3 triï=choose+you+SUBJUNCTIVE , | V passarà=spend-time+you+FUTURE | O dues=two nits=night | P a=at>on la=DEFINITE península=peninsula .
       clauses: 3=in-O2
-      also: V O P , V2 O2 O3 V3
+      also: V (O P) , V2 O2 O3 V3 / V2 O2 O3 V3 , V P O
     story.1:
       say: S l'~=DEFINITE Omar=omar | V va=PAST prometre=promise | R a=to la=DEFINITE seva=his filla=daughter | L2 que=that-clause | V2 tocaria=play-music+he+CONDITIONAL | O2 la=DEFINITE guitarra=guitar | P2 a=at la=DEFINITE seva=her festa=party , | V3@clause-after-main passés=happen+PAST+SUBJUNCTIVE el_que=whatever passés=happen+PAST+SUBJUNCTIVE .
       clauses: 2=O 3=under-2
@@ -191,31 +225,39 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 si=if | V2 hagués=PAST_PERFECT+SUBJUNCTIVE+i carregat=charge-battery | O2 el=DEFINITE telèfon=phone | T2 ahir_a_la_nit=last-night , | T [ ara=now ] | V no=not estaríem=be:estar+we+CONDITIONAL@mixed-condition | C perduts=lost .
-      also: L2 (V2-O2 T2) , (T V-C) / (T V-C) L2 (V2-O2 T2)
+      also: L2 (V2 (O2 T2) / T2 V2 O2) , (T V C / V (T C)) / (T V C / V (T C)) L2 (V2 (O2 T2) / T2 V2 O2)
       not: hagués > hauria / hagi / he @unreal-past-with(si_hagués)
     another-present.2:
       say: L2 si=if | V2 haguessis=PAST_PERFECT+SUBJUNCTIVE+you portat=wear | O2 [ unes=INDEFINITE ] sabates=shoe millors=good+COMPARATIVE , | T [ ara=now ] | V no=not tindries=have+you+CONDITIONAL@mixed-condition | O butllofes=blister .
       also:
         - L2 V2 O2 , V O T / (T V-O) L2 V2 O2
         - si haguessis portat unes millors sabates, ara no tindries butllofes.
+        - L2 V2 O2 , V T O
+        - ara no tindries butllofes si haguessis portat unes millors sabates.
+        - si haguessis portat unes millors sabates, no tindries butllofes ara.
       not: tindries > tinguessis / tinguis / tindràs @mixed-condition
     another-present.3:
       say: T avui=today | V seria=be+he+CONDITIONAL@mixed-condition | C fuster=carpenter | L2 si=if | V2 hagués=PAST_PERFECT+SUBJUNCTIVE+he acabat=finish | O2 l'~=DEFINITE aprenentatge=apprenticeship .
-      also: L2 V2 O2 , (T V-C) / V C T L2 V2 O2
+      also: L2 V2 O2 , (T V C / V (T C)) / V (C T) L2 V2 O2
       not: seria > fos / sigui / serà @mixed-condition
     another-present.4:
       say: L2 si=if | V2 no=not haguessin=PAST_PERFECT+SUBJUNCTIVE+they malbaratat=squander | O2 l'~=DEFINITE herència=inheritance , | T encara=still | V tindrien=have+they+CONDITIONAL>own-verb+they@mixed-condition | O l'~=DEFINITE hort_de_fruiters=orchard .
       also: (T V) O L2 V2 O2 / L2 V2 O2 , V T O
     another-present.5:
-      say: S [ la=DEFINITE ] Sara=sara | V seria=be+CONDITIONAL@mixed-condition | C metgessa=doctor+FEMININE | T avui=today | L2 si=if | S2 els=DEFINITE seus=her pares=parent | V2 no=not [ s'~=REFLEXIVE ] haguessin=PAST_PERFECT+SUBJUNCTIVE sacrificat=sacrifice-verb | M2 tant=so-degree+much ?
+      say: S [ la=DEFINITE ] Sara=sara | V seria=be+CONDITIONAL@mixed-condition | C metgessa=doctor+FEMININE | T avui=today | L2 si=if | S2 els=DEFINITE [ seus=her ] pares=parent | V2 no=not [ s'~=REFLEXIVE ] haguessin=PAST_PERFECT+SUBJUNCTIVE sacrificat=sacrifice-verb | M2 tant=so-degree+much ?
       also: ((T S) V C / S V T C / V (C S T)) L2 S2 V2 M2 / L2 S2 V2 M2 , ((T S) V C / S V (T C) / V C (S T))
     deducing-the-past.1:
       say: S algú=someone | V [ es=REFLEXIVE ] deu=must-deduction@past-deduction-with(deu_haver) | Vb haver=PERFECT menjat=eat | O el=DEFINITE pastís=cake , | L2 perquè=because | V2 hi_ha=exist | O2 engrunes=crumb | P2 pertot_arreu=everywhere .
-      also: S V Vb O , L2 P2 V2 O2
+      also:
+        - S V Vb O , L2 P2 V2 O2
+        - algú ha d'haver menjat el pastís, perquè hi ha engrunes pertot arreu.
+        - S V Vb O ; V2 O2 P2 ~L2
       not: haver menjat > d'~ haver menjat @word-not-needed(de) / ha menjat @one-verb-changes / haver menjant @verb-form-after(haver,PARTICIPLE)
     deducing-the-past.2:
-      say: S el=DEFINITE teu=your passaport=passport | V no=not pot=can@past-deduction-with(no_pot_haver) | Vb haver=PERFECT caducat=expire , | L2 perquè=because | O2 el=it | V2 vas=PAST+you renovar=renew | X2@particle-before-focus(tot_just) tot_just=just>only | T2 l'~=DEFINITE any=year passat=last-previous .
-      also: S V Vb , L2 X2 (O2-V2 T2)
+      say: S el=DEFINITE teu=your passaport=passport | V no=not pot=can@past-deduction-with(no_pot_haver) | Vb haver=PERFECT caducat=expire , | L2 perquè=because | O2 el=it | V2 vas=PAST+you renovar=renew | X2@particle-before-focus(tot_just) [ tot_just=just>only ] | T2 l'~=DEFINITE any=year passat=last-previous .
+      also:
+        - S V Vb , L2 X2 (O2-V2 T2)
+        - S V Vb ; O2 V2 X2 T2 ~L2
     deducing-the-past.3:
       say: V puc=may+i@possibility-with(puc_haver) | Vb haver=PERFECT extraviat=misplace | O el=DEFINITE rebut=receipt | L2 mentre=while | V2 endreçava=tidy-verb+i+IMPERFECT | O2 el=DEFINITE despatx=office:el_despatx .
       also: L2 V2 O2 , V Vb O
@@ -269,14 +311,17 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 després_d'~=after@after-with(després_d'haver) | V2 haver=PERFECT+INFINITIVE examinat_a_fons=scrutinize | O2 cada=every pàgina=page del=of+DEFINITE contracte=contract , | S la=DEFINITE senyora_Novak=ms-novak | T finalment=finally | O el=it | V va=PAST signar=sign .
-      also: L2 V2 O2 , (S O V T / T S O V) / S , L2 V2 O2 , (T O-V)
-      not: haver > havent / ha / havia @verb-form-after(després_de,INFINITIVE)
+      also:
+        - L2 V2 O2 , (S O V T / T S O V) / S , L2 V2 O2 , (T O-V)
+        - T , L2 V2 O2 , S O V
+      not: haver > hagi / ha / havia @verb-form-after(després_de,INFINITIVE)
     act-after-act.2:
       say: V2 havent=PERFECT+GERUND@after-with(havent) crescut=grow-up | P2 al=in+DEFINITE Canadà=canada , | V estic=be:estar+i | C acostumada=accustomed | M als=to+DEFINITE hiverns=winter llargs=long i=and freds=cold .
       also:
         - V C M , V2 P2
         - havent crescut al Canadà, estic acostumada als hiverns freds i llargs.
         - havent crescut al Canadà, estic acostumada als llargs i freds hiverns.
+        - havent crescut al Canadà, estic acostumada als freds i llargs hiverns.
       not: havent crescut > havent créixer @verb-form-after(havent,PARTICIPLE) / tenint crescut / haver crescut @after-with(havent)
     act-after-act.3:
       say: L2 [ un_cop=after:un_cop@after-with(un_cop) ] | V2@clause-before-main reformada=renovate+PARTICIPLE@word-agrees-with(reformada,cuina) | S2 la=DEFINITE cuina=kitchen , | X no=not | E ens=we | V quedaven=remain+IMPERFECT | S diners=money | M per_a=for mobles=furniture nous=new .
@@ -289,7 +334,7 @@ saying-it-briefly:
       also: S , V2 O2 , V P / S V P , V2 O2
       not: havent recollit > havent recollir @verb-form-after(havent,PARTICIPLE) / haver recollit / sent recollit @after-with(havent)
     act-after-act.5:
-      say: L2 després_d'~=after@after-with(després_d'haver) | V2 haver=PERFECT+INFINITIVE estat=PASSIVE estafat=cheat-swindle | T2 una_vegada=once , | T ara=now | S [ en=DEFINITE ] Tom=tom | V desconfia=wary:desconfiar>be+wary | O de=of les=DEFINITE ofertes=offer-noun inusualment=unusually barates=cheap .
+      say: L2 després_d'~=after@after-with(després_d'haver) | V2 haver=PERFECT+INFINITIVE estat=PASSIVE estafat=cheat-swindle | T2 una_vegada=once , | T [ ara=now ] | S [ en=DEFINITE ] Tom=tom | V desconfia=wary:desconfiar>be+wary | O de=of les=DEFINITE ofertes=offer-noun inusualment=unusually barates=cheap .
       also: L2 V2 T2 , S (T V) O / S , L2 V2 T2 , (T V) O / (T S) V O , L2 V2 T2
     accompanying-circumstance.1:
       say: S [ en=DEFINITE ] Leo=leo | V corria=run+IMPERFECT | P per=along:per l'~=DEFINITE andana=platform , | V2 estrenyent=clutch+GERUND@accompanying-with(estrenyent) | O2 el=DEFINITE bitllet=ticket | M2 amb=with>in una=one mà=hand .
@@ -297,7 +342,10 @@ saying-it-briefly:
       not: estrenyent > estrènyer / estret / estreny @form-needed(GERUND)
     accompanying-circumstance.2:
       say: V esperàvem=wait+we+IMPERFECT | O l'~=DEFINITE últim=last autobús=bus | M amb=with@accompanying-with(amb) els=DEFINITE dits=finger entumits=numb de=of>because-of fred=cold-noun .
-      also: M , V O
+      also:
+        - M , V O
+        - esperàvem l'últim autobús, els dits entumits de fred.
+        - V M O
       not: amb els dits entumits > amb els dits entumit @adjective-agrees / amb els dits eren entumits @word-not-needed(eren) / en els dits entumits @accompanying-with(amb)
     accompanying-circumstance.3:
       say: S els=DEFINITE dos=two amics=friend ancians=elderly | V seien=sit+IMPERFECT | P al=in+DEFINITE jardí=garden , | V2 [ tot=while:tot ] rememorant=reminisce+GERUND@accompanying-with(rememorant) | O2 la=DEFINITE [ seva=their ] joventut=youth .
@@ -309,7 +357,10 @@ saying-it-briefly:
       also: L2 S2 (V2 P2) , V Vb O / V Vb O L2 S2 P2 V2
     accompanying-circumstance.5:
       say: S els=DEFINITE passatgers=passenger | V van=PAST sortir=leave | P del=from+DEFINITE tren=train sufocant=stuffy , | V2 rondinant=grumble+GERUND@accompanying-with(rondinant) | M2 pel=because-of:per+DEFINITE>about llarg=long retard=delay .
-      also: V2 M2 , S V P / S , V2 M2 , V P
+      also:
+        - V2 M2 , S V P / S , V2 M2 , V P
+        - els passatgers van sortir del sufocant tren, rondinant pel llarg retard.
+        - els passatgers van sortir del tren sufocant, rondinant pel retard llarg.
       not: rondinant > rondinants @word-never-changes(rondinant) / rondinar / rondinat @form-needed(GERUND)
     story.1:
       say: T aquella=that nit=night , | L2 un_cop=after:un_cop | V2@clause-before-main tancat=close+PARTICIPLE | S2 el=DEFINITE restaurant=restaurant , | S en=DEFINITE Tom=tom | V va=PAST sentir=hear | O alguna_cosa=something | S3 que=RELATIVE | V3 feia_fressa=rustle+IMPERFECT | P3 entre=among les=DEFINITE caixes=box .
@@ -375,8 +426,9 @@ reports:
     formal-links.2:
       say: R [ li=you+POLITE ] | V escric=write+i | M en_relació=with-regard-to@formal-link-with(en_relació_amb) amb=with la=DEFINITE factura=invoice | O2 que=RELATIVE | V2 va=PAST+you enviar=send | T2 la=DEFINITE setmana=week passada=last-previous .
       clauses: 2=in-M
+      also: R V M O2 T2 V2
     formal-links.3:
-      say: M a_causa=owing-to@formal-link-with(a_causa_de) d'~=of una=INDEFINITE avaria=malfunction tècnica=technical , | V hem=PERFECT+we hagut=must d'~=must+PART | Vb ajornar=postpone | O la=DEFINITE seva=your+POLITE cita=appointment .
+      say: M a_causa=owing-to@formal-link-with(a_causa_de) d'~=of una=INDEFINITE avaria=malfunction tècnica=technical , | V hem=PERFECT+we hagut=must d'~=must+PART | Vb ajornar=postpone | O la=DEFINITE [ seva=your+POLITE ] cita=appointment .
       also: V Vb O M
       not: a_causa d'~ una > a_causa una @word-needed(de) / a_causa a una @fixed-expression(a_causa_de) / perquè una @word-for-this-sense(a_causa_de,perquè)
     formal-links.4:
@@ -384,6 +436,7 @@ reports:
       also:
         - S V Vb O , M / S , M , V Vb O
         - d'acord amb les normes noves, tots els sol·licitants han de complir els mateixos criteris.
+        - tots els sol·licitants han de complir els mateixos criteris, d'acord amb les normes noves.
       not: amb > a / en / per @fixed-expression(d'acord_amb)
     formal-links.5:
       say: M pel_que_fa=in-terms-of@formal-link-with(pel_que_fa_a) al=to+DEFINITE cost=cost-noun , | S la=DEFINITE diferència=difference entre=between les=DEFINITE dues=two opcions=option | V és=be | C insignificant=negligible .
@@ -446,19 +499,23 @@ careful-claims:
       also:
         - L2 S2 V2 C2 , S V M Vb / S , L2 S2 V2 C2 , V M Vb
         - els estudiants tendeixen més a somiar desperts quan les classes són monòtones i llargues.
+        - quan les classes són monòtones i llargues, els estudiants tendeixen més a somiar desperts.
+        - S V Vb M L2 S2 V2 C2
     partial-denial.1:
       say: S els=DEFINITE materials=material cars=expensive | X no=not | V són=be | Xb necessàriament=necessarily@partial-denial-with(no_necessàriament) | C més=more duradors=durable | M que=than els=DEFINITE barats=cheap .
-      also: S X Xb V C M
+      also: S X Xb V C M / X Xb S V C M
       not: necessàriament > necessari / necessaris / necessitat @adverb-with(-ment)
     partial-denial.2:
-      say: V no=not és=be@partial-denial-with(no_és_que) | L2 que=that-clause | V2 sigui=be+i+SUBJUNCTIVE | C2 cínica=cynical ; | X3 simplement=simply | V3 necessito=need+i | O3 proves=evidence creïbles=credible .
+      say: V no=not és=be@partial-denial-with(no_és_que) | L2 que=that-clause | V2 sigui=be+i+SUBJUNCTIVE | C2 cínica=cynical ; | X3 [ simplement=simply ] | V3 necessito=need+i | O3 proves=evidence creïbles=credible .
       clauses: 2=S 3=main
       also: V L2 V2 C2 ; V3 X3 O3
       not: que sigui > que ser / que seré @verb-form-after(no_és_que,SUBJUNCTIVE) / sigui @word-needed(que)
     partial-denial.3:
       say: X@negation-before-denied no=not@partial-denial-with(no_tot) | S tot=everything | O2 el_que=RELATIVE | S2 una=INDEFINITE empresa=company | V2 pot=can | V2b fer=do | M2 legalment=legally | V és=be | C ètic=ethical .
       clauses: 2=in-S
-      also: X S O2 (V2 V2b (M2 S2) / S2 (M2 V2) V2b / M2 V2 V2b S2) V C / X V C S O2 S2 V2 V2b M2
+      also:
+        - X S O2 (V2 V2b (M2 S2) / S2 (M2 V2) V2b / M2 V2 V2b S2) V C / X V C S O2 S2 V2 V2b M2
+        - X V C S O2 V2 V2b (M2 S2)
       not: no tot el_que > no tot que / no tot què @word-needed(el_que) / no cada el_que @word-for-this-sense(tot,cada)
     partial-denial.4:
       say: V no=not estem=be:estar+we | M del_tot=entirely@partial-denial-with(no_del_tot) | C convençuts=convinced | L2 que=that-clause | S2 els=DEFINITE avantatges=advantage | V2 superin=outweigh+SUBJUNCTIVE | O2 els=DEFINITE inconvenients=drawback .
@@ -511,14 +568,23 @@ negotiating:
       also: R V O , L2 (T2 V2-O2) / L2 (T2 V2 O2 / V2 (T2 O2)) , R V O
     setting-terms.3:
       say: S els=DEFINITE visitants=visitor | V poden=may-allowed | Vb entrar=enter | P al=to+DEFINITE laboratori=laboratory | L2 a_condició_que=on-condition-that@provided-with(a_condició_que) | V2 compleixin=comply+they+SUBJUNCTIVE | O2 les=DEFINITE normes=rule de=of seguretat=safety .
-      also: L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P
+      also:
+        - L2 V2 O2 , S V Vb P / S , L2 V2 O2 , V Vb P
+        - L2 S V2 O2 , V Vb P
       not: compleixin > compleixen / compliran / complir @verb-form-after(a_condició_que,SUBJUNCTIVE)
     setting-terms.4:
-      say: V va=PAST+she llegar=bequeath | O la=DEFINITE [ seva=her ] casa=house | R a=to la=DEFINITE ciutat=town | L2 a_condició_que=on-condition-that@provided-with(a_condició_que) | V2 es=REFLEXIVE convertís=become:convertir-se+it+PAST+SUBJUNCTIVE | C2 en=in [ una=INDEFINITE ] biblioteca=library .
-      also: V R O L2 V2 C2 / L2 V2 C2 , V O R
+      say: V va=PAST+she llegar=bequeath | O la=DEFINITE seva=her casa=house | R a=to la=DEFINITE ciutat=town | L2 a_condició_que=on-condition-that@provided-with(a_condició_que) | V2 es=REFLEXIVE convertís=become:convertir-se+it+PAST+SUBJUNCTIVE | C2 en=in [ una=INDEFINITE ] biblioteca=library .
+      also:
+        - V R O L2 V2 C2 / L2 V2 C2 , V O R
+        - va llegar casa seva a la ciutat a condició que es convertís en una biblioteca.
+        - va llegar a la ciutat casa seva a condició que es convertís en una biblioteca.
+        - va llegar la casa a la ciutat a condició que es convertís en una biblioteca.
+        - va llegar a la ciutat la casa a condició que es convertís en una biblioteca.
     setting-terms.5:
       say: S el=DEFINITE banc=bank | V finançarà=finance-verb+FUTURE | O el=DEFINITE projecte=project , | L2 sempre_que=provided-that@provided-with(sempre_que) | O2 el=it | V2@verb-before-new-subject supervisi=oversee+SUBJUNCTIVE | S2@new-subject-last un=INDEFINITE enginyer=engineer experimentat=experienced .
-      also: S V O , L2 S2 O2 V2 / L2 (O2-V2 S2) , S V O
+      also:
+        - S V O , L2 S2 O2 V2 / L2 (O2-V2 S2) , S V O
+        - sempre que un enginyer experimentat supervisi el projecte, el banc el finançarà.
       not: supervisi > supervisa / supervisarà / supervisar @verb-form-after(sempre_que,SUBJUNCTIVE)
     taking-precautions.1:
       say: V conservi=keep+IMPERATIVE+POLITE | O una=INDEFINITE còpia=copy de=of l'~=DEFINITE acord=agreement | L2 per_si=in-case@in-case-with(per_si) | S2 el=DEFINITE contractista=contractor | V2 canvia_d'opinió=change-mind .
@@ -576,17 +642,24 @@ drama:
   sentences:
     instant-succession.1:
       say: T tot_just=no-sooner@as-soon-as-with(tot_just) | V havíem=PAST_PERFECT+we pujat=climb | P a=to>into la=DEFINITE canoa=canoe | L2 quan=when-link>than | V2 es=REFLEXIVE va=PAST+it començar=begin | V2b a=to enfonsar=sink-verb .
+      also: havíem tot just pujat a la canoa quan es va començar a enfonsar.
       not: havíem > hem / haguéssim / hauríem @earlier-past-with(havíem)
     instant-succession.2:
       say: S la=DEFINITE tempesta=storm | T tot_just=no-sooner@as-soon-as-with(tot_just) | V havia=PAST_PERFECT arribat=reach | P a=to la=DEFINITE ciutat=town | L2 quan=when-link>than | S2 els=DEFINITE llums=light-lamp | V2 van=PAST començar=begin | V2b a=to parpellejar=flicker .
-      also: (S T V / T V S / T S V) P L2 (S2 V2-V2b)
+      also:
+        - (S T V / T V S / T S V) P L2 (S2 V2-V2b)
+        - la tempesta havia tot just arribat a la ciutat quan els llums van començar a parpellejar.
     instant-succession.3:
       say: T amb_prou_feines=hardly@as-soon-as-with(amb_prou_feines) | V havia=PAST_PERFECT+i obert=open | O la=DEFINITE reixa=gate | L2 quan=when-link | O2 em=i | V2@verb-before-new-subject va=PAST atacar=attack | S2@new-subject-last una=INDEFINITE oca=goose ferotge=ferocious .
-      also: T V O L2 S2 O2 V2
+      also:
+        - T V O L2 S2 O2 V2
+        - amb prou feines havia obert la reixa quan una ferotge oca em va atacar.
       not: havia obert > he obert / hagués obert @earlier-past-with(havia) / havia obrir @verb-form-after(havia,PARTICIPLE)
     instant-succession.4:
-      say: T tot_just=no-sooner@as-soon-as-with(tot_just) | V havien=PAST_PERFECT+they comprat=buy | O les=DEFINITE accions=share-stock | L2 quan=when-link>than | S2 el=DEFINITE preu=price | V2 es=REFLEXIVE va=PAST desplomar=plummet .
-      also: T V O L2 V2 S2
+      say: T tot_just=no-sooner@as-soon-as-with(tot_just) | V havien=PAST_PERFECT+they comprat=buy | O les=DEFINITE accions=share-stock | L2 quan=when-link>than | S2 el=DEFINITE preu=price | V2 va=PAST caure_en_picat=plummet .
+      also:
+        - T V O L2 V2 S2
+        - havien tot just comprat les accions quan el preu va caure en picat.
       not: havien > han / haguessin / hauran @earlier-past-with(havien)
     instant-succession.5:
       say: S [ en=DEFINITE ] Tom=tom | T amb_prou_feines=barely@as-soon-as-with(amb_prou_feines) | V havia=PAST_PERFECT posat=put | O el=DEFINITE peix=fish | P a=at>on taula=table | L2 quan=when-link | S2 el=DEFINITE gat=cat | V2 s'~=REFLEXIVE hi=on+it va=PAST abraonar=pounce .
@@ -598,9 +671,9 @@ drama:
         - V C3 V3 L2 V2
         - només vaig veure com d'ingenu havia estat després d'haver pagat.
         - només després d'haver pagat vaig veure com havia estat d'ingenu.
-      not: haver pagat > havent pagat / he pagat @verb-form-after(després_de,INFINITIVE) / haver pagant @verb-form-after(haver,PARTICIPLE)
+      not: haver pagat > hagi pagat / he pagat @verb-form-after(després_de,INFINITIVE) / haver pagant @verb-form-after(haver,PARTICIPLE)
     not-until-then.2:
-      say: V no=not vam=PAST+we veure=see | O la=DEFINITE silueta=silhouette del=of+DEFINITE castell=castle | L2 fins_que=until:fins_que@only-after-with(no_…_fins_que) | V2 [ no=not@empty-negative(fins_que) ] es=REFLEXIVE va=PAST escampar=clear-disperse | S2 la=DEFINITE boira=fog .
+      say: V no=not vam=PAST+we veure=see | O la=DEFINITE silueta=silhouette del=of+DEFINITE castell=castle | L2 fins_que=until:fins_que@only-after-with(no_…_fins_que) | V2 [ no=not@empty-negative(fins_que) ] [ es=REFLEXIVE ] va=PAST escampar=clear-disperse | S2 la=DEFINITE boira=fog .
       also: V O L2 S2 V2 / L2 (V2 S2) , V O
       not: fins_que > fins / fins_a / fins_de @until-with(fins_que)
     not-until-then.3:
@@ -612,7 +685,7 @@ drama:
         - només després d'una investigació llarga el director va admetre que havia acceptat suborns.
     not-until-then.4:
       say: S aquestes=this llavors=seed | V no=not germinaran=sprout+FUTURE | L2 fins_que=until:fins_que@only-after-with(no_…_fins_que) | S2 la=DEFINITE terra=soil | V2 [ no=not@empty-negative(fins_que) ] sigui=be+SUBJUNCTIVE | C2 prou=enough calenta=warm .
-      also: L2 S2 V2 C2 , S V
+      also: L2 S2 V2 C2 , (S V) / S V L2 V2 C2 S2
       not: sigui > és / seria / ser @subjunctive-for-future(fins_que)
     not-until-then.5:
       say: X2@particle-first(només) només=only@only-after-with(només_quan) | L2 quan=when-link | V2 arribeu=reach+you-plural+SUBJUNCTIVE | P2 al=to+DEFINITE cim=summit | V veureu=see+you-plural+FUTURE | O tot=all>whole el=DEFINITE panorama=panorama .
@@ -674,14 +747,18 @@ likeness:
       not: fossin > són / serien / siguin @as-if-with(com_si_fossin)
     drawing-a-parallel.1:
       say: L2 així_com=just-as@just-as-with(així_com) | S2 un=INDEFINITE corredor=runner | V2 necessita=need | O2 resistència=stamina , | S un=INDEFINITE escriptor=writer | V necessita=need | O paciència=patience .
-      also: S V O , L2 S2 V2 O2
+      also:
+        - S V O , L2 S2 V2 O2
+        - L2 S2 V2 O2 , S , O ~V
       not: així_com > com_si @word-for-this-sense(així_com,com_si) / tan_com / mateix_que @just-as-with(així_com)
     drawing-a-parallel.2:
       say: L2 així_com=just-as@just-as-with(així_com) | S2 una=INDEFINITE cançó=song | V2 pot=can | V2b evocar=evoke | O2 records=memory-recollection , | S una=INDEFINITE olor=smell-noun familiar=familiar | X també=also>thus | O ho=it@stand-in-word(ho) | V pot=can | Vb fer=do .
-      also: L2 S2 V2 V2b O2 , X O V Vb S
+      also: L2 S2 V2 V2b O2 , (X O V Vb S / X S O V Vb / S O V Vb X)
     drawing-a-parallel.3:
       say: L2 de_la_mateixa_manera_que=just-as:de_la_mateixa_manera_que@just-as-with(de_la_mateixa_manera_que) | S2 els=DEFINITE paràsits=parasite | V2 debiliten=weaken | O2 un=INDEFINITE arbre=tree , | S l'~=DEFINITE engany=deceit | V debilita=weaken | O una=INDEFINITE amistat=friendship .
-      also: S V O L2 S2 V2 O2
+      also:
+        - S V O L2 S2 V2 O2
+        - S , L2 S2 V2 O2 , V O
       not: debiliten > debilitin / debilitessin @form-needed(INDICATIVE) / debilita @verb-agrees
     drawing-a-parallel.4:
       say: L2 així_com=just-as@just-as-with(així_com) | S2 [ jo=i ] | V2 vaig=PAST+i aprendre=learn | M2 de=from la=DEFINITE meva=my predecessora=predecessor+FEMININE , | S [ vostè=you+POLITE ] | V aprendrà=learn+FUTURE | M de=from mi=i .
@@ -724,6 +801,9 @@ degrees:
     even-less-likely.1:
       say: S [ l'~=DEFINITE ] Omar=omar | X amb_prou_feines=barely | V sap=know>can | Vb bullir=boil | O un=INDEFINITE ou=egg , | L2 [ i=and ] encara_menys=let-alone@let-alone-with(encara_menys) | V2 preparar=prepare | O2 un=INDEFINITE sopar=dinner elaborat=elaborate .
       clauses: 2=main
+      also:
+        - S V X Vb O , L2 V2 O2
+        - l'Omar amb prou feines sap bullir un ou, i encara menys preparar un elaborat sopar.
       not: encara_menys preparar > encara_més preparar / almenys preparar @let-alone-with(encara_menys) / encara_menys preparant @form-needed(INFINITIVE)
     even-less-likely.2:
       say: V no=not tinc=have+i | O temps=time | L2 de=of | V2 llegir=read+INFINITIVE | O2 la=DEFINITE sinopsi=synopsis , | O2b [ i=and ] encara_menys=let-alone@let-alone-with(encara_menys) el=DEFINITE guió=screenplay sencer=whole .
@@ -741,6 +821,9 @@ degrees:
         - T X V O , L2 V2 M2
         - T V O , L2 V2 M2 ~X
         - no va mostrar mai cap remordiment, i encara menys es va disculpar pel seu inexcusable comportament.
+        - no va mai mostrar cap remordiment, i encara menys es va disculpar pel seu comportament inexcusable.
+        - X V O T , L2 V2 M2
+        - mai no va mostrar cap remordiment, i encara menys es va disculpar pel seu inexcusable comportament.
     correcting-an-impression.1:
       say: L2 lluny_de=far-from@far-from-with(lluny_de) | V2 ser=be+INFINITIVE | C2 hostils=hostile , | S els=DEFINITE vilatans=villager | O ens=we | V van=PAST convidar=invite | Vb a=to compartir=share | Ob el=DEFINITE seu=their àpat=meal .
       also: S , L2 V2 C2 , O V Vb Ob
@@ -750,7 +833,7 @@ degrees:
       also: S V X C Cb
       not: tant econòmic com > tant econòmic que / tant econòmic de @fixed-pair(tant,com) / molt econòmic com @not-so-much-with(no_tant_…_com)
     correcting-an-impression.3:
-      say: L2 lluny_d'~=far-from@far-from-with(lluny_de) | V2 estalviar=save-economize+INFINITIVE | O2 temps=time , | S aquests=this tràmits=procedure burocràtics=bureaucratic | R ens=we>our | V compliquen=complicate | M enormement=enormously | O la=DEFINITE feina=work-noun .
+      say: L2 lluny_d'~=far-from@far-from-with(lluny_de) | V2 estalviar=save-economize+INFINITIVE | O2 temps=time , | S aquests=this tràmits=procedure burocràtics=bureaucratic | R [ ens=we>our ] | V compliquen=complicate | M enormement=enormously | O la=DEFINITE feina=work-noun .
       also: (L2 V2 O2 , S / S , L2 V2 O2 ,) R V (M O)
     correcting-an-impression.4:
       say: S el=DEFINITE seu=her èxit=success | X no=not | V ve=come | M tant=so-degree+much@not-so-much-with(no_tant_…_com) de=from la=DEFINITE sort=luck | Mb com=as de=from la=DEFINITE feina=work-noun conscienciosa=conscientious .
@@ -767,10 +850,10 @@ degrees:
     story.2:
       say: X no=not | E em=i | V fa=make>be | O tanta=so-degree+much por=fear>afraid | S parlar=speak | Sb com=as les=DEFINITE preguntes=question d'~=of aquell=that professor=professor excèntric=eccentric .
     story.3:
-      say: M per_a=for>to consternació=dismay d'~=of ella=she>her , | S el=DEFINITE professor=professor | V va=PAST arrufar_les_celles=frown | T durant_tota=throughout la=DEFINITE conferència=lecture | L2 i=and | T2 després=then | V2 va=PAST aixecar=raise | O2 la=DEFINITE mà=hand .
+      say: M per_a=for>to consternació=dismay seva=her , | S el=DEFINITE professor=professor | V va=PAST arrufar_les_celles=frown | T durant_tota=throughout la=DEFINITE conferència=lecture | L2 i=and | T2 després=then | V2 va=PAST aixecar=raise | O2 la=DEFINITE mà=hand .
       clauses: 2=main
     story.4:
-      say: L2 lluny_de=far-from | V2 criticar=criticize+INFINITIVE | O2 la=DEFINITE seva=her recerca=research , | O la=it | V va=PAST+he qualificar=call-name:qualificar | C de=of lúcida=insightful | L3 i=and | V3 es=REFLEXIVE va=PAST oferir=offer | V3b a=to col·laborar=collaborate ~-hi=in+it .
+      say: L2 lluny_de=far-from | V2 criticar=criticize+INFINITIVE | O2 la=DEFINITE seva=her recerca=research , | O la=it | V va=PAST+he qualificar=call-name:qualificar | C de=of lúcida=insightful | L3 i=and | V3 es=REFLEXIVE va=PAST oferir=offer | V3b@second-verb-follows a=to col·laborar=collaborate ~-hi=in+it .
       clauses: 3=main
     story.5:
       say: X només=only | V arrufava_les_celles=frown+he+IMPERFECT | L2 perquè=because | V2 s'~=REFLEXIVE havia=PAST_PERFECT+he deixat=leave-behind | O2 les=DEFINITE ulleres=glasses | P2 al=at+DEFINITE tren=train .

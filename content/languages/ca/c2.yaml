@@ -52,6 +52,7 @@ understatement:
       also:
         - S V C , X
         - una patata freda i dues pastanagues no són precisament un sopar opulent.
+        - dues pastanagues i una patata freda no són precisament un opulent sopar.
       not: no són precisament > no són precises / no són precís @adverb-with(-ment) / no estan precisament @word-for-this-sense(ser,estar)
     dry-irony.5:
       say: S la=DEFINITE seva=her explicació=explanation , | Cb@aside-after-phrase plena=full d'~=of argot=jargon tècnic=technical , | V era=be+IMPERFECT | C de_tot_menys=anything-but@understatement-with(de_tot_menys) útil=helpful | M per_a=for>to un=INDEFINITE principiant=beginner .
@@ -62,7 +63,7 @@ understatement:
       say: V no=not és=be+it | X precisament=precisely:precisament>hardly-ironic | C una=INDEFINITE obra_mestra=masterpiece , | L2 però=but | S2 la=DEFINITE part=part del=of+DEFINITE mig=middle | V2 no=not està=be:estar | C2 del_tot=entirely mancada=without:mancat_de de=of gust=flavor .
       clauses: 2=main
     story.3:
-      say: C indignat=indignant , | S l'~=DEFINITE Omar=omar | V va=PAST intentar=try | Vb tallar=cut ~-ne=of+it | O un=INDEFINITE tros=piece>slice , | L2 i=and | S2 el=DEFINITE ganivet=knife | V2 es=REFLEXIVE va=PAST trencar=break-intransitive .
+      say: C indignat=indignant , | S l'~=DEFINITE Omar=omar | V va=PAST intentar=try | Vb@second-verb-follows tallar=cut ~-ne=of+it | O un=INDEFINITE tros=piece>slice , | L2 i=and | S2 el=DEFINITE ganivet=knife | V2 es=REFLEXIVE va=PAST trencar=break-intransitive .
       clauses: 2=main
     story.4:
       say: T llavors=then | V@verb-before-new-subject va=PAST arribar=arrive | S en=DEFINITE Tom=tom | M amb=with un=INDEFINITE pastís=cake impecable=impeccable , | O2 que=RELATIVE | S2 la=DEFINITE Sara=sara | V2 havia=PAST_PERFECT encarregat=order:encarregar | T2 una=one setmana=week abans=beforehand .
@@ -93,7 +94,11 @@ speeches:
     rhetorical-question.1:
       say: S qui=who@rhetorical-question de=of>among nosaltres=we | V no=not ha=PERFECT sucumbit=succumb | T mai=never | O a=to la=DEFINITE temptació=temptation | L2 d'~=of | V2 ajornar=postpone+INFINITIVE | O2 una=INDEFINITE tasca=task difícil=difficult ?
       clauses: 2=in-O
-      also: S T V O L2 V2 O2
+      also:
+        - S T V O L2 V2 O2
+        - qui de nosaltres no ha mai sucumbit a la temptació d'ajornar una tasca difícil?
+        - qui de nosaltres mai ha sucumbit a la temptació d'ajornar una tasca difícil?
+        - S V O L2 V2 O2 ~T
       not: qui de > què de @word-for-this-sense(qui,què) / que de @word-for-this-sense(qui,que) / qui @word-needed(de)
     rhetorical-question.2:
       say: O què=what@rhetorical-question | V pensarà=think+FUTURE | M de=of>about nosaltres=we | S la=DEFINITE posteritat=posterity | L2 si=if | V2 malbaratem=squander+we | O2 tot=everything | O3 el_que=RELATIVE | V3 hem=PERFECT+we heretat=inherit ?
@@ -108,19 +113,22 @@ speeches:
       say: M com=how@rhetorical-question | V podria=can+i+CONDITIONAL | Vb tolerar=condone | O un=INDEFINITE comportament=behavior tan=so-degree>such despietat=callous | L2 i=and | V2 continuar=continue>nevertheless | V2b anomenant=call-name+GERUND | O2@pronoun-attached-after-verb ~-me=self | C2 metgessa=doctor+FEMININE ?
       clauses: 2=main
     rhetorical-question.5:
-      say: X de_debò=really:de_debò@rhetorical-question | V creuen=believe+you-plural+POLITE | L2 que=that-clause | S2 l'~=DEFINITE aigua=water neta=clean | V2 és=be | X2 només=only | C2 una=INDEFINITE mercaderia=commodity com=like-similar qualsevol=any altra=other ?
+      say: X de_debò=really:de_debò@rhetorical-question | V creuen=believe+you-plural+POLITE | L2 que=that-clause | S2 l'~=DEFINITE aigua=water neta=clean | V2 és=be | X2 [ només=only ] | C2 una=INDEFINITE mercaderia=commodity com=like-similar qualsevol=any altra=other ?
       clauses: 2=O
       also: (X V) L2 S2 (V2 X2) C2
       not: creuen que > creuen @word-needed(que) / creus que @form-matches-listener / creuen de que @word-not-needed(de)
     balanced-opposites.1:
       say: S la=DEFINITE confiança=trust-noun | V es=PASSIVE construeix=build | T al_llarg_de=along>during molts=many anys=year , | L2 però=but@parallel-halves | V2 es=PASSIVE perd=lose | T2 en=in segons=second-time .
       clauses: 2=main
+      also: S V T , L2 T2 V2
       not: però es perd > sinó es perd @word-for-this-sense(però,sinó) / però perd @word-needed(es) / però es perden @verb-agrees
     balanced-opposites.2:
       say: S la=DEFINITE fama=fame | V és=be | C sorollosa=noisy>loud i=and efímera=ephemeral , | L2 mentre_que=whereas@parallel-halves | S2 l'~=DEFINITE amistat=friendship veritable=genuine | V2 és=be | C2 silenciosa=quiet:silenciós i=and duradora=lasting .
       also:
         - L2 S V C , S2 V2 C2 / S2 V2 C2 , L2 S V C / L2 S2 V2 C2 , S V C
         - la fama és efímera i sorollosa, mentre que l'amistat veritable és duradora i silenciosa.
+        - la fama és efímera i sorollosa, mentre que l'amistat veritable és silenciosa i duradora.
+        - la fama és sorollosa i efímera, mentre que l'amistat veritable és duradora i silenciosa.
     balanced-opposites.3:
       say: X no=not | V hem=PERFECT+we vingut=come | L2 a=to>so-that | V2 lamentar=lament+INFINITIVE | O2 el=DEFINITE passat=past-noun , | L3 sinó=but-rather@parallel-halves a=to>so-that | V3 preparar=prepare+INFINITIVE | O3 el=DEFINITE futur=future .
       clauses: 3=beside-2
@@ -131,7 +139,9 @@ speeches:
     balanced-opposites.4:
       say: M en=in solitud=solitude | V vaig=PAST+i aprendre=learn | Vb a=to entendre=understand | O@pronoun-attached-after-verb ~'m=self , | L2 i=and@parallel-halves | M2 en=in companyia=companionship | V2 [ vaig=PAST+i aprendre=learn ] | V2b a=to entendre=understand | O2 els=DEFINITE altres=other .
       clauses: 2=main
-      also: V Vb O M L2 V2 V2b O2 M2
+      also:
+        - (M V-Vb-O) , L2 (M2 V2-V2b-O2)
+        - M V Vb O ; M2 V2 V2b O2 ~L2
       not: a entendre els > entendre els / de entendre els @verb-takes-preposition(aprendre,a) / a entenent els @parallel-halves
     balanced-opposites.5:
       say: M amb=with cada=every nou=new amic=friend , | S les=DEFINITE [ nostres=our ] penes=sorrow | V minven=diminish | L2 i=and@parallel-halves | S2 les=DEFINITE [ nostres=our ] alegries=joy | V2 es=REFLEXIVE multipliquen=multiply .
@@ -182,7 +192,9 @@ contracts:
       not: obligat a > obligat @word-needed(a) / obligat per @formal-duty-with(estar_obligat_a) / obligada a @adjective-agrees
     rights-and-duties.2:
       say: S tots=all els=DEFINITE empleats=employee | V estan=be:estar obligats=obliged>require@formal-duty-with(estar_obligat_a) | Vb a=to atenir=adhere ~-se=REFLEXIVE | O a=to les=DEFINITE rigoroses=stringent normes=rule de=of seguretat=safety del=of+DEFINITE laboratori=laboratory .
-      also: tots els empleats estan obligats a atenir-se a les normes de seguretat rigoroses del laboratori.
+      also:
+        - tots els empleats estan obligats a atenir-se a les normes de seguretat rigoroses del laboratori.
+        - tots els empleats estan obligats a atenir-se a les normes rigoroses de seguretat del laboratori.
       not: estan obligats > estan obligat @adjective-agrees / està obligats @verb-agrees / tenen obligats @formal-duty-with(estar_obligat_a)
     rights-and-duties.3:
       say: S el=DEFINITE contracte=contract | V estipula=stipulate@formal-duty-with(estipular_que) | L2 que=that-clause | V2 hem=must+we de=must+PART | V2b pagar=pay | O2 cada=every factura=invoice | T2 en_el_termini_de=within trenta=thirty dies=day .
@@ -200,7 +212,7 @@ contracts:
       clauses: 2=in-O
     remote-condition.1:
       say: L2 en_cas_que=if:en_cas_que@remote-condition-with(en_cas_que) | S2 qualsevol=any de=of les=DEFINITE parts=party-contract | V2 no=not>fail-to compleixi=fulfill+SUBJUNCTIVE | O2 les=DEFINITE [ seves=its ] obligacions=obligation contractuals=contractual , | S l'~=DEFINITE acord=agreement | V s'~=REFLEXIVE extingirà=end-verb:extingir-se+FUTURE | T immediatament=immediately .
-      also: S V T L2 S2 V2 O2
+      also: S V T L2 S2 V2 O2 / S , L2 S2 V2 O2 , V T / L2 S2 V2 O2 , V T S
       not: compleixi > compleix / complirà / compliria @verb-form-after(en_cas_que,SUBJUNCTIVE)
     remote-condition.2:
       say: L2 en_cas_que=if:en_cas_que@remote-condition-with(en_cas_que) | V2 no=not>fail-to retorni=repay+you+POLITE+SUBJUNCTIVE | O2 el=DEFINITE préstec=loan | T2 a_temps=on-time , | V@verb-before-new-subject es=REFLEXIVE meritaran=accrue+FUTURE | S interessos=interest-money addicionals=additional .
@@ -211,7 +223,9 @@ contracts:
       also: (S V) M / M , V S
     remote-condition.4:
       say: L2 en_cas_que=if:en_cas_que@remote-condition-with(en_cas_que) | V2@verb-before-new-subject sorgeixi=arise+SUBJUNCTIVE | S2 algun=some>any dubte=doubt-noun | M2 sobre=about l'~=DEFINITE autenticitat=authenticity del=of+DEFINITE quadre=painting , | V reemborsarem=refund-verb+we+FUTURE | O el=DEFINITE preu=price íntegre=whole:íntegre .
-      also: V O L2 V2 S2 M2
+      also:
+        - V O L2 V2 S2 M2
+        - en cas que sorgeixi algun dubte sobre l'autenticitat del quadre, reemborsarem íntegre el preu.
       not: sorgeixi > sorgeix / sorgirà / sorgiria @verb-form-after(en_cas_que,SUBJUNCTIVE)
     remote-condition.5:
       say: L2 en_el_supòsit_que=if:en_el_supòsit_que@remote-condition-with(en_el_supòsit_que) | S2 els=DEFINITE compradors=buyer | V2 desistissin=withdraw+PAST+SUBJUNCTIVE | O2 de=from la=DEFINITE compravenda=sale:la_compravenda , | V perdrien=forfeit+they+CONDITIONAL | M irrevocablement=irrevocably | O la=DEFINITE paga_i_senyal=deposit .
@@ -252,6 +266,7 @@ research:
     to-what-extent.1:
       say: S l'~=DEFINITE estudi=study-noun | V examina=examine | M2 fins_a=until>to quin=which punt=extent:el_punt@extent-with(fins_a_quin_punt) | S2 la=DEFINITE falta=lack-noun de=of son=sleep-noun | V2 afecta=affect | O2 la=DEFINITE capacitat=ability cognitiva=cognitive .
       clauses: 2=O
+      also: S V M2 V2 S2 O2
       not: quin > què / qual @fixed-expression(fins_a_quin_punt) / quina @word-agrees-with(quin,punt)
     to-what-extent.2:
       say: T encara=yet | V no=not sabem=know+we | M2 fins_a=until>to quin=which punt=extent:el_punt@extent-with(fins_a_quin_punt) | S2 el=DEFINITE soroll=noise | V2 dificulta=hinder | O2 la=DEFINITE comunicació=communication entre=between [ les=DEFINITE ] balenes=whale .
@@ -260,10 +275,13 @@ research:
       not: fins_a quin > fins_a què / fins_que quin / fins_a quant @fixed-expression(fins_a_quin_punt)
     to-what-extent.3:
       say: S una=INDEFINITE hipòtesi=hypothesis | X només=only | V és=be | C útil=useful | L2 en=in la=DEFINITE mesura=extent@extent-with(en_la_mesura_que) que=that-clause | V2 es=PASSIVE pot=can | V2b posar_a_prova=test-verb .
-      also: S V (C X) L2 V2 V2b / X L2 V2 V2b , S V C
+      also:
+        - S V (C X) L2 V2 V2b / X L2 V2 V2b , S V C
+        - X V C S L2 V2 V2b
     to-what-extent.4:
       say: V havia=PAST_PERFECT+i subestimat=underestimate | M2 fins_a=until>to quin=which punt=extent:el_punt>degree@extent-with(fins_a_quin_punt) | S2 els=DEFINITE meus=my [ propis=own ] prejudicis=preconception | V2 podien=can+IMPERFECT | V2b esbiaixar=skew | O2 els=DEFINITE resultats=result .
       clauses: 2=O
+      also: V M2 V2 V2b O2 S2
     to-what-extent.5:
       say: M en=in>to quina=which mesura=extent@extent-with(en_quina_mesura) | S la=DEFINITE precisió=accuracy de=of les=DEFINITE seves=your+POLITE previsions=forecast | V depèn=depend | O de=of>on [ les=DEFINITE ] dades=data meteorològiques=meteorological locals=local ?
       also: M V (S O) / S , M V O
@@ -341,17 +359,18 @@ diplomacy:
       also: X V O , L2 S2 X2 O2 V2 M2
     softened-disagreement.4:
       say: S [ nosaltres=we ] | V veiem=see+we | O la=DEFINITE qüestió=matter | M d'~=of una=INDEFINITE manera=way una_mica=slightly@soften-with(una_mica) diferent=different>differently , | L2 ja_que=because:ja_que | S2 la=DEFINITE rendibilitat=profitability | V2 no=not és=be | C2 la=DEFINITE nostra=our única=sole preocupació=concern .
-      also: L2 S2 V2 C2 , S V O M
+      also: L2 S2 V2 C2 , S V (O M) / S V M O , L2 S2 V2 C2
     softened-disagreement.5:
       say: X potser=perhaps@soften-with(potser) | V m'~=REFLEXIVE equivoco=be+mistaken+i , | L2 però=but | S2 aquestes=this xifres=figure-number | V2 no=not semblen=seem | V2b corroborar=substantiate | O2 la=DEFINITE seva=your+POLITE afirmació=claim-noun .
       clauses: 2=main
       not: equivoco > equivoqui / equivocar / equivocant @verb-form-after(potser,INDICATIVE)
     tactful-refusal.1:
-      say: L2 tot_i_que=although | V2 agraeixo=appreciate+i [ molt=much ] | O2 la=DEFINITE seva=your+POLITE generosa=generous proposta=proposition , | V em=REFLEXIVE temo=fear-verb+i>regret+i@tactful-refusal-with(em_temo_que) | L3 que=that-clause | O3 l'~=it | V3 he=must+i de=must+PART | V3b declinar=decline .
+      say: L2 tot_i_que=although | V2 agraeixo=appreciate+i [ molt=much ] | O2 la=DEFINITE seva=your+POLITE generosa=generous proposta=proposition , | V [ em=REFLEXIVE ] temo=fear-verb+i>regret+i@tactful-refusal-with(em_temo_que) | L3 que=that-clause | O3 [ l'~=it ] | V3 he=must+i de=must+PART | V3b declinar=decline .
       clauses: 3=O
       also:
         - V L3 O3 V3 V3b , L2 V2 O2
         - tot i que agraeixo molt la seva proposta generosa, em temo que l'he de declinar.
+        - V2 O2 , L2 V L3 O3 V3 V3b
       not: temo que > temo @word-needed(que) / temo de que @word-not-needed(de) / tem que @verb-agrees
     tactful-refusal.2:
       say: V lamentem=regret+we@tactful-refusal-with(lamentem) | V2 no=not estar=be:estar+INFINITIVE | C2 en_condicions=able:en_condicions | V2b de=of subvencionar=subsidize | O2 el=DEFINITE seu=your+POLITE festival=festival | T2 aquest=this any=year .
@@ -372,6 +391,7 @@ diplomacy:
       also:
         - X V Vb O , L2 V2 C2 M2 / L2 V2 C2 M2 , V Vb O , X / X , L2 V2 C2 M2 , V Vb O
         - tot i que no som contraris a una col·laboració futura, malauradament no podem acceptar aquestes condicions.
+        - V2 C2 M2 , L2 X V Vb O
     story.1:
       say: S l'~=DEFINITE Omar=omar , | S2 que=RELATIVE | V2 es=self considerava=consider-regard+IMPERFECT | C2 un=INDEFINITE virtuós=virtuoso de=of la=DEFINITE guitarra=guitar , | V es=REFLEXIVE va=PAST oferir=offer | Vb a=to tocar=play-music | T cada=every vespre=evening | P al=in+DEFINITE restaurant=restaurant d'~=of en=DEFINITE Tom=tom .
       clauses: 2=in-S
@@ -423,20 +443,26 @@ literature:
         - S V P
         - al final de l'hort de fruiters s'alçava una casa austera amb una atrotinada escala de fusta.
         - al final de l'hort de fruiters s'alçava una austera casa amb una atrotinada escala de fusta.
+        - al final de l'hort de fruiters s'alçava una casa austera amb una escala atrotinada de fusta.
+        - al final de l'hort de fruiters s'alçava una austera casa amb una escala de fusta atrotinada.
       not: s'~ alçava > alçava @reflexive-verb(es) / s'~ alçaven @verb-agrees / es alçava @form-by-next-sound(s')
     setting-a-scene.3:
       say: P a_fora=outside-adv | V@verb-before-new-subject bufava=blow+IMPERFECT@imperfective-for-ongoing | S@new-subject-last un=INDEFINITE vendaval=gale , | L2 mentre=while | P2 a_dins=inside-adv | S2 els=DEFINITE viatgers=traveler | V2 s'~=REFLEXIVE arraulien=huddle+IMPERFECT | P2b al_voltant_d'~=around una=INDEFINITE espelma=candle parpellejant=flicker .
       also: (P V S / S V P / V S P / P S V) , L2 (P2 S2 V2 / S2 V2 P2 / S2 P2 V2) P2b / L2 P V S , P2 S2 V2 P2b
     setting-a-scene.4:
       say: P ben=very:ben amunt=high-adv>high , damunt_de=over la=DEFINITE ciutat=town adormida=asleep>sleep , | S un=INDEFINITE mussol=owl solitari=solitary | V reposava=perch:reposar+IMPERFECT@imperfective-for-ongoing | Pb en=in>on un=INDEFINITE balcó=balcony de=of ferro=iron ornamentat=ornate .
-      also: S V Pb , P / P , Pb V S / P , V S Pb
+      also:
+        - S V Pb , P / P , Pb V S / P , V S Pb
+        - ben amunt, damunt de la ciutat adormida, un solitari mussol reposava en un balcó de ferro ornamentat.
+        - ben amunt, damunt de la ciutat adormida, un mussol solitari reposava en un ornamentat balcó de ferro.
+        - ben amunt, damunt de la ciutat adormida, un mussol solitari reposava en un balcó ornamentat de ferro.
     setting-a-scene.5:
       say: S la=DEFINITE marea=tide | V baixava=ebb+IMPERFECT@imperfective-for-ongoing , | L2 i=and | S2 el=DEFINITE port=harbor buit=empty | V2 feia_olor=smell+IMPERFECT | M2 de=of sal=salt .
       clauses: 2=main
       also: V S , L2 S2 V2 M2 / S2 V2 M2 , L2 S V
       not: baixava > baixaven @verb-agrees / baixés / baixar @form-needed(IMPERFECT)
     foreshadowing.1:
-      say: X@emphasis-first poc=little-amount>not | V s'~=REFLEXIVE imaginava=suspect:imaginar-se+she+IMPERFECT>know+she | L2 que=that-clause | S2 aquella=that>this fotesa=trifle | V2 canviaria=change+CONDITIONAL@foreshadow-with(canviaria) | O2 el=DEFINITE curs=course-direction de=of la=DEFINITE seva=her vida=life .
+      say: X@emphasis-first poc=little-amount>not | V [ s'~=REFLEXIVE ] imaginava=suspect:imaginar-se+she+IMPERFECT>know+she | L2 que=that-clause | S2 aquella=that>this fotesa=trifle | V2 canviaria=change+CONDITIONAL@foreshadow-with(canviaria) | O2 el=DEFINITE curs=course-direction de=of la=DEFINITE seva=her vida=life .
       clauses: 2=O
       not: canviaria > canviarà / canviï / canviant @foreshadow-with(canviaria)
     foreshadowing.2:
@@ -447,7 +473,7 @@ literature:
         - anys més tard, ell recordaria el seu inescrutable somriure i finalment n'entendria el significat.
       not: recordaria > recordés / recordi / recordant @foreshadow-with(recordaria)
     foreshadowing.3:
-      say: S cap=none>nobody de=of nosaltres=we | V [ no=not ] sospitava=suspect+IMPERFECT | T aleshores=at-that-time | L2 que=that-clause | S2 aquella=that pluja=rain suau=gentle | V2 presagiava=herald+IMPERFECT@foreshadow-with(presagiava) | O2 la=DEFINITE inundació=flood del=of+DEFINITE segle=century .
+      say: S cap=none>nobody de=of nosaltres=we | V [ no=not ] sospitava=suspect+IMPERFECT | T [ aleshores=at-that-time ] | L2 que=that-clause | S2 aquella=that pluja=rain suau=gentle | V2 presagiava=herald+IMPERFECT@foreshadow-with(presagiava) | O2 la=DEFINITE inundació=flood del=of+DEFINITE segle=century .
       clauses: 2=O
       also:
         - (T S) V L2 S2 V2 O2
@@ -457,7 +483,7 @@ literature:
       also: T , S V Vb C
       not: havia de ser > havia ser @word-needed(de) / tenia que ser @foreshadow-with(havia_de) / havia de sent @verb-form-after(de,INFINITIVE)
     foreshadowing.5:
-      say: T a_la_llarga=eventually , | S el=DEFINITE temps=time | R em=i | V donaria_la_raó=vindicate+CONDITIONAL@foreshadow-with(donaria) , | L2 però=but | T2 aquell=that vespre=evening | S2 el=DEFINITE meu=my advertiment=warning | V2 fou=PASSIVE+AORIST@literary-form(fou) rebut=receive | M2 amb=with burles=derision .
+      say: T [ a_la_llarga=eventually ] , | S el=DEFINITE temps=time | R em=i | V donaria_la_raó=vindicate+CONDITIONAL@foreshadow-with(donaria) , | L2 però=but | T2 aquell=that vespre=evening | S2 el=DEFINITE meu=my advertiment=warning | V2 fou=PASSIVE+AORIST@literary-form(fou) rebut=receive | M2 amb=with burles=derision .
       clauses: 2=main
       also: (T , S R V / S , T , R V / S R V T) , L2 (T2 S2 V2 M2 / S2 V2 M2 T2 / S2 T2 V2 M2)
     story.1:
@@ -491,7 +517,7 @@ layers:
       shape: S , … , V C
       notes: aside-after-phrase extra-information
       forms:
-        - tot sigui dit
+        - tot s'ha de dir
         - per cert
         - si se'n pot dir així
   sentences:
@@ -512,16 +538,17 @@ layers:
     nested-clauses.4:
       say: V estic=be:estar+i | C content=glad | L2 que=that-clause | S2 el=DEFINITE capítol=chapter | O3 que=RELATIVE@nested-clauses | S3 la=DEFINITE meva=my editora=editor+FEMININE | V3 considerava=consider-regard+IMPERFECT | C3 superflu=superfluous | V2 hagi=PERFECT+SUBJUNCTIVE esdevingut=become:esdevenir | C2 el=DEFINITE preferit=favorite dels=of+DEFINITE lectors=reader .
       clauses: 2=O 3=in-S2
+      also: V C L2 S2 O3 V3 C3 S3 V2 C2
     nested-clauses.5:
       say: S els=DEFINITE metges=doctor | V adverteixen=warn | L2 que=that-clause | S2 les=DEFINITE persones=person>people | S3 que=RELATIVE@nested-clauses | V3 dormen=sleep | M3 [ massa=too ] poc=little-amount | V2 són=be | C2 més=more propenses=prone | M2 a=to [ les=DEFINITE ] infeccions=infection .
       clauses: 2=O 3=in-S2
       not: que dormen > qui dormen @word-for-this-sense(que,qui) / que dorm @verb-agrees / dormen @word-needed(que)
     the-aside.1:
-      say: S la=DEFINITE decisió=decision , | X@aside-after-phrase tot=everything>must sigui=be+SUBJUNCTIVE>must dit=say@fixed-expression(tot_sigui_dit) , | V es=PASSIVE va=PAST prendre=take:prendre>make | M massa=too de_pressa=quickly i=and sense=without [ cap=none>any ] consulta=consultation .
+      say: S la=DEFINITE decisió=decision , | X@aside-after-phrase tot=everything s'~=PASSIVE ha=must de=must+PART dir=say@fixed-expression(tot_s'ha_de_dir) , | V es=PASSIVE va=PAST prendre=take:prendre>make | M massa=too de_pressa=quickly i=and sense=without [ cap=none>any ] consulta=consultation .
       also:
         - X , S V M / S V M , X / S V , X , M
-        - la decisió, tot sigui dit, es va prendre sense cap consulta i massa de pressa.
-      not: sigui dit > sigui dir / ser dit / sigui dient @fixed-expression(tot_sigui_dit)
+        - la decisió, tot s'ha de dir, es va prendre sense cap consulta i massa de pressa.
+      not: ha de dir > ha dir / ha de dit / ha que dir @fixed-expression(tot_s'ha_de_dir)
     the-aside.2:
       say: S el=DEFINITE meu=my germà_gran=older-brother , | S2 que=RELATIVE , | X2@aside-after-phrase per_cert=incidentally@extra-information , | V2 detesta=abhor | O2 els=DEFINITE discursos=speech llargs=long , | V va=PAST parlar=speak | T [ durant=for-duration ] gairebé=almost dues=two hores=hour .
       clauses: 2=in-S
@@ -531,10 +558,12 @@ layers:
         - el meu germà gran, que, per cert, detesta els discursos llargs, va parlar gairebé durant dues hores.
     the-aside.3:
       say: S la=DEFINITE carretera=road de=of muntanya=mountain , | L2 com=as@extra-information | X2 probablement=probably | V2 recorda=remember+you+POLITE , | V és=be | C notòriament=notoriously traïdora=treacherous | T a=in l'~=DEFINITE hivern=winter .
-      also: L2 X2 V2 , (S V C T / (T S) V C) / (T S-V-C) , L2 X2 V2 / S , L2 X2 V2 , T V C / T , S , L2 X2 V2 , V C
+      also:
+        - L2 X2 V2 , (S V C T / (T S) V C) / (T S-V-C) , L2 X2 V2 / S , L2 X2 V2 , T V C / T , S , L2 X2 V2 , V C
+        - S , L2 V2 X2 , V C T
       not: com > com_a @word-for-this-sense(com,com_a) / com_si @word-for-this-sense(com,com_si) / com de @word-not-needed(de)
     the-aside.4:
-      say: S la=DEFINITE [ seva=her ] semblança=resemblance amb=with>to la=DEFINITE [ seva=her ] mare=mother , | L2 [ i=and@extra-information ] | V2 no=not exagero=exaggerate+i , | V és=be | C realment=really inquietant=uncanny .
+      say: S la=DEFINITE [ seva=her ] semblança=resemblance amb=with>to la=DEFINITE [ seva=her ] mare=mother , | L2 [ i=and@extra-information ] | V2 no=not exagero=exaggerate+i , | V és=be | C [ realment=really ] inquietant=uncanny .
       also: S V C , L2 V2 / S V , L2 V2 , C
     the-aside.5:
       say: S el=DEFINITE nostre=our mètode=method , | L2 si=if@extra-information | V2 se=one-general ~'n=of+it pot=can | V2b dir=say>call-name | C2 mètode=method , | T al_principi=at-first | V era=be+IMPERFECT | C força=rather caòtic=haphazard .
@@ -544,9 +573,9 @@ layers:
       say: S en=DEFINITE Leo=leo | V temia=fear-verb+IMPERFECT | L2 que=that-clause | S2 els=DEFINITE amics=friend | S3 que=RELATIVE | V3 havien=PAST_PERFECT inspirat=inspire | O3 els=DEFINITE seus=his personatges=character-story | V2 es=REFLEXIVE prenguessin_malament=resent+PAST+SUBJUNCTIVE | O2 els=DEFINITE retrats=portrait .
       clauses: 2=O 3=in-S2
     story.2:
-      say: S la=DEFINITE novel·la=novel , | V2@extra-information cal=must:caldre | V2b admetre=admit ~-ho=it , | V descrivia=describe+IMPERFECT | M detalladament=in-detail | O totes=all les=DEFINITE seves=their manies=idiosyncrasy .
+      say: S la=DEFINITE novel·la=novel , | V2@extra-information cal=must:caldre | V2b@second-verb-follows admetre=admit ~-ho=it , | V descrivia=describe+IMPERFECT | M detalladament=in-detail | O totes=all les=DEFINITE seves=their manies=idiosyncrasy .
     story.3:
-      say: M per_a=for>to consternació=consternation d'~=of ell=he>his , | S la=DEFINITE senyora_Novak=ms-novak , | X@aside-after-phrase el=DEFINITE model=model-original de=of la=DEFINITE seva=his reina=queen altiva=haughty , | V va=PAST demanar=ask-request | Vb de=LINKER veure=see | O ~'l=he .
+      say: M per_a=for>to consternació=consternation seva=his , | S la=DEFINITE senyora_Novak=ms-novak , | X@aside-after-phrase el=DEFINITE model=model-original de=of la=DEFINITE seva=his reina=queen altiva=haughty , | V va=PAST demanar=ask-request | Vb de=LINKER veure=see | O ~'l=he .
     story.4:
       say: V crec=think:creure+i | L2 que=that-clause | S2 la=DEFINITE reina=queen , | O3 que=RELATIVE | S3 tothom=everyone | V3 qualifica=call-name:qualificar | C3 de=of difícil=difficult , | V2 és=be | C2 el=DEFINITE seu=your+POLITE únic=sole personatge=character-story assenyat=sensible .
       clauses: 2=O 3=in-S2
@@ -584,13 +613,15 @@ near-misses:
       not: hagués > hauria / hagi / ha @were-it-not-with(si_no_hagués_estat_per)
     deciding-factor.3:
       say: L2 si=if | V2 no=not fos=be+PAST+SUBJUNCTIVE@were-it-not-with(si_no_fos_per) | M2 per=for:per la=DEFINITE feinada=drudgery diària=daily de=of rentar=wash plats=dishes , | S la=DEFINITE meva=my feina=job | V seria=be+CONDITIONAL | C perfecta=perfect .
-      also: S V C L2 V2 M2 / S , L2 V2 M2 , V C
+      also:
+        - S V C L2 V2 M2 / S , L2 V2 M2 , V C
+        - si no fos per la diària feinada de rentar plats, la meva feina seria perfecta.
       not: seria > sigui / serà / fos @unreal-result-with(seria)
     deciding-factor.4:
-      say: M sense=without@were-it-not-with(sense) la=DEFINITE notable=remarkable agilitat=agility de=of la=DEFINITE nostra=our portera=goalkeeper+FEMININE , | V hauríem=PERFECT+CONDITIONAL+we perdut=lose-game | O la=DEFINITE final=final-match .
+      say: M sense=without@were-it-not-with(sense) la=DEFINITE notable=remarkable agilitat=agility de=of la=DEFINITE [ nostra=our ] portera=goalkeeper+FEMININE , | V hauríem=PERFECT+CONDITIONAL+we perdut=lose-game | O la=DEFINITE final=final-match .
       also: V O M
     deciding-factor.5:
-      say: L2 si=if | V2 no=not fos=be+PAST+SUBJUNCTIVE@were-it-not-with(si_no_fos_per) | M2 per=for:per la=DEFINITE seva=his timidesa=timidity , | S tothom=everyone | V coneixeria=know:conèixer+CONDITIONAL | O la=DEFINITE seva=his aptitud=aptitude per_a=for la=DEFINITE música=music .
+      say: L2 si=if | V2 no=not fos=be+PAST+SUBJUNCTIVE@were-it-not-with(si_no_fos_per) | M2 per=for:per la=DEFINITE [ seva=his ] timidesa=timidity , | S tothom=everyone | V coneixeria=know:conèixer+CONDITIONAL | O la=DEFINITE seva=his aptitud=aptitude per_a=for la=DEFINITE música=music .
       also: S V O L2 V2 M2
     on-the-verge.1:
       say: S l'~=DEFINITE empresa=company | V estava=be:estar+IMPERFECT | C al=at+DEFINITE caire=verge@on-the-verge-with(al_caire_de) de=of la=DEFINITE fallida=collapse-noun | L2 quan=when-link | S2 una=INDEFINITE filantropa=philanthropist+FEMININE | V2 [ en=of+it>its ] va=PAST pagar=pay | O2 els=DEFINITE deutes=debt .
@@ -644,28 +675,34 @@ economy:
     leaving-out-repeats.1:
       say: S algunes=some persones=person>people | V troben=find | O la=DEFINITE felicitat=happiness | P en=in l'~=DEFINITE espontaneïtat=spontaneity , | L2 i=and | S2 d'altres=other@repeat-left-out , | P2 en=in una=INDEFINITE rutina=routine acuradament=carefully:acuradament planificada=plan-verb:planificar .
       clauses: 2=main
-      also: algunes persones troben la felicitat en l'espontaneïtat, i d'altres, en una rutina planificada acuradament.
+      also:
+        - algunes persones troben la felicitat en l'espontaneïtat, i d'altres, en una rutina planificada acuradament.
+        - S V O P ; S2 , P2 ~L2
       not: d'altres > altra / l'altre @plural-form / d'altres ho @word-not-needed(ho)
     leaving-out-repeats.2:
       say: S la=DEFINITE meva=my germana_petita=younger-sister | V té=have | O traça=knack | M per_a=for les=DEFINITE ciències=science , | L2 i=and | S2 jo=i@repeat-left-out , | M2@manner-after-subject per_a=for la=DEFINITE cuina=cooking .
       clauses: 2=main
+      also: S V O M ; S2 , M2 ~L2
       not: jo > mi / em @subject-case(SUBJECT) / jo té @repeat-left-out
     leaving-out-repeats.3:
       say: S el=DEFINITE primer=first crític=critic | V va=PAST qualificar=call-name:qualificar | O la=DEFINITE novel·la=novel | C de=of lírica=lyrical ; | S2 el=DEFINITE segon=second@repeat-left-out , | C2 de=of sentimental=sentimental , | L3 i=and | S3 el=DEFINITE tercer=third , | C3 d'~=of avorrida=tedious .
       clauses: 2=main 3=main
-      also: S V C O ; S2 , C2 , L3 S3 , C3
+      also:
+        - S V C O ; S2 , C2 , L3 S3 , C3
+        - S V O C ; S2 , C2 ; S3 , C3 ~L3
     leaving-out-repeats.4:
       say: V vam=PAST+we destinar=allot | O dues=two hores=hour | R a=to la=DEFINITE presentació=presentation | L2 i=and | O2@repeat-left-out només=only@repeat-left-out deu=ten minuts=minute | R2 a=to les=DEFINITE preguntes=question .
       clauses: 2=main
       also: V O2 R2 L2 O R / (R V) O , L2 R2 , O2
       not: i només > i vam només @repeat-left-out / i ho només @word-not-needed(ho) / i de només @word-not-needed(de)
     leaving-out-repeats.5:
-      say: V hauria=PERFECT+CONDITIONAL+she pogut=can | Vb fingir=feign | O una=INDEFINITE malaltia=illness | L2 per=so-that:per | V2 evitar=avoid+INFINITIVE | O2 la=DEFINITE reunió=meeting , | L3 però=but | V3 va=PAST+she decidir=decide>choose | V3b no=not fer=do ~-ho=it@stand-in-word(fer-ho) .
+      say: V hauria=PERFECT+CONDITIONAL+she pogut=can | Vb fingir=feign | O una=INDEFINITE malaltia=illness | L2 per=so-that:per | V2 evitar=avoid+INFINITIVE | O2 la=DEFINITE reunió=meeting , | L3 però=but | V3 va=PAST+she decidir=decide>choose | V3b@second-verb-follows no=not fer=do ~-ho=it@stand-in-word(fer-ho) .
       clauses: 3=main
       also: L2 V2 O2 , V Vb O , L3 V3 V3b
     former-and-latter.1:
       say: "V tinc=have+i | O un=INDEFINITE gat=cat i=and un=INDEFINITE gos=dog : | S2 el=DEFINITE primer=former-first@former-latter-with(el_primer,el_segon) , | C2 mandrós=lazy , | L3 i=and | S3 el=DEFINITE segon=latter , | C3 enèrgic=energetic ."
       clauses: 2=main 3=main
+      also: V O ; S2 , C2 ; S3 , C3 ~L3
       not: el segon > la segona / els segons @word-agrees-with(el_segon,gos) / segon @word-needed(el)
     former-and-latter.2:
       say: S l'~=DEFINITE edifici=building principal=main i=and l'~=DEFINITE annex=annex | V tenen=have | O vint=twenty i=and dotze=twelve habitacions=room , | M respectivament=respectively@respectively-with(respectivament) .
@@ -696,7 +733,7 @@ economy:
       say: S l'~=DEFINITE Omar=omar | V va=PAST descobrir=discover , | C horroritzat=aghast , | L2 que=that-clause | V2 havia=PAST_PERFECT+he portat=carry | R2 al=to+DEFINITE jurat=judge-contest:el_jurat | O2 l'~=DEFINITE olla=pot de_reserva=spare d'~=of en=DEFINITE Tom=tom .
       clauses: 2=O
     story.5:
-      say: S en=DEFINITE Tom=tom , | C magnànim=magnanimous , | V va=PAST acceptar=accept | Vb haver=PERFECT perdut=lose-game | M contra=against>to ell=he mateix=self , | L2 de_manera_que=so:de_manera_que | V2 es=REFLEXIVE va=PAST+he quedar=keep:quedar-se | O2 la=DEFINITE medalla=medal , | L3 i=and | S3 l'~=DEFINITE Omar=omar , | O3 les=DEFINITE flors=flower .
+      say: S en=DEFINITE Tom=tom , | C magnànim=magnanimous , | V va=PAST acceptar=accept | Vb haver=PERFECT perdut=lose-game | M@manner-after-verb contra=against>to ell=he mateix=self , | L2 de_manera_que=so:de_manera_que | V2 es=REFLEXIVE va=PAST+he quedar=keep:quedar-se | O2 la=DEFINITE medalla=medal , | L3 i=and | S3 l'~=DEFINITE Omar=omar , | O3 les=DEFINITE flors=flower .
       clauses: 2=main 3=main
   questions:
     - Per què va guanyar l'Omar? | Va servir la sopa d'en Tom per error. | Va fer servir espècies rares. | Al jurat li encantava la ceba.
@@ -717,7 +754,7 @@ the-last-word:
       notes: all-the-more-with(encara_més) reason-with(perquè)
   sentences:
     conceding-then-returning.1:
-      say: X certament=admittedly@concede-return-with(certament,però) , | S el=DEFINITE mètode=method | V és=be | C antiquat=outmoded , | L2 però=but | T2 encara=still | V2 funciona=work-function+it | M2 millor=well+COMPARATIVE | M2b que=than cap=none>any altre=other .
+      say: X certament=admittedly@concede-return-with(certament,però) , | S el=DEFINITE mètode=method | V és=be | C antiquat=outmoded , | L2 però=but | T2 [ encara=still ] | V2 funciona=work-function+it | M2 millor=well+COMPARATIVE | M2b que=than cap=none>any altre=other .
       clauses: 2=main
       also: (X , S V C / S (X V) C / S V C , X) , L2 T2 V2 M2 M2b
       not: però > sinó @word-for-this-sense(però,sinó) / malgrat / doncs @concede-return-with(certament,però)
@@ -732,18 +769,23 @@ the-last-word:
       also:
         - X V C , L2 T2 X2 V2 V2b O2
         - X V C , L2 T2 V2 V2b O2 ~X2
+        - potser sí que és un ermità, però no s'ha mai negat a ajudar un veí.
     conceding-then-returning.4:
       say: V reconec=concede+i@concede-return-with(reconec_que,però) | L2 que=that-clause | V2 estaves=be:estar+you+IMPERFECT | C2 cansat=tired , | L3 però=but | S3 això=that | V3 no=not justifica=excuse-verb | O3 els=DEFINITE teus=your comentaris=remark despectius=disparaging .
       clauses: 2=O 3=main
+      also: reconec que estaves cansat, però això no justifica els teus despectius comentaris.
       not: que estaves > que estiguis @form-needed(INDICATIVE) / estaves @word-needed(que) / de que estaves @word-not-needed(de)
     conceding-then-returning.5:
       say: X és_clar=of-course@concede-return-with(és_clar_que,però) que=that-clause | V teníem=have+we+IMPERFECT | O [ els=DEFINITE nostres=our ] dubtes=qualm , | L2 però=but | S2 el=DEFINITE fet=fact | V2 és=be>remain | L3 que=that-clause | S3 el=DEFINITE pla=plan | V3 va=PAST sortir_bé=succeed .
       clauses: 2=main 3=C2
-      also: teníem els nostres dubtes, és clar, però el fet és que el pla va sortir bé.
+      also:
+        - teníem els nostres dubtes, és clar, però el fet és que el pla va sortir bé.
+        - és clar, teníem els nostres dubtes, però el fet és que el pla va sortir bé.
+        - X V O , L2 S3 V3 ~S2 ~V2 ~L3
     all-the-more.1:
       say: S el=DEFINITE seu=her èxit=success | V és=be | X encara=still>all-the-more@all-the-more-with(encara_més) | C més=more notable=remarkable | L2 perquè=because | V2 no=not tenia=have+she+IMPERFECT | O2 ningú=nobody | O3 a=OBJECT qui=RELATIVE | V3 emular=emulate .
       clauses: 3=in-O2
-      also: S X V C L2 V2 O2 O3 V3
+      also: S (X V C / V C X) L2 V2 O2 O3 V3
       not: encara més > més encara de / tot el més @all-the-more-with(encara_més) / encara tan @comparative-with(més)
     all-the-more.2:
       say: S el=DEFINITE silenci=silence | V era=be+IMPERFECT | X encara=still>all-the-more@all-the-more-with(encara_més) | C més=more inquietant=unnerving | L2 perquè=because | S2 la=DEFINITE casa=house | V2 era=be+IMPERFECT | C2 plena=full de=of nens=child .
@@ -751,14 +793,14 @@ the-last-word:
       not: perquè > per_què @word-for-this-sense(perquè,per_què) / per_a / a_causa @reason-with(perquè)
     all-the-more.3:
       say: V valoro=value-verb+i | X encara=still>all-the-more@all-the-more-with(encara_més) | M més=more>all-the-more | O la=DEFINITE seva=your+POLITE visita=visit-noun | L2 perquè=because | S2 [ vostè=you+POLITE ] | V2 està=be:estar | C2 molt=very>so-degree ocupada=busy .
-      also: (X V M O / V O X M) L2 S2 V2 C2
+      also: (X V M O / V O X M / V M X O) L2 S2 V2 C2
     all-the-more.4:
       say: S l'~=DEFINITE error=mistake | V és=be | X encara=still>all-the-more@all-the-more-with(encara_més) | C més=more irònic=ironic | L2 pel_fet_que=because:pel_fet_que | V2 apareix=appear+it | P2 en=in un=INDEFINITE llibre=book sobre=about [ la=DEFINITE ] precisió=accuracy .
       also: S (X V C / V C X) L2 V2 P2 / L2 V2 P2 , S (V X) C
       not: encara més > tot el més / encara el molt @all-the-more-with(encara_més) / encara més de @word-not-needed(de)
     all-the-more.5:
       say: V necessitem=need+we | X encara=still>all-the-more@all-the-more-with(encara_més) | M més=more>all-the-more | O aquesta=this biblioteca=library | L2 perquè=because | V2 no=not n'~=PARTITIVE hi_ha=exist | O2 cap=none altra=other | P2 a=in la=DEFINITE rodalia=vicinity .
-      also: (V X M O / X V M O / V O X M) L2 (V2-O2 P2)
+      also: (V (X M) O / X V M O / V O X M) L2 (V2-O2 P2)
     story.1:
       say: T deu=ten anys=year | L2 després_d'~=after | V2 arribar=arrive+INFINITIVE | P2 a=in la=DEFINITE ciutat=town , | S la=DEFINITE Mia=mia | V va=PAST convidar=invite | O tots=all els=DEFINITE seus=her amics=friend | M a=to sopar=dine>dinner .
     story.2:
@@ -770,7 +812,7 @@ the-last-word:
       say: M per=by acord=agreement tàcit=tacit , | S ningú=nobody | V no=not va=PAST esmentar=mention | L2 que=that-clause | S2 en=DEFINITE Leo=leo | R2 li=she>her | V2 havia=PAST_PERFECT avançat=set-clock:avançar>set-clock+ahead | O2 el=DEFINITE rellotge=watch-noun | M2 una=one hora=hour .
       clauses: 2=O
     story.5:
-      say: X potser=perhaps>may | Xb@negation-before-denied no=not | T sempre=always | V és=be+you+POLITE | C puntual=punctual , | Xc estimada=dear Mia=mia , | L2 però=but | T2 sempre=always | V2 ha=PERFECT valgut_la_pena=be+worth | V2b esperar=wait>wait-noun | O2 ~-la=you+POLITE .
+      say: X potser=perhaps>may | Xb@negation-before-denied no=not | T sempre=always | V@verb-before-object és=be+you+POLITE | C puntual=punctual , | Xc estimada=dear Mia=mia , | L2 però=but | T2 sempre=always | V2 ha=PERFECT valgut_la_pena=be+worth | V2b esperar=wait>wait-noun | O2 ~-la=you+POLITE .
       clauses: 2=main
   questions:
     - Què celebrava la Mia? | Deu anys a la ciutat. | El seu aniversari. | El seu nou estudi.

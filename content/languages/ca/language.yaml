@@ -8,7 +8,7 @@ quotes: « »
 readings: none
 dictionary: ca
 accepted-words: Novak Anki d'ell d'ella
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,where-link,whose-link: relative-word-first

@@ -513,7 +513,7 @@ pin-verb: subjectar amb una agulla
 plan-verb: tenir previst
 play: jugar
 play-music: tocar
-plummet: desplomar-se
+plummet: caure en picat
 plunge: llançar-se
 portray: representar
 postpone: ajornar
@@ -1053,7 +1053,7 @@ gallery: la galeria
 garage: el garatge
 garden: el jardí
 gardener: el jardiner
-garlic: un all
+garlic: l'all (m)
 gate: la reixa
 gem: la gemma
 genius: el geni
