@@ -26,6 +26,7 @@ first-sentences:
       not: jeg snakker > meg snakker @subject-case(SUBJECT) / jeg snakke @form-needed(PRESENT) / jeg er snakker @word-not-needed(er)
     who-does-what.3:
       say: S vi=we | V trenger=need | O [ en=INDEFINITE@indefinite-new(en) ] taxi=taxi .
+      also: O V S
       not: trenger en taxi > en taxi trenger @verb-second / trenger taxi en @word-before-noun(en) / trenger et taxi @article-agrees
     who-does-what.4:
       say: S Omar=omar | V kjøper=buy | O brød=bread@no-article .
@@ -100,8 +101,10 @@ daily-life:
       also: T V S
       not: jeg jobber i_dag > i_dag jeg jobber / jeg i_dag jobber @verb-second / jeg jobber på i_dag @word-not-needed(på)
     saying-when.3:
-      say: S banken=bank+DEFINITE | V åpner=open | T [ klokken=oclock@time-marker(klokken) ] ni=nine .
-      also: T V S
+      say: S banken=bank+DEFINITE | V åpner=open | T klokken=oclock@time-marker(klokken) ni=nine .
+      also:
+        - T V S
+        - banken åpner ni.
       not: klokken ni > ni klokken @word-before-word(klokken,ni) / på klokken ni @word-not-needed(på) / klokke ni @form-needed(DEFINITE)
     saying-when.4:
       say: S vi=we | V spiller=play | O fotball=soccer | T [ på=on@time-marker(på) ] søndager=sunday+PLURAL .
@@ -180,7 +183,7 @@ yes-and-no:
       not: er ikke > ikke er @negation-after-verb / ikke @word-needed(er) / er nei @word-for-this-sense(ikke,nei)
     saying-no.5:
       say: S telefonen=phone+DEFINITE | V er=be | X ikke=not@negation-with(ikke) | P i=in vesken=bag+DEFINITE .
-      also: P V S X
+      also: P V (S X)
       not: er ikke > ikke er @negation-after-verb / ikke @word-needed(er) / er ingen @word-for-this-sense(ikke,ingen)
     yes-no-questions.1:
       say: V snakker=speak@verb-first-in-question | S du=you | O engelsk=english ?
@@ -391,6 +394,7 @@ food:
       not: denne > dette / disse @word-agrees-with(denne,restauranten) / på denne @verb-takes-direct-object(like)
     liking-things.5:
       say: S barna=child+PLURAL+DEFINITE | V elsker=love@like-with(elsker) | O is=ice-cream .
+      also: O V S
     wanting-and-ordering.1:
       say: S jeg=i | V vil=want@want-with(vil_ha) | Vb ha=have | O [ et=INDEFINITE ] smørbrød=sandwich .
       also: O V S Vb
@@ -404,9 +408,11 @@ food:
       not: vil ikke ha > ikke vil ha @negation-after-verb / vil ha ikke @word-before-word(ikke,ha) / vil ikke @word-needed(ha)
     wanting-and-ordering.4:
       say: S jeg=i | V vil=want | X [ gjerne=gladly@request-with(gjerne) ] | Vb ha=have | O [ en=INDEFINITE ] salat=salad , | Xb [ takk=thank-you>please ] .
+      also: O V S X Vb , Xb
       not: vil gjerne ha > gjerne vil ha @verb-second / vil gjerne @word-needed(ha) / vil gjerne å ha @word-not-needed(å)
     wanting-and-ordering.5:
       say: S vi=we | V vil=want | X [ gjerne=gladly@request-with(gjerne) ] | Vb ha=have | O juice=juice , | Xb [ takk=thank-you>please ] .
+      also: O V S X Vb , Xb
     story.1:
       say: S Sara=sara | V er=be | C sulten=hungry | L2 og=and | V2 vil=want | V2b ha=have | O2 suppe=soup .
       clauses: 2=main
@@ -457,6 +463,7 @@ shopping:
       not: hvit skjorte > skjorte hvit @adjective-before-noun / hvitt skjorte / hvite skjorte @adjective-agrees
     what-kind.2:
       say: S Nina=nina | V trenger=need | O nye=new+PLURAL@adjective-agrees sko=shoe+PLURAL .
+      also: O V S
       not: nye sko > sko nye @adjective-before-noun / nytt sko @adjective-agrees / en nye sko @word-not-needed(en)
     what-kind.3:
       say: V har=have | S du=you | O en=INDEFINITE stor=big@adjective-before-noun eske=box ?
@@ -469,12 +476,14 @@ shopping:
       say: S det=that | V er=be | C [ en=INDEFINITE ] god=good@adjective-before-noun pris=price .
     counting-and-amounts.1:
       say: S Tom=tom | V kjøper=buy | O tre=three tomater=tomato+PLURAL@plural-form .
+      also: O V S
       not: tre tomater > tre tomat @plural-form / tomater tre @word-before-noun(tre) / tre av tomater @word-not-needed(av)
     counting-and-amounts.2:
       say: S vi=we | V trenger=need | O seks=six@word-before-noun(seks) egg=egg+PLURAL .
       also: O V S
     counting-and-amounts.3:
       say: S jeg=i | V vil=want | X [ gjerne=gladly ] | Vb ha=have | O to=two flasker=bottle+PLURAL@plural-form vann=water .
+      also: O V S X Vb
       not: to flasker vann > to flaske vann @plural-form / flasker to vann @word-before-noun(to) / to vann flasker @word-before-word(flasker,vann)
     counting-and-amounts.4:
       say: S det=PLACEHOLDER | V er=be>exist | Sb@existing-thing-after-verb mange=many@number-takes-form(mange,PLURAL) butikker=store+PLURAL | P i=in>on denne=this gaten=street+DEFINITE .
@@ -522,7 +531,7 @@ getting-to-know-you:
       say: O hva=what@question-word-first | V studerer=study | S du=you ?
       not: studerer du > du studerer @verb-after-question-word / studere du @form-needed(PRESENT) / er du studerer @word-not-needed(er)
     asking-what-who.2:
-      say: C hva=what@question-word-first | V heter=call-name:hete+PASSIVE>be@fixed-expression(hva_heter_du) | S du=you>your ?
+      say: C hva=what@question-word-first | V heter=be:hete+name@fixed-expression(hva_heter_du) | S du=you>your ?
       not: hva heter du > hva du heter @verb-after-question-word / hvordan heter du @word-for-this-sense(hva,hvordan) / hvem heter du @word-for-this-sense(hva,hvem)
     asking-what-who.3:
       say: C hvem=who@question-word-first | V er=be | S den=that høye=tall+DEFINITE kvinnen=woman+DEFINITE ?
@@ -556,9 +565,9 @@ getting-to-know-you:
       say: S lillesøsteren=younger-sister+DEFINITE min=my | V jobber=work | X også=also | P der=there , | L2 og=and | S2 sjefen=boss+DEFINITE hennes=her | V2 er=be | C2 veldig=very streng=strict !
       clauses: 2=main
     story.5:
-      say: C hva=what | V heter=call-name:hete+PASSIVE>be | S lillesøsteren=younger-sister+DEFINITE din=your ?
+      say: C hva=what | V heter=be:hete+name | S lillesøsteren=younger-sister+DEFINITE din=your ?
     story.6:
-      say: S hun=she>her | V heter=call-name:hete+PASSIVE>be | C Mia=mia .
+      say: S hun=she>her | V heter=be:hete+name | C Mia=mia .
     story.7:
       say: S jeg=i | V er=be | C den=DEFINITE veldig=very strenge=strict sjefen=boss+DEFINITE hennes=her .
   questions:
@@ -597,14 +606,18 @@ in-town:
       say: V går=go:gå | S denne=this bussen=bus+DEFINITE | P til=to@destination-marker(til) flyplassen=airport+DEFINITE ?
       not: til flyplassen > flyplassen @word-needed(til) / flyplassen til @word-before-noun(til) / hos flyplassen @destination-marker(til)
     going-and-coming.4:
-      say: S vi=we | V drar=go | P til=to@destination-marker(til) stranden=beach+DEFINITE | T [ på=on ] lørdager=saturday+PLURAL .
+      say: S vi=we | V drar=go | P til=to@destination-marker(til) stranden=beach+DEFINITE | T på=on lørdager=saturday+PLURAL .
       also:
         - (T V S P / P V S T)
         - vi drar på stranden lørdager.
         - lørdager drar vi på stranden.
+        - vi drar til stranden lørdager.
+        - lørdager drar vi til stranden.
     going-and-coming.5:
       say: S jeg=i | V går=walk | P fra=from@source-marker(fra) stasjonen=station+DEFINITE | Pb til=to@destination-marker(til) kontoret=office+DEFINITE .
-      also: (S V Pb P / P V S Pb / P Pb V S)
+      also:
+        - (S V Pb P / P V S Pb / P Pb V S)
+        - Pb V S P
       not: fra stasjonen > stasjonen fra @word-before-noun(fra) / av stasjonen @word-for-this-sense(fra,av) / stasjonen @word-needed(fra)
     giving-instructions.1:
       say: V åpne=open+IMPERATIVE@command-form | O døren=door+DEFINITE , | X [ er_du_snill=please:er_du_snill@request-with(er_du_snill) ] .
@@ -668,7 +681,9 @@ free-time:
       not: kan svømme > kan å svømme @word-not-needed(å) / kan svømmer @plain-verb-with(kan) / svømme kan @verb-second
     being-able.2:
       say: S Omar=omar | V kan=can@ability-with(kan) | Vb spille=play-music | O gitar=guitar@no-article .
-      also: O V S Vb
+      also:
+        - O V S Vb
+        - Vb O V S
       not: spille > spiller @plain-verb-with(kan) / å spille @word-not-needed(å) / leke @word-for-this-sense(spille,leke)
     being-able.3:
       say: V kan=can@ability-with(kan) | S du=you | Vb danse=dance ?
@@ -690,10 +705,14 @@ free-time:
       not: hver dag > hvert dag @word-agrees-with(hver,dag) / dag hver @word-before-noun(hver) / alle dag @word-for-this-sense(hver,alle)
     how-often.3:
       say: T av_og_til=sometimes@fixed-expression(av_og_til) | V ser=watch | S vi=we | O [ på=on ] gamle=old+PLURAL filmer=movie+PLURAL .
-      also: S V (T O)
+      also:
+        - S V (T O)
+        - gamle filmer ser vi av og til på.
     how-often.4:
       say: S hun=she | V hører=hear>listen | T alltid=always@frequency-after-verb | O [ på=on>to ] musikk=music | P i=in bilen=car+DEFINITE .
-      also: P V S T O
+      also:
+        - P V S T O
+        - musikk hører hun alltid på i bilen.
       not: hun hører alltid > hun alltid hører @frequency-after-verb / alltid hun hører @verb-second / hun høre alltid @form-needed(PRESENT)
     how-often.5:
       say: S de=they | V spiller=play | O tennis=tennis | T én_gang=once i=in>every@fixed-expression(én_gang_i_uken) uken=week+DEFINITE .

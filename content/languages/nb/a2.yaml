@@ -24,7 +24,9 @@ yesterday:
   sentences:
     past-event.1:
       say: S Mia=mia | V mistet=lose+PAST@past-with(-et) | O lommeboken=wallet+DEFINITE [ sin=her:sin@own-possessive(sin) ] | T i_går=yesterday .
-      also: T V S O
+      also:
+        - T V S O
+        - O V S T
       not: mistet > mister @tense-matches-time / miste @form-needed(PAST) / var mistet @word-not-needed(var)
     past-event.2:
       say: S jeg=i | V reparerte=repair+PAST@past-with(-te) | O sykkelen=bicycle+DEFINITE [ min=my ] | T [ på=on ] lørdag=saturday .
@@ -57,7 +59,9 @@ yesterday:
       not: kjøpte du > du kjøpte @verb-after-question-word / kjøpt du @form-needed(PAST) / gjorde du kjøpte @word-not-needed(gjorde)
     past-no-questions.5:
       say: S Nina=nina | V var=be+PAST | X ikke=not@past-negation-with(ikke) | P på=on>at universitetet=university+DEFINITE | T i_går=yesterday .
-      also: T V (S X) P
+      also:
+        - T V (S X) P
+        - P V (S X) T
     story.1:
       say: T i_går=yesterday | V bakte=bake+PAST | S Tom=tom | O en=INDEFINITE kake=cake | R til=to>for Nina=nina .
     story.2:
@@ -101,11 +105,15 @@ plans:
       not: skal ringe > skal ringer @plain-verb-with(skal) / skal å ringe @word-not-needed(å) / ringte @tense-matches-time
     future-event.2:
       say: S Leo=leo | V kommer=come>return@present-for-future tilbake=back | P fra=from India=india | T [ i=in ] neste=next uke=week .
-      also: i neste uke kommer Leo tilbake fra India.
+      also:
+        - i neste uke kommer Leo tilbake fra India.
+        - S V T P
       not: kommer > kom @tense-matches-time / komme @present-for-future / er kommer @word-not-needed(er)
     future-event.3:
       say: S vi=we | V kommer=arrive@present-for-future | X sannsynligvis=probably | Vb [ frem=arrive+PART@split-verb(komme_frem) ] | T ved=at midnatt=midnight .
-      also: (X V S Vb T / T V S X Vb)
+      also:
+        - (X V S Vb T / T V S X Vb)
+        - S V Vb T , X
     future-event.4:
       say: V skal=FUTURE@plan-with(skal) | S du=you | Vb invitere=invite | O sjefen=boss+DEFINITE [ din=your ] | P til=to festen=party+DEFINITE ?
       not: du invitere > du invitert @plain-verb-with(skal) / du å invitere @word-not-needed(å) / invitere du @subject-after-verb-in-question
@@ -124,14 +132,16 @@ plans:
       say: V vil=want@want-with(vil) | S du=you | Vb se=see | O den=DEFINITE nye=new+DEFINITE utstillingen=exhibition+DEFINITE ?
     planning-to.4:
       say: S vi=we | V planlegger=plan-verb@plan-with(planlegger_å) | Vb å=INFINITIVE tilbringe=spend-time | O en=INDEFINITE uke=week | P ved=at>on kysten=coast+DEFINITE .
-      also: P V S Vb O
+      also:
+        - P V S Vb O
+        - vi planlegger en uke ved kysten.
       not: å tilbringe > tilbringe @word-needed(å) / til tilbringe @word-for-this-sense(å,til) / å tilbringer @verb-form-after(å,INFINITIVE)
     planning-to.5:
       say: S de=they | V vil=want@want-with(vil) | X ikke=not | Vb selge=sell | O møblene=furniture+DEFINITE [ sine=their:sin@own-possessive(sine) ] .
       also: O V S X Vb
       not: vil ikke selge > ikke vil selge @negation-after-verb / vil selge ikke @word-before-word(ikke,selge) / vil ikke å selge @word-not-needed(å)
     story.1:
-      say: T i_morgen=tomorrow | V er=be | S det=PLACEHOLDER | C bryllupsdagen=wedding+anniversary:en_bryllupsdag vår=our .
+      say: T i_morgen=tomorrow | V er=be | S det=PLACEHOLDER | C bryllupsdagen=wedding+anniversary:en_bryllupsdag+DEFINITE vår=our .
     story.2:
       say: S jeg=i | V vil=want | Vb lage=make>prepare | O en=INDEFINITE spesiell=special middag=dinner .
     story.3:
@@ -191,21 +201,29 @@ right-now:
       not: på å pakke > å pakke @word-needed(på) / på pakke @word-needed(å) / å på pakke @word-before-word(på,å)
     in-what-way.1:
       say: S fru_Novak=ms-novak | V snakker=speak | M langsomt=slowly:langsomt@adverb-with(-t) og=and tydelig=clearly .
-      also: fru Novak snakker tydelig og langsomt.
+      also:
+        - fru Novak snakker tydelig og langsomt.
+        - M V S
       not: snakker langsomt > snakker langsom / snakker langsomme @adverb-with(-t) / langsomt snakker @verb-second
     in-what-way.2:
       say: S Sara=sara | V lukket=close+PAST | O soveromsdøren=bedroom+door+DEFINITE | M stille=quietly@word-never-changes(stille) .
-      also: (S V M O / M V S O)
+      also:
+        - (S V M O / M V S O)
+        - O V S M
     in-what-way.3:
       say: V uttalte=pronounce+PAST | S jeg=i | O navnet=name+DEFINITE ditt=your+NEUTER | M riktig=correctly@word-never-changes(riktig) ?
       not: navnet ditt riktig > navnet ditt riktige @word-never-changes(riktig) / navnet riktig ditt @manner-after-object / navnet ditt på riktig @word-not-needed(på)
     in-what-way.4:
       say: S naboene=neighbor+PLURAL+DEFINITE | V krangler=argue | M høyt=loudly@adverb-with(-t) | P på=on balkongen=balcony+DEFINITE .
-      also: P V S M
+      also:
+        - P V S M
+        - S P V M
       not: krangler høyt > krangler høy / krangler høye @adverb-with(-t) / høyt krangler @verb-second
     in-what-way.5:
       say: S vi=we | V fant=find+PAST | M lett=easily@word-never-changes(lett) | O stien=path+DEFINITE til=to landsbyen=village+DEFINITE .
-      also: (S V O M / O V S M)
+      also:
+        - (S V O M / O V S M)
+        - M V S O
       not: vi fant lett > vi lett fant / lett vi fant @verb-second / vi fant lette @word-never-changes(lett)
     story.1:
       say: S det=PLACEHOLDER | V er=be | C midnatt=midnight , | L2 og=and | S2 det=PLACEHOLDER | V2 regner=rain-verb | M2 kraftig=heavily .
@@ -253,13 +271,16 @@ gifts-and-messages:
         - (T V S Vb O R / O V S Vb R T)
         - jeg skal sende fru Novak rapporten i morgen.
         - i morgen skal jeg sende fru Novak rapporten.
+        - (R V S Vb O T / S V Vb O T R)
       not: til fru_Novak > fru_Novak @word-needed(til) / på fru_Novak / hos fru_Novak @receiver-marker(til)
     giving-to.3:
       say: S Tom=tom | V lånte=lend:låne+PAST | R lillesøsteren=younger-sister+DEFINITE@receiver-before-object [ sin=his:sin ] | O [ litt=a-little>some ] penger=money .
       not: lillesøsteren sin litt penger > litt penger lillesøsteren sin @receiver-before-object / lillesøsteren sitt litt penger @possessive-agrees / på lillesøsteren sin litt penger @word-not-needed(på)
     giving-to.4:
       say: S vi=we | V tilbød=offer+PAST | R gjestene=guest+PLURAL+DEFINITE@receiver-before-object [ våre=our ] | O te=tea og=and dessert=dessert .
-      also: vi tilbød gjestene våre dessert og te.
+      also:
+        - vi tilbød gjestene våre dessert og te.
+        - O V S R
     giving-to.5:
       say: V viste=show+PAST | S du=you | O kvitteringen=receipt+DEFINITE | R til=to@receiver-marker(til) sjefen=boss+DEFINITE>manager ?
       also: viste du sjefen kvitteringen?
@@ -351,8 +372,8 @@ choosing:
       say: S Nina=nina | V er=be | C like=as:like@equality-with(like_…_som) høy=tall | M@standard-after-adjective som=as storebroren=older-brother+DEFINITE [ sin=her:sin ] .
       not: like høy som > like høy enn @fixed-pair(like,som) / som høy som @equality-with(like_…_som) / like høyt som @adjective-agrees
     most-and-equal.3:
-      say: S hvilken=which dag=day | V passer=fit>be+convenient | M best=good+SUPERLATIVE>most@superlative-with(best) | R [ for=for ] deg=you+OBJECT ?
-      also: S V R M
+      say: S hvilken=which dag=day | V passer=fit>be+convenient | M best=good+SUPERLATIVE>most@superlative-with(best) | R for=for deg=you+OBJECT ?
+      also: hvilken dag passer deg best?
     most-and-equal.4:
       say: S min=my leilighet=apartment | V er=be | X ikke=not | C like=as:like@equality-with(like_…_som) moderne=modern | M@standard-after-adjective som=as din=your .
       also: min er ikke like moderne som din leilighet.
@@ -410,12 +431,14 @@ health:
         - stekt mat og salt må du unngå.
     must-do.3:
       say: S pasienten=patient+DEFINITE | V må=must@necessity-with(må) | Vb bli=stay | P på=on>in sykehuset=hospital+DEFINITE .
+      also: P V S Vb
       not: må bli > må blir / må ble @plain-verb-with(må) / må å bli @word-not-needed(å)
     must-do.4:
       say: V må=must@necessity-with(må) | S vi=we | Vb bestille=book-verb>make | O time=appointment@no-article ?
       not: vi bestille > vi bestiller @plain-verb-with(må) / vi å bestille @word-not-needed(å) / bestille vi @subject-after-verb-in-question
     must-do.5:
       say: S alle=all besøkende=visitor+PLURAL | V må=must@necessity-with(må) | Vb vaske=wash | O hendene=hand+PLURAL+DEFINITE | M med=with såpe=soap .
+      also: besøkende må alle vaske hendene med såpe.
     giving-advice.1:
       say: S du=you | V bør=should@advice-with(bør) | Vb gå=go:gå | P til=to tannlegen=dentist+DEFINITE .
       not: bør gå > bør å gå @word-not-needed(å) / bør går @plain-verb-with(bør) / gå bør @verb-second
@@ -485,7 +508,7 @@ explaining-yourself:
       not: fordi det var > fordi var det @subject-before-verb / fordi var @word-needed(det) / hvorfor det var @word-for-this-sense(fordi,hvorfor)
     because.4:
       say: V er=be | S du=you | C lei_deg=upset | L2 fordi=because@reason-with(fordi) | S2 jeg=i | X2 ikke=not | V2@verb-after-negation svarte=reply+PAST ?
-      not: jeg ikke svarte > jeg svarte ikke @negation-before-verb-in-subclause / svarte jeg ikke @subject-before-verb / jeg ikke svart @form-needed(PAST)
+      not: jeg ikke svarte > jeg svarte ikke @negation-before-verb-in-subclause / svarte jeg ikke @subject-before-verb / jeg ikke svare @form-needed(PAST)
     because.5:
       say: S kundene=customer+PLURAL+DEFINITE | V klaget=complain+PAST | L2 fordi=because@reason-with(fordi) | S2 suppen=soup+DEFINITE | V2 var=be+PAST | C2 kald=cold .
       also: L2 S2 V2 C2 , V S
@@ -498,6 +521,7 @@ explaining-yourself:
     but-so.2:
       say: S heisen=elevator+DEFINITE | V virker=work-function | X ikke=not , | L2 [ så=so@consequence-with(så) ] | V2 bruk=use+IMPERATIVE | O2 trappen=stairs+DEFINITE .
       clauses: 2=main
+      also: V2 O2 , S V X ~L2
     but-so.3:
       say: S jeg=i | V ringte=call+PAST | T to_ganger=twice , | L2 men=but@contrast-with(men) | S2 du=you | V2 svarte=answer+PAST | X2 ikke=not .
       clauses: 2=main
@@ -555,7 +579,9 @@ travel:
       not: vi reiser med tog > vi med tog reiser @verb-second / vi reiser av tog / vi reiser ved tog @means-marker(med)
     when-how-where.2:
       say: S Nina=nina | V tar=take-transport>go@verb-takes-direct-object(ta) | O trikken=tram+DEFINITE | P til=to universitetet=university+DEFINITE | T hver=every morgen=morning .
-      also: (T V S O P / S V O T P / S V T O P)
+      also:
+        - (T V S O P / S V O T P / S V T O P)
+        - P V S O T
     when-how-where.3:
       say: T i_fjor=last-previous+year:i_fjor | V reiste=travel+PAST | S jeg=i | P [ tvers=across:tvers_over+PART ] over=across Canada=canada | M med=with>by@means-marker(med) buss=bus .
       also: (T V S M P / S V (P M) T / S V T (P M) / S V P T M)
@@ -569,13 +595,16 @@ travel:
       not: med båt > av båt / ved båt @means-marker(med) / båt med @word-before-noun(med)
     polite-requests.1:
       say: V kunne=can+PAST@request-with(kunne) | S du=you | Vb gi=give>bring | R meg=i+OBJECT | O menyen=menu+DEFINITE , | X [ er_du_snill=please:er_du_snill ] ?
+      also: gir du meg menyen, er du snill?
       not: gi meg > gir meg @plain-verb-with(kunne) / å gi meg @word-not-needed(å) / gi jeg @receiver-case(OBJECT)
     polite-requests.2:
       say: V kunne=can+PAST@request-with(kunne) | S du=you | Vb snakke=speak | M [ litt=a-little ] saktere=slowly+COMPARATIVE , | X [ er_du_snill=please:er_du_snill ] ?
-      not: du snakke > du snakker / du snakk @plain-verb-with(kunne) / du å snakke @word-not-needed(å)
+      not: du snakke > du snakker / du snakkende @plain-verb-with(kunne) / du å snakke @word-not-needed(å)
     polite-requests.3:
       say: V kunne=can+PAST@request-with(kunne) | S jeg=i | Vb få=get | O et=INDEFINITE ekstra=extra teppe=blanket , | X [ takk=thank-you>please ] ?
-      also: kunne jeg få et teppe ekstra, takk?
+      also:
+        - kunne jeg få et teppe ekstra, takk?
+        - får jeg et ekstra teppe, takk?
       not: jeg få > jeg får @plain-verb-with(kunne) / jeg å få @word-not-needed(å) / få jeg @subject-after-verb-in-question
     polite-requests.4:
       say: V kan=can>may-allowed@permission-with(kan) | S vi=we | Vb sette=put:sette>leave-behind | Vc [ igjen=leave-behind:sette_igjen+PART ] | O koffertene=suitcase+PLURAL+DEFINITE [ våre=our ] | P her=here ?
@@ -647,7 +676,9 @@ experiences:
       not: har allerede betalt > allerede har betalt @frequency-after-verb / har allerede betale / har allerede betaler @verb-form-after(har,PARTICIPLE)
     already-still-yet.2:
       say: S barna=child+PLURAL+DEFINITE | V sover=sleep>be+asleep | T fortsatt=still@still-with(fortsatt) | P ovenpå=upstairs .
-      also: (S V P T / P V S T / T V S P)
+      also:
+        - (S V P T / P V S T / T V S P)
+        - S P V T
       not: sover fortsatt > fortsatt sover @frequency-after-verb / er fortsatt sover @word-not-needed(er) / sove fortsatt @form-needed(PRESENT)
     already-still-yet.3:
       say: S vi=we | V har=PERFECT | X ikke=not | Vb mottatt=receive+PARTICIPLE | O brevet=letter+DEFINITE ditt=your | T ennå=yet@not-yet-with(ikke_…_ennå) .
@@ -706,12 +737,16 @@ opinions:
         - denne planen synes jeg er perfekt.
       not: at denne planen er > som denne planen er @word-for-this-sense(at,som) / at er denne planen @subject-before-verb / å denne planen er @that-clause-with(at)
     thinking-that.2:
-      say: S vi=we | V vet=know | L2 [ at=that-clause@that-clause-with(at) ] | S2 du=you | V2 fortalte=tell+PAST | O2 sannheten=truth+DEFINITE .
+      say: S vi=we | V vet=know | L2 at=that-clause@that-clause-with(at) | S2 du=you | V2 fortalte=tell+PAST | O2 sannheten=truth+DEFINITE .
       clauses: 2=O
-      not: vet at du fortalte > kjenner at du fortalte @word-for-this-sense(vet,kjenner) / vet som du fortalte @word-for-this-sense(at,som) / vet at fortalte du @subject-before-verb
+      also:
+        - S V S2 V2 O2 ~L2
+        - L2 S2 V2 O2 , V S
+      not: vet at du fortalte > vite at du fortalte @form-needed(PRESENT) / vet som du fortalte @word-for-this-sense(at,som) / vet at fortalte du @subject-before-verb
     thinking-that.3:
       say: V tror=think | S du=you | L2 [ at=that-clause@that-clause-with(at) ] | S2 dette=this+NEUTER området=area+DEFINITE | V2 er=be | C2 trygt=safe+NEUTER ?
       clauses: 2=O
+      also: V2 S2 C2 , V S ~L2
       not: dette området er trygt > er dette området trygt @subject-before-verb / dette området trygt er @complement-after-verb / dette området er trygg @adjective-agrees
     thinking-that.4:
       say: S Nina=nina | V synes=think:synes@word-for-this-sense(synes,tror) | L2 [ at=that-clause@that-clause-with(at) ] | S2 insekter=insect+PLURAL | V2 er=be | C2 fascinerende=fascinating .

@@ -28,12 +28,14 @@ people-and-things:
     one-who-does.3:
       say: V er=be | S dette=this | C fergen=ferry+DEFINITE | S2 som=RELATIVE@relative-with(som) | V2 går=go:gå | P2 til=to øya=island+DEFINITE ?
       clauses: 2=in-C
+      also: er dette fergen til øya?
       not: som går > at går @word-for-this-sense(som,at) / hva går @relative-with(som) / går som @relative-word-first
     one-who-does.4:
       say: S vi=we | V trenger=need | O frivillige=volunteer+PLURAL | S2 som=RELATIVE@word-never-changes(som) | V2 snakker=speak | O2 to=two språk=language+PLURAL | M2 flytende=fluently .
       clauses: 2=in-O
+      also: S V O S2 M2 V2 O2
     one-who-does.5:
-      say: S naboene=neighbor+PLURAL+DEFINITE [ mine=my ] | V har=have | O en=INDEFINITE valp=puppy | S2 som=RELATIVE@relative-with(som) | V2 bjeffer=bark | T2 hele=whole>all natten=night+DEFINITE .
+      say: S naboene=neighbor+PLURAL+DEFINITE [ mine=my ] | V har=have | O [ en=INDEFINITE ] valp=puppy | S2 som=RELATIVE@relative-with(som) | V2 bjeffer=bark | T2 hele=whole>all natten=night+DEFINITE .
       clauses: 2=in-O
     thing-acted-on.1:
       say: S paien=pie+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 Tom=tom | V2 bakte=bake+PAST , | V er=be | C deilig=delicious .
@@ -45,9 +47,11 @@ people-and-things:
       also: O O2 S2 V2 , V S X Vb
       not: som du sendte > som sendte du @subject-before-verb / at du sendte @word-for-this-sense(som,at) / som du sendte den @word-not-needed(den)
     thing-acted-on.3:
-      say: S Sara=sara | V har=have>wear | Vb på=on seg=REFLEXIVE | O halskjedet=necklace+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 Omar=omar | V2 ga=give+PAST | R2 henne=she+OBJECT .
+      say: S Sara=sara | V har=have>wear | Vb på=on [ seg=REFLEXIVE ] | O halskjedet=necklace+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 Omar=omar | V2 ga=give+PAST | R2 henne=she+OBJECT .
       clauses: 2=in-O
-      also: S V O O2 S2 V2 R2 , Vb
+      also:
+        - S V O O2 S2 V2 R2 , Vb
+        - O O2 S2 V2 R2 , V S Vb
     thing-acted-on.4:
       say: S regnskapsføreren=accountant+DEFINITE | O2 [ som=RELATIVE@relative-with(som) ] | S2 vi=we | V2 ansatte=hire+PAST , | V er=be | C veldig=very pålitelig=reliable .
       clauses: 2=in-S
@@ -97,6 +101,8 @@ arrangements:
         - V2 S2 T2 , V S O ~L2
         - vi avlyser pikniken i morgen hvis det regner.
         - hvis det regner, avlyser vi pikniken i morgen.
+        - O V S L2 S2 V2 T2
+        - i morgen avlyser vi pikniken hvis det regner.
       not: avlyser vi > vi avlyser @verb-first-after-clause / avlyste vi @tense-matches-time / avlyse vi @form-needed(PRESENT)
     real-condition.2:
       say: L2 hvis=if@condition-with(hvis) | S2 du=you | V2 melder=register | O2 deg=REFLEXIVE@reflexive-verb(deg) | V2b på=register+PART | T2 i_dag=today , | V får=get | S du=you | O rabatt=discount .
@@ -106,13 +112,16 @@ arrangements:
       not: får du > du får @verb-first-after-clause / fikk du @tense-matches-time / få du @form-needed(PRESENT)
     real-condition.3:
       say: V ring=call+IMPERATIVE | O [ meg=i+OBJECT ] | T straks=immediately | L2 hvis=if@condition-with(hvis) | S2 smertene=pain+PLURAL+DEFINITE | V2 blir=become | C2 verre=bad+COMPARATIVE .
-      also: L2 S2 V2 C2 , V O T
+      also:
+        - L2 S2 V2 C2 , V O T
+        - V2 S2 C2 , V O T ~L2
     real-condition.4:
       say: L2 hvis=if@condition-with(hvis) | S2 Leo=leo | V2 får=get | O2 visum=visa , | V flyr=fly | S han=he | P til=to India=india .
       also:
         - V2 S2 O2 , V S P ~L2
         - Leo flyr til India hvis han får visum.
         - hvis han får visum, flyr Leo til India.
+        - får han visum, flyr Leo til India.
       not: hvis Leo får > hvis får Leo @subject-before-verb / hvis Leo få @form-needed(PRESENT) / Leo hvis får @linker-first
     real-condition.5:
       say: V kan=can | S jeg=i | Vb få=get | O pengene=money+DEFINITE>refund | M tilbake=back | L2 hvis=if@condition-with(hvis) | S2 sandalene=sandal+PLURAL+DEFINITE | X2 ikke=not | V2 passer=fit ?
@@ -125,6 +134,7 @@ arrangements:
       also:
         - S V X O L2 S2 V2
         - L2 S2 V2 , V S O X
+        - L2 S2 V2 , V S X O
       not: med_mindre det haster > med_mindre haster det @subject-before-verb / med_mindre haster @word-needed(det) / mindre det haster @fixed-expression(med_mindre)
     exception-or-requirement.2:
       say: S du=you | V kan=can>may-allowed | Vb låne=borrow | O varebilen=van+DEFINITE min=my | L2 så_lenge=as-long-as@as-long-as-with(så_lenge) | S2 du=you | V2 kjører=drive | M2 forsiktig=carefully .
@@ -134,7 +144,9 @@ arrangements:
       not: så_lenge du kjører > så_lenge kjører du @subject-before-verb / så_lang du kjører / som_lenge du kjører @fixed-expression(så_lenge)
     exception-or-requirement.3:
       say: S vi=we | V får=get | X ikke=not | O bord=table | L2 med_mindre=unless@unless-with(med_mindre) | S2 vi=we | V2 har=have | O2 [ en=INDEFINITE ] reservasjon=reservation .
-      also: L2 S2 V2 O2 , V S X O
+      also:
+        - L2 S2 V2 O2 , V S X O
+        - O V S X L2 S2 V2 O2
     exception-or-requirement.4:
       say: S [ et=INDEFINITE ] hvilket_som_helst=any:hvilken_som_helst+NEUTER vandrerhjem=hostel | V er=be | C greit=fine-acceptable+NEUTER | L2 så_lenge=as-long-as@as-long-as-with(så_lenge) | S2 det=it | V2 er=be | C2 rent=clean+NEUTER .
       also: L2 S2 V2 C2 , V S C
@@ -176,7 +188,10 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S jeg=i | V holdt=hold+PAST>PROGRESSIVE@progressive-with(holdt_på_å) | Vb på=on å=INFINITIVE stryke=iron-verb | O en=INDEFINITE skjorte=shirt | L2 da=when-link:da@background-and-event(holdt_på_å,da) | S2 telefonen=phone+DEFINITE | V2 ringte=ring-verb+PAST .
-      also: L2 S2 V2 , V S Vb O
+      also:
+        - L2 S2 V2 , V S Vb O
+        - telefonen ringte da jeg holdt på å stryke en skjorte.
+        - da jeg holdt på å stryke en skjorte, ringte telefonen.
       not: holdt på å stryke > holdt å stryke @word-needed(på) / holder på å stryke @tense-matches-time / holdt på å strøket @verb-form-after(å,INFINITIVE)
     background-and-event.2:
       say: S Nina=nina | V skadet=hurt-injure+PAST | O håndleddet=wrist+DEFINITE | L2 mens=while@when-with(mens) | S2 hun=she | V2 spilte=play+PAST | O2 tennis=tennis .
@@ -203,11 +218,16 @@ what-happened:
       not: før du rører > foran du rører @word-for-this-sense(før,foran) / før rører du @subject-before-verb / før rører @word-needed(du)
     before-after-doing.2:
       say: L2 etter=after@after-with(etter_å_ha) | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b pakket=unpack+PARTICIPLE ut=out>unpack | O2 [ av=of ] kofferten=suitcase+DEFINITE | V tok=take+PAST | S Mia=mia | O en=INDEFINITE liten=small>short lur=nap .
-      also: S V O L2 V2 V2b O2
+      also:
+        - S V O L2 V2 V2b O2
+        - etter å ha pakket kofferten ut tok Mia en liten lur.
+        - Mia tok en liten lur etter å ha pakket kofferten ut.
       not: å ha pakket > å pakket @word-needed(ha) / at ha pakket @word-for-this-sense(å,at) / å ha pakker @verb-form-after(ha,PARTICIPLE)
     before-after-doing.3:
       say: S jeg=i | V sjekker=check | T alltid=always | O værmeldingen=forecast+DEFINITE | L2 før=before@before-with(før) | S2 jeg=i | V2 drar=go | V2b [ ut=out ] og=and fisker=fish-verb .
-      also: L2 S2 V2 V2b , V S T O
+      also:
+        - L2 S2 V2 V2b , V S T O
+        - O V S T L2 S2 V2 V2b
     before-after-doing.4:
       say: V tilsett=add:tilsette+IMPERATIVE | O de=DEFINITE+PLURAL andre=other+PLURAL ingrediensene=ingredient+PLURAL+DEFINITE | L2 etter=after@after-with(etter_at) [ at=that-clause ] | S2 smøret=butter+DEFINITE | V2 har=PERFECT | V2b smeltet=melt+PARTICIPLE .
       also: L2 S2 V2 V2b , V O
@@ -267,6 +287,7 @@ goals:
       also:
         - L2 V2 O2 V S P
         - vi gikk opp åsen for å se på soloppgangen.
+        - for å se på soloppgangen gikk vi opp åsen.
       not: for å se > for å så @verb-form-after(å,INFINITIVE) / for se @word-needed(å) / å for se @word-before-word(for,å)
     own-purpose.5:
       say: V trykk=press+IMPERATIVE | O [ på=on ] den=DEFINITE grønne=green knappen=button+DEFINITE | L2 for=for>so-that@purpose-with(for_å) | V2@infinitive-first å=INFINITIVE bekrefte=confirm | O2 betalingen=payment+DEFINITE .
@@ -288,8 +309,12 @@ goals:
         - L2 (S2 X2) V2 V2b O2 , V S
       not: at barna ikke skal > å barna ikke skal @word-for-this-sense(for_at,for_å) / at barna skal ikke @negation-before-verb-in-subclause / at skal barna ikke @subject-before-verb
     purpose-for-others.5:
-      say: S hun=she | V tegnet=draw+PAST | O et=INDEFINITE diagram=diagram | L2 for=for>so-that@purpose-for-other-with(for_at) at=that-clause>so-that | S2 alle=everyone | V2 skulle=FUTURE+PAST | V2b [ kunne=can ] forstå=understand .
-      also: L2 S2 V2 V2b , V S O
+      say: S hun=she | V tegnet=draw+PAST | O et=INDEFINITE diagram=diagram | L2 for=for>so-that@purpose-for-other-with(for_at) at=that-clause>so-that | S2 alle=everyone | V2 skulle=FUTURE+PAST | V2b kunne=can forstå=understand .
+      also:
+        - L2 S2 V2 V2b , V S O
+        - hun tegnet et diagram for at alle kunne forstå.
+        - hun tegnet et diagram for at alle skulle forstå.
+        - for at alle skulle forstå, tegnet hun et diagram.
     story.1:
       say: S Tom=tom | V selger=sell | O varebilen=van+DEFINITE sin=his:sin | L2 for=for>so-that | V2@infinitive-first å=INFINITIVE kjøpe=buy | O2 utstyr=equipment | M2 til=to>for den=DEFINITE nye=new restauranten=restaurant+DEFINITE .
     story.2:
@@ -328,22 +353,29 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | V sa=say+PAST | L2 [ at=that-clause ] | S2 hun=she | V2 var=be+PAST@reported-tense-shifts | C2 utslitt=exhausted .
       clauses: 2=O
+      also: S2 V2 C2 , V S ~L2
       not: at hun var > som hun var @word-for-this-sense(at,som) / at var hun @subject-before-verb / at hun være @form-needed(PAST)
     reporting-statements.2:
       say: S utleieren=landlord+DEFINITE | V fortalte=tell+PAST | R [ meg=i+OBJECT ] | L2 [ at=that-clause ] | S2 strøm=electricity | V2 var=be+PAST@reported-tense-shifts | C2 inkludert=include+PARTICIPLE | P2 i=in husleien=rent-noun+DEFINITE .
       clauses: 2=O
-      also: utleieren fortalte meg at husleien var inkludert strøm.
+      also:
+        - utleieren fortalte meg at husleien var inkludert strøm.
+        - S2 V2 C2 P2 , V S R ~L2
     reporting-statements.3:
       say: S Nina=nina | V sier=say | L2 [ at=that-clause@that-clause-with(at) ] | S2 hun=she | V2 er=be | C2 allergisk=allergic | M2 mot=against>to peanøtter=peanut+PLURAL .
       clauses: 2=O
+      also: S2 V2 C2 M2 , V S ~L2
       not: sier at hun er > snakker at hun er @word-for-this-sense(sier,snakker) / sier at er @word-needed(hun) / sier at er hun @subject-before-verb
     reporting-statements.4:
       say: S du=you | V sa=say+PAST>tell | X [ jo=EMPHASIS ] | L2 [ at=that-clause ] | S2 sausen=sauce+DEFINITE | X2 ikke=not | V2 var=be+PAST@reported-tense-shifts | C2 sterk=spicy !
       clauses: 2=O
-      also: S V X L2 (X2 S2 V2 / S2 V2 X2) C2
+      also:
+        - S V X L2 (X2 S2 V2 / S2 V2 X2) C2
+        - S2 V2 X2 C2 , V S X ~L2
     reporting-statements.5:
       say: S flyselskapet=airline+DEFINITE | V meldte=announce:melde+PAST | L2 [ at=that-clause ] | S2 flyet=plane+DEFINITE>flight | V2 ville=FUTURE+PAST@reported-tense-shifts | V2b bli=become>be | C2 forsinket=late .
       clauses: 2=O
+      also: S2 V2 V2b C2 , V S ~L2
       not: flyet ville bli > ville flyet bli @subject-before-verb / flyet ville å bli @word-not-needed(å) / flyet bli ville @second-verb-follows
     question-inside.1:
       say: V vet=know | S du=you | P2@opener-first(hvor) hvor=where@indirect-question-order | S2 nærmeste=near-adj+SUPERLATIVE apotek=pharmacy | V2 er=be ?
@@ -361,8 +393,9 @@ passing-it-on:
     question-inside.4:
       say: S professoren=professor+DEFINITE | V forklarte=explain+PAST | M2@opener-first(hvorfor) hvorfor=why@indirect-question-order | S2 forsøket=experiment+DEFINITE | V2 mislyktes=fail+PAST .
       clauses: 2=O
+      also: M2 S2 V2 , V S
     question-inside.5:
-      say: V kunne=can+PAST | S du=you | Vb sjekke=check | L2 om=whether@indirect-question-with(om) | S2 pakken=package+DEFINITE min=my | V2 har=PERFECT | V2b kommet=come+PARTICIPLE>arrive ?
+      say: V kunne=can+PAST | S du=you | Vb sjekke=check | L2 om=whether@indirect-question-with(om) | S2 pakken=package+DEFINITE [ min=my ] | V2 har=PERFECT | V2b kommet=come+PARTICIPLE>arrive ?
       clauses: 2=O
       not: om pakken min har > om har pakken min @indirect-question-order / har pakken min @word-needed(om) / enten pakken min har @word-for-this-sense(om,enten)
     story.1:
@@ -413,6 +446,7 @@ at-work:
     asking-someone-to.3:
       say: V vil=want | S du=you | L2 [ at=that-clause@ask-someone-with(at_…_skal) ] | S2 jeg=i | V2 skal=FUTURE | V2b delta=attend | P2 på=on møtet=meeting+DEFINITE ?
       clauses: 2=O
+      also: vil du at jeg skal på møtet?
       not: at jeg skal > meg å @ask-someone-with(at_…_skal) / at skal jeg @subject-before-verb / at meg skal @subject-case(SUBJECT)
     asking-someone-to.4:
       say: S Omar=omar | V ba=tell-instruct+PAST | O elevene=student:en_elev+PLURAL+DEFINITE [ sine=his:sin ] | L2 [ om=about@ask-someone-with(om_å) | V2@infinitive-first å=INFINITIVE ] ikke=not avbryte=interrupt | O2 [ ham=he+OBJECT ] .
@@ -423,22 +457,32 @@ at-work:
       clauses: 2=Ob
       also: V O X L2 V2 O2 T2
     how-long-since.1:
-      say: S Sara=sara | V har=PERFECT@perfect-for-continuing | Vb jobbet=work+PARTICIPLE | P på=on>at denne=this klinikken=clinic+DEFINITE | T [ i=for-duration@duration-with(i) ] seks=six år=year+PLURAL .
-      also: (S V Vb T P / T V S Vb P / P V S Vb T)
+      say: S Sara=sara | V har=PERFECT@perfect-for-continuing | Vb jobbet=work+PARTICIPLE | P på=on>at denne=this klinikken=clinic+DEFINITE | T i=for-duration@duration-with(i) seks=six år=year+PLURAL .
+      also:
+        - (S V Vb T P / T V S Vb P / P V S Vb T)
+        - Sara har i seks år jobbet på denne klinikken.
+        - Sara har jobbet på denne klinikken seks år.
+        - Sara har jobbet seks år på denne klinikken.
+        - seks år har Sara jobbet på denne klinikken.
+        - på denne klinikken har Sara jobbet seks år.
       not: i seks år > for seks år @word-for-this-sense(i,for) / siden seks år @word-for-this-sense(i,siden) / om seks år @duration-with(i)
     how-long-since.2:
       say: T hvor_lenge=how-long | V har=PERFECT@perfect-for-continuing | S du=you | Vb vært=be+PARTICIPLE | C journalist=journalist ?
       not: har du vært > du har vært @verb-after-question-word / er du vært @auxiliary-choice(være,har) / har du være @verb-form-after(har,PARTICIPLE)
     how-long-since.3:
       say: S vi=we | V har=PERFECT | Vb ventet=wait+PARTICIPLE | O på=on>for@verb-takes-preposition(vente,på) beslutningen=decision+DEFINITE din=your | T siden=since@since-with(siden) tirsdag=tuesday .
-      also: (T V S Vb O / S V Vb T O)
+      also:
+        - (T V S Vb O / S V Vb T O)
+        - S V T Vb O
       not: har ventet > venter @perfect-for-continuing / har vente @verb-form-after(har,PARTICIPLE) / har vært ventet @word-not-needed(vært)
     how-long-since.4:
       say: S han=he | V har=PERFECT | Vb vært=be+PARTICIPLE | C arbeidsledig=unemployed | L2 siden=since@since-with(siden) | S2 fabrikken=factory+DEFINITE | V2 stengte=close:stenge+PAST .
       also: L2 S2 V2 , V S Vb C
     how-long-since.5:
       say: S jeg=i | V har=PERFECT | Vb analysert=analyze+PARTICIPLE | O disse=this+PLURAL resultatene=result+PLURAL+DEFINITE | T i=for-duration@duration-with(i) tre=three timer=hour+PLURAL .
-      also: (T V S Vb O / O V S Vb T)
+      also:
+        - (T V S Vb O / O V S Vb T)
+        - S V T Vb O
     story.1:
       say: S fru_Novak=ms-novak | V ber=ask-request | O Mia=mia | L2 om=about | V2@infinitive-first å=INFINITIVE designe=design-verb | O2 en=INDEFINITE logo=logo | R2 for=for et=INDEFINITE bakeri=bakery .
       clauses: 2=Ob
@@ -481,7 +525,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: S jeg=i | V pleide=HABITUAL+PAST@past-habit-with(pleide_å) | Vb [ å=INFINITIVE ] spille=play-music | O fløyte=flute | T hver=every dag=day .
-      also: T V S Vb O
+      also:
+        - T V S Vb O
+        - O V S Vb T
       not: pleide å spille > pleide å spiller @verb-form-after(å,INFINITIVE) / pleide til å spille @word-not-needed(til) / pleid å spille @form-needed(PAST)
     past-habits.2:
       say: T før=formerly@past-habit-with(før) | V konstruerte=design-verb:konstruere+PAST | S herr_Silva=mr-silva | O motorer=engine+PLURAL til=to>for skip=ship+PLURAL .
@@ -492,9 +538,12 @@ then-and-now:
       also: P V S Vb
     past-habits.4:
       say: V samlet=collect+PAST | S du=you | O [ på=on@verb-takes-preposition(samle,på) ] postkort=postcard+PLURAL | T før=formerly@past-habit-with(før) ?
+      also: V S T O
     past-habits.5:
       say: S foreldrene=parent+PLURAL+DEFINITE mine=my | V pleide=HABITUAL+PAST@past-habit-with(pleide_å) | X ikke=not | Vb [ å=INFINITIVE ] låse=lock | O døren=door+DEFINITE .
-      also: foreldrene mine pleide å ikke låse døren.
+      also:
+        - foreldrene mine pleide å ikke låse døren.
+        - O V (S X) Vb
       not: pleide ikke å låse > ikke pleide å låse @negation-after-verb / pleide å låse ikke @word-before-word(ikke,låse) / pleide ikke å låst @verb-form-after(å,INFINITIVE)
     start-stop-become.1:
       say: S Mia=mia | V har=PERFECT | Vb begynt=start+PARTICIPLE@start-stop-with(begynne_å) | Vc [ å=INFINITIVE gå=go:gå ] | P på=on>to treningssenter=gym .
@@ -504,7 +553,9 @@ then-and-now:
       not: å hoste > å hoster @verb-form-after(å,INFINITIVE) / hostende @form-needed(INFINITIVE) / til hoste @word-for-this-sense(å,til)
     start-stop-become.3:
       say: S Nina=nina | V vil=want | Vb bli=become@become-with(bli) | C forsker=researcher | T etter=after studiene=study-noun:et_studium+PLURAL+DEFINITE>graduation .
-      also: T V S Vb C
+      also:
+        - T V S Vb C
+        - S V T Vb C
       not: vil bli > vil blir @plain-verb-with(vil) / vil å bli @word-not-needed(å) / vil få @word-for-this-sense(bli,få)
     start-stop-become.4:
       say: S jeg=i | V sluttet=stop-doing+PAST@start-stop-with(slutte_å) | Vb å=INFINITIVE barbere=shave | O meg=REFLEXIVE@reflexive-verb(meg) | L2 fordi=because | S2 jeg=i | V2 ville=want+PAST | V2b ha=have | O2 skjegg=beard .
@@ -558,13 +609,16 @@ the-news:
       not: ble arrestert > ble arrestere / ble arresterer @verb-form-after(ble,PARTICIPLE) / blir arrestert @tense-matches-time
     what-was-done.3:
       say: S biblioteket=library+DEFINITE | V skal=FUTURE | Vb gjenoppbygges=rebuild+PASSIVE@passive-with(-s) | T neste=next år=year .
-      also: T V S Vb
+      also:
+        - T V S Vb
+        - S V T Vb
       not: gjenoppbygges > gjenoppbygge / gjenoppbygd @passive-with(-s) / å gjenoppbygges @word-not-needed(å)
     what-was-done.4:
       say: S en=INDEFINITE sjelden=rare edderkopp=spider | V er=be>PERFECT | Vb [ blitt=become+PARTICIPLE>PASSIVE@passive-with(er_blitt) ] oppdaget=discover+PARTICIPLE | P i=in en=INDEFINITE hule=cave .
       also: P V S Vb
     what-was-done.5:
       say: S vi=we | V ble=become+PAST>PASSIVE@passive-with(ble) | X ikke=not | Vb advart=warn+PARTICIPLE | M om=about risikoen=risk+DEFINITE .
+      also: risikoen ble vi ikke advart om.
       not: ble ikke advart > ikke ble advart @negation-after-verb / ble advart ikke @word-before-word(ikke,advart) / ble ikke advare @verb-form-after(ble,PARTICIPLE)
     people-in-general.1:
       say: P i=in India=india | V lager=make>cook | S man=one-general>people@people-in-general-with(man) | O mat=food>cook | M med=with mange=many forskjellige=different+PLURAL krydder=spice+PLURAL .
@@ -572,6 +626,7 @@ the-news:
       not: lager man > man lager @subject-after-verb-second / lager mann @word-for-this-sense(man,mann) / lager @word-needed(man)
     people-in-general.2:
       say: S folk=people@people-in-general-with(folk) | V kaster=throw>waste | O enorme=enormous+PLURAL>huge mengder=amount+PLURAL mat=food .
+      also: O V S
     people-in-general.3:
       say: S man=one-general@people-in-general-with(man) | V bør=should | X ikke=not | Vb tro=believe | O [ på=on@verb-takes-preposition(tro,på) ] alle=all>every overskrifter=headline+PLURAL .
       not: man bør ikke > mann bør ikke @word-for-this-sense(man,mann) / man ikke bør @negation-after-verb / bør ikke @word-needed(man)
@@ -616,6 +671,7 @@ guessing:
   sentences:
     what-may-be.1:
       say: S nøklene=key+PLURAL+DEFINITE | V kan=may@possibility-with(kan) | Vb ligge=lie>be | P i=in ryggsekken=backpack+DEFINITE din=your .
+      also: P V S Vb
       not: kan ligge > kan ligger @plain-verb-with(kan) / kan å ligge @word-not-needed(å) / kan legge @transitive-pair(ligge,legge)
     what-may-be.2:
       say: S du=you | V kan=may@possibility-with(kan) | Vb ha=have | O en=INDEFINITE mild=mild infeksjon=infection .
@@ -629,7 +685,9 @@ guessing:
       also: V X O , L2 S2 V2 V2b C2
     what-may-be.5:
       say: S vi=we | V når=reach | X kanskje=perhaps>may@possibility-with(kanskje) | Xb ikke=not | O havnen=harbor+DEFINITE | T før=before solnedgang=sunset .
-      also: (X V S Xb O T / X S Xb V O T)
+      also:
+        - (X V S Xb O T / X S Xb V O T)
+        - (T V S X Xb O / O V S X Xb T)
       not: når kanskje ikke > kanskje når ikke / kanskje ikke når @verb-second / når ikke kanskje @word-before-word(kanskje,ikke)
     must-or-seems.1:
       say: S du=you | V må=must-deduction@deduction-with(må) | Vb være=be | C veldig=very stolt=proud | M av=of datteren=daughter+DEFINITE din=your .
@@ -686,7 +744,9 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S denne=this gaten=street+DEFINITE | V er=be | C for=too@too-much-with(for) smal=narrow | M for=for [ en=INDEFINITE ] buss=bus .
-      also: M V S C
+      also:
+        - M V S C
+        - denne gaten er for smal til en buss.
       not: for smal > til smal @word-for-this-sense(for,til) / for mye smal @word-not-needed(mye) / for smalt @adjective-agrees
     too-or-enough.2:
       say: S kniven=knife+DEFINITE | V er=be | X ikke=not | C skarp=sharp nok=enough@enough-with(nok) | L2 til=to | V2@infinitive-first å=INFINITIVE skjære=cut [ opp=up ] | O2 ananasen=pineapple+DEFINITE .
@@ -707,7 +767,9 @@ obstacles:
       not: nådde vi > vi nådde @verb-first-after-clause / nådd vi @form-needed(PAST) / nådde @word-needed(vi)
     against-expectation.2:
       say: L2 selv_om=although@although-with(selv_om) | S2 hun=she | V2 er=be | C2 talentfull=talented , | V har=have | S hun=she | X ikke=not | O mye=much selvtillit=confidence .
-      also: S V X O , L2 S2 V2 C2
+      also:
+        - S V X O , L2 S2 V2 C2
+        - O V S X , L2 S2 V2 C2
       not: har hun ikke > hun har ikke / hun ikke har @verb-first-after-clause / har ikke @word-needed(hun)
     against-expectation.3:
       say: S jeg=i | V elsker=love | O yrket=profession+DEFINITE mitt=my , | L2 selv_om=although@although-with(selv_om) | S2 det=it | T2 ofte=often | V2 er=be | C2 stressende=stressful .

@@ -24,17 +24,19 @@ imagining:
       also:
         - S V Vb O L2 S2 V2 O2
         - V2 S2 O2 , V S Vb O ~L2
-      not: hadde > har / ha / hatt @past-form-for-unreal
+      not: jeg hadde > jeg har @past-form-for-unreal / hadde jeg @subject-before-verb / meg hadde @subject-case(SUBJECT)
     unreal-condition.2:
       say: O hva=what | V ville=CONDITIONAL@unreal-result-with(ville) | S du=you | Vb gjort=do+PARTICIPLE | L2 hvis=if | S2 du=you | V2 var=be+PAST@past-form-for-unreal | C2 millionær=millionaire ?
-      also: L2 S2 V2 C2 , O V S Vb
+      also:
+        - L2 S2 V2 C2 , O V S Vb
+        - V2 S2 C2 , O V S Vb ~L2
       not: hvis du var > hvis du er / hvis du være @past-form-for-unreal / hvis var du @subject-before-verb
     unreal-condition.3:
       say: L2 hvis=if | S2 vi=we>our | V2 hadde=have+PAST>be@past-form-for-unreal | O2 høyere=high+COMPARATIVE lønn=salary , | V ville=CONDITIONAL | S vi=we | Vb kjøpt=buy+PARTICIPLE | O [ en=INDEFINITE ] større=big+COMPARATIVE leilighet=apartment .
       also:
         - S V Vb O L2 S2 V2 O2
         - V2 S2 O2 , V S Vb O ~L2
-      not: ville vi kjøpt > vi ville kjøpt @verb-first-after-clause / vil vi kjøpt @unreal-result-with(ville) / ville vi kjøpte @one-verb-changes
+      not: ville vi kjøpt > vi ville kjøpt @verb-first-after-clause / vil vi kjøpt @unreal-result-with(ville) / ville vi kjøper @one-verb-changes
     unreal-condition.4:
       say: S syklister=cyclist+PLURAL | V ville=CONDITIONAL@unreal-result-with(ville) | Vb føle=feel seg=REFLEXIVE | C tryggere=safe+COMPARATIVE | L2 hvis=if | S2 denne=this tunnelen=tunnel+DEFINITE | V2 hadde=have+PAST | O2 bedre=good+COMPARATIVE belysning=lighting .
       also:
@@ -46,8 +48,11 @@ imagining:
         - S V X Vb L2 S2 V2
         - V2 S2 , V S X Vb ~L2
     making-wishes.1:
-      say: S [ jeg=i ] | V skulle=CONDITIONAL@wish-with(skulle_ønske) | Vb ønske=wish | L2 [ at=that-clause ] | S2 jeg=i | V2 hadde=have+PAST@past-form-for-unreal | O2 mer=more energi=energy | T2 om=in:om morgenen=morning+DEFINITE .
+      say: S jeg=i | V skulle=CONDITIONAL@wish-with(skulle_ønske) | Vb ønske=wish | L2 [ at=that-clause ] | S2 jeg=i | V2 hadde=have+PAST@past-form-for-unreal | O2 mer=more energi=energy | T2 om=in:om morgenen=morning+DEFINITE .
       clauses: 2=O
+      also:
+        - V Vb L2 S2 V2 O2 T2 ~S
+        - om morgenen skulle jeg ønske at jeg hadde mer energi.
       not: jeg hadde > jeg har / jeg ha @past-form-for-unreal / hadde jeg @subject-before-verb
     making-wishes.2:
       say: S [ jeg=i ] | V skulle=CONDITIONAL@wish-with(skulle_ønske) | Vb ønske=wish | L2 [ at=that-clause ] | S2 romkameraten=roommate+DEFINITE min=my | X2 ikke=not | V2 snorket=snore+PAST | M2 så=so-degree høyt=loudly .
@@ -65,6 +70,7 @@ imagining:
     making-wishes.5:
       say: V skulle=CONDITIONAL@wish-with(skulle_ønske) | S du=you | T av_og_til=sometimes>ever | Vb ønske=wish | L2 [ at=that-clause ] | S2 du=you | V2 bodde=live+PAST@past-form-for-unreal | P2 i=in en=INDEFINITE rolig=quiet:rolig forstad=suburb ?
       clauses: 2=O
+      also: V S Vb T L2 S2 V2 P2
     story.1:
       say: C trøtt=tired og=and nedstemt=gloomy | V står=stand>PROGRESSIVE | S Tom=tom | Vb og=and skreller=peel | O poteter=potato+PLURAL | P på=on>in det=DEFINITE varme=hot kjøkkenet=kitchen+DEFINITE sitt=his:sin .
     story.2:
@@ -189,7 +195,12 @@ getting-things-done:
       not: fikk reparert > fikk reparerte / fikk reparerer @verb-form-after(fikk,PARTICIPLE) / gjorde reparert @have-done-with(fikk)
     having-things-done.2:
       say: S vi=we | V skal=FUTURE | Vb få=get>CAUSATIVE@have-done-with(få) | Vc malt=paint+PARTICIPLE | O kjøkkentaket=kitchen+ceiling+DEFINITE | T [ i=in ] neste=next uke=week .
-      also: (S V Vb O Vc T / T V S Vb (Vc O) / O V S Vb Vc T)
+      also:
+        - (S V Vb O Vc T / T V S Vb (Vc O) / O V S Vb Vc T)
+        - vi får malt kjøkkentaket i neste uke.
+        - vi får kjøkkentaket malt i neste uke.
+        - i neste uke får vi malt kjøkkentaket.
+        - i neste uke får vi kjøkkentaket malt.
       not: få malt > få malte @verb-form-after(få,PARTICIPLE) / får malt @plain-verb-with(skal) / få å malt @word-not-needed(å)
     having-things-done.3:
       say: P hvor=where | V kan=can | S jeg=i | Vb få=get>CAUSATIVE@have-done-with(få) | Vc oversatt=translate+PARTICIPLE | O vitnemålet=diploma+DEFINITE [ mitt=my ] | M til=to>into engelsk=english ?
@@ -204,7 +215,9 @@ getting-things-done:
     making-and-letting.1:
       say: S kunden=client+DEFINITE | V fikk=get+PAST>CAUSATIVE@causative-with(få_…_til_å) | O oss=we+OBJECT | L2 til=to | V2@infinitive-first å=INFINITIVE endre=change | O2 designet=design+DEFINITE | T2@duration-after-verb tre=three ganger=time-occasion+PLURAL .
       clauses: 2=Ob
-      also: tre ganger fikk kunden oss til å endre designet.
+      also:
+        - tre ganger fikk kunden oss til å endre designet.
+        - kunden fikk oss tre ganger til å endre designet.
       not: fikk oss til å > gjorde oss til å @word-for-this-sense(fikk,gjorde) / fikk oss å @word-needed(til) / fikk vi til å @object-case(OBJECT)
     making-and-letting.2:
       say: S husvertinnen=landlady+DEFINITE [ min=my ] | V lar=let@permission-with(lar) | O meg=i+OBJECT | V2@infinitive-first oppbevare=keep-store | O2 sykkelen=bicycle+DEFINITE | P2 i=in kjelleren=cellar+DEFINITE .
@@ -226,6 +239,7 @@ getting-things-done:
         - T V S O V2 O2
         - Omar og Sara lot datteren sin pynte kaken i går.
         - i går lot Omar og Sara datteren sin pynte kaken.
+        - S V T O V2 O2
       not: pynte > å pynte @word-not-needed(å) / pyntet / pynter @plain-verb-with(lot)
     story.1:
       say: S Omar=omar | V får=get>CAUSATIVE | Vb renset=clean-verb:rense+PARTICIPLE | O sin=his:sin eneste=only-adj dress=suit | M til=to>for skolekonserten=school+concert+DEFINITE .
@@ -335,6 +349,10 @@ in-what-order:
         - L2 S2 V2 P2 , V S Vb T
         - ambassaden hadde allerede stengt da jeg kom til den.
         - ambassaden hadde allerede stengt da jeg kom.
+        - S V T Vb L2 S2 V2 P2
+        - da jeg kom, hadde ambassaden allerede stengt.
+        - da jeg kom til den, hadde ambassaden allerede stengt.
+        - ambassaden hadde stengt allerede da jeg kom.
       not: hadde den allerede stengt > den hadde allerede stengt @verb-first-after-clause / har den allerede stengt @earlier-past-with(hadde) / hadde den allerede stengte @verb-form-after(hadde,PARTICIPLE)
     earlier-past.2:
       say: S Mia=mia | V innså=realize+PAST | L2 [ at=that-clause ] | S2 hun=she | V2 hadde=PAST_PERFECT@earlier-past-with(hadde) | V2b misforstått=misunderstand+PARTICIPLE | O2 kundens=client+DEFINITE+GENITIVE spørsmål=question .
@@ -372,6 +390,7 @@ in-what-order:
       also:
         - L2 S2 V2 V2b O2 , V S X Vb O
         - O V S X Vb L2 S2 V2 V2b O2
+        - ikke før vi har mottatt betalingen, kan vi starte prosjektet.
       not: før vi har > til vi har @word-for-this-sense(før,til) / foran vi har @word-for-this-sense(før,foran) / før har vi @subject-before-verb
     time-limits.5:
       say: S fotgjengerne=pedestrian+PLURAL+DEFINITE | V ventet=wait+PAST | M tålmodig=patiently | L2 til=until@until-with(til) | S2 trafikklyset=traffic-light+DEFINITE | V2 ble=become+PAST | C2 grønt=green+NEUTER .
@@ -408,17 +427,22 @@ making-a-case:
       notes: either-or-with(enten_…_eller) neither-nor-with(verken_…_eller) single-negative(verken)
   sentences:
     adding-a-point.1:
-      say: S denne=this leiligheten=apartment+DEFINITE | V er=be | C ikke=not bare=only@not-only-with(ikke_bare,men_også) koselig=cozy , | Cb men=but også=also rimelig=affordable .
+      say: S denne=this leiligheten=apartment+DEFINITE | V er=be | C ikke=not bare=only@not-only-with(ikke_bare,men_også) koselig=cozy , | Cb men=but [ også=also ] rimelig=affordable .
       also:
         - denne leiligheten er ikke bare koselig, men rimelig også.
         - denne leiligheten er ikke bare rimelig, men også koselig.
+        - ikke bare er denne leiligheten koselig, men også rimelig.
       not: er ikke bare > ikke er bare @negation-after-verb / er bare ikke @word-before-word(ikke,bare) / er ingen bare @word-for-this-sense(ikke,ingen)
     adding-a-point.2:
-      say: S solenergi=solar:en_solenergi+energy | V er=be | C ikke=not bare=only@not-only-with(ikke_bare,men_også) renere=clean+COMPARATIVE , | Cb men=but også=also billigere=cheap+COMPARATIVE | M enn=than kull=coal .
+      say: S solenergi=solar:en_solenergi+energy | V er=be | C ikke=not bare=only@not-only-with(ikke_bare,men_også) renere=clean+COMPARATIVE , | Cb men=but [ også=also ] billigere=cheap+COMPARATIVE | M enn=than kull=coal .
       also:
         - S V C M , Cb
         - solenergi er ikke bare renere enn kull, men billigere også.
         - solenergi er ikke bare billigere, men også renere enn kull.
+        - ikke bare er solenergi renere, men også billigere enn kull.
+        - ikke bare er solenergi renere enn kull, men også billigere.
+        - solenergi er ikke bare billigere enn kull, men også renere.
+        - solenergi er ikke bare renere, men billigere enn kull også.
       not: men også > eller også / enn også @fixed-pair(ikke_bare,men_også) / også men @word-before-word(men,også)
     adding-a-point.3:
       say: S du=you | V identifiserte=identify+PAST | X ikke=not bare=only@not-only-with(ikke_bare,men_også) | O problemet=problem+DEFINITE , | L2 men=but | V2 fant=find+PAST | X2 også=also | O2 en=INDEFINITE løsning=solution .
@@ -431,17 +455,21 @@ making-a-case:
         - vaksiner beskytter ikke bare barna våre, men hele samfunnet også.
         - ikke bare beskytter vaksiner barna våre, men også hele samfunnet.
     adding-a-point.5:
-      say: S hun=she | V er=be | C ikke=not bare=only@not-only-with(ikke_bare,men_også) min=my kollega=colleague , | Cb men=but også=also min=my nærmeste=close-adj+SUPERLATIVE venn=friend .
-      also: hun er ikke bare min kollega, men min nærmeste venn også.
+      say: S hun=she | V er=be | C ikke=not bare=only@not-only-with(ikke_bare,men_også) min=my kollega=colleague , | Cb men=but [ også=also ] min=my nærmeste=close-adj+SUPERLATIVE venn=friend .
+      also:
+        - hun er ikke bare min kollega, men min nærmeste venn også.
+        - ikke bare er hun min kollega, men også min nærmeste venn.
       not: ikke bare > bare ikke @word-before-word(ikke,bare) / ikke eneste @word-for-this-sense(bare,eneste) / ikke @word-needed(bare)
     one-or-none.1:
-      say: S vi=we | V kan=can | L [ enten=either@either-or-with(enten_…_eller) ] | Vb utsette=postpone | O konferansen=conference+DEFINITE | L2 eller=or | V2@verb-before-object holde=hold-event | O2 den=it:den | P2 på_nettet=online .
+      say: S vi=we | V kan=can | L enten=either@either-or-with(enten_…_eller) | Vb utsette=postpone | O konferansen=conference+DEFINITE | L2 eller=or | V2@verb-before-object holde=hold-event | O2 den=it:den | P2 på_nettet=online .
       clauses: 2=main
       also:
         - L V S Vb O L2 V2 O2 P2
         - vi kan enten holde konferansen på nettet eller utsette den.
+        - S V Vb O L2 V2 O2 P2 ~L
+        - vi kan holde konferansen på nettet eller utsette den.
     one-or-none.2:
-      say: S jeg=i | V har=have | O verken=neither@neither-nor-with(verken_…_eller) tid=time | Ob eller=nor energi=energy | M til=to>for en=INDEFINITE krangel=argument-quarrel .
+      say: S jeg=i | V har=have | O verken=neither@neither-nor-with(verken_…_eller) tid=time | Ob eller=nor energi=energy | M til=to>for [ en=INDEFINITE ] krangel=argument-quarrel .
       also: jeg har verken energi eller tid til en krangel.
       not: verken tid eller > verken tid og / verken tid men @fixed-pair(verken,eller) / tid verken eller @word-before-noun(verken)
     one-or-none.3:
@@ -451,10 +479,13 @@ making-a-case:
         - du kan levere søknaden enten personlig eller på nettet.
         - du kan enten levere søknaden på nettet eller personlig.
         - du kan enten levere søknaden personlig eller på nettet.
+        - søknaden kan du levere enten personlig eller på nettet.
       not: eller > ellers @word-for-this-sense(eller,ellers) / enten / men @fixed-pair(enten,eller)
     one-or-none.4:
       say: S verken=neither@neither-nor-with(verken_…_eller) selgeren=seller+DEFINITE eller=nor produsenten=manufacturer+DEFINITE | V svarte=answer+PAST | O på=on klagen=complaint+DEFINITE min=my .
-      also: verken produsenten eller selgeren svarte på klagen min.
+      also:
+        - verken produsenten eller selgeren svarte på klagen min.
+        - klagen min svarte verken selgeren eller produsenten på.
       not: eller produsenten svarte > eller produsenten svarte ikke @single-negative(verken) / verken produsenten svarte / men produsenten svarte @fixed-pair(verken,eller)
     one-or-none.5:
       say: L@linker-takes-first-place(enten) enten=either@either-or-with(enten_…_eller) | V er=be | S dette=this+NEUTER termometeret=thermometer+DEFINITE | C defekt=faulty , | L2 eller=or | L2b@linker-before-verb så=then | V2 har=have | S2 du=you | O2 høy=high feber=fever .
@@ -463,6 +494,8 @@ making-a-case:
         - S V L C , L2 L2b V2 S2 O2
         - (L V S / S V L) C , L2 S2 V2 O2 ~L2b
         - enten har du høy feber, eller så er dette termometeret defekt.
+        - enten har du høy feber, eller dette termometeret er defekt.
+        - du har enten høy feber, eller så er dette termometeret defekt.
     story.1:
       say: S Toms=tom+GENITIVE nye=new dessert=dessert | V inneholder=contain | O ikke=not bare=only fersken=peach , | Ob men=but også=also oliven=olive .
     story.2:
@@ -504,6 +537,7 @@ adding-detail:
     owner-or-place.2:
       say: S dette=this | V er=be | C hytta=cottage+DEFINITE | P2 der=where-link@where-clause-with(der) | S2 vi=we | V2 tilbrakte=spend-time+PAST | O2 vår=our første=first sommer=summer | M2 sammen=together .
       clauses: 2=in-C
+      also: S V C P2 S2 M2 V2 O2
       not: der vi tilbrakte > der tilbrakte vi @subject-before-verb / dit vi tilbrakte @word-for-this-sense(der,dit) / at vi tilbrakte @where-clause-with(der)
     owner-or-place.3:
       say: S passasjerer=passenger+PLURAL | S2 som=RELATIVE>whose-link@relative-with(som) | V2 fikk=get+PAST | O2 flyet=plane+DEFINITE>flight [ sitt=their:sin@own-possessive(sitt) ] | V2b kansellert=cancel:kansellere+PARTICIPLE , | V vil=FUTURE | Vb motta=receive | O erstatning=compensation .
@@ -546,7 +580,7 @@ adding-detail:
       say: S det=it | V viser=show | O en=INDEFINITE ung=young kvinne=woman | P på=on verandaen=porch+DEFINITE til=to>of huset=house+DEFINITE | P2 der=where-link | S2 herr_Silva=mr-silva | V2 bor=live .
       clauses: 2=in-P
     story.3:
-      say: S Mia=mia | V tar_med=bring | O bildet=photo+DEFINITE | R til=to herr_Silva=mr-silva , | S2 som=RELATIVE | V2 betrakter=gaze:betrakte | O2 det=it | M2 i=in stillhet=silence .
+      say: S Mia=mia | V tar_med=bring | O bildet=photo+DEFINITE | R til=to herr_Silva=mr-silva , | S2 som=RELATIVE | V2 betrakter=gaze | O2 det=it | M2 i=in stillhet=silence .
       clauses: 2=in-R
     story.4:
       say: S dette=this | V er=be | C kona=wife+DEFINITE mi=my+FEMININE , | L2 og=and | O2@emphasis-first favorittboken=favorite+book+DEFINITE hennes=her | V2 lånte=lend+PAST | S2 jeg=i | V2b bort=lend+PART | R2 til=to noen=someone | T2 for=ago+PART førti=forty år=year+PLURAL siden=ago .
@@ -591,10 +625,15 @@ decisions:
       say: V kan=can | S du=you | Vb forstå=understand | O denne=this filmen=movie+DEFINITE | L2 uten=without@without-doing-with(uten_å) | V2@infinitive-first å=INFINITIVE lese=read | O2 undertekstene=subtitle+PLURAL+DEFINITE ?
     action-left-out.5:
       say: L2 i_stedet_for=instead-of@instead-with(i_stedet_for_å) | V2@infinitive-first å=INFINITIVE selge=sell | O2 pianoet=piano+DEFINITE [ sitt=their:sin ] | V donerte=donate+PAST | S de=they | O det=it | R til=to en=INDEFINITE skole=school .
-      also: de donerte pianoet sitt til en skole i stedet for å selge det.
+      also:
+        - de donerte pianoet sitt til en skole i stedet for å selge det.
+        - i stedet for å selge det donerte de pianoet sitt til en skole.
     preferring-an-action.1:
       say: S jeg=i | V vil=want | X heller=gladly+COMPARATIVE>prefer@preference-with(heller_…_enn) | Vb gå=walk | L2 enn=than | V2@infinitive-first [ å=INFINITIVE ] ta=take-transport | O2 en=INDEFINITE overfylt=crowded buss=bus .
-      also: S V Vb X L2 V2 O2
+      also:
+        - S V Vb X L2 V2 O2
+        - X L2 V2 O2 V S Vb
+        - jeg går heller enn å ta en overfylt buss.
       not: heller gå enn > heller gå som @fixed-pair(heller,enn) / bedre gå enn @word-for-this-sense(heller,bedre) / heller går enn @plain-verb-with(vil)
     preferring-an-action.2:
       say: V vil=want | S du=you | X [ helst=gladly+SUPERLATIVE>prefer@preference-with(helst) ] | Vb hakke=chop | O løken=onion+DEFINITE | L2 eller=or | V2@verb-before-object skrelle=peel | O2 potetene=potato+PLURAL+DEFINITE ?
@@ -609,6 +648,8 @@ decisions:
       also:
         - S V Vb O X L2 V2 O2
         - X L2 V2 O2 V S Vb O
+        - vi taper heller penger enn å lure kundene våre.
+        - vi taper penger heller enn å lure kundene våre.
       not: vil heller tape > heller vil tape @verb-second / vil heller taper @plain-verb-with(vil) / vil ganske tape @word-for-this-sense(heller,ganske)
     preferring-an-action.5:
       say: S Sara=sara | V foretrekker=prefer@preference-with(foretrekke_…_fremfor) | Vb å=INFINITIVE løse=solve | O problemer=problem+PLURAL | L2 fremfor=than:fremfor | V2@infinitive-first å=INFINITIVE klage=complain | O2 over=over>about dem=they+OBJECT .
@@ -650,20 +691,28 @@ in-a-meeting:
       notes: that-clause-with(at) necessity-with(skal) verb-takes-preposition(insistere,på)
   sentences:
     said-or-believed.1:
-      say: S den=DEFINITE nye=new direktøren=director+DEFINITE | V skal=EVIDENTIAL>say@hearsay-with(skal) | X [ visstnok=probably:visstnok+EVIDENTIAL ] | Vb være=be | C svært=very:svært krevende=demanding .
-      also: X V S Vb C
-      not: skal visstnok være > skal visstnok vært @plain-verb-with(skal) / skal visstnok å være @word-not-needed(å) / visstnok skal være @verb-second
+      say: S den=DEFINITE nye=new direktøren=director+DEFINITE | V skal=EVIDENTIAL>say@hearsay-with(skal) | X visstnok=EVIDENTIAL@hearsay-with(visstnok) | Vb være=be | C svært=very:svært krevende=demanding .
+      also:
+        - X V S Vb C
+        - S V Vb C ~X
+        - den nye direktøren er visstnok svært krevende.
+        - visstnok er den nye direktøren svært krevende.
+      not: skal visstnok være > skal visstnok er @plain-verb-with(skal) / skal visstnok å være @word-not-needed(å) / visstnok skal være @verb-second
     said-or-believed.2:
       say: S overskuddet=profit+DEFINITE [ vårt=our ] | V forventes=expect+PASSIVE@hearsay-with(forventes) | Vb å=INFINITIVE øke=rise:øke | M betydelig=significantly | T neste=next år=year .
-      also: T V S Vb M
+      also:
+        - T V S Vb M
+        - S T V Vb M
       not: forventes å øke > forventer å øke @passive-with(-s) / forventes å øker @verb-form-after(å,INFINITIVE) / er forventes å øke @word-not-needed(er)
     said-or-believed.3:
       say: S det=PLACEHOLDER | V antas=believe:anta+PASSIVE@hearsay-with(det_antas) | L2 at=that-clause | S2 en=INDEFINITE defekt=faulty ledning=cable | V2 forårsaket=cause+PAST | O2 brannen=fire-blaze+DEFINITE .
       clauses: 2=Sb
+      also: S2 V2 O2 , V S ~L2
       not: det antas > antas @word-needed(det) / det antar @passive-with(-s) / det er antas @word-not-needed(er)
     said-or-believed.4:
       say: S det=PLACEHOLDER | V meldes=report-verb+PASSIVE@hearsay-with(det_meldes) | L2 at=that-clause | S2 de=DEFINITE+PLURAL to=two konsernene=corporation+PLURAL+DEFINITE | V2 planlegger=plan-verb | O2 [ en=INDEFINITE ] fusjon=merger .
       clauses: 2=Sb
+      also: S2 V2 O2 , V S ~L2
     said-or-believed.5:
       say: S det=PLACEHOLDER | V anslås=estimate+PASSIVE@hearsay-with(det_anslås) | L2 at=that-clause | S2 prosjektet=project+DEFINITE | V2 vil=FUTURE | V2b ta=take-time | O2 et=INDEFINITE tiår=decade .
       clauses: 2=Sb
@@ -684,10 +733,10 @@ in-a-meeting:
       say: S arbeiderne=worker+PLURAL+DEFINITE | V krevde=demand+PAST | L2 at=that-clause | S2 firmaet=company+DEFINITE | V2 skulle=must:skulle+PAST@ask-someone-with(skulle) | V2b heve=raise | O2 lønnen=wage+DEFINITE [ deres=their ] .
       clauses: 2=O
     recommending-and-insisting.5:
-      say: V anbefaler=recommend | S du=you | L2 at=that-clause@that-clause-with(at) | S2 jeg=i | V2 leter=look-for | O2 etter=look-for+PART en=INDEFINITE annen=other leverandør=supplier ?
+      say: V anbefaler=recommend | S du=you | L2 [ at=that-clause@that-clause-with(at) ] | S2 jeg=i | V2 leter=look-for | O2 etter=look-for+PART en=INDEFINITE annen=other leverandør=supplier ?
       clauses: 2=O
     story.1:
-      say: S den=DEFINITE nye=new kunden=client+DEFINITE , en=INDEFINITE velstående=wealthy bankmann=banker , | V skal=EVIDENTIAL>say | X visstnok=probably:visstnok+EVIDENTIAL | Vb hate=hate | O å=INFINITIVE vente=wait .
+      say: S den=DEFINITE nye=new kunden=client+DEFINITE , en=INDEFINITE velstående=wealthy bankmann=banker , | V skal=EVIDENTIAL>say | X visstnok=EVIDENTIAL | Vb hate=hate | O å=INFINITIVE vente=wait .
     story.2:
       say: S jeg=i | V insisterer=insist | L2 på=on at=that-clause | S2 du=you | V2 er=be | P2 her=here | T2 presis=precisely:presis klokken=oclock ni=nine | T2b i_morgen=tomorrow .
       clauses: 2=O
@@ -722,6 +771,7 @@ two-sides:
       also:
         - L2 S2 V2 C2 , V S C
         - mens Omar er optimist, er kona hans pessimist.
+        - kona hans er pessimist, mens Omar er optimist.
       not: mens kona hans er > mens er kona hans @subject-before-verb / mens kona si er @word-for-this-sense(hans,si) / under kona hans er @word-for-this-sense(mens,under)
     contrasting-facts.2:
       say: S jeg=i | V liker=like | O moderne=contemporary arkitektur=architecture , | L2 mens=whereas@whereas-with(mens) | S2 storebroren=older-brother+DEFINITE min=my | V2 foretrekker=prefer | O2 middelalderslott=medieval+castle+PLURAL .
@@ -736,6 +786,7 @@ two-sides:
         - L2 S2 P2 V2 , V S P
         - mens befolkningen i byene vokser, krymper befolkningen på landsbygda.
         - befolkningen på landsbygda krymper, mens befolkningen i byene vokser.
+        - mens befolkningen vokser i byene, krymper befolkningen på landsbygda.
     contrasting-facts.4:
       say: S du=you | V har=have | O fast=fixed lønn=salary , | L2 mens=whereas@whereas-with(mens) | S2 inntekten=income+DEFINITE min=my | V2 varierer=change-intransitive:variere | T2 hver=every måned=month .
       also:
@@ -767,10 +818,12 @@ two-sides:
       also:
         - L2 S2 V2 C2 , V S Vb O
         - O V S Vb L2 S2 V2 C2
-      not: selv_om de virker > selv_om virker de @subject-before-verb / selv de virker @fixed-expression(selv_om) / likevel de virker @word-for-this-sense(selv_om,likevel)
+      not: selv_om de virker > selv_om virker de @subject-before-verb / selv de virker @fixed-expression(selv_om) / til_tross_for de virker @word-for-this-sense(selv_om,til_tross_for)
     despite-obstacles.5:
       say: M til_tross_for=despite@despite-with(til_tross_for) flere=several tilbakeslag=setback+PLURAL | V er=be | S vi=we | T fortsatt=still | C optimistiske=optimistic+PLURAL | Mb med_tanke_på=about:med_tanke_på utfallet=outcome+DEFINITE .
-      also: (S V T C Mb M / S V M T C Mb)
+      also:
+        - (S V T C Mb M / S V M T C Mb)
+        - T V S C Mb M
     story.1:
       say: S Nina=nina | V vil=want | Vb se_på=watch | O stjernene=star+PLURAL+DEFINITE , | L2 mens=whereas | S2 Leo=leo | V2 vil=want | V2b bli=stay | P2 ved=at>next-to peisen=fireplace+DEFINITE .
     story.2:

@@ -34,9 +34,9 @@ emphasis:
       also: da jeg ville legge ned studioet, var det du som beroliget meg.
       not: det var du > den var du @word-never-changes(det) / var du @word-needed(det) / der var du @single-out-with(det_var_…_som)
     singling-out.4:
-      say: S det=PLACEHOLDER@single-out-with(det_var) | V var=be+PAST | P i=in Tokyo=tokyo | L2 [ at=that-clause ] | S2 vi=we | T2 for_første_gang=first-time | V2 samarbeidet=collaborate+PAST | M2 om=about>on et=INDEFINITE stort=large+NEUTER prosjekt=project .
+      say: S det=PLACEHOLDER@single-out-with(det_var) | V var=be+PAST | P i=in Tokyo=tokyo | S2 vi=we | T2 for_første_gang=first-time | V2 samarbeidet=collaborate+PAST | M2 om=about>on et=INDEFINITE stort=large+NEUTER prosjekt=project .
       clauses: 2=in-P
-      also: S V P L2 S2 V2 (T2 M2)
+      also: S V P S2 V2 (T2 M2)
     singling-out.5:
       say: S det=PLACEHOLDER@single-out-with(det_er_…_som) | V er=be | C sarkasmen=sarcasm+DEFINITE hans=his , | Cb@aside-after-phrase ikke=not kritikken=criticism+DEFINITE , | S2 som=RELATIVE | V2 fornærmer=offend | O2 kollegene=colleague+PLURAL+DEFINITE .
       clauses: 2=in-C
@@ -44,12 +44,15 @@ emphasis:
         - S V C S2 V2 O2 , Cb
         - det er sarkasmen, ikke kritikken, som fornærmer kollegene hans.
         - det er sarkasmen, ikke kritikken hans, som fornærmer kollegene.
+        - det er sarkasmen som fornærmer kollegene hans, ikke kritikken.
     leading-up.1:
       say: S det=that>what@lead-up-with(det) | S2 jeg=i | V2 trenger=need , | V er=be | C et=INDEFINITE stort=big+NEUTER>spacious rom=room med=with god=good ventilasjon=ventilation .
       clauses: 2=in-S
       also:
         - C V S S2 V2
         - et stort rom med god ventilasjon er hva jeg trenger.
+        - hva jeg trenger, er et stort rom med god ventilasjon.
+        - det er et stort rom med god ventilasjon jeg trenger.
       not: det jeg trenger > at jeg trenger @lead-up-with(det) / det trenger jeg @subject-before-verb / hva trenger jeg @lead-up-with(det)
     leading-up.2:
       say: S det=that>what@lead-up-with(det) | S2 vi=we | V2 beundrer=admire | M2 mest=most | M2b ved=at>about Nina=nina , | V er=be | C hennes=her motstandskraft=resilience i=in vanskelige=difficult+PLURAL tider=times-period .
@@ -57,13 +60,14 @@ emphasis:
       also:
         - S S2 M2 V2 M2b , V C
         - C V S S2 (V2 M2) M2b
+        - det er hennes motstandskraft i vanskelige tider vi beundrer mest ved Nina.
     leading-up.3:
       say: S det=that>what@lead-up-with(det_som) | S2 som=RELATIVE | V2 bekymrer=worry-someone | O2 forskerne=researcher+PLURAL+DEFINITE , | V er=be | C tapet=loss+DEFINITE av=of artsmangfold=biodiversity i=in elvene=river+PLURAL+DEFINITE våre=our .
       clauses: 2=in-S
       also:
         - C V S S2 V2 O2
         - det er tapet av artsmangfold i elvene våre som bekymrer forskerne.
-      not: det som > det @word-needed(som) / hva @lead-up-with(det_som) / som @word-needed(det)
+      not: det som > det @word-needed(som) / det at @word-for-this-sense(som,at) / som @word-needed(det)
     leading-up.4:
       say: S alt=everything>all@lead-up-with(alt) | S2 jeg=i | V2 ønsker=wish>want [ meg=REFLEXIVE ] | T2 etter=after et=INDEFINITE kjedelig=tedious møte=meeting , | V er=be | C en=INDEFINITE forfriskende=refreshing tur=walk-noun .
       clauses: 2=in-S
@@ -124,6 +128,7 @@ whatever-happens:
       also:
         - L2 M2 S2 V2 O2 , V S X R O
         - S V (R X) O , L2 M2 S2 V2 O2
+        - O V S R X , L2 M2 S2 V2 O2
       not: låner jeg deg ikke > jeg låner deg ikke / ikke låner jeg deg @verb-first-after-clause / låner jeg du ikke @receiver-case(OBJECT)
     no-matter-how.3:
       say: L2 uansett=no-matter@no-matter-with(uansett_hvor) | T2@opener-first(hvor) hvor=how:hvor ofte=often | S2 vi=we | V2 vasker=clean-verb | O2 balkongen=balcony+DEFINITE , | V kommer=return | S duene=pigeon+PLURAL+DEFINITE | T alltid=always | Vb tilbake=return+PART .
@@ -139,6 +144,8 @@ whatever-happens:
       also:
         - hvor enn skremmende oppgaven kan virke, vil disse kvinnene fullføre den.
         - disse kvinnene vil fullføre oppgaven, hvor skremmende den enn kan virke.
+        - hvor skremmende den enn kan virke, vil disse kvinnene fullføre oppgaven.
+        - disse kvinnene vil fullføre oppgaven, hvor enn skremmende den kan virke.
     covering-every-case.1:
       say: L2 uansett=no-matter>whatever@no-matter-with(uansett_hva) | S2@opener-first(hva) hva=what>whatever som=SUBJECT@word-needed(som) | V2 skjer=happen | P2 på=on>at jobben=job+DEFINITE>work-noun , | V kan=can | S du=you | T alltid=always | Vb betro=confide deg=REFLEXIVE | R til=to>in meg=i+OBJECT .
       also: S V T Vb R , L2 S2 V2 P2
@@ -159,6 +166,9 @@ whatever-happens:
         - Mia tar med seg en skissebok og noen blyanter uansett hvor hun drar.
         - uansett hvor hun drar, tar Mia med seg en skissebok og noen blyanter.
         - uansett hvor Mia drar, tar hun med seg noen blyanter og en skissebok.
+        - Mia tar en skissebok og noen blyanter med seg uansett hvor hun drar.
+        - Mia tar med seg noen blyanter og en skissebok uansett hvor hun drar.
+        - uansett hvor hun drar, tar Mia en skissebok og noen blyanter med seg.
     covering-every-case.5:
       say: L2 uansett=no-matter>whichever@no-matter-with(uansett_hvilken) | O2@opener-first(hvilken) hvilken=which>whichever reiserute=itinerary | S2 du=you | V2 velger=choose , | V tilbringer=spend-time | S du=you | O to=two netter=night+PLURAL | P på=on halvøya=peninsula+DEFINITE .
       also: S V O P , L2 O2 S2 V2
@@ -198,13 +208,14 @@ hindsight:
       notes: past-deduction-with(må_ha) past-deduction-with(kan_ha) verb-form-after(ha,PARTICIPLE)
   sentences:
     another-present.1:
-      say: L2 hvis=if | S2 jeg=i | V2 hadde=PAST_PERFECT | V2b ladet=charge-battery+PARTICIPLE | O2 telefonen=phone+DEFINITE | T2 i_går_kveld=last-night , | V ville=CONDITIONAL@mixed-condition | S vi=we | X ikke=not | Vb vært=be+PARTICIPLE | C på_villspor=lost:på_villspor | T nå=now .
+      say: L2 hvis=if | S2 jeg=i | V2 hadde=PAST_PERFECT | V2b ladet=charge-battery+PARTICIPLE | O2 telefonen=phone+DEFINITE | T2 i_går_kveld=last-night , | V ville=CONDITIONAL@mixed-condition | S vi=we | X ikke=not | Vb [ ha=PERFECT ] gått=go:gå+PARTICIPLE>be oss=REFLEXIVE | C vill=wild>lost@fixed-expression(gå_seg_vill) | T nå=now .
       also:
         - S V X Vb C T L2 S2 V2 V2b O2 T2
         - V2 S2 V2b O2 T2 , V S X Vb C T ~L2
       not: hadde ladet > har ladet @unreal-past-with(hadde) / hadde lade @verb-form-after(hadde,PARTICIPLE) / ladet hadde @second-verb-follows
     another-present.2:
       say: V2@verb-first-in-condition hadde=PAST_PERFECT>if | S2@subject-after-verb du=you | V2b brukt=use+PARTICIPLE>wear | O2 bedre=good+COMPARATIVE sko=shoe+PLURAL , | V ville=CONDITIONAL@mixed-condition | S du=you | X ikke=not | Vb hatt=have+PARTICIPLE | O gnagsår=blister+PLURAL | T nå=now .
+      also: S V X Vb O T , V2 S2 V2b O2
       not: ville du ikke > du ville ikke @verb-first-after-clause / vil du ikke @unreal-result-with(ville) / du ikke ville @verb-first-after-clause
     another-present.3:
       say: S han=he | V ville=CONDITIONAL@mixed-condition | Vb vært=be+PARTICIPLE | C snekker=carpenter | T i_dag=today | L2 hvis=if | S2 han=he | V2 hadde=PAST_PERFECT | V2b fullført=finish+PARTICIPLE | O2 læretiden=apprenticeship+DEFINITE .
@@ -219,19 +230,23 @@ hindsight:
         - L2 X2 S2 V2 V2b O2 , V S T Vb O
         - S V T Vb O L2 (S2 X2) V2 V2b O2
         - V2 (S2 X2) V2b O2 , V S T Vb O ~L2
+        - L2 (S2 X2) V2 V2b O2 , V S Vb O T
     another-present.5:
       say: V ville=CONDITIONAL@mixed-condition | S Sara=sara | Vb vært=be+PARTICIPLE | C lege=doctor | T i_dag=today | L2 hvis=if | S2 foreldrene=parent+PLURAL+DEFINITE [ hennes=her ] | X2 ikke=not | V2 hadde=PAST_PERFECT | V2b ofret=sacrifice-verb+PARTICIPLE | O2 så=so-degree mye=much ?
       also:
         - V S (Vb-C T) L2 (S2 X2) V2 V2b O2
         - L2 (S2 X2) V2 V2b O2 , V S (Vb-C T)
     deducing-the-past.1:
-      say: S noen=someone | V må=must-deduction@past-deduction-with(må_ha) | Vb ha=PERFECT spist=eat+PARTICIPLE | O kaken=cake+DEFINITE , | L2 for=because:for | S2 det=PLACEHOLDER | V2 er=be>exist | S2b@existing-thing-after-verb smuler=crumb+PLURAL | P2 overalt=everywhere .
+      say: S noen=someone | V må=must-deduction@past-deduction-with(må_ha) | Vb ha=PERFECT spist=eat+PARTICIPLE | O kaken=cake+DEFINITE , | L2 [ for=because:for ] | S2 det=PLACEHOLDER | V2 er=be>exist | S2b@existing-thing-after-verb smuler=crumb+PLURAL | P2 overalt=everywhere .
       clauses: 2=main
-      also: S V Vb O , L2 P2 V2 S2 S2b
+      also:
+        - S V Vb O , L2 P2 V2 S2 S2b
+        - O V S Vb , L2 S2 V2 S2b P2
       not: må ha spist > må har spist @plain-verb-with(må) / må ha spiste @verb-form-after(ha,PARTICIPLE) / må å ha spist @word-not-needed(å)
     deducing-the-past.2:
-      say: S passet=passport+DEFINITE [ ditt=your ] | V kan=can@past-deduction-with(kan_ikke_ha) | X ikke=not | Vb ha=PERFECT utløpt=expire+PARTICIPLE , | L2 for=because:for | S2 du=you | V2 fornyet=renew+PAST | O2 det=it | T2 senest=late-adv+SUPERLATIVE>only i_fjor=last-previous+year:i_fjor .
+      say: S passet=passport+DEFINITE [ ditt=your ] | V kan=can@past-deduction-with(kan_ikke_ha) | X ikke=not | Vb ha=PERFECT utløpt=expire+PARTICIPLE , | L2 [ for=because:for ] | S2 du=you | V2 fornyet=renew+PAST | O2 det=it | T2 senest=late-adv+SUPERLATIVE>only i_fjor=last-previous+year:i_fjor .
       clauses: 2=main
+      also: S V X Vb , L2 T2 V2 S2 O2
       not: kan ikke ha utløpt > ikke kan ha utløpt @negation-after-verb / kan ha utløpt ikke @word-before-word(ikke,ha) / kan ikke har utløpt @plain-verb-with(kan)
     deducing-the-past.3:
       say: S jeg=i | V kan=may@past-deduction-with(kan_ha) | Vb ha=PERFECT rotet=misplace+PARTICIPLE | Vc bort=misplace+PART | O kvitteringen=receipt+DEFINITE | L2 mens=while | S2 jeg=i | V2 ryddet=tidy-verb+PAST | O2 kontoret=office+DEFINITE .
@@ -246,7 +261,9 @@ hindsight:
       not: må ha stoppet > ha må stoppet @word-before-word(må,ha) / må hadde stoppet @plain-verb-with(må) / må ha stopper @verb-form-after(ha,PARTICIPLE)
     deducing-the-past.5:
       say: S fjellklatrerne=mountaineer+PLURAL+DEFINITE | V kan=may@past-deduction-with(kan_ha) | Vb ha=PERFECT snudd=turn-back+PARTICIPLE | M på_grunn_av=because-of det=DEFINITE vanskelige=difficult terrenget=terrain+DEFINITE .
-      also: M V S Vb
+      also:
+        - M V S Vb
+        - S V M Vb
     story.1:
       say: S Mia=mia | V fant=find+PAST | O en=INDEFINITE bukett=bouquet fioler=violet+PLURAL | P ved=at døren=door+DEFINITE til=to>of studioet=studio+DEFINITE sitt=her:sin , | L2 men=but | S2 det=PLACEHOLDER | V2 var=be+PAST>exist | S2b@existing-thing-after-verb ingen=none lapp=note | P2 der=there .
       clauses: 2=main
@@ -284,10 +301,14 @@ saying-it-briefly:
     act-after-act.1:
       say: L2 etter=after@after-with(etter_å_ha) | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b gransket=scrutinize+PARTICIPLE | O2 hver=every side=page i=in>of kontrakten=contract+DEFINITE | V signerte=sign+PAST | S fru_Novak=ms-novak | O den=it:den | T endelig=finally .
       also:
-        - L2 V2 V2b O2 V (S T) O
         - fru Novak signerte endelig kontrakten etter å ha gransket hver side i den.
         - fru Novak signerte endelig kontrakten etter å ha gransket hver side.
         - (S V O T / T V S O) L2 V2 V2b O2
+        - L2 V2 V2b O2 V T S O
+        - etter å ha gransket hver side signerte fru Novak endelig kontrakten.
+        - etter å ha gransket hver side i den signerte fru Novak endelig kontrakten.
+        - endelig signerte fru Novak kontrakten etter å ha gransket hver side i den.
+        - endelig signerte fru Novak kontrakten etter å ha gransket hver side.
       not: etter å ha gransket > etter ha gransket @word-needed(å) / etter å gransket @word-needed(ha) / etter at ha gransket @word-for-this-sense(å,at)
     act-after-act.2:
       say: L2 etter=after@after-with(etter_å_ha) | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b vokst=grow-up+PARTICIPLE opp=grow-up+PART | P2 i=in Canada=canada | V er=be | S jeg=i | C vant=accustomed | M til=to lange=long+PLURAL , kalde=cold+PLURAL vintre=winter+PLURAL .
@@ -296,11 +317,16 @@ saying-it-briefly:
         - etter å ha vokst opp i Canada er jeg vant til kalde, lange vintre.
     act-after-act.3:
       say: L2 etter=after@after-with(etter_å_ha) | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b pusset_opp=renovate+PARTICIPLE | O2 kjøkkenet=kitchen+DEFINITE | V hadde=have+PAST | S vi=we | O ingen=none penger=money | C [ igjen=remain:igjen ] | M til=to>for nye=new+PLURAL møbler=furniture .
-      also: S V O C M L2 V2 V2b O2
+      also:
+        - S V O C M L2 V2 V2b O2
+        - L2 V2 V2b O2 V S O M C
       not: hadde vi ingen > vi hadde ingen @verb-first-after-clause / hatt vi ingen @form-needed(PAST) / hadde oss ingen @subject-case(SUBJECT)
     act-after-act.4:
       say: L2 etter=after@after-with(etter_å_ha) | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b samlet=collect:samle+PARTICIPLE [ inn=collect:samle_inn+PART ] | O2 nok=enough prøver=sample+PLURAL>specimen | V dro=go+PAST>return | S forskerne=researcher+PLURAL+DEFINITE | P tilbake=back til=to laboratoriet=laboratory+DEFINITE .
-      also: S V P L2 V2 V2b O2
+      also:
+        - S V P L2 V2 V2b O2
+        - etter å ha samlet inn prøver nok dro forskerne tilbake til laboratoriet.
+        - etter å ha samlet nok prøver inn dro forskerne tilbake til laboratoriet.
       not: ha samlet > har samlet @verb-form-after(å,INFINITIVE) / hadde samlet @verb-form-after(å,INFINITIVE) / ha samler @verb-form-after(ha,PARTICIPLE)
     act-after-act.5:
       say: L2 etter=after@after-with(etter_å_ha) | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b blitt=become+PARTICIPLE>PASSIVE svindlet=cheat-swindle+PARTICIPLE | T2 én_gang=once | V er=be | S Tom=tom | T nå=now | C på_vakt=wary | M mot=against>of uvanlig=unusually billige=cheap+PLURAL tilbud=offer-noun+PLURAL .
@@ -309,10 +335,12 @@ saying-it-briefly:
         - (S V T / T V S) C M L2 V2 V2b T2
     accompanying-circumstance.1:
       say: S Leo=leo | V løp=run+PAST | P langs=along perrongen=platform+DEFINITE | M med=with>clutch@accompanying-with(med) billetten=ticket+DEFINITE i=in [ den=DEFINITE ene=one+DEFINITE ] hånden=hand+DEFINITE .
-      also: (M V S P / S V M P)
+      also:
+        - (M V S P / S V M P)
+        - Leo løp langs perrongen med billetten i ene hånden.
       not: med billetten > billetten @word-needed(med) / ved billetten @accompanying-with(med) / mens billetten @word-for-this-sense(med,mens)
     accompanying-circumstance.2:
-      say: S vi=we | V ventet=wait+PAST | O på=on>for den=DEFINITE siste=last bussen=bus+DEFINITE , | M med=with@accompanying-with(med) fingrene=finger+PLURAL+DEFINITE numne=numb+PLURAL av=of>because-of kulde=cold-noun .
+      say: S vi=we | V ventet=wait+PAST | O på=on>for [ den=DEFINITE ] siste=last bussen=bus+DEFINITE , | M med=with@accompanying-with(med) fingrene=finger+PLURAL+DEFINITE numne=numb+PLURAL av=of>because-of kulde=cold-noun .
       also: M V S O
     accompanying-circumstance.3:
       say: S de=DEFINITE+PLURAL to=two eldre=elderly vennene=friend+PLURAL+DEFINITE | V satt=sit+PAST | P i=in hagen=garden+DEFINITE | Vb og=and@accompanying-with(og) mimret=reminisce+PAST | O om=about ungdommen=youth+DEFINITE [ sin=their:sin ] .
@@ -368,14 +396,16 @@ reports:
       notes: formal-link-with(i_lys_av) formal-link-with(angående) subject-after-verb-second
   sentences:
     naming-an-action.1:
-      say: S restaureringen=restoration+DEFINITE@action-as-noun-with(-ing) av=of den=DEFINITE gamle=old broen=bridge+DEFINITE | V vil=FUTURE | Vb ta=take-time | O minst=at-least:minst to=two år=year+PLURAL .
+      say: S restaureringen=restoration+DEFINITE@action-as-noun-with(-ing) av=of den=DEFINITE gamle=old broen=bridge+DEFINITE | V vil=FUTURE | Vb ta=take-time | O minst=at-least to=two år=year+PLURAL .
       not: restaureringen av > restaurere av @action-as-noun-with(-ing) / restaureringen @word-needed(av) / restaureringen fra @word-for-this-sense(av,fra)
     naming-an-action.2:
       say: S rivingen=demolition+DEFINITE@action-as-noun-with(-ing) av=of teateret=theater+DEFINITE | V utløste=provoke:utløse+PAST | O en=INDEFINITE bølge=wave av=of klager=complaint+PLURAL fra=from lokale=local+PLURAL beboere=resident+PLURAL .
       not: rivingen av teateret > rive av teateret / revet av teateret @action-as-noun-with(-ing) / rivingen teateret @word-needed(av)
     naming-an-action.3:
       say: S regelmessig=regular inspeksjon=inspection@action-as-noun-with(-sjon) av=of utstyret=equipment+DEFINITE | V reduserer=reduce | O sannsynligheten=likelihood+DEFINITE for=for>of ulykker=accident+PLURAL | M vesentlig=substantially .
-      also: S V M O
+      also:
+        - S V M O
+        - regelmessig inspeksjon av utstyret reduserer sannsynligheten vesentlig for ulykker.
     naming-an-action.4:
       say: S vårt=our+NEUTER samarbeid=collaboration med=with universitetet=university+DEFINITE | V førte=lead-to+PAST | O til=to oppdagelsen=discovery+DEFINITE@action-as-noun-with(-else) av=of en=INDEFINITE ny=new art=species .
       not: oppdagelsen av > oppdage av / oppdaget av @action-as-noun-with(-else) / oppdagelsen @word-needed(av)
@@ -391,8 +421,11 @@ reports:
       not: angående > angående til @word-not-needed(til) / med angående @word-not-needed(med) / angår @formal-link-with(angående)
     formal-links.3:
       say: M grunnet=owing-to@formal-link-with(grunnet) [ en=INDEFINITE ] teknisk=technical feil=malfunction:en_feil | V har=PERFECT | S vi=we | Vb måttet=must+PARTICIPLE utsette=postpone | O timen=appointment+DEFINITE din=your .
-      also: S V (Vb-O M)
-      not: har vi måttet > vi har måttet @subject-after-verb-second / har vi må @verb-form-after(har,PARTICIPLE) / har vi måttet å @word-not-needed(å)
+      also:
+        - S V (Vb-O M)
+        - grunnet en teknisk feil måtte vi utsette timen din.
+        - vi måtte utsette timen din grunnet en teknisk feil.
+      not: har vi måttet > vi har måttet @subject-after-verb-second / har vi måtte @verb-form-after(har,PARTICIPLE) / har vi måttet å @word-not-needed(å)
     formal-links.4:
       say: M i_samsvar_med=in-accordance-with@formal-link-with(i_samsvar_med) de=DEFINITE+PLURAL nye=new reglene=rule+PLURAL+DEFINITE | V må=must | S alle=all søkere=applicant+PLURAL | Vb oppfylle=meet-satisfy | O de=DEFINITE+PLURAL samme=same kriteriene=criterion+PLURAL+DEFINITE .
       also: S V (Vb-O M)
@@ -401,6 +434,7 @@ reports:
       also:
         - S V C M
         - når det gjelder kostnader, er forskjellen ubetydelig mellom de to alternativene.
+        - S V , M , C
     story.1:
       say: S Ninas=nina+GENITIVE rapport=report | V viste=show+PAST | L2 at=that-clause | S2 fjerningen=removal+DEFINITE av=of vill=wild vegetasjon=vegetation | V2 var=be+PAST | C2 skadelig=detrimental | M2 for=for>to byens=town+GENITIVE bier=bee+PLURAL .
       clauses: 2=O
@@ -465,7 +499,7 @@ careful-claims:
         - S V X C L2 S2 V2 C2 ; S3 X3 V3 O3
         - S V X L2 S2 V2 C2 ; S3 V3 X3 O3 ~C
     partial-denial.3:
-      say: S ikke=not@partial-denial-with(ikke_alt) alt=everything | O2 [ som=RELATIVE ] | S2 et=INDEFINITE firma=company | M2 lovlig=legally:lovlig | V2 kan=can | V2b gjøre=do , | V er=be | C etisk=ethical .
+      say: S ikke=not@partial-denial-with(ikke_alt) alt=everything | O2 [ som=RELATIVE ] | S2 et=INDEFINITE firma=company | M2 lovlig=legally | V2 kan=can | V2b gjøre=do , | V er=be | C etisk=ethical .
       clauses: 2=in-S
       also:
         - S O2 S2 V2 V2b M2 , V C
@@ -515,10 +549,11 @@ negotiating:
       also: L2 S2 V2 O2 , V S O
       not: at du reparerer > at reparerer du @subject-before-verb / å du reparerer @word-for-this-sense(at,å) / at du reparere @form-needed(PRESENT)
     setting-terms.2:
-      say: S jeg=i | V bytter=swap | O vakt=shift | M med=with deg=you+OBJECT , | L2 forutsatt=provided-that@provided-with(forutsatt_at) at=that-clause | S2 du=you | V2 sier_fra=tell:si_fra | R2 til=to lederen=manager+DEFINITE | T2 på_forhånd=beforehand .
+      say: S jeg=i | V bytter=swap | O vakt=shift | M med=with deg=you+OBJECT , | L2 forutsatt=provided-that@provided-with(forutsatt_at) [ at=that-clause ] | S2 du=you | V2 sier_fra=tell:si_fra | R2 til=to lederen=manager+DEFINITE | T2 på_forhånd=beforehand .
       also:
         - S V O M , L2 S2 (T2 V2) R2
         - L2 S2 (V2 (R2 T2) / T2 V2 R2) , V S O M
+        - S V O M , L2 S2 V2 T2 R2
       not: forutsatt at > forutsette at @fixed-expression(forutsatt_at) / forutsatt som @word-for-this-sense(at,som) / at forutsatt @word-before-word(forutsatt,at)
     setting-terms.3:
       say: S besøkende=visitor+PLURAL | V kan=can>may-allowed | Vb gå=go:gå>enter | P inn_i=into laboratoriet=laboratory+DEFINITE | L2 på_betingelse_av=on-condition-that@provided-with(på_betingelse_av_at) at=that-clause | S2 de=they | V2 overholder=comply | O2 sikkerhetsreglene=safety+rule+PLURAL+DEFINITE .
@@ -527,12 +562,16 @@ negotiating:
         - på betingelse av at besøkende overholder sikkerhetsreglene, kan de gå inn i laboratoriet.
     setting-terms.4:
       say: S hun=she | V testamenterte=bequeath+PAST | O huset=house+DEFINITE [ sitt=her:sin ] | R til=to byen=town+DEFINITE | L2 på_betingelse_av=on-condition-that@provided-with(på_betingelse_av_at) at=that-clause | S2 det=it | V2 ble=become+PAST | C2 [ et=INDEFINITE ] bibliotek=library .
-      also: L2 S2 V2 C2 , V S O R
+      also:
+        - L2 S2 V2 C2 , V S O R
+        - hun testamenterte byen huset sitt på betingelse av at det ble et bibliotek.
+        - på betingelse av at huset ble et bibliotek, testamenterte hun det til byen.
     setting-terms.5:
-      say: S banken=bank+DEFINITE | V vil=FUTURE | Vb finansiere=finance-verb | O prosjektet=project+DEFINITE , | L2 forutsatt=provided-that@provided-with(forutsatt_at) at=that-clause | S2 en=INDEFINITE erfaren=experienced ingeniør=engineer | V2 fører_tilsyn=oversee | O2 [ med=with det=it ] .
+      say: S banken=bank+DEFINITE | V vil=FUTURE | Vb finansiere=finance-verb | O prosjektet=project+DEFINITE , | L2 forutsatt=provided-that@provided-with(forutsatt_at) [ at=that-clause ] | S2 en=INDEFINITE erfaren=experienced ingeniør=engineer | V2 fører_tilsyn=oversee | O2 med=with det=it .
       also:
         - L2 S2 V2 O2 , V S Vb O
         - forutsatt at en erfaren ingeniør fører tilsyn med prosjektet, vil banken finansiere det.
+        - (S V Vb O , L2 S2 V2 / L2 S2 V2 , V S Vb O) ~O2
       not: forutsatt at > forutsatt å @word-for-this-sense(at,å) / forutsatt av at @word-not-needed(av) / forutsetning at @fixed-expression(forutsatt_at)
     taking-precautions.1:
       say: V behold=keep+IMPERATIVE | O en=INDEFINITE kopi=copy:en_kopi av=of avtalen=agreement+DEFINITE | L2 i_tilfelle=in-case@in-case-with(i_tilfelle) | S2 entreprenøren=contractor+DEFINITE | V2 ombestemmer=change-mind seg=REFLEXIVE .
@@ -554,6 +593,7 @@ negotiating:
     taking-precautions.5:
       say: X [ vennligst=please:vennligst ] | V formuler=formulate+IMPERATIVE | O kravene=requirement+PLURAL+DEFINITE [ deres=your:deres ] | M tydelig=clearly , | L2@linker-takes-first-place(ellers) ellers=otherwise@otherwise-with(ellers) | V2 blir=become>exist | S2 det=PLACEHOLDER | S2b@existing-thing-after-verb misforståelser=misunderstanding+PLURAL | T2 fra=from starten=outset+DEFINITE .
       clauses: 2=main
+      also: (X V) (O M) , L2 V2 S2 S2b T2
     story.1:
       say: S Mia=mia | V ville=want+PAST | Vb leie=rent-verb | O det=DEFINITE tomme=empty verkstedet=workshop+DEFINITE til=to>of herr_Silva=mr-silva , | L2 men=but | V2 fryktet=fear-verb+PAST | L3 at=that-clause | S3 prisen=price+DEFINITE | V3 ville=FUTURE+PAST | V3b være=be | C3 uoverkommelig=prohibitive .
       clauses: 2=main 3=O2
@@ -597,7 +637,7 @@ drama:
       clauses: 2=main
       also: S V T Vb O , L2 V2 S2 V2b
     instant-succession.3:
-      say: T knapt=hardly@as-soon-as-with(knapt_…_før) | V hadde=PAST_PERFECT | S jeg=i | Vb åpnet=open+PARTICIPLE | O porten=gate+DEFINITE | L2 før=before>when-link | S2 en=INDEFINITE olm=ferocious:olm gås=goose | V2 angrep=attack+PAST | O2 meg=i+OBJECT .
+      say: T knapt=hardly@as-soon-as-with(knapt_…_før) | V hadde=PAST_PERFECT | S jeg=i | Vb åpnet=open+PARTICIPLE | O porten=gate+DEFINITE | L2 før=before>when-link | S2 en=INDEFINITE olm=ferocious gås=goose | V2 angrep=attack+PAST | O2 meg=i+OBJECT .
       also: S V T Vb O L2 S2 V2 O2
       not: knapt hadde jeg > knapt jeg hadde @subject-after-verb-second / knapt har jeg @earlier-past-with(hadde) / hardt hadde jeg @word-for-this-sense(knapt,hardt)
     instant-succession.4:
@@ -624,7 +664,9 @@ drama:
     not-until-then.3:
       say: T først=first-adv>only@only-after-with(først) etter=after en=INDEFINITE lang=long etterforskning=investigation:en_etterforskning | V innrømmet=admit+PAST | S direktøren=director+DEFINITE | V2@infinitive-first å=INFINITIVE ha=PERFECT | V2b mottatt=receive+PARTICIPLE>take | O2 bestikkelser=bribe+PLURAL .
       clauses: 2=O
-      also: S V (T V2-V2b-O2)
+      also:
+        - S V (T V2-V2b-O2)
+        - direktøren innrømmet først å ha mottatt bestikkelser etter en lang etterforskning.
     not-until-then.4:
       say: S disse=this+PLURAL frøene=seed+PLURAL+DEFINITE | V spirer=sprout | X ikke=not | L2 før=before>until@only-after-with(ikke_…_før) | S2 jorden=soil+DEFINITE | V2 er=be | C2 varm=warm nok=enough .
       also:
@@ -696,6 +738,11 @@ likeness:
         - L2 S2 V2 V2b O2 , V S (X Vb-O)
         - en kjent lukt kan vekke minner, akkurat som en sang kan gjøre det.
         - en kjent lukt kan også vekke minner, akkurat som en sang kan gjøre det.
+        - en kjent lukt kan vekke minner, akkurat som en sang kan.
+        - en kjent lukt kan vekke minner, akkurat som en sang.
+        - en kjent lukt kan også vekke minner, akkurat som en sang kan.
+        - en kjent lukt kan også vekke minner, akkurat som en sang.
+        - akkurat som en sang kan også en kjent lukt vekke minner.
     drawing-a-parallel.3:
       say: L2 slik=just-as:slik@just-as-with(slik) | S2 parasitter=parasite+PLURAL | V2 svekker=weaken | O2 et=INDEFINITE tre=tree , | V svekker=weaken | S bedrag=deceit | O et=INDEFINITE vennskap=friendship .
       also:
@@ -704,10 +751,12 @@ likeness:
     drawing-a-parallel.4:
       say: L2 akkurat_som=just-as@just-as-with(akkurat_som) | S2 jeg=i | V2 lærte=learn+PAST | M2 av=of>from min=my forgjenger=predecessor , | V skal=FUTURE | S du=you | Vb lære=learn | M av=of>from meg=i+OBJECT .
       also: S V Vb M , L2 S2 V2 M2
-      not: skal du lære > du skal lære @verb-first-after-clause / skal du lærer @plain-verb-with(skal) / skal deg lære @subject-case(SUBJECT)
+      not: skal du lære > du skal lære @verb-first-after-clause / skal du å lære @word-not-needed(å) / skal deg lære @subject-case(SUBJECT)
     drawing-a-parallel.5:
       say: S barn=child+PLURAL | V er=be | C avhengige=rely:avhengig+PLURAL | M av=of>on trygghet=reassurance:en_trygghet fra=from foreldrene=parent+PLURAL+DEFINITE , | L2 akkurat_som=just-as@just-as-with(akkurat_som) | S2 planter=plant+PLURAL | V2 er=be | C2 avhengige=rely:avhengig+PLURAL | M2 av=of>on lys=light .
-      also: L2 S2 V2 C2 M2 , V S C M
+      also:
+        - L2 S2 V2 C2 M2 , V S C M
+        - S V C M , L2 S2 V2 M2 ~C2
     story.1:
       say: S Toms=tom+GENITIVE nye=new lærling=apprentice | V stirret=stare+PAST | O på=on>at den=DEFINITE svidde=burn:svi+PARTICIPLE sausen=sauce+DEFINITE sin=her:sin | L2 som_om=as-if | S2 verden=world | V2 hadde=PAST_PERFECT | V2b gått_under=end-verb:gå_under+PARTICIPLE .
     story.2:
@@ -754,6 +803,7 @@ degrees:
       also:
         - S , Sb , V Vb M
         - en fagperson kunne ikke engang jobbe med slik presisjon, langt mindre en amatør.
+        - M V S Vb , Sb
       not: ikke engang > engang ikke @word-before-word(ikke,engang) / engang @word-needed(ikke) / ingen engang @word-for-this-sense(ikke,ingen)
     even-less-likely.5:
       say: S han=he | V viste=show+PAST | T aldri=never | O [ noen=any ] anger=remorse , | L2@linker-takes-first-place(langt_mindre) langt_mindre=let-alone@let-alone-with(langt_mindre) | V2 ba=ask-for+PAST>apologize | S2 han=he | O2 om=about unnskyldning=apology>apologize | M2 for=for sin=his:sin utilgivelige=inexcusable oppførsel=behavior .

@@ -24,6 +24,8 @@ understatement:
       also:
         - L2 S2 V2 T2 , V X C ~S
         - på denne tiden av året er det ikke uvanlig at prisene svinger.
+        - S V X C L2 S2 T2 V2
+        - det er ikke uvanlig på denne tiden av året at prisene svinger.
       not: er ikke uvanlig > ikke er uvanlig @negation-after-verb / er uvanlig ikke @word-before-word(ikke,uvanlig) / er ingen uvanlig @word-for-this-sense(ikke,ingen)
     double-negative.2:
       say: S forslaget=proposal+DEFINITE ditt=your | V er=be | X ikke=not | C uten=without@double-negative fortrinn=merit+PLURAL , | L2 men=but | S2 [ det=it ] | V2 trenger=need | O2 et=INDEFINITE mer=more realistisk=realistic budsjett=budget .
@@ -34,10 +36,13 @@ understatement:
       also:
         - (T V (S X) / S V T X) C
         - selv ikke nå er en forsoning mellom de to familiene umulig.
+        - en forsoning mellom de to familiene er selv ikke nå umulig.
     double-negative.4:
       say: S jeg=i | V kan=can | X ikke=not | Vb si=say | L2 at=that-clause | S2 jeg=i | X2 ikke=not>none@double-negative | V2 lengter=feel:lengte+nostalgia | P2 tilbake=back>nostalgia til=to studietiden=student+time:en_studietid+DEFINITE>year .
       clauses: 2=O
-      also: L2 S2 X2 V2 P2 , V S X Vb
+      also:
+        - L2 S2 X2 V2 P2 , V S X Vb
+        - S V X Vb S2 X2 V2 P2 ~L2
     double-negative.5:
       say: S vi=we | V er=be | X ikke=not | C uvitende=unaware@double-negative | M om=about>of risikoen=risk+DEFINITE ved=at>of en=INDEFINITE så=so-degree>such strabasiøs=arduous reise=journey .
       not: er ikke uvitende > ikke er uvitende @negation-after-verb / er uvitende ikke @word-before-word(ikke,uvitende) / er nei uvitende @word-for-this-sense(ikke,nei)
@@ -66,7 +71,9 @@ understatement:
       not: er neppe noen > er neppe ingen @single-negative(neppe) / neppe er noen @verb-second / neppe noen @word-needed(er)
     dry-irony.5:
       say: S forklaringen=explanation+DEFINITE hennes=her , | Cb@aside-after-phrase full=full av=of teknisk=technical sjargong=jargon , | V var=be+PAST | C alt_annet_enn=anything-but@far-from-with(alt_annet_enn) nyttig=useful>helpful | M for=for>to en=INDEFINITE nybegynner=beginner .
-      also: M V S , Cb , C
+      also:
+        - M V S , Cb , C
+        - S , Cb , V M C
     story.1:
       say: T etter=after timevis=hour:timevis med=with>of møysommelig=painstaking arbeid=work-noun | V serverte=serve+PAST | S Omar=omar | R Sara=sara | O en=INDEFINITE helt=completely svart=black bursdagskake=birthday+cake .
     story.2:
@@ -116,7 +123,10 @@ speeches:
     rhetorical-question.4:
       say: M hvordan=how@rhetorical-question | V skulle=CONDITIONAL | S jeg=i | Vb kunne=can godta=condone | O [ en=INDEFINITE ] så=so-degree>such hjerteløs=callous oppførsel=behavior | L2 og=and | X2 likevel=nevertheless | V2@verb-before-object kalle=call-name | O2 meg=REFLEXIVE>self | C2 lege=doctor ?
       clauses: 2=main
-      also: hvordan kunne jeg godta en så hjerteløs oppførsel og likevel kalle meg lege?
+      also:
+        - hvordan kunne jeg godta en så hjerteløs oppførsel og likevel kalle meg lege?
+        - M V S Vb O L2 V2 O2 C2 X2
+        - hvordan skulle jeg godta en så hjerteløs oppførsel og likevel kalle meg lege?
     rhetorical-question.5:
       say: V tror=believe | S dere=you-plural | X virkelig=really@rhetorical-question | L2 [ at=that-clause ] | S2 rent=clean+NEUTER vann=water | X2 bare=only | V2 er=be | C2 en=INDEFINITE vare=commodity som=like-similar alle=all>any andre=other+PLURAL ?
       clauses: 2=O
@@ -133,8 +143,10 @@ speeches:
         - mens berømmelse er høylytt og flyktig, er ekte vennskap stille og varig.
         - berømmelse er flyktig og høylytt, mens ekte vennskap er varig og stille.
         - ekte vennskap er stille og varig, mens berømmelse er høylytt og flyktig.
+        - berømmelse er flyktig og høylytt, mens ekte vennskap er stille og varig.
+        - berømmelse er høylytt og flyktig, mens ekte vennskap er varig og stille.
     balanced-opposites.3:
-      say: S vi=we | V har=PERFECT | X ikke=not | Vb kommet=come+PARTICIPLE | L2 for=for>so-that | V2@infinitive-first å=INFINITIVE sørge_over=lament:sørge_over | O2 fortiden=past-noun+DEFINITE , | L3 men=but>but-rather@fixed-pair(ikke,men) for=for>so-that | V3@infinitive-first å=INFINITIVE forberede=prepare oss=REFLEXIVE | O3 på=on>for fremtiden=future+DEFINITE .
+      say: S vi=we | V har=PERFECT | X ikke=not | Vb kommet=come+PARTICIPLE | L2 for=for>so-that | V2@infinitive-first å=INFINITIVE sørge_over=lament | O2 fortiden=past-noun+DEFINITE , | L3 men=but>but-rather@fixed-pair(ikke,men) for=for>so-that | V3@infinitive-first å=INFINITIVE forberede=prepare oss=REFLEXIVE | O3 på=on>for fremtiden=future+DEFINITE .
       clauses: 3=beside-2
       also: S V Vb , X L2 V2 O2 , L3 V3 O3
       not: men for å > enn for å @fixed-pair(ikke,men) / mens for å @word-for-this-sense(men,mens) / men for @word-needed(å)
@@ -213,12 +225,14 @@ contracts:
       not: opphører avtalen > avtalen opphører @verb-first-after-clause / opphøre avtalen / opphørt avtalen @form-needed(PRESENT)
     remote-condition.2:
       say: V2@verb-first-in-condition skulle=CONDITIONAL>if@remote-condition-with(skulle) | S2 du=you | V2b unnlate=fail-to | V2c å=INFINITIVE tilbakebetale=repay:tilbakebetale | O2 lånet=loan+DEFINITE | T2 i_tide=on-time , | V påløper=accrue | S [ det=PLACEHOLDER ] | Sb@existing-thing-after-verb ytterligere=additional renter=interest-money+PLURAL .
+      also: Sb V , V2 S2 V2b V2c O2 T2 ~S
       not: skulle du unnlate > du skulle unnlate @verb-first-in-condition / skulle du unnlatt @plain-verb-with(skulle) / skulle du å unnlate @word-not-needed(å)
     remote-condition.3:
       say: V2@verb-first-in-condition skulle=CONDITIONAL>case@remote-condition-with(skulle) | S2 det=PLACEHOLDER | M2 mot_formodning=unlikely:mot_formodning@fixed-expression(mot_formodning) | V2b oppstå=arise | S2b@existing-thing-after-verb [ en=INDEFINITE ] tvist=dispute , | V skal=FUTURE | S en=INDEFINITE uavhengig=independent ekspert=expert | Vb megle=mediate .
       also:
         - V2 S2b M2 V2b , V S Vb ~S2
         - S V Vb , V2 S2 M2 V2b S2b
+        - V2 M2 S2b V2b , V S Vb ~S2
     remote-condition.4:
       say: V2@verb-first-in-condition skulle=CONDITIONAL>if@remote-condition-with(skulle) | S2 det=PLACEHOLDER | V2b oppstå=arise | S2b@existing-thing-after-verb tvil=doubt-noun om=about maleriets=painting+DEFINITE+GENITIVE ekthet=authenticity , | V refunderer=refund-verb | S vi=we | O hele=whole kjøpesummen=price:en_kjøpesum+DEFINITE .
       also:
@@ -231,6 +245,8 @@ contracts:
         - L2 S2 V2 V2b P2 , V S Vb O M
         - V2 S2 V2b P2 , V S (M Vb-O) ~L2
         - kjøperne ville ugjenkallelig tape depositumet dersom de skulle trekke seg fra handelen.
+        - dersom de skulle trekke seg fra handelen, ville kjøperne ugjenkallelig tape depositumet.
+        - kjøperne ville tape depositumet ugjenkallelig dersom de skulle trekke seg fra handelen.
     story.1:
       say: L2 før=before | S2 herr_Silva=mr-silva | V2 overlot=leave-behind:overlate+PAST | O2 katten=cat+DEFINITE | R2 til=to Mia=mia , | V rakte=hand-verb+PAST | S han=he | R henne=she+OBJECT | O en=INDEFINITE detaljert=detailed kontrakt=contract .
     story.2:
@@ -297,8 +313,12 @@ research:
       clauses: 2=S 3=O
       not: betyr ikke > ikke betyr @verb-first-after-clause / bety ikke @form-needed(PRESENT) / mener ikke @word-for-this-sense(betyr,mener)
     denying-an-inference.3:
-      say: S endringen=change-noun+DEFINITE | V er=be | C nesten=almost umerkelig=imperceptible , | L2 men=but | S2 det=PLACEHOLDER | V2 følger=follow-logically@deny-inference-with(det_følger_ikke) | X2 ikke=not | M2 [ av=of dette=this ] | L3 at=that-clause | S3 vi=we | V3 kan=can | V3b ignorere=ignore | O3 den=it:den .
+      say: S endringen=change-noun+DEFINITE | V er=be | C nesten=almost umerkelig=imperceptible , | L2 men=but | S2 det=PLACEHOLDER | V2 følger=follow-logically@deny-inference-with(det_følger_ikke) | X2 ikke=not | M2 av=of dette=this | L3 at=that-clause | S3 vi=we | V3 kan=can | V3b ignorere=ignore | O3 den=it:den .
       clauses: 2=main 3=S2b
+      also:
+        - S V C , L2 S2 V2 X2 L3 S3 V3 V3b O3 ~M2
+        - S V C , L2 M2 V2 S2 X2 L3 S3 V3 V3b O3
+        - S V C , L2 M2 V2 X2 L3 S3 V3 V3b O3 ~S2
     denying-an-inference.4:
       say: L2 at=that-clause | S2 disse=this+PLURAL gjenstandene=object+PLURAL+DEFINITE>artifact | V2 er=be>PASSIVE | V2b funnet=find+PARTICIPLE | P2 her=here , | V beviser=prove@deny-inference-with(beviser_ikke_at) | X ikke=not | L3 at=that-clause | S3 de=they | V3 ble=become+PAST>PASSIVE | V3b laget=make+PARTICIPLE | P3 her=here .
       clauses: 2=S 3=O
@@ -357,7 +377,7 @@ diplomacy:
       clauses: 2=main 3=O2
       not: er ikke sikker på > ikke er sikker på @negation-after-verb / er ikke sikkert på @adjective-agrees / er ikke sikker til @verb-takes-preposition(sikker,på)
     softened-disagreement.3:
-      say: S du=you | V kan=may | X [ godt=well>quite-possibly@soften-with(kan_godt) ] | Vb ha=have>be | O rett=right-person , | L2 men=but | V2 ville=CONDITIONAL | X2 ikke=not | S2 en=INDEFINITE mer=more forsonlig=conciliatory tone=tone | V2b hjelpe=help | O2 oss=we+OBJECT | M2 mer=more ?
+      say: S du=you | V kan=may | X [ godt=well>quite-possibly@soften-with(kan_godt) ] | Vb ha=have>be | O rett=right-person , | L2 men=but | V2 ville=CONDITIONAL | X2 ikke=not | S2 en=INDEFINITE mer=more forsonlig=conciliatory tone=tone | V2b hjelpe=help | O2 [ oss=we+OBJECT ] | M2 mer=more ?
       clauses: 2=main
       also: S V X Vb O , L2 V2 S2 X2 V2b O2 M2
     softened-disagreement.4:
@@ -380,8 +400,11 @@ diplomacy:
       clauses: 2=O 3=in-O2
       also: vi beklager at vi i år ikke har anledning til å støtte festivalen deres.
     tactful-refusal.3:
-      say: S jeg=i | V er=be | C rørt=touched | M over=over>by tilliten=trust-noun+DEFINITE [ deres=your:deres ] , | L2 men=but | S2 [ jeg=i ] | V2 vil=want | X2 helst=gladly+SUPERLATIVE>prefer@soften-with(helst_ikke) | X2b ikke=not | V2b opptre=act | C2 som=as mellommann=intermediary .
+      say: S jeg=i | V er=be | C rørt=touched | M over=over>by tilliten=trust-noun+DEFINITE [ deres=your:deres ] , | L2 men=but | S2 jeg=i | V2 vil=want | X2 helst=gladly+SUPERLATIVE>prefer@soften-with(helst_ikke) | X2b ikke=not | V2b opptre=act | C2 som=as mellommann=intermediary .
       clauses: 2=main
+      also:
+        - S V C M , L2 V2 X2 X2b V2b C2 ~S2
+        - S V C M , L2 X2 V2 S2 X2b V2b C2
       not: vil helst ikke > helst ikke vil @verb-second / vil helst ikke å @word-not-needed(å) / vil best ikke @word-for-this-sense(helst,best)
     tactful-refusal.4:
       say: S jeg=i | V skulle=CONDITIONAL@tactful-refusal-with(skulle_gjerne) | X gjerne=gladly | Vb [ ha=PERFECT ] redigert=edit+PARTICIPLE | O antologien=anthology+DEFINITE , | L2 men=but | S2 timeplanen=schedule+DEFINITE [ min=my ] | V2 er=be | X2 dessverre=unfortunately | C2 full=full .
@@ -446,7 +469,9 @@ literature:
       not: ute blåste det > ute det blåste @subject-after-verb-second / ut blåste det @word-for-this-sense(ute,ut) / ute blåst det @form-needed(PAST)
     setting-a-scene.4:
       say: P høyt=high-adv>high over=over den=DEFINITE sovende=sleep+PARTICIPLE byen=town+DEFINITE | V satt=perch+PAST@verb-before-new-subject | S en=INDEFINITE enslig=solitary ugle=owl | Pb på=on en=INDEFINITE utsmykket=ornate jernbalkong=iron+balcony .
-      also: (S V (P Pb) / (P Pb) V S)
+      also:
+        - (S V (P Pb) / (P Pb) V S)
+        - Pb V S P
       not: satt > satte @transitive-pair(sitte,sette) / sittet / sitte @form-needed(PAST)
     setting-a-scene.5:
       say: S tidevannet=tide+DEFINITE | V trakk=pull+PAST>ebb seg=REFLEXIVE tilbake=back , | L2 og=and | S2 den=DEFINITE tomme=empty havnen=harbor+DEFINITE | V2 luktet=smell+PAST | O2 [ av=of ] salt=salt .
@@ -469,11 +494,14 @@ literature:
         - L2 S2 V2 O2 , V S T
     foreshadowing.4:
       say: S det=it | V skulle=FUTURE+PAST@foreshadow-with(skulle) | Vb bli=become>be | C deres=their siste=last sommer=summer sammen=together | T før=before splittelsen=rift+DEFINITE mellom=between familiene=family+PLURAL+DEFINITE .
+      also: det ble deres siste sommer sammen før splittelsen mellom familiene.
       not: skulle bli > skulle ble / skulle blir @plain-verb-with(skulle) / skulle å bli @word-not-needed(å)
     foreshadowing.5:
       say: S tiden=time+DEFINITE | V skulle=FUTURE+PAST@foreshadow-with(skulle) | T til_slutt=eventually | Vb gi=give>vindicate | R meg=i+OBJECT | O rett=right-person>vindicate , | L2 men=but | T2 den=that kvelden=evening+DEFINITE | V2 ble=become+PAST>PASSIVE | S2 advarselen=warning+DEFINITE min=my | V2b møtt=meet+PARTICIPLE>receive | M2 med=with hån=derision .
       clauses: 2=main
-      also: (S V (T Vb-R-O) / T V S Vb R O) , L2 (T2 V2 S2 V2b M2 / S2 V2 V2b M2 T2)
+      also:
+        - (S V (T Vb-R-O) / T V S Vb R O) , L2 (T2 V2 S2 V2b M2 / S2 V2 V2b M2 T2)
+        - (S V T / T V S) Vb R O , L2 S2 V2 T2 V2b M2
     story.1:
       say: S tåken=fog+DEFINITE | V lå=lie+PAST | P over=over elven=river+DEFINITE , | L2 og=and | S2 en=INDEFINITE ensom=lonely>forlorn skikkelse=figure-person | V2 satt=sit+PAST | V2b og=and ventet=wait+PAST | O2 på=on>for siste=last buss=bus .
       clauses: 2=main
@@ -508,17 +536,19 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: S jeg=i | V mistenker=suspect | L2 at=that-clause | S2 mannen=man+DEFINITE | S3 som=RELATIVE@nested-clauses | V3 solgte=sell+PAST | R3 oss=we+OBJECT | O3 denne=this antikke=antique klokken=clock+DEFINITE , | V2 diktet_opp=fabricate+PAST | O2 hele=whole historien=story+DEFINITE om=about>of dens=its opprinnelse=origin .
+      say: S jeg=i | V mistenker=suspect | L2 [ at=that-clause ] | S2 mannen=man+DEFINITE | S3 som=RELATIVE@nested-clauses | V3 solgte=sell+PAST | R3 oss=we+OBJECT | O3 denne=this antikke=antique klokken=clock+DEFINITE , | V2 diktet_opp=fabricate+PAST | O2 hele=whole historien=story+DEFINITE om=about>of dens=its opprinnelse=origin .
       clauses: 2=O 3=in-S2
       not: at mannen som solgte > som mannen at solgte @word-for-this-sense(at,som) / at mannen hvem solgte @word-for-this-sense(som,hvem) / at mannen som han solgte @word-not-needed(han)
     nested-clauses.2:
-      say: S kuratoren=curator+DEFINITE | V innrømmet=admit+PAST | L2 at=that-clause | S2 vasen=vase+DEFINITE | O3 [ som=RELATIVE@nested-clauses ] | S3 museet=museum+DEFINITE | V3 hadde=PAST_PERFECT | V3b kjøpt=buy+PARTICIPLE , | V2 var=be+PAST | C2 en=INDEFINITE kopi=copy-imitation .
+      say: S kuratoren=curator+DEFINITE | V innrømmet=admit+PAST | L2 [ at=that-clause ] | S2 vasen=vase+DEFINITE | O3 [ som=RELATIVE@nested-clauses ] | S3 museet=museum+DEFINITE | V3 hadde=PAST_PERFECT | V3b kjøpt=buy+PARTICIPLE , | V2 var=be+PAST | C2 en=INDEFINITE kopi=copy-imitation .
       clauses: 2=O 3=in-S2
       not: museet hadde kjøpt > hadde museet kjøpt @subject-before-verb / museet kjøpt hadde @second-verb-follows / museet hadde kjøpt den @word-not-needed(den)
     nested-clauses.3:
       say: V vet=know | S du=you | L2 om=whether | S2 sjåførene=driver+PLURAL+DEFINITE av=of lastebilene=truck+PLURAL+DEFINITE | S3 som=RELATIVE@nested-clauses | V3 kolliderte=collide+PAST | T3 i_går=yesterday , | T2 fortsatt=still | V2 er=be | P2 på=on>in sykehuset=hospital+DEFINITE ?
       clauses: 2=O 3=in-S2
-      also: V S L2 S2 S3 V3 T3 , V2 P2 T2
+      also:
+        - V S L2 S2 S3 V3 T3 , V2 P2 T2
+        - V S L2 S2 S3 T3 V3 , T2 V2 P2
     nested-clauses.4:
       say: S jeg=i | V er=be | C glad=glad | L2 [ for=for at=that-clause ] | S2 kapittelet=chapter+DEFINITE | O3 [ som=RELATIVE@nested-clauses ] | S3 redaktøren=editor+DEFINITE [ min=my ] | V3 anså=consider-regard+PAST | C3 som=as overflødig=superfluous , | V2 ble=become+PAST | C2 lesernes=reader+PLURAL+GENITIVE favoritt=favorite .
       clauses: 2=O 3=in-S2
@@ -598,12 +628,16 @@ near-misses:
       also: S V Vb C , V2 S2 X2 M2
     deciding-factor.4:
       say: M uten=without@were-it-not-with(uten) målvaktens=goalkeeper+DEFINITE+GENITIVE bemerkelsesverdige=remarkable smidighet=agility | V ville=CONDITIONAL | S vi=we | Vb [ ha=PERFECT ] tapt=lose-game+PARTICIPLE | O finalen=final-match+DEFINITE .
-      also: S V Vb O M
+      also:
+        - S V Vb O M
+        - S V M Vb O
     deciding-factor.5:
       say: L2 hvis=if | S2 det=PLACEHOLDER | X2 ikke=not | V2 var=be+PAST@were-it-not-with(hvis_det_ikke_var_for) | M2 for=for sjenansen=timidity+DEFINITE [ hans=his ] , | V ville=CONDITIONAL | S alle=everyone | Vb visst=know+PARTICIPLE | O om=about hans=his anlegg=aptitude for=for musikk=music .
       also:
         - S V Vb O L2 S2 X2 V2 M2
         - V2 S2 X2 M2 , V S Vb O ~L2
+        - L2 X2 S2 V2 M2 , V S Vb O
+        - S V Vb O L2 X2 S2 V2 M2
       not: det ikke var > det var ikke @negation-before-verb-in-subclause / det ikke er @past-form-for-unreal / ikke var @word-needed(det)
     on-the-verge.1:
       say: S firmaet=company+DEFINITE | V var=be+PAST | C på=on randen=verge+DEFINITE@on-the-verge-with(på_randen_av) av=of sammenbrudd=collapse-noun | L2 da=when-link:da | S2 en=INDEFINITE filantrop=philanthropist | V2 betalte=pay+PAST | O2 gjelden=debt+DEFINITE .
@@ -665,8 +699,9 @@ economy:
       also: jeg har anlegg for matlaging, og lillesøsteren min for realfag.
       not: og jeg for > og meg for @subject-case(SUBJECT) / og jeg @word-needed(for) / og jeg gjør for @word-not-needed(gjør)
     leaving-out-repeats.3:
-      say: S den=DEFINITE første=first kritikeren=critic+DEFINITE | V kalte=call-name+PAST | O romanen=novel+DEFINITE | C lyrisk=lyrical , | S2 den=DEFINITE andre=second@repeat-left-out | C2 sentimental=sentimental | L3 [ og=and ] | S3 den=DEFINITE tredje=third | C3 kjedelig=tedious .
+      say: S den=DEFINITE første=first kritikeren=critic+DEFINITE | V kalte=call-name+PAST | O romanen=novel+DEFINITE | C lyrisk=lyrical , | S2 den=DEFINITE andre=second@repeat-left-out | C2 sentimental=sentimental | L3 og=and | S3 den=DEFINITE tredje=third | C3 kjedelig=tedious .
       clauses: 2=main 3=main
+      also: S V O C , S2 C2 , S3 C3 ~L3
     leaving-out-repeats.4:
       say: S vi=we | V satte_av=allot:sette_av+PAST | O to=two timer=hour+PLURAL | R til=to presentasjonen=presentation+DEFINITE | L2 og=and | O2@parallel-halves bare=only ti=ten minutter=minute+PLURAL@repeat-left-out | R2 til=to spørsmål=question+PLURAL .
       clauses: 2=main
@@ -677,23 +712,27 @@ economy:
       also: L2 V2 O2 V S Vb C , L3 S3 V3 V3b
       not: å la_være > ikke å @stand-in-word(la_være) / la_være @word-needed(å) / å lot_være @verb-form-after(å,INFINITIVE)
     former-and-latter.1:
-      say: S jeg=i | V har=have | O en=INDEFINITE katt=cat og=and en=INDEFINITE hund=dog , | S2 førstnevnte=former-first@former-latter-with(førstnevnte,sistnevnte) | C2 lat=lazy | L3 [ og=and ] | S3 sistnevnte=latter | C3 energisk=energetic .
+      say: S jeg=i | V har=have | O en=INDEFINITE katt=cat og=and en=INDEFINITE hund=dog , | S2 førstnevnte=former-first@former-latter-with(førstnevnte,sistnevnte) | C2 lat=lazy | L3 og=and | S3 sistnevnte=latter | C3 energisk=energetic .
       clauses: 2=main 3=main
-      also: jeg har en hund og en katt, førstnevnte energisk og sistnevnte lat.
+      also:
+        - jeg har en hund og en katt, førstnevnte energisk og sistnevnte lat.
+        - S V O , S2 C2 , S3 C3 ~L3
     former-and-latter.2:
       say: S hovedbygningen=main+building+DEFINITE og=and tilbygget=annex+DEFINITE | V har=have | X henholdsvis=respectively@respectively-with(henholdsvis) | O tjue=twenty og=and tolv=twelve rom=room+PLURAL .
       also: tilbygget og hovedbygningen har henholdsvis tolv og tjue rom.
       not: har henholdsvis > henholdsvis har @verb-second / har forholdsvis @word-for-this-sense(henholdsvis,forholdsvis) / har henhold @respectively-with(henholdsvis)
     former-and-latter.3:
       say: L2 hvis=if | S2 jeg=i | V2 må=must | V2b velge=choose | O2 mellom=between smiger=flattery og=and ærlig=candid:ærlig kritikk=criticism , | V foretrekker=prefer | S jeg=i | O [ det=DEFINITE ] sistnevnte=latter@former-latter-with(førstnevnte,sistnevnte) .
-      also: V2 S2 V2b O2 , V S O ~L2
+      also:
+        - V2 S2 V2b O2 , V S O ~L2
+        - S V O L2 S2 V2 V2b O2
       not: det sistnevnte > det sistnevnt @adjective-ending-after(det) / det senere @word-for-this-sense(sistnevnte,senere) / et sistnevnte @definite-known(det)
     former-and-latter.4:
       say: S sønnen=son+DEFINITE og=and datteren=daughter+DEFINITE deres=their | V studerer=study | X henholdsvis=respectively@respectively-with(henholdsvis) | O zoologi=zoology og=and antropologi=anthropology .
       also:
         - datteren og sønnen deres studerer henholdsvis antropologi og zoologi.
         - sønnen deres og datteren studerer henholdsvis zoologi og antropologi.
-      not: studerer henholdsvis > henholdsvis studerer @verb-second / studerer respektfullt @word-for-this-sense(henholdsvis,respektfullt) / studerer i henholdsvis @word-not-needed(i)
+      not: studerer henholdsvis > henholdsvis studerer @verb-second / studerer henhold @respectively-with(henholdsvis) / studerer i henholdsvis @word-not-needed(i)
     former-and-latter.5:
       say: S vi=we | V vurderte=consider+PAST | O [ både=both:både ] tre=wood og=and stål=steel , | L2 men=but | S2 bare=only [ det=DEFINITE ] sistnevnte=latter@former-latter-with(førstnevnte,sistnevnte) | V2 var=be+PAST | C2 tilstrekkelig=sufficiently holdbart=durable+NEUTER .
       clauses: 2=main
@@ -730,23 +769,31 @@ the-last-word:
       notes: all-the-more-with(desto_mer) reason-with(fordi)
   sentences:
     conceding-then-returning.1:
-      say: S metoden=method+DEFINITE | V er=be | X riktignok=admittedly@concede-return-with(riktignok,men) | C avleggs=outmoded , | L2 men=but | S2 [ den=it:den ] | V2 virker=work-function | T2 fortsatt=still | M2 bedre=well+COMPARATIVE | M2b enn=than noen=any annen=other .
+      say: S metoden=method+DEFINITE | V er=be | X riktignok=admittedly@concede-return-with(riktignok,men) | C avleggs=outmoded , | L2 men=but | S2 den=it:den | V2 virker=work-function | T2 fortsatt=still | M2 bedre=well+COMPARATIVE | M2b enn=than noen=any annen=other .
       clauses: 2=main
-      also: X V S C , L2 S2 V2 T2 M2 M2b
+      also:
+        - (S V X / X V S) C , L2 (S2 V2 T2 / T2 V2 S2) M2 M2b
+        - (S V X / X V S) C , L2 V2 T2 M2 M2b ~S2
       not: metoden er riktignok > riktignok metoden er / metoden riktignok er @verb-second / metoden riktignok @word-needed(er)
     conceding-then-returning.2:
       say: S det=PLACEHOLDER | V er=be | C sant=true+NEUTER@concede-return-with(det_er_sant,men) | L2 at=that-clause | S2 mange=many oppgaver=task+PLURAL | V2 kan=can | V2b automatiseres=automate+PASSIVE , | L3 men=but | S3 menneskelig=human dømmekraft=judgment | V3 er=be>remain | T3 fortsatt=still>remain | C3 avgjørende=paramount .
       clauses: 2=Sb 3=main
-      also: S V C L2 S2 V2 V2b , L3 (T3 V3 S3 C3 / S3 V3 C3 T3)
+      also:
+        - S V C L2 S2 V2 V2b , L3 (T3 V3 S3 C3 / S3 V3 C3 T3)
+        - L2 S2 V2 V2b , V C , L3 S3 V3 T3 C3 ~S
     conceding-then-returning.3:
-      say: S han=he | V er=be | X kanskje=perhaps>may@concede-return-with(kanskje,men) | C [ en=INDEFINITE ] eneboer=recluse , | L2 men=but | S2 [ han=he ] | V2 har=PERFECT | T2 aldri=never | V2b nektet=refuse+PARTICIPLE | V2c å=INFINITIVE hjelpe=help | O2 en=INDEFINITE nabo=neighbor .
+      say: S han=he | V er=be | X kanskje=perhaps>may@concede-return-with(kanskje,men) | C [ en=INDEFINITE ] eneboer=recluse , | L2 men=but | S2 han=he | V2 har=PERFECT | T2 aldri=never | V2b nektet=refuse+PARTICIPLE | V2c å=INFINITIVE hjelpe=help | O2 en=INDEFINITE nabo=neighbor .
       clauses: 2=main
-      also: X (V S) C , L2 S2 V2 T2 V2b V2c O2
+      also:
+        - (S V X / X (V S)) C , L2 (S2 V2 T2 / T2 V2 S2) V2b V2c O2
+        - S V X C , L2 V2 T2 V2b V2c O2 ~S2
       not: men han har aldri > men har han aldri @linker-between-clauses / men han aldri har @frequency-after-verb / men han har ikke aldri @single-negative(aldri)
     conceding-then-returning.4:
       say: S jeg=i | V medgir=concede@concede-return-with(jeg_medgir,men) | L2 at=that-clause | S2 du=you | V2 var=be+PAST | C2 trøtt=tired , | L3 men=but | S3 det=that | V3 unnskylder=excuse-verb | X3 ikke=not | O3 dine=your+PLURAL nedsettende=disparaging bemerkninger=remark+PLURAL .
       clauses: 2=O 3=main
-      also: L2 S2 V2 C2 , V S , L3 S3 V3 X3 O3
+      also:
+        - L2 S2 V2 C2 , V S , L3 S3 V3 X3 O3
+        - S V S2 V2 C2 , L3 S3 V3 X3 O3 ~L2
       not: det unnskylder ikke > det ikke unnskylder @negation-after-verb / unnskylder det ikke @linker-between-clauses / det unnskylde ikke @form-needed(PRESENT)
     conceding-then-returning.5:
       say: X selvfølgelig=of-course@concede-return-with(selvfølgelig,men) | V hadde=have+PAST | S vi=we | O [ våre=our+PLURAL ] betenkeligheter=qualm+PLURAL , | L2 men=but | S2 faktum=fact | V2 er=be>remain | X2 [ likevel=nevertheless ] | L3 at=that-clause | S3 planen=plan+DEFINITE | V3 lyktes=succeed+PAST .
@@ -772,6 +819,7 @@ the-last-word:
       also:
         - L2 S2 V2 P2 , V S C
         - fordi feilen står i en bok om nøyaktighet, er den desto mer ironisk.
+        - feilen står i en bok om nøyaktighet, derfor er den desto mer ironisk.
       not: fordi den står > fordi står den @subject-before-verb / derfor den står @word-for-this-sense(fordi,derfor) / fordi står @word-needed(den)
     all-the-more.5:
       say: S vi=we | V trenger=need | O dette=this+NEUTER biblioteket=library+DEFINITE | M desto=all-the-more@all-the-more-with(desto_mer) mer=more | L2 fordi=because | S2 det=PLACEHOLDER | X2 ikke=not>none | V2 finnes=exist | S2b@existing-thing-after-verb noe=any+NEUTER annet=other+NEUTER | P2 i=in nærheten=vicinity+DEFINITE .

@@ -8,14 +8,15 @@ quotes: « »
 readings: none
 dictionary: nb
 accepted-words: Novak Anki Appen Dataene Datoen Eiendomsordet Firmaet Hovedpoenget Husvertinnen Høflighetsordet Klimaet Landsbyboerne Leo Leos MB Mias Naboen Naboene Noe Noen Omars Oppslagsform Poenget Premium Relativpronomenet Saras Setningsstyrke Silva Spørreleddet Søndagsteen Talehastighet Temaet Tidsord Verbformen adverbform appen appens beboer beboere broen bruksanalyse butikkontoen dataene datoene eiendomsendelsen eneboer fakturaen firmaet følelsesmessig gerundium hovedpoenget husvertinne hvitløkssaus høflighetsord jussiv kanoen kontraktsmessig kontraktsmessige kontraproduktiv kålsuppen landsbyboer landsbyboerne laptop laptopen matkritiker mi mislykkes morsmålsbrukere naboen naboene naboer noe noen ordparene panoramaet pianoet poeng poenget poengtert preposisjonskasus relativpronomen risikoen sitatord sofaen språkpar studioet telleord tidsord verandaen verbform verbformen ytringsverbet
-draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   any=RELATIVE,where-link,whose-link: relative-word-first
   S=PLACEHOLDER: subject-after-verb-in-question placeholder-subject(det)
   S: subject-after-verb-in-question subject-after-verb-second subject-first subject-before-verb subject-after-verb subject-before-complement
   V=IMPERATIVE: verb-after-negation verb-first-in-command
-  V: verb-first-in-question verb-first-in-command verb-after-question-word verb-first-after-clause verb-second verb-after-subject verb-first-no-subject verb-before-object verb-after-linker verb-after-opener
+  V=PAST_PERFECT,CONDITIONAL: verb-first-in-condition
+  V: verb-first-in-question verb-first-in-command verb-after-question-word verb-first-after-clause verb-first-no-subject verb-second verb-after-subject verb-before-object verb-after-linker verb-after-opener
   Vb: second-verb-follows verbs-together
   O: object-after-receiver object-after-verb object-after-subject
   R: receiver-before-object receiver-after-object receiver-after-verb

@@ -128,7 +128,7 @@ build.right: Riktig!
 build.wrong: Ikke helt
 build.wrong-at: Se på plass {{position}}.
 build.missing: Det mangler fortsatt noe.
-build.tries: "Forsøk igjen: {{number}}"
+build.tries: "Gjenstående forsøk: {{number}}"
 build.solution: Her er løsningen
 build.placed: La til {{word}}.
 build.removed: Fjernet {{word}}.

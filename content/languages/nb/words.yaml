@@ -277,7 +277,7 @@ clean-verb: vaske
 clear-disperse: lette
 climb: klatre
 close: lukke
-clutch: klamre seg til
+clutch: holde fast i
 collaborate: samarbeide
 collect: samle på
 collide: kollidere
@@ -393,7 +393,7 @@ fry: steke
 fulfill: oppfylle
 gasp: gispe
 gather: samles
-gaze: skue
+gaze: betrakte
 get: få
 giggle: fnise
 give: gi
@@ -446,7 +446,7 @@ knit: strikke
 know: vite
 know-person: kjenne
 lack: mangle
-lament: beklage
+lament: sørge over
 land-verb: lande
 last-verb: vare
 laugh: le
@@ -486,7 +486,7 @@ miss: ikke rekke
 miss-event: gå glipp av
 misunderstand: misforstå
 move: flytte
-multiply: formere seg
+multiply: bli flere
 must: måtte
 must-deduction: måtte
 need: trenge
@@ -1743,7 +1743,7 @@ famous: berømt
 fascinating: fascinerende
 faulty: defekt
 favorite: favoritt
-ferocious: glupsk
+ferocious: olm
 financial: økonomisk
 fine-acceptable: grei
 first: første
@@ -1811,7 +1811,7 @@ limitless: ubegrenset
 local: lokal
 lonely: ensom
 long: lang
-lost: bortkommen
+lost: villfaren
 loud: høy
 low: lav
 ludicrous: latterlig
@@ -1975,7 +1975,7 @@ already: allerede
 always: alltid
 anyway: uansett
 at-first: i begynnelsen
-at-least: i det minste
+at-least: minst
 at-that-time: den gangen
 away: bort
 back: tilbake
@@ -1990,7 +1990,7 @@ completely: helt
 confidently: selvsikkert
 constantly: stadig
 correctly: riktig
-desperately: sårt
+desperately: desperat
 differently: annerledes
 diligently: flittig
 earlier: tidligere
@@ -2035,7 +2035,7 @@ just: nettopp
 last-night: i går kveld
 late-adv: sent
 later: senere
-legally: juridisk
+legally: lovlig
 long-ago: for lenge siden
 long-time: lenge
 loudly: høyt
@@ -2059,7 +2059,7 @@ outside-adv: ute
 overnight: over natten
 patiently: tålmodig
 perhaps: kanskje
-precisely: nettopp
+precisely: nøyaktig
 probably: sannsynligvis
 proudly: stolt
 quickly: fort
