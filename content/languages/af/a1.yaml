@@ -29,10 +29,10 @@ first-sentences:
     who-does-what.5:
       say: S [ die=DEFINITE ] kinders=child+PLURAL | V eet=eat@word-never-changes(eet) | O appels=apple+PLURAL .
     who-someone-is.1:
-      say: S Sara=sara | V is=be@be-for-identity(is) | C ’n=INDEFINITE dokter=doctor .
+      say: S Sara=sara | V is=be@be-for-identity(is) | C [ ’n=INDEFINITE ] dokter=doctor .
       not: is ’n dokter > ’n dokter @word-needed(is) / ’n dokter is @verb-second / wees ’n dokter @form-of-word(wees,is)
     who-someone-is.2:
-      say: S ek=i | V is=be@word-never-changes(is) | C ’n=INDEFINITE student=student .
+      say: S ek=i | V is=be@word-never-changes(is) | C [ ’n=INDEFINITE ] student=student .
       not: ek is > ek @word-needed(is) / ek wees @form-of-word(wees,is) / my is @word-for-this-sense(ek,my)
     who-someone-is.3:
       say: S hy=he | V is=be@be-for-identity(is) | C [ ’n=INDEFINITE ] onderwyser=teacher .
@@ -41,7 +41,7 @@ first-sentences:
       say: S ons=we | V is=be@word-never-changes(is) | C bure=neighbor+PLURAL .
       not: is bure > bure is @verb-second / is buurman @plural-form / is ’n bure @word-not-needed(’n)
     who-someone-is.5:
-      say: S jy=you | V is=be@word-never-changes(is) | C ’n=INDEFINITE kunstenaar=artist !
+      say: S jy=you | V is=be@word-never-changes(is) | C [ ’n=INDEFINITE ] kunstenaar=artist !
     story.1:
       say: S Tom=tom en=and Mia=mia | V is=be | C bure=neighbor+PLURAL .
     story.2:
@@ -103,6 +103,7 @@ daily-life:
       also: T V S
     saying-where.1:
       say: S Sara=sara | V werk=work | P by=at@place-marker(by) ’n=INDEFINITE hospitaal=hospital .
+      also: P V S
       not: werk by ’n hospitaal > by ’n hospitaal werk @verb-second / werk ’n hospitaal @word-needed(by) / werk ’n hospitaal toe @place-marker(by)
     saying-where.2:
       say: S ek=i | V woon=live | P naby=near@place-marker(naby) die=DEFINITE rivier=river .
@@ -169,9 +170,11 @@ yes-and-no:
       not: verstaan nie > nie verstaan / nie verstaan nie @negation-after-verb / verstaan nee @word-for-this-sense(nie,nee)
     saying-no.4:
       say: S ons=we | V is=be | X nie=not@negation-with(nie_…_nie) | C toeriste=tourist+PLURAL | Xb nie=NEGATIVE .
+      also: C V S X ~Xb
       not: is nie toeriste nie > is nie toeriste / is toeriste nie @negation-with(nie_…_nie) / nie is toeriste nie @negation-after-verb
     saying-no.5:
       say: S die=DEFINITE foon=phone | V is=be | X nie=not@negation-with(nie_…_nie) | P in=in die=DEFINITE sak=bag | Xb nie=NEGATIVE .
+      also: P V S X ~Xb
     yes-no-questions.1:
       say: V praat=speak | S u=you:u+POLITE@polite-you(u) | O Engels=english ?
       not: praat u Engels > doen u praat Engels @word-not-needed(doen) / praat Engels u @object-after-subject / u Engels praat @verb-first-in-question
@@ -249,7 +252,7 @@ family:
       say: V is=be | S dit=this:dit | C jou=your@word-before-noun(jou) sambreel=umbrella ?
       not: jou sambreel > jy sambreel @form-of-word(jy,jou) / joune sambreel @word-for-this-sense(jou,joune) / jou se sambreel @word-not-needed(se)
     whose-it-is.4:
-      say: S haar=her@word-before-noun(haar) ma=mother | V is=be | C ’n=INDEFINITE verpleegster=nurse .
+      say: S haar=her@word-before-noun(haar) ma=mother | V is=be | C [ ’n=INDEFINITE ] verpleegster=nurse .
     whose-it-is.5:
       say: S ons=our@word-before-noun(ons) ouers=parent+PLURAL | V het=have | O ’n=INDEFINITE plaas=farm .
     story.1:
@@ -306,18 +309,24 @@ at-home:
       not: daar is > daar het @existence-with(daar_is) / daar @word-needed(is) / daar wees @form-of-word(wees,is)
     what-is-there.2:
       say: X daar=PLACEHOLDER | V is=exist@existence-with(daar_is) | S koppies=cup+PLURAL | P op=on die=DEFINITE rak=shelf .
-      also: P V X S / P V S ~X
+      also:
+        - P V X S / P V S ~X
+        - X V P S
       not: daar is koppies > daar koppies is @verb-second / daar het koppies @existence-with(daar_is) / daar is ’n koppies @word-not-needed(’n)
     what-is-there.3:
       say: V is=exist@existence-with(daar_is) | X daar=PLACEHOLDER | S ’n=INDEFINITE stort=shower | P in=in die=DEFINITE badkamer=bathroom ?
       also: V X P S
     what-is-there.4:
       say: X daar=PLACEHOLDER | V is=exist | Xb nie=not>none@absence-with(daar_is_nie) | S melk=milk | P in=in die=DEFINITE yskas=fridge | Xc nie=NEGATIVE .
-      also: P V X Xb S Xc / P V Xb S Xc ~X
+      also:
+        - P V X Xb S Xc / P V Xb S Xc ~X
+        - X V P Xb S Xc / S V X Xb P Xc
       not: is nie melk > nie is melk @negation-after-verb / is nee melk @word-for-this-sense(nie,nee) / het nie melk @absence-with(daar_is_nie)
     what-is-there.5:
       say: X daar=PLACEHOLDER | V is=exist@existence-with(daar_is) | S ’n=INDEFINITE muis=mouse | P in=in my=my kamer=room !
-      also: P V X S / P V S ~X
+      also:
+        - P V X S / P V S ~X
+        - X V P S
     story.1:
       say: S Mia=mia se=POSSESSIVE woonstel=apartment | V is=be | C mooi=nice , | L2 maar=but | X2 daar=PLACEHOLDER | V2 is=exist | S2 geen=none stoele=chair+PLURAL | X2b nie=NEGATIVE .
       clauses: 2=main
@@ -372,6 +381,7 @@ food:
       also: O V S
     liking-things.5:
       say: S [ die=DEFINITE ] kinders=child+PLURAL | V is=be>love | C lief=love | O vir=for@verb-takes-preposition(lief_wees,vir) roomys=ice-cream .
+      also: S V O C / O V S C
     wanting-and-ordering.1:
       say: S ek=i | V wil=want@want-with(wil_…_hê) | O ’n=INDEFINITE toebroodjie=sandwich | Vb hê=have>want .
       not: ’n toebroodjie hê > ’n toebroodjie @word-needed(hê) / hê ’n toebroodjie @object-between-verbs / ’n toebroodjie het @plain-verb-with(wil)
@@ -585,8 +595,9 @@ in-town:
         - ek stap kantoor toe van die stasie af.
         - van die stasie af stap ek kantoor toe.
         - van die stasie af stap ek na die kantoor.
+        - ek stap na die kantoor van die stasie af.
     giving-instructions.1:
-      say: V maak=open+IMPERATIVE@command-form | X asseblief=please | O die=DEFINITE deur=door | Vb oop=open+PART@split-verb(oopmaak) .
+      say: V maak=open+IMPERATIVE@command-form | X [ asseblief=please ] | O die=DEFINITE deur=door | Vb oop=open+PART@split-verb(oopmaak) .
       also: V O X Vb / V O Vb , X / X , V O Vb
       not: maak asseblief die deur oop > oopmaak asseblief die deur @split-verb(oopmaak) / asseblief die deur maak oop / oop asseblief die deur maak @verb-first-in-command
     giving-instructions.2:
@@ -599,7 +610,7 @@ in-town:
       say: V moenie=not:moenie+IMPERATIVE@negative-command-with(moenie_…_nie) | O jou=your kaartjie=ticket | Vb vergeet=forget | X nie=NEGATIVE !
       not: moenie jou kaartjie vergeet nie > moenie jou kaartjie vergeet / doen nie jou kaartjie vergeet nie @negative-command-with(moenie_…_nie) / moenie vergeet jou kaartjie nie @object-between-verbs
     giving-instructions.5:
-      say: V wag=wait+IMPERATIVE@command-form | X asseblief=please@request-with(asseblief) | P hier=here .
+      say: V wag=wait+IMPERATIVE@command-form | X [ asseblief=please@request-with(asseblief) ] | P hier=here .
       also: V P , X / X , V P
     story.1:
       say: S Mia=mia | V gaan=go | M met=with Tom=tom se=POSSESSIVE hond=dog | P park=park toe=to:toe .
@@ -656,7 +667,9 @@ free-time:
       not: kan nie sing nie > kan nie sing / kan sing nie @negation-with(nie_…_nie) / nie kan sing nie @negation-after-verb
     being-able.5:
       say: S ons=we | V kan=can@ability-with(kan) | T môre=tomorrow | Vb kom=come .
-      also: T V S Vb
+      also:
+        - T V S Vb
+        - S V Vb T
       not: ons kan môre kom > môre ons kan kom @subject-after-verb-second / ons môre kan kom @verb-second / ons kan môre te kom @plain-verb-with(kan)
     how-often.1:
       say: S Leo=leo | V reis=travel | T dikwels=often .
@@ -667,12 +680,14 @@ free-time:
       also: T V S
       not: lees elke dag > elke dag lees @verb-second / lees elke dae @number-takes-form(elke,SINGULAR) / lees almal dag @word-for-this-sense(elke,almal)
     how-often.3:
-      say: S ons=we | V kyk=watch | T soms=sometimes | O ou=old flieks=movie+PLURAL .
+      say: S ons=we | V kyk=watch | T soms=sometimes | O [ na=to ] ou=old flieks=movie+PLURAL .
       also: T V S O
       not: ons kyk soms > ons soms kyk @frequency-after-verb / soms ons kyk @subject-after-verb-second / ons is soms kyk @word-not-needed(is)
     how-often.4:
       say: S sy=she | V luister=listen | T altyd=always | O [ na=to ] musiek=music | P in=in die=DEFINITE motor=car .
-      also: S V (T P) O / P V S T O
+      also:
+        - S V (T P) O / P V S T O
+        - T V S (O P)
     how-often.5:
       say: S hulle=they | V speel=play | T een_keer=once per=every:per week=week | O tennis=tennis .
       also: T V S O / S V O T

@@ -105,14 +105,22 @@ plans:
       also: (S V T / T V S) (P Vb) / S V (P Vb) T
     future-event.3:
       say: S ons=we | V sal=FUTURE@future-with(sal) | X waarskynlik=probably | T [ om=at:om ] middernag=midnight | Vb aankom=arrive .
-      also: X V S T Vb / T V S X Vb / S V X Vb T
+      also:
+        - X V S T Vb / T V S X Vb / S V X Vb T
+        - S V T X Vb
+        - ons kom waarskynlik om middernag aan.
+        - waarskynlik kom ons om middernag aan.
+        - om middernag kom ons waarskynlik aan.
       not: aankom > kom aan / aangekom / aan te kom @plain-verb-with(sal)
     future-event.4:
       say: V gaan=go>FUTURE@plan-with(gaan) | S jy=you | O jou=your baas=boss | P na=to die=DEFINITE partytjie=party | Vb nooi=invite ?
       also: V S O Vb P / Vb S O P ~V
     future-event.5:
       say: S hierdie=this plante=plant+PLURAL | V sal=FUTURE@future-with(sal) | X nie=not | M sonder=without water=water | Vb oorleef=survive | Xb nie=NEGATIVE .
-      also: (M V S X Vb / S V M X Vb / S V X Vb M) Xb / S V X Vb Xb M
+      also:
+        - (M V S X Vb / S V M X Vb / S V X Vb M) Xb / S V X Vb Xb M
+        - S Vb X M Xb ~V
+        - M Vb S X ~V ~Xb
       not: oorleef nie > oorleef @negation-with(nie_…_nie) / te oorleef nie / oorlewing nie @plain-verb-with(sal)
     planning-to.1:
       say: S ek=i | V wil=want@want-with(wil) | O ’n=INDEFINITE klein=small woonstel=apartment | Vb huur=rent-verb .
@@ -120,14 +128,18 @@ plans:
     planning-to.2:
       say: S Nina=nina | V beplan=plan-verb@plan-with(beplan_om_te) | L2 om=LINKER | T2 volgende=next jaar=year | P2 in_die_buiteland=abroad | V2 te=INFINITIVE@fixed-pair(om,te) studeer=study .
       clauses: 2=O
-      also: T2 V S L2 P2 V2 / S V L2 (P2 V2 T2 / T2 V2 P2)
+      also:
+        - T2 V S L2 P2 V2 / S V L2 (P2 V2 T2 / T2 V2 P2)
+        - S V T2 L2 P2 V2
       not: te studeer > studeer @fixed-pair(om,te) / studeer te @word-before-word(te,studeer) / te gestudeer @plain-verb-with(te)
     planning-to.3:
       say: V wil=want@want-with(wil) | S jy=you | O die=DEFINITE nuwe=new uitstalling=exhibition | Vb sien=see ?
     planning-to.4:
       say: S ons=we | V beplan=plan-verb@plan-with(beplan_om_te) | L2 om=LINKER | O2 ’n=INDEFINITE week=week | P2 aan=on:aan die=DEFINITE kus=coast | V2 deur=spend-time+PART@split-verb(deurbring) te=INFINITIVE bring=spend-time .
       clauses: 2=O
-      also: S V L2 O2 V2 P2
+      also:
+        - S V L2 O2 V2 P2
+        - S V L2 P2 O2 V2
       not: deur te bring > te deur bring / te bring deur @word-before-word(deur,te) / deur bring @fixed-pair(om,te)
     planning-to.5:
       say: S hulle=they | V wil=want@want-with(wil) | X nie=not | O hulle=their meubels=furniture | Vb verkoop=sell | Xb nie=NEGATIVE .
@@ -174,7 +186,9 @@ right-now:
       not: braai > is braai @word-not-needed(is) / is braaiende / gebraai @simple-form-for-progress
     in-progress.2:
       say: S ek=i | V wag=wait@simple-form-for-progress | T nou=now | P by=at die=DEFINITE ingang=entrance .
-      also: T V S P / S V P T
+      also:
+        - T V S P / S V P T
+        - P V S T
       not: ek wag nou > ek is wag nou @simple-form-for-progress / ek nou wag @verb-second / nou ek wag @subject-after-verb-second
     in-progress.3:
       say: V gebruik=use@simple-form-for-progress | S u=you:u+POLITE | T nou=now | O die=DEFINITE drukker=printer ?
@@ -190,6 +204,7 @@ right-now:
         - ons pak nou ons tasse.
         - nou pak ons ons tasse.
         - ons pak ons tasse nou.
+        - S V C L2 (T O2) V2
     in-what-way.1:
       say: S mevrou_Novak=ms-novak | V praat=speak | M stadig=slowly@word-never-changes(stadig) en=and duidelik=clearly .
       also: mevrou Novak praat duidelik en stadig.
@@ -203,10 +218,15 @@ right-now:
       not: reg uitgespreek > uitgespreek reg @detail-between-verbs / regte uitgespreek @word-never-changes(reg) / regs uitgespreek @word-for-this-sense(reg,regs)
     in-what-way.4:
       say: S die=DEFINITE bure=neighbor+PLURAL | V stry=argue | M luidkeels=loudly:luidkeels | P op=on die=DEFINITE balkon=balcony .
-      also: P V S M / S V P M / S P V M
+      also:
+        - P V S M / S V P M / S P V M
+        - M V S P
     in-what-way.5:
       say: S ons=we | V het=PAST | M maklik=easily@word-never-changes(maklik) | O die=DEFINITE paadjie=path na=to die=DEFINITE dorpie=village | Vb gevind=find .
-      also: S V O M Vb
+      also:
+        - S V O M Vb
+        - M V S O Vb / O V S M Vb
+        - ons het maklik die paadjie gevind na die dorpie.
     story.1:
       say: S dit=it | V is=be | C middernag=midnight , | L2 en=and | S2 dit=it | V2 reën=rain-verb | M2 hard=heavily .
       clauses: 2=main
@@ -249,6 +269,7 @@ gifts-and-messages:
       also:
         - S V O (R Vb)
         - Mia het haar ouer broer ’n serp gegee.
+        - R V S O Vb
       not: ’n serp gegee > gegee ’n serp @second-verb-last / ’n serp gee @form-of-word(gee,gegee) / met ’n serp gegee @word-not-needed(met)
     giving-to.2:
       say: S ek=i | V sal=FUTURE | O die=DEFINITE verslag=report | T môre=tomorrow | R vir=to:vir@receiver-marker(vir) mevrou_Novak=ms-novak | Vb stuur=send .
@@ -256,11 +277,14 @@ gifts-and-messages:
         - S V (O T R) Vb / T V S (O R) Vb / (S V (O T) / T V S O) Vb R / S V (O R) Vb T
         - S Vb (O T R) / T Vb S (O R) ~V
         - ek sal mevrou Novak môre die verslag stuur.
+        - ek sal môre mevrou Novak die verslag stuur.
+        - môre sal ek mevrou Novak die verslag stuur.
     giving-to.3:
       say: S Tom=tom | V het=PAST | R vir=to:vir@receiver-marker(vir) sy=his jonger_suster=younger-sister | O [ ’n_bietjie=a-little>some ] geld=money | Vb geleen=lend .
       also:
         - S V O (R Vb)
         - Tom het sy jonger suster ’n bietjie geld geleen.
+        - R V S O Vb
       not: vir sy jonger_suster > na sy jonger_suster / tot sy jonger_suster @receiver-marker(vir) / sy jonger_suster vir @word-before-noun(vir)
     giving-to.4:
       say: S ons=we | V het=PAST | R vir=to:vir@receiver-marker(vir) ons=our gaste=guest+PLURAL | O tee=tea en=and nagereg=dessert | Vb aangebied=offer .
@@ -270,6 +294,7 @@ gifts-and-messages:
         - ons het ons gaste nagereg en tee aangebied.
         - ons het vir ons gaste nagereg en tee aangebied.
         - ons het nagereg en tee vir ons gaste aangebied.
+        - R V S O Vb
     giving-to.5:
       say: V het=PAST | S jy=you | O die=DEFINITE kwitansie=receipt | R vir=to:vir@receiver-marker(vir) die=DEFINITE bestuurder=manager | Vb gewys=show ?
       also:
@@ -278,7 +303,9 @@ gifts-and-messages:
       not: vir die bestuurder > tot die bestuurder / die bestuurder toe @receiver-marker(vir) / die bestuurder vir @word-before-noun(vir)
     him-her-them.1:
       say: S ek=i | V het=PAST | O hom=he+OBJECT@form-of-word(hy,hom) | P na=to die=DEFINITE troue=wedding | Vb genooi=invite .
-      also: S V O Vb P
+      also:
+        - S V O Vb P
+        - O V S P Vb
       not: het hom > het hy / het sy @form-of-word(hy,hom) / hom het @verb-second
     him-her-them.2:
       say: S Leo=leo | V het=PAST | O haar=she+OBJECT@form-of-word(sy,haar) | P by=at die=DEFINITE lughawe=airport | Vb omhels=hug .
@@ -289,7 +316,9 @@ gifts-and-messages:
       clauses: 2=main
     him-her-them.4:
       say: S ons=we | V het=PAST | O hulle=they@word-never-changes(hulle) | T gister=yesterday | P by=at die=DEFINITE galery=gallery | Vb gesien=see .
-      also: (T V S O / S V O T) (P Vb) / P V S O T Vb / S V O P Vb T
+      also:
+        - (T V S O / S V O T) (P Vb) / P V S O T Vb / S V O P Vb T
+        - S V T O P Vb
     him-her-them.5:
       say: V kan=can | S jy=you | O my=i+OBJECT@form-of-word(ek,my) | T nou=now | M duidelik=clearly | Vb hoor=hear ?
       also: V S O M Vb T / Vb S O T M ~V
@@ -398,7 +427,9 @@ health:
   sentences:
     must-do.1:
       say: S ek=i | V moet=must@necessity-with(moet) | O hierdie=this pille=pill+PLURAL | T elke=every dag=day | Vb neem=take-medicine .
-      also: S V T O Vb / T V S O Vb / O V S T Vb
+      also:
+        - S V T O Vb / T V S O Vb / O V S T Vb
+        - S V O Vb T
       not: elke dag neem > elke dag te neem / elke dag geneem / elke dag om te neem @plain-verb-with(moet)
     must-do.2:
       say: S u=you:u+POLITE | V moet=must@necessity-with(moet) | O sout=salt en=and gebraaide=fried kos=food | Vb vermy=avoid .
@@ -419,6 +450,7 @@ health:
       not: te gaan > gaan @fixed-pair(behoort,te) / gaan te @word-before-word(te,gaan) / te gegaan @plain-verb-with(te)
     giving-advice.2:
       say: S u=you:u+POLITE | V behoort=should@advice-with(behoort) | O [ ’n_bietjie=a-little>some ] ys=ice | P op=on u=your:u+POLITE enkel=ankle | Vb te=INFINITIVE sit=put .
+      also: S V (O Vb P / P O Vb)
     giving-advice.3:
       say: S Omar=omar | V behoort=should@advice-with(behoort) | X nie=not | O swaar=heavy meubels=furniture | Vb te=INFINITIVE dra=carry | Xb nie=NEGATIVE .
       also: O V S X Vb Xb
@@ -428,7 +460,9 @@ health:
       not: te volg > volg @fixed-pair(behoort,te) / volg te @word-before-word(te,volg) / te gevolg @plain-verb-with(te)
     giving-advice.5:
       say: O wat=what | V behoort=should@advice-with(behoort) | S ek=i | M vir=for maagpyn=stomachache | Vb te=INFINITIVE neem=take-medicine ?
-      also: O V S Vb M
+      also:
+        - O V S Vb M
+        - M , O V S Vb
     story.1:
       say: S Sara=sara | V het=PAST | O koors=fever | Vb gehad=have , | L2 maar=but | V2 wou=want+PAST | V2b werk=work .
       clauses: 2=main
@@ -477,7 +511,9 @@ explaining-yourself:
       not: siek is > is siek @verb-last-after(omdat) / siek wees @form-of-word(wees,is) / siek @word-needed(is)
     because.2:
       say: S Nina=nina | V is=be | C bly=glad>happy | L2 omdat=because@reason-with(omdat) | S2 sy=she | O2 haar=her eksamen=exam | V2 geslaag=pass-exam het=PAST .
-      also: L2 S2 O2 V2 , V S C
+      also:
+        - L2 S2 O2 V2 , V S C
+        - L2 S O2 V2 , V S2 C
       not: haar eksamen geslaag het > het haar eksamen geslaag @verb-last-after(omdat) / haar eksamen het geslaag @word-before-word(geslaag,het) / haar eksamen geslaag @word-needed(het)
     because.3:
       say: S ons=we | V was=be+PAST | C laat=late | L2 omdat=because@reason-with(omdat) | S2 daar=PLACEHOLDER ’n=INDEFINITE ongeluk=accident | V2 was=exist+PAST .
@@ -496,7 +532,9 @@ explaining-yourself:
     but-so.2:
       say: S die=DEFINITE hysbak=elevator | V werk=work-function | X nie=not , | V2 gebruik=use+IMPERATIVE | L2 dus=so:dus@consequence-with(dus) | O2 die=DEFINITE trappe=stairs .
       clauses: 2=main
-      also: S V X , L2 V2 O2
+      also:
+        - S V X , L2 V2 O2
+        - S V X ; V2 O2 ~L2
     but-so.3:
       say: S ek=i | V het=PAST | T twee_keer=twice | Vb gebel=call , | L2 maar=but@contrast-with(maar) | S2 u=you:u+POLITE | V2 het=PAST | X2 nie=not | V2b geantwoord=answer | X2b nie=NEGATIVE .
       clauses: 2=main
@@ -573,6 +611,8 @@ travel:
         - V S (X R O) Vb / V S (R O) Vb , X / X , V S R O Vb
         - kan u my asseblief die spyskaart bring?
         - kan u my die spyskaart bring, asseblief?
+        - V S (X O) Vb R / V S O Vb R , X / X , V S O R Vb
+        - V S (X O) Vb / V S O Vb , X / X , V S O Vb ~R
       not: kan u > kan jy / kan jou @polite-you(u) / doen u kan @word-not-needed(doen)
     polite-requests.2:
       say: V kan=can | S u=you:u+POLITE@polite-you(u) | X [ asseblief=please@request-with(asseblief) ] | M stadiger=slowly+COMPARATIVE | Vb praat=speak ?
@@ -590,6 +630,7 @@ travel:
         - V S (X R O) Vb / V S (R O) Vb , X / X , V S (R O) Vb
         - kan jy my asseblief jou reisgids leen?
         - kan jy my jou reisgids leen, asseblief?
+        - V S (X O) Vb R / V S O Vb R , X
     story.1:
       say: T Vrydag=friday | V het=PAST | S Omar=omar | M met=with>by die=DEFINITE trein=train | P kus=coast toe=to:toe | Vb gegaan=go .
     story.2:
@@ -644,8 +685,10 @@ experiences:
         - het Tom ooit al ’n kookkompetisie gewen?
     ever-never.4:
       say: S ons=we | V was=be+PAST | T [ nog=yet ] nooit=never@experience-with(nog_nooit) | P in=in die=DEFINITE woestyn=desert | X nie=NEGATIVE .
-      also: T V S P X / P V S T X
-      not: was nog nooit > nog nooit was @verb-second / was nooit nog @word-before-word(nog,nooit) / het nog nooit @form-of-word(is,was)
+      also:
+        - T V S P X / P V S T X
+        - P V S T ~X
+      not: was nog nooit > nog nooit was @verb-second / was nog ooit @word-for-this-sense(nooit,ooit) / het nog nooit @form-of-word(is,was)
     ever-never.5:
       say: V het=PAST | S julle=you-plural | T al=already ooit=ever@experience-with(al_ooit) | O rou=raw vis=fish | Vb geëet=eat ?
       also:
@@ -658,7 +701,9 @@ experiences:
       not: het al > al het @verb-second / het alle @word-for-this-sense(al,alle) / is al @auxiliary-forms-tense(het,PAST)
     already-still-yet.2:
       say: S die=DEFINITE kinders=child+PLURAL | V slaap=sleep>asleep | T nog=still@still-with(nog) | P [ daar=there ] bo=upstairs .
-      also: P V S T / S P V T
+      also:
+        - P V S T / S P V T
+        - S V P T
     already-still-yet.3:
       say: S ons=we | V het=PAST | T nog=yet@not-yet-with(nog_nie) | X nie=not | O u=your:u+POLITE brief=letter | Vb ontvang=receive | Xb nie=NEGATIVE .
       also: (S V O / O V S) T X Vb Xb
@@ -715,7 +760,9 @@ opinions:
     thinking-that.2:
       say: S ons=we | V weet=know | L2 dat=that-clause@that-clause-with(dat) | S2 jy=you | O2 die=DEFINITE waarheid=truth | V2b gepraat=speak>tell | V2 het=PAST .
       clauses: 2=O
-      also: S V S2 V2 O2 V2b ~L2
+      also:
+        - S V S2 V2 O2 V2b ~L2
+        - L2 S2 O2 V2b V2 , V S
       not: die waarheid gepraat het > het die waarheid gepraat @verb-last-after(dat) / die waarheid het gepraat @word-before-word(gepraat,het) / die waarheid gepraat @word-needed(het)
     thinking-that.3:
       say: V dink=think | S u=you:u+POLITE | S2 hierdie=this omgewing=area | V2@verb-after-subject is=be | C2 veilig=safe ?
@@ -726,14 +773,21 @@ opinions:
       say: S Nina=nina | V dink=think | S2 insekte=insect+PLURAL | V2@verb-after-subject is=be | C2 fassinerend=fascinating .
       clauses: 2=O
       notes: no-linker-needed
+      also: S2 V2 C2 , V S
     thinking-that.5:
       say: S ek=i | V het=PAST | X nie=not | Vb geweet=know | L2 dat=that-clause@that-clause-with(dat) | S2 hulle=they | C2 getroud=married | V2 is=be | Xb nie=NEGATIVE .
       clauses: 2=O
-      also: S V X Vb S2 V2 C2 Xb ~L2
+      also:
+        - S V X Vb S2 V2 C2 Xb ~L2
+        - L2 S2 C2 V2 , V S X Vb Xb / S V X Vb Xb L2 S2 C2 V2
       not: getroud is nie > is getroud nie @verb-last-after(dat) / getroud is @negation-with(nie_…_nie) / getroud wees nie @form-of-word(wees,is)
     when-it-happens.1:
-      say: S ek=i | V ontspan=relax | L2 wanneer=when-link@when-with(wanneer) | S2 ek=i | O2 [ na=to ] musiek=music | V2 luister=listen .
-      also: L2 S2 O2 V2 , V S
+      say: S ek=i | V ontspan=relax | L2 wanneer=when-link@when-with(wanneer) | S2 ek=i | O2 na=to musiek=music | V2 luister=listen .
+      also:
+        - L2 S2 O2 V2 , V S
+        - S V L2 S2 V2 O2 / L2 S2 V2 O2 , V S
+        - ek ontspan wanneer ek musiek luister.
+        - wanneer ek musiek luister, ontspan ek.
       not: wanneer ek > wanneer my @word-for-this-sense(ek,my) / wanneer @word-needed(ek) / ek wanneer @linker-first
     when-it-happens.2:
       say: S hierdie=this pad=road | V is=be | C gevaarlik=dangerous | L2 wanneer=when-link@when-with(wanneer) | S2 dit=it | V2 reën=rain-verb .

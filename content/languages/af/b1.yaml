@@ -21,7 +21,7 @@ people-and-things:
       clauses: 2=in-O
       not: wat ou motorfietse regmaak > wie ou motorfietse regmaak @word-for-this-sense(wat,wie) / wat regmaak ou motorfietse @verb-last-in-subclause / ou motorfietse regmaak @word-needed(wat)
     one-who-does.2:
-      say: S die=DEFINITE vrou=woman | S2 wat=RELATIVE@relative-with(wat) | P2 bo=upstairs | V2 woon=live , | V is=be | C ’n=INDEFINITE argitek=architect .
+      say: S die=DEFINITE vrou=woman | S2 wat=RELATIVE@relative-with(wat) | P2 bo=upstairs | V2 woon=live , | V is=be | C [ ’n=INDEFINITE ] argitek=architect .
       clauses: 2=in-S
       not: wat bo woon > wat woon bo @verb-last-in-subclause / wie bo woon @word-for-this-sense(wat,wie) / wat sy bo woon @word-not-needed(sy)
     one-who-does.3:
@@ -42,10 +42,15 @@ people-and-things:
     thing-acted-on.2:
       say: S ek=i | V kan=can | X nie=not | O die=DEFINITE dokument=document | Vb oopmaak=open | O2 wat=RELATIVE@relative-with(wat) | S2 u=you:u+POLITE | V2 gestuur=send het=PAST | Xb nie=NEGATIVE .
       clauses: 2=in-O
-      also: (S V X O O2 S2 V2 , Vb / S V O O2 S2 V2 , X Vb / O O2 S2 V2 , V S X Vb / S V O X Vb O2 S2 V2) Xb
+      also:
+        - (S V X O O2 S2 V2 , Vb / S V O O2 S2 V2 , X Vb / O O2 S2 V2 , V S X Vb / S V O X Vb O2 S2 V2) Xb
+        - S V (X O) Vb Xb O2 S2 V2
     thing-acted-on.3:
-      say: S Sara=sara | V dra=wear | O die=DEFINITE halssnoer=necklace | O2 wat=RELATIVE@relative-with(wat) | S2 Omar=omar | R2 [ vir=to:vir ] haar=she+OBJECT | V2 gegee=give het=PAST .
+      say: S Sara=sara | V dra=wear | O die=DEFINITE halssnoer=necklace | O2 wat=RELATIVE@relative-with(wat) | S2 Omar=omar | R2 vir=to:vir haar=she+OBJECT | V2 gegee=give het=PAST .
       clauses: 2=in-O
+      also:
+        - S V O O2 S2 V2 R2
+        - Sara dra die halssnoer wat Omar haar gegee het.
       not: wat Omar > Omar @word-needed(wat) / dat Omar @word-for-this-sense(wat,dat) / watter Omar @word-for-this-sense(wat,watter)
     thing-acted-on.4:
       say: S die=DEFINITE rekenmeester=accountant | O2 wat=RELATIVE@relative-with(wat) | S2 ons=we | V2 aangestel=hire het=PAST , | V is=be | C baie=very betroubaar=reliable .
@@ -93,15 +98,17 @@ arrangements:
       also:
         - S V O Vb L2 S2 (T2 V2)
         - L2 S2 T2 V2 , Vb S O / S Vb O L2 S2 T2 V2 ~V
+        - L2 S2 V2 T2 , V S O Vb / S V , L2 S2 T2 V2 , O Vb
       not: sal ons die piekniek kanselleer > ons sal die piekniek kanselleer / ons die piekniek sal kanselleer @verb-first-after-clause / sal ons kanselleer die piekniek @second-verb-last
     real-condition.2:
       say: L2 as=if@condition-with(as) | S2 u=you:u+POLITE | T2 vandag=today | V2 registreer=register , | V sal=FUTURE | S u=you:u+POLITE | O afslag=discount | Vb kry=get .
       also:
         - S V O Vb L2 S2 T2 V2
         - L2 S2 T2 V2 , Vb S O / S Vb O L2 S2 T2 V2 ~V
+        - L2 S2 V2 T2 , V S O Vb / S V O Vb L2 S2 V2 T2 / S V , L2 S2 T2 V2 , O Vb
       not: as u > of u @word-for-this-sense(as,of) / toe u @condition-with(as) / u as @linker-first
     real-condition.3:
-      say: V bel=call+IMPERATIVE | O my=i+OBJECT | T dadelik=immediately | L2 as=if@condition-with(as) | S2 die=DEFINITE pyn=pain | C2 erger=bad:erg+COMPARATIVE | V2 word=become .
+      say: V bel=call+IMPERATIVE | O [ my=i+OBJECT ] | T dadelik=immediately | L2 as=if@condition-with(as) | S2 die=DEFINITE pyn=pain | C2 erger=bad:erg+COMPARATIVE | V2 word=become .
       also: L2 S2 C2 V2 , V O T
       not: die pyn erger word > die pyn word erger / word die pyn erger @verb-last-after(as) / die pyn erger kry @word-for-this-sense(word,kry)
     real-condition.4:
@@ -114,14 +121,19 @@ arrangements:
       also: L2 S2 X2 V2 X2b , V S O Vb
     exception-or-requirement.1:
       say: S ek=i | V sal=FUTURE | O jou=you+OBJECT | X nie=not | Vb bel=call | Xb nie=NEGATIVE , | L2 tensy=unless@unless-with(tensy) | S2 dit=it | C2 dringend=urgent | V2 is=be .
-      also: L2 S2 C2 V2 , V S O X Vb Xb / S V O X Vb L2 S2 C2 V2 Xb
+      also:
+        - L2 S2 C2 V2 , V S O X Vb Xb / S V O X Vb L2 S2 C2 V2 Xb
+        - S V X O Vb Xb , L2 S2 C2 V2 / L2 S2 C2 V2 , V S X O Vb Xb / S V X O Vb L2 S2 C2 V2 Xb
+        - S Vb O X , L2 S2 C2 V2 / L2 S2 C2 V2 , Vb S O X ~V ~Xb
       not: dit dringend is > dit is dringend / is dit dringend @verb-last-after(tensy) / dit dringend wees @form-of-word(wees,is)
     exception-or-requirement.2:
       say: S jy=you | V mag=may-allowed | O my=my paneelwa=van | Vb leen=borrow , | L2 solank=as-long-as@as-long-as-with(solank) | S2 jy=you | M2 versigtig=carefully | V2 bestuur=drive .
       also: L2 S2 M2 V2 , V S O Vb
     exception-or-requirement.3:
       say: S ons=we | V sal=FUTURE | X nie=not | O ’n=INDEFINITE tafel=table | Vb kry=get | Xb nie=NEGATIVE , | L2 tensy=unless@unless-with(tensy) | S2 ons=we | O2 ’n=INDEFINITE bespreking=reservation | V2 het=have .
-      also: L2 S2 O2 V2 , V S X O Vb Xb / S V X O Vb L2 S2 O2 V2 Xb
+      also:
+        - L2 S2 O2 V2 , V S X O Vb Xb / S V X O Vb L2 S2 O2 V2 Xb
+        - S Vb X O Xb , L2 S2 O2 V2 / L2 S2 O2 V2 , Vb S X O Xb / S Vb X O L2 S2 O2 V2 Xb ~V
       not: ons ’n bespreking het > ons het ’n bespreking / het ons ’n bespreking @verb-last-after(tensy) / ons ’n bespreking hê @form-of-word(hê,het)
     exception-or-requirement.4:
       say: S enige=any jeugherberg=hostel | V is=be | C reg=fine-acceptable , | L2 solank=as-long-as@as-long-as-with(solank) | S2 dit=it | C2 skoon=clean | V2 is=be .
@@ -175,7 +187,9 @@ what-happened:
       not: tennis gespeel het > het tennis gespeel / gespeel het tennis @verb-last-after(terwyl) / tennis gespeel was @auxiliary-forms-tense(het,PAST)
     background-and-event.3:
       say: S ons=we | V was=be+PAST | C besig=busy>PROGRESSIVE@progressive-with(besig_om_te) | L3 om=LINKER | P3 oor=over>cross die=DEFINITE brug=bridge | V3 te=INFINITIVE ry=drive:ry>cross | L2 toe=when-link:toe@background-and-event(was_besig_om,toe) | S2 die=DEFINITE enjin=engine | V2 gaan_staan=stop:gaan_staan [ het=PAST ] .
-      also: L2 S2 V2 , V S C L3 P3 V3
+      also:
+        - L2 S2 V2 , V S C L3 P3 V3
+        - ons was besig om oor die brug te ry, toe gaan staan die enjin.
     background-and-event.4:
       say: L2 terwyl=while@progressive-with(terwyl) | S2 almal=everyone | V2 geslaap=sleep het=PAST , | V het=PAST | S ’n=INDEFINITE inbreker=burglar | O die=DEFINITE huis=house | Vb binnegegaan=enter .
       also: S V O Vb L2 S2 V2 / S V , L2 S2 V2 , O Vb
@@ -188,11 +202,11 @@ what-happened:
       also: L2 S2 (O2 V2) , V O / V O L2 S2 V2 O2
       not: voordat jy > voordat @word-needed(jy) / voorheen jy @word-for-this-sense(voordat,voorheen) / voordat jou @word-for-this-sense(jy,jou)
     before-after-doing.2:
-      say: L2 nadat=after:nadat@after-with(nadat) | S2 Mia=mia | O2 haar=her tas=suitcase | V2 uitgepak=unpack het=PAST , | V het=PAST | S sy=she | O ’n=INDEFINITE kort=short middagslapie=nap | Vb geniet=like:geniet>take .
+      say: L2 nadat=after:nadat@after-with(nadat) | S2 Mia=mia | O2 haar=her tas=suitcase | V2 uitgepak=unpack het=PAST , | V het=PAST | S sy=she | O ’n=INDEFINITE kort=short middagslapie=nap | Vb geneem=take .
       also: L2 S O2 V2 , V S2 O Vb / S2 V O Vb L2 S O2 V2 / S2 V , L2 S O2 V2 , O Vb
       not: uitgepak het , het sy > uitgepak het , sy het @verb-first-after-clause / het uitgepak , het sy @word-before-word(uitgepak,het) / uitgepak het , sy @word-needed(het)
     before-after-doing.3:
-      say: S ek=i | V kyk=look>check | T altyd=always | O na=to die=DEFINITE weervoorspelling=forecast | L2 voordat=before:voordat@before-with(voordat) | S2 ek=i | V2 gaan=go visvang=fish-verb .
+      say: S ek=i | V kyk=look>check | T altyd=always | O na=to die=DEFINITE weervoorspelling=forecast | L2 voordat=before:voordat@before-with(voordat) | S2 ek=i | V2 [ gaan=go ] visvang=fish-verb .
       also: L2 S2 V2 , V S T O / S V T , L2 S2 V2 , O
     before-after-doing.4:
       say: V voeg=add+IMPERATIVE | O die=DEFINITE ander=other bestanddele=ingredient+PLURAL | Vb by=add+PART | L2 nadat=after:nadat@after-with(nadat) | S2 die=DEFINITE botter=butter | V2 gesmelt=melt het=PAST .
@@ -248,7 +262,9 @@ goals:
       not: om ’n beurs te kry > om te kry ’n beurs @infinitive-last / sodat ’n beurs te kry @word-for-this-sense(om,sodat) / ’n beurs te kry @word-needed(om)
     own-purpose.4:
       say: S ons=we | V het=PAST | O die=DEFINITE heuwel=hill | Vb uitgeklim=climb:uitklim | L2 om=so-that:om@purpose-with(om_…_te) | O2 na=to die=DEFINITE sonsopkoms=sunrise | V2 te=INFINITIVE kyk=watch .
-      also: L2 (O2 V2) , V S O Vb / S V O Vb L2 V2 O2
+      also:
+        - L2 (O2 V2) , V S O Vb / S V O Vb L2 V2 O2
+        - ons het die heuwel uitgeklim om die sonsopkoms te kyk.
     own-purpose.5:
       say: V druk=press+IMPERATIVE | O die=DEFINITE groen=green knoppie=button | L2 om=so-that:om@purpose-with(om_…_te) | O2 [ die=DEFINITE ] betaling=payment | V2 te=INFINITIVE bevestig=confirm .
       also: L2 O2 V2 , V O
@@ -317,6 +333,7 @@ passing-it-on:
       also:
         - S V L2 S2 (C2 M2) V2
         - S V S2 V2 (C2 M2) ~L2
+        - S2 V2 C2 M2 , V S ~L2
       not: dat sy allergies is > dat sy is allergies / dat is sy allergies @verb-last-after(dat) / dat allergies is @word-needed(sy)
     reporting-statements.4:
       say: S jy=you | V het=PAST | R [ vir=to:vir ] my=i+OBJECT | Vb gesê=say>tell | L2 dat=that-clause | S2 die=DEFINITE sous=sauce | X2 nie=not | V2 brand=burn-intransitive>spicy@reported-tense-stays | X2b nie=NEGATIVE !
@@ -342,9 +359,11 @@ passing-it-on:
       also:
         - O2 S2 V2 , V S X Vb Xb / S V X Vb O2 V2 S2 Xb
         - S Vb X O2 S2 V2 Xb ~V
+        - S V X Vb Xb O2 S2 V2
     question-inside.4:
       say: S die=DEFINITE professor=professor | V het=PAST | Vb verduidelik=explain | M2 hoekom=why@indirect-question-with(hoekom) | S2 die=DEFINITE eksperiment=experiment | V2 misluk=fail het=PAST .
       clauses: 2=O
+      also: M2 S2 V2 , V S Vb
     question-inside.5:
       say: V kan=can | S u=you:u+POLITE | Vb kyk=look>check | L2 of=whether@indirect-question-with(of) | S2 my=my pakkie=package | T2 [ al=already ] | V2 aangekom=arrive het=PAST ?
       clauses: 2=O
@@ -405,8 +424,11 @@ at-work:
       clauses: 2=O
       also: (V (R X) / X , V R) L2 (O2 T2) V2 / V R L2 (O2 T2) V2 , X
     how-long-since.1:
-      say: S Sara=sara | V werk=work@present-for-continuing | T al=already@duration-with(al_…_lank) ses=six jaar=year [ lank=for-duration ] | P by=at hierdie=this kliniek=clinic .
-      also: T V S P / P V S T
+      say: S Sara=sara | V werk=work@present-for-continuing | T [ al=already@duration-with(al_…_lank) ] ses=six jaar=year [ lank=for-duration ] | P by=at hierdie=this kliniek=clinic .
+      also:
+        - T V S P / P V S T
+        - S V P T
+        - Sara werk al sedert ses jaar gelede by hierdie kliniek.
       not: al ses jaar lank > sedert ses jaar lank / al ses jaar gelede @duration-with(al_…_lank) / al lank ses jaar @word-after-noun(lank)
     how-long-since.2:
       say: T hoe_lank=how-long | V is=be@present-for-continuing | S u=you:u+POLITE | Tb [ al=already ] | C [ ’n=INDEFINITE ] joernalis=journalist ?
@@ -414,13 +436,15 @@ at-work:
       not: is u al > wees u al @form-of-word(wees,is) / gewees u al @present-for-continuing / u is al @verb-after-question-word
     how-long-since.3:
       say: S ons=we | V wag=wait@present-for-continuing | T [ al=already ] | Tb sedert=since@since-with(sedert) Dinsdag=tuesday | O op=on>for u=your:u+POLITE besluit=decision .
-      also: S V Tb T O / (T Tb) V S O / Tb V S T O / S V T O Tb
+      also:
+        - S V Tb T O / (T Tb) V S O / Tb V S T O / S V T O Tb
+        - S V O T Tb
       not: sedert Dinsdag > vandat Dinsdag @word-for-this-sense(sedert,vandat) / Dinsdag sedert @word-before-noun(sedert) / Dinsdag gelede @since-with(sedert)
     how-long-since.4:
       say: S hy=he | V is=be@present-for-continuing | C werkloos=unemployed | L2 vandat=since:vandat@since-with(vandat) | S2 die=DEFINITE fabriek=factory | V2 toegemaak=close het=PAST .
       also: L2 S2 V2 , V S C / S V , L2 S2 V2 , C
     how-long-since.5:
-      say: S ek=i | V ontleed=analyze@present-for-continuing | O hierdie=this resultate=result+PLURAL | T al=already@duration-with(al_…_lank) drie=three uur=hour [ lank=for-duration ] .
+      say: S ek=i | V ontleed=analyze@present-for-continuing | O hierdie=this resultate=result+PLURAL | T [ al=already@duration-with(al_…_lank) ] drie=three uur=hour [ lank=for-duration ] .
       also: S V T O / T V S O / O V S T
     story.1:
       say: S mevrou_Novak=ms-novak | V vra=ask-request | R vir=to:vir Mia=mia | L2 om=LINKER | O2 ’n=INDEFINITE logo=logo | R2 vir=for ’n=INDEFINITE bakkery=bakery | V2 te=INFINITIVE ontwerp=design-verb .
@@ -460,7 +484,10 @@ then-and-now:
   sentences:
     past-habits.1:
       say: S ek=i | V het=PAST | T vroeër=formerly@past-habit-with(vroeër) | Tb elke=every dag=day | O fluit=flute | Vb gespeel=play-music .
-      also: (S V T / T V S) (Tb O Vb / O Vb Tb)
+      also:
+        - (S V T / T V S) (Tb O Vb / O Vb Tb)
+        - (S V Tb / Tb V S) O Vb ~T
+        - Tb V S T O Vb
       not: ek het vroeër > vroeër ek het @subject-after-verb-second / ek het gebruik @past-habit-with(vroeër) / ek vroeër het @verb-second
     past-habits.2:
       say: S meneer_Silva=mr-silva | V het=PAST | T vroeër=formerly@past-habit-with(vroeër) | O enjins=engine+PLURAL | M vir=for skepe=ship+PLURAL | Vb ontwerp=design-verb .
@@ -544,11 +571,15 @@ the-news:
   sentences:
     what-was-done.1:
       say: S die=DEFINITE ou=old brug=bridge | V is=PASSIVE+PAST@passive-with(is) | E@detail-between-verbs deur=by@agent-with(deur) die=DEFINITE storm=storm | Vb beskadig=damage-verb+PARTICIPLE .
-      also: S V Vb E
+      also:
+        - S V Vb E
+        - E V S Vb
       not: is deur > het deur @passive-with(is) / is by / is aan @agent-with(deur)
     what-was-done.2:
       say: S twee=two mans=man+PLURAL | V is=PASSIVE+PAST@passive-with(is) | T gister=yesterday | P by=at die=DEFINITE grens=border | Vb gearresteer=arrest+PARTICIPLE .
-      also: (S V T / T V S) (P Vb) / P V (S T) Vb / S V P Vb T
+      also:
+        - (S V T / T V S) (P Vb) / P V (S T) Vb / S V P Vb T
+        - S V P T Vb
       not: gearresteer > arresterend / gearresteerde @form-of-word(arresteer,gearresteer) / gearresteer het @word-not-needed(het)
     what-was-done.3:
       say: S die=DEFINITE biblioteek=library | V sal=FUTURE | T volgende=next jaar=year | Vb herbou=rebuild+PARTICIPLE word=PASSIVE@passive-with(word) .
@@ -562,7 +593,9 @@ the-news:
       also: P V S Vb / S V Vb P
     what-was-done.5:
       say: S ons=we | V is=PASSIVE+PAST@passive-with(is) | X nie=not | M oor=about die=DEFINITE risiko’s=risk+PLURAL | Vb gewaarsku=warn+PARTICIPLE | Xb nie=NEGATIVE .
-      also: (S V X Vb M / M V S X Vb) Xb
+      also:
+        - (S V X Vb M / M V S X Vb) Xb
+        - S V X Vb Xb M / S V M X Vb Xb
     people-in-general.1:
       say: P in=in Indië=india | V kook=cook | S mense=people@people-in-general-with(mense) | M met=with baie=many verskillende=different speserye=spice+PLURAL .
       also: S (V P) M / S V M P
@@ -574,10 +607,14 @@ the-news:
       not: ’n_mens behoort > een behoort / man behoort @people-in-general-with(’n_mens) / behoort @word-needed(’n_mens)
     people-in-general.4:
       say: M hoe=how | V vier=celebrate | S mense=people@people-in-general-with(mense) | P hier=here | T gewoonlik=normally | O ’n=INDEFINITE troue=wedding ?
-      also: M V S T (P O) / M V S O (P T)
+      also:
+        - M V S T (P O) / M V S O (P T)
+        - M V S P O T
     people-in-general.5:
       say: P in=in kusdorpies=coastal+village+PLURAL | V eet=eat | S mense=people@people-in-general-with(mense) | M oor_die_algemeen=generally | O meer=more vis=fish .
-      also: S P V M O / S V (P M) O / (S V M / M V S) (O P)
+      also:
+        - S P V M O / S V (P M) O / (S V M / M V S) (O P)
+        - (P V S / S P V) O , M
       not: eet mense > mense eet @subject-after-verb-second / eet een @people-in-general-with(mense) / eet @word-needed(mense)
     story.1:
       say: S mense=people | V lees=read | T selde=rarely | O Leo=leo se=POSSESSIVE ernstige=serious artikels=article+PLURAL oor=about die=DEFINITE ekonomie=economy .
@@ -633,8 +670,10 @@ guessing:
       also:
         - (S V X / X V S) (Xb (O T) / O Xb T) Vb Xc / S V O X Xb T Vb Xc / (S V X / X V S) Xb O Vb T Xc
         - (S Vb X / X Vb S) Xb (O T) Xc / S Vb O X Xb T Xc ~V
+        - S V O X Xb Vb T Xc / T V S (X Xb O / O X Xb) Vb Xc
     must-or-seems.1:
       say: S u=you:u+POLITE | V is=be | X seker=probably:seker>must-deduction@deduction-with(seker) | C baie=very trots=proud | M op=on>of@verb-takes-preposition(trots,op) u=your:u+POLITE dogter=daughter .
+      also: S V X M C / M V S X C
       not: is seker baie trots op > seker is baie trots op @verb-second / is sekere baie trots op @word-never-changes(seker) / is seker baie trots van @verb-takes-preposition(trots,op)
     must-or-seems.2:
       say: S mevrou_Novak=ms-novak | V lyk=seem@seeming-with(lyk) | C tevrede=satisfied | M met=with my=my vordering=progress .
@@ -642,7 +681,9 @@ guessing:
       not: lyk tevrede > kyk tevrede @word-for-this-sense(lyk,kyk) / is lyk tevrede @word-not-needed(is) / tevrede lyk @verb-second
     must-or-seems.3:
       say: X daar=PLACEHOLDER | V moet=must>must-deduction@deduction-with(moet) | S ’n=INDEFINITE fout=mistake | P in=in hierdie=this berekeninge=calculation+PLURAL | Vb wees=exist .
-      also: P V X S Vb / X V P S Vb / X V S Vb P
+      also:
+        - P V X S Vb / X V P S Vb / X V S Vb P
+        - P V S Vb ~X
       not: wees > om te wees / te wees / gewees @plain-verb-with(moet)
     must-or-seems.4:
       say: S die=DEFINITE pryse=price+PLURAL by=at hierdie=this hotel=hotel | V lyk=seem@seeming-with(lyk) | C billik=reasonable .

@@ -23,7 +23,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 as=if | S2 ek=i | O2 meer=more tyd=time | V2 gehad=have@past-form-for-unreal het=PAST , | V sou=CONDITIONAL@unreal-result-with(sou) | S ek=i | O nog=more:nog>other ’n=INDEFINITE taal=language | Vb leer=learn .
-      also: S V O Vb L2 S2 O2 V2 / S V , L2 S2 O2 V2 , O Vb
+      also:
+        - S V O Vb L2 S2 O2 V2 / S V , L2 S2 O2 V2 , O Vb
+        - het ek meer tyd gehad, sou ek nog ’n taal leer.
       not: gehad het , sou ek > gehad het , ek sou @verb-first-after-clause / het gehad , sou ek @word-before-word(gehad,het) / gehad , sou ek @word-needed(het)
     unreal-condition.2:
       say: O wat=what | V sou=CONDITIONAL@unreal-result-with(sou) | S jy=you | Vb doen=do | L2 as=if | S2 jy=you | C2 ’n=INDEFINITE miljoenêr=millionaire | V2 was=be+PAST@past-form-for-unreal ?
@@ -37,10 +39,18 @@ imagining:
       not: sou ons ’n groter woonstel koop > ons sou ’n groter woonstel koop @verb-first-after-clause / sou ons koop ’n groter woonstel @second-verb-last / sou ons ’n groter woonstel te koop @plain-verb-with(sou)
     unreal-condition.4:
       say: S fietsryers=cyclist+PLURAL | V sou=CONDITIONAL@unreal-result-with(sou) | C veiliger=safe+COMPARATIVE | Vb voel=feel | L2 as=if | S2 hierdie=this tonnel=tunnel | O2 beter=good+COMPARATIVE beligting=lighting | V2 gehad=have@past-form-for-unreal het=PAST .
-      also: L2 S2 O2 V2 , V S C Vb
+      also:
+        - L2 S2 O2 V2 , V S C Vb
+        - het hierdie tonnel beter beligting gehad, sou fietsryers veiliger voel.
     unreal-condition.5:
-      say: L2 as=if@unreal-condition-with(as) | S2 bye=bee+PLURAL | V2 [ sou=CONDITIONAL ] verdwyn=disappear , | V sou=CONDITIONAL@unreal-result-with(sou) | S baie=many plantspesies=plant+species+PLURAL | X nie=not | Vb oorleef=survive | Xb nie=NEGATIVE .
-      also: S V X Vb (L2-S2-V2 Xb)
+      say: L2 as=if@unreal-condition-with(as) | S2 bye=bee+PLURAL | V2 sou=CONDITIONAL verdwyn=disappear , | V sou=CONDITIONAL@unreal-result-with(sou) | S baie=many plantspesies=plant+species+PLURAL | X nie=not | Vb oorleef=survive | Xb nie=NEGATIVE .
+      also:
+        - S V X Vb (L2-S2-V2 Xb)
+        - as bye verdwyn, sou baie plantspesies nie oorleef nie.
+        - baie plantspesies sou nie oorleef as bye verdwyn nie.
+        - baie plantspesies sou nie oorleef nie as bye verdwyn.
+        - sou bye verdwyn, sou baie plantspesies nie oorleef nie.
+        - baie plantspesies sou nie oorleef nie, sou bye verdwyn.
     making-wishes.1:
       say: S ek=i | V wens=wish@wish-with(wens) | S2 ek=i | V2 het=PAST@past-form-for-unreal | T2 soggens=in+morning:soggens | O2 meer=more energie=energy | V2b [ gehad=have ] .
       clauses: 2=O
@@ -52,7 +62,9 @@ imagining:
     making-wishes.3:
       say: S Sara=sara | V wens=wish@wish-with(wens) | S2 haar=her rooster=schedule by=at die=DEFINITE hospitaal=hospital | V2 was=be+PAST@past-form-for-unreal | C2 meer=more buigsaam=flexible .
       clauses: 2=O
-      also: Sara wens haar rooster was meer buigsaam by die hospitaal.
+      also:
+        - Sara wens haar rooster was meer buigsaam by die hospitaal.
+        - Sara wens haar rooster was by die hospitaal meer buigsaam.
       not: was > wees / gewees / het gewees @form-of-word(is,was)
     making-wishes.4:
       say: S ons=we | V wens=wish@wish-with(wens) | S2 jy=you | V2 kon=can+PAST@past-form-for-unreal | O2 hierdie=this reënboog=rainbow | M2 saam_met=with:saam_met ons=we | V2b sien=see .
@@ -62,6 +74,7 @@ imagining:
     making-wishes.5:
       say: V wens=wish@wish-with(wens) | S u=you:u+POLITE | T ooit=ever | S2 u=you:u+POLITE | V2 het=PAST@past-form-for-unreal | P2 in=in ’n=INDEFINITE stil=quiet voorstad=suburb | V2b gewoon=live ?
       clauses: 2=O
+      also: V S T S2 V2 V2b P2
     story.1:
       say: M moeg=tired en=and mismoedig=gloomy | V skil=peel | S Tom=tom | O aartappels=potato+PLURAL | P in=in sy=his warm=hot kombuis=kitchen .
     story.2:
@@ -106,9 +119,13 @@ regrets:
       also:
         - S V X Vb (L2-S2-O2-V2 Xb)
         - as jy die resep gevolg het, het die pannekoeke nie gebrand nie.
+        - het jy die resep gevolg, sou die pannekoeke nie gebrand het nie.
     unreal-past.3:
       say: S ons=we | V sou=CONDITIONAL@unreal-past-with(sou_…_het) | T gouer=soon+COMPARATIVE | Vb aangekom=arrive het=PAST | L2 as=if | S2 ons=we | O2 ’n=INDEFINITE ander=other roete=route | V2 gekies=choose het=PAST .
-      also: L2 S2 O2 V2 , V S T Vb
+      also:
+        - L2 S2 O2 V2 , V S T Vb
+        - het ons ’n ander roete gekies, sou ons gouer aangekom het.
+        - as ons ’n ander roete gekies het, het ons gouer aangekom.
       not: aangekom het > het aangekom @word-before-word(aangekom,het) / aangekom is / aangekom hê @unreal-past-with(sou_…_het)
     unreal-past.4:
       say: L2 as=if | S2 die=DEFINITE helikopter=helicopter | X2 nie=not | V2 gekom=come het=PAST | X2b nie=NEGATIVE , | V sou=CONDITIONAL@unreal-past-with(sou_…_het) | S die=DEFINITE matrose=sailor+PLURAL | Vb verdrink=drown [ het=PAST ] .
@@ -129,8 +146,13 @@ regrets:
       also: S V X O Vb M Xb
       not: uitgegee het nie > uitgegee het @negation-with(nie_…_nie) / het uitgegee nie @word-before-word(uitgegee,het) / uitgegee nie het @negation-last
     past-mistakes.4:
-      say: S die=DEFINITE vervaardiger=manufacturer | V moes=must+PAST>should@should-have-with(moes_…_het) | O klante=customer+PLURAL | M oor=about [ die=DEFINITE ] foutiewe=faulty kabels=cable+PLURAL | Vb gewaarsku=warn het=PAST .
-      also: S V O Vb M
+      say: S die=DEFINITE vervaardiger=manufacturer | V moes=must+PAST>should@should-have-with(moes_…_het) | O klante=customer+PLURAL | M oor=about die=DEFINITE foutiewe=faulty kabels=cable+PLURAL | Vb gewaarsku=warn het=PAST .
+      also:
+        - S V O Vb M
+        - die vervaardiger moes klante oor foutiewe kabels gewaarsku het.
+        - die vervaardiger moes klante gewaarsku het oor foutiewe kabels.
+        - die vervaardiger moes die klante oor foutiewe kabels gewaarsku het.
+        - die vervaardiger moes die klante gewaarsku het oor foutiewe kabels.
       not: moes > het moet / gemoet @form-of-word(moet,moes) / moes het @word-not-needed(het)
     past-mistakes.5:
       say: V moes=must+PAST>should@should-have-with(moes_…_het) | S ek=i | M kalmer=calmly+COMPARATIVE | O op=on>to haar=her kritiek=criticism | Vb gereageer=respond het=PAST ?
@@ -200,7 +222,9 @@ getting-things-done:
         - my verhuurster laat my my fiets in die kelder bêre.
     making-and-letting.3:
       say: S hierdie=this melodie=melody | V laat=let>CAUSATIVE@causative-with(laat) | O my=i+OBJECT | T altyd=always | Ob aan=about:aan@verb-takes-preposition(dink,aan) my=my vrou=wife | Vb dink=think .
-      also: S V O T Vb Ob
+      also:
+        - S V O T Vb Ob
+        - T V S O (Ob Vb)
       not: laat my altyd > maak my altyd @word-for-this-sense(laat,maak) / laat myne altyd @form-of-word(ek,my) / altyd laat my @verb-second
     making-and-letting.4:
       say: V moenie=not:moenie+IMPERATIVE | O jou=your hond=dog | Ob [ aan=on:aan ] die=DEFINITE mat=rug | Vb laat=let@permission-with(laat) kou=chew | X nie=NEGATIVE , | Xb@courtesy-last [ asseblief=please ] .
@@ -248,7 +272,9 @@ cause-and-effect:
   sentences:
     degree-and-result.1:
       say: S die=DEFINITE sop=soup | V was=be+PAST | C so=so-degree@degree-result-with(so_…_dat) sout=salty | L2 dat=that-clause | S2 niemand=nobody | O2 dit=it | V2 kon=can+PAST eet=eat | X2 nie=NEGATIVE .
-      also: die sop was so sout, niemand kon dit eet nie.
+      also:
+        - die sop was so sout, niemand kon dit eet nie.
+        - C V S L2 S2 O2 V2 X2
       not: dit kon eet nie > kon eet dit nie @verb-last-after(dat) / dit kon eet @fixed-pair(niemand,nie) / dit kon te eet nie @plain-verb-with(kon)
     degree-and-result.2:
       say: S die=DEFINITE mis=fog | V was=be+PAST | C so=so-degree@degree-result-with(so_…_dat) dig=dense | L2 dat=that-clause | S2 ons=we | X2 nie=not | O2 die=DEFINITE brug=bridge | V2 kon=can+PAST sien=see | X2b nie=NEGATIVE .
@@ -316,6 +342,8 @@ in-what-order:
       also:
         - S V T C L2 S2 P2 V2
         - die ambassade was reeds gesluit toe ek aankom.
+        - L2 S2 V2 P2 , V S T C / S V T C L2 S2 V2 P2
+        - toe ek aankom, was die ambassade reeds gesluit.
       not: was dit reeds > dit was reeds / dit reeds was @verb-first-after-clause / gewees dit reeds @form-of-word(is,was)
     earlier-past.2:
       say: S Mia=mia | V het=PAST | Vb besef=realize | L2 dat=that-clause | S2 sy=she | O2 die=DEFINITE kliënt=client se=POSSESSIVE vraag=question | V2b verkeerd=mistaken>misunderstand verstaan=understand>misunderstand | V2 het=PAST@earlier-past-with(het) .
@@ -330,6 +358,8 @@ in-what-order:
       also:
         - L2 S2 O2 V2 , V S T O Vb / V S , L2 S2 O2 V2 , T O Vb
         - het jy al ooit ’n mikroskoop gebruik voordat jy begin biologie studeer het?
+        - het jy ooit al ’n mikroskoop gebruik voordat jy biologie begin studeer het?
+        - het jy al ’n mikroskoop gebruik voordat jy biologie begin studeer het?
     earlier-past.5:
       say: S die=DEFINITE passasiers=passenger+PLURAL | V was=be+PAST | C woedend=furious | L2 omdat=because | S2 hulle=their besittings=belongings | V2 verdwyn=vanish het=PAST@earlier-past-with(het) .
       also: L2 S2 V2 , V S C
@@ -390,12 +420,15 @@ making-a-case:
       also:
         - hierdie woonstel is nie net bekostigbaar nie, maar ook knus.
         - hierdie woonstel is nie net knus nie, maar bekostigbaar ook.
+        - nie net is hierdie woonstel knus nie, maar ook bekostigbaar.
       not: nie net knus nie , maar ook > nie net knus nie , en ook / geen net knus nie , maar ook @not-only-with(nie_net,maar_ook) / nie net knus nie , ook maar @word-before-word(maar,ook)
     adding-a-point.2:
       say: S sonenergie=solar+energy:sonenergie | V is=be | C nie=not net=only@not-only-with(nie_net,maar_ook) skoner=clean+COMPARATIVE nie=NEGATIVE , | Cb maar=but ook=also goedkoper=cheap+COMPARATIVE | M as=than steenkool=coal .
       also:
         - sonenergie is nie net goedkoper nie, maar ook skoner as steenkool.
         - sonenergie is nie net skoner as steenkool nie, maar ook goedkoper.
+        - nie net is sonenergie skoner nie, maar ook goedkoper as steenkool.
+        - nie net is sonenergie skoner as steenkool nie, maar ook goedkoper.
     adding-a-point.3:
       say: S u=you:u+POLITE | V het=PAST | X nie=not net=only@not-only-with(nie_net,maar_ook) | O die=DEFINITE probleem=problem | Vb geïdentifiseer=identify | Xb nie=NEGATIVE , | L2 maar=but ook=also | O2 ’n=INDEFINITE oplossing=solution | V2@verb-last gevind=find .
       clauses: 2=main
@@ -408,12 +441,16 @@ making-a-case:
         - nie net beskerm entstowwe ons kinders nie, maar ook die hele gemeenskap.
     adding-a-point.5:
       say: S sy=she | V is=be | C nie=not net=only@not-only-with(nie_net,maar_ook) my=my kollega=colleague nie=NEGATIVE , | Cb maar=but ook=also my=my beste=good+SUPERLATIVE>close-adj vriendin=friend:vriendin .
-      also: sy is nie net my kollega nie, maar my beste vriendin ook.
+      also:
+        - sy is nie net my kollega nie, maar my beste vriendin ook.
+        - nie net is sy my kollega nie, maar ook my beste vriendin.
       not: is nie net > nie net is @verb-second / is geen net / is nie enigste @not-only-with(nie_net,maar_ook)
     one-or-none.1:
       say: S ons=we | V kan=can | O die=DEFINITE konferensie=conference | L óf=either@either-or-with(óf_…_óf) | Vb uitstel=postpone | L2 óf=or | M2@manner-before-verb aanlyn=online | V2@verb-last hou=hold-event .
       clauses: 2=main
-      also: S V (O L) Vb L2 M2 V2 / S V O L M2 V2 L2 Vb
+      also:
+        - S V (O L) Vb L2 M2 V2 / S V O L M2 V2 L2 Vb
+        - S V O Vb L2 M2 V2 ~L
       not: óf uitstel óf > óf uitstel nóg / albei uitstel óf / óf uitstel en @either-or-with(óf_…_óf)
     one-or-none.2:
       say: S ek=i | V het=have | O nóg=neither@neither-nor-with(nóg_…_nóg) [ die=DEFINITE ] tyd=time | Ob nóg=nor [ die=DEFINITE ] energie=energy | M vir=for [ ’n=INDEFINITE ] rusie=argument-quarrel .
@@ -434,7 +471,9 @@ making-a-case:
     one-or-none.5:
       say: L óf=either@either-or-with(óf_…_óf) | S hierdie=this termometer=thermometer | V is=be | C foutief=faulty , | L2 óf=or | S2 jy=you | V2 het=have | O2 [ ’n=INDEFINITE ] hoë=high koors=fever .
       clauses: 2=main
-      also: L S2 V2 O2 , L2 S V C / S V L C , L2 S2 V2 O2 / S2 V2 L O2 , L2 S V C
+      also:
+        - L S2 V2 O2 , L2 S V C / S V L C , L2 S2 V2 O2 / S2 V2 L O2 , L2 S V C
+        - S V C , L2 S2 V2 O2 ~L
     story.1:
       say: S Tom=tom se=POSSESSIVE nuwe=new nagereg=dessert | V bevat=contain | O nie=not net=only perskes=peach+PLURAL nie=NEGATIVE , | Ob maar=but ook=also olywe=olive+PLURAL .
     story.2:
@@ -486,14 +525,16 @@ adding-detail:
     owner-or-place.5:
       say: S Leo=leo | V het=PAST | O ’n=INDEFINITE onderhoud=interview-verb:onderhoud | Vb gevoer=interview-verb | M@long-phrase-last met=with ’n=INDEFINITE skrywer=author | S2 wie=RELATIVE>whose-link@whose-with(wie_se) se=POSSESSIVE eerste=first roman=novel | C2 ’n=INDEFINITE blitsverkoper=bestseller | V2 geword=become het=PAST .
       clauses: 2=in-M
-      also: S V (O M) Vb S2 C2 V2
+      also:
+        - S V (O M) Vb S2 C2 V2
+        - S V O M S2 C2 V2 , Vb / S V M S2 C2 V2 , O Vb
     extra-information.1:
       say: S my=my buurman=neighbor , | S2 wat=RELATIVE@extra-information | C2 ’n=INDEFINITE afgetrede=retired ingenieur=engineer | V2 is=be , | V het=PAST | O my=my teleskoop=telescope | Vb reggemaak=repair .
       clauses: 2=in-S
       also: S , C2 , V O Vb ~S2 ~V2
       not: wat ’n afgetrede ingenieur is > wie ’n afgetrede ingenieur is @word-for-this-sense(wat,wie) / wat is ’n afgetrede ingenieur @verb-last-in-subclause / wat ’n afgetrede ingenieur @word-needed(is)
     extra-information.2:
-      say: S die=DEFINITE ou=old meul=mill , | S2 wat=RELATIVE@extra-information | T2 dekades=decade+PLURAL lank=for-duration | C2 leeg=empty | V2 was=be+PAST , | V is=be | T nou=now | C ’n=INDEFINITE museum=museum .
+      say: S die=DEFINITE ou=old meul=mill , | S2 wat=RELATIVE@extra-information | T2 dekades=decade+PLURAL [ lank=for-duration ] | C2 leeg=empty | V2 was=be+PAST , | V is=be | T nou=now | C ’n=INDEFINITE museum=museum .
       clauses: 2=in-S
       also: T V S , S2 T2 C2 V2 , C
       not: leeg was , is nou > was leeg , is nou @verb-last-in-subclause / leeg was , nou is @verb-second / leeg , is nou @word-needed(was)
@@ -573,7 +614,9 @@ decisions:
     preferring-an-action.2:
       say: V wil=want | S jy=you | X liewer=prefer:liewer@preference-with(liewer) | O [ die=DEFINITE ] uie=onion+PLURAL | Vb kap=chop | L2 of=or | O2 [ die=DEFINITE ] aartappels=potato+PLURAL | V2@verb-last skil=peel ?
       clauses: 2=main
-      also: V S X O2 V2 L2 O Vb / V S O Vb L2 X O2 V2
+      also:
+        - V S X O2 V2 L2 O Vb / V S O Vb L2 X O2 V2
+        - V S O Vb L2 O2 V2 ~X
     preferring-an-action.3:
       say: S baie=many werknemers=employee+PLURAL | V werk=work | X liewer=prefer:liewer@preference-with(liewer_…_as) | P tuis=at+home:tuis | L2 as=than om=LINKER | T2@time-before-verb elke=every dag=day | V2 te=INFINITIVE pendel=commute .
       also: S V P X L2 T2 V2 / X L2 T2 V2 , V S P
@@ -623,7 +666,6 @@ in-a-meeting:
   sentences:
     said-or-believed.1:
       say: S die=DEFINITE nuwe=new direkteur=director | V is=be | X glo=EVIDENTIAL>say@hearsay-with(glo) | C baie=very veeleisend=demanding .
-      also: X V S C
       not: is glo > glo is @verb-second / is gesê / is geglo @hearsay-with(glo)
     said-or-believed.2:
       say: S ons=our wins=profit | V sal=FUTURE | M na_verwagting=expect:na_verwagting@hearsay-with(na_verwagting) | T volgende=next jaar=year | Mb aansienlik=significantly | Vb styg=rise .
@@ -700,7 +742,9 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S Omar=omar | V is=be | C ’n=INDEFINITE optimis=optimist , | L2 terwyl=whereas@whereas-with(terwyl) | S2 sy=his vrou=wife | C2 ’n=INDEFINITE pessimis=pessimist | V2 is=be .
-      also: L2 S2 C2 V2 , V S C / L2 S C V , V2 S2 C2
+      also:
+        - L2 S2 C2 V2 , V S C / L2 S C V , V2 S2 C2
+        - S2 V2 C2 , L2 S C V
       not: sy vrou ’n pessimis is > sy vrou is ’n pessimis / is sy vrou ’n pessimis @verb-last-after(terwyl) / sy vrou ’n pessimis wees @form-of-word(wees,is)
     contrasting-facts.2:
       say: S ek=i | V hou=like | O van=of hedendaagse=contemporary argitektuur=architecture , | L2 terwyl=whereas@whereas-with(terwyl) | S2 my=my ouer_broer=older-brother | O2 Middeleeuse=medieval kastele=castle+PLURAL | V2 verkies=prefer .
@@ -710,7 +754,9 @@ two-sides:
       also: L2 S2 V2 , V S / L2 S V , V2 S2 / S2 V2 , L2 S V
     contrasting-facts.4:
       say: S jy=you | V het=have | O ’n=INDEFINITE vaste=fixed salaris=salary , | L2 terwyl=whereas@whereas-with(terwyl) | S2 my=my inkomste=income | T2 elke=every maand=month | V2 verander=change-intransitive .
-      also: L2 S2 T2 V2 , V S O / L2 S O V , V2 S2 T2
+      also:
+        - L2 S2 T2 V2 , V S O / L2 S O V , V2 S2 T2
+        - S2 V2 T2 , L2 S O V
       not: terwyl my inkomste > tydens my inkomste @word-for-this-sense(terwyl,tydens) / teenoor my inkomste @whereas-with(terwyl) / my inkomste terwyl @linker-first
     contrasting-facts.5:
       say: S uile=owl+PLURAL | V jag=hunt | T gewoonlik=usually | Tb snags=at+night:snags , | L2 terwyl=whereas@whereas-with(terwyl) | S2 arende=eagle+PLURAL | T2 bedags=in+daytime:bedags | V2 jag=hunt .
@@ -733,7 +779,12 @@ two-sides:
       not: lyk hulle absurd > hulle lyk absurd / hulle absurd lyk @verb-before-subject-after(al) / lyk hulle absurde @word-never-changes(absurd)
     despite-obstacles.5:
       say: M ondanks=despite@despite-with(ondanks) verskeie=several terugslae=setback+PLURAL | V is=be | S ons=we | T steeds=still:steeds | C optimisties=optimistic | Mb oor=about die=DEFINITE uitkoms=outcome .
-      also: S V M T C Mb / S V T C Mb , M
+      also:
+        - S V M T C Mb / S V T C Mb , M
+        - (M V S / S V M) T Mb C / S V T Mb C , M
+        - ondanks verskeie terugslae is ons nogtans optimisties oor die uitkoms.
+        - ondanks verskeie terugslae is ons nogtans steeds optimisties oor die uitkoms.
+        - ons is ondanks verskeie terugslae nogtans optimisties oor die uitkoms.
       not: ondanks > hoewel @word-for-this-sense(ondanks,hoewel) / ondanks van @word-not-needed(van) / nogtans @word-for-this-sense(ondanks,nogtans)
     story.1:
       say: S Nina=nina | V wil=want | O na=to die=DEFINITE sterre=star+PLURAL | Vb kyk=watch , | L2 terwyl=whereas | S2 Leo=leo | P2 langs=next-to die=DEFINITE kaggel=fireplace | V2 wil=want bly=stay .

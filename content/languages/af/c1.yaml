@@ -17,7 +17,9 @@ emphasis:
     singling-out.1:
       say: S dit=it@single-out-with(dit_was_…_wat) | V was=be+PAST | C Nina=nina | S2 wat=RELATIVE | O2 die=DEFINITE fossiel=fossil | P2 naby=near die=DEFINITE ou=old brug=bridge | V2 gevind=find het=PAST .
       clauses: 2=in-C
-      also: S V C S2 (P2 O2 V2 / O2 V2 P2)
+      also:
+        - S V C S2 (P2 O2 V2 / O2 V2 P2)
+        - C V S S2 O2 P2 V2
       not: Nina wat > Nina wie @word-for-this-sense(wat,wie) / Nina dat @word-for-this-sense(wat,dat) / Nina @word-needed(wat)
     singling-out.2:
       say: S dit=it@single-out-with(dit_is_…_wat) | V is=be | C die=DEFINITE eenvoud=simplicity van=of hierdie=this ontwerp=design | S2 wat=RELATIVE | O2 dit=it | C2 so=so-degree mooi=beautiful:mooi | V2 maak=make .
@@ -27,10 +29,14 @@ emphasis:
     singling-out.3:
       say: S dit=it@single-out-with(dit_was_…_wat) | V was=be+PAST | C u=you:u+POLITE | S2 wat=RELATIVE | O2 my=i+OBJECT | V2 gerusgestel=reassure het=PAST | L3 toe=when-link:toe | S3 ek=i | O3 die=DEFINITE ateljee=studio | V3 wou=want+PAST toemaak=close .
       clauses: 2=in-C 3=under-2
-      also: L3 S3 O3 V3 , V S C S2 O2 V2
+      also:
+        - L3 S3 O3 V3 , V S C S2 O2 V2
+        - C V S S2 O2 V2 L3 S3 O3 V3
     singling-out.4:
       say: S dit=it@single-out-with(dit_was_…_dat) | V was=be+PAST | P in=in Tokio=tokyo | L2 dat=that-clause | S2 ons=we | T2 vir_die_eerste_keer=first-time | O2 aan=on:aan ’n=INDEFINITE groot=large projek=project | V2 saamgewerk=collaborate het=PAST .
-      also: S V P L2 S2 T2 V2 O2
+      also:
+        - S V P L2 S2 T2 V2 O2
+        - in Tokio het ons vir die eerste keer aan ’n groot projek saamgewerk.
       not: dit was in Tokio dat > daar was in Tokio dat @word-for-this-sense(dit,daar) / was in Tokio dat @word-needed(dit) / dit in Tokio was dat @verb-second
     singling-out.5:
       say: S dit=it@single-out-with(dit_is_…_wat) | V is=be | C sy=his sarkasme=sarcasm , | Cb nie=not sy=his kritiek=criticism nie=NEGATIVE , | S2 wat=RELATIVE | O2 sy=his kollegas=colleague+PLURAL | V2 aanstoot_gee=offend .
@@ -58,7 +64,9 @@ emphasis:
     leading-up.5:
       say: O2@opener-first(wat) wat=RELATIVE>what@lead-up-with(wat) | S2 u=you:u+POLITE | T2 eerste=first-adv | V2 moet=must>should doen=do , | V is=be | L3 om=LINKER | O3 elke=every toestel=appliance in=in die=DEFINITE kombuis=kitchen | V3 uit=unplug+PART te=INFINITIVE prop=unplug .
       clauses: 2=S 3=C
-      also: L3 O3 V3 , V O2 S2 T2 V2
+      also:
+        - L3 O3 V3 , V O2 S2 T2 V2
+        - wat u eerste moet doen, is om in die kombuis elke toestel uit te prop.
     story.1:
       say: T elke=every oggend=morning | V het=PAST | S meneer_Silva=mr-silva | Vb ontdek=discover | L2 dat=that-clause | S2 nog=more:nog>other ’n=INDEFINITE saailing=seedling | P2 uit=out>from sy=his tuin=garden | V2 verdwyn=disappear het=PAST .
       clauses: 2=O
@@ -106,6 +114,9 @@ whatever-happens:
         - M2 S2 O2 X2 V2 , (S V) (X (O R) / O X R) Vb Xb / S V (X (O R) / O X R) Vb Xb , M2 S2 O2 X2 V2
         - M2 S2 O2 X2 V2 , S Vb X (O R) Xb ~V
         - hoe jy my ook al vlei, ek sal jou nie my motor leen nie.
+        - M2 S2 X2 O2 V2 , (S V) (X (O R) / O X R) Vb Xb / M2 S2 O2 X2 V2 , (S V) R X O Vb Xb
+        - hoe jy my ook al vlei, sal ek jou nie my motor leen nie.
+        - ek sal jou nie my motor leen nie, hoe jy my ook al vlei.
     no-matter-how.3:
       say: T2@opener-first(hoe) hoe=how dikwels=often | S2 ons=we | X2 ook_al=no-matter:ook_al@no-matter-with(hoe_…_ook_al) | O2 die=DEFINITE balkon=balcony | V2 skoonmaak=clean-verb , | S die=DEFINITE duiwe=pigeon+PLURAL | V kom=return | T altyd=always | Vb terug=return+PART .
       also: T2 S2 (X2 O2) V2 , (S V) T Vb / S V T Vb , T2 S2 (X2 O2) V2
@@ -115,11 +126,13 @@ whatever-happens:
       also: C2 S2 X2 V2 , (S V) O Vb / S V O , C2 S2 X2 V2 , Vb
       not: dit ook_al klink > klink dit ook_al / dit klink ook_al @verb-last-in-subclause / dit ooit klink @no-matter-with(hoe_…_ook_al)
     no-matter-how.5:
-      say: C2@opener-first(hoe) hoe=how ontsaglik=daunting | S2 die=DEFINITE taak=task | X2 ook_al=no-matter:ook_al@no-matter-with(hoe_…_ook_al) | V2 [ mag=may:mag ] lyk=seem , | S hierdie=this vroue=woman+PLURAL | V sal=FUTURE | O dit=it | Vb voltooi=finish .
+      say: C2@opener-first(hoe) hoe=how intimiderend=daunting | S2 die=DEFINITE taak=task | X2 ook_al=no-matter:ook_al@no-matter-with(hoe_…_ook_al) | V2 [ mag=may:mag ] lyk=seem , | S hierdie=this vroue=woman+PLURAL | V sal=FUTURE | O dit=it | Vb voltooi=finish .
       also: S V O Vb , C2 S2 X2 V2 / S V S2 Vb , C2 O X2 V2 / C2 S2 X2 V2 , V S O Vb
     covering-every-case.1:
       say: S2@opener-first(wat) wat=what>whatever ook_al=whatever+PART@no-matter-with(wat_ook_al) | P2 by=at die=DEFINITE werk=work-noun | V2 gebeur=happen , | S jy=you | V kan=can | O my=i+OBJECT | T altyd=always | Vb in_jou_vertroue=trust-noun>confide neem=take>confide .
-      also: S2 (P2 V2) , (S V) (O T) Vb / S V (O T) Vb , S2 (P2 V2)
+      also:
+        - S2 (P2 V2) , (S V) (O T) Vb / S V (O T) Vb , S2 (P2 V2)
+        - wat by die werk ook al gebeur, jy kan my altyd in jou vertroue neem.
       not: wat ook_al > wat ooit / ook_al wat / enigiets @no-matter-with(wat_ook_al)
     covering-every-case.2:
       say: S2@opener-first(wie) wie=who>whoever ook_al=whoever+PART@no-matter-with(wie_ook_al) | O2 hierdie=this vernuftige=ingenious meganisme=mechanism | V2 ontwerp=design-verb het=PAST , | V het=PAST | O baie=much | M van=of>about horlosies=clock+PLURAL | Vb geweet=know .
@@ -183,19 +196,24 @@ hindsight:
         - as jy beter skoene gedra het, het jy nie nou blase gehad nie.
       not: gehad het nie > het gehad nie @word-before-word(gehad,het) / gehad het @negation-with(nie_…_nie) / gehê het nie @form-of-word(hê,gehad)
     another-present.3:
-      say: S hy=he | V sou=CONDITIONAL@mixed-condition | T vandag=today | C ’n=INDEFINITE skrynwerker=carpenter | Vb gewees=be het=PAST | L2 as=if | S2 hy=he | O2 sy=his vakleerlingskap=apprenticeship | V2 voltooi=finish het=PAST .
-      also: L2 S2 O2 V2 , V S T C Vb / T V S C Vb L2 S2 O2 V2
+      say: S hy=he | V sou=CONDITIONAL@mixed-condition | T vandag=today | C [ ’n=INDEFINITE ] skrynwerker=carpenter | Vb gewees=be het=PAST | L2 as=if | S2 hy=he | O2 sy=his vakleerlingskap=apprenticeship | V2 voltooi=finish het=PAST .
+      also:
+        - L2 S2 O2 V2 , V S T C Vb / T V S C Vb L2 S2 O2 V2
+        - hy was vandag ’n skrynwerker as hy sy vakleerlingskap voltooi het.
+        - as hy sy vakleerlingskap voltooi het, was hy vandag ’n skrynwerker.
       not: gewees het > het gewees @word-before-word(gewees,het) / gewees is @auxiliary-forms-tense(het,PAST) / was het @form-of-word(wees,gewees)
     another-present.4:
       say: L2 as=if | S2 hulle=they | X2 nie=not | O2 hulle=their erfenis=inheritance | V2 verkwis=squander het=PAST | X2b nie=NEGATIVE , | V sou=CONDITIONAL@mixed-condition | S hulle=they | T steeds=still:steeds | O die=DEFINITE boord=orchard | Vb besit=own-verb [ het=PAST ] .
       also: L2 S2 (X2 O2) V2 X2b , V S (T O) Vb / S V (T O) Vb L2 S2 (X2 O2) V2 X2b
     another-present.5:
-      say: V sou=CONDITIONAL@mixed-condition | S Sara=sara | T vandag=today | C ’n=INDEFINITE dokter=doctor | Vb gewees=be het=PAST | L2 as=if | S2 haar=her ouers=parent+PLURAL | X2 nie=not | O2 soveel=so-degree+much:soveel | V2 opgeoffer=sacrifice-verb het=PAST | X2b nie=NEGATIVE ?
+      say: V sou=CONDITIONAL@mixed-condition | S Sara=sara | T vandag=today | C [ ’n=INDEFINITE ] dokter=doctor | Vb gewees=be het=PAST | L2 as=if | S2 haar=her ouers=parent+PLURAL | X2 nie=not | O2 soveel=so-degree+much:soveel | V2 opgeoffer=sacrifice-verb het=PAST | X2b nie=NEGATIVE ?
       also: L2 S2 X2 O2 V2 X2b , V S T C Vb
     deducing-the-past.1:
       say: S iemand=someone | V moes=must+PAST>must-deduction@past-deduction-with(moes_…_het) | O die=DEFINITE koek=cake | Vb geëet=eat het=PAST , | L2 want=because:want | X2 daar=PLACEHOLDER | V2 is=exist | P2 oral=everywhere | S2 krummels=crumb+PLURAL .
       clauses: 2=main
-      also: S V O Vb , L2 (X2 V2 S2 P2 / P2 V2 X2 S2)
+      also:
+        - S V O Vb , L2 (X2 V2 S2 P2 / P2 V2 X2 S2)
+        - S V O Vb , L2 (P2 V2 S2 / S2 V2 P2) ~X2
       not: geëet het > het geëet @word-before-word(geëet,het) / geëet hê / te geëet het @past-deduction-with(moes_…_het)
     deducing-the-past.2:
       say: S jou=your paspoort=passport | V kon=can+PAST@past-deduction-with(kon_nie_…_het_nie) | X nie=not | Vb verval=expire het=PAST | Xb nie=NEGATIVE , | L2 want=because:want | S2 jy=you | V2 het=PAST | O2 dit=it | T2 maar=only:maar verlede=last-previous jaar=year | V2b hernu=renew .
@@ -254,7 +272,9 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 nadat=after:nadat@after-with(nadat) | S2 sy=she | O2 elke=every bladsy=page van=of die=DEFINITE kontrak=contract | V2 noukeurig=carefully:noukeurig>scrutinize bestudeer=study:bestudeer>scrutinize het=PAST , | V het=PAST | S mevrou_Novak=ms-novak | O dit=it | T uiteindelik=finally | Vb onderteken=sign .
-      also: L2 S O2 V2 , V S2 O T Vb / (S V O T / T V S O) Vb L2 S2 O2 V2
+      also:
+        - L2 S O2 V2 , V S2 O T Vb / (S V O T / T V S O) Vb L2 S2 O2 V2
+        - S V O , L2 S2 O2 V2 , T Vb / S V , L2 S2 O2 V2 , O T Vb
       not: nadat sy > nadat @word-needed(sy) / daarna sy @word-for-this-sense(nadat,daarna) / nadat haar @word-for-this-sense(sy,haar)
     act-after-act.2:
       say: L2 omdat=because@reason-with(omdat) | S2 ek=i | P2 in=in Kanada=canada | V2 grootgeword=grow-up het=PAST , | V is=be | S ek=i | C gewoond=accustomed | M aan=to:aan lang=long , koue=cold winters=winter+PLURAL .
@@ -271,10 +291,14 @@ saying-it-briefly:
       not: hulle genoeg monsters versamel het > hulle het genoeg monsters versamel @verb-last-after(nadat) / genoeg monsters versamel het @word-needed(hulle) / hulle genoeg monsters versamel hê @auxiliary-forms-tense(het,PAST)
     act-after-act.5:
       say: L2 omdat=because@reason-with(omdat) | S2 hy=he | T2 [ al=already ] een_keer=once | V2 verkul=cheat-swindle is=PASSIVE+PAST , | V is=be | S Tom=tom | T nou=now | C lugtig=wary | M vir=for>of buitengewoon=unusually goedkoop=cheap aanbiedinge=offer-noun:aanbieding+PLURAL .
-      also: L2 S T2 V2 , V S2 T C M / (S V T / T V S) C M L2 S2 T2 V2
+      also:
+        - L2 S T2 V2 , V S2 T C M / (S V T / T V S) C M L2 S2 T2 V2
+        - (L2 S2 T2 V2 , V S / L2 S T2 V2 , V S2) T M C
     accompanying-circumstance.1:
       say: S Leo=leo | V het=PAST | M met=with@accompanying-with(met) sy=his kaartjie=ticket styf=clutch:styf in=in een=one hand=hand | P langs=along die=DEFINITE perron=platform | Vb gehardloop=run .
-      also: S V (P Vb) , M / M V S (P Vb)
+      also:
+        - S V (P Vb) , M / M V S (P Vb)
+        - S V P M Vb
       not: met sy kaartjie > terwyl sy kaartjie / hou sy kaartjie @accompanying-with(met) / met hom kaartjie @word-for-this-sense(sy,hom)
     accompanying-circumstance.2:
       say: S ons=we | V het=PAST | O vir=for die=DEFINITE laaste=last bus=bus | Vb gewag=wait , | M [ met=with@accompanying-with(met) ] ons=our vingers=finger+PLURAL gevoelloos=numb van=of>because-of [ die=DEFINITE ] koue=cold-noun .
@@ -330,10 +354,13 @@ reports:
   sentences:
     naming-an-action.1:
       say: S die=DEFINITE restourasie=restoration@action-as-noun-with(-asie) van=of die=DEFINITE ou=old brug=bridge | V sal=FUTURE | T minstens=at-least twee=two jaar=year | Vb duur=take-time .
+      also: die ou brug se restourasie sal minstens twee jaar duur.
       not: restourasie van > gerestoureer van @form-of-word(restoureer,restourasie) / restourasie @word-needed(van) / restourasie se @word-for-this-sense(van,se)
     naming-an-action.2:
       say: S die=DEFINITE sloping=demolition@action-as-noun-with(-ing) van=of die=DEFINITE teater=theater | V het=PAST | O ’n=INDEFINITE vlaag=wave:vlaag klagtes=complaint+PLURAL | M van=from plaaslike=local inwoners=resident+PLURAL | Vb ontlok=provoke .
-      also: S V O Vb M
+      also:
+        - S V O Vb M
+        - S V M O Vb
       not: sloping van > slopende van / gesloop van @form-of-word(sloop,sloping) / sloping @word-needed(van)
     naming-an-action.3:
       say: S gereelde=regular inspeksie=inspection@form-of-word(inspekteer,inspeksie) van=of [ die=DEFINITE ] toerusting=equipment | V verminder=reduce | O die=DEFINITE waarskynlikheid=likelihood van=of ’n=INDEFINITE ongeluk=accident | M aansienlik=substantially .
@@ -406,7 +433,9 @@ careful-claims:
       not: is geneig om > geneig om @word-needed(is) / is neiging om / is geneig dat @tendency-with(geneig_om_te)
     tendencies-and-appearances.2:
       say: S die=DEFINITE nuwe=new medisyne=medicine | V verlig=alleviate | X blykbaar=seem:blykbaar@seeming-with(blykbaar) | O pyn=pain | L2 sonder=without om=LINKER | O2 ernstige=serious newe-effekte=side-effect+PLURAL | V2 te=INFINITIVE veroorsaak=cause .
-      also: (X V S O / S V O X) L2 O2 V2
+      also:
+        - (X V S O / S V O X) L2 O2 V2
+        - L2 O2 V2 , V S (X O)
     tendencies-and-appearances.3:
       say: S ek=i | V is=be>tend | C geneig=tend@tendency-with(geneig_om_te) | L2 om=LINKER | O2 [ op=on ] my=my intuïsie=intuition | V2 te=INFINITIVE vertrou=trust | L3 wanneer=when-link | S3 ek=i | M3 vinnig=quickly | V3 moet=must besluit=decide .
       also: L3 S3 M3 V3 , V S C L2 O2 V2
@@ -483,7 +512,9 @@ negotiating:
       not: dat u die waterpype regmaak > dat u regmaak die waterpype @verb-last-after(dat) / wat u die waterpype regmaak @word-for-this-sense(dat,wat) / om u die waterpype regmaak @word-for-this-sense(dat,om)
     setting-terms.2:
       say: S ek=i | V sal=FUTURE | O skofte=shift+PLURAL | M met=with jou=you+OBJECT | Vb ruil=swap , | L2 mits=provided-that@provided-with(mits) | S2 jy=you | T2 vooraf=beforehand | R2 [ vir=to:vir ] die=DEFINITE bestuurder=manager | V2 sê=say>tell .
-      also: S V ((O M) Vb / O Vb M) , L2 S2 (T2 R2) V2 / L2 S2 (T2 R2) V2 , V S ((O M) Vb / O Vb M)
+      also:
+        - S V ((O M) Vb / O Vb M) , L2 S2 (T2 R2) V2 / L2 S2 (T2 R2) V2 , V S ((O M) Vb / O Vb M)
+        - S Vb (O M) , L2 S2 (T2 R2) V2 / L2 S2 (T2 R2) V2 , Vb S (O M) ~V
     setting-terms.3:
       say: S besoekers=visitor+PLURAL | V mag=may-allowed | O die=DEFINITE laboratorium=laboratory | Vb binnegaan=enter | L2 op_voorwaarde=on-condition-that@provided-with(op_voorwaarde_dat) dat=that-clause | S2 hulle=they | O2 die=DEFINITE veiligheidsreëls=safety+rule+PLURAL | V2 nakom=comply .
       also: L2 S2 O2 V2 , V S O Vb / L2 S O2 V2 , V S2 O Vb / S V , L2 S2 O2 V2 , O Vb
@@ -493,7 +524,9 @@ negotiating:
       also: S V O Vb R L2 S2 C2 V2 / L2 S2 C2 V2 , V S O (R Vb)
     setting-terms.5:
       say: S die=DEFINITE bank=bank | V sal=FUTURE | O die=DEFINITE projek=project | Vb finansier=finance-verb , | L2 mits=provided-that@provided-with(mits) | S2 ’n=INDEFINITE ervare=experienced ingenieur=engineer | O2 [ daaroor=over:daaroor+it ] | V2 toesig_hou=oversee .
-      also: L2 S2 (O2 V2) , V S O Vb / S V O Vb , L2 S2 V2 O2
+      also:
+        - L2 S2 (O2 V2) , V S O Vb / S V O Vb , L2 S2 V2 O2
+        - S Vb O , L2 S2 O2 V2 ~V
       not: ’n ervare ingenieur daaroor toesig_hou > ’n ervare ingenieur hou_toesig daaroor / toesig_hou ’n ervare ingenieur daaroor @verb-last-after(mits) / ’n ervare ingenieur daaroor te toesig_hou @word-not-needed(te)
     taking-precautions.1:
       say: V hou=keep+IMPERATIVE | O ’n=INDEFINITE kopie=copy van=of die=DEFINITE ooreenkoms=agreement | L2 ingeval=in-case@in-case-with(ingeval) | S2 die=DEFINITE kontrakteur=contractor | V2 van_plan=plan>change-mind verander=change>change-mind .
@@ -510,7 +543,11 @@ negotiating:
     taking-precautions.4:
       say: S jy=you | V moet=must | P by=at hierdie=this mark=market | Vb kibbel=haggle , | L2 anders=otherwise@otherwise-with(anders) | V2 betaal=pay | S2 jy=you | O2 twee_keer=twice soveel=as+much:soveel .
       clauses: 2=main
-      also: (P V S Vb / S V Vb P) , L2 V2 S2 O2
+      also:
+        - (P V S Vb / S V Vb P) , L2 V2 S2 O2
+        - tensy jy by hierdie mark kibbel, betaal jy twee keer soveel.
+        - jy betaal twee keer soveel by hierdie mark, tensy jy kibbel.
+        - by hierdie mark betaal jy twee keer soveel, tensy jy kibbel.
       not: anders betaal jy > anders jy betaal @linker-takes-first-place(anders) / tensy betaal jy @word-for-this-sense(anders,tensy) / ander betaal jy @word-for-this-sense(anders,ander)
     taking-precautions.5:
       say: V formuleer=formulate+IMPERATIVE | X [ asseblief=please ] | O u=your:u+POLITE vereistes=requirement+PLURAL | M duidelik=clearly , | L2 anders=otherwise@otherwise-with(anders) | V2 sal=FUTURE | X2 daar=PLACEHOLDER | T2 uit_die_staanspoor=from+outset:staanspoor | S2 misverstande=misunderstanding+PLURAL | V2b wees=exist .
@@ -638,6 +675,7 @@ likeness:
       not: ek iets onsensitiefs gesê het > ek het iets onsensitiefs gesê / het ek iets onsensitiefs gesê @verb-last-after(asof) / ek iets onsensitiewe gesê het @adjective-ending-after(iets)
     imagined-likeness.4:
       say: S die=DEFINITE ou=old wasmasjien=washing-machine | V dreun=rumble | L2 asof=as-if@as-if-with(asof) | S2 ’n=INDEFINITE trein=train | P2 deur=through die=DEFINITE kombuis=kitchen | V2 ry=drive:ry>pass .
+      also: S V L2 S2 V2 P2
       not: ’n trein deur die kombuis ry > ry ’n trein deur die kombuis / deur die kombuis ry ’n trein @verb-last-after(asof) / ’n trein deur die kombuis was ry @word-not-needed(was)
     imagined-likeness.5:
       say: S ons=we | V gebruik=use | O water=water | L2 asof=as-if@as-if-with(asof) | S2 ons=our planeet=planet se=POSSESSIVE hulpbronne=resource+PLURAL | C2 onbeperk=limitless | V2 is=be .
@@ -647,7 +685,9 @@ likeness:
       not: so het ’n skrywer geduld nodig > so ’n skrywer het geduld nodig / so ’n skrywer geduld nodig het @linker-takes-first-place(so) / so het ’n skrywer nodig geduld @object-between-verbs
     drawing-a-parallel.2:
       say: L2 [ net=exactly:net>just-as ] soos=just-as@just-as-with(net_soos) | S2 ’n=INDEFINITE liedjie=song | O2 herinneringe=memory-recollection+PLURAL | V2 kan=can oproep=evoke , | L@correlative-opens-main(so) [ so=thus ] | V kan=can | S ’n=INDEFINITE bekende=familiar reuk=smell-noun | X ook=also .
-      also: ’n bekende reuk kan ook herinneringe oproep, net soos ’n liedjie kan.
+      also:
+        - ’n bekende reuk kan ook herinneringe oproep, net soos ’n liedjie kan.
+        - L2 S2 O2 V2 , L V X S
       not: herinneringe kan oproep > kan oproep herinneringe @verb-last-after(soos) / herinneringe kan roep op / herinneringe kan te oproep @plain-verb-with(kan)
     drawing-a-parallel.3:
       say: L2 [ net=exactly:net>just-as ] soos=just-as@just-as-with(net_soos) | S2 parasiete=parasite+PLURAL | O2 ’n=INDEFINITE boom=tree | V2 verswak=weaken , | L@correlative-opens-main(so) [ so=thus ] | V verswak=weaken | S bedrog=deceit | O ’n=INDEFINITE vriendskap=friendship .
@@ -658,7 +698,9 @@ likeness:
       also: S V M Vb , L2 S2 (M2 V2) / L2 S2 (M2 V2) , L V S (M Vb)
     drawing-a-parallel.5:
       say: S kinders=child+PLURAL | V maak=rely | O op=on hulle=their ouers=parent+PLURAL | Vb staat=rely+PART | M vir=for gerusstelling=reassurance , | L2 [ net=exactly:net>just-as ] soos=just-as@just-as-with(net_soos) | S2 plante=plant+PLURAL | O2 op=on lig=light | V2 staatmaak=rely .
-      also: S V ((O Vb) M / M O Vb) , L2 S2 (O2 V2) / L2 S2 (O2 V2) , V S ((O Vb) M / M O Vb)
+      also:
+        - S V ((O Vb) M / M O Vb) , L2 S2 (O2 V2) / L2 S2 (O2 V2) , V S ((O Vb) M / M O Vb)
+        - S V O M Vb , L2 S2 (O2 V2)
     story.1:
       say: S Tom=tom se=POSSESSIVE nuwe=new vakleerling=apprentice | V het=PAST | O na=to>at haar=her verbrande=burn sous=sauce | Vb gestaar=stare | L2 asof=as-if | S2 die=DEFINITE wêreld=world | V2 vergaan=end-verb:vergaan het=PAST .
     story.2:

@@ -43,7 +43,9 @@ understatement:
     dry-irony.1:
       say: L2 om=LINKER | O2 drie=three sambrele=umbrella+PLURAL | T2 in=in een=one week=week | V2 te=INFINITIVE verloor=lose , | V is=be | X kwalik=hardly-ironic@understatement-with(kwalik) | C [ ’n=INDEFINITE ] bewys=proof van=of ’n=INDEFINITE onfeilbare=infallible geheue=memory .
       clauses: 2=S
-      also: L2 T2 O2 V2 , V X C
+      also:
+        - L2 T2 O2 V2 , V X C
+        - L2 O2 V2 T2 , V X C
       not: is kwalik > kwalik is @verb-first-after-clause / is hard @word-for-this-sense(kwalik,hard) / is kwalike @word-never-changes(kwalik)
     dry-irony.2:
       say: S ons=our hotel=hotel tussen=between die=DEFINITE lughawe=airport en=and [ die=DEFINITE ] snelweg=highway | V was=be+PAST | C allesbehalwe=anything-but@understatement-with(allesbehalwe) rustig=tranquil .
@@ -118,15 +120,20 @@ speeches:
         - V S X L2 S2 C2 V2 M2
         - V S X S2 V2 C2 M2 ~L2
     balanced-opposites.1:
-      say: S vertroue=trust-noun | V word=PASSIVE | T oor=over>during baie=many jare=year+PLURAL | Vb opgebou=build:opbou , | L2 maar=but@parallel-halves | S2 [ dit=it ] | V2 gaan=go>lose | T2 binne=within>in sekondes=second-time+PLURAL | V2b verlore=lose .
+      say: S vertroue=trust-noun | V word=PASSIVE | T oor=over>during baie=many jare=year+PLURAL | Vb opgebou=build:opbou , | L2 maar=but@parallel-halves | S2 dit=it | V2 gaan=go>lose | T2 binne=within>in sekondes=second-time+PLURAL | V2b verlore=lose .
       clauses: 2=main
-      also: (S V T Vb / T V S Vb / S V Vb T) , L2 S2 V2 (T2 V2b)
+      also:
+        - (S V T Vb / T V S Vb / S V Vb T) , L2 S2 V2 (T2 V2b)
+        - (S V T Vb / T V S Vb / S V Vb T) , L2 T2 V2 S2 V2b
+        - S V (T Vb) , L2 V2 (T2 V2b) ~S2
       not: maar dit gaan > maar gaan dit @linker-between-clauses / dit maar gaan @linker-first / maar dat dit gaan @word-not-needed(dat)
     balanced-opposites.2:
       say: S roem=fame | V is=be | C luidrugtig=loud:luidrugtig en=and verganklik=ephemeral , | L2 terwyl=whereas@parallel-halves | S2 egte=genuine vriendskap=friendship | C2 stil=quiet en=and blywend=lasting | V2 is=be .
       also:
         - L2 S2 C2 V2 , V S C / L2 S C V , V2 S2 C2 / S2 V2 C2 , L2 S C V
         - roem is verganklik en luidrugtig, terwyl egte vriendskap blywend en stil is.
+        - roem is verganklik en luidrugtig, terwyl egte vriendskap stil en blywend is.
+        - roem is luidrugtig en verganklik, terwyl egte vriendskap blywend en stil is.
       not: stil en blywend is > is stil en blywend @verb-last-after(terwyl) / stil en blywende is @word-never-changes(blywend) / stil en blywend wees @form-of-word(wees,is)
     balanced-opposites.3:
       say: S ons=we | V het=PAST | X nie=not | Vb gekom=come | L2 om=so-that:om | O2 die=DEFINITE verlede=past-noun | V2 te=INFINITIVE betreur=lament | Xb nie=NEGATIVE , | L3 maar=but-rather:maar@parallel-halves om=so-that:om | O3 vir=for die=DEFINITE toekoms=future | V3 voor=prepare+PART te=INFINITIVE berei=prepare .
@@ -206,6 +213,7 @@ contracts:
       also:
         - S V T Vb , V2 S2 V2b L3 O3 V3
         - V2 S2 V2b L3 O3 V3 , Vb S T ~V
+        - S Vb T , V2 S2 V2b L3 O3 V3 ~V
       not: sou enige party > behoort enige party @remote-condition-with(sou) / enige party sou @verb-first-in-condition / dat sou enige party @word-not-needed(dat)
     remote-condition.2:
       say: V2@verb-first-in-condition sou=CONDITIONAL>if@remote-condition-with(sou) | S2 u=you:u+POLITE | V2b versuim=fail-to | L3 om=LINKER | O3 die=DEFINITE lening=loan | T3 betyds=on-time | V3 terug=repay+PART te=INFINITIVE betaal=repay , | V sal=FUTURE | S bykomende=additional rente=interest-money | Vb oploop=accrue .
@@ -219,8 +227,23 @@ contracts:
       say: V2@verb-first-in-condition sou=CONDITIONAL>if@remote-condition-with(sou) | X2 [ daar=PLACEHOLDER ] | S2 [ enige=any ] twyfel=doubt-noun | M2 oor=about die=DEFINITE skildery=painting se=POSSESSIVE egtheid=authenticity | V2b ontstaan=arise , | V sal=FUTURE | S ons=we | O die=DEFINITE volle=full>whole prys=price | Vb terugbetaal=refund-verb .
       also: V2 X2 S2 V2b M2 , V S O Vb / S V O Vb , V2 X2 S2 (M2 V2b)
     remote-condition.5:
-      say: L2 indien=if:indien@remote-condition-with(indien_…_sou) | S2 die=DEFINITE kopers=buyer+PLURAL | O2 [ hulle=REFLEXIVE ] | M2 aan=from:aan die=DEFINITE transaksie=sale:transaksie | V2 [ sou=CONDITIONAL ] onttrek=withdraw , | V sou=CONDITIONAL | S hulle=they | O hul=their:hul deposito=deposit | M onherroeplik=irrevocably | Vb verbeur=forfeit .
-      also: L2 S2 O2 (M2 V2) , V S (O M) Vb / S2 V (O M) Vb L2 S O2 (M2 V2)
+      say: L2 indien=if:indien@remote-condition-with(indien_…_sou) | S2 die=DEFINITE kopers=buyer+PLURAL | O2 hulle=REFLEXIVE | M2 aan=from:aan die=DEFINITE transaksie=sale:transaksie | V2 sou=CONDITIONAL onttrek=withdraw , | V sou=CONDITIONAL | S hulle=they | O hul=their:hul deposito=deposit | M onherroeplik=irrevocably | Vb verbeur=forfeit .
+      also:
+        - L2 S2 O2 (M2 V2) , V S (O M) Vb / S2 V (O M) Vb L2 S O2 (M2 V2)
+        - L2 S2 (M2 V2) , V S (O M) Vb / S2 V (O M) Vb L2 S (M2 V2) ~O2
+        - indien die kopers hulle aan die transaksie onttrek, sou hulle hul deposito onherroeplik verbeur.
+        - indien die kopers hulle aan die transaksie onttrek, sou hulle onherroeplik hul deposito verbeur.
+        - indien die kopers hulle onttrek aan die transaksie, sou hulle hul deposito onherroeplik verbeur.
+        - indien die kopers aan die transaksie onttrek, sou hulle hul deposito onherroeplik verbeur.
+        - indien die kopers aan die transaksie onttrek, sou hulle hulle deposito onherroeplik verbeur.
+        - indien die kopers aan die transaksie sou onttrek, sou hulle hulle deposito onherroeplik verbeur.
+        - indien die kopers hul aan die transaksie sou onttrek, sou hulle hulle deposito onherroeplik verbeur.
+        - indien die kopers hul aan die transaksie onttrek, sou hulle hulle deposito onherroeplik verbeur.
+        - die kopers sou hul deposito onherroeplik verbeur indien hulle hulle aan die transaksie onttrek.
+        - die kopers sou hul deposito onherroeplik verbeur indien hulle aan die transaksie onttrek.
+        - die kopers sou hulle deposito onherroeplik verbeur indien hulle hul aan die transaksie sou onttrek.
+        - sou die kopers hulle aan die transaksie onttrek, sou hulle hul deposito onherroeplik verbeur.
+        - sou die kopers aan die transaksie onttrek, sou hulle hul deposito onherroeplik verbeur.
       not: onttrek , sou hulle > onttrek , hulle sou @verb-first-after-clause / te onttrek , sou hulle @plain-verb-with(sou) / onttrek , toe sou hulle @word-not-needed(toe)
     story.1:
       say: L2 voordat=before:voordat | S2 hy=he | O2 sy=his kat=cat | P2 by=at>with Mia=mia | V2 gelos=leave-behind het=PAST , | V het=PAST | S meneer_Silva=mr-silva | O ’n=INDEFINITE breedvoerige=detailed kontrak=contract | R aan=to:aan haar=she+OBJECT | Vb oorhandig=hand-verb .
@@ -300,7 +323,9 @@ research:
     denying-an-inference.5:
       say: S ’n_mens=one-general | V kan=can | X nie=not | M uit=out>from sulke=such karige=meager bewyse=evidence | Vb aflei=conclude@deny-inference-with(kan_nie_aflei_dat) | L2 dat=that-clause | S2 hierdie=this voedselbymiddel=food-additive | C2 onskadelik=harmless | V2 is=be | Xb nie=NEGATIVE .
       clauses: 2=O
-      also: (M V S X Vb / S V M X Vb / S V X Vb M) L2 S2 C2 V2 Xb / S V X M Vb Xb L2 S2 C2 V2
+      also:
+        - (M V S X Vb / S V M X Vb / S V X Vb M) L2 S2 C2 V2 Xb / S V X M Vb Xb L2 S2 C2 V2
+        - S V X M Vb S2 V2 C2 Xb ~L2
     story.1:
       say: S Nina=nina | V het=PAST | Vb gemeet=measure | M2 in=in>to watter=which mate=extent | S2 kleur=color | O2 die=DEFINITE gedrag=behavior van=of bye=bee+PLURAL | V2 beïnvloed=influence-verb .
       clauses: 2=O
@@ -344,10 +369,12 @@ diplomacy:
     softened-disagreement.2:
       say: S ek=i | V verstaan=understand | O jou=your frustrasie=frustration , | L2 maar=but | S2 ek=i | V2 is=be | X2 nie=not | C2 seker=certain@soften-with(nie_seker_nie) | L3 dat=that-clause | S3 hy=he | M3 uit=out>because-of kwaadwilligheid=malice | V3 opgetree=act het=PAST | X2b nie=NEGATIVE .
       clauses: 2=main 3=O2
-      also: S V O , L2 S2 V2 X2 C2 (L3-S3-(M3 V3) X2b)
+      also:
+        - S V O , L2 S2 V2 X2 C2 (L3-S3-(M3 V3) X2b)
+        - ek verstaan jou frustrasie, maar ek is nie seker hy het uit kwaadwilligheid opgetree nie.
       not: opgetree het nie > opgetree het @negation-with(nie_…_nie) / het opgetree nie @word-before-word(opgetree,het) / opgetree nie het @negation-last
     softened-disagreement.3:
-      say: S jy=you | V is=be | X heel_moontlik=quite-possibly@soften-with(heel_moontlik) | C reg=right-person , | L2 maar=but | V2 sou=CONDITIONAL | S2 ’n=INDEFINITE meer=more versoenende=conciliatory toon=tone | O2 ons=we | X2 nie=not | M2 meer=more | V2b help=help | X2b nie=NEGATIVE ?
+      say: S jy=you | V is=be | X heel_moontlik=quite-possibly@soften-with(heel_moontlik) | C reg=right-person , | L2 maar=but | V2 sou=CONDITIONAL | S2 ’n=INDEFINITE meer=more versoenende=conciliatory toon=tone | O2 ons=we | X2 nie=not | M2 beter=well+COMPARATIVE>more | V2b help=help | X2b nie=NEGATIVE ?
       clauses: 2=main
       also: (S V X / X V S) C , L2 V2 (S2 (O2 X2) / X2 S2 O2) M2 V2b X2b
     softened-disagreement.4:
@@ -423,7 +450,9 @@ literature:
       not: geglinster > glinster / glinsterend / geglinsterde @form-of-word(glinster,geglinster)
     setting-a-scene.2:
       say: P aan=at:aan die=DEFINITE einde=end van=of die=DEFINITE boord=orchard | V het=PAST@past-with(het) | S ’n=INDEFINITE sober=austere huis=house | M met=with ’n=INDEFINITE lendelam=rickety houttrap=wooden+staircase | Vb gestaan=stand .
-      also: P V S Vb M / S M V (P Vb)
+      also:
+        - P V S Vb M / S M V (P Vb)
+        - aan die einde van die boord was ’n sober huis met ’n lendelam houttrap.
       not: het ’n sober huis > ’n sober huis het @subject-after-verb-second / was ’n sober huis @auxiliary-forms-tense(het,PAST) / ’n sober huis @word-needed(het)
     setting-a-scene.3:
       say: P buite=outside-adv | V het=PAST | S ’n=INDEFINITE stormwind=gale | Vb gewaai=blow , | L2 terwyl=while@whereas-with(terwyl) | S2 die=DEFINITE reisigers=traveler+PLURAL | P2 binne=inside-adv | P2b om=around:om ’n=INDEFINITE flikkerende=flicker+PARTICIPLE kers=candle | V2 saamgedrom=huddle het=PAST .
@@ -751,10 +780,13 @@ the-last-word:
       also:
         - S V Vb S2 V2 C2 , L3 S3 V3 X3 O3 X3b ~L2
         - S V Vb L2 S2 C2 V2 , L3 S3 V3 O3 X3 ~X3b
+        - S V Vb S2 V2 C2 , L3 S3 V3 O3 X3 ~L2 ~X3b
     conceding-then-returning.5:
       say: X natuurlik=of-course@concede-return-with(natuurlik,maar) | V het=PAST | S ons=we | O [ ons=our ] bedenkinge=qualm+PLURAL | Vb gehad=have , | L2 maar=but | S2 die=DEFINITE feit=fact | V2 bly=remain [ staan=stand ] | L3 dat=that-clause | S3 die=DEFINITE plan=plan | V3 geslaag=succeed het=PAST .
       clauses: 2=main 3=in-S2
-      also: S V X O Vb , L2 S2 V2 L3 S3 V3
+      also:
+        - S V X O Vb , L2 S2 V2 L3 S3 V3
+        - natuurlik het ons ons bedenkinge gehad, maar die feit bly staan, die plan het geslaag.
     all-the-more.1:
       say: S haar=her sukses=success | V is=be | C des_te=all-the-more@all-the-more-with(des_te) merkwaardiger=remarkable+COMPARATIVE | L2 omdat=because | S2 sy=she | O2 niemand=nobody | V2 gehad=have het=PAST | L3 om=LINKER | V3 na=emulate+PART te=INFINITIVE volg=emulate | X2 nie=NEGATIVE .
       clauses: 3=in-O2

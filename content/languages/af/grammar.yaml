@@ -122,12 +122,12 @@ notes:
   subject-after-verb-in-question: In ’n vraag kom die onderwerp ná die werkwoord, of ná die hulpwerkwoord as daar een is.
   subject-before-complement: Noem eers die persoon of ding, en sê dan wat of hoe dit is.
   subject-after-complement: Die beskrywing kom eerste, en die persoon of ding wat beskryf word, volg daarna.
-  new-subject-last: ’n Onderwerp wat vir die hoorder nuus is, word vir laaste gebêre.
+  new-subject-last: ’n Onderwerp wat vir die hoorder nuus is, word vir laaste gehou.
   existing-thing-after-verb: Om te sê dat daar iets is, kondig jy dit met die werkwoord aan en noem dan die ding.
   placeholder-subject: $1 vul die onderwerp se plek langs die werkwoord, maar verwys self na niks nie.
   verb-after-subject: "Die werkwoord volg op die onderwerp: sê wie of wat, en dan wat hulle doen of is."
   verb-second: In ’n hoofsin staan die werkwoord in die tweede plek, ongeag watter sinsdeel eerste kom.
-  verb-last: Die werkwoord sluit sy sin af. Wie, wat, waar en wanneer kom almal voor dit.
+  verb-last: Die werkwoord sluit sy sin af. Wie, wat, waar en wanneer kom almal daarvoor.
   verb-last-after: Ná $1 skuif die werkwoord na die einde van die bysin.
   verb-last-in-subclause: In ’n bysin gaan die werkwoord na die einde toe.
   verb-first: "Die sin begin gewoonlik met die werkwoord: eers wat gebeur, dan wie betrokke is."
@@ -179,7 +179,7 @@ notes:
   subject-after-topic: Die tema gee die raamwerk, en die onderwerp noem dan wie of wat daarbinne ter sake is.
   focus-before-verb: Die nuwe of belangrikste inligting staan direk voor die werkwoord.
   verb-after-focus: Die werkwoord kom direk ná die woorde wat die hoofklem dra.
-  focus-last: Wat reeds bekend is, kom vroeg, en die nuwe of belangrike deel word vir laaste gebêre.
+  focus-last: Wat reeds bekend is, kom vroeg, en die nuwe of belangrike deel word vir laaste gehou.
   emphasis-first: ’n Sinsdeel wat vorentoe geskuif word, kry nadruk of word teenoor iets anders gestel.
   experiencer-first: Die persoon wat iets voel, nodig het of besit, kom eerste, al is dit nie die grammatikale onderwerp nie.
   experiencer-before-verb: Die betrokke persoon word genoem voor die woord vir wat hy of sy voel, nodig het of besit.
@@ -226,14 +226,14 @@ notes:
   negation-before-denied: Die ontkenningswoord staan direk voor die deel wat ontken word.
   negation-after-denied: Noem eers die ding of eienskap, en ontken dit dan met die ontkenningswoord.
   negation-first: Die ontkenningswoord staan voor in die sin en ontken wat volg.
-  negation-last: Die ontkenningswoord kom aan die einde en ontken wat voor dit gesê is.
+  negation-last: Die ontkenningswoord kom aan die einde en ontken wat daarvoor gesê is.
   verb-after-negation: Die ontkenningswoord loop voor, en die werkwoord wat ontken word, volg daarna.
   adverb-before-verb: ’n Kort woord wat die stelling beperk of kleur, kom voor die handeling of beskrywing.
   adverb-after-verb: ’n Kort woord wat die stelling beperk of kleur, volg op die werkwoord wat die tyd aandui.
   comment-first: ’n Woord wat die spreker se mening oor die hele stelling gee, kan heel voor staan.
   particle-first: $1 staan voor in die sin en dui aan watter soort boodskap kom.
   particle-second: $1 kan nie ’n sin begin nie. Dit volg op die eerste woord of sinsdeel.
-  particle-last: $1 kom aan die einde en kleur alles wat voor dit gesê is.
+  particle-last: $1 kom aan die einde en kleur alles wat daarvoor gesê is.
   particle-before-focus: $1 staan direk voor die woorde wat dit uitsonder. As jy dit skuif, verander die betekenis.
   particle-after-focus: $1 staan direk ná die woorde wat dit uitsonder. As jy dit skuif, verander die betekenis.
   marker-before-verb: $1 kom voor die werkwoord om te wys wanneer die handeling plaasvind of hoe ver dit gevorder het.
@@ -286,7 +286,7 @@ notes:
   partitive-amount: $1 dui ’n onbepaalde hoeveelheid van iets aan, en nie die geheel nie.
   article-agrees: Die lidwoord verander van vorm om by sy naamwoord te pas.
   adjective-agrees: ’n Beskrywende woord verander van vorm om te pas by die persoon of ding wat dit beskryf.
-  adjective-ending-after: Die uitgang van ’n beskrywende woord hang af van wat voor dit staan, hier $1.
+  adjective-ending-after: Die uitgang van ’n beskrywende woord hang af van wat daarvoor staan, hier $1.
   adjective-is-verb: ’n Beskrywende woord kan self as werkwoord optree, en het dus nie ’n woord vir “is” nodig nie.
   word-agrees-with: $1 kry sy vorm van $2, en verander saam met daardie woord.
   noun-gender: Die geslag van $1 is $2, en die woorde wat daarby hoort, moet daarmee ooreenstem.
@@ -371,7 +371,7 @@ notes:
   tense-matches-time: Die werkwoord se tydsvorm moet pas by die tyd wat die res van die sin aandui.
   new-situation: "$1 wys dat die situasie verander het: dinge is nou anders as voorheen."
   lasting-state: $1 dui ’n toestand aan wat voortduur ná die handeling wat dit veroorsaak het.
-  subjunctive-for-unreal: Die werkwoord kry ’n spesiale vorm vir wat gewens, betwyfel of verbeel word, eerder as wat as feit gestel word.
+  subjunctive-for-unreal: Die werkwoord kry ’n spesiale vorm vir ’n wens, twyfel of iets denkbeeldigs, wat nie as feit gestel word nie.
   hearsay-form: Hierdie werkwoordvorm wys dat die spreker dit gehoor of afgelei het, en nie self gesien het nie.
   linking-verb-form: Die vorm $1 verbind hierdie handeling met die volgende werkwoord, wat die tyd vir albei aandui.
   motion-verb-kind: Werkwoorde vir “gaan” verskil volgens hoe jy reis, en of jy een keer of gereeld gaan. Hier is $1 nodig.
@@ -383,7 +383,7 @@ notes:
   animate-or-thing: Gebruik $1 vir lewende wesens en $2 vir dinge.
   vowel-harmony: Die klinker van ’n uitgang of partikel verander om by die voorafgaande klinkers te pas.
   form-by-next-sound: Die vorm $1 word gekies om by die eerste klank van die volgende woord te pas.
-  form-by-previous-sound: Die vorm $1 word gekies om by die klank net voor dit te pas.
+  form-by-previous-sound: Die vorm $1 word gekies om by die voorafgaande klank te pas.
   stem-changes: $1 verander binne-in en nie net aan die einde nie. Leer dus die vorme een vir een.
   contraction: Wanneer $1 en $2 langs mekaar staan, smelt hulle tot een woord saam.
   polite-you: Met $1 spreek jy iemand met respek aan, soos ’n vreemdeling of ’n ouer mens.
@@ -406,7 +406,7 @@ notes:
   neutral-degree-word: ’n Beskrywende woord op sy eie klink na ’n vergelyking. $1 maak dit ’n gewone stelling en hoef nie “baie” te beteken nie.
   sums-up-before-verb: $1 vat al die mense, dinge of gevalle saam wat reeds genoem is, en staan voor die werkwoord.
   result-reachable: Tussen ’n handeling en sy resultaat sê $1 of daardie resultaat bereik kan word.
-  verb-partner-position: ’n Voorvoegsel of woord wat ’n eenheid met die werkwoord vorm, staan gewoonlik net voor dit. ’n Ontkenning, ’n beklemtoonde woord of ’n bevel skuif dit agtertoe.
+  verb-partner-position: ’n Voorvoegsel of woord wat ’n eenheid met die werkwoord vorm, staan gewoonlik net daarvoor. ’n Ontkenning, ’n beklemtoonde woord of ’n bevel skuif dit agtertoe.
   verb-marks-definite-object: "Die werkwoord het twee stelle uitgange: een vir ’n bepaalde voorwerp, en een vir enige ander voorwerp of vir sinne daarsonder."
   word-needed: Hierdie konstruksie is onvolledig sonder $1.
   word-not-needed: Die ander woorde doen reeds die werk, dus is $1 een woord te veel.
@@ -466,7 +466,7 @@ notes:
   unless-with: $1 dui die een geval aan waarin die hoofstelling nie sou geld nie.
   as-long-as-with: $1 sê dat een ding geld solank ’n ander geld.
   background-and-event: $1 wys wat aan die gang was, en $2 wat intussen gebeur het.
-  before-with: "$1 dui die latere handeling aan: die hoofgebeurtenis vind voor dit plaas."
+  before-with: "$1 dui die latere handeling aan: die hoofgebeurtenis vind daarvoor plaas."
   after-with: $1 dui die handeling aan wat eerste afgehandel word. Die hoofgebeurtenis volg daarna.
   purpose-with: "$1 dui aan waarvoor iets gedoen word: die doel wat iemand hoop om te bereik."
   purpose-for-other-with: "$1 dui ’n doel met sy eie onderwerp aan: iemand doen iets sodat iets anders kan gebeur."

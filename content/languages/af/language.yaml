@@ -6,7 +6,7 @@ capitals: standard
 alphabet: a-z áäéèêëíîïóôöúûüý
 quotes: “ ”
 readings: none
-draft: true
+reviews: 1
 order:
   any=RELATIVE,whose-link,where-link: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
@@ -18,7 +18,7 @@ order:
   O: object-after-receiver object-between-verbs object-after-verb object-before-verb object-after-subject object-before-receiver
   R: receiver-before-object receiver-after-object receiver-after-verb receiver-before-verb
   C: complement-after-object complement-after-verb complement-before-verb complement-after-subject
-  T=often,always,sometimes,usually,seldom,rarely,never,ever,already,still,yet,normally: frequency-after-verb
+  T=often,always,sometimes,usually,seldom,rarely,never,ever,already,still,yet,normally: frequency-after-verb frequency-before-verb
   T: time-first time-before-place detail-between-verbs time-after-verb time-before-verb
   P: place-first detail-between-verbs place-after-verb place-before-verb place-after-subject
   M=than: standard-after-adjective

@@ -117,12 +117,12 @@ pattern.example: Voorbeeld
 build.title: Bou die sin
 build.answer: Jou antwoord
 build.bank: Kaartjies
-build.check: Gaan na
+build.check: Kontroleer
 build.hint: Wenk
 build.hint-step: Wenk {{step}} van 3
 build.hint-role: "Volgende kom: {{role}}"
 build.hint-placed: Die volgende kaartjie is {{word}}.
-build.hint-done: Niks ontbreek nie. Gaan jou antwoord na.
+build.hint-done: Niks ontbreek nie. Kontroleer jou antwoord.
 build.hint-extra: Die sin eindig voor {{word}}.
 build.right: Reg!
 build.wrong: Nie heeltemal nie
@@ -299,7 +299,7 @@ about.licences-text: Die kursusteks is die app se eie. Die app is met hierdie oo
 
 storage.save-failed: Jou vordering kon nie gestoor word nie. Maak spasie oop en probeer dan weer.
 storage.blocked: Hierdie blaaier blokkeer berging, dus sal jou vordering verlore gaan wanneer jy dit toemaak.
-storage.damaged: Van jou gestoorde vordering is beskadig
+storage.damaged: ’n Deel van jou gestoorde vordering is beskadig
 storage.damaged-text: Jy kan voortgaan met alles wat nog leesbaar is, of oor begin. Niks is uitgevee nie.
 storage.keep: Hou wat leesbaar is
 storage.reset-keep-route: Stel terug, maar hou my tale

@@ -1682,7 +1682,7 @@ cheap: goedkoop
 chilly: koel
 clean: skoon
 clear: duidelik
-close-adj: na
+close-adj: heg
 closed: toe
 coastal: aan die kus
 cognitive: kognitief
@@ -1703,7 +1703,7 @@ curious: nuuskierig
 cynical: sinies
 daily: daagliks
 dangerous: gevaarlik
-daunting: ontsaglik
+daunting: intimiderend
 dear: liewe
 delicious: heerlik
 delighted: in die wolke
