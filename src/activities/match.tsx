@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { seeded, shuffled } from '../course/random';
 import { useTranslate } from '../i18n/interface';
 import type { Result } from '../learning/progress';
@@ -12,6 +12,8 @@ import { layout } from '../ui/layout';
 import { Shake } from '../ui/motion';
 import { Body } from '../ui/screen';
 import { Text } from '../ui/text';
+import { fittingSize } from '../ui/text-sizes';
+import { COLUMN } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { LookUpProvider } from './sentence/look-up';
 import { Ruby } from './sentence/ruby';
@@ -52,6 +54,9 @@ function tap(round: Round, side: Side, id: string): Round {
   };
 }
 
+/** The margins, frame and padding in half of the screen. */
+const AROUND_TEXT = 47;
+
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: 12, marginVertical: 'auto' },
   card: { flexGrow: 1, minHeight: 76 },
@@ -64,6 +69,7 @@ export function Match({ wordIds, matched, onPair, onContinue }: Props): ReactEle
   const speak = useVoice();
   const speaksTiles = useSetting('tileSpeech');
   const { clock, haptics } = useApp().services;
+  const room = Math.min(useWindowDimensions().width, COLUMN.maxWidth) / 2 - AROUND_TEXT;
   const wordCards = useRef(new Map<string, View | null>());
   const [columns] = useState(() => ({ word: wordIds, meaning: shuffled(wordIds, seeded(clock.seed())) }));
 
@@ -92,7 +98,13 @@ export function Match({ wordIds, matched, onPair, onContinue }: Props): ReactEle
           : 'plain';
     const face = (
       <Face look={look}>
-        {side === 'word' ? <Ruby text={word.text} reading={word.reading} bold /> : <Text centred>{word.meaning}</Text>}
+        {side === 'word' ? (
+          <Ruby text={word.text} reading={word.reading} size={fittingSize(word.text, room, 'large')} bold />
+        ) : (
+          <Text size={fittingSize(word.meaning, room, 'body')} centred>
+            {word.meaning}
+          </Text>
+        )}
       </Face>
     );
     if (look === 'gap') {

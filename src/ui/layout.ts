@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 /** Arrangements that every screen needs. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   unseen: { opacity: 0 },
   untouchable: { pointerEvents: 'none' },
   within: { maxWidth: '100%' },

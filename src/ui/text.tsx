@@ -2,17 +2,13 @@ import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { type TextLanguage, useInterfaceLanguage } from '../i18n/interface';
 import { faceOf } from './fonts';
+import { TEXT_SIZES, type TextSize } from './text-sizes';
 import { useTheme } from './theme';
 
 // No line height is set: on Android one would clip Thai, Indic and Arabic letters.
-const sizes = StyleSheet.create({
-  caption: { fontSize: 13 },
-  small: { fontSize: 14 },
-  body: { fontSize: 16 },
-  large: { fontSize: 19 },
-  title: { fontSize: 22 },
-  sentence: { fontSize: 26 },
-});
+const sizes = StyleSheet.create(
+  Object.fromEntries(Object.entries(TEXT_SIZES).map(([size, fontSize]) => [size, { fontSize }])),
+);
 
 const styles = StyleSheet.create({
   // On a phone "left" means the side on which the layout starts.
@@ -24,7 +20,7 @@ const styles = StyleSheet.create({
 const WHOLE_WORDS = { wordBreak: 'keep-all' } as TextStyle;
 
 export interface Props extends TextProps {
-  size?: keyof typeof sizes;
+  size?: TextSize;
   bold?: boolean;
   quiet?: boolean;
   centred?: boolean;

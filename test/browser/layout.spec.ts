@@ -5,7 +5,7 @@ import { labelsOf, Learner } from './learner';
 
 const CODES = Object.keys(JSON.parse(readFileSync('generated/locales.json', 'utf8')));
 
-/** Text that is cut off at the side of the screen, or spills out of its own box. */
+/** Text that is cut off at the side of the screen, or spills out of its box. */
 function overflowing(page) {
   return page.evaluate(() =>
     [...document.querySelectorAll('body [dir]')]
@@ -13,7 +13,12 @@ function overflowing(page) {
       .filter((text) => text.checkVisibility({ opacityProperty: true }))
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect();
-        return left < -1 || right > innerWidth + 1 || text.scrollWidth > text.clientWidth + 2;
+        const box = text.parentElement.getBoundingClientRect();
+        return (
+          left < Math.max(0, box.left) - 1 ||
+          right > Math.min(innerWidth, box.right) + 1 ||
+          text.scrollWidth > text.clientWidth + 2
+        );
       })
       .map((text) => text.textContent),
   );
@@ -21,6 +26,26 @@ function overflowing(page) {
 
 test.describe(() => {
   test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce', serviceWorkers: 'block' });
+
+  for (const source of ['fi', 'hu', 'lt']) {
+    test(`the long interface strings of ${source} fit a 320 dp screen`, async ({ page }) => {
+      await new Learner(page, source, 'en').resume('/');
+      for (const link of [
+        'onboarding',
+        `level?route=${source}-en`,
+        'review',
+        'words',
+        'progress',
+        'pattern/saying-no',
+        'paywall',
+        'about',
+      ]) {
+        await page.goto(`/${link}`);
+        await expect(page.getByRole('heading').first()).toBeVisible();
+        expect(await overflowing(page)).toEqual([]);
+      }
+    });
+  }
 
   CODES.forEach((source, at) => {
     const target = CODES.at(at - 1);

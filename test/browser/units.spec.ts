@@ -1,5 +1,6 @@
 import { NEW_RECORD } from '../../src/learning/progress';
 import { startRun, stepsOf } from '../../src/learning/unit-run';
+import { item } from '../course/progress';
 import { expect, test } from './fixture';
 import { Learner } from './learner';
 
@@ -47,4 +48,24 @@ test('a learner who starts at C2 finishes its first unit on ru→hi, which opens
   await learner.playTo('end', first);
   await learner.tap('action.continue');
   await expect(learner.byId(`unit-${second.id}`)).toHaveAccessibleName(new RegExp(learner.t('status.available')));
+});
+
+test('Words scrolls through all that was learned, finds a word in either language or by its reading, and shows its sentences', async ({
+  page,
+}) => {
+  const learner = new Learner(page, 'en', 'ja');
+  const ids = learner.route.units.slice(0, 4).flatMap(({ wordIds }) => wordIds);
+  await learner.resume('/words', {
+    'first-sentences': { ...NEW_RECORD, words: Object.fromEntries(ids.map((id) => [id, item(2, 0)])) },
+  });
+  await page.mouse.move(200, 400);
+  await expect
+    .poll(() => page.mouse.wheel(0, 3000).then(() => learner.byId('word').last().textContent()), { intervals: [150] })
+    .toContain(learner.route.word(ids.at(-1)).meaning);
+  for (const query of ['TEA', 'お茶', 'ocha', 'おちゃ']) {
+    await page.getByRole('textbox').fill(query);
+    await expect(learner.byId('word').first()).toHaveText(/^お茶.*Due now$/);
+  }
+  await learner.byId('word').first().click();
+  await expect(learner.byId('sentence')).toContainText('Mia drinks tea.');
 });

@@ -1,12 +1,11 @@
 import TextCursor from 'lucide-react-native/icons/text-cursor';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { bandOf, type Role, roleOf } from '../../course/roles';
 import type { Sentence } from '../../course/route';
 import { quote } from '../../course/wording';
 import { writtenTiles } from '../../course/writing';
 import { useTranslate } from '../../i18n/interface';
-import type { Build } from '../../learning/build';
 import { useRoute } from '../../state/hooks';
 import { IconButton } from '../../ui/button';
 import { Direction } from '../../ui/direction';
@@ -15,13 +14,13 @@ import { Text } from '../../ui/text';
 import { TARGET, useTheme } from '../../ui/theme';
 import { isDense } from '../sentence/density';
 import { Marks } from '../sentence/marks';
+import { useBuild } from './build-context';
 import type { Guidance } from './guidance';
 import { Tile, type TileProps } from './tile';
 import type { TilePlaces } from './tile-places';
 
 interface Props {
   sentence: Sentence;
-  build: Build;
   guidance?: Guidance;
   places: TilePlaces;
   onTakeBack: (tile: number) => void;
@@ -78,29 +77,22 @@ const PlacedTile = memo(function PlacedTile({ at, hasCaret, onCaret, ...tile }: 
   return (
     <View style={styles.place}>
       <Tile {...tile} area="row" />
-      <Pressable
+      <View
         testID="between"
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onCaret(hasCaret ? -1 : at)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onCaret(hasCaret ? -1 : at)}
         style={styles.between}
       >
         {hasCaret && <View style={[styles.caret, { backgroundColor: accent }]} />}
-      </Pressable>
+      </View>
     </View>
   );
 });
 
-export function AnswerRow({
-  sentence,
-  build: { placed, caret },
-  guidance,
-  places,
-  onTakeBack,
-  onCaret,
-}: Props): ReactElement {
+export function AnswerRow({ sentence, guidance, places, onTakeBack, onCaret }: Props): ReactElement {
   const t = useTranslate();
   const route = useRoute();
+  const { placed, caret } = useBuild();
   const theme = useTheme();
   const { language } = route.target;
   const { tiles, phrases, say } = sentence.target;

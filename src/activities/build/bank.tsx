@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Sentence } from '../../course/route';
 import { useTranslate } from '../../i18n/interface';
-import type { Build } from '../../learning/build';
 import { useRoute } from '../../state/hooks';
 import { Direction } from '../../ui/direction';
 import { isDense } from '../sentence/density';
+import { useBuild } from './build-context';
 import { Tile } from './tile';
 import type { TilePlaces } from './tile-places';
 
 interface Props {
   sentence: Sentence;
-  build: Build;
   places: TilePlaces;
   onPlace: (tile: number) => void;
 }
@@ -21,9 +20,10 @@ const styles = StyleSheet.create({
 });
 
 /** A placed tile leaves a gap of its own size, so the bank never shifts under a finger. */
-export function Bank({ sentence, build, places, onPlace }: Props): ReactElement {
+export function Bank({ sentence, places, onPlace }: Props): ReactElement {
   const t = useTranslate();
   const { language } = useRoute().target;
+  const build = useBuild();
   const dense = isDense(sentence);
   return (
     <Direction language={language} role="group" aria-label={t('build.bank')} testID="bank" style={styles.bank}>

@@ -35,6 +35,7 @@ import { useMachine } from '../use-machine';
 import { Verdict } from '../verdict';
 import { AnswerRow } from './answer-row';
 import { Bank } from './bank';
+import { BuildContext } from './build-context';
 import { guidanceFor } from './guidance';
 import { Listening } from './listening';
 import { useTileMoves } from './use-tile-moves';
@@ -76,9 +77,11 @@ export function Build({ sentence, mode = 'tiles', onAnswer, onContinue, onCannot
   const onLookUp = useCallback(() => change(countHint), [change]);
 
   function object(): void {
-    const built = build.rejected!.map((tile) => tiles[tile]!.text).join(' ');
-    saveObjection(app, sentence.id, typed ? typing.checked!.text : built);
-    change((state) => objectTo(state, sentence));
+    change((state) => {
+      const built = state.rejected?.map((tile) => tiles[tile]!.text).join(' ') ?? '';
+      saveObjection(app, sentence.id, typed ? typing.checked!.text : built);
+      return objectTo(state, sentence);
+    });
   }
 
   function showTiles(): void {
@@ -87,108 +90,110 @@ export function Build({ sentence, mode = 'tiles', onAnswer, onContinue, onCannot
   }
 
   const { end } = build;
+  const isEmpty = typed ? typing.text.trim() === '' : build.placed.length === 0;
   const heard = mode === 'heard' && speak !== undefined && !end;
   const guidance = end?.by === 'objected' ? undefined : guidanceFor(build, route, sentence, t);
   const remark = typed ? typing.checked?.remark : undefined;
   const note = end?.by === 'objected' ? t('build.objected') : remark;
 
   return (
-    <LookUpProvider onLookUp={onLookUp}>
-      <Shelf share="28%">
-        <Prompt
-          task={t(heard ? 'listen.title' : typed ? 'type.title' : 'build.title')}
-          sentence={sentence}
-          hidden={heard}
-          marked={end || typed ? undefined : guidance?.phrase}
-        />
-      </Shelf>
-      <Body key={end?.by} followsEnd={!end && !typed && (build.placed.length > 0 || guidance !== undefined)}>
-        {heard && <Listening text={sentence.text} speak={speak} onCannotListen={onCannotListen!} />}
-        {end && (
-          <>
-            <Text testID="solution" size="title" language={language}>
-              {writeOut(tiles, end.order, language)}
-            </Text>
-            <RoleBands sentence={sentence} order={end.order} />
-          </>
-        )}
-        {!end && typed && (
-          <>
-            <Field
-              label={t('build.answer')}
-              language={language}
-              value={typing.text}
-              onChangeText={typing.setText}
-              onSubmitEditing={typing.submit}
-              maxLength={LONGEST_TYPED_ANSWER}
-              multiline
-              blurOnSubmit
-              enterKeyHint="done"
-              style={styles.typed}
-            />
-            {language.hasReadings && (
-              <Text size="small" quiet>
-                {t('type.by-reading')}
-              </Text>
-            )}
-          </>
-        )}
-        {!end && !typed && (
-          <AnswerRow
+    <BuildContext value={build}>
+      <LookUpProvider onLookUp={onLookUp}>
+        <Shelf share="28%">
+          <Prompt
+            task={t(heard ? 'listen.title' : typed ? 'type.title' : 'build.title')}
             sentence={sentence}
-            build={build}
-            guidance={guidance}
-            places={places}
-            onTakeBack={onTakeBack}
-            onCaret={(at) => change((state) => moveCaret(state, at))}
+            hidden={heard}
+            marked={end || typed ? undefined : guidance?.phrase}
           />
-        )}
-        {guidance?.kind === 'hint' && <Notice icon={Lightbulb} title={guidance.title} text={guidance.text} />}
-        {guidance?.kind === 'wrong' && (
-          <Notice icon={CircleX} tint={theme.wrong} title={guidance.title} text={remark ?? guidance.text}>
-            {!onPass && <Button kind="text" label={t('build.object')} onPress={object} />}
-          </Notice>
-        )}
-        {!guidance && note !== undefined && <Notice text={note} />}
-      </Body>
-
-      {!end && !typed && (
-        <Shelf share="38%">
-          <Bank sentence={sentence} build={build} places={places} onPlace={onPlace} />
         </Shelf>
-      )}
-      {end ? (
-        <Verdict
-          kind={({ right: 'right', shown: 'wrong', objected: 'ungraded' } as const)[end.by]}
-          title={end.by === 'right' ? undefined : t('build.solution')}
-          key={`verdict ${end.by}`}
-          sentence={sentence}
-          order={end.order}
-          onContinue={onContinue}
-        />
-      ) : (
-        <Footer>
-          <View style={layout.buttons}>
-            {onPass ? (
-              <Button kind="plain" grow={1} label={t('placement.pass')} onPress={onPass} />
-            ) : (
-              <Button
-                kind="plain"
-                grow={1}
-                icon={Lightbulb}
-                label={t(typed ? 'type.show-tiles' : 'build.hint')}
-                onPress={typed ? showTiles : () => change((state) => takeHint(state, sentence))}
+        <Body key={end?.by} followsEnd={!end && !typed && (!isEmpty || guidance !== undefined)}>
+          {heard && <Listening text={sentence.text} speak={speak} onCannotListen={onCannotListen!} />}
+          {end && (
+            <>
+              <Text testID="solution" size="title" language={language}>
+                {writeOut(tiles, end.order, language)}
+              </Text>
+              <RoleBands sentence={sentence} order={end.order} />
+            </>
+          )}
+          {!end && typed && (
+            <>
+              <Field
+                label={t('build.answer')}
+                language={language}
+                value={typing.text}
+                onChangeText={typing.setText}
+                onSubmitEditing={typing.submit}
+                maxLength={LONGEST_TYPED_ANSWER}
+                multiline
+                blurOnSubmit
+                enterKeyHint="done"
+                style={styles.typed}
               />
-            )}
-            <Button
-              grow={8}
-              label={t('build.check')}
-              disabled={typed ? typing.text.trim() === '' : build.placed.length === 0}
-              onPress={typed ? typing.submit : () => change((state) => check(state, sentence))}
+              {language.hasReadings && (
+                <Text size="small" quiet>
+                  {t('type.by-reading')}
+                </Text>
+              )}
+            </>
+          )}
+          {!end && !typed && (
+            <AnswerRow
+              sentence={sentence}
+              guidance={guidance}
+              places={places}
+              onTakeBack={onTakeBack}
+              onCaret={(at) => change((state) => moveCaret(state, at))}
             />
-          </View>
-        </Footer>
-      )}
-    </LookUpProvider>
+          )}
+          {guidance?.kind === 'hint' && <Notice icon={Lightbulb} title={guidance.title} text={guidance.text} />}
+          {guidance?.kind === 'wrong' && (
+            <Notice icon={CircleX} tint={theme.wrong} title={guidance.title} text={remark ?? guidance.text}>
+              {!onPass && <Button kind="text" label={t('build.object')} onPress={object} />}
+            </Notice>
+          )}
+          {!guidance && note !== undefined && <Notice text={note} />}
+        </Body>
+
+        {!end && !typed && (
+          <Shelf share="38%">
+            <Bank sentence={sentence} places={places} onPlace={onPlace} />
+          </Shelf>
+        )}
+        {end ? (
+          <Verdict
+            kind={({ right: 'right', shown: 'wrong', objected: 'ungraded' } as const)[end.by]}
+            title={end.by === 'right' ? undefined : t('build.solution')}
+            key={`verdict ${end.by}`}
+            sentence={sentence}
+            order={end.order}
+            onContinue={onContinue}
+          />
+        ) : (
+          <Footer>
+            <View style={layout.buttons}>
+              {onPass ? (
+                <Button kind="plain" grow={1} label={t('placement.pass')} onPress={onPass} />
+              ) : (
+                <Button
+                  kind="plain"
+                  grow={1}
+                  icon={Lightbulb}
+                  label={t(typed ? 'type.show-tiles' : 'build.hint')}
+                  onPress={typed ? showTiles : () => change((state) => takeHint(state, sentence))}
+                />
+              )}
+              <Button
+                grow={8}
+                label={t('build.check')}
+                disabled={isEmpty}
+                onPress={typed ? typing.submit : () => change((state) => check(state, sentence))}
+              />
+            </View>
+          </Footer>
+        )}
+      </LookUpProvider>
+    </BuildContext>
   );
 }

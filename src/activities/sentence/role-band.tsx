@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import { bandOf, type Role } from '../../course/roles';
-import type { ExplainedRun } from '../../course/x-ray';
+import type { ExplainedRun, Run } from '../../course/x-ray';
 import { useTranslate } from '../../i18n/interface';
 import { useRoute } from '../../state/hooks';
 import { Direction } from '../../ui/direction';
 import { Text } from '../../ui/text';
+import { fittingSize, type TextSize } from '../../ui/text-sizes';
 import { useTheme } from '../../ui/theme';
 import { Ruby } from './ruby';
 import { Word } from './word';
@@ -13,8 +14,8 @@ import { Word } from './word';
 interface Props extends Pick<ViewProps, 'onLayout'> {
   run: ExplainedRun;
   chosen?: boolean;
-  /** Without readings and glosses. */
-  compact?: boolean;
+  /** In a column of this width, it goes without readings and glosses. */
+  column?: number;
   onPress?: () => void;
 }
 
@@ -40,11 +41,17 @@ export function useBand(role: Role, chosen: boolean | undefined): { text: string
   return { text, frame: { backgroundColor: fill, borderColor: chosen ? text : gradient ? card : fill } };
 }
 
+export function sizeInColumn({ tokens }: Run, column: number): TextSize {
+  return fittingSize(tokens.map(({ written }) => written).join(' '), column - 18, 'body');
+}
+
 /** A phrase in its role's colour, under the role's name. */
-export function RoleBand({ run, chosen, compact, onPress, onLayout }: Props): ReactElement {
+export function RoleBand({ run, chosen, column, onPress, onLayout }: Props): ReactElement {
   const t = useTranslate();
   const { language } = useRoute().target;
   const { text, frame } = useBand(run.role, chosen);
+  const compact = column !== undefined;
+  const size = compact ? sizeInColumn(run, column) : 'large';
   return (
     <Direction
       language={language}
@@ -58,7 +65,7 @@ export function RoleBand({ run, chosen, compact, onPress, onLayout }: Props): Re
       <Direction language={language} style={[styles.words, compact && styles.asWritten]}>
         {run.tokens.map(({ tile, written, gloss, spaceAfter }, at) => (
           <Word key={at} word={tile} spaceAfter={compact && spaceAfter ? 4 : 0} onPress={onPress}>
-            <Ruby text={written} reading={compact ? undefined : tile.reading} size={compact ? 'body' : 'large'} bold />
+            <Ruby text={written} reading={compact ? undefined : tile.reading} size={size} bold />
             {!compact && (
               <Text size="caption" centred color={text} style={styles.gloss}>
                 {gloss}

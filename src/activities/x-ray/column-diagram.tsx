@@ -11,7 +11,7 @@ import { type Bracket, bracketsOf, middleOf, type Span, spansOf, totalOf } from 
 
 const GAP = 6;
 const BRACKET_STEP = 7;
-const SHARES = { source: 0.36, lines: 0.22, target: 0.42 };
+const SHARES = { source: 0.39, lines: 0.19, target: 0.42 };
 
 const styles = StyleSheet.create({ frame: { flexDirection: 'row' }, column: { justifyContent: 'center' } });
 
@@ -82,7 +82,7 @@ export function ColumnDiagram(props: DiagramProps): ReactElement {
     <View testID="column-diagram" style={styles.frame}>
       <View style={[styles.column, { marginStart: margin, width: room * SHARES.source, gap: gapOf(sourceHeights) }]}>
         {sourceRuns.map((run, at) => (
-          <SourceChip key={at} {...props} run={run} onLayout={measureSource[at]} />
+          <SourceChip key={at} {...props} width={room * SHARES.source} run={run} onLayout={measureSource[at]} />
         ))}
       </View>
       <View
@@ -95,7 +95,7 @@ export function ColumnDiagram(props: DiagramProps): ReactElement {
           <Reveal key={at} turn={at}>
             <RoleBand
               run={run}
-              compact
+              column={room * SHARES.target}
               chosen={at === chosen}
               onPress={() => onChoose(at)}
               onLayout={measureTarget[at]}

@@ -6,7 +6,7 @@ import type { Sentence } from '../../course/route';
 import { type ExplainedRun, type Run, writtenRun } from '../../course/x-ray';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { useBand } from '../sentence/role-band';
+import { sizeInColumn, useBand } from '../sentence/role-band';
 
 export interface DiagramProps {
   sentence: Sentence;
@@ -42,13 +42,13 @@ const styles = StyleSheet.create({
   chip: { borderRadius: 11, borderWidth: 2, paddingHorizontal: 6, paddingVertical: 3, maxWidth: '100%' },
 });
 
-interface ChipProps extends Pick<DiagramProps, 'targetRuns' | 'chosen' | 'onChoose'> {
+interface ChipProps extends Pick<DiagramProps, 'targetRuns' | 'width' | 'chosen' | 'onChoose'> {
   run: Run;
   onLayout?: Measure;
 }
 
 /** A phrase of the learner's own sentence, in the colour of the role that it has there. */
-export function SourceChip({ run, targetRuns, chosen, onChoose, onLayout }: ChipProps): ReactElement {
+export function SourceChip({ run, targetRuns, width, chosen, onChoose, onLayout }: ChipProps): ReactElement {
   const joins = ({ sourcePhrases }: ExplainedRun): boolean => sourcePhrases.includes(run.phrase);
   const { text, frame } = useBand(run.role, chosen !== undefined && joins(targetRuns[chosen]!));
   return (
@@ -59,7 +59,7 @@ export function SourceChip({ run, targetRuns, chosen, onChoose, onLayout }: Chip
       onPress={() => targetRuns.some(joins) && onChoose(targetRuns.findIndex(joins))}
       style={[styles.chip, frame]}
     >
-      <Text bold color={text} maxFontSizeMultiplier={MOST_FONT_SCALE}>
+      <Text size={sizeInColumn(run, width)} bold color={text} maxFontSizeMultiplier={MOST_FONT_SCALE}>
         {writtenRun(run).trimEnd()}
       </Text>
     </Pressable>

@@ -7,6 +7,7 @@ import { useRoute } from '../../state/hooks';
 import { CardButton } from '../../ui/card';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { wordWidth } from '../../ui/text-sizes';
 import { useTheme } from '../../ui/theme';
 import type { Standing } from '../frame/use-standing';
 import { PowerRing } from '../progress/power-ring';
@@ -20,13 +21,15 @@ export function Overview({ standing: { progress, now } }: { standing: Standing }
   const t = useTranslate();
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
+  // The cards stand one above the other where a word would not fit beside its neighbour.
+  const roomFor = (label: string): number => Math.min(180, wordWidth(label, 'small') * fontScale);
   const due = dueSentenceIds(useRoute(), progress, now).length;
   const { fill, text } = due > 0 ? theme.main : { fill: theme.card, text: theme.text };
   return (
     <View style={layout.buttons}>
       <CardButton
         onPress={() => router.push('/progress')}
-        style={[layout.row, styles.power, { flexBasis: 160 * fontScale }]}
+        style={[layout.row, styles.power, { flexBasis: 94 + roomFor(t('path.power')) }]}
       >
         <PowerRing progress={progress} size={56} />
         <Text size="small" bold style={layout.fill}>
@@ -35,7 +38,7 @@ export function Overview({ standing: { progress, now } }: { standing: Standing }
       </CardButton>
       <CardButton
         onPress={() => router.push('/review')}
-        style={[styles.due, { backgroundColor: fill, flexBasis: 110 * fontScale }]}
+        style={[styles.due, { backgroundColor: fill, flexBasis: 32 + roomFor(t('path.due')) }]}
       >
         <Text testID="due" size="sentence" bold color={text}>
           {due}

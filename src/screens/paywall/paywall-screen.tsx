@@ -67,13 +67,13 @@ export function PaywallScreen(): ReactElement {
           title={t(active ? 'paywall.active' : 'paywall.title')}
           text={active ? undefined : t('path.free-units')}
         />
+        {!active && <Terms offer={offer} onRetry={retry} />}
         {(['levels', 'routes', 'offline'] as const).map((gain) => (
           <View key={gain} style={layout.row}>
             <Icon of={Check} color={theme.right.text} />
             <Text style={layout.fill}>{t(`paywall.${gain}`)}</Text>
           </View>
         ))}
-        {!active && <Terms offer={offer} onRetry={retry} />}
         <View style={layout.wrap}>
           <Button kind="text" grow={1} label={t('paywall.manage')} onPress={() => void billing.manage()} />
           <LegalLinks />

@@ -48,14 +48,12 @@ export function ProgressScreen(): ReactElement {
   return (
     <Page title={t('progress.title')}>
       <Body>
+        <SectionTitle>{t('path.power')}</SectionTitle>
         <Card style={layout.row}>
-          <PowerRing progress={progress} size={96} />
-          <View style={[layout.fill, layout.tight]}>
-            <Text bold>{t('path.power')}</Text>
-            <Text size="small" quiet>
-              {t('progress.power-how')}
-            </Text>
-          </View>
+          <PowerRing progress={progress} size={88} />
+          <Text size="small" quiet style={layout.fill}>
+            {t('progress.power-how')}
+          </Text>
         </Card>
         <SectionTitle>{t('progress.days')}</SectionTitle>
         <StreakGrid days={journal.days} today={clock.day()} />
