@@ -21,7 +21,7 @@ export function Shape({ parts }: { parts: ShapePart[] }): ReactElement {
         <View key={at} style={[layout.wrap, layout.within]}>
           {label !== undefined && <Chip label={t(`role.${roleOf(label)}`)} tint={bands[bandOf(roleOf(label))]} />}
           {text !== undefined && (
-            <Text bold language={language} style={layout.within}>
+            <Text bold language={language}>
               {label === undefined ? text : `+ ${text}`}
             </Text>
           )}

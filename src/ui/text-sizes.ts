@@ -3,11 +3,15 @@ export const TEXT_SIZES = { sentence: 26, title: 22, large: 19, body: 16, small:
 
 export type TextSize = keyof typeof TEXT_SIZES;
 
-const LETTER_WIDTH = 0.57;
+const LETTER_WIDTHS = { tamil: 0.82, other: 0.57 };
 
 /** About how wide the text's longest word is. */
 export function wordWidth(text: string, size: TextSize): number {
-  return Math.max(...text.split(/[\s-]/).map(({ length }) => length)) * TEXT_SIZES[size] * LETTER_WIDTH;
+  return (
+    Math.max(...text.split(/[\s-]/).map(({ length }) => length)) *
+    TEXT_SIZES[size] *
+    LETTER_WIDTHS[/\p{Script=Tamil}/u.test(text) ? 'tamil' : 'other']
+  );
 }
 
 /** The largest size, up to `most`, at which no word has to be broken in this width. */

@@ -7,7 +7,9 @@ import { useTheme } from './theme';
 
 // No line height is set: on Android one would clip Thai, Indic and Arabic letters.
 const sizes = StyleSheet.create(
-  Object.fromEntries(Object.entries(TEXT_SIZES).map(([size, fontSize]) => [size, { fontSize }])),
+  Object.fromEntries(
+    Object.entries(TEXT_SIZES).map(([size, fontSize]) => [size, { fontSize, maxWidth: '100%' as const }]),
+  ),
 );
 
 const styles = StyleSheet.create({

@@ -65,7 +65,7 @@ export function RoleBand({ run, chosen, column, onPress, onLayout }: Props): Rea
       <Direction language={language} style={[styles.words, compact && styles.asWritten]}>
         {run.tokens.map(({ tile, written, gloss, spaceAfter }, at) => (
           <Word key={at} word={tile} spaceAfter={compact && spaceAfter ? 4 : 0} onPress={onPress}>
-            <Ruby text={written} reading={compact ? undefined : tile.reading} size={size} bold />
+            <Ruby text={written} reading={compact ? undefined : tile.reading} size={size} centred={!compact} bold />
             {!compact && (
               <Text size="caption" centred color={text} style={styles.gloss}>
                 {gloss}

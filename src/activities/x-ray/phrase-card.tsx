@@ -30,7 +30,7 @@ export const PhraseCard = memo(function PhraseCard({
       <View style={layout.row}>
         <View style={[layout.wrap, layout.fill]}>
           <Chip label={t(`role.${run.role}`)} tint={tint} />
-          <Text size="large" bold language={language} style={layout.within}>
+          <Text size="large" bold language={language}>
             {run.text}
           </Text>
         </View>
@@ -46,7 +46,7 @@ export const PhraseCard = memo(function PhraseCard({
                   {tile.text}
                 </Text>
                 {showsReadings && <Text quiet>{tile.reading}</Text>}
-                <Text style={layout.within}>{gloss}</Text>
+                <Text>{gloss}</Text>
               </View>
               {note !== undefined && note !== run.why && (
                 <Text size="small" quiet>

@@ -28,9 +28,7 @@ export function LevelCard({ level }: { level: Level }): ReactElement {
       </View>
       <View style={layout.fill}>
         <View style={layout.wrap}>
-          <Text bold style={layout.within}>
-            {t(`level.${level}.name`)}
-          </Text>
+          <Text bold>{t(`level.${level}.name`)}</Text>
           {needsPremium && <Chip label={t('status.premium')} tint={theme.premium} />}
         </View>
         <Text size="small" quiet>

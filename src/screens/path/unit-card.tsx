@@ -67,9 +67,7 @@ export function UnitCard({ unit, standing: { progress, entitlement, now }, isNex
         <Badge of={showsCrown ? Crown : icon} tint={showsCrown ? theme.premium : tint} />
         <View style={layout.fill}>
           <View style={layout.wrap}>
-            <Text bold style={layout.within}>
-              {title}
-            </Text>
+            <Text bold>{title}</Text>
             {state === 'skipped' && <Chip label={status} tint={plain} />}
             {needsPremium && <Chip label={t('status.premium')} tint={theme.premium} />}
           </View>

@@ -46,12 +46,12 @@ export const WordRow = memo(function WordRow({ word, now, onPress }: Props): Rea
   return (
     <CardButton testID="word" onPress={() => onPress(word)} style={styles.card}>
       <View style={layout.wrap}>
-        <Text size="large" bold language={language} style={layout.within}>
+        <Text size="large" bold language={language}>
           {word.text}
         </Text>
         {word.reading !== undefined && <Text quiet>{word.reading}</Text>}
         <View style={layout.grow} />
-        <Text style={layout.within}>{word.meaning}</Text>
+        <Text>{word.meaning}</Text>
       </View>
       <Direction language={language}>
         <Text size="small" quiet language={language}>
