@@ -501,7 +501,10 @@ explaining-yourself:
     but-so.2:
       say: S lifti=elevator | V haifanyi_kazi=work-function+not , | L2 kwa_hiyo=so@consequence-with(kwa_hiyo) | V2 tumia=use+IMPERATIVE | O2 ngazi=stairs .
       clauses: 2=main
-      also: S V , V2 O2 ~L2
+      also:
+        - S V , V2 O2 ~L2
+        - kwa sababu lifti haifanyi kazi, tumia ngazi.
+        - tumia ngazi kwa sababu lifti haifanyi kazi.
       not: kwa_hiyo > kwa_sababu / kwa_huyo / ili @consequence-with(kwa_hiyo)
     but-so.3:
       say: V nilipiga_simu=call+i+PAST | T mara_mbili=twice , | L2 lakini=but@contrast-with(lakini) | V2 hukupokea=receive+not+you>answer+not+you .

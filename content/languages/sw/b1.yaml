@@ -711,14 +711,20 @@ obstacles:
       not: ingawa > licha_ya / bila @although-with(ingawa) / ingawa ya @word-not-needed(ya)
     against-expectation.2:
       say: L2 ingawa=although@although-with(ingawa) | V2 ana=have+she>be+she | O2 kipaji=talent>talented , | V hajiamini=trust+self+not>have+not+confidence | M sana=very>much .
-      also: V M , L2 V2 O2
+      also:
+        - V M , L2 V2 O2
+        - licha ya kuwa na kipaji, hajiamini sana.
+        - hajiamini sana, licha ya kuwa na kipaji.
       not: ingawa ana > licha_ya ana @word-for-this-sense(ingawa,licha_ya) / ana ingawa @linker-first / ingawa kuwa_na @verb-agrees
     against-expectation.3:
       say: V ninaipenda=love+i | O taaluma=profession yangu=my , | L2 ingawa=although@although-with(ingawa) | T2 mara_nyingi=often | V2 ina=have+it>be+it | O2 shinikizo=stressful .
       also: (V O , L2 V2 O2 T2 / L2 (T2 V2-O2) , V O / L2 O (T2 V2-O2) , V)
     against-expectation.4:
       say: L2 ingawa=although@although-with(ingawa) | V2 wanagombana=argue+they | T2 mara_nyingi=often , | V wanaheshimiana=respect-verb+they+each-other .
-      also: (L2 T2 V2 , V / V , L2 (V2 T2))
+      also:
+        - (L2 T2 V2 , V / V , L2 (V2 T2))
+        - licha ya kugombana mara nyingi, wanaheshimiana.
+        - wanaheshimiana, licha ya kugombana mara nyingi.
       not: ingawa wanagombana > licha_ya wanagombana @word-for-this-sense(ingawa,licha_ya) / ingawa kugombana @verb-agrees / ili wanagombana @although-with(ingawa)
     against-expectation.5:
       say: V alinitambua=recognize+he+i | L2 ingawa=although@although-with(ingawa) | V2 nilikuwa=be+i+PAST | V2b nimevaa=wear | O2 kofia_ngumu=helmet .

@@ -377,7 +377,7 @@ fish-verb: kuvua samaki
 fit: kutosha
 fix: kutengeneza
 flatter: kusifia
-flicker: kumwekamweka
+flicker: kuwaka na kuzima
 flourish: kustawi
 fluctuate: kubadilikabadilika
 fly: kuruka
