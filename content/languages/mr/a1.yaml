@@ -261,7 +261,7 @@ family:
       also: S E V
       not: टॉमकडे > टॉमने / टॉममध्ये @have-as-existence(कडे) / कडे टॉम @word-after-noun(कडे)
     having-something.2:
-      say: E मला=i+DATIVE@experiencer-case(DATIVE) | S [ एक=INDEFINITE ] मोठा=big>older-brother भाऊ=older-brother | V आहे=be>have .
+      say: E मला=i+DATIVE@experiencer-case(DATIVE) | S [ एक=INDEFINITE ] मोठा_भाऊ=older-brother | V आहे=be>have .
       not: मला > माझ्या / माझ्यावर / माझ्यात @experiencer-case(DATIVE)
     having-something.3:
       say: E तुम्हाला=you:तुम्ही+DATIVE@experiencer-case(DATIVE) | S मुलं=child+PLURAL | V आहेत=be>have | X [ का=QUESTION ] ?
@@ -442,13 +442,13 @@ food:
       also: S E V
       not: नको > न हवा / नका / नकोस @form-of-word(हवा,नको)
     wanting-and-ordering.4:
-      say: R [ मला=i+DATIVE ] | X [ जरा=a-little>please@request-with(जरा) ] | O [ एक=one ] सॅलड=salad | V द्या=give+IMPERATIVE+POLITE>want .
+      say: R [ मला=i+DATIVE ] | X [ जरा=a-little:जरा>please@request-with(जरा) ] | O [ एक=one ] सॅलड=salad | V द्या=give+IMPERATIVE+POLITE>want .
       also:
         - (R X O) V
         - R O V X
       not: द्या > दे @form-matches-listener / देणे / देत @command-form
     wanting-and-ordering.5:
-      say: R [ आम्हाला=we+DATIVE ] | X [ जरा=a-little>please@request-with(जरा) ] | O ज्यूस=juice | V द्या=give+IMPERATIVE+POLITE>want .
+      say: R [ आम्हाला=we+DATIVE ] | X [ जरा=a-little:जरा>please@request-with(जरा) ] | O ज्यूस=juice | V द्या=give+IMPERATIVE+POLITE>want .
       also:
         - (R X O) V
         - R O V X
@@ -530,7 +530,7 @@ shopping:
     counting-and-amounts.4:
       say: P या=this+OBLIQUE रस्त्यावर=street+on | S खूप=many दुकानं=store+PLURAL@plural-form | V आहेत=exist .
       also: S P V
-      not: दुकानं > दुकान / दुकाना / दुकान्या @plural-form
+      not: दुकानं > दुकानी / दुकाना / दुकान्या @plural-form
     counting-and-amounts.5:
       say: E माझ्याकडे=i+at | S थोडे=a-little+PLURAL@adjective-agrees पैसे=money | V आहेत=be>have .
       also: S E V
@@ -573,7 +573,7 @@ getting-to-know-you:
     asking-what-who.1:
       say: S [ तू=you ] | O काय=what | V शिकतेस=study ?
       also: O V S
-      not: काय > का @word-for-this-sense(काय,का) / कोण @word-for-this-sense(काय,कोण) / कशा @word-for-this-sense(काय,कशा)
+      not: काय > कोणता @word-for-this-sense(काय,कोणता) / कोण @word-for-this-sense(काय,कोण) / कशा @word-for-this-sense(काय,कशा)
     asking-what-who.2:
       say: S तुमचं=your:तुमचा नाव=name | C काय=what | V [ आहे=be ] ?
       also:
@@ -727,7 +727,7 @@ free-time:
       name: काय करता येते ते सांगणे
       shape:
         - E+ला V+ता येतं
-        - S V शकतो
+        - S V+ऊ शकतो
       notes: ability-with(येणे) experiencer-case(DATIVE) ability-with(शकणे)
       forms:
         - पोहणे → मला पोहता येतं

@@ -718,7 +718,7 @@ experiences:
     story.5:
       say: T एका=one मिनिटाने=minute+later | S ते=he+HONORIFIC | M आपलं=own>his व्हायोलिन=violin घेऊन=take>with | V परत=return आले=return+PART+PAST .
     story.6:
-      say: S तुम्ही=you:तुम्ही | O शेवट=ending | T अजून=yet | V शिकला=learn+PERFECT | X नाहीत=not , | L2 म्हणून=so | S2 मी=i | R2 तुम्हाला=you:तुम्ही+DATIVE | V2 शिकवेन=teach+FUTURE .
+      say: S तुम्ही=you:तुम्ही | O शेवट=ending | T अजून=yet | V शिकला=learn+PERFECT | X नाही=not , | L2 म्हणून=so | S2 मी=i | R2 तुम्हाला=you:तुम्ही+DATIVE | V2 शिकवेन=teach+FUTURE .
       clauses: 2=main
   questions:
     - उमरने गाणं कुठे वाजवलं? | बागेत. | स्वयंपाकघरात. | शाळेत.
@@ -746,6 +746,7 @@ opinions:
     thinking-that.1:
       say: E मला=i+DATIVE | V वाटतं=think | L2 [ की=that-clause@that-clause-with(की) ] | S2 ही=this योजना=plan | C2 उत्तम=perfect | V2 आहे=be .
       clauses: 2=S
+      also: S2 C2 V2 , E V ~L2
       not: मला > मी / माझा / माझ्या @experiencer-case(DATIVE)
     thinking-that.2:
       say: E आम्हाला=we+DATIVE | V माहीत=know आहे=know+PART | L2 [ की=that-clause@that-clause-with(की) ] | S2 तू=you | O2 खरं=true>truth | V2 सांगितलंस=tell+PAST .

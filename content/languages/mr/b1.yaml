@@ -110,7 +110,7 @@ arrangements:
     real-condition.1:
       say: L2 [ जर=if ] | T2 उद्या=tomorrow | S2 पाऊस=rain>rain-verb | V2 पडला=fall+PAST>rain-verb , | L तर=then:तर@condition-with(तर) | S [ आपण=we:आपण ] | O सहल=picnic | V रद्द=cancel करू=cancel+PART+FUTURE .
       also: (L2 T2 S2) V2 , L (S O) V
-      not: तर > पण / की / जर @fixed-pair(जर,तर)
+      not: तर > पण / किंवा / जर @fixed-pair(जर,तर)
     real-condition.2:
       say: L2 [ जर=if ] | S2 [ तुम्ही=you:तुम्ही ] | T2 आज=today | V2 नोंदणी=register केली=register+PART+PAST , | L तर=then:तर@condition-with(तर) | E [ तुम्हाला=you:तुम्ही+DATIVE ] | S सवलत=discount | V मिळेल=get+FUTURE .
       also: (L2 S2 T2) V2 , L E S V

@@ -43,6 +43,7 @@ emphasis:
       also:
         - मला हवी आहे ती एक हवेशीर, प्रशस्त खोली.
         - E S V ~X
+        - मला एक हवेशीर, प्रशस्त खोली हवी आहे.
       not: ती > तो / ते / त्या @word-agrees-with(ती,खोली)
     leading-up.2:
       say: S2 नीनाची=nina+of जी=RELATIVE गोष्ट=thing | E2 आम्हाला=we+DATIVE | M2 सर्वात=most [ जास्त=more ] | V2 भावते=admire:भावणे , | S ती=that | V म्हणजे=mean:म्हणजे>be@lead-up-with(म्हणजे) | C@focus-last कठीण=difficult काळातला=times-period+in तिचा=her कणखरपणा=resilience .
@@ -697,7 +698,7 @@ likeness:
         - M S Mb V , L2 S2 C2 V2
         - L2 S2 C2 V2 , Mb S M V
         - S M L2 S2 C2 V2 Mb V
-      not: जणू > जर / जरी / जेव्हा @as-if-with(जणू)
+      not: जणू > जर / जरी / किंवा @as-if-with(जणू)
     imagined-likeness.2:
       say: S ती=she | M आत्मसंतुष्टपणे=smugly | V हसली=smile+PAST , | L2 जणू=as-if@as-if-with(जणू) | E2 तिला=she+DATIVE | S2 उत्तर=answer-noun | T2 सुरुवातीपासूनच=beginning+from+EMPHASIS | V2 माहीत=know होतं=know+PART+PAST .
       also: (S M) V , L2 (E2 S2 T2) V2

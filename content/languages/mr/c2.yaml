@@ -471,7 +471,7 @@ literature:
       clauses: 2=main
       also: P S V , L2 (P2 S2 P2b) V2
     setting-a-scene.4:
-      say: P निद्रिस्त=sleep:निद्रिस्त शहराच्या=town+of वर=over उंचावर=high | Pb [ एका=INDEFINITE ] नक्षीदार=ornate लोखंडी=iron बाल्कनीवर=balcony+on | S [ एक=INDEFINITE ] एकाकी=solitary घुबड=owl | V बसलं=perch होतं=AUXILIARY+PAST .
+      say: P निद्रिस्त=sleep:निद्रिस्त शहराच्या=town+of वर=over उंचावर=high+on | Pb [ एका=INDEFINITE ] नक्षीदार=ornate लोखंडी=iron:लोखंडी बाल्कनीवर=balcony+on | S [ एक=INDEFINITE ] एकाकी=solitary घुबड=owl | V बसलं=perch होतं=AUXILIARY+PAST .
       also: (P Pb S) V
     setting-a-scene.5:
       say: S भरती=tide | V ओसरत=ebb होती=AUXILIARY+IMPERFECT@auxiliary-forms-tense(होती,IMPERFECT) | L2 आणि=and | P2 रिकाम्या=empty बंदरात=harbor+in | S2 मिठाचा=salt+of वास=smell-noun>smell | V2 येत=come>smell होता=AUXILIARY+IMPERFECT .
