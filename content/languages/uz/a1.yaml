@@ -484,10 +484,10 @@ shopping:
       say: S bu=this>that — | C yaxshi=good@adjective-before-noun narx=price .
     counting-and-amounts.1:
       say: S Tom=tom | O uchta=three pomidor=tomato@singular-after-number | V sotib_oladi=buy .
-      not: uchta pomidor > uchta pomidorlar / uch pomidorlar / uchtalar pomidorlar @singular-after-number
+      not: uchta pomidor > uchta pomidorlar @singular-after-number / uchtalar pomidor @word-not-needed(-lar) / uchtasi pomidor @word-not-needed(-si)
     counting-and-amounts.2:
       say: E bizga=we+DATIVE | S oltita=six tuxum=egg@singular-after-number | V kerak=need .
-      not: oltita tuxum > oltita tuxumlar / olti tuxumlar @singular-after-number / oltita tuxumni @liked-thing-is-subject(kerak)
+      not: oltita tuxum > oltita tuxumlar @singular-after-number / oltitalar tuxum @word-not-needed(-lar) / oltita tuxumni @liked-thing-is-subject(kerak)
     counting-and-amounts.3:
       say: R [ menga=i+to ] | O ikki=two shisha=bottle@singular-after-number suv=water | V [ bering=give+IMPERATIVE>want ] .
       not: ikki shisha suv > ikki shishalar suv / ikki shisha suvlar @singular-after-number / shisha ikki suv @word-before-noun(ikki)

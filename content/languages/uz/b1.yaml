@@ -504,7 +504,7 @@ then-and-now:
       also: T (S Tb) O V
       not: chalar edim > chalaman edim @one-verb-changes / chalar edi @verb-agrees / edim chalar @helper-after-verb
     past-habits.2:
-      say: S janob_Silva=mr-silva | O kemalar=ship+PLURAL uchun=for dvigatel=engine | V loyihalar=design-verb+HABITUAL@past-habit-with(-r_edi) edi=PAST .
+      say: S janob_Silva=mr-silva | O kemalar=ship+PLURAL uchun=for dvigatel=engine | V loyihalashtirar=design-verb+HABITUAL@past-habit-with(-ar_edi) edi=PAST .
     past-habits.3:
       say: S [ biz=we ] | P sharshara=waterfall yaqinida=near | V suzar=swim+HABITUAL@past-habit-with(-ar_edi) edik=PAST .
       also: P S V

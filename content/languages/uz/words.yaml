@@ -189,7 +189,7 @@ whose: kimning
 whose-link: uning
 why: nega
 with: bilan
-with-all-due-respect: hurmatim bor-u
+with-all-due-respect: aybga buyurmaysiz-u
 with-regard-to: yuzasidan
 within: ichida
 without: -siz
@@ -325,7 +325,7 @@ depend: bogʻliq boʻlmoq
 deprive: mahrum qilmoq
 descend: tushmoq
 describe: tasvirlamoq
-design-verb: loyihalamoq
+design-verb: loyihalashtirmoq
 destroy: vayron qilmoq
 die: vafot etmoq
 diminish: kamaymoq
@@ -1700,7 +1700,7 @@ cozy: shinam
 credible: ishonarli
 crowded: tiqilinch
 curious: qiziquvchan
-cynical: surbet
+cynical: badgumon
 daily: kundalik
 dangerous: xavfli
 daunting: vahimali
