@@ -31,5 +31,5 @@ order:
   X=QUESTION: particle-second(ba) clitic-cluster
   X=POLITE: particle-second(po) clitic-cluster
   X=yes,no,sorry,thank-you,excuse-me,congratulations: response-first
-  X=already,still,yet,also,only,first-adv,SOFTENER,EMPHASIS,CONTRAST,CHANGE_OF_STATE,EVIDENTIAL,CONDITIONAL: clitic-second clitic-cluster
+  X=already,still,yet,also,only,simply,no-sooner,first-adv,SOFTENER,EMPHASIS,CONTRAST,CHANGE_OF_STATE,EVIDENTIAL,CONDITIONAL: clitic-second clitic-cluster
   X: adverb-before-verb adverb-after-verb detail-after-description
