@@ -627,8 +627,11 @@ in-town:
       also: V P S / P V S
       not: sa palengke > nasa palengke @destination-marker(sa) / kay palengke @word-for-this-sense(sa,kay) / palengke sa @word-before-noun(sa)
     going-and-coming.2:
-      say: C galing=come:galing@source-marker(galing) [ sa=from:sa ] Paris=paris | S ang=SUBJECT tren=train na=LINKER ito=this .
-      also: galing ang tren na ito sa Paris.
+      say: C galing=come:galing@source-marker(galing) sa=from:sa Paris=paris | S ang=SUBJECT tren=train na=LINKER ito=this .
+      also:
+        - galing ang tren na ito sa Paris.
+        - galing Paris ang tren na ito.
+        - sa Paris galing ang tren na ito.
       not: galing sa Paris > galing nasa Paris @verb-takes-preposition(galing,sa) / galing Paris sa @word-before-noun(sa) / sa galing Paris @word-before-word(galing,sa)
     going-and-coming.3:
       say: V pumupunta=go | X [ ba=QUESTION ] | P sa=to@destination-marker(sa) paliparan=airport | S ang=SUBJECT bus=bus na=LINKER ito=this ?
