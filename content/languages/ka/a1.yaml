@@ -44,7 +44,7 @@ first-sentences:
       not: ვაშლებს ჭამენ > ვაშლები ჭამენ @object-case(DATIVE) / ვაშლებს ჭამს / ვაშლებს ვჭამ @verb-agrees
     who-someone-is.1:
       say: S სარა=sara | C ექიმი=doctor | V ~ა=be@form-of-word(არის,-ა) .
-      also: (S C-V)
+      also: (S C-V) / S V C / C S V
       not: ექიმი ~ა > ექიმი ვარ / ექიმი ხარ / ექიმი არიან @verb-agrees
     who-someone-is.2:
       say: S [ მე=i ] | C სტუდენტი=student | V ვარ=be@verb-agrees .
@@ -136,7 +136,7 @@ daily-life:
       not: მდინარესთან > მდინარე / მდინარეში / მდინარით @place-marker(-თან)
     saying-where.3:
       say: S გასაღებები=key+PLURAL | P მაგიდაზე=table+on@place-marker(-ზე) | V ~ა=be@things-plural-as-singular .
-      also: (S P-V)
+      also: (S P-V) / S V P
     saying-where.4:
       say: E კატას=cat+DATIVE@experiencer-case(DATIVE) | P საწოლის=bed+GENITIVE ქვეშ=under@postposition-takes-case(ქვეშ,GENITIVE) | V სძინავს=sleep .
       also: (E P V)
@@ -285,11 +285,13 @@ family:
       also: (E S V)
     whose-it-is.1:
       say: S ეს=this | C ჩემი=my@owner-before-thing ოჯახი=family | V ~ა=be .
-      also: (S C-V)
+      also:
+        - (S C-V)
+        - ეს ოჯახი ჩემია.
       not: ჩემი > მე @possession-with(ჩემი) / ჩემს / ჩემმა @possessive-agrees
     whose-it-is.2:
       say: S ომარი=omar | C სარას=sara+GENITIVE@owner-case(GENITIVE) ქმარი=husband | V ~ა=be .
-      also: (S C-V) / C S V
+      also: (S C-V) / C S V / S V C
       not: სარას ქმარი > ქმარი სარა @owner-before-thing / სარა ქმარი / სარამ ქმარი @owner-case(GENITIVE)
     whose-it-is.3:
       say: S ეს=this | C შენი=your@owner-before-thing ქოლგა=umbrella | V ~ა=be ?
@@ -348,11 +350,11 @@ at-home:
   sentences:
     describing-things.1:
       say: S სამზარეულო=kitchen | C პატარა=small | V ~ა=be@form-of-word(არის,-ა) .
-      also: (S C-V)
+      also: (S C-V) / C S V
       not: პატარა ~ა > პატარა @word-needed(-ა) / პატარა ვარ / პატარა არიან @verb-agrees
     describing-things.2:
       say: S წყალი=water | C ცივი=cold | V ~ა=be@form-of-word(არის,-ა) .
-      also: (S C-V)
+      also: (S C-V) / C S V
       not: წყალი > წყალს / წყლის / წყალმა @subject-case(NOMINATIVE)
     describing-things.3:
       say: S თქვენი=your:თქვენი სახლი=house | C ლამაზი=beautiful | V ~ა=be@form-of-word(არის,-ა) !
@@ -360,7 +362,7 @@ at-home:
       not: ლამაზი ~ა > ლამაზი @word-needed(-ა) / ლამაზი ხართ / ლამაზი არიან @verb-agrees
     describing-things.4:
       say: S პირსახოცები=towel+PLURAL | C სუფთა=clean | V ~ა=be@things-plural-as-singular ?
-      also: (S C-V)
+      also: (S C-V) / C S V
     describing-things.5:
       say: S [ მე=i ] | C ძალიან=very@word-before-word(ძალიან,დაღლილი) დაღლილი=tired | V ვარ=be .
       also:
@@ -543,18 +545,22 @@ shopping:
       also:
         - (E S V)
         - მე წყალი მინდა, ორი ბოთლი.
+        - მე წყალი ორი ბოთლი მინდა.
       not: ორი ბოთლი > ორი ბოთლები @singular-after-number / ბოთლი ორი @word-before-noun(ორი) / ორ ბოთლი @word-agrees-with(ორი,ბოთლი)
     counting-and-amounts.4:
       say: P ამ=this ქუჩაზე=street+on | S ბევრი=many მაღაზია=store@singular-after-number | V ~ა=be>exist .
       also:
         - S V P / P V S
         - ამ ქუჩაზე მაღაზია ბევრია.
+        - ამ ქუჩაზე ბევრია მაღაზია.
+        - მაღაზია ამ ქუჩაზე ბევრია.
       not: ბევრი მაღაზია > ბევრი მაღაზიები @singular-after-number / ბევრ მაღაზია / ბევრმა მაღაზია @word-agrees-with(ბევრი,მაღაზია)
     counting-and-amounts.5:
       say: E [ მე=i ] | S ცოტა=a-little@word-before-noun(ცოტა) ფული=money | V მაქვს=have .
       also:
         - (E S V)
         - მე ფული ცოტა მაქვს.
+        - მე ფული მაქვს ცოტა.
     story.1:
       say: E ლეოს=leo | S ახალი=new პალტო=coat | V უნდა=want .
     story.2:
@@ -671,6 +677,8 @@ in-town:
       forms:
         - გააღე → გააღეთ
         - შეხედე → შეხედეთ
+        - გააღე → არ გააღო
+        - გააღეთ → არ გააღოთ
   sentences:
     going-and-coming.1:
       say: S ტომი=tom | P ბაზარში=market+into@destination-marker(-ში) | V მიდის=go .
@@ -689,7 +697,9 @@ in-town:
       not: პლაჟზე > პლაჟი / პლაჟს / პლაჟის @destination-marker(-ზე)
     going-and-coming.5:
       say: S [ მე=i ] | P სადგურიდან=station+from@source-marker(-დან) | Pb ოფისამდე=office+TERMINATIVE@destination-marker(-მდე) | M ფეხით=foot>walk | V მივდივარ=go>walk .
-      also: S (P-Pb M V) / S (P Pb M-V) / P Pb S M V
+      also:
+        - S (P-Pb M V) / S (P Pb M-V) / P Pb S M V
+        - S P (M V Pb) / P S (Pb M V)
       not: სადგურიდან > სადგური / სადგურისგან / სადგურს @source-marker(-დან)
     giving-instructions.1:
       say: O კარი=door | V გააღეთ=open+IMPERATIVE@command-form , | X [ თუ_შეიძლება=please ] .
@@ -762,6 +772,9 @@ free-time:
       also:
         - (E S V)
         - ომარს შეუძლია დაკვრა გიტარაზე.
+        - ომარს გიტარაზე შეუძლია დაკვრა.
+        - გიტარაზე ომარს შეუძლია დაკვრა.
+        - ომარს დაკვრა შეუძლია გიტარაზე.
       not: დაკვრა შეუძლია > უკრავს შეუძლია @form-needed(VERBAL_NOUN) / დაკვრას შეუძლია @subject-case(NOMINATIVE) / დაკვრა შემიძლია @word-agrees-with(შეუძლია,ომარს)
     being-able.3:
       say: S [ შენ=you ] | O ცეკვა=dance+VERBAL_NOUN | V იცი=know>can@skill-or-possibility(იცი,შეგიძლია) ?
@@ -788,11 +801,16 @@ free-time:
       not: ძველ ფილმებს > ძველი ფილმები / ძველ ფილმები @object-case(DATIVE) / ძველი ფილმებს @adjective-agrees
     how-often.4:
       say: S [ ის=she ] | P მანქანაში=car+in | T ყოველთვის=always | O მუსიკას=music | V უსმენს=listen@present-for-habit .
-      also: S (P T O V) / (P T) S (O V) / P S (T O V) / T S (P O V)
+      also: (S P T O V)
       not: მუსიკას > მუსიკა / მუსიკაზე / მუსიკის @verb-takes-case(უსმენს,DATIVE)
     how-often.5:
       say: S [ ისინი=they ] | T კვირაში=week+in ერთხელ=once@word-before-word(კვირაში,ერთხელ) | O ჩოგბურთს=tennis | V თამაშობენ=play .
-      also: (S T O V)
+      also:
+        - (S T O V)
+        - ისინი ერთხელ კვირაში ჩოგბურთს თამაშობენ.
+        - ისინი ჩოგბურთს ერთხელ კვირაში თამაშობენ.
+        - ისინი ჩოგბურთს თამაშობენ ერთხელ კვირაში.
+        - ისინი თამაშობენ ჩოგბურთს ერთხელ კვირაში.
       not: კვირაში ერთხელ > კვირაში ერთი / კვირა ერთხელ / კვირაზე ერთხელ @fixed-expression(კვირაში_ერთხელ)
     story.1:
       say: S ნინა=nina | T ხშირად=often | V დადის=go:სიარული | P მდინარეზე=river+on , | L2 მაგრამ=but | O2 ცურვა=swim | V2 არ=not იცის=know>can .

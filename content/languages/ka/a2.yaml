@@ -123,7 +123,7 @@ plans:
       not: ბინის ქირაობა > ბინა ქირაობა / ბინას ქირაობა @object-case(GENITIVE) / ბინის ვქირაობ @form-needed(VERBAL_NOUN)
     planning-to.2:
       say: S ნინა=nina | T მომავალ=next წელს=year | P საზღვარგარეთ=abroad | O სწავლას=study+VERBAL_NOUN | V აპირებს=plan-verb@plan-with(აპირებს) .
-      also: (S T P-O V) / (S T) (O V P) / S (P T O V)
+      also: (S T P O V)
       not: სწავლას > სწავლა @verb-takes-case(აპირებს,DATIVE) / სწავლობს / ისწავლა @form-needed(VERBAL_NOUN)
     planning-to.3:
       say: S ახალი=new გამოფენის=exhibition+GENITIVE@object-case(GENITIVE) ნახვა=see+VERBAL_NOUN | V გინდა=want+you ?
@@ -144,7 +144,7 @@ plans:
     story.2:
       say: S განსაკუთრებული=special ვახშმის=dinner+GENITIVE მომზადება=prepare | V მინდა=want+i .
     story.3:
-      say: O ნივრის=garlic+GENITIVE სოუსით=sauce+with მაკარონს=pasta | V გავაკეთებ=make+i+FUTURE .
+      say: O მაკარონს=pasta | M ნივრის=garlic+GENITIVE სოუსით=sauce+with | V გავაკეთებ=make+i+FUTURE .
     story.4:
       say: T მეორე=second>next საღამოს=evening | S ომარმა=omar | O სოუსი=sauce | V დაწვა=burn | L2 და=and | O2 ტაფა=pan | V2 გააფუჭა=ruin .
       clauses: 2=main
@@ -199,6 +199,8 @@ right-now:
         - (S M V)
         - ქალბატონი ნოვაკი გარკვევით და ნელა ლაპარაკობს.
         - ქალბატონი ნოვაკი ლაპარაკობს გარკვევით და ნელა.
+        - ქალბატონი ნოვაკი ნელა ლაპარაკობს და გარკვევით.
+        - გარკვევით და ნელა ლაპარაკობს ქალბატონი ნოვაკი.
       not: ნელა > ნელი / ნელს / ნელმა @form-needed(ADVERBIAL)
     in-what-way.2:
       say: S სარამ=sara | O საძინებლის=bedroom+GENITIVE კარი=door | M ჩუმად=quietly@adverb-with(-ად) | V დახურა=close:დახურვა .
@@ -227,7 +229,7 @@ right-now:
       say: S ის=she | M სწრაფად=quickly | V აღებს=open | O კარადას=closet | L2 და=and | O2 საწვიმარს=raincoat | V2 ეძებს=look-for .
       clauses: 2=main
     story.5:
-      say: E კატას=cat | P მის=her ახალ=new სვიტერზე=sweater+on | M ტკბილად=happily | V სძინავს=sleep .
+      say: E კატას=cat | P მის=her ახალ=new სვიტერზე=sweater+on | M ტკბილად=happily:ტკბილად | V სძინავს=sleep .
     story.6:
       say: X ბატონო_სილვა=mr-silva+VOCATIVE , | S თქვენი=your:თქვენი კატა=cat | P ჩემს=my კარადაში=closet+in | V ~ა=be !
   questions:
@@ -271,6 +273,9 @@ gifts-and-messages:
         - (R O V)
         - ჩვენს სტუმრებს დესერტი და ჩაი შევთავაზეთ.
         - ჩვენს სტუმრებს შევთავაზეთ დესერტი და ჩაი.
+        - ჩვენს სტუმრებს ჩაი შევთავაზეთ და დესერტი.
+        - დესერტი და ჩაი შევთავაზეთ ჩვენს სტუმრებს.
+        - შევთავაზეთ ჩვენს სტუმრებს დესერტი და ჩაი.
       not: სტუმრებს > სტუმრები / სტუმრებმა / სტუმრებზე @receiver-case(DATIVE)
     giving-to.5:
       say: R მენეჯერს=manager+DATIVE@receiver-case(DATIVE) | O ქვითარი=receipt | V აჩვენე=show+you ?
@@ -290,12 +295,14 @@ gifts-and-messages:
       also: (S O V) L2 V2 / S V L2 V2 O
       notes: left-unsaid
     him-her-them.4:
-      say: T გუშინ=yesterday | O ისინი=they@object-case(NOMINATIVE) | P გალერეაში=gallery+in | V ვნახეთ=see+we .
+      say: T გუშინ=yesterday | O [ ისინი=they@object-case(NOMINATIVE) ] | P გალერეაში=gallery+in | V ვნახეთ=see+we .
       also: (T O P V)
       not: ისინი > მათი / მათმა / ისინს @object-case(NOMINATIVE)
     him-her-them.5:
       say: T ახლა=now | M გარკვევით=clearly | V@verb-after-focus გესმის=hear:ესმის+you@pronoun-in-word | S ჩემი=my>i [ ხმა=voice ] ?
-      also: (T M V S)
+      also:
+        - (T M V S)
+        - (T M V) ~S
     story.1:
       say: S ბატონმა_სილვამ=mr-silva | R მიას=mia | O ერთი=one კალათა=basket მსხალი=pear | V მისცა=give .
     story.2:
@@ -355,20 +362,32 @@ choosing:
       not: ქმარზე > ქმარი / ქმრიდან / ქმარმა @than-with(-ზე)
     comparing-two.5:
       say: S ეს=this ხელთათმანები=glove+PLURAL | C უფრო=more@comparative-with(უფრო) თბილი=warm | V ~ა=be , | M ვიდრე=than ისინი=that+PLURAL ?
-      also: C V S , M
+      also:
+        - C V S , M
+        - ეს უფრო თბილი ხელთათმანებია, ვიდრე ისინი?
     most-and-equal.1:
       say: S ეს=this | P ქვეყანაში=country+in | C ყველაზე=most@superlative-with(ყველაზე) ძველი=old ხიდი=bridge | V ~ა=be .
       also:
-        - (S P C-V) / (P C) S V
+        - (S P C-V)
         - ეს ხიდი ქვეყანაში ყველაზე ძველია.
         - ეს ხიდი ყველაზე ძველია ქვეყანაში.
+        - ქვეყანაში ეს ხიდი ყველაზე ძველია.
+        - ქვეყანაში ყველაზე ძველი ეს ხიდია.
+        - ეს ხიდია ქვეყანაში ყველაზე ძველი.
+        - ეს ხიდია ყველაზე ძველი ქვეყანაში.
       not: ყველაზე ძველი > ყველა ძველი / ყველას ძველი @superlative-with(ყველაზე) / ძველი ყველაზე @word-before-word(ყველაზე,ძველი)
     most-and-equal.2:
       say: S ნინა=nina | C ისეთივე=as:ისეთივე@equality-with(ისეთივე) მაღალი=tall | V ~ა=be , | M@standard-after-adjective როგორც=as [ მისი=her ] უფროსი_ძმა=older-brother .
       not: ისეთივე > იგივე / უფრო / ყველაზე @fixed-pair(ისეთივე,როგორც)
     most-and-equal.3:
       say: S რომელი=which დღე=day | V ~ა=be | E თქვენთვის=you:თქვენ+for | C ყველაზე=most@superlative-with(ყველაზე) მოსახერხებელი=convenient ?
-      also: (S-V E C)
+      also:
+        - (S-V E C)
+        - რომელია თქვენთვის ყველაზე მოსახერხებელი დღე?
+        - რომელია ყველაზე მოსახერხებელი დღე თქვენთვის?
+        - თქვენთვის რომელია ყველაზე მოსახერხებელი დღე?
+        - თქვენთვის ყველაზე მოსახერხებელი დღე რომელია?
+        - ყველაზე მოსახერხებელი დღე თქვენთვის რომელია?
       not: ყველაზე მოსახერხებელი > ყველა მოსახერხებელი / ყველას მოსახერხებელი / ყველამ მოსახერხებელი @superlative-with(ყველაზე)
     most-and-equal.4:
       say: S ჩემი=my ბინა=apartment | C ისეთი=such:ისეთი>as@equality-with(ისეთი) თანამედროვე=modern | V არ=not არის=be , | M@standard-after-adjective როგორც=as შენი=your .
@@ -441,7 +460,9 @@ health:
       not: წახვიდე > წახვალ / მიდიხარ / წახვედი @verb-form-after(ჯობია,SUBJUNCTIVE)
     giving-advice.2:
       say: V@helper-before-verb ჯობია=should:ჯობია@advice-with(ჯობია) , | P კოჭზე=ankle+on | O ყინული=ice | Vb დაიდოთ=put+you:თქვენ+SUBJUNCTIVE .
-      also: V , (P O Vb) / P (V O) Vb
+      also:
+        - V , (P O Vb) / P (V O) Vb
+        - O V (P Vb) / P V Vb O / O P V Vb / (P O) Vb , V
       not: დაიდოთ > დაიდებთ / იდებთ @verb-form-after(ჯობია,SUBJUNCTIVE) / დაიდო @form-matches-listener
     giving-advice.3:
       say: S ომარმა=omar+ERGATIVE | O მძიმე=heavy ავეჯი=furniture | V არ=not@word-before-word(არ,უნდა) უნდა=should ატაროს=carry+SUBJUNCTIVE .
@@ -496,7 +517,9 @@ explaining-yourself:
       not: იმიტომ_რომ > გამო / რატომ / რისთვის @reason-with(იმიტომ_რომ)
     because.2:
       say: S ნინა=nina | C ბედნიერი=happy | V ~ა=be , | L2 რადგან=because:რადგან@reason-with(რადგან) | O2 გამოცდა=exam | V2 ჩააბარა=pass-exam+she .
-      also: (S C-V) , L2 (O2 V2) / L2 (O2 V2) , (S C-V)
+      also:
+        - (S C-V) , L2 (O2 V2) / L2 (O2 V2) , (S C-V)
+        - S , L2 (O2 V2) , C V
       not: რადგან > გამო / რატომ / ვიდრე @reason-with(რადგან)
     because.3:
       say: V დავიგვიანეთ=late:დაგვიანება+we , | L2 იმიტომ_რომ=because@reason-with(იმიტომ_რომ) | S2 ავარია=accident | V2 მოხდა=happen>exist .
@@ -506,7 +529,9 @@ explaining-yourself:
       say: C ნაწყენი=upset | V ხარ=be+you , | L2 იმიტომ_რომ=because@reason-with(იმიტომ_რომ) | V2 არ=not გიპასუხე=reply+i+you ?
     because.5:
       say: S კლიენტებმა=customer+PLURAL | V დაიჩივლეს=complain , | L2 რადგან=because:რადგან@reason-with(რადგან) | S2 სუპი=soup | C2 ცივი=cold | V2 იყო=be .
-      also: (S V) , L2 (S2 C2 V2) / L2 (S2 C2 V2) , (S V)
+      also:
+        - (S V) , L2 (S2 C2 V2) / L2 (S2 C2 V2) , (S V)
+        - S , L2 (S2 C2 V2) , V
     but-so.1:
       say: S ბინა=apartment | C კარგი=nice | V ~ა=be , | L2 მაგრამ=but@contrast-with(მაგრამ) | S2 ქუჩა=street | C2 ხმაურიანი=noisy | V2 ~ა=be .
       clauses: 2=main
@@ -515,14 +540,14 @@ explaining-yourself:
       say: S ლიფტი=elevator | V არ=not მუშაობს=work-function , | L2 [ ამიტომ=so@consequence-with(ამიტომ) ] | O2 კიბით=stairs+INSTRUMENTAL | V2 ისარგებლე=use:სარგებლობა+IMPERATIVE .
       clauses: 2=main
       also: (S V) , L2 (O2 V2)
-      not: ამიტომ > იმიტომ_რომ / რადგან / გამო @consequence-with(ამიტომ)
+      not: ამიტომ > გამო / არამედ / ვიდრე @consequence-with(ამიტომ)
     but-so.3:
       say: T ორჯერ=twice | V დაგირეკეთ=call+i , | L2 მაგრამ=but@contrast-with(მაგრამ) | V2 არ=not მიპასუხეთ=answer+you:თქვენ .
       clauses: 2=main
       also: V T , L2 V2
       not: მაგრამ არ > არამედ არ @word-for-this-sense(მაგრამ,არამედ) / არ მაგრამ @linker-between-clauses / მაგრამ ნუ @past-negation-with(არ)
     but-so.4:
-      say: S ავტობუსი=bus | C გადაჭედილი=crowded | V იყო=be , | L2 ამიტომ=so@consequence-with(ამიტომ) | M2 ფეხით=foot>walk | V2 წავედით=go+we>walk+we .
+      say: S ავტობუსი=bus | C გადაჭედილი=crowded | V იყო=be , | L2 [ ამიტომ=so@consequence-with(ამიტომ) ] | M2 ფეხით=foot>walk | V2 წავედით=go+we>walk+we .
       clauses: 2=main
       also: (S C V) , L2 (M2 V2)
       not: ამიტომ > გამო / რატომ / არამედ @consequence-with(ამიტომ)
@@ -595,17 +620,22 @@ travel:
         - X , V O / (O V) , X
         - თუ შეიძლება, მენიუს მომიტანთ?
         - მენიუს მომიტანთ, თუ შეიძლება?
+        - O , X , V
       not: ხომ ვერ მომიტანთ > ვერ ხომ მომიტანთ @word-before-word(ხომ,ვერ) / ხომ ვერ მომიტან @form-matches-listener / ხომ ვერ მოტანა @form-needed(FUTURE)
     polite-requests.2:
       say: V შეგიძლიათ=can+you:თქვენ@request-with(შეგიძლიათ) , | M [ უფრო=more ] ნელა=slowly | Vb ილაპარაკოთ=speak+SUBJUNCTIVE , | X [ თუ_შეიძლება=please ] ?
-      also: (V (M Vb) / M V Vb) , X / X , (V (M Vb) / M V Vb)
-      not: ილაპარაკოთ > ლაპარაკობთ / ილაპარაკებთ @verb-form-after(შეგიძლიათ,SUBJUNCTIVE) / ილაპარაკო @form-matches-listener
+      also:
+        - (V (M Vb) / M V Vb) , X / X , (V (M Vb) / M V Vb)
+        - V , X , (M Vb)
+      not: ილაპარაკოთ > ლაპარაკობთ / ლაპარაკობდით @verb-form-after(შეგიძლიათ,SUBJUNCTIVE) / ილაპარაკო @form-matches-listener
     polite-requests.3:
       say: V შეიძლება=may-allowed>can+please@request-with(შეიძლება) , | O დამატებითი=extra საბანი=blanket | Vb მომცეთ=give+i+SUBJUNCTIVE>get+i ?
       also: V , Vb O / O V Vb
     polite-requests.4:
       say: V შეიძლება=may-allowed@permission-with(შეიძლება) , | O [ ჩვენი=our ] ჩემოდნები=suitcase+PLURAL | P აქ=here | Vb დავტოვოთ=leave-behind+we+SUBJUNCTIVE ?
-      also: V , (O P Vb) / (O P V) Vb / O V Vb P / P V Vb O
+      also:
+        - V , (O P Vb) / (O P V) Vb / O V Vb P / P V Vb O
+        - (O P) Vb , V
       not: დავტოვოთ > დავტოვებთ / ვტოვებთ / დატოვება @verb-form-after(შეიძლება,SUBJUNCTIVE)
     polite-requests.5:
       say: X [ თუ_შეიძლება=please ] , | O [ შენს=your ] გზამკვლევს=guidebook | V [ ხომ=SOFTENER@request-with(ხომ_ვერ) ] ვერ=can:ვერ+not მათხოვებ=lend+you+i ?
@@ -613,6 +643,7 @@ travel:
         - X , V O / (O V) , X
         - თუ შეიძლება, შენს გზამკვლევს მათხოვებ?
         - შენს გზამკვლევს მათხოვებ, თუ შეიძლება?
+        - O , X , V
     story.1:
       say: T პარასკევს=friday+on | S ომარი=omar | M მატარებლით=train+INSTRUMENTAL | P სანაპიროსკენ=coast+to | V წავიდა=go .
     story.2:
@@ -692,6 +723,9 @@ experiences:
       also:
         - (S T V)
         - ტოკიოდან თვითმფრინავი ჯერ არ დაშვებულა.
+        - ჯერ არ დაშვებულა ტოკიოდან თვითმფრინავი.
+        - ტოკიოდან თვითმფრინავი არ დაშვებულა ჯერ.
+        - ჯერ ტოკიოდან თვითმფრინავი არ დაშვებულა.
     story.1:
       say: T ოდესმე=ever | O მუსიკალურ_ინსტრუმენტზე=musical-instrument+on | V დაგიკრავთ=play-music+you:თქვენ+PERFECT ?
     story.2:
@@ -731,11 +765,14 @@ opinions:
       also:
         - V , L2 C2 V2 S2 / S2 , V , L2 C2 V2
         - ვფიქრობ, რომ ეს იდეალური გეგმაა.
+        - S2 C2 V2 , V ~L2
       not: რომ > რა / რაც / რას @that-clause-with(რომ)
     thinking-that.2:
       say: S [ ჩვენ=we ] | V ვიცით=know , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | O2 სიმართლე=truth | V2 თქვი=tell+you .
       clauses: 2=O
-      also: (S V) , (L2 (O2 V2) / O2 L2 V2)
+      also:
+        - (S V) , (L2 (O2 V2) / O2 L2 V2)
+        - O2 L2 V2 , (S V)
       not: რომ სიმართლე > რას სიმართლე @that-clause-with(რომ) / რომ სიმართლეს / რომ სიმართლემ @object-case(NOMINATIVE)
     thinking-that.3:
       say: V ფიქრობთ=think+you:თქვენ , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | S2 ეს=this უბანი=area | C2 უსაფრთხო=safe | V2 ~ა=be ?
@@ -743,13 +780,14 @@ opinions:
       also:
         - V , L2 C2 V2 S2 / S2 , V , L2 C2 V2
         - ფიქრობთ, რომ ეს უსაფრთხო უბანია?
+        - S2 C2 V2 , V ~L2
     thinking-that.4:
       say: S ნინა=nina | V ფიქრობს=think , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | S2 მწერები=insect+PLURAL | C2 საოცრები=fascinating+PLURAL | V2 არიან=be .
       clauses: 2=O
       also: S V , L2 (S2 C2 V2)
       not: რომ > რაც / რას / რომელიც @that-clause-with(რომ)
     thinking-that.5:
-      say: V არ=not ვიცოდი=know+i , | L2 რომ=that-clause@that-clause-with(რომ) | S2 [ ისინი=they ] | C2 დაქორწინებულები=married+PLURAL | V2 იყვნენ=be .
+      say: V არ=not ვიცოდი=know+i , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | S2 [ ისინი=they ] | C2 დაქორწინებულები=married+PLURAL | V2 იყვნენ=be .
       clauses: 2=O
       also: V , (L2 (S2 C2 V2) / S2 (L2 C2) V2) / S2 (L2 C2) V2 , V
     when-it-happens.1:
@@ -769,7 +807,9 @@ opinions:
       also: (L2 (C2 V2) / C2 L2 V2) , (P V) / (P V) , (L2 (C2 V2) / C2 L2 V2)
     when-it-happens.5:
       say: E ქალბატონ_ნოვაკს=ms-novak | V გაუკვირდა=surprised:გაკვირვება , | L2 როცა=when-link@when-with(როცა) | O2 ნახატი=drawing | V2 ნახა=see+she .
-      also: (L2 (O2 V2) / O2 L2 V2) , (E V) / (E V) , (L2 (O2 V2) / O2 L2 V2) / E , L2 (O2 V2) , V
+      also:
+        - (L2 (O2 V2) / O2 L2 V2) , (E V) / (E V) , (L2 (O2 V2) / O2 L2 V2) / E , L2 (O2 V2) , V
+        - E , O2 L2 V2 , V
     story.1:
       say: S ლეომ=leo | R მიას=mia | O მოთხრობა=story | M ავტორის=author+GENITIVE სახელის=name გარეშე=without | V მისცა=give .
     story.2:

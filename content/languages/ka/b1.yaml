@@ -19,7 +19,9 @@ people-and-things:
     one-who-does.1:
       say: V ვიცნობ=know-person+i | O მექანიკოსს=mechanic , | S2 რომელიც=RELATIVE@relative-with(რომელიც) | O2 ძველ=old მოტოციკლებს=motorcycle+PLURAL | V2 არემონტებს=repair:გარემონტება .
       clauses: 2=in-O
-      also: (V O) , S2 (O2 V2)
+      also:
+        - (V O) , S2 (O2 V2)
+        - O , S2 (O2 V2) , V
       not: რომელიც > რომელი @word-for-this-sense(რომელიც,რომელი) / რომელსაც / რომელმაც @relative-word-form
     one-who-does.2:
       say: S ქალი=woman , | S2 რომელიც=RELATIVE@relative-with(რომელიც) | P2 ზემოთ=upstairs | V2 ცხოვრობს=live , | C არქიტექტორი=architect | V ~ა=be .
@@ -29,7 +31,7 @@ people-and-things:
     one-who-does.3:
       say: S ეს=this | C [ ის=that ] ბორანი=ferry | V ~ა=be , | S2 რომელიც=RELATIVE@relative-with(რომელიც) | P2 კუნძულზე=island+on | V2 მიდის=go ?
       clauses: 2=in-C
-      also: S (C V) , S2 (P2 V2)
+      also: S C V , S2 (P2 V2)
     one-who-does.4:
       say: E [ ჩვენ=we ] | V გვჭირდება=need | S მოხალისეები=volunteer+PLURAL , | S2 რომლებიც=RELATIVE+PLURAL@relative-word-form | O2 ორ=two ენაზე=language+on | M2 თავისუფლად=fluently | V2 ლაპარაკობენ=speak .
       clauses: 2=in-S
@@ -116,6 +118,9 @@ arrangements:
         - ლეო ინდოეთში გაფრინდება, თუ ვიზას მიიღებს.
         - ლეო გაფრინდება ინდოეთში, თუ ვიზას მიიღებს.
         - ლეო გაფრინდება ინდოეთში, თუ მიიღებს ვიზას.
+        - თუ ვიზას მიიღებს, ლეო ინდოეთში გაფრინდება.
+        - თუ ვიზას მიიღებს, ლეო გაფრინდება ინდოეთში.
+        - ლეო ინდოეთში გაფრინდება, ვიზას თუ მიიღებს.
       not: მიიღებს > მიიღოს / მიღება @form-needed(FUTURE) / მივიღებ @verb-agrees
     real-condition.5:
       say: V შემიძლია=can+i | S თანხის_დაბრუნება=refund+get , | L2 თუ=if@condition-with(თუ) | S2 სანდლები=sandal+PLURAL | V2 არ=not მომერგება=fit+FUTURE ?
@@ -138,7 +143,9 @@ arrangements:
       not: იყოს > ყოფნა @form-needed(SUBJUNCTIVE) / ვიყო / იყვნენ @verb-agrees
     exception-or-requirement.5:
       say: S ორკესტრი=orchestra | P ღია_ცის_ქვეშ=outdoors | V დაუკრავს=play-music+FUTURE , | L2 თუ=if>unless@unless-with(თუ_არ) | S2 ქარიშხალი=storm | V2 არ=not>unless იქნება=exist+FUTURE .
-      also: (L2 (S2 V2) / S2 L2 V2) , (S P V) / (S P V) , (L2 (S2 V2) / S2 L2 V2) / S , L2 S2 V2 , P V
+      also:
+        - (L2 (S2 V2) / S2 L2 V2) , (S P V) / (S P V) , (L2 (S2 V2) / S2 L2 V2) / S , L2 S2 V2 , P V
+        - S , (L2 S2) V2 , (P V)
     story.1:
       say: L2 თუ=if | T2 შაბათს=saturday+on | V2 ბავშვს_მიხედავ=babysit+you , | O ვახშამს=dinner | V მოგიმზადებ=cook+i+you .
     story.2:
@@ -178,7 +185,12 @@ what-happened:
   sentences:
     background-and-event.1:
       say: O პერანგს=shirt | V ვაუთოებდი=iron-verb+i+IMPERFECT@background-and-event(ვაუთოებდი,დარეკა) , | L2 როცა=when-link | S2 ტელეფონმა=phone | V2 დარეკა=ring-verb+AORIST .
-      also: (O V) , (L2 (S2 V2) / S2 L2 V2) / (L2 (S2 V2) / S2 L2 V2) , (O V)
+      also:
+        - (O V) , (L2 (S2 V2) / S2 L2 V2) / (L2 (S2 V2) / S2 L2 V2) , (O V)
+        - როცა პერანგს ვაუთოებდი, ტელეფონმა დარეკა.
+        - პერანგს როცა ვაუთოებდი, ტელეფონმა დარეკა.
+        - როცა ვაუთოებდი პერანგს, ტელეფონმა დარეკა.
+        - ტელეფონმა დარეკა, როცა პერანგს ვაუთოებდი.
       not: პერანგს ვაუთოებდი > პერანგი ვაუთოებდი @object-case(DATIVE) / პერანგს დავაუთოებ / პერანგს ვაუთოებ @tense-matches-time
     background-and-event.2:
       say: S ნინამ=nina | O მაჯა=wrist | V იტკინა=hurt-injure+AORIST , | L2 როცა=when-link>while | O2 ჩოგბურთს=tennis | V2 თამაშობდა=play+she+IMPERFECT@imperfective-for-ongoing .
@@ -189,10 +201,15 @@ what-happened:
       also:
         - (P V) , (L2 (S2 V2) / S2 L2 V2) / (L2 (S2 V2) / S2 L2 V2) , (P V)
         - როცა ხიდზე გადავდიოდით, ძრავა გაჩერდა.
+        - ხიდზე როცა გადავდიოდით, ძრავა გაჩერდა.
+        - როცა გადავდიოდით ხიდზე, ძრავა გაჩერდა.
+        - ძრავა გაჩერდა, როცა ხიდზე გადავდიოდით.
       not: გადავდიოდით > გადავალთ / გადავდივართ @tense-matches-time / გადასვლა @form-needed(IMPERFECT)
     background-and-event.4:
       say: L2 სანამ=while | E2 ყველას=everyone | V2 ეძინა=sleep+PAST@background-and-event(ეძინა,შევიდა) , | P სახლში=house+into | S ქურდი=burglar | V შევიდა=enter+AORIST .
-      also: L2 (E2 V2) , (P S V) / (P S V) , L2 (E2 V2) / S , L2 E2 V2 , (P V)
+      also:
+        - L2 (E2 V2) , (P S V) / (P S V) , L2 (E2 V2) / S , L2 E2 V2 , (P V)
+        - E2 L2 V2 , (P S V)
     background-and-event.5:
       say: O რას=what | V აკეთებდით=do+you:თქვენ+IMPERFECT@imperfective-for-ongoing , | L2 როცა=when-link | O2 აფეთქების=explosion+GENITIVE ხმა=voice | V2 გაიგონეთ=hear+you:თქვენ+AORIST ?
       also: O V , (L2 (O2 V2) / O2 L2 V2) / (L2 (O2 V2) / O2 L2 V2) , O V
@@ -213,6 +230,7 @@ what-happened:
       also:
         - L2 (S2 V2) , (O V) / (O V) L2 (S2 V2)
         - დანარჩენი ინგრედიენტები მას შემდეგ დაამატე, რაც კარაქი გადნება.
+        - დანარჩენი ინგრედიენტები მას შემდეგ დაამატე, რაც გადნება კარაქი.
     before-after-doing.5:
       say: T ხელის=hand>sign მოწერამდე=sign+before:-მდე@before-with(-მდე) | S [ მათ=they ] | O შეთანხმება=agreement | V განიხილეს=discuss .
       also: (T S O V)
@@ -255,7 +273,9 @@ goals:
   sentences:
     own-purpose.1:
       say: S ტომი=tom | O ფულს=money | V აგროვებს=save-money , | L2 რომ=so-that@purpose-with(რომ) | O2 რესტორანი=restaurant | V2 გახსნას=open:გახსნა+SUBJUNCTIVE .
-      also: (S O V) , (L2 (O2 V2) / O2 L2 V2) / O2 L2 V2 , S (O V) / S , O2 L2 V2 , (O V)
+      also:
+        - (S O V) , (L2 (O2 V2) / O2 L2 V2) / O2 L2 V2 , S (O V) / S , O2 L2 V2 , (O V)
+        - L2 (O2 V2) , S (O V)
       not: რესტორანი გახსნას > რესტორანი გახსნის / რესტორანი ხსნის @verb-form-after(რომ,SUBJUNCTIVE) / რესტორანს გახსნას @object-case(NOMINATIVE)
     own-purpose.2:
       say: M სტრესის=stress+GENITIVE შესამცირებლად=reduce+so-that@purpose-with(შესამცირებლად) | O იოგას=yoga | V ვაკეთებ=do+i .
@@ -263,7 +283,9 @@ goals:
       not: სტრესის შესამცირებლად > სტრესს შესამცირებლად / სტრესი შესამცირებლად @object-case(GENITIVE) / სტრესის შემცირება @purpose-with(შესამცირებლად)
     own-purpose.3:
       say: S ნინა=nina | M ბეჯითად=hard-adv | V სწავლობს=study , | L2 რათა=so-that:რათა@purpose-with(რათა) | O2 სტიპენდია=scholarship | V2 მიიღოს=get+SUBJUNCTIVE .
-      also: (S M V) , L2 (O2 V2) / L2 (O2 V2) , S (M V)
+      also:
+        - (S M V) , L2 (O2 V2) / L2 (O2 V2) , S (M V)
+        - S , L2 (O2 V2) , (M V)
       not: მიიღოს > მიიღებს / იღებს / მიღება @verb-form-after(რათა,SUBJUNCTIVE)
     own-purpose.4:
       say: M მზის_ამოსვლის=sunrise+GENITIVE სანახავად=see+so-that>watch+so-that@purpose-with(სანახავად) | P გორაზე=hill+on | V ავედით=climb+we .
@@ -274,22 +296,30 @@ goals:
       not: დასადასტურებლად > დადასტურება / ადასტურებთ / დაადასტუროთ @purpose-with(დასადასტურებლად)
     purpose-for-others.1:
       say: M ნელა=slowly | V ილაპარაკეთ=speak+IMPERATIVE , | L2 რომ=so-that@purpose-for-other-with(რომ) | O2 ყველაფრის=everything+GENITIVE თარგმნა=translate+VERBAL_NOUN | V2 შევძლო=can+i+SUBJUNCTIVE .
-      also: (M V) , (L2 (O2 V2) / O2 L2 V2) / O2 L2 V2 , (M V)
+      also:
+        - (M V) , (L2 (O2 V2) / O2 L2 V2) / O2 L2 V2 , (M V)
+        - L2 (O2 V2) , (M V)
       not: შევძლო > შევძლებ / შეძლება / შევძელი @verb-form-after(რომ,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S ომარმა=omar | O ფარდები=curtain+PLURAL | V ჩამოაფარა=close:ჩამოფარება , | L2 რომ=so-that@purpose-for-other-with(რომ) | S2 სარას=sara+DATIVE | V2 დაეძინა=sleep:დაძინება+PAST_PERFECT .
-      also: (S O V) , (L2 (S2 V2) / S2 L2 V2) / S2 L2 V2 , S (O V)
+      also:
+        - (S O V) , (L2 (S2 V2) / S2 L2 V2) / S2 L2 V2 , S (O V)
+        - L2 (S2 V2) , S (O V) / S , (S2 L2) V2 , (O V)
     purpose-for-others.3:
       say: O კიბეს=ladder | V დავიჭერ=hold+i+FUTURE , | L2 რომ=so-that@purpose-for-other-with(რომ) | V2 არ=not ჩამოვარდეთ=fall:ჩამოვარდნა+you:თქვენ+SUBJUNCTIVE .
       also: V O , L2 V2 / L2 V2 , (O V)
       not: არ ჩამოვარდეთ > არ ჩამოვარდებით / არ ჩამოვარდნა @verb-form-after(რომ,SUBJUNCTIVE) / ნუ ჩამოვარდეთ @negation-with(არ)
     purpose-for-others.4:
       say: V ვჩურჩულებთ=whisper+we , | L2 რომ=so-that@purpose-for-other-with(რომ) | S2 ბავშვებმა=child+PLURAL+ERGATIVE | V2 არ=not გაიგონონ=hear+SUBJUNCTIVE .
-      also: V , (L2 V2 S2 / S2 L2 V2) / S2 L2 V2 , V
+      also:
+        - V , (L2 V2 S2 / S2 L2 V2) / S2 L2 V2 , V
+        - L2 (S2 V2) , V
       not: ბავშვებმა არ გაიგონონ > ბავშვებს არ გაიგონონ @subject-case(ERGATIVE) / ბავშვებმა არ გაიგონებენ / ბავშვებმა არ გაგონება @verb-form-after(რომ,SUBJUNCTIVE)
     purpose-for-others.5:
       say: S [ მან=she ] | O სქემა=diagram | V დახატა=draw , | L2 რომ=so-that@purpose-for-other-with(რომ) | S2 ყველას=everyone+DATIVE | V2 გაეგო=understand+PAST_PERFECT .
-      also: (S O V) , (L2 (S2 V2) / S2 L2 V2) / S2 L2 V2 , S (O V)
+      also:
+        - (S O V) , (L2 (S2 V2) / S2 L2 V2) / S2 L2 V2 , S (O V)
+        - L2 (S2 V2) , S (O V) / S , (S2 L2) V2 , (O V)
     story.1:
       say: S ტომი=tom | O ფურგონს=van | V ყიდის=sell , | L2 რომ=so-that | R2 თავისი=his:თავისი ახალი=new რესტორნისთვის=restaurant+for | O2 აღჭურვილობა=equipment | V2 იყიდოს=buy .
     story.2:
@@ -323,26 +353,26 @@ passing-it-on:
       forms: მოვიდა? → მოვიდა თუ არა
   sentences:
     reporting-statements.1:
-      say: S სარამ=sara | V თქვა=say , | L2 რომ=that-clause@that-clause-with(რომ) | C2 გადაღლილი=exhausted | V2 იყო=be+she .
+      say: S სარამ=sara | V თქვა=say , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | C2 გადაღლილი=exhausted | V2 იყო=be+she .
       clauses: 2=O
       also: (S V) , (L2 (C2 V2) / C2 L2 V2)
       not: სარამ თქვა > სარა თქვა / სარას თქვა @ergative-doer / სარამ ვთქვი @verb-agrees
     reporting-statements.2:
-      say: S ბინის_პატრონმა=landlord | V მითხრა=tell+i@pronoun-in-word , | L2 რომ=that-clause | P2 ქირაში=rent-noun+in | S2 დენიც=electricity+also | V2 შედიოდა=enter>include .
+      say: S ბინის_პატრონმა=landlord | V მითხრა=tell+i@pronoun-in-word , | L2 [ რომ=that-clause ] | P2 ქირაში=rent-noun+in | S2 დენიც=electricity+also | V2 შედიოდა=enter>include .
       clauses: 2=O
       also: (S V) , L2 (P2 S2 V2)
-      not: მითხრა > მე თქვა / თქვა მე / მე უთხრა @pronoun-in-word
+      not: ბინის_პატრონმა მითხრა > ბინის_პატრონი მითხრა / ბინის_პატრონს მითხრა @ergative-doer / ბინის_პატრონმა მითხარი @verb-agrees
     reporting-statements.3:
-      say: S ნინა=nina | V ამბობს=say , | L2 რომ=that-clause@that-clause-with(რომ) | M2 მიწის_თხილზე=peanut+on | S2 ალერგია=allergic:ალერგია | V2 აქვს=have+she>be+she .
+      say: S ნინა=nina | V ამბობს=say , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | M2 მიწის_თხილზე=peanut+on | S2 ალერგია=allergic:ალერგია | V2 აქვს=have+she>be+she .
       clauses: 2=O
       also: S V , L2 (M2 S2 V2)
       not: ნინა ამბობს , რომ > ნინამ ამბობს , რომ @subject-case(NOMINATIVE) / ნინა ამბობს , რაც / ნინა ამბობს , რას @that-clause-with(რომ)
     reporting-statements.4:
-      say: S [ შენ=you ] | V მითხარი=tell+i , | L2 რომ=that-clause@that-clause-with(რომ) | S2 სოუსი=sauce | C2 ცხარე=spicy | V2 არ=not იყო=be !
+      say: S [ შენ=you ] | V მითხარი=tell+i , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | S2 სოუსი=sauce | C2 ცხარე=spicy | V2 არ=not იყო=be !
       clauses: 2=O
       also: (S V) , L2 (S2 C2 V2)
     reporting-statements.5:
-      say: S ავიაკომპანიამ=airline | V გამოაცხადა=announce , | L2 რომ=that-clause@that-clause-with(რომ) | S2 რეისი=flight | V2 დაიგვიანებდა=late:დაგვიანება+CONDITIONAL .
+      say: S ავიაკომპანიამ=airline | V გამოაცხადა=announce , | L2 [ რომ=that-clause@that-clause-with(რომ) ] | S2 რეისი=flight | V2 დაიგვიანებდა=late:დაგვიანება+CONDITIONAL .
       clauses: 2=O
       also: (S V) , L2 (S2 V2)
     question-inside.1:
@@ -356,6 +386,8 @@ passing-it-on:
       also:
         - S V , (C2 V2-L2 S2)
         - მიამ იკითხა, მიტანა უფასო თუ იყო.
+        - S V , C2 V2 S2 L2 / (C2 S2) V2 L2 , (S V)
+        - მიამ იკითხა, უფასო თუ იყო მიტანა.
       not: იყო თუ არა > იყო ან არა / იყო არა / იყო თუ არ @indirect-question-with(თუ_არა)
     question-inside.3:
       say: V@verb-before-clause არ=not მახსოვს=remember:ხსოვნა+i , | M2 რა=what>how-much@question-word-before-verb | V2 ღირს=cost | S2 დაზღვევა=insurance .
@@ -364,7 +396,7 @@ passing-it-on:
     question-inside.4:
       say: S პროფესორმა=professor | V@verb-before-clause ახსნა=explain , | M2 რატომ=why@question-word-before-verb | V2 ჩავარდა=fail | S2 ექსპერიმენტი=experiment .
       clauses: 2=O
-      also: S V , S2 M2 V2
+      also: (S V) , (S2 M2-V2) / (S2 M2-V2) , (S V)
       not: რატომ ჩავარდა > ჩავარდა რატომ @question-word-before-verb / რატომ რომ ჩავარდა @word-not-needed(რომ) / რატომ ჩავარდნენ @verb-agrees
     question-inside.5:
       say: V შეგიძლიათ=can+you:თქვენ | Vb შეამოწმოთ=check , | V2@verb-before-new-subject მოვიდა=come>arrive | L2 თუ=whether@indirect-question-with(თუ_არა) არა=whether+PART | S2 ჩემი=my ამანათი=package ?
@@ -372,6 +404,7 @@ passing-it-on:
       also:
         - V Vb , S2 V2 L2 / (S2 V2-L2) , V Vb
         - შეგიძლიათ შეამოწმოთ, ჩემი ამანათი თუ მოვიდა?
+        - V Vb , V2 S2 L2
     story.1:
       say: S ლეო=leo | R ტომს=tom | V ეუბნება=tell , | L2 რომ=that-clause | T2 ამ_საღამოს=tonight:ამ_საღამოს | S2 ცნობილი=famous კულინარიული=cooking:კულინარიული>food კრიტიკოსი=critic | V2 მოდის=come .
       clauses: 2=O
@@ -423,7 +456,9 @@ at-work:
     asking-someone-to.3:
       say: V გინდათ=want+you:თქვენ , | L2 [ რომ=that-clause ] | O2 შეხვედრას=meeting | V2 დავესწრო=attend+i+SUBJUNCTIVE@subjunctive-for-unreal ?
       clauses: 2=O
-      also: V , (L2 V2 O2 / O2 L2 V2) / O2 V , L2 V2
+      also:
+        - V , (L2 V2 O2 / O2 L2 V2) / O2 V , L2 V2
+        - O2 V2 , V ~L2
       not: დავესწრო > დავესწრები / ვესწრები / დასწრება @form-needed(SUBJUNCTIVE)
     asking-someone-to.4:
       say: S ომარმა=omar | R [ თავის=his:თავისი ] მოსწავლეებს=student:მოსწავლე+PLURAL | V უთხრა=tell>tell-instruct , | O2 [ სიტყვა=word ] | V2 არ=not შეეწყვეტინებინათ=interrupt+PAST_PERFECT@ask-someone-with(შეეწყვეტინებინათ) .
@@ -447,7 +482,12 @@ at-work:
       not: სამშაბათიდან > სამშაბათისგან / სამშაბათის / სამშაბათმა @since-with(-დან)
     how-long-since.4:
       say: L2 [ მას=it შემდეგ=after ] , რაც=since:რაც@since-with(რაც) | S2 ქარხანა=factory | V2 დაიხურა=close:დახურვა , | S [ ის=he ] | C უმუშევარი=unemployed | V ~ა=be .
-      also: L2 (S2 V2) , (S C-V) / S C V L2 (S2 V2)
+      also:
+        - L2 (S2 V2) , (S C-V) / S C V L2 (S2 V2)
+        - რაც ქარხანა დაიხურა, მას შემდეგ ის უმუშევარია.
+        - რაც ქარხანა დაიხურა, ის მას შემდეგ უმუშევარია.
+        - ქარხანა რაც დაიხურა, მას შემდეგ ის უმუშევარია.
+        - ის, მას შემდეგ, რაც ქარხანა დაიხურა, უმუშევარია.
     how-long-since.5:
       say: T სამი=three საათია=hour+be>hour+for-duration@duration-with(სამი_საათია) , | O ამ=this შედეგებს=result+PLURAL | V ვაანალიზებ=analyze+i@present-for-continuing .
       also: (T O V)
@@ -588,7 +628,9 @@ the-news:
       also: (O M V)
     people-in-general.1:
       say: P ინდოეთში=india+in | O [ საჭმელს=food ] | M ბევრი=many სხვადასხვა=different სანელებლით=spice+with | V ამზადებენ=cook+they>cook+people@people-in-general-with(ამზადებენ) .
-      also: (P O M V)
+      also:
+        - (P O M V)
+        - ინდოეთში საჭმელს სხვადასხვა სანელებლით ამზადებენ.
     people-in-general.2:
       say: S ხალხი=people@people-in-general-with(ხალხი) | O უზარმაზარი=huge რაოდენობის=amount+GENITIVE საჭმელს=food | V ყრის=waste .
       also: (S O V)
@@ -601,7 +643,7 @@ the-news:
       say: T ჩვეულებრივ=normally , | M როგორ=how | V აღნიშნავენ=celebrate+they>celebrate+people@people-in-general-with(აღნიშნავენ) | P აქ=here | O ქორწილს=wedding ?
       also: (T M-V P O)
     people-in-general.5:
-      say: P ზღვისპირა=coastal სოფლებში=village+PLURAL+in , | T საერთოდ=generally , | O მეტ=more:მეტი თევზს=fish | V ჭამენ=eat+they>eat+people@people-in-general-with(ჭამენ) .
+      say: P ზღვისპირა=coastal სოფლებში=village+PLURAL+in , | T ზოგადად=generally , | O მეტ=more:მეტი თევზს=fish | V ჭამენ=eat+they>eat+people@people-in-general-with(ჭამენ) .
       also: (P T O V)
       not: თევზს ჭამენ > თევზს ჭამა / თევზს იჭმება @people-in-general-with(ჭამენ) / თევზი ჭამენ @object-case(DATIVE)
     story.1:
@@ -640,8 +682,10 @@ guessing:
   sentences:
     what-may-be.1:
       say: S გასაღებები=key+PLURAL | V შეიძლება=may@possibility-with(შეიძლება) | P შენს=your ზურგჩანთაში=backpack+in | Vb იყოს=be+SUBJUNCTIVE .
-      also: V (S P Vb) / S V Vb P / (S P V-Vb)
-      not: იყოს > იქნება / ყოფნა @verb-form-after(შეიძლება,SUBJUNCTIVE) / ვიყო @verb-agrees
+      also:
+        - V (S P Vb) / S V Vb P / (S P V-Vb)
+        - P V S Vb
+      not: იყოს > ყოფნა / ყოფილი @verb-form-after(შეიძლება,SUBJUNCTIVE) / ვიყო @verb-agrees
     what-may-be.2:
       say: V შეიძლება=may@possibility-with(შეიძლება) | S მსუბუქი=mild ინფექცია=infection | Vb გქონდეთ=have+you:თქვენ+SUBJUNCTIVE .
       also: (S V-Vb)
@@ -668,7 +712,7 @@ guessing:
     must-or-seems.3:
       say: P ამ=this გამოთვლებში=calculation+PLURAL+in | S შეცდომა=mistake | V უნდა=must-deduction:უნდა@deduction-with(უნდა_იყოს) იყოს=exist+SUBJUNCTIVE .
       also: (P S V)
-      not: იყოს > არის / იქნება / ყოფნა @verb-form-after(უნდა,SUBJUNCTIVE)
+      not: იყოს > არის / ყოფილი / ყოფნა @verb-form-after(უნდა,SUBJUNCTIVE)
     must-or-seems.4:
       say: P ამ=this სასტუმროში=hotel+in | S ფასები=price+PLURAL | C მისაღები=reasonable | V ჩანს=seem@seeming-with(ჩანს) .
       also: (P S C-V) / P C S V / (P S) V C
@@ -723,7 +767,10 @@ obstacles:
       not: საკმარისად > საკმარისი / საკმარის / კმარა @form-needed(ADVERBIAL)
     too-or-enough.3:
       say: M ჭადრაკის=chess+GENITIVE სათამაშოდ=play+so-that | S საკმარისი=enough@enough-with(საკმარისი) მოთმინება=patience | V არ=not მაქვს=have+i .
-      also: (M S V)
+      also:
+        - (M S V)
+        - ჭადრაკის სათამაშოდ მოთმინება საკმარისი არ მაქვს.
+        - ჭადრაკის სათამაშოდ მოთმინება არ მაქვს საკმარისი.
       not: საკმარისი > საკმარის / საკმარისმა @adjective-agrees / კმარა @enough-with(საკმარისი)
     too-or-enough.4:
       say: P ოკეანეში=ocean+in | S მეტისმეტად=too@too-much-with(მეტისმეტად) ბევრი=much პლასტმასი=plastic | V ~ა=be>exist .
@@ -731,6 +778,8 @@ obstacles:
         - S V P
         - ოკეანეში პლასტმასი მეტისმეტად ბევრია.
         - პლასტმასი ოკეანეში მეტისმეტად ბევრია.
+        - ოკეანეში მეტისმეტად ბევრია პლასტმასი.
+        - პლასტმასი მეტისმეტად ბევრია ოკეანეში.
     too-or-enough.5:
       say: S თქვენი=your:თქვენი ვაჟი=son | C საკმარისად=enough+ADVERBIAL@enough-with(საკმარისად) დიდი=big>old | V ~ა=be , | L2 რომ=so-that | M2 მარტომ=alone+ERGATIVE | V2 იმოგზაუროს=travel+SUBJUNCTIVE ?
       also: (S C-V) , (L2 (M2 V2) / M2 L2 V2)
@@ -741,11 +790,16 @@ obstacles:
       not: იმისა > ის / იმას / იმით @preposition-takes-case(მიუხედავად,GENITIVE)
     against-expectation.2:
       say: L2 მიუხედავად=despite>although@although-with(მიუხედავად_იმისა) იმისა=that+GENITIVE , რომ=that-clause | C2 ნიჭიერი=talented | V2 ~ა=be+she , | S დიდი=big>much თავდაჯერება=confidence | V არ=not აქვს=have+she .
-      also: L2 C2 V2 , V S / (S V) , L2 C2 V2
+      also:
+        - L2 C2 V2 , V S / (S V) , L2 C2 V2
+        - მიუხედავად იმისა, რომ ნიჭიერია, თავდაჯერება დიდი არ აქვს.
       not: მიუხედავად იმისა , რომ > მიუხედავად / მიუხედავად ის , რომ / მიუხედავად იმისა , რას @although-with(მიუხედავად_იმისა\,_რომ)
     against-expectation.3:
       say: S ჩემი=my პროფესია=profession | V მიყვარს=love+i , | L2 თუმცა=although@although-with(თუმცა) | S2 [ ის=it ] | T2 ხშირად=often | C2 სტრესული=stressful | V2 ~ა=be .
-      also: (S V) , L2 (S2 T2 C2-V2) / L2 S2 T2 C2 V2 , (S V) / (S V) , L2 S2 T2 V2 C2
+      also:
+        - (S V) , L2 (S2 T2 C2-V2) / L2 S2 T2 C2 V2 , (S V)
+        - ჩემი პროფესია ხშირად სტრესულია, თუმცა ის მიყვარს.
+        - თუმცა ჩემი პროფესია ხშირად სტრესულია, ის მიყვარს.
       not: თუმცა > მიუხედავად / არამედ / გარდა @although-with(თუმცა)
     against-expectation.4:
       say: L2 მიუხედავად=despite>although@although-with(მიუხედავად_იმისა) იმისა=that+GENITIVE , რომ=that-clause | T2 ხშირად=often | V2 ჩხუბობენ=argue+they , | O ერთმანეთს=each-other | V პატივს_სცემენ=respect-verb+they .
@@ -763,7 +817,7 @@ obstacles:
       say: T შუაღამისას=midnight+at | S სტუდენტები=student+PLURAL | M საცეკვაოდ=dance+so-that | C მეტისმეტად=too დაღლილები=tired | V არიან=be | L2 და=and | S2 მუსიკა=music | V2 ჩერდება=stop .
       clauses: 2=main
     story.5:
-      say: O@fragment-alone მხოლოდ=only ერთი=one სიმღერაც=song+also>song+more , | X თუ_შეიძლება=please , | L2 და=and | M2@fragment-alone ცოტა=a-little უფრო=more ხმამაღლა=loudly !
+      say: O@fragment-alone კიდევ=more:კიდევ ერთი=one სიმღერა=song , | X თუ_შეიძლება=please , | L2 და=and | M2@fragment-alone ცოტა=a-little უფრო=more ხმამაღლა=loudly !
       clauses: 2=main
   questions:
     - რა არ ჰყოფნის ტომს? | სკამები. | საჭმელი. | თეფშები.

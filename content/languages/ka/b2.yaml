@@ -19,22 +19,32 @@ imagining:
   sentences:
     unreal-condition.1:
       say: S2 მეტი=more:მეტი დრო=time | L2 რომ=if:რომ@unreal-condition-with(რომ) | V2 მქონდეს=have+i+SUBJUNCTIVE , | O კიდევ=more:კიდევ>other ერთ=one ენას=language | V ვისწავლიდი=learn+i+CONDITIONAL .
-      also: (S2 L2-V2) , (O V) / (O V) , (S2 L2-V2)
+      also:
+        - (S2 L2-V2) , (O V) / (O V) , (S2 L2-V2)
+        - L2 S2 V2 , (O V) / (O V) , L2 S2 V2
       not: მქონდეს > მაქვს / მექნება / ქონა @verb-form-after(რომ,SUBJUNCTIVE)
     unreal-condition.2:
       say: O რას=what | V გააკეთებდი=do+you+CONDITIONAL@unreal-result-with(გააკეთებდი) , | C2 მილიონერი=millionaire | L2 რომ=if:რომ | V2 იყო=be+you+SUBJUNCTIVE ?
-      also: (C2 L2-V2) , O V / O V , L2 V2 C2
+      also:
+        - (C2 L2-V2) , O V / O V , L2 V2 C2
+        - L2 C2 V2 , O V / O V , L2 C2 V2
     unreal-condition.3:
       say: S2 ჩვენი=our ხელფასები=salary+PLURAL | C2 [ უფრო=more ] მაღალი=high | L2 რომ=if:რომ@unreal-condition-with(რომ) | V2 იყოს=be+SUBJUNCTIVE , | O [ უფრო=more ] დიდ=big ბინას=apartment | V ვიყიდიდით=buy+we+CONDITIONAL .
-      also: (S2 (C2 L2) V2 / S2 L2 V2 C2 / C2 L2 V2 S2) , (O V) / (O V) , (S2 (C2 L2) V2 / S2 L2 V2 C2)
+      also:
+        - (S2 (C2 L2) V2 / S2 L2 V2 C2 / C2 L2 V2 S2) , (O V) / (O V) , (S2 (C2 L2) V2 / S2 L2 V2 C2)
+        - L2 (S2 C2 V2) , (O V) / (O V) , L2 (S2 C2 V2)
       not: ვიყიდიდით > ვიყიდეთ / ვყიდულობთ / ყიდვა @form-needed(CONDITIONAL)
     unreal-condition.4:
       say: E2 ამ=this გვირაბს=tunnel | S2 უკეთესი=good+COMPARATIVE განათება=lighting | L2 რომ=if:რომ@unreal-condition-with(რომ) | V2 ჰქონდეს=have+SUBJUNCTIVE , | S ველოსიპედისტები=cyclist+PLURAL | O თავს=self | M უფრო=more უსაფრთხოდ=safe+ADVERBIAL | V იგრძნობდნენ=feel+CONDITIONAL .
-      also: E2 ((S2 L2) V2 / L2 V2 S2) , S (O M V) / S (O M V) , E2 ((S2 L2) V2 / L2 V2 S2)
+      also:
+        - E2 ((S2 L2) V2 / L2 V2 S2) , S (O M V) / S (O M V) , E2 ((S2 L2) V2 / L2 V2 S2)
+        - L2 E2 (S2 V2) , S (O M V) / S (O M V) , L2 E2 (S2 V2) / S , E2 (S2 L2) V2 , (O M V)
       not: ჰქონდეს > აქვს / ექნება @verb-form-after(რომ,SUBJUNCTIVE) / ჰყავდეს @animate-or-thing(ჰყავდეს,ჰქონდეს)
     unreal-condition.5:
       say: S2 ფუტკრები=bee+PLURAL | L2 რომ=if:რომ@unreal-condition-with(რომ) | V2 გაქრნენ=disappear+SUBJUNCTIVE , | S მცენარეების=plant+PLURAL+GENITIVE ბევრი=many სახეობა=species | V ვერ=not:ვერ გადარჩებოდა=survive+CONDITIONAL .
-      also: (S2 L2-V2) , (S V) / S V , (S2 L2-V2)
+      also:
+        - (S2 L2-V2) , (S V) / S V , (S2 L2-V2)
+        - L2 S2 V2 , (S V) / S V , L2 S2 V2
     making-wishes.1:
       say: X ნეტავ=wish:ნეტავ+OPTATIVE@wish-with(ნეტავ) | T დილით=morning+in | S მეტი=more:მეტი ენერგია=energy | V მქონდეს=have+i+SUBJUNCTIVE .
       also: X (T S V) / T X (S V)
@@ -91,22 +101,32 @@ regrets:
   sentences:
     unreal-past.1:
       say: T2 [ უფრო=more ] ადრე=early | L2 რომ=if:რომ | V2 გავსულიყავი=leave+i+PAST_PERFECT@unreal-past-with(რომ_გავსულიყავი) , | O მატარებელს=train | V მივუსწრებდი=catch-transport+i+CONDITIONAL .
-      also: (T2 L2-V2) , (O V) / (O V) , (T2 L2-V2)
+      also:
+        - (T2 L2-V2) , (O V) / (O V) , (T2 L2-V2)
+        - L2 T2 V2 , (O V) / (O V) , L2 T2 V2
       not: გავსულიყავი > გავალ / გავდივარ / გასვლა @verb-form-after(რომ,PAST_PERFECT)
     unreal-past.2:
       say: O2 რეცეპტი=recipe | L2 რომ=if:რომ | V2 დაგეცვა=follow:დაცვა+you+PAST_PERFECT@unreal-past-with(რომ_დაგეცვა) , | S ბლინები=pancake+PLURAL | V არ=not დაიწვებოდა=burn-intransitive+CONDITIONAL .
-      also: (O2 L2-V2) , (S V) / (S V) , (O2 L2-V2)
+      also:
+        - (O2 L2-V2) , (S V) / (S V) , (O2 L2-V2)
+        - L2 O2 V2 , (S V) / (S V) , L2 O2 V2
       not: დაიწვებოდა > დაიწვა / დაიწვება / იწვის @form-needed(CONDITIONAL)
     unreal-past.3:
       say: O2 სხვა=other მარშრუტი=route | L2 რომ=if:რომ | V2 აგვერჩია=choose+we+PAST_PERFECT@unreal-past-with(რომ_აგვერჩია) , | T უფრო=more მალე=soon | V ჩავიდოდით=arrive+we+CONDITIONAL .
-      also: (O2 L2-V2) , (T V) / (T V) , (O2 L2-V2)
+      also:
+        - (O2 L2-V2) , (T V) / (T V) , (O2 L2-V2)
+        - L2 O2 V2 , (T V) / (T V) , L2 O2 V2
       not: აგვერჩია > ავირჩევთ / ვირჩევთ / არჩევა @verb-form-after(რომ,PAST_PERFECT)
     unreal-past.4:
       say: S2 ვერტმფრენი=helicopter | L2 რომ=if:რომ | V2 არ=not მოსულიყო=come+PAST_PERFECT@unreal-past-with(რომ_არ_მოსულიყო) , | S მეზღვაურები=sailor+PLURAL | V დაიხრჩობოდნენ=drown+CONDITIONAL .
-      also: (S2 L2-V2) , (S V) / (S V) , (S2 L2-V2)
+      also:
+        - (S2 L2-V2) , (S V) / (S V) , (S2 L2-V2)
+        - L2 S2 V2 , (S V) / (S V) , L2 S2 V2 / S , S2 L2 V2 , V
     unreal-past.5:
       say: V წავიდოდა=go+she+CONDITIONAL>resign+she | P სამსახურიდან=job+from>resign , | S2 დამსაქმებელს=employer+DATIVE@subject-case(DATIVE) | R2 [ მისთვის=she+for ] | O2 მეტი=more:მეტი | L2 რომ=if:რომ | V2 გადაეხადა=pay+PAST_PERFECT ?
-      also: (V P) , S2 (R2 O2 L2) V2 / S2 (R2 O2 L2) V2 , (V P)
+      also:
+        - (V P) , S2 (R2 O2 L2) V2 / S2 (R2 O2 L2) V2 , (V P)
+        - (V P) , (L2 S2) R2 (O2 V2) / (L2 S2) R2 (O2 V2) , (V P)
     past-mistakes.1:
       say: O ხელშეკრულება=contract | M უფრო=more ყურადღებით=carefully:ყურადღებით | V უნდა=should წამეკითხა=read+i+PAST_PERFECT@should-have-with(უნდა_წამეკითხა) .
       also: (O M V)
@@ -119,6 +139,10 @@ regrets:
       also:
         - (O M V)
         - ჩვენი მთელი დანაზოგი ავეჯზე არ უნდა დაგვეხარჯა.
+        - ჩვენი მთელი დანაზოგი არ უნდა დაგვეხარჯა ავეჯზე.
+        - არ უნდა დაგვეხარჯა ჩვენი მთელი დანაზოგი ავეჯზე.
+        - ავეჯზე ჩვენი მთელი დანაზოგი არ უნდა დაგვეხარჯა.
+        - ავეჯზე არ უნდა დაგვეხარჯა ჩვენი მთელი დანაზოგი.
       not: დაგვეხარჯა > დავხარჯეთ / დავხარჯავდით / დაგვიხარჯავს @verb-form-after(უნდა,PAST_PERFECT)
     past-mistakes.4:
       say: S მწარმოებელს=manufacturer+DATIVE@subject-case(DATIVE) | O კლიენტები=customer+PLURAL | M გაუმართავი=faulty კაბელების=cable+PLURAL შესახებ=about | V უნდა=should გაეფრთხილებინა=warn+PAST_PERFECT .
@@ -185,7 +209,7 @@ getting-things-done:
     making-and-letting.1:
       say: S კლიენტმა=client | O დიზაინი=design | T სამჯერ=three+time-occasion | V შეგვაცვლევინა=change+we+CAUSATIVE@causative-with(-ევინ-) .
       also: (S O T V)
-      not: შეგვაცვლევინა > შევცვალეთ / შეიცვალა ჩვენ / გააკეთა შეცვლა @causative-with(-ევინ-)
+      not: შეგვაცვლევინა > შევცვალეთ / შეიცვალეთ / გააკეთა შეცვლა @causative-with(-ევინ-)
     making-and-letting.2:
       say: S ბინის_პატრონი=landlady | O უფლებას=right-entitlement>let | V მაძლევს=give+i>let+i@permission-with(უფლებას_მაძლევს) , | O2 ველოსიპედი=bicycle | P2 სარდაფში=cellar+in | V2 შევინახო=keep-store+SUBJUNCTIVE .
       also: S (O V) , (O2 P2 V2)
@@ -200,8 +224,10 @@ getting-things-done:
     making-and-letting.5:
       say: T გუშინ=yesterday | S სარამ=sara და=and ომარმა=omar | R [ თავიანთ=their:თავიანთი ] ქალიშვილს=daughter | O ტორტის=cake მორთვის=decorate უფლება=right-entitlement>let | V მისცეს=give>let@permission-with(უფლება_მისცეს) .
       also:
-        - (T S) (R O V) / S R T (O V) / S R O V T
+        - (T S R O V)
         - გუშინ ომარმა და სარამ თავიანთ ქალიშვილს ტორტის მორთვის უფლება მისცეს.
+        - ომარმა და სარამ გუშინ თავიანთ ქალიშვილს ტორტის მორთვის უფლება მისცეს.
+        - გუშინ ომარმა და სარამ თავიანთ ქალიშვილს მისცეს ტორტის მორთვის უფლება.
     story.1:
       say: S ომარი=omar | M სკოლის=school კონცერტისთვის=concert+for | O თავის=his:თავისი ერთადერთ=only-adj კოსტიუმს=suit | V აწმენდინებს=clean-verb+CAUSATIVE .
     story.2:
@@ -265,14 +291,18 @@ cause-and-effect:
       not: მით > ის / მას / ვიდრე @fixed-pair(რაც,მით)
     growing-together.2:
       say: C2@comparison-first რაც=LINKER@the-more-with(რაც_უფრო,მით_უფრო) უფრო=more დიდი=big | V2 ~ა=be | S2 სესხი=loan , | C@comparison-first მით=so-degree:მით [ უფრო=more ] მაღალი=high | V ~ა=be | S ყოველთვიური=monthly შენატანი=payment:შენატანი .
-      also: (C2-V2 S2) , (C-V S)
+      also:
+        - (C2-V2 S2) , (C-V S)
+        - რაც უფრო დიდი სესხია, მით უფრო მაღალია ყოველთვიური შენატანი.
+        - რაც უფრო დიდი სესხია, მით უფრო მაღალი ყოველთვიური შენატანია.
       not: რაც > რა / რომელი / ვიდრე @fixed-pair(რაც,მით)
     growing-together.3:
       say: M2@comparison-first რაც=LINKER@the-more-with(რაც_უფრო,მით_უფრო) [ უფრო=more ] მეტად=more:მეტად | V2 მოისრესთ=rub+you:თქვენ | O2 თვალებს=eye+PLURAL , | M@comparison-first მით=so-degree:მით უფრო=more | V აგექავებათ=itch .
       also: (M2 O2) V2 , M V
     growing-together.4:
       say: O2@comparison-first რაც=LINKER@the-more-with(რაც,მით) [ უფრო=more ] ნაკლებ=less პლასტმასს=plastic | V2 ვიყენებთ=use+we , | M@comparison-first მით=so-degree:მით ნაკლებად=less+ADVERBIAL | V ვაზიანებთ=harm-verb+we | O გარემოს=environment .
-      also: O2 V2 , O M V
+      also:
+        - O2 V2 , O M V
       not: მით > ის / ვიდრე / მას @fixed-pair(რაც,მით)
     growing-together.5:
       say: T2@comparison-first რაც=LINKER@the-more-with(რაც_უფრო,მით_უფრო) უფრო=more დიდხანს=long-time | V2 გრძელდებოდა=last-verb | S2 გვალვა=drought , | C@comparison-first მით=so-degree:მით უფრო=more ძვირი=expensive | V ხდებოდა=become | S ხორბალი=wheat .
@@ -327,10 +357,14 @@ in-what-order:
       not: გვქონდა > გვაქვს / გვექნება @tense-matches-time / გვყავდა @animate-or-thing(გვყავდა,გვქონდა)
     earlier-past.4:
       say: L2 სანამ=before | O2 ბიოლოგიის=biology სწავლას=study | V2 დაიწყებდი=start+you , | S მიკროსკოპი=microscope | T [ ოდესმე=ever ] | V გქონდა=have+you+PAST@earlier-past-with(გქონდა_გამოყენებული) | C გამოყენებული=use+PARTICIPLE ?
-      also: L2 (O2 V2) , (S T V C) / (S T V C) , L2 (O2 V2)
+      also:
+        - L2 (O2 V2) , (S T V C) / (S T V C) , L2 (O2 V2)
+        - O2 L2 V2 , (S T V C)
     earlier-past.5:
       say: S მგზავრები=passenger+PLURAL | C გაცოფებულები=furious | V იყვნენ=be , | L2 რადგან=because:რადგან | S2 [ მათი=their ] ნივთები=belongings | V2 გამქრალიყო=vanish+PAST_PERFECT@earlier-past-with(გამქრალიყო) .
-      also: (S C V) , L2 (S2 V2) / L2 (S2 V2) , (S C-V)
+      also:
+        - (S C V) , L2 (S2 V2) / L2 (S2 V2) , (S C-V)
+        - S , L2 (S2 V2) , C V
       not: გამქრალიყო > გამქრალი / გაქრობა / გაქრეს @form-needed(PAST_PERFECT)
     time-limits.1:
       say: L2 როგორც_კი=as-soon-as@as-soon-as-with(როგორც_კი) | S2 სემინარი=seminar | V2 დამთავრდება=end-verb+FUTURE , | V დაგირეკავ=call+i+you .
@@ -338,18 +372,24 @@ in-what-order:
       not: დამთავრდება > დამთავრდა @tense-matches-time / დამთავრება @form-needed(FUTURE) / დაამთავრებს @transitive-pair(დამთავრდება,დაამთავრებს)
     time-limits.2:
       say: O ნარევს=mixture | M ნელა=gently | V ურიე=stir+IMPERATIVE , | L2 სანამ=until@until-with(სანამ) | C2 ერთგვაროვანი=smooth | V2 [ არ=not@empty-negative(სანამ) ] გახდება=become .
-      also: (O M V) , L2 (C2 V2) / L2 (C2 V2) , (O M V)
-      not: სანამ > როდემდე / იქამდე / წინ @until-with(სანამ)
+      also:
+        - (O M V) , L2 (C2 V2) / L2 (C2 V2) , (O M V)
+        - (O M V) , C2 L2 V2 / O , L2 (C2 V2) , (M V)
+      not: სანამ > როდემდე / როდის / წინ @until-with(სანამ)
     time-limits.3:
       say: L2 როგორც_კი=as-soon-as@as-soon-as-with(როგორც_კი) | S2 დირიჟორი=conductor | V2 გამოჩნდა=appear , | S მაყურებელმა=audience | O ტაშის_დაკვრა=clap | V დაიწყო=begin .
-      also: (L2 (S2 V2) / S2 L2 V2) , (S O V) / S (O V) , L2 (S2 V2)
+      also:
+        - (L2 (S2 V2) / S2 L2 V2) , (S O V) / S (O V) , L2 (S2 V2)
+        - S , L2 (S2 V2) , (O V)
     time-limits.4:
       say: O პროექტს=project | V ვერ=can:ვერ+not დავიწყებთ=start+we , | L2 სანამ=until | O2 თანხას=payment:თანხა | V2 არ=not@empty-negative(სანამ) მივიღებთ=receive+we .
       also: (O V) , (L2 (O2 V2) / O2 L2 V2) / (L2 (O2 V2) / O2 L2 V2) , (O V)
       not: არ მივიღებთ > მივიღებთ არ @negation-before-verb / არ მივიღეთ @tense-matches-time / არ მიღება @form-needed(FUTURE)
     time-limits.5:
       say: S ქვეითები=pedestrian+PLURAL | M მოთმინებით=patiently | V იცდიდნენ=wait:დაცდა , | L2 სანამ=until@until-with(სანამ) | P2 შუქნიშანზე=traffic-light+on | S2 მწვანე=green | V2 არ=not@empty-negative(სანამ) აინთო=appear:ანთება>become .
-      also: (S M V) , L2 (P2 S2 V2) / L2 (P2 S2 V2) , (S M V)
+      also:
+        - (S M V) , L2 (P2 S2 V2) / L2 (P2 S2 V2) , (S M V)
+        - S , L2 (P2 S2 V2) , (M V)
     story.1:
       say: S ნინა=nina | O სადიპლომო_ნაშრომზე=thesis+on | V მუშაობდა=work , | L2 სანამ=until | T2 განთიადისას=dawn+at | S2 ლეპტოპი=laptop | M2 უცებ=suddenly | V2 არ=not გაუფუჭდა=break-down .
     story.2:
@@ -393,6 +433,7 @@ making-a-case:
         - მზის ენერგია არა მხოლოდ სუფთაა ქვანახშირზე, არამედ იაფიც.
         - მზის ენერგია არა მხოლოდ ქვანახშირზე სუფთაა, არამედ იაფიც.
         - მზის ენერგია არა მხოლოდ სუფთაა, არამედ ქვანახშირზე იაფიც.
+        - M S C V , Cb
       not: არა მხოლოდ > არ მხოლოდ / ვერ მხოლოდ / მხოლოდ არა @fixed-expression(არა_მხოლოდ)
     adding-a-point.3:
       say: S [ თქვენ=you:თქვენ ] | X არა=not:არა მხოლოდ=only@not-only-with(არა_მხოლოდ,არამედ) | O პრობლემა=problem | V გამოავლინეთ=identify , | L2 არამედ=but-rather>but | O2 გამოსავალიც=solution+also | V2 იპოვეთ=find .
@@ -404,7 +445,9 @@ making-a-case:
       not: არამედ > ხოლო / თუმცა / ან @fixed-pair(არა_მხოლოდ,არამედ)
     adding-a-point.5:
       say: S [ ის=she ] | C არა=not:არა მხოლოდ=only@not-only-with(არა_მხოლოდ,არამედ) ჩემი=my კოლეგა=colleague | V ~ა=be , | Cb არამედ=but-rather>but უახლოესი=close-adj+SUPERLATIVE მეგობარიც=friend+also .
-      also: ის ჩემი არა მხოლოდ კოლეგაა, არამედ უახლოესი მეგობარიც.
+      also:
+        - ის ჩემი არა მხოლოდ კოლეგაა, არამედ უახლოესი მეგობარიც.
+        - ის არა მხოლოდ კოლეგაა, არამედ ჩემი უახლოესი მეგობარიც.
     one-or-none.1:
       say: V შეგვიძლია=can+we , | O კონფერენცია=conference | Vb [ ან=either@either-or-with(ან) ] გადავდოთ=postpone , | Vc ან=or ონლაინ=online ჩავატაროთ=hold-event .
       also:
@@ -412,23 +455,32 @@ making-a-case:
         - შეგვიძლია, ან კონფერენცია გადავდოთ, ან ონლაინ ჩავატაროთ.
         - შეგვიძლია, კონფერენცია ან გადავდოთ, ან ჩავატაროთ ონლაინ.
         - შეგვიძლია, ან გადავდოთ კონფერენცია, ან ჩავატაროთ ონლაინ.
+        - შეგვიძლია, კონფერენცია ან ონლაინ ჩავატაროთ, ან გადავდოთ.
+        - კონფერენცია შეგვიძლია ან ონლაინ ჩავატაროთ, ან გადავდოთ.
+        - კონფერენცია შეგვიძლია ან გადავდოთ, ან ჩავატაროთ ონლაინ.
     one-or-none.2:
       say: M კამათისთვის=argument-quarrel+for | S არც=neither@neither-nor-with(არც) დრო=time | V მაქვს=have+i | Sb [ და=and ] არც=nor ენერგია=energy .
       also:
         - S V M Sb / S V Sb M / M S Sb V / S Sb V M
         - კამათისთვის არც ენერგია მაქვს და არც დრო.
+        - არც ენერგია მაქვს კამათისთვის და არც დრო.
+        - კამათისთვის არც ენერგია და არც დრო მაქვს.
       not: არც დრო > არა დრო / არ დრო / ნურც დრო @neither-nor-with(არც)
     one-or-none.3:
       say: O განაცხადი=application | V შეგიძლიათ=can+you:თქვენ | Vb წარადგინოთ=submit | M [ ან=either@either-or-with(ან) ] ონლაინ=online , | Mb ან=or პირადად=in-person .
       also:
         - V (O Vb) M , Mb / (O V) (M , Mb Vb / M Vb , Mb)
         - განაცხადი შეგიძლიათ წარადგინოთ პირადად ან ონლაინ.
-      not: ან პირადად > თუ პირადად / არც პირადად / არამედ პირადად @either-or-with(ან)
+        - განაცხადი შეგიძლიათ წარადგინოთ ან პირადად, ან ონლაინ.
+        - შეგიძლიათ, განაცხადი ან პირადად, ან ონლაინ წარადგინოთ.
+        - შეგიძლიათ, განაცხადი წარადგინოთ ან პირადად, ან ონლაინ.
+      not: ან პირადად > ვიდრე პირადად / არც პირადად / არამედ პირადად @either-or-with(ან)
     one-or-none.4:
       say: O ჩემს=my საჩივარს=complaint | S არც=neither@neither-nor-with(არც) გამყიდველმა=seller | V უპასუხა=answer | Sb [ და=and ] არც=nor მწარმოებელმა=manufacturer .
       also:
         - S V O Sb / S Sb V O / O S Sb V
         - ჩემს საჩივარს არც მწარმოებელმა უპასუხა და არც გამყიდველმა.
+        - არც მწარმოებელმა და არც გამყიდველმა უპასუხა ჩემს საჩივარს.
       not: არც მწარმოებელმა > არ მწარმოებელმა / ან მწარმოებელმა @neither-nor-with(არც) / არც მწარმოებელი @ergative-doer
     one-or-none.5:
       say: L@particle-first(ან) ან=either@either-or-with(ან) | S ეს=this თერმომეტრი=thermometer | V ~ა=be | C გაუმართავი=faulty , | L2 ან=or | S2 მაღალი=high სიცხე=fever | V2 გაქვს=have+you .
@@ -476,7 +528,7 @@ adding-detail:
     owner-or-place.2:
       say: S ეს=this | C [ ის=that ] აგარაკი=cottage | V ~ა=be , | P2 სადაც=where-link+RELATIVE@where-clause-with(სადაც) | O2 [ ჩვენი=our ] პირველი=first ზაფხული=summer | V2 გავატარეთ=spend-time+we | M2 ერთად=together .
       clauses: 2=in-C
-      also: S (C V) , P2 (O2 V2 M2)
+      also: S C V , P2 (O2 V2 M2)
       not: სადაც > სად @word-for-this-sense(სადაც,სად) / რომელიც / საით @where-clause-with(სადაც)
     owner-or-place.3:
       say: S მგზავრები=passenger+PLURAL , | S2 რომელთა=whose-link+RELATIVE+PLURAL@whose-with(რომელთა) რეისებიც=flight+PLURAL | V2 გაუქმდა=cancel+PASSIVE , | O კომპენსაციას=compensation | V მიიღებენ=receive .
@@ -569,25 +621,31 @@ decisions:
       not: წაკითხვის > წაკითხვა / კითხულობ / წაკითხვით @postposition-takes-case(გარეშე,GENITIVE)
     action-left-out.5:
       say: M გაყიდვის=sell+VERBAL_NOUN ნაცვლად=instead-of@instead-with(ნაცვლად) | S [ მათ=they ] | O პიანინო=piano | R სკოლას=school | V აჩუქეს=donate .
-      also: M S (O R V) / S (M O R V)
+      also: (M S O R V)
     preferring-an-action.1:
       say: V მირჩევნია=prefer+i@preference-with(მირჩევნია) , | M2 ფეხით=foot>walk | V2 წავიდე=go+SUBJUNCTIVE>walk , | L3 ვიდრე=than | M3 გადაჭედილი=crowded ავტობუსით=bus | V3 ვიმგზავრო=take-transport+SUBJUNCTIVE .
       clauses: 2=S
-      also: (V , (M2 V2) / M2 V V2 / M2 V2 V) , L3 (M3 V3)
+      also:
+        - (V , (M2 V2) / M2 V V2 / M2 V2 V) , L3 (M3 V3)
+        - L3 (M3 V3) , (V , (M2 V2) / M2 V2 V)
       not: ვიდრე > როგორც / უფრო / რაც @than-with(ვიდრე)
     preferring-an-action.2:
       say: S ხახვის=onion დაჭრა=chop+VERBAL_NOUN | V გირჩევნია=prefer+you@preference-with(გირჩევნია) | Sb თუ=or:თუ კარტოფილის=potato გათლა=peel+VERBAL_NOUN ?
       also:
-        - V S Sb
+        - V S Sb / S Sb V
         - კარტოფილის გათლა გირჩევნია თუ ხახვის დაჭრა?
       not: ხახვის დაჭრა > ხახვი დაჭრა / ხახვმა დაჭრა @object-case(GENITIVE) / ხახვის ჭრი @form-needed(VERBAL_NOUN)
     preferring-an-action.3:
       say: E ბევრ=many თანამშრომელს=employee | O ყოველდღე=every+day სამსახურში_სიარულს=commute+DATIVE>commute+than@than-with(-ს) | S სახლიდან=home+from მუშაობა=work+VERBAL_NOUN | V ურჩევნია=prefer .
-      also: (E O S V)
+      also:
+        - (E O S V)
+        - ბევრ თანამშრომელს სახლიდან მუშაობა ურჩევნია სამსახურში სიარულს ყოველდღე.
     preferring-an-action.4:
       say: V გვირჩევნია=prefer+we@preference-with(გვირჩევნია) , | O2 ფული=money | V2 დავკარგოთ=lose+SUBJUNCTIVE , | L3 ვიდრე=than | O3 [ ჩვენი=our ] კლიენტები=client+PLURAL | V3 მოვატყუოთ=deceive+SUBJUNCTIVE .
       clauses: 2=S
-      also: (V , (O2 V2) / O2 V V2 / O2 V2 V) , L3 (O3 V3)
+      also:
+        - (V , (O2 V2) / O2 V V2 / O2 V2 V) , L3 (O3 V3)
+        - L3 (O3 V3) , (V , (O2 V2) / O2 V2 V)
       not: დავკარგოთ > დავკარგავთ / დავკარგეთ / დაკარგვა @verb-form-after(გვირჩევნია,SUBJUNCTIVE)
     preferring-an-action.5:
       say: E სარას=sara | O პრობლემებზე=problem+PLURAL+about:-ზე წუწუნს=complain:წუწუნი+DATIVE>complain+than@than-with(-ს) | S [ მათი=their>they ] მოგვარება=solve+VERBAL_NOUN | V ურჩევნია=prefer .
@@ -630,7 +688,9 @@ in-a-meeting:
     said-or-believed.1:
       say: V ამბობენ=say+they@hearsay-with(ამბობენ) , | L2 [ რომ=that-clause ] | S2 ახალი=new დირექტორი=director | C2 ძალიან=very მომთხოვნი=demanding | V2 ~ა=be .
       clauses: 2=O
-      also: V , L2 C2 V2 S2 / S2 , V , L2 C2 V2
+      also:
+        - V , L2 C2 V2 S2 / S2 , V , L2 C2 V2
+        - S2 C2 V2 , V ~L2
       not: ამბობენ > თქმა / ნათქვამი / სათქმელი @hearsay-with(ამბობენ)
     said-or-believed.2:
       say: V@verb-before-clause მოსალოდნელია=expect:მოსალოდნელია@hearsay-with(მოსალოდნელია) , | L2 რომ=that-clause | T2 მომავალ=next წელს=year | S2 ჩვენი=our მოგება=profit | M2 მნიშვნელოვნად=significantly | V2 გაიზრდება=rise+FUTURE .
@@ -638,22 +698,26 @@ in-a-meeting:
       also: V , L2 (T2 S2 M2 V2) / T2 V , L2 (S2 M2 V2)
       not: გაიზრდება > გაიზარდა @tense-matches-time / გაზრდა @form-needed(FUTURE) / გაზრდის @transitive-pair(გაიზრდება,გაზრდის)
     said-or-believed.3:
-      say: V@verb-before-clause მიიჩნევენ=believe:მიჩნევა+they@hearsay-with(მიიჩნევენ) , | L2 რომ=that-clause | O2 ხანძარი=fire-blaze | S2@focus-before-verb გაუმართავმა=faulty კაბელმა=cable | V2 გამოიწვია=cause .
+      say: V@verb-before-clause მიიჩნევენ=believe:მიჩნევა+they@hearsay-with(მიიჩნევენ) , | L2 [ რომ=that-clause ] | O2 ხანძარი=fire-blaze | S2@focus-before-verb გაუმართავმა=faulty კაბელმა=cable | V2 გამოიწვია=cause .
       clauses: 2=O
       also: V , L2 (O2 S2 V2)
       not: რომ > რაც / რას / რომელიც @that-clause-with(რომ)
     said-or-believed.4:
-      say: V@verb-before-clause იუწყებიან=report-verb+they@hearsay-with(იუწყებიან) , | L2 რომ=that-clause | S2 [ ეს=this ] ორი=two კორპორაცია=corporation | O2 შერწყმას=merger | V2 გეგმავს=plan-verb:დაგეგმვა .
+      say: V@verb-before-clause იუწყებიან=report-verb+they@hearsay-with(იუწყებიან) , | L2 [ რომ=that-clause ] | S2 [ ეს=this ] ორი=two კორპორაცია=corporation | O2 შერწყმას=merger | V2 გეგმავს=plan-verb:დაგეგმვა .
       clauses: 2=O
       also: V , L2 (S2 O2 V2)
     said-or-believed.5:
-      say: V@verb-before-clause ვარაუდობენ=estimate+they@hearsay-with(ვარაუდობენ) , | L2 რომ=that-clause | E2 პროექტს=project | S2 ათი=ten>decade წელი=year>decade | V2 დასჭირდება=need>take-time .
+      say: V@verb-before-clause ვარაუდობენ=estimate+they@hearsay-with(ვარაუდობენ) , | L2 [ რომ=that-clause ] | E2 პროექტს=project | S2 ათი=ten>decade წელი=year>decade | V2 დასჭირდება=need>take-time .
       clauses: 2=O
-      also: V , L2 (E2 S2 V2)
+      also:
+        - V , L2 (E2 S2 V2)
+        - E2 , V , L2 (S2 V2)
     recommending-and-insisting.1:
       say: V გირჩევთ=recommend+i , | L2 [ რომ=that-clause ] | O2 [ თქვენი=your:თქვენი ] მონაცემების=data სარეზერვო_ასლი=backup | V2 გააკეთოთ=make+you:თქვენ+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
       clauses: 2=O
-      also: V , L2 V2 O2
+      also:
+        - V , L2 V2 O2
+        - O2 V V2 ~L2
       not: გააკეთოთ > გააკეთებთ / აკეთებთ / გაკეთება @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.2:
       say: S ქალბატონი_ნოვაკი=ms-novak | V@verb-before-clause დაჟინებით_მოითხოვს=insist , | L2 [ რომ=that-clause ] | S2 ყველა=all>every თანამშრომელი=employee | C2 პუნქტუალური=punctual | V2 იყოს=be+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
@@ -672,7 +736,9 @@ in-a-meeting:
     recommending-and-insisting.5:
       say: V მირჩევთ=recommend+you:თქვენ , | L2 [ რომ=that-clause ] | O2 სხვა=other მომწოდებელი=supplier | V2 მოვძებნო=look-for+i+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) ?
       clauses: 2=O
-      also: V , (L2 V2 O2 / O2 L2 V2)
+      also:
+        - V , (L2 V2 O2 / O2 L2 V2)
+        - O2 V V2 ~L2
     story.1:
       say: V ამბობენ=say+they , | L2 რომ=that-clause | E2 ახალ=new კლიენტს=client , მდიდარ=wealthy ბანკირს=banker , | S2 ლოდინი=wait | V2 სძულს=hate .
       clauses: 2=O
@@ -709,18 +775,21 @@ two-sides:
       forms: წვიმა → წვიმის მიუხედავად
   sentences:
     contrasting-facts.1:
-      say: S ომარი=omar | C ოპტიმისტი=optimist | V ~ა=be , | S2 მისი=his ცოლი=wife | L2 კი=CONTRAST>whereas@whereas-with(კი) | C2 პესიმისტი=pessimist | V2 [ ~ა=be ] .
+      say: S ომარი=omar | C ოპტიმისტი=optimist | V ~ა=be , | S2 [ მისი=his ] ცოლი=wife | L2 კი=CONTRAST>whereas@whereas-with(კი) | C2 პესიმისტი=pessimist | V2 [ ~ა=be ] .
       clauses: 2=main
       not: მისი ცოლი კი > კი მისი ცოლი @particle-second(კი) / მისი ცოლი ხოლო @linker-first / ვიდრე მისი ცოლი @whereas-with(კი)
       also: ომარი ოპტიმისტია, ხოლო მისი ცოლი პესიმისტია.
     contrasting-facts.2:
-      say: E [ მე=i ] | S თანამედროვე=contemporary არქიტექტურა=architecture | V მომწონს=like , | L2 ხოლო=whereas@whereas-with(ხოლო) | E2 ჩემს=my უფროს_ძმას=older-brother | S2 შუა_საუკუნეების=medieval ციხესიმაგრეები=castle+PLURAL | V2 ურჩევნია=prefer .
+      say: E [ მე=i ] | S თანამედროვე=contemporary არქიტექტურა=architecture | V მომწონს=like , | L2 ხოლო=whereas@whereas-with(ხოლო) | E2 [ ჩემს=my ] უფროს_ძმას=older-brother | S2 შუა_საუკუნეების=medieval ციხესიმაგრეები=castle+PLURAL | V2 ურჩევნია=prefer .
       clauses: 2=main
       also: E (S V) , L2 E2 (S2 V2) / E2 (S2 V2) , L2 E (S V)
     contrasting-facts.3:
       say: S ქალაქის=urban მოსახლეობა=population | V იზრდება=grow , | L2 ხოლო=whereas@whereas-with(ხოლო) | S2 სოფლის=rural [ მოსახლეობა=population ] | V2 მცირდება=shrink .
       clauses: 2=main
-      also: S2 V2 , L2 S V
+      also:
+        - (S V) , L2 S2 V2 / S2 V2 , L2 S V
+        - ქალაქის მოსახლეობა იზრდება, სოფლის მოსახლეობა კი მცირდება.
+        - სოფლის მოსახლეობა მცირდება, ქალაქის მოსახლეობა კი იზრდება.
       not: ხოლო > კი @particle-second(კი) / არამედ / ხოლმე @whereas-with(ხოლო)
     contrasting-facts.4:
       say: E [ შენ=you ] | S ფიქსირებული=fixed ხელფასი=salary | V გაქვს=have , | S2 ჩემი=my შემოსავალი=income | L2 კი=CONTRAST>whereas@whereas-with(კი) | T2 ყოველთვე=every+month | V2 იცვლება=change-intransitive .
@@ -745,7 +814,7 @@ two-sides:
     despite-obstacles.3:
       say: M მოკრძალებული=modest-small პენსიის=pension+GENITIVE მიუხედავად=despite@despite-with(მიუხედავად) , | S [ ის=he ] | O მეზობლებს=neighbor+PLURAL | T ყოველთვის=always | Mb გულუხვად=generously | V ეხმარება=help .
       also:
-        - (M S) (O T Mb V) / S (O T Mb V) , M
+        - (M S O T Mb V)
         - მიუხედავად მოკრძალებული პენსიის, ის მეზობლებს ყოველთვის გულუხვად ეხმარება.
         - მიუხედავად მოკრძალებული პენსიის, ის ყოველთვის გულუხვად ეხმარება მეზობლებს.
     despite-obstacles.4:

@@ -35,9 +35,10 @@ emphasis:
       also:
         - C V S , S2 V2
         - ის, რაც მჭირდება, ფართო, კარგი ვენტილაციის მქონე ოთახია.
+        - ის, რაც მჭირდება, ფართო ოთახია, კარგი ვენტილაციის მქონე.
       not: რაც > რა @word-for-this-sense(რაც,რა) / რასაც / რამაც @relative-word-form
     leading-up.2:
-      say: S [ ის=that ] , | S2 რაც=what+RELATIVE@lead-up-with(რაც) | P2 ნინაში=nina+in | M2 ყველაზე=most მეტად=more:მეტად | V2 გვხიბლავს=admire:მოხიბვლა+we , | T რთულ=difficult დროს=times-period | C მისი=her სიმტკიცე=resilience | V ~ა=be .
+      say: S [ ის=that ] , | S2 რაც=what+RELATIVE@lead-up-with(რაც) | P2 ნინაში=nina+in | M2 ყველაზე=most მეტად=more:მეტად | V2 გვხიბლავს=admire:მოხიბვლა+we , | C მისი=her სიმტკიცე=resilience | V ~ა=be | T რთულ=difficult დროს=times-period .
       clauses: 2=in-S
       also: S , S2 (P2 M2 V2) , (T C-V)
     leading-up.3:
@@ -96,7 +97,7 @@ whatever-happens:
     no-matter-how.1:
       say: L2 რაც_უნდა=no-matter:რაც_უნდა@no-matter-with(რაც_უნდა) | C2 დაღლილი=tired | V2 იყოს=be+SUBJUNCTIVE , | S სარა=sara | M პაციენტებთან=patient+PLURAL+with | T ყოველთვის=always | C ტაქტიანი=tactful | V ~ა=be .
       also: L2 C2 V2 , (S M T C-V) / S , L2 C2 V2 , (M T C-V) / S (M T C-V) , L2 C2 V2
-      not: იყოს > არის / იქნება / ყოფნა @verb-form-after(უნდა,SUBJUNCTIVE)
+      not: იყოს > იქნება / იქნებოდა / ყოფნა @verb-form-after(უნდა,SUBJUNCTIVE)
     no-matter-how.2:
       say: M2@opener-first(რამდენიც) რამდენიც=much:რამდენიც>no-matter+much@no-matter-with(რამდენიც_უნდა) | V2 უნდა=PARTICLE>no-matter მაქო=praise+you+i>flatter+you+i , | O [ ჩემს=my ] მანქანას=car | X [ მაინც=nevertheless ] | V არ=not გათხოვებ=lend+i+you .
       also: M2 V2 , (O X V) / (O X V) , M2 V2
@@ -106,7 +107,9 @@ whatever-happens:
       also: (L2-T2-V2 O2) , (S T V) / (S T V) , (L2-T2-V2 O2)
     no-matter-how.4:
       say: S ჟურნალისტმა=journalist | O ყველა=all>every ჭორი=rumor | V უნდა=must შეამოწმოს=check , | L2 რაც_უნდა=no-matter:რაც_უნდა@no-matter-with(რაც_უნდა) | M2 დამაჯერებლად=plausible | V2 ჟღერდეს=sound-verb+SUBJUNCTIVE .
-      also: (S O V) , L2 M2 V2 / L2 M2 V2 , (S O V) / S O , L2 M2 V2 , V
+      also:
+        - (S O V) , L2 M2 V2 / L2 M2 V2 , (S O V) / S O , L2 M2 V2 , V
+        - S , L2 M2 V2 , (O V)
       not: ჟღერდეს > ჟღერს / ჟღერდა / ჟღერა @verb-form-after(უნდა,SUBJUNCTIVE)
     no-matter-how.5:
       say: L2 რაც_უნდა=no-matter:რაც_უნდა@no-matter-with(რაც_უნდა) | C2 დაუძლეველი=daunting | V2 ჩანდეს=seem+SUBJUNCTIVE | S2 ამოცანა=task , | S ეს=this ქალები=woman+PLURAL | O [ მას=it ] | X [ მაინც=nevertheless ] | V შეასრულებენ=finish:შესრულება .
@@ -127,6 +130,8 @@ whatever-happens:
       also:
         - P2 V2 , (E S V) / E , P2 V2 , (S V) / E (S V) , P2 V2
         - სადაც უნდა წავიდეს, მიას რამდენიმე ფანქარი და სახატავი რვეული თან მიაქვს.
+        - სადაც უნდა წავიდეს, მიას თან მიაქვს რამდენიმე ფანქარი და სახატავი რვეული.
+        - სადაც უნდა წავიდეს, მიას თან სახატავი რვეული და რამდენიმე ფანქარი მიაქვს.
       not: სადაც უნდა წავიდეს > სად უნდა წავიდეს @word-for-this-sense(სადაც,სად) / სადაც უნდა წასვლას / სადაც უნდა წასული @verb-form-after(უნდა,SUBJUNCTIVE)
     covering-every-case.5:
       say: O2@opener-first(რომელი) რომელი=whichever@no-matter-with(-ც_უნდა) მარშრუტიც=itinerary | V2 უნდა=PARTICLE აირჩიოთ=choose+you:თქვენ , | P ნახევარკუნძულზე=peninsula+on | O ორ=two ღამეს=night | V გაატარებთ=spend-time+you:თქვენ .
@@ -172,22 +177,32 @@ hindsight:
   sentences:
     another-present.1:
       say: T2 წუხელ=last-night | O2 ტელეფონი=phone | L2 რომ=if:რომ | V2 დამეტენა=charge-battery+i+PAST_PERFECT , | T ახლა=now | C დაკარგულები=lost | V არ=not ვიქნებოდით=be+we+CONDITIONAL@mixed-condition .
-      also: ((T2 O2 L2-V2) / T2 L2 O2 V2) , (T C V) / (T C V) , ((T2 O2 L2-V2) / T2 L2 O2 V2)
+      also:
+        - ((T2 O2 L2-V2) / T2 L2 O2 V2) , (T C V) / (T C V) , ((T2 O2 L2-V2) / T2 L2 O2 V2)
+        - L2 (T2 O2 V2) , (T C V) / (T C V) , L2 (T2 O2 V2) / O2 L2 T2 V2 , (T C V)
       not: ვიქნებოდით > ვართ / ვიყავით / ვიქნებით @form-needed(CONDITIONAL)
     another-present.2:
       say: O2 უკეთესი=good+COMPARATIVE ფეხსაცმელი=shoe | L2 რომ=if:რომ | V2 ჩაგეცვა=wear:ჩაცმა+you+PAST_PERFECT , | T ახლა=now | S ბებერები=blister+PLURAL | V არ=not გექნებოდა=have+you+CONDITIONAL@mixed-condition .
-      also: (O2 L2-V2) , (T S V) / (T S V) , (O2 L2-V2)
+      also:
+        - (O2 L2-V2) , (T S V) / (T S V) , (O2 L2-V2)
+        - L2 O2 V2 , (T S V) / (T S V) , L2 O2 V2
       not: ჩაგეცვა > ჩაიცვამ / იცვამ / ჩაცმა @verb-form-after(რომ,PAST_PERFECT)
     another-present.3:
       say: O2 შეგირდობა=apprenticeship | L2 რომ=if:რომ | V2 დაემთავრებინა=finish+he+PAST_PERFECT , | T დღეს=today | C დურგალი=carpenter | V იქნებოდა=be+he+CONDITIONAL@mixed-condition .
-      also: (O2 L2-V2) , (T C V) / (T C V) , (O2 L2-V2)
+      also:
+        - (O2 L2-V2) , (T C V) / (T C V) , (O2 L2-V2)
+        - L2 O2 V2 , (T C V) / (T C V) , L2 O2 V2
       not: იქნებოდა > არის / იქნება / იყოს @form-needed(CONDITIONAL)
     another-present.4:
       say: O2 მემკვიდრეობა=inheritance | L2 რომ=if:რომ | V2 არ=not გაეფლანგათ=squander+they+PAST_PERFECT , | S ხეხილის_ბაღი=orchard | T ისევ=still | C მათი=their>they+own-verb | V იქნებოდა=be+CONDITIONAL>own-verb@mixed-condition .
-      also: (O2 L2-V2) , (S T C-V) / (S T C-V) , (O2 L2-V2)
+      also:
+        - (O2 L2-V2) , (S T C-V) / (S T C-V) , (O2 L2-V2)
+        - L2 O2 V2 , (S T C-V) / (S T C-V) , L2 O2 V2
     another-present.5:
       say: V იქნებოდა=be+CONDITIONAL@mixed-condition | S სარა=sara | T დღეს=today | C ექიმი=doctor , | S2 [ მის=her ] მშობლებს=parent+PLURAL | O2 ამდენი=so-degree:ამდენი+much | L2 რომ=if:რომ | V2 არ=not დაეთმოთ=sacrifice-verb+PAST_PERFECT ?
-      also: (V S T C) , S2 (O2 L2) V2 / S2 (O2 L2) V2 , (V S T C)
+      also:
+        - (V S T C) , S2 (O2 L2) V2 / S2 (O2 L2) V2 , (V S T C)
+        - (V S T C) , (L2 S2) (O2 V2) / (L2 S2) (O2 V2) , (V S T C)
     deducing-the-past.1:
       say: X როგორც_ჩანს=seem:როგორც_ჩანს>must-deduction , | O ტორტი=cake | S ვიღაცას=someone+DATIVE | V შეუჭამია=eat+EVIDENTIAL@hearsay-form , | L2 რადგან=because:რადგან | P2 ყველგან=everywhere | S2 ნამცეცები=crumb+PLURAL | V2 ყრია=lie:ყრია>exist .
       also: (X , (O S V) / O , X , S V / S , X , (O V)) , L2 (P2 S2 V2) / L2 (P2 S2 V2) , X , (O S V)
@@ -257,6 +272,7 @@ saying-it-briefly:
       also:
         - M , (O C V)
         - კანადაში გაზრდილი, ცივ და გრძელ ზამთარს მიჩვეული ვარ.
+        - კანადაში გაზრდილი, მიჩვეული ვარ ცივ და გრძელ ზამთარს.
       not: გაზრდილი > გაზრდა / გაზრდის / გავიზარდო @form-needed(PARTICIPLE)
     act-after-act.3:
       say: T სამზარეულოს=kitchen გარემონტების=renovate+VERBAL_NOUN შემდეგ=after@after-with(შემდეგ) | M ახალი=new ავეჯისთვის=furniture+for | S ფული=money | V აღარ=not:აღარ დაგვრჩა=remain+we .
@@ -284,8 +300,8 @@ saying-it-briefly:
       clauses: 2=main
       also: (S P V) L2 (O2 V2)
     accompanying-circumstance.4:
-      say: M ფანჯრის=window გარეთ=outside-of მანქანების=car+PLURAL სიგნალების=honk:სიგნალი ხმაურში=noise+in@accompanying-with(-ში) | O სამუშაოზე=work-noun+on | V ვერ=can:ვერ+not ვკონცენტრირდები=concentrate+i .
-      also: (M O V)
+      say: L2 როცა=when-link>with@when-with(როცა) | P2 ფანჯრის=window გარეთ=outside-of | S2 მანქანები=car+PLURAL | V2 ასიგნალებენ=honk:დასიგნალება , | O სამუშაოზე=work-noun+on | V ვერ=can:ვერ+not ვკონცენტრირდები=concentrate+i .
+      also: (L2 (P2 S2 V2) / (P2 S2 L2) V2) , (O V) / (O V) , (L2 (P2 S2 V2) / (P2 S2 L2) V2)
     accompanying-circumstance.5:
       say: S მგზავრები=passenger+PLURAL | M დიდ=big>long დაგვიანებაზე=delay+about:-ზე ბუზღუნით=grumble+INSTRUMENTAL@accompanying-with(-ით) | V ჩამოვიდნენ=descend>leave | P ჩახუთული=stuffy მატარებლიდან=train+from .
       also: (S M V P)
@@ -337,11 +353,12 @@ reports:
       also: (S M V O)
       not: აღჭურვილობის > აღჭურვილობა / აღჭურვილობას / აღჭურვილობამ @object-case(GENITIVE)
     naming-an-action.4:
-      say: O უნივერსიტეტთან=university+with ჩვენს=our თანამშრომლობას=collaboration | S ახალი=new სახეობის=species აღმოჩენა=discovery@action-as-noun-with(აღმოჩენა) | V მოჰყვა=lead-to .
+      say: O უნივერსიტეტთან=university+with ჩვენს=our თანამშრომლობას=collaboration | S ახალი=new სახეობის=species აღმოჩენა=discovery@action-as-noun-with(აღმოჩენა) | V მოჰყვა=follow:მოყოლა>lead-to .
       also:
         - (O S V)
         - ჩვენს თანამშრომლობას უნივერსიტეტთან ახალი სახეობის აღმოჩენა მოჰყვა.
         - ჩვენს თანამშრომლობას უნივერსიტეტთან მოჰყვა ახალი სახეობის აღმოჩენა.
+        - ახალი სახეობის აღმოჩენა მოჰყვა ჩვენს თანამშრომლობას უნივერსიტეტთან.
     naming-an-action.5:
       say: S ბორნის=ferry მიმოსვლის=service-transport შეჩერებამ=suspension@action-as-noun-with(შეჩერება) | O რამდენიმე=a-few სოფელი=village | C სრულიად=completely იზოლირებული=isolated | V დატოვა=leave-in-state .
       also: S (O C V) / O S C V
@@ -363,7 +380,9 @@ reports:
       not: წესების > წესები / წესებს / წესებით @postposition-takes-case(თანახმად,GENITIVE)
     formal-links.5:
       say: M ღირებულების=cost-noun თვალსაზრისით=in-terms-of@formal-link-with(თვალსაზრისით) , | P [ ამ=this ] ორ=two ვარიანტს=option შორის=between | S განსხვავება=difference | C უმნიშვნელო=negligible | V ~ა=be .
-      also: (M P S) C V / (P S) C V M / (M P) C S V
+      also:
+        - (M P S) C V / (P S) C V M / (M P) C S V
+        - M S C V P / S C V (M P)
     story.1:
       say: S ნინას=nina+GENITIVE ანგარიშმა=report | V აჩვენა=show , | L2 რომ=that-clause | S2 ველური=wild:ველური მცენარეულობის=vegetation მოცილება=removal | E2 ქალაქის=town ფუტკრებისთვის=bee+PLURAL+for | C2 საზიანო=detrimental | V2 იყო=be .
       clauses: 2=O
@@ -403,6 +422,7 @@ careful-claims:
       also:
         - (O S V)
         - მჯდომარე სამუშაოს მქონე ადამიანებს დაღლილობა და ზურგის ტკივილი აწუხებთ ხოლმე.
+        - მჯდომარე სამუშაოს მქონე ადამიანებს აწუხებთ ხოლმე დაღლილობა და ზურგის ტკივილი.
     tendencies-and-appearances.2:
       say: X როგორც=as ჩანს=seem@seeming-with(როგორც_ჩანს) , | S ახალი=new წამალი=medicine | O ტკივილს=pain | M სერიოზული=serious გვერდითი_მოვლენების=side-effect+PLURAL გარეშე=without | V ამსუბუქებს=alleviate .
       also: (X , S / S , X ,) (O M V) / S (O M V) , X
@@ -420,9 +440,15 @@ careful-claims:
       also:
         - L2 S2 C2 V2 , (S T V) / (S T V) , L2 S2 C2 V2
         - მოსწავლეები უფრო ხშირად ოცნებობენ ხოლმე, როცა გაკვეთილები ერთფეროვანი და გრძელია.
+        - S , L2 S2 C2 V2 , (T V) / S2 L2 C2 V2 , (S T V)
+        - როცა გაკვეთილები ერთფეროვანი და გრძელია, მოსწავლეები უფრო ხშირად ოცნებობენ ხოლმე.
+        - მოსწავლეები უფრო ხშირად ოცნებობენ ხოლმე, როცა გაკვეთილები გრძელია და ერთფეროვანი.
+        - როცა გაკვეთილები გრძელია და ერთფეროვანი, მოსწავლეები უფრო ხშირად ოცნებობენ ხოლმე.
     partial-denial.1:
-      say: S ძვირი=expensive მასალა=material | M იაფზე=cheap+than:-ზე | C გამძლე=durable | T ყოველთვის=always>necessarily@partial-denial-with(ყოველთვის_არ) | V არ=not არის=be .
-      also: S (M-C T V) / S T V C M / T V S M C
+      say: S ძვირი=expensive მასალა=material | T ყოველთვის=always>necessarily@partial-denial-with(ყოველთვის_არ) | V არ=not არის=be | M იაფზე=cheap+than:-ზე | C გამძლე=durable .
+      also:
+        - S (M-C T V) / S T V C M / T V S M C
+        - S T C V M / T S M C V
       not: არ არის > არის არ @negation-before-verb / არა @word-needed(არის) / ნუ არის @negation-with(არ)
     partial-denial.2:
       say: S საქმე=matter:საქმე | C ის=that | V არ=not@partial-denial-with(საქმე_ის_არ_არის) არის=be , | L2 რომ=that-clause | C2 ცინიკოსი=cynical:ცინიკოსი | V2 ვარ=be+i ; | X3 უბრალოდ=simply , | S3 სარწმუნო=credible მტკიცებულება=evidence | V3 მჭირდება=need+i .
@@ -431,15 +457,20 @@ careful-claims:
     partial-denial.3:
       say: S ყველაფერი=everything , | S2 რისი=RELATIVE გაკეთებაც=do+VERBAL_NOUN | E2 კომპანიას=company | M2 კანონიერად=legally | V2 შეუძლია=can , | C ეთიკური=ethical | V როდია=not:როდი+be@partial-denial-with(როდი) .
       clauses: 2=in-S
-      also: S , S2 (E2 M2 V2) , (C V) / S V C , S2 (E2 M2 V2)
+      also:
+        - S , S2 (E2 M2 V2) , (C V) / S V C , S2 (E2 M2 V2)
+        - ყველაფერი, რისი კანონიერად გაკეთებაც კომპანიას შეუძლია, ეთიკური როდია.
+        - ყველაფერი, რისი კანონიერად გაკეთებაც შეუძლია კომპანიას, ეთიკური როდია.
     partial-denial.4:
-      say: M ბოლომდე=entirely@partial-denial-with(ბოლომდე_არ) | V არ=not ვართ=be+we | C დარწმუნებული=convinced , | L2 რომ=that-clause | S2 უპირატესობები=advantage+PLURAL | O2 ნაკლს=drawback | V2 გადაწონის=outweigh .
+      say: M ბოლომდე=entirely:ბოლომდე@partial-denial-with(ბოლომდე_არ) | V არ=not ვართ=be+we | C დარწმუნებული=convinced , | L2 რომ=that-clause | S2 უპირატესობები=advantage+PLURAL | O2 ნაკლს=drawback | V2 გადაწონის=outweigh .
       clauses: 2=O
       also: (M V C) , L2 (S2 O2 V2)
       not: არ ვართ > ვართ არ @negation-before-verb / ნუ ვართ / არავინ ვართ @negation-with(არ)
     partial-denial.5:
       say: S ყველაზე=most მცოდნე=knowledgeable ექსპერტები=expert+PLURAL | T ყოველთვის=always@partial-denial-with(ყოველთვის_არ) | V არ=not არიან=be | C საუკეთესო=good+SUPERLATIVE მასწავლებლები=teacher+PLURAL .
-      also: S (T C) V
+      also:
+        - S (T C) V
+        - T V S C
       not: არ არიან > არიან არ @negation-before-verb / არ არის @verb-agrees / ნუ არიან @negation-with(არ)
     story.1:
       say: S აღელვებულმა=apprehensive ლეომ=leo | R სარას=sara | M თავისი=his:თავისი რომანის=novel პირველ=first თავზე=chapter+about:-ზე | O გულწრფელი=candid აზრი=opinion | V ჰკითხა=ask>ask-request .
@@ -452,7 +483,7 @@ careful-claims:
       say: S სარამ=sara | O კითხვა=read | V გააგრძელა=continue | L2 და=and | V2 აღმოაჩინა=discover , | L3 რომ=that-clause | E3 გმირ_ქალს=heroine | S3 გულმავიწყი=forgetful , გიტარიანი=guitar+with ქმარი=husband | V3 ჰყავდა=have:ყოლა .
       clauses: 2=main 3=O2
     story.5:
-      say: X რომ_დავფიქრდი=on-reflection , | S ის=she | C ძალიან=very გამჭრიახი=perceptive და=and უსაზღვრო=immense მოთმინების=patience მქონე=have+PARTICIPLE>with ქალი=woman | V ჩანს=seem .
+      say: X ახლა_რომ_ვუფიქრდები=on-reflection , | S ის=she | C ძალიან=very გამჭრიახი=perceptive და=and უსაზღვრო=immense მოთმინების=patience მქონე=have+PARTICIPLE>with ქალი=woman | V ჩანს=seem .
   questions:
     - რას იწუნებს სარა თავიდან? | გმირი ქალის სარკაზმს. | გაწელილ სიუჟეტს. | გრძელ აღწერებს.
     - რატომ იცვლის სარა აზრს? | საკუთარ თავს ცნობს. | ლეო თავს ხელახლა წერს. | ომარი წიგნს აქებს.
@@ -484,10 +515,14 @@ negotiating:
       also: (E S V M) , L2 (O2 V2) / M , L2 (O2 V2) , (E S V)
     setting-terms.4:
       say: S [ მან=she ] | O სახლი=house | R ქალაქს=town | V უანდერძა=bequeath | M იმ_პირობით=on-condition-that@provided-with(იმ_პირობით) , | L2 რომ=that-clause | S2 [ ის=it ] | C2 ბიბლიოთეკა=library | V2 გახდებოდა=become+CONDITIONAL .
-      also: S (O R V M) , L2 S2 (C2 V2)
+      also:
+        - S (O R V M) , L2 S2 (C2 V2)
+        - M , L2 S2 (C2 V2) , S (O R V)
     setting-terms.5:
       say: S ბანკი=bank | O პროექტს=project | V დააფინანსებს=finance-verb | M იმ_პირობით=provided-that@provided-with(იმ_პირობით) , | L2 რომ=that-clause | O2 [ მას=it ] | S2 გამოცდილი=experienced ინჟინერი=engineer | V2 გაუწევს_ზედამხედველობას=oversee .
-      also: S (O V M) , L2 (O2 S2 V2) / O S (V M) , L2 O2 S2 V2
+      also:
+        - S (O V M) , L2 (O2 S2 V2) / O S (V M) , L2 O2 S2 V2
+        - M , L2 (O2 S2 V2) , S (O V)
       not: იმ_პირობით > ის_პირობა / იმ_პირობას / იმ_პირობის @fixed-expression(იმ_პირობით)
     taking-precautions.1:
       say: O შეთანხმების=agreement ასლი=copy | V შეინახეთ=keep+IMPERATIVE | M იმ=that შემთხვევისთვის=case+for>in-case@in-case-with(იმ_შემთხვევისთვის) , | L2 თუ=if>in-case | S2 კონტრაქტორი=contractor | V2 გადაიფიქრებს=change-mind .
@@ -545,7 +580,9 @@ drama:
   sentences:
     instant-succession.1:
       say: P2 კანოეში=canoe+into | V2 ჩავსხედით=sit-down:ჩაჯდომა+we>climb+we | L2 თუ_არა=no-sooner@as-soon-as-with(თუ_არა) , | S [ მან=it ] | O ჩაძირვა=sink-verb | V დაიწყო=begin .
-      also: (P2 V2-L2) , S (O V)
+      also:
+        - (P2 V2-L2) , S (O V)
+        - S (O V) , (P2 V2-L2)
       not: ჩავსხედით თუ_არა > თუ_არა ჩავსხედით @linker-after-verb / ჩავსხედით თუ_არ / ჩავსხედით ან_არა @fixed-expression(თუ_არა)
     instant-succession.2:
       say: S2 ქარიშხალმა=storm | O2 ქალაქს=town | V2 მიაღწია=reach | L2@linker-after-verb თუ_არა=no-sooner@as-soon-as-with(თუ_არა) , | S შუქმა=light-lamp | O ციმციმი=flicker | V დაიწყო=begin .
@@ -570,7 +607,9 @@ drama:
       not: გადახდის შემდეგ > გადახდა შემდეგ / შემდეგ გადახდა / გადახდას შემდეგ @postposition-takes-case(შემდეგ,GENITIVE)
     not-until-then.2:
       say: O ციხესიმაგრის=castle სილუეტი=silhouette | T@focus-before-verb მხოლოდ=only>not მაშინ=then:მაშინ>until@only-after-with(მხოლოდ_მაშინ) | V დავინახეთ=see+we , | L2 როცა=when-link>until | S2 ნისლი=fog | V2 გაიფანტა=clear-disperse .
-      also: (O T V) , L2 (S2 V2) / L2 (S2 V2) , (O T-V) / T , L2 (S2 V2) , (V O)
+      also:
+        - (O T V) , L2 (S2 V2) / L2 (S2 V2) , (O T-V) / T , L2 (S2 V2) , (V O)
+        - S2 L2 V2 , (O T-V) / (O T V) , S2 L2 V2
       not: როცა > როდის / სანამ / ვიდრე @fixed-pair(მაშინ,როცა)
     not-until-then.3:
       say: S დირექტორმა=director | O ქრთამის=bribe აღება=take | T@focus-before-verb მხოლოდ=only@only-after-with(მხოლოდ) ხანგრძლივი=long:ხანგრძლივი გამოძიების=investigation შემდეგ=after | V აღიარა=admit .
@@ -580,7 +619,9 @@ drama:
       also: (S T V) , L2 (S2 M2 V2) / L2 (S2 M2 V2) , (S T V)
     not-until-then.5:
       say: O მთელ=whole პანორამას=panorama | T@focus-before-verb მხოლოდ=only მაშინ=then:მაშინ@only-after-with(მხოლოდ_მაშინ) | V დაინახავთ=see+you-plural , | L2 როცა=when-link | O2 მწვერვალს=summit | V2 მიაღწევთ=reach+you-plural .
-      also: (O T V) , L2 (O2 V2) / L2 (O2 V2) , (O T-V) / T , L2 (O2 V2) , (V O)
+      also:
+        - (O T V) , L2 (O2 V2) / L2 (O2 V2) , (O T-V) / T , L2 (O2 V2) , (V O)
+        - O2 L2 V2 , (O T-V) / (O T V) , O2 L2 V2
       not: როცა > როდის / სანამ / რაც @fixed-pair(მაშინ,როცა)
     story.1:
       say: S2 ლეო=leo | P2 ხიდთან=bridge+at | V2 მივიდა=reach:მისვლა | L2@linker-after-verb თუ_არა=no-sooner , | P მდინარეში=river+in | O პატარა=small ხელი=hand | V დაინახა=see+he .
@@ -615,14 +656,14 @@ likeness:
       notes: just-as-with(როგორც) fixed-pair(როგორც,ისე) parallel-halves
   sentences:
     imagined-likeness.1:
-      say: S [ ის=he ] | R კოლეგებს=colleague+PLURAL | M ისე=thus>as-if | V ესაუბრება=talk , | L2 თითქოს=as-if@as-if-with(თითქოს) | C2 მისი=his ხელქვეითები=subordinate+PLURAL | V2 იყვნენ=be+they+SUBJUNCTIVE .
+      say: S [ ის=he ] | R კოლეგებს=colleague+PLURAL | M [ ისე=thus>as-if ] | V ესაუბრება=talk , | L2 თითქოს=as-if@as-if-with(თითქოს) | C2 [ მისი=his ] ხელქვეითები=subordinate+PLURAL | V2 იყვნენ=be+they+SUBJUNCTIVE .
       also: S (R M V) , L2 (C2 V2)
       not: თითქოს > თითქმის @word-for-this-sense(თითქოს,თითქმის) / როგორ / მსგავსად @as-if-with(თითქოს)
     imagined-likeness.2:
       say: S [ მან=she ] | M თვითკმაყოფილად=smugly | V გაიღიმა=smile , | L2 თითქოს=as-if@as-if-with(თითქოს) | O2 პასუხი=answer-noun | T2 თავიდანვე=beginning:თავიდანვე+from | V2 სცოდნოდა=know+she+PAST_PERFECT .
       also: (S M V) , L2 (O2 T2 V2)
     imagined-likeness.3:
-      say: M რატომ=why | V მიყურებ=look+you+i | Mb ისე=thus>as-if , | L2 თითქოს=as-if@as-if-with(თითქოს) | O2 რაღაც=something უტაქტო=insensitive | V2 მეთქვას=say+i+SUBJUNCTIVE ?
+      say: M რატომ=why | V მიყურებ=look+you+i | Mb [ ისე=thus>as-if ] , | L2 თითქოს=as-if@as-if-with(თითქოს) | O2 რაღაც=something უტაქტო=insensitive | V2 მეთქვას=say+i+SUBJUNCTIVE ?
       also:
         - (M-V Mb) , L2 (O2 V2)
         - რატომ მიყურებ ისე, თითქოს უტაქტო რაღაც მეთქვას?
@@ -631,19 +672,24 @@ likeness:
       also: (S M V) , L2 (P2 S2 V2)
       not: გადიოდეს > გავლა / გამავალი @form-needed(SUBJUNCTIVE) / გადიოდნენ @verb-agrees
     imagined-likeness.5:
-      say: O წყალს=water | M ისე=thus>as-if | V ვიყენებთ=use+we , | L2 თითქოს=as-if@as-if-with(თითქოს) | S2 [ ჩვენი=our ] პლანეტის=planet რესურსები=resource+PLURAL | C2 ამოუწურავი=limitless | V2 იყოს=be+SUBJUNCTIVE .
+      say: O წყალს=water | M [ ისე=thus>as-if ] | V ვიყენებთ=use+we , | L2 თითქოს=as-if@as-if-with(თითქოს) | S2 [ ჩვენი=our ] პლანეტის=planet რესურსები=resource+PLURAL | C2 ამოუწურავი=limitless | V2 იყოს=be+SUBJUNCTIVE .
       also: (O M V) , L2 (S2 C2 V2)
       not: თითქოს > თითქმის @word-for-this-sense(თითქოს,თითქმის) / როგორ / ვიდრე @as-if-with(თითქოს)
     drawing-a-parallel.1:
       say: L2 როგორც=just-as@just-as-with(როგორც) | E2 მორბენალს=runner | V2 სჭირდება=need | S2 გამძლეობა=stamina , | L@correlative-opens-main(ისე) ისე=thus | V სჭირდება=need | E მწერალს=writer | S მოთმინება=patience .
-      also: L2 (E2 V2 S2) , L (V E S) / (E S L-V) , L2 E2 (V2 S2) / L2 E2 (V2 S2) , L E — S ~V
+      also:
+        - L2 (E2 V2 S2) , L (V E S) / (E S L-V) , L2 E2 (V2 S2) / L2 E2 (V2 S2) , L E — S ~V
+        - (E S L-V) , L2 E2 — S2 ~V2
       not: ისე > ისეთი / მით / იმდენი @fixed-pair(როგორც,ისე)
     drawing-a-parallel.2:
       say: L2 როგორც=just-as@just-as-with(როგორც) | E2 სიმღერას=song | V2 შეუძლია=can | S2 მოგონებების=memory-recollection+PLURAL აღძვრა=evoke , | L@correlative-opens-main(ისე) ისე=thus | V შეუძლია=can | S [ ეს=this@stand-in-word(ეს) ] | E ნაცნობ=familiar სუნსაც=smell-noun+also .
       also: L2 (E2 V2 S2) , L (V S E)
     drawing-a-parallel.3:
       say: L2 როგორც=just-as@just-as-with(როგორც) | S2 პარაზიტები=parasite+PLURAL | V2 ასუსტებენ=weaken | O2 ხეს=tree , | L@correlative-opens-main(ისე) ისე=thus | V ასუსტებს=weaken | S ტყუილი=deceit | O მეგობრობას=friendship .
-      also: L2 (S2 V2 O2) , L (V S O) / S (O L V) , L2 (S2 V2 O2)
+      also:
+        - L2 (S2 V2 O2) , L (V S O) / S (O L V) , L2 (S2 V2 O2)
+        - L2 (S2 V2 O2) , L S — O ~V
+        - S (O L V) , L2 S2 — O2 ~V2
       not: როგორც > როგორი / რაც / ვიდრე @fixed-pair(როგორც,ისე)
     drawing-a-parallel.4:
       say: L2 როგორც=just-as@just-as-with(როგორც) | S2 [ მე=i ] | V2 ვისწავლე=learn | M2 [ ჩემი=my ] წინამორბედისგან=predecessor+from:-გან , | L@correlative-opens-main(ისე) ისე=thus | V ისწავლით=learn+FUTURE | S [ თქვენ=you:თქვენ ] | M ჩემგან=i+from:-გან .
@@ -651,14 +697,16 @@ likeness:
       not: ისე > ისეთი / მით / ვიდრე @fixed-pair(როგორც,ისე)
     drawing-a-parallel.5:
       say: E ბავშვებს=child+PLURAL | S მშობლებისგან=parent+PLURAL+from:-გან გამხნევება=reassurance | M ისევე=thus:ისევე>just-as@just-as-with(ისევე) | V სჭირდებათ=need>rely , | L2 როგორც=just-as | E2@parallel-halves მცენარეებს=plant+PLURAL — | S2 სინათლე=light .
-      also: (E S M V) , L2 E2 — S2
+      also:
+        - (E S M V) , L2 E2 — S2
+        - L2 E2 — S2 , (E S M V) / M , L2 E2 — S2 , (E S V)
       notes: repeat-left-out
     story.1:
-      say: S ტომის=tom+GENITIVE ახალი=new შეგირდი=apprentice | O თავის=her:თავისი დამწვარ=burn+PARTICIPLE სოუსს=sauce | M ისე=thus>as-if | V მიშტერებოდა=stare , | L2 თითქოს=as-if | S2 ქვეყანა=world | V2 დაქცეულიყო=end-verb:დაქცევა .
+      say: S ტომის=tom+GENITIVE ახალი=new შეგირდი=apprentice | O თავის=her:თავისი დამწვარ=burn+PARTICIPLE სოუსს=sauce | M ისე=thus>as-if | V მიშტერებოდა=stare , | L2 თითქოს=as-if | S2 ქვეყანა=world:ქვეყანა | V2 დაქცეულიყო=end-verb:დაქცევა .
     story.2:
       say: L2 როგორც=just-as | S2 ბავშვი=child | V2 სწავლობს=learn | O2 სიარულს=walk:სიარული | M2 დაცემით=fall+INSTRUMENTAL , | L@correlative-opens-main(ისე) ისე=thus | V სწავლობს=learn | S მზარეული=cook-noun | M შეცდომებით=mistake+PLURAL+INSTRUMENTAL .
     story.3:
-      say: S მან=he | O სრულიად=completely შავი=black ტაფა=frying-pan | V გამოიღო=take-out | L2 და=and | M2 ისე=thus>as-if | V2 დაიჭირა=hold+it , | L3 თითქოს=as-if | C3 ძვირფასი=precious ქვა=gem | V3 ყოფილიყო=be+it .
+      say: S მან=he | O სრულიად=completely შავი=black ტაფა=frying-pan | V გამოიღო=take-out | L2 და=and | M2 ისე=thus>as-if | V2 დაიჭირა=hold+it , | L3 თითქოს=as-if | C3 ძვირფასი=precious ქვა=gem:ქვა | V3 ყოფილიყო=be+it .
       clauses: 2=main 3=under-2
     story.4:
       say: O ეს=this | T მზარეულად=cook-noun+as მუშაობის=work პირველ=first დღეს=day | V დავწვი=burn+i | L2 და=and | E2 მეხანძრეებს=firefighter+PLURAL | T2 ორჯერ=twice | V2 მოუხდათ=must:მოუხდება | S2 მოსვლა=come .
@@ -719,13 +767,13 @@ degrees:
       also: S (O V) , L2 , (O2 M2 V2)
       not: კი არ ზოგავს > არ კი ზოგავს @word-before-word(კი,არ) / კი ზოგავს არ @negation-before-verb / კი ნუ ზოგავს @negation-with(არ)
     correcting-an-impression.4:
-      say: S მისი=her წარმატება=success | M იმდენად=so-degree:იმდენად@not-so-much-with(იმდენად) იღბლიდან=luck+from | V არ=not მოდის=come , | Mb რამდენადაც=as:რამდენადაც კეთილსინდისიერი=conscientious შრომიდან=work-noun:შრომა+from .
-      also: S V M , Mb / M V S , Mb
+      say: S მისი=her წარმატება=success | C იმდენად=so-degree:იმდენად@not-so-much-with(იმდენად) იღბლის=luck+GENITIVE შედეგი=result | V არ=not არის=be>come , | Cb რამდენადაც=as:რამდენადაც კეთილსინდისიერი=conscientious შრომისა=work-noun:შრომა+GENITIVE .
+      also: S V C , Cb / C V S , Cb
       not: იმდენად > იმდენი / ისეთი / მით @fixed-pair(იმდენად,რამდენადაც)
     correcting-an-impression.5:
       say: S თქვენი=your:თქვენი წიგნი=book | C ზედაპირული=superficial | V [ კი=EMPHASIS ] არ=not არის=be , | L2 [ პირიქით=far-from@far-from-with(პირიქით) ] , | M2 უსამართლობის=injustice შესახებ=about | O2 ღრმა=profound კითხვებს=question:კითხვა+PLURAL | V2 წამოჭრის=raise-question .
       clauses: 2=main
-      also: S C V , L2 , (M2 O2 V2)
+      also: (S C-V) , L2 , (M2 O2 V2)
     story.1:
       say: T პირველი=first საჯარო=public ლექციის=lecture წინ=before:წინ | S ნინამ=nina | X@let-alone-with(კი_არა) დაძინება=sleep:დაძინება კი_არა=let-alone:კი_არა , | O დასვენებაც=relax+even | V ვერ=not:ვერ შეძლო=can .
     story.2:

@@ -111,7 +111,8 @@ speeches:
     rhetorical-question.4:
       say: M როგორ=how@rhetorical-question | V შემიძლია=can+i , | Vb შევიწყნარო=condone | O ასეთი=such გულქვა=callous ქცევა=behavior | L2 და=and | O2 თავს=self | X2 მაინც=nevertheless | C2 ექიმი=doctor | V2 ვუწოდო=call-name ?
       clauses: 2=main
-      also: M V , (Vb O) L2 (O2 X2 C2 V2)
+      also:
+        - M V , (Vb O) L2 (O2 X2 C2 V2)
     rhetorical-question.5:
       say: X [ განა=QUESTION@rhetorical-question ] | M მართლა=really | V@verb-before-clause გჯერათ=believe+you-plural , | L2 რომ=that-clause | S2 სუფთა=clean წყალი=water | C2 მხოლოდ=only საქონელი=commodity | V2 ~ა=be , | M2 როგორც=as>like-similar ნებისმიერი=any სხვა=other ?
       clauses: 2=O
@@ -175,7 +176,7 @@ contracts:
         - …ის შემთხვევაში S V
         - იმ შემთხვევაში , თუ S V , S V
       notes: remote-condition-with(შემთხვევაში) postposition-takes-case(შემთხვევაში,GENITIVE)
-      forms: თუ არ დაფარავთ → დაუფარაობის შემთხვევაში
+      forms: თუ არ გადაიხდით → გადაუხდელობის შემთხვევაში
   sentences:
     rights-and-duties.1:
       say: S დამქირავებელი=tenant | C უფლებამოსილი=entitled@formal-right-with(უფლებამოსილია) | V ~ა=be , | V2 ისარგებლოს=use:სარგებლობა | O2 ბაღით=garden | L3 და=and | C3 ვალდებული=obliged@formal-duty-with(ვალდებულია) | V3 ~ა=be , | V4 მოუაროს=maintain | O4 [ მას=it ] .
@@ -196,7 +197,8 @@ contracts:
     rights-and-duties.4:
       say: M როგორც=as ერთადერთ=sole მემკვიდრეს=beneficiary , | S უფლება=right-entitlement@formal-right-with(უფლება_გაქვთ) | V გაქვთ=have+you:თქვენ , | V2 მიიღოთ=accept | O2 მემკვიდრეობა=inheritance | L3 ან=or | V3 უარი_თქვათ=refuse | O3 [ მასზე=it+on ] .
       clauses: 2=in-S 3=beside-2
-      also: (M , (S V) / (S V) , M) , (V2 O2) L3 (V3 O3)
+      also:
+        - (M , (S V) / (S V) , M) , (V2 O2) L3 (V3 O3)
       not: მიიღოთ > მიიღებთ / იღებთ / მიღებული @form-needed(SUBJUNCTIVE)
     rights-and-duties.5:
       say: E თითოეულ=every:თითოეული მონაწილეს=participant | V აქვს=have | S ანონიმურობის=anonymity უფლება=right-entitlement@formal-right-with(აქვს_უფლება) , | S2 რომლის=RELATIVE დაცვაც=protect | C2 მკვლევრების=researcher+PLURAL მოვალეობა=duty | V2 ~ა=be .
@@ -218,7 +220,7 @@ contracts:
       also: L2 (M2 S2 V2) , (O V) / (O V) , L2 (M2 S2 V2)
       not: იმ შემთხვევაში > ის შემთხვევაში / იმ შემთხვევა / იმ შემთხვევამ @fixed-expression(იმ_შემთხვევაში)
     remote-condition.5:
-      say: M ნასყიდობაზე=sale+on უარის_თქმის=withdraw შემთხვევაში=case+in>if@remote-condition-with(შემთხვევაში) | S მყიდველები=buyer+PLURAL | O ბეს=deposit | Mb სამუდამოდ=irrevocably | V დაკარგავდნენ=forfeit+CONDITIONAL .
+      say: M ნასყიდობაზე=sale+on უარის_თქმის=withdraw შემთხვევაში=case+in>if@remote-condition-with(შემთხვევაში) | S მყიდველები=buyer+PLURAL | O ბეს=deposit | Mb სამუდამოდ=irrevocably | V დაკარგავენ=forfeit+FUTURE .
       also: (M S) (O Mb V) / S (O Mb V) M
     story.1:
       say: L2 სანამ=before | O2 კატას=cat | R2 მიას=mia | V2 დაუტოვებდა=leave-behind , | S ბატონმა_სილვამ=mr-silva | R მას=she | O დეტალური=detailed ხელშეკრულება=contract | V გადასცა=hand-verb .
@@ -254,9 +256,10 @@ research:
       notes: deny-inference-with(არ_ნიშნავს) that-clause-with(რომ)
   sentences:
     to-what-extent.1:
-      say: S კვლევა=study-noun | V@verb-before-clause შეისწავლის=examine , | M2 რამდენად=how-much:რამდენად>extent@extent-with(რამდენად) | V2 მოქმედებს=affect | S2 ძილის=sleep-noun ნაკლებობა=lack-noun | O2 კოგნიტიურ=cognitive უნარზე=ability+on .
+      say: S კვლევა=study-noun | V@verb-before-clause შეისწავლის=examine , | M2 რამდენად=how-much:რამდენად>extent@extent-with(რამდენად) | V2 მოქმედებს=affect:მოქმედება | S2 ძილის=sleep-noun ნაკლებობა=lack-noun | O2 კოგნიტიურ=cognitive უნარზე=ability+on .
       clauses: 2=O
-      also: S V , (M2-V2 S2 O2)
+      also:
+        - S V , (M2-V2 S2 O2)
       not: რამდენად > რამდენი / რამდენმა / რამდენის @extent-with(რამდენად)
     to-what-extent.2:
       say: T ჯერ=yet | V არ=not ვიცით=know+we , | M2 რამდენად=how-much:რამდენად>extent@extent-with(რამდენად) | V2 აფერხებს=hinder | S2 ხმაური=noise | O2 ვეშაპებს=whale+PLURAL შორის=between კომუნიკაციას=communication .
@@ -305,7 +308,7 @@ research:
       clauses: 2=O
       also: (M V) , L2 (S2 C2-V2)
     story.1:
-      say: S ნინა=nina | V@verb-before-clause ზომავდა=measure , | M2 რამდენად=how-much:რამდენად>extent | V2 მოქმედებს=influence-verb | S2 ფერი=color | O2 ფუტკრების=bee+PLURAL ქცევაზე=behavior+on .
+      say: S ნინა=nina | V@verb-before-clause ზომავდა=measure , | M2 რამდენად=how-much:რამდენად>extent | V2 მოქმედებს=influence-verb:მოქმედება | S2 ფერი=color | O2 ფუტკრების=bee+PLURAL ქცევაზე=behavior+on .
       clauses: 2=O
     story.2:
       say: S შედეგები=result+PLURAL | C ცალსახა=unequivocal | V ჩანდა=seem , | L2 რადგან=because:რადგან | S2 თითქმის=almost ყველა=all>every ფუტკარი=bee | P2 სარას=sara+GENITIVE ღობესთან=fence+at ამოსული=grow:ამოსვლა+PARTICIPLE ლურჯი=blue ყვავილებისკენ=flower+PLURAL+to | V2 მიფრინავდა=fly .
@@ -340,7 +343,10 @@ diplomacy:
     softened-disagreement.1:
       say: X დიდი_პატივისცემის_მიუხედავად=with-all-due-respect , | V@verb-before-clause ვფიქრობ=wonder+i , | S2 ეს=this ტაქტიკა=tactic | C2 რამდენადმე=somewhat კონტრპროდუქტიული=counterproductive | V2 ხომ=SOFTENER>whether+may@soften-with(ხომ_არ) არ=not არის=be .
       clauses: 2=O
-      also: X , V , (S2 C2 V2) / V , S2 (C2 V2) , X
+      also:
+        - X , V , (S2 C2 V2) / V , S2 (C2 V2) , X
+        - დიდი პატივისცემის მიუხედავად, ეს ტაქტიკა რამდენადმე კონტრპროდუქტიული ხომ არ არის?
+        - დიდი პატივისცემის მიუხედავად, ხომ არ არის ეს ტაქტიკა რამდენადმე კონტრპროდუქტიული?
       not: ხომ არ > არ ხომ @word-before-word(ხომ,არ) / ხომ ნუ / ხოლო არ @soften-with(ხომ_არ)
     softened-disagreement.2:
       say: S შენი=your გულისწყრომა=frustration | V მესმის=understand:ესმის+i , | L2 მაგრამ=but | C2 დარწმუნებული=certain | V2 არ=not@soften-with(დარწმუნებული_არ_ვარ) ვარ=be+i , | L3 რომ=that-clause | S3 [ ის=he ] | M3 ბოროტი_განზრახვით=malice+INSTRUMENTAL | V3 მოიქცა=act | M3b [ ასე=thus:ასე ] .
@@ -430,10 +436,10 @@ literature:
       also: (S P V) L2 (P2 S2 V2)
       not: ტბა > ტბამ / ტბას / ტბად @subject-case(NOMINATIVE)
     setting-a-scene.2:
-      say: P ხეხილის_ბაღის=orchard ბოლოში=end+in | V@verb-before-new-subject იდგა=stand+PAST@existence-with(იდგა) | S პირქუში=austere სახლი=house | M მორყეული=rickety ხის=wooden კიბით=staircase+with .
+      say: P ხეხილის_ბაღის=orchard ბოლოში=end+in | V@verb-before-new-subject იდგა=stand+PAST@existence-with(იდგა) | S პირქუში=austere სახლი=house | M ხის=wooden მორყეული=rickety კიბით=staircase+with .
       also:
         - P S V M / (P S-M V)
-        - ხეხილის ბაღის ბოლოში იდგა პირქუში სახლი ხის მორყეული კიბით.
+        - ხეხილის ბაღის ბოლოში იდგა პირქუში სახლი მორყეული ხის კიბით.
       not: იდგა > იდგნენ / ვიდექი @verb-agrees / დგომა @form-needed(PAST)
     setting-a-scene.3:
       say: P გარეთ=outside-adv | S გრიგალი=gale | V ქროდა=blow+IMPERFECT@imperfective-for-ongoing , | P2 შიგნით=inside-adv | L2 კი=CONTRAST>while | S2 მოგზაურები=traveler+PLURAL | P2b მოციმციმე=flicker+PARTICIPLE სანთლის=candle გარშემო=around | V2 შეყუჟულიყვნენ=huddle .
@@ -511,7 +517,7 @@ layers:
       also: V , L2 S2 , S3 (O3 V3) , (O2 V2)
       not: რომელმაც > რომელიც / რომელსაც / რომლებმაც @relative-word-form
     nested-clauses.2:
-      say: S კურატორმა=curator | V@verb-before-clause აღიარა=admit , | L2 რომ=that-clause | S2 ლარნაკი=vase , | O3 რომელიც=RELATIVE@nested-clauses | S3 მუზეუმმა=museum | V3 იყიდა=buy , | C2 ასლი=copy-imitation | V2 იყო=be .
+      say: S კურატორმა=curator | V@verb-before-clause აღიარა=admit , | L2 [ რომ=that-clause ] | S2 ლარნაკი=vase , | O3 რომელიც=RELATIVE@nested-clauses | S3 მუზეუმმა=museum | V3 იყიდა=buy , | C2 ასლი=copy-imitation | V2 იყო=be .
       clauses: 2=O 3=in-S2
       also: S V , L2 S2 , O3 (S3 V3) , (C2 V2)
       not: რომელიც > რომელსაც / რომელმაც / რომლებიც @relative-word-form
@@ -525,7 +531,7 @@ layers:
       also: C V , L2 (S2 , O3 (S3 C3 V3) , (C2 V2) / C2 V2 S2 , O3 (S3 C3 V3))
       not: რომელსაც > რომელიც / რომელმაც / რომლებსაც @relative-word-form
     nested-clauses.5:
-      say: S ექიმები=doctor+PLURAL | V@verb-before-clause გვაფრთხილებენ=warn , | L2 რომ=that-clause | S2 ადამიანები=person+PLURAL>people , | E3 რომლებსაც=RELATIVE+DATIVE@nested-clauses | M3 მეტისმეტად=too ცოტა=little-amount | V3 სძინავთ=sleep , | M2 ინფექციებისკენ=infection+PLURAL+to | C2 უფრო=more მიდრეკილები=prone | V2 არიან=be .
+      say: S ექიმები=doctor+PLURAL | V@verb-before-clause გვაფრთხილებენ=warn , | L2 [ რომ=that-clause ] | S2 ადამიანები=person+PLURAL>people , | E3 რომლებსაც=RELATIVE+DATIVE@nested-clauses | M3 მეტისმეტად=too ცოტა=little-amount | V3 სძინავთ=sleep , | M2 ინფექციებისკენ=infection+PLURAL+to | C2 უფრო=more მიდრეკილები=prone | V2 არიან=be .
       clauses: 2=O 3=in-S2
       also: S V , L2 (S2 , E3 (M3 V3) , (M2 C2 V2) / M2 C2 V2 S2 , E3 (M3 V3))
     the-aside.1:
@@ -534,18 +540,21 @@ layers:
       not: ითქვას > ითქმის / თქმა / ითქვა @verb-form-after(უნდა,SUBJUNCTIVE)
     the-aside.2:
       say: S ჩემმა=my უფროსმა_ძმამ=older-brother , | S2 რომელიც=RELATIVE , | X2@aside-after-phrase სხვათა_შორის=incidentally@extra-information , | O2 გრძელ=long გამოსვლებს=speech:გამოსვლა+PLURAL | V2 ვერ_იტანს=abhor , | T თითქმის=almost ორი=two საათი=hour | V ილაპარაკა=speak .
-      also: S , S2 (X2 O2 V2) , (T V)
+      clauses: 2=in-S
+      also: S , (S2 , X2 , (O2 V2) / S2 O2 , X2 , V2 / S2 (O2 V2) , X2) , (T V)
       not: სხვათა_შორის > სხვა_შორის / შორის_სხვათა / სხვათა_შუაში @fixed-expression(სხვათა_შორის)
     the-aside.3:
       say: S მთის=mountain გზა=road , | L2 როგორც=as@extra-information | X2 ალბათ=probably | V2 გახსოვთ=remember:ხსოვნა+you:თქვენ , | C ცნობილი=famous>notoriously | V ~ა=be | M იმით=that+INSTRUMENTAL , | L3 რომ=that-clause | T3 ზამთარში=winter+in | C3 სახიფათო=treacherous | V3 ~ა=be .
       clauses: 3=in-M
-      also: (S , L2 X2 V2 , / L2 X2 V2 , S) (C V M / M V C) , L3 (T3 C3-V3)
+      also: (S , L2 X2 V2 , / L2 X2 V2 , S) (C V M / M C V) , L3 (T3 C3-V3)
       not: როგორც > როგორ / როგორი / ვიდრე @word-needed(როგორც)
     the-aside.4:
       say: S დედასთან=mother+with მისი=her მსგავსება=resemblance , | L2@linker-first [ და=and ] | V2 არ=not ვაზვიადებ=exaggerate+i@extra-information , | C მართლა=really განსაცვიფრებელი=uncanny | V ~ა=be .
       also:
         - S C V , L2 V2
         - მისი მსგავსება დედასთან, და არ ვაზვიადებ, მართლა განსაცვიფრებელია.
+        - მისი დედასთან მსგავსება, და არ ვაზვიადებ, მართლა განსაცვიფრებელია.
+        - მისი მსგავსება დედასთან მართლა განსაცვიფრებელია, და არ ვაზვიადებ.
     the-aside.5:
       say: S ჩვენი=our მეთოდი=method , | L2 თუ=if@extra-information | O2 მას=it | C2 მეთოდი=method | V2 შეიძლება=can:შეიძლება | V2b ეწოდოს=call-name+PASSIVE , | T თავიდან=at-first | C საკმაოდ=rather ქაოსური=haphazard | V იყო=be .
       also: S , L2 ((O2 C2 V2) V2b / (O2 V2) V2b C2) , (T C V) / T S , L2 (O2 C2 V2) V2b , (C V) / (S T) C V , L2 (O2 C2 V2) V2b
@@ -583,7 +592,9 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 რომ=if:რომ არა=not:არა@were-it-not-with(რომ_არა) | S2@focus-last ყოველწლიური=annual სუბსიდია=subsidy , | S თეატრი=theater | T დიდი_ხნის_წინ=long-ago | V დაიხურებოდა=close:დახურვა+CONDITIONAL .
-      also: (L2 S2) , (S T V) / (S T V) , (L2 S2)
+      also:
+        - (L2 S2) , (S T V) / (S T V) , (L2 S2)
+        - S , (L2 S2) , (T V)
       not: რომ არა > რომ არ / არა რომ / რომ ვერ @fixed-expression(რომ_არა)
     deciding-factor.2:
       say: L2 რომ=if:რომ არა=not:არა@were-it-not-with(რომ_არა) | S2@focus-last თქვენი=your:თქვენი ბრძნული=wise რჩევა=counsel , | O იმ=that ხელშეკრულებას=contract | V ხელს_მოვაწერდი=sign+i+CONDITIONAL .
@@ -591,7 +602,11 @@ near-misses:
       not: ხელს_მოვაწერდი > ხელი_მოვაწერე / ხელს_ვაწერ / ხელი_მოვაწერო @form-needed(CONDITIONAL)
     deciding-factor.3:
       say: L2 რომ=if:რომ არა=not:არა@were-it-not-with(რომ_არა) | S2@focus-last ჭურჭლის=dishes რეცხვის=wash:რეცხვა ყოველდღიური=daily ჯაფა=drudgery , | S ჩემი=my სამსახური=job | C იდეალური=perfect | V იქნებოდა=be+CONDITIONAL .
-      also: (L2 S2) , (S C V) / (S C V) , (L2 S2)
+      also:
+        - (L2 S2) , (S C V) / (S C V) , (L2 S2)
+        - S , (L2 S2) , (C V)
+        - რომ არა ყოველდღიური ჭურჭლის რეცხვის ჯაფა, ჩემი სამსახური იდეალური იქნებოდა.
+        - რომ არა ჭურჭლის ყოველდღიური რეცხვის ჯაფა, ჩემი სამსახური იდეალური იქნებოდა.
     deciding-factor.4:
       say: L2 რომ=if:რომ>without არა=not:არა>without@were-it-not-with(რომ_არა) | S2@focus-last ჩვენი=our მეკარის=goalkeeper საოცარი=remarkable სიმარდე=agility , | O ფინალს=final-match | V წავაგებდით=lose-game+we+CONDITIONAL .
       also: (L2 S2) , (O V) / (O V) , (L2 S2)
@@ -600,7 +615,7 @@ near-misses:
       say: L2 რომ=if:რომ არა=not:არა@were-it-not-with(რომ_არა) | S2@focus-last [ მისი=his ] მორცხვობა=timidity , | M მისი=his მუსიკალური=music:მუსიკალური ნიჭის=aptitude შესახებ=about | E ყველას=everyone | V ეცოდინებოდა=know+CONDITIONAL .
       also: (L2 S2) , (M E V) / (M E V) , (L2 S2)
     on-the-verge.1:
-      say: S კომპანია=company | C გაკოტრების=collapse-noun ზღვარზე=verge+on@on-the-verge-with(ზღვარზე) | V იყო=be , | L2 როცა=when-link | S2 ქველმოქმედმა=philanthropist | O2 მისი=its ვალები=debt+PLURAL | V2 გადაიხადა=pay .
+      say: S კომპანია=company | C გაკოტრების=collapse-noun ზღვარზე=verge+on@on-the-verge-with(ზღვარზე) | V იყო=be , | L2 როცა=when-link | S2 ქველმოქმედმა=philanthropist | O2 [ მისი=its ] ვალები=debt+PLURAL | V2 გადაიხადა=pay .
       also: (S C V) , L2 (S2 O2 V2) / L2 (S2 O2 V2) , S (C V) / L2 S (C V) , (S2 O2 V2)
       not: გაკოტრების > გაკოტრება / გაკოტრებას / გაკოტრდა @form-needed(GENITIVE)
     on-the-verge.2:
@@ -619,19 +634,19 @@ near-misses:
       say: S [ ამ=this ] ამბავმა=news | O [ ის=she ] | M ისე=so-degree | V გაახარა=elated:გახარება , | L2 რომ=that-clause | X2 ლამის=almost:ლამის>verge@nearly-with(ლამის) | V2 ატირდა=cry+she>tear .
       also: (S O M-V) , L2 X2 V2
     story.1:
-      say: E ტომს=tom | T ის-ის_იყო=about-to:ის-ის_იყო>verge | V უნდა=must ჩასძინებოდა=fall-asleep , | L2 როცა=when-link | S2 მისმა=his ძაღლმა=dog | M2 გამწარებით=hysterically | V2 დაიწყო=begin | O2 ყეფა=bark .
+      say: E ტომს=tom | T ის-ის_იყო=about-to:ის-ის_იყო>verge | V უნდა=must ჩასძინებოდა=fall-asleep , | L2 როცა=when-link | S2 მისმა=his ძაღლმა=dog | M2 გამწარებით=hysterically:გამწარებით | V2 დაიწყო=begin | O2 ყეფა=bark .
     story.2:
       say: S ტომმა=tom>he | O ცხოველი=animal | V ვერ=can:ვერ+not>unable დაამშვიდა=calm-verb | L2 და=and | M2 უხალისოდ=reluctantly | V2 გაჰყვა=follow+it | P2 რესტორნისკენ=restaurant+to .
       clauses: 2=main
     story.3:
       say: P სამზარეულოში=kitchen+in , | Pb ცხელ=hot ქურაზე=stove+on , | S შეტრუსული=singe+PARTICIPLE პირსახოცი=towel | T სადაცაა=about-to | V აალდებოდა=catch-fire .
     story.4:
-      say: L2 რომ=if:რომ არა=not:არა | S2@focus-last მისი=his გმირი=heroic ძაღლი=dog , | S ტომი=tom | O ყველაფერს=everything | V დაკარგავდა=lose .
+      say: L2 რომ=if:რომ არა=not:არა | S2@focus-last მისი=his გმირი=heroic:გმირი ძაღლი=dog , | S ტომი=tom | O ყველაფერს=everything | V დაკარგავდა=lose .
     story.5:
       say: L თუმცა=however | S გმირს=hero-brave | R ქურისთვის=stove+for | O ყურადღება=attention>ignore | V არც=not:არც მიუქცევია=give:მიქცევა>ignore | L2 და=and | M2 ნაღვლიანად=wistfully | V2 შესცქეროდა=gaze | O2 მაცივარს=refrigerator .
       clauses: 2=main
   questions:
-    - რას წაეკიდებოდა სადაცაა ცეცხლი? | პირსახოცს. | ფარდას. | მენიუს.
+    - რა იყო აალების პირას? | პირსახოცი. | ფარდა. | მენიუ.
     - რა აინტერესებდა სინამდვილეში ძაღლს? | მაცივარი. | კვამლი. | ქუჩის კატა.
 
 economy:
@@ -682,7 +697,9 @@ economy:
       not: შესაბამისად > შესაბამისი / შესაბამისობა / შესაბამისმა @form-needed(ADVERBIAL)
     former-and-latter.3:
       say: L2 თუ=if | M2 მლიქვნელობასა=flattery და=and გულწრფელ=candid კრიტიკას=criticism შორის=between | V2 უნდა=must ავირჩიო=choose+i , | S [ ეს=this ] უკანასკნელი=latter:უკანასკნელი@stand-in-word(ეს_უკანასკნელი) | V მირჩევნია=prefer+i .
-      also: (L2 (M2 V2) / M2 L2 V2) , (S V)
+      also:
+        - (L2 (M2 V2) / M2 L2 V2) , (S V)
+        - (S V) , L2 (M2 V2)
       not: ეს უკანასკნელი > ამ უკანასკნელს / ამ უკანასკნელმა / ეს უკანასკნელს @liked-thing-is-subject(მირჩევნია)
     former-and-latter.4:
       say: S მათი=their ვაჟი=son და=and ქალიშვილი=daughter , | X შესაბამისად=respectively@respectively-with(შესაბამისად) , | O ზოოლოგიასა=zoology და=and ანთროპოლოგიას=anthropology | V სწავლობენ=study .

@@ -206,7 +206,7 @@ adhere: დაცვა
 admire: აღფრთოვანება
 admit: აღიარება
 adore: გაღმერთება
-affect: მოქმედება
+affect: ზემოქმედება
 afford: გაწვდომა
 agree-consent: დათანხმება
 alleviate: შემსუბუქება
@@ -430,7 +430,7 @@ hurt-injure: ტკენა
 identify: გამოვლენა
 ignore: უგულებელყოფა
 include: მოიცავს
-influence-verb: მოქმედება
+influence-verb: გავლენის მოხდენა
 inherit: მემკვიდრეობით მიღება
 insist: დაჟინებით მოთხოვნა
 inspire: შთაგონება
@@ -450,7 +450,7 @@ lament: დატირება
 land-verb: დაშვება
 last-verb: გაგრძელება
 laugh: სიცილი
-lead-to: მოყოლა
+lead-to: გამოწვევა
 learn: სწავლა
 leave: გასვლა
 leave-behind: დატოვება
@@ -1055,7 +1055,7 @@ garden: ბაღი
 gardener: მებაღე
 garlic: ნიორი
 gate: ჭიშკარი
-gem: ქვა
+gem: ძვირფასი ქვა
 genius: გენიოსი
 gift: საჩუქარი
 glasses: სათვალე
@@ -1554,7 +1554,7 @@ thief: ქურდი
 thing: ნივთი
 thirst: წყურვილი
 ticket: ბილეთი
-tide: მოქცევა
+tide: ზღვის მიმოქცევა
 time: დრო
 time-occasion: -ჯერ
 times-period: დრო
@@ -1637,7 +1637,7 @@ word: სიტყვა
 work-noun: სამუშაო
 worker: მუშა
 workshop: სახელოსნო
-world: ქვეყანა
+world: მსოფლიო
 wound: ჭრილობა
 wrist: მაჯა
 writer: მწერალი
@@ -1775,7 +1775,7 @@ haughty: ქედმაღალი
 heavy: მძიმე
 heavy-intense: ძლიერი
 helpful: გამოსადეგი
-heroic: გმირი
+heroic: გმირული
 high: მაღალი
 horrible: საშინელი
 hostile: მტრული
@@ -1997,7 +1997,7 @@ earlier: ადრე
 early: ადრე
 easily: ადვილად
 enormously: უკიდურესად
-entirely: ბოლომდე
+entirely: მთლიანად
 eventually: საბოლოოდ
 ever: ოდესმე
 everywhere: ყველგან
@@ -2011,18 +2011,18 @@ fluently: თავისუფლად
 for-free: უფასოდ
 formerly: ოდესღაც
 frankly: სიმართლე გითხრა
-generally: საერთოდ
+generally: ზოგადად
 generously: გულუხვად
 gently: ნელა
 gladly: სიამოვნებით
-happily: ტკბილად
+happily: ბედნიერად
 hard-adv: ბეჯითად
 hardly: ძლივს
 hardly-ironic: ძნელად
 heavily: ძლიერად
 here: აქ
 high-adv: მაღლა
-hysterically: გამწარებით
+hysterically: ისტერიკულად
 immediately: მაშინვე
 in-detail: დაწვრილებით
 in-person: პირადად
@@ -2044,11 +2044,11 @@ nervously: ნერვიულად
 never: არასდროს
 nevertheless: მაინც
 normally: ჩვეულებრივ
-notoriously: საყოველთაოდ
+notoriously: როგორც ცნობილია
 now: ახლა
 of-course: რა თქმა უნდა
 often: ხშირად
-on-reflection: რომ დავფიქრდი
+on-reflection: ახლა რომ ვუფიქრდები
 on-time: დროზე
 once: ერთხელ
 once-formerly: ოდესღაც
@@ -2071,7 +2071,7 @@ really: მართლა
 reluctantly: უხალისოდ
 respectively: შესაბამისად
 right-direction: მარჯვნივ
-secretly: ჩუმად
+secretly: ფარულად
 seldom: იშვიათად
 significantly: მნიშვნელოვნად
 silently: უსიტყვოდ
