@@ -2027,8 +2027,8 @@ immediately: segera
 in-detail: secara terperinci
 in-person: secara bersemuka
 incidentally: kebetulan
-indefinitely: di dalam
-inside-adv: sehingga dimaklumkan kelak
+indefinitely: sehingga dimaklumkan kelak
+inside-adv: di dalam
 instinctively: secara spontan
 irrevocably: secara muktamad
 just: baru sahaja
