@@ -26,8 +26,8 @@ first-sentences:
       also: O S V
       not: பேசுகிறேன் > பேசுகிறான் / பேசுகிறாய் / பேசுகிறோம் @verb-agrees
     who-does-what.3:
-      say: E நமக்கு=we:நாம்+DATIVE@experiencer-case(DATIVE) | S [ ஒரு=INDEFINITE ] டாக்சி=taxi | V தேவை=need .
-      also: S E V
+      say: E நமக்கு/நமக்குத்=we:நாம்+DATIVE@experiencer-case(DATIVE) | S [ ஒரு=INDEFINITE ] டாக்சி=taxi | V தேவை=need .
+      also: ஒரு டாக்சி நமக்குத் தேவை.
     who-does-what.4:
       say: S உமர்=omar | O ரொட்டி=bread | V வாங்குகிறான்=buy@verb-agrees-gender .
       also: O S V
@@ -104,7 +104,8 @@ daily-life:
       say: S [ நான்=i ] | T இன்று=today | V வேலை_செய்கிறேன்=work .
       also: T S V
     saying-when.3:
-      say: S வங்கி=bank | T ஒன்பது=nine மணிக்குத்=oclock+at@time-case(DATIVE) | V திறக்கும்=open@present-for-habit .
+      say: S வங்கி=bank | T ஒன்பது=nine மணிக்குத்/மணிக்கு=oclock+at@time-case(DATIVE) | V திறக்கும்=open@present-for-habit .
+      also: ஒன்பது மணிக்கு வங்கி திறக்கும்.
       notes: form-by-next-sound(மணிக்குத்)
       not: மணிக்குத் > மணியைத் / மணியின் / மணியால் @time-case(DATIVE)
     saying-when.4:
@@ -198,8 +199,8 @@ yes-and-no:
       also: O S V
       not: பேசுவீர்களா > பேசுவாயா / பேசுவானா / பேசுமா @verb-agrees
     yes-no-questions.2:
-      say: E [ உனக்கு=you+DATIVE ] | S உதவி=help-noun | V தேவையா=need+QUESTION@question-with(-ஆ) ?
-      also: S E V
+      say: E [ உனக்கு/உனக்குத்=you+DATIVE ] | S உதவி=help-noun | V தேவையா=need+QUESTION@question-with(-ஆ) ?
+      also: உதவி உனக்குத் தேவையா?
       not: உனக்கு > நீ / உன்னை / உன்னில் @experiencer-case(DATIVE)
     yes-no-questions.3:
       say: S ரயில்=train | P இங்கே=here | V நிற்குமா=stop+QUESTION@question-with(-ஆ) ?
@@ -209,8 +210,8 @@ yes-and-no:
       say: S லியோ=leo | P ஹோட்டலில்=hotel+at | V இருக்கிறானா=be+QUESTION@question-with(-ஆ) ?
       also: P S V
     yes-no-questions.5:
-      say: E அவர்களுக்கு=they+DATIVE@experiencer-case(DATIVE) | S முகவரி=address | V தெரியுமா=know+QUESTION@question-with(-ஆ) ?
-      also: S E V
+      say: E அவர்களுக்கு/அவர்களுக்குத்=they+DATIVE@experiencer-case(DATIVE) | S முகவரி=address | V தெரியுமா=know+QUESTION@question-with(-ஆ) ?
+      also: முகவரி அவர்களுக்குத் தெரியுமா?
     story.1:
       say: S பூனை=cat | V சாப்பிடவில்லை=eat+not ; | S2 திரு._சில்வா=mr-silva | R2 சாராவுக்கு=sara+to | V2 போன்_செய்கிறார்=call@honorific-form(-ஆர்) .
       clauses: 2=main
@@ -286,7 +287,7 @@ family:
     whose-it-is.4:
       say: S அவளுடைய=her@possession-with(-உடைய) அம்மா=mother | C [ ஒரு=INDEFINITE ] செவிலியர்=nurse .
     whose-it-is.5:
-      say: E எங்கள்=our@owner-before-thing பெற்றோருக்கு=parent+DATIVE | S [ ஒரு=INDEFINITE ] பண்ணை=farm | V இருக்கிறது=exist>have .
+      say: E எங்கள்=our@owner-before-thing பெற்றோரிடம்=parent+LOCATIVE | S [ ஒரு=INDEFINITE ] பண்ணை=farm | V இருக்கிறது=exist>have .
       also: S E V
     story.1:
       say: S மியா=mia | P திரு._சில்வாவின்=mr-silva+of புத்தகத்தில்=book+in | O ஒரு=INDEFINITE புகைப்படத்தைக்=photo | V கண்டுபிடிக்கிறாள்=find .
@@ -400,18 +401,18 @@ food:
         - வேண்டும் → வேண்டாம்
   sentences:
     liking-things.1:
-      say: E எனக்கு=i+DATIVE@experiencer-case(DATIVE) | S சாக்லேட்=chocolate | V பிடிக்கும்=like@liked-thing-is-subject(பிடிக்கும்) .
-      also: S E V
+      say: E எனக்கு/எனக்குப்=i+DATIVE@experiencer-case(DATIVE) | S சாக்லேட்=chocolate | V பிடிக்கும்=like@liked-thing-is-subject(பிடிக்கும்) .
+      also: சாக்லேட் எனக்குப் பிடிக்கும்.
       not: எனக்கு > நான் / என்னில் / என்னால் @experiencer-case(DATIVE)
     liking-things.2:
-      say: E [ உனக்கு=you+DATIVE ] | S சீஸ்=cheese | V பிடிக்குமா=like+QUESTION@liked-thing-is-subject(பிடிக்கும்) ?
-      also: S E V
+      say: E [ உனக்கு/உனக்குப்=you+DATIVE ] | S சீஸ்=cheese | V பிடிக்குமா=like+QUESTION@liked-thing-is-subject(பிடிக்கும்) ?
+      also: சீஸ் உனக்குப் பிடிக்குமா?
       not: பிடிக்குமா > பிடிக்கிறாயா / பிடிப்பாயா / பிடிப்பீர்களா @liked-thing-is-subject(பிடிக்கும்)
     liking-things.3:
       say: E என்=my மகளுக்குக்=daughter+DATIVE@experiencer-case(DATIVE) | S காய்கறிகள்=vegetable+PLURAL | V பிடிக்காது=like+not@negative-in-verb .
     liking-things.4:
-      say: E எங்களுக்கு=we+DATIVE@experiencer-case(DATIVE) | S இந்த=this உணவகம்=restaurant | V பிடிக்கும்=like .
-      also: S E V
+      say: E எங்களுக்கு/எங்களுக்குப்=we+DATIVE@experiencer-case(DATIVE) | S இந்த=this உணவகம்=restaurant | V பிடிக்கும்=like .
+      also: இந்த உணவகம் எங்களுக்குப் பிடிக்கும்.
       not: எங்களுக்கு > நாங்கள் / எங்கள் / எங்களிடம் @experiencer-case(DATIVE)
     liking-things.5:
       say: E குழந்தைகளுக்கு=child+PLURAL+DATIVE@experiencer-case(DATIVE) | S ஐஸ்கிரீம்=ice-cream | V மிகவும்=very பிடிக்கும்=like>love .
@@ -426,8 +427,10 @@ food:
       say: E அவளுக்குச்=she+DATIVE | S சாதம்=rice | V வேண்டாம்=want+not@negative-verb(வேண்டாம்) .
       not: வேண்டாம் > வேண்டும் இல்லை / இல்லை வேண்டும் / வேண்டும் அல்ல @negative-verb(வேண்டாம்)
     wanting-and-ordering.4:
-      say: X [ தயவுசெய்து=please ] | R [ எனக்கு=i+DATIVE ] | O [ ஒரு=INDEFINITE ] சாலட்=salad | V கொடுங்கள்=give+IMPERATIVE>want@request-with(-உங்கள்) .
-      also: (X R O) V
+      say: X [ தயவுசெய்து=please ] | R [ எனக்கு/எனக்குக்=i+DATIVE ] | O [ ஒரு=INDEFINITE ] சாலட்=salad | V கொடுங்கள்=give+IMPERATIVE>want@request-with(-உங்கள்) .
+      also:
+        - R , X O V / R O X V / R O V , X
+        - தயவுசெய்து ஒரு சாலட் எனக்குக் கொடுங்கள்.
     wanting-and-ordering.5:
       say: E எங்களுக்குப்=we+DATIVE | S பழச்சாறு=juice | V வேண்டும்=want@want-with(வேண்டும்) .
       not: எங்களுக்குப் > நாங்கள் / எங்களைப் @experiencer-case(DATIVE) / நமக்குப் @inclusive-we(நமக்கு,எங்களுக்கு)
@@ -484,8 +487,8 @@ shopping:
       also: S E V
       not: பெரிய பெட்டி > பெட்டி பெரிய @adjective-before-noun / பெரியது பெட்டி / பெரியவை பெட்டி @word-never-changes(பெரிய)
     what-kind.4:
-      say: E அவளுக்கு=she+DATIVE | S [ அந்தச்=that ] சிவப்பு=red@adjective-before-noun உடை=dress | V பிடித்திருக்கிறது=like .
-      also: S E V
+      say: E அவளுக்குச்/அவளுக்குப்=she+DATIVE | S சிவப்பு=red@adjective-before-noun உடை=dress | V பிடித்திருக்கிறது=like .
+      also: சிவப்பு உடை அவளுக்குப் பிடித்திருக்கிறது.
     what-kind.5:
       say: S அது=that:அது | C நல்ல=good@adjective-before-noun விலை=price .
       also: C S
@@ -496,20 +499,22 @@ shopping:
         - O S V
         - டாம் தக்காளிகள் மூன்று வாங்குகிறான்.
     counting-and-amounts.2:
-      say: E நமக்கு=we:நாம்+DATIVE | S ஆறு=six@word-before-noun(ஆறு) முட்டைகள்=egg+PLURAL | V தேவை=need .
+      say: E நமக்கு/நமக்குத்=we:நாம்+DATIVE | S ஆறு=six@word-before-noun(ஆறு) முட்டைகள்=egg+PLURAL | V தேவை=need .
       also:
-        - S E V
+        - ஆறு முட்டைகள் நமக்குத் தேவை.
         - நமக்கு முட்டைகள் ஆறு தேவை.
       not: ஆறு > ஆறுகள் / ஆறின் / ஆறான @word-never-changes(ஆறு)
     counting-and-amounts.3:
-      say: E [ எனக்கு=i+DATIVE ] | S இரண்டு=two@word-before-noun(இரண்டு) பாட்டில்=bottle தண்ணீர்=water | V வேண்டும்=want .
+      say: E [ எனக்கு/எனக்குத்=i+DATIVE ] | S இரண்டு=two@word-before-noun(இரண்டு) பாட்டில்=bottle தண்ணீர்=water | V வேண்டும்=want .
       also:
         - S E V
         - எனக்கு இரண்டு தண்ணீர் பாட்டில் வேண்டும்.
-        - எனக்கு தண்ணீர் இரண்டு பாட்டில் வேண்டும்.
+        - எனக்குத் தண்ணீர் இரண்டு பாட்டில் வேண்டும்.
     counting-and-amounts.4:
       say: P இந்தத்=this தெருவில்=street+in | S பல=many@word-before-noun(பல) கடைகள்=store+PLURAL | V இருக்கின்றன=exist .
-      also: S P V
+      also:
+        - S P V
+        - இந்தத் தெருவில் கடைகள் பல இருக்கின்றன.
       not: பல > பலர் / பலது / பலவான @word-never-changes(பல)
     counting-and-amounts.5:
       say: E என்னிடம்=i+LOCATIVE | S கொஞ்சம்=a-little@word-before-noun(கொஞ்சம்) பணம்=money | V இருக்கிறது=exist>have .
@@ -566,10 +571,10 @@ getting-to-know-you:
       notes: no-verb-be
       not: உங்கள் > நீங்கள் / உங்களை @owner-case(GENITIVE) / உன் @polite-you(உங்கள்)
     asking-what-who.3:
-      say: S அந்த=that உயரமான=tall பெண்=woman | C யார்=who ?
+      say: S அந்த/அந்தப்=that உயரமான=tall பெண்=woman | C யார்=who ?
       also:
         - C S
-        - உயரமான அந்த பெண் யார்?
+        - உயரமான அந்தப் பெண் யார்?
     asking-what-who.4:
       say: S இந்த=this வார்த்தையின்=word+of அர்த்தம்=meaning>mean | C என்ன=what ?
       also: C S
@@ -655,7 +660,7 @@ in-town:
       also: (S P Pb) V
     giving-instructions.1:
       say: X [ தயவுசெய்து=please ] | O கதவைத்=door+ACCUSATIVE@specific-object-marked | V திறங்கள்=open+IMPERATIVE@request-with(-உங்கள்) .
-      also: O V , X
+      also: O V , X / O X V
       not: திறங்கள் > திற @form-matches-listener / திறந்து / திறக்கிறீர்கள் @command-form
     giving-instructions.2:
       say: P தெருமுனையில்=corner+at | Pb வலதுபுறம்=right-direction | V திரும்புங்கள்=turn+IMPERATIVE@request-with(-உங்கள்) .
@@ -692,9 +697,9 @@ free-time:
   title: ஓய்வு நேரம்
   patterns:
     being-able:
-      name: செய்ய முடிந்ததைச் சொல்லுதல்
+      name: என்ன செய்ய முடியும் என்று சொல்லுதல்
       shape:
-        - E+க்கு V+அ தெரியும்
+        - E+க்கு V+அத் தெரியும்
         - E+ஆல் V+அ முடியும்
       notes: skill-or-possibility(தெரியும்,முடியும்) verb-form-before(முடியும்,INFINITIVE)
       forms:

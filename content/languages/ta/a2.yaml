@@ -21,8 +21,10 @@ yesterday:
         - பூட்டினாய் → பூட்டினாயா
   sentences:
     past-event.1:
-      say: S மியா=mia | T நேற்று=yesterday | O [ தன்=her:தன்@own-possessive(தன்) ] பணப்பையைத்=wallet | V தொலைத்தாள்=lose:தொலை+PAST@past-with(-த்த்-) .
-      also: T S O V
+      say: S மியா=mia | T நேற்று=yesterday | O [ தன்=her:தன்@own-possessive(தன்) ] பணப்பையைத்/பணப்பையை=wallet | V தொலைத்தாள்=lose:தொலை+PAST@past-with(-த்த்-) .
+      also:
+        - T S O V
+        - மியா தன் பணப்பையை நேற்று தொலைத்தாள்.
       not: தொலைத்தாள் > தொலைப்பாள் / தொலைக்கிறாள் @tense-matches-time / தொலைத்தேன் @verb-agrees
     past-event.2:
       say: S [ நான்=i ] | T சனிக்கிழமை=saturday | O [ என்=my ] சைக்கிளைப்=bicycle | V பழுதுபார்த்தேன்=repair+PAST@past-with(-த்த்-) .
@@ -39,8 +41,8 @@ yesterday:
       also: S T C V
       not: இருந்தன > இருந்தார்கள் / இருந்தான் / இருந்தோம் @verb-agrees
     past-no-questions.1:
-      say: E எனக்கு=i+DATIVE | S அலாரம்=alarm-clock | V கேட்கவில்லை=hear+not@past-negation-with(-வில்லை) .
-      also: S E V
+      say: E எனக்கு/எனக்குக்=i+DATIVE | S அலாரம்=alarm-clock | V கேட்கவில்லை=hear+not@past-negation-with(-வில்லை) .
+      also: அலாரம் எனக்குக் கேட்கவில்லை.
       not: கேட்கவில்லை > கேட்டேன் இல்லை / இல்லை கேட்டேன் / கேட்டவில்லை @past-negation-with(கேட்கவில்லை)
     past-no-questions.2:
       say: S [ நீ=you ] | T இன்று=today>this காலை=morning | O கதவைப்=door | V பூட்டினாயா=lock+PAST+QUESTION@question-with(-ஆ) ?
@@ -86,7 +88,7 @@ plans:
       name: விருப்பத்தையும் திட்டத்தையும் சொல்லுதல்
       shape:
         - S O V+அ விரும்புகிறேன்
-        - S O V+அ திட்டமிடுகிறேன்
+        - S O V+அத் திட்டமிடுகிறேன்
       notes: want-with(விரும்பு) plan-with(திட்டமிடு) verb-form-before(விரும்பு,INFINITIVE)
       forms:
         - பார் → பார்க்க
@@ -111,10 +113,10 @@ plans:
       also: M S V
       not: பிழைக்காது > பிழைக்கும் இல்லை / இல்லை பிழைக்கும் @negative-in-verb / பிழைக்கமாட்டேன் @verb-agrees
     planning-to.1:
-      say: S [ நான்=i ] | O [ ஒரு=INDEFINITE ] சிறிய=small அடுக்குமாடி_வீட்டை=apartment | V வாடகைக்கு_எடுக்க=rent-verb+INFINITIVE | Vb விரும்புகிறேன்=want:விரும்பு@want-with(விரும்பு) .
+      say: S [ நான்=i ] | O [ ஒரு/ஓர்=INDEFINITE ] சிறிய=small அடுக்குமாடி_வீட்டை=apartment | V வாடகைக்கு_எடுக்க=rent-verb+INFINITIVE | Vb விரும்புகிறேன்=want:விரும்பு@want-with(விரும்பு) .
       also:
         - O (S V) Vb
-        - நான் சிறிய ஒரு அடுக்குமாடி வீட்டை வாடகைக்கு எடுக்க விரும்புகிறேன்.
+        - நான் சிறிய ஓர் அடுக்குமாடி வீட்டை வாடகைக்கு எடுக்க விரும்புகிறேன்.
     planning-to.2:
       say: S நீனா=nina | T அடுத்த=next ஆண்டு=year | P வெளிநாட்டில்=abroad | V படிக்கத்=study+INFINITIVE | Vb திட்டமிடுகிறாள்=plan-verb@plan-with(திட்டமிடு) .
       also: (S T P) V Vb
@@ -186,14 +188,17 @@ right-now:
         - நாங்கள் இப்போது எங்கள் பொருட்களை சூட்கேஸ்களில் அடுக்கிக்கொண்டிருக்கிறோம்.
         - நாங்கள் இப்போது பொருட்களை எங்கள் சூட்கேஸ்களில் அடுக்கிக்கொண்டிருக்கிறோம்.
         - இப்போது நாங்கள் எங்கள் பொருட்களை சூட்கேஸ்களில் அடுக்கிக்கொண்டிருக்கிறோம்.
+        - இப்போது நாங்கள் பொருட்களை எங்கள் சூட்கேஸ்களில் அடுக்கிக்கொண்டிருக்கிறோம்.
       not: அடுக்கிக்கொண்டிருக்கிறோம் > அடுக்கக்கொண்டிருக்கிறோம் / அடுக்குக்கொண்டிருக்கிறோம் @verb-form-before(-கொண்டிரு,CONVERB) / அடுக்கிக்கொண்டிருக்கிறேன் @verb-agrees
     in-what-way.1:
       say: S திருமதி_நோவாக்=ms-novak | M மெதுவாகவும்=slowly+and@adverb-with(-ஆக) | Mb தெளிவாகவும்=clearly+and | V பேசுகிறார்=speak .
-      also: S Mb M V
+      also: (S (M Mb)) V
       not: மெதுவாகவும் > மெதுவான / மெது / மெதுவானது @adverb-with(-ஆக)
     in-what-way.2:
-      say: S சாரா=sara | M சத்தமில்லாமல்=quietly | O படுக்கையறைக்=bedroom கதவை=door | V மூடினாள்=close .
-      also: (S M O) V
+      say: S சாரா=sara | M சத்தமில்லாமல்=quietly | O படுக்கையறைக்=bedroom கதவை/கதவைச்=door | V மூடினாள்=close .
+      also:
+        - M (S O) V / O S M V
+        - சாரா படுக்கையறைக் கதவைச் சத்தமில்லாமல் மூடினாள்.
     in-what-way.3:
       say: S [ நான்=i ] | O உங்கள்=your:உங்கள் பெயரைச்=name | M சரியாக=correctly@adverb-with(-ஆக) | V உச்சரித்தேனா=pronounce+QUESTION ?
       not: சரியாக > சரியான / சரியானது / சரியை @adverb-with(-ஆக)
@@ -201,8 +206,10 @@ right-now:
       say: S பக்கத்து_வீட்டுக்காரர்கள்=neighbor+PLURAL | P பால்கனியில்=balcony+on | M சத்தமாகச்=loudly@adverb-with(-ஆக) | V சண்டைபோடுகிறார்கள்=argue .
       also: P S M V
     in-what-way.5:
-      say: S [ நாங்கள்=we ] | O கிராமத்துக்குப்=village+to போகும்=go பாதையை=path | M எளிதாகக்=easily@adverb-with(-ஆக) | V கண்டுபிடித்தோம்=find .
-      also: O S M V
+      say: S [ நாங்கள்=we ] | O கிராமத்துக்குப்=village+to போகும்=go பாதையை/பாதையைக்=path | M எளிதாகக்=easily@adverb-with(-ஆக) | V கண்டுபிடித்தோம்=find .
+      also:
+        - O S M V
+        - நாங்கள் எளிதாகக் கிராமத்துக்குப் போகும் பாதையைக் கண்டுபிடித்தோம்.
       not: எளிதாகக் > எளிதான / எளிய / எளிது @adverb-with(-ஆக)
     story.1:
       say: T நள்ளிரவு=midnight நேரம்=time , | M பலமாக=heavily | V மழை_பெய்துகொண்டிருக்கிறது=rain-verb+PROGRESSIVE .
@@ -242,40 +249,67 @@ gifts-and-messages:
         - அவர்கள் → அவர்களை
   sentences:
     giving-to.1:
-      say: S மியா=mia | R [ தன்=her:தன் ] அண்ணனுக்கு=older-brother+to@receiver-case(DATIVE) | O [ ஒரு=INDEFINITE ] மஃப்ளர்=scarf | V கொடுத்தாள்=give .
-      also: (S R O) V
+      say: S மியா=mia | R [ தன்=her:தன் ] அண்ணனுக்கு/அண்ணனுக்குக்=older-brother+to@receiver-case(DATIVE) | O [ ஒரு=INDEFINITE ] மஃப்ளர்=scarf | V கொடுத்தாள்=give .
+      also:
+        - R (S O) V
+        - மியா ஒரு மஃப்ளர் தன் அண்ணனுக்குக் கொடுத்தாள்.
       not: அண்ணனுக்கு > அண்ணனை / அண்ணனில் / அண்ணனால் @receiver-case(DATIVE)
     giving-to.2:
-      say: S [ நான்=i ] | T நாளை=tomorrow | R திருமதி_நோவாக்குக்கு=ms-novak+to@receiver-case(DATIVE) | O அறிக்கையை=report | V அனுப்புவேன்=send .
-      also: (S T R O) V
+      say: S [ நான்=i ] | T நாளை=tomorrow | R திருமதி_நோவாக்குக்கு=ms-novak+to@receiver-case(DATIVE) | O அறிக்கையை/அறிக்கையைத்=report | V அனுப்புவேன்=send .
+      also:
+        - (S T R-O) V / (S O-T) R V / O S T R V / (S R) T O V / (T R) S O V
+        - நான் நாளை அறிக்கையைத் திருமதி நோவாக்குக்கு அனுப்புவேன்.
+        - நாளை நான் அறிக்கையைத் திருமதி நோவாக்குக்கு அனுப்புவேன்.
+        - நான் அறிக்கையைத் திருமதி நோவாக்குக்கு நாளை அனுப்புவேன்.
     giving-to.3:
       say: S டாம்=tom | R [ தன்=his:தன் ] தங்கைக்குக்=younger-sister+to@receiver-case(DATIVE) | O கொஞ்சம்=some பணம்=money | V கடன்_கொடுத்தான்=lend:கடன்_கொடு .
       also: S O R V
       not: தங்கைக்குக் > தங்கையைக் / தங்கையில் / தங்கையால் @receiver-case(DATIVE)
     giving-to.4:
-      say: S [ நாங்கள்=we ] | R [ எங்கள்=our ] விருந்தினர்களுக்கு=guest+PLURAL+to@receiver-case(DATIVE) | O இனிப்பும்=dessert+and | Ob தேநீரும்=tea+and | V வழங்கினோம்=offer .
-      also: (S R (O Ob)) V
+      say: S [ நாங்கள்=we ] | R [ எங்கள்=our ] விருந்தினர்களுக்கு/விருந்தினர்களுக்குத்=guest+PLURAL+to@receiver-case(DATIVE) | O இனிப்பும்=dessert+and | Ob தேநீரும்=tea+and | V வழங்கினோம்=offer .
+      also:
+        - R S O Ob V / (S (O Ob)) R V
+        - நாங்கள் எங்கள் விருந்தினர்களுக்குத் தேநீரும் இனிப்பும் வழங்கினோம்.
+        - R , S Ob O V
       not: விருந்தினர்களுக்கு > விருந்தினர்கள் / விருந்தினர்களை / விருந்தினர்களில் @receiver-case(DATIVE)
     giving-to.5:
-      say: S [ நீ=you ] | O ரசீதை=receipt | R மேலாளரிடம்=manager+to:-இடம்@receiver-marker(-இடம்) | V காட்டினாயா=show+QUESTION ?
-      also: (S O R) V
+      say: S [ நீ=you ] | O ரசீதை/ரசீதைக்=receipt | R மேலாளரிடம்=manager+to:-இடம்@receiver-marker(-இடம்) | V காட்டினாயா=show+QUESTION ?
+      also:
+        - O (S R) V
+        - நீ மேலாளரிடம் ரசீதைக் காட்டினாயா?
+        - மேலாளரிடம் நீ ரசீதைக் காட்டினாயா?
     him-her-them.1:
       say: S [ நான்=i ] | O அவனைத்=he+ACCUSATIVE@object-case(ACCUSATIVE) | P திருமணத்துக்கு=wedding+to | V அழைத்தேன்=invite .
+      also: O P S V
       not: அவனைத் > அவன் / அவனுக்குத் / அவனில் @object-case(ACCUSATIVE)
     him-her-them.2:
-      say: S லியோ=leo | O அவளை=she+ACCUSATIVE@object-case(ACCUSATIVE) | P விமான_நிலையத்தில்=airport+at | V கட்டியணைத்தான்=hug .
-      also: (S O P) V
+      say: S லியோ=leo | O அவளை/அவளைக்=she+ACCUSATIVE@object-case(ACCUSATIVE) | P விமான_நிலையத்தில்=airport+at | V கட்டியணைத்தான்=hug .
+      also:
+        - O (S P) V / P O S V
+        - லியோ விமான நிலையத்தில் அவளைக் கட்டியணைத்தான்.
+        - விமான நிலையத்தில் லியோ அவளைக் கட்டியணைத்தான்.
       not: அவளை > அவள் / அவளுக்கு / அவளுடைய @object-case(ACCUSATIVE)
     him-her-them.3:
-      say: S நீனா=nina | O2 [ ஓர்=INDEFINITE ] உறையைக்=envelope | V2 கண்டுபிடித்து=find+CONVERB@linking-verb-form(கண்டுபிடித்து) | O [ அதைத்=it+ACCUSATIVE@object-case(ACCUSATIVE) ] | V திறந்தாள்=open .
+      say: S நீனா=nina | O2 [ ஓர்=INDEFINITE ] உறையைக்=envelope | V2 கண்டுபிடித்து=find+CONVERB@linking-verb-form(கண்டுபிடித்து) , | O [ அதைத்=it+ACCUSATIVE@object-case(ACCUSATIVE) ] | V திறந்தாள்=open .
       also: O2 V2 S O V
     him-her-them.4:
-      say: S [ நாம்=we:நாம் ] | O அவர்களை=they+ACCUSATIVE@object-case(ACCUSATIVE) | T நேற்று=yesterday | P கலைக்கூடத்தில்=gallery+at | V பார்த்தோம்=see .
-      also: (S O T P) V
+      say: S [ நாம்=we:நாம் ] | O அவர்களை/அவர்களைக்/அவர்களைப்=they+ACCUSATIVE@object-case(ACCUSATIVE) | T நேற்று=yesterday | P கலைக்கூடத்தில்=gallery+at | V பார்த்தோம்=see .
+      also:
+        - O (S T) P V / P (S O) T V / S P O T V / O T P S V
+        - நாம் நேற்று அவர்களைக் கலைக்கூடத்தில் பார்த்தோம்.
+        - நேற்று நாம் அவர்களைக் கலைக்கூடத்தில் பார்த்தோம்.
+        - நாம் அவர்களைக் கலைக்கூடத்தில் நேற்று பார்த்தோம்.
+        - நாம் நேற்று கலைக்கூடத்தில் அவர்களைப் பார்த்தோம்.
+        - நேற்று நாம் கலைக்கூடத்தில் அவர்களைப் பார்த்தோம்.
+        - நேற்று கலைக்கூடத்தில் நாம் அவர்களைப் பார்த்தோம்.
+        - நாம் கலைக்கூடத்தில் நேற்று அவர்களைப் பார்த்தோம்.
       not: அவர்களை > அவர்கள் / அவர்களுக்கு / அவர்களால் @object-case(ACCUSATIVE)
     him-her-them.5:
-      say: T இப்போது=now | E [ உனக்கு=you+DATIVE ] | S நான்=i பேசுவது=speak+VERBAL_NOUN@action-as-noun-with(-அது) | M தெளிவாகக்=clearly | V கேட்கிறதா=hear+QUESTION ?
-      also: (T E S) M V
+      say: T இப்போது=now | E [ உனக்கு/உனக்குத்=you+DATIVE ] | S நான்=i பேசுவது=speak+VERBAL_NOUN@action-as-noun-with(-அது) | M தெளிவாகக்=clearly | V கேட்கிறதா=hear+QUESTION ?
+      also:
+        - E (T S) M V / S E T M V
+        - இப்போது நான் பேசுவது உனக்குத் தெளிவாகக் கேட்கிறதா?
+        - நான் பேசுவது இப்போது உனக்குத் தெளிவாகக் கேட்கிறதா?
     story.1:
       say: S திரு._சில்வா=mr-silva | R மியாவுக்கு=mia+to | O ஒரு=one கூடை=basket பேரிக்காய்கள்=pear+PLURAL | V கொடுத்தார்=give .
     story.2:
@@ -310,25 +344,30 @@ choosing:
       notes: superlative-with(-இலேயே_மிக) equality-with(அளவுக்கு)
   sentences:
     comparing-two.1:
-      say: S பேருந்து=bus | M ரயிலை=train+ACCUSATIVE விட=than@than-with(விட) | C மலிவானது=cheap .
-      also: M S C
+      say: S பேருந்து=bus | M ரயிலை=train+ACCUSATIVE விட/விடப்=than@than-with(விட) | C மலிவானது=cheap .
+      also: ரயிலை விடப் பேருந்து மலிவானது.
       not: ரயிலை விட > விட ரயிலை @word-after-noun(விட) / ரயிலுக்கு விட / ரயிலின் விட @postposition-takes-case(விட,ACCUSATIVE)
     comparing-two.2:
       say: S இந்தச்=this சாய்வு_நாற்காலி=armchair | M சோஃபாவை=sofa+ACCUSATIVE விட=than@than-with(விட) | C வசதியானது=comfortable .
       also: M S C
       not: சோஃபாவை விட > விட சோஃபாவை @word-after-noun(விட) / சோஃபாவுக்கு விட / சோஃபாவின் விட @postposition-takes-case(விட,ACCUSATIVE)
     comparing-two.3:
-      say: M நேற்றை=yesterday+ACCUSATIVE விட=than@than-with(விட) | T இன்று=today | S போக்குவரத்து=traffic | C மோசமாக=bad | V இருக்கிறது=be .
-      also: (M T S) C V
+      say: M நேற்றை=yesterday+ACCUSATIVE விட/விடப்=than@than-with(விட) | T இன்று=today | S போக்குவரத்து=traffic | C மோசமாக=bad | V இருக்கிறது=be .
+      also:
+        - (T S) M C V / S M T C V
+        - இன்று நேற்றை விடப் போக்குவரத்து மோசமாக இருக்கிறது.
+        - நேற்றை விடப் போக்குவரத்து இன்று மோசமாக இருக்கிறது.
     comparing-two.4:
-      say: S [ நீ=you ] | M [ உன்=your ] கணவரை=husband+ACCUSATIVE விட=than@than-with(விட) | Mb அதிகக்=more கவனமாக=carefully | V ஓட்டுகிறாய்=drive .
+      say: S நீ=you | M [ உன்=your ] கணவரை=husband+ACCUSATIVE விட/விடக்=than@than-with(விட) | Mb அதிகக்=more கவனமாக=carefully | V ஓட்டுகிறாய்=drive .
       also:
         - M S Mb V
+        - M Mb V ~S
         - உன் கணவரை விட நீ கவனமாக ஓட்டுகிறாய்.
-        - நீ உன் கணவரை விட கவனமாக ஓட்டுகிறாய்.
+        - நீ உன் கணவரை விடக் கவனமாக ஓட்டுகிறாய்.
+        - உன் கணவரை விடக் கவனமாக ஓட்டுகிறாய்.
     comparing-two.5:
-      say: M அவற்றை=that:அவை+ACCUSATIVE விட=than@than-with(விட) | S இந்தக்=this கையுறைகள்=glove+PLURAL | C கதகதப்பானவையா=warm+QUESTION ?
-      also: S M C
+      say: M அவற்றை=that:அவை+ACCUSATIVE விட/விடக்=than@than-with(விட) | S இந்தக்=this கையுறைகள்=glove+PLURAL | C கதகதப்பானவையா=warm+QUESTION ?
+      also: இந்தக் கையுறைகள் அவற்றை விடக் கதகதப்பானவையா?
       not: அவற்றை > அவை / அவற்றுக்கு / அவற்றின் @postposition-takes-case(விட,ACCUSATIVE)
     most-and-equal.1:
       say: S இதுதான்=this:இது+EMPHASIS | P நாட்டிலேயே=country+in+EMPHASIS@superlative-with(-இலேயே_மிக) | C [ மிகப்=most ] பழைய=old பாலம்=bridge .
@@ -346,7 +385,7 @@ choosing:
       also: M S C V
       not: அளவுக்கு > அளவை / அளவின் / அளவுடன் @equality-with(அளவுக்கு)
     most-and-equal.5:
-      say: P ஊரிலேயே=town+in+EMPHASIS@superlative-with(-இலேயே_மிக) | S [ மிகச்=most ] சிறந்த=good:சிறந்த இனிப்புகள்=dessert+PLURAL | Pb இந்த=this கஃபேயில்=cafe+in | V கிடைக்கும்=get:கிடை>have .
+      say: P ஊரிலேயே=town+in+EMPHASIS@superlative-with(-இலேயே_மிக) | S [ மிகச்=most ] சிறந்த=good:சிறந்த இனிப்புகள்=dessert+PLURAL | Pb இந்தக்=this கஃபேயில்=cafe+in | V கிடைக்கும்=get:கிடை>have .
       also: (P Pb) S V
     story.1:
       say: E2 லியோவுக்குப்=leo+DATIVE | S2 புதிய=new சூட்கேஸ்=suitcase | V2 தேவைப்பட்டதால்=need+because , | M மியாவுடன்=mia+with | V கடைக்குப்_போனான்=go-shopping .
@@ -379,15 +418,17 @@ health:
       shape:
         - S O V+அது நல்லது
         - S O V+அ வேண்டும்
-        - S O V+அ கூடாது
+        - S O V+அக் கூடாது
       notes: advice-with(நல்லது) negative-verb(கூடாது)
       forms:
         - போ → போவது நல்லது
         - வை → வைப்பது நல்லது
   sentences:
     must-do.1:
-      say: S நான்=i | T தினமும்=every+day:தினம் | O இந்த=this மாத்திரைகளைச்=pill+PLURAL | V சாப்பிட=take-medicine+INFINITIVE | Vb வேண்டும்=must@necessity-with(வேண்டும்) .
-      also: T S O V Vb
+      say: S நான்=i | T தினமும்=every+day:தினம் | O இந்த=this மாத்திரைகளைச்/மாத்திரைகளைத்=pill+PLURAL | V சாப்பிட=take-medicine+INFINITIVE | Vb வேண்டும்=must@necessity-with(வேண்டும்) .
+      also:
+        - T S O V Vb
+        - நான் இந்த மாத்திரைகளைத் தினமும் சாப்பிட வேண்டும்.
       not: சாப்பிட > சாப்பிடுகிறேன் / சாப்பிடு / சாப்பிட்டு @verb-form-before(வேண்டும்,INFINITIVE)
     must-do.2:
       say: S [ நீங்கள்=you:நீங்கள் ] | O உப்பையும்=salt+and | Ob பொரித்த=fried உணவையும்=food+and | V தவிர்க்க=avoid+INFINITIVE | Vb வேண்டும்=must@necessity-with(வேண்டும்) .
@@ -400,8 +441,10 @@ health:
       say: S [ நாங்கள்=we ] | O முன்பதிவு=booking>appointment | V செய்ய=make+INFINITIVE | Vb வேண்டுமா=must+QUESTION@necessity-with(வேண்டும்) ?
       not: செய்ய > செய் / செய்து / செய்கிறோம் @verb-form-before(வேண்டும்,INFINITIVE)
     must-do.5:
-      say: S எல்லாப்=all பார்வையாளர்களும்=visitor+PLURAL@fixed-pair(எல்லா,-உம்) | M சோப்பால்=soap+with:-ஆல் | O [ தங்கள்=their:தங்கள் ] கைகளைக்=hand+PLURAL | V கழுவ=wash+INFINITIVE | Vb வேண்டும்=must@necessity-with(வேண்டும்) .
-      also: M S O V Vb
+      say: S எல்லாப்=all பார்வையாளர்களும்=visitor+PLURAL@fixed-pair(எல்லா,-உம்) | M சோப்பால்=soap+with:-ஆல் | O [ தங்கள்=their:தங்கள் ] கைகளைக்/கைகளைச்=hand+PLURAL | V கழுவ=wash+INFINITIVE | Vb வேண்டும்=must@necessity-with(வேண்டும்) .
+      also:
+        - M S O V Vb
+        - எல்லாப் பார்வையாளர்களும் தங்கள் கைகளைச் சோப்பால் கழுவ வேண்டும்.
     giving-advice.1:
       say: S2 [ நீ=you ] | P2 பல்_மருத்துவரிடம்=dentist+to:-இடம் | V2 போவது=go+VERBAL_NOUN | C நல்லது=good>should@advice-with(நல்லது) .
       clauses: 2=S
@@ -534,40 +577,58 @@ travel:
         - வை → வைக்கலாமா
   sentences:
     when-how-where.1:
-      say: S [ நாங்கள்=we ] | T நாளை=tomorrow | P பாரிஸுக்கு=paris+to | M ரயிலில்=train+by:-இல்@means-marker(-இல்) | V போவோம்=go+FUTURE .
-      also: (S T P M) V
+      say: S [ நாங்கள்=we ] | T நாளை=tomorrow | P பாரிஸுக்கு/பாரிஸுக்குப்=paris+to | M ரயிலில்=train+by:-இல்@means-marker(-இல்) | V போவோம்=go+FUTURE .
+      also:
+        - (S T P) M V / (S P M) T V
+        - நாங்கள் நாளை ரயிலில் பாரிஸுக்குப் போவோம்.
+        - நாளை நாங்கள் ரயிலில் பாரிஸுக்குப் போவோம்.
+        - நாளை ரயிலில் நாங்கள் பாரிஸுக்குப் போவோம்.
+        - நாங்கள் ரயிலில் நாளை பாரிஸுக்குப் போவோம்.
       not: ரயிலில் > ரயிலை / ரயிலின் / ரயிலிடம் @means-marker(-இல்)
     when-how-where.2:
-      say: S நீனா=nina | T தினமும்=every:தினமும் காலையில்=morning+in | P பல்கலைக்கழகத்துக்கு=university+to | M டிராமில்=tram+by:-இல்@means-marker(-இல்) | V போகிறாள்=go .
-      also: (S T P M) V
+      say: S நீனா=nina | T தினமும்=every:தினமும் காலையில்=morning+in | P பல்கலைக்கழகத்துக்கு/பல்கலைக்கழகத்துக்குப்=university+to | M டிராமில்=tram+by:-இல்@means-marker(-இல்) | V போகிறாள்=go .
+      also:
+        - T (S P) M V / P S T M V / S P , T M V
+        - நீனா தினமும் காலையில் டிராமில் பல்கலைக்கழகத்துக்குப் போகிறாள்.
+        - தினமும் காலையில் நீனா டிராமில் பல்கலைக்கழகத்துக்குப் போகிறாள்.
+        - தினமும் காலையில் டிராமில் நீனா பல்கலைக்கழகத்துக்குப் போகிறாள்.
+        - நீனா டிராமில் தினமும் காலையில் பல்கலைக்கழகத்துக்குப் போகிறாள்.
     when-how-where.3:
       say: T கடந்த=last-previous ஆண்டு=year | S [ நான்=i ] | P கனடா=canada முழுவதும்=throughout>across | M பேருந்தில்=bus+by:-இல்@means-marker(-இல்) | V பயணம்_செய்தேன்=travel .
       also: (T S P M) V
       not: பேருந்தில் > பேருந்தை / பேருந்துக்கு / பேருந்திடம் @means-marker(-இல்)
     when-how-where.4:
-      say: S [ நீங்கள்=you:நீங்கள் ] | T இன்றிரவு=tonight | P விமான_நிலையத்துக்கு=airport+to | M டாக்சியில்=taxi+by:-இல்@means-marker(-இல்) | V போவீர்களா=go+FUTURE+QUESTION ?
-      also: (S T P M) V
+      say: S [ நீங்கள்=you:நீங்கள் ] | T இன்றிரவு=tonight | P விமான_நிலையத்துக்கு/விமான_நிலையத்துக்குப்=airport+to | M டாக்சியில்=taxi+by:-இல்@means-marker(-இல்) | V போவீர்களா=go+FUTURE+QUESTION ?
+      also:
+        - (S T P) M V / (S P M) T V
+        - நீங்கள் இன்றிரவு டாக்சியில் விமான நிலையத்துக்குப் போவீர்களா?
+        - இன்றிரவு நீங்கள் டாக்சியில் விமான நிலையத்துக்குப் போவீர்களா?
+        - இன்றிரவு டாக்சியில் நீங்கள் விமான நிலையத்துக்குப் போவீர்களா?
+        - நீங்கள் டாக்சியில் இன்றிரவு விமான நிலையத்துக்குப் போவீர்களா?
     when-how-where.5:
-      say: S [ அவர்கள்=they ] | T நண்பகலில்=noon+at | M படகில்=boat+by:-இல்@means-marker(-இல்) | P கிராமத்துக்குத்=village+to | V திரும்பினார்கள்=return .
-      also: (S T M) P V
+      say: S [ அவர்கள்=they ] | T நண்பகலில்=noon+at | M படகில்=boat+by:-இல்@means-marker(-இல்) | P கிராமத்துக்குத்/கிராமத்துக்குப்=village+to | V திரும்பினார்கள்=return .
+      also:
+        - (S T M) P V
+        - அவர்கள் நண்பகலில் கிராமத்துக்குப் படகில் திரும்பினார்கள்.
+        - நண்பகலில் அவர்கள் கிராமத்துக்குப் படகில் திரும்பினார்கள்.
       not: படகில் > படகை / படகின் / படகிடம் @means-marker(-இல்)
     polite-requests.1:
       say: X [ தயவுசெய்து=please ] | R [ எனக்கு=i+to ] | O உணவுப்_பட்டியலைக்=menu | V கொண்டுவர=bring+INFINITIVE | Vb முடியுமா=can+QUESTION@request-with(முடியுமா) ?
-      also: R X O V Vb / R O V Vb , X
+      also: R , X O V Vb / R O V Vb , X
       not: கொண்டுவர > கொண்டுவா / கொண்டுவந்து / கொண்டுவாருங்கள் @verb-form-before(முடியுமா,INFINITIVE)
     polite-requests.2:
       say: X [ தயவுசெய்து=please ] | M [ இன்னும்=more:இன்னும் ] [ கொஞ்சம்=a-little ] மெதுவாகப்=slowly | V பேச=speak+INFINITIVE | Vb முடியுமா=can+QUESTION@request-with(முடியுமா) ?
       also: M V Vb , X
       not: பேச > பேசு / பேசி / பேசுங்கள் @verb-form-before(முடியுமா,INFINITIVE)
     polite-requests.3:
-      say: E [ எனக்கு=i+DATIVE ] | S இன்னொரு=other:இன்னொரு>extra போர்வை=blanket | V கிடைக்குமா=get:கிடை+QUESTION@request-with(கிடைக்குமா) ?
-      also: S E V
+      say: E [ எனக்கு/எனக்குக்=i+DATIVE ] | S இன்னொரு=other:இன்னொரு>extra போர்வை=blanket | V கிடைக்குமா=get:கிடை+QUESTION@request-with(கிடைக்குமா) ?
+      also: இன்னொரு போர்வை எனக்குக் கிடைக்குமா?
     polite-requests.4:
       say: S [ நாங்கள்=we ] | O [ எங்கள்=our ] சூட்கேஸ்களை=suitcase+PLURAL | P இங்கே=here | V விட்டுச்செல்லலாமா=leave-behind+may-allowed+QUESTION@permission-with(-லாம்) ?
       also: (S O P) V
     polite-requests.5:
       say: X [ தயவுசெய்து=please ] | O உன்=your பயணக்_கையேட்டை=guidebook | R [ எனக்கு=i+to ] | V இரவல்_கொடுக்க=lend+INFINITIVE | Vb முடியுமா=can+QUESTION@request-with(முடியுமா) ?
-      also: (X O R) V Vb / (O R) V Vb , X
+      also: X R O V Vb / (O R) , X V Vb / O , X R V Vb / R , X O V Vb / (O R) V Vb , X
       not: இரவல்_கொடுக்க > இரவல்_கொடு / இரவல்_கொடுத்து / இரவல்_கொடுங்கள் @verb-form-before(முடியுமா,INFINITIVE)
     story.1:
       say: T வெள்ளிக்கிழமை=friday | S உமர்=omar | P கடலோரத்துக்கு=coast+to | M ரயிலில்=train+by:-இல் | V போனான்=go .
@@ -623,15 +684,21 @@ experiences:
       say: S [ நீங்கள்=you-plural ] | T [ எப்போதாவது=ever ] | O பச்சை=raw மீன்=fish | V சாப்பிட்டிருக்கிறீர்களா=eat+PERFECT+QUESTION@experience-with(-இரு) ?
       also: (S T O) V
     already-still-yet.1:
-      say: S [ நான்=i ] | O பில்லை=bill | T ஏற்கெனவே=already@already-with(ஏற்கெனவே) | V செலுத்திவிட்டேன்=pay+PERFECTIVE@compound-verb-nuance(விடு) .
-      also: (S O T) V
+      say: S [ நான்=i ] | O பில்லை/பில்லைச்=bill | T ஏற்கெனவே=already@already-with(ஏற்கெனவே) | V செலுத்திவிட்டேன்=pay+PERFECTIVE@compound-verb-nuance(விடு) .
+      also:
+        - O (S T) V
+        - நான் ஏற்கெனவே பில்லைச் செலுத்திவிட்டேன்.
+        - ஏற்கெனவே நான் பில்லைச் செலுத்திவிட்டேன்.
       not: செலுத்திவிட்டேன் > செலுத்துவேன் @tense-matches-time / செலுத்திவிட்டான் / செலுத்திவிட்டது @verb-agrees
     already-still-yet.2:
       say: S குழந்தைகள்=child+PLURAL | T இன்னும்=still@still-with(இன்னும்) | P மாடியில்=upstairs | V தூங்கிக்கொண்டிருக்கிறார்கள்=sleep+PROGRESSIVE>asleep .
       also: (S T P) V
     already-still-yet.3:
-      say: S உங்கள்=your:உங்கள் கடிதம்=letter | E எங்களுக்கு=we+DATIVE | T இன்னும்=yet@not-yet-with(இன்னும்) | V கிடைக்கவில்லை=receive:கிடை+not .
-      also: (S E T) V
+      say: S உங்கள்=your:உங்கள் கடிதம்=letter | E எங்களுக்கு/எங்களுக்குக்=we+DATIVE | T இன்னும்=yet@not-yet-with(இன்னும்) | V கிடைக்கவில்லை=receive:கிடை+not .
+      also:
+        - E (S T) V / T E S V
+        - உங்கள் கடிதம் இன்னும் எங்களுக்குக் கிடைக்கவில்லை.
+        - இன்னும் உங்கள் கடிதம் எங்களுக்குக் கிடைக்கவில்லை.
       not: எங்களுக்கு > நாங்கள் / எங்களை / எங்களால் @experiencer-case(DATIVE)
     already-still-yet.4:
       say: S [ நீ=you ] | T இன்னும்=still@still-with(இன்னும்) | P அதே=same நிறுவனத்தில்=company+in | V வேலை_செய்கிறாயா=work+QUESTION ?
@@ -704,7 +771,7 @@ opinions:
       say: V2 மழை_பெய்யும்போது=rain-verb+when-link@when-with(-போது) | S இந்தச்=this சாலை=road | C ஆபத்தானது=dangerous .
       also: S V2 C
     when-it-happens.3:
-      say: S2 [ நீ=you ] | O2 ஹோட்டலை=hotel | V2 அடைந்ததும்=reach+when-link:-அதும்@as-soon-as-with(-அதும்) | R எனக்கு=i+to | V போன்_செய்=call+IMPERATIVE .
+      say: S2 [ நீ=you ] | O2 ஹோட்டலை=hotel | V2 அடைந்ததும்=reach+when-link:-அதும்@as-soon-as-with(-அதும்) | R [ எனக்கு=i+to ] | V போன்_செய்=call+IMPERATIVE .
       also: O2 V2 S2 R V
     when-it-happens.4:
       say: S2 [ நாங்கள்=we ] | C2 குழந்தைகளாக=child+PLURAL | V2 இருந்தபோது=be+when-link@when-with(-போது) | P கிராமப்புறத்தில்=countryside+in | V வசித்தோம்=live+we .

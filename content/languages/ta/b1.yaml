@@ -29,9 +29,9 @@ people-and-things:
       also: C P2 V2 S
       not: போகும் > போகிறது / போய் / போ @relative-by-verb-form(போகும்)
     one-who-does.4:
-      say: E எங்களுக்கு=we+DATIVE | O2 இரண்டு=two மொழிகளைச்=language+PLURAL | M2 சரளமாகப்=fluently | V2 பேசும்=speak+ATTRIBUTIVE@relative-by-verb-form(-உம்) | S தன்னார்வலர்கள்=volunteer+PLURAL | V தேவை=need .
+      say: E எங்களுக்கு/எங்களுக்குத்=we+DATIVE | O2 இரண்டு=two மொழிகளைச்=language+PLURAL | M2 சரளமாகப்=fluently | V2 பேசும்=speak+ATTRIBUTIVE@relative-by-verb-form(-உம்) | S தன்னார்வலர்கள்=volunteer+PLURAL | V தேவை=need .
       clauses: 2=in-S
-      also: O2 M2 V2 S E V
+      also: இரண்டு மொழிகளைச் சரளமாகப் பேசும் தன்னார்வலர்கள் எங்களுக்குத் தேவை.
       not: பேசும் > பேசுகிறார்கள் / பேசி / பேசு @relative-by-verb-form(பேசும்)
     one-who-does.5:
       say: E [ என்=my ] பக்கத்து_வீட்டுக்காரர்களிடம்=neighbor+PLURAL+LOCATIVE | T2 இரவு=night முழுவதும்=throughout>all | V2 குரைக்கும்=bark+ATTRIBUTIVE@relative-by-verb-form(-உம்) | S [ ஒரு=INDEFINITE ] நாய்க்குட்டி=puppy | V இருக்கிறது=exist>have .
@@ -42,9 +42,11 @@ people-and-things:
       clauses: 2=in-S
       not: செய்த > செய்தான் / செய்து / செய்ய @relative-by-verb-form(செய்த)
     thing-acted-on.2:
-      say: S2 நீங்கள்=you:நீங்கள் | V2 அனுப்பிய=send+ATTRIBUTIVE@relative-by-verb-form(-அ) | O ஆவணத்தை=document | E [ என்னால்=i+by ] | V திறக்க=open முடியவில்லை=can+not .
+      say: S2 நீங்கள்=you:நீங்கள் | V2 அனுப்பிய=send+ATTRIBUTIVE@relative-by-verb-form(-அ) | O ஆவணத்தை/ஆவணத்தைத்=document | E என்னால்=i+by | V திறக்க=open முடியவில்லை=can+not .
       clauses: 2=in-O
-      also: E S2 V2 O V
+      also:
+        - என்னால் நீங்கள் அனுப்பிய ஆவணத்தைத் திறக்க முடியவில்லை.
+        - நீங்கள் அனுப்பிய ஆவணத்தைத் திறக்க முடியவில்லை.
       not: அனுப்பிய > அனுப்பினீர்கள் / அனுப்பி / அனுப்ப @relative-by-verb-form(அனுப்பிய)
     thing-acted-on.3:
       say: S2 உமர்=omar | R2 [ தனக்குக்=self+to>she ] | V2 கொடுத்த=give+ATTRIBUTIVE@relative-by-verb-form(-அ) | O நெக்லஸை=necklace | S சாரா=sara | V அணிந்திருக்கிறாள்=wear .
@@ -101,18 +103,18 @@ arrangements:
       say: S2 [ நீங்கள்=you:நீங்கள் ] | T2 இன்று=today | V2 பதிவுசெய்தால்=register+if@condition-with(-ஆல்) , | E [ உங்களுக்குத்=you:நீங்கள்+DATIVE ] | S தள்ளுபடி=discount | V கிடைக்கும்=get:கிடை .
       also: T2 S2 V2 , E S V
     real-condition.3:
-      say: S2 வலி=pain | V2 அதிகமானால்=more+become+if>bad+become+if@condition-with(-ஆல்) , | T உடனே=immediately | R எனக்கு=i+to | V போன்_செய்யுங்கள்=call+IMPERATIVE .
+      say: S2 வலி=pain | V2 அதிகமானால்=more+become+if>bad+become+if@condition-with(-ஆல்) , | T உடனே=immediately | R [ எனக்கு=i+to ] | V போன்_செய்யுங்கள்=call+IMPERATIVE .
       also: S2 V2 , R T V
       not: அதிகமானால் > அதிகமான / அதிகமாகி / அதிகமாகால் @condition-with(அதிகமானால்)
     real-condition.4:
-      say: E2 லியோவுக்கு=leo+DATIVE | S2 விசா=visa | V2 கிடைத்தால்=get:கிடை+if@condition-with(-ஆல்) , | S [ அவன்=he ] | P இந்தியாவுக்குப்=india+to | V பறப்பான்=fly .
-      also: S2 E2 V2 , S P V
+      say: E2 லியோவுக்கு/லியோவுக்குக்=leo+DATIVE | S2 விசா=visa | V2 கிடைத்தால்=get:கிடை+if@condition-with(-ஆல்) , | S [ அவன்=he ] | P இந்தியாவுக்குப்=india+to | V பறப்பான்=fly .
+      also: விசா லியோவுக்குக் கிடைத்தால், அவன் இந்தியாவுக்குப் பறப்பான்.
       not: கிடைத்தால் > கிடைக்கால் / கிடைத்த / கிடைக்கும் @condition-with(கிடைத்தால்)
     real-condition.5:
       say: S2 செருப்பு=sandal | V2 பொருந்தாவிட்டால்=fit+not+if@condition-with(-ஆல்) , | E [ எனக்குப்=i+DATIVE ] | S பணம்=money>refund | V திரும்பக்=back கிடைக்குமா=get:கிடை+QUESTION ?
       also: S2 E V2 , S V
     exception-or-requirement.1:
-      say: C2 அவசரமாக=urgent | V2 இருந்தால்=be+CONDITIONAL | L2 தவிர=unless@unless-with(தவிர) , | S [ நான்=i ] | R உனக்கு=you+to | V போன்_செய்ய=call மாட்டேன்=not:மாட்டேன்+FUTURE@negative-verb(மாட்டேன்) .
+      say: C2 அவசரமாக=urgent | V2 இருந்தால்=be+CONDITIONAL | L2 தவிர=unless@unless-with(தவிர) , | S [ நான்=i ] | R [ உனக்கு=you+to ] | V போன்_செய்ய=call மாட்டேன்=not:மாட்டேன்+FUTURE@negative-verb(மாட்டேன்) .
       also: (C2-V2-L2 S R) V
       not: இருந்தால் > இருக்கிறது / இருக்க / இருந்து @verb-form-before(தவிர,CONDITIONAL)
     exception-or-requirement.2:
@@ -120,8 +122,10 @@ arrangements:
       also: M2 V2 L2 , (S2 O) V
       not: ஓட்டும் > ஓட்டுகிறாய் / ஓட்ட / ஓட்டி @verb-form-before(வரை,ATTRIBUTIVE)
     exception-or-requirement.3:
-      say: O2 முன்பதிவு=reservation | V2 செய்திருந்தால்=do+CONDITIONAL>have | L2 தவிர=unless@unless-with(தவிர) , | E [ நமக்கு=we:நாம்+DATIVE ] | S மேசை=table | V கிடைக்காது=get:கிடை+not .
-      also: (O2-V2-L2 E S) V
+      say: O2 முன்பதிவு=reservation | V2 செய்திருந்தால்=do+CONDITIONAL>have | L2 தவிர=unless@unless-with(தவிர) , | E [ நமக்கு/நமக்குக்=we:நாம்+DATIVE ] | S மேசை=table | V கிடைக்காது=get:கிடை+not .
+      also:
+        - E O2 V2 L2 S V / (E S) O2 V2 L2 V
+        - முன்பதிவு செய்திருந்தால் தவிர, மேசை நமக்குக் கிடைக்காது.
     exception-or-requirement.4:
       say: C2 சுத்தமாக=clean | V2 இருக்கும்=be | L2 வரை=as-long-as@as-long-as-with(வரை) , | S எந்த=any விடுதியானாலும்=hostel+even-if | C பரவாயில்லை=fine-acceptable .
       also: S C2 V2 L2 C / S C , C2 V2 L2
@@ -199,7 +203,7 @@ what-happened:
       not: உருகிய > உருக / உருகு / உருகுவதற்கு @verb-form-before(பிறகு,ATTRIBUTIVE)
     before-after-doing.5:
       say: V2 கையெழுத்திடுவதற்கு=sign+VERBAL_NOUN+DATIVE | L2 முன்=before@before-with(முன்) | S [ அவர்கள்=they ] | O ஒப்பந்தத்தைப்=agreement பற்றி=about | V விவாதித்தார்கள்=discuss .
-      also: (V2-L2 S O) V
+      also: S V2 L2 O V / V2 L2 O S V / (S O) , V2 L2 V / O , V2 L2 S V
     story.1:
       say: M2 மியாவுடன்=mia+with | P2 விமான_நிலையத்தில்=airport+at | V2 காத்துக்கொண்டிருந்தபோது=wait+when-link | S லியோ=leo | O ஒரு=INDEFINITE பிரச்சினையைக்=problem | V கவனித்தான்=notice .
     story.2:
@@ -239,19 +243,19 @@ goals:
         - விழு → விழாமல் இருக்க
   sentences:
     own-purpose.1:
-      say: O2 [ ஓர்=INDEFINITE ] உணவகம்=restaurant | V2 திறப்பதற்காக=open+so-that@purpose-with(-அதற்காக) | S டாம்=tom | O பணம்=money | V சேமிக்கிறான்=save-money .
-      also: S O2 V2 O V
+      say: O2 [ ஓர்=INDEFINITE ] உணவகம்=restaurant | V2 திறப்பதற்காக/திறப்பதற்காகப்=open+so-that@purpose-with(-அதற்காக) | S டாம்=tom | O பணம்=money | V சேமிக்கிறான்=save-money .
+      also: டாம் ஓர் உணவகம் திறப்பதற்காகப் பணம் சேமிக்கிறான்.
       not: திறப்பதற்காக > திறக்கிறான் / திறப்பதை / திற @purpose-with(-அதற்காக)
     own-purpose.2:
       say: O2 மன_அழுத்தத்தைக்=stress | V2 குறைப்பதற்காக=reduce+so-that@purpose-with(-அதற்காக) | S [ நான்=i ] | O யோகா=yoga | V செய்கிறேன்=do .
       also: S O2 V2 O V
     own-purpose.3:
-      say: O2 உதவித்தொகை=scholarship | V2 பெறுவதற்காக=get+so-that@purpose-with(-அதற்காக) | S நீனா=nina | M கஷ்டப்பட்டுப்=hard-adv | V படிக்கிறாள்=study .
-      also: S O2 V2 M V
+      say: O2 உதவித்தொகை=scholarship | V2 பெறுவதற்காக/பெறுவதற்காகக்=get+so-that@purpose-with(-அதற்காக) | S நீனா=nina | M கஷ்டப்பட்டுப்=hard-adv | V படிக்கிறாள்=study .
+      also: நீனா உதவித்தொகை பெறுவதற்காகக் கஷ்டப்பட்டுப் படிக்கிறாள்.
       not: பெறுவதற்காக > பெறு / பெறுவதை / பெறுக்காக @purpose-with(-அதற்காக)
     own-purpose.4:
-      say: O2 சூரிய_உதயத்தைப்=sunrise | V2 பார்ப்பதற்காக=watch+so-that@purpose-with(-அதற்காக) | S [ நாங்கள்=we ] | P குன்றில்=hill+on | V ஏறினோம்=climb .
-      also: S O2 V2 P V / O2 V2 P S V
+      say: O2 சூரிய_உதயத்தைப்=sunrise | V2 பார்ப்பதற்காக=watch+so-that@purpose-with(-அதற்காக) , | S [ நாங்கள்=we ] | P குன்றில்=hill+on | V ஏறினோம்=climb .
+      also: S , O2 V2 , P V / O2 V2 , P S V
       not: பார்ப்பதற்காக > பார் / பார்ப்பதை / பார்க்காக @purpose-with(-அதற்காக)
     own-purpose.5:
       say: O2 கட்டணத்தை=payment | V2 உறுதிசெய்ய=confirm+INFINITIVE@purpose-with(-அ) , | O பச்சைப்=green பொத்தானை=button | V அழுத்துங்கள்=press+IMPERATIVE .
@@ -260,15 +264,15 @@ goals:
       also: O2 S2 V2 L2 M V
     purpose-for-others.2:
       say: S2 சாரா=sara | V2 தூங்குவதற்காக=sleep+so-that@purpose-for-other-with(-அதற்காக) | S உமர்=omar | O திரைச்சீலைகளை=curtain+PLURAL | V மூடினான்=close .
-      also: S2 V2 O S V / S , S2 V2 O V
+      also: S2 V2 , O S V / S , S2 V2 , O V
       not: தூங்குவதற்காக > தூங்கு / தூங்குவதை / தூங்கி @purpose-for-other-with(-அதற்காக)
     purpose-for-others.3:
       say: S2 நீங்கள்=you:நீங்கள் | V2 விழாமல்=fall+not இருக்க=be+INFINITIVE>so-that@purpose-for-other-with(-ஆமல்_இருக்க) | S [ நான்=i ] | O ஏணியைப்=ladder | V பிடித்துக்கொள்கிறேன்=hold .
       also: S , S2 V2 O V
       not: விழாமல் > விழாத / விழவில்லை / விழாதீர்கள் @purpose-for-other-with(-ஆமல்_இருக்க)
     purpose-for-others.4:
-      say: E2 குழந்தைகளுக்குக்=child+PLURAL+DATIVE | V2 கேட்காமல்=hear+not இருக்க=be+INFINITIVE>so-that@purpose-for-other-with(-ஆமல்_இருக்க) | S [ நாங்கள்=we ] | V கிசுகிசுக்கிறோம்=whisper .
-      also: S E2 V2 V
+      say: E2 குழந்தைகளுக்குக்=child+PLURAL+DATIVE | V2 கேட்காமல்=hear+not இருக்க=be+INFINITIVE>so-that@purpose-for-other-with(-ஆமல்_இருக்க) , | S [ நாங்கள்=we ] | V கிசுகிசுக்கிறோம்=whisper .
+      also: S , E2 V2 , V
     purpose-for-others.5:
       say: E2 எல்லோருக்கும்=everyone+DATIVE | V2 புரியும்படி=understand+so-that:-உம்படி@purpose-for-other-with(-உம்படி) | S [ அவர்=she:அவர் ] | O [ ஒரு=INDEFINITE ] விளக்கப்படம்=diagram | V வரைந்தார்=draw .
       also: S (E2-V2 O) V
@@ -306,21 +310,21 @@ passing-it-on:
       notes: indirect-question-with(என்று) content-before-verb
   sentences:
     reporting-statements.1:
-      say: S2 [ தான்=self>she ] | V2 களைத்துப்போயிருப்பதாக=exhausted+be+that-clause:-அதாக@reported-tense-stays | S சாரா=sara | V சொன்னாள்=say .
+      say: S2 [ தான்=self>she ] | V2 களைத்துப்போயிருப்பதாக/களைத்துப்போயிருப்பதாகச்=exhausted+be+that-clause:-அதாக@reported-tense-stays | S சாரா=sara | V சொன்னாள்=say .
       clauses: 2=O
-      also: S , S2 V2 V
+      also: சாரா, தான் களைத்துப்போயிருப்பதாகச் சொன்னாள்.
     reporting-statements.2:
       say: P2 வாடகையில்=rent-noun+in | S2 மின்சாரமும்=electricity+also | V2 அடங்கும்=include | L2 என்று=that-clause@that-clause-with(என்று) | S வீட்டு_உரிமையாளர்=landlord | R என்னிடம்=i+to:-இடம் | V சொன்னார்=tell .
       clauses: 2=O
       also: ((P2 S2)-V2-L2 S R) V
       not: அடங்கும் என்று > என்று அடங்கும் @quotative-after-quote(என்று) / அடங்கும் என்றால் / அடங்கும் அது @that-clause-with(என்று)
     reporting-statements.3:
-      say: E2 தனக்கு=self+DATIVE>she | S2 வேர்க்கடலை=peanut ஒவ்வாமை=allergic | V2 இருப்பதாக=be+that-clause:-அதாக@that-clause-with(-அதாக) | S நீனா=nina | V சொல்கிறாள்=say .
+      say: E2 [ தனக்கு=self+DATIVE>she ] | S2 வேர்க்கடலை=peanut ஒவ்வாமை=allergic | V2 இருப்பதாக/இருப்பதாகச்=be+that-clause:-அதாக@that-clause-with(-அதாக) | S நீனா=nina | V சொல்கிறாள்=say .
       clauses: 2=O
-      also: S E2 S2 V2 V
+      also: நீனா தனக்கு வேர்க்கடலை ஒவ்வாமை இருப்பதாகச் சொல்கிறாள்.
       not: இருப்பதாக > இருக்க / இருந்து / இருப்பதற்கு @that-clause-with(-அதாக)
     reporting-statements.4:
-      say: S2 சாஸ்=sauce | C2 காரமாக=spicy | V2 இருக்காது=be+not@reported-tense-stays | L2 என்று=that-clause | S [ நீ=you ] | R என்னிடம்=i+to:-இடம் | V சொன்னாயே=tell+EMPHASIS !
+      say: S2 சாஸ்=sauce | C2 காரமாக=spicy | V2 இருக்காது=be+not@reported-tense-stays | L2 என்று=that-clause | S [ நீ=you ] | R [ என்னிடம்=i+to:-இடம் ] | V சொன்னாயே=tell+EMPHASIS !
       clauses: 2=O
       also: (S2-C2-V2-L2 S R) V
     reporting-statements.5:
@@ -339,7 +343,7 @@ passing-it-on:
     question-inside.3:
       say: M2 காப்பீட்டுக்கு=insurance+for:-க்கு | S2 எவ்வளவு=how-much | V2 செலவாகும்=cost | L2 என்று=QUOTATIVE@indirect-question-with(என்று) | E [ எனக்கு=i+DATIVE ] | V நினைவில்லை=remember+not .
       clauses: 2=O
-      also: E M2 S2 V2 L2 V
+      also: E , M2 S2 V2 L2 V
       not: செலவாகும் என்று > செலவாகுமா என்று @word-not-needed(-ஆ) / செலவாகும் என்ற / செலவாகும் அந்த @indirect-question-with(என்று)
     question-inside.4:
       say: S2 சோதனை=experiment | M2 ஏன்=why | V2 தோல்வியடைந்தது=fail | L2 என்று=QUOTATIVE@indirect-question-with(என்று) | S பேராசிரியர்=professor | V விளக்கினார்=explain .
@@ -375,7 +379,7 @@ at-work:
       name: ஒருவரைச் செய்யச் சொல்லுதல்
       shape:
         - S R+இடம் O V+உம்படி V
-        - S O+ஐ V+அ சொன்னார்
+        - S O+ஐ V+அச் சொன்னார்
       notes: ask-someone-with(-உம்படி) verb-form-before(சொல்,INFINITIVE)
       forms:
         - தயாரி → தயாரிக்கும்படி கேட்டார்
@@ -412,9 +416,11 @@ at-work:
     asking-someone-to.5:
       say: X [ தயவுசெய்து=please ] | T2 திங்கட்கிழமை=monday | O2 சரக்கைக்=goods | V2 கொண்டுசேர்க்கும்படி=deliver@ask-someone-with(-உம்படி) | R அவர்களிடம்=they+to:-இடம் | V சொல்லுங்கள்=tell+IMPERATIVE>ask-request .
       clauses: 2=O
-      also: (X T2-O2-V2 R) V
+      also:
+        - (X T2-O2-V2 R) V
+        - (T2-O2-V2 R) V , X
     how-long-since.1:
-      say: S சாரா=sara | T ஆறு=six ஆண்டுகளாக=year+for-duration@duration-with(-ஆக) | P இந்த=this கிளினிக்கில்=clinic+at | V வேலை_செய்கிறாள்=work@present-for-continuing .
+      say: S சாரா=sara | T ஆறு=six ஆண்டுகளாக=year+for-duration@duration-with(-ஆக) | P இந்தக்=this கிளினிக்கில்=clinic+at | V வேலை_செய்கிறாள்=work@present-for-continuing .
       also: (S T P) V
       not: ஆண்டுகளாக > ஆண்டுகளுக்காக / ஆண்டுகளை / ஆண்டுகளால் @duration-with(-ஆக)
     how-long-since.2:
@@ -465,7 +471,7 @@ then-and-now:
     start-stop-become:
       name: தொடங்குதல், நிறுத்துதல், ஆகுதல்
       shape:
-        - S V+அ தொடங்கு
+        - S V+அத் தொடங்கு
         - S V+அதை நிறுத்து
         - S C ஆகு
       notes: start-stop-with(தொடங்கு) start-stop-with(நிறுத்து) become-with(ஆகு)
@@ -476,7 +482,7 @@ then-and-now:
       not: வாசிப்பேன் > வாசிக்கிறேன் @tense-matches-time / வாசிக்கும் / வாசித்தான் @verb-agrees
     past-habits.2:
       say: S திரு._சில்வா=mr-silva | T [ முன்பு=formerly ] | O கப்பல்களுக்கான=ship+PLURAL+for இன்ஜின்களை=engine+PLURAL | V வடிவமைத்துவந்தார்=design-verb+HABITUAL+PAST@past-habit-with(-வந்தார்) .
-      also: (S T O) V
+      also: T S O V / S O T V / (T O) , S V / O , S T V
     past-habits.3:
       say: T முன்பெல்லாம்=formerly | S நாம்=we:நாம் | P அருவியின்=waterfall அருகில்=near | V நீந்துவது=swim+VERBAL_NOUN வழக்கம்=HABITUAL@past-habit-with(வழக்கம்) .
       also: (T S P) V
@@ -524,7 +530,9 @@ the-news:
   patterns:
     what-was-done:
       name: என்ன செய்யப்பட்டது என்று சொல்லுதல்
-      shape: S E+ஆல் V+ப்படு
+      shape:
+        - S E+ஆல் V
+        - S V+ப்படு
       notes: passive-with(-படு) verb-form-before(-படு,INFINITIVE) agent-with(-ஆல்)
       forms:
         - செய்ய → செய்யப்பட்டது
@@ -550,7 +558,9 @@ the-news:
       not: மீண்டும்_கட்டப்படும் > மீண்டும்_கட்டும் @passive-with(-படு) / மீண்டும்_கட்டிப்படும் @verb-form-before(-படு,INFINITIVE) / மீண்டும்_கட்டப்பட்டது @tense-matches-time
     what-was-done.4:
       say: P [ ஒரு=INDEFINITE ] குகையில்=cave+in | S [ ஓர்=INDEFINITE ] அரிய=rare சிலந்தி=spider | V கண்டுபிடிக்கப்பட்டிருக்கிறது=discover+PASSIVE+PERFECT@passive-with(-படு) .
-      also: S P V
+      also:
+        - S P V
+        - குகையில் அரிய ஒரு சிலந்தி கண்டுபிடிக்கப்பட்டிருக்கிறது.
     what-was-done.5:
       say: M அபாயங்களைப்=risk+PLURAL பற்றி=about | S நாங்கள்=we | V எச்சரிக்கப்படவில்லை=warn+PASSIVE+not@passive-with(-படு) .
       also: S M V
@@ -567,10 +577,10 @@ the-news:
       not: நம்பிவிடக் > நம்பு / நம்பும் / நம்பி @verb-form-before(கூடாது,INFINITIVE)
     people-in-general.4:
       say: P இங்கே=here | S [ மக்கள்=people ] | O திருமணத்தை=wedding | T வழக்கமாக=normally | M எப்படிக்=how | V கொண்டாடுவார்கள்=celebrate@people-in-general-with(-ஆர்கள்) ?
-      also: (P S O T) M V
+      also: (P S O) T M V / (P S T) , O M V / O T (P S) M V / (P O) T S M V
     people-in-general.5:
       say: P கடலோரக்=coastal கிராமங்களில்=village+PLURAL+in | S [ மக்கள்=people ] | T பொதுவாக=generally | M அதிகம்=more | O மீன்=fish | V சாப்பிடுகிறார்கள்=eat@people-in-general-with(-ஆர்கள்) .
-      also: (P S T) (M O) V
+      also: (P (S T) / S P T / T , (S P) / S T , P) (M O) V
       not: சாப்பிடுகிறார்கள் > சாப்பிடுகிறான் / சாப்பிடுகிறது / சாப்பிடுகிறேன் @verb-agrees
     story.1:
       say: O பொருளாதாரம்=economy பற்றிய=about லியோவின்=leo+of தீவிரமான=serious கட்டுரைகளை=article+PLURAL | S மக்கள்=people | T அரிதாகவே=rarely | V படிக்கிறார்கள்=read .
@@ -604,7 +614,7 @@ guessing:
       name: உறுதியான ஊகமும் தோற்றமும்
       shape:
         - S C+ஆக இருக்க வேண்டும்
-        - S C+ஆக தோன்றுகிறது
+        - S C+ஆகத் தோன்றுகிறது
       notes: deduction-with(இருக்க_வேண்டும்) seeming-with(தோன்று)
   sentences:
     what-may-be.1:
@@ -620,9 +630,12 @@ guessing:
       also: S T V
     what-may-be.4:
       say: O அந்தக்=that காளான்களைச்=mushroom+PLURAL | V சாப்பிடாதீர்கள்=eat+not+IMPERATIVE , | L2 [ ஏனென்றால்=because ] | S2 [ அவை=they:அவை ] | C2 விஷமுள்ளவையாக=poisonous | V2 இருக்கலாம்=be+may@possibility-with(-லாம்) .
+      also: S2 C2 V2 , O V
     what-may-be.5:
-      say: T சூரிய_அஸ்தமனத்துக்கு=sunset முன்=before | S நாம்=we:நாம் | O துறைமுகத்தை=harbor | V அடையாமல்=reach+not போகலாம்=go+may@possibility-with(-ஆமல்_போகலாம்) .
-      also: (T S O) V
+      say: T சூரிய_அஸ்தமனத்துக்கு=sunset முன்=before | S நாம்=we:நாம் | O துறைமுகத்தை/துறைமுகத்தைச்=harbor | V அடையாமல்=reach+not போகலாம்=go+may@possibility-with(-ஆமல்_போகலாம்) .
+      also:
+        - S T O V / T O S V / O S T V
+        - நாம் துறைமுகத்தைச் சூரிய அஸ்தமனத்துக்கு முன் அடையாமல் போகலாம்.
       not: அடையாமல் > அடையவில்லை / அடையாத / அடையாதே @possibility-with(-ஆமல்_போகலாம்)
     must-or-seems.1:
       say: M [ உங்கள்=your:உங்கள் ] மகளை=daughter நினைத்து=think>of | S [ நீங்கள்=you:நீங்கள் ] | X நிச்சயம்=must-deduction:நிச்சயம்@deduction-with(நிச்சயம்) | V மிகவும்=very பெருமைப்படுவீர்கள்=proud+FUTURE .
@@ -633,7 +646,9 @@ guessing:
       also: M2 S2 C2 V2 V
     must-or-seems.3:
       say: P இந்தக்=this கணக்குகளில்=calculation+PLURAL+in | S [ ஏதோ=something ] தவறு=mistake | V இருக்க=exist+INFINITIVE | Vb வேண்டும்=must-deduction@deduction-with(இருக்க_வேண்டும்) .
-      also: S P V Vb
+      also:
+        - S P V Vb
+        - இந்தக் கணக்குகளில் தவறு ஏதோ இருக்க வேண்டும்.
       not: இருக்க > இருக்கிறது / இருந்து / இரு @verb-form-before(வேண்டும்,INFINITIVE)
     must-or-seems.4:
       say: P இந்த=this ஹோட்டலில்=hotel+at | S விலைகள்=price+PLURAL | C நியாயமாகத்=reasonable | V தோன்றுகின்றன=seem@seeming-with(தோன்று) .
@@ -678,7 +693,8 @@ obstacles:
         - செய்தால் → செய்தாலும்
   sentences:
     too-or-enough.1:
-      say: S இந்தத்=this தெரு=street | M பேருந்து=bus போக=go முடியாத=can+not அளவுக்குக்=extent>too@too-much-with(முடியாத_அளவுக்கு) | C குறுகலானது=narrow .
+      say: S இந்தத்=this தெரு=street | M பேருந்து=bus போக=go முடியாத=can+not அளவுக்குக்/அளவுக்கு=extent>too@too-much-with(முடியாத_அளவுக்கு) | C குறுகலானது=narrow .
+      also: பேருந்து போக முடியாத அளவுக்கு இந்தத் தெரு குறுகலானது.
       not: முடியாத > முடியாது / முடியவில்லை / முடியாமல் @verb-form-before(அளவுக்கு,ATTRIBUTIVE)
     too-or-enough.2:
       say: O2 அன்னாசியை=pineapple | V2 வெட்டும்=cut | L2 அளவுக்குக்=extent>enough@enough-with(அளவுக்கு) | S கத்தி=knife | C கூர்மையாக=sharp | V இல்லை=be+not .
@@ -689,7 +705,7 @@ obstacles:
       not: போதுமான > போதும் / போதாது / போதுமானது @form-needed(ATTRIBUTIVE)
     too-or-enough.4:
       say: P கடலில்=ocean+in | M அளவுக்கு_அதிகமாக=too+much@too-much-with(அளவுக்கு_அதிகமாக) | S பிளாஸ்டிக்=plastic | V இருக்கிறது=exist .
-      also: (P M S) V
+      also: (P S) M V / M S P V
     too-or-enough.5:
       say: E உங்கள்=your:உங்கள் மகனுக்குத்=son+DATIVE | M2 தனியாகப்=alone | V2 பயணம்_செய்யும்=travel | L2 [ அளவுக்கு=extent>enough@enough-with(அளவுக்கு) ] | V வயதாகிவிட்டதா=old:வயதான+become+QUESTION ?
     against-expectation.1:
@@ -697,12 +713,16 @@ obstacles:
       also: S2 C2 V2 , O S V / S , S2 C2 V2 , O V
       not: இருந்தாலும் > இருந்தால் / இருக்காலும் / இருந்த @although-with(இருந்தாலும்)
     against-expectation.2:
-      say: S2 திறமை=talent>talented | V2 இருந்தாலும்=be+although@although-with(-ஆலும்) , | E அவளுக்கு=she+DATIVE | S அதிகத்=much:அதிகம் தன்னம்பிக்கை=confidence | V இல்லை=exist+not>have+not .
-      also: E S2 V2 , S V / S2 V2 , S E V
+      say: S2 திறமை=talent>talented | V2 இருந்தாலும்=be+although@although-with(-ஆலும்) , | E அவளுக்கு/அவளுக்குத்=she+DATIVE | S அதிகத்=much:அதிகம் தன்னம்பிக்கை=confidence | V இல்லை=exist+not>have+not .
+      also:
+        - S2 V2 , S E V
+        - அவளுக்குத் திறமை இருந்தாலும், அதிகத் தன்னம்பிக்கை இல்லை.
       not: இருந்தாலும் > இருந்தால் / இருக்காலும் / இருப்பதை @although-with(இருந்தாலும்)
     against-expectation.3:
       say: T2 அடிக்கடி=often | V2 மன_அழுத்தம்_தந்தாலும்=stressful+although@although-with(-ஆலும்) , | S [ நான்=i ] | O என்=my தொழிலை=profession | V நேசிக்கிறேன்=love .
-      also: T2 V2 , O S V / (S O) , T2 V2 , V
+      also:
+        - T2 V2 , O S V / (S O) , T2 V2 , V
+        - S , T2 V2 , O V
     against-expectation.4:
       say: S [ அவர்கள்=they ] | T2 அடிக்கடி=often | V2 சண்டைபோட்டாலும்=argue+although@although-with(-ஆலும்) , | O ஒருவரையொருவர்=each-other | V மதிக்கிறார்கள்=respect-verb .
       also: T2 V2 , S O V / T2 S V2 , O V

@@ -22,19 +22,25 @@ imagining:
       not: செய்வாய் > செய்தாய் / செய்ய @form-needed(FUTURE) / செய்வாயா @word-not-needed(-ஆ)
     unreal-condition.3:
       say: S2 எங்கள்=our சம்பளம்=salary | C2 அதிகமாக=high | V2 இருந்தால்=be+if@unreal-condition-with(-ஆல்) , | S [ நாங்கள்=we ] | O [ இன்னும்=more:இன்னும் ] பெரிய=big வீடு=house>apartment | V வாங்குவோம்=buy+FUTURE .
-      also: S2 C2 V2 , O S V
+      also:
+        - S2 C2 V2 , O S V
+        - எங்கள் சம்பளம் இன்னும் அதிகமாக இருந்தால், நாங்கள் பெரிய வீடு வாங்குவோம்.
+        - S , S2 C2 V2 , O V
     unreal-condition.4:
       say: P2 இந்தச்=this சுரங்கப்பாதையில்=tunnel+in | S2 நல்ல=good வெளிச்சம்=lighting | V2 இருந்தால்=exist+if>have+if@unreal-condition-with(-ஆல்) , | S சைக்கிள்_ஓட்டிகள்=cyclist+PLURAL | C [ இன்னும்=more:இன்னும் ] பாதுகாப்பாக=safe | V உணர்வார்கள்=feel+FUTURE .
       also:
         - S2 P2 V2 , S C V
         - இந்தச் சுரங்கப்பாதையில் இன்னும் நல்ல வெளிச்சம் இருந்தால், சைக்கிள் ஓட்டிகள் பாதுகாப்பாக உணர்வார்கள்.
+        - S , P2 S2 V2 , C V
     unreal-condition.5:
       say: S2 தேனீக்கள்=bee+PLURAL | V2 மறைந்துவிட்டால்=disappear+if@unreal-condition-with(-ஆல்) , | S பல=many தாவர=plant:தாவரம் இனங்கள்=species+PLURAL | V பிழைக்காது=survive+not+FUTURE .
       also: S , S2 V2 V
       not: பிழைக்காது > பிழைக்கவில்லை / பிழைக்காத / பிழைக்காமல் @form-needed(FUTURE)
     making-wishes.1:
-      say: T2 காலையில்=morning+in | E2 எனக்கு=i+DATIVE | S2 அதிக=more ஆற்றல்=energy | V2 இருந்தால்=exist+if>have | V நன்றாக_இருக்கும்=good+be>wish@wish-with(-ஆல்_நன்றாக_இருக்கும்) .
-      also: (T2 E2 S2) V2 V
+      say: T2 காலையில்=morning+in | E2 [ எனக்கு/எனக்குக்=i+DATIVE ] | S2 அதிக=more ஆற்றல்=energy | V2 இருந்தால்=exist+if>have | V நன்றாக_இருக்கும்=good+be>wish@wish-with(-ஆல்_நன்றாக_இருக்கும்) .
+      also:
+        - T2 S2 E2 V2 V / E2 S2 T2 V2 V
+        - எனக்குக் காலையில் அதிக ஆற்றல் இருந்தால் நன்றாக இருக்கும்.
       not: இருந்தால் > இருக்கிறது / இருந்த / இருப்பதை @wish-with(-ஆல்_நன்றாக_இருக்கும்)
     making-wishes.2:
       say: S2 என்=my அறைத்தோழி=roommate | M2 இவ்வளவு=so-degree:இவ்வளவு சத்தமாகக்=loudly | V2 குறட்டை_விடாமல்=snore+not இருந்தால்=be+if | V நன்றாக_இருக்கும்=good+be>wish@wish-with(-ஆல்_நன்றாக_இருக்கும்) .
@@ -44,8 +50,12 @@ imagining:
       clauses: 2=O 3=under-2
       also: ((P3 S3)-C3-V3-V2-L2 S) V
     making-wishes.4:
-      say: S2 நீயும்=you+also | M2 எங்களுடன்=we+with | O2 இந்த=this வானவில்லைப்=rainbow | V2 பார்க்க=see முடிந்தால்=can+if | V நன்றாக_இருக்கும்=good+be>wish@wish-with(-ஆல்_நன்றாக_இருக்கும்) .
-      also: M2 S2 O2 V2 V
+      say: S2 நீயும்=you+also | M2 எங்களுடன்=we+with | O2 இந்த=this வானவில்லைப்/வானவில்லை=rainbow | V2 பார்க்க=see முடிந்தால்=can+if | V நன்றாக_இருக்கும்=good+be>wish@wish-with(-ஆல்_நன்றாக_இருக்கும்) .
+      also:
+        - M2 S2 O2 V2 V
+        - நீயும் இந்த வானவில்லை எங்களுடன் பார்க்க முடிந்தால் நன்றாக இருக்கும்.
+        - இந்த வானவில்லை நீயும் எங்களுடன் பார்க்க முடிந்தால் நன்றாக இருக்கும்.
+        - இந்த வானவில்லை எங்களுடன் நீயும் பார்க்க முடிந்தால் நன்றாக இருக்கும்.
       not: முடிந்தால் > முடியும் / முடிந்த / முடிய @wish-with(-ஆல்_நன்றாக_இருக்கும்)
     making-wishes.5:
       say: P3 அமைதியான=quiet புறநகரில்=suburb+in | V3 வசித்தால்=live+if | V2 நன்றாக_இருக்கும்=good+be>wish@wish-with(-ஆல்_நன்றாக_இருக்கும்) | L2 என்று=QUOTATIVE | S [ நீங்கள்=you:நீங்கள் ] | T [ எப்போதாவது=ever ] | V நினைப்பதுண்டா=think+HABITUAL+QUESTION>wish ?
@@ -99,7 +109,7 @@ regrets:
       also: S , S2 V2 V
       not: மூழ்கியிருப்பார்கள் > மூழ்கினார்கள் / மூழ்குகிறார்கள் / மூழ்கியிருக்கிறார்கள் @unreal-result-with(-இருப்பார்கள்)
     unreal-past.5:
-      say: S2 முதலாளி=employer | O2 அதிகச்=more சம்பளம்=salary | V2 கொடுத்திருந்தால்=give+PERFECT+if>pay+if@unreal-past-with(-இருந்தால்) , | S அவள்=she | V ராஜினாமா_செய்திருப்பாளா=resign+PERFECT+QUESTION ?
+      say: S2 முதலாளி=employer | O2 அதிகச்=more சம்பளம்=salary | V2 கொடுத்திருந்தால்=give+PERFECT+if>pay+if@unreal-past-with(-இருந்தால்) , | S [ அவள்=she ] | V ராஜினாமா_செய்திருப்பாளா=resign+PERFECT+QUESTION ?
       also: O2 S2 V2 , S V / S , S2 O2 V2 V
     past-mistakes.1:
       say: S நான்=i | O ஒப்பந்தத்தை=contract | M இன்னும்=more:இன்னும் கவனமாகப்=carefully | V படித்திருக்க=read+PERFECT | Vb வேண்டும்=should@should-have-with(-இருக்க_வேண்டும்) .
@@ -109,12 +119,12 @@ regrets:
       say: O2 இந்த=this மருந்தைச்=medication | V2 சாப்பிடுவதற்கு=take-medicine | L2 முன்=before | S [ நீங்கள்=you:நீங்கள் ] | O மருத்துவரைக்=doctor | V கலந்தாலோசித்திருக்க=consult+PERFECT | Vb வேண்டும்=should@should-have-with(-இருக்க_வேண்டும்) .
       also: S O2 V2 L2 O V Vb
     past-mistakes.3:
-      say: S [ நாம்=we:நாம் ] | O நம்=our:நம் சேமிப்பு=savings முழுவதையும்=whole>all | M மரச்சாமான்களுக்காகச்=furniture+for | V செலவழித்திருக்கக்=spend+PERFECT | Vb கூடாது=should+not@should-have-with(-இருக்கக்_கூடாது) .
+      say: S [ நாம்=we:நாம் ] | O [ நம்=our:நம் ] சேமிப்பு=savings முழுவதையும்=whole>all | M மரச்சாமான்களுக்காகச்=furniture+for | V செலவழித்திருக்கக்=spend+PERFECT | Vb கூடாது=should+not@should-have-with(-இருக்கக்_கூடாது) .
       also: O S M V Vb
       not: கூடாது > இல்லை / அல்ல / கூடாத @negative-verb(கூடாது)
     past-mistakes.4:
       say: S தயாரிப்பாளர்=manufacturer | M பழுதான=faulty கேபிள்களைப்=cable+PLURAL பற்றி=about | O வாடிக்கையாளர்களை=customer+PLURAL | V எச்சரித்திருக்க=warn+PERFECT | Vb வேண்டும்=should@should-have-with(-இருக்க_வேண்டும்) .
-      also: (S M O) V Vb
+      also: S O , M V Vb / M O , S V Vb / M , S O V Vb / O , S M V Vb
       not: எச்சரித்திருக்க > எச்சரித்தார் / எச்சரித்த / எச்சரித்து @should-have-with(-இருக்க_வேண்டும்)
     past-mistakes.5:
       say: S நான்=i | R அவருடைய=her:அவருடைய விமர்சனத்துக்கு=criticism+to | M இன்னும்=more:இன்னும் நிதானமாகப்=calmly | V பதிலளித்திருக்க=respond+PERFECT | Vb வேண்டுமா=should+QUESTION@should-have-with(-இருக்க_வேண்டும்) ?
@@ -151,22 +161,26 @@ getting-things-done:
       notes: causative-with(வை) permission-with(விடு) object-case(ACCUSATIVE)
   sentences:
     having-things-done.1:
-      say: S [ நான்=i ] | P சந்தைக்கு=market அருகிலுள்ள=near [ ஒரு=INDEFINITE ] கடையில்=store+at | O [ என்=my ] மடிக்கணினியைப்=laptop | V பழுதுபார்க்க=repair+INFINITIVE | Vb வைத்தேன்=CAUSATIVE@have-done-with(வை) .
-      also: P S O V Vb
+      say: S [ நான்=i ] | P சந்தைக்கு=market அருகிலுள்ள=near [ ஒரு=INDEFINITE ] கடையில்=store+at | O [ என்=my ] மடிக்கணினியைப்/மடிக்கணினியைச்=laptop | V பழுதுபார்க்க=repair+INFINITIVE | Vb வைத்தேன்=CAUSATIVE@have-done-with(வை) .
+      also:
+        - P S O V Vb
+        - நான் என் மடிக்கணினியைச் சந்தைக்கு அருகிலுள்ள ஒரு கடையில் பழுதுபார்க்க வைத்தேன்.
       not: பழுதுபார்க்க > பழுதுபார் / பழுதுபார்க்கும் / பழுதுபார்த்த @verb-form-before(வை,INFINITIVE)
     having-things-done.2:
       say: S [ நாங்கள்=we ] | T அடுத்த=next வாரம்=week | R சமையலறையின்=kitchen+of உட்கூரைக்கு=ceiling+to | M ஆள்_வைத்து=person:ஆள்+hire:வை@have-done-with(ஆள்_வைத்து) | V வண்ணம்_பூசப்போகிறோம்=paint+FUTURE .
-      also: (S T R M) V
+      also: (S T R) M V / (S R) M T V / (S T M) , R V
     having-things-done.3:
-      say: S [ நான்=i ] | O என்=my பட்டச்_சான்றிதழை=diploma | P எங்கே=where | M ஆங்கிலத்தில்=english+in | V மொழிபெயர்த்து=translate+CONVERB வாங்கலாம்=get:வாங்கு+can:-லாம்@have-done-with(வாங்கு) ?
+      say: S [ நான்=i ] | O [ என்=my ] பட்டச்_சான்றிதழை=diploma | P எங்கே=where | M ஆங்கிலத்தில்=english+in | V மொழிபெயர்த்து=translate+CONVERB வாங்கலாம்=get:வாங்கு+can:-லாம்@have-done-with(வாங்கு) ?
       also: (S O P M) V
     having-things-done.4:
       say: S [ நீங்கள்=you:நீங்கள் ] | T குளிர்காலத்துக்கு=winter முன்=before | O [ உங்கள்=your:உங்கள் ] புகைபோக்கியைச்=chimney | V சுத்தம்_செய்ய=clean-verb+INFINITIVE வைக்க=CAUSATIVE@have-done-with(வை) | Vb வேண்டும்=should .
       also: T S O V Vb
       not: சுத்தம்_செய்ய > சுத்தம்_செய் / சுத்தம்_செய்யும் / சுத்தம்_செய்த @verb-form-before(வை,INFINITIVE)
     having-things-done.5:
-      say: S திருமதி_நோவாக்=ms-novak | M மாநாட்டுக்காகப்=conference+for | O புதிய=new சிற்றேடுகளை=brochure+PLURAL | V அச்சிட=print+INFINITIVE | Vb வைத்தார்=CAUSATIVE@have-done-with(வை) .
-      also: M O S V Vb
+      say: S திருமதி_நோவாக்=ms-novak | M மாநாட்டுக்காகப்/மாநாட்டுக்காகத்=conference+for | O புதிய=new சிற்றேடுகளை=brochure+PLURAL | V அச்சிட=print+INFINITIVE | Vb வைத்தார்=CAUSATIVE@have-done-with(வை) .
+      also:
+        - M O , S V Vb
+        - மாநாட்டுக்காகத் திருமதி நோவாக் புதிய சிற்றேடுகளை அச்சிட வைத்தார்.
       not: அச்சிட > அச்சிடு / அச்சிடும் / அச்சிட்ட @verb-form-before(வை,INFINITIVE)
     making-and-letting.1:
       say: S வாடிக்கையாளர்=client | O எங்களை=we+ACCUSATIVE | T மூன்று=three முறை=time-occasion | Ob வடிவமைப்பை=design | V மாற்ற=change+INFINITIVE | Vb வைத்தார்=CAUSATIVE@causative-with(வை) .
@@ -186,7 +200,7 @@ getting-things-done:
       also: O X Ob V Vb / O Ob V Vb , X
     making-and-letting.5:
       say: S சாராவும்=sara+and | Sb@subject-before-verb உமரும்=omar+and | T நேற்று=yesterday | O [ தங்கள்=their:தங்கள் ] மகளை=daughter+ACCUSATIVE | Ob கேக்கை=cake | V அலங்கரிக்க=decorate+INFINITIVE | Vb விட்டார்கள்=let@permission-with(விடு) .
-      also: ((S Sb) T O) Ob V Vb / ((S Sb) T) Ob V O Vb
+      also: ((S Sb) T O) Ob V Vb / ((S Sb) T) Ob V , O Vb
       not: அலங்கரிக்க > அலங்கரி / அலங்கரிக்கும் / அலங்கரித்தாள் @verb-form-before(விடு,INFINITIVE)
     story.1:
       say: M பள்ளி=school இசை_நிகழ்ச்சிக்காக=concert+for | S உமர்=omar | O தன்=his:தன் ஒரே=only-adj சூட்டைச்=suit | V சலவை_செய்து=clean-verb:சலவை_செய் வாங்குகிறான்=get:வாங்கு .
@@ -230,12 +244,20 @@ cause-and-effect:
       also: S E2 O2 V2 L2 C V / E2 O2 V2 L2 C S V
       not: அளவுக்கு > அளவை / அளவின் / அவ்வளவை @degree-result-with(அளவுக்கு)
     degree-and-result.3:
-      say: S2 முதலீட்டாளர்கள்=investor+PLURAL | O2 ஒவ்வொரு=every வார்த்தையையும்=word | V2 நம்பும்=believe | L2 அளவுக்கு=extent>so-degree@degree-result-with(அளவுக்கு) | S அவர்=she:அவர் | M தன்னம்பிக்கையுடன்=confidently | V பேசினார்=speak .
-      also: ((S2 O2)-V2-L2 S) M V / (S2 O2) V2 L2 M S V
+      say: S2 முதலீட்டாளர்கள்=investor+PLURAL | O2 ஒவ்வொரு=every வார்த்தையையும்=word | V2 நம்பும்=believe | L2 அளவுக்கு/அளவுக்குத்=extent>so-degree@degree-result-with(அளவுக்கு) | S அவர்=she:அவர் | M தன்னம்பிக்கையுடன்=confidently | V பேசினார்=speak .
+      also:
+        - O2 S2 V2 L2 S M V
+        - அவர், முதலீட்டாளர்கள் ஒவ்வொரு வார்த்தையையும் நம்பும் அளவுக்குத் தன்னம்பிக்கையுடன் பேசினார்.
+        - அவர், ஒவ்வொரு வார்த்தையையும் முதலீட்டாளர்கள் நம்பும் அளவுக்குத் தன்னம்பிக்கையுடன் பேசினார்.
+        - முதலீட்டாளர்கள் ஒவ்வொரு வார்த்தையையும் நம்பும் அளவுக்குத் தன்னம்பிக்கையுடன் அவர் பேசினார்.
+        - முதலீட்டாளர்கள் ஒவ்வொரு வார்த்தையையும் நம்பும் அளவுக்குத் தன்னம்பிக்கையுடன் பேசினார்.
       not: நம்பும் > நம்பினார்கள் / நம்பி / நம்பு @verb-form-before(அளவுக்கு,ATTRIBUTIVE)
     degree-and-result.4:
-      say: T2 இரவு_உணவின்=dinner போதே=during+EMPHASIS | S2 நான்=i | V2 தூங்கிவிடும்=fall-asleep | L2 அளவுக்கு=extent>such@degree-result-with(அளவுக்கு) | S அந்த=that நாள்=day | C களைப்பூட்டுவதாக=exhausting | V இருந்தது=be .
-      also: ((T2 S2)-V2-L2 S) C V
+      say: T2 இரவு_உணவின்=dinner போதே=during+EMPHASIS | S2 நான்=i | V2 தூங்கிவிடும்=fall-asleep | L2 அளவுக்கு/அளவுக்குக்=extent>such@degree-result-with(அளவுக்கு) | S அந்த=that நாள்=day | C களைப்பூட்டுவதாக=exhausting | V இருந்தது=be .
+      also:
+        - S2 T2 V2 L2 S C V
+        - அந்த நாள், இரவு உணவின் போதே நான் தூங்கிவிடும் அளவுக்குக் களைப்பூட்டுவதாக இருந்தது.
+        - அந்த நாள், நான் இரவு உணவின் போதே தூங்கிவிடும் அளவுக்குக் களைப்பூட்டுவதாக இருந்தது.
     degree-and-result.5:
       say: S2 நேர்காணல்கள்=job-interview+PLURAL | T2 வாரம்=week முழுவதும்=throughout>all | V2 நீடிக்கும்=last-verb | L2 அளவுக்கு=extent>so-degree@degree-result-with(அளவுக்கு) | S [ நிறைய=many:நிறைய ] விண்ணப்பதாரர்கள்=candidate+PLURAL | V இருந்தார்கள்=exist .
       also:
@@ -253,8 +275,10 @@ cause-and-effect:
       also: S2 O2 V2 M S V
       not: கசக்க > கசக்கு / கசக்கும் / கசக்கிய @in-step-with(கசக்கக்_கசக்க)
     growing-together.4:
-      say: S2 [ நாம்=we:நாம் ] | O2 பிளாஸ்டிக்கை=plastic | M2 எவ்வளவு=how-much குறைவாகப்=less | V2 பயன்படுத்துகிறோமோ=use+RELATIVE@the-more-with(எவ்வளவு,அவ்வளவு) , | M அவ்வளவு=so-degree குறைவாகவே=less+EMPHASIS | O சுற்றுச்சூழலைக்=environment | V கெடுக்கிறோம்=harm-verb+we .
-      also: O2 S2 M2 V2 , M O V / O2 M2 V2 , (S2 M) O V
+      say: S2 [ நாம்=we:நாம் ] | O2 பிளாஸ்டிக்கை/பிளாஸ்டிக்கைப்=plastic | M2 எவ்வளவு=how-much குறைவாகப்=less | V2 பயன்படுத்துகிறோமோ=use+RELATIVE@the-more-with(எவ்வளவு,அவ்வளவு) , | M அவ்வளவு=so-degree குறைவாகவே=less+EMPHASIS | O சுற்றுச்சூழலைக்=environment | V கெடுக்கிறோம்=harm-verb+we .
+      also:
+        - O2 S2 M2 V2 , M O V / O2 M2 V2 , (S2 M) O V
+        - நாம் எவ்வளவு குறைவாகப் பிளாஸ்டிக்கைப் பயன்படுத்துகிறோமோ, அவ்வளவு குறைவாகவே சுற்றுச்சூழலைக் கெடுக்கிறோம்.
       not: பயன்படுத்துகிறோமோ > பயன்படுத்துகிறோமா / பயன்படுத்து / பயன்படுத்தும் @fixed-pair(எவ்வளவு,-ஓ)
     growing-together.5:
       say: S2 வறட்சி=drought | V2 நீடிக்க=last-verb+INFINITIVE நீடிக்க=last-verb+INFINITIVE@in-step-with(நீடிக்க_நீடிக்க) , | S கோதுமையின்=wheat+of விலை=price | V உயர்ந்தது=rise>more+expensive+become .
@@ -302,8 +326,12 @@ in-what-order:
       clauses: 2=O
       also: ((S2 O2)-V2 S) V
     earlier-past.3:
-      say: S2 பிளம்பர்=plumber | V2 வந்தபோது=come+when-link>arrive+when-link , | S [ நாங்கள்=we ] | O கசிவை=leak-noun | T ஏற்கெனவே=already | V சரிசெய்திருந்தோம்=fix+PAST_PERFECT@earlier-past-with(-இருந்தோம்) .
-      also: S2 V2 , (S O T) V
+      say: S2 பிளம்பர்=plumber | V2 வந்தபோது=come+when-link>arrive+when-link , | S [ நாங்கள்=we ] | O கசிவை/கசிவைச்=leak-noun | T ஏற்கெனவே=already | V சரிசெய்திருந்தோம்=fix+PAST_PERFECT@earlier-past-with(-இருந்தோம்) .
+      also:
+        - S2 V2 , O (S T) V / S , S2 V2 , O T V
+        - பிளம்பர் வந்தபோது, நாங்கள் ஏற்கெனவே கசிவைச் சரிசெய்திருந்தோம்.
+        - பிளம்பர் வந்தபோது, ஏற்கெனவே நாங்கள் கசிவைச் சரிசெய்திருந்தோம்.
+        - பிளம்பர் வந்தபோது, நாங்கள் கசிவைச் சரிசெய்திருந்தோம்.
       not: சரிசெய்திருந்தோம் > சரிசெய்வோம் / சரிசெய்கிறோம் @earlier-past-with(-இருந்தோம்) / சரிசெய்திருந்தது @verb-agrees
     earlier-past.4:
       say: O2 உயிரியல்=biology | V2 படிக்கத்=study தொடங்குவதற்கு=start | L2 முன்=before | S [ நீ=you ] | T [ எப்போதாவது=ever ] | O நுண்ணோக்கியைப்=microscope | V பயன்படுத்தியிருந்தாயா=use+PAST_PERFECT+QUESTION@earlier-past-with(-இருந்தாய்) ?
@@ -313,12 +341,14 @@ in-what-order:
       also: S S2 V2 C V
       not: காணாமல்_போயிருந்ததால் > காணாமல்_போயிருந்தால் / காணாமல்_போயிருந்ததை / காணாமல்_போ @reason-with(-அதால்)
     time-limits.1:
-      say: S2 கருத்தரங்கு=seminar | V2 முடிந்தவுடன்=end-verb+as-soon-as@as-soon-as-with(-உடன்) | S [ நான்=i ] | R உனக்கு=you+to | V போன்_செய்கிறேன்=call@present-for-future .
-      also: (S2-V2 S R) V
+      say: S2 கருத்தரங்கு=seminar | V2 முடிந்தவுடன்=end-verb+as-soon-as@as-soon-as-with(-உடன்) | S [ நான்=i ] | R [ உனக்கு=you+to ] | V போன்_செய்கிறேன்=call@present-for-future .
+      also: S S2 V2 R V / S2 V2 R S V / (S R) , S2 V2 V
       not: முடிந்தவுடன் > முடியவுடன் / முடியும்வுடன் / முடிந்துவுடன் @form-of-word(முடி,முடிந்தவுடன்)
     time-limits.2:
-      say: C2 வழுவழுப்பாக=smooth | V2 ஆகும்=become | L2 வரை=until@until-with(வரை) | O கலவையை=mixture | M மெதுவாகக்=gently | V கிளறு=stir+IMPERATIVE .
-      also: O C2 V2 L2 M V
+      say: C2 வழுவழுப்பாக=smooth | V2 ஆகும்=become | L2 வரை=until@until-with(வரை) | O கலவையை/கலவையைக்=mixture | M மெதுவாகக்=gently | V கிளறு=stir+IMPERATIVE .
+      also:
+        - O C2 V2 L2 M V
+        - வழுவழுப்பாக ஆகும் வரை மெதுவாகக் கலவையைக் கிளறு.
       not: ஆகும் > ஆகு / ஆக / ஆகிறது @verb-form-before(வரை,ATTRIBUTIVE)
     time-limits.3:
       say: S2 இசை_நடத்துநர்=conductor | V2 தோன்றியவுடன்=appear+as-soon-as@as-soon-as-with(-உடன்) | S பார்வையாளர்கள்=audience | V கைதட்டத்=clap+INFINITIVE | Vb தொடங்கினார்கள்=begin .
@@ -378,7 +408,7 @@ making-a-case:
       also: O , Ob S V
       not: சமூகத்தையும் > சமூகமும் / சமூகத்துக்கும் / சமூகத்தாலும் @object-case(ACCUSATIVE)
     adding-a-point.5:
-      say: S அவள்=she | C என்=my சக_ஊழியர்=colleague மட்டுமல்ல=only+not@not-only-with(மட்டுமல்ல,-உம்) , | Cb மிக=most நெருங்கிய=close-adj தோழியும்=friend:தோழி+also [ கூட=also:கூட ] .
+      say: S அவள்=she | C என்=my சக_ஊழியர்=colleague மட்டுமல்ல=only+not@not-only-with(மட்டுமல்ல,-உம்) , | Cb [ மிக=most ] நெருங்கிய=close-adj தோழியும்=friend:தோழி+also [ கூட=also:கூட ] .
       also: அவள் சக ஊழியர் மட்டுமல்ல, என் மிக நெருங்கிய தோழியும் கூட.
     one-or-none.1:
       say: S [ நாம்=we:நாம் ] | O மாநாட்டைத்=conference | V தள்ளிவைக்கலாம்=postpone+can:-லாம் | L2 அல்லது=or@either-or-with(அல்லது) | O2 [ அதை=it ] | M2 இணையத்தில்=online | V2 நடத்தலாம்=hold-event+can:-லாம் .
@@ -386,11 +416,16 @@ making-a-case:
       also: S O V L2 M2 O2 V2
     one-or-none.2:
       say: M வாக்குவாதத்துக்கு=argument-quarrel+for:-க்கு | E எனக்கு=i+DATIVE | S நேரமோ=time+or:-ஓ>time+neither@neither-nor-with(-ஓ_…_-ஓ_இல்லை) | Sb தெம்போ=energy:தெம்பு+or:-ஓ>energy+nor | V இல்லை=exist+not>have+not .
-      also: (M E) (S Sb) V
+      also: (M E) S Sb V / (M E) , Sb S V / M S Sb E V
       not: இல்லை > இருக்கிறது / இருக்கின்றன / அல்ல @neither-nor-with(-ஓ_…_-ஓ_இல்லை)
     one-or-none.3:
-      say: S [ நீங்கள்=you:நீங்கள் ] | O [ உங்கள்=your:உங்கள் ] விண்ணப்பத்தை=application | M இணையத்திலோ=online+or:-ஓ@either-or-with(-ஓ_…_-ஓ) | Mb நேரிலோ=in-person+or:-ஓ | V சமர்ப்பிக்கலாம்=submit+can:-லாம் .
-      also: (S O (M Mb)) V
+      say: S [ நீங்கள்=you:நீங்கள் ] | O [ உங்கள்=your:உங்கள் ] விண்ணப்பத்தை/விண்ணப்பத்தைச்=application | M இணையத்திலோ=online+or:-ஓ@either-or-with(-ஓ_…_-ஓ) | Mb நேரிலோ=in-person+or:-ஓ | V சமர்ப்பிக்கலாம்=submit+can:-லாம் .
+      also:
+        - (S O) (M Mb) V / O (M Mb) S V
+        - நீங்கள் இணையத்திலோ நேரிலோ உங்கள் விண்ணப்பத்தைச் சமர்ப்பிக்கலாம்.
+        - நீங்கள் நேரிலோ இணையத்திலோ உங்கள் விண்ணப்பத்தைச் சமர்ப்பிக்கலாம்.
+        - இணையத்திலோ நேரிலோ நீங்கள் உங்கள் விண்ணப்பத்தைச் சமர்ப்பிக்கலாம்.
+        - நேரிலோ இணையத்திலோ நீங்கள் உங்கள் விண்ணப்பத்தைச் சமர்ப்பிக்கலாம்.
       not: நேரிலோ > நேரிலும் / நேரிலா / நேரிலே @either-or-with(-ஓ_…_-ஓ)
     one-or-none.4:
       say: S விற்பனையாளரோ=seller+or:-ஓ>seller+neither@neither-nor-with(-ஓ_…_-ஓ_இல்லை) | Sb தயாரிப்பாளரோ=manufacturer+or:-ஓ>manufacturer+nor | R என்=my புகாருக்குப்=complaint+to | V பதிலளிக்கவில்லை=answer+not .
@@ -437,24 +472,24 @@ adding-detail:
       also: S E V ; S2 O2 V2
       not: அவருடைய > யாருடைய @word-for-this-sense(அவருடைய,யாருடைய) / அவரை / அவரில் @owner-case(GENITIVE)
     owner-or-place.2:
-      say: S2 நாங்கள்=we | O2 [ எங்கள்=our ] முதல்=first கோடைக்காலத்தை=summer | M2 ஒன்றாகக்=together:ஒன்றாக | V2 கழித்த=spend-time+ATTRIBUTIVE@where-clause-with(கழித்த) | S குடில்=cottage | C இதுதான்=this:இது+EMPHASIS .
+      say: S2 [ நாங்கள்=we ] | O2 [ எங்கள்=our ] முதல்=first கோடைக்காலத்தை=summer | M2 ஒன்றாகக்=together:ஒன்றாக | V2 கழித்த=spend-time+ATTRIBUTIVE@where-clause-with(கழித்த) | S குடில்=cottage | C இதுதான்=this:இது+EMPHASIS .
       clauses: 2=in-S
       also: ((S2 O2)-M2-V2-S C)
       not: கழித்த > கழித்தோம் / கழித்து / கழிக்க @relative-by-verb-form(கழித்த)
     owner-or-place.3:
-      say: S2 விமானம்=flight | V2 ரத்துசெய்யப்பட்ட=cancel+PASSIVE+ATTRIBUTIVE@relative-by-verb-form(-அ) | E பயணிகளுக்கு=passenger+PLURAL+DATIVE | S இழப்பீடு=compensation | V கிடைக்கும்=receive:கிடை .
+      say: S2 விமானம்=flight | V2 ரத்துசெய்யப்பட்ட=cancel+PASSIVE+ATTRIBUTIVE@relative-by-verb-form(-அ) | E பயணிகளுக்கு/பயணிகளுக்குக்=passenger+PLURAL+DATIVE | S இழப்பீடு=compensation | V கிடைக்கும்=receive:கிடை .
       clauses: 2=in-E
-      also: S , S2 V2 E V
+      also: இழப்பீடு, விமானம் ரத்துசெய்யப்பட்ட பயணிகளுக்குக் கிடைக்கும்.
       not: ரத்துசெய்யப்பட்ட > ரத்துசெய்யப்பட்டது / ரத்துசெய் / ரத்துசெய்யப்பட்டதை @relative-by-verb-form(ரத்துசெய்யப்பட்ட)
     owner-or-place.4:
       say: O2 ஸ்கூட்டர்=scooter | V2 வாடகைக்கு_எடுக்கக்கூடிய=rent-verb+can:-கூடிய+ATTRIBUTIVE@where-clause-with(-கூடிய) | S இடம்=place [ ஏதாவது=any:ஏதாவது ] | E [ உங்களுக்குத்=you:நீங்கள்+DATIVE ] | V தெரியுமா=know+QUESTION ?
       clauses: 2=in-S
       also: ஸ்கூட்டர் வாடகைக்கு எடுக்கக்கூடிய ஏதாவது இடம் உங்களுக்குத் தெரியுமா?
     owner-or-place.5:
-      say: S லியோ=leo | O ஓர்=INDEFINITE எழுத்தாளரைப்=author | V பேட்டியெடுத்தான்=interview-verb ; | S2 அவருடைய=his:அவருடைய>whose-link@whose-with(அவருடைய) முதல்=first நாவல்=novel | V2 அமோகமாக_விற்றது=much:அமோகமாக+sell>bestseller+become .
+      say: S லியோ=leo | O [ ஓர்=INDEFINITE ] எழுத்தாளரைப்=author | V பேட்டியெடுத்தான்=interview-verb ; | S2 அவருடைய=his:அவருடைய>whose-link@whose-with(அவருடைய) முதல்=first நாவல்=novel | V2 அமோகமாக_விற்றது=much:அமோகமாக+sell>bestseller+become .
       clauses: 2=main
     extra-information.1:
-      say: C2@relative-before-noun ஓய்வுபெற்ற=retired பொறியாளரான=engineer+be+ATTRIBUTIVE@extra-information | S என்=my பக்கத்து_வீட்டுக்காரர்=neighbor | O [ என்=my ] தொலைநோக்கியைப்=telescope | V பழுதுபார்த்தார்=repair .
+      say: C2@relative-before-noun ஓய்வுபெற்ற=retired பொறியாளரான=engineer+be+ATTRIBUTIVE@extra-information | S [ என்=my ] பக்கத்து_வீட்டுக்காரர்=neighbor | O [ என்=my ] தொலைநோக்கியைப்=telescope | V பழுதுபார்த்தார்=repair .
       clauses: 2=in-S
       not: பொறியாளரான > பொறியாளரை / பொறியாளருக்கு / பொறியாளரில் @modifier-linker(-ஆன)
     extra-information.2:
@@ -472,9 +507,12 @@ adding-detail:
       also: P2 S2 V2 S M V
       not: வாங்கிய > வாங்கு / வாங்கி / வாங்க @relative-by-verb-form(வாங்கிய)
     extra-information.5:
-      say: S2 [ தான்=self>he ] | T2 ஒருகாலத்தில்=once-formerly | O2 இதழியல்=journalism | V2 படித்த=study+ATTRIBUTIVE@extra-information | P கெய்ரோவுக்கு=cairo+to | S லியோ=leo | T அடிக்கடி=often | V திரும்பிச்=return செல்கிறான்=go:செல் .
+      say: S2 [ தான்=self>he ] | T2 ஒருகாலத்தில்=once-formerly | O2 இதழியல்=journalism | V2 படித்த=study+ATTRIBUTIVE@extra-information | P கெய்ரோவுக்கு/கெய்ரோவுக்குத்=cairo+to | S லியோ=leo | T அடிக்கடி=often | V திரும்பிச்=return செல்கிறான்=go:செல் .
       clauses: 2=in-P
-      also: ((S2 T2)-O2-V2-P S) T V / S T , (S2 T2) O2 V2 P V / (S2 T2) O2 V2 P T S V
+      also:
+        - ((S2 T2)-O2-V2-P S) T V / (S2 T2) O2 V2 P T S V
+        - லியோ அடிக்கடி, தான் ஒருகாலத்தில் இதழியல் படித்த கெய்ரோவுக்குத் திரும்பிச் செல்கிறான்.
+        - லியோ அடிக்கடி, ஒருகாலத்தில் தான் இதழியல் படித்த கெய்ரோவுக்குத் திரும்பிச் செல்கிறான்.
     story.1:
       say: O2 பழைய=old புத்தகங்களை=book+PLURAL | V2 நேசிக்கும்=adore | S மியா=mia , | P சந்தையில்=market+at | Pb ஒரு=one புத்தகத்துக்குள்=book+into | O ஒரு=INDEFINITE புகைப்படத்தைக்=photo | V கண்டுபிடிக்கிறாள்=find .
       clauses: 2=in-S
@@ -527,8 +565,11 @@ decisions:
       also: E O2 V2 O V
       not: படிக்காமல் > படிக்க இல்லாமல் / படிக்கவில்லை / படிக்காதே @without-doing-with(-ஆமல்)
     action-left-out.5:
-      say: S [ அவர்கள்=they ] | O2 [ தங்கள்=their:தங்கள் ] பியானோவை=piano | V2 விற்பதற்குப்=sell+VERBAL_NOUN+DATIVE | L2 பதிலாக=instead-of@instead-with(பதிலாக) , | O [ அதை=it ] | R [ ஒரு=INDEFINITE ] பள்ளிக்கு=school+to | V நன்கொடையாகக்_கொடுத்தார்கள்=donate .
-      also: (S O2) V2 L2 , (O R) V / O2 V2 L2 , (S O R) V
+      say: S [ அவர்கள்=they ] | O2 [ தங்கள்=their:தங்கள் ] பியானோவை=piano | V2 விற்பதற்குப்=sell+VERBAL_NOUN+DATIVE | L2 பதிலாக=instead-of@instead-with(பதிலாக) , | O [ அதை/அதைப்=it ] | R ஒரு=INDEFINITE பள்ளிக்கு=school+to | V நன்கொடையாகக்_கொடுத்தார்கள்=donate .
+      also:
+        - (S O2) V2 L2 , (O R) V / O2 V2 L2 , (S O R) V
+        - அவர்கள் தங்கள் பியானோவை விற்பதற்குப் பதிலாக, அதைப் பள்ளிக்கு நன்கொடையாகக் கொடுத்தார்கள்.
+        - தங்கள் பியானோவை விற்பதற்குப் பதிலாக, அவர்கள் அதைப் பள்ளிக்கு நன்கொடையாகக் கொடுத்தார்கள்.
       not: விற்பதற்குப் > விற்க / விற்ற / விற்பதைப் @postposition-takes-case(பதிலாக,DATIVE)
     preferring-an-action.1:
       say: M2 நெரிசலான=crowded பேருந்தில்=bus+in | V2 போவதை=take-transport+VERBAL_NOUN | L2 விட=than@preference-with(விட) | S [ நான்=i ] | O நடப்பதையே=walk+VERBAL_NOUN+EMPHASIS | V விரும்புகிறேன்=prefer .
@@ -540,7 +581,7 @@ decisions:
       also: S O2 V2 , L2 O V
     preferring-an-action.3:
       say: S பல=many ஊழியர்கள்=employee+PLURAL | T2 தினமும்=every+day:தினம் | V2 வேலைக்குப்_போய்வருவதை=commute+VERBAL_NOUN | L2 விட=than@preference-with(விட) | O வீட்டிலிருந்து=home+from வேலை_செய்வதையே=work+VERBAL_NOUN+EMPHASIS | V விரும்புகிறார்கள்=prefer .
-      also: T2 V2 L2 (S O) V
+      also: T2 V2 L2 , (S O) V
     preferring-an-action.4:
       say: O2 [ எங்கள்=our ] வாடிக்கையாளர்களை=client+PLURAL | V2 ஏமாற்றுவதை=deceive+VERBAL_NOUN | L2 விட=than@preference-with(விட) , | S [ நாங்கள்=we ] | O பணத்தை=money இழப்பதையே=lose+VERBAL_NOUN+EMPHASIS | V விரும்புவோம்=prefer .
       also: S O2 V2 L2 , O V / O2 V2 L2 , O S V
@@ -589,9 +630,11 @@ in-a-meeting:
       clauses: 2=S
       also: (T2 S2 M2) V2 L2 V
     said-or-believed.3:
-      say: S2 பழுதான=faulty கேபிள்=cable | O2 தீ_விபத்தை=fire-blaze | V2 ஏற்படுத்தியது=cause | L2 என்று=that-clause | V நம்பப்படுகிறது=believe+PASSIVE@hearsay-with(நம்பப்படுகிறது) .
+      say: S2 பழுதான=faulty கேபிள்=cable | O2 தீ_விபத்தை/தீ_விபத்தைப்=fire-blaze | V2 ஏற்படுத்தியது=cause | L2 என்று=that-clause | V நம்பப்படுகிறது=believe+PASSIVE@hearsay-with(நம்பப்படுகிறது) .
       clauses: 2=S
-      also: O2 (S2 V2) L2 V
+      also:
+        - O2 V2 S2 L2 V
+        - தீ விபத்தைப் பழுதான கேபிள் ஏற்படுத்தியது என்று நம்பப்படுகிறது.
       not: நம்பப்படுகிறது > நம்புகிறது @passive-with(-படு) / நம்பிப்படுகிறது / நம்புப்படுகிறது @verb-form-before(-படு,INFINITIVE)
     said-or-believed.4:
       say: S2 இரண்டு=two பெருநிறுவனங்களும்=corporation+PLURAL | O2 இணைப்புக்குத்=merger+for:-க்கு | V2 திட்டமிடுவதாகத்=plan-verb+that-clause:-அதாக | V தெரிவிக்கப்படுகிறது=report-verb+PASSIVE@hearsay-with(தெரிவிக்கப்படுகிறது) .
@@ -601,7 +644,7 @@ in-a-meeting:
       clauses: 2=S
       not: என்று > என்ற / என்றால் / அது @that-clause-with(என்று)
     recommending-and-insisting.1:
-      say: S2 [ நீங்கள்=you:நீங்கள் ] | O2 உங்கள்=your:உங்கள் தரவுகளைக்=data | V2 காப்புப்பிரதி=backup எடுக்க=take>make வேண்டும்=should@ask-someone-with(வேண்டும்_என்று) | L2 என்று=that-clause | S [ நான்=i ] | V பரிந்துரைக்கிறேன்=recommend .
+      say: S2 [ நீங்கள்=you:நீங்கள் ] | O2 [ உங்கள்=your:உங்கள் ] தரவுகளைக்=data | V2 காப்புப்பிரதி=backup எடுக்க=take>make வேண்டும்=should@ask-someone-with(வேண்டும்_என்று) | L2 என்று=that-clause | S [ நான்=i ] | V பரிந்துரைக்கிறேன்=recommend .
       clauses: 2=O
       also: S , S2 O2 V2 L2 V
     recommending-and-insisting.2:
@@ -610,9 +653,13 @@ in-a-meeting:
       also: ((S2 M2)-V2-L2 S) V
       not: வர > வா / வந்து / வரும் @verb-form-before(வேண்டும்,INFINITIVE)
     recommending-and-insisting.3:
-      say: S2 [ நாம்=we:நாம் ] | O2 விளம்பரப்=advertising பிரச்சாரத்தை=campaign | T2 வசந்தகாலம்=spring வரை=until | V2 தள்ளிவைக்கலாம்=postpone@suggestion-with(-லாம்) | L2 என்று=that-clause | S [ நான்=i ] | V பரிந்துரைக்கிறேன்=suggest .
+      say: S2 [ நாம்=we:நாம் ] | O2 விளம்பரப்=advertising பிரச்சாரத்தை/பிரச்சாரத்தைத்=campaign | T2 வசந்தகாலம்=spring வரை=until | V2 தள்ளிவைக்கலாம்=postpone@suggestion-with(-லாம்) | L2 என்று=that-clause | S [ நான்=i ] | V பரிந்துரைக்கிறேன்=suggest .
       clauses: 2=O
-      also: ((S2 O2 T2)-V2-L2 S) V
+      also:
+        - ((S2 O2)-T2-V2-L2 S) V / O2 T2 S2 V2 L2 S V
+        - நாம் வசந்தகாலம் வரை விளம்பரப் பிரச்சாரத்தைத் தள்ளிவைக்கலாம் என்று நான் பரிந்துரைக்கிறேன்.
+        - வசந்தகாலம் வரை நாம் விளம்பரப் பிரச்சாரத்தைத் தள்ளிவைக்கலாம் என்று நான் பரிந்துரைக்கிறேன்.
+        - நான், நாம் வசந்தகாலம் வரை விளம்பரப் பிரச்சாரத்தைத் தள்ளிவைக்கலாம் என்று பரிந்துரைக்கிறேன்.
     recommending-and-insisting.4:
       say: S2 நிறுவனம்=company | O2 [ தங்கள்=their:தங்கள் ] ஊதியத்தை=wage | V2 உயர்த்த=raise வேண்டும்=must@ask-someone-with(வேண்டும்_என்று) | L2 என்று=that-clause | S தொழிலாளர்கள்=worker+PLURAL | V கோரினார்கள்=demand .
       clauses: 2=O
@@ -678,15 +725,19 @@ two-sides:
       also: (S T Tb) V , L2 S2 T2 V2
       not: கழுகுகளோ > கழுகுகளா @whereas-with(-ஓ) / கழுகுகளுக்கு / கழுகுகளின் @subject-case(NOMINATIVE)
     despite-obstacles.1:
-      say: S2 பலத்த=heavy-intense மழை=rain | V2 பெய்தபோதிலும்=rain-verb+despite@despite-with(-போதிலும்) , | S [ அவள்=she ] | O தன்=her:தன் முதல்=first மாரத்தானை=marathon | V [ ஓடி=run ] முடித்தாள்=finish .
+      say: S2 பலத்த=heavy-intense மழை=rain | V2 பெய்தபோதிலும்=rain-verb+despite@despite-with(-போதிலும்) , | S [ அவள்=she ] | O [ தன்=her:தன் ] முதல்=first மாரத்தானை=marathon | V [ ஓடி=run ] முடித்தாள்=finish .
       also: S , S2 V2 , O V / S2 V2 , O S V
       not: பெய்தபோதிலும் > பெய்துபோதிலும் / பெய்யபோதிலும் @verb-form-before(-போதிலும்,ATTRIBUTIVE) / பெய்தால் @despite-with(-போதிலும்)
     despite-obstacles.2:
       say: S2 யாரும்=anyone>nobody | O2 என்=my நாவலை=novel | V2 வெளியிடாவிட்டாலும்=publish+not+even-if@even-if-with(-ஆலும்) , | S [ நான்=i ] | M தொடர்ந்து=continue | V எழுதுவேன்=write .
       also: (S2 O2) V2 , (S M) V / S , (S2 O2) V2 , M V
     despite-obstacles.3:
-      say: S2 ஓய்வூதியம்=pension | C2 குறைவாக=modest-small | V2 இருந்தபோதிலும்=be+despite@despite-with(-போதிலும்) , | S [ அவர்=he:அவர் ] | R பக்கத்து_வீட்டுக்காரர்களுக்கு=neighbor+PLURAL+to | T எப்போதும்=always | M தாராளமாக=generously | V உதவுகிறார்=help .
-      also: S2 C2 V2 , (S R T M) V / S S2 C2 V2 , (R T M) V
+      say: S2 ஓய்வூதியம்=pension | C2 குறைவாக=modest-small | V2 இருந்தபோதிலும்=be+despite@despite-with(-போதிலும்) , | S [ அவர்=he:அவர் ] | R பக்கத்து_வீட்டுக்காரர்களுக்கு/பக்கத்து_வீட்டுக்காரர்களுக்குத்=neighbor+PLURAL+to | T எப்போதும்=always | M தாராளமாக=generously | V உதவுகிறார்=help .
+      also:
+        - S2 C2 V2 , R (S T) M V / S S2 C2 V2 , R T M V / (S S2-C2-V2) , T M , R V
+        - ஓய்வூதியம் குறைவாக இருந்தபோதிலும், அவர் எப்போதும் பக்கத்து வீட்டுக்காரர்களுக்குத் தாராளமாக உதவுகிறார்.
+        - ஓய்வூதியம் குறைவாக இருந்தபோதிலும், எப்போதும் அவர் பக்கத்து வீட்டுக்காரர்களுக்குத் தாராளமாக உதவுகிறார்.
+        - அவர் ஓய்வூதியம் குறைவாக இருந்தபோதிலும், எப்போதும் பக்கத்து வீட்டுக்காரர்களுக்குத் தாராளமாக உதவுகிறார்.
       not: இருந்தபோதிலும் > இருந்துபோதிலும் / இருக்கபோதிலும் @verb-form-before(-போதிலும்,ATTRIBUTIVE) / இருப்பதை @despite-with(-போதிலும்)
     despite-obstacles.4:
       say: S2 விதிகள்=rule+PLURAL | C2 அபத்தமாகத்=absurd | V2 தோன்றினாலும்=seem+even-if@even-if-with(-ஆலும்) , | S [ நீங்கள்=you-plural ] | R [ அவற்றுக்குக்=they:அவை+to ] | V கட்டுப்பட=obey வேண்டும்=must .

@@ -30,8 +30,12 @@ emphasis:
       also: (S3 O3) V3 (R2-V2 C) / C S3 O3 V3 R2 V2
       not: நீங்கள்தான் > உங்களைத்தான் / உங்களுக்குத்தான் / உங்கள்தான் @form-needed(NOMINATIVE)
     singling-out.4:
-      say: P டோக்கியோவில்தான்=tokyo+in+EMPHASIS@single-out-with(-தான்) | S [ நாம்=we:நாம் ] | T முதன்முதலாக=first-time | M [ ஒரு=INDEFINITE ] பெரிய=large திட்டத்தில்=project+in | V இணைந்து_பணியாற்றினோம்=collaborate .
-      also: (P S T M) V
+      say: P டோக்கியோவில்தான்=tokyo+in+EMPHASIS@single-out-with(-தான்) | S [ நாம்=we:நாம் ] | T முதன்முதலாக/முதன்முதலாகப்=first-time | M ஒரு=INDEFINITE பெரிய=large திட்டத்தில்=project+in | V இணைந்து_பணியாற்றினோம்=collaborate .
+      also:
+        - (P S T M) V
+        - டோக்கியோவில்தான் நாம் முதன்முதலாகப் பெரிய திட்டத்தில் இணைந்து பணியாற்றினோம்.
+        - நாம் டோக்கியோவில்தான் முதன்முதலாகப் பெரிய திட்டத்தில் இணைந்து பணியாற்றினோம்.
+        - நாம் முதன்முதலாக டோக்கியோவில்தான் பெரிய திட்டத்தில் இணைந்து பணியாற்றினோம்.
       not: டோக்கியோவில்தான் > டோக்கியோதானில் @word-before-word(-இல்,-தான்) / டோக்கியோவைத்தான் / டோக்கியோவுக்குத்தான் @location-case(LOCATIVE)
     singling-out.5:
       say: O2 சக_ஊழியர்களைப்=colleague+PLURAL | V2 புண்படுத்துவது=offend+VERBAL_NOUN | C அவருடைய=his:அவருடைய விமர்சனம்=criticism அல்ல=not:அல்ல , | Cb [ அவருடைய=his:அவருடைய ] கிண்டல்தான்=sarcasm+EMPHASIS@single-out-with(-தான்) .
@@ -104,14 +108,21 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: S சாரா=sara | C2 எவ்வளவு=how-much>how களைப்பாக=tired | V2 இருந்தாலும்=be+even-if>be+no-matter@no-matter-with(எவ்வளவு_…_-ஆலும்) , | R [ தன்=her:தன் ] நோயாளிகளிடம்=patient+PLURAL | T எப்போதும்=always | M இங்கிதமாக=tactful | V நடந்துகொள்வாள்=act:நடந்துகொள்>be .
-      also: S C2 V2 , (R T M) V / C2 V2 , (S R T) M V
+      also: S C2 V2 , T R M V / C2 V2 , (S R T) M V / S C2 V2 , T M , R V
     no-matter-how.2:
-      say: S2 நீ=you | O2 [ என்னை=i ] | M2 எவ்வளவு=how-much>how+much | V2 புகழ்ந்தாலும்=flatter+even-if>flatter+no-matter@no-matter-with(எவ்வளவு_…_-ஆலும்) , | S [ நான்=i ] | R [ உனக்கு=you+to ] | O என்=my காரை=car | V இரவல்_கொடுக்க=lend மாட்டேன்=not:மாட்டேன் .
-      also: (S2 O2 M2) V2 , (S R O) V
+      say: S2 நீ=you | O2 [ என்னை/என்னைப்=i ] | M2 எவ்வளவு=how-much>how+much | V2 புகழ்ந்தாலும்=flatter+even-if>flatter+no-matter@no-matter-with(எவ்வளவு_…_-ஆலும்) , | S [ நான்=i ] | R [ உனக்கு=you+to ] | O [ என்=my ] காரை=car | V இரவல்_கொடுக்க=lend மாட்டேன்=not:மாட்டேன் .
+      also:
+        - (S2 O2) M2 V2 , (S R O) V / (O2 M2) S2 V2 , (S R O) V
+        - நீ எவ்வளவு என்னைப் புகழ்ந்தாலும், நான் உனக்கு என் காரை இரவல் கொடுக்க மாட்டேன்.
+        - நீ எவ்வளவு என்னைப் புகழ்ந்தாலும், நான் என் காரை உனக்கு இரவல் கொடுக்க மாட்டேன்.
+        - எவ்வளவு நீ என்னைப் புகழ்ந்தாலும், நான் உனக்கு என் காரை இரவல் கொடுக்க மாட்டேன்.
       not: புகழ்ந்தாலும் > புகழ்ந்தால் / புகழ்ந்து / புகழ்ந்ததால் @no-matter-with(எவ்வளவு_…_-ஆலும்)
     no-matter-how.3:
-      say: S2 [ நாங்கள்=we ] | O2 பால்கனியை=balcony | T2 எத்தனை=how-many>how முறை=time-occasion>often | V2 சுத்தம்_செய்தாலும்=clean-verb+even-if>clean-verb+no-matter@no-matter-with(எத்தனை_…_-ஆலும்) , | S புறாக்கள்=pigeon+PLURAL | V திரும்பத்_திரும்ப=again:திரும்பத்_திரும்ப>always+return வருகின்றன=come .
-      also: (S2 O2 T2) V2 , S V
+      say: S2 [ நாங்கள்=we ] | O2 பால்கனியை/பால்கனியைச்=balcony | T2 எத்தனை=how-many>how முறை=time-occasion>often | V2 சுத்தம்_செய்தாலும்=clean-verb+even-if>clean-verb+no-matter@no-matter-with(எத்தனை_…_-ஆலும்) , | S புறாக்கள்=pigeon+PLURAL | V திரும்பத்_திரும்ப=again:திரும்பத்_திரும்ப>always+return வருகின்றன=come .
+      also:
+        - O2 (S2 T2) V2 , S V
+        - நாங்கள் எத்தனை முறை பால்கனியைச் சுத்தம் செய்தாலும், புறாக்கள் திரும்பத் திரும்ப வருகின்றன.
+        - எத்தனை முறை நாங்கள் பால்கனியைச் சுத்தம் செய்தாலும், புறாக்கள் திரும்பத் திரும்ப வருகின்றன.
       not: சுத்தம்_செய்தாலும் > சுத்தம்_செய்தால் / சுத்தம்_செய்ய / சுத்தம்_செய்ததால் @no-matter-with(எத்தனை_…_-ஆலும்)
     no-matter-how.4:
       say: C2 எவ்வளவு=how-much>how நம்பத்தக்கதாகத்=plausible | V2 தோன்றினாலும்=sound-verb+even-if>sound-verb+no-matter@no-matter-with(எவ்வளவு_…_-ஆலும்) , | O ஒவ்வொரு=every வதந்தியையும்=rumor | S [ ஒரு=INDEFINITE ] பத்திரிகையாளர்=journalist | V சரிபார்க்க=check வேண்டும்=must .
@@ -204,8 +215,8 @@ hindsight:
       also: S V , L2 S2 T2 V2
       not: நின்றிருக்க > நின்று / நின்ற / நின்றது @past-deduction-with(-இருக்க_வேண்டும்)
     deducing-the-past.5:
-      say: M கடினமான=difficult நிலப்பரப்பின்=terrain காரணமாக=because-of | S மலையேறுபவர்கள்=mountaineer+PLURAL | V திரும்பிச்_சென்றிருக்கலாம்=turn-back+PERFECT+may@past-deduction-with(-இருக்கலாம்) .
-      also: S M V
+      say: M கடினமான=difficult நிலப்பரப்பின்=terrain காரணமாக/காரணமாகத்=because-of | S மலையேறுபவர்கள்=mountaineer+PLURAL | V திரும்பிச்_சென்றிருக்கலாம்=turn-back+PERFECT+may@past-deduction-with(-இருக்கலாம்) .
+      also: மலையேறுபவர்கள் கடினமான நிலப்பரப்பின் காரணமாகத் திரும்பிச் சென்றிருக்கலாம்.
       not: திரும்பிச்_சென்றிருக்கலாம் > திரும்பிச்_சென்றலாம் / திரும்பிச்_செல்லிருக்கலாம் / திரும்பிச்_சென்றிருலாம் @form-of-word(செல்,சென்றிருக்கலாம்)
     story.1:
       say: S மியா=mia | P தன்=her:தன் ஸ்டுடியோ=studio வாசலில்=door:வாசல்+at | O ஒரு=INDEFINITE வயலட்=violet பூங்கொத்தைக்=bouquet | V கண்டாள்=see:காண்>find , | L2 ஆனால்=but | S2 குறிப்பு=note எதுவும்=anything | V2 இல்லை=exist+not .
@@ -252,15 +263,18 @@ saying-it-briefly:
       also: O2 V2 , (S T P) V / S O2 V2 , (T P) V
       not: கூர்ந்து_ஆராய்ந்துவிட்டு > கூர்ந்து_ஆராய் / கூர்ந்து_ஆராய்ந்தால் / கூர்ந்து_ஆராய்ந்ததை @linking-verb-form(-விட்டு)
     act-after-act.2:
-      say: P2 கனடாவில்=canada+in | V2 வளர்ந்த=grow-up+ATTRIBUTIVE@relative-by-verb-form(வளர்ந்த) | E எனக்கு=i+DATIVE , | S நீண்ட=long , கடுமையான=heavy-intense:கடுமையான>cold குளிர்காலங்கள்=winter+PLURAL | C பழக்கமானவை=accustomed .
+      say: P2 கனடாவில்=canada+in | V2 வளர்ந்த=grow-up+ATTRIBUTIVE@relative-by-verb-form(வளர்ந்த) | E எனக்கு/எனக்குப்=i+DATIVE , | S நீண்ட=long , கடுமையான=heavy-intense:கடுமையான>cold குளிர்காலங்கள்=winter+PLURAL | C பழக்கமானவை=accustomed .
       clauses: 2=in-E
       also:
-        - S P2 V2 E C
+        - நீண்ட, கடுமையான குளிர்காலங்கள் கனடாவில் வளர்ந்த எனக்குப் பழக்கமானவை.
         - கனடாவில் வளர்ந்த எனக்கு, கடுமையான, நீண்ட குளிர்காலங்கள் பழக்கமானவை.
       not: வளர்ந்த > வளர் / வளர / வளர்ந்தால் @relative-by-verb-form(வளர்ந்த)
     act-after-act.3:
-      say: O2 சமையலறையைப்=kitchen | V2 புதுப்பித்த=renovate | L2 பின்=after:பின்@after-with(பின்) , | M புதிய=new மரச்சாமான்களுக்கு=furniture+for:-க்கு | E எங்களிடம்=we+LOCATIVE | S பணம்=money | V மிஞ்சவில்லை=remain:மிஞ்சு+not .
-      also: O2 V2 L2 , E M S V
+      say: O2 சமையலறையைப்=kitchen | V2 புதுப்பித்த=renovate | L2 பின்=after:பின்@after-with(பின்) , | M புதிய=new மரச்சாமான்களுக்கு/மரச்சாமான்களுக்குப்=furniture+for:-க்கு | E எங்களிடம்=we+LOCATIVE | S பணம்=money | V மிஞ்சவில்லை=remain:மிஞ்சு+not .
+      also:
+        - சமையலறையைப் புதுப்பித்த பின், எங்களிடம் புதிய மரச்சாமான்களுக்குப் பணம் மிஞ்சவில்லை.
+        - சமையலறையைப் புதுப்பித்த பின், புதிய மரச்சாமான்களுக்குப் பணம் எங்களிடம் மிஞ்சவில்லை.
+        - சமையலறையைப் புதுப்பித்த பின், புதிய மரச்சாமான்களுக்குப் பணம் மிஞ்சவில்லை.
     act-after-act.4:
       say: O2 போதுமான=enough மாதிரிகளைச்=specimen+PLURAL | V2 சேகரித்துவிட்டு=collect+CONVERB@linking-verb-form(-விட்டு) , | S ஆராய்ச்சியாளர்கள்=researcher+PLURAL | P ஆய்வகத்துக்குத்=laboratory+to | V திரும்பினார்கள்=return .
       also: S O2 V2 , P V
@@ -268,20 +282,22 @@ saying-it-briefly:
     act-after-act.5:
       say: T2 ஒருமுறை=once | V2 ஏமாற்றப்பட்ட=cheat-swindle+PASSIVE+ATTRIBUTIVE@relative-by-verb-form(-அ) | S டாம்=tom , | T இப்போது=now | M வழக்கத்துக்கு_மாறாக=unusually மலிவான=cheap சலுகைகளைப்=offer-noun+PLURAL பற்றி=about | C எச்சரிக்கையாக=wary | V இருக்கிறான்=be .
       clauses: 2=in-S
-      also: T2 V2 S , M T C V
+      also:
+        - T2 V2 S , M T C V
+        - T , T2 V2 S M C V
     accompanying-circumstance.1:
       say: S லியோ=leo | P2 ஒரு=one கையில்=hand+in | O2 டிக்கெட்டை=ticket | V2 இறுகப்_பிடித்தபடி=clutch+CONVERB@accompanying-with(-படி) | P நடைமேடையில்=platform+on | V ஓடினான்=run .
       also: (S (P2 O2)-V2 P) V
       not: இறுகப்_பிடித்தபடி > இறுகப்_பிடித்துபடி / இறுகப்_பிடிக்கபடி / இறுகப்_பிடிபடி @verb-form-before(-படி,ATTRIBUTIVE)
     accompanying-circumstance.2:
       say: M2 குளிரில்=cold-noun+in | S2 விரல்கள்=finger+PLURAL | V2 மரத்துப்போக=numb+INFINITIVE@accompanying-with(-அ) , | S [ நாங்கள்=we ] | M கடைசிப்=last பேருந்துக்காகக்=bus+for | V காத்திருந்தோம்=wait .
-      also: ((M2 S2)-V2 S) M V
+      also: (M2 S2) V2 , S M V / S , (M2 S2) V2 , M V
     accompanying-circumstance.3:
       say: S வயதான=elderly நண்பர்கள்=friend+PLURAL இருவரும்=two:இருவர் | O2 [ தங்கள்=their:தங்கள் ] இளமையை=youth | V2 நினைவுகூர்ந்தபடி=reminisce+CONVERB@accompanying-with(-படி) | P தோட்டத்தில்=garden+in | V உட்கார்ந்திருந்தார்கள்=sit .
       also: (S O2-V2 P) V
       not: நினைவுகூர்ந்தபடி > நினைவுகூர்ந்துபடி / நினைவுகூரபடி / நினைவுகூர்படி @verb-form-before(-படி,ATTRIBUTIVE)
     accompanying-circumstance.4:
-      say: P2 [ என்=my ] ஜன்னலுக்கு=window வெளியே=outside-of | S2 கார்கள்=car+PLURAL | V2 ஹாரன்_அடிக்கும்போது=honk+while@accompanying-with(-போது) | E என்னால்=i+by | M வேலையில்=work-noun+in | V கவனம்_செலுத்த=concentrate முடியவில்லை=can+not .
+      say: P2 [ என்=my ] ஜன்னலுக்கு=window வெளியே=outside-of | S2 கார்கள்=car+PLURAL | V2 ஹாரன்_அடிக்கும்போது=honk+while@accompanying-with(-போது) | E [ என்னால்=i+by ] | M வேலையில்=work-noun+in | V கவனம்_செலுத்த=concentrate முடியவில்லை=can+not .
       also: (P2 S2) V2 (E M) V / E (P2 S2) V2 M V
     accompanying-circumstance.5:
       say: S பயணிகள்=passenger+PLURAL | M2 நீண்ட=long தாமதத்தைப்=delay பற்றி=about | V2 முணுமுணுத்துக்கொண்டே=grumble+CONVERB@accompanying-with(-கொண்டே) | P புழுக்கமான=stuffy ரயிலிலிருந்து=train+from | V இறங்கினார்கள்=descend>leave .
@@ -334,11 +350,13 @@ reports:
       not: பரிசோதிப்பது > பரிசோதி / பரிசோதிக்கும் / பரிசோதிப்பதை @action-as-noun-with(பரிசோதிப்பது)
     naming-an-action.4:
       say: S பல்கலைக்கழகத்துடனான=university+with எங்கள்=our கூட்டுப்பணி=collaboration | R [ ஒரு=INDEFINITE ] புதிய=new இனத்தின்=species+of கண்டுபிடிப்புக்கு=discovery+to@action-as-noun-with(-ப்பு) | V வழிவகுத்தது=lead-to .
-      also: R S V
+      also: R , S V
       not: கண்டுபிடிப்புக்கு > கண்டுபிடிப்பை / கண்டுபிடிப்பின் / கண்டுபிடிப்பால் @verb-takes-case(வழிவகு,DATIVE)
     naming-an-action.5:
-      say: S பயணிகள்_படகுச்=ferry சேவை=service-transport நிறுத்தம்=suspension@action-as-noun-with(-அம்) | O பல=several>a-few கிராமங்களை=village+PLURAL | M முற்றிலும்=completely | V தனிமைப்படுத்தியுள்ளது=isolated:தனிமைப்பட்ட+CAUSATIVE>isolated+leave-in-state .
-      also: O S M V / S M O V
+      say: S பயணிகள்_படகுச்=ferry சேவை=service-transport நிறுத்தம்=suspension@action-as-noun-with(-அம்) | O பல=several>a-few கிராமங்களை/கிராமங்களைத்=village+PLURAL | M முற்றிலும்=completely | V தனிமைப்படுத்தியுள்ளது=isolated:தனிமைப்பட்ட+CAUSATIVE>isolated+leave-in-state .
+      also:
+        - O , S M V
+        - பயணிகள் படகுச் சேவை நிறுத்தம் முற்றிலும் பல கிராமங்களைத் தனிமைப்படுத்தியுள்ளது.
     formal-links.1:
       say: M கட்டமைப்புச்=structural சேதத்தைக்=damage கருத்தில்_கொண்டு=in-view-of@formal-link-with(கருத்தில்_கொண்டு) , | S நூலகம்=library | T காலவரையின்றி=indefinitely | V மூடப்பட்டிருக்கும்=closed+be>closed+remain .
       also: (M S T) V
@@ -353,7 +371,7 @@ reports:
       not: காரணமாக > காரணமான / காரணத்தை / ஏனென்றால் @formal-link-with(காரணமாக)
     formal-links.4:
       say: M புதிய=new விதிகளின்படி=rule+PLURAL+in-accordance-with@formal-link-with(-இன்படி) , | S எல்லா=all விண்ணப்பதாரர்களும்=applicant+PLURAL | O ஒரே=same:ஒரே அளவுகோல்களைப்=criterion+PLURAL | V பூர்த்திசெய்ய=meet-satisfy வேண்டும்=must .
-      also: S M O V
+      also: S (M O) V
     formal-links.5:
       say: M செலவைப்=cost-noun பொறுத்தவரை=in-terms-of@formal-link-with(பொறுத்தவரை) , | S இரண்டு=two தெரிவுகளுக்கும்=option+PLURAL இடையிலான=between வித்தியாசம்=difference | C மிகச்_சொற்பம்=negligible .
       also: S , M , C
@@ -405,8 +423,9 @@ careful-claims:
       also: S M2 V2 O V / M2 V2 O S V
       not: நம்புவது > நம்பு / நம்பி / நம்ப @verb-form-before(வழக்கம்,VERBAL_NOUN)
     tendencies-and-appearances.4:
-      say: S2 இந்த=this ஓவியம்=painting | P3 வயல்களிலிருந்து=field+from | V3 திரும்பும்=return | O2 [ ஒரு=INDEFINITE ] விவசாயக்=peasant குடும்பத்தைச்=family | V2 சித்திரிப்பதாகத்=portray+that-clause:-அதாக | V தோன்றுகிறது=seem@seeming-with(-அதாகத்_தோன்றுகிறது) .
+      say: S2 இந்த=this ஓவியம்=painting | P3 வயல்களிலிருந்து=field+from | V3 திரும்பும்=return | O2 [ ஒரு=INDEFINITE ] விவசாயக்=peasant குடும்பத்தைச்/குடும்பத்தை=family | V2 சித்திரிப்பதாகத்=portray+that-clause:-அதாக | V தோன்றுகிறது=seem@seeming-with(-அதாகத்_தோன்றுகிறது) .
       clauses: 2=C 3=in-O2
+      also: வயல்களிலிருந்து திரும்பும் ஒரு விவசாயக் குடும்பத்தை இந்த ஓவியம் சித்திரிப்பதாகத் தோன்றுகிறது.
     tendencies-and-appearances.5:
       say: S2 பாடங்கள்=lesson+PLURAL | C2 நீளமாகவும்=long:நீளமான+and | C2b ஒரே_மாதிரியாகவும்=monotonous+and | V2 இருக்கும்போது=be+when-link , | S3 மாணவர்கள்=student+PLURAL | V3 பகற்கனவு_காணும்=daydream | S வாய்ப்பு=likelihood>likely@tendency-with(வாய்ப்பு_அதிகம்) | C அதிகம்=more .
       clauses: 3=in-S
@@ -417,9 +436,9 @@ careful-claims:
       also: M2 S2 V2 L2 V
       not: என்று > என்றால் / அந்த / என்பதை @partial-denial-with(என்று_அவசியமில்லை)
     partial-denial.2:
-      say: S நான்=i | C அவநம்பிக்கை=cynical கொண்டவள்=have:கொள்+NOMINALIZER | X என்பதல்ல=that-clause+not@partial-denial-with(என்பதல்ல) ; | E2 எனக்கு=i+DATIVE | S2 நம்பகமான=credible ஆதாரம்=evidence | V2 தேவை=need , | X2@particle-last(அவ்வளவுதான்) [ அவ்வளவுதான்=simply:அவ்வளவுதான் ] .
+      say: S நான்=i | C அவநம்பிக்கை=cynical கொண்டவள்=have:கொள்+NOMINALIZER | X என்பதல்ல=that-clause+not@partial-denial-with(என்பதல்ல) ; | E2 [ எனக்கு/எனக்குத்=i+DATIVE ] | S2 நம்பகமான=credible ஆதாரம்=evidence | V2 தேவை=need , | X2@particle-last(அவ்வளவுதான்) [ அவ்வளவுதான்=simply:அவ்வளவுதான் ] .
       clauses: 2=main
-      also: S C X ; S2 E2 V2 , X2
+      also: நான் அவநம்பிக்கை கொண்டவள் என்பதல்ல; நம்பகமான ஆதாரம் எனக்குத் தேவை, அவ்வளவுதான்.
     partial-denial.3:
       say: S2 [ ஒரு=INDEFINITE ] நிறுவனம்=company | M2 சட்டப்படி=legally | V2 செய்யக்கூடிய=do+can:-கூடிய | S எல்லாமே=everything+EMPHASIS@partial-denial-with(எல்லாமே_…_அல்ல) | C நியாயமானவை=ethical | X அல்ல=not:அல்ல .
       clauses: 2=in-S
@@ -478,8 +497,8 @@ negotiating:
       say: O2 பாதுகாப்பு=safety விதிகளைப்=rule+PLURAL | V2 பின்பற்ற=comply வேண்டும்=must | L2@linker-last என்ற=that-clause நிபந்தனையுடன்=on-condition-that@provided-with(என்ற_நிபந்தனையுடன்) | S பார்வையாளர்கள்=visitor+PLURAL | P ஆய்வகத்துக்குள்=laboratory+into | V நுழையலாம்=enter+may-allowed .
       also: (O2-V2-L2 S P) V
     setting-terms.4:
-      say: C2 நூலகமாக=library | V2 மாற்ற=change>become வேண்டும்=must | L2@linker-last என்ற=that-clause நிபந்தனையுடன்=on-condition-that@provided-with(என்ற_நிபந்தனையுடன்) | S [ அவர்=she:அவர் ] | O தன்=her:தன் வீட்டை=house | R ஊருக்கு=town+to | V எழுதிவைத்தார்=bequeath .
-      also: (C2-V2-L2 S O) R V / (C2-V2-L2 S) R O V
+      say: C2 நூலகமாக=library | V2 மாற்ற=change>become வேண்டும்=must | L2@linker-last என்ற=that-clause நிபந்தனையுடன்=on-condition-that@provided-with(என்ற_நிபந்தனையுடன்) | S [ அவர்=she:அவர் ] | O [ தன்=her:தன் ] வீட்டை=house | R ஊருக்கு=town+to | V எழுதிவைத்தார்=bequeath .
+      also: (C2-V2-L2 S O) R V / (C2-V2-L2 S) R , O V
     setting-terms.5:
       say: S2 அனுபவமுள்ள=experienced பொறியாளர்=engineer | V2 மேற்பார்வையிடும்=oversee | L2 பட்சத்தில்=provided-that@provided-with(பட்சத்தில்) , | S வங்கி=bank | R திட்டத்துக்கு=project+to | V நிதியளிக்கும்=finance-verb .
       also: (S2-V2-L2 S R) V
@@ -545,8 +564,10 @@ drama:
       also: P2 S2 V2 L2 , S V
       not: ஏறியதுதான் > ஏறித்தான் / ஏறத்தான் / ஏறினோம் @fixed-expression(-அதுதான்_தாமதம்)
     instant-succession.2:
-      say: S2 புயல்=storm | O2 ஊரை=town | V2 அடைந்த=reach | L2 மறுகணமே=next:மறு+moment>no-sooner@as-soon-as-with(மறுகணமே) | S விளக்குகள்=light-lamp+PLURAL | V விட்டுவிட்டு_எரியத்=flicker:விட்டுவிட்டு_எரி தொடங்கின=begin .
-      also: ((S2 O2)-V2-L2 S) V
+      say: S2 புயல்=storm | O2 ஊரை/ஊரைப்=town | V2 அடைந்த=reach | L2 மறுகணமே=next:மறு+moment>no-sooner@as-soon-as-with(மறுகணமே) | S விளக்குகள்=light-lamp+PLURAL | V விட்டுவிட்டு_எரியத்=flicker:விட்டுவிட்டு_எரி தொடங்கின=begin .
+      also:
+        - S , S2 O2 V2 L2 V
+        - ஊரைப் புயல் அடைந்த மறுகணமே விளக்குகள் விட்டுவிட்டு எரியத் தொடங்கின.
       not: அடைந்த > அடைந்து / அடைய / அடைந்தால் @verb-form-before(மறுகணமே,ATTRIBUTIVE)
     instant-succession.3:
       say: S2 [ நான்=i ] | O2 வாயிற்கதவைத்=gate | V2 திறந்ததுதான்=open+VERBAL_NOUN | L2 தாமதம்=delay>hardly@as-soon-as-with(-அதுதான்_தாமதம்) , | S [ ஒரு=INDEFINITE ] மூர்க்கமான=ferocious வாத்து=goose | O என்னைத்=i | V தாக்கியது=attack .
@@ -613,15 +634,18 @@ likeness:
       also: R S , S2 C2 L2 V
     imagined-likeness.2:
       say: T2 ஆரம்பத்திலிருந்தே=beginning+from | S2 பதில்=answer-noun | V2 தெரிந்திருந்தது=know+VERBAL_NOUN | L2 போல=as-if@as-if-with(போல) | S [ அவள்=she ] | M மிதப்புடன்=smugly | V புன்னகைத்தாள்=smile .
-      also: ((T2 S2)-V2-L2 S M) V
+      also: ((T2 S2)-V2-L2 S) M V / (T2 S2) V2 L2 M S V / S M , (T2 S2) V2 L2 , V
       not: தெரிந்திருந்தது > தெரிந்து / தெரிய / தெரிந்திருந்து @verb-form-before(போல,VERBAL_NOUN)
     imagined-likeness.3:
       say: S2 நான்=i | O2 ஏதோ=something | M2 இங்கிதமில்லாமல்=insensitive | V2 சொன்னது=say+VERBAL_NOUN | L2 போல=as-if@as-if-with(போல) | S [ நீ=you ] | M@manner-before-verb ஏன்=why | O என்னைப்=i | V பார்க்கிறாய்=look ?
       also: (S2-(O2 M2)-V2-L2 S M) O V / (O2-S2-M2-V2-L2 S M) O V
       not: சொன்னது > சொல்லி / சொல்ல / சொல் @verb-form-before(போல,VERBAL_NOUN)
     imagined-likeness.4:
-      say: P2 சமையலறை=kitchen வழியாக=through | S2 [ ஒரு=INDEFINITE ] ரயில்=train | V2 போவது=go+VERBAL_NOUN>pass | L2 போல=as-if@as-if-with(போல) , | S பழைய=old சலவை_இயந்திரம்=washing-machine | V தடதடக்கிறது=rumble .
-      also: ((P2 S2)-V2-L2 S) V
+      say: P2 சமையலறை=kitchen வழியாக/வழியாகப்=through | S2 [ ஒரு=INDEFINITE ] ரயில்=train | V2 போவது=go+VERBAL_NOUN>pass | L2 போல/போலத்=as-if@as-if-with(போல) , | S பழைய=old சலவை_இயந்திரம்=washing-machine | V தடதடக்கிறது=rumble .
+      also:
+        - ஒரு ரயில் சமையலறை வழியாகப் போவது போல, பழைய சலவை இயந்திரம் தடதடக்கிறது.
+        - பழைய சலவை இயந்திரம், சமையலறை வழியாக ஒரு ரயில் போவது போலத் தடதடக்கிறது.
+        - பழைய சலவை இயந்திரம், ஒரு ரயில் சமையலறை வழியாகப் போவது போலத் தடதடக்கிறது.
       not: போவது > போய் / போக / போ @verb-form-before(போல,VERBAL_NOUN)
     imagined-likeness.5:
       say: S2 நம்=our:நம் பூமியின்=planet:பூமி+of வளங்கள்=resource+PLURAL | C2 எல்லையற்றவை=limitless | L2@linker-last [ என்பது=that-clause ] போல=as-if@as-if-with(போல) , | S [ நாம்=we:நாம் ] | O தண்ணீரைப்=water | V பயன்படுத்துகிறோம்=use .
@@ -674,26 +698,36 @@ degrees:
       notes: far-from-with(மாறாக) not-so-much-with(என்பதை_விட)
   sentences:
     even-less-likely.1:
-      say: S2 தடபுடலான=elaborate:தடபுடலான இரவு_உணவு=dinner தயாரிப்பது=prepare | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | E உமருக்கு=omar+DATIVE | S முட்டை=egg வேகவைப்பதே=boil+VERBAL_NOUN+EMPHASIS | C கடினம்=difficult>barely .
-      also: E S2 V2 , S C / S2 V2 , S E C
+      say: S2 தடபுடலான=elaborate:தடபுடலான இரவு_உணவு=dinner தயாரிப்பது=prepare | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | E உமருக்கு/உமருக்குக்=omar+DATIVE | S முட்டை=egg வேகவைப்பதே=boil+VERBAL_NOUN+EMPHASIS | C கடினம்=difficult>barely .
+      also:
+        - E , S2 V2 , S C
+        - தடபுடலான இரவு உணவு தயாரிப்பது இருக்கட்டும், முட்டை வேகவைப்பதே உமருக்குக் கடினம்.
       not: இருக்கட்டும் > இருக்கிறது / இருந்தால் / இருந்த @let-alone-with(இருக்கட்டும்)
     even-less-likely.2:
-      say: S2 முழுத்=whole திரைக்கதை=screenplay | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | O3 கதைச்சுருக்கத்தைப்=synopsis | V3 படிக்கக்கூட=read+INFINITIVE+even | E எனக்கு=i+DATIVE | S நேரம்=time | V இல்லை=exist+not>have+not .
-      also: S2 V2 , E O3 V3 S V / E S2 V2 , O3 V3 S V
+      say: S2 முழுத்=whole திரைக்கதை=screenplay | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | O3 கதைச்சுருக்கத்தைப்=synopsis | V3 படிக்கக்கூட=read+INFINITIVE+even | E எனக்கு/எனக்குக்=i+DATIVE | S நேரம்=time | V இல்லை=exist+not>have+not .
+      also:
+        - E S2 V2 , O3 V3 S V
+        - S2 V2 , O3 V3 S V ~E
+        - முழுத் திரைக்கதை இருக்கட்டும், எனக்குக் கதைச்சுருக்கத்தைப் படிக்கக்கூட நேரம் இல்லை.
       not: இருக்கட்டும் > இருக்க / இருந்த / இரு @let-alone-with(இருக்கட்டும்)
     even-less-likely.3:
-      say: S2 கரையோர=waterfront வீடு=house | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | M புறநகர்=suburban அடுக்குமாடி_வீட்டுக்குக்கூட=apartment+for:-க்கு+even | E நமக்கு=we:நாம்+DATIVE | V வசதி=afford இல்லை=not .
-      also: S2 V2 , E M V / E S2 V2 , M V
+      say: S2 கரையோர=waterfront வீடு=house | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | M புறநகர்=suburban அடுக்குமாடி_வீட்டுக்குக்கூட=apartment+for:-க்கு+even | E நமக்கு/நமக்குப்=we:நாம்+DATIVE | V வசதி=afford இல்லை=not .
+      also:
+        - E , S2 V2 , M V
+        - கரையோர வீடு இருக்கட்டும், நமக்குப் புறநகர் அடுக்குமாடி வீட்டுக்குக்கூட வசதி இல்லை.
     even-less-likely.4:
       say: S2 கற்றுக்குட்டி=amateur | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | E தொழில்முறை_வல்லுநரால்கூட=professional-noun+by+even | M இவ்வளவு=so-degree:இவ்வளவு>such துல்லியமாக=precision | V வேலை_செய்ய=work முடியாது=can+not .
-      also: S2 V2 , M E V
+      also: S2 V2 , M , E V
       not: இருக்கட்டும் > இருக்கிறது / இருந்த / இரு @let-alone-with(இருக்கட்டும்)
     even-less-likely.5:
       say: S2 [ தன்=his:தன் ] மன்னிக்க_முடியாத=inexcusable நடத்தைக்கு=behavior+for:-க்கு மன்னிப்புக்_கேட்பது=apologize | V2 இருக்கட்டும்=let-alone@let-alone-with(இருக்கட்டும்) , | S அவன்=he | T ஒருபோதும்=never | O வருத்தம்கூடக்=remorse+even | V காட்டவில்லை=show+not .
       also: S S2 V2 , T O V / S2 V2 , T S O V
     correcting-an-impression.1:
-      say: V2 பகைமை=hostile காட்டுவதற்கு=show>be | L2 மாறாக=far-from@far-from-with(மாறாக) , | S கிராமவாசிகள்=villager+PLURAL | O3 தங்கள்=their:தங்கள் சாப்பாட்டைப்=meal | V3 பகிர்ந்துகொள்ள=share+INFINITIVE | O எங்களை=we | V அழைத்தார்கள்=invite .
-      also: V2 L2 , (S O3-V3 O) V / S V2 L2 , (O3-V3 O) V
+      say: V2 பகைமை=hostile காட்டுவதற்கு=show>be | L2 மாறாக=far-from@far-from-with(மாறாக) , | S கிராமவாசிகள்=villager+PLURAL | O3 தங்கள்=their:தங்கள் சாப்பாட்டைப்=meal | V3 பகிர்ந்துகொள்ள=share+INFINITIVE | O எங்களை/எங்களைத்=we | V அழைத்தார்கள்=invite .
+      also:
+        - S V2 L2 , O3 V3 O V / V2 L2 , O3 V3 , S O V
+        - பகைமை காட்டுவதற்கு மாறாக, கிராமவாசிகள் எங்களைத் தங்கள் சாப்பாட்டைப் பகிர்ந்துகொள்ள அழைத்தார்கள்.
+        - கிராமவாசிகள் பகைமை காட்டுவதற்கு மாறாக, எங்களைத் தங்கள் சாப்பாட்டைப் பகிர்ந்துகொள்ள அழைத்தார்கள்.
       not: காட்டுவதற்கு > காட்டுவதை / காட்டி / காட்டும் @postposition-takes-case(மாறாக,DATIVE)
     correcting-an-impression.2:
       say: S இந்த=this மோதிரத்தின்=ring+of மதிப்பு=value | M பணம்_சார்ந்தது=financial:பணம்_சார்ந்த என்பதை=that-clause விட=than@not-so-much-with(என்பதை_விட) | C உணர்வுபூர்வமானது=sentimental .

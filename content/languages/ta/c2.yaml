@@ -22,13 +22,15 @@ understatement:
       clauses: 2=S
       also: S2 T2 V2 C X
     double-negative.2:
-      say: P உங்கள்=your:உங்கள் முன்மொழிவில்=proposal+in | S சிறப்பு=merit | V இல்லாமல்=without இல்லை=be+not@double-negative , | L2 ஆனால்=but | E2 [ அதற்கு=it+DATIVE ] | S2 இன்னும்=more:இன்னும் யதார்த்தமான=realistic பட்ஜெட்=budget | V2 தேவை=need .
+      say: P உங்கள்=your:உங்கள் முன்மொழிவில்=proposal+in | S சிறப்பு=merit | V இல்லாமல்=without இல்லை=be+not@double-negative , | L2 ஆனால்=but | E2 [ அதற்கு/அதற்குத்=it+DATIVE ] | S2 இன்னும்=more:இன்னும் யதார்த்தமான=realistic பட்ஜெட்=budget | V2 தேவை=need .
       clauses: 2=main
-      also: (P S) V , L2 (E2 S2) V2
+      also:
+        - S P V , L2 E2 S2 V2
+        - உங்கள் முன்மொழிவில் சிறப்பு இல்லாமல் இல்லை, ஆனால் இன்னும் யதார்த்தமான பட்ஜெட் அதற்குத் தேவை.
       not: இல்லாமல் > இல்லாத / இல்லாததால் / அல்ல @fixed-expression(இல்லாமல்_இல்லை)
     double-negative.3:
       say: T இப்போதும்கூட=now+even , | P இரண்டு=two குடும்பங்களுக்கும்=family+PLURAL இடையே=between | S சமரசம்=reconciliation | C முடியாதது=impossible | X அல்ல=not:அல்ல@double-negative .
-      also: P (S T) C X
+      also: P S T C X / P , T , S C X
       not: முடியாதது > முடியாத / முடியாது / முடியவில்லை @verb-form-before(அல்ல,VERBAL_NOUN)
     double-negative.4:
       say: M2 [ என்=my ] மாணவப்=student பருவத்தை=times-period:பருவம்>year நினைத்து=think>for | E2 [ எனக்கு=i+DATIVE ] | S2 ஏக்கம்=nostalgia | V2 இல்லை=exist+not>feel+none | L2 என்று=that-clause | E [ என்னால்=i+by ] | V சொல்ல=say முடியாது=can+not@double-negative .
@@ -112,9 +114,9 @@ speeches:
     rhetorical-question.5:
       say: S2 சுத்தமான=clean தண்ணீரும்=water+also | M2 மற்றவற்றைப்=other போல=like-similar | C2 வெறும்=only:வெறும் விற்பனைப்_பொருள்=commodity | L2 என்று=that-clause | S [ நீங்கள்=you-plural ] | X உண்மையிலேயே=really | V நம்புகிறீர்களா=believe+QUESTION@rhetorical-question ?
       clauses: 2=O
-      also: ((S2 M2)-C2-L2 S X) V
+      also: (S2-M2-C2-L2 S X) V / M2 , S2 C2 L2 (S X) V / (S X) , M2 , S2 C2 L2 V
     balanced-opposites.1:
-      say: S நம்பிக்கை=trust-noun | T பல=many ஆண்டுகளில்=year+PLURAL+in | V உருவாகிறது=build:உருவாகு , | L2 ஆனால்=but | T2 சில=a-few நொடிகளில்=second-time+PLURAL+in@parallel-halves | V2 தொலைந்துபோகிறது=lose:தொலை .
+      say: S நம்பிக்கை=trust-noun | T பல=many ஆண்டுகளில்=year+PLURAL+in | V உருவாகிறது=build:உருவாகு , | L2 ஆனால்=but | T2 [ சில=a-few ] நொடிகளில்=second-time+PLURAL+in@parallel-halves | V2 தொலைந்துபோகிறது=lose:தொலை .
       clauses: 2=main
       also: T S V , L2 T2 V2
       not: உருவாகிறது > உருவாக்குகிறது @transitive-pair(உருவாகு,உருவாக்கு) / உருவாகின்றன / உருவாகிறார் @verb-agrees
@@ -125,6 +127,7 @@ speeches:
       not: நிலையானது > நிலையான / நிலையாக / நிலையானவர் @form-of-word(நிலையான,நிலையானது)
     balanced-opposites.3:
       say: S நாம்=we:நாம் வந்திருப்பது=come+VERBAL_NOUN | C கடந்தகாலத்தை=past-noun நினைத்துப்=think புலம்புவதற்காக=lament+so-that அல்ல=not:அல்ல , | Cb எதிர்காலத்துக்குத்=future+for:-க்கு தயாராவதற்காக=prepare:தயாராகு+so-that@parallel-halves .
+      also: S Cb , C
     balanced-opposites.4:
       say: P தனிமையில்=solitude+in | O என்னைப்=self:நான் | V புரிந்துகொள்ளக்=understand கற்றேன்=learn+i ; | P2 பிறர்=other:பிறர் துணையில்=companionship+in@parallel-halves | O2 மற்றவர்களைப்=other | V2 புரிந்துகொள்ளக்=understand கற்றேன்=learn+i .
       clauses: 2=main
@@ -159,7 +162,7 @@ contracts:
       name: உரிமைகளையும் கடமைகளையும் கூறுதல்
       shape:
         - E+க்கு V+அ உரிமை உண்டு
-        - S V+அ கடமைப்பட்டவர்
+        - S V+அக் கடமைப்பட்டவர்
       notes: formal-right-with(உரிமை_உண்டு) formal-duty-with(கடமைப்பட்டவர்)
     remote-condition:
       name: அரிதான சூழலுக்கு ஏற்பாடு செய்தல்
@@ -184,7 +187,7 @@ contracts:
       also: ((S2 O2 T2)-V2-L2 S) V
     rights-and-duties.4:
       say: M ஒரே=sole வாரிசு=beneficiary என்ற_முறையில்=as:என்ற_முறையில் , | O2 பரம்பரைச்_சொத்தை=inheritance | V2 ஏற்கவோ=accept+or:-ஓ | V2b மறுக்கவோ=refuse+or:-ஓ | E உங்களுக்கு=you:நீங்கள்+DATIVE | S உரிமை=right-entitlement@formal-right-with(உரிமை_உண்டு) | V உண்டு=exist:உண்டு>have .
-      also: (M O2-(V2 V2b) E) S V
+      also: M , O2 (V2 V2b) E S V / (M E) , O2 (V2 V2b) S V / O2 (V2 V2b) (M E) S V
       not: உங்களுக்கு > நீங்கள் / உங்களை / உங்களில் @experiencer-case(DATIVE)
     rights-and-duties.5:
       say: E ஒவ்வொரு=every பங்கேற்பாளருக்கும்=participant+DATIVE | S அடையாள_மறைப்புக்கான=anonymity+for உரிமை=right-entitlement@formal-right-with(உரிமை_உண்டு) | V உண்டு=exist:உண்டு>have ; | S2 அதைப்=it பாதுகாப்பது=protect+VERBAL_NOUN | C2 ஆராய்ச்சியாளர்களின்=researcher+of கடமை=duty .
@@ -195,21 +198,24 @@ contracts:
       also: (S2 O2) V2 L2 , (S T) V
       not: தவறும் > தவற / தவறி / தவறு @verb-form-before(பட்சத்தில்,ATTRIBUTIVE)
     remote-condition.2:
-      say: S2 [ நீங்கள்=you:நீங்கள் ] | O2 கடனை=loan | T2 உரிய_நேரத்தில்=on-time:உரிய_நேரத்தில் | V2 திருப்பிச்_செலுத்தத்=repay தவறும்=fail-to | L2 பட்சத்தில்=if:பட்சத்தில்@remote-condition-with(பட்சத்தில்) , | S கூடுதல்=additional வட்டி=interest-money | V சேரும்=accrue .
-      also: (S2 O2 T2) V2 L2 , S V
+      say: S2 [ நீங்கள்=you:நீங்கள் ] | O2 கடனை/கடனைத்=loan | T2 உரிய_நேரத்தில்=on-time:உரிய_நேரத்தில் | V2 திருப்பிச்_செலுத்தத்=repay தவறும்=fail-to | L2 பட்சத்தில்=if:பட்சத்தில்@remote-condition-with(பட்சத்தில்) , | S கூடுதல்=additional வட்டி=interest-money | V சேரும்=accrue .
+      also:
+        - O2 (S2 T2) V2 L2 , S V
+        - நீங்கள் உரிய நேரத்தில் கடனைத் திருப்பிச் செலுத்தத் தவறும் பட்சத்தில், கூடுதல் வட்டி சேரும்.
+        - உரிய நேரத்தில் நீங்கள் கடனைத் திருப்பிச் செலுத்தத் தவறும் பட்சத்தில், கூடுதல் வட்டி சேரும்.
       not: பட்சத்தில் > பட்சத்தை / பட்சத்தின் / பட்சத்தால் @remote-condition-with(பட்சத்தில்)
     remote-condition.3:
       say: X2 ஒருவேளை=perhaps>unlikely | S2 தகராறு=dispute | V2 ஏற்படுமாயின்=arise:ஏற்படு+if:-ஆயின்>case@remote-condition-with(-ஆயின்) , | S சார்பற்ற=independent நிபுணர்=expert [ ஒருவர்=one:ஒருவர் ] | V மத்தியஸ்தம்_செய்வார்=mediate .
       also: S2 X2 V2 , S V
     remote-condition.4:
-      say: M2 ஓவியத்தின்=painting+of உண்மைத்தன்மை=authenticity குறித்து=about:குறித்து | S2 [ ஏதேனும்=any:ஏதேனும் ] சந்தேகம்=doubt-noun | V2 எழுமாயின்=arise+if:-ஆயின்@remote-condition-with(-ஆயின்) , | S [ நாங்கள்=we ] | O முழு=whole விலையையும்=price | V திருப்பித்_தருவோம்=refund-verb .
+      say: M2 ஓவியத்தின்=painting+of உண்மைத்தன்மை=authenticity குறித்து=about:குறித்து , | S2 [ ஏதேனும்=any:ஏதேனும் ] சந்தேகம்=doubt-noun | V2 எழுமாயின்=arise+if:-ஆயின்@remote-condition-with(-ஆயின்) , | S [ நாங்கள்=we ] | O முழு=whole விலையையும்=price | V திருப்பித்_தருவோம்=refund-verb .
       also:
-        - (M2 S2) V2 , (S O) V
-        - ஓவியத்தின் உண்மைத்தன்மை குறித்து சந்தேகம் ஏதேனும் எழுமாயின், நாங்கள் முழு விலையையும் திருப்பித் தருவோம்.
+        - (M2 , S2 / S2 M2) V2 , (S O) V
+        - ஓவியத்தின் உண்மைத்தன்மை குறித்து, சந்தேகம் ஏதேனும் எழுமாயின், நாங்கள் முழு விலையையும் திருப்பித் தருவோம்.
       not: எழுமாயின் > எழுவாயின் / எழுந்த / எழுந்ததை @remote-condition-with(எழுமாயின்)
     remote-condition.5:
       say: S2 வாங்குபவர்கள்=buyer+PLURAL | P2 விற்பனையிலிருந்து=sale+from | V2 விலகும்=withdraw | L2 பட்சத்தில்=if:பட்சத்தில்@remote-condition-with(பட்சத்தில்) , | O [ தங்கள்=their:தங்கள் ] முன்பணத்தை=deposit | M நிரந்தரமாக=irrevocably | V இழப்பார்கள்=forfeit+they .
-      also: (S2 P2) V2 L2 , (O M) V / P2 V2 L2 , S2 (O M) V
+      also: (S2 P2) V2 L2 , (O M / M , O) V / P2 V2 L2 , S2 (O M / M , O) V
     story.1:
       say: O2 தன்=his:தன் பூனையை=cat | R2 மியாவிடம்=mia | V2 விட்டுச்செல்வதற்கு=leave-behind | L2 முன்=before , | S திரு._சில்வா=mr-silva | R அவளிடம்=she | O ஒரு=INDEFINITE விரிவான=detailed ஒப்பந்தத்தைக்=contract | V கொடுத்தார்=hand-verb .
     story.2:
@@ -244,21 +250,26 @@ research:
     to-what-extent.1:
       say: S2 தூக்கப்=sleep-noun பற்றாக்குறை=lack-noun | O2 அறிவுசார்=cognitive திறனை=ability | M2 எந்த=which அளவுக்குப்=extent+to@extent-with(எந்த_அளவுக்கு) | V2 பாதிக்கிறது=affect | L2 என்பதை=that-clause | S [ இந்த=this ] ஆய்வு=study-noun | V ஆராய்கிறது=examine .
       clauses: 2=O
-      also: ((S2 O2)-M2-V2-L2 S) V
+      also: S , S2 O2 M2 V2 L2 V / O2 , S2 M2 V2 L2 S V / S , O2 , S2 M2 V2 L2 V
       not: என்பதை > என்பதால் / என்பதற்கு / என்பதன் @object-case(ACCUSATIVE)
     to-what-extent.2:
-      say: S2 சத்தம்=noise | O2 திமிங்கிலங்களுக்கு=whale+PLURAL இடையிலான=between தகவல்_பரிமாற்றத்தை=communication | M2 எந்த=which அளவுக்குத்=extent+to@extent-with(எந்த_அளவுக்கு) | V2 தடுக்கிறது=hinder | L2 என்று=QUOTATIVE | E எங்களுக்கு=we+DATIVE | T இன்னும்=yet | V தெரியாது=know+not .
+      say: S2 சத்தம்=noise | O2 திமிங்கிலங்களுக்கு=whale+PLURAL இடையிலான=between தகவல்_பரிமாற்றத்தை/தகவல்_பரிமாற்றத்தைத்=communication | M2 எந்த=which அளவுக்குத்=extent+to@extent-with(எந்த_அளவுக்கு) | V2 தடுக்கிறது=hinder | L2 என்று=QUOTATIVE | E எங்களுக்கு/எங்களுக்குத்=we+DATIVE | T இன்னும்=yet | V தெரியாது=know+not .
       clauses: 2=O
-      also: ((S2 O2)-M2-V2-L2 E T) V
+      also:
+        - O2 , S2 M2 V2 L2 E T V / E , (S2 O2 / O2 , S2) M2 V2 L2 T V / (E T) , (S2 O2 / O2 , S2) M2 V2 L2 V
+        - சத்தம் திமிங்கிலங்களுக்கு இடையிலான தகவல் பரிமாற்றத்தை எந்த அளவுக்குத் தடுக்கிறது என்று இன்னும் எங்களுக்குத் தெரியாது.
+        - திமிங்கிலங்களுக்கு இடையிலான தகவல் பரிமாற்றத்தை, சத்தம் எந்த அளவுக்குத் தடுக்கிறது என்று இன்னும் எங்களுக்குத் தெரியாது.
+        - சத்தம் எந்த அளவுக்குத் திமிங்கிலங்களுக்கு இடையிலான தகவல் பரிமாற்றத்தைத் தடுக்கிறது என்று எங்களுக்கு இன்னும் தெரியாது.
+        - சத்தம் எந்த அளவுக்குத் திமிங்கிலங்களுக்கு இடையிலான தகவல் பரிமாற்றத்தைத் தடுக்கிறது என்று இன்னும் எங்களுக்குத் தெரியாது.
       not: தடுக்கிறது > தடுக்கிறதா @word-not-needed(-ஆ) / தடுக்கின்றன / தடுக்கிறோம் @verb-agrees
     to-what-extent.3:
-      say: O2 [ ஒரு=INDEFINITE ] கருதுகோளை=hypothesis | M2 எந்த=which அளவுக்குச்=extent+to | V2 சோதிக்க=test-verb முடியுமோ=can+RELATIVE@relative-correlative(எந்த,அந்த) , | M அந்த=that அளவுக்கு=extent+to@extent-with(அந்த_அளவுக்கு) மட்டுமே=only | S அது=it | C பயனுள்ளது=useful .
+      say: O2 [ ஒரு=INDEFINITE ] கருதுகோளை=hypothesis | M2 எந்த=which அளவுக்குச்=extent+to | V2 சோதிக்க=test-verb முடியுமோ=can+RELATIVE@relative-correlative(எந்த,அந்த) , | M அந்த=that அளவுக்கு=extent+to@extent-with(அந்த_அளவுக்கு) மட்டுமே=only | S [ அது=it ] | C பயனுள்ளது=useful .
       also: O2 M2 V2 , S M C
       not: முடியுமோ > முடியுமா / முடிய / முடிந்த @fixed-pair(எந்த_அளவுக்கு,-ஓ)
     to-what-extent.4:
-      say: S2 என்=my [ சொந்த=own ] முன்முடிவுகள்=preconception+PLURAL | O2 ஆய்வு=study-noun முடிவுகளை=result+PLURAL | M2 எந்த=which அளவுக்குத்=degree+to@extent-with(எந்த_அளவுக்கு) | V2 திரிக்கக்கூடும்=skew+can:-கூடும் | L2 என்பதை=that-clause | S நான்=i | V குறைத்து_மதிப்பிட்டிருந்தேன்=underestimate .
+      say: S2 என்=my [ சொந்த=own ] முன்முடிவுகள்=preconception+PLURAL | O2 [ ஆய்வு=study-noun ] முடிவுகளை=result+PLURAL | M2 எந்த=which அளவுக்குத்=degree+to@extent-with(எந்த_அளவுக்கு) | V2 திரிக்கக்கூடும்=skew+can:-கூடும் | L2 என்பதை=that-clause , | S [ நான்=i ] | V குறைத்து_மதிப்பிட்டிருந்தேன்=underestimate .
       clauses: 2=O
-      also: ((S2 O2)-M2-V2-L2 S) V
+      also: O2 S2 M2 V2 L2 , S V / S , (S2 O2) M2 V2 L2 , V
     to-what-extent.5:
       say: S உங்கள்=your:உங்கள் முன்னறிவிப்புகளின்=forecast+of துல்லியம்=accuracy | M எந்த=which அளவுக்கு=extent+to@extent-with(எந்த_அளவுக்கு) | O உள்ளூர்=local வானிலைத்=meteorological தரவுகளைச்=data | V சார்ந்திருக்கிறது=depend ?
       also: M S O V
@@ -267,15 +278,17 @@ research:
       clauses: 3=C
       not: என்று > என்றால் / என்பதை / அந்த @that-clause-with(என்று)
     denying-an-inference.2:
-      say: S2 புகழ்பெற்ற=eminent பேராசிரியர்=professor [ ஒருவர்=one:ஒருவர் ] | O2 ஒரு=INDEFINITE கோட்பாட்டை=theory | V2 ஆதரிக்கிறார்=support | L2 என்பதாலேயே=because:என்பதால்+only:-ஏ , | S3 அது=it | C3 சரி=correct | L3 என்று=that-clause | V அர்த்தமல்ல=meaning+not>mean+not@deny-inference-with(என்று_அர்த்தமல்ல) .
+      say: S2 புகழ்பெற்ற=eminent பேராசிரியர்=professor [ ஒருவர்=one:ஒருவர் ] | O2 [ ஒரு=INDEFINITE ] கோட்பாட்டை/கோட்பாட்டைப்=theory | V2 ஆதரிக்கிறார்=support | L2 என்பதாலேயே=because:என்பதால்+only:-ஏ , | S3 அது=it | C3 சரி=correct | L3 என்று=that-clause | V அர்த்தமல்ல=meaning+not>mean+not@deny-inference-with(என்று_அர்த்தமல்ல) .
       clauses: 3=C
-      also: O2 S2 V2 L2 , S3 C3 L3 V
+      also:
+        - ஒரு கோட்பாட்டைப் புகழ்பெற்ற பேராசிரியர் ஒருவர் ஆதரிக்கிறார் என்பதாலேயே, அது சரி என்று அர்த்தமல்ல.
+        - ஒரு புகழ்பெற்ற பேராசிரியர் கோட்பாட்டை ஆதரிக்கிறார் என்பதாலேயே, அது சரி என்று அர்த்தமல்ல.
       not: என்பதாலேயே > என்பதை / என்ற / ஏனென்றால் @reason-with(என்பதால்)
     denying-an-inference.3:
       say: S மாற்றம்=change-noun | C கிட்டத்தட்டப்=almost புலப்படாதது=imperceptible , | L2 ஆனால்=but | S3 [ நாம்=we:நாம் ] | O3 அதைப்=it | V3 புறக்கணிக்கலாம்=ignore+can:-லாம் | V2 என்றாகாது=follow-logically+not@deny-inference-with(என்றாகாது) .
       clauses: 2=main 3=C2
     denying-an-inference.4:
-      say: S2 இந்தத்=this தொல்பொருட்கள்=artifact+PLURAL | P2 இங்கே=here | V2 கிடைத்தது=find:கிடை+VERBAL_NOUN , | S3 அவை=they:அவை | P3 இங்கே=here | V3 செய்யப்பட்டன=make+PASSIVE | L3 என்பதை=that-clause | V நிரூபிக்காது=prove+not@deny-inference-with(நிரூபிக்காது) .
+      say: S2 இந்தத்=this தொல்பொருட்கள்=artifact+PLURAL | P2 இங்கே=here | V2 கிடைத்தது=find:கிடை+VERBAL_NOUN , | S3 [ அவை=they:அவை ] | P3 இங்கே=here | V3 செய்யப்பட்டன=make+PASSIVE | L3 என்பதை=that-clause | V நிரூபிக்காது=prove+not@deny-inference-with(நிரூபிக்காது) .
       clauses: 2=S 3=O
       also: (S2 P2) V2 , (S3 P3) V3 L3 V
       not: கிடைத்தது > கிடைத்து / கிடைத்த / கிடைக்க @action-as-noun-with(-அது)
@@ -296,7 +309,7 @@ research:
     story.5:
       say: S நீனா=nina | O2 தன்=her:தன் ஆய்வுமுறையைத்=methodology | V2 திருத்தி=revise+CONVERB , | P வெளியிட்ட=publish கட்டுரையில்=article+in | R தன்=her:தன் மிக=most இளம்=young சக_ஊழியருக்கு=colleague+to | V நன்றி_சொன்னாள்=thank .
   questions:
-    - தேனீக்கள் ஏன் வேலியின் அருகில் கூடின? | ஒரு குழந்தை சர்க்கரைத் தண்ணீர் கொடுத்தாள். | அவற்றுக்கு நீலப் பூக்கள் பிடித்திருந்தன. | அங்கே காற்று வீசவில்லை.
+    - தேனீக்கள் ஏன் வேலியின் அருகில் கூடின? | ஒரு சிறுமி சர்க்கரைத் தண்ணீர் கொடுத்தாள். | அவற்றுக்கு நீலப் பூக்கள் பிடித்திருந்தன. | அங்கே காற்று வீசவில்லை.
     - கட்டுரையில் நீனா யாருக்கு நன்றி சொன்னாள்? | சாராவின் மகளுக்கு. | தன் பேராசிரியருக்கு. | திரு. சில்வாவுக்கு.
 
 diplomacy:
@@ -325,7 +338,7 @@ diplomacy:
       clauses: 2=main 3=O2
       also: S E V , L2 M3 S3 V3 L3 M2 V2
     softened-disagreement.3:
-      say: S நீ=you சொல்வது=say+VERBAL_NOUN | C சரியாகவே=right-person | V இருக்கலாம்=be+may@soften-with(இருக்கலாம்) , | L2 ஆனால்=but | S2 இன்னும்=more:இன்னும் இணக்கமான=conciliatory தொனி=tone | R2 நமக்கு=we:நாம்+to | M2 அதிகம்=more | V2 உதவாதா=help+not+QUESTION ?
+      say: S நீ=you சொல்வது=say+VERBAL_NOUN | C சரியாகவே=right-person | V இருக்கலாம்=be+may@soften-with(இருக்கலாம்) , | L2 ஆனால்=but | S2 [ இன்னும்=more:இன்னும் ] இணக்கமான=conciliatory தொனி=tone | R2 நமக்கு=we:நாம்+to | M2 அதிகம்=more | V2 உதவாதா=help+not+QUESTION ?
       clauses: 2=main
       also:
         - S C V , L2 R2 S2 M2 V2
@@ -340,7 +353,7 @@ diplomacy:
       also: (X S) C V , L2 (S3 O3) V3 V2
       not: மெய்ப்பிப்பதாகத் > மெய்ப்பி / மெய்ப்பிக்கும் / மெய்ப்பிப்பதைத் @seeming-with(-அதாகத்_தோன்று)
     tactful-refusal.1:
-      say: O2 உங்கள்=your:உங்கள் தாராளமான=generous முன்மொழிவை=proposition | S2 [ நான்=i ] | V2 மதித்தாலும்=appreciate+although , | O3 அதை=it | V3 மறுக்க=decline வேண்டியிருப்பதற்கு=must+VERBAL_NOUN | V வருந்துகிறேன்=regret+i@tactful-refusal-with(வருந்துகிறேன்) .
+      say: O2 உங்கள்=your:உங்கள் தாராளமான=generous முன்மொழிவை=proposition | S2 [ நான்=i ] | V2 மதித்தாலும்=appreciate+although , | O3 [ அதை=it ] | V3 மறுக்க=decline வேண்டியிருப்பதற்கு=must+VERBAL_NOUN | V வருந்துகிறேன்=regret+i@tactful-refusal-with(வருந்துகிறேன்) .
       also: S2 O2 V2 , O3 V3 V / O2 V2 , (S2 O3-V3) V / O2 V2 , O3 S2 V3 V
       not: மதித்தாலும் > மதித்தால் / மதித்த / மதிக்க @although-with(-ஆலும்)
     tactful-refusal.2:
@@ -354,10 +367,10 @@ diplomacy:
     tactful-refusal.4:
       say: O3 தொகுப்பு_நூலைப்=anthology | V3 பதிப்பிக்க=edit+INFINITIVE | E எனக்கு=i+DATIVE | C ஆசைதான்=desire+EMPHASIS>gladly@tactful-refusal-with(ஆசைதான்_ஆனால்) , | L2 ஆனால்=but | X2 துரதிர்ஷ்டவசமாக=unfortunately | S2 நேரமே=time+EMPHASIS>schedule | V2 இல்லை=exist+not>full .
       clauses: 2=main
-      also: E O3 V3 C , L2 X2 S2 V2 / O3 V3 C , L2 (X2 E) S2 V2
+      also: E , O3 V3 C , L2 X2 S2 V2 / O3 V3 C , L2 (X2 E / E , X2) S2 V2
     tactful-refusal.5:
       say: R2 எதிர்காலக்=future-adj கூட்டுப்பணிக்கு=collaboration+to | S2 நாங்கள்=we | C2 எதிரானவர்கள்=averse | X2 அல்ல=not:அல்ல | L2 என்றாலும்=although:என்றாலும் , | X துரதிர்ஷ்டவசமாக=unfortunately | O இந்த=this நிபந்தனைகளை=terms | E [ எங்களால்=we+by ] | V ஏற்க=accept இயலவில்லை=can:இயலும்+not@tactful-refusal-with(இயலவில்லை) .
-      also: (R2 S2) C2 X2 L2 , (X O E) V
+      also: (R2 S2) C2 X2 L2 , ((X E) O / X O E / (O E) , X / O , X E) V
       not: ஏற்க > ஏற்று / ஏற்கும் / ஏற்கிறோம் @verb-form-before(இயலவில்லை,INFINITIVE)
     story.1:
       say: O2 தன்னை=self | C2 கிட்டார்=guitar வித்தகராகக்=virtuoso+as | V2 கருதிய=consider-regard | S உமர்=omar , | P டாமின்=tom+of உணவகத்தில்=restaurant+in | T தினமும்=every:தினமும் மாலையில்=evening | V வாசிக்க=play-music | Vb முன்வந்தான்=offer:முன்வா .
@@ -420,7 +433,7 @@ literature:
       not: மாற்றப்போகிறது > மாறப்போகிறது @transitive-pair(மாறு,மாற்று) / மாற்றப்போகிறாள் / மாற்றப்போகின்றன @verb-agrees
     foreshadowing.2:
       say: T பல=many ஆண்டுகள்=year+PLURAL கழித்து=later , | S [ அவன்=he ] | O2 அவளுடைய=her புதிரான=inscrutable புன்னகையை=smile-noun | V2 நினைவுகூர்ந்து=remember:நினைவுகூர்+CONVERB , | Tb கடைசியில்=finally | O அதன்=its அர்த்தத்தைப்=meaning | V புரிந்துகொள்ளவிருந்தான்=understand+FUTURE+PAST@foreshadow-with(-விருந்தான்) .
-      also: (T S O2) V2 , Tb O V / T O2 V2 , (S Tb) O V
+      also: (T S) O2 V2 , Tb O V / T O2 S V2 , Tb O V / T O2 V2 , (S Tb) O V / (S O2) , T V2 , Tb O V
     foreshadowing.3:
       say: S2 அந்த=that மெல்லிய=gentle மழை=rain | O2 நூற்றாண்டின்=century+of பெருவெள்ளத்தை=flood | V2 முன்னறிவிக்கிறது=herald@reported-tense-stays | L2 என்று=that-clause | T அப்போது=at-that-time | S எங்களில்=we+among:-இல் யாரும்=anyone>nobody@negative-concord(யாரும்) | V சந்தேகிக்கவில்லை=suspect+not .
       clauses: 2=O
@@ -432,9 +445,11 @@ literature:
       also: ((T2 S2)-M2-V2-C S) V / T2 , S S2 M2 V2 C V
       not: அமையவிருந்தது > அமையவிருந்தார்கள் / அமையவிருந்தன / அமையவிருந்தாள் @verb-agrees
     foreshadowing.5:
-      say: O நான்=i சொன்னது=say+VERBAL_NOUN சரியென்று=correct>vindicate | S காலம்=time:காலம் | T இறுதியில்=eventually | V நிரூபிக்கவிருந்தது=prove+FUTURE+PAST>vindicate@foreshadow-with(-விருந்தது) ; | L2 ஆனால்=but | T2 அன்று=that:அன்று மாலை=evening | R2 என்=my எச்சரிக்கைக்கு=warning+to | S2 ஏளனமே=derision+EMPHASIS | V2 கிடைத்தது=receive:கிடை .
+      say: O நான்=i சொன்னது=say+VERBAL_NOUN சரியென்று=correct>vindicate | S காலம்=time:காலம் | T இறுதியில்=eventually | V நிரூபிக்கவிருந்தது=prove+FUTURE+PAST>vindicate@foreshadow-with(-விருந்தது) ; | L2 ஆனால்=but | T2 அன்று=that:அன்று மாலை=evening | R2 என்=my எச்சரிக்கைக்கு/எச்சரிக்கைக்குக்=warning+to | S2 ஏளனமே=derision+EMPHASIS | V2 கிடைத்தது=receive:கிடை .
       clauses: 2=main
-      also: (O S T) V ; L2 (T2 R2) (S2 V2)
+      also:
+        - (O S T) V ; L2 (T2 R2) S2 V2
+        - நான் சொன்னது சரியென்று காலம் இறுதியில் நிரூபிக்கவிருந்தது; ஆனால் அன்று மாலை என் எச்சரிக்கைக்குக் கிடைத்தது ஏளனமே.
     story.1:
       say: P ஆற்றின்=river மேல்=over | S மூடுபனி=fog | V படர்ந்திருந்தது=lie:படர் ; | S2 சோகமான=forlorn உருவமொன்று=figure-person+one | M3 கடைசிப்=last பேருந்துக்காகக்=bus+for | V3 காத்தபடி=wait+CONVERB | V2 உட்கார்ந்திருந்தது=sit .
       clauses: 2=main 3=under-2
@@ -480,9 +495,9 @@ layers:
       clauses: 2=O 3=in-S2
       also: T3 V3 S2 P2 T2 V2 L2 E V
     nested-clauses.4:
-      say: S3 என்=my பதிப்பாசிரியர்=editor | C3 தேவையற்றது=superfluous என்று=QUOTATIVE | V3 கருதிய=consider-regard@nested-clauses | S2 அத்தியாயம்=chapter | E2 வாசகர்களுக்கு=reader+DATIVE | V2 மிகவும்=most பிடித்துப்போனதில்=like+VERBAL_NOUN>favorite+become | E எனக்கு=i+DATIVE | C மகிழ்ச்சி=glad .
+      say: S3 என்=my பதிப்பாசிரியர்=editor | C3 தேவையற்றது=superfluous என்று=QUOTATIVE | V3 கருதிய=consider-regard@nested-clauses | S2 அத்தியாயம்=chapter | E2 வாசகர்களுக்கு=reader+DATIVE | V2 மிகவும்=most பிடித்துப்போனதில்=like+VERBAL_NOUN>favorite+become | E [ எனக்கு=i+DATIVE ] | C மகிழ்ச்சி=glad .
       clauses: 3=in-S2
-      also: ((S3 C3)-V3-S2-E2-V2 E) C
+      also: C3 S3 V3 S2 E2 V2 E C / E , (S3 C3) V3 S2 E2 V2 C
     nested-clauses.5:
       say: S2 மிகக்=very>too குறைவாகத்=little-amount தூங்குபவர்கள்=sleep+NOMINALIZER>sleep+people@nested-clauses | R2 தொற்றுகளுக்கு=infection+PLURAL+to | V2 எளிதில்_ஆளாவார்கள்=prone | L2 என்று=that-clause | S மருத்துவர்கள்=doctor+PLURAL | V எச்சரிக்கிறார்கள்=warn .
       clauses: 2=O
@@ -554,11 +569,11 @@ near-misses:
       also: S2 V2 , P S V / S , S2 V2 , P V
       not: தோற்றிருப்போம் > தோற்றோம் / தோற்கிறோம் / தோற்றிருக்கிறோம் @unreal-result-with(-இருப்போம்)
     deciding-factor.5:
-      say: S2 [ அவனுடைய=his ] கூச்சம்=timidity [ மட்டும்=only ] | V2 இல்லாவிட்டால்=be+not+if@were-it-not-with(இல்லாவிட்டால்) , | S அவனுடைய=his இசைத்=music திறமை=aptitude | E எல்லோருக்கும்=everyone+DATIVE | V தெரிந்திருக்கும்=know .
+      say: S2 [ அவனுடைய=his ] கூச்சம்=timidity [ மட்டும்=only ] | V2 இல்லாவிட்டால்=be+not+if@were-it-not-with(இல்லாவிட்டால்) , | S [ அவனுடைய=his ] இசைத்=music திறமை=aptitude | E எல்லோருக்கும்=everyone+DATIVE | V தெரிந்திருக்கும்=know .
       also: S2 V2 , E S V
     on-the-verge.1:
       say: S2 நிறுவனம்=company | P2 வீழ்ச்சியின்=collapse-noun+of விளிம்பில்=verge+on@on-the-verge-with(விளிம்பில்) | V2 இருந்தபோது=be+when-link , | S [ ஒரு=INDEFINITE ] கொடையாளர்=philanthropist | O அதன்=its கடன்களை=debt+PLURAL | V அடைத்தார்=pay:அடை .
-      also: (S2 P2) V2 , (S O) V
+      also: (S2 P2) V2 , (S O / O , S) V / S , S2 P2 V2 , O V
       not: வீழ்ச்சியின் > வீழ்ச்சியை / வீழ்ச்சியுடன் / வீழ்ச்சியிடம் @owner-case(GENITIVE)
     on-the-verge.2:
       say: T2 இப்போது=now | P2 அழிவின்=extinction+of விளிம்பில்=verge+on@on-the-verge-with(விளிம்பில்) | V2 இருக்கும்=be | S மீன்கள்=fish+PLURAL , | T முன்பு=formerly | P இந்த=this ஆறுகளில்=river+PLURAL+in | V நிறைந்திருந்தன=teem .
@@ -609,14 +624,14 @@ economy:
       clauses: 2=main
       not: தன்னியல்பிலும் > தன்னியல்பையும் / தன்னியல்பும் / தன்னியல்புக்கும் @location-case(LOCATIVE)
     leaving-out-repeats.2:
-      say: E என்=my தங்கைக்கு=younger-sister+DATIVE | P அறிவியலில்=science+in | S தனித்திறமை=knack | V உண்டு=exist:உண்டு>have ; | E2 எனக்குச்=i+DATIVE | C2@repeat-left-out சமையலில்=cooking+in .
+      say: E என்=my தங்கைக்கு/தங்கைக்குத்=younger-sister+DATIVE | P அறிவியலில்=science+in | S தனித்திறமை=knack | V உண்டு=exist:உண்டு>have ; | E2 எனக்குச்=i+DATIVE | C2@repeat-left-out சமையலில்=cooking+in .
       clauses: 2=main
-      also: P E S V ; E2 C2
+      also: அறிவியலில் என் தங்கைக்குத் தனித்திறமை உண்டு; எனக்குச் சமையலில்.
       not: எனக்குச் > நான் / என்னைச் / என்னால் @experiencer-case(DATIVE)
     leaving-out-repeats.3:
-      say: O நாவலை=novel | S2 முதல்=first விமர்சகர்=critic | C2 கவித்துவமானது=lyrical என்றும்=QUOTATIVE+and@repeat-left-out , | S3 இரண்டாமவர்=second | C3 உணர்வுபூர்வமானது=sentimental என்றும்=QUOTATIVE+and , | S மூன்றாமவர்=third | C சலிப்பானது=tedious என்றும்=QUOTATIVE+and | V சொன்னார்கள்=say>call-name .
+      say: O நாவலை/நாவலைக்=novel | S2 முதல்=first விமர்சகர்=critic | C2 கவித்துவமானது=lyrical என்றும்=QUOTATIVE+and@repeat-left-out , | S3 இரண்டாமவர்=second | C3 உணர்வுபூர்வமானது=sentimental என்றும்=QUOTATIVE+and , | S மூன்றாமவர்=third | C சலிப்பானது=tedious என்றும்=QUOTATIVE+and | V சொன்னார்கள்=say>call-name .
       clauses: 2=main 3=main
-      also: S2 O C2 , S3 C3 , S C V
+      also: முதல் விமர்சகர் நாவலைக் கவித்துவமானது என்றும், இரண்டாமவர் உணர்வுபூர்வமானது என்றும், மூன்றாமவர் சலிப்பானது என்றும் சொன்னார்கள்.
     leaving-out-repeats.4:
       say: S [ நாங்கள்=we ] | R விளக்கக்காட்சிக்கு=presentation+to | O இரண்டு=two மணி_நேரமும்=hour+and@repeat-left-out , | Rb கேள்விகளுக்கு=question+PLURAL+to | Ob வெறும்=only:வெறும் பத்து=ten நிமிடமும்=minute+and | V ஒதுக்கினோம்=allot .
       also: (S (R-O Rb-Ob)) V
@@ -700,8 +715,11 @@ the-last-word:
       say: E எங்களுக்குத்=we+DATIVE | S தயக்கங்கள்=qualm+PLURAL | V இருக்கத்தான்=exist+EMPHASIS>have+of-course@concede-return-with(இருக்கத்தான்_செய்தன,ஆனாலும்) செய்தன=do , | L2 ஆனாலும்=but:ஆனாலும் | S3 திட்டம்=plan | V3 வெற்றிபெற்றது=succeed | L3 என்பதே=that-clause | C2 உண்மை=fact .
       clauses: 2=main 3=S2
     all-the-more.1:
-      say: V3 பின்பற்ற=emulate+INFINITIVE | E2 [ அவளுக்கு=she+DATIVE ] | S2 யாரும்=anyone>nobody | V2 இல்லாததால்=exist+not+because>have+because , | S அவளுடைய=her வெற்றி=success | C மேலும்=all-the-more@all-the-more-with(மேலும்) குறிப்பிடத்தக்கது=remarkable .
-      also: ((V3 E2)-S2-V2 S) C
+      say: V3 பின்பற்ற=emulate+INFINITIVE | E2 [ அவளுக்கு/அவளுக்குப்=she+DATIVE ] | S2 யாரும்=anyone>nobody | V2 இல்லாததால்=exist+not+because>have+because , | S அவளுடைய=her வெற்றி=success | C மேலும்=all-the-more@all-the-more-with(மேலும்) குறிப்பிடத்தக்கது=remarkable .
+      also:
+        - S , V3 E2 S2 V2 , C
+        - அவளுக்குப் பின்பற்ற யாரும் இல்லாததால், அவளுடைய வெற்றி மேலும் குறிப்பிடத்தக்கது.
+        - அவளுடைய வெற்றி, அவளுக்குப் பின்பற்ற யாரும் இல்லாததால், மேலும் குறிப்பிடத்தக்கது.
       not: இல்லாததால் > இல்லாவிட்டால் / இல்லாததை / இல்லையென்றால் @reason-with(-அதால்)
     all-the-more.2:
       say: P2 வீடு=house முழுவதும்=throughout>full | S2 குழந்தைகள்=child+PLURAL | V2 இருந்ததால்=be+because , | S [ அந்த=that ] நிசப்தம்=silence:நிசப்தம் | M மேலும்=all-the-more@all-the-more-with(மேலும்) | V அச்சமூட்டியது=unnerving .
@@ -709,7 +727,9 @@ the-last-word:
       not: மேலும் > மேல் / மேலே / மேலான @all-the-more-with(மேலும்)
     all-the-more.3:
       say: S2 நீங்கள்=you:நீங்கள் | C2 இவ்வளவு=so-degree:இவ்வளவு வேலையாக=busy | V2 இருப்பதால்=be+because , | O உங்கள்=your:உங்கள் வருகையை=visit-noun | S [ நான்=i ] | M மேலும்=all-the-more@all-the-more-with(மேலும்) | V மதிக்கிறேன்=value-verb .
-      also: S2 C2 V2 , S O M V
+      also:
+        - S2 C2 V2 , S O M V
+        - S , S2 C2 V2 , O M V
     all-the-more.4:
       say: P2 துல்லியம்=accuracy பற்றிய=about புத்தகத்தில்=book+in | V2 இடம்பெறுவதால்=appear:இடம்பெறு+because , | S [ இந்தத்=this ] தவறு=mistake | C மேலும்=all-the-more@all-the-more-with(மேலும்) முரணானது=ironic .
       also: S P2 V2 C

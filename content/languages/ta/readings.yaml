@@ -111,12 +111,14 @@
 அண்ணனால்: aṇṇanāl
 அண்ணனில்: aṇṇanil
 அண்ணனுக்கு: aṇṇanukku
+அண்ணனுக்குக்: aṇṇanukkuk
 அண்ணனை: aṇṇanai
 அண்ணனோ: aṇṇanō
 அண்ணன்: aṇṇan
 அதனால்: adanāl
 அதன்: adan
 அதற்கு: adarku
+அதற்குத்: adarkut
 அதிக: adiga
 அதிகக்: adigak
 அதிகச்: adigach
@@ -240,6 +242,7 @@
 அறி: ari
 அறிக்கை: arikkai
 அறிக்கையை: arikkaiyai
+அறிக்கையைத்: arikkaiyait
 அறிந்திருக்கவில்லை: arindirukkavillai
 அறிந்து: arindu
 அறியவில்லை: ariyavillai
@@ -356,8 +359,11 @@
 அவர்களிடம்: avargaḷiḍam
 அவர்களுக்கு: avargaḷukku
 அவர்களுக்குச்: avargaḷukkuch
+அவர்களுக்குத்: avargaḷukkut
 அவர்களுடைய: avargaḷuḍaiya
 அவர்களை: avargaḷai
+அவர்களைக்: avargaḷaik
+அவர்களைப்: avargaḷaip
 அவர்கள்: avargaḷ
 அவற்றின்: avatrin
 அவற்றுக்கு: avatrukku
@@ -368,9 +374,12 @@
 அவளிடம்: avaḷiḍam
 அவளுக்கு: avaḷukku
 அவளுக்குச்: avaḷukkuch
+அவளுக்குத்: avaḷukkut
+அவளுக்குப்: avaḷukkup
 அவளுக்கும்: avaḷukkum
 அவளுடைய: avaḷuḍaiya
 அவளை: avaḷai
+அவளைக்: avaḷaik
 அவள்: avaḷ
 அவிழ்: avizh
 அவிழ்க்க: avizhkka
@@ -496,6 +505,7 @@
 ஆள்: āḷ
 ஆழமான: āzhamāna
 ஆவணத்தை: āvaṇattai
+ஆவணத்தைத்: āvaṇattait
 ஆவணம்: āvaṇam
 இங்கிதமற்ற: ingidamatra
 இங்கிதமாக: ingidamāga
@@ -662,6 +672,7 @@
 இருபது: irubadu
 இருப்பதற்கு: iruppadarku
 இருப்பதாக: iruppadāga
+இருப்பதாகச்: iruppadāgach
 இருப்பதாகத்: iruppadāgat
 இருப்பதால்: iruppadāl
 இருப்பதில்லை: iruppadillai
@@ -833,6 +844,7 @@
 உப்பையும்: uppaiyum
 உமரின்: umarin
 உமருக்கு: umarukku
+உமருக்குக்: umarukkuk
 உமரும்: umarum
 உமரை: umarai
 உமர்: umar
@@ -913,6 +925,7 @@
 ஊரிலேயே: ūrilēyē
 ஊருக்கு: ūrukku
 ஊரை: ūrai
+ஊரைப்: ūraip
 ஊர்: ūr
 ஊர்ந்து: ūrndu
 ஊழியருக்கு: ūzhiyarukku
@@ -927,10 +940,12 @@
 எங்களிடம்: engaḷiḍam
 எங்களில்: engaḷil
 எங்களுக்கு: engaḷukku
+எங்களுக்குக்: engaḷukkuk
 எங்களுக்குத்: engaḷukkut
 எங்களுக்குப்: engaḷukkup
 எங்களுடன்: engaḷuḍan
 எங்களை: engaḷai
+எங்களைத்: engaḷait
 எங்களைப்: engaḷaip
 எங்கள்: engaḷ
 எங்கிருந்து: engirundu
@@ -942,6 +957,7 @@
 எச்சரிக்கிறார்கள்: eccharikkirārgaḷ
 எச்சரிக்கை: eccharikkai
 எச்சரிக்கைக்கு: eccharikkaikku
+எச்சரிக்கைக்குக்: eccharikkaikkuk
 எச்சரிக்கையாக: eccharikkaiyāga
 எச்சரிக்கையான: eccharikkaiyāna
 எச்சரித்த: eccharitta
@@ -1240,6 +1256,7 @@
 கசக்கும்: kasakkum
 கசிவு: kasivu
 கசிவை: kasivai
+கசிவைச்: kasivaich
 கச்சிதமாக: kacchidamāga
 கச்சிதமான: kacchidamāna
 கச்சிதமானது: kacchidamānadu
@@ -1251,6 +1268,7 @@
 கடந்தகாலம்: kaḍandakālam
 கடந்துகொண்டிருந்தோம்: kaḍandukoṇḍirundōm
 கடனை: kaḍanai
+கடனைத்: kaḍanait
 கடன்: kaḍan
 கடன்களை: kaḍangaḷai
 கடப்போம்: kaḍappōm
@@ -1386,6 +1404,7 @@
 கதகதப்பானவையா: kadagadappānavaiyā
 கதவு: kadavu
 கதவை: kadavai
+கதவைச்: kadavaich
 கதவைத்: kadavait
 கதவைப்: kadavaip
 கதாநாயகனின்: kadānāyaganin
@@ -1464,6 +1483,7 @@
 கலந்துகொள்ள: kalandukoḷḷa
 கலவை: kalavai
 கலவையை: kalavaiyai
+கலவையைக்: kalavaiyaik
 கலை: kalai
 கலைக்கூடத்தில்: kalaikkūḍattil
 கலைக்கூடம்: kalaikkūḍam
@@ -1479,6 +1499,7 @@
 களைத்துப்போகிறார்கள்: kaḷaittuppōgirārgaḷ
 களைத்துப்போன: kaḷaittuppōna
 களைத்துப்போயிருப்பதாக: kaḷaittuppōyiruppadāga
+களைத்துப்போயிருப்பதாகச்: kaḷaittuppōyiruppadāgach
 களைப்பாக: kaḷaippāga
 களைப்பான: kaḷaippāna
 களைப்புடனும்: kaḷaippuḍanum
@@ -1575,6 +1596,7 @@
 காய்ச்சல்: kāycchal
 காரணத்தை: kāraṇattai
 காரணமாக: kāraṇamāga
+காரணமாகத்: kāraṇamāgat
 காரணமான: kāraṇamāna
 காரணம்: kāraṇam
 காரமாக: kāramāga
@@ -1638,6 +1660,7 @@
 கிண்ணம்: kiṇṇam
 கிராமங்களில்: kirāmangaḷil
 கிராமங்களை: kirāmangaḷai
+கிராமங்களைத்: kirāmangaḷait
 கிராமத்துக்குத்: kirāmattukkut
 கிராமத்துக்குப்: kirāmattukkup
 கிராமப்புற: kirāmappura
@@ -1679,6 +1702,7 @@
 குடும்பங்களுக்கு: kuḍumbangaḷukku
 குடும்பங்களுக்கும்: kuḍumbangaḷukkum
 குடும்பத்திடமிருந்து: kuḍumbattiḍamirundu
+குடும்பத்தை: kuḍumbattai
 குடும்பத்தைச்: kuḍumbattaich
 குடும்பம்: kuḍumbam
 குடை: kuḍai
@@ -1790,6 +1814,7 @@
 கெட்ட: keṭṭa
 கெய்ரோ: keyrō
 கெய்ரோவுக்கு: keyrōvukku
+கெய்ரோவுக்குத்: keyrōvukkut
 கெய்ரோவுக்குப்: keyrōvukkup
 கேக்: kēk
 கேக்கில்: kēkkil
@@ -1840,6 +1865,7 @@
 கேள்வியைத்: kēḷviyait
 கை: kai
 கைகளைக்: kaigaḷaik
+கைகளைச்: kaigaḷaich
 கைகளைப்: kaigaḷaip
 கைக்கடிகாரத்தை: kaikkaḍigārattai
 கைக்கடிகாரம்: kaikkaḍigāram
@@ -1938,6 +1964,7 @@
 கோட்டோவியம்: kōṭṭōviyam
 கோட்பாடு: kōṭpāḍu
 கோட்பாட்டை: kōṭpāṭṭai
+கோட்பாட்டைப்: kōṭpāṭṭaip
 கோதுமை: gōdumai
 கோதுமையின்: gōdumaiyin
 கோபப்படு: kōbappaḍu
@@ -2458,6 +2485,7 @@
 தங்கை: tangai
 தங்கைக்கு: tangaikku
 தங்கைக்குக்: tangaikkuk
+தங்கைக்குத்: tangaikkut
 தங்கையால்: tangaiyāl
 தங்கையின்: tangaiyin
 தங்கையில்: tangaiyil
@@ -2705,6 +2733,7 @@
 திறனை: tiranai
 திறன்: tiran
 திறப்பதற்காக: tirappadarkāga
+திறப்பதற்காகப்: tirappadarkāgap
 திறப்பதை: tirappadai
 திறமை: tiramai
 திறமையாக: tiramaiyāga
@@ -2746,6 +2775,7 @@
 துரதிர்ஷ்டவசமாக: duradirshṭavasamāga
 துறைமுகத்தில்: turaimugattil
 துறைமுகத்தை: turaimugattai
+துறைமுகத்தைச்: turaimugattaich
 துறைமுகம்: turaimugam
 துல்லியமாக: tulliyamāga
 துல்லியம்: tulliyam
@@ -3025,6 +3055,8 @@
 நன்றி: nandri
 நபர்: nabar
 நமக்கு: namakku
+நமக்குக்: namakkuk
+நமக்குத்: namakkut
 நமக்குப்: namakkup
 நம்: nam
 நம்ப: namba
@@ -3100,6 +3132,7 @@
 நாள்: nāḷ
 நாவலின்: nāvalin
 நாவலை: nāvalai
+நாவலைக்: nāvalaik
 நாவல்: nāval
 நிகழ்ச்சி: nigazhcchi
 நிகழ்ச்சிக்காக: nigazhcchikkāga
@@ -3423,6 +3456,7 @@
 பணக்கார: paṇakkāra
 பணத்தை: paṇattai
 பணப்பை: paṇappai
+பணப்பையை: paṇappaiyai
 பணப்பையைத்: paṇappaiyait
 பணம்: paṇam
 பணி: paṇi
@@ -3475,6 +3509,7 @@
 பயணி: payaṇi
 பயணிகளிடமும்: payaṇigaḷiḍamum
 பயணிகளுக்கு: payaṇigaḷukku
+பயணிகளுக்குக்: payaṇigaḷukkuk
 பயணிகள்: payaṇigaḷ
 பயந்த: bayanda
 பயந்தான்: bayandān
@@ -3523,6 +3558,7 @@
 பரிமாறு: parimāru
 பரிமாறுகிறான்: parimārugirān
 பரிமாற்றத்தை: parimātrattai
+பரிமாற்றத்தைத்: parimātrattait
 பரிமாற்றம்: parimātram
 பருவத்தை: paruvattai
 பருவம்: paruvam
@@ -3550,6 +3586,7 @@
 பல்: pal
 பல்கலைக்கழகத்தில்: palkalaikkazhagattil
 பல்கலைக்கழகத்துக்கு: palkalaikkazhagattukku
+பல்கலைக்கழகத்துக்குப்: palkalaikkazhagattukkup
 பல்கலைக்கழகத்துடனான: palkalaikkazhagattuḍanāna
 பல்கலைக்கழகம்: palkalaikkazhagam
 பல்லுயிர்: palluyir
@@ -3612,6 +3649,7 @@
 பாதுகாப்பு: pādugāppu
 பாதை: pādai
 பாதையை: pādaiyai
+பாதையைக்: pādaiyaik
 பாத்திரங்களிலிருந்து: pāttirangaḷilirundu
 பாத்திரங்களையும்: pāttirangaḷaiyum
 பாத்திரங்கள்: pāttirangaḷ
@@ -3628,6 +3666,7 @@
 பாரிஸின்: pārisin
 பாரிஸிலிருந்து: pārisilirundu
 பாரிஸுக்கு: pārisukku
+பாரிஸுக்குப்: pārisukkup
 பாரிஸை: pārisai
 பாரிஸ்: pāris
 பார்: pār
@@ -3682,6 +3721,7 @@
 பால்கனி: bālkani
 பால்கனியில்: bālkaniyil
 பால்கனியை: bālkaniyai
+பால்கனியைச்: bālkaniyaich
 பாழடைந்த: pāzhaḍainda
 பாழாக்கினான்: pāzhākkinān
 பாழாக்கு: pāzhākku
@@ -3739,6 +3779,7 @@
 பியானோ: piyānō
 பியானோவை: piyānōvai
 பிரச்சாரத்தை: piracchārattai
+பிரச்சாரத்தைத்: piracchārattait
 பிரச்சாரம்: piracchāram
 பிரச்சினை: piracchinai
 பிரச்சினைகளைப்: piracchinaigaḷaip
@@ -3772,6 +3813,7 @@
 பிளவுக்கு: piḷavukku
 பிளாஸ்டிக்: piḷāsṭik
 பிளாஸ்டிக்கை: piḷāsṭikkai
+பிளாஸ்டிக்கைப்: piḷāsṭikkaip
 பிழை: pizhai
 பிழைக்கமாட்டேன்: pizhaikkamāṭṭēn
 பிழைக்கவில்லை: pizhaikkavillai
@@ -3964,13 +4006,14 @@
 பெறுக்காக: perukkāga
 பெறுதல்: perudal
 பெறுவதற்காக: peruvadarkāga
+பெறுவதற்காகக்: peruvadarkāgak
 பெறுவதை: peruvadai
 பெற்ற: petra
 பெற்றதால்: petradāl
 பெற்றது: petradu
 பெற்றதை: petradai
 பெற்றால்: petrāl
-பெற்றோருக்கு: petrōrukku
+பெற்றோரிடம்: petrōriḍam
 பெற்றோரை: petrōrai
 பெற்றோர்: petrōr
 பேக்கரி: bēkkari
@@ -4148,6 +4191,7 @@
 மசாலாக்கள்: masālākkaḷ
 மடி: maḍi
 மடிக்கணினி: maḍikkaṇini
+மடிக்கணினியைச்: maḍikkaṇiniyaich
 மடிக்கணினியைப்: maḍikkaṇiniyaip
 மடியில்: maḍiyil
 மட்டுமல்ல: maṭṭumalla
@@ -4217,6 +4261,7 @@
 மரச்சாமான்: maracchāmān
 மரச்சாமான்களுக்காகச்: maracchāmāngaḷukkāgach
 மரச்சாமான்களுக்கு: maracchāmāngaḷukku
+மரச்சாமான்களுக்குப்: maracchāmāngaḷukkup
 மரச்சாமான்களை: maracchāmāngaḷai
 மரச்சாமான்களைத்: maracchāmāngaḷait
 மரத்தில்: marattil
@@ -4309,7 +4354,9 @@
 மாதிரியான: mādiriyāna
 மாத்திரை: māttirai
 மாத்திரைகளைச்: māttiraigaḷaich
+மாத்திரைகளைத்: māttiraigaḷait
 மாநாடு: mānāḍu
+மாநாட்டுக்காகத்: mānāṭṭukkāgat
 மாநாட்டுக்காகப்: mānāṭṭukkāgap
 மாநாட்டைத்: mānāṭṭait
 மானியம்: māniyam
@@ -4440,6 +4487,7 @@
 முணுமுணுத்தபடி: muṇumuṇuttapaḍi
 முணுமுணுத்துக்கொண்டே: muṇumuṇuttukkoṇḍē
 முதன்முதலாக: mudanmudalāga
+முதன்முதலாகப்: mudanmudalāgap
 முதன்மை: mudanmai
 முதன்மைக்: mudanmaik
 முதலாளி: mudalāḷi
@@ -4659,6 +4707,7 @@
 லியோவாலோ: liyōvālō
 லியோவின்: liyōvin
 லியோவுக்கு: liyōvukku
+லியோவுக்குக்: liyōvukkuk
 லியோவுக்குப்: liyōvukkup
 லியோவோ: liyōvō
 லெட்டூஸ்: leṭṭūs
@@ -4897,6 +4946,7 @@
 வாணலியையும்: vāṇaliyaiyum
 வாத்து: vāttu
 வானவில்: vānavil
+வானவில்லை: vānavillai
 வானவில்லைப்: vānavillaip
 வானிலை: vānilai
 வானிலைத்: vānilait
@@ -4936,7 +4986,9 @@
 விஞ்ஞானி: viññāni
 விஞ்ஞானிகள்: viññānigaḷ
 விட: viḍa
+விடக்: viḍak
 விடச்: viḍach
+விடப்: viḍap
 விடவில்லை: viḍavillai
 விடாத: viḍāda
 விடாதே: viḍādē
@@ -4965,6 +5017,7 @@
 விண்ணப்பதாரர்களும்: viṇṇappadārargaḷum
 விண்ணப்பதாரர்கள்: viṇṇappadārargaḷ
 விண்ணப்பத்தை: viṇṇappattai
+விண்ணப்பத்தைச்: viṇṇappattaich
 விண்ணப்பம்: viṇṇappam
 விதமான: vidamāna
 விதம்: vidam
@@ -4985,6 +5038,7 @@
 விபத்து: vibattu
 விபத்துக்கான: vibattukkāna
 விபத்தை: vibattai
+விபத்தைப்: vibattaip
 விபரீதம்: vibarīdam
 விமர்சகர்: vimarsagar
 விமர்சனத்துக்கு: vimarsanattukku
@@ -5007,6 +5061,7 @@
 விருந்தினர்: virundinar
 விருந்தினர்களில்: virundinargaḷil
 விருந்தினர்களுக்கு: virundinargaḷukku
+விருந்தினர்களுக்குத்: virundinargaḷukkut
 விருந்தினர்களை: virundinargaḷai
 விருந்தினர்கள்: virundinargaḷ
 விருந்தில்: virundil
@@ -5118,6 +5173,7 @@
 வீட்டுக்காரர்: vīṭṭukkārar
 வீட்டுக்காரர்களிடம்: vīṭṭukkārargaḷiḍam
 வீட்டுக்காரர்களுக்கு: vīṭṭukkārargaḷukku
+வீட்டுக்காரர்களுக்குத்: vīṭṭukkārargaḷukkut
 வீட்டுக்காரர்கள்: vīṭṭukkārargaḷ
 வீட்டுக்கு: vīṭṭukku
 வீட்டுக்குக்கூட: vīṭṭukkukkūḍa
