@@ -33,7 +33,7 @@ first-sentences:
       say: E आपल्याला=we:आपण+INCLUSIVE+DATIVE@experiencer-case(DATIVE) | S टॅक्सी=taxi | V हवी=need@liked-thing-is-subject(हवी) [ आहे=AUXILIARY ] .
       also: S E V
     who-does-what.4:
-      say: S उमर=omar | O ब्रेड=bread | V विकत=buy घेतो=buy+PART@verb-agrees-gender .
+      say: S उमर=omar | O ब्रेड=bread | V [ विकत=buy ] घेतो=buy+PART@verb-agrees-gender .
       also: O S V
       not: घेतो > घेते @verb-agrees-gender / घेतोस / घेणे @verb-agrees
     who-does-what.5:
@@ -189,10 +189,14 @@ yes-and-no:
         - E (V X) , Xb
     saying-no.4:
       say: S आम्ही=we+EXCLUSIVE | C पर्यटक=tourist | V नाही=be+not@negative-verb(नाही) .
+      also: आम्ही पर्यटक नाही आहोत.
       not: नाही > न आहोत @negative-verb(नाही) / नको @negation-with(नाही) / नाहीस @verb-agrees
     saying-no.5:
       say: S फोन=phone | P बॅगेत=bag+in | V नाही=be+not@negative-verb(नाही) .
-      also: P S V
+      also:
+        - P S V
+        - फोन बॅगेत नाही आहे.
+        - बॅगेत फोन नाही आहे.
       not: नाही > न आहे @negative-verb(नाही) / नका @negation-with(नाही) / नाहीस @verb-agrees
     yes-no-questions.1:
       say: S [ तुम्ही=you:तुम्ही+POLITE@polite-you(तुम्ही) ] | O इंग्रजी=english | V बोलता=speak | X [ का=QUESTION@question-with(का) ] ?
@@ -202,19 +206,28 @@ yes-and-no:
       not: बोलता का > बोलतोस का / बोलतो का @verb-agrees / बोलता कोण @question-with(का)
     yes-no-questions.2:
       say: E [ तुला=you+DATIVE ] | S मदत=help-noun | V हवी=need [ आहे=AUXILIARY ] | X [ का=QUESTION@question-with(का) ] ?
-      also: S V X E
+      also:
+        - S V X E
+        - S E V X
       not: तुला > तू / तुझा / तुझ्या @experiencer-case(DATIVE)
     yes-no-questions.3:
       say: S ट्रेन=train | P इथे=here | V थांबते=stop | X [ का=QUESTION@question-with(का) ] ?
-      also: P S V X
+      also:
+        - P S V X
+        - S V X P
+        - P V X S
       not: थांबते का > थांबते कोण @question-with(का) / थांबत का / थांबणे का @verb-agrees
     yes-no-questions.4:
       say: S लिओ=leo | P हॉटेलमध्ये=hotel+in | V आहे=be | X [ का=QUESTION@question-with(का) ] ?
-      also: P S V X
+      also:
+        - P S V X
+        - S V X P
       not: आहे का > आहे किती @question-with(का) / आहोत का / असणे का @verb-agrees
     yes-no-questions.5:
       say: E त्यांना=they+DATIVE | S पत्ता=address | V माहीत=know आहे=know+PART | X [ का=QUESTION@question-with(का) ] ?
-      also: S E V X
+      also:
+        - S E V X
+        - S V X E
     story.1:
       say: S मांजर=cat | V खात=eat | X नाही=not | L2 आणि=and | S2 सिल्वा_काका=mr-silva | R2 साराला=sara+to | V2 फोन=call करतात=call+PART+HONORIFIC .
       clauses: 2=main
@@ -275,7 +288,9 @@ family:
       not: आमच्याकडे > आम्ही / आमच्या @have-as-existence(कडे) / आम्हीकडे @postposition-takes-case(कडे,OBLIQUE)
     whose-it-is.1:
       say: S हे=this | C माझं=my+NEUTER@possessive-agrees कुटुंब=family | V आहे=be .
-      also: S V C
+      also:
+        - S V C
+        - हे कुटुंब माझं आहे.
       not: माझं > माझा / माझी / माझ्या @possessive-agrees
     whose-it-is.2:
       say: S उमर=omar | C साराचा=sara+of@possessive-agrees नवरा=husband | V आहे=be .
@@ -358,7 +373,10 @@ at-home:
         - S V X P
     what-is-there.4:
       say: P फ्रिजमध्ये=fridge+in | S दूध=milk | V नाही=exist+not@absence-with(नाही) .
-      also: S P V
+      also:
+        - S P V
+        - फ्रिजमध्ये दूध नाही आहे.
+        - दूध फ्रिजमध्ये नाही आहे.
       not: नाही > न आहे / नका @absence-with(नाही) / नाहीत @verb-agrees
     what-is-there.5:
       say: P माझ्या=my+OBLIQUE खोलीत=room+in | S [ एक=INDEFINITE ] उंदीर=mouse | V आहे=exist@existence-with(आहे) !
@@ -426,7 +444,7 @@ food:
       also: S E V
       not: आवडतं > आवडतो / आवडता / आवडतोस @liked-thing-is-subject(आवडणे)
     liking-things.5:
-      say: E मुलांना=child+PLURAL+DATIVE@experiencer-case(DATIVE) | S आइस्क्रीम=ice-cream | V खूप=very>love आवडतं=like>love .
+      say: E मुलांना=child+PLURAL+DATIVE@experiencer-case(DATIVE) | S आइस्क्रीम=ice-cream | V [ खूप=very>love ] आवडतं=like>love .
       also: S E V
       not: मुलांना > मुलं / मुलांनी / मुलांच्या @experiencer-case(DATIVE)
     wanting-and-ordering.1:
@@ -515,7 +533,7 @@ shopping:
       also: ही किंमत चांगली आहे.
       not: चांगली > चांगला / चांगलं / चांगले @adjective-agrees
     counting-and-amounts.1:
-      say: S टॉम=tom | O तीन=three@word-before-noun(तीन) टोमॅटो=tomato | V विकत=buy घेतो=buy+PART .
+      say: S टॉम=tom | O तीन=three@word-before-noun(तीन) टोमॅटो=tomato | V [ विकत=buy ] घेतो=buy+PART .
       also: O S V
     counting-and-amounts.2:
       say: E आपल्याला=we:आपण+DATIVE | S सहा=six अंडी=egg+PLURAL@plural-form | V हवी=need [ आहेत=AUXILIARY ] .
@@ -579,6 +597,7 @@ getting-to-know-you:
       also:
         - नाव काय आहे तुमचं?
         - काय नाव आहे तुमचं?
+        - तुमचं काय नाव आहे?
       not: काय > कोण @word-for-this-sense(काय,कोण) / का @word-for-this-sense(काय,का) / काय का @word-not-needed(का)
     asking-what-who.3:
       say: S त्या=that+HONORIFIC उंच=tall बाई=woman | C कोण=who | V आहेत=be+HONORIFIC@honorific-form(आहेत) ?
@@ -592,7 +611,7 @@ getting-to-know-you:
         - C V S
         - या शब्दाचा काय अर्थ आहे?
     asking-what-who.5:
-      say: E कोणाला=who+DATIVE@experiencer-case(DATIVE) | O प्रश्न=question | V विचारायचा=ask+VOLITIONAL आहे=be>have ?
+      say: E कोणाला=who+DATIVE@experiencer-case(DATIVE) | O प्रश्न=question | V [ विचारायचा=ask+VOLITIONAL ] आहे=be>have ?
       also: O E V
     asking-where-when.1:
       say: S [ तू=you ] | P कुठे=where | V राहतेस=live ?
@@ -634,7 +653,7 @@ getting-to-know-you:
       say: S मीच=i+EMPHASIS | C तिची=her ती=that खूप=very कडक=strict बॉस=boss | V आहे=be .
   questions:
     - ऑफिस कुठे आहे? | पुलाजवळ. | ग्रंथालयाजवळ. | हॉटेलजवळ.
-    - ट्रेनमधल्या बाई कोण आहेत? | मियाच्या बॉस. | मियाच्या डॉक्टर. | मियाच्या शेजारीण.
+    - ट्रेनमधल्या बाई कोण आहेत? | मियाच्या बॉस. | मियाच्या डॉक्टर. | मियाच्या शेजारी.
 
 in-town:
   title: शहरात
@@ -680,6 +699,7 @@ in-town:
       also:
         - (S P Pb) V
         - मी चालत स्टेशनपासून ऑफिसपर्यंत जाते.
+        - मी स्टेशनपासून चालत ऑफिसपर्यंत जाते.
     giving-instructions.1:
       say: X [ कृपया=please ] | O दार=door | V उघडा=open+IMPERATIVE+POLITE@command-form .
       also: O (X V)
@@ -690,6 +710,7 @@ in-town:
       not: वळा > वळ @form-matches-listener / वळत / वळून @command-form
     giving-instructions.3:
       say: O नकाशा=map | V बघ=look+IMPERATIVE+FAMILIAR@command-form .
+      also: V O
       not: बघ > बघा @form-matches-listener / बघत / बघून @command-form
     giving-instructions.4:
       say: O [ तुझं=your ] तिकीट=ticket | V विसरू=forget | X नकोस=not:नको+IMPERATIVE@negative-command-with(नकोस) !
@@ -743,11 +764,15 @@ free-time:
   sentences:
     being-able.1:
       say: E मला=i+DATIVE | V पोहता=swim | Vb येतं=can:येणे@ability-with(येणे) .
-      also: V Vb E
+      also:
+        - V Vb E
+        - V E Vb
       not: मला > मी / माझा / माझ्या @experiencer-case(DATIVE)
     being-able.2:
       say: E उमरला=omar+DATIVE | O गिटार=guitar | V वाजवता=play-music | Vb येते=can:येणे@ability-with(येणे) .
-      also: O E V Vb
+      also:
+        - O E V Vb
+        - O V E Vb
       not: वाजवता > वाजवतो / वाजवत @form-of-word(वाजवणे,वाजवता) / खेळता @word-for-this-sense(वाजवणे,खेळणे)
     being-able.3:
       say: E [ तुला=you+DATIVE ] | V नाचता=dance | Vb येतं=can:येणे@ability-with(येणे) | X [ का=QUESTION ] ?

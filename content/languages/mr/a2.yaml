@@ -25,14 +25,16 @@ yesterday:
   sentences:
     past-event.1:
       say: T काल=yesterday | S मियाचं=mia+of पाकीट=wallet | V हरवलं=lose+PAST@verb-agrees-gender .
-      also: S T V
+      also:
+        - S T V
+        - मियाचं काल पाकीट हरवलं.
       not: हरवलं > हरवली / हरवला @word-agrees-with(हरवलं,पाकीट) / हरवेल @tense-matches-time
     past-event.2:
       say: S मी=i | T शनिवारी=saturday+on | O [ माझी=my ] सायकल=bicycle | V दुरुस्त=repair केली=repair+PART+PAST@verb-agrees-with-object .
       also: (S T O) V
       not: केली > केला / केलो / केलं @verb-agrees-with-object
     past-event.3:
-      say: S आम्ही=we | T गेल्या=last-previous आठवड्यात=week+in | O [ एक=INDEFINITE ] प्राचीन=ancient किल्ला=castle | V पाहिला=see+PAST>visit@verb-agrees-with-object .
+      say: S आम्ही=we | T गेल्या=last-previous:गेला आठवड्यात=week+in | O [ एक=INDEFINITE ] प्राचीन=ancient किल्ला=castle | V पाहिला=see+PAST>visit@verb-agrees-with-object .
       also: (S T O) V
       not: पाहिला > पाहिलो / पाहिली @verb-agrees-with-object / पाहू @tense-matches-time
     past-event.4:
@@ -59,6 +61,8 @@ yesterday:
       also:
         - (S O) P V
         - S P V O
+        - S P O V
+        - O P V S
     past-no-questions.5:
       say: S नीना=nina | T काल=yesterday | P विद्यापीठात=university+in | V नव्हती=be+not+PAST@negative-verb(नव्हती) .
       also: (S T P) V
@@ -136,7 +140,7 @@ plans:
     planning-to.2:
       say: S नीना=nina | T पुढच्या=next वर्षी=year+in | P परदेशात=abroad | V शिकणार=study+plan-verb@plan-with(णार) [ आहे=AUXILIARY ] .
       also: (S T P) V
-      not: शिकणार > शिकणे / शिकू / शिकायला @plan-with(णार)
+      not: शिकणार > शिकणे / शिकू / शिकून @plan-with(णार)
     planning-to.3:
       say: E [ तुला=you+DATIVE ] | O नवं=new प्रदर्शन=exhibition | V पाहायचं=see+want@want-with(पाहायचं) आहे=AUXILIARY | X [ का=QUESTION ] ?
       also: O (E V-X)
@@ -193,7 +197,7 @@ right-now:
       say: S मी=i | T आत्ता=now:आत्ता | P प्रवेशद्वाराजवळ=entrance+near | V वाट=wait पाहत=wait+PART+PROGRESSIVE@progressive-with(पाहत) आहे=AUXILIARY .
       also: (S T P) V
     in-progress.3:
-      say: S तुम्ही=you:तुम्ही | T आत्ता=now:आत्ता | O प्रिंटर=printer | V वापरत=use+PROGRESSIVE@progressive-with(वापरत) आहात=AUXILIARY | X [ का=QUESTION ] ?
+      say: S [ तुम्ही=you:तुम्ही ] | T आत्ता=now:आत्ता | O प्रिंटर=printer | V वापरत=use+PROGRESSIVE@progressive-with(वापरत) आहात=AUXILIARY | X [ का=QUESTION ] ?
       also: (S T O) V X
       not: आहात > आहेस / आहोत / आहे @verb-agrees
     in-progress.4:
@@ -201,7 +205,7 @@ right-now:
       also: P S V
       not: पोहत आहेत > पोहत आहे @verb-agrees / पोहतात आहेत @one-verb-changes / पोहणे आहेत @progressive-with(पोहत)
     in-progress.5:
-      say: S आम्ही=we | T आत्ता=now:आत्ता | O [ आमच्या=our ] सुटकेस=suitcase | V भरत=pack+PROGRESSIVE@progressive-with(भरत) आहोत=AUXILIARY .
+      say: S [ आम्ही=we ] | T आत्ता=now:आत्ता | O [ आमच्या=our ] सुटकेस=suitcase | V भरत=pack+PROGRESSIVE@progressive-with(भरत) आहोत=AUXILIARY .
       also: (S T O) V
     in-what-way.1:
       say: S नोवाक_मॅडम=ms-novak | M सावकाश=slowly आणि=and स्पष्टपणे=clearly@adverb-with(पणे) | V बोलतात=speak+HONORIFIC .
@@ -212,7 +216,7 @@ right-now:
       also: (S O M) V
       not: हळूच > हळूचा / हळूने / हळूची @word-never-changes(हळूच)
     in-what-way.3:
-      say: S मी=i | O तुमचं=your:तुमचा नाव=name | M बरोबर=correctly | V उच्चारलं=pronounce+PAST | X [ का=QUESTION ] ?
+      say: S [ मी=i ] | O तुमचं=your:तुमचा नाव=name | M बरोबर=correctly | V उच्चारलं=pronounce+PAST | X [ का=QUESTION ] ?
       also:
         - O S M V X
         - S M V X O
@@ -273,7 +277,9 @@ gifts-and-messages:
       also: (S T R O) V
     giving-to.3:
       say: S टॉमने=tom+ERGATIVE | R [ आपल्या=own>his ] धाकट्या_बहिणीला=younger-sister+to@receiver-marker(ला) | O [ थोडे=a-little>some ] पैसे=money | V उसने=lend दिले=lend+PART+PAST .
-      also: (S R O) V
+      also:
+        - (S R O) V
+        - टॉमने आपल्या धाकट्या बहिणीला थोडे उसने पैसे दिले.
     giving-to.4:
       say: S आम्ही=we | R [ आमच्या=our ] पाहुण्यांना=guest+PLURAL+to@receiver-marker(ना) | O चहा=tea आणि=and गोड_पदार्थ=dessert | V दिला=give+PAST>offer .
       also:
@@ -302,7 +308,9 @@ gifts-and-messages:
       not: त्यांना > त्यांनी / तेला / त्यांचा @form-of-word(ते,त्यांना)
     him-her-them.5:
       say: E [ तुला=you+DATIVE ] | T आता=now | S माझा=my>i आवाज=voice | M स्पष्ट=clear>clearly | V ऐकू=hear | Vb येतो=can:येणे | X [ का=QUESTION ] ?
-      also: (E T S) M V Vb X
+      also:
+        - (E T S) M V Vb X
+        - (E T S) M Vb X ~V
     story.1:
       say: S सिल्वा_काकांनी=mr-silva+ERGATIVE | R मियाला=mia+to | O नासपतींची=pear+of टोपली=basket | V दिली=give+PAST .
     story.2:
@@ -357,7 +365,7 @@ choosing:
         - (T M S) C V
         - M T C S V
     comparing-two.4:
-      say: S तू=you | M [ तुझ्या=your ] नवऱ्यापेक्षा=husband+than@than-with(पेक्षा) | Mb [ जास्त=more ] काळजीपूर्वक=carefully | O [ गाडी=car>drive ] | V चालवतेस=drive .
+      say: S [ तू=you ] | M [ तुझ्या=your ] नवऱ्यापेक्षा=husband+than@than-with(पेक्षा) | Mb [ जास्त=more ] काळजीपूर्वक=carefully | O [ गाडी=car>drive ] | V चालवतेस=drive .
       also:
         - (S M) (Mb O) V
         - S O M Mb V
@@ -366,9 +374,10 @@ choosing:
       say: S हे=this+PLURAL [ हातमोजे=glove+PLURAL ] | M त्या=that हातमोज्यांपेक्षा=glove+than@than-with(पेक्षा) | C [ जास्त=more ] उबदार=warm | V आहेत=be | X [ का=QUESTION ] ?
       also: M S C V X
     most-and-equal.1:
-      say: S हा=this | P देशातला=country+in | C सर्वात=most@superlative-with(सर्वात) जुना=old पूल=bridge | V आहे=be .
+      say: S हा=this | C देशातला=country+in सर्वात=most@superlative-with(सर्वात) जुना=old पूल=bridge | V आहे=be .
       also:
-        - P (S C) V
+        - C S V
+        - देशातला हा सर्वात जुना पूल आहे.
         - हा पूल देशातला सर्वात जुना आहे.
       not: सर्वात जुना > जुना सर्वात @word-before-word(सर्वात,जुना) / सर्व जुना / पेक्षा जुना @superlative-with(सर्वात)
     most-and-equal.2:
@@ -467,7 +476,9 @@ health:
       also: O S V Vb
     giving-advice.5:
       say: M पोटदुखीसाठी=stomachache+for | S [ मी=i ] | O काय=what | V घ्यावं=take-medicine+should@advice-with(घ्यावं) ?
-      also: S M O V
+      also:
+        - S M O V
+        - S O V M
     story.1:
       say: E साराला=sara+DATIVE | S ताप=fever | V होता=be+PAST>have , | L2 पण=but | E2 तिला=she+DATIVE | V2 काम=work करायचं=work+PART+want होतं=AUXILIARY+PAST .
       clauses: 2=main
@@ -515,26 +526,37 @@ explaining-yourself:
       say: E आम्हाला=we+DATIVE | S उशीर=delay>late | V झाला=become+PAST>be , | L2 कारण=because@reason-with(कारण) | S2 [ एक=INDEFINITE ] अपघात=accident | V2 झाला=happen:होणे>exist [ होता=AUXILIARY+PAST ] .
     because.4:
       say: S2 मी=i | V2 उत्तर=reply दिलं=reply+PART+PAST | X2 नाही=not | L2 म्हणून=so>because@reason-with(म्हणून) | S [ तू=you ] | C नाराज=upset | V आहेस=be | X [ का=QUESTION ] ?
-      also: S (S2-V2-X2-L2 C-V-X)
+      also:
+        - S (S2-V2-X2-L2 C-V-X)
+        - मी उत्तर नाही दिलं म्हणून तू नाराज आहेस का?
     because.5:
       say: S ग्राहकांनी=customer+PLURAL+ERGATIVE | V तक्रार=complain केली=complain+PART+PAST , | L2 कारण=because@reason-with(कारण) | S2 सूप=soup | C2 थंड=cold | V2 होतं=be+PAST .
       not: कारण > कारणाने / मुळे / कशाला @reason-with(कारण)
     but-so.1:
       say: S फ्लॅट=apartment | C छान=nice | V आहे=be , | L2 पण=but@contrast-with(पण) | P2 रस्त्यावर=street+on | S2 गोंगाट=noise:गोंगाट>noisy | V2 असतो=be+HABITUAL .
       clauses: 2=main
-      also: P2 S2 V2 , L2 S C V
+      also:
+        - P2 S2 V2 , L2 S C V
+        - S C V , L2 S2 P2 V2
     but-so.2:
       say: S लिफ्ट=elevator | V चालत=work-function | X नाही=not , | L2 म्हणून=so@consequence-with(म्हणून) | O2 जिना=stairs | V2 वापर=use+IMPERATIVE .
       clauses: 2=main
+      also:
+        - S X V , L2 O2 V2
+        - S (V X) , O2 V2 ~L2
+        - जिना वापर, कारण लिफ्ट चालत नाही.
       not: म्हणून > मुळे / साठी @consequence-with(म्हणून) / कारण @word-for-this-sense(म्हणून,कारण)
     but-so.3:
       say: S मी=i | T दोनदा=twice | V फोन=call केला=call+PART+PAST , | L2 पण=but@contrast-with(पण) | S2 तुम्ही=you:तुम्ही | V2 उचलला=answer:उचलणे+PAST | X2 नाही=not .
       clauses: 2=main
-      also: (S T) V , L2 S2 (V2 X2)
+      also:
+        - (S T) V , L2 S2 (V2 X2)
+        - मी फोन दोनदा केला, पण तुम्ही उचलला नाही.
       not: पण > सुद्धा / पेक्षा / की @contrast-with(पण)
     but-so.4:
       say: P बसमध्ये=bus+in | S गर्दी=crowd>crowded | V होती=be+PAST , | L2 म्हणून=so@consequence-with(म्हणून) | S2 [ आम्ही=we ] | V2 चालत=walk गेलो=go+PAST .
       clauses: 2=main
+      also: S2 V2 , P S V L2
       not: म्हणून > मुळे / साठी / म्हणणे @consequence-with(म्हणून)
     but-so.5:
       say: S उमरने=omar+ERGATIVE | O चूक=mistake | V केली=do+PAST>make , | L2 पण=but@contrast-with(पण) | S2 [ त्याने=he+ERGATIVE ] | V2 माफी=apologize मागितली=apologize+PART+PAST .
@@ -590,7 +612,7 @@ travel:
       also: (S T M P) V
       not: ट्रामने > ट्राम / ट्रामशी / ट्रामला @means-marker(ने)
     when-how-where.3:
-      say: T गेल्या=last-previous वर्षी=year+in | S मी=i | M बसने=bus+by@means-marker(ने) | P कॅनडाभर=canada+across:भर | V प्रवास=travel केला=travel+PART+PAST .
+      say: T गेल्या=last-previous:गेला वर्षी=year+in | S मी=i | M बसने=bus+by@means-marker(ने) | P कॅनडाभर=canada+across:भर | V प्रवास=travel केला=travel+PART+PAST .
       also: (S T M P) V
     when-how-where.4:
       say: S [ तुम्ही=you:तुम्ही ] | T आज_रात्री=tonight | M टॅक्सीने=taxi+by@means-marker(ने) | P विमानतळावर=airport+to | V जाणार=go+FUTURE [ आहात=AUXILIARY ] | X [ का=QUESTION ] ?
@@ -600,9 +622,11 @@ travel:
       also:
         - (S T M P) V
         - ते दुपारी बोटीने परत गावात आले.
+        - दुपारी ते बोटीने परत गावात आले.
+        - ते बोटीने दुपारी परत गावात आले.
       not: बोटीने > बोट / बोटीला / बोटीचा @means-marker(ने)
     polite-requests.1:
-      say: R [ मला=i+DATIVE ] | X [ जरा=a-little:जरा>please@request-with(जरा) ] | O मेन्यू=menu | V आणून=bring द्याल=give+FUTURE+POLITE>can@compound-verb-nuance(देणे) | Xb [ का=QUESTION ] ?
+      say: R [ मला=i+DATIVE ] | X [ जरा=a-little:जरा>please@request-with(जरा) ] | O मेन्यू=menu | V [ आणून=bring ] द्याल=give+FUTURE+POLITE>can@compound-verb-nuance(देणे) | Xb [ का=QUESTION ] ?
       also:
         - (R X O) V Xb
         - R O V Xb X
@@ -612,15 +636,16 @@ travel:
       also:
         - S M V Xb X
         - X M V Xb S
+        - X S M V Xb
       not: बोलाल > बोलशील @form-matches-listener / बोलेल / बोलणे @verb-agrees
     polite-requests.3:
-      say: E [ मला=i+DATIVE ] | S आणखी=more:आणखी>extra एक=one ब्लँकेट=blanket | V मिळेल=get+FUTURE@request-with(मिळेल) | X [ का=QUESTION ] ?
+      say: E [ मला=i+DATIVE ] | S आणखी=more:आणखी>extra [ एक=one ] ब्लँकेट=blanket | V मिळेल=get+FUTURE@request-with(मिळेल) | X [ का=QUESTION ] ?
       also:
         - S (E V-X)
         - मला एक आणखी ब्लँकेट मिळेल का?
         - मला एक ब्लँकेट आणखी मिळेल का?
     polite-requests.4:
-      say: S आम्ही=we | O [ आमच्या=our ] सुटकेस=suitcase | P इथे=here | V ठेवू=leave-behind | Vb [ शकतो=can>may-allowed@permission-with(शकणे) ] | X [ का=QUESTION ] ?
+      say: S [ आम्ही=we ] | O [ आमच्या=our ] सुटकेस=suitcase | P इथे=here | V ठेवू=leave-behind | Vb [ शकतो=can>may-allowed@permission-with(शकणे) ] | X [ का=QUESTION ] ?
       also: (S O P) V Vb X
     polite-requests.5:
       say: R [ मला=i+DATIVE ] | X [ जरा=a-little:जरा>please@request-with(जरा) ] | O तुझं=your गाइडबुक=guidebook | V देशील=give+FUTURE+FAMILIAR>lend | Xb [ का=QUESTION ] ?
@@ -770,14 +795,24 @@ opinions:
       clauses: 2=S
       also: S2 V2 , E V ~L2
     when-it-happens.1:
-      say: L2 [ जेव्हा=when-link ] | S2 मी=i | O2 संगीत=music | V2 ऐकते=listen , | L तेव्हा=then:तेव्हा@when-with(तेव्हा) | E [ मला=i+DATIVE ] | V निवांत=relax वाटतं=relax+PART .
-      also: S2 (L2 O2) V2 , L E V
+      say: L2 जेव्हा=when-link | S2 मी=i | O2 संगीत=music | V2 ऐकते=listen , | L तेव्हा=then:तेव्हा@when-with(तेव्हा) | E [ मला=i+DATIVE ] | V निवांत=relax वाटतं=relax+PART .
+      also:
+        - S2 (L2 O2) V2 , L E V
+        - S2 O2 V2 , L E V ~L2
+        - L2 O2 V2 , L E V ~S2
+        - O2 V2 , L E V ~L2 ~S2
+        - E V , (L2 S2) O2 V2 ~L
+        - E V , (L2 S2) O2 V2 L
+        - E V , S2 O2 V2 L ~L2
       not: तेव्हा > केव्हा / कुठे / तिथे @fixed-pair(जेव्हा,तेव्हा)
     when-it-happens.2:
-      say: L2 [ जेव्हा=when-link ] | S2 पाऊस=rain>rain-verb | V2 पडतो=fall>rain-verb , | L तेव्हा=then:तेव्हा@when-with(तेव्हा) | S हा=this रस्ता=road | C धोकादायक=dangerous | V असतो=be+HABITUAL .
+      say: L2 जेव्हा=when-link | S2 पाऊस=rain>rain-verb | V2 पडतो=fall>rain-verb , | L तेव्हा=then:तेव्हा@when-with(तेव्हा) | S हा=this रस्ता=road | C धोकादायक=dangerous | V असतो=be+HABITUAL .
       also:
         - S2 L2 V2 , L S C V
         - S L2 S2 V2 L C V
+        - (S2 V2 , L S C V / S S2 V2 L C V / S C V , S2 V2 L) ~L2
+        - S C V , L2 S2 V2 ~L
+        - S C V , L2 S2 V2 L
       not: जेव्हा > केव्हा @word-for-this-sense(जेव्हा,केव्हा) / जिथे / कोण @fixed-pair(जेव्हा,तेव्हा)
     when-it-happens.3:
       say: P2 हॉटेलवर=hotel+at | V2 पोहोचल्यावर=reach+CONVERB+when-link@when-with(पोहोचल्यावर) | R [ मला=i+DATIVE ] | V फोन=call कर=call+PART+IMPERATIVE .
@@ -785,7 +820,10 @@ opinions:
       not: पोहोचल्यावर > पोहोचलावर / पोहोचणेवर / पोहोचलीवर @form-of-word(पोहोचणे,पोहोचल्यावर)
     when-it-happens.4:
       say: L2 [ जेव्हा=when-link ] | S2 आम्ही=we | C2 लहान=small>child | V2 होतो=be+PAST , | L तेव्हा=then:तेव्हा@when-with(तेव्हा) | S [ आम्ही=we ] | P खेड्यात=countryside+in | V राहत=live होतो=AUXILIARY+PAST .
-      also: S2 L2 C2 V2 , L S P V
+      also:
+        - S2 L2 C2 V2 , L S P V
+        - L2 C2 V2 , L S P V ~S2
+        - S P V , L2 S2 C2 V2 L
     when-it-happens.5:
       say: O2 चित्र=drawing | V2 पाहिल्यावर=see+CONVERB+when-link@when-with(पाहिल्यावर) | S नोवाक_मॅडम=ms-novak | C चकित=surprised | V झाल्या=become+PAST>be .
       also: S O2 V2 C V

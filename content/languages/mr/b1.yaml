@@ -20,7 +20,9 @@ people-and-things:
     one-who-does.1:
       say: O2 जुन्या=old मोटारसायकली=motorcycle+PLURAL | V2 दुरुस्त=repair करणाऱ्या=repair+PART+ATTRIBUTIVE@relative-by-verb-form(करणाऱ्या) | O [ एका=INDEFINITE ] मेकॅनिकला=mechanic+OBJECT | S मी=i | V ओळखतो=know-person .
       clauses: 2=in-O
-      also: S O2 V2 O V
+      also:
+        - S O2 V2 O V
+        - मी एका जुन्या मोटारसायकली दुरुस्त करणाऱ्या मेकॅनिकला ओळखतो.
       not: करणाऱ्या > करतो / करणे @relative-by-verb-form(करणाऱ्या) / करणारी @adjective-agrees
     one-who-does.2:
       say: P2 वरच्या_मजल्यावर=upstairs | V2 राहणारी=live+ATTRIBUTIVE@relative-by-verb-form(राहणारी) | S बाई=woman | C आर्किटेक्ट=architect | V आहे=be .
@@ -32,6 +34,7 @@ people-and-things:
       also:
         - C P2 V2 S V X
         - C V X P2 V2 S
+        - C S P2 V2 V X
     one-who-does.4:
       say: E आम्हाला=we+DATIVE | O2 दोन=two भाषा=language | M2 अस्खलितपणे=fluently | V2 बोलणारे=speak+ATTRIBUTIVE@relative-by-verb-form(बोलणारे) | S स्वयंसेवक=volunteer | V हवे=need [ आहेत=AUXILIARY ] .
       clauses: 2=in-S
@@ -69,7 +72,7 @@ people-and-things:
       also: P V S2 V2 S
       not: घेतलेल्या > घेतलेला @adjective-agrees / घेऊन / घेतोस @relative-by-verb-form(घेतलेल्या)
     story.1:
-      say: T2 गेल्या=last-previous हिवाळ्यात=winter+in | V2 विणलेले=knit+ATTRIBUTIVE | S हातमोजे=glove+PLURAL | E मियाला=mia+DATIVE | V सापडत=find | X नाहीत=not .
+      say: T2 गेल्या=last-previous:गेला हिवाळ्यात=winter+in | V2 विणलेले=knit+ATTRIBUTIVE | S हातमोजे=glove+PLURAL | E मियाला=mia+DATIVE | V सापडत=find | X नाहीत=not .
       clauses: 2=in-S
     story.2:
       say: S ती=she | O2 सगळ्यावर=everything+on | V2 लक्ष=attention>notice ठेवणाऱ्या=keep+ATTRIBUTIVE | R शेजारच्या=neighbor:शेजारचा सिल्वा_काकांना=mr-silva+to | V विचारते=ask .
@@ -109,34 +112,52 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 [ जर=if ] | T2 उद्या=tomorrow | S2 पाऊस=rain>rain-verb | V2 पडला=fall+PAST>rain-verb , | L तर=then:तर@condition-with(तर) | S [ आपण=we:आपण ] | O सहल=picnic | V रद्द=cancel करू=cancel+PART+FUTURE .
-      also: (L2 T2 S2) V2 , L (S O) V
+      also:
+        - (L2 T2 S2) V2 , L (S O) V
+        - S O V , (L2 T2) S2 V2 L
       not: तर > पण / किंवा / जर @fixed-pair(जर,तर)
     real-condition.2:
       say: L2 [ जर=if ] | S2 [ तुम्ही=you:तुम्ही ] | T2 आज=today | V2 नोंदणी=register केली=register+PART+PAST , | L तर=then:तर@condition-with(तर) | E [ तुम्हाला=you:तुम्ही+DATIVE ] | S सवलत=discount | V मिळेल=get+FUTURE .
-      also: (L2 S2 T2) V2 , L E S V
+      also:
+        - (L2 S2 T2) V2 , L E S V
+        - E S V , (L2 S2 T2) V2 L
       not: केली > करणे / करून / करत @verb-form-before(तर,PAST)
     real-condition.3:
       say: L2 [ जर=if ] | S2 दुखणं=pain | V2 वाढलं=grow+PAST>become+bad , | L तर=then:तर@condition-with(तर) | R [ मला=i+DATIVE ] | T लगेच=immediately | V फोन=call करा=call+PART+IMPERATIVE .
-      also: (L2 S2) V2 , L (R T) V
+      also:
+        - (L2 S2) V2 , L (R T) V
+        - (R T) V , (L2 S2) V2 L
       not: वाढलं > वाढणे / वाढून / वाढत @verb-form-before(तर,PAST)
     real-condition.4:
       say: L2 [ जर=if ] | E2 लिओला=leo+DATIVE | S2 व्हिसा=visa | V2 मिळाला=get+PAST , | L तर=then:तर@condition-with(तर) | S तो=he | M विमानाने=plane+by>fly | P भारतात=india+to | V जाईल=go+FUTURE>fly .
-      also: (L2 E2 S2) V2 , L S (M P) V
+      also:
+        - (L2 E2 S2) V2 , L S (M P) V
+        - (L2 E2) S2 V2 , L P S M V
     real-condition.5:
       say: L2 [ जर=if ] | S2 चपला=sandal+PLURAL | V2 बसल्या=fit+PAST | X2 नाहीत=not , | L तर=then:तर@condition-with(तर) | E [ मला=i+DATIVE ] | S पैसे=money>refund | V परत=back मिळतील=get+FUTURE | X [ का=QUESTION ] ?
       also:
         - (L2 S2) (V2 X2) , L (E S) V X
         - (L2 E) S2 V2 X2 , L S V X
+        - E S V X , (L2 S2) (V2 X2) L
+        - जर चपला बसल्या नाहीत, तर मला परत पैसे मिळतील का?
     exception-or-requirement.1:
       say: S2 तातडीचं=urgent [ काम=work-noun ] | V2 असल्याशिवाय=be+CONVERB+unless@unless-with(शिवाय) | S [ मी=i ] | R तुला=you+DATIVE | V फोन=call करणार=call+PART+FUTURE | X नाही=not .
-      also: (S2-V2 S R) V X
+      also:
+        - (S2-V2 S R) V X
+        - तातडीचं काम असल्याशिवाय मी तुला फोन नाही करणार.
+        - S R V X , S2 V2
       not: असल्याशिवाय > आहेशिवाय / असणेशिवाय / असलाशिवाय @form-of-word(असणे,असल्याशिवाय)
     exception-or-requirement.2:
       say: S2 [ तू=you ] | M2 काळजीपूर्वक=carefully | V2 चालवणार=drive+FUTURE असशील=AUXILIARY | L तर=then:तर>as-long-as@condition-with(तर) | O माझी=my व्हॅन=van | V नेऊ=take-somewhere>borrow | Vb शकतेस=can>may-allowed .
-      also: M2 V2 L (S2 O) V Vb
+      also:
+        - M2 V2 L (S2 O) V Vb
+        - S2 (O M2) V2 L V Vb
+        - S2 O V Vb , M2 V2 L
     exception-or-requirement.3:
       say: O2 आरक्षण=reservation | V2 केल्याशिवाय=do+CONVERB+unless@unless-with(शिवाय) | E [ आपल्याला=we:आपण+DATIVE ] | S टेबल=table | V मिळणार=get+FUTURE | X नाही=not .
-      also: (O2-V2 E S) (V X)
+      also:
+        - (O2-V2 E S) (V X)
+        - E S V X , O2 V2
       not: केल्याशिवाय > केलंशिवाय / करणेशिवाय / करतोशिवाय @form-of-word(करणे,केल्याशिवाय)
     exception-or-requirement.4:
       say: C2 स्वच्छ=clean | V2 असेल=be+FUTURE | L तर=then:तर>as-long-as@condition-with(तर) | S कोणतंही=any हॉस्टेल=hostel | V चालेल=fine-acceptable .
@@ -150,6 +171,7 @@ arrangements:
       also:
         - S2 (V2 X2) L (S P) V
         - S S2 V2 X2 L P V
+        - S P V , S2 (V2 X2) L
     story.1:
       say: S2 तू=you | T2 शनिवारी=saturday+on | O2 आमच्या=our मुलीला=daughter+OBJECT>babysit | V2 सांभाळलंस=babysit:सांभाळणे+PAST , | L तर=then:तर>if | S मी=i | R तुझ्यासाठी=you+for | O रात्रीचं_जेवण=dinner | V बनवेन=make+FUTURE>cook .
     story.2:
@@ -189,11 +211,15 @@ what-happened:
   sentences:
     background-and-event.1:
       say: S2 मी=i | O2 शर्टाला=shirt+to | V2 इस्त्री=iron-verb करत=iron-verb+PART असताना=while+CONVERB@when-with(असताना) | S फोन=phone | V वाजला=ring-verb+PAST .
-      also: O2 S2 V2 S V
+      also:
+        - O2 S2 V2 S V
+        - S V , S2 O2 V2
       not: करत > केली / करणे / करतो @verb-form-before(असताना,PROGRESSIVE)
     background-and-event.2:
       say: O2 टेनिस=tennis | V2 खेळताना=play+while+CONVERB@when-with(खेळताना) | S नीनाचं=nina+of मनगट=wrist | V दुखावलं=hurt-injure+PAST .
-      also: S O2 V2 V
+      also:
+        - S O2 V2 V
+        - नीनाचं टेनिस खेळताना मनगट दुखावलं.
       not: खेळताना > खेळते / खेळणे / खेळली @form-of-word(खेळणे,खेळताना)
     background-and-event.3:
       say: S2 आम्ही=we | O2 पूल=bridge | V2 ओलांडत=cross+PROGRESSIVE होतो=AUXILIARY+PAST@auxiliary-forms-tense(होतो,IMPERFECT) , | L तेव्हा=then:तेव्हा>when-link | S इंजिन=engine | V बंद=stop:बंद_पडणे पडलं=stop:बंद_पडणे+PART+PAST .
@@ -204,7 +230,9 @@ what-happened:
       also: (S2-V2 S P) V
     background-and-event.5:
       say: S2 [ तुम्ही=you:तुम्ही ] | O2 स्फोट=explosion | V2 ऐकला=hear+PAST , | L तेव्हा=then:तेव्हा>when-link | S तुम्ही=you:तुम्ही | O काय=what | V करत=do+PROGRESSIVE होतात=AUXILIARY+PAST@auxiliary-forms-tense(होतात,IMPERFECT) ?
-      also: S2 O2 V2 , L O V ~S
+      also:
+        - S2 O2 V2 , L O V ~S
+        - S O V , S2 O2 V2 L
     before-after-doing.1:
       say: O2 जखमेला=wound+to | V2 स्पर्श=touch करण्याआधी=touch+PART+before+CONVERB@before-with(आधी) | O हात=hand | V धू=wash+IMPERATIVE .
       also: O (O2-V2 V)
@@ -269,7 +297,9 @@ goals:
       not: करण्यासाठी > करतेसाठी / करूनसाठी / केल्यासाठी @form-of-word(करणे,करण्यासाठी)
     own-purpose.3:
       say: O2 शिष्यवृत्ती=scholarship | V2 मिळवण्यासाठी=get:मिळवणे+for@purpose-with(साठी) | S नीना=nina | M कसून=hard-adv | V अभ्यास=study:अभ्यास_करणे करत=study:अभ्यास_करणे+PART आहे=AUXILIARY .
-      also: S O2 V2 M V
+      also:
+        - S O2 V2 M V
+        - S M V , O2 V2
     own-purpose.4:
       say: O2 सूर्योदय=sunrise | V2 पाहण्यासाठी=watch+for@purpose-with(साठी) | S आम्ही=we | P टेकडीवर=hill+on | V चढलो=climb+PAST .
       also: (S O2-V2 P) V
@@ -278,8 +308,10 @@ goals:
       say: O2 पेमेंट=payment | V2 निश्चित=confirm करण्यासाठी=confirm+PART+for@purpose-with(साठी) | O हिरवं=green बटण=button | V दाबा=press+IMPERATIVE .
       also: O O2 V2 V
     purpose-for-others.1:
-      say: M सावकाश=slowly | V बोला=speak+IMPERATIVE , | L2 म्हणजे=so-that:म्हणजे@purpose-for-other-with(म्हणजे) | E2 मला=i+DATIVE | O2 सगळ्याचं=everything+of | V2 भाषांतर=translate करता=translate+PART | V2b येईल=can:येणे+FUTURE .
-      also: सावकाश बोला, म्हणजे सगळ्याचं भाषांतर मला करता येईल.
+      say: M सावकाश=slowly | V बोला=speak+IMPERATIVE , | L2 म्हणजे=so-that:म्हणजे@purpose-for-other-with(म्हणजे) | E2 [ मला=i+DATIVE ] | O2 सगळ्याचं=everything+of | V2 भाषांतर=translate करता=translate+PART | V2b येईल=can:येणे+FUTURE .
+      also:
+        - सावकाश बोला, म्हणजे सगळ्याचं भाषांतर मला करता येईल.
+        - M V , L2 O2 E2 V2 V2b
       not: म्हणजे > साठी / मुळे / म्हणणे @purpose-for-other-with(म्हणजे)
     purpose-for-others.2:
       say: E2 साराला=sara+DATIVE | V2 झोपता=sleep | V2b यावं=can:येणे+SUBJUNCTIVE | L2 म्हणून=so-that@purpose-for-other-with(म्हणून) | S उमरने=omar+ERGATIVE | O पडदे=curtain+PLURAL | V बंद=close केले=close+PART+PAST .
@@ -288,7 +320,7 @@ goals:
         - S O V , E2 V2 V2b L2
       not: यावं > येणे / येऊन / येत @verb-form-before(म्हणून,SUBJUNCTIVE)
     purpose-for-others.3:
-      say: S मी=i | O शिडी=ladder | V धरतो=hold@present-for-future , | L2 म्हणजे=so-that:म्हणजे@purpose-for-other-with(म्हणजे) | S2 तुम्ही=you:तुम्ही | V2 पडणार=fall+FUTURE | X2 नाही=not .
+      say: S मी=i | O शिडी=ladder | V धरतो=hold@present-for-future , | L2 म्हणजे=so-that:म्हणजे@purpose-for-other-with(म्हणजे) | S2 [ तुम्ही=you:तुम्ही ] | V2 पडणार=fall+FUTURE | X2 नाही=not .
       also: (S O) V , L2 S2 (V2 X2)
     purpose-for-others.4:
       say: E2 मुलांना=child+PLURAL+DATIVE | V2 ऐकू=hear जाऊ=hear+PART | X2 नये=not:नये+SUBJUNCTIVE@negation-with(नये) | L2 म्हणून=so-that@purpose-for-other-with(म्हणून) | S आम्ही=we | V कुजबुजत=whisper+PROGRESSIVE आहोत=AUXILIARY .
@@ -301,6 +333,7 @@ goals:
       also:
         - S E2 V2 L2 O V
         - S O V , E2 V2 L2
+        - S O E2 V2 L2 V
     story.1:
       say: R2 आपल्या=own>his नव्या=new रेस्टॉरंटसाठी=restaurant+for | O2 उपकरणं=equipment | V2 विकत=buy घ्यायला=buy+PART | S टॉम=tom | O आपली=own>his व्हॅन=van | V विकतो=sell .
     story.2:
@@ -333,7 +366,7 @@ passing-it-on:
       notes: indirect-question-with(का) indirect-question-with(ते) content-before-verb
   sentences:
     reporting-statements.1:
-      say: S सारा=sara | V म्हणाली=say+PAST | L2 [ की=that-clause ] | S2 ती=she | C2 खूप=very दमलेली=exhausted | V2 आहे=be@reported-tense-stays .
+      say: S सारा=sara | V म्हणाली=say+PAST | L2 [ की=that-clause ] | S2 ती=she | C2 [ खूप=very ] दमलेली=exhausted | V2 आहे=be@reported-tense-stays .
       clauses: 2=O
       not: म्हणाली की > म्हणाला की @verb-agrees-gender / म्हणाली जे / म्हणाली किंवा @that-clause-with(की)
     reporting-statements.2:
@@ -345,9 +378,11 @@ passing-it-on:
       clauses: 2=O
       not: की > जो / कोण / किंवा @that-clause-with(की)
     reporting-statements.4:
-      say: S तू=you | R मला=i+DATIVE | V सांगितलं=tell होतंस=AUXILIARY+PAST | L2 [ की=that-clause ] | S2 सॉस=sauce | C2 तिखट=spicy | V2 नाही=be+not@reported-tense-stays !
+      say: S तू=you | R [ मला=i+DATIVE ] | V सांगितलं=tell होतंस=AUXILIARY+PAST | L2 [ की=that-clause ] | S2 सॉस=sauce | C2 तिखट=spicy | V2 नाही=be+not@reported-tense-stays !
       clauses: 2=O
-      also: R S V L2 S2 C2 V2
+      also:
+        - R S V L2 S2 C2 V2
+        - S2 C2 V2 , S R V ~L2
     reporting-statements.5:
       say: S विमान_कंपनीने=airline+ERGATIVE | V जाहीर=announce केलं=announce+PART+PAST | L2 [ की=that-clause ] | E2 विमानाला=plane+DATIVE>flight | S2 उशीर=delay>late | V2 होईल=become+FUTURE>be@reported-tense-stays .
       clauses: 2=O
@@ -373,6 +408,8 @@ passing-it-on:
         - E E2 S2 V2 L2 V X
         - E V X , E2 S2 V2 L2
         - विम्याला खर्च किती येतो ते मला आठवत नाही.
+        - मला विम्याला खर्च किती येतो ते आठवत नाही.
+        - मला आठवत नाही, विम्याला खर्च किती येतो ते.
     question-inside.4:
       say: S2 प्रयोग=experiment | M2 का=why | V2 फसला=fail+PAST | L2 [ ते=that@indirect-question-with(ते) ] | S प्राध्यापिकेने=professor+FEMININE+ERGATIVE | V समजावून=explain सांगितलं=explain+PART+PAST .
       clauses: 2=O
@@ -433,33 +470,39 @@ at-work:
       also: (S R O2-V2) V
       not: मला > मी / माझा / माझ्याने @receiver-case(DATIVE)
     asking-someone-to.3:
-      say: S2 मी=i | O2 बैठकीला=meeting+to | V2 हजर=attend राहावं=attend+PART+SUBJUNCTIVE@subjunctive-for-unreal | L2 असं=QUOTATIVE | E तुम्हाला=you:तुम्ही+DATIVE | V वाटतं=feel>want | X [ का=QUESTION ] ?
+      say: S2 मी=i | O2 बैठकीला=meeting+to | V2 हजर=attend राहावं=attend+PART+SUBJUNCTIVE@subjunctive-for-unreal | L2 असं=QUOTATIVE | E [ तुम्हाला=you:तुम्ही+DATIVE ] | V वाटतं=feel>want | X [ का=QUESTION ] ?
       clauses: 2=S
       also:
         - E (S2 O2) V2 L2 V X
         - O2 S2 V2 L2 E V X
+        - E L2 V X , S2 O2 V2
+        - E V X , S2 O2 V2 ~L2
     asking-someone-to.4:
       say: S उमरने=omar+ERGATIVE | R [ आपल्या=own>his ] विद्यार्थ्यांना=student+PLURAL+to | V2 मध्ये=interrupt बोलू=interrupt+PART | X2 नका=not:नको+IMPERATIVE@negative-command-with(नका) | L2 असं=QUOTATIVE | V सांगितलं=tell-instruct+PAST .
       clauses: 2=O
       also:
         - (S R V2-X2-L2) V
         - S R V , V2 X2 ~L2
+        - S R L2 V , V2 X2
     asking-someone-to.5:
       say: X [ कृपया=please ] | R त्यांना=they+to | O2 माल=goods | T2 सोमवारी=monday+on | V2 पोहोचवायला=deliver+INFINITIVE@ask-someone-with(पोहोचवायला) | V सांगा=ask-request+IMPERATIVE .
       clauses: 2=O
       also:
         - (X R) (O2 T2) V2 V
         - X (O2 T2) V2 R V
+        - X (T2 R O2 / O2 R T2) V2 V
+        - R (O2 T2) V2 (X V)
       not: पोहोचवायला > पोहोचवतात / पोहोचवत / पोहोचवू @ask-someone-with(पोहोचवायला)
     how-long-since.1:
       say: S सारा=sara | T सहा=six वर्षांपासून=year+since@since-with(पासून) | P या=this दवाखान्यात=clinic+in | V काम=work करत=work+PART आहे=AUXILIARY@present-for-continuing .
       also: (S T P) V
       not: वर्षांपासून > वर्षंपासून @postposition-takes-case(पासून,OBLIQUE) / वर्षांकडून / वर्षांना @since-with(पासून)
     how-long-since.2:
-      say: S तुम्ही=you:तुम्ही | T कधीपासून=when+since>how-long@since-with(पासून) | C पत्रकार=journalist | V आहात=be@present-for-continuing ?
+      say: S [ तुम्ही=you:तुम्ही ] | T कधीपासून=when+since>how-long@since-with(पासून) | C पत्रकार=journalist | V आहात=be@present-for-continuing ?
       also:
         - S C T V
         - T S C V
+        - T C V S
     how-long-since.3:
       say: S आम्ही=we | T मंगळवारपासून=tuesday+since@since-with(पासून) | O तुमच्या=your:तुमचा निर्णयाची=decision+of | V वाट=wait पाहत=wait+PART आहोत=AUXILIARY .
       also: (S T O) V
@@ -547,7 +590,9 @@ then-and-now:
       not: व्हायचं > होते / होऊ / झाली @form-of-word(होणे,व्हायचं)
     start-stop-become.4:
       say: S मी=i | O दाढी=shave करणं=shave+PART+VERBAL_NOUN@action-as-noun-with(करणं) | V बंद=stop-doing केलं=stop-doing+PART+PAST , | L2 कारण=because | E2 [ मला=i+DATIVE ] | O2 दाढी=beard | V2 वाढवायची=grow:वाढवणे+want होती=AUXILIARY+PAST .
-      also: O S V , L2 E2 O2 V2
+      also:
+        - O S V , L2 E2 O2 V2
+        - मी दाढी करणं बंद केलं, कारण दाढी मला वाढवायची होती.
       not: करणं > करतो / करत / करू @form-needed(VERBAL_NOUN)
     start-stop-become.5:
       say: S या=this प्रदेशातलं=region+in हवामान=climate | C [ जास्त=more ] कोरडं=dry | V होत=become+PROGRESSIVE@become-with(होणे) आहे=AUXILIARY .
@@ -606,7 +651,7 @@ the-news:
         - पुढच्या वर्षी पुन्हा ग्रंथालय बांधलं जाईल.
       not: बांधलं जाईल > बांधलं होईल @passive-with(जाणे) / बांधणे जाईल @form-needed(PARTICIPLE) / बांधला जाईल @word-agrees-with(बांधलं,ग्रंथालय)
     what-was-done.4:
-      say: P [ एका=INDEFINITE ] गुहेत=cave+in | S [ एक=INDEFINITE ] दुर्मिळ=rare कोळी=spider | V आढळला=discover:आढळणे+PERFECT [ आहे=AUXILIARY ] .
+      say: P [ एका=INDEFINITE ] गुहेत=cave+in | S [ एक=INDEFINITE ] दुर्मीळ=rare कोळी=spider | V आढळला=discover:आढळणे+PERFECT [ आहे=AUXILIARY ] .
       also: S P V
     what-was-done.5:
       say: O आम्हाला=we+OBJECT | M धोक्यांबद्दल=risk+PLURAL+about | V सावध=warn केलं=warn+PART | Vb गेलं=PASSIVE+PAST@passive-with(जाणे) | X नाही=not .
@@ -628,7 +673,10 @@ the-news:
       notes: left-unsaid
     people-in-general.4:
       say: P इथे=here | S [ लोक=people@people-in-general-with(लोक) ] | T साधारणपणे=normally | O लग्न=wedding | M कसं=how | V साजरं=celebrate करतात=celebrate+PART ?
-      also: (P S T O) M V
+      also:
+        - (P S T O) M V
+        - (P S T) M O V
+        - इथे लोक साधारणपणे लग्न साजरं कसं करतात?
     people-in-general.5:
       say: P किनाऱ्यावरच्या=coastal गावांमध्ये=village+PLURAL+in | S [ लोक=people@people-in-general-with(लोक) ] | T सामान्यतः=generally | M जास्त=more | O मासे=fish+PLURAL | V खातात=eat .
       also: (P S T) (M O) V
@@ -684,6 +732,7 @@ guessing:
       not: येऊ > येईल / येतं / येणे @form-of-word(येणे,येऊ)
     what-may-be.4:
       say: O ते=that+PLURAL मशरूम=mushroom | V खाऊ=eat | X नका=not:नको+IMPERATIVE , | L2 [ कारण=because ] | S2 [ ते=they ] | C2 विषारी=poisonous | V2 असू=be | V2b शकतात=may@possibility-with(शकणे) .
+      also: O X V , L2 S2 C2 V2 V2b
     what-may-be.5:
       say: S आपण=we:आपण | Xb कदाचित=perhaps>may@possibility-with(कदाचित) | T सूर्यास्ताआधी=sunset+before | P बंदरात=harbor+to | V पोहोचणार=reach+FUTURE | X नाही=not .
       also: (S Xb T P) (V X)
@@ -702,7 +751,7 @@ guessing:
     must-or-seems.4:
       say: S या=this हॉटेलमधल्या=hotel+in किमती=price+PLURAL | C वाजवी=reasonable | V वाटतात=seem@seeming-with(वाटणे) .
     must-or-seems.5:
-      say: S हे=this ब्रेसलेट=bracelet | C खूप=very स्वस्त=cheap | V आहे=be , | L2 म्हणजे=so:म्हणजे | S2 [ ते=it ] | C2 नकली=fake | V2 असणार=be+must-deduction@deduction-with(असणार) .
+      say: S हे=this ब्रेसलेट=bracelet | C खूप=very स्वस्त=cheap | V आहे=be , | L2 [ म्हणजे=so:म्हणजे ] | S2 [ ते=it ] | C2 नकली=fake | V2 असणार=be+must-deduction@deduction-with(असणार) .
       clauses: 2=main
     story.1:
       say: S सारा=sara | P घरी=home+to | V येते=come | L2 आणि=and | E2 तिला=she+DATIVE | P2 टेबलावर=table+on | S2 एक=INDEFINITE विचित्र=strange काळी=black वस्तू=object | V2 दिसते=see:दिसणे>find .
@@ -764,26 +813,39 @@ obstacles:
       also: M S C V X
     against-expectation.1:
       say: L2 [ जरी=although ] | S2 वाट=path | C2 चढणीची=steep | V2 होती=be+PAST , | L तरी=nevertheless:तरी@although-with(तरी) | S आम्ही=we | P माथ्यावर=top+on | V पोहोचलो=reach+PAST .
-      also: (L2 S2) C2 V2 , L (S P) V
+      also:
+        - (L2 S2) C2 V2 , L (S P) V
+        - S2 C2 L2 V2 , L (S P) V
+        - S P V , (L2 S2) C2 V2 L
       not: तरी > तर / म्हणून / तेव्हा @fixed-pair(जरी,तरी)
     against-expectation.2:
       say: L2 [ जरी=although ] | S2 ती=she | C2 प्रतिभावान=talented | V2 असली=be , | L तरी=nevertheless:तरी@although-with(तरी) | E तिच्यात=she+in | S फारसा=much:फारसा आत्मविश्वास=confidence | V नाही=be+not>have+not .
-      also: S2 (L2 C2) V2 , L E S V
+      also:
+        - S2 (L2 C2) V2 , L E S V
+        - E S V , (L2 S2) C2 V2 L
+        - L2 C2 V2 , L E S V ~S2
       not: असली > असणे / असत @form-of-word(असणे,असली) / असला @verb-agrees-gender
     against-expectation.3:
-      say: L2 [ जरी=although ] | S2 माझा=my पेशा=profession | T2 बऱ्याचदा=often | C2 तणावपूर्ण=stressful | V2 असला=be , | L तरी=nevertheless:तरी@although-with(तरी) | E मला=i+DATIVE | S [ तो=it ] | V खूप=very>love आवडतो=like>love .
+      say: L2 [ जरी=although ] | S2 माझा=my पेशा=profession | T2 बऱ्याचदा=often | C2 तणावपूर्ण=stressful | V2 असला=be , | L तरी=nevertheless:तरी@although-with(तरी) | E मला=i+DATIVE | S [ तो=it ] | V [ खूप=very>love ] आवडतो=like>love .
       also:
         - (L2 S2 T2) C2 V2 , L (E S) V
         - जरी तो बऱ्याचदा तणावपूर्ण असला, तरी मला माझा पेशा खूप आवडतो.
+        - S2 T2 C2 L2 V2 , L (E S) V
+        - (L2 S) T2 C2 V2 , L (E S2) V
+        - (E S2) V , (L2 S) T2 C2 V2 L
     against-expectation.4:
       say: L2 [ जरी=although ] | S2 ते=they | T2 बऱ्याचदा=often | V2 भांडत=argue असले=AUXILIARY , | L तरी=nevertheless:तरी@although-with(तरी) | O एकमेकांचा=each-other+of | V आदर=respect-verb करतात=respect-verb+PART .
       also:
         - (L2 S2 T2) V2 , L O V
         - L2 T2 V2 , L S2 O V
+        - S2 O V , L2 T2 V2 L
       not: तरी > तर / कारण / की @fixed-pair(जरी,तरी)
     against-expectation.5:
       say: S2 मी=i | O2 हेल्मेट=helmet | V2 घातलं=wear होतं=AUXILIARY+PAST , | L तरीही=nevertheless>although@although-with(तरीही) | S त्याने=he+ERGATIVE | O मला=i+OBJECT | V ओळखलं=recognize+PAST .
-      also: S2 O2 V2 , L O S V
+      also:
+        - S2 O2 V2 , L O S V
+        - S O V , S2 O2 V2 L
+        - O2 V2 , L (S O) V ~S2
     story.1:
       say: S टॉमचं=tom+of रेस्टॉरंट=restaurant | M नीनाच्या=nina+of वाढदिवसाच्या=birthday+of पार्टीसाठी=party+for | C फारच=too लहान=small | V आहे=be .
     story.2:

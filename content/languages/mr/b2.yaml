@@ -19,28 +19,37 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 [ जर=if ] | E2 माझ्याकडे=i+at | S2 जास्त=more वेळ=time | V2 असता=be+CONDITIONAL>have@unreal-condition-with(असता) , | L तर=then:तर | S मी=i | O आणखी=more:आणखी>other एक=one भाषा=language | V शिकले=learn असते=AUXILIARY+CONDITIONAL@unreal-result-with(असते) .
-      also: (L2 E2) S2 V2 , L (S O) V
+      also:
+        - (L2 E2) S2 V2 , L (S O) V
+        - E2 S2 L2 V2 , L (S O) V
+        - S O V , (L2 E2) S2 V2 L
+        - जर माझ्याकडे जास्त वेळ असता, तर मी एक आणखी भाषा शिकले असते.
       not: असता > आहे / असेल / असतो @unreal-condition-with(असता)
     unreal-condition.2:
-      say: L2 [ जर=if ] | S2 तू=you | C2 करोडपती=millionaire | V2 असतास=be+CONDITIONAL@unreal-condition-with(असतास) , | L तर=then:तर | S [ तू=you ] | O काय=what | V केलं=do असतंस=AUXILIARY+CONDITIONAL ?
+      say: L2 [ जर=if ] | S2 [ तू=you ] | C2 करोडपती=millionaire | V2 असतास=be+CONDITIONAL@unreal-condition-with(असतास) , | L तर=then:तर | S [ तू=you ] | O काय=what | V केलं=do असतंस=AUXILIARY+CONDITIONAL ?
       also:
         - S2 L2 C2 V2 , L S O V
         - S O V , L2 S2 C2 V2 L
       not: असतास > आहेस / असशील @unreal-condition-with(असतास) / असतीस @form-matches-listener
     unreal-condition.3:
-      say: L2 [ जर=if ] | S2 आमचे=our पगार=salary | C2 जास्त=more>high | V2 असते=be+CONDITIONAL , | L तर=then:तर | S आम्ही=we | O मोठा=big फ्लॅट=apartment | V [ विकत=buy ] घेतला=buy+PART असता=AUXILIARY+CONDITIONAL@unreal-result-with(असता) .
-      also: (L2 S2) C2 V2 , L (S O) V
+      say: L2 [ जर=if ] | S2 आमचे=our पगार=salary | C2 जास्त=more>high | V2 असते=be+CONDITIONAL , | L तर=then:तर | S [ आम्ही=we ] | O मोठा=big फ्लॅट=apartment | V [ विकत=buy ] घेतला=buy+PART असता=AUXILIARY+CONDITIONAL@unreal-result-with(असता) .
+      also:
+        - (L2 S2) C2 V2 , L (S O) V
+        - S O V , (L2 S2) C2 V2 L
       not: घेतला असता > घेतला आहे / घेऊ असता @unreal-result-with(असता) / घेतलो असतो @verb-agrees-with-object
     unreal-condition.4:
       say: L2 [ जर=if ] | P2 या=this बोगद्यात=tunnel+in | S2 चांगली=good प्रकाशव्यवस्था=lighting | V2 असती=be+CONDITIONAL>have@unreal-condition-with(असती) , | L तर=then:तर | E सायकलस्वारांना=cyclist+PLURAL+DATIVE | C जास्त=more सुरक्षित=safe | V वाटलं=feel असतं=AUXILIARY+CONDITIONAL .
       also:
         - P2 L2 S2 V2 , L E C V
         - जर या बोगद्यात प्रकाशव्यवस्था चांगली असती, तर सायकलस्वारांना जास्त सुरक्षित वाटलं असतं.
+        - E C V , (L2 P2) S2 V2 L
+        - या बोगद्यात जर प्रकाशव्यवस्था चांगली असती, तर सायकलस्वारांना जास्त सुरक्षित वाटलं असतं.
     unreal-condition.5:
       say: L2 [ जर=if ] | S2 मधमाश्या=bee+PLURAL | V2 नाहीशा=disappear झाल्या=disappear+PART असत्या=AUXILIARY+CONDITIONAL , | L तर=then:तर | S वनस्पतींच्या=plant:वनस्पती+of अनेक=many:अनेक प्रजाती=species | V जगल्या=survive नसत्या=AUXILIARY+CONDITIONAL+not@unreal-result-with(नसत्या) .
       also:
         - S2 L2 V2 , L S V
         - जर मधमाश्या नाहीशा झाल्या असत्या, तर अनेक वनस्पतींच्या प्रजाती जगल्या नसत्या.
+        - S V , (L2 S2) V2 L
     making-wishes.1:
       say: T2 सकाळी=morning+in | E2 माझ्यात=i+in | S2 जास्त=more ऊर्जा=energy | V2 असती=be+CONDITIONAL>have@wish-with(असती) | L तर=then:तर | C [ किती=how-much ] बरं=good:बरा>wish | V झालं=happen:होणे>wish असतं=AUXILIARY+CONDITIONAL .
       also:
@@ -52,19 +61,23 @@ imagining:
       also: C V , S2 M2 V2 L
       not: नसती > नाही / नको @wish-with(नसती) / नसता @verb-agrees-gender
     making-wishes.3:
-      say: E साराला=sara+DATIVE | V वाटतं=feel>wish | L2 [ की=that-clause ] | P2 हॉस्पिटलमधलं=hospital+in | S2 [ तिचं=her ] वेळापत्रक=schedule | C2 जास्त=more लवचीक=flexible | V2 असायला=be | V2b हवं=should होतं=AUXILIARY+PAST@past-form-for-unreal .
+      say: E साराला=sara+DATIVE | V वाटतं=feel>wish | L2 [ की=that-clause ] | S2 हॉस्पिटलमधलं=hospital+in [ तिचं=her ] वेळापत्रक=schedule | C2 जास्त=more लवचीक=flexible | V2 असायला=be | V2b हवं=should होतं=AUXILIARY+PAST@past-form-for-unreal .
       clauses: 2=S
       also: साराला वाटतं की तिचं हॉस्पिटलमधलं वेळापत्रक जास्त लवचीक असायला हवं होतं.
       not: असायला > आहे / असेल / असून @form-of-word(असणे,असायला)
     making-wishes.4:
       say: E2 तुला=you+DATIVE | M2 आमच्याबरोबर=we+with | O2 हे=this इंद्रधनुष्य=rainbow | V2 पाहता=see | V2b आलं=can:येणे असतं=AUXILIARY+CONDITIONAL@wish-with(असतं) | L तर=then:तर | C [ किती=how-much ] बरं=good:बरा>wish | V झालं=happen:होणे>wish असतं=AUXILIARY+CONDITIONAL .
-      also: (E2 M2 O2) V2 V2b L C V
+      also:
+        - (E2 M2 O2) V2 V2b L C V
+        - C V , (E2 M2 O2) V2 V2b L
     making-wishes.5:
-      say: S2 [ आपण=we:आपण>self ] | P2 [ एखाद्या=INDEFINITE ] शांत=quiet उपनगरात=suburb+in | V2 राहावं=live+SUBJUNCTIVE@wish-with(राहावं) | L2 असं=QUOTATIVE | E तुम्हाला=you:तुम्ही+DATIVE | T कधी=ever | V वाटतं=feel>wish | X [ का=QUESTION ] ?
+      say: S2 [ आपण=we:आपण>self ] | P2 [ एखाद्या=INDEFINITE ] शांत=quiet उपनगरात=suburb+in | V2 राहावं=live+SUBJUNCTIVE@wish-with(राहावं) | L2 असं=QUOTATIVE | E [ तुम्हाला=you:तुम्ही+DATIVE ] | T कधी=ever | V वाटतं=feel>wish | X [ का=QUESTION ] ?
       clauses: 2=S
       also:
         - (S2-P2-V2-L2 E T) V X
         - E T L2 V X , S2 P2 V2
+        - E L2 T V X , S2 P2 V2
+        - E T V X , S2 P2 V2 ~L2
     story.1:
       say: S थकलेला=tired आणि=and उदास=gloomy टॉम=tom | P आपल्या=own>his गरम=hot स्वयंपाकघरात=kitchen+in | O बटाटे=potato+PLURAL | V सोलत=peel+PROGRESSIVE आहे=AUXILIARY .
     story.2:
@@ -101,32 +114,43 @@ regrets:
         - करणे → करायला नको होतं
   sentences:
     unreal-past.1:
-      say: L2 [ जर=if ] | S2 मी=i | T2 लवकर=early | V2 निघाले=leave असते=AUXILIARY+CONDITIONAL@unreal-past-with(असते) , | L तर=then:तर | E [ मला=i+DATIVE ] | S ट्रेन=train | V मिळाली=get>catch-transport असती=AUXILIARY+CONDITIONAL .
-      also: (L2 S2) T2 V2 , L (E S) V
+      say: L2 [ जर=if ] | S2 [ मी=i ] | T2 लवकर=early | V2 निघाले=leave असते=AUXILIARY+CONDITIONAL@unreal-past-with(असते) , | L तर=then:तर | E [ मला=i+DATIVE ] | S ट्रेन=train | V मिळाली=get>catch-transport असती=AUXILIARY+CONDITIONAL .
+      also:
+        - (L2 S2) T2 V2 , L (E S) V
+        - E S V , (L2 S2) T2 V2 L
       not: असती > आहे / होईल @unreal-result-with(असती) / असता @word-agrees-with(असती,ट्रेन)
     unreal-past.2:
-      say: L2 [ जर=if ] | S2 तू=you | M2 पाककृतीप्रमाणे=recipe+as | V2 केलं=do>follow असतंस=AUXILIARY+CONDITIONAL@unreal-past-with(असतंस) , | L तर=then:तर | S पॅनकेक=pancake | V जळले=burn-intransitive नसते=AUXILIARY+CONDITIONAL+not .
-      also: S2 (L2 M2) V2 , L S V
+      say: L2 [ जर=if ] | S2 [ तू=you ] | M2 पाककृतीप्रमाणे=recipe+as | V2 केलं=do>follow असतंस=AUXILIARY+CONDITIONAL@unreal-past-with(असतंस) , | L तर=then:तर | S पॅनकेक=pancake | V जळले=burn-intransitive नसते=AUXILIARY+CONDITIONAL+not .
+      also:
+        - S2 (L2 M2) V2 , L S V
+        - S V , (L2 S2) M2 V2 L
       not: नसते > नाहीत / नव्हते @unreal-result-with(नसते) / नसतास @verb-agrees
     unreal-past.3:
       say: L2 [ जर=if ] | S2 आपण=we:आपण | O2 दुसरा=other मार्ग=route | V2 निवडला=choose असता=AUXILIARY+CONDITIONAL@unreal-past-with(असता) , | L तर=then:तर | S [ आपण=we:आपण ] | T लवकर=early>soon | V पोहोचलो=arrive असतो=AUXILIARY+CONDITIONAL .
       also:
         - (L2 S2 O2) V2 , L S T V
         - L2 O2 V2 , L S T V ~S2
+        - S T V , (L2 S2) O2 V2 L
     unreal-past.4:
       say: L2 [ जर=if ] | S2 हेलिकॉप्टर=helicopter | V2 आलं=come नसतं=AUXILIARY+CONDITIONAL+not@unreal-past-with(नसतं) , | L तर=then:तर | S खलाशी=sailor | V बुडाले=drown असते=AUXILIARY+CONDITIONAL .
-      also: S2 L2 V2 , L S V
+      also:
+        - S2 L2 V2 , L S V
+        - S V , (L2 S2) V2 L
       not: नसतं > नाही / नसेल / नये @unreal-past-with(नसतं)
     unreal-past.5:
       say: L2 [ जर=if ] | S2 मालकाने=employer+ERGATIVE | R2 [ तिला=she+to ] | O2 जास्त=more पगार=salary>pay | V2 दिला=give>pay असता=AUXILIARY+CONDITIONAL@unreal-past-with(असता) , | L तर=then:तर | S तिने=she+ERGATIVE | V राजीनामा=resign दिला=resign+PART असता=AUXILIARY+CONDITIONAL | X [ का=QUESTION ] ?
-      also: (L2 S2 R2) O2 V2 , L S V X
+      also:
+        - (L2 S2 R2) O2 V2 , L S V X
+        - S V X , (L2 S2 R2) O2 V2 L
     past-mistakes.1:
       say: S मी=i | O करार=contract | M जास्त=more काळजीपूर्वक=carefully | V वाचायला=read | Vb हवा=should होता=AUXILIARY+PAST@should-have-with(होता) .
       also: (S O M) V Vb
       not: हवा होता > हवा होतो / हवी होती / हव्या होत्या @verb-agrees-with-object
     past-mistakes.2:
       say: O2 हे=this औषध=medication | V2 घेण्याआधी=take-medicine+before+CONVERB | S तुम्ही=you:तुम्ही | O डॉक्टरांचा=doctor+of | V सल्ला=consult घ्यायला=consult+PART | Vb हवा=should होता=AUXILIARY+PAST@should-have-with(होता) .
-      also: S O2 V2 O V Vb
+      also:
+        - S O2 V2 O V Vb
+        - O2 V2 O S V Vb
       not: घ्यायला > घेतो / घेऊ / घेत @form-of-word(घेणे,घ्यायला)
     past-mistakes.3:
       say: S आपण=we:आपण | O [ आपली=our:आपला ] सगळी=all:सगळा बचत=savings | M फर्निचरवर=furniture+on | V खर्च=spend करायला=spend+PART | Vb नको=should:नको+not@negation-with(नको) होती=AUXILIARY+PAST .
@@ -188,6 +212,9 @@ getting-things-done:
       also:
         - (E O) M (Ob P) V Vb
         - O M Ob E P V Vb
+        - (E O) Ob M P V Vb
+        - E P O (M Ob) V Vb
+        - O Ob (M E) P V Vb
     having-things-done.4:
       say: S तुम्ही=you:तुम्ही | T हिवाळ्याआधी=winter+before | O [ तुमचं=your:तुमचा ] धुराडं=chimney | V साफ=clean-verb करून=clean-verb+PART घ्यायला=take+CAUSATIVE@have-done-with(घेणे) | Vb हवं=should .
       also: (S T O) V Vb
@@ -204,10 +231,14 @@ getting-things-done:
       also:
         - (S R O P) V Vb
         - घरमालकीण मला माझी सायकल तळघरात ठेवू देते.
+        - घरमालकीण मला तळघरात माझी सायकल ठेवू देते.
       not: ठेवू > ठेवते / ठेवत / ठेवणे @form-of-word(ठेवणे,ठेवू)
     making-and-letting.3:
       say: S ही=this धून=melody | R मला=i+DATIVE | T नेहमी=always | O [ माझ्या=my ] बायकोची=wife+of | V आठवण=memory-recollection>think करून=do देते=give+CAUSATIVE@causative-with(देणे) .
-      also: (S R T) O V
+      also:
+        - (S R T) O V
+        - (S R) O T V
+        - ही धून मला माझ्या बायकोची आठवण नेहमी करून देते.
     making-and-letting.4:
       say: X [ कृपया=please ] | R [ तुझ्या=your ] कुत्र्याला=dog+DATIVE | O गालिचा=rug | V चावू=chew | Vb देऊ=let@permission-with(देणे) | Xb नकोस=not:नको+IMPERATIVE .
       also:
@@ -218,6 +249,7 @@ getting-things-done:
       also:
         - (S T R) O V Vb
         - (S T) O R V Vb
+        - S R O T V Vb
       not: दिला > केला / घेतला @permission-with(देणे) / दिली @verb-agrees-with-object
     story.1:
       say: S उमर=omar | M शाळेच्या=school+of मैफलीसाठी=concert+for | O आपला=own>his एकमेव=only-adj सूट=suit | V धुऊन=wash>clean-verb घेतो=take+CAUSATIVE .
@@ -265,7 +297,7 @@ cause-and-effect:
       also: (S M) V L2 (S2 O2) V2
       not: इतक्या > इतका @form-needed(OBLIQUE) / जितक्या / सर्वात @degree-result-with(इतक्या)
     degree-and-result.4:
-      say: S दिवस=day | C इतका=so-degree>such@degree-result-with(इतका) थकवणारा=exhausting | V होता=be+PAST | L2 की=that-clause | E2 मला=i+DATIVE | T2 रात्री=night+at जेवताना=dine+while>dinner | V2 झोप=fall-asleep लागली=fall-asleep+PART+PAST .
+      say: S दिवस=day | C इतका=so-degree>such@degree-result-with(इतका) थकवणारा=exhausting | V होता=be+PAST | L2 की=that-clause | E2 [ मला=i+DATIVE ] | T2 रात्री=night+at जेवताना=dine+while>dinner | V2 झोप=fall-asleep लागली=fall-asleep+PART+PAST .
       also: (S C) V L2 (E2 T2) V2
     degree-and-result.5:
       say: S उमेदवार=candidate | C इतके=so-degree@degree-result-with(इतके) [ जास्त=more>many ] | V होते=exist+PAST | L2 की=that-clause | S2 मुलाखती=job-interview+PLURAL | T2 आठवडाभर=week+throughout | V2 चालल्या=last-verb+PAST .
@@ -275,6 +307,9 @@ cause-and-effect:
       also:
         - M2 S2 V2 , M V
         - M2 V2 , M S2 V
+        - मी सराव जितका जास्त करते, तितक्या जास्त आत्मविश्वासाने बोलते.
+        - जितका जास्त सराव मी करते, तितक्या जास्त आत्मविश्वासाने बोलते.
+        - जितका मी जास्त सराव करते, तितक्या जास्त आत्मविश्वासाने बोलते.
       not: तितक्या > किती / तिथे / जितक्या @fixed-pair(जितका,तितका)
     growing-together.2:
       say: S2 कर्ज=loan | C2 जितकं=as:जितका मोठं=big , | S मासिक=monthly हप्ते=payment:हप्ता+PLURAL | C तितके=so-degree:तितका@the-more-with(जितकं,तितके) जास्त=more>high .
@@ -285,13 +320,18 @@ cause-and-effect:
       not: जितकं > किती / जिथे @fixed-pair(जितकं,तितके) / जितकी @adjective-agrees
       notes: no-verb-be
     growing-together.3:
-      say: S2 [ तुम्ही=you:तुम्ही ] | O2 डोळे=eye+PLURAL | M2 जितके=as:जितका [ जास्त=more ] | V2 चोळाल=rub+FUTURE , | M तितके=so-degree:तितका@the-more-with(जितके,तितके) | S [ ते=they ] | Mb जास्त=more | V खाजतील=itch+FUTURE .
-      also: (S2 O2 M2) V2 , (M S Mb / S M Mb / M Mb S) V
-    growing-together.4:
-      say: S2 आपण=we:आपण | M2 जितकं=as:जितका कमी=less | O2 प्लास्टिक=plastic | V2 वापरू=use+FUTURE , | M तितकी=so-degree:तितका@the-more-with(जितकं,तितकी) | O पर्यावरणाची=environment+of | Mb कमी=less | V हानी=harm-verb करू=harm-verb+PART+FUTURE .
+      say: S2 [ तुम्ही=you:तुम्ही ] | O2 डोळे=eye+PLURAL | M2 जितके=as:जितका [ जास्त=more ] | V2 चोळाल=rub+FUTURE , | M तितके=so-degree:तितका@the-more-with(जितके,तितके) | S [ ते=they ] | Mb [ जास्त=more ] | V खाजतील=itch+FUTURE .
       also:
-        - (S2 M2 O2) V2 , (M O Mb / O M Mb / M Mb O) V
-        - आपण जितकं कमी प्लास्टिक वापरू, तितकी पर्यावरणाची हानी कमी करू.
+        - (S2 O2 M2) V2 , (M S Mb / S M Mb / M Mb S) V
+        - जितके तुम्ही डोळे जास्त चोळाल, तितके ते जास्त खाजतील.
+    growing-together.4:
+      say: S2 आपण=we:आपण | M2 जितकं=as:जितका कमी=less | O2 प्लास्टिक=plastic | V2 वापरू=use+FUTURE , | M तितकी=so-degree:तितका@the-more-with(जितकं,तितकी) | O पर्यावरणाची=environment+of | Mb कमी=less | Ob हानी=harm-verb | V करू=harm-verb+PART+FUTURE .
+      also:
+        - (S2 M2 O2) V2 , (M O Mb Ob / O M Mb Ob / M Mb O Ob / M O Ob Mb / O Ob M Mb) V
+        - (M2 O2) V2 , (M S2 O Mb Ob / M S2 O Ob Mb / M Mb O Ob S2) V
+        - जितकं आपण कमी प्लास्टिक वापरू, तितकी पर्यावरणाची कमी हानी करू.
+        - आपण जितकं प्लास्टिक कमी वापरू, तितकी पर्यावरणाची कमी हानी करू.
+        - आपण जितकं प्लास्टिक कमी वापरू, तितकी पर्यावरणाची हानी कमी करू.
     growing-together.5:
       say: S2 दुष्काळ=drought | M2 जितका=as:जितका | V2 लांबला=last-verb:लांबणे+PAST , | M तितका=so-degree:तितका>more@the-more-with(जितका,तितका) | S गहू=wheat | C महाग=expensive | V होत=become गेला=AUXILIARY+PAST .
       also: (S2 M2) V2 , (M S C / S M C / M C S) V
@@ -350,7 +390,9 @@ in-what-order:
       not: होती > आहे @tense-matches-time / होतो / होता @verb-agrees-with-object
     earlier-past.4:
       say: O2 जीवशास्त्र=biology | V2 शिकायला=study | V2b सुरुवात=start:सुरुवात_करणे करण्याआधी=start:सुरुवात_करणे+PART+before | S [ तू=you ] | T कधी=ever | O सूक्ष्मदर्शक=microscope | V वापरला=use होतास=AUXILIARY+PAST_PERFECT@earlier-past-with(होतास) | X [ का=QUESTION ] ?
-      also: (O2-V2-V2b S) (T O) V X
+      also:
+        - (O2-V2-V2b S) (T O) V X
+        - S T O2 V2 V2b O V X
     earlier-past.5:
       say: S प्रवासी=passenger | C संतापलेले=furious | V होते=be+PAST , | L2 कारण=because | S2 त्यांचं=their सामान=belongings | V2 गायब=vanish झालं=vanish+PART होतं=AUXILIARY+PAST_PERFECT@earlier-past-with(होतं) .
       not: झालं होतं > होईल होतं / होणे होतं @auxiliary-forms-tense(होतं,PAST_PERFECT) / झाली होती @verb-agrees-gender
@@ -368,7 +410,9 @@ in-what-order:
       not: येताच > येईलच / येणेच / येतेच @form-of-word(येणे,येताच)
     time-limits.4:
       say: S2 पेमेंट=payment | V2 मिळेपर्यंत=receive+until+CONVERB@until-with(पर्यंत) | S आम्ही=we | O प्रकल्प=project | V सुरू=start:सुरू_करणे करू=start:सुरू_करणे+PART | Vb शकत=can | X नाही=not .
-      also: (S2-V2 S O) V Vb X
+      also:
+        - (S2-V2 S O) V Vb X
+        - (S2-V2 S O) V X Vb
     time-limits.5:
       say: S2 सिग्नल=traffic-light | C2 हिरवा=green | V2 होईपर्यंत=become+until+CONVERB@until-with(पर्यंत) | S पादचाऱ्यांनी=pedestrian+PLURAL+ERGATIVE | M संयमाने=patiently | V वाट=wait पाहिली=wait+PART+PAST .
       also: (S2-C2-V2 S M) V
@@ -407,26 +451,27 @@ making-a-case:
       notes: either-or-with(एकतर) neither-nor-with(ना)
   sentences:
     adding-a-point.1:
-      say: S हा=this फ्लॅट=apartment | C [ फक्त=only ] आरामशीरच=cozy+EMPHASIS | V नाही=be+not , | L2 तर=but-rather@not-only-with(फक्त,सुद्धा) | C2 परवडणारासुद्धा=affordable+also | V2 आहे=be .
+      say: S हा=this फ्लॅट=apartment | C [ फक्त=only ] आरामशीरच=cozy+EMPHASIS | V नाही=be+not , | L2 [ तर=but-rather@not-only-with(फक्त,सुद्धा) ] | C2 परवडणारासुद्धा=affordable+also | V2 आहे=be .
       clauses: 2=main
       not: तर > जर / किंवा / म्हणून @fixed-pair(नाही,तर)
     adding-a-point.2:
-      say: S सौर=solar ऊर्जा=energy | M कोळशापेक्षा=coal+than | C [ फक्त=only ] स्वच्छच=clean+EMPHASIS | V नाही=be+not , | L2 तर=but-rather@not-only-with(फक्त,सुद्धा) | C2 स्वस्तसुद्धा=cheap+also | V2 आहे=be .
+      say: S सौर=solar ऊर्जा=energy | M कोळशापेक्षा=coal+than | C [ फक्त=only ] स्वच्छच=clean+EMPHASIS | V नाही=be+not , | L2 [ तर=but-rather@not-only-with(फक्त,सुद्धा) ] | C2 स्वस्तसुद्धा=cheap+also | V2 आहे=be .
       clauses: 2=main
       also:
         - M S C V , L2 C2 V2
         - S C V , L2 M C2 V2
+        - सौर ऊर्जा फक्त कोळशापेक्षा स्वच्छच नाही, तर स्वस्तसुद्धा आहे.
       not: नाही > नको / नये / नका @negation-with(नाही)
     adding-a-point.3:
-      say: S तुम्ही=you:तुम्ही | Xb [ फक्त=only ] | O अडचण=problem | V ओळखलीच=identify+PAST+EMPHASIS | X नाही=not , | L2 तर=but-rather@not-only-with(फक्त,सुद्धा) | O2 उपायसुद्धा=solution+also | V2 शोधला=find:शोधणे+PAST .
+      say: S तुम्ही=you:तुम्ही | Xb [ फक्त=only ] | O अडचण=problem | V ओळखलीच=identify+PAST+EMPHASIS | X नाही=not , | L2 [ तर=but-rather@not-only-with(फक्त,सुद्धा) ] | O2 उपायसुद्धा=solution+also | V2 शोधला=find:शोधणे+PAST .
       clauses: 2=main
       also: S O Xb V X , L2 O2 V2
     adding-a-point.4:
-      say: S लसी=vaccine+PLURAL | O [ फक्त=only ] आपल्या=our:आपला मुलांचंच=child+PLURAL+of+EMPHASIS नाही=not , | Ob तर=but-rather@not-only-with(फक्त,तर) संपूर्ण=whole समाजाचं=community+of | V संरक्षण=protect करतात=protect+PART .
+      say: S लसी=vaccine+PLURAL | O [ फक्त=only ] आपल्या=our:आपला मुलांचंच=child+PLURAL+of+EMPHASIS नाही=not , | Ob [ तर=but-rather@not-only-with(फक्त,तर) ] संपूर्ण=whole समाजाचं=community+of | V संरक्षण=protect करतात=protect+PART .
       also: O , Ob S V
       not: तर > जर / की / कारण @fixed-pair(नाही,तर)
     adding-a-point.5:
-      say: S ती=she | C [ फक्त=only ] माझी=my सहकारीच=colleague+EMPHASIS | V नाही=be+not , | L2 तर=but-rather@not-only-with(फक्त,सुद्धा) | C2 [ माझी=my ] सर्वात=most जवळची=close-adj मैत्रीणसुद्धा=friend:मैत्रीण+also | V2 आहे=be .
+      say: S ती=she | C [ फक्त=only ] माझी=my सहकारीच=colleague+EMPHASIS | V नाही=be+not , | L2 [ तर=but-rather@not-only-with(फक्त,सुद्धा) ] | C2 [ माझी=my ] सर्वात=most जवळची=close-adj मैत्रीणसुद्धा=friend:मैत्रीण+also | V2 आहे=be .
       clauses: 2=main
       also: ती माझी फक्त सहकारीच नाही, तर माझी सर्वात जवळची मैत्रीणसुद्धा आहे.
     one-or-none.1:
@@ -435,16 +480,20 @@ making-a-case:
       also:
         - (S L O) V Vb L2 O2 M2 V2 V2b
         - (S L O) M2 V2 V2b L2 O2 V Vb
-      not: किंवा > ना / आणि / पण @fixed-pair(एकतर,किंवा)
+        - (S L O) V L2 O2 M2 V2 V2b ~Vb
+      not: किंवा > ना / पेक्षा / पण @fixed-pair(एकतर,किंवा)
     one-or-none.2:
       say: E माझ्याकडे=i+at | M भांडणासाठी=argument-quarrel+for | S ना=neither@neither-nor-with(ना) वेळ=time | V आहे=be>have , | Sb@long-phrase-last ना=nor ताकद=strength>energy .
       also: (E M) (S V , Sb / Sb V , S / S , Sb V / Sb , S V)
       not: ना ताकद > किंवा ताकद / पण ताकद / एकतर ताकद @neither-nor-with(ना)
     one-or-none.3:
-      say: S तुम्ही=you:तुम्ही | O [ तुमचा=your:तुमचा ] अर्ज=application | M [ एकतर=either@either-or-with(एकतर) ] ऑनलाइन=online किंवा=or प्रत्यक्ष=in-person | V सादर=submit करू=submit+PART | Vb शकता=can .
+      say: S [ तुम्ही=you:तुम्ही ] | O [ तुमचा=your:तुमचा ] अर्ज=application | M [ एकतर=either@either-or-with(एकतर) ] ऑनलाइन=online किंवा=or प्रत्यक्ष=in-person | V सादर=submit करू=submit+PART | Vb शकता=can .
       also:
         - (S O M) V Vb
         - तुम्ही तुमचा अर्ज एकतर प्रत्यक्ष किंवा ऑनलाइन सादर करू शकता.
+        - तुम्ही एकतर तुमचा अर्ज ऑनलाइन किंवा प्रत्यक्ष सादर करू शकता.
+        - तुम्ही तुमचा अर्ज एकतर ऑनलाइन सादर करू शकता किंवा प्रत्यक्ष.
+        - तुमचा अर्ज तुम्ही एकतर प्रत्यक्ष किंवा ऑनलाइन सादर करू शकता.
     one-or-none.4:
       say: O माझ्या=my तक्रारीला=complaint+to | S ना=neither@neither-nor-with(ना) विक्रेत्याने=seller+ERGATIVE | V उत्तर=answer दिलं=answer+PART+PAST , | Sb@long-phrase-last ना=nor उत्पादकाने=manufacturer+ERGATIVE .
       also:
@@ -452,13 +501,14 @@ making-a-case:
         - O (S Sb) V
         - S O V , Sb
         - (O Sb) V , S
+        - Sb O V , S
     one-or-none.5:
       say: L एकतर=either@either-or-with(एकतर) | S हा=this थर्मामीटर=thermometer | C सदोष=faulty | V आहे=be | L2 किंवा=or | E2 तुला=you+DATIVE | S2 खूप=very>high ताप=fever | V2 आहे=be>have .
       clauses: 2=main
       also:
         - L E2 S2 V2 L2 S C V
         - S L C V L2 E2 S2 V2
-      not: किंवा > आणि / ना / कारण @fixed-pair(एकतर,किंवा)
+      not: किंवा > पेक्षा / ना / मुळे @fixed-pair(एकतर,किंवा)
     story.1:
       say: P टॉमच्या=tom+of नव्या=new गोड_पदार्थात=dessert+in | S फक्त=only पीचच=peach+EMPHASIS नाही=not , | Sb तर=but-rather ऑलिव्हसुद्धा=olive+also | V आहेत=be>contain .
     story.2:
@@ -511,18 +561,27 @@ adding-detail:
         - S C V , P2 S2 M2 O2 V2
         - (P2 S2) (O2 M2) V2 , C S V
         - जिथे आम्ही आमचा पहिला उन्हाळा एकत्र घालवला, ती हीच बंगली आहे.
+        - C S V , P2 S2 (O2 M2) V2
+        - S V C , P2 S2 (O2 M2) V2
+        - हीच बंगली आहे, जिथे आम्ही आमचा पहिला उन्हाळा एकत्र घालवला.
       not: जिथे > कुठे @word-for-this-sense(जिथे,कुठे) / जी / जिचा @where-clause-with(जिथे)
     owner-or-place.3:
       say: S2 ज्या=RELATIVE>whose-link@relative-correlative(ज्या,त्यांना) प्रवाशांची=passenger+PLURAL+of उड्डाणं=flight+PLURAL | V2 रद्द=cancel झाली=become+PAST , | E त्यांना=they+DATIVE>passenger | S नुकसानभरपाई=compensation | V मिळेल=receive+FUTURE .
       clauses: 2=in-E
       not: ज्या > जो @form-needed(OBLIQUE) / कोणत्या / कोणाची @relative-correlative(ज्या,त्यांना)
     owner-or-place.4:
-      say: P2 [ जिथे=where-link@where-clause-with(जिथे) ] | E2 [ मला=i+DATIVE ] | S2 स्कूटर=scooter | V2 भाड्याने=rent-verb मिळेल=get+FUTURE | S अशी=such [ एखादी=INDEFINITE ] जागा=place | E [ तुम्हाला=you:तुम्ही+DATIVE ] | V माहीत=know आहे=know+PART | X [ का=QUESTION ] ?
+      say: P2 जिथे=where-link@where-clause-with(जिथे) | E2 [ मला=i+DATIVE ] | S2 स्कूटर=scooter | V2 भाड्याने=rent-verb मिळेल=get+FUTURE | S अशी=such [ एखादी=INDEFINITE ] जागा=place | E [ तुम्हाला=you:तुम्ही+DATIVE ] | V माहीत=know आहे=know+PART | X [ का=QUESTION ] ?
       clauses: 2=in-S
       also:
         - (E S) V X , P2 E2 S2 V2
         - E P2 E2 S2 V2 S V X
         - E2 P2 S2 V2 S E V X
+        - (E E2-S2-V2-S) V X ~P2
+        - तुम्हाला एखादी जागा माहीत आहे का, जिथे मला स्कूटर भाड्याने मिळेल?
+        - तुम्हाला एखादी अशी जागा माहीत आहे का, जिथे मला स्कूटर भाड्याने मिळेल?
+        - तुम्हाला अशी एखादी जागा माहीत आहे का, जिथे मला भाड्याने स्कूटर मिळेल?
+        - जिथे मला भाड्याने स्कूटर मिळेल अशी एखादी जागा तुम्हाला माहीत आहे का?
+        - मला भाड्याने स्कूटर मिळेल अशी एखादी जागा तुम्हाला माहीत आहे का?
     owner-or-place.5:
       say: S2 ज्याची=whose-link@whose-with(ज्याची) पहिली=first कादंबरी=novel | C2 बेस्टसेलर=bestseller | V2 झाली=become+PAST , | O अशा=such [ एका=INDEFINITE ] लेखकाची=author+of | S लिओने=leo+ERGATIVE | V मुलाखत=interview-verb घेतली=interview-verb+PART+PAST .
       clauses: 2=in-O
@@ -530,8 +589,10 @@ adding-detail:
         - S O V , S2 C2 V2
         - S S2 C2 V2 O V
         - ज्याची पहिली कादंबरी बेस्टसेलर झाली, अशा एका लेखकाची मुलाखत लिओने घेतली.
+        - लिओने एका लेखकाची मुलाखत घेतली, ज्याची पहिली कादंबरी बेस्टसेलर झाली.
+        - लिओने एका अशा लेखकाची मुलाखत घेतली, ज्याची पहिली कादंबरी बेस्टसेलर झाली.
     extra-information.1:
-      say: C2 निवृत्त=retired इंजिनिअर=engineer | V2 असलेल्या=be+ATTRIBUTIVE@extra-information | S माझ्या=my शेजाऱ्यांनी=neighbor+HONORIFIC+ERGATIVE | O माझी=my दुर्बीण=telescope | V दुरुस्त=repair केली=repair+PART+PAST .
+      say: C2 निवृत्त=retired इंजिनिअर=engineer | V2 असलेल्या=be+ATTRIBUTIVE@extra-information | S [ माझ्या=my ] शेजाऱ्यांनी=neighbor+HONORIFIC+ERGATIVE | O माझी=my दुर्बीण=telescope | V दुरुस्त=repair केली=repair+PART+PAST .
       clauses: 2=in-S
       also:
         - O C2 V2 S V
@@ -548,6 +609,7 @@ adding-detail:
       also:
         - O2 T2 V2 S O C V
         - O (T2 O2) V2 S C V
+        - कोणाचं कौतुक क्वचितच करणाऱ्या नोवाक मॅडमनी माझ्या रेखाटनाला उत्कृष्ट कलाकृती म्हटलं.
     extra-information.4:
       say: S2 मी=i | P2 भारतात=india+in | V2 [ विकत=buy ] घेतलेलं=buy+PART+ATTRIBUTIVE@extra-information | S हे=this कापड=fabric | M हाताने=hand+by | V रंगवलेलं=dye आहे=AUXILIARY .
       clauses: 2=in-S
@@ -557,7 +619,9 @@ adding-detail:
     extra-information.5:
       say: S लिओ=leo | T बऱ्याचदा=often | P कैरोला=cairo+to | V परत=back>return जातो=go>return , | P2@relative-word-first जिथे=where-link@extra-information | S2 त्याने=he+ERGATIVE | T2 एकेकाळी=once-formerly | O2 पत्रकारितेचा=journalism+of | V2 अभ्यास=study:अभ्यास_करणे केला=study:अभ्यास_करणे+PART [ होता=AUXILIARY+PAST ] .
       clauses: 2=in-P
-      also: (S T P) V , P2 (S2 T2) O2 V2
+      also:
+        - (S T P) V , P2 (S2 T2) O2 V2
+        - लिओ बऱ्याचदा परत कैरोला जातो, जिथे त्याने एकेकाळी पत्रकारितेचा अभ्यास केला होता.
       not: जिथे > कुठे @word-for-this-sense(जिथे,कुठे) / जो / ज्याचा @where-clause-with(जिथे)
     story.1:
       say: S2 जुन्या=old पुस्तकांचं=book+PLURAL+of | V2 वेड=adore:वेड_असणे असलेल्या=be+ATTRIBUTIVE | E मियाला=mia+DATIVE | P बाजारात=market+in | Pb अशाच=such+EMPHASIS एका=one पुस्तकात=book+in | S एक=INDEFINITE फोटो=photo | V सापडतो=find .
@@ -602,6 +666,7 @@ decisions:
       also:
         - S O2 V2 O V
         - नवा विकत घेण्याऐवजी मी जुनाच लॅपटॉप दुरुस्त केला.
+        - मी नवा विकत घेण्याऐवजी जुनाच लॅपटॉप दुरुस्त केला.
       not: घेण्याऐवजी > घेणेऐवजी / घेतलाऐवजी / घेऊनऐवजी @form-of-word(घेणे,घेण्याऐवजी)
     action-left-out.2:
       say: S त्याने=he+ERGATIVE | O2 वकिलाचा=lawyer+of | V2 सल्ला=consult न=not:न>without@without-doing-with(न) घेता=consult+PART+CONVERB | O भाडेकरारावर=lease+on | V सही=sign केली=sign+PART+PAST .
@@ -611,7 +676,7 @@ decisions:
       say: R2 एकमेकांना=each-other+to | V2 दोष=blame देण्याऐवजी=blame+PART+instead-of@instead-with(ऐवजी) | S आपण=we:आपण | V सहकार्य=cooperate करायला=cooperate+PART | Vb हवं=should .
       also: S R2 V2 V Vb
     action-left-out.4:
-      say: O2 उपशीर्षकं=subtitle+PLURAL | V2 न=not:न>without@without-doing-with(न) वाचता=read+CONVERB | E तुला=you+DATIVE | S हा=this चित्रपट=movie | V समजतो=understand | X [ का=QUESTION ] ?
+      say: O2 उपशीर्षकं=subtitle+PLURAL | V2 न=not:न>without@without-doing-with(न) वाचता=read+CONVERB | E [ तुला=you+DATIVE ] | S हा=this चित्रपट=movie | V समजतो=understand | X [ का=QUESTION ] ?
       also: (O2-V2 E S) V X
       not: न वाचता > नाही वाचता @without-doing-with(न) / न वाचतो / न वाचणे @form-of-word(वाचणे,वाचता)
     action-left-out.5:
@@ -622,7 +687,7 @@ decisions:
       also: S M O V
       not: जाण्यापेक्षा > जाणेपेक्षा / जातेपेक्षा / जाऊनपेक्षा @form-of-word(जाणे,जाण्यापेक्षा)
     preferring-an-action.2:
-      say: E तुला=you+DATIVE | O कांदे=onion+PLURAL चिरायला=chop | V आवडेल=like+FUTURE>prefer | L2 की=or:की@word-for-this-sense(की,किंवा) | O2@repeat-left-out बटाटे=potato+PLURAL सोलायला=peel ?
+      say: E [ तुला=you+DATIVE ] | O कांदे=onion+PLURAL चिरायला=chop | V आवडेल=like+FUTURE>prefer | L2 की=or:की@word-for-this-sense(की,किंवा) | O2@repeat-left-out बटाटे=potato+PLURAL सोलायला=peel ?
       clauses: 2=main
       also:
         - E O2 V L2 O
@@ -686,6 +751,7 @@ in-a-meeting:
       also:
         - S2 T2 M2 V2 L2 S V
         - L2 S V , (T2 S2) M2 V2
+        - S L2 V , (T2 S2) M2 V2
       not: अशी > असा / अशा / असे @word-agrees-with(अशी,अपेक्षा)
     said-or-believed.3:
       say: M2 सदोष=faulty केबलमुळे=cable+because-of | S2 आग=fire-blaze | V2 लागली=start:लागणे+PAST>cause | L2 असं=QUOTATIVE | V मानलं=believe:मानणे@hearsay-with(मानलं) जातं=PASSIVE .
@@ -697,11 +763,15 @@ in-a-meeting:
     said-or-believed.4:
       say: S2 दोन्ही=both>two कंपन्या=company+PLURAL>corporation | O2 विलीनीकरणाची=merger+of | V2 योजना=plan>plan-verb आखत=plan-verb:आखणे आहेत=AUXILIARY | L2 अशी=QUOTATIVE | S बातमी=news>report-verb@hearsay-with(बातमी) | V आहे=be .
       clauses: 2=in-S
-      also: L2 S V , S2 O2 V2
+      also:
+        - L2 S V , S2 O2 V2
+        - S L2 V , S2 O2 V2
     said-or-believed.5:
       say: E2 प्रकल्पाला=project+DATIVE | S2 एक=one दशक=decade | V2 लागेल=take-time+FUTURE | L2 असा=QUOTATIVE@word-agrees-with(असा,अंदाज) | S अंदाज=estimate | V आहे=be .
       clauses: 2=in-S
-      also: L2 S V , E2 S2 V2
+      also:
+        - L2 S V , E2 S2 V2
+        - S L2 V , E2 S2 V2
     recommending-and-insisting.1:
       say: S2 तुम्ही=you:तुम्ही | O2 [ तुमच्या=your:तुमचा ] डेटाचा=data+of बॅकअप=backup | V2 घ्यावा=take+SUBJUNCTIVE>make@demand-takes-form(SUBJUNCTIVE) | L2 असं=QUOTATIVE>that-clause | S मी=i | V सुचवते=suggest>recommend .
       clauses: 2=O
@@ -709,18 +779,22 @@ in-a-meeting:
         - S L2 V , S2 O2 V2
         - O2 S2 V2 L2 S V
         - S S2 O2 V2 L2 V
+        - S V , S2 O2 V2 ~L2
       not: घ्यावा > घ्यावी @verb-agrees-with-object / घेणे / घेत @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.2:
       say: S2 प्रत्येक=every:प्रत्येक कर्मचाऱ्याने=employee+ERGATIVE | C2 वक्तशीर=punctual | V2 असावं=be+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) | L2 असा=QUOTATIVE>that-clause | E नोवाक_मॅडमचा=ms-novak+of | S आग्रह=insist | V असतो=be+HABITUAL .
       clauses: 2=in-S
-      also: E L2 S V , S2 C2 V2
+      also:
+        - E L2 S V , S2 C2 V2
+        - E S2 C2 V2 L2 S V
+        - E S V , S2 C2 V2 ~L2
       not: असावं > आहे / असतं / असेल @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.3:
-      say: S मी=i | V सुचवते=suggest | L2 [ की=that-clause ] | S2 आपण=we:आपण | O2 जाहिरात=advertising मोहीम=campaign | T2 वसंत_ऋतूपर्यंत=spring+until | V2 पुढे=postpone ढकलावी=postpone+PART+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
+      say: S मी=i | V सुचवते=suggest | L2 [ की=that-clause ] | S2 [ आपण=we:आपण ] | O2 जाहिरात=advertising मोहीम=campaign | T2 वसंत_ऋतूपर्यंत=spring+until | V2 पुढे=postpone ढकलावी=postpone+PART+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
       clauses: 2=O
       also: S V L2 (S2 O2 T2) V2
     recommending-and-insisting.4:
-      say: S कामगारांनी=worker+PLURAL+ERGATIVE | V मागणी=demand केली=demand+PART+PAST | L2 की=that-clause | S2 कंपनीने=company+ERGATIVE | O2 [ त्यांचं=their ] वेतन=wage | V2 वाढवावं=raise+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
+      say: S कामगारांनी=worker+PLURAL+ERGATIVE | V मागणी=demand केली=demand+PART+PAST | L2 [ की=that-clause ] | S2 कंपनीने=company+ERGATIVE | O2 [ त्यांचं=their ] वेतन=wage | V2 वाढवावं=raise+SUBJUNCTIVE@demand-takes-form(SUBJUNCTIVE) .
       clauses: 2=O
       also: S V L2 O2 S2 V2
       not: वाढवावं > वाढवेल / वाढवते @demand-takes-form(SUBJUNCTIVE) / वाढवावी @verb-agrees-with-object
@@ -730,6 +804,7 @@ in-a-meeting:
       also:
         - S S2 O2 V2 L2 V X
         - S L2 V X , S2 O2 V2
+        - S V X , S2 O2 V2 ~L2
     story.1:
       say: C3 श्रीमंत=wealthy बँकर=banker | V3 असलेल्या=be+ATTRIBUTIVE | E2 नव्या=new ग्राहकांना=client+HONORIFIC+DATIVE | S2 वाट=wait पाहणं=wait+PART | V2 अजिबात=anything-but:अजिबात आवडत=like>hate | X2 नाही=not | L2 असं=QUOTATIVE | V म्हणतात=say .
       clauses: 2=O 3=in-E2
@@ -770,7 +845,7 @@ two-sides:
       say: S उमर=omar | C आशावादी=optimist | V आहे=be , | L2 तर=whereas@whereas-with(तर) | S2 त्याची=his बायको=wife | C2 निराशावादी=pessimist | V2 [ आहे=be ] .
       clauses: 2=main
       also: S C , L2 S2 C2 V2 ~V
-      not: तर > जर / जरी / पेक्षा @whereas-with(तर)
+      not: तर > जर / ऐवजी / पेक्षा @whereas-with(तर)
     contrasting-facts.2:
       say: E मला=i+DATIVE | S समकालीन=contemporary वास्तुकला=architecture | V आवडते=like , | L2 तर=whereas@whereas-with(तर) | E2 माझ्या=my मोठ्या_भावाला=older-brother+DATIVE | S2 मध्ययुगीन=medieval किल्ले=castle+PLURAL | V2 [ जास्त=more ] आवडतात=like>prefer .
       clauses: 2=main
@@ -800,7 +875,11 @@ two-sides:
       not: असूनही > आहेही / असणेही / असेलही @despite-with(असूनही)
     despite-obstacles.2:
       say: L2 [ जरी=even-if ] | O2 माझी=my कादंबरी=novel | S2 कोणीही=nobody | V2 प्रकाशित=publish केली=publish+PART+PAST | X2 नाही=not , | L तरी=nevertheless:तरी@even-if-with(तरी) | S मी=i | V लिहीत=write | Vb राहीन=continue+FUTURE .
-      also: (L2 O2 S2) V2 X2 , L S V Vb
+      also:
+        - (L2 O2 S2) V2 X2 , L S V Vb
+        - S V Vb , (L2 O2 S2) V2 X2 L
+        - जरी माझी कादंबरी कोणीही प्रकाशित नाही केली, तरी मी लिहीत राहीन.
+        - जरी कोणीही माझी कादंबरी प्रकाशित नाही केली, तरी मी लिहीत राहीन.
       not: तरी > कारण / की / जर @fixed-pair(जरी,तरी)
     despite-obstacles.3:
       say: S2 पेन्शन=pension | C2 बेताची=modest-small | V2 असूनही=be+despite+CONVERB@despite-with(असूनही) | S ते=he+HONORIFIC | R [ आपल्या=own>his ] शेजाऱ्यांना=neighbor+PLURAL+to | T नेहमी=always | M उदारपणे=generously | V मदत=help करतात=help+PART .
@@ -808,11 +887,13 @@ two-sides:
         - (S2 C2) V2 S (R T M) V
         - S (S2 C2) V2 (R T M) V
     despite-obstacles.4:
-      say: S2 नियम=rule | C2 निरर्थक=absurd | V2 वाटले=seem+PAST | L तरी=nevertheless:तरी>even-if@even-if-with(तरी) | S तुम्ही=you-plural | O [ ते=they ] | V पाळले=obey | Vb पाहिजेत=must:पाहिजे .
+      say: S2 नियम=rule | C2 निरर्थक=absurd | V2 वाटले=seem+PAST | L तरी=nevertheless:तरी>even-if@even-if-with(तरी) | S [ तुम्ही=you-plural ] | O [ ते=they ] | V पाळले=obey | Vb पाहिजेत=must:पाहिजे .
       also:
         - S2 C2 V2 L O S V Vb
         - C2 V2 L (S S2) V Vb ~O
         - O C2 V2 L S S2 V Vb
+        - S S2 C2 V2 L O V Vb
+        - S S2 V Vb , O C2 V2 L
       not: वाटले > वाटणे / वाटत / वाटू @verb-form-before(तरी,PAST)
     despite-obstacles.5:
       say: S2 अनेक=several अडथळे=setback+PLURAL | V2 येऊनही=come+despite+CONVERB@despite-with(येऊनही) | S आम्ही=we | M परिणामाबद्दल=outcome+about | T अजूनही=still | C आशावादी=optimistic | V आहोत=be .

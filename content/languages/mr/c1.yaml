@@ -28,15 +28,22 @@ emphasis:
       not: साधेपणामुळेच > साधेपणाचमुळेच @word-before-word(मुळे,च) / साधेपणाच / साधेपणालाच @reason-with(मुळे)
     singling-out.3:
       say: E2 मला=i+DATIVE | O2 स्टुडिओ=studio | V2 बंद=close करायचा=close+PART+want होता=AUXILIARY+PAST , | L तेव्हा=then:तेव्हा>when-link | S तुम्हीच=you:तुम्ही+EMPHASIS@single-out-with(च) | R [ मला=i+DATIVE ] | V धीर=reassure दिला=reassure+PART+PAST .
-      also: (E2 O2) V2 , L (S R) V
+      also:
+        - (E2 O2) V2 , L (S R) V
+        - S R V , E2 O2 V2 L
     singling-out.4:
-      say: S आपण=we:आपण | T पहिल्यांदा=first-time | O [ एका=INDEFINITE ] मोठ्या=large प्रकल्पावर=project+on | P@focus-before-verb टोकियोमध्येच=tokyo+in+EMPHASIS@single-out-with(च) | V एकत्र=together>collaborate काम=work>collaborate केलं=work+PART+PAST .
-      also: (S T O P) V
+      say: S आपण=we:आपण | T पहिल्यांदा=first-time | O [ एका=INDEFINITE ] मोठ्या=large प्रकल्पावर=project+on | P टोकियोमध्येच=tokyo+in+EMPHASIS@single-out-with(च) | M एकत्र=together>collaborate | V काम=work>collaborate केलं=work+PART+PAST .
+      also:
+        - (S T O P) M V
+        - (S T P) M O V
     singling-out.5:
       say: M त्याच्या=his टीकेमुळे=criticism+because-of नाही=not , | Mb [ तर=but-rather ] उपरोधामुळेच=sarcasm+because-of+EMPHASIS@single-out-with(च) | S [ त्याचे=his ] सहकारी=colleague | V दुखावले=offend जातात=PASSIVE .
       also:
         - S M , Mb V
         - त्याचे सहकारी त्याच्या उपरोधामुळेच दुखावले जातात, टीकेमुळे नाही.
+        - त्याच्या उपरोधामुळेच त्याचे सहकारी दुखावले जातात, टीकेमुळे नाही.
+        - टीकेमुळे नाही, तर त्याच्या उपरोधामुळेच त्याचे सहकारी दुखावले जातात.
+        - त्याचे सहकारी टीकेमुळे नाही, तर त्याच्या उपरोधामुळेच दुखावले जातात.
       not: उपरोधामुळेच > उपरोधमुळेच @postposition-takes-case(मुळे,OBLIQUE) / उपरोधच / उपरोधालाच @reason-with(मुळे)
     leading-up.1:
       say: E मला=i+DATIVE | V हवी=need आहे=AUXILIARY | X ती=that@lead-up-with(ती) | S@focus-last [ एक=INDEFINITE ] प्रशस्त=spacious , हवेशीर=ventilation:हवेशीर खोली=room .
@@ -111,13 +118,14 @@ whatever-happens:
       also:
         - S2 C2 V2 L (S M T) Mb V
         - C2 V2 L S2 (M T) Mb V ~S
+        - S2 C2 V2 L S T Mb M V
       not: कितीही > काहीही / कोणीही / जितकी @no-matter-with(कितीही)
     no-matter-how.2:
-      say: S2 तू=you | O2 [ माझी=my>i ] | M2 कितीही=how-much+no-matter@no-matter-with(कितीही) | V2 खुशामत=flatter केलीस=flatter+PART+PAST | L तरी=nevertheless:तरी | S मी=i | R तुला=you+DATIVE | O [ माझी=my ] गाडी=car | V देणार=give+FUTURE>lend | X नाही=not .
-      also: (S2 O2 M2) V2 L (S R O) V X
+      say: S2 [ तू=you ] | O2 [ माझी=my>i ] | M2 कितीही=how-much+no-matter@no-matter-with(कितीही) | V2 खुशामत=flatter केलीस=flatter+PART+PAST | L तरी=nevertheless:तरी | S मी=i | R तुला=you+DATIVE | O [ माझी=my ] गाडी=car | V देणार=give+FUTURE>lend | X नाही=not .
+      also: (S2 O2 M2) V2 L (S R O) (V X)
       not: तरी > तर / म्हणून / की @fixed-pair(कितीही,तरी)
     no-matter-how.3:
-      say: S2 आम्ही=we | O2 बाल्कनी=balcony | T2 कितीही=how-many+no-matter@no-matter-with(कितीही) वेळा=time-occasion>often | V2 साफ=clean-verb केली=clean-verb+PART+PAST | L तरी=nevertheless:तरी | S कबुतरं=pigeon+PLURAL | T [ नेहमी=always ] | V परत=return येतात=return+PART .
+      say: S2 [ आम्ही=we ] | O2 बाल्कनी=balcony | T2 कितीही=how-many+no-matter@no-matter-with(कितीही) वेळा=time-occasion>often | V2 साफ=clean-verb केली=clean-verb+PART+PAST | L तरी=nevertheless:तरी | S कबुतरं=pigeon+PLURAL | T [ नेहमी=always ] | V परत=return येतात=return+PART .
       also: (S2 O2 T2) V2 L (S T) V
       not: केली > करणे / करत / करू @verb-form-before(तरी,PAST)
     no-matter-how.4:
@@ -125,14 +133,18 @@ whatever-happens:
       also:
         - S2 C2 V2 L O S V Vb
         - C2 V2 L S O S2 V Vb
+        - S S2 C2 V2 L O V Vb
+        - S S2 V Vb , O C2 V2 L
     no-matter-how.5:
       say: S2 काम=task | C2 कितीही=how-much+no-matter@no-matter-with(कितीही) बिकट=daunting | V2 वाटलं=seem+PAST | L तरी=nevertheless:तरी | S या=this+PLURAL स्त्रिया=woman:स्त्री+PLURAL | O [ ते=it ] | V पूर्ण=finish:पूर्ण_करणे करतील=finish:पूर्ण_करणे+PART+FUTURE .
       also:
         - S2 C2 V2 L O S V
         - O S2 C2 V2 L S V
+        - S S2 C2 V2 L O V
+        - C2 V2 L (S O-S2) V
     covering-every-case.1:
-      say: P2 कामावर=work-noun+at | S2 काहीही=whatever@no-matter-with(काहीही) | V2 झालं=happen:होणे+PAST | L तरी=nevertheless:तरी | S तू=you | R माझ्याजवळ=i+near | T नेहमी=always | V मन_मोकळं=confide करू=confide+PART | Vb शकतेस=can .
-      also: P2 S2 V2 L (S R T) V Vb
+      say: P2 कामावर=work-noun+at | S2 काहीही=whatever@no-matter-with(काहीही) | V2 झालं=happen:होणे+PAST | L तरी=nevertheless:तरी | S [ तू=you ] | R माझ्याजवळ=i+near | T नेहमी=always | V मन_मोकळं=confide करू=confide+PART | Vb शकतेस=can .
+      also: (P2 S2) V2 L (S R T) V Vb
       not: तरी > तर / म्हणून / की @fixed-pair(काहीही,तरी)
     covering-every-case.2:
       say: S2 ज्याने=RELATIVE+ERGATIVE>whoever@relative-correlative(ज्याने,त्याला) [ कोणी=anyone>whoever ] | O2 ही=this कल्पक=ingenious यंत्रणा=mechanism | V2 डिझाइन=design-verb केली=design-verb+PART+PAST , | E त्याला=he+DATIVE | M घड्याळांबद्दल=clock+PLURAL+about | S खूप=much [ काही=something:काही ] | V माहीत=know होतं=know+PART+PAST .
@@ -145,14 +157,16 @@ whatever-happens:
         - S2 V2 , O E V Vb
         - (E S2) V2 , O V Vb
         - E O V Vb , S2 V2
+        - E O S2 V2 V Vb
     covering-every-case.4:
       say: S2 मिया=mia | P2 कुठेही=wherever@no-matter-with(कुठेही) | V2 गेली=go+PAST | L तरी=nevertheless:तरी | O स्केचबुक=sketchbook आणि=and काही=a-few पेन्सिली=pencil+PLURAL | M [ बरोबर=with ] | V नेते=take-somewhere>take .
       also:
         - (S2 P2 V2 L / P2 V2 L S2) (O M) V
         - मिया कुठेही गेली तरी काही पेन्सिली आणि स्केचबुक बरोबर नेते.
+        - मिया कुठेही गेली तरी बरोबर काही पेन्सिली आणि स्केचबुक नेते.
       not: कुठेही > कोणीही / काहीही / कोणताही @no-matter-with(कुठेही)
     covering-every-case.5:
-      say: S2 तुम्ही=you:तुम्ही | O2 कोणताही=whichever@no-matter-with(कोणताही) प्रवासमार्ग=itinerary | V2 निवडला=choose+PAST | L तरी=nevertheless:तरी | O दोन=two रात्री=night+PLURAL | P द्वीपकल्पावर=peninsula+on | V घालवाल=spend-time+FUTURE .
+      say: S2 [ तुम्ही=you:तुम्ही ] | O2 कोणताही=whichever@no-matter-with(कोणताही) प्रवासमार्ग=itinerary | V2 निवडला=choose+PAST | L तरी=nevertheless:तरी | O दोन=two रात्री=night+PLURAL | P द्वीपकल्पावर=peninsula+on | V घालवाल=spend-time+FUTURE .
       also:
         - S2 O2 V2 L P O V
         - O2 V2 L (S2 O P) V
@@ -198,32 +212,38 @@ hindsight:
       also: (S2 T2 O2) V2 , L (T S) V
       not: असता > आहे / असेल / होता @unreal-past-with(असता)
     another-present.2:
-      say: S2 तू=you | O2 चांगले=good बूट=shoe | V2 घातले=wear असतेस=AUXILIARY+CONDITIONAL@mixed-condition , | L तर=then:तर>if | T आता=now | E [ तुला=you+DATIVE ] | S फोड=blister | V आले=come>have नसते=AUXILIARY+CONDITIONAL+not .
+      say: S2 [ तू=you ] | O2 चांगले=good बूट=shoe | V2 घातले=wear असतेस=AUXILIARY+CONDITIONAL@mixed-condition , | L तर=then:तर>if | T आता=now | E [ तुला=you+DATIVE ] | S फोड=blister | V आले=come>have नसते=AUXILIARY+CONDITIONAL+not .
       also: (S2 O2) V2 , L (T E) S V
       not: नसते > नाहीत / नव्हते / नसतील @unreal-result-with(नसते)
     another-present.3:
-      say: S2 त्याने=he+ERGATIVE | O2 [ आपली=own>his ] उमेदवारी=apprenticeship | V2 पूर्ण=finish:पूर्ण_करणे केली=finish:पूर्ण_करणे+PART असती=AUXILIARY+CONDITIONAL , | L तर=then:तर>if | T आज=today | S तो=he | C सुतार=carpenter | V असता=be+CONDITIONAL@mixed-condition .
-      also: (S2 O2) V2 , L (T S) C V
+      say: S2 त्याने=he+ERGATIVE | O2 [ आपली=own>his ] उमेदवारी=apprenticeship | V2 पूर्ण=finish:पूर्ण_करणे केली=finish:पूर्ण_करणे+PART असती=AUXILIARY+CONDITIONAL , | L तर=then:तर>if | T आज=today | S [ तो=he ] | C सुतार=carpenter | V असता=be+CONDITIONAL@mixed-condition .
+      also:
+        - (S2 O2) V2 , L (T S) C V
+        - O2 V2 , L (T S) C V ~S2
       not: असता > आहे / असेल / असतो @unreal-result-with(असता)
     another-present.4:
       say: S2 त्यांनी=they+ERGATIVE | O2 [ आपली=own>their ] वडिलोपार्जित_संपत्ती=inheritance | V2 उधळली=squander नसती=AUXILIARY+CONDITIONAL+not , | L तर=then:तर>if | S फळबाग=orchard | T अजूनही=still | C त्यांचीच=their+EMPHASIS>own-verb | V असती=be+CONDITIONAL>own-verb@mixed-condition .
       also: (S2 O2) V2 , L (S T) C V
     another-present.5:
       say: S2 [ तिच्या=her ] आईवडिलांनी=parent+ERGATIVE | M2 इतका=so-degree | V2 त्याग=sacrifice-verb केला=sacrifice-verb+PART नसता=AUXILIARY+CONDITIONAL+not , | L तर=then:तर>if | S सारा=sara | T आज=today | C डॉक्टर=doctor | V असती=be+CONDITIONAL@mixed-condition | X [ का=QUESTION ] ?
-      also: S2 M2 V2 , L T S C V X
+      also:
+        - S2 M2 V2 , L T S C V X
+        - (S T) C V X , S2 M2 V2 L
     deducing-the-past.1:
       say: S कोणीतरी=someone | O केक=cake | V खाल्ला=eat | Vb असणार=must-deduction@past-deduction-with(असणार) , | L2 कारण=because | P2 सगळीकडे=everywhere | S2 चुरा=crumb | V2 [ पडलेला=lie ] आहे=exist .
       also: (S O) V Vb , L2 (P2 S2) V2
       not: खाल्ला > खाणे / खाईल / खातो @verb-form-before(असणार,PAST)
     deducing-the-past.2:
-      say: S तुझ्या=your पासपोर्टची=passport+of मुदत=expire संपली=expire+PART असणं=be+VERBAL_NOUN@past-deduction-with(असणं) | C शक्यच=possible+EMPHASIS>can | V नाही=be+not , | L2 कारण=because | S2 तू=you | T2 गेल्याच=last-previous+EMPHASIS वर्षी=year+in | O2 त्याचं=it+of | V2 नूतनीकरण=renew केलंस=renew+PART+PAST .
-      also: S C V , L2 (S2 T2 O2) V2
+      say: S तुझ्या=your पासपोर्टची=passport+of मुदत=expire संपली=expire+PART असणं=be+VERBAL_NOUN@past-deduction-with(असणं) | C शक्यच=possible+EMPHASIS>can | V नाही=be+not , | L2 कारण=because | S2 [ तू=you ] | T2 गेल्याच=last-previous:गेला+EMPHASIS वर्षी=year+in | O2 त्याचं=it+of | V2 नूतनीकरण=renew केलंस=renew+PART+PAST .
+      also:
+        - S C V , L2 (S2 T2 O2) V2
+        - तुझ्या पासपोर्टची मुदत संपली असणं शक्यच नाही, कारण तू त्याचं नूतनीकरण गेल्याच वर्षी केलंस.
     deducing-the-past.3:
       say: O2 ऑफिस=office | V2 आवरताना=tidy-verb+while+CONVERB | S मी=i | X [ कदाचित=perhaps>may ] | O पावती=receipt | V भलतीकडे=misplace ठेवली=misplace+PART | Vb असेल=AUXILIARY+PRESUMPTIVE>may@past-deduction-with(असेल) .
       also: (O2-V2 S X O) V Vb
       not: असेल > असेन / असशील / असतील @verb-agrees-with-object
     deducing-the-past.4:
-      say: S रेडिएटर=radiator | C थंड=cold | V आहेत=be , | L2 म्हणजे=so:म्हणजे | T2 रात्री=night+at | S2 हीटिंग=heating | V2 बंद=stop:बंद_पडणे पडलं=stop:बंद_पडणे+PART | V2b असणार=must-deduction@past-deduction-with(असणार) .
+      say: S रेडिएटर=radiator | C थंड=cold | V आहेत=be , | L2 [ म्हणजे=so:म्हणजे ] | T2 रात्री=night+at | S2 हीटिंग=heating | V2 बंद=stop:बंद_पडणे पडलं=stop:बंद_पडणे+PART | V2b असणार=must-deduction@past-deduction-with(असणार) .
       clauses: 2=main
       also: S C V , L2 S2 T2 V2 V2b
     deducing-the-past.5:
@@ -275,6 +295,7 @@ saying-it-briefly:
       also:
         - O2 V2 (S T O) V
         - S O2 V2 (T O) V
+        - (S T) O2 V2 O V
       not: तपासून > तपासणे / तपासतात / तपासू @linking-verb-form(तपासून)
     act-after-act.2:
       say: P2 कॅनडामध्ये=canada+in | V2 वाढल्यामुळे=grow-up:वाढणे+because-of+CONVERB@reason-with(मुळे) | E मला=i+DATIVE | M दीर्घ=long:दीर्घ , थंड=cold हिवाळ्याची=winter+of | S सवय=habit>accustomed | V आहे=be .
@@ -285,7 +306,9 @@ saying-it-briefly:
       not: वाढल्यामुळे > वाढलेमुळे / वाढूनमुळे / वाढतेमुळे @form-of-word(वाढणे,वाढल्यामुळे)
     act-after-act.3:
       say: O2 स्वयंपाकघराचं=kitchen+of | V2 नूतनीकरण=renovate केल्यावर=renovate+PART+CONVERB@after-with(केल्यावर) | E आमच्याकडे=we+at | M नव्या=new फर्निचरसाठी=furniture+for | S पैसे=money | V उरले=remain:उरणे+PAST | X नाहीत=not .
-      also: O2 V2 (E M S) V X
+      also:
+        - O2 V2 (E M S) V X
+        - E O2 V2 (M S) V X
     act-after-act.4:
       say: O2 पुरेसे=enough नमुने=specimen+PLURAL | V2 जमवून=collect+CONVERB@linking-verb-form(जमवून) | S संशोधिका=researcher+FEMININE | P प्रयोगशाळेत=laboratory+to | V परत=return आल्या=return+PART+PAST .
       also:
@@ -366,7 +389,9 @@ reports:
       not: पुलाच्या > पूल / पुलाने @owner-case(GENITIVE) / पुलाचा @form-needed(OBLIQUE)
     naming-an-action.2:
       say: M नाट्यगृहाच्या=theater+of पाडकामामुळे=demolition+because-of@action-as-noun-with(पाडकाम) | P स्थानिक=local रहिवाशांकडून=resident+PLURAL+from | S तक्रारींची=complaint+PLURAL+of लाट=wave | V आली=come+PAST>provoke .
-      also: P M S V
+      also:
+        - P M S V
+        - M S P V
       not: नाट्यगृहाच्या > नाट्यगृहाचं @form-needed(OBLIQUE) / नाट्यगृहाने / नाट्यगृहाशी @owner-case(GENITIVE)
     naming-an-action.3:
       say: M उपकरणांच्या=equipment+of नियमित=regular तपासणीमुळे=inspection+because-of@action-as-noun-with(तपासणी) | S अपघाताची=accident+of शक्यता=likelihood | Mb मोठ्या_प्रमाणात=substantially | V कमी=less>reduce होते=become .
@@ -379,12 +404,14 @@ reports:
         - आमच्या विद्यापीठाबरोबरच्या सहकार्यातून एका नव्या प्रजातीचा शोध लागला.
     naming-an-action.5:
       say: M फेरीबोट=ferry सेवेच्या=service-transport+of स्थगितीमुळे=suspension+because-of@action-as-noun-with(स्थगिती) | S काही=a-few गावांचा=village+PLURAL+of संपर्क=communication>isolated | Mb पूर्णपणे=completely | V तुटला=break-intransitive>leave-in-state [ आहे=AUXILIARY ] .
-      also: S M Mb V
+      also:
+        - S M Mb V
+        - फेरीबोट सेवेच्या स्थगितीमुळे काही गावांचा पूर्णपणे संपर्क तुटला आहे.
     formal-links.1:
       say: M बांधकामाचं=structural नुकसान=damage लक्षात_घेता=in-view-of@formal-link-with(लक्षात_घेता) | S ग्रंथालय=library | T अनिश्चित_काळासाठी=indefinitely | C बंद=closed | V राहील=remain+FUTURE .
       also: (M S T) C V
     formal-links.2:
-      say: S2 तुम्ही=you:तुम्ही | T2 गेल्या=last-previous आठवड्यात=week+in | V2 पाठवलेल्या=send+ATTRIBUTIVE | M बिलाच्या=invoice+of संदर्भात=with-regard-to@formal-link-with(संदर्भात) | S [ मी=i ] | V लिहीत=write+PROGRESSIVE आहे=AUXILIARY .
+      say: S2 तुम्ही=you:तुम्ही | T2 गेल्या=last-previous:गेला आठवड्यात=week+in | V2 पाठवलेल्या=send+ATTRIBUTIVE | M बिलाच्या=invoice+of संदर्भात=with-regard-to@formal-link-with(संदर्भात) | S [ मी=i ] | V लिहीत=write+PROGRESSIVE आहे=AUXILIARY .
       clauses: 2=in-M
       also: (S (S2 T2) V2 M / (S2 T2) V2 M S) V
       not: बिलाच्या > बिलाचा / बिलाला / बिलाने @form-of-word(बिल,बिलाच्या)
@@ -487,10 +514,13 @@ careful-claims:
       also:
         - (S2 M2) C2 V2 S (E M) V X
         - E (S2 M2) C2 V2 S M V X
+        - E (S M) V X , S2 M2 C2 V2
     partial-denial.5:
       say: S2 सर्वात=most जाणकार=knowledgeable तज्ज्ञ=expert | T2 नेहमी=always | C2 सर्वोत्तम=good:सर्वोत्तम+SUPERLATIVE शिक्षक=teacher | V2 असतातच=be+EMPHASIS | L2 असं=QUOTATIVE@partial-denial-with(असं_नाही) | V नाही=be+not .
       clauses: 2=S
-      also: T2 S2 C2 V2 L2 V
+      also:
+        - T2 S2 C2 V2 L2 V
+        - S2 C2 T2 V2 L2 V
       not: नाही > नाहीस / नका / नको @partial-denial-with(असं_नाही)
     story.1:
       say: S धास्तावलेल्या=apprehensive लिओने=leo+ERGATIVE | M आपल्या=own>his कादंबरीच्या=novel+of पहिल्या=first प्रकरणाबद्दल=chapter+about | O साराचं=sara+of परखड=candid मत=opinion | V विचारलं=ask+PAST>ask-request .
@@ -535,21 +565,26 @@ negotiating:
         - S (S2-O2-V2-L2 O-V)
       not: या अटीवर > ही अटीवर / या अटवर @postposition-takes-case(वर,OBLIQUE) / या अट @provided-with(अटीवर)
     setting-terms.2:
-      say: S2 तू=you | R2 मॅनेजरला=manager+to | T2 आधी=beforehand | V2 सांगणार=tell असशील=AUXILIARY+FUTURE , | L तरच=then:तर+EMPHASIS>provided-that@provided-with(तरच) | S मी=i | M तुझ्याबरोबर=you+with | O शिफ्टची=shift+of | V अदलाबदल=swap करेन=swap+PART+FUTURE .
-      also: (S2 R2 T2) V2 , L (S M) O V
+      say: S2 [ तू=you ] | R2 मॅनेजरला=manager+to | T2 आधी=beforehand | V2 सांगणार=tell असशील=AUXILIARY+FUTURE , | L तरच=then:तर+EMPHASIS>provided-that@provided-with(तरच) | S मी=i | M तुझ्याबरोबर=you+with | O शिफ्टची=shift+of | V अदलाबदल=swap करेन=swap+PART+FUTURE .
+      also:
+        - (S2 R2 T2) V2 , L (S M O) V
+        - S M O V , S2 (R2 T2) V2 L
       not: तरच > जरच / पणच / कीच @provided-with(तरच)
     setting-terms.3:
       say: O2 सुरक्षेचे=safety+of नियम=rule | V2 पाळण्याच्या=comply+of | L2 अटीवर=on-condition-that@provided-with(अटीवर) | S अभ्यागत=visitor | P प्रयोगशाळेत=laboratory+into | V प्रवेश=enter:प्रवेश_करणे करू=enter:प्रवेश_करणे+PART | Vb शकतात=can>may-allowed .
       also: (O2-V2-L2 S P) V Vb
       not: पाळण्याच्या > पाळणे / पाळतात / पाळण्याचा @form-of-word(पाळणे,पाळण्याच्या)
     setting-terms.4:
-      say: P2 तिथे=there>it | S2 ग्रंथालय=library | V2 व्हावं=become+SUBJUNCTIVE | L2 या=this अटीवर=on-condition-that@provided-with(अटीवर) | S तिने=she+ERGATIVE | O आपलं=own>her घर=house | R शहराला=town+to | M मृत्युपत्राद्वारे=bequeath | V दिलं=bequeath+PART+PAST .
+      say: P2 तिथे=there>it | S2 ग्रंथालय=library | V2 व्हावं=become+SUBJUNCTIVE | L2 या=this अटीवर=on-condition-that@provided-with(अटीवर) | S तिने=she+ERGATIVE | O [ आपलं=own>her ] घर=house | R शहराला=town+to | M मृत्युपत्राद्वारे=bequeath | V दिलं=bequeath+PART+PAST .
       also:
         - (P2-S2-V2-L2 S) (O R M) V
         - S O P2 S2 V2 L2 (R M) V
     setting-terms.5:
       say: S2 [ एखादा=INDEFINITE ] अनुभवी=experienced इंजिनिअर=engineer | V2 देखरेख=oversee करणार=oversee+PART असेल=AUXILIARY+FUTURE , | L तरच=then:तर+EMPHASIS>provided-that@provided-with(तरच) | S बँक=bank | O प्रकल्पाला=project+to | V वित्तपुरवठा=finance-verb करेल=finance-verb+PART+FUTURE .
-      also: S2 V2 , L O S V
+      also:
+        - S2 V2 , L O S V
+        - S (O S2-V2-L) V
+        - S O V , S2 V2 L
     taking-precautions.1:
       say: S2 कंत्राटदार=contractor | X2 कदाचित=perhaps>in-case | V2 विचार=change-mind बदलेल=change-mind+PART+FUTURE | L2 म्हणून=so>in-case@in-case-with(म्हणून) | O कराराची=agreement+of [ एक=one ] प्रत=copy | V ठेवा=keep+IMPERATIVE .
       also:
@@ -561,10 +596,11 @@ negotiating:
       also: (E T O) V Vb , L2 S2 V2
       not: नाहीतर > तरच / एकतर / जर @otherwise-with(नाहीतर)
     taking-precautions.3:
-      say: X2 कदाचित=perhaps>in-case | E2 ग्राहकांना=client+PLURAL+DATIVE | O2 रंगांची=color+PLURAL+of | V2 तुलना=compare करायची=compare+PART+want असेल=AUXILIARY+PRESUMPTIVE | L2 म्हणून=so>in-case@in-case-with(म्हणून) | S मी=i | O काही=a-few नमुने=sample+PLURAL | V आणले=bring [ आहेत=AUXILIARY ] .
+      say: X2 [ कदाचित=perhaps>in-case ] | E2 ग्राहकांना=client+PLURAL+DATIVE | O2 रंगांची=color+PLURAL+of | V2 तुलना=compare करायची=compare+PART+want असेल=AUXILIARY+PRESUMPTIVE | L2 म्हणून=so>in-case@in-case-with(म्हणून) | S मी=i | O [ काही=a-few ] नमुने=sample+PLURAL | V आणले=bring [ आहेत=AUXILIARY ] .
       also:
         - (X2 E2) O2 V2 L2 (S O) V
         - S O V , (X2 E2) O2 V2 L2
+        - S (X2 E2) O2 V2 L2 O V
       not: म्हणून > नाहीतर / मुळे / साठी @in-case-with(म्हणून)
     taking-precautions.4:
       say: P या=this बाजारात=market+in | V घासाघीस=haggle करावी=haggle+PART | Vb लागते=must , | L2 नाहीतर=otherwise@otherwise-with(नाहीतर) | E2 [ तुला=you+DATIVE ] | O2 दुप्पट=twice:दुप्पट पैसे=money>pay | V2 द्यावे=give>pay | V2b लागतील=must+FUTURE .
@@ -572,7 +608,7 @@ negotiating:
       also: (E2 P) V Vb , L2 O2 V2 V2b
       not: नाहीतर > जर / एकतर / जरी @otherwise-with(नाहीतर)
     taking-precautions.5:
-      say: X [ कृपया=please ] | O तुमच्या=your:तुमचा गरजा=requirement+PLURAL | M स्पष्टपणे=clearly | V मांडा=formulate+IMPERATIVE , | L2 नाहीतर=otherwise@otherwise-with(नाहीतर) | T2 सुरुवातीपासूनच=outset+from+EMPHASIS | S2 गैरसमज=misunderstanding | V2 होतील=happen:होणे+FUTURE>exist .
+      say: X [ कृपया=please ] | O [ तुमच्या=your:तुमचा ] गरजा=requirement+PLURAL | M स्पष्टपणे=clearly | V मांडा=formulate+IMPERATIVE , | L2 नाहीतर=otherwise@otherwise-with(नाहीतर) | T2 सुरुवातीपासूनच=outset+from+EMPHASIS | S2 गैरसमज=misunderstanding | V2 होतील=happen:होणे+FUTURE>exist .
       clauses: 2=main
       also: (X O M) V , L2 (T2 S2) V2
     story.1:
@@ -634,9 +670,11 @@ drama:
       say: S2 टॉम=tom | O2 मासा=fish | P2 टेबलावर=table+on | V2 ठेवतो=put न=not:न ठेवतो=put | L तोच=no-sooner>barely@as-soon-as-with(तोच) | S मांजरीने=cat+ERGATIVE | O [ त्यावर=it+on ] | V झडप=pounce घातली=pounce+PART+PAST .
       also: S2 (O2 P2) V2 L (S O) V
     not-until-then.1:
-      say: V2 पैसे=money भरल्यावरच=pay+after+EMPHASIS+CONVERB@only-after-with(च) | E माझ्या=my>i | V लक्षात=realize आलं=realize+PART+PAST | L3 [ की=that-clause ] | S3 मी=i | C3 किती=how-much>how भोळा=naive | V3 होतो=be+PAST .
+      say: V2 पैसे=money भरल्यावरच=pay+after+EMPHASIS+CONVERB@only-after-with(च) | E [ माझ्या=my>i ] | V लक्षात=realize आलं=realize+PART+PAST | L3 [ की=that-clause ] | S3 मी=i | C3 किती=how-much>how भोळा=naive | V3 होतो=be+PAST .
       clauses: 3=S
-      also: V2 E V L3 C3 (S3 V3)
+      also:
+        - V2 E V L3 C3 (S3 V3)
+        - E V2 V L3 S3 C3 V3
       not: भरल्यावरच > भरलेवरच / भरणेवरच / भरूनवरच @form-of-word(भरणे,भरल्यावरच)
     not-until-then.2:
       say: S2 धुकं=fog | V2 विरल्यावरच=clear-disperse+after+EMPHASIS+CONVERB@only-after-with(च) | E आम्हाला=we+DATIVE | S किल्ल्याची=castle+of छायाकृती=silhouette | V दिसली=see:दिसणे+PAST .
@@ -698,6 +736,7 @@ likeness:
         - M S Mb V , L2 S2 C2 V2
         - L2 S2 C2 V2 , Mb S M V
         - S M L2 S2 C2 V2 Mb V
+        - S M V , L2 S2 C2 V2 ~Mb
       not: जणू > जर / जरी / किंवा @as-if-with(जणू)
     imagined-likeness.2:
       say: S ती=she | M आत्मसंतुष्टपणे=smugly | V हसली=smile+PAST , | L2 जणू=as-if@as-if-with(जणू) | E2 तिला=she+DATIVE | S2 उत्तर=answer-noun | T2 सुरुवातीपासूनच=beginning+from+EMPHASIS | V2 माहीत=know होतं=know+PART+PAST .
@@ -705,7 +744,10 @@ likeness:
       not: जणू > जर / सारखा / तर @as-if-with(जणू)
     imagined-likeness.3:
       say: S2 मी=i | O2 काहीतरी=something असंवेदनशील=insensitive | V2 बोलल्यासारखं=speak+as-if:सारखा>say+as-if@as-if-with(सारखं) | S [ तू=you ] | O माझ्याकडे=i+at | M का=why | V बघत=look+PROGRESSIVE आहेस=AUXILIARY ?
-      also: (S2-O2-V2 S O) M V
+      also:
+        - (S2-O2-V2 S O) M V
+        - S (O M) V , S2 O2 V2
+        - (S S2-O2-V2) M O V
       not: बोलल्यासारखं > बोललोसारखं / बोलणेसारखं / बोलूनसारखं @form-of-word(बोलणे,बोलल्यासारखं)
     imagined-likeness.4:
       say: S जुनं=old वॉशिंग_मशीन=washing-machine | M [ असं=thus ] | V धडधडतं=rumble , | L2 जणू=as-if@as-if-with(जणू) | P2 स्वयंपाकघरातून=kitchen+through | S2 ट्रेन=train | V2 जात=go+PROGRESSIVE>pass आहे=AUXILIARY .
@@ -718,6 +760,8 @@ likeness:
       also:
         - (S O M) V , L2 S2 C2 V2
         - L2 S2 C2 V2 , M S O V
+        - S O L2 S2 C2 V2 M V
+        - S O V , L2 S2 C2 V2 ~M
     drawing-a-parallel.1:
       say: L2 ज्याप्रमाणे=just-as@just-as-with(ज्याप्रमाणे) | E2 धावपटूला=runner+DATIVE | S2 दमसास=stamina | V2 लागतो=need:लागणे , | L त्याचप्रमाणे=thus:त्याचप्रमाणे | E लेखकाला=writer+DATIVE | S संयम=patience | V [ लागतो=need:लागणे ] .
       also: E2 L2 S2 V2 , (L E) S V
@@ -810,7 +854,12 @@ degrees:
       not: वागणं > वागतात / वागून / वागू @form-needed(VERBAL_NOUN)
     correcting-an-impression.2:
       say: S या=this अंगठीचं=ring+of मूल्य=value | C आर्थिक=financial कमी=less | Cb [ आणि=and ] भावनिक=sentimental जास्त=more@not-so-much-with(जास्त) | V आहे=be .
-      also: या अंगठीचं मूल्य भावनिक जास्त आणि आर्थिक कमी आहे.
+      also:
+        - या अंगठीचं मूल्य भावनिक जास्त आणि आर्थिक कमी आहे.
+        - या अंगठीचं आर्थिक मूल्य कमी आणि भावनिक जास्त आहे.
+        - या अंगठीचं मूल्य कमी आर्थिक आणि जास्त भावनिक आहे.
+        - या अंगठीचं मूल्य आर्थिक कमी आहे आणि भावनिक जास्त.
+        - या अंगठीचं भावनिक मूल्य जास्त आणि आर्थिक कमी आहे.
       not: जास्त > पेक्षा / जितकं / सर्वात @not-so-much-with(जास्त)
     correcting-an-impression.3:
       say: S2 वेळ=time वाचवणं=save-economize+VERBAL_NOUN | C2 [ तर=CONTRAST ] दूरच=far-from , | L [ उलट=but-rather:उलट@far-from-with(उलट) ] | S या=this+PLURAL लालफितीच्या=bureaucratic प्रक्रिया=procedure | O आमचं=our काम=work-noun | M प्रचंड=enormously | V किचकट=complicate करतात=complicate+PART .

@@ -45,7 +45,7 @@ understatement:
       also: M2 (E2 S2) V2 L2 V
       not: असं नाही > असं नको / जसं नाही / असं नये @fixed-expression(नाही_असं_नाही)
     dry-irony.1:
-      say: S एका=one आठवड्यात=week+in तीन=three छत्र्या=umbrella+PLURAL हरवणं=lose+VERBAL_NOUN | Sb हा=this | X [ काही=hardly-ironic@understatement-with(काही) ] | C बिनचूक=infallible स्मरणशक्तीचा=memory+of पुरावा=proof | V नव्हे=be+not .
+      say: S एका=one आठवड्यात=week+in तीन=three छत्र्या=umbrella+PLURAL हरवणं=lose+VERBAL_NOUN | Sb [ हा=this ] | X [ काही=hardly-ironic@understatement-with(काही) ] | C बिनचूक=infallible स्मरणशक्तीचा=memory+of पुरावा=proof | V नव्हे=be+not .
       also: तीन छत्र्या एका आठवड्यात हरवणं हा काही बिनचूक स्मरणशक्तीचा पुरावा नव्हे.
       not: नव्हे > नये / नका / न @negative-verb(नव्हे)
     dry-irony.2:
@@ -56,7 +56,7 @@ understatement:
     dry-irony.3:
       say: M तुझा=your संदेश=message पाहता=judging-by , | S थोडक्यात_सांगणं=brevity | Sb [ हे=this ] | X [ काही=hardly-ironic>exactly@understatement-with(काही) ] | C तुझं=your सर्वात=most मोठं=great-degree बलस्थान=strong-point | V नव्हे=be+not .
     dry-irony.4:
-      say: S दोन=two गाजरं=carrot+PLURAL आणि=and एक=one थंड=cold बटाटा=potato | Xb म्हणजे=mean:म्हणजे | X [ काही=hardly-ironic@understatement-with(काही) ] | C शाही=opulent जेवण=meal>dinner | V नव्हे=be+not .
+      say: S दोन=two गाजरं=carrot+PLURAL आणि=and [ एक=one ] थंड=cold बटाटा=potato | Xb [ म्हणजे=mean:म्हणजे ] | X [ काही=hardly-ironic@understatement-with(काही) ] | C शाही=opulent जेवण=meal>dinner | V नव्हे=be+not .
       also: एक थंड बटाटा आणि दोन गाजरं म्हणजे काही शाही जेवण नव्हे.
       not: नव्हे > नये / नकोस / न @negative-verb(नव्हे)
     dry-irony.5:
@@ -107,7 +107,9 @@ speeches:
       not: कोण > कोणाला / कोणाचा / कोणाशी @subject-case(NOMINATIVE)
     rhetorical-question.2:
       say: O2 वारशाने=inherit मिळालेलं=inherit+PART सगळं=everything | S2 आपण=we:आपण | V2 उधळलं=squander+PAST , | L तर=then:तर>if | S भावी_पिढ्या=posterity | M आपल्याबद्दल=we:आपण+about | O काय=what@rhetorical-question | V विचार_करतील=think:विचार_करणे+FUTURE ?
-      also: (O2 S2) V2 , L (S M) O V
+      also:
+        - (O2 S2) V2 , L (S M) O V
+        - (S M) O V , (O2 S2) V2 L
     rhetorical-question.3:
       say: S2 काम=work-noun पूर्ण=finish:पूर्ण_करणे करण्याची=finish:पूर्ण_करणे+PART+of चिकाटी=tenacity | V2 नसेल=be+not>without , | L तर=then:तर | S मोठ्या=great-degree प्रतिभेचा=talent+of | C काय=what@rhetorical-question उपयोग=use-benefit ?
       also:
@@ -126,6 +128,7 @@ speeches:
       also:
         - (S2 M2) C2 V2 L2 (E Xb) V X
         - (E Xb L2) V X , S2 M2 C2 V2
+        - E (Xb S2-M2-C2-V2-L2) V X
       not: तुम्हाला > तुम्ही / तुमचा / तुमच्याने @experiencer-case(DATIVE)
     balanced-opposites.1:
       say: S विश्वास=trust-noun | T अनेक=many:अनेक वर्षांत=year+PLURAL+in | V निर्माण_होतो=build:निर्माण_होणे , | L2 पण=but | T2 [ काही=a-few ] सेकंदांत=second-time+PLURAL+in@parallel-halves | V2 गमावला=lose:गमावणे जातो=PASSIVE .
@@ -140,7 +143,9 @@ speeches:
         - S2 C2 V , L2 S C V2
         - प्रसिद्धी क्षणभंगुर आणि गोंगाटाची असते, तर खरी मैत्री चिरस्थायी आणि शांत असते.
         - प्रसिद्धी क्षणभंगुर आणि गोंगाटाची असते, तर खरी मैत्री शांत आणि चिरस्थायी असते.
-      not: तर > जर / जरी / पेक्षा @whereas-with(तर)
+        - S C , L2 S2 C2 V2 ~V
+        - प्रसिद्धी गोंगाटाची आणि क्षणभंगुर असते, तर खरी मैत्री चिरस्थायी आणि शांत असते.
+      not: तर > जर / ऐवजी / पेक्षा @whereas-with(तर)
     balanced-opposites.3:
       say: S आपण=we:आपण | M भूतकाळाचा=past-noun+of शोक=lament करायला=lament+PART नव्हे=not:नव्हे@fixed-pair(नव्हे,तर) , | Mb [ तर=but-rather ] भविष्याची=future+of तयारी=prepare:तयारी_करणे करायला=prepare:तयारी_करणे+PART | V आलो=come आहोत=AUXILIARY .
       also:
@@ -205,7 +210,9 @@ contracts:
     rights-and-duties.1:
       say: E भाडेकरूला=tenant+DATIVE | S बाग=garden वापरण्याचा=use+of हक्क=right-entitlement>entitled@formal-right-with(हक्क) | V आहे=be | L2 आणि=and | S2 तिची=it+of देखभाल=maintain करणे=maintain+PART+VERBAL_NOUN | E2 [ त्याच्यावर=he+on ] | C2 बंधनकारक=obliged@formal-duty-with(बंधनकारक) | V2 आहे=be .
       clauses: 2=main
-      also: (E S) V L2 (S2 E2) C2 V2
+      also:
+        - (E S) V L2 (S2 E2) C2 V2
+        - बाग वापरण्याचा भाडेकरूला हक्क आहे आणि तिची देखभाल करणे त्याच्यावर बंधनकारक आहे.
       not: वापरण्याचा > वापरण्याची @word-agrees-with(वापरण्याचा,हक्क) / वापरतो / वापरून @form-of-word(वापरणे,वापरण्याचा)
     rights-and-duties.2:
       say: S2 सर्व=all कर्मचाऱ्यांनी=employee+PLURAL+ERGATIVE | O2 प्रयोगशाळेच्या=laboratory+of कठोर=stringent सुरक्षा=safety नियमांचे=rule+PLURAL+of | V2 पालन=adhere करणे=adhere+PART+VERBAL_NOUN | C आवश्यक=necessary>require@formal-duty-with(आवश्यक) | V आहे=be .
@@ -221,6 +228,7 @@ contracts:
       also:
         - (M E S) V
         - एकमेव लाभार्थी म्हणून तुम्हाला वारसा नाकारण्याचा किंवा स्वीकारण्याचा हक्क आहे.
+        - एकमेव लाभार्थी म्हणून वारसा स्वीकारण्याचा किंवा नाकारण्याचा तुम्हाला हक्क आहे.
       not: तुम्हाला > तुम्ही / तुमच्या / तुमच्याशी @experiencer-case(DATIVE)
     rights-and-duties.5:
       say: E प्रत्येक=every:प्रत्येक सहभागीला=participant+DATIVE | S निनावीपणाचा=anonymity+of हक्क=right-entitlement@formal-right-with(हक्क) | V आहे=be>have | L2 आणि=and | S2 त्याचे=it+of संरक्षण=protect करणे=protect+PART+VERBAL_NOUN [ हे=this ] | C2 संशोधकांचे=researcher+PLURAL+of कर्तव्य=duty@formal-duty-with(कर्तव्य) | V2 आहे=be .
@@ -284,6 +292,8 @@ research:
       also:
         - (S2 O2) M2 V2 , O S V
         - S (S2 O2) M2 V2 , O V
+        - S O V , S2 O2 M2 V2
+        - S V , S2 O2 M2 V2 ~O
       not: कितपत > कितवा / जितका / कोण @extent-with(कितपत)
     to-what-extent.2:
       say: S2 आवाज=noise | P2 देवमाशांमधल्या=whale+PLURAL+between संवादात=communication:संवाद+in | M2 कितपत=how-much:कितपत>extent@extent-with(कितपत) | V2 अडथळा=hinder आणतो=hinder+PART , | S [ हे=this ] | E आम्हाला=we+DATIVE | T अजून=yet | V माहीत=know | X नाही=not .
@@ -291,6 +301,9 @@ research:
       also:
         - (S2 P2) M2 V2 , S (E T) V X
         - (E T) S V X , S2 P2 M2 V2
+        - E (S2 P2) M2 V2 , S T V X
+        - (E T) (S2 P2) M2 V2 , S V X
+        - E S T V X , (S2 P2) M2 V2
     to-what-extent.3:
       say: S2 गृहीतक=hypothesis | M2 ज्या=RELATIVE प्रमाणात=extent+in@extent-with(प्रमाणात) | V2 पडताळता=test-verb | V2b येतं=can:येणे , | M त्याच=that+EMPHASIS>only प्रमाणात=extent+in | S [ ते=it ] | C उपयोगी=useful | V असतं=be+HABITUAL .
       clauses: 2=in-M
@@ -320,6 +333,7 @@ research:
       also:
         - S C V , L2 S2 O3 S3 V3 L3 V2
         - S C V , L2 (S3 O3) V3 L3 S2 V2
+        - S C V , L2 S2 L3 V2 , (S3 O3) V3
     denying-an-inference.4:
       say: S2 या=this+PLURAL पुरावस्तू=artifact | P2 इथे=here | V2 सापडल्या=find+PAST , | M यावरून=this+from | S3 त्या=they | P3 इथेच=here+EMPHASIS | V3 बनवल्या=make [ गेल्या=PASSIVE ] | S हे=this | V सिद्ध=prove:सिद्ध_होणे@deny-inference-with(सिद्ध_होत_नाही) होत=prove:सिद्ध_होणे+PART | X नाही=not .
       clauses: 2=in-M 3=in-S
@@ -376,7 +390,9 @@ diplomacy:
     softened-disagreement.2:
       say: S तुझा=your वैताग=frustration | E मला=i+DATIVE | V समजतो=understand , | L2 पण=but | S3 तो=he | M3 आकसाने=malice+INSTRUMENTAL | V3 वागला=act+PAST | O2 याची=this+of | E2 [ मला=i+DATIVE ] | S2 खात्री=certain:खात्री@soften-with(खात्री_नाही) | V2 नाही=be+not .
       clauses: 2=main 3=in-O2
-      also: (S E) V , L2 (S3 M3) V3 O2 (E2 S2) V2
+      also:
+        - (S E) V , L2 (S3 M3) V3 O2 (E2 S2) V2
+        - (S E) V , L2 E2 S3 M3 V3 O2 S2 V2
     softened-disagreement.3:
       say: S तुझं=your>you [ म्हणणं=say+VERBAL_NOUN ] | C बरोबर=right-person | V असेलही=be+PRESUMPTIVE+also>may@soften-with(असेलही) , | L2 पण=but | S2 [ जरा=a-little:जरा ] सामोपचाराचा=conciliatory सूर=tone | E2 आपल्याला=we:आपण+DATIVE | C2 जास्त=more उपयोगी=useful>help | V2 ठरणार=turn-out+FUTURE | X2 नाही=not | X2b का=QUESTION ?
       clauses: 2=main
@@ -397,9 +413,12 @@ diplomacy:
         - O2 V2 , L (E2 M) V Vb
       not: तरी > तर / जर / कारण @although-with(तरी)
     tactful-refusal.2:
-      say: S2 आम्ही=we | T2 या=this वर्षी=year+in | O2 तुमच्या=your:तुमचा महोत्सवाला=festival+to | V2 अनुदान=subsidize देऊ=subsidize+PART | V2b शकत=can>able | X2 नाही=not , | M याचा=this+of | E [ आम्हाला=we+DATIVE ] | V खेद=regret@tactful-refusal-with(खेद) वाटतो=regret+PART .
+      say: S2 [ आम्ही=we ] | T2 या=this वर्षी=year+in | O2 तुमच्या=your:तुमचा महोत्सवाला=festival+to | V2 अनुदान=subsidize देऊ=subsidize+PART | V2b शकत=can>able | X2 नाही=not , | M याचा=this+of | E [ आम्हाला=we+DATIVE ] | V खेद=regret@tactful-refusal-with(खेद) वाटतो=regret+PART .
       clauses: 2=in-M
-      also: (S2 T2 O2) V2 V2b X2 , M E V
+      also:
+        - (S2 T2 O2) V2 V2b X2 , M E V
+        - E M V , (S2 T2) O2 V2 V2b X2
+        - E V , (S2 T2) O2 V2 V2b X2 ~M
       not: याचा > याची / याचं / याचे @word-agrees-with(याचा,खेद)
     tactful-refusal.3:
       say: M तुमच्या=your:तुमचा विश्वासाने=trust-noun+by | S मी=i | V भारावले=touched:भारावणे [ आहे=be ] , | L2 पण=but | S2 [ मी=i ] मध्यस्थ=intermediary न=not:न होणंच=become+VERBAL_NOUN+EMPHASIS>act | C2 बरं=good:बरा>prefer@soften-with(बरं) .
@@ -413,7 +432,7 @@ diplomacy:
         - (S O M) V , L2 (X2 S2) C2 V2
         - मी संकलनाचं संपादन आनंदाने केलं असतं, पण दुर्दैवाने माझं वेळापत्रक भरलेलं आहे.
     tactful-refusal.5:
-      say: O2 भावी=future-adj सहकार्याला=collaboration+to | S2 आमचा=our>we विरोध=averse:विरोध | V2 नसला=be+not , | L तरी=nevertheless:तरी>although | Xb दुर्दैवाने=unfortunately@tactful-refusal-with(दुर्दैवाने) | S आम्ही=we | O या=this+PLURAL अटी=terms | V स्वीकारू=accept | Vb शकत=can | X नाही=not .
+      say: O2 भावी=future-adj सहकार्याला=collaboration+to | S2 आमचा=our>we विरोध=averse:विरोध | V2 नसला=be+not , | L तरी=nevertheless:तरी>although | Xb दुर्दैवाने=unfortunately@tactful-refusal-with(दुर्दैवाने) | S [ आम्ही=we ] | O या=this+PLURAL अटी=terms | V स्वीकारू=accept | Vb शकत=can | X नाही=not .
       also:
         - (O2 S2) V2 , L (Xb S O) V Vb X
         - आमचा भावी सहकार्याला विरोध नसला, तरी दुर्दैवाने आम्ही या अटी स्वीकारू शकत नाही.
@@ -464,7 +483,10 @@ literature:
       not: चमचमत > चमचमणे / चमचमतो / चमचमेल @auxiliary-forms-tense(होता,IMPERFECT)
     setting-a-scene.2:
       say: P फळबागेच्या=orchard+of टोकाला=end+at | S डुगडुगत्या=rickety लाकडी=wooden जिन्याचं=staircase+of [ एक=INDEFINITE ] साधंसुधं=austere घर=house | V उभं=stand होतं=AUXILIARY+PAST .
-      also: S P V
+      also:
+        - S P V
+        - फळबागेच्या टोकाला एक डुगडुगत्या लाकडी जिन्याचं साधंसुधं घर उभं होतं.
+        - फळबागेच्या टोकाला एक साधंसुधं, डुगडुगत्या लाकडी जिन्याचं घर उभं होतं.
       not: उभं होतं > उभा होता / उभी होती / उभ्या होत्या @verb-agrees-gender
     setting-a-scene.3:
       say: P बाहेर=outside-adv | S सोसाट्याचा_वारा=gale | V वाहत=blow होता=AUXILIARY+IMPERFECT@auxiliary-forms-tense(होता,IMPERFECT) , | L2 तर=whereas>while | P2 आत=inside-adv | S2 प्रवासी=traveler | P2b लुकलुकत्या=flicker मेणबत्तीभोवती=candle+around | V2 दाटीवाटीने=huddle बसले=huddle+PART होते=AUXILIARY+PAST .
@@ -556,9 +578,10 @@ layers:
       also:
         - (S3 T3) V3 , S2 T2 P2 V2 X2 , S E V X
         - E S V X , (S3 T3) V3 , S2 T2 P2 V2 X2
+        - E (S3 T3) V3 , S2 T2 P2 V2 X2 , S V X
     nested-clauses.4:
       say: E मला=i+DATIVE | V आनंद=joy>glad आहे=be | L2 की=that-clause | S3 [ माझ्या=my ] संपादिकेने=editor+FEMININE+ERGATIVE | C3 अनावश्यक=superfluous | V3 मानलेलं=consider-regard+ATTRIBUTIVE@nested-clauses | S2 प्रकरण=chapter | C2 वाचकांचं=reader+PLURAL+of आवडतं=favorite | V2 ठरलं=turn-out+PAST>become .
-      clauses: 2=O
+      clauses: 2=O 3=in-S2
     nested-clauses.5:
       say: S डॉक्टर=doctor | V इशारा_देतात=warn:इशारा_देणे | L2 [ की=that-clause ] | M3 फारच=too कमी=little-amount | V3 झोपणाऱ्या=sleep+ATTRIBUTIVE@nested-clauses | E2 लोकांना=people+DATIVE | S2 संसर्गाचा=infection+of धोका=risk>prone | C2 जास्त=more | V2 असतो=be+HABITUAL .
       clauses: 2=O 3=in-E2
@@ -629,14 +652,14 @@ near-misses:
       also: S2 V2 , L T S V
       not: नसतं > नाही / नसेल / नव्हे @were-it-not-with(नसतं)
     deciding-factor.2:
-      say: S2 तुमचा=your:तुमचा सुज्ञ=wise सल्ला=counsel | V2 नसता=be+not+CONDITIONAL@were-it-not-with(नसता) , | L तर=then:तर | S मी=i | O त्या=that करारावर=contract+on | V सही=sign केली=sign+PART असती=AUXILIARY+CONDITIONAL .
+      say: S2 तुमचा=your:तुमचा सुज्ञ=wise सल्ला=counsel | V2 नसता=be+not+CONDITIONAL@were-it-not-with(नसता) , | L तर=then:तर | S [ मी=i ] | O त्या=that करारावर=contract+on | V सही=sign केली=sign+PART असती=AUXILIARY+CONDITIONAL .
       also: S2 V2 , L O S V
       not: नसता > नाही / नसेल @were-it-not-with(नसता) / नसती @verb-agrees-gender
     deciding-factor.3:
       say: S2 भांडी=dishes धुण्याचा=wash+of रोजचा=daily रगाडा=drudgery | V2 नसता=be+not+CONDITIONAL@were-it-not-with(नसता) , | L तर=then:तर | S माझी=my नोकरी=job | C उत्तम=perfect | V असती=be+CONDITIONAL .
       also: रोजचा भांडी धुण्याचा रगाडा नसता, तर माझी नोकरी उत्तम असती.
     deciding-factor.4:
-      say: S2 आमच्या=our गोलरक्षकाची=goalkeeper+of उल्लेखनीय=remarkable चपळाई=agility | V2 नसती=be+not+CONDITIONAL>without@were-it-not-with(नसती) , | L तर=then:तर | S आम्ही=we | O अंतिम_सामना=final-match | V हरलो=lose-game असतो=AUXILIARY+CONDITIONAL .
+      say: S2 आमच्या=our गोलरक्षकाची=goalkeeper+of उल्लेखनीय=remarkable चपळाई=agility | V2 नसती=be+not+CONDITIONAL>without@were-it-not-with(नसती) , | L तर=then:तर | S [ आम्ही=we ] | O अंतिम_सामना=final-match | V हरलो=lose-game असतो=AUXILIARY+CONDITIONAL .
       also: S2 V2 , L O S V
       not: असतो > आहोत / होतो / असू @unreal-result-with(असतो)
     deciding-factor.5:
@@ -656,7 +679,9 @@ near-misses:
       also: (T2-C2-V2-M S T) V
     on-the-verge.3:
       say: S2 मी=i | O2 [ माझ्या=my ] सहायकाला=assistant+OBJECT | C2 खडसावण्याच्या=rebuke+of बेतात=about-to>verge@on-the-verge-with(बेतात) | V2 होते=be+PAST , | L तेवढ्यात=then:तेवढ्यात>when-link | S माझीच=my+EMPHASIS>own चूक=mistake | E [ माझ्या=my>i ] | V लक्षात=notice आली=notice+PART+PAST .
-      also: (S2 O2-C2) V2 , L S E V
+      also:
+        - (S2 O2-C2) V2 , L S E V
+        - मी माझ्या सहायकाला खडसावण्याच्या बेतात होते, तेवढ्यात माझ्या लक्षात माझीच चूक आली.
       not: खडसावण्याच्या > खडसावणे / खडसावते / खडसावण्याचा @form-of-word(खडसावणे,खडसावण्याच्या)
     on-the-verge.4:
       say: T [ अनेक=many:अनेक ] वर्षांच्या=year+PLURAL+of तर्कवितर्कांनंतर=conjecture+after | S शास्त्रज्ञ=scientist | C [ हे=this ] रहस्य=mystery उलगडण्याच्या=unravel+of उंबरठ्यावर=verge+on@on-the-verge-with(उंबरठ्यावर) | V आहेत=be .
@@ -724,15 +749,16 @@ economy:
       clauses: 2=main
       also: (S R O) V L2 (R2 O2)
     leaving-out-repeats.5:
-      say: O2 बैठक=meeting | V2 टाळण्यासाठी=avoid+for | S ती=she | O आजाराचं=illness+of | V सोंग=feign घेऊ=feign+PART | Vb शकली=can असती=AUXILIARY+CONDITIONAL , | L3 पण=but | S3 तिने=she+ERGATIVE | O3 तसं=thus:तसा@stand-in-word(तसं) | V3 केलं=do+PAST>choose | X3 नाही=not .
+      say: O2 बैठक=meeting | V2 टाळण्यासाठी=avoid+for | S ती=she | O आजाराचं=illness+of | V सोंग=feign घेऊ=feign+PART | Vb शकली=can असती=AUXILIARY+CONDITIONAL , | L3 पण=but | S3 [ तिने=she+ERGATIVE ] | O3 तसं=thus:तसा@stand-in-word(तसं) | V3 केलं=do+PAST>choose | X3 नाही=not .
       clauses: 3=main
       also: (O2-V2 S) O V Vb , L3 (S3 O3) (V3 X3)
     former-and-latter.1:
-      say: E माझ्याकडे=i+at | S [ एक=INDEFINITE ] मांजर=cat आणि=and [ एक=INDEFINITE ] कुत्रा=dog | V आहे=be>have ; | S2 पहिली=former-first@former-latter-with(पहिली,दुसरा) | C2 आळशी=lazy , | L3 तर=whereas>and | S3 दुसरा=latter | C3 उत्साही=energetic .
+      say: E माझ्याकडे=i+at | S [ एक=INDEFINITE ] मांजर=cat आणि=and [ एक=INDEFINITE ] कुत्रा=dog | V आहे=be>have ; | S2 पहिली=former-first@former-latter-with(पहिली,दुसरा) | C2 आळशी=lazy , | L3 [ तर=whereas>and ] | S3 दुसरा=latter | C3 उत्साही=energetic .
       clauses: 2=main 3=main
-      not: पहिली > पहिला / पहिले / पहिल्या @word-agrees-with(पहिली,मांजर)
+      not: पहिली > पहिला / पहिल्या @word-agrees-with(पहिली,मांजर) / पहिलीने @subject-case(NOMINATIVE)
     former-and-latter.2:
       say: P मुख्य=main इमारतीत=building+in आणि=and जोडइमारतीत=annex+in | M अनुक्रमे=respectively@respectively-with(अनुक्रमे) | S वीस=twenty आणि=and बारा=twelve खोल्या=room+PLURAL | V आहेत=be>have .
+      also: जोडइमारतीत आणि मुख्य इमारतीत अनुक्रमे बारा आणि वीस खोल्या आहेत.
       not: अनुक्रमे > अनुक्रम / अनुक्रमाचा / अनुक्रमाला @respectively-with(अनुक्रमे)
     former-and-latter.3:
       say: M2 खुशामत=flattery आणि=and परखड=candid टीका=criticism यांपैकी=this+among>between | O2 एक=one | V2 निवडावी=choose | V2b लागली=must+PAST , | L तर=then:तर>if | S मी=i | O दुसरी=latter@former-latter-with(पहिली,दुसरी) | V पसंत=prefer करेन=prefer+PART+FUTURE .
@@ -748,7 +774,7 @@ economy:
       say: S टॉम=tom आणि=and उमरने=omar+ERGATIVE | P सूपच्या=soup+of स्पर्धेत=contest+in | V भाग=take-part घेतला=take-part+PART+PAST ; | S2 पहिल्याने=former-first+ERGATIVE | M2@manner-after-subject आत्मविश्वासाने=confidently , | L3 तर=whereas>and | S3 दुसऱ्याने=latter+ERGATIVE | M3@manner-after-subject चुकून=by-mistake .
       clauses: 2=main 3=main
     story.2:
-      say: S टॉमने=tom+ERGATIVE | O दुर्मिळ=rare मसाल्यांचा=spice+PLURAL+of जबरदस्त=formidable संग्रह=collection | V आणला=bring+PAST , | L2 तर=whereas>and | S2 उमरने=omar+ERGATIVE | O2 एकच=one+EMPHASIS>sole कांदा=onion .
+      say: S टॉमने=tom+ERGATIVE | O दुर्मीळ=rare मसाल्यांचा=spice+PLURAL+of जबरदस्त=formidable संग्रह=collection | V आणला=bring+PAST , | L2 तर=whereas>and | S2 उमरने=omar+ERGATIVE | O2 एकच=one+EMPHASIS>sole कांदा=onion .
       clauses: 2=main
     story.3:
       say: S स्वयंपाकी=cook-noun आणि=and शिक्षक=teacher | M अनुक्रमे=respectively | C दुसरे=second आणि=and पहिले=first | V आले=come+PAST>finish-rank , | M2 याचं=this+of | E2 सगळ्यांनाच=everyone:सगळे+DATIVE | S2 आश्चर्य=amazement | V2 वाटलं=feel+PAST .
@@ -760,7 +786,7 @@ economy:
       say: S टॉमने=tom+ERGATIVE | O स्वतःकडूनच=self+from झालेली=happen:होणे हार=lose-game:हार | M दिलदारपणे=magnanimous+ADVERBIAL | V स्वीकारली=accept+PAST , | L2 म्हणून=so | S2 त्याने=he+ERGATIVE | O2 पदक=medal | V2 ठेवलं=keep+PAST | L3 आणि=and | S3 उमरने=omar+ERGATIVE | O3 फुलं=flower+PLURAL .
       clauses: 2=main 3=main
   questions:
-    - उमर का जिंकला? | त्याने चुकून टॉमचं सूप वाढलं. | त्याने दुर्मिळ मसाले वापरले. | परीक्षकांना कांदे खूप आवडायचे.
+    - उमर का जिंकला? | त्याने चुकून टॉमचं सूप वाढलं. | त्याने दुर्मीळ मसाले वापरले. | परीक्षकांना कांदे खूप आवडायचे.
     - उमरने काय ठेवलं? | फुलं. | पदक. | पातेलं.
 
 the-last-word:
@@ -785,7 +811,7 @@ the-last-word:
       say: S2 [ ही=this ] पद्धत=method | C2 कालबाह्य=outmoded | V2 आहे=be | S हे=this | C मान्य=admittedly@concede-return-with(मान्य,पण) , | L3 पण=but | S3 [ ती=it ] | T3 अजूनही=still | M3 इतर=other:इतर कोणत्याही=any पद्धतीपेक्षा=method+than | M3b चांगली=good>well | V3 चालते=work-function .
       clauses: 2=in-S 3=main
       also: (S2 C2 V2 S C / S C , S2 C2 V2) , L3 (S3 T3 M3) M3b V3
-      not: पण > कारण / किंवा / जर @concede-return-with(मान्य,पण)
+      not: पण > मुळे / किंवा / जर @concede-return-with(मान्य,पण)
     conceding-then-returning.2:
       say: O2 अनेक=many:अनेक कामं=task+PLURAL | V2 स्वयंचलित=automate करता=automate+PART | V2b येतात=can:येणे | S हे=this | C खरं=true@concede-return-with(खरं,तरीही) | V [ आहे=be ] , | L3 तरीही=nevertheless>but | S3 मानवी=human विवेक=judgment | C3 सर्वोच्च=paramount | V3 राहतो=remain .
       clauses: 2=in-S 3=main
@@ -798,8 +824,12 @@ the-last-word:
     conceding-then-returning.4:
       say: S2 तू=you | C2 थकलेला=tired | V2 होतास=be+PAST | O हे=this | S मी=i | V मान्य=concede@concede-return-with(मान्य,पण) करते=concede+PART , | L3 पण=but | M3 त्यामुळे=that+because-of | S3 तुझ्या=your तुच्छतादर्शक=disparaging शेऱ्यांचं=remark+PLURAL+of समर्थन=excuse-verb | V3 होत=happen:होणे>excuse-verb | X3 नाही=not .
       clauses: 2=in-O 3=main
-      also: (S O) V , S2 C2 V2 , L3 M3 S3 V3 X3
-      not: पण > किंवा / कारण / जर @concede-return-with(मान्य,पण)
+      also:
+        - (S O) V , S2 C2 V2 , L3 M3 S3 V3 X3
+        - S2 C2 V2 , S O V , L3 M3 S3 V3 X3
+        - S V , S2 C2 V2 , L3 M3 S3 V3 X3 ~O
+        - S2 C2 V2 O S V , L3 S3 M3 V3 X3
+      not: पण > किंवा / मुळे / जर @concede-return-with(मान्य,पण)
     conceding-then-returning.5:
       say: X अर्थातच=of-course@concede-return-with(अर्थातच,पण) | P आमच्या=our मनात=mind+in | S धाकधूक=qualm | V होती=be+PAST>have , | L2 पण=but | S3 योजना=plan | V3 यशस्वी=succeed झाली=succeed+PART+PAST | S2 ही=this | C2 वस्तुस्थिती=fact | V2 आहे=be>remain .
       clauses: 2=main 3=in-S2
@@ -821,6 +851,7 @@ the-last-word:
       also:
         - S2 C2 V2 S E M V
         - तुम्ही इतक्या व्यग्र असल्यामुळे मला तुमच्या भेटीचं अधिकच मोल वाटतं.
+        - E S2 C2 V2 S M V
     all-the-more.4:
       say: S [ ही=this ] चूक=mistake | P2 अचूकतेवरच्या=accuracy+on पुस्तकात=book+in | V2 आल्यामुळे=come+because+CONVERB>appear | C अधिकच=all-the-more@all-the-more-with(अधिकच) विरोधाभासी=ironic | V वाटते=seem>be .
       also: P2 V2 S C V

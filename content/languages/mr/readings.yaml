@@ -771,7 +771,7 @@
 काहीही: kāhīhī
 किंचित: kinchit
 किंमत: kimmat
-किंवा: kinvā
+किंवा: kiũvā
 किचकट: kitskaṭ
 कितपत: kitpat
 कितवा: kitvā
@@ -1211,9 +1211,9 @@
 चाणाक्ष: chāṇāksha
 चार: chār
 चार्ज: chārj
-चालक: tsālak
-चालकाची: tsālakāchī
-चालकाला: tsālakālā
+चालक: chālak
+चालकाची: chālakāchī
+चालकाला: chālakālā
 चालणं: tsālṇa
 चालणे: tsālṇe
 चालत: tsālat
@@ -1888,6 +1888,7 @@
 दुकाना: dukānā
 दुकानात: dukānāt
 दुकानातून: dukānātūn
+दुकानी: dukānī
 दुकान्या: dukānyā
 दुखणं: dukhṇa
 दुखावणे: dukhāvṇe
@@ -1907,7 +1908,7 @@
 दुर्दैवाने: durdaivāne
 दुर्बिणीतून: durbiṇītūn
 दुर्बीण: durbīṇ
-दुर्मिळ: durmiḷ
+दुर्मीळ: durmīḷ
 दुर्लक्ष: durlaksha
 दुष्काळ: dushkāḷ
 दुष्परिणाम: dushpariṇām
@@ -2288,7 +2289,7 @@
 पर्यावरण: paryāvaraṇ
 पर्यावरणाची: paryāvaraṇāchī
 पलंग: palanga
-पलंगखाली: palangakhālī
+पलंगखाली: palangkhālī
 पलंगाखाली: palangākhālī
 पलीकडे: palīkaḍe
 पळून: paḷūn
@@ -2302,6 +2303,7 @@
 पहारा: pahārā
 पहिला: pahilā
 पहिली: pahilī
+पहिलीने: pahilīne
 पहिले: pahile
 पहिल्या: pahilyā
 पहिल्यांदा: pahilyāndā
@@ -3028,6 +3030,7 @@
 मांडी: māṇḍī
 मांडीवर: māṇḍīvar
 मांस: māũs
+मागचा: māgtsā
 मागणं: māgṇa
 मागणी: māgṇī
 मागणे: māgṇe
@@ -3525,8 +3528,8 @@
 वागला: vāglā
 वागू: vāgū
 वागून: vāgūn
-वाचक: vātsak
-वाचकांचं: vātsakāntsa
+वाचक: vāchak
+वाचकांचं: vāchakāntsa
 वाचणे: vātsṇe
 वाचत: vātsat
 वाचता: vātstā
@@ -3818,6 +3821,7 @@
 शिकार: shikār
 शिकाल: shikāl
 शिकू: shikū
+शिकून: shikūn
 शिक्षक: shikshak
 शिखर: shikhar
 शिखरावर: shikharāvar
@@ -4218,7 +4222,7 @@
 स्वयंपाकाची: svayampākāchī
 स्वयंपाकात: svayampākāt
 स्वयंपाकी: svayampākī
-स्वयंसेवक: svayamsevak
+स्वयंसेवक: svayaũsevak
 स्वस्त: svasta
 स्वस्तसुद्धा: svastasuddhā
 स्वीकारणे: svīkārṇe
@@ -4355,4 +4359,3 @@
 होरपळलेला: horpaḷlelā
 हौशी: haushī
 ॲलर्जी: aelarjī
-दुकानी: dukānī

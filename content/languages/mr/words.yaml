@@ -1801,7 +1801,7 @@ isolated: संपर्क तुटलेला
 knowledgeable: जाणकार
 large: मोठा
 last: शेवटचा
-last-previous: गेला
+last-previous: मागचा
 lasting: चिरस्थायी
 late: उशीर झालेला
 latter: दुसरा
@@ -1871,7 +1871,7 @@ proud: अभिमान असलेला
 public: सार्वजनिक
 punctual: वक्तशीर
 quiet: शांत
-rare: दुर्मिळ
+rare: दुर्मीळ
 raw: कच्चा
 ready: तयार
 realistic: वास्तववादी
