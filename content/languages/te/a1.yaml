@@ -188,7 +188,10 @@ yes-and-no:
       not: తాగదు > తాగడు @verb-agrees-gender / తాగను @verb-agrees / తాగుతుంది లేదు @negative-in-verb
     saying-no.3:
       say: X క్షమించండి=sorry , | E [ నాకు=i+DATIVE@experiencer-case(DATIVE) ] | V అర్థం_కాలేదు=understand+not@negative-in-verb .
-      also: E V , X
+      also:
+        - E V , X
+        - నన్ను క్షమించండి, నాకు అర్థం కాలేదు.
+        - నాకు అర్థం కాలేదు, నన్ను క్షమించండి.
       not: నాకు > నన్ను / నా / నాతో @experiencer-case(DATIVE)
     saying-no.4:
       say: S [ మేము=we+EXCLUSIVE ] | C పర్యాటకులం=tourist+PLURAL+FIRST_PERSON | X కాదు=not@negation-with(కాదు) .
@@ -272,8 +275,10 @@ family:
       also: S E V
       not: మీకు > మీరు / మిమ్మల్ని @experiencer-case(DATIVE) / నీకు @polite-you(మీరు)
     having-something.4:
-      say: E వాళ్ళకు=they+DATIVE | S [ ఒక=INDEFINITE ] కూతురు=daughter | V [ ఉంది=exist>have@have-as-existence(ఉంది) ] .
-      also: S E V
+      say: E వాళ్ళకు=they+DATIVE | S [ ఒక=INDEFINITE ] కూతురు=daughter | V ఉంది=exist>have@have-as-existence(ఉంది) .
+      also:
+        - S E V
+        - E S ~V
     having-something.5:
       say: E మాకు=we+EXCLUSIVE+DATIVE | S కారు=car | V లేదు=exist+not>have+not@absence-with(లేదు) .
       also: S E V
@@ -287,6 +292,7 @@ family:
       also: C S
     whose-it-is.3:
       say: S ఇది=this:ఇది | C నీ=your@owner-before-thing గొడుగా=umbrella+QUESTION@question-with(-ఆ) ?
+      also: C S
       not: నీ > నువ్వు / నిన్ను / నీతో @owner-case(GENITIVE)
     whose-it-is.4:
       say: S ఆమె=her@owner-before-thing తల్లి=mother:తల్లి | C [ ఒక=INDEFINITE ] నర్సు=nurse .
@@ -348,8 +354,10 @@ at-home:
       not: అందంగా ఉంది > అందమైన ఉంది @complement-case(ADVERBIAL) / అందంగా ఉన్నారు / అందంగా ఉన్నాయి @verb-agrees
     describing-things.4:
       say: S తువ్వాళ్ళు=towel+PLURAL | C శుభ్రంగా=clean+ADVERBIAL@complement-case(ADVERBIAL) | V ఉన్నాయా=be+QUESTION ?
+      also: C V S
     describing-things.5:
       say: E [ నాకు=i+DATIVE@experiencer-case(DATIVE) ] | C చాలా=very అలసటగా=fatigue+ADVERBIAL>tired | V ఉంది=be .
+      also: C V E
       not: నాకు > నేను / నన్ను / నా @experiencer-case(DATIVE)
     what-is-there.1:
       say: P తోటలో=garden+in | S [ ఒక=INDEFINITE ] చెట్టు=tree | V ఉంది=exist@existence-with(ఉంది) .
@@ -428,7 +436,7 @@ food:
       also: S E C
       not: మాకు > మేము / మమ్మల్ని @experiencer-case(DATIVE) / మనకు @inclusive-we(మనకు,మాకు)
     liking-things.5:
-      say: E పిల్లలకు=child+PLURAL+DATIVE | S ఐస్‌క్రీమ్=ice-cream [ అంటే=TOPIC ] | C చాలా=very ఇష్టం=like>love@liked-thing-is-subject(ఇష్టం) .
+      say: E పిల్లలకు=child+PLURAL+DATIVE | S ఐస్‌క్రీమ్=ice-cream [ అంటే=TOPIC ] | C [ చాలా=very ] ఇష్టం=like>love@liked-thing-is-subject(ఇష్టం) .
       also: S E C
     wanting-and-ordering.1:
       say: E [ నాకు=i+DATIVE ] | S [ ఒక=INDEFINITE ] శాండ్‌విచ్=sandwich | V కావాలి=want@want-with(కావాలి) .
@@ -503,6 +511,7 @@ shopping:
       not: ఎర్ర గౌను > గౌను ఎర్ర @adjective-before-noun / ఎర్రగా గౌను @form-needed(ATTRIBUTIVE) / ఎర్రవి గౌను @word-never-changes(ఎర్ర)
     what-kind.5:
       say: S అది=that:అది | C మంచి=good@adjective-before-noun ధర=price .
+      also: C S
       not: మంచి ధర > ధర మంచి @adjective-before-noun / మంచిది ధర / మంచివి ధర @word-never-changes(మంచి)
     counting-and-amounts.1:
       say: S టామ్=tom | O మూడు=three@word-before-noun(మూడు) టమాటాలు=tomato+PLURAL@plural-form | V కొంటాడు=buy .
@@ -526,12 +535,14 @@ shopping:
       also:
         - S P V
         - ఈ వీధిలో దుకాణాలు చాలా ఉన్నాయి.
+        - దుకాణాలు ఈ వీధిలో చాలా ఉన్నాయి.
       not: చాలా దుకాణాలు > చాలా దుకాణం @plural-form / చాలామంది దుకాణాలు @word-for-this-sense(చాలా,చాలామంది) / చాలా దుకాణంలు @form-of-word(దుకాణం,దుకాణాలు)
     counting-and-amounts.5:
       say: E నా=i దగ్గర=near@have-as-existence(దగ్గర) | S కొంచెం=a-little@word-before-noun(కొంచెం) డబ్బు=money | V ఉంది=exist>have .
       also:
         - S E V
         - నా దగ్గర డబ్బు కొంచెం ఉంది.
+        - డబ్బు నా దగ్గర కొంచెం ఉంది.
     story.1:
       say: E లియోకు=leo+DATIVE | S కొత్త=new కోటు=coat | V కావాలి=want .
     story.2:
@@ -578,7 +589,9 @@ getting-to-know-you:
       not: ఏమిటి > ఎవరు @word-for-this-sense(ఏమిటి,ఎవరు) / ఏ @word-for-this-sense(ఏమిటి,ఏ) / ఏమిటి ఉంది @no-verb-be
     asking-what-who.3:
       say: S ఆ=that పొడవైన=tall మహిళ=woman | C ఎవరు=who@question-word-in-place ?
-      also: C S
+      also:
+        - C S
+        - పొడవైన ఆ మహిళ ఎవరు?
       not: ఎవరు > ఎవరిని / ఎవరికి @form-needed(NOMINATIVE) / ఎవరు ఉంది @no-verb-be
     asking-what-who.4:
       say: E ఈ=this మాటకు=word+DATIVE | S అర్థం=meaning>mean | C ఏమిటి=what@question-word-in-place ?
@@ -589,7 +602,7 @@ getting-to-know-you:
       not: ఎవరికి > ఎవరు / ఎవరిని / ఎవరిది @experiencer-case(DATIVE)
     asking-where-when.1:
       say: S [ నువ్వు=you ] | P ఎక్కడ=where@question-word-in-place | V ఉంటావు=live:ఉండటం ?
-      also: P V S
+      also: P (S V)
       not: ఎక్కడ ఉంటావు > ఎక్కడ ఉంటావా @word-not-needed(-ఆ) / ఎక్కడికి ఉంటావు @word-for-this-sense(ఎక్కడ,ఎక్కడికి) / ఎక్కడ ఉంటాను @verb-agrees
     asking-where-when.2:
       say: S పార్టీ=party | T ఎప్పుడు=when@question-word-in-place | V మొదలవుతుంది=start:మొదలవడం ?
@@ -597,13 +610,13 @@ getting-to-know-you:
       not: మొదలవుతుంది > మొదలవుతుందా @word-not-needed(-ఆ) / మొదలవుతాయి / మొదలవుతాడు @verb-agrees
     asking-where-when.3:
       say: S టాయిలెట్=restroom | P ఎక్కడ=where@question-word-in-place | V [ ఉంది=be ] ?
-      also: P V S
+      also: P (S V)
     asking-where-when.4:
       say: O గ్రంథాలయం=library | T ఎప్పుడు=when@question-word-in-place | V మూస్తారు=close@people-in-general-with(మూస్తారు) ?
       also: T (O V)
     asking-where-when.5:
       say: S మన=our:మన+INCLUSIVE అతిథులు=guest+PLURAL | P ఎక్కడ=where@question-word-in-place | V [ ఉన్నారు=be ] ?
-      also: P V S
+      also: P (S V)
       not: ఉన్నారు > ఉన్నారా @word-not-needed(-ఆ) / ఉన్నాయి / ఉన్నాడు @verb-agrees
     story.1:
       say: S లియో=leo | P రైల్లో=train+in | M ఒక=INDEFINITE మహిళతో=woman+with | V మాట్లాడుతున్నాడు=talk .
@@ -673,7 +686,9 @@ in-town:
       not: తెరవండి > తెరువు @form-matches-listener / తెరిచి / తెరవడం @command-form
     giving-instructions.2:
       say: P మలుపు=corner:మలుపు దగ్గర=at | Pb కుడివైపు=right-direction | V తిరగండి=turn+IMPERATIVE+POLITE@request-with(-అండి) .
-      also: Pb P V
+      also:
+        - Pb P V
+        - P V Pb
       not: తిరగండి > తిరుగు @form-matches-listener / తిరిగి / తిరగడం @command-form
     giving-instructions.3:
       say: O మ్యాప్=map | V చూడు=look+IMPERATIVE@command-form .

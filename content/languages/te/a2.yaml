@@ -51,7 +51,10 @@ yesterday:
       not: దొరకలేదు > దొరకలేరు / దొరకలేను @word-never-changes(-లేదు) / దొరకకాదు @past-negation-with(-లేదు)
     past-no-questions.4:
       say: S [ మీరు=you:మీరు+POLITE ] | O ఈ=this అందమైన=beautiful స్కార్ఫ్=scarf | P ఎక్కడ=where | V కొన్నారు=buy+PAST@past-with(-ఆ-) ?
-      also: ((S O P) V / S P V O)
+      also:
+        - ((S O P) V / S P V O)
+        - మీరు అందమైన ఈ స్కార్ఫ్ ఎక్కడ కొన్నారు?
+        - అందమైన ఈ స్కార్ఫ్ మీరు ఎక్కడ కొన్నారు?
       not: కొన్నారు > కొన్నారా @word-not-needed(-ఆ) / కొన్నావు / కొన్నాను @verb-agrees
     past-no-questions.5:
       say: S నీనా=nina | T నిన్న=yesterday | P యూనివర్సిటీలో=university+in | V లేదు=be+not@time-from-context .
@@ -114,13 +117,13 @@ plans:
       not: బతకవు > బతకదు / బతకరు @verb-agrees / బతుకుతాయి లేదు @negative-in-verb
     planning-to.1:
       say: S [ నేను=i ] | O [ ఒక=INDEFINITE ] చిన్న=small ఫ్లాట్=apartment | V అద్దెకు_తీసుకోవాలని=rent-verb+VOLITIONAL@plan-with(-ఆలని) | Vb అనుకుంటున్నాను=think>want .
-      also: O S V Vb
+      also: O (S V) Vb
     planning-to.2:
       say: S నీనా=nina | T వచ్చే=next సంవత్సరం=year | P విదేశాల్లో=abroad | V చదవాలని=study+VOLITIONAL@plan-with(-ఆలని) | Vb అనుకుంటోంది=plan-verb .
       also: ((S T P) V Vb / (T P) V S Vb)
       not: చదవాలని > చదవడం / చదువు / చదివిన @plan-with(-ఆలని)
     planning-to.3:
-      say: E [ నీకు=you+DATIVE ] | O కొత్త=new ప్రదర్శన=exhibition | V చూడాలని=see+VOLITIONAL@want-with(-ఆలని_ఉంది) | Vb ఉందా=exist+QUESTION>want ?
+      say: E [ నీకు=you+DATIVE ] | O@object-before-verb కొత్త=new ప్రదర్శన=exhibition | V చూడాలని=see+VOLITIONAL@want-with(-ఆలని_ఉంది) | Vb ఉందా=exist+QUESTION>want ?
       also: (O E V Vb / O V E Vb)
       not: చూడాలని ఉందా > చూడు ఉందా / చూస్తావు ఉందా @want-with(-ఆలని_ఉంది) / చూడాలని ఉన్నావా @word-never-changes(ఉంది)
     planning-to.4:
@@ -187,7 +190,7 @@ right-now:
       also: (S T O) V
     in-what-way.1:
       say: S నోవాక్_గారు=ms-novak | M నెమ్మదిగా=slowly@adverb-with(-గా) , | Mb స్పష్టంగా=clearly | V మాట్లాడతారు=speak+HONORIFIC@honorific-form(మాట్లాడతారు) .
-      also: S Mb , M V
+      also: (S (M , Mb / Mb , M)) V
       not: స్పష్టంగా > స్పష్టమైన / స్పష్టానికి / స్పష్టంలో @adverb-with(-గా)
     in-what-way.2:
       say: S సారా=sara | O పడకగది=bedroom తలుపు=door | M నిశ్శబ్దంగా=quietly@adverb-with(-గా) | V మూసింది=close+PAST .
@@ -204,6 +207,7 @@ right-now:
       also:
         - (S O M) V
         - మేము గ్రామానికి సులభంగా దారి కనుక్కున్నాం.
+        - గ్రామానికి మేము సులభంగా దారి కనుక్కున్నాం.
       not: సులభంగా > సులభం / సులభమైన / సులభానికి @adverb-with(-గా)
     story.1:
       say: S అర్ధరాత్రి=midnight | V అయింది=become>be , | S2 వర్షం=rain>rain-verb | M2 జోరుగా=heavily | V2 పడుతోంది=fall+PROGRESSIVE>rain-verb .
@@ -252,7 +256,9 @@ gifts-and-messages:
       also: (S T R O) V
     giving-to.3:
       say: S టామ్=tom | R [ తన=his:తన ] చెల్లికి=younger-sister+DATIVE@receiver-case(DATIVE) | O [ కొంత=some ] డబ్బు=money | V అప్పిచ్చాడు=lend:అప్పివ్వడం+PAST .
-      also: (S R O) V
+      also:
+        - (S R O) V
+        - టామ్ తన చెల్లికి డబ్బు కొంత అప్పిచ్చాడు.
       not: చెల్లికి > చెల్లిని / చెల్లిలో @receiver-case(DATIVE) / చెల్లికు @form-by-previous-sound(-కి)
     giving-to.4:
       say: S [ మేము=we+EXCLUSIVE ] | R [ మా=our ] అతిథులకు=guest+PLURAL+DATIVE@receiver-case(DATIVE) | O టీ=tea , | Ob స్వీట్లు=dessert+PLURAL | V ఇచ్చాం=give+PAST>offer .
@@ -324,10 +330,14 @@ choosing:
       not: రైలు కంటే > కంటే రైలు @word-after-noun(కంటే) / రైలు నుంచి / రైలు కోసం @than-with(కంటే)
     comparing-two.2:
       say: S ఈ=this చేతుల_కుర్చీ=armchair | M సోఫా=sofa కంటే=than@than-with(కంటే) | C సౌకర్యంగా=comfortable | V ఉంది=be .
-      also: M S C V
+      also:
+        - M S C V
+        - M C (S V)
     comparing-two.3:
       say: T ఈరోజు=today | S ట్రాఫిక్=traffic | M నిన్నటి=yesterday+OBLIQUE కంటే=than@than-with(కంటే) | C ఘోరంగా=horrible>bad | V ఉంది=be .
-      also: (T S M) C V
+      also:
+        - (T S M) C V
+        - (T S M-C) V
     comparing-two.4:
       say: S [ నువ్వు=you ] | M నీ=your భర్త=husband కంటే=than@than-with(కంటే) | Mb జాగ్రత్తగా=carefully | V నడుపుతావు=drive .
       also: (M S Mb V / M Mb S V)
@@ -346,7 +356,9 @@ choosing:
       not: అన్నయ్య అంత > అంత అన్నయ్య @word-after-noun(అంత) / అన్నయ్య ఎంత / అన్నయ్య అన్ని @equality-with(అంత)
     most-and-equal.3:
       say: E మీకు=you:మీరు+DATIVE | S ఏ=which రోజు=day | M అన్నిటికంటే=all+than>most@superlative-with(అన్నిటికంటే) | C అనుకూలం=convenient ?
-      also: (E S M) C
+      also:
+        - (E S M) C
+        - (E M) C S
     most-and-equal.4:
       say: S నా=my ఫ్లాట్=apartment | M నీ=your ఫ్లాట్=apartment అంత=as:అంత@equality-with(అంత) | C ఆధునికంగా=modern | V లేదు=be+not .
       also: M C S V
@@ -395,7 +407,7 @@ health:
         - మోయడం → మోయకూడదు
   sentences:
     must-do.1:
-      say: S నేను=i | T రోజూ=day+every | O ఈ=this మాత్రలు=pill+PLURAL | V వేసుకోవాలి=take-medicine+must@necessity-with(-ఆలి) .
+      say: S [ నేను=i ] | T రోజూ=day+every | O ఈ=this మాత్రలు=pill+PLURAL | V వేసుకోవాలి=take-medicine+must@necessity-with(-ఆలి) .
       also: (S T O) V
       not: వేసుకోవాలి > వేసుకోవాలిను @word-never-changes(-ఆలి) / వేసుకో / వేసుకుని @necessity-with(-ఆలి)
     must-do.2:
@@ -418,14 +430,16 @@ health:
       not: వెళ్తే > వెళ్ళి / వెళ్ళే / వెళ్తూ @advice-with(-తే_మంచిది)
     giving-advice.2:
       say: S2 [ మీరు=you:మీరు+POLITE ] | P2 చీలమండ=ankle మీద=on | O2 [ కొంచెం=a-little>some ] ఐస్=ice | V2 పెట్టుకుంటే=put+REFLEXIVE+if | C మంచిది=good>should@advice-with(-తే_మంచిది) .
-      also: (S2 P2 O2) V2 C
+      also:
+        - (S2 P2 O2) V2 C
+        - మీరు చీలమండ మీద ఐస్ కొంచెం పెట్టుకుంటే మంచిది.
       not: పెట్టుకుంటే > పెట్టుకుని / పెట్టుకునే / పెట్టుకుంటూ @advice-with(-తే_మంచిది)
     giving-advice.3:
       say: S ఒమర్=omar | O బరువైన=heavy ఫర్నిచర్=furniture | V మోయకూడదు=carry+should+not@negation-with(-కూడదు) .
       also: O S V
       not: మోయకూడదు > మోయాలి కాదు / మోయాలి లేదు @negation-with(-కూడదు) / మోయకూడడు @word-never-changes(-కూడదు)
     giving-advice.4:
-      say: S మనం=we:మనం+INCLUSIVE | O డాక్టర్=doctor సలహా=advice | V పాటించాలి=follow-advice+should@advice-with(-ఆలి) .
+      say: S [ మనం=we:మనం+INCLUSIVE ] | O డాక్టర్=doctor సలహా=advice | V పాటించాలి=follow-advice+should@advice-with(-ఆలి) .
       also: O S V
     giving-advice.5:
       say: M కడుపునొప్పికి=stomachache+for | S [ నేను=i ] | O ఏం=what:ఏం | V వేసుకోవాలి=take-medicine+should@advice-with(-ఆలి) ?
@@ -475,14 +489,20 @@ explaining-yourself:
       not: ఒంట్లో_బాగాలేదు కాబట్టి > కాబట్టి ఒంట్లో_బాగాలేదు @linker-last / ఒంట్లో_బాగాలేదు వల్ల / ఒంట్లో_బాగాలేదు కోసం @reason-with(కాబట్టి)
     because.2:
       say: O2 పరీక్ష=exam | V2 పాసైనందుకు=pass-exam+because@reason-with(-అందుకు) | S నీనా=nina | C సంతోషంగా=happy | V ఉంది=be .
-      also: S O2 V2 C V
+      also:
+        - S O2 V2 C V
+        - S C V , O2 V2
     because.3:
-      say: S2 ప్రమాదం=accident | V2 జరగడం=happen+VERBAL_NOUN>exist | L2 వల్ల=because:వల్ల@reason-with(వల్ల) | E మాకు=we+EXCLUSIVE+DATIVE | V ఆలస్యమైంది=late+become .
-      also: E S2 V2 L2 V
+      say: S2 ప్రమాదం=accident | V2 జరగడం=happen+VERBAL_NOUN>exist | L2 వల్ల=because:వల్ల@reason-with(వల్ల) | E [ మాకు=we+EXCLUSIVE+DATIVE ] | V ఆలస్యమైంది=late+become .
+      also:
+        - E S2 V2 L2 V
+        - ప్రమాదం జరిగి మాకు ఆలస్యమైంది.
       not: జరగడం వల్ల > జరిగింది వల్ల / జరిగి వల్ల @verb-form-before(వల్ల,VERBAL_NOUN) / వల్ల జరగడం @linker-last
     because.4:
       say: S2 నేను=i | V2 జవాబివ్వనందుకు=reply+not+because@reason-with(-అందుకు) | S [ నువ్వు=you ] | V బాధపడుతున్నావా=upset+be+QUESTION ?
-      also: S S2 V2 V
+      also:
+        - S S2 V2 V
+        - S V , S2 V2
     because.5:
       say: S2 సూప్=soup | C2 చల్లగా=cold | V2 ఉండటం=be+VERBAL_NOUN | L2 వల్ల=because:వల్ల@reason-with(వల్ల) | S కస్టమర్లు=customer+PLURAL | V ఫిర్యాదు_చేశారు=complain+PAST .
       also: S S2 C2 V2 L2 V
@@ -507,6 +527,7 @@ explaining-yourself:
     but-so.5:
       say: S ఒమర్=omar | O తప్పు=mistake | V చేశాడు=make+PAST , | L2 కానీ=but@contrast-with(కానీ) | V2 క్షమాపణ_చెప్పాడు=apologize+he+PAST .
       clauses: 2=main
+      also: (O S V , L2 V2 / O V , L2 S V2)
     story.1:
       say: E మియాకు=mia+DATIVE | T తరచుగా=often | V ఆలస్యమవుతుంది=late+become , | L2 అందుకే=so | S2 ఆమె=she | O2 మూడు=three అలారం_గడియారాలు=alarm-clock+PLURAL | V2 కొన్నది=buy+PAST .
       clauses: 2=main
@@ -568,7 +589,9 @@ travel:
       not: పడవలో > పడవను / పడవగా / పడవలోకి @means-marker(-లో)
     polite-requests.1:
       say: X [ కొంచెం=a-little>please ] | R [ నాకు=i+DATIVE ] | O మెనూ=menu | V తెస్తారా=bring+you+POLITE+QUESTION@request-with(-తారా) ?
-      also: (X R O) V
+      also:
+        - (X R O) V
+        - (R O) V , X
       not: తెస్తారా > తెస్తావా @form-matches-listener / తెస్తానా / తెస్తాయా @request-with(-తారా)
     polite-requests.2:
       say: X [ దయచేసి=please ] | M ఇంకొంచెం=a-little+more నెమ్మదిగా=slowly | V మాట్లాడగలరా=speak+can+you+QUESTION@request-with(-గలరా) ?
@@ -583,7 +606,9 @@ travel:
       not: పెట్టవచ్చా > పెట్టవచ్చామా @word-never-changes(-వచ్చు) / పెట్టడం వచ్చా / పెడతాం వచ్చా @permission-with(-వచ్చు)
     polite-requests.5:
       say: X [ కొంచెం=a-little>please ] | O నీ=your గైడ్_పుస్తకం=guidebook | R [ నాకు=i+DATIVE ] | V అరువిస్తావా=lend+you+QUESTION@request-with(-తావా) ?
-      also: (X O R) V
+      also:
+        - (X O R) V
+        - (O R) V , X
     story.1:
       say: T శుక్రవారం=friday | S ఒమర్=omar | M రైల్లో=train+in | P సముద్రతీరానికి=coast+to | V బయలుదేరాడు=leave+PAST>go .
     story.2:
@@ -623,14 +648,14 @@ experiences:
       also: ((S T P) V / S P V T)
       not: ఎప్పుడైనా > ఎప్పుడు / ఎప్పటికీ / ఎప్పటి @experience-with(ఎప్పుడైనా)
     ever-never.2:
-      say: S నేను=i | T ఎప్పుడూ=always>never@negative-concord(ఎప్పుడూ) | O అడవి=wild ఏనుగును=elephant+ACCUSATIVE | V చూడలేదు=see+not+PAST .
+      say: S [ నేను=i ] | T ఎప్పుడూ=always>never@negative-concord(ఎప్పుడూ) | O అడవి=wild ఏనుగును=elephant+ACCUSATIVE | V చూడలేదు=see+not+PAST .
       also: (S T O) V
       not: చూడలేదు > చూశాను లేదు / లేదు చూశాను / చూడకాదు @past-negation-with(-లేదు)
     ever-never.3:
       say: S టామ్=tom | T ఎప్పుడైనా=ever@experience-with(ఎప్పుడైనా) | P వంటల=cooking పోటీలో=competition+in | V గెలిచాడా=win+PAST+QUESTION ?
       also: ((S T P) V / S P V T)
     ever-never.4:
-      say: S మేము=we+EXCLUSIVE | T ఎప్పుడూ=always>never@negative-concord(ఎప్పుడూ) | P ఎడారికి=desert+to | V వెళ్ళలేదు=go+not+PAST>be .
+      say: S [ మేము=we+EXCLUSIVE ] | T ఎప్పుడూ=always>never@negative-concord(ఎప్పుడూ) | P ఎడారికి=desert+to | V వెళ్ళలేదు=go+not+PAST>be .
       also: (S T P) V
       not: ఎప్పుడూ > ఎప్పుడైనా @word-for-this-sense(ఎప్పుడూ,ఎప్పుడైనా) / ఎప్పటికీ @word-for-this-sense(ఎప్పుడూ,ఎప్పటికీ) / ఎప్పటి @word-for-this-sense(ఎప్పుడూ,ఎప్పటి)
     ever-never.5:
@@ -644,7 +669,7 @@ experiences:
       say: S పిల్లలు=child+PLURAL | T ఇంకా=still@still-with(ఇంకా) | P మేడ_మీద=upstairs | V నిద్రపోతున్నారు=sleep+PROGRESSIVE>asleep .
       also: (S T P) V
     already-still-yet.3:
-      say: E మాకు=we+EXCLUSIVE+DATIVE | S మీ=your:మీ ఉత్తరం=letter | T ఇంకా=yet@not-yet-with(ఇంకా) | V అందలేదు=receive+not .
+      say: E [ మాకు=we+EXCLUSIVE+DATIVE ] | S మీ=your:మీ ఉత్తరం=letter | T ఇంకా=yet@not-yet-with(ఇంకా) | V అందలేదు=receive+not .
       also: (E S T) V
       not: ఇంకా అందలేదు > ఇప్పటికే అందలేదు @not-yet-with(ఇంకా) / ఇంకా అందకాదు @past-negation-with(-లేదు) / ఇంకా అందలేము @word-never-changes(-లేదు)
     already-still-yet.4:
@@ -653,7 +678,10 @@ experiences:
     already-still-yet.5:
       say: P2 టోక్యో=tokyo నుంచి=from | V2 వచ్చే=come+ATTRIBUTIVE>from | S విమానం=plane | T ఇంకా=yet@not-yet-with(ఇంకా) | V దిగలేదు=land-verb+not .
       clauses: 2=in-S
-      also: T P2 V2 S V
+      also:
+        - T P2 V2 S V
+        - టోక్యో విమానం ఇంకా దిగలేదు.
+        - టోక్యో నుంచి విమానం ఇంకా దిగలేదు.
       not: ఇంకా దిగలేదు > ఇప్పటికే దిగలేదు @not-yet-with(ఇంకా) / ఇంకా దిగకాదు @past-negation-with(-లేదు) / ఇంకా దిగలేడు @word-never-changes(-లేదు)
     story.1:
       say: S మీరు=you:మీరు | T ఎప్పుడైనా=ever | O ఏదైనా=any సంగీత_వాద్యం=musical-instrument | V వాయించారా=play-music+PAST+QUESTION ?
@@ -697,12 +725,21 @@ opinions:
     thinking-that.1:
       say: S2 ఈ=this ప్రణాళిక=plan | C2 పక్కాగా=perfect:పక్కా | V2 ఉందని=be+that-clause@that-clause-with(అని) | S [ నేను=i ] | V అనుకుంటున్నాను=think .
       clauses: 2=O
-      also: S S2 C2 V2 V
+      also:
+        - S S2 C2 V2 V
+        - ఈ ప్రణాళిక పక్కాగా ఉంది అని నేను అనుకుంటున్నాను.
+        - నేను ఈ ప్రణాళిక పక్కాగా ఉంది అని అనుకుంటున్నాను.
+        - S V , S2 C2 V2
       not: ఉందని > అని ఉంది @quotative-after-quote(అని) / ఉన్న / ఉండి @that-clause-with(అని)
     thinking-that.2:
       say: S2 [ నువ్వు=you ] | O2 నిజం=truth | V2 చెప్పావని=tell+PAST+that-clause@that-clause-with(అని) | E మాకు=we+EXCLUSIVE+DATIVE | V తెలుసు=know .
       clauses: 2=S
-      also: E S2 O2 V2 V
+      also:
+        - E S2 O2 V2 V
+        - E V , S2 O2 V2
+        - నువ్వు నిజం చెప్పావు అని మాకు తెలుసు.
+        - మాకు నువ్వు నిజం చెప్పావు అని తెలుసు.
+        - మాకు తెలుసు, నువ్వు నిజం చెప్పావు అని.
       not: చెప్పావని > అని చెప్పావు @quotative-after-quote(అని) / చెప్పి / చెబుతూ @that-clause-with(అని)
     thinking-that.3:
       say: S2 ఈ=this ప్రాంతం=area | C2 సురక్షితం=safe | L2 అని=that-clause@that-clause-with(అని) | S [ మీరు=you:మీరు+POLITE ] | V అనుకుంటున్నారా=think+QUESTION ?
@@ -710,17 +747,21 @@ opinions:
       also:
         - S S2 C2 L2 V
         - S S2 C2 V ~L2
+        - S V , S2 C2 L2
     thinking-that.4:
       say: S2 కీటకాలు=insect+PLURAL | C2 [ చాలా=very ] ఆసక్తికరమైనవి=fascinating+PLURAL | L2 అని=that-clause@that-clause-with(అని) | S నీనా=nina | V అనుకుంటుంది=think .
       clauses: 2=O
       also:
         - S S2 C2 L2 V
         - S S2 C2 V ~L2
+        - (S V , S2 C2 L2 / S2 C2 L2 V S)
       not: ఆసక్తికరమైనవి అని > అని ఆసక్తికరమైనవి @quotative-after-quote(అని) / ఆసక్తికరమైనవి అది @that-clause-with(అని) / ఆసక్తికరమైనది అని @adjective-agrees
     thinking-that.5:
       say: E2 వాళ్ళకు=they+DATIVE | V2 పెళ్ళయిందని=married+be+that-clause@that-clause-with(అని) | E [ నాకు=i+DATIVE ] | V తెలియదు=know+not .
       clauses: 2=S
-      also: E E2 V2 V
+      also:
+        - E E2 V2 V
+        - E V , E2 V2
     when-it-happens.1:
       say: O2 సంగీతం=music | V2 విన్నప్పుడు=listen+when-link@when-with(-అప్పుడు) | S [ నేను=i ] | V సేదతీరుతాను=relax .
       also: S O2 V2 V
@@ -731,7 +772,9 @@ opinions:
       not: పడినప్పుడు > ఎప్పుడు పడుతుంది / పడిన ఎప్పుడు / పడుతుంది ఎప్పుడు @when-with(-అప్పుడు)
     when-it-happens.3:
       say: S2 [ నువ్వు=you ] | P2 హోటల్‌కు=hotel+to | V2 చేరుకున్నాక=reach+after>reach+when-link@after-with(-ఆక) | R [ నాకు=i+DATIVE ] | V ఫోన్_చెయ్యి=call+IMPERATIVE .
-      also: (R (S2 P2)-V2) V
+      also:
+        - (R (S2 P2)-V2) V
+        - P2 V2 (S2 R) V
     when-it-happens.4:
       say: C2 పిల్లలుగా=child+PLURAL | V2 ఉన్నప్పుడు=be+when-link@when-with(-అప్పుడు) | S [ మేము=we+EXCLUSIVE ] | P పల్లెటూళ్ళో=countryside+in | V ఉండేవాళ్ళం=live:ఉండటం+HABITUAL+PAST .
       also: (S C2-V2 P) V

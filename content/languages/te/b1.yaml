@@ -21,7 +21,9 @@ people-and-things:
     one-who-does.1:
       say: O2 పాత=old బైకులు=motorcycle+PLURAL | V2 బాగు_చేసే=repair+ATTRIBUTIVE@relative-by-verb-form(చేసే) | S [ ఒక=INDEFINITE ] మెకానిక్=mechanic | E నాకు=i+DATIVE | V తెలుసు=know-person .
       clauses: 2=in-S
-      also: E O2 V2 S V
+      also:
+        - E O2 V2 S V
+        - E V , O2 V2 S
       not: బాగు_చేసే > బాగు_చేయడం / బాగు_చేసి / బాగు_చేస్తూ @relative-by-verb-form(చేసే)
     one-who-does.2:
       say: P2 మేడ_మీద=upstairs | V2 ఉండే=live:ఉండటం+ATTRIBUTIVE@relative-by-verb-form(ఉండే) | S మహిళ=woman | C [ ఒక=INDEFINITE ] ఆర్కిటెక్ట్=architect .
@@ -99,11 +101,15 @@ arrangements:
   sentences:
     real-condition.1:
       say: T2 రేపు=tomorrow | S2 వర్షం=rain>rain-verb | V2 పడితే=fall+if>rain-verb+if@condition-with(-తే) | S [ మనం=we:మనం+INCLUSIVE ] | O పిక్నిక్=picnic | V రద్దు_చేద్దాం=cancel+VOLITIONAL .
-      also: (S (T2 S2)-V2 O) V
+      also:
+        - (S (T2 S2)-V2 O) V
+        - S2 V2 (T2 S O) V
       not: పడితే > పడి / పడటం / పడుతూ @condition-with(-తే)
     real-condition.2:
       say: S2 [ మీరు=you:మీరు+POLITE ] | T2 ఈరోజు=today | V2 నమోదు_చేసుకుంటే=register+if@condition-with(-టే) | E [ మీకు=you:మీరు+DATIVE ] | S తగ్గింపు=discount | V లభిస్తుంది=get:లభించడం+FUTURE .
-      also: (S2 T2) V2 (E S) V
+      also:
+        - (S2 T2) V2 (E S) V
+        - E T2 V2 S V
     real-condition.3:
       say: S2 నొప్పి=pain | V2 ఎక్కువైతే=more+become+if@condition-with(-తే) | T వెంటనే=immediately | R [ నాకు=i+DATIVE ] | V ఫోన్_చేయండి=call+IMPERATIVE+POLITE .
       also: S2 V2 R T V
@@ -127,8 +133,11 @@ arrangements:
       also: (S2-V2-L2 E S) V
       not: ఉంటే తప్ప > తప్ప ఉంటే @linker-last / ఉండి తప్ప / ఉండే తప్ప @verb-form-before(తప్ప,CONDITIONAL)
     exception-or-requirement.4:
-      say: C2 శుభ్రంగా=clean | V2 ఉంటే=be+if | L2 [ చాలు=enough:చాలు>as-long-as@provided-with(-తే_చాలు) ] , | S ఏ=which>any హాస్టల్=hostel అయినా=any+PART | V పర్వాలేదు=fine-acceptable .
-      also: (S V , C2 V2 L2 / S C2 V2 L2 , V)
+      say: C2 శుభ్రంగా=clean | V2 ఉంటే=be+if | L2 చాలు=enough:చాలు>as-long-as@provided-with(-తే_చాలు) , | S ఏ=which>any హాస్టల్=hostel అయినా=any+PART | V పర్వాలేదు=fine-acceptable .
+      also:
+        - (S V , C2 V2 L2 / S C2 V2 L2 , V)
+        - (C2 V2 , S V / S V , C2 V2 / S C2 V2 V) ~L2
+        - S C2 V2 L2 ~V
     exception-or-requirement.5:
       say: S2 తుఫాను=storm | V2 వస్తే=come+if>exist | L2 తప్ప=unless@unless-with(తప్ప) , | S ఆర్కెస్ట్రా=orchestra | P ఆరుబయటే=outdoors+EMPHASIS | V వాయిస్తుంది=play-music+FUTURE .
       also: (S2 V2 L2 , P S V / S S2 V2 L2 P V)
@@ -171,8 +180,8 @@ what-happened:
         - చేయడం → చేసిన తర్వాత
   sentences:
     background-and-event.1:
-      say: S2 నేను=i | O2 చొక్కా=shirt | V2 ఇస్త్రీ_చేస్తుండగా=iron-verb+while@background-and-event(చేస్తుండగా,మోగింది) | S ఫోన్=phone | V మోగింది=ring-verb+PAST .
-      also: S S2 O2 V2 V
+      say: S2 [ నేను=i ] | O2 చొక్కా=shirt | V2 ఇస్త్రీ_చేస్తుండగా=iron-verb+while@background-and-event(చేస్తుండగా,మోగింది) | S ఫోన్=phone | V మోగింది=ring-verb+PAST .
+      also: ((S2 O2)-V2 S) V
       not: ఇస్త్రీ_చేస్తుండగా > ఇస్త్రీ_చేస్తూ / ఇస్త్రీ_చేసి / ఇస్త్రీ_చేయడం @when-with(-తుండగా)
     background-and-event.2:
       say: O2 టెన్నిస్=tennis | V2 ఆడుతున్నప్పుడు=play+while@when-with(-తున్నప్పుడు) | E నీనా=nina మణికట్టుకు=wrist+DATIVE | V దెబ్బ_తగిలింది=hurt-injure:దెబ్బ_తగలడం+PAST .
@@ -180,8 +189,8 @@ what-happened:
         - E O2 V2 V
         - నీనా టెన్నిస్ ఆడుతున్నప్పుడు మణికట్టుకు దెబ్బ తగిలింది.
     background-and-event.3:
-      say: S2 మేము=we+EXCLUSIVE | O2 వంతెన=bridge | V2 దాటుతుండగా=cross+while@background-and-event(దాటుతుండగా,ఆగిపోయింది) | S ఇంజిన్=engine | V ఆగిపోయింది=stop+PAST .
-      also: S S2 O2 V2 V
+      say: S2 [ మేము=we+EXCLUSIVE ] | O2 వంతెన=bridge | V2 దాటుతుండగా=cross+while@background-and-event(దాటుతుండగా,ఆగిపోయింది) | S ఇంజిన్=engine | V ఆగిపోయింది=stop+PAST .
+      also: ((S2 O2)-V2 S) V
       not: దాటుతుండగా > దాటుతూ / దాటడం / దాటాలి @when-with(-తుండగా)
     background-and-event.4:
       say: S2 అందరూ=everyone | V2 నిద్రపోతుండగా=sleep+while@when-with(-తుండగా) | S [ ఒక=INDEFINITE ] దొంగ=burglar | P ఇంట్లోకి=house+into | V చొరబడ్డాడు=enter:చొరబడటం+PAST .
@@ -192,6 +201,7 @@ what-happened:
       also: S S2 V2 O V
     before-after-doing.1:
       say: O2 గాయాన్ని=wound+ACCUSATIVE | V2 ముట్టుకునే=touch+ATTRIBUTIVE | L2 ముందు=before@before-with(ముందు) | O చేతులు=hand+PLURAL | V కడుక్కో=wash+REFLEXIVE+IMPERATIVE .
+      also: O O2 V2 L2 V
       not: ముట్టుకునే ముందు > ముందు ముట్టుకునే @linker-last / ముట్టుకున్న ముందు @form-of-word(ముట్టుకోవడం,ముట్టుకునే) / ముట్టుకుంటావు ముందు @verb-form-before(ముందు,ATTRIBUTIVE)
     before-after-doing.2:
       say: O2 సూట్‌కేసు=suitcase | V2 ఖాళీ_చేసిన=unpack+PAST+ATTRIBUTIVE | L2 తర్వాత=after@after-with(తర్వాత) | S మియా=mia | O [ ఒక=INDEFINITE ] చిన్న=short కునుకు=nap | V తీసింది=take:తీయడం+PAST .
@@ -265,17 +275,23 @@ goals:
       also: O O2 V2 V
     purpose-for-others.1:
       say: S2 నేను=i | O2 అంతా=everything | V2 అనువదించగలిగేలా=translate+can+so-that@purpose-for-other-with(-ఏలా) | M నెమ్మదిగా=slowly | V మాట్లాడండి=speak+IMPERATIVE+POLITE .
-      also: ((S2 O2)-V2 M) V
+      also:
+        - ((S2 O2)-V2 M) V
+        - M V , S2 O2 V2
     purpose-for-others.2:
       say: S2 సారా=sara | V2 నిద్రపోవడానికి=sleep+so-that | L2 [ వీలుగా=possible:వీలు>can@purpose-for-other-with(-డానికి_వీలుగా) ] | S ఒమర్=omar | O కర్టెన్లు=curtain+PLURAL | V మూశాడు=close+PAST .
       also: (S2-V2-L2 S O) V
     purpose-for-others.3:
       say: S2 మీరు=you:మీరు+POLITE | V2 పడిపోకుండా=fall+not+so-that@purpose-for-other-with(-కుండా) | S [ నేను=i ] | O నిచ్చెన=ladder | V పట్టుకుంటాను=hold+FUTURE .
-      also: (S2-V2 S O) V
+      also:
+        - (S2-V2 S O) V
+        - S O V , S2 V2
       not: పడిపోకుండా > పడిపోరు కోసం / పడిపోని / పడిపోని కోసం @purpose-for-other-with(-కుండా)
     purpose-for-others.4:
       say: E2 పిల్లలకు=child+PLURAL+DATIVE | V2 వినిపించకుండా=hear+not+so-that@purpose-for-other-with(-కుండా) | S [ మేము=we+EXCLUSIVE ] | V గుసగుసలాడుతున్నాం=whisper+PROGRESSIVE .
-      also: S E2 V2 V
+      also:
+        - S E2 V2 V
+        - S V , E2 V2
       not: వినిపించకుండా > వినిపించదు కోసం / వినిపించని / వినిపించని కోసం @purpose-for-other-with(-కుండా)
     purpose-for-others.5:
       say: E2 అందరికీ=everyone+DATIVE | V2 అర్థమయ్యేలా=understand+so-that@purpose-for-other-with(-ఏలా) | S [ ఆవిడ=she:ఆవిడ ] | O [ ఒక=INDEFINITE ] రేఖాచిత్రం=diagram | V గీశారు=draw+PAST+HONORIFIC .
@@ -316,28 +332,48 @@ passing-it-on:
         - వచ్చిందా → వచ్చిందో లేదో
   sentences:
     reporting-statements.1:
-      say: S2 [ తాను=self>she ] | M2 బాగా=very:బాగా>exhausted | V2 అలసిపోయానని=exhausted+FIRST_PERSON+that-clause@that-clause-with(అని) | S సారా=sara | V చెప్పింది=say+PAST .
+      say: S2 [ తాను=self>she ] | M2 [ బాగా=very:బాగా>exhausted ] | V2 అలసిపోయానని=exhausted+FIRST_PERSON+that-clause@that-clause-with(అని) | S సారా=sara | V చెప్పింది=say+PAST .
       clauses: 2=O
-      also: (S S2 M2 V2 V / S2 M2 V2 V S)
+      also:
+        - (S S2 M2 V2 V / S2 M2 V2 V S)
+        - S V , S2 M2 V2
+        - తాను బాగా అలసిపోయాను అని సారా చెప్పింది.
+        - సారా తాను బాగా అలసిపోయాను అని చెప్పింది.
+        - తాను బాగా అలసిపోయాను అని చెప్పింది సారా.
+        - సారా చెప్పింది, తాను బాగా అలసిపోయాను అని.
       not: అలసిపోయానని > అని అలసిపోయాను @quotative-after-quote(అని) / అలసిపోవడానికి @that-clause-with(అని) / అలసిపోయాడని @verb-agrees
     reporting-statements.2:
-      say: P2 అద్దెలోనే=rent-noun+in+EMPHASIS | S2 కరెంటు=electricity [ బిల్లు=bill ] | V2 కలిసి_ఉంటుందని=include+that-clause@reported-tense-stays | S ఇంటి_యజమాని=landlord | R నాకు=i+DATIVE | V చెప్పాడు=tell+PAST .
+      say: P2 అద్దెలోనే=rent-noun+in+EMPHASIS | S2 కరెంటు=electricity [ బిల్లు=bill ] | V2 కలిసి_ఉంటుందని=include+that-clause@reported-tense-stays | S ఇంటి_యజమాని=landlord | R [ నాకు=i+DATIVE ] | V చెప్పాడు=tell+PAST .
       clauses: 2=O
-      also: ((P2 S2)-V2 S R) V
+      also:
+        - ((P2 S2)-V2 S R) V
+        - S R V , (P2 S2) V2
+        - (P2 S2) V2 R V S
     reporting-statements.3:
-      say: E2 తనకు=self+DATIVE>she | A2@topic-before-comment వేరుశనగలు=peanut+PLURAL అంటే=TOPIC | C2 అలర్జీ=allergic | L2 అని=that-clause@that-clause-with(అని) | S నీనా=nina | V అంటోంది=say:అనడం .
+      say: E2 తనకు=self+DATIVE>she | A2@topic-before-comment వేరుశనగలు=peanut+PLURAL [ అంటే=TOPIC ] | C2 అలర్జీ=allergic | L2 అని=that-clause@that-clause-with(అని) | S నీనా=nina | V అంటోంది=say:అనడం .
       clauses: 2=O
-      also: (S (E2 A2) C2 L2 V / (E2 A2) C2 L2 (S V))
+      also:
+        - (S (E2 A2) C2 L2 V / (E2 A2) C2 L2 (S V))
+        - S V , (E2 A2) C2 L2
       not: అలర్జీ అని > అని అలర్జీ @quotative-after-quote(అని) / అలర్జీ అది / అలర్జీ ఏమిటి @that-clause-with(అని)
     reporting-statements.4:
       say: S2 సాస్=sauce | C2 కారంగా=spicy | V2 ఉండదని=be+not+that-clause@reported-tense-stays | S [ నువ్వు=you ] | R [ నాకు=i+DATIVE ] | V చెప్పావు=tell+PAST !
       clauses: 2=O
-      also: (S2-C2-V2 S R) V
+      also:
+        - (S2-C2-V2 S R) V
+        - S R V , S2 C2 V2
+        - సాస్ కారంగా ఉండదు అని నువ్వు నాకు చెప్పావు!
+        - సాస్ కారంగా ఉండదు అని నాకు నువ్వు చెప్పావు!
+        - నువ్వు నాకు సాస్ కారంగా ఉండదు అని చెప్పావు!
+        - నువ్వు సాస్ కారంగా ఉండదు అని నాకు చెప్పావు!
+        - నువ్వు నాకు చెప్పావు, సాస్ కారంగా ఉండదు అని!
       not: ఉండదని > అని ఉండదు @quotative-after-quote(అని) / ఉండని / ఉండక @that-clause-with(అని)
     reporting-statements.5:
       say: S2 విమానం=flight | V2 ఆలస్యమవుతుందని=late+become+that-clause@reported-tense-stays | S విమానయాన_సంస్థ=airline | V ప్రకటించింది=announce+PAST .
       clauses: 2=O
-      also: S S2 V2 V
+      also:
+        - S S2 V2 V
+        - (S V , S2 V2 / S2 V2 V S)
     question-inside.1:
       say: S2 దగ్గర్లోని=near-adj మందుల_షాపు=pharmacy | P2 ఎక్కడ=where | V2 ఉందో=be+QUESTION@indirect-question-with(-ఓ) | E [ మీకు=you:మీరు+DATIVE ] | V తెలుసా=know+QUESTION ?
       clauses: 2=S
@@ -346,20 +382,28 @@ passing-it-on:
     question-inside.2:
       say: S2 డెలివరీ=delivery | C2 ఉచితమా=free-of-charge+QUESTION | L2 అని=QUOTATIVE>whether@indirect-question-with(-ఆ_అని) | S మియా=mia | V అడిగింది=ask+PAST .
       clauses: 2=O
-      also: (S S2 C2 L2 V / S2 C2 L2 V S)
+      also:
+        - (S S2 C2 L2 V / S2 C2 L2 V S)
+        - S V , S2 C2 L2
     question-inside.3:
       say: R2 బీమాకు=insurance+for | M2 ఎంత=how-much | V2 ఖర్చవుతుందో=cost+QUESTION@indirect-question-with(-ఓ) | E [ నాకు=i+DATIVE ] | V గుర్తు_రావడం_లేదు=remember+not .
       clauses: 2=S
-      also: E R2 M2 V2 V
+      also:
+        - E R2 M2 V2 V
+        - E V , R2 M2 V2
       not: ఖర్చవుతుందో > ఖర్చవుతుందా / ఖర్చయ్యే / ఖర్చవడం @indirect-question-with(-ఓ)
     question-inside.4:
       say: S2 ప్రయోగం=experiment | M2 ఎందుకు=why | V2 విఫలమైందో=fail+PAST+QUESTION@indirect-question-with(-ఓ) | S ప్రొఫెసర్=professor | V వివరించారు=explain+PAST+HONORIFIC .
       clauses: 2=O
-      also: ((S2 M2)-V2 S) V
+      also:
+        - ((S2 M2)-V2 S) V
+        - (S V , (S2 M2) V2 / (S2 M2) V2 V S)
     question-inside.5:
       say: S2 నా=my పార్సిల్=package | V2 వచ్చిందో=come+whether>arrive+whether లేదో=not+whether@indirect-question-with(-ఓ_లేదో) | X [ కొంచెం=a-little>please ] | V చూస్తారా=look+you+QUESTION>check ?
       clauses: 2=O
-      also: X S2 V2 V
+      also:
+        - X S2 V2 V
+        - X V , S2 V2
       not: వచ్చిందో లేదో > లేదో వచ్చిందో @word-before-word(వచ్చిందో,లేదో) / వచ్చింది లేదు / వచ్చిన లేదో @indirect-question-with(-ఓ_లేదో)
     story.1:
       say: T2 ఈ_రాత్రి=tonight | S2 ఒక=INDEFINITE ప్రసిద్ధ=famous ఆహార=food విమర్శకులు=critic+HONORIFIC | V2 వస్తున్నారని=come+that-clause | S లియో=leo | R టామ్‌కు=tom+DATIVE | V చెప్పాడు=tell+PAST .
@@ -405,26 +449,36 @@ at-work:
     asking-someone-to.1:
       say: S నోవాక్_గారు=ms-novak | R మియాను=mia+ACCUSATIVE | O2 [ ఒక=INDEFINITE ] ప్రెజెంటేషన్=presentation | V2 సిద్ధం_చేయమని=prepare+QUOTATIVE@ask-someone-with(-మని) | V అడిగారు=ask-request+PAST .
       clauses: 2=O
-      also: (S R O2-V2) V
+      also:
+        - (S R O2-V2) V
+        - S R V , O2 V2
       not: సిద్ధం_చేయమని > సిద్ధం_చేయడం / సిద్ధం_చేసే / సిద్ధం_చేస్తుంది @ask-someone-with(-మని)
     asking-someone-to.2:
       say: S [ మా=our>my ] బాస్=boss | R [ నాకు=i+DATIVE ] | O2 వెబ్‌సైట్=website | V2 అప్‌డేట్_చేయమని=update+QUOTATIVE@ask-someone-with(-మని) | V చెప్పారు=tell-instruct+PAST .
       clauses: 2=O
-      also: (S R O2-V2) V
+      also:
+        - (S R O2-V2) V
+        - S R V , O2 V2
       not: అప్‌డేట్_చేయమని > అప్‌డేట్_చేసే / అప్‌డేట్_చేస్తాను / అప్‌డేట్_చేసిన @ask-someone-with(-మని)
     asking-someone-to.3:
       say: S [ మీరు=you:మీరు+POLITE ] | R నన్ను=i+ACCUSATIVE | P2 సమావేశానికి=meeting+to | V2 హాజరు_కమ్మని=attend+QUOTATIVE@ask-someone-with(-మని) | V అంటున్నారా=say:అనడం+QUESTION>want ?
       clauses: 2=O
-      also: ((S R P2) V2 V / (R P2) V2 S V)
+      also:
+        - ((S R P2) V2 V / (R P2) V2 S V)
+        - P2 V2 (S R) V
     asking-someone-to.4:
       say: R2 [ తనకు=self+DATIVE>he ] | V2 అడ్డు_తగలవద్దని=interrupt+not+QUOTATIVE@negative-command-with(-వద్దు) | S ఒమర్=omar | R [ తన=his:తన ] విద్యార్థులకు=student+PLURAL+DATIVE | V చెప్పాడు=tell-instruct+PAST .
       clauses: 2=O
-      also: (R2-V2 S R) V
+      also:
+        - (R2-V2 S R) V
+        - (S R V , R2 V2 / R2 V2 R V S)
       not: అడ్డు_తగలవద్దని > అడ్డు_తగలని / అడ్డు_తగలరు / అడ్డు_తగలడం @negative-command-with(-వద్దు)
     asking-someone-to.5:
       say: X [ దయచేసి=please ] | O2 సరుకులు=goods | T2 సోమవారం=monday | V2 డెలివరీ_చేయమని=deliver+QUOTATIVE@ask-someone-with(-మని) | R వాళ్ళను=they+ACCUSATIVE | V అడగండి=ask-request+IMPERATIVE+POLITE .
       clauses: 2=O
-      also: (X (O2 T2)-V2 R) V
+      also:
+        - (X (O2 T2)-V2 R) V
+        - X R V , (O2 T2) V2
     how-long-since.1:
       say: S సారా=sara | T ఆరు=six సంవత్సరాలుగా=year+PLURAL+for-duration@duration-with(-గా) | P ఈ=this క్లినిక్‌లో=clinic+in | V పనిచేస్తోంది=work+PROGRESSIVE@present-for-continuing .
       also: (S T P) V
@@ -489,8 +543,8 @@ then-and-now:
       also: (S T O) V
       not: వాయించేదాన్ని > వాయించేవాడిని @form-matches-speaker / వాయించేది / వాయించేవారు @verb-agrees
     past-habits.2:
-      say: S సిల్వా_గారు=mr-silva | R ఓడలకు=ship+PLURAL+for | O ఇంజిన్లు=engine+PLURAL | V రూపొందించేవారు=design-verb+HABITUAL+PAST@past-habit-with(-ఏవారు) .
-      also: (S R O) V
+      say: S సిల్వా_గారు=mr-silva | M ఓడలకు=ship+PLURAL+for | O ఇంజిన్లు=engine+PLURAL | V రూపొందించేవారు=design-verb+HABITUAL+PAST@past-habit-with(-ఏవారు) .
+      also: (S M O) V
     past-habits.3:
       say: S [ మనం=we:మనం+INCLUSIVE ] | P జలపాతం=waterfall దగ్గర=near | V ఈదేవాళ్ళం=swim+HABITUAL+PAST@past-habit-with(-ఏవాళ్ళం) .
       also: P S V
@@ -505,7 +559,9 @@ then-and-now:
       not: కాదు > లేదు / వద్దు / కూడదు @negation-with(కాదు)
     start-stop-become.1:
       say: S మియా=mia | P జిమ్‌కు=gym+to | V వెళ్ళడం=go+VERBAL_NOUN | Vb మొదలుపెట్టింది=start+PAST@start-stop-with(మొదలుపెట్టడం) .
-      also: P V (S Vb)
+      also:
+        - P V (S Vb)
+        - P S V Vb
       not: వెళ్ళడం > వెళ్తుంది / వెళ్ళే / వెళ్ళాలి @verb-form-before(మొదలుపెట్టడం,VERBAL_NOUN)
     start-stop-become.2:
       say: S మీ=your:మీ కూతురు=daughter | T రాత్రిపూట=night+at | V దగ్గడం=cough+VERBAL_NOUN | Vb మానేసిందా=stop-doing+PAST+QUESTION@start-stop-with(మానేయడం) ?
@@ -516,7 +572,9 @@ then-and-now:
       also: (T S C V Vb / T C V S Vb)
     start-stop-become.4:
       say: O2 గడ్డం=beard | V2 పెంచాలని=raise+want+because | S [ నేను=i ] | V షేవ్_చేసుకోవడం=shave+VERBAL_NOUN | Vb మానేశాను=stop-doing+PAST@start-stop-with(మానేయడం) .
-      also: S O2 V2 V Vb
+      also:
+        - S O2 V2 V Vb
+        - S V Vb , O2 V2
     start-stop-become.5:
       say: P ఈ=this ప్రాంతంలో=region+in | S వాతావరణం=climate | C [ మరింత=more:మరింత ] పొడిగా=dry | V మారుతోంది=become:మారడం+PROGRESSIVE@become-with(మారడం) .
       also: S P C V
@@ -573,6 +631,7 @@ the-news:
         - O P V
         - గుహలో ఒక అరుదైన సాలీడును కనుగొన్నారు.
         - ఒక అరుదైన సాలీడును గుహలో కనుగొన్నారు.
+        - గుహలో అరుదైన ఒక సాలీడును కనుగొన్నారు.
     what-was-done.5:
       say: M ప్రమాదాల=risk+PLURAL గురించి=about | O మమ్మల్ని=we+EXCLUSIVE+ACCUSATIVE@object-case(ACCUSATIVE) | S [ ఎవరూ=nobody ] | V హెచ్చరించలేదు=warn+not+PAST .
       also: (M O S) V
@@ -588,7 +647,9 @@ the-news:
       not: నమ్మకూడదు > నమ్మాలి కాదు / నమ్మాలి లేదు @negation-with(-కూడదు) / నమ్మకూడరు @word-never-changes(-కూడదు)
     people-in-general.4:
       say: P ఇక్కడ=here | T మామూలుగా=normally | O పెళ్ళి=wedding | M ఎలా=how | V జరుపుకుంటారు=celebrate+people@people-in-general-with(-టారు) ?
-      also: (P T O) M V
+      also:
+        - (P T O) M V
+        - (P T) M O V
     people-in-general.5:
       say: P తీరప్రాంత=coastal గ్రామాల్లో=village+PLURAL+in | T సాధారణంగా=generally | O చేపలు=fish+PLURAL | M ఎక్కువగా=more | V తింటారు=eat+people@people-in-general-with(-టారు) .
       also: (P T O M) V
@@ -645,13 +706,15 @@ guessing:
       not: రావచ్చు > వస్తుంది వచ్చు / వచ్చు వస్తుంది @possibility-with(-వచ్చు) / రావచ్చుంది @word-never-changes(-వచ్చు)
     what-may-be.4:
       say: O ఆ=that పుట్టగొడుగులు=mushroom+PLURAL | V తినకండి=eat+not+IMPERATIVE , | L2 [ ఎందుకంటే=because ] | S2 [ అవి=they:అవి ] | C2 విషపూరితమైనవి=poisonous+PLURAL | V2 కావచ్చు=be+may@possibility-with(-వచ్చు) .
-      also: ఆ పుట్టగొడుగులు విషపూరితమైనవి కావచ్చు, అవి తినకండి.
+      also:
+        - ఆ పుట్టగొడుగులు విషపూరితమైనవి కావచ్చు, అవి తినకండి.
+        - అవి విషపూరితమైనవి కావచ్చు, ఆ పుట్టగొడుగులు తినకండి.
     what-may-be.5:
       say: S [ మనం=we:మనం+INCLUSIVE ] | T సూర్యాస్తమయం=sunset లోపు=within>before | P ఓడరేవుకు=harbor+to | V చేరుకోకపోవచ్చు=reach+not+may@possibility-with(-కపోవచ్చు) .
       also: (S T P) V
       not: చేరుకోకపోవచ్చు > చేరుకోవచ్చు కాదు / చేరుకోవచ్చు లేదు / కాదు చేరుకోవచ్చు @negative-in-verb
     must-or-seems.1:
-      say: O2 మీ=your:మీ కూతురిని=daughter+ACCUSATIVE | V2 చూసి=see+CONVERB>of | S [ మీరు=you:మీరు+POLITE ] | M చాలా=very | V గర్వపడుతూ=proud+PROGRESSIVE | Vb ఉంటారు=be+FUTURE>must-deduction@deduction-with(ఉంటారు) .
+      say: O2 [ మీ=your:మీ ] కూతురిని=daughter+ACCUSATIVE | V2 చూసి=see+CONVERB>of | S [ మీరు=you:మీరు+POLITE ] | M చాలా=very | V గర్వపడుతూ=proud+PROGRESSIVE | Vb ఉంటారు=be+FUTURE>must-deduction@deduction-with(ఉంటారు) .
       also: S O2 V2 M V Vb
     must-or-seems.2:
       say: S2 నోవాక్_గారు=ms-novak | M2 నా=my పురోగతితో=progress+with | C2 సంతృప్తిగా=satisfied | V2 ఉన్నట్టు=be+as-if@seeming-with(-అట్టు) | V అనిపిస్తోంది=seem .
@@ -660,7 +723,10 @@ guessing:
       not: ఉన్నట్టు > ఉన్న / ఉండి / ఉండే @seeming-with(-అట్టు)
     must-or-seems.3:
       say: P ఈ=this లెక్కల్లో=calculation+PLURAL+in | S [ ఏదో=something ] తప్పు=mistake | V ఉండి=exist | Vb ఉంటుంది=be+FUTURE>must-deduction@deduction-with(ఉంటుంది) .
-      also: S P V Vb
+      also:
+        - S P V Vb
+        - (P S) Vb ~V
+        - ఈ లెక్కల్లో తప్పు ఏదో ఉండి ఉంటుంది.
       not: ఉండి ఉంటుంది > ఉంటుంది ఉండి @helper-after-verb / ఉంది ఉంటుంది / ఉన్న ఉంటుంది @verb-form-before(ఉంటుంది,CONVERB)
     must-or-seems.4:
       say: P ఈ=this హోటల్లో=hotel+in | S ధరలు=price+PLURAL | C సమంజసంగానే=reasonable+EMPHASIS | V ఉన్నట్టున్నాయి=be+seem@seeming-with(-అట్టు) .
@@ -732,7 +798,9 @@ obstacles:
       not: ఉన్నా > ఉన్న / ఉండటం / ఉండే @although-with(ఉన్నా)
     against-expectation.2:
       say: S2 ప్రతిభ=talent>talented | V2 ఉన్నప్పటికీ=exist+although@although-with(-అప్పటికీ) , | E ఆమెకు=she+DATIVE | M పెద్దగా=much:పెద్దగా | S ఆత్మవిశ్వాసం=confidence | V లేదు=exist+not>have+not .
-      also: (S2-V2 E) (M S) V
+      also:
+        - (S2-V2 E) (M S) V
+        - S2 V2 , S E M V
     against-expectation.3:
       say: T2 తరచుగా=often | S2 ఒత్తిడి=stress>stressful | V2 ఉన్నా=exist+although@although-with(ఉన్నా) , | E నాకు=i+DATIVE | S నా=my వృత్తి=profession [ అంటే=TOPIC ] | C [ చాలా=very ] ఇష్టం=like>love .
       also: ((T2 S2)-V2 E S) C
@@ -741,8 +809,10 @@ obstacles:
       also: (T2 V2 , (S O) V / T2 S V2 , O V)
       not: గొడవపడినా > గొడవపడిన / గొడవపడే / గొడవపడటం @although-with(-ఇనా)
     against-expectation.5:
-      say: S2 [ నేను=i ] | O2 హెల్మెట్=helmet | V2 పెట్టుకున్నా=wear:పెట్టుకోవడం+although@although-with(పెట్టుకున్నా) [ కూడా=even ] | S [ అతను=he ] | O నన్ను=i+ACCUSATIVE | V గుర్తుపట్టాడు=recognize+PAST .
-      also: (S2-O2-V2 S O) V
+      say: S2 నేను=i | O2 హెల్మెట్=helmet | V2 పెట్టుకున్నా=wear:పెట్టుకోవడం+although@although-with(పెట్టుకున్నా) [ కూడా=even ] | S [ అతను=he ] | O నన్ను=i+ACCUSATIVE | V గుర్తుపట్టాడు=recognize+PAST .
+      also:
+        - (S2-O2-V2 S O) V
+        - O2 V2 (S O) V ~S2
       not: పెట్టుకున్నా > పెట్టుకునే / పెట్టుకోవడం / పెట్టుకోవాలి @although-with(పెట్టుకున్నా)
     story.1:
       say: M నీనా=nina పుట్టినరోజు=birthday పార్టీకి=party+for | S టామ్=tom రెస్టారెంట్=restaurant | C మరీ=too చిన్నది=small .

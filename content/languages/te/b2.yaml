@@ -19,7 +19,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: E2 [ నాకు=i+DATIVE ] | S2 ఎక్కువ=more సమయం=time | V2 ఉంటే=exist+if>have+if , | O మరో=other:మరో భాష=language | V నేర్చుకునేదాన్ని=learn+i+HABITUAL+PAST@unreal-result-with(-ఏదాన్ని) .
-      also: ((E2 S2)-V2 O) V
+      also:
+        - ((E2 S2)-V2 O) V
+        - నాకు సమయం ఎక్కువ ఉంటే, మరో భాష నేర్చుకునేదాన్ని.
       not: నేర్చుకునేదాన్ని > నేర్చుకునేవాడిని @form-matches-speaker / నేర్చుకునే / నేర్చుకుంటూ @unreal-result-with(-ఏదాన్ని)
     unreal-condition.2:
       say: S2 [ నువ్వు=you ] | C2 కోటీశ్వరుడివి=millionaire+SECOND_PERSON | V2 అయితే=be+if@unreal-condition-with(అయితే) | O ఏం=what:ఏం | V చేసేవాడివి=do+you+HABITUAL+PAST@unreal-result-with(-ఏవాడివి) ?
@@ -33,6 +35,7 @@ imagining:
       also:
         - ((P2 S2)-V2 E) C V
         - ఈ సొరంగంలో మరింత మంచి వెలుతురు ఉంటే, సైకిల్ తొక్కేవారికి సురక్షితంగా అనిపించేది.
+        - ఈ సొరంగంలో మంచి వెలుతురు ఉంటే, మరింత సురక్షితంగా సైకిల్ తొక్కేవారికి అనిపించేది.
     unreal-condition.5:
       say: S2 తేనెటీగలు=bee+PLURAL | V2 మాయమైపోతే=disappear+if , | S చాలా=many మొక్కల=plant+PLURAL జాతులు=species+PLURAL | V బతికేవి=survive+HABITUAL+PAST@unreal-result-with(-ఏవి) | X కావు=not+PLURAL .
       also:
@@ -41,7 +44,10 @@ imagining:
       not: బతికేవి కావు > బతికేది కావు / బతికేవారు కావు @verb-agrees / కావు బతికేవి @negation-last
     making-wishes.1:
       say: E2 [ నాకు=i+DATIVE ] | T2 ఉదయం=morning | S2 ఎక్కువ=more శక్తి=energy | V2 ఉంటే=exist+if>have | V బాగుండేది=good+be>wish@wish-with(బాగుండేది) .
-      also: (E2 T2 S2) V2 V
+      also:
+        - (E2 T2 S2) V2 V
+        - నాకు ఉదయం శక్తి ఎక్కువ ఉంటే బాగుండేది.
+        - ఉదయం నాకు శక్తి ఎక్కువ ఉంటే బాగుండేది.
       not: ఉంటే > ఉంది / ఉండి / ఉన్న @verb-form-before(బాగుండేది,CONDITIONAL)
     making-wishes.2:
       say: S2 నా=my రూమ్‌మేట్=roommate | M2 అంత=so-degree గట్టిగా=loudly | V2 గురక_పెట్టకపోతే=snore+not+if | V బాగుండేది=good+be>wish@wish-with(బాగుండేది) .
@@ -50,7 +56,9 @@ imagining:
     making-wishes.3:
       say: P3 ఆసుపత్రిలో=hospital+in | S3 [ తన=her:తన ] పనివేళలు=schedule | C3 మరింత=more:మరింత వెసులుబాటుగా=flexible | V3 ఉంటే=be+if | V2 బాగుండేదని=good+be+that-clause>wish@wish-with(బాగుండేది) | S సారా=sara | V అనుకుంటోంది=think>wish .
       clauses: 2=O 3=under-2
-      also: ((P3 S3)-C3-V3-V2 S) V
+      also:
+        - ((P3 S3)-C3-V3-V2 S) V
+        - (S V , (P3 S3) C3 V3 V2 / (P3 S3) C3 V3 V2 V S)
     making-wishes.4:
       say: S2 నువ్వు=you [ కూడా=also ] | M2 మాతో=we+with | O2 ఈ=this ఇంద్రధనుస్సు=rainbow | V2 చూడగలిగితే=see+can+if | V బాగుండేది=good+be>wish@wish-with(బాగుండేది) .
       also: (S2 M2 O2) V2 V
@@ -58,7 +66,9 @@ imagining:
     making-wishes.5:
       say: P3 ప్రశాంతమైన=quiet శివారులో=suburb+in | V3 ఉంటే=live:ఉండటం+if | V2 బాగుండేదని=good+be+that-clause>wish@wish-with(బాగుండేది) | E [ మీకు=you:మీరు+DATIVE ] | T ఎప్పుడైనా=ever | V అనిపిస్తుందా=feel+QUESTION>wish ?
       clauses: 2=S 3=under-2
-      also: (P3-V3-V2 E T) V
+      also:
+        - (P3-V3-V2 E T) V
+        - (E T) V , P3 V3 V2
     story.1:
       say: M అలసటగా=tired , దిగాలుగా=gloomy | S టామ్=tom | P వేడెక్కిన=hot:వేడెక్కిన వంటగదిలో=kitchen+in | O బంగాళాదుంపల=potato+PLURAL | V తొక్క_తీస్తున్నాడు=peel+PROGRESSIVE .
     story.2:
@@ -98,7 +108,7 @@ regrets:
       also: ((S2 T2) V2 , O V / T2 V2 , (S2 O) V)
       not: బయలుదేరి ఉంటే > ఉంటే బయలుదేరి @word-before-word(బయలుదేరి,ఉంటే) / బయలుదేరాను ఉంటే / బయలుదేరిన ఉంటే @unreal-past-with(-ఇ_ఉంటే)
     unreal-past.2:
-      say: S2 నువ్వు=you | O2 రెసిపీని=recipe+ACCUSATIVE | V2 అనుసరించి=follow ఉంటే=AUXILIARY+if@unreal-past-with(-ఇ_ఉంటే) , | S పాన్‌కేకులు=pancake+PLURAL | V మాడేవి=burn-intransitive+HABITUAL+PAST | X కావు=not+PLURAL .
+      say: S2 [ నువ్వు=you ] | O2 రెసిపీని=recipe+ACCUSATIVE | V2 అనుసరించి=follow ఉంటే=AUXILIARY+if@unreal-past-with(-ఇ_ఉంటే) , | S పాన్‌కేకులు=pancake+PLURAL | V మాడేవి=burn-intransitive+HABITUAL+PAST | X కావు=not+PLURAL .
       also: ((S2 O2)-V2 S) V X
     unreal-past.3:
       say: S2 [ మనం=we:మనం+INCLUSIVE ] | O2 వేరే=other దారి=route | V2 ఎంచుకుని=choose ఉంటే=AUXILIARY+if@unreal-past-with(-ఇ_ఉంటే) , | T త్వరగా=soon | V చేరుకునేవాళ్ళం=arrive+we+HABITUAL+PAST .
@@ -113,6 +123,7 @@ regrets:
       also:
         - ((S2 O2)-V2 S) V
         - యజమాని జీతం ఎక్కువ ఇచ్చి ఉంటే, ఆమె రాజీనామా చేసేదా?
+        - ఆమె యజమాని జీతం ఎక్కువ ఇచ్చి ఉంటే రాజీనామా చేసేదా?
     past-mistakes.1:
       say: S [ నేను=i ] | O ఒప్పందాన్ని=contract+ACCUSATIVE | M మరింత=more:మరింత జాగ్రత్తగా=carefully | V చదవాల్సింది=read+should+PAST@should-have-with(-ఆల్సింది) .
       also: (S O M) V
@@ -121,7 +132,7 @@ regrets:
       say: O2 ఈ=this మందు=medication | V2 వేసుకునే=take-medicine+ATTRIBUTIVE | L2 ముందు=before | S [ మీరు=you:మీరు+POLITE ] | O డాక్టర్‌ను=doctor+ACCUSATIVE | V సంప్రదించాల్సింది=consult+should+PAST@should-have-with(-ఆల్సింది) .
       also: (O2-V2-L2 S O) V
     past-mistakes.3:
-      say: S మనం=we:మనం+INCLUSIVE | O పొదుపు_డబ్బు=savings అంతా=all:అంతా | M ఫర్నిచర్=furniture మీద=on | V ఖర్చు_చేయకుండా=spend+not | Vb ఉండాల్సింది=AUXILIARY+should+PAST@should-have-with(-ఆల్సింది) .
+      say: S [ మనం=we:మనం+INCLUSIVE ] | O పొదుపు_డబ్బు=savings అంతా=all:అంతా | M ఫర్నిచర్=furniture మీద=on | V ఖర్చు_చేయకుండా=spend+not | Vb ఉండాల్సింది=AUXILIARY+should+PAST@should-have-with(-ఆల్సింది) .
       also: (S O M) V Vb
       not: ఖర్చు_చేయకుండా > ఖర్చు_చేయలేదు / ఖర్చు_చేయం / ఖర్చు_చేయని @negation-with(-కుండా)
     past-mistakes.4:
@@ -186,7 +197,7 @@ getting-things-done:
       also: (S M O) V
       not: అచ్చు_వేయించారు > అచ్చు_అయ్యారు / అచ్చు_వేయబడ్డారు @have-done-with(-ఇంచు) / అచ్చు_వేయించాయి @verb-agrees
     making-and-letting.1:
-      say: S క్లయింట్=client | E మా=we+EXCLUSIVE చేత=by | O డిజైన్‌ను=design+ACCUSATIVE | T మూడుసార్లు=three+time-occasion | V మార్పించాడు=change+CAUSATIVE+PAST@causative-with(-ఇంచు) .
+      say: S క్లయింట్=client | E మా=we+EXCLUSIVE చేత=by | O@object-before-verb డిజైన్‌ను=design+ACCUSATIVE | T మూడుసార్లు=three+time-occasion | V మార్పించాడు=change+CAUSATIVE+PAST@causative-with(-ఇంచు) .
       also: (S E O T) V
       not: మార్పించాడు > మార్చాడు / మారాడు / మార్చడం చేశాడు @causative-with(-ఇంచు)
     making-and-letting.2:
@@ -252,7 +263,9 @@ cause-and-effect:
       not: మాట్లాడారంటే > మాట్లాడారని / మాట్లాడి / మాట్లాడే @fixed-pair(ఎంత,అంటే)
     degree-and-result.4:
       say: T2 ఆ=that రోజు=day | S2 [ నేను=i ] | M2 ఎంతగా=how-much>such@degree-result-with(ఎంత_…_అంటే) | V2 అలసిపోయానంటే=tired+say+if>exhausting+that-clause , | T భోజనం=meal>dinner దగ్గరే=at+EMPHASIS | V నిద్రపోయాను=fall-asleep+PAST .
-      also: S2 T2 M2 V2 , T V
+      also:
+        - S2 T2 M2 V2 , T V
+        - T2 M2 V2 , (S2 T) V
     degree-and-result.5:
       say: S2 అభ్యర్థులు=candidate+PLURAL | M2 ఎంతమంది=how-many:ఎంతమంది>so-degree+many@degree-result-with(ఎంత_…_అంటే) | V2 ఉన్నారంటే=exist+say+if>exist+that-clause , | S ఇంటర్వ్యూలు=job-interview+PLURAL | T వారమంతా=week+all | V కొనసాగాయి=last-verb+PAST .
       also: (S2 M2) V2 , (S T) V
@@ -270,6 +283,7 @@ cause-and-effect:
       also:
         - (S2 O2 M2) V2 , (S M) V
         - మీరు కళ్ళు ఎంత ఎక్కువగా రుద్దితే, అవి అంత దురద పెడతాయి.
+        - S2 M2 V2 , (O2 M) V
       not: రుద్దితే > రుద్దడం / రుద్దే / రుద్ది @form-needed(CONDITIONAL)
     growing-together.4:
       say: S2 [ మనం=we:మనం+INCLUSIVE ] | O2 ప్లాస్టిక్=plastic | M2 ఎంత=how-much@the-more-with(ఎంత,అంత) తక్కువ=less | V2 వాడితే=use+if , | R పర్యావరణానికి=environment+DATIVE | M అంత=so-degree తక్కువ=less | V హాని_చేస్తాం=harm-verb+we .
@@ -322,7 +336,9 @@ in-what-order:
     earlier-past.2:
       say: O2 క్లయింట్=client ప్రశ్నను=question+ACCUSATIVE | S2 [ తాను=self>she ] | V2 తప్పుగా_అర్థం_చేసుకున్నానని=misunderstand+PAST+that-clause@reported-tense-stays | S మియా=mia | V గ్రహించింది=realize+PAST .
       clauses: 2=O
-      also: ((O2 S2)-V2 S) V
+      also:
+        - ((O2 S2)-V2 S) V
+        - (S V , (O2 S2) V2 / (O2 S2) V2 V S)
     earlier-past.3:
       say: S2 ప్లంబర్=plumber | V2 వచ్చేసరికే=come+when-link+already>arrive+already@earlier-past-with(-ఏసరికే) | S [ మేము=we+EXCLUSIVE ] | O లీకేజీని=leak-noun+ACCUSATIVE | V సరిచేసేశాం=fix+PAST .
       also: (S2-V2 S O) V
@@ -400,7 +416,9 @@ making-a-case:
       not: గుర్తించడమే కాక > కాక గుర్తించడమే @linker-last / గుర్తించారు కాక @verb-form-before(కాక,VERBAL_NOUN) / గుర్తించడమే లేక @word-for-this-sense(కాక,లేక)
     adding-a-point.4:
       say: S టీకాలు=vaccine+PLURAL | O మన=our:మన పిల్లలనే=child+PLURAL+ACCUSATIVE+only కాకుండా=not@not-only-with(-ఏ_కాకుండా,కూడా) , | Ob మొత్తం=whole సమాజాన్ని=community+ACCUSATIVE [ కూడా=also ] | V కాపాడతాయి=protect .
-      also: (O , Ob S V / O , S Ob V)
+      also:
+        - (O , Ob S V / O , S Ob V)
+        - టీకాలు మన పిల్లలనే కాకుండా, సమాజాన్ని మొత్తం కూడా కాపాడతాయి.
     adding-a-point.5:
       say: S ఆమె=she | C నా=my సహోద్యోగి=colleague మాత్రమే=only | X కాదు=not , | Cb [ నా=my ] ప్రాణ=close-adj:ప్రాణ స్నేహితురాలు=friend:స్నేహితురాలు కూడా=also@not-only-with(మాత్రమే_కాదు,కూడా) .
       not: మాత్రమే కాదు > కాదు మాత్రమే @word-before-word(మాత్రమే,కాదు) / మాత్రమే లేదు / మాత్రమే వద్దు @not-only-with(మాత్రమే_కాదు,కూడా)
@@ -410,7 +428,9 @@ making-a-case:
       also: (S O) (V L2 M2 V2 / M2 V2 L2 V)
     one-or-none.2:
       say: M గొడవకు=argument-quarrel+for | E నాకు=i+DATIVE | S సమయం=time గానీ=neither@negative-concord(గానీ) | Sb శక్తి=energy గానీ=nor | V లేవు=exist+not>have+not .
-      also: (M E) (S Sb) V
+      also:
+        - (M E) (S Sb) V
+        - M (S Sb) E V
       not: శక్తి గానీ లేవు > శక్తి గానీ ఉన్నాయి @negative-concord(గానీ) / శక్తి గానీ కావు @word-for-this-sense(లేవు,కావు) / గానీ శక్తి లేవు @word-after-noun(గానీ)
     one-or-none.3:
       say: S [ మీరు=you:మీరు+POLITE ] | O [ మీ=your:మీ ] దరఖాస్తును=application+ACCUSATIVE | M ఆన్‌లైన్‌లో=online గానీ=either@either-or-with(గానీ_…_గానీ) | Mb స్వయంగా=in-person గానీ=or:గానీ | V సమర్పించవచ్చు=submit+can .
@@ -445,9 +465,10 @@ adding-detail:
     owner-or-place:
       name: యజమానిని లేదా చోటును బట్టి వర్ణించడం
       shape:
+        - S V , ఆమె S O V
         - S O V+ఇన చోటు
         - ఎవరి S V+ఓ వారికి … V
-      notes: where-clause-with(-ఇన) relative-correlative(ఎవరి,వారు) relative-before-noun
+      notes: no-linker-needed where-clause-with(-ఇన) relative-correlative(ఎవరి,వారు)
       forms:
         - గడిపాం → గడిపిన కుటీరం
         - దొరుకుతుంది → దొరికే చోటు
@@ -459,7 +480,7 @@ adding-detail:
       notes: extra-information relative-before-noun relative-by-verb-form(అయిన)
   sentences:
     owner-or-place.1:
-      say: E నాకు=i+DATIVE | S ఒక=INDEFINITE సహోద్యోగి=colleague | V ఉంది=exist>have , | S2 ఆమె=her>whose-link@owner-before-thing కూతురు=daughter | O2 చెల్లో=cello | V2 వాయిస్తుంది=play-music .
+      say: E నాకు=i+DATIVE | S [ ఒక=INDEFINITE ] సహోద్యోగి=colleague | V ఉంది=exist>have , | S2 ఆమె=her>whose-link@owner-before-thing కూతురు=daughter | O2 చెల్లో=cello | V2 వాయిస్తుంది=play-music .
       clauses: 2=main
       notes: no-linker-needed
       also: E S V , O2 S2 V2
@@ -480,6 +501,7 @@ adding-detail:
         - E S2 V2 S V
         - స్కూటర్ అద్దెకు దొరికే చోటు మీకు ఏదైనా తెలుసా?
         - స్కూటర్ అద్దెకు దొరికే ఏదైనా చోటు మీకు తెలుసా?
+        - మీకు స్కూటర్ అద్దెకు దొరికే ఏదైనా చోటు తెలుసా?
       not: అద్దెకు_దొరికే > అద్దెకు_దొరుకుతుంది / అద్దెకు_దొరికి / అద్దెకు_దొరకడం @where-clause-with(దొరికే)
     owner-or-place.5:
       say: S2 మొదటి=first నవలే=novel+EMPHASIS | C2 బెస్ట్_సెల్లర్=bestseller | V2 అయిన=become+whose-link@whose-with(అయిన) | O [ ఒక=INDEFINITE ] రచయితను=author+ACCUSATIVE | S లియో=leo | V ఇంటర్వ్యూ_చేశాడు=interview-verb+PAST .
@@ -496,7 +518,7 @@ adding-detail:
       also: T T2 C2 V2 S C
       not: ఉన్న > ఉండటం / ఉంటే / ఉన్నాయి @relative-by-verb-form(ఉన్న)
     extra-information.3:
-      say: O2 ఎవరినైనా=anyone+ACCUSATIVE | T2 అరుదుగా=seldom [ మాత్రమే=only ] | V2 మెచ్చుకునే=praise+ATTRIBUTIVE@extra-information | S నోవాక్_గారు=ms-novak | O నా=my స్కెచ్‌ను=sketch+ACCUSATIVE | C కళాఖండం=masterpiece | V అన్నారు=call-name+PAST .
+      say: O2 [ ఎవరినైనా=anyone+ACCUSATIVE ] | T2 అరుదుగా=seldom [ మాత్రమే=only ] | V2 మెచ్చుకునే=praise+ATTRIBUTIVE@extra-information | S నోవాక్_గారు=ms-novak | O నా=my స్కెచ్‌ను=sketch+ACCUSATIVE | C కళాఖండం=masterpiece | V అన్నారు=call-name+PAST .
       clauses: 2=in-S
       also: ((O2 T2)-V2-S O) C V
     extra-information.4:
@@ -554,7 +576,7 @@ decisions:
       also: (S O2-V2 O) V
       not: సంప్రదించకుండా > సంప్రదించి లేకుండా / లేకుండా సంప్రదించడం / సంప్రదించడు @without-doing-with(-కుండా)
     action-left-out.3:
-      say: O2 ఒకరినొకరు=each-other | V2 నిందించుకునే=blame+ATTRIBUTIVE | L2 బదులు=instead-of@instead-with(బదులు) | S మనం=we:మనం+INCLUSIVE | V సహకరించుకోవాలి=cooperate+should .
+      say: O2 ఒకరినొకరు=each-other | V2 నిందించుకునే=blame+ATTRIBUTIVE | L2 బదులు=instead-of@instead-with(బదులు) | S [ మనం=we:మనం+INCLUSIVE ] | V సహకరించుకోవాలి=cooperate+should .
       also: S O2 V2 L2 V
     action-left-out.4:
       say: O2 సబ్‌టైటిళ్ళు=subtitle+PLURAL | V2 చదవకుండా=read+without@without-doing-with(-కుండా) | S [ నువ్వు=you ] | O ఈ=this సినిమాను=movie+ACCUSATIVE | V అర్థం_చేసుకోగలవా=understand:అర్థం_చేసుకోవడం+can+QUESTION ?
@@ -562,7 +584,9 @@ decisions:
       not: చదవకుండా > చదివి లేకుండా / లేకుండా చదవడం / చదవలేదు @without-doing-with(-కుండా)
     action-left-out.5:
       say: S [ వాళ్ళు=they ] | O2 [ తమ=their:తమ ] పియానోను=piano+ACCUSATIVE | V2 అమ్మే=sell+ATTRIBUTIVE | L2 బదులు=instead-of@instead-with(బదులు) | R [ ఒక=INDEFINITE ] బడికి=school+DATIVE | V విరాళంగా_ఇచ్చారు=donate+PAST .
-      also: (O2 V2 L2 (S R) V / O2 S V2 L2 R V)
+      also:
+        - (O2 V2 L2 (S R) V / O2 S V2 L2 R V)
+        - (V2 L2 (S O2 R) V / S V2 L2 (O2 R) V)
     preferring-an-action.1:
       say: O2 రద్దీ=crowded బస్సు=bus | V2 ఎక్కడం=take-transport+VERBAL_NOUN | L2 కంటే=than@preference-with(కంటే) | S నడవడమే=walk+VERBAL_NOUN+EMPHASIS | E నాకు=i+DATIVE | C ఇష్టం=like>prefer .
       also: (E O2-V2-L2) S C
@@ -584,7 +608,7 @@ decisions:
       say: M2 సమస్యల=problem+PLURAL గురించి=about | V2 ఫిర్యాదు_చేయడం=complain+VERBAL_NOUN | L2 కంటే=than@preference-with(కంటే) | O3 [ వాటిని=they:అవి+ACCUSATIVE ] | V3 పరిష్కరించడానికే=solve+DATIVE+EMPHASIS | S సారా=sara | V ఇష్టపడుతుంది=prefer .
       clauses: 3=O
       also: (S M2-V2-L2) O3 V3 V
-      not: పరిష్కరించడానికే > పరిష్కరిస్తుంది / పరిష్కరించు / పరిష్కరించాలి @action-as-noun-with(-డం)
+      not: పరిష్కరించడానికే > పరిష్కరించిన / పరిష్కరించు / పరిష్కరించాలి @action-as-noun-with(-డం)
     story.1:
       say: S కెనడాలోని=canada+in ఒక=INDEFINITE ప్రతిష్ఠాత్మక=prestigious ఆసుపత్రి=hospital | R సారాకు=sara+DATIVE | O మంచి_జీతమున్న=well-paid డైరెక్టర్=director ఉద్యోగం=job | V ఇస్తామంది=give+say>offer .
     story.2:
@@ -641,13 +665,17 @@ in-a-meeting:
       clauses: 2=S
       not: పడుతుందని > పట్టడానికి / పట్టి @that-clause-with(అని) / పడతారని @verb-agrees
     recommending-and-insisting.1:
-      say: S2 [ మీరు=you:మీరు+POLITE ] | O2 మీ=your:మీ డేటా=data బ్యాకప్=backup | V2 తీసుకోవాలని=take+NECESSITATIVE+that-clause>make@demand-takes-form(NECESSITATIVE) | S [ నేను=i ] | V సలహా_ఇస్తున్నాను=recommend .
+      say: S2 [ మీరు=you:మీరు+POLITE ] | O2 [ మీ=your:మీ ] డేటా=data బ్యాకప్=backup | V2 తీసుకోవాలని=take+NECESSITATIVE+that-clause>make@demand-takes-form(NECESSITATIVE) | S [ నేను=i ] | V సలహా_ఇస్తున్నాను=recommend .
       clauses: 2=O
-      also: ((S2 O2)-V2 S) V
+      also:
+        - ((S2 O2)-V2 S) V
+        - S V , (S2 O2) V2
     recommending-and-insisting.2:
       say: S2 ప్రతి=every ఉద్యోగీ=employee | O2 సమయపాలన=punctual:సమయపాలన | V2 పాటించాలని=follow-advice+NECESSITATIVE+that-clause@demand-takes-form(NECESSITATIVE) | S నోవాక్_గారు=ms-novak | V పట్టుబడతారు=insist .
       clauses: 2=O
-      also: ((S2 O2)-V2 S) V
+      also:
+        - ((S2 O2)-V2 S) V
+        - (S V , S2 O2 V2 / S2 O2 V2 V S)
       not: పాటించాలని > పాటించే / పాటించడం / పాటించి @demand-takes-form(NECESSITATIVE)
     recommending-and-insisting.3:
       say: S2 [ మనం=we:మనం+INCLUSIVE ] | O2 ప్రకటనల=advertising ప్రచారాన్ని=campaign+ACCUSATIVE | T2 వసంతకాలం=spring వరకు=until | V2 వాయిదా_వేయాలని=postpone+NECESSITATIVE+that-clause@demand-takes-form(NECESSITATIVE) | V సూచిస్తున్నాను=suggest+i .
@@ -656,12 +684,16 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: S2 కంపెనీ=company | O2 [ తమ=their:తమ ] వేతనాలు=wage+PLURAL | V2 పెంచాలని=raise+NECESSITATIVE+that-clause@demand-takes-form(NECESSITATIVE) | S కార్మికులు=worker+PLURAL | V డిమాండ్_చేశారు=demand+PAST .
       clauses: 2=O
-      also: ((S2 O2)-V2 S) V
+      also:
+        - ((S2 O2)-V2 S) V
+        - (S V , S2 O2 V2 / S2 O2 V2 V S)
       not: పెంచాలని > పెంచిందని / పెంచుతుందని / పెంచడం @demand-takes-form(NECESSITATIVE)
     recommending-and-insisting.5:
-      say: S2 నేను=i | O2 వేరే=other సరఫరాదారును=supplier+ACCUSATIVE | V2 వెతకాలని=look-for+NECESSITATIVE+that-clause@demand-takes-form(NECESSITATIVE) | S [ మీరు=you:మీరు+POLITE ] | V సలహా_ఇస్తారా=recommend+QUESTION ?
+      say: S2 [ నేను=i ] | O2 వేరే=other సరఫరాదారును=supplier+ACCUSATIVE | V2 వెతకాలని=look-for+NECESSITATIVE+that-clause@demand-takes-form(NECESSITATIVE) | S [ మీరు=you:మీరు+POLITE ] | V సలహా_ఇస్తారా=recommend+QUESTION ?
       clauses: 2=O
-      also: ((S2 O2)-V2 S) V
+      also:
+        - ((S2 O2)-V2 S) V
+        - S V , S2 O2 V2
       not: వెతకాలని > వెతికానని / వెతికే / వెతుకుతూ @demand-takes-form(NECESSITATIVE)
     story.1:
       say: E2 ధనిక=wealthy బ్యాంకర్=banker అయిన=be+ATTRIBUTIVE కొత్త=new క్లయింట్‌కు=client+DATIVE | S2 ఎదురుచూడటం=wait | V2 అస్సలు_నచ్చదని=like:నచ్చడం+not+that-clause>hate | V అంటారు=say:అనడం .
@@ -700,18 +732,18 @@ two-sides:
         - ప్రచురించరు → ప్రచురించకపోయినా
   sentences:
     contrasting-facts.1:
-      say: S ఒమర్=omar | C ఆశావాది=optimist , | S2 అతని=his భార్య=wife | L2 మాత్రం=whereas@whereas-with(మాత్రం) | C2 నిరాశావాది=pessimist .
+      say: S ఒమర్=omar | C ఆశావాది=optimist , | S2 అతని=his భార్య=wife | L2 [ మాత్రం=whereas@whereas-with(మాత్రం) ] | C2 నిరాశావాది=pessimist .
       clauses: 2=main
       not: అతని భార్య మాత్రం > మాత్రం అతని భార్య / అతని మాత్రం భార్య @linker-after-subject / అతని భార్యను మాత్రం @subject-case(NOMINATIVE)
     contrasting-facts.2:
-      say: E నాకు=i+DATIVE | S సమకాలీన=contemporary నిర్మాణశైలి=architecture | C ఇష్టం=like , | E2 మా=our>my అన్నయ్యకు=older-brother+DATIVE | L2 మాత్రం=whereas@whereas-with(మాత్రం) | S2 మధ్యయుగపు=medieval కోటలు=castle+PLURAL | C2 ఇష్టం=like>prefer .
+      say: E నాకు=i+DATIVE | S సమకాలీన=contemporary నిర్మాణశైలి=architecture | C ఇష్టం=like , | E2 మా=our>my అన్నయ్యకు=older-brother+DATIVE | L2 [ మాత్రం=whereas@whereas-with(మాత్రం) ] | S2 మధ్యయుగపు=medieval కోటలు=castle+PLURAL | C2 ఇష్టం=like>prefer .
       clauses: 2=main
       also: ((E S) C , E2 L2 S2 C2 / E2 S2 C2 , E L2 S C)
     contrasting-facts.3:
       say: S2 పట్టణ=urban జనాభా=population | V2 పెరుగుతుంటే=grow+while>grow+whereas@whereas-with(-తుంటే) , | S గ్రామీణ=rural జనాభా=population | V తగ్గుతోంది=shrink+PROGRESSIVE .
       not: పెరుగుతుంటే > పెరగడం / పెరిగే / పెరగాలని @whereas-with(-తుంటే)
     contrasting-facts.4:
-      say: E నీకు=you+DATIVE | S స్థిరమైన=fixed జీతం=salary | V ఉంది=exist>have , | S2 నా=my ఆదాయం=income | L2 మాత్రం=whereas@whereas-with(మాత్రం) | T2 ప్రతి=every నెలా=month | V2 మారుతుంది=change-intransitive .
+      say: E నీకు=you+DATIVE | S స్థిరమైన=fixed జీతం=salary | V ఉంది=exist>have , | S2 నా=my ఆదాయం=income | L2 [ మాత్రం=whereas@whereas-with(మాత్రం) ] | T2 ప్రతి=every నెలా=month | V2 మారుతుంది=change-intransitive .
       clauses: 2=main
       also: (E S V , T2 S2 L2 V2 / (S2 T2) V2 , E L2 S V)
       not: నా ఆదాయం మాత్రం > మాత్రం నా ఆదాయం / నా మాత్రం ఆదాయం @linker-after-subject / నా ఆదాయాన్ని మాత్రం @subject-case(NOMINATIVE)

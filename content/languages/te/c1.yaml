@@ -33,7 +33,9 @@ emphasis:
     singling-out.3:
       say: S3 [ నేను=i ] | O3 స్టూడియో=studio | V3 మూసేయాలనుకున్నప్పుడు=close+want+when-link | R2 [ నాకు=i+DATIVE ] | V2 ధైర్యం_చెప్పింది=reassure+NOMINALIZER | C@focus-last మీరే=you:మీరు+EMPHASIS@single-out-with(-ఏ) .
       clauses: 2=S 3=under-2
-      also: (O3 S3 V3 R2 V2 C / S3 O3 V3 (C R2) V2)
+      also:
+        - (O3 S3 V3 R2 V2 C / S3 O3 V3 (C R2) V2)
+        - C S3 O3 V3 R2 V2
       not: మీరే > నువ్వే @polite-you(మీరు) / మిమ్మల్నే / మీకే @form-needed(NOMINATIVE)
     singling-out.4:
       say: S2 మనం=we:మనం+INCLUSIVE | T2 మొదటిసారి=first-time | M2 [ ఒక=INDEFINITE ] పెద్ద=large ప్రాజెక్టులో=project+in | V2 కలిసి_పనిచేసింది=collaborate+NOMINALIZER | C@focus-last టోక్యోలోనే=tokyo+in+EMPHASIS@single-out-with(-ఏ) .
@@ -50,6 +52,8 @@ emphasis:
       also:
         - C E2 V2
         - నాకు కావాల్సింది ఒక విశాలమైన, బాగా గాలి ఆడే గది.
+        - నాకు కావాల్సింది బాగా గాలి ఆడే విశాలమైన ఒక గది.
+        - నాకు కావాల్సింది విశాలమైన, బాగా గాలి ఆడే ఒక గది.
       not: కావాల్సింది > కావాల్సిన / కావాలని / కావాల్సి @lead-up-with(కావాల్సింది)
     leading-up.2:
       say: P2 నీనాలో=nina+in | S2 మేము=we+EXCLUSIVE | M2 ఎక్కువగా=more>most | V2 మెచ్చుకునేది=admire+NOMINALIZER@lead-up-with(మెచ్చుకునేది) | C@focus-last కష్టకాలంలో=difficult+times-period+in ఆమె=she [ చూపించే=show+ATTRIBUTIVE ] మనోనిబ్బరం=resilience .
@@ -57,17 +61,20 @@ emphasis:
       also:
         - (P2 S2 M2) V2 C
         - నీనాలో మేము ఎక్కువగా మెచ్చుకునేది ఆమె కష్టకాలంలో చూపించే మనోనిబ్బరం.
+        - C (P2 S2 M2) V2
     leading-up.3:
       say: O2 పరిశోధకులను=researcher+PLURAL+ACCUSATIVE | V2 కలవరపెడుతున్నది=worry-someone+NOMINALIZER@lead-up-with(కలవరపెడుతున్నది) | C@focus-last మన=our:మన నదుల్లో=river+PLURAL+in జీవవైవిధ్యం=biodiversity తగ్గిపోవడం=diminish+VERBAL_NOUN>loss .
       clauses: 2=S
-      also: C O2 V2
+      also:
+        - C O2 V2
+        - పరిశోధకులను కలవరపెడుతున్నది జీవవైవిధ్యం మన నదుల్లో తగ్గిపోవడం.
       not: కలవరపెడుతున్నది > కలవరపెడుతూ / కలవరపెట్టి @lead-up-with(కలవరపెడుతున్నది) / కలవరపడుతున్నది @transitive-pair(కలవరపడటం,కలవరపెట్టడం)
     leading-up.4:
       say: T2 విసుగెత్తించే=tedious సమావేశం=meeting తర్వాత=after | E2 నాకు=i+DATIVE | V2 కావాల్సిందల్లా=want+NOMINALIZER+all@lead-up-with(కావాల్సిందల్లా) | C@focus-last హాయినిచ్చే=refreshing నడక=walk-noun [ మాత్రమే=only ] .
       clauses: 2=S
       also: (E2 T2 V2 C / E2 V2 T2 C)
     leading-up.5:
-      say: S2 మీరు=you:మీరు+POLITE | T2 ముందుగా=first-adv | V2 చేయాల్సింది=do+should+NOMINALIZER@lead-up-with(చేయాల్సింది) | C@focus-last వంటగదిలోని=kitchen+in ప్రతి=every ఉపకరణం=appliance ప్లగ్_తీసేయడం=unplug+VERBAL_NOUN .
+      say: S2 [ మీరు=you:మీరు+POLITE ] | T2 ముందుగా=first-adv | V2 చేయాల్సింది=do+should+NOMINALIZER@lead-up-with(చేయాల్సింది) | C@focus-last వంటగదిలోని=kitchen+in ప్రతి=every ఉపకరణం=appliance ప్లగ్_తీసేయడం=unplug+VERBAL_NOUN .
       clauses: 2=S
       also: T2 S2 V2 C
       not: చేయాల్సింది > చేయాల్సిన / చేయాలని / చేయాల్సి @lead-up-with(చేయాల్సింది)
@@ -113,11 +120,11 @@ whatever-happens:
       say: S సారా=sara | M2 ఎంత=how-much>how | V2 అలసిపోయినా=tired+no-matter@no-matter-with(ఎంత_…_-ఇనా) , | M రోగులతో=patient+PLURAL+with | T ఎప్పుడూ=always | C సున్నితంగానే=tactful:సున్నితమైన+EMPHASIS | V ఉంటుంది=be .
       also: (S M2 V2 , T M C V / M2 V2 , (S M T) C V)
     no-matter-how.2:
-      say: S2 నువ్వు=you | O2 [ నన్ను=i+ACCUSATIVE ] | M2 ఎంత=how-much>how+much | V2 పొగిడినా=flatter+no-matter@no-matter-with(ఎంత_…_-ఇనా) , | O నా=my కారు=car | R [ నీకు=you+DATIVE ] | V ఇవ్వను=give+not+i>lend+not .
+      say: S2 [ నువ్వు=you ] | O2 [ నన్ను=i+ACCUSATIVE ] | M2 ఎంత=how-much>how+much | V2 పొగిడినా=flatter+no-matter@no-matter-with(ఎంత_…_-ఇనా) , | O నా=my కారు=car | R [ నీకు=you+DATIVE ] | V ఇవ్వను=give+not+i>lend+not .
       also: (S2 O2 M2) V2 , (O R) V
       not: పొగిడినా > పొగిడితే / పొగిడిన / పొగడటం @no-matter-with(ఎంత_…_-ఇనా)
     no-matter-how.3:
-      say: S2 [ మేము=we+EXCLUSIVE ] | O2 బాల్కనీని=balcony+ACCUSATIVE | T2 ఎన్నిసార్లు=how-many+time-occasion>how+often | V2 శుభ్రం_చేసినా=clean-verb+no-matter@no-matter-with(ఎన్నిసార్లు_…_-ఇనా) , | S పావురాలు=pigeon+PLURAL | T మళ్ళీ=again>return | V వస్తూనే=come+PROGRESSIVE>return ఉంటాయి=stay>always .
+      say: S2 [ మేము=we+EXCLUSIVE ] | O2 బాల్కనీని=balcony+ACCUSATIVE | T2 ఎన్నిసార్లు=how-many+time-occasion>how+often | V2 శుభ్రం_చేసినా=clean-verb+no-matter@no-matter-with(ఎన్నిసార్లు_…_-ఇనా) , | S పావురాలు=pigeon+PLURAL | T [ మళ్ళీ=again>return ] | V వస్తూనే=come+PROGRESSIVE>return ఉంటాయి=stay>always .
       also: ((S2 O2 T2) V2 , (S T) V / S S2 O2 T2 V2 T V)
       not: శుభ్రం_చేసినా > శుభ్రం_చేస్తే / శుభ్రం_చేసిన / శుభ్రం_చేయడం @no-matter-with(ఎన్నిసార్లు_…_-ఇనా)
     no-matter-how.4:
@@ -133,14 +140,18 @@ whatever-happens:
       not: జరిగినా > జరిగిన / జరగడం / జరిగి @no-matter-with(ఏం_…_-ఇనా)
     covering-every-case.2:
       say: O2 ఈ=this అద్భుతమైన=ingenious యంత్రాన్ని=mechanism+ACCUSATIVE | S2 ఎవరు=who>whoever | V2 రూపొందించినా=design-verb+no-matter@no-matter-with(ఎవరు_…_-ఇనా) , | E వారికి=they:వారు+DATIVE | M గడియారాల=clock+PLURAL గురించి=about | Mb బాగా=well>much | V తెలుసు=know .
-      also: (O2 S2) V2 , (E M) Mb V
+      also:
+        - (O2 S2) V2 , (E M) Mb V
+        - అద్భుతమైన ఈ యంత్రాన్ని ఎవరు రూపొందించినా, వారికి గడియారాల గురించి బాగా తెలుసు.
     covering-every-case.3:
-      say: S2 ఫలితం=result | V2 నచ్చినా=like:నచ్చడం+whether నచ్చకపోయినా=like:నచ్చడం+or+not@whether-or-not-with(నచ్చినా_నచ్చకపోయినా) , | S మనం=we:మనం+INCLUSIVE | O ఇన్వాయిస్=invoice | V చెల్లించాల్సిందే=pay+must+EMPHASIS .
+      say: S2 ఫలితం=result | V2 నచ్చినా=like:నచ్చడం+whether నచ్చకపోయినా=like:నచ్చడం+or+not@whether-or-not-with(నచ్చినా_నచ్చకపోయినా) , | S [ మనం=we:మనం+INCLUSIVE ] | O ఇన్వాయిస్=invoice | V చెల్లించాల్సిందే=pay+must+EMPHASIS .
       also: (S2-V2 S O) V
       not: నచ్చకపోయినా > నచ్చకపోతే / నచ్చలేదు / నచ్చని @whether-or-not-with(నచ్చినా_నచ్చకపోయినా)
     covering-every-case.4:
       say: S మియా=mia | P2 ఎక్కడికి=where-to>wherever | V2 వెళ్ళినా=go+no-matter@no-matter-with(ఎక్కడికి_…_-ఇనా) , | O [ ఒక=INDEFINITE ] స్కెచ్_పుస్తకం=sketchbook , | Ob కొన్ని=a-few పెన్సిళ్ళు=pencil+PLURAL | V తీసుకెళ్తుంది=take:తీసుకెళ్ళడం .
-      also: (S P2-V2) (O , Ob / Ob , O) V
+      also:
+        - (S P2-V2) (O , Ob / Ob , O) V
+        - P2 V2 , (O , Ob / Ob , O) S V
       not: వెళ్ళినా > వెళ్ళిన / వెళ్ళడం / వెళ్ళే @no-matter-with(ఎక్కడికి_…_-ఇనా)
     covering-every-case.5:
       say: S [ మీరు=you:మీరు+POLITE ] | O2 ఏ=which>whichever ప్రయాణ_మార్గం=itinerary | V2 ఎంచుకున్నా=choose+no-matter@no-matter-with(ఏ_…_ఎంచుకున్నా) , | P ద్వీపకల్పంలో=peninsula+in | O రెండు=two రాత్రులు=night+PLURAL | V గడుపుతారు=spend-time+FUTURE .
@@ -181,7 +192,7 @@ hindsight:
         - ఆగిపోయింది → ఆగిపోయి ఉంటుంది
   sentences:
     another-present.1:
-      say: S2 నేను=i | T2 నిన్న_రాత్రి=last-night | O2 ఫోన్=phone | V2 ఛార్జ్_చేసి=charge-battery ఉంటే=AUXILIARY+if@mixed-condition , | T ఇప్పుడు=now | S [ మనం=we:మనం+INCLUSIVE ] | V దారి_తప్పేవాళ్ళం=lost+HABITUAL+PAST | X కాదు=not .
+      say: S2 [ నేను=i ] | T2 నిన్న_రాత్రి=last-night | O2 ఫోన్=phone | V2 ఛార్జ్_చేసి=charge-battery ఉంటే=AUXILIARY+if@mixed-condition , | T ఇప్పుడు=now | S [ మనం=we:మనం+INCLUSIVE ] | V దారి_తప్పేవాళ్ళం=lost+HABITUAL+PAST | X కాదు=not .
       also: (S2 T2 O2) V2 , (T S) V X
       not: కాదు > లేదు / వద్దు / కూడదు @negation-with(కాదు)
     another-present.2:
@@ -200,13 +211,18 @@ hindsight:
       also: (S2 M2 V2 , T S C V / S S2 M2 V2 , T C V)
     deducing-the-past.1:
       say: S ఎవరో=someone | O కేకు=cake | V తిని=eat | Vb ఉంటారు=be+FUTURE>must-deduction@past-deduction-with(-ఇ_ఉంటారు) , | L2 ఎందుకంటే=because | P2 అంతటా=everywhere | S2 తునకలు=crumb+PLURAL | V2 ఉన్నాయి=exist .
-      also: (S O) V Vb , L2 (P2 S2) V2
+      also:
+        - (S O) V Vb , L2 (P2 S2) V2
+        - ((P2 S2) V2 , (S O) V Vb / (S O) V Vb , (P2 S2) V2) ~L2
       not: తిని > తిన్నారు / తిన్న / తినడం @verb-form-before(ఉంటారు,CONVERB)
     deducing-the-past.2:
       say: S నీ=your పాస్‌పోర్ట్=passport | V గడువు_ముగిసి=expire | Vb ఉండదు=AUXILIARY+not@past-deduction-with(-ఇ_ఉండదు) , | L2 ఎందుకంటే=because | S2 [ నువ్వు=you ] | O2 [ దాన్ని=it+ACCUSATIVE ] | T2 గత=last-previous సంవత్సరమే=year+only | V2 రెన్యూ_చేశావు=renew+PAST .
-      also: S V Vb , L2 (S2 O2 T2) V2
+      also:
+        - S V Vb , L2 (S2 O2 T2) V2
+        - S V Vb , (S2 O2 T2) V2 ~L2
+        - (S2 T2) V2 , S V Vb ~L2
     deducing-the-past.3:
-      say: O2 ఆఫీసు=office | V2 సర్దుతున్నప్పుడు=tidy-verb+while | S నేను=i | O రసీదును=receipt+ACCUSATIVE | V ఎక్కడో_పెట్టి=misplace | Vb ఉండవచ్చు=AUXILIARY+may@possibility-with(-ఇ_ఉండవచ్చు) .
+      say: O2 ఆఫీసు=office | V2 సర్దుతున్నప్పుడు=tidy-verb+while | S [ నేను=i ] | O రసీదును=receipt+ACCUSATIVE | V ఎక్కడో_పెట్టి=misplace | Vb ఉండవచ్చు=AUXILIARY+may@possibility-with(-ఇ_ఉండవచ్చు) .
       also: (O2-V2 S O) V Vb
     deducing-the-past.4:
       say: S రేడియేటర్లు=radiator+PLURAL | C చల్లగా=cold | V ఉన్నాయి=be , | L2 కాబట్టి=so:కాబట్టి | T2 రాత్రి=night | S2 హీటింగ్=heating | V2 ఆగిపోయి=stop | V2b ఉంటుంది=be+FUTURE>must-deduction@past-deduction-with(-ఇ_ఉంటుంది) .
@@ -266,18 +282,22 @@ saying-it-briefly:
         - కెనడాలో పెరగడంతో నాకు తీవ్రమైన, సుదీర్ఘమైన చలికాలాలు అలవాటే.
     act-after-act.3:
       say: O2 వంటగదిని=kitchen+ACCUSATIVE | V2 ఆధునికీకరించాక=renovate+after@after-with(-ఆక) , | M కొత్త=new ఫర్నిచర్=furniture కోసం=for | E మా=we+EXCLUSIVE దగ్గర=near | S డబ్బు=money | V మిగల్లేదు=remain+not .
-      also: O2 V2 , (M E S) V
+      also:
+        - O2 V2 , (M E S) V
+        - E O2 V2 , (M S) V
       not: ఆధునికీకరించాక > ఆధునికీకరించడం / ఆధునికీకరించే / ఆధునికీకరించు @after-with(-ఆక)
     act-after-act.4:
       say: S పరిశోధకులు=researcher+PLURAL | O2 తగినన్ని=enough నమూనాలు=specimen+PLURAL | V2 సేకరించి=collect+CONVERB@linking-verb-form(సేకరించి) , | P ప్రయోగశాలకు=laboratory+to | V తిరిగి_వచ్చారు=return+PAST .
-      also: O2 V2 , (S P) V
+      also:
+        - O2 V2 , (S P) V
+        - పరిశోధకులు నమూనాలు తగినన్ని సేకరించి, ప్రయోగశాలకు తిరిగి వచ్చారు.
       not: సేకరించి > సేకరించడం / సేకరించు / సేకరించాయి @linking-verb-form(సేకరించి)
     act-after-act.5:
       say: T2 ఒకసారి=once | V2 మోసపోయాక=cheat-swindle:మోసపోవడం+after@after-with(-ఆక) , | S టామ్=tom | T ఇప్పుడు=now | M మరీ=too>unusually చౌకైన=cheap ఆఫర్ల=offer-noun+PLURAL విషయంలో=matter+in | C అప్రమత్తంగా=wary | V ఉంటున్నాడు=be .
       also: (T2 V2 , (S T M) C V / S T2 V2 , (T M) C V)
       not: మోసపోయాక > మోసపోవడం / మోసపో / మోసపోయింది @after-with(-ఆక)
     accompanying-circumstance.1:
-      say: S లియో=leo | P2 ఒక=one చేతిలో=hand+in | O2 టికెట్=ticket | V2 గట్టిగా_పట్టుకుని=clutch+CONVERB@accompanying-with(పట్టుకుని) | P ప్లాట్‌ఫారం=platform వెంట=along | V పరిగెత్తాడు=run+PAST .
+      say: S లియో=leo | P2 [ ఒక=one ] చేతిలో=hand+in | O2 టికెట్=ticket | V2 గట్టిగా_పట్టుకుని=clutch+CONVERB@accompanying-with(పట్టుకుని) | P ప్లాట్‌ఫారం=platform వెంట=along | V పరిగెత్తాడు=run+PAST .
       also: (S (P2 O2)-V2 P) V
     accompanying-circumstance.2:
       say: M2 చలికి=cold-noun+because-of | S2 వేళ్ళు=finger+PLURAL | V2 మొద్దుబారుతుండగా=numb+while@accompanying-with(-తుండగా) | S [ మేము=we+EXCLUSIVE ] | O చివరి=last బస్సు=bus కోసం=for | V ఎదురుచూశాం=wait+PAST .
@@ -334,7 +354,7 @@ reports:
   sentences:
     naming-an-action.1:
       say: E పాత=old వంతెన=bridge పునరుద్ధరణకు=restoration+DATIVE@action-as-noun-with(పునరుద్ధరణ) | S కనీసం=at-least రెండేళ్ళు=two+year | V పడుతుంది=take-time+FUTURE .
-      also: S V E
+      also: S (V E)
       not: వంతెన పునరుద్ధరణకు > పునరుద్ధరణకు వంతెన @owner-before-thing / వంతెనను పునరుద్ధరణకు @owner-case(GENITIVE) / వంతెన పునరుద్ధరణను @verb-takes-case(పట్టడం,DATIVE)
     naming-an-action.2:
       say: M థియేటర్=theater కూల్చివేతతో=demolition+with@action-as-noun-with(కూల్చివేత) | P స్థానికుల=local+resident నుంచి=from | S ఫిర్యాదులు=complaint+PLURAL | V వెల్లువెత్తాయి=flood+rise>provoke+wave .
@@ -434,7 +454,9 @@ careful-claims:
     partial-denial.2:
       say: S2 [ నేను=i ] | O2 అన్నిటినీ=everything+ACCUSATIVE>cynical | V2 శంకిస్తానని=suspect:శంకించడం+that-clause>cynical | X కాదు=not@partial-denial-with(అని_కాదు) ; | E3 [ నాకు=i+DATIVE ] | S3 నమ్మదగిన=credible ఆధారాలు=evidence+PLURAL | V3 కావాలి=need , | X3@particle-last(అంతే) అంతే=simply:అంతే .
       clauses: 2=S 3=main
-      also: (S2 O2) V2 X ; (E3 S3) V3 , X3
+      also:
+        - (S2 O2) V2 X ; (E3 S3) V3 , X3
+        - (S2 O2) V2 X ; (E3 S3) V3 ~X3
       not: శంకిస్తానని కాదు > కాదు శంకిస్తానని @negation-last / శంకించి కాదు / శంకిస్తానని వద్దు @partial-denial-with(అని_కాదు)
     partial-denial.3:
       say: S2 [ ఒక=INDEFINITE ] కంపెనీ=company | M2 చట్టబద్ధంగా=legally | V2 చేయగలిగే=do+can+ATTRIBUTIVE | S ప్రతిదీ=everything:ప్రతిదీ | C నైతికమైనది=ethical | X కాదు=not@partial-denial-with(ప్రతిదీ_…_కాదు) .
@@ -444,7 +466,10 @@ careful-claims:
     partial-denial.4:
       say: M2 లోపాల=drawback+PLURAL కంటే=than | S2 ప్రయోజనాలే=advantage+PLURAL+EMPHASIS | C2 ఎక్కువని=more+that-clause>outweigh | E మాకు=we+EXCLUSIVE+DATIVE | M పూర్తిగా=entirely@partial-denial-with(పూర్తిగా_…_-లేదు) | V నమ్మకం_కుదరలేదు=convinced+not .
       clauses: 2=S
-      also: ((M2 S2)-C2 E) M V
+      also:
+        - ((M2 S2)-C2 E) M V
+        - (M2 S2) C2 M E V
+        - E M V , (M2 S2) C2
     partial-denial.5:
       say: S అత్యంత=most పరిజ్ఞానమున్న=knowledgeable నిపుణులు=expert+PLURAL | T అన్నిసార్లూ=always:అన్నిసార్లూ | C ఉత్తమ=good:ఉత్తమమైన ఉపాధ్యాయులు=teacher+PLURAL | V కానక్కర్లేదు=be+need+not@partial-denial-with(కానక్కర్లేదు) .
       also: T S C V
@@ -490,13 +515,15 @@ negotiating:
       not: బాగు_చేయాలనే > బాగు_చేయాలి / బాగు_చేస్తారు / బాగు_చేసి @modifier-linker(అనే)
     setting-terms.2:
       say: S2 నువ్వు=you | R2 మేనేజర్‌కు=manager+DATIVE | T2 ముందుగా=beforehand | V2 చెబితేనే=tell+provided-that@provided-with(-తేనే) | S [ నేను=i ] | M నీతో=you+with | O షిఫ్టు=shift | V మార్చుకుంటాను=swap+FUTURE .
-      also: (S2 R2 T2) V2 (S M O) V
+      also:
+        - (S2 R2 T2) V2 (S M O) V
+        - S S2 (R2 T2) V2 (M O) V
       not: చెబితేనే > చెప్పడమే / చెబుతూనే / చెప్పే @provided-with(-తేనే)
     setting-terms.3:
       say: O2 భద్రతా=safety నియమాలు=rule+PLURAL | V2 పాటించాలనే=comply+must+that-clause | L2 షరతు_మీద=on-condition-that@provided-with(షరతు_మీద) | S సందర్శకులు=visitor+PLURAL | P ప్రయోగశాలలోకి=laboratory+into | V ప్రవేశించవచ్చు=enter+may-allowed .
       also: (O2-V2-L2 S P) V
     setting-terms.4:
-      say: C2 గ్రంథాలయంగా=library+as | V2 మార్చాలనే=change+must+that-clause>become | L2 షరతు_మీద=on-condition-that@provided-with(షరతు_మీద) | S [ ఆమె=she ] | O తన=her:తన ఇంటిని=house+ACCUSATIVE | R ఊరికి=town+DATIVE | V రాసిచ్చింది=bequeath+PAST .
+      say: C2 గ్రంథాలయంగా=library+as | V2 మార్చాలనే=change+must+that-clause>become | L2 షరతు_మీద=on-condition-that@provided-with(షరతు_మీద) | S [ ఆమె=she ] | O [ తన=her:తన ] ఇంటిని=house+ACCUSATIVE | R ఊరికి=town+DATIVE | V రాసిచ్చింది=bequeath+PAST .
       also: (C2-V2-L2 S O R) V
     setting-terms.5:
       say: S2 అనుభవమున్న=experienced ఇంజనీర్=engineer | V2 పర్యవేక్షిస్తేనే=oversee+provided-that@provided-with(-తేనే) | S బ్యాంకు=bank | R ప్రాజెక్టుకు=project+DATIVE | V నిధులు_సమకూరుస్తుంది=finance-verb+FUTURE .
@@ -506,13 +533,15 @@ negotiating:
       say: S2 కాంట్రాక్టర్=contractor | V2 మనసు_మార్చుకుంటాడేమో=change-mind+in-case@in-case-with(ఏమో) , | X [ ఎందుకైనా_మంచిది=in-case:ఎందుకైనా_మంచిది ] | O ఒప్పందం=agreement కాపీ=copy | V ఉంచుకోండి=keep+IMPERATIVE+POLITE .
       also: (S2 V2 , O X V / (X O) V , S2 V2)
     taking-precautions.2:
-      say: S మనం=we:మనం+INCLUSIVE | T ఈరోజే=today+EMPHASIS | O బుకింగ్=booking | V ఖరారు_చేయాలి=confirm:ఖరారు_చేయడం+must ; | L2 లేకపోతే=otherwise@otherwise-with(లేకపోతే) | O2 అడ్వాన్సు=deposit | V2 కోల్పోతాం=forfeit+we+FUTURE .
+      say: S [ మనం=we:మనం+INCLUSIVE ] | T ఈరోజే=today+EMPHASIS | O బుకింగ్=booking | V ఖరారు_చేయాలి=confirm:ఖరారు_చేయడం+must ; | L2 లేకపోతే=otherwise@otherwise-with(లేకపోతే) | O2 అడ్వాన్సు=deposit | V2 కోల్పోతాం=forfeit+we+FUTURE .
       clauses: 2=main
       also: ((S T O) V ; L2 O2 V2 / (T O) V ; L2 S O2 V2)
       not: లేకపోతే > లేకుండా / లేని / లేనందుకు @otherwise-with(లేకపోతే)
     taking-precautions.3:
       say: S2 క్లయింట్లు=client+PLURAL | O2 రంగులు=color+PLURAL | V2 పోల్చి_చూడాలనుకుంటారేమోనని=compare+want+in-case@in-case-with(ఏమోనని) | S [ నేను=i ] | O కొన్ని=a-few నమూనాలు=sample+PLURAL | V తెచ్చాను=bring+PAST .
-      also: ((S2 O2)-V2 S O) V
+      also:
+        - ((S2 O2)-V2 S O) V
+        - క్లయింట్లు రంగులు పోల్చి చూడాలనుకుంటారేమోనని నేను నమూనాలు కొన్ని తెచ్చాను.
     taking-precautions.4:
       say: P ఈ=this మార్కెట్లో=market+in | S [ నువ్వు=you ] | V బేరమాడాలి=haggle+must ; | L2 లేకపోతే=otherwise@otherwise-with(లేకపోతే) | O2 రెట్టింపు=twice:రెట్టింపు | V2 చెల్లిస్తావు=pay+you+FUTURE .
       clauses: 2=main
@@ -569,7 +598,9 @@ drama:
       also: O2 S2 V2 L2 , S V Vb
     instant-succession.3:
       say: S2 [ నేను=i ] | O2 గేటు=gate | V2 తెరిచానో=open+PAST | L2 లేదో=or+not>hardly@as-soon-as-with(-ఓ_లేదో) , | S [ ఒక=INDEFINITE ] భయంకరమైన=ferocious పెద్దబాతు=goose | O నా=i మీద=on | V దాడి_చేసింది=attack+PAST .
-      also: (S2 O2) V2 L2 , (S O) V
+      also:
+        - (S2 O2) V2 L2 , (S O) V
+        - నేను గేటు తెరిచానో లేదో, భయంకరమైన ఒక పెద్దబాతు నా మీద దాడి చేసింది.
       not: తెరిచానో లేదో > లేదో తెరిచానో / తెరిచాను లేదు / తెరిచానో కాదో @fixed-expression(-ఓ_లేదో)
     instant-succession.4:
       say: S2 [ వాళ్ళు=they ] | O2 షేర్లు=share-stock+PLURAL | V2 కొన్నారో=buy+PAST | L2 లేదో=or+not>no-sooner@as-soon-as-with(-ఓ_లేదో) , | S ధర=price | V కుప్పకూలింది=plummet+PAST .
@@ -579,24 +610,28 @@ drama:
       say: S2 టామ్=tom | O2 చేపను=fish+ACCUSATIVE | P2 టేబుల్=table మీద=on | V2 పెట్టాడో=put+PAST | L2 లేదో=or+not>barely@as-soon-as-with(-ఓ_లేదో) , | S పిల్లి=cat | P దాని=it మీదికి=on+to | V దూకింది=pounce+PAST .
       also: (S2 O2 P2) V2 L2 , (S P) V
     not-until-then.1:
-      say: O2 [ డబ్బు=money>pay ] | V2 చెల్లించాకే=pay+after+only@only-after-with(-ఆకే) | S3 నేను=i | C3 ఎంత=how-much>how అమాయకుడినో=naive+FIRST_PERSON+QUESTION | V గ్రహించాను=realize+i+PAST .
+      say: O2 [ డబ్బు=money>pay ] | V2 చెల్లించాకే=pay+after+only@only-after-with(-ఆకే) | S3 [ నేను=i ] | C3 ఎంత=how-much>how అమాయకుడినో=naive+FIRST_PERSON+QUESTION | V గ్రహించాను=realize+i+PAST .
       clauses: 3=O
-      also: (S3 C3 O2 V2 V / S3 O2 V2 C3 V)
+      also:
+        - (S3 C3 O2 V2 V / S3 O2 V2 C3 V)
+        - O2 V2 V , S3 C3
       not: చెల్లించాకే > చెల్లించడమే / చెల్లించే / చెల్లించిన @only-after-with(-ఆకే)
     not-until-then.2:
-      say: S2 పొగమంచు=fog | V2 తొలగితే=clear-disperse+if | L2 గానీ=until:గానీ@only-after-with(-తే_గానీ) | E మాకు=we+EXCLUSIVE+DATIVE | S కోట=castle ఆకృతి=silhouette | V కనిపించలేదు=appear+not>see+not .
+      say: S2 పొగమంచు=fog | V2 తొలగితే=clear-disperse+if | L2 గానీ=until:గానీ@only-after-with(-తే_గానీ) | E [ మాకు=we+EXCLUSIVE+DATIVE ] | S కోట=castle ఆకృతి=silhouette | V కనిపించలేదు=appear+not>see+not .
       also: (S2-V2-L2 E S) V
       not: కనిపించలేదు > కనిపించింది / కనిపిస్తుంది / కనిపిస్తోంది @negative-concord(గానీ)
     not-until-then.3:
       say: T సుదీర్ఘమైన=long దర్యాప్తు=investigation తర్వాతే=after+only@only-after-with(తర్వాతే) | S డైరెక్టర్=director | O2 లంచాలు=bribe+PLURAL | V2 తీసుకున్నట్టు=take+that-clause | V ఒప్పుకున్నాడు=admit+PAST .
       clauses: 2=O
-      also: (T S O2-V2) V
+      also:
+        - (T S O2-V2) V
+        - (T S) V , O2 V2
     not-until-then.4:
       say: S2 నేల=soil | M2 తగినంత=enough | V2 వేడెక్కితే=warm+become+if | L2 గానీ=until:గానీ@only-after-with(-తే_గానీ) | S ఈ=this విత్తనాలు=seed+PLURAL | V మొలకెత్తవు=sprout+not .
       also: S S2 M2 V2 L2 V
       not: వేడెక్కితే గానీ > గానీ వేడెక్కితే @linker-last / వేడెక్కే గానీ / వేడెక్కడం గానీ @only-after-with(-తే_గానీ)
     not-until-then.5:
-      say: P2 శిఖరం=summit | V2 చేరుకున్నప్పుడే=reach+when-link+only@only-after-with(-అప్పుడే) | E మీకు=you-plural+DATIVE | S మొత్తం=whole దృశ్యం=panorama | V కనిపిస్తుంది=appear+FUTURE>see .
+      say: P2 శిఖరం=summit | V2 చేరుకున్నప్పుడే=reach+when-link+only@only-after-with(-అప్పుడే) | E [ మీకు=you-plural+DATIVE ] | S మొత్తం=whole దృశ్యం=panorama | V కనిపిస్తుంది=appear+FUTURE>see .
       also:
         - (P2-V2 E S) V
         - శిఖరం చేరుకున్నప్పుడే మీకు దృశ్యం మొత్తం కనిపిస్తుంది.
@@ -636,21 +671,26 @@ likeness:
       notes: just-as-with(-అట్టే) fixed-pair(ఎలా,అలాగే) parallel-halves
   sentences:
     imagined-likeness.1:
-      say: S [ అతను=he ] | M సహోద్యోగులతో=colleague+PLURAL+with | S2 [ వాళ్ళు=they ] | C2 తన=his:తన కింది_ఉద్యోగులు=subordinate+PLURAL | L2 అన్నట్టు=as-if@as-if-with(అన్నట్టు) | V మాట్లాడతాడు=talk .
-      also: (S M S2-C2-L2) V
+      say: S [ అతను=he ] | M సహోద్యోగులతో=colleague+PLURAL+with | S2 [ వాళ్ళు=they ] | C2 [ తన=his:తన ] కింది_ఉద్యోగులు=subordinate+PLURAL | L2 అన్నట్టు=as-if@as-if-with(అన్నట్టు) | V మాట్లాడతాడు=talk .
+      also:
+        - (S M S2-C2-L2) V
+        - అతను తన సహోద్యోగులతో వాళ్ళు కింది ఉద్యోగులు అన్నట్టు మాట్లాడతాడు.
     imagined-likeness.2:
       say: S2 జవాబు=answer-noun | T2 మొదటి=beginning నుంచే=from+EMPHASIS | V2 తెలిసినట్టు=know+as-if@as-if-with(-అట్టు) | S [ ఆమె=she ] | M ధీమాగా=smugly | V చిరునవ్వు_నవ్వింది=smile+PAST .
       also: ((S2 T2)-V2 S M) V
       not: తెలిసినట్టు > తెలుసు లాగా / తెలియడం / లాగా తెలుసు @as-if-with(-అట్టు)
     imagined-likeness.3:
-      say: S2 నేను=i | O2 ఏదో=something నొప్పించే=insensitive మాట=word | V2 అన్నట్టు=say:అనడం+as-if@as-if-with(-అట్టు) | O [ నన్ను=i+ACCUSATIVE ] | M ఎందుకు=why | V చూస్తున్నావు=look+you ?
-      also: (S2-O2-V2 O M) V
+      say: S2 నేను=i | O2 [ ఏదో=something ] నొప్పించే=insensitive మాట=word | V2 అన్నట్టు=say:అనడం+as-if@as-if-with(-అట్టు) | O [ నన్ను=i+ACCUSATIVE ] | M ఎందుకు=why | V చూస్తున్నావు=look+you ?
+      also:
+        - (S2-O2-V2 O M) V
+        - నేను నొప్పించే మాట ఏదో అన్నట్టు నన్ను ఎందుకు చూస్తున్నావు?
+        - (O M) V , S2 O2 V2
     imagined-likeness.4:
       say: P2 వంటగది=kitchen గుండా=through | S2 రైలు=train | V2 వెళ్తున్నట్టు=go+as-if>pass+as-if@as-if-with(-అట్టు) | S పాత=old వాషింగ్_మెషిన్=washing-machine | V దడదడలాడుతుంది=rumble .
       also: ((P2 S2)-V2 S) V
       not: వెళ్తున్నట్టు > వెళ్తోంది లాగా / వెళ్తూ / లాగా వెళ్తోంది @as-if-with(-అట్టు)
     imagined-likeness.5:
-      say: S2 మన=our:మన గ్రహం=planet మీది=on వనరులు=resource+PLURAL | C2 అనంతం=limitless | L2 అన్నట్టు=as-if@as-if-with(అన్నట్టు) | S [ మనం=we:మనం+INCLUSIVE ] | O నీళ్ళు=water | V వాడుతున్నాం=use .
+      say: S2 మన=our:మన గ్రహం=planet [ మీది=on ] వనరులు=resource+PLURAL | C2 అనంతం=limitless | L2 అన్నట్టు=as-if@as-if-with(అన్నట్టు) | S [ మనం=we:మనం+INCLUSIVE ] | O నీళ్ళు=water | V వాడుతున్నాం=use .
       also: (S2-C2-L2 S O) V
       not: అనంతం అన్నట్టు > అన్నట్టు అనంతం @linker-last / అనంతం అనడం / అనంతం అనే @as-if-with(అన్నట్టు)
     drawing-a-parallel.1:
@@ -665,8 +705,10 @@ likeness:
       also: ((S2 O2) V2 , (S O) V / S (S2 O2) V2 O V)
       not: బలహీనపరిచినట్టే > బలహీనపరచడమే / బలహీనపరిచి / బలహీనపరుస్తూ @just-as-with(-అట్టే)
     drawing-a-parallel.4:
-      say: S2 నేను=i | P2 [ నా=my ] మునుపటి_అధికారి=predecessor నుంచి=from | V2 నేర్చుకున్నట్టే=learn+just-as@just-as-with(-అట్టే) , | S మీరు=you:మీరు+POLITE | P నా=i నుంచి=from | V నేర్చుకుంటారు=learn+FUTURE .
-      also: (S2 P2) V2 , (S P) V
+      say: S2 నేను=i | P2 [ నా=my ] మునుపటి_అధికారి=predecessor నుంచి=from | V2 నేర్చుకున్నట్టే=learn+just-as@just-as-with(-అట్టే) , | S [ మీరు=you:మీరు+POLITE ] | P నా=i నుంచి=from | V నేర్చుకుంటారు=learn+FUTURE .
+      also:
+        - (S2 P2) V2 , (S P) V
+        - S S2 P2 V2 P V
       not: నేర్చుకున్నట్టే > నేర్చుకోవడమే / నేర్చుకుని / నేర్చుకుంటూ @just-as-with(-అట్టే)
     drawing-a-parallel.5:
       say: S2 మొక్కలు=plant+PLURAL | O2 వెలుతురు=light మీద=on | V2 ఆధారపడినట్టే=rely+just-as@just-as-with(-అట్టే) , | S పిల్లలు=child+PLURAL | M భరోసా=reassurance కోసం=for | O తల్లిదండ్రుల=parent మీద=on | V ఆధారపడతారు=rely .
@@ -704,13 +746,15 @@ degrees:
       notes: far-from-with(సరికదా) far-from-with(-కపోగా) not-so-much-with(కంటే)
   sentences:
     even-less-likely.1:
-      say: O2 పెద్ద=big>elaborate విందు=dinner:విందు సిద్ధం_చేయడం=prepare+VERBAL_NOUN | V2 అటుంచి=let-alone@let-alone-with(అటుంచి) , | S ఒమర్=omar | O గుడ్డు=egg కూడా=even | M సరిగ్గా=correctly>barely | V ఉడకబెట్టలేడు=boil+can+not .
+      say: O2 పెద్ద=big>elaborate విందు=dinner:విందు సిద్ధం_చేయడం=prepare+VERBAL_NOUN | V2 అటుంచి=let-alone@let-alone-with(అటుంచి) , | S ఒమర్=omar | O గుడ్డు=egg కూడా=even | M [ సరిగ్గా=correctly>barely ] | V ఉడకబెట్టలేడు=boil+can+not .
       also: (S O2 V2 , (O M) V / O2 V2 , (S O M) V)
     even-less-likely.2:
-      say: O2 మొత్తం=whole స్క్రీన్‌ప్లే=screenplay [ సంగతి=matter:సంగతి ] | V2 అటుంచి=let-alone@let-alone-with(అటుంచి) , | O3 సారాంశం=synopsis | V3 చదవడానికి=read+so-that కూడా=even | E నాకు=i+DATIVE | S సమయం=time | V లేదు=exist+not>have+not .
+      say: O2 మొత్తం=whole స్క్రీన్‌ప్లే=screenplay [ సంగతి=matter:సంగతి ] | V2 అటుంచి=let-alone@let-alone-with(అటుంచి) , | O3 సారాంశం=synopsis | V3 చదవడానికి=read+so-that కూడా=even | E [ నాకు=i+DATIVE ] | S సమయం=time | V లేదు=exist+not>have+not .
       also:
         - (O2 V2 , E O3 V3 S V / E O2 V2 , O3 V3 S V)
         - మొత్తం స్క్రీన్‌ప్లే సంగతి అటుంచి, సారాంశం కూడా చదవడానికి నాకు సమయం లేదు.
+        - స్క్రీన్‌ప్లే మొత్తం సంగతి అటుంచి, సారాంశం చదవడానికి కూడా నాకు సమయం లేదు.
+        - మొత్తం స్క్రీన్‌ప్లే సంగతి అటుంచి, సారాంశం చదవడానికి నాకు సమయం కూడా లేదు.
       not: అటుంచి > అటుంచే / అటుంచడం / ఒంటరిగా @fixed-expression(సంగతి_అటుంచి)
     even-less-likely.3:
       say: O2 తీరంలో=waterfront+in ఇంటి=house సంగతి=matter:సంగతి | V2 అటుంచి=let-alone@let-alone-with(అటుంచి) , | S [ మనం=we:మనం+INCLUSIVE ] | O శివారులో=suburban ఫ్లాట్=apartment కూడా=even | V కొనలేం=buy+can+not>afford+not .
@@ -722,10 +766,12 @@ degrees:
       also: (S M) V , (L2 S2) V2
     even-less-likely.5:
       say: O2 [ తన=his:తన ] క్షమించరాని=inexcusable ప్రవర్తనకు=behavior+for క్షమాపణ_చెప్పడం=apologize+VERBAL_NOUN | V2 అటుంచి=let-alone@let-alone-with(అటుంచి) , | S అతను=he | T ఎప్పుడూ=always>never | O పశ్చాత్తాపం=remorse కూడా=even | V చూపించలేదు=show+not+PAST .
-      also: (O2 V2 , (S T O) V / S O2 V2 , (T O) V)
+      also:
+        - (O2 V2 , (S T O) V / S O2 V2 , (T O) V)
+        - క్షమించరాని తన ప్రవర్తనకు క్షమాపణ చెప్పడం అటుంచి, అతను ఎప్పుడూ పశ్చాత్తాపం కూడా చూపించలేదు.
       not: క్షమాపణ_చెప్పడం > క్షమాపణ_చెప్పాడు / క్షమాపణ_చెప్పి / క్షమాపణ_చెప్పే @verb-form-before(అటుంచి,VERBAL_NOUN)
     correcting-an-impression.1:
-      say: S గ్రామస్థులు=villager+PLURAL | O2 శత్రుభావం=hostile:శత్రుభావం | V2 చూపించలేదు=show+not>be | L2 సరికదా=far-from@far-from-with(సరికదా) , | O మమ్మల్ని=we+EXCLUSIVE+ACCUSATIVE | M తమతో=self+PLURAL+with>share | P భోజనానికి=meal+to | V పిలిచారు=invite+PAST .
+      say: S గ్రామస్థులు=villager+PLURAL | O2 శత్రుభావం=hostile:శత్రుభావం | V2 చూపించలేదు=show+not>be | L2 సరికదా=far-from@far-from-with(సరికదా) , | O మమ్మల్ని=we+EXCLUSIVE+ACCUSATIVE | M [ తమతో=self+PLURAL+with>share ] | P భోజనానికి=meal+to | V పిలిచారు=invite+PAST .
       also: (S O2-V2-L2) (O M-P) V
       not: చూపించలేదు సరికదా > సరికదా చూపించలేదు @linker-last / చూపించారు సరికదా @negative-concord(సరికదా) / చూపించలేదు దూరంగా @far-from-with(సరికదా)
     correcting-an-impression.2:
@@ -734,7 +780,9 @@ degrees:
       not: కంటే > నుంచి / వరకు / ఎంత @not-so-much-with(కంటే)
     correcting-an-impression.3:
       say: S ఈ=this కార్యాలయపరమైన=bureaucratic విధానాలు=procedure+PLURAL | O2 సమయం=time | V2 ఆదా_చేయకపోగా=save-economize+far-from@far-from-with(-కపోగా) , | O మా=our పనిని=work-noun+ACCUSATIVE | M విపరీతంగా=enormously | V జటిలం_చేస్తున్నాయి=complicate .
-      also: (S O2-V2) (O M) V
+      also:
+        - (S O2-V2) (O M) V
+        - కార్యాలయపరమైన ఈ విధానాలు సమయం ఆదా చేయకపోగా, మా పనిని విపరీతంగా జటిలం చేస్తున్నాయి.
     correcting-an-impression.4:
       say: S ఆమె=her విజయానికి=success+DATIVE కారణం=reason>come | M అదృష్టం=luck కంటే=than@not-so-much-with(కంటే) | C నిబద్ధతతో_కూడిన=conscientious కృషే=work-noun:కృషి+EMPHASIS .
       also:

@@ -34,18 +34,25 @@ understatement:
       also:
         - T S C X
         - ఆ రెండు కుటుంబాల మధ్య ఇప్పటికీ సయోధ్య అసాధ్యం ఏమీ కాదు.
+        - ఆ రెండు కుటుంబాల మధ్య సయోధ్య ఇప్పటికీ ఏమీ అసాధ్యం కాదు.
+        - ఇప్పటికీ ఆ రెండు కుటుంబాల మధ్య సయోధ్య ఏమీ అసాధ్యం కాదు.
       not: కాదు > లేదు @word-for-this-sense(కాదు,లేదు) / వద్దు @word-for-this-sense(కాదు,వద్దు) / అవును @negative-concord(ఏమీ)
     double-negative.4:
       say: M2 చదువుకున్న=study+ATTRIBUTIVE>student రోజుల=day+PLURAL>year మీద=on | E2 [ నాకు=i+DATIVE ] | S2 బెంగ=nostalgia | V2 లేదని=exist+not+that-clause>feel+none@double-negative | S [ నేను=i ] | V చెప్పలేను=say+can+not .
       clauses: 2=O
-      also: ((M2 E2)-S2-V2 S) V
+      also:
+        - ((M2 E2)-S2-V2 S) V
+        - S V , (M2 E2) S2 V2
     double-negative.5:
       say: S ఇంత=so-degree:ఇంత>such కఠినమైన=arduous ప్రయాణంలోని=journey+in ప్రమాదాలు=risk+PLURAL | E మాకు=we+EXCLUSIVE+DATIVE | C తెలియనివి=unaware+PLURAL | X కావు=not+PLURAL@double-negative .
       also: E S C X
     dry-irony.1:
       say: T2 ఒకే=one+EMPHASIS వారంలో=week+in | O2 మూడు=three గొడుగులు=umbrella+PLURAL | V2 పోగొట్టుకోవడం=lose+VERBAL_NOUN | C తిరుగులేని=infallible జ్ఞాపకశక్తికి=memory+DATIVE నిదర్శనం=proof | X [ ఏమీ=hardly-ironic@understatement-with(ఏమీ_కాదు) ] కాదు=not .
       clauses: 2=S
-      also: O2 T2 V2 C X
+      also:
+        - O2 T2 V2 C X
+        - ఒకే వారంలో మూడు గొడుగులు పోగొట్టుకోవడం తిరుగులేని జ్ఞాపకశక్తికి ఏమీ నిదర్శనం కాదు.
+        - ఒకే వారంలో మూడు గొడుగులు పోగొట్టుకోవడం ఏమీ తిరుగులేని జ్ఞాపకశక్తికి నిదర్శనం కాదు.
       not: ఏమీ కాదు > కాదు ఏమీ @negation-last / ఏమీ అవును @negative-concord(ఏమీ) / ఎవరూ కాదు @word-for-this-sense(ఏమీ,ఎవరూ)
     dry-irony.2:
       say: P2 విమానాశ్రయానికి=airport+DATIVE , హైవేకు=highway+DATIVE మధ్య=between | V2 ఉన్న=be+ATTRIBUTIVE | P మా=our హోటల్లో=hotel+in | S ప్రశాంతత=tranquil:ప్రశాంతత తప్ప=unless>anything-but@understatement-with(తప్ప_అన్నీ) అన్నీ=all | V ఉన్నాయి=exist>be .
@@ -54,10 +61,15 @@ understatement:
       not: ప్రశాంతత తప్ప > తప్ప ప్రశాంతత @word-after-noun(తప్ప) / ప్రశాంతత తప్పు @word-for-this-sense(తప్ప,తప్పు) / ప్రశాంతత కానీ @word-for-this-sense(తప్ప,కానీ)
     dry-irony.3:
       say: M నీ=your సందేశాన్ని=message+ACCUSATIVE బట్టి_చూస్తే=judging-by , | S క్లుప్తత=brevity | C నీ=your గొప్ప=great-degree బలం=strong-point | X [ ఏమీ=EMPHASIS>exactly@understatement-with(ఏమీ_కాదు) ] కాదు=not .
-      also: S , M , C X
+      also:
+        - S , M , C X
+        - M , C S X
+        - నీ సందేశాన్ని బట్టి చూస్తే, క్లుప్తత ఏమీ నీ గొప్ప బలం కాదు.
     dry-irony.4:
       say: O రెండు=two క్యారెట్లను=carrot+PLURAL+ACCUSATIVE , | Ob [ ఒక=one ] చల్లారిన=cold:చల్లారిన బంగాళాదుంపను=potato+ACCUSATIVE | C ఘనమైన=opulent విందు=dinner:విందు | V అనలేం=call-name+can+not>hardly-ironic@understatement-with(అనలేం) .
-      also: Ob , O C V
+      also:
+        - Ob , O C V
+        - రెండు క్యారెట్లను, చల్లారిన ఒక బంగాళాదుంపను ఘనమైన విందు అనలేం.
       not: అనలేం > అనగలం కాదు / అంటాం లేదు / లేదు అంటాం @negative-in-verb
     dry-irony.5:
       say: M2 సాంకేతిక=technical పరిభాషతో=jargon+with | V2 నిండిన=full | S ఆమె=her వివరణ=explanation | R కొత్తగా_నేర్చుకునేవారికి=beginner+DATIVE | V ఉపయోగపడిందని=helpful+that-clause | X మాత్రం=CONTRAST | Vb అనలేం=say:అనడం+can+not>anything-but@understatement-with(అనలేం) .
@@ -100,23 +112,32 @@ speeches:
     rhetorical-question.1:
       say: O3 కష్టమైన=difficult పనిని=task+ACCUSATIVE | V3 వాయిదా_వేయాలనే=postpone+that-clause | O2 ప్రలోభానికి=temptation+DATIVE | T2 ఎన్నడూ=never:ఎన్నడూ | V2 లొంగనివారు=succumb+not+people | P మనలో=we:మనం+among | C ఎవరు=who@rhetorical-question ?
       clauses: 2=S 3=in-O2
-      also: (P (O3-V3-O2 T2)-V2) C
+      also:
+        - (P (O3-V3-O2 T2)-V2) C
+        - T2 O3 V3 O2 V2 P C
       not: లొంగనివారు > లొంగినవారు @negative-concord(ఎన్నడూ) / లొంగని / లొంగకుండా @form-needed(NOMINALIZER)
     rhetorical-question.2:
       say: O2 వారసత్వంగా_పొందినదంతా=inherit+everything | S2 మనం=we:మనం+INCLUSIVE | V2 దుబారా_చేస్తే=squander+if , | S భావితరాలు=posterity | M మన=we:మనం గురించి=about | O ఏం=what:ఏం@rhetorical-question | V అనుకుంటాయి=think+FUTURE ?
-      also: (O2 S2) V2 , (S M) O V
+      also:
+        - (O2 S2) V2 , (S M) O V
+        - (S M) O V , (O2 S2) V2
     rhetorical-question.3:
       say: O3 పని=work-noun | V3 పూర్తి_చేసే=finish+ATTRIBUTIVE | S4 పట్టుదల=tenacity | V4 లేకుండా=without | S2 గొప్ప=great-degree ప్రతిభ=talent | V2 ఉండి=be+CONVERB | C ఏం=what:ఏం@rhetorical-question లాభం=use-benefit ?
       clauses: 3=in-S4
       also: (S2 V2 O3 V3 S4 V4 C / S2 V2 C , O3 V3 S4 V4)
       not: ఏం లాభం > ఎవరు లాభం / ఏం లాభమా / ఏం లాభాన్ని @fixed-expression(ఏం_లాభం)
     rhetorical-question.4:
-      say: O2 ఇంత=so-degree:ఇంత>such నిర్దాక్షిణ్యమైన=callous ప్రవర్తనను=behavior+ACCUSATIVE | V2 ఉపేక్షించి=condone+CONVERB [ కూడా=even>nevertheless ] | S నేను=i | C డాక్టర్‌నని=doctor+FIRST_PERSON+QUOTATIVE | M ఎలా=how@rhetorical-question | V చెప్పుకోగలను=say+self+can>call-name+can ?
-      also: (S O2-V2) (C M) V
+      say: O2 ఇంత=so-degree:ఇంత>such నిర్దాక్షిణ్యమైన=callous ప్రవర్తనను=behavior+ACCUSATIVE | V2 ఉపేక్షించి=condone+CONVERB [ కూడా=even>nevertheless ] | S [ నేను=i ] | C డాక్టర్‌నని=doctor+FIRST_PERSON+QUOTATIVE | M ఎలా=how@rhetorical-question | V చెప్పుకోగలను=say+self+can>call-name+can ?
+      also:
+        - (S O2-V2) (C M) V
+        - O2 V2 C S M V
     rhetorical-question.5:
-      say: S2 శుభ్రమైన=clean నీరు=water:నీరు | M2 మిగతా=other:మిగతా వాటిలాగే=they:అవి+like-similar | C2 కేవలం=only:కేవలం [ ఒక=INDEFINITE ] సరుకు=commodity | L2 అని=that-clause | S [ మీరు=you-plural ] | M నిజంగా=really | V నమ్ముతున్నారా=believe+QUESTION@rhetorical-question ?
+      say: S2 శుభ్రమైన=clean నీరు=water:నీరు | M2 మిగతా=other:మిగతా వాటిలాగే=they:అవి+like-similar | C2 [ కేవలం=only:కేవలం ] [ ఒక=INDEFINITE ] సరుకు=commodity | L2 అని=that-clause | S [ మీరు=you-plural ] | M నిజంగా=really | V నమ్ముతున్నారా=believe+QUESTION@rhetorical-question ?
       clauses: 2=O
-      also: ((S2 M2)-C2-L2 S M) V
+      also:
+        - ((S2 M2)-C2-L2 S M) V
+        - (S M) V , (S2 M2) C2 L2
+        - శుభ్రమైన నీరు కేవలం మిగతా వాటిలాగే ఒక సరుకు అని మీరు నిజంగా నమ్ముతున్నారా?
       not: సరుకు అని > అని సరుకు @quotative-after-quote(అని) / సరుకు అయి / సరుకు అయ్యే @that-clause-with(అని)
     balanced-opposites.1:
       say: S నమ్మకం=trust-noun | T ఎన్నో=many:ఎన్నో ఏళ్ళలో=year:ఏడు+PLURAL+in | V ఏర్పడుతుంది=build:ఏర్పడటం , | L2 [ కానీ=but ] | T2 క్షణాల్లో=moment+PLURAL+in>second-time@parallel-halves | V2 పోతుంది=lose:పోవడం .
@@ -192,7 +213,9 @@ contracts:
     rights-and-duties.3:
       say: S2 మేము=we+EXCLUSIVE | O2 ప్రతి=every ఇన్వాయిస్‌ను=invoice+ACCUSATIVE | T2 ముప్పై=thirty రోజుల=day+PLURAL లోపు=within | V2 చెల్లించాలని=pay+must+that-clause@formal-duty-with(-ఆలి) | S ఒప్పందం=contract | V నిర్దేశిస్తోంది=stipulate .
       clauses: 2=O
-      also: ((S2 O2 T2)-V2 S) V
+      also:
+        - ((S2 O2 T2)-V2 S) V
+        - S V , (S2 O2 T2) V2
     rights-and-duties.4:
       say: M ఏకైక=sole లబ్ధిదారుగా=beneficiary+as | O2 వారసత్వ_ఆస్తిని=inheritance+ACCUSATIVE | V2 స్వీకరించే=accept:స్వీకరించడం+ATTRIBUTIVE లేదా=or నిరాకరించే=refuse+ATTRIBUTIVE | S హక్కు=right-entitlement@formal-right-with(హక్కు) | E మీకు=you:మీరు+DATIVE | V ఉంది=exist>have .
       clauses: 2=in-S
@@ -206,18 +229,24 @@ contracts:
       also: S E V , O3 V3 S2 C2
     remote-condition.1:
       say: S2 ఏ=any:ఏ పక్షమైనా=party-contract+any | O2 [ తన=its:తన ] ఒప్పందపరమైన=contractual బాధ్యతలను=obligation+PLURAL+ACCUSATIVE | V2 నెరవేర్చనట్లయితే=fulfill+fail-to+if@remote-condition-with(-అట్లయితే) , | S ఒప్పందం=agreement | T వెంటనే=immediately | V ముగుస్తుంది=end-verb+FUTURE .
-      also: (S2 O2) V2 , (S T) V
+      also:
+        - (S2 O2) V2 , (S T) V
+        - S (S2 O2) V2 T V
     remote-condition.2:
       say: S2 [ మీరు=you:మీరు+POLITE ] | O2 రుణాన్ని=loan+ACCUSATIVE | T2 సకాలంలో=on-time:సకాలంలో | V2 తిరిగి_చెల్లించని=repay+fail-to+ATTRIBUTIVE | L2 పక్షంలో=case:పక్షం+in>if@remote-condition-with(పక్షంలో) | S అదనపు=additional వడ్డీ=interest-money | V పడుతుంది=fall+FUTURE>accrue .
       also: (S2 O2 T2) V2 L2 S V
       not: తిరిగి_చెల్లించని > తిరిగి_చెల్లించరు / తిరిగి_చెల్లించలేదు / తిరిగి_చెల్లించకుండా @verb-form-before(పక్షంలో,ATTRIBUTIVE)
     remote-condition.3:
       say: X2 [ ఒకవేళ=if>unlikely ] | S2 [ ఏదైనా=any ] వివాదం=dispute | V2 తలెత్తిన=arise+ATTRIBUTIVE | L2 పక్షంలో=case:పక్షం+in@remote-condition-with(పక్షంలో) | S స్వతంత్ర=independent నిపుణురాలు=expert:నిపుణురాలు | V మధ్యవర్తిత్వం_వహిస్తారు=mediate+FUTURE .
-      also: ((X2 S2)-V2-L2 S) V
+      also:
+        - ((X2 S2)-V2-L2 S) V
+        - ఒకవేళ వివాదం ఏదైనా తలెత్తిన పక్షంలో స్వతంత్ర నిపుణురాలు మధ్యవర్తిత్వం వహిస్తారు.
       not: తలెత్తిన పక్షంలో > పక్షంలో తలెత్తిన @linker-last / తలెత్తుతుంది పక్షంలో / తలెత్తి పక్షంలో @verb-form-before(పక్షంలో,ATTRIBUTIVE)
     remote-condition.4:
-      say: M2 చిత్రం=painting ప్రామాణికత=authenticity గురించి=about | S2 ఏదైనా=any సందేహం=doubt-noun | V2 తలెత్తినట్లయితే=arise+if@remote-condition-with(-అట్లయితే) , | S [ మేము=we+EXCLUSIVE ] | O పూర్తి=whole:పూర్తి ధరను=price+ACCUSATIVE | V తిరిగి_చెల్లిస్తాం=refund-verb+FUTURE .
-      also: ((M2 S2) V2 , (S O) V / S M2 S2 V2 O V)
+      say: M2 చిత్రం=painting ప్రామాణికత=authenticity గురించి=about | S2 [ ఏదైనా=any ] సందేహం=doubt-noun | V2 తలెత్తినట్లయితే=arise+if@remote-condition-with(-అట్లయితే) , | S [ మేము=we+EXCLUSIVE ] | O పూర్తి=whole:పూర్తి ధరను=price+ACCUSATIVE | V తిరిగి_చెల్లిస్తాం=refund-verb+FUTURE .
+      also:
+        - ((M2 S2) V2 , (S O) V / S M2 S2 V2 O V)
+        - చిత్రం ప్రామాణికత గురించి సందేహం ఏదైనా తలెత్తినట్లయితే, మేము పూర్తి ధరను తిరిగి చెల్లిస్తాం.
     remote-condition.5:
       say: S కొనుగోలుదారులు=buyer+PLURAL | P2 విక్రయం=sale నుంచి=from | V2 వైదొలగిన=withdraw+ATTRIBUTIVE | L2 పక్షంలో=case:పక్షం+in>if@remote-condition-with(పక్షంలో) | O [ తమ=their:తమ ] అడ్వాన్సును=deposit+ACCUSATIVE | M శాశ్వతంగా=irrevocably | V కోల్పోతారు=forfeit+FUTURE .
       also: (S P2 V2 L2 / P2 S V2 L2 / P2 V2 L2 S) (O M) V
@@ -259,12 +288,16 @@ research:
     to-what-extent.1:
       say: S2 నిద్రలేమి=sleep-noun+lack-noun | O2 మేధోపరమైన=cognitive సామర్థ్యాన్ని=ability+ACCUSATIVE | M2 ఎంతవరకు=how-much+until>extent@extent-with(ఎంతవరకు) | V2 ప్రభావితం_చేస్తుందో=affect+QUESTION | S [ ఈ=this ] అధ్యయనం=study-noun | V పరిశీలిస్తుంది=examine .
       clauses: 2=O
-      also: ((S2 O2 M2)-V2 S) V
+      also:
+        - ((S2 O2 M2)-V2 S) V
+        - S V , (S2 O2 M2) V2
       not: ప్రభావితం_చేస్తుందో > ప్రభావితం_చేస్తుందా / ప్రభావితం_చేసే / ప్రభావితం_చేయడం @indirect-question-with(-ఓ)
     to-what-extent.2:
       say: O2 తిమింగలాల=whale+PLURAL మధ్య=between సంభాషణను=communication+ACCUSATIVE | S2 శబ్దం=noise | M2 ఏ=which మేరకు=extent+to@extent-with(ఏ_మేరకు) | V2 అడ్డుకుంటుందో=hinder+QUESTION | E మాకు=we+EXCLUSIVE+DATIVE | T ఇంకా=yet | V తెలియదు=know+not .
       clauses: 2=S
-      also: ((O2 S2 M2)-V2 E T) V
+      also:
+        - ((O2 S2 M2)-V2 E T) V
+        - (E T) V , (O2 S2 M2) V2
       not: అడ్డుకుంటుందో > అడ్డుకుంటుందా / అడ్డుకునే / అడ్డుకుని @indirect-question-with(-ఓ)
     to-what-extent.3:
       say: S [ ఒక=INDEFINITE ] పరికల్పన=hypothesis | V2 పరీక్షించగలిగిన=test-verb+can+ATTRIBUTIVE | M మేరకు=extent+to@extent-with(మేరకు) మాత్రమే=only | V ఉపయోగపడుతుంది=useful+be .
@@ -274,7 +307,9 @@ research:
     to-what-extent.4:
       say: S2 నా=my [ సొంత=own ] ముందస్తు_అభిప్రాయాలు=preconception+PLURAL | O2 ఫలితాలను=result+PLURAL+ACCUSATIVE | M2 ఏ=which స్థాయిలో=degree+in@extent-with(ఏ_స్థాయిలో) | V2 వక్రీకరించగలవో=skew+can+QUESTION | S [ నేను=i ] | V తక్కువగా_అంచనా_వేశాను=underestimate+PAST .
       clauses: 2=O
-      also: ((S2 O2 M2)-V2 S) V
+      also:
+        - ((S2 O2 M2)-V2 S) V
+        - S V , (S2 O2 M2) V2
     to-what-extent.5:
       say: S మీ=your:మీ అంచనాల=forecast:అంచనా+PLURAL కచ్చితత్వం=accuracy | O స్థానిక=local వాతావరణ=meteorological డేటా=data మీద=on | M ఎంతవరకు=how-much+until>extent@extent-with(ఎంతవరకు) | V ఆధారపడుతుంది=depend ?
       also: (S O M) V
@@ -296,12 +331,16 @@ research:
     denying-an-inference.4:
       say: S2 ఈ=this పురావస్తువులు=artifact+PLURAL | P2 ఇక్కడ=here | V2 దొరికినంత=find:దొరకడం+so-degree | L2 మాత్రాన=only+because@deny-inference-with(-అంత_మాత్రాన) | S3 [ అవి=they:అవి ] | P3 ఇక్కడే=here+EMPHASIS | V3 తయారయ్యాయని=make:తయారవడం+that-clause | V రుజువు_కాదు=prove:రుజువు_కావడం+not .
       clauses: 3=S
-      also: (S2 P2) V2 L2 (S3 P3) V3 V
+      also:
+        - (S2 P2) V2 L2 (S3 P3) V3 V
+        - P2 V2 L2 (S2 P3) V3 V
       not: దొరికినంత మాత్రాన > మాత్రాన దొరికినంత / దొరికాయి మాత్రాన / దొరికినంత మాత్రమే @fixed-expression(-అంత_మాత్రాన)
     denying-an-inference.5:
       say: M ఇంత=so-degree:ఇంత>such అరకొర=meager ఆధారాలతో=evidence+PLURAL+with | S2 ఈ=this ఆహార_సంకలితం=food-additive | C2 హానిలేనిదని=harmless+that-clause | V తేల్చలేం=conclude+can+not@deny-inference-with(తేల్చలేం) .
       clauses: 2=O
-      also: S2 C2 M V
+      also:
+        - S2 C2 M V
+        - M V , S2 C2
     story.1:
       say: O2 తేనెటీగల=bee+PLURAL ప్రవర్తనను=behavior+ACCUSATIVE | S2 రంగు=color | M2 ఎంతవరకు=how-much+until>extent | V2 ప్రభావితం_చేస్తుందో=influence-verb+QUESTION | S నీనా=nina | V కొలుస్తోంది=measure+PROGRESSIVE .
       clauses: 2=O
@@ -338,7 +377,9 @@ diplomacy:
     softened-disagreement.1:
       say: X మరోలా_అనుకోకండి=with-all-due-respect , | S2 ఈ=this ఎత్తుగడ=tactic | M2 కొంతవరకు=somewhat | V2 బెడిసికొడుతుందేమో=counterproductive+may@soften-with(ఏమో) | L2 [ అని=that-clause>whether ] | E [ నాకు=i+DATIVE ] | V అనిపిస్తోంది=seem>wonder .
       clauses: 2=S
-      also: (X , ((S2 M2)-V2-L2 E) V / (S2-M2-V2-L2 E) V , X)
+      also:
+        - (X , ((S2 M2)-V2-L2 E) V / (S2-M2-V2-L2 E) V , X)
+        - X , E V , (S2 M2) V2 L2
       not: నాకు > నేను / నన్ను / నాతో @experiencer-case(DATIVE)
     softened-disagreement.2:
       say: S నీ=your అసహనం=frustration | E [ నాకు=i+DATIVE ] | V అర్థమవుతోంది=understand , | L2 కానీ=but | S3 అతను=he | M3 దురుద్దేశంతో=malice+with | V3 వ్యవహరించాడని=act+PAST+that-clause | M2 కచ్చితంగా=certain | V2 చెప్పలేను=say+can+not+i@soften-with(కచ్చితంగా_చెప్పలేను) .
@@ -360,8 +401,10 @@ diplomacy:
     tactful-refusal.1:
       say: S [ నేను=i ] | M మీ=your:మీ ఉదారమైన=generous ప్రతిపాదనకు=proposition+for | C [ ఎంతో=very:ఎంతో ] కృతజ్ఞురాలిని=appreciate:కృతజ్ఞురాలు+FIRST_PERSON , | L2 కానీ=but>although | O2 [ దాన్ని=it+ACCUSATIVE ] | V2 తిరస్కరించక=decline+NEGATIVE | V2b తప్పడం_లేదు=avoid:తప్పడం+not>must@tactful-refusal-with(-క_తప్పడం_లేదు) .
       clauses: 2=main
-      also: (M C , L2 (S O2) V2 V2b / M S C , L2 O2 V2 V2b)
-      not: తిరస్కరించక > తిరస్కరించి / తిరస్కరించని / తిరస్కరించాలి @fixed-expression(-క_తప్పడం_లేదు)
+      also:
+        - (M C , L2 (S O2) V2 V2b / M S C , L2 O2 V2 V2b)
+        - నేను ఉదారమైన మీ ప్రతిపాదనకు ఎంతో కృతజ్ఞురాలిని, కానీ దాన్ని తిరస్కరించక తప్పడం లేదు.
+      not: తిరస్కరించక > తిరస్కరించి / తిరస్కరించని / తిరస్కరించు @fixed-expression(-క_తప్పడం_లేదు)
     tactful-refusal.2:
       say: T3 ఈ=this సంవత్సరం=year | R3 మీ=your:మీ ఉత్సవానికి=festival+DATIVE | V3 ఆర్థిక_సహాయం_చేసే=subsidize+ATTRIBUTIVE | C2 స్థితిలో=state+in>able | V2 లేనందుకు=be+not+because | S [ మేము=we+EXCLUSIVE ] | V చింతిస్తున్నాం=regret@tactful-refusal-with(చింతిస్తున్నాం) .
       clauses: 3=in-C2
@@ -421,15 +464,19 @@ literature:
       not: వెన్నెలలో > వెన్నెలను / వెన్నెలలోకి / వెన్నెలది @location-case(LOCATIVE)
     setting-a-scene.2:
       say: P పండ్లతోట=orchard చివర=end | M ఊగిసలాడే=rickety చెక్క=wooden మెట్లతో=staircase+with | S [ ఒక=INDEFINITE ] నిరాడంబరమైన=austere ఇల్లు=house | V [ నిలబడి=stand@lasting-state(-ఇ_ఉంది) ] ఉంది=be .
-      also: (P M S) V
+      also:
+        - (P M S) V
+        - పండ్లతోట చివర ఊగిసలాడే చెక్క మెట్లతో నిరాడంబరమైన ఒక ఇల్లు నిలబడి ఉంది.
     setting-a-scene.3:
       say: P2 బయట=outside-adv | S2 ఈదురుగాలి=gale | V2 వీస్తుండగా=blow+while@accompanying-with(-తుండగా) , | P లోపల=inside-adv | S బాటసారులు=traveler+PLURAL | Pb మిణుకుమిణుకుమనే=flicker+ATTRIBUTIVE కొవ్వొత్తి=candle చుట్టూ=around | V ముడుచుకుని_కూర్చున్నారు=huddle+PAST .
       also: (P2 S2) V2 , (P S Pb) V
       not: వీస్తుండగా > వీస్తూ / వీచడం / వీచే @accompanying-with(-తుండగా)
     setting-a-scene.4:
       say: P నిద్రపోతున్న=sleep+ATTRIBUTIVE ఊరికి=town+DATIVE [ ఎంతో=very:ఎంతో ] ఎత్తున=high-adv>high , | Pb నగిషీలున్న=ornate ఇనుప=iron బాల్కనీ=balcony మీద=on | S [ ఒక=INDEFINITE ] ఒంటరి=solitary గుడ్లగూబ=owl | V వాలి=perch@lasting-state(-ఇ_ఉంది) ఉంది=AUXILIARY .
-      also: (P Pb S) V
-      not: వాలి > వాలిన / వాలింది / వాలడం @lasting-state(-ఇ_ఉంది)
+      also:
+        - (P Pb S) V
+        - నిద్రపోతున్న ఊరికి ఎంతో ఎత్తున, నగిషీలున్న ఒక ఇనుప బాల్కనీ మీద ఒంటరి గుడ్లగూబ వాలి ఉంది.
+      not: వాలి > వాలిన / వాలాలి / వాలడం @lasting-state(-ఇ_ఉంది)
     setting-a-scene.5:
       say: S సముద్రపు=ocean పోటు=tide | V తగ్గుముఖం_పడుతోంది=ebb+PROGRESSIVE@progressive-with(-తోంది) , | P2 ఖాళీ=empty ఓడరేవులో=harbor+in | S2 ఉప్పు=salt వాసన=smell-noun | V2 వస్తోంది=come+PROGRESSIVE>smell .
       clauses: 2=main
@@ -437,15 +484,23 @@ literature:
     foreshadowing.1:
       say: S2 ఈ=this చిన్న_విషయం=trifle | O2 తన=her:తన జీవిత=life గమనాన్నే=course-direction+ACCUSATIVE+EMPHASIS | V2 మార్చబోతోందని=change+about-to+that-clause@foreshadow-with(-బోతోంది) | E ఆమెకు=she+DATIVE | T [ అప్పుడు=at-that-time ] | V తెలియదు=know+not .
       clauses: 2=S
-      also: ((S2 O2)-V2 E T) V
+      also:
+        - ((S2 O2)-V2 E T) V
+        - (E T) V , (S2 O2) V2
       not: మార్చబోతోందని > మారబోతోందని @transitive-pair(మారడం,మార్చడం) / మార్చబోయే / మార్చబోతూ @that-clause-with(అని)
     foreshadowing.2:
       say: T ఎన్నో=many:ఎన్నో ఏళ్ళ=year:ఏడు+PLURAL తర్వాత=later | S అతను=he | O2 ఆమె=her అంతుచిక్కని=inscrutable చిరునవ్వును=smile-noun+ACCUSATIVE | V2 గుర్తుచేసుకుని=remember:గుర్తుచేసుకోవడం+CONVERB , | Tb ఎట్టకేలకు=finally | O దాని=its అర్థం=meaning | V గ్రహిస్తాడు=realize+FUTURE>understand@foreshadow-with(గ్రహిస్తాడు) .
-      also: (T S O2) V2 , (Tb O) V
+      also:
+        - (T S O2) V2 , (Tb O) V
+        - T O2 V2 , (S Tb O) V
+        - ఎన్నో ఏళ్ళ తర్వాత అతను అంతుచిక్కని ఆమె చిరునవ్వును గుర్తుచేసుకుని, ఎట్టకేలకు దాని అర్థం గ్రహిస్తాడు.
     foreshadowing.3:
       say: S2 ఆ=that చిరుజల్లు=gentle+rain | C2 శతాబ్దంలోనే=century+in అతిపెద్ద=most+big వరదకు=flood+DATIVE నాంది=beginning:నాంది>herald | V2 కాబోతోందని=become+about-to+that-clause>herald@foreshadow-with(-బోతోంది) | T అప్పుడు=at-that-time | S మాలో=we+among ఎవరూ=nobody | V అనుమానించలేదు=suspect+not+PAST .
       clauses: 2=O
-      also: ((S2 C2)-V2 T S) V
+      also:
+        - ((S2 C2)-V2 T S) V
+        - (T S) V , S2 C2 V2
+        - ఆ చిరుజల్లు శతాబ్దంలోనే అతిపెద్ద వరదకు నాంది కాబోతోందని మాలో అప్పుడు ఎవరూ అనుమానించలేదు.
       not: అనుమానించలేదు > అనుమానించారు / అనుమానించాం / అనుమానిస్తారు @negative-concord(ఎవరూ)
     foreshadowing.4:
       say: T కుటుంబాల=family+PLURAL మధ్య=between చీలికకు=rift+DATIVE ముందు=before | S అదే=it+EMPHASIS | S2 వాళ్ళు=they | M2 కలిసి=together | V2 గడిపే=spend-time+ATTRIBUTIVE | C చివరి=last వేసవి=summer | V కాబోతోంది=be+about-to@foreshadow-with(-బోతోంది) .
@@ -492,25 +547,33 @@ layers:
     nested-clauses.1:
       say: R3 మనకు=we:మనం+DATIVE | O3 ఈ=this పురాతన=antique గడియారం=clock | V3 అమ్మిన=sell+ATTRIBUTIVE@nested-clauses | S2 వ్యక్తి=person>man | O2 దాని=its పుట్టుపూర్వోత్తరాల=origin కథంతా=story+whole | V2 కల్పించాడని=fabricate+that-clause | S [ నేను=i ] | V అనుమానిస్తున్నాను=suspect .
       clauses: 2=O 3=in-S2
-      also: ((R3 O3)-V3-S2-O2-V2 S) V
+      also:
+        - ((R3 O3)-V3-S2-O2-V2 S) V
+        - S V , (R3 O3) V3 S2 O2 V2
       not: అమ్మిన > అమ్మాడు / అమ్మి / అమ్మడం @relative-by-verb-form(అమ్మిన)
     nested-clauses.2:
       say: S3 మ్యూజియం=museum | V3 కొన్న=buy+ATTRIBUTIVE@nested-clauses | S2 పూలకూజా=vase | C2 నకలు=copy-imitation | L2 అని=that-clause | S క్యూరేటర్=curator | V ఒప్పుకున్నారు=admit+PAST+HONORIFIC .
       clauses: 2=O 3=in-S2
-      also: S S3 V3 S2 C2 L2 V
+      also:
+        - S S3 V3 S2 C2 L2 V
+        - (S V , S3 V3 S2 C2 L2 / S3 V3 S2 C2 L2 V S)
       not: కొన్న పూలకూజా > కొన్నారు పూలకూజా / కొని పూలకూజా / కొనడం పూలకూజా @relative-by-verb-form(కొన్న)
     nested-clauses.3:
       say: T3 నిన్న=yesterday | V3 ఢీకొన్న=collide+ATTRIBUTIVE@nested-clauses | S2 లారీల=truck+PLURAL డ్రైవర్లు=driver+PLURAL | T2 ఇంకా=still | P2 ఆసుపత్రిలోనే=hospital+in+EMPHASIS | V2 ఉన్నారో=be+whether లేదో=not+whether | E [ నీకు=you+DATIVE ] | V తెలుసా=know+QUESTION ?
       clauses: 2=S 3=in-S2
       also: ((T3-V3-S2-(T2 P2)-V2 E) V / E V , T3 V3 S2 T2 P2 V2)
     nested-clauses.4:
-      say: S3 నా=my ఎడిటర్=editor | C3 అనవసరమని=superfluous+QUOTATIVE | V3 భావించిన=consider-regard+ATTRIBUTIVE@nested-clauses | S2 అధ్యాయమే=chapter+EMPHASIS | E2 పాఠకులకు=reader+PLURAL+DATIVE | M2 అన్నిటికంటే=all+than>favorite | V2 నచ్చినందుకు=like:నచ్చడం+because>favorite | E [ నాకు=i+DATIVE ] | C సంతోషంగా=glad | V ఉంది=be .
+      say: S3 నా=my ఎడిటర్=editor | C3 అనవసరమని=superfluous+QUOTATIVE | V3 భావించిన=consider-regard+ATTRIBUTIVE@nested-clauses | S2 అధ్యాయమే=chapter+EMPHASIS | E2 పాఠకులకు=reader+PLURAL+DATIVE | M2 [ అన్నిటికంటే=all+than>favorite ] ఎక్కువగా=more | V2 నచ్చినందుకు=like:నచ్చడం+because>favorite | E [ నాకు=i+DATIVE ] | C సంతోషంగా=glad | V ఉంది=be .
       clauses: 3=in-S2
-      also: ((S3-C3-V3-S2 E2 M2)-V2 E) C V
+      also:
+        - ((S3-C3-V3-S2 E2 M2)-V2 E) C V
+        - E C V , S3 C3 V3 S2 (E2 M2) V2
     nested-clauses.5:
       say: M3 మరీ=too తక్కువ=little-amount | V3 నిద్రపోయే=sleep+ATTRIBUTIVE@nested-clauses | E2 వారికి=they:వారు+DATIVE>people | S2 ఇన్ఫెక్షన్ల=infection+PLURAL ముప్పు=risk:ముప్పు>prone | C2 ఎక్కువని=more+that-clause | S డాక్టర్లు=doctor+PLURAL | V హెచ్చరిస్తున్నారు=warn .
       clauses: 2=O 3=in-E2
-      also: ((M3-V3-E2 S2)-C2 S) V
+      also:
+        - ((M3-V3-E2 S2)-C2 S) V
+        - (S V , M3 V3 E2 S2 C2 / M3 V3 E2 S2 C2 V S)
       not: నిద్రపోయే > నిద్రపోతారు / నిద్రపోయి / నిద్రపోవడం @relative-by-verb-form(నిద్రపోయే)
     the-aside.1:
       say: O ఆ=that నిర్ణయం=decision , | X@aside-after-phrase ఉన్నమాట_చెప్పాలంటే=must+say , | M మరీ=too తొందరగా=quickly:తొందరగా , | Mb ఎలాంటి=any:ఎలాంటి సంప్రదింపులూ=consultation+PLURAL లేకుండా=without | V తీసుకున్నారు=take+PAST>make .
@@ -527,10 +590,16 @@ layers:
       not: మీకు > మీరు / మిమ్మల్ని @experiencer-case(DATIVE) / నీకు @polite-you(మీరు)
     the-aside.4:
       say: S ఆమెకూ=she+DATIVE+and [ వాళ్ళ=their>her ] అమ్మకూ=mother+DATIVE+and ఉన్న=exist+ATTRIBUTIVE పోలిక=resemblance , | X@aside-after-phrase [ నేను=i ] అతిగా_చెప్పడం_లేదు=exaggerate+not , | C నిజంగా=really విస్మయకరం=uncanny .
-      also: (X , S C / S C , X)
+      also:
+        - (X , S C / S C , X)
+        - వాళ్ళ అమ్మకూ ఆమెకూ ఉన్న పోలిక, నేను అతిగా చెప్పడం లేదు, నిజంగా విస్మయకరం.
     the-aside.5:
       say: S మా=our పద్ధతి=method , | X@aside-after-phrase [ అసలు=even:అసలు ] దాన్ని=it+ACCUSATIVE పద్ధతి=method అనగలిగితే=call-name+can+if , | T మొదట్లో=at-first | C కాస్త=rather అస్తవ్యస్తంగా=haphazard | V ఉండేది=be+HABITUAL+PAST .
-      also: (T S , X , C V / X , (S T) C V / (S T) C V , X)
+      also:
+        - (T S , X , C V / X , (S T) C V / (S T) C V , X)
+        - మా పద్ధతి, దాన్ని అసలు పద్ధతి అనగలిగితే, మొదట్లో కాస్త అస్తవ్యస్తంగా ఉండేది.
+        - దాన్ని అసలు పద్ధతి అనగలిగితే, మా పద్ధతి మొదట్లో కాస్త అస్తవ్యస్తంగా ఉండేది.
+        - మొదట్లో మా పద్ధతి, దాన్ని అసలు పద్ధతి అనగలిగితే, కాస్త అస్తవ్యస్తంగా ఉండేది.
     story.1:
       say: R3 తన=his:తన పాత్రలకు=character-story+PLURAL+DATIVE | V3 స్ఫూర్తినిచ్చిన=inspire+ATTRIBUTIVE | S2 స్నేహితులు=friend+PLURAL | M2 తమ=their:తమ చిత్రణకు=portrait+DATIVE | V2 నొచ్చుకుంటారేమోనని=resent+may+that-clause | S లియో=leo | V భయపడ్డాడు=fear-verb+PAST .
       clauses: 2=O 3=in-S2
@@ -548,7 +617,7 @@ layers:
     - ఆవిడ లియోకు ఏం ఇచ్చారు? | తప్పుల జాబితా. | లాయర్ రాసిన ఉత్తరం. | సంతకం కోసం ఒక పుస్తకం.
 
 near-misses:
-  title: తృటిలో
+  title: త్రుటిలో
   patterns:
     deciding-factor:
       name: అంతా దేనివల్ల మారిందో చెప్పడం
@@ -568,7 +637,9 @@ near-misses:
       not: లేకపోతే > లేని / లేదు / లేకపోవడం @were-it-not-with(లేకపోతే)
     deciding-factor.2:
       say: S2 మీ=your:మీ తెలివైన=wise సలహా=counsel | V2 లేకపోయి=be+not ఉంటే=AUXILIARY+if@were-it-not-with(లేకపోయి_ఉంటే) , | S [ నేను=i ] | O ఆ=that ఒప్పందంపై=contract+on | V సంతకం_చేసేదాన్ని=sign+HABITUAL+PAST .
-      also: (S2-V2 S O) V
+      also:
+        - (S2-V2 S O) V
+        - తెలివైన మీ సలహా లేకపోయి ఉంటే, నేను ఆ ఒప్పందంపై సంతకం చేసేదాన్ని.
       not: సంతకం_చేసేదాన్ని > సంతకం_చేసేవాడిని @form-matches-speaker / సంతకం_చేశాను / సంతకం_చేసే @unreal-result-with(-ఏదాన్ని)
     deciding-factor.3:
       say: S2 గిన్నెలు=dishes కడిగే=wash+ATTRIBUTIVE రోజువారీ=daily చాకిరీ=drudgery | V2 లేకపోతే=be+not+if@were-it-not-with(లేకపోతే) , | S నా=my ఉద్యోగం=job | C పరిపూర్ణంగా=perfect | V ఉండేది=be+HABITUAL+PAST .
@@ -581,10 +652,15 @@ near-misses:
       not: ఓడిపోయేవాళ్ళం > ఓడిపోయాం / ఓడిపోతున్నాం / ఓడిపోయే @unreal-result-with(-ఏవాళ్ళం)
     deciding-factor.5:
       say: S2 [ ఆ=that ] బిడియమే=timidity+EMPHASIS | V2 లేకపోతే=be+not+if@were-it-not-with(లేకపోతే) , | M అతని=his సంగీత=music ప్రతిభ=aptitude [ గురించి=about ] | E అందరికీ=everyone+DATIVE | V తెలిసేది=know+HABITUAL+PAST .
-      also: (S2-V2 M E) V
+      also:
+        - (S2-V2 M E) V
+        - అతని బిడియమే లేకపోతే, ఆ సంగీత ప్రతిభ గురించి అందరికీ తెలిసేది.
     on-the-verge.1:
-      say: S2 కంపెనీ=company | P2 పతనం=collapse-noun అంచున=verge+on@on-the-verge-with(అంచున) | V2 ఉండగా=be+while | S ఒక=INDEFINITE దాత=philanthropist | O [ దాని=its ] అప్పులు=debt+PLURAL | V తీర్చారు=pay:తీర్చడం+PAST+HONORIFIC .
-      also: ((S2 P2) V2 (S O) V / S S2 P2 V2 O V)
+      say: S2 కంపెనీ=company | P2 పతనం=collapse-noun అంచున=verge+on@on-the-verge-with(అంచున) | V2 ఉండగా=be+while | S [ ఒక=INDEFINITE ] దాత=philanthropist | O [ దాని=its ] అప్పులు=debt+PLURAL | V తీర్చారు=pay:తీర్చడం+PAST+HONORIFIC .
+      also:
+        - ((S2 P2) V2 (S O) V / S S2 P2 V2 O V)
+        - పతనం అంచున ఉండగా ఒక దాత కంపెనీ అప్పులు తీర్చారు.
+        - పతనం అంచున ఉండగా కంపెనీ అప్పులు ఒక దాత తీర్చారు.
       not: పతనం అంచున > అంచున పతనం @word-after-noun(అంచున) / పతనం అంచును / పతనం అంచుతో @on-the-verge-with(అంచున)
     on-the-verge.2:
       say: T2 ఇప్పుడు=now | P2 అంతరించిపోయే=extinction+ATTRIBUTIVE దశలో=verge:దశ+in@on-the-verge-with(-ఏ_దశలో) | V2 ఉన్న=be+ATTRIBUTIVE | M చేపలతో=fish+PLURAL+with | S ఈ=this నదులు=river+PLURAL | T ఒకప్పుడు=formerly | V కళకళలాడేవి=teem+HABITUAL+PAST .
@@ -601,7 +677,9 @@ near-misses:
       not: ఛేదించే > ఛేదిస్తారు / ఛేదించి / ఛేదిస్తే @verb-form-before(దశలో,ATTRIBUTIVE)
     on-the-verge.5:
       say: M2 ఆ=that వార్తకు=news+DATIVE | S2 ఆమె=she | M2b ఎంతగా=how-much>so-degree | V2 ఉప్పొంగిపోయిందంటే=elated+say+if>elated+that-clause , | X [ దాదాపు=almost ] | V ఏడ్చినంత=cry+so-degree>tear పని_చేసింది=work-noun+do>verge@nearly-with(-అంత_పని) .
-      also: S2 M2 M2b V2 , X V
+      also:
+        - S2 M2 M2b V2 , X V
+        - M2 M2b V2 , (S2 X) V
     story.1:
       say: S2 టామ్=tom | V2 నిద్రలోకి_జారుకోబోతుండగా=fall-asleep:నిద్రలోకి_జారుకోవడం+about-to+while | S అతని=his కుక్క=dog | M పిచ్చిగా=hysterically | V మొరగడం=bark | Vb మొదలుపెట్టింది=begin+PAST .
     story.2:
@@ -644,7 +722,9 @@ economy:
       also: (S O C , Sb Cb , Sc Cc V / (S O) C V , Sb Cb , Sc Cc)
     leaving-out-repeats.4:
       say: S [ మేము=we+EXCLUSIVE ] | R ప్రెజెంటేషన్‌కు=presentation+DATIVE | O రెండు=two గంటలు=hour+PLURAL@repeat-left-out , | Rb ప్రశ్నలకు=question+PLURAL+DATIVE | Ob పది=ten నిమిషాలు=minute+PLURAL మాత్రమే=only | V కేటాయించాం=allot+PAST .
-      also: (S R O V , Rb Ob / R S O , Rb Ob V / R O , Rb Ob S V / S O R , Ob Rb V)
+      also:
+        - (S R O V , Rb Ob / R S O , Rb Ob V / R O , Rb Ob S V / S O R , Ob Rb V)
+        - R (S O) V , Rb Ob
       not: ప్రశ్నలకు > ప్రశ్నలు / ప్రశ్నలను / ప్రశ్నలతో @verb-takes-case(కేటాయించడం,DATIVE)
     leaving-out-repeats.5:
       say: O3 సమావేశం=meeting | V3 తప్పించుకోవడానికి=avoid:తప్పించుకోవడం+so-that | S ఆమె=she | O అనారోగ్యం=illness | V నటించగలిగేది=feign+can+PAST , | L2 కానీ=but | V2 వద్దనుకుంది=not+want+think>choose+not@repeat-left-out .
@@ -706,7 +786,9 @@ the-last-word:
     conceding-then-returning.1:
       say: X@comment-first [ నిజమే=admittedly@concede-return-with(నిజమే,కానీ) ] , | S ఈ=this పద్ధతి=method | C కాలం_చెల్లినదే=outmoded+EMPHASIS , | L2 కానీ=but | T2 ఇప్పటికీ=still:ఇప్పటికీ | M2 [ మిగతా=other:మిగతా ] అన్నిటికంటే=all+than | M2b బాగా=well | V2 పనిచేస్తుంది=work-function .
       clauses: 2=main
-      also: (X , S C / S C , X) , L2 (T2 M2) M2b V2
+      also:
+        - (X , S C / S C , X) , L2 (T2 M2) M2b V2
+        - X , C , L2 (S T2 M2) M2b V2
       not: కానీ > కంటే / కాక / కోసం @concede-return-with(నిజమే,కానీ)
     conceding-then-returning.2:
       say: O3 చాలా=many పనులను=task+PLURAL+ACCUSATIVE | V3 యాంత్రీకరించవచ్చన్నది=automate+can+that-clause | C నిజమే=true+EMPHASIS@concede-return-with(నిజమే,అయినా) , | L2 అయినా=nevertheless>but | S2 మానవ=human విచక్షణే=judgment+EMPHASIS | T2 ఇప్పటికీ=still:ఇప్పటికీ>remain | C2 అత్యంత_కీలకం=paramount .
@@ -716,13 +798,16 @@ the-last-word:
     conceding-then-returning.3:
       say: S అతను=he | C ఏకాంతజీవి=recluse | V కావచ్చు=be+may@concede-return-with(కావచ్చు,కానీ) , | L2 కానీ=but | R3 పొరుగువారికి=neighbor+DATIVE | V3 సహాయం_చేయడానికి=help+DATIVE | T2 ఎప్పుడూ=always>never | V2 నిరాకరించలేదు=refuse+not+PAST .
       clauses: 2=main 3=O2
-      also: S C V , L2 (T2 R3) V3 V2
+      also:
+        - S C V , L2 (T2 R3) V3 V2
+        - C V , L2 (S R3-V3 T2) V2
     conceding-then-returning.4:
       say: S3 [ నువ్వు=you ] | V3 అలసిపోయావని=tired+be+that-clause | V ఒప్పుకుంటాను=concede+i@concede-return-with(ఒప్పుకుంటాను,కానీ) , | L2 కానీ=but | M2 నీ=your కించపరిచే=disparaging వ్యాఖ్యలకు=remark+PLURAL+DATIVE | S2 అది=that:అది | C2 సాకు=excuse-verb:సాకు | X2 కాదు=not .
       clauses: 2=main 3=O
       also:
         - S3 V3 V , L2 S2 M2 C2 X2
         - నువ్వు అలసిపోయావని ఒప్పుకుంటాను, కానీ కించపరిచే నీ వ్యాఖ్యలకు అది సాకు కాదు.
+        - V , S3 V3 , L2 (S2 M2) C2 X2
       not: అలసిపోయావని > అలసిపోయి / అలసిపోయిన / అలసిపోతూ @that-clause-with(అని)
     conceding-then-returning.5:
       say: E3 మాకు=we+EXCLUSIVE+DATIVE | S3 సంకోచాలు=qualm+PLURAL | V3 ఉన్న=exist+ATTRIBUTIVE>have | S మాట=word>of-course | C నిజమే=true+EMPHASIS>of-course@concede-return-with(నిజమే,కానీ) , | L2 కానీ=but | S4 ప్రణాళిక=plan | V4 ఫలించిందన్నది=succeed+that-clause | X2 [ మాత్రం=CONTRAST>remain ] | C2 వాస్తవం=fact .

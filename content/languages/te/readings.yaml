@@ -1962,9 +1962,9 @@
 తిరస్కరించడం: tiraskarinchaḍam
 తిరస్కరించని: tiraskarinchani
 తిరస్కరించారు: tiraskarinchāru
-తిరస్కరించాలి: tiraskarinchāli
 తిరస్కరించి: tiraskarinchi
 తిరస్కరించిన: tiraskarinchina
+తిరస్కరించు: tiraskarinchu
 తిరిగి: tirigi
 తిరుగు: tirugu
 తిరుగులేని: tirugulēni
@@ -2629,8 +2629,8 @@
 పరిష్కరించడం: parishkarinchaḍam
 పరిష్కరించడానికే: parishkarinchaḍānikē
 పరిష్కరించాలి: parishkarinchāli
+పరిష్కరించిన: parishkarinchina
 పరిష్కరించు: parishkarinchu
-పరిష్కరిస్తుంది: parishkaristundi
 పరిష్కారం: parishkāram
 పరిస్థితి: paristhiti
 పరీక్ష: parīksha
@@ -3933,8 +3933,8 @@
 వాలంటీర్: vālaṇṭīr
 వాలంటీర్లు: vālaṇṭīrlu
 వాలడం: vālaḍam
+వాలాలి: vālāli
 వాలి: vāli
-వాలింది: vālindi
 వాలిన: vālina
 వాళ్ళ: vāḷḷa
 వాళ్ళం: vāḷḷam

@@ -55,7 +55,7 @@ route.search: భాషలను వెతకండి
 route.same: కొనసాగడానికి రెండు వేర్వేరు భాషలను ఎంచుకోండి.
 
 level.title: ఎక్కడి నుంచి మొదలుపెడతారు?
-level.skipping: ముందు స్థాయిలను దాటవేసినట్టు గుర్తిస్తాం. వాటిని మీరు ఎప్పుడైనా చేయవచ్చు.
+level.skipping: కింది స్థాయిలను దాటవేసినట్టు గుర్తిస్తాం. వాటిని మీరు ఎప్పుడైనా చేయవచ్చు.
 level.start: "{{level}} నుంచి మొదలుపెట్టండి"
 level.A1.name: ఆరంభ స్థాయి
 level.A1.can: నా గురించి, రోజువారీ జీవితం గురించి చిన్న విషయాలు చెప్పగలను.
@@ -92,7 +92,7 @@ status.in-progress: కొనసాగుతోంది
 status.completed: పూర్తయింది
 status.skipped: దాటవేశారు
 
-unit.locked: దీన్ని తెరవడానికి ముందు పాఠాన్ని పూర్తి చేయండి.
+unit.locked: దీన్ని తెరవాలంటే దీనికి ముందున్న పాఠాన్ని పూర్తి చేయండి.
 unit.leave: సేవ్ చేసి వెళ్ళండి
 unit.progress: పురోగతి
 unit.review: పాఠం పునశ్చరణ
@@ -173,7 +173,7 @@ story.question: ప్రశ్న {{number}}/{{total}}
 story.translate: అనువాదం చూపించు
 story.reread: కథను మళ్ళీ చదవండి
 
-speak.title: పైకి చెప్పండి
+speak.title: బిగ్గరగా చెప్పండి
 speak.record: రికార్డ్
 speak.stop: ఆపు
 speak.play: వినిపించు
