@@ -17,7 +17,7 @@ first-sentences:
       say: S Mia=mia | V minum=drink | O teh=tea .
       not: Mia minum teh > Mia teh minum / teh minum Mia @object-after-verb / minum Mia teh @subject-first
     who-does-what.2:
-      say: S saya=i | V bercakap=speak | O bahasa=language Inggeris=english .
+      say: S saya=i | V bercakap=speak | O bahasa=language Inggeris=english:Inggeris .
       not: bercakap bahasa Inggeris > bercakap Inggeris bahasa @adjective-after-noun / bahasa Inggeris bercakap / bahasa bercakap Inggeris @object-after-verb
     who-does-what.3:
       say: S kita=we:kita+INCLUSIVE@inclusive-we(kita,kami) | V memerlukan=need | O teksi=taxi .
@@ -98,14 +98,23 @@ daily-life:
       also: T S V
     saying-where.1:
       say: S Sara=sara | V bekerja=work | P di=at@place-marker(di) hospital=hospital .
+      also: P , S V
       not: di hospital > hospital di @word-before-noun(di) / ke hospital / kepada hospital @place-marker(di)
     saying-where.2:
       say: S saya=i | V tinggal=live | P dekat=near [ dengan=with ] sungai=river .
     saying-where.3:
-      say: S kunci=key [ itu=DEFINITE ] | V [ ada=be:ada ] | P [ di=at ] atas=on@position-noun(atas) meja=table .
+      say: S kunci=key [ itu=DEFINITE ] | V [ ada=be:ada ] | P di=at atas=on@position-noun(atas) meja=table .
+      also:
+        - kunci ada di atas meja itu.
+        - kunci itu ada di meja.
+        - kunci itu ada atas meja.
+        - kunci ada atas meja itu.
       not: di atas meja > atas di meja @word-before-word(di,atas) / meja di atas @word-before-noun(atas) / kepada atas meja @place-marker(di)
     saying-where.4:
       say: S kucing=cat [ itu=DEFINITE ] | V tidur=sleep | P [ di=at ] bawah=under@position-noun(bawah) katil=bed .
+      also:
+        - kucing tidur di bawah katil itu.
+        - P , S V
       not: di bawah katil > bawah di katil @word-before-word(di,bawah) / katil bawah di @word-before-noun(di) / kepada bawah katil @place-marker(di)
     saying-where.5:
       say: S kami=we+EXCLUSIVE | V [ ada=be:ada ] | P di=at@place-marker(di) rumah=home .
@@ -157,12 +166,15 @@ yes-and-no:
       not: bukan > tidak @word-for-this-sense(bukan,tidak) / jangan / tidak ialah @negation-with(bukan)
     saying-no.5:
       say: S telefon=phone [ itu=DEFINITE ] | V tidak=not@negation-with(tidak) ada=be:ada | P [ di=at ] dalam=in beg=bag .
-      also: telefon tidak ada di dalam beg itu.
+      also:
+        - telefon tidak ada di dalam beg itu.
+        - telefon itu tidak di dalam beg.
     yes-no-questions.1:
       say: X [ adakah=QUESTION@question-with(adakah) ] | S puan=you:puan+POLITE@polite-you(puan) | V bercakap=speak | O bahasa_Inggeris=english ?
       not: adakah puan > adakah encik / adakah engkau @form-matches-listener / ialah puan @question-with(adakah)
     yes-no-questions.2:
       say: X [ adakah=QUESTION@question-with(adakah) ] | S awak=you | V memerlukan=need | O bantuan=help-noun ?
+      also: V O ~S
       not: adakah > adalah / siapakah / ialah @question-with(adakah)
     yes-no-questions.3:
       say: X [ adakah=QUESTION@question-with(adakah) ] | S kereta_api=train | V berhenti=stop | P di_sini=here ?
@@ -183,7 +195,7 @@ yes-and-no:
     story.5:
       say: X Tom=tom , | S awak=you | V memberi_makan=feed | O kucing=cat itu=DEFINITE ?
     story.6:
-      say: X ya=yes , | S Mia=mia | Xb juga=also | V memberinya_makan=feed+cat .
+      say: X ya=yes , | S Mia=mia | Xb juga=also | V memberinya_makan=feed+it>feed+cat .
     story.7:
       say: X Encik_Silva=mr-silva , | S kucing=cat itu=DEFINITE | V tidak=not memerlukan=need | O doktor=doctor !
   questions:
@@ -229,6 +241,7 @@ family:
       not: suami Sara > Sara suami @owner-after-thing / suami di Sara @word-not-needed(di) / suami yang Sara @word-not-needed(yang)
     whose-it-is.3:
       say: X [ adakah=QUESTION ] | S ini=this | C payung=umbrella awak=your@owner-after-thing ?
+      also: X C S
       not: payung awak > awak payung @owner-after-thing / payung yang awak @word-not-needed(yang) / payung di awak @word-not-needed(di)
     whose-it-is.4:
       say: S ibunya=mother+her@possessive-ending | V [ ialah=be ] | C [ seorang=INDEFINITE+CLASSIFIER ] jururawat=nurse .
@@ -284,28 +297,46 @@ at-home:
       say: X [ adakah=QUESTION ] | S tuala=towel [ itu=DEFINITE ] | C bersih=clean ?
     describing-things.5:
       say: S saya=i | C sangat=very letih=tired .
-      also: saya letih sangat.
+      also:
+        - saya letih sangat.
+        - C S
+        - letih sangat saya.
       not: sangat > ialah sangat / berada sangat @no-verb-be / ramai @word-for-this-sense(sangat,ramai)
     what-is-there.1:
       say: V ada=exist@existence-with(ada) | S@existing-thing-after-verb [ sebatang=INDEFINITE+CLASSIFIER ] pokok=tree | P di=at taman=garden .
       also: P V S
       not: ada > ialah / adalah / mempunyai @existence-with(ada)
     what-is-there.2:
-      say: V ada=exist@existence-with(ada) | S@existing-thing-after-verb cawan=cup | P di=at [ atas=on ] rak=shelf .
-      also: P V S
+      say: V ada=exist@existence-with(ada) | S@existing-thing-after-verb cawan=cup | P di=at atas=on rak=shelf .
+      also:
+        - P V S
+        - ada cawan atas rak.
+        - atas rak ada cawan.
+        - ada cawan di rak.
+        - di rak ada cawan.
       not: ada > ialah / adalah / mempunyai @existence-with(ada)
     what-is-there.3:
       say: V ada=exist@existence-with(ada) | S@existing-thing-after-verb pancuran=shower | P di=at bilik_mandi=bathroom ?
       also: P V S
     what-is-there.4:
-      say: V tiada=none+exist@absence-with(tiada) | S@existing-thing-after-verb susu=milk | P [ di=at ] dalam=in peti_sejuk=fridge .
+      say: V tiada=none+exist@absence-with(tiada) | S@existing-thing-after-verb susu=milk | P di=at dalam=in peti_sejuk=fridge .
       also:
         - P V S
         - S V P
+        - tiada susu di peti sejuk.
+        - di peti sejuk tiada susu.
+        - tiada susu dalam peti sejuk.
+        - dalam peti sejuk tiada susu.
+        - susu tiada dalam peti sejuk.
       not: tiada > tidak / jangan / tidak ialah @absence-with(tiada)
     what-is-there.5:
-      say: V ada=exist@existence-with(ada) | S@existing-thing-after-verb tikus=mouse | P [ di=at ] dalam=in bilik=room saya=my !
-      also: P V S
+      say: V ada=exist@existence-with(ada) | S@existing-thing-after-verb tikus=mouse | P di=at dalam=in bilik=room saya=my !
+      also:
+        - P V S
+        - ada tikus di bilik saya!
+        - di bilik saya ada tikus!
+        - ada tikus dalam bilik saya!
+        - dalam bilik saya ada tikus!
     story.1:
       say: S pangsapuri=apartment Mia=mia | C bagus=nice , | L2 tetapi=but | V2 tiada=none+exist | S2 kerusi=chair .
       clauses: 2=main
@@ -346,7 +377,7 @@ food:
   sentences:
     liking-things.1:
       say: S saya=i | V suka=like@like-with(suka) | O coklat=chocolate .
-      not: saya suka coklat > coklat suka saya @like-with(suka) / saya coklat suka @object-after-verb / saya ialah suka coklat @word-not-needed(ialah)
+      not: saya suka coklat > saya suka di coklat @word-not-needed(di) / saya coklat suka @object-after-verb / saya ialah suka coklat @word-not-needed(ialah)
     liking-things.2:
       say: X [ adakah=QUESTION ] | S awak=you | V suka=like@like-with(suka) | O keju=cheese ?
     liking-things.3:
@@ -357,20 +388,24 @@ food:
       not: suka restoran ini > suka ini restoran @word-after-noun(ini) / restoran ini suka @object-after-verb / ialah suka restoran ini @word-not-needed(ialah)
     liking-things.5:
       say: S kanak-kanak=child [ itu=DEFINITE ] | V [ sangat=very ] suka=like>love | O aiskrim=ice-cream .
-      also: kanak-kanak itu suka sangat aiskrim.
+      also:
+        - kanak-kanak itu suka sangat aiskrim.
+        - kanak-kanak sangat suka aiskrim itu.
     wanting-and-ordering.1:
       say: S saya=i | V mahu=want@want-with(mahu) | O sandwic=sandwich .
       not: mahu sandwic > sandwic mahu @object-after-verb / mahu untuk sandwic @verb-takes-direct-object(mahu) / ialah mahu sandwic @word-not-needed(ialah)
     wanting-and-ordering.2:
-      say: X [ adakah=QUESTION ] | S puan=you:puan+POLITE | V mahu=want@want-with(mahu) | O gula=sugar ?
+      say: X [ adakah=QUESTION ] | S [ puan=you:puan+POLITE ] | V mahu=want@want-with(mahu) | O gula=sugar ?
     wanting-and-ordering.3:
       say: S dia=she | V tidak=not mahu=want@want-with(mahu) | O nasi=rice .
       not: tidak mahu > mahu tidak @negation-before-verb / jangan mahu / tanpa mahu @negation-with(tidak)
     wanting-and-ordering.4:
       say: X [ tolong=please@request-with(tolong) ] | V beri=give+IMPERATIVE>want | R saya=i | O salad=salad .
+      also: V R O , X
       not: beri saya > memberi saya / diberi saya @command-form / beri di saya @word-not-needed(di)
     wanting-and-ordering.5:
       say: X [ tolong=please@request-with(tolong) ] | V beri=give+IMPERATIVE>want | R kami=we+EXCLUSIVE | O jus=juice .
+      also: V R O , X
     story.1:
       say: S Sara=sara | C lapar=hungry | L2 dan=and | V2 mahu=want | O2 sup=soup .
       clauses: 2=main
@@ -421,18 +456,23 @@ shopping:
       not: gaun merah itu > merah gaun itu / itu merah gaun @adjective-after-noun / itu gaun merah @word-after-noun(itu)
     what-kind.5:
       say: S itu=that | C harga=price [ yang=LINKER@modifier-linker(yang) ] baik=good .
+      also: harga itu baik.
     counting-and-amounts.1:
       say: S Tom=tom | V membeli=buy | O tiga=three [ biji=CLASSIFIER@classifier-for-noun(biji,tomato) ] tomato=tomato .
+      also: Tom membeli tomato tiga biji.
       not: biji tomato > ekor tomato / orang tomato @classifier-for-noun(biji,tomato) / biji tomato-tomato @singular-after-number
     counting-and-amounts.2:
       say: S kita=we:kita+INCLUSIVE | V memerlukan=need | O enam=six [ biji=CLASSIFIER@classifier-for-noun(biji,telur) ] telur=egg .
+      also: kita memerlukan telur enam biji.
       not: biji telur > helai telur / ekor telur @classifier-for-noun(biji,telur) / biji telur-telur @singular-after-number
     counting-and-amounts.3:
       say: S saya=i | V mahu=want | O dua=two botol=bottle@singular-after-number air=water .
       also: saya mahu air dua botol.
     counting-and-amounts.4:
       say: V [ ada=exist ] | S banyak=many kedai=store@singular-after-number | P di=at jalan=street ini=this .
-      also: P V S
+      also:
+        - P V S
+        - jalan ini ada banyak kedai.
       not: banyak kedai > banyak kedai-kedai @singular-after-number / ramai kedai @word-for-this-sense(banyak,ramai) / banyak dari kedai @word-not-needed(dari)
     counting-and-amounts.5:
       say: S saya=i | V ada=have:ada | O sedikit=a-little wang=money .
@@ -482,25 +522,25 @@ getting-to-know-you:
     asking-what-who.3:
       say: C siapakah=who+QUESTION | S wanita=woman [ yang=LINKER ] tinggi=tall itu=that ?
     asking-what-who.4:
-      say: C apakah=what+QUESTION | S maksud=meaning>mean:maksud perkataan=word ini=this ?
+      say: C apakah=what+QUESTION | S maksud=meaning:maksud>mean perkataan=word ini=this ?
       not: apakah > siapakah @word-for-this-sense(apakah,siapakah) / bilakah @word-for-this-sense(apakah,bilakah) / apakah ialah @no-verb-be
     asking-what-who.5:
       say: S siapa=who [ yang=LINKER ] | V ada=have:ada | O soalan=question ?
     asking-where-when.1:
-      say: S awak=you | V tinggal=live | P [ di=at ] mana=where ?
+      say: S awak=you | V tinggal=live | P [ di=at ] mana=where:mana ?
       also: P S V
       not: di mana > mana di @word-before-word(di,mana) / ke mana / dari mana @place-marker(di)
     asking-where-when.2:
       say: T bilakah=when+QUESTION | S majlis=party [ itu=DEFINITE ] | V bermula=start:bermula ?
       not: bilakah > apabila @word-for-this-sense(bilakah,apabila) / semasa @word-for-this-sense(bilakah,semasa) / bilakah adakah @word-not-needed(adakah)
     asking-where-when.3:
-      say: S tandas=restroom | P [ di=at ] mana=where ?
+      say: S tandas=restroom | P [ di=at ] mana=where:mana ?
       also: P S
       not: di mana > mana di @word-before-word(di,mana) / ialah di mana @no-verb-be / kepada mana @place-marker(di)
     asking-where-when.4:
       say: T bilakah=when+QUESTION | S perpustakaan=library | V ditutup=close+PASSIVE ?
     asking-where-when.5:
-      say: S tetamu=guest kita=our:kita+INCLUSIVE | P [ di=at ] mana=where ?
+      say: S tetamu=guest kita=our:kita+INCLUSIVE | P [ di=at ] mana=where:mana ?
       also: P S
     story.1:
       say: S Leo=leo | V berbual=talk | M dengan=with seorang=INDEFINITE+CLASSIFIER wanita=woman | P di=at dalam=in kereta_api=train .
@@ -549,7 +589,9 @@ in-town:
       not: ke > di / kepada / pada @destination-marker(ke)
     going-and-coming.4:
       say: S kami=we+EXCLUSIVE | V [ pergi=go ] | P ke=to@destination-marker(ke) pantai=beach | T [ pada=on:pada ] hari=day Sabtu=saturday .
-      also: T S V P
+      also:
+        - T S V P
+        - S V T P
     going-and-coming.5:
       say: S saya=i | V berjalan_kaki=walk | P dari=from@source-marker(dari) stesen=station | Pb ke=to pejabat=office .
       also:
@@ -557,10 +599,13 @@ in-town:
         - P S V Pb
     giving-instructions.1:
       say: X [ tolong=please@request-with(tolong) ] | V buka=open+IMPERATIVE | O pintu=door .
+      also: V O , X
       not: buka pintu > membuka pintu / terbuka pintu @command-form / pintu buka @object-after-verb
     giving-instructions.2:
       say: V belok=turn+IMPERATIVE@command-form | P [ ke=to ] kanan=right-direction | Pb di=at simpang=corner [ itu=DEFINITE ] .
-      also: Pb V P
+      also:
+        - Pb V P
+        - V Pb P
     giving-instructions.3:
       say: V lihat=look:melihat+IMPERATIVE@command-form | O peta=map [ itu=DEFINITE ] .
       not: lihat peta > melihat peta / kelihatan peta @command-form / peta lihat @verb-first-in-command
@@ -572,7 +617,7 @@ in-town:
     story.1:
       say: S Mia=mia | V pergi=go | P ke=to taman=park | M dengan=with anjing=dog Tom=tom .
     story.2:
-      say: S dia=she | V lupa=forget | O jalan=way-route pulang=return>home:pulang | L2 lalu=and:lalu | V2 menelefon=call | O2 Tom=tom .
+      say: S dia=she | V lupa=forget | O jalan=way-route pulang=return:pulang>home | L2 lalu=and:lalu | V2 menelefon=call | O2 Tom=tom .
       clauses: 2=main
     story.3:
       say: V jangan=not:jangan+IMPERATIVE risau=worry , | V2 ikut=follow+IMPERATIVE | O2 anjing=dog itu=DEFINITE .
@@ -586,7 +631,7 @@ in-town:
       say: S Mia=mia | V menunggu=wait | T sepuluh=ten minit=minute , | L2 kemudian=then | V2 membeli=buy | O2 tulang=bone itu=DEFINITE .
       clauses: 2=main
     story.7:
-      say: T sekarang=now | S anjing=dog itu=DEFINITE | V ingat=remember | O jalan=way-route pulang=return>home:pulang !
+      say: T sekarang=now | S anjing=dog itu=DEFINITE | V ingat=remember | O jalan=way-route pulang=return:pulang>home !
   questions:
     - Ke manakah anjing itu berlari? | Ke pasar. | Ke stesen. | Ke pantai.
     - Mia membeli apa? | Tulang. | Peta. | Tiket.
@@ -615,6 +660,7 @@ free-time:
       not: boleh bermain > bermain boleh @word-before-word(boleh,bermain) / boleh kepada bermain @word-not-needed(kepada) / ialah boleh bermain @word-not-needed(ialah)
     being-able.3:
       say: V bolehkah=can+QUESTION@ability-with(boleh) | S awak=you | Vb menari=dance ?
+      also: V Vb ~S
     being-able.4:
       say: S ayah=father saya=my | V tidak=not pandai=can:pandai@ability-with(pandai) menyanyi=sing .
       not: tidak pandai > pandai tidak @negation-before-verb / jangan pandai / tanpa pandai @negation-with(tidak)
@@ -632,13 +678,18 @@ free-time:
       say: S kami=we+EXCLUSIVE | T kadang-kadang=sometimes | V menonton=watch | O filem=movie lama=old .
       also: T S V O
     how-often.4:
-      say: S dia=she | T sentiasa=always | V mendengar=listen | O muzik=music | P [ di=at ] dalam=in kereta=car .
-      also: P S T V O
+      say: S dia=she | T sentiasa=always | V mendengar=listen | O muzik=music | P di=at dalam=in kereta=car .
+      also:
+        - P S T V O
+        - dia sentiasa mendengar muzik di kereta.
+        - dia sentiasa mendengar muzik dalam kereta.
+        - dalam kereta dia sentiasa mendengar muzik.
     how-often.5:
       say: S mereka=they | V bermain=play | O tenis=tennis | T seminggu=one+week>every:seminggu | Tb sekali=once .
       also:
         - S V O Tb T
         - (T Tb) S V O
+        - S (T Tb) V O
       not: seminggu sekali > minggu sekali / seminggu kali / minggu kali @fixed-expression(seminggu_sekali)
     story.1:
       say: S Nina=nina | T sering=often | V pergi=go | P ke=to sungai=river , | L2 tetapi=but | S2 dia=she | V2 tidak=not pandai=can:pandai berenang=swim .

@@ -20,10 +20,12 @@ yesterday:
       not: telah kehilangan > kehilangan telah @marker-before-verb(telah) / akan kehilangan @past-with(telah) / ialah kehilangan @word-not-needed(ialah)
     past-event.2:
       say: S saya=i | V [ telah=PAST@past-with(telah) ] membaiki=repair | O basikal=bicycle [ saya=my ] | T [ pada=on:pada ] hari=day Sabtu=saturday .
-      also: T S V O
+      also:
+        - T S V O
+        - S T V O
       not: telah membaiki > membaiki telah @marker-before-verb(telah) / telah ialah membaiki @word-not-needed(ialah) / telah dibaiki @actor-voice
     past-event.3:
-      say: S kami=we | V melawat=visit@time-from-context | O [ sebuah=INDEFINITE ] istana=castle purba=ancient | T minggu=week lepas=last-previous .
+      say: S kami=we | V melawat=visit@time-from-context | O [ sebuah=INDEFINITE+CLASSIFIER ] istana=castle purba=ancient | T minggu=week lepas=last-previous .
       also: (T S) V O
       not: minggu lepas > lepas minggu @adjective-after-noun / minggu selepas @word-for-this-sense(lepas,selepas) / ke minggu lepas @word-not-needed(ke)
     past-event.4:
@@ -31,7 +33,9 @@ yesterday:
       also: P , S V O
     past-event.5:
       say: S jalan-jalan=street+PLURAL | C lengang=empty:lengang | T semasa=during ribut=storm .
-      also: T , S C
+      also:
+        - T , S C
+        - S T C
       notes: time-from-context
     past-no-questions.1:
       say: S saya=i | V tidak=not@past-negation-with(tidak) mendengar=hear | O [ bunyi=noise ] jam_loceng=alarm-clock .
@@ -42,20 +46,21 @@ yesterday:
         - (T X S / X T S) V O
         - adakah awak mengunci pintu tadi pagi?
         - adakah tadi pagi awak mengunci pintu?
+        - tadi pagi, adakah awak mengunci pintu?
     past-no-questions.3:
       say: S pelancong-pelancong=tourist+PLURAL [ itu=DEFINITE ] | V tidak=not@past-negation-with(tidak) menemui=find | O muzium=museum [ itu=DEFINITE ] .
       not: tidak menemui > menemui tidak @negation-before-verb / tidak telah menemui @word-not-needed(telah) / tanpa menemui @past-negation-with(tidak)
     past-no-questions.4:
-      say: P di=at mana=where | S puan=you:puan+POLITE | V membeli=buy | O skarf=scarf [ yang=LINKER ] cantik=beautiful ini=this ?
+      say: P di=at mana=where:mana | S puan=you:puan+POLITE | V membeli=buy | O skarf=scarf [ yang=LINKER ] cantik=beautiful ini=this ?
       also: S V O P
     past-no-questions.5:
-      say: S Nina=nina | V tidak=not@past-negation-with(tidak) berada=be:berada | P di=at universiti=university | T semalam=yesterday .
+      say: S Nina=nina | V tidak=not@past-negation-with(tidak) [ berada=be:berada ] | P di=at universiti=university | T semalam=yesterday .
       also: (T S) V P
       not: tidak berada > berada tidak @negation-before-verb / tidak telah berada @word-not-needed(telah) / tidak ialah @word-for-this-sense(berada,ialah)
     story.1:
       say: T semalam=yesterday | S Tom=tom | V membakar=bake | O kek=cake | R untuk=for Nina=nina .
     story.2:
-      say: S dia=he | V meninggalkannya=leave-behind+it | P di_atas=on kerusi=chair | L2 lalu=and:lalu | V2 keluar=go-out .
+      say: S dia=he | V meninggalkannya=leave-behind+it | P di_atas=on:di_atas kerusi=chair | L2 lalu=and:lalu | V2 keluar=go-out .
       clauses: 2=main
     story.3:
       say: T sejam=one+hour kemudian=later , | S pinggan=plate itu=DEFINITE | X sudah=already | C kosong=empty .
@@ -103,18 +108,20 @@ plans:
         - X T S V
     future-event.4:
       say: X [ adakah=QUESTION ] | S awak=you | V akan=FUTURE@future-with(akan) menjemput=invite | O bos=boss [ awak=your ] | P ke=to majlis=party [ itu=DEFINITE ] ?
+      also: adakah awak akan menjemput bos awak itu ke majlis?
     future-event.5:
       say: S tumbuhan=plant ini=this | V tidak=not akan=FUTURE@word-before-word(tidak,akan) bertahan=survive | M tanpa=without air=water .
       also: M , S V
       not: tidak akan bertahan > akan bertahan tidak @negation-before-verb / tidak bertahan akan @marker-before-verb(akan) / jangan akan bertahan @negation-with(tidak)
     planning-to.1:
-      say: S saya=i | V mahu=want@want-with(mahu) | Vb menyewa=rent-verb | O [ sebuah=INDEFINITE ] pangsapuri=apartment kecil=small .
+      say: S saya=i | V mahu=want@want-with(mahu) | Vb menyewa=rent-verb | O [ sebuah=INDEFINITE+CLASSIFIER ] pangsapuri=apartment kecil=small .
       not: mahu menyewa > menyewa mahu @second-verb-follows / mahu ke menyewa @word-not-needed(ke) / mahu bahawa menyewa @word-not-needed(bahawa)
     planning-to.2:
       say: S Nina=nina | V bercadang=plan-verb@plan-with(bercadang) | Vb [ untuk=LINKER ] belajar=study | P di_luar_negara=abroad | T tahun=year depan=next .
       also:
         - (T S) V Vb P
         - S V Vb T P
+        - S V T Vb P
       not: untuk > ke / kepada / dari @verb-linker(untuk)
     planning-to.3:
       say: X [ adakah=QUESTION ] | S awak=you | V mahu=want@want-with(mahu) | Vb melihat=see | O pameran=exhibition baharu=new [ itu=DEFINITE ] ?
@@ -123,6 +130,7 @@ plans:
       also: S V Vb P T
     planning-to.5:
       say: S mereka=they | V tidak=not mahu=want@want-with(mahu) | Vb menjual=sell | O perabot=furniture [ mereka=their ] .
+      also: O , S V Vb
       not: tidak mahu menjual > tidak menjual mahu @second-verb-follows / tanpa mahu menjual @negation-with(tidak) / tidak mahu kepada menjual @word-not-needed(kepada)
     story.1:
       say: S esok=tomorrow | C ulang_tahun=anniversary perkahwinan=wedding:perkahwinan kita=our:kita .
@@ -162,7 +170,9 @@ right-now:
       not: sedang menggoreng > menggoreng sedang @marker-before-verb(sedang) / ialah menggoreng / semasa menggoreng @progressive-with(sedang)
     in-progress.2:
       say: S saya=i | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] menunggu=wait | P di=at pintu_masuk=entrance | T sekarang=now .
-      also: (T S) V P
+      also:
+        - (T S) V P
+        - S V T P
       not: sedang menunggu > menunggu sedang @marker-before-verb(sedang) / ialah menunggu / pernah menunggu @progressive-with(sedang)
     in-progress.3:
       say: X [ adakah=QUESTION ] | S puan=you:puan+POLITE | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] menggunakan=use | O pencetak=printer | T sekarang=now ?
@@ -179,22 +189,31 @@ right-now:
       also:
         - Puan Novak bercakap dengan jelas dan perlahan.
         - Puan Novak bercakap perlahan dan dengan jelas.
+        - Puan Novak bercakap jelas dan dengan perlahan.
       not: dengan > kepada / oleh / dari @adverb-with(dengan)
     in-what-way.2:
       say: S Sara=sara | V menutup=close | O pintu=door bilik_tidur=bedroom | M dengan=with@adverb-with(dengan) senyap=quiet:senyap>quietly .
-      also: (S M) V O
+      also:
+        - (S M) V O
+        - S V M O
+        - M , S V O
       not: dengan senyap > senyap dengan @word-before-word(dengan,senyap) / oleh senyap / pada senyap @adverb-with(dengan)
     in-what-way.3:
       say: X [ adakah=QUESTION ] | S saya=i | V menyebut=pronounce | O nama=name puan=your:puan+POLITE | M dengan=with@adverb-with(dengan) betul=correct>correctly ?
+      also: X S V M O
       not: dengan betul > betul dengan @word-before-word(dengan,betul) / oleh betul / pada betul @adverb-with(dengan)
     in-what-way.4:
-      say: S jiran-jiran=neighbor+PLURAL | V [ sedang=PROGRESSIVE ] bertengkar=argue | M dengan=with@adverb-with(dengan) kuat=loud>loudly | P di=at balkoni=balcony .
+      say: S jiran-jiran=neighbor+PLURAL | V [ sedang=PROGRESSIVE ] bertengkar=argue | M [ dengan=with@adverb-with(dengan) ] kuat=loud>loudly | P di=at balkoni=balcony .
       also:
         - S V P M
         - P , S V M
+        - S P V M
     in-what-way.5:
       say: S kami=we | V menemui=find | O denai=path ke=to kampung=village [ itu=DEFINITE ] | M dengan=with@adverb-with(dengan) mudah=easy>easily .
-      also: (S M) V O
+      also:
+        - (S M) V O
+        - kami menemui denai itu ke kampung dengan mudah.
+        - S V M O
     story.1:
       say: S hari=day | X sudah=already | C tengah_malam=midnight , | L2 dan=and | S2 hujan=rain>rain-verb | V2 turun=descend>rain-verb | M2 dengan=with lebat=heavily .
       clauses: 2=main
@@ -207,9 +226,9 @@ right-now:
       say: S dia=she | M cepat-cepat=quickly:cepat-cepat | V membuka=open | O almarinya=closet+her | L2 dan=and | V2 mencari=look-for | O2 baju_hujan=raincoat .
       clauses: 2=main
     story.5:
-      say: S kucing=cat itu=DEFINITE | V sedang=PROGRESSIVE tidur=sleep | M dengan=with selesa=comfortable>happily | P di_atas=on baju_panas=sweater baharunya=new+her .
+      say: S kucing=cat itu=DEFINITE | V sedang=PROGRESSIVE tidur=sleep | M dengan=with selesa=comfortable>happily | P di_atas=on:di_atas baju_panas=sweater baharunya=new+her .
     story.6:
-      say: X Encik_Silva=mr-silva , | S kucing=cat encik=your:encik+POLITE | V ada=be:ada | P di_dalam=in almari=closet saya=my !
+      say: X Encik_Silva=mr-silva , | S kucing=cat encik=your:encik+POLITE | V ada=be:ada | P di_dalam=in:di_dalam almari=closet saya=my !
   questions:
     - Mia mencari apa di dalam almari? | Baju hujan. | Payung. | Lampu.
     - Di manakah kucing itu tidur? | Di atas baju panas. | Di bawah pokok. | Di dalam bakul.
@@ -231,30 +250,38 @@ gifts-and-messages:
       notes: pronoun-in-word form-of-word(dia,nya)
   sentences:
     giving-to.1:
-      say: S Mia=mia | V memberikan=give:memberikan | O [ sehelai=INDEFINITE ] skarf=scarf | R kepada=to:kepada@receiver-marker(kepada) abangnya=older-brother+her .
+      say: S Mia=mia | V memberikan=give:memberikan | O [ sehelai=INDEFINITE+CLASSIFIER ] skarf=scarf | R kepada=to:kepada@receiver-marker(kepada) abangnya=older-brother+her .
       also:
         - S V R O
         - Mia memberikan abangnya sehelai skarf.
+        - R , S V O
       not: kepada > ke / di / atas @receiver-marker(kepada)
     giving-to.2:
       say: S saya=i | V [ akan=FUTURE ] menghantar=send | O laporan=report [ itu=DEFINITE ] | R kepada=to:kepada@receiver-marker(kepada) Puan_Novak=ms-novak | T esok=tomorrow .
       also:
         - (T S) V O R
         - S V O T R
+        - (T S) V R O
+        - S V R O T
       not: kepada > di / atas / dalam @receiver-marker(kepada)
     giving-to.3:
-      say: S Tom=tom | V meminjamkan=lend | O sedikit=some wang=money | R kepada=to:kepada@receiver-marker(kepada) adik_perempuannya=younger-sister+his .
+      say: S Tom=tom | V meminjamkan=lend | O [ sedikit=some ] wang=money | R kepada=to:kepada@receiver-marker(kepada) adik_perempuannya=younger-sister+his .
       also:
         - S V R O
         - Tom meminjamkan adik perempuannya sedikit wang.
         - Tom meminjamkan wang sedikit kepada adik perempuannya.
+        - Tom meminjamkan adik perempuannya wang sedikit.
     giving-to.4:
       say: S kami=we | V menghidangkan=serve>offer | O teh=tea dan=and pencuci_mulut=dessert | R kepada=to:kepada@receiver-marker(kepada) tetamu=guest [ kami=our ] .
       also:
         - S V R O
         - kami menghidangkan pencuci mulut dan teh kepada tetamu kami.
+        - kami menghidangkan tetamu kami teh dan pencuci mulut.
+        - kami menghidangkan tetamu kami pencuci mulut dan teh.
+        - kami menghidangkan kepada tetamu kami pencuci mulut dan teh.
     giving-to.5:
       say: V sudahkah=already+QUESTION | S awak=you | Vb menunjukkan=show | O resit=receipt | R kepada=to:kepada@receiver-marker(kepada) pengurus=manager ?
+      also: V S Vb R O
       not: kepada > di / atas / dalam @receiver-marker(kepada)
     him-her-them.1:
       say: S saya=i | V menjemputnya=invite+he@pronoun-in-word | P ke=to majlis_perkahwinan=wedding [ itu=DEFINITE ] .
@@ -268,13 +295,15 @@ gifts-and-messages:
         - Leo memeluk dia di lapangan terbang.
         - di lapangan terbang, Leo memeluk dia.
     him-her-them.3:
-      say: S Nina=nina | V menemui=find | O [ sekeping=INDEFINITE ] sampul_surat=envelope | L2 lalu=and:lalu | V2 membukanya=open+it@pronoun-in-word .
+      say: S Nina=nina | V menemui=find | O [ sekeping=INDEFINITE+CLASSIFIER ] sampul_surat=envelope | L2 lalu=and:lalu | V2 membukanya=open+it@pronoun-in-word .
       clauses: 2=main
     him-her-them.4:
       say: S kita=we:kita | V melihat=see | O mereka=they@word-never-changes(mereka) | P di=at galeri=gallery | T semalam=yesterday .
       also:
         - (T S) V O P
         - S V O T P
+        - T , P , S V O
+        - P , S V O T
       not: melihat mereka > mereka melihat @object-after-verb / melihat di mereka / melihat untuk mereka @verb-takes-direct-object(melihat)
     him-her-them.5:
       say: V bolehkah=can+QUESTION | S awak=you | Vb mendengar=hear | O saya=i@word-never-changes(saya) | M dengan_jelas=clearly | T sekarang=now ?
@@ -282,10 +311,11 @@ gifts-and-messages:
         - T , V S Vb O M
         - V S Vb O T M
         - V S T Vb O M
+        - V T S Vb O M
     story.1:
       say: S Encik_Silva=mr-silva | V memberi=give | R Mia=mia | O sebakul=one+basket buah_pir=pear .
     story.2:
-      say: S Mia=mia | V benci=hate | O akan=OBJECT buah_pir=pear , | L2 jadi=so | S2 dia=she | V2 memberikannya=give+they | R2 kepada=to:kepada Sara=sara .
+      say: S Mia=mia | V benci=hate | O akan=OBJECT buah_pir=pear , | L2 jadi=so | S2 dia=she | V2 memberikannya=give:memberikan+they | R2 kepada=to:kepada Sara=sara .
       clauses: 2=main
     story.3:
       say: S Sara=sara | X sudah=already | V ada=have:ada | O banyak=plenty buah=fruit , | L2 lalu=and:lalu | V2 membawanya=take-somewhere+they | R2 kepada=to:kepada Tom=tom .
@@ -327,28 +357,39 @@ choosing:
       also:
         - T S C M
         - S C T M
+        - S C M T
     comparing-two.4:
       say: S awak=you | V memandu=drive | M [ dengan=with ] lebih=more berhati-hati=carefully | Mb daripada=than@than-with(daripada) suami=husband [ awak=your ] .
       also: S M V Mb
       not: daripada > kepada / oleh / seperti @than-with(daripada)
     comparing-two.5:
       say: X [ adakah=QUESTION ] | S sarung_tangan=glove ini=this | C lebih=more@comparative-with(lebih) hangat=warm | M daripada=than [ yang=NOMINALIZER ] itu=that ?
+      also: adakah sarung tangan yang ini lebih hangat daripada itu?
     most-and-equal.1:
       say: S ini=this | C jambatan=bridge [ yang=LINKER ] paling=most@superlative-with(paling) tua=old:tua | P di=at negara=country ini=this .
-      also: P , S C
+      also:
+        - P , S C
+        - jambatan ini yang paling tua di negara ini.
+        - di negara ini, jambatan ini yang paling tua.
       not: paling tua > tua paling @word-before-word(paling,tua) / paling lebih tua @word-not-needed(lebih) / kebanyakan tua @superlative-with(paling)
     most-and-equal.2:
-      say: S Nina=nina | C setinggi=as:se-+tall@equality-with(setinggi) | M abangnya=older-brother+her .
+      say: S Nina=nina | C setinggi=as:se-+tall@equality-with(setinggi) | M@standard-after-adjective abangnya=older-brother+her .
       not: setinggi > setinggi daripada @word-not-needed(daripada) / tertinggi / sebagai tinggi @equality-with(setinggi)
     most-and-equal.3:
       say: S hari=day manakah=which+QUESTION [ yang=LINKER ] | C paling=most@superlative-with(paling) sesuai=convenient | M untuk=for puan=you:puan+POLITE ?
-      also: M , S C
+      also:
+        - M , S C
+        - hari yang manakah paling sesuai untuk puan?
+        - manakah hari yang paling sesuai untuk puan?
+        - untuk puan, manakah hari yang paling sesuai?
       not: paling sesuai > sesuai paling @word-before-word(paling,sesuai) / paling lebih sesuai @word-not-needed(lebih) / kebanyakan sesuai @superlative-with(paling)
     most-and-equal.4:
-      say: S pangsapuri=apartment saya=my | X tidak=not | C semoden=as:se-+modern@equality-with(semoden) | M pangsapuri=apartment awak=your .
+      say: S pangsapuri=apartment saya=my | X tidak=not | C semoden=as:se-+modern@equality-with(semoden) | M@standard-after-adjective pangsapuri=apartment awak=your .
     most-and-equal.5:
       say: S kafe=cafe ini=this | V mempunyai=have | O pencuci_mulut=dessert [ yang=LINKER ] paling=most@superlative-with(paling) sedap=delicious>good | P di=at bandar=town [ ini=this ] .
-      also: P , S V O
+      also:
+        - P , S V O
+        - pencuci mulut kafe ini yang paling sedap di bandar ini.
     story.1:
       say: S Leo=leo | V memerlukan=need | O beg_pakaian=suitcase baharu=new , | L2 lalu=and:lalu | V2 pergi=go membeli-belah=go-shopping | M2 dengan=with Mia=mia .
       clauses: 2=main
@@ -362,7 +403,7 @@ choosing:
     story.5:
       say: S sepuluh=ten orang=CLASSIFIER penumpang=passenger lain=other | V mempunyai=have | O beg=bag>suitcase yang=LINKER betul-betul=exactly sama=same .
     story.6:
-      say: P di=at hotel=hotel , | S Leo=leo | V membuka=open | O beg=bag>suitcase itu=DEFINITE | L2 dan=and | V2 menemui=find | O2 sehelai=INDEFINITE gaun_pengantin=wedding-dress .
+      say: P di=at hotel=hotel , | S Leo=leo | V membuka=open | O beg=bag>suitcase itu=DEFINITE | L2 dan=and | V2 menemui=find | O2 sehelai=INDEFINITE+CLASSIFIER gaun_pengantin=wedding-dress .
       clauses: 2=main
   questions:
     - Mengapakah Leo memilih beg hitam? | Beg itu paling popular. | Beg itu paling murah. | Beg itu paling ringan.
@@ -386,7 +427,9 @@ health:
   sentences:
     must-do.1:
       say: S saya=i | V mesti=must@necessity-with(mesti) | Vb makan=eat>take-medicine | O pil=pill ini=this | T setiap=every hari=day .
-      also: (T S) V Vb O
+      also:
+        - (T S) V Vb O
+        - S V T Vb O
       not: mesti makan > makan mesti @helper-before-verb / mesti untuk makan @word-not-needed(untuk) / mempunyai makan @necessity-with(mesti)
     must-do.2:
       say: S encik=you:encik+POLITE | V mesti=must@necessity-with(mesti) mengelakkan=avoid | O garam=salt dan=and makanan=food bergoreng=fried .
@@ -399,12 +442,17 @@ health:
       say: V perlukah=must:perlu+QUESTION@necessity-with(perlu) | S kami=we | Vb membuat=make | O janji_temu=appointment ?
     must-do.5:
       say: S semua=all pelawat=visitor | V mesti=must@necessity-with(mesti) mencuci=wash | O tangan=hand | M dengan=with sabun=soap .
+      also: S V M O
       not: mesti mencuci > mencuci mesti @helper-before-verb / mesti untuk mencuci @word-not-needed(untuk) / mempunyai mencuci @necessity-with(mesti)
     giving-advice.1:
-      say: S awak=you | V patut=should@advice-with(patut) [ pergi=go ] berjumpa=meet | O doktor_gigi=dentist .
+      say: S awak=you | V patut=should@advice-with(patut) pergi=go berjumpa=meet | O doktor_gigi=dentist .
+      also:
+        - awak patut pergi kepada doktor gigi.
+        - awak patut berjumpa doktor gigi.
       not: patut pergi > pergi patut @helper-before-verb / patut kepada pergi @word-not-needed(kepada) / ialah patut pergi @word-not-needed(ialah)
     giving-advice.2:
       say: S puan=you:puan+POLITE | V patut=should@advice-with(patut) meletakkan=put | O [ sedikit=some ] ais=ice | P pada=on:pada buku_lali=ankle [ puan=your:puan ] .
+      also: puan patut meletakkan ais sedikit pada buku lali puan.
     giving-advice.3:
       say: S Omar=omar | V tidak=not patut=should@advice-with(patut) mengangkat=carry | O perabot=furniture [ yang=LINKER ] berat=heavy .
       not: tidak patut mengangkat > patut mengangkat tidak @negation-before-verb / tidak mengangkat patut @helper-before-verb / jangan patut mengangkat @negation-with(tidak)
@@ -417,6 +465,8 @@ health:
         - M , S V Vb O
         - O (S V) Vb M
         - M , O (S V) Vb
+        - apa ubat saya patut makan untuk sakit perut?
+        - apa ubat patut saya makan untuk sakit perut?
     story.1:
       say: S Sara=sara | C demam=fever | L2 tetapi=but | V2 mahu=want bekerja=work .
       clauses: 2=main
@@ -457,13 +507,23 @@ explaining-yourself:
   sentences:
     because.1:
       say: S saya=i | V tinggal=stay | P di=at rumah=home | L2 kerana=because@reason-with(kerana) | S2 [ saya=i ] | C2 sakit=sick .
-      also: L2 S2 C2 , S V P
+      also:
+        - L2 S2 C2 , S V P
+        - saya tinggal di rumah oleh kerana saya sakit.
+        - oleh kerana saya sakit, saya tinggal di rumah.
       not: kerana > mengapa / oleh / untuk @reason-with(kerana)
     because.2:
-      say: S Nina=nina | C gembira=happy | L2 kerana=because@reason-with(kerana) | S2 [ dia=she ] | V2 lulus=pass-exam | O2 peperiksaan=exam .
+      say: S Nina=nina | C gembira=happy | L2 kerana=because@reason-with(kerana) | S2 dia=she | V2 lulus=pass-exam | O2 peperiksaan=exam .
       also:
         - L2 S2 V2 O2 , S C
         - kerana Nina lulus peperiksaan, dia gembira.
+        - Nina gembira oleh kerana dia lulus peperiksaan.
+        - oleh kerana dia lulus peperiksaan, Nina gembira.
+        - oleh kerana Nina lulus peperiksaan, dia gembira.
+        - S C L2 V2 O2 ~S2
+        - L2 V2 O2 , S C ~S2
+        - Nina gembira oleh kerana lulus peperiksaan.
+        - oleh kerana lulus peperiksaan, Nina gembira.
       not: kerana > mengapa / oleh / kepada @reason-with(kerana)
     because.3:
       say: S kami=we | C lewat=late | L2 kerana=because@reason-with(kerana) | V2 [ ada=exist ] | S2 kemalangan=accident .
@@ -473,8 +533,11 @@ explaining-yourself:
       also: X L2 S2 V2 , S C
     because.5:
       say: S [ para=PLURAL ] pelanggan=customer | V mengadu=complain | L2 kerana=because@reason-with(kerana) | S2 sup=soup [ itu=DEFINITE ] | C2 sejuk=cold .
-      also: L2 S2 C2 , S V
-      not: kerana > oleh / kepada / daripada @reason-with(kerana)
+      also:
+        - L2 S2 C2 , S V
+        - para pelanggan itu mengadu kerana sup sejuk.
+        - kerana sup sejuk, para pelanggan itu mengadu.
+      not: kerana > mengapa / kepada / bahawa @reason-with(kerana)
     but-so.1:
       say: S pangsapuri=apartment [ itu=DEFINITE ] | C bagus=nice , | L2 tetapi=but@contrast-with(tetapi) | S2 jalannya=street+DEFINITE | C2 bising=noisy .
       clauses: 2=main
@@ -485,10 +548,12 @@ explaining-yourself:
     but-so.3:
       say: S saya=i | V menelefon=call | T dua_kali=twice , | L2 tetapi=but@contrast-with(tetapi) | S2 encik=you:encik+POLITE | V2 tidak=not menjawab=answer .
       clauses: 2=main
-      also: (S T) V , L2 S2 V2
+      also:
+        - (S T) V , L2 S2 V2
+        - T S V , L2 S2 V2
       not: tetapi > kecuali / bahawa / tanpa @contrast-with(tetapi)
     but-so.4:
-      say: S bas=bus [ itu=DEFINITE ] | C sesak=crowded , | L2 jadi=so@consequence-with(jadi) | S2 kami=we | V2 berjalan_kaki=walk .
+      say: S bas=bus [ itu=DEFINITE ] | C sesak=crowded , | L2 [ jadi=so@consequence-with(jadi) ] | S2 kami=we | V2 berjalan_kaki=walk .
       clauses: 2=main
       not: jadi > terjadi / bahawa / untuk @consequence-with(jadi)
     but-so.5:
@@ -503,11 +568,11 @@ explaining-yourself:
       say: S Puan_Novak=ms-novak | V tidak=not ada=be:ada | P di_sana=there , | L2 jadi=so | S2 Mia=mia | V2 menelefonnya=call+she .
       clauses: 2=main
     story.4:
-      say: S saya=i | V menelefon=call | L2 kerana=because | S2 seorang=INDEFINITE pelanggan=customer | V2 sedang=PROGRESSIVE menunggu=wait | O2 puan=you:puan+POLITE .
+      say: S saya=i | V menelefon=call | L2 kerana=because | S2 seorang=INDEFINITE+CLASSIFIER pelanggan=customer | V2 sedang=PROGRESSIVE menunggu=wait | O2 puan=you:puan+POLITE .
     story.5:
       say: X maaf=sorry , | S saya=i | C lewat=late | L2 kerana=because | S2 jam_loceng=alarm-clock saya=my | V2 tidak=not berbunyi=ring-verb .
     story.6:
-      say: S Mia=mia | V tidak=not berkata=say | O apa-apa=anything>nothing , | L2 tetapi=but | S2 dia=she | V2 meninggalkan=leave-behind | O2 sebuah=one+CLASSIFIER jam_loceng=alarm-clock | P2 di_atas=on meja=desk bosnya=boss+her .
+      say: S Mia=mia | V tidak=not berkata=say | O apa-apa=anything>nothing , | L2 tetapi=but | S2 dia=she | V2 meninggalkan=leave-behind | O2 sebuah=one+CLASSIFIER jam_loceng=alarm-clock | P2 di_atas=on:di_atas meja=desk bosnya=boss+her .
       clauses: 2=main
   questions:
     - Mengapakah Mia menelefon Puan Novak? | Pelanggan sedang menunggu. | Pejabat berkunci. | Pencetak rosak.
@@ -534,12 +599,17 @@ travel:
       also:
         - (T S) V P M
         - S V P (M T)
+        - (T S) V M P
+        - S V M P T
+        - S V T P M
       not: dengan > oleh / kepada / pada @means-marker(dengan)
     when-how-where.2:
       say: S Nina=nina | V [ pergi=go ] | P ke=to universiti=university | M dengan=with@means-marker(dengan) trem=tram | T setiap=every pagi=morning .
       also:
         - (T S) V P M
         - S V P T M
+        - (T S) V M P
+        - S V M P T
       not: dengan > oleh / kepada / daripada @means-marker(dengan)
     when-how-where.3:
       say: T tahun=year lepas=last-previous | S saya=i | V mengembara=travel | P merentasi=across Kanada=canada | M dengan=with@means-marker(dengan) bas=bus .
@@ -552,30 +622,36 @@ travel:
       also:
         - (T X S / X (T S)) V P M
         - X S V P T M
+        - (T X S / X (T S)) V M P
+        - X S V M P T
     when-how-where.5:
       say: S mereka=they | V kembali=return | P ke=to kampung=village | M dengan=with@means-marker(dengan) bot=boat | T [ pada=at:pada ] tengah_hari=noon .
       also:
         - T S V (P M)
         - S V (P M T)
+        - S T V P M
       not: dengan bot > bot dengan @word-before-noun(dengan) / oleh bot / kepada bot @means-marker(dengan)
     polite-requests.1:
-      say: V bolehkah=can+QUESTION@request-with(bolehkah) | S encik=you:encik+POLITE | Vb [ tolong=please ] bawakan=bring | R [ saya=i ] | O menu=menu ?
+      say: V bolehkah=can+QUESTION@request-with(bolehkah) | S [ encik=you:encik+POLITE ] | Vb [ tolong=please ] bawakan=bring:membawakan | R [ saya=i ] | O menu=menu ?
       not: bolehkah > adalah / apakah ialah / siapakah @request-with(bolehkah)
     polite-requests.2:
-      say: V bolehkah=can+QUESTION@request-with(bolehkah) | S puan=you:puan+POLITE | Vb bercakap=speak | M lebih=more perlahan=slowly ?
+      say: V bolehkah=can+QUESTION@request-with(bolehkah) | S [ puan=you:puan+POLITE ] | Vb bercakap=speak | M lebih=more perlahan=slowly ?
       not: bolehkah puan > adalah puan @request-with(bolehkah) / bolehkah engkau / bolehkah encik @form-matches-listener
     polite-requests.3:
-      say: V bolehkah=can+QUESTION@request-with(bolehkah) | S saya=i | Vb dapatkan=get | O [ sehelai=INDEFINITE ] selimut=blanket tambahan=extra ?
+      say: V bolehkah=can+QUESTION@request-with(bolehkah) | S saya=i | Vb dapatkan=get:mendapatkan | O [ sehelai=INDEFINITE+CLASSIFIER ] selimut=blanket tambahan=extra ?
+      also: bolehkah saya dapatkan selimut tambahan sehelai?
     polite-requests.4:
       say: V bolehkah=may-allowed+QUESTION@permission-with(boleh) | S kami=we | Vb meninggalkan=leave-behind | O beg_pakaian=suitcase [ kami=our ] | P di_sini=here ?
       not: bolehkah > adalah / siapakah / membolehkan @permission-with(bolehkah)
     polite-requests.5:
-      say: V boleh=can@request-with(boleh) | S [ awak=you ] | Vb [ tolong=please ] pinjamkan=lend | R saya=i | O buku_panduan=guidebook awak=your ?
-      also: S V Vb R O
+      say: V boleh=can@request-with(boleh) | S [ awak=you ] | Vb [ tolong=please ] pinjamkan=lend | R [ saya=i ] | O buku_panduan=guidebook awak=your ?
+      also:
+        - S V Vb R O
+        - tolong pinjamkan saya buku panduan awak, boleh?
     story.1:
       say: T pada=on:pada hari=day Jumaat=friday , | S Omar=omar | V pergi=go | P ke=to pesisir_pantai=coast | M dengan=with kereta_api=train .
     story.2:
-      say: S seorang=INDEFINITE penumpang=passenger lain=other | V sedang=PROGRESSIVE tidur=asleep | P di=at tempat_duduknya=seat+his .
+      say: S seorang=INDEFINITE+CLASSIFIER penumpang=passenger lain=other | V sedang=PROGRESSIVE tidur=asleep | P di=at tempat_duduknya=seat+his .
     story.3:
       say: X maafkan_saya=excuse-me , | V bolehkah=can+QUESTION | S puan=you:puan+POLITE | Vb menyemak=check | O nombor=number tempat_duduk=seat puan=your:puan ?
     story.4:
@@ -624,10 +700,13 @@ experiences:
       say: V pernahkah=ever+QUESTION@experience-with(pernah) | S awak_berdua=you-plural:awak_berdua | Vb makan=eat | O ikan=fish mentah=raw ?
     already-still-yet.1:
       say: S saya=i | X sudah=already@already-with(sudah) | V membayar=pay | O bil=bill [ itu=DEFINITE ] .
+      also: X S V O
       not: sudah membayar > membayar sudah @marker-before-verb(sudah) / mempunyai membayar / sesudah membayar @already-with(sudah)
     already-still-yet.2:
       say: S kanak-kanak=child [ itu=DEFINITE ] | X masih=still@still-with(masih) | V tidur=asleep | P di_tingkat_atas=upstairs .
-      also: (P S) X V
+      also:
+        - (P S) X V
+        - kanak-kanak di tingkat atas itu masih tidur.
     already-still-yet.3:
       say: S kami=we | X belum=not:belum+yet@not-yet-with(belum) | V menerima=receive | O surat=letter encik=your:encik+POLITE .
       not: belum > belum tidak / tidak belum @single-negative(belum) / sebelum @word-for-this-sense(belum,sebelum)
@@ -645,12 +724,12 @@ experiences:
     story.3:
       say: T malam=evening itu=that , | S Omar=omar | V memainkan=play-music:memainkan | O lagu=song kegemaran=favorite isteri=wife>her Encik_Silva=mr-silva | P di=at taman=garden .
     story.4:
-      say: S Encik_Silva=mr-silva | V mendengar=listen | M tanpa_bersuara=silently>silence , | L2 kemudian=then | V2 hilang=disappear | P2 ke_dalam=into rumah=house .
+      say: S Encik_Silva=mr-silva | V mendengar=listen | M tanpa_bersuara=silently>silence , | L2 kemudian=then | V2 menghilang=disappear:menghilang | P2 ke_dalam=into rumah=house .
       clauses: 2=main
     story.5:
       say: T seminit=one+minute kemudian=later , | S dia=he | V kembali=return | M dengan=with biolanya=violin+his .
     story.6:
-      say: S Omar=omar>you | X belum=not:belum+yet | V belajar=learn | O bahagian_akhirnya=ending+its , | L2 jadi=so | S2 saya=i | V2 akan=FUTURE mengajarkannya=teach+it .
+      say: S Omar=omar>you | X belum=not:belum+yet | V belajar=learn | O bahagian_akhirnya=ending+its , | L2 jadi=so | S2 saya=i | V2 akan=FUTURE mengajarkannya=teach:mengajarkan+it .
       clauses: 2=main
   questions:
     - Di manakah Omar memainkan lagu itu? | Di taman. | Di dapur. | Di sekolah.
@@ -675,6 +754,7 @@ opinions:
     thinking-that.1:
       say: S saya=i | V rasa=think:rasa | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 rancangan=plan ini=this | C2 sempurna=perfect .
       clauses: 2=O
+      also: S2 C2 , S V
       not: bahawa > apa / untuk / kepada @that-clause-with(bahawa)
     thinking-that.2:
       say: S kami=we | V tahu=know | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 awak=you | V2 bercakap=speak>tell | C2 benar=true>truth .
@@ -687,17 +767,20 @@ opinions:
     thinking-that.4:
       say: S Nina=nina | V berpendapat=think:berpendapat | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 serangga=insect | C2 [ sangat=very ] menarik=fascinating .
       clauses: 2=O
+      also: Nina berpendapat bahawa serangga menarik sangat.
       not: bahawa > apa / untuk / kepada @that-clause-with(bahawa)
     thinking-that.5:
       say: S saya=i | V tidak=not tahu=know | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 mereka=they | V2 [ sudah=already ] berkahwin=married .
       clauses: 2=O
     when-it-happens.1:
-      say: S saya=i | V berasa=feel tenang=relax:tenang | L2 apabila=when-link@when-with(apabila) | S2 [ saya=i ] | V2 mendengar=listen | O2 muzik=music .
+      say: S saya=i | V [ berasa=feel ] tenang=relax:tenang | L2 apabila=when-link@when-with(apabila) | S2 [ saya=i ] | V2 mendengar=listen | O2 muzik=music .
       also: L2 S2 V2 O2 , S V
       not: apabila > bilakah @word-for-this-sense(apabila,bilakah) / bahawa / kepada @when-with(apabila)
     when-it-happens.2:
       say: S jalan=road ini=this | C berbahaya=dangerous | L2 apabila=when-link@when-with(apabila) | V2 hujan=rain-verb .
-      also: L2 V2 , S C
+      also:
+        - L2 V2 , S C
+        - S , L2 V2 , C
       not: apabila > bilakah @word-for-this-sense(apabila,bilakah) / apabila dia @impersonal-no-subject / bahawa @when-with(apabila)
     when-it-happens.3:
       say: V telefon=call+IMPERATIVE | O saya=i | L2 apabila=when-link@when-with(apabila) | S2 [ awak=you ] | V2 sampai=reach | P2 [ di=at ] hotel=hotel .
@@ -710,7 +793,7 @@ opinions:
       also: L2 V2 O2 , S V
       not: apabila > bilakah @word-for-this-sense(apabila,bilakah) / bahawa / kepada @when-with(apabila)
     story.1:
-      say: S Leo=leo | V memberi=give | R Mia=mia | O sebuah=INDEFINITE cerita=story tanpa=without nama=name pengarang=author .
+      say: S Leo=leo | V memberi=give | R Mia=mia | O sebuah=INDEFINITE+CLASSIFIER cerita=story tanpa=without nama=name pengarang=author .
     story.2:
       say: L2 apabila=when-link | S2 Mia=mia>she | V2 selesai=finish:selesai membacanya=read+it , | S Leo=leo>he | V meminta=ask-for | O pendapatnya=opinion+her .
     story.3:

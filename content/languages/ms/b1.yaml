@@ -15,11 +15,11 @@ people-and-things:
       notes: relative-with(yang) object-voice doer-before-verb
   sentences:
     one-who-does.1:
-      say: S saya=i | V kenal=know-person | O [ seorang=INDEFINITE ] mekanik=mechanic | S2 yang=RELATIVE@relative-with(yang) | V2 membaiki=repair | O2 motosikal=motorcycle lama=old .
+      say: S saya=i | V kenal=know-person | O [ seorang=INDEFINITE+CLASSIFIER ] mekanik=mechanic | S2 yang=RELATIVE@relative-with(yang) | V2 membaiki=repair | O2 motosikal=motorcycle lama=old .
       clauses: 2=in-O
       not: yang > siapa / bahawa / mana @relative-with(yang)
     one-who-does.2:
-      say: S wanita=woman | S2 yang=RELATIVE@relative-with(yang) | V2 tinggal=live | P2 di_tingkat_atas=upstairs | V [ ialah=be ] | C [ seorang=INDEFINITE ] arkitek=architect .
+      say: S wanita=woman | S2 yang=RELATIVE@relative-with(yang) | V2 tinggal=live | P2 di_tingkat_atas=upstairs | V [ ialah=be ] | C [ seorang=INDEFINITE+CLASSIFIER ] arkitek=architect .
       clauses: 2=in-S
       not: yang > siapa / bahawa / mana @relative-with(yang)
     one-who-does.3:
@@ -31,7 +31,7 @@ people-and-things:
       clauses: 2=in-O
       also: S V O S2 V2 M2 M2b
     one-who-does.5:
-      say: S jiran=neighbor saya=my | V mempunyai=have | O [ seekor=INDEFINITE ] anak_anjing=puppy | S2 yang=RELATIVE@relative-with(yang) | V2 menyalak=bark | T2 sepanjang=throughout>all malam=night .
+      say: S jiran=neighbor saya=my | V mempunyai=have | O [ seekor=INDEFINITE+CLASSIFIER ] anak_anjing=puppy | S2 yang=RELATIVE@relative-with(yang) | V2 menyalak=bark | T2 sepanjang=throughout>all malam=night .
       clauses: 2=in-O
       also: S V O S2 T2 V2
       not: yang > apa / bahawa / mana @relative-with(yang)
@@ -45,14 +45,14 @@ people-and-things:
       clauses: 2=in-O
       not: yang puan hantar > yang puan menghantar / yang puan dihantar @form-needed(STEM) / bahawa puan hantar @relative-with(yang)
     thing-acted-on.3:
-      say: S Sara=sara | V memakai=wear | O rantai_leher=necklace | S2 yang=RELATIVE | V2 diberikan=give+PASSIVE@object-voice | M2 [ oleh=by ] Omar=omar | R2 [ kepadanya=to:kepada+she ] .
+      say: S Sara=sara | V memakai=wear | O rantai_leher=necklace | S2 yang=RELATIVE | V2 diberikan=give:memberikan+PASSIVE@object-voice | M2 [ oleh=by ] Omar=omar | R2 [ kepadanya=to:kepada+she ] .
       clauses: 2=in-O
       also: S V O S2 V2 R2 M2
     thing-acted-on.4:
       say: S akauntan=accountant | S2 yang=RELATIVE@relative-with(yang) | E2 kita=we:kita | V2 ambil_bekerja=hire:mengambil_bekerja+OBJECT_VOICE | C sangat=very boleh_diharap=reliable .
       clauses: 2=in-S
     thing-acted-on.5:
-      say: C [ di=at ] mana=where | S cenderamata=souvenir | S2 yang=RELATIVE | E2 awak=you | V2 beli=buy+OBJECT_VOICE@object-voice ?
+      say: C [ di=at ] mana=where:mana | S cenderamata=souvenir | S2 yang=RELATIVE | E2 awak=you | V2 beli=buy+OBJECT_VOICE@object-voice ?
       clauses: 2=in-S
       also: S S2 E2 V2 C
       not: yang awak beli > yang awak membeli / yang awak dibeli @form-needed(STEM) / bahawa awak beli @relative-with(yang)
@@ -66,9 +66,9 @@ people-and-things:
       say: S saya=i | V kenal=know-person | O pencuri=thief | S2 yang=RELATIVE | V2 suka=like mencuri=steal | O2 benda=thing lembut=soft dan=and hangat=warm .
       clauses: 2=in-O
     story.4:
-      say: P di=at bilik_bawah_tanahnya=basement+his , | S tiga=three ekor=CLASSIFIER anak_kucing=kitten kecil=tiny | V sedang=PROGRESSIVE tidur=sleep | Pb di_atas=on sarung_tangan=glove itu=DEFINITE .
+      say: P di=at bilik_bawah_tanahnya=basement+his , | S tiga=three ekor=CLASSIFIER anak_kucing=kitten kecil=tiny | V sedang=PROGRESSIVE tidur=sleep | Pb di_atas=on:di_atas sarung_tangan=glove itu=DEFINITE .
     story.5:
-      say: S Mia=mia | V memaafkan=forgive | O ibu=mother kucing=cat itu=DEFINITE | L2 dan=and | X2 turut=also:turut | V2 membawakannya=bring+she | O2 sehelai=INDEFINITE skarf=scarf .
+      say: S Mia=mia | V memaafkan=forgive | O ibu=mother kucing=cat itu=DEFINITE | L2 dan=and | X2 turut=also:turut | V2 membawakannya=bring:membawakan+she | O2 sehelai=INDEFINITE+CLASSIFIER skarf=scarf .
       clauses: 2=main
   questions:
     - Di manakah sarung tangan itu? | Di bilik bawah tanah. | Di taman. | Di bawah katil.
@@ -96,36 +96,45 @@ arrangements:
         - L2 T2 V2 , S V O
         - S V O L2 (T2 V2)
         - T2 L2 V2 , S V O
+        - L2 V2 , (T2 S) V O
+        - L2 V2 , S V O T2
+        - S V O T2 L2 V2
       not: kalau > adakah / bahawa / sama_ada @condition-with(kalau)
     real-condition.2:
       say: L2 jika=if@condition-with(jika) | S2 [ encik=you:encik+POLITE ] | V2 mendaftar=register | T2 hari_ini=today , | S encik=you:encik+POLITE | V [ akan=FUTURE ] mendapat=get | O diskaun=discount .
       also:
         - S V O L2 S2 V2 T2
         - L2 T2 S2 V2 , S V O
+        - S V O L2 T2 S2 V2
+        - L2 S2 T2 V2 , S V O
       not: jika > oleh / bahawa / sama_ada @condition-with(jika)
     real-condition.3:
       say: V telefon=call+IMPERATIVE | O saya=i | T segera=immediately | L2 jika=if@condition-with(jika) | S2 sakitnya=pain:sakit+DEFINITE | V2 bertambah=grow>become | C2 teruk=bad .
       also:
         - T V O L2 S2 V2 C2
         - L2 S2 V2 C2 , (T V-O)
+        - L2 S2 V2 C2 , V T O
     real-condition.4:
-      say: L2 jika=if@condition-with(jika) | S2 Leo=leo | V2 mendapat=get | O2 visanya=visa+his , | S dia=he | V akan=FUTURE terbang=fly | P ke=to India=india .
+      say: L2 jika=if@condition-with(jika) | S2 Leo=leo | V2 mendapat=get | O2 visanya=visa+his , | S dia=he | V [ akan=FUTURE ] terbang=fly | P ke=to India=india .
       also:
-        - S V P L2 S2 V2 O2
         - Leo akan terbang ke India jika dia mendapat visanya.
         - Leo akan terbang ke India jika mendapat visanya.
         - jika mendapat visanya, Leo akan terbang ke India.
+        - jika dia mendapat visanya, Leo akan terbang ke India.
       not: jika > adakah / bahawa / sama_ada @condition-with(jika)
     real-condition.5:
       say: V bolehkah=can+QUESTION | S saya=i | Vb mendapat=get | O bayaran_balik=refund | L2 jika=if@condition-with(jika) | S2 sandal=sandal [ itu=DEFINITE ] | V2 tidak=not muat=fit ?
       also: L2 S2 V2 , V S Vb O
     exception-or-requirement.1:
-      say: S saya=i | V tidak=not akan=FUTURE menelefon=call | O awak=you | L2 kecuali=unless@unless-with(kecuali) [ jika=if ] | S2 [ keadaan=situation>it ] | C2 mendesak=urgent .
+      say: S saya=i | V tidak=not akan=FUTURE menelefon=call | O [ awak=you ] | L2 kecuali=unless@unless-with(kecuali) [ jika=if ] | S2 [ keadaan=situation>it ] | C2 mendesak=urgent .
       also: L2 S2 C2 , S V O
       not: kecuali > tanpa / daripada / terkecuali @unless-with(kecuali)
     exception-or-requirement.2:
       say: S awak=you | V boleh=may-allowed meminjam=borrow | O van=van saya=my | L2 asalkan=as-long-as@as-long-as-with(asalkan) | S2 [ awak=you ] | V2 memandu=drive | M2 [ dengan=with ] berhati-hati=carefully .
-      also: L2 S2 V2 M2 , S V O
+      also:
+        - L2 S2 V2 M2 , S V O
+        - awak boleh meminjam van saya asalkan awak berhati-hati memandu.
+        - asalkan awak berhati-hati memandu, awak boleh meminjam van saya.
       not: asalkan > berasal / panjang / bahawa @as-long-as-with(asalkan)
     exception-or-requirement.3:
       say: S kita=we:kita | V tidak=not akan=FUTURE mendapat=get | O meja=table | L2 kecuali=unless@unless-with(kecuali) | S2 [ kita=we:kita ] | V2 ada=have:ada | O2 tempahan=reservation .
@@ -135,10 +144,13 @@ arrangements:
       also:
         - L2 C2 , S C
         - hostel mana-mana pun boleh asalkan bersih.
+        - asalkan bersih, hostel mana-mana pun boleh.
       not: asalkan > berasal / panjang / bahawa @as-long-as-with(asalkan)
     exception-or-requirement.5:
       say: S orkestra=orchestra [ itu=DEFINITE ] | V [ akan=FUTURE ] bermain=play-music | P di_luar=outdoors | L2 kecuali=unless@unless-with(kecuali) [ jika=if ] | V2 [ ada=exist ] | S2 ribut=storm .
-      also: L2 V2 S2 , S V P
+      also:
+        - L2 V2 S2 , S V P
+        - S , L2 V2 S2 , V P
     story.1:
       say: L2 kalau=if:kalau | S2 awak=you | V2 menjaga_anak=babysit saya=my | T2 pada=on:pada hari_Sabtu=saturday , | S saya=i | V akan=FUTURE memasak=cook | O makan_malam=dinner | R untuk=for awak=you .
     story.2:
@@ -176,10 +188,15 @@ what-happened:
         - L2 S2 V2 , S V O
         - L2 S V O , S2 V2
         - S2 V2 L2 S V O
+        - ketika sedang menyeterika kemeja, telefon saya berbunyi.
       not: sedang menyeterika > menyeterika sedang @marker-before-verb(sedang) / ialah menyeterika / sedangkan menyeterika @progressive-with(sedang)
     background-and-event.2:
       say: S pergelangan_tangan=wrist Nina=nina | V tercedera=hurt-injure:tercedera | L2 semasa=while@when-with(semasa) | S2 [ dia=she ] | V2 [ sedang=PROGRESSIVE ] bermain=play | O2 tenis=tennis .
-      also: L2 S2 V2 O2 , S V
+      also:
+        - L2 S2 V2 O2 , S V
+        - Nina tercedera pergelangan tangan semasa dia sedang bermain tenis.
+        - semasa dia sedang bermain tenis, Nina tercedera pergelangan tangan.
+        - semasa Nina sedang bermain tenis, pergelangan tangan dia tercedera.
       not: semasa > bilakah / bahawa / kepada @when-with(semasa)
     background-and-event.3:
       say: S kami=we | V sedang=PROGRESSIVE@progressive-with(sedang) menyeberangi=cross | O jambatan=bridge | L2 ketika=when-link:ketika | S2 enjin=engine | V2 mati=die:mati>stop .
@@ -188,21 +205,27 @@ what-happened:
         - L2 S V O , S2 V2
         - S2 V2 L2 S V O
     background-and-event.4:
-      say: L2 semasa=while@when-with(semasa) | S2 semua_orang=everyone | V2 [ sedang=PROGRESSIVE ] tidur=sleep , | S [ seorang=INDEFINITE ] pencuri=burglar | V memasuki=enter | O rumah=house [ itu=DEFINITE ] .
-      also: S V O L2 S2 V2
+      say: L2 semasa=while@when-with(semasa) | S2 semua_orang=everyone | V2 [ sedang=PROGRESSIVE ] tidur=sleep , | S [ seorang=INDEFINITE+CLASSIFIER ] pencuri=burglar | V memasuki=enter | O rumah=house [ itu=DEFINITE ] .
+      also:
+        - S V O L2 S2 V2
+        - semasa semua orang sedang tidur, pencuri itu memasuki rumah.
       not: semasa > sambil @word-for-this-sense(semasa,sambil) / bilakah / bahawa @when-with(semasa)
     background-and-event.5:
       say: S encik=you:encik+POLITE | V [ sedang=PROGRESSIVE@progressive-with(sedang) ] buat=do:buat | O apa=what | L2 ketika=when-link:ketika | S2 [ encik=you:encik+POLITE ] | V2 mendengar=hear | O2 letupan=explosion [ itu=DEFINITE ] ?
       also:
         - L2 S2 V2 O2 , (S-V O)
         - O S V L2 S2 V2 O2
+        - L2 S2 V2 O2 , O S V
+        - apa sedang encik buat ketika encik mendengar letupan itu?
     before-after-doing.1:
       say: V cuci=wash+IMPERATIVE | O tangan=hand [ awak=your ] | L2 sebelum=before@before-with(sebelum) | S2 [ awak=you ] | V2 menyentuh=touch | O2 luka=wound [ itu=DEFINITE ] .
       also: L2 S2 V2 O2 , V O
       not: sebelum > belum / di_hadapan / sebelumnya @before-with(sebelum)
     before-after-doing.2:
       say: L2 selepas=after@after-with(selepas) | V2 mengeluarkan_isi=unpack | O2 beg_pakaiannya=suitcase+her , | S Mia=mia | V tidur=sleep>nap | T sebentar=short:sebentar .
-      also: S V T L2 V2 O2
+      also:
+        - S V T L2 V2 O2
+        - S , L2 V2 O2 , V T
       not: selepas > di_belakang / kemudian / melepaskan @after-with(selepas)
     before-after-doing.3:
       say: S saya=i | T sentiasa=always | V menyemak=check | O ramalan_cuaca=forecast | L2 sebelum=before@before-with(sebelum) | V2 [ pergi=go ] memancing=fish-verb .
@@ -213,7 +236,9 @@ what-happened:
       also: V O L2 S2 V2
     before-after-doing.5:
       say: S mereka=they | V membincangkan=discuss | O perjanjian=agreement [ itu=DEFINITE ] | L2 sebelum=before@before-with(sebelum) | V2 menandatanganinya=sign+it .
-      also: L2 V2 , S V O
+      also:
+        - L2 V2 , S V O
+        - S , L2 V2 , V O
     story.1:
       say: S Leo=leo | V sedang=PROGRESSIVE menunggu=wait | P di=at lapangan_terbang=airport | M dengan=with Mia=mia | L2 apabila=when-link | S2 dia=he | V2 menyedari=notice | O2 satu=one masalah=problem .
     story.2:
@@ -266,7 +291,7 @@ goals:
       also: L2 V2 O2 , V O
       not: untuk > ke / kepada / bahawa @purpose-with(untuk)
     purpose-for-others.1:
-      say: X [ tolong=please ] | V cakap=speak+IMPERATIVE | M perlahan-lahan=slowly | L2 supaya=so-that@purpose-for-other-with(supaya) | S2 saya=i | V2 dapat=can:dapat menterjemahkan=translate | O2 semuanya=everything:semuanya .
+      say: X [ tolong=please ] | V cakap=speak+IMPERATIVE | M perlahan-lahan=slowly:perlahan-lahan | L2 supaya=so-that@purpose-for-other-with(supaya) | S2 saya=i | V2 [ dapat=can:dapat ] menterjemahkan=translate | O2 semuanya=everything:semuanya .
       also: L2 S2 V2 O2 , X V M
     purpose-for-others.2:
       say: S Omar=omar | V menutup=close | O langsir=curtain | L2 supaya=so-that@purpose-for-other-with(supaya) | S2 Sara=sara | V2 dapat=can:dapat tidur=sleep .
@@ -280,13 +305,13 @@ goals:
       say: S kami=we | V berbisik=whisper | L2 supaya=so-that@purpose-for-other-with(supaya) | S2 anak-anak=child:anak+PLURAL | V2 tidak=not mendengar=hear | O2 [ kami=we ] .
       also: L2 S2 V2 O2 , S V
     purpose-for-others.5:
-      say: S dia=she | V melukis=draw | O [ sebuah=INDEFINITE ] rajah=diagram | L2 supaya=so-that@purpose-for-other-with(supaya) | S2 semua_orang=everyone | V2 [ boleh=can ] faham=understand .
+      say: S dia=she | V melukis=draw | O [ sebuah=INDEFINITE+CLASSIFIER ] rajah=diagram | L2 supaya=so-that@purpose-for-other-with(supaya) | S2 semua_orang=everyone | V2 [ boleh=can ] faham=understand .
       also: L2 S2 V2 , S V O
       not: supaya > kepada / bahawa / oleh @purpose-for-other-with(supaya)
     story.1:
       say: S Tom=tom | V menjual=sell | O vannya=van+his | L2 untuk=for>so-that | V2 membeli=buy | O2 peralatan=equipment restoran=restaurant baharunya=new+his .
     story.2:
-      say: T pada=on:pada malam=evening pertama=first , | V tiada=none+exist | S bekalan_elektrik=electricity | P di=at kawasan=area>neighborhood itu=DEFINITE .
+      say: T pada=on:pada malam=evening pertama=first , | V tiada=none+exist | S bekalan_elektrik=electricity:bekalan_elektrik | P di=at kawasan=area>neighborhood itu=DEFINITE .
     story.3:
       say: S Encik_Silva=mr-silva | V membawa=bring | O lilin=candle | L2 supaya=so-that | S2 Tom=tom | V2 dapat=can:dapat memasak=cook .
     story.4:
@@ -318,14 +343,15 @@ passing-it-on:
       clauses: 2=O
       not: bahawa > apa / untuk / oleh @that-clause-with(bahawa)
     reporting-statements.2:
-      say: S tuan_rumah=landlord | V memberitahu=tell | R saya=i | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 sewanya=rent-noun+DEFINITE | V2 termasuk=include | O2 [ bil=bill ] elektrik=electricity .
+      say: S tuan_rumah=landlord | V memberitahu=tell | R [ saya=i ] | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 sewanya=rent-noun+DEFINITE | V2 termasuk=include | O2 [ bil=bill ] elektrik=electricity .
       clauses: 2=O
+      also: tuan rumah saya memberitahu bahawa sewanya termasuk bil elektrik.
       not: bahawa > apa / ke / oleh @that-clause-with(bahawa)
     reporting-statements.3:
       say: S Nina=nina | V berkata=say | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 dia=she | C2 alah=allergic | M2 [ kepada=to:kepada ] kacang_tanah=peanut .
       clauses: 2=O
     reporting-statements.4:
-      say: S awak=you | V memberitahu=tell | R saya=i | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 sos=sauce [ itu=DEFINITE ] | X2 tidak=not | C2 pedas=spicy !
+      say: S awak=you | V memberitahu=tell | R [ saya=i ] | L2 [ bahawa=that-clause@that-clause-with(bahawa) ] | S2 sos=sauce [ itu=DEFINITE ] | X2 tidak=not | C2 pedas=spicy !
       clauses: 2=O
     reporting-statements.5:
       say: S syarikat_penerbangan=airline [ itu=DEFINITE ] | V mengumumkan=announce | L2 [ bahawa=that-clause ] | S2 penerbangan=flight [ itu=DEFINITE ] | C2 [ akan=FUTURE@reported-tense-stays ] lewat=late .
@@ -334,7 +360,9 @@ passing-it-on:
     question-inside.1:
       say: X [ adakah=QUESTION ] | S puan=you:puan+POLITE | V tahu=know | C2 di_mana=where@indirect-question-with(di_mana) | S2 farmasi=pharmacy [ yang=LINKER ] terdekat=near-adj+SUPERLATIVE ?
       clauses: 2=O
-      also: X S V S2 C2
+      also:
+        - X S V S2 C2
+        - C2 S2 , X S V
     question-inside.2:
       say: S Mia=mia | V bertanya=ask | L2 sama_ada=whether@indirect-question-with(sama_ada) | S2 penghantaran=delivery [ itu=DEFINITE ] | C2 percuma=free-of-charge .
       clauses: 2=O
@@ -342,17 +370,19 @@ passing-it-on:
     question-inside.3:
       say: S saya=i | V tidak=not ingat=remember | C2 [ berapa=how-much@indirect-question-with(berapa) ] | S2 harga=price>cost insurans=insurance [ itu=DEFINITE ] .
       clauses: 2=O
-      also: S V S2 C2
+      also:
+        - S V S2 C2
+        - C2 S2 , S V
     question-inside.4:
       say: S profesor=professor [ itu=DEFINITE ] | V menerangkan=explain | M2 mengapa=why@indirect-question-with(mengapa) | S2 eksperimen=experiment [ itu=DEFINITE ] | V2 gagal=fail .
       clauses: 2=O
       not: mengapa > bahawa mengapa @word-not-needed(bahawa) / mengapa adakah @word-not-needed(adakah) / berapa @word-for-this-sense(mengapa,berapa)
     question-inside.5:
-      say: V bolehkah=can+QUESTION | S encik=you:encik+POLITE | Vb menyemak=check | L2 sama_ada=whether@indirect-question-with(sama_ada) | S2 bungkusan=package saya=my | V2 sudah=already tiba=arrive ?
+      say: V bolehkah=can+QUESTION | S [ encik=you:encik+POLITE ] | Vb menyemak=check | L2 sama_ada=whether@indirect-question-with(sama_ada) | S2 bungkusan=package saya=my | V2 sudah=already tiba=arrive ?
       clauses: 2=O
       not: sama_ada > atau / supaya / siapa @indirect-question-with(sama_ada)
     story.1:
-      say: S Leo=leo | V memberitahu=tell | R Tom=tom | L2 bahawa=that-clause | S2 seorang=INDEFINITE pengkritik=critic makanan=food terkenal=famous | V2 akan=FUTURE datang=come | T2 malam_ini=tonight .
+      say: S Leo=leo | V memberitahu=tell | R Tom=tom | L2 bahawa=that-clause | S2 seorang=INDEFINITE+CLASSIFIER pengkritik=critic makanan=food terkenal=famous | V2 akan=FUTURE datang=come | T2 malam_ini=tonight .
       clauses: 2=O
     story.2:
       say: S Tom=tom | V tidak=not tahu=know | C2 siapa=who | S2 pengkritik=critic itu=DEFINITE , | L3 jadi=so | S3 setiap=every tetamu=guest | V3 mendapat=get | O3 pencuci_mulut=dessert percuma=free-of-charge .
@@ -368,7 +398,7 @@ passing-it-on:
       clauses: 2=main
   questions:
     - Tom memberikan apa kepada setiap tetamu? | Pencuci mulut. | Kopi. | Diskaun.
-    - Mengapakah Leo meminta maaf? | Dia tersilap hari. | Dia lupa membayar. | Dia mengejutkan Tom.
+    - Mengapakah Leo meminta maaf? | Dia tersilap hari. | Dia lupa membayar. | Dia mengejutkan Tom daripada tidur.
 
 at-work:
   title: Di tempat kerja
@@ -399,6 +429,7 @@ at-work:
       notes: no-linker-needed
     asking-someone-to.4:
       say: S Omar=omar | V menyuruh=tell-instruct | O pelajar-pelajarnya=student+PLURAL+his | Vb [ supaya=so-that ] jangan=not:jangan@negative-command-with(jangan) mencelah=interrupt .
+      also: Omar menyuruh supaya pelajar-pelajarnya jangan mencelah.
       not: jangan mencelah > mencelah jangan @negation-before-verb / bukan mencelah / tanpa mencelah @negative-command-with(jangan)
     asking-someone-to.5:
       say: X [ tolong=please ] | V minta=ask-request+IMPERATIVE | O mereka=they | Vb menghantar=deliver | Ob barang=goods [ itu=DEFINITE ] | T [ pada=on:pada ] hari_Isnin=monday .
@@ -408,15 +439,22 @@ at-work:
         - S X (T V) P
         - X T S V P
         - T S X V P
+        - S X V T P
+        - S V P X T
       not: selama > kepada / semasa / oleh @duration-with(selama)
     how-long-since.2:
       say: T [ sudah=already ] berapa_lama=how-long | S encik=you:encik+POLITE | V menjadi=become>be | C wartawan=journalist ?
       also:
         - S T V C
         - S V C T
+        - berapa lama encik sudah menjadi wartawan?
+        - berapa lama sudah encik menjadi wartawan?
+        - encik sudah menjadi wartawan berapa lama?
     how-long-since.3:
       say: S kami=we | V [ sudah=already ] menunggu=wait | O keputusan=decision encik=your:encik+POLITE | T sejak=since@since-with(sejak) hari_Selasa=tuesday .
-      also: (T S) V O
+      also:
+        - (T S) V O
+        - sudah sejak hari Selasa kami menunggu keputusan encik.
       not: sejak hari_Selasa > hari_Selasa sejak @word-before-noun(sejak) / kepada hari_Selasa / oleh hari_Selasa @since-with(sejak)
     how-long-since.4:
       say: S dia=he | V menganggur=unemployed | L2 sejak=since@since-with(sejak) | S2 kilang=factory [ itu=DEFINITE ] | V2 ditutup=close+PASSIVE .
@@ -428,8 +466,9 @@ at-work:
         - S X T V O
         - X T S V O
         - T S X V O
+        - S V O X T
     story.1:
-      say: S Puan_Novak=ms-novak | V meminta=ask-request | O Mia=mia | Vb mereka_bentuk=design-verb | Ob logo=logo | R untuk=for sebuah=INDEFINITE kedai_roti=bakery .
+      say: S Puan_Novak=ms-novak | V meminta=ask-request | O Mia=mia | Vb mereka_bentuk=design-verb | Ob logo=logo | R untuk=for sebuah=INDEFINITE+CLASSIFIER kedai_roti=bakery .
     story.2:
       say: S saya=i | V melukis=draw | T sejak=since hari_Isnin=monday , | L2 dan=and | S2 semua=all>every idea=idea saya=my | C2 tidak_berguna=useless !
       clauses: 2=main
@@ -469,6 +508,8 @@ then-and-now:
         - (S T) V O Tb
         - T (Tb S) V O
         - S V O Tb T
+        - S T Tb V O
+        - Tb S V O T
       not: dahulu > sebelum / digunakan / lepas @past-habit-with(dahulu)
     past-habits.2:
       say: T dahulu=formerly@past-habit-with(dahulu) | S Encik_Silva=mr-silva | V mereka_bentuk=design-verb | O enjin=engine [ untuk=for ] kapal=ship .
@@ -491,6 +532,7 @@ then-and-now:
       not: mula pergi > pergi mula @second-verb-follows / permulaan pergi / dimulakan pergi @start-stop-with(mula)
     start-stop-become.2:
       say: X [ adakah=QUESTION ] | S anak_perempuan=daughter awak=your | V [ sudah=already ] berhenti=stop-doing@start-stop-with(berhenti) | Vb batuk=cough | T [ pada=at:pada ] waktu_malam=night ?
+      also: T , X S V Vb
     start-stop-become.3:
       say: S Nina=nina | V mahu=want | Vb menjadi=become@become-with(menjadi) | C penyelidik=researcher | T selepas=after tamat_pengajian=graduation .
       also: (T S) V Vb C
@@ -506,6 +548,8 @@ then-and-now:
         - S V C P
         - iklim di wilayah ini semakin menjadi kering.
         - iklim wilayah ini menjadi semakin kering.
+        - iklim wilayah ini semakin menjadi kering.
+        - di wilayah ini, iklim semakin menjadi kering.
     story.1:
       say: T dahulu=formerly | S Encik_Silva=mr-silva | V selalu=often:selalu menari=dance | M dengan=with isterinya=wife+his | P di_tepi=next-to:di_tepi air_pancut=fountain .
     story.2:
@@ -541,6 +585,7 @@ the-news:
   sentences:
     what-was-done.1:
       say: S jambatan=bridge lama=old [ itu=DEFINITE ] | V [ telah=PAST ] dirosakkan=damage-verb+PASSIVE@passive-with(dirosakkan) | M [ oleh=by@agent-with(oleh) ] ribut=storm .
+      also: jambatan lama telah dirosakkan oleh ribut itu.
       not: dirosakkan oleh > merosakkan oleh @form-needed(PASSIVE) / dirosakkan kepada / dirosakkan dari @agent-with(oleh)
     what-was-done.2:
       say: S dua=two [ orang=CLASSIFIER ] lelaki=man | V ditangkap=arrest+PASSIVE@passive-with(ditangkap) | P di=at sempadan=border | T semalam=yesterday .
@@ -549,27 +594,32 @@ the-news:
         - S V T P
         - P , S V T
         - T P , S V
+        - P T , S V
     what-was-done.3:
       say: S perpustakaan=library [ itu=DEFINITE ] | V [ akan=FUTURE ] dibina=build+PASSIVE>rebuild@passive-with(dibina) semula=again:semula | T tahun=year depan=next .
       also: (T S) V
       not: dibina > membina / ialah bina @form-needed(PASSIVE) / ialah dibina @word-not-needed(ialah)
     what-was-done.4:
-      say: S [ seekor=INDEFINITE ] labah-labah=spider yang=LINKER jarang_ditemui=rare | V [ telah=PAST ] dijumpai=discover:menjumpai+PASSIVE@passive-with(dijumpai) | P di_dalam=in gua=cave .
+      say: S [ seekor=INDEFINITE+CLASSIFIER ] labah-labah=spider yang=LINKER jarang_ditemui=rare | V [ telah=PAST ] dijumpai=discover:menjumpai+PASSIVE@passive-with(dijumpai) | P di_dalam=in:di_dalam gua=cave .
       also: P , S V
     what-was-done.5:
       say: S kami=we | V tidak=not diberi=give+PASSIVE>warn@passive-with(diberi) amaran=warning>warn | M tentang=about risikonya=risk+DEFINITE .
+      also: M , S V
       not: tidak diberi > diberi tidak @negation-before-verb / tidak ialah diberi @word-not-needed(ialah) / tidak menjadi diberi @word-not-needed(menjadi)
     people-in-general.1:
       say: P di=at India=india , | S orang=people@people-in-general-with(orang) | V memasak=cook | M dengan=with pelbagai=many:pelbagai+different [ jenis=kind ] rempah=spice .
       also:
         - S P V M
         - S V M P
-      not: orang > siapa / seorang / para @people-in-general-with(orang)
+        - orang India memasak dengan pelbagai jenis rempah.
+      not: orang > setiap / sebuah / para @people-in-general-with(orang)
     people-in-general.2:
       say: S orang=people@people-in-general-with(orang) | V membazirkan=waste | O sangat=very>huge banyak=much>amount makanan=food .
       also:
         - orang sangat banyak membazirkan makanan.
         - orang membazirkan makanan sangat banyak.
+        - orang membazirkan banyak sangat makanan.
+        - orang banyak sangat membazirkan makanan.
       not: orang > para / setiap / seekor @people-in-general-with(orang)
     people-in-general.3:
       say: S kita=we:kita>one-general@people-in-general-with(kita) | V tidak=not patut=should mempercayai=believe:mempercayai | O setiap=every tajuk_berita=headline .
@@ -580,6 +630,8 @@ the-news:
         - M T S P V O
         - P , M (S T) V O
         - T M S (P V-O)
+        - M T P S V O
+        - M P (S T) V O
     people-in-general.5:
       say: P di=at kampung=village pesisir=coastal , | S orang=people@people-in-general-with(orang) | T umumnya=generally | V makan=eat | O lebih=more banyak=much ikan=fish .
       also:
@@ -589,11 +641,17 @@ the-news:
         - T , P S V O
         - di kampung pesisir, orang umumnya lebih banyak makan ikan.
         - orang di kampung pesisir umumnya lebih banyak makan ikan.
+        - umumnya, orang di kampung pesisir lebih banyak makan ikan.
+        - di kampung pesisir, umumnya orang lebih banyak makan ikan.
+        - di kampung pesisir, orang umumnya makan ikan lebih banyak.
+        - orang di kampung pesisir umumnya makan ikan lebih banyak.
+        - umumnya, orang di kampung pesisir makan ikan lebih banyak.
+        - orang kampung pesisir umumnya makan lebih banyak ikan.
       not: orang > para / setiap / siapa @people-in-general-with(orang)
     story.1:
       say: S orang=people | T jarang=rarely | V membaca=read | O artikel=article Leo=leo yang=LINKER serius=serious tentang=about ekonomi=economy .
     story.2:
-      say: T suatu_hari=one-day , | S dia=he | V memanjat=climb | O pokok=tree | L2 untuk=for>so-that | V2 menyelamatkan=rescue | O2 seekor=INDEFINITE burung_nuri=parrot | L3 dan=and | V3 tidak=not dapat=can:dapat turun=descend .
+      say: T suatu_hari=one-day , | S dia=he | V memanjat=climb | O pokok=tree | L2 untuk=for>so-that | V2 menyelamatkan=rescue | O2 seekor=INDEFINITE+CLASSIFIER burung_nuri=parrot | L3 dan=and | V3 tidak=not dapat=can:dapat turun=descend .
       clauses: 3=main
     story.3:
       say: S burung_nuri=parrot itu=DEFINITE | V terbang=fly | Vb pulang=return:pulang>home , | L2 tetapi=but | S2 Leo=leo | V2 diselamatkan=rescue+PASSIVE | M2 oleh=by ahli_bomba=firefighter .
@@ -623,7 +681,7 @@ guessing:
       notes: deduction-with(pasti) seeming-with(kelihatan)
   sentences:
     what-may-be.1:
-      say: S kunci=key [ itu=DEFINITE ] | X mungkin=may@possibility-with(mungkin) | V [ ada=be:ada ] | P di_dalam=in beg_galas=backpack awak=your .
+      say: S kunci=key [ itu=DEFINITE ] | X mungkin=may@possibility-with(mungkin) | V [ ada=be:ada ] | P di_dalam=in:di_dalam beg_galas=backpack awak=your .
       also: X S V P
       not: mungkin > memungkinkan @possibility-with(mungkin) / mungkin ke @word-not-needed(ke) / ialah mungkin @word-not-needed(ialah)
     what-may-be.2:
@@ -638,22 +696,30 @@ guessing:
       also:
         - V O L2 X2 S2 C2
         - L2 (S2 X2) C2 , V O
+        - V O , (S2 X2) C2 ~L2
     what-may-be.5:
-      say: S kita=we:kita | X mungkin=may@word-before-word(mungkin,tidak) | V tidak=not sampai=reach | P di=at pelabuhan=harbor | T sebelum=before matahari_terbenam=sunset .
+      say: S kita=we:kita | X mungkin=may@word-before-word(mungkin,tidak) | V tidak=not sampai=reach | P [ di=at ] pelabuhan=harbor | T sebelum=before matahari_terbenam=sunset .
       also:
         - X S V P T
         - T , (S X) V P
       not: mungkin tidak > memungkinkan tidak @possibility-with(mungkin) / mungkin jangan / mungkin tanpa @negation-with(tidak)
     must-or-seems.1:
       say: S puan=you:puan+POLITE | X pasti=must-deduction@deduction-with(pasti) | C sangat=very bangga=proud | M dengan=with anak_perempuan=daughter puan=your:puan .
-      also: X S C M
+      also:
+        - X S C M
+        - puan pasti bangga sangat dengan anak perempuan puan.
+        - pasti puan bangga sangat dengan anak perempuan puan.
       not: pasti > memastikan / kepastian / pastikan @deduction-with(pasti)
     must-or-seems.2:
       say: S Puan_Novak=ms-novak | V kelihatan=seem@seeming-with(kelihatan) | C berpuas_hati=satisfied | M dengan=with kemajuan=progress saya=my .
+      also: V S C M
       not: kelihatan > melihat / penglihatan / memperlihatkan @seeming-with(kelihatan)
     must-or-seems.3:
       say: X pasti=must-deduction@deduction-with(pasti) | V ada=exist | S kesilapan=mistake | P dalam=in pengiraan=calculation ini=this .
-      also: P X V S
+      also:
+        - P X V S
+        - X P V S
+        - pengiraan ini pasti ada kesilapan.
     must-or-seems.4:
       say: S harga=price | P di=at hotel=hotel ini=this | V kelihatan=seem@seeming-with(kelihatan) | C berpatutan=reasonable .
       also:
@@ -662,21 +728,22 @@ guessing:
         - harga hotel ini kelihatan berpatutan.
       not: kelihatan > melihat / penglihatan / memperlihatkan @seeming-with(kelihatan)
     must-or-seems.5:
-      say: S gelang=bracelet ini=this | C sangat=very murah=cheap , | L2 jadi=so | S2 [ ia=it ] | X2 pasti=must-deduction@deduction-with(pasti) | C2 palsu=fake .
+      say: S gelang=bracelet ini=this | C sangat=very murah=cheap , | L2 [ jadi=so ] | S2 [ ia=it ] | X2 pasti=must-deduction@deduction-with(pasti) | C2 palsu=fake .
       clauses: 2=main
       also:
         - S C , L2 X2 S2 C2
         - gelang ini murah sangat, jadi ia pasti palsu.
+        - gelang ini murah sangat, jadi pasti ia palsu.
     story.1:
-      say: S Sara=sara | V pulang=return:pulang>come | P ke=to rumah=home | L2 dan=and | V2 menemui=find | O2 suatu=INDEFINITE benda=object hitam=black yang=LINKER pelik=strange | P2 di_atas=on meja=table .
+      say: S Sara=sara | V pulang=return:pulang>come | P ke=to rumah=home | L2 dan=and | V2 menemui=find | O2 suatu=INDEFINITE benda=object hitam=black yang=LINKER pelik=strange | P2 di_atas=on:di_atas meja=table .
       clauses: 2=main
     story.2:
       say: S dia=she | V menyangka=think:menyangka | S2 benda=object>it itu=that | X2 mungkin=may | C2 batu=rock | M2 untuk=for pelajaran=lesson Omar=omar tentang=about gunung_berapi=volcano .
       clauses: 2=O
     story.3:
-      say: S benda=object ini=this | X pasti=must-deduction | V berusia=old:berusia | C sejuta=million tahun=year !
+      say: S benda=object ini=this | X pasti=must-deduction | V berusia=old:berusia | C sejuta=one+million tahun=year !
     story.4:
-      say: S Omar=omar | V kelihatan=seem | C malu=embarrassed | L2 dan=and | M2 senyap-senyap=quietly:senyap-senyap | V2 meletakkan=put | O2 sebatang=INDEFINITE lilin=candle | P2 di_atasnya=on+it .
+      say: S Omar=omar | V kelihatan=seem | C malu=embarrassed | L2 dan=and | M2 senyap-senyap=quietly:senyap-senyap | V2 meletakkan=put | O2 sebatang=INDEFINITE+CLASSIFIER lilin=candle | P2 di_atasnya=on:di_atas+it .
       clauses: 2=main
     story.5:
       say: S Sara=sara | V menciumnya=kiss+he | L2 dan=and | M2 dengan_berani=bravely | V2 makan=eat | O2 sepotong=one+piece kek=cake hari_jadinya=birthday+her .
@@ -711,29 +778,38 @@ obstacles:
       not: cukup tajam > tajam cukup @word-before-word(cukup,tajam) / mencukupi tajam @enough-with(cukup) / cukup banyak tajam @word-not-needed(banyak)
     too-or-enough.3:
       say: S saya=i | X tidak=not | C cukup=enough@enough-with(cukup) sabar=patience:sabar | V2 [ untuk=for ] bermain=play | O2 catur=chess .
+      also: V2 O2 , S X C
     too-or-enough.4:
       say: V [ ada=exist ] | S terlalu=too@too-much-with(terlalu) banyak=much plastik=plastic | P di=at lautan=ocean .
       also:
         - P V S
         - plastik di lautan terlalu banyak.
         - plastik terlalu banyak di lautan.
+        - di lautan, plastik terlalu banyak.
       not: terlalu banyak > banyak terlalu @word-before-word(terlalu,banyak) / terlalu ramai @word-for-this-sense(banyak,ramai) / terlalu @word-needed(banyak)
     too-or-enough.5:
       say: X [ adakah=QUESTION ] | S anak_lelaki=son puan=your:puan+POLITE | C [ sudah=already ] cukup=enough@enough-with(cukup) besar=big>old | V2 untuk=for mengembara=travel | M2 seorang_diri=alone ?
     against-expectation.1:
       say: L2 walaupun=although@although-with(walaupun) | S2 denai=path [ itu=DEFINITE ] | C2 curam=steep , | S kami=we | V [ tetap=nevertheless:tetap ] sampai=reach | P ke=to puncak=top .
-      also: S V P L2 S2 C2
+      also:
+        - S V P L2 S2 C2
+        - walaupun denai curam, kami tetap sampai ke puncak itu.
+        - kami tetap sampai ke puncak itu walaupun denai curam.
       not: walaupun > mahupun / ataupun / bahawa @although-with(walaupun)
     against-expectation.2:
       say: L2 walaupun=although@although-with(walaupun) | S2 [ dia=she ] | C2 berbakat=talented , | S dia=she | C kurang=less>not+much yakin_diri=confidence:yakin_diri .
-      also: S C L2 S2 C2
+      also:
+        - S C L2 S2 C2
+        - S , L2 C2 , C
       not: walaupun > mahupun / ataupun / supaya @although-with(walaupun)
     against-expectation.3:
-      say: S saya=i | V mencintai=love | O kerjaya=profession saya=my | L2 walaupun=although@although-with(walaupun) | S2 [ ia=it ] | T2 sering=often | C2 penuh_tekanan=stressful .
+      say: S saya=i | V mencintai=love | O kerjaya=profession [ saya=my ] | L2 walaupun=although@although-with(walaupun) | S2 [ ia=it ] | T2 sering=often | C2 penuh_tekanan=stressful .
       also: L2 S2 T2 C2 , S V O
     against-expectation.4:
       say: L2 walaupun=although@although-with(walaupun) | S2 [ mereka=they ] | T2 sering=often | V2 bertengkar=argue , | S mereka=they | V saling=each-other menghormati=respect-verb .
-      also: S V L2 S2 T2 V2
+      also:
+        - S V L2 S2 T2 V2
+        - S , L2 T2 V2 , V
     against-expectation.5:
       say: S dia=he | V [ dapat=can:dapat ] mengecam=recognize | O saya=i | L2 walaupun=although@although-with(walaupun) | S2 saya=i | V2 memakai=wear | O2 topi_keledar=helmet .
       also: L2 S2 V2 O2 , S V O
@@ -748,7 +824,7 @@ obstacles:
       say: T pada=at:pada tengah_malam=midnight , | S para=PLURAL pelajar=student | C terlalu=too letih=tired | V2 untuk=for menari=dance , | L3 dan=and | S3 muzik=music | V3 pun=EMPHASIS berhenti=stop .
       clauses: 3=main
     story.5:
-      say: X tolonglah=please , | C satu=one lagu=song lagi=more:lagi sahaja=only:sahaja , | L2 dan=and | V2 kuatkan=loud+IMPERATIVE>loudly | M2 sedikit=a-little !
+      say: X@response-first tolonglah=please , | C satu=one lagu=song lagi=more:lagi sahaja=only:sahaja , | L2 dan=and | V2 kuatkan=loud+CAUSATIVE+IMPERATIVE>loudly | M2 sedikit=a-little !
       clauses: 2=main
   questions:
     - Apakah yang tidak cukup di restoran Tom? | Kerusi. | Makanan. | Pinggan.

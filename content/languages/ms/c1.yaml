@@ -22,36 +22,49 @@ emphasis:
       not: yang > apa / bahawa / ialah @fixed-pair(lah,yang)
     singling-out.3:
       say: S@emphasis-first puanlah=you:puan+EMPHASIS@single-out-with(lah) yang=FOCUS | V menenangkan=reassure | O saya=i | L2 ketika=when-link:ketika | S2 saya=i | V2 mahu=want menutup=close | O2 studio=studio [ itu=DEFINITE ] .
-      also: L2 S2 V2 O2 , S V O
+      also:
+        - L2 S2 V2 O2 , S V O
+        - puanlah yang menenangkan saya ketika mahu menutup studio itu.
       not: yang > siapa / bahawa / ialah @fixed-pair(lah,yang)
     singling-out.4:
       say: P@emphasis-first di=at Tokyolah=tokyo+EMPHASIS@single-out-with(lah) | S kita=we:kita | T pertama_kali=first-time | V bekerjasama=collaborate | M dalam=in projek=project besar=large .
-      also: P T S V M
+      also:
+        - P T S V M
+        - P S V T M
+        - P S V M T
     singling-out.5:
       say: S@emphasis-first sindirannyalah=sarcasm+his+EMPHASIS@single-out-with(lah) , | X@aside-after-phrase bukan=not:bukan kritikannya=criticism+his , | V yang=FOCUS menyinggung=offend | O rakan_sekerjanya=colleague+his .
-      also: S V O , X
+      also:
+        - S V O , X
+        - bukan kritikannya, sindirannyalah yang menyinggung rakan sekerjanya.
     leading-up.1:
-      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) saya=i perlukan=need | V ialah=be | C bilik=room [ yang=LINKER ] luas=spacious dengan=with pengudaraan=ventilation [ yang=LINKER ] baik=good .
+      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) saya=i perlukan=need+OBJECT_VOICE | V ialah=be | C bilik=room [ yang=LINKER ] luas=spacious dengan=with pengudaraan=ventilation [ yang=LINKER ] baik=good .
       also: C V S
-      not: perlukan > memerlukan / diperlukan / keperluan @form-needed(STEM)
+      not: perlukan > memerlukan / berkeperluan / keperluan @form-needed(STEM)
     leading-up.2:
-      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) paling=most kami=we kagumi=admire tentang=about Nina=nina | V ialah=be | C ketabahannya=resilience+her pada=in:pada masa=times-period sukar=difficult .
+      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) paling=most kami=we kagumi=admire+OBJECT_VOICE tentang=about Nina=nina | V ialah=be | C ketabahannya=resilience+her pada=in:pada masa=times-period sukar=difficult .
       also:
         - apa yang kami paling kagumi tentang Nina ialah ketabahannya pada masa sukar.
         - C V S
+        - ketabahannya pada masa sukar ialah apa yang kami paling kagumi tentang Nina.
       not: kagumi > mengagumi / dikagumi / kekaguman @form-needed(STEM)
     leading-up.3:
       say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) membimbangkan=worry-someone [ para=PLURAL ] penyelidik=researcher | V ialah=be | C kehilangan=loss biodiversiti=biodiversity [ di=at ] sungai=river kita=our:kita .
-      also: C V S
+      also:
+        - C V S
+        - kehilangan biodiversiti di sungai kita yang membimbangkan para penyelidik.
     leading-up.4:
-      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) saya=i mahukan=want | T selepas=after mesyuarat=meeting [ yang=LINKER ] menjemukan=tedious | V hanyalah=only+be>all | C bersiar-siar=walk-noun [ untuk=for ] menyegarkan=refreshing fikiran=mind .
+      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) saya=i mahukan=want:mahukan+OBJECT_VOICE | T selepas=after mesyuarat=meeting [ yang=LINKER ] menjemukan=tedious | V hanyalah=only+be>all | C bersiar-siar=walk-noun [ untuk=for ] menyegarkan=refreshing fikiran=mind .
       also:
         - T , S V C
         - S V C T
+        - apa yang saya mahukan selepas mesyuarat menjemukan hanyalah bersiar-siar yang menyegarkan fikiran.
     leading-up.5:
-      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) patut=should encik=you:encik+POLITE lakukan=do dahulu=first-adv | V ialah=be | C mencabut_palam=unplug setiap=every perkakas_elektrik=appliance di=at dapur=kitchen .
-      also: apa yang encik patut lakukan dahulu ialah mencabut palam setiap perkakas elektrik di dapur.
-      not: lakukan > melakukan / dilakukan / berlaku @form-needed(STEM)
+      say: S [ apa=what ] yang=NOMINALIZER@lead-up-with(yang) patut=should encik=you:encik+POLITE lakukan=do+OBJECT_VOICE dahulu=first-adv | V ialah=be | C mencabut_palam=unplug setiap=every perkakas_elektrik=appliance di=at dapur=kitchen .
+      also:
+        - apa yang encik patut lakukan dahulu ialah mencabut palam setiap perkakas elektrik di dapur.
+        - C V S
+      not: lakukan > melakukan / kelakuan / berlaku @form-needed(STEM)
     story.1:
       say: T setiap=every pagi=morning , | S Encik_Silva=mr-silva | V mendapati=discover:mendapati | S2 satu=one lagi=again>other anak_pokok=seedling | V2 telah=PAST hilang=disappear | P2 dari=from tamannya=garden+his .
       clauses: 2=O
@@ -61,10 +74,10 @@ emphasis:
     story.3:
       say: M dengan_berat_hati=reluctantly , | S Tom=tom | V bersetuju=agree-consent | Vb mengawasi=watch:mengawasi | O taman=garden itu=DEFINITE | Mb bersamanya=with:bersama+he | T sepanjang=throughout>spend-time malam=night yang=LINKER dingin=chilly .
     story.4:
-      say: S yang=NOMINALIZER>what mereka=they lihat=see | T pada=at:pada tengah_malam=midnight | V ialah=be | C bala_tentera=army siput=snail | S2 yang=RELATIVE | V2 berarak=march-verb | P2 ke_arah=toward daun_salad=lettuce .
+      say: S yang=NOMINALIZER>what mereka=they lihat=see+OBJECT_VOICE | T pada=at:pada tengah_malam=midnight | V ialah=be | C bala_tentera=army siput=snail | S2 yang=RELATIVE | V2 berarak=march-verb | P2 ke_arah=toward daun_salad=lettuce .
       clauses: 2=in-C
     story.5:
-      say: T keesokan=next:keesokan harinya=day , | S anjing=dog itu=DEFINITE | V menerima=receive | O permohonan_maaf=apology rasmi=formal dan=and seketul=INDEFINITE tulang=bone gergasi=enormous .
+      say: T keesokan=next:keesokan harinya=day , | S anjing=dog itu=DEFINITE | V menerima=receive | O permohonan_maaf=apology rasmi=formal dan=and seketul=INDEFINITE+CLASSIFIER tulang=bone gergasi=enormous .
   questions:
     - Apakah yang memusnahkan sayur itu? | Siput. | Merpati. | Anjing Tom.
     - Selain permohonan maaf, anjing itu mendapat apa? | Tulang. | Bola. | Selimut.
@@ -85,30 +98,51 @@ whatever-happens:
       notes: no-matter-with(pun) whether-or-not-with(sama_ada)
   sentences:
     no-matter-how.1:
-      say: L2 walau=no-matter:walau@no-matter-with(walau_betapa) | C2 betapa=how:betapa letih=tired [ pun=EMPHASIS ] , | S Sara=sara | T sentiasa=always | C berhemah=tactful | M dengan=with pesakitnya=patient+her .
+      say: L2 walau=no-matter:walau@no-matter-with(walau_betapa) | C2@opener-first(betapa) betapa=how:betapa letih=tired pun=EMPHASIS , | S Sara=sara | T sentiasa=always | C berhemah=tactful | M dengan=with pesakitnya=patient+her .
       also:
         - S T C M , L2 C2
         - S , L2 C2 , T C M
+        - walau betapa pun letih, Sara sentiasa berhemah dengan pesakitnya.
+        - betapa letih pun, Sara sentiasa berhemah dengan pesakitnya.
+        - walau betapa letih, Sara sentiasa berhemah dengan pesakitnya.
+        - Sara sentiasa berhemah dengan pesakitnya, walau betapa letih.
       not: betapa > mengapa / siapa / adakah @fixed-expression(walau_betapa)
     no-matter-how.2:
-      say: L2 tidak_kira=no-matter@no-matter-with(tidak_kira) | M2 berapa=how-much banyak=much | S2 awak=you | V2 mengampu=flatter | O2 [ saya=i ] , | S saya=i | V tidak=not akan=FUTURE meminjamkan=lend | O kereta=car [ saya=my ] | R [ kepada=to:kepada awak=you ] .
-      also: S V O R , L2 M2 S2 V2 O2
+      say: L2 tidak_kira=no-matter@no-matter-with(tidak_kira) | M2@opener-first(berapa) berapa=how-much banyak=much | S2 awak=you | V2 mengampu=flatter | O2 [ saya=i ] , | S saya=i | V tidak=not akan=FUTURE meminjamkan=lend | O kereta=car [ saya=my ] | R [ kepada=to:kepada awak=you ] .
+      also:
+        - S V O R , L2 M2 S2 V2 O2
+        - tidak kira berapa banyak awak mengampu saya, saya tidak akan meminjamkan awak kereta saya.
+        - saya tidak akan meminjamkan awak kereta saya, tidak kira berapa banyak awak mengampu saya.
+        - L2 M2 S2 V2 O2 , S V R O
     no-matter-how.3:
-      say: L2 tidak_kira=no-matter@no-matter-with(tidak_kira) | T2 betapa=how:betapa kerap=often:kerap | S2 kami=we | V2 membersihkan=clean-verb | O2 balkoni=balcony , | S merpati=pigeon | X tetap=still:tetap>always | V kembali=return .
+      say: L2 tidak_kira=no-matter@no-matter-with(tidak_kira) | T2@opener-first(betapa) betapa=how:betapa kerap=often:kerap | S2 kami=we | V2 membersihkan=clean-verb | O2 balkoni=balcony , | S merpati=pigeon | X tetap=still:tetap>always | V kembali=return .
       also: S X V , L2 T2 S2 V2 O2
       not: tidak_kira > bukan kira / tidak perkara / kira tidak @fixed-expression(tidak_kira)
     no-matter-how.4:
-      say: S [ seorang=INDEFINITE ] wartawan=journalist | V mesti=must menyemak=check | O setiap=every khabar_angin=rumor , | L2 walau=no-matter:walau@no-matter-with(walau_betapa) | C2 betapa=how:betapa munasabah=plausible [ pun=EMPHASIS ] | S2 bunyinya=noise+its>sound-verb .
-      also: L2 C2 S2 , S V O
+      say: S [ seorang=INDEFINITE+CLASSIFIER ] wartawan=journalist | V mesti=must menyemak=check | O setiap=every khabar_angin=rumor , | L2 walau=no-matter:walau@no-matter-with(walau_betapa) | C2@opener-first(betapa) betapa=how:betapa munasabah=plausible pun=EMPHASIS | S2 bunyinya=noise+its>sound-verb .
+      also:
+        - L2 C2 S2 , S V O
+        - seorang wartawan mesti menyemak setiap khabar angin, walau betapa pun munasabah bunyinya.
+        - seorang wartawan mesti menyemak setiap khabar angin, betapa munasabah pun bunyinya.
+        - seorang wartawan mesti menyemak setiap khabar angin, walau betapa munasabah bunyinya.
+        - walau betapa munasabah bunyinya, seorang wartawan mesti menyemak setiap khabar angin.
+        - C2 S2 , S V O ~L2
     no-matter-how.5:
-      say: L2 walau=no-matter:walau@no-matter-with(walau_betapa) | C2 betapa=how:betapa menggerunkan=daunting [ pun=EMPHASIS ] | S2 tugas=task [ itu=DEFINITE ] | V2 [ kelihatan=seem ] , | S wanita-wanita=woman+PLURAL ini=this | V akan=FUTURE menyiapkannya=finish+it .
-      also: S V , L2 C2 S2 V2
+      say: L2 walau=no-matter:walau@no-matter-with(walau_betapa) | C2@opener-first(betapa) betapa=how:betapa menggerunkan=daunting pun=EMPHASIS | S2 tugas=task [ itu=DEFINITE ] | V2 [ kelihatan=seem ] , | S wanita-wanita=woman+PLURAL ini=this | V akan=FUTURE menyiapkannya=finish+it .
+      also:
+        - S V , L2 C2 S2 V2
+        - L2 C2 V2 S2 , S V
+        - walau betapa pun menggerunkan tugas itu kelihatan, wanita-wanita ini akan menyiapkannya.
+        - betapa menggerunkan pun tugas itu kelihatan, wanita-wanita ini akan menyiapkannya.
+        - walau betapa menggerunkan tugas itu kelihatan, wanita-wanita ini akan menyiapkannya.
+        - wanita-wanita ini akan menyiapkannya, walau betapa menggerunkan tugas itu kelihatan.
       not: betapa > mengapa / siapa / adakah @fixed-expression(walau_betapa)
     covering-every-case.1:
       say: S2 apa=what>whatever pun=EMPHASIS@no-matter-with(pun) [ yang=LINKER ] | V2 berlaku=happen | P2 di=at tempat_kerja=work-noun:tempat_kerja , | S awak=you | T sentiasa=always | V boleh=can | Vb meluahkan_perasaan=confide | R kepada=to:kepada saya=i .
       also:
         - S (T V) Vb R , S2 V2 P2
         - S2 V2 P2 , S V T Vb R
+        - apa yang berlaku pun di tempat kerja, awak sentiasa boleh meluahkan perasaan kepada saya.
       not: apa pun > pun apa @word-before-word(apa,pun) / adakah pun / apa hanya @fixed-expression(apa_pun)
     covering-every-case.2:
       say: S sesiapa=whoever@no-matter-with(sesiapa) | S2 yang=RELATIVE | V2 mereka_bentuk=design-verb | O2 mekanisme=mechanism bijak=ingenious ini=this | V tahu=know | M banyak=much | Mb tentang=about jam=clock .
@@ -119,24 +153,32 @@ whatever-happens:
       also:
         - L2 S2 V2 (O2 X2) , S V O
         - S V O L2 S2 V2 X2 O2
+        - kita mesti membayar invois itu, suka atau tidak hasilnya.
+        - suka atau tidak hasilnya, kita mesti membayar invois itu.
       not: atau tidak > atau bukan @word-for-this-sense(tidak,bukan) / dan tidak / tetapi tidak @fixed-pair(sama_ada,atau)
     covering-every-case.4:
-      say: P2 ke=to mana=where>wherever pun=EMPHASIS@no-matter-with(pun) | S2 Mia=mia | V2 pergi=go , | S dia=she | V membawa=take:membawa | O buku_lakaran=sketchbook dan=and beberapa=a-few [ batang=CLASSIFIER ] pensel=pencil .
+      say: P2 ke=to mana=where:mana>wherever pun=EMPHASIS@no-matter-with(pun) | S2 Mia=mia | V2 pergi=go , | S dia=she | V membawa=take:membawa | O buku_lakaran=sketchbook dan=and beberapa=a-few [ batang=CLASSIFIER ] pensel=pencil .
       also:
         - ke mana pun dia pergi, Mia membawa buku lakaran dan beberapa batang pensel.
         - Mia membawa buku lakaran dan beberapa batang pensel ke mana pun dia pergi.
-        - S V O P2 S2 V2
+        - ke mana pun Mia pergi, dia membawa beberapa batang pensel dan buku lakaran.
+        - Mia membawa beberapa batang pensel dan buku lakaran ke mana pun dia pergi.
+        - ke mana pun pergi, Mia membawa buku lakaran dan beberapa batang pensel.
+        - ke mana Mia pergi pun, dia membawa buku lakaran dan beberapa batang pensel.
       not: ke mana pun > pun ke mana @word-before-word(mana,pun) / kepada mana pun / pada mana pun @destination-marker(ke)
     covering-every-case.5:
-      say: S2 jadual_perjalanan=itinerary mana=which>whichever pun=EMPHASIS@no-matter-with(pun) [ yang=LINKER ] | E2 encik=you:encik+POLITE | V2 pilih=choose , | S encik=you:encik+POLITE | V akan=FUTURE menginap=stay:menginap>spend-time | T dua=two malam=night | P di=at semenanjung=peninsula [ itu=DEFINITE ] .
+      say: S2 jadual_perjalanan=itinerary mana=which>whichever pun=EMPHASIS@no-matter-with(pun) [ yang=LINKER ] | E2 encik=you:encik+POLITE | V2 pilih=choose+OBJECT_VOICE , | S encik=you:encik+POLITE | V akan=FUTURE menginap=stay:menginap>spend-time | T dua=two malam=night | P di=at semenanjung=peninsula [ itu=DEFINITE ] .
       also:
         - S2 E2 V2 , S V P T
         - S V (T P) , S2 E2 V2
+        - jadual perjalanan yang mana pun encik pilih, encik akan menginap dua malam di semenanjung itu.
+        - encik akan menginap dua malam di semenanjung itu, jadual perjalanan yang mana pun encik pilih.
+        - mana pun jadual perjalanan yang encik pilih, encik akan menginap dua malam di semenanjung itu.
     story.1:
       say: S Omar=omar | V berjanji=promise | R kepada=to:kepada anak_perempuannya=daughter+his | L2 bahawa=that-clause | S2 dia=he | V2 akan=FUTURE bermain=play-music | O2 gitar=guitar | P2 di=at majlisnya=party+her , | S3 apa_pun=whatever yang=LINKER | V3 berlaku=happen .
       clauses: 2=O 3=under-2
     story.2:
-      say: T pada=on:pada hari=day itu=that , | S dia=he | V tidak=not dapat=can:dapat menemui=find | O gitarnya=guitar+his | L2 walaupun=although>no-matter | M2 sudah=already puas=satisfied:puas>hard-adv | V2 mencari=search .
+      say: T pada=on:pada hari=day itu=that , | S dia=he | V tidak=not dapat=can:dapat menemui=find | O gitarnya=guitar+his | L2 walaupun=although>no-matter | M2@manner-before-verb sudah=already puas=satisfied:puas>hard-adv | V2 mencari=search .
     story.3:
       say: L2 sama_ada=whether | S2 awak=you | V2 ada=have:ada | O2 alat_muzik=instrument | X2@negation-last atau=or tidak=not , | S sepuluh=ten orang=CLASSIFIER kanak-kanak=child | V sedang=PROGRESSIVE menantikan=expect:menantikan | O konsert=concert .
     story.4:
@@ -170,23 +212,30 @@ hindsight:
       also:
         - L2 (T2 S2-V2-O2) , ((X S T) V / (X S) V T)
         - (X S) V T L2 S2 V2 O2 T2
+        - (X S T) V L2 (T2 S2-V2-O2)
       not: tentu > tertentu / menentukan / ketentuan @unreal-result-with(tentu)
     another-present.2:
-      say: L2 kalau=if:kalau@mixed-condition | S2 awak=you | V2 memakai=wear | O2 kasut=shoe [ yang=LINKER ] lebih=more baik=good , | X [ tentu=CONDITIONAL ] | S kaki=foot awak=you | V tidak=not melepuh=blister:melepuh | T sekarang=now .
+      say: L2 kalau=if:kalau@mixed-condition | S2 [ awak=you ] | V2 memakai=wear | O2 kasut=shoe [ yang=LINKER ] lebih=more baik=good , | X [ tentu=CONDITIONAL ] | S kaki=foot awak=your | V tidak=not melepuh=blister:melepuh | T sekarang=now .
       also:
         - L2 S2 V2 O2 , ((X S T) V / S X V T)
         - (X S) V T L2 S2 V2 O2
+        - (X S T) V L2 S2 V2 O2
       not: kalau > sama_ada / bahawa / adalah @unreal-past-with(kalau)
     another-present.3:
       say: S dia=he | X tentu=CONDITIONAL | V [ sudah=already ] menjadi=become>be | C tukang_kayu=carpenter | T hari_ini=today | L2 seandainya=if:seandainya@mixed-condition | S2 [ dia=he ] | V2 menamatkan=finish:menamatkan | O2 perantisannya=apprenticeship+his .
       also:
         - ((X S T) V C / X S V C T) L2 S2 V2 O2
         - L2 S2 V2 O2 , ((X S T) V C / (X S) V C T)
+        - dia sudah tentu menjadi tukang kayu hari ini seandainya dia menamatkan perantisannya.
+        - seandainya dia menamatkan perantisannya, sudah tentu dia menjadi tukang kayu hari ini.
+        - seandainya dia menamatkan perantisannya, dia sudah tentu menjadi tukang kayu hari ini.
+        - sudah tentu dia menjadi tukang kayu hari ini seandainya dia menamatkan perantisannya.
     another-present.4:
-      say: L2 seandainya=if:seandainya@mixed-condition | S2 [ mereka=they ] | V2 tidak=not mensia-siakan=squander | O2 harta_pusaka=inheritance [ mereka=their ] , | X [ tentu=CONDITIONAL ] | S mereka=they | V masih=still memiliki=own-verb | O dusun=orchard [ itu=DEFINITE ] .
+      say: L2 seandainya=if:seandainya@mixed-condition | S2 [ mereka=they ] | V2 tidak=not menyia-nyiakan=squander | O2 harta_pusaka=inheritance [ mereka=their ] , | X [ tentu=CONDITIONAL ] | S mereka=they | V masih=still memiliki=own-verb | O dusun=orchard [ itu=DEFINITE ] .
       also:
         - L2 S2 V2 O2 , S X V O
         - (X S) V O L2 S2 V2 O2
+        - seandainya mereka tidak menyia-nyiakan harta pusaka mereka itu, tentu mereka masih memiliki dusun.
       not: seandainya > andaian / sama_ada / bahawa @unreal-past-with(seandainya)
     another-present.5:
       say: X [ adakah=QUESTION ] | S Sara=sara | V [ akan=CONDITIONAL ] menjadi=become>be | C doktor=doctor | T hari_ini=today | L2 seandainya=if:seandainya@mixed-condition | S2 ibu_bapanya=parent+her | X2 tidak=not | V2 berkorban=sacrifice-verb | M2 begitu=so-degree banyak=much ?
@@ -194,21 +243,28 @@ hindsight:
         - L2 S2 X2 (V2 M2) , X (S-V-C T)
         - X (S-V-C T) L2 S2 X2 (V2 M2)
     deducing-the-past.1:
-      say: S seseorang=someone | X pasti=must-deduction@past-deduction-with(pasti) | V [ telah=PAST ] makan=eat | O kek=cake [ itu=DEFINITE ] | L2 kerana=because | V2 ada=exist | S2 serdak=crumb | P2 di_merata_tempat=everywhere .
+      say: S seseorang=someone | X pasti=must-deduction@past-deduction-with(pasti) | V [ telah=PAST ] makan=eat | O kek=cake [ itu=DEFINITE ] | L2 kerana=because | V2 [ ada=exist ] | S2 serdak=crumb | P2 di_merata_tempat=everywhere .
       also:
         - (X S) V O L2 ((V2 S2) P2 / P2 V2 S2)
         - L2 V2 S2 P2 , (X S) V O
+        - pasti ada seseorang telah makan kek itu kerana serdak di merata tempat.
       not: pasti > memastikan / kepastian / perlu @past-deduction-with(pasti)
     deducing-the-past.2:
       say: S pasport=passport awak=your | X tidak=not mungkin=may>can@past-deduction-with(tidak_mungkin) | V [ sudah=already ] tamat_tempoh=expire | L2 kerana=because | S2 awak=you | V2 baru=just:baru>only memperbaharuinya=renew+it | T2 tahun=year lepas=last-previous .
       also:
         - (X S) V L2 (S2-V2 T2)
         - L2 S2 V2 T2 , (S X) V
+        - pasport awak tidak mungkin sudah tamat tempoh kerana baru tahun lepas awak memperbaharuinya.
+        - tidak mungkin pasport awak sudah tamat tempoh kerana baru tahun lepas awak memperbaharuinya.
+        - pasport awak tidak mungkin sudah tamat tempoh kerana awak baru tahun lepas memperbaharuinya.
     deducing-the-past.3:
       say: S saya=i | X mungkin=may@past-deduction-with(mungkin) | V [ telah=PAST ] tersalah_letak=misplace | O resit=receipt [ itu=DEFINITE ] | L2 semasa=while | V2 mengemas=tidy-verb | O2 pejabat=office .
       also:
         - X S V O L2 V2 O2
         - L2 V2 O2 , (S X) V O
+        - resit itu mungkin telah tersalah letak semasa saya mengemas pejabat.
+        - mungkin resit itu telah tersalah letak semasa saya mengemas pejabat.
+        - saya mungkin telah tersalah letak resit semasa mengemas pejabat itu.
       not: mungkin telah > mungkin mempunyai @past-with(telah) / memungkinkan telah @past-deduction-with(mungkin) / mungkin untuk telah @word-not-needed(untuk)
     deducing-the-past.4:
       say: S radiator=radiator | C sejuk=cold , | L2 jadi=so | S2 sistem_pemanas=heating | X2 pasti=must-deduction@past-deduction-with(pasti) | V2 [ telah=PAST ] terhenti=stop:terhenti | T2 [ pada=during:pada ] waktu_malam=night .
@@ -222,11 +278,12 @@ hindsight:
       also:
         - X S V M
         - M , (S X) V
+        - S , M , X V
     story.1:
-      say: S Mia=mia | V menemui=find | O sejambak=one+bouquet bunga_violet=violet | P di=at pintu=door studionya=studio+her , | L2 tetapi=but | V2 tiada=none+exist | S2 sebarang=any nota=note .
+      say: S Mia=mia | V menemui=find | O sejambak=one+bouquet:jambak bunga_violet=violet | P di=at pintu=door studionya=studio+her , | L2 tetapi=but | V2 tiada=none+exist | S2 sebarang=any nota=note .
       clauses: 2=main
     story.2:
-      say: S seorang=INDEFINITE peminat=admirer yang=LINKER pemalu=timid | V pasti=must-deduction telah=PAST meninggalkannya=leave-behind+they | R untuk=for awak=you | L2 lalu=and:lalu | V2 melarikan_diri=run-away .
+      say: S seorang=INDEFINITE+CLASSIFIER peminat=admirer yang=LINKER pemalu=timid | V pasti=must-deduction telah=PAST meninggalkannya=leave-behind+they | R untuk=for awak=you | L2 lalu=and:lalu | V2 melarikan_diri=run-away .
       clauses: 2=main
     story.3:
       say: L2 kalaulah=if:kalaulah | S2 saya=i | V2 datang=come bekerja=work>work-noun | T2 tepat_pada_masanya=on-time , | X tentu=CONDITIONAL | S saya=i | V tahu=know | C3 siapa=who | S3 orangnya=person>it .
@@ -259,58 +316,79 @@ saying-it-briefly:
       also:
         - L2 V2 O2 , T S V
         - (S T) V L2 V2 O2
+        - S , L2 V2 O2 , T V
       not: setelah > mempunyai / di_belakang @after-with(setelah) / setelah untuk @word-not-needed(untuk)
     act-after-act.2:
-      say: L2 kerana=because@shared-subject | V2 membesar=grow-up | P2 di=at Kanada=canada , | S saya=i | C [ sudah=already ] biasa=accustomed | M dengan=with musim_sejuk=winter yang=LINKER panjang=long dan=and dingin=cold:dingin .
+      say: L2 kerana=because@shared-subject | V2 membesar=grow-up | P2 di=at Kanada=canada , | S saya=i | C [ sudah=already ] biasa=accustomed | M dengan=with musim_sejuk=winter [ yang=LINKER ] panjang=long dan=and dingin=cold:dingin .
       also:
         - S C M L2 V2 P2
         - kerana membesar di Kanada, saya sudah biasa dengan musim sejuk yang dingin dan panjang.
+        - saya sudah biasa dengan musim sejuk yang dingin dan panjang kerana membesar di Kanada.
     act-after-act.3:
       say: L2 setelah=after:setelah@shared-subject | V2 mengubah_suai=renovate | O2 dapur=kitchen , | S kami=we | V tidak=not>none mempunyai=have | O wang=money [ lagi=again>remain ] | M untuk=for perabot=furniture baharu=new .
       also:
         - S V O M L2 V2 O2
         - setelah mengubah suai dapur, kami tidak lagi mempunyai wang untuk perabot baharu.
+        - kami tidak lagi mempunyai wang untuk perabot baharu setelah mengubah suai dapur.
+        - setelah mengubah suai dapur, kami tidak mempunyai wang untuk perabot baharu lagi.
     act-after-act.4:
       say: L2 setelah=after:setelah@shared-subject | V2 mengumpul=collect | O2 spesimen=specimen yang=LINKER cukup=enough , | S [ para=PLURAL ] penyelidik=researcher | V kembali=return | P ke=to makmal=laboratory .
-      also: S V P L2 V2 O2
+      also:
+        - S V P L2 V2 O2
+        - setelah mengumpul cukup spesimen, para penyelidik kembali ke makmal.
+        - para penyelidik kembali ke makmal setelah mengumpul cukup spesimen.
+        - setelah cukup mengumpul spesimen, para penyelidik kembali ke makmal.
+        - S , L2 V2 O2 , V P
       not: setelah > mempunyai / di_belakang @after-with(setelah) / setelah untuk @word-not-needed(untuk)
     act-after-act.5:
-      say: L2 setelah=after:setelah@shared-subject | V2 ditipu=cheat-swindle+PASSIVE | T2 sekali=once , | S Tom=tom | T kini=now:kini | V berwaspada=wary | M terhadap=toward:terhadap tawaran=offer-noun yang=LINKER terlampau=unusually:terlampau murah=cheap .
+      say: L2 setelah=after:setelah@shared-subject | V2 ditipu=cheat-swindle+PASSIVE | T2 sekali=once , | S Tom=tom | T kini=now:kini | V berwaspada=wary | M terhadap=toward:terhadap tawaran=offer-noun [ yang=LINKER ] terlampau=unusually:terlampau murah=cheap .
       also:
         - L2 (V2 T2) , (T S) V M
         - (S T) V M L2 (V2 T2)
+        - S , L2 (V2 T2) , T V M
       not: ditipu > penipu / penipuan @form-needed(PASSIVE) / menjadi ditipu @word-not-needed(menjadi)
     accompanying-circumstance.1:
-      say: S Leo=leo | V berlari=run | P di_sepanjang=along platform=platform | L2 sambil=while:sambil@accompanying-with(sambil) | V2 menggenggam=clutch | O2 tiketnya=ticket+his | M2 dengan=with sebelah=one:sebelah tangan=hand .
-      also: L2 V2 O2 M2 , S V P
-      not: sambil > manakala / bahawa @accompanying-with(sambil) / sambil untuk @word-not-needed(untuk)
+      say: S Leo=leo | V berlari=run | P di_sepanjang=along:di_sepanjang platform=platform | L2 sambil=while:sambil@accompanying-with(sambil) | V2 menggenggam=clutch | O2 tiketnya=ticket+his | M2 dengan=with sebelah=one:sebelah tangan=hand .
+      also:
+        - L2 V2 O2 M2 , S V P
+        - S , L2 V2 O2 M2 , V P
+        - Leo berlari di sepanjang platform dengan sebelah tangan menggenggam tiketnya.
+        - Leo berlari di sepanjang platform sambil sebelah tangan menggenggam tiketnya.
+      not: sambil > kepada / bahawa @accompanying-with(sambil) / sambil untuk @word-not-needed(untuk)
     accompanying-circumstance.2:
       say: S kami=we | V menunggu=wait | O bas=bus terakhir=last | M dengan=with@accompanying-with(dengan) jari=finger [ yang=LINKER ] kebas=numb [ kerana=because-of:kerana ] kesejukan=cold-noun .
       also: M , S V O
     accompanying-circumstance.3:
       say: S dua=two [ orang=CLASSIFIER ] sahabat=friend:sahabat tua=elderly [ itu=DEFINITE ] | V duduk=sit | P di=at taman=garden | L2 [ sambil=while:sambil@accompanying-with(sambil) ] | V2 mengenang=reminisce | O2 zaman_muda=youth [ mereka=their ] .
-      also: L2 V2 O2 , S V P
-      not: sambil > manakala / bahawa / oleh @accompanying-with(sambil)
+      also:
+        - L2 V2 O2 , S V P
+        - dua orang sahabat tua duduk di taman itu sambil mengenang zaman muda mereka.
+        - S V L2 V2 O2 P
+      not: sambil > kepada / bahawa / oleh @accompanying-with(sambil)
     accompanying-circumstance.4:
       say: S saya=i | V tidak=not dapat=can:dapat menumpukan_perhatian=concentrate | M pada=on:pada kerja=work-noun [ saya=my ] | L2 dengan=with@accompanying-with(dengan) | S2 kereta=car | V2 membunyikan_hon=honk | P2 di_luar=outside-of tingkap=window [ saya=my ] .
       also:
         - L2 S2 (V2 P2) , S V M
         - S V M L2 S2 P2 V2
     accompanying-circumstance.5:
-      say: S [ para=PLURAL ] penumpang=passenger | V meninggalkan=leave:meninggalkan | O kereta_api=train [ yang=LINKER ] pengap=stuffy [ itu=DEFINITE ] | L2 sambil=while:sambil@accompanying-with(sambil) | V2 merungut=grumble | M2 tentang=about kelewatan=delay yang=LINKER lama=long:lama .
-      also: L2 V2 M2 , S V O
-      not: sambil > manakala / bahawa / oleh @accompanying-with(sambil)
+      say: S [ para=PLURAL ] penumpang=passenger | V meninggalkan=leave:meninggalkan | O kereta_api=train [ yang=LINKER ] pengap=stuffy [ itu=DEFINITE ] | L2 sambil=while:sambil@accompanying-with(sambil) | V2 merungut=grumble | M2 tentang=about kelewatan=delay [ yang=LINKER ] lama=long:lama .
+      also:
+        - L2 V2 M2 , S V O
+        - para penumpang meninggalkan kereta api yang pengap sambil merungut tentang kelewatan yang lama itu.
+        - para penumpang itu meninggalkan kereta api yang pengap sambil merungut tentang kelewatan yang lama.
+        - S , L2 V2 M2 , V O
+      not: sambil > kepada / bahawa / oleh @accompanying-with(sambil)
     story.1:
       say: L2 setelah=after:setelah | V2 menutup=close | O2 restoran=restaurant | T2 malam=night itu=that , | S Tom=tom | V terdengar=hear:terdengar | O sesuatu=something | Vb berkerisik=rustle | P di_celah=among:di_celah kotak-kotak=box+PLURAL .
     story.2:
       say: S dia=he | V mengendap=creep | P ke_arah=toward bunyi=noise itu=DEFINITE | M dengan=with jantung=heart berdebar-debar=pound-beat | Mb dan=and kuali=frying-pan di=at tangan=hand .
     story.3:
-      say: M bukannya=instead-of pencuri=thief , | S dia=he | V menemui=find | O seekor=INDEFINITE anak_kucing=kitten terbiar=stray | S2 yang=RELATIVE | V2 sedang=PROGRESSIVE menggigit=gnaw | O2 sepotong=one+piece roti=bread .
+      say: M bukannya=instead-of pencuri=thief , | S dia=he | V menemui=find | O seekor=INDEFINITE+CLASSIFIER anak_kucing=kitten terbiar=stray | S2 yang=RELATIVE | V2 sedang=PROGRESSIVE menggigit=gnaw | O2 sepotong=one+piece roti=bread .
       clauses: 2=in-O
     story.4:
-      say: L2 setelah=after:setelah | V2 makan=eat | O2 ikan=fish terbaik=good+SUPERLATIVE Tom=tom , | S tetamu=guest kecil=small itu=DEFINITE | V tertidur=fall-asleep | P di_dalam=in topinya=hat+his .
+      say: L2 setelah=after:setelah | V2 makan=eat | O2 ikan=fish terbaik=good+SUPERLATIVE Tom=tom , | S tetamu=guest kecil=small itu=DEFINITE | V tertidur=fall-asleep | P di_dalam=in:di_dalam topinya=hat+his .
     story.5:
-      say: T kini=now:kini | S penggemar_makanan=gourmet yang=LINKER kecil=tiny itu=DEFINITE | V menjamu_selera=dine | P di_situ=there:di_situ | Tb setiap=every malam=evening | L2 dan=and | T2 tidak_pernah=never | V2 membayar=pay | O2 bil=bill .
+      say: T kini=now:kini | S penggemar_makanan=gourmet yang=LINKER kecil=tiny itu=DEFINITE | V menjamu_selera=dine | P di_situ=there:di_situ | Tb setiap=every malam=evening | L2 dan=and | T2@frequency-before-verb tidak_pernah=never | V2 membayar=pay | O2 bil=bill .
       clauses: 2=main
   questions:
     - Apakah punca bunyi itu? | Anak kucing. | Pencuri. | Landak.
@@ -338,6 +416,7 @@ reports:
       also:
         - S V T M
         - S M V T
+        - pemulihan jambatan lama itu akan sekurang-kurangnya mengambil masa dua tahun.
       not: pemulihan > dipulihkan / pulih / terpulih @form-needed(VERBAL_NOUN)
     naming-an-action.2:
       say: S perobohan=demolition@action-as-noun-with(perobohan) teater=theater [ itu=DEFINITE ] | V mencetuskan=provoke | O gelombang=wave aduan=complaint [ daripada=from:daripada ] penduduk=resident tempatan=local .
@@ -347,30 +426,39 @@ reports:
       also:
         - S (M V) O
         - pemeriksaan berkala peralatan mengurangkan kemungkinan kemalangan dengan ketara.
+        - pemeriksaan berkala peralatan dengan ketara mengurangkan kemungkinan kemalangan.
+        - pemeriksaan berkala peralatan mengurangkan dengan ketara kemungkinan kemalangan.
     naming-an-action.4:
       say: S kerjasama=collaboration kami=our dengan=with universiti=university [ itu=DEFINITE ] | V membawa_kepada=lead-to | O penemuan=discovery@action-as-noun-with(penemuan) spesies=species baharu=new .
+      also: kerjasama kami dengan universiti membawa kepada penemuan spesies baharu itu.
       not: penemuan > menemui / bertemu @form-needed(VERBAL_NOUN) / pertemuan @word-for-this-sense(penemuan,pertemuan)
     naming-an-action.5:
       say: S penggantungan=suspension@action-as-noun-with(penggantungan) perkhidmatan=service-transport feri=ferry | V [ telah=PAST ] menyebabkan=leave-in-state | O beberapa=a-few [ buah=CLASSIFIER ] kampung=village | C terpencil=isolated | M sepenuhnya=completely .
       also: S V O M C
     formal-links.1:
-      say: M memandangkan=in-view-of@formal-link-with(memandangkan) [ terdapat=exist:terdapat ] kerosakan=damage struktur=structural , | S perpustakaan=library | V [ akan=FUTURE ] kekal=remain | C ditutup=closed | T sehingga_dimaklumkan_kelak=indefinitely .
+      say: M memandangkan=in-view-of@formal-link-with(memandangkan) [ terdapat=exist:terdapat ] kerosakan=damage struktur=structural , | S perpustakaan=library | V [ akan=FUTURE ] [ kekal=remain ] | C ditutup=close+PASSIVE>closed | T sehingga_dimaklumkan_kelak=indefinitely .
       also: S V C T M
       not: memandangkan > pemandangan / dipandang / berpandangan @formal-link-with(memandangkan)
     formal-links.2:
-      say: S saya=i | V menulis=write | M berhubung_dengan=with-regard-to@formal-link-with(berhubung_dengan) invois=invoice | S2 yang=RELATIVE | E2 tuan=you:tuan+POLITE | V2 hantar=send | T2 minggu=week lepas=last-previous .
+      say: S saya=i | V menulis=write | M berhubung_dengan=with-regard-to@formal-link-with(berhubung_dengan) invois=invoice | S2 yang=RELATIVE | E2 tuan=you:tuan+POLITE | V2 hantar=send+OBJECT_VOICE | T2 minggu=week lepas=last-previous .
       clauses: 2=in-M
     formal-links.3:
       say: M berikutan=owing-to@formal-link-with(berikutan) kerosakan=malfunction teknikal=technical , | S kami=we | V terpaksa=must:terpaksa menangguhkan=postpone | O janji_temu=appointment encik=your:encik+POLITE .
       also: S V O M
       not: berikutan > pengikut / ikutan / diikuti @formal-link-with(berikutan)
     formal-links.4:
-      say: M selaras=in-accordance-with@formal-link-with(selaras_dengan) dengan=with peraturan=rule baharu=new , | S semua=all pemohon=applicant | V mesti=must memenuhi=meet-satisfy | O kriteria=criterion [ yang=LINKER ] sama=same .
-      also: S V O M
+      say: M selaras=in-accordance-with:selaras@formal-link-with(selaras_dengan) dengan=with peraturan=rule baharu=new , | S semua=all pemohon=applicant | V mesti=must memenuhi=meet-satisfy | O kriteria=criterion [ yang=LINKER ] sama=same .
+      also:
+        - S V O M
+        - selaras dengan peraturan yang baharu, semua pemohon mesti memenuhi kriteria sama.
+        - S , M , V O
       not: dengan > kepada / oleh / dari @fixed-expression(selaras_dengan)
     formal-links.5:
       say: M dari_segi=in-terms-of@formal-link-with(dari_segi) kos=cost-noun , | S perbezaan=difference [ antara=between ] kedua-dua=both>two pilihan=option [ itu=DEFINITE ] | C tidak_ketara=negligible .
-      also: S (M C)
+      also:
+        - S (M C)
+        - perbezaan dari segi kos antara kedua-dua pilihan itu tidak ketara.
+        - perbezaan kos antara kedua-dua pilihan itu tidak ketara.
     story.1:
       say: S laporan=report Nina=nina | V menunjukkan=show | L2 bahawa=that-clause | S2 pembuangan=removal tumbuh-tumbuhan=vegetation liar=wild | V2 memudaratkan=detrimental | O2 lebah=bee di=at bandar=town itu=DEFINITE .
       clauses: 2=O
@@ -382,7 +470,7 @@ reports:
     story.4:
       say: T selepas=after pemeriksaan=inspection sistematik=methodical terhadap=of:terhadap empat_puluh=forty buah=CLASSIFIER taman=garden , | S para=PLURAL juri=judge-contest | V mengumumkan=announce | O keputusan=decision mereka=their .
     story.5:
-      say: S pemenangnya=winner+DEFINITE | V ialah=be | C Omar=omar , | S2 yang=RELATIVE | X2 cuma=simply | V2 terlupa=forget memotong=cut | O2 rumputnya=grass+his | T2 sejak=since bulan=month April=april .
+      say: S pemenangnya=winner+DEFINITE | V ialah=be | C Omar=omar , | S2 yang=RELATIVE | X2 cuma=simply | V2 terlupa=forget:terlupa memotong=cut | O2 rumputnya=grass+his | T2 sejak=since bulan=month April=april .
       clauses: 2=in-C
   questions:
     - Mengapakah padang rumput itu tidak diwujudkan? | Wang tidak cukup. | Tanah tidak cukup. | Laporan itu diragui.
@@ -411,13 +499,17 @@ careful-claims:
       not: untuk > ke / oleh / bahawa @verb-linker(untuk)
     tendencies-and-appearances.2:
       say: S ubat=medicine baharu=new [ itu=DEFINITE ] | X nampaknya=seem:nampaknya@seeming-with(nampaknya) | V melegakan=alleviate | O kesakitan=pain | L2 tanpa=without | V2 [ menyebabkan=cause ] | O2 kesan_sampingan=side-effect [ yang=LINKER ] serius=serious .
-      also: X S V O L2 V2 O2
+      also:
+        - X S V O L2 V2 O2
+        - ubat yang baharu itu nampaknya melegakan kesakitan tanpa menyebabkan kesan sampingan serius.
       not: nampaknya > menampakkan / ternampak @seeming-with(nampaknya) / nampaknya ke @word-not-needed(ke)
     tendencies-and-appearances.3:
       say: S saya=i | V cenderung=tend@tendency-with(cenderung) | Vb [ untuk=LINKER ] mempercayai=trust | O gerak_hati=intuition [ saya=my ] | L2 apabila=when-link | S2 [ saya=i ] | V2 perlu=must:perlu membuat_keputusan=decide | M2 dengan_cepat=quickly .
-      also: L2 S2 V2 M2 , S V Vb O
+      also:
+        - L2 S2 V2 M2 , S V Vb O
+        - saya cenderung untuk mempercayai gerak hati saya apabila saya perlu dengan cepat membuat keputusan.
     tendencies-and-appearances.4:
-      say: S lukisan=painting ini=this | X nampaknya=seem:nampaknya@seeming-with(nampaknya) | V menggambarkan=portray | O [ sebuah=INDEFINITE ] keluarga=family petani=peasant | S2 [ yang=RELATIVE ] | V2 pulang=return:pulang | P2 dari=from ladang=field .
+      say: S lukisan=painting ini=this | X nampaknya=seem:nampaknya@seeming-with(nampaknya) | V menggambarkan=portray | O [ sebuah=INDEFINITE+CLASSIFIER ] keluarga=family petani=peasant | S2 [ yang=RELATIVE ] | V2 pulang=return:pulang | P2 dari=from ladang=field .
       clauses: 2=in-O
       also: X S V O S2 V2 P2
     tendencies-and-appearances.5:
@@ -425,12 +517,16 @@ careful-claims:
       also:
         - L2 S2 C2 , S V Vb
         - pelajar lebih cenderung untuk mengelamun apabila pelajaran membosankan dan panjang.
+        - apabila pelajaran membosankan dan panjang, pelajar lebih cenderung untuk mengelamun.
       not: untuk > ke / oleh / bahawa @verb-linker(untuk)
     partial-denial.1:
-      say: S bahan=material [ yang=LINKER ] mahal=expensive | X tidak=not semestinya=necessarily@partial-denial-with(tidak_semestinya) | C lebih=more tahan_lama=durable | M daripada=than [ bahan=material ] yang=LINKER murah=cheap .
+      say: S bahan=material [ yang=LINKER ] mahal=expensive | X tidak=not semestinya=necessarily@partial-denial-with(tidak_semestinya) | C lebih=more tahan_lama=durable | M daripada=than bahan=material yang=LINKER murah=cheap .
       also:
         - X S C M
         - bahan yang mahal tidak semestinya lebih tahan lama daripada bahan murah.
+        - tidak semestinya bahan yang mahal lebih tahan lama daripada bahan murah.
+        - bahan yang mahal tidak semestinya lebih tahan lama daripada yang murah.
+        - tidak semestinya bahan yang mahal lebih tahan lama daripada yang murah.
       not: tidak > jangan / tanpa / tiada @fixed-expression(tidak_semestinya)
     partial-denial.2:
       say: X@negation-before-denied bukannya=not:bukan@partial-denial-with(bukannya) | S saya=i | C sinis=cynical ; | S2 saya=i | X2 cuma=simply | V2 memerlukan=need | O2 bukti=evidence yang=LINKER boleh_dipercayai=credible .
@@ -452,7 +548,7 @@ careful-claims:
     story.1:
       say: M dengan=with rasa=feel:rasa gelisah=apprehensive , | S Leo=leo | V meminta=ask-request | O pendapat=opinion jujur=candid Sara=sara | Mb tentang=about bab=chapter pertama=first novelnya=novel+his .
     story.2:
-      say: S bab=chapter itu=DEFINITE | X bukannya=not:bukan | C teruk=bad , | L2 tetapi=but | S2 heroin=heroine awak=your | V2 cenderung=tend menyindir=sarcastic | M2 dengan=with amat=terribly tajam=sharp .
+      say: S bab=chapter itu=DEFINITE | X bukannya=not:bukan | C teruk=bad , | L2 tetapi=but | S2 heroin=heroine awak=your | V2 cenderung=tend menyindir=sarcastic:menyindir | M2 dengan=with amat=terribly tajam=sharp .
       clauses: 2=main
     story.3:
       say: S itu=that | X tidak=not semestinya=necessarily | C suatu=INDEFINITE kelemahan=flaw , | L2 kerana=because | S2 dia=she | X2 juga=also | V2 menyelamatkan=save | O2 nyawa=life:nyawa | T2 setiap=every hari=day .
@@ -463,7 +559,7 @@ careful-claims:
       say: X setelah_difikirkan_semula=on-reflection , | Xb nampaknya=seem:nampaknya | S dia=she | C wanita=woman yang=LINKER sangat=very tajam_akal=perceptive | M dengan=with kesabaran=patience yang=LINKER tidak_terhingga=immense .
   questions:
     - Apakah yang dikritik oleh Sara pada mulanya? | Sindiran heroin. | Jalan cerita yang perlahan. | Huraian yang panjang.
-    - Mengapakah Sara berubah fikiran? | Dia mengecam dirinya sendiri. | Leo menulis semula bab itu. | Omar memuji buku itu.
+    - Mengapakah Sara berubah fikiran? | Dia sedar watak itu ialah dirinya. | Leo menulis semula bab itu. | Omar memuji buku itu.
 
 negotiating:
   title: Berunding
@@ -482,8 +578,10 @@ negotiating:
       notes: in-case-with(kalau-kalau) otherwise-with(jika_tidak)
   sentences:
     setting-terms.1:
-      say: S kami=we | V akan=FUTURE menandatangani=sign | O kontrak=contract [ itu=DEFINITE ] | L2 dengan_syarat=on-condition-that@provided-with(dengan_syarat) | S2 encik=you:encik+POLITE | V2 membaiki=repair | O2 saluran_paip=plumbing .
-      also: L2 S2 V2 O2 , S V O
+      say: S kami=we | V [ akan=FUTURE ] menandatangani=sign | O kontrak=contract [ itu=DEFINITE ] | L2 dengan_syarat=on-condition-that@provided-with(dengan_syarat) | S2 encik=you:encik+POLITE | V2 membaiki=repair | O2 saluran_paip=plumbing .
+      also:
+        - L2 S2 V2 O2 , S V O
+        - kami akan menandatangani kontrak dengan syarat encik membaiki saluran paip itu.
       not: dengan_syarat > di syarat / ke syarat / oleh syarat @fixed-expression(dengan_syarat)
     setting-terms.2:
       say: S saya=i | V [ akan=FUTURE ] bertukar=swap | O syif=shift | M dengan=with awak=you | L2 asalkan=provided-that@provided-with(asalkan) | S2 awak=you | V2 memberitahu=tell | R2 pengurus=manager | T2 terlebih_dahulu=beforehand .
@@ -495,11 +593,15 @@ negotiating:
       say: S pelawat=visitor | V boleh=may-allowed memasuki=enter | O makmal=laboratory | L2 dengan_syarat=on-condition-that@provided-with(dengan_syarat) | S2 [ mereka=they ] | V2 mematuhi=comply | O2 peraturan=rule keselamatan=safety .
       also: L2 S2 V2 O2 , S V O
     setting-terms.4:
-      say: S dia=she | V mewasiatkan=bequeath | O rumahnya=house+her | R kepada=to:kepada pihak_bandaran=town:pihak_bandaran | L2 dengan_syarat=on-condition-that@provided-with(dengan_syarat) | S2 [ ia=it ] | V2 dijadikan=become:menjadikan+PASSIVE | C2 perpustakaan=library .
-      also: L2 S2 V2 C2 , S V O R
+      say: S dia=she | V mewasiatkan=bequeath | O rumahnya=house+her | R kepada=to:kepada pihak_bandaran=town:pihak_bandaran | L2 dengan_syarat=on-condition-that@provided-with(dengan_syarat) | S2 [ ia=it ] | V2 dijadikan=make:menjadikan+PASSIVE>become | C2 perpustakaan=library .
+      also:
+        - L2 S2 V2 C2 , S V O R
+        - S V R O L2 S2 V2 C2
     setting-terms.5:
-      say: S bank=bank | V akan=FUTURE membiayai=finance-verb | O projek=project [ itu=DEFINITE ] | L2 asalkan=provided-that@provided-with(asalkan) | S2 [ seorang=INDEFINITE ] jurutera=engineer berpengalaman=experienced | V2 menyelianya=oversee+it .
-      also: L2 S2 V2 , S V O
+      say: S bank=bank | V akan=FUTURE membiayai=finance-verb | O projek=project [ itu=DEFINITE ] | L2 asalkan=provided-that@provided-with(asalkan) | S2 [ seorang=INDEFINITE+CLASSIFIER ] jurutera=engineer berpengalaman=experienced | V2 menyelianya=oversee+it .
+      also:
+        - L2 S2 V2 , S V O
+        - bank itu akan membiayai projek asalkan seorang jurutera berpengalaman menyelianya.
       not: asalkan > berasal / kepada / bahawa @provided-with(asalkan)
     taking-precautions.1:
       say: V simpan=keep+IMPERATIVE | O salinan=copy perjanjian=agreement [ itu=DEFINITE ] | L2 kalau-kalau=in-case@in-case-with(kalau-kalau) | S2 kontraktor=contractor [ itu=DEFINITE ] | V2 berubah_fikiran=change-mind .
@@ -519,7 +621,7 @@ negotiating:
       also: P S V ; L2 , S2 V2 M2
       not: jika_tidak > tidak jika / jika tanpa / jika jangan @fixed-expression(jika_tidak)
     taking-precautions.5:
-      say: X [ sila=please:sila ] | V rumuskan=formulate+IMPERATIVE | O keperluan=requirement anda=your:anda | M dengan_jelas=clearly ; | L2 jika_tidak=otherwise@otherwise-with(jika_tidak) , | S2 salah_faham=misunderstanding | V2 akan=FUTURE timbul=arise | T2 dari=from awal=outset .
+      say: X [ sila=please:sila ] | V rumuskan=formulate+IMPERATIVE | O keperluan=requirement [ anda=your:anda ] | M dengan_jelas=clearly ; | L2 jika_tidak=otherwise@otherwise-with(jika_tidak) , | S2 salah_faham=misunderstanding | V2 akan=FUTURE timbul=arise | T2 dari=from awal=outset .
       clauses: 2=main
       also: X V (O M) ; L2 , ((S2 V2) T2 / T2 (S2 V2))
     story.1:
@@ -533,7 +635,7 @@ negotiating:
       say: S encik=you:encik | V mesti=must membenarkan=let | O saya=i | Vb membawa=bring | Ob kek=cake ; | L2 jika_tidak=otherwise , | S2 saya=i | V2 tidak=not dapat=can:dapat menerima=accept | O2 tawaran=offer-noun encik=your:encik .
       clauses: 2=main
     story.5:
-      say: S acara_minum_teh=tea mereka=their pada=on:pada hari_Ahad=sunday | V menjadi=become | C satu-satunya=only-adj janji_temu=appointment | S2 yang=RELATIVE | T2 tidak_pernah=never | V2 lewat=late dihadiri=attend+PASSIVE | M2 oleh=by Mia=mia .
+      say: S acara_minum_teh=tea:acara_minum_teh mereka=their pada=on:pada hari_Ahad=sunday | V menjadi=become | C satu-satunya=only-adj janji_temu=appointment | S2 yang=RELATIVE | T2 tidak_pernah=never | V2 lewat=late dihadiri=attend+PASSIVE | M2 oleh=by Mia=mia .
       clauses: 2=in-C
   questions:
     - Apakah balasan yang diminta oleh Encik Silva? | Teman pada hari Ahad. | Bantuan di taman. | Sedikit sewa.
@@ -557,45 +659,55 @@ drama:
     instant-succession.1:
       say: L2 baru_sahaja=no-sooner@as-soon-as-with(baru_sahaja) | S2 kami=we | V2 menaiki=climb:menaiki | O2 kanu=canoe [ itu=DEFINITE ] , | S ia=it | V [ sudah=already ] mula=begin tenggelam=sink-verb .
       also: S2 L2 V2 O2 , S V
-      not: baru_sahaja > baru hanya / sahaja baru / terbaru sahaja @fixed-expression(baru_sahaja)
+      not: baru_sahaja > terbaru hanya / sahaja terbaru / terbaru sahaja @fixed-expression(baru_sahaja)
     instant-succession.2:
       say: L2 sebaik_sahaja=as-soon-as>no-sooner@as-soon-as-with(sebaik_sahaja) | S2 ribut=storm | V2 melanda=reach:melanda | O2 bandar=town , | S lampu=light-lamp | V mula=begin berkelip-kelip=flicker .
       also: S V L2 S2 V2 O2
       not: sebaik_sahaja > baik sahaja / baik hanya / terbaik sahaja @fixed-expression(sebaik_sahaja)
     instant-succession.3:
-      say: L2 baru_sahaja=hardly@as-soon-as-with(baru_sahaja) | S2 saya=i | V2 membuka=open | O2 pintu_pagar=gate , | S [ seekor=INDEFINITE ] angsa=goose [ yang=LINKER ] garang=ferocious | V [ terus=immediately:terus ] menyerang=attack | O saya=i .
+      say: L2 baru_sahaja=hardly@as-soon-as-with(baru_sahaja) | S2 saya=i | V2 membuka=open | O2 pintu_pagar=gate , | S [ seekor=INDEFINITE+CLASSIFIER ] angsa=goose [ yang=LINKER ] garang=ferocious | V [ terus=immediately:terus ] menyerang=attack | O [ saya=i ] .
       also: S2 L2 V2 O2 , S V O
     instant-succession.4:
       say: L2 sebaik_sahaja=as-soon-as>no-sooner@as-soon-as-with(sebaik_sahaja) | S2 mereka=they | V2 membeli=buy | O2 saham=share-stock [ itu=DEFINITE ] , | S harganya=price+its | V [ terus=immediately:terus ] menjunam=plummet .
       also: S V L2 S2 V2 O2
       not: harganya > daripada harganya @word-not-needed(daripada) / bahawa harganya @word-not-needed(bahawa) / untuk harganya @word-not-needed(untuk)
     instant-succession.5:
-      say: L2 baru_sahaja=barely:baru_sahaja@as-soon-as-with(baru_sahaja) | S2 Tom=tom | V2 meletakkan=put | O2 ikan=fish [ itu=DEFINITE ] | P2 di_atas=on meja=table , | S kucing=cat [ itu=DEFINITE ] | V [ terus=immediately:terus ] menerkamnya=pounce+it .
-      also: S2 L2 V2 O2 P2 , S V
+      say: L2 baru_sahaja=barely:baru_sahaja@as-soon-as-with(baru_sahaja) | S2 Tom=tom | V2 meletakkan=put | O2 ikan=fish [ itu=DEFINITE ] | P2 di_atas=on:di_atas meja=table , | S kucing=cat [ itu=DEFINITE ] | V [ terus=immediately:terus ] menerkamnya=pounce+it .
+      also:
+        - S2 L2 V2 O2 P2 , S V
+        - baru sahaja Tom meletakkan ikan di atas meja itu, kucing itu terus menerkamnya.
     not-until-then.1:
-      say: L2 [ hanya=only ] setelah=after:setelah | S2 [ saya=i ] | V2 membayar=pay , | L barulah=then:barulah@only-after-with(barulah) | S saya=i | V sedar=realize | C3 betapa=how:betapa naifnya=naive | S3 saya=i .
+      say: L2 [ hanya=only ] setelah=after:setelah | S2 [ saya=i ] | V2 membayar=pay , | L@correlative-opens-main(barulah) barulah=then:barulah@only-after-with(barulah) | S saya=i | V sedar=realize | C3@opener-first(betapa) betapa=how:betapa naifnya=naive | S3 saya=i .
       clauses: 3=O
+      also:
+        - saya sedar betapa naifnya saya hanya setelah saya membayar.
+        - L S V C3 S3 L2 S2 V2
       not: barulah > terbaru / pembaharuan / baru-baru @only-after-with(barulah)
     not-until-then.2:
-      say: L2 setelah=after:setelah>until | S2 kabus=fog | V2 hilang=clear-disperse , | L barulah=then:barulah@only-after-with(barulah) | S kami=we | V melihat=see | O bayangan=silhouette istana=castle [ itu=DEFINITE ] .
+      say: L2 setelah=after:setelah>until | S2 kabus=fog | V2 hilang=clear-disperse , | L@correlative-opens-main(barulah) barulah=then:barulah@only-after-with(barulah) | S kami=we | V melihat=see | O bayangan=silhouette istana=castle [ itu=DEFINITE ] .
+      also:
+        - setelah kabus itu hilang, barulah kami melihat bayangan istana.
+        - L S V O L2 S2 V2
       not: barulah > terbaru / bahawa / baru-baru @only-after-with(barulah)
     not-until-then.3:
       say: T [ hanya=only ] selepas=after siasatan=investigation [ yang=LINKER ] panjang=long , | L barulah=then:barulah@only-after-with(barulah) | S pengarah=director [ itu=DEFINITE ] | V mengaku=admit:mengaku | Vb menerima=receive>take | O rasuah=bribe .
-      also: pengarah itu mengaku menerima rasuah hanya selepas siasatan yang panjang.
+      also:
+        - pengarah itu mengaku menerima rasuah hanya selepas siasatan yang panjang.
+        - hanya selepas siasatan yang panjang itu, barulah pengarah mengaku menerima rasuah.
     not-until-then.4:
       say: S biji_benih=seed ini=this | V tidak=not akan=FUTURE bercambah=sprout | L2 sehingga=until@until-with(sehingga) | S2 tanah=soil | C2 cukup=enough hangat=warm .
       also: L2 S2 C2 , S V
     not-until-then.5:
-      say: L2 [ hanya=only ] apabila=when-link | S2 [ kalian=you-plural ] | V2 sampai=reach | P2 di=at puncak=summit , | L barulah=then:barulah@only-after-with(barulah) | S kalian=you-plural | V [ dapat=can:dapat ] melihat=see | O seluruh=whole panorama=panorama .
+      say: L2 [ hanya=only ] apabila=when-link | S2 [ kalian=you-plural ] | V2 sampai=reach | P2 [ di=at ] puncak=summit , | L@correlative-opens-main(barulah) barulah=then:barulah@only-after-with(barulah) | S kalian=you-plural | V [ dapat=can:dapat ] melihat=see | O seluruh=whole panorama=panorama .
       also: S V O L2 S2 V2 P2 ~L
       not: barulah > terbaru / bahawa / baru-baru @only-after-with(barulah)
     story.1:
-      say: L2 baru_sahaja=no-sooner | S2 Leo=leo | V2 sampai=reach | P2 di=at jambatan=bridge , | S dia=he | V ternampak=see:ternampak | O tangan=hand kecil=small | P di_dalam=in sungai=river .
+      say: L2 baru_sahaja=no-sooner | S2 Leo=leo | V2 sampai=reach | P2 di=at jambatan=bridge , | S dia=he | V ternampak=see:ternampak | O tangan=hand kecil=small | P di_dalam=in:di_dalam sungai=river .
     story.2:
       say: M secara_spontan=instinctively , | S dia=he | V terjun=plunge | P ke_dalam=into air=water yang=LINKER sejuk_membeku=icy | L2 dan=and | V2 berjuang=fight | M2 bermati-matian=fiercely | M2b melawan=against arus=current-water .
       clauses: 2=main
     story.3:
-      say: L2 setelah=after:setelah | V2 berenang=swim kembali=back , | L barulah=then:barulah>only | S dia=he | V menyedari=notice | L3 bahawa=that-clause | S3 dia=he | V3 telah=PAST menyelamatkan=rescue | O3 sebuah=INDEFINITE anak_patung=doll besar=large .
+      say: L2 setelah=after:setelah | V2 berenang=swim kembali=back , | L@correlative-opens-main(barulah) barulah=then:barulah>only | S dia=he | V menyedari=notice | L3 bahawa=that-clause | S3 dia=he | V3 telah=PAST menyelamatkan=rescue | O3 sebuah=INDEFINITE+CLASSIFIER anak_patung=doll besar=large .
       clauses: 3=O
     story.4:
       say: S keadaan=situation itu=DEFINITE | V kelihatan=seem | C menggelikan_hati=ludicrous | L2 sehinggalah=until | S2 anak_perempuan=daughter Sara=sara yang=LINKER kecil=small | V2 berlari=run | P2 ke_arahnya=toward+he | M2 sambil=while:sambil menangis=cry>tear .
@@ -625,38 +737,49 @@ likeness:
       not: seolah-olah > sebagai jika / olah-olah / bahawa @as-if-with(seolah-olah)
     imagined-likeness.2:
       say: S dia=she | V tersenyum=smile | M dengan_bongkak=smugly , | L2 seolah-olah=as-if@as-if-with(seolah-olah) | S2 [ dia=she ] | V2 [ sudah=already ] tahu=know | O2 jawapannya=answer-noun+DEFINITE | T2 dari=from awal=beginning:awal .
-      also: (S-V M) , L2 ((S2 T2) V2 O2 / S2 V2 O2 T2)
+      also:
+        - (S-V M) , L2 ((S2 T2) V2 O2 / S2 V2 O2 T2)
+        - S M V , L2 S2 V2 O2 T2
+        - S V M , L2 S2 V2 T2 O2
     imagined-likeness.3:
       say: M mengapa=why | S awak=you | V memandang=look | O saya=i | L2 seolah-olah=as-if@as-if-with(seolah-olah) | S2 saya=i | V2 [ telah=PAST ] mengatakan=say:mengatakan | O2 sesuatu=something yang=LINKER tidak_sensitif=insensitive ?
       not: seolah-olah > sebagai jika / olah-olah / daripada @as-if-with(seolah-olah)
     imagined-likeness.4:
       say: S mesin_basuh=washing-machine lama=old [ itu=DEFINITE ] | V berderum=rumble | L2 seolah-olah=as-if@as-if-with(seolah-olah) | S2 kereta_api=train | V2 [ sedang=PROGRESSIVE ] melalui=pass:melalui+through | O2 dapur=kitchen .
+      also: mesin basuh lama berderum seolah-olah kereta api sedang melalui dapur itu.
     imagined-likeness.5:
       say: S kita=we:kita | V menggunakan=use | O air=water | L2 seolah-olah=as-if@as-if-with(seolah-olah) | S2 sumber=resource planet=planet [ kita=our:kita ] | C2 tidak_terhad=limitless .
       not: seolah-olah > sebagai jika / olah-olah / bahawa @as-if-with(seolah-olah)
     drawing-a-parallel.1:
-      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 pelari=runner | V2 memerlukan=need | O2 stamina=stamina , | L [ begitulah=thus ] | S penulis=writer | V memerlukan=need | O kesabaran=patience .
+      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 pelari=runner | V2 memerlukan=need | O2 stamina=stamina , | L@correlative-opens-main(begitulah) [ begitulah=thus ] | S penulis=writer | V memerlukan=need | O kesabaran=patience .
       also: S V O L2 S2 V2 O2
       not: sebagaimana > bagaimanakah / bagaimanapun / daripada @just-as-with(sebagaimana)
     drawing-a-parallel.2:
-      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 [ sebuah=INDEFINITE ] lagu=song | V2 dapat=can:dapat membangkitkan=evoke | O2 kenangan=memory-recollection , | C begitu=thus juga=also | S bau=smell-noun yang=LINKER dikenali=familiar .
+      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 [ sebuah=INDEFINITE+CLASSIFIER ] lagu=song | V2 dapat=can:dapat membangkitkan=evoke | O2 kenangan=memory-recollection , | C begitu=thus:begitu juga=also | S bau=smell-noun yang=LINKER dikenali=familiar .
+      also:
+        - L2 S2 V2 O2 , S C
+        - sebagaimana sebuah lagu dapat membangkitkan kenangan, bau yang dikenali juga begitu.
+        - bau yang dikenali juga dapat membangkitkan kenangan sebagaimana sebuah lagu.
+        - sebagaimana sebuah lagu, bau yang dikenali juga dapat membangkitkan kenangan.
     drawing-a-parallel.3:
-      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 parasit=parasite | V2 melemahkan=weaken | O2 pokok=tree , | L [ begitulah=thus ] | S penipuan=deceit | V melemahkan=weaken | O persahabatan=friendship .
+      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 parasit=parasite | V2 melemahkan=weaken | O2 pokok=tree , | L@correlative-opens-main(begitulah) [ begitulah=thus ] | S penipuan=deceit | V melemahkan=weaken | O persahabatan=friendship .
       also: S V O L2 S2 V2 O2
-      not: sebagaimana > bagaimanakah / sebagai / daripada @just-as-with(sebagaimana)
+      not: sebagaimana > bagaimanakah / bahawa / daripada @just-as-with(sebagaimana)
     drawing-a-parallel.4:
-      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 saya=i | V2 belajar=learn | M2 daripada=from:daripada pendahulu=predecessor [ saya=my ] , | L [ begitulah=thus ] | S encik=you:encik+POLITE | V akan=FUTURE belajar=learn | M daripada=from:daripada saya=i .
+      say: L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 saya=i | V2 belajar=learn | M2 daripada=from:daripada pendahulu=predecessor [ saya=my ] , | L@correlative-opens-main(begitulah) [ begitulah=thus ] | S encik=you:encik+POLITE | V akan=FUTURE belajar=learn | M daripada=from:daripada saya=i .
       also: S V M L2 S2 V2 M2
       not: begitulah > tetapi / bahawa / kecuali @fixed-pair(sebagaimana,begitulah)
     drawing-a-parallel.5:
       say: S kanak-kanak=child | V bergantung=rely | R kepada=on:kepada ibu_bapa=parent [ mereka=their ] | M untuk=for [ mendapat=get ] rasa_selamat=reassurance , | L2 sebagaimana=just-as@just-as-with(sebagaimana) | S2 tumbuhan=plant | V2 bergantung=rely | R2 kepada=on:kepada cahaya=light .
-      also: L2 S2 V2 R2 , S V R M
+      also:
+        - L2 S2 V2 R2 , S V R M
+        - M , S V R , L2 S2 V2 R2
     story.1:
       say: S perantis=apprentice baharu=new Tom=tom | V merenung=stare | O sosnya=sauce+her yang=LINKER hangus=burn-intransitive | L2 seolah-olah=as-if | S2 dunia=world | V2 sudah=already berakhir=end-verb:berakhir .
     story.2:
-      say: L2 sebagaimana=just-as | S2 kanak-kanak=child | V2 belajar=learn berjalan=walk | M2 dengan=with terjatuh=fall , | L begitulah=thus | S tukang_masak=cook-noun | V belajar=learn | M melalui=through kesilapan=mistake .
+      say: L2 sebagaimana=just-as | S2 kanak-kanak=child | V2 belajar=learn berjalan=walk:berjalan | M2 dengan=with terjatuh=fall:terjatuh , | L@correlative-opens-main(begitulah) begitulah=thus | S tukang_masak=cook-noun | V belajar=learn | M melalui=through kesilapan=mistake .
     story.3:
-      say: S dia=he | V mengeluarkan=take-out | O sebuah=INDEFINITE kuali=frying-pan yang=LINKER hitam=black legam=completely:legam | L2 dan=and | V2 memegangnya=hold+it | L3 seolah-olah=as-if | S3 ia=it | C3 permata=gem berharga=precious .
+      say: S dia=he | V mengeluarkan=take-out | O sebuah=INDEFINITE+CLASSIFIER kuali=frying-pan yang=LINKER hitam=black legam=completely:legam | L2 dan=and | V2 memegangnya=hold+it | L3 seolah-olah=as-if | S3 ia=it | C3 permata=gem berharga=precious .
       clauses: 2=main 3=under-2
     story.4:
       say: S saya=i | V menghanguskan=burn | O kuali=frying-pan ini=this | T pada=on:pada hari=day pertama=first saya=my sebagai=as tukang_masak=cook-noun , | L2 dan=and | S2 ahli_bomba=firefighter | V2 terpaksa=must:terpaksa datang=come | T2 dua_kali=twice .
@@ -684,7 +807,8 @@ degrees:
       notes: far-from-with(jauh_daripada) not-so-much-with(lebih)
   sentences:
     even-less-likely.1:
-      say: S Omar=omar | V hampir_tidak=barely mampu=can:mampu | Vb merebus=boil | O telur=egg , | L2 apatah_lagi=let-alone@let-alone-with(apatah_lagi) | V2 menyediakan=prepare | O2 makan_malam=dinner yang=LINKER rumit=elaborate .
+      say: S Omar=omar | V hampir_tidak=barely mampu=can:mampu | Vb merebus=boil | O telur=egg , | L2 apatah_lagi=let-alone@let-alone-with(apatah_lagi) | V2 menyediakan=prepare | O2 makan_malam=dinner [ yang=LINKER ] rumit=elaborate .
+      also: Vb O , S V , L2 V2 O2
       not: apatah_lagi > biar sendiri / lagi apatah / apatah juga @fixed-expression(apatah_lagi)
     even-less-likely.2:
       say: S saya=i | V tidak=not ada=have:ada | O masa=time | Vb [ untuk=for ] membaca=read | Ob sinopsis=synopsis , | Oc apatah_lagi=let-alone@let-alone-with(apatah_lagi) seluruh=whole lakon_layar=screenplay .
@@ -692,16 +816,22 @@ degrees:
     even-less-likely.3:
       say: S kita=we:kita | V tidak=not mampu=afford membeli=buy | O pangsapuri=apartment [ di=at ] pinggir_bandar=suburban , | Ob apatah_lagi=let-alone@let-alone-with(apatah_lagi) rumah=house [ di=at ] tepi_laut=waterfront .
     even-less-likely.4:
-      say: S [ seorang=INDEFINITE ] profesional=professional-noun pun=even | V tidak=not dapat=can:dapat bekerja=work | M dengan=with ketepatan=precision sedemikian=such , | X@long-phrase-last apatah_lagi=let-alone@let-alone-with(apatah_lagi) [ seorang=INDEFINITE ] amatur=amateur .
+      say: S [ seorang=INDEFINITE+CLASSIFIER ] profesional=professional-noun pun=even | V tidak=not dapat=can:dapat bekerja=work | M dengan=with ketepatan=precision sedemikian=such , | X@long-phrase-last apatah_lagi=let-alone@let-alone-with(apatah_lagi) [ seorang=INDEFINITE+CLASSIFIER ] amatur=amateur .
       not: apatah_lagi > biar sendiri / lagi apatah / apatah juga @fixed-expression(apatah_lagi)
     even-less-likely.5:
       say: S dia=he | T tidak_pernah=never | V menunjukkan=show | O [ sebarang=any ] penyesalan=remorse , | L2 apatah_lagi=let-alone@let-alone-with(apatah_lagi) | V2 meminta_maaf=apologize | M2 atas=for:atas tingkah_lakunya=behavior+his yang=LINKER tidak_dapat_dimaafkan=inexcusable .
+      also: T S V O , L2 V2 M2
     correcting-an-impression.1:
       say: L2 jauh_daripada=far-from@far-from-with(jauh_daripada) | V2 [ bersikap=act:bersikap ] bermusuhan=hostile , | S orang_kampung=villager | X [ malah=but-rather:malah ] | V menjemput=invite | O kami=we | Vb berkongsi=share | Ob hidangan=meal [ mereka=their ] .
-      also: L2 V2 , X S V O Vb Ob
+      also:
+        - L2 V2 , X S V O Vb Ob
+        - S , L2 V2 , X V O Vb Ob
       not: jauh_daripada > jauh kepada / jauh oleh / jauh untuk @fixed-expression(jauh_daripada)
     correcting-an-impression.2:
       say: S nilai=value cincin=ring ini=this | C lebih=more@not-so-much-with(lebih) [ bersifat=be:bersifat ] sentimental=sentimental | M daripada=than kewangan=financial .
+      also:
+        - nilai cincin ini bersifat lebih sentimental daripada kewangan.
+        - nilai cincin ini lebih sentimental daripada bersifat kewangan.
       not: daripada > sebagai / oleh / seperti @than-with(daripada)
     correcting-an-impression.3:
       say: L2 bukannya=far-from:bukannya@far-from-with(bukannya) | V2 menjimatkan=save-economize | O2 masa=time , | S prosedur=procedure birokratik=bureaucratic ini=this | X [ malah=but-rather:malah ] | V amat=enormously merumitkan=complicate | O kerja=work-noun kami=our .
@@ -710,6 +840,9 @@ degrees:
         - L2 V2 O2 , X S V O
     correcting-an-impression.4:
       say: S kejayaannya=success+her | V lebih=more@not-so-much-with(lebih) [ banyak=much ] berpunca=come:berpunca | M daripada=from:daripada usaha=work-noun:usaha [ yang=LINKER ] tekun=conscientious | Mb berbanding=than:berbanding nasib=luck .
+      also:
+        - kejayaannya berpunca lebih banyak daripada usaha yang tekun berbanding nasib.
+        - Mb , S V M
     correcting-an-impression.5:
       say: L2 jauh_daripada=far-from@far-from-with(jauh_daripada) | C2 [ bersifat=be:bersifat ] cetek=superficial , | S buku=book puan=your:puan+POLITE | X [ malah=but-rather:malah ] | V membangkitkan=raise-question | O persoalan=question:persoalan [ yang=LINKER ] mendalam=profound tentang=about ketidakadilan=injustice .
       also:
@@ -727,7 +860,7 @@ degrees:
       say: L2 bukannya=far-from:bukannya | V2 mengkritik=criticize | O2 penyelidikan=research Nina=nina>her , | S dia=he | V menyifatkannya=call-name:menyifatkan+it | C sebagai=as bernas=insightful | L3 dan=and | V3 menawarkan=offer | O3 kerjasama=collaboration>collaborate .
       clauses: 3=main
     story.5:
-      say: S dia=he | V mengerutkan_dahi=frown | L2 hanya=only kerana=because | S2 cermin_matanya=glasses+his | V2 tertinggal=leave-behind:tertinggal | P2 di_dalam=in kereta_api=train .
+      say: S dia=he | V mengerutkan_dahi=frown | L2 hanya=only kerana=because | S2 cermin_matanya=glasses+his | V2 tertinggal=leave-behind:tertinggal | P2 di_dalam=in:di_dalam kereta_api=train .
   questions:
     - Apakah tawaran profesor itu? | Bekerjasama dengan Nina. | Menerbitkan syarahannya. | Membetulkan kesilapannya.
     - Mengapakah profesor itu mengerutkan dahi? | Cermin matanya tiada. | Dia kurang mendengar. | Dia sakit kepala.

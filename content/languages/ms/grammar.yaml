@@ -224,7 +224,7 @@ notes:
   negation-after-verb: Kata nafi hadir selepas kata kerja yang menunjukkan kala.
   negation-before-verb-in-subclause: Dalam klausa yang bergantung pada klausa lain, kata nafi mendahului kata kerja.
   negation-before-denied: Kata nafi terletak betul-betul sebelum bahagian yang dinafikan.
-  negation-after-denied: Sebut benda atau sifatnya dahulu, kemudian nafikannya dengan kata nafi.
+  negation-after-denied: Sebut benda atau sifatnya dahulu, kemudian nafikan dengan kata nafi.
   negation-first: Kata nafi memulakan klausa dan menafikan apa yang menyusul.
   negation-last: Kata nafi hadir di akhir dan menafikan apa yang disebut sebelumnya.
   verb-after-negation: Kata nafi hadir dahulu, diikuti kata kerja yang dinafikan.
@@ -532,7 +532,7 @@ notes:
   tendency-with: $1 menyatakan bahawa sesuatu kerap berlaku, tetapi tidak semestinya selalu.
   partial-denial-with: $1 menafikan sebahagian dakwaan atau satu tafsirannya sahaja. Selebihnya mungkin masih benar.
   provided-with: "$1 menetapkan syarat: persetujuan hanya sah jika syarat itu dipenuhi."
-  in-case-with: $1 menandakan sesuatu yang mungkin berlaku dan wajar dibuat persediaan.
+  in-case-with: $1 menandakan sesuatu yang mungkin berlaku dan memerlukan persediaan.
   otherwise-with: $1 memperkenalkan apa yang akan terjadi jika perkara yang baru disebut tidak dilakukan.
   only-after-with: $1 menegaskan bahawa sesuatu berlaku pada ketika itu dan tidak lebih awal.
   as-if-with: $1 membandingkan keadaan dengan sesuatu yang dibayangkan sahaja.

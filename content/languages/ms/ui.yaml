@@ -80,7 +80,7 @@ path.change-route: Tukar bahasa
 status.locked: Dikunci
 status.premium: Premium
 status.available: Tersedia
-status.in-progress: Sedang dibuat
+status.in-progress: Belum selesai
 status.completed: Selesai
 status.skipped: Dilangkau
 unit.locked: Selesaikan unit sebelumnya untuk membuka unit ini.
@@ -155,7 +155,7 @@ story.translate: Lihat terjemahan
 story.reread: Baca cerita semula
 speak.title: Sebut dengan kuat
 speak.record: Rakam
-speak.stop: Henti
+speak.stop: Berhenti
 speak.play: Main semula
 speak.recording: Merakam… sehingga 15 saat
 speak.private: Rakaman anda kekal pada peranti ini dan dipadamkan apabila anda keluar dari aplikasi.
@@ -223,7 +223,7 @@ settings.theme.colourful: Berwarna
 settings.learning: Pembelajaran
 settings.speaking: Aktiviti bertutur
 settings.readings: Sebutan di atas perkataan
-settings.typing: Taip ayat yang sudah mahir dalam Ulang kaji
+settings.typing: Taip ayat yang sudah dikuasai dalam Ulang kaji
 settings.listening: Latihan mendengar dalam Ulang kaji
 settings.tile-speech: Sebut kad apabila diketik
 settings.rate: Kelajuan pertuturan
@@ -254,7 +254,7 @@ backup.failed: Fail tidak dapat dibuka atau disimpan.
 about.title: Perihal
 about.version: Versi {{version}}
 about.privacy: Privasi
-about.privacy-text: Tiada akaun, iklan atau analitis. Kemajuan dan rakaman anda kekal pada peranti ini dan tidak disandarkan ke awan. Untuk memindahkan kemajuan, eksport sandaran dalam Tetapan.
+about.privacy-text: Tiada akaun, iklan atau analitik. Kemajuan dan rakaman anda kekal pada peranti ini dan tidak disandarkan ke awan. Untuk memindahkan kemajuan, eksport sandaran dalam Tetapan.
 about.course: Cara kursus ini dihasilkan
 about.course-text: Kursus ini ditulis dan disemak oleh model bahasa AI. Tiada penutur asli yang menyemaknya, jadi mungkin terdapat kesilapan.
 about.checked: Sejauh mana setiap bahasa disemak

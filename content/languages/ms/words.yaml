@@ -624,7 +624,7 @@ speculate: meneka
 spend: membelanjakan
 spend-time: menghabiskan masa
 sprout: bercambah
-squander: mensia-siakan
+squander: menyia-nyiakan
 stand: berdiri
 stand-up: bangun
 stare: merenung
@@ -891,7 +891,7 @@ conference: persidangan
 conference-room: bilik persidangan
 confidence: keyakinan
 conjecture: tekaan
-consternation: kecemasan
+consternation: rasa cemas
 constraint: kekangan
 consultation: rundingan
 contest: pertandingan
@@ -1809,7 +1809,7 @@ lazy: malas
 likely: berkemungkinan
 limitless: tidak terhad
 local: tempatan
-lonely: kesunyian
+lonely: kesepian
 long: panjang
 lost: sesat
 loud: kuat
@@ -1884,7 +1884,7 @@ relieved: lega
 remarkable: mengagumkan
 resounding: gemuruh
 retired: bersara
-rickety: reyot
+rickety: goyah
 right-person: betul
 rural: luar bandar
 safe: selamat
