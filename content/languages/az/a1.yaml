@@ -26,7 +26,9 @@ first-sentences:
       not: danışıram > danışır / danışırsan @verb-agrees / danışirəm @vowel-harmony
     who-does-what.3:
       say: E [ bizə=we+DATIVE@experiencer-case(DATIVE) ] | S taksi=taxi | C lazımdır=need .
-      also: S E C
+      also:
+        - S E C
+        - S C E
       not: bizə > biz / bizi / bizdə @experiencer-case(DATIVE)
     who-does-what.4:
       say: S Ömər=omar | O çörək=bread | V alır=buy@verb-agrees .
@@ -90,7 +92,7 @@ daily-life:
     saying-when.1:
       say: S Nina=nina | T səhərlər=morning+PLURAL@time-before-verb | V qaçır=run .
       also: T S V
-      not: səhərlər > səhərlar @vowel-harmony / səhərlərin / səhərlərdən @form-of-word(səhər,səhərlər)
+      not: səhərlər > səhərlar @vowel-harmony / səhərlərin / səhərin @form-of-word(səhər,səhərlər)
     saying-when.2:
       say: S [ mən=i ] | T bu_gün=today@time-before-verb | V işləyirəm=work .
       also: T S V
@@ -114,6 +116,7 @@ daily-life:
       also: P S V
     saying-where.3:
       say: S açarlar=key+PLURAL | P masanın=table+GENITIVE üstündədir=on+be@position-noun(üstündə) .
+      also: P S
       not: masanın üstündədir > üstündədir masanın @word-after-noun(üstündə) / masaya üstündədir / masada üstündədir @postposition-takes-case(üstündə,GENITIVE)
     saying-where.4:
       say: S pişik=cat | P çarpayının=bed+GENITIVE altında=under@position-noun(altında) | V yatır=sleep .
@@ -169,29 +172,39 @@ yes-and-no:
       not: içmir > içir deyil @negative-in-verb / içmur @vowel-harmony / içmirəm @verb-agrees
     saying-no.3:
       say: X bağışlayın=sorry , | S [ mən=i ] | V başa_düşmürəm=understand+not@negative-in-verb .
-      also: S V , X
+      also:
+        - S V , X
+        - S , X , V
     saying-no.4:
       say: S [ biz=we ] | C turist=tourist | V deyilik=not+COPULA@negation-with(deyil) .
       not: turist deyilik > turistik deyil / turist deyil @person-ending-on(deyil) / turist yoxuq @word-for-this-sense(deyil,yox)
     saying-no.5:
       say: S telefon=phone | P çantada=bag+in | V deyil=not+COPULA@negation-with(deyil) .
+      also: P V S
     yes-no-questions.1:
       say: S [ siz=you:siz+POLITE@polite-you(siz) ] | M ingiliscə=english:ingiliscə | V danışırsınız=speak@question-by-intonation ?
+      also: M V S
       not: danışırsınız > danışırsan / danışır / danışıram @verb-agrees
     yes-no-questions.2:
       say: E [ sənə=you+DATIVE ] | S kömək=help-noun | C lazımdır=need@question-by-intonation ?
-      also: S C E
+      also:
+        - S C E
+        - S E C
       not: sənə > sən / səni / səndə @experiencer-case(DATIVE)
     yes-no-questions.3:
       say: S qatar=train | P burada=here | V dayanırmı=stop+QUESTION@question-with(-mı) ?
-      also: P S V
+      also:
+        - P S V
+        - S V P
       not: dayanırmı > dayanırmi / dayanırmu / dayanırmü @vowel-harmony
     yes-no-questions.4:
       say: S Leo=leo | P oteldədir=hotel+at+be@question-by-intonation ?
       not: oteldədir > oteldir @location-case(LOCATIVE) / oteldadır @vowel-harmony / oteldəyəm @word-agrees-with(oteldədir,Leo)
     yes-no-questions.5:
       say: S [ onlar=they ] | O ünvanı=address+ACCUSATIVE@specific-object-marked | V bilirlərmi=know+QUESTION@question-with(-mi) ?
-      also: O S V
+      also:
+        - O S V
+        - O V S
     story.1:
       say: S pişik=cat | O yemək=food | V yemir=eat+not | L2 və=and | S2 cənab_Silva=mr-silva | R2 Saraya=sara+DATIVE | V2 zəng_edir=call .
       clauses: 2=main
@@ -245,9 +258,11 @@ family:
       say: E onların=they+GENITIVE | S [ bir=one ] qızı=daughter+POSSESSIVE | V var=exist>have@have-as-existence(var) .
     having-something.5:
       say: E [ bizim=we+GENITIVE ] | S maşınımız=car+POSSESSIVE | V yoxdur=not+exist:yox>not+have@absence-with(yoxdur) .
+      also: S V E
       not: yoxdur > deyil / var deyil / varmır @absence-with(yoxdur)
     whose-it-is.1:
       say: S bu=this | C [ mənim=my ] ailəmdir=family+my+be@possessive-ending .
+      also: C S
       not: ailəmdir > ailəsidir / ailəndir @possessive-ending / ailəmdur @vowel-harmony
     whose-it-is.2:
       say: S Ömər=omar | C Saranın=sara+GENITIVE@owner-case(GENITIVE) əridir=husband+POSSESSIVE+be@possessive-ending .
@@ -274,7 +289,7 @@ family:
     story.6:
       say: T bu_gün=today | S vaxtınız=time+you:siz | V var=exist>have ?
     story.7:
-      say: T günorta=afternoon | S qonşular=neighbor+PLURAL | O Mianı=mia+ACCUSATIVE və=and cənab_Silvanı=mr-silva+ACCUSATIVE | P motosikletdə=motorcycle+on | V görürlər=see !
+      say: T günortadan_sonra=afternoon | S qonşular=neighbor+PLURAL | O Mianı=mia+ACCUSATIVE və=and cənab_Silvanı=mr-silva+ACCUSATIVE | P motosikletdə=motorcycle+on | V görürlər=see !
   questions:
     - Mia şəkli harada tapır? | Kitabda. | Çantada. | Qarajda.
     - Şəkildəki kişi kimdir? | Cənab Silva. | Cənab Silvanın oğlu. | Saranın əri.
@@ -375,16 +390,21 @@ food:
       not: xoşlamır > xoşlayır deyil @negative-in-verb / xoşlamıram / xoşlamırıq @verb-agrees
     liking-things.4:
       say: S bu=this restoran=restaurant | E [ bizim=we+GENITIVE ] | V xoşumuza_gəlir=like:xoşuna_gəlmək@liked-thing-is-subject(xoşuna_gəlmək) .
-      also: E S V
+      also:
+        - E S V
+        - E V S
       not: restoran > restoranı / restorana / restoranın @liked-thing-is-subject(xoşuna_gəlmək)
     liking-things.5:
       say: S uşaqlar=child+PLURAL | O dondurmanı=ice-cream+ACCUSATIVE | M [ çox=much ] | V sevirlər=love@like-with(sevmək) .
-      also: O S M V
+      also:
+        - O S M V
+        - S M V O
     wanting-and-ordering.1:
       say: S [ mən=i ] | O sendviç=sandwich | V istəyirəm=want@want-with(istəmək) .
       not: istəyirəm > istəyir / istəyirsən / istəmək @verb-agrees
     wanting-and-ordering.2:
       say: S [ siz=you:siz+POLITE ] | O şəkər=sugar | V istəyirsiniz=want@want-with(istəmək) ?
+      also: O V S
       not: istəyirsiniz > istəyirsən / istəyir @verb-agrees / istəyirsınız @vowel-harmony
     wanting-and-ordering.3:
       say: S [ o=she ] , | O düyü=rice | V istəmir=want+not@negative-in-verb .
@@ -439,7 +459,9 @@ shopping:
       not: ağ köynək > köynək ağ @adjective-before-noun / ağdır köynək / ağı köynək @word-never-changes(ağ)
     what-kind.2:
       say: E Ninaya=nina+DATIVE | S yeni=new@adjective-before-noun ayaqqabı=shoe | C lazımdır=need .
-      also: S E C
+      also:
+        - S E C
+        - S C E
       not: yeni ayaqqabı > ayaqqabı yeni @adjective-before-noun / yenilər ayaqqabı / yenidir ayaqqabı @word-never-changes(yeni)
     what-kind.3:
       say: E sizdə=you:siz+LOCATIVE | S böyük=big@adjective-before-noun qutu=box | V var=exist>have ?
@@ -462,7 +484,9 @@ shopping:
       say: S [ mən=i ] | O iki=two şüşə=bottle@singular-after-number su=water | V istəyərdim=want+POLITE .
     counting-and-amounts.4:
       say: P bu=this küçədə=street+on | S çoxlu=many mağaza=store@singular-after-number | V var=exist .
-      also: S V P
+      also:
+        - S V P
+        - S P V
     counting-and-amounts.5:
       say: E [ mənim=i+GENITIVE ] | S bir_az=a-little@word-before-noun(bir_az) pulum=money+POSSESSIVE | V var=exist>have .
       also: mənim pulum bir az var.
@@ -506,7 +530,7 @@ getting-to-know-you:
       forms: harada → haradadır
   sentences:
     asking-what-who.1:
-      say: S [ sən=you ] | O nə=what@question-word-before-verb | V oxuyursan=study ?
+      say: S [ sən=you ] | O nə=what | V oxuyursan=study ?
       also: O V S
       not: oxuyursan > oxuyursanmı @word-not-needed(-mı) / oxuyur / oxuyuram @verb-agrees
     asking-what-who.2:
@@ -517,17 +541,19 @@ getting-to-know-you:
       say: S o=that hündür=tall qadın=woman | C kimdir=who+be@question-word-in-place ?
       also: C S
     asking-what-who.4:
-      say: S bu=this söz=word | O nə=what@question-word-before-verb | V deməkdir=mean ?
+      say: S bu=this söz=word | O nə=what | V deməkdir=mean ?
       also: O V S
     asking-what-who.5:
       say: E kimin=who+GENITIVE@owner-case(GENITIVE) | S sualı=question+POSSESSIVE | V var=exist>have ?
       not: kimin sualı > kim sualı / kimi sualı @owner-case(GENITIVE) / kimin sual @possessive-ending
     asking-where-when.1:
-      say: S [ sən=you ] | P harada=where@question-word-before-verb | V yaşayırsan=live ?
-      also: P V S
+      say: S [ sən=you ] | P harada=where | V yaşayırsan=live ?
+      also:
+        - P V S
+        - P S V
       not: harada > haraya / haradan / haranı @location-case(LOCATIVE)
     asking-where-when.2:
-      say: S qonaqlıq=party | T nə_vaxt=when@question-word-before-verb | V başlayır=start ?
+      say: S qonaqlıq=party | T nə_vaxt=when | V başlayır=start ?
       also: T (S V)
       not: başlayır > başlayırmı @word-not-needed(-mı) / başlayırsan / başlamaq @verb-agrees
     asking-where-when.3:
@@ -535,7 +561,7 @@ getting-to-know-you:
       also: P S
       not: haradadır > haradadırmı @word-not-needed(-mı) / haradadir @vowel-harmony / haradayam @word-agrees-with(haradadır,tualet)
     asking-where-when.4:
-      say: S kitabxana=library | T nə_vaxt=when@question-word-before-verb | V bağlanır=close:bağlanmaq ?
+      say: S kitabxana=library | T nə_vaxt=when | V bağlanır=close:bağlanmaq ?
       also: T (S V)
     asking-where-when.5:
       say: S [ bizim=our ] qonaqlarımız=guest+PLURAL+our | P haradadır=where+be@question-word-in-place ?
@@ -596,14 +622,18 @@ in-town:
       not: çimərliyə > çimərlik / çimərliyin @destination-case(DATIVE) / çimərlikə @form-of-word(çimərlik,çimərliyə)
     going-and-coming.5:
       say: S [ mən=i ] | P vağzaldan=station+from@source-case(ABLATIVE) | Pb ofisə=office+to@destination-case(DATIVE) | V piyada_gedirəm=walk .
-      also: (S P Pb) V
+      also:
+        - (S P Pb) V
+        - S P V Pb
     giving-instructions.1:
       say: X zəhmət_olmasa=please , | O qapını=door+ACCUSATIVE | V açın=open+IMPERATIVE+POLITE@command-form .
       also: O V , X / O , X , V / X , V O / V O , X
       not: açın > açmaq @command-form / aç @form-matches-listener / açin @vowel-harmony
     giving-instructions.2:
       say: P tində=corner+at | Pb sağa=right-direction | V dönün=turn+IMPERATIVE+POLITE@command-form .
-      also: P V Pb
+      also:
+        - P V Pb
+        - Pb P V / Pb V P
       not: dönün > dönmək @command-form / dön @form-matches-listener / dönın @vowel-harmony
     giving-instructions.3:
       say: O xəritəyə=map+DATIVE@verb-takes-case(baxmaq,DATIVE) | V bax=look+IMPERATIVE@command-form .
@@ -615,7 +645,9 @@ in-town:
       not: unutma > unut deyil / yox unut @negative-command-with(-ma) / unutmə @vowel-harmony
     giving-instructions.5:
       say: X zəhmət_olmasa=please , | P burada=here | V gözləyin=wait+IMPERATIVE+PLURAL@command-form .
-      also: P V , X / P , X , V
+      also:
+        - P V , X / P , X , V
+        - X , V P / V P , X
     story.1:
       say: S Mia=mia | M Tomun=tom+GENITIVE iti=dog+POSSESSIVE ilə=with | P parka=park+to | V gedir=go .
     story.2:
@@ -669,7 +701,7 @@ free-time:
       say: S [ biz=we ] | T sabah=tomorrow | V gələ=come bilərik=can:bilmək@ability-with(-ə_bilmək) .
       also: T S V
     how-often.1:
-      say: S Leo=leo | T tez-tez=often@frequency-before-verb | V səyahət_edir=travel .
+      say: S Leo=leo | T tez-tez=often | V səyahət_edir=travel .
       also: T S V
       not: səyahət_edir > səyahət_edirəm / səyahət_edirik @verb-agrees / səyahət_etmək @present-for-habit
     how-often.2:
@@ -677,14 +709,14 @@ free-time:
       also: T S O V
       not: hər gün > gün hər @word-before-noun(hər) / hər günlər @singular-after-number / hər günə @fixed-expression(hər_gün)
     how-often.3:
-      say: S [ biz=we ] | T bəzən=sometimes@frequency-before-verb | O köhnə=old filmlərə=movie+PLURAL+DATIVE@verb-takes-case(baxmaq,DATIVE) | V baxırıq=watch .
+      say: S [ biz=we ] | T bəzən=sometimes | O köhnə=old filmlərə=movie+PLURAL+DATIVE@verb-takes-case(baxmaq,DATIVE) | V baxırıq=watch .
       also: (S T O) V
     how-often.4:
       say: S [ o=she ] , | P maşında=car+in | T həmişə=always@frequency-before-verb | O musiqiyə=music+DATIVE | V qulaq_asır=listen .
       also: (S-, P T) O V / S , (P T O) V
     how-often.5:
       say: S [ onlar=they ] | T həftədə=week+in>week+every@time-case(LOCATIVE) bir=one>once dəfə=time-occasion>once | O tennis=tennis | V oynayırlar=play .
-      also: T S O V
+      also: T S O V / S O V T
       not: həftədə bir dəfə > həftə bir dəfə / həftəni bir dəfə @time-case(LOCATIVE) / həftədə bir dəfələr @singular-after-number
     story.1:
       say: S Nina=nina | T tez-tez=often | P çaya=river+to | V gedir=go , | L2 amma=but | V2 üzə=swim bilmir=can:bilmək+not+she .

@@ -32,6 +32,7 @@ yesterday:
         - (S T P) V
         - biz keçən həftə bir qədim qalaya getdik.
         - keçən həftə biz bir qədim qalaya getdik.
+        - (S T) V P
       not: getdik > gedəcəyik @tense-matches-time / getdi @verb-agrees / getdıq @vowel-harmony
     past-event.4:
       say: S Tom=tom | P bazardan=market+from | O təzə=fresh göbələk=mushroom | V aldı=buy+PAST@past-with(-dı) .
@@ -39,7 +40,9 @@ yesterday:
       not: aldı > aldi @vowel-harmony / aldım / aldın @verb-agrees
     past-event.5:
       say: T fırtına=storm zamanı=during | S küçələr=street+PLURAL | C boş=empty | V idi=be+PAST@past-with(idi) .
-      also: S T C V
+      also:
+        - S T C V
+        - S C V T
     past-no-questions.1:
       say: S [ mən=i ] | O zəngli_saatın=alarm-clock+GENITIVE səsini=noise+ACCUSATIVE | V eşitmədim=hear+not+PAST@past-negation-with(-mədi) .
       also: O S V
@@ -53,7 +56,9 @@ yesterday:
       not: tapmadılar > tapdılar deyil / yox tapdılar @negative-in-verb / tapmədilər @vowel-harmony
     past-no-questions.4:
       say: S [ siz=you:siz+POLITE ] | O bu=this gözəl=beautiful şərfi=scarf+ACCUSATIVE | P haradan=where-from>where | V aldınız=buy+PAST@past-with(-dı) ?
-      also: O S P V / S P V O
+      also:
+        - O S P V / S P V O
+        - P V O
     past-no-questions.5:
       say: S Nina=nina | T dünən=yesterday | P universitetdə=university+at | V deyildi=not+COPULA+PAST@past-negation-with(deyildi) .
       also: (S T P) V
@@ -105,7 +110,9 @@ plans:
       also: S , X , T V / X , T S V / (S T) , X , V
     future-event.4:
       say: S [ sən=you ] | O müdirini=boss+your+ACCUSATIVE | P qonaqlığa=party+to | V dəvət_edəcəksən=invite+FUTURE@future-with(-əcək) ?
-      also: (S O P) V / S O V P
+      also:
+        - (S O P) V / S O V P
+        - (S O P) V / O P V S
     future-event.5:
       say: S bu=this bitkilər=plant+PLURAL | M susuz=water+without | V yaşamayacaq=live+not+FUTURE>survive+not@future-with(-acaq) .
       also: M S V
@@ -116,11 +123,15 @@ plans:
       not: kirayələmək istəyirəm > kirayələyirəm istəyirəm / kirayələyirəm istəmək @verb-form-before(istəyirəm,INFINITIVE) / kirayələmək istəyir @verb-agrees
     planning-to.2:
       say: S Nina=nina | T gələn=next il=year | P xaricdə=abroad | V oxumağı=study+INFINITIVE+ACCUSATIVE planlaşdırır=plan-verb@plan-with(planlaşdırmaq) .
-      also: T S P V / S P T V
+      also:
+        - T S P V / S P T V
+        - T P S V
       not: oxumağı > oxuyur / oxuyacaq @one-verb-changes / oxumaqdan @verb-takes-case(planlaşdırmaq,ACCUSATIVE)
     planning-to.3:
       say: S [ sən=you ] | O yeni=new sərgini=exhibition+ACCUSATIVE | V görmək=see+INFINITIVE istəyirsən=want@want-with(istəmək) ?
-      also: O S V
+      also:
+        - O S V
+        - sən istəyirsən yeni sərgini görmək?
     planning-to.4:
       say: S [ biz=we ] | P sahildə=coast+on | O bir=one həftə=week | V keçirməyi=spend-time+INFINITIVE+ACCUSATIVE planlaşdırırıq=plan-verb@plan-with(planlaşdırmaq) .
       also: S O P V / P S O V
@@ -184,7 +195,7 @@ right-now:
       say: S [ biz=we ] | T indi=now | O çamadanlarımızı=suitcase+PLURAL+our | V yığırıq=pack+PRESENT@simple-form-for-progress .
       also: (S T O) V
     in-what-way.1:
-      say: S xanım_Novak=ms-novak | M yavaş=slowly@manner-before-verb və=and aydın=clearly | V danışır=speak .
+      say: S xanım_Novak=ms-novak | M yavaş=slowly və=and aydın=clearly | V danışır=speak .
       also: xanım Novak aydın və yavaş danışır.
       not: aydın danışır > aydındır danışır / aydını danışır @word-never-changes(aydın) / aydın danışırsan @verb-agrees
     in-what-way.2:
@@ -192,13 +203,13 @@ right-now:
       also: S M O V / O S M V
       not: yavaşca > yavaşcə @vowel-harmony / yavaşdır / yavaşlıq @adverb-with(-ca)
     in-what-way.3:
-      say: S [ mən=i ] | O adınızı=name+your+ACCUSATIVE | M düzgün=correctly@manner-before-verb | V tələffüz_etdim=pronounce ?
+      say: S [ mən=i ] | O adınızı=name+your+ACCUSATIVE | M düzgün=correctly | V tələffüz_etdim=pronounce ?
       also: O S M V / S M V O
     in-what-way.4:
-      say: S qonşular=neighbor+PLURAL | P balkonda=balcony+on | M bərkdən=loudly@manner-before-verb | V mübahisə_edirlər=argue .
+      say: S qonşular=neighbor+PLURAL | P balkonda=balcony+on | M bərkdən=loudly | V mübahisə_edirlər=argue .
       also: P S M V / S M P V
     in-what-way.5:
-      say: S [ biz=we ] | O kəndə=village+to gedən=go+PARTICIPLE cığırı=path+ACCUSATIVE | M asanlıqla=easily@manner-before-verb | V tapdıq=find .
+      say: S [ biz=we ] | O kəndə=village+to gedən=go+PARTICIPLE cığırı=path+ACCUSATIVE | M asanlıqla=easily | V tapdıq=find .
       also: S M O V / O S M V
       not: asanlıqla > asanlıq / asandır @form-of-word(asan,asanlıqla) / asanlıqlə @vowel-harmony
     story.1:
@@ -253,11 +264,13 @@ gifts-and-messages:
       also:
         - R S O V
         - Tom kiçik bacısına bir az pul borc verdi.
+        - Tom kiçik bacısına borc pul verdi.
     giving-to.4:
       say: S [ biz=we ] | R qonaqlarımıza=guest+PLURAL+our+DATIVE@receiver-case(DATIVE) | O çay=tea və=and desert=dessert | V təklif_etdik=offer .
       also:
         - R S O V
         - biz qonaqlarımıza desert və çay təklif etdik.
+        - qonaqlarımıza biz desert və çay təklif etdik.
       not: qonaqlarımıza > qonaqlarımız / qonaqlarımızı @receiver-case(DATIVE) / qonaqlarımızə @vowel-harmony
     giving-to.5:
       say: S [ sən=you ] | O qəbzi=receipt+ACCUSATIVE | R menecerə=manager+DATIVE@receiver-case(DATIVE) | V göstərdin=show ?
@@ -279,7 +292,7 @@ gifts-and-messages:
       also: (S T O P) V
     him-her-them.5:
       say: S [ sən=you ] | T indi=now | O məni=i+ACCUSATIVE@object-case(ACCUSATIVE) | M aydın=clearly | V eşidirsən=hear ?
-      also: (S T O) M V / S O M V T
+      also: (S T O) M V / S O M V T / (S T) M V O
       not: məni > mən / mənə / mənim @object-case(ACCUSATIVE)
     story.1:
       say: S cənab_Silva=mr-silva | R Miaya=mia+DATIVE | O bir=one səbət=basket armud=pear | V verdi=give .
@@ -318,32 +331,44 @@ choosing:
   sentences:
     comparing-two.1:
       say: S avtobus=bus | M qatardan=train+than@than-with(-dan) | C ucuzdur=cheap+be .
+      also: S C M
       not: qatardan > qatar / qatara @than-with(-dan) / qatardən @vowel-harmony
     comparing-two.2:
       say: S bu=this kreslo=armchair | M divandan=sofa+than@than-with(-dan) | C [ daha=more@comparative-with(daha) ] rahatdır=comfortable+be .
+      also: S C M / M S C
       not: divandan > divan / divanı / divanın @than-with(-dan)
     comparing-two.3:
       say: T bu_gün=today | S tıxac=traffic:tıxac | M dünənkindən=yesterday:dünənki+than@than-with(-dən) | C [ daha=more ] çoxdur=much+be>bad+be .
-      also: S T M C / T M S C
+      also:
+        - S T M C / T M S C
+        - M T S C
     comparing-two.4:
       say: S [ sən=you ] | O [ maşını=car+ACCUSATIVE ] | M ərindən=husband+your+than@than-with(-dən) | Mb [ daha=more ] ehtiyatla=carefully:ehtiyatla | V sürürsən=drive .
-      also: O S M Mb V
+      also:
+        - O S M Mb V
+        - S M Mb V O / S M Mb O V
     comparing-two.5:
       say: S bu=this əlcəklər=glove+PLURAL | M onlardan=that+PLURAL+than@than-with(-dan) | C [ daha=more ] istidir=warm+be ?
+      also: S C M
       not: onlardan > onlar / onları / onların @than-with(-dan)
     most-and-equal.1:
       say: S bu=this , | C ölkənin=country+GENITIVE ən=most@superlative-with(ən) qədim=ancient>old körpüsüdür=bridge+be .
+      also: C S
       not: ən qədim > qədim ən @word-before-word(ən,qədim) / qədər qədim / ən qədimdən @superlative-with(ən)
     most-and-equal.2:
       say: S Nina=nina | M@standard-before-adjective [ böyük=big>older-brother ] qardaşı=older-brother+her qədər=as:qədər@equality-with(qədər) | C hündürdür=tall+be .
       not: qardaşı qədər > qədər qardaşı @word-after-noun(qədər) / qardaşından qədər / qardaşı ən @equality-with(qədər)
     most-and-equal.3:
       say: R sizin=you:siz üçün=for | S ən=most@superlative-with(ən) əlverişli=convenient gün=day | C hansıdır=which+be ?
-      also: S R C / C R S
+      also:
+        - S R C / C R S
+        - S C R / R C S
     most-and-equal.4:
       say: S [ mənim=my ] mənzilim=apartment+my | M@standard-before-adjective səninki=your:səninki qədər=as:qədər@equality-with(qədər) | C müasir=modern | V deyil=not+COPULA .
+      also: S C V M
     most-and-equal.5:
       say: S şəhərin=town+GENITIVE ən=most@superlative-with(ən) yaxşı=good desertləri=dessert+PLURAL | P bu=this kafedədir=cafe+in+be .
+      also: P S
       not: ən yaxşı > yaxşı ən @word-before-word(ən,yaxşı) / ən daha yaxşı @word-not-needed(daha) / ən yaxşılar @word-never-changes(yaxşı)
     story.1:
       say: E Leoya=leo+DATIVE | S yeni=new çamadan=suitcase | C lazım=need | V idi=PAST | L2 və=and | S2 o=he , | M2 Mia=mia ilə=with | V2 alış-verişə_getdi=go-shopping .
@@ -408,7 +433,9 @@ health:
       not: gedəsən > gedirsən / getdin @verb-form-after(gərək,OPTATIVE) / gedəm @verb-agrees
     giving-advice.2:
       say: S [ siz=you:siz+POLITE ] | X gərək=should@advice-with(gərək) | P topuğunuza=ankle+your+DATIVE | O [ bir_az=a-little>some ] buz=ice | V qoyasınız=put+OPTATIVE .
-      also: (S X P) O V / S P O V X
+      also:
+        - (S X P) O V / S P O V X
+        - (S X) O V P
       not: qoyasınız > qoyursunuz / qoymaq @verb-form-after(gərək,OPTATIVE) / qoyasan @verb-agrees
     giving-advice.3:
       say: S Ömər=omar | O ağır=heavy mebel=furniture | V daşımamalıdır=carry+not+should@negative-in-verb .
@@ -418,7 +445,9 @@ health:
       also: O S V
     giving-advice.5:
       say: S [ mən=i ] | M qarın_ağrısı=stomachache üçün=for | O nə=what | V içməliyəm=drink+should>take-medicine+should@form-needed(NECESSITATIVE) ?
-      also: M S O V / S O V M
+      also:
+        - M S O V / S O V M
+        - M O V S
     story.1:
       say: E Saranın=sara+GENITIVE | S qızdırması=fever | V var=exist>have idi=PAST , | L2 amma=but | V2 işləmək=work istəyirdi=want .
       clauses: 2=main
@@ -469,10 +498,14 @@ explaining-yourself:
       not: çünki > üçün / görə / niyə @reason-with(çünki)
     because.4:
       say: S [ sən=you ] | V2@clause-before-main cavab_yazmadığım=reply+not+i | L2 üçün=for>because@reason-with(üçün) | V incimisən=upset:incimək ?
-      also: V2 L2 S V / S V V2 L2
+      also:
+        - V2 L2 S V / S V V2 L2
+        - V2 L2 V S
     because.5:
       say: S2 şorba=soup | C2 soyuq=cold | V2@clause-before-main olduğu=be+PARTICIPLE | L2 üçün=for>because@reason-with(üçün) | S müştərilər=customer+PLURAL | V şikayət_etdilər=complain .
-      also: S S2 C2 V2 L2 V
+      also:
+        - S S2 C2 V2 L2 V
+        - S V , S2 C2 V2 L2
       not: olduğu üçün > üçün olduğu @word-before-word(olduğu,üçün) / oldu üçün @verb-form-before(üçün,PARTICIPLE) / olduğum üçün @verb-agrees
     but-so.1:
       say: S mənzil=apartment | C qəşəngdir=nice+be , | L2 amma=but@contrast-with(amma) | S2 küçə=street | C2 səs-küylüdür=noisy+be .
@@ -481,6 +514,7 @@ explaining-yourself:
     but-so.2:
       say: S lift=elevator | V işləmir=work-function+not , | L2 ona_görə=so@consequence-with(ona_görə) [ də=PARTICLE ] | O2 pilləkəndən=stairs+ABLATIVE | V2 istifadə_et=use+IMPERATIVE .
       clauses: 2=main
+      also: S V , O2 V2 ~L2
       not: ona_görə > o_görə / onu_görə / onda_görə @fixed-expression(ona_görə)
     but-so.3:
       say: S [ mən=i ] | T iki=two>twice dəfə=time-occasion>twice | V zəng_etdim=call , | L2 amma=but@contrast-with(amma) | S2 [ siz=you:siz+POLITE ] | V2 cavab_vermədiniz=answer+not .
@@ -489,6 +523,7 @@ explaining-yourself:
     but-so.4:
       say: S avtobus=bus | C dolu=full>crowded | V idi=be+PAST , | L2 ona_görə=so@consequence-with(ona_görə) [ də=PARTICLE ] | V2 piyada_getdik=walk+we .
       clauses: 2=main
+      also: S C V , V2 ~L2
       not: ona_görə də > üçün / görə @consequence-with(ona_görə) / ona_görə da @vowel-harmony
     but-so.5:
       say: S Ömər=omar | O səhv=mistake | V etdi=do>make , | L2 amma=but@contrast-with(amma) | V2 üzr_istədi=apologize+he .
@@ -553,11 +588,15 @@ travel:
       not: gətirə bilərsiniz > gətirirsiniz bilərsiniz @one-verb-changes / bilərsiniz gətirə @word-before-word(gətirə,bilərsiniz) / gətirə bilərsən @form-matches-listener
     polite-requests.2:
       say: X [ zəhmət_olmasa=please ] , | M [ bir_az=a-little>more ] yavaş=slowly | V danışa=speak bilərsiniz=can:bilmək+you:siz@request-with(bilərsiniz) ?
-      also: M V , X
+      also:
+        - M V , X
+        - M , X , V
       not: danışa bilərsiniz > danışırsınız bilərsiniz @one-verb-changes / danışə bilərsiniz @vowel-harmony / danışa bilərsən @form-matches-listener
     polite-requests.3:
       say: X [ zəhmət_olmasa=please ] , | R [ mənə=i+DATIVE ] | O əlavə=extra ədyal=blanket | V verə=give>get bilərsiniz=can:bilmək+you:siz@request-with(bilərsiniz) ?
-      also: R O V , X / R , X , O V
+      also:
+        - R O V , X / R , X , O V
+        - X , O V R
     polite-requests.4:
       say: S [ biz=we ] | O çamadanlarımızı=suitcase+PLURAL+our | P burada=here | V qoya=leave-behind bilərik=can:bilmək>may-allowed@permission-with(-a_bilmək) ?
       also: (S O P) V
@@ -625,17 +664,24 @@ experiences:
       not: artıq ödəmişəm > hələ ödəmişəm @word-for-this-sense(artıq,hələ) / artıq ödəyib @verb-agrees / artıq ödəmışam @vowel-harmony
     already-still-yet.2:
       say: S uşaqlar=child+PLURAL | T hələ=still@still-with(hələ) [ də=PARTICLE ] | P yuxarıda=upstairs | V yatırlar=sleep>asleep .
-      also: (S T P) V
+      also:
+        - (S T P) V
+        - uşaqlar yuxarıda yatırlar hələ də.
     already-still-yet.3:
       say: S [ biz=we ] | O məktubunuzu=letter+your+ACCUSATIVE | T hələ=yet@not-yet-with(hələ) | V almamışıq=receive+not+PERFECT .
-      also: (S O T) V
+      also:
+        - (S O T) V
+        - S O V T
       not: almamışıq > almışıq @not-yet-with(hələ_almamışıq) / almışıq deyil @negative-in-verb / almayıb @verb-agrees
     already-still-yet.4:
       say: S [ sən=you ] | T hələ=still@still-with(hələ) [ də=PARTICLE ] | P eyni=same şirkətdə=company+in | V işləyirsən=work ?
       also: (S T P) V
     already-still-yet.5:
       say: S Tokiodan=tokyo+from gələn=come+PARTICIPLE təyyarə=plane | T hələ=yet@not-yet-with(hələ) | V enməyib=land-verb+not+PERFECT .
-      also: T S V
+      also:
+        - T S V
+        - S V T
+        - Tokiodan təyyarə hələ enməyib.
       not: enməyib > enib @not-yet-with(hələ_enməyib) / enib deyil @negative-in-verb / enmayıb @vowel-harmony
     story.1:
       say: S siz=you:siz+POLITE | T heç=ever | O musiqi_alətində=musical-instrument+LOCATIVE | V çalmısınız=play-music+PERFECT ?
@@ -686,7 +732,7 @@ opinions:
       say: S [ siz=you:siz+POLITE ] | V düşünürsünüz=think | L2 [ ki=that-clause@that-clause-with(ki) ] , | S2 bu=this ərazi=area | C2 təhlükəsizdir=safe+be ?
       clauses: 2=O
     thinking-that.4:
-      say: S Nina=nina | V düşünür=think | L2 ki=that-clause@that-clause-with(ki) , | S2 həşəratlar=insect+PLURAL | C2 [ çox=very ] maraqlıdır=fascinating:maraqlı+be .
+      say: S Nina=nina | V düşünür=think | L2 [ ki=that-clause@that-clause-with(ki) ] , | S2 həşəratlar=insect+PLURAL | C2 [ çox=very ] maraqlıdır=fascinating:maraqlı+be .
       clauses: 2=O
       not: düşünür ki > ki düşünür @word-before-word(düşünür,ki) / düşünür kü @word-never-changes(ki) / düşünür nə @that-clause-with(ki)
     thinking-that.5:
@@ -696,11 +742,15 @@ opinions:
       not: olduğunu > olduğumu @subject-as-owner / olduğu @verb-takes-case(bilmək,ACCUSATIVE) / olur @that-clause-with(-duğunu)
     when-it-happens.1:
       say: S [ mən=i ] | O2 musiqiyə=music+DATIVE | V2 qulaq_asanda=listen+when-link+CONVERB@when-with(-anda) | V dincəlirəm=relax .
-      also: O2 V2 S V
+      also:
+        - O2 V2 S V
+        - S V O2 V2
       not: qulaq_asanda > qulaq_asəndə @vowel-harmony / qulaq_asandam @word-never-changes(qulaq_asanda) / qulaq_asmaq @when-with(-anda)
     when-it-happens.2:
       say: S2 yağış=rain | V2 yağanda=rain-verb+when-link+CONVERB@when-with(-anda) | S bu=this yol=road | C təhlükəli=dangerous | V olur=be .
-      also: S S2 V2 C V
+      also:
+        - S S2 V2 C V
+        - S C V S2 V2
     when-it-happens.3:
       say: P2 otelə=hotel+to | V2 çatanda=reach+when-link+CONVERB@when-with(-anda) | R [ mənə=i+DATIVE ] | V zəng_et=call+IMPERATIVE .
       also: R P2 V2 V / R V P2 V2 / P2 V2 V R

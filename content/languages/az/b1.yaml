@@ -34,14 +34,16 @@ people-and-things:
     one-who-does.4:
       say: E [ bizə=we+DATIVE ] | M2 iki=two dildə=language+in | M2b sərbəst=fluently | V2 danışan=speak+PARTICIPLE@relative-by-verb-form(-an) | S könüllülər=volunteer+PLURAL | C lazımdır=need .
       clauses: 2=in-S
-      also: E M2b M2 V2 S C / M2 M2b V2 S E C
+      also:
+        - E M2b M2 V2 S C / M2 M2b V2 S E C
+        - M2 M2b V2 S C E
     one-who-does.5:
       say: E [ mənim=my ] qonşularımın=neighbor+PLURAL+my+GENITIVE | T2 bütün=all gecə=night | V2 hürən=bark+PARTICIPLE@relative-by-verb-form(-ən) | S [ bir=INDEFINITE ] küçüyü=puppy+POSSESSIVE | V var=exist>have .
       clauses: 2=in-S
     thing-acted-on.1:
       say: S2 Tomun=tom+GENITIVE@subject-as-owner | V2 bişirdiyi=bake+PARTICIPLE@relative-by-verb-form(-diyi) | S piroq=pie | C [ çox=very ] dadlıdır=delicious+be .
       clauses: 2=in-S
-      not: Tomun bişirdiyi > Tomun bişirdi @relative-by-verb-form(-diyi) / Tomun bişirdiyim / Tomda bişirdiyi @subject-as-owner
+      not: Tomun bişirdiyi > Tomun bişirdi / Tomun bişirən @relative-by-verb-form(-diyi) / Tomun bişirdiyim @subject-as-owner
     thing-acted-on.2:
       say: S [ mən=i ] | V2 göndərdiyiniz=send+PARTICIPLE+you:siz@relative-by-verb-form(-diyiniz) | O sənədi=document+ACCUSATIVE | V aça=open bilmirəm=can:bilmək+not .
       clauses: 2=in-O
@@ -63,7 +65,7 @@ people-and-things:
       say: S Mia=mia | T2 keçən=last-previous qış=winter | V2 toxuduğu=knit+PARTICIPLE+she | O əlcəkləri=glove+PLURAL+ACCUSATIVE | V tapa=find bilmir=can:bilmək+not .
       clauses: 2=in-O
     story.2:
-      say: S o=she , | O2 hər_şeyi=everything+ACCUSATIVE | V2 sezən=notice+PARTICIPLE | R qonşusu=neighbor+her cənab_Silvadan=mr-silva+ABLATIVE | V soruşur=ask .
+      say: S o=she | O2 hər_şeyi=everything+ACCUSATIVE | V2 sezən=notice+PARTICIPLE | R qonşusu=neighbor+her cənab_Silvadan=mr-silva+ABLATIVE | V soruşur=ask .
       clauses: 2=in-R
     story.3:
       say: S mən=i | O2 yumşaq=soft , isti=warm şeylər=thing+PLURAL | V2 oğurlayan=steal+PARTICIPLE | O bir=INDEFINITE oğru=thief | V tanıyıram=know-person .
@@ -96,39 +98,51 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 [ əgər=if ] | T2 sabah=tomorrow | S2 yağış=rain | V2 yağsa=rain-verb+CONDITIONAL@condition-with(-sa) , | O pikniki=picnic+ACCUSATIVE | V ləğv_edəcəyik=cancel+we+FUTURE .
-      also: T2 L2 S2 V2 , O V / O V , L2 T2 S2 V2 / L2 S2 V2 , (T2 O) V / L2 S2 T2 V2 , O V
+      also:
+        - T2 L2 S2 V2 , O V / O V , L2 T2 S2 V2 / L2 S2 V2 , (T2 O) V / L2 S2 T2 V2 , O V
+        - O , L2 T2 S2 V2 , V
       not: yağsa > yağmaq / yağan @condition-with(-sa) / yağsə @vowel-harmony
     real-condition.2:
       say: L2 [ əgər=if ] | T2 bu_gün=today | V2 qeydiyyatdan_keçsəniz=register+CONDITIONAL+you:siz@condition-with(-sə) , | O endirim=discount | V alacaqsınız=get+FUTURE .
       also: T2 L2 V2 , O V / O V , L2 T2 V2
     real-condition.3:
       say: L2 [ əgər=if ] | S2 ağrı=pain | V2 artsa=grow:artmaq+CONDITIONAL>become+bad@condition-with(-sa) , | T dərhal=immediately | R [ mənə=i+DATIVE ] | V zəng_edin=call+IMPERATIVE .
-      also: (L2 S2) V2 , (T R) V / (T R) V , L2 S2 V2
+      also:
+        - (L2 S2) V2 , (T R) V / (T R) V , L2 S2 V2
+        - R , L2 S2 V2 , T V / L2 S2 V2 , T V R
       not: artsa > artmaq @condition-with(-sa) / artsə @vowel-harmony / artsanız @verb-agrees
     real-condition.4:
       say: L2 [ əgər=if ] | S2 Leo=leo | O2 vizasını=visa+his+ACCUSATIVE | V2 alsa=get+CONDITIONAL@condition-with(-sa) , | P Hindistana=india+to | V uçacaq=fly+he+FUTURE .
-      also: S2 L2 O2 V2 , P V / L2 O2 V2 , S2 P V / S2 P V , L2 O2 V2
+      also:
+        - S2 L2 O2 V2 , P V / L2 O2 V2 , S2 P V / S2 P V , L2 O2 V2
+        - O2 V2 , S2 P V
       not: alsa > almaq @condition-with(-sa) / alsam / alsan @verb-agrees
     real-condition.5:
       say: L2 [ əgər=if ] | S2 səndəllər=sandal+PLURAL | V2 uyğun_gəlməsə=fit+not+CONDITIONAL@condition-with(-sə) , | O pulumu=money+my>refund | V geri=back ala=get bilərəm=can:bilmək+i ?
       also: S2 L2 V2 , O V / O V , L2 S2 V2
     exception-or-requirement.1:
-      say: C2 təcili=urgent | V2 olmasa=be+unless@unless-with(-masa) , | S [ mən=i ] | R sənə=you+DATIVE | V zəng_etməyəcəyəm=call+not+FUTURE .
-      also: S C2 V2 , R V / S R V , C2 V2 / S R , C2 V2 , V
+      say: C2 təcili=urgent | V2 olmasa=be+unless@unless-with(-masa) , | S [ mən=i ] | R [ sənə=you+DATIVE ] | V zəng_etməyəcəyəm=call+not+FUTURE .
+      also:
+        - S C2 V2 , R V / S R V , C2 V2 / S R , C2 V2 , V
+        - C2 V2 , R S V
       not: olmasa > olmamaq / olmayan @unless-with(-masa) / olməsə @vowel-harmony
     exception-or-requirement.2:
       say: O [ mənim=my ] furqonumu=van+my+ACCUSATIVE | V götürə=take>borrow bilərsən=can:bilmək+you>may-allowed+you , | L2 təki=as-long-as:təki@provided-with(təki) | M2 ehtiyatla=carefully:ehtiyatla | V2 sür=drive+IMPERATIVE .
       also: L2 M2 V2 , O V
     exception-or-requirement.3:
-      say: S2 bronumuz=reservation+our | V2 olmasa=be+unless>have+unless@unless-with(-masa) , | R bizə=we+DATIVE | O masa=table | V verməyəcəklər=give+not+they>get+not .
+      say: S2 bronumuz=reservation+our | V2 olmasa=be+unless>have+unless@unless-with(-masa) , | R [ bizə=we+DATIVE ] | O masa=table | V verməyəcəklər=give+not+they>get+not .
       also: R O V , S2 V2 / R , S2 V2 , O V
     exception-or-requirement.4:
       say: S istənilən=any:istənilən hostel=hostel | V yarayar=fine-acceptable:yaramaq , | L2 təki=as-long-as:təki@provided-with(təki) | C2 təmiz=clean | V2 olsun=be+IMPERATIVE .
-      also: L2 C2 V2 , S V
+      also:
+        - L2 C2 V2 , S V
+        - S , L2 C2 V2 , V
       not: olsun > olur / olmaq @verb-form-after(təki,IMPERATIVE) / olsin @vowel-harmony
     exception-or-requirement.5:
       say: S2 fırtına=storm | V2 olmasa=be+unless>exist+unless@unless-with(-masa) , | S orkestr=orchestra | P açıq_havada=outdoors | V çalacaq=play-music+FUTURE .
-      also: S , S2 V2 , P V / S P V , S2 V2
+      also:
+        - S , S2 V2 , P V / S P V , S2 V2
+        - S2 V2 , P S V
       not: olmasa > varmasa / olmamaq @unless-with(olmasa) / olmasam @verb-agrees
     story.1:
       say: T2 şənbə=saturday günü=day | V2 uşağa_baxsan=babysit+if+you , | R sənə=you+DATIVE | O şam_yeməyi=dinner | V bişirərəm=cook+i .
@@ -171,22 +185,28 @@ what-happened:
       not: ütüləyirdim > ütüləyirdi / ütüləyirdin @verb-agrees / ütüləyirəmdi @form-of-word(ütüləmək,ütüləyirdim)
     background-and-event.2:
       say: S Nina=nina | O2 tennis=tennis | V2 oynayarkən=play+while+CONVERB@background-and-event(oynayarkən,zədələdi) | O biləyini=wrist+her+ACCUSATIVE | V zədələdi=hurt-injure .
-      also: (S O2-V2 O) V
+      also:
+        - (S O2-V2 O) V
+        - S O V O2 V2
       not: oynayarkən > oynayarkan @word-never-changes(-kən) / oynamaqkən / oynadıkən @when-with(-arkən)
     background-and-event.3:
       say: S2 mühərrik=engine | V2 dayananda=stop+when-link+CONVERB | S [ biz=we ] | P körpüdən=bridge+ABLATIVE | V keçirdik=cross+IMPERFECT@background-and-event(keçirdik,dayananda) .
       also: S S2 V2 P V / S P V S2 V2
     background-and-event.4:
       say: S2 hamı=everyone | V2 yatarkən=sleep+while+CONVERB@background-and-event(yatarkən,girdi) | P evə=house+into | S oğru=burglar | V girdi=enter .
-      also: (S2-V2 P S) V
+      also:
+        - (S2-V2 P S) V
+        - S2 V2 S V P
       not: yatarkən > yatarkan @word-never-changes(-kən) / yatmaqkən / yatdıkən @when-with(-arkən)
     background-and-event.5:
       say: S [ siz=you:siz+POLITE ] | O2 partlayışı=explosion+ACCUSATIVE | V2 eşidəndə=hear+when-link+CONVERB | O nə=what | V edirdiniz=do+IMPERFECT@background-and-event(edirdiniz,eşidəndə) ?
-      also: O2 V2 S O V / S O V O2 V2
+      also:
+        - O2 V2 S O V / S O V O2 V2
+        - O2 V2 O V S
     before-after-doing.1:
       say: O2 yaraya=wound+DATIVE | V2 toxunmazdan=touch+CONVERB | L2 əvvəl=before@before-with(-mazdan_əvvəl) | O əllərini=hand+PLURAL+your | V yu=wash+IMPERATIVE .
       also: O (O2-V2-L2 V)
-      not: toxunmazdan əvvəl > toxunursan əvvəl / toxunmaq əvvəl @before-with(-mazdan_əvvəl) / toxunməzdən əvvəl @vowel-harmony
+      not: toxunmazdan əvvəl > toxunmaz əvvəl / toxunmaq əvvəl @before-with(-mazdan_əvvəl) / toxunməzdən əvvəl @vowel-harmony
     before-after-doing.2:
       say: S Mia=mia | O2 çamadanını=suitcase+her+ACCUSATIVE | V2 boşaldandan=unpack+CONVERB | L2 sonra=after@after-with(-andan_sonra) | M bir_az=a-little>short | V mürgülədi=nap:mürgüləmək .
       also: O2 V2 L2 S M V
@@ -196,7 +216,7 @@ what-happened:
     before-after-doing.4:
       say: S2 kərə_yağı=butter | V2 əriyəndən=melt+CONVERB | L2 sonra=after@after-with(-əndən_sonra) | O qalan=remain+PARTICIPLE>other ərzaqları=ingredient+PLURAL+ACCUSATIVE | V əlavə_et=add+IMPERATIVE .
       also: O S2 V2 L2 V
-      not: əriyəndən sonra > əriyir sonra / ərimək sonra @after-with(-əndən_sonra) / sonra əriyəndən @word-before-word(əriyəndən,sonra)
+      not: əriyəndən sonra > əriyən sonra / ərimək sonra @after-with(-əndən_sonra) / sonra əriyəndən @word-before-word(əriyəndən,sonra)
     before-after-doing.5:
       say: S [ onlar=they ] | O sazişi=agreement+ACCUSATIVE | V2 imzalamazdan=sign+CONVERB | L2 əvvəl=before@before-with(-mazdan_əvvəl) | V müzakirə_etdilər=discuss .
       also: (S O V2-L2) V
@@ -235,14 +255,18 @@ goals:
   sentences:
     own-purpose.1:
       say: S Tom=tom | O2 restoran=restaurant | V2 açmaq=open+INFINITIVE | L2 üçün=for>so-that@purpose-with(üçün) | O pul=money | V yığır=save-money:yığmaq .
-      also: O2 V2 L2 S O V / S O V O2 V2 L2
+      also:
+        - O2 V2 L2 S O V / S O V O2 V2 L2
+        - Tom restoran açmağa pul yığır.
       not: açmaq üçün > üçün açmaq @word-before-word(açmaq,üçün) / açır üçün / açmağa üçün @verb-form-before(üçün,INFINITIVE)
     own-purpose.2:
       say: S [ mən=i ] | O2 stresi=stress+ACCUSATIVE | V2 azaltmaq=reduce+INFINITIVE | L2 üçün=for>so-that@purpose-with(üçün) | O yoqa=yoga ilə=with | V məşğul_oluram=do:məşğul_olmaq .
       also: (S O2-V2-L2 O) V / S O V O2 V2 L2
     own-purpose.3:
       say: S Nina=nina | O2 təqaüd=scholarship | V2 almaq=get+INFINITIVE | L2 üçün=for>so-that@purpose-with(üçün) | M səylə=hard-adv | V oxuyur=study .
-      also: O2 V2 L2 S M V / S M V O2 V2 L2
+      also:
+        - O2 V2 L2 S M V / S M V O2 V2 L2
+        - S M O2 V2 L2 V
       not: almaq üçün > alır üçün / alsın üçün @verb-form-before(üçün,INFINITIVE) / almaq çünki @purpose-with(üçün)
     own-purpose.4:
       say: S [ biz=we ] | O2 günəşin_doğmasına=sunrise+DATIVE | V2 baxmaq=watch+INFINITIVE | L2 üçün=for>so-that@purpose-with(üçün) | P təpəyə=hill+DATIVE | V qalxdıq=rise>climb .
@@ -305,7 +329,9 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | M2 çox=very | V2 yorulduğunu=exhausted:yorulmaq+PARTICIPLE+she@that-clause-with(-duğunu) | V dedi=say .
       clauses: 2=O
-      also: M2 V2 S V
+      also:
+        - M2 V2 S V
+        - S V M2 V2
       not: yorulduğunu > yorulmaq @that-clause-with(-duğunu) / yorulduğu @verb-takes-case(demək,ACCUSATIVE) / yoruldiyini @vowel-harmony
     reporting-statements.2:
       say: S ev_sahibi=landlord | R [ mənə=i+DATIVE ] | V dedi=tell | L2 [ ki=that-clause ] , | S2 işıq_pulu=electricity:işıq_pulu | R2 kirayə_haqqına=rent-noun+DATIVE | C2 daxildir=include:daxil+be@reported-tense-stays .
@@ -319,7 +345,9 @@ passing-it-on:
     reporting-statements.4:
       say: S [ sən=you ] | R [ mənə=i+DATIVE ] | V demişdin=tell | L2 [ ki=that-clause ] , | S2 sous=sauce | C2 acılı=spicy | V2 deyil=not+COPULA@reported-tense-stays !
       clauses: 2=O
-      also: R S V L2 , S2 C2 V2
+      also:
+        - R S V L2 , S2 C2 V2
+        - S V R L2 , S2 C2 V2
     reporting-statements.5:
       say: S aviaşirkət=airline | S2 reysin=flight+GENITIVE@subject-as-owner | V2 gecikəcəyini=late:gecikmək+FUTURE+PARTICIPLE@that-clause-with(-əcəyini) | V elan_etdi=announce .
       clauses: 2=O
@@ -333,16 +361,22 @@ passing-it-on:
     question-inside.2:
       say: S Mia=mia | S2 çatdırılmanın=delivery+GENITIVE | C2 pulsuz=free-of-charge | V2 olub-olmadığını=be+whether+PARTICIPLE@indirect-question-with(olub-olmadığını) | V soruşdu=ask .
       clauses: 2=O
-      also: S2 C2 V2 S V
+      also:
+        - S2 C2 V2 S V
+        - S V S2 C2 V2
       not: olub-olmadığını > olsa / olur-olmur @indirect-question-with(olub-olmadığını) / olub-olmadığımı @subject-as-owner
     question-inside.3:
       say: S [ mən=i ] | S2 sığortanın=insurance+GENITIVE | M2 neçəyə=how-much:neçəyə | V2 başa_gəldiyini=cost+PARTICIPLE@subject-as-owner | V xatırlaya=remember bilmirəm=can:bilmək+not .
       clauses: 2=O
-      also: S2 M2 V2 S V
+      also:
+        - S2 M2 V2 S V
+        - S V S2 M2 V2
     question-inside.4:
       say: S professor=professor | S2 eksperimentin=experiment+GENITIVE@subject-as-owner | M2 niyə=why | V2 uğursuz_olduğunu=fail+PARTICIPLE | V izah_etdi=explain .
       clauses: 2=O
-      also: S M2 S2 V2 V / S2 M2 V2 S V
+      also:
+        - S M2 S2 V2 V / S2 M2 V2 S V
+        - S V S2 M2 V2
     question-inside.5:
       say: S2 bağlamamın=package+my+GENITIVE | V2 gəlib-gəlmədiyini=come+whether+PARTICIPLE>arrive+whether@indirect-question-with(gəlib-gəlmədiyini) | V yoxlaya=check bilərsiniz=can:bilmək+you:siz ?
       clauses: 2=O
@@ -392,7 +426,7 @@ at-work:
       also: (S R O2-V2) V
       not: Miadan > Mianı / Miada / Mia @verb-takes-case(xahiş_etmək,ABLATIVE)
     asking-someone-to.2:
-      say: S müdirim=boss+my | R mənə=i+DATIVE | O2 saytı=website+ACCUSATIVE | V2 yeniləməyi=update+INFINITIVE+ACCUSATIVE@ask-someone-with(-məyi) | V tapşırdı=tell-instruct .
+      say: S müdirim=boss+my | R [ mənə=i+DATIVE ] | O2 saytı=website+ACCUSATIVE | V2 yeniləməyi=update+INFINITIVE+ACCUSATIVE@ask-someone-with(-məyi) | V tapşırdı=tell-instruct .
       clauses: 2=O
       also: (S R O2-V2) V
       not: yeniləməyi > yeniləyirəm / yeniləməkdən @ask-someone-with(-məyi) / yeniləmağı @vowel-harmony
@@ -406,7 +440,7 @@ at-work:
       clauses: 2=O
       also: R S V L2 , O2 V2
     asking-someone-to.5:
-      say: X zəhmət_olmasa=please , | R onlardan=they+ABLATIVE | V xahiş_edin=ask-request+IMPERATIVE | L2 [ ki=that-clause ] , | O2 malları=goods+PLURAL+ACCUSATIVE | T2 bazar_ertəsi=monday | V2 çatdırsınlar=deliver+IMPERATIVE@demand-takes-form(IMPERATIVE) .
+      say: X [ zəhmət_olmasa=please ] , | R onlardan=they+ABLATIVE | V xahiş_edin=ask-request+IMPERATIVE | L2 [ ki=that-clause ] , | O2 malları=goods+PLURAL+ACCUSATIVE | T2 bazar_ertəsi=monday | V2 çatdırsınlar=deliver+IMPERATIVE@demand-takes-form(IMPERATIVE) .
       clauses: 2=O
       also: (X , R / R , X ,) V L2 , (O2 T2) V2 / R V L2 , (O2 T2) V2 , X
     how-long-since.1:
@@ -415,14 +449,16 @@ at-work:
       not: işləyir > işləyəcək / işlədi @present-for-continuing / işləyirəm @verb-agrees
     how-long-since.2:
       say: S [ siz=you:siz+POLITE ] | T neçə=how-many>how-long vaxtdır=time+for-duration@duration-with(-dır) | C jurnalistsiniz=journalist+be ?
-      also: T S C
+      also:
+        - T S C
+        - T C S
     how-long-since.3:
       say: S [ biz=we ] | T çərşənbə_axşamından=tuesday+ABLATIVE [ bəri=since@since-with(bəri) ] | O qərarınızı=decision+your+ACCUSATIVE | V gözləyirik=wait@present-for-continuing .
       also: (S T O) V
       not: çərşənbə_axşamından bəri > çərşənbə_axşamı bəri / çərşənbə_axşamına bəri @postposition-takes-case(bəri,ABLATIVE) / bəri çərşənbə_axşamından @word-after-noun(bəri)
     how-long-since.4:
-      say: S2 zavod=factory | V2 bağlanandan=close:bağlanmaq+CONVERB | L2 [ bəri=since@since-with(bəri) ] | S [ o=he ] | C işsizdir=unemployed+be .
-      also: S , S2 V2 L2 C
+      say: S [ o=he ] , | S2 zavod=factory | V2 bağlanandan=close:bağlanmaq+CONVERB | L2 [ bəri=since@since-with(bəri) ] | C işsizdir=unemployed+be .
+      also: S2 V2 L2 S , C
     how-long-since.5:
       say: S [ mən=i ] | T üç=three saatdır=hour+for-duration@duration-with(-dır) | O bu=this nəticələri=result+PLURAL+ACCUSATIVE | V təhlil_edirəm=analyze@present-for-continuing .
       also: (S T O) V
@@ -490,16 +526,20 @@ then-and-now:
       not: getməyə > getmək / getməkdən / gedir @verb-takes-case(başlamaq,DATIVE)
     start-stop-become.2:
       say: S [ sizin=your:sizin ] qızınızın=daughter+GENITIVE gecə=night öskürəyi=cough:öskürək | V kəsilib=stop-doing:kəsilmək@start-stop-with(kəsilmək) ?
-      also: V S
+      also:
+        - V S
+        - gecə qızınızın öskürəyi kəsilib?
+        - sizin qızınızın öskürəyi gecə kəsilib?
     start-stop-become.3:
       say: S Nina=nina | O2 universiteti=university+ACCUSATIVE | V2 bitirəndən=finish+CONVERB>graduation | L2 sonra=after | C tədqiqatçı=researcher | V olmaq=become@become-with(olmaq) istəyir=want .
       also: O2 V2 L2 S C V
-      not: tədqiqatçı > tədqiqatçını / tədqiqatçıya / tədqiqatçının @complement-case(NOMINATIVE)
+      not: tədqiqatçı > tədqiqatçını / tədqiqatçıya / tədqiqatçıdır @complement-case(NOMINATIVE)
     start-stop-become.4:
       say: S [ mən=i ] | O [ üzümü=face+my+ACCUSATIVE ] | V qırxmağı=shave+ACCUSATIVE dayandırdım=stop-doing@start-stop-with(dayandırmaq) , | L2 çünki=because | O2 saqqal=beard | V2 [ saxlamaq=keep ] istəyirdim=want+i .
+      also: O S V , L2 O2 V2 / O V , L2 S O2 V2
       not: qırxmağı > qırxmaq / qırxmağa / qırxıram @verb-takes-case(dayandırmaq,ACCUSATIVE)
     start-stop-become.5:
-      say: P bu=this bölgədə=region+in | S iqlim=climate | M [ getdikcə=more:getdikcə ] | C daha=more quru=dry | V olur=become@become-with(olmaq) .
+      say: P bu=this bölgədə=region+in | S iqlim=climate | M [ getdikcə=more:getdikcə ] | C [ daha=more ] quru=dry | V olur=become@become-with(olmaq) .
       also: (P S M) C V
     story.1:
       say: S cənab_Silva=mr-silva | T vaxtilə=once-formerly | M həyat_yoldaşı=wife:həyat_yoldaşı+his ilə=with | P fəvvarənin=fountain+GENITIVE yanında=next-to | V rəqs_edərdi=dance+HABITUAL+PAST .
@@ -560,16 +600,21 @@ the-news:
       not: biz > bizi / bizə / bizim @subject-case(NOMINATIVE)
     people-in-general.1:
       say: P Hindistanda=india+in | O yeməyi=food+ACCUSATIVE | M çoxlu=many müxtəlif=different:müxtəlif ədviyyatla=spice+with | V bişirirlər=cook+people@people-in-general-with(-irlər) .
-      also: O P M V / P M O V
+      also:
+        - O P M V / P M O V
+        - Hindistanda yeməyi müxtəlif ədviyyatla bişirirlər.
     people-in-general.2:
       say: S insanlar=people@people-in-general-with(insanlar) | O [ çox=very ] böyük=big>huge miqdarda=amount+in ərzaq=food:ərzaq | V israf_edirlər=waste .
-      not: insanlar > insanları / insanlara @subject-case(NOMINATIVE) / insanlər @vowel-harmony
+      not: insanlar > insanları / insanların @subject-case(NOMINATIVE) / insanlər @vowel-harmony
     people-in-general.3:
       say: O hər=every başlığa=headline+DATIVE | V inanmaq=believe olmaz=may-allowed+not>should+not+one-general@people-in-general-with(-maq_olmaz) .
+      also: olmaz hər başlığa inanmaq.
       not: inanmaq olmaz > inanır olmaz / inanırsan olmaz @verb-form-before(olmaz,INFINITIVE) / inanmaq olmazlar @impersonal-no-subject
     people-in-general.4:
       say: P burada=here | O toyu=wedding+ACCUSATIVE | T adətən=normally | M necə=how | V qeyd_edirlər=celebrate+people@people-in-general-with(-irlər) ?
-      also: (P O T) M V
+      also:
+        - (P O T) M V
+        - (P T) M V O
     people-in-general.5:
       say: P sahilyanı=coastal kəndlərdə=village+PLURAL+in | T adətən=generally | O daha=more çox=much balıq=fish | V yeyirlər=eat+people@people-in-general-with(-irlər) .
       also:
@@ -619,7 +664,9 @@ guessing:
       not: ola bilər > olur bilər / olmaq bilər @possibility-with(-a_bilər) / bilər ola @word-before-word(ola,bilər)
     what-may-be.2:
       say: E sizdə=you:siz+LOCATIVE | S yüngül=mild infeksiya=infection | V ola=be>have bilər=may:bilmək@possibility-with(-a_bilər) .
-      also: S V E
+      also:
+        - S V E
+        - S E V
       not: bilər > bilərsiniz / bilərəm @verb-agrees / bilmək @possibility-with(-a_bilər)
     what-may-be.3:
       say: T bu_axşam=tonight | S çovğun=snowstorm | V ola=be>exist bilər=may:bilmək@possibility-with(-a_bilər) .
@@ -627,19 +674,25 @@ guessing:
       not: ola bilər > var bilər / olacaq bilər @possibility-with(ola_bilər) / bilər ola @word-before-word(ola,bilər)
     what-may-be.4:
       say: O o=that göbələkləri=mushroom+PLURAL+ACCUSATIVE | V yeməyin=eat+not+IMPERATIVE , | L2 [ çünki=because ] | S2 [ onlar=they ] | C2 zəhərli=poisonous | V2 ola=be bilər=may:bilmək@possibility-with(-a_bilər) .
+      also: V O , L2 S2 C2 V2
     what-may-be.5:
       say: S [ biz=we ] | T gün_batana=sunset:gün_batmaq qədər=until>before | P limana=harbor+to | V çatmaya=reach+not bilərik=may:bilmək@possibility-with(-maya_bilər) .
       also: (S T P) V
     must-or-seems.1:
       say: X yəqin=must-deduction@deduction-with(yəqin) [ ki=PARTICLE ] , | S [ siz=you:siz+POLITE ] | O qızınızla=daughter+your+with | M çox=very | V fəxr_edirsiniz=proud:fəxr_etmək .
-      also: X , (S O) M V / X , S M O V / S , X , O M V / S O , X , M V
+      also:
+        - X , (S O) M V / X , S M O V / S , X , O M V / S O , X , M V
+        - siz qızınızla çox fəxr edirsiniz, yəqin.
     must-or-seems.2:
       say: S xanım_Novak=ms-novak | M [ mənim=my ] irəliləyişimdən=progress+my+ABLATIVE | C razı=satisfied | V görünür=seem@seeming-with(görünmək) .
       also: M S C V
       not: görünür > görür / baxır @seeming-with(görünmək) / görünürəm @verb-agrees
     must-or-seems.3:
       say: X yəqin=must-deduction@deduction-with(yəqin) [ ki=PARTICLE ] , | P bu=this hesablamalarda=calculation+PLURAL+in | S səhv=mistake | V var=exist .
-      also: P , X , S V / P S V , X
+      also:
+        - P , X , S V
+        - bu hesablamalarda səhv var, yəqin.
+        - X , S V P
       not: yəqin ki > ki yəqin / yəqin nə @fixed-expression(yəqin_ki) / yəqin kı @word-never-changes(ki)
     must-or-seems.4:
       say: P bu=this oteldə=hotel+at | S qiymətlər=price+PLURAL | C münasib=reasonable | V görünür=seem@seeming-with(görünmək) .
@@ -648,7 +701,9 @@ guessing:
     must-or-seems.5:
       say: S bu=this qolbaq=bracelet | C çox=very ucuzdur=cheap+be , | L2 [ deməli=so:deməli ] , | X2 yəqin=must-deduction@deduction-with(yəqin) [ ki=PARTICLE ] , | C2 saxtadır=fake+be .
       clauses: 2=main
-      also: S C , L2 , C2 ~X2
+      also:
+        - S C , L2 , C2 ~X2
+        - bu qolbaq çox ucuzdur, deməli, saxtadır, yəqin.
     story.1:
       say: S Sara=sara | P evə=home+to | V gəlir=come | L2 və=and | P2 masanın=table+GENITIVE üstündə=on | O2 qəribə=strange , qara=black bir=INDEFINITE əşya=object | V2 görür=see>find .
       clauses: 2=main
@@ -688,7 +743,9 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S bu=this küçə=street | M avtobus=bus üçün=for | C həddindən_artıq=too@too-much-with(həddindən_artıq) dardır=narrow+be .
-      also: M S C / S C M
+      also:
+        - M S C / S C M
+        - bu küçə avtobusa həddindən artıq dardır.
       not: avtobus üçün > üçün avtobus @word-after-noun(üçün) / avtobusa üçün / avtobusdan üçün @postposition-takes-case(üçün,NOMINATIVE)
     too-or-enough.2:
       say: S bıçaq=knife | O2 ananası=pineapple+ACCUSATIVE | V2 kəsmək=cut+INFINITIVE | L2 üçün=for | C kifayət_qədər=enough@enough-with(kifayət_qədər) iti=sharp | V deyil=not+COPULA .
@@ -696,24 +753,35 @@ obstacles:
       not: kifayət_qədər iti deyil > iti kifayət_qədər deyil @word-before-word(kifayət_qədər,iti) / kifayət_qədər iti yoxdur @word-for-this-sense(deyil,yoxdur) / qədər iti deyil @enough-with(kifayət_qədər)
     too-or-enough.3:
       say: E [ mənim=i+GENITIVE ] | O2 şahmat=chess | V2 oynamaq=play+INFINITIVE | L2 üçün=for | M kifayət_qədər=enough@enough-with(kifayət_qədər) | S səbrim=patience+POSSESSIVE | V yoxdur=not+exist:yox>not+have .
-      also: (E O2-V2-L2) (M S) V
+      also:
+        - (E O2-V2-L2) (M S) V
+        - E M S V O2 V2 L2
+        - (E O2-V2-L2) S V ~M
     too-or-enough.4:
       say: P okeanda=ocean+in | S həddindən_artıq=too@too-much-with(həddindən_artıq) [ çox=much ] plastik=plastic | V var=exist .
-      also: S V P
+      also:
+        - S V P
+        - okeanda plastik həddindən artıq çox var.
       not: həddindən_artıq > həddinə_artıq / həddini_artıq / həddində_artıq @fixed-expression(həddindən_artıq)
     too-or-enough.5:
       say: S oğlunuz=son+your | M2 tək=alone | V2 səyahət_etmək=travel+INFINITIVE | L2 üçün=for | C kifayət_qədər=enough@enough-with(kifayət_qədər) böyükdür=big+be>old+be ?
-      also: M2 V2 L2 S C
+      also:
+        - M2 V2 L2 S C
+        - S C M2 V2 L2
     against-expectation.1:
       say: S2 cığır=path | C2 dik=steep | V2 olsa=be+CONDITIONAL da=although:da@although-with(-sa_da) , | S [ biz=we ] | P zirvəyə=summit+to>top | V çatdıq=reach .
-      also: S , S2 C2 V2 , P V / S P V , S2 C2 V2
+      also:
+        - S , S2 C2 V2 , P V / S P V , S2 C2 V2
+        - S2 C2 V2 , P S V
       not: olsa da > olsa də @vowel-harmony / olmaq da / olan da @although-with(-sa_da)
     against-expectation.2:
       say: S2 [ o=she ] , | C2 istedadlı=talented | V2 olsa=be+CONDITIONAL da=although:da@although-with(-sa_da) , | O özünə=self+DATIVE>confidence | M çox=much | V inanmır=believe+not>confidence+not .
-      also: S2 , C2 V2 , M O V / C2 V2 , S2 (O M) V / S2 O M V , C2 V2
+      also: S2 , C2 V2 , M O V / C2 V2 , S2 O M V / C2 V2 , S2 , M O V / S2 O M V , C2 V2
     against-expectation.3:
       say: T2 tez-tez=often | C2 gərgin=stressful | V2 olsa=be+CONDITIONAL da=although:da@although-with(-sa_da) , | S [ mən=i ] | O peşəmi=profession+my+ACCUSATIVE | V sevirəm=love .
-      also: S O V , T2 C2 V2 / S O , T2 C2 V2 , V / S , T2 C2 V2 , O V
+      also:
+        - S O V , T2 C2 V2 / S O , T2 C2 V2 , V / S , T2 C2 V2 , O V
+        - T2 C2 V2 , O S V
       not: olsa da > olsa də @vowel-harmony / olmaq da / olsa baxmayaraq @although-with(-sa_da)
     against-expectation.4:
       say: S [ onlar=they ] | T2 tez-tez=often | V2 mübahisə_etsələr=argue+CONDITIONAL də=although:də@although-with(-sə_də) , | O bir-birinə=each-other+DATIVE | V hörmət_edirlər=respect-verb .
@@ -721,7 +789,9 @@ obstacles:
       not: mübahisə_etsələr də > mübahisə_etsələr da @vowel-harmony / mübahisə_etmək də @although-with(-sə_də) / mübahisə_etsəm də @verb-agrees
     against-expectation.5:
       say: P2 başımda=head+my+on>wear+i | S2 dəbilqə=helmet | V2 olsa=be+CONDITIONAL da=although:da@although-with(-sa_da) , | S [ o=he ] | O məni=i+ACCUSATIVE | V tanıdı=recognize .
-      also: S , P2 S2 V2 , O V / S O V , P2 S2 V2 / S O , P2 S2 V2 , V / S2 P2 V2 , S O V
+      also:
+        - S , P2 S2 V2 , O V / S O V , P2 S2 V2 / S O , P2 S2 V2 , V / S2 P2 V2 , S O V
+        - P2 S2 V2 , O S V
     story.1:
       say: S Tomun=tom+GENITIVE restoranı=restaurant | M Ninanın=nina+GENITIVE ad_günü=birthday qonaqlığı=party üçün=for | C həddindən_artıq=too kiçikdir=small+be .
     story.2:

@@ -18,7 +18,11 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 [ əgər=if ] | M2 [ daha=more ] çox=much | S2 vaxtım=time+my | V2 olsaydı=be+CONDITIONAL>have+if@unreal-condition-with(-saydı) , | O başqa=other [ bir=INDEFINITE ] dil=language | V öyrənərdim=learn+i@unreal-result-with(-ərdi) .
-      also: L2 S2 M2 V2 , O V / O V , L2 (M2 S2) V2
+      also:
+        - L2 S2 M2 V2 , O V / O V , L2 (M2 S2) V2
+        - əgər daha çox vaxtım olsaydı, bir başqa dil öyrənərdim.
+        - əgər çox vaxtım olsaydı, daha bir dil öyrənərdim.
+        - S2 L2 M2 V2 , O V
       not: olsaydı > varsaydı / olmaq @unreal-condition-with(olsaydı) / olsaydım @verb-agrees
     unreal-condition.2:
       say: L2 [ əgər=if ] | S2 [ sən=you ] | C2 milyonçu=millionaire | V2 olsaydın=be+CONDITIONAL@unreal-condition-with(-saydı) , | O nə=what | V edərdin=do+you@unreal-result-with(-ərdi) ?
@@ -29,11 +33,13 @@ imagining:
       also: S2 L2 C2 V2 , O V / O V , L2 S2 C2 V2
       not: alardıq > aldıq / alırıq @unreal-result-with(-ardı) / alərdik @vowel-harmony
     unreal-condition.4:
-      say: P2 bu=this tuneldə=tunnel+in | S2 işıqlandırma=lighting | C2 [ daha=more ] yaxşı=good | V2 olsaydı=be+if@unreal-condition-with(-saydı) , | S velosipedçilər=cyclist+PLURAL | O özlərini=self+ACCUSATIVE | C daha=more təhlükəsiz=safe | V hiss_edərdilər=feel .
+      say: P2 bu=this tuneldə=tunnel+in | S2 işıqlandırma=lighting | C2 [ daha=more ] yaxşı=good | V2 olsaydı=be+if@unreal-condition-with(-saydı) , | S velosipedçilər=cyclist+PLURAL | O özlərini=self+ACCUSATIVE | C [ daha=more ] təhlükəsiz=safe | V hiss_edərdilər=feel .
       also: (P2 S2 C2 / S2 P2 C2 / P2 C2 S2) V2 , S O C V / S O C V , P2 (S2 C2) V2 / S , P2 (S2 C2) V2 , O C V
     unreal-condition.5:
       say: L2 [ əgər=if ] | S2 arılar=bee+PLURAL | V2 yoxa_çıxsaydı=disappear+CONDITIONAL@unreal-condition-with(-saydı) , | S bir_çox=many:bir_çox bitki=plant növü=species | V sağ_qalmazdı=survive+not@unreal-result-with(-mazdı) .
-      also: S2 L2 V2 , S V / S V , L2 S2 V2
+      also:
+        - S2 L2 V2 , S V / S V , L2 S2 V2
+        - S , L2 S2 V2 , V
     making-wishes.1:
       say: X kaş=wish:kaş@wish-with(kaş) | T səhərlər=morning+PLURAL | M [ daha=more ] çox=much | S enerjim=energy+my | V olaydı=be+OPTATIVE>have .
       also: (X T) (M S) V / X S T M V / T (M S) V , X
@@ -43,11 +49,13 @@ imagining:
       also: S X M V / S M V , X
       not: xoruldamayaydı > xoruldamır / xoruldamadı @verb-form-after(kaş,OPTATIVE) / xoruldamayaydım @verb-agrees
     making-wishes.3:
-      say: S Sara=sara | V istərdi=want>wish@wish-with(istərdi) | L2 [ ki=that-clause ] , | S2 xəstəxanadakı=hospital+at qrafiki=schedule+her | C2 daha=more çevik=flexible | V2 olsun=be+IMPERATIVE .
+      say: S Sara=sara | V istərdi=want>wish@wish-with(istərdi) | L2 [ ki=that-clause ] , | S2 xəstəxanadakı=hospital+at qrafiki=schedule+her | C2 [ daha=more ] çevik=flexible | V2 olsun=be+IMPERATIVE .
       clauses: 2=O
     making-wishes.4:
       say: X kaş=wish:kaş@wish-with(kaş) | O bu=this göyqurşağını=rainbow+ACCUSATIVE | M bizimlə=we+with [ birlikdə=together ] | V görə=see biləydin=can:bilmək+you+OPTATIVE .
-      also: (X O M) V / O M V , X
+      also:
+        - (X O M) V / O M V , X
+        - X M V O / X O V M
       not: biləydin > bilirsən / bildin @verb-form-after(kaş,OPTATIVE) / bilaydın @vowel-harmony
     making-wishes.5:
       say: S [ siz=you:siz+POLITE ] | T [ heç=ever ] | P2 sakit=quiet şəhərətrafı=suburb qəsəbədə=town:qəsəbə+in | V2 yaşamağı=live+INFINITIVE+ACCUSATIVE | V arzulayırsınız=wish@wish-with(arzulamaq) ?
@@ -92,7 +100,9 @@ regrets:
       not: çatardım > çatıram / çatdım @unreal-result-with(-ardı) / çatərdim @vowel-harmony
     unreal-past.2:
       say: L2 [ əgər=if ] | S2 [ sən=you ] | O2 reseptə=recipe+DATIVE | V2 əməl_etsəydin=follow-advice+CONDITIONAL>follow@unreal-past-with(-səydi) , | S blinlər=pancake+PLURAL | V yanmazdı=burn-intransitive+not .
-      also: (L2 S2 O2) V2 , S V / S V , L2 S2 O2 V2
+      also:
+        - (L2 S2 O2) V2 , S V / S V , L2 S2 O2 V2
+        - S , L2 S2 O2 V2 , V
       not: yanmazdı > yanmadı / yanmır @unreal-result-with(-mazdı) / yanmazdın @verb-agrees
     unreal-past.3:
       say: L2 [ əgər=if ] | O2 başqa=other marşrut=route | V2 seçsəydik=choose+CONDITIONAL+we@unreal-past-with(-səydi) , | T [ daha=more ] tez=early>soon | V çatardıq=arrive+we .
@@ -103,7 +113,9 @@ regrets:
       also: S2 L2 V2 , S V / S V , L2 S2 V2 / S , L2 S2 V2 , V
     unreal-past.5:
       say: S2 işəgötürəni=employer+her | R2 [ ona=she+DATIVE ] | O2 daha=more çox=much maaş=salary | V2 versəydi=give+if>pay+if@unreal-past-with(-səydi) , | S [ o=she ] | V istefa_verərdimi=resign+QUESTION ?
-      also: R2 S2 O2 V2 , S V / S V , S2 R2 O2 V2 / S , S2 R2 O2 V2 , V
+      also:
+        - R2 S2 O2 V2 , S V / S V , S2 R2 O2 V2 / S , S2 R2 O2 V2 , V
+        - S2 R2 O2 V2 , V S
     past-mistakes.1:
       say: S [ mən=i ] | O müqaviləni=contract+ACCUSATIVE | M daha=more diqqətlə=carefully | V oxumalı=read+should idim=PAST@should-have-with(-malı_idi) .
       also: O S M V / S M O V
@@ -120,7 +132,9 @@ regrets:
       also: (S R M) V
     past-mistakes.5:
       say: S [ mən=i ] | O onun=her tənqidinə=criticism+DATIVE | M daha=more sakit=quiet>calmly | V cavab_verməli=respond+should idim=PAST@should-have-with(-məli_idi) ?
-      also: O S M V
+      also:
+        - O S M V
+        - S M O V
       not: cavab_verməli idim > cavab_verməliyəm idi @person-ending-on(idi) / cavab_vermək idim @should-have-with(-məli_idi) / idim cavab_verməli @word-before-word(verməli,idim)
     story.1:
       say: S cənab_Silva=mr-silva | P uzun=long səfərdən=trip+from | V qayıdır=return | L2 və=and | O2 bağını=garden+his+ACCUSATIVE | C2 alaq_otları=weed+PLURAL ilə=with dolu=full | V2 görür=see>find .
@@ -189,14 +203,18 @@ getting-things-done:
     making-and-letting.4:
       say: X [ zəhmət_olmasa=please ] , | V qoyma=let:qoymaq+not+IMPERATIVE@permission-with(qoymaq) | S2 itin=dog+your | O2 xalçanı=rug+ACCUSATIVE | V2 çeynəsin=chew+IMPERATIVE .
       clauses: 2=O
-      also: V (S2 O2) V2 , X / X , V O2 S2 V2
-      not: çeynəsin > çeynəyir / çeynədi / çeynəmək @verb-form-after(qoyma,IMPERATIVE)
+      also:
+        - V (S2 O2) V2 , X / X , V O2 S2 V2
+        - X , O2 V S2 V2
+      not: çeynəsin > çeynəyən / çeynəmək @verb-form-after(qoyma,IMPERATIVE) / çeynəsın @vowel-harmony
     making-and-letting.5:
       say: S Sara=sara və=and Ömər=omar | T dünən=yesterday | R qızlarına=daughter+their+DATIVE | O2 tortu=cake+ACCUSATIVE | V2 bəzəməyə=decorate+INFINITIVE+DATIVE | V icazə_verdilər=let@permission-with(icazə_vermək) .
       clauses: 2=O
       also:
         - (S T) (R O2-V2) V / S R T O2 V2 V
         - Ömər və Sara dünən qızlarına tortu bəzəməyə icazə verdilər.
+        - dünən Ömər və Sara qızlarına tortu bəzəməyə icazə verdilər.
+        - S R O2 V2 T V / (S T) R V O2 V2
     story.1:
       say: S Ömər=omar | M məktəb=school konserti=concert üçün=for | O yeganə=only-adj kostyumunu=suit+his+ACCUSATIVE | V təmizlədir=clean-verb+CAUSATIVE .
     story.2:
@@ -236,29 +254,38 @@ cause-and-effect:
       not: o_qədər duzlu > duzlu o_qədər @word-before-word(o_qədər,duzlu) / ən duzlu / qədər duzlu @degree-result-with(o_qədər)
     degree-and-result.2:
       say: S duman=fog | C o_qədər=so-degree@degree-result-with(o_qədər) sıx=dense | V idi=be+PAST | L2 ki=that-clause , | S2 [ biz=we ] | O2 körpünü=bridge+ACCUSATIVE | V2 görə=see bilmirdik=can:bilmək+not .
-      also: S C V L2 , O2 S2 V2
+      also:
+        - S C V L2 , O2 S2 V2
+        - C S V L2 , S2 O2 V2
       not: idi ki > idi üçün / idi nə @fixed-pair(o_qədər,ki) / ki idi @word-before-word(idi,ki)
     degree-and-result.3:
       say: S [ o=she ] | M elə=so-degree:elə@degree-result-with(elə) inamla=confidently | V danışırdı=speak | L2 ki=that-clause , | S2 investorlar=investor+PLURAL | O2 hər=every sözünə=word+her+DATIVE | V2 inandılar=believe .
       also: S M V L2 , O2 S2 V2
     degree-and-result.4:
       say: C elə=such:elə@degree-result-with(elə) yorucu=exhausting [ bir=INDEFINITE ] gün=day | V idi=be+PAST | L2 ki=that-clause , | T2 şam_yeməyində=dinner+at | V2 yuxuya_getdim=fall-asleep+i .
-      also: elə bir yorucu gün idi ki, şam yeməyində yuxuya getdim.
+      also:
+        - elə bir yorucu gün idi ki, şam yeməyində yuxuya getdim.
+        - gün elə yorucu idi ki, şam yeməyində yuxuya getdim.
     degree-and-result.5:
       say: M o_qədər=so-degree@degree-result-with(o_qədər) [ çox=much>many ] | S namizəd=candidate | V var=exist idi=PAST | L2 ki=that-clause , | S2 müsahibələr=job-interview+PLURAL | T2 bütün=all həftə=week | V2 davam_etdi=last-verb .
       also:
         - M S V L2 , T2 S2 V2
         - namizəd o qədər çox idi ki, müsahibələr bütün həftə davam etdi.
-      not: ki > üçün / çünki / nə @fixed-pair(o_qədər,ki)
+      not: ki > üçün / kimi / nə @fixed-pair(o_qədər,ki)
     growing-together.1:
       say: M2@comparison-first nə_qədər=how-much@the-more-with(nə_qədər,bir_o_qədər) çox=much>more | V2 məşq_edirəmsə=practice-verb+i+CONDITIONAL , | M@comparison-first bir_o_qədər=so-degree:bir_o_qədər>more inamla=confidently | V danışıram=speak+i .
+      also:
+        - nə qədər məşq edirəmsə, bir o qədər inamla danışıram.
+        - nə qədər məşq edirəmsə, bir o qədər çox inamla danışıram.
       not: məşq_edirəmsə > məşq_etmək / məşq_edən @form-needed(CONDITIONAL) / məşq_edirəmsa @vowel-harmony
     growing-together.2:
       say: S2 kredit=loan | C2@complement-before-verb nə_qədər=how-much@the-more-with(nə_qədər,bir_o_qədər) böyük=big | V2 olsa=be+CONDITIONAL , | S aylıq=monthly ödənişlər=payment+PLURAL [ də=also ] | C bir_o_qədər=so-degree:bir_o_qədər yüksək=high | V olar=be .
-      also: C2 S2 V2 , S C V
+      also:
+        - C2 S2 V2 , S C V
+        - (S2 C2) V2 , C S V
       not: bir_o_qədər > ən / qədər / necə @the-more-with(nə_qədər,bir_o_qədər)
     growing-together.3:
-      say: O2 gözlərinizi=eye+PLURAL+your | M2@manner-before-verb nə_qədər=how-much@the-more-with(nə_qədər,bir_o_qədər) çox=much>more | V2 ovuşdursanız=rub+you:siz+CONDITIONAL , | M@comparison-first bir_o_qədər=so-degree:bir_o_qədər çox=much>more | V qaşınacaq=itch+FUTURE .
+      say: O2 gözlərinizi=eye+PLURAL+your | M2@manner-before-verb nə_qədər=how-much@the-more-with(nə_qədər,bir_o_qədər) [ çox=much>more ] | V2 ovuşdursanız=rub+you:siz+CONDITIONAL , | M@comparison-first bir_o_qədər=so-degree:bir_o_qədər çox=much>more | V qaşınacaq=itch+FUTURE .
       also: M2 O2 V2 , M V
     growing-together.4:
       say: O2 plastikdən=plastic+ABLATIVE | M2@manner-before-verb nə_qədər=how-much@the-more-with(nə_qədər,bir_o_qədər) az=little-amount>less | V2 istifadə_etsək=use+we+CONDITIONAL , | O ətraf_mühitə=environment+DATIVE | M bir_o_qədər=so-degree:bir_o_qədər az=little-amount>less | V zərər_vurarıq=harm-verb+we .
@@ -302,25 +329,29 @@ in-what-order:
       notes: as-soon-as-with(-an_kimi) until-with(-ana_qədər)
   sentences:
     earlier-past.1:
-      say: S2 mən=i | V2 çatanda=reach+when-link+CONVERB | S səfirlik=embassy | T [ artıq=already ] | V bağlanmışdı=close:bağlanmaq+PAST_PERFECT@earlier-past-with(-mışdı) .
+      say: S2 [ mən=i ] | V2 çatanda=reach+when-link+CONVERB | S səfirlik=embassy | T [ artıq=already ] | V bağlanmışdı=close:bağlanmaq+PAST_PERFECT@earlier-past-with(-mışdı) .
       also: S2 V2 T S V / S S2 V2 T V
       not: bağlanmışdı > bağlanmişdi @vowel-harmony / bağlanmışdım @verb-agrees / bağlandımış @earlier-past-with(-mışdı)
     earlier-past.2:
-      say: S Mia=mia | V anladı=realize | L2 ki=that-clause , | O2 müştərinin=client+GENITIVE sualını=question+ACCUSATIVE | V2 səhv_başa_düşüb=misunderstand+PERFECT+she@earlier-past-with(-üb) .
+      say: S Mia=mia | V anladı=realize | L2 [ ki=that-clause ] , | O2 müştərinin=client+GENITIVE sualını=question+ACCUSATIVE | V2 səhv_başa_düşüb=misunderstand+PERFECT+she@earlier-past-with(-üb) .
       clauses: 2=O
     earlier-past.3:
       say: S2 santexnik=plumber | V2 gələndə=come+when-link+CONVERB>arrive+when-link | S [ biz=we ] | O sızmanı=leak-noun+ACCUSATIVE | T [ artıq=already ] | V aradan_qaldırmışdıq=fix:aradan_qaldırmaq+PAST_PERFECT@earlier-past-with(-mışdı) .
-      also: S2 V2 (S O T) V / S S2 V2 (O T) V
+      also:
+        - S2 V2 (S O T) V / S S2 V2 (O T) V
+        - S O S2 V2 T V
       not: aradan_qaldırmışdıq > aradan_qaldırmişdik @vowel-harmony / aradan_qaldırmışdı @verb-agrees / aradan_qaldırmaq @earlier-past-with(-mışdı)
     earlier-past.4:
-      say: O2 biologiya=biology | V2 oxumağa=study başlamazdan=start+CONVERB | L2 əvvəl=before | T [ heç=ever ] | O mikroskopdan=microscope+ABLATIVE | V istifadə_etmişdiniz=use+you:siz+PAST_PERFECT@earlier-past-with(-mişdi) ?
+      say: O2 biologiya=biology | V2 oxumağa=study başlamazdan=start+CONVERB | L2 əvvəl=before | T [ heç=ever ] | O mikroskopdan=microscope+ABLATIVE | V istifadə_etmişdin=use+you+PAST_PERFECT@earlier-past-with(-mişdi) ?
       also: (O2-V2-L2 T O) V / T O V O2 V2 L2
     earlier-past.5:
       say: S sərnişinlər=passenger+PLURAL | C qəzəbli=furious | V idilər=be+PAST , | L2 çünki=because | S2 əşyaları=belongings+their | V2 yoxa_çıxmışdı=disappear+PAST_PERFECT>vanish@earlier-past-with(-mışdı) .
       not: yoxa_çıxmışdı > yoxa_çıxmişdi @vowel-harmony / yoxa_çıxmışdıq @verb-agrees / yoxa_çıxmaq @earlier-past-with(-mışdı)
     time-limits.1:
       say: S2 seminar=seminar | V2 bitən=end-verb+CONVERB | L2 kimi=as-soon-as@as-soon-as-with(-ən_kimi) | R [ sənə=you+DATIVE ] | V zəng_edəcəyəm=call+i+FUTURE .
-      also: R (S2-V2-L2 V)
+      also:
+        - R (S2-V2-L2 V)
+        - S2 V2 L2 V R
       not: bitən kimi > bitir kimi / bitmək kimi @as-soon-as-with(-ən_kimi) / kimi bitən @word-before-word(bitən,kimi)
     time-limits.2:
       say: O qarışığı=mixture+ACCUSATIVE | C2 hamar=smooth | V2 olana=become+CONVERB | L2 qədər=until@until-with(-ana_qədər) | M ehmalca=gently | V qarışdır=stir+IMPERATIVE .
@@ -337,7 +368,9 @@ in-what-order:
       not: alana > alırıq / almaq @until-with(-ana_qədər) / alənə @vowel-harmony
     time-limits.5:
       say: S piyadalar=pedestrian+PLURAL | P2 svetoforda=traffic-light+at | S2 yaşıl=green [ işıq=light-lamp ] | V2 yanana=burn-intransitive+CONVERB>become | L2 qədər=until@until-with(-ana_qədər) | M səbirlə=patiently | V gözlədilər=wait .
-      also: P2 S2 V2 L2 S M V / S M P2 S2 V2 L2 V
+      also:
+        - P2 S2 V2 L2 S M V / S M P2 S2 V2 L2 V
+        - S M V P2 S2 V2 L2
     story.1:
       say: S Nina=nina | T2 sübh=dawn vaxtı=time | S2 noutbuku=laptop+her | M2 birdən=suddenly | V2 xarab_olana=break-down+CONVERB | L2 qədər=until | O diplom_işi=thesis üzərində=over>on | V işlədi=work .
     story.2:
@@ -398,11 +431,15 @@ making-a-case:
       also:
         - S L O V , L2 M2 V2
         - biz konfransı ya onlayn keçirə bilərik, ya da təxirə sala bilərik.
+        - O S L V , L2 M2 V2
+        - S O V , L2 M2 V2 ~L
+        - biz ya konfransı onlayn keçirə bilərik, ya da təxirə sala bilərik.
     one-or-none.2:
       say: E [ mənim=i+GENITIVE ] | M mübahisəyə=argument-quarrel+for | S nə=neither@neither-nor-with(nə) vaxtım=time+my , | Sb nə_də=nor gücüm=strength+my>energy | V var=exist>have@single-negative(nə) .
       also:
         - (E M) S V , Sb / M E S , Sb V
         - mənim mübahisəyə nə gücüm, nə də vaxtım var.
+        - E S , Sb V M
       not: nə_də > ya_da / həm_də / amma @fixed-pair(nə,nə_də)
     one-or-none.3:
       say: S [ siz=you:siz+POLITE ] | O ərizənizi=application+your+ACCUSATIVE | M [ ya=either@either-or-with(ya) ] onlayn=online , ya_da=or şəxsən=in-person | V təqdim_edə=submit bilərsiniz=can:bilmək .
@@ -415,11 +452,16 @@ making-a-case:
       also:
         - O S , Sb V / (O S) V , Sb
         - nə istehsalçı, nə də satıcı şikayətimə cavab verdi.
+        - S O V , Sb
+        - şikayətimə nə istehsalçı, nə də satıcı cavab verdi.
       not: nə_də > ya_da / həm_də / deyil @fixed-pair(nə,nə_də)
     one-or-none.5:
       say: L@linker-first ya=either@either-or-with(ya) | S bu=this termometr=thermometer | C nasazdır=faulty+be , | L2 ya_da=or | E2 [ sənin=you+GENITIVE ] | S2 yüksək=high qızdırman=fever+POSSESSIVE | V2 var=exist>have .
       clauses: 2=main
-      also: L E2 S2 V2 , L2 S C
+      also:
+        - L E2 S2 V2 , L2 S C
+        - S L C , L2 E2 S2 V2
+        - S C , L2 E2 S2 V2 ~L
     story.1:
       say: P Tomun=tom+GENITIVE yeni=new desertində=dessert+in | S təkcə=only:təkcə şaftalı=peach deyil=not , | Sb həm_də=also:həm_də zeytun=olive | V var=exist>contain .
     story.2:
@@ -457,7 +499,7 @@ adding-detail:
     owner-or-place.1:
       say: E [ mənim=i+GENITIVE ] | S2 qızı=daughter+POSSESSIVE>daughter+whose-link@whose-with(qızı) | O2 violonçel=cello | V2 çalan=play-music+PARTICIPLE | S [ bir=INDEFINITE ] həmkarım=colleague+POSSESSIVE | V var=exist>have .
       clauses: 2=in-S
-      not: qızı > qız @possessive-ending / qızını / qızına @subject-case(NOMINATIVE)
+      not: qızı > qız @possessive-ending / qızını / qızının @subject-case(NOMINATIVE)
     owner-or-place.2:
       say: S bu=this , | M2 birlikdə=together | O2 ilk=first yayımızı=summer+our+ACCUSATIVE | V2 keçirdiyimiz=spend-time+we+PARTICIPLE@where-clause-with(keçirdiyimiz) | C bağ_evidir=cottage+be .
       clauses: 2=in-C
@@ -470,6 +512,7 @@ adding-detail:
     owner-or-place.4:
       say: S [ siz=you:siz+POLITE ] | O2 moped=scooter | V2 kirayələyə=rent-verb biləcəyim=can:bilmək+i+PARTICIPLE@where-clause-with(kirayələyə_biləcəyim) | O [ bir=INDEFINITE ] yer=place | V tanıyırsınız=know-person>know ?
       clauses: 2=in-O
+      also: O2 V2 O V S
     owner-or-place.5:
       say: S Leo=leo | S2 ilk=first romanı=novel+POSSESSIVE>novel+whose-link@whose-with(romanı) | C2 bestseller=bestseller | V2 olan=become+PARTICIPLE | O [ bir=INDEFINITE ] müəllifdən=author+ABLATIVE | V müsahibə_götürdü=interview-verb .
       clauses: 2=in-O
@@ -477,7 +520,9 @@ adding-detail:
     extra-information.1:
       say: C2 təqaüdçü=retired mühəndis=engineer | V2 olan=be+PARTICIPLE@extra-information | S qonşum=neighbor+my | O teleskopumu=telescope+my+ACCUSATIVE | V təmir_etdi=repair .
       clauses: 2=in-S
-      also: O C2 V2 S V / C2 S O V ~V2
+      also:
+        - O C2 V2 S V / C2 S O V ~V2
+        - mühəndis olan təqaüdçü qonşum teleskopumu təmir etdi.
       not: olan qonşum > qonşum olan @relative-before-noun / olur qonşum / olmaq qonşum @relative-by-verb-form(olan)
     extra-information.2:
       say: T2 onilliklər=decade+PLURAL boyu=throughout | C2 boş=empty | V2 qalan=remain+PARTICIPLE>be@extra-information | S köhnə=old dəyirman=mill | T indi=now | C muzeydir=museum+be .
@@ -496,7 +541,9 @@ adding-detail:
     extra-information.5:
       say: S Leo=leo | T2 vaxtilə=once-formerly | O2 jurnalistika=journalism | V2 oxuduğu=study+he+PARTICIPLE@extra-information | P Qahirəyə=cairo+to | T tez-tez=often | V qayıdır=return .
       clauses: 2=in-P
-      also: S T T2 O2 V2 P V / T2 O2 V2 P S T V
+      also:
+        - S T T2 O2 V2 P V / T2 O2 V2 P S T V
+        - T S T2 O2 V2 P V
     story.1:
       say: O2 köhnə=old kitabları=book+PLURAL+ACCUSATIVE | V2 çox=much sevən=love+PARTICIPLE>adore | S Mia=mia | P bazarda=market+at | Pb onlardan=they+ABLATIVE birinin=one+GENITIVE içində=in | O şəkil=photo | V tapır=find .
       clauses: 2=in-S
@@ -510,7 +557,7 @@ adding-detail:
       say: S bu=this , | O2 sevimli=favorite kitabını=book+ACCUSATIVE>book+whose-link | T2 qırx=forty il=year əvvəl=ago | R2 kiməsə=someone+DATIVE | V2 oxumağa=read>lend verdiyim=give+i+PARTICIPLE>lend+i | C həyat_yoldaşımdır=wife:həyat_yoldaşı+my+be .
       clauses: 2=in-C
     story.5:
-      say: T ertəsi=next:ertəsi səhər=morning | S o=he , | O həmin=that:həmin kitabı=book+ACCUSATIVE | M Mianın=mia+GENITIVE qeydi=note ilə=with birlikdə=together | P artırmasında=porch+his+on | V tapır=find .
+      say: T ertəsi=next:ertəsi səhər=morning | S o=he | O həmin=that:həmin kitabı=book+ACCUSATIVE | M Mianın=mia+GENITIVE qeydi=note ilə=with birlikdə=together | P artırmasında=porch+his+on | V tapır=find .
   questions:
     - Kitaba nə olmuşdu? | Cənab Silva onu kiməsə vermişdi. | Həyat yoldaşı onu satmışdı. | Onu oğru aparmışdı.
     - Cənab Silva ertəsi səhər nə tapır? | Həyat yoldaşının sevimli kitabını. | Başqa bir şəkil. | Köhnə bir məktub.
@@ -535,11 +582,13 @@ decisions:
       not: almaq əvəzinə > əvəzinə almaq @word-before-word(almaq,əvəzinə) / almadan əvəzinə / almağa əvəzinə @verb-form-before(əvəzinə,INFINITIVE)
     action-left-out.2:
       say: S [ o=he ] , | M2 vəkillə=lawyer+with | V2 məsləhətləşmədən=consult+without+CONVERB@without-doing-with(-mədən) | O kirayə_müqaviləsini=lease+ACCUSATIVE | V imzaladı=sign .
-      also: (S M2-V2 O) V
+      also: S , O M2 V2 V / M2 V2 S , O V / O S , M2 V2 V / S , O V M2 V2
       not: məsləhətləşmədən > məsləhətləşməksiz / məsləhətləşməmək @without-doing-with(-mədən) / məsləhətləşmadan @vowel-harmony
     action-left-out.3:
       say: S [ biz=we ] | O2 bir-birimizi=each-other+ACCUSATIVE | V2 günahlandırmaq=blame+INFINITIVE | L2 əvəzinə=instead-of@instead-with(əvəzinə) | V əməkdaşlıq_etməliyik=cooperate+should .
-      also: O2 V2 L2 S V
+      also:
+        - O2 V2 L2 S V
+        - S V O2 V2 L2
     action-left-out.4:
       say: S [ sən=you ] | O bu=this filmi=movie+ACCUSATIVE | O2 altyazıları=subtitle+PLURAL+ACCUSATIVE | V2 oxumadan=read+without+CONVERB@without-doing-with(-madan) | V başa_düşə=understand bilirsən=can:bilmək ?
       also: (S O O2-V2) V / S O V O2 V2
@@ -550,7 +599,9 @@ decisions:
     preferring-an-action.1:
       say: S [ mən=i ] | O2 dolu=full>crowded avtobusa=bus+DATIVE | V2 minməkdənsə=take-transport+than+INFINITIVE@than-with(-məkdənsə) , | V3 piyada_getməyi=walk+INFINITIVE+ACCUSATIVE | V üstün_tuturam=prefer@preference-with(üstün_tutmaq) .
       clauses: 3=O
-      also: O2 V2 , S V3 V
+      also:
+        - O2 V2 , S V3 V
+        - S V3 V , O2 V2 / S V3 O2 V2 V
       not: piyada_getməyi > piyada_getməyə / piyada_gedirəm / piyada_getməkdə @verb-takes-case(üstün_tutmaq,ACCUSATIVE)
     preferring-an-action.2:
       say: O2 soğan=onion | V2 doğramağı=chop+INFINITIVE+ACCUSATIVE | V üstün_tutursan=prefer+you@preference-with(üstün_tutmaq) , | L3 yoxsa=or:yoxsa | O3 kartof=potato | V3 soymağı=peel+INFINITIVE+ACCUSATIVE ?
@@ -559,11 +610,15 @@ decisions:
     preferring-an-action.3:
       say: S bir_çox=many:bir_çox işçi=employee | P2 evdə=home+at | V2 işləməyi=work+INFINITIVE+ACCUSATIVE | T3 hər=every gün=day | V3 işə_gedib-gəlməkdən=commute+than+INFINITIVE@than-with(-dən) | V üstün_tutur=prefer@preference-with(üstün_tutmaq) .
       clauses: 2=O
-      also: S T3 V3 P2 V2 V / P2 V2 S T3 V3 V
+      also:
+        - S T3 V3 P2 V2 V / P2 V2 S T3 V3 V
+        - T3 V3 S P2 V2 V
     preferring-an-action.4:
       say: S [ biz=we ] | O2 müştərilərimizi=client+PLURAL+our | V2 aldatmaqdansa=deceive+than+INFINITIVE@than-with(-maqdansa) , | O3 pul=money | V3 itirməyi=lose+INFINITIVE+ACCUSATIVE | V üstün_tuturuq=prefer .
       clauses: 3=O
-      also: O2 V2 , S O3 V3 V
+      also:
+        - O2 V2 , S O3 V3 V
+        - S O3 V3 V , O2 V2 / S O3 V3 O2 V2 V
       not: aldatmaqdansa > aldatmaq / aldatmaqda @than-with(-maqdansa) / aldatməkdənsə @vowel-harmony
     preferring-an-action.5:
       say: S Sara=sara | O2 problemlərdən=problem+PLURAL+ABLATIVE | V2 şikayət_etməkdənsə=complain+than+INFINITIVE@than-with(-məkdənsə) , | O3 [ onları=they+ACCUSATIVE ] | V3 həll_etməyi=solve+INFINITIVE+ACCUSATIVE | V üstün_tutur=prefer .
@@ -573,7 +628,7 @@ decisions:
     story.1:
       say: S Kanadadakı=canada+in nüfuzlu=prestigious bir=INDEFINITE xəstəxana=hospital | R Saraya=sara+DATIVE | O yüksək_maaşlı=well-paid direktor=director vəzifəsi=job:vəzifə | V təklif_edir=offer .
     story.2:
-      say: S o=she , | O2 bunu=this+ACCUSATIVE | V2 qeyd_etmək=celebrate+INFINITIVE | L2 əvəzinə=instead-of | O3 bir=one söz=word | V3 demədən=say+without+CONVERB | O terrası=terrace+ACCUSATIVE | V süpürür=sweep .
+      say: S o=she | O2 bunu=this+ACCUSATIVE | V2 qeyd_etmək=celebrate+INFINITIVE | L2 əvəzinə=instead-of | O3 bir=one söz=word | V3 demədən=say+without+CONVERB | O terrası=terrace+ACCUSATIVE | V süpürür=sweep .
     story.3:
       say: X açığı=frankly , | T2 bütün=all günü=day | P2 iclaslarda=meeting+PLURAL+in | V2 oturmaqdansa=sit+than+INFINITIVE , | O3 xəstələri=patient+PLURAL+ACCUSATIVE | V3 müalicə_etməyi=treat-medically+INFINITIVE | V üstün_tuturam=prefer+i .
       clauses: 3=O
@@ -632,7 +687,7 @@ in-a-meeting:
       say: S [ mən=i ] | V tövsiyə_edirəm=recommend | L2 [ ki=that-clause ] , | O2 məlumatlarınızın=data+your+GENITIVE ehtiyat_nüsxəsini=backup+ACCUSATIVE | V2 çıxarasınız=take-out+OPTATIVE>make+you@demand-takes-form(OPTATIVE) .
       clauses: 2=O
     recommending-and-insisting.2:
-      say: S xanım_Novak=ms-novak | V təkid_edir=insist | L2 ki=that-clause , | S2 hər=every işçi=employee | T2 vaxtında=on-time>punctual | V2 gəlsin=come+IMPERATIVE@demand-takes-form(IMPERATIVE) .
+      say: S xanım_Novak=ms-novak | V təkid_edir=insist | L2 [ ki=that-clause ] , | S2 hər=every işçi=employee | T2 vaxtında=on-time>punctual | V2 gəlsin=come+IMPERATIVE@demand-takes-form(IMPERATIVE) .
       clauses: 2=O
       not: gəlsin > gəlmək / gələn @demand-takes-form(IMPERATIVE) / gəlsın @vowel-harmony
     recommending-and-insisting.3:
@@ -641,7 +696,7 @@ in-a-meeting:
       also: S V L2 , T2 O2 V2
       not: təxirə_salaq > təxirə_saldıq / təxirə_salırıq / təxirə_salan @demand-takes-form(IMPERATIVE)
     recommending-and-insisting.4:
-      say: S fəhlələr=worker+PLURAL | V tələb_etdilər=demand | L2 ki=that-clause , | S2 şirkət=company | O2 [ onların=their ] əməkhaqqını=wage+ACCUSATIVE | V2 qaldırsın=raise+IMPERATIVE@demand-takes-form(IMPERATIVE) .
+      say: S fəhlələr=worker+PLURAL | V tələb_etdilər=demand | L2 [ ki=that-clause ] , | S2 şirkət=company | O2 [ onların=their ] əməkhaqqını=wage+ACCUSATIVE | V2 qaldırsın=raise+IMPERATIVE@demand-takes-form(IMPERATIVE) .
       clauses: 2=O
       also: S V L2 , O2 S2 V2
       not: qaldırsın > qaldırır / qaldırdı / qaldırmaq @demand-takes-form(IMPERATIVE)
@@ -683,45 +738,58 @@ two-sides:
     contrasting-facts.1:
       say: S Ömər=omar | C optimistdir=optimist+be , | S2 arvadı=wife+his | L2 isə=whereas@whereas-with(isə) | C2 pessimistdir=pessimist+be .
       clauses: 2=main
-      also: S2 C2 , S L2 C
+      also:
+        - S2 C2 , S L2 C
+        - S C , S2 C2 ~L2
       not: arvadı isə > isə arvadı @word-after-noun(isə) / arvadı ısa @word-never-changes(isə) / arvadını isə @subject-case(NOMINATIVE)
     contrasting-facts.2:
-      say: S mən=i | O müasir=modern>contemporary memarlığı=architecture+ACCUSATIVE | V xoşlayıram=like , | S2 [ böyük=big>older-brother ] qardaşım=older-brother+my | L2 isə=whereas@whereas-with(isə) | O2 orta_əsr=medieval:orta_əsr qalalarını=castle+PLURAL+ACCUSATIVE | V2 üstün_tutur=prefer .
+      say: S [ mən=i ] | O müasir=modern>contemporary memarlığı=architecture+ACCUSATIVE | V xoşlayıram=like , | S2 [ böyük=big>older-brother ] qardaşım=older-brother+my | L2 isə=whereas@whereas-with(isə) | O2 orta_əsr=medieval:orta_əsr qalalarını=castle+PLURAL+ACCUSATIVE | V2 üstün_tutur=prefer .
       clauses: 2=main
-      also: S2 O2 V2 , S L2 O V
+      also:
+        - S2 O2 V2 , S L2 O V
+        - S O V , S2 O2 V2 ~L2
     contrasting-facts.3:
       say: S şəhər=urban əhalisi=population | V artır=grow:artmaq , | S2 kənd=rural əhalisi=population | L2 isə=whereas@whereas-with(isə) | V2 azalır=diminish>shrink .
       clauses: 2=main
-      also: S2 V2 , S L2 V
+      also:
+        - S2 V2 , S L2 V
+        - S V , S2 V2 ~L2
     contrasting-facts.4:
-      say: E sənin=you+GENITIVE | S sabit=fixed maaşın=salary+POSSESSIVE | V var=exist>have , | S2 mənim=my gəlirim=income+POSSESSIVE | L2 isə=whereas@whereas-with(isə) | T2 hər=every ay=month | V2 dəyişir=change-intransitive .
+      say: E [ sənin=you+GENITIVE ] | S sabit=fixed maaşın=salary+POSSESSIVE | V var=exist>have , | S2 mənim=my gəlirim=income+POSSESSIVE | L2 isə=whereas@whereas-with(isə) | T2 hər=every ay=month | V2 dəyişir=change-intransitive .
       clauses: 2=main
       also:
         - S2 T2 V2 , E L2 S V
         - sənin sabit maaşın var, mənim isə gəlirim hər ay dəyişir.
+        - sənin sabit maaşın var, mənim isə hər ay gəlirim dəyişir.
       not: mənim gəlirim isə > isə mənim gəlirim @word-after-noun(isə) / mənim gəlirim isəm @word-never-changes(isə) / mənim gəliri isə @possessive-ending
     contrasting-facts.5:
       say: S bayquşlar=owl+PLURAL | T adətən=usually | Tb gecə=night | V ov_edir=hunt , | S2 qartallar=eagle+PLURAL | L2 isə=whereas@whereas-with(isə) | T2 gündüz=daytime | V2 [ ov_edir=hunt ] .
       clauses: 2=main
-      also: T S Tb V , S2 L2 T2 V2 / (S T) Tb , S2 L2 T2 V / S2 T2 V , S L2 T Tb V2
+      also:
+        - T S Tb V , S2 L2 T2 V2 / (S T) Tb , S2 L2 T2 V / S2 T2 V , S L2 T Tb V2
+        - S2 T T2 V , S L2 Tb V2
       not: qartallar isə > isə qartallar @word-after-noun(isə) / qartallar isələr @word-never-changes(isə) / qartalların isə @subject-case(NOMINATIVE)
     despite-obstacles.1:
-      say: M güclü=heavy-intense yağışa=rain+DATIVE baxmayaraq=despite@despite-with(baxmayaraq) , | S [ o=she ] | O ilk=first marafonunu=marathon+her+ACCUSATIVE | V bitirdi=finish .
-      also: S , M , O V / S O , M , V / S O V , M
+      say: S [ o=she ] , | M güclü=heavy-intense yağışa=rain+DATIVE baxmayaraq=despite@despite-with(baxmayaraq) , | O ilk=first marafonunu=marathon+her+ACCUSATIVE | V bitirdi=finish .
+      also: M , S , O V / S , O , M , V / S , O V , M
       not: yağışa > yağış / yağışdan / yağışı @postposition-takes-case(baxmayaraq,DATIVE)
     despite-obstacles.2:
       say: O2 romanımı=novel+my+ACCUSATIVE | S2 heç_kim=nobody | V2 dərc_etməsə=publish+not+CONDITIONAL belə=even-if:belə@even-if-with(-sə_belə) , | S [ mən=i ] | V yazmağa=write davam_edəcəyəm=continue .
       also: S2 O2 V2 , S V / S V , (O2 S2) V2 / S , (O2 S2) V2 , V
       not: dərc_etməsə belə > dərc_etsə belə @negative-concord(heç_kim) / dərc_etməmək belə / dərc_etməyən belə @even-if-with(-sə_belə)
     despite-obstacles.3:
-      say: M az=modest-small pensiyasına=pension+his+DATIVE baxmayaraq=despite@despite-with(baxmayaraq) , | S [ o=he ] | T həmişə=always | R qonşularına=neighbor+PLURAL+his+DATIVE | Mb səxavətlə=generously | V kömək_edir=help .
-      also: (M , S / S , M ,) (T R Mb) V
+      say: S [ o=he ] , | M az=modest-small pensiyasına=pension+his+DATIVE baxmayaraq=despite@despite-with(baxmayaraq) , | T həmişə=always | R qonşularına=neighbor+PLURAL+his+DATIVE | Mb səxavətlə=generously | V kömək_edir=help .
+      also: (M , S , / S , M ,) (T R Mb) V / S , (T R) Mb V , M
     despite-obstacles.4:
       say: C2 cəfəng=absurd | V2 görünsə=seem+CONDITIONAL belə=even-if:belə@even-if-with(-sə_belə) , | S [ siz=you-plural ] | O qaydalara=rule+PLURAL+DATIVE | V tabe_olmalısınız=obey+must .
-      also: S O , C2 V2 , V / S O V , C2 V2 / S , C2 V2 , O V
+      also:
+        - S O , C2 V2 , V / S O V , C2 V2 / S , C2 V2 , O V
+        - C2 V2 , O S V
     despite-obstacles.5:
       say: M bir_neçə=several uğursuzluğa=setback+DATIVE baxmayaraq=despite@despite-with(baxmayaraq) , | S [ biz=we ] | Mb nəticə=outcome barədə=about:barədə | T hələ_də=still | C nikbinik=optimistic+be .
-      also: M , (S Mb T) C / S , M , (Mb T) C
+      also:
+        - M , (S Mb T) C / S , M , (Mb T) C
+        - S (Mb T) C , M
       not: uğursuzluğa > uğursuzluq / uğursuzluqdan / uğursuzluğu @postposition-takes-case(baxmayaraq,DATIVE)
     story.1:
       say: S Nina=nina | O ulduzlara=star+PLURAL+DATIVE | V baxmaq=watch istəyir=want , | S2 Leo=leo | L2 isə=whereas | P2 buxarının=fireplace+GENITIVE yanında=next-to | V2 qalmaq=stay istəyir=want .

@@ -463,7 +463,7 @@ notes:
   relative-word-form: Bağlayıcı əvəzlik təsvir olunan isimlə uzlaşır, halı isə öz cümləsindəki vəzifəsindən asılıdır.
   relative-by-verb-form: $1 feil forması bütöv bir tərkibə ismi bağlayıcı əvəzlik olmadan təyin etməyə imkan verir.
   relative-correlative: Təsvir edən cümlə $1 ilə başlayır, baş cümlədəki $2 isə ona işarə edir.
-  condition-with: $1 həqiqətən ödənə bilən şərti bildirir. Digər hissə nəticəni göstərir.
+  condition-with: $1 həqiqətən yerinə yetə bilən şərti bildirir. Digər hissə nəticəni göstərir.
   unless-with: $1 əsas fikrin doğru olmayacağı yeganə halı göstərir.
   as-long-as-with: $1 bir vəziyyət davam etdikcə digərinin də davam etdiyini bildirir.
   background-and-event: $1 davam edən işi, $2 isə həmin vaxt baş verən hadisəni göstərir.
@@ -532,7 +532,7 @@ notes:
   formal-link-with: $1 fikrin əsasını və ya nəyə aid olduğunu rəsmi üslubda bildirir.
   tendency-with: $1 bir şeyin həmişə olmasa da, çox vaxt baş verdiyini bildirir.
   partial-denial-with: $1 fikrin yalnız bir hissəsini və ya bir yozumunu inkar edir. Qalanı doğru ola bilər.
-  provided-with: $1 şərt qoyur. Razılaşma yalnız bu şərt ödənəndə qüvvədə olur.
+  provided-with: $1 şərt qoyur. Razılaşma yalnız bu şərt yerinə yetiriləndə qüvvədə olur.
   in-case-with: $1 baş verə biləcək və hazırlıq tələb edən halı göstərir.
   otherwise-with: $1 deyilən iş görülməsə, nə baş verəcəyini bildirir.
   only-after-with: $1 işin daha tez deyil, məhz həmin anda baş verdiyini vurğulayır.

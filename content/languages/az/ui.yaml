@@ -2,8 +2,8 @@ action.continue: Davam et
 action.back: Geri
 action.close: Bağla
 action.cancel: Ləğv et
-action.retry: Yenidən sına
-action.skip: Ötür
+action.retry: Təkrar cəhd
+action.skip: Keç
 action.start: Başla
 action.listen: Dinlə
 action.listen-slowly: Yavaş dinlə
@@ -55,7 +55,7 @@ route.search: Dil axtar
 route.same: Davam etmək üçün iki fərqli dil seçin.
 
 level.title: Haradan başlamaq istəyirsiniz?
-level.skipping: Əvvəlki səviyyələr ötürülmüş sayılır. Onları istənilən vaxt keçə bilərsiniz.
+level.skipping: Əvvəlki səviyyələr buraxılmış sayılır. Onları istənilən vaxt keçə bilərsiniz.
 level.start: "{{level}} ilə başla"
 level.A1.name: Başlanğıc
 level.A1.can: Özüm və gündəlik həyatım haqqında sadə cümlələr deyə bilirəm.
@@ -90,7 +90,7 @@ status.premium: Premium
 status.available: Açıqdır
 status.in-progress: Davam edir
 status.completed: Tamamlanıb
-status.skipped: Ötürülüb
+status.skipped: Buraxılıb
 
 unit.locked: Bu bölməni açmaq üçün əvvəlkini bitirin.
 unit.leave: Saxla və çıx

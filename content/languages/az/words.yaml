@@ -26,13 +26,13 @@ although: baxmayaraq ki
 among: arasında
 and: və
 any: hər hansı
-anyone: hər hansı bir kəs
+anyone: hər hansı bir şəxs
 anything: hər hansı bir şey
 anything-but: heç də
 around: ətrafında
 as: kimi
 as-if: sanki
-as-long-as: nə qədər ki
+as-long-as: təki
 as-soon-as: kimi
 at: -da
 because: çünki
@@ -86,7 +86,7 @@ instead-of: əvəzinə
 into: içinə
 it: o
 its: onun
-judging-by: baxılırsa
+judging-by: baxsaq
 just-as: necə ki
 least: ən az
 less: daha az
@@ -123,7 +123,7 @@ other: başqa
 otherwise: yoxsa
 our: bizim
 out: bayıra
-outside-of: kənarda
+outside-of: bayırında
 over: üzərində
 owing-to: səbəbindən
 own: öz
@@ -266,7 +266,7 @@ celebrate: qeyd etmək
 change: dəyişdirmək
 change-intransitive: dəyişmək
 change-mind: fikrini dəyişmək
-charge-battery: şarj etmək
+charge-battery: enerji yığmaq
 cheat-swindle: aldatmaq
 check: yoxlamaq
 chew: çeynəmək
@@ -387,7 +387,7 @@ follow-logically: nəticə çıxmaq
 forfeit: məhrum olmaq
 forget: unutmaq
 forgive: bağışlamaq
-formulate: formalaşdırmaq
+formulate: dəqiq ifadə etmək
 frown: qaşlarını çatmaq
 fry: qızartmaq
 fulfill: yerinə yetirmək
@@ -608,7 +608,7 @@ shrink: kiçilmək
 sigh: ah çəkmək
 sign: imzalamaq
 sing: mahnı oxumaq
-singe: qarsmaq
+singe: qarsalamaq
 sink-verb: batmaq
 sit: oturmaq
 sit-down: əyləşmək
@@ -723,7 +723,7 @@ admirer: pərəstişkar
 advantage: üstünlük
 advertising: reklam
 advice: məsləhət
-afternoon: günorta
+afternoon: günortadan sonra
 agility: çeviklik
 agreement: saziş
 airline: aviaşirkət
@@ -953,7 +953,7 @@ director: direktor
 discount: endirim
 discovery: kəşf
 dishes: qab-qacaq
-dismay: məyusluq
+dismay: təşviş
 dispute: mübahisə
 doctor: həkim
 document: sənəd
@@ -1539,7 +1539,7 @@ teacher: müəllim
 tear: göz yaşı
 technical-drawing: çertyoj
 telescope: teleskop
-temptation: nəfs
+temptation: şirnikmə
 tenacity: əzm
 tenant: kirayəçi
 tennis: tennis
@@ -1554,7 +1554,7 @@ thief: oğru
 thing: şey
 thirst: susuzluq
 ticket: bilet
-tide: qabarma
+tide: qabarma-çəkilmə
 time: vaxt
 time-occasion: dəfə
 times-period: dövr
@@ -1605,7 +1605,7 @@ voice: səs
 volcano: vulkan
 volunteer: könüllü
 wage: əməkhaqqı
-wait-noun: intizar
+wait-noun: gözləmə
 waiter: ofisiant
 walk-noun: gəzinti
 wallet: pulqabı
@@ -1690,7 +1690,7 @@ cold: soyuq
 comfortable: rahat
 conciliatory: barışdırıcı
 conscientious: vicdanlı
-contemporary: çağdaş
+contemporary: müasir
 contractual: müqavilə üzrə
 convenient: əlverişli
 convinced: əmin
@@ -1802,7 +1802,7 @@ knowledgeable: bilikli
 large: iri
 last: son
 last-previous: keçən
-lasting: qalıcı
+lasting: uzunömürlü
 late: gec
 latter: ikinci
 lazy: tənbəl
@@ -1827,7 +1827,7 @@ meteorological: meteoroloji
 methodical: sistemli
 meticulous: dəqiq
 mild: yüngül
-mistaken: yanlış
+mistaken: yanılmış
 modern: müasir
 modest-small: az
 monotonous: yeknəsəq
@@ -1882,7 +1882,7 @@ regular: müntəzəm
 reliable: etibarlı
 relieved: rahatlanmış
 remarkable: diqqətəlayiq
-resounding: parlaq
+resounding: gurultulu
 retired: təqaüdçü
 rickety: laxlayan
 right-person: haqlı
@@ -1911,7 +1911,7 @@ spacious: geniş
 spare: ehtiyat
 special: xüsusi
 spicy: acılı
-spontaneous: kortəbii
+spontaneous: spontan
 steep: dik
 still-motionless: hərəkətsiz
 strange: qəribə
@@ -1940,7 +1940,7 @@ touched: mütəəssir
 tranquil: dinc
 treacherous: xatalı
 true: doğru
-unable: aciz
+unable: bacarmayan
 unaware: xəbərsiz
 uncanny: heyrətamiz
 unemployed: işsiz
