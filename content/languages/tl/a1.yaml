@@ -38,11 +38,11 @@ first-sentences:
     who-someone-is.1:
       say: C doktor=doctor | S si=SUBJECT@subject-marker(si) Sara=sara .
       notes: no-verb-be
-      not: si Sara > ang Sara @word-for-this-sense(si,ang) / Sara si @word-before-noun(si) / ng Sara @subject-marker(si)
+      not: si Sara > ni Sara @word-for-this-sense(si,ni) / Sara si @word-before-noun(si) / ng Sara @subject-marker(si)
     who-someone-is.2:
       say: C estudyante=student | S ako=i .
       notes: no-verb-be
-      not: ako > si ako @word-not-needed(si) / ang ako @word-not-needed(ang) / ng ako @word-not-needed(ng)
+      not: ako > si ako @word-not-needed(si) / sa ako @word-not-needed(sa) / ng ako @word-not-needed(ng)
     who-someone-is.3:
       say: C guro=teacher | S siya=he .
       notes: no-verb-be
@@ -60,7 +60,7 @@ first-sentences:
     story.2:
       say: V nagluto=cook | S si=SUBJECT Tom=tom | O ng=OBJECT isda=fish .
     story.3:
-      say: V nagbukas=open:magbukas | S si=SUBJECT Mia=mia | O ng=OBJECT bintana=window .
+      say: V binuksan=open@object-voice | E ni=ERGATIVE Mia=mia | S ang=SUBJECT bintana=window .
     story.4:
       say: V ninakaw=steal:nakawin@object-voice | E ng=ERGATIVE isang=INDEFINITE pusa=cat | S ang=SUBJECT isda=fish !
     story.5:
@@ -109,6 +109,7 @@ daily-life:
       also:
         - V T S
         - alas-nuwebe nagbubukas ang bangko.
+        - T , V S
     saying-when.4:
       say: V naglalaro=play | S kami=we:kami+EXCLUSIVE@inclusive-we(tayo,kami) | O ng=OBJECT futbol=soccer | T tuwing=every:tuwing@time-marker(tuwing) Linggo=sunday .
       also: T , V S O / T S V O / V S T O
@@ -139,7 +140,7 @@ daily-life:
     story.1:
       say: V nagtatrabaho=work | S si=SUBJECT Omar=omar | P sa=at isang=INDEFINITE paaralan=school .
     story.2:
-      say: T ngayon=today , | Tb tanghali=noon>late-adv | X na=already | S siya=he | V nagising=wake-up .
+      say: T ngayon=today , | Tb tanghali=noon>late-adv | X na=already | S siya=he | V@verb-after-clitics nagising=wake-up .
     story.3:
       say: V kumain=eat | S siya=he | O ng=OBJECT almusal=breakfast | P sa=on bus=bus .
     story.4:
@@ -204,8 +205,11 @@ yes-and-no:
       say: V kailangan=need | E mo=you | X [ ba=QUESTION@question-with(ba) ] | O ng=OBJECT tulong=help-noun ?
       not: kailangan mo ba > kailangan ba mo @word-before-word(mo,ba) / ba kailangan mo @particle-second(ba) / kailangan ikaw ba @word-for-this-sense(mo,ikaw)
     yes-no-questions.3:
-      say: V humihinto=stop | X [ ba=QUESTION@question-with(ba) ] | P rito=here@form-by-previous-sound(rito) | S ang=SUBJECT tren=train ?
-      also: V X S P
+      say: V humihinto=stop | X [ ba=QUESTION@question-with(ba) ] | P rito/dito=here@form-by-previous-sound(rito) | S ang=SUBJECT tren=train ?
+      also:
+        - humihinto ba ang tren dito?
+        - humihinto ba dito ang tren?
+        - dito ba humihinto ang tren?
     yes-no-questions.4:
       say: C nasa=be:nasa+at hotel=hotel | X [ ba=QUESTION@question-with(ba) ] | S si=SUBJECT Leo=leo ?
       not: nasa hotel ba > ba nasa hotel / nasa ba hotel @particle-second(ba) / hotel nasa ba @word-before-noun(nasa)
@@ -337,15 +341,21 @@ at-home:
       not: ako > ko @word-for-this-sense(ako,ko) / ang ako @word-not-needed(ang) / si ako @word-not-needed(si)
     what-is-there.1:
       say: V may=exist@existence-with(may) | O@existing-thing-after-verb puno=tree | P sa=in hardin=garden .
-      also: P , V O
+      also:
+        - P , V O
+        - may puno ang hardin.
       not: may puno > puno may @word-before-noun(may) / may ang puno @word-not-needed(ang) / may ng puno @word-not-needed(ng)
     what-is-there.2:
       say: V may=exist@existence-with(may) | O@existing-thing-after-verb [ mga=PLURAL ] tasa=cup | P sa=on estante=shelf .
-      also: P , V O
+      also:
+        - P , V O
+        - may mga tasa ang estante.
       not: may mga tasa > may ang mga tasa @word-not-needed(ang) / may tasa mga @word-before-noun(mga) / mga tasa may @word-before-noun(may)
     what-is-there.3:
       say: V may=exist@existence-with(may) | O@existing-thing-after-verb shower=shower | X [ ba=QUESTION ] | P sa=in banyo=bathroom ?
-      also: P , V O X / P X , V O
+      also:
+        - P , V O X / P X , V O
+        - may shower ba ang banyo?
       not: may shower ba > may ba shower @word-before-noun(may) / ba may shower @particle-second(ba) / may ang shower ba @word-not-needed(ang)
     what-is-there.4:
       say: V walang=none+exist+LINKER@absence-with(wala) | O@existing-thing-after-verb gatas=milk | P sa=in ref=fridge .
@@ -429,7 +439,9 @@ food:
       not: gusto ko po > gusto po ko @word-before-word(ko,po) / po gusto ko @particle-second(po) / gusto ako po @form-of-word(ako,ko)
     wanting-and-ordering.5:
       say: V gusto=want | X [ po=POLITE ] | Xb [ sana=SOFTENER>please@soften-with(sana) ] | E namin=we:namin+EXCLUSIVE | O ng=OBJECT juice=juice .
-      also: V X E Xb O
+      also:
+        - V X E Xb O
+        - V Xb X E O
     story.1:
       say: C gutom=hungry | S si=SUBJECT Sara=sara | L2 at=and | V2 gusto=want | E2 niya=she | O2 ng=OBJECT sopas=soup .
       clauses: 2=main
@@ -558,6 +570,7 @@ getting-to-know-you:
       also:
         - sino ang babaeng matangkad na iyon?
         - sino ang babaeng iyon na matangkad?
+        - sino iyon, ang babaeng matangkad?
     asking-what-who.4:
       say: C ano=what | S ang=SUBJECT@subject-marker(ang) ibig_sabihin=mean ng=of salitang=word+LINKER ito=this ?
       not: ano ang > ano si / ano sa @subject-marker(ang) / sino ang @word-for-this-sense(ano,sino)
@@ -585,7 +598,7 @@ getting-to-know-you:
     story.1:
       say: V nakipag-usap=talk | S si=SUBJECT Leo=leo | R sa=to>with isang=INDEFINITE babae=woman | P sa=on tren=train .
     story.2:
-      say: P saan=where | X po=POLITE | S kayo=you:kayo+POLITE | V nagtatrabaho=work ?
+      say: P saan=where | X po=POLITE | S kayo=you:kayo+POLITE | V@verb-after-clitics nagtatrabaho=work ?
     story.3:
       say: V nagtatrabaho=work | S ako=i | P sa=in isang=INDEFINITE opisina=office | Pb malapit=near:malapit sa=to lumang=old+LINKER tulay=bridge .
     story.4:
@@ -642,21 +655,29 @@ in-town:
       not: kami sa dalampasigan > sa dalampasigan kami @clitic-second / kami nasa dalampasigan @destination-marker(sa) / tayo sa dalampasigan @inclusive-we(tayo,kami)
     going-and-coming.5:
       say: V naglalakad=walk | S ako=i | P mula=from:mula@source-marker(mula) [ sa=at ] istasyon=station | Pb hanggang=until>to [ sa=to ] opisina=office .
-      also: V S Pb P / P , V S Pb / P Pb , V S
+      also:
+        - V S Pb P / P , V S Pb / P Pb , V S
+        - P Pb S V
     giving-instructions.1:
       say: V pakibuksan=please+open@request-with(paki-) | X [ po=POLITE ] | S ang=SUBJECT pinto=door .
       not: pakibuksan po ang > po pakibuksan ang @particle-second(po) / pakibuksan po si @word-for-this-sense(ang,si) / pakibinuksan po ang @plain-verb-with(paki-)
     giving-instructions.2:
       say: V lumiko=turn+IMPERATIVE@verb-first-in-command | X [ po=POLITE ] | S [ kayo=you:kayo+POLITE ] | M pakanan=right-direction | P sa=at kanto=corner .
-      also: V X S P M / P , V X S M / P X S V M
+      also:
+        - V X S P M / P , V X S M / P X S V M
+        - P X , V S M / M X S V P
     giving-instructions.3:
       say: V tingnan=look:tingnan+IMPERATIVE@object-voice | E [ mo=you ] | S ang=SUBJECT mapa=map .
       not: tingnan mo > tingnan ka @word-for-this-sense(mo,ka) / mo tingnan @clitic-second / tumingin mo @object-voice
     giving-instructions.4:
       say: X huwag=not:huwag+IMPERATIVE@negative-command-with(huwag) | E [ mong=you+LINKER ] | V kalimutan=forget:kalimutan | S ang=SUBJECT tiket=ticket [ mo=your ] !
+      also: huwag mo kalimutan ang tiket!
       not: huwag mong kalimutan > hindi mong kalimutan / wala mong kalimutan @negative-command-with(huwag) / huwag kang kalimutan @word-for-this-sense(mo,ka)
     giving-instructions.5:
-      say: V maghintay=wait+IMPERATIVE | X [ po=POLITE>please@polite-ending(po) ] | S [ kayo=you-plural ] | P rito=here .
+      say: V maghintay=wait+IMPERATIVE | X [ po=POLITE>please@polite-ending(po) ] | S [ kayo=you-plural ] | P rito/dito=here .
+      also:
+        - dito po kayo maghintay.
+        - maghintay po kayo dito.
       not: maghintay po kayo > po maghintay kayo @particle-second(po) / maghintay po ninyo @word-for-this-sense(kayo,ninyo) / maghintay po ka @form-matches-listener
     story.1:
       say: V pumunta=go | S si=SUBJECT Mia=mia | P sa=to parke=park | M kasama=with ang=DEFINITE aso=dog ni=of:ni Tom=tom .
@@ -732,10 +753,16 @@ free-time:
       also:
         - V S (T O)
         - minsan, nanonood kami ng lumang mga pelikula.
+        - T S V O
+        - nanonood kami minsan ng lumang mga pelikula.
+        - nanonood kami ng lumang mga pelikula minsan.
       not: nanonood kami > nanonood tayo @inclusive-we(tayo,kami) / nanonood namin @word-for-this-sense(kami,namin) / panoorin kami @imperfective-for-ongoing
     how-often.4:
       say: T lagi=always@frequency-before-verb | S siyang=she+LINKER | V nakikinig=listen | O ng=OBJECT musika=music | P sa=in kotse=car .
-      also: T S V P O / P , T S V O
+      also:
+        - T S V P O / P , T S V O
+        - T S P V O
+        - V S T (O P)
       not: lagi siyang nakikinig > lagi nakikinig siyang / siyang lagi nakikinig @clitic-second / lagi niyang nakikinig @word-for-this-sense(siya,niya)
     how-often.5:
       say: V naglalaro=play@imperfective-for-ongoing | S sila=they | O ng=OBJECT tenis=tennis | T minsan=once sa=in isang=one+LINKER>every linggo=week .

@@ -24,7 +24,10 @@ yesterday:
   sentences:
     past-event.1:
       say: V naiwala=lose+PERFECTIVE@perfective-for-whole | E ni=ERGATIVE Mia=mia | S ang=SUBJECT pitaka=wallet [ niya=her ] | T kahapon=yesterday .
-      also: T , V E S / V (T E) S
+      also:
+        - T , V E S / V (T E) S
+        - naiwala ang pitaka ni Mia kahapon.
+        - kahapon, naiwala ang pitaka ni Mia.
       not: naiwala ni > maiwawala ni / maiwala ni @tense-matches-time / naiwala si @agent-with(ni)
     past-event.2:
       say: V inayos=repair+PERFECTIVE@perfective-for-whole | E ko=i | S ang=SUBJECT bisikleta=bicycle [ ko=my ] | T noong=on:noong+PAST@time-marker(noong) Sabado=saturday .
@@ -32,26 +35,33 @@ yesterday:
       not: inayos ko > aayusin ko / ayusin ko @tense-matches-time / inayos ako @word-for-this-sense(ko,ako)
     past-event.3:
       say: V bumisita=visit+PERFECTIVE@perfective-for-whole | S kami=we:kami | P sa=to [ isang=INDEFINITE ] sinaunang=ancient+LINKER kastilyo=castle | T noong=on:noong+PAST nakaraang=last-previous+LINKER linggo=week .
-      also: T , V S P / V S T P / T S V P
+      also:
+        - T , V S P / V S T P / T S V P
+        - P S V T / T , P S V
       not: bumisita kami > bibisita kami @tense-matches-time / bumisita namin @word-for-this-sense(kami,namin) / bumisita tayo @inclusive-we(tayo,kami)
     past-event.4:
       say: V bumili=buy+PERFECTIVE@perfective-for-whole | S si=SUBJECT Tom=tom | O ng=OBJECT sariwang=fresh+LINKER kabute=mushroom | P sa=at palengke=market .
       also: V (S O P) / P V (S O)
     past-event.5:
       say: C walang=none+LINKER tao=person>empty | S ang=SUBJECT [ mga=PLURAL ] kalye=street | T noong=during:noong+PAST@time-marker(noong) bagyo=storm .
-      also: T , C S / C T S
+      also:
+        - T , C S / C T S
+        - walang mga tao ang kalye noong bagyo.
     past-no-questions.1:
       say: X hindi=not@negation-with(hindi) | E ko=i | V narinig=hear+PERFECTIVE | S ang=SUBJECT alarm_clock=alarm-clock .
       not: hindi ko narinig > hindi narinig ko @clitic-second / wala ko narinig @negation-with(hindi) / hindi ako narinig @word-for-this-sense(ko,ako)
     past-no-questions.2:
       say: V ikinandado=lock+PERFECTIVE | E mo=you | X [ ba=QUESTION@question-with(ba) ] | S ang=SUBJECT pinto=door | T kaninang=earlier:kanina+LINKER>this umaga=morning ?
-      also: V E X T S / T , V E X S
+      also:
+        - V E X T S / T , V E X S
+        - T E X V S
       not: ikinandado mo ba > ikakandado mo ba @tense-matches-time / ikinandado ba mo @word-before-word(mo,ba) / ikinandado ka ba @word-for-this-sense(mo,ka)
     past-no-questions.3:
       say: X hindi=not@negation-with(hindi) | V nahanap=find+PERFECTIVE | E ng=ERGATIVE mga=PLURAL turista=tourist | S ang=SUBJECT museo=museum .
     past-no-questions.4:
-      say: P saan=where | E mo=you | V binili=buy:bilhin+PERFECTIVE@object-voice | S ang=SUBJECT magandang=beautiful+LINKER bandanang=scarf+LINKER ito=this ?
-      not: mo binili > binili mo @clitic-second / mo bumili @object-voice / ka binili @word-for-this-sense(mo,ka)
+      say: P saan=where | X [ po=POLITE ] | E ninyo=you:ninyo+POLITE | V@verb-after-clitics binili=buy:bilhin+PERFECTIVE@object-voice | S ang=SUBJECT magandang=beautiful+LINKER bandanang=scarf+LINKER ito=this ?
+      also: P E X V S
+      not: ninyo binili > binili ninyo @clitic-second / ninyo bumili @object-voice / kayo binili @word-for-this-sense(ninyo,kayo)
     past-no-questions.5:
       say: V wala=not:wala+exist@absence-with(wala) | S si=SUBJECT Nina=nina | P sa=at unibersidad=university | T kahapon=yesterday .
       also: V (S P T) / T , V (S P)
@@ -96,11 +106,18 @@ plans:
   sentences:
     future-event.1:
       say: V tatawag=call+FUTURE@future-with(tatawag) | S ako=i | R sa=to dentista=dentist | T bukas=tomorrow .
-      also: V S T R / T , V S R / T S V R
+      also:
+        - V S T R / T , V S R / T S V R
+        - R S V T / T , R S V
+        - tatawag ako sa dentista ko bukas.
+        - tatawag ako bukas sa dentista ko.
+        - bukas, tatawag ako sa dentista ko.
       not: tatawag ako > tumawag ako / katatawag ako @tense-matches-time / tatawag ko @word-for-this-sense(ako,ko)
     future-event.2:
       say: V babalik=return+FUTURE@future-with(babalik) | S si=SUBJECT Leo=leo | P mula=from:mula [ sa=at ] India=india | T sa=in susunod=next na=LINKER linggo=week .
-      also: V (S P T) / T V (S P)
+      also:
+        - V (S P T) / T V (S P)
+        - T S V P / P , V (S T)
       not: babalik > nakabalik / kababalik / nagbalik @future-with(babalik)
     future-event.3:
       say: X malamang=probably [ na=LINKER ] | V darating=arrive+FUTURE@future-with(darating) | S kami=we:kami | T nang=at:nang hatinggabi=midnight .
@@ -108,6 +125,9 @@ plans:
         - malamang na hatinggabi kami darating.
         - malamang hatinggabi na kami darating.
         - darating kami nang hatinggabi, malamang.
+        - darating kami malamang nang hatinggabi.
+        - hatinggabi na kami malamang darating.
+        - T , X V S
     future-event.4:
       say: V iimbitahan=invite+FUTURE@future-with(iimbitahan) | E mo=you | X [ ba=QUESTION ] | S ang=SUBJECT boss=boss [ mo=your ] | P sa=to party=party ?
       also: V E X P S
@@ -125,6 +145,9 @@ plans:
         - V E Vb T P / T , V E Vb P
         - balak mag-aral ni Nina sa ibang bansa sa susunod na taon.
         - sa susunod na taon, balak mag-aral ni Nina sa ibang bansa.
+        - balak ni Nina na sa ibang bansa mag-aral sa susunod na taon.
+        - sa susunod na taon, balak ni Nina na sa ibang bansa mag-aral.
+        - V Vb (E P) T / T , V Vb (E P)
       not: mag-aral > nag-aral / nag-aaral / aral @verb-form-after(balak,INFINITIVE)
     planning-to.3:
       say: V gusto=want@want-with(gusto) | E mo=you | X bang=QUESTION+LINKER | Vb makita=see | S ang=SUBJECT bagong=new+LINKER eksibit=exhibition ?
@@ -179,7 +202,9 @@ right-now:
       not: nagpiprito > prito @progressive-with(nagpiprito) / piniprito / pinrito @actor-voice
     in-progress.2:
       say: V naghihintay=wait+IMPERFECTIVE@progressive-with(naghihintay) | S ako=i | P sa=at pasukan=entrance | T ngayon=now .
-      also: V S T P / T , V S P / P S (V T) / T , P S V
+      also:
+        - V S T P / T , V S P / P S (V T) / T , P S V
+        - T S V P
       not: naghihintay ako > paghihintay ako @progressive-with(naghihintay) / naghihintay ko @word-for-this-sense(ako,ko) / naghihintay si ako @word-not-needed(si)
     in-progress.3:
       say: V ginagamit=use+IMPERFECTIVE@progressive-with(ginagamit) | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E ninyo=you:ninyo+POLITE | S ang=SUBJECT printer=printer | T ngayon=now ?
@@ -199,20 +224,28 @@ right-now:
         - nagsasalita si Ginang Novak nang malinaw at mabagal.
         - nagsasalita nang malinaw at mabagal si Ginang Novak.
         - mabagal at malinaw nagsasalita si Ginang Novak.
+        - malinaw at mabagal nagsasalita si Ginang Novak.
       not: nang mabagal > sa mabagal / ang mabagal @adverb-with(nang) / mabagal nang @word-before-word(nang,mabagal)
     in-what-way.2:
       say: M tahimik=quietly na=LINKER@modifier-linker(na) | V isinara=close | E ni=ERGATIVE Sara=sara | S ang=SUBJECT pinto=door ng=of kuwarto=bedroom .
+      also: tahimik isinara ni Sara ang pinto ng kuwarto.
       not: tahimik na > na tahimik / tahimik ng / tahimik ang @modifier-linker(na)
     in-what-way.3:
       say: V nabigkas=pronounce:mabigkas | E ko=i | X [ po=POLITE ] | Xb [ ba=QUESTION ] | M nang=ADVERBIAL@adverb-with(nang) tama=correctly | S ang=SUBJECT pangalan=name ninyo=your:ninyo+POLITE ?
-      also: V E X Xb S M
+      also:
+        - V E X Xb S M
+        - tama ko po ba nabigkas ang pangalan ninyo?
       not: nang tama > tama nang @word-before-word(nang,tama) / nasa tama / ang tama @adverb-with(nang)
     in-what-way.4:
       say: M malakas=loudly na=LINKER@modifier-linker(na) | V nagtatalo=argue | S ang=SUBJECT mga=PLURAL kapitbahay=neighbor | P sa=on balkonahe=balcony .
-      also: M V P S / P , M V S
+      also:
+        - M V P S / P , M V S
+        - malakas nagtatalo ang mga kapitbahay sa balkonahe.
     in-what-way.5:
-      say: M madali=easily | E naming=we:namin+LINKER@modifier-linker(-ng) | V nahanap=find | S ang=SUBJECT daan=path papunta=toward:papunta sa=to nayon=village .
-      also: madali naming nahanap ang daan sa nayon.
+      say: M madali=easily | E naming=we:namin+LINKER@modifier-linker(-ng) | V@verb-after-clitics nahanap=find | S ang=SUBJECT daan=path papunta=toward:papunta sa=to nayon=village .
+      also:
+        - madali naming nahanap ang daan sa nayon.
+        - V E M S
     story.1:
       say: C hatinggabi=midnight | X na=already , | L2 at=and | V2 umuulan=rain-verb | M2 nang=ADVERBIAL malakas=heavily .
       clauses: 2=main
@@ -222,7 +255,7 @@ right-now:
       say: V narinig=hear | E ni=ERGATIVE Mia=mia | S ang=SUBJECT boses=voice nito=his:nito | L2 at=and | V2 gusto=want | E2 niyang=she+LINKER | V2b tumulong=help .
       clauses: 2=main
     story.4:
-      say: M mabilis=quickly | E niyang=she+LINKER | V binuksan=open | S ang=SUBJECT aparador=closet | L2 at=and | V2 naghanap=look-for | S2 siya=she | O2 ng=OBJECT kapote=raincoat .
+      say: M mabilis=quickly | E niyang=she+LINKER | V@verb-after-clitics binuksan=open | S ang=SUBJECT aparador=closet | L2 at=and | V2 naghanap=look-for | S2 siya=she | O2 ng=OBJECT kapote=raincoat .
       clauses: 2=main
     story.5:
       say: M masayang=happily+LINKER | V natutulog=sleep | S ang=SUBJECT pusa=cat | P sa=on bago=new niyang=her+LINKER suweter=sweater .
@@ -257,11 +290,15 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: V binigyan=give:bigyan+LOCATIVE_VOICE@object-voice | E ni=ERGATIVE Mia=mia | O ng=OBJECT bandana=scarf | S ang=SUBJECT kuya=older-brother [ niya=her ] .
-      also: V E S O
+      also:
+        - V E S O
+        - V O E S
       not: binigyan ni Mia > binigyan si Mia @agent-with(ni) / nagbigay ni Mia / magbigay ni Mia @form-needed(LOCATIVE_VOICE)
     giving-to.2:
       say: V ipapadala=send+FUTURE | E ko=i | S ang=SUBJECT ulat=report | R kay=to:kay@receiver-marker(kay) Ginang_Novak=ms-novak | T bukas=tomorrow .
-      also: V E (S R T) / T , V E (S R) / T E V (S R)
+      also:
+        - V E (S R T) / T , V E (S R) / T E V (S R)
+        - R E V (S T)
       not: kay Ginang_Novak > sa Ginang_Novak @word-for-this-sense(kay,sa) / si Ginang_Novak @receiver-marker(kay) / Ginang_Novak kay @word-before-noun(kay)
     giving-to.3:
       say: V nagpahiram=lend:magpahiram | S si=SUBJECT Tom=tom | O ng=OBJECT [ kaunting=a-little+LINKER>some ] pera=money | R sa=to@receiver-marker(sa) kanyang=his:kanya+LINKER nakababatang_kapatid=younger-sister:nakababatang_kapatid .
@@ -279,22 +316,27 @@ gifts-and-messages:
       not: sa manager > ang manager / nasa manager @receiver-marker(sa) / manager sa @word-before-noun(sa)
     him-her-them.1:
       say: V inimbitahan=invite | E ko=i | S siya=he@word-before-word(ko,siya) | P sa=to kasal=wedding .
+      also: P E S V
       not: ko siya > siya ko @word-before-word(ko,siya) / ko niya @word-for-this-sense(siya,niya) / ako siya @word-for-this-sense(ko,ako)
     him-her-them.2:
       say: V niyakap=hug | S siya=she@clitic-second | E ni=ERGATIVE Leo=leo | P sa=at paliparan=airport .
       also: V S P E / P , V S E / P S V E
       not: siya ni Leo > niya ni Leo @word-for-this-sense(siya,niya) / siya si Leo @agent-with(ni) / ang siya ni Leo @word-not-needed(ang)
     him-her-them.3:
-      say: V nakakita=find:makakita | S si=SUBJECT Nina=nina | O ng=OBJECT sobre=envelope | L2 at=and | V2 binuksan=open | E2 [ niya=she ] | S2 ito=it@stand-in-word(ito) .
+      say: V nakakita=find:makakita | S si=SUBJECT Nina=nina | O ng=OBJECT sobre=envelope | L2 at=and | V2 binuksan=open | E2 [ niya=she ] | S2 [ ito=it@stand-in-word(ito) ] .
       clauses: 2=main
       also: V O S L2 V2 E2 S2
     him-her-them.4:
       say: V nakita=see | E natin=we:natin | S sila=they@clitic-cluster | P sa=at galeriya=gallery | T kahapon=yesterday .
-      also: V (E S) (P T) / T , V E S P / T E S V P / P E S V T
+      also:
+        - V (E S) (P T) / T , V E S P / T E S V P / P E S V T
+        - T , P E S V / P , V E S T / T P , V E S
       not: natin sila > natin nila @word-for-this-sense(sila,nila) / tayo sila @word-for-this-sense(natin,tayo) / namin sila @inclusive-we(natin,namin)
     him-her-them.5:
       say: V naririnig=hear+can | E mo=you | X [ ba=QUESTION ] | S ako=i@clitic-cluster | M nang=ADVERBIAL malinaw=clearly | T ngayon=now ?
-      also: V E X S T M / T , V E X S M
+      also:
+        - V E X S T M / T , V E X S M
+        - malinaw mo ba ako naririnig ngayon?
       not: mo ba ako > ako mo ba @clitic-cluster / mo ba akin @word-for-this-sense(ako,akin) / ka ba ako @word-for-this-sense(mo,ka)
     story.1:
       say: V binigyan=give:bigyan | E ni=ERGATIVE Ginoong_Silva=mr-silva | S si=SUBJECT Mia=mia | O ng=OBJECT isang=one+LINKER basket=basket ng=of peras=pear .
@@ -343,6 +385,7 @@ choosing:
         - mas mura sa tren ang bus.
         - mas mura ang bus kaysa tren.
         - mas mura kaysa tren ang bus.
+        - mura ang bus kaysa sa tren.
       not: mas mura > mura mas @word-before-word(mas,mura) / pinakamura / kasingmura @comparative-with(mas)
     comparing-two.2:
       say: C mas=more@comparative-with(mas) komportable=comfortable | S ang=SUBJECT silyong=armchair+LINKER ito=this | M kaysa=than sa=OBLIQUE sopa=sofa .
@@ -351,21 +394,34 @@ choosing:
         - mas komportable ang silyong ito sa sopa.
         - mas komportable sa sopa ang silyong ito.
         - mas komportable ang silyong ito kaysa sopa.
+        - mas komportable kaysa sopa ang silyong ito.
+        - komportable ang silyong ito kaysa sa sopa.
       not: kaysa sa sopa > kaysa kay sopa @word-for-this-sense(sa,kay) / sa sopa kaysa @word-before-noun(kaysa) / kaya sa sopa @than-with(kaysa)
     comparing-two.3:
       say: C mas=more@comparative-with(mas) malala=bad:malala | S ang=SUBJECT trapiko=traffic | T ngayon=today | M kaysa=than kahapon=yesterday .
-      also: C (S T M) / T , C (S M) / M , C (S T)
+      also:
+        - C (S T M) / T , C (S M) / M , C (S T)
+        - malala ang trapiko ngayon kaysa kahapon.
     comparing-two.4:
-      say: M mas=more@comparative-with(mas) maingat=carefully | S kang=you+LINKER | V magmaneho=drive | Mb [ kaysa=than ] sa=OBLIQUE asawa=husband mo=your .
-      also: kaysa sa asawa mo, mas maingat kang magmaneho.
+      say: M mas=more@comparative-with(mas) maingat=carefully | S kang=you+LINKER | V magmaneho=drive | Mb kaysa=than sa=OBLIQUE asawa=husband mo=your .
+      also:
+        - Mb , M S V
+        - mas maingat kang magmaneho sa asawa mo.
+        - mas maingat kang magmaneho kaysa asawa mo.
       not: mas maingat > maingat mas @word-before-word(mas,maingat) / pinakamaingat / marami maingat @comparative-with(mas)
     comparing-two.5:
-      say: C mas=more@comparative-with(mas) mainit=warm | X [ ba=QUESTION ] | S ang=SUBJECT [ mga=PLURAL ] guwantes=glove na=LINKER ito=this | M [ kaysa=than ] sa=OBLIQUE mga=PLURAL iyon=that ?
+      say: C mas=more@comparative-with(mas) mainit=warm | X [ ba=QUESTION ] | S ang=SUBJECT [ mga=PLURAL ] guwantes=glove na=LINKER ito=this | M kaysa=than sa=OBLIQUE mga=PLURAL iyon=that ?
       also:
-        - C X M S
+        - C X M S / M , C X S
+        - mas mainit ba ang mga guwantes na ito sa mga iyon?
+        - mas mainit ba sa mga iyon ang mga guwantes na ito?
+        - mas mainit ba ang mga guwantes na ito kaysa mga iyon?
     most-and-equal.1:
       say: C ito=this | S ang=SUBJECT pinakalumang=most+old+LINKER@superlative-with(pinaka-) tulay=bridge | P sa=in bansa=country .
-      also: P , C S
+      also:
+        - P , C S
+        - pinakalumang tulay ito sa bansa.
+        - pinakalumang tulay sa bansa ito.
       not: pinakalumang tulay > pinakaluma tulay @modifier-linker(-ng) / mas pinakalumang tulay @word-not-needed(mas) / kasinlumang tulay @superlative-with(pinaka-)
     most-and-equal.2:
       say: C kasingtangkad=as:kasing-+tall@equality-with(kasing-) | S si=SUBJECT Nina=nina | M ng=of>as kuya=older-brother niya=her .
@@ -373,9 +429,11 @@ choosing:
       not: ng kuya > kaysa kuya / ang kuya / sa kuya @fixed-pair(kasing-,ng)
     most-and-equal.3:
       say: C aling=which+LINKER araw=day | X [ po=POLITE ] | S ang=SUBJECT pinakakumbinyente=most+convenient@superlative-with(pinaka-) | M [ para=for:para ] sa=to inyo=you:inyo+POLITE ?
-      also: M , C X S / M X , C S
+      also:
+        - M , C X S / M X , C S
+        - C X M S
     most-and-equal.4:
-      say: X hindi=not | C kasingmoderno=as:kasing-+modern@equality-with(kasing-) | M ng=of>as sa=OBLIQUE iyo=your:iyo | S ang=SUBJECT apartment=apartment ko=my .
+      say: X hindi=not | C kasingmoderno=as:kasing-+modern@equality-with(kasing-) | M ng=of>as [ sa=OBLIQUE ] iyo=your:iyo | S ang=SUBJECT apartment=apartment ko=my .
       also: X C S M
     most-and-equal.5:
       say: C nasa=be:nasa+in>have kapihang=cafe+LINKER ito=this | S ang=SUBJECT pinakamasarap=most+delicious>good@superlative-with(pinaka-) na=LINKER panghimagas=dessert | P sa=in bayan=town .
@@ -431,13 +489,18 @@ health:
       not: umiwas sa > iwas sa @verb-form-after(kailangan,INFINITIVE) / umiwas ang / umiwas kay @verb-takes-preposition(umiwas,sa)
     must-do.3:
       say: V kailangang=must+LINKER@necessity-with(kailangan) | Vb manatili=stay | P sa=in ospital=hospital | S ang=SUBJECT pasyente=patient .
-      also: V Vb S P / V P Vb S
+      also:
+        - V Vb S P / V P Vb S
+        - P V Vb S
     must-do.4:
       say: V kailangan=must@necessity-with(kailangan) | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E naming=we:namin+LINKER | Vb kumuha=take>make | O ng=OBJECT appointment=appointment ?
       not: naming kumuha > nating kumuha @inclusive-we(natin,namin) / naming kinuha / naming kuha @verb-form-after(kailangan,INFINITIVE)
     must-do.5:
       say: V kailangang=must+LINKER@necessity-with(kailangan) | Vb maghugas=wash | O ng=OBJECT kamay=hand | M gamit=with:gamit ang=DEFINITE sabon=soap | S ang=SUBJECT lahat=all ng=of bisita=visitor .
-      also: V Vb (O M S)
+      also:
+        - V Vb (O M S)
+        - S , V Vb O M
+        - lahat ng bisita, kailangang maghugas ng kamay gamit ang sabon.
     giving-advice.1:
       say: V dapat=should@advice-with(dapat) | S kang=you+LINKER | Vb pumunta=go | P sa=to dentista=dentist .
       not: dapat kang pumunta > kang dapat pumunta / dapat pumunta kang @clitic-second / dapat kang punta @verb-form-after(dapat,INFINITIVE)
@@ -450,6 +513,7 @@ health:
         - (X V) Vb (S O) / X V S Vb O
         - hindi dapat magbuhat si Omar ng muwebles na mabigat.
         - hindi dapat magbuhat ng muwebles na mabigat si Omar.
+        - dapat hindi magbuhat si Omar ng muwebles na mabigat.
       not: hindi dapat magbuhat > wala dapat magbuhat @negation-with(hindi) / hindi dapat buhat @verb-form-after(dapat,INFINITIVE) / magbuhat hindi dapat @helper-before-verb
     giving-advice.4:
       say: V dapat=should@advice-with(dapat) | E nating=we:natin+LINKER | Vb sundin=follow-advice | S ang=SUBJECT payo=advice ng=of doktor=doctor .
@@ -503,7 +567,11 @@ explaining-yourself:
       not: dahil may_sakit ako > may_sakit ako dahil @linker-first / dahil may_sakit ko @word-for-this-sense(ako,ko) / dahil ng may_sakit ako @word-not-needed(ng)
     because.2:
       say: C masaya=happy | S si=SUBJECT Nina=nina | L2 dahil=because@reason-with(dahil) | V2 pumasa=pass-exam | S2 [ siya=she ] | P2 sa=in pagsusulit=exam .
-      also: L2 V2 S2 P2 , C S / L2 V2 S P2 , C S2
+      also:
+        - L2 V2 S2 P2 , C S / L2 V2 S P2 , C S2
+        - L2 V2 P2 S , C S2
+        - masaya si Nina dahil pumasa siya sa pagsusulit niya.
+        - dahil pumasa siya sa pagsusulit niya, masaya si Nina.
       not: dahil pumasa siya > dahil ng pumasa siya @word-not-needed(ng) / bakit pumasa siya @word-for-this-sense(dahil,bakit) / dahil pumasa niya @word-for-this-sense(siya,niya)
     because.3:
       say: V nahuli=late:mahuli | S kami=we:kami | L2 dahil=because@reason-with(dahil) | V2 may=exist | O2@existing-thing-after-verb aksidente=accident .
@@ -523,9 +591,13 @@ explaining-yourself:
     but-so.2:
       say: X hindi=not | V gumagana=work-function | S ang=SUBJECT elevator=elevator , | L2 kaya=so@consequence-with(kaya) | V2 gamitin=use+IMPERATIVE | E2 [ mo=you ] | S2 ang=SUBJECT hagdan=stairs .
       clauses: 2=main
+      also:
+        - hindi gumagana ang elevator, kaya hagdan ang gamitin mo.
+        - dahil hindi gumagana ang elevator, gamitin mo ang hagdan.
+        - gamitin mo ang hagdan dahil hindi gumagana ang elevator.
       not: kaya gamitin mo > dahil gamitin mo @consequence-with(kaya) / kaya gamitin ka @word-for-this-sense(mo,ka) / kaysa gamitin mo @word-for-this-sense(kaya,kaysa)
     but-so.3:
-      say: V tumawag=call | X [ po=POLITE ] | S ako=i | T nang=ADVERBIAL dalawang_beses=twice , | L2 pero=but@contrast-with(pero) | X2 hindi=not | S2 kayo=you:kayo+POLITE | V2 sumagot=answer .
+      say: V tumawag=call | X [ po=POLITE ] | S ako=i | T [ nang=ADVERBIAL ] dalawang_beses=twice , | L2 pero=but@contrast-with(pero) | X2 hindi=not | S2 kayo=you:kayo+POLITE | V2 sumagot=answer .
       clauses: 2=main
       also:
         - V S T , L2 X2 X S2 V2
@@ -534,7 +606,9 @@ explaining-yourself:
     but-so.4:
       say: C siksikan=crowded | P sa=on bus=bus , | L2 kaya=so@consequence-with(kaya) | V2 naglakad=walk | S2 kami=we:kami .
       clauses: 2=main
-      also: C P , L2 S2 V2
+      also:
+        - C P , L2 S2 V2
+        - siksikan sa bus namin, kaya naglakad kami.
       not: kaya naglakad kami > naglakad kami kaya @linker-between-clauses / kaya naglakad namin @word-for-this-sense(kami,namin) / kaysa naglakad kami @consequence-with(kaya)
     but-so.5:
       say: V nagkamali=make:magkamali+mistake | S si=SUBJECT Omar=omar , | L2 pero=but@contrast-with(pero) | V2 humingi=ask-for:humingi>apologize | S2 [ siya=he ] | O2 ng=OBJECT tawad=apology:tawad>apologize .
@@ -582,35 +656,49 @@ travel:
       not: sasakay kami ng tren > sumakay kami ng tren @tense-matches-time / sasakay ng tren kami @clitic-second / sasakay kami ang tren @object-marker(ng)
     when-how-where.2:
       say: V sumasakay=take-transport>go | S si=SUBJECT Nina=nina | O ng=OBJECT trambiya=tram | P papunta=toward:papunta@destination-marker(papunta) sa=to unibersidad=university | T tuwing=every:tuwing umaga=morning .
-      also: V (S O) (P T) / V (S T O-P) / T , V (S O) P / T , V O P S
+      also:
+        - V (S O) (P T) / V (S T O-P) / T , V (S O) P / T , V O P S
+        - V O P (S T)
       not: papunta sa unibersidad > sa unibersidad papunta @word-before-noun(papunta) / papunta nasa unibersidad / papunta kay unibersidad @destination-marker(sa)
     when-how-where.3:
       say: T noong=on:noong+PAST nakaraang=last-previous+LINKER taon=year , | V naglakbay=travel | S ako=i | P sa=in buong=whole+LINKER>across Canada=canada | M sakay=by:sakay@means-marker(sakay) ng=of bus=bus .
       also: V S (P M T) / T , V S M P / T S V (P M) / M , V S (P T) / T , M , V S P
     when-how-where.4:
       say: V sasakay=take-transport+FUTURE>go | X [ po=POLITE ] | Xb [ ba=QUESTION ] | S kayo=you:kayo+POLITE | O ng=OBJECT taksi=taxi | P papunta=toward:papunta@destination-marker(papunta) sa=to paliparan=airport | T mamayang_gabi=tonight ?
-      also: V X Xb S (T O) P / T , V X Xb S O P
+      also:
+        - V X Xb S (T O) P / T , V X Xb S O P
+        - T X Xb S V O P
     when-how-where.5:
       say: V bumalik=return | S sila=they | P sa=to nayon=village | M sakay=by:sakay@means-marker(sakay) ng=of bangka=boat | T noong=at:noong+PAST tanghali=noon .
-      also: V S (P M T) / T , V S (P M) / T S V (P M) / M , V S (P T)
+      also:
+        - V S (P M T) / T , V S (P M) / T S V (P M) / M , V S (P T)
+        - M S V (P T) / T , M , V S P / P S V (M T)
       not: sakay ng bangka > ng bangka sakay @word-before-noun(sakay) / sakay ni bangka @word-for-this-sense(ng,ni) / sakay bangka ng @word-before-noun(ng)
     polite-requests.1:
-      say: V puwede=can:puwede@request-with(puwede) | X [ po=POLITE>please ] | Xb [ ba=QUESTION ] | E ninyo=you:ninyo+POLITE | S akong=i+LINKER | Vb dalhan=bring:dalhan | O ng=OBJECT menu=menu ?
+      say: V puwede=can:puwede@request-with(puwede) | X [ po=POLITE>please ] | Xb [ ba=QUESTION ] | E [ ninyo=you:ninyo+POLITE ] | S akong=i+LINKER | Vb dalhan=bring:dalhan | O ng=OBJECT menu=menu ?
       also: V E X Xb S Vb O
       not: dalhan > dinalhan / dinadalhan / dala @verb-form-after(puwede,INFINITIVE)
     polite-requests.2:
       say: V puwede=can:puwede@request-with(puwede) | X [ po=POLITE>please ] | Xb [ ba=QUESTION ] | S kayong=you:kayo+LINKER | Vb magsalita=speak | M nang=ADVERBIAL [ mas=more ] mabagal=slowly ?
+      also: puwede po ba kayong mas mabagal magsalita?
       not: puwede po ba > po ba puwede @particle-second(po) / marunong po ba @skill-or-possibility(marunong,puwede) / ba puwede po @particle-second(ba)
     polite-requests.3:
-      say: V puwede=can:puwede@request-with(puwede) | X [ po=POLITE>please ] | Xb [ ba=QUESTION ] | S akong=i+LINKER | Vb humingi=ask-for:humingi>get | O ng=OBJECT dagdag=extra na=LINKER kumot=blanket ?
+      say: V puwede=can:puwede@request-with(puwede) | X [ po=POLITE>please ] | Xb [ ba=QUESTION ] | S [ akong=i+LINKER ] | Vb humingi=ask-for:humingi>get | O ng=OBJECT dagdag=extra na=LINKER kumot=blanket ?
       also: puwede po ba akong humingi ng kumot na dagdag?
     polite-requests.4:
-      say: V puwede=may-allowed@permission-with(puwede) | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E naming=we:namin+LINKER | Vb iwan=leave-behind | P dito=here | S ang=SUBJECT [ mga=PLURAL ] maleta=suitcase [ namin=our:namin ] ?
-      also: V X Xb E Vb S P
+      say: V puwede=may-allowed@permission-with(puwede) | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E [ naming=we:namin+LINKER ] | Vb iwan=leave-behind | P dito=here | S ang=SUBJECT [ mga=PLURAL ] maleta=suitcase [ namin=our:namin ] ?
+      also:
+        - V X Xb E Vb S P
+        - V X Xb E P Vb S
+        - puwede po ba namin iwan dito ang mga maleta?
+        - puwede po ba namin iwan ang mga maleta dito?
       not: naming iwan > naming iniwan / naming iniiwan @verb-form-after(puwede,INFINITIVE) / nating iwan @inclusive-we(natin,namin)
     polite-requests.5:
-      say: V puwede=can:puwede@request-with(puwede) | E [ mo=you ] | X bang=QUESTION+LINKER | Vb ipahiram=lend | R sa=to akin=i | S ang=SUBJECT guidebook=guidebook mo=your ?
-      also: V (E X Vb / X Vb E) (R S)
+      say: V puwede=can:puwede@request-with(puwede) | E [ mo=you ] | X bang=QUESTION+LINKER | Vb ipahiram=lend | R [ sa=to akin=i ] | S ang=SUBJECT guidebook=guidebook mo=your ?
+      also:
+        - V (E X Vb / X Vb E) (R S)
+        - puwede mo bang ipahiram sa akin ang guidebook?
+        - puwede mo bang ipahiram ang guidebook sa akin?
     story.1:
       say: T noong=on:noong+PAST Biyernes=friday , | V sumakay=take-transport>go | O ng=OBJECT tren=train | S si=SUBJECT Omar=omar | P papunta=toward:papunta sa=to baybayin=coast .
     story.2:
@@ -651,8 +739,8 @@ experiences:
       notes: already-with(na) still-with(pa) not-yet-with(hindi_pa)
   sentences:
     ever-never.1:
-      say: V nakatira=live:makatira+EXPERIENTIAL@experience-with(naka-) | X na=already>ever | Xb [ po=POLITE ] | Xc [ ba=QUESTION ] | S kayo=you:kayo+POLITE | P sa_ibang_bansa=abroad ?
-      not: nakatira na po ba > na nakatira po ba @particle-second(na) / nakatira po ba na / nakatira ba na po @clitic-cluster
+      say: V nakapanirahan=live:makapanirahan+EXPERIENTIAL@experience-with(naka-) | X na=already>ever | Xb [ po=POLITE ] | Xc [ ba=QUESTION ] | S kayo=you:kayo+POLITE | P sa_ibang_bansa=abroad ?
+      not: nakapanirahan na po ba > na nakapanirahan po ba @particle-second(na) / nakapanirahan po ba na / nakapanirahan ba na po @clitic-cluster
     ever-never.2:
       say: X hindi=not>never | Xb pa=yet@not-yet-with(hindi_pa) | S ako=i | V nakakakita=see:makakita+EXPERIENTIAL | O ng=OBJECT ligaw=wild na=LINKER elepante=elephant .
       also: hindi pa ako nakakakita ng elepante na ligaw.
@@ -734,13 +822,19 @@ opinions:
         - sa tingin ninyo po ba, ligtas ang lugar na ito?
         - sa tingin ninyo, ligtas po ba ang lugar na ito?
         - ligtas po ba ang lugar na ito sa tingin ninyo?
+        - ligtas po ba sa tingin ninyo ang lugar na ito?
+        - sa tingin ninyo po, ligtas ba ang lugar na ito?
+        - sa tingin po ninyo, ligtas na lugar ba ito?
+        - sa tingin po ba ninyo, ligtas na lugar ito?
     thinking-that.4:
-      say: X@comment-first [ sa=in ] tingin=opinion:tingin>think@fixed-expression(sa_tingin) ni=of:ni Nina=nina , | C kamangha-mangha=fascinating | S ang=SUBJECT mga=PLURAL insekto=insect .
+      say: X@comment-first [ sa=in ] tingin=opinion:tingin>think@fixed-expression(sa_tingin) ni=of:ni Nina=nina , | C kamangha-mangha=fascinating | S ang=SUBJECT [ mga=PLURAL ] insekto=insect .
       also: C S X / C X S
     thinking-that.5:
       say: X hindi=not | E ko=i | V alam=know | L2 na=that-clause@that-clause-with(na) | C2 kasal=married | X2 [ pala=EMPHASIS ] | S2 sila=they .
       clauses: 2=O
-      also: hindi ko alam, kasal na pala sila.
+      also:
+        - hindi ko alam, kasal na pala sila.
+        - X E V , C2 X2 S2 ~L2
       not: ko alam na > alam ko na @clitic-second / ko kilala na @word-for-this-sense(alam,kilala) / ko alam sa @that-clause-with(na)
     when-it-happens.1:
       say: V nare-relax=relax | S ako=i | L2 kapag=when-link@when-with(kapag) | V2 nakikinig=listen | S2 [ ako=i ] | O2 ng=OBJECT musika=music .
@@ -755,7 +849,7 @@ opinions:
       also: L2 V2 S2 X2 P2 , V E S
       not: kapag > noong @word-for-this-sense(kapag,noong) / kailan @word-for-this-sense(kapag,kailan) / sa kapag @word-not-needed(sa)
     when-it-happens.4:
-      say: L2 noong=when-link:noong+PAST@when-with(noong) | C2 bata=child | X2 [ pa=still:pa ] | S2 kami=we:kami , | V nakatira=live:nakatira | S kami=we:kami | P sa=in probinsiya=countryside .
+      say: L2 noong=when-link:noong+PAST@when-with(noong) | C2 bata=child | X2 [ pa=still:pa ] | S2 [ kami=we:kami ] , | V nakatira=live:nakatira | S kami=we:kami | P sa=in probinsiya=countryside .
       also: L2 C2 X2 S2 , P S V / (V S P / P S V) L2 C2 X2 S2
     when-it-happens.5:
       say: V nagulat=surprised:magulat | S si=SUBJECT Ginang_Novak=ms-novak | L2 nang=when-link:nang@when-with(nang) | V2 makita=see | E2 [ niya=she ] | S2 ang=SUBJECT drowing=drawing .
@@ -770,7 +864,7 @@ opinions:
     story.4:
       say: L pero=but | X hindi=not | Xb naman=CONTRAST | S ako=i | T laging=always+LINKER | V nahuhuli=late:mahuli , | Xc@address-last Leo=leo !
     story.5:
-      say: M paano=how | E mo=you | V nalaman=know:malaman | L2 na=that-clause | C2 ako=i | S2 ang=SUBJECT sumulat=write | O2 niyan=it:iyan ?
+      say: M paano=how | E mo=you | V@verb-after-clitics nalaman=know:malaman | L2 na=that-clause | C2 ako=i | S2 ang=SUBJECT sumulat=write | O2 niyan=it:iyan ?
       clauses: 2=O
     story.6:
       say: V naintindihan=understand | E ko=i | S ang=SUBJECT lahat=everything | L2 nang=when-link:nang | V2 maiwan=leave-behind:maiwan>miss | E2 ng=ERGATIVE tatlong=three+LINKER tren=train | S2 ang=SUBJECT nakababatang_kapatid=younger-sister:nakababatang_kapatid ng=of bida=hero .

@@ -39,7 +39,10 @@ people-and-things:
     one-who-does.5:
       say: V may=have:may | O tuta=puppy | S ang=SUBJECT [ mga=PLURAL ] kapitbahay=neighbor ko=my | L2 na=RELATIVE@relative-with(na) | V2 tumatahol=bark | T2 [ buong=whole+LINKER>all ] magdamag=overnight>night .
       clauses: 2=in-O
-      also: V O L2 (V2 T2) S / V O S L2 T2 V2 / S , V O L2 V2 T2
+      also:
+        - V O L2 (V2 T2) S / V O S L2 T2 V2 / S , V O L2 V2 T2
+        - may tumatahol buong magdamag na tuta ang mga kapitbahay ko.
+        - may tumatahol na tuta buong magdamag ang mga kapitbahay ko.
       not: na tumatahol > alin tumatahol / ng tumatahol @relative-with(na) / na tinatahol @actor-voice
     thing-acted-on.1:
       say: C masarap=delicious | S ang=SUBJECT pie=pie | L2 na=RELATIVE@relative-with(na) | V2 niluto=cook:lutuin+OBJECT_VOICE>bake@object-voice | E2 ni=ERGATIVE Tom=tom .
@@ -52,6 +55,7 @@ people-and-things:
     thing-acted-on.2:
       say: X hindi=not | E ko=i | Xb [ po=POLITE ] | V mabuksan=can+open | S ang=SUBJECT dokumentong=document+RELATIVE@relative-with(-ng) | V2 ipinadala=send+OBJECT_VOICE@object-voice | E2 ninyo=you:ninyo .
       clauses: 2=in-S
+      also: X E V S V2 (Xb E2)
       not: ipinadala ninyo > nagpadala kayo / nagpadala ninyo @object-voice / ipinadala kayo @word-for-this-sense(ninyo,kayo)
     thing-acted-on.3:
       say: V suot=wear:suot | E ni=ERGATIVE Sara=sara | S ang=SUBJECT kuwintas=necklace | L2 na=RELATIVE@relative-with(na) | V2 ibinigay=give+OBJECT_VOICE@object-voice | R2 [ sa=to kanya=she ] | E2 ni=ERGATIVE Omar=omar .
@@ -61,12 +65,17 @@ people-and-things:
         - suot ni Sara ang ibinigay sa kanya ni Omar na kuwintas.
         - suot ni Sara ang ibinigay ni Omar sa kanya na kuwintas.
         - suot ni Sara ang ibinigay na kuwintas ni Omar sa kanya.
+        - kuwintas na ibinigay sa kanya ni Omar ang suot ni Sara.
+        - kuwintas na ibinigay ni Omar sa kanya ang suot ni Sara.
+        - suot ni Sara ang ibinigay ni Omar na kuwintas sa kanya.
     thing-acted-on.4:
       say: C talagang=really+LINKER>very maaasahan=reliable | X [ po=POLITE ] | S ang=SUBJECT accountant=accountant | L2 na=RELATIVE@relative-with(na) | V2 kinuha=hire+OBJECT_VOICE@object-voice | E2 natin=we:natin .
       clauses: 2=in-S
       also:
         - talagang maaasahan po ang kinuha natin na accountant.
         - S L2 V2 E2 , C X
+        - talagang maaasahan po ang kinuha na accountant natin.
+        - talagang maaasahan na accountant po ang kinuha natin.
     thing-acted-on.5:
       say: C nasaan=where:nasaan | S ang=SUBJECT [ mga=PLURAL ] pasalubong=souvenir | L2 na=RELATIVE@relative-with(na) | V2 binili=buy:bilhin+OBJECT_VOICE@object-voice | E2 mo=you ?
       clauses: 2=in-S
@@ -74,6 +83,7 @@ people-and-things:
         - nasaan ang mga binili mo na pasalubong?
         - nasaan ang binili mo na mga pasalubong?
         - S L2 V2 E2 , C
+        - nasaan ang mga binili na pasalubong mo?
       not: binili mo > bumili ka / bumili mo @object-voice / binili ka @word-for-this-sense(mo,ka)
     story.1:
       say: X hindi=not | V mahanap=can+find | E ni=ERGATIVE Mia=mia | S ang=SUBJECT guwantes=glove | L2 na=RELATIVE | V2 ginantsilyo=knit:gantsilyuhin | E2 niya=she | T2 noong=on:noong+PAST nakaraang=last-previous+LINKER taglamig=winter .
@@ -115,21 +125,27 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 kung=if@condition-with(kung) | V2 uulan=rain-verb+FUTURE | T2 bukas=tomorrow , | V kakanselahin=cancel+FUTURE | E natin=we:natin | S ang=SUBJECT piknik=picnic .
-      also: V E S L2 V2 T2 / T2 , L2 V2 , V E S
+      also:
+        - V E S L2 V2 T2 / T2 , L2 V2 , V E S
+        - V E S T2 L2 V2 / L2 V2 , V E (S T2) / L2 T2 V2 , V E S
       not: kakanselahin natin > kinansela natin @tense-matches-time / kakanselahin tayo @word-for-this-sense(natin,tayo) / kakanselahin namin @inclusive-we(natin,namin)
     real-condition.2:
-      say: L2 kung=if@condition-with(kung) | V2 magpaparehistro=register+FUTURE | X2 [ po=POLITE ] | S2 kayo=you:kayo | T2 ngayon=today , | V makakakuha=get+FUTURE | S kayo=you:kayo | O ng=OBJECT diskuwento=discount .
+      say: L2 kung=if@condition-with(kung) | V2 magpaparehistro=register+FUTURE | X2 [ po=POLITE ] | S2 [ kayo=you:kayo ] | T2 ngayon=today , | V makakakuha=get+FUTURE | S kayo=you:kayo | O ng=OBJECT diskuwento=discount .
       also: V X2 S O L2 (V2 S2 T2 / T2 S2 V2) / V S O L2 V2 X2 S2 T2 / L2 V2 S2 T2 , V X2 S O / L2 T2 X2 S2 V2 , V S O
     real-condition.3:
-      say: V tawagan=call:tawagan+IMPERATIVE | X [ po=POLITE ] | E ninyo=you:ninyo | S ako=i | T agad=immediately | L2 kapag=if:kapag@condition-with(kapag) | V2 lumala=become+bad:lumala | S2 ang=SUBJECT sakit=pain .
-      also: V (X E) (S T) L2 V2 S2 / L2 V2 S2 , V (X E) (S T) / L2 V2 X S2 , V E (S T)
+      say: V tawagan=call:tawagan+IMPERATIVE | X [ po=POLITE ] | E [ ninyo=you:ninyo ] | S ako=i | T agad=immediately | L2 kapag=if:kapag@condition-with(kapag) | V2 lumala=become+bad:lumala | S2 ang=SUBJECT sakit=pain .
+      also:
+        - V (X E) (S T) L2 V2 S2 / L2 V2 S2 , V (X E) (S T) / L2 V2 X S2 , V E (S T)
+        - T X E S V L2 V2 S2 / L2 V2 S2 , T X E S V / V E (S T) L2 V2 X S2
       not: kapag lumala > kailan lumala @word-for-this-sense(kapag,kailan) / lumala kapag @linker-first / noong lumala @condition-with(kapag)
     real-condition.4:
       say: L2 kung=if@condition-with(kung) | V2 makakakuha=get+FUTURE | O2 ng=OBJECT visa=visa | S2 si=SUBJECT Leo=leo , | V lilipad=fly+FUTURE | S siya=he | P papuntang=to:papunta+LINKER India=india .
-      also: L2 V2 S2 O2 , V S P / V (S2 P) L2 V2 S O2 / V S P L2 V2 (O2 S2)
+      also:
+        - L2 V2 S2 O2 , V S P / V (S2 P) L2 V2 S O2 / V S P L2 V2 (O2 S2)
+        - L2 V2 S O2 , V (S2 P)
       not: kung makakakuha > makakakuha kung @linker-first / kong makakakuha @word-for-this-sense(kung,kong) / kung makukuha @actor-voice
     real-condition.5:
-      say: V puwede=can:puwede | X [ ba=QUESTION ] | S akong=i+LINKER | Vb makakuha=get | O ng=OBJECT refund=refund | L2 kung=if@condition-with(kung) | X2 hindi=not | V2 magkasya=fit | S2 ang=SUBJECT sandalyas=sandal ?
+      say: V puwede=can:puwede | X [ ba=QUESTION ] | S [ akong=i+LINKER ] | Vb makakuha=get | O ng=OBJECT refund=refund | L2 kung=if@condition-with(kung) | X2 hindi=not | V2 magkasya=fit | S2 ang=SUBJECT sandalyas=sandal ?
       also: L2 X2 V2 S2 , V X S Vb O
     exception-or-requirement.1:
       say: X hindi=not | S kita=i+you:kita@contraction(ko,ikaw) | V tatawagan=call:tawagan+FUTURE | L2 maliban=unless:maliban@unless-with(maliban_kung) kung=if | C2 apurahan=urgent .
@@ -137,7 +153,9 @@ arrangements:
       not: maliban kung > kung maliban @word-before-word(maliban,kung) / maliban ng / maliban kay @unless-with(maliban_kung)
     exception-or-requirement.2:
       say: V puwede=may-allowed | E mong=you+LINKER | Vb hiramin=borrow | S ang=SUBJECT van=van ko=my | L2 basta=as-long-as@as-long-as-with(basta) | M2 maingat=carefully | S2 kang=you+LINKER | V2 magmamaneho=drive .
-      also: L2 M2 S2 V2 , V E Vb S
+      also:
+        - L2 M2 S2 V2 , V E Vb S
+        - V E Vb S L2 V2 S2 M2 / L2 V2 S2 M2 , V E Vb S
     exception-or-requirement.3:
       say: X hindi=not | S tayo=we:tayo | V makakakuha=get+FUTURE | O ng=OBJECT mesa=table | L2 maliban=unless:maliban@unless-with(maliban_kung) kung=if | V2 may=have:may | O2 reserbasyon=reservation | S2 [ tayo=we:tayo ] .
       also: L2 V2 O2 S2 , X S V O
@@ -187,28 +205,44 @@ what-happened:
       not: nang tumunog > kailan tumunog @word-for-this-sense(nang,kailan) / tumunog nang @linker-first / sa tumunog @when-with(nang)
     background-and-event.2:
       say: V nasaktan=hurt-injure | S ang=SUBJECT pulso=wrist ni=of:ni Nina=nina | L2 habang=while@accompanying-with(habang) | V2 naglalaro=play+IMPERFECTIVE | S2 [ siya=she ] | O2 ng=OBJECT tenis=tennis .
-      also: L2 V2 S2 O2 , V S
+      also:
+        - L2 V2 S2 O2 , V S
+        - L2 S2 V2 O2 , V S / V S L2 S2 V2 O2
       not: habang naglalaro > habang maglaro / habang laro @verb-form-after(habang,IMPERFECTIVE) / naglalaro habang @linker-first
     background-and-event.3:
       say: V tumatawid=cross+IMPERFECTIVE@background-and-event(tumatawid,huminto) | S kami=we:kami | P sa=on tulay=bridge | L2 nang=when-link:nang | V2 huminto=stop | S2 ang=SUBJECT makina=engine .
       also: L2 V2 S2 , V S P
     background-and-event.4:
       say: L2 habang=while@accompanying-with(habang) | V2 natutulog=sleep+IMPERFECTIVE | S2 ang=SUBJECT lahat=everyone , | V pumasok=enter | P sa=into:sa bahay=house | S ang=SUBJECT [ isang=INDEFINITE ] magnanakaw=burglar .
-      also: L2 V2 S2 , V S P / V (S P) L2 V2 S2
+      also:
+        - L2 V2 S2 , V S P / V (S P) L2 V2 S2
+        - habang natutulog ang lahat, isang magnanakaw ang pumasok sa bahay.
+        - isang magnanakaw ang pumasok sa bahay habang natutulog ang lahat.
       not: habang natutulog > habang matulog / habang pagtulog @verb-form-after(habang,IMPERFECTIVE) / natutulog habang @linker-first
     background-and-event.5:
       say: C ano=what | X [ po=POLITE ] | S ang=SUBJECT ginagawa=do+IMPERFECTIVE@background-and-event(ginagawa,marinig) | E ninyo=you:ninyo | L2 nang=when-link:nang | V2 marinig=hear | E2 [ ninyo=you:ninyo ] | S2 ang=SUBJECT pagsabog=explosion ?
-      also: L2 V2 E2 S2 , C X S E / L2 V2 X E2 S2 , C S E
+      also:
+        - L2 V2 E2 S2 , C X S E / L2 V2 X E2 S2 , C S E
+        - L2 V2 E2 X S2 , C S E
     before-after-doing.1:
       say: V maghugas=wash+IMPERATIVE | S [ ka=you ] | O ng=OBJECT kamay=hand | L2 bago=before@before-with(bago) | E2 [ mo=you ] | V2 hawakan=touch | S2 ang=SUBJECT sugat=wound .
-      also: L2 E2 V2 S2 , V S O
+      also:
+        - L2 E2 V2 S2 , V S O
+        - maghugas ka ng kamay mo bago hawakan ang sugat.
+        - bago hawakan ang sugat, maghugas ka ng kamay mo.
       not: mo hawakan > mo hinawakan / mo hawak @verb-form-after(bago,INFINITIVE) / ka hawakan @word-for-this-sense(mo,ka)
     before-after-doing.2:
       say: L2 pagkatapos=after@after-with(pagkatapos) | V2 ilabas=take-out>unpack | S2 ang=SUBJECT laman=inside:laman ng=of maleta=suitcase [ niya=her ] , | V umidlip=nap:umidlip | T sandali=moment>short | S si=SUBJECT Mia=mia .
-      also: L2 V2 S2 , V S T / V (S T) L2 V2 S2
+      also:
+        - L2 V2 S2 , V S T / V (S T) L2 V2 S2
+        - pagkatapos niya ilabas ang laman ng maleta, umidlip sandali si Mia.
+        - pagkatapos ilabas niya ang laman ng maleta, umidlip sandali si Mia.
+        - umidlip sandali si Mia pagkatapos niya ilabas ang laman ng maleta.
     before-after-doing.3:
-      say: T lagi=always | E kong=i+LINKER | V tinitingnan=check | S ang=SUBJECT taya_ng_panahon=forecast | L2 bago=before@before-with(bago) | S2 [ ako=i ] | V2 mangisda=fish-verb .
-      also: L2 S2 V2 , T E V S
+      say: T lagi=always | E kong=i+LINKER | V@verb-after-clitics tinitingnan=check | S ang=SUBJECT taya_ng_panahon=forecast | L2 bago=before@before-with(bago) | S2 [ ako=i ] | V2 mangisda=fish-verb .
+      also:
+        - L2 S2 V2 , T E V S
+        - V E T S L2 S2 V2 / L2 S2 V2 , V E T S
       not: bago ako mangisda > bago ako pangingisda @verb-form-after(bago,INFINITIVE) / ako mangisda bago @linker-first / bago ko mangisda @word-for-this-sense(ako,ko)
     before-after-doing.4:
       say: L2 pagkatapos=after@after-with(pagkatapos) | V2 matunaw=melt | S2 ang=SUBJECT mantikilya=butter , | V idagdag=add+IMPERATIVE | E [ mo=you ] | S ang=SUBJECT ibang=other+LINKER sangkap=ingredient .
@@ -216,7 +250,9 @@ what-happened:
       not: matunaw > matutunaw / natutunaw / pagtunaw @verb-form-after(pagkatapos,INFINITIVE)
     before-after-doing.5:
       say: V pinag-usapan=discuss | X [ muna=first-adv ] | E nila=they | S ang=SUBJECT kasunduan=agreement | L2 bago=before@before-with(bago) | S2 [ ito=it ] | V2 pirmahan=sign .
-      also: V (X E) S L2 (S2 V2) / L2 (S2 V2) , V (X E) S / L2 V2 S , V (X E) S2
+      also:
+        - V (X E) S L2 (S2 V2) / L2 (S2 V2) , V (X E) S / L2 V2 S , V (X E) S2
+        - pinag-usapan muna ang kasunduan bago nila ito pirmahan.
     story.1:
       say: V naghihintay=wait | S si=SUBJECT Leo=leo | P sa=at paliparan=airport | M kasama=with si=DEFINITE Mia=mia | L2 nang=when-link:nang | V2 mapansin=notice | E2 niyang=he+LINKER | O2 may=exist problema=problem .
     story.2:
@@ -252,25 +288,34 @@ goals:
   sentences:
     own-purpose.1:
       say: V nag-iipon=save-money | S si=SUBJECT Tom=tom | O [ ng=OBJECT pera=money ] | L2 para=so-that@purpose-with(para) | V2 makapagbukas=can+open:magbukas | O2 ng=OBJECT restawran=restaurant .
-      also: V O S L2 V2 O2 / L2 V2 O2 , V (S O)
+      also:
+        - V O S L2 V2 O2 / L2 V2 O2 , V (S O)
+        - L2 V2 (S O2) , V O
       not: para makapagbukas > para nagbukas / para nagbubukas @verb-form-after(para,INFINITIVE) / para kay makapagbukas @word-not-needed(kay)
     own-purpose.2:
       say: V nagyoyoga=do+yoga:magyoga | S ako=i | L2 para=so-that@purpose-with(para) | V2 mabawasan=reduce | S2 ang=SUBJECT stress=stress .
       also: L2 V2 S2 , V S
       not: para mabawasan > para nabawasan / para pagbawas @verb-form-after(para,INFINITIVE) / para sa mabawasan @word-not-needed(sa)
     own-purpose.3:
-      say: V nag-aaral=study | M [ nang=ADVERBIAL ] mabuti=hard-adv | S si=SUBJECT Nina=nina | L2 para=so-that@purpose-with(para) | V2 makakuha=get | O2 ng=OBJECT scholarship=scholarship .
-      also: V S M L2 V2 O2 / L2 V2 O2 , V (S M)
+      say: V nag-aaral=study | M nang=ADVERBIAL mabuti=hard-adv | S si=SUBJECT Nina=nina | L2 para=so-that@purpose-with(para) | V2 makakuha=get | O2 ng=OBJECT scholarship=scholarship .
+      also:
+        - V S M L2 V2 O2 / L2 V2 O2 , V (S M)
+        - nag-aaral mabuti si Nina para makakuha ng scholarship.
+        - para makakuha ng scholarship, nag-aaral mabuti si Nina.
     own-purpose.4:
       say: V umakyat=climb | S kami=we:kami | P sa=on burol=hill | L2 para=so-that@purpose-with(para) | V2 panoorin=watch:panoorin | S2 ang=SUBJECT pagsikat_ng_araw=sunrise .
       also: L2 V2 S2 , V S P
       not: para panoorin > para pinanood / para pinapanood @verb-form-after(para,INFINITIVE) / para sa panoorin @word-not-needed(sa)
     own-purpose.5:
       say: V pindutin=press+IMPERATIVE | X [ po=POLITE ] | E [ ninyo=you:ninyo ] | S ang=SUBJECT berdeng=green+LINKER buton=button | L2 para=so-that@purpose-with(para) | V2 kumpirmahin=confirm | S2 ang=SUBJECT bayad=payment .
-      also: V E X S L2 V2 S2 / L2 V2 S2 , V (X E) S
+      also:
+        - V E X S L2 V2 S2 / L2 V2 S2 , V (X E) S
+        - L2 X V2 S2 , V E S
     purpose-for-others.1:
       say: V magsalita=speak+IMPERATIVE | X [ po=POLITE ] | S [ kayo=you:kayo ] | M nang=ADVERBIAL mabagal=slowly | L2 para=so-that@purpose-for-other-with(para) | V2 maisalin=can+translate | E2 ko=i | S2 [ ang=SUBJECT ] lahat=everything .
-      also: L2 V2 E2 S2 , V X S M / V S M L2 V2 E2 X S2
+      also:
+        - L2 V2 E2 S2 , V X S M / V S M L2 V2 E2 X S2
+        - L2 (X V2-E2) S2 , V S M / V S M L2 X V2 E2 S2
     purpose-for-others.2:
       say: V isinara=close | E ni=ERGATIVE Omar=omar | S ang=SUBJECT [ mga=PLURAL ] kurtina=curtain | L2 para=so-that@purpose-for-other-with(para) | V2 makatulog=can+sleep | S2 si=SUBJECT Sara=sara .
       also: L2 V2 S2 , V E S
@@ -322,6 +367,7 @@ passing-it-on:
     reporting-statements.1:
       say: V sinabi=say | E ni=ERGATIVE Sara=sara | L2 na=that-clause@that-clause-with(na) | C2 pagod_na_pagod=exhausted | S2 siya=she .
       clauses: 2=O
+      also: V E , C2 S2 ~L2
       not: ni Sara na > si Sara na @agent-with(ni) / ni Sara ang / ni Sara sa @that-clause-with(na)
     reporting-statements.2:
       say: V sinabi=tell | R sa=to akin=i | E ng=ERGATIVE kasero=landlord | L2 na=that-clause@that-clause-with(na) | C2 kasama=include:kasama | P2 sa=in upa=rent-noun | S2 ang=SUBJECT kuryente=electricity .
@@ -349,6 +395,7 @@ passing-it-on:
         - V E X Xb L2 C2 S2
         - V (E X-Xb) C2 S2 ~L2
         - alam po ba ninyo kung nasaan ang botika na pinakamalapit?
+        - alam ninyo po ba kung nasaan ang botika na pinakamalapit?
     question-inside.2:
       say: V nagtanong=ask | S si=SUBJECT Mia=mia | L2 kung=whether@indirect-question-with(kung) | C2 libre=free-of-charge | X2 [ ba=QUESTION ] | S2 ang=SUBJECT paghahatid=delivery .
       clauses: 2=O
@@ -362,8 +409,9 @@ passing-it-on:
       clauses: 2=O
       not: kung bakit > kung dahil @word-for-this-sense(bakit,dahil) / bakit kung @linker-first / kapag bakit @word-for-this-sense(kung,kapag)
     question-inside.5:
-      say: V puwede=can:puwede | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E ninyong=you:ninyo+LINKER | Vb tingnan=check | L2 kung=whether@indirect-question-with(kung) | V2 dumating=arrive | X2 [ na=already ] | S2 ang=SUBJECT pakete=package ko=my ?
+      say: V puwede=can:puwede | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E [ ninyong=you:ninyo+LINKER ] | Vb tingnan=check | L2 kung=whether@indirect-question-with(kung) | V2 dumating=arrive | X2 [ na=already ] | S2 ang=SUBJECT pakete=package ko=my ?
       clauses: 2=O
+      also: V Xb E Vb L2 V2 X2 X S2
     story.1:
       say: V sinabi=tell | E ni=ERGATIVE Leo=leo | R kay=to:kay Tom=tom | L2 na=that-clause | V2 darating=come+FUTURE | T2 mamayang_gabi=tonight | S2 ang=SUBJECT isang=INDEFINITE sikat=famous na=LINKER kritiko=critic ng=of pagkain=food .
       clauses: 2=O
@@ -426,10 +474,11 @@ at-work:
         - T X V P S
         - nagtatrabaho si Sara sa klinikang ito nang anim na taon.
         - nagtatrabaho si Sara nang anim na taon sa klinikang ito.
+        - P , T X V S
       not: nagtatrabaho > magtrabaho / magtatrabaho / pagtatrabaho @present-for-continuing
     how-long-since.2:
-      say: T gaano=how:gaano>how-long | S ka=you | X na=already@duration-with(na) | Tb katagal=long-time:katagal>how-long [ na=LINKER ] | C mamamahayag=journalist ?
-      also: gaano katagal ka na mamamahayag?
+      say: T gaano=how:gaano>how-long | X na=already@duration-with(na) | S kayo=you:kayo+POLITE | Tb katagal=long-time:katagal>how-long | C [ na=LINKER ] mamamahayag=journalist ?
+      also: T (X Tb) S C
     how-long-since.3:
       say: V hinihintay=wait:hintayin+IMPERFECTIVE@present-for-continuing | X [ po=POLITE ] | E namin=we:namin | S ang=SUBJECT desisyon=decision ninyo=your:ninyo | T mula=since@since-with(mula) [ pa=yet ] noong=on:noong+PAST Martes=tuesday .
       also:
@@ -437,13 +486,15 @@ at-work:
         - mula noong Martes pa po namin hinihintay ang desisyon ninyo.
         - noong Martes pa po namin hinihintay ang desisyon ninyo.
         - hinihintay po namin ang desisyon ninyo mula noong Martes pa.
+        - V X E T S
+        - mula pa po noong Martes, hinihintay namin ang desisyon ninyo.
       not: mula pa noong Martes > noong Martes mula pa @word-before-noun(mula) / pa mula noong Martes @particle-second(pa) / galing pa ang Martes @since-with(mula)
     how-long-since.4:
       say: V wala=none>unemployed | X [ na=already ] | S siyang=he+LINKER | O trabaho=job>unemployed | L2 mula=since@since-with(mula) nang=when-link:nang | V2 magsara=close:magsara | S2 ang=SUBJECT pabrika=factory .
       also: L2 V2 S2 , V X S O
       not: mula nang magsara > nang mula magsara @word-before-word(mula,nang) / mula kapag magsara @word-for-this-sense(nang,kapag) / mula nang pagsasara @form-needed(INFINITIVE)
     how-long-since.5:
-      say: T tatlong=three+LINKER oras=hour | E ko=i | X nang=already+LINKER@duration-with(na) | V sinusuri=analyze+IMPERFECTIVE@present-for-continuing | S ang=SUBJECT mga=PLURAL resultang=result+LINKER ito=this .
+      say: T tatlong=three+LINKER oras=hour | E ko=i | X nang=already+LINKER@duration-with(na) | V@verb-after-clitics sinusuri=analyze+IMPERFECTIVE@present-for-continuing | S ang=SUBJECT mga=PLURAL resultang=result+LINKER ito=this .
       also:
         - sinusuri ko ang mga resultang ito nang tatlong oras.
         - sinusuri ko nang tatlong oras ang mga resultang ito.
@@ -451,7 +502,7 @@ at-work:
       say: V pinakiusapan=ask-request | E ni=ERGATIVE Ginang_Novak=ms-novak | S si=SUBJECT Mia=mia | L2 na=LINKER | V2 magdisenyo=design-verb | O2 ng=OBJECT logo=logo | R2 para=for:para sa=to isang=INDEFINITE panaderya=bakery .
       clauses: 2=O
     story.2:
-      say: T noong=on:noong+PAST>since Lunes=monday | X pa=yet | Xb po=POLITE | S ako=i | V gumuguhit=draw , | L2 at=and | C2 walang_silbi=useless | S2 ang=SUBJECT bawat=every ideya=idea ko=my !
+      say: T noong=on:noong+PAST>since Lunes=monday | X pa=yet | Xb po=POLITE | S ako=i | V@verb-after-clitics gumuguhit=draw , | L2 at=and | C2 walang_silbi=useless | S2 ang=SUBJECT bawat=every ideya=idea ko=my !
       clauses: 2=main
     story.3:
       say: V tinanggihan=reject | E ni=ERGATIVE Ginang_Novak=ms-novak | S ang=SUBJECT sampung=ten+LINKER drowing=drawing | L2 pero=but | V2 napatitig=stare:mapatitig | S2 siya=she | P2 sa=at isang=INDEFINITE simpleng=plain+LINKER bilog=circle na=LINKER kulay-kape=brown .
@@ -488,7 +539,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T dati=formerly@past-habit-with(dati) , | V tumutugtog=play-music+IMPERFECTIVE | S ako=i | O ng=OBJECT plawta=flute | Tb araw-araw=every+day .
-      also: V S (T O Tb) / T , V S Tb O / T , Tb S V O / Tb S V (O T)
+      also:
+        - V S (T O Tb) / T , V S Tb O / T , Tb S V O / Tb S V (O T)
+        - T S V (O Tb) / Tb S T V O
       not: tumutugtog ako > pagtugtog ako @imperfective-for-ongoing / tumutugtog ko @word-for-this-sense(ako,ko) / naglalaro ako @word-for-this-sense(tumugtog,maglaro)
     past-habits.2:
       say: T dati=formerly@past-habit-with(dati) , | V nagdidisenyo=design-verb+IMPERFECTIVE | S si=SUBJECT Ginoong_Silva=mr-silva | O ng=OBJECT [ mga=PLURAL ] makina=engine ng=of barko=ship .
@@ -496,6 +549,9 @@ then-and-now:
         - V (T S O) / T , V O S
         - dati, nagdidisenyo si Ginoong Silva ng makina ng mga barko.
         - nagdidisenyo dati si Ginoong Silva ng makina ng mga barko.
+        - dati, nagdidisenyo ng makina ng mga barko si Ginoong Silva.
+        - nagdidisenyo si Ginoong Silva dati ng makina ng mga barko.
+        - nagdidisenyo si Ginoong Silva ng makina ng mga barko dati.
     past-habits.3:
       say: V lumalangoy=swim+IMPERFECTIVE | S tayo=we:tayo | T dati=formerly@past-habit-with(dati) | P malapit=near:malapit sa=to talon=waterfall .
       also: V S P T / T , V S P / P S (T V) / T , P S V / T S V P
@@ -509,17 +565,22 @@ then-and-now:
       not: hindi nagkakandado > hindi magkandado / hindi pagkakandado @imperfective-for-ongoing / wala nagkakandado @negation-with(hindi)
     start-stop-become.1:
       say: V nagsimula=start@start-stop-with(magsimula) | X nang=already+LINKER | Vb pumunta=go | P sa=to gym=gym | S si=SUBJECT Mia=mia .
-      also: V X Vb S P
+      also:
+        - V X Vb S P
+        - V S Vb P ~X
       not: pumunta > pupunta / punta / nagpunta @verb-form-after(magsimula,INFINITIVE)
     start-stop-become.2:
       say: V tumigil=stop-doing@start-stop-with(tumigil) | X [ na=already ] | Xb [ ba=QUESTION ] | O sa=from:sa pag-ubo=cough+VERBAL_NOUN | T sa=at gabi=night | S ang=SUBJECT anak=daughter:anak ninyo=your:ninyo ?
       also:
         - V X Xb (S O) T
         - tumigil na ba ang pag-ubo ng anak ninyo sa gabi?
+        - tumigil na ba ang pag-ubo sa gabi ng anak ninyo?
+        - tumigil na ba umubo sa gabi ang anak ninyo?
+        - tumigil na ba umubo ang anak ninyo sa gabi?
       not: sa pag-ubo > sa umubo / ng umubo / sa uubo @form-needed(VERBAL_NOUN)
     start-stop-become.3:
-      say: V gustong=want+LINKER | Vb maging=become@become-with(maging) | C mananaliksik=researcher | E ni=ERGATIVE Nina=nina | T pagkatapos=after ng=of gradwasyon=graduation:gradwasyon .
-      also: T , V Vb C E
+      say: V gusto=want | E ni=ERGATIVE Nina=nina | Vb [ na=LINKER ] maging=become@become-with(maging) | C mananaliksik=researcher | T pagkatapos=after ng=of gradwasyon=graduation:gradwasyon .
+      also: T , V (E Vb-C) / V Vb C E T
       not: maging > naging / magiging / nagiging @verb-form-after(gusto,INFINITIVE)
     start-stop-become.4:
       say: V tumigil=stop-doing@start-stop-with(tumigil) | S ako=i | O sa=from:sa pag-aahit=shave+VERBAL_NOUN | L2 dahil=because | V2 gusto=want | E2 ko=i | O2 ng=OBJECT balbas=beard .
@@ -529,6 +590,8 @@ then-and-now:
       also:
         - P , V C S
         - mas nagiging tuyo ang klima sa rehiyong ito.
+        - V C P S
+        - sa rehiyong ito, mas nagiging tuyo ang klima.
     story.1:
       say: T dati=formerly , | V sumasayaw=dance | S si=SUBJECT Ginoong_Silva=mr-silva | M kasama=with ang=DEFINITE asawa=wife niya=his | P sa_tabi=next-to ng=of fountain=fountain .
     story.2:
@@ -589,15 +652,19 @@ the-news:
         - isang pambihirang gagamba ang natuklasan sa kuweba.
         - natuklasan sa isang kuweba ang pambihirang gagamba.
         - natuklasan ang pambihirang gagamba sa isang kuweba.
+        - sa isang kuweba natuklasan ang pambihirang gagamba.
     what-was-done.5:
       say: X hindi=not | Xb [ po=POLITE ] | S kami=we:kami | V binalaan=warn@passive-with(binalaan) | M [ tungkol=about:tungkol ] sa=to [ mga=PLURAL ] panganib=risk .
     people-in-general.1:
-      say: P sa=in India=india , | V nagluluto=cook | S ang=SUBJECT mga=PLURAL tao=person>people@people-in-general-with(ang_mga_tao) | M gamit=with:gamit ang=DEFINITE maraming=many+LINKER iba't_ibang=different:iba't_iba+LINKER pampalasa=spice .
+      say: P sa=in India=india , | V nagluluto=cook | S [ ang=SUBJECT mga=PLURAL tao=person>people@people-in-general-with(ang_mga_tao) ] | M gamit=with:gamit ang=DEFINITE maraming=many+LINKER iba't_ibang=different:iba't_iba+LINKER pampalasa=spice .
       also: V S (P M) / V P S M
       not: ang mga tao > ang tao mga @word-before-noun(mga) / sina tao @word-for-this-sense(ang_mga,sina) / mga ang tao @word-before-word(ang,mga)
     people-in-general.2:
       say: V nagsasayang=waste@present-for-habit | S ang=SUBJECT mga=PLURAL tao=person>people@people-in-general-with(ang_mga_tao) | O ng=OBJECT napakaraming=very+much+LINKER>huge+amount pagkain=food .
-      also: V O S
+      also:
+        - V O S
+        - nagsasayang ang tao ng napakaraming pagkain.
+        - nagsasayang ng napakaraming pagkain ang tao.
       not: nagsasayang ang > pagsasayang ang @present-for-habit / nagsasayang si @word-for-this-sense(ang,si) / nagsasayang ni @subject-marker(ang)
     people-in-general.3:
       say: X hindi=not | V dapat=should@people-in-general-with(hindi_dapat) | Vb maniwala=believe | O sa=in bawat=every ulo_ng_balita=headline .
@@ -606,10 +673,17 @@ the-news:
       not: maniwala sa > isa maniwala sa @word-not-needed(isa) / maniwala kay @word-for-this-sense(sa,kay) / paniniwala sa @verb-form-after(dapat,INFINITIVE)
     people-in-general.4:
       say: M paano=how | T karaniwang=normally+LINKER | V@object-voice ipinagdiriwang=celebrate:ipagdiwang | E [ ng=ERGATIVE mga=PLURAL tao=person>people@people-in-general-with(mga_tao) ] | S ang=SUBJECT kasal=wedding | P dito=here ?
-      also: M T V (E P) S / P , M T V E S
+      also:
+        - M T V (E P) S / P , M T V E S
+        - M P T V E S
+        - paano karaniwang ipinagdiriwang ang mga kasal dito?
+        - paano karaniwang ipinagdiriwang dito ang mga kasal?
+        - paano karaniwang ipinagdiriwang ng tao ang mga kasal dito?
     people-in-general.5:
-      say: P sa=in mga=PLURAL nayon=village sa=on baybayin=coast>coastal , | T karaniwang=generally+LINKER | V kumakain=eat | S ang=SUBJECT mga=PLURAL tao=person>people@people-in-general-with(ang_mga_tao) | O ng=OBJECT mas=more maraming=much+LINKER isda=fish .
-      also: P , T V O S / T V (S O) P / T V S P O
+      say: P sa=in [ mga=PLURAL ] nayon=village sa=on baybayin=coast>coastal , | T karaniwang=generally+LINKER | V kumakain=eat | S ang=SUBJECT mga=PLURAL tao=person>people@people-in-general-with(ang_mga_tao) | O ng=OBJECT mas=more maraming=much+LINKER isda=fish .
+      also:
+        - P , T V O S / T V (S O) P / T V S P O
+        - P , T V O / T V O P ~S
     story.1:
       say: T bihirang=rarely+LINKER | V basahin=read:basahin | E ng=ERGATIVE mga=PLURAL tao=person>people | S ang=SUBJECT mga=PLURAL seryosong=serious+LINKER artikulo=article ni=of:ni Leo=leo tungkol=about:tungkol sa=to ekonomiya=economy .
     story.2:
@@ -655,28 +729,40 @@ guessing:
       not: baka magkaroon > baka nagkaroon @tense-matches-time / magkaroon baka @particle-first(baka) / bakang magkaroon @word-never-changes(baka)
     what-may-be.4:
       say: X huwag=not:huwag+IMPERATIVE | E [ ninyong=you-plural+LINKER ] | V kainin=eat:kainin | S ang=SUBJECT mga=PLURAL kabuteng=mushroom+LINKER iyan=that:iyan , | L2 [ dahil=because ] | X2 baka=may@possibility-with(baka) | C2 nakakalason=poisonous .
-      also: L2 X2 C2 , X E V S
+      also:
+        - L2 X2 C2 , X E V S
+        - X E V , L2 X2 C2 S / L2 X2 C2 S , X E V
     what-may-be.5:
       say: X baka=may@possibility-with(baka) | Xb hindi=not | S tayo=we:tayo | V makarating=reach | P sa=at daungan=harbor | T bago=before lumubog_ang_araw=sunset:lumubog_ang_araw .
       also: X Xb S V T P / T , X Xb S V P / X S Xb V P T
       not: baka hindi tayo > hindi baka tayo @word-before-word(baka,hindi) / baka wala tayo @negation-with(hindi) / baka hindi kami @inclusive-we(tayo,kami)
     must-or-seems.1:
-      say: X siguradong=must-deduction@deduction-with(siguradong) | M labis=very:labis | E mong=you+LINKER | V ipinagmamalaki=proud | S ang=SUBJECT anak=daughter:anak mo=your .
+      say: X siguradong=must-deduction@deduction-with(siguradong) | M labis=very:labis | E ninyong=you:ninyo+LINKER | V@verb-after-clitics ipinagmamalaki=proud | S ang=SUBJECT anak=daughter:anak ninyo=your:ninyo .
+      also: X V E M S
     must-or-seems.2:
       say: V mukhang=seem+LINKER@seeming-with(mukhang) | C kontento=satisfied | S si=SUBJECT Ginang_Novak=ms-novak | M sa=with:sa pag-unlad=progress ko=my .
       also: V C M S
       not: mukhang kontento > kontento mukhang @word-before-word(mukhang,kontento) / mukhang ang kontento @word-not-needed(ang) / tumitingin kontento @word-for-this-sense(mukhang,tumitingin)
     must-or-seems.3:
       say: X siguradong=must-deduction@deduction-with(siguradong) | V may=exist | O@existing-thing-after-verb mali=mistake:mali | P sa=in mga=PLURAL kalkulasyong=calculation+LINKER ito=this .
-      also: P , X V O
+      also:
+        - P , X V O
+        - siguradong may mali ang mga kalkulasyong ito.
       not: siguradong may mali > siguradong mali may @word-before-noun(may) / siguradong may ang mali @word-not-needed(ang) / siguradong may ng mali @word-not-needed(ng)
     must-or-seems.4:
       say: V mukhang=seem+LINKER@seeming-with(mukhang) | C makatwiran=reasonable | S ang=SUBJECT [ mga=PLURAL ] presyo=price | P sa=at hotel=hotel na=LINKER ito=this .
-      also: P , V C S / S P , V C
+      also:
+        - P , V C S / S P , V C
+        - V C P S
+        - mukhang makatwiran ang mga presyo ng hotel na ito.
       not: mukhang makatwiran > makatwiran mukhang @word-before-word(mukhang,makatwiran) / mukhang ng makatwiran @word-not-needed(ng) / tumitingin makatwiran @word-for-this-sense(mukhang,tumitingin)
     must-or-seems.5:
-      say: C napakamura=very+cheap | S ng=of pulseras=bracelet na=LINKER ito=this , | L2 kaya=so | X2 siguradong=must-deduction@deduction-with(siguradong) | C2 peke=fake | S2 [ ito=it ] .
+      say: C napakamura=very+cheap | S ng=of pulseras=bracelet na=LINKER ito=this , | L2 kaya=so | X2 siguradong=must-deduction@deduction-with(siguradong) | C2 peke=fake | S2 ito=it .
       clauses: 2=main
+      also:
+        - C S , L2 X2 C2 ~S2
+        - napakamura na pulseras ito, kaya siguradong peke ito.
+        - napakamura na pulseras ito, kaya siguradong peke.
     story.1:
       say: V umuwi=come+home:umuwi | S si=SUBJECT Sara=sara | L2 at=and | V2 nakakita=find:makakita | O2 ng=OBJECT kakaibang=strange+LINKER itim=black na=LINKER bagay=object | P2 sa=on mesa=table .
       clauses: 2=main
@@ -686,7 +772,7 @@ guessing:
     story.3:
       say: X siguradong=must-deduction | C isang=one+LINKER milyong=million+LINKER taon=year | Xb na=already | S ito=this !
     story.4:
-      say: V mukhang=seem+LINKER | C nahihiya=embarrassed | S si=SUBJECT Omar=omar , | L2 at=and | M2 tahimik=quietly | E2 niya=he | S2 itong=it+LINKER | V2 nilagyan=put:lagyan | O2 ng=OBJECT kandila=candle .
+      say: V mukhang=seem+LINKER | C nahihiya=embarrassed | S si=SUBJECT Omar=omar , | L2 at=and | M2 tahimik=quietly | E2 niya=he | S2 itong=it+LINKER | V2@verb-after-clitics nilagyan=put:lagyan | O2 ng=OBJECT kandila=candle .
       clauses: 2=main
     story.5:
       say: V hinalikan=kiss | S siya=he | E ni=ERGATIVE Sara=sara , | L2 at=and | M2 buong_tapang=bravely | S2 itong=she:ito+LINKER | V2 kumain=eat | O2 ng=OBJECT isang=one+LINKER piraso=piece ng=of cake=cake para=for:para sa=to kaarawan=birthday nito=her:nito .
@@ -719,13 +805,19 @@ obstacles:
       not: para hiwain > para hiniwa / para hinihiwa @verb-form-after(para,INFINITIVE) / para sa hiwain @word-not-needed(sa)
     too-or-enough.3:
       say: V wala=not:wala+have | S akong=i+LINKER | O sapat=enough@enough-with(sapat) na=LINKER pasensiya=patience | L2 para=so-that | V2 maglaro=play | O2 ng=OBJECT chess=chess .
-      also: wala akong pasensiya na sapat para maglaro ng chess.
+      also:
+        - wala akong pasensiya na sapat para maglaro ng chess.
+        - L2 V2 O2 , V S O
+        - V S O V2 O2 ~L2
       not: sapat na pasensiya > sapat pasensiya @word-needed(na) / sapat ang pasensiya / na sapat pasensiya @modifier-linker(na)
     too-or-enough.4:
       say: V masyadong=too+LINKER@too-much-with(masyado) maraming=much+LINKER | O@existing-thing-after-verb plastik=plastic | P sa=in karagatan=ocean .
       also: P , V O
     too-or-enough.5:
       say: C sapat=enough@enough-with(sapat) | X [ na=already ] | Xb [ po=POLITE ] | Xc [ ba=QUESTION ] | S ang=SUBJECT edad=old:edad ng=of anak=son:anak ninyo=your:ninyo | L2 para=so-that | V2 maglakbay=travel | M2 [ nang=ADVERBIAL ] mag-isa=alone ?
+      also:
+        - L2 V2 M2 , C X Xb Xc S
+        - sapat na po ba ang edad ng anak ninyo para mag-isa maglakbay?
     against-expectation.1:
       say: L2 kahit=although@although-with(kahit) | C2 matarik=steep | S2 ang=SUBJECT daan=path , | V nakarating=reach | X [ pa_rin=still ] | S kami=we:kami | P sa=at tuktok=top .
       also: V X S P L2 C2 S2
@@ -735,7 +827,9 @@ obstacles:
       also: V S O L2 C2 S2
     against-expectation.3:
       say: V mahal=love:mahal | E ko=i | S ang=SUBJECT propesyon=profession ko=my , | L2 kahit=although@although-with(kahit) | T2 madalas=often | S2 [ itong=it+LINKER ] | C2 nakaka-stress=stressful .
-      also: L2 T2 S2 C2 , V E S
+      also:
+        - L2 T2 S2 C2 , V E S
+        - V E S , L2 C2 T2 / L2 C2 T2 , V E S
       not: kahit madalas > madalas kahit @linker-first / kahit sa madalas @word-not-needed(sa) / kaysa madalas @although-with(kahit)
     against-expectation.4:
       say: L2 kahit=although@although-with(kahit) | T2 madalas=often | S2 [ silang=they+LINKER ] | V2 magtalo=argue , | V iginagalang=respect-verb | X [ pa_rin=still ] | E nila=they | S ang=SUBJECT isa't_isa=each-other .
@@ -749,7 +843,7 @@ obstacles:
     story.2:
       say: L2 kahit=although | C2 sapat=enough | M2 para=for:para sa=to lahat=everyone | S2 ang=SUBJECT pagkain=food , | C labindalawa=twelve | X lang=only | S ang=SUBJECT upuan=chair niya=his .
     story.3:
-      say: L2 kahit=although | V2 ayaw_na_ayaw=hate:ayaw_na_ayaw | E2 ni=ERGATIVE Ginoong_Silva=mr-silva | O2 ng=OBJECT maingay=loud na=LINKER musika=music , | M bukas-palad=generously | E niyang=he+LINKER | V inialok=offer:ialok | S ang=SUBJECT hardin=garden niya=his .
+      say: L2 kahit=although | V2 ayaw_na_ayaw=hate:ayaw_na_ayaw | E2 ni=ERGATIVE Ginoong_Silva=mr-silva | O2 ng=OBJECT maingay=loud na=LINKER musika=music , | M bukas-palad=generously | E niyang=he+LINKER | V@verb-after-clitics inialok=offer:ialok | S ang=SUBJECT hardin=garden niya=his .
     story.4:
       say: T pagsapit=arrive:sumapit>at ng=of hatinggabi=midnight , | C@no-verb-be masyado=too nang=already+LINKER pagod=tired | S ang=SUBJECT mga=PLURAL estudyante=student | L2 para=so-that | V2 sumayaw=dance , | L3 at=and | V3 huminto=stop | S3 ang=SUBJECT musika=music .
       clauses: 3=main

@@ -14,7 +14,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 kung=if@unreal-condition-with(kung) | V2 mas=more marami=much+have | S2 akong=i+LINKER | O2 oras=time , | V mag-aaral=study+FUTURE>learn | X [ sana=CONDITIONAL@unreal-result-with(sana) ] | S ako=i | O ng=OBJECT ibang=other+LINKER wika=language .
-      also: L2 V2 S2 O2 , V S X O / V (X S) O L2 V2 S2 O2 / L2 V2 X S2 O2 , V S O
+      also:
+        - L2 V2 S2 O2 , V S X O / V (X S) O L2 V2 S2 O2 / L2 V2 X S2 O2 , V S O
+        - V S O L2 V2 X S2 O2
       not: mag-aaral sana ako > mag-aaral sana ko @word-for-this-sense(ako,ko) / pag-aaral sana ako @form-needed(FUTURE) / mag-aaral sana si ako @word-not-needed(si)
     unreal-condition.2:
       say: C ano=what | S ang=SUBJECT gagawin=do+FUTURE | E mo=you | L2 kung=if@unreal-condition-with(kung) | C2 milyonaryo=millionaire | S2 ka=you ?
@@ -22,10 +24,14 @@ imagining:
       not: kung milyonaryo ka > kung ka milyonaryo @clitic-second / milyonaryo ka kung @linker-first / noong milyonaryo ka @unreal-condition-with(kung)
     unreal-condition.3:
       say: L2 kung=if@unreal-condition-with(kung) | C2 mas=more mataas=high | S2 ang=SUBJECT suweldo=salary namin=our:namin , | V bibili=buy+FUTURE | X [ sana=CONDITIONAL@unreal-result-with(sana) ] | S kami=we:kami | O ng=OBJECT mas=more malaking=big+LINKER apartment=apartment .
-      also: L2 C2 S2 , V S X O / V (X S) O L2 C2 S2 / L2 C2 X S2 , V S O
+      also:
+        - L2 C2 S2 , V S X O / V (X S) O L2 C2 S2 / L2 C2 X S2 , V S O
+        - V S O L2 C2 X S2
     unreal-condition.4:
       say: C mas=more ligtas=safe | X [ sana=CONDITIONAL@unreal-result-with(sana) ] | S ang=SUBJECT pakiramdam=feel:pakiramdam ng=of mga=PLURAL siklista=cyclist | L2 kung=if | C2 mas=more maayos=good:maayos | S2 ang=SUBJECT ilaw=lighting | P2 sa=in tunel=tunnel na=LINKER ito=this .
-      also: L2 C2 S2 P2 , C X S / L2 C2 X S2 P2 , C S / C S L2 C2 X S2 P2
+      also:
+        - L2 C2 S2 P2 , C X S / L2 C2 X S2 P2 , C S / C S L2 C2 X S2 P2
+        - C X S P2 L2 C2 S2 / L2 C2 S2 , C X S P2 / C X S L2 C2 P2 S2 / L2 C2 P2 S2 , C X S
     unreal-condition.5:
       say: L2 kung=if@unreal-condition-with(kung) | V2 mawawala=disappear+FUTURE | S2 ang=SUBJECT mga=PLURAL bubuyog=bee , | X hindi=not | V mabubuhay=survive+FUTURE | S ang=SUBJECT maraming=many+LINKER uri=species ng=of halaman=plant .
       also:
@@ -35,7 +41,9 @@ imagining:
       not: kung mawawala > mawawala kung @linker-first / kaysa mawawala @unreal-condition-with(kung) / kung sa mawawala @word-not-needed(sa)
     making-wishes.1:
       say: X@particle-first(sana) sana=wish@wish-with(sana) | V mas=more marami=much+have | S akong=i+LINKER | O enerhiya=energy:enerhiya | T sa=in umaga=morning .
-      also: V X S O T / T , X V S O / X T V S O
+      also:
+        - V X S O T / T , X V S O / X T V S O
+        - T , V X S O
       not: sana > sana ko @word-not-needed(ko) / sanang / nagsana @word-never-changes(sana)
     making-wishes.2:
       say: X@particle-first(sana) sana=wish@wish-with(sana) | Xb hindi=not | M ganoon=so-degree kalakas=loudly | V humilik=snore | S ang=SUBJECT kasama=roommate:kasama ko=my sa=in kuwarto=room .
@@ -47,12 +55,19 @@ imagining:
       also: V E (L2 X) C2 S2 P2 / V E L2 C2 X S2 P2
     making-wishes.4:
       say: X@particle-first(sana) sana=wish@wish-with(sana) | V nakikita=can+see | E mo=you | S ang=SUBJECT bahagharing=rainbow+LINKER ito=this | M kasama=with namin=we:namin .
-      also: V E X S M / X V E M S
+      also:
+        - V E X S M / X V E M S
+        - sana nakikita mo ang bahagharing ito kasama kami.
+        - nakikita mo sana ang bahagharing ito kasama kami.
       not: sana nakikita mo > sana mo nakikita @clitic-second / sana nakikita ka @word-for-this-sense(mo,ka) / sana kami nakikita mo @word-not-needed(kami)
     making-wishes.5:
       say: V naiisip=think:maisip>wish | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E ninyo=you:ninyo | T minsan=sometimes>ever | L2 na=that-clause | X2@particle-first(sana) sana=wish@wish-with(sana) | V2 nakatira=live:nakatira | S2 kayo=you:kayo | P2 sa=in tahimik=quiet na=LINKER lugar=place sa=at labas_ng_lungsod=suburb ?
       clauses: 2=O
-      also: (V (X-Xb E) T / T , V X Xb E / T X Xb , V E) L2 (X2 V2 S2 P2 / V2 X2 S2 P2 / X2 P2 S2 V2)
+      also:
+        - (V (X-Xb E) T / T , V X Xb E / T X Xb , V E) L2 (X2 V2 S2 P2 / V2 X2 S2 P2 / X2 P2 S2 V2)
+        - V (X-Xb E) T , X2 V2 S2 P2 ~L2
+        - T X Xb E V L2 X2 V2 S2 P2
+        - naiisip po ba ninyo minsan na sana nakatira kayo sa lugar na tahimik sa labas ng lungsod?
     story.1:
       say: M pagod=tired at=and malungkot=gloomy na=LINKER | V nagbabalat=peel | O ng=OBJECT patatas=potato | S si=SUBJECT Tom=tom | P sa=in mainit=hot niyang=his+LINKER kusina=kitchen .
     story.2:
@@ -94,33 +109,40 @@ regrets:
         - V E X S L2 V2 S2 T2 / L2 V2 S2 T2 , X V E S / L2 V2 X S2 T2 , V E S
         - kung mas maaga ako umalis, naabutan ko sana ang tren.
         - naabutan ko sana ang tren kung mas maaga ako umalis.
+        - X V E S L2 V2 S2 T2
       not: naabutan ko sana > naabutan sana ko @word-before-word(ko,sana) / naabutan akin sana @word-for-this-sense(ko,akin) / pag-abot ko sana @form-needed(PERFECTIVE)
     unreal-past.2:
       say: L2 kung=if | V2 sinunod=follow:sundin+PERFECTIVE | E2 mo=you | X2 [ lang=only ] | S2 ang=SUBJECT resipi=recipe , | X hindi=not | Xb sana=CONDITIONAL@unreal-past-with(sana) | V nasunog=burn-intransitive+PERFECTIVE | S ang=SUBJECT [ mga=PLURAL ] pancake=pancake .
-      also: X Xb V S L2 V2 E2 X2 S2 / L2 V2 E2 X2 S2 , Xb X V S / L2 V2 E2 X2 Xb S2 , X V S
+      also:
+        - X Xb V S L2 V2 E2 X2 S2 / L2 V2 E2 X2 S2 , Xb X V S / L2 V2 E2 X2 Xb S2 , X V S
+        - Xb X V S L2 V2 E2 X2 S2
       not: sinunod mo lang > sundin mo lang @form-needed(PERFECTIVE) / sinunod lang mo @word-before-word(mo,lang) / sinunod ka lang @word-for-this-sense(mo,ka)
     unreal-past.3:
-      say: V nakarating=arrive:makarating+PERFECTIVE | X sana=CONDITIONAL@unreal-past-with(sana) | S tayo=we:tayo | T nang=ADVERBIAL mas=more maaga=early>soon | L2 kung=if | V2 pumili=choose | S2 tayo=we:tayo | O2 ng=OBJECT ibang=other+LINKER ruta=route .
+      say: V nakarating=arrive:makarating+PERFECTIVE | X sana=CONDITIONAL@unreal-past-with(sana) | S tayo=we:tayo | T nang=ADVERBIAL [ mas=more ] maaga=early>soon | L2 kung=if | V2 pumili=choose | S2 tayo=we:tayo | O2 ng=OBJECT ibang=other+LINKER ruta=route .
       also:
         - V S X T L2 V2 S2 O2 / L2 V2 S2 O2 , V (X S) T
         - mas maaga sana tayo nakarating kung pumili tayo ng ibang ruta.
         - kung pumili tayo ng ibang ruta, mas maaga sana tayo nakarating.
+        - X V S T L2 V2 S2 O2 / L2 V2 S2 O2 , X V S T / L2 V2 X S2 O2 , V S T
     unreal-past.4:
       say: L2 kung=if | X2 hindi=not | V2 dumating=come | S2 ang=SUBJECT helikopter=helicopter , | V nalunod=drown+PERFECTIVE | X [ na=already ] | Xb sana=CONDITIONAL@unreal-past-with(sana) | S ang=SUBJECT mga=PLURAL marino=sailor .
       also: V X Xb S L2 X2 V2 S2
       not: nalunod na sana > nalunod sana na @word-before-word(na,sana) / na nalunod sana @particle-second(na) / pagkalunod na sana @form-needed(PERFECTIVE)
     unreal-past.5:
-      say: V nagbitiw=resign+PERFECTIVE | X@particle-second(kaya) kaya=QUESTION+PRESUMPTIVE | S siya=she | L2 kung=if@unreal-condition-with(kung) | C2 mas=more malaki=big>more | S2 ang=SUBJECT ibinayad=pay:ibayad+PERFECTIVE | R2@receiver-marker(sa) [ sa=to kanya=she ] | E2 ng=ERGATIVE amo=employer [ niya=her ] ?
+      say: V nagbitiw=resign+PERFECTIVE | X@particle-second(kaya) kaya=QUESTION+PRESUMPTIVE | S siya=she | L2 kung=if@unreal-condition-with(kung) | C2 mas=more malaki=big>more | S2 ang=SUBJECT ibinayad=pay:ibayad+PERFECTIVE | R2@receiver-marker(sa) [ sa=to kanya=she ] | E2@agent-with(ng) ng=ERGATIVE amo=employer [ niya=her ] ?
       also: V X S L2 C2 S2 E2 R2 / L2 C2 S2 (R2 E2) , V X S
     past-mistakes.1:
       say: V dapat=should@should-have-with(dapat) | Vb binasa=read:basahin+PERFECTIVE | E ko=i | M nang=ADVERBIAL mas=more maingat=carefully | S ang=SUBJECT kontrata=contract .
       also:
         - V Vb E S M / Vb E V (M S)
         - dapat mas maingat ko binasa ang kontrata.
+        - V E Vb (M S)
       not: binasa ko > pagbasa ko @verb-form-after(dapat,PERFECTIVE) / nagbasa ko @object-voice / binasa ako @word-for-this-sense(ko,ako)
     past-mistakes.2:
       say: V dapat=should@should-have-with(dapat) | X [ po=POLITE ] | Vb nagpatingin=consult:magpatingin+PERFECTIVE | S kayo=you:kayo | R sa=to doktor=doctor | L2 bago=before | V2 inumin=take-medicine | S2 ang=SUBJECT gamot=medication na=LINKER ito=this .
-      also: (V Vb X S / Vb X S V / Vb X V S) R L2 V2 S2 / L2 V2 S2 , V (X Vb) S R
+      also:
+        - (V Vb X S / Vb X S V / Vb X V S) R L2 V2 S2 / L2 V2 S2 , V (X Vb) S R
+        - V X S Vb R L2 V2 S2 / L2 V2 S2 , V X S Vb R / L2 X V2 S2 , V Vb S R
     past-mistakes.3:
       say: X hindi=not | E natin=we:natin | V dapat=should@should-have-with(dapat) | Vb ginastos=spend+PERFECTIVE | M sa=on muwebles=furniture | S [ ang=SUBJECT ] lahat=all ng=of ipon=savings [ natin=our:natin ] .
       also: (X (E V) / V X E) Vb (M S)
@@ -130,9 +152,11 @@ regrets:
       also:
         - Vb V E S M
         - dapat binalaan ng tagagawa ang mga kostumer tungkol sa sirang mga kable.
+        - V Vb E M S
       not: binalaan > nagbabala / magbabala @object-voice / pagbabala @verb-form-after(dapat,PERFECTIVE)
     past-mistakes.5:
-      say: V dapat=should@should-have-with(dapat) | X ba=QUESTION | M mas=more mahinahon=calmly | E kong=i+LINKER | Vb sinagot=respond:sagutin+PERFECTIVE | S ang=SUBJECT puna=criticism niya=her ?
+      say: V dapat=should@should-have-with(dapat) | X [ ba=QUESTION ] | M mas=more mahinahon=calmly | E kong=i+LINKER | Vb sinagot=respond:sagutin+PERFECTIVE | S ang=SUBJECT puna=criticism niya=her ?
+      also: V X Vb E M S
     story.1:
       say: V bumalik=return | S si=SUBJECT Ginoong_Silva=mr-silva | P mula=from:mula sa=at mahabang=long+LINKER biyahe=trip | L2 at=and | V2 nadatnan=find:madatnan | E2 niyang=he+LINKER | C2 puno=full ng=of damo=weed | S2 ang=SUBJECT hardin=garden niya=his .
       clauses: 2=main
@@ -180,18 +204,24 @@ getting-things-done:
       say: V papipinturahan=paint:papinturahan+CAUSATIVE+FUTURE@have-done-with(pa-) | E namin=we:namin | S ang=SUBJECT kisame=ceiling ng=of kusina=kitchen | T sa=in susunod=next na=LINKER linggo=week .
       also: V E T S / T , V E S / T E V S
     having-things-done.3:
-      say: P saan=where | E ko=i | V puwedeng=can:puwede+LINKER | Vb ipasalin=translate:ipasalin+CAUSATIVE@have-done-with(ipa-) | M sa=into:sa Ingles=english | S ang=SUBJECT diploma=diploma [ ko=my ] ?
+      say: P saan=where | E [ ko=i ] | V@verb-after-clitics puwedeng=can:puwede+LINKER | Vb ipasalin=translate:ipasalin+CAUSATIVE@have-done-with(ipa-) | M sa=into:sa Ingles=english | S ang=SUBJECT diploma=diploma [ ko=my ] ?
       also:
         - P E V Vb S M
       not: ipasalin > ipinasalin / ipinapasalin @verb-form-after(puwede,INFINITIVE) / magpasalin @object-voice
     having-things-done.4:
-      say: V dapat=should | X [ po=POLITE ] | E ninyong=you:ninyo+LINKER | Vb ipalinis=clean-verb:ipalinis+CAUSATIVE@have-done-with(ipa-) | S ang=SUBJECT tsimenea=chimney [ ninyo=your:ninyo ] | T bago=before ang=DEFINITE taglamig=winter .
-      also: T , V X E Vb S / V X E Vb T S
+      say: V dapat=should | X [ po=POLITE ] | E [ ninyong=you:ninyo+LINKER ] | Vb ipalinis=clean-verb:ipalinis+CAUSATIVE@have-done-with(ipa-) | S ang=SUBJECT tsimenea=chimney [ ninyo=your:ninyo ] | T bago=before ang=DEFINITE taglamig=winter .
+      also:
+        - T , V X E Vb S / V X E Vb T S
+        - dapat po ipalinis ninyo ang tsimenea bago ang taglamig.
+        - dapat ipalinis po ninyo ang tsimenea bago ang taglamig.
+        - dapat po ninyo ipalinis ang tsimenea bago ang taglamig.
     having-things-done.5:
       say: V nagpaimprenta=print:magpaimprenta+CAUSATIVE@have-done-with(magpa-) | S si=SUBJECT Ginang_Novak=ms-novak | O ng=OBJECT [ mga=PLURAL ] bagong=new+LINKER polyeto=brochure | M para=for:para sa=to kumperensiya=conference .
       also:
         - V O S M / M , V (S O)
         - nagpaimprenta si Ginang Novak ng bagong mga polyeto para sa kumperensiya.
+        - nagpaimprenta ng bagong mga polyeto si Ginang Novak para sa kumperensiya.
+        - V O M S
       not: nagpaimprenta si > nagpaimprenta ni @subject-marker(si) / pagpapaimprenta si @have-done-with(magpa-) / ipinaimprenta si @actor-voice
     making-and-letting.1:
       say: V ipinabago=change:ipabago+CAUSATIVE@causative-with(ipa-) | R sa=to amin=we:amin | E ng=ERGATIVE kliyente=client | S ang=SUBJECT disenyo=design | T nang=ADVERBIAL tatlong=three+LINKER beses=time-occasion .
@@ -208,9 +238,11 @@ getting-things-done:
       not: na itago > na itinago / na pagtago @form-needed(INFINITIVE) / sa itago @verb-linker(na)
     making-and-letting.3:
       say: T laging=always+LINKER | V ipinapaalala=remember:ipaalala+CAUSATIVE>think@causative-with(ipa-) | R sa=to akin=i | E ng=ERGATIVE himig=melody na=LINKER ito=this | S ang=SUBJECT asawa=wife ko=my .
-      also: T V E (R S)
+      also:
+        - T V E (R S)
+        - T V R S E
     making-and-letting.4:
-      say: X huwag=not:huwag+IMPERATIVE | E mo=you | Xb sanang=SOFTENER+LINKER>please | V hayaan=let:hayaan@permission-with(hayaan) | S ang=SUBJECT aso=dog mo=your | L2 na=LINKER | V2 ngatngatin=chew | S2 ang=SUBJECT alpombra=rug .
+      say: X huwag=not:huwag+IMPERATIVE | E [ mo=you ] | Xb [ sanang=SOFTENER+LINKER>please ] | V hayaan=let:hayaan@permission-with(hayaan) | S ang=SUBJECT aso=dog [ mo=your ] | L2 na=LINKER | V2 ngatngatin=chew | S2 ang=SUBJECT alpombra=rug .
       clauses: 2=O
       not: na ngatngatin > na nginatngat / na pagngatngat @form-needed(INFINITIVE) / sa ngatngatin @verb-linker(na)
     making-and-letting.5:
@@ -259,44 +291,61 @@ cause-and-effect:
     degree-and-result.1:
       say: C napakaalat=very+salty | S ng=of sopas=soup | L2 kaya=so@degree-result-with(kaya) | V2 walang=none+LINKER>nobody | V2b makakain=can+eat | O2 [ nito=it ] .
       clauses: 2=main
-      not: sopas kaya > sopas kaysa / sopas kung / sopas iyan @degree-result-with(kaya)
+      not: sopas kaya > sopas kaysa / sopas kundi / sopas iyan @degree-result-with(kaya)
     degree-and-result.2:
       say: C napakakapal=very+dense | S ng=of hamog=fog | L2 kaya=so@degree-result-with(kaya) | X2 hindi=not | E2 namin=we:namin | V2 makita=can+see | S2 ang=SUBJECT tulay=bridge .
       clauses: 2=main
-      not: ng hamog kaya > sa hamog kaya @fixed-pair(napaka-,ng) / ng hamog kaysa / ng hamog para @degree-result-with(kaya)
+      not: ng hamog kaya > sa hamog kaya @fixed-pair(napaka-,ng) / ng hamog kaysa / ng hamog kundi @degree-result-with(kaya)
     degree-and-result.3:
       say: C napakalakas=very+strength:lakas>so-degree+confidently | S ng=of kumpiyansa=confidence>confidently niya=her>she | M sa=in pagsasalita=speak+VERBAL_NOUN | L2 kaya=so@degree-result-with(kaya) | V2 naniwala=believe | S2 ang=SUBJECT mga=PLURAL mamumuhunan=investor | O2 sa=in bawat=every salita=word .
       clauses: 2=main
       also: C S M L2 V2 O2 S2
     degree-and-result.4:
-      say: C sobrang=too:sobra+LINKER>such nakakapagod=exhausting | S ang=SUBJECT araw=day [ na=LINKER iyon=that ] | L2 kaya=so@degree-result-with(kaya) | V2 nakatulog=fall-asleep | S2 ako=i | T2 habang=while naghahapunan=dine>dinner .
+      say: C sobrang=too:sobra+LINKER>such nakakapagod=exhausting | S ang=SUBJECT araw=day na=LINKER iyon=that | L2 kaya=so@degree-result-with(kaya) | V2 nakatulog=fall-asleep | S2 ako=i | T2 habang=while naghahapunan=dine>dinner .
       clauses: 2=main
-      also: C S L2 T2 , V2 S2
+      also:
+        - C S L2 T2 , V2 S2
+        - C S L2 S2 V2 T2
+        - sobrang nakakapagod ang araw kaya nakatulog ako habang naghahapunan.
+        - sobrang nakakapagod na araw iyon kaya nakatulog ako habang naghahapunan.
+        - sobrang nakakapagod ang araw kaya nakatulog na ako habang naghahapunan.
     degree-and-result.5:
       say: C napakarami=very+many | S ng=of [ mga=PLURAL ] aplikante=candidate | L2 kaya=so@degree-result-with(kaya) | V2 tumagal=last-verb | T2 nang=for-duration:nang buong=whole+LINKER>all linggo=week | S2 ang=SUBJECT [ mga=PLURAL ] interbyu=job-interview .
       clauses: 2=main
-      also: C S L2 V2 S2 T2
+      also:
+        - C S L2 V2 S2 T2
+        - napakarami ng mga aplikante kaya buong linggo tumagal ang mga interbyu.
       not: kaya tumagal > tumagal kaya @linker-between-clauses / kaysa tumagal / iyan tumagal @degree-result-with(kaya)
     growing-together.1:
-      say: L2 habang=while@the-more-with(habang,lalo) | V2 nagsasanay=practice-verb | S2 ako=i , | M lalong=all-the-more+LINKER>more | V lumalakas=grow:lumakas>confidently | S ang=SUBJECT loob=inside>confidently kong=my+LINKER>i | Vb magsalita=speak .
+      say: L2 habang=while@the-more-with(habang,lalo) | V2 nagsasanay=practice-verb | S2 ako=i , | M [ lalong=all-the-more+LINKER>more ] | V lumalakas=grow:lumakas>confidently | S ang=SUBJECT loob=inside>confidently kong=my+LINKER>i | Vb magsalita=speak .
       also: M V S Vb L2 V2 S2
       not: lalong > pinaka / kasing / kaysa @the-more-with(habang,lalo)
     growing-together.2:
       say: L2 habang=while@the-more-with(habang,lalo) | V2 lumalaki=grow>big | S2 ang=SUBJECT utang=loan , | M [ lalong=all-the-more+LINKER>more ] | V tumataas=rise>high | S ang=SUBJECT buwanang=monthly+LINKER bayad=payment .
-      also: M V S L2 V2 S2
+      also:
+        - M V S L2 V2 S2
+        - L2 V S2 , M V2 S / M V2 S L2 V S2
       not: habang lumalaki > habang paglaki / habang lumaki @verb-form-after(habang,IMPERFECTIVE) / lumalaki habang @linker-first
     growing-together.3:
       say: L2 habang=while@the-more-with(habang,lalo) | V2 kinukusot=rub | X2 [ po=POLITE ] | E2 ninyo=you:ninyo | S2 ang=SUBJECT mata=eye [ ninyo=your:ninyo ] , | M lalo=all-the-more>more | S itong=it+LINKER>they | V kakati=itch+FUTURE .
-      also: L2 V2 E2 S2 , M X2 S V / L2 V2 E2 X2 S2 , M S V / M X2 S V L2 V2 E2 S2
+      also:
+        - L2 V2 E2 S2 , M X2 S V / L2 V2 E2 X2 S2 , M S V / M X2 S V L2 V2 E2 S2
+        - L2 V2 X2 E2 S2 , V S M
     growing-together.4:
       say: L2 habang=while@the-more-with(habang,lalo) | V2 kumakaunti=diminish:kumaunti>less | S2 ang=SUBJECT plastik=plastic | L3 na=RELATIVE | V3 ginagamit=use | E3 natin=we:natin , | M [ lalong=all-the-more+LINKER>less ] | V nababawasan=diminish>less | S ang=SUBJECT pinsala=damage>harm-verb | R sa=to kalikasan=environment .
       clauses: 3=in-S2
       also:
         - M V S R L2 V2 S2 L3 V3 E3
         - habang kumakaunti ang ginagamit natin na plastik, lalong nababawasan ang pinsala sa kalikasan.
+        - lalong nababawasan ang pinsala sa kalikasan habang kumakaunti ang ginagamit natin na plastik.
+        - L2 V S2 L3 V3 E3 , M V2 S R / M V2 S R L2 V S2 L3 V3 E3
+        - habang nababawasan ang ginagamit natin na plastik, lalong kumakaunti ang pinsala sa kalikasan.
+        - habang kumakaunti ang ginagamit na plastik, lalong nababawasan ang pinsala natin sa kalikasan.
     growing-together.5:
       say: L2 habang=while@the-more-with(habang,lalo) | V2 tumatagal=last-verb | S2 ang=SUBJECT tagtuyot=drought , | M [ lalong=all-the-more+LINKER>more ] | V nagmamahal=become+expensive:magmahal | S ang=SUBJECT trigo=wheat .
-      also: M V S L2 V2 S2
+      also:
+        - M V S L2 V2 S2
+        - L2 M V2 S2 , V S
       not: habang tumatagal > habang pagtagal / habang tatagal @verb-form-after(habang,IMPERFECTIVE) / kaysa tumatagal @the-more-with(habang,lalo)
     story.1:
       say: V umakyat=climb | M nang=ADVERBIAL napakataas=very+high-adv | P sa=on puno_ng_pino=pine-tree | S ang=SUBJECT pusa=cat ni=of:ni Ginoong_Silva=mr-silva | L2 kaya=so | V2 walang=none+LINKER>nobody | V2b makaabot=can+reach:makaabot | O2 dito=it .
@@ -351,15 +400,19 @@ in-what-order:
       say: C galit_na_galit=furious | S ang=SUBJECT mga=PLURAL pasahero=passenger | L2 dahil=because | V2 naglaho=vanish+PERFECTIVE@perfective-for-whole | S2 ang=SUBJECT [ mga=PLURAL ] gamit=belongings nila=their .
       also: L2 V2 S2 , C S
     time-limits.1:
-      say: V tatawagan=call:tawagan+FUTURE | S kita=i+you:kita | T [ agad=immediately ] | L2 sa_sandaling=as-soon-as@as-soon-as-with(sa_sandaling) | V2 matapos=end-verb | S2 ang=SUBJECT seminar=seminar .
-      also: L2 V2 S2 , V (S T) / V T S L2 V2 S2
+      say: V tatawagan=call:tawagan+FUTURE | S kita=i+you:kita | T agad=immediately | L2 sa_sandaling=as-soon-as@as-soon-as-with(sa_sandaling) | V2 matapos=end-verb | S2 ang=SUBJECT seminar=seminar .
+      also:
+        - L2 V2 S2 , V (S T) / V T S L2 V2 S2
+        - agad kita tatawagan sa sandaling matapos ang seminar.
+        - V S L2 V2 S2 / L2 V2 S2 , V S ~T
+        - L2 V2 S2 , T S V
       not: sa_sandaling matapos > matapos sa_sandaling @linker-first / sa_sandaling pagtatapos @form-needed(INFINITIVE) / sa_sandaling kailan matapos @word-not-needed(kailan)
     time-limits.2:
       say: V haluin=stir+IMPERATIVE | E [ mo=you ] | M nang=ADVERBIAL marahan=gently | S ang=SUBJECT timpla=mixture | L2 hanggang=until@until-with(hanggang) [ sa=to ] | V2 maging=become | C2 pino=smooth | S2 [ ito=it ] .
       also: V E S M L2 V2 C2 S2 / V E M L2 V2 C2 S
       not: maging pino > naging pino / nagiging pino @verb-form-after(hanggang,INFINITIVE) / pino maging @complement-after-verb
     time-limits.3:
-      say: L2 sa_sandaling=as-soon-as@as-soon-as-with(sa_sandaling) | V2 lumabas=appear:lumabas | S2 ang=SUBJECT konduktor=conductor , | V nagsimulang=begin+LINKER | Vb pumalakpak=clap | S ang=SUBJECT mga=PLURAL manonood=audience .
+      say: L2 sa_sandaling=as-soon-as@as-soon-as-with(sa_sandaling) | V2 lumabas=appear:lumabas | S2 ang=SUBJECT konduktor=conductor , | V nagsimulang=begin+LINKER | Vb pumalakpak=clap | S ang=SUBJECT [ mga=PLURAL ] manonood=audience .
       also: V Vb S L2 V2 S2
     time-limits.4:
       say: X hindi=not | Xb [ po=POLITE ] | E namin=we:namin | V masisimulan=can+start:simulan | S ang=SUBJECT proyekto=project | L2 hangga't=until:hangga't@until-with(hangga't_hindi) | X2 hindi=not | E2 [ namin=we:namin ] | V2 natatanggap=receive:matanggap | S2 ang=SUBJECT bayad=payment .
@@ -379,7 +432,7 @@ in-what-order:
       say: V nakalimutan=forget | X na=already | E ni=ERGATIVE Nina=nina>she | L2 na=that-clause | V2 pinadalhan=send:padalhan | E2 niya=she | S2 ito=he:ito | O2 ng=OBJECT burador=draft | T2 noong=on:noong+PAST Linggo=sunday .
       clauses: 2=O
     story.5:
-      say: V wala=nothing | S akong=i+LINKER | Vb naintindihan=understand , | L2 pero=but | M2 buong_pagmamalaki=proudly | E2 ko=i | S2 itong=it+LINKER | V2 ipinapakita=show | R2 sa=to bawat=every kostumer=customer !
+      say: V wala=nothing | S akong=i+LINKER | Vb naintindihan=understand , | L2 pero=but | M2 buong_pagmamalaki=proudly | E2 ko=i | S2 itong=it+LINKER | V2@verb-after-clitics ipinapakita=show | R2 sa=to bawat=every kostumer=customer !
       clauses: 2=main
   questions:
     - Ano ang nakalimutan ni Nina? | Na may burador si Tom. | Ang password niya. | Ang petsa ng pagsusulit niya.
@@ -400,21 +453,43 @@ making-a-case:
       notes: either-or-with(o) neither-nor-with(ni)
   sentences:
     adding-a-point.1:
-      say: X hindi=not lang=only@not-only-with(hindi_lang,kundi) | C maginhawa=cozy | S ang=SUBJECT apartment=apartment na=LINKER ito=this | L2 [ kundi=but-rather>but ] | C2 abot-kaya=affordable | X2 rin=also .
+      say: X hindi=not lang=only@not-only-with(hindi_lang,kundi) | C maginhawa=cozy | S ang=SUBJECT apartment=apartment na=LINKER ito=this | L2 kundi=but-rather>but | C2 abot-kaya=affordable | X2 rin=also .
       clauses: 2=main
-      also: X C L2 C2 X2 S / X C2 S L2 C X2 / S , X C L2 C2 X2
+      also:
+        - X C L2 C2 X2 S / X C2 S L2 C X2 / S , X C L2 C2 X2
+        - X C2 L2 C X2 S
+        - X C S , C2 X2 / X C , C2 X2 S / X C2 S , C X2 ~L2
+        - hindi lang maginhawa na apartment ito kundi abot-kaya rin.
+        - hindi lang ito maginhawa na apartment kundi abot-kaya rin.
       not: kundi abot-kaya rin > kundi rin abot-kaya @particle-after-focus(rin) / kaysa abot-kaya rin / kung abot-kaya rin @not-only-with(hindi_lang,kundi)
     adding-a-point.2:
-      say: X hindi=not lang=only@not-only-with(hindi_lang,kundi) | C mas=more malinis=clean | S ang=SUBJECT enerhiyang=energy:enerhiya+LINKER solar=solar | L2 [ kundi=but-rather>but ] | C2 mas=more mura=cheap | X2 rin=also | M2 [ kaysa=than ] sa=OBLIQUE karbon=coal .
+      say: X hindi=not lang=only@not-only-with(hindi_lang,kundi) | C mas=more malinis=clean | S ang=SUBJECT enerhiyang=energy:enerhiya+LINKER solar=solar | L2 kundi=but-rather>but | C2 mas=more mura=cheap | X2 rin=also | M2 kaysa=than sa=OBLIQUE karbon=coal .
       clauses: 2=main
-      also: X C L2 C2 X2 (S M2) / X C (S M2) L2 C2 X2 / X C2 S L2 C X2 M2 / S , X C L2 C2 X2 M2
+      also:
+        - X C L2 C2 X2 (S M2) / X C (S M2) L2 C2 X2 / X C2 S L2 C X2 M2 / S , X C L2 C2 X2 M2
+        - X C S , C2 X2 M2 / X C , C2 X2 (S M2) / X C (S M2) , C2 X2 ~L2
+        - hindi lang mas malinis ang enerhiyang solar kundi mas mura rin kaysa karbon.
+        - hindi lang mas malinis ang enerhiyang solar kundi mas mura rin sa karbon.
+        - hindi lang mas malinis ang enerhiyang solar sa karbon kundi mas mura rin.
+        - hindi lang mas malinis kundi mas mura rin ang enerhiyang solar sa karbon.
+        - hindi lang mas malinis kundi mas mura rin sa karbon ang enerhiyang solar.
     adding-a-point.3:
-      say: X hindi=not | E mo=you | Xb lang=only@not-only-with(hindi_lang,kundi) | V natukoy=identify | S ang=SUBJECT problema=problem | L2 [ kundi=but-rather>but ] | V2 nakahanap=find:makahanap | S2 ka=you | X2 rin=also | O2 ng=OBJECT solusyon=solution .
+      say: X hindi=not | Xb lang=only@not-only-with(hindi_lang,kundi) | E ninyo=you:ninyo | V natukoy=identify | S ang=SUBJECT problema=problem | L2 kundi=but-rather>but | V2 nakahanap=find:makahanap | X2 din=also | S2 kayo=you:kayo | O2 ng=OBJECT solusyon=solution .
       clauses: 2=main
-      not: hindi mo lang > hindi lang mo @word-before-word(mo,lang) / lang hindi mo @particle-second(lang) / wala mo lang @not-only-with(hindi_lang,kundi)
+      also:
+        - X E Xb V S L2 V2 X2 S2 O2
+        - X (Xb E) V S , V2 X2 S2 O2 ~L2
+        - X (Xb E) V S L2 V2 X2 O2 ~S2
+      not: hindi lang ninyo > hindi lang inyo @word-for-this-sense(ninyo,inyo) / lang hindi ninyo @particle-second(lang) / wala lang ninyo @not-only-with(hindi_lang,kundi)
     adding-a-point.4:
       say: V pinoprotektahan=protect | E ng=ERGATIVE [ mga=PLURAL ] bakuna=vaccine | X hindi=not lang=only@not-only-with(hindi_lang,kundi) | S ang=SUBJECT mga=PLURAL anak=child:anak natin=our:natin | L kundi=but-rather>but [ pati=also:pati@particle-before-focus(pati) ] | Sb ang=SUBJECT buong=whole+LINKER komunidad=community .
-      also: hindi lang ang mga anak natin ang pinoprotektahan ng mga bakuna kundi pati buong komunidad.
+      also:
+        - hindi lang ang mga anak natin ang pinoprotektahan ng mga bakuna kundi pati buong komunidad.
+        - X V E S L Sb
+        - hindi lang mga anak natin ang pinoprotektahan ng mga bakuna kundi pati ang buong komunidad.
+        - hindi lang mga anak natin ang pinoprotektahan ng mga bakuna kundi pati buong komunidad.
+        - hindi lang ang mga anak natin kundi pati buong komunidad ang pinoprotektahan ng mga bakuna.
+        - pinoprotektahan ng mga bakuna hindi lang ang mga anak natin kundi pati buong komunidad.
       not: kundi pati > pati kundi @word-before-word(kundi,pati) / kaysa pati / kung pati @not-only-with(hindi_lang,kundi)
     adding-a-point.5:
       say: X hindi=not | E@clitic-second ko=my | Xb lang=only@not-only-with(hindi_lang,kundi) | S siya=she | C katrabaho=colleague | L2 kundi=but-rather>but | C2 pinakamatalik=most+close-adj:matalik na=LINKER kaibigan=friend | X2 din=also .
@@ -424,10 +499,15 @@ making-a-case:
         - hindi ko lang siya katrabaho kundi pinakamatalik din na kaibigan.
         - hindi lang siya katrabaho kundi pinakamatalik na kaibigan ko din.
         - hindi lang siya katrabaho kundi pinakamatalik ko din na kaibigan.
+        - hindi lang siya katrabaho kundi pinakamatalik na kaibigan din.
+        - hindi lang siya katrabaho kundi pinakamatalik ko na kaibigan din.
+        - X E Xb S C , C2 X2 ~L2
     one-or-none.1:
       say: V puwede=can:puwede | E nating=we:natin+LINKER | Vb ipagpaliban=postpone | S ang=SUBJECT kumperensiya=conference | L2 o=or@either-or-with(o) [ kaya=either:kaya ] | V2 idaos=hold-event | S2 [ ito=it ] | M2 online=online .
       clauses: 2=main
-      also: V E V2 (S M2) L2 Vb S2 / V E Vb L2 V2 (M2 S)
+      also:
+        - V E V2 (S M2) L2 Vb S2 / V E Vb L2 V2 (M2 S)
+        - V E Vb S L2 M2 S2 V2
       not: o kaya > kaya o @word-before-word(o,kaya) / ni kaya / alinman kaya @either-or-with(o)
     one-or-none.2:
       say: V wala=not:wala+have | S akong=i+LINKER | O oras=time | L ni=nor@neither-nor-with(ni) | Ob lakas=energy | M [ para=so-that ] makipagtalo=argue:makipagtalo>argument-quarrel .
@@ -481,19 +561,23 @@ adding-detail:
     owner-or-place.1:
       say: V may=have:may | O katrabaho=colleague | S ako=i | L2 na=RELATIVE>whose-link@whose-with(na_ang) | S2 ang=SUBJECT anak=daughter:anak ay=TOPIC | V2 tumutugtog=play-music | O2 ng=OBJECT cello=cello .
       clauses: 2=in-O
-      also: may katrabaho ako na tumutugtog ng cello ang anak.
+      also:
+        - may katrabaho ako na tumutugtog ng cello ang anak.
+        - may katrabaho ako na tumutugtog ang anak ng cello.
       not: na ang anak > kanino ang anak / sino ang anak / na ni anak @whose-with(na_ang)
     owner-or-place.2:
       say: C ito=this | S ang=SUBJECT kubo=cottage | L2 kung=whether saan=where-link:saan@where-clause-with(kung_saan) | E2@clitic-cluster namin=we:namin | M2 magkasamang=together+LINKER | V2 pinalipas=spend-time:palipasin | S2 ang=SUBJECT una=first naming=our:namin+LINKER tag-araw=summer .
       clauses: 2=in-S
+      also: C S L2 M2 V2 E2 S2
       not: kung saan > kung nasaan @word-for-this-sense(saan,nasaan) / saan kung / kapag saan @where-clause-with(kung_saan)
     owner-or-place.3:
-      say: V makakatanggap=receive+FUTURE | O ng=OBJECT danyos=compensation | S ang=SUBJECT mga=PLURAL pasaherong=passenger+RELATIVE@whose-with(-ng) | V2 nakansela=cancel:makansela | S2 ang=SUBJECT flight=flight .
+      say: V makakatanggap=receive+FUTURE | O ng=OBJECT danyos=compensation | S ang=SUBJECT [ mga=PLURAL ] pasaherong=passenger+RELATIVE@whose-with(-ng) | V2 nakansela=cancel:makansela | S2 ang=SUBJECT flight=flight .
       clauses: 2=in-S
       also: V S V2 S2 O
     owner-or-place.4:
       say: V may=have:may alam=know | X [ po=POLITE ] | Xb [ ba=QUESTION ] | S kayong=you:kayo+LINKER | O lugar=place | L2 kung=whether saan=where-link:saan@where-clause-with(kung_saan) | S2@clitic-cluster [ ako=i ] | V2 puwedeng=can:puwede+LINKER | V2b umupa=rent-verb | O2 ng=OBJECT scooter=scooter ?
       clauses: 2=in-O
+      also: V X Xb S O L2 V2 V2b S2 O2
       not: kung saan > kung nasaan @word-for-this-sense(saan,nasaan) / saan kung / kapag saan @where-clause-with(kung_saan)
     owner-or-place.5:
       say: V kinapanayam=interview-verb | E ni=ERGATIVE Leo=leo | S ang=SUBJECT [ isang=INDEFINITE ] may-akda=author | L2 na=RELATIVE>whose-link@whose-with(na_ang) | S2 ang=SUBJECT unang=first+LINKER nobela=novel ay=TOPIC | V2 naging=become | C2@complement-after-verb bestseller=bestseller .
@@ -501,10 +585,14 @@ adding-detail:
       also:
         - kinapanayam ni Leo ang isang may-akda na naging bestseller ang unang nobela.
         - kinapanayam ni Leo ang may-akda na ang unang nobela ay naging isang bestseller.
+        - kinapanayam ni Leo ang may-akda na naging isang bestseller ang unang nobela.
     extra-information.1:
       say: V inayos=repair | E ng=ERGATIVE kapitbahay=neighbor ko=my , | L2 na=RELATIVE@extra-information | C2 [ isang=INDEFINITE ] retiradong=retired+LINKER inhinyero=engineer , | S ang=SUBJECT teleskopyo=telescope ko=my .
       clauses: 2=in-E
-      also: V S E , L2 C2
+      also:
+        - V S E , L2 C2
+        - inayos ng retiradong inhinyero na kapitbahay ko ang teleskopyo ko.
+        - inayos ang teleskopyo ko ng retiradong inhinyero na kapitbahay ko.
       not: na isang > sino isang / alin isang / kung isang @relative-with(na)
     extra-information.2:
       say: S@topic-first ang=SUBJECT lumang=old+LINKER gilingan=mill , | L2 na=RELATIVE@extra-information | T2 ilang=several+LINKER dekadang=decade+LINKER | C2 bakante=empty:bakante , | L ay=TOPIC@topic-marker(ay) | C [ isang=INDEFINITE ] museo=museum | X [ na=CHANGE_OF_STATE ] | T ngayon=now .
@@ -512,20 +600,28 @@ adding-detail:
       also:
         - S , L2 T2 C2 , T L C X
         - (C X T / T , C X) S , L2 T2 C2 ~L
+        - S , L2 T2 C2 , L T C X / T , S , L2 T2 C2 , L C X
     extra-information.3:
       say: V tinawag=call-name | E ni=ERGATIVE Ginang_Novak=ms-novak , | L2 na=RELATIVE@extra-information | T2 bihirang=seldom+LINKER | V2 pumuri=praise , | C na=LINKER obra_maestra=masterpiece | S ang=SUBJECT guhit=sketch ko=my .
       clauses: 2=in-E
-      also: V C E , L2 T2 V2 , S / V E , L2 T2 V2 , S C
+      also:
+        - V C E , L2 T2 V2 , S / V E , L2 T2 V2 , S C
+        - V C S E , L2 T2 V2
       not: na bihirang pumuri > sino bihirang pumuri / alin bihirang pumuri @relative-with(na) / na bihirang pagpuri @actor-voice
     extra-information.4:
       say: S@topic-first ang=SUBJECT telang=fabric+LINKER ito=this , | L2 na=RELATIVE@extra-information | V2 binili=buy:bilhin | E2 ko=i | P2 sa=in India=india , | L ay=TOPIC@topic-marker(ay) | V kinulayan=dye | M gamit=by:gamit ang=DEFINITE kamay=hand .
       clauses: 2=in-S
-      also: V (M S-L2-V2-E2-P2) ~L
+      also:
+        - V (M S-L2-V2-E2-P2) ~L
+        - S , L2 P2 E2 V2 , L V M / S , L2 V2 E2 P2 , L M V
+        - M , V S , L2 V2 E2 P2 / V M S , L2 P2 E2 V2 ~L
       not: na binili ko > alin binili ko @relative-with(na) / na bumili ko @object-voice / na binili ako @word-for-this-sense(ko,ako)
     extra-information.5:
       say: T madalas=often | V bumalik=return | S si=SUBJECT Leo=leo | P sa=to Cairo=cairo , | L2 kung=whether saan=where-link:saan@extra-information | S2@clitic-cluster siya=he | T2 dating=once-formerly+LINKER | V2 nag-aral=study | O2 ng=OBJECT pamamahayag=journalism .
       clauses: 2=in-P
-      also: T S V P , L2 S2 T2 V2 O2 / T V P S , L2 S2 T2 V2 O2
+      also:
+        - T S V P , L2 S2 T2 V2 O2 / T V P S , L2 S2 T2 V2 O2
+        - T (V S) P , L2 T2 V2 S2 O2
     story.1:
       say: S@topic-first si=SUBJECT Mia=mia , | L2 na=RELATIVE | V2 mahilig=adore | O2 sa=to mga=PLURAL lumang=old+LINKER libro=book , | L ay=TOPIC | V nakakita=find:makakita | O ng=OBJECT litrato=photo | P sa=in isa=one sa=among:sa mga=PLURAL ito=this>they | Pb sa=at palengke=market .
       clauses: 2=in-S
@@ -563,7 +659,9 @@ decisions:
   sentences:
     action-left-out.1:
       say: L2 sa_halip_na=instead-of@instead-with(sa_halip_na) | V2 bumili=buy | O2 ng=OBJECT bagong=new+LINKER laptop=laptop , | V inayos=repair | E ko=i | S ang=SUBJECT luma=old .
-      also: V E S L2 V2 O2
+      also:
+        - V E S L2 V2 O2
+        - sa halip na bumili ng bagong laptop, luma ang inayos ko.
       not: bumili > binili / bili / binibili @verb-form-after(sa_halip_na,INFINITIVE)
     action-left-out.2:
       say: V pinirmahan=sign | E niya=he | S ang=SUBJECT kontrata_sa_upa=lease | L2 nang=ADVERBIAL>without@without-doing-with(nang_hindi) | X2 hindi=not>without | V2 kumokonsulta=consult | R2 sa=to abogado=lawyer .
@@ -577,7 +675,9 @@ decisions:
       also: L2 X2 V2 O2 , V E X Vb S
     action-left-out.5:
       say: L2 sa_halip_na=instead-of@instead-with(sa_halip_na) | V2 ibenta=sell | S2 ang=SUBJECT piyano=piano [ nila=their ] , | V ipinagkaloob=donate | E nila=they | S [ ito=it ] | R sa=to [ isang=INDEFINITE ] paaralan=school .
-      also: V E (S2 R) L2 V2 S / L2 V2 S , V E (S2 R) / V E S R L2 V2 S2
+      also:
+        - V E (S2 R) L2 V2 S / L2 V2 S , V E (S2 R) / V E S R L2 V2 S2
+        - L2 V2 S2 , (R E S V / V S E R)
       not: ibenta > benta / ibinebenta / nagbenta @verb-form-after(sa_halip_na,INFINITIVE)
     preferring-an-action.1:
       say: V mas=more>prefer gusto=like>prefer@preference-with(mas_gusto) | E kong=i+LINKER | Vb maglakad=walk | L2 kaysa=than | V2 sumakay=take-transport | P2 sa=on siksikang=crowded+LINKER bus=bus .
@@ -588,17 +688,20 @@ decisions:
       clauses: 2=main
       also: V E X V2 O2 L2 Vb O
     preferring-an-action.3:
-      say: V mas=more>prefer gusto=like>prefer@preference-with(mas_gusto) | E ng=ERGATIVE maraming=many+LINKER empleyado=employee | Vb na=LINKER magtrabaho=work | P sa=at bahay=home | L2 kaysa=than | V2 bumiyahe=commute | T2 araw-araw=every+day .
+      say: V mas=more>prefer gusto=like>prefer@preference-with(mas_gusto) | E ng=ERGATIVE maraming=many+LINKER empleyado=employee | Vb [ na=LINKER ] magtrabaho=work | P sa=at bahay=home | L2 kaysa=than | V2 bumiyahe=commute | T2 araw-araw=every+day .
       also:
         - V E Vb P L2 T2 V2 / L2 (V2 T2) , V E Vb P
         - mas gusto ng maraming empleyado na sa bahay magtrabaho kaysa bumiyahe araw-araw.
+        - V Vb (E P) L2 V2 T2
     preferring-an-action.4:
-      say: V mas=more>prefer gugustuhin=want:gustuhin+FUTURE>prefer@preference-with(mas_gugustuhin) | X [ pa=still:pa ] | E naming=we:namin+LINKER | Vb mawalan=lose:mawalan | O ng=OBJECT pera=money | L2 kaysa=than | V2 linlangin=deceive | S2 ang=SUBJECT mga=PLURAL kliyente=client [ namin=our:namin ] .
+      say: V mas=more>prefer gugustuhin=want:gustuhin+FUTURE>prefer@preference-with(mas_gugustuhin) | X [ pa=still:pa ] | E naming=we:namin+LINKER | Vb mawalan=lose:mawalan | O ng=OBJECT pera=money | L2 kaysa=than | V2 linlangin=deceive | S2 ang=SUBJECT [ mga=PLURAL ] kliyente=client [ namin=our:namin ] .
       also: L2 V2 S2 , V X E Vb O
       not: kaysa linlangin > kaya linlangin @than-with(kaysa) / kaysa panlilinlang / kaysa linlang @verb-form-after(kaysa,INFINITIVE)
     preferring-an-action.5:
-      say: V mas=more>prefer gusto=like>prefer@preference-with(mas_gusto) | E ni=ERGATIVE Sara=sara | Vb na=LINKER lutasin=solve | S ang=SUBJECT [ mga=PLURAL ] problema=problem | L2 kaysa=than | V2 ireklamo=complain:ireklamo | S2@subject-after-verb [ ang=SUBJECT mga=PLURAL ito=this>they ] .
-      also: L2 V2 S , V E Vb S2 / L2 V2 S2 , V E Vb S
+      say: V mas=more>prefer gusto=like>prefer@preference-with(mas_gusto) | E ni=ERGATIVE Sara=sara | Vb [ na=LINKER ] lutasin=solve | S ang=SUBJECT [ mga=PLURAL ] problema=problem | L2 kaysa=than | V2 ireklamo=complain:ireklamo | S2@subject-after-verb [ ang=SUBJECT mga=PLURAL ito=this>they ] .
+      also:
+        - L2 V2 S , V E Vb S2 / L2 V2 S2 , V E Vb S
+        - V Vb E S L2 V2 S2
       not: mas gusto ni > gusto mas ni @word-before-word(mas,gusto) / mas gusto si @agent-with(ni) / kasing gusto ni @preference-with(mas_gusto)
     story.1:
       say: V inalok=offer:alukin | S si=SUBJECT Sara=sara | E ng=ERGATIVE isang=INDEFINITE prestihiyosong=prestigious+LINKER ospital=hospital sa=in Canada=canada | O ng=OBJECT trabahong=job+LINKER malaki_ang_suweldo=well-paid | M bilang=as direktor=director nito=its .
@@ -639,7 +742,9 @@ in-a-meeting:
       not: napakahigpit daw ng > daw napakahigpit ng / napakahigpit ng daw @particle-second(daw) / napakahigpit daw ni @word-for-this-sense(ng,ni)
     said-or-believed.2:
       say: V inaasahang=expect+LINKER@hearsay-with(inaasahang) | Vb tataas=rise+FUTURE | M nang=ADVERBIAL malaki=big>significantly | S ang=SUBJECT tubo=profit natin=our:natin | T sa=in susunod=next na=LINKER taon=year .
-      also: V Vb (M S T) / T , V Vb (M S)
+      also:
+        - V Vb (M S T) / T , V Vb (M S)
+        - V T Vb (M S)
       not: inaasahang tataas > inaasahang tumataas @tense-matches-time / tataas inaasahang @content-after-verb / inaasahang sa tataas @word-not-needed(sa)
     said-or-believed.3:
       say: V pinaniniwalaang=believe:paniwalaan+LINKER@hearsay-with(pinaniniwalaang) | C2 [ isang=INDEFINITE ] sirang=faulty+LINKER kable=cable | S2 ang=SUBJECT nagdulot=cause | O2 ng=OBJECT sunog=fire-blaze .
@@ -647,10 +752,15 @@ in-a-meeting:
       also:
         - isang sirang kable ang pinaniniwalaang nagdulot ng sunog.
         - pinaniniwalaang nagdulot ng sunog ang isang sirang kable.
+        - pinaniniwalaang nagdulot ang isang sirang kable ng sunog.
     said-or-believed.4:
       say: V iniulat=report-verb@hearsay-with(iniulat) | L2 na=that-clause | V2 nagpaplano=plan-verb:magplano | O2 ng=OBJECT pagsasanib=merger | S2 ang=SUBJECT dalawang=two+LINKER korporasyon=corporation .
       clauses: 2=O
-      also: V L2 V2 S2 O2
+      also:
+        - V L2 V2 S2 O2
+        - iniulat na dalawang korporasyon ang nagpaplano ng pagsasanib.
+        - dalawang korporasyon ang iniulat na nagpaplano ng pagsasanib.
+        - V S2 L2 V2 O2
       not: iniulat na > iniulat sa / iniulat ang / na iniulat @that-clause-with(na)
     said-or-believed.5:
       say: V tinatayang=estimate:tayahin+LINKER@hearsay-with(tinatayang) | Vb aabutin=take-time+FUTURE | T ng=for-duration:ng isang=one+LINKER dekada=decade | S ang=SUBJECT proyekto=project .
@@ -658,7 +768,7 @@ in-a-meeting:
         - V Vb S T
         - tinatayang isang dekada ang aabutin ng proyekto.
     recommending-and-insisting.1:
-      say: V inirerekomenda=recommend | E ko=i | X [ po=POLITE ] | L2 na=that-clause | V2 gumawa=make+INFINITIVE@demand-takes-form(INFINITIVE) | S2 [ kayo=you:kayo ] | O2 ng=OBJECT backup=backup ng=of datos=data ninyo=your:ninyo .
+      say: V inirerekomenda=recommend | E ko=i | X [ po=POLITE ] | L2 na=that-clause | V2 gumawa=make+INFINITIVE@demand-takes-form(INFINITIVE) | S2 [ kayo=you:kayo ] | O2 ng=OBJECT backup=backup ng=of datos=data [ ninyo=your:ninyo ] .
       clauses: 2=O
       also: V E L2 V2 X S2 O2
       not: gumawa > gumagawa / paggawa / ginawa @demand-takes-form(INFINITIVE)
@@ -674,6 +784,7 @@ in-a-meeting:
     recommending-and-insisting.4:
       say: V hiningi=demand | E ng=ERGATIVE mga=PLURAL manggagawa=worker | L2 na=that-clause | V2 itaas=raise+INFINITIVE@demand-takes-form(INFINITIVE) | E2 ng=ERGATIVE kompanya=company | S2 ang=SUBJECT sahod=wage [ nila=their ] .
       clauses: 2=O
+      also: V E L2 V2 S2 E2
       not: itaas > itinaas / itinataas / pagtataas @demand-takes-form(INFINITIVE)
     recommending-and-insisting.5:
       say: V inirerekomenda=recommend | X [ po=POLITE ] | Xb [ ba=QUESTION ] | E ninyo=you:ninyo | L2 na=that-clause | V2 maghanap=look-for+INFINITIVE@demand-takes-form(INFINITIVE) | S2 ako=i | O2 ng=OBJECT ibang=other+LINKER supplier=supplier ?
@@ -690,7 +801,7 @@ in-a-meeting:
     story.4:
       say: V nawala=lose:mawala | X po=POLITE | Xb ba=QUESTION | R sa=from:sa atin=we:atin | S ang=SUBJECT kliyente=client | M dahil_sa=because-of akin=i ?
     story.5:
-      say: T alas-diyes=at+ten:diyes+oclock | X pa=yet | S siya=he | V inaasahan=expect , | L2 pero=but | C2 alas-nuwebe=nine:nuwebe+oclock | S2 ang=SUBJECT sinabi=say | E2 ko=i | L3 dahil=because | V3 kilalang-kilala=know:kilala+well | S3 kita=i+you:kita .
+      say: T alas-diyes=at+ten:diyes+oclock | X pa=yet | S siya=he | V@verb-after-clitics inaasahan=expect , | L2 pero=but | C2 alas-nuwebe=nine:nuwebe+oclock | S2 ang=SUBJECT sinabi=say | E2 ko=i | L3 dahil=because | V3 kilalang-kilala=know:kilala+well | S3 kita=i+you:kita .
       clauses: 2=main 3=under-2
   questions:
     - Gaano katagal nahuli si Mia? | Dalawampung minuto. | Limang minuto. | Isang oras.
@@ -718,31 +829,46 @@ two-sides:
       not: samantalang pesimista naman > naman samantalang pesimista @particle-second(naman) / pesimista samantalang naman @linker-first / kundi pesimista naman @whereas-with(samantalang)
     contrasting-facts.2:
       say: V gusto=like | E ko=i | S ang=SUBJECT kontemporaneong=contemporary+LINKER arkitektura=architecture , | L2 samantalang=whereas@whereas-with(samantalang) | V2 mas=more>prefer gusto=like>prefer | X2 [ naman=CONTRAST ] | E2 ng=ERGATIVE kuya=older-brother ko=my | S2 ang=SUBJECT [ mga=PLURAL ] kastilyong=castle+LINKER medyebal=medieval .
-      also: L2 V E S , V2 X2 E2 S2 / V2 E2 S2 , L2 V E X2 S
+      also:
+        - L2 V E S , V2 X2 E2 S2 / V2 E2 S2 , L2 V E X2 S
+        - V E S ; V2 X2 E2 S2 ~L2
+        - gusto ko ang kontemporaneong arkitektura, samantalang mga kastilyong medyebal naman ang mas gusto ng kuya ko.
+        - kontemporaneong arkitektura ang gusto ko, samantalang mga kastilyong medyebal naman ang mas gusto ng kuya ko.
+        - kontemporaneong arkitektura ang gusto ko, samantalang mas gusto naman ng kuya ko ang mga kastilyong medyebal.
     contrasting-facts.3:
       say: V lumalaki=grow | S ang=SUBJECT populasyon=population sa=in lungsod=town:lungsod>urban , | L2 samantalang=whereas@whereas-with(samantalang) | V2 lumiliit=shrink | X2 [ naman=CONTRAST ] | S2 ang=SUBJECT [ populasyon=population ] sa=in kanayunan=countryside:kanayunan>rural .
-      also: L2 V S , V2 X2 S2 / V2 S2 , L2 V X2 S
+      also:
+        - L2 V S , V2 X2 S2 / V2 S2 , L2 V X2 S
+        - V S ; V2 X2 S2 ~L2
       not: samantalang lumiliit naman > naman samantalang lumiliit @particle-second(naman) / lumiliit samantalang naman @linker-first / kundi lumiliit naman @whereas-with(samantalang)
     contrasting-facts.4:
       say: C pirmi=fixed | S ang=SUBJECT suweldo=salary mo=your , | L2 samantalang=whereas@whereas-with(samantalang) | V2 nagbabago=change-intransitive | X2 [ naman=CONTRAST ] | S2 ang=SUBJECT kita=income ko=my | T2 buwan-buwan=every+month .
-      also: C S , L2 (V2 X2 T2 / T2 X2 V2) S2 / L2 C S , V2 X2 (S2 T2) / V2 (S2 T2) , L2 C X2 S
+      also:
+        - C S , L2 (V2 X2 T2 / T2 X2 V2) S2 / L2 C S , V2 X2 (S2 T2) / V2 (S2 T2) , L2 C X2 S
+        - C S ; V2 X2 (S2 T2) / C S ; T2 X2 V2 S2 ~L2
     contrasting-facts.5:
-      say: T karaniwang=usually+LINKER | V nangangaso=hunt | Tb sa=at gabi=night | S ang=SUBJECT [ mga=PLURAL ] kuwago=owl , | L2 samantalang=whereas@whereas-with(samantalang) | T2 sa=in araw=daytime | X2 [ naman=CONTRAST ] | V2 [ nangangaso=hunt ] | S2 ang=SUBJECT [ mga=PLURAL ] agila=eagle .
-      also: (T V (Tb S) / (T Tb) V S) , L2 (T2 X2 V2 S2 / V2 X2 (T2 S2))
+      say: T karaniwang=usually+LINKER | V nangangaso=hunt | Tb sa=at gabi=night | S ang=SUBJECT [ mga=PLURAL ] kuwago=owl , | L2 samantalang=whereas@whereas-with(samantalang) | T2 sa=in araw=daytime | X2 [ naman=CONTRAST ] | V2 nangangaso=hunt | S2 ang=SUBJECT [ mga=PLURAL ] agila=eagle .
+      also:
+        - (T V (Tb S) / (T Tb) V S) , L2 (T2 X2 V2 S2 / V2 X2 (T2 S2))
+        - (T V (Tb S) / (T Tb) V S) , L2 (T2 X2 S2 / S2 X2 , T2) ~V2
+        - (T V (Tb S) / (T Tb) V S) , L2 S2 X2 , (T2 V2)
       not: samantalang sa araw naman > samantalang sa naman araw @particle-second(naman) / kundi sa araw naman / kaysa sa araw naman @whereas-with(samantalang)
     despite-obstacles.1:
       say: M sa_kabila=despite:sa_kabila@despite-with(sa_kabila_ng) ng=of malakas=heavy-intense na=LINKER ulan=rain , | V natapos=finish | X [ pa_rin=still ] | E niya=she | S ang=SUBJECT una=first niyang=her+LINKER marathon=marathon .
       also:
         - V (X E) S M / M , V E X S
         - sa kabila ng ulan na malakas, natapos pa rin niya ang una niyang marathon.
+        - natapos pa rin niya ang una niyang marathon sa kabila ng ulan na malakas.
       not: sa_kabila ng > sa_kabila ang / sa_kabila sa / sa_kabila ni @despite-with(sa_kabila_ng)
     despite-obstacles.2:
       say: V magpapatuloy=continue+FUTURE | X [ pa_rin=still ] | S ako=i | O sa=in pagsusulat=write+VERBAL_NOUN | L2 kahit=even-if:kahit@even-if-with(kahit) | V2 walang=none+LINKER>nobody | V2b maglathala=publish | O2 ng=OBJECT nobela=novel ko=my .
       also: L2 V2 V2b O2 , V X S O
       not: kahit walang > walang kahit @linker-first / kaysa walang / kundi walang @even-if-with(kahit)
     despite-obstacles.3:
-      say: M sa_kabila=despite:sa_kabila@despite-with(sa_kabila_ng) ng=of maliit=modest-small niyang=his+LINKER pensiyon=pension , | T lagi=always | S siyang=he+LINKER | Mb bukas-palad=generously na=LINKER | V tumutulong=help | R sa=to mga=PLURAL kapitbahay=neighbor .
-      also: T S Mb V R M
+      say: M sa_kabila=despite:sa_kabila@despite-with(sa_kabila_ng) ng=of maliit=modest-small niyang=his+LINKER pensiyon=pension , | T lagi=always | S siyang=he+LINKER | Mb bukas-palad=generously na=LINKER | V tumutulong=help | R sa=to [ mga=PLURAL ] kapitbahay=neighbor .
+      also:
+        - T S Mb V R M
+        - sa kabila ng maliit niyang pensiyon, lagi siyang tumutulong na bukas-palad sa mga kapitbahay.
     despite-obstacles.4:
       say: V kailangan=must | E ninyong=you-plural+LINKER | Vb sumunod=obey | O sa=to [ mga=PLURAL ] tuntunin=rule | L2 kahit=even-if:kahit@even-if-with(kahit) [ pa=still:pa ] | V2 mukhang=seem+LINKER | C2 katawa-tawa=absurd .
       also: L2 V2 C2 , V E Vb O

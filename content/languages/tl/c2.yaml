@@ -17,10 +17,12 @@ understatement:
     double-negative.1:
       say: X hindi=not@double-negative | C kakaiba=unusual | L2 na=that-clause | V2 magbago-bago=fluctuate | S2 ang=SUBJECT [ mga=PLURAL ] presyo=price | T2 sa=at ganitong=this:ganito+LINKER panahon=time:panahon ng=of taon=year .
       clauses: 2=S
-      also: T2 , X C L2 V2 S2 / X C T2 L2 V2 S2
+      also:
+        - T2 , X C L2 V2 S2 / X C T2 L2 V2 S2
+        - X C L2 (V2 T2) S2
       not: hindi kakaiba > wala kakaiba / huwag kakaiba @negation-with(hindi) / kakaiba hindi @negation-first
     double-negative.2:
-      say: X hindi=not@double-negative | Xb [ naman=SOFTENER ] | C walang=without:wala+LINKER halaga=merit | S ang=SUBJECT panukala=proposal mo=your , | L2 ngunit=but:ngunit | V2 kailangan=need | E2 [ nito=it ] | O2 ng=OBJECT mas=more makatotohanang=realistic+LINKER badyet=budget .
+      say: X hindi=not@double-negative | Xb [ naman=SOFTENER ] | C walang=without:wala+LINKER halaga=merit | S ang=SUBJECT panukala=proposal ninyo=your:ninyo , | L2 ngunit=but:ngunit | V2 kailangan=need | E2 [ nito=it ] | O2 ng=OBJECT mas=more makatotohanang=realistic+LINKER badyet=budget .
       clauses: 2=main
       not: hindi naman walang > hindi naman hindi may @absence-with(wala) / naman hindi walang @particle-second(naman) / huwag naman may @double-negative
     double-negative.3:
@@ -47,7 +49,10 @@ understatement:
       not: sa pagiging > sa naging / sa magiging @form-needed(VERBAL_NOUN) / kay pagiging @word-for-this-sense(sa,kay)
     dry-irony.3:
       say: M batay_sa=judging-by mensahe=message mo=your , | X hindi=not [ yata=perhaps:yata>exactly@understatement-with(hindi_yata) ] | C@no-verb-be kaiklian=brevity | S ang=SUBJECT pinakamalaki=most+great-degree mong=your+LINKER kalakasan=strong-point .
-      also: X C S , M
+      also:
+        - X C S , M
+        - batay sa mensahe mo, hindi yata pinakamalaki mong kalakasan ang kaiklian.
+        - hindi yata pinakamalaki mong kalakasan ang kaiklian, batay sa mensahe mo.
     dry-irony.4:
       say: X hindi=not>hardly-ironic | Xb [ naman=SOFTENER ] [ yata=perhaps:yata@understatement-with(hindi_naman_yata) ] | C marangyang=opulent+LINKER hapunan=dinner | S ang=SUBJECT dalawang=two+LINKER karot=carrot at=and [ isang=one+LINKER ] malamig=cold na=LINKER patatas=potato .
       also:
@@ -58,7 +63,10 @@ understatement:
     dry-irony.5:
       say: X malayong=far+LINKER>anything-but@understatement-with(malayong) | V makatulong=helpful:makatulong | R sa=to [ isang=INDEFINITE ] baguhan=beginner | S ang=SUBJECT paliwanag=explanation niyang=her+LINKER | C2 puno=full ng=of [ mga=PLURAL ] teknikal=technical na=LINKER salita=word>jargon .
       clauses: 2=in-S
-      also: X V S C2 R / S C2 , X V R / R , X V S C2
+      also:
+        - X V S C2 R / S C2 , X V R / R , X V S C2
+        - malayong makatulong sa isang baguhan ang paliwanag niyang puno ng teknikal na mga salita.
+        - malayong makatulong sa isang baguhan ang paliwanag niyang puno ng mga salita na teknikal.
     story.1:
       say: T matapos=after:matapos ang=DEFINITE ilang=several+LINKER oras=hour ng=of matiyagang=painstaking+LINKER paggawa=work-noun:paggawa , | V hinainan=serve:hainan | E ni=ERGATIVE Omar=omar | S si=SUBJECT Sara=sara | O ng=OBJECT itim_na_itim=completely+black na=LINKER cake=cake para=for:para sa=to kaarawan=birthday nito=her:nito .
     story.2:
@@ -98,21 +106,26 @@ speeches:
       also: sino ba sa atin ang hindi pa bumigay sa tuksong ipagpaliban ang isang gawain na mahirap?
       not: sa atin ang > sa amin ang @inclusive-we(atin,amin) / sa tayo ang @form-of-word(tayo,atin) / sa atin ng @subject-marker(ang)
     rhetorical-question.2:
-      say: C ano=what@rhetorical-question | X [ na=CHANGE_OF_STATE lang=only ] | S ang=SUBJECT iisipin=think:isipin+FUTURE | R@receiver-marker(sa) sa=about:sa atin=we:atin | E ng=ERGATIVE susunod_na_salinlahi=posterity | L2 kung=if | V2 lulustayin=squander+FUTURE | E2 natin=we:natin | S2 [ ang=SUBJECT ] lahat=everything ng=of minana=inherit [ natin=our:natin ] ?
-      also: C X S E R L2 V2 E2 S2 / L2 V2 E2 S2 , C X S (R E)
+      say: C ano=what@rhetorical-question | X [ na=CHANGE_OF_STATE lang=only ] | S ang=SUBJECT iisipin=think:isipin+FUTURE | R@receiver-marker(sa) sa=about:sa atin=we:atin | E@agent-with(ng) ng=ERGATIVE susunod_na_salinlahi=posterity | L2 kung=if | V2 lulustayin=squander+FUTURE | E2 natin=we:natin | S2 [ ang=SUBJECT ] lahat=everything ng=of minana=inherit [ natin=our:natin ] ?
+      also:
+        - C X S E R L2 V2 E2 S2 / L2 V2 E2 S2 , C X S (R E)
+        - ano ang iisipin sa atin ng susunod na salinlahi kung lulustayin lang natin ang lahat ng minana natin?
     rhetorical-question.3:
       say: C ano=what@rhetorical-question | S ang=SUBJECT silbi=use-benefit ng=of malaking=great-degree+LINKER talento=talent | L2 kung=if | V2 walang=without:wala+LINKER | O2 tiyagang=tenacity+LINKER | V3 tapusin=finish:tapusin | S3 ang=SUBJECT trabaho=work-noun ?
       clauses: 3=in-O2
       also: L2 V2 O2 V3 S3 , C S
       not: ano ang silbi > sino ang silbi @word-for-this-sense(ano,sino) / ano sa silbi @subject-marker(ang) / ano si silbi @word-for-this-sense(ang,si)
     rhetorical-question.4:
-      say: M paano=how@rhetorical-question | E ko=i | X [ pa=still:pa>nevertheless ] | V matatawag=can+call-name | C na=LINKER doktor=doctor | S ang=SUBJECT sarili=self [ ko=my ] | L2 kung=if | V2 kukunsintihin=condone+FUTURE | E2 ko=i | S2 ang=SUBJECT ganoong=such+LINKER walang-pusong=callous+LINKER asal=behavior ?
+      say: M paano=how@rhetorical-question | E ko=i | X [ pa=still:pa>nevertheless ] | V@verb-after-clitics matatawag=can+call-name | C na=LINKER doktor=doctor | S ang=SUBJECT sarili=self [ ko=my ] | L2 kung=if | V2 kukunsintihin=condone+FUTURE | E2 ko=i | S2 ang=SUBJECT ganoong=such+LINKER walang-pusong=callous+LINKER asal=behavior ?
       also: M E X V S C L2 V2 E2 S2 / L2 V2 E2 S2 , M E X V (C S)
       not: paano ko pa > paano pa ko @word-before-word(ko,pa) / magkano ko pa @word-for-this-sense(paano,magkano) / ko paano pa @clitic-second
     rhetorical-question.5:
-      say: V naniniwala=believe | X [ po=POLITE ] | Xb ba=QUESTION@rhetorical-question | Xc@clitic-cluster talaga=really | S kayo=you-plural | L2 na=that-clause | C2 kalakal=commodity | X2 lamang=only:lamang | S2 ang=SUBJECT malinis=clean na=LINKER tubig=water | M2 gaya_ng=like-similar iba=other ?
+      say: V naniniwala=believe | X [ po=POLITE ] | Xb [ ba=QUESTION@rhetorical-question ] | Xc@clitic-cluster talaga=really | S kayo=you-plural | L2 na=that-clause | C2 kalakal=commodity | X2 lamang=only:lamang | S2 ang=SUBJECT malinis=clean na=LINKER tubig=water | M2 gaya_ng=like-similar iba=other ?
       clauses: 2=O
-      also: V X Xb (Xc S) L2 C2 X2 (S2 M2) / Xc X Xb V S L2 C2 X2 (S2 M2)
+      also:
+        - V X Xb (Xc S) L2 C2 X2 (S2 M2) / Xc X Xb V S L2 C2 X2 (S2 M2)
+        - Xc X Xb S V L2 C2 X2 (S2 M2)
+        - naniniwala po ba talaga kayo na kalakal lamang ang tubig na malinis gaya ng iba?
     balanced-opposites.1:
       say: V nabubuo=build:mabuo | S ang=SUBJECT tiwala=trust-noun | T sa=in [ loob=within:loob>during ng=of ] maraming=many+LINKER taon=year , | L2 ngunit=but:ngunit@parallel-halves | V2 nawawala=lose:mawala | S2 [ ito=it ] | T2 sa=in ilang=a-few+LINKER segundo=second-time .
       clauses: 2=main
@@ -127,6 +140,7 @@ speeches:
         - panandalian at maingay ang katanyagan, samantalang pangmatagalan at tahimik ang tunay na pagkakaibigan.
         - panandalian at maingay ang katanyagan, samantalang tahimik at pangmatagalan ang tunay na pagkakaibigan.
         - maingay at panandalian ang katanyagan, samantalang pangmatagalan at tahimik ang tunay na pagkakaibigan.
+        - maingay at panandalian ang katanyagan, samantalang tahimik at pangmatagalan ang pagkakaibigan na tunay.
     balanced-opposites.3:
       say: V naparito=come:pumarito | S tayo=we:tayo | X2 hindi=not | L2 upang=so-that:upang | V2@purpose-with(upang) ipagluksa=lament | S2 ang=SUBJECT nakaraan=past-noun | L3 kundi=but-rather@fixed-pair(hindi,kundi) [ upang=so-that:upang ] | V3 paghandaan=prepare:paghandaan | S3 ang=SUBJECT hinaharap=future .
       clauses: 3=beside-2
@@ -135,12 +149,16 @@ speeches:
     balanced-opposites.4:
       say: M sa=in pag-iisa=solitude@parallel-halves , | V natuto=learn | S akong=i+LINKER | Vb unawain=understand:unawain | O ang=DEFINITE sarili=self , | L2 at=and | M2 sa=in piling=companionship ng=of iba=other , | V2 natuto=learn | S2 akong=i+LINKER | V2b unawain=understand:unawain | O2 ang=DEFINITE kapwa=other:kapwa .
       clauses: 2=main
-      also: V S Vb O M , L2 V2 S2 V2b O2 M2 / M2 , V2 S2 V2b O2 , L2 M , V S Vb O
+      also:
+        - V S Vb O M , L2 V2 S2 V2b O2 M2 / M2 , V2 S2 V2b O2 , L2 M , V S Vb O
+        - V S Vb O M , L2 M2 , V2 S2 V2b O2 / M , V S Vb O , L2 V2 S2 V2b O2 M2
+        - sa pag-iisa, natuto akong unawain ang sarili, at sa piling ng kapwa, natuto akong unawain ang iba.
+        - natuto akong unawain ang sarili sa pag-iisa, at natuto akong unawain ang iba sa piling ng kapwa.
     balanced-opposites.5:
       say: M sa=with:sa bawat=every bagong=new+LINKER kaibigan=friend , | V nababawasan=diminish | S ang=SUBJECT ating=our:atin+LINKER lungkot=sorrow | L2 at=and@parallel-halves | V2 nadaragdagan=add:madagdagan>multiply | S2 ang=SUBJECT [ ating=our:atin+LINKER ] ligaya=joy .
       clauses: 2=main
       also: V S L2 V2 S2 M / M , V2 S2 L2 V S / V2 S2 L2 V S M
-      not: ating lungkot > aming lungkot @inclusive-we(atin,amin) / natin lungkot @word-after-noun(natin) / lungkot ating @word-before-noun(ating)
+      not: ating lungkot > aming lungkot @inclusive-we(atin,amin) / tayo lungkot @form-of-word(tayo,ating) / lungkot ating @word-before-noun(ating)
     story.1:
       say: V binalak=plan-verb:balakin | E ng=ERGATIVE bayan=town | Vb na=LINKER gibain=demolish | S ang=SUBJECT napabayaang=derelict+LINKER lumang=old+LINKER tulay=bridge , | L2 kaya=so | V2 tumayo=stand-up | S2 si=SUBJECT Ginoong_Silva=mr-silva | L3 upang=so-that:upang | V3 magsalita=speak .
       clauses: 2=main 3=under-2
@@ -183,7 +201,10 @@ contracts:
     rights-and-duties.2:
       say: V inaatasan=require@formal-duty-with(inaatasan) | S [ ang=SUBJECT ] lahat=all ng=of empleyado=employee | L2 na=LINKER | V2 sumunod=adhere | O2 sa=to mahihigpit=stringent+PLURAL na=LINKER tuntuning=rule+LINKER pangkaligtasan=safety:pangkaligtasan ng=of laboratoryo=laboratory .
       clauses: 2=O
-      also: V L2 V2 (S O2)
+      also:
+        - V L2 V2 (S O2)
+        - inaatasan ang lahat ng empleyado ng laboratoryo na sumunod sa mahihigpit na tuntuning pangkaligtasan.
+        - inaatasan ang lahat ng empleyado na sumunod sa tuntuning pangkaligtasan na mahihigpit ng laboratoryo.
       not: sumunod sa > pagsunod sa / sinunod sa @form-needed(INFINITIVE) / sumunod kay @word-for-this-sense(sa,kay)
     rights-and-duties.3:
       say: V itinatakda=stipulate@formal-duty-with(itinatakda) | E ng=ERGATIVE kontrata=contract | L2 na=that-clause | V2 dapat=should>must | E2 naming=we:namin+LINKER | V2b bayaran=pay:bayaran | S2 ang=SUBJECT bawat=every invoice=invoice | T2 sa_loob_ng=within tatlumpung=thirty+LINKER araw=day .
@@ -208,7 +229,9 @@ contracts:
         - matatapos agad ang kasunduan sakaling hindi tuparin ng alinmang panig ang mga obligasyon nito ayon sa kontrata.
     remote-condition.2:
       say: L2 sakaling=in-case+LINKER>if@remote-condition-with(sakaling) | X2 hindi=not>fail-to | E2 ninyo=you:ninyo | V2 mabayaran=can+repay | S2 ang=SUBJECT utang=loan | T2 sa_takdang_oras=on-time:sa_takdang_oras , | V maiipon=accrue+FUTURE | S ang=SUBJECT karagdagang=additional+LINKER interes=interest-money .
-      also: L2 X2 E2 V2 T2 S2 , V S / V S L2 X2 E2 V2 (S2 T2)
+      also:
+        - L2 X2 E2 V2 T2 S2 , V S / V S L2 X2 E2 V2 (S2 T2)
+        - sakaling hindi ninyo mabayaran ang utang sa takdang oras, karagdagang interes ang maiipon.
       not: sakaling hindi ninyo > sakaling wala ninyo @negation-with(hindi) / hindi sakaling ninyo @linker-first / sakaling hindi kayo @word-for-this-sense(ninyo,kayo)
     remote-condition.3:
       say: L2 sakali=in-case>case@remote-condition-with(sakali_mang) mang=even:man+LINKER>unlikely | V2 magkaroon=exist:magkaroon | O2 ng=OBJECT alitan=dispute , | V mamamagitan=mediate+FUTURE | S ang=SUBJECT [ isang=INDEFINITE ] independiyenteng=independent+LINKER eksperto=expert .
@@ -221,9 +244,12 @@ contracts:
       say: L2 sakaling=in-case+LINKER>if@remote-condition-with(sakaling) | V2 lumitaw=arise | S2 ang=SUBJECT [ anumang=any+LINKER ] alinlangan=doubt-noun sa=about:sa pagiging_tunay=authenticity ng=of pinta=painting , | V isasauli=refund-verb+FUTURE | E namin=we:namin | S ang=SUBJECT buong=whole+LINKER halaga=price:halaga .
       also: V E S L2 V2 S2
     remote-condition.5:
-      say: L2 [ kung=if ] sakaling=in-case+LINKER@remote-condition-with(sakaling) | V2 umatras=withdraw | P2 sa=from:sa bentahan=sale | S2 ang=SUBJECT mga=PLURAL mamimili=buyer , | M tuluyang=irrevocably+LINKER | V mawawala=disappear+FUTURE>forfeit | S ang=SUBJECT kanilang=their:kanila+LINKER deposito=deposit .
-      also: L2 V2 S2 P2 , M V S / M V S L2 V2 (P2 S2)
-      not: umatras > pag-atras / atrasan / iatras @actor-voice
+      say: L2 kung=if | L2b@remote-condition-with(sakaling) sakaling=in-case+LINKER | V2 umatras=withdraw | P2 sa=from:sa bentahan=sale | S2 ang=SUBJECT mga=PLURAL mamimili=buyer , | M tuluyang=irrevocably+LINKER | V mawawala=disappear+FUTURE>forfeit | S ang=SUBJECT kanilang=their:kanila+LINKER deposito=deposit .
+      also:
+        - L2 L2b V2 S2 P2 , M V S / M V S L2 L2b V2 (P2 S2)
+        - L2b V2 (P2 S2) , M V S / M V S L2b V2 (P2 S2) ~L2
+        - L2 V2 (P2 S2) , M V S / M V S L2 V2 (P2 S2) ~L2b
+      not: umatras > pag-atras / atras @verb-form-after(sakaling,INFINITIVE) / atrasan @actor-voice
     story.1:
       say: L2 bago=before | V2 iwan=leave-behind | R2 kay=with:kay Mia=mia | S2 ang=SUBJECT kanyang=his:kanya+LINKER pusa=cat , | V nag-abot=hand-verb:mag-abot | S si=SUBJECT Ginoong_Silva=mr-silva | O ng=OBJECT isang=INDEFINITE detalyadong=detailed+LINKER kontrata=contract .
     story.2:
@@ -273,17 +299,27 @@ research:
     to-what-extent.4:
       say: V minaliit=underestimate | E ko=i | L2 kung=whether | M2 gaano=how:gaano>degree@extent-with(gaano) | V2 mababaluktot=can+skew | E2 ng=ERGATIVE sarili=own kong=my+LINKER [ mga=PLURAL ] pagkiling=preconception | S2 ang=SUBJECT [ mga=PLURAL ] resulta=result .
       clauses: 2=O
+      also: minaliit ko kung gaano mababaluktot ng mga sarili kong pagkiling ang mga resulta.
     to-what-extent.5:
       say: M gaano=how:gaano>extent@extent-with(gaano) | X [ po=POLITE ] | V nakadepende=depend:nakadepende | S ang=SUBJECT katumpakan=accuracy ng=of inyong=your:inyo+LINKER [ mga=PLURAL ] taya=forecast:taya | O sa=on lokal=local na=LINKER datos=data ng_panahon=meteorological:ng_panahon ?
-      also: M X V O S
+      also:
+        - M X V O S
+        - gaano po nakadepende ang katumpakan ng inyong mga taya sa datos ng panahon na lokal?
       not: gaano > magkano @word-for-this-sense(gaano,magkano) / ilan @word-for-this-sense(gaano,ilan) / sino @extent-with(gaano)
     denying-an-inference.1:
       say: S@topic-first ang=SUBJECT ugnayan=correlation ng=of>between dalawang=two+LINKER bagay=thing | L ay=TOPIC | X hindi=not | V nangangahulugang=mean:mangahulugan+LINKER@deny-inference-with(hindi_nangangahulugang) | V2 idinudulot=cause:idulot | E2 ng=ERGATIVE isa=one | S2 ang=SUBJECT isa=one>other [ pa=more:pa ] .
       clauses: 2=O
+      also:
+        - ang ugnayan ng dalawang bagay ay hindi nangangahulugang idinudulot ang isa ng isa pa.
+        - S , X V V2 E2 S2 ~L
       not: hindi nangangahulugang > wala nangangahulugang / huwag nangangahulugang @negation-with(hindi) / hindi nangangahulugang sa @word-not-needed(sa)
     denying-an-inference.2:
-      say: X hindi=not | L2 porke=because:porke@deny-inference-with(hindi_porke) | V2 sinusuportahan=support | E2 ng=ERGATIVE [ isang=INDEFINITE ] tanyag=eminent na=LINKER propesor=professor | S2 ang=SUBJECT teorya=theory | L [ ay=TOPIC ] | C tama=correct | Xb [ na=already ] | S ito=it .
-      also: hindi porke sinusuportahan ng tanyag na propesor ang isang teorya ay tama na ito.
+      say: X hindi=not | L2 porke=because:porke@deny-inference-with(hindi_porke) | V2 sinusuportahan=support | E2 ng=ERGATIVE [ isang=INDEFINITE ] tanyag=eminent na=LINKER propesor=professor | S2 ang=SUBJECT teorya=theory | L ay=TOPIC | C tama=correct | Xb [ na=already ] | S ito=it .
+      also:
+        - hindi porke sinusuportahan ng tanyag na propesor ang isang teorya ay tama na ito.
+        - X L2 V2 E2 S2 , C Xb S ~L
+        - hindi porke sinusuportahan ng tanyag na propesor ang isang teorya, tama na ito.
+        - hindi porke sinusuportahan ng isang propesor na tanyag ang teorya ay tama na ito.
       not: hindi porke > wala porke / hindi bakit / hindi kaysa @deny-inference-with(hindi_porke)
     denying-an-inference.3:
       say: C halos=almost hindi_mapansin=imperceptible | S ang=SUBJECT pagbabago=change-noun , | L2 ngunit=but:ngunit | X2 hindi=not | S2 [ iyon=that ] | V2 nangangahulugang=follow-logically+LINKER@deny-inference-with(hindi_nangangahulugang) | V3 maaari=can:maaari | E3 natin=we:natin | S3 itong=it+LINKER | V3b balewalain=ignore .
@@ -300,7 +336,10 @@ research:
     denying-an-inference.5:
       say: X hindi=not | V mahihinuha=can+conclude@deny-inference-with(hindi_mahihinuha) | M [ mula=from:mula ] sa=at ganitong=such:ganito+LINKER kakaunting=meager+LINKER ebidensiya=evidence | L2 na=that-clause | C2 hindi_nakasasama=harmless | S2 ang=SUBJECT additive=food-additive:additive na=LINKER ito=this [ sa=in pagkain=food ] .
       clauses: 2=O
-      also: M , X V L2 C2 S2 / X V L2 C2 S2 M
+      also:
+        - M , X V L2 C2 S2 / X V L2 C2 S2 M
+        - hindi mahihinuha mula sa ganitong kakaunting ebidensiya na hindi nakasasama ang additive sa pagkain na ito.
+        - hindi mahihinuha mula sa ganitong kakaunting ebidensiya na hindi nakasasama na additive sa pagkain ito.
     story.1:
       say: V sinusukat=measure | E ni=ERGATIVE Nina=nina | L2 kung=whether | M2 gaano=how:gaano>extent | V2 nakaiimpluwensiya=influence-verb | S2 ang=SUBJECT kulay=color | O2 sa=to kilos=behavior:kilos ng=of mga=PLURAL bubuyog=bee .
       clauses: 2=O
@@ -346,27 +385,36 @@ diplomacy:
       clauses: 2=main 3=O2
       also: V E S , L2 X2 S2 C2 L3 M3 S3 V3
     softened-disagreement.3:
-      say: X maaaring=may:maaari+LINKER | C tama=right-person | S ka=you | Xb [ nga=EMPHASIS>quite-possibly ] , | L2 pero=but | X2 hindi=not | X2b@particle-second(kaya) kaya=PRESUMPTIVE@soften-with(hindi_kaya) | V2 mas=more makatutulong=help:makatulong | R2 sa=to atin=we:atin | S2 ang=SUBJECT [ mas=more ] mahinahong=conciliatory+LINKER tono=tone ?
+      say: X maaaring=may:maaari+LINKER | C tama=right-person | S ka=you | Xb [ nga=EMPHASIS>quite-possibly ] , | L2 pero=but | X2 hindi=not | X2b@particle-second(kaya) kaya=PRESUMPTIVE@soften-with(hindi_kaya) | V2 [ mas=more ] makatutulong=help:makatulong | R2 sa=to atin=we:atin | S2 ang=SUBJECT [ mas=more ] mahinahong=conciliatory+LINKER tono=tone ?
       clauses: 2=main
       also: X C S Xb , L2 X2 X2b V2 S2 R2
       not: tama ka nga > tama nga ka @word-before-word(ka,nga) / tama mo nga @word-for-this-sense(ka,mo) / nga tama ka @particle-second(nga)
     softened-disagreement.4:
       say: C medyo=slightly@soften-with(medyo) iba=differently | X [ po=POLITE ] | S ang=SUBJECT tingin=opinion:tingin>see namin=our:namin | M sa=on usapin=matter , | L2 dahil=because | X2 hindi=not | X2b lamang=only:lamang>sole | C2 kita=profitability | S2 ang=SUBJECT aming=our:amin+LINKER inaalala=concern:alalahanin .
-      also: C X S M , L2 X2 C2 X2b S2 / L2 X2 (X2b C2) S2 , C X S M
+      also:
+        - C X S M , L2 X2 C2 X2b S2 / L2 X2 (X2b C2) S2 , C X S M
+        - medyo iba po ang aming tingin sa usapin, dahil hindi lamang kita ang inaalala namin.
+        - C S M , L2 X2 (X X2b) C2 S2
     softened-disagreement.5:
       say: X@comment-first marahil=perhaps@soften-with(marahil) | C mali=mistaken | Xb [ po=POLITE ] | S ako=i , | L2 ngunit=but:ngunit | X2 tila=seem:tila | X2b hindi=not | V2 pinatutunayan=substantiate | E2 ng=ERGATIVE mga=PLURAL numerong=figure-number+LINKER ito=this | S2 ang=SUBJECT inyong=your:inyo+LINKER pahayag=claim-noun .
       clauses: 2=main
-      also: (X Xb C S / C Xb (X S)) , L2 X2 X2b V2 E2 S2 / X C S , L2 X2 (X2b Xb) V2 E2 S2
+      also:
+        - (X Xb C S / C Xb (X S)) , L2 X2 X2b V2 E2 S2 / X C S , L2 X2 (X2b Xb) V2 E2 S2
+        - X C Xb S , L2 X2 X2b V2 S2 E2
       not: ngunit tila hindi > kundi tila hindi @word-for-this-sense(ngunit,kundi) / ngunit tila wala / ngunit tila huwag @negation-with(hindi)
     tactful-refusal.1:
       say: L2 bagaman=although:bagaman | V2 pinahahalagahan=appreciate | E2 ko=i | S2 ang=SUBJECT inyong=your:inyo+LINKER bukas-palad=generous na=LINKER alok=proposition , | V ikinalulungkot=regret@tactful-refusal-with(ikinalulungkot) | E kong=i+LINKER | V3 kailangan=must | E3 kong=i+LINKER | V3b tumanggi=decline .
       clauses: 3=O
-      also: V E V3 E3 V3b , L2 V2 E2 S2
+      also:
+        - V E V3 E3 V3b , L2 V2 E2 S2
+        - bagaman pinahahalagahan ko ang inyong alok na bukas-palad, ikinalulungkot kong kailangan kong tumanggi.
+        - bagaman pinahahalagahan ko ang inyong bukas-palad na alok, nalulungkot akong kailangan kong tumanggi.
+        - bagaman pinahahalagahan ko ang inyong bukas-palad na alok, ikinalulungkot kong kailangan akong tumanggi.
       not: ikinalulungkot kong > ikinalulungkot akong @word-for-this-sense(ko,ako) / nalulungkot kong / kalungkutan kong @tactful-refusal-with(ikinalulungkot)
     tactful-refusal.2:
       say: V ikinalulungkot=regret@tactful-refusal-with(ikinalulungkot) | X [ po=POLITE ] | E namin=we:namin | L2 na=that-clause | V2 wala=not:wala+have | S2 kaming=we:kami+LINKER | O2 kakayahang=ability+LINKER>able | V3 tustusan=subsidize | S3 ang=SUBJECT inyong=your:inyo+LINKER pista=festival | T3 ngayong=now+LINKER>this taon=year .
       clauses: 2=O 3=in-O2
-      also: V (X E) L2 (T3 , V2 S2 O2 V3 S3 / V2 S2 O2 V3 (T3 S3))
+      also: V X E L2 (T3 , V2 S2 O2 V3 S3 / V2 S2 O2 V3 (T3 S3))
     tactful-refusal.3:
       say: V naantig=touched | S ako=i | M sa=by:sa tiwala=trust-noun ninyo=your:ninyo , | L2 pero=but | V2 mas_gusto=prefer | E2 ko=i | X2 sanang=SOFTENER+LINKER@tactful-refusal-with(sana) | X3 hindi=not | V3 maging=become>act | C3 tagapamagitan=intermediary .
       clauses: 2=main 3=O2
@@ -416,22 +464,33 @@ literature:
     setting-a-scene.1:
       say: V kumikinang=shimmer+IMPERFECTIVE@imperfective-for-ongoing | S ang=SUBJECT lawa=lake | P sa=in liwanag_ng_buwan=moonlight , | L2 at=and | V2 umaalingawngaw=echo-verb | P2 sa=through:sa lambak=valley | S2 ang=SUBJECT [ isang=INDEFINITE ] malayong=distant+LINKER kampana=bell .
       clauses: 2=main
-      also: (V (S P) / P , V S) , L2 (V2 (P2 S2) / P2 V2 S2) / V2 (P2 S2) , L2 V (S P)
+      also:
+        - (V (S P) / P , V S) , L2 (V2 (P2 S2) / P2 V2 S2) / V2 (P2 S2) , L2 V (S P)
+        - kumikinang ang lawa sa liwanag ng buwan, at isang malayong kampana ang umaalingawngaw sa lambak.
       not: kumikinang > pagkinang / kinang / ikinang @imperfective-for-ongoing
     setting-a-scene.2:
-      say: P sa=at dulo=end ng=of taniman=orchard | L [ ay=TOPIC@literary-form(ay) ] | V nakatayo=stand:nakatayo | S ang=SUBJECT [ isang=INDEFINITE ] payak=austere na=LINKER bahay=house na=LINKER may=with:may marupok=rickety na=LINKER hagdanang=staircase+LINKER kahoy=wooden .
+      say: P sa=at dulo=end ng=of taniman=orchard | L ay=TOPIC@literary-form(ay) | V nakatayo=stand:nakatayo | S ang=SUBJECT [ isang=INDEFINITE ] payak=austere na=LINKER bahay=house na=LINKER may=with:may marupok=rickety na=LINKER hagdanang=staircase+LINKER kahoy=wooden .
       also:
-        - V (P S) ~L
+        - P V S / V (P S) ~L
         - S L V P
+        - sa dulo ng taniman ay nakatayo ang isang bahay na payak na may marupok na hagdanang kahoy.
+        - sa dulo ng taniman ay nakatayo ang isang payak na bahay na may hagdanang kahoy na marupok.
+        - isang payak na bahay na may marupok na hagdanang kahoy ang nakatayo sa dulo ng taniman.
       not: ay nakatayo > nakatayo ay @linker-before-verb / ay pagtayo @lasting-state(naka-) / ay si nakatayo @word-not-needed(si)
     setting-a-scene.3:
-      say: P sa_labas=outside-adv | L [ ay=TOPIC@literary-form(ay) ] | V humahagupit=blow:humagupit | S ang=SUBJECT unos=gale , | L2 habang=while | P2 sa_loob=inside-adv | L2b [ ay=TOPIC ] | V2 nagsisiksikan=huddle | S2 ang=SUBJECT mga=PLURAL manlalakbay=traveler | P2b sa_paligid=around ng=of aandap-andap=flicker na=LINKER kandila=candle .
+      say: P sa_labas=outside-adv | L ay=TOPIC@literary-form(ay) | V humahagupit=blow:humagupit | S ang=SUBJECT unos=gale , | L2 habang=while | P2 sa_loob=inside-adv | L2b ay=TOPIC | V2 nagsisiksikan=huddle | S2 ang=SUBJECT mga=PLURAL manlalakbay=traveler | P2b sa_paligid=around ng=of aandap-andap=flicker na=LINKER kandila=candle .
       also:
-        - (P L V S / S L V P) , L2 (P2 L2b V2 (S2 P2b) / S2 L2b V2 P2 P2b / P2 S2 L2b V2 P2b)
-        - V (S P) , L2 (P2 L2b V2 (S2 P2b) / V2 (S2 P2) P2b)
+        - (P L V S / S L V P) , L2 (P2 L2b V2 (S2 P2b) / S2 L2b V2 P2 P2b / (P2 S2) L2b V2 P2b)
+        - (P V S / V (S P)) , L2 (P2 L2b V2 (S2 P2b) / S2 L2b V2 P2 P2b / (P2 S2) L2b V2 P2b) ~L
+        - (P L V S / S L V P) , L2 (P2 V2 (S2 P2b) / V2 (S2 P2) P2b) ~L2b
+        - (P V S / V (S P)) , L2 (P2 V2 (S2 P2b) / V2 (S2 P2) P2b) ~L ~L2b
+        - sa labas ay humahagupit ang unos, habang sa loob ay nagsisiksikan ang mga manlalakbay sa paligid ng kandila na aandap-andap.
     setting-a-scene.4:
       say: P sa=at kaitaasan=high:kaitaasan+over ng=of natutulog=sleep na=LINKER bayan=town , | V nakadapo=perch:nakadapo@lasting-state(naka-) | S ang=SUBJECT nag-iisang=solitary+LINKER kuwago=owl | Pb sa=on magarbong=ornate+LINKER balkonaheng=balcony+LINKER bakal=iron .
-      also: P , V Pb S / V (S Pb-P) / V Pb S P
+      also:
+        - P , V Pb S / V (S Pb-P) / V Pb S P
+        - sa kaitaasan ng bayan na natutulog, nakadapo ang nag-iisang kuwago sa magarbong balkonaheng bakal.
+        - sa kaitaasan ng natutulog na bayan, nag-iisang kuwago ang nakadapo sa magarbong balkonaheng bakal.
     setting-a-scene.5:
       say: V humuhupa=ebb+IMPERFECTIVE@imperfective-for-ongoing | S ang=SUBJECT taog=tide , | L2 at=and | C2 amoy-asin=smell:amoy+salt | S2 ang=SUBJECT daungang=harbor+LINKER walang_tao=empty:walang_tao .
       clauses: 2=main
@@ -440,15 +499,21 @@ literature:
     foreshadowing.1:
       say: X hindi=not | E niya=she | V akalaing=think:akalain+LINKER>know@foreshadow-with(hindi_akalain) | V2 babaguhin=change+FUTURE | E2 ng=ERGATIVE munting_bagay=trifle na=LINKER ito=this | S2 ang=SUBJECT takbo=course-direction ng=of kanyang=her:kanya+LINKER buhay=life .
       clauses: 2=O
+      also: X E V V2 S2 E2
       not: niya akalaing babaguhin > siya akalaing babaguhin @word-for-this-sense(niya,siya) / niya akalaing pagbabago @form-needed(FUTURE) / akalaing niya babaguhin @clitic-second
     foreshadowing.2:
       say: T pagkalipas=later ng=of maraming=many+LINKER taon=year , | V maaalala=remember+FUTURE@foreshadow-with(maaalala) | E niya=he | S ang=SUBJECT mahiwagang=inscrutable+LINKER ngiti=smile-noun nito=her:nito | L2 at=and | V2 mauunawaan=understand:maunawaan+FUTURE | T2 sa_wakas=finally | S2 ang=SUBJECT kahulugan=meaning [ niyon=its:niyon ] .
       clauses: 2=main
-      also: (T , V E S / V E S T) L2 (T2 V2 S2 / V2 (S2 T2))
+      also:
+        - (T , V E S / V E S T) L2 (T2 V2 S2 / V2 (S2 T2))
+        - V E T S L2 V2 T2 S2
     foreshadowing.3:
       say: V walang=none+LINKER>nobody | S@existing-thing-after-verb sinuman=anyone>nobody sa=among:sa amin=we:amin | L2 ang=NOMINALIZER | V2 naghinala=suspect | T2 noon=at-that-time@foreshadow-with(noon) | L3 na=that-clause | V3 ibinabadya=herald:ibadya | E3 ng=ERGATIVE banayad=gentle na=LINKER ulan=rain | S3 ang=SUBJECT [ pinakamalaking=most+big+LINKER ] baha=flood ng=of siglo=century .
       clauses: 2=C 3=O2
-      also: (T2 , V S / V S T2) L2 V2 L3 V3 E3 S3
+      also:
+        - (T2 , V S / V S T2) L2 V2 L3 V3 E3 S3
+        - walang sinuman sa amin ang naghinala noon na ibinabadya ng ulan na banayad ang pinakamalaking baha ng siglo.
+        - walang sinuman ang naghinala sa amin noon na ibinabadya ng banayad na ulan ang pinakamalaking baha ng siglo.
       not: walang sinuman sa amin > hindi may sinuman sa amin @absence-with(wala) / walang sinuman sa kami @form-of-word(kami,amin) / walang sinuman sa atin @inclusive-we(atin,amin)
     foreshadowing.4:
       say: C iyon=that>it | X [ na=already ] | Xb [ pala=EMPHASIS@foreshadow-with(pala) ] | S ang=SUBJECT huling=last+LINKER tag-araw=summer nilang=their+LINKER magkasama=together | T bago=before ang=DEFINITE hidwaan=rift ng=of>between kanilang=their:kanila+LINKER [ mga=PLURAL ] pamilya=family .
@@ -492,7 +557,9 @@ layers:
     nested-clauses.1:
       say: V naghihinala=suspect | S ako=i | L2 na=that-clause@nested-clauses | V2 inimbento=fabricate | X2 [ lang=only ] | E2 ng=ERGATIVE lalaking=man+RELATIVE | V3 nagbenta=sell:magbenta | R3 sa=to atin=we:atin | O3 ng=OBJECT antigong=antique+LINKER orasang=clock+LINKER ito=this | S2 ang=SUBJECT buong=whole+LINKER kuwento=story ng=of pinagmulan=origin nito=its .
       clauses: 2=O 3=in-E2
-      also: V S L2 V2 X2 E2 V3 O3 R3 S2
+      also:
+        - V S L2 V2 X2 E2 V3 O3 R3 S2
+        - V S L2 V2 X2 S2 E2 V3 (R3 O3)
       not: lalaking nagbenta > lalaking ibinenta @actor-voice / lalaki nagbenta @relative-with(-ng) / lalaking sino nagbenta @word-not-needed(sino)
     nested-clauses.2:
       say: V inamin=admit | E ng=ERGATIVE kurador=curator | L2 na=that-clause@nested-clauses | C2 kopya=copy-imitation | X2 [ lang=only ] | S2 ang=SUBJECT plorerang=vase+RELATIVE | V3 binili=buy:bilhin | E3 ng=ERGATIVE museo=museum .
@@ -501,20 +568,26 @@ layers:
     nested-clauses.3:
       say: V alam=know | E mo=you | X [ ba=QUESTION ] | L2 kung=whether@nested-clauses | C2 nasa=be:nasa+in ospital=hospital | X2 pa=still:pa | S2 ang=SUBJECT mga=PLURAL drayber=driver ng=of [ mga=PLURAL ] trak=truck | L3 na=RELATIVE | V3 nagbanggaan=collide | T3 kahapon=yesterday ?
       clauses: 2=O 3=in-S2
-      also: alam mo ba kung nasa ospital pa ang mga drayber ng nagbanggaan na mga trak kahapon?
+      also:
+        - alam mo ba kung nasa ospital pa ang mga drayber ng nagbanggaan na mga trak kahapon?
+        - V E X L2 C2 X2 S2 L3 T3 V3
+        - alam mo ba kung nasa ospital pa ang mga drayber ng mga nagbanggaan na trak kahapon?
     nested-clauses.4:
-      say: V natutuwa=glad | S ako=i | L2 na=that-clause@nested-clauses | V2 naging=become | C2 paborito=favorite ng=of mga=PLURAL mambabasa=reader | S2 ang=SUBJECT kabanatang=chapter+RELATIVE | V3 itinuring=consider-regard | C3@complement-after-verb na=LINKER kalabisan=superfluous | E3 ng=ERGATIVE editor=editor ko=my .
+      say: V natutuwa=glad | S ako=i | L2 na=that-clause@nested-clauses | V2 naging=become | C2 paborito=favorite ng=of [ mga=PLURAL ] mambabasa=reader | S2 ang=SUBJECT kabanatang=chapter+RELATIVE | V3 itinuring=consider-regard | C3@complement-after-verb na=LINKER kalabisan=superfluous | E3 ng=ERGATIVE editor=editor ko=my .
       clauses: 2=O 3=in-S2
       also: V S L2 V2 C2 S2 V3 E3 C3
     nested-clauses.5:
-      say: V nagbababala=warn:magbabala | S ang=SUBJECT mga=PLURAL doktor=doctor | L2 na=that-clause@nested-clauses | C2 mas=more madaling_kapitan=prone | M2 ng=of impeksiyon=infection | S2 ang=SUBJECT mga=PLURAL taong=person+RELATIVE>people | C3 kulang=lack:kulang>too+little-amount | M3 sa=in tulog=sleep-noun>sleep .
+      say: V nagbababala=warn:magbabala | S ang=SUBJECT [ mga=PLURAL ] doktor=doctor | L2 na=that-clause@nested-clauses | C2 mas=more madaling_kapitan=prone | M2 ng=of impeksiyon=infection | S2 ang=SUBJECT [ mga=PLURAL ] taong=person+RELATIVE>people | C3 kulang=lack:kulang>too+little-amount | M3 sa=in tulog=sleep-noun>sleep .
       clauses: 2=O 3=in-S2
+      also: V S L2 C2 S2 C3 M3 M2
       not: taong kulang > tao kulang @relative-with(-ng) / taong sino kulang @word-not-needed(sino) / taong sila kulang @word-not-needed(sila)
     the-aside.1:
       say: S@topic-first ang=SUBJECT desisyon=decision , | X@aside-after-phrase dapat=should>must sabihin=say , | L ay=TOPIC@topic-marker(ay) | V ginawa=make:gawin | M nang=ADVERBIAL masyadong=too+LINKER mabilis=quickly at=and walang=without:wala+LINKER [ anumang=any+LINKER ] konsultasyon=consultation .
       also:
         - X , S L V M / S L V M , X
         - X , V S M / V S M , X ~L
+        - S L , X , V M
+        - ang desisyon, dapat sabihin, ay ginawa nang walang anumang konsultasyon at masyadong mabilis.
     the-aside.2:
       say: S@topic-first ang=SUBJECT kuya=older-brother ko=my , | L2 na=RELATIVE@extra-information | V2 nasusuklam=abhor:masuklam | X2@clitic-second pa_naman=incidentally:pa_naman | O2 sa=at mahahabang=long+PLURAL+LINKER talumpati=speech , | L ay=TOPIC | V nagsalita=speak | T nang=for-duration:nang halos=almost dalawang=two+LINKER oras=hour .
       clauses: 2=in-S
@@ -582,6 +655,9 @@ near-misses:
         - C X S L2 X2 X2b M2
         - kung hindi lang dahil sa hirap ng araw-araw na paghuhugas ng pinggan, perpekto sana ang trabaho ko.
         - perpekto sana ang trabaho ko kung hindi lang dahil sa hirap ng araw-araw na paghuhugas ng pinggan.
+        - L2 X2 X2b M2 , X C S
+        - kung hindi lang dahil sa hirap ng paghuhugas ng pinggan araw-araw, perpekto na sana ang trabaho ko.
+        - kung hindi lang dahil sa hirap ng paghuhugas ng pinggan araw-araw, perpekto sana ang trabaho ko.
       not: dahil sa > dahil kay @word-for-this-sense(sa,kay) / dahil ni / bakit sa @fixed-expression(kung_hindi_dahil_sa)
     deciding-factor.4:
       say: L2 kung=if | X2 hindi=not>without | M2 [ dahil=because@were-it-not-with(kung_hindi_dahil_sa) ] sa=for:sa kahanga-hangang=remarkable+LINKER liksi=agility ng=of goalkeeper=goalkeeper namin=our:namin , | V natalo=lose-game | X sana=CONDITIONAL | S kami=we:kami | P sa=in kampeonato=final-match .
@@ -592,14 +668,18 @@ near-misses:
       also: V X E S L2 X2 M2 / L2 X2 M2 , X V E S
     on-the-verge.1:
       say: C nasa=be:nasa+on bingit=verge@on-the-verge-with(nasa_bingit) | X [ na=already ] | M ng=of pagbagsak=collapse-noun | S ang=SUBJECT kompanya=company | L2 nang=when-link:nang | V2 bayaran=pay:bayaran | E2 ng=ERGATIVE [ isang=INDEFINITE ] pilantropo=philanthropist | S2 ang=SUBJECT [ mga=PLURAL ] utang=debt nito=its .
-      also: C M X S L2 V2 E2 S2 / L2 V2 E2 S2 , C X M S
+      also:
+        - C M X S L2 V2 E2 S2 / L2 V2 E2 S2 , C X M S
+        - L2 V2 E2 S2 , C M X S
+        - C X M S L2 V2 S2 E2
       not: pagbagsak > bumagsak / babagsak / ibagsak @form-needed(VERBAL_NOUN)
     on-the-verge.2:
       say: T dating=formerly+LINKER | V nananagana=teem | S ang=SUBJECT mga=PLURAL ilog=river na=LINKER ito=this | O sa=with:sa [ mga=PLURAL ] isdang=fish+RELATIVE | C2 nasa=be:nasa+on bingit=verge@on-the-verge-with(nasa_bingit) | X2 [ na=already ] | T2 ngayon=now | M2 ng=of pagkalipol=extinction .
       clauses: 2=in-O
       also: T V S O (C2 (X2 M2) T2 / T2 C2 X2 M2)
     on-the-verge.3:
-      say: V pagagalitan=rebuke+FUTURE | E ko=i | X [ na=already>verge ] sana=CONDITIONAL>verge@nearly-with(na_sana) | S ang=SUBJECT katuwang=assistant ko=my | L2 nang=when-link:nang | V2 mapansin=notice | E2 ko=i | S2 ang=SUBJECT sarili=own kong=my+LINKER pagkakamali=mistake .
+      say: V pagagalitan=rebuke+FUTURE | E ko=i | X [ na=already>verge ] sana=CONDITIONAL>verge@nearly-with(na_sana) | S ang=SUBJECT katuwang=assistant [ ko=my ] | L2 nang=when-link:nang | V2 mapansin=notice | E2 ko=i | S2 ang=SUBJECT sarili=own kong=my+LINKER pagkakamali=mistake .
+      also: L2 V2 E2 S2 , V E X S
       not: ko na sana > na sana ko @word-before-word(ko,na) / ko sana na @word-before-word(na,sana) / akin na sana @word-for-this-sense(ko,akin)
     on-the-verge.4:
       say: T matapos=after:matapos ang=DEFINITE maraming=many+LINKER taon=year ng=of haka-haka=conjecture , | X malapit=near:malapit>verge@on-the-verge-with(malapit_nang) | Xb nang=already+LINKER | V malutas=unravel | E ng=ERGATIVE mga=PLURAL siyentipiko=scientist | S ang=SUBJECT misteryo=mystery .
@@ -611,7 +691,7 @@ near-misses:
     story.1:
       say: V makakatulog=fall-asleep+FUTURE | X na=already>verge sana=CONDITIONAL>verge | S si=SUBJECT Tom=tom | L2 nang=when-link:nang | V2 magsimulang=begin+LINKER | V2b tumahol=bark | M2 na=LINKER parang=as-if:parang nagwawala=hysterically | S2 ang=SUBJECT aso=dog niya=his .
     story.2:
-      say: L2 dahil=because | X2 hindi=not>unable | V2 mapakalma=can+calm-verb | S2 ang=SUBJECT hayop=animal , | M atubili=reluctantly | E niya=he | S itong=it+LINKER | V sinundan=follow | P sa=to restawran=restaurant .
+      say: L2 dahil=because | X2 hindi=not>unable | V2 mapakalma=can+calm-verb | S2 ang=SUBJECT hayop=animal , | M atubili=reluctantly | E niya=he | S itong=it+LINKER | V@verb-after-clitics sinundan=follow | P sa=to restawran=restaurant .
     story.3:
       say: P sa=in kusina=kitchen , | X malapit_nang=about-to+LINKER | V magliyab=catch-fire | S ang=SUBJECT isang=INDEFINITE nadarang=singe na=LINKER tuwalya=towel sa=on mainit=hot na=LINKER kalan=stove .
     story.4:
@@ -640,7 +720,9 @@ economy:
     leaving-out-repeats.1:
       say: V nakahahanap=find:makahanap | O ng=OBJECT kaligayahan=happiness | S ang=SUBJECT ilan=some | M sa=in pagiging_biglaan=spontaneity , | L2 at=and | S2@topic-first ang=SUBJECT iba=other | X2 [ naman=CONTRAST@whereas-with(naman) ] , | M2@repeat-left-out sa=in nakagawiang=routine+LINKER maingat=carefully na=LINKER pinlano=plan-verb:planuhin .
       clauses: 2=main
-      also: (V (S O M) / M V (S O)) , L2 (S2 X2 , M2 / M2 X2 S2)
+      also:
+        - (V (S O M) / M V (S O)) , L2 (S2 X2 , M2 / M2 X2 S2)
+        - V (S O M) ; (S2 X2 , M2 / M2 X2 S2) ~L2
     leaving-out-repeats.2:
       say: V may=have:may | O galing=knack | M sa=for:sa agham=science | S ang=SUBJECT nakababatang_kapatid=younger-sister:nakababatang_kapatid ko=my , | L2 [ at=and ] | S2@topic-first ako=i | X2 [ naman=CONTRAST@whereas-with(naman) ] , | M2@repeat-left-out sa=for:sa pagluluto=cooking .
       clauses: 2=main
@@ -649,12 +731,16 @@ economy:
     leaving-out-repeats.3:
       say: C matulain=lyrical | S ang=SUBJECT nobela=novel | M ayon_sa=in-accordance-with:ayon_sa>call-name unang=first+LINKER kritiko=critic , | C2@repeat-left-out sentimental=sentimental | M2 sa=for:sa pangalawa=second , | L3 at=and | C3@repeat-left-out nakakabagot=tedious | X3 [ naman=CONTRAST@whereas-with(naman) ] | M3 sa=for:sa pangatlo=third .
       clauses: 2=main 3=main
-      also: (C S M / M , C S) , (C2 M2 , L3 C3 X3 M3 / C2 X3 M2 , L3 C3 M3 / M2 , C2 , L3 M3 X3 , C3)
+      also:
+        - (C S M / M , C S) , (C2 M2 , L3 C3 X3 M3 / C2 X3 M2 , L3 C3 M3 / M2 , C2 , L3 M3 X3 , C3)
+        - (C S M / M , C S) , C2 M2 , C3 X3 M3 ~L3
       not: nakakabagot naman > naman nakakabagot @particle-second(naman) / nakakabagot naman si @word-not-needed(si) / ng nakakabagot naman @word-not-needed(ng)
     leaving-out-repeats.4:
-      say: V naglaan=allot | S kami=we:kami | O ng=OBJECT dalawang=two+LINKER oras=hour | R sa=to presentasyon=presentation | L2 at=and | O2@repeat-left-out sampung=ten+LINKER minuto=minute lamang=only:lamang@particle-after-focus(lamang) | R2 sa=to mga=PLURAL tanong=question .
+      say: V naglaan=allot | S kami=we:kami | O ng=OBJECT dalawang=two+LINKER oras=hour | R sa=to presentasyon=presentation | L2 at=and | O2@repeat-left-out sampung=ten+LINKER minuto=minute lamang=only:lamang@particle-after-focus(lamang) | R2 sa=to [ mga=PLURAL ] tanong=question .
       clauses: 2=main
-      also: V S R O L2 (O2 R2)
+      also:
+        - V S R O L2 (O2 R2)
+        - V S O R L2 R2 , O2
       not: sampung minuto lamang > lamang sampung minuto @particle-after-focus(lamang) / sampu minuto lamang @modifier-linker(-ng) / minuto sampung lamang @word-before-noun(sampung)
     leaving-out-repeats.5:
       say: V puwede=can:puwede | X [ sana=CONDITIONAL ] | S siyang=she+LINKER | Vb magkunwaring=feign+LINKER | C may_sakit=sick>illness | L2 para=so-that | V2 makaiwas=avoid:makaiwas | O2 sa=from:sa pulong=meeting , | L3 pero=but | V3 pinili=choose:piliin | E3 niyang=she+LINKER | X3@repeat-left-out huwag=not:huwag [ na=CHANGE_OF_STATE ] .
@@ -666,6 +752,7 @@ economy:
       also:
         - V O S ; (S2 , C2 , L3 S3 X3 , C3 / C3 S3 L3 C2 X3 S2)
         - may pusa ako at aso; tamad ang una at masigla naman ang huli.
+        - V O S ; C2 S2 , C3 X3 S3 ~L3
       not: ang una > ang dati @former-latter-with(ang_una,ang_huli) / ng una @subject-marker(ang) / si una @word-for-this-sense(ang,si)
     former-and-latter.2:
       say: V may=have:may | O dalawampu=twenty at=and labindalawang=twelve+LINKER kuwarto=room | S ang=SUBJECT pangunahing=main+LINKER gusali=building at=and [ ang=SUBJECT ] karugtong_na_gusali=annex , | X@respectively-with(ayon_sa_pagkakasunod-sunod) ayon_sa_pagkakasunod-sunod=respectively .
@@ -680,8 +767,11 @@ economy:
       say: V nag-aaral=study | O ng=OBJECT soolohiya=zoology at=and antropolohiya=anthropology | S ang=SUBJECT kanilang=their:kanila+LINKER anak_na_lalaki=son at=and anak_na_babae=daughter , | X@respectively-with(ayon_sa_pagkakasunod-sunod) ayon_sa_pagkakasunod-sunod=respectively .
       also: V S O , X / X , V (S O)
     former-and-latter.5:
-      say: M pareho=both | E naming=we:namin+LINKER | V isinaalang-alang=consider | S ang=SUBJECT kahoy=wood at=and asero=steel , | L2 ngunit=but:ngunit | C2@emphasis-first ang=DEFINITE huli=latter@former-latter-with(ang_una,ang_huli) | X2 lamang=only:lamang | S2 ang=SUBJECT may=have:may sapat=sufficiently na=LINKER tibay=durable:tibay .
+      say: M pareho=both | E naming=we:namin+LINKER | V@verb-after-clitics isinaalang-alang=consider | S ang=SUBJECT kahoy=wood at=and asero=steel , | L2 ngunit=but:ngunit | C2@emphasis-first ang=DEFINITE huli=latter@former-latter-with(ang_una,ang_huli) | X2 lamang=only:lamang | S2 ang=SUBJECT may=have:may sapat=sufficiently na=LINKER tibay=durable:tibay .
       clauses: 2=main
+      also:
+        - pareho naming isinaalang-alang ang kahoy at asero, ngunit ang huli lamang ang may tibay na sapat.
+        - V E M S , L2 C2 X2 S2
       not: ang huli lamang > lamang ang huli @particle-after-focus(lamang) / ang mamaya lamang @former-latter-with(ang_una,ang_huli) / si huli lamang @word-for-this-sense(ang,si)
     story.1:
       say: V sumali=take-part | S sina=SUBJECT+PLURAL Tom=tom at=and Omar=omar | P sa=in paligsahan=contest ng=of sopas=soup ; | C2 buo_ang_loob=confidently:buo_ang_loob | E2 ng=of una=former-first | L3 at=and | V3 nagkamali=mistake:magkamali>by-mistake | X3 lang=only | S3 ang=SUBJECT huli=latter .
@@ -717,13 +807,17 @@ the-last-word:
       notes: all-the-more-with(lalo) reason-with(dahil)
   sentences:
     conceding-then-returning.1:
-      say: X@comment-first totoong=admittedly+LINKER@concede-return-with(totoo,ngunit) | C makaluma=outmoded | S ang=SUBJECT paraan=method , | L2 ngunit=but:ngunit | M2 mas=more mahusay=well:mahusay | X2 pa_rin=still | S2 itong=it+LINKER | V2 gumagana=work-function | M2b [ kaysa=than ] sa=OBLIQUE [ alinmang=whichever+LINKER>any ] iba=other .
+      say: X@comment-first totoong=admittedly+LINKER@concede-return-with(totoo,ngunit) | C makaluma=outmoded | S ang=SUBJECT paraan=method , | L2 ngunit=but:ngunit | M2 mas=more mahusay=well:mahusay | X2 pa_rin=still | S2 itong=it+LINKER | V2@verb-after-clitics gumagana=work-function | M2b kaysa=than [ sa=OBLIQUE ] [ alinmang=whichever+LINKER>any ] iba=other .
       clauses: 2=main
+      also: X C S , L2 V2 X2 S2 M2 M2b
       not: ngunit > kundi @word-for-this-sense(ngunit,kundi) / upang / sakaling @concede-return-with(totoo,ngunit)
     conceding-then-returning.2:
       say: C totoong=true+LINKER@concede-return-with(totoo,ngunit) | V2 maaaring=can:maaari+LINKER | V2b gawing_awtomatiko=automate | S2 ang=SUBJECT maraming=many+LINKER gawain=task , | L3 ngunit=but:ngunit | V3 nananatiling=remain+LINKER | C3 pinakamahalaga=paramount | S3 ang=SUBJECT pagpapasya=judgment ng=of tao=person>human .
       clauses: 2=S 3=main
-      also: totoong maraming gawain ang maaaring gawing awtomatiko, ngunit nananatiling pinakamahalaga ang pagpapasya ng tao.
+      also:
+        - totoong maraming gawain ang maaaring gawing awtomatiko, ngunit nananatiling pinakamahalaga ang pagpapasya ng tao.
+        - totoong maraming gawain ang maaaring gawing awtomatiko, ngunit pagpapasya ng tao ang nananatiling pinakamahalaga.
+        - totoong maaaring gawing awtomatiko ang maraming gawain, ngunit pagpapasya ng tao ang nananatiling pinakamahalaga.
     conceding-then-returning.3:
       say: C2 mapag-isa=recluse:mapag-isa | X2@particle-second(man) man=although:man>may@although-with(man) | S2 siya=he , | X hindi=not>never | Xb [ naman=CONTRAST>but ] | S siya=he | T kailanman=ever:kailanman>never | V tumangging=refuse+LINKER | Vb tumulong=help | R sa=to kapitbahay=neighbor .
       also: C2 X2 S2 , (T X Xb S V Vb R / X Xb S V Vb R T) / X Xb S T V Vb R , C2 X2 S2
@@ -748,19 +842,25 @@ the-last-word:
       also: C S L2 C2 S2 M2 / L2 C2 (M2 S2) , C S
       not: lalo pang > pang lalo @particle-second(pa) / lahat pang / kaysa pang @all-the-more-with(lalo)
     all-the-more.3:
-      say: M lalo=all-the-more@all-the-more-with(lalo) | E kong=i+LINKER | V pinahahalagahan=value-verb | S ang=SUBJECT pagdalaw=visit-noun ninyo=your:ninyo | L2 dahil=because | C2 abalang-abala=so-degree+busy | S2 kayo=you:kayo .
-      also: L2 C2 S2 , M E V S
+      say: M lalo=all-the-more@all-the-more-with(lalo) | E kong=i+LINKER | V@verb-after-clitics pinahahalagahan=value-verb | S ang=SUBJECT pagdalaw=visit-noun ninyo=your:ninyo | L2 dahil=because | C2 abalang-abala=so-degree+busy | S2 kayo=you:kayo .
+      also:
+        - L2 C2 S2 , M E V S
+        - V E M S L2 C2 S2 / L2 C2 S2 , V E M S
       not: lalo kong pinahahalagahan > kong lalo pinahahalagahan @clitic-second / lalo akong pinahahalagahan @word-for-this-sense(ko,ako) / kaysa kong pinahahalagahan @all-the-more-with(lalo)
     all-the-more.4:
       say: M lalo=all-the-more@all-the-more-with(lalo) pang=more:pa+LINKER | V nagiging=become>be | C kabalintunaan=ironic | S ang=SUBJECT pagkakamali=mistake | L2 dahil=because | V2 lumitaw=appear | S2 [ ito=it ] | P2 sa=in [ isang=INDEFINITE ] libro=book tungkol_sa=about katumpakan=accuracy .
-      also: L2 V2 S2 P2 , M V C S / M V C S L2 P2 S2 V2
+      also:
+        - L2 V2 S2 P2 , M V C S / M V C S L2 P2 S2 V2
+        - V M C S L2 V2 S2 P2
     all-the-more.5:
-      say: M lalo=all-the-more@all-the-more-with(lalo) | E nating=we:natin+LINKER | V kailangan=need | S ang=SUBJECT aklatang=library+LINKER ito=this | L2 dahil=because | V2 walang=none+exist+LINKER | O2@existing-thing-after-verb iba=other | P2 sa=in paligid=vicinity .
-      also: L2 V2 O2 P2 , M E V S
+      say: M lalo=all-the-more@all-the-more-with(lalo) | E nating=we:natin+LINKER | V@verb-after-clitics kailangan=need | S ang=SUBJECT aklatang=library+LINKER ito=this | L2 dahil=because | V2 walang=none+exist+LINKER | O2@existing-thing-after-verb iba=other | P2 sa=in paligid=vicinity .
+      also:
+        - L2 V2 O2 P2 , M E V S
+        - V E M S L2 V2 O2 P2 / L2 V2 O2 P2 , V E M S
     story.1:
       say: T sampung=ten+LINKER taon=year | L2 matapos=after:matapos | V2 dumating=arrive | P2 sa=in bayan=town , | V inimbitahan=invite | E ni=ERGATIVE Mia=mia | P sa=to hapunan=dinner | S ang=SUBJECT lahat=all ng=of kaibigan=friend niya=her .
     story.2:
-      say: X@comment-first totoong=admittedly+LINKER | T madalas=often | E ko=i | S kayong=you-plural+LINKER | V pinaghintay=wait:paghintayin+CAUSATIVE , | L2 pero=but | C2 ako=i | S2 ang=SUBJECT unang=first+LINKER dumating=arrive | T2 ngayong_gabi=tonight:ngayong_gabi .
+      say: X@comment-first totoong=admittedly+LINKER | T madalas=often | E ko=i | S kayong=you-plural+LINKER | V@verb-after-clitics pinaghintay=wait:paghintayin+CAUSATIVE , | L2 pero=but | C2 ako=i | S2 ang=SUBJECT unang=first+LINKER dumating=arrive | T2 ngayong_gabi=tonight:ngayong_gabi .
       clauses: 2=main
     story.3:
       say: C lalo=all-the-more pang=more:pa+LINKER mahalaga=precious | S ang=SUBJECT inyong=your:inyo+LINKER pakikipagkaibigan=friendship:pakikipagkaibigan | L2 dahil=because | V2 dumating=come | S2 ako=i | P2 rito=here | M2 bilang=as estranghero=stranger .

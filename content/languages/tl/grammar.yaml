@@ -267,7 +267,7 @@ notes:
   quotative-after-quote: Isinasara ng $1 ang iniuulat na salita o iniisip, na parang binibigkas na panipi.
   converb-before-main: Nasa hulihan ng sugnay ang pandiwang ito sa anyong pang-ugnay, hudyat na kasunod pa ang pangunahing kilos.
   infinitive-last: Nasa hulihan ng pangkat nito ang pawatas, kasunod ng lahat ng salitang kaugnay nito.
-  infinitive-first: Hindi kailangan ng sariling simuno ng anyong ito ng pandiwa. Nauuna ito sa pangkat nito, at sumusunod ang mga detalye.
+  infinitive-first: Hindi nangangailangan ng sariling simuno ang anyong ito ng pandiwa. Nauuna ito sa pangkat nito, at sumusunod ang mga detalye.
   reporting-verb-after-quote: Pagkatapos ng sinipi, nauuna ang pandiwa ng pagsasabi sa nagsalita.
   subject-after-particle: Hindi puwedeng sundan agad ng pandiwa ang $1. Nauuna ang simuno, bilang pangngalan o nakakabit na panghalip.
   verb-after-clitics: Pumupuwesto muna ang maiikli at walang diing salita, at sumusunod sa mga ito ang pandiwa.
@@ -297,7 +297,7 @@ notes:
   plural-with: Ipinapakita ng $1 na higit sa isa ang tinutukoy.
   word-never-changes: Sa ganitong gamit, iisa ang anyo ng $1 at hindi ito umaayon sa ibang salita.
   doubling: Ang pag-uulit ng salita ay puwedeng magpakita ng pagkakaiba-iba o dalas, o magpatindi o magpagaan ng kahulugan.
-  singular-after-number: Sinasabi na ng bilang o salita ng dami kung ilan, kaya nananatiling isahan ang pangngalan.
+  singular-after-number: Malinaw na sa bilang o sa salitang panukat kung ilan, kaya nananatiling isahan ang pangngalan.
   number-takes-form: Kapag may $1, nasa anyong $2 ang binibilang o sinusukat.
   dual-for-two: May sariling anyo para sa eksaktong dalawang tao o bagay, na iba sa maramihan.
   classifier-needed: Sa pagbilang o pagturo sa isang bagay, magdagdag ng salitang pambilang gaya ng $1.
@@ -387,7 +387,7 @@ notes:
   form-by-previous-sound: Pinipili ang anyong $1 ayon sa huling tunog bago ito.
   stem-changes: Nagbabago pati ang loob ng $1, hindi lang ang dulo, kaya isa-isang pag-aralan ang mga anyo nito.
   contraction: Kapag nagkatabi ang $1 at $2, nagiging iisang salita ang mga ito.
-  polite-you: Magalang na pantukoy sa kausap ang $1, gaya sa di-kakilala o nakatatanda.
+  polite-you: Magalang na pantawag sa kausap ang $1, gaya sa di-kakilala o nakatatanda.
   polite-ending: Nagpapakita ng paggalang sa kausap ang $1 nang hindi binabago ang kahulugan.
   honorific-form: Nagpapakita ng paggalang sa taong pinag-uusapan ang $1. Huwag itong gamitin sa sarili.
   humble-form: Mapagkumbabang pagtukoy sa sariling panig ang $1, kaya naipapakita ang paggalang sa iba.
@@ -442,7 +442,7 @@ notes:
   plan-with: Ipinapakita ng $1 na binabalak gawin ang kilos.
   progressive-with: Ipinapakita ng $1 na nagaganap ang kilos sa panahong tinutukoy.
   simple-form-for-progress: Saklaw rin ng karaniwang anyo ng pandiwa ang kilos na nagaganap. Mapalilinaw ito ng salitang pamanahon.
-  adverb-with: Ginagawang paraan ng pagkilos ng $1 ang isang paglalarawan.
+  adverb-with: Dahil sa $1, nagsasaad ng paraan ng pagkilos ang isang paglalarawan.
   comparative-with: Ipinapakita ng $1 na nakahihigit sa isang katangian ang isa kaysa sa iba.
   than-with: Pananda ng pinaghahambingan ang $1.
   superlative-with: Tinutukoy ng $1 ang nangunguna sa lahat sa isang katangian.
@@ -452,7 +452,7 @@ notes:
   reason-with: Pananda ng dahilan ang $1. Nasa kabilang bahagi ang ipinaliliwanag nito.
   contrast-with: Pinag-uugnay ng $1 ang dalawang kaisipan kapag salungat ang ikalawa sa ipinahihiwatig ng una.
   consequence-with: Iniuugnay ng $1 ang isang pangyayari sa bunga nito.
-  request-with: Ginagawang magalang na pakiusap ng $1 ang utos.
+  request-with: Dahil sa $1, nagiging magalang na pakiusap ang utos.
   experience-with: Tinutukoy ng $1 kung naranasan na kahit minsan ang isang bagay.
   already-with: Sinasabi ng $1 na nangyari na ang isang bagay, marahil nang mas maaga sa inaasahan.
   still-with: Sinasabi ng $1 na nagpapatuloy at hindi nagbabago ang sitwasyon.

@@ -139,13 +139,13 @@ build.objected: Naitala na. Hindi ibabawas sa iyo ang sagot na ito, at nakalista
 
 type.title: I-type ang pangungusap
 type.by-reading: Puwede mo rin itong i-type sa mga titik Latin.
-type.show-tiles: Ipakita ang tile
+type.show-tiles: Ipakita ang mga tile
 type.accents: "Pansinin ang baybay: {{word}}"
 type.other-form: Ibang anyo ang {{typed}}. Tingnan ang mga tuldik sa mga titik nito.
 type.other-word: Ibang salita at hindi {{typed}} ang gamit sa pangungusap na ito, kaya hindi minarkahan ang sagot mo. Subukan ulit, o ipakita ang mga tile.
 
 listen.title: Buuin ang narinig mo
-listen.cannot: Di makakapakinig ngayon
+listen.cannot: Di makapakinig ngayon
 
 find.title: "I-tap ang bahaging ito: {{role}}"
 

@@ -410,7 +410,7 @@ hand-out: mamigay
 hand-verb: iabot
 hang: isabit
 happen: mangyari
-harm-verb: mapinsala
+harm-verb: makapinsala
 hate: kainisan
 have: mayroon
 hear: marinig
@@ -1653,7 +1653,7 @@ accustomed: sanay
 additional: karagdagan
 affordable: abot-kaya
 afraid: takot
-aghast: gimbal
+aghast: nagimbal
 allergic: allergic
 alone: mag-isa
 ancient: sinauna
@@ -1662,7 +1662,7 @@ antique: antigo
 apprehensive: kabado
 arduous: mahirap
 asleep: tulog
-astonished: mangha
+astonished: namangha
 austere: payak
 averse: tutol
 bad: masama
@@ -1973,7 +1973,7 @@ all-the-more: lalo
 almost: halos
 already: na
 always: lagi
-anyway: rin naman
+anyway: din naman
 at-first: noong una
 at-least: hindi bababa sa
 at-that-time: noon
