@@ -58,7 +58,7 @@ every: ಪ್ರತಿ
 everyone: ಎಲ್ಲರೂ
 everything: ಎಲ್ಲವೂ
 excuse-me: ಕ್ಷಮಿಸಿ
-far-from: ಇರಲಿ
+far-from: ಹಾಗಿರಲಿ
 few: ಕೆಲವೇ
 five: ಐದು
 for: -ಗಾಗಿ
