@@ -525,7 +525,7 @@ prefer: ಹೆಚ್ಚು ಇಷ್ಟಪಡು
 prepare: ತಯಾರಿಸು
 press: ಒತ್ತು
 print: ಮುದ್ರಿಸು
-prolong: ಲಂಬಿಸು
+prolong: ವಿಸ್ತರಿಸು
 promise: ಮಾತು ಕೊಡು
 pronounce: ಉಚ್ಚರಿಸು
 protect: ರಕ್ಷಿಸು
@@ -1796,7 +1796,7 @@ ingenious: ಚತುರ
 inscrutable: ನಿಗೂಢ
 insensitive: ಸಂವೇದನಾರಹಿತ
 insightful: ಒಳನೋಟವುಳ್ಳ
-ironic: ವ್ಯಂಗ್ಯದ
+ironic: ವಿಪರ್ಯಾಸಕರ
 isolated: ಸಂಪರ್ಕವಿಲ್ಲದ
 knowledgeable: ತಿಳಿವಳಿಕೆಯುಳ್ಳ
 large: ದೊಡ್ಡ
@@ -1925,7 +1925,7 @@ suburban: ಉಪನಗರದ
 superficial: ಮೇಲುಮೇಲಿನ
 superfluous: ಅನಗತ್ಯ
 surprised: ಆಶ್ಚರ್ಯಗೊಂಡ
-tacit: ಅವ್ಯಕ್ತ
+tacit: ಅಘೋಷಿತ
 tactful: ನಾಜೂಕಾದ
 talented: ಪ್ರತಿಭಾವಂತ
 tall: ಎತ್ತರದ
@@ -1982,7 +1982,7 @@ back: ವಾಪಸ್
 barely: ಕಷ್ಟದಿಂದ
 beforehand: ಮುಂಚಿತವಾಗಿ
 bravely: ಧೈರ್ಯದಿಂದ
-by-mistake: ತಪ್ಪಿ
+by-mistake: ಅಚಾತುರ್ಯದಿಂದ
 calmly: ಶಾಂತವಾಗಿ
 carefully: ಎಚ್ಚರಿಕೆಯಿಂದ
 clearly: ಸ್ಪಷ್ಟವಾಗಿ
