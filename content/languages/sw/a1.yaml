@@ -37,15 +37,18 @@ first-sentences:
       not: ni daktari > daktari ni @complement-after-verb / kuwa daktari / yuko daktari @be-for-identity(ni)
     who-someone-is.2:
       say: S mimi=i | V ni=be@word-never-changes(ni) | C mwanafunzi=student .
+      also: S C ~V
       not: ni mwanafunzi > mwanafunzi ni @complement-after-verb / kuwa mwanafunzi / niko mwanafunzi @be-for-identity(ni)
     who-someone-is.3:
       say: S [ yeye=he ] | V ni=be@be-for-identity(ni) | C mwalimu=teacher .
       not: ni mwalimu > mwalimu ni @complement-after-verb / ani mwalimu @word-never-changes(ni) / yuko mwalimu @be-for-identity(ni)
     who-someone-is.4:
       say: S sisi=we | V ni=be@word-never-changes(ni) | C majirani=neighbor+PLURAL@plural-form .
+      also: S C ~V
       not: ni majirani > majirani ni @complement-after-verb / tuni majirani @word-never-changes(ni) / kuwa majirani @be-for-identity(ni)
     who-someone-is.5:
       say: S wewe=you | V ni=be@be-for-identity(ni) | C msanii=artist !
+      also: S C ~V
     story.1:
       say: S Tom=tom na=and Mia=mia | V ni=be | C majirani=neighbor+PLURAL .
     story.2:
@@ -165,11 +168,11 @@ yes-and-no:
   sentences:
     saying-no.1:
       say: S [ mimi=i ] | V sili=eat+not+i@negative-in-verb | O nyama=meat .
-      also: (S O) V
+      also: O S V
       not: sili > hapana ninakula @negative-in-verb / sila @form-of-word(kula,sili) / hali @verb-agrees
     saying-no.2:
       say: S Mia=mia | V hanywi=drink+not@negative-in-verb | O kahawa=coffee .
-      also: (S O) V
+      also: O , S V
       not: hanywi > hanywa / hanakunywa @form-of-word(kunywa,hanywi) / hawanywi @verb-agrees
     saying-no.3:
       say: X samahani=sorry , | V sielewi=understand+not+i@negative-in-verb .
@@ -189,13 +192,16 @@ yes-and-no:
       not: je unahitaji > unahitaji je @question-particle-first(je) / gani unahitaji @question-with(je) / je , kuhitaji @verb-agrees
     yes-no-questions.3:
       say: X [ je=QUESTION@question-with(je) ] , | S treni=train | V inasimama=stop | P hapa=here ?
-      also: X , P S V
+      also:
+        - X , P S V
+        - X , S P V
       not: je treni inasimama > nini treni inasimama @question-with(je) / je , treni anasimama / je , treni linasimama @noun-class-agrees(treni)
     yes-no-questions.4:
       say: X [ je=QUESTION@question-with(je) ] , | S Leo=leo | V yuko=be | P hotelini=hotel+at ?
       not: je Leo yuko > gani Leo yuko @question-with(je) / je , Leo ni @be-for-state(-ko) / je , Leo kuwa @be-for-state(-ko)
     yes-no-questions.5:
       say: X [ je=QUESTION@question-with(je) ] , | V wanajua=know+they | O anwani=address ?
+      also: X , O V
     story.1:
       say: S paka=cat | V hali=eat+not , | L2 na=and | S2 Bwana_Silva=mr-silva | V2 anampigia_simu=call | O2 Sara=sara .
       clauses: 2=main
@@ -253,11 +259,14 @@ family:
       not: wana > ana / zina / tuna @verb-agrees
     having-something.5:
       say: S [ sisi=we ] | V hatuna=have+not+we@absence-with(hatuna) | O gari=car .
-      also: (S O) V
+      also: O S V
       not: hatuna > hapana tuna @negative-in-verb / hatuni @absence-with(hatuna) / hana @verb-agrees
     whose-it-is.1:
       say: S hii=this | V ni=be | C familia=family yangu=my@possessive-agrees .
-      also: C V S
+      also:
+        - C V S
+        - familia hii ni yangu.
+        - hii familia ni yangu.
       not: familia yangu > yangu familia @owner-after-thing / familia changu / familia langu @possessive-agrees
     whose-it-is.2:
       say: S Omar=omar | V ni=be | C mume=husband wa=of@possession-with(wa) Sara=sara .
@@ -269,6 +278,8 @@ family:
         - X , C V S
         - je, mwavuli huu ni wako?
         - je, huu mwavuli ni wako?
+        - je, ni mwavuli wako huu?
+        - je, huu ni mwavuli wako wewe?
       not: wako > yako / lako / wewe @possessive-agrees
     whose-it-is.4:
       say: S mama=mother yake=her@owner-after-thing | V ni=be | C muuguzi=nurse .
@@ -327,6 +338,7 @@ at-home:
       say: X [ je=QUESTION ] , | S taulo=towel | V ni=be | C safi=clean@word-never-changes(safi) ?
     describing-things.5:
       say: S [ mimi=i ] | V nimechoka=tired+i+PERFECT@lasting-state(-me-) | M sana=very .
+      also: V M S
       not: nimechoka sana > sana nimechoka @word-before-word(nimechoka,sana) / ni nimechoka sana @word-not-needed(ni) / amechoka sana @verb-agrees
     what-is-there.1:
       say: V@verb-before-new-subject kuna=exist@existence-with(kuna) | S@existing-thing-after-verb mti=tree | P bustanini=garden+in .
@@ -396,10 +408,13 @@ food:
       say: X [ je=QUESTION ] , | V unapenda=like+you@like-with(kupenda) | O jibini=cheese ?
     liking-things.3:
       say: S binti=daughter yangu=my | V hapendi=like+not@negative-in-verb | O mboga=vegetable .
+      also: O , S V
       not: hapendi > hapenda @form-of-word(kupenda,hapendi) / sipendi / hawapendi @verb-agrees
     liking-things.4:
       say: V tunapenda=like+we@like-with(kupenda) | O mgahawa=restaurant huu=this .
-      also: tunapenda huu mgahawa.
+      also:
+        - tunapenda huu mgahawa.
+        - O V
       not: huu > hii / huyu / hili @noun-class-agrees(mgahawa)
     liking-things.5:
       say: S watoto=child+PLURAL | V wanapenda=love@like-with(kupenda) [ sana=very ] | O aiskrimu=ice-cream .
@@ -412,15 +427,19 @@ food:
       say: X [ je=QUESTION ] , | V unataka=want+you@want-with(kutaka) | O sukari=sugar ?
     wanting-and-ordering.3:
       say: S [ yeye=she ] | V hataki=want+not+she@negative-in-verb | O wali=rice .
-      also: (S O) V
+      also: O S V
       not: hataki > hataka / hanataka @form-of-word(kutaka,hataki) / sitaki @verb-agrees
     wanting-and-ordering.4:
       say: V naomba=ask-for+i>want+i@request-with(naomba) | O saladi=salad , | X [ tafadhali=please ] .
-      also: X , V O
+      also:
+        - X , V O
+        - V , X , O
       not: naomba > kuomba / inaomba @verb-agrees / naomba kwa @verb-takes-direct-object(kuomba)
     wanting-and-ordering.5:
       say: V tunaomba=ask-for+we>want+we@request-with(tunaomba) | O juisi=juice , | X [ tafadhali=please ] .
-      also: X , V O
+      also:
+        - X , V O
+        - V , X , O
       not: tunaomba > kuomba / wanaomba @verb-agrees / tunaomba kwa @verb-takes-direct-object(kuomba)
     story.1:
       say: S Sara=sara | V ana=have>be | O njaa=hunger>hungry | L2 na=and | V2 anataka=want | O2 supu=soup .
@@ -481,6 +500,7 @@ shopping:
         - bei hiyo ni nzuri.
         - hiyo bei ni nzuri.
         - ni bei nzuri.
+        - V C S
       not: bei nzuri > nzuri bei @adjective-after-noun / bei mzuri / bei kizuri @noun-class-agrees(bei)
     counting-and-amounts.1:
       say: S Tom=tom | V ananunua=buy | O nyanya=tomato tatu=three@word-after-noun(tatu) .
@@ -547,15 +567,19 @@ getting-to-know-you:
       also: nani jina lako?
       not: lako ni nani > lako ni gani @word-for-this-sense(nani,gani) / yako ni nani / wako ni nani @possessive-agrees
     asking-what-who.3:
-      say: S mwanamke=woman yule=that mrefu=tall | V ni=be | C nani=who@question-word-in-place ?
+      say: S mwanamke=woman yule=that mrefu=tall | V [ ni=be ] | C nani=who@question-word-in-place ?
       also:
         - V C S
         - yule mwanamke mrefu ni nani?
         - mwanamke mrefu yule ni nani?
         - ni nani yule mwanamke mrefu?
+        - ni nani mwanamke mrefu yule?
     asking-what-who.4:
       say: S neno=word hili=this | V linamaanisha=mean | O nini=what@question-word-in-place ?
-      also: hili neno linamaanisha nini?
+      also:
+        - hili neno linamaanisha nini?
+        - V O S
+        - linamaanisha nini hili neno?
       not: linamaanisha nini > nini linamaanisha @question-word-in-place / linamaanisha gani @word-for-this-sense(nini,gani) / kinamaanisha nini @noun-class-agrees(neno)
     asking-what-who.5:
       say: S nani=who | V ana=have | O swali=question ?
@@ -638,14 +662,18 @@ in-town:
       not: ufukweni > ufukwe @destination-marker(-ni) / kwa ufukweni @word-not-needed(kwa) / ya ufukweni @word-not-needed(ya)
     going-and-coming.5:
       say: V ninatembea=walk+i | P kutoka=from@source-marker(kutoka) stesheni=station | Pb hadi=to:hadi@destination-marker(hadi) ofisini=office+LOCATIVE .
-      also: (P Pb V / V Pb P)
+      also:
+        - (P Pb V / V Pb P)
+        - P V Pb
     giving-instructions.1:
-      say: X tafadhali=please | V fungua=open+IMPERATIVE@command-form | O mlango=door .
+      say: X [ tafadhali=please ] | V fungua=open+IMPERATIVE@command-form | O mlango=door .
       also: V O , X
       not: fungua > kufungua / hufungua @command-form / fungueni @form-matches-listener
     giving-instructions.2:
       say: V geuka=turn+IMPERATIVE@command-form | P kulia=right-direction | Pb kwenye=at kona=corner .
-      also: Pb V P
+      also:
+        - Pb V P
+        - V Pb P
       not: geuka > kugeuka / hugeuka @command-form / geukeni @form-matches-listener
     giving-instructions.3:
       say: V tazama=look+IMPERATIVE@command-form | O ramani=map .
@@ -654,8 +682,10 @@ in-town:
       say: V usisahau=forget+not+IMPERATIVE@negative-command-with(usi-) | O tiketi=ticket yako=your !
       not: usisahau > si sahau / hapana sahau @negative-command-with(usi-) / msisahau @form-matches-listener
     giving-instructions.5:
-      say: X tafadhali=please | V subirini=wait+IMPERATIVE+PLURAL@form-matches-listener | P hapa=here .
-      also: V P , X
+      say: X [ tafadhali=please ] | V subirini=wait+IMPERATIVE+PLURAL@form-matches-listener | P hapa=here .
+      also:
+        - V P , X
+        - V , X , P
     story.1:
       say: S Mia=mia | V anaenda=go | P bustanini=park+to | M na=with mbwa=dog wa=of Tom=tom .
     story.2:
@@ -725,10 +755,17 @@ free-time:
       also: S (T V-O)
     how-often.4:
       say: S [ yeye=she ] | V husikiliza=listen+HABITUAL@present-for-habit | O muziki=music | P kwenye=in:kwenye gari=car | T kila_mara=always:kila_mara .
-      also: ((S T) V O P / S V O T P / P S (T V-O))
+      also:
+        - ((S T) V O P / S V O T P / P S (T V-O))
+        - (S T P) V O
+        - S P V O T
+        - S V T O P
     how-often.5:
       say: S wao=they | V hucheza=play+HABITUAL@present-for-habit | O tenisi=tennis | T mara=time-occasion>once moja=one>once kwa=for:kwa>every wiki=week .
-      also: (S T) V O
+      also:
+        - (S T) V O
+        - wao hucheza tenisi kwa wiki mara moja.
+        - kwa wiki wao hucheza tenisi mara moja.
       not: mara moja kwa wiki > moja mara kwa wiki @word-after-noun(moja) / mara moja wiki @word-needed(kwa) / muda moja kwa wiki @word-for-this-sense(mara,muda)
     story.1:
       say: S Nina=nina | V huenda=go+HABITUAL | P mtoni=river+to | T mara_nyingi=often , | L2 lakini=but | V2 hawezi=can+not+she | V2b kuogelea=swim .

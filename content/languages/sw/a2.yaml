@@ -38,7 +38,9 @@ yesterday:
       not: alinunua > linunua / walinunua / ilinunua @verb-agrees
     past-event.5:
       say: S mitaa=street+PLURAL | V ilikuwa=be+PAST@past-with(-li-) | C mitupu=empty | T wakati_wa=during dhoruba=storm .
-      also: T S V C
+      also:
+        - T S V C
+        - S T V C
       not: ilikuwa > walikuwa / zilikuwa / alikuwa @noun-class-agrees(mitaa)
     past-no-questions.1:
       say: V sikusikia=hear+not+i+PAST@past-negation-with(-ku-) | O saa_ya_kengele=alarm-clock .
@@ -48,8 +50,12 @@ yesterday:
       also:
         - X , T V O
         - je, ulifunga mlango asubuhi leo?
+        - je, asubuhi leo ulifunga mlango?
+        - je, leo ulifunga mlango asubuhi?
+        - X , O V T
     past-no-questions.3:
       say: S watalii=tourist+PLURAL | V hawakulipata=find+not+PAST@past-negation-with(-ku-) | O jumba_la_makumbusho=museum .
+      also: O , S V
       not: hawakulipata > hawalilipata / hawakulipati @past-negation-with(hawakulipata) / hakulipata @verb-agrees
     past-no-questions.4:
       say: V ulinunua=buy+you+PAST@past-with(-li-) | P wapi=where | O skafu=scarf hii=this nzuri=beautiful ?
@@ -60,6 +66,7 @@ yesterday:
         - ulinunua hii skafu nzuri wapi?
         - ulinunua wapi skafu nzuri hii?
         - ulinunua skafu nzuri hii wapi?
+        - skafu nzuri hii ulinunua wapi?
     past-no-questions.5:
       say: S Nina=nina | V hakuwa=be+not+PAST@past-negation-with(-ku-) | P chuoni=university:chuo+at | T jana=yesterday .
       also: (S T) V P
@@ -106,7 +113,9 @@ plans:
       not: atarudi > alirudi / amerudi @tense-matches-time / tarudi @verb-agrees
     future-event.3:
       say: X pengine=probably | V tutafika=arrive+we+FUTURE@future-with(-ta-) | T saa_sita_usiku=midnight .
-      also: V (X T)
+      also:
+        - V (X T)
+        - (X T) V
     future-event.4:
       say: X [ je=QUESTION ] , | V utamwalika=invite+you+FUTURE@future-with(-ta-) | O bosi=boss wako=your | P kwenye=to:kwenye sherehe=party ?
       also: X , (O V P / P V O)
@@ -117,13 +126,16 @@ plans:
         - (S M) V
         - hii mimea haitaishi bila maji.
         - bila maji hii mimea haitaishi.
+        - hii mimea bila maji haitaishi.
       not: haitaishi > hawataishi / hazitaishi @noun-class-agrees(mimea) / hapana itaishi @negative-in-verb
     planning-to.1:
       say: V ninataka=want+i@want-with(kutaka) | Vb kukodi=rent-verb | O fleti=apartment ndogo=small .
       not: ninataka kukodi > ninataka ninakodi / ninataka nitakodi / kutaka ninakodi @one-verb-changes
     planning-to.2:
       say: S Nina=nina | V anapanga=plan-verb@plan-with(kupanga) | Vb kusoma=study | P nje_ya_nchi=abroad | T mwaka=year ujao=next .
-      also: ((S T) V Vb P / S V Vb T P)
+      also:
+        - ((S T) V Vb P / S V Vb T P)
+        - S V T Vb P
       not: kusoma > soma / anasoma @verb-form-after(kupanga,INFINITIVE) / kwa kusoma @word-not-needed(kwa)
     planning-to.3:
       say: X [ je=QUESTION ] , | V unataka=want+you@want-with(kutaka) | Vb kuona=see | O maonyesho=exhibition mapya=new ?
@@ -132,6 +144,7 @@ plans:
       also: V Vb T P
     planning-to.5:
       say: V hawataki=want+not+they@negative-in-verb | Vb kuuza=sell | O samani=furniture zao=their .
+      also: O V Vb
       not: hawataki kuuza > hawataki hawauzi / hawataki wanauza @one-verb-changes / hawataka kuuza @form-of-word(kutaka,hawataki)
     story.1:
       say: S kesho=tomorrow | V ni=be | C maadhimisho=anniversary ya=of harusi=wedding yetu=our .
@@ -196,18 +209,26 @@ right-now:
       also: Bi. Novak huzungumza kwa uwazi na polepole.
     in-what-way.2:
       say: S Sara=sara | V alifunga=close+PAST | O mlango=door wa=of chumba_cha_kulala=bedroom | M kimyakimya=quietly .
-      also: (S V M O / M , S V O)
+      also:
+        - (S V M O / M , S V O)
+        - S , M , V O
       not: kimyakimya > mkimyakimya / likimyakimya @word-never-changes(kimyakimya) / katika kimyakimya @word-not-needed(katika)
     in-what-way.3:
       say: X [ je=QUESTION ] , | V nimetamka=pronounce+i | O jina=name lako=your | M kwa=correctly+PART@adverb-with(kwa) usahihi=correctly ?
-      also: X , V M O
+      also:
+        - X , V M O
+        - X , O V M
       not: kwa usahihi > usahihi @word-needed(kwa) / usahihi kwa @word-before-noun(kwa) / kwenye usahihi @adverb-with(kwa)
     in-what-way.4:
       say: S majirani=neighbor+PLURAL | V wanagombana=argue | M kwa=loudly+PART@adverb-with(kwa) sauti=loudly | P kwenye=on:kwenye roshani=balcony .
-      also: (S V P M / P S V M)
+      also:
+        - (S V P M / P S V M)
+        - S P V M
     in-what-way.5:
       say: V tuliipata=find+we+PAST | O njia=path ya=of [ kwenda=go>to ] kijijini=village | M kwa=easily+PART@adverb-with(kwa) urahisi=easily .
-      also: V M O
+      also:
+        - V M O
+        - (O V M / M , V O)
       not: kwa urahisi > urahisi @word-needed(kwa) / urahisi kwa @word-before-noun(kwa) / kwenye urahisi @adverb-with(kwa)
     story.1:
       say: V ni=be | C saa_sita_usiku=midnight , | L2 na=and | S2 mvua=rain kubwa=big>heavily | V2 inanyesha=rain-verb .
@@ -257,7 +278,9 @@ gifts-and-messages:
       not: alimpa > alipa / aliwapa @pronoun-repeats-noun(-m-) / alimpa kwa @word-not-needed(kwa)
     giving-to.2:
       say: V nitamtumia=send+i+APPLICATIVE@pronoun-repeats-noun(-m-) | R Bi._Novak=ms-novak | O ripoti=report | T kesho=tomorrow .
-      also: (T V (R O) / V O R T)
+      also:
+        - (T V (R O) / V O R T)
+        - (V R T O / O V R T)
     giving-to.3:
       say: S Tom=tom | V alimkopesha=lend:kukopesha+PAST@pronoun-repeats-noun(-m-) | R dada=younger-sister yake=his mdogo=younger-sister+PART | O pesa=money [ kidogo=a-little>some ] .
       also: S V O R
@@ -267,6 +290,7 @@ gifts-and-messages:
       also:
         - V O R
         - tuliwaandalia wageni wetu kitindamlo na chai.
+        - tuliwaandalia kitindamlo na chai wageni wetu.
       not: tuliwaandalia > tulimwandalia @pronoun-repeats-noun(-wa-) / tuliwaandaa @form-needed(APPLICATIVE) / tuliwaandalia kwa @word-not-needed(kwa)
     giving-to.5:
       say: X [ je=QUESTION ] , | V ulimwonyesha=show+you+PAST@pronoun-repeats-noun(-mw-) | R meneja=manager | O risiti=receipt ?
@@ -274,7 +298,9 @@ gifts-and-messages:
     him-her-them.1:
       say: V nilimwalika=invite+i+he@pronoun-in-word | P kwenye=to:kwenye harusi=wedding .
       not: nilimwalika > nilialika yeye / nilialika yake / niliyealika @object-marker(-mw-)
-      also: nilimwalika yeye kwenye harusi.
+      also:
+        - nilimwalika yeye kwenye harusi.
+        - yeye nilimwalika kwenye harusi.
     him-her-them.2:
       say: S Leo=leo | V alimkumbatia=hug+she@pronoun-in-word | P [ kwenye=at ] uwanja_wa_ndege=airport .
       also: P , S V
@@ -285,7 +311,9 @@ gifts-and-messages:
       not: akaifungua > akamfungua / akakifungua / akawafungua @noun-class-agrees(bahasha)
     him-her-them.4:
       say: V tuliwaona=see+we+they@pronoun-in-word | P kwenye=at jumba_la_sanaa=gallery | T jana=yesterday .
-      also: (V T) P
+      also:
+        - (V T) P
+        - (T P V / P V T)
     him-her-them.5:
       say: X [ je=QUESTION ] , | V unanisikia=hear+you+i@pronoun-in-word | M vizuri=well>clearly | T sasa=now ?
       also: X , (V T) M
@@ -332,6 +360,7 @@ choosing:
       also:
         - hiki kiti cha mikono ni cha starehe zaidi kuliko sofa.
         - kiti cha mikono hiki ni cha starehe zaidi kuliko sofa.
+        - hiki ni kiti cha mikono cha starehe zaidi kuliko sofa.
     comparing-two.3:
       say: T leo=today | S msongamano_wa_magari=traffic | V ni=be | C mbaya=bad [ zaidi=more ] | M kuliko=than@than-with(kuliko) jana=yesterday .
       also: S (T V C / V C T) M
@@ -348,12 +377,15 @@ choosing:
         - P , S V C
         - daraja hili ndilo la zamani zaidi nchini.
         - hili daraja ndilo la zamani zaidi nchini.
+        - C P V S
+        - nchini, daraja hili ndilo la zamani zaidi.
       not: daraja la_zamani zaidi > daraja zaidi la_zamani @word-before-word(la_zamani,zaidi) / la_zamani zaidi daraja @adjective-after-noun / daraja cha_zamani zaidi @noun-class-agrees(daraja)
     most-and-equal.2:
       say: S Nina=nina | V ni=be | C mrefu=tall | M@standard-after-adjective kama=as@equality-with(kama) kaka=older-brother yake=her .
       not: mrefu kama > kama mrefu kama @word-not-needed(kama) / mrefu kama ya @word-not-needed(ya) / ndefu kama @adjective-agrees
     most-and-equal.3:
       say: S siku=day gani=which | V inakufaa=convenient:kufaa+you | M zaidi=most:zaidi@superlative-with(zaidi) ?
+      also: V M S
     most-and-equal.4:
       say: S fleti=apartment yangu=my | V si=be+not | C ya_kisasa=modern | M@standard-after-adjective kama=as@equality-with(kama) yako=your .
       not: kama yako > yako kama @word-before-word(kama,yako) / kama chako @possessive-agrees / kwa yako @equality-with(kama)
@@ -408,6 +440,7 @@ health:
         - (T X) V O
         - ni lazima nimeze hivi vidonge kila siku.
         - kila siku ni lazima nimeze hivi vidonge.
+        - (X T V O / O X V T)
       not: nimeze > nimeza / ninameze / meza @verb-form-after(lazima,SUBJUNCTIVE)
     must-do.2:
       say: X [ ni=be ] lazima=must@necessity-with(lazima) | V uepuke=avoid+you+SUBJUNCTIVE | O chumvi=salt na=and vyakula=food+PLURAL vya_kukaanga=fried .
@@ -420,13 +453,16 @@ health:
       say: X [ je=QUESTION ] , | Xb [ ni=be ] lazima=must@necessity-with(lazima) | V tuweke=put+we+SUBJUNCTIVE>make+we | O miadi=appointment ?
     must-do.5:
       say: S wageni=visitor+PLURAL wote=all | X [ ni=be ] lazima=must@necessity-with(lazima) | V wanawe=wash:kunawa+SUBJUNCTIVE | O mikono=hand+PLURAL [ yao=their ] | M kwa=with:kwa sabuni=soap .
-      also: X S V O M
+      also:
+        - X S V O M
+        - (S X) V M O
       not: wanawe > nawa @verb-form-after(lazima,SUBJUNCTIVE) / anawe / ninawe @verb-agrees
     giving-advice.1:
       say: V unapaswa=should+you@advice-with(kupaswa) | Vb kwenda=go | P kwa=to daktari_wa_meno=dentist .
       not: kwenda > unaenda @one-verb-changes / nenda / enda @verb-form-after(kupaswa,INFINITIVE)
     giving-advice.2:
       say: V unapaswa=should+you@advice-with(kupaswa) | Vb kuweka=put | O barafu=ice [ kidogo=a-little>some ] | P kwenye=on:kwenye kifundo_cha_mguu=ankle [ wako=your ] .
+      also: P , V Vb O
     giving-advice.3:
       say: S Omar=omar | V hapaswi=should+not@advice-with(kupaswa) | Vb kubeba=carry | O samani=furniture nzito=heavy .
       not: hapaswi kubeba > hapaswa kubeba @form-of-word(kupaswa,hapaswi) / hapaswi habebi / hapaswi anabeba @one-verb-changes
@@ -435,7 +471,9 @@ health:
       not: tunapaswa kufuata > tunapaswa tunafuata / kupaswa tunafuata @one-verb-changes / tunapaswa fuata @verb-form-after(kupaswa,INFINITIVE)
     giving-advice.5:
       say: V ninapaswa=should+i@advice-with(kupaswa) | Vb kutumia=use>take-medicine | O dawa=medicine gani=which>what | M kwa=for:kwa maumivu_ya_tumbo=stomachache ?
-      also: M , V Vb O
+      also:
+        - M , V Vb O
+        - (O V Vb M / M , O V Vb)
     story.1:
       say: S Sara=sara | V alikuwa_na=have+PAST | O homa=fever , | L2 lakini=but | V2 alitaka=want+PAST | V2b kufanya_kazi=work .
       clauses: 2=main
@@ -483,21 +521,26 @@ explaining-yourself:
       also:
         - L2 V2 O2 , S V
         - kwa sababu Nina amefaulu mtihani wake, amefurahi.
+        - S , L2 V2 O2 , V
     because.3:
       say: V tulichelewa=late+we+PAST | L2 kwa_sababu=because@reason-with(kwa_sababu) | V2 kulikuwa_na=exist+PAST | S2@existing-thing-after-verb ajali=accident .
-      also: L2 V2 S2 , V
-      not: kwa_sababu > kwa_sababu ya @word-not-needed(ya) / kwa_nini / kwa_ajili_ya @reason-with(kwa_sababu)
+      also:
+        - L2 V2 S2 , V
+        - tulichelewa kwa sababu ya ajali.
+        - kwa sababu ya ajali, tulichelewa.
+      not: kwa_sababu > kwa_sababu ya @word-not-needed(ya) / kwa_nini / ili @reason-with(kwa_sababu)
     because.4:
       say: X [ je=QUESTION ] , | V umeudhika=upset+you | L2 kwa_sababu=because@reason-with(kwa_sababu) | V2 sikujibu=reply+not+i ?
+      also: (X , L2 V2 , V / L2 V2 , X , V)
     because.5:
       say: S wateja=customer+PLURAL | V walilalamika=complain+PAST | L2 kwa_sababu=because@reason-with(kwa_sababu) | S2 supu=soup | V2 ilikuwa=be+PAST | C2 baridi=cold .
       also: L2 S2 V2 C2 , S V
-      not: kwa_sababu supu > supu kwa_sababu @linker-first / kwa_ajili_ya supu / kutoka supu @reason-with(kwa_sababu)
+      not: kwa_sababu supu > supu kwa_sababu @linker-first / ili supu / kutoka supu @reason-with(kwa_sababu)
     but-so.1:
       say: S fleti=apartment | V ni=be | C nzuri=nice , | L2 lakini=but@contrast-with(lakini) | S2 mtaa=street | V2 una=have>be | O2 kelele=noise>noisy .
       clauses: 2=main
       also: S2 V2 O2 , L2 S V C
-      not: lakini > bali @word-for-this-sense(lakini,bali) / bila / licha_ya @contrast-with(lakini)
+      not: lakini > ili / bila / licha_ya @contrast-with(lakini)
     but-so.2:
       say: S lifti=elevator | V haifanyi_kazi=work-function+not , | L2 kwa_hiyo=so@consequence-with(kwa_hiyo) | V2 tumia=use+IMPERATIVE | O2 ngazi=stairs .
       clauses: 2=main
@@ -509,9 +552,11 @@ explaining-yourself:
     but-so.3:
       say: V nilipiga_simu=call+i+PAST | T mara_mbili=twice , | L2 lakini=but@contrast-with(lakini) | V2 hukupokea=receive+not+you>answer+not+you .
       clauses: 2=main
+      also: T V , L2 V2
     but-so.4:
       say: S basi=bus | V lilikuwa=be+PAST | Vb limejaa_watu=crowded , | L2 kwa_hiyo=so@consequence-with(kwa_hiyo) | V2 tulitembea=walk+we+PAST .
       clauses: 2=main
+      also: S V Vb , V2 ~L2
       not: kwa_hiyo tulitembea > tulitembea kwa_hiyo @linker-between-clauses / ili tulitembea / kwa_huyo tulitembea @consequence-with(kwa_hiyo)
     but-so.5:
       say: S Omar=omar | V alifanya=make+PAST | O kosa=mistake , | L2 lakini=but@contrast-with(lakini) | V2 aliomba_msamaha=apologize+he+PAST .
@@ -578,6 +623,7 @@ travel:
       also:
         - (X V) V2 O2
         - X V2 O2 ~V
+        - V2 O2 , X ~V
       not: uniletee > unaniletea / uniletea / uliniletea @verb-form-after(naomba,SUBJUNCTIVE)
     polite-requests.2:
       say: V naomba=ask-request+i>can@request-with(naomba) | V2 uzungumze=speak+you+SUBJUNCTIVE | M2 polepole=slowly [ zaidi=more ] , | X [ tafadhali=please ] !
@@ -585,16 +631,25 @@ travel:
       also:
         - (X V) V2 M2
         - X V2 M2 ~V
+        - V2 M2 , X ~V
       not: uzungumze > unazungumza / uzungumza @verb-form-after(naomba,SUBJUNCTIVE) / mzungumze @form-matches-listener
     polite-requests.3:
       say: V ninaweza=can+i@request-with(ninaweza) | Vb kupata=get | O blanketi=blanket la_ziada=extra , | X [ tafadhali=please ] ?
-      also: X , V Vb O
+      also:
+        - X , V Vb O
+        - V , X , Vb O
     polite-requests.4:
       say: X [ je=QUESTION ] , | V tunaweza=can+we>may-allowed+we@permission-with(tunaweza) | Vb kuacha=leave-behind | O masanduku=suitcase+PLURAL [ yetu=our ] | P hapa=here ?
-      also: X , V Vb P O
+      also:
+        - X , V Vb P O
+        - X , (O V Vb P / P V Vb O)
     polite-requests.5:
       say: V unaweza=can+you@request-with(unaweza) | Vb kuniazima=lend+i | O kitabu=guidebook chako=your cha_mwongozo=guidebook+PART , | X [ tafadhali=please ] ?
-      also: X , V Vb O
+      also:
+        - X , V Vb O
+        - V , X , Vb O
+        - unaweza kuniazima kitabu cha mwongozo chako, tafadhali?
+        - tafadhali, unaweza kuniazima kitabu cha mwongozo chako?
       not: unaweza kuniazima > unaweza unaniazima / kuweza unaniazima @one-verb-changes / mnaweza kuniazima @form-matches-listener
     story.1:
       say: T siku=day ya=of Ijumaa=friday , | S Omar=omar | V alienda=go+PAST | P pwani=coast | M kwa=by:kwa treni=train .
@@ -643,6 +698,7 @@ experiences:
       not: umewahi kuishi > umewahi unaishi / kuwahi umeishi @one-verb-changes / kuishi umewahi @second-verb-follows
     ever-never.2:
       say: V sijawahi=ever+not+i>never+i@experience-with(kuwahi) | Vb kuona=see | O tembo=elephant wa_porini=wild .
+      also: O V Vb
       not: sijawahi > simewahi / hanimewahi / hapana nimewahi @negation-with(-ja-)
     ever-never.3:
       say: X [ je=QUESTION ] , | S Tom=tom | V amewahi=ever@experience-with(kuwahi) | Vb kushinda=win | O shindano=competition la=of upishi=cooking ?
@@ -655,17 +711,21 @@ experiences:
       not: mmewahi kula > umewahi kula @form-matches-listener / mmewahi mmekula / mmewahi mnakula @one-verb-changes
     already-still-yet.1:
       say: V nimeshalipa=pay+i+already@already-with(-mesha-) | O bili=bill | T [ tayari=already ] .
-      also: (T V O / O V T / V T O)
+      also:
+        - (T V O / O V T / V T O)
+        - (O T) V
       not: nimeshalipa > nimelipasha / nishamelipa / shanimelipa @already-with(-mesha-)
     already-still-yet.2:
       say: S watoto=child+PLURAL | T bado=still@still-with(bado) | V wamelala=asleep | P ghorofani=upstairs .
-      also: (T S V P / S V (P T) / P S T V)
+      also:
+        - (T S V P / S V (P T) / P S T V)
+        - S P T V
     already-still-yet.3:
       say: T [ bado=yet ] | V hatujapokea=receive+not+we@not-yet-with(-ja-) | O barua=letter yako=your .
       also: (V (O T) / O (T V))
       not: hatujapokea > hatumepokea / hatujapokei / hapana tumepokea @not-yet-with(hatujapokea)
     already-still-yet.4:
-      say: X [ je=QUESTION ] , | T bado=still@still-with(bado) | V unafanya_kazi=work+you | P katika=in>for kampuni=company ileile=same ?
+      say: X [ je=QUESTION ] , | T bado=still@still-with(bado) | V unafanya_kazi=work+you | P [ katika=in>for ] kampuni=company ileile=same ?
       also: X , V (P T)
     already-still-yet.5:
       say: S ndege=plane [ ya=of ] kutoka=from Tokyo=tokyo | T [ bado=yet ] | V haijatua=land-verb+not@not-yet-with(-ja-) .
@@ -738,11 +798,15 @@ opinions:
       also: (V2 O2 , S V / S V2 O2 V)
       not: ninaposikiliza > lini ninasikiliza @word-for-this-sense(-po-,lini) / niponasikiliza @word-before-word(-na-,-po-) / ninayesikiliza @when-with(-po-)
     when-it-happens.2:
-      say: S barabara=road hii=this | V ni=be | C hatari=dangerous | S2 mvua=rain | V2 inaponyesha=rain-verb+when-link@when-with(-po-) .
+      say: S barabara=road hii=this | V ni=be | C hatari=dangerous | S2 [ mvua=rain ] | V2 inaponyesha=rain-verb+when-link@when-with(-po-) .
       also:
         - ((S2 V2) , S V C / S V C V2 S2 / S S2 V2 V C)
         - hii barabara ni hatari mvua inaponyesha.
         - mvua inaponyesha, hii barabara ni hatari.
+        - S V2 S2 V C
+        - hii barabara ni hatari inaponyesha mvua.
+        - inaponyesha mvua, hii barabara ni hatari.
+        - hii ni barabara hatari mvua inaponyesha.
     when-it-happens.3:
       say: V nipigie_simu=call+i+IMPERATIVE | V2 utakapofika=reach+you+when-link@when-with(-takapo-) | P2 hotelini=hotel .
       also: V2 P2 , V

@@ -104,8 +104,10 @@ arrangements:
       notes: unless-with(isipokuwa) as-long-as-with(mradi) verb-form-after(mradi,SUBJUNCTIVE)
   sentences:
     real-condition.1:
-      say: S2 mvua=rain | V2 ikinyesha=rain-verb+if@condition-with(-ki-) | T2 kesho=tomorrow , | V tutafuta=cancel+we+FUTURE | O mandari=picnic .
-      also: ((T2 (S2 V2)) , V O / V O (T2 (S2 V2)))
+      say: S2 [ mvua=rain ] | V2 ikinyesha=rain-verb+if@condition-with(-ki-) | T2 kesho=tomorrow , | V tutafuta=cancel+we+FUTURE | O mandari=picnic .
+      also:
+        - ((T2 (S2 V2)) , V O / V O (T2 (S2 V2)))
+        - (S2 T2 V2 , V O / V O S2 T2 V2 / T2 V O (S2 V2))
       not: ikinyesha > itakinyesha / inakinyesha @form-of-word(kunyesha,ikinyesha) / akinyesha @noun-class-agrees(mvua)
     real-condition.2:
       say: V2 ukijisajili=register+you+if@condition-with(-ki-) | T2 leo=today , | V utapata=get+you+FUTURE | O punguzo=discount .
@@ -113,21 +115,30 @@ arrangements:
       not: ukijisajili > utakijisajili / kiujisajili @form-of-word(kujisajili,ukijisajili) / ungalijisajili @condition-with(-ki-)
     real-condition.3:
       say: V nipigie_simu=call+i+IMPERATIVE | T mara_moja=immediately | S2 maumivu=pain | V2 yakizidi=become:kuzidi+more+if>become+bad+if@condition-with(-ki-) .
-      also: S2 V2 , V T
+      also:
+        - S2 V2 , V T
+        - (V2 S2 , V T / V T V2 S2 / S2 V2 , T V)
     real-condition.4:
       say: S2 Leo=leo | V2 akipata=get+if@condition-with(-ki-) | O2 viza=visa [ yake=his ] , | V atapanda_ndege=fly:kupanda_ndege+he+FUTURE | P kwenda=go>to India=india .
       also: (S2 V P V2 O2 / V2 O2 , S2 V P / V P S2 V2 O2)
       not: akipata > angepata @condition-with(-ki-) / ikipata / wakipata @verb-agrees
     real-condition.5:
       say: X [ je=QUESTION ] , | V ninaweza=can+i | Vb kurudishiwa=refund-verb:kurudishia+PASSIVE>get | O pesa=money>refund | S2 ndara=sandal | V2 zisiponitosha=fit+if+not@negation-with(-sipo-) ?
-      also: X , S2 V2 , V Vb O
+      also:
+        - X , S2 V2 , V Vb O
+        - S2 V2 , X , V Vb O
     exception-or-requirement.1:
       say: V sitakupigia_simu=call+not+i+you | L2 isipokuwa=unless@unless-with(isipokuwa) | V2 iwe=be+it+SUBJUNCTIVE | C2 dharura=urgent:dharura .
-      also: L2 V2 C2 , V
+      also:
+        - L2 V2 C2 , V
+        - sitakupigia simu isipokuwa iwe ya dharura.
+        - isipokuwa iwe ya dharura, sitakupigia simu.
       not: isipokuwa iwe > iwe isipokuwa @linker-first / isipokuwa kuwa @verb-form-after(isipokuwa,SUBJUNCTIVE) / isipokuwa ya iwe @word-not-needed(ya)
     exception-or-requirement.2:
       say: V unaweza=can+you>may-allowed+you | Vb kuazima=borrow | O gari=van langu=my la_mizigo=van+PART | L2 mradi=as-long-as@as-long-as-with(mradi) | V2 uendeshe=drive+you+SUBJUNCTIVE | M2 kwa_uangalifu=carefully .
-      also: L2 V2 M2 , V Vb O
+      also:
+        - L2 V2 M2 , V Vb O
+        - unaweza kuazima gari la mizigo langu mradi uendeshe kwa uangalifu.
       not: uendeshe > endesha / uendesha / unaendeshe @verb-form-after(mradi,SUBJUNCTIVE)
     exception-or-requirement.3:
       say: V hatutapata=get+not+we | O meza=table | L2 isipokuwa=unless@unless-with(isipokuwa) | V2 tuweke=put+we+SUBJUNCTIVE>have+we | O2 nafasi=reservation | T2 [ mapema=early ] .
@@ -138,7 +149,9 @@ arrangements:
       not: iwe > kuwa @verb-form-after(mradi,SUBJUNCTIVE) / liwe / kiwe @noun-class-agrees(hosteli)
     exception-or-requirement.5:
       say: S okestra=orchestra | V itatumbuiza=play-music:kutumbuiza+FUTURE | P nje=outdoors | L2 isipokuwa=unless@unless-with(isipokuwa) | V2 kuwe_na=exist+SUBJUNCTIVE | S2@existing-thing-after-verb dhoruba=storm .
-      also: L2 V2 S2 , S V P
+      also:
+        - L2 V2 S2 , S V P
+        - S , L2 V2 S2 , V P
     story.1:
       say: V2 ukimtunza_mtoto=babysit+you+if | T2 Jumamosi=saturday , | V nitakupikia=cook+i+you | O chakula_cha_jioni=dinner .
     story.2:
@@ -174,7 +187,9 @@ what-happened:
   sentences:
     background-and-event.1:
       say: V nilikuwa=be+i+PAST | Vb nikipiga_pasi=iron-verb+PROGRESSIVE@progressive-with(-ki-) | O shati=shirt | L2 [ wakati=when-link ] | S2 simu=phone | V2 ilipolia=ring-verb+when-link .
-      also: L2 S2 V2 , V Vb O
+      also:
+        - L2 S2 V2 , V Vb O
+        - (V Vb O L2 V2 S2 / L2 V2 S2 , V Vb O)
       not: nikipiga_pasi > kupiga_pasi / nipige_pasi @progressive-with(-ki-) / akipiga_pasi @verb-agrees
     background-and-event.2:
       say: S Nina=nina | V aliumia=hurt-injure:kuumia+PAST | O kifundo_cha_mkono=wrist | L2 [ wakati=while ] | V2 alipokuwa=be+she+when-link | V2b akicheza=play+PROGRESSIVE@progressive-with(-ki-) | O2 tenisi=tennis .
@@ -182,15 +197,21 @@ what-happened:
         - (S L2) V2 V2b O2 , V O
         - L2 V2 V2b O2 , S V O
         - S V O L2 V2b O2 ~V2
+        - ((S L2) V2b O2 , V O / L2 V2b O2 , S V O) ~V2
       not: akicheza > kucheza / acheze @progressive-with(-ki-) / nikicheza @verb-agrees
     background-and-event.3:
       say: V tulikuwa=be+we+PAST | Vb tukivuka=cross+PROGRESSIVE@progressive-with(-ki-) | O daraja=bridge | L2 [ wakati=when-link ] | S2 injini=engine | V2 ilipozimika=stop:kuzimika+when-link .
-      also: L2 S2 V2 , V Vb O
+      also:
+        - L2 S2 V2 , V Vb O
+        - (V Vb O L2 V2 S2 / L2 V2 S2 , V Vb O)
       not: tulikuwa tukivuka > tulikuwa kuvuka @progressive-with(-ki-) / tukivuka tulikuwa @second-verb-follows / tutakuwa tukivuka @tense-matches-time
     background-and-event.4:
-      say: L2 [ wakati=while ] | S2 kila_mtu=everyone | V2 alipokuwa=be+when-link@when-with(-po-) | V2b amelala=sleep , | S mwizi=burglar | V aliingia=enter+PAST | P ndani_ya=into nyumba=house .
+      say: L2 wakati=while | S2 kila_mtu=everyone | V2 alipokuwa=be+when-link@when-with(-po-) | V2b amelala=sleep , | S mwizi=burglar | V aliingia=enter+PAST | P ndani_ya=into nyumba=house .
       also:
         - S V P L2 S2 V2 V2b
+        - (S2 V2 V2b , S V P / S V P S2 V2 V2b) ~L2
+        - (L2 S2 V2b , S V P / S V P L2 S2 V2b) ~V2
+        - S , L2 S2 V2 V2b , V P
     background-and-event.5:
       say: V ulikuwa=be+you+PAST | Vb ukifanya=do+PROGRESSIVE@progressive-with(-ki-) | O nini=what | V2 uliposikia=hear+you+when-link | O2 mlipuko=explosion ?
       also: V2 O2 , V Vb O
@@ -199,12 +220,16 @@ what-happened:
       also: L2 V2 O2 , V O
       not: ya kugusa > ya unagusa / ya gusa @verb-form-after(kabla_ya,INFINITIVE) / na kugusa @fixed-pair(kabla,ya)
     before-after-doing.2:
-      say: L2 baada=after@after-with(baada_ya) ya=after+PART | V2 kutoa_vitu=unpack | P2 kwenye=in:kwenye sanduku=suitcase [ lake=her ] , | S Mia=mia | V alilala=sleep+PAST>take+nap | T kidogo=a-little>short .
-      also: S (V T L2 V2 P2 / , L2 V2 P2 , V T)
+      say: L2 baada=after@after-with(baada_ya) ya=after+PART | V2 kutoa_vitu=unpack | P2 kwenye=in:kwenye sanduku=suitcase [ lake=her ] , | S Mia=mia | V alilala=sleep+PAST>take+nap | T@duration-after-verb kidogo=a-little>short .
+      also:
+        - S (V T L2 V2 P2 / , L2 V2 P2 , V T)
+        - L2 S V2 P2 , V T
       not: ya kutoa_vitu > ya alitoa_vitu @verb-form-after(baada_ya,INFINITIVE) / kutoa_vitu @word-needed(ya) / wa kutoa_vitu @fixed-pair(baada,ya)
     before-after-doing.3:
-      say: T kila_mara=always:kila_mara | S mimi=i | V huangalia=check+HABITUAL | O utabiri=forecast [ wa_hali_ya_hewa=meteorological ] | L2 kabla=before@before-with(kabla_ya) ya=before+PART | V2 kwenda=go | V2b kuvua_samaki=fish-verb .
-      also: (S (T V-O) L2 V2 V2b / L2 V2 V2b , (T S V O / S (T V-O)) / T L2 V2 V2b , S V O)
+      say: T kila_mara=always:kila_mara | S mimi=i | V huangalia=check+HABITUAL | O utabiri=forecast [ wa_hali_ya_hewa=meteorological ] | L2 kabla=before@before-with(kabla_ya) ya=before+PART | V2 [ kwenda=go ] | V2b kuvua_samaki=fish-verb .
+      also:
+        - (S (T V-O) L2 V2 V2b / L2 V2 V2b , (T S V O / S (T V-O)) / T L2 V2 V2b , S V O)
+        - S (T L2-V2-V2b) V O
     before-after-doing.4:
       say: L2 baada=after@after-with(baada_ya) ya=after+PART | S2 siagi=butter | V2 kuyeyuka=melt , | V ongeza=add+IMPERATIVE | O viungo=ingredient+PLURAL vingine=other .
       also: V O L2 S2 V2
@@ -250,6 +275,7 @@ goals:
       also:
         - L2 V2 O2 , S V
         - S V V2 O2 ~L2
+        - (S , L2 V2 O2 , V / L2 S V2 O2 , V)
       not: afungue > anafungua / atafungua / fungua @verb-form-after(ili,SUBJUNCTIVE)
     own-purpose.2:
       say: V ninafanya=do+i | O yoga=yoga | L2 [ ili=so-that@purpose-with(ili) ] | V2 kupunguza=reduce | O2 msongo_wa_mawazo=stress .
@@ -260,6 +286,7 @@ goals:
       also:
         - L2 V2 O2 , S V M
         - S V M V2 O2 ~L2
+        - (S , L2 V2 O2 , V M / L2 S V2 O2 , V M)
       not: apate > anapata / atapata / pata @verb-form-after(ili,SUBJUNCTIVE)
     own-purpose.4:
       say: V tulipanda=climb+we+PAST | O kilima=hill | L2 [ ili=so-that@purpose-with(ili) ] | V2 kutazama=watch | O2 mawio=sunrise .
@@ -275,7 +302,9 @@ goals:
       not: niweze > ninaweza / nitaweza / niweza @verb-form-after(ili,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S Omar=omar | V alifunga=close+PAST | O mapazia=curtain+PLURAL | L2 ili=so-that@purpose-for-other-with(ili) | S2 Sara=sara | V2 aweze=can+SUBJUNCTIVE | V2b kulala=sleep .
-      also: L2 S2 V2 V2b , S V O
+      also:
+        - L2 S2 V2 V2b , S V O
+        - S V O S2 V2 V2b ~L2
       not: aweze > aliweza / anaweza / angeweza @verb-form-after(ili,SUBJUNCTIVE)
     purpose-for-others.3:
       say: V nitashika=hold+i+FUTURE | O ngazi=ladder | L2 ili=so-that@purpose-for-other-with(ili) | V2 usianguke=fall+you+not+SUBJUNCTIVE .
@@ -290,7 +319,9 @@ goals:
         - V S2 V2 ~L2
     purpose-for-others.5:
       say: V alichora=draw+she+PAST | O mchoro=diagram | L2 ili=so-that@purpose-for-other-with(ili) | S2 kila_mtu=everyone | V2 aelewe=understand+SUBJUNCTIVE .
-      also: L2 S2 V2 , V O
+      also:
+        - L2 S2 V2 , V O
+        - V O S2 V2 ~L2
     story.1:
       say: S Tom=tom | V anauza=sell | O gari=van lake=his la_mizigo=van+PART | L2 ili=so-that | V2 anunue=buy | O2 vifaa=equipment vya=of>for mgahawa=restaurant wake=his mpya=new .
     story.2:
@@ -329,6 +360,7 @@ passing-it-on:
     reporting-statements.2:
       say: S mwenye_nyumba=landlord | V aliniambia=tell+i+PAST | L2 [ kwamba=that-clause ] | S2 kodi=rent-noun | V2 inajumuisha=include@reported-tense-stays | O2 umeme=electricity .
       clauses: 2=O
+      also: mwenye nyumba aliniambia mimi kwamba kodi inajumuisha umeme.
       not: aliniambia > alisema mimi @word-for-this-sense(kuambia,kusema) / aliambia mimi / aliambia kwangu @object-marker(-ni-)
     reporting-statements.3:
       say: S Nina=nina | V anasema=say | L2 [ kwamba=that-clause@that-clause-with(kwamba) ] | V2 ana=have+she>be+she | O2 mzio=allergic wa=of>to karanga=peanut .
@@ -343,7 +375,9 @@ passing-it-on:
     question-inside.1:
       say: X [ je=QUESTION ] , | V unajua=know+you | S2 duka_la_dawa=pharmacy la_karibu=near-adj [ zaidi=most:zaidi ] | V2 liko=be | P2 wapi=where@indirect-question-with(wapi) ?
       clauses: 2=O
-      also: X , (V V2 P2 S2 / S2 V V2 P2)
+      also:
+        - X , (V V2 P2 S2 / S2 V V2 P2)
+        - (S2 , X , V V2 P2 / X , S2 V2 P2 , V)
       not: liko wapi > liko ambapo @word-for-this-sense(wapi,ambapo) / yuko wapi / kiko wapi @noun-class-agrees(duka)
     question-inside.2:
       say: S Mia=mia | V aliuliza=ask+PAST | L2 kama=whether@indirect-question-with(kama) | S2 usafirishaji=delivery | V2 ni=be | C2 bure=free-of-charge:bure .
@@ -352,10 +386,13 @@ passing-it-on:
     question-inside.3:
       say: V sikumbuki=remember+not+i | S2 bima=insurance | V2 inagharimu=cost | M2 kiasi=amount>how-much gani=which>how-much@indirect-question-with(kiasi_gani) .
       clauses: 2=O
-      also: (V M2 S2 V2 / S2 V V2 M2)
+      also:
+        - (V M2 S2 V2 / S2 V V2 M2)
+        - (S2 V2 M2 , V / V V2 M2 S2)
     question-inside.4:
       say: S profesa=professor | V alieleza=explain+PAST | M2@opener-first(kwa_nini) kwa_nini=why@indirect-question-with(kwa_nini) | S2 jaribio=experiment | V2 lilishindwa=fail+PAST .
       clauses: 2=O
+      also: S V S2 (V2 M2)
     question-inside.5:
       say: X [ je=QUESTION ] , | V unaweza=can+you | Vb kuangalia=check | L2 kama=whether@indirect-question-with(kama) | S2 kifurushi=package changu=my | V2 kimefika=arrive+PERFECT ?
       clauses: 2=O
@@ -416,19 +453,26 @@ at-work:
     asking-someone-to.5:
       say: X [ tafadhali=please ] | V waombe=ask-request+they+IMPERATIVE | V2@content-after-verb walete=bring+SUBJUNCTIVE>deliver@demand-takes-form(SUBJUNCTIVE) | O2 bidhaa=goods | T2 Jumatatu=monday .
       clauses: 2=O
-      also: (V V2 O2 T2 , X / X V T2 V2 O2)
+      also:
+        - (V V2 O2 T2 , X / X V T2 V2 O2)
+        - (X V V2 T2 O2 / V , X , V2 O2 T2)
     how-long-since.1:
-      say: S Sara=sara | V amefanya_kazi=work+PERFECT | P katika=in>at kliniki=clinic hii=this | T [ kwa=for-duration@duration-with(kwa) ] miaka=year+PLURAL sita=six .
+      say: S Sara=sara | V amefanya_kazi=work+PERFECT | P [ katika=in>at ] kliniki=clinic hii=this | T [ kwa=for-duration@duration-with(kwa) ] miaka=year+PLURAL sita=six .
       also:
         - (T , S V P / S V T P)
         - Sara amefanya kazi katika hii kliniki kwa miaka sita.
+        - (S , T , V P / P , S V T)
+        - Sara amefanya kazi kwa miaka sita katika hii kliniki.
+        - kwa miaka sita, Sara amefanya kazi katika hii kliniki.
       not: kwa miaka sita > kwa_ajili_ya miaka sita @duration-with(kwa) / kwa sita miaka @word-after-noun(sita) / kwa mwaka sita @plural-form
     how-long-since.2:
       say: V umekuwa=be+you+PERFECT | C mwandishi_wa_habari=journalist | T [ kwa=for-duration@duration-with(kwa) ] muda=time>how-long gani=which>how-long ?
       also: T V C
     how-long-since.3:
       say: V tumekuwa=be+we+PERFECT | Vb tukisubiri=wait+PROGRESSIVE | O uamuzi=decision wako=your | T tangu=since@since-with(tangu) Jumanne=tuesday .
-      also: T V Vb O
+      also:
+        - T V Vb O
+        - (O V Vb T / V Vb T O)
       not: tangu Jumanne > Jumanne tangu @word-before-noun(tangu) / tangu ya Jumanne @word-not-needed(ya) / tangu kwenye Jumanne @word-not-needed(kwenye)
     how-long-since.4:
       say: V amekuwa=be+he+PERFECT | C bila=without>unemployed kazi=job>unemployed | L2 tangu=since@since-with(tangu) | S2 kiwanda=factory | V2 kilipofungwa=close+PASSIVE .
@@ -438,6 +482,8 @@ at-work:
       also:
         - T V Vb O
         - nimekuwa nikichambua haya matokeo kwa muda wa saa tatu.
+        - O V Vb T
+        - kwa muda wa saa tatu nimekuwa nikichambua haya matokeo.
       not: nikichambua > kuchambua / nichambue @progressive-with(-ki-) / akichambua @verb-agrees
     story.1:
       say: S Bi._Novak=ms-novak | V anamwomba=ask-request | R Mia=mia | V2 abuni=design-verb+SUBJUNCTIVE | O2 nembo=logo ya=of>for duka_la_mikate=bakery .
@@ -478,14 +524,18 @@ then-and-now:
   sentences:
     past-habits.1:
       say: T [ zamani=formerly ] | V nilikuwa=be+i+PAST | Vb nikipiga=play-music+HABITUAL@past-habit-with(nilikuwa_nikipiga) | O filimbi=flute | Tb kila=every siku=day .
-      also: (T Tb V Vb O / V Vb O (T Tb))
+      also:
+        - (T Tb V Vb O / V Vb O (T Tb))
+        - Tb V Vb O T
       not: nikipiga > kupiga / nipige @past-habit-with(nilikuwa_nikipiga) / akipiga @verb-agrees
     past-habits.2:
       say: S Bwana_Silva=mr-silva | V alikuwa=be+PAST | Vb akibuni=design-verb+HABITUAL@past-habit-with(alikuwa_akibuni) | O injini=engine za=of>for meli=ship .
       not: alikuwa akibuni > alitumia kubuni / alikuwa kubuni @past-habit-with(alikuwa_akibuni) / akibuni alikuwa @second-verb-follows
     past-habits.3:
       say: T [ zamani=formerly ] | V tulikuwa=be+we+PAST | Vb tukiogelea=swim+HABITUAL@past-habit-with(tulikuwa_tukiogelea) | P karibu_na=near maporomoko_ya_maji=waterfall .
-      also: V Vb P T
+      also:
+        - V Vb P T
+        - (T P V Vb / V Vb T P)
       not: tukiogelea > kuogelea / tuogelee @past-habit-with(tulikuwa_tukiogelea) / wakiogelea @verb-agrees
     past-habits.4:
       say: X [ je=QUESTION ] , | T [ zamani=formerly ] | V ulikuwa=be+you+PAST | Vb ukikusanya=collect+HABITUAL@past-habit-with(ulikuwa_ukikusanya) | O postikadi=postcard ?
@@ -497,6 +547,7 @@ then-and-now:
       not: kwenda > nenda / aende / huenda @verb-form-after(kuanza,INFINITIVE)
     start-stop-become.2:
       say: X [ je=QUESTION ] , | S binti=daughter yenu=your:-enu | V ameacha=stop-doing+PERFECT@start-stop-with(kuacha) | Vb kukohoa=cough | T usiku=night ?
+      also: X , (S T) V Vb
       not: ameacha kukohoa > amesimama kukohoa @word-for-this-sense(kuacha,kusimama) / ameacha anakohoa / ameacha kohoa @verb-form-after(kuacha,INFINITIVE)
     start-stop-become.3:
       say: S Nina=nina | V anataka=want | Vb kuwa=become@become-with(kuwa) | C mtafiti=researcher | T baada_ya=after kuhitimu=graduation .
@@ -548,7 +599,9 @@ the-news:
       not: liliharibiwa na > liliharibu na @form-needed(PASSIVE) / liliharibiwa ya @agent-with(na) / kiliharibiwa na @noun-class-agrees(daraja)
     what-was-done.2:
       say: S wanaume=man+PLURAL wawili=two | V walikamatwa=arrest+PASSIVE@passive-with(-wa) | P mpakani=border+at | T jana=yesterday .
-      also: ((S T) V P / S V T P / T P S V)
+      also:
+        - ((S T) V P / S V T P / T P S V)
+        - (P S V T / P T S V)
       not: walikamatwa > walikuwa kukamata @form-needed(PASSIVE) / alikamatwa @verb-agrees / watakamatwa @tense-matches-time
     what-was-done.3:
       say: S maktaba=library | V itajengwa=build+PASSIVE>rebuild@passive-with(-wa) upya=again:upya>rebuild | T mwaka=year ujao=next .
@@ -567,9 +620,12 @@ the-news:
       also:
         - S (P V-M)
         - nchini India, watu hupika kwa viungo tofauti vingi.
+        - watu nchini India hupika kwa viungo tofauti vingi.
+        - watu hupika kwa viungo tofauti vingi nchini India.
       not: hupika > wahupika @word-never-changes(hupika) / anapika @verb-agrees / kupika @form-needed(HABITUAL)
     people-in-general.2:
       say: S watu=people@people-in-general-with(watu) | V hutupa=throw+HABITUAL>waste | O kiasi=amount kikubwa=big>huge [ sana=very>huge ] cha=of chakula=food .
+      also: watu hutupa chakula kiasi kikubwa sana.
       not: hutupa > wahutupa @word-never-changes(hutupa) / anatupa @verb-agrees / kutupa @form-needed(HABITUAL)
     people-in-general.3:
       say: S mtu=one-general@people-in-general-with(mtu) | V hapaswi=should+not | Vb kuamini=believe | O kila=every kichwa_cha_habari=headline .
@@ -579,7 +635,10 @@ the-news:
       also: ((T S P) V O / S T V O P / (S P) V O T / S V O (P T))
     people-in-general.5:
       say: P katika=in vijiji=village+PLURAL vya_pwani=coastal , | T kwa_kawaida=generally | S watu=people@people-in-general-with(watu) | V hula=eat+HABITUAL | O samaki=fish zaidi=more .
-      also: ((P T S) V O / (T S) V O P)
+      also:
+        - ((P T S) V O / (T S) V O P)
+        - ((P S) V O T / S V O (P T))
+        - katika vijiji vya pwani, kwa kawaida watu hula zaidi samaki.
     story.1:
       say: V ni=be | C nadra=rarely:nadra | S2 watu=people | V2 kusoma=read | O2 makala=article nzito=serious za=of Leo=leo kuhusu=about uchumi=economy .
       clauses: 2=S
@@ -616,7 +675,10 @@ guessing:
   sentences:
     what-may-be.1:
       say: X huenda=may@possibility-with(huenda) | S funguo=key+PLURAL | V ziko=be | P kwenye=in:kwenye begi=backpack lako=your la_mgongoni=backpack+PART .
-      also: S X V P
+      also:
+        - S X V P
+        - huenda funguo ziko kwenye begi la mgongoni lako.
+        - funguo huenda ziko kwenye begi la mgongoni lako.
       not: huenda > zihuenda @word-never-changes(huenda) / kwenda / kuweza @possibility-with(huenda)
     what-may-be.2:
       say: X huenda=may@possibility-with(huenda) | V una=have+you | O maambukizi=infection madogo=mild .
@@ -629,9 +691,12 @@ guessing:
       also:
         - L2 X2 V2 O2 , V O
         - msile huo uyoga, kwa sababu huenda una sumu.
+        - (O V , L2 X2 V2 O2 / L2 (O X2) V2 O2 , V)
     what-may-be.5:
       say: X huenda=may@possibility-with(huenda) | V tusifike=reach+not+we+SUBJUNCTIVE | P bandarini=harbor | T kabla_ya=before machweo=sunset .
-      also: T , X V P
+      also:
+        - T , X V P
+        - X T V P
       not: huenda tusifike > huenda si tufike @negative-in-verb / tuhuenda tusifike @word-never-changes(huenda) / huenda tusifika @form-needed(SUBJUNCTIVE)
     must-or-seems.1:
       say: X bila_shaka=must-deduction@deduction-with(bila_shaka) | V unajivunia=proud+you | M sana=very | O binti=daughter yako=your .
@@ -645,6 +710,9 @@ guessing:
       also:
         - (X P) V S
         - bila shaka kuna kosa katika hizi hesabu.
+        - V S P , X
+        - katika hizi hesabu bila shaka kuna kosa.
+        - bila shaka katika hizi hesabu kuna kosa.
     must-or-seems.4:
       say: S bei=price za=of>at hoteli=hotel hii=this | V zinaonekana=seem@seeming-with(kuonekana) | Vb [ kuwa=be ] | C nafuu=reasonable .
       also: bei za hii hoteli zinaonekana kuwa nafuu.
@@ -655,6 +723,8 @@ guessing:
       also:
         - S V C , L2 V2 C2 X2
         - hii bangili ni ya bei nafuu sana, kwa hiyo bila shaka ni bandia.
+        - hii ni bangili ya bei nafuu sana, kwa hiyo bila shaka ni bandia.
+        - hii bangili ni ya bei nafuu sana, kwa hiyo ni bandia bila shaka.
     story.1:
       say: S Sara=sara | V anarudi=return>come | P nyumbani=home | L2 na=and | V2 kukuta=find:kukuta | O2 kitu=object cheusi=black cha_ajabu=strange | P2 mezani=table+on .
       clauses: 2=main
@@ -691,7 +761,10 @@ obstacles:
   sentences:
     too-or-enough.1:
       say: S mtaa=street huu=this | V ni=be | C mwembamba=narrow mno=too@too-much-with(mno) | M kwa=for:kwa basi=bus [ kupita=pass ] .
-      also: huu mtaa ni mwembamba mno kwa basi kupita.
+      also:
+        - huu mtaa ni mwembamba mno kwa basi kupita.
+        - M , S V C
+        - huu ni mtaa mwembamba mno kwa basi kupita.
       not: mwembamba mno > mno mwembamba @word-before-word(mwembamba,mno) / nyembamba mno / chembamba mno @noun-class-agrees(mtaa)
     too-or-enough.2:
       say: S kisu=knife | V si=be+not | C kikali=sharp vya_kutosha=enough@enough-with(vya_kutosha) | V2 kukata=cut+INFINITIVE | O2 nanasi=pineapple .
@@ -707,7 +780,10 @@ obstacles:
       say: X [ je=QUESTION ] , | S mwanao=son+your | V ni=be | C mkubwa=big>old vya_kutosha=enough@enough-with(vya_kutosha) | V2 kusafiri=travel+INFINITIVE | M2 peke_yake=alone ?
     against-expectation.1:
       say: L2 ingawa=although@although-with(ingawa) | S2 njia=path | V2 ilikuwa_na=have+PAST>be | O2 mwinuko=steep mkali=sharp>steep , | V tulifika=reach+we+PAST | P kileleni=top .
-      also: V P , L2 S2 V2 O2
+      also:
+        - V P , L2 S2 V2 O2
+        - licha ya njia ya mwinuko mkali, tulifika kileleni.
+        - tulifika kileleni, licha ya njia ya mwinuko mkali.
       not: ingawa > licha_ya / bila @although-with(ingawa) / ingawa ya @word-not-needed(ya)
     against-expectation.2:
       say: L2 ingawa=although@although-with(ingawa) | V2 ana=have+she>be+she | O2 kipaji=talent>talented , | V hajiamini=trust+self+not>have+not+confidence | M sana=very>much .

@@ -24,7 +24,7 @@ imagining:
       also: L2 V2 C2 , V O
       not: ungekuwa > utakuwa / umekuwa / kuwa @unreal-condition-with(-nge-)
     unreal-condition.3:
-      say: L2 [ kama=if ] | S2 mishahara=salary+PLURAL yetu=our | V2 ingekuwa=be+CONDITIONAL@unreal-condition-with(-nge-) | C2 mikubwa=big>high [ zaidi=more ] , | V tungenunua=buy+we+CONDITIONAL | O fleti=apartment kubwa=big zaidi=more .
+      say: L2 [ kama=if ] | S2 mishahara=salary+PLURAL yetu=our | V2 ingekuwa=be+CONDITIONAL@unreal-condition-with(-nge-) | C2 mikubwa=big>high [ zaidi=more ] , | V tungenunua=buy+we+CONDITIONAL | O fleti=apartment kubwa=big [ zaidi=more ] .
       also: V O L2 S2 V2 C2
     unreal-condition.4:
       say: S waendesha_baiskeli=cyclist+PLURAL | V wangejihisi=feel+CONDITIONAL@unreal-result-with(-nge-) | C salama=safe zaidi=more | L2 [ kama=if ] | S2 handaki=tunnel hili=this | V2 lingekuwa_na=have+CONDITIONAL | O2 taa=lighting bora=good:bora .
@@ -32,16 +32,22 @@ imagining:
         - L2 S2 V2 O2 , S V C
         - kama hili handaki lingekuwa na taa bora, waendesha baiskeli wangejihisi salama zaidi.
         - waendesha baiskeli wangejihisi salama zaidi kama hili handaki lingekuwa na taa bora.
+        - S , L2 S2 V2 O2 , V C
     unreal-condition.5:
       say: L2 [ kama=if ] | S2 nyuki=bee | V2 wangetoweka=disappear+CONDITIONAL@unreal-condition-with(-nge-) , | S spishi=species nyingi=many za=of mimea=plant+PLURAL | V zisingeishi=survive+not+CONDITIONAL .
       also: S V L2 S2 V2
       not: wangetoweka > watatoweka / kutoweka @unreal-condition-with(-nge-) / kingetoweka @verb-agrees
     making-wishes.1:
       say: X@particle-first(laiti) laiti=wish:laiti@wish-with(laiti) | V ningekuwa_na=have+i+CONDITIONAL | O nguvu=energy zaidi=more | T asubuhi=morning .
-      also: X T V O
+      also:
+        - X T V O
+        - T , X V O
       not: ningekuwa_na > nitakuwa_na / kuwa_na / nimekuwa_na @verb-form-after(laiti,CONDITIONAL)
     making-wishes.2:
       say: X@particle-first(laiti) laiti=wish:laiti@wish-with(laiti) | S mwenzangu=roommate+my wa_chumbani=roommate+PART | V asingekoroma=snore+not+CONDITIONAL | M kwa_sauti=loudly [ kubwa=big ] hivyo=so-degree:hivyo .
+      also:
+        - S X V M
+        - laiti mwenzangu wa chumbani asingekoroma hivyo kwa sauti kubwa.
       not: asingekoroma > hatakoroma / kutokoroma @verb-form-after(laiti,CONDITIONAL) / si angekoroma @negative-in-verb
     making-wishes.3:
       say: S Sara=sara | V anatamani=wish@wish-with(kutamani) | S2 ratiba=schedule yake=her [ ya=of ] hospitalini=hospital+at | V2 ingekuwa=be+CONDITIONAL | C2 rahisi=easy>flexible zaidi=more kubadilika=flexible .
@@ -54,6 +60,7 @@ imagining:
       also:
         - tunatamani ungeweza kuona huu upinde wa mvua pamoja nasi.
         - tunatamani ungeweza kuona upinde wa mvua huu pamoja nasi.
+        - V V2 V2b M2 O2
     making-wishes.5:
       say: X [ je=QUESTION ] , | T wakati_mwingine=sometimes>ever | V unatamani=wish+you@wish-with(kutamani) | V2 ungeishi=live+you+CONDITIONAL | P2 katika=in kitongoji=suburb tulivu=quiet ?
       clauses: 2=O
@@ -111,15 +118,18 @@ regrets:
       also: (X , L2 S2 V2 M2 , V / L2 S2 V2 M2 , X , V)
     past-mistakes.1:
       say: V nilipaswa=should+i+PAST@should-have-with(nilipaswa) | Vb kusoma=read | O mkataba=contract | M kwa_uangalifu=carefully zaidi=more .
-      also: V Vb M O
+      also:
+        - V Vb M O
+        - O V Vb M
       not: nilipaswa kusoma > nilipaswa nilisoma / nilipaswa nimesoma / kupaswa nilisoma @one-verb-changes
     past-mistakes.2:
       say: V ulipaswa=should+you+PAST@should-have-with(ulipaswa) | Vb kushauriana=consult | M na=with daktari=doctor | L2 kabla_ya=before | V2 kumeza=take-medicine | O2 dawa=medication hii=this .
       also:
         - L2 V2 O2 , V Vb M
         - ulipaswa kushauriana na daktari kabla ya kumeza hii dawa.
+        - kabla ya kumeza hii dawa, ulipaswa kushauriana na daktari.
     past-mistakes.3:
-      say: V hatukupaswa=should+not+we+PAST@should-have-with(hatukupaswa) | Vb kutumia=spend | O akiba=savings yetu=our yote=all | V2 kununua=buy+INFINITIVE>on | O2 samani=furniture .
+      say: V hatukupaswa=should+not+we+PAST@should-have-with(hatukupaswa) | Vb kutumia=spend | O akiba=savings [ yetu=our ] yote=all | V2 kununua=buy+INFINITIVE>on | O2 samani=furniture .
       not: hatukupaswa kutumia > hatulipaswa kutumia @past-negation-with(-ku-) / hatukupaswa tulitumia / hatukupaswa hatukutumia @one-verb-changes
     past-mistakes.4:
       say: S mtengenezaji=manufacturer | V alipaswa=should+PAST@should-have-with(alipaswa) | Vb kuwaonya=warn | O wateja=customer+PLURAL | M kuhusu=about nyaya=cable+PLURAL mbovu=faulty .
@@ -162,21 +172,29 @@ getting-things-done:
       notes: causative-with(kufanya) permission-with(kuruhusu) verb-form-after(kufanya,SUBJUNCTIVE)
   sentences:
     having-things-done.1:
-      say: V nilitengenezewa=repair+i+APPLICATIVE+PASSIVE@have-done-with(-ewa) | O kompyuta=laptop yangu=my mpakato=laptop+PART | P katika=in>at duka=store [ lililo=be+RELATIVE ] karibu_na=near soko=market .
+      say: V nilitengenezewa=repair+i+APPLICATIVE+PASSIVE@have-done-with(-ewa) | O kompyuta=laptop [ yangu=my ] mpakato=laptop+PART | P katika=in>at duka=store [ lililo=be+RELATIVE ] karibu_na=near soko=market .
       also:
         - P , V O
         - nilitengenezewa kompyuta mpakato yangu katika duka lililo karibu na soko.
+        - O V P
       not: nilitengenezewa > nilitengenezwa / nilitengenezeka / nilikuwa_na kutengeneza @have-done-with(-ewa)
     having-things-done.2:
       say: V tumeagiza=order+we@have-done-with(kuagiza) | S2 dari=ceiling la=of jikoni=kitchen | V2 lipakwe_rangi=paint+PASSIVE+SUBJUNCTIVE | T2 wiki=week ijayo=next .
       clauses: 2=O
-      also: (V T2) S2 V2
+      also:
+        - (V T2) S2 V2
+        - S2 V V2 T2
     having-things-done.3:
       say: V ninaweza=can+i | Vb kutafsiriwa=translate+APPLICATIVE+PASSIVE@have-done-with(-iwa) | P wapi=where | O stashahada=diploma yangu=my | M kwa=into:kwa Kiingereza=english ?
-      also: (P V Vb O M / V Vb O (M P) / O V Vb P M)
+      also:
+        - (P V Vb O M / V Vb O (M P) / O V Vb P M)
+        - O V Vb M P
     having-things-done.4:
       say: V unapaswa=should+you | Vb kusafishiwa=clean-verb+APPLICATIVE+PASSIVE@have-done-with(-iwa) | O bomba=chimney [ lako=your ] la_moshi=chimney+PART | T kabla_ya=before majira_ya_baridi=winter .
-      also: T , V Vb O
+      also:
+        - T , V Vb O
+        - unapaswa kusafishiwa bomba la moshi lako kabla ya majira ya baridi.
+        - kabla ya majira ya baridi, unapaswa kusafishiwa bomba la moshi lako.
       not: kusafishiwa > kusafishika / kuwa_na kusafishwa @have-done-with(-iwa) / unasafishiwa @one-verb-changes
     having-things-done.5:
       say: S Bi._Novak=ms-novak | V aliagiza=order+PAST@have-done-with(kuagiza) | S2 vipeperushi=brochure+PLURAL vipya=new | V2 vichapishwe=print+PASSIVE+SUBJUNCTIVE | M2 kwa_ajili_ya=for kongamano=conference .
@@ -186,7 +204,9 @@ getting-things-done:
     making-and-letting.1:
       say: S mteja=client | V alitufanya=make+we@causative-with(kufanya) | V2 tubadilishe=change+we+SUBJUNCTIVE | O2 muundo=design | T2@duration-after-verb mara=time-occasion tatu=three .
       clauses: 2=C
-      also: (T2 S V V2 O2 / S V V2 T2 O2)
+      also:
+        - (T2 S V V2 O2 / S V V2 T2 O2)
+        - S V T2 V2 O2
       not: tubadilishe > tubadilisha / badilisha @verb-form-after(kufanya,SUBJUNCTIVE) / wabadilishe @verb-agrees
     making-and-letting.2:
       say: S mama_mwenye_nyumba=landlady [ wangu=my ] | V ananiruhusu=let+i@permission-with(kuruhusu) | V2 niweke=keep-store+SUBJUNCTIVE | O2 baiskeli=bicycle [ yangu=my ] | P2 katika=in ghala_la_chini=cellar .
@@ -198,6 +218,10 @@ getting-things-done:
       also:
         - (T S V V2 O2 / S V (T V2-O2))
         - hii melodi daima hunifanya nimkumbuke mke wangu.
+        - daima hii melodi hunifanya nimkumbuke mke wangu.
+        - hii melodi hunifanya nimkumbuke mke wangu daima.
+        - hii melodi hunifanya daima nimkumbuke mke wangu.
+        - S V V2 T O2
     making-and-letting.4:
       say: X [ tafadhali=please ] | V usimruhusu=let+not+IMPERATIVE@permission-with(kuruhusu) | O mbwa=dog wako=your | V2 atafune=chew+SUBJUNCTIVE | O2 zulia=rug .
       clauses: 2=C
@@ -210,6 +234,7 @@ getting-things-done:
         - S (T V-O-V2-O2)
         - jana Omar na Sara walimruhusu binti yao apambe keki.
         - Omar na Sara walimruhusu binti yao apambe keki jana.
+        - Omar na Sara jana walimruhusu binti yao apambe keki.
     story.1:
       say: S Omar=omar | V anasafishiwa=clean-verb+APPLICATIVE+PASSIVE | O suti=suit yake=his pekee=only-adj | M kwa_ajili_ya=for tamasha=concert la=of shule=school .
     story.2:
@@ -247,6 +272,7 @@ cause-and-effect:
       not: kiasi kwamba > kwamba kiasi @word-before-word(kiasi,kwamba) / kiasi ili / kuliko kwamba @degree-result-with(kiasi_kwamba)
     degree-and-result.2:
       say: S ukungu=fog | V ulikuwa=be+PAST | C mzito=dense [ sana=so-degree ] | L2 kiasi=extent>so-degree@degree-result-with(kiasi_kwamba) kwamba=that-clause | V2 hatukuweza=can+not+we | V2b kuliona=see | O2 daraja=bridge .
+      also: S V C L2 O2 V2 V2b
       not: mzito sana kiasi kwamba > sana mzito kiasi kwamba @word-before-word(mzito,sana) / mzito sana ili / mzito sana kuliko @degree-result-with(kiasi_kwamba)
     degree-and-result.3:
       say: V alizungumza=speak+she+PAST | M kwa_kujiamini=confidently [ sana=so-degree ] | L2 kiasi=extent>so-degree@degree-result-with(kiasi_kwamba) kwamba=that-clause | S2 wawekezaji=investor+PLURAL | V2 waliamini=believe+PAST | O2 kila=every neno=word .
@@ -259,18 +285,24 @@ cause-and-effect:
     degree-and-result.5:
       say: V@verb-before-new-subject kulikuwa_na=exist+PAST | S@existing-thing-after-verb waombaji=candidate+PLURAL wengi=many [ sana=so-degree ] | L2 kiasi=extent>so-degree@degree-result-with(kiasi_kwamba) kwamba=that-clause | S2 usaili=job-interview | V2 ulidumu=last-verb+PAST | T2@duration-after-verb wiki=week nzima=whole>all .
     growing-together.1:
-      say: L2 kadiri=extent:kadiri>more@the-more-with(kadiri,ndivyo) | V2 ninavyofanya_mazoezi=practice-verb+i , | L@correlative-opens-main(ndivyo) ndivyo=thus | V ninavyozungumza=speak+i | M kwa_kujiamini=confidently zaidi=more .
+      say: L2 kadiri=extent:kadiri>more@the-more-with(kadiri,ndivyo) | V2 ninavyofanya_mazoezi=practice-verb+i , | L@correlative-opens-main(ndivyo) ndivyo=thus | V ninavyozungumza=speak+i | M kwa_kujiamini=confidently [ zaidi=more ] .
+      also:
+        - kadiri ninavyofanya mazoezi zaidi, ndivyo ninavyozungumza kwa kujiamini.
+        - kadiri ninavyofanya mazoezi, ndivyo ninavyozungumza zaidi kwa kujiamini.
       not: ndivyo ninavyozungumza > ndiyo ninavyozungumza @fixed-pair(kadiri,ndivyo) / ndivyo ninayezungumza / ndivyo kuzungumza @fixed-pair(ndivyo,-vyo-)
     growing-together.2:
       say: L2 kadiri=extent:kadiri>more@the-more-with(kadiri,ndivyo) | S2 mkopo=loan | V2 unavyokuwa=be | C2 mkubwa=big , | L@correlative-opens-main(ndivyo) ndivyo=thus | S malipo=payment ya_kila_mwezi=monthly | V yanavyokuwa=be | C makubwa=big>high [ zaidi=more ] .
+      also: kadiri mkopo unavyokuwa mkubwa zaidi, ndivyo malipo ya kila mwezi yanavyokuwa makubwa.
       not: unavyokuwa > unaokuwa / kuwa @fixed-pair(kadiri,-vyo-) / kinavyokuwa @noun-class-agrees(mkopo)
     growing-together.3:
-      say: L2 kadiri=extent:kadiri>more@the-more-with(kadiri,ndivyo) | V2 unavyosugua=rub+you | O2 macho=eye+PLURAL [ yako=your ] , | L@correlative-opens-main(ndivyo) ndivyo=thus | V yatakavyowasha=itch+they+FUTURE | M zaidi=more .
+      say: L2 kadiri=extent:kadiri>more@the-more-with(kadiri,ndivyo) | V2 unavyosugua=rub+you | O2 macho=eye+PLURAL [ yako=your ] , | L@correlative-opens-main(ndivyo) ndivyo=thus | V yatakavyowasha=itch+they+FUTURE | M [ zaidi=more ] .
+      also: (L2 V2 (O2 M) , L V / L2 V2 , L O2 V M)
       not: kadiri unavyosugua > kadiri unasugua @fixed-pair(kadiri,-vyo-) / zaidi unavyosugua / kuliko unavyosugua @the-more-with(kadiri,ndivyo)
     growing-together.4:
-      say: L2 kadiri=extent:kadiri@the-more-with(kadiri,ndivyo) | V2 tunavyopunguza=reduce+we>less+we | V2b kutumia=use | O2 plastiki=plastic , | L@correlative-opens-main(ndivyo) ndivyo=thus | V tunavyopunguza=reduce+we>less+we | Vb kudhuru=harm-verb | O mazingira=environment .
+      say: L2 kadiri=extent:kadiri@the-more-with(kadiri,ndivyo) | V2 tunavyopunguza=reduce+we>less+we | V2b [ kutumia=use ] | O2 plastiki=plastic , | L@correlative-opens-main(ndivyo) ndivyo=thus | V tunavyopunguza=reduce+we>less+we | Vb kudhuru=harm-verb | O mazingira=environment .
     growing-together.5:
       say: L2 kadiri=extent:kadiri>long-time@the-more-with(kadiri,ndivyo) | S2 ukame=drought | V2 ulivyoendelea=continue+PAST>last-verb , | L@correlative-opens-main(ndivyo) ndivyo=thus | S ngano=wheat | V ilivyozidi=more:kuzidi+PAST | Vb kuwa=become | C ghali=expensive .
+      also: L2 (S2 V2) , (L S) V Vb C
     story.1:
       say: S paka=cat wa=of Bwana_Silva=mr-silva | V anapanda=climb | P juu=high-adv sana=so-degree kwenye=at>up msonobari=pine-tree | L2 kiasi=extent kwamba=that-clause | V2 hakuna=exist+none>nobody | S2 anayeweza=can+RELATIVE | V2b kumfikia=reach+it .
     story.2:
@@ -327,7 +359,9 @@ in-what-order:
       also: (X , L2 V2 V2b O2 / L2 V2 V2b O2 , X) , V Vb Vc O
     earlier-past.5:
       say: S abiria=passenger | V walighadhabika=furious+PAST | L2 kwa_sababu=because | S2 mali=belongings zao=their | V2 zilikuwa=be+PAST@earlier-past-with(zilikuwa_zime-) | V2b zimetoweka=vanish+PERFECT .
-      also: L2 S2 V2 V2b , S V
+      also:
+        - L2 S2 V2 V2b , S V
+        - S , L2 S2 V2 V2b , V
       not: zilikuwa zimetoweka > zilikuwa kutoweka @earlier-past-with(zilikuwa_zime-) / zimetoweka zilikuwa @second-verb-follows / zilikuwa wametoweka @noun-class-agrees(mali)
     time-limits.1:
       say: V nitakupigia_simu=call+i+you | L2 mara_tu=as-soon-as@as-soon-as-with(mara_tu) | S2 semina=seminar | V2 itakapoisha=end-verb+FUTURE+when-link .
@@ -346,7 +380,9 @@ in-what-order:
       also: L2 V2 O2 , V Vb O
     time-limits.5:
       say: S watembea_kwa_miguu=pedestrian+PLURAL | V walisubiri=wait+PAST | M kwa_uvumilivu=patiently | L2 mpaka=until@until-with(mpaka) | S2 taa_ya_barabarani=traffic-light | V2 ilipokuwa=become+PAST | C2 ya_kijani=green .
-      also: M , S V L2 S2 V2 C2
+      also:
+        - M , S V L2 S2 V2 C2
+        - (L2 S2 V2 C2 , S V M / S , M , V L2 S2 V2 C2)
     story.1:
       say: S Nina=nina | V aliifanyia_kazi=work+on | O tasnifu=thesis yake=her | L2 mpaka=until | S2 kompyuta=laptop yake=her | V2 ilipoharibika=break-down | M2 ghafla=suddenly | T2 alfajiri=dawn .
     story.2:
@@ -381,23 +417,27 @@ making-a-case:
       notes: either-or-with(ama_…_au) neither-nor-with(wala) negative-concord(wala)
   sentences:
     adding-a-point.1:
-      say: S fleti=apartment hii=this | V si=be+not | C ya_starehe=cozy tu=only , | L2 bali=but-rather>but@not-only-with(si_…_tu,bali_pia) | X2 pia=also | V2 [ ni=be ] | C2 ya_bei_nafuu=affordable .
+      say: S fleti=apartment hii=this | V si=be+not | C ya_starehe=cozy | X tu=only , | L2 bali=but-rather>but@not-only-with(si_…_tu,bali_pia) | X2 [ pia=also ] | V2 [ ni=be ] | C2 ya_bei_nafuu=affordable .
       clauses: 2=main
       also:
-        - S V C , L2 V2 C2 X2
-        - fleti hii si tu ya starehe, bali pia ni ya bei nafuu.
         - hii fleti si ya starehe tu, bali pia ni ya bei nafuu.
+        - S V (C X) , L2 (X2 V2 C2 / V2 (X2 C2))
+        - S V X V2 C , L2 (X2 C2)
+        - hii fleti si tu ya starehe, bali pia ni ya bei nafuu.
+        - hii fleti si ya starehe tu, bali ni ya bei nafuu pia.
+        - hii fleti si tu ya starehe, bali ni ya bei nafuu pia.
       not: bali > bila / kuliko / ili @not-only-with(si_…_tu,bali_pia)
     adding-a-point.2:
-      say: S nishati=energy:nishati ya_jua=solar | V si=be+not | C safi=clean [ zaidi=more ] tu=only , | L2 bali=but-rather>but@not-only-with(si_…_tu,bali_pia) | X2 pia=also | V2 [ ni=be ] | C2 nafuu=cheap:nafuu | M2 kuliko=than makaa_ya_mawe=coal .
+      say: S nishati=energy:nishati ya_jua=solar | V si=be+not | C safi=clean [ zaidi=more ] | X tu=only , | L2 bali=but-rather>but@not-only-with(si_…_tu,bali_pia) | X2 [ pia=also ] | V2 [ ni=be ] | C2 nafuu=cheap:nafuu | M2 kuliko=than makaa_ya_mawe=coal .
       clauses: 2=main
       also:
-        - S V C , L2 V2 C2 (X2 M2)
-        - S V C M2 , L2 (X2 V2-C2)
-        - nishati ya jua si tu safi zaidi, bali pia ni nafuu kuliko makaa ya mawe.
         - nishati ya jua si safi tu, bali pia ni nafuu zaidi kuliko makaa ya mawe.
+        - S V (C X) , L2 ((X2 V2) C2 M2 / V2 C2 (X2 M2))
+        - S V ((C X) M2 / C M2 X) , L2 (X2 V2-C2)
+        - S V X V2 C , L2 (X2 C2) M2
+        - nishati ya jua si tu safi, bali pia ni nafuu zaidi kuliko makaa ya mawe.
     adding-a-point.3:
-      say: V hukubaini=identify+not+you | O tatizo=problem | X tu=only , | L2 bali=but-rather>but@not-only-with(tu,bali_pia) | X2 pia=also | V2 ulipata=find+PAST | O2 suluhisho=solution .
+      say: V hukubaini=identify+not+you | O tatizo=problem | X tu=only , | L2 bali=but-rather>but@not-only-with(tu,bali_pia) | X2 [ pia=also ] | V2 ulipata=find+PAST | O2 suluhisho=solution .
       clauses: 2=main
       also: V (O X) , L2 (X2 V2 O2 / V2 (X2 O2))
       not: hukubaini > hulibaini / hapana ulibaini @past-negation-with(-ku-) / kutobaini @verb-agrees
@@ -409,30 +449,49 @@ making-a-case:
         - chanjo hazilindi tu watoto wetu, bali jamii nzima pia.
       not: bali pia > pia bali @word-before-word(bali,pia) / bila pia / kuliko pia @not-only-with(tu,bali_pia)
     adding-a-point.5:
-      say: S [ yeye=she ] | V si=be+not | C mfanyakazi_mwenzangu=colleague+my | X tu=only , | L2 bali=but-rather>but@not-only-with(si_…_tu,bali_pia) | X2 pia=also | V2 [ ni=be ] | C2 rafiki=friend yangu=my wa_karibu=close-adj zaidi=most:zaidi .
+      say: S [ yeye=she ] | V si=be+not | C mfanyakazi_mwenzangu=colleague+my | X tu=only , | L2 bali=but-rather>but@not-only-with(si_…_tu,bali_pia) | X2 [ pia=also ] | V2 [ ni=be ] | C2 rafiki=friend yangu=my wa_karibu=close-adj [ zaidi=most:zaidi ] .
       clauses: 2=main
-      also: S V (C X) , L2 (X2 V2 C2 / V2 (X2 C2))
+      also:
+        - S V (C X) , L2 (X2 V2 C2 / V2 (X2 C2))
+        - S V X V2 C , L2 (X2 C2)
     one-or-none.1:
-      say: V tunaweza=can+we | L [ ama=either@either-or-with(ama_…_au) ] | Vb kuahirisha=postpone | O kongamano=conference | L2 au=or | V2 kulifanya=hold-event+it | P2 mtandaoni=online .
+      say: V tunaweza=can+we | L ama=either@either-or-with(ama_…_au) | Vb kuahirisha=postpone | O kongamano=conference | L2 au=or | V2 kulifanya=hold-event+it | P2 mtandaoni=online .
       clauses: 2=main
-      also: L V Vb O L2 V2 P2
+      also:
+        - L V Vb O L2 V2 P2
+        - V (Vb O L2 V2 P2 / V2 O P2 L2 Vb) ~L
+        - V Vb O L V2 P2 ~L2
+        - V L V2 O P2 L2 Vb
       not: au > wala @word-for-this-sense(au,wala) / na / bali @fixed-pair(ama,au)
     one-or-none.2:
       say: V sina=have+not+i | O muda=time wala=nor@neither-nor-with(wala) nguvu=energy za=of>for kugombana=argue>argument-quarrel .
+      also: sina nguvu za kugombana wala muda.
       not: sina muda wala > nina muda wala @negative-concord(wala) / sina muda bali / sina muda si @neither-nor-with(wala)
     one-or-none.3:
-      say: V unaweza=can+you | Vb kuwasilisha=submit | O maombi=application [ yako=your ] | M [ ama=either@either-or-with(ama_…_au) ] mtandaoni=online au=or ana_kwa_ana=in-person .
-      also: unaweza kuwasilisha maombi yako ama ana kwa ana au mtandaoni.
+      say: V unaweza=can+you | Vb kuwasilisha=submit | O maombi=application [ yako=your ] | M ama=either@either-or-with(ama_…_au) mtandaoni=online au=or ana_kwa_ana=in-person .
+      also:
+        - unaweza kuwasilisha maombi yako ama ana kwa ana au mtandaoni.
+        - unaweza kuwasilisha maombi yako mtandaoni au ana kwa ana.
+        - unaweza kuwasilisha maombi yako ana kwa ana au mtandaoni.
+        - unaweza kuwasilisha maombi yako mtandaoni ama ana kwa ana.
+        - unaweza kuwasilisha maombi yako ana kwa ana ama mtandaoni.
+        - unaweza ama kuwasilisha maombi yako mtandaoni au ana kwa ana.
+        - O V Vb M
     one-or-none.4:
       say: S si=not>neither muuzaji=seller wala=nor@neither-nor-with(si_…_wala) mtengenezaji=manufacturer | V aliyejibu=answer+PAST | O lalamiko=complaint langu=my .
       also: si mtengenezaji wala muuzaji aliyejibu lalamiko langu.
       not: wala mtengenezaji > mtengenezaji wala @word-before-noun(wala) / hapana mtengenezaji / kuliko mtengenezaji @fixed-pair(si,wala)
     one-or-none.5:
-      say: L [ ama=either@either-or-with(ama_…_au) ] | S kipimajoto=thermometer hiki=this | V ni=be | C kibovu=faulty | L2 au=or | V2 una=have+you | O2 homa=fever kali=sharp>high .
+      say: L ama=either@either-or-with(ama_…_au) | S kipimajoto=thermometer hiki=this | V ni=be | C kibovu=faulty | L2 au=or | V2 una=have+you | O2 homa=fever kali=sharp>high .
       clauses: 2=main
       also:
         - L V2 O2 L2 S V C
         - ama hiki kipimajoto ni kibovu au una homa kali.
+        - (S V C L2 V2 O2 / V2 O2 L2 S V C) ~L
+        - (S V C L V2 O2 / V2 O2 L S V C) ~L2
+        - S L V C L2 V2 O2
+        - hiki kipimajoto ni kibovu au una homa kali.
+        - ama una homa kali au hiki kipimajoto ni kibovu.
     story.1:
       say: S kitindamlo=dessert kipya=new cha=of Tom=tom | V hakina=contain+not | O mapichi=peach+PLURAL tu=only , | Ob bali=but-rather>but pia=also zeituni=olive .
     story.2:
@@ -479,7 +538,9 @@ adding-detail:
     owner-or-place.2:
       say: S hiki=this | V ndicho=be+EMPHASIS | C kijumba=cottage | L2 ambamo=where-link:ambamo@where-clause-with(ambamo) | V2 tulikaa=spend-time+we | M2 pamoja=together | T2 [ katika=in ] kiangazi=summer chetu=our cha_kwanza=first .
       clauses: 2=in-C
-      also: (S V C / C S V) L2 V2 (M2 T2)
+      also:
+        - (S V C / C S V) L2 V2 (M2 T2)
+        - S C V L2 V2 (M2 T2)
     owner-or-place.3:
       say: S abiria=passenger | L2 ambao=whose-link@whose-with(ambao_…_zao) | S2 safari=flight zao=their [ za_ndege=flight+PART ] | V2 zilifutwa=cancel+PASSIVE | V watapokea=receive+FUTURE | O fidia=compensation .
       clauses: 2=in-S
@@ -499,12 +560,16 @@ adding-detail:
     extra-information.2:
       say: S kinu=mill cha_zamani=old , | L2 ambacho=RELATIVE@extra-information | V2 kilikuwa=be+PAST | C2 kitupu=empty | T2 kwa=for-duration miongo=decade+PLURAL [ kadhaa=several ] , | T sasa=now | V ni=be | C jumba_la_makumbusho=museum .
       clauses: 2=in-S
-      also: S , L2 (V2-C2 T2) , (T V-C)
+      also:
+        - S , L2 (V2-C2 T2) , (T V-C)
+        - T S , L2 (V2-C2 T2) , V C
       not: ambacho > ambaye / ambalo @noun-class-agrees(kinu) / gani @word-for-this-sense(ambacho,gani)
     extra-information.3:
       say: S Bi._Novak=ms-novak , | L2 ambaye=RELATIVE@extra-information | T2 mara_chache=seldom [ sana=very ] | V2 humsifu=praise+HABITUAL | O2 mtu=person>anyone , | V aliuita=call-name+PAST | O mchoro=sketch wangu=my | C kazi_bora=masterpiece .
       clauses: 2=in-S
-      also: S , L2 V2 O2 T2 , V O C
+      also:
+        - S , L2 V2 O2 T2 , V O C
+        - S , L2 V2 T2 O2 , V O C
     extra-information.4:
       say: S kitambaa=fabric hiki=this , | L2 ambacho=RELATIVE@extra-information | V2 nilikinunua=buy+i+PAST | P2 India=india , | V kilitiwa_rangi=dye+PASSIVE | M kwa=by:kwa mkono=hand .
       clauses: 2=in-S
@@ -565,8 +630,9 @@ decisions:
       also:
         - (X , L2 V2 O2 / L2 V2 O2 , X) , V Vb O
         - je, unaweza kuelewa hii filamu bila kusoma manukuu?
+        - je, bila kusoma manukuu, unaweza kuelewa hii filamu?
     action-left-out.5:
-      say: L2 badala=instead-of@instead-with(badala_ya) ya=instead-of+PART | V2 kuuza=sell | O2 piano=piano yao=their , | V waliitoa_msaada=donate+they+it | R kwa=to shule=school .
+      say: L2 badala=instead-of@instead-with(badala_ya) ya=instead-of+PART | V2 kuuza=sell | O2 piano=piano [ yao=their ] , | V waliitoa_msaada=donate+they+it | R kwa=to shule=school .
       also: (V R L2 V2 O2 / V O2 R L2 V2)
     preferring-an-action.1:
       say: X@particle-first(afadhali) [ ni=be ] afadhali=prefer:afadhali@preference-with(afadhali) | V nitembee=walk+i+SUBJUNCTIVE | L2 kuliko=than | V2 kupanda=take-transport | O2 basi=bus lililojaa_watu=crowded .
@@ -578,7 +644,10 @@ decisions:
       also: X , V V2 O2 L2 Vb O
     preferring-an-action.3:
       say: S wafanyakazi=employee+PLURAL wengi=many | V wanapendelea=prefer@preference-with(kupendelea) | Vb kufanya_kazi=work | P nyumbani=home | L2 kuliko=than | V2 kusafiri_kwenda_kazini=commute | T2 kila=every siku=day .
-      also: (S V Vb P L2 T2 V2 / L2 V2 T2 , S V Vb P)
+      also:
+        - (S V Vb P L2 T2 V2 / L2 V2 T2 , S V Vb P)
+        - wafanyakazi wengi wanapendelea zaidi kufanya kazi nyumbani kuliko kusafiri kwenda kazini kila siku.
+        - wafanyakazi wengi wanapendelea kufanya kazi nyumbani zaidi kuliko kusafiri kwenda kazini kila siku.
       not: kuliko > kwamba / kutoka / zaidi @than-with(kuliko)
     preferring-an-action.4:
       say: X@particle-first(afadhali) [ ni=be ] afadhali=prefer:afadhali@preference-with(afadhali) | V tupoteze=lose+we+SUBJUNCTIVE | O pesa=money | L2 kuliko=than | V2 kuwadanganya=deceive | O2 wateja=client+PLURAL [ wetu=our ] .
@@ -636,6 +705,7 @@ in-a-meeting:
     said-or-believed.3:
       say: V inaaminika=believe+IMPERSONAL@hearsay-with(inaaminika) | L2 [ kwamba=that-clause ] | S2 waya=cable mbovu=faulty | V2 ulisababisha=cause+PAST | O2 moto=fire-blaze [ huo=that:hiyo ] .
       clauses: 2=S
+      also: S2 V L2 V2 O2
       not: inaaminika > inaamini / kuaminika / ni kuamini @hearsay-with(inaaminika)
     said-or-believed.4:
       say: V inaripotiwa=report-verb+PASSIVE@hearsay-with(inaripotiwa) | L2 [ kwamba=that-clause ] | S2 mashirika=corporation+PLURAL [ hayo=that:hiyo ] mawili=two | V2 yanapanga=plan-verb | V2b kuungana=merger:kuungana .
@@ -644,12 +714,13 @@ in-a-meeting:
         - S2 V L2 V2 V2b
         - inaripotiwa kwamba mashirika mawili hayo yanapanga kuungana.
         - inaripotiwa kwamba hayo mashirika mawili yanapanga kuungana.
+        - mashirika mawili hayo inaripotiwa kwamba yanapanga kuungana.
     said-or-believed.5:
       say: V inakadiriwa=estimate+PASSIVE@hearsay-with(inakadiriwa) | L2 [ kwamba=that-clause ] | S2 mradi=project | V2 utachukua=take-time+FUTURE | T2@duration-after-verb miaka=year>decade kumi=ten>decade .
       clauses: 2=S
       also: S2 V L2 V2 T2
     recommending-and-insisting.1:
-      say: V ninapendekeza=recommend+i | L2 [ kwamba=that-clause ] | V2 uweke=put+you+SUBJUNCTIVE>make+you@demand-takes-form(SUBJUNCTIVE) | O2 nakala_rudufu=backup ya=of data=data yako=your .
+      say: V ninapendekeza=recommend+i | L2 [ kwamba=that-clause ] | V2 uweke=put+you+SUBJUNCTIVE>make+you@demand-takes-form(SUBJUNCTIVE) | O2 nakala_rudufu=backup ya=of data=data [ yako=your ] .
       clauses: 2=O
       not: uweke > unaweka / uliweka / uweka @demand-takes-form(SUBJUNCTIVE)
     recommending-and-insisting.2:
@@ -700,21 +771,33 @@ two-sides:
   sentences:
     contrasting-facts.1:
       say: S Omar=omar | V hutarajia=expect+HABITUAL>optimist | O mema=good:-ema>optimist , | L2 ilhali=whereas@whereas-with(ilhali) | S2 mke=wife wake=his | V2 hutarajia=expect+HABITUAL>pessimist | O2 mabaya=bad>pessimist .
-      also: L2 S V O , S2 V2 O2
+      also:
+        - L2 S V O , S2 V2 O2
+        - S2 V2 O2 , L2 S V O
+        - S V O , L2 S2 O2 ~V2
       not: ilhali > ili / badala_ya / licha_ya @whereas-with(ilhali)
     contrasting-facts.2:
       say: S [ mimi=i ] | V ninapenda=like+i | O usanifu_majengo=architecture wa_kisasa=contemporary , | L2 ilhali=whereas@whereas-with(ilhali) | S2 kaka=older-brother yangu=my | V2 anapendelea=prefer | O2 makasri=castle+PLURAL ya_enzi_za_kati=medieval .
-      also: S2 V2 O2 , L2 S V O
+      also:
+        - S2 V2 O2 , L2 S V O
+        - L2 S V O , S2 V2 O2
     contrasting-facts.3:
       say: S idadi_ya_watu=population wa_mijini=urban | V inaongezeka=multiply>grow , | L2 ilhali=whereas@whereas-with(ilhali) | S2 idadi_ya_watu=population wa_vijijini=rural | V2 inapungua=shrink .
-      also: S2 V2 , L2 S V
+      also:
+        - S2 V2 , L2 S V
+        - (L2 S V , S2 V2 / L2 S2 V2 , S V)
       not: ilhali > ili / kuliko / wakati_wa @whereas-with(ilhali)
     contrasting-facts.4:
       say: S [ wewe=you ] | V una=have+you | O mshahara=salary thabiti=fixed , | L2 ilhali=whereas@whereas-with(ilhali) | S2 kipato=income changu=my | V2 hubadilika=change-intransitive+HABITUAL | T2 kila=every mwezi=month .
-      also: (S V O , L2 (S2 T2) V2 / S2 V2 T2 , L2 S V O)
+      also:
+        - (S V O , L2 (S2 T2) V2 / S2 V2 T2 , L2 S V O)
+        - L2 S V O , S2 V2 T2
     contrasting-facts.5:
       say: X kwa_kawaida=usually | S bundi=owl | V huwinda=hunt+HABITUAL | T usiku=night , | L2 ilhali=whereas@whereas-with(ilhali) | S2 tai=eagle | V2 huwinda=hunt+HABITUAL | T2 mchana=daytime .
-      also: (S (X V-T) , L2 S2 V2 T2 / (X S2) V2 T2 , L2 S V T / S2 V2 T2 , L2 (X S) V T)
+      also:
+        - (S (X V-T) , L2 S2 V2 T2 / (X S2) V2 T2 , L2 S V T / S2 V2 T2 , L2 (X S) V T)
+        - (X S) V T , L2 S2 T2 ~V2
+        - (L2 (X S) V T , S2 V2 T2 / S V T , L2 (X S2) V2 T2)
       not: ilhali > ili / wapi / badala_ya @whereas-with(ilhali)
     despite-obstacles.1:
       say: M licha=despite@despite-with(licha_ya) ya=despite+PART mvua=rain kubwa=heavy-intense , | V alimaliza=finish+she+PAST | O marathoni=marathon yake=her ya_kwanza=first .
@@ -727,14 +810,20 @@ two-sides:
       not: hata kama > licha_ya @word-for-this-sense(hata_kama,licha_ya) / hata kwamba / hata ili @even-if-with(hata_kama)
     despite-obstacles.3:
       say: M licha=despite@despite-with(licha_ya) ya=despite+PART pensheni=pension yake=his ndogo=modest-small , | T daima=always | V huwasaidia=help+HABITUAL | O majirani=neighbor+PLURAL [ zake=his ] | Mb kwa_ukarimu=generously .
-      also: (M , (T V (O Mb) / V (T O Mb)) / (T V (O Mb) / V (T O Mb)) M)
+      also:
+        - (M , (T V (O Mb) / V (T O Mb)) / (T V (O Mb) / V (T O Mb)) M)
+        - (M , V O (T Mb) / V O (T Mb) M)
     despite-obstacles.4:
       say: X [ ni=be ] lazima=must | V mtii=obey+you-plural+SUBJUNCTIVE | O kanuni=rule | L2 hata=even>even-if@even-if-with(hata_kama) kama=if>even-if | V2 zinaonekana=seem+they | V2b [ kuwa=be ] | C2 za_kipuuzi=absurd .
-      also: L2 V2 V2b C2 , X V O
+      also:
+        - L2 V2 V2b C2 , X V O
+        - L2 O V2 V2b C2 , X V
       not: hata kama > licha_ya @word-for-this-sense(hata_kama,licha_ya) / hata ili / bila kama @even-if-with(hata_kama)
     despite-obstacles.5:
       say: M licha=despite@despite-with(licha_ya) ya=despite+PART vikwazo=setback+PLURAL kadhaa=several , | T bado=still | V tuna=have+we>be+we | O matumaini=optimistic | Mb kuhusu=about matokeo=outcome .
-      also: (T V O Mb M / M , V O (T Mb))
+      also:
+        - (T V O Mb M / M , V O (T Mb))
+        - (M , V T O Mb / T , M , V O Mb)
     story.1:
       say: S Nina=nina | V anataka=want | Vb kutazama=watch | O nyota=star , | L2 ilhali=whereas | S2 Leo=leo | V2 anataka=want | V2b kubaki=stay | P2 kando_ya=next-to meko=fireplace .
     story.2:

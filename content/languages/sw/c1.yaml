@@ -25,14 +25,16 @@ emphasis:
       also: (V2 O2 P2 V S / P2 , S V V2 O2)
       not: ndiye > ndicho / ndilo / ndizo @word-agrees-with(ndiye,Nina)
     singling-out.2:
-      say: S usahili=simplicity wa=of muundo=design huu=this | V ndio=be+EMPHASIS@single-out-with(ndio) | V2@content-after-verb unaoufanya=make+it+RELATIVE | V2b uwe=be+SUBJUNCTIVE | C2 mzuri=beautiful hivi=so-degree:hivi .
+      say: S usahili=simplicity wa=of muundo=design huu=this | V ndio=be+EMPHASIS@single-out-with(ndio) | V2@content-after-verb unaoufanya=make+it+RELATIVE | V2b [ uwe=be+SUBJUNCTIVE ] | C2 mzuri=beautiful hivi=so-degree:hivi .
       clauses: 2=C
       also: usahili wa huu muundo ndio unaoufanya uwe mzuri hivi.
       not: ndio > ndiye / ndicho / ndilo @noun-class-agrees(usahili)
     singling-out.3:
       say: S wewe=you | V ndiye=be+EMPHASIS@single-out-with(ndiye) | V2@content-after-verb uliyenitia_moyo=reassure+i+RELATIVE | V3 nilipotaka=want+i+when-link | V3b kufunga=close | O3 studio=studio .
       clauses: 2=C 3=under-2
-      also: (V3 V3b O3 , S V V2 / V S V2 V3 V3b O3)
+      also:
+        - (V3 V3b O3 , S V V2 / V S V2 V3 V3b O3)
+        - V2 V3 V3b O3 V S
     singling-out.4:
       say: P [ huko=there>in ] Tokyo=tokyo | V ndiko=be+EMPHASIS@single-out-with(ndiko) | V2@content-after-verb tulikoshirikiana=collaborate+we+RELATIVE | T2 kwa_mara_ya_kwanza=first-time | M2 katika=in>on mradi=project mkubwa=large .
       clauses: 2=C
@@ -46,7 +48,7 @@ emphasis:
       say: V2@clause-before-main ninachohitaji=need+i+RELATIVE>what+need+i@lead-up-with(-cho-) | V ni=be | C chumba=room kikubwa=big>spacious chenye=with:-enye mzunguko=ventilation mzuri=good wa_hewa=ventilation+PART .
       clauses: 2=S
       also: ninachohitaji ni chumba kikubwa chenye mzunguko wa hewa mzuri.
-      not: ninachohitaji > nini ninahitaji @word-for-this-sense(-cho-,nini) / ninayehitaji @lead-up-with(-cho-) / nichonahitaji @word-before-word(-na-,-cho-)
+      not: ninachohitaji > ninayehitaji @lead-up-with(-cho-) / nichonahitaji @word-before-word(-na-,-cho-) / nini ninahitaji @word-for-this-sense(-cho-,nini)
     leading-up.2:
       say: V2@clause-before-main kinachotuvutia=attract+we+RELATIVE>what+admire+we@lead-up-with(-cho-) | M2 zaidi=most:zaidi | M2b kwa=to>about Nina=nina | V ni=be | C ustahimilivu=resilience wake=her [ katika=in ] nyakati=times-period ngumu=difficult .
       clauses: 2=S
@@ -61,11 +63,13 @@ emphasis:
       also:
         - (V2 X T2 V C / T2 , V2 (X V-C))
         - ninachotaka baada ya mkutano wa kuchosha ni matembezi tu ya kuburudisha.
-      not: ninachotaka > nini ninataka @word-for-this-sense(-cho-,nini) / ninayetaka @lead-up-with(-cho-) / nichonataka @word-before-word(-na-,-cho-)
+      not: ninachotaka > ninayetaka @lead-up-with(-cho-) / nichonataka @word-before-word(-na-,-cho-) / nini ninataka @word-for-this-sense(-cho-,nini)
     leading-up.5:
       say: V2@clause-before-main unachopaswa=should+you+RELATIVE>what+should+you@lead-up-with(-cho-) | V2b kufanya=do | T2 kwanza=first-adv | V ni=be | C kuchomoa=unplug kila=every kifaa_cha_umeme=appliance [ kilicho=be+RELATIVE ] jikoni=kitchen+in .
       clauses: 2=S
-      also: (T2 , V2 V2b V C / V2 V2b V (T2 C))
+      also:
+        - (T2 , V2 V2b V C / V2 V2b V (T2 C))
+        - V2 T2 V2b V C
     story.1:
       say: T kila=every asubuhi=morning , | S Bwana_Silva=mr-silva | V aligundua=discover+PAST | L2 kwamba=that-clause | S2 mche=seedling mwingine=other | V2 umetoweka=disappear | P2 bustanini=garden mwake=his .
       clauses: 2=O
@@ -106,8 +110,11 @@ whatever-happens:
         - mahali → popote
   sentences:
     no-matter-how.1:
-      say: L2 hata=even>no-matter@no-matter-with(hata_…_vipi) | S2 Sara=sara | V2 achoke=tired+SUBJUNCTIVE | M2 vipi=how , | T daima=always | V huwatendea=act+APPLICATIVE>be+she | O wagonjwa=patient+PLURAL wake=her | M kwa=with:kwa staha=tactful .
-      also: ((L2 S2) V2 M2 , (T V (O M) / V O M T) / L2 V2 M2 , (S2 T) V (O M) / (S2 T) V (O M) , L2 V2 M2)
+      say: L2 hata=even>no-matter@no-matter-with(hata_…_vipi) | S2 Sara=sara | V2 achoke=tired+SUBJUNCTIVE | M2 vipi=how , | T daima=always | V huwatendea=act+APPLICATIVE>be+she | O wagonjwa=patient+PLURAL [ wake=her ] | M kwa=with:kwa staha=tactful .
+      also:
+        - ((L2 S2) V2 M2 , (T V (O M) / V O M T) / L2 V2 M2 , (S2 T) V (O M) / (S2 T) V (O M) , L2 V2 M2)
+        - (L2 S2) V2 M2 , V (T O M / O T M)
+        - (L2 V2 M2 , S2 V O M T / S2 V O M T , L2 V2 M2)
       not: achoke > choka / achoka @verb-form-after(hata,SUBJUNCTIVE) / wachoke @verb-agrees
     no-matter-how.2:
       say: L2 hata=even>no-matter@no-matter-with(hata_…_kiasi_gani) | V2 unisifie=flatter+you+i+SUBJUNCTIVE | M2 kiasi_gani=how-much>how+much , | V sitakuazima=lend+not+i+you | O gari=car langu=my .
@@ -118,12 +125,18 @@ whatever-happens:
       also: (L2 V2 (O2 T2) , (S (V T) / T S V) / (S (V T) / T S V) , L2 V2 (O2 T2))
     no-matter-how.4:
       say: S mwandishi_wa_habari=journalist | X lazima=must | V achunguze=examine>check | O kila=every uvumi=rumor , | L2 hata=even>no-matter@no-matter-with(hata_…_kiasi_gani) | V2 uonekane=seem+SUBJUNCTIVE>sound-verb | C2 wa_kuaminika=plausible | M2 kiasi_gani=how-much>how .
-      also: (X S V O , L2 V2 C2 M2 / L2 V2 C2 M2 , (S X) V O)
+      also:
+        - (X S V O , L2 V2 C2 M2 / L2 V2 C2 M2 , (S X) V O)
+        - (S X) V O , L2 V2 M2 C2
     no-matter-how.5:
       say: L2 hata=even>no-matter@no-matter-with(hata_…_vipi) | S2 kazi=task | V2 ionekane=seem+SUBJUNCTIVE | C2 ngumu=difficult>daunting | M2 vipi=how , | S wanawake=woman+PLURAL hawa=this | V wataimaliza=finish+it+FUTURE .
       also:
         - (S2 L2 V2 C2 M2 , S V / S V (S2 L2) V2 C2 M2)
         - hata kazi ionekane ngumu vipi, hawa wanawake wataimaliza.
+        - hawa wanawake wataimaliza kazi, hata ionekane ngumu vipi.
+        - hawa wanawake wataimaliza, hata kazi ionekane ngumu vipi.
+        - kazi hata ionekane ngumu vipi, hawa wanawake wataimaliza.
+        - L2 V2 C2 M2 , S V S2
       not: ionekane > kuonekana / ilionekana @verb-form-after(hata,SUBJUNCTIVE) / kionekane @noun-class-agrees(kazi)
     covering-every-case.1:
       say: S2 lolote=whatever@no-matter-with(lolote) | V2 litakalotokea=happen+RELATIVE | P2 kazini=work-noun+at , | V unaweza=can+you | Vb kuniambia=tell+i>confide+i | O siri=confide+PART [ zako=your ] | T daima=always .
@@ -143,12 +156,16 @@ whatever-happens:
       also:
         - (P2 V2 , S2 V O / S2 V O P2 V2 / S2 P2 V2 V O)
         - popote Mia anapoenda, hubeba penseli chache na daftari la michoro.
+        - popote anapoenda, Mia hubeba penseli chache na daftari la michoro.
+        - Mia hubeba penseli chache na daftari la michoro popote anapoenda.
       not: anapoenda > anayeenda / anachoenda / kwenda @fixed-pair(popote,-po-)
     covering-every-case.5:
       say: O2@topic-first ratiba=itinerary yoyote=whichever@no-matter-with(yoyote) [ ya_safari=itinerary+PART ] | V2 utakayochagua=choose+you+RELATIVE , | V utalala=sleep+you>spend-time+you | T@duration-after-verb siku=day>night mbili=two | P kwenye=on:kwenye rasi=peninsula .
       also:
         - (O2 V2 , V P T / V (T P) , O2 V2)
         - ratiba ya safari yoyote utakayochagua, utalala siku mbili kwenye rasi.
+        - ratiba ya safari yoyote utakayochagua, utalala kwenye rasi siku mbili.
+        - utalala siku mbili kwenye rasi, ratiba ya safari yoyote utakayochagua.
     story.1:
       say: S Omar=omar | V alimwahidi=promise+PAST | R binti=daughter yake=his | L2 kwamba=that-clause | V2 atapiga=play-music+he | O2 gitaa=guitar | P2 kwenye=at sherehe=party yake=her , | V3 liwe_liwalo=whatever+happen .
       clauses: 2=O 3=under-2
@@ -193,7 +210,7 @@ hindsight:
       say: T leo=today | V angekuwa=be+he+CONDITIONAL@mixed-condition | C seremala=carpenter | L2 [ kama=if ] | V2 angalimaliza=finish+he+CONDITIONAL+PAST | O2 mafunzo=apprenticeship [ yake=his ] ya_ufundi=apprenticeship+PART .
       also: (V C T L2 V2 O2 / L2 V2 O2 , (T V-C))
     another-present.4:
-      say: L2 [ kama=if ] | V2 wasingalifuja=squander+not+they+CONDITIONAL+PAST | O2 urithi=inheritance wao=their , | T bado=still | V wangemiliki=own-verb+they+CONDITIONAL@mixed-condition | O shamba_la_matunda=orchard .
+      say: L2 [ kama=if ] | V2 wasingalifuja=squander+not+they+CONDITIONAL+PAST | O2 urithi=inheritance [ wao=their ] , | T bado=still | V wangemiliki=own-verb+they+CONDITIONAL@mixed-condition | O shamba_la_matunda=orchard .
       also: (L2 V2 O2 , V (T O) / (T V-O) L2 V2 O2)
       not: wangemiliki > walimiliki / watamiliki / kumiliki @unreal-result-with(-nge-)
     another-present.5:
@@ -205,15 +222,22 @@ hindsight:
       not: amekula > kula / ale @past-deduction-with(atakuwa_ame-) / wamekula @verb-agrees
     deducing-the-past.2:
       say: S pasipoti=passport yako=your | V haiwezi=can+not@past-deduction-with(haiwezi_kuwa_ime-) | Vb kuwa=be | Vc imeisha_muda=expire+PERFECT , | L2 kwa_sababu=because | V2 uliihuisha=renew+you+it | T2 mwaka=year jana=yesterday>last-previous tu=only .
-      also: (S V Vb Vc , L2 T2 V2 / L2 V2 T2 , S V Vb Vc)
+      also:
+        - (S V Vb Vc , L2 T2 V2 / L2 V2 T2 , S V Vb Vc)
+        - pasipoti yako haiwezi kuwa imeisha muda, kwa sababu uliihuisha tu mwaka jana.
       not: kuwa imeisha_muda > imeisha_muda @word-needed(kuwa) / kuwa kuisha_muda @form-needed(PERFECT) / kuwa ameisha_muda @noun-class-agrees(pasipoti)
     deducing-the-past.3:
       say: X huenda=may@possibility-with(huenda) | V niliipoteza=misplace+i+PAST | O risiti=receipt | L2 [ wakati=while ] | V2 nilipokuwa=be+i+when-link | V2b nikipanga=tidy-verb | O2 ofisi=office .
-      also: (L2 V2 V2b O2 , X V O / X L2 V2 V2b O2 V O)
+      also:
+        - (L2 V2 V2b O2 , X V O / X L2 V2 V2b O2 V O)
+        - (X V O L2 V2b O2 / L2 V2b O2 , X V O) ~V2
+        - (X O) V L2 V2 V2b O2
     deducing-the-past.4:
-      say: S vipasha_joto=radiator+PLURAL | V ni=be | C baridi=cold , | L2 kwa_hiyo=so | S2 mfumo_wa_joto=heating | V2 utakuwa=be+FUTURE>must-deduction@past-deduction-with(utakuwa) | V2b ulizimika=stop:kuzimika+PAST | T2 usiku=night .
+      say: S vipasha_joto=radiator+PLURAL | V ni=be | C baridi=cold , | L2 [ kwa_hiyo=so ] | S2 mfumo_wa_joto=heating | V2 utakuwa=be+FUTURE>must-deduction@past-deduction-with(utakuwa) | V2b ulizimika=stop:kuzimika+PAST | T2 usiku=night .
       clauses: 2=main
-      also: S V C , L2 T2 S2 V2 V2b
+      also:
+        - S V C , L2 T2 S2 V2 V2b
+        - S V C , L2 S2 T2 V2 V2b
       not: utakuwa ulizimika > utakuwa kuzimika / utakuwa uzimike @form-needed(PAST) / kitakuwa ulizimika @noun-class-agrees(mfumo)
     deducing-the-past.5:
       say: X huenda=may@possibility-with(huenda) | S wapanda_milima=mountaineer+PLURAL | V walirudi_nyuma=turn-back+PAST | M kwa_sababu_ya=because-of ugumu=difficult:ugumu wa=of njia=path>terrain .
@@ -255,11 +279,16 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: L2 baada_ya=after@after-with(baada_ya) | V2 kupitia_kwa_makini=scrutinize@shared-subject | O2 kila=every ukurasa=page wa=of mkataba=contract , | T hatimaye=finally | S Bi._Novak=ms-novak | V aliusaini=sign+it+PAST .
-      also: (L2 V2 O2 , S (T V) / (T S) V L2 V2 O2 / S , L2 V2 O2 , T V)
+      also:
+        - (L2 V2 O2 , S (T V) / (T S) V L2 V2 O2 / S , L2 V2 O2 , T V)
+        - L2 S V2 O2 , (T V)
       not: kupitia_kwa_makini > alipitia_kwa_makini / amepitia_kwa_makini / akipitia_kwa_makini @verb-form-after(baada_ya,INFINITIVE)
     act-after-act.2:
-      say: L2 kwa_kuwa=because:kwa_kuwa@reason-with(kwa_kuwa) | V2 nilikulia=grow-up+i+APPLICATIVE | P2 Kanada=canada , | V nimezoea=accustomed+i | O majira=winter marefu=long ya=of baridi=cold-noun>cold kali=sharp .
-      also: V O L2 V2 P2
+      say: L2 kwa_kuwa=because:kwa_kuwa@reason-with(kwa_kuwa) | V2 nilikulia=grow-up+i+APPLICATIVE | P2 Kanada=canada , | V nimezoea=accustomed+i | O majira=winter marefu=long ya=of baridi=cold-noun>cold [ kali=sharp ] .
+      also:
+        - V O L2 V2 P2
+        - kwa kuwa nilikulia Kanada, nimezoea majira ya baridi marefu.
+        - nimezoea majira ya baridi marefu kwa kuwa nilikulia Kanada.
     act-after-act.3:
       say: L2 baada_ya=after@after-with(baada_ya) | V2 kukarabati=renovate@shared-subject | O2 jiko=kitchen , | V hatukubaki=remain+not+we | O na=with>have pesa=money za=of>for [ kununulia=buy ] samani=furniture mpya=new .
       also: V O L2 V2 O2
@@ -270,7 +299,9 @@ saying-it-briefly:
       not: wakiwa wamekusanya > kuwa_na wamekusanya @linking-verb-form(wakiwa) / wakiwa kukusanya @form-needed(PERFECT) / akiwa wamekusanya @verb-agrees
     act-after-act.5:
       say: L2 baada_ya=after@after-with(baada_ya) | V2 kutapeliwa=cheat-swindle+PASSIVE@shared-subject | T2 mara_moja=once , | T sasa=now | S Tom=tom | V anajihadhari=wary:kujihadhari | M na=with>of ofa=offer-noun za_bei_nafuu=cheap kuliko_kawaida=unusually .
-      also: (L2 V2 T2 , S (T V-M) / (S T) V M L2 V2 T2 / S , L2 V2 T2 , T V M)
+      also:
+        - (L2 V2 T2 , S (T V-M) / (S T) V M L2 V2 T2 / S , L2 V2 T2 , T V M)
+        - (L2 S V2 T2 , T V M / L2 V2 T2 , S V T M)
     accompanying-circumstance.1:
       say: S Leo=leo | V alikimbia=run+PAST | P kwenye=on:kwenye>along jukwaa=platform | L2 [ huku=while:huku ] | V2 akishikilia=clutch@accompanying-with(-ki-) | O2 tiketi=ticket [ yake=his ] | M2 kwa=with:kwa>in mkono=hand mmoja=one .
       also: (S V P L2 V2 M2 O2 / L2 V2 (O2 M2) , S V P / S , L2 V2 O2 M2 , V P)
@@ -279,11 +310,12 @@ saying-it-briefly:
       say: V tulisubiri=wait+we+PAST | O basi=bus la_mwisho=last , | L2 [ huku=while:huku ] | S2 vidole=finger+PLURAL [ vyetu=our ] | V2 [ vikiwa=be@accompanying-with(vikiwa) ] | V2b vimekufa_ganzi=numb | M2 kwa=because-of:kwa baridi=cold-noun .
       also: L2 S2 V2 V2b M2 , V O
     accompanying-circumstance.3:
-      say: S marafiki=friend+PLURAL wawili=two wazee=elderly | V waliketi=sit-down>sit | P bustanini=garden+in | V2 wakikumbushana=reminisce@accompanying-with(-ki-) | O2 ujana=youth wao=their .
+      say: S marafiki=friend+PLURAL wawili=two wazee=elderly | V waliketi=sit-down>sit | P bustanini=garden+in | V2 wakikumbushana=reminisce@accompanying-with(-ki-) | O2 ujana=youth [ wao=their ] .
       also:
         - (V2 O2 , S V P / P , S V V2 O2)
         - marafiki wazee wawili waliketi bustanini wakikumbushana ujana wao.
         - wazee wawili marafiki waliketi bustanini wakikumbushana ujana wao.
+        - S , V2 O2 , V P
       not: wakikumbushana > akikumbushana / yakikumbushana @verb-agrees / kumbushana @accompanying-with(-ki-)
     accompanying-circumstance.4:
       say: V siwezi=can+not+i | Vb kumakinika=concentrate | M na=with>on kazi=work-noun [ yangu=my ] | L2 huku=while:huku>with@accompanying-with(huku) | S2 magari=car+PLURAL | V2 yakipiga_honi=honk | P2 nje_ya=outside-of dirisha=window [ langu=my ] .
@@ -333,6 +365,7 @@ reports:
       also:
         - ukarabati wa daraja la zamani utachukua miaka miwili angalau.
         - ukarabati wa daraja la zamani utachukua miaka angalau miwili.
+        - ukarabati wa daraja la zamani angalau utachukua miaka miwili.
       not: ukarabati wa > ukarabati la / ukarabati cha @noun-class-agrees(ukarabati) / karabati wa @action-as-noun-with(u-)
     naming-an-action.2:
       say: S ubomoaji=demolition@action-as-noun-with(u-…-aji) wa=of ukumbi_wa_maigizo=theater | V ulizua=provoke+PAST | O wimbi=wave la=of malalamiko=complaint+PLURAL kutoka_kwa=from wakazi=resident+PLURAL wa_eneo=local [ hilo=that:hiyo ] .
@@ -354,6 +387,7 @@ reports:
     formal-links.2:
       say: V ninakuandikia=write+i | M kuhusiana=with-regard-to@formal-link-with(kuhusiana_na) na=with-regard-to+PART ankara=invoice | V2 uliyoituma=send+you+RELATIVE | T2 wiki=week iliyopita=last-previous .
       clauses: 2=in-M
+      also: M V2 T2 , V
       not: kuhusiana na > kuhusiana ya / kuhusiana kwa @fixed-pair(kuhusiana,na) / na kuhusiana @word-before-word(kuhusiana,na)
     formal-links.3:
       say: M kutokana=owing-to@formal-link-with(kutokana_na) na=owing-to+PART hitilafu=malfunction ya_kiufundi=technical , | V tumelazimika=must:kulazimika+we | Vb kuahirisha=postpone | O miadi=appointment yako=your .
@@ -369,6 +403,8 @@ reports:
         - S (M V-C)
         - kwa upande wa gharama, tofauti kati ya machaguo mawili hayo ni ndogo mno.
         - kwa upande wa gharama, tofauti kati ya hayo machaguo mawili ni ndogo mno.
+        - tofauti kati ya machaguo mawili hayo ni ndogo mno kwa upande wa gharama.
+        - tofauti kati ya hayo machaguo mawili ni ndogo mno kwa upande wa gharama.
     story.1:
       say: S ripoti=report ya=of Nina=nina | V ilionyesha=show+PAST | L2 kwamba=that-clause | S2 uondoaji=removal wa=of uoto=vegetation wa_asili=wild:-a_asili | V2 unawadhuru=harm-verb>detrimental | O2 nyuki=bee wa=of mji=town huo=that:hiyo .
       clauses: 2=O
@@ -423,6 +459,8 @@ careful-claims:
       also:
         - (S V Vb M S2 V2 C2 / S2 V2 C2 , S V (M Vb))
         - wanafunzi huelekea zaidi kuzama mawazoni masomo yanapokuwa ya kuchosha na marefu.
+        - S , S2 V2 C2 , V (M Vb)
+        - masomo yanapokuwa ya kuchosha na marefu, wanafunzi huelekea zaidi kuzama mawazoni.
     partial-denial.1:
       say: X si=be+not lazima=necessarily@partial-denial-with(si_lazima) | S nyenzo=material ghali=expensive | V ziwe=be+SUBJUNCTIVE | C imara=durable [ zaidi=more ] | M kuliko=than [ zile=that ] za_bei_nafuu=cheap .
       also: S X V C M
@@ -442,7 +480,10 @@ careful-claims:
       clauses: 2=O
     partial-denial.5:
       say: X@negation-before-denied si=not@partial-denial-with(si_kila_mara) | T kila_mara=always:kila_mara | S wataalamu=expert+PLURAL wenye_maarifa=knowledgeable zaidi=most:zaidi | V huwa=be+HABITUAL | C walimu=teacher+PLURAL bora=good:bora .
-      also: (S X T V C / S V X C T)
+      also:
+        - (S X T V C / S V X C T)
+        - S X (C T) ~V
+        - S V X T C
     story.1:
       say: V2 akiwa=be>feel | C2 mwenye_wasiwasi=apprehensive , | S Leo=leo | V alimwomba=ask-request+PAST | R Sara=sara | O maoni=opinion yake=her ya_wazi=candid kuhusu=about sura=chapter ya_kwanza=first ya=of riwaya=novel yake=his .
     story.2:
@@ -512,6 +553,7 @@ negotiating:
       also:
         - P X V ; L2 , V2 M2
         - ni lazima upatane bei katika hili soko; la sivyo, utalipa maradufu.
+        - katika hili soko ni lazima upatane bei; la sivyo, utalipa maradufu.
       not: la_sivyo utalipa > nyingine , utalipa @otherwise-with(la_sivyo) / la_sivyo , ulilipa @tense-matches-time / la_sivyo , kulipa @verb-agrees
     taking-precautions.5:
       say: X [ tafadhali=please ] | V elezeni=explain+IMPERATIVE+PLURAL>formulate | O mahitaji=requirement+PLURAL yenu=your:-enu | M waziwazi=clearly ; | L2 la_sivyo=otherwise@otherwise-with(la_sivyo) , | V2 kutakuwa_na=exist+FUTURE | S2@existing-thing-after-verb kutoelewana=misunderstanding | T2 tangu=since>from mwanzo=outset .
@@ -573,7 +615,7 @@ drama:
         - (L2 S2) V2 (X2 O2 P2 / O2 (X2 P2)) , S V
         - S2 V2 (X2 O2-P2) , S V ~L2
     not-until-then.1:
-      say: L2 [ ni=be ] baada=after tu=only ya=after+PART | V2 kulipa=pay | L@correlative-opens-main(ndipo) ndipo=then:ndipo@only-after-with(ndipo) | V nilipotambua=realize+i | L3 jinsi=how:jinsi | V3 nilivyokuwa=be+i+PAST | C3 mjinga=naive .
+      say: L2 [ ni=be ] baada=after [ tu=only ] ya=after+PART | V2 kulipa=pay | L@correlative-opens-main(ndipo) ndipo=then:ndipo@only-after-with(ndipo) | V nilipotambua=realize+i | L3 [ jinsi=how:jinsi ] | V3 nilivyokuwa=be+i+PAST | C3 mjinga=naive .
       clauses: 3=O
       also: ni baada ya kulipa tu ndipo nilipotambua jinsi nilivyokuwa mjinga.
       not: ndipo > ndiye / ndicho / ndilo @only-after-with(ndipo)
@@ -582,20 +624,22 @@ drama:
       also: (V O L2 V2 S2 / L2 (S2 V2) , V O)
       not: ulipotoweka > utakapotoweka @tense-matches-time / lilipotoweka / alipotoweka @noun-class-agrees(ukungu)
     not-until-then.3:
-      say: T [ ni=be ] baada=after tu=only ya=after+PART uchunguzi=investigation mrefu=long | L ndipo=then:ndipo@only-after-with(ndipo) | S mkurugenzi=director | V alipokiri=admit+PAST | Vb kupokea=receive>take | O rushwa=bribe .
-      also: ni baada ya uchunguzi mrefu tu ndipo mkurugenzi alipokiri kupokea rushwa.
+      say: T [ ni=be ] baada=after [ tu=only ] ya=after+PART uchunguzi=investigation mrefu=long | L ndipo=then:ndipo@only-after-with(ndipo) | S mkurugenzi=director | V alipokiri=admit+PAST | Vb kupokea=receive>take | O rushwa=bribe .
+      also:
+        - ni baada ya uchunguzi mrefu tu ndipo mkurugenzi alipokiri kupokea rushwa.
+        - (T L V S Vb O / S , T L V Vb O)
       not: ndipo > ndiye / ndicho / ndizo @only-after-with(ndipo)
     not-until-then.4:
       say: S mbegu=seed hizi=this | V hazitaota=sprout+not+FUTURE | L2 mpaka=until@until-with(mpaka) | S2 udongo=soil | V2 upate=get+SUBJUNCTIVE>be | O2 joto=warm la_kutosha=enough .
       also:
         - L2 S2 V2 O2 , S V
         - hizi mbegu hazitaota mpaka udongo upate joto la kutosha.
+        - mpaka udongo upate joto la kutosha, hizi mbegu hazitaota.
     not-until-then.5:
-      say: L2 [ ni=be ] pale=at-that-time:pale>when-link tu=only | V2 mtakapofika=reach+you-plural+when-link | P2 kileleni=summit | L@correlative-opens-main(ndipo) ndipo=then:ndipo@only-after-with(ndipo) | V mtakapoona=see+you-plural+FUTURE | O mandhari=panorama yote=all>whole .
+      say: L2 [ ni=be ] pale=at-that-time:pale>when-link [ tu=only ] | V2 mtakapofika=reach+you-plural+when-link | P2 kileleni=summit | L@correlative-opens-main(ndipo) ndipo=then:ndipo@only-after-with(ndipo) | V mtakapoona=see+you-plural+FUTURE | O mandhari=panorama yote=all>whole .
       also:
         - ni pale mtakapofika kileleni tu ndipo mtakapoona mandhari yote.
-        - mtakapofika kileleni tu ndipo mtakapoona mandhari yote.
-        - mtakapofika kileleni ndipo mtakapoona mandhari yote.
+        - ni mtakapofika kileleni tu ndipo mtakapoona mandhari yote.
     story.1:
       say: L2 mara_tu=no-sooner | S2 Leo=leo | V2 alipofika=reach+when-link | P2 darajani=bridge , | V aliona=see+he | O mkono=hand mdogo=small | P mtoni=river+in .
     story.2:
@@ -637,19 +681,25 @@ likeness:
       not: kana kwamba nimesema > kwamba kana nimesema / kana ikiwa nimesema @fixed-expression(kana_kwamba) / kana kwamba kusema @verb-agrees
     imagined-likeness.4:
       say: S mashine_ya_kufulia=washing-machine ya_zamani=old | V inanguruma=rumble | L2 kana=as-if@as-if-with(kana_kwamba) kwamba=as-if+PART | S2 treni=train | V2 inapita=pass | P2 jikoni=kitchen+through .
-      also: S V L2 P2 (S2 V2)
+      also:
+        - S V L2 P2 (S2 V2)
+        - L2 S2 V2 P2 , S V
     imagined-likeness.5:
       say: V tunatumia=use+we | O maji=water | L2 kana=as-if@as-if-with(kana_kwamba) kwamba=as-if+PART | S2 rasilimali=resource za=of sayari=planet yetu=our | V2 hazina=have+not>be | O2 kikomo=end:kikomo>limitless .
       also: L2 S2 V2 O2 , V O
       not: kana kwamba > kwamba @word-needed(kana) / kwamba kana / kana ili @fixed-expression(kana_kwamba)
     drawing-a-parallel.1:
       say: L2 kama=just-as@just-as-with(kama_vile) [ vile=just-as+PART ] | S2 mkimbiaji=runner | V2 anavyohitaji=need | O2 pumzi=stamina , | L@correlative-opens-main(ndivyo) ndivyo=thus | S mwandishi=writer | V anavyohitaji=need | O subira=patience .
+      also: L2 S2 V2 O2 , S L V O
       not: ndivyo > ndiye / ndicho / ndizo @fixed-pair(kama_vile,ndivyo)
     drawing-a-parallel.2:
       say: L2 kama=just-as@just-as-with(kama_vile) [ vile=just-as+PART ] | S2 wimbo=song | V2 unavyoweza=can | V2b kuamsha=evoke | O2 kumbukumbu=memory-recollection , | L@correlative-opens-main(ndivyo) ndivyo=thus | S harufu=smell-noun iliyozoeleka=familiar | V inavyoweza=can | X [ pia=also ] .
-      also: L2 S2 V2 V2b O2 , L ((S X) V / V (X S))
+      also:
+        - L2 S2 V2 V2b O2 , L ((S X) V / V (X S))
+        - L2 S2 V2 V2b O2 , (S X) L V
     drawing-a-parallel.3:
       say: L2 kama=just-as@just-as-with(kama_vile) [ vile=just-as+PART ] | S2 vimelea=parasite+PLURAL | V2 vinavyodhoofisha=weaken | O2 mti=tree , | L@correlative-opens-main(ndivyo) ndivyo=thus | S udanganyifu=deceit | V unavyodhoofisha=weaken | O urafiki=friendship .
+      also: L2 S2 V2 O2 , S L V O
       not: unavyodhoofisha > unaodhoofisha / kudhoofisha @fixed-pair(ndivyo,-vyo-) / anavyodhoofisha @noun-class-agrees(udanganyifu)
     drawing-a-parallel.4:
       say: L2 kama=just-as@just-as-with(kama_vile) [ vile=just-as+PART ] | V2 nilivyojifunza=learn+i+PAST | P2 kutoka_kwa=from mtangulizi=predecessor wangu=my , | L@correlative-opens-main(ndivyo) ndivyo=thus | S [ nawe=you+also ] | V utakavyojifunza=learn+you+FUTURE | P [ kutoka=from ] kwangu=i .
@@ -690,8 +740,10 @@ degrees:
       notes: far-from-with(badala_ya) not-so-much-with(si_…_hasa_…_bali)
   sentences:
     even-less-likely.1:
-      say: S Omar=omar | V anatatizika=barely:kutatizika+can | X [ hata=even ] | Vb kuchemsha=boil | O yai=egg , | L2 sembuse=let-alone@let-alone-with(sembuse) | V2 kuandaa=prepare | O2 chakula_cha_jioni=dinner cha_kifahari=opulent>elaborate .
-      also: (S X Vb O V / X Vb O S V) , L2 V2 O2
+      say: S Omar=omar | V anatatizika=barely:kutatizika+can | X [ hata=even ] | Vb kuchemsha=boil | O yai=egg , | L2 sembuse=let-alone@let-alone-with(sembuse) | V2 [ kuandaa=prepare ] | O2 chakula_cha_jioni=dinner cha_kifahari=opulent>elaborate .
+      also:
+        - (S X Vb O V / X Vb O S V) , L2 V2 O2
+        - S V Vb X O , L2 V2 O2
       not: sembuse kuandaa > peke_yake kuandaa @let-alone-with(sembuse) / sembuse anaandaa / sembuse andaa @verb-form-after(sembuse,INFINITIVE)
     even-less-likely.2:
       say: V sina=have+not+i | X [ hata=even ] | O muda=time wa=of kusoma=read muhtasari=synopsis , | Ob@long-phrase-last sembuse=let-alone@let-alone-with(sembuse) mswada=screenplay mzima=whole wa_filamu=screenplay+PART .
@@ -699,10 +751,15 @@ degrees:
         - X O V , Ob
         - sina muda wa kusoma hata muhtasari, sembuse mswada mzima wa filamu.
         - sina muda hata wa kusoma muhtasari, sembuse mswada mzima wa filamu.
+        - sina hata muda wa kusoma muhtasari, sembuse mswada wa filamu mzima.
+        - sina muda wa kusoma hata muhtasari, sembuse mswada wa filamu mzima.
+        - X V O , Ob
       not: sembuse > peke_yake / ili @let-alone-with(sembuse) / sembuse ya @word-not-needed(ya)
     even-less-likely.3:
       say: V hatuwezi=can+not+we | Vb kumudu=afford | X [ hata=even ] | O fleti=apartment ya_nje_ya_mji=suburban , | Ob@long-phrase-last sembuse=let-alone@let-alone-with(sembuse) nyumba=house [ ya=of ] ufukweni=waterfront+on .
-      also: (V X Vb O / X O V Vb) , Ob
+      also:
+        - (V X Vb O / X O V Vb) , Ob
+        - X V Vb O , Ob
     even-less-likely.4:
       say: S hata=even mtaalamu=professional-noun | V asingeweza=can+not+CONDITIONAL | Vb kufanya_kazi=work | M kwa=with:kwa usahihi=precision [ kama=like-similar>such ] huo=that:hiyo>such , | Sb@long-phrase-last sembuse=let-alone@let-alone-with(sembuse) mwanagenzi=amateur .
       also: S , Sb , V Vb M
@@ -715,20 +772,26 @@ degrees:
       also: S (V V3 O3 L2 V2 O2 / , L2 V2 O2 , V V3 O3)
       not: kuonyesha > walionyesha / wanaonyesha / onyesha @verb-form-after(badala_ya,INFINITIVE)
     correcting-an-impression.2:
-      say: S thamani=value ya=of pete=ring hii=this | V si=be+not | C ya_kifedha=financial | X hasa=exactly>so-degree , | L2 bali=but-rather>as@not-so-much-with(si_…_hasa_…_bali) | V2 [ ni=be ] | C2 ya_kihisia=sentimental .
+      say: S thamani=value ya=of pete=ring hii=this | V si=be+not | C ya_kifedha=financial | X [ hasa=exactly>so-degree ] , | L2 bali=but-rather>as@not-so-much-with(si_…_hasa_…_bali) | V2 [ ni=be ] | C2 ya_kihisia=sentimental .
       clauses: 2=main
       also:
         - S (V X) C , L2 V2 C2
         - thamani ya hii pete si ya kifedha hasa, bali ni ya kihisia.
+        - S V C , L2 (X V2-C2)
       not: bali > wala / bila / ili @not-so-much-with(si_…_hasa_…_bali)
     correcting-an-impression.3:
       say: L2 badala_ya=instead-of>far-from@far-from-with(badala_ya) | V2 kuokoa=save-economize | O2 muda=time , | S taratibu=procedure+PLURAL hizi=this za_urasimu=bureaucratic | V zinatatiza=complicate | M mno=enormously | O kazi=work-noun yetu=our .
       also:
         - (L2 V2 O2 , S V O M / S V (M O) L2 V2 O2 / S , L2 V2 O2 , V (M O))
         - badala ya kuokoa muda, hizi taratibu za urasimu zinatatiza mno kazi yetu.
+        - badala ya kuokoa muda, hizi taratibu za urasimu zinatatiza kazi yetu mno.
+        - badala ya kuokoa muda, taratibu za urasimu hizi zinatatiza mno kazi yetu.
     correcting-an-impression.4:
       say: S mafanikio=success yake=her | V hayatokani=come:kutokana+not | X hasa=exactly>so-degree | M na=with>from bahati=luck , | Mb bali=but-rather>as@not-so-much-with(hasa_…_bali) [ na=with>from ] kazi=work-noun ya_uangalifu=conscientious .
-      also: S V M X , Mb
+      also:
+        - S V M X , Mb
+        - S X V M , Mb
+        - mafanikio yake hayatokani na bahati, bali hasa na kazi ya uangalifu.
       not: bali > bila / ili / kwamba @not-so-much-with(hasa_…_bali)
     correcting-an-impression.5:
       say: S kitabu=book chako=your | V si=be+not | C cha_juujuu=superficial | M hata_kidogo=anything-but>far-from@far-from-with(si_…_hata_kidogo) , | L2 [ bali=but-rather ] | V2 kinaibua=raise-question | O2 maswali=question+PLURAL mazito=profound kuhusu=about dhuluma=injustice .

@@ -20,6 +20,7 @@ understatement:
       also:
         - T2 , V C L2 S2 V2
         - S2 V2 (T2 V-C) ~L2
+        - V C T2 L2 S2 V2
       not: si ajabu > hapana ajabu / hana ajabu @negation-with(si) / ajabu si @complement-after-verb
     double-negative.2:
       say: S pendekezo=proposal lako=your | V halikosi=lack+not>not+without@double-negative | O ubora=merit , | L2 lakini=but | V2 linahitaji=need+it | O2 bajeti=budget yenye_uhalisia=realistic zaidi=more .
@@ -32,6 +33,9 @@ understatement:
         - (T2 , (V-L2 S2) V2 / S2 V L2 V2 , T2)
         - si kwamba maridhiano kati ya familia mbili hizo hayawezekani, hata sasa.
         - si kwamba maridhiano kati ya hizo familia mbili hayawezekani, hata sasa.
+        - hata sasa, si kwamba maridhiano kati ya familia mbili hizo hayawezekani.
+        - hata sasa, si kwamba maridhiano kati ya hizo familia mbili hayawezekani.
+        - V L2 (T2 S2) V2
     double-negative.4:
       say: V siwezi=can+not+i@double-negative | Vb kusema=say | L2 [ kwamba=that-clause ] | V2 siikumbuki=remember+not+i>feel+none+i | M2 kwa_hamu=wistfully>nostalgia | O2 miaka=year+PLURAL yangu=my ya=of>as uanafunzi=student:uanafunzi .
       clauses: 2=O
@@ -53,12 +57,15 @@ understatement:
       not: haikuwa tulivu hata kidogo > ilikuwa tulivu hata kidogo @negative-concord(hata_kidogo) / haikuwa tulivu kidogo hata / haikuwa tulivu hata ndogo @fixed-expression(hata_kidogo)
     dry-irony.3:
       say: M kwa_kuangalia=judging-by ujumbe=message wako=your , | S kusema=say>brevity kwa=with:kwa ufupi=brevity | V si=be+not | X hasa=exactly@understatement-with(si_…_hasa) | C kipaji=strong-point chako=your kikuu=main>great-degree .
-      also: (M , S V C X / S V (X C) , M)
+      also:
+        - (M , S V C X / S V (X C) , M)
+        - S , M , V (X C)
     dry-irony.4:
       say: S karoti=carrot mbili=two na=and kiazi=potato baridi=cold | V si=be+not | X hasa=exactly>hardly-ironic@understatement-with(si_…_hasa) | C chakula_cha_jioni=dinner cha_kifahari=opulent .
       also:
         - S V C X
         - kiazi baridi na karoti mbili si hasa chakula cha jioni cha kifahari.
+        - kiazi baridi na karoti mbili si chakula cha jioni cha kifahari hasa.
       not: si > hapana / havina / bila @negation-with(si)
     dry-irony.5:
       say: S maelezo=explanation yake=her , | V2 yaliyojaa=full+RELATIVE | O2 istilahi=jargon za_kiufundi=technical , | V hayakumsaidia=help+not>helpful | O mwanagenzi=beginner | M hata_kidogo=anything-but@far-from-with(hata_kidogo) .
@@ -119,7 +126,11 @@ speeches:
     rhetorical-question.5:
       say: X@question-particle-first(hivi) [ hivi=QUESTION@rhetorical-question ] | Xb kweli=really | V mnaamini=believe+you-plural | L2 [ kwamba=that-clause ] | S2 maji=water safi=clean | V2 ni=be | C2 bidhaa=commodity | X2 tu=only | M2 kama=like-similar nyingine=other [ yoyote=any ] ?
       clauses: 2=O
-      also: X (Xb V) L2 S2 V2 C2 (X2 M2)
+      also:
+        - X (Xb V) L2 S2 V2 C2 (X2 M2)
+        - X V L2 (Xb S2) V2 C2 X2 M2
+        - hivi kweli mnaamini kwamba maji safi ni bidhaa tu kama yoyote nyingine?
+        - hivi kweli mnaamini kwamba maji safi ni kama bidhaa nyingine yoyote tu?
     balanced-opposites.1:
       say: S imani=trust-noun | V hujengwa=build+PASSIVE | T kwa=for-duration>during miaka=year+PLURAL mingi=many , | L2 lakini=but@parallel-halves | V2 hupotea=lose:kupotea | T2 kwa=for-duration>in sekunde=second-time [ chache=a-few ] .
       clauses: 2=main
@@ -129,6 +140,8 @@ speeches:
       also:
         - (S2 V2 C2 , L2 S V C / L2 S V C , S2 V2 C2)
         - umaarufu ni wa kupita na wa kelele, ilhali urafiki wa kweli ni wa kudumu na mtulivu.
+        - umaarufu ni wa kupita na wa kelele, ilhali urafiki wa kweli ni mtulivu na wa kudumu.
+        - umaarufu ni wa kelele na wa kupita, ilhali urafiki wa kweli ni wa kudumu na mtulivu.
     balanced-opposites.3:
       say: V hatukuja=come+not+we | Vb kuombolezea=lament | O yaliyopita=past-noun , | L2 bali=but-rather@parallel-halves | V2 kujiandaa=prepare:kujiandaa | M2 kwa=for:kwa yajayo=future:yajayo .
       clauses: 2=main
@@ -194,6 +207,7 @@ contracts:
         - V O V2 C2
         - ukiwa mrithi pekee, una haki ya kukataa au kukubali urithi.
         - ukiwa mrithi pekee, una haki ya kukubali urithi au kukataa.
+        - una haki ya kukataa au kukubali urithi ukiwa mrithi pekee.
       not: una haki ya > una kulia ya @word-for-this-sense(haki,kulia) / una haki cha @noun-class-agrees(haki) / uko haki ya @have-with(kuwa_na)
     rights-and-duties.5:
       say: S kila=every mshiriki=participant | V ana=have | O haki=right-entitlement@formal-right-with(haki_ya) ya=of kutotambulishwa=anonymity , | L2 ambayo=RELATIVE | S2 watafiti=researcher+PLURAL | V2 wana=have | O2 wajibu=duty@formal-duty-with(wajibu_wa) wa=of kuilinda=protect .
@@ -204,11 +218,15 @@ contracts:
       not: utashindwa > kushindwa @verb-agrees / kitashindwa / litashindwa @noun-class-agrees(upande)
     remote-condition.2:
       say: L2 endapo=if:endapo@remote-condition-with(endapo) | V2 utashindwa=fail-to+you+FUTURE | V2b kurejesha=repay | O2 mkopo=loan | T2 kwa_wakati=on-time , | S riba=interest-money ya_ziada=additional | V itatozwa=accrue:kutozwa+FUTURE .
-      also: (S V L2 V2 V2b O2 T2 / L2 V2 V2b (O2 T2) , (S V))
+      also:
+        - (S V L2 V2 V2b O2 T2 / L2 V2 V2b (O2 T2) , (S V))
+        - V S L2 V2 V2b O2 T2
       not: endapo utashindwa > unapaswa utashindwa / ili utashindwa @remote-condition-with(endapo) / endapo kushindwa @verb-agrees
     remote-condition.3:
       say: L2 iwapo=if:iwapo>case@remote-condition-with(iwapo) , | M2 kinyume_na_matarajio=unlikely:kinyume_na_matarajio , | V2 kutatokea=happen+FUTURE | S2@existing-thing-after-verb mgogoro=dispute , | S mtaalamu=expert huru=independent | V atasuluhisha=mediate+FUTURE .
-      also: (L2 V2 S2 M2 , S V / S V L2 (M2 V2-S2))
+      also:
+        - (L2 V2 S2 M2 , S V / S V L2 (M2 V2-S2))
+        - M2 , L2 V2 S2 , S V
     remote-condition.4:
       say: L2 endapo=if:endapo@remote-condition-with(endapo) | S2 shaka=doubt-noun yoyote=any | V2 itazuka=arise+FUTURE | M2 kuhusu=about uhalisi=authenticity wa=of mchoro=painting , | V tutarejesha=refund-verb+we+FUTURE | O malipo=payment>price yote=all>whole .
       also: (L2 (V2 S2 M2 / S2 M2 V2) , V O / V O L2 ((S2 V2) M2 / S2 M2 V2))
@@ -265,7 +283,9 @@ research:
     to-what-extent.4:
       say: V sikuwa=be+not+i+PAST | Vb nimetambua=realize>underestimate | M kikamilifu=entirely:kikamilifu>underestimate | M2@opener-first(kwa_kiasi_gani) kwa=to kiasi=degree:kiasi@extent-with(kwa_kiasi_gani) gani=which | S2 dhana=preconception zangu=my [ mwenyewe=own ] za_awali=preconception+PART | V2 zingeweza=can+CONDITIONAL | V2b kupotosha=skew | O2 matokeo=result .
       clauses: 2=O
-      also: V Vb M S2 V2 V2b (O2 M2)
+      also:
+        - V Vb M S2 V2 V2b (O2 M2)
+        - V Vb M S2 V2 M2 V2b O2
     to-what-extent.5:
       say: S usahihi=accuracy wa=of utabiri=forecast wako=your | V unategemea=depend | M kwa=to kiasi=extent:kiasi@extent-with(kwa_kiasi_gani) gani=which | O data=data za_hali_ya_hewa=meteorological za_eneo_husika=local ?
       also: (M S V O / S V O M)
@@ -288,11 +308,17 @@ research:
       also:
         - kupatikana hapa kwa vifaa hivi vya kale hakuthibitishi kwamba vilitengenezwa hapa.
         - kupatikana kwa hivi vifaa vya kale hapa hakuthibitishi kwamba vilitengenezwa hapa.
+        - kupatikana kwa vifaa vya kale hivi hapa hakuthibitishi kwamba vilitengenezwa hapa.
       not: hakuthibitishi > havithibitishi / hawathibitishi @noun-class-agrees(kupatikana) / kutothibitisha @verb-agrees
     denying-an-inference.5:
       say: S mtu=one-general | V hawezi=can+not | Vb kuhitimisha=conclude@deny-inference-with(hawezi_kuhitimisha) | M kutokana_na=owing-to>from ushahidi=evidence haba=meager kama=like-similar>such huu=this>such | L2 kwamba=that-clause | S2 kiongezeo=food-additive hiki=this cha_chakula=food-additive+PART | V2 hakina=have+not>be | O2 madhara=damage:madhara>harmless .
       clauses: 2=O
-      also: (M , S V Vb L2 S2 V2 O2 / S V Vb L2 S2 V2 O2 M)
+      also:
+        - (M , S V Vb L2 S2 V2 O2 / S V Vb L2 S2 V2 O2 M)
+        - S , M , V Vb L2 S2 V2 O2
+        - mtu hawezi kuhitimisha kutokana na ushahidi haba kama huu kwamba hiki kiongezeo cha chakula hakina madhara.
+        - mtu hawezi kuhitimisha kutokana na ushahidi haba kama huu kwamba kiongezeo cha chakula hiki hakina madhara.
+        - mtu hawezi kuhitimisha kutokana na ushahidi huu haba kwamba kiongezeo hiki cha chakula hakina madhara.
     story.1:
       say: S Nina=nina | V alikuwa=be+PAST | Vb akipima=measure | M2@opener-first(kwa_kiasi_gani) ni=be kwa=to kiasi=extent:kiasi gani=which | S2 rangi=color | V2 huathiri=influence-verb | O2 tabia=behavior za=of nyuki=bee .
       clauses: 2=O
@@ -334,7 +360,7 @@ diplomacy:
         - kwa heshima zote, ninajiuliza kama hii mbinu inaweza kuleta matokeo kinyume kwa kiasi fulani.
       not: kama > ili / gani / ambayo @indirect-question-with(kama)
     softened-disagreement.2:
-      say: V ninaelewa=understand+i | O kero=frustration yako=your , | L2 lakini=but | V2 sina=have+not+i>be+not+i | O2 uhakika=certain@soften-with(sina_uhakika) | L3 kama=whether>that-clause | V3 alitenda=act+he+PAST | M3 kwa=because-of:kwa nia_mbaya=malice .
+      say: V ninaelewa=understand+i | O kero=frustration yako=your , | L2 lakini=but | V2 sina=have+not+i>be+not+i | O2 uhakika=certain@soften-with(sina_uhakika) | L3 [ kama=whether>that-clause ] | V3 alitenda=act+he+PAST | M3 kwa=because-of:kwa nia_mbaya=malice .
       clauses: 2=main 3=C2
       not: sina uhakika > siko uhakika / si uhakika / sina ya uhakika @fixed-expression(sina_uhakika)
     softened-disagreement.3:
@@ -343,7 +369,10 @@ diplomacy:
       also: X V C , L2 X2 , S2 M2 V2
     softened-disagreement.4:
       say: V tunaliona=see+we | O suala=matter [ hili=this ] | M tofauti=differently kidogo=slightly@soften-with(kidogo) , | L2 kwa_kuwa=because:kwa_kuwa | S2 faida=profitability | V2 si=be+not | C2 jambo=thing:jambo>concern pekee=sole tunalojali=concern:kujali+our .
-      also: (O V M , L2 S2 V2 C2 / L2 S2 V2 C2 , (V O) M)
+      also:
+        - (O V M , L2 S2 V2 C2 / L2 S2 V2 C2 , (V O) M)
+        - V M O , L2 S2 V2 C2
+        - tunaliona hili suala tofauti kidogo, kwa kuwa faida si jambo pekee tunalojali.
     softened-disagreement.5:
       say: X labda=perhaps@soften-with(labda) | V ninakosea=mistaken+i , | L2 lakini=but | S2 takwimu=figure-number hizi=this | V2 hazionekani=seem+not | V2b kuthibitisha=substantiate | O2 dai=claim-noun lako=your .
       clauses: 2=main
@@ -372,6 +401,7 @@ diplomacy:
       also:
         - (X V Vb O , L2 V2 O2 / L2 V2 O2 , V Vb O X / X , L2 V2 O2 , V Vb O)
         - ingawa hatupingi ushirikiano wa baadaye, kwa bahati mbaya hatuwezi kukubali haya masharti.
+        - kwa bahati mbaya hatuwezi kukubali haya masharti, ingawa hatupingi ushirikiano wa baadaye.
     story.1:
       say: S Omar=omar , | V2 aliyejiona=consider-regard+self+RELATIVE | C2 bingwa=virtuoso wa=of gitaa=guitar , | V alijitolea=offer:kujitolea | Vb kutumbuiza=play-music:kutumbuiza | P katika=in mgahawa=restaurant wa=of Tom=tom | T kila=every jioni=evening .
       clauses: 2=in-S
@@ -446,6 +476,8 @@ literature:
       also:
         - V S (T V2) L3 S3 V3 O3
         - wakati huo hakuna yeyote kati yetu aliyeshuku kwamba ile mvua nyepesi iliashiria mafuriko ya karne.
+        - wakati huo hakuna yeyote kati yetu aliyeshuku kwamba mvua nyepesi ile iliashiria mafuriko ya karne.
+        - wakati huo kati yetu hakuna yeyote aliyeshuku kwamba mvua ile nyepesi iliashiria mafuriko ya karne.
     foreshadowing.4:
       say: S [ hicho=that:hiyo>it ] | V kingekuwa=be+CONDITIONAL@foreshadow-with(-nge-) | C kiangazi=summer chao=their cha_mwisho=last pamoja=together | T kabla_ya=before mfarakano=rift kati_ya=between familia=family zao=their .
       also: T , S V C
@@ -487,7 +519,9 @@ layers:
     nested-clauses.1:
       say: V ninashuku=suspect+i | L2 [ kwamba=that-clause ] | S2 mwanamume=man | V3 aliyetuuzia=sell+we+RELATIVE@nested-clauses | O3 saa=clock hii=this ya_kale=antique | V2 alitunga=fabricate+PAST | O2 hadithi=story nzima=whole ya=of asili=origin yake=its .
       clauses: 2=O 3=in-S2
-      also: ninashuku kwamba mwanamume aliyetuuzia hii saa ya kale alitunga hadithi nzima ya asili yake.
+      also:
+        - ninashuku kwamba mwanamume aliyetuuzia hii saa ya kale alitunga hadithi nzima ya asili yake.
+        - ninashuku kwamba mwanamume aliyetuuzia saa ya kale hii alitunga hadithi nzima ya asili yake.
       not: aliyetuuzia > nani alituuzia @word-for-this-sense(-ye-,nani) / iliyotuuzia / waliotuuzia @noun-class-agrees(mwanamume)
     nested-clauses.2:
       say: S mhifadhi=curator | V alikiri=admit+PAST | L2 [ kwamba=that-clause ] | S2 chombo_cha_maua=vase | V3 kilichonunuliwa=buy+PASSIVE+RELATIVE@nested-clauses | E3 na=by:na jumba_la_makumbusho=museum | V2 kilikuwa=be+PAST | C2 mwigo=copy-imitation .
@@ -503,17 +537,25 @@ layers:
     nested-clauses.5:
       say: S madaktari=doctor+PLURAL | V wanaonya=warn | L2 [ kwamba=that-clause ] | S2 [ watu=people ] | V3 wanaolala=sleep+RELATIVE@nested-clauses | M3 kidogo=little-amount mno=too | V2 wako=be | C2 katika=in>prone hatari=risk>prone zaidi=more ya=of>to [ kupata=get ] maambukizi=infection .
       clauses: 2=O 3=in-S2
+      also:
+        - madaktari wanaonya kwamba watu wanaolala kidogo mno wako katika hatari ya kupata maambukizi zaidi.
+        - madaktari wanaonya kwamba watu wanaolala kidogo mno wako zaidi katika hatari ya kupata maambukizi.
       not: wanaolala > nani wanalala @word-for-this-sense(-o-,nani) / anayelala / zinazolala @noun-class-agrees(watu)
     the-aside.1:
       say: S uamuzi=decision [ huo=that:hiyo ] , | X@aside-after-phrase lazima=must isemwe=say+PASSIVE+SUBJUNCTIVE , | V ulifanywa=make+PASSIVE | M haraka=quickly mno=too [ na=and ] bila=without mashauriano=consultation [ yoyote=any ] .
       also:
         - (X , S V M / S V M , X)
         - uamuzi huo, lazima isemwe, ulifanywa bila mashauriano yoyote na haraka mno.
+        - huo uamuzi, lazima isemwe, ulifanywa haraka mno na bila mashauriano yoyote.
+        - lazima isemwe, huo uamuzi ulifanywa haraka mno na bila mashauriano yoyote.
       not: isemwe > isemwa / ilisemwa / sema @verb-form-after(lazima,SUBJUNCTIVE)
     the-aside.2:
       say: S kaka=older-brother yangu=my , | L2 ambaye=RELATIVE@extra-information , | X2@aside-after-phrase kwa_taarifa_tu=incidentally , | V2 anachukia=abhor | O2 hotuba=speech ndefu=long , | V alizungumza=speak+PAST | T [ kwa=for-duration ] karibu=almost saa=hour mbili=two .
       clauses: 2=in-S
-      also: S , L2 V2 O2 , X2 , V T
+      also:
+        - S , L2 V2 O2 , X2 , V T
+        - (S , X2 , L2 V2 O2 , V T / X2 , S , L2 V2 O2 , V T)
+        - kaka yangu, ambaye, kwa taarifa tu, anachukia hotuba ndefu, alizungumza kwa saa karibu mbili.
       not: ambaye > nani @word-for-this-sense(ambaye,nani) / ambayo / ambao @noun-class-agrees(kaka)
     the-aside.3:
       say: S barabara=road ya=of mlimani=mountain , | X@aside-after-phrase kama=as pengine=probably unavyokumbuka=remember+you , | V inajulikana=know:kujulikana>notoriously | Vb [ kwa=for:kwa ] kuwa=be | C hatari=treacherous | T katika=in majira_ya_baridi=winter .
@@ -592,12 +634,16 @@ near-misses:
       also:
         - (T S) V O L2 (T2 V2-V2b)
         - zamani hii mito ilifurika samaki ambao sasa wanakaribia kutoweka.
+        - (T S) V O L2 V2 T2 V2b
+        - hii mito zamani ilifurika samaki ambao sasa wanakaribia kutoweka.
     on-the-verge.3:
       say: V nilikuwa=be+i+PAST | C karibu=almost>verge@on-the-verge-with(karibu) | Vb kumkemea=rebuke | O msaidizi=assistant wangu=my | V2 nilipogundua=notice+i+when-link | O2 kosa=mistake langu=my [ mwenyewe=own ] .
       also: V2 O2 , V C Vb O
     on-the-verge.4:
       say: T baada_ya=after miaka=year+PLURAL [ mingi=many ] ya=of makisio=conjecture , | S wanasayansi=scientist+PLURAL | V wanakaribia=about-to>verge@on-the-verge-with(kukaribia) | Vb kufumbua=unravel | O fumbo=mystery [ hilo=that:hiyo ] .
-      also: (S V Vb O T / S , T , V Vb O)
+      also:
+        - (S V Vb O T / S , T , V Vb O)
+        - baada ya miaka mingi ya makisio, wanasayansi wanakaribia kufumbua hilo fumbo.
       not: wanakaribia kufumbua > wanakaribisha kufumbua @word-for-this-sense(kukaribia,kukaribisha) / wanakaribia wanafumbua / wanakaribia fumbua @verb-form-after(kukaribia,INFINITIVE)
     on-the-verge.5:
       say: V alifurahishwa=elated+she+PASSIVE | M [ sana=so-degree ] | E na=by:na habari=news [ hizo=that:hiyo ] | L2 kiasi=extent kwamba=that-clause | X2 nusura=almost:nusura>verge@nearly-with(nusura) | V2 atokwe=exit+PASSIVE+SUBJUNCTIVE>tear | O2 [ na=by:na ] machozi=tear+PLURAL .
@@ -638,7 +684,7 @@ economy:
     leaving-out-repeats.2:
       say: S dada=younger-sister yangu=my mdogo=younger-sister+PART | V ana=have | O kipaji=knack cha=of>for sayansi=science , | L2 [ na=and ] | S2 mimi=i | O2 cha=of>for@repeat-left-out upishi=cooking .
       clauses: 2=main
-      not: mimi cha > mimi wa / mimi ya / mimi la @noun-class-agrees(kipaji)
+      not: mimi cha > mimi vya / mimi ya / mimi la @noun-class-agrees(kipaji)
     leaving-out-repeats.3:
       say: S mhakiki=critic wa_kwanza=first | V aliiita=call-name+PAST | O riwaya=novel [ hiyo=that:hiyo ] | C ya_kishairi=lyrical , | S2 wa_pili=second@repeat-left-out | C2 ya_kihisia=sentimental , | L3 [ na=and ] | S3 wa_tatu=third | C3 ya_kuchosha=tedious .
       clauses: 2=main 3=main
@@ -647,17 +693,22 @@ economy:
       clauses: 2=main
       also: (R V O L2 R2 O2 / V O R L2 R2 O2 / V O2 R2 L2 O R)
     leaving-out-repeats.5:
-      say: V angeweza=can+she+CONDITIONAL | Vb kusingizia=feign | O ugonjwa=illness | L2 [ ili=so-that ] | V2 kuepuka=avoid | O2 mkutano=meeting , | L3 lakini=but | V3 aliamua=decide+she>choose+she | V3b kutofanya=do+not | M3 hivyo=thus:hivyo@stand-in-word(hivyo) .
+      say: V angeweza=can+she+CONDITIONAL | Vb kusingizia=feign | O ugonjwa=illness | L2 [ ili=so-that ] | V2 kuepuka=avoid | O2 mkutano=meeting , | L3 lakini=but | V3 aliamua=decide+she>choose+she | V3b kutofanya=do+not | M3 [ hivyo=thus:hivyo@stand-in-word(hivyo) ] .
       clauses: 3=main
-      also: L2 V2 O2 , V Vb O , L3 V3 V3b M3
+      also:
+        - L2 V2 O2 , V Vb O , L3 V3 V3b M3
+        - angeweza kusingizia ugonjwa ili kuepuka mkutano, lakini hakufanya hivyo.
       not: kutofanya > hapana kufanya / hakufanya / sikufanya @negation-with(kuto-)
     former-and-latter.1:
       say: V nina=have+i | O paka=cat na=and mbwa=dog ; | S2 wa_kwanza=former-first@former-latter-with(wa_kwanza,wa_pili) | V2 [ ni=be ] | C2 mvivu=lazy | L3 [ na=and ] | S3 wa_pili=latter | V3 [ ni=be ] | C3 mchangamfu=energetic .
       clauses: 2=main 3=main
+      also: nina mbwa na paka; wa kwanza ni mchangamfu na wa pili ni mvivu.
       not: wa_pili > wa_mbili @word-for-this-sense(pili,mbili) / cha_pili / la_pili @noun-class-agrees(mbwa)
     former-and-latter.2:
       say: S jengo=building kuu=main na=and jengo_la_nyongeza=annex | V yana=have | O vyumba=room+PLURAL ishirini=twenty na=and [ vyumba=room+PLURAL ] kumi_na_viwili=twelve , | M mtawalia=respectively@respectively-with(mtawalia) .
-      also: S , M , V O
+      also:
+        - S , M , V O
+        - jengo la nyongeza na jengo kuu yana vyumba kumi na viwili na vyumba ishirini, mtawalia.
       not: mtawalia > vitawalia / yatawalia / watawalia @word-never-changes(mtawalia)
     former-and-latter.3:
       say: V2 nikilazimika=must:kulazimika+i+if | V2b kuchagua=choose | M2 kati_ya=between sifa_za_uongo=flattery na=and ukosoaji=criticism wa_wazi=candid , | V ninapendelea=prefer+i | O [ hilo=that:hiyo ] la_pili=latter@former-latter-with(la_kwanza,la_pili) .
@@ -669,6 +720,7 @@ economy:
     former-and-latter.5:
       say: V tulifikiria=consider+we+PAST | O mbao=wood na=and [ pia=also>both ] chuma_cha_pua=steel , | L2 lakini=but | S2 [ hicho=that:hiyo ] cha_pili=latter@former-latter-with(cha_kwanza,cha_pili) tu=only | V2 ndicho=be+EMPHASIS | V2b kilichokuwa=be+PAST+RELATIVE | C2 imara=durable vya_kutosha=sufficiently .
       clauses: 2=main
+      also: tulifikiria mbao na chuma cha pua pia, lakini hicho cha pili tu ndicho kilichokuwa imara vya kutosha.
       not: cha_pili > cha_mbili @word-for-this-sense(pili,mbili) / wa_pili / za_pili @noun-class-agrees(chuma)
     story.1:
       say: S Tom=tom na=and Omar=omar | V walishiriki=take-part+PAST | P katika=in shindano=contest la=of supu=soup , | S2 wa_kwanza=former-first | M2@manner-after-subject kwa_kujiamini=confidently | L3 na=and | S3 wa_pili=latter | M3@manner-after-subject kimakosa=by-mistake .
@@ -706,6 +758,8 @@ the-last-word:
       also:
         - S (X V) , L2 T2 V2 M2 M2b
         - ni kweli mbinu hiyo imepitwa na wakati, lakini bado inafanya kazi vizuri kuliko yoyote nyingine.
+        - X S V , L2 V2 T2 M2 M2b
+        - ni kweli hiyo mbinu imepitwa na wakati, lakini bado inafanya kazi vizuri kuliko nyingine yoyote.
       not: lakini > ili / wala / licha_ya @concede-return-with(ni_kweli,lakini)
     conceding-then-returning.2:
       say: V ni=be | C kweli=true@concede-return-with(ni_kweli,lakini) | L2 [ kwamba=that-clause ] | S2 kazi=task nyingi=many | V2 zinaweza=can | V2b kufanywa_kiotomatiki=automate+PASSIVE , | L3 lakini=but | S3 busara=judgment ya_binadamu=human | V3 inabaki=remain | V3b [ kuwa=be ] | C3 muhimu_zaidi=paramount .
@@ -727,14 +781,19 @@ the-last-word:
       not: hata zaidi > zaidi hata @word-before-word(hata,zaidi) / yote zaidi / hata kuliko @all-the-more-with(hata_zaidi)
     all-the-more.2:
       say: S ukimya=silence [ huo=that:hiyo ] | V ulitisha=unnerving:kutisha+PAST | M [ hata=even>all-the-more ] zaidi=more>all-the-more@all-the-more-with(hata_zaidi) | L2 kwa_kuwa=because:kwa_kuwa | S2 nyumba=house | V2 ilikuwa=be+PAST | V2b imejaa=full | O2 watoto=child+PLURAL .
-      also: L2 S2 V2 V2b O2 , S V M
+      also:
+        - L2 S2 V2 V2b O2 , S V M
+        - huo ukimya ulitisha hata zaidi kwa kuwa nyumba ilikuwa imejaa watoto.
     all-the-more.3:
       say: V ninathamini=value-verb+i | O ziara=visit-noun yako=your | M [ hata=even>all-the-more ] zaidi=more>all-the-more@all-the-more-with(hata_zaidi) | L2 kwa_kuwa=because:kwa_kuwa | V2 una=have+you>be+you | O2 shughuli=busy nyingi=many [ sana=so-degree ] .
       also: (V M O L2 V2 O2 / L2 V2 O2 , V (O M))
       not: hata zaidi > zaidi hata @word-before-word(hata,zaidi) / zote zaidi / hata kuliko @all-the-more-with(hata_zaidi)
     all-the-more.4:
       say: S kosa=mistake [ hilo=that:hiyo ] | V ni=be | C la_kinaya=ironic | M [ hata=even>all-the-more ] zaidi=more>all-the-more@all-the-more-with(hata_zaidi) | L2 kwa_kuwa=because:kwa_kuwa | V2 linatokea=appear+it | P2 katika=in kitabu=book kinachohusu=about usahihi=accuracy .
-      also: L2 V2 P2 , S V C M
+      also:
+        - L2 V2 P2 , S V C M
+        - hilo kosa ni la kinaya hata zaidi kwa kuwa linatokea katika kitabu kinachohusu usahihi.
+        - hilo ni kosa la kinaya hata zaidi kwa kuwa linatokea katika kitabu kinachohusu usahihi.
     all-the-more.5:
       say: V tunaihitaji=need+we | O maktaba=library hii=this | M [ hata=even>all-the-more ] zaidi=more>all-the-more@all-the-more-with(hata_zaidi) | L2 kwa_kuwa=because:kwa_kuwa | V2 hakuna=exist+none | S2@existing-thing-after-verb nyingine=other | P2 [ katika=in ] maeneo_ya_karibu=vicinity .
       also:

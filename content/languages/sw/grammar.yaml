@@ -412,7 +412,7 @@ notes:
   word-needed: Muundo huu haukamiliki bila $1.
   word-not-needed: Maneno mengine yanatosha, kwa hiyo hakuna haja ya $1.
   fixed-pair: "$1 na $2 hutumika pamoja: ukitumia neno moja, unahitaji na jingine."
-  fixed-expression: $1 ni usemi maalumu. Jifunze ukiwa mzima, bila kubadilisha maneno wala mpangilio wake.
+  fixed-expression: $1 ni usemi maalumu. Jifunze usemi huu kama ulivyo, bila kubadilisha maneno wala mpangilio wake.
   verb-takes-preposition: $1 huunganishwa na kijalizo chake kwa $2. Jifunze maneno hayo pamoja.
   verb-takes-direct-object: $1 huchukua yambwa moja kwa moja, bila kihusishi katikati.
   word-for-this-sense: Maana hii inahitaji $1. Neno linalokaribiana nalo, $2, hutumika katika hali nyingine.

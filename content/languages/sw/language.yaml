@@ -7,6 +7,7 @@ alphabet: a-z
 quotes: “ ”
 readings: none
 draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,how,how-many,how-much,how-long: question-word-in-place
   any=why: question-word-first

@@ -81,7 +81,7 @@ path.due: ya kurudia
 path.growing: "Miundo unayojifunza: {{number}}"
 path.level-share: "Miundo ya {{level}} uliyoimudu: {{done}} kati ya {{total}}"
 path.resume: Endelea · hatua ya {{step}} kati ya {{total}}
-path.free-units: Masomo matatu ya kwanza ya A1 ni ya bure.
+path.free-units: Masomo matatu ya kwanza ya A1 hayalipishwi.
 path.show-free: Yaonyeshe
 path.change-route: Badilisha lugha
 

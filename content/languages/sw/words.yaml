@@ -682,7 +682,7 @@ turn: kugeuka
 turn-back: kurudi nyuma
 turn-off: kuzima
 turn-out: kubainika
-underestimate: kudharau
+underestimate: kukadiria chini
 understand: kuelewa
 unpack: kutoa vitu
 unplug: kuchomoa
@@ -1473,7 +1473,7 @@ sofa: sofa
 soil: udongo
 solitude: upweke
 solution: suluhisho
-son: mwana
+son: mwana wa kiume
 song: wimbo
 sorrow: huzuni
 soul: roho
@@ -1554,7 +1554,7 @@ thief: mwizi
 thing: kitu
 thirst: kiu
 ticket: tiketi
-tide: maji ya bahari
+tide: maji kujaa na kupwa
 time: muda
 time-occasion: mara
 times-period: nyakati
