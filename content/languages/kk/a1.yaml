@@ -32,6 +32,7 @@ first-sentences:
       not: сөйлеймін > сөйлейді / сөйлейсің / сөйлеу @verb-agrees
     who-does-what.3:
       say: E бізге=we+DATIVE@experiencer-case(DATIVE) | S такси=taxi | V керек=need .
+      also: S E V
       not: бізге > біз / бізді / бізбен @experiencer-case(DATIVE)
     who-does-what.4:
       say: S Омар=omar | O нан=bread | V сатып_алады=buy@verb-agrees .
@@ -108,7 +109,7 @@ daily-life:
       say: S [ мен=i ] | T бүгін=today | V жұмыс_істеймін=work+i .
       also: T S V
     saying-when.3:
-      say: S банк=bank | T сағат=oclock тоғызда=nine+at@time-case(LOCATIVE) | V ашылады=open:ашылу .
+      say: S банк=bank | T [ сағат=oclock ] тоғызда=nine+at@time-case(LOCATIVE) | V ашылады=open:ашылу .
       also: T S V
       not: сағат тоғызда > сағат тоғыз / сағат тоғызды / сағатта тоғыз @time-case(LOCATIVE)
     saying-when.4:
@@ -116,7 +117,7 @@ daily-life:
       also: T S O V
       not: жексенбі сайын > сайын жексенбі @word-after-noun(сайын) / жексенбіге сайын / жексенбіде сайын @postposition-takes-case(сайын,NOMINATIVE)
     saying-when.5:
-      say: S ол=he | T түнде=night+at@time-case(LOCATIVE) | V жазады=write .
+      say: S [ ол=he ] | T түнде=night+at@time-case(LOCATIVE) | V жазады=write .
       also: T S V
       not: түнде > түн / түнге @time-case(LOCATIVE) / түнда @vowel-harmony
     saying-where.1:
@@ -129,6 +130,7 @@ daily-life:
       not: өзеннің жанында > жанында өзеннің @word-after-noun(жанында) / өзеннің жаны @location-case(LOCATIVE) / өзенге жанында @postposition-takes-case(жанында,GENITIVE)
     saying-where.3:
       say: S кілттер=key+PLURAL | P үстелдің=table+GENITIVE үстінде=on@position-noun(үстінде) | V [ жатыр=lie>be ] .
+      also: P S V
       not: үстелдің үстінде > үстінде үстелдің @word-after-noun(үстінде) / үстелдің үсті @location-case(LOCATIVE) / үстелді үстінде @postposition-takes-case(үстінде,GENITIVE)
     saying-where.4:
       say: S мысық=cat | P кереуеттің=bed+GENITIVE астында=under@position-noun(астында) | V ұйықтайды=sleep .
@@ -198,6 +200,7 @@ yes-and-no:
       not: сөйлейсіз бе > сөйлейсіз ба @vowel-harmony / сөйлейсіз пе @form-by-previous-sound(бе) / бе сөйлейсіз @question-particle-last(бе)
     yes-no-questions.2:
       say: E [ саған=you+DATIVE ] | S көмек=help-noun | V керек=need | X пе=QUESTION@form-by-previous-sound(пе) ?
+      also: S E V X
       not: пе > ме / бе @form-by-previous-sound(пе) / па @vowel-harmony
     yes-no-questions.3:
       say: S пойыз=train | P осы_жерде=here:осы_жерде | V тоқтай=stop@form-of-word(тоқтайды,тоқтай_ма) | X ма=QUESTION@question-with(ма) ?
@@ -207,7 +210,7 @@ yes-and-no:
       say: S Лео=leo | P қонақүйде=hotel+at | X ме=QUESTION@question-with(ме) ?
       notes: no-verb-be
     yes-no-questions.5:
-      say: S олар=they | O мекенжайды=address+ACCUSATIVE@specific-object-marked | V біле=know@form-of-word(біледі,біле_ме) | X ме=QUESTION@question-with(ме) ?
+      say: S [ олар=they ] | O мекенжайды=address+ACCUSATIVE@specific-object-marked | V біле=know@form-of-word(біледі,біле_ме) | X ме=QUESTION@question-with(ме) ?
       also: O S V X
     story.1:
       say: S мысық=cat | V тамақ=food жемейді=eat+not , | L2 сондықтан=so>and | S2 Силва_мырза=mr-silva | R2 Сараға=sara+to | V2 қоңырау_шалады=call .
@@ -506,6 +509,7 @@ shopping:
       not: үш қызанақ > үш қызанақтар @singular-after-number / қызанақ үш @word-before-noun(үш) / үшті қызанақ @word-never-changes(үш)
     counting-and-amounts.2:
       say: E бізге=we+DATIVE | S алты=six жұмыртқа=egg@singular-after-number | V керек=need .
+      also: S E V
       not: алты жұмыртқа > алты жұмыртқалар @singular-after-number / жұмыртқа алты @word-before-noun(алты) / алтау жұмыртқа @word-for-this-sense(алты,алтау)
     counting-and-amounts.3:
       say: R [ маған=i+to ] | O екі=two бөтелке=bottle@singular-after-number су=water | V беріңізші=give+please>want .
@@ -561,7 +565,9 @@ getting-to-know-you:
       not: атыңыз кім > атыңыз кім бе @word-not-needed(бе) / атым кім / аты кім @possessive-ending
     asking-what-who.3:
       say: S анау=that ұзын_бойлы=tall әйел=woman | C кім=who ?
-      also: ұзын бойлы анау әйел кім?
+      also:
+        - ұзын бойлы анау әйел кім?
+        - C S
       not: кім > не @word-for-this-sense(кім,не) / кім бе @word-not-needed(бе) / кімсің @word-agrees-with(кім,әйел)
     asking-what-who.4:
       say: S бұл=this сөз=word | O нені=what+ACCUSATIVE | V білдіреді=mean ?
@@ -577,6 +583,7 @@ getting-to-know-you:
       not: қашан басталады > басталады қашан @question-word-before-verb / қашан бастайды @transitive-pair(басталу,бастау) / қашан басталады ма @word-not-needed(ма)
     asking-where-when.3:
       say: S дәретхана=restroom | P қайда=where ?
+      also: P S
       not: қайда > қай @word-for-this-sense(қайда,қай) / қайда ма @word-not-needed(ма) / қайдамын @word-agrees-with(қайда,дәретхана)
       notes: no-verb-be
     asking-where-when.4:
@@ -584,6 +591,7 @@ getting-to-know-you:
       also: T S V
     asking-where-when.5:
       say: S [ біздің=our ] қонақтарымыз=guest+PLURAL+our | P қайда=where ?
+      also: P S
       notes: no-verb-be
     story.1:
       say: S Лео=leo | P пойызда=train+in | M бір=one әйелмен=woman+with | V сөйлеседі=talk .
@@ -734,7 +742,7 @@ free-time:
       say: S [ ол=she ] | P көлікте=car+in | T әрқашан=always | O музыка=music | V тыңдайды=listen@present-for-habit .
       also: (S P T) O V
     how-often.5:
-      say: S олар=they | T аптасына=week+every@time-case(DATIVE) бір_рет=once | O теннис=tennis | V ойнайды=play .
+      say: S [ олар=they ] | T аптасына=week+every@time-case(DATIVE) бір_рет=once | O теннис=tennis | V ойнайды=play .
       also: T S O V
       not: аптасына > апта / аптаны / аптаның @time-case(DATIVE)
     story.1:

@@ -53,7 +53,9 @@ yesterday:
       not: таппады > тапмады @form-by-previous-sound(-па) / таппеді @vowel-harmony / тапты емес @negative-in-verb
     past-no-questions.4:
       say: S [ сіз=you:сіз ] | O мына=this:мына әдемі=beautiful мойынорағышты=scarf+ACCUSATIVE | P қайдан=where-from>where | V сатып_алдыңыз=buy+PAST+you@past-with(-ды) ?
-      also: O S P V
+      also:
+        - O S P V
+        - S P O V
     past-no-questions.5:
       say: S Нина=nina | T кеше=yesterday | P университетте=university+at | V болмады=be+not+PAST@past-negation-with(-мады) .
       also: (S T P) V
@@ -126,11 +128,9 @@ plans:
       also: O E V Vb X
     planning-to.4:
       say: S [ біз=we ] | P теңіз_жағасында=coast+on | O бір=one апта=week | V өткізбекшіміз=spend-time+plan-verb+we@plan-with(-бекші) .
-      also:
-        - P S O V
-        - S O P V
+      also: (S P O) V
     planning-to.5:
-      say: E олардың=they+GENITIVE | O жиһазын=furniture+their+ACCUSATIVE | V сатқысы=sell+OPTATIVE@want-with(-қысы_келеді) | Vb келмейді=come+not>want .
+      say: E [ олардың=they+GENITIVE ] | O жиһазын=furniture+their+ACCUSATIVE | V сатқысы=sell+OPTATIVE@want-with(-қысы_келеді) | Vb келмейді=come+not>want .
       also: O E V Vb
       not: сатқысы > сату @want-with(-қысы_келеді) / сатқым @word-agrees-with(сатқысы,олардың) / сатғысы @form-by-previous-sound(-қы)
     story.1:
@@ -205,7 +205,9 @@ right-now:
       also: P S M V Vb
     in-what-way.5:
       say: S [ біз=we ] | O ауылға=village+to баратын=go+PARTICIPLE соқпақты=path+ACCUSATIVE | M оңай=easily@manner-before-verb | V таптық=find+PAST+we .
-      also: O S M V
+      also:
+        - O S M V
+        - S M O V
     story.1:
       say: C түн_ортасы=midnight , | S2 жаңбыр=rain | M2 қатты=heavily | V2 жауып=rain-verb:жауу | V2b тұр=AUXILIARY+PROGRESSIVE .
       clauses: 2=main
@@ -261,6 +263,7 @@ gifts-and-messages:
       also:
         - (S R M) O V
         - (S R) O M V
+        - S O R M V
       not: қарындасына > қарындасы / қарындасын / қарындасында @receiver-case(DATIVE)
     giving-to.4:
       say: S [ біз=we ] | R қонақтарымызға=guest+PLURAL+our+DATIVE@receiver-case(DATIVE) | O шай=tea мен=and:мен десерт=dessert | V ұсындық=offer+PAST+we .
@@ -340,7 +343,7 @@ choosing:
       not: диваннан > диванда / диванды @than-with(-нан) / дивандан @form-by-previous-sound(-нан)
     comparing-two.3:
       say: T бүгін=today | S кептеліс=traffic:кептеліс | M кешегіден=yesterday:кешегі+than@than-with(-ден) [ де=even:де ] | C жаман=bad:жаман .
-      also: (S T M / T M S) C
+      also: (S T M) C
     comparing-two.4:
       say: S [ сен=you ] | O көлікті=car+ACCUSATIVE>drive | M күйеуіңнен=husband+your+than@than-with(-нен) [ гөрі=than:гөрі ] | Mb мұқият=carefully:мұқият | V жүргізесің=drive+you .
       also: (S O M) Mb V
@@ -350,9 +353,7 @@ choosing:
       not: анаусынан жылырақ > жылырақ анаусынан @standard-before-adjective / анаусы жылырақ @than-with(-нан) / анаусынан жылырек @vowel-harmony
     most-and-equal.1:
       say: S бұл=this — | C елдегі=country+in ең=most@superlative-with(ең) көне=old:көне көпір=bridge .
-      also:
-        - C — S
-        - бұл көпір — елдегі ең көне.
+      also: C — S
       not: ең көне > көне ең @word-before-word(ең,көне) / ең көнеден / ең көнеге @word-never-changes(көне)
     most-and-equal.2:
       say: S Нина=nina | M ағасындай=older-brother+her+as@equality-with(-дай) | C ұзын_бойлы=tall .
@@ -365,6 +366,7 @@ choosing:
       say: S [ менің=my ] пәтерім=apartment+my | M сенікіндей=your:сенікі+as@equality-with(-дей) | C заманауи=modern | X емес=not .
     most-and-equal.5:
       say: S қаладағы=town+in ең=most@superlative-with(ең) жақсы=good десерттер=dessert+PLURAL | P осы=this:осы кафеде=cafe+at .
+      also: P — S
     story.1:
       say: E Леоға=leo+DATIVE | S жаңа=new чемодан=suitcase | V керек=need болды=be+PAST , | S2 ол=he | M2 Миямен=mia+with | V2 дүкен_аралады=go-shopping+PAST .
       clauses: 2=main
@@ -431,6 +433,7 @@ health:
       not: барғаның жөн > барасың жөн / бардың жөн @verb-form-before(жөн,PARTICIPLE) / жөн барғаның @word-before-word(барғаның,жөн)
     giving-advice.2:
       say: S [ сіз=you:сіз ] | P тобығыңызға=ankle+your+on | O мұз=ice | V басқаныңыз=press+PARTICIPLE+you>put | Vb жөн=should@advice-with(жөн) .
+      also: P S O V Vb
     giving-advice.3:
       say: S Омар=omar | O ауыр=heavy жиһаз=furniture | V тасымағаны=carry+not+PARTICIPLE | Vb жөн=should@advice-with(жөн) .
       not: тасымағаны > тасымайды / тасымады @verb-form-before(жөн,PARTICIPLE) / тасымағаным @verb-agrees
@@ -502,6 +505,7 @@ explaining-yourself:
     but-so.2:
       say: S лифт=elevator | V істемей=work-function:істеу+not | Vb тұр=AUXILIARY+PROGRESSIVE , | L2 [ сондықтан=so@consequence-with(сондықтан) ] | M2 баспалдақпен=stairs+by | V2 жүр=walk:жүру+IMPERATIVE>use .
       clauses: 2=main
+      also: баспалдақпен жүр, өйткені лифт істемей тұр.
       not: сондықтан > өйткені / немесе / үшін @consequence-with(сондықтан)
     but-so.3:
       say: S [ мен=i ] | T екі_рет=twice | V қоңырау_шалдым=call+PAST+i , | L2 бірақ=but@contrast-with(бірақ) | S2 [ сіз=you:сіз ] | V2 жауап_бермедіңіз=answer+not+PAST+you .
@@ -510,6 +514,7 @@ explaining-yourself:
     but-so.4:
       say: S автобус=bus | C лық_толы=crowded | V болды=be+PAST , | L2 сондықтан=so@consequence-with(сондықтан) | S2 [ біз=we ] | V2 жаяу_жүрдік=walk+PAST+we .
       clauses: 2=main
+      also: біз жаяу жүрдік, өйткені автобус лық толы болды.
       not: сондықтан > өйткені / немесе / сонша @consequence-with(сондықтан)
     but-so.5:
       say: S Омар=omar | O қателік=mistake:қателік | V жасады=make+PAST , | L2 бірақ=but@contrast-with(бірақ) | V2 кешірім_сұрады=apologize+PAST .
@@ -572,7 +577,7 @@ travel:
       say: S [ сіз=you:сіз ] | T бүгін_кешке=tonight | P әуежайға=airport+to | M таксимен=taxi+by@means-case(INSTRUMENTAL) | V барасыз=go+FUTURE+you | X ба=QUESTION ?
       also: (S T P M) V X
     when-how-where.5:
-      say: S олар=they | T түсте=noon+at | P ауылға=village+to | M қайықпен=boat+by@means-case(INSTRUMENTAL) | V оралды=return+PAST .
+      say: S [ олар=they ] | T түсте=noon+at | P ауылға=village+to | M қайықпен=boat+by@means-case(INSTRUMENTAL) | V оралды=return+PAST .
       also: (S T P M) V
     polite-requests.1:
       say: R [ маған=i+to ] | O мәзірді=menu+ACCUSATIVE | V әкеле=bring+CONVERB | Vb аласыз=can:алу+you@request-with(аласыз_ба) | X ба=QUESTION ?
@@ -588,7 +593,7 @@ travel:
       say: O чемодандарымызды=suitcase+PLURAL+our | P осында=here | V қалдырсақ=leave-behind+CONDITIONAL+we | Vb бола=may-allowed@permission-with(-са_болады) | X ма=QUESTION ?
       also: P O V Vb X
     polite-requests.5:
-      say: R [ маған=i+to ] | O жолсерік_кітабыңды=guidebook+your+ACCUSATIVE | V бере_тұра=lend+CONVERB | Vb аласың=can:алу+you@request-with(аласың_ба) | X ба=QUESTION ?
+      say: R [ маған=i+to ] | O жолкөрсеткіш_кітабыңды=guidebook+your+ACCUSATIVE | V бере_тұра=lend+CONVERB | Vb аласың=can:алу+you@request-with(аласың_ба) | X ба=QUESTION ?
       also: O R V Vb X
     story.1:
       say: T жұма=friday күні=day | S Омар=omar | M пойызбен=train+by | P теңіз_жағасына=coast+to | V аттанды=go:аттану+PAST .
@@ -725,6 +730,7 @@ opinions:
     thinking-that.3:
       say: S [ сіз=you:сіз ] | S2 бұл=this аудан=area | C2 қауіпсіз=safe | L2 деп=that-clause+QUOTATIVE@that-clause-with(деп) | V ойлайсыз=think+you | X ба=QUESTION ?
       clauses: 2=O
+      also: S2 C2 L2 S V X
     thinking-that.4:
       say: S Нина=nina | S2 жәндіктер=insect+PLURAL | C2 [ өте=very ] қызықты=fascinating | L2 деп=that-clause+QUOTATIVE@that-clause-with(деп) | V ойлайды=think .
       clauses: 2=O
@@ -748,7 +754,7 @@ opinions:
       not: жеткенде > жетгенде @form-by-previous-sound(-кенде) / жетқанда @vowel-harmony / жеткен @when-with(-кенде)
     when-it-happens.4:
       say: T бала=child кезімізде=when-link:кезде+our@when-with(кезде) | S [ біз=we ] | P ауылда=countryside+in | V тұрдық=live+PAST+we .
-      also: S (T P) V
+      also: (S T P) V
     when-it-happens.5:
       say: S Новак_ханым=ms-novak | O2 суретті=drawing+ACCUSATIVE | V2 көргенде=see+when-link@when-with(-генде) | V таңғалды=surprised:таңғалу+PAST .
       also: O2 V2 , S V

@@ -102,37 +102,52 @@ arrangements:
     real-condition.1:
       say: L2 [ егер=if ] | T2 ертең=tomorrow | S2 жаңбыр=rain>rain-verb | V2 жауса=rain-verb:жауу+if@condition-with(-са) , | S [ біз=we ] | O пикниктен=picnic+ABLATIVE | V бас_тартамыз=refuse+we>cancel .
       also:
-        - (L2 T2) S2 V2 , (S O) V
-        - S L2 T2 S2 V2 , O V
+        - (L2 T2 S2) V2 , (S O) V
+        - S (L2 T2) S2 V2 , O V
+        - S O V , L2 (T2 S2) V2
       not: жауса > жауады / жауу @condition-with(-са) / жаусам @verb-agrees
     real-condition.2:
       say: L2 [ егер=if ] | S2 [ сіз=you:сіз ] | T2 бүгін=today | V2 тіркелсеңіз=register+if+you@condition-with(-се) , | O жеңілдік=discount | V аласыз=get+you .
       also:
         - (L2 S2 T2) V2 , O V
         - L2 T2 V2 , S2 O V
+        - O V , L2 (S2 T2) V2
+        - S2 O V , L2 T2 V2
       not: тіркелсеңіз > тіркелесіз @condition-with(-се) / тіркелсе @verb-agrees / тіркелсаңыз @vowel-harmony
     real-condition.3:
       say: L2 [ егер=if ] | S2 ауырсыну=pain | V2 күшейсе=grow:күшею+if>become+bad@condition-with(-се) , | R [ маған=i+to ] | T дереу=immediately | V қоңырау_шалыңыз=call+IMPERATIVE+POLITE .
-      also: L2 S2 V2 , T R V
+      also:
+        - (L2 S2) V2 , (R T) V
+        - R , L2 S2 V2 , T V
+        - (R T) V , L2 S2 V2
     real-condition.4:
       say: L2 [ егер=if ] | S2 Лео=leo | O2 виза=visa | V2 алса=get+if@condition-with(-са) , | P Үндістанға=india+to | V ұшады=fly .
-      also: S2 L2 O2 V2 , P V
+      also:
+        - S2 L2 O2 V2 , P V
+        - L2 O2 V2 , S2 P V
+        - S2 P V , L2 O2 V2
       not: алса > алады / алу @condition-with(-са) / алсаң @verb-agrees
     real-condition.5:
       say: L2 [ егер=if ] | S2 сандал=sandal | V2 шақ_келмесе=fit+not+if@condition-with(-се) , | O ақшамды=money+my>refund | V қайтарып=refund-verb ала=get | Vb аламын=can:алу+i | X ба=QUESTION ?
-      also: S2 L2 V2 , O V Vb X
+      also:
+        - S2 L2 V2 , O V Vb X
+        - O , L2 S2 V2 , V Vb X
+        - O V Vb X , L2 S2 V2
     exception-or-requirement.1:
-      say: S2 шұғыл=urgent шаруа=matter:шаруа | V2 болмаса=be+unless@unless-with(-маса) , | S [ мен=i ] | R саған=you+to | V қоңырау_шалмаймын=call+not+i .
+      say: S2 шұғыл=urgent [ шаруа=matter:шаруа ] | V2 болмаса=be+unless@unless-with(-маса) , | S [ мен=i ] | R [ саған=you+to ] | V қоңырау_шалмаймын=call+not+i .
       also: (S R S2-V2) V
       not: болмаса > болмайды @unless-with(-маса) / болса емес @negative-in-verb / болмесе @vowel-harmony
     exception-or-requirement.2:
       say: M2 абайлап=carefully | V2 жүргізсең=drive+if+you | L2 [ болғаны=as-long-as:болғаны@as-long-as-with(-сең_болғаны) ] , | O [ менің=my ] фургонымды=van+my+ACCUSATIVE | V ала_тұруыңа=borrow+you+DATIVE | Vb болады=may-allowed .
-      also: O M2 V2 L2 , V Vb
+      also:
+        - O M2 V2 L2 , V Vb
+        - O V Vb , M2 V2 L2
     exception-or-requirement.3:
-      say: T2 алдын_ала=beforehand>reservation | V2 брондамасақ=book-verb+unless+we>reservation+unless@unless-with(-маса) , | E [ бізге=we+DATIVE ] | S үстел=table | V тимейді=get:тию+not .
+      say: T2 [ алдын_ала=beforehand>reservation ] | V2 брондамасақ=book-verb+unless+we>reservation+unless@unless-with(-маса) , | E [ бізге=we+DATIVE ] | S үстел=table | V тимейді=get:тию+not .
       also:
         - E T2 V2 , S V
         - (T2 S) V2 , E V
+        - T2 V2 , S E V
       not: брондамасақ > брондамаймыз / брондамау @unless-with(-маса) / брондасақ емес @negative-in-verb
     exception-or-requirement.4:
       say: C2 таза=clean | V2 болса=be+if | L2 [ болғаны=as-long-as:болғаны@as-long-as-with(-са_болғаны) ] , | S кез_келген=any хостел=hostel | V жарайды=fine-acceptable .
@@ -195,7 +210,9 @@ what-happened:
         - S O O2 V2 V
     background-and-event.3:
       say: S2 [ біз=we ] | P2 көпірден=bridge+ABLATIVE | V2 өтіп=cross [ бара=AUXILIARY ] жатқанда=PROGRESSIVE+when-link@background-and-event(жатқанда,тоқтап_қалды) , | S қозғалтқыш=engine | V тоқтап=stop қалды=AUXILIARY+PAST .
-      also: S S2 P2 V2 V
+      also:
+        - S S2 P2 V2 V
+        - P2 S2 V2 , S V
       not: өтіп > өту / өттік / өтеміз @form-needed(CONVERB)
     background-and-event.4:
       say: S2 бәрі=everyone | V2 ұйықтап=sleep жатқанда=PROGRESSIVE+while@background-and-event(жатқанда,кірді) , | P үйге=house+into | S ұры=burglar | V кірді=enter+PAST .
@@ -209,7 +226,7 @@ what-happened:
       also: O O2 V2 L2 V
       not: ұстамас бұрын > бұрын ұстамас @linker-last / ұстайсың бұрын / ұстап бұрын @before-with(-мас_бұрын)
     before-after-doing.2:
-      say: O2 чемоданын=suitcase+her+ACCUSATIVE | V2 босатқаннан=unpack+PARTICIPLE+ABLATIVE | L2 кейін=after@after-with(-қаннан_кейін) | S Мия=mia | M біраз=some>short | V мызғып=nap алды=AUXILIARY+PAST .
+      say: O2 чемоданын=suitcase+her+ACCUSATIVE | V2 босатқаннан=unpack+PARTICIPLE+ABLATIVE | L2 кейін=after@after-with(-қаннан_кейін) | S Мия=mia | M [ біраз=some>short ] | V мызғып=nap алды=AUXILIARY+PAST .
       also: S O2 V2 L2 M V
       not: босатқаннан > босатқан / босатты / босатқанға @postposition-takes-case(кейін,ABLATIVE)
     before-after-doing.3:
@@ -223,7 +240,7 @@ what-happened:
       also: O S2 V2 L2 V
       not: ерігеннен кейін > кейін ерігеннен @linker-last / еріген кейін / ериді кейін @postposition-takes-case(кейін,ABLATIVE)
     before-after-doing.5:
-      say: S олар=they | V2 қол_қоймас=sign@empty-negative(бұрын) | L2 бұрын=before@before-with(-мас_бұрын) | O келісімді=agreement+ACCUSATIVE | V талқылады=discuss+PAST .
+      say: S [ олар=they ] | V2 қол_қоймас=sign@empty-negative(бұрын) | L2 бұрын=before@before-with(-мас_бұрын) | O келісімді=agreement+ACCUSATIVE | V талқылады=discuss+PAST .
       also: (S V2-L2 O) V
     story.1:
       say: S Лео=leo | M2 Миямен=mia+with | P2 әуежайда=airport+at | V2 күтіп=wait отырғанда=PROGRESSIVE+when-link , | O бір=one мәселені=problem+ACCUSATIVE | V байқады=notice+PAST .
@@ -282,11 +299,13 @@ goals:
       also: O O2 V2 L2 V
     purpose-for-others.1:
       say: S2 [ мен=i ] | O2 бәрін=everything+ACCUSATIVE | V2 аудара=translate алуым=can:алу+i | L2 үшін=so-that@purpose-for-other-with(-уым_үшін) | M баяу=slowly | V сөйлеңіз=speak+IMPERATIVE+POLITE .
-      also: O2 S2 V2 L2 M V
+      also:
+        - O2 S2 V2 L2 M V
+        - M V , S2 O2 V2 L2
       not: алуым > аламын / алдым @verb-form-before(үшін,INFINITIVE) / алуы @verb-agrees
     purpose-for-others.2:
       say: S2 Сара=sara | V2 ұйықтасын=sleep+JUSSIVE | L2 деп=so-that:деп@purpose-for-other-with(-сын_деп) , | S Омар=omar | O перделерді=curtain+PLURAL+ACCUSATIVE | V жапты=close+PAST .
-      also: S (S2-V2-L2 O) V
+      also: (S S2-V2-L2 O) V
       not: ұйықтасын деп > деп ұйықтасын @linker-last / ұйықтау деп / ұйықтап деп @purpose-for-other-with(-сын_деп)
     purpose-for-others.3:
       say: S2 [ сіз=you:сіз ] | V2 құлап=fall қалмауыңыз=AUXILIARY+not+you | L2 үшін=so-that@purpose-for-other-with(-уыңыз_үшін) | S [ мен=i ] | O сатыны=ladder+ACCUSATIVE | V ұстап=hold тұрамын=AUXILIARY+i .
@@ -339,9 +358,10 @@ passing-it-on:
     reporting-statements.1:
       say: S Сара=sara | M2 [ әбден=completely:әбден ] | V2 қалжырағанын=exhausted:қалжырау+she+that-clause@that-clause-with(-ғанын) | V айтты=say+PAST .
       clauses: 2=O
+      also: M2 V2 S V
       not: қалжырағанын > қалжырады @that-clause-with(-ғанын) / қалжырағаны / қалжырағанына @object-case(ACCUSATIVE)
     reporting-statements.2:
-      say: S үй_иесі=landlord | R маған=i+to | P2 жалдау_ақысына=rent-noun+into | S2 электр_қуаты=electricity [ да=also ] | V2 кіретінін=enter+that-clause>include@that-clause-with(-етінін) | V айтты=tell+PAST .
+      say: S үй_иесі=landlord | R [ маған=i+to ] | P2 жалдау_ақысына=rent-noun+into | S2 электр_қуаты=electricity [ да=also ] | V2 кіретінін=enter+that-clause>include@that-clause-with(-етінін) | V айтты=tell+PAST .
       clauses: 2=O
       also: (S R (P2 S2)-V2) V
       not: кіретінін > кіреді / кіретін @that-clause-with(-етінін) / кіретіні @object-case(ACCUSATIVE)
@@ -350,7 +370,7 @@ passing-it-on:
       clauses: 2=O
       also: M2 C2 V2 S V
     reporting-statements.4:
-      say: S [ сен=you ] | R маған=i+to | S2 тұздық=sauce | C2 ащы=spicy | X2 емес=not | L2 деп=that-clause+QUOTATIVE@that-clause-with(деп) | V айттың=tell+PAST+you | X@particle-last(ғой) [ ғой=EMPHASIS ] !
+      say: S [ сен=you ] | R [ маған=i+to ] | S2 тұздық=sauce | C2 ащы=spicy | X2 емес=not | L2 деп=that-clause+QUOTATIVE@that-clause-with(деп) | V айттың=tell+PAST+you | X@particle-last(ғой) [ ғой=EMPHASIS ] !
       clauses: 2=O
       also: (S R S2-C2-X2-L2) V X
       notes: reported-tense-stays
@@ -362,6 +382,7 @@ passing-it-on:
     question-inside.1:
       say: S2 ең=most жақын=near-adj дәріхананың=pharmacy+GENITIVE | P2 қайда=where | V2 екенін=be+that-clause@indirect-question-with(екенін) | V білесіз=know+you | X бе=QUESTION ?
       clauses: 2=O
+      also: V X , S2 P2 V2
       not: қайда екенін > қайда @word-needed(екенін) / екенін қайда @question-word-before-verb / қайда екені @object-case(ACCUSATIVE)
     question-inside.2:
       say: S Мия=mia | S2 жеткізу=delivery | C2 тегін=free-of-charge | X2 бе=QUESTION>whether | L2 деп=QUOTATIVE@indirect-question-with(бе_деп) | V сұрады=ask+PAST .
@@ -413,7 +434,7 @@ at-work:
         - кешікпеу → кешікпеуді тапсырды
     how-long-since:
       name: Қанша уақыттан бері екенін айту
-      shape: S T+дан бері V+п келеді
+      shape: S T+дан бері V
       notes: since-with(бері) postposition-takes-case(бері,ABLATIVE) present-for-continuing
       forms:
         - алты жыл → алты жылдан бері
@@ -426,7 +447,7 @@ at-work:
       also: (S R O2-V2) V
       not: дайындауды > дайындайды / дайындап @ask-someone-with(-уды) / дайындауда @object-case(ACCUSATIVE)
     asking-someone-to.2:
-      say: S бастығым=boss+my | R маған=i+to | O2 сайтты=website+ACCUSATIVE | V2 жаңартуды=update+INFINITIVE+ACCUSATIVE@ask-someone-with(-уды) | V тапсырды=tell-instruct+PAST .
+      say: S бастығым=boss+my | R [ маған=i+to ] | O2 сайтты=website+ACCUSATIVE | V2 жаңартуды=update+INFINITIVE+ACCUSATIVE@ask-someone-with(-уды) | V тапсырды=tell-instruct+PAST .
       clauses: 2=O
       also: (S R O2-V2) V
       not: жаңартуды > жаңартамын / жаңарт @ask-someone-with(-уды) / жаңартудан @object-case(ACCUSATIVE)
@@ -450,7 +471,7 @@ at-work:
       also: (S P T) V
       not: жылдан бері > жылға бері / жылда бері @postposition-takes-case(бері,ABLATIVE) / бері жылдан @word-after-noun(бері)
     how-long-since.2:
-      say: S [ сіз=you:сіз ] | T қашаннан=when+ABLATIVE>how-long бері=since@since-with(бері) | C журналист=journalist | V болып=be істейсіз=work:істеу+you ?
+      say: S [ сіз=you:сіз ] | T қашаннан=when+ABLATIVE>how-long [ бері=since@since-with(бері) ] | C журналист=journalist | V болып=be істейсіз=work:істеу+you ?
       also:
         - T S C V
         - сіз журналист болып қашаннан бері істейсіз?
@@ -459,7 +480,7 @@ at-work:
       also: (S O T) V Vb
       not: сейсенбіден > сейсенбі / сейсенбіге / сейсенбіде @postposition-takes-case(бері,ABLATIVE)
     how-long-since.4:
-      say: S2 зауыт=factory | V2 жабылғалы=close:жабылу+since@since-with(-ғалы) | L2 [ бері=since ] | S ол=he | C жұмыссыз=unemployed | V [ жүр=walk:жүру>be ] .
+      say: S2 зауыт=factory | V2 жабылғалы=close:жабылу+since@since-with(-ғалы) | L2 [ бері=since ] | S [ ол=he ] | C жұмыссыз=unemployed | V [ жүр=walk:жүру>be ] .
       also: S S2 V2 L2 C V
     how-long-since.5:
       say: S [ мен=i ] | O бұл=this нәтижелерді=result+PLURAL+ACCUSATIVE | T үш=three сағаттан=hour+ABLATIVE бері=since>for-duration@since-with(бері) | V талдап=analyze | Vb отырмын=AUXILIARY+PROGRESSIVE+i .
@@ -478,7 +499,7 @@ at-work:
       say: O2 мына=this:мына тамаша=magnificent печеньені=cookie+ACCUSATIVE | R2 наубайшыға=baker+to | V2 жібергеніңізді=send+you+ACCUSATIVE | V қалаймын=want+i .
       clauses: 2=O
     story.5:
-      say: S Мия=mia | V2 басын_изеп=nod+CONVERB , | O3 із=mark | V3 қалдырған=leave-behind+PARTICIPLE | R кофе=coffee шыныаяғына=cup+to | M іштей=secretly | V алғыс_айтады=thank .
+      say: S Мия=mia | V2 басын_изеп=nod+CONVERB , | O3 із=mark | V3 қалдырған=leave-behind+PARTICIPLE | R кофе=coffee шыныаяғына=cup+to | M іштей=secretly:іштей | V алғыс_айтады=thank .
       clauses: 3=in-R
   questions:
     - Логотип кімге керек? | Наубайшыға. | Дәрігерге. | Шаштаразға.
@@ -615,7 +636,9 @@ the-news:
       not: сенуге > сенеді / сенуді / сенуде @people-in-general-with(-уге_болмайды)
     people-in-general.4:
       say: P мұнда=here:мұнда | O үйлену_тойын=wedding+ACCUSATIVE | T әдетте=normally | M қалай=how | V тойлайды=celebrate@people-in-general-with(-йды) ?
-      also: (P O T) M V
+      also:
+        - (P O T) M V
+        - (P T) M O V
     people-in-general.5:
       say: P теңіз_жағасындағы=coastal ауылдарда=village+PLURAL+in | S [ адамдар=people@people-in-general-with(адамдар) ] | T әдетте=generally:әдетте | O балықты=fish+ACCUSATIVE | M көбірек=more | V жейді=eat .
       also:
@@ -668,6 +691,9 @@ guessing:
       not: болуы мүмкін > болып мүмкін @verb-form-before(мүмкін,INFINITIVE) / болуым мүмкін @verb-agrees / мүмкін болуы @word-before-word(болуы,мүмкін)
     what-may-be.2:
       say: E сізде=you:сіз+LOCATIVE | S жеңіл=mild инфекция=infection | V болуы=be+INFINITIVE>have | Vb мүмкін=may@possibility-with(мүмкін) .
+      also:
+        - S E V Vb
+        - Vb , E S ~V
       not: болуы мүмкін > болып мүмкін @verb-form-before(мүмкін,INFINITIVE) / болуыңыз мүмкін @verb-agrees / болуы мүмкінсіз @word-never-changes(мүмкін)
     what-may-be.3:
       say: T бүгін=today>tonight түнде=night+at>tonight | S боран=snowstorm | V болуы=exist:болу+INFINITIVE | Vb мүмкін=may@possibility-with(мүмкін) .
@@ -739,6 +765,7 @@ obstacles:
       not: үшін тым тар > үшін тар тым @word-before-word(тым,тар) / тым тар үшін @word-after-noun(үшін) / үшін тым тарды @word-never-changes(тар)
     too-or-enough.2:
       say: S пышақ=knife | O2 ананас=pineapple | V2 кесетіндей=cut+enough@enough-with(-етіндей) | C өткір=sharp | X емес=not .
+      also: O2 V2 S C X
       not: кесетіндей > кеседі / кесіп @enough-with(-етіндей) / кесетіндай @vowel-harmony
     too-or-enough.3:
       say: O2 шахмат=chess | V2 ойнауға=play+INFINITIVE+DATIVE | S [ менің=my>i ] шыдамым=patience+my | V жетпейді=suffice+not>have+enough+not@enough-with(жету) .
@@ -751,9 +778,12 @@ obstacles:
       also: (S P C / P C S)
     too-or-enough.5:
       say: S ұлыңыз=son+your | M2 жалғыз=alone | V2 саяхаттайтындай=travel+enough@enough-with(-йтындай) | V есейді=grow-up:есею+PAST>old | X ме=QUESTION ?
+      also: M2 V2 S V X
     against-expectation.1:
       say: S2 соқпақ=path | C2 тік=steep | V2 болса=be+CONDITIONAL | L2 да=although:да@although-with(-са_да) , | S [ біз=we ] | P шыңға=top+to | V жеттік=reach+PAST+we .
-      also: S , S2 C2 V2 L2 , P V
+      also:
+        - S , S2 C2 V2 L2 , P V
+        - S2 C2 V2 L2 , P S V
       not: болса да > да болса @linker-last / болса де @vowel-harmony / болу да @verb-form-before(да,CONDITIONAL)
     against-expectation.2:
       say: S [ ол=she ] | C2 дарынды=talented | V2 болса=be+CONDITIONAL | L2 да=although:да@although-with(-са_да) , | M өзіне=self+DATIVE | Mb онша=much:онша | C сенімді=certain>confidence | X емес=not .
@@ -762,8 +792,10 @@ obstacles:
       say: T2 жиі=often | V2 жүйкеге_салмақ_салса=stressful+CONDITIONAL | L2 да=although:да@although-with(-са_да) , | S [ мен=i ] | O мамандығымды=profession+my+ACCUSATIVE | V жақсы_көремін=love+i .
       also: (S O T2-V2-L2) V
     against-expectation.4:
-      say: S2 олар=they | T2 жиі=often | V2 ұрсысса=argue+CONDITIONAL | L2 да=although:да@although-with(-са_да) , | O бір-бірін=each-other+ACCUSATIVE | V сыйлайды=respect-verb .
-      also: T2 V2 L2 , S2 O V
+      say: S2 [ олар=they ] | T2 жиі=often | V2 ұрсысса=argue+CONDITIONAL | L2 да=although:да@although-with(-са_да) , | O бір-бірін=each-other+ACCUSATIVE | V сыйлайды=respect-verb .
+      also:
+        - T2 V2 L2 , S2 O V
+        - S2 O , T2 V2 L2 , V
       not: ұрсысса да > да ұрсысса @linker-last / ұрсысса де @vowel-harmony / ұрсыссам да @verb-agrees
     against-expectation.5:
       say: O2 шлем=helmet | V2 киіп=wear жүрсем=AUXILIARY+CONDITIONAL+i | L2 де=although:да@although-with(-сем_де) , | S [ ол=he ] | O мені=i+ACCUSATIVE | V таныды=recognize+PAST .
@@ -772,7 +804,7 @@ obstacles:
     story.1:
       say: S Томның=tom+GENITIVE мейрамханасы=restaurant | M Нинаның=nina+GENITIVE туған_күн=birthday кеші=party үшін=for | C тым=too кішкентай=small .
     story.2:
-      say: S2 тамақ=food | R2 бәріне=everyone+for | V2 жетсе=suffice+CONDITIONAL>enough+have | L2 де=although:да , | E онда=he+LOCATIVE | S он_екі=twelve ғана=only:ғана орындық=chair | V бар=exist>have .
+      say: S2 тамақ=food | R2 бәріне=everyone+for | V2 жетсе=suffice+CONDITIONAL>enough+have | L2 де=although:да , | E Томда=tom+LOCATIVE>he | S он_екі=twelve ғана=only:ғана орындық=chair | V бар=exist>have .
     story.3:
       say: S Силва_мырза=mr-silva | O2 қатты=loud музыканы=music+ACCUSATIVE | V2 жек_көрсе=hate+CONDITIONAL | L2 де=although:да , | M жомарттықпен=generously | O өз=own бағын=garden+his+ACCUSATIVE | V ұсынады=offer .
     story.4:

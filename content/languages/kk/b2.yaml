@@ -22,22 +22,34 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 [ егер=if ] | S2 уақытым=time+my | C2 көбірек=more | V2 болса=be+if>have@unreal-condition-with(-са) , | O тағы=other:тағы бір=one тіл=language | V үйренер=learn | Vb едім=AUXILIARY+i@unreal-result-with(-ер_еді) .
-      also: L2 C2 S2 V2 , O V Vb
+      also:
+        - L2 C2 S2 V2 , O V Vb
+        - O V Vb , L2 (S2 C2) V2
       not: үйренер едім > үйрендім едім @unreal-result-with(-ер_еді) / үйренер еді @verb-agrees / едім үйренер @helper-after-verb
     unreal-condition.2:
       say: L2 [ егер=if ] | S2 [ сен=you ] | C2 миллионер=millionaire | V2 болсаң=be+if+you@unreal-condition-with(-са) , | O не=what | V істер=do | Vb едің=AUXILIARY+you@unreal-result-with(-р_еді) ?
-      also: (S2 L2 C2 V2 , / L2 C2 V2 , S2) O V Vb
+      also:
+        - (S2 L2 C2 V2 , / L2 C2 V2 , S2) O V Vb
+        - O V Vb , L2 S2 C2 V2
+        - S2 O V Vb , L2 C2 V2
       not: болсаң > боласың / болар @unreal-condition-with(-са) / болса @verb-agrees
     unreal-condition.3:
       say: L2 [ егер=if ] | S2 жалақымыз=salary+our | C2 жоғарырақ=high+COMPARATIVE | V2 болса=be+if , | O үлкенірек=big+COMPARATIVE пәтер=apartment | V сатып_алар=buy | Vb едік=AUXILIARY+we@unreal-result-with(-ар_еді) .
+      also:
+        - L2 C2 S2 V2 , O V Vb
+        - O V Vb , L2 S2 C2 V2
     unreal-condition.4:
       say: L2 [ егер=if ] | S2 бұл=this туннельдің=tunnel+GENITIVE жарығы=lighting | C2 жақсырақ=good+COMPARATIVE | V2 болса=be+if>have , | S велосипедшілер=cyclist+PLURAL | O өздерін=self+ACCUSATIVE>feel | C қауіпсіз=safe | V сезінер=feel | Vb еді=AUXILIARY@unreal-result-with(-ер_еді) .
-      also: S L2 S2 C2 V2 , O C V Vb
+      also:
+        - S L2 S2 C2 V2 , O C V Vb
+        - S O C V Vb , L2 S2 C2 V2
+        - егер бұл туннельдің жақсырақ жарығы болса, велосипедшілер өздерін қауіпсіз сезінер еді.
     unreal-condition.5:
       say: L2 [ егер=if ] | S2 аралар=bee+PLURAL | V2 жоғалып=disappear кетсе=AUXILIARY+if , | S өсімдіктің=plant+GENITIVE көп=many түрі=species | V тірі_қалмас=survive+not | Vb еді=AUXILIARY@unreal-result-with(-мас_еді) .
       also:
         - S , L2 S2 V2 , V Vb
         - егер аралар жоғалып кетсе, көп өсімдіктің түрі тірі қалмас еді.
+        - S V Vb , L2 S2 V2
       not: тірі_қалмас еді > тірі_қалмар еді @form-of-word(қалар,қалмас) / тірі_қалмас едім @verb-agrees / еді тірі_қалмас @helper-after-verb
     making-wishes.1:
       say: X@response-first [ шіркін=wish:шіркін ] , | T таңертең=morning:таңертең | S қуатым=energy+my | C көбірек=more | V болса=be+CONDITIONAL>have | Xb@particle-last(ғой) ғой=EMPHASIS>wish@wish-with(-са_ғой) !
@@ -49,7 +61,7 @@ imagining:
       say: S [ менің=my ] бөлмелесім=roommate+my | M сонша=so-degree қатты=loudly | V қорылдамаса=snore+not+CONDITIONAL | X@particle-last(ғой) ғой=EMPHASIS>wish@wish-with(-са_ғой) !
       not: қорылдамаса > қорылдамау @wish-with(-са_ғой) / қорылдамасам @verb-agrees / қорылдаса емес @negative-in-verb
     making-wishes.3:
-      say: S Сара=sara | S2 ауруханадағы=hospital+at кестем=schedule+my | C2 икемдірек=flexible+more | V2 болса=be+CONDITIONAL екен=OPTATIVE@wish-with(-са_екен) | L2 деп=QUOTATIVE | V армандайды=wish .
+      say: S Сара=sara | S2 ауруханадағы=hospital+at кестем=schedule+my | C2 икемдірек=flexible+more | V2 болса=be+CONDITIONAL [ екен=OPTATIVE@wish-with(-са_екен) ] | L2 деп=QUOTATIVE | V армандайды=wish .
       clauses: 2=O
       also: S2 C2 V2 L2 (S V)
     making-wishes.4:
@@ -100,23 +112,31 @@ regrets:
   sentences:
     unreal-past.1:
       say: L2 [ егер=if ] | T2 ертерек=early+COMPARATIVE | V2 шыққанымда=leave:шығу+if+i@unreal-past-with(-қанымда) , | O пойызға=train+DATIVE | V үлгерер=catch-transport | Vb едім=AUXILIARY+i .
-      also: O L2 T2 V2 V Vb
+      also:
+        - O L2 T2 V2 V Vb
+        - O V Vb , L2 T2 V2
       not: үлгерер едім > үлгердім едім @unreal-result-with(-ер_еді) / үлгерер еді @verb-agrees / едім үлгерер @helper-after-verb
     unreal-past.2:
       say: L2 [ егер=if ] | S2 [ сен=you ] | M2 рецепт=recipe бойынша=in-accordance-with:бойынша | V2 жасағаныңда=make+if+you>follow@unreal-past-with(-ғаныңда) , | S құймақ=pancake | V күймес=burn-intransitive+not | Vb еді=AUXILIARY .
       also:
         - (L2 S2) M2 V2 , S V Vb
         - S , L2 S2 M2 V2 , V Vb
+        - S V Vb , L2 S2 M2 V2
       not: күймес еді > күймер еді @form-of-word(күйер,күймес) / күймес едің @verb-agrees / күймеді еді @unreal-result-with(-мес_еді)
     unreal-past.3:
       say: L2 [ егер=if ] | O2 басқа=other бағытты=route+ACCUSATIVE | V2 таңдаған=choose+PARTICIPLE болсақ=AUXILIARY+if+we@unreal-past-with(-ған_болсақ) , | T ертерек=early+COMPARATIVE>soon | V келер=arrive | Vb едік=AUXILIARY+we .
+      also: T V Vb , L2 O2 V2
       not: таңдаған болсақ > таңдадық болсақ / таңдау болсақ @unreal-past-with(-ған_болсақ) / болсақ таңдаған @helper-after-verb
     unreal-past.4:
       say: L2 [ егер=if ] | S2 тікұшақ=helicopter | V2 келмегенде=come+not+if@unreal-past-with(-генде) , | S теңізшілер=sailor+PLURAL | V суға_кетер=drown | Vb еді=AUXILIARY .
-      also: S , L2 S2 V2 , V Vb
+      also:
+        - S , L2 S2 V2 , V Vb
+        - S V Vb , L2 S2 V2
     unreal-past.5:
       say: L2 [ егер=if ] | S2 жұмыс_берушісі=employer+her | M2 көбірек=more | V2 төлеген=pay+PARTICIPLE болса=AUXILIARY+if@unreal-past-with(-ген_болса) , | S [ ол=she ] | V жұмыстан_кетер=resign | X@question-particle-after-focus(ме) ме=QUESTION | Vb еді=AUXILIARY ?
-      also: S , L2 S2 M2 V2 , V X Vb
+      also:
+        - S , L2 S2 M2 V2 , V X Vb
+        - S V X Vb , L2 S2 M2 V2
     past-mistakes.1:
       say: S [ мен=i ] | O келісімшартты=contract+ACCUSATIVE | M мұқиятырақ=carefully:мұқият+more | V оқуым=read+i | Vb керек=must>should еді=PAST@should-have-with(керек_еді) .
       also: (O S M / S M O) V Vb
@@ -199,6 +219,7 @@ getting-things-done:
       also:
         - S (R O T) V
         - O S (R T) V
+        - R S (O T) V
       not: бізге > біз / бізде / біздің @form-needed(DATIVE)
     making-and-letting.2:
       say: S үй_иесі=landlady | R [ маған=i+DATIVE ] | O2 велосипедімді=bicycle+my+ACCUSATIVE | P2 жертөледе=cellar+in | V2 сақтауға=keep-store+INFINITIVE+DATIVE | V рұқсат_етеді=let@permission-with(рұқсат_ету) .
@@ -219,6 +240,7 @@ getting-things-done:
         - S R T O2 V2 V
         - Омар мен Сара кеше қызына тортты безендіруге рұқсат етті.
         - кеше Омар мен Сара қызына тортты безендіруге рұқсат етті.
+        - Омар мен Сара қызына кеше тортты безендіруге рұқсат етті.
       not: безендіруге > безендірді / безендіруден / безендіруде @verb-takes-case(рұқсат_ету,DATIVE)
     story.1:
       say: S Омар=omar | M мектеп=school концертіне=concert+for | O жалғыз=only-adj костюмін=suit+his+ACCUSATIVE | V тазалатады=clean-verb+CAUSATIVE .
@@ -258,7 +280,7 @@ cause-and-effect:
         - өсу → өскен сайын
   sentences:
     degree-and-result.1:
-      say: S2 сорпаның=soup+GENITIVE | C2 тұзды=salty | V2 болғаны=be+PARTICIPLE | L2 сонша=so-degree+that-clause@degree-result-with(сонша) , | O [ оны=it+ACCUSATIVE ] | S ешкім=nobody | V жей=eat | Vb алмады=can:алу+not+PAST .
+      say: S2 сорпаның=soup+GENITIVE | C2 тұзды=salty | V2 болғаны=be+PARTICIPLE | L2 сонша=so-degree+that-clause@degree-result-with(сонша) , | O [ оны=it+ACCUSATIVE ] | S ешкім=nobody | V іше=drink>eat | Vb алмады=can:алу+not+PAST .
       also: S2 C2 V2 L2 , S O V Vb
       not: болғаны сонша > болып сонша / болу сонша @degree-result-with(-ғаны_сонша) / болғаным сонша @subject-as-owner
     degree-and-result.2:
@@ -276,21 +298,24 @@ cause-and-effect:
       also: S2 C2 V2 L2 , T S V
     degree-and-result.5:
       say: S2 үміткерлердің=candidate+PLURAL+GENITIVE | C2 көп=many | V2 болғаны=exist:болу+PARTICIPLE | L2 сонша=so-degree+that-clause@degree-result-with(сонша) , | S сұхбаттар=job-interview+PLURAL | T бүкіл=all:бүкіл аптаға=week+DATIVE | V созылды=last-verb+PAST .
+      also: S2 C2 V2 L2 , T S V
     growing-together.1:
       say: S [ мен=i ] | M2 [ көбірек=more ] | V2 жаттыққан=practice-verb+PARTICIPLE | L2 сайын=every:сайын>more@in-step-with(-қан_сайын) | M сенімдірек=confidently+more | V сөйлеймін=speak+i .
       also: M2 V2 L2 , S M V
       not: жаттыққан сайын > сайын жаттыққан @linker-last / жаттығамын сайын / жаттығып сайын @verb-form-before(сайын,PARTICIPLE)
     growing-together.2:
       say: S2 несие=loan | M2 неғұрлым=more:неғұрлым@the-more-with(неғұрлым,соғұрлым) | C2 үлкен=big | V2 болса=be+CONDITIONAL , | S ай_сайынғы=monthly төлем=payment | M соғұрлым=so-degree:соғұрлым | C жоғары=high | V [ болады=be ] .
-      also: (S2 M2) C2 V2 , (S M) C V
+      also: ((S2 M2) C2 / M2 C2 S2) V2 , ((S M) C / M C S) V
       not: болса > болады / болу / болып @verb-form-after(неғұрлым,CONDITIONAL)
     growing-together.3:
       say: O2 көзіңізді=eye+your+ACCUSATIVE | V2 уқалаған=rub+PARTICIPLE | L2 сайын=every:сайын>more@in-step-with(-ған_сайын) , | S [ ол=it>they ] | M қаттырақ=more:қаттырақ | V қышиды=itch .
     growing-together.4:
       say: S2 [ біз=we ] | O2 пластикті=plastic+ACCUSATIVE | X2 неғұрлым=more:неғұрлым>less@the-more-with(неғұрлым,соғұрлым) | M2 аз=little-amount>less | V2 пайдалансақ=use+CONDITIONAL+we , | O қоршаған_ортаға=environment+DATIVE | X соғұрлым=so-degree:соғұрлым | M аз=little-amount>less | V зиян_келтіреміз=harm-verb+we .
-      also: (S2 O2 X2) M2 V2 , (O X M / X O M / X M O) V
+      also:
+        - (S2 O2 X2) M2 V2 , (O X M / X O M / X M O) V
+        - S2 X2 M2 O2 V2 , (O X M / X O M / X M O) V
     growing-together.5:
-      say: S2 құрғақшылық=drought | T2 ұзаққа=long-time | V2 созылған=last-verb+PARTICIPLE | L2 сайын=every:сайын>more@in-step-with(-ған_сайын) , | S бидай=wheat | V қымбаттай=expensive:қымбаттау+become | Vb берді=AUXILIARY+PAST .
+      say: S2 құрғақшылық=drought | T2 [ ұзаққа=long-time ] | V2 созылған=last-verb+PARTICIPLE | L2 сайын=every:сайын>more@in-step-with(-ған_сайын) , | S бидай=wheat | V қымбаттай=expensive:қымбаттау+become | Vb берді=AUXILIARY+PAST .
       also: S S2 T2 V2 L2 V Vb
       not: созылған сайын > сайын созылған @linker-last / созылды сайын / созылса сайын @verb-form-before(сайын,PARTICIPLE)
     story.1:
@@ -332,13 +357,17 @@ in-what-order:
         - алу → алмайынша
   sentences:
     earlier-past.1:
-      say: S2 мен=i | P2 елшілікке=embassy+to | V2 жеткенде=reach+when-link , | S [ ол=it ] | T [ әлдеқашан=already ] | V жабылып=close:жабылу қалған=AUXILIARY | Vb еді=AUXILIARY+PAST_PERFECT@earlier-past-with(-ған_еді) .
-      also: (S2 P2) V2 , S T V Vb
+      say: S2 [ мен=i ] | P2 елшілікке=embassy+to | V2 жеткенде=reach+when-link , | S [ ол=it ] | T [ әлдеқашан=already ] | V жабылып=close:жабылу қалған=AUXILIARY | Vb еді=AUXILIARY+PAST_PERFECT@earlier-past-with(-ған_еді) .
+      also:
+        - (S2 P2) V2 , S T V Vb
+        - (S2 P2) V2 , S T V ~Vb
       not: қалған еді > қалды еді @earlier-past-with(-ған_еді) / қалған едім @verb-agrees / еді қалған @helper-after-verb
     earlier-past.2:
       say: S Мия=mia | O2 клиенттің=client+GENITIVE сұрағын=question+ACCUSATIVE | V2 қате_түсінгенін=misunderstand+that-clause@earlier-past-with(-ген) | V аңғарды=realize:аңғару+PAST .
       clauses: 2=O
-      also: O2 V2 S V
+      also:
+        - O2 V2 S V
+        - O2 S V2 V
     earlier-past.3:
       say: S2 сантехник=plumber | V2 келгенде=arrive+when-link , | S [ біз=we ] | O су_аққан_жерді=leak-noun+ACCUSATIVE | V жөндеп=fix қойған=AUXILIARY+already | Vb едік=AUXILIARY+PAST_PERFECT+we@earlier-past-with(-ған_еді) .
       also: (S2-V2 S O) V Vb
@@ -348,9 +377,10 @@ in-what-order:
       also: O2 V2 L2 S O V X Vb
     earlier-past.5:
       say: S жолаушылар=passenger+PLURAL | M [ қатты=very:қатты ] | V ашуланды=furious:ашулану+PAST , | L2 өйткені=because | S2 [ олардың=their ] заттары=belongings | V2 ғайып_болған=vanish | V2b еді=AUXILIARY+PAST_PERFECT@earlier-past-with(-ған_еді) .
+      also: S M V , L2 S2 V2 ~V2b
       not: ғайып_болған еді > ғайып_болды еді @earlier-past-with(-ған_еді) / ғайып_болған едік @verb-agrees / еді ғайып_болған @helper-after-verb
     time-limits.1:
-      say: S2 семинар=seminar | V2 аяқталысымен=end-verb+as-soon-as@as-soon-as-with(-ысымен) , | S [ мен=i ] | R саған=you+to | V қоңырау_шаламын=call+i .
+      say: S2 семинар=seminar | V2 аяқталысымен=end-verb+as-soon-as@as-soon-as-with(-ысымен) , | S [ мен=i ] | R [ саған=you+to ] | V қоңырау_шаламын=call+i .
       also: (S2-V2 S R) V
       not: аяқталысымен > аяқталадымен / аяқталу @as-soon-as-with(-ысымен) / аяқталісімен @vowel-harmony
     time-limits.2:
@@ -411,30 +441,39 @@ making-a-case:
       also: бұл пәтер қолжетімді ғана емес, сонымен қатар жайлы.
       not: жайлы ғана емес > ғана жайлы емес @particle-after-focus(ғана) / жайлы қана емес @form-by-previous-sound(ғана) / жайлы ғана жоқ @not-only-with(ғана_емес,де)
     adding-a-point.2:
-      say: S күн=solar энергиясы=energy:энергия | M көмірден=coal+than | C таза=clean ғана=only:ғана емес=not@not-only-with(ғана_емес,да) , | Cb арзан=cheap да=also .
+      say: S күн=solar энергиясы=energy:энергия | M көмірден=coal+than | C таза=clean ғана=only:ғана емес=not@not-only-with(ғана_емес,да) , | Cb арзан=cheap [ да=also ] .
       also:
         - S C , M Cb
         - M S C , Cb
         - күн энергиясы көмірден арзан ғана емес, таза да.
     adding-a-point.3:
       say: S [ сіз=you:сіз ] | O2 мәселені=problem+ACCUSATIVE | V2 анықтап=identify қана=only:ғана қоймай=AUXILIARY+not+CONVERB@not-only-with(қана_қоймай,де) , | O шешімін=solution+its+ACCUSATIVE де=also:де | V таптыңыз=find+PAST+you .
+      also:
+        - O2 V2 , S O V
+        - O2 S V2 , O V
       not: анықтап қана > анықтап ғана @form-by-previous-sound(қана) / қана анықтап @particle-after-focus(қана) / анықтау қана @verb-form-before(қана_қоймай,CONVERB)
     adding-a-point.4:
       say: S вакциналар=vaccine+PLURAL | O [ біздің=our ] балаларымызды=child+PLURAL+our ғана=only:ғана емес=not@not-only-with(ғана_емес,да) , | Ob бүкіл=whole қоғамды=community+ACCUSATIVE [ да=also ] | V қорғайды=protect .
+      also: O , Ob S V
     adding-a-point.5:
       say: S ол=she — | C [ менің=my ] әріптесім=colleague+my ғана=only:ғана емес=not@not-only-with(ғана_емес,да) , | Cb ең=most жақын=close-adj досым=friend+my [ да=also ] .
+      also: ол — әріптесім ғана емес, менің ең жақын досым да.
       not: ғана емес > емес ғана @word-before-word(ғана,емес) / қана емес @form-by-previous-sound(ғана) / ғана жоқ @not-only-with(ғана_емес,да)
     one-or-none.1:
       say: S [ біз=we ] | O конференцияны=conference+ACCUSATIVE | L [ не=either ] | V кейінге_қалдыра=postpone | Vb аламыз=can:алу+we , | L2 не=or:не@either-or-with(не) | M2 онлайн=online | V2 өткізе=hold-event | V2b аламыз=can:алу+we .
       clauses: 2=main
-      also: (S O L / S L O / O S L) (V Vb , L2 M2 V2 V2b / M2 V2 V2b , L2 V Vb)
+      also:
+        - (S O L) (V Vb , L2 M2 V2 V2b / M2 V2 V2b , L2 V Vb)
+        - (S O L) (V , L2 M2 V2 / M2 V2 , L2 V) V2b ~Vb
     one-or-none.2:
       say: E [ менің=i+GENITIVE ] | M ұрыс-керіске=argument-quarrel+for | S уақытым=time+my да=also>neither@neither-nor-with(да_…_де_жоқ) , | Sb күшім=strength+my>energy де=also:де>nor | V жоқ=have+not .
       also: (E M) (S , Sb / Sb , S) V
       not: де жоқ > де емес @absence-with(жоқ) / да жоқ @vowel-harmony / те жоқ @form-by-previous-sound(де)
     one-or-none.3:
       say: S [ сіз=you:сіз ] | O өтінішіңізді=application+your+ACCUSATIVE | L [ не=either ] | M онлайн=online , | Lb не=or:не@either-or-with(не) | Mb өзіңіз_келіп=in-person | V тапсыра=submit | Vb аласыз=can:алу+you .
-      also: (S O) L (M , Lb Mb / Mb , Lb M) V Vb
+      also:
+        - (S O) L (M , Lb Mb / Mb , Lb M) V Vb
+        - S L (M , Lb Mb / Mb , Lb M) O V Vb
     one-or-none.4:
       say: O [ менің=my ] шағымыма=complaint+my+DATIVE | S сатушы=seller да=also>neither@neither-nor-with(да_…_де_…_-ме) , | Sb өндіруші=manufacturer де=also:де>nor | V жауап_бермеді=answer+not+PAST .
       also: (O (S , Sb / Sb , S)) V
@@ -482,11 +521,15 @@ adding-detail:
     owner-or-place.1:
       say: E [ менің=i+GENITIVE ] | S2 қызы=daughter+her>daughter+whose-link@whose-with(қызы) | O2 виолончельде=cello+LOCATIVE | V2 ойнайтын=play-music+PARTICIPLE | S [ бір=one ] әріптесім=colleague+my | V бар=exist>have .
       clauses: 2=in-S
+      also: S2 O2 V2 E S V
       not: қызы > кімнің қызы @word-not-needed(кімнің) / қызын / қызының @subject-case(NOMINATIVE)
     owner-or-place.2:
       say: S бұл=this — | S2 [ біз=we ] | O2 алғашқы=first:алғашқы жазымызды=summer+our+ACCUSATIVE | M2 бірге=together | V2 өткізген=spend-time+PARTICIPLE@where-clause-with(-ген) | C саяжай=cottage .
       clauses: 2=in-C
-      also: S — S2 M2 O2 V2 C
+      also:
+        - S — S2 M2 O2 V2 C
+        - S — O2 S2 M2 V2 C
+        - S2 O2 M2 V2 C — S
       not: өткізген > өткіздік / өткізіп @relative-by-verb-form(-ген) / қайда өткізген @word-not-needed(қайда)
     owner-or-place.3:
       say: S2 рейсі=flight+their>flight+whose-link@whose-with(рейсі) | V2 тоқтатылған=cancel:тоқтату+PASSIVE+PARTICIPLE | S жолаушылар=passenger+PLURAL | O өтемақы=compensation | V алады=receive .
@@ -510,15 +553,18 @@ adding-detail:
     extra-information.2:
       say: T2 ондаған_жыл=decade:ондаған_жыл [ бойы=for-duration ] | C2 бос=empty | V2 тұрған=stand+PARTICIPLE>be@extra-information | S ескі=old диірмен=mill | T қазір=now — | C мұражай=museum .
       clauses: 2=in-S
-      also: T T2 C2 V2 S — C
+      also:
+        - T T2 C2 V2 S — C
+        - S T2 C2 V2 , T — C
+        - ескі диірмен ондаған жыл бойы бос тұрды, қазір — мұражай.
       not: тұрған > тұрды / тұру @relative-by-verb-form(-ған) / тұрген @vowel-harmony
     extra-information.3:
-      say: O2 біреуді=anyone+ACCUSATIVE | T2 сирек=seldom | V2 мақтайтын=praise+PARTICIPLE@extra-information | S Новак_ханым=ms-novak | O [ менің=my ] эскизімді=sketch+my+ACCUSATIVE | C жауһар=masterpiece деп=QUOTATIVE | V атады=call-name+PAST .
+      say: O2 [ біреуді=anyone+ACCUSATIVE ] | T2 сирек=seldom | V2 мақтайтын=praise+PARTICIPLE@extra-information | S Новак_ханым=ms-novak | O [ менің=my ] эскизімді=sketch+my+ACCUSATIVE | C жауһар=masterpiece деп=QUOTATIVE | V атады=call-name+PAST .
       clauses: 2=in-S
       also: O O2 T2 V2 S C V
       not: мақтайтын > мақтайды / мақтау @relative-by-verb-form(-йтын) / мақтайтін @vowel-harmony
     extra-information.4:
-      say: S2 мен=i | P2 Үндістаннан=india+from | V2 сатып_алған=buy+PARTICIPLE@extra-information | S бұл=this мата=fabric | M қолмен=hand+by | V боялған=dye+PASSIVE .
+      say: S2 [ мен=i ] | P2 Үндістаннан=india+from | V2 сатып_алған=buy+PARTICIPLE@extra-information | S бұл=this мата=fabric | M қолмен=hand+by | V боялған=dye+PASSIVE .
       clauses: 2=in-S
       also:
         - P2 S2 V2 S M V
@@ -586,7 +632,7 @@ decisions:
       say: S [ сен=you ] | O бұл=this фильмді=movie+ACCUSATIVE | O2 субтитрін=subtitle+its+ACCUSATIVE | V2 оқымай=read+without+CONVERB@without-doing-with(-май) | V түсіне=understand | Vb аласың=can:алу+you | X ба=QUESTION ?
       also: (S O O2-V2) V Vb X
     action-left-out.5:
-      say: S олар=they | O2 пианиносын=piano+their+ACCUSATIVE | V2 сатудың=sell+INFINITIVE+GENITIVE | L2 орнына=instead-of@instead-with(орнына) | R мектепке=school+to | V сыйға_тартты=donate+PAST .
+      say: S [ олар=they ] | O2 пианиносын=piano+their+ACCUSATIVE | V2 сатудың=sell+INFINITIVE+GENITIVE | L2 орнына=instead-of@instead-with(орнына) | R мектепке=school+to | V сыйға_тартты=donate+PAST .
       also:
         - O2 V2 L2 , S R V
         - (S V2-L2) O2 R V
@@ -609,7 +655,9 @@ decisions:
     preferring-an-action.5:
       say: S Сара=sara | V2 шағымданғаннан=complain+ABLATIVE | L2 [ гөрі=than:гөрі@preference-with(гөрі) ] | O3 мәселені=problem+ACCUSATIVE | V3 шешкенді=solve+ACCUSATIVE | V артық_көреді=prefer .
       clauses: 3=O
-      also: (V2 L2 S O3 V3 / S O3 V3 V2 L2) V
+      also:
+        - (V2 L2 S O3 V3 / S O3 V3 V2 L2) V
+        - S O3 V2 L2 V3 V
       not: шағымданғаннан гөрі > гөрі шағымданғаннан @linker-last / шағымданған гөрі / шағымданады гөрі @postposition-takes-case(гөрі,ABLATIVE)
     story.1:
       say: S Канададағы=canada+in беделді=prestigious аурухана=hospital | R Сараға=sara+to | O жалақысы_жоғары=well-paid директор=director қызметін=job:қызмет+ACCUSATIVE | V ұсынады=offer .
@@ -735,7 +783,7 @@ two-sides:
       also: әйелі — пессимист, ал Омар — оптимист.
       not: ал > әлде / үшін / ма @whereas-with(ал)
     contrasting-facts.2:
-      say: E маған=i+DATIVE | S заманауи=contemporary сәулет_өнері=architecture | V ұнайды=like:ұнау , | L2 ал=whereas@whereas-with(ал) | S2 ағам=older-brother+my | O2 ортағасырлық=medieval қамалдарды=castle+PLURAL+ACCUSATIVE | V2 артық_көреді=prefer .
+      say: E маған=i+DATIVE | S заманауи=contemporary сәулет_өнері=architecture | V ұнайды=like:ұнау , | L2 [ ал=whereas@whereas-with(ал) ] | S2 ағам=older-brother+my | O2 ортағасырлық=medieval қамалдарды=castle+PLURAL+ACCUSATIVE | V2 артық_көреді=prefer .
       clauses: 2=main
       also: ((E S) V , L2 S2 O2 V2 / S2 O2 V2 , L2 E S V)
     contrasting-facts.3:
@@ -744,19 +792,25 @@ two-sides:
       also:
         - S2 V2 V2b , L2 S V Vb
         - қала халқы өсіп барады, ал ауыл халқы азайып келеді.
+        - S V , L2 S2 V2 V2b ~Vb
+        - қала халқы өсіп, ал ауыл халқы азайып келеді.
       not: ал ауыл > ауыл ал @linker-between-clauses / әлде ауыл / үшін ауыл @whereas-with(ал)
     contrasting-facts.4:
-      say: S [ сенің=your>you ] жалақың=salary+your | C тұрақты=fixed , | L2 ал=whereas@whereas-with(ал) | S2 менің=my табысым=income+my | T2 ай=month сайын=every:сайын | V2 өзгереді=change-intransitive .
+      say: S [ сенің=your>you ] жалақың=salary+your | C тұрақты=fixed , | L2 [ ал=whereas@whereas-with(ал) ] | S2 [ менің=my ] табысым=income+my | T2 ай=month сайын=every:сайын | V2 өзгереді=change-intransitive .
       clauses: 2=main
       also: (S C , L2 T2 S2 V2 / S2 T2 V2 , L2 S C)
     contrasting-facts.5:
       say: S үкі=owl | T әдетте=usually | Tb түнде=night+at | V аң_аулайды=hunt , | L2 [ ал=whereas@whereas-with(ал) ] | S2 бүркіт=eagle | T2 күндіз=daytime | V2 [ аң_аулайды=hunt ] .
       clauses: 2=main
-      also: ((S T) Tb V , L2 S2 T2 V2 / S2 T2 V , L2 S T Tb V2)
+      also:
+        - ((S T) Tb V , L2 S2 T2 V2 / S2 T2 V , L2 S T Tb V2)
+        - (S T) Tb , L2 S2 T2 V
       not: ал > әлде / үшін / ма @whereas-with(ал)
     despite-obstacles.1:
       say: M қатты=heavy-intense жаңбырға=rain+DATIVE қарамастан=despite@despite-with(қарамастан) , | S [ ол=she ] | O алғашқы=first:алғашқы марафонын=marathon+her+ACCUSATIVE | V аяқтады=finish:аяқтау+PAST .
-      also: S (M O) V
+      also:
+        - S (M O) V
+        - M , O S V
       not: жаңбырға > жаңбыр / жаңбырды / жаңбырдан @postposition-takes-case(қарамастан,DATIVE)
     despite-obstacles.2:
       say: O2 романымды=novel+my+ACCUSATIVE | S2 ешкім=nobody | V2 жарияламаса=publish+not+CONDITIONAL | L2 да=even-if:да@even-if-with(-са_да) , | S [ мен=i ] | V жаза=write | Vb беремін=continue:беру+i .
@@ -770,7 +824,9 @@ two-sides:
       also: (S S2 C2 V2 L2 , O / S2 C2 V2 L2 , O S) V Vb
     despite-obstacles.5:
       say: M бірнеше=several сәтсіздікке=setback+DATIVE қарамастан=despite@despite-with(қарамастан) , | S [ біз=we ] | Mb [ жақсы=good ] нәтижеден=outcome+ABLATIVE | T әлі=still [ де=also:де ] | C үміттіміз=optimistic+we .
-      also: (M , S / S M) (Mb T) C
+      also:
+        - (M , S / S M) (Mb T) C
+        - M , (T S Mb / Mb S T) C
       not: сәтсіздікке > сәтсіздік / сәтсіздікті / сәтсіздіктен @postposition-takes-case(қарамастан,DATIVE)
     story.1:
       say: E Нинаның=nina+GENITIVE | O жұлдыздарды=star+PLURAL+ACCUSATIVE | V тамашалағысы=watch:тамашалау+OPTATIVE | Vb келеді=come>want , | L2 ал=whereas | E2 Леоның=leo+GENITIVE | P2 каминнің=fireplace+GENITIVE қасында=next-to | V2 қалғысы=stay+OPTATIVE | V2b келеді=come>want .

@@ -24,11 +24,14 @@ emphasis:
     singling-out.1:
       say: P2 ескі=old көпірдің=bridge+GENITIVE жанынан=near | O2 қазба_қалдықты=fossil+ACCUSATIVE | V2 тапқан=find+PARTICIPLE@single-out-with(-қан_—) — | C@focus-last Нина=nina .
       clauses: 2=S
-      also: O2 P2 V2 — C
+      also:
+        - O2 P2 V2 — C
+        - (P2 O2) C V2
       not: тапқан > табу / тауып @form-needed(PARTICIPLE) / тапған @form-by-previous-sound(-қан)
     singling-out.2:
       say: O2 бұл=this дизайнды=design+ACCUSATIVE | C2 сонша=so-degree әдемі=beautiful | V2 етіп=make:ету тұрған=AUXILIARY+PARTICIPLE@single-out-with(-ған_—) — | C@focus-last [ оның=its ] қарапайымдылығы=simplicity+its .
       clauses: 2=S
+      also: O2 C C2 V2
       not: тұрған > тұру / тұрып @form-needed(PARTICIPLE) / тұрген @vowel-harmony
     singling-out.3:
       say: O3 студияны=studio+ACCUSATIVE | V3 жапқым=close+OPTATIVE+i | V3b келгенде=come+when-link>want+when-link , | O2 мені=i+ACCUSATIVE | V2 сабырға_шақырған=reassure+PARTICIPLE@single-out-with(-ған_…_едіңіз) | C@focus-before-verb сіз=you:сіз | V едіңіз=be+PAST+you .
@@ -36,6 +39,8 @@ emphasis:
       also:
         - O2 O3 V3 V3b V2 C V
         - O3 V3 V3b , O2 C V2 V
+        - O2 O3 V3 V3b C V2 V
+        - (O3-V3-V3b O2) V2 — C ~V
       not: едіңіз > едім / едік / едің @verb-agrees
     singling-out.4:
       say: S [ біз=we ] | M ірі=large жобада=project+on | T алғаш_рет=first-time | P@focus-before-verb [ дәл=exactly@single-out-with(дәл) ] Токиода=tokyo+in | V бірлесіп_жұмыс_істедік=collaborate+PAST+we .
@@ -49,7 +54,9 @@ emphasis:
         - әріптестерін ренжітетін — оның кекесіні, сыны емес.
     leading-up.1:
       say: E маған=i+DATIVE | S керегі=need+NOMINALIZER@lead-up-with(керегі) — | C жақсы=good желдетілетін=ventilation+PASSIVE кең=spacious бөлме=room .
-      also: маған керегі — кең, жақсы желдетілетін бөлме.
+      also:
+        - маған керегі — кең, жақсы желдетілетін бөлме.
+        - C — E S
       not: керегі > керегін / керегіне / керегінен @subject-case(NOMINATIVE)
     leading-up.2:
       say: P2 Нинаның=nina+GENITIVE бойында=in:бойында>about | O2 бізді=we+ACCUSATIVE | M2 ең=most қатты=very:қатты | V2 сүйсіндіретіні=admire+CAUSATIVE+NOMINALIZER@lead-up-with(-етіні) — | C қиын=difficult кездегі=times-period+in қайсарлығы=resilience+her .
@@ -74,7 +81,7 @@ emphasis:
       say: T күнде=every:күнде таңертең=morning:таңертең | S Силва_мырза=mr-silva | P2 бағынан=garden+his+from | S2 тағы=other:тағы бір=one көшеттің=seedling+GENITIVE | V2 жоғалғанын=disappear+that-clause | V көретін=see+PAST+HABITUAL>discover .
       clauses: 2=O
     story.2:
-      say: O3 көкөністерімді=vegetable+PLURAL+my | V3 құртып=destroy жүрген=AUXILIARY+PARTICIPLE | C2 сіздің=your:сіздің итіңіз=dog+your | V2 екеніне=be+that-clause | C@focus-last сенімдімін=certain+i .
+      say: O3 көкөністерімді=vegetable+PLURAL+my | V3 құртып=destroy жүрген=AUXILIARY+PARTICIPLE | C2 сіздің=your:сіздің итіңіз=dog+your | V2 екеніне=be+that-clause | S мен=i | C@complement-after-subject сенімдімін=certain+i .
       clauses: 2=O 3=S2
     story.3:
       say: S Том=tom | O2 салқын=chilly түнді=night+ACCUSATIVE | M2 онымен=he+with бірге=together | O3 бақ=garden | V3 күзетіп=watch:күзету+CONVERB | V2 өткізуге=spend-time+INFINITIVE | M амалсыз=reluctantly | V келісті=agree-consent+PAST .
@@ -118,16 +125,18 @@ whatever-happens:
       not: шаршаса да > шаршаса де @vowel-harmony / шаршайды да / шаршау да @verb-form-before(да,CONDITIONAL)
     no-matter-how.2:
       say: R2 [ маған=i+to ] | M2 қанша=how-much>how+much | V2 жағымпаздансаң=flatter+CONDITIONAL+you | L2 да=no-matter:да@no-matter-with(қанша_…_-саң_да) , | O көлігімді=car+my+ACCUSATIVE | R [ саған=you+to ] | V бермеймін=give+not+i>lend+not .
-      also: R2 M2 V2 L2 , R O V
+      also:
+        - (R2 M2) V2 L2 , (R O) V
+        - O , R2 M2 V2 L2 , R V
       not: жағымпаздансаң > жағымпазданасың / жағымпаздану @verb-form-before(да,CONDITIONAL) / жағымпаздансең @vowel-harmony
     no-matter-how.3:
-      say: S2 [ біз=we ] | O2 балконды=balcony+ACCUSATIVE | T2 қанша=how-much>how жиі=often | V2 тазаласақ=clean-verb+CONDITIONAL+we | L2 та=no-matter:да@no-matter-with(қанша_…_-сақ_та) , | S көгершіндер=pigeon+PLURAL | T үнемі=always:үнемі | V қайтып_келеді=return:қайтып_келу .
+      say: S2 [ біз=we ] | O2 балконды=balcony+ACCUSATIVE | T2 қаншалықты=how:қаншалықты жиі=often | V2 тазаласақ=clean-verb+CONDITIONAL+we | L2 та=no-matter:да@no-matter-with(қаншалықты_…_-сақ_та) , | S көгершіндер=pigeon+PLURAL | T үнемі=always:үнемі | V қайтып_келеді=return:қайтып_келу .
       also:
         - (S2 O2 T2) V2 L2 , (S T) V
         - S , S2 O2 T2 V2 L2 , T V
       not: та > да @form-by-previous-sound(та) / те / де @vowel-harmony
     no-matter-how.4:
-      say: C2 қанша=how-much>how шындыққа_жанасымды=plausible | V2 көрінсе=seem+CONDITIONAL>sound-verb | L2 де=no-matter:да@no-matter-with(қанша_…_-се_де) , | S журналист=journalist | O әр=every қауесетті=rumor+ACCUSATIVE | V тексеруі=check | Vb керек=must .
+      say: C2 қаншалықты=how:қаншалықты шындыққа_жанасымды=plausible | V2 көрінсе=seem+CONDITIONAL>sound-verb | L2 де=no-matter:да@no-matter-with(қаншалықты_…_-се_де) , | S журналист=journalist | O әр=every қауесетті=rumor+ACCUSATIVE | V тексеруі=check | Vb керек=must .
       also: (C2-V2-L2 S O) V Vb
     no-matter-how.5:
       say: S2 тапсырма=task | C2 қандай=how:қандай қиын=daunting | V2 көрінсе=seem+CONDITIONAL | L2 де=no-matter:да@no-matter-with(қандай_…_-се_де) , | S бұл=this әйелдер=woman+PLURAL | O [ оны=it+ACCUSATIVE ] | V бітіреді=finish .
@@ -138,6 +147,7 @@ whatever-happens:
       not: болса да > болса де @vowel-harmony / болады да / болу да @verb-form-before(да,CONDITIONAL)
     covering-every-case.2:
       say: O2 бұл=this тапқыр=ingenious механизмді=mechanism+ACCUSATIVE | S2 кім=who>whoever | V2 жобаласа=design-verb+CONDITIONAL | L2 [ да=no-matter:да>whoever@no-matter-with(кім_…_-са_да) ] , | S [ ол=he ] | M сағат=clock туралы=about | O көп=much | V білген=know+PAST .
+      also: (O2 S2) V2 L2 , (S M) O V
     covering-every-case.3:
       say: S2 нәтиже=result | E2 [ бізге=we+DATIVE ] | V2 ұнаса=like:ұнау+CONDITIONAL да=whether:да , | V3 ұнамаса=like:ұнау+not+CONDITIONAL да=whether:да@whether-or-not-with(ұнаса_да_ұнамаса_да) , | O шотты=invoice+ACCUSATIVE | V төлеуіміз=pay+we | Vb керек=must .
       clauses: 3=beside-2
@@ -148,6 +158,8 @@ whatever-happens:
       also:
         - P2 V2 L2 , S O V
         - Мия қайда барса да, бірнеше қарындашын және сурет дәптерін ала жүреді.
+        - S O P2 V2 L2 V
+        - қайда барса да, Мия бірнеше қарындашын және сурет дәптерін ала жүреді.
     covering-every-case.5:
       say: O2 қай=which>whichever бағытты=itinerary+ACCUSATIVE | V2 таңдасаңыз=choose+CONDITIONAL+you | L2 да=no-matter:да>whichever@no-matter-with(қай_…_-саңыз_да) , | P түбекте=peninsula+on | O екі=two түн=night | V өткізесіз=spend-time+you .
       also: O2 V2 L2 , O P V
@@ -197,7 +209,9 @@ hindsight:
       not: жүрмес едік > жүрмедік едік @unreal-result-with(-мес_еді) / жүрмес еді @verb-agrees / едік жүрмес @helper-after-verb
     another-present.2:
       say: L2 [ егер=if ] | O2 жақсырақ=good+COMPARATIVE аяқ_киім=shoe | V2 киген=wear болсаң=AUXILIARY+if+you@mixed-condition , | T қазір=now | P аяғыңда=foot+your+on>you | S күлдіреуік=blister | V болмас=be+not>have+not | Vb еді=AUXILIARY .
-      also: L2 O2 V2 , (T P S) V Vb
+      also:
+        - L2 O2 V2 , (T P S) V Vb
+        - (T P) S V Vb , L2 O2 V2
       not: киген болсаң > кидің болсаң / кию болсаң @unreal-past-with(-ген_болсаң) / болсаң киген @helper-after-verb
     another-present.3:
       say: S [ ол=he ] | O2 шәкірттік=apprenticeship оқуын=study+VERBAL_NOUN+ACCUSATIVE | V2 бітірген=finish болса=AUXILIARY+if@mixed-condition , | T бүгін=today | C ағаш_ұстасы=carpenter | V болар=be | Vb еді=AUXILIARY .
@@ -220,7 +234,7 @@ hindsight:
       say: S [ мен=i ] | O2 кеңсені=office+ACCUSATIVE | V2 жинастырып=tidy-verb жүргенде=PROGRESSIVE+while , | O түбіртекті=receipt+ACCUSATIVE | V бір_жерге_қоя_салған=misplace+PARTICIPLE | Vb болуым=AUXILIARY+i мүмкін=may@past-deduction-with(-ған_болуым_мүмкін) .
       also: (S O2-V2 O) V Vb
     deducing-the-past.4:
-      say: S батареялар=radiator+PLURAL | C суық=cold , | L2 демек=so:демек , | T2 түнде=night+during | S2 жылу=heating | V2 тоқтап=stop қалған=AUXILIARY+PARTICIPLE | V2b болуы_керек=must-deduction@past-deduction-with(-ған_болуы_керек) .
+      say: S батареялар=radiator+PLURAL | C суық=cold , | L2 [ демек=so:демек ] , | T2 түнде=night+during | S2 жылу=heating | V2 тоқтап=stop қалған=AUXILIARY+PARTICIPLE | V2b болуы_керек=must-deduction@past-deduction-with(-ған_болуы_керек) .
       clauses: 2=main
       also: S C , L2 , S2 T2 V2 V2b
       not: қалған > қалды / қалып / қалады @verb-form-before(болуы_керек,PARTICIPLE)
@@ -271,7 +285,9 @@ saying-it-briefly:
   sentences:
     act-after-act.1:
       say: S Новак_ханым=ms-novak | O2 келісімшарттың=contract+GENITIVE әр=every бетін=page+ACCUSATIVE | V2 мұқият_қарап_шығып=scrutinize+CONVERB@linking-verb-form(-ып) , | T ақыры=finally | O [ оған=it+DATIVE ] | V қол_қойды=sign+PAST .
-      also: (S O2 V2 , O T / O2 V2 , (S T O)) V
+      also:
+        - (S O2 V2 , O T / O2 V2 , (S T O)) V
+        - S T O2 V2 , O V
       notes: shared-subject
     act-after-act.2:
       say: S [ мен=i ] | P2 Канадада=canada+in | V2 өскен=grow-up+PARTICIPLE | L2 соң=after:соң@reason-with(-кен_соң) , | O ұзақ=long , суық=cold қысқа=winter+DATIVE | V үйренгенмін=accustomed+i .
@@ -279,10 +295,17 @@ saying-it-briefly:
         - P2 V2 L2 , S O V
         - мен Канадада өскен соң, суық, ұзақ қысқа үйренгенмін.
         - Канадада өскен соң, мен суық, ұзақ қысқа үйренгенмін.
+        - мен Канадада өсіп, ұзақ, суық қысқа үйренгенмін.
+        - мен Канадада өстім, ұзақ, суық қысқа үйренгенмін.
+        - Канадада өсіп, мен ұзақ, суық қысқа үйренгенмін.
+        - мен Канадада өсіп, суық, ұзақ қысқа үйренгенмін.
       not: өскен соң > өстім соң / өсіп соң @verb-form-before(соң,PARTICIPLE) / соң өскен @linker-last
     act-after-act.3:
       say: O2 асүйді=kitchen+ACCUSATIVE | V2 жөндеуден_өткізген=renovate+PARTICIPLE | L2 соң=after:соң@after-with(-ген_соң) , | M жаңа=new жиһазға=furniture+for | S ақшамыз=money+our | V қалмады=remain+not+PAST .
-      also: O2 V2 L2 , S M V
+      also:
+        - O2 V2 L2 , S M V
+        - асүйді жөндеуден өткізіп, жаңа жиһазға ақшамыз қалмады.
+        - асүйді жөндеуден өткіздік, жаңа жиһазға ақшамыз қалмады.
       not: жөндеуден_өткізген > жөндеуден_өткіздік / жөндеуден_өткізіп / жөндеуден_өткізу @verb-form-before(соң,PARTICIPLE)
     act-after-act.4:
       say: S зерттеушілер=researcher+PLURAL | O2 жеткілікті=enough үлгі=specimen | V2 жинап=collect+CONVERB@linking-verb-form(-п) , | P зертханаға=laboratory+to | V оралды=return+PAST .
@@ -290,7 +313,7 @@ saying-it-briefly:
       not: жинап > жинау / жина / жинауды @linking-verb-form(-п)
       notes: shared-subject
     act-after-act.5:
-      say: T2 бір_рет=once | V2 алданған=cheat-swindle+PASSIVE+PARTICIPLE | L2 соң=after:соң@after-with(-ған_соң) , | S Том=tom | T енді=now:енді | O тым=unusually арзан=cheap ұсыныстардан=offer-noun+PLURAL+ABLATIVE | V сақтанады=wary:сақтану .
+      say: T2 бір_рет=once | V2 алданған=cheat-swindle+PASSIVE+PARTICIPLE | L2 соң=after:соң@after-with(-ған_соң) , | S Том=tom | T енді=now:енді | O тым=too>unusually арзан=cheap ұсыныстардан=offer-noun+PLURAL+ABLATIVE | V сақтанады=wary:сақтану .
       also:
         - (T2 V2 L2 , (S T) O / T2 V2 L2 , S O T / S T2 V2 L2 , (T O)) V
         - T2 V2 S (T O) V ~L2
@@ -307,7 +330,7 @@ saying-it-briefly:
       not: еске_алып > еске_алу / еске_алды / еске_алады @accompanying-with(-ып)
     accompanying-circumstance.4:
       say: P2 терезенің=window+GENITIVE сыртында=outside-of | S2 көліктер=car+PLURAL | V2 сигнал_беріп=honk тұрғанда=PROGRESSIVE+while@accompanying-with(-іп_тұрғанда) , | S [ мен=i ] | O жұмысыма=work-noun+my+DATIVE | V зейін_қоя=concentrate | Vb алмаймын=can:алу+not+i .
-      also: (S (P2 S2)-V2) O V Vb
+      also: (S (P2 S2)-V2 O) V Vb
     accompanying-circumstance.5:
       say: S жолаушылар=passenger+PLURAL | M2 ұзақ=long кідіріске=delay+DATIVE | V2 күңкілдеп=grumble+CONVERB@accompanying-with(-п) , | P қапырық=stuffy пойыздан=train+ABLATIVE | V түсті=descend+PAST>leave .
       also: (S M2-V2 P) V
@@ -362,20 +385,28 @@ reports:
       not: бұзылуы > бұзылды @action-as-noun-with(-уы) / бұзылу / бұзылуым @subject-as-owner
     naming-an-action.3:
       say: S жабдықты=equipment+ACCUSATIVE тұрақты=regular тексеру=inspection+VERBAL_NOUN@action-as-noun-with(-у) | O апат=accident ықтималдығын=likelihood+ACCUSATIVE | M айтарлықтай=substantially | V азайтады=reduce .
+      also: (S M O / O S M) V
       not: тексеру > тексереді @action-as-noun-with(-у) / тексеруді / тексеруге @subject-case(NOMINATIVE)
     naming-an-action.4:
       say: S [ біздің=our ] университетпен=university+with ынтымақтастығымыз=collaboration+our | O жаңа=new түрдің=species+GENITIVE ашылуына=discovery:ашылу+DATIVE@action-as-noun-with(-уы) | V әкелді=lead-to+PAST .
-      also: O S V
+      also:
+        - O S V
+        - университетпен біздің ынтымақтастығымыз жаңа түрдің ашылуына әкелді.
     naming-an-action.5:
       say: S паром=ferry қатынасының=service-transport+GENITIVE тоқтатылуы=suspension:тоқтату+PASSIVE@action-as-noun-with(-уы) | O бірнеше=a-few ауылды=village+ACCUSATIVE | C мүлде=completely оқшау=isolated | V қалдырды=leave-in-state+PAST .
+      also: O S C V
     formal-links.1:
       say: M құрылымдық=structural зақымға=damage+DATIVE байланысты=owing-to>in-view-of@formal-link-with(байланысты) | S кітапхана=library | T белгісіз_мерзімге=indefinitely | C жабық=closed | V болады=be>remain .
-      also: S M T C V
+      also:
+        - S M T C V
+        - M T S C V
       not: зақымға > зақым / зақымды / зақымнан @postposition-takes-case(байланысты,DATIVE)
     formal-links.2:
       say: S [ мен=i ] | S2 сіз=you:сіз | T2 өткен=last-previous аптада=week+in | V2 жіберген=send+PARTICIPLE | M шотқа=invoice+DATIVE қатысты=with-regard-to@formal-link-with(қатысты) | V жазып=write | Vb отырмын=AUXILIARY+PROGRESSIVE+i .
       clauses: 2=in-M
-      also: S T2 S2 V2 M V Vb
+      also:
+        - S T2 S2 V2 M V Vb
+        - (S2 T2) V2 M S V Vb
     formal-links.3:
       say: M техникалық=technical ақауға=malfunction+DATIVE байланысты=owing-to@formal-link-with(байланысты) | O қабылдау=appointment уақытыңызды=time+your+ACCUSATIVE | V кейінге_қалдыруға=postpone+INFINITIVE | Vb мәжбүр_болдық=must:мәжбүр_болу+PAST+we .
       also: O M V Vb
@@ -435,15 +466,21 @@ careful-claims:
         - жұмысты отырып істейтін адамдар көбіне шаршаудан және арқа ауруынан зардап шегеді.
     tendencies-and-appearances.2:
       say: S жаңа=new дәрі=medicine | O2 ауыр=serious:ауыр жанама_әсер=side-effect | V2 тудырмай=provoke+without>cause+without , | O ауырсынуды=pain+ACCUSATIVE | V жеңілдететін=alleviate+PARTICIPLE | Vb сияқты=seem:сияқты@seeming-with(сияқты) .
-      also: S O O2 V2 V Vb
+      also:
+        - S O O2 V2 V Vb
+        - O2 V2 , S O V Vb
       not: жеңілдететін сияқты > жеңілдетіп сияқты @verb-form-before(сияқты,PARTICIPLE) / сияқты жеңілдететін @word-before-word(жеңілдететін,сияқты) / жеңілдететін сияқтымын @verb-agrees
     tendencies-and-appearances.3:
       say: M2 тез=quickly | V2 шешім_қабылдау=decide:шешім_қабылдау | V2b керек=must болғанда=be+when-link , | S [ мен=i ] | O3 ішкі_түйсігіме=intuition+my+DATIVE | V3 сенуге=trust+INFINITIVE+DATIVE | C бейіммін=prone+i>tend@tendency-with(бейім) .
-      also: S M2 V2 V2b O3 V3 C
+      also:
+        - S M2 V2 V2b O3 V3 C
+        - тез шешім қабылдау керек болғанда, мен ішкі түйсігіме сенемін.
+        - мен тез шешім қабылдау керек болғанда ішкі түйсігіме сенемін.
       not: сенуге > сенемін / сенуді / сенуден @verb-takes-case(бейім,DATIVE)
     tendencies-and-appearances.4:
       say: P бұл=this картинада=painting+in | P2 егістіктен=field+from | V2 қайтып=return:қайту келе=come жатқан=PROGRESSIVE+PARTICIPLE | S шаруа=peasant отбасы=family | V бейнеленген=portray+PASSIVE+PARTICIPLE | Vb сияқты=seem:сияқты@seeming-with(сияқты) .
       clauses: 2=in-S
+      also: P2 V2 S P V Vb
       not: бейнеленген сияқты > бейнеленіп сияқты @verb-form-before(сияқты,PARTICIPLE) / сияқты бейнеленген @word-before-word(бейнеленген,сияқты) / бейнеленген сияқтымыз @verb-agrees
     tendencies-and-appearances.5:
       say: S2 сабақ=lesson | C2 ұзақ=long әрі=and:әрі бірсарынды=monotonous | V2 болғанда=be+when-link , | S студенттер=student+PLURAL | V3 қиялға_берілуге=daydream+INFINITIVE+DATIVE | M көбірек=more | C бейім=prone>likely@tendency-with(бейім) .
@@ -464,7 +501,7 @@ careful-claims:
       also: M2 S2 V2 S C X
       not: әдепке_сай емес > емес әдепке_сай @negation-after-denied / әдепке_сай жоқ @negation-with(емес) / әдепке_сай емеспіз @word-agrees-with(емес,бәрі)
     partial-denial.4:
-      say: S [ біз=we ] | S2 артықшылықтары=advantage+PLURAL | M2 кемшіліктерінен=drawback+PLURAL+than | V2 басым=outweigh екеніне=be+that-clause | M толық=entirely@partial-denial-with(толық_…_емес) | C сенімді=convinced | X емеспіз=not+we .
+      say: S [ біз=we ] | S2 артықшылықтары=advantage+PLURAL | M2 кемшіліктерінен=drawback+PLURAL+than | V2 басым=outweigh екеніне=be+that-clause | M толық=entirely@partial-denial-with(толық_…_емес) | C@complement-after-subject сенімді=convinced | X емеспіз=not+we .
       clauses: 2=O
       also: (S (S2 M2)-V2) M C X
     partial-denial.5:
@@ -514,7 +551,7 @@ negotiating:
       also: (O2-V2-L2 S O) V
       not: жөндейсіз деген_шартпен > деген_шартпен жөндейсіз @linker-last / жөндейсіз шартпен / жөндейсіз деп_шартпен @fixed-expression(деген_шартпен)
     setting-terms.2:
-      say: R2 менеджерге=manager+to | T2 алдын_ала=beforehand | V2 айтсаң=tell+if+you | L2 [ ғана=only:ғана>provided-that@provided-with(-саң_ғана) ] , | S [ мен=i ] | M сенімен=you+with | O ауысымымды=shift+my+ACCUSATIVE | V айырбастаймын=swap:айырбастау+i .
+      say: R2 менеджерге=manager+to | T2 алдын_ала=beforehand | V2 айтсаң=tell+if+you | L2 [ ғана=only:ғана>provided-that@provided-with(-саң_ғана) ] , | S [ мен=i ] | M сенімен=you+with | O ауысымымды=shift+my+ACCUSATIVE | V айырбастаймын=swap+i .
       also: (S (R2 T2)-V2-L2 (M O)) V
     setting-terms.3:
       say: S келушілер=visitor+PLURAL | O2 қауіпсіздік=safety ережелерін=rule+PLURAL+ACCUSATIVE | V2 сақтаған=comply+PARTICIPLE | L2 жағдайда=provided-that>on-condition-that@provided-with(-ған_жағдайда) | P зертханаға=laboratory+to | V кіре=enter | Vb алады=can:алу>may-allowed .
@@ -525,12 +562,18 @@ negotiating:
       also: (S (O C2-V2-L2 R) / C2 V2 L2 S (O R)) V
     setting-terms.5:
       say: S2 тәжірибелі=experienced инженер=engineer | V2 қадағалаған=oversee+PARTICIPLE | L2 жағдайда=provided-that@provided-with(-ған_жағдайда) , | S банк=bank | O жобаны=project+ACCUSATIVE | V қаржыландырады=finance-verb .
-      also: (S2-V2-L2 S O) V
+      also:
+        - (S2-V2-L2 S O) V
+        - S2 O V2 L2 , S V
       not: қадағалаған жағдайда > қадағалайды жағдайда / қадағалап жағдайда @verb-form-before(жағдайда,PARTICIPLE) / жағдайда қадағалаған @linker-last
     taking-precautions.1:
       say: S2 мердігер=contractor | V2 айнып=change-mind қалса=AUXILIARY+if , | V3 керек=need>in-case болар=be+PRESUMPTIVE>in-case | L3 деп=QUOTATIVE>in-case@in-case-with(-ар_деп) | O келісімнің=agreement+GENITIVE көшірмесін=copy+ACCUSATIVE | V сақтап=keep қойыңыз=AUXILIARY+IMPERATIVE+POLITE .
       clauses: 2=under-3
-      also: O S2 V2 V3 L3 V
+      also:
+        - O S2 V2 V3 L3 V
+        - S2 V2 , O V3 L3 V
+        - (S2-V2-L3 O) V ~V3
+        - O V , S2 V2 , V3 ~L3
     taking-precautions.2:
       say: S [ біз=we ] | O броньды=booking+ACCUSATIVE | T бүгін=today | V растауымыз=confirm+we | Vb керек=must , | L2 әйтпесе=otherwise@otherwise-with(әйтпесе) | O2 кепілақымыздан=deposit+our+ABLATIVE | V2 айырыламыз=forfeit+we .
       clauses: 2=main
@@ -538,7 +581,9 @@ negotiating:
       not: әйтпесе > әлде / үшін / сайын @otherwise-with(әйтпесе)
     taking-precautions.3:
       say: E2 клиенттердің=client+PLURAL+GENITIVE | O2 түстерді=color+PLURAL+ACCUSATIVE | V2 салыстырғысы=compare+OPTATIVE | V2b келер=come+PRESUMPTIVE>want | L2 деп=QUOTATIVE>in-case@in-case-with(-ер_деп) , | S [ мен=i ] | O бірнеше=a-few үлгі=sample | V әкелдім=bring+PAST+i .
-      also: S E2 O2 V2 V2b L2 O V
+      also:
+        - (S (E2 O2)-V2-V2b-L2) O V
+        - S O V , E2 O2 V2 V2b L2
       not: келер деп > деп келер @linker-last / келу деп / келіп деп @in-case-with(-ер_деп)
     taking-precautions.4:
       say: S [ сен=you ] | P бұл=this базарда=market+at | V саудаласуың=haggle+you | Vb керек=must , | L2 әйтпесе=otherwise@otherwise-with(әйтпесе) | M2 екі_есе=twice:екі_есе көп=much | V2 төлейсің=pay+you .
@@ -550,7 +595,7 @@ negotiating:
     taking-precautions.5:
       say: O талаптарыңызды=requirement+PLURAL+your | M анық=clearly | V тұжырымдаңыздаршы=formulate+IMPERATIVE+please , | L2 әйтпесе=otherwise@otherwise-with(әйтпесе) | T2 әу_бастан=outset+from | S2 түсініспеушілік=misunderstanding | V2 туындайды=arise>exist .
       clauses: 2=main
-      also: O M V , L2 S2 T2 V2
+      also: (O M) V , L2 (T2 S2) V2
     story.1:
       say: E Мияның=mia+GENITIVE | O Силва_мырзаның=mr-silva+GENITIVE бос=empty шеберханасын=workshop+ACCUSATIVE | V жалға_алғысы=rent-verb+OPTATIVE | Vb келді=come+PAST>want , | L2 бірақ=but | S3 бағасы=price | C3 удай_қымбат=prohibitive | V3 болар=be+PRESUMPTIVE | L3 деп=QUOTATIVE | V2 қорықты=fear-verb+PAST .
       clauses: 2=main 3=O2
@@ -593,7 +638,7 @@ drama:
         - жылынбайынша өнбейді
   sentences:
     instant-succession.1:
-      say: S2 [ біз=we ] | P2 каноэге=canoe+into | V2 мінгеніміз=climb:міну+we | L2 сол_еді=no-sooner@as-soon-as-with(сол_еді) , | S ол=it | V бата=sink-verb | Vb бастады=begin+PAST .
+      say: S2 [ біз=we ] | P2 каноэге=canoe+into | V2 мінгеніміз=climb:міну+we | L2 сол_еді=no-sooner@as-soon-as-with(сол_еді) , | S [ ол=it ] | V бата=sink-verb | Vb бастады=begin+PAST .
       also: P2 S2 V2 L2 , S V Vb
       not: мінгеніміз > міндік / мініп / мінеміз @verb-form-before(сол_еді,PARTICIPLE)
     instant-succession.2:
@@ -605,7 +650,7 @@ drama:
       also: O2 V2 L2 , O S V
       not: ашқаным > аштым / ашып / ашамын @verb-form-before(сол_еді,PARTICIPLE)
     instant-succession.4:
-      say: S2 олар=they | O2 акцияларды=share-stock+PLURAL+ACCUSATIVE | V2 сатып_алғаны=buy+PARTICIPLE | L2 сол_еді=no-sooner@as-soon-as-with(сол_еді) , | S бағасы=price | V құлдырап=plummet кетті=AUXILIARY+PAST .
+      say: S2 [ олар=they ] | O2 акцияларды=share-stock+PLURAL+ACCUSATIVE | V2 сатып_алғаны=buy+PARTICIPLE | L2 сол_еді=no-sooner@as-soon-as-with(сол_еді) , | S бағасы=price | V құлдырап=plummet кетті=AUXILIARY+PAST .
       also: O2 S2 V2 L2 , S V
     instant-succession.5:
       say: S2 Том=tom | O2 балықты=fish+ACCUSATIVE | P2 үстелге=table+on | V2 қояр-қоймастан=put+barely@as-soon-as-with(қояр-қоймастан) , | S мысық=cat | O [ оны=it+ACCUSATIVE ] | V бас_салды=pounce+PAST .
@@ -622,7 +667,7 @@ drama:
     not-until-then.3:
       say: T ұзақ=long тергеуден=investigation+ABLATIVE кейін=after ғана=only:ғана@only-after-with(ғана) | S директор=director | O2 пара=bribe | V2 алғанын=take+that-clause | V мойындады=admit+PAST .
       clauses: 2=O
-      also: S (T O2-V2) V
+      also: (S T O2-V2) V
     not-until-then.4:
       say: S2 топырақ=soil | M2 жеткілікті=enough | V2 жылынбайынша=warm:жылыну+until@until-with(-байынша) , | S бұл=this тұқымдар=seed+PLURAL | V өнбейді=sprout+not .
       also: S S2 M2 V2 V
@@ -669,14 +714,20 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S [ ол=he ] | R әріптестерімен=colleague+PLURAL+his+with | M [ бейне_бір=as-if ] қол_астындағы=subordinate:қол_астындағы адамдары=people+his сияқты=like-similar>as-if@as-if-with(сияқты) | V сөйлеседі=talk .
-      also: R S M V
+      also:
+        - R S M V
+        - S M R V
     imagined-likeness.2:
       say: S [ ол=she ] | L2 [ бейне_бір=as-if ] | O2 жауапты=answer-noun+ACCUSATIVE | T2 басынан=beginning+from | V2 білгендей=know+as-if@as-if-with(-гендей) | M масаттана=smugly | V жымиды=smile+PAST .
-      also: (S (L2 O2 T2)-V2) M V
+      also:
+        - (S (L2 O2 T2)-V2) M V
+        - S M V , L2 (O2 T2) V2
       not: білгендей > білгендай @vowel-harmony / білу / білдідей @as-if-with(-гендей)
     imagined-likeness.3:
       say: S [ сен=you ] | O маған=i+at | M неге=why | O2 орынсыз=insensitive бірдеңе=something | V2 айтып=say қойғандай=AUXILIARY+as-if@as-if-with(-ғандай) | V қарап=look | Vb тұрсың=AUXILIARY+PROGRESSIVE+you ?
-      also: (S O M O2-V2) V Vb
+      also:
+        - (S O M O2-V2) V Vb
+        - (S O M) V Vb , O2 V2
     imagined-likeness.4:
       say: S ескі=old кір_жуғыш_машина=washing-machine | L2 [ бейне_бір=as-if ] | P2 асүйден=kitchen+through | S2 пойыз=train | V2 өтіп=pass жатқандай=PROGRESSIVE+as-if@as-if-with(-қандай) | V гүрілдейді=rumble .
       also:
@@ -685,13 +736,18 @@ likeness:
       not: жатқандай > жатқандей @vowel-harmony / жату / жаттыдай @as-if-with(-қандай)
     imagined-likeness.5:
       say: S [ біз=we ] | O суды=water+ACCUSATIVE | S2 ғаламшарымыздың=planet+our+GENITIVE ресурстары=resource+PLURAL | V2 таусылмайтындай=end-verb:таусылу+not+as-if>limitless+as-if@as-if-with(-йтындай) | V пайдаланамыз=use+we .
-      also: (S O S2-V2) V
+      also:
+        - (S O S2-V2) V
+        - S O V , S2 V2
       not: таусылмайтындай > таусылмайтындей @vowel-harmony / таусылмау / таусылмайды @as-if-with(-йтындай)
     drawing-a-parallel.1:
       say: E2 желаяққа=runner+DATIVE | S2 төзімділік=stamina | M2 қандай=how:қандай>just-as | V2 керек=need болса=be+CONDITIONAL , | E жазушыға=writer+DATIVE | S шыдам=patience [ да=also ] | M сондай=thus:сондай@just-as-with(қандай_…_сондай) | V керек=need .
       also:
         - желаяққа төзімділік қандай керек болса, жазушыға да шыдам сондай керек.
         - S2 E2 M2 V2 , S E M V
+        - E2 (S2 M2) V2 , E (S M) V
+        - желаяққа қандай төзімділік керек болса, жазушыға да сондай шыдам керек.
+        - желаяққа төзімділік қандай керек болса, жазушыға да сондай шыдам керек.
       not: болса > болады / болу / болып @verb-form-after(қандай,CONDITIONAL)
     drawing-a-parallel.2:
       say: S2 ән=song | O2 естеліктерді=memory-recollection+PLURAL+ACCUSATIVE | M2 қалай=how>just-as | V2 оятса=evoke+CONDITIONAL , | S таныс=familiar иіс=smell-noun [ те=also:те ] | M солай=thus@just-as-with(қалай_…_солай) | V оята=evoke | Vb алады=can:алу .
@@ -701,12 +757,14 @@ likeness:
       also: (S2 O2 M2) V2 , (S O M) V
       not: әлсіретсе > әлсіретеді / әлсірету / әлсіретіп @verb-form-after(қалай,CONDITIONAL)
     drawing-a-parallel.4:
-      say: S2 мен=i | M2b ізашарымнан=predecessor+my+from | M2 қалай=how>just-as | V2 үйренсем=learn+CONDITIONAL+i , | S сіз=you:сіз [ де=also:де ] | Mb менен=i+from | M солай=thus@just-as-with(қалай_…_солай) | V үйренесіз=learn+you .
-      also: S2 (M2b M2) V2 , (S Mb M) V
+      say: S2 [ мен=i ] | M2b ізашарымнан=predecessor+my+from | M2 қалай=how>just-as | V2 үйренсем=learn+CONDITIONAL+i , | S сіз=you:сіз [ де=also:де ] | Mb менен=i+from | M солай=thus@just-as-with(қалай_…_солай) | V үйренесіз=learn+you .
+      also:
+        - S2 (M2b M2) V2 , (S Mb M) V
+        - M2b S2 M2 V2 , (S Mb M) V
       not: үйренсем > үйрендім / үйрену @verb-form-after(қалай,CONDITIONAL) / үйренсе @verb-agrees
     drawing-a-parallel.5:
       say: S2 өсімдіктер=plant+PLURAL | O2 жарыққа=light+DATIVE | V2 сүйенетіні=rely+PARTICIPLE | L2 сияқты=just-as@just-as-with(сияқты) , | S балалар=child+PLURAL [ да=also ] | M демеу=reassurance іздеп=look-for>for | O ата-анасына=parent+their+DATIVE | V сүйенеді=rely .
-      also: (S2-O2-V2-L2 S) (M O) V
+      also: ((S2 O2)-V2-L2 S) (M O) V
     story.1:
       say: S Томның=tom+GENITIVE жаңа=new шәкірті=apprentice | O күйіп=burn-intransitive>burn кеткен=AUXILIARY тұздығына=sauce+her+DATIVE | S2 ақырзаман=world+end | V2 болғандай=happen+as-if>end-verb+as-if | V қадала_қарады=stare+PAST .
     story.2:
@@ -761,19 +819,25 @@ degrees:
       not: әуесқой түгіл > түгіл әуесқой @word-after-noun(түгіл) / әуесқойға түгіл / әуесқойды түгіл @subject-case(NOMINATIVE)
     even-less-likely.5:
       say: S [ ол=he ] | M2 кешірілмес=inexcusable қылығы=behavior:қылық үшін=for | V2 кешірім_сұрау=apologize+INFINITIVE | L2 былай_тұрсын=let-alone:былай_тұрсын@let-alone-with(былай_тұрсын) , | T ешқашан=never | O өкініш=remorse [ те=even:те ] | V білдірмеді=express+not+PAST>show .
-      also: M2 V2 L2 , S T O V
+      also:
+        - M2 V2 L2 , S T O V
+        - S V2 L2 , (M2 T) O V
     correcting-an-impression.1:
       say: S ауыл_тұрғындары=villager+PLURAL | V2 жауығу=hostile:жауығу+INFINITIVE | L2 былай_тұрсын=far-from@far-from-with(былай_тұрсын) , | L [ қайта=but-rather:қайта ] | O бізді=we+ACCUSATIVE | P дастарқанға=table:дастарқан+to>meal+share | V шақырды=invite+PAST .
       also: (S V2 L2 , (L O P) / V2 L2 , (S L O) P) V
     correcting-an-impression.2:
       say: S бұл=this жүзіктің=ring+GENITIVE құндылығы=value | M бағасынан=price+ABLATIVE>financial гөрі=than:гөрі@not-so-much-with(гөрі) | C естелігінде=memory-recollection+in>sentimental .
+      also: M S C
       not: бағасынан > бағасы / бағасына / бағасын @postposition-takes-case(гөрі,ABLATIVE)
     correcting-an-impression.3:
       say: S бұл=this бюрократиялық=bureaucratic рәсімдер=procedure+PLURAL | O2 уақыт=time | V2 үнемдеу=save-economize+INFINITIVE | L2 былай_тұрсын=far-from@far-from-with(былай_тұрсын) , | L [ қайта=but-rather:қайта ] | O жұмысымызды=work-noun+our+ACCUSATIVE | M әбден=enormously | V қиындатады=complicate .
-      also: (S O2 V2 L2 , O L / O2 V2 L2 , (S L) O) M V
+      also:
+        - (S O2 V2 L2 , O L / O2 V2 L2 , (S L) O) M V
+        - S O2 V2 L2 , L M O V
       not: үнемдеу былай_тұрсын > былай_тұрсын үнемдеу @linker-last / үнемдейді былай_тұрсын / үнемдеп былай_тұрсын @verb-form-before(былай_тұрсын,INFINITIVE)
     correcting-an-impression.4:
       say: S [ оның=her ] жетістігі=success+her | M сәттіліктен=luck+ABLATIVE гөрі=than:гөрі@not-so-much-with(гөрі) | C адал=conscientious еңбектің=work-noun:еңбек+GENITIVE жемісі=fruit>come .
+      also: M S C
       not: сәттіліктен гөрі > гөрі сәттіліктен @word-after-noun(гөрі) / сәттілік гөрі / сәттілікке гөрі @postposition-takes-case(гөрі,ABLATIVE)
     correcting-an-impression.5:
       say: S кітабыңыз=book+your | C2 үстірт=superficial | V2 болу=be+INFINITIVE | L2 былай_тұрсын=far-from@far-from-with(былай_тұрсын) , | L [ қайта=but-rather:қайта ] | O әділетсіздік=injustice туралы=about терең=profound мәселелер=matter+PLURAL>question | V көтереді=raise-question .

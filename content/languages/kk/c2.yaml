@@ -5,12 +5,12 @@ understatement:
       name: Терістеу арқылы растау
       shape:
         - S C+сыз емес
-        - S V+май тұрмайды
+        - S C емес
       notes: double-negative negation-with(емес)
       forms:
         - негізсіз → негізсіз емес
         - бейхабар → бейхабар емеспіз
-        - құбылу → құбылмай тұрмайды
+        - әдеттен тыс → әдеттен тыс емес
     dry-irony:
       name: Кекесінмен сөйлеу
       shape:
@@ -22,9 +22,12 @@ understatement:
         - дәлел → дәлел бола қоймас
   sentences:
     double-negative.1:
-      say: T жылдың=year+GENITIVE бұл=this мезгілінде=time:мезгіл+at | S бағалар=price+PLURAL | V құбылмай=fluctuate+not | Vb тұрмайды=AUXILIARY+not>unusual+not@double-negative .
-      also: S T V Vb
-      not: құбылмай тұрмайды > құбылмау тұрмайды / құбылмайды тұрмайды @verb-form-before(тұрмайды,CONVERB) / тұрмайды құбылмай @helper-after-verb
+      say: T2 жылдың=year+GENITIVE бұл=this мезгілінде=time:мезгіл+at | S2 бағалардың=price+PLURAL+GENITIVE | V2 құбылуы=fluctuate+VERBAL_NOUN | C әдеттен_тыс=unusual [ нәрсе=thing ] | X емес=not@double-negative .
+      clauses: 2=S
+      also:
+        - S2 T2 V2 C X
+        - S2 V2 T2 C X
+      not: емес > жоқ @negation-with(емес) / емеспіз / емессіз @word-agrees-with(емес,құбылуы)
     double-negative.2:
       say: E ұсынысыңыздың=proposal+your+GENITIVE | S жақсы_жағы=merit [ да=also ] | V жоқ=exist+not>without+be | X емес=not@double-negative , | L2 бірақ=but | E2 [ оған=it+DATIVE ] | S2 шынайырақ=realistic+more бюджет=budget | V2 керек=need .
       clauses: 2=main
@@ -104,7 +107,9 @@ speeches:
     rhetorical-question.2:
       say: V3 мұраға_алған=inherit+PARTICIPLE | O2 нәрсеміздің=thing+our+GENITIVE бәрін=everything+ACCUSATIVE | V2 ысырап_етсек=squander+if+we , | S келер_ұрпақ=posterity | M біз=we туралы=about | O не=what@rhetorical-question | V ойлайды=think ?
       clauses: 3=in-O2
-      also: V3 O2 V2 , M S O V
+      also:
+        - V3 O2 V2 , M S O V
+        - S , V3 O2 V2 , M O V
     rhetorical-question.3:
       say: O3 істі=work-noun:іс+ACCUSATIVE | V3 аяғына_жеткізетін=finish:аяғына_жеткізу+PARTICIPLE | S2 табандылық=tenacity | V2 болмаса=be+not+if>without , | M зор=great-degree дарыннан=talent+ABLATIVE | C@focus-last не=what@rhetorical-question пайда=use-benefit ?
       clauses: 3=in-S2
@@ -118,7 +123,9 @@ speeches:
     rhetorical-question.5:
       say: S [ сіздер=you-plural:сіздер ] | X шынымен=really@rhetorical-question | S2 таза=clean су=water | C2 басқалар=other+PLURAL сияқты=like-similar [ жай=simply:жай ] тауар=commodity [ ғана=only:ғана ] | L2 деп=that-clause+QUOTATIVE | V ойлайсыздар=think+you-plural>believe | Xb ма=QUESTION ?
       clauses: 2=O
-      also: (S X S2-C2-L2) V Xb
+      also:
+        - (S X S2-C2-L2) V Xb
+        - S S2 X C2 L2 V Xb
       not: ма > ме @vowel-harmony / ба / па @form-by-previous-sound(ма)
     balanced-opposites.1:
       say: S сенім=trust-noun | T жылдар=year+PLURAL бойы=throughout>during | V қалыптасады=build:қалыптасу , | L2 бірақ=but@parallel-halves | T2 санаулы=a-few:санаулы секундта=second-time+in | V2 жоғалады=disappear>lose .
@@ -134,6 +141,7 @@ speeches:
         - атақ даңғаза әрі өткінші, ал шынайы достық баянды әрі үнсіз.
     balanced-opposites.3:
       say: S [ біз=we ] | O2 өткенді=past-noun+ACCUSATIVE | V2 жоқтауға=lament+so-that | X2 емес=not@parallel-halves , | O3 болашаққа=future+for | V3 дайындалуға=prepare:дайындалу+so-that | V келдік=come+PAST+we .
+      also: S O3 V3 V , O2 V2 X2
       not: жоқтауға емес > емес жоқтауға @negation-after-denied / жоқтауға жоқ @negation-with(емес) / жоқтаудан емес @parallel-halves
     balanced-opposites.4:
       say: S [ мен=i ] | M жалғыздықта=solitude+in | O өзімді=self+ACCUSATIVE түсінуді=understand+VERBAL_NOUN , | L [ ал=and:ал@parallel-halves ] | Mb көп=many>companionship ішінде=in | Ob өзгені=other:өзге+ACCUSATIVE түсінуді=understand+VERBAL_NOUN | V үйрендім=learn+PAST+i .
@@ -141,8 +149,11 @@ speeches:
         - M S O , L Mb Ob V
         - S Mb Ob , L M O V
         - мен жалғыздықта өзімді, ал көп ішінде өзгені түсінуді үйрендім.
+        - (S M) O V , L Mb — Ob
+        - жалғыздықта мен өзімді, ал көп ішінде өзгені түсінуді үйрендім.
     balanced-opposites.5:
       say: M әр=every жаңа=new доспен=friend+with [ бірге=together ] | S2 қайғымыз=sorrow+our | V2 азайып=diminish+CONVERB@parallel-halves , | S қуанышымыз=joy+our | V көбейеді=multiply .
+      also: S2 M V2 , S V
       not: азайып > азаю / азаюға @linking-verb-form(-ып) / азайтып @transitive-pair(азаю,азайту)
     story.1:
       say: S қала=town | O қаңыраған=derelict ескі=old көпірді=bridge+ACCUSATIVE | V бұзбақ=demolish+VOLITIONAL болды=be+PAST>plan-verb , | L2 сондықтан=so | S2 Силва_мырза=mr-silva | V3 сөз=speech сөйлеуге=speak+so-that | V2 орнынан_тұрды=stand-up+PAST .
@@ -187,29 +198,33 @@ contracts:
         - туындау → туындай қалса
   sentences:
     rights-and-duties.1:
-      say: S жалға_алушы=tenant | O бақты=garden+ACCUSATIVE пайдалануға=use+DATIVE | C құқылы=entitled@formal-right-with(құқылы) | L және=and | Ob [ оны=it+ACCUSATIVE ] күтіп_ұстауға=maintain+DATIVE | Cb міндетті=obliged@formal-duty-with(міндетті) .
+      say: S жалға_алушы=tenant | O бақты=garden+ACCUSATIVE пайдалануға=use+DATIVE | C@complement-after-subject құқылы=entitled@formal-right-with(құқылы) | L және=and | Ob [ оны=it+ACCUSATIVE ] күтіп_ұстауға=maintain+DATIVE | Cb@complement-after-subject міндетті=obliged@formal-duty-with(міндетті) .
       also: жалға алушы бақты күтіп ұстауға міндетті және оны пайдалануға құқылы.
       not: пайдалануға > пайдаланады / пайдалануды / пайдаланудан @verb-takes-case(құқылы,DATIVE)
     rights-and-duties.2:
-      say: S барлық=all қызметкер=employee | O2 зертхананың=laboratory+GENITIVE қатаң=stringent қауіпсіздік=safety ережелерін=rule+PLURAL+ACCUSATIVE | V2 сақтауға=adhere+INFINITIVE+DATIVE | C міндетті=obliged>require@formal-duty-with(міндетті) .
+      say: S барлық=all қызметкер=employee | O2 зертхананың=laboratory+GENITIVE қатаң=stringent қауіпсіздік=safety ережелерін=rule+PLURAL+ACCUSATIVE | V2 сақтауға=adhere+INFINITIVE+DATIVE | C@complement-after-subject міндетті=obliged>require@formal-duty-with(міндетті) .
       clauses: 2=O
       also: O2 (S V2) C
       not: сақтауға > сақтайды / сақтауды / сақтаудан @verb-takes-case(міндетті,DATIVE)
     rights-and-duties.3:
       say: M келісімшарт=contract бойынша=in-accordance-with:бойынша>stipulate | S [ біз=we ] | O әр=every шотты=invoice+ACCUSATIVE | T отыз=thirty күн=day ішінде=within | V төлеуге=pay+DATIVE | Vb тиіспіз=must:тиіс+we@formal-duty-with(тиіс) .
-      also: (M S) (O T) V Vb
+      also:
+        - (M S) (O T) V Vb
+        - (S O) M T V Vb
     rights-and-duties.4:
-      say: M жалғыз=sole мұрагер=beneficiary ретінде=as | S [ сіз=you:сіз ] | O2 мұраны=inheritance+ACCUSATIVE | V2 қабылдауға=accept+INFINITIVE+DATIVE | L3 немесе=or | O3 [ одан=it+ABLATIVE ] | V3 бас_тартуға=refuse+INFINITIVE+DATIVE | C құқылысыз=entitled+you>right-entitlement+have@formal-right-with(құқылы) .
+      say: M@manner-first жалғыз=sole мұрагер=beneficiary ретінде=as | S [ сіз=you:сіз ] | O2 мұраны=inheritance+ACCUSATIVE | V2 қабылдауға=accept+INFINITIVE+DATIVE | L3 немесе=or | O3 [ одан=it+ABLATIVE ] | V3 бас_тартуға=refuse+INFINITIVE+DATIVE | C@complement-after-subject құқылысыз=entitled+you>right-entitlement+have@formal-right-with(құқылы) .
       clauses: 2=O 3=beside-2
       also: S M O2 V2 L3 O3 V3 C
       not: құқылысыз > құқылымын / құқылысың @word-agrees-with(құқылысыз,сіз) / құқылысіз @vowel-harmony
     rights-and-duties.5:
-      say: S әр=every қатысушы=participant | O анонимділікке=anonymity+DATIVE | C құқылы=entitled>right-entitlement+have@formal-right-with(құқылы) , | L2 [ ал=and:ал ] | S2 зерттеушілер=researcher+PLURAL | O3 оны=it+ACCUSATIVE | V3 қорғауға=protect+INFINITIVE+DATIVE | C2 міндетті=obliged>duty@formal-duty-with(міндетті) .
+      say: S әр=every қатысушы=participant | O анонимділікке=anonymity+DATIVE | C@complement-after-subject құқылы=entitled>right-entitlement+have@formal-right-with(құқылы) , | L2 [ ал=and:ал ] | S2 зерттеушілер=researcher+PLURAL | O3 оны=it+ACCUSATIVE | V3 қорғауға=protect+INFINITIVE+DATIVE | C2@complement-after-subject міндетті=obliged>duty@formal-duty-with(міндетті) .
       clauses: 2=main 3=O2
       also: S O C , L2 O3 (S2 V3) C2
     remote-condition.1:
       say: S2 тараптардың=party-contract+PLURAL+GENITIVE бірі=one>any | O2 шарттық=contractual міндеттемелерін=obligation+PLURAL+ACCUSATIVE | V2 орындамаған=fulfill+not+PARTICIPLE | L2 жағдайда=case>if@remote-condition-with(-ған_жағдайда) , | S келісім=agreement | T дереу=immediately | V тоқтатылады=end-verb:тоқтатылу .
-      also: (S (S2 O2)-V2-L2) T V
+      also:
+        - (S (S2 O2)-V2-L2) T V
+        - S2 O2 V2 L2 , T S V
       not: орындамаған > орындамайды / орындамай / орындамады @verb-form-before(жағдайда,PARTICIPLE)
     remote-condition.2:
       say: S2 [ сіз=you:сіз ] | O2 несиені=loan+ACCUSATIVE | T2 уақытында=on-time | V2 өтемеген=repay+not+PARTICIPLE | L2 жағдайда=case>if@remote-condition-with(-ген_жағдайда) , | S қосымша=additional пайыз=interest-money | V есептеледі=accrue .
@@ -217,19 +232,23 @@ contracts:
       not: өтемеген жағдайда > өтемейсіз жағдайда / өтемей жағдайда @verb-form-before(жағдайда,PARTICIPLE) / жағдайда өтемеген @linker-last
     remote-condition.3:
       say: L2 [ алда-жалда=if:алда-жалда>unlikely+case ] | S2 дау=dispute | V2 туындай=arise>case қалса=AUXILIARY+if>unlikely@remote-condition-with(-й_қалса) , | S тәуелсіз=independent сарапшы=expert | V араағайындық_етеді=mediate .
+      also:
+        - S , L2 S2 V2 , V
+        - S2 L2 V2 , S V
       not: туындай қалса > туындау қалса / туындайды қалса @verb-form-before(қалса,CONVERB) / қалса туындай @helper-after-verb
     remote-condition.4:
       say: M2 картинаның=painting+GENITIVE түпнұсқалығына=authenticity+DATIVE | S2 [ қандай_да_бір=any:қандай_да_бір ] күмән=doubt-noun | V2 туындаған=arise+PARTICIPLE | L2 жағдайда=case>if@remote-condition-with(-ған_жағдайда) , | S [ біз=we ] | O толық=whole:толық құнын=price:құн+ACCUSATIVE | V қайтарамыз=refund-verb+we .
       also:
         - картинаның түпнұсқалығына қандай да бір күмән туындаған жағдайда, біз құнын толық қайтарамыз.
         - S M2 S2 V2 L2 O V
+        - (M2 S2) V2 L2 , (S O) V
     remote-condition.5:
       say: L2 [ егер=if ] | S2 сатып_алушылар=buyer+PLURAL | O2 мәміледен=sale:мәміле+ABLATIVE | V2 бас_тарта=withdraw қалса=AUXILIARY+if@remote-condition-with(-а_қалса) , | O кепілақысынан=deposit+their+ABLATIVE | M біржола=irrevocably | V айырылады=forfeit .
       also: ((L2 S2) O2 V2 , / L2 O2 V2 , S2) (O M) V
     story.1:
       say: O2 мысығын=cat+his+ACCUSATIVE | R2 Мияға=mia+to | V2 қалдырмас=leave-behind | L2 бұрын=before , | S Силва_мырза=mr-silva | R оған=she+to | O егжей-тегжейлі=detailed келісімшарт=contract | V ұстатты=hand-verb+PAST .
     story.2:
-      say: S мысық=cat | O диванда=sofa+on жатуға=lie+DATIVE | C құқылы=entitled , | L2 ал=and:ал | S2 сіз=you:сіз | O3 таңғы_асты=breakfast+ACCUSATIVE | T3 сағат=oclock бесте=five+at | V3 беруге=give+INFINITIVE>serve | C2 міндеттісіз=obliged+you .
+      say: S мысық=cat | O диванда=sofa+on жатуға=lie+DATIVE | C@complement-after-subject құқылы=entitled , | L2 ал=and:ал | S2 сіз=you:сіз | O3 таңғы_асты=breakfast+ACCUSATIVE | T3 сағат=oclock бесте=five+at | V3 беруге=give+INFINITIVE>serve | C2@complement-after-subject міндеттісіз=obliged+you .
       clauses: 2=main 3=O2
     story.3:
       say: S2 сіз=you:сіз | V2 оянбаған=wake-up+not+PARTICIPLE | L2 жағдайда=case>if , | S мысық=cat | O наразылығын=grievance+its+ACCUSATIVE | M кідіріссіз=delay+without | V білдіреді=express .
@@ -265,7 +284,7 @@ research:
     to-what-extent.1:
       say: S зерттеу=study-noun | S2 ұйқы=sleep-noun тапшылығының=lack-noun+GENITIVE | O2 танымдық=cognitive қабілетке=ability+DATIVE | M2 қаншалықты=extent:қаншалықты@extent-with(қаншалықты) | V2 әсер_ететінін=affect+that-clause | V қарастырады=examine:қарастыру .
       clauses: 2=O
-      also: S S2 M2 O2 V2 V
+      also: (S S2-(O2 M2)-V2) V
       not: әсер_ететінін > әсер_етеді / әсер_ететін @indirect-question-with(-етінін) / әсер_ететіні @object-case(ACCUSATIVE)
     to-what-extent.2:
       say: S2 шудың=noise+GENITIVE | O2 киттердің=whale+PLURAL+GENITIVE қарым-қатынасына=communication+DATIVE | M2 қаншалықты=extent:қаншалықты@extent-with(қаншалықты) | V2 кедергі_келтіретінін=hinder+that-clause | S [ біз=we ] | T әлі=yet | V білмейміз=know+not+we .
@@ -273,15 +292,19 @@ research:
       also: (S2-(O2 M2)-V2 S T) V
       not: шудың > шуды / шуға / шудан @subject-as-owner
     to-what-extent.3:
-      say: O2 гипотезаны=hypothesis+ACCUSATIVE | M2 қаншалықты=extent:қаншалықты | V2 тексеруге=test-verb | V2b болса=may-allowed+CONDITIONAL>can , | S ол=it | M соншалықты=so-degree:соншалықты>extent@extent-with(қаншалықты_…_соншалықты) ғана=only:ғана | C пайдалы=useful .
-      also: O2 V2 M2 V2b , S M C
+      say: O2 гипотезаны=hypothesis+ACCUSATIVE | M2 қаншалықты=extent:қаншалықты | V2 тексеруге=test-verb | V2b болса=may-allowed+CONDITIONAL>can , | S [ ол=it ] | M соншалықты=so-degree:соншалықты>extent@extent-with(қаншалықты_…_соншалықты) ғана=only:ғана | C пайдалы=useful .
+      also:
+        - O2 V2 M2 V2b , S M C
+        - M2 O2 V2 V2b , S M C
     to-what-extent.4:
       say: S [ мен=i ] | S2 [ өз=own ] қасаң_түсініктерімнің=preconception+PLURAL+my | O2 нәтижелерді=result+PLURAL+ACCUSATIVE | M2 қаншалықты=extent:қаншалықты>degree@extent-with(қаншалықты) | V2 бұрмалай=skew | V2b алатынын=can:алу+that-clause | V жете_бағаламаппын=underestimate+EVIDENTIAL+i .
       clauses: 2=O
       also: (S S2-(O2 M2)-V2-V2b) V
     to-what-extent.5:
-      say: S болжамдарыңыздың=forecast:болжам+PLURAL+your дәлдігі=accuracy | O жергілікті=local метеорологиялық=meteorological деректерге=data+DATIVE | M қаншалықты=extent:қаншалықты@extent-with(қаншалықты) | C тәуелді=depend:тәуелді ?
-      also: S M O C
+      say: S болжамдарыңыздың=forecast:болжам+PLURAL+your дәлдігі=accuracy | O жергілікті=local метеорологиялық=meteorological деректерге=data+DATIVE | M қаншалықты=extent:қаншалықты@extent-with(қаншалықты) | C@complement-after-subject тәуелді=depend:тәуелді ?
+      also:
+        - S M O C
+        - O S M C
       not: деректерге > деректерді / деректерде / деректер @verb-takes-case(тәуелді,DATIVE)
     denying-an-inference.1:
       say: S екі=two нәрсенің=thing+GENITIVE арасындағы=between корреляция=correlation | S2 бірі=one | O2 екіншісіне=second+DATIVE>other | V2 себеп_болады=cause | L2 дегенді=that-clause:деген+QUOTATIVE | V білдірмейді=mean+not@deny-inference-with(дегенді_білдірмейді) .
@@ -295,10 +318,13 @@ research:
     denying-an-inference.3:
       say: S өзгеріс=change-noun | V байқалмайды=imperceptible:байқалмау дерлік=almost , | L2 бірақ=but | S2 [ бұл=this ] | O3 оны=it+ACCUSATIVE | V3 елемеуге=ignore | V3b болады=may-allowed>can | L3 деген=that-clause:деген+QUOTATIVE | C2 сөз=word>follow-logically | X2 емес=not@deny-inference-with(деген_сөз_емес) .
       clauses: 2=main 3=in-C2
-      also: бұл өзгеріс байқалмайды дерлік, бірақ оны елемеуге болады деген сөз емес.
+      also:
+        - бұл өзгеріс байқалмайды дерлік, бірақ оны елемеуге болады деген сөз емес.
+        - өзгеріс дерлік байқалмайды, бірақ бұл оны елемеуге болады деген сөз емес.
     denying-an-inference.4:
       say: S2 бұл=this жәдігерлердің=artifact+PLURAL+GENITIVE | P2 осы_жерден=here:осы_жер+from | V2 табылуы=find+PASSIVE+VERBAL_NOUN | S3 [ олардың=they+GENITIVE ] | P3 осында=here | V3 жасалғанын=make+PASSIVE+that-clause | V дәлелдемейді=prove+not@deny-inference-with(дәлелдемейді) .
       clauses: 2=S 3=O
+      also: P2 S2 V2 S3 P3 V3 V
     denying-an-inference.5:
       say: M мұндай=such мардымсыз=meager дәлелге=evidence+DATIVE сүйеніп=rely>from , | S2 бұл=this тағамдық_қоспа=food-additive | C2 зиянсыз=harmless | L2 деп=that-clause+QUOTATIVE | V қорытынды_жасауға=conclude+DATIVE | Vb болмайды=may-allowed+not>can+not@deny-inference-with(қорытынды_жасауға_болмайды) .
       clauses: 2=O
@@ -341,16 +367,18 @@ diplomacy:
         - қабылдамаймыз → қабылдай алмаймыз
   sentences:
     softened-disagreement.1:
-      say: X айыпқа_бұйырмаңыз=with-all-due-respect , | S2 бұл=this тәсіл=tactic | M2 біршама=somewhat | V2 кері_әсер_етпес=counterproductive+not | X2 пе=QUESTION>whether екен=PRESUMPTIVE>may | V деймін=say:деу+i>wonder@soften-with(пе_екен_деймін) .
+      say: X айыпқа_бұйырмаңыз=with-all-due-respect , | S2 бұл=this тәсіл=tactic | M2 біршама=somewhat | V2 кері_әсер_етпес=counterproductive+not | X2 пе=QUESTION>whether [ екен=PRESUMPTIVE>may ] | V деймін=say:деу+i>wonder@soften-with(пе_екен_деймін) .
       clauses: 2=O
-      also: S2 , X , M2 V2 X2 V
+      also:
+        - S2 , X , M2 V2 X2 V
+        - X , S2 M2 V2 X2 ? ~V
       not: пе екен > ме екен / бе екен @form-by-previous-sound(пе) / па екен @vowel-harmony
     softened-disagreement.2:
-      say: O ренішіңді=frustration+your+ACCUSATIVE | V түсінемін=understand+i , | L2 бірақ=but | S3 оның=he+GENITIVE | M3 қаскөйлікпен=malice+with | V3 әрекет_еткеніне=act+that-clause | S2 [ мен=i ] | C2 сенімді=certain | X2 емеспін=not+i@soften-with(сенімді_емеспін) .
+      say: O ренішіңді=frustration+your+ACCUSATIVE | V түсінемін=understand+i , | L2 бірақ=but | S3 оның=he+GENITIVE | M3 қаскөйлікпен=malice+with | V3 әрекет_еткеніне=act+that-clause | S2 [ мен=i ] | C2@complement-after-subject сенімді=certain | X2 емеспін=not+i@soften-with(сенімді_емеспін) .
       clauses: 2=main 3=O2
       also: (S2 O V , L2 / O V , L2 S2) S3 M3 V3 C2 X2
     softened-disagreement.3:
-      say: S сенікі=your:сенікі>you | C дұрыс=right-person | V болуы=be | Vb әбден_мүмкін=quite-possibly+may , | L2 бірақ=but | S2 жұмсағырақ=gentle+more>conciliatory+more сөйлеу_мәнері=tone | R2 бізге=we+DATIVE | M2 көбірек=more | V2 көмектеспес=help+not пе=QUESTION еді=AUXILIARY@soften-with(-пес_пе_еді) ?
+      say: S сенікі=your:сенікі>you | C дұрыс=right-person | V болуы=be | Vb әбден_мүмкін=quite-possibly+may , | L2 бірақ=but | S2 жұмсағырақ=gentle+more>conciliatory+more сөйлеу_мәнері=tone | R2 [ бізге=we+DATIVE ] | M2 көбірек=more | V2 көмектеспес=help+not пе=QUESTION еді=AUXILIARY@soften-with(-пес_пе_еді) ?
       clauses: 2=main
       also: S C V Vb , L2 R2 S2 M2 V2
       not: көмектеспес пе > көмектеспес ме @form-by-previous-sound(пе) / көмектеспес па @vowel-harmony / пе көмектеспес @question-particle-after-focus(пе)
@@ -358,7 +386,7 @@ diplomacy:
       say: S [ біз=we ] | O мәселеге=matter+DATIVE | M сәл=slightly@soften-with(сәл) басқаша=differently | V қараймыз=look+we>see , | L2 өйткені=because | O2 бізді=we+ACCUSATIVE>our | S2 [ тек=only>sole ] табыстылық=profitability қана=only:ғана>sole | V2 ойландырмайды=think+CAUSATIVE+not>concern+not .
       also: (S O) M V , L2 (O2 S2) V2
     softened-disagreement.5:
-      say: X бәлкім=perhaps , | S [ мен=i ] | V қателесетін=mistaken:қателесу шығармын=PRESUMPTIVE+i , | L2 бірақ=but | S2 бұл=this сандар=figure-number+PLURAL | O2 тұжырымыңызды=claim-noun+your+ACCUSATIVE | V2 растамайтын=substantiate+not | V2b сияқты=seem:сияқты@soften-with(сияқты) .
+      say: X [ бәлкім=perhaps ] , | S [ мен=i ] | V қателесетін=mistaken:қателесу шығармын=PRESUMPTIVE+i , | L2 бірақ=but | S2 бұл=this сандар=figure-number+PLURAL | O2 тұжырымыңызды=claim-noun+your+ACCUSATIVE | V2 растамайтын=substantiate+not | V2b сияқты=seem:сияқты@soften-with(сияқты) .
       clauses: 2=main
       also: (X , S / S , X ,) V , L2 (S2 O2) V2 V2b
       not: растамайтын сияқты > растамай сияқты @verb-form-before(сияқты,PARTICIPLE) / сияқты растамайтын @word-before-word(растамайтын,сияқты) / растамайтын сияқтымын @verb-agrees
@@ -424,7 +452,7 @@ literature:
         - түсіну → түсінетін болады
   sentences:
     setting-a-scene.1:
-      say: S2 көл=lake | M2 ай_сәулесімен=moonlight+with | V2 жылтырап=shimmer+CONVERB@linking-verb-form(-п) , | P аңғарда=valley+in | S алыстағы=distant қоңырау=bell үні=voice:үн | V жаңғырып=echo-verb | Vb тұрды=AUXILIARY+PAST .
+      say: S2 көл=lake | M2 ай_сәулесімен=moonlight+with | V2 жылтырап=shimmer+CONVERB@linking-verb-form(-п) , | P аңғарда=valley+in | S алыстағы=distant қоңырау=bell [ үні=voice:үн ] | V жаңғырып=echo-verb | Vb тұрды=AUXILIARY+PAST .
       also: (S2 M2) V2 , (P S) V Vb
       not: жылтырап > жылтырау / жылтырауға @linking-verb-form(-п) / жылтыреп @vowel-harmony
     setting-a-scene.2:
@@ -435,7 +463,9 @@ literature:
     setting-a-scene.3:
       say: P сыртта=outside-adv | S дауыл=gale | V соғып=blow | Vb тұрды=AUXILIARY+PAST@progressive-with(-ып_тұрды) , | L2 [ ал=whereas>while ] | P2 іште=inside-adv | S2 жолаушылар=traveler+PLURAL | P2b жыпылықтаған=flicker майшамның=candle+GENITIVE айналасында=around | V2 бүрісіп=huddle | V2b отырды=AUXILIARY+PAST .
       clauses: 2=main
-      also: P S V Vb , L2 (P2 S2 P2b) V2 V2b
+      also:
+        - (P S) V Vb , L2 (P2 S2 P2b) V2 V2b
+        - P S V , L2 (P2 S2 P2b) V2 V2b ~Vb
     setting-a-scene.4:
       say: P ұйқыдағы=sleep-noun+in>sleep қаланың=town+GENITIVE үстінде=over:үстінде , биікте=high-adv>high , | Pb оюлы=ornate темір=iron балконда=balcony+on | S жалғыз=solitary үкі=owl | V қонақтап=perch | Vb отырды=AUXILIARY+PAST@progressive-with(-п_отырды) .
       also:
@@ -443,14 +473,15 @@ literature:
         - биікте, ұйқыдағы қаланың үстінде, оюлы темір балконда жалғыз үкі қонақтап отырды.
     setting-a-scene.5:
       say: S2 теңіз_суы=tide:теңіз_суы | V2 қайтып=ebb+CONVERB@linking-verb-form(-ып) , | P бос=empty айлақтан=harbor+from | S тұз=salt иісі=smell-noun | V аңқып=smell:аңқу | Vb тұрды=AUXILIARY+PAST .
+      also: S2 V2 , S P V Vb
       not: аңқып тұрды > аңқу тұрды / аңқиды тұрды @verb-form-before(тұрды,CONVERB) / тұрды аңқып @helper-after-verb
     foreshadowing.1:
-      say: S2 осы=this:осы болмашы_нәрсенің=trifle+GENITIVE | O2 өмірінің=life+her+GENITIVE бағытын=course-direction+ACCUSATIVE | V2 өзгертерін=change+FUTURE+that-clause@foreshadow-with(-ерін_білген_жоқ) | S ол=she | V білген=know+PARTICIPLE | X жоқ=not:жоқ .
+      say: S2 осы=this:осы болмашы_нәрсенің=trifle+GENITIVE | O2 өмірінің=life+her+GENITIVE бағытын=course-direction+ACCUSATIVE | V2 өзгертерін=change+FUTURE+that-clause@foreshadow-with(-ерін_білген_жоқ) | S [ ол=she ] | V білген=know+PARTICIPLE | X жоқ=not:жоқ .
       clauses: 2=O
       also: (S (S2 O2)-V2) V X
       not: өзгертерін > өзгерерін @transitive-pair(өзгеру,өзгерту) / өзгертеді @that-clause-with(-ерін) / өзгертері @object-case(ACCUSATIVE)
     foreshadowing.2:
-      say: T талай=many:талай жылдан=year+ABLATIVE кейін=later | S ол=he | O2 әйелдің=woman+GENITIVE>her жұмбақ=inscrutable күлкісін=smile-noun+ACCUSATIVE | V2 есіне_алып=remember:есіне_алу+CONVERB , | O мәнін=meaning+its+ACCUSATIVE | Tb ақыры=finally | V түсінетін=understand болады=AUXILIARY+FUTURE@foreshadow-with(-етін_болады) .
+      say: T талай=many:талай жылдан=year+ABLATIVE кейін=later | S [ ол=he ] | O2 әйелдің=woman+GENITIVE>her жұмбақ=inscrutable күлкісін=smile-noun:күлкі+ACCUSATIVE | V2 есіне_алып=remember:есіне_алу+CONVERB , | O мәнін=meaning+its+ACCUSATIVE | Tb ақыры=finally | V түсінетін=understand болады=AUXILIARY+FUTURE@foreshadow-with(-етін_болады) .
       also: (T S) O2 V2 , (O Tb) V
     foreshadowing.3:
       say: S2 сіркіреген=gentle:сіркіреген жаңбырдың=rain+GENITIVE | O2 ғасыр=century тасқынының=flood:тасқын+GENITIVE | V2 хабаршысы=herald екенін=be+that-clause | T ол_кезде=at-that-time@foreshadow-with(ол_кезде_…_жоқпыз) | S ешқайсымыз=nobody:ешқайсы+we | V сезген=suspect:сезу+PARTICIPLE | X жоқпыз=not:жоқ+we .
@@ -614,12 +645,14 @@ near-misses:
         - S S2 P2 V2 O V
       not: күйреудің > күйреуге / күйреуді / күйреді @postposition-takes-case(алдында,GENITIVE)
     on-the-verge.2:
-      say: S бұл=this өзендер=river+PLURAL | T бір_кезде=once-formerly>formerly | T2 қазір=now | P2 жойылудың=extinction+GENITIVE аз-ақ_алдында=verge@on-the-verge-with(аз-ақ_алдында) | V2 тұрған=stand+PARTICIPLE>be | M балықтарға=fish+PLURAL+DATIVE | V толы_болатын=teem+PAST .
+      say: T бір_кезде=once-formerly>formerly | S бұл=this өзендер=river+PLURAL | T2 қазір=now | P2 жойылудың=extinction+GENITIVE аз-ақ_алдында=verge@on-the-verge-with(аз-ақ_алдында) | V2 тұрған=stand+PARTICIPLE>be | M балықтарға=fish+PLURAL+DATIVE | V толы_болатын=teem+PAST .
       clauses: 2=in-M
       also: (S T T2-P2-V2-M) V
     on-the-verge.3:
       say: S [ мен=i ] | O2 көмекшімді=assistant+my+ACCUSATIVE | V2 сөккелі=rebuke+about-to тұрғанда=AUXILIARY+when-link>verge+when-link@on-the-verge-with(-келі_тұр) , | O өз=own қатемді=mistake+my+ACCUSATIVE | V байқадым=notice+PAST+i .
-      also: O2 V2 , S O V
+      also:
+        - O2 V2 , S O V
+        - S O O2 V2 V
       not: сөккелі > сөкгелі @form-by-previous-sound(-келі) / сөкқалы @vowel-harmony / сөгу @on-the-verge-with(-келі_тұр)
     on-the-verge.4:
       say: T көпжылдық=many+year жорамалдан=conjecture+ABLATIVE кейін=after | S ғалымдар=scientist+PLURAL | P құпияны=mystery+ACCUSATIVE ашудың=unravel+GENITIVE аз-ақ_алдында=verge@on-the-verge-with(аз-ақ_алдында) | V [ тұр=stand>be ] .
@@ -675,6 +708,7 @@ economy:
       also:
         - S R O V , L Rb — Ob
         - R S O , L Rb Ob V
+        - S O R , L Ob Rb V
       not: сұрақтарға > сұрақтар / сұрақтарды / сұрақтардан @parallel-halves
     leaving-out-repeats.5:
       say: S [ ол=she ] | O2 жиналыстан=meeting+ABLATIVE | V2 жалтару=avoid:жалтару+INFINITIVE | L2 үшін=so-that | O ауруды=illness+ACCUSATIVE | V сылтаурата=feign | Vb алар=can:алу еді=AUXILIARY , | L3 бірақ=but | M3 олай=thus:олай@stand-in-word(олай) | V3 істемеді=do+not+PAST>choose+not .
@@ -682,6 +716,7 @@ economy:
       also:
         - O2 V2 L2 S O V Vb , L3 M3 V3
         - O2 V2 L2 O V Vb , L3 S M3 V3
+        - S O O2 V2 L2 V Vb , L3 M3 V3
     former-and-latter.1:
       say: "E [ менің=i+GENITIVE ] | S мысығым=cat+my мен=and:мен итім=dog+my | V бар=exist>have : | S2 алғашқысы=former-first@former-latter-with(алғашқысы,соңғысы) | C2 жалқау=lazy , | L3 [ ал=and:ал ] | S3 соңғысы=latter | C3 ширақ=energetic ."
       clauses: 2=main 3=main
@@ -694,7 +729,7 @@ economy:
       also: L2 M2 V2 V2b , O S V
       not: соңғысын > соңғысы / соңғысына / соңғы @object-case(ACCUSATIVE)
     former-and-latter.4:
-      say: S олардың=their ұлы=son мен=and:мен қызы=daughter | X тиісінше=respectively@respectively-with(тиісінше) | O зоология=zoology мен=and:мен антропологияны=anthropology+ACCUSATIVE | V оқып=study | Vb жүр=AUXILIARY+PROGRESSIVE .
+      say: S [ олардың=their ] ұлы=son мен=and:мен қызы=daughter | X тиісінше=respectively@respectively-with(тиісінше) | O зоология=zoology мен=and:мен антропологияны=anthropology+ACCUSATIVE | V оқып=study | Vb жүр=AUXILIARY+PROGRESSIVE .
     former-and-latter.5:
       say: S [ біз=we ] | O ағашты=wood+ACCUSATIVE да=also>both , болатты=steel+ACCUSATIVE да=also>and | V қарастырдық=consider+PAST+we , | L2 бірақ=but | S2 [ тек=only ] соңғысы=latter@former-latter-with(алғашқысы,соңғысы) ғана=only:ғана | C2 жеткілікті=sufficiently берік=durable | V2 болды=be+PAST .
       clauses: 2=main
@@ -738,9 +773,11 @@ the-last-word:
         - болмады → болмағандықтан
   sentences:
     conceding-then-returning.1:
-      say: X рас=admittedly@concede-return-with(рас,бірақ) , | S әдіс=method | C ескірген=outmoded , | L2 бірақ=but | S2 [ ол=it ] | T2 әлі=still [ де=also:де ] | M2 басқа=other әдістердің=method+PLURAL бәрінен=all:бәрі+than>any+than | M2b жақсы=well | V2 жұмыс_істейді=work-function .
+      say: X рас=admittedly@concede-return-with(рас,бірақ) , | S әдіс=method | C ескірген=outmoded , | L2 бірақ=but | S2 [ ол=it ] | T2 әлі=still [ де=also:де ] | M2 [ басқа=other әдістердің=method+PLURAL ] бәрінен=all:бәрі+than>any+than | M2b жақсы=well | V2 жұмыс_істейді=work-function .
       clauses: 2=main
-      also: (X , S / S , X ,) C , L2 (S2 T2 M2) M2b V2
+      also:
+        - (X , S / S , X ,) C , L2 (S2 T2 M2) M2b V2
+        - S C , X , L2 (S2 T2 M2) M2b V2
       not: бірақ > немесе / әлде / үшін @concede-return-with(рас,бірақ)
     conceding-then-returning.2:
       say: O2 көп=many тапсырманы=task+ACCUSATIVE | V2 автоматтандыруға=automate | V2b болатыны=may-allowed+that-clause>can | C рас=true@concede-return-with(рас,дегенмен) , | L3 дегенмен=but:дегенмен | S3 адам=person>human пайымы=judgment | C3 ең_маңызды=paramount | V3 болып=be қала=remain береді=AUXILIARY .
@@ -789,7 +826,7 @@ the-last-word:
       say: X рас=admittedly , | S мен=i | O сіздерді=you-plural:сіздер+ACCUSATIVE | T жиі=often | V күттірдім=wait+CAUSATIVE+PAST+i , | L2 бірақ=but | T2 бүгін_кешке=tonight | M2 бірінші=first болып=be | V2 келдім=arrive+PAST+i .
       clauses: 2=main
     story.3:
-      say: P2 мұнда=here:мұнда | M2 бөтен_адам=stranger болып=be>as | V2 келгендіктен=come+because , | S сіздердің=your:сіздердің достықтарыңыз=friendship | E маған=i+DATIVE | M одан_сайын=all-the-more | C қымбат=precious .
+      say: P2 мұнда=here:мұнда | M2@manner-before-verb бөтен_адам=stranger болып=be>as | V2 келгендіктен=come+because , | S сіздердің=your:сіздердің достықтарыңыз=friendship | E маған=i+DATIVE | M одан_сайын=all-the-more | C қымбат=precious .
     story.4:
       say: M үнсіз=tacit келісім=agreement бойынша=in-accordance-with:бойынша>by , | S2 Леоның=leo+GENITIVE | O2 оның=her қол_сағатын=watch-noun+ACCUSATIVE | M2 бір=one сағат=hour алға=ahead | V2 қойғанын=set-clock+that-clause | S ешкім=nobody | V ауызға_алмады=mention+not+PAST .
       clauses: 2=O

@@ -8,6 +8,7 @@ quotes: « »
 readings: automatic
 accepted-words: Anki
 draft: true
+reviews: 1
 order:
   Xb=QUESTION: question-particle-last($Xb)
   X=QUESTION: question-particle-last($X)
@@ -33,5 +34,5 @@ order:
   M=than,as: standard-before-adjective
   M: manner-before-verb manner-first detail-before-description
   L=QUOTATIVE: quotative-after-quote($L)
-  L: linker-between-clauses linker-opens-sentence linker-first linker-last linker-after-subject linker-after-verb linker-before-verb
+  L: linker-between-clauses linker-opens-sentence linker-first linker-last linker-after-verb linker-before-verb linker-after-subject
   X: adverb-before-verb

@@ -22,7 +22,7 @@ ago: бұрын
 all: барлық
 along: бойымен
 also: да
-although: дегенмен
+although: -са да
 among: арасында
 and: және
 any: кез келген
@@ -78,7 +78,7 @@ i: мен
 if: егер
 in: ішінде
 in-accordance-with: сәйкес
-in-case: кім біледі деп
+in-case: сақтық үшін
 in-front: алдында
 in-terms-of: тұрғысынан
 in-view-of: ескере отырып
@@ -648,7 +648,7 @@ suggest: ұсыну
 support: қолдау
 survive: тірі қалу
 suspect: күдіктену
-swap: ауысу
+swap: айырбастау
 sweep: сыпыру
 swim: жүзу
 take: алу
@@ -784,7 +784,7 @@ bed: кереует
 bedroom: жатын бөлме
 bee: ара
 beginner: жаңадан бастаушы
-beginning: бас
+beginning: басы
 behavior: мінез-құлық
 bell: қоңырау
 belongings: заттар
@@ -1068,7 +1068,7 @@ graduation: оқу бітіру
 grass: шөп
 grievance: наразылық
 guest: қонақ
-guidebook: жолсерік кітап
+guidebook: жолкөрсеткіш кітап
 guitar: гитара
 gym: спортзал
 habit: әдет
@@ -1464,7 +1464,7 @@ sketchbook: сурет дәптері
 sleep-noun: ұйқы
 slice: тілім
 smell-noun: иіс
-smile-noun: күлкі
+smile-noun: жымиыс
 snail: ұлу
 snowstorm: боран
 soap: сабын
@@ -1699,7 +1699,7 @@ counterproductive: кері әсер ететін
 cozy: жайлы
 credible: нанымды
 crowded: лық толы
-curious: әуесқой
+curious: білуге құмар
 cynical: циник
 daily: күнделікті
 dangerous: қауіпті
@@ -1809,7 +1809,7 @@ lazy: жалқау
 likely: ықтимал
 limitless: шексіз
 local: жергілікті
-lonely: жалғыз
+lonely: жалғызсыраған
 long: ұзақ
 lost: адасқан
 loud: қатты
@@ -1869,7 +1869,7 @@ prohibitive: удай қымбат
 prone: бейім
 proud: мақтанатын
 public: ашық
-punctual: ұқыпты
+punctual: уақытқа ұқыпты
 quiet: тыныш
 rare: сирек
 raw: шикі
@@ -1897,7 +1897,7 @@ second: екінші
 sedentary: отырып істейтін
 sensible: парасатты
 sentimental: сезімге толы
-serious: күрделі
+serious: елеулі
 sharp: өткір
 short: қысқа
 sick: ауру
@@ -2071,7 +2071,7 @@ really: шынымен
 reluctantly: амалсыз
 respectively: тиісінше
 right-direction: оңға
-secretly: іштей
+secretly: жасырын
 seldom: сирек
 significantly: едәуір
 silently: үнсіз
@@ -2095,7 +2095,7 @@ tomorrow: ертең
 tonight: бүгін кешке
 twice: екі рет
 unfortunately: өкінішке қарай
-unusually: тым
+unusually: әдеттен тыс
 upstairs: жоғарғы қабатта
 usually: әдетте
 warmly: шын жүректен
