@@ -7,8 +7,7 @@ alphabet: ა-ჰ
 quotes: „ “
 readings: automatic
 accepted-words: Anki
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=RELATIVE: relative-word-first
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-before-verb question-word-first
