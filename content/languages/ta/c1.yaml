@@ -748,7 +748,8 @@ degrees:
     story.2:
       say: M பேசுவதை=speak விட=than , | Mb அந்த=that விசித்திரமான=eccentric பேராசிரியரின்=professor+of கேள்விகளை=question நினைத்துத்தான்=think+EMPHASIS>of | S நான்=i | V பயப்படுகிறேன்=afraid .
     story.3:
-      say: M அவள்=she>her கலக்கமடையும்படி=dismay , | S பேராசிரியர்=professor | T2 சொற்பொழிவு=lecture முழுவதும்=throughout | V2 முகம்_சுளித்துக்கொண்டிருந்துவிட்டு=frown+CONVERB , | T பிறகு=then | O கையை=hand | V உயர்த்தினார்=raise .
+      say: S பேராசிரியர்=professor | T2 சொற்பொழிவு=lecture முழுவதும்=throughout | V2 முகம்_சுளித்துக்கொண்டிருந்துவிட்டு=frown+CONVERB , | T பிறகு=then | O கையை=hand | V உயர்த்தினார்=raise ; | L3 அதனால்=so | S3 அவள்=she>her | V3 கலக்கமடைந்தாள்=dismay .
+      clauses: 3=main
     story.4:
       say: O2 அவளுடைய=her ஆராய்ச்சியை=research | V2 விமர்சிப்பதற்கு=criticize | L2 மாறாக=far-from , | S அவர்=he:அவர் | O3 அதை=it | C3 நுட்பமானது=insightful என்று=QUOTATIVE | V3 பாராட்டி=praise+CONVERB>call-name , | V இணைந்து_பணியாற்ற=collaborate | Vb முன்வந்தார்=offer:முன்வா .
     story.5:

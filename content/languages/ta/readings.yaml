@@ -1471,7 +1471,7 @@
 கற்றுத்தருகிறேன்: katruttarugirēn
 கற்றுத்தா: katruttā
 கற்றேன்: katrēn
-கலக்கமடையும்படி: kalakkamaḍaiyumbaḍi
+கலக்கமடைந்தாள்: kalakkamaḍaindāḷ
 கலக்கம்: kalakkam
 கலந்தாலோசனை: kalandālōsanai
 கலந்தாலோசனையும்: kalandālōsanaiyum
