@@ -7,8 +7,7 @@ alphabet: Devanagari
 quotes: “ ”
 readings: written
 accepted-words: Anki MB
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-before-verb question-word-in-place
   S: thing-after-experiencer subject-first subject-after-topic subject-before-verb subject-before-complement subject-after-complement subject-after-verb
