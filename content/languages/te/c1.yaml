@@ -196,7 +196,7 @@ hindsight:
       also: (S2 T2 O2) V2 , (T S) V X
       not: కాదు > లేదు / వద్దు / కూడదు @negation-with(కాదు)
     another-present.2:
-      say: S2 [ నువ్వు=you ] | O2 మంచి=good బూట్లు=shoe+PLURAL | V2 వేసుకుని=wear ఉంటే=AUXILIARY+if@mixed-condition , | T ఇప్పుడు=now | E [ నీకు=you+DATIVE ] | S బొబ్బలు=blister+PLURAL | V ఉండేవి=exist+HABITUAL+PAST>have | X కావు=not+PLURAL .
+      say: S2 [ నువ్వు=you ] | O2 ఇంకా=COMPARATIVE మంచి=good బూట్లు=shoe+PLURAL | V2 వేసుకుని=wear ఉంటే=AUXILIARY+if@mixed-condition , | T ఇప్పుడు=now | E [ నీకు=you+DATIVE ] | S బొబ్బలు=blister+PLURAL | V ఉండేవి=exist+HABITUAL+PAST>have | X కావు=not+PLURAL .
       also: (S2 O2) V2 , (T E S) V X
       not: వేసుకుని > వేసుకున్నావు / వేసుకున్న / వేసుకుంటావు @unreal-past-with(-ఇ_ఉంటే)
     another-present.3:
