@@ -6,8 +6,7 @@ capitals: turkish
 alphabet: a-v x-z çəğıöşü
 quotes: « »
 readings: none
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-before-verb question-word-in-place
   S: thing-after-experiencer subject-first subject-before-verb subject-before-complement subject-after-verb subject-after-complement
