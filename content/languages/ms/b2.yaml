@@ -54,9 +54,10 @@ imagining:
       also: Sara berharap agar jadualnya lebih fleksibel di hospital.
       not: agar > ke / oleh / apa @verb-takes-preposition(berharap,agar)
     making-wishes.4:
-      say: S kami=we | V berharap=wish@wish-with(berharap) | S2 awak=you | V2 dapat=can:dapat melihat=see | O2 pelangi=rainbow ini=this | M2 bersama=with:bersama [ kami=we ] .
-      clauses: 2=O
-      also: kami berharap awak dapat bersama kami melihat pelangi ini.
+      say: X alangkah_baiknya=wish:alangkah_baiknya@wish-with(alangkah_baiknya) | L2 jika=if | S2 awak=you | V2 dapat=can:dapat melihat=see | O2 pelangi=rainbow ini=this | M2 bersama=with:bersama kami=we .
+      also:
+        - L2 S2 V2 O2 M2 , X
+        - alangkah baiknya jika awak dapat bersama kami melihat pelangi ini.
     making-wishes.5:
       say: V pernahkah=ever+QUESTION | S puan=you:puan+POLITE | Vb teringin=wish:teringin@wish-with(teringin) | Vc [ untuk=LINKER ] tinggal=live | P di=at pinggir_bandar=suburb [ yang=LINKER ] tenang=quiet ?
     story.1:

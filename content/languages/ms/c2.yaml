@@ -830,9 +830,9 @@ the-last-word:
         - kerana dia tidak mempunyai sesiapa untuk dicontohi, kejayaannya lebih mengagumkan.
       not: lebih-lebih_lagi > semua lebih / lebih semua / paling lebih @fixed-expression(lebih-lebih_lagi)
     all-the-more.2:
-      say: S kesunyian=silence [ itu=DEFINITE ] | C semakin=all-the-more:semakin@all-the-more-with(semakin) meresahkan=unnerving | L2 kerana=because | S2 rumah=house [ itu=DEFINITE ] | C2 penuh=full [ dengan=with ] kanak-kanak=child .
+      say: S kesunyian=silence [ itu=DEFINITE ] | C lebih=more>all-the-more@all-the-more-with(lebih) meresahkan=unnerving [ lagi=all-the-more:lagi+PART ] | L2 kerana=because | S2 rumah=house [ itu=DEFINITE ] | C2 penuh=full [ dengan=with ] kanak-kanak=child .
       also: L2 S2 C2 , S C
-      not: semakin meresahkan > meresahkan semakin @word-before-word(semakin,meresahkan) / semakin paling meresahkan @word-not-needed(paling) / semakin ialah meresahkan @word-not-needed(ialah)
+      not: lebih meresahkan > meresahkan lebih @word-before-word(lebih,meresahkan) / lebih paling meresahkan @word-not-needed(paling) / lebih ialah meresahkan @word-not-needed(ialah)
     all-the-more.3:
       say: S saya=i | V menghargai=value-verb | O kunjungan=visit-noun puan=your:puan+POLITE , | L2 lebih-lebih_lagi=all-the-more@all-the-more-with(lebih-lebih_lagi) kerana=because | S2 puan=you:puan+POLITE | C2 begitu=so-degree sibuk=busy .
       also:

@@ -6,8 +6,7 @@ capitals: standard
 alphabet: a-z
 quotes: “ ”
 readings: none
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first question-word-in-place
   any=RELATIVE: relative-word-first
