@@ -682,7 +682,7 @@ in-town:
     story.4:
       say: S ит=dog | P саябақтан=park+from | Pb базарға=market+to қарай=toward | V жүгіреді=run .
     story.5:
-      say: P сонда=there | S ит=dog | V отырады=sit | L да=and:да , | O2 үлкен=big сүйекке=bone+DATIVE | V2 қарайды=look .
+      say: P сол_жерде=there:сол_жерде | S ит=dog | V отырады=sit | L да=and:да , | O2 үлкен=big сүйекке=bone+DATIVE | V2 қарайды=look .
       clauses: 2=main
     story.6:
       say: S Мия=mia | T он=ten минут=minute | V күтеді=wait , | T2 сосын=then | O2 сүйекті=bone+ACCUSATIVE | V2 сатып_алады=buy .

@@ -348,9 +348,9 @@ choosing:
       say: S [ сен=you ] | O көлікті=car+ACCUSATIVE>drive | M күйеуіңнен=husband+your+than@than-with(-нен) [ гөрі=than:гөрі ] | Mb мұқият=carefully:мұқият | V жүргізесің=drive+you .
       also: (S O M) Mb V
     comparing-two.5:
-      say: S мына=this:мына қолғап=glove | M анаусынан=that+than@than-with(-нан) | C жылырақ=warm+COMPARATIVE | X па=QUESTION ?
+      say: S мына=this:мына қолғап=glove | M анау=that қолғаптан=glove+than@than-with(-тан) | C жылырақ=warm+COMPARATIVE | X па=QUESTION ?
       also: M S C X
-      not: анаусынан жылырақ > жылырақ анаусынан @standard-before-adjective / анаусы жылырақ @than-with(-нан) / анаусынан жылырек @vowel-harmony
+      not: анау қолғаптан жылырақ > жылырақ анау қолғаптан @standard-before-adjective / анау қолғап жылырақ @than-with(-тан) / анау қолғаптан жылырек @vowel-harmony
     most-and-equal.1:
       say: S бұл=this — | C елдегі=country+in ең=most@superlative-with(ең) көне=old:көне көпір=bridge .
       also: C — S

@@ -292,10 +292,10 @@ research:
       also: (S2-(O2 M2)-V2 S T) V
       not: шудың > шуды / шуға / шудан @subject-as-owner
     to-what-extent.3:
-      say: O2 гипотезаны=hypothesis+ACCUSATIVE | M2 қаншалықты=extent:қаншалықты | V2 тексеруге=test-verb | V2b болса=may-allowed+CONDITIONAL>can , | S [ ол=it ] | M соншалықты=so-degree:соншалықты>extent@extent-with(қаншалықты_…_соншалықты) ғана=only:ғана | C пайдалы=useful .
+      say: S2 гипотезаны=hypothesis+ACCUSATIVE тексеру=test-verb+VERBAL_NOUN | M2 қаншалықты=extent:қаншалықты | C2 мүмкін=possible>can | V2 болса=be+CONDITIONAL , | S [ ол=it ] | M соншалықты=so-degree:соншалықты>extent@extent-with(қаншалықты_…_соншалықты) ғана=only:ғана | C пайдалы=useful .
       also:
-        - O2 V2 M2 V2b , S M C
-        - M2 O2 V2 V2b , S M C
+        - M2 S2 C2 V2 , S M C
+        - гипотезаны қаншалықты тексеру мүмкін болса, ол соншалықты ғана пайдалы.
     to-what-extent.4:
       say: S [ мен=i ] | S2 [ өз=own ] қасаң_түсініктерімнің=preconception+PLURAL+my | O2 нәтижелерді=result+PLURAL+ACCUSATIVE | M2 қаншалықты=extent:қаншалықты>degree@extent-with(қаншалықты) | V2 бұрмалай=skew | V2b алатынын=can:алу+that-clause | V жете_бағаламаппын=underestimate+EVIDENTIAL+i .
       clauses: 2=O
@@ -489,19 +489,19 @@ literature:
       also: (S2-O2-V2 T S) V X
       not: сезген жоқпыз > сездік / сезгенбіз @negative-concord(ешқайсымыз) / жоқпыз сезген @negation-after-denied
     foreshadowing.4:
-      say: S бұл=this>it | S2 [ олардың=their ] | T2 отбасылары=family+PLURAL+their араздасқанға=rift:араздасу+DATIVE дейін=until>before | M2 бірге=together | V2 өткізген=spend-time+PARTICIPLE>summer | C соңғы=last жазы=summer+their | V болмақ=be+VOLITIONAL | Vb еді=AUXILIARY+PAST@foreshadow-with(-мақ_еді) .
+      say: S бұл=this>it — | S2 [ олардың=their ] | T2 отбасылары=family+PLURAL+their араздасқанға=rift:араздасу+DATIVE дейін=until>before | M2 бірге=together | V2 өткізген=spend-time+PARTICIPLE>summer | C соңғы=last жазы=summer+their | V болмақ=be+VOLITIONAL | Vb еді=AUXILIARY+PAST@foreshadow-with(-мақ_еді) .
       clauses: 2=in-C
-      also: S T2 S2 M2 V2 C V Vb
+      also: S — T2 S2 M2 V2 C V Vb
       not: болмақ еді > болмек еді @vowel-harmony / болмақ едік @verb-agrees / еді болмақ @helper-after-verb
     foreshadowing.5:
-      say: S уақыт=time | T ақыры=eventually | O мені=i+ACCUSATIVE | V ақтайтын=vindicate еді=AUXILIARY+PAST@foreshadow-with(-йтын_еді) , | L2 бірақ=but | T2 сол=that:сол кеште=evening+in | S2 ескертуім=warning+my | C2 мазаққа=derision+DATIVE | V2 айналды=become:айналу+PAST>receive .
-      clauses: 2=main
-      also: (S T O) V , L2 (T2 S2) C2 V2
+      say: S3 уақыт=time | O3 мені=i+ACCUSATIVE | V3 ақтайтын=vindicate+PARTICIPLE | S күн=day | C әлі=still>eventually алда=ahead:алда@foreshadow-with(әлі_алда_еді) | V еді=be+PAST , | L2 бірақ=but | T2 сол=that:сол кеште=evening+in | S2 ескертуім=warning+my | C2 мазаққа=derision+DATIVE | V2 айналды=become:айналу+PAST>receive .
+      clauses: 2=main 3=in-S
+      also: (S3 O3) V3 S C V , L2 (T2 S2) C2 V2
     story.1:
       say: O өзенді=river+ACCUSATIVE | S тұман=fog | V басып=press>lie тұрды=AUXILIARY+PAST , | S2 мұңлы=forlorn бір=one жан=soul>figure-person | O2 соңғы=last автобусты=bus+ACCUSATIVE | V2 күтіп=wait отырды=sit+PAST .
       clauses: 2=main
     story.2:
-      say: S бұл=this>it | S3 тоғыз=nine баспа=publisher | V3 қабылдамай=reject қойған=AUXILIARY+already | M2 романын=novel+his ойлап=think>about , | V2 уайымға_батқан=brood+PARTICIPLE | C Лео=leo | V еді=be+PAST .
+      say: S бұл=this>it — | S3 тоғыз=nine баспа=publisher | V3 қабылдамай=reject қойған=AUXILIARY+already | M2 романын=novel+his ойлап=think>about , | V2 уайымға_батқан=brood+PARTICIPLE | C Лео=leo | V еді=be+PAST .
       clauses: 2=in-C 3=in-M2
     story.3:
       say: S ол=he | T3 бір=one аптаның=week+GENITIVE ішінде=within | V3 қайта=again оралатынын=return+that-clause | V2 білмей=know+not+CONVERB , | O қолжазбаны=manuscript+ACCUSATIVE | P орындықта=bench+on | V қалдырып=leave-behind кетті=AUXILIARY+PAST .

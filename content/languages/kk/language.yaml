@@ -7,8 +7,7 @@ alphabet: а-я ёәғқңөұүһі
 quotes: « »
 readings: automatic
 accepted-words: Anki
-draft: true
-reviews: 1
+reviews: 2
 order:
   Xb=QUESTION: question-particle-last($Xb)
   X=QUESTION: question-particle-last($X)
