@@ -602,7 +602,7 @@ getting-to-know-you:
     story.3:
       say: V nagtatrabaho=work | S ako=i | P sa=in isang=INDEFINITE opisina=office | Pb malapit=near:malapit sa=to lumang=old+LINKER tulay=bridge .
     story.4:
-      say: P doon=there | X din=also | Xb po=POLITE | V nagtatrabaho=work | S ang=SUBJECT kapatid=younger-sister:kapatid kong=my+LINKER babae=woman , | L2 at=and | C2 napakahigpit=very+strict | S2 ng=of boss=boss niya=her !
+      say: P doon=there | X din=also | Xb po=POLITE | V nagtatrabaho=work | S ang=SUBJECT aking=my:akin+LINKER nakababatang_kapatid_na_babae=younger-sister , | L2 at=and | C2 napakahigpit=very+strict | S2 ng=of boss=boss niya=her !
       clauses: 2=main
     story.5:
       say: C ano=what | S ang=SUBJECT pangalan=name ng=of kapatid=younger-sister:kapatid ninyo=your:ninyo+POLITE ?

@@ -535,8 +535,8 @@ making-a-case:
       say: X@comment-first sa_totoo_lang=frankly , | V kailangan=must | E mong=you+LINKER | Vb baguhin=change | S ang=SUBJECT resipi=recipe | L2 o=or kaya=either:kaya | V2 humanap=find:humanap | O2 ng=OBJECT mas=more matatapang=brave+PLURAL na=LINKER kaibigan=friend .
       clauses: 2=main
     story.4:
-      say: M medyo=slightly nagtatampo=offended , | V nagdagdag=add:magdagdag | S si=SUBJECT Tom=tom | O ng=OBJECT kaunting=a-little+LINKER suka=vinegar | L2 at=and | V2 inihain=serve | S2 ang=SUBJECT panghimagas=dessert | M2 bilang=as salad=salad .
-      clauses: 2=main
+      say: M medyo=slightly | V nagtampo=offended | S si=SUBJECT Tom=tom , | L2 kaya=so | V2 nagdagdag=add:magdagdag | S2 siya=he | O2 ng=OBJECT kaunting=a-little+LINKER suka=vinegar | L3 at=and | V3 inihain=serve | S3 ang=SUBJECT panghimagas=dessert | M3 bilang=as salad=salad .
+      clauses: 2=main 3=main
     story.5:
       say: V kinain=eat:kainin | E ng=ERGATIVE mga=PLURAL kaibigan=friend niya=his | S ang=SUBJECT lahat=everything | L2 at=and | V2 tinawag=call-name | S2 siyang=he+LINKER | C2 henyo=genius .
       clauses: 2=main

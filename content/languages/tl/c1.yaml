@@ -235,12 +235,15 @@ hindsight:
       also: C S , L2 X2 (V2 T2) S2
       not: huminto > hihinto @tense-matches-time / hinto / paghinto @form-needed(PERFECTIVE)
     deducing-the-past.5:
-      say: X maaaring=may:maaari+LINKER@possibility-with(maaaring) | V bumalik=turn-back+PERFECTIVE | S ang=SUBJECT mga=PLURAL mamumundok=mountaineer | M dahil_sa=because-of mahirap=difficult na=LINKER daan=path>terrain .
+      say: X siguro=perhaps:siguro>may@possibility-with(siguro) | V bumalik=turn-back+PERFECTIVE | S ang=SUBJECT mga=PLURAL mamumundok=mountaineer | M dahil_sa=because-of mahirap=difficult na=LINKER daan=path>terrain .
       also:
         - M , X V S
-        - maaaring bumalik ang mga mamumundok dahil sa daan na mahirap.
+        - V X S M / M , V X S
+        - siguro bumalik ang mga mamumundok dahil sa daan na mahirap.
+        - bumalik siguro ang mga mamumundok dahil sa daan na mahirap.
         - X M V S
-        - dahil sa daan na mahirap, maaaring bumalik ang mga mamumundok.
+        - dahil sa daan na mahirap, siguro bumalik ang mga mamumundok.
+        - dahil sa daan na mahirap, bumalik siguro ang mga mamumundok.
     story.1:
       say: V nakakita=find:makakita | S si=SUBJECT Mia=mia | O ng=OBJECT isang=one+LINKER pumpon=bouquet ng=of biyoleta=violet | P sa=at pinto=door ng=of studio=studio niya=her , | L2 pero=but | V2 walang=none+exist+LINKER | O2@existing-thing-after-verb kasamang=with+LINKER sulat=note:sulat .
       clauses: 2=main

@@ -774,7 +774,7 @@ economy:
         - V E M S , L2 C2 X2 S2
       not: ang huli lamang > lamang ang huli @particle-after-focus(lamang) / ang mamaya lamang @former-latter-with(ang_una,ang_huli) / si huli lamang @word-for-this-sense(ang,si)
     story.1:
-      say: V sumali=take-part | S sina=SUBJECT+PLURAL Tom=tom at=and Omar=omar | P sa=in paligsahan=contest ng=of sopas=soup ; | C2 buo_ang_loob=confidently:buo_ang_loob | E2 ng=of una=former-first | L3 at=and | V3 nagkamali=mistake:magkamali>by-mistake | X3 lang=only | S3 ang=SUBJECT huli=latter .
+      say: V sumali=take-part | S sina=SUBJECT+PLURAL Tom=tom at=and Omar=omar | P sa=in paligsahan=contest ng=of sopas=soup ; | C2 kumpiyansa=confidence>confidently | S2 ang=SUBJECT una=former-first , | L3 at=and | V3 napasali=take-part:mapasali | X3 lang=only | M3 nang_di-sinasadya=by-mistake | S3 ang=SUBJECT huli=latter .
       clauses: 2=main 3=main
     story.2:
       say: V nagdala=bring | S si=SUBJECT Tom=tom | O ng=OBJECT kahanga-hangang=formidable+LINKER koleksiyon=collection ng=of mga=PLURAL pambihirang=rare+LINKER pampalasa=spice , | L2 at=and | S2@topic-first si=SUBJECT Omar=omar | X2 naman=CONTRAST , | O2@repeat-left-out ng=OBJECT iisang=sole:iisa+LINKER sibuyas=onion .

@@ -6,8 +6,7 @@ capitals: standard
 alphabet: a-z ñ
 quotes: “ ”
 readings: none
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-first
   S=i,you,you-plural,he,she,we,they,it: clitic-second clitic-cluster
