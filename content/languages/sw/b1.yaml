@@ -159,7 +159,7 @@ arrangements:
     story.3:
       say: S mimi=i na=and Sara=sara | V tutakosa=miss-event+FUTURE | O tamasha=concert la=of jazi=jazz | V2 usipotusaidia=help+you+unless .
     story.4:
-      say: V nitakuja=come+i+FUTURE | L2 mradi=as-long-as | V2 uahidi=promise+you | L3 kwamba=that-clause | V3 hutapika=cook+not !
+      say: V nitakuja=come+i+FUTURE | L2 mradi=as-long-as | V2 uahidi=promise+you | V3 kutopika=cook+not+INFINITIVE !
       clauses: 3=O2
     story.5:
       say: T Jumamosi=saturday | S Omar=omar | V anaagiza=order | O piza=pizza , | L2 na=and | S2 binti=daughter yake=his | V2 anamshukuru=thank | O2 Nina=nina | M2 kwa_dhati=warmly .

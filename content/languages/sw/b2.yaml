@@ -384,7 +384,7 @@ in-what-order:
         - M , S V L2 S2 V2 C2
         - (L2 S2 V2 C2 , S V M / S , M , V L2 S2 V2 C2)
     story.1:
-      say: S Nina=nina | V aliifanyia_kazi=work+on | O tasnifu=thesis yake=her | L2 mpaka=until | S2 kompyuta=laptop yake=her | V2 ilipoharibika=break-down | M2 ghafla=suddenly | T2 alfajiri=dawn .
+      say: S Nina=nina | V aliifanyia_kazi=work+on | O tasnifu=thesis yake=her | L2 mpaka=until | S2 kompyuta=laptop yake=her mpakato=laptop+PART | V2 ilipoharibika=break-down | M2 ghafla=suddenly | T2 alfajiri=dawn .
     story.2:
       say: V alikuwa=be+she+PAST | Vb hajawahi=ever+not>never | Vc kuweka=put>make | O nakala_rudufu=backup , | L2 kwa_hiyo=so | V2 alimpigia_simu=call+she | O2 Tom=tom | M2 akilia=cry>tear .
       clauses: 2=main

@@ -6,8 +6,7 @@ capitals: standard
 alphabet: a-z
 quotes: “ ”
 readings: none
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,whose,where,where-to,where-from,when,how,how-many,how-much,how-long: question-word-in-place
   any=why: question-word-first
