@@ -118,9 +118,11 @@ daily-life:
       not: tunda > tun / tunning / tundan @time-marker(-da)
     saying-where.1:
       say: S Sara=sara | P kasalxonada=hospital+at@place-marker(-da) | V ishlaydi=work .
+      also: P S V
       not: kasalxonada > kasalxona / kasalxonani / kasalxonaning @place-marker(-da)
     saying-where.2:
       say: S [ men=i ] | P daryo=river yaqinida=near@position-noun(yaqinida) | V yashayman=live .
+      also: P S V
       not: daryo yaqinida > yaqinida daryo @word-after-noun(yaqinida) / daryo yaqini / daryo yaqiniga @place-marker(-da)
     saying-where.3:
       say: S kalitlar=key+PLURAL | P stol=table ustida=on@position-noun(ustida) .
@@ -190,9 +192,11 @@ yes-and-no:
       say: S telefon=phone | P sumkada=bag+in | X emas=not@negation-with(emas) .
     yes-no-questions.1:
       say: S [ siz=you@polite-you(siz) ] | M ingliz_tilida=english+in | V gapirasizmi=speak+QUESTION@question-with(-mi) ?
+      also: M S V
       not: gapirasizmi > gapirasanmi / gapiradimi / gapirmoqmi @verb-agrees
     yes-no-questions.2:
       say: E [ senga=you+DATIVE ] | S yordam=help-noun | V kerakmi=need+QUESTION@question-with(-mi) ?
+      also: S V E
       not: senga yordam kerakmi > sen yordam kerakmi / seni yordam kerakmi @experiencer-case(DATIVE) / senga yordam kerakmisan @liked-thing-is-subject(kerak)
     yes-no-questions.3:
       say: S poyezd=train | P bu_yerda=here | V toʻxtaydimi=stop+QUESTION@question-with(-mi) ?
@@ -338,6 +342,7 @@ at-home:
       say: P tokchada=shelf+on | S piyolalar=cup+PLURAL | V bor=exist@existence-with(bor) .
     what-is-there.3:
       say: P hammomda=bathroom+in | S dush=shower | V bormi=exist+QUESTION@existence-with(bor) ?
+      also: S P V
     what-is-there.4:
       say: P muzlatkichda=fridge+in | S sut=milk | V yoʻq=none>exist+none@absence-with(yoʻq) .
       also: S P V
@@ -418,12 +423,22 @@ food:
     wanting-and-ordering.3:
       say: S [ u=she ] | O guruch=rice | V xohlamaydi=want+not@want-with(xohlamoq) .
     wanting-and-ordering.4:
-      say: X [ iltimos=please@request-with(iltimos) ] , | R [ menga=i+to ] | O salat=salad | V [ bering=give+IMPERATIVE>want ] .
-      also: R O V , X / R , X , O V
+      say: X [ iltimos=please@request-with(iltimos) ] , | R menga=i+to | O salat=salad | V bering=give+IMPERATIVE>want .
+      also:
+        - R O V , X / R , X , O V
+        - iltimos, salat bering.
+        - salat bering, iltimos.
+        - menga salat, iltimos.
+        - iltimos, menga salat.
       not: menga > men / meni / mening @receiver-case(DATIVE)
     wanting-and-ordering.5:
-      say: X [ iltimos=please@request-with(iltimos) ] , | R bizga=we+to | O sharbat=juice | V [ bering=give+IMPERATIVE>want ] .
-      also: R O V , X / R , X , O V
+      say: X [ iltimos=please@request-with(iltimos) ] , | R bizga=we+to | O sharbat=juice | V bering=give+IMPERATIVE>want .
+      also:
+        - R O V , X / R , X , O V
+        - iltimos, sharbat bering.
+        - sharbat bering, iltimos.
+        - bizga sharbat, iltimos.
+        - iltimos, bizga sharbat.
     story.1:
       say: E Saraning=sara+GENITIVE | C@focus-last qorni_och=hungry , | S2 u=she | O2 shoʻrva=soup | V2 ichmoqchi=drink+want .
       clauses: 2=main
@@ -482,17 +497,20 @@ shopping:
       not: qizil koʻylak > koʻylak qizil @adjective-before-noun / qizili koʻylak / qizilni koʻylak @word-never-changes(qizil)
     what-kind.5:
       say: S bu=this>that — | C yaxshi=good@adjective-before-noun narx=price .
+      also: bu narx yaxshi.
     counting-and-amounts.1:
       say: S Tom=tom | O uchta=three pomidor=tomato@singular-after-number | V sotib_oladi=buy .
       not: uchta pomidor > uchta pomidorlar @singular-after-number / uchtalar pomidor @word-not-needed(-lar) / uchtasi pomidor @word-not-needed(-si)
     counting-and-amounts.2:
       say: E bizga=we+DATIVE | S oltita=six tuxum=egg@singular-after-number | V kerak=need .
+      also: S E V
       not: oltita tuxum > oltita tuxumlar @singular-after-number / oltitalar tuxum @word-not-needed(-lar) / oltita tuxumni @liked-thing-is-subject(kerak)
     counting-and-amounts.3:
       say: R [ menga=i+to ] | O ikki=two shisha=bottle@singular-after-number suv=water | V [ bering=give+IMPERATIVE>want ] .
       not: ikki shisha suv > ikki shishalar suv / ikki shisha suvlar @singular-after-number / shisha ikki suv @word-before-noun(ikki)
     counting-and-amounts.4:
       say: P bu=this koʻchada=street+on | S doʻkonlar=store+PLURAL | C koʻp=many>many+exist .
+      also: S P C
       notes: no-verb-be
     counting-and-amounts.5:
       say: E [ mening=i+GENITIVE ] | S ozgina=a-little@word-before-noun(ozgina) pulim=money+my | V bor=exist>have .
@@ -560,6 +578,7 @@ getting-to-know-you:
       not: qachon boshlanadi > qachonda boshlanadi @word-not-needed(-da) / qachon boshlaydi @transitive-pair(boshlanmoq,boshlamoq) / qachon boshlanmoq @verb-agrees
     asking-where-when.3:
       say: S hojatxona=restroom | P qayerda=where ?
+      also: P S
       not: qayerda > qayer / qayerni / qayerning @location-case(LOCATIVE)
       notes: no-verb-be
     asking-where-when.4:
@@ -617,6 +636,7 @@ in-town:
       not: bozorga > bozor / bozorda / bozorni @destination-marker(-ga)
     going-and-coming.2:
       say: S bu=this poyezd=train | P Parijdan=paris+from@source-marker(-dan) | V keladi=come .
+      also: P S V
       not: Parijdan > Parij / Parijni / Parijning @source-marker(-dan)
     going-and-coming.3:
       say: S bu=this avtobus=bus | P aeroportga=airport+to@destination-marker(-ga) | V boradimi=go+QUESTION ?

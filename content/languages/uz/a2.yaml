@@ -73,7 +73,7 @@ yesterday:
     story.5:
       say: X yoʻq=no , | S men=i | O uni=it | Xb hatto=even | V koʻrmadim=see+not+PAST ham=EMPHASIS !
     story.6:
-      say: T shunda=then:shunda | S Tom=tom | P itining=dog+his+GENITIVE burnidagi=nose+on | O murabboni=jam | V payqadi=notice+PAST .
+      say: T shunda=then:shunda | S Tom=tom | O itining=dog+his+GENITIVE burnidagi=nose+on murabboni=jam | V payqadi=notice+PAST .
   questions:
     - Tom tortni qayerda qoldirdi? | Stul ustida. | Duxovkada. | Balkonda.
     - Oxirida Tom nimani payqadi? | Itning burnidagi murabboni. | Ninaning qoʻlidagi murabboni. | Stol tagidagi tortni.
@@ -109,7 +109,9 @@ plans:
       not: qaytadi > qaytdi @tense-matches-time / qaytaman @verb-agrees / qaytadi boʻladi @word-not-needed(boʻladi)
     future-event.3:
       say: X ehtimol=probably , | S [ biz=we ] | T yarim_tunda=midnight+at | V yetib_boramiz=arrive:yetib_bormoq+FUTURE@present-for-future .
-      also: S , X , T V / X , T S V / S T , X , V
+      also:
+        - S , X , T V / X , T S V / S T , X , V
+        - T , X , S V / T S , X , V / S T V , X
     future-event.4:
       say: S [ sen=you ] | O boshligʻingni=boss+your | P bazmga=party+to | V taklif_qilasanmi=invite+FUTURE+QUESTION@present-for-future ?
       also: (S O P) V
@@ -272,6 +274,7 @@ gifts-and-messages:
       also:
         - R S O V
         - biz mehmonlarimizga shirinlik va choy taklif qildik.
+        - mehmonlarimizga biz shirinlik va choy taklif qildik.
     giving-to.5:
       say: S [ sen=you ] | O chekni=receipt | R menejerga=manager+to@receiver-marker(-ga) | V koʻrsatdingmi=show+PAST+QUESTION ?
       also: (S O R) V
@@ -293,11 +296,13 @@ gifts-and-messages:
       not: ularni > ular / ularga / ularning @object-marker(-ni)
     him-her-them.5:
       say: T endi=now:endi | O meni=i+ACCUSATIVE@object-marker(-ni) | M aniq=clearly | V eshityapsanmi=hear+you+QUESTION ?
-      also: O T M V
+      also:
+        - O T M V
+        - O M V T
     story.1:
       say: S janob_Silva=mr-silva | R Miaga=mia+to | O bir=one savat=basket nok=pear | V berdi=give+PAST .
     story.2:
-      say: S Mia=mia | O nokni=pear | V yomon_koʻradi=hate , | L2 shuning_uchun=so | O2 ularni=they | R2 Saraga=sara+to | V2 berdi=give+PAST+she .
+      say: S Mia=mia | O nokni=pear | V yomon_koʻradi=hate , | L2 shuning_uchun=so | O2 noklarni=pear+PLURAL>they | R2 Saraga=sara+to | V2 berdi=give+PAST+she .
       clauses: 2=main
     story.3:
       say: E Sarada=sara+LOCATIVE | S meva=fruit | X shundoq_ham=already:shundoq_ham | C moʻl=plenty | V edi=be+PAST>have , | S2 u=she | O2 noklarni=pear+PLURAL>they | R2 Tomga=tom+to | V2 olib_bordi=take-somewhere+PAST .
@@ -365,6 +370,7 @@ choosing:
       also:
         - S E C
         - siz uchun eng qulay kun qaysi?
+        - eng qulay kun siz uchun qaysi?
       not: eng qulay > qulay eng @word-before-word(eng,qulay) / eng qulayroq @word-not-needed(-roq) / eng qulaymi @word-not-needed(-mi)
     most-and-equal.4:
       say: S [ mening=my ] kvartiram=apartment+my | M senikichalik=your+as@equality-with(-chalik) | C zamonaviy=modern emas=not .
@@ -497,6 +503,7 @@ explaining-yourself:
       not: chunki kasalman > uchun kasalman @word-for-this-sense(chunki,uchun) / tufayli kasalman @word-for-this-sense(chunki,tufayli) / chunki kasalman uchun @word-not-needed(uchun)
     because.2:
       say: S Nina=nina | C xursand=happy , | L2 chunki=because@reason-with(chunki) | S2 [ u=she ] | O2 imtihondan=exam+ABLATIVE@verb-takes-case(oʻtmoq,ABLATIVE) | V2 oʻtdi=pass-exam+PAST .
+      also: S C , L2 O2 S2 V2
     because.3:
       say: S2 avariya=accident | V2 boʻlgani=be+PARTICIPLE>exist | L2 uchun=because:uchun@reason-with(-gani_uchun) | S [ biz=we ] | V kechikdik=late+be+PAST .
       also: S S2 V2 L2 V
@@ -509,7 +516,10 @@ explaining-yourself:
     but-so.1:
       say: S kvartira=apartment | C yaxshi=nice , | L2 lekin=but@contrast-with(lekin) | S2 koʻcha=street | C2 shovqinli=noisy .
       clauses: 2=main
-      also: S2 C2 , L2 S C
+      also:
+        - S2 C2 , L2 S C
+        - kvartira yaxshi, koʻcha esa shovqinli.
+        - koʻcha shovqinli, kvartira esa yaxshi.
       not: lekin > esa @word-for-this-sense(lekin,esa) / qaramay @word-for-this-sense(lekin,qaramay) / bilan @contrast-with(lekin)
     but-so.2:
       say: S lift=elevator | V ishlamayapti=work-function+not , | L2 [ shuning_uchun=so@consequence-with(shuning_uchun) ] | O2 zinadan=stairs+ABLATIVE | V2 foydalan=use+IMPERATIVE .
@@ -520,7 +530,7 @@ explaining-yourself:
       clauses: 2=main
       also: T S V , L2 S2 V2
     but-so.4:
-      say: S avtobus=bus | C tiqilinch=crowded | V edi=be+PAST , | L2 shuning_uchun=so@consequence-with(shuning_uchun) | S2 [ biz=we ] | V2 piyoda_bordik=walk+PAST .
+      say: S avtobus=bus | C tiqilinch=crowded | V edi=be+PAST , | L2 [ shuning_uchun=so@consequence-with(shuning_uchun) ] | S2 [ biz=we ] | V2 piyoda_bordik=walk+PAST .
       clauses: 2=main
       also: S C V , S2 L2 V2
       not: shuning_uchun > uchun / tufayli / shundan_uchun @consequence-with(shuning_uchun)
@@ -599,11 +609,16 @@ travel:
       also: O V , X
     polite-requests.4:
       say: O chamadonlarimizni=suitcase+PLURAL+our | P shu_yerda=here:shu_yerda | V qoldirsak=leave-behind+if+we maylimi=may-allowed:mayli+QUESTION@permission-with(maylimi) ?
-      also: P O V
+      also:
+        - P O V
+        - maylimi, chamadonlarimizni shu yerda qoldirsak?
+        - maylimi, shu yerda chamadonlarimizni qoldirsak?
       not: qoldirsak > qoldirmoq / qoldira / qoldirib @verb-form-before(maylimi,CONDITIONAL)
     polite-requests.5:
-      say: X [ iltimos=please ] , | O yoʻlkoʻrsatkichingni=guidebook+your | R [ menga=i+to ] | V berib_tura=lend olasanmi=can+you+QUESTION@request-with(-a_olasanmi) ?
-      also: X , R O V / (R O) V , X
+      say: X [ iltimos=please ] , | O sayohat_qoʻllanmangni=guidebook+your | R [ menga=i+to ] | V berib_tura=lend olasanmi=can+you+QUESTION@request-with(-a_olasanmi) ?
+      also:
+        - X , R O V / (R O) V , X
+        - (R O) , X , V / O , X , R V / R , X , O V
     story.1:
       say: T juma=friday kuni=day | S Omar=omar | M poyezdda=train+by | P sohilga=coast+to | V joʻnadi=go:joʻnamoq+PAST .
     story.2:
@@ -616,7 +631,7 @@ travel:
       say: S sizning=your poyezdingiz=train | P janubga=south+to | V boradi=go , | S2 bunisi=this | L2 esa=whereas>but | P2 shimolga=north+to | V2 ketyapti=go:ketmoq .
       clauses: 2=main
     story.6:
-      say: L unda=then:unda | P shimoldagi=north+in+ATTRIBUTIVE | O biror=any:biror yaxshi=good mehmonxonani=hotel | V tavsiya_qila=suggest olasizmi=can+you+QUESTION ?
+      say: L unda=then:unda | O shimoldagi=north+in+ATTRIBUTIVE biror=any:biror yaxshi=good mehmonxonani=hotel | V tavsiya_qila=suggest olasizmi=can+you+QUESTION ?
   questions:
     - Ayol avvaliga nima qilayotgan edi? | Uxlayotgan edi. | Kitob oʻqiyotgan edi. | Ovqatlanayotgan edi.
     - Omar qanday xato qildi? | Boshqa poyezdga chiqdi. | Chiptasini yoʻqotdi. | Boshqa kuni keldi.
@@ -651,14 +666,18 @@ experiences:
       not: koʻrmaganman > koʻrganman / koʻrdim @negative-concord(hech_qachon) / koʻrmagan @verb-agrees
     ever-never.3:
       say: S Tom=tom | T [ hech=ever ] | O pazandalik=cooking musobaqasida=competition+in | V yutganmi=win+PERFECT+QUESTION@experience-with(-gan) ?
-      also: (S O) T V
+      also:
+        - (S O) T V
+        - T S O V
     ever-never.4:
       say: S [ biz=we ] | T hech_qachon=never@negative-concord(hech_qachon) | P choʻlda=desert+in | V boʻlmaganmiz=be+not+PERFECT@experience-with(-gan) .
       also: (S T P) V
       not: boʻlmaganmiz > boʻlganmiz @negative-concord(hech_qachon) / boʻlmagan / boʻlmaganman @verb-agrees
     ever-never.5:
       say: S [ sizlar=you-plural ] | T [ hech=ever ] | O xom=raw baliq=fish | V yeganmisizlar=eat+PERFECT+QUESTION@experience-with(-gan) ?
-      also: S O T V
+      also:
+        - S O T V
+        - T S O V
     already-still-yet.1:
       say: S [ men=i ] | O hisobni=bill | T allaqachon=already@already-with(allaqachon) | V toʻladim=pay+PAST .
       also: (S O T) V
@@ -720,6 +739,7 @@ opinions:
     thinking-that.1:
       say: S [ men=i ] | S2 bu=this reja=plan | C2 mukammal=perfect | L2@quotative-after-quote(deb) deb=that-clause@that-clause-with(deb) | V oʻylayman=think .
       clauses: 2=O
+      also: S2 C2 , L2 V S / S2 C2 L2 S V
       not: mukammal deb > deb mukammal @quotative-after-quote(deb) / mukammal demoq / mukammal degan @that-clause-with(deb)
     thinking-that.2:
       say: S [ biz=we ] | S2 [ sening=you+GENITIVE ] | O2 haqiqatni=truth | V2 aytganingni=tell+you+that-clause@subject-as-owner | V bilamiz=know .
@@ -729,6 +749,7 @@ opinions:
     thinking-that.3:
       say: S [ siz=you ] | S2 bu=this hudud=area | C2 xavfsiz=safe | L2@quotative-after-quote(deb) deb=that-clause@that-clause-with(deb) | V oʻylaysizmi=think+QUESTION ?
       clauses: 2=O
+      also: S2 C2 L2 S V / S2 C2 L2 V S
     thinking-that.4:
       say: S Nina=nina | S2 hasharotlar=insect+PLURAL | C2 juda_qiziq=fascinating | L2@quotative-after-quote(deb) deb=that-clause@that-clause-with(deb) | V oʻylaydi=think .
       clauses: 2=O
@@ -748,7 +769,9 @@ opinions:
       not: yogʻganda > qachon yogʻadi / yogʻganni / yogʻmoq @when-with(-ganda)
     when-it-happens.3:
       say: P2 mehmonxonaga=hotel+to | V2 yetib_borganingda=reach+you+when-link@when-with(-ganda) | R [ menga=i+to ] | V qoʻngʻiroq_qil=call+IMPERATIVE .
-      also: R P2 V2 V
+      also:
+        - R P2 V2 V
+        - R V , P2 V2
     when-it-happens.4:
       say: S [ biz=we ] | T bolaligimizda=child+our+when-link@when-with(-da) | P qishloqda=countryside+in | V yashaganmiz=live+PAST .
       also: (S T P) V

@@ -104,7 +104,9 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 [ agar=if ] | T2 ertaga=tomorrow | S2 yomgʻir=rain>rain-verb | V2 yogʻsa=rain-verb+if@condition-with(-sa) , | S [ biz=we ] | O piknikni=picnic | V bekor_qilamiz=cancel .
-      also: T2 L2 S2 V2 , S O V / S O V , L2 T2 S2 V2
+      also:
+        - T2 L2 S2 V2 , S O V / S O V , L2 T2 S2 V2
+        - S , L2 T2 S2 V2 , O V
       not: yogʻsa > yogʻadi / yogʻmoq @condition-with(-sa) / yogʻsak @verb-agrees
     real-condition.2:
       say: L2 [ agar=if ] | T2 bugun=today | V2 roʻyxatdan_oʻtsangiz=register+if+you@condition-with(-sa) , | O chegirma=discount | V olasiz=get+you .
@@ -112,17 +114,24 @@ arrangements:
       not: roʻyxatdan_oʻtsangiz > roʻyxatdan_oʻtasiz / roʻyxatdan_oʻting @condition-with(-sa) / roʻyxatdan_oʻtsang @form-matches-listener
     real-condition.3:
       say: L2 [ agar=if ] | S2 ogʻriq=pain | V2 kuchaysa=grow:kuchaymoq+if>become+bad+if@condition-with(-sa) , | T darhol=immediately | R [ menga=i+to ] | V qoʻngʻiroq_qiling=call+IMPERATIVE .
-      also: (L2 S2) V2 , (T R) V
+      also:
+        - (L2 S2) V2 , (T R) V
+        - (T R) V , L2 S2 V2
     real-condition.4:
       say: L2 [ agar=if ] | S2 Leo=leo | O2 viza=visa | V2 olsa=get+if@condition-with(-sa) , | P Hindistonga=india+to | V uchadi=fly+he .
-      also: S2 L2 O2 V2 , P V
+      also:
+        - S2 L2 O2 V2 , P V
+        - Leo Hindistonga uchadi, agar viza olsa.
+        - agar viza olsa, Leo Hindistonga uchadi.
       not: olsa > oladi / oldi @condition-with(-sa) / olsam @verb-agrees
     real-condition.5:
       say: L2 [ agar=if ] | S2 sandallar=sandal+PLURAL | V2 toʻgʻri_kelmasa=fit+not+if@condition-with(-sa) , | O pulimni=money+my>refund | V qaytarib_olishim=get:qaytarib_olmoq+i mumkinmi=can:mumkin+QUESTION ?
       also: S2 L2 V2 , O V / O V , L2 S2 V2
     exception-or-requirement.1:
       say: C2 shoshilinch=urgent | V2 boʻlmasa=be+unless@unless-with(-masa) , | S [ men=i ] | R [ senga=you+to ] | V qoʻngʻiroq_qilmayman=call+not .
-      also: (S R C2 V2 , / S C2 V2 , R / C2 V2 , R S) V
+      also:
+        - (S R C2 V2 , / S C2 V2 , R / C2 V2 , R S) V
+        - S R V , C2 V2
       not: boʻlmasa > emas boʻlsa / boʻlsa emas @negative-in-verb / boʻlmaydi @unless-with(-masa)
     exception-or-requirement.2:
       say: O furgonimni=van+my | V olib_turishing=borrow+you mumkin=may-allowed , | L2 [ faqat=only ] | M2 ehtiyotkorlik_bilan=carefully | V2 haydasang=drive+if+you boʻlgani=as-long-as@as-long-as-with(-sa_boʻlgani) .
@@ -131,16 +140,22 @@ arrangements:
         - faqat ehtiyotkorlik bilan haydasang, furgonimni olib turishing mumkin.
         - furgonimni ehtiyotkorlik bilan haydasang, olib turishing mumkin.
         - L2 M2 V2 , O V
-      not: haydasang > haydaysan / haydamoq / hayda @verb-form-before(boʻlgani,CONDITIONAL)
+        - furgonimni olib turishing mumkin, faqat ehtiyotkorlik bilan haydasang.
+        - furgonimni faqat ehtiyotkorlik bilan haydasang, olib turishing mumkin.
+      not: haydasang > haydading / haydamoq / haydash @verb-form-before(boʻlgani,CONDITIONAL)
     exception-or-requirement.3:
       say: T2 [ oldindan=beforehand>reservation ] | V2 band_qilmasak=book-verb+unless+we>reservation+unless+we@unless-with(-masa) , | R [ bizga=we+to ] | O stol=table | V berishmaydi=give+not+they>get+not .
-      also: T2 O V2 , R V
+      also:
+        - T2 O V2 , R V
+        - R O V , T2 V2 / R T2 V2 , O V
     exception-or-requirement.4:
       say: S istalgan=any:istalgan xostel=hostel | V boʻlaveradi=fine-acceptable:boʻlaveradi , | L2 [ faqat=only ] | C2 toza=clean | V2 boʻlsa=be+if boʻlgani=as-long-as@as-long-as-with(-sa_boʻlgani) .
       also:
         - L2 C2 V2 , S V
-        - toza boʻlsa, istalgan xostel boʻlaveradi.
-      not: boʻlsa boʻlgani > boʻladi boʻlgani / boʻlmoq boʻlgani @verb-form-before(boʻlgani,CONDITIONAL) / boʻlsam boʻlgani @verb-agrees
+        - faqat toza boʻlsa, istalgan xostel boʻlaveradi.
+        - istalgan xostel boʻlaveradi, faqat toza boʻlsa.
+        - istalgan xostel, faqat toza boʻlsa, boʻlaveradi.
+      not: boʻlsa boʻlgani > boʻlish boʻlgani / boʻlmoq boʻlgani @verb-form-before(boʻlgani,CONDITIONAL) / boʻlsam boʻlgani @verb-agrees
     exception-or-requirement.5:
       say: L2 [ agar=if ] | S2 boʻron=storm | V2 boʻlmasa=be+unless>exist+unless@unless-with(-masa) , | S orkestr=orchestra | P ochiq_havoda=outdoors | V chaladi=play-music .
       also: S , L2 S2 V2 , P V / S P V , L2 S2 V2
@@ -273,7 +288,9 @@ goals:
       not: tasdiqlash uchun > uchun tasdiqlash @linker-last / tasdiqlang uchun / tasdiqlaysiz uchun @verb-form-before(uchun,VERBAL_NOUN)
     purpose-for-others.1:
       say: S2 [ men=i ] | O2 hammasini=everything:hammasi | V2 tarjima_qila=translate olishim=can+VERBAL_NOUN | L2 uchun=so-that@purpose-for-other-with(uchun) | M sekin=slowly | V gapiring=speak+IMPERATIVE .
-      also: O2 S2 V2 L2 M V
+      also:
+        - O2 S2 V2 L2 M V
+        - M V , S2 O2 V2 L2
       not: olishim > olaman / olib @verb-form-before(uchun,VERBAL_NOUN) / olishi @verb-agrees
     purpose-for-others.2:
       say: S2 Sara=sara | V2 uxlay=sleep olishi=can+VERBAL_NOUN | L2 uchun=so-that@purpose-for-other-with(uchun) | S Omar=omar | O pardalarni=curtain+PLURAL | V yopdi=close+PAST .
@@ -284,7 +301,9 @@ goals:
       also: S (S2-V2-L2 O) V / S2 V2 L2 O S V
     purpose-for-others.4:
       say: S2 bolalar=child+PLURAL | O2 [ bizni=we+ACCUSATIVE ] | V2 eshitmasin=hear+not+OPTATIVE | L2 deb=so-that:deb@purpose-for-other-with(deb) | V pichirlashyapmiz=whisper+we .
-      also: O2 S2 V2 L2 V
+      also:
+        - O2 S2 V2 L2 V
+        - V , S2 O2 V2 L2
       not: eshitmasin deb > deb eshitmasin @linker-last / eshitmasin uchun @fixed-pair(-sin,deb) / eshitmaslik deb @verb-form-before(deb,OPTATIVE)
     purpose-for-others.5:
       say: S2 hamma=everyone | V2 tushunishi=understand+VERBAL_NOUN | L2 uchun=so-that@purpose-for-other-with(uchun) | S [ u=she ] | O sxema=diagram | V chizdi=draw+PAST .
@@ -331,15 +350,19 @@ passing-it-on:
     reporting-statements.1:
       say: S Sara=sara | S2 [ oʻzining=self+GENITIVE>she ] | V2 holdan_toyganini=exhausted+be+that-clause@subject-as-owner | V aytdi=say+PAST .
       clauses: 2=O
+      also: S2 V2 S V
       not: holdan_toyganini > holdan_toydi / holdan_toyganimni @subject-as-owner / holdan_toygani @object-case(ACCUSATIVE)
     reporting-statements.2:
       say: S uy_egasi=landlord | R menga=i+to | S2 elektr=electricity [ ham=also ] | P2 ijara_haqiga=rent-noun+to | V2 kirishini=enter+that-clause>include+that-clause@that-clause-with(-ishini) | V aytdi=tell+PAST .
       clauses: 2=O
-      also: (S R) (S2 P2) V2 V / S (S2 P2) V2 R V
+      also:
+        - (S R) (S2 P2) V2 V / S (S2 P2) V2 R V
+        - (S2 P2) V2 (S R) V
       not: kirishini > kiradi / kirmoq @that-clause-with(-ishini) / kirishi @object-case(ACCUSATIVE)
     reporting-statements.3:
       say: S Nina=nina | O2 yeryongʻoqqa=peanut+to | S2 allergiyasi=allergic | V2 borligini=exist+that-clause>be+that-clause@that-clause-with(-ligini) | V aytyapti=say .
       clauses: 2=O
+      also: O2 S2 V2 S V
     reporting-statements.4:
       say: S [ sen=you ] | R [ menga=i+to ] | S2 sous=sauce | C2 achchiq=spicy emas=not@reported-tense-stays | L2@quotative-after-quote(deb) deb=that-clause@that-clause-with(deb) | V aytganding-ku=tell+PAST+EMPHASIS !
       clauses: 2=O
@@ -418,7 +441,9 @@ at-work:
     asking-someone-to.1:
       say: S Novak_xonim=ms-novak | R Miadan=mia+from@verb-takes-case(iltimos_qilmoq,ABLATIVE) | O2 taqdimot=presentation | V2 tayyorlashni=prepare+VERBAL_NOUN@ask-someone-with(-shni) | V iltimos_qildi=ask-request+PAST .
       clauses: 2=O
-      also: S O2 V2 R V / R S O2 V2 V
+      also:
+        - S O2 V2 R V / R S O2 V2 V
+        - O2 V2 S R V
       not: tayyorlashni > tayyorlaydi / tayyorlamoq / tayyorlashda @ask-someone-with(-shni)
     asking-someone-to.2:
       say: S boshligʻim=boss+my | R [ menga=i+to ] | O2 saytni=website | V2 yangilashni=update+VERBAL_NOUN@ask-someone-with(-shni) | V buyurdi=tell-instruct+PAST .
@@ -428,7 +453,9 @@ at-work:
     asking-someone-to.3:
       say: S [ siz=you ] | S2 [ mening=i+GENITIVE ] | O2 majlisda=meeting+in | V2 qatnashishimni=attend+i@subject-as-owner | V xohlaysizmi=want+QUESTION ?
       clauses: 2=O
-      also: S O2 S2 V2 V
+      also:
+        - S O2 S2 V2 V
+        - S2 O2 V2 S V
       not: qatnashishimni > qatnashaman / qatnashishini @subject-as-owner / qatnashishim @object-case(ACCUSATIVE)
     asking-someone-to.4:
       say: S Omar=omar | R oʻquvchilariga=student:oʻquvchi+PLURAL+his+to | V2 gapini_boʻlmaslikni=interrupt+not+he@ask-someone-with(-maslikni) | V aytdi=tell+PAST>tell-instruct .
@@ -437,7 +464,9 @@ at-work:
     asking-someone-to.5:
       say: X [ iltimos=please ] , | R ulardan=they+from | O2 tovarlarni=goods | T2 dushanba=monday [ kuni=day ] | V2 yetkazib_berishni=deliver+VERBAL_NOUN@ask-someone-with(-ishni) | V soʻrang=ask+IMPERATIVE>ask-request .
       clauses: 2=O
-      also: X , (R (O2 T2)-V2) V / R (O2 T2) V2 V , X
+      also:
+        - X , (R (O2 T2)-V2) V / R (O2 T2) V2 V , X
+        - R , X , (O2 T2) V2 V / (O2 T2) V2 R V , X
     how-long-since.1:
       say: S Sara=sara | T olti=six yildan=year+ABLATIVE beri=since>for-duration@since-with(beri) | P shu=this:shu klinikada=clinic+at | V ishlaydi=work@present-for-continuing .
       also: (S T P) V
@@ -501,7 +530,9 @@ then-and-now:
   sentences:
     past-habits.1:
       say: S [ men=i ] | T [ ilgari=formerly ] | Tb har=every kuni=day | O fleyta=flute | V chalar=play-music+HABITUAL@past-habit-with(-ar_edi) edim=PAST .
-      also: T (S Tb) O V
+      also:
+        - T (S Tb) O V
+        - S Tb T O V
       not: chalar edim > chalaman edim @one-verb-changes / chalar edi @verb-agrees / edim chalar @helper-after-verb
     past-habits.2:
       say: S janob_Silva=mr-silva | O kemalar=ship+PLURAL uchun=for dvigatel=engine | V loyihalashtirar=design-verb+HABITUAL@past-habit-with(-ar_edi) edi=PAST .
@@ -559,11 +590,13 @@ the-news:
       shape:
         - S V+ildi
         - S V+indi
+        - S V+ndi
       notes: passive-with(-il) passive-with(-in)
       forms:
         - qurmoq → qurildi
         - topmoq → topildi
         - olmoq → olindi
+        - shikastlamoq → shikastlandi
     people-in-general:
       name: Umuman odamlar nima qilishini aytish
       shape:
@@ -599,11 +632,13 @@ the-news:
       also: P M O V / O P M V
     people-in-general.2:
       say: S odamlar=people@people-in-general-with(odamlar) | O juda_katta=huge miqdorda=amount ovqatni=food | V isrof_qilishadi=waste .
-      also: odamlar ovqatni juda katta miqdorda isrof qilishadi.
+      also:
+        - odamlar ovqatni juda katta miqdorda isrof qilishadi.
+        - O S V
       not: isrof_qilishadi > isrof_qilaman / isrof_qilmoq / isrof_qilasan @verb-agrees
     people-in-general.3:
       say: O har_bir=every sarlavhaga=headline+to | V ishonavermaslik=believe+not+VERBAL_NOUN@people-in-general-with(-maslik_kerak) kerak=should .
-      not: ishonavermaslik > ishonavermaydi / ishonaverma / ishonavermay @verb-form-before(kerak,VERBAL_NOUN)
+      not: ishonavermaslik > ishonavermaydi / ishonavermadi / ishonavermay @verb-form-before(kerak,VERBAL_NOUN)
     people-in-general.4:
       say: P bu_yerda=here | O toʻyni=wedding | T odatda=normally | M qanday=how | V nishonlashadi=celebrate+they>celebrate+people@people-in-general-with(-shadi) ?
       also: (P O T) M V
@@ -649,6 +684,7 @@ guessing:
   sentences:
     what-may-be.1:
       say: S kalitlar=key+PLURAL | P ryukzagingda=backpack+your+in | V boʻlishi=be+VERBAL_NOUN mumkin=may@possibility-with(mumkin) .
+      also: P S V
       not: boʻlishi mumkin > mumkin boʻlishi @helper-after-verb / boʻladi mumkin / boʻlib mumkin @verb-form-before(mumkin,VERBAL_NOUN)
     what-may-be.2:
       say: E sizda=you+LOCATIVE | S yengil=mild infeksiya=infection | V boʻlishi=be+VERBAL_NOUN>have mumkin=may@possibility-with(mumkin) .
@@ -659,9 +695,9 @@ guessing:
     what-may-be.4:
       say: O anavi=that:anavi qoʻziqorinlarni=mushroom+PLURAL | V yemanglar=eat+not+IMPERATIVE , | L2 [ chunki=because ] | S2 [ ular=they ] | C2 zaharli=poisonous | V2 boʻlishi=be+VERBAL_NOUN mumkin=may@possibility-with(mumkin) .
     what-may-be.5:
-      say: S [ biz=we ] | T quyosh_botishidan=sunset oldin=before | P bandargohga=harbor+to | V yetib_bormasligimiz=reach+not+VERBAL_NOUN mumkin=may@possibility-with(mumkin) .
+      say: S [ biz=we ] | T quyosh_botishidan=sunset oldin=before | P bandargohga=harbor+to | V yetib_bora=reach olmasligimiz=can+not+VERBAL_NOUN mumkin=may@possibility-with(mumkin) .
       also: (S T P) V
-      not: yetib_bormasligimiz > yetib_bormaymiz / yetib_bormay @verb-form-before(mumkin,VERBAL_NOUN) / yetib_bormasligi @verb-agrees
+      not: olmasligimiz > olmaymiz / olmay @verb-form-before(mumkin,VERBAL_NOUN) / olmasligi @verb-agrees
     must-or-seems.1:
       say: S [ siz=you ] | O qizingiz=daughter+your bilan=with | M juda=very | V faxrlansangiz=proud:faxrlanmoq+CONDITIONAL kerak=must-deduction@deduction-with(-sa_kerak) .
       also: O S M V
@@ -671,6 +707,7 @@ guessing:
       also: M S C V
     must-or-seems.3:
       say: P bu=this hisob-kitoblarda=calculation+PLURAL+in | S xato=mistake | V [ bor=exist ] boʻlsa=be+CONDITIONAL kerak=must-deduction@deduction-with(-sa_kerak) .
+      also: S P V
       not: boʻlsa kerak > kerak boʻlsa @helper-after-verb / boʻladi kerak / boʻlib kerak @deduction-with(-sa_kerak)
     must-or-seems.4:
       say: P bu=this mehmonxonada=hotel+at | S narxlar=price+PLURAL | C maqbul=reasonable | V koʻrinadi=seem@seeming-with(koʻrinadi) .
@@ -735,21 +772,27 @@ obstacles:
       also: M2 V2 S C
     against-expectation.1:
       say: S2 soʻqmoq=path | C2 tik=steep | V2 boʻlsa=be+CONDITIONAL | L2 ham=although@although-with(-sa_ham) , | S [ biz=we ] | P choʻqqiga=top+to | V yetib_bordik=reach+PAST .
-      also: S , S2 C2 V2 L2 , P V
+      also:
+        - S , S2 C2 V2 L2 , P V
+        - S2 C2 V2 L2 , P S V / S P V , S2 C2 V2 L2
       not: boʻlsa ham > edi ham / boʻlmoq ham @verb-form-before(ham,CONDITIONAL) / boʻlsak ham @verb-agrees
     against-expectation.2:
       say: S2 [ u=she ] | C2 isteʼdodli=talented | V2 boʻlsa=be+CONDITIONAL | L2 ham=although@although-with(-sa_ham) , | S [ oʻziga=self+to ] ishonchi=confidence+her | C kam=few>not+much+have .
       not: boʻlsa > boʻladi / boʻlmoq @verb-form-before(ham,CONDITIONAL) / boʻlsam @verb-agrees
     against-expectation.3:
       say: S2 kasbim=profession+my | T2 koʻpincha=often:koʻpincha | C2 asabbuzar=stressful | V2 boʻlsa=be+CONDITIONAL | L2 ham=although@although-with(-sa_ham) , | S [ men=i ] | O [ uni=it ] | V yaxshi_koʻraman=love .
-      also: (S2 T2) C2 V2 L2 , (S O) V
+      also:
+        - (S2 T2) C2 V2 L2 , (S O) V
+        - S , (S2 T2) C2 V2 L2 , O V
     against-expectation.4:
       say: S2 [ ular=they ] | T2 tez-tez=often | V2 janjallashsa=argue+CONDITIONAL | L2 ham=although@although-with(-sa_ham) , | O bir-birini=each-other | V hurmat_qilishadi=respect-verb .
       also: T2 V2 L2 , S2 O V
       not: janjallashsa > janjallashmoq / janjallashish @verb-form-before(ham,CONDITIONAL) / janjallashsak @verb-agrees
     against-expectation.5:
       say: S2 [ men=i ] | O2 shlem=helmet | V2 kiygan=wear boʻlsam=CONDITIONAL | L2 ham=although@although-with(-sa_ham) , | S [ u=he ] | O [ meni=i+ACCUSATIVE ] | V tanidi=recognize+PAST .
-      also: S O O2 V2 L2 V / S O2 V2 L2 O V / S2 O2 V2 L2 , O S V
+      also:
+        - S O O2 V2 L2 V / S O2 V2 L2 O V / S2 O2 V2 L2 , O S V
+        - S , S2 O2 V2 L2 , O V / S O V , S2 O2 V2 L2
     story.1:
       say: S Tomning=tom+GENITIVE restorani=restaurant | M Ninaning=nina+GENITIVE tugʻilgan_kun=birthday bazmi=party uchun=for | V kichiklik_qiladi=too+small+be .
     story.2:

@@ -22,19 +22,25 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 [ agar=if ] | S2 vaqtim=time+my | C2 koʻproq=more | V2 boʻlsa=be+if>have+if [ edi=PAST@past-form-for-unreal ] , | O yana=again>other bitta=one til=language | V oʻrganardim=learn+i@unreal-result-with(-ardi) .
-      also: L2 C2 S2 V2 , O V
+      also:
+        - L2 C2 S2 V2 , O V
+        - O V , L2 (S2 C2) V2
       not: oʻrganardim > oʻrgandim / oʻrganmoq / oʻrganib @unreal-result-with(-ardi)
     unreal-condition.2:
       say: L2 [ agar=if ] | C2 millioner=millionaire | V2 boʻlganingda=be+if+you@unreal-condition-with(-ganda) , | O nima=what | V qilarding=do+you@unreal-result-with(-ardi) ?
       also: O V , L2 C2 V2
     unreal-condition.3:
       say: L2 [ agar=if ] | S2 maoshimiz=salary+our | C2 balandroq=high+COMPARATIVE | V2 boʻlsa=be+if [ edi=PAST@past-form-for-unreal ] , | O kattaroq=big+COMPARATIVE kvartira=apartment | V sotib_olardik=buy+we@unreal-result-with(-ardi) .
+      also: L2 C2 S2 V2 , O V / O V , L2 S2 C2 V2
       not: boʻlsa > boʻladi / boʻlmoq @unreal-condition-with(-sa_edi) / boʻlsak @verb-agrees
     unreal-condition.4:
       say: L2 [ agar=if ] | S2 bu=this tunnel=tunnel | M2 yaxshiroq=good+COMPARATIVE | V2 yoritilganda=lighting+PASSIVE+if@unreal-condition-with(-ganda) , | S velosipedchilar=cyclist+PLURAL | O oʻzlarini=self>feel | C xavfsizroq=safe+COMPARATIVE | V his_qilishardi=feel@unreal-result-with(-ardi) .
-      also: S , L2 S2 M2 V2 , O C V
+      also:
+        - S , L2 S2 M2 V2 , O C V
+        - S O C V , L2 S2 M2 V2
     unreal-condition.5:
       say: L2 [ agar=if ] | S2 asalarilar=bee+PLURAL | V2 yoʻqolib_ketsa=disappear:yoʻqolmoq+if [ edi=PAST@past-form-for-unreal ] , | S koʻp=many oʻsimlik=plant turlari=species | V omon_qolmasdi=survive+not@unreal-result-with(-masdi) .
+      also: S , L2 S2 V2 , V / S V , L2 S2 V2
       not: omon_qolmasdi > omon_qolmadi @unreal-result-with(-masdi) / omon_qolardi emas @negative-in-verb / omon_qolmasdim @verb-agrees
     making-wishes.1:
       say: X qaniydi=wish:qaniydi@wish-with(qaniydi) | T ertalab=morning | S quvvatim=energy+my | C koʻproq=more | V boʻlsa=be+CONDITIONAL>have .
@@ -42,7 +48,9 @@ imagining:
       not: boʻlsa > boʻladi / boʻldi @verb-form-after(qaniydi,CONDITIONAL) / boʻlsam @verb-agrees
     making-wishes.2:
       say: X qaniydi=wish:qaniydi@wish-with(qaniydi) | S xonadoshim=roommate+my | M bunchalik=so-degree:bunchalik qattiq=loudly:qattiq | V xurrak_otmasa=snore+not+CONDITIONAL .
-      also: S M V , X
+      also:
+        - S M V , X
+        - S X M V
       not: xurrak_otmasa > xurrak_otmaydi / xurrak_otmadi @verb-form-after(qaniydi,CONDITIONAL) / xurrak_otmasam @verb-agrees
     making-wishes.3:
       say: S Sara=sara | S2 kasalxonadagi=hospital+at [ ish=work-noun ] jadvali=schedule+her | C2 erkinroq=flexible:erkin+more | V2 boʻlishini=be+VERBAL_NOUN | V orzu_qiladi=wish@wish-with(orzu_qilmoq) .
@@ -57,7 +65,9 @@ imagining:
     making-wishes.5:
       say: S [ siz=you ] | T [ hech=ever ] | P2 tinch=quiet shahar_chetida=suburb+in | V2 yashashni=live+VERBAL_NOUN | V orzu_qilasizmi=wish+QUESTION@wish-with(orzu_qilmoq) ?
       clauses: 2=O
-      also: S P2 V2 T V
+      also:
+        - S P2 V2 T V
+        - T S P2 V2 V / P2 V2 S T V
     story.1:
       say: S charchagan=tired va=and xomush=gloomy Tom=tom | P issiq=hot oshxonasida=kitchen+his+in | O kartoshka=potato | V archyapti=peel .
     story.2:
@@ -95,20 +105,28 @@ regrets:
   sentences:
     unreal-past.1:
       say: L2 [ agar=if ] | T2 ertaroq=early+COMPARATIVE | V2 chiqqanimda=exit+if+i>leave+if+i@unreal-condition-with(-ganda) , | O poyezdga=train+to | V ulgurgan=catch-transport boʻlardim=AUXILIARY+i@unreal-past-with(-gan_boʻlardi) .
+      also: O V , L2 T2 V2
       not: ulgurgan boʻlardim > ulgurdim boʻlardim @one-verb-changes / ulgurgan boʻlaman @unreal-past-with(-gan_boʻlardi) / boʻlardim ulgurgan @helper-after-verb
     unreal-past.2:
       say: L2 [ agar=if ] | O2 retseptga=recipe+to | V2 amal_qilganingda=follow-advice+if+you>follow+if+you@unreal-condition-with(-ganda) , | S quymoqlar=pancake+PLURAL | V kuymagan=burn-intransitive+not boʻlardi=AUXILIARY@unreal-past-with(-gan_boʻlardi) .
-      also: S , L2 O2 V2 , V
+      also:
+        - S , L2 O2 V2 , V
+        - S V , L2 O2 V2
       not: amal_qilganingda > amal_qilding / amal_qilarding / amal_qilganingni @unreal-condition-with(-ganda)
     unreal-past.3:
       say: L2 [ agar=if ] | O2 boshqa=other yoʻlni=route:yoʻl | V2 tanlaganimizda=choose+if+we@unreal-condition-with(-ganda) , | T tezroq=quickly+COMPARATIVE>soon | V yetib_kelgan=arrive boʻlardik=AUXILIARY+we@unreal-past-with(-gan_boʻlardi) .
+      also: T V , L2 O2 V2
     unreal-past.4:
       say: L2 [ agar=if ] | S2 vertolyot=helicopter | V2 kelmaganda=come+not+if@unreal-condition-with(-ganda) , | S dengizchilar=sailor+PLURAL | V choʻkib_ketgan=drown boʻlardi=AUXILIARY@unreal-past-with(-gan_boʻlardi) .
-      also: S , L2 S2 V2 , V
+      also:
+        - S , L2 S2 V2 , V
+        - S V , L2 S2 V2
       not: kelmaganda > kelmadi / kelmasdi / kelmagan @unreal-condition-with(-ganda)
     unreal-past.5:
       say: L2 [ agar=if ] | S2 ish_beruvchisi=employer+her | R2 [ unga=she+to ] | O2 koʻproq=more | V2 toʻlaganda=pay+if@unreal-condition-with(-ganda) , | S [ u=she ] | V ishdan_boʻshagan=resign boʻlarmidi=AUXILIARY+QUESTION@unreal-past-with(-gan_boʻlardi) ?
-      also: L2 R2 S2 O2 V2 , S V / S , L2 S2 R2 O2 V2 , V
+      also:
+        - L2 R2 S2 O2 V2 , S V / S , L2 S2 R2 O2 V2 , V
+        - S V , L2 S2 R2 O2 V2
     past-mistakes.1:
       say: S [ men=i ] | O shartnomani=contract | M sinchiklabroq=carefully:sinchiklab+more | V oʻqishim=read+VERBAL_NOUN kerak=should edi=PAST@should-have-with(kerak_edi) .
       also: O S M V / S M O V
@@ -126,21 +144,23 @@ regrets:
       not: ogohlantirishi kerak edi > ogohlantirdi kerak edi / ogohlantirib kerak edi @verb-form-before(kerak,VERBAL_NOUN) / ogohlantirishi edi kerak @word-before-word(kerak,edi)
     past-mistakes.5:
       say: S [ men=i ] | O [ uning=her ] tanqidiga=criticism+to | M xotirjamroq=calmly+more | V javob_qaytarishim=respond+VERBAL_NOUN kerakmidi=should+PAST+QUESTION@should-have-with(kerak_edi) ?
-      also: O S M V
+      also:
+        - O S M V
+        - S M O V
     story.1:
       say: S janob_Silva=mr-silva | P2 uzoq=long:uzoq safardan=trip+from | V2 qaytib=return+CONVERB , | O3 bogʻini=garden+his | S3 begona_oʻt=weed | V3 bosib_ketganini=press+that-clause>full | V koʻradi=see>find .
       clauses: 3=O
     story.2:
       say: X kechirasiz=sorry , | O bogʻingizni=garden+your | V qarovsiz_qoldirmasligim=neglect+not+i kerak=should edi=PAST .
     story.3:
-      say: T keyin=then | S ular=they | P buta_devor=hedge orqasidan=behind | O ulkan=enormous qovoq=pumpkin | V topib_olishadi=discover .
+      say: T keyin=then | S ular=they | P butalar=hedge:butalar orqasidan=behind | O ulkan=enormous qovoq=pumpkin | V topib_olishadi=discover .
     story.4:
       say: S2 men=i | P2 shu_yerda=here:shu_yerda | V2 boʻlganimda=be+if , | O bu=this oʻsimlikni=plant | M begona_oʻtlar=weed+PLURAL bilan=with birga=together | V yulib_tashlagan=remove:yulib_tashlamoq boʻlardim=AUXILIARY+i .
     story.5:
       say: S qovoq=pumpkin | O mukofot=prize | V yutib_oladi=win , | S2 Omar=omar | L2 esa=whereas>and | T2 endi=now:endi | O2 oʻzini=self | M2 faxr_bilan=proudly | C2 bogʻbon=gardener deb=QUOTATIVE | V2 ataydi=call-name .
       clauses: 2=main
   questions:
-    - Qovoq qayerda oʻsgan? | Buta devor orqasida. | Darvoza yonida. | Oʻrindiq tagida.
+    - Qovoq qayerda oʻsgan? | Butalar orqasida. | Darvoza yonida. | Oʻrindiq tagida.
     - Qovoq nega omon qoldi? | Omar bogʻga qaramagani uchun. | Omar uni har kuni sugʻorgani uchun. | Janob Silva ustini yopib qoʻygani uchun.
 
 getting-things-done:
@@ -186,7 +206,9 @@ getting-things-done:
       also: M S O V
     making-and-letting.1:
       say: S mijoz=client | O bizni=we+ACCUSATIVE | O2 dizaynni=design | T2 uch=three marta=time-occasion | V2 oʻzgartirishga=change+DATIVE | V majbur_qildi=make:majbur_qilmoq+CAUSATIVE+PAST@causative-with(majbur_qilmoq) .
-      also: S O T2 O2 V2 V / S (O2 T2) V2 O V
+      also:
+        - S O T2 O2 V2 V / S (O2 T2) V2 O V
+        - O S (O2 T2) V2 V
       not: oʻzgartirishga > oʻzgartirishni / oʻzgartirmoq / oʻzgartirdik @verb-takes-case(majbur_qilmoq,DATIVE)
     making-and-letting.2:
       say: S uy_bekasi=landlady | R [ menga=i+to ] | O2 velosipedimni=bicycle+my | P2 yertoʻlada=cellar+in | V2 saqlashga=keep-store+DATIVE | V ruxsat_beradi=let@permission-with(ruxsat_bermoq) .
@@ -204,6 +226,8 @@ getting-things-done:
       also:
         - (S T) (R O2-V2) V / S R T O2 V2 V
         - Omar bilan Sara kecha qizlariga tortni bezashga ruxsat berishdi.
+        - S R O2 V2 T V
+        - kecha Omar bilan Sara qizlariga tortni bezashga ruxsat berishdi.
       not: qizlariga > qizlarini / qizlaridan / qizlarida @verb-takes-case(ruxsat_bermoq,DATIVE)
     story.1:
       say: S Omar=omar | M maktab=school konserti=concert uchun=for | O yagona=only-adj kostyumini=suit+his | V tozalatadi=clean-verb+CAUSATIVE .
@@ -250,7 +274,7 @@ cause-and-effect:
     degree-and-result.2:
       say: S tuman=fog | C shunchalik=so-degree@degree-result-with(shunchalik) qalin=dense | V ediki=be+PAST+that-clause , | S2 [ biz=we ] | O2 koʻprikni=bridge | V2 koʻra=see olmadik=can+not+PAST .
       also: S C V , O2 S2 V2
-      not: ediki > edimi / edi deb / edi uchun @fixed-pair(shunchalik,-ki)
+      not: ediki > edimi @fixed-pair(shunchalik,-ki) / edimki / edingki @verb-agrees
     degree-and-result.3:
       say: S [ u=she ] | M shunchalik=so-degree@degree-result-with(shunchalik) ishonch_bilan=confidently | V gapirdiki=speak+PAST+that-clause , | S2 sarmoyadorlar=investor+PLURAL | O2 har_bir=every soʻziga=word+her+to | V2 ishonishdi=believe+PAST .
       also: S M V , O2 S2 V2
@@ -263,10 +287,13 @@ cause-and-effect:
       not: shunchalik koʻp > koʻp shunchalik @detail-before-description / juda koʻp / eng koʻp @fixed-pair(shunchalik,-ki)
     growing-together.1:
       say: M2 qancha=how-much@the-more-with(qancha,shuncha) koʻp=much>more | V2 mashq_qilsam=practice-verb+CONDITIONAL+i , | M shuncha=so-degree:shuncha>more ishonch_bilan=confidently | V gapiraman=speak+i .
-      also: qancha mashq qilsam, shuncha ishonch bilan gapiraman.
+      also:
+        - qancha mashq qilsam, shuncha ishonch bilan gapiraman.
+        - qancha mashq qilsam, shuncha koʻp ishonch bilan gapiraman.
       not: mashq_qilsam > mashq_qilaman / mashq_qilmoq / mashq_qildim @form-needed(CONDITIONAL)
     growing-together.2:
       say: S2 kredit=loan | C2 qancha=how-much@the-more-with(qancha,shuncha) katta=big | V2 boʻlsa=be+CONDITIONAL , | S oylik=monthly toʻlovlar=payment+PLURAL [ ham=also ] | C shuncha=so-degree:shuncha yuqori=high:yuqori | V [ boʻladi=be ] .
+      also: C2 S2 V2 , S C V
       not: shuncha > qancha / eng / juda @fixed-pair(qancha,shuncha)
     growing-together.3:
       say: O2 koʻzingizni=eye+your | M2 qancha=how-much@the-more-with(qancha,shuncha) [ koʻp=much>more ] | V2 ishqalasangiz=rub+CONDITIONAL+you , | M shuncha=so-degree:shuncha [ koʻp=much>more ] | V qichiydi=itch .
@@ -319,7 +346,9 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: S2 [ men=i ] | P2 elchixonaga=embassy+to | V2 yetib_borganimda=reach+when-link , | S [ u=it ] | T allaqachon=already | V yopilgan=close:yopilmoq edi=PAST_PERFECT@earlier-past-with(-gan_edi) .
-      also: P2 S2 V2 , S T V
+      also:
+        - P2 S2 V2 , S T V
+        - S2 P2 V2 , T S V
       not: yopilgan edi > yopiladi edi @earlier-past-with(-gan_edi) / yopilgan edim @verb-agrees / edi yopilgan @helper-after-verb
     earlier-past.2:
       say: S Mia=mia | O2 mijozning=client+GENITIVE savolini=question | V2 notoʻgʻri_tushunganini=misunderstand+that-clause@earlier-past-with(-gan) | V angladi=realize+PAST .
@@ -331,7 +360,9 @@ in-what-order:
       not: tuzatgan edik > tuzatdik edik @one-verb-changes / tuzatgan edi @verb-agrees / tuzatmoq edik @earlier-past-with(-gan_edi)
     earlier-past.4:
       say: O2 biologiyani=biology | V2 oʻrgana=study:oʻrganmoq boshlashingdan=start+you | L2 oldin=before | T [ hech=ever ] | O mikroskopdan=microscope+ABLATIVE | V foydalanganmiding=use+PAST_PERFECT+you+QUESTION@earlier-past-with(-gan_edi) ?
-      also: O2 V2 L2 O T V
+      also:
+        - O2 V2 L2 O T V
+        - O O2 V2 L2 T V
     earlier-past.5:
       say: S yoʻlovchilar=passenger+PLURAL | C gʻazablangan=furious | V edi=be+PAST , | L2 chunki=because | S2 [ ularning=their ] buyumlari=belongings | V2 gʻoyib_boʻlgan=vanish edi=PAST_PERFECT@earlier-past-with(-gan_edi) .
       not: gʻoyib_boʻlgan > gʻoyib_boʻladi / gʻoyib_boʻlmoq / gʻoyib_boʻlish @earlier-past-with(-gan_edi)
@@ -349,7 +380,9 @@ in-what-order:
       not: paydo_boʻlishi > paydo_boʻldi / paydo_boʻlib @verb-form-before(bilan,VERBAL_NOUN) / paydo_boʻlishim @verb-agrees
     time-limits.4:
       say: O2 toʻlovni=payment | V2 olmaguncha=receive+until@empty-negative(-guncha) | S [ biz=we ] | O loyihani=project | V boshlay=start olmaymiz=can+not .
-      also: S (O2-V2 O) V
+      also:
+        - S (O2-V2 O) V
+        - O2 V2 O S V
     time-limits.5:
       say: S piyodalar=pedestrian+PLURAL | P2 svetoforda=traffic-light+in | S2 yashil=green [ chiroq=light-lamp ] | V2 yonguncha=burn-intransitive:yonmoq+until>become+until@until-with(-guncha) | M sabr_bilan=patiently | V kutishdi=wait+PAST .
       also: P2 S2 V2 S M V / S M P2 S2 V2 V
@@ -387,27 +420,43 @@ making-a-case:
       notes: either-or-with(yo) neither-nor-with(na)
   sentences:
     adding-a-point.1:
-      say: S bu=this kvartira=apartment | C nafaqat=not+only@not-only-with(nafaqat,balki) shinam=cozy , | Cb [ balki=but-rather>but ] hamyonbop=affordable ham=also .
+      say: S bu=this kvartira=apartment | C nafaqat=not+only@not-only-with(nafaqat,balki) shinam=cozy , | Cb balki=but-rather>but hamyonbop=affordable ham=also .
       also:
         - bu kvartira nafaqat shinam, balki hamyonbop.
         - bu kvartira nafaqat hamyonbop, balki shinam ham.
+        - bu kvartira nafaqat shinam, hamyonbop ham.
+        - bu kvartira nafaqat hamyonbop, shinam ham.
+        - bu kvartira nafaqat hamyonbop, balki shinam.
       not: balki > chunki / yoki / agar @fixed-pair(nafaqat,balki)
     adding-a-point.2:
-      say: S quyosh=solar:quyosh energiyasi=energy:energiya | M koʻmirdan=coal+than | C nafaqat=not+only@not-only-with(nafaqat,balki) tozaroq=clean+COMPARATIVE , | Cb balki=but-rather>but arzonroq=cheap+COMPARATIVE [ ham=also ] .
+      say: S quyosh=solar:quyosh energiyasi=energy:energiya | M koʻmirdan=coal+than | C nafaqat=not+only@not-only-with(nafaqat,balki) tozaroq=clean+COMPARATIVE , | Cb balki=but-rather>but arzonroq=cheap+COMPARATIVE ham=also .
       also:
         - quyosh energiyasi nafaqat koʻmirdan tozaroq, balki arzonroq ham.
         - quyosh energiyasi nafaqat tozaroq, balki koʻmirdan arzonroq ham.
         - quyosh energiyasi koʻmirdan nafaqat arzonroq, balki tozaroq ham.
+        - M S C , Cb
+        - quyosh energiyasi koʻmirdan nafaqat tozaroq, balki arzonroq.
+        - quyosh energiyasi koʻmirdan nafaqat tozaroq, arzonroq ham.
+        - quyosh energiyasi nafaqat koʻmirdan tozaroq, balki arzonroq.
+        - quyosh energiyasi nafaqat tozaroq, balki koʻmirdan arzonroq.
+        - quyosh energiyasi nafaqat tozaroq, balki koʻmirdan ham arzonroq.
     adding-a-point.3:
       say: S [ siz=you ] | X@particle-before-focus(nafaqat) nafaqat=not+only@not-only-with(nafaqat,balki) | O muammoni=problem | V aniqladingiz=identify+PAST , | L2 balki=but-rather>but | O2 yechim=solution [ ham=also ] | V2 topdingiz=find+PAST .
       clauses: 2=main
       also: S O X V , L2 O2 V2
       not: nafaqat > faqat / na / yo @fixed-pair(nafaqat,balki)
     adding-a-point.4:
-      say: S vaksinalar=vaccine+PLURAL | O nafaqat=not+only@not-only-with(nafaqat,balki) bolalarimizni=child+PLURAL+our , | Ob balki=but-rather>but butun=whole jamiyatni=community:jamiyat [ ham=also ] | V himoya_qiladi=protect .
+      say: S vaksinalar=vaccine+PLURAL | O nafaqat=not+only@not-only-with(nafaqat,balki) bolalarimizni=child+PLURAL+our , | Ob balki=but-rather>but butun=whole jamiyatni=community:jamiyat ham=also | V himoya_qiladi=protect .
+      also:
+        - vaksinalar nafaqat bolalarimizni, balki butun jamiyatni himoya qiladi.
+        - vaksinalar nafaqat bolalarimizni, butun jamiyatni ham himoya qiladi.
+        - S O V , Ob
       not: balki > chunki / yoki / shuning_uchun @fixed-pair(nafaqat,balki)
     adding-a-point.5:
-      say: S u=she | C nafaqat=not+only@not-only-with(nafaqat,balki) hamkasbim=colleague+my , | Cb balki=but-rather>but eng=most yaqin=close-adj dugonam=friend:dugona+my [ ham=also ] .
+      say: S u=she | C nafaqat=not+only@not-only-with(nafaqat,balki) hamkasbim=colleague+my , | Cb balki=but-rather>but eng=most yaqin=close-adj dugonam=friend:dugona+my ham=also .
+      also:
+        - u nafaqat hamkasbim, balki eng yaqin dugonam.
+        - u nafaqat hamkasbim, eng yaqin dugonam ham.
     one-or-none.1:
       say: S [ biz=we ] | O konferensiyani=conference | L [ yo=either@either-or-with(yo) ] | V keyinga_qoldirishimiz=postpone , | L2 yoki=or | M2 onlayn=online | V2 oʻtkazishimiz=hold-event mumkin=can:mumkin .
       clauses: 2=main
@@ -420,21 +469,25 @@ making-a-case:
       also:
         - janjalga na vaqtim bor, na quvvatim.
         - janjalga na quvvatim, na vaqtim bor.
+        - janjalga na quvvatim bor, na vaqtim.
+        - S V M
       not: na quvvatim > yo quvvatim / va quvvatim / balki quvvatim @fixed-pair(na,na)
     one-or-none.3:
       say: S [ siz=you ] | O arizangizni=application+your | M [ yo=either@either-or-with(yo) ] onlayn=online , yoki=or shaxsan=in-person | V topshirishingiz=submit mumkin=can:mumkin .
       also:
         - O S M V
         - siz arizangizni yo shaxsan, yoki onlayn topshirishingiz mumkin.
+        - S M O V
     one-or-none.4:
       say: O shikoyatimga=complaint+my+to | S na=neither@neither-nor-with(na) sotuvchi=seller , na=nor ishlab_chiqaruvchi=manufacturer | V javob_berdi=answer+PAST .
       also:
         - S O V
         - shikoyatimga na sotuvchi javob berdi, na ishlab chiqaruvchi.
         - shikoyatimga na ishlab chiqaruvchi, na sotuvchi javob berdi.
+        - na ishlab chiqaruvchi, na sotuvchi shikoyatimga javob berdi.
       not: na ishlab_chiqaruvchi > yoki ishlab_chiqaruvchi / emas ishlab_chiqaruvchi / balki ishlab_chiqaruvchi @fixed-pair(na,na)
     one-or-none.5:
-      say: L [ yo=either@either-or-with(yo) ] | S bu=this termometr=thermometer | C nosoz=faulty , | L2 yo=or:yo | S2 isitmangiz=fever+your | C2 baland=high .
+      say: L [ yo=either@either-or-with(yo) ] | S bu=this termometr=thermometer | C nosoz=faulty , | L2 yo=or:yo | S2 isitmang=fever+your | C2 baland=high .
       clauses: 2=main
       also: L S2 C2 , L2 S C
     story.1:
@@ -504,15 +557,20 @@ adding-detail:
     extra-information.2:
       say: T2 oʻnlab_yillar=decade+PLURAL | C2 boʻsh=empty | V2@relative-before-noun turgan=stand+RELATIVE>be@extra-information | S eski=old tegirmon=mill | T hozir=now | C muzey=museum .
       clauses: 2=in-S
+      also: T T2 C2 V2 S C
       not: turgan > turdi / turmoq @relative-by-verb-form(-gan) / qaysi turgan @word-not-needed(qaysi)
     extra-information.3:
       say: O2 birovni=anyone:birov | T2 kamdan_kam=seldom | V2@relative-before-noun maqtaydigan=praise+RELATIVE@extra-information | S Novak_xonim=ms-novak | O eskizimni=sketch+my | C shoh_asar=masterpiece deb=QUOTATIVE | V atadi=call-name+PAST .
       clauses: 2=in-S
-      also: T2 O2 V2 S O C V
+      also:
+        - T2 O2 V2 S O C V
+        - O (O2 T2) V2 S C V
     extra-information.4:
       say: S2 men=i | P2 Hindistondan=india+from | V2@relative-before-noun sotib_olgan=buy+RELATIVE@extra-information | S bu=this mato=fabric | M qoʻlda=hand+by | V boʻyalgan=dye+PASSIVE .
       clauses: 2=in-S
-      also: P2 S2 V2 S M V
+      also:
+        - P2 S2 V2 S M V
+        - bu men Hindistondan sotib olgan mato qoʻlda boʻyalgan.
       not: sotib_olgan > sotib_oldim / sotib_olmoq / sotib_olaman @relative-by-verb-form(-gan)
     extra-information.5:
       say: S Leo=leo | T2 bir_paytlar=once-formerly | O2 jurnalistikani=journalism | V2@relative-before-noun oʻrgangan=study:oʻrganmoq+where-link@extra-information | P [ shahri=town+his ] Qohiraga=cairo+to | T tez-tez=often | V qaytib_boradi=return .
@@ -522,8 +580,8 @@ adding-detail:
       say: O2 eski=old kitoblarni=book+PLURAL | V2@relative-before-noun jonidan_sevadigan=adore+RELATIVE | S Mia=mia | P bozorda=market+at | Pb ulardan=they+from birining=one ichidan=inside:ich | O surat=photo | V topib_oladi=find .
       clauses: 2=in-S
     story.2:
-      say: P unda=it+in | S2 janob_Silva=mr-silva | V2@relative-before-noun yashaydigan=live+where-link | Pb uyning=house+GENITIVE ayvonidagi=porch+on | S yosh=young ayol=woman | V tasvirlangan=portray+PASSIVE>show .
-      clauses: 2=in-Pb
+      say: P unda=it+in | S2 janob_Silva=mr-silva | V2@relative-before-noun yashaydigan=live+where-link | S uyning=house+GENITIVE ayvonidagi=porch+on yosh=young ayol=woman | V tasvirlangan=portray+PASSIVE>show .
+      clauses: 2=in-S
     story.3:
       say: S Mia=mia | O suratni=photo | R janob_Silvaga=mr-silva+to | V olib_keladi=bring , | S2 u=he | O2 suratga=photo+to>it | M2 jimgina=silently:jimgina>silence | V2 termilib_qoladi=gaze .
       clauses: 2=main
@@ -636,10 +694,12 @@ in-a-meeting:
         - oshirmoq → oshirishni talab qildi
   sentences:
     said-or-believed.1:
-      say: X aytishlaricha=say@hearsay-with(aytishlaricha) , | S yangi=new direktor=director | C juda=very talabchan=demanding | V [ emish=be+EVIDENTIAL@hearsay-form ] .
+      say: X aytishlaricha=say@hearsay-with(aytishlaricha) , | S yangi=new direktor=director | C juda=very talabchan=demanding | V emish=be+EVIDENTIAL@hearsay-form .
       also:
         - S , X , C V
         - S C V ~X
+        - X , S C ~V
+        - S , X , C ~V
       not: aytishlaricha > aytishlarini / aytmoq / aytishlarining @hearsay-with(aytishlaricha)
     said-or-believed.2:
       say: T2 kelasi=next yili=year | S2 foydamiz=profit+our | M2 sezilarli_darajada=significantly | V2 oshishi=rise:oshmoq+VERBAL_NOUN | V kutilmoqda=expect+PASSIVE@hearsay-with(kutilmoqda) .
@@ -717,22 +777,26 @@ two-sides:
     contrasting-facts.1:
       say: S Omar=omar — | C optimist=optimist , | S2 xotini=wife+his | L2 esa=whereas@whereas-with(esa) | C2 pessimist=pessimist .
       clauses: 2=main
+      also: S2 — C2 , S L2 C
       not: xotini esa > esa xotini @linker-after-subject / xotini chunki / xotini uchun @whereas-with(esa)
     contrasting-facts.2:
       say: E menga=i+DATIVE | S zamonaviy=contemporary meʼmorchilik=architecture | V yoqadi=like , | S2 akam=older-brother+my | L2 esa=whereas@whereas-with(esa) | O2 oʻrta_asr=medieval:oʻrta_asr qalʼalarini=castle+PLURAL | V2 afzal_koʻradi=prefer .
       clauses: 2=main
-      also: S E V , S2 L2 O2 V2
+      also:
+        - S E V , S2 L2 O2 V2
+        - akam oʻrta asr qalʼalarini afzal koʻradi, menga esa zamonaviy meʼmorchilik yoqadi.
     contrasting-facts.3:
       say: S shahar=town>urban aholisi=population | V koʻpaymoqda=multiply>grow , | S2 qishloq=village>rural aholisi=population | L2 esa=whereas@whereas-with(esa) | V2 kamaymoqda=diminish>shrink .
       clauses: 2=main
       also: S2 V2 , S L2 V
       not: qishloq aholisi esa > esa qishloq aholisi / qishloq esa aholisi @linker-after-subject / qishloq aholisi uchun @whereas-with(esa)
     contrasting-facts.4:
-      say: S sening=your>you maoshing=salary+your | C oʻzgarmas=fixed:oʻzgarmas , | S2 mening=my daromadim=income+my | L2 esa=whereas@whereas-with(esa) | T2 har=every oy=month | V2 oʻzgarib_turadi=change-intransitive .
+      say: S [ sening=your>you ] maoshing=salary+your | C oʻzgarmas=fixed:oʻzgarmas , | S2 mening=my daromadim=income+my | L2 esa=whereas@whereas-with(esa) | T2 har=every oy=month | V2 oʻzgarib_turadi=change-intransitive .
       clauses: 2=main
       also:
         - S2 T2 V2 , S L2 C
         - sening maoshing oʻzgarmas, mening esa daromadim har oy oʻzgarib turadi.
+        - sening maoshing oʻzgarmas, daromadim esa har oy oʻzgarib turadi.
     contrasting-facts.5:
       say: S boyqushlar=owl+PLURAL | T odatda=usually | Tb tunda=night+at | V ov_qiladi=hunt , | S2 burgutlar=eagle+PLURAL | L2 esa=whereas@whereas-with(esa) | T2 kunduzi=daytime | V2 ov_qiladi=hunt .
       clauses: 2=main
@@ -747,7 +811,9 @@ two-sides:
       not: yomgʻirga > yomgʻir / yomgʻirni / yomgʻirdan @postposition-takes-case(qaramay,DATIVE)
     despite-obstacles.2:
       say: O2 romanimni=novel+my | S2 hech_kim=nobody | V2 nashr_qilmasa=publish+not+CONDITIONAL | L2 ham=even-if@even-if-with(-sa_ham) , | S [ men=i ] | O yozishda=write+in | V davom_etaman=continue .
-      also: S2 O2 V2 L2 , S O V / S , (O2 S2) V2 L2 , O V
+      also:
+        - S2 O2 V2 L2 , S O V / S , (O2 S2) V2 L2 , O V
+        - S O V , (O2 S2) V2 L2
       not: nashr_qilmasa > nashr_qilsa @negative-concord(hech_kim) / nashr_qilmaydi / nashr_qilmaslik @verb-form-before(ham,CONDITIONAL)
     despite-obstacles.3:
       say: M kamtarona=modest-small pensiyasiga=pension+his+DATIVE qaramay=despite@despite-with(qaramay) , | S [ u=he ] | R qoʻshnilariga=neighbor+PLURAL+his+to | T doim=always | Mb saxiylik_bilan=generously | V yordam_beradi=help .
@@ -768,7 +834,7 @@ two-sides:
       say: M muzdek=icy shamolga=wind qaramay=despite , | S Leo=leo | O uning=her teleskopini=telescope | V koʻtarib_boradi=carry | L2 va=and | M2 tinmay=constantly | V2 toʻngʻillaydi=grumble .
       clauses: 2=main
     story.4:
-      say: P tepada=top:tepa+at | S u=he | M teleskopdan=telescope+through | V qaraydi=look | L2 va=and | M2 hayratdan=amazement+from | V2 nafasi_ichiga_tushib_ketadi=gasp:nafasi_ichiga_tushmoq .
+      say: P tepada=top:tepa+at | S u=he | M teleskopdan=telescope+through | V qaraydi=look | L2 va=and | M2 hayratdan=amazement+from | V2 nafasi_ichiga_tushib_ketadi=gasp .
       clauses: 2=main
     story.5:
       say: T ikki=two soatdan=hour keyin=after>later | S Nina=nina | O uyga=home+to ketishni=go:ketmoq | M juda-juda=desperately:juda-juda | V xohlaydi=want , | S2 Leo=leo | L2 esa=whereas | O2 ketishdan=leave | V2 bosh_tortadi=refuse .

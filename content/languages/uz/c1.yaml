@@ -14,22 +14,36 @@ emphasis:
       forms: qoyil qolmoq → qoyil qoladigan narsa
   sentences:
     singling-out.1:
-      say: P eski=old koʻprik=bridge yaqinida=near | O qazilma_qoldiqni=fossil | S@focus-before-verb [ aynan=precisely+FOCUS@single-out-with(aynan) ] Nina=nina | V topgan=find+PAST .
-      also: (P O S) V
+      say: P eski=old koʻprik=bridge yaqinida=near | O qazilma_qoldiqni=fossil | S@focus-before-verb aynan=precisely+FOCUS@single-out-with(aynan) Nina=nina | V topgan=find+PAST .
+      also:
+        - (P O S) V
+        - eski koʻprik yaqinida qazilma qoldiqni Nina topgan.
+        - qazilma qoldiqni eski koʻprik yaqinida Nina topgan.
       not: aynan Nina > aynan Ninani / aynan Ninaning @subject-case(NOMINATIVE) / aynan Nina kim @word-not-needed(kim)
     singling-out.2:
       say: O bu=this dizaynni=design>design+it | S aynan=precisely+FOCUS@single-out-with(aynan) [ uning=its ] soddaligi=simplicity | C shunchalik=so-degree chiroyli=beautiful | V qiladi=make .
       also: S O C V
     singling-out.3:
-      say: O2 studiyani=studio | V2 yopmoqchi=close+want boʻlganimda=when-link+i | O meni=i+ACCUSATIVE | S@focus-before-verb [ aynan=precisely+FOCUS@single-out-with(aynan) ] siz=you | V xotirjam_qilgansiz=reassure+PAST .
-      also: (O2-V2 O S) V
+      say: O2 studiyani=studio | V2 yopmoqchi=close+want boʻlganimda=when-link+i | O meni=i+ACCUSATIVE | S@focus-before-verb aynan=precisely+FOCUS@single-out-with(aynan) siz=you | V xotirjam_qilgansiz=reassure+PAST .
+      also:
+        - (O2-V2 O S) V
+        - studiyani yopmoqchi boʻlganimda meni siz xotirjam qilgansiz.
+        - meni studiyani yopmoqchi boʻlganimda siz xotirjam qilgansiz.
+        - studiyani yopmoqchi boʻlganimda aynan siz xotirjam qilgansiz.
       not: xotirjam_qilgansiz > xotirjam_qilgan / xotirjam_qilganman / xotirjam_qilgansan @verb-agrees
     singling-out.4:
-      say: S [ biz=we ] | M yirik=large loyihada=project+in | T birinchi_marta=first-time | P@focus-before-verb [ aynan=precisely+FOCUS@single-out-with(aynan) ] Tokioda=tokyo+in | V hamkorlik_qilganmiz=collaborate+PAST .
-      also: S (M T P) V / P S (M T) V / (M T) S P V
+      say: S [ biz=we ] | M yirik=large loyihada=project+in | T birinchi_marta=first-time | P@focus-before-verb aynan=precisely+FOCUS@single-out-with(aynan) Tokioda=tokyo+in | V hamkorlik_qilganmiz=collaborate+PAST .
+      also:
+        - S (M T P) V / P S (M T) V / (M T) S P V
+        - biz yirik loyihada birinchi marta Tokioda hamkorlik qilganmiz.
+        - biz birinchi marta yirik loyihada Tokioda hamkorlik qilganmiz.
+        - M S T P V / T S M P V
     singling-out.5:
       say: O hamkasblarini=colleague+PLURAL+his | S [ uning=his ] tanqidi=criticism emas=not , | Sb@focus-before-verb [ aynan=precisely+FOCUS@single-out-with(aynan) ] kinoyasi=sarcasm+his | V ranjitadi=offend .
-      also: S , Sb O V / O Sb V , S
+      also:
+        - S , Sb O V / O Sb V , S
+        - uning hamkasblarini tanqidi emas, aynan kinoyasi ranjitadi.
+        - hamkasblarini tanqidi emas, aynan uning kinoyasi ranjitadi.
       not: tanqidi emas > emas tanqidi @negation-after-denied / tanqidi yoʻq @word-for-this-sense(emas,yoʻq) / tanqid emas @possessive-ending
     leading-up.1:
       say: E2 menga=i+DATIVE | V2@relative-before-noun kerak=need [ boʻlgan=RELATIVE ] | S narsa=thing@lead-up-with(narsa) — | C ventilyatsiyasi=ventilation yaxshi=good , keng=spacious xona=room .
@@ -41,7 +55,9 @@ emphasis:
     leading-up.2:
       say: P2 Ninada=nina+in | S2 biz=we | M2 eng=most koʻp=much | V2@relative-before-noun qoyil_qoladigan=admire+RELATIVE | S narsa=thing@lead-up-with(narsa) — | C [ uning=her ] qiyin=difficult davrlardagi=times-period+in matonati=resilience .
       clauses: 2=in-S
-      also: S2 P2 M2 V2 S — C
+      also:
+        - S2 P2 M2 V2 S — C
+        - Ninada biz eng koʻp qoyil qoladigan narsa — qiyin davrlardagi uning matonati.
     leading-up.3:
       say: O2 tadqiqotchilarni=researcher+PLURAL | V2@relative-before-noun xavotirga_solayotgan=worry-someone+RELATIVE | S narsa=thing@lead-up-with(narsa) — | C daryolarimizdagi=river+our+in biologik_xilma-xillikning=biodiversity yoʻqolishi=loss:yoʻqolish .
       clauses: 2=in-S
@@ -50,7 +66,9 @@ emphasis:
     leading-up.4:
       say: T2 zerikarli=tedious majlisdan=meeting keyin=after | S2 men=i | V2@relative-before-noun xohlaydigan=want+RELATIVE | S yagona=only-adj>all narsa=thing@lead-up-with(yagona_narsa) — | C tetiklantiruvchi=refreshing sayr=walk-noun .
       clauses: 2=in-S
-      also: S2 T2 V2 S — C
+      also:
+        - S2 T2 V2 S — C
+        - C — (T2 S2) V2 S
     leading-up.5:
       say: S2 [ siz=you ] | T2 [ eng=most ] avval=first-adv | V2@relative-before-noun qilishingiz=do kerak=should boʻlgan=RELATIVE | S ish=work-noun>thing@lead-up-with(ish) — | O3 oshxonadagi=kitchen+in har_bir=every maishiy_jihozni=appliance | V3 tokdan_uzish=unplug+VERBAL_NOUN .
       clauses: 2=in-S 3=C
@@ -130,7 +148,7 @@ whatever-happens:
     covering-every-case.4:
       say: S Mia=mia | P2 qayerga=where-to>wherever | V2 borsa=go+CONDITIONAL ham=no-matter:ham@no-matter-with(-sa_ham) , | M [ oʻzi=self bilan=with ] | O rasm_daftari=sketchbook va=and bir_nechta=a-few qalam=pencil | V oladi=take .
       also:
-        - (S P2 V2 , / P2 V2 , S) (M O) V
+        - (S P2 V2 , / P2 V2 , S) M O V
         - Mia qayerga borsa ham, oʻzi bilan bir nechta qalam va rasm daftari oladi.
     covering-every-case.5:
       say: O2 qaysi=which>whichever yoʻnalishni=route>itinerary | V2 tanlasangiz=choose+CONDITIONAL+you ham=no-matter:ham@no-matter-with(-sa_ham) , | O ikki=two tunni=night | P yarimorolda=peninsula+on | V oʻtkazasiz=spend-time+you .
@@ -174,7 +192,9 @@ hindsight:
   sentences:
     another-present.1:
       say: L2 [ agar=if ] | T2 kecha_tunda=last-night | O2 telefonimni=phone+my | V2 quvvatlaganimda=charge-battery+if+i@mixed-condition , | T hozir=now | V adashib=lost:adashmoq yurmasdik=walk:yurmoq+not+we>be+not+we@unreal-result-with(-masdi) .
-      also: L2 O2 T2 V2 , T V
+      also:
+        - L2 O2 T2 V2 , T V
+        - T2 L2 O2 V2 , T V
       not: yurmasdik > yurmadik / yurmaymiz / yurmaslik @unreal-result-with(-masdi)
     another-present.2:
       say: L2 [ agar=if ] | O2 yaxshiroq=good+COMPARATIVE poyabzal=shoe | V2 kiyganingda=wear+if+you@mixed-condition , | T hozir=now | P oyogʻingda=foot+your+on>you | S qavariq=blister | V boʻlmasdi=be+not>have+not@unreal-result-with(-masdi) .
@@ -183,13 +203,15 @@ hindsight:
     another-present.3:
       say: L2 [ agar=if ] | S2 [ u=he ] | O2 shogirdlikni=apprenticeship | V2 tugatganida=finish+if@mixed-condition , | T bugun=today | C duradgor=carpenter | V boʻlardi=be@unreal-result-with(boʻlardi) .
       also: S2 L2 O2 V2 , T C V / L2 O2 V2 , (S2 T) C V
-      not: boʻlardi > boʻlgan / boʻlmoq / boʻlib @unreal-result-with(boʻlardi)
+      not: boʻlardi > boʻlish / boʻlmoq / boʻlib @unreal-result-with(boʻlardi)
     another-present.4:
       say: L2 [ agar=if ] | S2 [ ular=they ] | O2 merosini=inheritance+their | V2 sovurmaganida=squander+not+if@mixed-condition , | T hali_ham=still | O mevazorga=orchard+to | V egalik_qilishardi=own-verb@unreal-result-with(-ardi) .
       also: (L2 S2) O2 V2 , (T O) V / L2 O2 V2 , S2 (T O) V
     another-present.5:
       say: L2 [ agar=if ] | S2 ota-onasi=parent+her | M2 shunchalik=so-degree [ koʻp=much ] | V2 fidoyilik_qilmaganida=sacrifice-verb:fidoyilik_qilmoq+not+if@mixed-condition , | S Sara=sara | T bugun=today | C shifokor=doctor | V boʻlarmidi=be+QUESTION ?
-      also: L2 S2 M2 V2 , T S C V / S , L2 S2 M2 V2 , T C V
+      also:
+        - L2 S2 M2 V2 , T S C V / S , L2 S2 M2 V2 , T C V
+        - S T C V , L2 S2 M2 V2
     deducing-the-past.1:
       say: O tortni=cake | S kimdir=someone | V yegan=eat+PARTICIPLE boʻlsa=AUXILIARY kerak=must-deduction@past-deduction-with(-gan_boʻlsa_kerak) , | L2 [ chunki=because ] | P2 hamma_joyda=everywhere | S2 ushoq=crumb | V2 [ bor=exist ] .
       also: S O V , L2 P2 S2 V2 / P2 S2 V2 , (S O) V
@@ -298,7 +320,7 @@ saying-it-briefly:
     story.4:
       say: S kichkina=small:kichkina mehmon=guest | O2 Tomning=tom+GENITIVE eng=most yaxshi=good baligʻini=fish | V2 yegach=eat+CONVERB , | P uning=his qalpogʻida=hat:qalpoq+in | V uxlab_qoldi=fall-asleep+PAST .
     story.5:
-      say: S mitti=tiny xushxoʻr=gourmet | T endi=now:endi | Tb har=every oqshom=evening | P oʻsha_yerda=there:oʻsha_yerda | V ovqatlanadi=dine | L2 va=and | T2 hech_qachon=never | O2 hisobni=bill | V2 toʻlamagan=pay+not .
+      say: S mitti=tiny gurman=gourmet | T endi=now:endi | Tb har=every oqshom=evening | P oʻsha_yerda=there:oʻsha_yerda | V ovqatlanadi=dine | L2 va=and | T2 biror_marta_ham=never:biror_marta_ham | O2 hisobni=bill | V2 toʻlamagan=pay+not .
       clauses: 2=main
   questions:
     - Nima shitirlayotgan edi? | Mushukcha. | Oʻgʻri. | Tipratikan.
@@ -345,15 +367,21 @@ reports:
       not: kashf_etilishiga > kashf_etildi @action-as-noun-with(-ish) / kashf_etilishda / kashf_etilishidan @verb-takes-case(olib_kelmoq,DATIVE)
     naming-an-action.5:
       say: S parom=ferry qatnovining=service-transport+GENITIVE toʻxtatilishi=suspension:toʻxtatish+PASSIVE@subject-as-owner | O bir_nechta=a-few qishloqni=village | M butunlay=completely | V dunyodan=world+from>isolated uzib_qoʻydi=cut:uzmoq+PAST>leave-in-state .
-      also: parom qatnovining toʻxtatilishi bir nechta qishloqni dunyodan butunlay uzib qoʻydi.
+      also:
+        - parom qatnovining toʻxtatilishi bir nechta qishloqni dunyodan butunlay uzib qoʻydi.
+        - O S M V
     formal-links.1:
       say: M bino=building>structural konstruksiyasidagi=structural:konstruksiya shikastlarni=damage:shikast inobatga_olib=in-view-of@formal-link-with(inobatga_olib) , | S kutubxona=library | T nomaʼlum_muddatga=indefinitely | C yopiq=closed | V qoldiriladi=remain+CAUSATIVE+PASSIVE .
-      also: S M T C V
+      also:
+        - S M T C V
+        - M , T S C V
       not: shikastlarni > shikastlarga / shikastlardan / shikastlarning @verb-takes-case(inobatga_olmoq,ACCUSATIVE)
     formal-links.2:
       say: S [ men=i ] | S2 siz=you | T2 oʻtgan=last-previous hafta=week | V2@relative-before-noun yuborgan=send+RELATIVE | M hisob-faktura=invoice yuzasidan=with-regard-to@formal-link-with(yuzasidan) | V yozmoqdaman=write+PROGRESSIVE@literary-form(-moqda) .
       clauses: 2=in-M
-      also: S T2 S2 V2 M V
+      also:
+        - S T2 S2 V2 M V
+        - (S2 T2) V2 M S V
     formal-links.3:
       say: M texnik=technical nosozlik=malfunction sababli=owing-to@formal-link-with(sababli) | S [ biz=we ] | O qabulingizni=appointment+your | V keyinga_qoldirishga=postpone majbur=obliged>must boʻldik=be+PAST .
       also: (M S O) V
@@ -409,7 +437,9 @@ careful-claims:
       also: T S O V / S O T V
     tendencies-and-appearances.2:
       say: S yangi=new dori=medicine | O2 jiddiy=serious nojoʻya_taʼsir=side-effect | V2 koʻrsatmasdan=show+without>cause+without | O ogʻriqni=pain | V yengillashtiradiganga=alleviate+DATIVE | Vb oʻxshaydi=seem:oʻxshamoq@seeming-with(oʻxshaydi) .
-      also: S O O2 V2 V Vb
+      also:
+        - S O O2 V2 V Vb
+        - O2 V2 S O V Vb
       not: yengillashtiradiganga > yengillashtiradi / yengillashtiradiganni / yengillashtirmoq @verb-takes-case(oʻxshamoq,DATIVE)
     tendencies-and-appearances.3:
       say: M2 tez=quickly | V2 qaror_qilishim=decide+i kerak=must boʻlganda=when-link | S [ men=i ] | O3 ichki_sezgimga=intuition+my | V3 ishonishga=trust+DATIVE | C moyilman=prone+be>tend@tendency-with(moyil) .
@@ -426,9 +456,10 @@ careful-claims:
         - darslar zerikarli va uzun boʻlganda talabalar xayol surishga koʻproq moyil boʻladi.
     partial-denial.1:
       say: S qimmat=expensive materiallar=material+PLURAL | M arzonlaridan=cheap+than | C chidamliroq=durable+more | V boʻlishi=be shart=must:shart>necessarily emas=not@partial-denial-with(shart_emas) .
+      also: M S C V
       not: shart emas > emas shart @negation-after-denied / shart yoʻq @word-for-this-sense(emas,yoʻq) / shartmaydi @negation-with(emas)
     partial-denial.2:
-      say: S gap=matter:gap | C [ mening=i+GENITIVE ] badgumonligimda=cynical:badgumon+my+in emas=not@partial-denial-with(gap_…_emas) , | E2 menga=i+DATIVE | X2 shunchaki=simply | S2 ishonarli=credible dalil=evidence | V2 kerak=need .
+      say: S gap=matter:gap | C [ mening=i+GENITIVE ] badgumonligimda=cynical:badgumon+my+in emas=not@partial-denial-with(gap_…_emas) , | E2 menga=i+DATIVE | X2 [ shunchaki=simply ] | S2 ishonarli=credible dalil=evidence | V2 kerak=need .
       clauses: 2=main
       also: S C , X2 E2 S2 V2
     partial-denial.3:
@@ -519,7 +550,9 @@ negotiating:
     taking-precautions.5:
       say: X [ iltimos=please ] , | O talablaringizni=requirement+PLURAL+your | M aniq=clearly | V ifodalang=formulate+IMPERATIVE , | L2 aks_holda=otherwise@otherwise-with(aks_holda) | T2 boshidanoq=outset:bosh+from | S2 anglashilmovchiliklar=misunderstanding+PLURAL | V2 boʻladi=be>exist .
       clauses: 2=main
-      also: (X , O / O , X ,) M V , L2 (T2 S2) V2
+      also:
+        - (X , O / O , X ,) M V , L2 (T2 S2) V2
+        - O M V , X , L2 (T2 S2) V2
     story.1:
       say: S Mia=mia | O janob_Silvaning=mr-silva+GENITIVE boʻsh=empty ustaxonasini=workshop | V ijaraga_olmoqchi=rent-verb+want edi=PAST , | L2 lekin=but | S3 narxi=price | C3 haddan_tashqari_qimmat=prohibitive | V3 boʻlishidan=be | V2 qoʻrqardi=fear-verb+PAST .
       clauses: 2=main 3=O2
@@ -570,13 +603,20 @@ drama:
       not: yetib_kelishi bilanoq > bilanoq yetib_kelishi @linker-last / yetib_keldi bilanoq / yetib_kelib bilanoq @verb-form-before(bilanoq,VERBAL_NOUN)
     instant-succession.3:
       say: S [ men=i ] | O darvozani=gate | T endigina=just:endigina>hardly@as-soon-as-with(endigina_…_ediki) | V ochgan=open edimki=PAST_PERFECT+when-link , | O2 [ menga=i+to ] | S2 vahshiy=ferocious [ bir=INDEFINITE ] gʻoz=goose | V2 hujum_qildi=attack+PAST .
-      also: (S O T) V , (O2 S2) V2
+      also:
+        - (S O T) V , (O2 S2) V2
+        - men darvozani endigina ochgan edimki, menga bir vahshiy gʻoz hujum qildi.
+        - men darvozani endigina ochgan edimki, bir vahshiy gʻoz menga hujum qildi.
+        - men endigina darvozani ochgan edimki, menga bir vahshiy gʻoz hujum qildi.
+        - men endigina darvozani ochgan edimki, bir vahshiy gʻoz menga hujum qildi.
     instant-succession.4:
       say: S2 [ ular=they ] | O2 aksiyalarni=share-stock+PLURAL | V2 sotib_olishlari=buy+VERBAL_NOUN | L2 bilanoq=no-sooner@as-soon-as-with(bilanoq) | S narx=price | V keskin_tushdi=plummet+PAST .
       also: S S2 O2 V2 L2 V
     instant-succession.5:
       say: S Tom=tom | O baliqni=fish | T endigina=just:endigina>barely@as-soon-as-with(endigina_…_ediki) | P stolga=table+to | V qoʻygan=put ediki=PAST_PERFECT+when-link , | S2 mushuk=cat | O2 [ unga=it+to ] | V2 tashlandi=pounce+PAST .
-      also: S (O T P) V , (S2 O2) V2
+      also:
+        - S (O T P) V , (S2 O2) V2
+        - T S (O P) V , (S2 O2) V2
       not: qoʻygan ediki > qoʻyadi ediki @earlier-past-with(-gan_edi) / qoʻygan edimki @verb-agrees / ediki qoʻygan @helper-after-verb
     not-until-then.1:
       say: S [ men=i ] | V2 [ pulni=money ] toʻlaganimdan=pay+i | L2 keyingina=after+only@only-after-with(-gina) | C3 qanchalik=how:qanchalik sodda=naive | V3 boʻlganimni=be+i | V angladim=realize+PAST .
@@ -635,14 +675,20 @@ likeness:
   sentences:
     imagined-likeness.1:
       say: S [ u=he ] | M hamkasblari=colleague+PLURAL+his bilan=with | L2 [ goʻyo=as-if ] | C2 qoʻl_ostidagi_xodimlaridek=subordinate+his+as-if@as-if-with(-dek) | V gaplashadi=talk .
-      also: M S L2 C2 V
+      also:
+        - M S L2 C2 V
+        - S L2 C2 M V / S M V , L2 C2
     imagined-likeness.2:
       say: S [ u=she ] | L2 [ goʻyo=as-if ] | O2 javobni=answer-noun | T2 boshidanoq=beginning:bosh+from | V2 bilgandek=know+as-if@as-if-with(-dek) | M kerilib=smugly | V jilmaydi=smile+PAST .
       also: S (L2 O2 T2) V2 M V / L2 (O2 T2) V2 S M V / S M V , L2 (O2 T2) V2
       not: bilgandek > bilmoq / bilganni / bildidek @as-if-with(-gandek)
     imagined-likeness.3:
       say: M@question-word-first nega=why | O menga=i+to | L2 [ goʻyo=as-if ] | O2 andishasiz=insensitive [ bir=INDEFINITE ] gap=remark>something | V2 aytgandek=say+as-if@as-if-with(-dek) | V qarayapsan=look+you ?
-      also: (M O L2-O2-V2) V
+      also:
+        - (M O L2-O2-V2) V
+        - nega menga goʻyo bir andishasiz gap aytgandek qarayapsan?
+        - menga nega goʻyo bir andishasiz gap aytgandek qarayapsan?
+        - nega goʻyo bir andishasiz gap aytgandek menga qarayapsan?
       not: aytgandek > aytmoq / aytganni / aytdimdek @as-if-with(-gandek)
     imagined-likeness.4:
       say: S eski=old kir_yuvish_mashinasi=washing-machine | L2 [ goʻyo=as-if ] | P2 oshxonadan=kitchen+through | S2 poyezd=train | V2 oʻtayotgandek=pass+as-if@as-if-with(-dek) | V gumburlaydi=rumble .
@@ -660,6 +706,8 @@ likeness:
       also:
         - tanish hid ham qoʻshiq kabi xotiralarni uygʻota oladi.
         - qoʻshiq kabi, tanish hid ham xotiralarni uygʻota oladi.
+        - tanish hid ham xotiralarni qoʻshiq kabi uygʻota oladi.
+        - S , S2 O2 V2 L2 , O V
     drawing-a-parallel.3:
       say: S2 parazitlar=parasite+PLURAL | O2 daraxtni=tree | V2 zaiflashtirgani=weaken+PARTICIPLE | L2 kabi=just-as:kabi@just-as-with(kabi) , | S aldov=deceit [ ham=also>thus ] | O doʻstlikni=friendship | V zaiflashtiradi=weaken .
       also: S , S2 O2 V2 L2 , O V / S O S2 O2 V2 L2 V
@@ -732,12 +780,13 @@ degrees:
     correcting-an-impression.3:
       say: S bu=this byurokratik=bureaucratic tartiblar=procedure+PLURAL | O vaqtni=time | V tejamaydi=save-economize+not , | L2 aksincha=far-from:aksincha@far-from-with(aksincha) , | O2 ishimizni=work-noun+our | M2 nihoyatda=enormously | V2 murakkablashtiradi=complicate .
       clauses: 2=main
+      also: S O V , L2 , M2 O2 V2
       not: aksincha > aksini / aksining / qaramay @far-from-with(aksincha)
     correcting-an-impression.4:
-      say: S [ uning=her ] muvaffaqiyati=success | M omaddan=luck+than koʻra=than@not-so-much-with(-dan_koʻra_koʻproq) | C [ koʻproq=more ] vijdonli=conscientious mehnat=work-noun:mehnat samarasi=result:samara>come .
+      say: S [ uning=her ] muvaffaqiyati=success | M omaddan=luck+than koʻra=than@not-so-much-with(-dan_koʻra_koʻproq) | C [ koʻproq=more ] halol=conscientious:halol mehnat=work-noun:mehnat samarasi=result:samara>come .
       not: omaddan koʻra > koʻra omaddan @word-after-noun(koʻra) / omad koʻra / omadni koʻra @postposition-takes-case(koʻra,ABLATIVE)
     correcting-an-impression.5:
-      say: S kitobingiz=book+your | C [ aslo=anything-but ] yuzaki=superficial emas=not , | L2 aksincha=far-from:aksincha@far-from-with(aksincha) , | M2 adolatsizlik=injustice haqida=about | O2 chuqur=profound savollarni=question+PLURAL | V2 koʻtaradi=raise>raise-question .
+      say: S kitobingiz=book+your | C [ aslo=anything-but ] yuzaki=superficial emas=not , | L2 aksincha=far-from:aksincha@far-from-with(aksincha) , | M2 adolatsizlik=injustice haqida=about | O2 chuqur=profound savollarni=question+PLURAL | V2 oʻrtaga_tashlaydi=raise-question:oʻrtaga_tashlamoq .
       clauses: 2=main
     story.1:
       say: T birinchi=first ommaviy=public maʼruzasidan=lecture+her oldin=before | S Nina=nina | V2 uxlash=sleep | L2 u_yoqda_tursin=let-alone , | X hatto=even | V dam_ola=relax olmasdi=can+not .

@@ -24,7 +24,7 @@ understatement:
       also: S2 T2 V2 C / S2 V2 T2 C
       not: emas > yoʻq @word-for-this-sense(emas,yoʻq) / emasman @word-not-needed(-man) / na @negation-with(emas)
     double-negative.2:
-      say: S taklifingiz=proposal+your | C afzalliklardan=advantage+PLURAL>merit xoli=without:xoli emas=not@double-negative , | L2 lekin=but | E2 [ unga=it+DATIVE ] | S2 realroq=realistic+more byudjet=budget | V2 kerak=need .
+      say: S taklifingiz=proposal+your | C afzalliklardan=advantage+PLURAL>merit xoli=without:xoli emas=not@double-negative , | L2 lekin=but | E2 [ unga=it+DATIVE ] | S2 realroq=realistic+more budjet=budget | V2 kerak=need .
       clauses: 2=main
       not: afzalliklardan > afzalliklar / afzalliklarga / afzalliklarni @postposition-takes-case(xoli,ABLATIVE)
     double-negative.3:
@@ -47,7 +47,9 @@ understatement:
       not: boʻlmasdi > boʻlardi @negative-concord(aslo) / boʻlmasdik / boʻlmasdim @impersonal-no-subject
     dry-irony.3:
       say: M xabaringga=message+your qaraganda=judging-by , | S qisqalik=brevity | C [ sening=your ] eng=most>great-degree kuchli_tomoning=strong-point emas=not , | X@particle-last(shekilli) [ shekilli=seem:shekilli>exactly@understatement-with(shekilli) ] .
-      also: S , M , C , X
+      also:
+        - S , M , C , X
+        - sening xabaringga qaraganda, qisqalik eng kuchli tomoning emas, shekilli.
     dry-irony.4:
       say: O2 ikkita=two sabzi=carrot va=and [ bitta=one ] sovuq=cold kartoshkani=potato | C2 dabdabali=opulent kechki_ovqat=dinner | V2 deyish=say:demoq>be | C qiyin=difficult>hardly-ironic@understatement-with(deyish_qiyin) .
       clauses: 2=S
@@ -67,7 +69,7 @@ understatement:
       say: T shunda=then:shunda | S Tom=tom | S2 Sara=sara | T2 bir=one hafta=week oldin=before>beforehand | V2@relative-before-noun buyurtma_qilgan=order+RELATIVE | M benuqson=impeccable tort=cake bilan=with | V yetib_keldi=arrive+PAST .
       clauses: 2=in-M
     story.5:
-      say: T oʻn=ten yillik=year turmushdan=marriage keyin=after , | X@aside-after-phrase azizim=dear+my , | S bu=this falokat=calamity | C unchalik=wholly:unchalik ham=EMPHASIS kutilmagan=unexpected emas=not | V edi=be+PAST .
+      say: T oʻn=ten yillik=year turmushdan=marriage keyin=after , | X@aside-after-phrase azizim=dear+my , | S bu=this falokat=calamity | C unchalik=wholly:unchalik ham=EMPHASIS kutilmagan=unexpected hol=case:hol emas=not | V edi=be+PAST .
   questions:
     - Omar bir tilim kesishga uringanda nima boʻldi? | Pichoq sinib ketdi. | Likop tushib ketdi. | U barmogʻini kesib oldi.
     - Tom nega tort olib keldi? | Sara buyurtma qilgan edi. | Omar yordam soʻragan edi. | Tort restoranda ortib qolgan edi.
@@ -96,7 +98,7 @@ speeches:
       also: P (S O T) V
       not: vasvasasiga > vasvasasini / vasvasasidan / vasvasasining @verb-takes-case(berilmoq,DATIVE)
     rhetorical-question.2:
-      say: L2 [ agar=if ] | V3@relative-before-noun meros_qilib_olgan=inherit+RELATIVE | O2 hamma_narsamizni=everything+our | V2 sovursak=squander+if+we , | S kelajak_avlod=posterity | M biz=we haqimizda=about | O nima=what@rhetorical-question | V [ deb=QUOTATIVE ] oʻylaydi=think ?
+      say: L2 [ agar=if ] | V3@relative-before-noun meros_qilib_olgan=inherit+RELATIVE | O2 hamma_narsamizni=everything+our | V2 sovursak=squander+if+we , | S kelajak_avlod=posterity | M [ biz=we ] haqimizda=about | O nima=what@rhetorical-question | V [ deb=QUOTATIVE ] oʻylaydi=think ?
       clauses: 3=in-O2
       also: L2 V3 O2 V2 , M S O V / S M O V , L2 V3 O2 V2
     rhetorical-question.3:
@@ -122,6 +124,8 @@ speeches:
       also:
         - S2 C2 , S L2 C
         - shuhrat oʻtkinchi va shovqinli, haqiqiy doʻstlik esa bardavom va sokin.
+        - shuhrat oʻtkinchi va shovqinli, haqiqiy doʻstlik esa sokin va bardavom.
+        - shuhrat shovqinli va oʻtkinchi, haqiqiy doʻstlik esa bardavom va sokin.
       not: haqiqiy doʻstlik esa > esa haqiqiy doʻstlik / haqiqiy esa doʻstlik @linker-after-subject / haqiqiy doʻstlikni esa @subject-case(NOMINATIVE)
     balanced-opposites.3:
       say: S [ biz=we ] | O2 oʻtmishdan=past-noun+from | V2 nolish=lament | L2 uchun=so-that emas=not , | L3 [ balki=but-rather ] | O3 kelajakka=future+for | V3 tayyorlanish=prepare:tayyorlanmoq | L3b uchun=so-that@parallel-halves | V keldik=come+PAST .
@@ -143,7 +147,7 @@ speeches:
       say: T yoshligimizda=youth+our+in | S u=it | O bizni=we | V suyagan=support:suyamoq+PAST , | T2 keksaligida=old-age+its+in | L2 esa=whereas>and | S2 biz=we | O2 uni=it | V2 suyashimiz=support:suyamoq kerak=must .
       clauses: 2=main
     story.4:
-      say: T gulduros=resounding:gulduros qarsaklardan=applause keyin=after | S kimdir=someone | S2 taʼmirni=repair-noun rejalashtirish=plan-verb | T2 qancha=how-much>how-long | V2 vaqt_olishini=take-time | V soʻradi=ask+PAST .
+      say: T gulduros=resounding qarsaklardan=applause keyin=after | S kimdir=someone | S2 taʼmirni=repair-noun rejalashtirish=plan-verb | T2 qancha=how-much>how-long | V2 vaqt_olishini=take-time | V soʻradi=ask+PAST .
       clauses: 2=O
     story.5:
       say: S janob_Silva=mr-silva | P sumkasidan=bag+his+from | T2 yigirma=twenty yil=year oldin=ago>earlier | V2@relative-before-noun tugatib_qoʻygan=finish+RELATIVE | O puxta=meticulous:puxta chizmalarini=technical-drawing+PLURAL | V oldi=take+PAST .
@@ -250,7 +254,9 @@ research:
     to-what-extent.1:
       say: S tadqiqot=study-noun | S2 uyqu=sleep-noun yetishmovchiligi=lack-noun | O2 aqliy=cognitive qobiliyatga=ability+to | M2 qay=which:qay darajada=extent@extent-with(qay_darajada) | V2 taʼsir_qilishini=affect | V oʻrganadi=study:oʻrganmoq>examine .
       clauses: 2=O
-      also: S S2 M2 O2 V2 V
+      also:
+        - S S2 M2 O2 V2 V
+        - S2 (O2 M2) V2 S V
       not: darajada > daraja / darajani / darajaning @fixed-expression(qay_darajada)
     to-what-extent.2:
       say: S [ biz=we ] | S2 shovqin=noise | O2 kitlar=whale+PLURAL oʻrtasidagi=between:oʻrtasida muloqotga=communication+to | M2 qay=which:qay darajada=extent@extent-with(qay_darajada) | V2 xalaqit_berishini=hinder | T hali=yet | V bilmaymiz=know+not .
@@ -339,7 +345,7 @@ diplomacy:
       clauses: 2=main 3=O2
       not: ish_tutganiga > ish_tutganini / ish_tutdi / ish_tutgani @verb-takes-case(amin,DATIVE)
     softened-disagreement.3:
-      say: S [ sen=you ] | C haq=right-person | V boʻlsang=be+CONDITIONAL ajab_emas=quite-possibly , | L2 ammo=but:ammo | S2 murosaliroq=conciliatory+more ohang=tone | R2 bizga=we+to | M2 koʻproq=more | V2 yordam_bermasmikan=help+not+QUESTION@soften-with(-mikan) ?
+      say: S [ sen=you ] | C haq=right-person | V boʻlsang=be+CONDITIONAL ajab_emas=quite-possibly , | L2 ammo=but:ammo | S2 murosaliroq=conciliatory+more ohang=tone | R2 [ bizga=we+to ] | M2 koʻproq=more | V2 yordam_bermasmikan=help+not+QUESTION@soften-with(-mikan) ?
       clauses: 2=main
       also: S C V , L2 R2 S2 M2 V2
     softened-disagreement.4:
@@ -368,7 +374,9 @@ diplomacy:
     tactful-refusal.4:
       say: S [ men=i ] | O antologiyani=anthology | M jon_deb=gladly | V tahrir_qilardim=edit+CONDITIONAL , | L2 ammo=but:ammo , | X2 afsuski=unfortunately@tactful-refusal-with(afsuski) , | S2 [ ish=work-noun ] jadvalim=schedule+my | C2 tigʻiz=full:tigʻiz .
       clauses: 2=main
-      also: (S O M / S M O / O S M) V , L2 (X2 , S2 C2 / S2 , X2 , C2 / S2 C2 , X2)
+      also:
+        - (S O M / S M O / O S M) V , L2 (X2 , S2 C2 / S2 , X2 , C2 / S2 C2 , X2)
+        - S (O M) V , X2 , S2 C2 ~L2
     tactful-refusal.5:
       say: S2 [ biz=we ] | O2 kelgusidagi=future-adj:kelgusi hamkorlikka=collaboration+to | C2 qarshi=averse | V2 boʻlmasak-da=be+not+although@although-with(-sa-da) , | X afsuski=unfortunately@tactful-refusal-with(afsuski) , | O bu=this shartlarni=terms | V qabul_qila=accept olmaymiz=can+not+we .
       also: S2 O2 C2 V2 , O , X , V / O2 C2 V2 , X , (S2 O) V
@@ -409,7 +417,7 @@ literature:
       notes: foreshadow-with(hali_bilmasdi) foreshadow-with(-ajak_edi) literary-form(-ajak)
       forms:
         - anglamoq → anglayajak edi
-        - oqlamoq → oqlayajak edi
+        - isbotlamoq → isbotlayajak edi
   sentences:
     setting-a-scene.1:
       say: S koʻl=lake | P oy_nurida=moonlight+in | V jimirlar=shimmer+IMPERFECT@one-verb-changes , | S2 olisdagi=distant qoʻngʻiroq=bell [ ovozi=voice ] | P2 vodiy=valley boʻylab=along>through | V2 aks_sado_berardi=echo-verb+IMPERFECT@imperfective-for-ongoing .
@@ -418,7 +426,10 @@ literature:
       not: aks_sado_berardi > aks_sado_berardim / aks_sado_berarding / aks_sado_bermoq @verb-agrees
     setting-a-scene.2:
       say: P mevazor=orchard oxirida=end+at | S yogʻoch=wooden zinapoyasi=staircase liqillab_qolgan=rickety:liqillagan , koʻrimsiz=austere:koʻrimsiz [ bir=INDEFINITE ] uy=house | V turardi=stand+IMPERFECT@imperfective-for-ongoing .
-      also: S P V
+      also:
+        - S P V
+        - mevazor oxirida koʻrimsiz, yogʻoch zinapoyasi liqillab qolgan bir uy turardi.
+        - mevazor oxirida yogʻoch zinapoyasi liqillab qolgan bir koʻrimsiz uy turardi.
       not: oxirida > oxiri / oxirini / oxirining @location-case(LOCATIVE)
     setting-a-scene.3:
       say: P tashqarida=outside-adv | S dovul=gale | V esar=blow+IMPERFECT@one-verb-changes , | P2 ichkarida=inside-adv | L2 [ esa=whereas>while ] | S2 sayohatchilar=traveler+PLURAL | P2b lipillayotgan=flicker sham=candle atrofida=around | V2 gʻuj_boʻlib=huddle oʻtirishardi=sit+IMPERFECT .
@@ -426,7 +437,9 @@ literature:
       also: P S V , P2 L2 P2b S2 V2 / P S V , S2 L2 P2 P2b V2
     setting-a-scene.4:
       say: P uxlayotgan=sleep shahar=town uzra=over:uzra balandda=high , | Pb serhasham=ornate temir=iron balkonda=balcony+on | S yolgʻiz=solitary [ bir=INDEFINITE ] boyqush=owl | V qoʻnib=perch turardi=DURATIVE+IMPERFECT@lasting-state(turmoq) .
-      also: P S Pb V / S P , Pb V
+      also:
+        - P S Pb V / S P , Pb V
+        - uxlayotgan shahar uzra balandda, serhasham temir balkonda bir yolgʻiz boyqush qoʻnib turardi.
       not: qoʻnib turardi > turardi qoʻnib @helper-after-verb / qoʻndi turardi @one-verb-changes / qoʻnmoq turardi @linking-verb-form(-ib)
     setting-a-scene.5:
       say: S dengiz_suvi=tide:dengiz_suvi | V qaytar=ebb+IMPERFECT@one-verb-changes , | P2 boʻm-boʻsh=empty bandargohdan=harbor+from | S2 tuz=salt hidi=smell-noun | V2 anqirdi=smell:anqimoq+IMPERFECT@imperfective-for-ongoing .
@@ -438,7 +451,11 @@ literature:
       not: oʻzgartirishini > oʻzgartirishi / oʻzgartirishiga / oʻzgartirmoq @object-case(ACCUSATIVE)
     foreshadowing.2:
       say: T yillar=year+PLURAL oʻtib=pass>later , | S [ u=he ] | O2 ayolning=woman+GENITIVE>her sirli=inscrutable tabassumini=smile-noun | V2 eslab=remember+CONVERB , | Tb nihoyat=finally | O [ uning=its ] maʼnosini=meaning | V anglayajak=realize+FUTURE>understand edi=PAST@foreshadow-with(-ajak_edi) .
-      also: (T , S / S T ,) O2 V2 , (Tb O) V
+      also:
+        - (T , S / S T ,) O2 V2 , (Tb O) V
+        - yillar oʻtib, u ayolning sirli tabassumini eslab, nihoyat uning maʼnosini anglaydi.
+        - u yillar oʻtib, ayolning sirli tabassumini eslab, nihoyat uning maʼnosini anglaydi.
+        - yillar oʻtib, u ayolning sirli tabassumini eslab, uning maʼnosini nihoyat anglaydi.
       not: anglayajak edi > edi anglayajak @helper-after-verb / anglaydi edi @foreshadow-with(-ajak_edi) / anglayajak edim @verb-agrees
     foreshadowing.3:
       say: T oʻshanda=at-that-time | S hech_birimiz=nobody+we | S2 mayin=gentle:mayin yomgʻir=rain | O2 asr=century toshqinidan=flood+from | V2 darak_berayotganini=herald+that-clause | V xayolimizga_keltirmagan=suspect:xayoliga_keltirmoq+not edik=PAST_PERFECT@foreshadow-with(xayolimizga_keltirmagan_edik) .
@@ -447,7 +464,10 @@ literature:
       not: xayolimizga_keltirmagan > xayolimizga_keltirgan @negative-concord(hech_birimiz) / xayolimizga_keltirmadik @one-verb-changes / xayolimizga_keltirmaslik @earlier-past-with(-gan_edi)
     foreshadowing.4:
       say: S bu=this | C [ ularning=their ] oilalari=family+PLURAL oʻrtasidagi=between:oʻrtasida ixtilofdan=rift oldin=before birga=together oʻtkazgan=spend-time soʻnggi=last:soʻnggi yozi=summer | V boʻlib=be qolajak=remain+FUTURE edi=PAST@foreshadow-with(-ajak_edi) .
-      also: bu oilalari oʻrtasidagi ixtilofdan oldin ularning birga oʻtkazgan soʻnggi yozi boʻlib qolajak edi.
+      also:
+        - bu oilalari oʻrtasidagi ixtilofdan oldin ularning birga oʻtkazgan soʻnggi yozi boʻlib qolajak edi.
+        - bu ularning oilalari oʻrtasidagi ixtilofdan oldin birga oʻtkazgan soʻnggi yozi edi.
+        - bu oilalari oʻrtasidagi ixtilofdan oldin ularning birga oʻtkazgan soʻnggi yozi edi.
     foreshadowing.5:
       say: S vaqt=time | T oxir-oqibat=eventually | O haqligimni=right-person+my>i | V isbotlayajak=prove+FUTURE>vindicate edi=PAST@foreshadow-with(-ajak_edi) , | L2 ammo=but:ammo | T2 oʻsha=that oqshom=evening | S2 ogohlantirishim=warning+my | M2 masxara=derision bilan=with | V2 qarshi_olindi=receive:qarshi_olmoq+PASSIVE+PAST .
       clauses: 2=main
@@ -655,7 +675,9 @@ economy:
     leaving-out-repeats.5:
       say: S [ u=she ] | O2 majlisdan=meeting+from | V2 qochish=avoid:qochmoq | L2 uchun=so-that | O oʻzini=self>feign kasallikka=illness+to | V solishi=feign mumkin=can:mumkin edi=PAST , | L3 ammo=but:ammo | V3 [ bunday=such:bunday@stand-in-word(bunday_qilmoq) ] qilmadi=do+not+PAST>choose+not .
       clauses: 3=main
-      also: O2 V2 L2 S O V , L3 V3
+      also:
+        - O2 V2 L2 S O V , L3 V3
+        - majlisdan qochish uchun oʻzini kasallikka solishi mumkin edi, ammo u bunday qilmadi.
     former-and-latter.1:
       say: "E [ mening=i+GENITIVE ] | S mushugim=cat+my va=and itim=dog+my | V bor=exist>have : | S2 birinchisi=former-first@former-latter-with(birinchisi,ikkinchisi) | C2 dangasa=lazy , | S3 ikkinchisi=latter | L3 [ esa=whereas>and ] | C3 gʻayratli=energetic ."
       clauses: 2=main 3=main
@@ -719,12 +741,17 @@ the-last-word:
     conceding-then-returning.3:
       say: S [ u=he ] | C goʻshanishin=recluse | V boʻlishi=be mumkin=may@concede-return-with(mumkin,ammo) , | L2 ammo=but:ammo | R3 qoʻshnisiga=neighbor+to | V3 yordam_berishdan=help | T2 hech_qachon=never | V2 bosh_tortmagan=refuse+not .
       clauses: 2=main 3=O2
-      also: S C V , L2 T2 R3 V3 V2
+      also:
+        - S C V , L2 T2 R3 V3 V2
+        - goʻshanishin boʻlishi mumkin, ammo u qoʻshnisiga yordam berishdan hech qachon bosh tortmagan.
+        - goʻshanishin boʻlishi mumkin, ammo u hech qachon qoʻshnisiga yordam berishdan bosh tortmagan.
       not: bosh_tortmagan > bosh_tortgan / bosh_tortdi @negative-concord(hech_qachon) / bosh_tortmaganman @verb-agrees
     conceding-then-returning.4:
       say: V2 charchaganingni=tired+be+you | V tan_olaman=concede+i@concede-return-with(tan_olaman,ammo) , | L3 ammo=but:ammo | S3 bu=this>that | O3 [ sening=your ] kamsituvchi=disparaging gaplaringni=remark+PLURAL+your | V3 oqlamaydi=excuse-verb+not .
       clauses: 2=O 3=main
-      also: V2 V , L3 O3 S3 V3
+      also:
+        - V2 V , L3 O3 S3 V3
+        - sening charchaganingni tan olaman, ammo bu kamsituvchi gaplaringni oqlamaydi.
       not: charchaganingni > charchaganing / charchaganingga / charchamoq @object-case(ACCUSATIVE)
     conceding-then-returning.5:
       say: X albatta=of-course@concede-return-with(albatta,ammo) , | E [ bizning=we+GENITIVE ] | S shubhalarimiz=qualm:shubha+PLURAL+our | V bor=exist>have edi=PAST , | L2 ammo=but:ammo | S2 haqiqat=truth>fact | C2 shuki=this:shu+that-clause>remain+that-clause , | S3 reja=plan | V3 muvaffaqiyat_qozondi=succeed+PAST .
@@ -732,7 +759,9 @@ the-last-word:
       also: E , X , S V , L2 S2 C2 , S3 V3 / E S V , X , L2 S2 C2 , S3 V3 / E S , X , V , L2 S2 C2 , S3 V3
     all-the-more.1:
       say: S2 oʻrnak_oladigan=emulate+RELATIVE hech_kimi=nobody | V2 boʻlmagani=be+not>have | L2 uchun=because:uchun | S [ uning=her ] muvaffaqiyati=success | C yanada=all-the-more@all-the-more-with(yanada) tahsinga_loyiq=remarkable:tahsinga_loyiq .
-      also: S S2 V2 L2 C
+      also:
+        - S S2 V2 L2 C
+        - uning oʻrnak oladigan hech kimi boʻlmagani uchun muvaffaqiyati yanada tahsinga loyiq.
       not: boʻlmagani > boʻlgani @negative-concord(hech_kim) / boʻlmadi / boʻlmay @verb-form-before(uchun,PARTICIPLE)
     all-the-more.2:
       say: S2 uy=house | C2 bolalarga=child+PLURAL toʻla=full | V2 boʻlgani=be | L2 uchun=because:uchun | S sukunat=silence | C yanada=all-the-more@all-the-more-with(yanada) vahimali=unnerving:vahimali | V edi=be+PAST .

@@ -391,7 +391,7 @@ formulate: ifodalamoq
 frown: qovoq solmoq
 fry: qovurmoq
 fulfill: bajarmoq
-gasp: hansiramoq
+gasp: nafasi ichiga tushmoq
 gather: yigʻilmoq
 gaze: termilmoq
 get: olmoq
@@ -818,7 +818,7 @@ brevity: qisqalik
 bribe: pora
 bridge: koʻprik
 brochure: buklet
-budget: byudjet
+budget: budjet
 building: bino
 burglar: oʻgʻri
 bus: avtobus
@@ -1063,12 +1063,12 @@ glove: qoʻlqop
 goalkeeper: darvozabon
 goods: tovarlar
 goose: gʻoz
-gourmet: xushxoʻr
+gourmet: gurman
 graduation: oʻqishni bitirish
 grass: maysa
 grievance: shikoyat
 guest: mehmon
-guidebook: yoʻlkoʻrsatkich
+guidebook: sayohat qoʻllanmasi
 guitar: gitara
 gym: sport zali
 habit: odat
@@ -1080,7 +1080,7 @@ head: bosh
 headline: sarlavha
 heart: yurak
 heating: isitish tizimi
-hedge: buta devor
+hedge: jonli devor
 helicopter: vertolyot
 helmet: shlem
 help-noun: yordam
@@ -1882,7 +1882,7 @@ regular: muntazam
 reliable: ishonchli
 relieved: yengil tortgan
 remarkable: ajoyib
-resounding: ulkan
+resounding: gulduros
 retired: nafaqadagi
 rickety: liqildoq
 right-person: haq
@@ -2040,7 +2040,7 @@ long-ago: ancha oldin
 long-time: uzoq vaqt
 loudly: baland ovozda
 necessarily: albatta
-nervously: asabiy
+nervously: asabiylashib
 never: hech qachon
 nevertheless: shunga qaramay
 normally: odatda
