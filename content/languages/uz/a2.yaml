@@ -702,7 +702,7 @@ experiences:
       say: S skripkam=violin+my | T hali_ham=still | V bor=exist>have , | L2 lekin=but | M2 rafiqamsiz=wife:rafiqa+my+without | T2 hech_qachon=never | V2 chalmaganman=play-music+not+PERFECT+i .
       clauses: 2=main
     story.3:
-      say: T oʻsha=that oqshom=evening | S Omar=omar | P bogʻda=garden+in | O u=that ayolning=woman+GENITIVE>her sevimli=favorite qoʻshigʻini=song | V chaldi=play-music+PAST .
+      say: T oʻsha=that oqshom=evening | S Omar=omar | P bogʻda=garden+in | O janob_Silva=mr-silva rafiqasining=wife:rafiqa+GENITIVE>her sevimli=favorite qoʻshigʻini=song | V chaldi=play-music+PAST .
     story.4:
       say: S janob_Silva=mr-silva | M jimgina=silently:jimgina>silence | V tingladi=listen+PAST , | T2 keyin=then | P2 uyga=house+into | V2 kirib_ketdi=enter+PAST>disappear .
       clauses: 2=main

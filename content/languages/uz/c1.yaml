@@ -139,7 +139,7 @@ whatever-happens:
       also: P2 S2 V2 , T R V / (R T) V , P2 S2 V2
       not: boʻlsa ham > boʻladi ham / boʻlmoq ham @verb-form-before(ham,CONDITIONAL) / boʻlsak ham @verb-agrees
     covering-every-case.2:
-      say: O2 bu=this antiqa=ingenious:antiqa mexanizmni=mechanism | S2 kim=who>whoever | V2 loyihalagan=design-verb boʻlsa=CONDITIONAL [ ham=no-matter:ham@no-matter-with(-sa_ham) ] , | S [ u=he>whoever ] | M soatlar=clock+PLURAL haqida=about | O koʻp=much [ narsa=thing ] | V bilgan=know+PAST .
+      say: O2 bu=this ustalik_bilan_oʻylangan=ingenious mexanizmni=mechanism | S2 kim=who>whoever | V2 loyihalagan=design-verb boʻlsa=CONDITIONAL [ ham=no-matter:ham@no-matter-with(-sa_ham) ] , | S [ u=he>whoever ] | M soatlar=clock+PLURAL haqida=about | O koʻp=much [ narsa=thing ] | V bilgan=know+PAST .
       also: (O2 S2) V2 , S M O V
     covering-every-case.3:
       say: S2 natija=result | E2 [ bizga=we+DATIVE ] | V2 yoqsa=like+whether ham=also , yoqmasa=like+not@whether-or-not-with(-sa_ham_-masa_ham) ham=also , | O hisob-fakturani=invoice | V toʻlashimiz=pay+we kerak=must .
@@ -720,7 +720,7 @@ likeness:
       say: S2 oʻsimliklar=plant+PLURAL | O2 yorugʻlikka=light+to | V2 muhtoj_boʻlgani=need:muhtoj_boʻlmoq+PARTICIPLE>rely | L2 kabi=just-as:kabi@just-as-with(kabi) , | S bolalar=child+PLURAL [ ham=also ] | O ota-onasining=parent+their tasallisiga=reassurance+to | V muhtoj_boʻladi=need:muhtoj_boʻlmoq>rely .
       also: S , S2 O2 V2 L2 , O V / S O V , S2 O2 V2 L2
     story.1:
-      say: S Tomning=tom+GENITIVE yangi=new shogirdi=apprentice | O kuygan=burn-intransitive>burn sousiga=sauce+her | L2 goʻyo=as-if | S2 dunyo=world | V2 tugagandek=end-verb+as-if | V tikilib_turardi=stare+PAST .
+      say: S Tomning=tom+GENITIVE yangi=new shogirdi=apprentice | O kuygan=burn-intransitive>burn sousiga=sauce+her | L2 goʻyo=as-if | S2 dunyoning=world+GENITIVE oxiri=end | V2 kelgandek=come+as-if>end-verb | V tikilib_turardi=stare+PAST .
     story.2:
       say: S2 bola=child | M2 yiqila-yiqila=fall+by | O2 yurishni=walk:yurmoq | V2 oʻrgangani=learn | L2 kabi=just-as:kabi , | S oshpaz=cook-noun ham=also>thus | M xatolar=mistake+PLURAL orqali=through | V oʻrganadi=learn .
     story.3:

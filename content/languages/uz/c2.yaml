@@ -425,11 +425,11 @@ literature:
       also: (S P) V , (S2 P2) V2
       not: aks_sado_berardi > aks_sado_berardim / aks_sado_berarding / aks_sado_bermoq @verb-agrees
     setting-a-scene.2:
-      say: P mevazor=orchard oxirida=end+at | S yogʻoch=wooden zinapoyasi=staircase liqillab_qolgan=rickety:liqillagan , koʻrimsiz=austere:koʻrimsiz [ bir=INDEFINITE ] uy=house | V turardi=stand+IMPERFECT@imperfective-for-ongoing .
+      say: P mevazor=orchard oxirida=end+at | S yogʻoch=wooden zinapoyasi=staircase liqillab_qolgan=rickety:liqillagan , bezaksiz=austere [ bir=INDEFINITE ] uy=house | V turardi=stand+IMPERFECT@imperfective-for-ongoing .
       also:
         - S P V
-        - mevazor oxirida koʻrimsiz, yogʻoch zinapoyasi liqillab qolgan bir uy turardi.
-        - mevazor oxirida yogʻoch zinapoyasi liqillab qolgan bir koʻrimsiz uy turardi.
+        - mevazor oxirida bezaksiz, yogʻoch zinapoyasi liqillab qolgan bir uy turardi.
+        - mevazor oxirida yogʻoch zinapoyasi liqillab qolgan bir bezaksiz uy turardi.
       not: oxirida > oxiri / oxirini / oxirining @location-case(LOCATIVE)
     setting-a-scene.3:
       say: P tashqarida=outside-adv | S dovul=gale | V esar=blow+IMPERFECT@one-verb-changes , | P2 ichkarida=inside-adv | L2 [ esa=whereas>while ] | S2 sayohatchilar=traveler+PLURAL | P2b lipillayotgan=flicker sham=candle atrofida=around | V2 gʻuj_boʻlib=huddle oʻtirishardi=sit+IMPERFECT .

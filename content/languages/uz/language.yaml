@@ -6,8 +6,7 @@ capitals: standard
 alphabet: a-v x-z ʻʼ
 quotes: « »
 readings: none
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-before-verb question-word-in-place
   V=CONVERB: converb-before-main
