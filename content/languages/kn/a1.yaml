@@ -17,18 +17,23 @@ first-sentences:
   sentences:
     who-does-what.1:
       say: S ಮಿಯಾ=mia | O ಚಹಾ=tea | V ಕುಡಿಯುತ್ತಾಳೆ=drink@verb-agrees-gender .
+      also: O S V
       not: ಕುಡಿಯುತ್ತಾಳೆ > ಕುಡಿಯುತ್ತೇನೆ / ಕುಡಿಯುತ್ತೇವೆ @verb-agrees / ಕುಡಿಯುತ್ತದೆ @verb-agrees-gender
     who-does-what.2:
       say: S [ ನಾನು=i ] | O ಇಂಗ್ಲಿಷ್=english | V ಮಾತನಾಡುತ್ತೇನೆ=speak@verb-agrees .
+      also: O S V
       not: ಮಾತನಾಡುತ್ತೇನೆ > ಮಾತನಾಡುತ್ತಾನೆ / ಮಾತನಾಡುತ್ತಾಳೆ / ಮಾತನಾಡು @verb-agrees
     who-does-what.3:
       say: E [ ನಮಗೆ=we+DATIVE@experiencer-case(DATIVE) ] | S [ ಒಂದು=INDEFINITE ] ಟ್ಯಾಕ್ಸಿ=taxi | V ಬೇಕು=need@word-never-changes(ಬೇಕು) .
+      also: S E V
       not: ನಮಗೆ > ನಾವು / ನಮ್ಮನ್ನು / ನಮ್ಮಿಂದ @experiencer-case(DATIVE)
     who-does-what.4:
       say: S ಒಮರ್=omar | O ಬ್ರೆಡ್=bread | V ಖರೀದಿಸುತ್ತಾನೆ=buy@verb-agrees-gender .
+      also: O S V
       not: ಖರೀದಿಸುತ್ತಾನೆ > ಖರೀದಿಸುತ್ತೇನೆ / ಖರೀದಿಸುತ್ತೇವೆ @verb-agrees / ಖರೀದಿಸುತ್ತದೆ @verb-agrees-gender
     who-does-what.5:
       say: S ಮಕ್ಕಳು=child+PLURAL | O ಸೇಬು=apple | V ತಿನ್ನುತ್ತಾರೆ=eat@verb-agrees .
+      also: O S V
     who-someone-is.1:
       say: S ಸಾರಾ=sara | C [ ಒಬ್ಬ=INDEFINITE ] ವೈದ್ಯೆ=doctor+FEMININE .
       not: ಒಬ್ಬ ವೈದ್ಯೆ > ಒಬ್ಬ ವೈದ್ಯೆ ಇದೆ / ಇದೆ ಒಬ್ಬ ವೈದ್ಯೆ @no-verb-be / ವೈದ್ಯೆ ಒಬ್ಬ @word-before-noun(ಒಬ್ಬ)
@@ -47,6 +52,7 @@ first-sentences:
       notes: no-verb-be
     who-someone-is.5:
       say: S ನೀನು=you | C [ ಒಬ್ಬ=INDEFINITE ] ಕಲಾವಿದೆ=artist+FEMININE@form-matches-listener !
+      also: ಕಲಾವಿದೆ ನೀನು!
       notes: no-verb-be
     story.1:
       say: S ಟಾಮ್=tom ಮತ್ತು=and ಮಿಯಾ=mia | C ನೆರೆಯವರು=neighbor .
@@ -103,7 +109,7 @@ daily-life:
       not: ಒಂಬತ್ತು ಗಂಟೆಗೆ > ಒಂಬತ್ತು ಗಂಟೆಯ / ಒಂಬತ್ತು ಗಂಟೆಯನ್ನು @time-case(DATIVE) / ಗಂಟೆಗೆ ಒಂಬತ್ತು @word-before-noun(ಒಂಬತ್ತು)
     saying-when.4:
       say: S [ ನಾವು=we ] | T [ ಪ್ರತಿ=every@word-before-noun(ಪ್ರತಿ) ] ಭಾನುವಾರ=sunday | O ಫುಟ್ಬಾಲ್=soccer | V ಆಡುತ್ತೇವೆ=play .
-      also: (T S O / S O T) V
+      also: (S T O) V
       not: ಪ್ರತಿ ಭಾನುವಾರ > ಭಾನುವಾರ ಪ್ರತಿ @word-before-noun(ಪ್ರತಿ) / ಭಾನುವಾರ ಮೇಲೆ / ಮೇಲೆ ಭಾನುವಾರ @word-not-needed(ಮೇಲೆ)
     saying-when.5:
       say: S [ ಅವನು=he ] | T ರಾತ್ರಿ=night | V ಬರೆಯುತ್ತಾನೆ=write@present-for-habit .
@@ -190,11 +196,11 @@ yes-and-no:
       not: ಇಲ್ಲ > ಅಲ್ಲ @word-for-this-sense(ಇಲ್ಲ,ಅಲ್ಲ) / ಇದೆ ಇಲ್ಲ / ಇಲ್ಲ ಇದೆ @negative-verb(ಇಲ್ಲ)
     yes-no-questions.1:
       say: S [ ನೀವು=you:ನೀವು+POLITE@polite-you(ನೀವು) ] | O ಇಂಗ್ಲಿಷ್=english | V ಮಾತನಾಡುತ್ತೀರಾ=speak+QUESTION@question-with(-ಆ) ?
-      also: O V S
+      also: O (S V)
       not: ಮಾತನಾಡುತ್ತೀರಾ > ಮಾತನಾಡುತ್ತೀಯಾ @form-matches-listener / ಮಾತನಾಡುತ್ತೇನಾ / ಮಾತನಾಡುತ್ತಾನಾ @verb-agrees
     yes-no-questions.2:
       say: E [ ನಿನಗೆ=you+DATIVE ] | S ಸಹಾಯ=help-noun | V ಬೇಕಾ=need+QUESTION@question-with(-ಆ) ?
-      also: S V E
+      also: S (E V)
       not: ನಿನಗೆ > ನೀನು / ನಿನ್ನನ್ನು / ನಿನ್ನಲ್ಲಿ @experiencer-case(DATIVE)
     yes-no-questions.3:
       say: S ರೈಲು=train | P ಇಲ್ಲಿ=here | V ನಿಲ್ಲುತ್ತದೆಯೇ=stop+QUESTION@question-with(-ಏ) ?
@@ -252,16 +258,19 @@ family:
   sentences:
     having-something.1:
       say: E ಟಾಮ್=tom ಬಳಿ=near:ಬಳಿ>with | S [ ಒಂದು=INDEFINITE ] ನಾಯಿ=dog | V ಇದೆ=be>have@have-as-existence(ಇದೆ) .
+      also: S E V
       not: ಟಾಮ್ ಬಳಿ > ಟಾಮ್ / ಟಾಮ್‌ನನ್ನು @have-as-existence(ಇದೆ) / ಬಳಿ ಟಾಮ್ @word-after-noun(ಬಳಿ)
     having-something.2:
       say: E ನನಗೆ=i+DATIVE@experiencer-case(DATIVE) | S [ ಒಬ್ಬ=INDEFINITE ] ಅಣ್ಣ=older-brother | V ಇದ್ದಾನೆ=be>have@have-as-existence(ಇರು) .
+      also: S E V
       not: ನನಗೆ > ನಾನು / ನನ್ನನ್ನು / ನನ್ನಿಂದ @experiencer-case(DATIVE)
     having-something.3:
       say: E [ ನಿಮಗೆ=you:ನೀವು+DATIVE ] | S ಮಕ್ಕಳು=child+PLURAL | V ಇದ್ದಾರೆಯೇ=be+QUESTION>have@have-as-existence(ಇರು) ?
-      also: S V E
+      also: S (E V)
       not: ನಿಮಗೆ > ನೀವು / ನಿಮ್ಮನ್ನು @experiencer-case(DATIVE) / ನಿನಗೆ @polite-you(ನಿಮಗೆ)
     having-something.4:
       say: E ಅವರಿಗೆ=they+DATIVE | S [ ಒಬ್ಬ=INDEFINITE ] ಮಗಳು=daughter | V ಇದ್ದಾಳೆ=be>have@have-as-existence(ಇರು) .
+      also: S E V
       not: ಇದ್ದಾಳೆ > ಇದ್ದಾನೆ / ಇದೆ / ಇವೆ @word-agrees-with(ಇದ್ದಾಳೆ,ಮಗಳು)
     having-something.5:
       say: E ನಮ್ಮ=we+GENITIVE ಬಳಿ=near:ಬಳಿ>with | S ಕಾರು=car | V ಇಲ್ಲ=be+not>have+not@absence-with(ಇಲ್ಲ) .
@@ -284,6 +293,7 @@ family:
       notes: no-verb-be
     whose-it-is.5:
       say: E ನಮ್ಮ=our@owner-before-thing ತಂದೆತಾಯಿಗೆ=parent+DATIVE | S [ ಒಂದು=INDEFINITE ] ಜಮೀನು=farm | V ಇದೆ=be>have .
+      also: S E V
     story.1:
       say: E ಮಿಯಾಗೆ=mia+DATIVE | P ಸಿಲ್ವಾ_ಅವರ=mr-silva+GENITIVE ಪುಸ್ತಕದಲ್ಲಿ=book+in | S ಒಂದು=INDEFINITE ಫೋಟೋ=photo | V ಸಿಗುತ್ತದೆ=find .
     story.2:
@@ -335,6 +345,7 @@ at-home:
       not: ಸ್ವಚ್ಛವಾಗಿವೆಯೇ > ಸ್ವಚ್ಛವಾಗಿದ್ದಾರೆಯೇ / ಸ್ವಚ್ಛವಾಗಿದ್ದಾನೆಯೇ / ಸ್ವಚ್ಛವಾಗಿದ್ದೀರಾ @verb-agrees
     describing-things.5:
       say: E [ ನನಗೆ=i+DATIVE@experiencer-case(DATIVE) ] | M ತುಂಬಾ=very | V ಸುಸ್ತಾಗಿದೆ=tired+be .
+      also: M V E
       not: ನನಗೆ > ನಾನು / ನನ್ನ / ನನ್ನನ್ನು @experiencer-case(DATIVE)
     what-is-there.1:
       say: P ತೋಟದಲ್ಲಿ=garden+in | S [ ಒಂದು=INDEFINITE ] ಮರ=tree | V ಇದೆ=exist@existence-with(ಇದೆ) .
@@ -400,7 +411,7 @@ food:
       forms: ಬೇಕು → ಬೇಡ
   sentences:
     liking-things.1:
-      say: E ನನಗೆ=i+DATIVE | S ಚಾಕೊಲೇಟ್=chocolate | C ಇಷ್ಟ=like:ಇಷ್ಟ@liked-thing-is-subject(ಇಷ್ಟ) .
+      say: E [ ನನಗೆ=i+DATIVE ] | S ಚಾಕೊಲೇಟ್=chocolate | C ಇಷ್ಟ=like:ಇಷ್ಟ@liked-thing-is-subject(ಇಷ್ಟ) .
       also: S E C
       not: ನನಗೆ > ನಾನು / ನನ್ನನ್ನು / ನನ್ನಿಂದ @experiencer-case(DATIVE)
     liking-things.2:
@@ -478,7 +489,9 @@ shopping:
   sentences:
     what-kind.1:
       say: E [ ನನಗೆ=i+DATIVE ] | S [ ಒಂದು=INDEFINITE ] ಬಿಳಿ=white@adjective-before-noun ಅಂಗಿ=shirt | V ಬೇಕು=want .
-      also: S E V
+      also:
+        - S E V
+        - ನನಗೆ ಬಿಳಿ ಅಂಗಿ ಒಂದು ಬೇಕು.
       not: ಬಿಳಿ ಅಂಗಿ > ಅಂಗಿ ಬಿಳಿ @adjective-before-noun / ಬಿಳಿಗೆ ಅಂಗಿ / ಬಿಳಿಯಾಗಿದೆ ಅಂಗಿ @word-never-changes(ಬಿಳಿ)
     what-kind.2:
       say: E ನೀನಾಗೆ=nina+DATIVE | S ಹೊಸ=new@word-never-changes(ಹೊಸ) ಶೂಗಳು=shoe+PLURAL | V ಬೇಕು=need .
@@ -496,10 +509,13 @@ shopping:
       not: ಒಳ್ಳೆಯ ಬೆಲೆ > ಬೆಲೆ ಒಳ್ಳೆಯ @adjective-before-noun / ಚೆನ್ನಾಗಿ ಬೆಲೆ @word-for-this-sense(ಒಳ್ಳೆಯ,ಚೆನ್ನಾಗಿ) / ಒಳ್ಳೆಯವನು ಬೆಲೆ @word-never-changes(ಒಳ್ಳೆಯ)
     counting-and-amounts.1:
       say: S ಟಾಮ್=tom | O ಮೂರು=three@word-before-noun(ಮೂರು) ಟೊಮೆಟೊ=tomato | V ಖರೀದಿಸುತ್ತಾನೆ=buy .
+      also: O S V
       not: ಮೂರು > ಮೂವರು @word-for-this-sense(ಮೂರು,ಮೂವರು) / ಮೂರುಗಳು / ಮೂರರ @word-never-changes(ಮೂರು)
     counting-and-amounts.2:
       say: E [ ನಮಗೆ=we+DATIVE ] | S ಆರು=six@word-before-noun(ಆರು) ಮೊಟ್ಟೆಗಳು=egg+PLURAL | V ಬೇಕು=need .
-      also: S E V
+      also:
+        - S E V
+        - ನಮಗೆ ಮೊಟ್ಟೆಗಳು ಆರು ಬೇಕು.
       not: ಆರು > ಆರುಗಳು / ಆರರ / ಆರನ್ನು @word-never-changes(ಆರು)
     counting-and-amounts.3:
       say: E [ ನನಗೆ=i+DATIVE ] | S ಎರಡು=two@word-before-noun(ಎರಡು) ಬಾಟಲಿ=bottle ನೀರು=water | V ಬೇಕು=want .
@@ -509,10 +525,14 @@ shopping:
       not: ಎರಡು ಬಾಟಲಿ > ಬಾಟಲಿ ಎರಡು @word-before-noun(ಎರಡು) / ಇಬ್ಬರು ಬಾಟಲಿ @word-for-this-sense(ಎರಡು,ಇಬ್ಬರು) / ಎರಡರ ಬಾಟಲಿ @word-never-changes(ಎರಡು)
     counting-and-amounts.4:
       say: P ಈ=this ಬೀದಿಯಲ್ಲಿ=street+in | S ಅನೇಕ=many@word-before-noun(ಅನೇಕ) ಅಂಗಡಿಗಳು=store+PLURAL | V ಇವೆ=exist .
-      also: S P V
+      also:
+        - S P V
+        - ಈ ಬೀದಿಯಲ್ಲಿ ಅಂಗಡಿಗಳು ಅನೇಕ ಇವೆ.
     counting-and-amounts.5:
       say: E ನನ್ನ=i+GENITIVE ಬಳಿ=near:ಬಳಿ>with | S ಸ್ವಲ್ಪ=a-little@word-before-noun(ಸ್ವಲ್ಪ) ಹಣ=money | V ಇದೆ=be>have .
-      also: S E V
+      also:
+        - S E V
+        - ನನ್ನ ಬಳಿ ಹಣ ಸ್ವಲ್ಪ ಇದೆ.
     story.1:
       say: E ಲಿಯೋಗೆ=leo+DATIVE | S ಹೊಸ=new ಕೋಟು=coat | V ಬೇಕು=want .
     story.2:
@@ -570,22 +590,22 @@ getting-to-know-you:
       not: ಯಾರಿಗೆ > ಯಾರು / ಯಾರನ್ನು @experiencer-case(DATIVE) / ಯಾವುದಕ್ಕೆ @word-for-this-sense(ಯಾರಿಗೆ,ಯಾವುದಕ್ಕೆ)
     asking-where-when.1:
       say: S [ ನೀನು=you ] | P ಎಲ್ಲಿ=where@question-word-in-place | V ವಾಸಿಸುತ್ತೀಯ=live ?
-      also: P V S
+      also: P (S V)
       not: ವಾಸಿಸುತ್ತೀಯ > ವಾಸಿಸುತ್ತೇನೆ / ವಾಸಿಸುತ್ತಾಳೆ / ವಾಸಿಸುತ್ತದೆ @verb-agrees
     asking-where-when.2:
       say: S ಪಾರ್ಟಿ=party | T ಯಾವಾಗ=when@question-word-in-place | V ಶುರುವಾಗುತ್ತದೆ=start ?
-      also: T S V
+      also: T (S V)
       not: ಶುರುವಾಗುತ್ತದೆ > ಶುರುವಾಗುತ್ತದೆಯೇ @word-not-needed(-ಏ) / ಶುರುವಾಗುತ್ತಾರೆ / ಶುರುವಾಗುತ್ತಾಳೆ @verb-agrees
     asking-where-when.3:
-      say: S ಶೌಚಾಲಯ=restroom | P ಎಲ್ಲಿ=where@question-word-in-place | V ಇದೆ=be ?
+      say: S ಶೌಚಾಲಯ=restroom | P ಎಲ್ಲಿ=where@question-word-in-place | V [ ಇದೆ=be ] ?
       also: P (V S)
       not: ಎಲ್ಲಿ ಇದೆ > ಎಲ್ಲಿ ಇದೆಯೇ @word-not-needed(-ಏ) / ಎಲ್ಲಿಗೆ ಇದೆ @word-for-this-sense(ಎಲ್ಲಿ,ಎಲ್ಲಿಗೆ) / ಎಲ್ಲಿ ಇದ್ದಾನೆ @verb-agrees
     asking-where-when.4:
       say: S ಗ್ರಂಥಾಲಯ=library | T ಯಾವಾಗ=when@question-word-in-place | V ಮುಚ್ಚುತ್ತದೆ=close ?
-      also: T S V
+      also: T (S V)
     asking-where-when.5:
-      say: S [ ನಮ್ಮ=our ] ಅತಿಥಿಗಳು=guest+PLURAL | P ಎಲ್ಲಿ=where@question-word-in-place | V ಇದ್ದಾರೆ=be ?
-      also: P V S
+      say: S [ ನಮ್ಮ=our ] ಅತಿಥಿಗಳು=guest+PLURAL | P ಎಲ್ಲಿ=where@question-word-in-place | V [ ಇದ್ದಾರೆ=be ] ?
+      also: P (S V)
       not: ಇದ್ದಾರೆ > ಇದ್ದಾರೆಯೇ @word-not-needed(-ಏ) / ಇವೆ / ಇದೆ @verb-agrees
     story.1:
       say: S ಲಿಯೋ=leo | P ರೈಲಿನಲ್ಲಿ=train+in | M ಒಬ್ಬ=INDEFINITE ಮಹಿಳೆಯ=woman+GENITIVE ಜೊತೆ=with | V ಮಾತನಾಡುತ್ತಾನೆ=talk .
@@ -648,7 +668,9 @@ in-town:
       also: (S T P) V
     going-and-coming.5:
       say: S [ ನಾನು=i ] | P ನಿಲ್ದಾಣದಿಂದ=station+from@source-marker(-ಇಂದ) | Pb ಕಚೇರಿಗೆ=office+to | V ನಡೆದು=walk ಹೋಗುತ್ತೇನೆ=go .
-      also: (S P Pb) V
+      also:
+        - (S P Pb) V
+        - ನಾನು ನಿಲ್ದಾಣದಿಂದ ನಡೆದು ಕಚೇರಿಗೆ ಹೋಗುತ್ತೇನೆ.
     giving-instructions.1:
       say: X [ ದಯವಿಟ್ಟು=please ] | O ಬಾಗಿಲು=door | V ತೆರೆಯಿರಿ=open+IMPERATIVE+POLITE@command-form .
       also: O X V / O V , X
@@ -707,22 +729,22 @@ free-time:
         - ವಾರ → ವಾರಕ್ಕೆ ಒಮ್ಮೆ
   sentences:
     being-able.1:
-      say: E ನನಗೆ=i+DATIVE | V ಈಜಲು=swim+INFINITIVE | Vb ಬರುತ್ತದೆ=come>can@ability-with(ಬರುತ್ತದೆ) .
+      say: E [ ನನಗೆ=i+DATIVE ] | V ಈಜಲು=swim+INFINITIVE | Vb ಬರುತ್ತದೆ=come>can@ability-with(ಬರುತ್ತದೆ) .
       also: V E Vb
       not: ನನಗೆ ಈಜಲು > ನಾನು ಈಜಲು / ನನ್ನ ಈಜಲು @experiencer-case(DATIVE) / ನನಗೆ ಈಜುತ್ತೇನೆ @verb-form-before(ಬರುತ್ತದೆ,INFINITIVE)
     being-able.2:
       say: E ಒಮರ್‌ಗೆ=omar+DATIVE | O ಗಿಟಾರ್=guitar | V ನುಡಿಸಲು=play-music+INFINITIVE | Vb ಬರುತ್ತದೆ=come>can@ability-with(ಬರುತ್ತದೆ) .
-      also: O V E Vb
+      also: O (V E) Vb
       not: ನುಡಿಸಲು > ಆಡಲು @word-for-this-sense(ನುಡಿಸು,ಆಡು) / ನುಡಿಸುತ್ತಾನೆ / ನುಡಿಸು @verb-form-before(ಬರುತ್ತದೆ,INFINITIVE)
     being-able.3:
       say: E [ ನಿನಗೆ=you+DATIVE ] | V ನೃತ್ಯ_ಮಾಡಲು=dance+INFINITIVE | Vb ಬರುತ್ತದೆಯಾ=come+QUESTION>can@ability-with(ಬರುತ್ತದೆ) ?
       also: V (E Vb)
     being-able.4:
-      say: E ನನ್ನ=my ತಂದೆಗೆ=father+DATIVE@experiencer-case(DATIVE) | V ಹಾಡಲು=sing+INFINITIVE | Vb ಬರುವುದಿಲ್ಲ=come+not>can+not .
+      say: E [ ನನ್ನ=my ] ತಂದೆಗೆ=father+DATIVE@experiencer-case(DATIVE) | V ಹಾಡಲು=sing+INFINITIVE | Vb ಬರುವುದಿಲ್ಲ=come+not>can+not .
       also: V E Vb
       not: ಬರುವುದಿಲ್ಲ > ಬರುತ್ತದೆ ಇಲ್ಲ / ಇಲ್ಲ ಬರುತ್ತದೆ / ಬರು ಅಲ್ಲ @negative-in-verb
     being-able.5:
-      say: S ನಾವು=we | T ನಾಳೆ=tomorrow | V ಬರಬಹುದು=come+can@skill-or-possibility(ಬರುತ್ತದೆ,-ಬಹುದು) .
+      say: S [ ನಾವು=we ] | T ನಾಳೆ=tomorrow | V ಬರಬಹುದು=come+can@skill-or-possibility(ಬರುತ್ತದೆ,-ಬಹುದು) .
       also: T S V
       not: ಬರಬಹುದು > ಬರಲು ಬರುತ್ತದೆ @skill-or-possibility(ಬರುತ್ತದೆ,-ಬಹುದು) / ಬರಬಹುದೇವೆ / ಬರಬಹುತ್ತೇವೆ @word-never-changes(-ಬಹುದು)
     how-often.1:
@@ -732,16 +754,16 @@ free-time:
     how-often.2:
       say: S [ ನಾನು=i ] | T ಪ್ರತಿ=every@word-before-noun(ಪ್ರತಿ) ದಿನ=day | V ಓದುತ್ತೇನೆ=read .
       also: T S V
-      not: ಪ್ರತಿ ದಿನ > ದಿನ ಪ್ರತಿ @word-before-noun(ಪ್ರತಿ) / ಪ್ರತಿ ದಿನಗಳು @number-takes-form(ಪ್ರತಿ,SINGULAR) / ಎಲ್ಲರೂ ದಿನ @word-for-this-sense(ಪ್ರತಿ,ಎಲ್ಲರೂ)
+      not: ಪ್ರತಿ ದಿನ > ಪ್ರತಿಗೆ ದಿನ @word-never-changes(ಪ್ರತಿ) / ಪ್ರತಿ ದಿನಗಳು @number-takes-form(ಪ್ರತಿ,SINGULAR) / ಎಲ್ಲರೂ ದಿನ @word-for-this-sense(ಪ್ರತಿ,ಎಲ್ಲರೂ)
     how-often.3:
       say: S [ ನಾವು=we ] | T ಕೆಲವೊಮ್ಮೆ=sometimes@frequency-before-verb | O ಹಳೆಯ=old ಸಿನಿಮಾಗಳನ್ನು=movie+PLURAL+ACCUSATIVE | V ನೋಡುತ್ತೇವೆ=watch .
       also: (S T O) V
     how-often.4:
       say: S [ ಅವರು=she:ಅವರು+HONORIFIC@honorific-form(ಅವರು) ] | P ಕಾರಿನಲ್ಲಿ=car+in | T ಯಾವಾಗಲೂ=always@frequency-before-verb | O ಸಂಗೀತ=music | V ಕೇಳುತ್ತಾರೆ=listen .
-      also: ((S P T) O / S (P T O)) V
+      also: (S P T O) V
     how-often.5:
       say: S [ ಅವರು=they ] | T ವಾರಕ್ಕೆ=week+DATIVE@time-case(DATIVE) ಒಮ್ಮೆ=once | O ಟೆನಿಸ್=tennis | V ಆಡುತ್ತಾರೆ=play .
-      also: (T S O / S O T) V
+      also: (S T O) V
       not: ವಾರಕ್ಕೆ ಒಮ್ಮೆ > ಒಮ್ಮೆ ವಾರ / ವಾರದ ಒಮ್ಮೆ / ವಾರವನ್ನು ಒಮ್ಮೆ @time-case(DATIVE)
     story.1:
       say: S ನೀನಾ=nina | T ಆಗಾಗ=often | P ನದಿಗೆ=river+to | V ಹೋಗುತ್ತಾಳೆ=go , | L2 ಆದರೆ=but | E2 ಅವಳಿಗೆ=she+DATIVE | V2 ಈಜಲು=swim+INFINITIVE | V2b ಬರುವುದಿಲ್ಲ=come+not>can+not .

@@ -40,7 +40,7 @@ yesterday:
       also: S T C V
       not: ಇದ್ದವು > ಇದ್ದರು / ಇದ್ದೆವು @verb-agrees / ಇರಿದವು @stem-changes(ಇರು)
     past-no-questions.1:
-      say: E ನನಗೆ=i+DATIVE | S ಅಲಾರಂ=alarm-clock | V ಕೇಳಿಸಲಿಲ್ಲ=hear+not+PAST@past-negation-with(-ಅಲಿಲ್ಲ) .
+      say: E [ ನನಗೆ=i+DATIVE ] | S ಅಲಾರಂ=alarm-clock | V ಕೇಳಿಸಲಿಲ್ಲ=hear+not+PAST@past-negation-with(-ಅಲಿಲ್ಲ) .
       also: S E V
       not: ಕೇಳಿಸಲಿಲ್ಲ > ಕೇಳಿಸಿತು ಇಲ್ಲ / ಇಲ್ಲ ಕೇಳಿಸಿತು / ಕೇಳಿಸು ಇಲ್ಲ @past-negation-with(-ಅಲಿಲ್ಲ)
     past-no-questions.2:
@@ -52,7 +52,7 @@ yesterday:
       also: S E V
     past-no-questions.4:
       say: S [ ನೀವು=you:ನೀವು ] | O ಈ=this ಸುಂದರವಾದ=beautiful ಸ್ಕಾರ್ಫನ್ನು=scarf+ACCUSATIVE | P ಎಲ್ಲಿ=where | V ಖರೀದಿಸಿದಿರಿ=buy+PAST@verb-agrees ?
-      also: (O S P / S P O) V
+      also: (S O P) V
       not: ಖರೀದಿಸಿದಿರಿ > ಖರೀದಿಸಿದೆವು / ಖರೀದಿಸಿದಳು / ಖರೀದಿಸಿತು @verb-agrees
     past-no-questions.5:
       say: S ನೀನಾ=nina | T ನಿನ್ನೆ=yesterday | P ವಿಶ್ವವಿದ್ಯಾಲಯದಲ್ಲಿ=university+at | V ಇರಲಿಲ್ಲ=be+not+PAST@past-negation-with(-ಅಲಿಲ್ಲ) .
@@ -104,7 +104,9 @@ plans:
       not: ಹಿಂತಿರುಗುತ್ತಾನೆ > ಹಿಂತಿರುಗಿದನು / ಹಿಂತಿರುಗಿದ್ದನು @tense-matches-time / ಹಿಂತಿರುಗುತ್ತೇನೆ @verb-agrees
     future-event.3:
       say: S [ ನಾವು=we ] | X ಬಹುಶಃ=probably | T ಮಧ್ಯರಾತ್ರಿ=midnight | V ತಲುಪುತ್ತೇವೆ=arrive@present-for-future .
-      also: (S X T) V
+      also:
+        - (S X T) V
+        - S T V , X
     future-event.4:
       say: S [ ನೀನು=you ] | O [ ನಿನ್ನ=your ] ಬಾಸ್_ಅವರನ್ನು=boss+ACCUSATIVE | P ಪಾರ್ಟಿಗೆ=party+to | V ಆಹ್ವಾನಿಸುತ್ತೀಯಾ=invite+QUESTION@present-for-future ?
       also: (S O P) V
@@ -170,7 +172,7 @@ right-now:
   sentences:
     in-progress.1:
       say: S ಟಾಮ್=tom | P ಅಡುಗೆಮನೆಯಲ್ಲಿ=kitchen+in | O ಈರುಳ್ಳಿ=onion | V ಹುರಿಯುತ್ತಿದ್ದಾನೆ=fry+PROGRESSIVE@progressive-with(-ಉತ್ತಿರು) .
-      also: (P S O / S O P) V
+      also: (S P O) V
       not: ಹುರಿಯುತ್ತಿದ್ದಾನೆ > ಹುರಿ ಇದ್ದಾನೆ @progressive-with(-ಉತ್ತಿರು) / ಹುರಿಯುತ್ತಿದ್ದೇನೆ / ಹುರಿಯುತ್ತಿದೆ @verb-agrees
     in-progress.2:
       say: S [ ನಾನು=i ] | T ಈಗ=now | P ಪ್ರವೇಶದ್ವಾರದಲ್ಲಿ=entrance+at | V ಕಾಯುತ್ತಿದ್ದೇನೆ=wait+PROGRESSIVE@progressive-with(-ಉತ್ತಿರು) .
@@ -203,8 +205,10 @@ right-now:
       say: S ನೆರೆಯವರು=neighbor | P ಬಾಲ್ಕನಿಯಲ್ಲಿ=balcony+in | M ಜೋರಾಗಿ=loudly@adverb-with(-ಆಗಿ) | V ಜಗಳವಾಡುತ್ತಿದ್ದಾರೆ=argue+PROGRESSIVE .
       also: (S P M) V
     in-what-way.5:
-      say: E ನಮಗೆ=we+DATIVE | S ಹಳ್ಳಿಗೆ=village+to [ ಹೋಗುವ=go+ATTRIBUTIVE ] ಕಾಲುದಾರಿ=path | M ಸುಲಭವಾಗಿ=easily@adverb-with(-ಆಗಿ) | V ಸಿಕ್ಕಿತು=find+PAST .
-      also: (E S M) V
+      say: E [ ನಮಗೆ=we+DATIVE ] | S ಹಳ್ಳಿಗೆ=village+to [ ಹೋಗುವ=go+ATTRIBUTIVE ] ಕಾಲುದಾರಿ=path | M ಸುಲಭವಾಗಿ=easily@adverb-with(-ಆಗಿ) | V ಸಿಕ್ಕಿತು=find+PAST .
+      also:
+        - (E S M) V
+        - ನಮಗೆ ಹಳ್ಳಿಗೆ ಸುಲಭವಾಗಿ ಕಾಲುದಾರಿ ಸಿಕ್ಕಿತು.
       not: ಸುಲಭವಾಗಿ > ಸುಲಭವಾದ / ಸುಲಭದ / ಸುಲಭವನ್ನು @adverb-with(-ಆಗಿ)
     story.1:
       say: S ಈಗ=now | C ಮಧ್ಯರಾತ್ರಿ=midnight , | M2 ಜೋರಾಗಿ=heavily | V2 ಮಳೆ_ಬರುತ್ತಿದೆ=rain-verb+PROGRESSIVE .
@@ -247,19 +251,19 @@ gifts-and-messages:
   sentences:
     giving-to.1:
       say: S ಮಿಯಾ=mia | R [ ತನ್ನ=her:ತನ್ನ ] ಅಣ್ಣನಿಗೆ=older-brother+to@receiver-case(DATIVE) | O [ ಒಂದು=INDEFINITE ] ಸ್ಕಾರ್ಫ್=scarf | V ಕೊಟ್ಟಳು=give+PAST .
-      also: (R S O / S O R) V
+      also: (S R O) V
       not: ಅಣ್ಣನಿಗೆ > ಅಣ್ಣ / ಅಣ್ಣನನ್ನು @receiver-case(DATIVE) / ಅಣ್ಣಕ್ಕೆ @form-of-word(ಅಣ್ಣ,ಅಣ್ಣನಿಗೆ)
     giving-to.2:
       say: S [ ನಾನು=i ] | T ನಾಳೆ=tomorrow | R ನೊವಾಕ್_ಅವರಿಗೆ=ms-novak+to@receiver-case(DATIVE) | O ವರದಿಯನ್ನು=report+ACCUSATIVE | V ಕಳುಹಿಸುತ್ತೇನೆ=send .
       also: (S T R O) V
     giving-to.3:
       say: S ಟಾಮ್=tom | R [ ತನ್ನ=his:ತನ್ನ ] ತಂಗಿಗೆ=younger-sister+to@receiver-case(DATIVE) | O [ ಸ್ವಲ್ಪ=some:ಸ್ವಲ್ಪ ] ಹಣ=money | V ಸಾಲ_ಕೊಟ್ಟನು=lend+PAST .
-      also: (R S O / S O R) V
+      also: (S R O) V
       not: ತಂಗಿಗೆ > ತಂಗಿ / ತಂಗಿಯನ್ನು / ತಂಗಿಯಿಂದ @receiver-case(DATIVE)
     giving-to.4:
       say: S [ ನಾವು=we ] | R [ ನಮ್ಮ=our ] ಅತಿಥಿಗಳಿಗೆ=guest+PLURAL+to@receiver-case(DATIVE) | O ಚಹಾ=tea ಮತ್ತು=and ಸಿಹಿತಿಂಡಿ=dessert | V ನೀಡಿದೆವು=offer+PAST .
       also:
-        - (R S O / S O R) V
+        - (S R O) V
         - ನಾವು ನಮ್ಮ ಅತಿಥಿಗಳಿಗೆ ಸಿಹಿತಿಂಡಿ ಮತ್ತು ಚಹಾ ನೀಡಿದೆವು.
     giving-to.5:
       say: S [ ನೀನು=you ] | R ಮ್ಯಾನೇಜರಿಗೆ=manager+to@receiver-case(DATIVE) | O ರಸೀದಿಯನ್ನು=receipt+ACCUSATIVE | V ತೋರಿಸಿದೆಯಾ=show+PAST+QUESTION ?
@@ -283,7 +287,7 @@ gifts-and-messages:
       not: ಅವರನ್ನು > ಅವರು / ಅವರಿಂದ / ಅವರಲ್ಲಿ @object-case(ACCUSATIVE)
     him-her-them.5:
       say: T ಈಗ=now | E [ ನಿನಗೆ=you+DATIVE@experiencer-case(DATIVE) ] | S [ ನನ್ನ=my>i ಧ್ವನಿ=voice>i ] | M ಸ್ಪಷ್ಟವಾಗಿ=clearly | V ಕೇಳಿಸುತ್ತಿದೆಯಾ=hear+PROGRESSIVE+QUESTION ?
-      also: ((T E S) M / (T E) M S) V
+      also: (T E S M) V
     story.1:
       say: S ಸಿಲ್ವಾ_ಅವರು=mr-silva | R ಮಿಯಾಗೆ=mia+to | O ಒಂದು=one ಬುಟ್ಟಿ=basket ಮರಸೇಬುಗಳನ್ನು=pear+PLURAL+ACCUSATIVE | V ಕೊಟ್ಟರು=give+PAST .
     story.2:
@@ -346,12 +350,12 @@ choosing:
       also: C S
       not: ಅತ್ಯಂತ ಹಳೆಯ ಸೇತುವೆ > ಹಳೆಯ ಅತ್ಯಂತ ಸೇತುವೆ / ಹಳೆಯ ಸೇತುವೆ ಅತ್ಯಂತ @word-before-word(ಅತ್ಯಂತ,ಹಳೆಯ) / ಸೇತುವೆ ಅತ್ಯಂತ ಹಳೆಯ @adjective-before-noun
     most-and-equal.2:
-      say: S ನೀನಾ=nina | M@standard-before-adjective [ ತನ್ನ=her:ತನ್ನ ] ಅಣ್ಣನಷ್ಟೇ=older-brother+as@equality-with(-ಅಷ್ಟೇ) | C ಎತ್ತರ=tall | V ಇದ್ದಾಳೆ=be .
+      say: S ನೀನಾ=nina | M@standard-before-adjective [ ತನ್ನ=her:ತನ್ನ ] ಅಣ್ಣನಷ್ಟೇ=older-brother+as@equality-with(-ಅಷ್ಟೇ) | C ಎತ್ತರ=tall | V [ ಇದ್ದಾಳೆ=be ] .
       also: M S C V
       not: ಅಣ್ಣನಷ್ಟೇ > ಅಣ್ಣನಿಗೆ / ಅಣ್ಣನನ್ನು / ಅಣ್ಣನಲ್ಲಿ @equality-with(-ಅಷ್ಟೇ)
     most-and-equal.3:
-      say: E ನಿಮಗೆ=you:ನೀವು+for | S ಯಾವ=which ದಿನ=day | C ಅತ್ಯಂತ=most@superlative-with(ಅತ್ಯಂತ) ಅನುಕೂಲಕರ=convenient ?
-      also: S E C
+      say: E [ ನಿಮಗೆ=you:ನೀವು+for ] | S ಯಾವ=which ದಿನ=day | C ಅತ್ಯಂತ=most@superlative-with(ಅತ್ಯಂತ) ಅನುಕೂಲಕರ=convenient ?
+      also: S (E C)
     most-and-equal.4:
       say: S ನನ್ನ=my ಫ್ಲ್ಯಾಟ್=apartment | M@standard-before-adjective ನಿನ್ನದರಷ್ಟು=your+as@equality-with(-ಅಷ್ಟು) | C ಆಧುನಿಕವಾಗಿಲ್ಲ=modern+be+not .
       also: M S C
@@ -406,7 +410,9 @@ health:
       not: ತೆಗೆದುಕೊಳ್ಳಬೇಕು > ತೆಗೆದುಕೊಂಡು ಬೇಕು / ಬೇಕು ತೆಗೆದುಕೊಳ್ಳು @necessity-with(-ಬೇಕು) / ತೆಗೆದುಕೊಳ್ಳಬೇಕುತ್ತೇನೆ @word-never-changes(-ಬೇಕು)
     must-do.2:
       say: S [ ನೀವು=you:ನೀವು ] | O ಉಪ್ಪು=salt ಮತ್ತು=and ಕರಿದ=fried ಆಹಾರವನ್ನು=food+ACCUSATIVE | V ಬಿಡಬೇಕು=avoid:ಬಿಡು+must@necessity-with(-ಬೇಕು) .
-      also: O S V
+      also:
+        - O S V
+        - ನೀವು ಕರಿದ ಆಹಾರವನ್ನು ಮತ್ತು ಉಪ್ಪು ಬಿಡಬೇಕು.
     must-do.3:
       say: S ರೋಗಿ=patient | P ಆಸ್ಪತ್ರೆಯಲ್ಲಿ=hospital+in | V ಇರಬೇಕು=stay+must@necessity-with(-ಬೇಕು) .
       also: P S V
@@ -487,10 +493,10 @@ explaining-yourself:
       also: (S P2) V2 C
       not: ಪಾಸಾಗಿದ್ದರಿಂದ > ಪಾಸಾದಳಿಂದ / ಪಾಸಾಗಿಂದ / ಪಾಸಾಗುವುದನ್ನು @reason-with(-ದ್ದರಿಂದ)
     because.3:
-      say: S2 [ ಒಂದು=INDEFINITE ] ಅಪಘಾತ=accident | V2 ಆಗಿದ್ದರಿಂದ=happen+because>exist+because@reason-with(-ದ್ದರಿಂದ) | E ನಮಗೆ=we+DATIVE | V ತಡವಾಯಿತು=late+become+PAST .
+      say: S2 [ ಒಂದು=INDEFINITE ] ಅಪಘಾತ=accident | V2 ಆಗಿದ್ದರಿಂದ=happen+because>exist+because@reason-with(-ದ್ದರಿಂದ) | E [ ನಮಗೆ=we+DATIVE ] | V ತಡವಾಯಿತು=late+become+PAST .
       also: E S2 V2 V
     because.4:
-      say: S2 ನಾನು=i | V2 ಉತ್ತರಿಸಲಿಲ್ಲ=reply+not+PAST | L2 ಎಂದು=QUOTATIVE>because@reason-with(ಎಂದು) | E [ ನಿನಗೆ=you+DATIVE ] | V ಬೇಸರವಾಗಿದೆಯಾ=upset+be+QUESTION ?
+      say: S2 [ ನಾನು=i ] | V2 ಉತ್ತರಿಸಲಿಲ್ಲ=reply+not+PAST | L2 ಎಂದು=QUOTATIVE>because@reason-with(ಎಂದು) | E [ ನಿನಗೆ=you+DATIVE ] | V ಬೇಸರವಾಗಿದೆಯಾ=upset+be+QUESTION ?
       also: E S2 V2 L2 V / S2 V2 L2 V E
     because.5:
       say: S2 ಸೂಪ್=soup | C2 ತಣ್ಣಗಾಗಿದ್ದರಿಂದ=cold+become+because@reason-with(-ದ್ದರಿಂದ) | S ಗ್ರಾಹಕರು=customer+PLURAL | V ದೂರಿದರು=complain+PAST .
@@ -510,7 +516,7 @@ explaining-yourself:
       clauses: 2=main
       also: T S V , L2 S2 V2
     but-so.4:
-      say: S ಬಸ್ಸು=bus | V ಕಿಕ್ಕಿರಿದಿತ್ತು=crowded+be+PAST , | L2 ಹಾಗಾಗಿ=so@consequence-with(ಹಾಗಾಗಿ) | S2 [ ನಾವು=we ] | V2 ನಡೆದು=walk ಹೋದೆವು=go+PAST .
+      say: S ಬಸ್ಸು=bus | V ಕಿಕ್ಕಿರಿದಿತ್ತು=crowded+be+PAST , | L2 [ ಹಾಗಾಗಿ=so@consequence-with(ಹಾಗಾಗಿ) ] | S2 [ ನಾವು=we ] | V2 ನಡೆದು=walk ಹೋದೆವು=go+PAST .
       clauses: 2=main
       not: ಹಾಗಾಗಿ > ಅಷ್ಟು / ಅಥವಾ / ಕಾರಣದಿಂದ @consequence-with(ಹಾಗಾಗಿ)
     but-so.5:
@@ -580,7 +586,9 @@ travel:
       not: ತಂದುಕೊಡುತ್ತೀರಾ > ತಂದುಕೊಡುತ್ತೀಯಾ / ತಂದುಕೊಡು @form-matches-listener / ತಂದುಕೊಡಲು @request-with(-ಉತ್ತೀರಾ)
     polite-requests.2:
       say: X [ ದಯವಿಟ್ಟು=please ] | M [ ಇನ್ನೂ=more:ಇನ್ನೂ ] [ ಸ್ವಲ್ಪ=a-little ] ನಿಧಾನವಾಗಿ=slowly | V ಮಾತನಾಡುತ್ತೀರಾ=speak+you+QUESTION@request-with(-ಉತ್ತೀರಾ) ?
-      also: M X V / M V , X
+      also:
+        - M X V / M V , X
+        - ದಯವಿಟ್ಟು ಸ್ವಲ್ಪ ಇನ್ನೂ ನಿಧಾನವಾಗಿ ಮಾತನಾಡುತ್ತೀರಾ?
       not: ಮಾತನಾಡುತ್ತೀರಾ > ಮಾತನಾಡುತ್ತೀಯಾ / ಮಾತನಾಡು @form-matches-listener / ಮಾತನಾಡಿದಿರಾ @request-with(-ಉತ್ತೀರಾ)
     polite-requests.3:
       say: X [ ದಯವಿಟ್ಟು=please ] | R [ ನನಗೆ=i+DATIVE ] | O ಇನ್ನೊಂದು=more+one>extra ಕಂಬಳಿ=blanket | V ಕೊಡುತ್ತೀರಾ=give+you+QUESTION>get@request-with(-ಉತ್ತೀರಾ) ?
@@ -590,7 +598,7 @@ travel:
       also: (S O P) V
       not: ಇಡಬಹುದೇ > ಇಡಬಹುದು @question-with(-ಏ) / ಇಟ್ಟು ಬಹುದೇ / ಇಡುತ್ತೇವೆ ಬಹುದೇ @permission-with(-ಬಹುದು)
     polite-requests.5:
-      say: X [ ದಯವಿಟ್ಟು=please ] | O ನಿನ್ನ=your ಪ್ರವಾಸ_ಕೈಪಿಡಿಯನ್ನು=guidebook+ACCUSATIVE | R [ ನನಗೆ=i+DATIVE ] | Xb [ ಸ್ವಲ್ಪ=a-little>SOFTENER@request-with(ಸ್ವಲ್ಪ) ] | V ಕೊಡುತ್ತೀಯಾ=give+you+QUESTION>lend+you@request-with(-ಉತ್ತೀಯಾ) ?
+      say: X [ ದಯವಿಟ್ಟು=please ] | O [ ನಿನ್ನ=your ] ಪ್ರವಾಸ_ಕೈಪಿಡಿಯನ್ನು=guidebook+ACCUSATIVE | R [ ನನಗೆ=i+DATIVE ] | Xb [ ಸ್ವಲ್ಪ=a-little>SOFTENER@request-with(ಸ್ವಲ್ಪ) ] | V ಕೊಡುತ್ತೀಯಾ=give+you+QUESTION>lend+you@request-with(-ಉತ್ತೀಯಾ) ?
       also: (X O R Xb) V / (O R Xb) V , X
     story.1:
       say: T ಶುಕ್ರವಾರ=friday | S ಒಮರ್=omar | M ರೈಲಿನಲ್ಲಿ=train+in | P ಕರಾವಳಿಗೆ=coast+to | V ಹೊರಟನು=leave+PAST>go .
@@ -641,7 +649,7 @@ experiences:
       say: S ಟಾಮ್=tom | T ಎಂದಾದರೂ=ever@experience-with(ಎಂದಾದರೂ) | P ಅಡುಗೆ=cooking ಸ್ಪರ್ಧೆಯಲ್ಲಿ=competition+in | V ಗೆದ್ದಿದ್ದಾನೆಯೇ=win+PERFECT+QUESTION ?
       also: (S T P) V
     ever-never.4:
-      say: S ನಾವು=we | T ಎಂದೂ=never@negative-concord(ಎಂದೂ) | P ಮರುಭೂಮಿಗೆ=desert+to | V ಹೋಗಿಲ್ಲ=go+not+PERFECT .
+      say: S [ ನಾವು=we ] | T ಎಂದೂ=never@negative-concord(ಎಂದೂ) | P ಮರುಭೂಮಿಗೆ=desert+to | V ಹೋಗಿಲ್ಲ=go+not+PERFECT .
       also: (S T P) V
       not: ಹೋಗಿಲ್ಲ > ಹೋಗಿದ್ದೇವೆ / ಹೋದೆವು @negative-concord(ಎಂದೂ) / ಹೋಗಿದ್ದೇವೆ ಇಲ್ಲ @negative-in-verb
     ever-never.5:
@@ -655,7 +663,7 @@ experiences:
       say: S ಮಕ್ಕಳು=child+PLURAL | T ಇನ್ನೂ=still@still-with(ಇನ್ನೂ) | P ಮಹಡಿಯಲ್ಲಿ=upstairs | V ಮಲಗಿದ್ದಾರೆ=asleep+be .
       also: (S T P) V
     already-still-yet.3:
-      say: S ನಿಮ್ಮ=your:ನಿಮ್ಮ ಪತ್ರ=letter | R ನಮಗೆ=we+DATIVE | T ಇನ್ನೂ=yet@not-yet-with(ಇನ್ನೂ) | V ತಲುಪಿಲ್ಲ=reach+not+PERFECT>receive+not .
+      say: S ನಿಮ್ಮ=your:ನಿಮ್ಮ ಪತ್ರ=letter | R [ ನಮಗೆ=we+DATIVE ] | T ಇನ್ನೂ=yet@not-yet-with(ಇನ್ನೂ) | V ತಲುಪಿಲ್ಲ=reach+not+PERFECT>receive+not .
       also: (S R T) V
       not: ತಲುಪಿಲ್ಲ > ತಲುಪಿದೆ ಇಲ್ಲ / ಇಲ್ಲ ತಲುಪಿದೆ / ತಲುಪಿತು ಇಲ್ಲ @negative-in-verb
     already-still-yet.4:
@@ -707,18 +715,22 @@ opinions:
       also: (E S2) C2 L2 V / E V , S2 C2 L2
       not: ನನಗೆ > ನಾನು / ನನ್ನನ್ನು / ನನ್ನ @experiencer-case(DATIVE)
     thinking-that.2:
-      say: S2 ನೀನು=you | O2 ಸತ್ಯ=truth | V2 ಹೇಳಿದೆ=tell+PAST | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | E ನಮಗೆ=we+DATIVE | V ಗೊತ್ತು=know .
+      say: S2 ನೀನು=you | O2 ಸತ್ಯ=truth | V2 ಹೇಳಿದೆ=tell+PAST | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | E [ ನಮಗೆ=we+DATIVE ] | V ಗೊತ್ತು=know .
       clauses: 2=S
       also: E S2 O2 V2 L2 V / E V , S2 O2 V2 L2
-      not: ನೀನು ಸತ್ಯ ಹೇಳಿದೆ ಎಂದು > ಎಂದು ನೀನು ಸತ್ಯ ಹೇಳಿದೆ @quotative-after-quote(ಎಂದು) / ನೀನು ಸತ್ಯ ಹೇಳಿದೆ ಆ / ನೀನು ಸತ್ಯ ಹೇಳಿದೆ ಎಂಬ @that-clause-with(ಎಂದು)
+      not: ನೀನು ಸತ್ಯ ಹೇಳಿದೆ ಎಂದು > ಎಂದು ನೀನು ಸತ್ಯ ಹೇಳಿದೆ @quotative-after-quote(ಎಂದು) / ನೀನು ಸತ್ಯ ಹೇಳಿದೆ ಆಗಿ / ನೀನು ಸತ್ಯ ಹೇಳಿದೆ ಎಂಬ @that-clause-with(ಎಂದು)
     thinking-that.3:
       say: S2 ಈ=this ಪ್ರದೇಶ=area | C2 ಸುರಕ್ಷಿತ=safe | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | E [ ನಿಮಗೆ=you:ನೀವು+DATIVE ] | V ಅನಿಸುತ್ತದೆಯೇ=think:ಅನಿಸು+QUESTION ?
       clauses: 2=S
-      also: (E S2) C2 L2 V
+      also:
+        - (E S2) C2 L2 V
+        - E V , S2 C2 L2
     thinking-that.4:
       say: S2 ಕೀಟಗಳು=insect+PLURAL | C2 ಕುತೂಹಲಕಾರಿ=fascinating | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | E ನೀನಾಗೆ=nina+DATIVE | V ಅನಿಸುತ್ತದೆ=think:ಅನಿಸು .
       clauses: 2=S
-      also: (E S2) C2 L2 V
+      also:
+        - (E S2) C2 L2 V
+        - E V , S2 C2 L2
     thinking-that.5:
       say: E2 ಅವರಿಗೆ=they+DATIVE | V2 ಮದುವೆಯಾಗಿದೆ=married+be | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | E [ ನನಗೆ=i+DATIVE ] | V ಗೊತ್ತಿರಲಿಲ್ಲ=know+not+PAST .
       clauses: 2=S
@@ -733,7 +745,9 @@ opinions:
       also: S V2 C
     when-it-happens.3:
       say: S2 [ ನೀನು=you ] | P2 ಹೋಟೆಲ್=hotel | V2 ತಲುಪಿದಾಗ=reach+when-link@when-with(-ಆಗ) | R [ ನನಗೆ=i+DATIVE ] | V ಫೋನ್_ಮಾಡು=call+IMPERATIVE .
-      also: P2 V2 S2 R V / R S2 P2 V2 V / R V , S2 P2 V2
+      also:
+        - P2 V2 S2 R V / R S2 P2 V2 V / R V , S2 P2 V2
+        - P2 S2 V2 R V
       not: ತಲುಪಿದಾಗ > ಯಾವಾಗ ತಲುಪು / ತಲುಪಿದ ಯಾವಾಗ / ತಲುಪು ಯಾವಾಗ @when-with(-ಆಗ)
     when-it-happens.4:
       say: C2 ಮಕ್ಕಳಾಗಿದ್ದಾಗ=child+be+when-link@when-with(-ಆಗ) | S [ ನಾವು=we ] | P ಹಳ್ಳಿಯಲ್ಲಿ=village+in>countryside | V ವಾಸಿಸುತ್ತಿದ್ದೆವು=live+IMPERFECT .

@@ -20,7 +20,12 @@ people-and-things:
     one-who-does.1:
       say: O2 ಹಳೆಯ=old ಬೈಕುಗಳನ್ನು=motorcycle+PLURAL+ACCUSATIVE | V2 ರಿಪೇರಿ_ಮಾಡುವ=repair+RELATIVE@relative-by-verb-form(ಮಾಡುವ) | S [ ಒಬ್ಬ=INDEFINITE ] ಮೆಕ್ಯಾನಿಕ್=mechanic | E ನನಗೆ=i+DATIVE | V ಗೊತ್ತು=know-person:ಗೊತ್ತಿರು .
       clauses: 2=in-S
-      also: E O2 V2 S V
+      also:
+        - E O2 V2 S V
+        - ನನಗೆ ಒಬ್ಬ ಹಳೆಯ ಬೈಕುಗಳನ್ನು ರಿಪೇರಿ ಮಾಡುವ ಮೆಕ್ಯಾನಿಕ್ ಗೊತ್ತು.
+        - ನನಗೆ ಹಳೆಯ ಬೈಕುಗಳನ್ನು ರಿಪೇರಿ ಮಾಡುವ ಮೆಕ್ಯಾನಿಕ್ ಒಬ್ಬ ಗೊತ್ತು.
+        - ಹಳೆಯ ಬೈಕುಗಳನ್ನು ರಿಪೇರಿ ಮಾಡುವ ಮೆಕ್ಯಾನಿಕ್ ಒಬ್ಬ ನನಗೆ ಗೊತ್ತು.
+        - ನನಗೆ ಒಬ್ಬ ಮೆಕ್ಯಾನಿಕ್ ಗೊತ್ತು, ಹಳೆಯ ಬೈಕುಗಳನ್ನು ರಿಪೇರಿ ಮಾಡುತ್ತಾನೆ.
       not: ರಿಪೇರಿ_ಮಾಡುವ > ರಿಪೇರಿ_ಮಾಡುತ್ತಾನೆ / ಯಾರು ರಿಪೇರಿ_ಮಾಡುತ್ತಾನೆ / ರಿಪೇರಿ_ಮಾಡು @relative-by-verb-form(ಮಾಡುವ)
     one-who-does.2:
       say: P2 ಮಹಡಿಯಲ್ಲಿ=upstairs | V2 ವಾಸಿಸುವ=live+RELATIVE@relative-by-verb-form(ವಾಸಿಸುವ) | S ಮಹಿಳೆ=woman | C [ ಒಬ್ಬ=INDEFINITE ] ವಾಸ್ತುಶಿಲ್ಪಿ=architect .
@@ -31,13 +36,16 @@ people-and-things:
       clauses: 2=in-C
       also: P2 V2 C S
     one-who-does.4:
-      say: E ನಮಗೆ=we+DATIVE | O2 ಎರಡು=two ಭಾಷೆಗಳನ್ನು=language+PLURAL+ACCUSATIVE | M2 ನಿರರ್ಗಳವಾಗಿ=fluently | V2 ಮಾತನಾಡುವ=speak+RELATIVE@relative-by-verb-form(ಮಾತನಾಡುವ) | S ಸ್ವಯಂಸೇವಕರು=volunteer+PLURAL | V ಬೇಕು=need .
+      say: E [ ನಮಗೆ=we+DATIVE ] | O2 ಎರಡು=two ಭಾಷೆಗಳನ್ನು=language+PLURAL+ACCUSATIVE | M2 ನಿರರ್ಗಳವಾಗಿ=fluently | V2 ಮಾತನಾಡುವ=speak+RELATIVE@relative-by-verb-form(ಮಾತನಾಡುವ) | S ಸ್ವಯಂಸೇವಕರು=volunteer+PLURAL | V ಬೇಕು=need .
       clauses: 2=in-S
       also: (E (O2 M2)-V2-S) V
     one-who-does.5:
       say: E [ ನನ್ನ=my ] ನೆರೆಯವರ=neighbor+GENITIVE ಬಳಿ=near:ಬಳಿ>with | T2 ರಾತ್ರಿಯಿಡೀ=night+all | V2 ಬೊಗಳುವ=bark+RELATIVE@relative-by-verb-form(ಬೊಗಳುವ) | S [ ಒಂದು=INDEFINITE ] ನಾಯಿಮರಿ=puppy | V ಇದೆ=be>have .
       clauses: 2=in-S
-      also: T2 V2 S E V
+      also:
+        - T2 V2 S E V
+        - ನನ್ನ ನೆರೆಯವರ ಬಳಿ ಒಂದು ರಾತ್ರಿಯಿಡೀ ಬೊಗಳುವ ನಾಯಿಮರಿ ಇದೆ.
+        - ನನ್ನ ನೆರೆಯವರ ಬಳಿ ರಾತ್ರಿಯಿಡೀ ಬೊಗಳುವ ನಾಯಿಮರಿ ಒಂದು ಇದೆ.
       not: ಬೊಗಳುವ > ಬೊಗಳು / ಬೊಗಳುವುದು / ಯಾವುದು ಬೊಗಳು @relative-by-verb-form(ಬೊಗಳುವ)
     thing-acted-on.1:
       say: S2 ಟಾಮ್=tom | V2 ಬೇಕ್_ಮಾಡಿದ=bake+PAST+RELATIVE@relative-by-verb-form(ಮಾಡಿದ) | S ಪೈ=pie | C ರುಚಿಕರವಾಗಿದೆ=delicious+be .
@@ -100,7 +108,7 @@ arrangements:
   sentences:
     real-condition.1:
       say: T2 ನಾಳೆ=tomorrow | V2 ಮಳೆ_ಬಂದರೆ=rain-verb+if@condition-with(-ಅರೆ) | S [ ನಾವು=we ] | O ಪಿಕ್ನಿಕ್=picnic | V ರದ್ದುಮಾಡುತ್ತೇವೆ=cancel .
-      also: S T2 V2 O V
+      also: (T2-V2 S O) V / V2 (S T2) O V
       not: ಮಳೆ_ಬಂದರೆ > ಮಳೆ_ಬರುತ್ತದರೆ / ಮಳೆ_ಬರುರೆ / ಮಳೆ_ಬರುವುದು @condition-with(ಬಂದರೆ)
     real-condition.2:
       say: S2 [ ನೀವು=you:ನೀವು ] | T2 ಇಂದು=today | V2 ನೋಂದಾಯಿಸಿದರೆ=register+if@condition-with(-ಅರೆ) | E [ ನಿಮಗೆ=you:ನೀವು+DATIVE ] | S ರಿಯಾಯಿತಿ=discount | V ಸಿಗುತ್ತದೆ=get:ಸಿಗು .
@@ -108,13 +116,17 @@ arrangements:
       not: ನೋಂದಾಯಿಸಿದರೆ > ನೋಂದಾಯಿಸುತ್ತೀರರೆ / ನೋಂದಾಯಿಸುರೆ / ನೋಂದಾಯಿಸುವುದು @condition-with(ನೋಂದಾಯಿಸಿದರೆ)
     real-condition.3:
       say: S2 ನೋವು=pain | V2 ಹೆಚ್ಚಾದರೆ=more+become+if>bad+become+if@condition-with(-ಅರೆ) | T ತಕ್ಷಣ=immediately | R [ ನನಗೆ=i+DATIVE ] | V ಫೋನ್_ಮಾಡಿ=call+IMPERATIVE .
-      also: S2 V2 R T V / (T R) V , S2 V2
+      also:
+        - S2 V2 R T V / (T R) V , S2 V2
+        - R S2 V2 T V
     real-condition.4:
       say: E2 ಲಿಯೋಗೆ=leo+DATIVE | S2 ವೀಸಾ=visa | V2 ಸಿಕ್ಕಿದರೆ=get:ಸಿಗು+if@condition-with(-ಅರೆ) | S [ ಅವನು=he ] | P ಭಾರತಕ್ಕೆ=india+to | V ಹಾರುತ್ತಾನೆ=fly .
       also: (E2 S2) V2 (S P) V
     real-condition.5:
       say: S2 ಚಪ್ಪಲಿಗಳು=sandal+PLURAL | V2 ಹೊಂದದಿದ್ದರೆ=fit+not+if@condition-with(-ಅದಿದ್ದರೆ) | E [ ನನಗೆ=i+DATIVE ] | S ಮರುಪಾವತಿ=refund | V ಸಿಗುತ್ತದೆಯೇ=get:ಸಿಗು+QUESTION ?
-      also: E S2 V2 S V / S2 E V2 S V
+      also:
+        - E S2 V2 S V / S2 E V2 S V
+        - S2 V2 S E V
       not: ಹೊಂದದಿದ್ದರೆ > ಹೊಂದಿದರೆ ಇಲ್ಲ / ಇಲ್ಲ ಹೊಂದಿದರೆ @negative-in-verb / ಹೊಂದುವುದಿಲ್ಲರೆ @condition-with(ಹೊಂದದಿದ್ದರೆ)
     exception-or-requirement.1:
       say: S2 ತುರ್ತು=urgent [ ವಿಷಯ=matter ] | V2 ಇಲ್ಲದ=be+not | L2 ಹೊರತು=unless@unless-with(ಹೊರತು) | S [ ನಾನು=i ] | R [ ನಿನಗೆ=you+DATIVE ] | V ಫೋನ್_ಮಾಡುವುದಿಲ್ಲ=call+not .
@@ -130,10 +142,13 @@ arrangements:
       not: ಇಲ್ಲದ ಹೊರತು > ಹೊರತು ಇಲ್ಲದ @linker-last / ಇಲ್ಲ ಹೊರತು / ಇರಲು ಹೊರತು @fixed-pair(ಇಲ್ಲದ,ಹೊರತು)
     exception-or-requirement.4:
       say: C2 ಸ್ವಚ್ಛವಾಗಿದ್ದರೆ=clean+be+if | L2 [ ಸಾಕು=enough:ಸಾಕು>as-long-as@provided-with(-ಅರೆ_ಸಾಕು) ] , | S ಯಾವ=which>any ಹಾಸ್ಟೆಲ್=hostel ಆದರೂ=even-if>any | C ಪರವಾಗಿಲ್ಲ=fine-acceptable .
-      also: S C , C2 L2
+      also:
+        - S C , C2 L2
+        - S C2 L2 , C
+        - ಯಾವ ಹಾಸ್ಟೆಲ್ ಆದರೂ ಸ್ವಚ್ಛವಾಗಿದ್ದರೆ ಸಾಕು.
     exception-or-requirement.5:
       say: S2 ಬಿರುಗಾಳಿ=storm | V2 ಇಲ್ಲದಿದ್ದರೆ=exist+not+if>exist+unless@unless-with(ಇಲ್ಲದಿದ್ದರೆ) | S ವಾದ್ಯವೃಂದ=orchestra | P ಹೊರಾಂಗಣದಲ್ಲಿ=outdoors | V ನುಡಿಸುತ್ತದೆ=play-music .
-      also: (S S2 V2 P / S2 V2 P S) V
+      also: (S2-V2 S P) V / S P V , S2 V2
     story.1:
       say: T2 ಶನಿವಾರ=saturday | S2 ನೀನು=you | V2 ಮಗುವನ್ನು_ನೋಡಿಕೊಂಡರೆ=babysit+if , | S ನಾನು=i | R ನಿನಗೆ=you+DATIVE | O ರಾತ್ರಿಯ_ಊಟ=dinner | V ತಯಾರಿಸಿಕೊಡುತ್ತೇನೆ=prepare+give>cook .
     story.2:
@@ -171,14 +186,14 @@ what-happened:
         - ಮಾಡು → ಮಾಡಿದ ನಂತರ
   sentences:
     background-and-event.1:
-      say: S2 ನಾನು=i | O2 ಅಂಗಿ=shirt | V2 ಇಸ್ತ್ರಿ_ಮಾಡುತ್ತಿದ್ದಾಗ=iron-verb+PROGRESSIVE+when-link@background-and-event(ಮಾಡುತ್ತಿದ್ದಾಗ,ರಿಂಗಾಯಿತು) | S ಫೋನ್=phone | V ರಿಂಗಾಯಿತು=ring-verb:ರಿಂಗಾಗು+PAST .
+      say: S2 [ ನಾನು=i ] | O2 ಅಂಗಿ=shirt | V2 ಇಸ್ತ್ರಿ_ಮಾಡುತ್ತಿದ್ದಾಗ=iron-verb+PROGRESSIVE+when-link@background-and-event(ಮಾಡುತ್ತಿದ್ದಾಗ,ರಿಂಗಾಯಿತು) | S ಫೋನ್=phone | V ರಿಂಗಾಯಿತು=ring-verb:ರಿಂಗಾಗು+PAST .
       also: S S2 O2 V2 V
       not: ಇಸ್ತ್ರಿ_ಮಾಡುತ್ತಿದ್ದಾಗ > ಇಸ್ತ್ರಿ_ಮಾಡುತ್ತಿದ್ದ ಯಾವಾಗ / ಯಾವಾಗ ಇಸ್ತ್ರಿ_ಮಾಡುತ್ತಿದ್ದ / ಇಸ್ತ್ರಿ_ಮಾಡುತ್ತಾ @when-with(-ಆಗ)
     background-and-event.2:
       say: O2 ಟೆನಿಸ್=tennis | V2 ಆಡುತ್ತಿದ್ದಾಗ=play+while@background-and-event(ಆಡುತ್ತಿದ್ದಾಗ,ಪೆಟ್ಟಾಯಿತು) | P ನೀನಾಳ=nina+GENITIVE ಮಣಿಕಟ್ಟಿಗೆ=wrist+DATIVE | V ಪೆಟ್ಟಾಯಿತು=hurt-injure:ಪೆಟ್ಟಾಗು+PAST .
       also: P O2 V2 V
     background-and-event.3:
-      say: S2 ನಾವು=we | O2 ಸೇತುವೆ=bridge | V2 ದಾಟುತ್ತಿದ್ದಾಗ=cross+PROGRESSIVE+when-link@background-and-event(ದಾಟುತ್ತಿದ್ದಾಗ,ನಿಂತಿತು) | S ಎಂಜಿನ್=engine | V ನಿಂತಿತು=stop+PAST .
+      say: S2 [ ನಾವು=we ] | O2 ಸೇತುವೆ=bridge | V2 ದಾಟುತ್ತಿದ್ದಾಗ=cross+PROGRESSIVE+when-link@background-and-event(ದಾಟುತ್ತಿದ್ದಾಗ,ನಿಂತಿತು) | S ಎಂಜಿನ್=engine | V ನಿಂತಿತು=stop+PAST .
       also: S S2 O2 V2 V
       not: ದಾಟುತ್ತಿದ್ದಾಗ > ದಾಟುತ್ತಿದ್ದ ಯಾವಾಗ / ದಾಟುತ್ತಿದ್ದೆವಾಗ / ದಾಟುವುದು @when-with(-ಆಗ)
     background-and-event.4:
@@ -190,7 +205,9 @@ what-happened:
       not: ಮಾಡುತ್ತಿದ್ದಿರಿ > ಮಾಡುತ್ತಿದ್ದೀರಿ @tense-matches-time / ಮಾಡುತ್ತಿತ್ತು / ಮಾಡುತ್ತಿದ್ದನು @verb-agrees
     before-after-doing.1:
       say: O2 ಗಾಯವನ್ನು=wound+ACCUSATIVE | V2 ಮುಟ್ಟುವ=touch+PARTICIPLE | L2 ಮೊದಲು=before@before-with(ಮೊದಲು) | O [ ನಿನ್ನ=your ] ಕೈಗಳನ್ನು=hand+PLURAL+ACCUSATIVE | V ತೊಳೆದುಕೋ=wash+REFLEXIVE+IMPERATIVE .
-      also: O V , O2 V2 L2
+      also:
+        - O V , O2 V2 L2
+        - O O2 V2 L2 V
       not: ಮುಟ್ಟುವ ಮೊದಲು > ಮುಟ್ಟಿದ ಮೊದಲು / ಮುಟ್ಟುತ್ತೀಯ ಮೊದಲು @fixed-pair(-ಉವ,ಮೊದಲು) / ಮೊದಲು ಮುಟ್ಟುವ @linker-last
     before-after-doing.2:
       say: O2 ಸೂಟ್‌ಕೇಸ್=suitcase | V2 ಬಿಚ್ಚಿದ=unpack+PAST+PARTICIPLE | L2 ನಂತರ=after@after-with(ನಂತರ) | S ಮಿಯಾ=mia | O [ ಒಂದು=INDEFINITE ] ಕಿರುನಿದ್ದೆ=nap | V ಮಾಡಿದಳು=do+PAST>take .
@@ -198,7 +215,7 @@ what-happened:
       not: ಬಿಚ್ಚಿದ > ಬಿಚ್ಚುವ / ಬಿಚ್ಚಲು / ಬಿಚ್ಚು @fixed-pair(-ದ,ನಂತರ)
     before-after-doing.3:
       say: V2 ಮೀನು_ಹಿಡಿಯಲು=fish-verb ಹೋಗುವ=go+PARTICIPLE | L2 ಮೊದಲು=before@before-with(ಮೊದಲು) | S [ ನಾನು=i ] | T ಯಾವಾಗಲೂ=always | O [ ಹವಾಮಾನ=climate>forecast ] ಮುನ್ಸೂಚನೆಯನ್ನು=forecast+ACCUSATIVE | V ನೋಡುತ್ತೇನೆ=look>check .
-      also: ((V2-L2 S T) O / (V2-L2 S) O T) V
+      also: (V2-L2 S T O) V
     before-after-doing.4:
       say: S2 ಬೆಣ್ಣೆ=butter | V2 ಕರಗಿದ=melt+PAST+PARTICIPLE | L2 ನಂತರ=after@after-with(ನಂತರ) | O ಉಳಿದ=other:ಉಳಿದ ಪದಾರ್ಥಗಳನ್ನು=ingredient+PLURAL+ACCUSATIVE | V ಸೇರಿಸು=add+IMPERATIVE .
       also: O S2 V2 L2 V
@@ -245,21 +262,24 @@ goals:
   sentences:
     own-purpose.1:
       say: S ಟಾಮ್=tom | O2 [ ಒಂದು=INDEFINITE ] ರೆಸ್ಟೋರೆಂಟ್=restaurant | V2 ತೆರೆಯಲು=open+so-that@purpose-with(-ಅಲು) | O ಹಣ=money | V ಕೂಡಿಡುತ್ತಿದ್ದಾನೆ=save-money+PROGRESSIVE .
-      also: O2 V2 S O V
+      also:
+        - O2 V2 S O V
+        - S O O2 V2 V
       not: ತೆರೆಯಲು > ತೆರೆ / ತೆರೆಯುವುದು / ತೆರೆಯುತ್ತಾನೆ @purpose-with(-ಅಲು)
     own-purpose.2:
       say: O2 ಒತ್ತಡ=stress | V2 ಕಡಿಮೆ_ಮಾಡಲು=reduce+so-that@purpose-with(-ಅಲು) | S [ ನಾನು=i ] | O ಯೋಗ=yoga | V ಮಾಡುತ್ತೇನೆ=do .
-      also: S O2 V2 O V
+      also: S (O2-V2 O) V
     own-purpose.3:
       say: S ನೀನಾ=nina | O2 ವಿದ್ಯಾರ್ಥಿವೇತನ=scholarship | V2 ಪಡೆಯುವ=get+PARTICIPLE | L2 ಸಲುವಾಗಿ=so-that@purpose-with(ಸಲುವಾಗಿ) | M ಕಷ್ಟಪಟ್ಟು=hard-adv | V ಓದುತ್ತಿದ್ದಾಳೆ=study+PROGRESSIVE .
       also: O2 V2 L2 (S M) V
       not: ಪಡೆಯುವ > ಪಡೆ / ಪಡೆಯುತ್ತಾಳೆ / ಪಡೆದು @verb-form-before(ಸಲುವಾಗಿ,PARTICIPLE)
     own-purpose.4:
       say: O2 ಸೂರ್ಯೋದಯ=sunrise | V2 ನೋಡಲು=watch+so-that@purpose-with(-ಅಲು) | S [ ನಾವು=we ] | O ಬೆಟ್ಟ=hill | V ಹತ್ತಿದೆವು=climb+PAST .
-      also: S O2 V2 O V
+      also: S (O2-V2 O) V
       not: ನೋಡಲು > ನೋಡು / ನೋಡುವುದು / ನೋಡುಗಾಗಿ @purpose-with(-ಅಲು)
     own-purpose.5:
       say: O2 ಪಾವತಿಯನ್ನು=payment+ACCUSATIVE | V2 ಖಚಿತಪಡಿಸಲು=confirm+so-that@purpose-with(-ಅಲು) | O ಹಸಿರು=green ಗುಂಡಿಯನ್ನು=button+ACCUSATIVE | V ಒತ್ತಿ=press+IMPERATIVE .
+      also: O O2 V2 V
     purpose-for-others.1:
       say: E2 [ ನನಗೆ=i+DATIVE ] | O2 ಎಲ್ಲವನ್ನೂ=everything+ACCUSATIVE | V2 ಅನುವಾದಿಸಲು=translate+INFINITIVE | V2b ಸಾಧ್ಯವಾಗುವಂತೆ=can+so-that@purpose-for-other-with(-ಅಂತೆ) | M ನಿಧಾನವಾಗಿ=slowly | V ಮಾತನಾಡಿ=speak+IMPERATIVE .
       also: O2 (E2 V2) V2b M V / M V , (E2 O2) V2 V2b
@@ -277,9 +297,9 @@ goals:
       also: S E2 V2 V
     purpose-for-others.5:
       say: E2 ಎಲ್ಲರಿಗೂ=everyone+DATIVE | V2 ಅರ್ಥವಾಗಲಿ=understand+OPTATIVE@purpose-for-other-with(-ಅಲಿ_ಎಂದು) | L2 ಎಂದು=QUOTATIVE>so-that | S [ ಅವರು=she:ಅವರು ] | O [ ಒಂದು=INDEFINITE ] ರೇಖಾಚಿತ್ರ=diagram | V ಬಿಡಿಸಿದರು=draw:ಬಿಡಿಸು+PAST .
-      also: S E2 V2 L2 O V
+      also: (E2-V2-L2 S O) V
     story.1:
-      say: R2 ಹೊಸ=new ರೆಸ್ಟೋರೆಂಟಿಗೆ=restaurant+for | O2 ಸಲಕರಣೆಗಳನ್ನು=equipment+ACCUSATIVE | V2 ಖರೀದಿಸಲು=buy+so-that | S ಟಾಮ್=tom | O ತನ್ನ=his:ತನ್ನ ವ್ಯಾನನ್ನು=van+ACCUSATIVE | V ಮಾರುತ್ತಾನೆ=sell .
+      say: M2 ಹೊಸ=new ರೆಸ್ಟೋರೆಂಟಿಗೆ=restaurant+for | O2 ಸಲಕರಣೆಗಳನ್ನು=equipment+ACCUSATIVE | V2 ಖರೀದಿಸಲು=buy+so-that | S ಟಾಮ್=tom | O ತನ್ನ=his:ತನ್ನ ವ್ಯಾನನ್ನು=van+ACCUSATIVE | V ಮಾರುತ್ತಾನೆ=sell .
     story.2:
       say: T ಮೊದಲ=first ಸಂಜೆಯೇ=evening+EMPHASIS | P ಬಡಾವಣೆಯಲ್ಲಿ=neighborhood+in | S ವಿದ್ಯುತ್=electricity | V ಇರುವುದಿಲ್ಲ=exist+not .
     story.3:
@@ -318,9 +338,9 @@ passing-it-on:
       clauses: 2=O
       also: (S R (P2 S2)-V2-L2) V
     reporting-statements.3:
-      say: E2 ತನಗೆ=self+DATIVE>she | S2 ಕಡಲೆಕಾಯಿ=peanut ಅಲರ್ಜಿ=allergic:ಅಲರ್ಜಿ | V2 [ ಇದೆ=be ] | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | S ನೀನಾ=nina | V ಹೇಳುತ್ತಾಳೆ=say .
+      say: E2 [ ತನಗೆ=self+DATIVE>she ] | S2 ಕಡಲೆಕಾಯಿ=peanut ಅಲರ್ಜಿ=allergic:ಅಲರ್ಜಿ | V2 [ ಇದೆ=be ] | L2 ಎಂದು=that-clause@that-clause-with(ಎಂದು) | S ನೀನಾ=nina | V ಹೇಳುತ್ತಾಳೆ=say .
       clauses: 2=O
-      also: S E2 S2 V2 L2 V
+      also: (S (E2 S2)-V2-L2) V
       not: ಎಂದು > ಎಂಬ / ಅದು / ಆಗಿ @that-clause-with(ಎಂದು)
     reporting-statements.4:
       say: S2 ಸಾಸ್=sauce | C2 ಖಾರ=spicy | V2 ಇಲ್ಲ=be+not@reported-tense-stays | L2 ಎಂದು=that-clause | S ನೀನು=you | R [ ನನಗೆ=i+DATIVE ] | V ಹೇಳಿದ್ದೆ=tell+PAST_PERFECT !
@@ -334,16 +354,18 @@ passing-it-on:
     question-inside.1:
       say: S2 ಹತ್ತಿರದ=near-adj ಔಷಧಿ_ಅಂಗಡಿ=pharmacy | P2 ಎಲ್ಲಿ=where | V2 [ ಇದೆ=be ] | L2 [ ಎಂದು=QUOTATIVE@indirect-question-with(ಎಂದು) ] | E [ ನಿಮಗೆ=you:ನೀವು+DATIVE ] | V ಗೊತ್ತೇ=know+QUESTION ?
       clauses: 2=S
-      also: E S2 P2 V2 L2 V
+      also:
+        - E S2 P2 V2 L2 V
+        - E V , S2 P2 V2 L2
     question-inside.2:
       say: S2 ಡೆಲಿವರಿ=delivery:ಡೆಲಿವರಿ | C2 ಉಚಿತವೇ=free-of-charge+QUESTION | L2 ಎಂದು=QUOTATIVE>whether@indirect-question-with(-ಏ_ಎಂದು) | S ಮಿಯಾ=mia | V ಕೇಳಿದಳು=ask+PAST .
       clauses: 2=O
       also: S S2 C2 L2 V
       not: ಉಚಿತವೇ ಎಂದು > ಉಚಿತವಾದರೆ / ಉಚಿತವೇ ಎಂಬ / ಎಂದು ಉಚಿತವೇ @indirect-question-with(-ಏ_ಎಂದು)
     question-inside.3:
-      say: R2 ವಿಮೆಗೆ=insurance+for | M2 ಎಷ್ಟು=how-much | V2 ಖರ್ಚಾಗುತ್ತದೆ=cost | L2 ಎಂದು=QUOTATIVE@indirect-question-with(ಎಂದು) | E [ ನನಗೆ=i+DATIVE ] | V ನೆನಪಾಗುತ್ತಿಲ್ಲ=remember+not .
+      say: M2 ವಿಮೆಗೆ=insurance+for | M2b ಎಷ್ಟು=how-much | V2 ಖರ್ಚಾಗುತ್ತದೆ=cost | L2 [ ಎಂದು=QUOTATIVE@indirect-question-with(ಎಂದು) ] | E [ ನನಗೆ=i+DATIVE ] | V ನೆನಪಾಗುತ್ತಿಲ್ಲ=remember+not .
       clauses: 2=S
-      also: E R2 M2 V2 L2 V
+      also: E M2 M2b V2 L2 V / E V , M2 M2b V2 L2
     question-inside.4:
       say: S2 ಪ್ರಯೋಗ=experiment | M2 ಏಕೆ=why | V2 ವಿಫಲವಾಯಿತು=fail+PAST | L2 ಎಂದು=QUOTATIVE@indirect-question-with(ಎಂದು) | S ಪ್ರಾಧ್ಯಾಪಕರು=professor | V ವಿವರಿಸಿದರು=explain+PAST .
       clauses: 2=O
@@ -416,7 +438,9 @@ at-work:
     asking-someone-to.5:
       say: X [ ದಯವಿಟ್ಟು=please ] | T2 ಸೋಮವಾರ=monday | O2 ಸರಕುಗಳನ್ನು=goods+ACCUSATIVE | V2 ತಲುಪಿಸಲು=deliver+INFINITIVE@ask-someone-with(-ಅಲು) | R ಅವರಿಗೆ=they+to | V ಹೇಳಿ=tell-instruct+IMPERATIVE>ask-request .
       clauses: 2=O
-      also: (X R (T2 O2)-V2) V
+      also:
+        - (X R (T2 O2)-V2) V
+        - (R (T2 O2)-V2) V , X
       not: ತಲುಪಿಸಲು > ತಲುಪಲು @transitive-pair(ತಲುಪು,ತಲುಪಿಸು) / ತಲುಪಿಸು / ತಲುಪಿಸುವುದು @ask-someone-with(-ಅಲು)
     how-long-since.1:
       say: S ಸಾರಾ=sara | T ಆರು=six ವರ್ಷಗಳಿಂದ=year+from>year+for-duration@since-with(-ಇಂದ) | P ಈ=this ಕ್ಲಿನಿಕ್‌ನಲ್ಲಿ=clinic+at | V ಕೆಲಸ_ಮಾಡುತ್ತಿದ್ದಾಳೆ=work+PROGRESSIVE@present-for-continuing .
@@ -437,7 +461,7 @@ at-work:
       say: S [ ನಾನು=i ] | T ಮೂರು=three ಗಂಟೆಗಳಿಂದ=hour+from>hour+for-duration@since-with(-ಇಂದ) | O ಈ=this ಫಲಿತಾಂಶಗಳನ್ನು=result+PLURAL+ACCUSATIVE | V ವಿಶ್ಲೇಷಿಸುತ್ತಿದ್ದೇನೆ=analyze+PROGRESSIVE .
       also: (S T O) V
     story.1:
-      say: R2 ಒಂದು=INDEFINITE ಬೇಕರಿಗೆ=bakery+for | O2 ಲೋಗೋ=logo | V2 ವಿನ್ಯಾಸಗೊಳಿಸುವಂತೆ=design-verb+so-that | S ನೊವಾಕ್_ಅವರು=ms-novak | R ಮಿಯಾಗೆ=mia+to | V ಹೇಳುತ್ತಾರೆ=tell-instruct>ask-request .
+      say: M2 ಒಂದು=INDEFINITE ಬೇಕರಿಗೆ=bakery+for | O2 ಲೋಗೋ=logo | V2 ವಿನ್ಯಾಸಗೊಳಿಸುವಂತೆ=design-verb+so-that | S ನೊವಾಕ್_ಅವರು=ms-novak | R ಮಿಯಾಗೆ=mia+to | V ಹೇಳುತ್ತಾರೆ=tell-instruct>ask-request .
       clauses: 2=O
     story.2:
       say: S ನಾನು=i | T ಸೋಮವಾರದಿಂದ=monday+since | V ಚಿತ್ರ_ಬಿಡಿಸುತ್ತಿದ್ದೇನೆ=draw+PROGRESSIVE , | L2 ಆದರೆ=but>and | S2 ಪ್ರತಿ=every ಆಲೋಚನೆಯೂ=idea | C2 ನಿಷ್ಪ್ರಯೋಜಕ=useless !
@@ -476,11 +500,11 @@ then-and-now:
   sentences:
     past-habits.1:
       say: S [ ನಾನು=i ] | T [ ಹಿಂದೆ=formerly ] | Tb ಪ್ರತಿ=every ದಿನ=day | O ಕೊಳಲು=flute | V ನುಡಿಸುತ್ತಿದ್ದೆ=play-music+PAST+HABITUAL@past-habit-with(-ಉತ್ತಿದ್ದೆ) .
-      also: ((S T Tb) O / (S T) O Tb) V
+      also: (S T Tb O) V
       not: ನುಡಿಸುತ್ತಿದ್ದೆ > ನುಡಿಸುತ್ತೇನೆ / ನುಡಿಸುತ್ತಿದ್ದೇನೆ @past-habit-with(-ಉತ್ತಿದ್ದೆ) / ನುಡಿಸುತ್ತಿತ್ತು @verb-agrees
     past-habits.2:
-      say: S ಸಿಲ್ವಾ_ಅವರು=mr-silva | T [ ಹಿಂದೆ=formerly ] | R ಹಡಗುಗಳಿಗೆ=ship+PLURAL+for | O ಎಂಜಿನ್‌ಗಳನ್ನು=engine+PLURAL+ACCUSATIVE | V ವಿನ್ಯಾಸಗೊಳಿಸುತ್ತಿದ್ದರು=design-verb+PAST+HABITUAL@past-habit-with(-ಉತ್ತಿದ್ದರು) .
-      also: (S T R-O) V / (S T) O R V
+      say: S ಸಿಲ್ವಾ_ಅವರು=mr-silva | T [ ಹಿಂದೆ=formerly ] | M ಹಡಗುಗಳಿಗೆ=ship+PLURAL+for | O ಎಂಜಿನ್‌ಗಳನ್ನು=engine+PLURAL+ACCUSATIVE | V ವಿನ್ಯಾಸಗೊಳಿಸುತ್ತಿದ್ದರು=design-verb+PAST+HABITUAL@past-habit-with(-ಉತ್ತಿದ್ದರು) .
+      also: (S T M-O) V / (S T) O M V / M S T O V
     past-habits.3:
       say: S [ ನಾವು=we ] | T [ ಹಿಂದೆ=formerly ] | P ಜಲಪಾತದ=waterfall+GENITIVE ಹತ್ತಿರ=near | V ಈಜುತ್ತಿದ್ದೆವು=swim+PAST+HABITUAL@past-habit-with(-ಉತ್ತಿದ್ದೆವು) .
       also: (S T P) V
@@ -489,7 +513,7 @@ then-and-now:
       say: S [ ನೀವು=you:ನೀವು ] | T [ ಹಿಂದೆ=formerly ] | O ಅಂಚೆ_ಕಾರ್ಡುಗಳನ್ನು=postcard+PLURAL+ACCUSATIVE | V ಸಂಗ್ರಹಿಸುತ್ತಿದ್ದಿರಾ=collect+PAST+HABITUAL+QUESTION@past-habit-with(-ಉತ್ತಿದ್ದಿರಿ) ?
       also: (S T O) V
     past-habits.5:
-      say: S ನನ್ನ=my ತಂದೆತಾಯಿ=parent | T [ ಹಿಂದೆ=formerly ] | O ಬಾಗಿಲಿಗೆ=door+DATIVE | V ಬೀಗ_ಹಾಕುತ್ತಿರಲಿಲ್ಲ=lock+not+PAST+HABITUAL@past-habit-with(-ಉತ್ತಿರಲಿಲ್ಲ) .
+      say: S [ ನನ್ನ=my ] ತಂದೆತಾಯಿ=parent | T [ ಹಿಂದೆ=formerly ] | O ಬಾಗಿಲಿಗೆ=door+DATIVE | V ಬೀಗ_ಹಾಕುತ್ತಿರಲಿಲ್ಲ=lock+not+PAST+HABITUAL@past-habit-with(-ಉತ್ತಿರಲಿಲ್ಲ) .
       also: (S T O) V
       not: ಬೀಗ_ಹಾಕುತ್ತಿರಲಿಲ್ಲ > ಬೀಗ_ಹಾಕುತ್ತಿದ್ದರು ಇಲ್ಲ / ಇಲ್ಲ ಬೀಗ_ಹಾಕುತ್ತಿದ್ದರು / ಬೀಗ_ಹಾಕುತ್ತಿದ್ದರು ಬೇಡ @negative-in-verb
     start-stop-become.1:
@@ -561,7 +585,9 @@ the-news:
       also: O P V
     what-was-done.5:
       say: M ಅಪಾಯಗಳ=risk+PLURAL+GENITIVE ಬಗ್ಗೆ=about | R ನಮಗೆ=we+to | O ಎಚ್ಚರಿಕೆ=warning>warn | V ನೀಡಲಾಗಿರಲಿಲ್ಲ=give:ನೀಡು+PASSIVE+not>warn+not@passive-with(-ಅಲಾಗು) .
-      also: R M O V
+      also:
+        - R M O V
+        - M O R V
     people-in-general.1:
       say: P ಭಾರತದಲ್ಲಿ=india+in | S [ ಜನರು=people@people-in-general-with(ಜನರು) ] | O2 ಅನೇಕ=many ಬಗೆಯ=kind+GENITIVE>different ಮಸಾಲೆಗಳನ್ನು=spice+PLURAL+ACCUSATIVE | V2 ಬಳಸಿ=use+CONVERB>with | V ಅಡುಗೆ_ಮಾಡುತ್ತಾರೆ=cook .
       also: (P S O2-V2) V
@@ -619,18 +645,20 @@ guessing:
       not: ಇರಬಹುದು > ಇವೆ ಬಹುದು / ಬಹುದು ಇವೆ / ಇದ್ದಬಹುದು @possibility-with(ಇರಬಹುದು)
     what-may-be.2:
       say: E ನಿಮಗೆ=you:ನೀವು+DATIVE | S ಸಣ್ಣ=small:ಸಣ್ಣ>mild ಸೋಂಕು=infection | V ಇರಬಹುದು=be+may>have+may@possibility-with(-ಬಹುದು) .
+      also: S E V
       not: ನಿಮಗೆ > ನೀವು / ನಿಮ್ಮನ್ನು @experiencer-case(DATIVE) / ನಿನಗೆ @polite-you(ನಿಮಗೆ)
     what-may-be.3:
       say: T ಇಂದು_ರಾತ್ರಿ=tonight | S ಹಿಮಬಿರುಗಾಳಿ=snowstorm | V ಬೀಸಬಹುದು=blow+may@possibility-with(-ಬಹುದು) .
       also: S T V
     what-may-be.4:
       say: O ಆ=that ಅಣಬೆಗಳನ್ನು=mushroom+PLURAL+ACCUSATIVE | V ತಿನ್ನಬೇಡಿ=eat+not+IMPERATIVE , | L2 [ ಏಕೆಂದರೆ=because ] | S2 [ ಅವು=they:ಅವು ] | C2 ವಿಷಕಾರಿ=poisonous | V2 ಆಗಿರಬಹುದು=be:ಆಗಿರು+may@possibility-with(-ಬಹುದು) .
+      also: S2 C2 V2 , O V
     what-may-be.5:
-      say: S ನಾವು=we | T ಸೂರ್ಯಾಸ್ತದ=sunset+GENITIVE ಮೊದಲು=before | P ಬಂದರನ್ನು=harbor+ACCUSATIVE | V ತಲುಪದಿರಬಹುದು=reach+not+may@possibility-with(-ಬಹುದು) .
+      say: S [ ನಾವು=we ] | T ಸೂರ್ಯಾಸ್ತದ=sunset+GENITIVE ಮೊದಲು=before | P ಬಂದರನ್ನು=harbor+ACCUSATIVE | V ತಲುಪದಿರಬಹುದು=reach+not+may@possibility-with(-ಬಹುದು) .
       also: (S T P) V
       not: ತಲುಪದಿರಬಹುದು > ತಲುಪಬಹುದು ಇಲ್ಲ / ಇಲ್ಲ ತಲುಪಬಹುದು @negative-in-verb / ತಲುಪುವುದಿಲ್ಲಬಹುದು @form-of-word(ತಲುಪು,ತಲುಪದಿರಬಹುದು)
     must-or-seems.1:
-      say: E ನಿಮಗೆ=you:ನೀವು+DATIVE | M [ ನಿಮ್ಮ=your:ನಿಮ್ಮ ] ಮಗಳ=daughter+GENITIVE ಬಗ್ಗೆ=about | S ತುಂಬಾ=very ಹೆಮ್ಮೆ=proud:ಹೆಮ್ಮೆ | V ಇರಬೇಕು=must-deduction@deduction-with(ಇರಬೇಕು) .
+      say: E [ ನಿಮಗೆ=you:ನೀವು+DATIVE ] | M [ ನಿಮ್ಮ=your:ನಿಮ್ಮ ] ಮಗಳ=daughter+GENITIVE ಬಗ್ಗೆ=about | S ತುಂಬಾ=very ಹೆಮ್ಮೆ=proud:ಹೆಮ್ಮೆ | V ಇರಬೇಕು=must-deduction@deduction-with(ಇರಬೇಕು) .
       also: M E S V
       not: ಇರಬೇಕು > ಇದೆ ಬೇಕು / ಬೇಕು ಇದೆ / ಇದ್ದಬೇಕು @deduction-with(ಇರಬೇಕು)
     must-or-seems.2:
@@ -692,7 +720,7 @@ obstacles:
       also: O2 V2 S C
       not: ಕತ್ತರಿಸುವಷ್ಟು > ಕತ್ತರಿಸು ಸಾಕು / ಸಾಕು ಕತ್ತರಿಸು / ಕತ್ತರಿಸಲಷ್ಟು @enough-with(-ಉವಷ್ಟು)
     too-or-enough.3:
-      say: E ನನಗೆ=i+DATIVE | O2 ಚದುರಂಗ=chess | V2 ಆಡುವಷ್ಟು=play+enough@enough-with(-ಉವಷ್ಟು) | S ತಾಳ್ಮೆ=patience | V ಇಲ್ಲ=be+not>have+not .
+      say: E [ ನನಗೆ=i+DATIVE ] | O2 ಚದುರಂಗ=chess | V2 ಆಡುವಷ್ಟು=play+enough@enough-with(-ಉವಷ್ಟು) | S ತಾಳ್ಮೆ=patience | V ಇಲ್ಲ=be+not>have+not .
       also: O2 V2 (E S) V
       not: ಆಡುವಷ್ಟು > ಆಡು ಸಾಕು / ಸಾಕು ಆಡು / ಆಡುತ್ತೇನಷ್ಟು @enough-with(-ಉವಷ್ಟು)
     too-or-enough.4:
@@ -710,7 +738,7 @@ obstacles:
       also: (E S2-V2) (M S) V
       not: ಇದ್ದರೂ > ಇದೆರೂ / ಇರುವುದು / ಇದ್ದರೆ @although-with(ಇದ್ದರೂ)
     against-expectation.3:
-      say: T2 ಆಗಾಗ=often | S2 ಒತ್ತಡ=stress>stressful | V2 ಇದ್ದರೂ=be+although@although-with(-ಅರೂ) | S [ ನಾನು=i ] | O ನನ್ನ=my ವೃತ್ತಿಯನ್ನು=profession+ACCUSATIVE | V ಪ್ರೀತಿಸುತ್ತೇನೆ=love .
+      say: T2 ಆಗಾಗ=often | S2 ಒತ್ತಡ=stress>stressful | V2 ಇದ್ದರೂ=be+although@although-with(-ಅರೂ) | S [ ನಾನು=i ] | O [ ನನ್ನ=my ] ವೃತ್ತಿಯನ್ನು=profession+ACCUSATIVE | V ಪ್ರೀತಿಸುತ್ತೇನೆ=love .
       also: ((T2 S2)-V2 S O) V / S O V , (T2 S2) V2
     against-expectation.4:
       say: T2 ಆಗಾಗ=often | V2 ಜಗಳವಾಡಿದರೂ=argue+although@although-with(-ಅರೂ) | S [ ಅವರು=they ] | O ಒಬ್ಬರನ್ನೊಬ್ಬರು=each-other:ಒಬ್ಬರನ್ನೊಬ್ಬರು | V ಗೌರವಿಸುತ್ತಾರೆ=respect-verb .

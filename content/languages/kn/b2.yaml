@@ -15,33 +15,47 @@ imagining:
   sentences:
     unreal-condition.1:
       say: E2 [ ನನಗೆ=i+DATIVE ] | S2 ಹೆಚ್ಚು=more ಸಮಯ=time | V2 ಇದ್ದಿದ್ದರೆ=be+if>have+if@unreal-condition-with(-ಇದ್ದರೆ) | S [ ನಾನು=i ] | O ಇನ್ನೊಂದು=other:ಇನ್ನೊಂದು ಭಾಷೆ=language | V ಕಲಿಯುತ್ತಿದ್ದೆ=learn+CONDITIONAL@unreal-result-with(-ಉತ್ತಿದ್ದೆ) .
-      also: S S2 V2 O V
+      also:
+        - S S2 V2 O V
+        - S2 E2 V2 S O V
+        - E2 S2 V2 O S V
+        - ನನಗೆ ಸಮಯ ಹೆಚ್ಚು ಇದ್ದಿದ್ದರೆ ನಾನು ಇನ್ನೊಂದು ಭಾಷೆ ಕಲಿಯುತ್ತಿದ್ದೆ.
       not: ಕಲಿಯುತ್ತಿದ್ದೆ > ಕಲಿತೆ / ಕಲಿತಿದ್ದೇನೆ / ಕಲಿಯುತ್ತಿದ್ದೇನೆ @unreal-result-with(-ಉತ್ತಿದ್ದೆ)
     unreal-condition.2:
-      say: S2 ನೀನು=you | C2 ಕೋಟ್ಯಧಿಪತಿ=millionaire | V2 ಆಗಿದ್ದರೆ=be:ಆಗಿರು+if@unreal-condition-with(-ಇದ್ದರೆ) | O ಏನು=what | V ಮಾಡುತ್ತಿದ್ದೆ=do+CONDITIONAL ?
+      say: S2 [ ನೀನು=you ] | C2 ಕೋಟ್ಯಧಿಪತಿ=millionaire | V2 ಆಗಿದ್ದರೆ=be:ಆಗಿರು+if@unreal-condition-with(-ಇದ್ದರೆ) | O ಏನು=what | V ಮಾಡುತ್ತಿದ್ದೆ=do+CONDITIONAL ?
       also: C2 V2 S2 O V
       not: ಮಾಡುತ್ತಿದ್ದೆ > ಮಾಡಿದೆ / ಮಾಡಿದ್ದೀಯ @unreal-result-with(-ಉತ್ತಿದ್ದೆ) / ಮಾಡುತ್ತಿತ್ತು @verb-agrees
     unreal-condition.3:
-      say: S2 ನಮ್ಮ=our ಸಂಬಳ=salary | C2 ಹೆಚ್ಚು=more>high | V2 ಇದ್ದಿದ್ದರೆ=be+if@unreal-condition-with(-ಇದ್ದರೆ) | S [ ನಾವು=we ] | O [ ಇನ್ನೂ=more:ಇನ್ನೂ ] ದೊಡ್ಡ=big ಫ್ಲ್ಯಾಟ್=apartment | V ಖರೀದಿಸುತ್ತಿದ್ದೆವು=buy+CONDITIONAL .
-      also: S S2 C2 V2 O V
+      say: S2 [ ನಮ್ಮ=our ] ಸಂಬಳ=salary | C2 ಹೆಚ್ಚು=more>high | V2 ಇದ್ದಿದ್ದರೆ=be+if@unreal-condition-with(-ಇದ್ದರೆ) | S [ ನಾವು=we ] | O [ ಇನ್ನೂ=more:ಇನ್ನೂ ] ದೊಡ್ಡ=big ಫ್ಲ್ಯಾಟ್=apartment | V ಖರೀದಿಸುತ್ತಿದ್ದೆವು=buy+CONDITIONAL .
+      also:
+        - S S2 C2 V2 O V
+        - ನಮ್ಮ ಸಂಬಳ ಇನ್ನೂ ಹೆಚ್ಚು ಇದ್ದಿದ್ದರೆ ನಾವು ದೊಡ್ಡ ಫ್ಲ್ಯಾಟ್ ಖರೀದಿಸುತ್ತಿದ್ದೆವು.
+        - ಹೆಚ್ಚು ಸಂಬಳ ಇದ್ದಿದ್ದರೆ ನಾವು ಇನ್ನೂ ದೊಡ್ಡ ಫ್ಲ್ಯಾಟ್ ಖರೀದಿಸುತ್ತಿದ್ದೆವು.
     unreal-condition.4:
       say: P2 ಈ=this ಸುರಂಗದಲ್ಲಿ=tunnel+in | S2 ಉತ್ತಮ=good:ಉತ್ತಮ ಬೆಳಕಿನ_ವ್ಯವಸ್ಥೆ=lighting | V2 ಇದ್ದಿದ್ದರೆ=be+if>have+if@unreal-condition-with(-ಇದ್ದರೆ) | E ಸೈಕಲ್_ಸವಾರರಿಗೆ=cyclist+PLURAL+DATIVE | C [ ಹೆಚ್ಚು=more ] ಸುರಕ್ಷಿತ=safe | V ಅನಿಸುತ್ತಿತ್ತು=feel+CONDITIONAL .
       also: (E (P2 S2)-V2) C V
     unreal-condition.5:
       say: S2 ಜೇನುನೊಣಗಳು=bee+PLURAL | V2 ಕಣ್ಮರೆಯಾಗಿದ್ದರೆ=disappear:ಕಣ್ಮರೆಯಾಗು+if | S ಅನೇಕ=many ಸಸ್ಯ=plant:ಸಸ್ಯ ಪ್ರಭೇದಗಳು=species+PLURAL | V ಬದುಕುತ್ತಿರಲಿಲ್ಲ=survive+not+CONDITIONAL@unreal-result-with(-ಉತ್ತಿರಲಿಲ್ಲ) .
+      also: S S2 V2 V
       not: ಬದುಕುತ್ತಿರಲಿಲ್ಲ > ಬದುಕಲಿಲ್ಲ / ಬದುಕಿರಲಿಲ್ಲ / ಬದುಕುತ್ತಿಲ್ಲ @unreal-result-with(-ಉತ್ತಿರಲಿಲ್ಲ)
     making-wishes.1:
       say: T2 ಬೆಳಿಗ್ಗೆ=morning | E2 [ ನನಗೆ=i+DATIVE ] | S2 ಹೆಚ್ಚು=more ಶಕ್ತಿ=energy | V2 ಇದ್ದಿದ್ದರೆ=be+if>have | V ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು=nice+be+CONDITIONAL>wish@wish-with(ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು) .
-      also: E2 T2 S2 V2 V
+      also:
+        - E2 T2 S2 V2 V
+        - ಬೆಳಿಗ್ಗೆ ನನಗೆ ಶಕ್ತಿ ಹೆಚ್ಚು ಇದ್ದಿದ್ದರೆ ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು.
+        - ನನಗೆ ಬೆಳಿಗ್ಗೆ ಶಕ್ತಿ ಹೆಚ್ಚು ಇದ್ದಿದ್ದರೆ ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು.
       not: ಇದ್ದಿದ್ದರೆ > ಇತ್ತು / ಇದೆ / ಇರುವ @unreal-condition-with(-ಇದ್ದರೆ)
     making-wishes.2:
-      say: S2 ನನ್ನ=my ರೂಮ್‌ಮೇಟ್=roommate | M2 ಅಷ್ಟು=so-degree ಜೋರಾಗಿ=loudly | V2 ಗೊರಕೆ_ಹೊಡೆಯದಿದ್ದರೆ=snore+not+if | V ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು=nice+be+CONDITIONAL>wish@wish-with(ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು) .
+      say: S2 [ ನನ್ನ=my ] ರೂಮ್‌ಮೇಟ್=roommate | M2 ಅಷ್ಟು=so-degree ಜೋರಾಗಿ=loudly | V2 ಗೊರಕೆ_ಹೊಡೆಯದಿದ್ದರೆ=snore+not+if | V ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು=nice+be+CONDITIONAL>wish@wish-with(ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು) .
       also: M2 S2 V2 V
       not: ಗೊರಕೆ_ಹೊಡೆಯದಿದ್ದರೆ > ಗೊರಕೆ_ಹೊಡೆಯಲಿಲ್ಲ / ಗೊರಕೆ_ಹೊಡೆಯುವುದಿಲ್ಲ / ಗೊರಕೆ_ಹೊಡೆಯದ @unreal-condition-with(-ಇದ್ದರೆ)
     making-wishes.3:
       say: S3 [ ತನ್ನ=her:ತನ್ನ ] ಆಸ್ಪತ್ರೆಯ=hospital+GENITIVE ವೇಳಾಪಟ್ಟಿ=schedule | C3 [ ಇನ್ನಷ್ಟು=more:ಇನ್ನಷ್ಟು ] ಸಡಿಲವಾಗಿದ್ದರೆ=flexible:ಸಡಿಲ+be+if | V2 ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು=nice+be+CONDITIONAL>wish@wish-with(ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು) | L2 ಎಂದು=that-clause | E ಸಾರಾಗೆ=sara+DATIVE | V ಅನಿಸುತ್ತದೆ=feel>wish .
       clauses: 2=S 3=under-2
-      also: E S3 C3 V2 L2 V
+      also:
+        - E S3 C3 V2 L2 V
+        - ಆಸ್ಪತ್ರೆಯ ತನ್ನ ವೇಳಾಪಟ್ಟಿ ಇನ್ನಷ್ಟು ಸಡಿಲವಾಗಿದ್ದರೆ ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು ಎಂದು ಸಾರಾಗೆ ಅನಿಸುತ್ತದೆ.
+        - ಸಾರಾಗೆ ಆಸ್ಪತ್ರೆಯ ತನ್ನ ವೇಳಾಪಟ್ಟಿ ಇನ್ನಷ್ಟು ಸಡಿಲವಾಗಿದ್ದರೆ ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು ಎಂದು ಅನಿಸುತ್ತದೆ.
     making-wishes.4:
       say: S2 ನೀನೂ=you+also | M2 ನಮ್ಮ=we+GENITIVE ಜೊತೆ=with | O2 ಈ=this ಕಾಮನಬಿಲ್ಲನ್ನು=rainbow+ACCUSATIVE | V2 ನೋಡುವಂತಿದ್ದರೆ=see+can+if | V ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು=nice+be+CONDITIONAL>wish@wish-with(ಚೆನ್ನಾಗಿರುತ್ತಿತ್ತು) .
       also: (S2 M2 O2) V2 V
@@ -96,21 +110,25 @@ regrets:
       not: ಸುಟ್ಟುಹೋಗುತ್ತಿರಲಿಲ್ಲ > ಸುಟ್ಟುಹೋಗಲಿಲ್ಲ / ಸುಟ್ಟುಹೋಗಿಲ್ಲ / ಸುಟ್ಟುಹೋಗುತ್ತಿಲ್ಲ @unreal-result-with(-ಉತ್ತಿರಲಿಲ್ಲ)
     unreal-past.3:
       say: O2 ಬೇರೆ=other ಮಾರ್ಗವನ್ನು=route+ACCUSATIVE | V2 ಆರಿಸಿದ್ದರೆ=choose+PERFECT+if@unreal-past-with(-ಇದ್ದರೆ) | S [ ನಾವು=we ] | T [ ಇನ್ನೂ=more:ಇನ್ನೂ ] ಬೇಗ=early>soon | V ತಲುಪುತ್ತಿದ್ದೆವು=arrive+CONDITIONAL .
-      also: S O2 V2 T V
+      also:
+        - S O2 V2 T V
+        - O2 S V2 T V / O2 V2 T S V
     unreal-past.4:
       say: S2 ಹೆಲಿಕಾಪ್ಟರ್=helicopter | V2 ಬರದಿದ್ದರೆ=come+not+if@unreal-past-with(-ಅದಿದ್ದರೆ) | S ನಾವಿಕರು=sailor+PLURAL | V ಮುಳುಗಿಹೋಗುತ್ತಿದ್ದರು=drown+CONDITIONAL@compound-verb-nuance(ಹೋಗು) .
       also: S S2 V2 V
       not: ಬರದಿದ್ದರೆ > ಬರಲಿಲ್ಲ / ಬಂದಿಲ್ಲರೆ / ಬರದ @unreal-past-with(-ಅದಿದ್ದರೆ)
     unreal-past.5:
       say: S2 ಉದ್ಯೋಗದಾತರು=employer | O2 ಹೆಚ್ಚು=more ಸಂಬಳ=salary | V2 ಕೊಟ್ಟಿದ್ದರೆ=give+PERFECT+if>pay+if@unreal-past-with(-ಇದ್ದರೆ) | S [ ಅವಳು=she ] | V ರಾಜೀನಾಮೆ_ಕೊಡುತ್ತಿದ್ದಳೇ=resign+CONDITIONAL+QUESTION ?
-      also: S S2 O2 V2 V
+      also:
+        - S S2 O2 V2 V
+        - ಉದ್ಯೋಗದಾತರು ಸಂಬಳ ಹೆಚ್ಚು ಕೊಟ್ಟಿದ್ದರೆ ಅವಳು ರಾಜೀನಾಮೆ ಕೊಡುತ್ತಿದ್ದಳೇ?
     past-mistakes.1:
       say: S [ ನಾನು=i ] | O ಒಪ್ಪಂದವನ್ನು=contract+ACCUSATIVE | M ಹೆಚ್ಚು=more ಎಚ್ಚರಿಕೆಯಿಂದ=carefully | V ಓದಬೇಕಿತ್ತು=read+should+PAST@should-have-with(-ಬೇಕಿತ್ತು) .
       also: (S O M) V
       not: ಓದಬೇಕಿತ್ತು > ಓದಿದಬೇಕು / ಓದಿ ಬೇಕು @should-have-with(-ಬೇಕಿತ್ತು) / ಓದಬೇಕಿದ್ದೆ @word-never-changes(-ಬೇಕಿತ್ತು)
     past-mistakes.2:
       say: O2 ಈ=this ಔಷಧಿಯನ್ನು=medication+ACCUSATIVE | V2 ತೆಗೆದುಕೊಳ್ಳುವ=take-medicine+PARTICIPLE | L2 ಮೊದಲು=before | S [ ನೀವು=you:ನೀವು ] | O ವೈದ್ಯರ=doctor+GENITIVE | V ಸಲಹೆ_ಪಡೆಯಬೇಕಿತ್ತು=consult+should+PAST@should-have-with(-ಬೇಕಿತ್ತು) .
-      also: S O2 V2 L2 O V
+      also: (S O2) V2 L2 O V
     past-mistakes.3:
       say: S [ ನಾವು=we ] | O [ ನಮ್ಮ=our ] ಉಳಿತಾಯವನ್ನೆಲ್ಲಾ=savings+all | M ಪೀಠೋಪಕರಣಗಳಿಗೆ=furniture+for | V ಖರ್ಚು_ಮಾಡಬಾರದಿತ್ತು=spend+should+not+PAST@should-have-with(-ಬಾರದಿತ್ತು) .
       also: (S O M) V
@@ -163,7 +181,7 @@ getting-things-done:
       say: S [ ನಾವು=we ] | T ಮುಂದಿನ=next ವಾರ=week | O ಅಡುಗೆಮನೆಯ=kitchen+GENITIVE ಚಾವಣಿಗೆ=ceiling+DATIVE | V ಬಣ್ಣ_ಹಚ್ಚಿಸುತ್ತಿದ್ದೇವೆ=paint:ಬಣ್ಣ_ಹಚ್ಚು+CAUSATIVE@have-done-with(-ಇಸು) .
       also: (S T O) V
     having-things-done.3:
-      say: O ನನ್ನ=my ಪದವಿಪತ್ರವನ್ನು=diploma+ACCUSATIVE | S [ ನಾನು=i ] | P ಎಲ್ಲಿ=where | M ಇಂಗ್ಲಿಷಿಗೆ=english+to | V ಅನುವಾದ_ಮಾಡಿಸಬಹುದು=translate:ಅನುವಾದ_ಮಾಡು+CAUSATIVE+can@have-done-with(-ಇಸು) ?
+      say: O [ ನನ್ನ=my ] ಪದವಿಪತ್ರವನ್ನು=diploma+ACCUSATIVE | S [ ನಾನು=i ] | P ಎಲ್ಲಿ=where | M ಇಂಗ್ಲಿಷಿಗೆ=english+to | V ಅನುವಾದ_ಮಾಡಿಸಬಹುದು=translate:ಅನುವಾದ_ಮಾಡು+CAUSATIVE+can@have-done-with(-ಇಸು) ?
       also: (O S P M) V
     having-things-done.4:
       say: S [ ನೀವು=you:ನೀವು ] | T ಚಳಿಗಾಲದ=winter+GENITIVE ಮೊದಲು=before | O [ ನಿಮ್ಮ=your:ನಿಮ್ಮ ] ಚಿಮಣಿಯನ್ನು=chimney+ACCUSATIVE | V ಸ್ವಚ್ಛ_ಮಾಡಿಸಬೇಕು=clean-verb:ಸ್ವಚ್ಛ_ಮಾಡು+CAUSATIVE+should@have-done-with(-ಇಸು) .
@@ -179,25 +197,32 @@ getting-things-done:
       also: (S (S2 O2 T2)-V2) V
       not: ಬದಲಿಸುವಂತೆ > ಬದಲಿಸು / ಬದಲಿಸುವ / ಬದಲಿಸಿದೆವು @causative-with(-ಅಂತೆ_ಮಾಡು)
     making-and-letting.2:
-      say: S [ ನನ್ನ=my ] ಮನೆಯೊಡತಿ=landlady | R [ ನನಗೆ=i+DATIVE ] | O ಸೈಕಲನ್ನು=bicycle+ACCUSATIVE | P ನೆಲಮಾಳಿಗೆಯಲ್ಲಿ=cellar+in | V ಇಡಲು=keep-store+INFINITIVE | Vb ಬಿಡುತ್ತಾರೆ=let@permission-with(-ಅಲು_ಬಿಡು) .
+      say: S [ ನನ್ನ=my ] ಮನೆಯೊಡತಿ=landlady | R@receiver-before-verb [ ನನಗೆ=i+DATIVE ] | O@object-before-verb ಸೈಕಲನ್ನು=bicycle+ACCUSATIVE | P ನೆಲಮಾಳಿಗೆಯಲ್ಲಿ=cellar+in | V ಇಡಲು=keep-store+INFINITIVE | Vb ಬಿಡುತ್ತಾರೆ=let@permission-with(-ಅಲು_ಬಿಡು) .
       also:
         - (S R O P) V Vb / (O P) V (S R) Vb
         - ಮನೆಯೊಡತಿ ನನಗೆ ನನ್ನ ಸೈಕಲನ್ನು ನೆಲಮಾಳಿಗೆಯಲ್ಲಿ ಇಡಲು ಬಿಡುತ್ತಾರೆ.
+        - ಮನೆಯೊಡತಿ ನನಗೆ ನೆಲಮಾಳಿಗೆಯಲ್ಲಿ ನನ್ನ ಸೈಕಲನ್ನು ಇಡಲು ಬಿಡುತ್ತಾರೆ.
+        - ನನ್ನ ಸೈಕಲನ್ನು ನೆಲಮಾಳಿಗೆಯಲ್ಲಿ ಇಡಲು ಮನೆಯೊಡತಿ ನನಗೆ ಬಿಡುತ್ತಾರೆ.
+        - S (O P) V R Vb / R (O P) V S Vb
       not: ಇಡಲು > ಇಡು / ಇಡುತ್ತೇನೆ / ಇಡುವ @verb-form-before(ಬಿಡು,INFINITIVE)
     making-and-letting.3:
-      say: S ಈ=this ರಾಗ=melody | R [ ನನಗೆ=i+DATIVE ] | T ಯಾವಾಗಲೂ=always | O [ ನನ್ನ=my ] ಹೆಂಡತಿಯನ್ನು=wife+ACCUSATIVE | V ನೆನಪಿಸುತ್ತದೆ=remember:ನೆನಪಿಸು+CAUSATIVE>think+CAUSATIVE@causative-with(-ಇಸು) .
+      say: S ಈ=this ರಾಗ=melody | R@receiver-before-verb [ ನನಗೆ=i+DATIVE ] | T ಯಾವಾಗಲೂ=always | O@object-before-verb [ ನನ್ನ=my ] ಹೆಂಡತಿಯನ್ನು=wife+ACCUSATIVE | V ನೆನಪಿಸುತ್ತದೆ=remember:ನೆನಪಿಸು+CAUSATIVE>think+CAUSATIVE@causative-with(-ಇಸು) .
       also: (S R T O) V
     making-and-letting.4:
-      say: X [ ದಯವಿಟ್ಟು=please ] | R ನಿನ್ನ=your ನಾಯಿಗೆ=dog+DATIVE | O ಜಮಖಾನೆಯನ್ನು=rug+ACCUSATIVE | V ಅಗಿಯಲು=chew+INFINITIVE | Vb ಬಿಡಬೇಡ=let+not+IMPERATIVE@permission-with(-ಅಲು_ಬಿಡು) .
+      say: X [ ದಯವಿಟ್ಟು=please ] | R@receiver-before-verb [ ನಿನ್ನ=your ] ನಾಯಿಗೆ=dog+DATIVE | O@object-before-verb ಜಮಖಾನೆಯನ್ನು=rug+ACCUSATIVE | V ಅಗಿಯಲು=chew+INFINITIVE | Vb ಬಿಡಬೇಡ=let+not+IMPERATIVE@permission-with(-ಅಲು_ಬಿಡು) .
       also: (X R O-V) Vb / R O V Vb , X / X O R V Vb
     making-and-letting.5:
-      say: T ನಿನ್ನೆ=yesterday | S ಸಾರಾ=sara ಮತ್ತು=and ಒಮರ್=omar | R [ ತಮ್ಮ=their:ತಮ್ಮ ] ಮಗಳಿಗೆ=daughter+DATIVE | O ಕೇಕನ್ನು=cake+ACCUSATIVE | V ಅಲಂಕರಿಸಲು=decorate+INFINITIVE | Vb ಬಿಟ್ಟರು=let+PAST@permission-with(-ಅಲು_ಬಿಡು) .
-      also: (T S R O-V) Vb
+      say: T ನಿನ್ನೆ=yesterday | S ಸಾರಾ=sara ಮತ್ತು=and ಒಮರ್=omar | R@receiver-before-verb [ ತಮ್ಮ=their:ತಮ್ಮ ] ಮಗಳಿಗೆ=daughter+DATIVE | O@object-before-verb ಕೇಕನ್ನು=cake+ACCUSATIVE | V ಅಲಂಕರಿಸಲು=decorate+INFINITIVE | Vb ಬಿಟ್ಟರು=let+PAST@permission-with(-ಅಲು_ಬಿಡು) .
+      also:
+        - (T S R O-V) Vb
+        - (T S) O R V Vb
+        - ನಿನ್ನೆ ಒಮರ್ ಮತ್ತು ಸಾರಾ ತಮ್ಮ ಮಗಳಿಗೆ ಕೇಕನ್ನು ಅಲಂಕರಿಸಲು ಬಿಟ್ಟರು.
+        - ಒಮರ್ ಮತ್ತು ಸಾರಾ ನಿನ್ನೆ ತಮ್ಮ ಮಗಳಿಗೆ ಕೇಕನ್ನು ಅಲಂಕರಿಸಲು ಬಿಟ್ಟರು.
       not: ಅಲಂಕರಿಸಲು > ಅಲಂಕರಿಸು / ಅಲಂಕರಿಸಿದಳು / ಅಲಂಕರಿಸುವ @verb-form-before(ಬಿಡು,INFINITIVE)
     story.1:
       say: M ಶಾಲೆಯ=school+GENITIVE ಸಂಗೀತ_ಕಛೇರಿಗಾಗಿ=concert+for | S ಒಮರ್=omar | O ತನ್ನ=his:ತನ್ನ ಏಕೈಕ=only-adj ಸೂಟನ್ನು=suit+ACCUSATIVE | V ಸ್ವಚ್ಛ_ಮಾಡಿಸುತ್ತಾನೆ=clean-verb:ಸ್ವಚ್ಛ_ಮಾಡು+CAUSATIVE .
     story.2:
-      say: V2 ಹೊರಡುವ=leave+PARTICIPLE | L2 ಮೊದಲು=before | S ಅವನು=he | R ಮಗಳಿಗೆ=daughter+DATIVE | P3 ತನ್ನ=his:ತನ್ನ ಮಡಿಲಲ್ಲಿ=lap+in | V3 ಕುಳಿತು=sit+CONVERB | O ಚೆರ್ರಿ=cherry | V ತಿನ್ನಲು=eat+INFINITIVE | Vb ಬಿಡುತ್ತಾನೆ=let .
+      say: V2 ಹೊರಡುವ=leave+PARTICIPLE | L2 ಮೊದಲು=before | S ಅವನು=he | R@receiver-before-verb ಮಗಳಿಗೆ=daughter+DATIVE | P3 ತನ್ನ=his:ತನ್ನ ಮಡಿಲಲ್ಲಿ=lap+in | V3 ಕುಳಿತು=sit+CONVERB | O@object-before-verb ಚೆರ್ರಿ=cherry | V ತಿನ್ನಲು=eat+INFINITIVE | Vb ಬಿಡುತ್ತಾನೆ=let .
     story.3:
       say: P ಅವನ=his ಕೋಟಿನ=coat+GENITIVE>jacket ಮೇಲೆ=on | S ಕೆಂಪು=red ಕಲೆ=stain | V ಕಾಣಿಸಿಕೊಳ್ಳುತ್ತದೆ=appear , | S2 ಸಾರಾ=sara | O2 ಅವನನ್ನು=he+ACCUSATIVE | M2 ಅಲುಗಾಡದಂತೆ=move:ಅಲುಗಾಡು+not+so-that>still-motionless | V2 ನಿಲ್ಲಿಸುತ್ತಾಳೆ=stand+CAUSATIVE .
       clauses: 2=main
@@ -230,7 +255,7 @@ cause-and-effect:
     degree-and-result.1:
       say: S ಸೂಪ್=soup | C ಎಷ್ಟು=so-degree:ಎಷ್ಟು@degree-result-with(ಎಷ್ಟು_…_ಎಂದರೆ) ಉಪ್ಪಾಗಿತ್ತು=salty+be+PAST | L2 ಎಂದರೆ=say+if>that-clause , | E2 ಯಾರಿಗೂ=nobody:ಯಾರೂ+DATIVE | O2 [ ಅದನ್ನು=it+ACCUSATIVE ] | V2 ತಿನ್ನಲು=eat+INFINITIVE | V2b ಆಗಲಿಲ್ಲ=can:ಆಗು+not+PAST .
       also: S C L2 , O2 (E2 V2) V2b
-      not: ಎಂದರೆ > ಎಂಬ / ಆ / ಆದರೆ @fixed-pair(ಎಷ್ಟು,ಎಂದರೆ)
+      not: ಎಂದರೆ > ಎಂಬ / ಆಗಿ / ಆದರೆ @fixed-pair(ಎಷ್ಟು,ಎಂದರೆ)
     degree-and-result.2:
       say: S ಮಂಜು=fog | C ಎಷ್ಟು=so-degree:ಎಷ್ಟು@degree-result-with(ಎಷ್ಟು_…_ಎಂದರೆ) ದಟ್ಟವಾಗಿತ್ತು=dense+be+PAST | L2 ಎಂದರೆ=say+if>that-clause , | E2 [ ನಮಗೆ=we+DATIVE ] | S2 ಸೇತುವೆ=bridge | V2 ಕಾಣಿಸಲಿಲ್ಲ=see:ಕಾಣಿಸು+not+PAST .
       also: S C L2 , S2 E2 V2
@@ -246,6 +271,7 @@ cause-and-effect:
       also:
         - S V L2 , T2 S2 V2
         - ಅಭ್ಯರ್ಥಿಗಳು ಎಷ್ಟೊಂದು ಇದ್ದರು ಎಂದರೆ, ಸಂದರ್ಶನಗಳು ವಾರವಿಡೀ ನಡೆದವು.
+        - ಅಭ್ಯರ್ಥಿಗಳು ಎಷ್ಟೊಂದು ಇದ್ದರು ಎಂದರೆ, ವಾರವಿಡೀ ಸಂದರ್ಶನಗಳು ನಡೆದವು.
       not: ಎಂದರೆ > ಎಂಬ / ಅದು / ಆದರೆ @fixed-pair(ಎಷ್ಟೊಂದು,ಎಂದರೆ)
     growing-together.1:
       say: M2 [ ಹೆಚ್ಚು=more ] | V2 ಅಭ್ಯಾಸ_ಮಾಡಿದಷ್ಟೂ=practice-verb+as@in-step-with(-ಅಷ್ಟೂ) | S [ ನಾನು=i ] | M ಹೆಚ್ಚು=more ಆತ್ಮವಿಶ್ವಾಸದಿಂದ=confidently | V ಮಾತನಾಡುತ್ತೇನೆ=speak .
@@ -311,7 +337,7 @@ in-what-order:
       also: (E (S2 O2)-V2-L2) V
     earlier-past.3:
       say: S2 ಪ್ಲಂಬರ್=plumber | V2 ಬರುವಷ್ಟರಲ್ಲಿ=arrive:ಬರು+when-link | S [ ನಾವು=we ] | T [ ಆಗಲೇ=already:ಆಗಲೇ ] | O ಸೋರಿಕೆಯನ್ನು=leak-noun+ACCUSATIVE | V ಸರಿಪಡಿಸಿದ್ದೆವು=fix+PAST_PERFECT@earlier-past-with(-ಇದ್ದೆವು) .
-      also: (S2 V2 (S T O) / S S2 V2 (T O)) V
+      also: (S2-V2 S O) T V / (S2-V2 S) T O V / S2 V2 T (S O) V
       not: ಸರಿಪಡಿಸಿದ್ದೆವು > ಸರಿಪಡಿಸಿದ ಇದ್ದೆವು @earlier-past-with(ಸರಿಪಡಿಸಿದ್ದೆವು) / ಸರಿಪಡಿಸಿತ್ತು / ಸರಿಪಡಿಸಿದ್ದರು @verb-agrees
     earlier-past.4:
       say: O2 ಜೀವಶಾಸ್ತ್ರ=biology | V2 ಓದಲು=study+INFINITIVE | V2b ಆರಂಭಿಸುವ=start:ಆರಂಭಿಸು+PARTICIPLE | L2 ಮೊದಲು=before | S [ ನೀನು=you ] | T ಎಂದಾದರೂ=ever | O ಸೂಕ್ಷ್ಮದರ್ಶಕವನ್ನು=microscope+ACCUSATIVE | V ಬಳಸಿದ್ದೆಯಾ=use+PAST_PERFECT+QUESTION@earlier-past-with(-ಇದ್ದೆ) ?
@@ -324,9 +350,9 @@ in-what-order:
       also: (S2-V2-L2 S R) V
       not: ಮುಗಿದ > ಮುಗಿಯುವ / ಮುಗಿಯುತ್ತದೆ / ಮುಗಿಯಲು @fixed-pair(-ದ,ಕೂಡಲೇ)
     time-limits.2:
-      say: O ಮಿಶ್ರಣವನ್ನು=mixture+ACCUSATIVE | V2 ನುಣುಪಾಗುವ=smooth+become | L2 ತನಕ=until@until-with(ತನಕ) | M ಮೆಲ್ಲಗೆ=gently | V ಕಲಕು=stir+IMPERATIVE .
+      say: O ಮಿಶ್ರಣವನ್ನು=mixture+ACCUSATIVE | V2 ನುಣ್ಣಗಾಗುವ=smooth+become | L2 ತನಕ=until@until-with(ತನಕ) | M ಮೆಲ್ಲಗೆ=gently | V ಕಲಕು=stir+IMPERATIVE .
       also: (O V2-L2 M) V
-      not: ನುಣುಪಾಗುವ ತನಕ > ತನಕ ನುಣುಪಾಗುವ @linker-last / ನುಣುಪಾಗಲು ತನಕ / ನುಣುಪಾಗುತ್ತದೆ ತನಕ @fixed-pair(-ಉವ,ತನಕ)
+      not: ನುಣ್ಣಗಾಗುವ ತನಕ > ತನಕ ನುಣ್ಣಗಾಗುವ @linker-last / ನುಣ್ಣಗಾಗಲು ತನಕ / ನುಣ್ಣಗಾಗುತ್ತದೆ ತನಕ @fixed-pair(-ಉವ,ತನಕ)
     time-limits.3:
       say: S2 ವಾದ್ಯವೃಂದದ_ನಿರ್ದೇಶಕಿ=conductor+FEMININE | V2 ಕಾಣಿಸಿಕೊಂಡ=appear+PAST+PARTICIPLE | L2 ಕೂಡಲೇ=as-soon-as@as-soon-as-with(ಕೂಡಲೇ) | S ಪ್ರೇಕ್ಷಕರು=audience | V ಚಪ್ಪಾಳೆ_ತಟ್ಟಲು=clap+INFINITIVE | Vb ಆರಂಭಿಸಿದರು=begin+PAST .
       also: S S2 V2 L2 V Vb
@@ -387,21 +413,25 @@ making-a-case:
       also: O , Ob S V
       not: ಮಾತ್ರವಲ್ಲ > ಮಾತ್ರವಿಲ್ಲ / ಇಲ್ಲ ಮಾತ್ರ / ಮಾತ್ರ @not-only-with(ಮಾತ್ರವಲ್ಲ,-ಊ)
     adding-a-point.5:
-      say: S ಅವಳು=she | C ನನ್ನ=my ಸಹೋದ್ಯೋಗಿ=colleague ಮಾತ್ರವಲ್ಲ=only+not@not-only-with(ಮಾತ್ರವಲ್ಲ,ಕೂಡ) , | Cb [ ನನ್ನ=my ] [ ಅತ್ಯಂತ=most ] ಆಪ್ತ=close-adj ಸ್ನೇಹಿತೆ=friend+FEMININE ಕೂಡ=also .
+      say: S ಅವಳು=she | C [ ನನ್ನ=my ] ಸಹೋದ್ಯೋಗಿ=colleague ಮಾತ್ರವಲ್ಲ=only+not@not-only-with(ಮಾತ್ರವಲ್ಲ,ಕೂಡ) , | Cb [ ನನ್ನ=my ] [ ಅತ್ಯಂತ=most ] ಆಪ್ತ=close-adj ಸ್ನೇಹಿತೆ=friend+FEMININE ಕೂಡ=also .
     one-or-none.1:
       say: S [ ನಾವು=we ] | O ಸಮ್ಮೇಳನವನ್ನು=conference+ACCUSATIVE | L [ ಒಂದೋ=either@either-or-with(ಒಂದೋ_…_ಅಥವಾ) ] | V ಮುಂದೂಡಬಹುದು=postpone+can , | L2 ಅಥವಾ=or | M2 ಆನ್‌ಲೈನ್‌ನಲ್ಲಿ=online | V2 ನಡೆಸಬಹುದು=hold-event+can .
       clauses: 2=main
       also: (S O L) (V , L2 M2 V2 / M2 V2 , L2 V)
     one-or-none.2:
-      say: M ಜಗಳಕ್ಕೆ=argument-quarrel+for | E ನನಗೆ=i+DATIVE | S ಸಮಯವೂ=time+also>time+neither@neither-nor-with(-ಊ_ಇಲ್ಲ) | V ಇಲ್ಲ=be+not>have , | S2 ಶಕ್ತಿಯೂ=energy+also>energy+nor | V2 ಇಲ್ಲ=be+not>have .
+      say: M ಜಗಳಕ್ಕೆ=argument-quarrel+for | E [ ನನಗೆ=i+DATIVE ] | S ಸಮಯವೂ=time+also>time+neither@neither-nor-with(-ಊ_ಇಲ್ಲ) | V ಇಲ್ಲ=be+not>have , | S2 ಶಕ್ತಿಯೂ=energy+also>energy+nor | V2 ಇಲ್ಲ=be+not>have .
       clauses: 2=main
-      also: (M E) (S V , S2 V2 / S2 V2 , S V)
+      also:
+        - (M E) (S V , S2 V2 / S2 V2 , S V)
+        - (M E) (S S2) V2 ~V
       not: ಶಕ್ತಿಯೂ ಇಲ್ಲ > ಶಕ್ತಿಯೂ ಅಲ್ಲ @word-for-this-sense(ಇಲ್ಲ,ಅಲ್ಲ) / ಶಕ್ತಿಯನ್ನೂ ಇಲ್ಲ @subject-case(NOMINATIVE) / ಶಕ್ತಿಯೂ ಇದೆ @neither-nor-with(-ಊ_ಇಲ್ಲ)
     one-or-none.3:
       say: S [ ನೀವು=you:ನೀವು ] | O [ ನಿಮ್ಮ=your:ನಿಮ್ಮ ] ಅರ್ಜಿಯನ್ನು=application+ACCUSATIVE | M ಆನ್‌ಲೈನ್‌ನಲ್ಲಿ=online ಅಥವಾ=or@either-or-with(ಅಥವಾ) ಖುದ್ದಾಗಿ=in-person | V ಸಲ್ಲಿಸಬಹುದು=submit+can .
       also:
         - (S O M) V
         - ನೀವು ನಿಮ್ಮ ಅರ್ಜಿಯನ್ನು ಖುದ್ದಾಗಿ ಅಥವಾ ಆನ್‌ಲೈನ್‌ನಲ್ಲಿ ಸಲ್ಲಿಸಬಹುದು.
+        - ನಿಮ್ಮ ಅರ್ಜಿಯನ್ನು ನೀವು ಖುದ್ದಾಗಿ ಅಥವಾ ಆನ್‌ಲೈನ್‌ನಲ್ಲಿ ಸಲ್ಲಿಸಬಹುದು.
+        - ನೀವು ಖುದ್ದಾಗಿ ಅಥವಾ ಆನ್‌ಲೈನ್‌ನಲ್ಲಿ ನಿಮ್ಮ ಅರ್ಜಿಯನ್ನು ಸಲ್ಲಿಸಬಹುದು.
     one-or-none.4:
       say: S ಮಾರಾಟಗಾರರಾಗಲಿ=seller+neither@neither-nor-with(-ಆಗಲಿ) | Sb ತಯಾರಕರಾಗಲಿ=manufacturer+nor | O ನನ್ನ=my ದೂರಿಗೆ=complaint+to | V ಉತ್ತರಿಸಲಿಲ್ಲ=answer+not+PAST .
       also: (O (S Sb)) V
@@ -455,7 +485,10 @@ adding-detail:
     owner-or-place.2:
       say: S2 ನಾವು=we | O2 [ ನಮ್ಮ=our ] ಮೊದಲ=first ಬೇಸಿಗೆಯನ್ನು=summer+ACCUSATIVE | M2 ಒಟ್ಟಿಗೆ=together | V2 ಕಳೆದ=spend-time+PAST+RELATIVE@where-clause-with(ಕಳೆದ) | S ಹಳ್ಳಿಮನೆ=cottage | C ಇದೇ=this:ಇದು+EMPHASIS .
       clauses: 2=in-S
-      also: (C (S2 O2 M2)-V2-S)
+      also:
+        - (C (S2 O2 M2)-V2-S)
+        - ನಮ್ಮ ಮೊದಲ ಬೇಸಿಗೆಯನ್ನು ಒಟ್ಟಿಗೆ ಕಳೆದ ಹಳ್ಳಿಮನೆ ಇದೇ.
+        - ಇದೇ ನಮ್ಮ ಮೊದಲ ಬೇಸಿಗೆಯನ್ನು ಒಟ್ಟಿಗೆ ಕಳೆದ ಹಳ್ಳಿಮನೆ.
       not: ಕಳೆದ > ಎಲ್ಲಿ ಕಳೆದೆವು / ಕಳೆದೆವು / ಕಳೆದು @relative-by-verb-form(ಕಳೆದ)
     owner-or-place.3:
       say: S2 ಯಾರ=whose-link@relative-correlative(ಯಾರ,ಆ) ವಿಮಾನಗಳು=plane+PLURAL>flight | V2 ರದ್ದಾಗಿವೆಯೋ=cancel:ರದ್ದಾಗು+PERFECT+RELATIVE | E ಆ=that ಪ್ರಯಾಣಿಕರಿಗೆ=passenger+PLURAL+DATIVE | S ಪರಿಹಾರ=compensation | V ಸಿಗುತ್ತದೆ=receive:ಸಿಗು .
@@ -467,8 +500,10 @@ adding-detail:
       also:
         - (E (S2 M2)-V2-S) V
         - ಸ್ಕೂಟರ್ ಬಾಡಿಗೆಗೆ ಸಿಗುವ ಸ್ಥಳ ಯಾವುದಾದರೂ ನಿಮಗೆ ಗೊತ್ತೇ?
+        - ನಿಮಗೆ ಸ್ಕೂಟರ್ ಬಾಡಿಗೆಗೆ ಸಿಗುವ ಸ್ಥಳ ಯಾವುದಾದರೂ ಗೊತ್ತೇ?
+        - ನಿಮಗೆ ಯಾವುದಾದರೂ ಸ್ಕೂಟರ್ ಬಾಡಿಗೆಗೆ ಸಿಗುವ ಸ್ಥಳ ಗೊತ್ತೇ?
     owner-or-place.5:
-      say: S ಲಿಯೋ=leo | O ಒಬ್ಬ=INDEFINITE ಲೇಖಕರನ್ನು=author+ACCUSATIVE | V ಸಂದರ್ಶಿಸಿದನು=interview-verb+PAST , | S2 ಅವರ=his:ಅವರ>whose-link@whose-with(ಅವರ) ಮೊದಲ=first ಕಾದಂಬರಿ=novel | M2 ಭರ್ಜರಿಯಾಗಿ=resounding+ADVERBIAL>bestseller | V2 ಮಾರಾಟವಾಗಿತ್ತು=sale+become+PAST_PERFECT .
+      say: S ಲಿಯೋ=leo | O [ ಒಬ್ಬ=INDEFINITE ] ಲೇಖಕರನ್ನು=author+ACCUSATIVE | V ಸಂದರ್ಶಿಸಿದನು=interview-verb+PAST , | S2 ಅವರ=his:ಅವರ>whose-link@whose-with(ಅವರ) ಮೊದಲ=first ಕಾದಂಬರಿ=novel | M2 ಭರ್ಜರಿಯಾಗಿ=resounding+ADVERBIAL>bestseller | V2 ಮಾರಾಟವಾಗಿತ್ತು=sale+become+PAST_PERFECT .
       clauses: 2=main
       also: O S V , S2 M2 V2
     extra-information.1:
@@ -541,7 +576,7 @@ decisions:
       also: (S O2-V2 O) V
       not: ಸಲಹೆ_ಪಡೆಯದೆ > ಸಲಹೆ_ಪಡೆ ಇಲ್ಲದೆ / ಇಲ್ಲದೆ ಸಲಹೆ_ಪಡೆ / ಸಲಹೆ_ಪಡೆಯಲು ಇಲ್ಲದೆ @without-doing-with(-ಅದೆ)
     action-left-out.3:
-      say: O2 ಒಬ್ಬರನ್ನೊಬ್ಬರು=each-other:ಒಬ್ಬರನ್ನೊಬ್ಬರು | V2 ದೂಷಿಸುವ=blame+PARTICIPLE | L2 ಬದಲು=instead-of@instead-with(ಬದಲು) | S ನಾವು=we | V ಸಹಕರಿಸಬೇಕು=cooperate+should .
+      say: O2 ಒಬ್ಬರನ್ನೊಬ್ಬರು=each-other:ಒಬ್ಬರನ್ನೊಬ್ಬರು | V2 ದೂಷಿಸುವ=blame+PARTICIPLE | L2 ಬದಲು=instead-of@instead-with(ಬದಲು) | S [ ನಾವು=we ] | V ಸಹಕರಿಸಬೇಕು=cooperate+should .
       also: S O2 V2 L2 V
     action-left-out.4:
       say: O2 ಉಪಶೀರ್ಷಿಕೆಗಳನ್ನು=subtitle+PLURAL+ACCUSATIVE | V2 ಓದದೆ=read+without@without-doing-with(-ಅದೆ) | E [ ನಿನಗೆ=you+DATIVE ] | S ಈ=this ಸಿನಿಮಾ=movie | V ಅರ್ಥವಾಗುತ್ತದೆಯಾ=understand+QUESTION ?
@@ -551,7 +586,7 @@ decisions:
       say: S [ ಅವರು=they ] | O2 [ ತಮ್ಮ=their:ತಮ್ಮ ] ಪಿಯಾನೋವನ್ನು=piano+ACCUSATIVE | V2 ಮಾರುವ=sell+PARTICIPLE | L2 ಬದಲು=instead-of@instead-with(ಬದಲು) | R [ ಒಂದು=INDEFINITE ] ಶಾಲೆಗೆ=school+to | V ದಾನ_ಮಾಡಿದರು=donate+PAST .
       also: O2 V2 L2 (S R) V
     preferring-an-action.1:
-      say: M2 ಕಿಕ್ಕಿರಿದ=crowded ಬಸ್ಸಿನಲ್ಲಿ=bus+in | V2 ಹೋಗುವುದಕ್ಕಿಂತ=go+than>take-transport+than@preference-with(-ಉವುದಕ್ಕಿಂತ) | S ನಡೆಯುವುದೇ=walk+VERBAL_NOUN+EMPHASIS | E ನನಗೆ=i+DATIVE | C ಇಷ್ಟ=like:ಇಷ್ಟ>prefer .
+      say: M2 ಕಿಕ್ಕಿರಿದ=crowded ಬಸ್ಸಿನಲ್ಲಿ=bus+in | V2 ಹೋಗುವುದಕ್ಕಿಂತ=go+than>take-transport+than@preference-with(-ಉವುದಕ್ಕಿಂತ) | S ನಡೆಯುವುದೇ=walk+VERBAL_NOUN+EMPHASIS | E [ ನನಗೆ=i+DATIVE ] | C ಇಷ್ಟ=like:ಇಷ್ಟ>prefer .
       also: (E M2-V2) S C
       not: ಹೋಗುವುದಕ್ಕಿಂತ > ಹೋಗುಗಿಂತ / ಹೋಗಲುಗಿಂತ / ಹೋಗುವುದನ್ನು @preference-with(-ಉವುದಕ್ಕಿಂತ)
     preferring-an-action.2:
@@ -559,8 +594,10 @@ decisions:
       clauses: 2=main
       also: E S2 C2 , L2 S C / S E C , L2 S2 C2
     preferring-an-action.3:
-      say: S ಅನೇಕ=many ಉದ್ಯೋಗಿಗಳು=employee+PLURAL | T2 ಪ್ರತಿ=every ದಿನ=day | V2 ಕಚೇರಿಗೆ=office+to ಓಡಾಡುವುದಕ್ಕಿಂತ=commute:ಓಡಾಡು+than@preference-with(-ಉವುದಕ್ಕಿಂತ) | P ಮನೆಯಲ್ಲಿ=home+at | V ಕೆಲಸ_ಮಾಡಲು=work+INFINITIVE | Vb ಇಷ್ಟಪಡುತ್ತಾರೆ=like>prefer .
-      also: T2 V2 (S P-V) Vb
+      say: S ಅನೇಕ=many ಉದ್ಯೋಗಿಗಳು=employee+PLURAL | T2 ಪ್ರತಿ=every ದಿನ=day | V2 [ ಕಚೇರಿಗೆ=office+to ] ಓಡಾಡುವುದಕ್ಕಿಂತ=commute:ಓಡಾಡು+than@preference-with(-ಉವುದಕ್ಕಿಂತ) | P ಮನೆಯಲ್ಲಿ=home+at | V ಕೆಲಸ_ಮಾಡಲು=work+INFINITIVE | Vb ಇಷ್ಟಪಡುತ್ತಾರೆ=like>prefer .
+      also:
+        - T2 V2 (S P-V) Vb
+        - ಅನೇಕ ಉದ್ಯೋಗಿಗಳು ಕಚೇರಿಗೆ ಪ್ರತಿ ದಿನ ಓಡಾಡುವುದಕ್ಕಿಂತ ಮನೆಯಲ್ಲಿ ಕೆಲಸ ಮಾಡಲು ಇಷ್ಟಪಡುತ್ತಾರೆ.
     preferring-an-action.4:
       say: O2 [ ನಮ್ಮ=our ] ಗ್ರಾಹಕರಿಗೆ=client+PLURAL+DATIVE | V2 ಮೋಸ_ಮಾಡುವುದಕ್ಕಿಂತ=deceive+than@preference-with(-ಉವುದಕ್ಕಿಂತ) | S ಹಣ=money ಕಳೆದುಕೊಳ್ಳುವುದೇ=lose+VERBAL_NOUN+EMPHASIS | E [ ನಮಗೆ=we+DATIVE ] | C ಲೇಸು=good:ಲೇಸು>prefer .
       also: (E O2-V2) S C
@@ -609,23 +646,25 @@ in-a-meeting:
     said-or-believed.2:
       say: T2 ಮುಂದಿನ=next ವರ್ಷ=year | S2 ನಮ್ಮ=our ಲಾಭ=profit | M2 ಗಮನಾರ್ಹವಾಗಿ=significantly | V2 ಏರುತ್ತದೆ=rise | L2 ಎಂದು=that-clause | V ನಿರೀಕ್ಷಿಸಲಾಗಿದೆ=expect+PASSIVE@hearsay-with(ನಿರೀಕ್ಷಿಸಲಾಗಿದೆ) .
       clauses: 2=O
-      also: S2 T2 M2 V2 L2 V
+      also: (S2 T2 M2) V2 L2 V
     said-or-believed.3:
       say: S2 ದೋಷಪೂರಿತ=faulty ಕೇಬಲ್=cable | M2 ಬೆಂಕಿಗೆ=fire-blaze+for | C2 ಕಾರಣ=reason>cause | L2 ಎಂದು=that-clause | V ನಂಬಲಾಗಿದೆ=believe+PASSIVE@hearsay-with(ನಂಬಲಾಗಿದೆ) .
       clauses: 2=O
       also: M2 (S2 C2) L2 V
-      not: ಎಂದು > ಎಂಬ / ಅದು / ಆ @that-clause-with(ಎಂದು)
+      not: ಎಂದು > ಎಂಬ / ಅದು / ಆಗಿ @that-clause-with(ಎಂದು)
     said-or-believed.4:
       say: S2 ಎರಡೂ=both>two ಸಂಸ್ಥೆಗಳು=corporation:ಸಂಸ್ಥೆ+PLURAL | V2 ವಿಲೀನಗೊಳ್ಳಲು=merger+become+INFINITIVE | V2b ಯೋಜಿಸುತ್ತಿವೆ=plan-verb+PROGRESSIVE | L2 ಎಂದು=that-clause | V ವರದಿಯಾಗಿದೆ=report-verb:ವರದಿಯಾಗು+PASSIVE@hearsay-with(ವರದಿಯಾಗಿದೆ) .
       clauses: 2=S
     said-or-believed.5:
-      say: E2 ಯೋಜನೆಗೆ=project+DATIVE | S2 ಒಂದು=one ದಶಕ=decade | V2 ಹಿಡಿಯುತ್ತದೆ=take-time | L2 ಎಂದು=that-clause | V ಅಂದಾಜಿಸಲಾಗಿದೆ=estimate+PASSIVE@hearsay-with(ಅಂದಾಜಿಸಲಾಗಿದೆ) .
+      say: M2 ಯೋಜನೆಗೆ=project+DATIVE | S2 ಒಂದು=one ದಶಕ=decade | V2 ಹಿಡಿಯುತ್ತದೆ=take-time | L2 ಎಂದು=that-clause | V ಅಂದಾಜಿಸಲಾಗಿದೆ=estimate+PASSIVE@hearsay-with(ಅಂದಾಜಿಸಲಾಗಿದೆ) .
       clauses: 2=O
       not: ಅಂದಾಜಿಸಲಾಗಿದೆ > ಅಂದಾಜಿಸಿದ ಇದೆ / ಅಂದಾಜಿಸು ಇದೆ / ಇದೆ ಅಂದಾಜಿಸಿದ @passive-with(-ಅಲಾಗು)
     recommending-and-insisting.1:
       say: S2 [ ನೀವು=you:ನೀವು ] | O2 [ ನಿಮ್ಮ=your:ನಿಮ್ಮ ] ದತ್ತಾಂಶದ=data+GENITIVE ಬ್ಯಾಕಪ್=backup | V2 ಮಾಡಬೇಕು=make+should@demand-takes-form(NECESSITATIVE) | L2 ಎಂದು=that-clause | S [ ನಾನು=i ] | V ಶಿಫಾರಸು_ಮಾಡುತ್ತೇನೆ=recommend .
       clauses: 2=O
-      also: S S2 O2 V2 L2 V
+      also:
+        - S S2 O2 V2 L2 V
+        - O2 S2 V2 L2 S V
       not: ಮಾಡಬೇಕು > ಮಾಡಿದಿರಿ / ಮಾಡುವ / ಮಾಡುತ್ತಾ @demand-takes-form(NECESSITATIVE)
     recommending-and-insisting.2:
       say: S2 ಪ್ರತಿಯೊಬ್ಬ=every:ಪ್ರತಿಯೊಬ್ಬ ಉದ್ಯೋಗಿಯೂ=employee | O2 ಸಮಯ=time>punctual | V2 ಪಾಲಿಸಬೇಕು=obey+should>punctual@demand-takes-form(NECESSITATIVE) | L2 ಎಂದು=that-clause | S ನೊವಾಕ್_ಅವರು=ms-novak | V ಒತ್ತಾಯಿಸುತ್ತಾರೆ=insist .
@@ -680,7 +719,7 @@ two-sides:
       notes: despite-with(ಹೊರತಾಗಿಯೂ) even-if-with(-ಅರೂ)
   sentences:
     contrasting-facts.1:
-      say: S2 ಒಮರ್=omar | C2 ಆಶಾವಾದಿ=optimist | V2 ಆದರೆ=be:ಆಗು+if>be+whereas@whereas-with(-ಅರೆ) , | S ಅವನ=his ಹೆಂಡತಿ=wife | C ನಿರಾಶಾವಾದಿ=pessimist .
+      say: S2 ಒಮರ್=omar | C2 ಆಶಾವಾದಿ=optimist | V2 ಆದರೆ=be:ಆಗು+if>be+whereas@whereas-with(-ಅರೆ) , | S [ ಅವನ=his ] ಹೆಂಡತಿ=wife | C ನಿರಾಶಾವಾದಿ=pessimist .
       not: ಆದರೆ > ಆಗಲು / ಆಗುವುದು / ಆಗು @whereas-with(-ಅರೆ)
     contrasting-facts.2:
       say: E2 ನನಗೆ=i+DATIVE | S2 ಸಮಕಾಲೀನ=contemporary ವಾಸ್ತುಶಿಲ್ಪ=architecture | V2 ಇಷ್ಟವಾದರೆ=like:ಇಷ್ಟವಾಗು+whereas@whereas-with(-ಅರೆ) , | E [ ನನ್ನ=my ] ಅಣ್ಣನಿಗೆ=older-brother+DATIVE | S ಮಧ್ಯಕಾಲೀನ=medieval ಕೋಟೆಗಳು=castle+PLURAL | C [ ಹೆಚ್ಚು=more ] ಇಷ್ಟ=like:ಇಷ್ಟ>prefer .
@@ -698,11 +737,13 @@ two-sides:
       not: ಬೇಟೆಯಾಡಿದರೆ > ಬೇಟೆಯಾಡು / ಬೇಟೆಯಾಡುವುದನ್ನು / ಬೇಟೆಯಾಡುರೆ @whereas-with(ಬೇಟೆಯಾಡಿದರೆ)
     despite-obstacles.1:
       say: M ಭಾರೀ=heavy-intense ಮಳೆಯ=rain+GENITIVE ಹೊರತಾಗಿಯೂ=despite@despite-with(ಹೊರತಾಗಿಯೂ) | S [ ಅವಳು=she ] | O [ ತನ್ನ=her:ತನ್ನ ] ಮೊದಲ=first ಮ್ಯಾರಥಾನ್=marathon | V ಮುಗಿಸಿದಳು=finish+PAST .
-      also: S (M O) V
+      also: (S M O) V
       not: ಮಳೆಯ > ಮಳೆಯನ್ನು / ಮಳೆಯಲ್ಲಿ / ಮಳೆಗಿಂತ @postposition-takes-case(ಹೊರತಾಗಿಯೂ,GENITIVE)
     despite-obstacles.2:
       say: O2 ನನ್ನ=my ಕಾದಂಬರಿಯನ್ನು=novel+ACCUSATIVE | S2 ಯಾರೂ=nobody:ಯಾರೂ | V2 ಪ್ರಕಟಿಸದಿದ್ದರೂ=publish+not+even-if@even-if-with(-ಅರೂ) | S [ ನಾನು=i ] | O ಬರೆಯುವುದನ್ನು=write+VERBAL_NOUN | V ಮುಂದುವರಿಸುತ್ತೇನೆ=continue .
-      also: (S (O2 S2)-V2) O V
+      also:
+        - (S (O2 S2)-V2) O V
+        - (O2 S2) V2 O S V
       not: ಪ್ರಕಟಿಸದಿದ್ದರೂ > ಪ್ರಕಟಿಸಿದರೂ @negative-concord(ಯಾರೂ) / ಪ್ರಕಟಿಸುವುದಿಲ್ಲರೂ / ಪ್ರಕಟಿಸದ @even-if-with(ಪ್ರಕಟಿಸದಿದ್ದರೂ)
     despite-obstacles.3:
       say: S2 ಪಿಂಚಣಿ=pension | C2 ಕಡಿಮೆ=low>modest-small | V2 ಇದ್ದರೂ=be+although>despite@although-with(-ಅರೂ) | S [ ಅವರು=he:ಅವರು ] | T ಯಾವಾಗಲೂ=always | R ನೆರೆಯವರಿಗೆ=neighbor+to | M ಉದಾರವಾಗಿ=generously | V ಸಹಾಯ_ಮಾಡುತ್ತಾರೆ=help .

@@ -21,16 +21,22 @@ emphasis:
     singling-out.1:
       say: P2 ಹಳೆಯ=old ಸೇತುವೆಯ=bridge+GENITIVE ಹತ್ತಿರ=near | O2 ಪಳೆಯುಳಿಕೆಯನ್ನು=fossil+ACCUSATIVE | V2 ಪತ್ತೆಹಚ್ಚಿದ್ದು=find:ಪತ್ತೆಹಚ್ಚು+PAST+VERBAL_NOUN@single-out-with(-ದ್ದು) | C@focus-last ನೀನಾ=nina .
       clauses: 2=S
-      also: O2 P2 V2 C
+      also:
+        - O2 P2 V2 C
+        - C (P2 O2) V2
       not: ಪತ್ತೆಹಚ್ಚಿದ್ದು > ಪತ್ತೆಹಚ್ಚಲು / ಪತ್ತೆಹಚ್ಚಿ / ಯಾರು ಪತ್ತೆಹಚ್ಚಿ @single-out-with(-ದ್ದು)
     singling-out.2:
       say: O2 ಈ=this ವಿನ್ಯಾಸವನ್ನು=design+ACCUSATIVE | V2 ಇಷ್ಟು=so-degree:ಇಷ್ಟು ಸುಂದರವಾಗಿಸುವುದು=beautiful+make+VERBAL_NOUN | C@focus-last [ ಅದರ=its ] ಸರಳತೆಯೇ=simplicity+EMPHASIS@single-out-with(-ಏ) .
       clauses: 2=S
-      also: C O2 V2
+      also: (C O2) V2
     singling-out.3:
       say: S3 ನಾನು=i | O3 ಸ್ಟುಡಿಯೋ=studio | V3 ಮುಚ್ಚಲು=close+INFINITIVE | V3b ಬಯಸಿದಾಗ=want:ಬಯಸು+when-link | R2 [ ನನಗೆ=i+DATIVE ] | V2 ಧೈರ್ಯ_ಹೇಳಿದ್ದು=reassure+PAST+VERBAL_NOUN | C@focus-last ನೀವೇ=you:ನೀವು+EMPHASIS@single-out-with(-ಏ) .
       clauses: 2=S 3=under-2
-      also: S3 O3 V3 V3b (C R2) V2
+      also:
+        - S3 O3 V3 V3b (C R2) V2
+        - C S3 O3 V3 V3b R2 V2
+        - ಸ್ಟುಡಿಯೋ ಮುಚ್ಚಲು ಬಯಸಿದಾಗ ನನಗೆ ಧೈರ್ಯ ಹೇಳಿದ್ದು ನೀವೇ.
+        - O3 V3 S3 V3b (R2 V2 C / C R2 V2)
       not: ನೀವೇ > ನಿಮ್ಮನ್ನೇ / ನಿಮ್ಮಲ್ಲೇ @form-needed(NOMINATIVE) / ನೀನೇ @polite-you(ನೀವು)
     singling-out.4:
       say: S2 ನಾವು=we | T2 ಮೊದಲ_ಬಾರಿ=first-time | P2 [ ಒಂದು=INDEFINITE ] ದೊಡ್ಡ=large ಯೋಜನೆಯಲ್ಲಿ=project+in | V2 ಜೊತೆಗೂಡಿ_ಕೆಲಸ_ಮಾಡಿದ್ದು=collaborate+PAST+VERBAL_NOUN@single-out-with(-ದ್ದು) | C@focus-last ಟೋಕಿಯೋದಲ್ಲೇ=tokyo+in+EMPHASIS .
@@ -39,7 +45,12 @@ emphasis:
     singling-out.5:
       say: O2 ಸಹೋದ್ಯೋಗಿಗಳನ್ನು=colleague+PLURAL+ACCUSATIVE | V2 ನೋಯಿಸುವುದು=offend+VERBAL_NOUN | C ಅವನ=his ಕೊಂಕೇ=sarcasm+EMPHASIS@single-out-with(-ಏ) | L [ ಹೊರತು=but-rather:ಹೊರತು ] , | Cb [ ಅವನ=his ] ಟೀಕೆಯಲ್ಲ=criticism+not .
       clauses: 2=S
-      also: O2 V2 Cb , C
+      also:
+        - O2 V2 Cb , C
+        - ಅವನ ಸಹೋದ್ಯೋಗಿಗಳನ್ನು ನೋಯಿಸುವುದು ಅವನ ಕೊಂಕೇ ಹೊರತು, ಟೀಕೆಯಲ್ಲ.
+        - ಅವನ ಸಹೋದ್ಯೋಗಿಗಳನ್ನು ನೋಯಿಸುವುದು ಅವನ ಟೀಕೆಯಲ್ಲ, ಕೊಂಕೇ.
+        - ಸಹೋದ್ಯೋಗಿಗಳನ್ನು ನೋಯಿಸುವುದು ಅವನ ಟೀಕೆಯಲ್ಲ, ಕೊಂಕೇ.
+        - Cb , C O2 V2 / C O2 V2 , Cb
       not: ಟೀಕೆಯಲ್ಲ > ಟೀಕೆಯಿಲ್ಲ @word-for-this-sense(ಅಲ್ಲ,ಇಲ್ಲ) / ಇಲ್ಲ ಟೀಕೆಯನ್ನು / ಟೀಕೆಯನ್ನು ಇಲ್ಲ @negation-with(ಅಲ್ಲ)
     leading-up.1:
       say: E2 ನನಗೆ=i+DATIVE | V2 ಬೇಕಾಗಿರುವುದು=need+VERBAL_NOUN@lead-up-with(-ಉವುದು) | M3 ಚೆನ್ನಾಗಿ=well>good | V3 ಗಾಳಿಯಾಡುವ=ventilation:ಗಾಳಿಯಾಡುವಿಕೆ+RELATIVE | C [ ಒಂದು=INDEFINITE ] ವಿಶಾಲವಾದ=spacious ಕೋಣೆ=room .
@@ -47,6 +58,9 @@ emphasis:
       also:
         - M3 V3 C E2 V2
         - ನನಗೆ ಬೇಕಾಗಿರುವುದು ಒಂದು ವಿಶಾಲವಾದ, ಚೆನ್ನಾಗಿ ಗಾಳಿಯಾಡುವ ಕೋಣೆ.
+        - ನನಗೆ ಬೇಕಾಗಿರುವುದು ಒಂದು ಚೆನ್ನಾಗಿ ಗಾಳಿಯಾಡುವ ವಿಶಾಲವಾದ ಕೋಣೆ.
+        - ನನಗೆ ಬೇಕಾಗಿರುವುದು ಚೆನ್ನಾಗಿ ಗಾಳಿಯಾಡುವ ವಿಶಾಲವಾದ ಒಂದು ಕೋಣೆ.
+        - ನನಗೆ ಬೇಕಾಗಿರುವುದು ವಿಶಾಲವಾದ, ಚೆನ್ನಾಗಿ ಗಾಳಿಯಾಡುವ ಒಂದು ಕೋಣೆ.
       not: ಬೇಕಾಗಿರುವುದು > ಏನು ಬೇಕಾಗಿ / ಬೇಕಾಗಿ / ಬೇಕಾಗಲು @lead-up-with(-ಉವುದು)
     leading-up.2:
       say: P2 ನೀನಾಳಲ್ಲಿ=nina+in | S2 ನಾವು=we | M2 ಅತಿ_ಹೆಚ್ಚು=most:ಅತಿ_ಹೆಚ್ಚು | V2 ಮೆಚ್ಚುವುದು=admire+VERBAL_NOUN | L [ ಏನೆಂದರೆ=LINKER@lead-up-with(ಏನೆಂದರೆ) ] , | C ಕಷ್ಟದ=difficult ಕಾಲದಲ್ಲಿ=times-period+in ಅವಳಿಗಿರುವ=she+have ಚೇತರಿಕೆಯ_ಶಕ್ತಿ=resilience .
@@ -60,9 +74,12 @@ emphasis:
     leading-up.4:
       say: T2 ನೀರಸ=tedious ಸಭೆಯ=meeting+GENITIVE ನಂತರ=after | E2 ನನಗೆ=i+DATIVE | V2 ಬೇಕಾಗಿರುವುದು=want+VERBAL_NOUN@lead-up-with(-ಉವುದು) | C@focus-last [ ಒಂದು=INDEFINITE ] ಚೇತೋಹಾರಿ=refreshing ವಾಯುವಿಹಾರ=walk-noun ಮಾತ್ರ=only .
       clauses: 2=S
-      also: E2 T2 V2 C
+      also:
+        - E2 T2 V2 C
+        - (T2 E2) C V2 / T2 C E2 V2
+        - ಒಂದು ನೀರಸ ಸಭೆಯ ನಂತರ ನನಗೆ ಬೇಕಾಗಿರುವುದು ಚೇತೋಹಾರಿ ವಾಯುವಿಹಾರ ಮಾತ್ರ.
     leading-up.5:
-      say: S2 ನೀವು=you:ನೀವು | T2 ಮೊದಲು=first-adv | V2 ಮಾಡಬೇಕಾದದ್ದು=do+should+VERBAL_NOUN | L [ ಏನೆಂದರೆ=LINKER@lead-up-with(ಏನೆಂದರೆ) ] , | O3 ಅಡುಗೆಮನೆಯ=kitchen+GENITIVE ಪ್ರತಿಯೊಂದು=every:ಪ್ರತಿಯೊಂದು ಉಪಕರಣದ=appliance+GENITIVE | V3 ಪ್ಲಗ್_ತೆಗೆಯುವುದು=unplug+VERBAL_NOUN .
+      say: S2 [ ನೀವು=you:ನೀವು ] | T2 ಮೊದಲು=first-adv | V2 ಮಾಡಬೇಕಾದದ್ದು=do+should+VERBAL_NOUN | L [ ಏನೆಂದರೆ=LINKER@lead-up-with(ಏನೆಂದರೆ) ] , | O3 ಅಡುಗೆಮನೆಯ=kitchen+GENITIVE ಪ್ರತಿಯೊಂದು=every:ಪ್ರತಿಯೊಂದು ಉಪಕರಣದ=appliance+GENITIVE | V3 ಪ್ಲಗ್_ತೆಗೆಯುವುದು=unplug+VERBAL_NOUN .
       clauses: 2=S 3=C
       also: T2 S2 V2 L , O3 V3
       not: ಮಾಡಬೇಕಾದದ್ದು > ಮಾಡಬೇಕಾದ / ಮಾಡಲು / ಮಾಡುತ್ತಾ @verb-form-before(ಏನೆಂದರೆ,VERBAL_NOUN)
@@ -107,7 +124,7 @@ whatever-happens:
       also: (S M2-V2) (M T Mb) V
       not: ಸುಸ್ತಾಗಿದ್ದರೂ > ಸುಸ್ತಾಗಿದ್ದರೆ / ಸುಸ್ತಾಗಿದೆ / ಸುಸ್ತಾಗಲು @fixed-pair(ಎಷ್ಟೇ,-ಅರೂ)
     no-matter-how.2:
-      say: S2 ನೀನು=you | O2 [ ನನ್ನನ್ನು=i+ACCUSATIVE ] | M2 ಎಷ್ಟೇ=how-much+no-matter@no-matter-with(ಎಷ್ಟೇ) | V2 ಹೊಗಳಿದರೂ=praise+even-if>flatter | S [ ನಾನು=i ] | R [ ನಿನಗೆ=you+DATIVE ] | O [ ನನ್ನ=my ] ಕಾರನ್ನು=car+ACCUSATIVE | V ಕೊಡುವುದಿಲ್ಲ=give+not>lend+not .
+      say: S2 [ ನೀನು=you ] | O2 [ ನನ್ನನ್ನು=i+ACCUSATIVE ] | M2 ಎಷ್ಟೇ=how-much+no-matter@no-matter-with(ಎಷ್ಟೇ) | V2 ಹೊಗಳಿದರೂ=praise+even-if>flatter | S [ ನಾನು=i ] | R [ ನಿನಗೆ=you+DATIVE ] | O [ ನನ್ನ=my ] ಕಾರನ್ನು=car+ACCUSATIVE | V ಕೊಡುವುದಿಲ್ಲ=give+not>lend+not .
       also: (S2 O2 M2) V2 (S R O) V
     no-matter-how.3:
       say: S2 [ ನಾವು=we ] | O2 ಬಾಲ್ಕನಿಯನ್ನು=balcony+ACCUSATIVE | T2 ಎಷ್ಟೇ=how-many+no-matter@no-matter-with(ಎಷ್ಟೇ) ಸಲ=time-occasion>often | V2 ಸ್ವಚ್ಛಗೊಳಿಸಿದರೂ=clean-verb+even-if | S ಪಾರಿವಾಳಗಳು=pigeon+PLURAL | T [ ಯಾವಾಗಲೂ=always ] | V ಮರಳಿ_ಬರುತ್ತವೆ=return:ಮರಳಿ_ಬರು .
@@ -126,10 +143,14 @@ whatever-happens:
       not: ಆದರೂ > ಆದರೆ / ಆಗುತ್ತದೆ / ಆಗಲು @fixed-pair(ಏನೇ,-ಅರೂ)
     covering-every-case.2:
       say: S2 ಈ=this ಚತುರ=ingenious ಯಂತ್ರವ್ಯವಸ್ಥೆಯನ್ನು=mechanism+ACCUSATIVE ವಿನ್ಯಾಸಗೊಳಿಸಿದವರು=design-verb+PAST+NOMINALIZER | C2 ಯಾರೇ=whoever@no-matter-with(ಯಾರೇ) | V2 ಆಗಿರಲಿ=be:ಆಗಿರು+OPTATIVE , | E ಅವರಿಗೆ=they+DATIVE | M ಗಡಿಯಾರಗಳ=clock+PLURAL+GENITIVE ಬಗ್ಗೆ=about | Mb ಬಹಳ=much | V ಗೊತ್ತಿತ್ತು=know+PAST .
-      also: S2 C2 V2 , M E Mb V
+      also:
+        - S2 C2 V2 , M E Mb V
+        - ಈ ಚತುರ ಯಂತ್ರವ್ಯವಸ್ಥೆಯನ್ನು ವಿನ್ಯಾಸಗೊಳಿಸಿದವರು ಯಾರೇ ಆಗಿರಲಿ, ಗಡಿಯಾರಗಳ ಬಗ್ಗೆ ಬಹಳ ಗೊತ್ತಿತ್ತು.
     covering-every-case.3:
-      say: S2 ಫಲಿತಾಂಶ=result | V2 ಇಷ್ಟವಾಗಲಿ=like:ಇಷ್ಟವಾಗು+whether ಬಿಡಲಿ=let+whether>or+not@whether-or-not-with(-ಅಲಿ_ಬಿಡಲಿ) , | S ನಾವು=we | O ಬಿಲ್=invoice | V ಪಾವತಿಸಲೇಬೇಕು=pay+must+EMPHASIS .
-      also: S S2 V2 , O V / S O V , S2 V2
+      say: S2 ಫಲಿತಾಂಶ=result | V2 ಇಷ್ಟವಾಗಲಿ=like:ಇಷ್ಟವಾಗು+whether ಬಿಡಲಿ=let+whether>or+not@whether-or-not-with(-ಅಲಿ_ಬಿಡಲಿ) , | S [ ನಾವು=we ] | O ಬಿಲ್=invoice | V ಪಾವತಿಸಲೇಬೇಕು=pay+must+EMPHASIS .
+      also:
+        - S S2 V2 , O V / S O V , S2 V2
+        - S2 V2 , O S V
       not: ಇಷ್ಟವಾಗಲಿ > ಇಷ್ಟವಾಗಲು / ಇಷ್ಟವಾದರೆ / ಇಷ್ಟವಾಗುತ್ತದೆ @whether-or-not-with(-ಅಲಿ_ಬಿಡಲಿ)
     covering-every-case.4:
       say: S ಮಿಯಾ=mia | P2 ಎಲ್ಲಿಗೇ=wherever@no-matter-with(ಎಲ್ಲಿಗೇ) | V2 ಹೋದರೂ=go+even-if | O [ ಒಂದು=INDEFINITE ] ಸ್ಕೆಚ್_ಪುಸ್ತಕ=sketchbook ಮತ್ತು=and ಕೆಲವು=a-few ಪೆನ್ಸಿಲ್‌ಗಳನ್ನು=pencil+PLURAL+ACCUSATIVE | V ಒಯ್ಯುತ್ತಾಳೆ=take:ಒಯ್ಯು .
@@ -176,12 +197,12 @@ hindsight:
         - ಇಡಬಹುದು → ಇಟ್ಟಿರಬಹುದು
   sentences:
     another-present.1:
-      say: S2 ನಾನು=i | T2 ನಿನ್ನೆ_ರಾತ್ರಿ=last-night | O2 [ ನನ್ನ=my ] ಫೋನ್=phone | V2 ಚಾರ್ಜ್_ಮಾಡಿದ್ದರೆ=charge-battery+PERFECT+if | T ಈಗ=now | S ನಾವು=we | V ದಾರಿ_ತಪ್ಪಿರುತ್ತಿರಲಿಲ್ಲ=lost+be+not+CONDITIONAL@mixed-condition .
+      say: S2 [ ನಾನು=i ] | T2 ನಿನ್ನೆ_ರಾತ್ರಿ=last-night | O2 [ ನನ್ನ=my ] ಫೋನ್=phone | V2 ಚಾರ್ಜ್_ಮಾಡಿದ್ದರೆ=charge-battery+PERFECT+if | T ಈಗ=now | S [ ನಾವು=we ] | V ದಾರಿ_ತಪ್ಪಿರುತ್ತಿರಲಿಲ್ಲ=lost+be+not+CONDITIONAL@mixed-condition .
       also: (S2 T2 O2) V2 (T S) V
       not: ಚಾರ್ಜ್_ಮಾಡಿದ್ದರೆ > ಚಾರ್ಜ್_ಮಾಡುವುದಾದರೆ / ಚಾರ್ಜ್_ಮಾಡಿದ್ದೆ / ಚಾರ್ಜ್_ಮಾಡಲು @unreal-past-with(-ಇದ್ದರೆ)
     another-present.2:
       say: S2 [ ನೀನು=you ] | O2 ಒಳ್ಳೆಯ=good ಶೂಗಳನ್ನು=shoe+PLURAL+ACCUSATIVE | V2 ಧರಿಸಿದ್ದರೆ=wear+PERFECT+if | T ಈಗ=now | E [ ನಿನಗೆ=you+DATIVE ] | S ಬೊಬ್ಬೆಗಳು=blister+PLURAL | V ಇರುತ್ತಿರಲಿಲ್ಲ=be+not+CONDITIONAL>have+not@mixed-condition .
-      also: S2 O2 V2 (T E S) V
+      also: (S2 O2) V2 (T E S) V
       not: ಇರುತ್ತಿರಲಿಲ್ಲ > ಇರಲಿಲ್ಲ / ಇರುತ್ತಿಲ್ಲ / ಇರಬೇಡ @mixed-condition
     another-present.3:
       say: O2 [ ತನ್ನ=his:ತನ್ನ ] ಶಿಷ್ಯವೃತ್ತಿಯನ್ನು=apprenticeship+ACCUSATIVE | V2 ಮುಗಿಸಿದ್ದರೆ=finish+PERFECT+if | S [ ಅವನು=he ] | T ಇಂದು=today | C ಬಡಗಿ=carpenter | V ಆಗಿರುತ್ತಿದ್ದನು=be:ಆಗಿರು+CONDITIONAL@mixed-condition .
@@ -201,7 +222,7 @@ hindsight:
       say: S ನಿನ್ನ=your ಪಾಸ್‌ಪೋರ್ಟಿನ=passport+GENITIVE ಅವಧಿ=times-period:ಅವಧಿ | V ಮುಗಿದಿರಲು=end-verb+PERFECT+INFINITIVE>expire | Vb ಸಾಧ್ಯವಿಲ್ಲ=possible+not>can+not@past-deduction-with(-ಇರಲು_ಸಾಧ್ಯವಿಲ್ಲ) , | L2 [ ಏಕೆಂದರೆ=because ] | S2 [ ನೀನು=you ] | O2 [ ಅದನ್ನು=it+ACCUSATIVE ] | T2 ಕಳೆದ=last-previous ವರ್ಷವಷ್ಟೇ=year+only | V2 ನವೀಕರಿಸಿದ್ದೀಯ=renew+PERFECT .
       also: S V Vb , L2 (S2 O2 T2) V2
     deducing-the-past.3:
-      say: O2 ಕಚೇರಿಯನ್ನು=office+ACCUSATIVE | V2 ಓರಣಗೊಳಿಸುವಾಗ=tidy-verb+while | S ನಾನು=i | O ರಸೀದಿಯನ್ನು=receipt+ACCUSATIVE | V ಎಲ್ಲೋ_ಇಟ್ಟು_ಮರೆತಿರಬಹುದು=misplace+may+PERFECT@past-deduction-with(-ಇರಬಹುದು) .
+      say: O2 ಕಚೇರಿಯನ್ನು=office+ACCUSATIVE | V2 ಓರಣಗೊಳಿಸುವಾಗ=tidy-verb+while | S [ ನಾನು=i ] | O ರಸೀದಿಯನ್ನು=receipt+ACCUSATIVE | V ಎಲ್ಲೋ_ಇಟ್ಟು_ಮರೆತಿರಬಹುದು=misplace+may+PERFECT@past-deduction-with(-ಇರಬಹುದು) .
       also: (O2-V2 S O) V
     deducing-the-past.4:
       say: S ರೇಡಿಯೇಟರ್‌ಗಳು=radiator+PLURAL | C ತಣ್ಣಗಿವೆ=cold+be , | L2 [ ಹಾಗಾಗಿ=so ] | T2 ರಾತ್ರಿ=night | S2 ಹೀಟರ್=heating | V2 ನಿಂತಿರಬೇಕು=stop+must-deduction@past-deduction-with(-ಇರಬೇಕು) .
@@ -260,12 +281,17 @@ saying-it-briefly:
       clauses: 2=in-S
       also: ಕೆನಡಾದಲ್ಲಿ ಬೆಳೆದ ನಾನು ಕೊರೆಯುವ, ದೀರ್ಘವಾದ ಚಳಿಗಾಲಕ್ಕೆ ಒಗ್ಗಿಕೊಂಡಿದ್ದೇನೆ.
     act-after-act.3:
-      say: O2 ಅಡುಗೆಮನೆಯನ್ನು=kitchen+ACCUSATIVE | V2 ನವೀಕರಿಸಿದ=renovate+PAST+PARTICIPLE | L2 ಮೇಲೆ=on>after@after-with(ಮೇಲೆ) | M ಹೊಸ=new ಪೀಠೋಪಕರಣಗಳಿಗೆ=furniture+for | E ನಮ್ಮ=we+GENITIVE ಬಳಿ=near:ಬಳಿ>with | S ಹಣ=money | V ಉಳಿಯಲಿಲ್ಲ=remain+not+PAST .
-      also: O2 V2 L2 E M S V
+      say: O2 ಅಡುಗೆಮನೆಯನ್ನು=kitchen+ACCUSATIVE | V2 ನವೀಕರಿಸಿದ=renovate+PAST+PARTICIPLE | L2 ಮೇಲೆ=on>after@after-with(ಮೇಲೆ) | M ಹೊಸ=new ಪೀಠೋಪಕರಣಗಳಿಗೆ=furniture+for | E [ ನಮ್ಮ=we+GENITIVE ಬಳಿ=near:ಬಳಿ>with ] | S ಹಣ=money | V ಉಳಿಯಲಿಲ್ಲ=remain+not+PAST .
+      also:
+        - O2 V2 L2 E M S V
+        - O2 V2 L2 M S E V
+        - ನಮ್ಮ ಅಡುಗೆಮನೆಯನ್ನು ನವೀಕರಿಸಿದ ಮೇಲೆ ಹೊಸ ಪೀಠೋಪಕರಣಗಳಿಗೆ ಹಣ ಉಳಿಯಲಿಲ್ಲ.
       not: ನವೀಕರಿಸಿದ > ನವೀಕರಿಸುವ / ನವೀಕರಿಸಲು / ನವೀಕರಿಸು @fixed-pair(-ದ,ಮೇಲೆ)
     act-after-act.4:
       say: O2 ಸಾಕಷ್ಟು=enough ಮಾದರಿಗಳನ್ನು=specimen+PLURAL+ACCUSATIVE | V2 ಸಂಗ್ರಹಿಸಿ=collect+CONVERB@linking-verb-form(ಸಂಗ್ರಹಿಸಿ) | S ಸಂಶೋಧಕಿಯರು=researcher+FEMININE+PLURAL | P ಪ್ರಯೋಗಾಲಯಕ್ಕೆ=laboratory+to | V ಹಿಂತಿರುಗಿದರು=return+PAST .
-      also: S O2 V2 P V
+      also:
+        - S O2 V2 P V
+        - O2 V2 P S V
       not: ಸಂಗ್ರಹಿಸಿ > ಸಂಗ್ರಹಿಸು / ಸಂಗ್ರಹಿಸುವುದು / ಸಂಗ್ರಹಿಸಿತು @linking-verb-form(ಸಂಗ್ರಹಿಸಿ)
     act-after-act.5:
       say: T2 ಒಮ್ಮೆ=once | V2 ಮೋಸಹೋಗಿರುವ=cheat-swindle:ಮೋಸಹೋಗು+PASSIVE+RELATIVE@relative-by-verb-form(ಮೋಸಹೋಗಿರುವ) | S ಟಾಮ್=tom | T ಈಗ=now | M ತೀರಾ=too>unusually ಅಗ್ಗದ=cheap ಕೊಡುಗೆಗಳ=offer-noun:ಕೊಡುಗೆ+PLURAL+GENITIVE ಬಗ್ಗೆ=about | C ಜಾಗರೂಕನಾಗಿದ್ದಾನೆ=wary+be .
@@ -284,9 +310,10 @@ saying-it-briefly:
       also:
         - (S O2-V2 P) V
         - ವಯಸ್ಸಾದ ಇಬ್ಬರು ಸ್ನೇಹಿತರು ತಮ್ಮ ಯೌವನದ ದಿನಗಳನ್ನು ಮೆಲುಕು ಹಾಕುತ್ತಾ ತೋಟದಲ್ಲಿ ಕುಳಿತಿದ್ದರು.
+        - ವಯಸ್ಸಾದ ಇಬ್ಬರು ಸ್ನೇಹಿತರು ತೋಟದಲ್ಲಿ ತಮ್ಮ ಯೌವನದ ದಿನಗಳನ್ನು ಮೆಲುಕು ಹಾಕುತ್ತಾ ಕುಳಿತಿದ್ದರು.
       not: ಮೆಲುಕು_ಹಾಕುತ್ತಾ > ಮೆಲುಕು_ಹಾಕುವುದು / ಮೆಲುಕು_ಹಾಕು / ಮೆಲುಕು_ಹಾಕುತ್ತದೆ @accompanying-with(-ಉತ್ತಾ)
     accompanying-circumstance.4:
-      say: P2 ಕಿಟಕಿಯ=window+GENITIVE ಹೊರಗೆ=outside-of | S2 ಕಾರುಗಳು=car+PLURAL | V2 ಹಾರ್ನ್_ಮಾಡುತ್ತಿರುವಾಗ=honk+while@accompanying-with(-ಉತ್ತಿರುವಾಗ) | E ನನಗೆ=i+DATIVE | O ಕೆಲಸದ=work-noun+GENITIVE ಮೇಲೆ=on | V ಗಮನ_ಕೊಡಲು=concentrate+INFINITIVE | Vb ಆಗುವುದಿಲ್ಲ=can:ಆಗು+not .
+      say: P2 ಕಿಟಕಿಯ=window+GENITIVE ಹೊರಗೆ=outside-of | S2 ಕಾರುಗಳು=car+PLURAL | V2 ಹಾರ್ನ್_ಮಾಡುತ್ತಿರುವಾಗ=honk+while@accompanying-with(-ಉತ್ತಿರುವಾಗ) | E [ ನನಗೆ=i+DATIVE ] | O ಕೆಲಸದ=work-noun+GENITIVE ಮೇಲೆ=on | V ಗಮನ_ಕೊಡಲು=concentrate+INFINITIVE | Vb ಆಗುವುದಿಲ್ಲ=can:ಆಗು+not .
       also: ((P2 S2) V2 (E O V / O E V / O V E) / E (P2 S2) V2 O V) Vb
     accompanying-circumstance.5:
       say: S ಪ್ರಯಾಣಿಕರು=passenger+PLURAL | M2 ದೀರ್ಘ=long:ದೀರ್ಘ ವಿಳಂಬದ=delay+GENITIVE ಬಗ್ಗೆ=about | V2 ಗೊಣಗುತ್ತಾ=grumble+while@accompanying-with(-ಉತ್ತಾ) | P ಗಾಳಿಯಾಡದ=stuffy ರೈಲಿನಿಂದ=train+from | V ಇಳಿದರು=descend+PAST>leave .
@@ -331,7 +358,7 @@ reports:
       notes: formal-link-with(ಹಿನ್ನೆಲೆಯಲ್ಲಿ) postposition-takes-case(ಪ್ರಕಾರ,GENITIVE) postposition-takes-case(ಸಂಬಂಧಿಸಿದಂತೆ,DATIVE)
   sentences:
     naming-an-action.1:
-      say: E ಹಳೆಯ=old ಸೇತುವೆಯ=bridge+GENITIVE ಜೀರ್ಣೋದ್ಧಾರಕ್ಕೆ=restoration+DATIVE@action-as-noun-with(ಜೀರ್ಣೋದ್ಧಾರ) | S ಕನಿಷ್ಠ=at-least ಎರಡು=two ವರ್ಷ=year | V ಹಿಡಿಯುತ್ತದೆ=take-time .
+      say: M ಹಳೆಯ=old ಸೇತುವೆಯ=bridge+GENITIVE ಜೀರ್ಣೋದ್ಧಾರಕ್ಕೆ=restoration+DATIVE@action-as-noun-with(ಜೀರ್ಣೋದ್ಧಾರ) | S ಕನಿಷ್ಠ=at-least ಎರಡು=two ವರ್ಷ=year | V ಹಿಡಿಯುತ್ತದೆ=take-time .
       not: ಸೇತುವೆಯ > ಸೇತುವೆಯನ್ನು / ಸೇತುವೆಯಿಂದ / ಸೇತುವೆಗಿಂತ @owner-case(GENITIVE)
     naming-an-action.2:
       say: S ರಂಗಮಂದಿರವನ್ನು=theater+ACCUSATIVE ಕೆಡವಿದ್ದು=demolish+VERBAL_NOUN>demolition@action-as-noun-with(-ದ್ದು) | M ಸ್ಥಳೀಯ=local ನಿವಾಸಿಗಳಿಂದ=resident+PLURAL+from | O ದೂರುಗಳ=complaint+PLURAL+GENITIVE ಸುರಿಮಳೆಗೆ=rain:ಸುರಿಮಳೆ+DATIVE>wave | V ಕಾರಣವಾಯಿತು=lead-to+PAST>provoke .
@@ -339,7 +366,9 @@ reports:
       not: ಕೆಡವಿದ್ದು > ಕೆಡವಲು / ಕೆಡವು / ಕೆಡವುತ್ತಾ @action-as-noun-with(-ದ್ದು)
     naming-an-action.3:
       say: S ಸಲಕರಣೆಗಳ=equipment+GENITIVE ನಿಯಮಿತ=regular ತಪಾಸಣೆ=inspection@action-as-noun-with(ತಪಾಸಣೆ) | O ಅಪಘಾತದ=accident+GENITIVE ಸಂಭವವನ್ನು=likelihood+ACCUSATIVE | M ಗಣನೀಯವಾಗಿ=substantially | V ಕಡಿಮೆ_ಮಾಡುತ್ತದೆ=reduce .
-      also: (S M O / O S M) V
+      also:
+        - (S M O / O S M) V
+        - ನಿಯಮಿತ ಸಲಕರಣೆಗಳ ತಪಾಸಣೆ ಅಪಘಾತದ ಸಂಭವವನ್ನು ಗಣನೀಯವಾಗಿ ಕಡಿಮೆ ಮಾಡುತ್ತದೆ.
       not: ಸಲಕರಣೆಗಳ > ಸಲಕರಣೆಗಳನ್ನು / ಸಲಕರಣೆಗಳು / ಸಲಕರಣೆಗಳಿಗಿಂತ @owner-case(GENITIVE)
     naming-an-action.4:
       say: S ವಿಶ್ವವಿದ್ಯಾಲಯದ=university+GENITIVE ಜೊತೆಗಿನ=with ನಮ್ಮ=our ಸಹಯೋಗ=collaboration@action-as-noun-with(ಸಹಯೋಗ) | O [ ಒಂದು=INDEFINITE ] ಹೊಸ=new ಪ್ರಭೇದದ=species+GENITIVE ಪತ್ತೆಗೆ=discovery:ಪತ್ತೆ+to | V ಕಾರಣವಾಯಿತು=lead-to+PAST .
@@ -361,7 +390,9 @@ reports:
       also: (M S O) V
     formal-links.4:
       say: M ಹೊಸ=new ನಿಯಮಗಳ=rule+PLURAL+GENITIVE ಪ್ರಕಾರ=in-accordance-with@formal-link-with(ಪ್ರಕಾರ) | S ಎಲ್ಲಾ=all ಅರ್ಜಿದಾರರೂ=applicant+PLURAL | O ಒಂದೇ=same:ಒಂದೇ [ ರೀತಿಯ=way+GENITIVE ] ಮಾನದಂಡಗಳನ್ನು=criterion+PLURAL+ACCUSATIVE | V ಪೂರೈಸಬೇಕು=meet-satisfy+must .
-      also: S M O V
+      also:
+        - S M O V
+        - M O S V
       not: ನಿಯಮಗಳ > ನಿಯಮಗಳನ್ನು / ನಿಯಮಗಳಿಗೆ / ನಿಯಮಗಳಲ್ಲಿ @postposition-takes-case(ಪ್ರಕಾರ,GENITIVE)
     formal-links.5:
       say: M ವೆಚ್ಚದ=cost-noun+GENITIVE ದೃಷ್ಟಿಯಿಂದ=in-terms-of@formal-link-with(ದೃಷ್ಟಿಯಿಂದ) | S ಎರಡು=two ಆಯ್ಕೆಗಳ=option+PLURAL+GENITIVE ನಡುವಿನ=between ವ್ಯತ್ಯಾಸ=difference | C ನಗಣ್ಯ=negligible .
@@ -424,21 +455,23 @@ careful-claims:
       also: (S3 S2-(C2 C2b)-V2) V3 S C
       not: ಹಗಲುಗನಸು_ಕಾಣುವ > ಹಗಲುಗನಸು_ಕಾಣು / ಹಗಲುಗನಸು_ಕಾಣುತ್ತಾ / ಹಗಲುಗನಸು_ಕಂಡು @verb-form-before(ಸಾಧ್ಯತೆ,PARTICIPLE)
     partial-denial.1:
-      say: S2 ದುಬಾರಿ=expensive ಸಾಮಗ್ರಿಗಳು=material+PLURAL | M2 ಅಗ್ಗದವುಗಳಿಗಿಂತ=cheap+than | M2b ಹೆಚ್ಚು=more | V2 ಬಾಳಿಕೆ_ಬರುತ್ತವೆ=durable+be | V ಎಂದೇನಿಲ್ಲ=that-clause+not>necessarily+not@partial-denial-with(ಎಂದೇನಿಲ್ಲ) .
+      say: S2 ದುಬಾರಿ=expensive ಸಾಮಗ್ರಿಗಳು=material+PLURAL | M2 ಅಗ್ಗದವುಗಳಿಗಿಂತ=cheap+than | M2b [ ಹೆಚ್ಚು=more ] | V2 ಬಾಳಿಕೆ_ಬರುತ್ತವೆ=durable+be | V ಎಂದೇನಿಲ್ಲ=that-clause+not>necessarily+not@partial-denial-with(ಎಂದೇನಿಲ್ಲ) .
       clauses: 2=S
       also: M2 S2 M2b V2 V
       not: ಎಂದೇನಿಲ್ಲ > ಏನಿಲ್ಲ / ಇಲ್ಲ / ಬೇಡ @partial-denial-with(ಎಂದೇನಿಲ್ಲ)
     partial-denial.2:
       say: S2 ನಾನು=i | C2 ಸಿನಿಕಳು=cynical+FEMININE | V ಎಂದಲ್ಲ=that-clause+be+not@partial-denial-with(ಎಂದಲ್ಲ) ; | E3 [ ನನಗೆ=i+DATIVE ] | S3 ನಂಬಲರ್ಹ=credible ಸಾಕ್ಷ್ಯ=evidence | V3 ಬೇಕು=need , | X3@particle-last(ಅಷ್ಟೇ) ಅಷ್ಟೇ=simply:ಅಷ್ಟೇ .
       clauses: 2=S 3=main
-      also: S2 C2 V ; S3 E3 V3 , X3
+      also:
+        - S2 C2 V ; S3 E3 V3 , X3
+        - S2 C2 V ; E3 S3 X3 V3
     partial-denial.3:
       say: S3 [ ಒಂದು=INDEFINITE ] ಕಂಪನಿ=company | M3 ಕಾನೂನಿನ_ಪ್ರಕಾರ=legally | V3 ಮಾಡಬಹುದಾದ=do+can+RELATIVE | S2 ಎಲ್ಲವೂ=everything | C2 ನೈತಿಕ=ethical | V ಎಂದೇನಿಲ್ಲ=that-clause+not>necessarily+not@partial-denial-with(ಎಂದೇನಿಲ್ಲ) .
       clauses: 2=S 3=in-S2
       also: M3 S3 V3 S2 C2 V
       not: ಮಾಡಬಹುದಾದ > ಮಾಡಬಹುದು / ಮಾಡಲು / ಮಾಡುತ್ತದೆ @relative-by-verb-form(ಮಾಡಬಹುದಾದ)
     partial-denial.4:
-      say: M2 ಅನಾನುಕೂಲಗಳಿಗಿಂತ=drawback+PLURAL+than | S2 ಅನುಕೂಲಗಳೇ=advantage+PLURAL+EMPHASIS | C2 ಹೆಚ್ಚು=more>outweigh | L2 ಎಂದು=that-clause | E ನಮಗೆ=we+DATIVE | M ಪೂರ್ತಿ=entirely@partial-denial-with(ಪೂರ್ತಿ_…_ಇಲ್ಲ) | V ಮನವರಿಕೆಯಾಗಿಲ್ಲ=convinced+be+not .
+      say: M2 ಅನನುಕೂಲಗಳಿಗಿಂತ=drawback+PLURAL+than | S2 ಅನುಕೂಲಗಳೇ=advantage+PLURAL+EMPHASIS | C2 ಹೆಚ್ಚು=more>outweigh | L2 ಎಂದು=that-clause | E [ ನಮಗೆ=we+DATIVE ] | M ಪೂರ್ತಿ=entirely@partial-denial-with(ಪೂರ್ತಿ_…_ಇಲ್ಲ) | V ಮನವರಿಕೆಯಾಗಿಲ್ಲ=convinced+be+not .
       clauses: 2=S
       also: (E (M2 S2)-C2-L2) M V
     partial-denial.5:
@@ -485,8 +518,10 @@ negotiating:
       also: ((S2 O2)-V2-L2 S O) V
       not: ಎಂಬ > ಎಂದರೆ / ಅದು / ಎಂಬುದು @fixed-pair(ಎಂಬ,ಷರತ್ತಿನ_ಮೇಲೆ)
     setting-terms.2:
-      say: S2 ನೀನು=you | R2 ಮ್ಯಾನೇಜರಿಗೆ=manager+to | T2 ಮುಂಚಿತವಾಗಿ=beforehand | V2 ಹೇಳುವುದಾದರೆ=tell+if>tell+provided-that@provided-with(-ಉವುದಾದರೆ) | S [ ನಾನು=i ] | M ನಿನ್ನ=you+GENITIVE ಜೊತೆ=with | O ಪಾಳಿ=shift | V ಅದಲುಬದಲು_ಮಾಡಿಕೊಳ್ಳುತ್ತೇನೆ=swap .
-      also: (S2 R2 T2) V2 (S M O) V
+      say: S2 [ ನೀನು=you ] | R2 ಮ್ಯಾನೇಜರಿಗೆ=manager+to | T2 ಮುಂಚಿತವಾಗಿ=beforehand | V2 ಹೇಳುವುದಾದರೆ=tell+if>tell+provided-that@provided-with(-ಉವುದಾದರೆ) | S [ ನಾನು=i ] | M ನಿನ್ನ=you+GENITIVE ಜೊತೆ=with | O ಪಾಳಿ=shift | V ಅದಲುಬದಲು_ಮಾಡಿಕೊಳ್ಳುತ್ತೇನೆ=swap .
+      also:
+        - (S2 R2 T2) V2 (S M O) V
+        - S (S2 R2 T2) V2 (M O) V
     setting-terms.3:
       say: O2 ಸುರಕ್ಷತಾ=safety ನಿಯಮಗಳನ್ನು=rule+PLURAL+ACCUSATIVE | V2 ಪಾಲಿಸುವ=comply+PARTICIPLE | L2 ಷರತ್ತಿನ_ಮೇಲೆ=on-condition-that@provided-with(ಷರತ್ತಿನ_ಮೇಲೆ) | S ಸಂದರ್ಶಕರು=visitor+PLURAL | O ಪ್ರಯೋಗಾಲಯವನ್ನು=laboratory+ACCUSATIVE | V ಪ್ರವೇಶಿಸಬಹುದು=enter+may-allowed .
       also: (O2-V2-L2 S O) V
@@ -500,7 +535,9 @@ negotiating:
       not: ಮೇಲ್ವಿಚಾರಣೆ_ಮಾಡುವ > ಮೇಲ್ವಿಚಾರಣೆ_ಮಾಡಲು / ಮೇಲ್ವಿಚಾರಣೆ_ಮಾಡುತ್ತಾರೆ / ಮೇಲ್ವಿಚಾರಣೆ_ಮಾಡು @verb-form-before(ಪಕ್ಷದಲ್ಲಿ,PARTICIPLE)
     taking-precautions.1:
       say: S2 ಗುತ್ತಿಗೆದಾರರು=contractor | V2 ಮನಸ್ಸು_ಬದಲಿಸಿದರೆ=change-mind+if | L2 ಇರಲಿ_ಎಂದು=in-case:ಇರಲಿ_ಎಂದು@in-case-with(-ಅರೆ_ಇರಲಿ_ಎಂದು) | O ಒಪ್ಪಂದದ=agreement+GENITIVE [ ಒಂದು=INDEFINITE ] ಪ್ರತಿಯನ್ನು=copy+ACCUSATIVE | V ಇಟ್ಟುಕೊಳ್ಳಿ=keep+IMPERATIVE .
-      also: O V , S2 V2 L2 / O S2 V2 L2 V
+      also:
+        - O V , S2 V2 L2 / O S2 V2 L2 V
+        - ಗುತ್ತಿಗೆದಾರರು ಮನಸ್ಸು ಬದಲಿಸಿದರೆ ಇರಲಿ ಎಂದು ಒಂದು ಒಪ್ಪಂದದ ಪ್ರತಿಯನ್ನು ಇಟ್ಟುಕೊಳ್ಳಿ.
       not: ಮನಸ್ಸು_ಬದಲಿಸಿದರೆ > ಮನಸ್ಸು_ಬದಲಿಸು / ಮನಸ್ಸು_ಬದಲಿಸುವ / ಮನಸ್ಸು_ಬದಲಿಸಿತು @in-case-with(-ಅರೆ_ಇರಲಿ_ಎಂದು)
     taking-precautions.2:
       say: S [ ನಾವು=we ] | T ಇಂದೇ=today+EMPHASIS | O ಬುಕಿಂಗನ್ನು=booking+ACCUSATIVE | V ಖಚಿತಪಡಿಸಬೇಕು=confirm+must ; | L2 ಇಲ್ಲದಿದ್ದರೆ=otherwise@otherwise-with(ಇಲ್ಲದಿದ್ದರೆ) | O2 [ ನಮ್ಮ=our ] ಮುಂಗಡವನ್ನು=deposit+ACCUSATIVE | V2 ಕಳೆದುಕೊಳ್ಳುತ್ತೇವೆ=forfeit+we .
@@ -527,7 +564,7 @@ negotiating:
     story.3:
       say: T2 ಪ್ರತಿ=every ಭಾನುವಾರ=sunday | M2 ನನ್ನ=i+GENITIVE ಜೊತೆ=with | O2 ಚಹಾ=tea | V2 ಕುಡಿಯಬೇಕು=drink+must | L2@linker-last ಎಂಬ=that-clause:ಎಂಬ ಷರತ್ತಿನ_ಮೇಲೆ=on-condition-that | S ನೀವು=you:ನೀವು | O ಅದನ್ನು=it+ACCUSATIVE | M ಉಚಿತವಾಗಿ=for-free | V ಬಳಸಬಹುದು=use+may-allowed .
     story.4:
-      say: S ನೀವು=you:ನೀವು | R ನನಗೆ=i+DATIVE | O ಕೇಕ್=cake | V ತರಲು=bring+INFINITIVE | Vb ಬಿಡಬೇಕು=let+must ; | L2 ಇಲ್ಲದಿದ್ದರೆ=otherwise | O2 ನಿಮ್ಮ=your:ನಿಮ್ಮ ಪ್ರಸ್ತಾಪವನ್ನು=offer-noun+ACCUSATIVE | S2 ನಾನು=i | V2 ಒಪ್ಪಿಕೊಳ್ಳಲಾರೆ=accept+can+not .
+      say: S ನೀವು=you:ನೀವು | R@receiver-before-verb ನನಗೆ=i+DATIVE | O@object-before-verb ಕೇಕ್=cake | V ತರಲು=bring+INFINITIVE | Vb ಬಿಡಬೇಕು=let+must ; | L2 ಇಲ್ಲದಿದ್ದರೆ=otherwise | O2 ನಿಮ್ಮ=your:ನಿಮ್ಮ ಪ್ರಸ್ತಾಪವನ್ನು=offer-noun+ACCUSATIVE | S2 ನಾನು=i | V2 ಒಪ್ಪಿಕೊಳ್ಳಲಾರೆ=accept+can+not .
       clauses: 2=main
     story.5:
       say: S ಅವರ=their ಭಾನುವಾರದ=sunday+GENITIVE ಚಹಾ=tea , | S2 ಮಿಯಾ=mia | T2 ಎಂದೂ=never | V2 ತಡವಾಗಿ=late-adv>late ಹೋಗದ=go+not+RELATIVE | C ಏಕೈಕ=only-adj ಭೇಟಿ=visit-noun>appointment | V ಆಯಿತು=become+PAST .
@@ -559,7 +596,7 @@ drama:
         - ನಂತರ → ನಂತರವೇ
   sentences:
     instant-succession.1:
-      say: S2 ನಾವು=we | O2 ಕಿರುದೋಣಿಯನ್ನು=canoe+ACCUSATIVE | V2 ಹತ್ತುತ್ತಿದ್ದಂತೆಯೇ=climb+no-sooner@as-soon-as-with(-ಉತ್ತಿದ್ದಂತೆಯೇ) | S ಅದು=it | V ಮುಳುಗಲು=sink-verb+INFINITIVE | Vb ಆರಂಭಿಸಿತು=begin+PAST .
+      say: S2 [ ನಾವು=we ] | O2 ಕಿರುದೋಣಿಯನ್ನು=canoe+ACCUSATIVE | V2 ಹತ್ತುತ್ತಿದ್ದಂತೆಯೇ=climb+no-sooner@as-soon-as-with(-ಉತ್ತಿದ್ದಂತೆಯೇ) | S [ ಅದು=it ] | V ಮುಳುಗಲು=sink-verb+INFINITIVE | Vb ಆರಂಭಿಸಿತು=begin+PAST .
       also: O2 S2 V2 S V Vb
       not: ಹತ್ತುತ್ತಿದ್ದಂತೆಯೇ > ಹತ್ತುತ್ತಿದ್ದ / ಹತ್ತುವುದನ್ನೇ / ಹತ್ತಿದೆವಂತೆಯೇ @as-soon-as-with(-ಉತ್ತಿದ್ದಂತೆಯೇ)
     instant-succession.2:
@@ -582,7 +619,7 @@ drama:
       also: (V2-L2 S3-C3-L3 E) V / S3 V2 L2 (C3-L3 E) V
       not: ಕೊಟ್ಟ > ಕೊಡುವ / ಕೊಡಲು / ಕೊಟ್ಟೆ @fixed-pair(-ದ,ಮೇಲಷ್ಟೇ)
     not-until-then.2:
-      say: S2 ಮಂಜು=fog | V2 ಸರಿದ=clear-disperse+PAST+PARTICIPLE | L2 ಮೇಲಷ್ಟೇ=after+only@only-after-with(ಮೇಲಷ್ಟೇ) | E ನಮಗೆ=we+DATIVE | S ಕೋಟೆಯ=castle+GENITIVE ಛಾಯಾಕೃತಿ=silhouette | V ಕಾಣಿಸಿತು=see:ಕಾಣಿಸು+PAST .
+      say: S2 ಮಂಜು=fog | V2 ಸರಿದ=clear-disperse+PAST+PARTICIPLE | L2 ಮೇಲಷ್ಟೇ=after+only@only-after-with(ಮೇಲಷ್ಟೇ) | E [ ನಮಗೆ=we+DATIVE ] | S ಕೋಟೆಯ=castle+GENITIVE ಛಾಯಾಕೃತಿ=silhouette | V ಕಾಣಿಸಿತು=see:ಕಾಣಿಸು+PAST .
       also: (S2-V2-L2 E S) V
       not: ಸರಿದ > ಸರಿಯುವ / ಸರಿಯಲು / ಸರಿಯಿತು @fixed-pair(-ದ,ಮೇಲಷ್ಟೇ)
     not-until-then.3:
@@ -630,14 +667,16 @@ likeness:
       forms: ಬೇಕು → ಹೇಗೆ ಬೇಕೋ
   sentences:
     imagined-likeness.1:
-      say: S [ ಅವನು=he ] | R ಸಹೋದ್ಯೋಗಿಗಳ=colleague+PLURAL+GENITIVE ಜೊತೆ=with , | S2 [ ಅವರು=they ] | C2 ತನ್ನ=his:ತನ್ನ ಕೈಕೆಳಗಿನವರು=subordinate | L2 ಎಂಬಂತೆ=as-if@as-if-with(ಎಂಬಂತೆ) | V ಮಾತನಾಡುತ್ತಾನೆ=talk .
-      also: (S R S2-C2-L2) V
+      say: S [ ಅವನು=he ] | R ಸಹೋದ್ಯೋಗಿಗಳ=colleague+PLURAL+GENITIVE ಜೊತೆ=with , | S2 [ ಅವರು=they ] | C2 [ ತನ್ನ=his:ತನ್ನ ] ಕೈಕೆಳಗಿನವರು=subordinate | L2 ಎಂಬಂತೆ=as-if@as-if-with(ಎಂಬಂತೆ) | V ಮಾತನಾಡುತ್ತಾನೆ=talk .
+      also:
+        - (S R S2-C2-L2) V
+        - ಅವನು ತನ್ನ ಸಹೋದ್ಯೋಗಿಗಳ ಜೊತೆ, ಅವರು ಕೈಕೆಳಗಿನವರು ಎಂಬಂತೆ ಮಾತನಾಡುತ್ತಾನೆ.
       not: ಎಂಬಂತೆ > ಎಂಬ / ಎಂದರೆ / ಎಂಬುದು @as-if-with(ಎಂಬಂತೆ)
     imagined-likeness.2:
-      say: S2 ಉತ್ತರ=answer-noun | E2 [ ತನಗೆ=self+DATIVE>she ] | T2 ಆರಂಭದಿಂದಲೇ=beginning+from | V2 ಗೊತ್ತಿತ್ತು=know+PAST | L2 ಎಂಬಂತೆ=as-if@as-if-with(ಎಂಬಂತೆ) | S [ ಅವಳು=she ] | M ಜಂಭದಿಂದ=smugly | V ಮುಗುಳ್ನಕ್ಕಳು=smile+PAST .
+      say: S2 ಉತ್ತರ=answer-noun | E2 [ ತನಗೆ=self+DATIVE>she ] | T2 ಆರಂಭದಿಂದಲೇ=beginning+from | V2 ಗೊತ್ತಿತ್ತು=know+PAST | L2 ಎಂಬಂತೆ=as-if@as-if-with(ಎಂಬಂತೆ) | S [ ಅವಳು=she ] | M ಜಂಬದಿಂದ=smugly | V ಮುಗುಳ್ನಕ್ಕಳು=smile+PAST .
       also: (S (S2 E2 T2)-V2-L2) M V
     imagined-likeness.3:
-      say: S2 ನಾನು=i | O2 ಏನೋ=something ಸಂವೇದನಾರಹಿತ=insensitive ಮಾತು=remark | V2 ಹೇಳಿದಂತೆ=say+as-if@as-if-with(-ಅಂತೆ) | S [ ನೀನು=you ] | O ನನ್ನನ್ನು=i+ACCUSATIVE | M ಏಕೆ=why | V ನೋಡುತ್ತಿದ್ದೀಯ=look+PROGRESSIVE ?
+      say: S2 ನಾನು=i | O2 [ ಏನೋ=something ] ಸಂವೇದನಾರಹಿತ=insensitive ಮಾತು=remark | V2 ಹೇಳಿದಂತೆ=say+as-if@as-if-with(-ಅಂತೆ) | S [ ನೀನು=you ] | O ನನ್ನನ್ನು=i+ACCUSATIVE | M ಏಕೆ=why | V ನೋಡುತ್ತಿದ್ದೀಯ=look+PROGRESSIVE ?
       also: (S2-O2-V2 S O M) V
     imagined-likeness.4:
       say: P2 ಅಡುಗೆಮನೆಯ=kitchen+GENITIVE ಮೂಲಕ=through | S2 ರೈಲು=train | V2 ಹಾದುಹೋಗುತ್ತಿರುವಂತೆ=pass+as-if@as-if-with(-ಅಂತೆ) | S ಹಳೆಯ=old ವಾಷಿಂಗ್_ಮಷಿನ್=washing-machine | V ಗುಡುಗುತ್ತದೆ=rumble .
@@ -653,7 +692,9 @@ likeness:
       not: ಬೇಕೋ > ಬೇಕೇ / ಬೇಕಾದ / ಬೇಕಾಗಲು @fixed-pair(ಹೇಗೆ,-ಓ)
     drawing-a-parallel.2:
       say: S2 [ ಒಂದು=INDEFINITE ] ಹಾಡು=song | O2 ನೆನಪುಗಳನ್ನು=memory-recollection+PLURAL+ACCUSATIVE | V2 ಮೂಡಿಸುವಂತೆಯೇ=evoke+just-as@just-as-with(-ಅಂತೆಯೇ) | S ಪರಿಚಿತ=familiar ವಾಸನೆಯೂ=smell-noun+also | V ಮೂಡಿಸಬಲ್ಲದು=evoke+can .
-      also: S2 V2 S O2 V / S S2 O2 V2 V
+      also:
+        - S2 V2 S O2 V / S S2 O2 V2 V
+        - O2 S2 V2 S V
     drawing-a-parallel.3:
       say: S2 ಪರಾವಲಂಬಿಗಳು=parasite+PLURAL | O2 ಮರವನ್ನು=tree+ACCUSATIVE | M2 ಹೇಗೆ=how>just-as | V2 ದುರ್ಬಲಗೊಳಿಸುತ್ತವೆಯೋ=weaken+RELATIVE , | L@correlative-opens-main(ಹಾಗೆಯೇ) ಹಾಗೆಯೇ=just-as>thus@just-as-with(ಹಾಗೆಯೇ) | S ಮೋಸ=deceit | O ಸ್ನೇಹವನ್ನು=friendship+ACCUSATIVE | V ದುರ್ಬಲಗೊಳಿಸುತ್ತದೆ=weaken .
       also: (S2 O2 M2) V2 , L (S O) V
@@ -698,22 +739,34 @@ degrees:
   sentences:
     even-less-likely.1:
       say: O2 ಭರ್ಜರಿ=elaborate:ಭರ್ಜರಿ ಊಟ=meal>dinner | V2 ತಯಾರಿಸುವುದು=prepare+VERBAL_NOUN | L2 ಇರಲಿ=let-alone@let-alone-with(ಇರಲಿ) , | E ಒಮರ್‌ಗೆ=omar+DATIVE | O [ ಒಂದು=INDEFINITE ] ಮೊಟ್ಟೆ=egg | V ಬೇಯಿಸಲೂ=boil:ಬೇಯಿಸು+INFINITIVE+even | X [ ಸರಿಯಾಗಿ=correctly>barely ] | Vb ಬರುವುದಿಲ್ಲ=come+not>can+not .
-      also: (O2 V2 L2 , (E O-V X) / E O2 V2 L2 , (O-V X)) Vb
+      also:
+        - (O2 V2 L2 , (E O-V X) / E O2 V2 L2 , (O-V X)) Vb
+        - (E O-V X) Vb , O2 V2 L2
+        - O2 V2 L2 , E O X V Vb / E O2 V2 L2 , O X V Vb
       not: ಇರಲಿ > ಇರಲು / ಇದೆ / ಇದ್ದರೆ @let-alone-with(ಇರಲಿ)
     even-less-likely.2:
-      say: S2 ಇಡೀ=whole ಚಿತ್ರಕಥೆ=screenplay | L2 ಇರಲಿ=let-alone@let-alone-with(ಇರಲಿ) , | O3 ಸಾರಾಂಶ=synopsis | V3 ಓದಲೂ=read+INFINITIVE+even | E ನನಗೆ=i+DATIVE | S ಸಮಯ=time | V ಇಲ್ಲ=be+not>have+not .
-      also: (E S2 L2 , O3 V3 / S2 L2 , E O3 V3) S V
+      say: S2 ಇಡೀ=whole ಚಿತ್ರಕಥೆ=screenplay | L2 ಇರಲಿ=let-alone@let-alone-with(ಇರಲಿ) , | O3 ಸಾರಾಂಶ=synopsis | V3 ಓದಲೂ=read+INFINITIVE+even | E [ ನನಗೆ=i+DATIVE ] | S ಸಮಯ=time | V ಇಲ್ಲ=be+not>have+not .
+      also:
+        - (E S2 L2 , O3 V3 / S2 L2 , E O3 V3) S V
+        - (E O3-V3) S V , S2 L2
+        - S2 L2 , O3 V3 S E V
       not: ಇರಲಿ > ಇರಲು / ಇರುವ / ಒಂಟಿ @let-alone-with(ಇರಲಿ)
     even-less-likely.3:
       say: S2 ತೀರಪ್ರದೇಶದ=waterfront+GENITIVE ಮನೆ=house | L2 ಇರಲಿ=let-alone@let-alone-with(ಇರಲಿ) , | S ಉಪನಗರದ=suburban ಫ್ಲ್ಯಾಟ್=apartment ಕೂಡ=even | E ನಮಗೆ=we+DATIVE | V ಎಟುಕುವುದಿಲ್ಲ=reach:ಎಟುಕು+not>afford+not .
-      also: (E S2 L2 , S / S2 L2 , E S) V
+      also:
+        - (E S2 L2 , S / S2 L2 , E S) V
+        - (E S) V , S2 L2
     even-less-likely.4:
       say: S2 ಹವ್ಯಾಸಿ=amateur | L2 ಇರಲಿ=let-alone@let-alone-with(ಇರಲಿ) , | S ವೃತ್ತಿಪರರು=professional-noun ಕೂಡ=even | M ಇಷ್ಟು=such:ಇಷ್ಟು ನಿಖರತೆಯಿಂದ=precision+with | V ಕೆಲಸ_ಮಾಡಲಾರರು=work+can+not .
-      also: S2 L2 , M S V
+      also:
+        - S2 L2 , M S V
+        - (S M) V , S2 L2 / M S2 L2 , S V
       not: ಇರಲಿ > ಇರಲು / ಒಂಟಿ / ಇದ್ದು @let-alone-with(ಇರಲಿ)
     even-less-likely.5:
       say: M2 [ ತನ್ನ=his:ತನ್ನ ] ಅಕ್ಷಮ್ಯ=inexcusable ವರ್ತನೆಗೆ=behavior+for | V2 ಕ್ಷಮೆ_ಕೇಳುವುದು=apologize+VERBAL_NOUN | L2 ಇರಲಿ=let-alone@let-alone-with(ಇರಲಿ) , | S ಅವನು=he | T ಎಂದೂ=never | O ಪಶ್ಚಾತ್ತಾಪವನ್ನೂ=remorse+even | V ತೋರಿಸಲಿಲ್ಲ=show+not+PAST .
-      also: (M2 V2 L2 , (S T O) / S M2 V2 L2 , (T O)) V
+      also:
+        - (M2 V2 L2 , (S T O) / S M2 V2 L2 , (T O)) V
+        - (S T O) V , M2 V2 L2
     correcting-an-impression.1:
       say: O2 ಹಗೆತನ=hostile:ಹಗೆತನ | V2 ತೋರಿಸುವುದು=show+VERBAL_NOUN>be | L2 ಹಾಗಿರಲಿ=far-from@far-from-with(ಹಾಗಿರಲಿ) , | S ಹಳ್ಳಿಗರು=villager+PLURAL | O ನಮ್ಮನ್ನು=we+ACCUSATIVE | M ತಮ್ಮ=their:ತಮ್ಮ ಜೊತೆ=with>share ಊಟಕ್ಕೆ=meal+for | V ಆಹ್ವಾನಿಸಿದರು=invite+PAST .
       also: (O2 V2 L2 , (S O M) / S O2 V2 L2 , (O M)) V
@@ -730,7 +783,7 @@ degrees:
       also: M (S Mb) V
       not: ಅದೃಷ್ಟಕ್ಕಿಂತ > ಅದೃಷ್ಟವನ್ನು / ಅದೃಷ್ಟದಲ್ಲಿ / ಅದೃಷ್ಟದ @not-so-much-with(-ಗಿಂತ_ಹೆಚ್ಚಾಗಿ)
     correcting-an-impression.5:
-      say: S ನಿಮ್ಮ=your:ನಿಮ್ಮ ಪುಸ್ತಕ=book | X [ ಖಂಡಿತ=of-course>far-from ] | C ಮೇಲುಮೇಲಿನದಲ್ಲ=superficial+be+not ; | L2 ಬದಲಾಗಿ=but-rather@far-from-with(ಅಲ್ಲ_…_ಬದಲಾಗಿ) | M2 ಅನ್ಯಾಯದ=injustice+GENITIVE ಬಗ್ಗೆ=about | O2 ಗಾಢವಾದ=profound ಪ್ರಶ್ನೆಗಳನ್ನು=question+PLURAL+ACCUSATIVE | V2 ಎತ್ತುತ್ತದೆ=raise-question .
+      say: S ನಿಮ್ಮ=your:ನಿಮ್ಮ ಪುಸ್ತಕ=book | X [ ಖಂಡಿತ=of-course>far-from ] | C ಮೇಲುಮೇಲಿನದಲ್ಲ=superficial+be+not ; | L2 [ ಬದಲಾಗಿ=but-rather@far-from-with(ಅಲ್ಲ_…_ಬದಲಾಗಿ) ] | M2 ಅನ್ಯಾಯದ=injustice+GENITIVE ಬಗ್ಗೆ=about | O2 ಗಾಢವಾದ=profound ಪ್ರಶ್ನೆಗಳನ್ನು=question+PLURAL+ACCUSATIVE | V2 ಎತ್ತುತ್ತದೆ=raise-question .
       clauses: 2=main
       also: (S X) C ; L2 (M2 O2) V2
     story.1:

@@ -35,7 +35,7 @@ understatement:
         - T S C
         - ಎರಡು ಕುಟುಂಬಗಳ ನಡುವೆ ಈಗಲೂ ರಾಜಿ ಅಸಾಧ್ಯವೇನಲ್ಲ.
     double-negative.4:
-      say: E2 ನನಗೆ=i+DATIVE | S2 ವಿದ್ಯಾರ್ಥಿ=student ದಿನಗಳ=day+PLURAL+GENITIVE>year ಹಂಬಲ=nostalgia:ಹಂಬಲ | V2 ಇಲ್ಲ=be+not>feel+none | L2 ಎಂದು=that-clause | S [ ನಾನು=i ] | V ಹೇಳಲಾರೆ=say+can+not@double-negative .
+      say: E2 [ ನನಗೆ=i+DATIVE ] | S2 ವಿದ್ಯಾರ್ಥಿ=student ದಿನಗಳ=day+PLURAL+GENITIVE>year ಹಂಬಲ=nostalgia:ಹಂಬಲ | V2 ಇಲ್ಲ=be+not>feel+none | L2 ಎಂದು=that-clause | S [ ನಾನು=i ] | V ಹೇಳಲಾರೆ=say+can+not@double-negative .
       clauses: 2=O
       also: (S (E2 S2)-V2-L2) V
     double-negative.5:
@@ -52,6 +52,7 @@ understatement:
       clauses: 2=in-S
     dry-irony.3:
       say: O2 ನಿನ್ನ=your ಸಂದೇಶವನ್ನು=message+ACCUSATIVE | V2 ನೋಡಿದರೆ=see+if>judging-by , | S ಸಂಕ್ಷಿಪ್ತತೆ=brevity | C ನಿನ್ನ=your ಅತಿ=most:ಅತಿ ದೊಡ್ಡ=big>great-degree ಶಕ್ತಿಯೇನೂ=strength+hardly-ironic>strong-point+exactly@understatement-with(-ಏನೂ_ಅಲ್ಲ) | V ಅಲ್ಲ=be+not:ಅಲ್ಲ .
+      also: S , O2 V2 , C V
       not: ಅಲ್ಲ > ಆಗಿದೆ / ಹೌದು / ಇದೆ @negative-concord(-ಏನೂ)
     dry-irony.4:
       say: S ಎರಡು=two ಕ್ಯಾರೆಟ್=carrot ಮತ್ತು=and ಒಂದು=one ತಣ್ಣನೆಯ=cold ಆಲೂಗಡ್ಡೆ=potato | C ವೈಭವದ=opulent ಭೋಜನವೇನೂ=dinner:ಭೋಜನ+hardly-ironic@understatement-with(-ಏನೂ_ಅಲ್ಲ) | V ಅಲ್ಲ=be+not:ಅಲ್ಲ .
@@ -66,8 +67,8 @@ understatement:
     story.1:
       say: T ಗಂಟೆಗಟ್ಟಲೆ=hour+PLURAL ಕಷ್ಟಪಟ್ಟು=hard-adv>painstaking ದುಡಿದ=work:ದುಡಿ>work-noun ನಂತರ=after | S ಒಮರ್=omar | R ಸಾರಾಗೆ=sara+to | O ಸಂಪೂರ್ಣವಾಗಿ=completely ಕಪ್ಪಾಗಿದ್ದ=black ಹುಟ್ಟುಹಬ್ಬದ=birthday+GENITIVE ಕೇಕನ್ನು=cake+ACCUSATIVE | V ಬಡಿಸಿದನು=serve+PAST .
     story.2:
-      say: S ಇದು=this:ಇದು>it | C ಮೇರುಕೃತಿಯೇನೂ=masterpiece+hardly-ironic | V ಅಲ್ಲ=be+not:ಅಲ್ಲ , | L2 ಆದರೆ=but | P2 ಮಧ್ಯದಲ್ಲಿ=middle+in | S2 ರುಚಿ=flavor | M2 ಪೂರ್ತಿ=entirely | V2 ಇಲ್ಲದಿಲ್ಲ=without+be+not .
-      clauses: 2=main
+      say: S ಇದು=this:ಇದು>it | C ಮೇರುಕೃತಿಯೇನೂ=masterpiece+hardly-ironic | V ಅಲ್ಲ=be+not:ಅಲ್ಲ , | L2 ಆದರೆ=but | P3 ಮಧ್ಯದಲ್ಲಿ=middle+in | S3 ರುಚಿಯೇ=flavor+EMPHASIS>flavor+entirely | V3 ಇಲ್ಲ=be+not>without | V2 ಎಂದೇನಿಲ್ಲ=that-clause+not .
+      clauses: 2=main 3=S2
     story.3:
       say: V2 ಆಕ್ರೋಶಗೊಂಡ=indignant+RELATIVE | S ಒಮರ್=omar | O ಒಂದು=one ತುಂಡನ್ನು=slice+ACCUSATIVE | V ಕತ್ತರಿಸಲು=cut+INFINITIVE | Vb ಪ್ರಯತ್ನಿಸಿದನು=try+PAST ; | S3 ಚಾಕುವೇ=knife+EMPHASIS | V3 ಮುರಿಯಿತು=break-intransitive+PAST .
       clauses: 2=in-S 3=main
@@ -99,11 +100,15 @@ speeches:
     rhetorical-question.1:
       say: O2 ಕಷ್ಟದ=difficult ಕೆಲಸವನ್ನು=task+ACCUSATIVE | V2 ಮುಂದೂಡುವ=postpone+RELATIVE | O3 ಪ್ರಲೋಭನೆಗೆ=temptation+to | T3 ಎಂದೂ=never | V3 ಮಣಿಯದವರು=succumb+not+NOMINALIZER | P ನಮ್ಮಲ್ಲಿ=we+among | C ಯಾರು=who@rhetorical-question ?
       clauses: 3=S 2=in-O3
-      also: (P (O2-V2-O3 T3)-V3) C
+      also:
+        - (P (O2-V2-O3 T3)-V3) C
+        - P C (O2-V2-O3 T3) V3
       not: ಮಣಿಯದವರು > ಮಣಿದವರು / ಮಣಿಯುವವರು @negative-concord(ಎಂದೂ) / ಮಣಿಯದವರನ್ನು @subject-case(NOMINATIVE)
     rhetorical-question.2:
-      say: S2 ನಾವು=we | O2 ಬಳುವಳಿಯಾಗಿ_ಪಡೆದ=inherit+PARTICIPLE ಎಲ್ಲವನ್ನೂ=everything+ACCUSATIVE | V2 ಪೋಲು_ಮಾಡಿದರೆ=squander+if | S ಮುಂದಿನ_ಪೀಳಿಗೆ=posterity | M ನಮ್ಮ=we+GENITIVE ಬಗ್ಗೆ=about | O ಏನು=what | V ಅಂದುಕೊಂಡೀತು=think:ಅಂದುಕೊಳ್ಳು+PRESUMPTIVE@rhetorical-question ?
-      also: (S2 O2) V2 (S M) O V
+      say: S2 [ ನಾವು=we ] | O2 ಬಳುವಳಿಯಾಗಿ_ಪಡೆದ=inherit+PARTICIPLE ಎಲ್ಲವನ್ನೂ=everything+ACCUSATIVE | V2 ಪೋಲು_ಮಾಡಿದರೆ=squander+if | S ಮುಂದಿನ_ಪೀಳಿಗೆ=posterity | M ನಮ್ಮ=we+GENITIVE ಬಗ್ಗೆ=about | O ಏನು=what | V ಅಂದುಕೊಂಡೀತು=think:ಅಂದುಕೊಳ್ಳು+PRESUMPTIVE@rhetorical-question ?
+      also:
+        - (S2 O2) V2 (S M) O V
+        - S (S2 O2) V2 M O V
     rhetorical-question.3:
       say: O3 ಕೆಲಸವನ್ನು=work-noun+ACCUSATIVE | V3 ಮುಗಿಸುವ=finish+RELATIVE | S2 ಛಲ=tenacity | V2 ಇಲ್ಲದಿದ್ದರೆ=be+not+if>without | M ಅಪಾರ=great-degree ಪ್ರತಿಭೆಯಿಂದ=talent+from | S ಪ್ರಯೋಜನ=use-benefit | C ಏನು=what@rhetorical-question ?
       clauses: 3=in-S2
@@ -128,6 +133,8 @@ speeches:
       also:
         - S2 C2 , L2 S C
         - ಕೀರ್ತಿ ಕ್ಷಣಿಕ ಮತ್ತು ಅಬ್ಬರದ್ದು, ಆದರೆ ನಿಜವಾದ ಸ್ನೇಹ ಶಾಶ್ವತ ಮತ್ತು ಶಾಂತ.
+        - ಕೀರ್ತಿ ಕ್ಷಣಿಕ ಮತ್ತು ಅಬ್ಬರದ್ದು, ಆದರೆ ನಿಜವಾದ ಸ್ನೇಹ ಶಾಂತ ಮತ್ತು ಶಾಶ್ವತ.
+        - ಕೀರ್ತಿ ಅಬ್ಬರದ್ದು ಮತ್ತು ಕ್ಷಣಿಕ, ಆದರೆ ನಿಜವಾದ ಸ್ನೇಹ ಶಾಶ್ವತ ಮತ್ತು ಶಾಂತ.
     balanced-opposites.3:
       say: S2 ನಾವು=we | V2 ಬಂದಿರುವುದು=come+PERFECT+VERBAL_NOUN | C ಗತಕಾಲಕ್ಕಾಗಿ=past-noun+for ಮರುಗಲು=lament+so-that | X ಅಲ್ಲ=not:ಅಲ್ಲ , | L [ ಬದಲಾಗಿ=but-rather ] | Cb ಭವಿಷ್ಯಕ್ಕಾಗಿ=future+for ಸಿದ್ಧರಾಗಲು=prepare:ಸಿದ್ಧವಾಗು+so-that@parallel-halves .
       clauses: 2=S
@@ -139,6 +146,9 @@ speeches:
       also:
         - S P O V Vb , P2 O2 V2 V2b
         - (S P) O , P2 O2 V2 V2b ~V ~Vb
+        - (S P) O V , P2 O2 V2 V2b ~Vb
+        - S O P V Vb , O2 P2 V2 V2b
+        - (S P) O V Vb , P2 O2 ~V2 ~V2b
     balanced-opposites.5:
       say: M ಪ್ರತಿಯೊಬ್ಬ=every:ಪ್ರತಿಯೊಬ್ಬ ಹೊಸ=new ಸ್ನೇಹಿತನೊಂದಿಗೆ=friend+with | S ನಮ್ಮ=our ದುಃಖ=sorrow | V ಕಡಿಮೆಯಾಗುತ್ತದೆ=diminish , | S2 [ ನಮ್ಮ=our ] ಆನಂದ=joy | V2 ವೃದ್ಧಿಯಾಗುತ್ತದೆ=multiply@parallel-halves .
       clauses: 2=main
@@ -207,7 +217,9 @@ contracts:
       also: (E S) V ; (S2 C2)
     remote-condition.1:
       say: L2 [ ಒಂದು_ವೇಳೆ=if ] | S2 ಯಾವುದೇ=any ಪಕ್ಷಕಾರರು=party-contract | O2 [ ತಮ್ಮ=their:ತಮ್ಮ ] ಒಪ್ಪಂದದ=contractual ಬಾಧ್ಯತೆಗಳನ್ನು=obligation+PLURAL+ACCUSATIVE | V2 ಪೂರೈಸಲು=fulfill+INFINITIVE | V2b ತಪ್ಪಿದಲ್ಲಿ=fail-to+if@remote-condition-with(-ದಲ್ಲಿ) , | S ಒಪ್ಪಂದ=agreement | T ತಕ್ಷಣ=immediately | V ಕೊನೆಗೊಳ್ಳುತ್ತದೆ=end-verb:ಕೊನೆಗೊಳ್ಳು .
-      also: (L2 S2 O2 V2 / S2 L2 O2 V2 / L2 O2 V2 S2) V2b , (S T) V
+      also:
+        - (L2 S2 O2 V2 / S2 L2 O2 V2 / L2 O2 V2 S2) V2b , (S T) V
+        - ಒಂದು ವೇಳೆ ಯಾವುದೇ ಪಕ್ಷಕಾರರು ಒಪ್ಪಂದದ ತಮ್ಮ ಬಾಧ್ಯತೆಗಳನ್ನು ಪೂರೈಸಲು ತಪ್ಪಿದಲ್ಲಿ, ಒಪ್ಪಂದ ತಕ್ಷಣ ಕೊನೆಗೊಳ್ಳುತ್ತದೆ.
       not: ತಪ್ಪಿದಲ್ಲಿ > ತಪ್ಪಿನಲ್ಲಿ / ತಪ್ಪಬೇಕು / ತಪ್ಪಲು @remote-condition-with(ತಪ್ಪಿದಲ್ಲಿ)
     remote-condition.2:
       say: S2 [ ನೀವು=you:ನೀವು ] | O2 ಸಾಲವನ್ನು=loan+ACCUSATIVE | T2 ಸಮಯಕ್ಕೆ_ಸರಿಯಾಗಿ=on-time | V2 ತೀರಿಸಲು=repay+INFINITIVE | V2b ತಪ್ಪಿದಲ್ಲಿ=fail-to+if@remote-condition-with(-ದಲ್ಲಿ) , | S ಹೆಚ್ಚುವರಿ=additional ಬಡ್ಡಿ=interest-money | V ಸಂಚಯವಾಗುತ್ತದೆ=accrue .
@@ -260,7 +272,7 @@ research:
       also: (S (S2 O2 M2)-V2-L2) V
       not: ಎಷ್ಟರ ಮಟ್ಟಿಗೆ > ಮಟ್ಟಿಗೆ ಎಷ್ಟರ / ಎಷ್ಟನ್ನು ಮಟ್ಟಿಗೆ / ಎಷ್ಟರ ಮಟ್ಟವನ್ನು @fixed-expression(ಎಷ್ಟರ_ಮಟ್ಟಿಗೆ)
     to-what-extent.2:
-      say: S2 ಸದ್ದು=noise | O2 ತಿಮಿಂಗಿಲಗಳ=whale+PLURAL+GENITIVE ನಡುವಿನ=between ಸಂವಹನಕ್ಕೆ=communication+DATIVE | M2 ಎಷ್ಟರ=how-much+GENITIVE ಮಟ್ಟಿಗೆ=extent+to@extent-with(ಎಷ್ಟರ_ಮಟ್ಟಿಗೆ) | V2 ಅಡ್ಡಿಪಡಿಸುತ್ತದೆ=hinder | L2 ಎಂಬುದು=that-clause:ಎಂಬುದು | E ನಮಗೆ=we+DATIVE | T ಇನ್ನೂ=yet | V ಗೊತ್ತಿಲ್ಲ=know+not .
+      say: S2 ಸದ್ದು=noise | O2 ತಿಮಿಂಗಿಲಗಳ=whale+PLURAL+GENITIVE ನಡುವಿನ=between ಸಂವಹನಕ್ಕೆ=communication+DATIVE | M2 ಎಷ್ಟರ=how-much+GENITIVE ಮಟ್ಟಿಗೆ=extent+to@extent-with(ಎಷ್ಟರ_ಮಟ್ಟಿಗೆ) | V2 ಅಡ್ಡಿಪಡಿಸುತ್ತದೆ=hinder | L2 ಎಂಬುದು=that-clause:ಎಂಬುದು | E [ ನಮಗೆ=we+DATIVE ] | T ಇನ್ನೂ=yet | V ಗೊತ್ತಿಲ್ಲ=know+not .
       clauses: 2=S
       also: (E T (S2 O2 M2)-V2-L2) V
     to-what-extent.3:
@@ -281,12 +293,12 @@ research:
       also: P2 S2 V2 L2 M3 S3 C3 L3 C
       not: ಇದ್ದ > ಇದೆ / ಇರಲು / ಇದ್ದು @verb-form-before(ಮಾತ್ರಕ್ಕೆ,PARTICIPLE)
     denying-an-inference.2:
-      say: S2 [ ಒಬ್ಬ=INDEFINITE ] ಖ್ಯಾತ=eminent ಪ್ರಾಧ್ಯಾಪಕರು=professor | O2 [ ಒಂದು=INDEFINITE ] ಸಿದ್ಧಾಂತವನ್ನು=theory+ACCUSATIVE | V2 ಬೆಂಬಲಿಸಿದ=support+PARTICIPLE | L2 ಮಾತ್ರಕ್ಕೆ=only+because@deny-inference-with(ಮಾತ್ರಕ್ಕೆ) | S3 ಅದು=it | C3 ಸರಿ=correct | L3 ಎಂದು=that-clause | C ಅರ್ಥವಲ್ಲ=meaning+not>mean+not .
+      say: S2 [ ಒಬ್ಬ=INDEFINITE ] ಖ್ಯಾತ=eminent ಪ್ರಾಧ್ಯಾಪಕರು=professor | O2 [ ಒಂದು=INDEFINITE ] ಸಿದ್ಧಾಂತವನ್ನು=theory+ACCUSATIVE | V2 ಬೆಂಬಲಿಸಿದ=support+PARTICIPLE | L2 ಮಾತ್ರಕ್ಕೆ=only+because@deny-inference-with(ಮಾತ್ರಕ್ಕೆ) | S3 [ ಅದು=it ] | C3 ಸರಿ=correct | L3 ಎಂದು=that-clause | C ಅರ್ಥವಲ್ಲ=meaning+not>mean+not .
       clauses: 3=S
       also: O2 S2 V2 L2 S3 C3 L3 C
       not: ಮಾತ್ರಕ್ಕೆ > ಮಾತ್ರ / ಮಾತ್ರವಲ್ಲ / ಏಕೆಂದರೆ @deny-inference-with(ಮಾತ್ರಕ್ಕೆ)
     denying-an-inference.3:
-      say: S ಬದಲಾವಣೆ=change-noun | X ಬಹುತೇಕ=almost | V ಗಮನಕ್ಕೆ_ಬರುವುದಿಲ್ಲ=imperceptible+be , | L2 [ ಆದರೆ=but ] ಅಷ್ಟು=so-degree ಮಾತ್ರಕ್ಕೆ=only+because@deny-inference-with(ಅಷ್ಟು_ಮಾತ್ರಕ್ಕೆ) | S3 [ ನಾವು=we ] | O3 ಅದನ್ನು=it+ACCUSATIVE | V3 ಕಡೆಗಣಿಸಬಹುದು=ignore+can | L3 ಎಂದು=that-clause | C2 ಅರ್ಥವಲ್ಲ=meaning+not>follow-logically+not .
+      say: S ಬದಲಾವಣೆ=change-noun | X ಬಹುತೇಕ=almost | V ಗಮನಕ್ಕೆ_ಬರುವುದಿಲ್ಲ=imperceptible+be , | L2 [ ಆದರೆ=but ] ಅಷ್ಟು=so-degree ಮಾತ್ರಕ್ಕೆ=only+because@deny-inference-with(ಅಷ್ಟು_ಮಾತ್ರಕ್ಕೆ) | S3 [ ನಾವು=we ] | O3 [ ಅದನ್ನು=it+ACCUSATIVE ] | V3 ಕಡೆಗಣಿಸಬಹುದು=ignore+can | L3 ಎಂದು=that-clause | C2 ಅರ್ಥವಲ್ಲ=meaning+not>follow-logically+not .
       clauses: 2=main 3=S2
       also: S X V , L2 O3 S3 V3 L3 C2
     denying-an-inference.4:
@@ -342,9 +354,11 @@ diplomacy:
       clauses: 2=main 3=S2
       also: (S E) V , L2 (E2 S3-M3-V3-L3) V2
     softened-disagreement.3:
-      say: S ನೀನು=you ಹೇಳುವುದು=say+VERBAL_NOUN | C ಸರಿ=right-person | V ಇರಬಹುದು=be+may@soften-with(ಇರಬಹುದು) , | L2 ಆದರೆ=but | S2 [ ಇನ್ನಷ್ಟು=more:ಇನ್ನಷ್ಟು ] ಸೌಹಾರ್ದಯುತ=conciliatory ಧಾಟಿ=tone | R2 ನಮಗೆ=we+DATIVE | M2 ಹೆಚ್ಚು=more | V2 ಸಹಾಯ_ಮಾಡುವುದಿಲ್ಲವೇ=help+not+QUESTION ?
+      say: S ನೀನು=you ಹೇಳುವುದು=say+VERBAL_NOUN | C ಸರಿ=right-person | V ಇರಬಹುದು=be+may@soften-with(ಇರಬಹುದು) , | L2 ಆದರೆ=but | S2 [ ಇನ್ನಷ್ಟು=more:ಇನ್ನಷ್ಟು ] ಸೌಹಾರ್ದಯುತ=conciliatory ಧಾಟಿ=tone | R2 [ ನಮಗೆ=we+DATIVE ] | M2 ಹೆಚ್ಚು=more | V2 ಸಹಾಯ_ಮಾಡುವುದಿಲ್ಲವೇ=help+not+QUESTION ?
       clauses: 2=main
-      also: S C V , L2 R2 S2 M2 V2
+      also:
+        - S C V , L2 R2 S2 M2 V2
+        - ನೀನು ಹೇಳುವುದು ಸರಿ ಇರಬಹುದು, ಆದರೆ ಹೆಚ್ಚು ಸೌಹಾರ್ದಯುತ ಧಾಟಿ ನಮಗೆ ಇನ್ನಷ್ಟು ಸಹಾಯ ಮಾಡುವುದಿಲ್ಲವೇ?
       not: ಸಹಾಯ_ಮಾಡುವುದಿಲ್ಲವೇ > ಸಹಾಯ_ಮಾಡುವುದಿಲ್ಲ @question-with(-ಏ) / ಇಲ್ಲ ಸಹಾಯ_ಮಾಡಲೇ / ಸಹಾಯ_ಮಾಡಲೇ ಇಲ್ಲ @soften-with(-ಉವುದಿಲ್ಲವೇ)
     softened-disagreement.4:
       say: S [ ನಾವು=we ] | O [ ಈ=this ] ವಿಷಯವನ್ನು=matter+ACCUSATIVE | M ಕೊಂಚ=slightly@soften-with(ಕೊಂಚ) ಬೇರೆ_ರೀತಿ=differently | V ನೋಡುತ್ತೇವೆ=see , | L2 ಏಕೆಂದರೆ=because | S2 ಲಾಭದಾಯಕತೆ=profitability | C2 ನಮ್ಮ=our ಏಕೈಕ=sole ಕಾಳಜಿ=concern | V2 ಅಲ್ಲ=be+not:ಅಲ್ಲ .
@@ -355,7 +369,7 @@ diplomacy:
       also: X S V , L2 O3 S2 V3 V2
       not: ಪುಷ್ಟೀಕರಿಸುವಂತೆ > ಪುಷ್ಟೀಕರಿಸಲು / ಪುಷ್ಟೀಕರಿಸುವ / ಪುಷ್ಟೀಕರಿಸು @seeming-with(-ಅಂತೆ_ತೋರು)
     tactful-refusal.1:
-      say: O2 ನಿಮ್ಮ=your:ನಿಮ್ಮ ಉದಾರ=generous ಪ್ರಸ್ತಾಪವನ್ನು=proposition+ACCUSATIVE | V2 ಮೆಚ್ಚಿದರೂ=appreciate+although , | S ನಾನು=i | O [ ಅದನ್ನು=it+ACCUSATIVE ] | M [ ವಿಷಾದದಿಂದ=regret:ವಿಷಾದ+with ] | V ನಿರಾಕರಿಸಬೇಕಾಗಿದೆ=decline+must@tactful-refusal-with(-ಬೇಕಾಗಿದೆ) .
+      say: O2 ನಿಮ್ಮ=your:ನಿಮ್ಮ ಉದಾರ=generous ಪ್ರಸ್ತಾಪವನ್ನು=proposition+ACCUSATIVE | V2 ಮೆಚ್ಚಿದರೂ=appreciate+although , | S [ ನಾನು=i ] | O [ ಅದನ್ನು=it+ACCUSATIVE ] | M [ ವಿಷಾದದಿಂದ=regret:ವಿಷಾದ+with ] | V ನಿರಾಕರಿಸಬೇಕಾಗಿದೆ=decline+must@tactful-refusal-with(-ಬೇಕಾಗಿದೆ) .
       also: (O2 V2 , (S O M) / (S O2) V2 , (O M)) V
       not: ಮೆಚ್ಚಿದರೂ > ಮೆಚ್ಚಿದರೆ / ಮೆಚ್ಚಲು / ಮೆಚ್ಚುರೂ @although-with(ಮೆಚ್ಚಿದರೂ)
     tactful-refusal.2:
@@ -421,14 +435,18 @@ literature:
     setting-a-scene.2:
       say: P ಹಣ್ಣಿನ_ತೋಟದ=orchard+GENITIVE ಕೊನೆಯಲ್ಲಿ=end+at | S2 ಶಿಥಿಲವಾದ=rickety ಮರದ=wooden ಮೆಟ್ಟಿಲು=staircase | V2 ಇರುವ=be+RELATIVE>with | S ನಿರಾಡಂಬರ=austere ಮನೆಯೊಂದು=house+INDEFINITE@indefinite-new(-ಒಂದು) | V ನಿಂತಿತ್ತು=stand+PAST .
       clauses: 2=in-S
-      also: S2 V2 S P V
+      also:
+        - S2 V2 S P V
+        - ಹಣ್ಣಿನ ತೋಟದ ಕೊನೆಯಲ್ಲಿ ಮರದ ಶಿಥಿಲವಾದ ಮೆಟ್ಟಿಲು ಇರುವ ನಿರಾಡಂಬರ ಮನೆಯೊಂದು ನಿಂತಿತ್ತು.
     setting-a-scene.3:
       say: P2 ಹೊರಗೆ=outside-adv | S2 ಬಿರುಗಾಳಿ=gale | V2 ಬೀಸುತ್ತಿದ್ದರೆ=blow+while@whereas-with(-ಅರೆ) , | P ಒಳಗೆ=inside-adv | S ಪ್ರಯಾಣಿಕರು=traveler+PLURAL | Pb ಮಿಣುಗುವ=flicker+PARTICIPLE ಮೇಣದಬತ್ತಿಯ=candle+GENITIVE ಸುತ್ತ=around | V ಮುದುಡಿ=huddle ಕುಳಿತಿದ್ದರು=sit+PAST .
       also: (P2 S2) V2 , (P S Pb) V
       not: ಮೇಣದಬತ್ತಿಯ > ಮೇಣದಬತ್ತಿಯನ್ನು / ಮೇಣದಬತ್ತಿಯಲ್ಲಿ / ಮೇಣದಬತ್ತಿಯಿಂದ @postposition-takes-case(ಸುತ್ತ,GENITIVE)
     setting-a-scene.4:
       say: P ಮಲಗಿದ್ದ=sleep+PARTICIPLE ಊರಿನ=town+GENITIVE ಮೇಲೆ=over ಎತ್ತರದಲ್ಲಿ=high-adv , | Pb ಅಲಂಕೃತ=ornate ಕಬ್ಬಿಣದ=iron+GENITIVE ಬಾಲ್ಕನಿಯಲ್ಲಿ=balcony+in | S ಏಕಾಂಗಿ=solitary ಗೂಬೆಯೊಂದು=owl+INDEFINITE@indefinite-new(-ಒಂದು) | V ಕೂತಿತ್ತು=perch+PAST .
-      also: (P S Pb / S P Pb) V
+      also:
+        - (P S Pb / S P Pb) V
+        - ಮಲಗಿದ್ದ ಊರಿನ ಮೇಲೆ ಎತ್ತರದಲ್ಲಿ, ಕಬ್ಬಿಣದ ಅಲಂಕೃತ ಬಾಲ್ಕನಿಯಲ್ಲಿ ಏಕಾಂಗಿ ಗೂಬೆಯೊಂದು ಕೂತಿತ್ತು.
       not: ಕೂತಿತ್ತು > ಕೂತಿದ್ದವು / ಕೂತಿದ್ದರು / ಕೂತಿದ್ದೆ @verb-agrees
     setting-a-scene.5:
       say: S ಉಬ್ಬರ=tide | V ಇಳಿಯುತ್ತಿತ್ತು=ebb+IMPERFECT@imperfective-for-ongoing , | P2 ಖಾಲಿ=empty ಬಂದರಿನಲ್ಲಿ=harbor+in | S2 ಉಪ್ಪಿನ=salt+GENITIVE ವಾಸನೆ=smell-noun | V2 ಬರುತ್ತಿತ್ತು=come+IMPERFECT>smell .
@@ -440,13 +458,15 @@ literature:
       also: (E (S2 O2)-V2-L2) V
       not: ಬದಲಿಸಲಿದೆ > ಬದಲಾಗಲಿದೆ @transitive-pair(ಬದಲಾಗು,ಬದಲಿಸು) / ಬದಲಿಸಲಿದ್ದಾಳೆ / ಬದಲಿಸಲಿವೆ @verb-agrees
     foreshadowing.2:
-      say: T ವರ್ಷಗಳ=year+PLURAL+GENITIVE ನಂತರ=later | S ಅವನು=he | O2 ಅವಳ=her ನಿಗೂಢ=inscrutable ಮುಗುಳ್ನಗೆಯನ್ನು=smile-noun+ACCUSATIVE | V2 ನೆನೆದು=remember:ನೆನೆ+CONVERB , | Tb ಕೊನೆಗೂ=finally | O ಅದರ=its ಅರ್ಥವನ್ನು=meaning+ACCUSATIVE | V ಅರಿಯಲಿದ್ದನು=understand:ಅರಿ+FUTURE+PAST@foreshadow-with(-ಅಲಿದ್ದನು) .
+      say: T ವರ್ಷಗಳ=year+PLURAL+GENITIVE ನಂತರ=later | S [ ಅವನು=he ] | O2 ಅವಳ=her ನಿಗೂಢ=inscrutable ಮುಗುಳ್ನಗೆಯನ್ನು=smile-noun+ACCUSATIVE | V2 ನೆನೆದು=remember:ನೆನೆ+CONVERB , | Tb ಕೊನೆಗೂ=finally | O ಅದರ=its ಅರ್ಥವನ್ನು=meaning+ACCUSATIVE | V ಅರಿಯಲಿದ್ದನು=understand:ಅರಿ+FUTURE+PAST@foreshadow-with(-ಅಲಿದ್ದನು) .
       also: ((T S) O2 V2 , (Tb O) / T O2 V2 , (S Tb O)) V
       not: ಅರಿಯಲಿದ್ದನು > ಅರಿಯಲಿತ್ತು / ಅರಿಯಲಿದ್ದಳು / ಅರಿಯಲಿದ್ದೆವು @verb-agrees
     foreshadowing.3:
       say: S2 [ ಆ=that ] ತುಂತುರು=gentle:ತುಂತುರು ಮಳೆ=rain | C2 ಶತಮಾನದ=century+GENITIVE ಮಹಾಪ್ರವಾಹದ=flood:ಮಹಾಪ್ರವಾಹ+GENITIVE ಮುನ್ಸೂಚನೆ=forecast>herald@foreshadow-with(ಮುನ್ಸೂಚನೆ) | L2 ಎಂದು=that-clause | T ಆಗ=at-that-time | S ನಮ್ಮಲ್ಲಿ=we+among ಯಾರೂ=nobody:ಯಾರೂ | V ಊಹಿಸಿರಲಿಲ್ಲ=suspect:ಊಹಿಸು+not+PAST_PERFECT .
       clauses: 2=O
-      also: (S2-C2-L2 T S) V
+      also:
+        - (S2-C2-L2 T S) V
+        - ಆ ತುಂತುರು ಮಳೆ ಶತಮಾನದ ಮಹಾಪ್ರವಾಹದ ಮುನ್ಸೂಚನೆ ಎಂದು ನಮ್ಮಲ್ಲಿ ಆಗ ಯಾರೂ ಊಹಿಸಿರಲಿಲ್ಲ.
       not: ಊಹಿಸಿರಲಿಲ್ಲ > ಊಹಿಸಿದ್ದರು / ಊಹಿಸಿದೆವು / ಊಹಿಸಿದರು @negative-concord(ಯಾರೂ)
     foreshadowing.4:
       say: P2 ಕುಟುಂಬಗಳ=family+PLURAL+GENITIVE ನಡುವೆ=between | S2 ಬಿರುಕು=rift | V2 ಮೂಡುವ=arise:ಮೂಡು+PARTICIPLE | L2 ಮೊದಲು=before , | S ಅದೇ=it+EMPHASIS | S3 ಅವರು=they | M3 ಒಟ್ಟಿಗೆ=together | V3 ಕಳೆಯುವ=spend-time+RELATIVE | C ಕೊನೆಯ=last ಬೇಸಿಗೆ=summer | V ಆಗಲಿತ್ತು=be:ಆಗು+FUTURE+PAST@foreshadow-with(-ಅಲಿತ್ತು) .
@@ -490,7 +510,7 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: R3 ನಮಗೆ=we+to | O3 ಈ=this ಹಳೆಯ_ಕಾಲದ=antique ಗಡಿಯಾರವನ್ನು=clock+ACCUSATIVE | V3 ಮಾರಿದ=sell+PAST+RELATIVE@nested-clauses | S2 ವ್ಯಕ್ತಿ=person>man | O2 ಅದರ=its ಮೂಲದ=origin+GENITIVE ಇಡೀ=whole ಕಥೆಯನ್ನು=story+ACCUSATIVE | V2 ಕಟ್ಟಿದ್ದಾನೆ=fabricate:ಕಟ್ಟು+PERFECT | L2 ಎಂದು=that-clause | E ನನಗೆ=i+DATIVE | V ಸಂಶಯವಿದೆ=suspect:ಸಂಶಯವಿರು .
+      say: R3 ನಮಗೆ=we+to | O3 ಈ=this ಹಳೆಯ_ಕಾಲದ=antique ಗಡಿಯಾರವನ್ನು=clock+ACCUSATIVE | V3 ಮಾರಿದ=sell+PAST+RELATIVE@nested-clauses | S2 ವ್ಯಕ್ತಿ=person>man | O2 ಅದರ=its ಮೂಲದ=origin+GENITIVE ಇಡೀ=whole ಕಥೆಯನ್ನು=story+ACCUSATIVE | V2 ಕಟ್ಟಿದ್ದಾನೆ=fabricate:ಕಟ್ಟು+PERFECT | L2 ಎಂದು=that-clause | E [ ನನಗೆ=i+DATIVE ] | V ಸಂಶಯವಿದೆ=suspect:ಸಂಶಯವಿರು .
       clauses: 2=S 3=in-S2
       also: (E (R3 O3)-V3-S2-O2-V2-L2) V
       not: ಮಾರಿದ > ಮಾರಿದನು / ಮಾರಲು / ಮಾರು @relative-by-verb-form(ಮಾರಿದ)
@@ -500,11 +520,11 @@ layers:
       also: S S3 V3 S2 C2 L2 V
       not: ಖರೀದಿಸಿದ್ದ > ಖರೀದಿಸಿತ್ತು / ಖರೀದಿಸಲು / ಯಾವುದು ಖರೀದಿಸಿತ್ತು @relative-by-verb-form(ಖರೀದಿಸಿದ್ದ)
     nested-clauses.3:
-      say: T3 ನಿನ್ನೆ=yesterday | V3 ಡಿಕ್ಕಿ_ಹೊಡೆದ=collide+PAST+RELATIVE@nested-clauses | S2 ಲಾರಿಗಳ=truck+PLURAL+GENITIVE ಚಾಲಕರು=driver+PLURAL | T2 ಇನ್ನೂ=still | P2 ಆಸ್ಪತ್ರೆಯಲ್ಲಿ=hospital+in | V2 ಇದ್ದಾರೆಯೇ=be+QUESTION | L2 ಎಂದು=QUOTATIVE>whether | E [ ನಿನಗೆ=you+DATIVE ] | V ಗೊತ್ತೇ=know+QUESTION ?
+      say: T3 ನಿನ್ನೆ=yesterday | V3 ಡಿಕ್ಕಿ_ಹೊಡೆದ=collide+PAST+RELATIVE@nested-clauses | S2 ಲಾರಿಗಳ=truck+PLURAL+GENITIVE ಚಾಲಕರು=driver+PLURAL | T2 ಇನ್ನೂ=still | P2 ಆಸ್ಪತ್ರೆಯಲ್ಲಿ=hospital+in | V2 ಇದ್ದಾರೆಯೇ=be+QUESTION | L2 [ ಎಂದು=QUOTATIVE>whether ] | E [ ನಿನಗೆ=you+DATIVE ] | V ಗೊತ್ತೇ=know+QUESTION ?
       clauses: 2=S 3=in-S2
       also: (E T3-V3-S2-(T2 P2)-V2-L2) V
     nested-clauses.4:
-      say: S3 ನನ್ನ=my ಸಂಪಾದಕಿ=editor+FEMININE | C3 ಅನಗತ್ಯ=superfluous ಎಂದು=QUOTATIVE | V3 ಭಾವಿಸಿದ್ದ=consider-regard+RELATIVE@nested-clauses | S2 ಅಧ್ಯಾಯವೇ=chapter+EMPHASIS | C2 ಓದುಗರ=reader+PLURAL+GENITIVE ಅಚ್ಚುಮೆಚ್ಚು=favorite:ಅಚ್ಚುಮೆಚ್ಚು | V2 ಆಯಿತು=become+PAST | L2 ಎಂದು=that-clause | E ನನಗೆ=i+DATIVE | V ಖುಷಿಯಾಗಿದೆ=glad+be .
+      say: S3 ನನ್ನ=my ಸಂಪಾದಕಿ=editor+FEMININE | C3 ಅನಗತ್ಯ=superfluous ಎಂದು=QUOTATIVE | V3 ಭಾವಿಸಿದ್ದ=consider-regard+RELATIVE@nested-clauses | S2 ಅಧ್ಯಾಯವೇ=chapter+EMPHASIS | C2 ಓದುಗರ=reader+PLURAL+GENITIVE ಅಚ್ಚುಮೆಚ್ಚು=favorite:ಅಚ್ಚುಮೆಚ್ಚು | V2 ಆಯಿತು=become+PAST | L2 ಎಂದು=that-clause | E [ ನನಗೆ=i+DATIVE ] | V ಖುಷಿಯಾಗಿದೆ=glad+be .
       clauses: 2=S 3=in-S2
       also: (E (S3 C3)-V3-S2-C2-V2-L2) V
     nested-clauses.5:
@@ -521,7 +541,9 @@ layers:
       also: S T V ; (X2 E2) S2 C2 / S , E2 X2 S2 C2 , T V / S , X2 S2 E2 C2 , T V
     the-aside.3:
       say: S ಪರ್ವತದ=mountain+GENITIVE ರಸ್ತೆ=road , | X@aside-after-phrase ನಿಮಗೆ=you:ನೀವು+DATIVE ನೆನಪಿರಬಹುದಾದಂತೆ=remember:ನೆನಪಿರು+probably+as@extra-information , | T ಚಳಿಗಾಲದಲ್ಲಿ=winter+in | M ಅಪಾಯಕಾರಿ=dangerous>treacherous ಎಂದೇ=QUOTATIVE+EMPHASIS | C ಕುಖ್ಯಾತವಾಗಿದೆ=notoriously+be .
-      also: X , (S T) M C
+      also:
+        - X , (S T) M C
+        - (S T) , X , M C
       not: ನಿಮಗೆ > ನೀವು / ನಿಮ್ಮನ್ನು / ನಿಮ್ಮಿಂದ @experiencer-case(DATIVE)
     the-aside.4:
       say: S ಅವಳಿಗೂ=she+DATIVE+and [ ಅವಳ=her ] ತಾಯಿಗೂ=mother+DATIVE+and ಇರುವ=be+PARTICIPLE ಹೋಲಿಕೆ=resemblance , | X@aside-after-phrase ನಾನು=i ಉತ್ಪ್ರೇಕ್ಷಿಸುತ್ತಿಲ್ಲ=exaggerate+not+PROGRESSIVE@extra-information , | C ನಿಜವಾಗಿಯೂ=really ವಿಸ್ಮಯಕಾರಿ=uncanny .
@@ -601,7 +623,7 @@ near-misses:
       also: (S T O2 V2 P / T O2 V2 P S) V
       not: ಭೇದಿಸುವ > ಭೇದಿಸು / ಭೇದಿಸುತ್ತಾರೆ / ಭೇದಿಸುವುದನ್ನು @verb-form-before(ಹೊಸ್ತಿಲಲ್ಲಿ,PARTICIPLE)
     on-the-verge.5:
-      say: M ಸುದ್ದಿಯಿಂದ=news+by | S [ ಅವಳು=she ] | Mb ಎಷ್ಟು=so-degree:ಎಷ್ಟು | V ಹರ್ಷಗೊಂಡಳು=elated+PAST | L2 ಎಂದರೆ=say+if>that-clause , | X2 ಇನ್ನೇನು=about-to>verge@on-the-verge-with(ಇನ್ನೇನು) | S2 ಕಣ್ಣೀರು=tear | V2 ಬರುವುದರಲ್ಲಿತ್ತು=come+about-to+be .
+      say: M ಸುದ್ದಿಯಿಂದ=news+by | S [ ಅವಳು=she ] | Mb ಎಷ್ಟು=so-degree:ಎಷ್ಟು | V ಹರ್ಷಗೊಂಡಳು=elated+PAST | L2 ಎಂದರೆ=say+if>that-clause , | X2 [ ಇನ್ನೇನು=about-to>verge@on-the-verge-with(ಇನ್ನೇನು) ] | S2 ಕಣ್ಣೀರು=tear | V2 ಬರುವುದರಲ್ಲಿತ್ತು=come+about-to+be .
       also: (M S) Mb V L2 , (X2 S2) V2
     story.1:
       say: S2 ಟಾಮ್=tom | X2 ಇನ್ನೇನು=about-to>verge | V2 ನಿದ್ದೆಹೋಗಬೇಕು=fall-asleep+must | L2 ಎನ್ನುವಷ್ಟರಲ್ಲಿ=say:ಎನ್ನು+when-link | S ಅವನ=his ನಾಯಿ=dog | M ಹುಚ್ಚುಹುಚ್ಚಾಗಿ=hysterically | V ಬೊಗಳಲು=bark+INFINITIVE | Vb ಆರಂಭಿಸಿತು=begin+PAST .
@@ -665,7 +687,7 @@ economy:
       also: (M P S / P S M) V
       not: ಕ್ರಮವಾಗಿ > ಕ್ರಮವನ್ನು / ಕ್ರಮದ / ಗೌರವದಿಂದ @respectively-with(ಕ್ರಮವಾಗಿ)
     former-and-latter.3:
-      say: P2 ಮುಖಸ್ತುತಿ=flattery ಮತ್ತು=and ಮುಚ್ಚುಮರೆಯಿಲ್ಲದ=candid ಟೀಕೆಯ=criticism+GENITIVE ನಡುವೆ=between | V2 ಆರಿಸಬೇಕಾದರೆ=choose+must+if , | E ನನಗೆ=i+DATIVE | S ಎರಡನೆಯದೇ=latter+EMPHASIS@former-latter-with(ಮೊದಲನೆಯದು,ಎರಡನೆಯದು) | C ಇಷ್ಟ=like:ಇಷ್ಟ>prefer .
+      say: P2 ಮುಖಸ್ತುತಿ=flattery ಮತ್ತು=and ಮುಚ್ಚುಮರೆಯಿಲ್ಲದ=candid ಟೀಕೆಯ=criticism+GENITIVE ನಡುವೆ=between | V2 ಆರಿಸಬೇಕಾದರೆ=choose+must+if , | E [ ನನಗೆ=i+DATIVE ] | S ಎರಡನೆಯದೇ=latter+EMPHASIS@former-latter-with(ಮೊದಲನೆಯದು,ಎರಡನೆಯದು) | C ಇಷ್ಟ=like:ಇಷ್ಟ>prefer .
       also: (P2 V2 , S E / E P2 V2 , S) C
     former-and-latter.4:
       say: S ಅವರ=their ಮಗ=son ಮತ್ತು=and ಮಗಳು=daughter | M ಕ್ರಮವಾಗಿ=respectively@respectively-with(ಕ್ರಮವಾಗಿ) | O ಪ್ರಾಣಿಶಾಸ್ತ್ರ=zoology ಮತ್ತು=and ಮಾನವಶಾಸ್ತ್ರ=anthropology | V ಓದುತ್ತಿದ್ದಾರೆ=study+PROGRESSIVE .
@@ -689,7 +711,7 @@ economy:
       say: S3 ತಾನು=self>he ತೀರ್ಪುಗಾರರ=judge-contest+PLURAL+GENITIVE ಬಳಿಗೆ=to:ಬಳಿಗೆ ಒಯ್ದದ್ದು=carry:ಒಯ್ಯು+VERBAL_NOUN | C3 ಟಾಮ್‌ನ=tom+GENITIVE ಹೆಚ್ಚುವರಿ=spare ಪಾತ್ರೆ=pot | L3 ಎಂದು=that-clause | V2 ತಿಳಿದು=know:ತಿಳಿ+CONVERB>discover | S ಒಮರ್=omar | V ದಂಗಾದನು=aghast+become+PAST .
       clauses: 3=O2
     story.5:
-      say: R2 ತನಗೇ=self+to | S2 ತಾನು=self | V2 ಸೋತದ್ದನ್ನು=lose-game+VERBAL_NOUN | S ಟಾಮ್=tom | M ದೊಡ್ಡ_ಮನಸ್ಸಿನಿಂದ=magnanimous | V ಒಪ್ಪಿಕೊಂಡನು=accept+PAST ; | L3 ಹಾಗಾಗಿ=so | S3 ಅವನು=he | O3 ಪದಕವನ್ನು=medal+ACCUSATIVE | V3 ಇಟ್ಟುಕೊಂಡನು=keep+PAST , | S4 ಒಮರ್=omar | O4 ಹೂಗಳನ್ನು=flower+PLURAL+ACCUSATIVE .
+      say: R2 ತನಗೆ=self+to | S2 ತಾನೇ=self+EMPHASIS | V2 ಸೋತದ್ದನ್ನು=lose-game+VERBAL_NOUN | S ಟಾಮ್=tom | M ದೊಡ್ಡ_ಮನಸ್ಸಿನಿಂದ=magnanimous | V ಒಪ್ಪಿಕೊಂಡನು=accept+PAST ; | L3 ಹಾಗಾಗಿ=so | S3 ಅವನು=he | O3 ಪದಕವನ್ನು=medal+ACCUSATIVE | V3 ಇಟ್ಟುಕೊಂಡನು=keep+PAST , | S4 ಒಮರ್=omar | O4 ಹೂಗಳನ್ನು=flower+PLURAL+ACCUSATIVE .
       clauses: 2=O 3=main 4=main
   questions:
     - ಒಮರ್ ಏಕೆ ಗೆದ್ದನು? | ಅಚಾತುರ್ಯದಿಂದ ಟಾಮ್‌ನ ಸೂಪನ್ನು ಬಡಿಸಿದನು. | ಅಪರೂಪದ ಮಸಾಲೆಗಳನ್ನು ಬಳಸಿದನು. | ತೀರ್ಪುಗಾರರಿಗೆ ಈರುಳ್ಳಿ ತುಂಬಾ ಇಷ್ಟವಾಗಿತ್ತು.
@@ -742,16 +764,18 @@ the-last-word:
     all-the-more.2:
       say: S2 ಮನೆ=house | M2 ಮಕ್ಕಳಿಂದ=child+PLURAL+with | V2 ತುಂಬಿದ್ದರಿಂದ=full+be+because | S [ ಆ=that ] ಮೌನ=silence | M ಇನ್ನಷ್ಟು=all-the-more@all-the-more-with(ಇನ್ನಷ್ಟು) | V ತಳಮಳಗೊಳಿಸುತ್ತಿತ್ತು=unnerving+be+PAST .
       also: (S (S2 M2)-V2) M V
-      not: ಇನ್ನಷ್ಟು > ಎಲ್ಲಾ / ಇನ್ನೊಂದು / ಇನ್ನೇನು @all-the-more-with(ಇನ್ನಷ್ಟು)
+      not: ಇನ್ನಷ್ಟು > ಇನ್ನಷ್ಟರ / ಇನ್ನೊಂದು / ಹೆಚ್ಚಿನ @all-the-more-with(ಇನ್ನಷ್ಟು)
     all-the-more.3:
       say: E2 ನಿಮಗೆ=you:ನೀವು+DATIVE | S2 ಇಷ್ಟೊಂದು=so-degree:ಇಷ್ಟು+much ಕೆಲಸ=work-noun>busy | V2 ಇರುವುದರಿಂದ=be+because , | O ನಿಮ್ಮ=your:ನಿಮ್ಮ ಭೇಟಿಗೆ=visit-noun+DATIVE | S [ ನಾನು=i ] | M ಇನ್ನಷ್ಟು=all-the-more@all-the-more-with(ಇನ್ನಷ್ಟು) | V ಬೆಲೆ_ಕೊಡುತ್ತೇನೆ=value-verb .
-      also: E2 S2 V2 , S O M V
+      also:
+        - E2 S2 V2 , S O M V
+        - S , E2 S2 V2 , O M V
       not: ಇರುವುದರಿಂದ > ಇದೆಯಿಂದ / ಇರಲು / ಇರುವುದನ್ನು @reason-with(-ಉವುದರಿಂದ)
     all-the-more.4:
       say: P2 ನಿಖರತೆಯ=accuracy+GENITIVE ಕುರಿತ=about:ಕುರಿತ ಪುಸ್ತಕದಲ್ಲೇ=book+in+EMPHASIS | V2 ಕಾಣಿಸಿಕೊಂಡಿರುವುದರಿಂದ=appear+because | S [ ಈ=this ] ತಪ್ಪು=mistake | C ಇನ್ನಷ್ಟು=all-the-more@all-the-more-with(ಇನ್ನಷ್ಟು) ವಿಪರ್ಯಾಸಕರ=ironic .
       also: S P2 V2 C
     all-the-more.5:
-      say: P2 ಆಸುಪಾಸಿನಲ್ಲಿ=vicinity+in | S2 ಬೇರೆ=other ಯಾವುದೂ=any:ಯಾವುದೂ | V2 ಇಲ್ಲದಿರುವುದರಿಂದ=exist+not+because | E ನಮಗೆ=we+DATIVE | S ಈ=this ಗ್ರಂಥಾಲಯ=library | C ಇನ್ನಷ್ಟು=all-the-more@all-the-more-with(ಇನ್ನಷ್ಟು) ಅಗತ್ಯ=necessary>need .
+      say: P2 ಆಸುಪಾಸಿನಲ್ಲಿ=vicinity+in | S2 ಬೇರೆ=other ಯಾವುದೂ=any:ಯಾವುದೂ | V2 ಇಲ್ಲದಿರುವುದರಿಂದ=exist+not+because | E [ ನಮಗೆ=we+DATIVE ] | S ಈ=this ಗ್ರಂಥಾಲಯ=library | C ಇನ್ನಷ್ಟು=all-the-more@all-the-more-with(ಇನ್ನಷ್ಟು) ಅಗತ್ಯ=necessary>need .
       also: ((P2 S2)-V2 E S) C
       not: ಇಲ್ಲದಿರುವುದರಿಂದ > ಇರುವುದರಿಂದ @negative-concord(ಯಾವುದೂ) / ಇಲ್ಲದಿಂದ / ಇಲ್ಲದಿರುವುದನ್ನು @reason-with(-ಉವುದರಿಂದ)
     story.1:

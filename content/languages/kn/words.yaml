@@ -383,7 +383,7 @@ fluctuate: ಏರಿಳಿ
 fly: ಹಾರು
 follow: ಹಿಂಬಾಲಿಸು
 follow-advice: ಪಾಲಿಸು
-follow-logically: ಸಿದ್ಧವಾಗು
+follow-logically: ತಾರ್ಕಿಕವಾಗಿ ಸಿದ್ಧವಾಗು
 forfeit: ಕಳೆದುಕೊಳ್ಳು
 forget: ಮರೆ
 forgive: ಕ್ಷಮಿಸು
@@ -962,7 +962,7 @@ doll: ಗೊಂಬೆ
 door: ಬಾಗಿಲು
 doubt-noun: ಸಂದೇಹ
 draft: ಕರಡು
-drawback: ಅನಾನುಕೂಲ
+drawback: ಅನನುಕೂಲ
 drawing: ಚಿತ್ರ
 dress: ಡ್ರೆಸ್
 driver: ಚಾಲಕ
@@ -1902,7 +1902,7 @@ sharp: ಹರಿತ
 short: ಚಿಕ್ಕ
 sick: ಹುಷಾರಿಲ್ಲದ
 small: ಚಿಕ್ಕ
-smooth: ನುಣುಪಾದ
+smooth: ನುಣ್ಣನೆಯ
 soft: ಮೃದು
 solar: ಸೌರ
 sole: ಏಕೈಕ
@@ -2078,7 +2078,7 @@ silently: ಮೌನವಾಗಿ
 simply: ಕೇವಲ
 slightly: ಕೊಂಚ
 slowly: ನಿಧಾನವಾಗಿ
-smugly: ಜಂಭದಿಂದ
+smugly: ಜಂಬದಿಂದ
 sometimes: ಕೆಲವೊಮ್ಮೆ
 somewhat: ಸ್ವಲ್ಪಮಟ್ಟಿಗೆ
 soon: ಶೀಘ್ರದಲ್ಲೇ
