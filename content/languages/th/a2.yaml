@@ -49,7 +49,9 @@ yesterday:
       say: S [ ฉัน=i ] | V ไม่=not@negation-with(ไม่) ได้ยิน=hear | O [ เสียง=noise ] นาฬิกาปลุก=alarm-clock
     past-no-questions.2:
       say: T เมื่อเช้า=this+morning | S [ คุณ=you ] | V [ ได้=PAST ] ล็อก=lock | O ประตู=door | X หรือเปล่า=QUESTION@question-with(หรือเปล่า)
-      also: S V O (T X)
+      also:
+        - S V O (T X)
+        - S V O T X
       not: ล็อก ประตู หรือเปล่า > หรือเปล่า ล็อก ประตู / ล็อก หรือเปล่า ประตู @question-particle-last(หรือเปล่า) / ประตู ล็อก หรือเปล่า @object-after-verb
     past-no-questions.3:
       say: S นักท่องเที่ยว=tourist | V หา=look-for>find | O พิพิธภัณฑ์=museum | Vb@result-after-verb ไม่=not@result-reachable(ไม่) เจอ=find
@@ -109,10 +111,10 @@ plans:
       say: S เรา=we | X คง=probably | V [ จะ=FUTURE@future-with(จะ) ] ไปถึง=arrive:ไปถึง | T [ ตอน=at:ตอน ] เที่ยงคืน=midnight
       also: T S X V
     future-event.4:
-      say: S [ เธอ=you:เธอ ] | V จะ=FUTURE@future-with(จะ) เชิญ=invite | O เจ้านาย=boss | P มา=come>to งานเลี้ยง=party | X ไหม=QUESTION
+      say: S [ เธอ=you:เธอ ] | V [ จะ=FUTURE@future-with(จะ) ] เชิญ=invite | O เจ้านาย=boss | P มา=come>to งานเลี้ยง=party | X ไหม=QUESTION
       not: เธอ จะ เชิญ > จะ เธอ เชิญ / เธอ เชิญ จะ @marker-before-verb(จะ) / เธอ จะ เป็น เชิญ @word-not-needed(เป็น)
     future-event.5:
-      say: S ต้นไม้=plant:ต้นไม้ พวกนี้=this:พวกนี้ | V จะ=FUTURE@word-before-word(จะ,ไม่) ไม่=not รอด=survive | L2 ถ้า=if | V2 ขาด=lack>without | O2 น้ำ=water
+      say: S ต้นไม้=plant:ต้นไม้ พวกนี้=this:พวกนี้ | V [ จะ=FUTURE@word-before-word(จะ,ไม่) ] ไม่=not รอด=survive | L2 ถ้า=if | V2 ขาด=lack>without | O2 น้ำ=water
       also:
         - L2 V2 O2 _ S V / S L2 V2 O2 V
         - L2 S V2 O2 V
@@ -366,6 +368,7 @@ choosing:
         - S C X ~E
         - S C X E
         - สะดวกวันไหนที่สุดคะ
+        - S E C X
     most-and-equal.4:
       say: S อพาร์ตเมนต์=apartment ของฉัน=my | C ไม่=not ทันสมัย=modern | M เท่า=as:เท่า@equality-with(เท่า) ของเธอ=your:ของเธอ
       also: อพาร์ตเมนต์ของฉันทันสมัยไม่เท่าของเธอ
@@ -480,7 +483,7 @@ explaining-yourself:
       notes: contrast-with(แต่) consequence-with(เลย) linker-after-subject
   sentences:
     because.1:
-      say: S ฉัน=i | V อยู่=stay | P บ้าน=home | L2 เพราะ=because@reason-with(เพราะ) | C2 ไม่สบาย=sick:ไม่สบาย
+      say: S [ ฉัน=i ] | V อยู่=stay | P บ้าน=home | L2 เพราะ=because@reason-with(เพราะ) | C2 ไม่สบาย=sick:ไม่สบาย
       also: V P L2 S C2
       notes: left-unsaid
       not: เพราะ ไม่สบาย > ไม่สบาย เพราะ @linker-first / ทำไม ไม่สบาย @word-for-this-sense(เพราะ,ทำไม) / เพราะ คือ ไม่สบาย @adjective-is-verb
@@ -507,7 +510,9 @@ explaining-yourself:
     but-so.3:
       say: S [ ฉัน=i ] | V โทร=call [ ไป=DIRECTIONAL ] | T สอง=two>twice ครั้ง=time-occasion _ | L2 แต่=but@contrast-with(แต่) | S2 คุณ=you | V2 ไม่ได้=not:ไม่ได้+PAST รับสาย=answer:รับสาย | X2 [ ค่ะ=POLITE ]
       clauses: 2=main
-      also: S V T X2 _ L2 S2 V2
+      also:
+        - S V T X2 _ L2 S2 V2
+        - V T _ L2 S2 V2 S X2
     but-so.4:
       say: S รถเมล์=bus | C แน่น=crowded _ | S2 เรา=we | L2 เลย=so:เลย@consequence-with(เลย) | V2 เดิน=walk [ ไป=DIRECTIONAL ]
       clauses: 2=main
@@ -737,7 +742,7 @@ opinions:
       say: S [ ผม=i:ผม ] | V ไม่=not รู้=know | L2 ว่า=that-clause@that-clause-with(ว่า) | S2 พวกเขา=they | V2 แต่งงาน=married:แต่งงาน [ กัน=each-other ] | X2 [ แล้ว=already ]
       clauses: 2=O
     when-it-happens.1:
-      say: S ฉัน=i | V [ รู้สึก=feel ] ผ่อนคลาย=relax | L2 เวลา=when-link:เวลา@when-with(เวลา) | V2 ฟัง=listen | O2 เพลง=song>music
+      say: S [ ฉัน=i ] | V [ รู้สึก=feel ] ผ่อนคลาย=relax | L2 เวลา=when-link:เวลา@when-with(เวลา) | V2 ฟัง=listen | O2 เพลง=song>music
       also: L2 V2 O2 _ S V / L2 S V2 O2 _ V
       not: เวลา ฟัง เพลง > ฟัง เพลง เวลา / ฟัง เวลา เพลง @linker-first / เมื่อไร ฟัง เพลง @word-for-this-sense(เวลา,เมื่อไร)
     when-it-happens.2:

@@ -96,18 +96,25 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 ถ้า=if@condition-with(ถ้า) | T2 พรุ่งนี้=tomorrow | V2 ฝนตก=rain-verb _ | S เรา=we | V [ จะ=FUTURE ] ยกเลิก=cancel | O ปิกนิก=picnic
-      also: (L2 V2 T2 / T2 L2 V2) _ S V O / S V O L2 (T2 V2)
+      also:
+        - (L2 V2 T2 / T2 L2 V2) _ S V O / S V O L2 (T2 V2)
+        - T2 S V O L2 V2
+        - S V O T2 L2 V2
       not: ถ้า พรุ่งนี้ ฝนตก > พรุ่งนี้ ฝนตก ถ้า @linker-first / ถ้า พรุ่งนี้ คือ ฝนตก @word-not-needed(คือ) / ว่า พรุ่งนี้ ฝนตก @condition-with(ถ้า)
     real-condition.2:
-      say: L2 ถ้า=if@condition-with(ถ้า) | V2 ลงทะเบียน=register | T2 วันนี้=today _ | S [ คุณ=you ] | V จะ=FUTURE ได้=get | O ส่วนลด=discount | X [ ค่ะ=POLITE ]
+      say: L2 ถ้า=if@condition-with(ถ้า) | V2 ลงทะเบียน=register | T2 วันนี้=today _ | S [ คุณ=you ] | V [ จะ=FUTURE ] ได้=get | O ส่วนลด=discount | X [ ค่ะ=POLITE ]
       also:
         - (L2 S V2 T2 / (L2 T2) S V2) _ V O X / (L2 T2) V2 _ S V O X / S V O (L2-V2-T2 X)
         - V2 T2 _ S V O X / S V2 T2 V O X ~L2
+        - T2 L2 S V2 _ V O X
+        - S V O L2 T2 V2 X
     real-condition.3:
       say: L2 ถ้า=if@condition-with(ถ้า) | V2 ปวด=pain:ปวด | M2 มากขึ้น=more>become+bad _ | V โทรหา=call:โทรหา+IMPERATIVE | O [ ฉัน=i ] | T ทันที=immediately | X [ นะคะ=POLITE ]
-      also: V O T (X L2-V2-M2)
+      also:
+        - V O T (X L2-V2-M2)
+        - V O T L2 V2 M2 X
     real-condition.4:
-      say: L2 ถ้า=if@condition-with(ถ้า) | S2 ลีโอ=leo | V2 ได้=get | O2 วีซ่า=visa _ | S [ เขา=he ] | L [ ก็=then:ก็ ] | V จะ=FUTURE บิน=fly | P ไป=go>to อินเดีย=india
+      say: L2 ถ้า=if@condition-with(ถ้า) | S2 ลีโอ=leo | V2 ได้=get | O2 วีซ่า=visa _ | S [ เขา=he ] | L [ ก็=then:ก็ ] | V [ จะ=FUTURE ] บิน=fly | P ไป=go>to อินเดีย=india
       also: S2 L V P L2 S V2 O2 / L2 S V2 O2 _ S2 L V P / S2 L2 V2 O2 _ S L V P
       not: เขา ก็ จะ บิน > ก็ เขา จะ บิน @linker-after-subject / เขา จะ ก็ บิน @word-before-word(ก็,จะ) / เขา จะ เป็น บิน @word-not-needed(เป็น)
     real-condition.5:
@@ -117,10 +124,13 @@ arrangements:
         - ถ้าใส่รองเท้าแตะไม่พอดี _ ฉันขอเงินคืนได้ไหม
         - ฉันขอเงินคืนได้ไหม _ ถ้าใส่รองเท้าแตะไม่พอดี
         - S2 L2 V2 _ S V O Vb X
+        - ถ้าฉันใส่รองเท้าแตะไม่พอดี _ ขอเงินคืนได้ไหม
       not: ถ้า รองเท้าแตะ ใส่ ไม่ พอดี > รองเท้าแตะ ใส่ ไม่ ถ้า พอดี @linker-first / หรือไม่ รองเท้าแตะ ใส่ ไม่ พอดี @word-for-this-sense(ถ้า,หรือไม่) / ถ้า รองเท้าแตะ ใส่ พอดี ไม่ @negation-before-denied
     exception-or-requirement.1:
-      say: S ฉัน=i | V [ จะ=FUTURE ] ไม่=not โทรหา=call:โทรหา | O [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist>be | O2 เรื่อง=matter>it ด่วน=urgent
-      also: L2 V2 O2 _ S V O
+      say: S [ ฉัน=i ] | V [ จะ=FUTURE ] ไม่=not โทรหา=call:โทรหา | O [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist>be | O2 เรื่อง=matter>it ด่วน=urgent
+      also:
+        - L2 V2 O2 _ S V O
+        - V O _ L2 S V2 O2
       not: เว้นแต่ จะ มี เรื่อง ด่วน > จะ มี เรื่อง ด่วน เว้นแต่ / จะ เว้นแต่ มี เรื่อง ด่วน @linker-first / เว้นแต่ จะ มี ด่วน เรื่อง @adjective-after-noun
     exception-or-requirement.2:
       say: S [ เธอ=you:เธอ ] | V ยืม=borrow | O รถตู้=van พี่=i:พี่>my@kin-term-as-pronoun(พี่) | Vb ได้=may-allowed _ | L2 ขอแค่=as-long-as:ขอแค่@provided-with(ขอแค่) | V2 ขับ=drive:ขับ | M2 ระวังๆ=carefully:ระวังๆ
@@ -129,14 +139,16 @@ arrangements:
         - L2 S V2 M2 _ V O Vb
       not: ขอแค่ ขับ ระวังๆ > ขับ ระวังๆ ขอแค่ @linker-first / ยาวเท่า ขับ ระวังๆ @word-for-this-sense(ขอแค่,ยาวเท่า) / ขอแค่ ขับ เป็น ระวังๆ @word-not-needed(เป็น)
     exception-or-requirement.3:
-      say: S เรา=we | V จะ=FUTURE ไม่=not ได้=get | O โต๊ะ=table _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | S2 [ เรา=we ] | V2 [ จะ=FUTURE ] จอง=book-verb>have+reservation [ ไว้=DURATIVE ]
-      also: L2 S2 V2 _ S V O
+      say: S เรา=we | V [ จะ=FUTURE ] ไม่=not ได้=get | O โต๊ะ=table _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | S2 [ เรา=we ] | V2 [ จะ=FUTURE ] จอง=book-verb>have+reservation [ ไว้=DURATIVE ]
+      also:
+        - L2 S2 V2 _ S V O
+        - V O _ L2 S V2 ~S2
     exception-or-requirement.4:
       say: S โฮสเทล=hostel ไหน=any:ไหน | V ก็ได้=fine-acceptable:ก็ได้ _ | L2 ขอแค่=as-long-as:ขอแค่@provided-with(ขอแค่) | C2 สะอาด=clean
       also: L2 C2 _ S V
       not: ขอแค่ สะอาด > สะอาด ขอแค่ @linker-first / ขอแค่ เป็น สะอาด @adjective-is-verb / นานเท่า สะอาด @word-for-this-sense(ขอแค่,นานเท่า)
     exception-or-requirement.5:
-      say: S วงออร์เคสตรา=orchestra | V จะ=FUTURE เล่น=play-music | P กลางแจ้ง=outdoors _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist | O2 พายุ=storm
+      say: S วงออร์เคสตรา=orchestra | V [ จะ=FUTURE ] เล่น=play-music | P กลางแจ้ง=outdoors _ | L2 เว้นแต่=unless@unless-with(เว้นแต่) | V2 [ จะ=FUTURE ] มี=exist | O2 พายุ=storm
       also: L2 V2 O2 _ S V P
     story.1:
       say: L2 ถ้า=if | T2 วันเสาร์=saturday | S2 เธอ=you:เธอ | V2 มา=come ช่วย=help เลี้ยงลูก=babysit:เลี้ยงลูก _ | S พี่=i:พี่@kin-term-as-pronoun(พี่) | V จะ=FUTURE ทำ=make>cook | O อาหารเย็น=dinner | R ให้=give>you | Vb@verbs-in-time-order กิน=eat
@@ -209,7 +221,9 @@ what-happened:
       not: ก่อน แตะ แผล > แผล แตะ ก่อน @linker-first / หน้า แตะ แผล @word-for-this-sense(ก่อน,หน้า) / ก่อน ของ แตะ แผล @word-not-needed(ของ)
     before-after-doing.2:
       say: L2 หลังจาก=after@after-with(หลังจาก) | V2 รื้อ=unpack:รื้อ | O2 กระเป๋าเดินทาง=suitcase | V2b@result-after-verb [ เสร็จ=finish>unpack ] _ | S มีอา=mia | L [ ก็=LINKER ] | V งีบ=nap:งีบ | T@duration-after-verb สักพัก=moment:สักพัก>short
-      also: S V T L2 V2 O2 V2b / L2 S V2 O2 V2b _ L V T
+      also:
+        - S V T L2 V2 O2 V2b / L2 S V2 O2 V2b _ L V T
+        - S L2 V2 O2 V2b L V T
       not: หลังจาก รื้อ กระเป๋าเดินทาง > รื้อ กระเป๋าเดินทาง หลังจาก @linker-first / ข้างหลัง รื้อ กระเป๋าเดินทาง @word-for-this-sense(หลังจาก,ข้างหลัง) / หลังจาก ของ รื้อ กระเป๋าเดินทาง @word-not-needed(ของ)
     before-after-doing.3:
       say: S ผม=i:ผม | V ดู=look:ดู>check | O พยากรณ์อากาศ=forecast | L2 ก่อน=before@before-with(ก่อน) | V2 [ ไป=go ] ตกปลา=fish-verb | T เสมอ=always
@@ -228,6 +242,7 @@ what-happened:
         - L2 V2 _ S V O
         - พวกเขาหารือก่อนจะเซ็นข้อตกลง
         - ก่อนจะเซ็นข้อตกลง _ พวกเขาหารือ
+        - พวกเขาจะหารือเรื่องข้อตกลงก่อนเซ็น
       notes: shared-subject left-unsaid
     story.1:
       say: S ลีโอ=leo | V กำลัง=PROGRESSIVE รอ=wait อยู่=PROGRESSIVE | P ที่=at สนามบิน=airport | M กับ=with มีอา=mia _ | L2 ตอนที่=when-link:ตอนที่ | S2 เขา=he | V2 รู้ตัว=notice:รู้ตัว | L3 ว่า=that-clause | V3 มี=exist ปัญหา=problem
@@ -270,7 +285,7 @@ goals:
         - S V O V2 O2 ~L2
       not: เพื่อ เปิด ร้านอาหาร > เปิด ร้านอาหาร เพื่อ @linker-first / แก่ เปิด ร้านอาหาร / สู่ เปิด ร้านอาหาร @purpose-with(เพื่อ)
     own-purpose.2:
-      say: S ฉัน=i | V เล่น=play>do | O โยคะ=yoga | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 ลด=reduce | O2 ความเครียด=stress
+      say: S [ ฉัน=i ] | V เล่น=play>do | O โยคะ=yoga | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 ลด=reduce | O2 ความเครียด=stress
       also:
         - L2 V2 O2 _ S V O
         - S V O V2 O2 ~L2
@@ -280,6 +295,7 @@ goals:
       also:
         - L2 V2 O2 _ S V M
         - S V M L2 O2 ~V2
+        - นีน่าจะเรียนหนักเพื่อได้ทุนการศึกษา
     own-purpose.4:
       say: S เรา=we | V ปีน=climb | O เนินเขา=hill | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 [ ไป=go ] ดู=watch | O2 พระอาทิตย์ขึ้น=sunrise
       also:
@@ -310,7 +326,9 @@ goals:
       not: เพื่อ ให้ ซาร่า นอนหลับ > เพื่อ ซาร่า ให้ นอนหลับ @word-before-word(ให้,ซาร่า) / เพื่อ ให้ นอนหลับ ซาร่า @subject-before-verb / ซาร่า นอนหลับ เพื่อ ให้ @linker-first
     purpose-for-others.3:
       say: S ผม=i:ผม | V [ จะ=FUTURE ] จับ=hold:จับ | O บันได=ladder | X [ ไว้=DURATIVE ] _ | S2 [ คุณ=you ] | L2@linker-after-subject จะได้=so-that:จะได้@purpose-for-other-with(จะได้) | V2 ไม่=not ตก=fall | Xb [ ครับ=POLITE ]
-      also: S V O X Xb _ S2 L2 V2
+      also:
+        - S V O X Xb _ S2 L2 V2
+        - S V O X _ L2 V2 Xb ~S2
       not: คุณ จะได้ ไม่ ตก > จะได้ คุณ ไม่ ตก @linker-after-subject / คุณ ไม่ จะได้ ตก @word-before-word(จะได้,ไม่) / คุณ จะได้ อย่า ตก @word-for-this-sense(ไม่,อย่า)
     purpose-for-others.4:
       say: S เรา=we | V กระซิบ=whisper [ กัน=each-other ] | L2 เพื่อ=so-that ไม่=not ให้=let:ให้@purpose-for-other-with(เพื่อไม่ให้) | S2 เด็กๆ=child+PLURAL | V2 ได้ยิน=hear
@@ -379,6 +397,7 @@ passing-it-on:
       also:
         - S V X L2 S2 V2 P2 Xb / S2 V2 P2 _ S V X Xb
         - S2 V2 P2 Xb _ S V X
+        - S2 V2 P2 _ S V X Xb ~L2
     question-inside.2:
       say: S มีอา=mia | V ถาม=ask | L2 ว่า=that-clause@indirect-question-with(ว่า) | V2 จัดส่ง=deliver>delivery | M2 ฟรี=free-of-charge | X2 หรือเปล่า=QUESTION>whether
       clauses: 2=O
@@ -404,6 +423,7 @@ passing-it-on:
       also:
         - X V Vb Xb L2 S2 V2 X2 Xc / X V L2 S2 V2 X2 Vb Xb Xc / X V S2 Vb Xb Xc L2 V2 X2
         - X V S2 L2 V2 X2 Vb Xb Xc
+        - X V L2 S2 V2 X2 Xc ~Vb ~Xb
     story.1:
       say: S ลีโอ=leo | V บอก=tell | R ทอม=tom | L2 ว่า=that-clause | T2 คืนนี้=tonight | S2 นักวิจารณ์=critic อาหาร=food ชื่อดัง=famous:ชื่อดัง | V2 จะ=FUTURE มา=come
       clauses: 2=O
@@ -484,7 +504,7 @@ at-work:
         - L2 S2 V2 _ S V
         - L2 S2 V2 X _ S V
     how-long-since.5:
-      say: S ฉัน=i | V วิเคราะห์=analyze | O ผล=result พวกนี้=this:พวกนี้ | T [ มา=come>for-duration@since-with(มา) ] สาม=three ชั่วโมง=hour | X [ แล้ว=already ]
+      say: S [ ฉัน=i ] | V วิเคราะห์=analyze | O ผล=result พวกนี้=this:พวกนี้ | T [ มา=come>for-duration@since-with(มา) ] สาม=three ชั่วโมง=hour | X [ แล้ว=already ]
       also:
         - O S V T X
         - ฉันวิเคราะห์ผลพวกนี้มาแล้วสามชั่วโมง
@@ -560,14 +580,16 @@ then-and-now:
       not: เริ่ม ไป ยิม > ยิม ไป เริ่ม @word-before-word(เริ่ม,ไป) / มี เริ่ม ไป ยิม @word-not-needed(มี) / เริ่ม แก่ ไป ยิม @word-not-needed(แก่)
     start-stop-become.2:
       say: S ลูกสาว=daughter [ พวกพี่=you-plural:พวกพี่>your@kin-term-as-pronoun(พี่) ] | V หยุด=stop-doing:หยุด@start-stop-with(หยุด) | Vb ไอ=cough | T [ ตอน=at:ตอน ] กลางคืน=night:กลางคืน | X หรือยัง=or+yet+QUESTION
-      also: (T S) V Vb X
+      also:
+        - (T S) V Vb X
+        - S V Vb X T
     start-stop-become.3:
       say: S นีน่า=nina | V อยาก=want | Vb เป็น=be>become@be-for-identity(เป็น) | C นักวิจัย=researcher | T หลัง=after:หลัง เรียนจบ=graduation:เรียนจบ
       also:
         - T S V Vb C
         - S T V Vb C
     start-stop-become.4:
-      say: S ผม=i:ผม | V เลิก=stop-doing@start-stop-with(เลิก) | Vb โกนหนวด=shave:โกนหนวด | L2 เพราะ=because | V2 อยาก=want ไว้=keep:ไว้ | O2 เครา=beard
+      say: S [ ผม=i:ผม ] | V เลิก=stop-doing@start-stop-with(เลิก) | Vb โกนหนวด=shave:โกนหนวด | L2 เพราะ=because | V2 อยาก=want ไว้=keep:ไว้ | O2 เครา=beard
       not: เลิก โกนหนวด > โกนหนวด เลิก @word-before-word(เลิก,โกนหนวด) / จอด โกนหนวด @word-for-this-sense(เลิก,จอด) / เลิก ของ โกนหนวด @word-not-needed(ของ)
     start-stop-become.5:
       say: S ภูมิอากาศ=climate | P ใน=in ภูมิภาค=region นี้=this | C แห้งแล้ง=dry:แห้งแล้ง ขึ้น=up>become@become-with(ขึ้น) | M [ เรื่อยๆ=constantly:เรื่อยๆ>become ]
@@ -619,11 +641,15 @@ the-news:
       not: ถูก พายุ พัด > ถูก พัด พายุ @doer-before-verb / เป็น พายุ พัด @passive-with(ถูก) / พายุ ถูก พัด @word-before-word(ถูก,พายุ)
     what-was-done.2:
       say: T เมื่อวาน=yesterday | S ผู้ชาย=man สอง=two คน=CLASSIFIER | V ถูก=PASSIVE@passive-with(ถูก) จับกุม=arrest | P ที่=at ชายแดน=border
-      also: S V (P T) / T P S V
+      also:
+        - S V (P T) / T P S V
+        - P T S V
       not: ถูก จับกุม > จับกุม ถูก @word-before-word(ถูก,จับกุม) / เป็น จับกุม / อยู่ จับกุม @passive-with(ถูก)
     what-was-done.3:
-      say: S ห้องสมุด=library | V จะ=FUTURE [ ได้รับการ=PASSIVE@passive-with(ได้รับการ) ] สร้างใหม่=rebuild | T [ ใน=in ] ปี=year หน้า=next:หน้า
-      also: T S V
+      say: S ห้องสมุด=library | V [ จะ=FUTURE ] [ ได้รับการ=PASSIVE@passive-with(ได้รับการ) ] สร้างใหม่=rebuild | T [ ใน=in ] ปี=year หน้า=next:หน้า
+      also:
+        - T S V
+        - S T V
       not: จะ ได้รับการ สร้างใหม่ > จะ เป็น สร้างใหม่ @passive-with(ได้รับการ) / ได้รับการ จะ สร้างใหม่ @word-before-word(จะ,ได้รับการ) / จะ สร้างใหม่ ได้รับการ @word-before-word(ได้รับการ,สร้างใหม่)
     what-was-done.4:
       say: V มี=exist การ=NOMINALIZER@action-as-noun-with(การ) ค้นพบ=discover | O แมงมุม=spider หายาก=rare | P ใน=in ถ้ำ=cave
@@ -700,7 +726,9 @@ guessing:
       not: อาจ จะ มี > มี อาจ จะ @helper-before-verb / จะ อาจ มี @word-before-word(อาจ,จะ) / อาจ จะ อยู่ @word-for-this-sense(มี,อยู่)
     what-may-be.4:
       say: V อย่า=not:อย่า+IMPERATIVE กิน=eat | O เห็ด=mushroom พวกนั้น=that:พวกนั้น | X [ นะ=SOFTENER ] _ | L2 [ เพราะ=because ] | S2 [ มัน=they:มัน ] | V2 อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] มีพิษ=poisonous
-      also: O V X _ L2 S2 V2 / V O _ L2 S2 V2 X / O S2 V2 _ V X
+      also:
+        - O V X _ L2 S2 V2 / V O _ L2 S2 V2 X / O S2 V2 _ V X
+        - V O X _ S2 V2 ~L2
     what-may-be.5:
       say: S เรา=we | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] [ ไป=go ] | Vb@result-after-verb ไม่=not@result-reachable(ไม่) ถึง=reach | P ท่าเรือ=harbor | T ก่อน=before พระอาทิตย์ตก=sunset
       also:
@@ -771,7 +799,7 @@ obstacles:
       also: มีดคมไม่พอที่จะหั่นสับปะรด
       not: ไม่ คม พอ > ไม่ พอ คม @detail-after-description / คม พอ ไม่ @negation-before-denied / ไม่ เป็น คม พอ @adjective-is-verb
     too-or-enough.3:
-      say: S ฉัน=i | V ไม่=not มี=have | O ความอดทน=patience พอ=enough@enough-with(พอ) | L2 [ ที่จะ=LINKER ] | V2 เล่น=play | O2 หมากรุก=chess
+      say: S [ ฉัน=i ] | V ไม่=not มี=have | O ความอดทน=patience พอ=enough@enough-with(พอ) | L2 [ ที่จะ=LINKER ] | V2 เล่น=play | O2 หมากรุก=chess
       also: ฉันมีความอดทนไม่พอที่จะเล่นหมากรุก
     too-or-enough.4:
       say: P ใน=in มหาสมุทร=ocean | V มี=exist | O พลาสติก=plastic | M มาก=much เกินไป=too@too-much-with(เกินไป)
@@ -788,6 +816,7 @@ obstacles:
       also:
         - L2 S2 C2 _ S Lb V P / S Lb V P _ L2 S2 C2 ~L
         - ทางชัน _ แต่เราก็ไปถึงยอด
+        - L2 S2 C2 _ L Lb V P ~S
       not: แต่ เรา ก็ ไปถึง > แต่ ก็ เรา ไปถึง @linker-after-subject / เรา แต่ ก็ ไปถึง @linker-first / แต่ เรา ไปถึง ก็ @linker-before-verb
     against-expectation.2:
       say: L2 แม้ว่า=although@although-with(แม้ว่า) | S2 [ เธอ=she ] | C2 [ จะ=AUXILIARY ] มีพรสวรรค์=talented _ | L แต่=but | S เธอ=she | Lb [ ก็=LINKER ] | V ไม่ค่อย=not+much มี=have | O ความมั่นใจ=confidence
@@ -795,9 +824,12 @@ obstacles:
         - L2 S C2 _ L Lb V O
         - L2 S2 C2 _ S Lb V O / L2 S C2 _ Lb V O / S Lb V O _ L2 S2 C2 ~L
         - เธอมีพรสวรรค์ _ แต่ก็ไม่ค่อยมีความมั่นใจ
+        - S V O _ L2 C2 ~S2 ~L ~Lb
     against-expectation.3:
       say: S ฉัน=i | V รัก=love | O อาชีพ=profession [ ของฉัน=my ] _ | L2 แม้ว่า=although@although-with(แม้ว่า) | S2 [ มัน=it ] | C2 [ จะ=AUXILIARY ] เครียด=stressful | T2 บ่อย=often
-      also: L2 S2 C2 T2 _ S V O
+      also:
+        - L2 S2 C2 T2 _ S V O
+        - L2 O C2 T2 _ S V S2
       not: แม้ว่า มัน จะ เครียด บ่อย > มัน จะ เครียด บ่อย แม้ว่า @linker-first / แม้แต่ มัน จะ เครียด บ่อย @word-for-this-sense(แม้ว่า,แม้แต่) / แม้ว่า มัน เป็น เครียด บ่อย @adjective-is-verb
     against-expectation.4:
       say: L2 แม้ว่า=although@although-with(แม้ว่า) | V2 [ จะ=AUXILIARY ] ทะเลาะ=argue [ กัน=each-other ] | T2 บ่อย=often _ | L แต่=but | S พวกเขา=they | Lb [ ก็=LINKER ] | V เคารพ=respect-verb | O กัน=each-other
@@ -805,6 +837,7 @@ obstacles:
         - L2 S V2 T2 _ L Lb V O
         - L2 V2 T2 _ S Lb V O / L2 S V2 T2 _ Lb V O / S Lb V O _ L2 V2 T2 ~L
         - พวกเขาทะเลาะกันบ่อย _ แต่ก็เคารพกัน
+        - S L2 V2 T2 _ L Lb V O
       not: แต่ พวกเขา ก็ เคารพ > แต่ ก็ พวกเขา เคารพ @linker-after-subject / แต่ พวกเขา เคารพ ก็ @linker-before-verb / พวกเขา จึง เคารพ @word-for-this-sense(ก็,จึง)
     against-expectation.5:
       say: S เขา=he | V จำ=remember>recognize | O ผม=i:ผม | Vb ได้=can>recognize _ | L2 ทั้งที่=although:ทั้งที่@although-with(ทั้งที่) | S2 [ ผม=i:ผม ] | V2 ใส่=wear | O2 หมวกกันน็อก=helmet | X2 [ อยู่=PROGRESSIVE ]

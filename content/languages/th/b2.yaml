@@ -16,7 +16,9 @@ imagining:
   sentences:
     unreal-condition.1:
       say: L2 ถ้า=if | S2 [ ฉัน=i ] | V2 มี=have | O2 เวลา=time มากกว่านี้=more:มากกว่านี้ _ | S [ ฉัน=i ] | V คง=probably+CONDITIONAL@unreal-result-with(คง) [ จะ=AUXILIARY ] เรียน=learn | O อีก=other:อีก ภาษา=language
-      also: S V O L2 S2 V2 O2
+      also:
+        - S V O L2 S2 V2 O2
+        - L2 S V2 O2 _ V O ~S2
       not: คง จะ เรียน > จะ คง เรียน @word-before-word(คง,จะ) / เรียน คง จะ @helper-before-verb / คง จะ เป็น เรียน @word-not-needed(เป็น)
     unreal-condition.2:
       say: L2 ถ้า=if@unreal-condition-with(ถ้า) | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V2 เป็น=be | C2 เศรษฐี=millionaire _ | S [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V จะ=CONDITIONAL ทำ=do | O อะไร=what+QUESTION
@@ -33,7 +35,9 @@ imagining:
       not: คนขี่จักรยาน คงจะ รู้สึก > คงจะ คนขี่จักรยาน รู้สึก @subject-before-verb / คนขี่จักรยาน รู้สึก คงจะ @helper-before-verb / คนขี่จักรยาน เคย คงจะ รู้สึก @word-not-needed(เคย)
     unreal-condition.5:
       say: L2 ถ้า=if@unreal-condition-with(ถ้า) | S2 ผึ้ง=bee | V2 หายไป=disappear:หายไป _ | S พืช=plant หลาย=many สายพันธุ์=species | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL@unreal-result-with(คง) ไม่=not รอด=survive
-      also: S L V L2 S2 V2
+      also:
+        - S L V L2 S2 V2
+        - L2 S2 V2 _ S V ~L
       not: คง ไม่ รอด > ไม่ คง รอด @word-before-word(คง,ไม่) / ไม่ รอด คง @helper-before-verb / คง อย่า รอด @word-for-this-sense(ไม่,อย่า)
     making-wishes.1:
       say: L2 ถ้า=if>wish | T2 ตอนเช้า=in+morning | S2 [ ผม=i:ผม ] | V2 มี=have | O2 แรง=energy:แรง | M2 มากกว่านี้=more:มากกว่านี้ | L ก็=then:ก็ | C คง=probably ดี=good>wish@wish-with(ถ้า…ก็คงดี)
@@ -87,7 +91,9 @@ regrets:
   sentences:
     unreal-past.1:
       say: L2 ถ้า=if | S2 [ ฉัน=i ] | V2 ออกมา=leave:ออกมา | T2 เร็ว=early:เร็ว กว่านี้=than+this _ | S [ ฉัน=i ] | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL@unreal-past-with(ถ้า…ก็คง) ทัน=catch-transport:ทัน | O รถไฟ=train | X [ แล้ว=already ]
-      also: S L V O X L2 S2 V2 T2
+      also:
+        - S L V O X L2 S2 V2 T2
+        - S2 L V O X L2 V2 T2 ~S
       not: ก็ คง ทัน > คง ก็ ทัน @word-before-word(ก็,คง) / ก็ คง มี ทัน @word-not-needed(มี) / ก็ ทัน คง @helper-before-verb
     unreal-past.2:
       say: L2 ถ้า=if | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | V2 ทำตาม=follow:ทำตาม | O2 สูตร=recipe:สูตร _ | S แพนเค้ก=pancake | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL@unreal-past-with(ถ้า…ก็คง) ไม่=not ไหม้=burn-intransitive
@@ -105,6 +111,7 @@ regrets:
       also:
         - S V X _ L2 T2 S2 V2 M2 / T2 L2 S2 V2 M2 _ S V X / T2 S V X _ L2 S2 V2 M2
         - L2 S2 V2 M2 T2 _ S V X / S V X _ L2 S2 V2 M2 T2 / L2 T2 S2 V2 S M2 _ V X
+        - S V T2 X _ L2 S2 V2 M2
     past-mistakes.1:
       say: S [ ผม=i:ผม ] | V น่าจะ=should:น่าจะ@should-have-with(น่าจะ) อ่าน=read | O สัญญา=contract | M [ ให้=ADVERBIAL ] ละเอียด=detailed>carefully กว่านี้=than+this>more
       not: น่าจะ อ่าน > อ่าน น่าจะ @helper-before-verb / น่าจะ มี อ่าน @word-not-needed(มี) / น่าจะ แล้ว อ่าน @word-not-needed(แล้ว)
@@ -119,10 +126,16 @@ regrets:
       not: ไม่ น่า ใช้ > น่า ไม่ ใช้ @word-before-word(ไม่,น่า) / ไม่ น่า มี ใช้ @word-not-needed(มี) / ใช้ ไม่ น่า @helper-before-verb
     past-mistakes.4:
       say: S ผู้ผลิต=manufacturer | V ควรจะ=should:ควรจะ@should-have-with(ควรจะ…แต่แรก) เตือน=warn | O ลูกค้า=customer | M เรื่อง=about:เรื่อง สายไฟ=cable ชำรุด=faulty | T [ แต่แรก=from+outset ]
-      also: S V O T M / M S V O T
+      also:
+        - S V O T M / M S V O T
+        - T S V O M
     past-mistakes.5:
       say: T [ ตอนนั้น=at-that-time ] | S ฉัน=i | V ควรจะ=should:ควรจะ@should-have-with(ควรจะ) ตอบ=respond:ตอบ | O คำวิจารณ์=criticism ของเธอ=her | M อย่างใจเย็น=calmly กว่านี้=than+this>more | X ไหม=QUESTION
-      also: S V O M X T
+      also:
+        - S V O M X T
+        - S V O T M X
+        - S V O M T X
+        - S T V O M X
       not: ฉัน ควรจะ ตอบ > ควรจะ ฉัน ตอบ @subject-before-verb / ฉัน ควรจะ มี ตอบ @word-not-needed(มี) / ฉัน ตอบ ควรจะ @helper-before-verb
     story.1:
       say: S คุณซิลวา=mr-silva | V กลับ=return | P จาก=from การเดินทาง=trip อัน=RELATIVE ยาวนาน=long:ยาวนาน _ | L2 และ=and | V2 พบ=find:พบ | L3 ว่า=that-clause | S3 สวน=garden ของเขา=his | C3 เต็มไปด้วย=full+of วัชพืช=weed
@@ -175,7 +188,9 @@ getting-things-done:
         - O S V C Vb P
     having-things-done.4:
       say: S [ คุณ=you ] | V ควร=should ให้=CAUSATIVE@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb ทำความสะอาด=clean-verb | Ob ปล่องไฟ=chimney | T ก่อน=before ฤดูหนาว=winter | X [ นะครับ=POLITE ]
-      also: T S V O Vb Ob X
+      also:
+        - T S V O Vb Ob X
+        - S V O Vb Ob X T
     having-things-done.5:
       say: S คุณโนวัก=ms-novak | V สั่ง=order@have-done-with(สั่ง) พิมพ์=print | O แผ่นพับ=brochure ใหม่=new | M สำหรับ=for งานประชุม=conference
       also: M _ S V O
@@ -247,14 +262,20 @@ cause-and-effect:
       say: S เธอ=she | V พูด=speak | M อย่างมั่นใจ=confidently [ มาก=very>so-degree ] | L2 จน=until:จน>that-clause@degree-result-with(จน) | S2 นักลงทุน=investor | V2 เชื่อ=believe | O2 ทุก=every คำ=word
     degree-and-result.4:
       say: A@topic-first วัน=day นั้น=that | C เหนื่อย=tired>exhausting [ มาก=very>such ] | L2 จน=until:จน>that-clause@degree-result-with(จน) | S2 [ ฉัน=i ] | V2 เผลอหลับ=fall-asleep:เผลอหลับ | T2 ตอน=at:ตอน กินข้าวเย็น=eat+dinner
-      also: A S2 C L2 V2 T2 / A C L2 T2 S2 V2
+      also:
+        - A S2 C L2 V2 T2 / A C L2 T2 S2 V2
+        - S2 C L2 V2 T2 A
+        - S2 C A L2 V2 T2
+        - A S2 C L2 T2 V2
     degree-and-result.5:
       say: V [ มี=exist ] | O ผู้สมัคร=candidate มาก=many:มาก | L2 จน=until:จน>so-degree+that-clause@degree-result-with(จน) | S2 การสัมภาษณ์งาน=job-interview | V2 กินเวลา=last-verb | T2@duration-after-verb ทั้ง=whole>all สัปดาห์=week
       also: ผู้สมัครมีมากจนการสัมภาษณ์งานกินเวลาทั้งสัปดาห์
       not: ผู้สมัคร มาก จน > มาก ผู้สมัคร จน @word-after-noun(มาก) / ผู้สมัคร มาก ว่า @degree-result-with(จน) / ผู้สมัคร จน มาก @word-before-word(มาก,จน)
     growing-together.1:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | V2 ฝึก=practice-verb _ | S [ ฉัน=i ] | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | V พูด=speak [ ได้=can ] | M อย่างมั่นใจ=confidently
-      also: (S L2) V2 L V M
+      also:
+        - (S L2) V2 L V M
+        - L2 S V2 _ L V M
       not: ฉัน ก็ ยิ่ง พูด > ก็ ฉัน พูด ยิ่ง @linker-before-verb / ฉัน ยิ่ง ก็ พูด @word-before-word(ก็,ยิ่ง) / ฉัน ก็ กว่า พูด @the-more-with(ยิ่ง,ก็ยิ่ง)
     growing-together.2:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 เงินกู้=loan | C2 [ ก้อน=CLASSIFIER ] ใหญ่=big _ | S ค่างวด=payment:ค่างวด รายเดือน=monthly | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | C สูง=high
@@ -268,8 +289,10 @@ cause-and-effect:
         - S2 L2 V2 O2 L V X
         - L2 V2 O2 _ S2 L V X
     growing-together.4:
-      say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 เรา=we | V2 ใช้=use | O2 พลาสติก=plastic | M2 น้อยลง=less _ | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | V ทำร้าย=harm-verb | O สิ่งแวดล้อม=environment | M น้อยลง=less
-      also: (S2 L2-V2-O2-M2) L V O M
+      say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 [ เรา=we ] | V2 ใช้=use | O2 พลาสติก=plastic | M2 น้อยลง=less _ | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | V ทำร้าย=harm-verb | O สิ่งแวดล้อม=environment | M น้อยลง=less
+      also:
+        - (S2 L2-V2-O2-M2) L V O M
+        - L2 V2 O2 M2 _ S2 L V O M
     growing-together.5:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 ภัยแล้ง=drought | V2 [ กินเวลา=last-verb ] | T2 นาน=long-time _ | S ข้าวสาลี=wheat | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | C แพง=expensive [ ขึ้น=up>become ]
       also: S2 L2 V2 T2 _ S L C
@@ -309,7 +332,9 @@ in-what-order:
   sentences:
     earlier-past.1:
       say: L2 ตอนที่=when-link:ตอนที่ | S2 [ ผม=i:ผม ] | V2 ไปถึง=reach:ไปถึง _ | S สถานทูต=embassy | L [ ก็=LINKER ] | V ปิด=close [ ไป=DIRECTIONAL ] | X แล้ว=already@earlier-past-with(แล้ว)
-      also: S V X L2 S2 V2
+      also:
+        - S V X L2 S2 V2
+        - S L V X L2 S2 V2
       not: ปิด ไป แล้ว > แล้ว ปิด ไป / ไป แล้ว ปิด @marker-after-verb(แล้ว) / มี แล้ว ปิด @word-not-needed(มี)
     earlier-past.2:
       say: S มีอา=mia | V รู้ตัว=realize:รู้ตัว | L2 ว่า=that-clause | S2 [ เธอ=she ] | V2 เข้าใจ=understand>misunderstand | O2 คำถาม=question [ ของ=of ] ลูกค้า=client | V2b@result-after-verb ผิด=mistaken:ผิด>misunderstand [ ไป=PAST@past-with(ไป) ]
@@ -320,12 +345,14 @@ in-what-order:
       not: ซ่อม รอยรั่ว เสร็จ แล้ว > แล้ว ซ่อม รอยรั่ว เสร็จ @marker-after-verb(แล้ว) / เสร็จ ซ่อม แล้ว รอยรั่ว @result-after-verb / มี แล้ว ซ่อม รอยรั่ว @word-not-needed(มี)
     earlier-past.4:
       say: L2 ก่อน=before | V2 [ เริ่ม=start ] เรียน=study | O2 ชีววิทยา=biology _ | S [ เธอ=you:เธอ ] | T เคย=ever@experience-with(เคย) | V ใช้=use | O กล้องจุลทรรศน์=microscope | X ไหม=QUESTION
-      also: S T V O (X L2-V2-O2) / L2 S V2 O2 _ T V O X
+      also:
+        - S T V O (X L2-V2-O2) / L2 S V2 O2 _ T V O X
+        - S T V O L2 V2 O2 X
       not: เธอ เคย ใช้ > เคย เธอ ใช้ @subject-first / เธอ ใช้ เคย @marker-before-verb(เคย) / เธอ มี เคย ใช้ @word-not-needed(มี)
     earlier-past.5:
       say: S ผู้โดยสาร=passenger | C โกรธจัด=furious | L2 เพราะ=because | S2 ข้าวของ=belongings | V2 หาย=vanish:หาย@time-from-context [ ไป=DIRECTIONAL ]
     time-limits.1:
-      say: S [ หนู=i:หนู@kin-term-as-pronoun(หนู) ] | V จะ=FUTURE โทรหา=call:โทรหา | O [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | L2 ทันทีที่=as-soon-as@as-soon-as-with(ทันทีที่) | S2 สัมมนา=seminar | V2 จบ=end-verb
+      say: S [ หนู=i:หนู@kin-term-as-pronoun(หนู) ] | V [ จะ=FUTURE ] โทรหา=call:โทรหา | O [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | L2 ทันทีที่=as-soon-as@as-soon-as-with(ทันทีที่) | S2 สัมมนา=seminar | V2 จบ=end-verb
       also: L2 (S2 V2) _ S V O / S V O L2 V2 S2
       not: ทันทีที่ สัมมนา จบ > สัมมนา จบ ทันทีที่ / สัมมนา ทันทีที่ จบ @linker-first / เร็วเท่า สัมมนา จบ @as-soon-as-with(ทันทีที่)
     time-limits.2:
@@ -340,6 +367,9 @@ in-what-order:
       also:
         - L2 V2 O2 _ S V O Vb X / S V O Vb X _ L2 V2 O2
         - V O Vb L2 S V2 O2 X
+        - L2 S V2 O2 _ V O Vb X
+        - V O Vb X _ L2 S V2 O2
+        - O S V Vb L2 V2 O2 X
       not: จนกว่า จะ ได้รับ > จะ จนกว่า ได้รับ @linker-first / จนกว่า ได้รับ จะ @marker-before-verb(จะ) / จนกว่า จะ ไม่ ได้รับ @word-not-needed(ไม่)
     time-limits.5:
       say: S คนเดินเท้า=pedestrian | V รอ=wait | M อย่างอดทน=patiently | L2 จนกระทั่ง=until:จนกระทั่ง@until-with(จนกระทั่ง) | S2 ไฟจราจร=traffic-light | V2 [ เปลี่ยน=change ] เป็น=be>become | C2 สีเขียว=green
@@ -388,12 +418,17 @@ making-a-case:
         - พลังงานแสงอาทิตย์ไม่เพียงสะอาด _ แต่ยังถูกกว่าถ่านหินด้วย
     adding-a-point.3:
       say: S คุณ=you | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V ระบุ=identify | O ปัญหา=problem _ | L2 [ แต่=but ] ยัง=also:ยัง | V2 พบ=find:พบ | O2 ทางออก=solution | X2 [ ด้วย=also ] | X2b [ ค่ะ=POLITE ]
+      also:
+        - S L V O X2b _ L2 V2 O2 X2
+        - ไม่เพียงระบุปัญหา _ แต่คุณยังพบทางออกด้วยค่ะ
       clauses: 2=main
       not: แต่ ยัง พบ > แต่ พบ ยัง @linker-before-verb / ยัง แต่ พบ @word-before-word(แต่,ยัง) / แต่ จึง พบ @not-only-with(ไม่เพียง,แต่ยัง)
     adding-a-point.4:
       say: S วัคซีน=vaccine | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V ปกป้อง=protect | O ลูกๆ=child:ลูก+PLURAL _ [ ของเรา=our ] _ | L2 แต่ยัง=but+also | V2 ปกป้อง=protect | O2 ทั้ง=whole ชุมชน=community | X2 [ ด้วย=also ] | X2b [ ค่ะ=POLITE ]
       clauses: 2=main
-      also: S V L O _ L2 V2 O2 X2 X2b
+      also:
+        - S V L O _ L2 V2 O2 X2 X2b
+        - S L V O X2b _ L2 V2 O2 X2
     adding-a-point.5:
       say: S เธอ=she | L ไม่เพียง=not+only@not-only-with(ไม่เพียง,แต่ยัง) | V เป็น=be | C เพื่อนร่วมงาน=colleague _ | L2 แต่ยัง=but+also | V2 เป็น=be | C2 เพื่อน=friend สนิท=close-adj ที่สุด=most [ ของฉัน=my ] | X2 [ ด้วย=also ]
       clauses: 2=main
@@ -404,7 +439,7 @@ making-a-case:
       clauses: 2=main
       also: S X V2 M2 L2 V O V2b Xb / S X V2 O M2 L2 V V2b Xb / O S X V L2 V2 M2 V2b Xb / S X V L2 V2 O M2 V2b Xb
     one-or-none.2:
-      say: S ฉัน=i | V ไม่=not>neither มี=have | O [ ทั้ง=both:ทั้ง>neither@neither-nor-with(ไม่…ทั้ง…และ) ] เวลา=time และ=and>nor แรง=energy:แรง | M [ ที่=LINKER ] จะ=AUXILIARY>for ทะเลาะ=argue>argument-quarrel
+      say: S [ ฉัน=i ] | V ไม่=not>neither มี=have | O [ ทั้ง=both:ทั้ง>neither@neither-nor-with(ไม่…ทั้ง…และ) ] เวลา=time และ=and>nor แรง=energy:แรง | M [ ที่=LINKER ] จะ=AUXILIARY>for ทะเลาะ=argue>argument-quarrel
       also:
         - ฉันไม่มีทั้งแรงและเวลาที่จะทะเลาะ
         - ฉันไม่มีทั้งเวลาและแรงทะเลาะ
@@ -466,7 +501,7 @@ adding-detail:
       also: S V C L2 S2 V2 M2 T2
       not: กระท่อม ที่ เรา > กระท่อม ที่ไหน เรา @word-for-this-sense(ที่,ที่ไหน) / กระท่อม ว่า เรา @word-for-this-sense(ที่,ว่า) / ที่ เรา กระท่อม @relative-after-noun
     owner-or-place.3:
-      say: S ผู้โดยสาร=passenger | L2 ที่=RELATIVE>whose-link@whose-with(ที่) | S2 เที่ยวบิน=flight | V2 ถูก=PASSIVE ยกเลิก=cancel | V จะ=FUTURE ได้รับ=receive | O ค่าชดเชย=compensation
+      say: S ผู้โดยสาร=passenger | L2 ที่=RELATIVE>whose-link@whose-with(ที่) | S2 เที่ยวบิน=flight | V2 ถูก=PASSIVE ยกเลิก=cancel | V [ จะ=FUTURE ] ได้รับ=receive | O ค่าชดเชย=compensation
       clauses: 2=in-S
       also:
         - S (L2 V2 S2 / S2 L2 V2) V O
@@ -535,13 +570,14 @@ decisions:
       notes: preference-with(มากกว่า) preference-with(ดีกว่า)
   sentences:
     action-left-out.1:
-      say: L2 แทนที่จะ=instead-of@instead-with(แทนที่จะ) | V2 ซื้อ=buy | O2 โน้ตบุ๊ก=laptop ใหม่=new _ | S ฉัน=i | V [ กลับ=CONTRAST ] ซ่อม=repair | O เครื่อง=CLASSIFIER@stand-in-word(เครื่อง) เก่า=old
+      say: L2 แทนที่จะ=instead-of@instead-with(แทนที่จะ) | V2 ซื้อ=buy | O2 โน้ตบุ๊ก=laptop ใหม่=new _ | S [ ฉัน=i ] | V [ กลับ=CONTRAST ] ซ่อม=repair | O เครื่อง=CLASSIFIER@stand-in-word(เครื่อง) เก่า=old
       also:
         - S V O L2 V2 O2
         - ฉันซ่อมโน้ตบุ๊กเก่าแทนที่จะซื้อเครื่องใหม่
         - ฉันซ่อมโน้ตบุ๊กเครื่องเก่าแทนที่จะซื้อใหม่
         - แทนที่จะซื้อเครื่องใหม่ _ ฉันกลับซ่อมโน้ตบุ๊กเก่า
         - แทนที่จะซื้อใหม่ _ ฉันกลับซ่อมโน้ตบุ๊กเครื่องเก่า
+        - S L2 V2 O2 _ V O
       not: แทนที่จะ ซื้อ > ซื้อ แทนที่จะ @linker-first / แทนที่จะ การ ซื้อ @plain-verb-with(แทนที่จะ) / แทนที่จะ ของ ซื้อ @word-not-needed(ของ)
     action-left-out.2:
       say: S เขา=he | V เซ็น=sign | O สัญญาเช่า=lease | L2 โดย=by>without@without-doing-with(โดยไม่) | V2 ไม่=not>without ปรึกษา=consult | O2 ทนาย=lawyer
@@ -561,7 +597,7 @@ decisions:
         - S L2 V2 O2 _ V R
       not: แทนที่จะ ขาย เปียโน > ขาย แทนที่จะ เปียโน @linker-first / แทนที่จะ การ ขาย เปียโน @plain-verb-with(แทนที่จะ) / แทนที่จะ ว่า ขาย เปียโน @word-not-needed(ว่า)
     preferring-an-action.1:
-      say: S ฉัน=i | V [ ยอม=prefer:ยอม ] เดิน=walk | L2 ดีกว่า=good+than@preference-with(ดีกว่า) | V2 ขึ้น=take-transport:ขึ้น | O2 รถเมล์=bus แน่นๆ=crowded
+      say: S [ ฉัน=i ] | V [ ยอม=prefer:ยอม ] เดิน=walk | L2 ดีกว่า=good+than@preference-with(ดีกว่า) | V2 ขึ้น=take-transport:ขึ้น | O2 รถเมล์=bus แน่นๆ=crowded
       not: เดิน ดีกว่า ขึ้น > ดีกว่า เดิน ขึ้น @word-before-word(เดิน,ดีกว่า) / เดิน กว่า ขึ้น / เดิน จาก ขึ้น @preference-with(ดีกว่า)
     preferring-an-action.2:
       say: S [ เธอ=you:เธอ ] | V อยาก=want>prefer | Vb หั่น=chop | O หัวหอม=onion | L2 หรือ=or | V2 ปอก=peel | O2 มันฝรั่ง=potato | M [ มากกว่า=more:มากกว่า>prefer@preference-with(มากกว่า) ]
@@ -618,6 +654,9 @@ in-a-meeting:
       also:
         - (T2 S2 V-L2) V2 M2 X / (S2 V-L2) V2 M2 T2 X
         - คาดว่ากำไรปีหน้าของเราจะสูงขึ้นอย่างมากค่ะ
+        - V L2 S2 V2 M2 T2 X
+        - V L2 S2 T2 V2 M2 X
+        - T2 V L2 S2 V2 M2 X
     said-or-believed.3:
       say: V เชื่อ=believe [ กัน=PLURAL@people-in-general-with(กัน) ] | L2 ว่า=that-clause | S2 สายไฟ=cable ชำรุด=faulty | V2 ทำให้เกิด=cause | O2 ไฟไหม้=fire-blaze
       clauses: 2=O
@@ -728,12 +767,15 @@ two-sides:
         - ต่อให้ไม่มีใครตีพิมพ์ _ ผมก็จะเขียนนิยายของผมต่อไป
         - L2 S2 V2 O2 _ L V ~S
         - ผมจะเขียนนิยายของผมต่อไป _ ต่อให้ไม่มีใครตีพิมพ์
+        - ต่อให้จะไม่มีใครตีพิมพ์นิยายของผม _ ผมก็เขียนต่อไป
       not: ผม ก็ จะ > ก็ ผม จะ @linker-after-subject / ผม จะ ก็ @word-before-word(ก็,จะ) / ผม จึง จะ @fixed-pair(ต่อให้,ก็)
     despite-obstacles.3:
       say: L2 แม้=despite:แม้@despite-with(แม้) | S2 เงินบำนาญ=pension | C2 [ จะ=AUXILIARY ] ไม่มาก=modest-small:ไม่มาก _ | S เขา=he | L ก็=LINKER | V ช่วย=help | O เพื่อนบ้าน=neighbor | M อย่างใจกว้าง=generously | T เสมอ=always
       also:
         - S V O M T _ L2 S2 C2 ~L
         - S L V O M T _ L2 S2 C2 / L2 S2 S C2 _ L V O M T
+        - แม้เงินบำนาญไม่มาก _ เขาก็จะช่วยเพื่อนบ้านอย่างใจกว้างเสมอ
+        - เขาจะช่วยเพื่อนบ้านอย่างใจกว้างเสมอ _ แม้เงินบำนาญไม่มาก
     despite-obstacles.4:
       say: L2 ต่อให้=even-if@even-if-with(ต่อให้) | S2 กฎ=rule | V2 ดู=seem:ดู | C2 ไร้สาระ=absurd _ | S พวกเธอ=you-plural:พวกเธอ | L ก็=LINKER | V ต้อง=must ทำตาม=obey:ทำตาม
       also:
@@ -746,6 +788,7 @@ two-sides:
       also:
         - S L T V O M _ L2 V2 O2
         - L2 S V2 O2 _ L T V O M
+        - S L2 V2 O2 _ L T V O M
     story.1:
       say: S นีน่า=nina | V อยาก=want | Vb ดู=watch | O ดาว=star _ | L2 ส่วน=whereas:ส่วน | S2 ลีโอ=leo | V2 อยาก=want | V2b อยู่=stay | P2 ข้าง=next-to เตาผิง=fireplace
       clauses: 2=main

@@ -27,7 +27,9 @@ emphasis:
       not: นั่นเอง ที่ ทำให้ > ที่ นั่นเอง ทำให้ @particle-after-focus(นั่นเอง) / นั่นเอง ว่า ทำให้ @word-for-this-sense(ที่,ว่า) / นั่นเอง อะไร ทำให้ @word-for-this-sense(ที่,อะไร)
     singling-out.3:
       say: S คุณ=you | X@particle-after-focus(นี่แหละ) นี่แหละ=FOCUS@single-out-with(นี่แหละ) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L@linker-after-subject [ ที่=LINKER ] | V ปลอบใจ=reassure | O ฉัน=i | L2 ตอน=when-link:ตอน | S2 [ ฉัน=i ] | V2 อยาก=want ปิด=close | O2 สตูดิโอ=studio
-      also: S X L V O L2 S2 V2 O2 Xb / L2 S2 V2 O2 _ S X (Xb L-V-O)
+      also:
+        - S X L V O L2 S2 V2 O2 Xb / L2 S2 V2 O2 _ S X (Xb L-V-O)
+        - S X L V O Xb _ L2 S2 V2 O2
     singling-out.4:
       say: P@emphasis-first ที่=at>in โตเกียว=tokyo | X@particle-after-focus(นั่นเอง) นั่นเอง=FOCUS@single-out-with(นั่นเอง) | Xb@polite-ending(ค่ะ) [ ค่ะ=POLITE ] | L ที่=LINKER | S เรา=we | V ร่วมงาน=collaborate [ กัน=each-other ] | M ใน=in>on โครงการ=project ใหญ่=large | T ครั้งแรก=first-time
       also:
@@ -64,7 +66,9 @@ emphasis:
     leading-up.4:
       say: S สิ่ง=thing เดียว=only-adj>all@lead-up-with(สิ่งเดียวที่) | L2 ที่=RELATIVE | S2 ฉัน=i | V2 ต้องการ=want:ต้องการ | T2 หลัง=after:หลัง การประชุม=meeting [ อัน=RELATIVE ] น่าเบื่อ=tedious _ | V คือ=be:คือ | C การเดินเล่น=walk-noun ให้สดชื่น=refreshing:ให้สดชื่น
       clauses: 2=in-S
-      also: T2 _ S L2 S2 V2 V C / S L2 S2 V2 V C T2 / (T2 C-V-S-L2-S2-V2)
+      also:
+        - T2 _ S L2 S2 V2 V C / S L2 S2 V2 V C T2 / (T2 C-V-S-L2-S2-V2)
+        - S T2 L2 S2 V2 V C
     leading-up.5:
       say: S สิ่ง=thing>what แรก=first>first-adv@lead-up-with(สิ่งแรกที่) | L2 ที่=RELATIVE | S2 [ คุณ=you ] | V2 ควร=should ทำ=do | V คือ=be:คือ | C ถอดปลั๊ก=unplug เครื่องใช้ไฟฟ้า=appliance | M ทุกชิ้น=every+piece | P ใน=in ห้องครัว=kitchen | X [ ครับ=POLITE ]
       clauses: 2=in-S
@@ -105,32 +109,65 @@ whatever-happens:
   sentences:
     no-matter-how.1:
       say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…แค่ไหน) | C2 [ จะ=AUXILIARY ] เหนื่อย=tired | M2 แค่ไหน=how:แค่ไหน _ | S ซาร่า=sara | L [ ก็=LINKER ] | V ถนอมน้ำใจ=tactful:ถนอมน้ำใจ | O คนไข้=patient | T เสมอ=always
-      also: S L V O T _ L2 C2 M2 / L2 S C2 M2 _ L V O T
+      also:
+        - S L V O T _ L2 C2 M2 / L2 S C2 M2 _ L V O T
+        - ไม่ว่าเหนื่อยแค่ไหน _ ซาร่าก็จะถนอมน้ำใจคนไข้เสมอ
+        - ไม่ว่าซาร่าเหนื่อยแค่ไหน _ ก็จะถนอมน้ำใจคนไข้เสมอ
+        - ซาร่าก็จะถนอมน้ำใจคนไข้เสมอ _ ไม่ว่าเหนื่อยแค่ไหน
+        - S L2 C2 M2 L V O T
+        - S C2 M2 L V O T ~L2
+        - C2 M2 _ S L V O T ~L2
       not: จะ เหนื่อย แค่ไหน > แค่ไหน จะ เหนื่อย / จะ แค่ไหน เหนื่อย @detail-after-description / จะ เป็น เหนื่อย แค่ไหน @adjective-is-verb
     no-matter-how.2:
       say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…แค่ไหน) | S2 เธอ=you:เธอ | V2 [ จะ=AUXILIARY ] ยกยอ=flatter | O2 [ ฉัน=i ] | M2 แค่ไหน=how+much _ | S ฉัน=i | L [ ก็=LINKER ] | V ไม่=not ให้ยืม=lend | O รถ=car
-      also: S L V O _ L2 S2 V2 O2 M2
+      also:
+        - S L V O _ L2 S2 V2 O2 M2
+        - ไม่ว่าเธอยกยอฉันแค่ไหน _ ฉันก็จะไม่ให้ยืมรถ
+        - ฉันก็จะไม่ให้ยืมรถ _ ไม่ว่าเธอยกยอฉันแค่ไหน
+        - L2 V2 O2 M2 _ S L V O ~S2
+        - S2 V2 O2 M2 _ S L V O ~L2
+        - L2 S2 V2 S M2 _ L V O ~O2
       not: แค่ไหน ฉัน ก็ > แค่ไหน ก็ ฉัน @linker-after-subject / กี่ _ ฉัน ก็ @word-for-this-sense(แค่ไหน,กี่) / ฉัน ก็ @word-needed(แค่ไหน)
     no-matter-how.3:
       say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…แค่ไหน) | S2 [ เรา=we ] | V2 [ จะ=AUXILIARY ] ทำความสะอาด=clean-verb | O2 ระเบียง=balcony | T2 บ่อย=often แค่ไหน=how:แค่ไหน _ | S นกพิราบ=pigeon | L [ ก็=LINKER ] | V กลับมา=return:กลับมา | T เสมอ=always
-      also: S L V T _ L2 S2 V2 O2 T2
+      also:
+        - S L V T _ L2 S2 V2 O2 T2
+        - ไม่ว่าเราทำความสะอาดระเบียงบ่อยแค่ไหน _ นกพิราบก็จะกลับมาเสมอ
+        - นกพิราบก็จะกลับมาเสมอ _ ไม่ว่าเราทำความสะอาดระเบียงบ่อยแค่ไหน
+        - S2 V2 O2 T2 _ S L V T ~L2
       not: บ่อย แค่ไหน > แค่ไหน บ่อย @word-before-word(บ่อย,แค่ไหน) / กี่ บ่อย @word-for-this-sense(แค่ไหน,กี่) / บ่อย @word-needed(แค่ไหน)
     no-matter-how.4:
       say: S นักข่าว=journalist | V ต้อง=must ตรวจสอบ=check:ตรวจสอบ | O ทุก=every ข่าวลือ=rumor _ | L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | V2 [ จะ=AUXILIARY ] ฟังดู=sound-verb | C2 น่าเชื่อ=plausible:น่าเชื่อ | M2 เพียงใด=how:เพียงใด
-      also: L2 V2 C2 M2 _ S V O
+      also:
+        - L2 V2 C2 M2 _ S V O
+        - นักข่าวจะต้องตรวจสอบทุกข่าวลือ _ ไม่ว่าฟังดูน่าเชื่อเพียงใด
+        - ไม่ว่าฟังดูน่าเชื่อเพียงใด _ นักข่าวจะต้องตรวจสอบทุกข่าวลือ
     no-matter-how.5:
-      say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | S2 งาน=task | V2 [ จะ=AUXILIARY ] ดู=seem:ดู | C2 น่าหวั่นใจ=daunting | M2 เพียงใด=how:เพียงใด _ | S ผู้หญิง=woman เหล่านี้=this:เหล่านี้ | L [ ก็=LINKER ] | V จะ=FUTURE ทำให้เสร็จ=finish:ทำให้เสร็จ
-      also: S L V _ L2 S2 V2 C2 M2
+      say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | S2 งาน=task | V2 [ จะ=AUXILIARY ] ดู=seem:ดู | C2 น่าหวั่นใจ=daunting | M2 เพียงใด=how:เพียงใด _ | S ผู้หญิง=woman เหล่านี้=this:เหล่านี้ | L [ ก็=LINKER ] | V [ จะ=FUTURE ] ทำให้เสร็จ=finish:ทำให้เสร็จ
+      also:
+        - S L V _ L2 S2 V2 C2 M2
+        - ไม่ว่างานจะดูน่าหวั่นใจเพียงใด _ ผู้หญิงเหล่านี้ก็ทำให้เสร็จ
     covering-every-case.1:
       say: L2 ไม่ว่า=no-matter>whatever@no-matter-with(ไม่ว่า…อะไร) | V2 [ จะ=AUXILIARY ] เกิด=happen:เกิด | O2 อะไร=anything>whatever | V2b [ ขึ้น=DIRECTIONAL>happen ] | P2 ที่ทำงาน=at+work-noun _ | S [ เธอ=you:เธอ ] | L [ ก็=LINKER ] | V ปรับทุกข์=confide:ปรับทุกข์ | R กับ=with พี่=i:พี่@kin-term-as-pronoun(พี่) | Vb ได้=can | T เสมอ=always
-      also: (L2-(V2 O2)-V2b-P2 S-L-V-R-Vb-T) / (L2-P2-V2-O2-V2b S-L-V-R-Vb-T)
+      also:
+        - (L2-(V2 O2)-V2b-P2 S-L-V-R-Vb-T) / (L2-P2-V2-O2-V2b S-L-V-R-Vb-T)
+        - ไม่ว่าเกิดอะไรขึ้นที่ทำงาน _ เธอก็จะปรับทุกข์กับพี่ได้เสมอ
     covering-every-case.2:
       say: S ใคร=anyone>whoever [ ก็ตาม=no-matter:ก็ตาม@no-matter-with(ใครก็ตาม) ] | L2 ที่=RELATIVE | V2 ออกแบบ=design-verb | O2 กลไก=mechanism [ อัน=RELATIVE ] แยบยล=ingenious นี้=this _ | V รู้=know | O เรื่อง=about:เรื่อง นาฬิกา=clock | M เป็นอย่างดี=well:เป็นอย่างดี>much
       clauses: 2=in-S
       not: ใคร ก็ตาม ที่ > ก็ตาม ใคร ที่ @word-before-word(ใคร,ก็ตาม) / ใคร ก็ตาม ว่า @word-for-this-sense(ที่,ว่า) / ทุก ใคร ที่ @fixed-expression(ใครก็ตาม)
     covering-every-case.3:
       say: L2 ไม่ว่า=no-matter>whether@whether-or-not-with(ไม่ว่า…หรือไม่) | V2 [ จะ=AUXILIARY ] ชอบ=like | O2 ผลงาน=result:ผลงาน | X2@particle-last(หรือไม่) หรือไม่=or+not _ | S เรา=we | L [ ก็=LINKER ] | V ต้อง=must จ่าย=pay | O [ ตาม=in-accordance-with ] ใบแจ้งหนี้=invoice
-      also: S L V O _ L2 V2 O2 X2 / L2 S V2 O2 X2 _ L V O
+      also:
+        - S L V O _ L2 V2 O2 X2 / L2 S V2 O2 X2 _ L V O
+        - เราต้องจ่ายใบแจ้งหนี้ _ ไม่ว่าจะชอบผลงานหรือไม่ก็ตาม
+        - ไม่ว่าจะชอบผลงานหรือไม่ก็ตาม _ เราต้องจ่ายใบแจ้งหนี้
+        - ไม่ว่าเราจะชอบผลงานหรือไม่ก็ตาม _ ต้องจ่ายใบแจ้งหนี้
+        - ไม่ว่าชอบผลงานหรือไม่ _ เราก็จะต้องจ่ายตามใบแจ้งหนี้
+        - เราก็จะต้องจ่ายตามใบแจ้งหนี้ _ ไม่ว่าชอบผลงานหรือไม่
+        - ไม่ว่าเราชอบผลงานหรือไม่ _ ก็จะต้องจ่ายตามใบแจ้งหนี้
+        - V O _ L2 S V2 O2 X2 ~L
+        - V2 O2 X2 _ S L V O ~L2
       not: ไม่ว่า จะ ชอบ ผลงาน หรือไม่ > ไม่ว่า หรือไม่ จะ ชอบ ผลงาน / หรือไม่ จะ ชอบ ผลงาน ไม่ว่า @particle-last(หรือไม่) / ไม่ว่า จะ ชอบ ผลงาน @word-needed(หรือไม่)
     covering-every-case.4:
       say: L2 ไม่ว่า=no-matter>wherever@no-matter-with(ไม่ว่า…ที่ไหน) | V2 [ จะ=AUXILIARY ] ไป=go | P2 ที่ไหน=wherever:ที่ไหน _ | S มีอา=mia | L [ ก็=LINKER ] | V พก=take:พก | O สมุดวาดภาพ=sketchbook กับ=with>and ดินสอ=pencil สองสาม=a-few แท่ง=CLASSIFIER
@@ -141,10 +178,15 @@ whatever-happens:
         - มีอาพกดินสอสองสามแท่งกับสมุดวาดภาพ _ ไม่ว่าจะไปที่ไหน
         - มีอาไปที่ไหนก็พกสมุดวาดภาพกับดินสอสองสามแท่ง
         - S L2 V2 P2 L V O
+        - ไม่ว่าไปที่ไหน _ มีอาก็จะพกสมุดวาดภาพกับดินสอสองสามแท่ง
+        - ไม่ว่ามีอาไปที่ไหน _ ก็จะพกสมุดวาดภาพกับดินสอสองสามแท่ง
+        - มีอาก็จะพกสมุดวาดภาพกับดินสอสองสามแท่ง _ ไม่ว่าไปที่ไหน
       not: จะ ไป ที่ไหน > ที่ไหน จะ ไป / จะ ที่ไหน ไป @place-after-verb / จะ ไป @word-needed(ที่ไหน)
     covering-every-case.5:
       say: L2 ไม่ว่า=no-matter>whichever@no-matter-with(ไม่ว่า…ไหน) | V2 [ จะ=AUXILIARY ] เลือก=choose | O2 แผนการเดินทาง=itinerary ไหน=whichever:ไหน _ | S [ คุณ=you ] | L [ ก็=LINKER ] | V จะได้=FUTURE พัก=stay:พัก>spend-time | P บน=on คาบสมุทร=peninsula | T@duration-after-verb สอง=two คืน=night | X [ ครับ=POLITE ]
-      also: (L2 V2 O2 _ S / L2 S V2 O2) L V (P T) X / S L V (P T) (X L2-V2-O2)
+      also:
+        - (L2 V2 O2 _ S / L2 S V2 O2) L V (P T) X / S L V (P T) (X L2-V2-O2)
+        - V P T _ L2 S V2 O2 X ~L
     story.1:
       say: S โอมาร์=omar | V สัญญา=promise | R กับ=with ลูกสาว=daughter | L2 ว่า=that-clause | V2 จะ=FUTURE เล่น=play-music | O2 กีตาร์=guitar | P2 ใน=in>at งานเลี้ยง=party ของเธอ=her _ | L3 ไม่ว่า=no-matter>whatever | S3 อะไร=anything>whatever | V3 จะ=AUXILIARY เกิดขึ้น=happen
       clauses: 2=O 3=under-2
@@ -183,24 +225,31 @@ hindsight:
       not: ก็ คง ไม่ หลงทาง > ก็ ไม่ คง หลงทาง @word-before-word(คง,ไม่) / ก็ คง ไม่ เป็น หลงทาง @word-not-needed(เป็น) / คง ก็ ไม่ หลงทาง @word-before-word(ก็,คง)
     another-present.2:
       say: L2 ถ้า=if | S2 [ เธอ=you:เธอ ] | V2 ใส่=wear | O2 รองเท้า=shoe [ ที่=RELATIVE ] ดีกว่านี้=good+more _ | T ตอนนี้=now@mixed-condition | S เท้า=foot | L [ ก็=then:ก็ ] | V คง=probably+CONDITIONAL ไม่=not พอง=blister:พอง
-      also: T S L V _ L2 S2 V2 O2 / L2 S2 V2 O2 _ S L V T / L2 V2 O2 _ T S S2 L V
+      also:
+        - T S L V _ L2 S2 V2 O2 / L2 S2 V2 O2 _ S L V T / L2 V2 O2 _ T S S2 L V
+        - L2 S2 V2 O2 _ S T L V
+        - S L V T _ L2 S2 V2 O2
       not: เท้า ก็ คง ไม่ > ก็ เท้า คง ไม่ @linker-after-subject / เท้า ก็ ไม่ คง @word-before-word(คง,ไม่) / เท้า ก็ คง อย่า @word-for-this-sense(ไม่,อย่า)
     another-present.3:
       say: L2 ถ้า=if | S2 [ เขา=he ] | V2 ฝึกงาน=apprenticeship:ฝึกงาน | V2b@result-after-verb จนจบ=until+finish _ | T ป่านนี้=now:ป่านนี้>today@mixed-condition | S เขา=he | V คง=probably+CONDITIONAL เป็น=be | C ช่างไม้=carpenter | X [ ไปแล้ว=already:ไปแล้ว ]
       also:
         - T S V C X _ L2 S2 V2 V2b
         - L2 S V2 V2b _ T V C X
+        - L2 S2 V2 V2b _ S V C X T
+        - L2 S2 V2 V2b _ S V C X ~T
       not: คง เป็น ช่างไม้ > เป็น คง ช่างไม้ @helper-before-verb / คง ช่างไม้ @word-needed(เป็น) / คง อยู่ ช่างไม้ @word-for-this-sense(เป็น,อยู่)
     another-present.4:
       say: L2 ถ้า=if | V2 ไม่=not ผลาญ=squander | O2 มรดก=inheritance _ | T [ ป่านนี้=now:ป่านนี้@mixed-condition ] | S พวกเขา=they | X คง=probably+CONDITIONAL | Tb ยัง=still | V เป็นเจ้าของ=own-verb | O สวนผลไม้=orchard | Xb [ อยู่=DURATIVE ]
       also:
         - T S X Tb V O Xb _ L2 V2 O2 / L2 S V2 O2 _ T X Tb V O Xb
         - L2 V2 O2 _ T S Tb X V O Xb / L2 S V2 O2 _ T Tb X V O Xb
+        - S L2 V2 O2 _ T X Tb V O Xb
     another-present.5:
       say: L2 ถ้า=if | S2 พ่อแม่=parent | V2 ไม่ได้=not:ไม่ได้+PAST เสียสละ=sacrifice-verb | M2 [ มาก=much ] ขนาดนั้น=so-degree _ | T วันนี้=today@mixed-condition | S ซาร่า=sara | V จะ=CONDITIONAL [ ได้=get ] เป็น=be | C หมอ=doctor | X ไหม=QUESTION
       also:
         - (T S V C / S V C T) X _ L2 S2 V2 M2 / L2 S2 V2 M2 _ S V C T X
         - L2 S2 S V2 M2 _ T V C X
+        - L2 S2 V2 M2 _ S V C X T
     deducing-the-past.1:
       say: V ต้อง=must-deduction:ต้อง@past-deduction-with(ต้อง…แน่ๆ) มี=exist | O คน=person>someone | Vb กิน=eat | Ob เค้ก=cake | X [ ไป=PAST ] [ แน่ๆ=certain:แน่ๆ+EMPHASIS ] _ | L2 เพราะ=because | V2 [ มี=exist ] | O2 เศษขนม=crumb | P2 เต็มไปหมด=everywhere:เต็มไปหมด
       also: V O Vb Ob X _ L2 O2 V2 P2
@@ -212,7 +261,9 @@ hindsight:
         - หนังสือเดินทางพี่ไม่มีทางหมดอายุ _ เพราะเพิ่งต่ออายุเมื่อปีที่แล้ว
     deducing-the-past.3:
       say: S [ ผม=i:ผม ] | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] วาง=put>misplace | O ใบเสร็จ=receipt | M ผิดที่=misplace+PART | L2 ตอน=while:ตอน | V2 เก็บกวาด=tidy-verb | O2 ห้องทำงาน=office:ห้องทำงาน
-      also: L2 V2 O2 _ S V O M / L2 S V2 O2 _ V O M
+      also:
+        - L2 V2 O2 _ S V O M / L2 S V2 O2 _ V O M
+        - V O M L2 S V2 O2
       not: อาจ จะ วาง > จะ อาจ วาง @word-before-word(อาจ,จะ) / อาจ จะ เป็น วาง @word-not-needed(เป็น) / วาง อาจ จะ @helper-before-verb
     deducing-the-past.4:
       say: S ฮีตเตอร์=radiator | C เย็น=cold _ | L2 แสดงว่า=so:แสดงว่า | S2 ระบบทำความร้อน=heating:ระบบทำความร้อน | V2 คง=must-deduction:คง@past-deduction-with(คง) ดับ=stop:ดับ [ ไป=PAST ] | T2 ตอน=during:ตอน กลางคืน=night:กลางคืน
@@ -221,6 +272,7 @@ hindsight:
         - S C _ L2 T2 S2 V2
         - S C _ (T2 S2-V2) ~L2
         - ฮีตเตอร์เย็น _ แสดงว่าระบบทำความร้อนดับไปตอนกลางคืน
+        - S C _ L2 S2 T2 V2
       not: คง ดับ ไป > ดับ ไป คง @helper-before-verb / คง เป็น ดับ ไป @word-not-needed(เป็น) / ควร ดับ ไป @word-for-this-sense(คง,ควร)
     deducing-the-past.5:
       say: S นักปีนเขา=mountaineer | V อาจ=may@possibility-with(อาจ) [ จะ=AUXILIARY ] ถอยกลับ=turn-back:ถอยกลับ | X [ ไปแล้ว=already:ไปแล้ว ] _ | M เพราะ=because-of ภูมิประเทศ=terrain ทุรกันดาร=difficult:ทุรกันดาร
@@ -263,6 +315,8 @@ saying-it-briefly:
         - L2 V2 O2 X2 _ S L V T / L2 S V2 O2 X2 _ (T L-V) / T S L V L2 V2 O2 X2
         - S L V T _ L2 V2 O2 X2
         - S V T _ L2 V2 O2 X2 ~L
+        - S L2 V2 O2 X2 _ T L V
+        - L2 V2 O2 X2 _ S T L V
       not: คุณโนวัก ก็ ลงนาม > ก็ คุณโนวัก ลงนาม @linker-after-subject / คุณโนวัก ลงนาม ก็ @linker-before-verb / ก็ ลงนาม คุณโนวัก @subject-before-verb
     act-after-act.2:
       say: L2 ด้วยความที่=because:ด้วยความที่@reason-with(ด้วยความที่) | V2 โต=grow-up [ มา=DIRECTIONAL ] | P2 ใน=in แคนาดา=canada _ | S ฉัน=i | L จึง=so | C ชิน=accustomed | M กับ=with>to ฤดูหนาว=winter [ ที่=RELATIVE ] ยาวนาน=long:ยาวนาน และ=and หนาวเหน็บ=cold:หนาวเหน็บ
@@ -273,19 +327,29 @@ saying-it-briefly:
         - S C M _ L2 V2 P2 ~L
         - ด้วยความที่ฉันโตมาในแคนาดา _ จึงชินกับฤดูหนาวที่หนาวเหน็บและยาวนาน
         - ฉันโตมาในแคนาดา _ จึงชินกับฤดูหนาวที่หนาวเหน็บและยาวนาน
+        - S L2 V2 P2 _ L C M
     act-after-act.3:
       say: L2 [ พอ=when-link:พอ ] | V2 ปรับปรุง=renovate | O2 ห้องครัว=kitchen | V2b@result-after-verb เสร็จ=finish>renovate@after-with(พอ…เสร็จ) _ | S เรา=we | L ก็=LINKER | V ไม่=not>none เหลือ=remain:เหลือ | O เงิน=money | Vb ซื้อ=buy>for | Ob เฟอร์นิเจอร์=furniture ใหม่=new
       also:
         - L2 S V2 O2 V2b _ L V O Vb Ob
         - L2 S V2 O2 V2b _ O L V Vb Ob
+        - S V2 O2 V2b _ L V O Vb Ob ~L2
       not: ปรับปรุง ห้องครัว เสร็จ > เสร็จ ห้องครัว ปรับปรุง @result-after-verb / ปรับปรุง เสร็จ ห้องครัว @word-before-word(ห้องครัว,เสร็จ) / เป็น ปรับปรุง ห้องครัว เสร็จ @word-not-needed(เป็น)
     act-after-act.4:
       say: L2 เมื่อ=when-link@after-with(เมื่อ…แล้ว) | V2 เก็บ=collect:เก็บ | O2 ตัวอย่าง=specimen | M2 [ ได้=can ] เพียงพอ=enough:เพียงพอ | X2 [ แล้ว=already ] _ | S นักวิจัย=researcher | L [ ก็=LINKER ] | V กลับ=return | P ห้องทดลอง=laboratory
-      also: L2 S V2 O2 M2 X2 _ L V P / S L V P L2 V2 O2 M2 X2
+      also:
+        - L2 S V2 O2 M2 X2 _ L V P / S L V P L2 V2 O2 M2 X2
+        - S V2 O2 M2 X2 L V P ~L2
+        - S L2 V2 O2 M2 X2 L V P
       not: แล้ว นักวิจัย ก็ กลับ > แล้ว ก็ นักวิจัย กลับ @linker-after-subject / แล้ว _ นักวิจัย กลับ ก็ @linker-before-verb / แล้ว _ กลับ นักวิจัย @subject-before-verb
     act-after-act.5:
       say: L2 [ ด้วยความที่=because:ด้วยความที่@reason-with(ด้วยความที่) ] | V2 เคย=ever ถูก=PASSIVE โกง=cheat-swindle | T2 ครั้งหนึ่ง=once:ครั้งหนึ่ง _ | T ตอนนี้=now | S ทอม=tom | L จึง=so | V ระแวง=wary | O ข้อเสนอ=offer-noun [ ที่=RELATIVE ] ราคาถูก=cheap:ราคาถูก ผิดปกติ=unusually
-      also: L2 S V2 T2 _ T L V O / L2 T2 V2 _ T S L V O
+      also:
+        - L2 S V2 T2 _ T L V O / L2 T2 V2 _ T S L V O
+        - L2 V2 T2 _ S L V O T
+        - L2 S V2 T2 _ L V O T
+        - L2 T2 S V2 _ T L V O
+        - T S V O _ L2 V2 T2 ~L
     accompanying-circumstance.1:
       say: S ลีโอ=leo | V วิ่ง=run | P ไปตาม=along:ไปตาม ชานชาลา=platform _ | L2 [ โดย=with:โดย@accompanying-with(โดย) ] | S2 มือ=hand ข้างหนึ่ง=one:ข้างหนึ่ง | V2 กำ=clutch | O2 ตั๋ว=ticket | X2 [ ไว้=DURATIVE@lasting-state(ไว้) ]
       also: S V P _ L2 V2 O2 X2 S2
@@ -346,6 +410,7 @@ reports:
       also:
         - การบูรณะสะพานเก่าอย่างน้อยจะใช้เวลาสองปี
         - การบูรณะสะพานเก่าจะใช้เวลาสองปีอย่างน้อย
+        - อย่างน้อยการบูรณะสะพานเก่าจะใช้เวลาสองปี
       not: การ บูรณะ สะพาน > ความ บูรณะ สะพาน @word-for-this-sense(การ,ความ) / บูรณะ การ สะพาน @word-before-word(การ,บูรณะ) / การ สะพาน บูรณะ @object-after-verb
     naming-an-action.2:
       say: S การ=NOMINALIZER@action-as-noun-with(การ) รื้อถอน=demolish>demolition โรงละคร=theater | V ก่อให้เกิด=provoke | O กระแส=wave:กระแส ร้องเรียน=complaint:ร้องเรียน | P จาก=from ผู้อยู่อาศัย=resident ในพื้นที่=local:ในพื้นที่
@@ -365,6 +430,7 @@ reports:
       also:
         - S V T _ M
         - เมื่อคำนึงถึงความเสียหายเชิงโครงสร้าง _ ห้องสมุดยังคงจะปิดอย่างไม่มีกำหนด
+        - ห้องสมุดยังคงจะปิดอย่างไม่มีกำหนด _ เมื่อคำนึงถึงความเสียหายเชิงโครงสร้าง
     formal-links.2:
       say: S [ ดิฉัน=i:ดิฉัน ] | V เขียนมา=write:เขียนมา | M ในเรื่อง=with-regard-to:ในเรื่อง@formal-link-with(ในเรื่อง) ใบแจ้งหนี้=invoice | L2 ที่=RELATIVE | S2 คุณ=you | V2 ส่งมา=send:ส่งมา | T2 [ เมื่อ=at:เมื่อ ] สัปดาห์=week ที่แล้ว=last-previous | X [ ค่ะ=POLITE ]
       clauses: 2=in-M
@@ -426,8 +492,12 @@ careful-claims:
       also: V S Vb O L2 V2 O2
       not: ดูเหมือน จะ บรรเทา > จะ บรรเทา ดูเหมือน @helper-before-verb / ปรากฏตัว จะ บรรเทา @word-for-this-sense(ดูเหมือน,ปรากฏตัว) / ดูเหมือน บรรเทา จะ @word-before-word(จะ,บรรเทา)
     tendencies-and-appearances.3:
-      say: S ฉัน=i | V มัก=tend@tendency-with(มัก) [ จะ=AUXILIARY ] | Vb เชื่อ=trust:เชื่อ | O สัญชาตญาณ=intuition | L2 เวลา=when-link:เวลา | V2 ต้อง=must ตัดสินใจ=decide | M2 เร็วๆ=quickly
-      also: L2 V2 M2 _ S V Vb O / L2 S V2 M2 _ V Vb O
+      say: S [ ฉัน=i ] | V มัก=tend@tendency-with(มัก) [ จะ=AUXILIARY ] | Vb เชื่อ=trust:เชื่อ | O สัญชาตญาณ=intuition | L2 เวลา=when-link:เวลา | V2 ต้อง=must ตัดสินใจ=decide | M2 เร็วๆ=quickly
+      also:
+        - L2 V2 M2 _ S V Vb O / L2 S V2 M2 _ V Vb O
+        - V Vb O L2 S V2 M2
+        - ฉันมักเชื่อสัญชาตญาณเวลาจะต้องตัดสินใจเร็วๆ
+        - เวลาจะต้องตัดสินใจเร็วๆ _ ฉันมักเชื่อสัญชาตญาณ
       not: ฉัน มัก จะ เชื่อ > มัก ฉัน จะ เชื่อ @subject-before-verb / ฉัน เชื่อ มัก @helper-before-verb / ฉัน เป็น มัก จะ เชื่อ @word-not-needed(เป็น)
     tendencies-and-appearances.4:
       say: S ภาพเขียน=painting นี้=this | V ดูเหมือน=seem@seeming-with(ดูเหมือน) | Vb [ จะ=AUXILIARY ] แสดงภาพ=portray:แสดงภาพ | O ครอบครัว=family ชาวนา=peasant | L2 [ ที่=RELATIVE ] | V2 [ กำลัง=PROGRESSIVE ] กลับ=return | P2 จาก=from ทุ่งนา=field
@@ -439,8 +509,12 @@ careful-claims:
         - L2 S2 C2 _ S V Vb M
         - นักเรียนมีแนวโน้มจะฝันกลางวันมากขึ้น _ เมื่อบทเรียนจำเจและยาว
         - เมื่อบทเรียนจำเจและยาว _ นักเรียนมีแนวโน้มจะฝันกลางวันมากขึ้น
+        - นักเรียนจะมีแนวโน้มฝันกลางวันมากขึ้น _ เมื่อบทเรียนยาวและจำเจ
+        - เมื่อบทเรียนยาวและจำเจ _ นักเรียนจะมีแนวโน้มฝันกลางวันมากขึ้น
+        - นักเรียนจะมีแนวโน้มฝันกลางวันมากขึ้น _ เมื่อบทเรียนจำเจและยาว
+        - เมื่อบทเรียนจำเจและยาว _ นักเรียนจะมีแนวโน้มฝันกลางวันมากขึ้น
     partial-denial.1:
-      say: S วัสดุ=material ราคาแพง=expensive:ราคาแพง | C ไม่ได้=not:ไม่ได้ ทนทาน=durable | M กว่า=than วัสดุ=material ราคาถูก=cheap:ราคาถูก | X@particle-last(เสมอไป) เสมอไป=necessarily@partial-denial-with(ไม่ได้…เสมอไป)
+      say: S วัสดุ=material ราคาแพง=expensive:ราคาแพง | C ไม่ได้=not:ไม่ได้ ทนทาน=durable | M กว่า=than [ วัสดุ=material ] ราคาถูก=cheap:ราคาถูก | X@particle-last(เสมอไป) เสมอไป=necessarily@partial-denial-with(ไม่ได้…เสมอไป)
       not: ไม่ได้ ทนทาน > ทนทาน ไม่ได้ @negation-before-denied / ไม่ได้ เป็น ทนทาน @adjective-is-verb / ไม่มี ทนทาน @word-for-this-sense(ไม่ได้,ไม่มี)
     partial-denial.2:
       say: V ไม่ใช่=not+be@partial-denial-with(ไม่ใช่ว่า) | L2 [ ว่า=that-clause ] | S2 ฉัน=i | V2 มองคนในแง่ร้าย=cynical _ | S3 [ ฉัน=i ] | X3 แค่=simply | V3 ต้องการ=need | O3 หลักฐาน=evidence [ ที่=RELATIVE ] น่าเชื่อถือ=credible
@@ -496,11 +570,14 @@ negotiating:
       notes: in-case-with(เผื่อ) otherwise-with(ไม่อย่างนั้น) word-for-this-sense(เผื่อ,เพื่อ)
   sentences:
     setting-terms.1:
-      say: S เรา=we | V จะ=FUTURE เซ็น=sign | O สัญญา=contract _ | L2 โดยมีเงื่อนไข=on-condition-that:โดยมีเงื่อนไข@provided-with(โดยมีเงื่อนไขว่า) ว่า=that-clause | S2 คุณ=you | V2 [ ต้อง=must ] ซ่อม=repair | O2 ระบบประปา=plumbing | X [ ค่ะ=POLITE ]
-      also: S V O X _ L2 S2 V2 O2
+      say: S เรา=we | V [ จะ=FUTURE ] เซ็น=sign | O สัญญา=contract _ | L2 โดยมีเงื่อนไข=on-condition-that:โดยมีเงื่อนไข@provided-with(โดยมีเงื่อนไขว่า) ว่า=that-clause | S2 คุณ=you | V2 [ ต้อง=must ] ซ่อม=repair | O2 ระบบประปา=plumbing | X [ ค่ะ=POLITE ]
+      also:
+        - S V O X _ L2 S2 V2 O2
+        - เราเซ็นสัญญา _ โดยมีเงื่อนไขว่าคุณจะต้องซ่อมระบบประปาค่ะ
+        - เราเซ็นสัญญาค่ะ _ โดยมีเงื่อนไขว่าคุณจะต้องซ่อมระบบประปา
       not: โดยมีเงื่อนไข ว่า > ว่า โดยมีเงื่อนไข / บน โดยมีเงื่อนไข ว่า / โดยมีเงื่อนไข นั้น @fixed-expression(โดยมีเงื่อนไขว่า)
     setting-terms.2:
-      say: S ฉัน=i | V จะ=FUTURE แลก=swap | O กะ=shift | M กับ=with เธอ=you:เธอ _ | L2 ขอเพียง=provided-that@provided-with(ขอเพียง) | S2 [ เธอ=you:เธอ ] | V2 บอก=tell | R2 ผู้จัดการ=manager | T2 ล่วงหน้า=beforehand
+      say: S ฉัน=i | V [ จะ=FUTURE ] แลก=swap | O กะ=shift | M กับ=with เธอ=you:เธอ _ | L2 ขอเพียง=provided-that@provided-with(ขอเพียง) | S2 [ เธอ=you:เธอ ] | V2 บอก=tell | R2 ผู้จัดการ=manager | T2 ล่วงหน้า=beforehand
       also: L2 S2 V2 R2 T2 _ S V O M
       not: ขอเพียง เธอ บอก > เธอ บอก ขอเพียง @linker-first / ขอเพียง ของ เธอ บอก @word-not-needed(ของ) / จัดหา เธอ บอก @provided-with(ขอเพียง)
     setting-terms.3:
@@ -512,29 +589,41 @@ negotiating:
         - เธอทำพินัยกรรมยกบ้านให้เทศบาล _ โดยมีเงื่อนไขว่าใช้เป็นห้องสมุด
       not: โดยมีเงื่อนไขว่า ต้อง ใช้ > ต้อง ใช้ โดยมีเงื่อนไขว่า / ต้อง โดยมีเงื่อนไขว่า ใช้ @linker-first / โดยมีเงื่อนไขว่า ใช้ ต้อง @helper-before-verb
     setting-terms.5:
-      say: S ธนาคาร=bank | V จะ=FUTURE ให้ทุน=finance-verb | O โครงการ=project _ | L2 ขอเพียง=provided-that@provided-with(ขอเพียง) | V2 [ มี=exist ] | O2 วิศวกร=engineer [ ที่=RELATIVE ] มีประสบการณ์=experienced | V2b กำกับดูแล=oversee
+      say: S ธนาคาร=bank | V [ จะ=FUTURE ] ให้ทุน=finance-verb | O โครงการ=project _ | L2 ขอเพียง=provided-that@provided-with(ขอเพียง) | V2 [ มี=exist ] | O2 วิศวกร=engineer [ ที่=RELATIVE ] มีประสบการณ์=experienced | V2b กำกับดูแล=oversee
       also: L2 V2 O2 V2b _ S V O / S V _ L2 V2 O2 V2b O / L2 V2 O2 V2b O _ S V
     taking-precautions.1:
       say: V เก็บ=keep+IMPERATIVE | O สำเนา=copy ข้อตกลง=agreement | X ไว้=DURATIVE | Xb [ นะคะ=POLITE ] _ | L2 เผื่อ=in-case@in-case-with(เผื่อ) | S2 ผู้รับเหมา=contractor | V2 เปลี่ยนใจ=change-mind
       also: V O X _ L2 S2 V2 Xb / L2 S2 V2 _ V O X Xb
       not: เผื่อ ผู้รับเหมา เปลี่ยนใจ > เพื่อ ผู้รับเหมา เปลี่ยนใจ @word-for-this-sense(เผื่อ,เพื่อ) / ผู้รับเหมา เปลี่ยนใจ เผื่อ @linker-first / ใน เผื่อ ผู้รับเหมา เปลี่ยนใจ @word-not-needed(ใน)
     taking-precautions.2:
-      say: S เรา=we | V ต้อง=must ยืนยัน=confirm | O การจอง=booking | T วันนี้=today _ | L2 ไม่อย่างนั้น=otherwise@otherwise-with(ไม่อย่างนั้น) | S2 [ เรา=we ] | V2 จะ=FUTURE เสีย=forfeit:เสีย | O2 เงินมัดจำ=deposit
+      say: S เรา=we | V ต้อง=must ยืนยัน=confirm | O การจอง=booking | T วันนี้=today _ | L2 ไม่อย่างนั้น=otherwise@otherwise-with(ไม่อย่างนั้น) | S2 [ เรา=we ] | V2 [ จะ=FUTURE ] เสีย=forfeit:เสีย | O2 เงินมัดจำ=deposit
       clauses: 2=main
-      also: T S V O _ L2 S2 V2 O2
+      also:
+        - T S V O _ L2 S2 V2 O2
+        - S V O T _ L2 V2 O2 ~S2
+        - V O T _ L2 S V2 O2 ~S2
+        - T V O _ L2 S V2 O2 ~S2
+        - เราจะต้องยืนยันการจองวันนี้ _ ไม่อย่างนั้นเราเสียเงินมัดจำ
       not: ไม่อย่างนั้น เรา จะ > เรา จะ ไม่อย่างนั้น / เรา ไม่อย่างนั้น จะ @linker-between-clauses / อย่างอื่น เรา จะ @word-for-this-sense(ไม่อย่างนั้น,อย่างอื่น)
     taking-precautions.3:
       say: S [ ฉัน=i ] | V เอา=take>bring | O ตัวอย่าง=sample | Vb มา=DIRECTIONAL>bring | M สองสาม=a-few ชิ้น=CLASSIFIER _ | L2 เผื่อ=in-case@in-case-with(เผื่อ) | S2 ลูกค้า=client | V2 อยาก=want เปรียบเทียบ=compare | O2 สี=color
       also: S V O M Vb _ L2 S2 V2 O2 / L2 S2 V2 O2 _ S V O (M Vb)
       not: เผื่อ ลูกค้า อยาก > เพื่อ ลูกค้า อยาก @word-for-this-sense(เผื่อ,เพื่อ) / ลูกค้า อยาก เผื่อ @linker-first / เผื่อ อยาก ลูกค้า @subject-before-verb
     taking-precautions.4:
-      say: P [ ที่=at ] ตลาด=market นี้=this | S [ เธอ=you:เธอ ] | V ต้อง=must ต่อราคา=haggle _ | L2 ไม่อย่างนั้น=otherwise@otherwise-with(ไม่อย่างนั้น) | V2 จะ=FUTURE จ่าย=pay | M2 [ แพง=expensive ] เป็นสองเท่า=twice:เป็นสองเท่า
+      say: P [ ที่=at ] ตลาด=market นี้=this | S [ เธอ=you:เธอ ] | V ต้อง=must ต่อราคา=haggle _ | L2 ไม่อย่างนั้น=otherwise@otherwise-with(ไม่อย่างนั้น) | V2 [ จะ=FUTURE ] จ่าย=pay | M2 [ แพง=expensive ] เป็นสองเท่า=twice:เป็นสองเท่า
       clauses: 2=main
-      also: S V P _ L2 V2 M2 / (P V) _ L2 S V2 M2
+      also:
+        - S V P _ L2 V2 M2 / (P V) _ L2 S V2 M2
+        - ที่ตลาดนี้เธอจะต้องต่อราคา _ ไม่อย่างนั้นจ่ายแพงเป็นสองเท่า
+        - เธอจะต้องต่อราคาที่ตลาดนี้ _ ไม่อย่างนั้นจ่ายแพงเป็นสองเท่า
+        - ที่ตลาดนี้เธอต้องต่อราคา _ ไม่อย่างนั้นจ่ายแพงเป็นสองเท่า
     taking-precautions.5:
       say: X กรุณา=please | V ระบุ=formulate:ระบุ+IMPERATIVE | O ข้อกำหนด=requirement | M [ ให้=ADVERBIAL ] ชัดเจน=clear>clearly _ | L2 มิฉะนั้น=otherwise:มิฉะนั้น@otherwise-with(มิฉะนั้น) | V2 จะ=FUTURE เกิด=exist:เกิด | O2 ความเข้าใจผิด=misunderstanding | T2 ตั้งแต่=since>from แรกเริ่ม=outset | X2 [ ค่ะ=POLITE ]
       clauses: 2=main
-      also: X V O M X2 _ L2 V2 O2 T2
+      also:
+        - X V O M X2 _ L2 V2 O2 T2
+        - X V O M T2 _ L2 V2 O2 X2
+        - X V O M T2 X2 _ L2 V2 O2
     story.1:
       say: S มีอา=mia | V อยาก=want | Vb เช่า=rent-verb | O ห้องช่าง=workshop ที่=RELATIVE ว่างอยู่=empty:ว่างอยู่ ของ=of คุณซิลวา=mr-silva _ | L2 แต่=but | V2 กลัว=fear-verb | L3 ว่า=that-clause | S3 ราคา=price | C3 จะ=FUTURE สูงลิ่ว=prohibitive
       clauses: 2=main 3=O2
@@ -612,7 +701,9 @@ drama:
         - L2 S V2 O2 _ L V L3 V3 O3
         - S V L3 V3 O3 L2 V2 O2 ~L
     not-until-then.4:
-      say: S เมล็ด=seed เหล่านี้=this:เหล่านี้ | V จะ=FUTURE งอก=sprout | L2 [ ก็=LINKER ] ต่อเมื่อ=only+when-link>until@only-after-with(ก็ต่อเมื่อ) | S2 ดิน=soil | C2 อุ่น=warm พอ=enough
+      say: S เมล็ด=seed เหล่านี้=this:เหล่านี้ | V [ จะ=FUTURE ] งอก=sprout | L2 [ ก็=LINKER ] ต่อเมื่อ=only+when-link>until@only-after-with(ก็ต่อเมื่อ) | S2 ดิน=soil | C2 อุ่น=warm พอ=enough
+      also:
+        - ต่อเมื่อดินอุ่นพอ _ เมล็ดเหล่านี้จะงอก
       not: ก็ ต่อเมื่อ ดิน > ต่อเมื่อ ก็ ดิน @fixed-expression(ก็ต่อเมื่อ) / ดิน ก็ ต่อเมื่อ @linker-first / ก็ เมื่อไร ดิน @word-for-this-sense(ต่อเมื่อ,เมื่อไร)
     not-until-then.5:
       say: V2 [ ต้อง=must>only ] ขึ้นถึง=reach:ขึ้นถึง | P2 ยอดเขา=summit | T2 [ ก่อน=first-adv>when-link ] _ | S [ พวกเธอ=you-plural:พวกเธอ ] | L ถึงจะ=then+only@only-after-with(ถึงจะ) | V เห็น=see | O ทิวทัศน์=panorama ทั้งหมด=all>whole

@@ -21,11 +21,18 @@ understatement:
       also:
         - (T2 V-C-L2-S2-V2) / V C L2 (T2 S2) V2 / L2 S2 V2 T2 _ V C
         - (T2 S2-V2) _ V C ~L2
+        - V C L2 S2 T2 V2
       not: ไม่ใช่ เรื่อง ผิดปกติ > ไม่ เรื่อง ผิดปกติ @word-for-this-sense(ไม่ใช่,ไม่) / ไม่ใช่ ผิดปกติ เรื่อง @adjective-after-noun / ไม่ คือ เรื่อง ผิดปกติ @negative-verb(ไม่ใช่)
     double-negative.2:
       say: S ข้อเสนอ=proposal ของคุณ=your | X ใช่ว่า=not:ใช่ว่า@double-negative | V [ จะ=AUXILIARY ] ไม่มี=not+have>without | O ข้อดี=merit _ | L2 แต่=but | V2 ต้องมี=need:ต้องมี | O2 งบประมาณ=budget [ ที่=RELATIVE ] สมจริง=realistic กว่านี้=than+this>more | X2 [ ค่ะ=POLITE ]
       clauses: 2=main
-      also: X S V O _ L2 V2 O2 X2
+      also:
+        - X S V O _ L2 V2 O2 X2
+        - S X V O X2 _ L2 V2 O2
+        - X S V O X2 _ L2 V2 O2
+        - ข้อเสนอของคุณใช่ว่าไม่มีข้อดี _ แต่จะต้องมีงบประมาณที่สมจริงกว่านี้ค่ะ
+        - ใช่ว่าข้อเสนอของคุณไม่มีข้อดี _ แต่จะต้องมีงบประมาณที่สมจริงกว่านี้ค่ะ
+        - ข้อเสนอของคุณใช่ว่าไม่มีข้อดีค่ะ _ แต่จะต้องมีงบประมาณที่สมจริงกว่านี้
     double-negative.3:
       say: T แม้แต่=even ตอนนี้=now _ | S การคืนดี=reconciliation ระหว่าง=between สอง=two ครอบครัว=family | L [ ก็=LINKER ] | X ใช่ว่า=not:ใช่ว่า@double-negative | C [ จะ=AUXILIARY ] เป็นไปไม่ได้=impossible
       also:
@@ -33,7 +40,7 @@ understatement:
         - T L X S C / X S C _ T
       not: ใช่ว่า จะ เป็นไปไม่ได้ > จะ เป็นไปไม่ได้ ใช่ว่า @negation-before-denied / อย่า จะ เป็นไปไม่ได้ @word-for-this-sense(ใช่ว่า,อย่า) / ใช่ว่า เป็นไปไม่ได้ จะ @marker-before-verb(จะ)
     double-negative.4:
-      say: S ฉัน=i | V พูด=speak>say | Vb ไม่ได้{mâi-dâai}=not+can@double-negative | L2 ว่า=that-clause | V2 ไม่=not โหยหา=nostalgia:โหยหา | O2 สมัย=times-period:สมัย>year [ เป็น=be>as ] นักศึกษา=student
+      say: S [ ฉัน=i ] | V พูด=speak>say | Vb ไม่ได้{mâi-dâai}=not+can@double-negative | L2 ว่า=that-clause | V2 ไม่=not โหยหา=nostalgia:โหยหา | O2 สมัย=times-period:สมัย>year [ เป็น=be>as ] นักศึกษา=student
       clauses: 2=O
       also:
         - S V L2 V2 O2 Vb
@@ -109,6 +116,7 @@ speeches:
         - มีใครในหมู่พวกเราบ้างที่ไม่เคยเผลอใจผัดผ่อนงานยากๆ _ ครับ
         - มีใครในหมู่พวกเราที่ไม่เคยเผลอใจผัดผ่อนงานยากๆ _ บ้างครับ
         - ในหมู่พวกเรา _ มีใครที่ไม่เคยเผลอใจผัดผ่อนงานยากๆ _ บ้างครับ
+        - P V O X L2 T2 V2 V2b O2
     rhetorical-question.2:
       say: S คนรุ่นหลัง=posterity | V จะ=FUTURE มอง=look>think | O เรา=we | M อย่างไร=how+QUESTION>what@rhetorical-question _ | L2 หาก=if:หาก | S2 [ เรา=we ] | V2 ผลาญ=squander | O2 ทุกอย่าง=everything ที่=RELATIVE สืบทอดมา=inherit:สืบทอดมา
       also: L2 S2 V2 O2 _ S V O M
@@ -118,6 +126,7 @@ speeches:
       also:
         - (L2-V2-O2-M2 S) V O
         - L2 S V2 O2 M2 _ V O
+        - พรสวรรค์อันล้ำเลิศมีประโยชน์อะไรหากจะขาดความมุมานะที่จะทำงานให้เสร็จ
       not: ประโยชน์ อะไร > อะไร ประโยชน์ @word-after-noun(อะไร) / ประโยชน์ ใคร @word-for-this-sense(อะไร,ใคร) / อะไร ใช้ @word-for-this-sense(ประโยชน์,ใช้)
     rhetorical-question.4:
       say: S ฉัน=i | V จะ=AUXILIARY ปล่อยผ่าน=condone | O พฤติกรรม=behavior ใจดำ=callous เช่นนี้=such _ | L2 แล้ว=then:แล้ว>and | T2 ยัง=still>nevertheless | V2 เรียก=call-name | O2 ตัวเอง=self | C2 ว่า=QUOTATIVE หมอ=doctor | V2b ได้=can | M2 อย่างไร=how+QUESTION@rhetorical-question
@@ -152,11 +161,15 @@ speeches:
       not: ส่วน มิตรภาพ แท้ > มิตรภาพ ส่วน แท้ @linker-between-clauses / ส่วน แท้ มิตรภาพ @adjective-after-noun / ระหว่าง มิตรภาพ แท้ @word-for-this-sense(ส่วน,ระหว่าง)
     balanced-opposites.3:
       say: S เรา=we | V ไม่ได้=not:ไม่ได้ มา=come | L2 เพื่อ=so-that | V2 คร่ำครวญ=lament | O2 ถึง=about:ถึง อดีต=past-noun _ | L3 แต่=but-rather@parallel-halves [ มา=come ] เพื่อ=so-that | V3 เตรียมรับ=prepare+for | O3 อนาคต=future | X [ ค่ะ=POLITE ]
+      also:
+        - S V L2 V2 O2 X _ L3 V3 O3
       clauses: 3=beside-2
     balanced-opposites.4:
       say: T ยาม=in:ยาม สันโดษ=solitary>solitude _ | S ผม=i:ผม | V เรียนรู้=learn:เรียนรู้ | Vb ที่จะ=LINKER เข้าใจ=understand | O ตัวเอง=self _ | T2 ยาม=in:ยาม@parallel-halves มีเพื่อน=companionship:มีเพื่อน _ | S2 [ ผม=i:ผม ] | V2 เรียนรู้=learn:เรียนรู้ | V2b ที่จะ=LINKER เข้าใจ=understand | O2 ผู้อื่น=other:ผู้อื่น
       clauses: 2=main
-      also: (T S-V-Vb-O) _ (T2 S2-V2-V2b-O2)
+      also:
+        - (T S-V-Vb-O) _ (T2 S2-V2-V2b-O2)
+        - T V Vb O _ T2 S V2 V2b O2 ~S2
     balanced-opposites.5:
       say: T ทุกครั้งที่=every+time-occasion มี=have>with เพื่อน=friend ใหม่=new _ | S ความทุกข์=sorrow:ความทุกข์ [ ของเรา=our ] | L [ ก็=LINKER ] | V ลดลง=diminish _ | S2 ความสุข=joy:ความสุข | L2 [ ก็=LINKER>and@parallel-halves ] | V2 ทวีขึ้น=multiply:ทวีขึ้น
       clauses: 2=main
@@ -207,7 +220,7 @@ contracts:
       also: S V Vb L2 V2 V2b O / S V2 V2b O _ L2 V Vb / S V2 V2b L2 V Vb O
       not: มีสิทธิ ใช้ > ใช้ มีสิทธิ @word-before-word(มีสิทธิ,ใช้) / เป็น มีสิทธิ ใช้ @word-not-needed(เป็น) / ถูก มีสิทธิ ใช้ @word-not-needed(ถูก)
     rights-and-duties.2:
-      say: S พนักงาน=employee ทุกคน=everyone>all | V [ จะ=AUXILIARY ] ต้อง=must>require@formal-duty-with(จะต้อง) | Vb ปฏิบัติตาม=adhere:ปฏิบัติตาม | O กฎ=rule ความปลอดภัย=safety อัน=RELATIVE เคร่งครัด=stringent ของ=of ห้องทดลอง=laboratory
+      say: S พนักงาน=employee ทุกคน=everyone>all | V [ จะ=AUXILIARY ] ต้อง=must>require@formal-duty-with(จะต้อง) | Vb ปฏิบัติตาม=adhere:ปฏิบัติตาม | O กฎ=rule ความปลอดภัย=safety [ อัน=RELATIVE ] เคร่งครัด=stringent ของ=of ห้องทดลอง=laboratory
       also: พนักงานทุกคนจะต้องปฏิบัติตามกฎความปลอดภัยของห้องทดลองอันเคร่งครัด
       not: จะ ต้อง ปฏิบัติตาม > ต้อง จะ ปฏิบัติตาม @word-before-word(จะ,ต้อง) / ถูก ต้องการ ปฏิบัติตาม @formal-duty-with(จะต้อง) / ปฏิบัติตาม จะ ต้อง @helper-before-verb
     rights-and-duties.3:
@@ -224,10 +237,10 @@ contracts:
       say: S ผู้เข้าร่วม=participant ทุกคน=everyone>every | V มีสิทธิ=have+right-entitlement@formal-right-with(มีสิทธิ) | Vb [ ที่จะ=LINKER ] ไม่เปิดเผยตัว=anonymity:ไม่เปิดเผยตัว _ | L2 ซึ่ง=RELATIVE | S2 นักวิจัย=researcher | V2 มีหน้าที่=have+duty@formal-duty-with(มีหน้าที่) | V2b [ ต้อง=must ] คุ้มครอง=protect:คุ้มครอง
       clauses: 2=in-V
     remote-condition.1:
-      say: L2 หาก=if:หาก@remote-condition-with(หาก) | S2 [ คู่สัญญา=party-contract ] ฝ่ายใดฝ่ายหนึ่ง=any:ฝ่ายใดฝ่ายหนึ่ง | V2 ไม่=not>fail-to ปฏิบัติตาม=fulfill | O2 ข้อผูกพัน=obligation [ ในสัญญา=contractual:ในสัญญา ] _ | S ข้อตกลง=agreement | V จะ=FUTURE สิ้นสุดลง=end-verb:สิ้นสุดลง | T ทันที=immediately
+      say: L2 หาก=if:หาก@remote-condition-with(หาก) | S2 [ คู่สัญญา=party-contract ] ฝ่ายใดฝ่ายหนึ่ง=any:ฝ่ายใดฝ่ายหนึ่ง | V2 ไม่=not>fail-to ปฏิบัติตาม=fulfill | O2 ข้อผูกพัน=obligation [ ในสัญญา=contractual:ในสัญญา ] _ | S ข้อตกลง=agreement | V [ จะ=FUTURE ] สิ้นสุดลง=end-verb:สิ้นสุดลง | T ทันที=immediately
       also: S V T _ L2 S2 V2 O2
     remote-condition.2:
-      say: L2 หาก=if:หาก@remote-condition-with(หาก) | S2 [ ท่าน=you:ท่าน ] | V2 ไม่=not>fail-to ชำระคืน=repay | O2 เงินกู้=loan | T2 ตามกำหนด=on-time:ตามกำหนด _ | V จะ=FUTURE เกิด=accrue:เกิด | O ดอกเบี้ย=interest-money เพิ่มเติม=additional
+      say: L2 หาก=if:หาก@remote-condition-with(หาก) | S2 [ ท่าน=you:ท่าน ] | V2 ไม่=not>fail-to ชำระคืน=repay | O2 เงินกู้=loan | T2 ตามกำหนด=on-time:ตามกำหนด _ | V [ จะ=FUTURE ] เกิด=accrue:เกิด | O ดอกเบี้ย=interest-money เพิ่มเติม=additional
       also: V O _ L2 S2 V2 O2 T2
       not: หาก ท่าน ไม่ > ควร ท่าน ไม่ @word-for-this-sense(หาก,ควร) / ท่าน ไม่ หาก @linker-first / หาก ท่าน อย่า @word-for-this-sense(ไม่,อย่า)
     remote-condition.3:
@@ -238,10 +251,10 @@ contracts:
         - ในกรณีที่มีข้อพิพาทเกิดขึ้น _ ผู้เชี่ยวชาญอิสระจะเป็นผู้ไกล่เกลี่ย
       not: ในกรณีที่ มี ข้อพิพาท > มี ข้อพิพาท ในกรณีที่ @linker-first / ในกรณีที่ อยู่ ข้อพิพาท @word-for-this-sense(มี,อยู่) / ควร มี ข้อพิพาท @remote-condition-with(ในกรณีที่)
     remote-condition.4:
-      say: L2 หาก=if:หาก@remote-condition-with(หาก) | V2 เกิด=arise:เกิด | O2 ข้อสงสัย=doubt-noun [ ใดๆ=any ] _ | M2 เกี่ยวกับ=about ความเป็นของแท้=authenticity ของ=of ภาพเขียน=painting _ | S เรา=we | V จะ=FUTURE คืนเงิน=refund-verb | M เต็มจำนวน=whole+amount>whole+price
+      say: L2 หาก=if:หาก@remote-condition-with(หาก) | V2 เกิด=arise:เกิด | O2 ข้อสงสัย=doubt-noun [ ใดๆ=any ] _ | M2 เกี่ยวกับ=about ความเป็นของแท้=authenticity ของ=of ภาพเขียน=painting _ | S เรา=we | V [ จะ=FUTURE ] คืนเงิน=refund-verb | M เต็มจำนวน=whole+amount>whole+price
       also: S V M _ L2 V2 O2 M2
     remote-condition.5:
-      say: L2 ในกรณีที่=in+case>if@remote-condition-with(ในกรณีที่) | S2 ผู้ซื้อ=buyer | V2 ถอนตัว=withdraw | P2 จาก=from การซื้อขาย=sale:การซื้อขาย _ | S [ ผู้ซื้อ=buyer>they ] | V จะ=FUTURE ถูก=PASSIVE ริบ=forfeit:ริบ | O เงินมัดจำ=deposit | M โดยเด็ดขาด=irrevocably:โดยเด็ดขาด
+      say: L2 ในกรณีที่=in+case>if@remote-condition-with(ในกรณีที่) | S2 ผู้ซื้อ=buyer | V2 ถอนตัว=withdraw | P2 จาก=from การซื้อขาย=sale:การซื้อขาย _ | S [ ผู้ซื้อ=buyer>they ] | V [ จะ=FUTURE ] ถูก=PASSIVE ริบ=forfeit:ริบ | O เงินมัดจำ=deposit | M โดยเด็ดขาด=irrevocably:โดยเด็ดขาด
       also: S2 V O M _ L2 S V2 P2 / L2 S2 V2 P2 _ O V M / O V M _ L2 S2 V2 P2 / L2 V2 P2 _ S2 V O M
       not: ในกรณีที่ ผู้ซื้อ ถอนตัว > ผู้ซื้อ ถอนตัว ในกรณีที่ @linker-first / ในกรณีที่ ถอนตัว ผู้ซื้อ @subject-before-verb / ในกรณีที่ ผู้ซื้อ เป็น ถอนตัว @word-not-needed(เป็น)
     story.1:
@@ -291,7 +304,7 @@ research:
       say: S ฉัน=i | V ประเมินต่ำเกินไป=underestimate | L2 ว่า=that-clause | S2 อคติ=preconception ของตัวเอง=own | V2 [ จะ=AUXILIARY ] บิดเบือน=skew | O2 ผล=result | V2b [ ได้=can ] | M2 [ มาก=much ] เพียงใด=how-much:เพียงใด+QUESTION>degree@extent-with(เพียงใด)
       clauses: 2=O
     to-what-extent.5:
-      say: S ความแม่นยำ=accuracy:ความแม่นยำ ใน=in>of การพยากรณ์=forecast:การพยากรณ์ ของคุณ=your | V ขึ้นอยู่กับ=depend | O ข้อมูล=data ทางอุตุนิยมวิทยา=meteorological ในพื้นที่=local:ในพื้นที่ | M มากน้อยเพียงใด=how-much+extent+QUESTION@extent-with(มากน้อยเพียงใด) | X [ ครับ=POLITE ]
+      say: S ความแม่นยำ=accuracy:ความแม่นยำ [ ใน=in>of ] การพยากรณ์=forecast:การพยากรณ์ ของคุณ=your | V ขึ้นอยู่กับ=depend | O ข้อมูล=data ทางอุตุนิยมวิทยา=meteorological ในพื้นที่=local:ในพื้นที่ | M มากน้อยเพียงใด=how-much+extent+QUESTION@extent-with(มากน้อยเพียงใด) | X [ ครับ=POLITE ]
       also: ความแม่นยำของคุณในการพยากรณ์ขึ้นอยู่กับข้อมูลทางอุตุนิยมวิทยาในพื้นที่มากน้อยเพียงใดครับ
       not: มากน้อยเพียงใด ครับ > มากน้อยเพียงใด ไหม ครับ @word-not-needed(ไหม) / ครับ มากน้อยเพียงใด @courtesy-last / มากน้อยเพียงใด คะ @form-matches-speaker
     denying-an-inference.1:
@@ -304,6 +317,8 @@ research:
       not: การที่ อาจารย์ > การ อาจารย์ @word-for-this-sense(การที่,การ) / ความ อาจารย์ @word-for-this-sense(การที่,ความ) / อาจารย์ การที่ @linker-first
     denying-an-inference.3:
       say: S การเปลี่ยนแปลง=change-noun [ นี้=this ] | C แทบ=almost:แทบ สังเกตไม่เห็น=imperceptible _ | L2 แต่=but | V2 ไม่ได้=not:ไม่ได้ แปลว่า=mean:แปลว่า>follow-logically@deny-inference-with(ไม่ได้แปลว่า) | S3 [ เรา=we ] | V3 [ จะ=AUXILIARY ] เพิกเฉย=ignore | V3b ได้=can | X2 [ นะคะ=POLITE ]
+      also:
+        - S C X2 _ L2 V2 S3 V3 V3b
       clauses: 2=main 3=O2
     denying-an-inference.4:
       say: S การ=NOMINALIZER พบ=find:พบ โบราณวัตถุ=artifact เหล่านี้=this:เหล่านี้ | P ที่นี่=here _ | V ไม่ได้=not:ไม่ได้ พิสูจน์=prove@deny-inference-with(ไม่ได้พิสูจน์ว่า) | L2 ว่า=that-clause | S2 [ มัน=they:มัน ] | V2 ทำขึ้น=make:ทำขึ้น | P2 ที่นี่=here
@@ -350,10 +365,12 @@ diplomacy:
     softened-disagreement.1:
       say: X@comment-first ด้วยความเคารพ=with-all-due-respect | Xb@polite-ending(นะคะ) [ นะคะ=POLITE ] _ | S [ ดิฉัน=i:ดิฉัน ] | V เกรง=fear-verb:เกรง>wonder@soften-with(เกรงว่า) | L2 ว่า=that-clause>whether | S2 กลยุทธ์=tactic นี้=this | V2 อาจ=may ส่งผลเสีย=counterproductive | M2 อยู่บ้าง=somewhat
       clauses: 2=O
-      also: X _ S V L2 S2 V2 M2 Xb / S V L2 S2 V2 M2 _ X Xb
+      also:
+        - X _ S V L2 S2 V2 M2 Xb / S V L2 S2 V2 M2 _ X Xb
+        - S V L2 S2 V2 M2 Xb _ X
       not: เกรง ว่า > เกรง ถ้า @word-for-this-sense(ว่า,ถ้า) / เป็น เกรง ว่า @word-not-needed(เป็น) / ว่า เกรง @word-before-word(เกรง,ว่า)
     softened-disagreement.2:
-      say: S ผม=i:ผม | V เข้าใจ=understand | O ความหงุดหงิด=frustration ของคุณ=your _ | L2 แต่=but | C2 ไม่=not แน่ใจ=certain@soften-with(ไม่แน่ใจว่า) | L3 ว่า=that-clause | S3 เขา=he | V3 ทำไป=act:ทำไป | M3 เพราะ=because-of ความมุ่งร้าย=malice | X3 [ หรือเปล่า=QUESTION ]
+      say: S [ ผม=i:ผม ] | V เข้าใจ=understand | O ความหงุดหงิด=frustration ของคุณ=your _ | L2 แต่=but | C2 ไม่=not แน่ใจ=certain@soften-with(ไม่แน่ใจว่า) | L3 ว่า=that-clause | S3 เขา=he | V3 ทำไป=act:ทำไป | M3 เพราะ=because-of ความมุ่งร้าย=malice | X3 [ หรือเปล่า=QUESTION ]
       clauses: 2=main 3=O2
       also: V O _ L2 S C2 L3 S3 V3 M3 X3
     softened-disagreement.3:
@@ -367,15 +384,32 @@ diplomacy:
     softened-disagreement.5:
       say: S ผม=i:ผม | V อาจ=may>perhaps@soften-with(อาจ) [ จะ=AUXILIARY ] เข้าใจผิด=mistaken _ | L2 แต่=but | S2 ตัวเลข=figure-number เหล่านี้=this:เหล่านี้ | V2 ดูเหมือน=seem | V2b [ จะ=AUXILIARY ] ไม่=not รองรับ=substantiate:รองรับ | O2 ข้อกล่าวอ้าง=claim-noun ของคุณ=your | X2 [ นะครับ=POLITE ]
       clauses: 2=main
-      also: S V _ L2 V2 S2 V2b O2 X2 / S V X2 _ L2 (S2 V2) V2b O2
+      also:
+        - S V _ L2 V2 S2 V2b O2 X2 / S V X2 _ L2 (S2 V2) V2b O2
+        - ผมอาจเข้าใจผิด _ แต่ตัวเลขเหล่านี้ดูเหมือนจะไม่รองรับข้อกล่าวอ้างของคุณนะครับ
       not: ผม อาจ จะ เข้าใจผิด > อาจ ผม เข้าใจผิด @subject-before-verb / ผม จะ อาจ เข้าใจผิด @word-before-word(อาจ,จะ) / ผม อาจ เป็น เข้าใจผิด @word-not-needed(เป็น)
     tactful-refusal.1:
-      say: L2 แม้=although:แม้ | V2 [ จะ=AUXILIARY ] ซาบซึ้ง=appreciate | O2 [ ใน=in ] ข้อเสนอ=proposition อัน=RELATIVE เอื้อเฟื้อ=generous:เอื้อเฟื้อ [ ของคุณ=your ] _ | L [ แต่=but ] | S ดิฉัน=i:ดิฉัน | V [ คง=probably>regret@tactful-refusal-with(คงต้องขอ) ] ต้อง=must [ ขอ=ask-request ] ปฏิเสธ=decline | X [ ค่ะ=POLITE ]
-      also: L2 S V2 O2 _ L V X / S V (X L2-V2-O2)
+      say: L2 แม้=although:แม้ | V2 [ จะ=AUXILIARY ] ซาบซึ้ง=appreciate | O2 [ ใน=in ] ข้อเสนอ=proposition [ อัน=RELATIVE ] เอื้อเฟื้อ=generous:เอื้อเฟื้อ [ ของคุณ=your ] _ | L [ แต่=but ] | S ดิฉัน=i:ดิฉัน | V [ คง=probably>regret@tactful-refusal-with(คงต้องขอ) ] ต้อง=must [ ขอ=ask-request ] ปฏิเสธ=decline | X [ ค่ะ=POLITE ]
+      also:
+        - L2 S V2 O2 _ L V X / S V (X L2-V2-O2)
+        - แม้ซาบซึ้งในข้อเสนออันเอื้อเฟื้อของคุณ _ แต่ดิฉันคงจะต้องขอปฏิเสธค่ะ
+        - แม้ดิฉันซาบซึ้งในข้อเสนออันเอื้อเฟื้อของคุณ _ แต่คงจะต้องขอปฏิเสธค่ะ
+        - ดิฉันซาบซึ้งในข้อเสนออันเอื้อเฟื้อของคุณ _ แต่คงต้องขอปฏิเสธค่ะ
+        - ดิฉันซาบซึ้งในข้อเสนออันเอื้อเฟื้อของคุณค่ะ _ แต่คงต้องขอปฏิเสธ
+        - L2 V2 O2 _ L V X ~S
       not: คง ต้อง ขอ ปฏิเสธ > ต้อง คง ขอ ปฏิเสธ @word-before-word(คง,ต้อง) / คง ขอ ต้อง ปฏิเสธ @word-before-word(ต้อง,ขอ) / คง ต้อง ถาม ปฏิเสธ @word-for-this-sense(ขอ,ถาม)
     tactful-refusal.2:
       say: S [ เรา=we ] | V [ ต้อง=must ] ขออภัย=regret:ขออภัย@tactful-refusal-with(ขออภัยที่) | L2 ที่=that-clause:ที่ | V2 ไม่=not สามารถ=able | V2b อุดหนุน=subsidize | O2 เทศกาล=festival ของท่าน=your:ของท่าน | T2 ในปีนี้=this+year | V2c [ ได้=can>able ] | X [ ค่ะ=POLITE ]
-      also: (S V L2 / V L2 S) (V2 V2b O2 (T2 V2c) / T2 V2 V2b O2 V2c) X / T2 S V L2 V2 V2b O2 V2c X
+      also:
+        - (S V L2 / V L2 S) (V2 V2b O2 (T2 V2c) / T2 V2 V2b O2 V2c) X / T2 S V L2 V2 V2b O2 V2c X
+        - V L2 T2 S V2 V2b O2 V2c X
+        - S V X L2 V2 V2b O2 T2 V2c
+        - S V X L2 V2 V2b O2 V2c T2
+        - S V X L2 T2 V2 V2b O2 V2c
+        - V X L2 S V2 V2b O2 T2 V2c
+        - V X L2 S V2 V2b O2 V2c T2
+        - V X L2 T2 S V2 V2b O2 V2c
+        - T2 V L2 S V2 V2b O2 V2c X
     tactful-refusal.3:
       say: S พี่=i:พี่@kin-term-as-pronoun(พี่) | C ซึ้งใจ=touched | L2 ที่=that-clause:ที่>by | S2 พวกเธอ=you-plural:พวกเธอ>your | V2 ไว้ใจ=trust>trust-noun _ | L3 แต่=but | V3 ขอ=ask-request>prefer@soften-with(ขอไม่…ดีกว่า) ไม่=not เป็น=be>act | C3 คนกลาง=intermediary | M3 [ ดีกว่า=good+than>prefer ]
       clauses: 3=main
@@ -384,12 +418,14 @@ diplomacy:
         - พี่ซึ้งใจที่พวกเธอไว้ใจ _ แต่ไม่ขอเป็นคนกลางดีกว่า
       not: ขอ ไม่ เป็น > ขอ เป็น ไม่ @negation-before-verb / ถาม ไม่ เป็น @word-for-this-sense(ขอ,ถาม) / ขอ ไม่ คือ @word-for-this-sense(เป็น,คือ)
     tactful-refusal.4:
-      say: X@comment-first [ ใจจริง=really:ใจจริง ] | S ผม=i:ผม | V ยินดี=gladly:ยินดี | Vb ตรวจแก้=edit | O หนังสือรวมเรื่อง=anthology _ | L2 แต่=but | X2 น่าเสียดาย=unfortunately@tactful-refusal-with(น่าเสียดายที่) [ ที่=that-clause:ที่ ] | S2 ตารางงาน=schedule | C2 เต็ม=full | X2b [ แล้ว=already ]
+      say: X@comment-first [ ใจจริง=really:ใจจริง ] | S [ ผม=i:ผม ] | V ยินดี=gladly:ยินดี | Vb ตรวจแก้=edit | O หนังสือรวมเรื่อง=anthology _ | L2 แต่=but | X2 น่าเสียดาย=unfortunately@tactful-refusal-with(น่าเสียดายที่) [ ที่=that-clause:ที่ ] | S2 ตารางงาน=schedule | C2 เต็ม=full | X2b [ แล้ว=already ]
       clauses: 2=main
       also: X V Vb O _ L2 X2 S2 S C2 X2b / S X V Vb O _ L2 X2 S2 C2 X2b
     tactful-refusal.5:
       say: L2 แม้=although:แม้ | S2 [ เรา=we ] | V2 [ จะ=AUXILIARY ] ไม่=not ขัดข้อง=averse:ขัดข้อง | M2 ที่จะ=LINKER>to ร่วมงานกัน=collaboration:ร่วมงานกัน ในอนาคต=future-adj _ | L [ แต่=but ] | X น่าเสียดาย=unfortunately@tactful-refusal-with(น่าเสียดายที่) ที่=that-clause:ที่ | S [ เรา=we ] | V ไม่อาจ=not+can ยอมรับ=accept | O เงื่อนไข=terms เหล่านี้=this:เหล่านี้
-      also: X S V O _ L2 S2 V2 M2
+      also:
+        - X S V O _ L2 S2 V2 M2
+        - เราไม่ขัดข้องที่จะร่วมงานกันในอนาคต _ แต่น่าเสียดายที่เราไม่อาจยอมรับเงื่อนไขเหล่านี้
       not: ที่ เรา ไม่อาจ ยอมรับ > ซึ่ง เรา ไม่อาจ ยอมรับ @word-for-this-sense(ที่,ซึ่ง) / ที่ เรา ยอมรับ ไม่อาจ @helper-before-verb / ที่ ไม่อาจ เรา ยอมรับ @subject-before-verb
     story.1:
       say: S โอมาร์=omar | L2 ผู้=RELATIVE | V2 ถือว่า=consider-regard | O2 ตัวเอง=self | C2 เป็น=be มือกีตาร์=guitar:มือกีตาร์ ชั้นครู=virtuoso:ชั้นครู _ | V เสนอ=offer | Vb จะ=FUTURE มา=come เล่น=play-music | P ที่=at>in ร้านอาหาร=restaurant ของ=of ทอม=tom | T ทุก=every คืน=night>evening
@@ -446,7 +482,7 @@ literature:
       clauses: 2=main
       also: (P S V / S (P V)) _ L2 (P2 S2 V2 P2b / S2 P2 V2 P2b / S2 V2 P2b P2) / L2 P S V _ P2 S2 V2 P2b
     setting-a-scene.4:
-      say: P [ สูงขึ้นไป=high:สูงขึ้นไป ] เหนือ=over เมือง=town อัน=RELATIVE@literary-form(อัน) หลับใหล=sleep:หลับใหล _ | S นกฮูก=owl เดียวดาย=solitary:เดียวดาย | V เกาะ=perch [ อยู่=DURATIVE@lasting-state(อยู่) ] | Pb บน=on ระเบียง=balcony เหล็ก=iron ลายวิจิตร=ornate:ลายวิจิตร
+      say: P [ สูงขึ้นไป=high:สูงขึ้นไป ] เหนือ=over เมือง=town [ อัน=RELATIVE@literary-form(อัน) ] หลับใหล=sleep:หลับใหล _ | S นกฮูก=owl เดียวดาย=solitary:เดียวดาย | V เกาะ=perch [ อยู่=DURATIVE@lasting-state(อยู่) ] | Pb บน=on ระเบียง=balcony เหล็ก=iron ลายวิจิตร=ornate:ลายวิจิตร
       also:
         - S V Pb _ P
         - S V P Pb
@@ -464,7 +500,11 @@ literature:
     foreshadowing.2:
       say: T หลาย=many ปี=year ต่อมา=later _ | S เขา=he | V จะ=FUTURE@foreshadow-with(จะ) หวนนึกถึง=remember:หวนนึกถึง | O รอยยิ้ม=smile-noun ปริศนา=inscrutable:ปริศนา ของเธอ=her _ | L2 และ=and | V2 เข้าใจ=understand | O2 ความหมาย=meaning [ ของมัน=its ] | T2 ในที่สุด=finally
       clauses: 2=main
-      also: T _ S V O _ L2 T2 V2 O2
+      also:
+        - T _ S V O _ L2 T2 V2 O2
+        - S V O T _ L2 V2 O2 T2
+        - หลายปีต่อมา _ เขาหวนนึกถึงรอยยิ้มปริศนาของเธอ _ และจะเข้าใจความหมายของมันในที่สุด
+        - หลายปีต่อมา _ เขาหวนนึกถึงรอยยิ้มปริศนาของเธอ _ และในที่สุดจะเข้าใจความหมายของมัน
       not: เขา จะ หวนนึกถึง > จะ เขา หวนนึกถึง / เขา หวนนึกถึง จะ @marker-before-verb(จะ) / เขา จะ เป็น หวนนึกถึง @word-not-needed(เป็น)
     foreshadowing.3:
       say: T ตอนนั้น=at-that-time | A@topic-before-comment พวกเรา=we:พวกเรา | S ไม่มีใคร=nobody | V เฉลียวใจ=suspect:เฉลียวใจ | L2 ว่า=that-clause | S2 ฝน=rain พรำ=gentle:พรำ | V2 [ จะ=FUTURE@foreshadow-with(จะ) ] เป็นสัญญาณ=herald | O2 [ ของ=of ] น้ำท่วม=flood [ ครั้งใหญ่=big:ครั้งใหญ่ ] แห่ง=of:แห่ง ศตวรรษ=century
@@ -473,13 +513,17 @@ literature:
     foreshadowing.4:
       say: S นั่น=that:นั่น>it | V [ จะ=FUTURE@foreshadow-with(จะ) ] เป็น=be | C ฤดูร้อน=summer สุดท้าย=last | L2 ที่=RELATIVE | S2 พวกเธอ=they:พวกเธอ>their | V2 [ ได้=get ] อยู่ด้วยกัน=stay+together _ | T ก่อน=before [ เกิด=happen:เกิด ] รอยร้าว=rift ระหว่าง=between ครอบครัว=family
       clauses: 2=in-C
-      also: T _ S V C L2 S2 V2
+      also:
+        - T _ S V C L2 S2 V2
+        - นั่นเป็นฤดูร้อนสุดท้ายที่พวกเธอจะได้อยู่ด้วยกันก่อนเกิดรอยร้าวระหว่างครอบครัว
+        - นั่นเป็นฤดูร้อนสุดท้ายที่พวกเธอได้อยู่ด้วยกันก่อนจะเกิดรอยร้าวระหว่างครอบครัว
     foreshadowing.5:
       say: T ในที่สุด=eventually | S กาลเวลา=time:กาลเวลา | V จะ=FUTURE@foreshadow-with(จะ) พิสูจน์=prove>vindicate | L2 ว่า=that-clause | S2 ฉัน=i | V2 คิดถูก=right-person>vindicate _ | L3 ทว่า=but:ทว่า@literary-form(ทว่า) | T3 ค่ำ=evening:ค่ำ วัน=day นั้น=that | S3 คำเตือน=warning ของฉัน=my | V3 [ กลับ=CONTRAST ] ถูก=PASSIVE>receive เย้ยหยัน=derision:เย้ยหยัน
       clauses: 2=O 3=main
       also:
         - (T S-V-L2-S2-V2) _ L3 (T3 S3 V3 / S3 (T3 V3))
         - S V T L2 S2 V2 _ L3 (T3 S3 V3 / S3 (T3 V3))
+        - S T V L2 S2 V2 _ L3 T3 S3 V3
       not: กาลเวลา จะ พิสูจน์ > จะ กาลเวลา พิสูจน์ / กาลเวลา พิสูจน์ จะ @marker-before-verb(จะ) / ครั้ง จะ พิสูจน์ @word-for-this-sense(กาลเวลา,ครั้ง)
     story.1:
       say: S หมอก=fog | V ปกคลุม=lie:ปกคลุม | P เหนือ=over แม่น้ำ=river _ | S2 ร่าง=figure-person อัน=RELATIVE อ้างว้าง=forlorn | V2 นั่ง=sit | V2b รอ=wait | O2 รถเมล์=bus เที่ยว=CLASSIFIER สุดท้าย=last
@@ -515,7 +559,7 @@ layers:
       notes: aside-after-phrase extra-information
   sentences:
     nested-clauses.1:
-      say: S ฉัน=i | V สงสัย=suspect | L2 ว่า=that-clause@nested-clauses | S2 ผู้ชาย=man | L3 ที่=RELATIVE | V3 ขาย=sell | O3 นาฬิกา=clock เก่าแก่=antique เรือนนี้=CLASSIFIER+this:นี้ | R3 ให้=give เรา=we _ | V2 กุ=fabricate | O2 เรื่อง=story ที่มา=origin [ ของมัน=its ] | V2b [ ขึ้น=DIRECTIONAL>fabricate ] | M2 ทั้งหมด=whole:ทั้งหมด
+      say: S [ ฉัน=i ] | V สงสัย=suspect | L2 ว่า=that-clause@nested-clauses | S2 ผู้ชาย=man | L3 ที่=RELATIVE | V3 ขาย=sell | O3 นาฬิกา=clock เก่าแก่=antique เรือนนี้=CLASSIFIER+this:นี้ | R3 ให้=give เรา=we _ | V2 กุ=fabricate | O2 เรื่อง=story ที่มา=origin [ ของมัน=its ] | V2b [ ขึ้น=DIRECTIONAL>fabricate ] | M2 ทั้งหมด=whole:ทั้งหมด
       clauses: 2=O 3=in-S2
       also:
         - S V L2 S2 L3 V3 O3 R3 _ V2 O2 M2 V2b
@@ -532,14 +576,19 @@ layers:
         - S V X2 L2 S2 L3 V3 T3 T2 V2 P2 X
         - พี่รู้ไหมว่าคนขับที่รถบรรทุกชนกันเมื่อวานยังอยู่โรงพยาบาลหรือเปล่า
         - S2 L3 V3 T3 T2 V2 P2 X2 _ S V X ~L2
+        - S V L2 S2 L3 V3 T3 T2 V2 P2 X2 ~X
+        - S V X L2 S2 L3 T3 V3 T2 V2 P2 X2
+        - S V L2 S2 L3 V3 T3 T2 V2 P2 X ~X2
     nested-clauses.4:
-      say: S ผม=i:ผม | C ดีใจ=glad | L2 ที่=that-clause:ที่@nested-clauses | S2 บท=chapter | L3 ซึ่ง=RELATIVE | S3 บรรณาธิการ=editor | V3 เห็นว่า=consider-regard:เห็นว่า | C3 เกินจำเป็น=superfluous _ | V2 กลายเป็น=become | C2 บทโปรด=chapter+favorite ของ=of ผู้อ่าน=reader
+      say: S [ ผม=i:ผม ] | C ดีใจ=glad | L2 ที่=that-clause:ที่@nested-clauses | S2 บท=chapter | L3 ซึ่ง=RELATIVE | S3 บรรณาธิการ=editor | V3 เห็นว่า=consider-regard:เห็นว่า | C3 เกินจำเป็น=superfluous _ | V2 กลายเป็น=become | C2 บทโปรด=chapter+favorite ของ=of ผู้อ่าน=reader
       clauses: 3=in-S2
     nested-clauses.5:
       say: S แพทย์=doctor:แพทย์ | V เตือน=warn | L2 ว่า=that-clause@nested-clauses | S2 คน=people:คน | L3 [ ที่=RELATIVE ] | V3 นอน=sleep | M3 น้อย=little-amount เกินไป=too | V2 มีแนวโน้ม=prone | V2b [ จะ=AUXILIARY ] ติดเชื้อ=infection:ติดเชื้อ | M2 ง่ายกว่า=easy+more
       clauses: 2=O 3=in-S2
       not: ว่า คน ที่ > ที่ คน ว่า @that-clause-with(ว่า) / ว่า คน ใคร @word-for-this-sense(ที่,ใคร) / ของ คน ที่ @word-for-this-sense(ว่า,ของ)
-      also: แพทย์เตือนว่าใครที่นอนน้อยเกินไปมีแนวโน้มจะติดเชื้อง่ายกว่า
+      also:
+        - แพทย์เตือนว่าใครที่นอนน้อยเกินไปมีแนวโน้มจะติดเชื้อง่ายกว่า
+        - แพทย์เตือนว่าคนที่นอนน้อยเกินไปจะมีแนวโน้มติดเชื้อง่ายกว่า
     the-aside.1:
       say: S การตัดสินใจ=decision ครั้งนี้=this+time-occasion _ | X@aside-after-phrase ต้อง=must บอก=say ว่า=that-clause | C รีบร้อน=quickly:รีบร้อน เกินไป=too _ | L2 และ=and | V2 ปราศจาก=without:ปราศจาก | O2 การปรึกษาหารือ=consultation [ ใดๆ=any ]
       clauses: 2=main
@@ -551,10 +600,14 @@ layers:
       also: X2 _ S L2 V2 O2 _ V T
     the-aside.3:
       say: L2 อย่างที่=as:อย่างที่@extra-information | S2 คุณ=you | X2 คง=probably | V2 จำได้=remember:จำได้ _ | S ถนน=road บนเขา=mountain:บนเขา | V ขึ้นชื่อว่า=notoriously | C อันตราย=treacherous:อันตราย | T ใน=in ฤดูหนาว=winter | X [ นะครับ=POLITE ]
-      also: (L2-S2-X2-V2 S) (V-C T) X / L2 S2 X2 V2 _ T S V C X / (S-V-C T) _ L2 S2 X2 V2 X / L2 S2 X2 V2 X _ (S-V-C T)
+      also:
+        - (L2-S2-X2-V2 S) (V-C T) X / L2 S2 X2 V2 _ T S V C X / (S-V-C T) _ L2 S2 X2 V2 X / L2 S2 X2 V2 X _ (S-V-C T)
+        - L2 S2 X2 V2 X _ T S V C
+        - S V C T X _ L2 S2 X2 V2
+        - T S V C X _ L2 S2 X2 V2
       not: อย่างที่ คุณ คง จำได้ > คุณ คง อย่างที่ จำได้ @linker-first / อย่างที่ คง คุณ จำได้ @subject-first / อย่างที่ คุณ จำได้ คง @adverb-before-verb
     the-aside.4:
-      say: S เธอ=she>her | V เหมือน=like-similar>resemblance | O แม่=mother | M จน=until:จน>really น่าพิศวง=uncanny _ | X2@comment-first [ นี่=this:นี่@extra-information ] | S2 ผม=i:ผม | V2 ไม่ได้=not:ไม่ได้ พูดเกินจริง=exaggerate | X2b [ เลยนะ=EMPHASIS ]
+      say: S เธอ=she>her | V เหมือน=like-similar>resemblance | O แม่=mother | M จน=until:จน>really น่าพิศวง=uncanny _ | X2@comment-first [ นี่=this:นี่@extra-information ] | S2 [ ผม=i:ผม ] | V2 ไม่ได้=not:ไม่ได้ พูดเกินจริง=exaggerate | X2b [ เลยนะ=EMPHASIS ]
       clauses: 2=main
       also: X2 S2 V2 X2b _ S V O M / S V O _ X2 S2 V2 X2b _ M
     the-aside.5:
@@ -562,6 +615,7 @@ layers:
       also:
         - (S L2-V2-(C2 V2b)) _ (T C) / T S (L2-V2-(C2 V2b) C) / S (T C) _ L2 V2 (C2 V2b)
         - S T _ L2 V2 (C2 V2b) _ C
+        - วิธีของเราถ้าเรียกว่าวิธีได้ _ ตอนแรกจะค่อนข้างสะเปะสะปะ
       not: ถ้า จะ เรียก ว่า > จะ เรียก ถ้า ว่า @linker-first / ถ้า จะ โทร ว่า @word-for-this-sense(เรียก,โทร) / ถ้า หนึ่ง เรียก ว่า @word-not-needed(หนึ่ง)
     story.1:
       say: S ลีโอ=leo | V กลัว=fear-verb | L2 ว่า=that-clause | S2 เพื่อนๆ=friend+PLURAL _ | L3 ที่=RELATIVE | V3 เป็น=be แรงบันดาลใจ=inspire:แรงบันดาลใจ | R3 ให้=give ตัวละคร=character-story ของเขา=his _ | V2 จะ=FUTURE ขุ่นเคือง=resent | O2 กับ=with ภาพ=portrait:ภาพ ของตัวเอง=own>their ในเรื่อง=in+story
@@ -598,17 +652,24 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 หาก=if:หาก@were-it-not-with(หากไม่ได้) | V2 ไม่=not ได้=get | O2 เงินอุดหนุน=subsidy ประจำปี=annual _ | S โรงละคร=theater | V คง=probably+CONDITIONAL ปิดตัว=close:ปิดตัว [ ไป=DIRECTIONAL ] | T นานแล้ว=long-ago:นานแล้ว
-      also: S V T _ L2 V2 O2 / (S L2) V2 O2 _ V T
+      also:
+        - S V T _ L2 V2 O2 / (S L2) V2 O2 _ V T
+        - L2 S V2 O2 _ V T
       not: หาก ไม่ ได้ > ไม่ หาก ได้ @linker-first / หาก ได้ ไม่ @negation-before-verb / เป็น ไม่ สำหรับ @were-it-not-with(หากไม่ได้)
     deciding-factor.2:
-      say: L2 ถ้า=if@were-it-not-with(ถ้าไม่ได้) | V2 ไม่=not ได้=get | O2 คำปรึกษา=counsel อัน=RELATIVE ชาญฉลาด=wise:ชาญฉลาด ของคุณ=your _ | S [ ฉัน=i ] | V คง=probably+CONDITIONAL เซ็น=sign | O สัญญา=contract นั้น=that | X [ ไปแล้ว=already:ไปแล้ว ] | Xb [ ค่ะ=POLITE ]
-      also: S V O X (Xb L2-V2-O2) / L2 S V2 O2 _ V O X Xb
+      say: L2 ถ้า=if@were-it-not-with(ถ้าไม่ได้) | V2 ไม่=not ได้=get | O2 คำปรึกษา=counsel [ อัน=RELATIVE ] ชาญฉลาด=wise:ชาญฉลาด ของคุณ=your _ | S [ ฉัน=i ] | V คง=probably+CONDITIONAL เซ็น=sign | O สัญญา=contract นั้น=that | X [ ไปแล้ว=already:ไปแล้ว ] | Xb [ ค่ะ=POLITE ]
+      also:
+        - S V O X (Xb L2-V2-O2) / L2 S V2 O2 _ V O X Xb
+        - V O X Xb _ L2 S V2 O2
     deciding-factor.3:
       say: L2 ถ้า=if ไม่ติดว่า=not+hinder@were-it-not-with(ถ้าไม่ติดว่า) | V2 ต้อง=must [ ทน=suffer:ทน>drudgery ] ล้าง=wash | O2 จาน=dishes | T2 ทุกวัน=daily:ทุกวัน _ | S งาน=job ของผม=my:ของผม | L [ ก็=then:ก็ ] | C คง=probably+CONDITIONAL สมบูรณ์แบบ=perfect
-      also: S L C _ L2 V2 O2 T2 / S _ L2 V2 O2 T2 _ L C
+      also:
+        - S L C _ L2 V2 O2 T2 / S _ L2 V2 O2 T2 _ L C
+        - L2 T2 V2 O2 _ S L C
+        - S L C _ L2 T2 V2 O2
       not: ถ้า ไม่ติดว่า > ไม่ติดว่า ถ้า @word-before-word(ถ้า,ไม่ติดว่า) / ถ้า ไม่ติดว่า สำหรับ @word-not-needed(สำหรับ) / เป็น ไม่ติดว่า @were-it-not-with(ถ้าไม่ติดว่า)
     deciding-factor.4:
-      say: L2 หาก=if:หาก | V2 ไม่ใช่=not+be>without@were-it-not-with(หากไม่ใช่เพราะ) | M2 เพราะ=because-of ความคล่องแคล่ว=agility อัน=RELATIVE โดดเด่น=remarkable ของ=of ผู้รักษาประตู=goalkeeper _ | S เรา=we | V คง=probably+CONDITIONAL แพ้=lose-game | O รอบชิงชนะเลิศ=final-match | X [ ไปแล้ว=already:ไปแล้ว ]
+      say: L2 หาก=if:หาก | V2 ไม่ใช่=not+be>without@were-it-not-with(หากไม่ใช่เพราะ) | M2 เพราะ=because-of ความคล่องแคล่ว=agility [ อัน=RELATIVE ] โดดเด่น=remarkable ของ=of ผู้รักษาประตู=goalkeeper _ | S เรา=we | V คง=probably+CONDITIONAL แพ้=lose-game | O รอบชิงชนะเลิศ=final-match | X [ ไปแล้ว=already:ไปแล้ว ]
       also: S V O X _ L2 V2 M2
       not: หาก ไม่ใช่ เพราะ > หาก ไม่ใช่ สำหรับ @word-for-this-sense(เพราะ,สำหรับ) / ไม่ใช่ หาก เพราะ @linker-first / แต่ สำหรับ @were-it-not-with(หากไม่ใช่เพราะ)
     deciding-factor.5:
@@ -619,6 +680,7 @@ near-misses:
       also:
         - L2 S2 V2 O2 R2 _ S V X / L2 S V X _ S2 V2 O2 R2
         - S2 V2 O2 R2 L2 S V X
+        - บริษัทจวนล้มละลายอยู่แล้ว _ ตอนที่ผู้ใจบุญมาชำระหนี้ให้
       not: จวน จะ ล้มละลาย > จะ จวน ล้มละลาย @word-before-word(จวน,จะ) / ล้มละลาย จวน จะ @helper-before-verb / บน ขอบ ล้มละลาย @on-the-verge-with(จวนจะ)
     on-the-verge.2:
       say: S แม่น้ำ=river เหล่านี้=this:เหล่านี้ | V เคย=formerly:เคย ชุกชุม=teem | M ไปด้วย=with:ไปด้วย ปลา=fish | L2 ซึ่ง=RELATIVE | T2 บัดนี้=now:บัดนี้ | V2 ใกล้=near>verge@on-the-verge-with(ใกล้จะ) [ จะ=FUTURE ] สูญพันธุ์=extinction:สูญพันธุ์ | X2 [ เต็มที=EMPHASIS ]
@@ -631,7 +693,9 @@ near-misses:
       not: กำลัง จะ ตำหนิ > จะ กำลัง ตำหนิ @word-before-word(กำลัง,จะ) / ตำหนิ กำลัง จะ @marker-before-verb(กำลังจะ) / บน จุด ตำหนิ @on-the-verge-with(กำลังจะ)
     on-the-verge.4:
       say: L2 หลังจาก=after | V2 คาดเดา=speculate>conjecture [ กัน=together:กัน ] | T2@duration-after-verb [ มา=PERFECT ] หลาย=many ปี=year _ | S นักวิทยาศาสตร์=scientist | L [ ก็=LINKER ] | V จวนจะ=verge:จวนจะ@on-the-verge-with(จวนจะ) ไข=unravel | O ปริศนา=mystery | Vb [ ได้=can>unravel ] | X [ แล้ว=already ]
-      also: S L V O Vb X _ L2 V2 T2 / L2 S V2 T2 _ L V O Vb X
+      also:
+        - S L V O Vb X _ L2 V2 T2 / L2 S V2 T2 _ L V O Vb X
+        - S L2 V2 T2 _ L V O Vb X
     on-the-verge.5:
       say: S เธอ=she | C ปลาบปลื้ม=elated | M กับ=with>by ข่าว=news [ นั้น=that ] | L2 จน=until:จน>so-degree+that-clause | V2 แทบ=almost:แทบ>verge@nearly-with(แทบจะ) [ จะ=AUXILIARY ] ร้องไห้=cry>tear
       not: แทบ จะ ร้องไห้ > จะ แทบ ร้องไห้ @word-before-word(แทบ,จะ) / ร้องไห้ แทบ จะ @helper-before-verb / บน ขอบ ร้องไห้ @nearly-with(แทบจะ)
@@ -696,6 +760,9 @@ economy:
       also:
         - S V C Vb L2 V2 O2 _ L3 V3 V3b
         - V C L2 V2 O2 Vb _ L3 S V3 V3b
+        - เธอแสร้งป่วยเพื่อหลีกเลี่ยงการประชุมก็ได้ _ แต่เลือกจะไม่ทำ
+        - เธอแสร้งป่วยเพื่อจะหลีกเลี่ยงการประชุมก็ได้ _ แต่เลือกที่จะไม่ทำ
+        - เธอจะแสร้งป่วยเพื่อที่จะหลีกเลี่ยงการประชุมก็ได้ _ แต่เลือกไม่ทำ
       not: ที่จะ ไม่ ทำ > ที่จะ ทำ ไม่ @negation-before-verb / ไม่ ที่จะ @word-needed(ทำ) / ที่จะ อย่า ทำ @word-for-this-sense(ไม่,อย่า)
     former-and-latter.1:
       say: S ฉัน=i | V มี=have | O แมว=cat กับ=with>and หมา=dog _ | S2 ตัว=CLASSIFIER แรก=former-first:แรก@former-latter-with(ตัวแรก,ตัวหลัง) | C2 ขี้เกียจ=lazy _ | L3 [ ส่วน=whereas:ส่วน>and ] | S3 ตัว=CLASSIFIER หลัง=latter:หลัง | C3 กระฉับกระเฉง=energetic
@@ -707,10 +774,12 @@ economy:
       also:
         - อาคารหลักและอาคารส่วนต่อเติมมีห้องยี่สิบและสิบสองห้องตามลำดับ
     former-and-latter.3:
-      say: L2 หาก=if:หาก | V2 ต้อง=must เลือก=choose | O2 ระหว่าง=between คำเยินยอ=flattery กับ=with>and คำวิจารณ์=criticism [ ที่=RELATIVE ] ตรงไปตรงมา=candid _ | S ฉัน=i | V [ ขอ=ask-request ] เลือก=choose>prefer | O อย่างหลัง=latter@former-latter-with(อย่างแรก,อย่างหลัง)
+      say: L2 หาก=if:หาก | V2 ต้อง=must เลือก=choose | O2 ระหว่าง=between คำเยินยอ=flattery กับ=with>and คำวิจารณ์=criticism [ ที่=RELATIVE ] ตรงไปตรงมา=candid _ | S [ ฉัน=i ] | V [ ขอ=ask-request ] เลือก=choose>prefer | O อย่างหลัง=latter@former-latter-with(อย่างแรก,อย่างหลัง)
       also:
         - L2 S V2 O2 _ V O
         - S V O _ L2 V2 O2
+        - O2 _ L2 V2 _ S V O
+        - O2 _ S V O ~L2 ~V2
       not: อย่างหลัง > หลัง @classifier-needed(อย่าง) / คนหลัง @word-for-this-sense(อย่างหลัง,คนหลัง) / หลังจาก @word-for-this-sense(อย่างหลัง,หลังจาก)
     former-and-latter.4:
       say: S ลูกชาย=son และ=and ลูกสาว=daughter ของพวกเขา=their | V [ กำลัง=PROGRESSIVE ] เรียน=study | O สัตววิทยา=zoology และ=and มานุษยวิทยา=anthropology | M ตามลำดับ=respectively@respectively-with(ตามลำดับ)
@@ -767,10 +836,12 @@ the-last-word:
       also: งานหลายอย่างทำให้เป็นอัตโนมัติได้จริงอยู่ _ ทว่าวิจารณญาณของมนุษย์ยังคงสำคัญที่สุด
     conceding-then-returning.3:
       say: S เขา=he | V เป็น=be | C คนเก็บตัว=recluse | X@particle-last(ก็จริง) ก็จริง=admittedly:ก็จริง>may@concede-return-with(ก็จริง,แต่) _ | L2 แต่=but [ ก็=LINKER ] | T2 ไม่เคย=never | V2 ปฏิเสธ=refuse | V2b [ ที่จะ=LINKER ] ช่วย=help | O2 เพื่อนบ้าน=neighbor
+      also:
+        - เป็นคนเก็บตัวก็จริง _ แต่เขาก็ไม่เคยปฏิเสธที่จะช่วยเพื่อนบ้าน
       clauses: 2=main
       not: คนเก็บตัว ก็จริง แต่ > ก็จริง คนเก็บตัว _ แต่ @particle-last(ก็จริง) / คนเก็บตัว ก็จริง _ หรือ / คนเก็บตัว ก็จริง _ จึง @concede-return-with(ก็จริง,แต่)
     conceding-then-returning.4:
-      say: S ฉัน=i | V ยอมรับ=concede@concede-return-with(ยอมรับว่า,แต่) | L2 ว่า=that-clause | S2 พี่=you:พี่@kin-term-as-pronoun(พี่) | C2 เหนื่อย=tired _ | L3 แต่=but | S3 [ นั่น=that:นั่น ] | L3b [ ก็=LINKER ] | V3 ไม่ใช่=not+be | C3 ข้อแก้ตัว=excuse-verb:ข้อแก้ตัว | M3 สำหรับ=for คำพูด=remark ดูแคลน=disparaging
+      say: S [ ฉัน=i ] | V ยอมรับ=concede@concede-return-with(ยอมรับว่า,แต่) | L2 ว่า=that-clause | S2 พี่=you:พี่@kin-term-as-pronoun(พี่) | C2 เหนื่อย=tired _ | L3 แต่=but | S3 [ นั่น=that:นั่น ] | L3b [ ก็=LINKER ] | V3 ไม่ใช่=not+be | C3 ข้อแก้ตัว=excuse-verb:ข้อแก้ตัว | M3 สำหรับ=for คำพูด=remark ดูแคลน=disparaging
       clauses: 2=O 3=main
       not: แต่ นั่น ก็ ไม่ใช่ > แต่ ก็ นั่น ไม่ใช่ @linker-after-subject / นั่น แต่ ก็ ไม่ใช่ @linker-between-clauses / แต่ นั่น ก็ ไม่ @word-for-this-sense(ไม่ใช่,ไม่)
     conceding-then-returning.5:
@@ -789,7 +860,10 @@ the-last-word:
       not: ยิ่ง ชวนใจเสีย เข้าไปใหญ่ > เข้าไปใหญ่ ยิ่ง ชวนใจเสีย @detail-after-description / ยิ่ง เป็น ชวนใจเสีย เข้าไปใหญ่ @adjective-is-verb / กว่า ชวนใจเสีย เข้าไปใหญ่ @word-for-this-sense(ยิ่ง,กว่า)
     all-the-more.3:
       say: S ผม=i:ผม | X ยิ่ง=all-the-more@all-the-more-with(ยิ่ง) | V ซาบซึ้ง=value-verb:ซาบซึ้ง | L2 ที่=that-clause:ที่ | S2 คุณ=you>your | V2 มาเยี่ยม=visit-noun:มาเยี่ยม _ | L3 เพราะ=because | S3 [ คุณ=you ] | C3 ยุ่ง=busy ขนาดนี้=so-degree:ขนาดนี้ | Xb [ ครับ=POLITE ]
-      also: L3 S3 C3 _ S X V L2 S2 V2 Xb / S X V L2 S2 V2 Xb _ L3 S3 C3
+      also:
+        - L3 S3 C3 _ S X V L2 S2 V2 Xb / S X V L2 S2 V2 Xb _ L3 S3 C3
+        - L3 S3 C3 _ S X V Xb L2 S2 V2
+        - S X V L2 V2 _ L3 S2 C3 Xb ~S3
     all-the-more.4:
       say: S ข้อผิดพลาด=mistake [ นี้=this ] | X ยิ่ง=all-the-more@all-the-more-with(ยิ่ง) | C ย้อนแย้ง=ironic | M [ ขึ้นไปอีก=all-the-more:ขึ้นไปอีก ] _ | L2 เพราะ=because | V2 ปรากฏ=appear | P2 ใน=in หนังสือ=book ว่าด้วย=about:ว่าด้วย ความถูกต้อง=accuracy
       also:
@@ -802,6 +876,9 @@ the-last-word:
         - S X V O _ L2 (P2 V2-O2-X2) Xb / L2 (V2-O2 P2) X2 _ S X V O Xb
         - เพราะในบริเวณใกล้เคียงไม่มีแห่งอื่น _ เราเลยยิ่งต้องการห้องสมุดแห่งนี้ครับ
         - เพราะไม่มีแห่งอื่นในบริเวณใกล้เคียง _ เราเลยยิ่งต้องการห้องสมุดแห่งนี้ครับ
+        - S X V O Xb _ L2 V2 O2 P2 X2
+        - S X V O Xb _ L2 P2 V2 O2 X2
+        - S X V O Xb _ L2 V2 O2 X2 P2
     story.1:
       say: T สิบ=ten ปี=year | L2 หลังจาก=after | V2 มาถึง=arrive | P2 เมือง=town นี้=this _ | S มีอา=mia | V เชิญ=invite | O เพื่อน=friend ทุกคน=everyone>all | Vb@verbs-in-time-order มา=come>to กินข้าวเย็น=eat+dinner
     story.2:
