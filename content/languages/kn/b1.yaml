@@ -681,7 +681,7 @@ guessing:
       say: S2 ಅದು=it | C2 ಒಮರ್=omar ಜ್ವಾಲಾಮುಖಿಗಳ=volcano+PLURAL+GENITIVE ಪಾಠಕ್ಕಾಗಿ=lesson+for ತಂದ=bring+PAST+PARTICIPLE ಕಲ್ಲು=rock | V2 ಇರಬಹುದು=be+may | L2 ಎಂದು=that-clause | S ಅವಳು=she | V ಅಂದುಕೊಳ್ಳುತ್ತಾಳೆ=think:ಅಂದುಕೊಳ್ಳು .
       clauses: 2=O
     story.3:
-      say: S ಇದು=this:ಇದು | C ಹತ್ತು_ಲಕ್ಷ=million ವರ್ಷ=year ಹಳೆಯದು=old | V ಇರಬೇಕು=must-deduction !
+      say: S ಇದು=this:ಇದು | M ಹತ್ತು_ಲಕ್ಷ=million ವರ್ಷ=year | V ಹಳೆಯದಿರಬೇಕು=old+must-deduction !
     story.4:
       say: E2 ಒಮರ್‌ಗೆ=omar+DATIVE | V2 ಮುಜುಗರವಾದಂತೆ=embarrassed+as-if | V ತೋರುತ್ತದೆ=seem , | M3 ಮೆಲ್ಲಗೆ=quietly | P3 ಅದರ=it+GENITIVE ಮೇಲೆ=on | O3 ಒಂದು=INDEFINITE ಮೇಣದಬತ್ತಿ=candle | V3 ಇಡುತ್ತಾನೆ=put .
       clauses: 2=C 3=main

@@ -628,7 +628,7 @@ near-misses:
     story.1:
       say: S2 ಟಾಮ್=tom | X2 ಇನ್ನೇನು=about-to>verge | V2 ನಿದ್ದೆಹೋಗಬೇಕು=fall-asleep+must | L2 ಎನ್ನುವಷ್ಟರಲ್ಲಿ=say:ಎನ್ನು+when-link | S ಅವನ=his ನಾಯಿ=dog | M ಹುಚ್ಚುಹುಚ್ಚಾಗಿ=hysterically | V ಬೊಗಳಲು=bark+INFINITIVE | Vb ಆರಂಭಿಸಿತು=begin+PAST .
     story.2:
-      say: O2 ಅದನ್ನು=it+ACCUSATIVE>animal | V2 ಸಮಾಧಾನಪಡಿಸಲಾಗದೆ=calm-verb+unable+CONVERB , | S ಅವನು=he | M ಒಲ್ಲದ_ಮನಸ್ಸಿನಿಂದ=reluctantly | P ರೆಸ್ಟೋರೆಂಟಿನ=restaurant+GENITIVE ತನಕ=until>to | O ಅದನ್ನು=it+ACCUSATIVE | V ಹಿಂಬಾಲಿಸಿದನು=follow+PAST .
+      say: O2 ಆ=that ಪ್ರಾಣಿಯನ್ನು=animal+ACCUSATIVE | V2 ಸಮಾಧಾನಪಡಿಸಲಾಗದೆ=calm-verb+unable+CONVERB , | S ಅವನು=he | M ಒಲ್ಲದ_ಮನಸ್ಸಿನಿಂದ=reluctantly | P ರೆಸ್ಟೋರೆಂಟಿನ=restaurant+GENITIVE ತನಕ=until>to | O ಅದನ್ನು=it+ACCUSATIVE | V ಹಿಂಬಾಲಿಸಿದನು=follow+PAST .
     story.3:
       say: P ಅಡುಗೆಮನೆಯಲ್ಲಿ=kitchen+in , | P2 ಬಿಸಿ=hot ಒಲೆಯ=stove+GENITIVE ಮೇಲೆ=on | V2 ತುಸು_ಸುಟ್ಟಿದ್ದ=singe+RELATIVE | S ಟವೆಲ್=towel | X ಇನ್ನೇನು=about-to | V ಹೊತ್ತಿಕೊಳ್ಳುವುದರಲ್ಲಿತ್ತು=catch-fire+about-to+PAST .
       clauses: 2=in-S

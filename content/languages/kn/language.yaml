@@ -7,8 +7,7 @@ alphabet: Kannada
 quotes: “ ”
 readings: automatic
 accepted-words: Anki MB
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place
   V=RELATIVE: relative-before-noun
