@@ -221,6 +221,7 @@ right-now:
       also:
         - S V P M / P S V M
         - S P V M
+        - เพื่อนบ้านกำลังทะเลาะเสียงดังกันที่ระเบียง
     in-what-way.5:
       say: S เรา=we | V หา=look-for>find | O ทาง=path:ทาง ไป=go>to หมู่บ้าน=village | Vb@result-after-verb เจอ=find | M [ อย่าง=ADVERBIAL@adverb-with(อย่าง) ] ง่ายดาย=easy:ง่ายดาย>easily
       also: S Vb O M ~V
@@ -428,6 +429,8 @@ health:
       not: เรา ต้อง นัด > ต้อง เรา นัด @subject-before-verb / เรา มี ถึง นัด @necessity-with(ต้อง) / เรา ต้อง เพื่อ นัด @word-not-needed(เพื่อ)
     must-do.5:
       say: S ผู้มาเยี่ยม=visitor ทุกคน=everyone>all | V ต้อง=must@necessity-with(ต้อง) ล้าง=wash | O มือ=hand | M ด้วย=with:ด้วย@means-marker(ด้วย) สบู่=soap
+      also:
+        - ผู้มาเยี่ยมต้องล้างมือด้วยสบู่ทุกคน
     giving-advice.1:
       say: S [ เธอ=you:เธอ ] | V ควร=should@advice-with(ควร) ไป=go | Vb@verbs-in-time-order หา=visit:หา>to | O หมอฟัน=dentist | X [ นะ=SOFTENER ]
       not: เธอ ควร ไป หา > เธอ ไป หา ควร @helper-before-verb / ควร เธอ ไป หา @subject-before-verb / เธอ ควร การ ไป หา @plain-verb-with(ควร)
@@ -572,7 +575,9 @@ travel:
       not: นั่ง รถราง ไป > รถราง นั่ง ไป @object-after-verb / รถราง ไป @word-needed(นั่ง) / กับ รถราง นั่ง @means-marker(นั่ง)
     when-how-where.3:
       say: T ปี=year ที่แล้ว=last-previous | S ผม=i:ผม | V นั่ง=take-transport>by@means-marker(นั่ง) | O รถบัส=bus:รถบัส | Vb@verbs-in-time-order [ เดินทาง=travel ] | P ข้าม=across แคนาดา=canada
-      also: S V O Vb P T / T S Vb V O P / S Vb V O P T
+      also:
+        - S V O Vb P T / T S Vb V O P / S Vb V O P T
+        - T S V O P ~Vb
     when-how-where.4:
       say: T คืนนี้=tonight | S [ คุณ=you ] | V [ จะ=FUTURE ] นั่ง=take-transport>by@means-marker(นั่ง) | O แท็กซี่=taxi | Vb@verbs-in-time-order ไป=go | P สนามบิน=airport | X หรือเปล่า=QUESTION | Xb [ คะ=POLITE ]
       also:

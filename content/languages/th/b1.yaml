@@ -211,7 +211,10 @@ what-happened:
       not: ตอนที่ เครื่องยนต์ ดับ > เครื่องยนต์ ดับ ตอนที่ / เครื่องยนต์ ตอนที่ ดับ @linker-first / เมื่อไร เครื่องยนต์ ดับ @word-for-this-sense(ตอนที่,เมื่อไร)
     background-and-event.4:
       say: L2 ขณะที่=while@accompanying-with(ขณะที่) | S2 ทุกคน=everyone | V2 [ กำลัง=PROGRESSIVE ] นอนหลับ=sleep:นอนหลับ _ | S โจร=burglar | L [ ก็=LINKER ] | V เข้า=enter [ มา=DIRECTIONAL ] | P [ ใน=in ] บ้าน=house
-      also: S V P L2 S2 V2
+      also:
+        - S V P L2 S2 V2
+        - ขณะที่ทุกคนกำลังนอนหลับ _ โจรก็เข้าบ้านมา
+        - โจรเข้าบ้านมาขณะที่ทุกคนกำลังนอนหลับ
     background-and-event.5:
       say: L2 ตอนที่=when-link:ตอนที่ | V2 ได้ยิน=hear | O2 เสียง=noise ระเบิด=explosion:ระเบิด _ | S [ คุณ=you ] | V [ กำลัง=PROGRESSIVE@progressive-with(กำลัง) ] ทำ=do | O อะไร=what+QUESTION | X [ อยู่=PROGRESSIVE ] | Xb [ ครับ=POLITE ]
       also: S V O X (Xb L2-V2-O2) / L2 S V2 O2 _ V O X Xb
@@ -296,6 +299,7 @@ goals:
         - L2 V2 O2 _ S V M
         - S V M L2 O2 ~V2
         - นีน่าจะเรียนหนักเพื่อได้ทุนการศึกษา
+        - นีน่าเรียนหนักจะได้ทุนการศึกษา
     own-purpose.4:
       say: S เรา=we | V ปีน=climb | O เนินเขา=hill | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 [ ไป=go ] ดู=watch | O2 พระอาทิตย์ขึ้น=sunrise
       also:
@@ -303,6 +307,8 @@ goals:
         - S V O V2 O2 ~L2
         - เราไปปีนเนินเขาเพื่อดูพระอาทิตย์ขึ้น
         - เราไปปีนเนินเขาดูพระอาทิตย์ขึ้น
+        - เราปีนเนินเขาไปเพื่อดูพระอาทิตย์ขึ้น
+        - เพื่อดูพระอาทิตย์ขึ้น _ เราไปปีนเนินเขา
     own-purpose.5:
       say: V กด=press+IMPERATIVE | O ปุ่ม=button สีเขียว=green | L2 เพื่อ=so-that@purpose-with(เพื่อ) | V2 ยืนยัน=confirm | O2 การชำระเงิน=payment | X [ ค่ะ=POLITE ]
       also:
@@ -315,6 +321,8 @@ goals:
         - V M _ S2 L2 V2 O2 X
         - พูดช้าๆ _ นะครับ _ ผมจะได้แปลทุกอย่างได้
         - พูดช้าๆ _ ผมจะได้แปลทุกอย่างได้นะครับ
+        - V M X _ L2 V2 O2 ~S2
+        - พูดช้าๆนะครับ _ ผมจะได้แปลทุกอย่างได้
     purpose-for-others.2:
       say: S โอมาร์=omar | V ปิด=close | O ผ้าม่าน=curtain | L2 เพื่อ=so-that ให้=let:ให้>so-that@purpose-for-other-with(เพื่อให้) | S2 ซาร่า=sara | V2 นอนหลับ=sleep:นอนหลับ [ ได้=can ]
       also:
@@ -637,7 +645,9 @@ the-news:
   sentences:
     what-was-done.1:
       say: S สะพาน=bridge เก่า=old | E ถูก=PASSIVE>by@passive-with(ถูก) พายุ=storm | V พัด=blow>damage-verb | Vb@result-after-verb [ จน=until:จน ] เสียหาย=damage-verb:เสียหาย
-      also: พายุพัดสะพานเก่าจนเสียหาย
+      also:
+        - พายุพัดสะพานเก่าจนเสียหาย
+        - S E Vb ~V
       not: ถูก พายุ พัด > ถูก พัด พายุ @doer-before-verb / เป็น พายุ พัด @passive-with(ถูก) / พายุ ถูก พัด @word-before-word(ถูก,พายุ)
     what-was-done.2:
       say: T เมื่อวาน=yesterday | S ผู้ชาย=man สอง=two คน=CLASSIFIER | V ถูก=PASSIVE@passive-with(ถูก) จับกุม=arrest | P ที่=at ชายแดน=border
@@ -734,6 +744,8 @@ guessing:
       also:
         - T S V Vb P
         - เราอาจจะไม่ไปถึงท่าเรือก่อนพระอาทิตย์ตก
+        - เราอาจจะไปท่าเรือไม่ถึงก่อนพระอาทิตย์ตก
+        - ก่อนพระอาทิตย์ตกเราอาจจะไปท่าเรือไม่ถึง
     must-or-seems.1:
       say: S [ คุณ=you ] | V คง=must-deduction:คง@deduction-with(คง) [ จะ=AUXILIARY ] | C ภูมิใจ=proud | M ในตัว=in:ในตัว>of ลูกสาว=daughter | Mb มาก=very | X [ นะครับ=POLITE ]
       also: S V C Mb M X

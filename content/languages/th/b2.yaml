@@ -52,6 +52,8 @@ imagining:
       not: อยาก ให้ เพื่อนร่วมห้อง > อยาก เพื่อนร่วมห้อง @word-needed(ให้) / อยาก ว่า เพื่อนร่วมห้อง @word-for-this-sense(ให้,ว่า) / อยาก เพื่อนร่วมห้อง ให้ @word-before-noun(ให้)
     making-wishes.3:
       say: S ซาร่า=sara | V อยาก=want>wish | L2 ให้=let:ให้@wish-with(อยากให้) | S2 ตารางงาน=schedule [ ที่=at ] โรงพยาบาล=hospital | C2 ยืดหยุ่น=flexible กว่านี้=than+this>more
+      also:
+        - ซาร่าอยากให้ที่โรงพยาบาลตารางงานยืดหยุ่นกว่านี้
       clauses: 2=O
       not: อยาก ให้ > อยาก ว่า @word-for-this-sense(ให้,ว่า) / ให้ อยาก @word-before-word(อยาก,ให้) / อวยพร ว่า @wish-with(อยากให้)
     making-wishes.4:
@@ -176,6 +178,7 @@ getting-things-done:
       also:
         - ผมไปซ่อมโน้ตบุ๊กที่ร้านใกล้ตลาด
         - ผมซ่อมโน้ตบุ๊กที่ร้านใกล้ตลาด
+        - O S V Vb P
       not: เอา โน้ตบุ๊ก ไป ซ่อม > มี โน้ตบุ๊ก ถูก ซ่อม @have-done-with(เอา…ไป) / เอา ไป โน้ตบุ๊ก ซ่อม @object-between-verbs / ซ่อม เอา โน้ตบุ๊ก ไป @verbs-in-time-order
     having-things-done.2:
       say: T สัปดาห์=week หน้า=next:หน้า | S เรา=we | V [ จะ=FUTURE ] ให้=CAUSATIVE>paint@have-done-with(ให้) | O ช่าง=worker:ช่าง | Vb [ มา=come ] ทาสี=paint | Ob เพดาน=ceiling ห้องครัว=kitchen
@@ -338,6 +341,8 @@ in-what-order:
       not: ปิด ไป แล้ว > แล้ว ปิด ไป / ไป แล้ว ปิด @marker-after-verb(แล้ว) / มี แล้ว ปิด @word-not-needed(มี)
     earlier-past.2:
       say: S มีอา=mia | V รู้ตัว=realize:รู้ตัว | L2 ว่า=that-clause | S2 [ เธอ=she ] | V2 เข้าใจ=understand>misunderstand | O2 คำถาม=question [ ของ=of ] ลูกค้า=client | V2b@result-after-verb ผิด=mistaken:ผิด>misunderstand [ ไป=PAST@past-with(ไป) ]
+      also:
+        - มีอารู้ตัวว่าเธอเข้าใจผิดคำถามของลูกค้า
       clauses: 2=O
     earlier-past.3:
       say: L2 กว่า=when-link:กว่า@fixed-pair(กว่า,จะ) | S2 ช่างประปา=plumber | V2 จะ=AUXILIARY มาถึง=arrive _ | S เรา=we | L [ ก็=LINKER ] | V ซ่อม=fix | O รอยรั่ว=leak-noun | Vb@result-after-verb [ เสร็จ=finish>fix ] | X แล้ว=already@earlier-past-with(แล้ว)
@@ -590,6 +595,7 @@ decisions:
       also:
         - S V O Vb (X L2-V2-O2) / O S V L2 V2 O2 Vb X
         - O S V Vb (X L2-V2-O2)
+        - S V O Vb L2 V2 O2 X
     action-left-out.5:
       say: L2 แทนที่จะ=instead-of@instead-with(แทนที่จะ) | V2 ขาย=sell | O2 เปียโน=piano _ | S พวกเขา=they | V [ กลับ=CONTRAST ] บริจาค=donate | R ให้=give>to โรงเรียน=school
       also:

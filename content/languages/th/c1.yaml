@@ -53,6 +53,7 @@ emphasis:
       also:
         - C V S L2 S2 V2
         - สิ่งที่ฉันต้องการคือห้องที่กว้างขวาง _ อากาศถ่ายเทดี
+        - สิ่งที่ฉันต้องการคือห้องที่อากาศถ่ายเทดี _ กว้างขวาง
       not: สิ่ง ที่ ฉัน ต้องการ > อะไร ฉัน ต้องการ @word-for-this-sense(สิ่งที่,อะไร) / สิ่ง ว่า ฉัน ต้องการ @word-for-this-sense(ที่,ว่า) / ฉัน ต้องการ ที่ สิ่ง @relative-after-noun
     leading-up.2:
       say: S สิ่ง=thing>what@lead-up-with(สิ่งที่) | L2 ที่=RELATIVE | S2 เรา=we | V2 ชื่นชม=admire | M2 ที่สุด=most | P2 ในตัว=in:ในตัว>about นีน่า=nina | V คือ=be:คือ | C ความเข้มแข็ง=resilience ในยาม=in+times-period ยากลำบาก=difficult:ยากลำบาก
@@ -142,6 +143,8 @@ whatever-happens:
         - L2 V2 C2 M2 _ S V O
         - นักข่าวจะต้องตรวจสอบทุกข่าวลือ _ ไม่ว่าฟังดูน่าเชื่อเพียงใด
         - ไม่ว่าฟังดูน่าเชื่อเพียงใด _ นักข่าวจะต้องตรวจสอบทุกข่าวลือ
+        - O S V _ L2 V2 C2 M2
+        - ไม่ว่าข่าวลือจะฟังดูน่าเชื่อเพียงใด _ นักข่าวต้องตรวจสอบ
     no-matter-how.5:
       say: L2 ไม่ว่า=no-matter@no-matter-with(ไม่ว่า…เพียงใด) | S2 งาน=task | V2 [ จะ=AUXILIARY ] ดู=seem:ดู | C2 น่าหวั่นใจ=daunting | M2 เพียงใด=how:เพียงใด _ | S ผู้หญิง=woman เหล่านี้=this:เหล่านี้ | L [ ก็=LINKER ] | V [ จะ=FUTURE ] ทำให้เสร็จ=finish:ทำให้เสร็จ
       also:
@@ -252,7 +255,10 @@ hindsight:
         - L2 S2 V2 M2 _ S V C X T
     deducing-the-past.1:
       say: V ต้อง=must-deduction:ต้อง@past-deduction-with(ต้อง…แน่ๆ) มี=exist | O คน=person>someone | Vb กิน=eat | Ob เค้ก=cake | X [ ไป=PAST ] [ แน่ๆ=certain:แน่ๆ+EMPHASIS ] _ | L2 เพราะ=because | V2 [ มี=exist ] | O2 เศษขนม=crumb | P2 เต็มไปหมด=everywhere:เต็มไปหมด
-      also: V O Vb Ob X _ L2 O2 V2 P2
+      also:
+        - V O Vb Ob X _ L2 O2 V2 P2
+        - V O Vb Ob X _ L2 O2 P2 ~V2
+        - Ob V O Vb X _ L2 V2 O2 P2
       not: ต้อง มี คน กิน > มี ต้อง คน กิน @helper-before-verb / ควร มี คน กิน @word-for-this-sense(ต้อง,ควร) / ต้อง คน มี กิน @existing-thing-after-verb
     deducing-the-past.2:
       say: S หนังสือเดินทาง=passport [ ของพี่=your:ของพี่@kin-term-as-pronoun(พี่) ] | V ไม่มีทาง=can+not@deduction-with(ไม่มีทาง) หมดอายุ=expire _ | L2 เพราะ=because | S2 [ พี่=you:พี่@kin-term-as-pronoun(พี่) ] | T2 เพิ่ง=just>only | V2 ต่ออายุ=renew | T2b [ เมื่อ=at:เมื่อ ] ปี=year ที่แล้ว=last-previous
@@ -334,6 +340,8 @@ saying-it-briefly:
         - L2 S V2 O2 V2b _ L V O Vb Ob
         - L2 S V2 O2 V2b _ O L V Vb Ob
         - S V2 O2 V2b _ L V O Vb Ob ~L2
+        - L2 O2 V2 V2b _ S L V O Vb Ob
+        - L2 V2 O2 V2b _ O S L V Vb Ob
       not: ปรับปรุง ห้องครัว เสร็จ > เสร็จ ห้องครัว ปรับปรุง @result-after-verb / ปรับปรุง เสร็จ ห้องครัว @word-before-word(ห้องครัว,เสร็จ) / เป็น ปรับปรุง ห้องครัว เสร็จ @word-not-needed(เป็น)
     act-after-act.4:
       say: L2 เมื่อ=when-link@after-with(เมื่อ…แล้ว) | V2 เก็บ=collect:เก็บ | O2 ตัวอย่าง=specimen | M2 [ ได้=can ] เพียงพอ=enough:เพียงพอ | X2 [ แล้ว=already ] _ | S นักวิจัย=researcher | L [ ก็=LINKER ] | V กลับ=return | P ห้องทดลอง=laboratory
@@ -352,7 +360,9 @@ saying-it-briefly:
         - T S V O _ L2 V2 T2 ~L
     accompanying-circumstance.1:
       say: S ลีโอ=leo | V วิ่ง=run | P ไปตาม=along:ไปตาม ชานชาลา=platform _ | L2 [ โดย=with:โดย@accompanying-with(โดย) ] | S2 มือ=hand ข้างหนึ่ง=one:ข้างหนึ่ง | V2 กำ=clutch | O2 ตั๋ว=ticket | X2 [ ไว้=DURATIVE@lasting-state(ไว้) ]
-      also: S V P _ L2 V2 O2 X2 S2
+      also:
+        - S V P _ L2 V2 O2 X2 S2
+        - S V2 O2 X2 S2 V P ~L2
       not: กำ ตั๋ว ไว้ > ไว้ กำ ตั๋ว @marker-after-verb(ไว้) / กำ ไว้ ตั๋ว @word-before-word(ตั๋ว,ไว้) / เป็น กำ ตั๋ว ไว้ @word-not-needed(เป็น)
     accompanying-circumstance.2:
       say: S เรา=we | V รอ=wait | O รถเมล์=bus [ เที่ยว=CLASSIFIER ] สุดท้าย=last _ | L2 [ โดยที่=with:โดยที่@accompanying-with(โดยที่) ] | S2 นิ้ว=finger | C2 ชา=numb | M2 เพราะ=because-of ความหนาว=cold-noun
@@ -411,6 +421,12 @@ reports:
         - การบูรณะสะพานเก่าอย่างน้อยจะใช้เวลาสองปี
         - การบูรณะสะพานเก่าจะใช้เวลาสองปีอย่างน้อย
         - อย่างน้อยการบูรณะสะพานเก่าจะใช้เวลาสองปี
+        - สะพานเก่าจะใช้เวลาบูรณะอย่างน้อยสองปี
+        - สะพานเก่าจะใช้เวลาบูรณะสองปีอย่างน้อย
+        - สะพานเก่าจะใช้เวลาการบูรณะอย่างน้อยสองปี
+        - บูรณะสะพานเก่าจะใช้เวลาอย่างน้อยสองปี
+        - จะใช้เวลาบูรณะสะพานเก่าอย่างน้อยสองปี
+        - จะใช้เวลาอย่างน้อยสองปีบูรณะสะพานเก่า
       not: การ บูรณะ สะพาน > ความ บูรณะ สะพาน @word-for-this-sense(การ,ความ) / บูรณะ การ สะพาน @word-before-word(การ,บูรณะ) / การ สะพาน บูรณะ @object-after-verb
     naming-an-action.2:
       say: S การ=NOMINALIZER@action-as-noun-with(การ) รื้อถอน=demolish>demolition โรงละคร=theater | V ก่อให้เกิด=provoke | O กระแส=wave:กระแส ร้องเรียน=complaint:ร้องเรียน | P จาก=from ผู้อยู่อาศัย=resident ในพื้นที่=local:ในพื้นที่
@@ -424,6 +440,8 @@ reports:
       not: นำไปสู่ การ ค้นพบ > นำไปสู่ ค้นพบ @word-needed(การ) / นำไปสู่ ความ ค้นพบ @word-for-this-sense(การ,ความ) / นำไปสู่ ค้นพบ การ @word-before-word(การ,ค้นพบ)
     naming-an-action.5:
       say: S การ=NOMINALIZER@action-as-noun-with(การ) ระงับ=suspension:ระงับ บริการ=service-transport เรือข้ามฟาก=ferry | V ทำให้=leave-in-state | S2 หลาย=several>a-few หมู่บ้าน=village | V2 ถูก=PASSIVE ตัดขาด=isolated:ตัดขาด | M2 โดยสิ้นเชิง=completely
+      also:
+        - การระงับบริการเรือข้ามฟากทำให้หลายหมู่บ้านตัดขาดโดยสิ้นเชิง
       clauses: 2=O
     formal-links.1:
       say: M เมื่อคำนึงถึง=in-view-of@formal-link-with(เมื่อคำนึงถึง) ความเสียหาย=damage เชิงโครงสร้าง=structural _ | S ห้องสมุด=library | V [ จะ=FUTURE ] [ ยังคง=remain ] ปิด=closed | T อย่างไม่มีกำหนด=indefinitely
@@ -440,7 +458,9 @@ reports:
       not: เนื่องจาก เหตุขัดข้อง ทางเทคนิค > เหตุขัดข้อง ทางเทคนิค เนื่องจาก @word-before-noun(เนื่องจาก) / เพื่อ เหตุขัดข้อง ทางเทคนิค @word-for-this-sense(เนื่องจาก,เพื่อ) / เนื่องจาก ทางเทคนิค เหตุขัดข้อง @adjective-after-noun
     formal-links.4:
       say: M ตาม=in-accordance-with@formal-link-with(ตาม) ระเบียบ=rule:ระเบียบ ใหม่=new _ | S ผู้สมัคร=applicant ทุกคน=everyone>all | V ต้อง=must ผ่าน=meet-satisfy:ผ่าน | O เกณฑ์=criterion เดียวกัน=same
-      also: S V O M
+      also:
+        - S V O M
+        - ตามระเบียบใหม่ _ ผู้สมัครต้องผ่านเกณฑ์เดียวกันทุกคน
       not: ตาม ระเบียบ ใหม่ > ระเบียบ ใหม่ ตาม @word-before-noun(ตาม) / ตาม กับ ระเบียบ ใหม่ @word-not-needed(กับ) / ตาม ใหม่ ระเบียบ @adjective-after-noun
     formal-links.5:
       say: M ในแง่=in-terms-of@formal-link-with(ในแง่) ค่าใช้จ่าย=cost-noun _ | S ความแตกต่าง=difference ระหว่าง=between สอง=two ทางเลือก=option | V [ ถือว่า=consider-regard>be ] | C เล็กน้อยมาก=negligible
@@ -530,6 +550,7 @@ careful-claims:
       also:
         - S L2 S2 V2 M2 _ X C
         - ไม่ใช่ว่าทุกอย่างที่บริษัททำได้ตามกฎหมายถูกจริยธรรม
+        - ไม่ใช่ว่าทุกอย่างที่บริษัททำตามกฎหมายได้จะถูกจริยธรรม
     partial-denial.4:
       say: S เรา=we | T [ ยัง=still ] | V ไม่=not ปักใจเชื่อ=convinced:ปักใจเชื่อ | M เสียทีเดียว=entirely:เสียทีเดียว@partial-denial-with(ไม่…เสียทีเดียว) | L2 ว่า=that-clause | S2 ข้อดี=advantage | V2 มีน้ำหนักกว่า=outweigh | O2 ข้อเสีย=drawback
       clauses: 2=O
@@ -582,6 +603,8 @@ negotiating:
       not: ขอเพียง เธอ บอก > เธอ บอก ขอเพียง @linker-first / ขอเพียง ของ เธอ บอก @word-not-needed(ของ) / จัดหา เธอ บอก @provided-with(ขอเพียง)
     setting-terms.3:
       say: S ผู้เยี่ยมชม=visitor:ผู้เยี่ยมชม | V เข้า=enter | P ห้องทดลอง=laboratory | Vb ได้=may-allowed _ | L2 โดยมีเงื่อนไขว่า=on-condition-that@provided-with(โดยมีเงื่อนไขว่า) | V2 [ ต้อง=must ] ปฏิบัติตาม=comply | O2 กฎ=rule ความปลอดภัย=safety
+      also:
+        - P S V Vb _ L2 V2 O2
     setting-terms.4:
       say: S เธอ=she | V [ ทำพินัยกรรม=bequeath:ทำพินัยกรรม ] ยก=give:ยก | O บ้าน=house | R ให้=give>to เทศบาล=town:เทศบาล _ | L2 โดยมีเงื่อนไขว่า=on-condition-that@provided-with(โดยมีเงื่อนไขว่า) | V2 ต้อง=must ใช้=use เป็น=be>become | C2 ห้องสมุด=library
       also:
@@ -764,6 +787,7 @@ likeness:
       also:
         - M _ S L V O Vb
         - เพลงปลุกความทรงจำได้เช่นเดียวกับกลิ่นที่คุ้นเคย
+        - S L V O M Vb
     drawing-a-parallel.3:
       say: S2 ปรสิต=parasite | V2 บั่นทอน=weaken | O2 ต้นไม้=tree | L2@linker-last ฉันใด=just-as:ฉันใด@just-as-with(ฉันใด…ฉันนั้น) _ | S การหลอกลวง=deceit | L ก็=LINKER | V บั่นทอน=weaken | O มิตรภาพ=friendship | M ฉันนั้น=thus:ฉันนั้น
       not: ต้นไม้ ฉันใด > ฉันใด ต้นไม้ @linker-last / ต้นไม้ ฉันนั้น / ต้นไม้ ทำไม @fixed-pair(ฉันใด,ฉันนั้น)
@@ -810,7 +834,13 @@ degrees:
   sentences:
     even-less-likely.1:
       say: A@topic-first [ แค่=only:แค่ ] ต้ม=boil ไข่=egg | S โอมาร์=omar | X [ ยัง=even:ยัง ] | V แทบ=barely:แทบ ทำไม่เป็น=can+not _ | L2 นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) | V2 การทำ=prepare:การทำ | O2 อาหารเย็น=dinner สุดประณีต=elaborate:สุดประณีต
-      also: S A X V _ L2 V2 O2
+      also:
+        - S A X V _ L2 V2 O2
+        - แค่ไข่ต้มโอมาร์ยังแทบทำไม่เป็น _ นับประสาอะไรกับการทำอาหารเย็นสุดประณีต
+        - โอมาร์แค่ไข่ต้มยังแทบทำไม่เป็น _ นับประสาอะไรกับการทำอาหารเย็นสุดประณีต
+        - A S X V _ L2 O2 ~V2
+        - แค่ไข่ต้มโอมาร์ยังแทบทำไม่เป็น _ นับประสาอะไรกับอาหารเย็นสุดประณีต
+        - S A X V _ L2 O2 ~V2
       not: นับประสาอะไรกับ การทำ > การทำ นับประสาอะไรกับ @linker-first / ปล่อย คนเดียว การทำ @let-alone-with(นับประสาอะไรกับ) / นับอะไรประสากับ การทำ @fixed-expression(นับประสาอะไรกับ)
     even-less-likely.2:
       say: A@topic-first แม้แต่=even เรื่องย่อ=synopsis | S ผม=i:ผม | X [ ยัง=even:ยัง ] | V ไม่มี=not+have | O เวลา=time | Vb อ่าน=read _ | M@long-phrase-last นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) บทภาพยนตร์=screenplay ทั้งเรื่อง=whole:ทั้งเรื่อง
@@ -832,11 +862,15 @@ degrees:
       not: อย่าว่าแต่ บ้าน ริมน้ำ เลย > บ้าน ริมน้ำ อย่าว่าแต่ เลย @word-before-noun(อย่าว่าแต่) / อย่าว่าแต่ เลย บ้าน ริมน้ำ @particle-last(เลย) / ไม่ว่าแต่ บ้าน ริมน้ำ เลย @fixed-expression(อย่าว่าแต่)
     even-less-likely.4:
       say: S แม้แต่=even มืออาชีพ=professional-noun | X ยัง=even:ยัง | V ทำงาน=work | M แม่นยำ=precision:แม่นยำ ขนาดนั้น=so-degree>such | Vb ไม่ได้{mâi-dâai}=not+can _ | Mb@long-phrase-last นับประสาอะไรกับ=let-alone@let-alone-with(นับประสาอะไรกับ) มือสมัครเล่น=amateur
-      also: S X V Vb M _ Mb
+      also:
+        - S X V Vb M _ Mb
+        - มืออาชีพยังทำงานแม่นยำขนาดนั้นไม่ได้ _ นับประสาอะไรกับมือสมัครเล่น
       not: นับประสาอะไรกับ มือสมัครเล่น > มือสมัครเล่น นับประสาอะไรกับ @word-before-noun(นับประสาอะไรกับ) / ปล่อย คนเดียว มือสมัครเล่น @let-alone-with(นับประสาอะไรกับ) / นับประสาอะไรกับ ว่า มือสมัครเล่น @word-not-needed(ว่า)
     even-less-likely.5:
       say: S เขา=he | T ไม่เคย=never | V แสดง=show | O ความสำนึกผิด=remorse | X [ เลย=EMPHASIS ] _ | L2 ยิ่งไม่ต้องพูดถึง=let-alone:ยิ่งไม่ต้องพูดถึง@let-alone-with(ยิ่งไม่ต้องพูดถึง) | V2 การ=NOMINALIZER ขอโทษ=apologize | M2 สำหรับ=for พฤติกรรม=behavior ที่=RELATIVE ให้อภัยไม่ได้=inexcusable
-      also: S T V O _ L2 V2 M2 X
+      also:
+        - S T V O _ L2 V2 M2 X
+        - เขาไม่เคยแสดงความสำนึกผิดเลย _ ยิ่งไม่ต้องพูดถึงขอโทษสำหรับพฤติกรรมที่ให้อภัยไม่ได้
     correcting-an-impression.1:
       say: S ชาวบ้าน=villager | V ไม่ได้=not:ไม่ได้>far-from มุ่งร้าย=hostile:มุ่งร้าย | X [ เลย=EMPHASIS ] _ | L2 แต่=but กลับ=CONTRAST>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ชวน=invite:ชวน | O2 เรา=we | V2b [ ร่วมวง=share:ร่วมวง ] กินข้าว=meal:กินข้าว
       clauses: 2=main
@@ -848,9 +882,13 @@ degrees:
       not: แต่ กลับ ชวน > กลับ แต่ ชวน @word-before-word(แต่,กลับ) / ไกล จาก ชวน @far-from-with(ไม่ได้…เลย…กลับ) / แต่ กับ ชวน @word-for-this-sense(กลับ,กับ)
     correcting-an-impression.2:
       say: S แหวน=ring [ วง=CLASSIFIER ] นี้=this | V มี=have>be | O คุณค่า=value ทางใจ=sentimental | M มาก=much กว่า=than@not-so-much-with(มากกว่า) ทางการเงิน=financial
+      also:
+        - แหวนวงนี้มีคุณค่าทางใจกว่าทางการเงิน
       not: มาก กว่า ทางการเงิน > กว่า มาก ทางการเงิน @word-before-word(มาก,กว่า) / มาก ว่า ทางการเงิน / มาก จาก ทางการเงิน @than-with(กว่า)
     correcting-an-impression.3:
       say: S ขั้นตอน=procedure แบบราชการ=bureaucratic เหล่านี้=this:เหล่านี้ | V ไม่ได้=not:ไม่ได้>far-from ประหยัด=save-economize | O เวลา=time | X [ เลย=EMPHASIS ] _ | L2 แต่กลับ=but-rather:แต่กลับ>far-from@far-from-with(ไม่ได้…เลย…กลับ) | V2 ทำให้=make:ทำให้>complicate | O2 งาน=work-noun [ ของเรา=our ] | C2 ยุ่งยาก=difficult:ยุ่งยาก>complicate | M2 อย่างมหาศาล=enormously
+      also:
+        - ขั้นตอนแบบราชการเหล่านี้ประหยัดเวลาไม่ได้เลย _ แต่กลับทำให้งานของเรายุ่งยากอย่างมหาศาล
       clauses: 2=main
     correcting-an-impression.4:
       say: S ความสำเร็จ=success ของเธอ=her | V มา=come | P จาก=from การทำงาน=work-noun:การทำงาน อย่างตั้งใจ=conscientious:อย่างตั้งใจ | M มากกว่า=more+than@not-so-much-with(มากกว่า) [ จาก=from ] โชค=luck

@@ -51,7 +51,9 @@ understatement:
       not: ไม่ใช่ว่า เรา ไม่ รู้ > เรา ไม่ ไม่ รู้ @word-needed(ไม่ใช่ว่า) / ไม่ใช่ว่า เรา รู้ ไม่ @negation-before-verb / ไม่มี เรา ไม่ รู้ @word-for-this-sense(ไม่ใช่ว่า,ไม่มี)
     dry-irony.1:
       say: S [ การ=NOMINALIZER ] ทำ=make>lose ร่ม=umbrella หาย=disappear>lose@split-verb(ทำหาย) สาม=three คัน=CLASSIFIER | T ใน=in สัปดาห์=week เดียว=one:เดียว _ | V คง=probably>hardly-ironic@understatement-with(คงไม่ใช่) ไม่ใช่=not+be | C ข้อพิสูจน์=proof ว่า=that-clause ความจำ=memory เป็นเลิศ=infallible:เป็นเลิศ
-      also: การทำร่มสามคันหายในสัปดาห์เดียว _ คงไม่ใช่ข้อพิสูจน์ว่าความจำเป็นเลิศ
+      also:
+        - การทำร่มสามคันหายในสัปดาห์เดียว _ คงไม่ใช่ข้อพิสูจน์ว่าความจำเป็นเลิศ
+        - การทำร่มหายในสัปดาห์เดียวสามคันคงไม่ใช่ข้อพิสูจน์ว่าความจำเป็นเลิศ
     dry-irony.2:
       say: S โรงแรม=hotel ของเรา=our | P [ ซึ่ง=RELATIVE อยู่=be:อยู่ ] ระหว่าง=between สนามบิน=airport กับ=with>and ทางหลวง=highway _ | V ห่างไกล=far:ห่างไกล>anything-but@understatement-with(ห่างไกลจากคำว่า) | C จาก=from คำว่า=word:คำว่า สงบ=tranquil
       also:
@@ -63,6 +65,8 @@ understatement:
       also:
         - S V C Mb _ M
         - ดูจากข้อความของพี่แล้ว _ ความกระชับคงไม่ใช่จุดแข็งสักเท่าไร
+        - M _ S V C ~Mb
+        - ดูจากข้อความแล้ว _ จุดแข็งของพี่คงไม่ใช่ความกระชับสักเท่าไร
       not: ไม่ใช่ จุดแข็ง ของพี่ สักเท่าไร > ไม่ใช่ สักเท่าไร จุดแข็ง ของพี่ / สักเท่าไร ไม่ใช่ จุดแข็ง ของพี่ @detail-after-description / ไม่ จุดแข็ง ของพี่ สักเท่าไร @word-for-this-sense(ไม่ใช่,ไม่)
     dry-irony.4:
       say: S แครอท=carrot สอง=two หัว=CLASSIFIER กับ=with>and มันฝรั่ง=potato เย็นชืด=cold:เย็นชืด _ | X คง=probably>hardly-ironic@understatement-with(คง…ไม่ได้) | V เรียก=call-name>be | C ว่า=QUOTATIVE อาหารเย็น=dinner สุดหรู=opulent:สุดหรู | Vb ไม่ได้{mâi-dâai}=not+can>hardly-ironic
@@ -149,6 +153,7 @@ speeches:
         - S V T Vb _ L2 V2 T2
         - Vb S V T _ L2 V2 T2
         - ความไว้วางใจใช้เวลาสร้างหลายปี _ แต่สูญสิ้นในไม่กี่วินาทีได้
+        - S Vb V T _ L2 V2 T2
       not: แต่ สูญสิ้น > สูญสิ้น แต่ @linker-between-clauses / แต่ เป็น สูญสิ้น @word-not-needed(เป็น) / แต่ หลงทาง @word-for-this-sense(สูญสิ้น,หลงทาง)
     balanced-opposites.2:
       say: S ชื่อเสียง=fame [ นั้น=TOPIC@topic-marker(นั้น) ] | C อึกทึก=loud:อึกทึก และ=and ไม่จีรัง=ephemeral _ | L2 ส่วน=whereas:ส่วน@parallel-halves | S2 มิตรภาพ=friendship แท้=genuine [ นั้น=TOPIC ] | C2 เงียบสงบ=quiet:เงียบสงบ และ=and ยั่งยืน=lasting
@@ -221,10 +226,14 @@ contracts:
       not: มีสิทธิ ใช้ > ใช้ มีสิทธิ @word-before-word(มีสิทธิ,ใช้) / เป็น มีสิทธิ ใช้ @word-not-needed(เป็น) / ถูก มีสิทธิ ใช้ @word-not-needed(ถูก)
     rights-and-duties.2:
       say: S พนักงาน=employee ทุกคน=everyone>all | V [ จะ=AUXILIARY ] ต้อง=must>require@formal-duty-with(จะต้อง) | Vb ปฏิบัติตาม=adhere:ปฏิบัติตาม | O กฎ=rule ความปลอดภัย=safety [ อัน=RELATIVE ] เคร่งครัด=stringent ของ=of ห้องทดลอง=laboratory
-      also: พนักงานทุกคนจะต้องปฏิบัติตามกฎความปลอดภัยของห้องทดลองอันเคร่งครัด
+      also:
+        - พนักงานทุกคนจะต้องปฏิบัติตามกฎความปลอดภัยของห้องทดลองอันเคร่งครัด
+        - พนักงานจะต้องปฏิบัติตามกฎความปลอดภัยอันเคร่งครัดของห้องทดลองทุกคน
       not: จะ ต้อง ปฏิบัติตาม > ต้อง จะ ปฏิบัติตาม @word-before-word(จะ,ต้อง) / ถูก ต้องการ ปฏิบัติตาม @formal-duty-with(จะต้อง) / ปฏิบัติตาม จะ ต้อง @helper-before-verb
     rights-and-duties.3:
       say: S สัญญา=contract | V กำหนด=stipulate@formal-duty-with(กำหนดให้) | L2 ให้=let:ให้>that-clause | S2 เรา=we | V2 [ ต้อง=must ] ชำระ=pay:ชำระ | O2 ใบแจ้งหนี้=invoice ทุกฉบับ=every:ทุก+CLASSIFIER | T2 ภายใน=within สามสิบ=thirty วัน=day
+      also:
+        - สัญญากำหนดให้เราต้องชำระใบแจ้งหนี้ภายในสามสิบวันทุกฉบับ
       clauses: 2=O
     rights-and-duties.4:
       say: M ในฐานะ=as:ในฐานะ ผู้รับมรดก=beneficiary แต่เพียงผู้เดียว=sole:แต่เพียงผู้เดียว _ | S ท่าน=you:ท่าน@polite-you(ท่าน) | V มีสิทธิ=have+right-entitlement@formal-right-with(มีสิทธิ) | Vb รับ=accept:รับ หรือ=or สละ=refuse:สละ | O มรดก=inheritance
@@ -235,6 +244,9 @@ contracts:
       not: ท่าน มีสิทธิ > มีสิทธิ ท่าน @subject-before-verb / แก มีสิทธิ @form-matches-listener / ท่าน เป็น มีสิทธิ @word-not-needed(เป็น)
     rights-and-duties.5:
       say: S ผู้เข้าร่วม=participant ทุกคน=everyone>every | V มีสิทธิ=have+right-entitlement@formal-right-with(มีสิทธิ) | Vb [ ที่จะ=LINKER ] ไม่เปิดเผยตัว=anonymity:ไม่เปิดเผยตัว _ | L2 ซึ่ง=RELATIVE | S2 นักวิจัย=researcher | V2 มีหน้าที่=have+duty@formal-duty-with(มีหน้าที่) | V2b [ ต้อง=must ] คุ้มครอง=protect:คุ้มครอง
+      also:
+        - ผู้เข้าร่วมมีสิทธิที่จะไม่เปิดเผยตัวทุกคน _ ซึ่งนักวิจัยมีหน้าที่ต้องคุ้มครอง
+        - ผู้เข้าร่วมทุกคนมีสิทธิไม่เปิดเผยตัว _ ซึ่งนักวิจัยมีหน้าที่ที่จะต้องคุ้มครอง
       clauses: 2=in-V
     remote-condition.1:
       say: L2 หาก=if:หาก@remote-condition-with(หาก) | S2 [ คู่สัญญา=party-contract ] ฝ่ายใดฝ่ายหนึ่ง=any:ฝ่ายใดฝ่ายหนึ่ง | V2 ไม่=not>fail-to ปฏิบัติตาม=fulfill | O2 ข้อผูกพัน=obligation [ ในสัญญา=contractual:ในสัญญา ] _ | S ข้อตกลง=agreement | V [ จะ=FUTURE ] สิ้นสุดลง=end-verb:สิ้นสุดลง | T ทันที=immediately
@@ -313,6 +325,8 @@ research:
       not: ไม่ได้ หมายความ ว่า > ไม่มี หมายความ ว่า @word-for-this-sense(ไม่ได้,ไม่มี) / ไม่ได้ ความหมาย ว่า @word-for-this-sense(หมายความ,ความหมาย) / ไม่ได้ หมายความ ที่ @word-for-this-sense(ว่า,ที่)
     denying-an-inference.2:
       say: L2 การที่=NOMINALIZER>because@action-as-noun-with(การที่) | S2 อาจารย์=professor ผู้ทรงคุณวุฒิ=eminent | V2 สนับสนุน=support | O2 ทฤษฎี=theory [ หนึ่ง=one ] _ | V ไม่ได้=not:ไม่ได้ หมายความ=mean@deny-inference-with(ไม่ได้หมายความว่า) | L3 ว่า=that-clause | S3 [ มัน=it ] | C3 [ จะ=AUXILIARY ] ถูกต้อง=correct
+      also:
+        - S2 V2 O2 _ V L3 S3 C3 ~L2
       clauses: 2=S 3=O
       not: การที่ อาจารย์ > การ อาจารย์ @word-for-this-sense(การที่,การ) / ความ อาจารย์ @word-for-this-sense(การที่,ความ) / อาจารย์ การที่ @linker-first
     denying-an-inference.3:
@@ -322,6 +336,10 @@ research:
       clauses: 2=main 3=O2
     denying-an-inference.4:
       say: S การ=NOMINALIZER พบ=find:พบ โบราณวัตถุ=artifact เหล่านี้=this:เหล่านี้ | P ที่นี่=here _ | V ไม่ได้=not:ไม่ได้ พิสูจน์=prove@deny-inference-with(ไม่ได้พิสูจน์ว่า) | L2 ว่า=that-clause | S2 [ มัน=they:มัน ] | V2 ทำขึ้น=make:ทำขึ้น | P2 ที่นี่=here
+      also:
+        - การพบโบราณวัตถุเหล่านี้ที่นี่พิสูจน์ไม่ได้ว่ามันทำขึ้นที่นี่
+        - พบโบราณวัตถุเหล่านี้ที่นี่ไม่ได้พิสูจน์ว่ามันทำขึ้นที่นี่
+        - พบโบราณวัตถุเหล่านี้ที่นี่พิสูจน์ไม่ได้ว่ามันทำขึ้นที่นี่
       clauses: 2=O
       not: ไม่ได้ พิสูจน์ ว่า > อย่า พิสูจน์ ว่า @word-for-this-sense(ไม่ได้,อย่า) / ไม่ได้ พิสูจน์ ซึ่ง @word-for-this-sense(ว่า,ซึ่ง) / ไม่ได้ ว่า พิสูจน์ @word-before-word(พิสูจน์,ว่า)
     denying-an-inference.5:
@@ -376,7 +394,9 @@ diplomacy:
     softened-disagreement.3:
       say: S พี่=you:พี่@kin-term-as-pronoun(พี่) | V อาจ=may@soften-with(อาจ) [ จะ=AUXILIARY ] คิดถูก=right-person _ | L2 แต่=but | S2 น้ำเสียง=tone [ ที่=RELATIVE ] ประนีประนอม=conciliatory กว่านี้=than+this>more | V2 [ น่าจะ=likely ] ช่วย=help | O2 เรา=we | M2 [ ได้=can ] มากกว่า=more:มากกว่า | X2@tag-last ไม่ใช่เหรอ=not:ไม่ใช่+QUESTION
       clauses: 2=main
-      also: พี่อาจคิดถูก _ แต่น้ำเสียงที่ประนีประนอมกว่านี้จะช่วยเราได้มากกว่าไม่ใช่เหรอ
+      also:
+        - พี่อาจคิดถูก _ แต่น้ำเสียงที่ประนีประนอมกว่านี้จะช่วยเราได้มากกว่าไม่ใช่เหรอ
+        - พี่อาจจะคิดถูก _ แต่น้ำเสียงที่ประนีประนอมกว่านี้น่าจะช่วยได้มากกว่าไม่ใช่เหรอ
     softened-disagreement.4:
       say: S เรา=we | V มอง=look>see | O เรื่อง=matter นี้=this | M ต่างออกไป=differently เล็กน้อย=slightly@soften-with(เล็กน้อย) | X [ ค่ะ=POLITE ] _ | L2 เพราะ=because | S2 การทำกำไร=profitability | V2 ไม่ใช่=not+be | C2 ข้อกังวล=concern เดียว=sole:เดียว ของเรา=our
       also: S V O M _ L2 S2 V2 C2 X / O S V M (X L2-S2-V2-C2)
@@ -581,6 +601,8 @@ layers:
         - S V L2 S2 L3 V3 T3 T2 V2 P2 X ~X2
     nested-clauses.4:
       say: S [ ผม=i:ผม ] | C ดีใจ=glad | L2 ที่=that-clause:ที่@nested-clauses | S2 บท=chapter | L3 ซึ่ง=RELATIVE | S3 บรรณาธิการ=editor | V3 เห็นว่า=consider-regard:เห็นว่า | C3 เกินจำเป็น=superfluous _ | V2 กลายเป็น=become | C2 บทโปรด=chapter+favorite ของ=of ผู้อ่าน=reader
+      also:
+        - ผมดีใจที่บทซึ่งบรรณาธิการเห็นว่าเกินจำเป็นกลายเป็นบทโปรดผู้อ่าน
       clauses: 3=in-S2
     nested-clauses.5:
       say: S แพทย์=doctor:แพทย์ | V เตือน=warn | L2 ว่า=that-clause@nested-clauses | S2 คน=people:คน | L3 [ ที่=RELATIVE ] | V3 นอน=sleep | M3 น้อย=little-amount เกินไป=too | V2 มีแนวโน้ม=prone | V2b [ จะ=AUXILIARY ] ติดเชื้อ=infection:ติดเชื้อ | M2 ง่ายกว่า=easy+more
@@ -696,6 +718,8 @@ near-misses:
       also:
         - S L V O Vb X _ L2 V2 T2 / L2 S V2 T2 _ L V O Vb X
         - S L2 V2 T2 _ L V O Vb X
+        - L2 V2 T2 X _ S L V O Vb
+        - L2 S V2 T2 X _ L V O Vb
     on-the-verge.5:
       say: S เธอ=she | C ปลาบปลื้ม=elated | M กับ=with>by ข่าว=news [ นั้น=that ] | L2 จน=until:จน>so-degree+that-clause | V2 แทบ=almost:แทบ>verge@nearly-with(แทบจะ) [ จะ=AUXILIARY ] ร้องไห้=cry>tear
       not: แทบ จะ ร้องไห้ > จะ แทบ ร้องไห้ @word-before-word(แทบ,จะ) / ร้องไห้ แทบ จะ @helper-before-verb / บน ขอบ ร้องไห้ @nearly-with(แทบจะ)
