@@ -291,6 +291,8 @@ cause-and-effect:
       also:
         - S2 L2 V2 O2 L V X
         - L2 V2 O2 _ S2 L V X
+        - S2 L2 V2 L V O2 X
+        - L2 S2 V2 L V O2 X
     growing-together.4:
       say: L2 ยิ่ง=more:ยิ่ง@the-more-with(ยิ่ง,ก็ยิ่ง) | S2 [ เรา=we ] | V2 ใช้=use | O2 พลาสติก=plastic | M2 น้อยลง=less _ | L [ ก็=LINKER ] ยิ่ง=more:ยิ่ง | V ทำร้าย=harm-verb | O สิ่งแวดล้อม=environment | M น้อยลง=less
       also:
