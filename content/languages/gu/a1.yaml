@@ -29,7 +29,7 @@ first-sentences:
       also: O S V
       not: બોલું છું > છું બોલું @word-before-word(બોલું,છું) / બોલે છું / બોલું છે @verb-agrees
     who-does-what.3:
-      say: E આપણને=we:આપણે+INCLUSIVE+DATIVE@inclusive-we(આપણે,અમે) | S ટૅક્સી=taxi | V જોઈએ=need:જોઈએ છે=PRESENT .
+      say: E આપણને=we:આપણે+INCLUSIVE+DATIVE@inclusive-we(આપણે,અમે) | S ટૅક્સી=taxi | V જોઈએ=need:જોઈએ [ છે=PRESENT ] .
       also: S E V
       not: આપણને > અમને @inclusive-we(આપણે,અમે) / આપણું / આપણાથી @experiencer-case(DATIVE)
     who-does-what.4:
@@ -100,7 +100,9 @@ daily-life:
       not: સવારે > સવાર / સવાર પર / સવારને @time-marker(-એ)
     saying-when.2:
       say: S હું=i | T આજે=today | V કામ=work કરું=do>work@light-verb(કરવું) છું=PRESENT .
-      also: T S V
+      also:
+        - T S V
+        - હું કામ આજે કરું છું.
     saying-when.3:
       say: S બૅન્ક=bank | T નવ=nine વાગ્યે=oclock+at@time-marker(વાગ્યે) | V ખૂલે=open:ખૂલવું છે=PRESENT .
       also: T S V
@@ -178,7 +180,7 @@ yes-and-no:
       also: (S O) (V Vb)
       not: પીતી નથી > પીએ નથી @verb-form-before(નથી,PARTICIPLE) / પીતો નથી @verb-agrees-gender / પીતી નથી છે @word-not-needed(છે)
     saying-no.3:
-      say: X માફ_કરજો=sorry , | E મને=i+DATIVE | V સમજાતું=understand:સમજાવું | Vb નથી=not@negation-with(નથી) .
+      say: X માફ_કરજો=sorry , | E [ મને=i+DATIVE ] | V સમજાતું=understand:સમજાવું | Vb નથી=not@negation-with(નથી) .
       also:
         - X , E (V Vb)
         - E (V Vb) , X
@@ -190,12 +192,14 @@ yes-and-no:
       also: P S V
       not: નથી > નથી છે @word-not-needed(છે) / ના છે / ન છે @negative-verb(નથી)
     yes-no-questions.1:
-      say: X [ શું=QUESTION@question-with(શું) ] | S તમે=you+POLITE@polite-you(તમે) | O અંગ્રેજી=english | V બોલો=speak છો=PRESENT ?
+      say: X [ શું=QUESTION@question-with(શું) ] | S [ તમે=you+POLITE@polite-you(તમે) ] | O અંગ્રેજી=english | V બોલો=speak છો=PRESENT ?
       also: X O S V
       not: બોલો છો > છો બોલો @question-by-intonation / બોલે છો / બોલું છું @verb-agrees
     yes-no-questions.2:
-      say: E તને=you:તું+DATIVE | S મદદ=help-noun | V જોઈએ=need:જોઈએ છે=PRESENT@question-by-intonation ?
-      also: S V E
+      say: E [ તને=you:તું+DATIVE ] | S મદદ=help-noun | V જોઈએ=need:જોઈએ છે=PRESENT@question-by-intonation ?
+      also:
+        - S V E
+        - S E V
     yes-no-questions.3:
       say: X [ શું=QUESTION@question-with(શું) ] | S ટ્રેન=train | P અહીં=here | V ઊભી_રહે=stop:ઊભા_રહેવું છે=PRESENT ?
       also: X P S V
@@ -260,10 +264,12 @@ family:
       not: મારે > હું / મેં / મારામાં @have-as-existence(છે)
     having-something.3:
       say: E તમારે=you+POLITE@form-of-word(તમે,તમારે) | S બાળકો=child+PLURAL | V છે=be>have@have-as-existence(છે) ?
-      also: S V E
+      also:
+        - S V E
+        - S E V
     having-something.4:
       say: E તેમને=they+DATIVE@experiencer-case(DATIVE) | S [ એક=INDEFINITE ] દીકરી=daughter | V છે=be>have .
-      not: તેમને > તેઓ / તેમણે / તેમના @experiencer-case(DATIVE)
+      not: તેમને > તેઓ / તેમણે / તેમનાથી @experiencer-case(DATIVE)
     having-something.5:
       say: E અમારી=we પાસે=near@possession-with(પાસે) | S ગાડી=car | V નથી=be+not>have+not@absence-with(નથી) .
       also:
@@ -272,7 +278,9 @@ family:
       not: અમારી પાસે > અમે પાસે / અમને પાસે @postposition-takes-case(પાસે,POSSESSIVE) / પાસે અમારી @word-after-noun(પાસે)
     whose-it-is.1:
       say: S આ=this | C મારો=my@possessive-agrees પરિવાર=family | V છે=be .
-      also: S V C
+      also:
+        - S V C
+        - આ પરિવાર મારો છે.
       not: મારો > મારી / મારા @possessive-agrees / હું @owner-case(POSSESSIVE)
     whose-it-is.2:
       say: S ઓમર=omar | C સારાનો=sara+of@possession-with(-નો) પતિ=husband | V છે=be .
@@ -402,11 +410,11 @@ food:
       forms: જોઈએ છે → નથી જોઈતો, નથી જોઈતી, નથી જોઈતું
   sentences:
     liking-things.1:
-      say: E મને=i+DATIVE@experiencer-case(DATIVE) | S ચૉકલેટ=chocolate | V ભાવે=like:ભાવવું@liked-thing-is-subject(ભાવવું) છે=PRESENT .
+      say: E મને=i+DATIVE@experiencer-case(DATIVE) | S ચૉકલેટ=chocolate | V ભાવે=like:ભાવવું@liked-thing-is-subject(ભાવવું) [ છે=PRESENT ] .
       also: S E V
       not: મને > હું / મેં / મારું @experiencer-case(DATIVE)
     liking-things.2:
-      say: E તને=you:તું+DATIVE | S ચીઝ=cheese | V ભાવે=like:ભાવવું@liked-thing-is-subject(ભાવવું) છે=PRESENT ?
+      say: E [ તને=you:તું+DATIVE ] | S ચીઝ=cheese | V ભાવે=like:ભાવવું@liked-thing-is-subject(ભાવવું) [ છે=PRESENT ] ?
       also: S (E V)
       not: તને > તું / તેં / તારાથી @experiencer-case(DATIVE)
     liking-things.3:
@@ -417,14 +425,14 @@ food:
       also: S E V
       not: ગમે છે > ગમીએ છીએ / ગમે છીએ / ગમું છું @liked-thing-is-subject(ગમવું)
     liking-things.5:
-      say: E બાળકોને=child+PLURAL+DATIVE@experiencer-case(DATIVE) | S આઇસક્રીમ=ice-cream | M બહુ=very>love | V ભાવે=like:ભાવવું>love છે=PRESENT .
+      say: E બાળકોને=child+PLURAL+DATIVE@experiencer-case(DATIVE) | S આઇસક્રીમ=ice-cream | M બહુ=very>love | V ભાવે=like:ભાવવું>love [ છે=PRESENT ] .
       also: S E M V
     wanting-and-ordering.1:
-      say: E મને=i+DATIVE | S [ એક=INDEFINITE ] સૅન્ડવિચ=sandwich | V જોઈએ=want:જોઈએ@want-with(જોઈએ) છે=PRESENT .
+      say: E મને=i+DATIVE | S [ એક=INDEFINITE ] સૅન્ડવિચ=sandwich | V જોઈએ=want:જોઈએ@want-with(જોઈએ) [ છે=PRESENT ] .
       also: S E V
       not: મને > હું / મેં / મારાથી @experiencer-case(DATIVE)
     wanting-and-ordering.2:
-      say: E તમને=you+DATIVE | S ખાંડ=sugar | V જોઈએ=want:જોઈએ@want-with(જોઈએ) [ છે=PRESENT ] ?
+      say: E [ તમને=you+DATIVE ] | S ખાંડ=sugar | V જોઈએ=want:જોઈએ@want-with(જોઈએ) [ છે=PRESENT ] ?
       also: S (E V)
       not: જોઈએ છે > જોઈએ છો / જોઈએ છું / જોઈઓ છો @liked-thing-is-subject(જોઈએ)
     wanting-and-ordering.3:
@@ -432,7 +440,7 @@ food:
       also: (E S) (V Vb)
       not: જોઈતો > જોઈતી @liked-thing-is-subject(જોઈએ) / જોઈએ @form-needed(PARTICIPLE) / જોઈતો છે @word-not-needed(છે)
     wanting-and-ordering.4:
-      say: R મને=i+DATIVE | O [ એક=INDEFINITE ] સલાડ=salad | V આપો=give+IMPERATIVE>want | X [ ને=please:ને@request-with(ને) ] .
+      say: R [ મને=i+DATIVE ] | O [ એક=INDEFINITE ] સલાડ=salad | V આપો=give+IMPERATIVE>want | X [ ને=please:ને@request-with(ને) ] .
       also: O R V X
     wanting-and-ordering.5:
       say: R અમને=we+DATIVE | O જ્યૂસ=juice | V આપો=give+IMPERATIVE>want | X [ ને=please:ને@request-with(ને) ] .
@@ -481,10 +489,10 @@ shopping:
         - દુકાન → ઘણી દુકાનો
   sentences:
     what-kind.1:
-      say: E મને=i+DATIVE | S [ એક=INDEFINITE ] સફેદ=white@adjective-before-noun શર્ટ=shirt | V જોઈએ=want:જોઈએ છે=PRESENT .
+      say: E મને=i+DATIVE | S [ એક=INDEFINITE ] સફેદ=white@adjective-before-noun શર્ટ=shirt | V જોઈએ=want:જોઈએ [ છે=PRESENT ] .
       also: S E V
     what-kind.2:
-      say: E નીનાને=nina+DATIVE | S નવાં=new@adjective-agrees જૂતાં=shoe+PLURAL | V જોઈએ=need:જોઈએ છે=PRESENT .
+      say: E નીનાને=nina+DATIVE | S નવાં=new@adjective-agrees જૂતાં=shoe+PLURAL | V જોઈએ=need:જોઈએ [ છે=PRESENT ] .
       also: S E V
       not: નવાં > નવું / નવો / નવી @adjective-agrees
     what-kind.3:
@@ -503,17 +511,21 @@ shopping:
       also: O S V
       not: ટામેટાં > ટામેટું / ટામેટો / ટામેટુંઓ @form-of-word(ટામેટું,ટામેટાં)
     counting-and-amounts.2:
-      say: E આપણને=we:આપણે+DATIVE | S છ=six ઈંડાં=egg+PLURAL@plural-form | V જોઈએ=need:જોઈએ છે=PRESENT .
+      say: E આપણને=we:આપણે+DATIVE | S છ=six ઈંડાં=egg+PLURAL@plural-form | V જોઈએ=need:જોઈએ [ છે=PRESENT ] .
       also: S E V
       not: ઈંડાં > ઈંડું @plural-form / ઈંડો / ઈંડે @form-of-word(ઈંડું,ઈંડાં)
     counting-and-amounts.3:
-      say: E મને=i+DATIVE | S પાણીની=water+of બે=two@word-before-noun(બે) બોટલ=bottle | V જોઈએ=want:જોઈએ છે=PRESENT .
+      say: E મને=i+DATIVE | S પાણીની=water+of બે=two@word-before-noun(બે) બોટલ=bottle | V જોઈએ=want:જોઈએ [ છે=PRESENT ] .
       also:
         - S E V
         - મને બે પાણીની બોટલ જોઈએ છે.
+        - મને બે બોટલ પાણીની જોઈએ છે.
+        - બે પાણીની બોટલ મને જોઈએ છે.
     counting-and-amounts.4:
       say: P આ=this શેરીમાં=street+in | S ઘણી=many@adjective-agrees દુકાનો=store+PLURAL | V છે=exist .
-      also: S P V
+      also:
+        - S P V
+        - આ શેરીમાં દુકાનો ઘણી છે.
       not: ઘણી > ઘણો / ઘણું / ઘણાં @noun-gender(દુકાન,FEMININE)
     counting-and-amounts.5:
       say: E મારી=i પાસે=near | S થોડા=a-little@adjective-agrees પૈસા=money | V છે=be>have .
@@ -569,8 +581,11 @@ getting-to-know-you:
       say: S પેલાં=that ઊંચાં=tall બહેન=woman:બહેન | C કોણ=who | V છે=be ?
       also: C V S
     asking-what-who.4:
-      say: S આ=this શબ્દનો=word+of અર્થ=meaning>mean | C શું=what | V છે=be>mean ?
-      also: આ શબ્દનો શું અર્થ છે?
+      say: S આ=this શબ્દનો=word+of અર્થ=meaning>mean | C શું=what | V [ છે=be>mean ] ?
+      also:
+        - આ શબ્દનો શું અર્થ છે?
+        - C V S
+        - શું અર્થ છે આ શબ્દનો?
     asking-what-who.5:
       say: E કોને=who+DATIVE@experiencer-case(DATIVE) | S પ્રશ્ન=question | V છે=be>have ?
       also: S E V
@@ -721,26 +736,30 @@ free-time:
       forms: હંમેશાં, રોજ, ઘણી વાર, ક્યારેક
   sentences:
     being-able.1:
-      say: E મને=i+DATIVE | V તરતાં=swim | Vb આવડે=can:આવડવું@skill-or-possibility(આવડવું,શકવું) છે=PRESENT .
+      say: E મને=i+DATIVE | V તરતાં=swim | Vb આવડે=can:આવડવું@skill-or-possibility(આવડવું,શકવું) [ છે=PRESENT ] .
       also: V E Vb
       not: મને > હું / મેં / મારું @experiencer-case(DATIVE)
     being-able.2:
-      say: E ઓમરને=omar+DATIVE | O ગિટાર=guitar | V વગાડતાં=play-music | Vb આવડે=can:આવડવું@ability-with(આવડવું) છે=PRESENT .
-      also: O V E Vb
+      say: E ઓમરને=omar+DATIVE | O ગિટાર=guitar | V વગાડતાં=play-music | Vb આવડે=can:આવડવું@ability-with(આવડવું) [ છે=PRESENT ] .
+      also:
+        - O V E Vb
+        - O E V Vb
       not: વગાડતાં > રમતાં @word-for-this-sense(વગાડવું,રમવું) / વગાડે / વગાડી @form-of-word(વગાડવું,વગાડતાં)
     being-able.3:
-      say: E તને=you:તું+DATIVE | V નાચતાં=dance | Vb આવડે=can:આવડવું@ability-with(આવડવું) છે=PRESENT ?
+      say: E તને=you:તું+DATIVE | V નાચતાં=dance | Vb આવડે=can:આવડવું@ability-with(આવડવું) [ છે=PRESENT ] ?
       also: V (E Vb)
     being-able.4:
       say: E મારા=my પિતાને=father+DATIVE | V ગાતાં=sing | Vb આવડતું=can:આવડવું@ability-with(આવડવું) | Vc નથી=not .
       also: (E V) (Vb Vc)
     being-able.5:
-      say: S અમે=we | T કાલે=tomorrow | V આવી=come | Vb શકીશું=can+FUTURE@skill-or-possibility(આવડવું,શકવું) .
+      say: S [ અમે=we ] | T કાલે=tomorrow | V આવી=come | Vb શકીશું=can+FUTURE@skill-or-possibility(આવડવું,શકવું) .
       also: T S V Vb
       not: આવી > આવવું / આવીએ / આવતાં @form-of-word(આવવું,આવી)
     how-often.1:
       say: S લિયો=leo | T ઘણી_વાર=often | V મુસાફરી=travel કરે=do>travel@present-for-habit છે=PRESENT .
-      also: T S V
+      also:
+        - T S V
+        - લિયો મુસાફરી ઘણી વાર કરે છે.
     how-often.2:
       say: S હું=i | T રોજ=every:રોજ+day | V વાંચું=read@present-for-habit છું=PRESENT .
       also: T S V

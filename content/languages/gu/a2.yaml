@@ -28,8 +28,9 @@ yesterday:
     past-event.3:
       say: S અમે=we | T ગયા=last-previous અઠવાડિયે=week | O [ એક=INDEFINITE ] પ્રાચીન=ancient કિલ્લાની=castle+of | V મુલાકાત=visit લીધી=take+PAST>visit@stem-changes(લેવું) .
       also:
-        - T S O V
-        - S O T V
+        - (S T O) V
+        - અમે એક પ્રાચીન કિલ્લાની મુલાકાત ગયા અઠવાડિયે લીધી.
+        - ગયા અઠવાડિયે એક પ્રાચીન કિલ્લાની મુલાકાત અમે લીધી.
       not: લીધી > લીધો / લીધા @word-agrees-with(લીધી,મુલાકાત) / લેયી @stem-changes(લેવું)
     past-event.4:
       say: S ટૉમે=tom+ERGATIVE@ergative-doer | P બજારમાંથી=market+from | O તાજાં=fresh મશરૂમ=mushroom | V ખરીદ્યાં=buy+PAST .
@@ -41,21 +42,22 @@ yesterday:
     past-no-questions.1:
       say: S મેં=i+ERGATIVE | O એલાર્મ=alarm-clock:એલાર્મ | V સાંભળ્યું=hear+PAST | X નહીં=not@past-negation-with(નહીં) .
       also: (S O) (V X)
-      not: સાંભળ્યું નહીં > સાંભળી નહીં / સાંભળ્યા નહીં @verb-agrees-with-object / સાંભળતી નહીં @perfective-for-whole
+      not: સાંભળ્યું નહીં > સાંભળી નહીં @verb-agrees-with-object / સાંભળવું નહીં @form-needed(PAST) / સાંભળતી નહીં @perfective-for-whole
     past-no-questions.2:
-      say: S તેં=you:તું+ERGATIVE@ergative-doer | T આજે=today>this સવારે=morning+in | O દરવાજાને=door+to | V તાળું=lock માર્યું=hit+PAST>lock [ હતું=PAST ] ?
+      say: S [ તેં=you:તું+ERGATIVE@ergative-doer ] | T આજે=today>this સવારે=morning+in | O દરવાજાને=door+to | V તાળું=lock માર્યું=hit+PAST>lock [ હતું=PAST ] ?
       also: (S T O) V
       not: તેં > તું / તને / તારે @ergative-doer
     past-no-questions.3:
       say: E પ્રવાસીઓને=tourist+PLURAL+DATIVE | S સંગ્રહાલય=museum | V મળ્યું=find+PAST | X નહીં=not@past-negation-with(નહીં) .
       also: (E S) (V X)
     past-no-questions.4:
-      say: S તમે=you | O આ=this સુંદર=beautiful સ્કાર્ફ=scarf | P ક્યાંથી=where-from>where | V ખરીદ્યો=buy+PAST@verb-agrees-with-object ?
+      say: S [ તમે=you ] | O આ=this સુંદર=beautiful સ્કાર્ફ=scarf | P ક્યાંથી=where-from>where | V ખરીદ્યો=buy+PAST@verb-agrees-with-object ?
       also:
         - O S P V
         - P V (S O)
         - S P V O
         - O P V S
+        - S P O V
       not: ખરીદ્યો > ખરીદી / ખરીદ્યાં @verb-agrees-with-object / ખરીદવો @form-needed(PAST)
     past-no-questions.5:
       say: S નીના=nina | T ગઈકાલે=yesterday | P યુનિવર્સિટીમાં=university+in | V નહોતી=be+not+PAST@negative-verb(નહોતી) .
@@ -93,7 +95,8 @@ plans:
     planning-to:
       name: ઇચ્છા કે ઇરાદો જણાવવો
       shape:
-        - E+એ O V+વું છે
+        - મારે O V+વું છે
+        - E+ને O V+વું છે
         - S V+વાનું વિચારે છે
       notes: want-with(-વું_છે) verb-agrees-with-object plan-with(-વાનું_વિચારવું)
       forms:
@@ -112,7 +115,7 @@ plans:
       say: S [ અમે=we ] | X ઘણું_કરીને=probably | T મધરાતે=midnight+at | V પહોંચીશું=arrive+FUTURE@future-with(-ઈશું) .
       also: (S X T) V
     future-event.4:
-      say: S તું=you:તું | O તારાં=your:તારું બૉસને=boss+OBJECT | P પાર્ટીમાં=party+in | V બોલાવીશ=invite+FUTURE@future-with(-ઈશ) ?
+      say: S [ તું=you:તું ] | O [ તારાં=your:તારું ] બૉસને=boss+OBJECT | P પાર્ટીમાં=party+in | V બોલાવીશ=invite+FUTURE@future-with(-ઈશ) ?
       also: (S O P) V
       not: તું > તેં / તને / તારે @subject-case(NOMINATIVE)
     future-event.5:
@@ -121,21 +124,23 @@ plans:
       not: ટકશે નહીં > ટકશે નથી @negation-with(નહીં) / ટકીશ નહીં / ટકશો નહીં @verb-agrees
     planning-to.1:
       say: E મારે=i@form-of-word(હું,મારે) | O [ એક=INDEFINITE ] નાનો=small ફ્લૅટ=apartment | V ભાડે=rent-verb લેવો=take>rent-verb@verb-agrees-with-object છે=be>want .
-      also: O E V
+      also:
+        - O E V
+        - મારે ભાડે એક નાનો ફ્લૅટ લેવો છે.
       not: લેવો > લેવી / લેવું @verb-agrees-with-object / લઉં @form-needed(INFINITIVE)
     planning-to.2:
-      say: S નીના=nina | T આવતા=next વર્ષે=year | P વિદેશમાં=abroad | V ભણવાનું=study+VERBAL_NOUN@plan-with(-વાનું_વિચારવું) | Vb વિચારે=plan-verb છે=PRESENT .
+      say: S નીના=nina | T આવતા=next વર્ષે=year | P વિદેશમાં=abroad | V ભણવાનું=study+VERBAL_NOUN@plan-with(-વાનું_વિચારવું) | Vb વિચારે=plan-verb:વિચારવું છે=PRESENT .
       also:
         - (S T) P V Vb
         - S P T V Vb
         - T P V S Vb
       not: ભણવાનું > ભણે / ભણશે / ભણ્યું @form-needed(VERBAL_NOUN)
     planning-to.3:
-      say: E તારે=you:તું@form-of-word(તું,તારે) | O નવું=new પ્રદર્શન=exhibition | V જોવું=see@want-with(-વું_છે) છે=be>want ?
+      say: E [ તારે=you:તું@form-of-word(તું,તારે) ] | O નવું=new પ્રદર્શન=exhibition | V જોવું=see@want-with(-વું_છે) છે=be>want ?
       also: O (E V)
       not: તારે > તું / તેં / તારાથી @form-of-word(તું,તારે)
     planning-to.4:
-      say: S અમે=we | P દરિયાકાંઠે=coast+on | O [ એક=one ] અઠવાડિયું=week | V વિતાવવાનું=spend-time+VERBAL_NOUN@plan-with(-વાનું_વિચારવું) | Vb વિચારીએ=plan-verb છીએ=PRESENT .
+      say: S અમે=we | P દરિયાકાંઠે=coast+on | O [ એક=one ] અઠવાડિયું=week | V વિતાવવાનું=spend-time+VERBAL_NOUN@plan-with(-વાનું_વિચારવું) | Vb વિચારીએ=plan-verb:વિચારવું છીએ=PRESENT .
       also:
         - (S P O) V Vb
         - (P O) V S Vb
@@ -182,14 +187,18 @@ right-now:
   sentences:
     in-progress.1:
       say: S ટૉમ=tom | P રસોડામાં=kitchen+in | O ડુંગળી=onion | V તળી=fry રહ્યો=PROGRESSIVE@progressive-with(રહ્યો) છે=PRESENT .
-      also: (S P O) V
+      also:
+        - (S P O) V
+        - ટૉમ રસોડામાં ડુંગળી તળે છે.
+        - રસોડામાં ટૉમ ડુંગળી તળે છે.
+        - ટૉમ ડુંગળી રસોડામાં તળે છે.
       not: તળી રહ્યો > તળે રહ્યો / તળવું રહ્યો @form-of-word(તળવું,તળી) / તળી રહી @verb-agrees-gender
     in-progress.2:
       say: S હું=i | T અત્યારે=now:અત્યારે | P પ્રવેશદ્વાર=entrance પર=at | V રાહ=wait જોઈ=look>wait રહ્યો=PROGRESSIVE@progressive-with(રહ્યો) છું=PRESENT .
       also: (S T P) V
       not: રહ્યો છું > રહી છું / રહ્યું છું @verb-agrees-gender / રહ્યો છે @verb-agrees
     in-progress.3:
-      say: S તમે=you | T અત્યારે=now:અત્યારે | O પ્રિન્ટર=printer | V વાપરી=use રહ્યાં=PROGRESSIVE@progressive-with(રહ્યાં) છો=PRESENT ?
+      say: S [ તમે=you ] | T અત્યારે=now:અત્યારે | O પ્રિન્ટર=printer | V વાપરી=use રહ્યાં=PROGRESSIVE@progressive-with(રહ્યાં) છો=PRESENT ?
       also: (S T O) V
     in-progress.4:
       say: S બાળકો=child+PLURAL | P તળાવમાં=lake+in | V તરી=swim રહ્યાં=PROGRESSIVE@progressive-with(રહ્યાં) છે=PRESENT .
@@ -210,6 +219,7 @@ right-now:
       also:
         - O S M V
         - મેં તમારા નામનો બરાબર ઉચ્ચાર કર્યો?
+        - તમારા નામનો મેં બરાબર ઉચ્ચાર કર્યો?
     in-what-way.4:
       say: S પડોશીઓ=neighbor+PLURAL | P બાલ્કનીમાં=balcony+in | M મોટેથી=loudly@adverb-with(-થી) | V ઝઘડી=argue રહ્યા=PROGRESSIVE છે=PRESENT .
       also:
@@ -268,15 +278,20 @@ gifts-and-messages:
       also: (S T R O) V
     giving-to.3:
       say: S ટૉમે=tom+ERGATIVE | R [ પોતાની=own>his ] નાની_બહેનને=younger-sister+to@receiver-marker(-ને) | O થોડા=some પૈસા=money | V ઉછીના=lend આપ્યા=give+PAST>lend .
-      also: (S R O) V
+      also:
+        - (S R O) V
+        - ટૉમે પોતાની નાની બહેનને થોડા ઉછીના પૈસા આપ્યા.
+        - ટૉમે થોડા પૈસા ઉછીના પોતાની નાની બહેનને આપ્યા.
     giving-to.4:
       say: S અમે=we | R [ અમારા=our ] મહેમાનોને=guest+PLURAL+to@receiver-marker(-ને) | O ચા=tea અને=and મીઠાઈ=dessert | V આપી=give+PAST>offer .
       also:
         - (S R O) V
         - અમે અમારા મહેમાનોને મીઠાઈ અને ચા આપી.
+        - અમારા મહેમાનોને અમે મીઠાઈ અને ચા આપી.
+        - અમે મીઠાઈ અને ચા અમારા મહેમાનોને આપી.
       not: મહેમાનોને > મહેમાનો / મહેમાનોએ / મહેમાનોથી @receiver-marker(-ને)
     giving-to.5:
-      say: S તેં=you:તું+ERGATIVE | R મૅનેજરને=manager+to@receiver-marker(-ને) | O રસીદ=receipt | V બતાવી=show+PAST ?
+      say: S [ તેં=you:તું+ERGATIVE ] | R મૅનેજરને=manager+to@receiver-marker(-ને) | O રસીદ=receipt | V બતાવી=show+PAST ?
       also: (S R O) V
       not: મૅનેજરને > મૅનેજર / મૅનેજરે / મૅનેજરથી @receiver-marker(-ને)
     him-her-them.1:
@@ -290,13 +305,15 @@ gifts-and-messages:
     him-her-them.3:
       say: E નીનાને=nina+DATIVE | S [ એક=INDEFINITE ] પરબીડિયું=envelope | V મળ્યું=find+PAST | L2 અને=and | S2 તેણે=she+ERGATIVE | O2 [ તે=it@animate-object ] | V2 ખોલ્યું=open+PAST .
       clauses: 2=main
-      also: (E S) V L2 (S2 O2) V2
+      also:
+        - (E S) V L2 (S2 O2) V2
+        - (E S) V L2 O2 V2 ~S2
     him-her-them.4:
       say: S આપણે=we:આપણે | T ગઈકાલે=yesterday | O તેમને=they+OBJECT@object-marker(-ને) | P ગૅલરીમાં=gallery+in | V જોયાં=see+PAST [ હતાં=PAST ] .
       also: (S T O P) V
       not: તેમને > તેઓ / તેમણે / તેમનું @object-marker(-ને)
     him-her-them.5:
-      say: T હવે=now | S તું=you:તું | O મને=i+OBJECT@object-marker(-ને) | M સ્પષ્ટ=clearly | V સાંભળી=hear | Vb શકે=can છે=PRESENT ?
+      say: T હવે=now | S [ તું=you:તું ] | O મને=i+OBJECT@object-marker(-ને) | M સ્પષ્ટ=clearly | V સાંભળી=hear | Vb શકે=can છે=PRESENT ?
       also:
         - (T S O) M V Vb
         - S O M V Vb T
@@ -377,6 +394,7 @@ choosing:
         - S E C V
         - તમને સૌથી વધારે અનુકૂળ દિવસ કયો છે?
         - E C S V
+        - તમને સૌથી વધારે કયો દિવસ અનુકૂળ છે?
     most-and-equal.4:
       say: S મારો=my ફ્લૅટ=apartment | M તારા=your:તારું [ ફ્લૅટ=apartment>your ] જેટલો=as:જેટલું@equality-with(જેટલો) | C આધુનિક=modern | V નથી=be+not .
       also: M (S C) V
@@ -427,25 +445,25 @@ health:
         - સલાહ → માનવી જોઈએ
   sentences:
     must-do.1:
-      say: E મારે=i@form-of-word(હું,મારે) | T રોજ=every:રોજ+day | O આ=this ગોળીઓ=pill+PLURAL | V લેવી=take-medicine | Vb પડે=must@necessity-with(પડવું) છે=PRESENT .
+      say: E મારે=i@form-of-word(હું,મારે) | T રોજ=every:રોજ+day | O આ=this ગોળીઓ=pill+PLURAL | V લેવી=take-medicine | Vb પડે=must:પડવું@necessity-with(પડવું) છે=PRESENT .
       also: (E T O) V Vb
       not: મારે > હું / મેં / મારું @form-of-word(હું,મારે)
     must-do.2:
-      say: E તમારે=you | O મીઠું=salt અને=and તળેલો=fried ખોરાક=food | V ટાળવો=avoid | Vb પડશે=must+FUTURE@necessity-with(પડવું) .
+      say: E તમારે=you | O મીઠું=salt અને=and તળેલો=fried ખોરાક=food | V ટાળવો=avoid | Vb પડશે=must:પડવું+FUTURE@necessity-with(પડવું) .
       also: O E V Vb
     must-do.3:
-      say: E દર્દીએ=patient+ERGATIVE | P હૉસ્પિટલમાં=hospital+in | V રહેવું=stay | Vb પડશે=must+FUTURE@necessity-with(પડવું) .
+      say: E દર્દીએ=patient+ERGATIVE | P હૉસ્પિટલમાં=hospital+in | V રહેવું=stay | Vb પડશે=must:પડવું+FUTURE@necessity-with(પડવું) .
       also: P E V Vb
       not: રહેવું > રહે / રહી / રહેશે @verb-form-before(પડશે,INFINITIVE)
     must-do.4:
-      say: E અમારે=we | O એપોઇન્ટમેન્ટ=appointment | V લેવી=take>make | Vb પડશે=must+FUTURE@necessity-with(પડવું) ?
+      say: E અમારે=we | O એપોઇન્ટમેન્ટ=appointment | V લેવી=take>make | Vb પડશે=must:પડવું+FUTURE@necessity-with(પડવું) ?
       also:
         - O E V Vb
         - O V Vb E
       not: લેવી પડશે > લેવી પડીશું / લેવો પડશે @verb-agrees-with-object / લઈએ પડશે @verb-form-before(પડશે,INFINITIVE)
     must-do.5:
-      say: E બધા=all મુલાકાતીઓએ=visitor+PLURAL+ERGATIVE | M સાબુથી=soap+with | O હાથ=hand | V ધોવા=wash | Vb પડશે=must+FUTURE@necessity-with(પડવું) .
-      also: E O M V Vb
+      say: E બધા=all મુલાકાતીઓએ=visitor+PLURAL+ERGATIVE | M સાબુથી=soap+with | O હાથ=hand | V ધોવા=wash | Vb પડશે=must:પડવું+FUTURE@necessity-with(પડવું) .
+      also: (E M O) V Vb
     giving-advice.1:
       say: E તારે=you:તું | P દાંતના_ડૉક્ટર=dentist પાસે=near>to | V જવું=go | Vb જોઈએ=should@advice-with(જોઈએ) .
       also: P E V Vb
@@ -463,12 +481,14 @@ health:
       not: માનવી > માનવો / માનવું @verb-agrees-with-object / માનીએ @verb-form-before(જોઈએ,INFINITIVE)
     giving-advice.5:
       say: M પેટના_દુખાવા=stomachache માટે=for | E મારે=i | O શું=what | V લેવું=take-medicine | Vb [ જોઈએ=should@advice-with(જોઈએ) ] ?
-      also: E M O V Vb
+      also:
+        - E M O V Vb
+        - E O V Vb M
     story.1:
       say: E સારાને=sara+DATIVE | S તાવ=fever | V હતો=be+PAST>have , | L2 પણ=but | E2 તેને=she+DATIVE | V2 કામ=work કરવું=do>work હતું=be+PAST>want .
       clauses: 2=main
     story.2:
-      say: E મારે=i | R મારા=my દર્દીઓને=patient+PLURAL+to | V મદદ=help કરવી=do>help | Vb પડશે=must+FUTURE .
+      say: E મારે=i | R મારા=my દર્દીઓને=patient+PLURAL+to | V મદદ=help કરવી=do>help | Vb પડશે=must:પડવું+FUTURE .
     story.3:
       say: V સાંભળ=listen+IMPERATIVE , | S2 મારી=my એક=INDEFINITE મિત્ર=friend | C2 બીમાર=sick | V2 છે=be .
       clauses: 2=main
@@ -477,7 +497,7 @@ health:
     story.5:
       say: X અલબત્ત=of-course , | E તેણે=she+ERGATIVE | P પથારીમાં=bed:પથારી+in જ=EMPHASIS | V રહેવું=stay | Vb જોઈએ=should !
     story.6:
-      say: S ઓમર=omar | V મલકાયો=smile+PAST | L2 અને=and | M2 ચૂપચાપ=silently | R2 તેને=she+to | O2 અરીસો=mirror | V2 આપ્યો=give+PAST .
+      say: S ઓમર=omar | V મલકાયો=smile+PAST | L2 અને=and | S2 તેણે=he+ERGATIVE>omar | M2 ચૂપચાપ=silently | R2 સારાને=sara+to>she | O2 અરીસો=mirror | V2 આપ્યો=give+PAST .
       clauses: 2=main
     story.7:
       say: S સારા=sara | V હસી=laugh પડી=fall>PERFECTIVE | L2 અને=and | S2 તેણે=she+ERGATIVE | O2 પોતાની=own જ=EMPHASIS સલાહ=advice | V2 માની=follow-advice+PAST .
@@ -525,7 +545,10 @@ explaining-yourself:
     but-so.2:
       say: S લિફ્ટ=elevator | V ચાલતી=work-function | Vb નથી=not , | L2 એટલે=so@consequence-with(એટલે) | M2 દાદરથી=stairs+by | V2 જા=go+IMPERATIVE>use .
       clauses: 2=main
-      also: S Vb V , L2 M2 V2
+      also:
+        - S Vb V , L2 M2 V2
+        - દાદરથી જા, કારણ કે લિફ્ટ ચાલતી નથી.
+        - દાદરથી જા, કારણ કે લિફ્ટ નથી ચાલતી.
       not: એટલે > કારણ_કે / કારણે @consequence-with(એટલે) / એટલું @word-for-this-sense(એટલે,એટલું)
     but-so.3:
       say: S મેં=i+ERGATIVE | T બે_વાર=twice | O ફોન=phone>call | V કર્યો=do+PAST>call , | L2 પણ=but@contrast-with(પણ) | S2 તમે=you | V2 ઉપાડ્યો=answer:ઉપાડવું+PAST | X2 નહીં=not .
@@ -592,6 +615,7 @@ travel:
         - (T S) P M V
         - ગયા વર્ષે મેં આખા કેનેડાની મુસાફરી બસમાં કરી.
         - મેં ગયા વર્ષે આખા કેનેડાની મુસાફરી બસમાં કરી.
+        - મેં આખા કેનેડાની મુસાફરી ગયા વર્ષે બસમાં કરી.
     when-how-where.4:
       say: S તમે=you | T આજે_રાત્રે=tonight | M ટૅક્સીમાં=taxi+in>taxi+by@means-marker(-માં) | P એરપોર્ટ=airport | V જશો=go+FUTURE ?
       also: (S T M P) V
@@ -619,12 +643,14 @@ travel:
       also:
         - S E V Vb
         - મને વધારાનો એક ધાબળો મળી શકશે?
+        - વધારાનો એક ધાબળો મને મળી શકશે?
+        - મને એક ધાબળો વધારાનો મળી શકશે?
       not: શકશે > શકીશ / શકશો / શકું @word-agrees-with(શકશે,ધાબળો)
     polite-requests.4:
-      say: S અમે=we | O [ અમારી=our ] સૂટકેસ=suitcase | P અહીં=here | V મૂકી=leave-behind | Vb શકીએ=can>may-allowed@permission-with(શકવું) ?
+      say: S [ અમે=we ] | O [ અમારી=our ] સૂટકેસ=suitcase | P અહીં=here | V મૂકી=leave-behind | Vb શકીએ=can>may-allowed@permission-with(શકવું) ?
       also: (S O P) V Vb
     polite-requests.5:
-      say: S [ તું=you:તું ] | R મને=i+DATIVE | X [ જરા=please:જરા ] | O તારી=your:તારું ગાઇડબુક=guidebook | V આપીશ=give+FUTURE>lend+can@request-with(-ઈશ) ?
+      say: S [ તું=you:તું ] | R [ મને=i+DATIVE ] | X [ જરા=please:જરા ] | O તારી=your:તારું ગાઇડબુક=guidebook | V આપીશ=give+FUTURE>lend+can@request-with(-ઈશ) ?
       also:
         - (S R X O) V
         - S (R O) V X
@@ -669,7 +695,7 @@ experiences:
       forms: ચૂકવ્યું → ચૂકવી દીધું
   sentences:
     ever-never.1:
-      say: S તમે=you | T ક્યારેય=ever@experience-with(ક્યારેય) | P વિદેશમાં=abroad | V રહ્યા=live+PERFECT છો=PRESENT ?
+      say: S [ તમે=you ] | T ક્યારેય=ever@experience-with(ક્યારેય) | P વિદેશમાં=abroad | V રહ્યા=live+PERFECT છો=PRESENT ?
       also: (S T P) V
     ever-never.2:
       say: S મેં=i+ERGATIVE | T ક્યારેય=ever>never@negative-concord(ક્યારેય) | O જંગલી=wild હાથી=elephant | V જોયો=see+PERFECT | Vb નથી=not>not+never .
@@ -683,7 +709,7 @@ experiences:
       also: (S T P) (V Vb)
       not: ગયાં નથી > ગયાં છીએ @negative-concord(ક્યારેય) / જયાં નથી @stem-changes(જવું) / ગયો નથી @verb-agrees
     ever-never.5:
-      say: S તમે=you-plural | T ક્યારેય=ever@experience-with(ક્યારેય) | O કાચી=raw માછલી=fish | V ખાધી=eat+PERFECT છે=PRESENT ?
+      say: S [ તમે=you-plural ] | T ક્યારેય=ever@experience-with(ક્યારેય) | O કાચી=raw માછલી=fish | V ખાધી=eat+PERFECT છે=PRESENT ?
       also: (S T O) V
       not: ખાધી છે > ખાધી છો / ખાધા છો / ખાધું છે @verb-agrees-with-object
     already-still-yet.1:
@@ -749,6 +775,7 @@ opinions:
     thinking-that.2:
       say: E અમને=we+DATIVE | V ખબર=know:ખબર_હોવી છે=PRESENT | L2 [ કે=that-clause@that-clause-with(કે) ] | S2 તેં=you:તું+ERGATIVE | O2 સાચું=true>truth | V2 કહ્યું=tell+PAST .
       clauses: 2=O
+      also: S2 O2 V2 , E V
       not: કે > જો / જેથી / જેમ @that-clause-with(કે)
     thinking-that.3:
       say: E તમને=you+DATIVE | V લાગે=seem>think છે=PRESENT | L2 [ કે=that-clause@that-clause-with(કે) ] | S2 આ=this વિસ્તાર=area | C2 સલામત=safe | V2 છે=be ?
@@ -764,18 +791,27 @@ opinions:
     thinking-that.5:
       say: E મને=i+DATIVE | V ખબર=know:ખબર_હોવી | Vb નહોતી=not+PAST | L2 [ કે=that-clause@that-clause-with(કે) ] | S2 તેઓ=they | C2 પરણેલાં=married | V2 છે=be .
       clauses: 2=O
-      also: E Vb V L2 S2 C2 V2
+      also:
+        - E Vb V L2 S2 C2 V2
+        - S2 C2 V2 , E (V Vb)
     when-it-happens.1:
-      say: L2 [ જ્યારે=when-link ] | S2 હું=i | O2 સંગીત=music | V2 સાંભળું=listen [ છું=PRESENT ] | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | E [ મને=i+DATIVE ] | V હળવાશ=relax:હળવાશ_લાગવી લાગે=feel:લાગવું>relax છે=PRESENT .
+      say: L2 જ્યારે=when-link | S2 [ હું=i ] | O2 સંગીત=music | V2 સાંભળું=listen [ છું=PRESENT ] | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | E [ મને=i+DATIVE ] | V હળવાશ=relax:હળવાશ_લાગવી લાગે=feel:લાગવું>relax છે=PRESENT .
       also:
         - (L2 S2) O2 V2 L E V
         - E (L2 S2) O2 V2 L V
         - E L V L2 S2 O2 V2
+        - (E S2-O2-V2-L) V ~L2
+        - E V , (L2 S2) O2 V2 L
+        - E V , S2 O2 V2 L ~L2
     when-it-happens.2:
-      say: L2 [ જ્યારે=when-link ] | S2 વરસાદ=rain>rain-verb | V2 પડે=fall>rain-verb | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | S આ=this રસ્તો=road | C જોખમી=dangerous | V હોય=be છે=PRESENT .
+      say: L2 જ્યારે=when-link | S2 વરસાદ=rain>rain-verb | V2 પડે=fall>rain-verb | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | S આ=this રસ્તો=road | C જોખમી=dangerous | V [ હોય=HABITUAL ] છે=be .
       also:
         - S L2 S2 V2 L C V
         - S L C V L2 S2 V2
+        - (S S2-V2-L) C V ~L2
+        - S2 L2 V2 L S C V
+        - S C V , L2 S2 V2 L
+        - S C V , S2 V2 L ~L2
       not: ત્યારે > ક્યારે / ત્યાં / તેમ @fixed-pair(જ્યારે,ત્યારે)
     when-it-happens.3:
       say: S2 [ તું=you:તું ] | P2 હોટેલ=hotel | V2 પહોંચે=reach | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | R [ મને=i+to ] | V ફોન=phone>call કરજે=do+IMPERATIVE>call .
@@ -785,8 +821,11 @@ opinions:
         - P2 V2 L S2 R V
       not: ત્યારે > ક્યારે @word-for-this-sense(ત્યારે,ક્યારે) / અત્યારે / તેમ @when-with(ત્યારે)
     when-it-happens.4:
-      say: L2 [ જ્યારે=when-link ] | S2 અમે=we | C2 નાનાં=small>child | V2 હતાં=be+PAST | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | S [ અમે=we ] | P ગામડામાં=countryside+in | V રહેતાં=live હતાં=PAST .
-      also: S2 L2 C2 V2 L S P V
+      say: L2 [ જ્યારે=when-link ] | S2 અમે=we | C2 નાનાં=small>child | V2 હતાં=be+PAST | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | S [ અમે=we ] | P ગામડામાં=countryside+in | V રહેતાં=live [ હતાં=PAST ] .
+      also:
+        - S2 L2 C2 V2 L S P V
+        - L2 C2 V2 L S2 P V
+        - S2 P V , L2 S C2 V2 L
       not: જ્યારે > ક્યારે @word-for-this-sense(જ્યારે,ક્યારે) / જ્યાં / જેમ @fixed-pair(જ્યારે,ત્યારે)
     when-it-happens.5:
       say: S2 નોવાક_મેડમે=ms-novak+ERGATIVE | O2 ચિત્ર=drawing | V2 જોયું=see+PAST | L ત્યારે=then:ત્યારે+LINKER>when-link@when-with(ત્યારે) | E [ તેમને=she+HONORIFIC+DATIVE ] | S નવાઈ=amazement:નવાઈ>surprised | V લાગી=feel:લાગવું+PAST>be .

@@ -19,12 +19,19 @@ people-and-things:
       forms: બનાવવું → બનાવેલો, બનાવેલી, બનાવેલું
   sentences:
     one-who-does.1:
-      say: S હું=i | O [ એક=INDEFINITE ] [ એવા=such:એવું ] મિકેનિકને=mechanic+OBJECT | V ઓળખું=know-person છું=PRESENT | S2 જે=RELATIVE@relative-with(જે) | O2 જૂની=old મોટરસાઇકલો=motorcycle+PLURAL | V2@relative-after-noun રિપેર=repair કરે=do>repair છે=PRESENT .
+      say: S હું=i | O [ એક=INDEFINITE ] એવા=such:એવું મિકેનિકને=mechanic+OBJECT | V ઓળખું=know-person છું=PRESENT | S2 જે=RELATIVE@relative-with(જે) | O2 જૂની=old મોટરસાઇકલો=motorcycle+PLURAL | V2@relative-after-noun રિપેર=repair કરે=do>repair છે=PRESENT .
       clauses: 2=in-O
       also:
-        - (S S2-O2-V2-O) V
         - O S V S2 O2 V2
         - હું એવા એક મિકેનિકને ઓળખું છું જે જૂની મોટરસાઇકલો રિપેર કરે છે.
+        - હું એક મિકેનિકને ઓળખું છું જે જૂની મોટરસાઇકલો રિપેર કરે છે.
+        - જે જૂની મોટરસાઇકલો રિપેર કરે છે એવા એક મિકેનિકને હું ઓળખું છું.
+        - જૂની મોટરસાઇકલો રિપેર કરે છે એવા એક મિકેનિકને હું ઓળખું છું.
+        - જૂની મોટરસાઇકલો રિપેર કરે એવા એક મિકેનિકને હું ઓળખું છું.
+        - હું જૂની મોટરસાઇકલો રિપેર કરે છે એવા એક મિકેનિકને ઓળખું છું.
+        - હું જૂની મોટરસાઇકલો રિપેર કરે એવા એક મિકેનિકને ઓળખું છું.
+        - એવા એક મિકેનિકને, જે જૂની મોટરસાઇકલો રિપેર કરે છે, હું ઓળખું છું.
+        - એવા એક મિકેનિકને હું ઓળખું છું જે જૂની મોટરસાઇકલો રિપેર કરે છે.
       not: જે > કોણ @word-for-this-sense(જે,કોણ) / જેને / જેણે @relative-word-form
     one-who-does.2:
       say: P2 ઉપરના_માળે=upstairs | V2 રહેતી=live+PARTICIPLE@relative-by-verb-form(રહેતી) | S સ્ત્રી=woman | C આર્કિટેક્ટ=architect | V છે=be .
@@ -33,10 +40,12 @@ people-and-things:
     one-who-does.3:
       say: S આ=this | P2 ટાપુ=island પર=on>to | V2 જતી=go+PARTICIPLE@relative-by-verb-form(જતી) | C ફેરી=ferry | V છે=be ?
       clauses: 2=in-C
-      also: P2 V2 C S V
+      also:
+        - P2 V2 C S V
+        - આ ફેરી ટાપુ પર જાય છે?
       not: જતી > જતો @adjective-agrees / જાય / જવું @relative-by-verb-form(જતી)
     one-who-does.4:
-      say: E અમને=we+DATIVE | O2 બે=two ભાષા=language | M2 કડકડાટ=fluently | V2 બોલતા=speak+PARTICIPLE@relative-by-verb-form(બોલતા) | S સ્વયંસેવકો=volunteer+PLURAL | V જોઈએ=need:જોઈએ છે=PRESENT .
+      say: E અમને=we+DATIVE | O2 બે=two ભાષા=language | M2 કડકડાટ=fluently | V2 બોલતા=speak+PARTICIPLE@relative-by-verb-form(બોલતા) | S સ્વયંસેવકો=volunteer+PLURAL | V જોઈએ=need:જોઈએ [ છે=PRESENT ] .
       clauses: 2=in-S
       also:
         - E M2 O2 V2 S V
@@ -104,11 +113,16 @@ arrangements:
   sentences:
     real-condition.1:
       say: L2 [ જો=if@condition-with(જો) ] | T2 કાલે=tomorrow | S2 વરસાદ=rain>rain-verb | V2 પડશે=fall+FUTURE>rain-verb | L તો=then:તો+LINKER | S [ આપણે=we:આપણે ] | O પિકનિક=picnic | V રદ=cancel કરીશું=do+FUTURE>cancel .
-      also: (L2 T2 S2) V2 L (S O) V
+      also:
+        - (L2 T2 S2) V2 L (S O) V
+        - (S O) V , L2 (T2 S2) V2 L
+        - S (L2 T2) S2 V2 L O V
       not: તો > કે / જો / તેમ @fixed-pair(જો,તો)
     real-condition.2:
       say: L2 [ જો=if@condition-with(જો) ] | S2 [ તમે=you ] | T2 આજે=today | V2 નોંધણી=register કરાવશો=do+CAUSATIVE+FUTURE>register | L તો=then:તો+LINKER | E [ તમને=you+DATIVE ] | S ડિસ્કાઉન્ટ=discount | V મળશે=receive+FUTURE>get .
-      also: (L2 S2 T2) V2 L E S V
+      also:
+        - (L2 S2 T2) V2 L E S V
+        - E S V , (L2 S2 T2) V2 L
       not: કરાવશો તો > કરાવશો @word-needed(તો) / કરાવશો કે @fixed-pair(જો,તો) / કરાવશે તો @verb-agrees
     real-condition.3:
       say: L2 [ જો=if@condition-with(જો) ] | S2 દુખાવો=pain | V2 વધે=grow+SUBJUNCTIVE>become+bad | L તો=then:તો+LINKER | R [ મને=i+to ] | T તરત=immediately | V ફોન=phone>call કરજો=do+IMPERATIVE>call .
@@ -118,7 +132,10 @@ arrangements:
       not: વધે તો > વધે @word-needed(તો) / વધવું તો / વધતો તો @form-needed(SUBJUNCTIVE)
     real-condition.4:
       say: L2 [ જો=if@condition-with(જો) ] | E2 લિયોને=leo+DATIVE | S2 વિઝા=visa | V2 મળશે=receive+FUTURE>get | L તો=then:તો+LINKER | S [ તે=he ] | M [ વિમાનમાં=plane+in>fly ] | P ભારત=india | V જશે=go+FUTURE>fly .
-      also: (L2 E2) S2 V2 L S (M P) V
+      also:
+        - (L2 E2) S2 V2 L S (M P) V
+        - S (M P) V , (L2 E2) S2 V2 L
+        - E2 S2 L2 V2 L S (M P) V
     real-condition.5:
       say: L2 [ જો=if@condition-with(જો) ] | S2 સૅન્ડલ=sandal | V2 માપનાં=fit:માપનું_હોવું ન=not:ન હોય=be+SUBJUNCTIVE>fit | L તો=then:તો+LINKER | E [ મને=i+DATIVE ] | S રિફંડ=refund | V મળી=receive>get | Vb શકે=can ?
       also:
@@ -126,21 +143,25 @@ arrangements:
         - E L2 S2 V2 L S V Vb
         - E S V Vb , L2 S2 V2 L
     exception-or-requirement.1:
-      say: S હું=i | R તને=you:તું+to | O ફોન=phone>call | X નહીં=not | V કરું=do>call , | L2 સિવાય_કે=unless@unless-with(સિવાય_કે) | S2 તાકીદનું=urgent કામ=work-noun>it | V2 હોય=be+SUBJUNCTIVE .
+      say: S [ હું=i ] | R તને=you:તું+to | O ફોન=phone>call | X નહીં=not | V કરું=do>call , | L2 સિવાય_કે=unless@unless-with(સિવાય_કે) | S2 તાકીદનું=urgent કામ=work-noun>it | V2 હોય=be+SUBJUNCTIVE .
       also:
         - (S R) O (X V) , L2 S2 V2
         - L2 S2 V2 , S R O (X V)
         - હું તને ફોન નહીં કરું, સિવાય કે કામ તાકીદનું હોય.
+        - હું તને ફોન કરું નહીં, સિવાય કે કામ તાકીદનું હોય.
+        - સિવાય કે કામ તાકીદનું હોય, હું તને ફોન નહીં કરું.
       not: હોય > હોવું / હોતું / હતું @verb-form-after(સિવાય_કે,SUBJUNCTIVE)
     exception-or-requirement.2:
-      say: S તું=you:તું | O મારી=my વૅન=van | V લઈ=take>borrow [ જઈ=go>borrow ] | Vb શકે=can>may-allowed છે=PRESENT , | L2 બસ=only:બસ>as-long-as@provided-with(બસ) | M2 કાળજીથી=carefully | V2 ચલાવજે=drive+IMPERATIVE+you .
+      say: S તું=you:તું | O મારી=my વૅન=van | V લઈ=take>borrow [ જઈ=go>borrow ] | Vb શકે=can>may-allowed [ છે=PRESENT ] , | L2 બસ=only:બસ>as-long-as@provided-with(બસ) | M2 કાળજીથી=carefully | V2 ચલાવજે=drive+IMPERATIVE+you .
       clauses: 2=main
-      also: O S V Vb , L2 M2 V2
+      also: (S O) V Vb , (L2 M2-V2)
     exception-or-requirement.3:
       say: E આપણને=we:આપણે+DATIVE | S ટેબલ=table | X નહીં=not | V મળે=receive>get , | L2 સિવાય_કે=unless@unless-with(સિવાય_કે) | S2 [ આપણું=our:આપણું>we ] બુકિંગ=reservation | V2 હોય=be+SUBJUNCTIVE>have .
       also:
         - (E S) (X V) , L2 S2 V2
         - L2 S2 V2 , E S (X V)
+        - બુકિંગ વગર આપણને ટેબલ નહીં મળે.
+        - આપણને બુકિંગ વગર ટેબલ નહીં મળે.
       not: સિવાય_કે > વગર / જેથી / છતાં @unless-with(સિવાય_કે)
     exception-or-requirement.4:
       say: S કોઈ_પણ=any હૉસ્ટેલ=hostel | V ચાલશે=work-function+FUTURE>be+fine-acceptable , | L2 બસ=only:બસ>as-long-as@provided-with(બસ) | S2 [ તે=it ] | C2 ચોખ્ખી=clean | V2 હોવી=be જોઈએ=should .
@@ -148,11 +169,13 @@ arrangements:
       also:
         - S V , S2 L2 C2 V2
         - હૉસ્ટેલ કોઈ પણ ચાલશે, બસ તે ચોખ્ખી હોવી જોઈએ.
+        - S V , S2 C2 V2 L2
     exception-or-requirement.5:
       say: S વાદ્યવૃંદ=orchestra | P ખુલ્લામાં=outdoors | V વગાડશે=play-music+FUTURE , | L2 સિવાય_કે=unless@unless-with(સિવાય_કે) | S2 વાવાઝોડું=storm | V2 આવે=come+SUBJUNCTIVE>exist .
       also:
         - P S V , L2 S2 V2
         - L2 S2 V2 , S P V
+        - S , L2 S2 V2 , P V
       not: આવે > આવવું / આવતું / આવીને @verb-form-after(સિવાય_કે,SUBJUNCTIVE)
     story.1:
       say: L2 જો=if | S2 તું=you:તું | T2 શનિવારે=saturday+on | O2 મારી=my દીકરીને=daughter+OBJECT>babysit | V2 સાચવે=babysit:સાચવવું | L તો=then:તો+LINKER | S હું=i | R તારા=you:તું માટે=for | O રાતનું_જમવાનું=dinner | V બનાવીશ=make+FUTURE>cook .
@@ -194,7 +217,9 @@ what-happened:
       not: કરતો હતો > કરું છું @tense-matches-time / કરે હતો @form-needed(IMPERFECT) / કરતી હતી @verb-agrees-gender
     background-and-event.2:
       say: S2 નીના=nina | O2 ટેનિસ=tennis | V2 રમતી=play+IMPERFECT@background-and-event(રમતી_હતી,થઈ) હતી=PAST | L ત્યારે=then:ત્યારે+LINKER>while | E [ તેને=she+DATIVE ] | P કાંડામાં=wrist+in | V ઈજા=hurt-injure:ઈજા_થવી થઈ=happen+PAST>hurt-injure .
-      also: S2 O2 V2 L P E V
+      also:
+        - S2 O2 V2 L P E V
+        - E P V L S2 O2 V2
       not: રમતી હતી > રમતો હતો @verb-agrees-gender / રમશે @tense-matches-time / રમે હતી @form-needed(IMPERFECT)
     background-and-event.3:
       say: S2 અમે=we | O2 પુલ=bridge | V2 ઓળંગતાં=cross+IMPERFECT@imperfective-for-ongoing હતાં=PAST | L ત્યારે=then:ત્યારે+LINKER>when-link | S એન્જિન=engine | V બંધ=stop:બંધ_પડવું પડ્યું=fall+PAST>stop .
@@ -221,13 +246,16 @@ what-happened:
       also:
         - (V2-V2b-L2 S T) O V
         - (V2-V2b-L2 S) O T V
+        - S (T O) V2 V2b L2 V
     before-after-doing.4:
       say: S2 માખણ=butter | V2 પીગળ્યા=melt | L2 પછી=after@after-with(પછી) | O બીજી=other સામગ્રી=ingredient | V ઉમેરજે=add+IMPERATIVE .
       also: O S2 V2 L2 V
       not: પીગળ્યા પછી > પછી પીગળ્યા @word-before-word(પીગળ્યા,પછી) / પીગળવું પછી / પીગળતું પછી @form-of-word(પીગળવું,પીગળ્યા)
     before-after-doing.5:
       say: V2 સહી=sign કરતાં=do>sign | L2 પહેલાં=before@before-with(પહેલાં) | S તેમણે=they+ERGATIVE | O કરારની=agreement+of | V ચર્ચા=discuss કરી=do+PAST>discuss .
-      also: S V2 L2 O V
+      also:
+        - S V2 L2 O V
+        - તેમણે કરારની ચર્ચા સહી કરતાં પહેલાં કરી.
     story.1:
       say: S2 લિયો=leo | M2 મિયા=mia સાથે=with | P2 એરપોર્ટ=airport પર=at | V2 રાહ=wait જોતો=look>wait હતો=PAST | L ત્યારે=then:ત્યારે+LINKER>when-link | S એક=INDEFINITE સમસ્યા=problem | E તેના=his>he | V ધ્યાનમાં=attention+in>notice આવી=come+PAST>notice .
     story.2:
@@ -267,14 +295,16 @@ goals:
       also:
         - (S O2-V2-L2) O V
         - S O O2 V2 L2 V
-      not: ખોલવા > ખોલવું / ખોલે / ખોલી @verb-form-before(માટે,OBLIQUE)
+      not: ખોલવા > ખોલવું / ખોલીને / ખોલી @verb-form-before(માટે,OBLIQUE)
     own-purpose.2:
       say: S હું=i | O2 તણાવ=stress | V2 ઘટાડવા=reduce@purpose-with(-વા_માટે) | L2 [ માટે=for>so-that ] | O યોગ=yoga | V કરું=do છું=PRESENT .
       also: (S O2-V2-L2 O) V
-      not: ઘટાડવા > ઘટાડવું / ઘટાડું / ઘટાડી @verb-form-before(માટે,OBLIQUE)
+      not: ઘટાડવા > ઘટાડવું / ઘટાડીને / ઘટાડી @verb-form-before(માટે,OBLIQUE)
     own-purpose.3:
       say: S નીના=nina | O2 શિષ્યવૃત્તિ=scholarship | V2 મેળવવા=get@purpose-with(-વા_માટે) | L2 [ માટે=for>so-that ] | M મહેનતથી=hard-adv | V ભણે=study છે=PRESENT .
-      also: O2 V2 L2 S M V
+      also:
+        - O2 V2 L2 S M V
+        - S M O2 V2 L2 V
     own-purpose.4:
       say: S અમે=we | O2 સૂર્યોદય=sunrise | V2 જોવા=watch@purpose-with(-વા_માટે) | L2 [ માટે=for>so-that ] | P ટેકરી=hill [ પર=on ] | V ચડ્યાં=climb+PAST .
       also: (S O2-V2-L2 P) V
@@ -284,13 +314,15 @@ goals:
       not: કરવા માટે > માટે કરવા @word-before-word(કરવા,માટે) / કરવું માટે / કરતા માટે @verb-form-before(માટે,OBLIQUE)
     purpose-for-others.1:
       say: M ધીમે=slowly | V બોલો=speak+IMPERATIVE , | L2 જેથી=so-that@purpose-for-other-with(જેથી) | S2 [ હું=i ] | O2 બધી=all>everything વાતનો=matter:વાત+of>everything | V2 અનુવાદ=translate કરી=do>translate | V2b શકું=can+SUBJUNCTIVE .
-      also: M V , L2 O2 S2 V2 V2b
+      also:
+        - M V , L2 O2 S2 V2 V2b
+        - ધીમે બોલો, જેથી બધી વાતનો અનુવાદ હું કરી શકું.
       not: શકું > શકે @verb-agrees / શકવા / શક્યો @verb-form-after(જેથી,SUBJUNCTIVE)
     purpose-for-others.2:
       say: S ઓમરે=omar+ERGATIVE | O પડદા=curtain+PLURAL | V બંધ=close કર્યા=do+PAST>close , | L2 જેથી=so-that@purpose-for-other-with(જેથી) | S2 સારા=sara | V2 ઊંઘી=sleep | V2b શકે=can+SUBJUNCTIVE .
       not: શકે > શકું @verb-agrees / શકવા / શકવું @verb-form-after(જેથી,SUBJUNCTIVE)
     purpose-for-others.3:
-      say: S હું=i | O નિસરણી=ladder | V પકડી=hold રાખીશ=keep+FUTURE>hold , | L2 જેથી=so-that@purpose-for-other-with(જેથી) | S2 તમે=you | V2 પડી=fall | X2 ન=not:ન | V2b જાઓ=go+SUBJUNCTIVE>PERFECTIVE .
+      say: S હું=i | O નિસરણી=ladder | V પકડી=hold રાખીશ=keep+FUTURE>hold , | L2 જેથી=so-that@purpose-for-other-with(જેથી) | S2 [ તમે=you ] | V2 પડી=fall | X2 ન=not:ન | V2b જાઓ=go+SUBJUNCTIVE>PERFECTIVE .
       also: (S O) V , L2 S2 (V2 X2) V2b
       not: ન જાઓ > નથી જાઓ @negation-with(ન) / ન જવા @verb-form-after(જેથી,SUBJUNCTIVE) / ન જાય @verb-agrees
     purpose-for-others.4:
@@ -340,7 +372,7 @@ passing-it-on:
       clauses: 2=O
       not: કે > જે / જો / જેમ @that-clause-with(કે)
     reporting-statements.4:
-      say: S તેં=you:તું+ERGATIVE [ તો=EMPHASIS ] | R મને=i+to | V કહ્યું=tell [ હતું=PAST ] | L2 [ કે=that-clause ] | S2 સૉસ=sauce | C2 તીખો=spicy | V2 નથી=be+not@reported-tense-stays !
+      say: S તેં=you:તું+ERGATIVE [ તો=EMPHASIS ] | R [ મને=i+to ] | V કહ્યું=tell [ હતું=PAST ] | L2 [ કે=that-clause ] | S2 સૉસ=sauce | C2 તીખો=spicy | V2 નથી=be+not@reported-tense-stays !
       clauses: 2=O
       also:
         - R S V L2 S2 C2 V2
@@ -348,11 +380,13 @@ passing-it-on:
     reporting-statements.5:
       say: S એરલાઇને=airline+ERGATIVE | V જાહેર=announce કર્યું=do+PAST>announce | L2 [ કે=that-clause ] | S2 ફ્લાઇટ=flight | C2 મોડી=late | V2 પડશે=fall+FUTURE>be@reported-tense-stays .
       clauses: 2=O
-      not: પડશે > પડત / પડવું / પડતી @reported-tense-stays
+      not: પડશે > પડત @reported-tense-stays / પડવું / પડતી @form-needed(FUTURE)
     question-inside.1:
       say: E તમને=you+DATIVE | V ખબર=know:ખબર_હોવી છે=PRESENT | L2 [ કે=that-clause@indirect-question-with(કે) ] | S2 [ સૌથી=SUPERLATIVE ] નજીકની=near-adj દવાની_દુકાન=pharmacy | P2 ક્યાં=where | V2 છે=be ?
       clauses: 2=O
-      also: S2 P2 V2 , E V
+      also:
+        - S2 P2 V2 , E V
+        - E S2 P2 V2 V
       not: ક્યાં > જ્યાં @word-for-this-sense(ક્યાં,જ્યાં) / કોણ @word-for-this-sense(ક્યાં,કોણ) / ક્યાં પર @word-not-needed(પર)
     question-inside.2:
       say: S મિયાએ=mia+ERGATIVE | V પૂછ્યું=ask+PAST | L2 [ કે=that-clause ] | S2 ડિલિવરી=delivery | C2 મફત=free-of-charge | V2 છે=be | L2b કે_નહીં=whether@indirect-question-with(કે_નહીં) .
@@ -360,12 +394,15 @@ passing-it-on:
       also: (S S2-C2-V2-L2b) V
       not: કે_નહીં > જો / અથવા / તો @indirect-question-with(કે_નહીં)
     question-inside.3:
-      say: E મને=i+DATIVE | V યાદ=remember | Vb નથી=not | L2 [ કે=that-clause@indirect-question-with(કે) ] | S2 વીમાનો=insurance+of ખર્ચ=cost | C2 કેટલો=how-much | V2 છે=be>cost .
+      say: E [ મને=i+DATIVE ] | V યાદ=remember | Vb નથી=not | L2 [ કે=that-clause@indirect-question-with(કે) ] | S2 વીમાનો=insurance+of ખર્ચ=cost | C2 કેટલો=how-much | V2 છે=be>cost .
       clauses: 2=O
       also:
         - E Vb V L2 S2 C2 V2
         - S2 C2 V2 , E V Vb
         - મને યાદ નથી કે વીમાનો કેટલો ખર્ચ છે.
+        - E S2 C2 V2 (V Vb)
+        - મને નથી યાદ કે વીમાનો કેટલો ખર્ચ છે.
+        - વીમાનો કેટલો ખર્ચ છે, મને યાદ નથી.
     question-inside.4:
       say: S પ્રોફેસરે=professor+ERGATIVE | V સમજાવ્યું=explain+PAST | L2 [ કે=that-clause@indirect-question-with(કે) ] | S2 પ્રયોગ=experiment | M2 કેમ=why | C2 નિષ્ફળ=fail | V2 ગયો=go+PAST>fail .
       clauses: 2=O
@@ -433,27 +470,37 @@ at-work:
     asking-someone-to.5:
       say: X [ કૃપા_કરીને=please ] | R તેમને=they+to | T2 સોમવારે=monday+on | O2 માલ=goods | V2 પહોંચાડવા=deliver@ask-someone-with(-વા) | V કહેજો=ask-request+IMPERATIVE .
       clauses: 2=O
-      also: (X R (T2 O2)-V2) V
+      also:
+        - (X R (T2 O2)-V2) V
+        - R (T2 O2) V2 V , X
     how-long-since.1:
       say: S સારા=sara | T છ=six વર્ષથી=year+since>year+for-duration@since-with(-થી) | P આ=this દવાખાનામાં=clinic+in | V કામ=work કરે=do>work છે=PRESENT@present-for-continuing .
       also: (S T P) V
       not: વર્ષથી > વર્ષને / વર્ષનું / વર્ષ પર @since-with(-થી)
     how-long-since.2:
-      say: S તમે=you | T કેટલા=how-much>how-long સમયથી=time+since>how-long@since-with(-થી) | C પત્રકાર=journalist | V છો=be@present-for-continuing ?
+      say: S [ તમે=you ] | T કેટલા=how-much>how-long સમયથી=time+since>how-long@since-with(-થી) | C પત્રકાર=journalist | V છો=be@present-for-continuing ?
       also:
         - T S C V
         - S C T V
     how-long-since.3:
       say: S અમે=we | T મંગળવારથી=tuesday+since@since-with(-થી) | O તમારા=your નિર્ણયની=decision+of | V રાહ=wait જોઈએ=look>wait છીએ=PRESENT .
-      also: (S T O) V
+      also:
+        - (S T O) V
+        - અમે તમારા નિર્ણયની રાહ મંગળવારથી જોઈએ છીએ.
+        - તમારા નિર્ણયની રાહ અમે મંગળવારથી જોઈએ છીએ.
       not: મંગળવારથી > મંગળવારમાં / મંગળવારને / મંગળવાર @since-with(-થી)
     how-long-since.4:
       say: S2 કારખાનું=factory | V2 બંધ=close:બંધ_થવું થયું=happen+PAST>close | L ત્યારથી=since+LINKER@since-with(ત્યારથી) | S તે=he | C બેરોજગાર=unemployed | V છે=be .
-      also: S S2 V2 L C V
+      also:
+        - S S2 V2 L C V
+        - S C V , S2 V2 L
       not: ત્યારથી > ત્યારે / ક્યારથી / ત્યાં @since-with(ત્યારથી)
     how-long-since.5:
       say: S હું=i | T ત્રણ=three કલાકથી=hour+since>hour+for-duration@since-with(-થી) | O આ=this પરિણામોનું=result+PLURAL+of | V વિશ્લેષણ=analyze કરી=do>analyze રહી=PROGRESSIVE છું=PRESENT .
-      also: (S T O) V
+      also:
+        - (S T O) V
+        - હું આ પરિણામોનું વિશ્લેષણ ત્રણ કલાકથી કરી રહી છું.
+        - આ પરિણામોનું વિશ્લેષણ હું ત્રણ કલાકથી કરી રહી છું.
     story.1:
       say: S નોવાક_મેડમ=ms-novak | R મિયાને=mia+to | R2 એક=INDEFINITE બેકરી=bakery માટે=for | O2 લોગો=logo | V2 ડિઝાઇન=design-verb કરવા=do>design-verb | V કહે=ask-request છે=PRESENT .
       clauses: 2=O
@@ -490,7 +537,9 @@ then-and-now:
         - S+એ V+વાનું બંધ કર્યું
         - S C બને છે
       notes: start-stop-with(શરૂ_કરવું) action-as-noun-with(-વાનું) become-with(બનવું)
-      forms: જવું → જવાનું
+      forms:
+        - જવું → જવાનું
+        - ખાંસવું → ખાંસતી બંધ થઈ
   sentences:
     past-habits.1:
       say: S હું=i | T રોજ=every:રોજ+day | O વાંસળી=flute | V વગાડતી=play-music+HABITUAL@past-habit-with(-તી_હતી) [ હતી=PAST ] .
@@ -515,7 +564,7 @@ then-and-now:
       also: P V S Vb
       not: જવાનું > જાય / જતી / ગયું @form-needed(VERBAL_NOUN)
     start-stop-become.2:
-      say: S તમારી=your દીકરીએ=daughter+ERGATIVE | T રાત્રે=night+at | V ખાંસવાનું=cough+VERBAL_NOUN | Vb બંધ=stop-doing@start-stop-with(બંધ_કરવું) કર્યું=do+PAST>stop-doing ?
+      say: S તમારી=your દીકરી=daughter | T રાત્રે=night+at | V ખાંસતી=cough+PARTICIPLE | Vb બંધ=stop-doing:બંધ_થવું@start-stop-with(બંધ_થવું) થઈ=happen+PAST>stop-doing ?
       also: T (S V) Vb
     start-stop-become.3:
       say: S નીના=nina | T ગ્રૅજ્યુએશન=graduation પછી=after | C સંશોધક=researcher | V બનવા=become@become-with(બનવું) | Vb માગે=want:માગવું છે=PRESENT .
@@ -566,7 +615,11 @@ the-news:
       not: થયું > કર્યું @transitive-pair(થવું,કરવું) / થયો / થઈ @word-agrees-with(થયું,નુકસાન)
     what-was-done.2:
       say: T ગઈકાલે=yesterday | P સરહદ=border પર=at | O બે=two માણસોની=man+PLURAL+of | V ધરપકડ=arrest કરવામાં=do>arrest@passive-with(-વામાં_આવવું) આવી=come+PAST>PASSIVE .
-      also: (T P O) V
+      also:
+        - (T P O) V
+        - બે માણસોની ધરપકડ ગઈકાલે સરહદ પર કરવામાં આવી.
+        - ગઈકાલે બે માણસોની ધરપકડ સરહદ પર કરવામાં આવી.
+        - સરહદ પર બે માણસોની ધરપકડ ગઈકાલે કરવામાં આવી.
       not: કરવામાં > કરવું / કરે / કર્યામાં @passive-with(-વામાં_આવવું)
     what-was-done.3:
       say: S પુસ્તકાલય=library | T આવતા=next વર્ષે=year | M ફરી=again>rebuild | V બાંધવામાં=build>rebuild@passive-with(-વામાં_આવવું) આવશે=come+FUTURE>PASSIVE .
@@ -583,6 +636,8 @@ the-news:
       also:
         - S P M V
         - P M S V
+        - ભારતમાં લોકો જુદા જુદા ઘણા મસાલાથી રાંધે છે.
+        - લોકો ભારતમાં જુદા જુદા ઘણા મસાલાથી રાંધે છે.
     people-in-general.2:
       say: S લોકો=people@people-in-general-with(લોકો) | M [ બહુ=very>huge ] મોટા=big>huge પ્રમાણમાં=amount+in | O ખોરાક=food | V બગાડે=waste છે=PRESENT .
       also:
@@ -647,15 +702,17 @@ guessing:
       say: T આજે_રાત્રે=tonight | S બરફનું_તોફાન=snowstorm | V આવી=come>exist | Vb શકે=can>may@possibility-with(શકે) [ છે=PRESENT ] .
       also: S T V Vb
     what-may-be.4:
-      say: O પેલાં=that મશરૂમ=mushroom | V ખાતાં=eat+IMPERATIVE | X નહીં=not , | L2 કારણ_કે=because | S2 [ તે=they:તે ] | C2 ઝેરી=poisonous | V2 હોઈ=be | V2b શકે=can>may@possibility-with(હોઈ_શકે) .
+      say: O પેલાં=that મશરૂમ=mushroom | V ખાતાં=eat+IMPERATIVE | X નહીં=not , | L2 [ કારણ_કે=because ] | S2 [ તે=they:તે ] | C2 ઝેરી=poisonous | V2 હોઈ=be | V2b શકે=can>may@possibility-with(હોઈ_શકે) .
       also: O X V , L2 S2 C2 V2 V2b
     what-may-be.5:
-      say: S આપણે=we:આપણે | X કદાચ=perhaps>may@possibility-with(કદાચ) | T સૂર્યાસ્ત=sunset પહેલાં=before | P બંદરે=harbor+to | V ન=not:ન પહોંચીએ=reach+SUBJUNCTIVE .
+      say: S [ આપણે=we:આપણે ] | X કદાચ=perhaps>may@possibility-with(કદાચ) | T સૂર્યાસ્ત=sunset પહેલાં=before | P બંદરે=harbor+to | V ન=not:ન પહોંચીએ=reach+SUBJUNCTIVE .
       also: (S X T P) V
       not: ન પહોંચીએ > નથી પહોંચીએ @negation-with(ન) / ન પહોંચે / ન પહોંચું @verb-agrees
     must-or-seems.1:
       say: E તમને=you+DATIVE | M [ તમારી=your ] દીકરી=daughter પર=on | S બહુ=very ગર્વ=proud:ગર્વ_હોવો | V હશે=be+must-deduction@deduction-with(હશે) .
-      also: M E S V
+      also:
+        - M E S V
+        - E S V M
       not: હશે > હશો @verb-agrees / હોવો પડશે / હોવું @deduction-with(હશે)
     must-or-seems.2:
       say: S નોવાક_મેડમ=ms-novak | M મારી=my પ્રગતિથી=progress+with | C સંતુષ્ટ=satisfied | V લાગે=seem@seeming-with(લાગવું) છે=PRESENT .
@@ -717,7 +774,10 @@ obstacles:
       not: એટલી > એટલો @adjective-agrees / કેટલી / બહુ @enough-with(એટલી)
     too-or-enough.3:
       say: E મારામાં=i+in | O2 ચેસ=chess | V2 રમવા=play [ માટે=for ] | S પૂરતી=enough@enough-with(પૂરતી) ધીરજ=patience | V નથી=be+not>have+not .
-      also: O2 V2 (E S) V
+      also:
+        - O2 V2 (E S) V
+        - મારામાં ચેસ રમવા માટે ધીરજ પૂરતી નથી.
+        - ચેસ રમવા માટે મારામાં ધીરજ પૂરતી નથી.
       not: પૂરતી > પૂરતો / પૂરતું / પૂરતા @noun-gender(ધીરજ,FEMININE)
     too-or-enough.4:
       say: P મહાસાગરમાં=ocean+in | S વધારે_પડતું=too+much@too-much-with(વધારે_પડતું) પ્લાસ્ટિક=plastic | V છે=exist .
@@ -727,14 +787,18 @@ obstacles:
       not: વધારે_પડતું > વધારે_પડતો / વધારે_પડતી / વધારે_પડતા @noun-gender(પ્લાસ્ટિક,NEUTER)
     too-or-enough.5:
       say: S તમારો=your દીકરો=son | M2 એકલો=alone | V2 મુસાફરી=travel કરી=do>travel શકે=can | C એટલો=so-degree>enough@enough-with(એટલો) મોટો=big>old | V છે=be ?
-      also: M2 V2 C (S V)
+      also:
+        - M2 V2 C (S V)
+        - તમારો દીકરો મુસાફરી એકલો કરી શકે એટલો મોટો છે?
     against-expectation.1:
       say: S2 કેડી=path | C2 સીધા_ચઢાણવાળી=steep | V2 હતી=be+PAST , | L છતાં=nevertheless+LINKER>although@contrast-with(છતાં) | S અમે=we | P ટોચ=top પર=on | V પહોંચ્યાં=reach+PAST .
       also: (S2 C2) V2 , L (S P) V
       not: છતાં > વગર / સિવાય / બદલે @contrast-with(છતાં)
     against-expectation.2:
       say: S2 [ તે=she ] | C2 પ્રતિભાશાળી=talented | V2 હોવા=be | L2 છતાં=despite>although@although-with(હોવા_છતાં) | E તેનામાં=she+in | M બહુ=very>much | S આત્મવિશ્વાસ=confidence | V નથી=be+not>have+not .
-      also: S2 C2 V2 L2 E S M V
+      also:
+        - S2 C2 V2 L2 E S M V
+        - E C2 V2 L2 M S V
       not: હોવા > હોવું / હોવી / હોઈ @form-of-word(હોવું,હોવા)
     against-expectation.3:
       say: S2 મારો=my વ્યવસાય=profession | T2 ઘણી_વાર=often | C2 તણાવભર્યો=stressful | V2 હોય=be છે=PRESENT , | L છતાં=nevertheless+LINKER>although@contrast-with(છતાં) | E મને=i+DATIVE | S [ તે=it ] | V [ બહુ=very>love ] ગમે=like>love છે=PRESENT .

@@ -19,15 +19,22 @@ emphasis:
       not: નીનાએ જ > નીના જ / નીનાને જ / નીનાથી જ @ergative-doer
     singling-out.2:
       say: S આ=this ડિઝાઇનની=design+of સાદગી=simplicity જ=EMPHASIS@single-out-with(જ) | O તેને=it+OBJECT | C આટલી=so-degree:આટલું સુંદર=beautiful | V બનાવે=make છે=PRESENT .
+      also: O S C V
       not: આ ડિઝાઇનની સાદગી જ > જ આ ડિઝાઇનની સાદગી @word-after-noun(જ) / આ ડિઝાઇનની સાદગીએ જ @subject-case(NOMINATIVE) / છે આ ડિઝાઇનની સાદગી જ @word-not-needed(છે)
     singling-out.3:
-      say: E2 મારે=i | O2 સ્ટુડિયો=studio | V2 બંધ=close કરવો=do>close હતો=be+PAST>want | L ત્યારે=then:ત્યારે+LINKER>when-link | S તમે=you જ=EMPHASIS@single-out-with(જ) | R [ મને=i+to ] | V ધરપત=reassure આપી=give>reassure [ હતી=PAST ] .
+      say: E2 મારે=i | O2 સ્ટુડિયો=studio | V2 બંધ=close કરવો=do>close હતો=be+PAST>want | L ત્યારે=then:ત્યારે+LINKER>when-link | S તમે=you જ=EMPHASIS@single-out-with(જ) | R [ મને=i+to ] | O ધરપત=reassurance>reassure | V આપી=give>reassure [ હતી=PAST ] .
       also:
-        - E2 O2 V2 L R S V
-        - (S R) V , E2 O2 V2 L
+        - E2 O2 V2 L (R S O / R O S) V
+        - O2 E2 V2 L (S R) O V
+        - (S R) O V , E2 O2 V2 L
     singling-out.4:
       say: S આપણે=we:આપણે | T પહેલી_વાર=first-time | P ટોક્યોમાં=tokyo+in જ=EMPHASIS@single-out-with(જ) | O મોટા=large પ્રોજેક્ટ=project પર=on | V સાથે=together>collaborate કામ=work>collaborate કર્યું=do>collaborate [ હતું=PAST ] .
-      also: (S T P O) V
+      also:
+        - (S T P O) V
+        - આપણે પહેલી વાર ટોક્યોમાં જ સાથે મોટા પ્રોજેક્ટ પર કામ કર્યું હતું.
+        - આપણે પહેલી વાર મોટા પ્રોજેક્ટ પર સાથે કામ ટોક્યોમાં જ કર્યું હતું.
+        - આપણે મોટા પ્રોજેક્ટ પર પહેલી વાર સાથે કામ ટોક્યોમાં જ કર્યું હતું.
+        - ટોક્યોમાં જ આપણે પહેલી વાર સાથે મોટા પ્રોજેક્ટ પર કામ કર્યું હતું.
       not: ટોક્યોમાં જ > ટોક્યો જ / ટોક્યોને જ / ટોક્યોનું જ @place-marker(-માં)
     singling-out.5:
       say: Sb તેની=his ટીકા=criticism નહીં=not , | S [ પણ=but ] [ તેનો=his ] કટાક્ષ=sarcasm જ=EMPHASIS@single-out-with(જ) | O સહકર્મીઓને=colleague+PLURAL+OBJECT | V દૂભવે=offend છે=PRESENT .
@@ -35,10 +42,16 @@ emphasis:
         - O Sb , S V
         - તેનો કટાક્ષ જ સહકર્મીઓને દૂભવે છે, તેની ટીકા નહીં.
         - સહકર્મીઓને તેનો કટાક્ષ જ દૂભવે છે, તેની ટીકા નહીં.
+        - તેનો કટાક્ષ જ, તેની ટીકા નહીં, સહકર્મીઓને દૂભવે છે.
     leading-up.1:
-      say: E2 મને=i+DATIVE | S2 જે=RELATIVE>what@lead-up-with(જે) | V2 જોઈએ=need:જોઈએ છે=PRESENT | S તે=it>what | V છે=be | C@focus-last સારા=good હવાઉજાસવાળો=ventilation+with મોકળો=spacious ઓરડો=room .
+      say: E2 મને=i+DATIVE | S2 જે=RELATIVE>what@lead-up-with(જે) | V2 જોઈએ=need:જોઈએ [ છે=PRESENT ] | S તે=it>what | V છે=be | C@focus-last સારા=good હવાઉજાસવાળો=ventilation+with મોકળો=spacious ઓરડો=room .
       clauses: 2=in-S
-      also: (E2 S2) V2 S (V C)
+      also:
+        - (E2 S2) V2 S (V C)
+        - મને જે જોઈએ છે તે છે મોકળો, સારા હવાઉજાસવાળો ઓરડો.
+        - મને જે જોઈએ છે તે મોકળો, સારા હવાઉજાસવાળો ઓરડો છે.
+        - મને સારા હવાઉજાસવાળો મોકળો ઓરડો જોઈએ છે.
+        - જે મને જોઈએ છે તે છે મોકળો, સારા હવાઉજાસવાળો ઓરડો.
       not: જે > શું @word-for-this-sense(જે,શું) / જ્યાં / જેને @relative-correlative(જે,તે)
     leading-up.2:
       say: P2 નીનામાં=nina+in | E2 અમને=we+DATIVE | S2 જે=RELATIVE>what@lead-up-with(જે) | M2 સૌથી_વધારે=most | V2 ગમે=like>admire છે=PRESENT | S તે=it>what | V છે=be | C@focus-last કપરા=difficult:કપરું સમયમાં=times-period+in તેનું=her ખમીર=resilience .
@@ -46,14 +59,22 @@ emphasis:
       also:
         - (P2 E2 S2) M2 V2 S (V C)
         - (P2 E2) M2 S2 V2 S (V C)
+        - નીનામાં અમને જે સૌથી વધારે ગમે છે તે છે તેનું કપરા સમયમાં ખમીર.
+        - અમને નીનામાં જે સૌથી વધારે ગમે છે તે છે તેનું કપરા સમયમાં ખમીર.
     leading-up.3:
       say: O2 સંશોધકોને=researcher+PLURAL+OBJECT | S2 જે=RELATIVE>what@lead-up-with(જે) [ વાત=matter:વાત ] | V2 સતાવે=worry-someone છે=PRESENT | S તે=it>what | V છે=be | C@focus-last આપણી=our:આપણું નદીઓમાં=river+PLURAL+in જૈવવિવિધતાનો=biodiversity+of ઘટાડો=loss:ઘટાડો .
       clauses: 2=in-S
-      also: (O2 S2) V2 S (V C)
+      also:
+        - (O2 S2) V2 S (V C)
+        - સંશોધકોને જે સતાવે છે તે વાત છે આપણી નદીઓમાં જૈવવિવિધતાનો ઘટાડો.
       not: તે > ત્યાં / ત્યારે / તેમ @relative-correlative(જે,તે)
     leading-up.4:
-      say: "T કંટાળાજનક=tedious મીટિંગ=meeting પછી=after | E મને=i+DATIVE | S [ બસ=only:બસ>all ] એક=one>all જ=EMPHASIS@lead-up-with(એક_જ) વસ્તુ=thing>all | V જોઈએ=want:જોઈએ [ છે=PRESENT ] : | C@focus-last તાજગીભરી=refreshing લટાર=walk-noun ."
-      also: "E T S V : C"
+      say: "T કંટાળાજનક=tedious મીટિંગ=meeting પછી=after | E મને=i+DATIVE | S [ બસ=only:બસ>all ] એક=one>all જ=EMPHASIS@lead-up-with(એક_જ) [ વસ્તુ=thing>all ] | V જોઈએ=want:જોઈએ [ છે=PRESENT ] : | C@focus-last તાજગીભરી=refreshing લટાર=walk-noun ."
+      also:
+        - "E T S V : C"
+        - કંટાળાજનક મીટિંગ પછી મને બસ એક તાજગીભરી લટાર જ જોઈએ છે.
+        - કંટાળાજનક મીટિંગ પછી મને બસ તાજગીભરી લટાર જ જોઈએ છે.
+        - મને કંટાળાજનક મીટિંગ પછી બસ એક તાજગીભરી લટાર જ જોઈએ છે.
     leading-up.5:
       say: E2 તમારે=you | T2 સૌથી_પહેલાં=first-adv | O2 જે=RELATIVE>what@lead-up-with(જે) | V2 કરવું=do જોઈએ=should | S તે=it>what | V એ=this:એ [ છે=be ] | L3 કે=that-clause | O3 રસોડાના=kitchen+of દરેક=every ઉપકરણનો=appliance+of | V3 પ્લગ=unplug કાઢો=take-out+IMPERATIVE>unplug .
       clauses: 2=in-S 3=C
@@ -101,14 +122,16 @@ whatever-happens:
         - S C2 V2 , S2 (M T) C V
       not: હોય > હોવું / હોઈ / હોત @verb-form-after(ગમે_તેટલી,SUBJUNCTIVE)
     no-matter-how.2:
-      say: S2 તું=you:તું | O2 મારી=my>i | M2 ગમે_તેટલી=no-matter:ગમે_તેટલું+much@no-matter-with(ગમે_તેટલી) | V2 ખુશામત=flatter કરે=do+SUBJUNCTIVE>flatter , | S હું=i | R તને=you:તું+to | O [ મારી=my ] ગાડી=car | X નહીં=not | V આપું=give>lend .
-      also: S2 (O2 M2) V2 , (S R O) (X V)
-      not: ગમે_તેટલી > ગમે_તેટલો / ગમે_તેટલું @noun-gender(ખુશામત,FEMININE) / તેટલી @no-matter-with(ગમે_તેટલી)
+      say: S2 તું=you:તું | O2 મારી=my>i | M2 ગમે_તેટલી=no-matter:ગમે_તેટલું+much@no-matter-with(ગમે_તેટલી) | V2 ખુશામત=flatter કરે=do+SUBJUNCTIVE>flatter , | S [ હું=i ] | R [ તને=you:તું+to ] | O [ મારી=my ] ગાડી=car | X નહીં=not | V આપું=give>lend .
+      also:
+        - S2 (O2 M2) V2 , (S R O) (X V)
+        - તું મારી ખુશામત ગમે તેટલી કરે, હું તને મારી ગાડી નહીં આપું.
+      not: ગમે_તેટલી > ગમે_તેટલો / ગમે_તેટલા @noun-gender(ખુશામત,FEMININE) / તેટલી @no-matter-with(ગમે_તેટલી)
     no-matter-how.3:
-      say: S2 અમે=we | O2 બાલ્કની=balcony | T2 ગમે_તેટલી=no-matter:ગમે_તેટલું@no-matter-with(ગમે_તેટલી) વાર=time-occasion>often | V2 સાફ=clean-verb કરીએ=do+SUBJUNCTIVE>clean-verb , | S કબૂતરો=pigeon+PLURAL | T હંમેશાં=always | V પાછાં=back>return આવે=come>return છે=PRESENT .
+      say: S2 [ અમે=we ] | O2 બાલ્કની=balcony | T2 ગમે_તેટલી=no-matter:ગમે_તેટલું@no-matter-with(ગમે_તેટલી) વાર=time-occasion>often | V2 સાફ=clean-verb કરીએ=do+SUBJUNCTIVE>clean-verb , | S કબૂતરો=pigeon+PLURAL | T [ હંમેશાં=always ] | V પાછાં=back>return આવે=come>return છે=PRESENT .
       also: (S2 O2 T2) V2 , (S T) V
     no-matter-how.4:
-      say: S2 અફવા=rumor | C2 ગમે_તેટલી=no-matter:ગમે_તેટલું@no-matter-with(ગમે_તેટલી) માનવા_જેવી=plausible | V2 લાગે=sound-verb , | E પત્રકારે=journalist+ERGATIVE | O [ તેને=it+OBJECT ] | V તપાસવી=check [ જ=EMPHASIS ] | Vb પડે=must .
+      say: S2 અફવા=rumor | C2 ગમે_તેટલી=no-matter:ગમે_તેટલું@no-matter-with(ગમે_તેટલી) માનવા_જેવી=plausible | V2 લાગે=sound-verb , | E પત્રકારે=journalist+ERGATIVE | O [ તેને=it+OBJECT ] | V તપાસવી=check [ જ=EMPHASIS ] | Vb પડે=must:પડવું .
       also:
         - S2 C2 V2 , O E V Vb
         - E , S2 C2 V2 , O V Vb
@@ -117,24 +140,33 @@ whatever-happens:
       also: (S2 C2) V2 , (S O) V
       not: લાગે > લાગવું / લાગીને / લાગતો @verb-form-after(ગમે_તેટલું,SUBJUNCTIVE)
     covering-every-case.1:
-      say: P2 કામ=work-noun પર=at | S2 ગમે_તે=whatever:ગમે_તે@no-matter-with(ગમે_તે) | V2 થાય=happen+SUBJUNCTIVE , | S તું=you:તું | R મને=i+to | T હંમેશાં=always | V મનની=mind+of>confide વાત=matter:વાત>confide કહી=tell>confide | Vb શકે=can છે=PRESENT .
-      also: P2 S2 V2 , (S R T) V Vb
+      say: P2 કામ=work-noun પર=at | S2 ગમે_તે=whatever:ગમે_તે@no-matter-with(ગમે_તે) | V2 થાય=happen+SUBJUNCTIVE , | S તું=you:તું | R મને=i+to | T હંમેશાં=always | V મનની=mind+of>confide વાત=matter:વાત>confide કહી=tell>confide | Vb શકે=can [ છે=PRESENT ] .
+      also:
+        - P2 S2 V2 , (S R T) V Vb
+        - (S R T) V Vb , P2 S2 V2
+        - કામ પર ગમે તે થાય, તું હંમેશાં મનની વાત મને કહી શકે છે.
       not: ગમે_તે > શું / કોણ / તેમ @no-matter-with(ગમે_તે)
     covering-every-case.2:
       say: S2 જેણે=whoever+ERGATIVE@no-matter-with(જેણે_પણ) [ પણ=also ] | O2 આ=this કરામતી=ingenious યંત્ર=mechanism | V2 ડિઝાઇન=design-verb કર્યું=do+PAST>design-verb , | S તે=he>whoever | M ઘડિયાળો=clock+PLURAL વિશે=about | O ઘણું=much | V જાણતો=know હતો=PAST .
       clauses: 2=in-S
-      also: O2 S2 V2 , S M O V
+      also:
+        - O2 S2 V2 , S M O V
+        - S M O V , S2 O2 V2
     covering-every-case.3:
-      say: E2 [ આપણને=we:આપણે+DATIVE ] | S2 પરિણામ=result | V2 ગમે=like કે=whether@whether-or-not-with(કે_ન) ન=not:ન ગમે=like , | E [ આપણે=we:આપણે ] | O બિલ=invoice | V ચૂકવવું=pay | Vb પડશે=must .
+      say: E2 [ આપણને=we:આપણે+DATIVE ] | S2 પરિણામ=result | V2 ગમે=like કે=whether@whether-or-not-with(કે_ન) ન=not:ન ગમે=like , | E [ આપણે=we:આપણે ] | O બિલ=invoice | V ચૂકવવું=pay | Vb પડશે=must:પડવું .
       also:
         - (E2 S2) V2 , (E O) V Vb
         - E O V Vb , (E2 S2) V2
+        - આપણને પરિણામ ગમે કે ન ગમે, પણ આપણે બિલ ચૂકવવું પડશે.
+        - પરિણામ આપણને ગમે કે ન ગમે, પણ આપણે બિલ ચૂકવવું પડશે.
       not: કે ન > કે નથી @negation-with(ન) / જો ન / પણ ન @whether-or-not-with(કે_ન)
     covering-every-case.4:
       say: S2 મિયા=mia | P2 જ્યાં_પણ=wherever@no-matter-with(જ્યાં_પણ) | V2 જાય=go , | P [ ત્યાં=there>wherever ] | O સ્કેચબુક=sketchbook અને=and થોડીક=a-few પેન્સિલો=pencil+PLURAL | V લઈ=take જાય=go>take છે=PRESENT .
       also:
         - P2 S2 V2 , P O V
         - P2 V2 , P S2 O V
+        - મિયા જ્યાં પણ જાય, ત્યાં થોડીક પેન્સિલો અને સ્કેચબુક લઈ જાય છે.
+        - જ્યાં પણ મિયા જાય, ત્યાં થોડીક પેન્સિલો અને સ્કેચબુક લઈ જાય છે.
       not: જ્યાં_પણ > ક્યાં / જે_પણ / જેમ @relative-correlative(જ્યાં,ત્યાં)
     covering-every-case.5:
       say: S2 તમે=you | O2 જે_પણ=whichever@no-matter-with(જે_પણ) પ્રવાસમાર્ગ=itinerary | V2 પસંદ=choose કરો=do>choose , | S [ તમે=you ] | P દ્વીપકલ્પ=peninsula પર=on | O બે=two રાત=night | V વિતાવશો=spend-time+FUTURE .
@@ -178,17 +210,24 @@ hindsight:
       also:
         - (L2 S2 T2) O2 V2 L (T S) C (X V) Vb
         - L2 S2 O2 T2 V2 L (T S) C (X V) Vb
+        - (T S) C (X V) Vb , L2 S2 T2 O2 V2 L
     another-present.2:
       say: L2 [ જો=if ] | S2 તેં=you:તું+ERGATIVE | O2 સારાં=good જૂતાં=shoe+PLURAL | V2 પહેર્યાં=wear હોત=CONDITIONAL | L તો=then:તો+LINKER | T અત્યારે=now:અત્યારે | E [ તને=you:તું+DATIVE ] | S ફોલ્લા=blister+PLURAL | V ન=not:ન હોત=be+CONDITIONAL>have@mixed-condition .
-      also: (L2 S2) O2 V2 L (T E) S V
+      also:
+        - (L2 S2) O2 V2 L (T E) S V
+        - (T E) S V , L2 S2 O2 V2 L
       not: ન હોત > નથી / નહોતા / ન હશે @mixed-condition
     another-present.3:
       say: L2 [ જો=if ] | S2 તેણે=he+ERGATIVE | O2 [ પોતાની=own>his ] તાલીમ=apprenticeship | V2 પૂરી=finish કરી=do>finish હોત=CONDITIONAL | L તો=then:તો+LINKER | T આજે=today | S [ તે=he ] | C સુથાર=carpenter | V હોત=be+CONDITIONAL@mixed-condition .
-      also: (L2 S2) O2 V2 L (T S) C V
+      also:
+        - (L2 S2) O2 V2 L (T S) C V
+        - (T S) C V , L2 S2 O2 V2 L
       not: સુથાર હોત > સુથાર છે / સુથાર હતો / સુથાર હશે @mixed-condition
     another-present.4:
       say: L2 [ જો=if ] | S2 તેમણે=they+ERGATIVE | O2 [ પોતાનો=own>their ] વારસો=inheritance | V2 વેડફ્યો=squander | X2 ન=not:ન | V2b હોત=CONDITIONAL | L તો=then:તો+LINKER | S [ તેઓ=they ] | T હજી=still | C વાડીના=orchard+of માલિક=own-verb | V હોત=be+CONDITIONAL>own-verb@mixed-condition .
-      also: (L2 S2) O2 (V2 X2) V2b L (S T) C V
+      also:
+        - (L2 S2) O2 (V2 X2) V2b L (S T) C V
+        - (S T) C V , L2 S2 O2 (V2 X2) V2b L
     another-present.5:
       say: L2 [ જો=if ] | S2 સારાનાં=sara+of માબાપે=parent+ERGATIVE | O2 આટલો=so-degree:આટલું+much | O2b ભોગ=sacrifice-verb | X2 ન=not:ન | V2 આપ્યો=give>sacrifice-verb | V2b હોત=CONDITIONAL | L તો=then:તો+LINKER | T આજે=today | S તે=she>sara | C ડૉક્ટર=doctor | V હોત=be+CONDITIONAL@mixed-condition ?
       also: (L2 S2) O2 O2b (X2 V2) V2b L (T S) C V
@@ -201,7 +240,7 @@ hindsight:
       say: S તારા=your:તારું પાસપોર્ટની=passport+of મુદત=expire | V પૂરી=end-verb>expire | X ન=not:ન | Vb થઈ=happen>expire | Vc હોય=be+SUBJUNCTIVE>can@past-deduction-with(ન_થઈ_હોય) , | L2 કારણ_કે=because | S2 તેં=you:તું+ERGATIVE | O2 [ તે=it ] | T2 ગયા=last-previous વર્ષે=year જ=EMPHASIS>only | V2 રિન્યૂ=renew કરાવ્યો=do+CAUSATIVE>renew [ હતો=PAST ] .
       also: S V (X Vb) Vc , L2 (S2 O2 T2) V2
     deducing-the-past.3:
-      say: O2 ઑફિસ=office | V2 ગોઠવતી=tidy-verb | L2 વખતે=while:વખતે | S મેં=i+ERGATIVE | X કદાચ=perhaps>may | O રસીદ=receipt | V આડે_હાથે=misplace મૂકી=put>misplace [ દીધી=PERFECTIVE ] | Vb હશે=PRESUMPTIVE>may@past-deduction-with(હશે) .
+      say: O2 ઑફિસ=office | V2 ગોઠવતી=tidy-verb | L2 વખતે=while:વખતે | S મેં=i+ERGATIVE | X [ કદાચ=perhaps>may ] | O રસીદ=receipt | V આડે_હાથે=misplace મૂકી=put>misplace [ દીધી=PERFECTIVE ] | Vb હશે=PRESUMPTIVE>may@past-deduction-with(હશે) .
       also: (O2-V2-L2 S X O) V Vb
       not: હશે > હોઈશ / હશો @verb-agrees-with-object / શકું @past-deduction-with(હશે)
     deducing-the-past.4:
@@ -256,7 +295,7 @@ saying-it-briefly:
         - (O2-V2 S) O T V
       not: ચકાસીને > ચકાસવું / ચકાસે / ચકાસતું @linking-verb-form(ચકાસીને)
     act-after-act.2:
-      say: P2 કેનેડામાં=canada+in | V2 ઊછરી=grow-up હોવાથી=be+because@reason-with(હોવાથી) | S હું=i | M લાંબા=long , ઠંડા=cold શિયાળાથી=winter+with | C ટેવાયેલી=accustomed | V છું=be .
+      say: P2 કેનેડામાં=canada+in | V2 ઊછરી=grow-up હોવાથી=be+because@reason-with(હોવાથી) | S [ હું=i ] | M લાંબા=long , ઠંડા=cold શિયાળાથી=winter+with | C ટેવાયેલી=accustomed | V છું=be .
       also:
         - S P2 V2 M C V
         - P2 V2 M S C V
@@ -284,7 +323,9 @@ saying-it-briefly:
       also: S M2 V2 M O V
     accompanying-circumstance.3:
       say: S બંને=both>two વૃદ્ધ=elderly મિત્રો=friend+PLURAL | O2 યુવાનીની=youth+of યાદો=memory-recollection+PLURAL | V2 વાગોળતા=reminisce+PARTICIPLE@accompanying-with(વાગોળતા) | P બગીચામાં=garden+in | V બેઠા=sit [ હતા=PAST ] .
-      also: (S O2-V2 P) V
+      also:
+        - (S O2-V2 P) V
+        - બંને વૃદ્ધ મિત્રો બગીચામાં બેઠા યુવાનીની યાદો વાગોળતા હતા.
       not: વાગોળતા > વાગોળે / વાગોળવું @accompanying-with(વાગોળતા) / વાગોળતી @verb-agrees
     accompanying-circumstance.4:
       say: P2 [ મારી=my ] બારીની=window બહાર=outside-of | S2 ગાડીઓ=car+PLURAL | V2 હૉર્ન=honk વગાડતી=play-music>honk@accompanying-with(વગાડતી_હોય) હોય=SUBJUNCTIVE | L ત્યારે=then:ત્યારે+LINKER>with | S હું=i | O કામ=work-noun પર=on | Ob ધ્યાન=attention>concentrate | V આપી=give>concentrate | Vb શકતો=can | Vc નથી=not .
@@ -334,7 +375,8 @@ reports:
         - બિલ → બિલના સંદર્ભે
   sentences:
     naming-an-action.1:
-      say: M જૂના=old પુલના=bridge+of જીર્ણોદ્ધારમાં=restoration+in@action-as-noun-with(જીર્ણોદ્ધાર) | S ઓછામાં_ઓછાં=at-least બે=two વર્ષ=year | V લાગશે=take-time+FUTURE .
+      say: M જૂના=old પુલના=bridge+of જીર્ણોદ્ધારમાં=restoration+in@action-as-noun-with(જીર્ણોદ્ધાર) | S ઓછામાં_ઓછાં=at-least બે=two વર્ષ=year | V લાગશે=take-time:લાગવું+FUTURE .
+      also: S V M
       not: પુલના > પુલને @possession-with(-ના) / પુલની / પુલનું @possessive-agrees
     naming-an-action.2:
       say: O2 નાટ્યગૃહ=theater | V2 તોડી_પાડવાથી=demolish+because-of>demolition@action-as-noun-with(તોડી_પાડવું) | E સ્થાનિક=local રહેવાસીઓ=resident+PLURAL તરફથી=from:તરફથી | S ફરિયાદોનો=complaint+PLURAL+of ધોધ=waterfall>wave | V વરસ્યો=rain-verb:વરસવું+PAST>provoke .
@@ -362,11 +404,11 @@ reports:
       clauses: 2=in-M
       also: (S (S2 T2)-V2-M) V
     formal-links.3:
-      say: M તકનીકી=technical ખામીને=malfunction લીધે=owing-to@formal-link-with(-ને_લીધે) | E અમારે=we | O તમારી=your એપોઇન્ટમેન્ટ=appointment | V મુલતવી=postpone રાખવી=keep>postpone | Vb પડી=must [ છે=PRESENT ] .
+      say: M તકનીકી=technical ખામીને=malfunction લીધે=owing-to@formal-link-with(-ને_લીધે) | E અમારે=we | O તમારી=your એપોઇન્ટમેન્ટ=appointment | V મુલતવી=postpone રાખવી=keep>postpone | Vb પડી=must:પડવું [ છે=PRESENT ] .
       also: (M E O) V Vb
       not: ખામીને લીધે > લીધે ખામીને @word-after-noun(લીધે) / ખામીથી લીધે / ખામીનું લીધે @fixed-expression(-ને_લીધે)
     formal-links.4:
-      say: M નવા=new નિયમો=rule+PLURAL મુજબ=in-accordance-with@formal-link-with(મુજબ) | E બધા=all અરજદારોએ=applicant+PLURAL+ERGATIVE | O સરખા=same માપદંડો=criterion+PLURAL | V સંતોષવા=meet-satisfy | Vb પડશે=must .
+      say: M નવા=new નિયમો=rule+PLURAL મુજબ=in-accordance-with@formal-link-with(મુજબ) | E બધા=all અરજદારોએ=applicant+PLURAL+ERGATIVE | O સરખા=same માપદંડો=criterion+PLURAL | V સંતોષવા=meet-satisfy | Vb પડશે=must:પડવું .
       also: E M O V Vb
       not: નવા નિયમો મુજબ > મુજબ નવા નિયમો @word-after-noun(મુજબ) / નવા નિયમોથી મુજબ @word-not-needed(-થી) / નવા નિયમોમાં મુજબ @word-not-needed(-માં)
     formal-links.5:
@@ -410,16 +452,24 @@ careful-claims:
   sentences:
     tendencies-and-appearances.1:
       say: S બેઠાડુ=sedentary નોકરીવાળા=job+with લોકો=people | M પીઠના=back-body+of દુખાવા=pain અને=and થાકથી=fatigue+from | V પીડાતા=suffer | Vb હોય=be+HABITUAL>tend@tendency-with(હોય_છે) છે=PRESENT .
-      also: M S V Vb
+      also:
+        - M S V Vb
+        - બેઠાડુ નોકરીવાળા લોકો પીઠના દુખાવા અને થાકથી પીડાય છે.
       not: પીડાતા > પીડાવું / પીડાય @form-needed(PARTICIPLE) / પીડાતી @verb-agrees
     tendencies-and-appearances.2:
       say: S2 નવી=new દવા=medicine | O3 ગંભીર=serious આડઅસરો=side-effect+PLURAL | V3 [ કર્યા=do>cause ] | L3 વગર=without | O2 દુખાવો=pain | V2 હળવો=alleviate કરતી=do>alleviate હોય=SUBJUNCTIVE | V એવું=such:એવું લાગે=seem@seeming-with(એવું_લાગે_છે) છે=PRESENT .
       clauses: 2=S 3=under-2
-      also: (S2 O3-V3-L3 O2) V2 V
+      also:
+        - (S2 O3-V3-L3 O2) V2 V
+        - નવી દવા ગંભીર આડઅસરો કર્યા વગર દુખાવો હળવો કરતી લાગે છે.
+        - ગંભીર આડઅસરો કર્યા વગર નવી દવા દુખાવો હળવો કરતી લાગે છે.
+        - V , S2 O3 V3 L3 O2 V2
       not: એવું લાગે > કેવું લાગે / એવું લગાડે / એટલું જુએ @seeming-with(એવું_લાગે_છે)
     tendencies-and-appearances.3:
-      say: E2 [ મારે=i ] | M2 ઝડપથી=quickly | V2 નક્કી=decide કરવું=do>decide | V2b પડે=must | L ત્યારે=then:ત્યારે+LINKER>when-link | S હું=i | O [ મારી=my ] કોઠાસૂઝ=intuition પર=on | V ભરોસો=trust કરતી=do>trust | Vb હોઉં=be+HABITUAL>tend@tendency-with(હોઉં_છું) છું=PRESENT .
-      also: (E2 M2) V2 V2b L (S O) V Vb
+      say: E2 [ મારે=i ] | M2 ઝડપથી=quickly | V2 નક્કી=decide કરવું=do>decide | V2b પડે=must:પડવું | L ત્યારે=then:ત્યારે+LINKER>when-link | S [ હું=i ] | O [ મારી=my ] કોઠાસૂઝ=intuition પર=on | V ભરોસો=trust કરતી=do>trust | Vb હોઉં=be+HABITUAL>tend@tendency-with(હોઉં_છું) છું=PRESENT .
+      also:
+        - (E2 M2) V2 V2b L (S O) V Vb
+        - S M2 V2 V2b L O V Vb
       not: હોઉં છું > હોય છે / હોય છું / હોઈએ છું @verb-agrees
     tendencies-and-appearances.4:
       say: S2 આ=this ચિત્ર=painting | P3 ખેતરેથી=field+from | V3 પાછા=back>return ફરતા=return+PARTICIPLE | O2 ખેડૂત=peasant પરિવારને=family+OBJECT | V2 દર્શાવતું=portray | V [ હોય=SUBJUNCTIVE એવું=such:એવું ] લાગે=seem@seeming-with(લાગે_છે) છે=PRESENT .
@@ -431,6 +481,7 @@ careful-claims:
       also:
         - પાઠ એકધારા અને લાંબા હોય ત્યારે વિદ્યાર્થીઓ દિવાસ્વપ્ન જુએ એવી શક્યતા વધારે હોય છે.
         - પાઠ લાંબા અને એકધારા હોય ત્યારે વિદ્યાર્થીઓ દિવાસ્વપ્ન જુએ એવી વધારે શક્યતા હોય છે.
+        - S3 S2 C2 V2 L V3 S C V
     partial-denial.1:
       say: S2 મોંઘી=expensive સામગ્રી=material | M2 સસ્તી=cheap [ સામગ્રી=material ] કરતાં=than | C2 વધારે=more ટકાઉ=durable | V2 હોય=be+SUBJUNCTIVE | C એ=that:એ જરૂરી=necessary>necessarily@partial-denial-with(જરૂરી_નથી) | V નથી=be+not .
       clauses: 2=S
@@ -448,7 +499,10 @@ careful-claims:
     partial-denial.3:
       say: S2 કંપની=company | M2 કાયદેસર=legally | O2 [ જે=RELATIVE>everything ] | V2 કરી=do શકે=can | S તે=that:તે બધું=everything [ જ=EMPHASIS ] | C નૈતિક=ethical | V હોતું=be+HABITUAL@partial-denial-with(બધું_…_નથી) | Vb નથી=not .
       clauses: 2=in-S
-      also: (S2 M2 O2) V2 S C (V Vb)
+      also:
+        - (S2 M2 O2) V2 S C (V Vb)
+        - (S2 M2 O2) V2 S C Vb ~V
+        - S , (O2 S2) M2 V2 , C (V Vb)
     partial-denial.4:
       say: E અમને=we+DATIVE | S પૂરેપૂરી=entirely@partial-denial-with(પૂરેપૂરી_…_નથી) ખાતરી=convinced:ખાતરી_હોવી | V નથી=be+not | L2 કે=that-clause | S2 ફાયદા=advantage+PLURAL | M2 ગેરફાયદા=drawback+PLURAL કરતાં=than | C2 વધારે=more>outweigh | V2 છે=be>outweigh .
       clauses: 2=O
@@ -466,7 +520,7 @@ careful-claims:
       say: S2 એ=that:એ | C2 ખામી=flaw જ=EMPHASIS | V2 હોય=be | C એવું=such:એવું જરૂરી=necessary>necessarily | V નથી=be+not , | L3 કારણ_કે=because | S3 તે=she | T3 રોજ=every:રોજ+day | O3 જીવ=life:જીવ પણ=also | V3 બચાવે=save છે=PRESENT .
       clauses: 2=S
     story.4:
-      say: S સારા=sara | V વાંચતી=read | Vb રહી=stay+PAST>continue | L2 અને=and | V2 તેને=she+DATIVE ખબર=know:ખબર_પડવી>discover પડી=fall+PAST>discover | L3 કે=that-clause | E3 નાયિકાને=heroine+DATIVE | S3 ગિટારવાળો=guitar+with ભુલકણો=forgetful પતિ=husband | V3 છે=be>have .
+      say: S સારા=sara | V વાંચતી=read | Vb રહી=stay+PAST>continue | L2 અને=and | E2 તેને=she+DATIVE>sara | V2 ખબર=know:ખબર_પડવી>discover પડી=fall+PAST>discover | L3 કે=that-clause | E3 નાયિકાને=heroine+DATIVE | S3 ગિટારવાળો=guitar+with ભુલકણો=forgetful પતિ=husband | V3 છે=be>have .
       clauses: 2=main 3=O2
     story.5:
       say: X ફરી_વિચારતાં=on-reflection , | S તે=she | C અપાર=immense ધીરજવાળી=patience+with , બહુ=very ચકોર=perceptive સ્ત્રી=woman | V લાગે=seem છે=PRESENT .
@@ -498,20 +552,23 @@ negotiating:
         - (S2-O2-V2-M S O) V ~L2
       not: કરો > કરવું / કરતા @form-needed(SUBJUNCTIVE) / કરે @verb-agrees
     setting-terms.2:
-      say: S2 તું=you:તું | R2 મૅનેજરને=manager+to | T2 અગાઉથી=beforehand | V2 કહે=tell+SUBJUNCTIVE | L2 એ_શરતે=provided-that@provided-with(એ_શરતે) | S હું=i | M તારી=you:તું સાથે=with | O પાળીની=shift+of | V અદલાબદલી=swap કરીશ=do+FUTURE>swap .
+      say: S2 [ તું=you:તું ] | R2 મૅનેજરને=manager+to | T2 અગાઉથી=beforehand | V2 કહે=tell+SUBJUNCTIVE | L2 એ_શરતે=provided-that@provided-with(એ_શરતે) | S હું=i | M તારી=you:તું સાથે=with | O પાળીની=shift+of | V અદલાબદલી=swap કરીશ=do+FUTURE>swap .
       also:
         - (S2 R2 T2) V2 L2 (S M) O V
         - S M O V , S2 (R2 T2) V2 L2
+        - S S2 (R2 T2) V2 L2 M O V
+        - તું મૅનેજરને અગાઉથી કહે એ શરતે હું પાળીની અદલાબદલી તારી સાથે કરીશ.
       not: કહે > કહેવું / કહેતી @form-needed(SUBJUNCTIVE) / કહું @verb-agrees
     setting-terms.3:
       say: S મુલાકાતીઓ=visitor+PLURAL | O2 સલામતીના=safety+of નિયમોનું=rule+PLURAL+of | V2 પાલન=comply કરે=do+SUBJUNCTIVE>comply | L2 એ_શરતે=on-condition-that@provided-with(એ_શરતે) | P પ્રયોગશાળામાં=laboratory+in | V પ્રવેશી=enter | Vb શકે=can>may-allowed [ છે=PRESENT ] .
       also: (S O2-V2-L2 P) V Vb
     setting-terms.4:
-      say: S તેણે=she+ERGATIVE | O પોતાનું=own>her ઘર=house | R શહેરને=town+to | M એ_શરતે=on-condition-that@provided-with(એ_શરતે) | V વારસામાં=inheritance+in>bequeath આપ્યું=give+PAST>bequeath | L2 કે=that-clause | S2 તે=it | C2 પુસ્તકાલય=library | V2 બને=become+SUBJUNCTIVE .
+      say: S તેણે=she+ERGATIVE | O [ પોતાનું=own>her ] ઘર=house | R શહેરને=town+to | M એ_શરતે=on-condition-that@provided-with(એ_શરતે) | V વારસામાં=inheritance+in>bequeath આપ્યું=give+PAST>bequeath | L2 કે=that-clause | S2 તે=it | C2 પુસ્તકાલય=library | V2 બને=become+SUBJUNCTIVE .
       also:
         - S (O R M) V L2 S2 C2 V2
         - S (O R) V , M L2 S2 C2 V2
         - S2 C2 V2 M S (O R) V ~L2
+        - S (O R) S2 C2 V2 M V ~L2
       not: બને > બનવું / બન્યું / બનતું @form-needed(SUBJUNCTIVE)
     setting-terms.5:
       say: S2 [ કોઈ=INDEFINITE ] અનુભવી=experienced ઇજનેર=engineer | V2 દેખરેખ=oversee રાખે=keep+SUBJUNCTIVE>oversee | L2 એ_શરતે=provided-that@provided-with(એ_શરતે) | S બૅન્ક=bank | R પ્રોજેક્ટને=project+to | V ધિરાણ=finance-verb આપશે=give+FUTURE>finance-verb .
@@ -520,20 +577,22 @@ negotiating:
         - S R V , S2 V2 L2
     taking-precautions.1:
       say: O કરારની=agreement+of [ એક=one ] નકલ=copy | V રાખજો=keep+IMPERATIVE , | L2 રખેને=in-case@in-case-with(રખેને) | S2 કૉન્ટ્રાક્ટર=contractor | V2 વિચાર=idea>change-mind બદલે=change+SUBJUNCTIVE>change-mind .
-      also: L2 S2 V2 , O V
+      also:
+        - L2 S2 V2 , O V
+        - એક કરારની નકલ રાખજો, રખેને કૉન્ટ્રાક્ટર વિચાર બદલે.
       not: બદલે > બદલવું / બદલીને / બદલ્યો @verb-form-after(રખેને,SUBJUNCTIVE)
     taking-precautions.2:
-      say: E આપણે=we:આપણે | T આજે=today | O બુકિંગ=booking | V પાકું=confirm કરવું=do>confirm | Vb પડશે=must , | L2 નહીંતર=otherwise@otherwise-with(નહીંતર) | O2 [ આપણી=our:આપણું ] ડિપોઝિટ=deposit | V2 ગુમાવીશું=forfeit+FUTURE+we .
+      say: E આપણે=we:આપણે | T આજે=today | O બુકિંગ=booking | V પાકું=confirm કરવું=do>confirm | Vb પડશે=must:પડવું , | L2 નહીંતર=otherwise@otherwise-with(નહીંતર) | O2 [ આપણી=our:આપણું ] ડિપોઝિટ=deposit | V2 ગુમાવીશું=forfeit+FUTURE+we .
       clauses: 2=main
       also: (E T O) V Vb , L2 O2 V2
       not: નહીંતર > વગર / સિવાય / બદલે @otherwise-with(નહીંતર)
     taking-precautions.3:
-      say: S હું=i | O થોડાક=a-few નમૂના=sample+PLURAL | V લાવી=bring છું=PRESENT , | L2 કદાચ=perhaps>in-case@in-case-with(કદાચ) | E2 ગ્રાહકોને=client+PLURAL+DATIVE | O2 રંગો=color+PLURAL | V2 સરખાવવા=compare હોય=be+SUBJUNCTIVE>want [ તો=then:તો ] .
+      say: S [ હું=i ] | O થોડાક=a-few નમૂના=sample+PLURAL | V લાવી=bring છું=PRESENT , | L2 કદાચ=perhaps>in-case@in-case-with(કદાચ) | E2 ગ્રાહકોને=client+PLURAL+DATIVE | O2 રંગો=color+PLURAL | V2 સરખાવવા=compare હોય=be+SUBJUNCTIVE>want [ તો=then:તો ] .
       also:
         - S O V , E2 L2 O2 V2
         - (L2 E2) O2 V2 , S O V
     taking-precautions.4:
-      say: P આ=this બજારમાં=market+in | E [ તારે=you:તું ] | V ભાવતાલ=haggle કરવો=do>haggle | Vb પડશે=must , | L2 નહીંતર=otherwise@otherwise-with(નહીંતર) | S2 [ તું=you:તું ] | O2 બમણા=twice:બમણું પૈસા=money | V2 ચૂકવીશ=pay+FUTURE .
+      say: P આ=this બજારમાં=market+in | E [ તારે=you:તું ] | V ભાવતાલ=haggle કરવો=do>haggle | Vb પડશે=must:પડવું , | L2 નહીંતર=otherwise@otherwise-with(નહીંતર) | S2 [ તું=you:તું ] | O2 બમણા=twice:બમણું પૈસા=money | V2 ચૂકવીશ=pay+FUTURE .
       clauses: 2=main
       also: E P V Vb , L2 S2 O2 V2
       not: નહીંતર > વગર / સિવાય / કરતાં @otherwise-with(નહીંતર)
@@ -545,11 +604,11 @@ negotiating:
       say: E મિયાને=mia+DATIVE | O સિલ્વા_સાહેબની=mr-silva+of ખાલી=empty વર્કશૉપ=workshop | V ભાડે=rent-verb લેવી=take>rent-verb હતી=be+PAST>want , | L2 પણ=but | V2 ડર=fear>fear-verb હતો=PAST | L3 કે=that-clause | S3 ભાડું=rent-noun>price | C3 ગજા_બહારનું=prohibitive | V3 હશે=be+FUTURE .
       clauses: 2=main 3=O2
     story.2:
-      say: L2 રખેને=in-case | M2 તેમની=he+HONORIFIC સાથે=with | V2 ભાવતાલ=haggle કરવો=do>haggle | V2b પડે=must , | L એમ_વિચારીને=think+LINKER>in-case | S તેણે=she+ERGATIVE | O વિસ્તૃત=elaborate ભાષણ=speech | V તૈયાર=prepare કર્યું=do+PAST>prepare .
+      say: L2 રખેને=in-case | M2 તેમની=he+HONORIFIC સાથે=with | V2 ભાવતાલ=haggle કરવો=do>haggle | V2b પડે=must:પડવું , | L એમ_વિચારીને=think+LINKER>in-case | S તેણે=she+ERGATIVE | O વિસ્તૃત=elaborate ભાષણ=speech | V તૈયાર=prepare કર્યું=do+PAST>prepare .
     story.3:
       say: S તમે=you | O તે=it | M મફતમાં=for-free | V વાપરી=use | Vb શકો=can>may-allowed છો=PRESENT , | L2 એ_શરતે=on-condition-that કે=that-clause | T2 દર=every:દર રવિવારે=sunday+on | M2 મારી=i સાથે=with | O2 ચા=tea | V2 પીઓ=drink+you .
     story.4:
-      say: E તમારે=you | R મને=i+to | O કેક=cake | V લાવવા=bring | Vb દેવી=let | Vc પડશે=must , | L2 નહીંતર=otherwise | S2 હું=i | O2 તમારી=your ઑફર=offer-noun | V2 સ્વીકારી=accept નહીં=not શકું=can .
+      say: E તમારે=you | R મને=i+to | O કેક=cake | V લાવવા=bring | Vb દેવી=let:દેવું | Vc પડશે=must:પડવું , | L2 નહીંતર=otherwise | S2 હું=i | O2 તમારી=your ઑફર=offer-noun | V2 સ્વીકારી=accept નહીં=not શકું=can .
       clauses: 2=main
     story.5:
       say: S રવિવારની=sunday+of તેમની=their ચા=tea | C એકમાત્ર=only-adj એવી=such:એવું મુલાકાત=appointment:મુલાકાત | V બની=become+PAST | P2 જેમાં=RELATIVE+in | S2 મિયા=mia | T2 ક્યારેય=ever>never | C2 મોડી=late | V2 ન=not:ન પડી=fall+PAST>be .
@@ -576,7 +635,7 @@ drama:
       notes: only-after-with(પછી_જ) only-after-with(ત્યારે_જ)
   sentences:
     instant-succession.1:
-      say: S2 અમે=we | P2 નાવડીમાં=canoe+into | V2 બેઠાં=sit+PAST>climb | L કે_તરત=no-sooner+LINKER@as-soon-as-with(કે_તરત) [ જ=EMPHASIS ] | S તે=it | V ડૂબવા=sink-verb | Vb લાગી=begin:લાગવું+PAST .
+      say: S2 અમે=we | P2 નાવડીમાં=canoe+into | V2 બેઠાં=sit+PAST>climb | L કે_તરત=no-sooner+LINKER@as-soon-as-with(કે_તરત) [ જ=EMPHASIS ] | S [ તે=it ] | V ડૂબવા=sink-verb | Vb લાગી=begin:લાગવું+PAST .
       also: P2 S2 V2 L S V Vb
       not: કે_તરત > કરતાં / સુધી / વગર @as-soon-as-with(કે_તરત)
     instant-succession.2:
@@ -584,13 +643,13 @@ drama:
       also: P2 S2 V2 L2 S V Vb
       not: પહોંચતાંની > પહોંચવું / પહોંચે / પહોંચતું @as-soon-as-with(-તાંની_સાથે_જ)
     instant-succession.3:
-      say: S2 મેં=i+ERGATIVE | T2 [ હજી=still>hardly ] | O2 ઝાંપો=gate | V2 ખોલ્યો=open જ=EMPHASIS હતો=PAST_PERFECT | L ત્યાં_તો=when-link:ત્યાં_તો+LINKER@as-soon-as-with(ત્યાં_તો) | S [ એક=INDEFINITE ] ખૂંખાર=ferocious હંસે=goose+ERGATIVE | O મારા=i પર=on | V હુમલો=attack કર્યો=do+PAST>attack .
+      say: S2 મેં=i+ERGATIVE | T2 [ હજી=still>hardly ] | O2 ઝાંપો=gate | V2 ખોલ્યો=open [ જ=EMPHASIS ] હતો=PAST_PERFECT | L ત્યાં_તો=when-link:ત્યાં_તો+LINKER@as-soon-as-with(ત્યાં_તો) | S [ એક=INDEFINITE ] ખૂંખાર=ferocious હંસે=goose+ERGATIVE | O મારા=i પર=on | V હુમલો=attack કર્યો=do+PAST>attack .
       also: (S2 T2 O2) V2 L (S O) V
       not: ત્યાં_તો > કરતાં / ક્યારે / સુધી @as-soon-as-with(ત્યાં_તો)
     instant-succession.4:
       say: S2 તેમણે=they+ERGATIVE | O2 શેર=share-stock | V2 ખરીદ્યા=buy+PAST | L કે_તરત=no-sooner+LINKER@as-soon-as-with(કે_તરત) [ જ=EMPHASIS ] | S ભાવ=price | V ગગડી=plummet ગયો=go>PERFECTIVE .
     instant-succession.5:
-      say: S2 ટૉમે=tom+ERGATIVE | O2 માછલી=fish | P2 ટેબલ=table પર=on | M2 માંડ=barely | V2 મૂકી=put [ હતી=PAST_PERFECT ] | L ત્યાં_તો=when-link:ત્યાં_તો+LINKER@as-soon-as-with(ત્યાં_તો) | S બિલાડીએ=cat+ERGATIVE | O [ તેના=it પર=on ] | V તરાપ=pounce મારી=hit+PAST>pounce .
+      say: S2 ટૉમે=tom+ERGATIVE | O2 માછલી=fish | P2 ટેબલ=table પર=on | M2 [ માંડ=barely ] | V2 મૂકી=put [ હતી=PAST_PERFECT ] | L ત્યાં_તો=when-link:ત્યાં_તો+LINKER@as-soon-as-with(ત્યાં_તો) | S બિલાડીએ=cat+ERGATIVE | O [ તેના=it પર=on ] | V તરાપ=pounce મારી=hit+PAST>pounce .
       also: S2 (O2 P2 M2) V2 L (S O) V
     not-until-then.1:
       say: V2 પૈસા=money>pay ચૂકવ્યા=pay | L2 પછી=after જ=EMPHASIS>only@only-after-with(પછી_જ) | E મને=i+DATIVE | V સમજાયું=realize+PAST | L3 [ કે=that-clause ] | S3 હું=i | C3 કેટલો=how-much>how ભોળો=naive | V3 હતો=be+PAST .
@@ -610,7 +669,12 @@ drama:
       also: S S2 C2 V2 L V
     not-until-then.5:
       say: S2 [ તમે=you-plural ] | P2 શિખર=summit પર=on | V2 પહોંચશો=reach+FUTURE | L ત્યારે=then:ત્યારે+LINKER>when-link જ=EMPHASIS>only@only-after-with(ત્યારે_જ) | E [ તમને=you-plural+DATIVE ] | S આખો=whole નજારો=panorama | V દેખાશે=appear+FUTURE>see .
-      also: (S2-P2-V2-L E S) V
+      also:
+        - (S2-P2-V2-L E S) V
+        - જ્યારે તમે શિખર પર પહોંચશો ત્યારે જ તમને આખો નજારો દેખાશે.
+        - તમે જ્યારે શિખર પર પહોંચશો ત્યારે જ તમને આખો નજારો દેખાશે.
+        - જ્યારે તમે શિખર પર પહોંચશો ત્યારે જ આખો નજારો તમને દેખાશે.
+        - તમને આખો નજારો ત્યારે જ દેખાશે જ્યારે તમે શિખર પર પહોંચશો.
       not: ત્યારે જ > ક્યારે જ / સુધી જ / જ્યારે જ @only-after-with(ત્યારે_જ)
     story.1:
       say: S2 લિયો=leo | P2 પુલ=bridge પર=on | V2 પહોંચ્યો=reach+PAST | L કે_તરત=no-sooner+LINKER | S તેણે=he+ERGATIVE | P નદીમાં=river+in | O એક=INDEFINITE નાનો=small હાથ=hand | V જોયો=see+PAST .
@@ -646,36 +710,52 @@ likeness:
       notes: just-as-with(જેમ) fixed-pair(જેમ,તેમ)
   sentences:
     imagined-likeness.1:
-      say: S તે=he | M [ પોતાના=own>his ] સહકર્મીઓ=colleague+PLURAL સાથે=with | Mb [ એવી_રીતે=thus:એવી_રીતે>as-if ] | V વાત=talk કરે=do>talk છે=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | S2 [ તેઓ=they ] | C2 તેના=his તાબેદાર=subordinate | V2 હોય=be+SUBJUNCTIVE .
-      also: (S M Mb) V L2 S2 C2 V2
+      say: S તે=he | M [ પોતાના=own>his ] સહકર્મીઓ=colleague+PLURAL સાથે=with | Mb એવી_રીતે=thus:એવી_રીતે>as-if | V વાત=talk કરે=do>talk છે=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | S2 [ તેઓ=they ] | C2 તેના=his તાબેદાર=subordinate | V2 હોય=be+SUBJUNCTIVE .
+      also:
+        - (S M Mb) V L2 S2 C2 V2
+        - (S M) V , L2 S2 C2 V2 ~Mb
+        - S M (L2 S2) C2 V2 Mb V
+        - S M S2 C2 V2 Mb V ~L2
       not: હોય > હોવું / હોઈ / હોતા @verb-form-after(જાણે,SUBJUNCTIVE)
     imagined-likeness.2:
       say: S તે=she | M ગુમાનથી=smugly | V મલકાઈ=smile+PAST , | L2 જાણે=as-if@as-if-with(જાણે) | T2 શરૂઆતથી=beginning+from [ જ=EMPHASIS ] | O2 જવાબ=answer-noun | V2 જાણતી=know હોય=SUBJUNCTIVE .
       also: (S M) V , L2 (T2 O2) V2
       not: જાણે > તરીકે / જેવી / જેટલી @as-if-with(જાણે)
     imagined-likeness.3:
-      say: S તું=you:તું | P મારી=i સામે=toward:સામે | Mb [ એવી_રીતે=thus:એવી_રીતે>as-if ] | M કેમ=why | V જુએ=look છે=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | S2 મેં=i+ERGATIVE | O2 કંઈક=something અવિચારી=insensitive | V2 કહ્યું=say હોય=SUBJUNCTIVE ?
-      also: (S P Mb M) V L2 S2 O2 V2
+      say: S તું=you:તું | P મારી=i સામે=toward:સામે | Mb એવી_રીતે=thus:એવી_રીતે>as-if | M કેમ=why | V જુએ=look છે=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | S2 મેં=i+ERGATIVE | O2 કંઈક=something અવિચારી=insensitive | V2 કહ્યું=say હોય=SUBJUNCTIVE ?
+      also:
+        - (S P Mb M) V L2 S2 O2 V2
+        - (S P M) V , L2 S2 O2 V2 ~Mb
+        - (S P L2-S2-O2-V2-Mb) M V
+        - (S P S2-O2-V2-Mb) M V ~L2
     imagined-likeness.4:
-      say: S જૂનું=old વૉશિંગ_મશીન=washing-machine | M [ એવું=such:એવું>as-if ] | V ધણધણે=rumble છે=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | P2 રસોડામાંથી=kitchen+through | S2 ટ્રેન=train | V2 પસાર=pass થતી=happen>pass હોય=SUBJUNCTIVE .
-      also: S M V L2 S2 P2 V2
+      say: S જૂનું=old વૉશિંગ_મશીન=washing-machine | M એવું=such:એવું>as-if | V ધણધણે=rumble છે=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | P2 રસોડામાંથી=kitchen+through | S2 ટ્રેન=train | V2 પસાર=pass થતી=happen>pass હોય=SUBJUNCTIVE .
+      also:
+        - S M V L2 S2 P2 V2
+        - S V , L2 (P2 S2) V2 ~M
+        - (S L2-(P2 S2)-V2-M) V
+        - (S (P2 S2)-V2-M) V ~L2
     imagined-likeness.5:
-      say: S આપણે=we:આપણે | O પાણી=water | M [ એવી_રીતે=thus:એવી_રીતે>as-if ] | V વાપરીએ=use છીએ=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | S2 આપણા=our:આપણું ગ્રહનાં=planet+of સંસાધનો=resource+PLURAL | C2 અખૂટ=limitless | V2 હોય=be+SUBJUNCTIVE .
-      also: (S O M) V L2 S2 C2 V2
+      say: S આપણે=we:આપણે | O પાણી=water | M એવી_રીતે=thus:એવી_રીતે>as-if | V વાપરીએ=use છીએ=PRESENT | L2 જાણે=as-if@as-if-with(જાણે) | S2 આપણા=our:આપણું ગ્રહનાં=planet+of સંસાધનો=resource+PLURAL | C2 અખૂટ=limitless | V2 હોય=be+SUBJUNCTIVE .
+      also:
+        - (S O M) V L2 S2 C2 V2
+        - (S O) V , L2 S2 C2 V2 ~M
+        - (S O L2-S2-C2-V2-M) V
+        - (S O S2-C2-V2-M) V ~L2
       not: હોય > હોવું / હોઈ / હોતાં @verb-form-after(જાણે,SUBJUNCTIVE)
     drawing-a-parallel.1:
-      say: L2 જેમ=just-as@just-as-with(જેમ) | E2 દોડવીરને=runner+DATIVE | S2 દમની=stamina+of જરૂર=need | V2 [ હોય=HABITUAL ] છે=be>need , | L તેમ=thus+LINKER | E લેખકને=writer+DATIVE | S ધીરજની=patience+of જરૂર=need | V [ હોય=HABITUAL ] છે=be>need .
+      say: L2 [ જેમ=just-as@just-as-with(જેમ) ] | E2 દોડવીરને=runner+DATIVE | S2 દમની=stamina+of જરૂર=need | V2 [ હોય=HABITUAL ] છે=be>need , | L તેમ=thus+LINKER | E લેખકને=writer+DATIVE | S ધીરજની=patience+of જરૂર=need | V [ હોય=HABITUAL ] છે=be>need .
       also: E2 L2 S2 V2 , L E S V
       not: તેમ > ત્યાં / કેમ / ત્યારે @fixed-pair(જેમ,તેમ)
     drawing-a-parallel.2:
-      say: L2 જેમ=just-as@just-as-with(જેમ) | S2 ગીત=song | O2 યાદો=memory-recollection+PLURAL | V2 જગાડી=evoke શકે=can છે=PRESENT , | L તેમ=thus+LINKER | S પરિચિત=familiar ગંધ=smell-noun પણ=also | V [ જગાડી=evoke શકે=can છે=PRESENT ] .
+      say: L2 [ જેમ=just-as@just-as-with(જેમ) ] | S2 ગીત=song | O2 યાદો=memory-recollection+PLURAL | V2 જગાડી=evoke શકે=can છે=PRESENT , | L તેમ=thus+LINKER | S પરિચિત=familiar ગંધ=smell-noun પણ=also | V [ જગાડી=evoke શકે=can છે=PRESENT ] .
       also: S2 L2 O2 V2 , L S V
     drawing-a-parallel.3:
-      say: L2 જેમ=just-as@just-as-with(જેમ) | S2 પરોપજીવીઓ=parasite+PLURAL | O2 ઝાડને=tree+OBJECT | V2 નબળું=weaken પાડે=weaken+PART છે=PRESENT , | L તેમ=thus+LINKER | S કપટ=deceit | O મિત્રતાને=friendship+OBJECT | V નબળી=weaken પાડે=weaken+PART છે=PRESENT .
+      say: L2 [ જેમ=just-as@just-as-with(જેમ) ] | S2 પરોપજીવીઓ=parasite+PLURAL | O2 ઝાડને=tree+OBJECT | V2 નબળું=weaken પાડે=weaken+PART છે=PRESENT , | L તેમ=thus+LINKER | S કપટ=deceit | O મિત્રતાને=friendship+OBJECT | V નબળી=weaken પાડે=weaken+PART છે=PRESENT .
       also: S2 L2 O2 V2 , L S O V
       not: જેમ > કેમ / જ્યાં / જો @fixed-pair(જેમ,તેમ)
     drawing-a-parallel.4:
-      say: L2 જેમ=just-as@just-as-with(જેમ) | S2 હું=i | P2 મારાં=my પુરોગામી=predecessor પાસેથી=from:પાસેથી | V2 શીખી=learn+PAST , | L તેમ=thus+LINKER | S તમે=you | P મારી=i પાસેથી=from:પાસેથી | V શીખશો=learn+FUTURE .
+      say: L2 [ જેમ=just-as@just-as-with(જેમ) ] | S2 હું=i | P2 મારાં=my પુરોગામી=predecessor પાસેથી=from:પાસેથી | V2 શીખી=learn+PAST , | L તેમ=thus+LINKER | S તમે=you | P મારી=i પાસેથી=from:પાસેથી | V શીખશો=learn+FUTURE .
       also: (L2 S2 P2) V2 , L (S P) V
       not: તેમ > ત્યાં / કેમ / તેટલો @fixed-pair(જેમ,તેમ)
     drawing-a-parallel.5:
@@ -684,6 +764,7 @@ likeness:
         - (L2 S2) O2 V2 , L (S M O) V
         - S (M O) V , L2 S2 O2 V2 L
         - S (M O) V , L2 S2 O2 V2 ~L
+        - S2 O2 V2 , L (S M O) V ~L2
     story.1:
       say: S ટૉમની=tom+of નવી=new તાલીમાર્થી=apprentice | O પોતાના=own>her બળેલા=burn-intransitive+PARTICIPLE>burn સૉસને=sauce+OBJECT | V એમ=thus:એમ તાકી=stare રહી=DURATIVE | L2 જાણે=as-if | S2 દુનિયાનો=world+of અંત=ending | V2 આવી=come>end-verb ગયો=go>PERFECTIVE હોય=SUBJUNCTIVE .
     story.2:
@@ -692,7 +773,7 @@ likeness:
       say: S તેણે=he+ERGATIVE | O સાવ=completely કાળો=black તવો=frying-pan | V કાઢ્યો=take-out+PAST | L2 અને=and | O2 તેને=it+OBJECT | V2 એમ=thus:એમ પકડ્યો=hold+PAST | L3 જાણે=as-if | C3 કીમતી=precious રત્ન=gem | V3 હોય=be+SUBJUNCTIVE .
       clauses: 2=main 3=under-2
     story.4:
-      say: T રસોઇયા=cook-noun તરીકેના=as પહેલા=first દિવસે=day+on | S મેં=i+ERGATIVE | O આ=this | V બાળ્યો=burn હતો=PAST , | L2 અને=and | E2 બંબાવાળાઓએ=firefighter+PLURAL+ERGATIVE | T2 બે_વાર=twice | V2 આવવું=come | V2b પડ્યું=must હતું=PAST .
+      say: T રસોઇયા=cook-noun તરીકેના=as પહેલા=first દિવસે=day+on | S મેં=i+ERGATIVE | O આ=this | V બાળ્યો=burn હતો=PAST , | L2 અને=and | E2 બંબાવાળાઓએ=firefighter+PLURAL+ERGATIVE | T2 બે_વાર=twice | V2 આવવું=come | V2b પડ્યું=must:પડવું હતું=PAST .
       clauses: 2=main
     story.5:
       say: S તેણે=she+ERGATIVE | V3 હસીને=laugh+CONVERB | M ફરી=again | V શરૂ=begin કર્યું=do+PAST>begin , | L2 અને=and | T2 હવે=now | P2 ચૂલા=stove ઉપર=over | S2 બે=two કાળા=black તવા=frying-pan+PLURAL | V2 લટકે=hang છે=PRESENT .
@@ -718,7 +799,7 @@ degrees:
       notes: far-from-with(ઊલટું) not-so-much-with(કરતાં_…_વધારે)
   sentences:
     even-less-likely.1:
-      say: O2 ભાતભાતનું=elaborate:ભાતભાતનું ભોજન=meal>dinner | V2 બનાવવાની=make>prepare | L2 વાત=matter:વાત તો_દૂર=let-alone@let-alone-with(તો_દૂર) , | S ઓમર=omar | O ઈંડું=egg [ પણ=also ] | M માંડ=barely | V બાફી=boil | Vb શકે=can છે=PRESENT .
+      say: O2 ભાતભાતનું=elaborate:ભાતભાતનું ભોજન=meal>dinner | V2 બનાવવાની=make>prepare | L2 વાત=matter:વાત તો_દૂર=let-alone@let-alone-with(તો_દૂર) , | S ઓમર=omar | O ઈંડું=egg [ પણ=also ] | M માંડ=barely | V બાફી=boil | Vb શકે=can [ છે=PRESENT ] .
       also:
         - O2 V2 L2 , (S O M) V Vb
         - S O2 V2 L2 , O M V Vb
@@ -732,6 +813,9 @@ degrees:
         - X , O2 V2 (E S) V
         - આખી પટકથા તો શું, મારી પાસે સારાંશ પણ વાંચવાનો સમય નથી.
         - આખી પટકથા તો શું, મારી પાસે સારાંશ વાંચવાનો સમય પણ નથી.
+        - E O2 V2 S V , X
+        - મારી પાસે આખી પટકથા તો શું, સારાંશ પણ વાંચવાનો સમય નથી.
+        - મારી પાસે આખી પટકથા તો શું, સારાંશ વાંચવાનો સમય પણ નથી.
       not: તો_શું > તો_કોણ / તોપણ / એકલી @let-alone-with(તો_શું)
     even-less-likely.3:
       say: X કિનારા=waterfront પરનું=on ઘર=house તો_દૂર=let-alone@let-alone-with(તો_દૂર) , | E આપણને=we:આપણે+DATIVE | S ઉપનગરનો=suburban ફ્લૅટ=apartment પણ=also | V પોસાતો=afford | Vb નથી=not .
@@ -759,13 +843,17 @@ degrees:
       not: રાખવાને > રાખવું / રાખીને / રાખે @form-of-word(રાખવું,રાખવાને)
     correcting-an-impression.2:
       say: S આ=this વીંટીનું=ring+of મૂલ્ય=value | M આર્થિક=financial કરતાં=than@not-so-much-with(કરતાં_…_વધારે) | C ભાવનાત્મક=sentimental | Mb વધારે=more>much | V છે=be .
-      also: S M Mb C V
+      also:
+        - S M Mb C V
+        - આ વીંટીનું આર્થિક કરતાં ભાવનાત્મક મૂલ્ય વધારે છે.
+        - આ વીંટીનું ભાવનાત્મક મૂલ્ય આર્થિક કરતાં વધારે છે.
       not: કરતાં > કરતું @word-never-changes(કરતાં) / સૌથી / તરીકે @than-with(કરતાં)
     correcting-an-impression.3:
       say: O2 સમય=time | V2 બચાવવાને=save-economize | L2 બદલે=instead-of>far-from | S આ=this અમલદારશાહી=bureaucratic પ્રક્રિયાઓ=procedure+PLURAL | X [ ઊલટું=far-from@far-from-with(ઊલટું) ] | O અમારું=our કામ=work-noun | M ખૂબ=enormously | V ગૂંચવે=complicate છે=PRESENT .
       also:
         - O2 V2 L2 (S X O) M V
         - S O2 V2 L2 (X O) M V
+        - (S O2-V2-L2) X M O V
       not: બચાવવાને > બચાવવું / બચાવીને / બચાવે @form-of-word(બચાવવું,બચાવવાને)
     correcting-an-impression.4:
       say: S તેની=her સફળતા=success | M નસીબ=luck કરતાં=than@not-so-much-with(કરતાં_…_વધારે) | Mb નિષ્ઠાભર્યા=conscientious કામને=work-noun+to | Mc વધારે=more>much | V આભારી=owing-to:આભારી>come છે=PRESENT .
@@ -775,6 +863,7 @@ degrees:
       also:
         - S C2 V2 L2 , M O V
         - C2 V2 L2 , M S O V
+        - છીછરું હોવાની વાત તો દૂર, તમારું પુસ્તક ગહન પ્રશ્નો અન્યાય વિશે ઉઠાવે છે.
     story.1:
       say: T પોતાના=own>her પહેલા=first જાહેર=public વ્યાખ્યાન=lecture પહેલાં=before | S નીના=nina | X ઊંઘવાનું=sleep તો_દૂર=let-alone , | V આરામ=relax પણ=also ન=not:ન કરી=do>relax શકી=can+PAST .
     story.2:

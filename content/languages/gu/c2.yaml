@@ -23,40 +23,51 @@ understatement:
       also:
         - P2 T2 V2 C V
         - P2 V2 T2 C V
+        - ભાવમાં વધઘટ થવી એ વર્ષના આ સમયે અસામાન્ય નથી.
       not: નથી > ન છે / ના છે @negative-verb(નથી) / નથી છે @word-not-needed(છે)
     double-negative.2:
       say: S તમારી=your દરખાસ્ત=proposal | C [ સાવ=completely ] દમ=merit:દમ વગરની=without@double-negative | V નથી=be+not , | L2 પણ=but | E2 [ તેને=it+DATIVE ] | S2 વધારે=more વાસ્તવિક=realistic બજેટની=budget+of જરૂર=need | V2 છે=be>need .
       clauses: 2=main
       not: વગરની > વગરનો / વગરનું / વગરના @adjective-agrees
     double-negative.3:
-      say: S બંને=both>two પરિવારો=family+PLURAL વચ્ચે=between સમાધાન=reconciliation | T હજી=still>now પણ=also>even | C અશક્ય=impossible@double-negative | V નથી=be+not .
+      say: S બંને=both>two પરિવારો=family+PLURAL વચ્ચે=between સમાધાન=reconciliation | T હજી=still>now [ પણ=also>even ] | C અશક્ય=impossible@double-negative | V નથી=be+not .
       also:
         - T S C V
         - બંને પરિવારો વચ્ચે હજી પણ સમાધાન અશક્ય નથી.
     double-negative.4:
-      say: S હું=i | O [ એમ=thus:એમ>that-clause ] | X ન=not:ન@double-negative | V કહી=say | Vb શકું=can | L2 કે=that-clause | E2 મને=i+DATIVE | S2 વિદ્યાર્થીકાળનાં=student+of વર્ષો=year+PLURAL | V2 સાંભરતાં=remember:સાંભરવું>feel+nostalgia | V2b નથી=not .
+      say: S [ હું=i ] | O એમ=thus:એમ>that-clause | X ન=not:ન@double-negative | V કહી=say | Vb શકું=can | L2 કે=that-clause | E2 મને=i+DATIVE | S2 વિદ્યાર્થીકાળનાં=student+of વર્ષો=year+PLURAL | V2 સાંભરતાં=remember:સાંભરવું>feel+nostalgia | V2b નથી=not .
       clauses: 2=Ob
-      also: (S O) (X V) Vb L2 (E2 S2) (V2 V2b)
+      also:
+        - (S O) (X V) Vb L2 (E2 S2) (V2 V2b)
+        - (E2 S2) (V2 V2b) , (O S) (X V) Vb ~L2
+        - S (X V) Vb L2 (E2 S2) (V2 V2b) ~O
     double-negative.5:
       say: S અમે=we | M આવી=such કઠિન=arduous મુસાફરીનાં=journey+of જોખમોથી=risk+PLURAL+from | C અજાણ=unaware@double-negative | V નથી=be+not .
       also: M S C V
       not: જોખમોથી > જોખમોને / જોખમોનું / જોખમો @verb-takes-preposition(અજાણ,-થી)
     dry-irony.1:
-      say: T2 એક=one અઠવાડિયામાં=week+in | O2 ત્રણ=three છત્રી=umbrella | V2 ખોવી=lose:ખોવું | X [ એ=that:એ ] કંઈ=hardly-ironic:કંઈ@understatement-with(કંઈ_…_ન_કહેવાય) | C અચૂક=infallible યાદશક્તિની=memory+of સાબિતી=proof | V ન=not:ન કહેવાય=say+PASSIVE>be .
+      say: T2 [ એક=one ] અઠવાડિયામાં=week+in | O2 ત્રણ=three છત્રી=umbrella | V2 ખોવી=lose:ખોવું | X [ એ=that:એ ] કંઈ=hardly-ironic:કંઈ@understatement-with(કંઈ_…_ન_કહેવાય) | C અચૂક=infallible યાદશક્તિની=memory+of સાબિતી=proof | V ન=not:ન કહેવાય=say+PASSIVE>be .
       clauses: 2=S
-      also: O2 T2 V2 X C V
+      also:
+        - O2 T2 V2 X C V
+        - એક અઠવાડિયામાં ત્રણ છત્રી ખોવી એ અચૂક યાદશક્તિની કંઈ સાબિતી ન કહેવાય.
+        - એક અઠવાડિયામાં ત્રણ છત્રી ખોવી એ અચૂક યાદશક્તિની સાબિતી ન કહેવાય.
       not: ન કહેવાય > નથી કહેવાય @negation-with(ન) / ન કહેવું / ન કહીને @understatement-with(કંઈ_…_ન_કહેવાય)
     dry-irony.2:
       say: S એરપોર્ટ=airport અને=and હાઇવે=highway વચ્ચેની=between અમારી=our હોટેલ=hotel | X બીજું_ગમે_તે_હોય=anything-but:બીજું_ગમે_તે_હોય@understatement-with(બીજું_ગમે_તે_હોય) , | C શાંત=tranquil [ તો=EMPHASIS ] | V નહોતી=be+not+PAST [ જ=EMPHASIS ] .
       also:
         - X , S C V
         - હાઇવે અને એરપોર્ટ વચ્ચેની અમારી હોટેલ બીજું ગમે તે હોય, શાંત તો નહોતી જ.
+        - અમારી એરપોર્ટ અને હાઇવે વચ્ચેની હોટેલ બીજું ગમે તે હોય, શાંત તો નહોતી જ.
     dry-irony.3:
       say: M તારો=your:તારું સંદેશો=message જોતાં=judging-by:જોતાં , | S ટૂંકાણ=brevity | X [ કંઈ=exactly:કંઈ@understatement-with(કંઈ_…_નથી) ] | C તારી=your:તારું સૌથી=SUPERLATIVE મોટી=great-degree ખૂબી=strong-point | V નથી=be+not .
       also: M , C X S V
     dry-irony.4:
       say: S બે=two ગાજર=carrot અને=and [ એક=one ] ઠંડો=cold બટાકો=potato | X ભાગ્યે_જ=hardly-ironic@understatement-with(ભાગ્યે_જ) | C શાહી=opulent ભોજન=meal>dinner | V કહેવાય=say+PASSIVE>be .
-      also: S C X V
+      also:
+        - S C X V
+        - એક ઠંડો બટાકો અને બે ગાજર ભાગ્યે જ શાહી ભોજન કહેવાય.
+        - એક ઠંડો બટાકો અને બે ગાજર શાહી ભોજન ભાગ્યે જ કહેવાય.
       not: કહેવાય > કહેવું / કહે / કહીને @form-needed(PASSIVE)
     dry-irony.5:
       say: M તકનીકી=technical પરિભાષાથી=jargon+with ભરેલી=full | S તેની=her સમજૂતી=explanation | X બીજું_ગમે_તે_હોય=anything-but:બીજું_ગમે_તે_હોય@understatement-with(બીજું_ગમે_તે_હોય) , | R શિખાઉ=beginner માટે=for | C મદદરૂપ=helpful [ તો=EMPHASIS ] | V નહોતી=be+not+PAST [ જ=EMPHASIS ] .
@@ -101,7 +112,10 @@ speeches:
     rhetorical-question.1:
       say: S@subject-first આપણામાંથી=we:આપણે+among કોણ=who@rhetorical-question | O2 અઘરું=difficult કામ=task | V2 મુલતવી=postpone રાખવાની=keep+of>postpone | O લાલચને=temptation+to | T ક્યારેય=ever>never | V વશ=succumb | Vb નથી=not | Vc થયું=happen>succumb ?
       clauses: 2=in-O
-      also: (S O2-V2-O T) V (Vb Vc)
+      also:
+        - (S O2-V2-O T) V (Vb Vc)
+        - આપણામાંથી અઘરું કામ મુલતવી રાખવાની લાલચને કોણ ક્યારેય વશ નથી થયું?
+        - આપણામાંથી અઘરું કામ મુલતવી રાખવાની લાલચને કોણ ક્યારેય વશ થયું નથી?
       not: કોણ > કોણે / કોને / કોનું @subject-case(NOMINATIVE)
     rhetorical-question.2:
       say: L2 [ જો=if ] | S2 આપણે=we:આપણે | V3 વારસામાં=inheritance+in>inherit મળેલું=receive+PARTICIPLE>inherit | O2 બધું=everything | V2 વેડફી=squander નાખીશું=PERFECTIVE+FUTURE | L તો=then:તો+LINKER | S ભાવિ_પેઢી=posterity | M આપણા=we:આપણે વિશે=about | O શું=what@rhetorical-question | V વિચારશે=think+FUTURE ?
@@ -116,16 +130,17 @@ speeches:
       notes: no-verb-be
       not: શા કામની > શા કામનો / શા કામનું @adjective-agrees / કોણ કામની @fixed-expression(શા_કામનું)
     rhetorical-question.4:
-      say: O2 આવું=such નિષ્ઠુર=callous વર્તન=behavior | V2 ચલાવી=condone લઈને=take+CONVERB>condone [ પણ=also>nevertheless ] | S હું=i | O પોતાને=self+OBJECT | C ડૉક્ટર=doctor | M કેવી_રીતે=how@rhetorical-question | V કહી=call-name | Vb શકું=can ?
+      say: O2 આવું=such નિષ્ઠુર=callous વર્તન=behavior | V2 ચલાવી=condone લઈને=take+CONVERB>condone [ પણ=also>nevertheless ] | S [ હું=i ] | O પોતાને=self+OBJECT | C ડૉક્ટર=doctor | M કેવી_રીતે=how@rhetorical-question | V કહી=call-name | Vb શકું=can ?
       also:
         - (O2-V2 S) (O-C M) V Vb
         - (O2-V2 S) O M C V Vb
     rhetorical-question.5:
-      say: X [ શું=QUESTION@rhetorical-question ] | S તમે=you-plural | M ખરેખર=really | V માનો=believe છો=PRESENT | L2 કે=that-clause | S2 ચોખ્ખું=clean પાણી=water | M2 બીજી=other વસ્તુઓ=thing+PLURAL જેવી=like-similar | C2 ફક્ત=only એક=INDEFINITE જણસ=commodity | V2 છે=be ?
+      say: X [ શું=QUESTION@rhetorical-question ] | S તમે=you-plural | M ખરેખર=really | V માનો=believe છો=PRESENT | L2 કે=that-clause | S2 ચોખ્ખું=clean પાણી=water | M2 બીજી=other વસ્તુઓ=thing+PLURAL જેવી=like-similar | C2 ફક્ત=only [ એક=INDEFINITE ] જણસ=commodity | V2 છે=be ?
       clauses: 2=O
       also:
         - X M S V L2 S2 M2 C2 V2
         - શું તમે ખરેખર માનો છો કે ચોખ્ખું પાણી ફક્ત બીજી વસ્તુઓ જેવી એક જણસ છે?
+        - શું તમે ખરેખર માનો છો કે ચોખ્ખું પાણી બીજી વસ્તુઓ જેવી એક જણસ છે?
       not: શું > કોણ / કયું / જે @question-with(શું)
     balanced-opposites.1:
       say: S વિશ્વાસ=trust-noun | T [ ઘણાં=many ] વર્ષોમાં=year+PLURAL+in | V બંધાય=build+PASSIVE@parallel-halves છે=PRESENT , | L2 પણ=but | T2 સેકન્ડોમાં=second-time+PLURAL+in | V2 તૂટે=break-intransitive>lose છે=PRESENT .
@@ -141,15 +156,21 @@ speeches:
         - S2 C2 V2 , L2 S C V
         - S C V , L2 S2 C2 ~V2
         - ખ્યાતિ ક્ષણિક અને બોલકી હોય છે, જ્યારે સાચી મિત્રતા કાયમી અને શાંત હોય છે.
+        - ખ્યાતિ ક્ષણિક અને બોલકી હોય છે, જ્યારે સાચી મિત્રતા શાંત અને કાયમી હોય છે.
+        - ખ્યાતિ બોલકી અને ક્ષણિક હોય છે, જ્યારે સાચી મિત્રતા કાયમી અને શાંત હોય છે.
     balanced-opposites.3:
       say: S આપણે=we:આપણે | O2 ભૂતકાળનો=past-noun+of | V2 શોક=lament કરવા=do+so-that>lament | X2 નહીં=not@parallel-halves , | L3 [ પણ=but>but-rather ] | O3 ભવિષ્યની=future+of | V3 તૈયારી=prepare:તૈયારી_કરવી કરવા=do+so-that>prepare | V આવ્યાં=come છીએ=PRESENT .
       clauses: 3=beside-2
-      also: O2 V2 X2 , L3 (S O3-V3) V
+      also:
+        - O2 V2 X2 , L3 (S O3-V3) V
+        - S O3 V3 V , O2 V2 X2
       not: શોક કરવા નહીં > શોક કરવું નહીં / શોક કરે નહીં @parallel-halves / શોક કરવા ના @negation-with(નહીં)
     balanced-opposites.4:
       say: M એકાંતમાં=solitude+in@parallel-halves | S હું=i | O પોતાને=self+OBJECT | V સમજતાં=understand | Vb શીખ્યો=learn+PAST , | L2 અને=and | M2 સંગાથમાં=companionship+in | O2 બીજાઓને=other+PLURAL+OBJECT | V2 [ સમજતાં=understand શીખ્યો=learn+PAST ] .
       clauses: 2=main
-      also: S M O V Vb , L2 M2 O2 V2
+      also:
+        - S M O V Vb , L2 M2 O2 V2
+        - (M S) O L2 M2 O2 V Vb
     balanced-opposites.5:
       say: M દરેક=every નવા=new મિત્ર=friend સાથે=with | S આપણાં=our:આપણું દુઃખ=sorrow | V ઘટે=diminish@parallel-halves છે=PRESENT | L2 અને=and | S2 [ આપણો=our:આપણું ] આનંદ=joy | V2 વધે=multiply છે=PRESENT .
       clauses: 2=main
@@ -158,7 +179,7 @@ speeches:
         - M S2 V2 L2 S V
       not: ઘટે > ઘટાડે @transitive-pair(ઘટવું,ઘટાડવું) / ઘટવું / ઘટીને @parallel-halves
     story.1:
-      say: S નગરપાલિકા=town:નગરપાલિકા | O જૂનો=old જર્જરિત=derelict પુલ=bridge | V તોડી_પાડવાનું=demolish | Vb વિચારતી=plan-verb હતી=PAST , | L2 એટલે=so | S2 સિલ્વા_સાહેબ=mr-silva | M2 બોલવા=speak+so-that | V2 ઊભા=stand-up થયા=happen+PAST>stand-up .
+      say: S નગરપાલિકા=town:નગરપાલિકા | O જૂનો=old જર્જરિત=derelict પુલ=bridge | V તોડી_પાડવાનું=demolish | Vb વિચારતી=plan-verb:વિચારવું હતી=PAST , | L2 એટલે=so | S2 સિલ્વા_સાહેબ=mr-silva | M2 બોલવા=speak+so-that | V2 ઊભા=stand-up થયા=happen+PAST>stand-up .
       clauses: 2=main
     story.2:
       say: S@subject-first તમારામાંથી=you-plural+among કોણ=who>which | T નાનપણમાં=child:નાનપણ+in | P એ=that:એ પુલ=bridge પરથી=from:પરથી | V માછલી=fish>fish-verb પકડતાં=catch>fish-verb | Vb નથી=not શીખ્યું=learn ?
@@ -166,7 +187,7 @@ speeches:
       say: T આપણી=our:આપણું યુવાનીમાં=youth+in | S તેણે=it+ERGATIVE | R આપણને=we:આપણે+to | V ટેકો=support આપ્યો=give+PAST>support , | L2 અને=and | T2 તેના=its ઘડપણમાં=old-age+in | E2 આપણે=we:આપણે | R2 તેને=it+to | V2 ટેકો=support આપવો=give>support જ=EMPHASIS | V2b જોઈએ=should>must .
       clauses: 2=main
     story.4:
-      say: T જોરદાર=resounding તાળીઓ=applause પછી=after | S કોઈકે=someone+ERGATIVE | V પૂછ્યું=ask+PAST | L2 કે=that-clause | M2 સમારકામના=repair-noun+of આયોજનમાં=plan:આયોજન+in>plan-verb | S2 કેટલો_સમય=how-long | V2 લાગશે=take-time+FUTURE .
+      say: T જોરદાર=resounding તાળીઓ=applause પછી=after | S કોઈકે=someone+ERGATIVE | V પૂછ્યું=ask+PAST | L2 કે=that-clause | M2 સમારકામના=repair-noun+of આયોજનમાં=plan:આયોજન+in>plan-verb | S2 કેટલો_સમય=how-long | V2 લાગશે=take-time:લાગવું+FUTURE .
       clauses: 2=O
     story.5:
       say: S સિલ્વા_સાહેબે=mr-silva+ERGATIVE | P બૅગમાંથી=bag+from | T2 વીસ=twenty વર્ષ=year અગાઉ=earlier | V2 પૂરા=finish કરેલા=do+PARTICIPLE>finish | O ઝીણવટભર્યા=meticulous નકશા=technical-drawing+PLURAL | V કાઢ્યા=take-out+PAST>take .
@@ -202,6 +223,8 @@ contracts:
       also:
         - O E V Vb
         - બધા કર્મચારીઓએ પ્રયોગશાળાના કડક સલામતીના નિયમોનું પાલન કરવાનું રહેશે.
+        - પ્રયોગશાળાના સલામતીના કડક નિયમોનું પાલન બધા કર્મચારીઓએ કરવાનું રહેશે.
+        - પ્રયોગશાળાના કડક સલામતીના નિયમોનું બધા કર્મચારીઓએ પાલન કરવાનું રહેશે.
       not: કરવાનું > કરવાના @verb-agrees-with-object / કરે / કર્યું @formal-duty-with(-વાનું_રહેશે)
     rights-and-duties.3:
       say: P કરારમાં=contract+in | V ઠરાવેલું=stipulate છે=PRESENT | L2 કે=that-clause | E2 અમારે=we | O2 દરેક=every બિલ=invoice | T2 ત્રીસ=thirty દિવસની=day અંદર=within | V2 ચૂકવવાનું=pay | V2b રહેશે=remain+FUTURE>must@formal-duty-with(-વાનું_રહેશે) .
@@ -213,16 +236,18 @@ contracts:
       also:
         - E M O2 V2 S V
         - M O2 V2 (E S) V
+        - એકમાત્ર લાભાર્થી તરીકે તમને વારસો નકારવાનો કે સ્વીકારવાનો અધિકાર છે.
       not: તમને > તમે / તમારાથી / તમારું @experiencer-case(DATIVE)
     rights-and-duties.5:
       say: E દરેક=every સહભાગીને=participant+DATIVE | S ઓળખની_ગુપ્તતાનો=anonymity+of અધિકાર=right-entitlement@formal-right-with(અધિકાર) | V છે=be>have , | S2@relative-word-first જેનું=RELATIVE+of રક્ષણ=protect કરવું=do>protect [ એ=that:એ ] | C2 સંશોધકોની=researcher+PLURAL+of ફરજ=duty@formal-duty-with(ફરજ) | V2 છે=be>have .
       clauses: 2=in-S
+      also: દરેક સહભાગીને ઓળખની ગુપ્તતાનો અધિકાર છે, જેનું રક્ષણ કરવું એ ફરજ સંશોધકોની છે.
     remote-condition.1:
       say: L2 [ જો=if@remote-condition-with(જો) ] | S2 કોઈ_પણ=any પક્ષકાર=party-contract | O2 કરાર_મુજબની=contractual જવાબદારીઓ=obligation+PLURAL | V2 નિભાવવામાં=fulfill+in | V2b ચૂકે=fail-to+SUBJUNCTIVE | L તો=then:તો+LINKER | S કરાર=agreement | T તરત=immediately | V સમાપ્ત=end-verb:સમાપ્ત_થવું થશે=happen+FUTURE>end-verb .
       also: (L2 S2) O2 V2 V2b L (S T) V
       not: ચૂકે > ચૂકત / ચૂકવું / ચૂકીને @form-needed(SUBJUNCTIVE)
     remote-condition.2:
-      say: L2 [ જો=if@remote-condition-with(જો) ] | S2 તમે=you | O2 લોન=loan | T2 સમયસર=on-time | V2 ભરપાઈ=repay કરવામાં=do+in>repay | V2b ચૂકો=fail-to+SUBJUNCTIVE | L તો=then:તો+LINKER | S વધારાનું=additional વ્યાજ=interest-money | V ચડશે=accrue+FUTURE .
+      say: L2 [ જો=if@remote-condition-with(જો) ] | S2 [ તમે=you ] | O2 લોન=loan | T2 સમયસર=on-time | V2 ભરપાઈ=repay કરવામાં=do+in>repay | V2b ચૂકો=fail-to+SUBJUNCTIVE | L તો=then:તો+LINKER | S વધારાનું=additional વ્યાજ=interest-money | V ચડશે=accrue+FUTURE .
       also: (L2 S2) (O2 T2) V2 V2b L S V
       not: ચૂકો તો > ચૂકો @word-needed(તો) / ચૂકત તો @form-needed(SUBJUNCTIVE) / ચૂકે તો @verb-agrees
     remote-condition.3:
@@ -230,8 +255,10 @@ contracts:
       also: S M V
       not: થવાના > થવું / થઈને @form-of-word(થવું,થવાના) / થવાની @possessive-agrees
     remote-condition.4:
-      say: L2 [ જો=if@remote-condition-with(જો) ] | M2 ચિત્રની=painting+of અસલિયત=authenticity વિશે=about | S2 કોઈ=any:કોઈ શંકા=doubt-noun | V2 ઊભી=arise થાય=happen+SUBJUNCTIVE>arise | L તો=then:તો+LINKER | S [ અમે=we ] | O પૂરી=whole:પૂરું કિંમત=price:કિંમત | V પરત=refund-verb કરીશું=do+FUTURE>refund-verb .
-      also: (L2 M2) S2 V2 L (S O) V
+      say: L2 [ જો=if@remote-condition-with(જો) ] | M2 ચિત્રની=painting+of અસલિયત=authenticity વિશે=about | S2 [ કોઈ=any:કોઈ ] શંકા=doubt-noun | V2 ઊભી=arise થાય=happen+SUBJUNCTIVE>arise | L તો=then:તો+LINKER | S [ અમે=we ] | O પૂરી=whole:પૂરું કિંમત=price:કિંમત | V પરત=refund-verb કરીશું=do+FUTURE>refund-verb .
+      also:
+        - (L2 M2) S2 V2 L (S O) V
+        - M2 S2 L2 V2 L (S O) V
     remote-condition.5:
       say: L2 [ જો=if@remote-condition-with(જો) ] | S2 ખરીદદારો=buyer+PLURAL | P2 સોદામાંથી=sale:સોદો+from | V2 ખસી=withdraw જાય=go+SUBJUNCTIVE>withdraw | L તો=then:તો+LINKER | S [ તેઓ=they ] | O [ પોતાની=own>their ] ડિપોઝિટ=deposit | M કાયમ_માટે=irrevocably | V ગુમાવશે=forfeit+FUTURE .
       also: (L2 S2) P2 V2 L S (O M) V
@@ -284,6 +311,8 @@ research:
         - S M C V , M2 V2
         - M2 S V2 , M C V
         - પરિકલ્પના જેટલી હદે ચકાસી શકાય, તેટલી જ હદે ઉપયોગી છે.
+        - જેટલી હદે પરિકલ્પના ચકાસી શકાય, તેટલી જ હદે ઉપયોગી છે.
+        - પરિકલ્પના તેટલી જ હદે ઉપયોગી છે, જેટલી હદે ચકાસી શકાય.
       not: તેટલી > કેટલી / ત્યારે @fixed-pair(જેટલી,તેટલી) / તેટલો @noun-gender(હદ,FEMININE)
     to-what-extent.4:
       say: S2 મારા=my [ પોતાના=own ] પૂર્વગ્રહો=preconception+PLURAL | O2 પરિણામોને=result+PLURAL+OBJECT | M2 કેટલી=how-much હદે=degree+to@extent-with(કેટલી_હદે) | V2 વિકૃત=skew કરી=do>skew શકે=can , | O તે=that:તે>degree | S મેં=i+ERGATIVE | V ઓછું=less>underestimate આંક્યું=estimate:આંકવું>underestimate [ હતું=PAST_PERFECT ] .
@@ -299,25 +328,35 @@ research:
     denying-an-inference.1:
       say: S બે=two વસ્તુ=thing વચ્ચેના=between સહસંબંધનો=correlation+of અર્થ=meaning>mean@deny-inference-with(અર્થ_એ_નથી_કે) | V એ=that:એ નથી=be+not>mean+not | L2 કે=that-clause | S2 એક=one | C2 બીજીનું=other+of કારણ=reason>cause | V2 છે=be>cause .
       clauses: 2=C
+      also: બે વસ્તુ વચ્ચેના સહસંબંધનો એ અર્થ નથી કે એક બીજીનું કારણ છે.
       not: સહસંબંધનો > સહસંબંધની / સહસંબંધનું @noun-gender(અર્થ,MASCULINE) / સહસંબંધ @possession-with(-નો)
     denying-an-inference.2:
       say: S2 [ કોઈ=INDEFINITE ] નામાંકિત=eminent પ્રોફેસર=professor | O2 સિદ્ધાંતને=theory+to | V2 ટેકો=support આપે=give>support | S એનો=that:એ+of અર્થ=meaning>mean@deny-inference-with(અર્થ_એ_નથી_કે) | V એ=that:એ નથી=be+not>mean+not | L3 કે=that-clause | S3 તે=it | C3 સાચો=correct | V3 છે=be .
       clauses: 3=C
-      also: O2 S2 V2 S V L3 S3 C3 V3
+      also:
+        - O2 S2 V2 S V L3 S3 C3 V3
+        - કોઈ નામાંકિત પ્રોફેસર સિદ્ધાંતને ટેકો આપે એનો એ અર્થ નથી કે તે સાચો છે.
       not: એનો > એની / એનું @noun-gender(અર્થ,MASCULINE) / એને @possession-with(-નો)
     denying-an-inference.3:
-      say: S ફેરફાર=change-noun | C લગભગ=almost ન=not:ન>imperceptible વરતાય=notice:વરતાવું>imperceptible એવો=such:એવું | V છે=be , | L2 પણ=but | M2 તેના=it પરથી=from:પરથી>follow-logically | S2 [ એવું=such:એવું>that-clause ] | V2 ફલિત=follow-logically@deny-inference-with(ફલિત_થતું_નથી) | V2b થતું=happen>follow-logically | V2c નથી=not | L3 કે=that-clause | S3 આપણે=we:આપણે | O3 તેને=it+OBJECT | V3 અવગણી=ignore શકીએ=can .
+      say: S ફેરફાર=change-noun | C લગભગ=almost ન=not:ન>imperceptible વરતાય=notice:વરતાવું>imperceptible એવો=such:એવું | V છે=be , | L2 પણ=but | M2 તેના=it પરથી=from:પરથી>follow-logically | S2 [ એવું=such:એવું>that-clause ] | V2 ફલિત=follow-logically@deny-inference-with(ફલિત_થતું_નથી) | V2b થતું=happen>follow-logically | V2c નથી=not | L3 કે=that-clause | S3 [ આપણે=we:આપણે ] | O3 તેને=it+OBJECT | V3 અવગણી=ignore શકીએ=can .
       clauses: 2=main 3=C2
       also: S C V , L2 M2 S2 V2 (V2b V2c) L3 (S3 O3) V3
     denying-an-inference.4:
-      say: S2 આ=this પુરાવશેષો=artifact+PLURAL | P2 અહીં=here | V2 મળવાથી=find+because-of | S [ એ=that:એ>that-clause ] | V સાબિત=prove@deny-inference-with(સાબિત_થતું_નથી) | Vb થતું=happen>prove | Vc નથી=not | L3 કે=that-clause | S3 તે=they:તે | P3 અહીં=here [ જ=EMPHASIS ] | V3 બન્યા=become>make હતા=PAST .
+      say: S2 આ=this પુરાવશેષો=artifact+PLURAL | P2 અહીં=here | V2 મળવાથી=find+because-of | S એ=that:એ>that-clause | V સાબિત=prove@deny-inference-with(સાબિત_થતું_નથી) | Vb થતું=happen>prove | Vc નથી=not | L3 કે=that-clause | S3 તે=they:તે | P3 અહીં=here [ જ=EMPHASIS ] | V3 બન્યા=become>make હતા=PAST .
       clauses: 3=C
-      also: (S2 P2) V2 S V (Vb Vc) L3 S3 P3 V3
+      also:
+        - (S2 P2) V2 S V (Vb Vc) L3 S3 P3 V3
+        - (S2 P2) V2 S3 P3 V3 , S V (Vb Vc) ~L3
+        - (S2 P2) V2 V (Vb Vc) L3 S3 P3 V3 ~S
       not: થતું નથી > થાય નથી @verb-form-before(નથી,PARTICIPLE) / થતું નથી છે @word-not-needed(છે) / થતી નથી @form-needed(NEUTER)
     denying-an-inference.5:
-      say: M આવા=such નજીવા=meager પુરાવા=evidence પરથી=from:પરથી | S [ એવું=such:એવું ] તારણ=conclude@deny-inference-with(તારણ_ન_કાઢી_શકાય) | X ન=not:ન | V કાઢી=take-out>conclude | Vb શકાય=can+PASSIVE | L2 કે=that-clause | S2 આ=this ખાદ્ય_ઉમેરણ=food-additive | C2 બિનહાનિકારક=harmless | V2 છે=be .
+      say: M આવા=such નજીવા=meager પુરાવા=evidence પરથી=from:પરથી | S એવું=such:એવું તારણ=conclude@deny-inference-with(તારણ_ન_કાઢી_શકાય) | X ન=not:ન | V કાઢી=take-out>conclude | Vb શકાય=can+PASSIVE | L2 કે=that-clause | S2 આ=this ખાદ્ય_ઉમેરણ=food-additive | C2 બિનહાનિકારક=harmless | V2 છે=be .
       clauses: 2=C
-      also: M S V X Vb L2 S2 C2 V2
+      also:
+        - M S (X V) Vb L2 S2 C2 V2
+        - આવા નજીવા પુરાવા પરથી તારણ ન કાઢી શકાય કે આ ખાદ્ય ઉમેરણ બિનહાનિકારક છે.
+        - આવા નજીવા પુરાવા પરથી તારણ કાઢી ન શકાય કે આ ખાદ્ય ઉમેરણ બિનહાનિકારક છે.
+        - (M S2-C2-V2-S) (X V) Vb ~L2
     story.1:
       say: S નીના=nina | V માપી=measure રહી=PROGRESSIVE હતી=PAST | L2 કે=that-clause | S2 રંગ=color | O2 મધમાખીઓના=bee+PLURAL+of વર્તનને=behavior+OBJECT | M2 કેટલી=how-much હદે=extent+to | V2 પ્રભાવિત=influence-verb કરે=do>influence-verb છે=PRESENT .
       clauses: 2=O
@@ -327,7 +366,7 @@ research:
       say: S2 એ=they:એ | P2 ત્યાં=there | V2 ભેગી=gather થાય=happen>gather છે=PRESENT | M એ=that:એ હકીકતથી=fact+from | V સાબિત=prove થતું=happen>prove નથી=not | L3 કે=that-clause | E3 તેમને=they+DATIVE | S3 વાદળી=blue રંગ=color | V3 વધારે=more>prefer ગમે=like>prefer છે=PRESENT .
       clauses: 2=in-M 3=S
     story.4:
-      say: V પછી=then ખબર=turn-out પડી=fall+PAST>turn-out | L2 કે=that-clause | S2 સારાની=sara+of નાની=small દીકરી=daughter | M2 ચોરીછૂપીથી=surreptitiously | R2 મધમાખીઓને=bee+PLURAL+to | O2 ખાંડનું=sugar+of પાણી=water | V2 પીરસતી=serve હતી=PAST .
+      say: T પછી=then | V ખબર=turn-out પડી=fall+PAST>turn-out | L2 કે=that-clause | S2 સારાની=sara+of નાની=small દીકરી=daughter | M2 ચોરીછૂપીથી=surreptitiously | R2 મધમાખીઓને=bee+PLURAL+to | O2 ખાંડનું=sugar+of પાણી=water | V2 પીરસતી=serve હતી=PAST .
       clauses: 2=S
     story.5:
       say: S નીનાએ=nina+ERGATIVE | O પોતાની=own>her કાર્યપદ્ધતિ=methodology | V સુધારી=revise+PAST | L2 અને=and | P2 પ્રકાશિત=publish લેખમાં=article+in | O2 પોતાની=own>her સૌથી=SUPERLATIVE નાની=small>young સહકર્મીનો=colleague+of | V2 આભાર=thank માન્યો=believe+PAST>thank .
@@ -358,13 +397,17 @@ diplomacy:
       also: X , E V L2 M2 S2 C2 V2
       not: મને > હું / મેં / મારું @experiencer-case(DATIVE)
     softened-disagreement.2:
-      say: S હું=i | O તારી=your:તારું અકળામણ=frustration | V સમજું=understand છું=PRESENT , | L2 પણ=but | E2 મને=i+DATIVE | C2 ખાતરી=certain:ખાતરી_હોવી@soften-with(ખાતરી_નથી) | V2 નથી=be+not | L3 કે=that-clause | S3 તેણે=he+ERGATIVE | M3 દ્વેષથી=malice+because-of | O3 [ આવું=such>act ] | V3 કર્યું=do>act [ હોય=SUBJUNCTIVE ] .
+      say: S [ હું=i ] | O તારી=your:તારું અકળામણ=frustration | V સમજું=understand છું=PRESENT , | L2 પણ=but | E2 મને=i+DATIVE | C2 ખાતરી=certain:ખાતરી_હોવી@soften-with(ખાતરી_નથી) | V2 નથી=be+not | L3 કે=that-clause | S3 તેણે=he+ERGATIVE | M3 દ્વેષથી=malice+because-of | O3 [ આવું=such>act ] | V3 કર્યું=do>act [ હોય=SUBJUNCTIVE ] .
       clauses: 2=main 3=O2
       also: (S O) V , L2 E2 C2 V2 L3 (S3 M3 O3) V3
     softened-disagreement.3:
       say: S તારી=your:તારું>you વાત=matter:વાત>you | C સાચી=right-person | V હોઈ=be શકે=can>may@soften-with(હોઈ_શકે) , | L2 પણ=but | S2 [ વધુ=more:વધુ ] સમાધાનકારી=conciliatory સૂર=tone | R2 આપણને=we:આપણે+to | M2 વધારે=more | O2 મદદ=help | X2 નહીં=not | V2 કરે=do>help ?
       clauses: 2=main
-      also: S C V , L2 (S2 R2) M2 O2 (X2 V2)
+      also:
+        - S C V , L2 (S2 R2) M2 O2 (X2 V2)
+        - તારી વાત સાચી હોઈ શકે છે, પણ વધુ સમાધાનકારી સૂર આપણને વધારે મદદ નહીં કરે?
+        - તારી વાત સાચી હોઈ શકે, પણ વધારે સમાધાનકારી સૂર આપણને વધુ મદદ નહીં કરે?
+        - તારી વાત સાચી હોઈ શકે છે, પણ વધારે સમાધાનકારી સૂર આપણને વધુ મદદ નહીં કરે?
       not: હોઈ શકે > હોવું શકે / છે શકે @form-of-word(હોવું,હોઈ) / હોઈ શકું @verb-agrees
     softened-disagreement.4:
       say: S અમે=we | O આ=this બાબતને=matter+OBJECT | M જરા=slightly@soften-with(જરા) જુદી_રીતે=differently | V જોઈએ=see છીએ=PRESENT , | L2 કારણ_કે=because | S2 નફાકારકતા=profitability | C2 અમારી=our એકમાત્ર=sole ચિંતા=concern | V2 નથી=be+not .
@@ -372,11 +415,16 @@ diplomacy:
     softened-disagreement.5:
       say: X કદાચ=perhaps@soften-with(કદાચ) | S મારી=my>i ભૂલ=mistake>mistaken | V [ થતી=happen>be ] હોય=be+SUBJUNCTIVE , | L2 પણ=but | S2 આ=this આંકડા=figure-number+PLURAL | O2 તમારો=your દાવો=claim-noun | V2 પુરવાર=substantiate કરતા=do>substantiate | V2b લાગતા=seem | V2c નથી=not .
       clauses: 2=main
-      also: (X S) V , L2 (S2 O2) V2 (V2b V2c)
+      also:
+        - (X S) V , L2 (S2 O2) V2 (V2b V2c)
+        - મારી કદાચ ભૂલ થતી હોય, પણ આ આંકડા તમારો દાવો પુરવાર કરતા લાગતા નથી.
+        - મારી કદાચ ભૂલ થતી હોય, પણ આ આંકડા તમારો દાવો પુરવાર કરતા નથી લાગતા.
       not: લાગતા > લાગે / લાગવું @verb-form-before(નથી,PARTICIPLE) / લાગતી @verb-agrees
     tactful-refusal.1:
-      say: S2 હું=i | O2 તમારા=your ઉદાર=generous પ્રસ્તાવની=proposition+of | V2 કદર=appreciate કરું=do>appreciate છું=PRESENT , | L છતાં=nevertheless+LINKER>although | M દિલગીરી=regret:દિલગીરી@tactful-refusal-with(દિલગીરી_સાથે) સાથે=with | E મારે=i | V ના=no>decline પાડવી=decline+PART | Vb પડશે=must .
-      also: (S2 O2) V2 , L (M E) V Vb
+      say: S2 હું=i | O2 તમારા=your ઉદાર=generous પ્રસ્તાવની=proposition+of | V2 કદર=appreciate કરું=do>appreciate છું=PRESENT , | L છતાં=nevertheless+LINKER>although | M દિલગીરી=regret:દિલગીરી@tactful-refusal-with(દિલગીરી_સાથે) સાથે=with | E [ મારે=i ] | V ના=no>decline પાડવી=decline+PART | Vb પડશે=must:પડવું .
+      also:
+        - (S2 O2) V2 , L (M E) V Vb
+        - તમારા ઉદાર પ્રસ્તાવની કદર હું કરું છું, છતાં દિલગીરી સાથે મારે ના પાડવી પડશે.
       not: પાડવી > પાડવો @word-agrees-with(પાડવી,ના) / પાડું / પાડી @verb-form-before(પડશે,INFINITIVE)
     tactful-refusal.2:
       say: E અમને=we+DATIVE | V ખેદ=regret:ખેદ_હોવો@tactful-refusal-with(ખેદ_છે) છે=PRESENT | L2 કે=that-clause | T2 આ=this વર્ષે=year | S2 અમે=we | R2 તમારા=your ઉત્સવને=festival+to | O2 આર્થિક=financial>subsidize સહાય=help-noun:સહાય>subsidize આપવાની=give+of>subsidize | C2 સ્થિતિમાં=state+in>able | V2 નથી=be+not .
@@ -444,6 +492,9 @@ literature:
         - S P V
         - P V S
         - વાડીના છેડે ખખડધજ લાકડાના દાદરવાળું એક સાદું ઘર ઊભું હતું.
+        - વાડીના છેડે એક લાકડાના ખખડધજ દાદરવાળું સાદું ઘર ઊભું હતું.
+        - વાડીના છેડે એક ખખડધજ લાકડાના દાદરવાળું સાદું ઘર ઊભું હતું.
+        - ખખડધજ લાકડાના દાદરવાળું એક સાદું ઘર વાડીના છેડે ઊભું હતું.
       not: ઊભું હતું > ઊભો હતો / ઊભી હતી / ઊભા હતા @noun-gender(ઘર,NEUTER)
     setting-a-scene.3:
       say: P બહાર=outside-adv | S તોફાની_પવન=gale | V ફૂંકાતો=blow@imperfective-for-ongoing હતો=PAST , | L2 જ્યારે=whereas>while | P2 અંદર=inside-adv | S2 મુસાફરો=traveler+PLURAL | P2b ટમટમતી=flicker:ટમટમવું મીણબત્તીની=candle આસપાસ=around | V2 ટોળે=crowd>huddle વળ્યા=turn>huddle હતા=PAST .
@@ -454,6 +505,8 @@ literature:
       also:
         - (P Pb S) V
         - ઊંઘતા શહેરથી ઊંચે, નકશીદાર લોખંડની બાલ્કની પર એક એકાકી ઘુવડ બેઠું હતું.
+        - ઊંઘતા શહેરથી ઊંચે, એક એકાકી ઘુવડ નકશીદાર લોખંડની બાલ્કની પર બેઠું હતું.
+        - એક એકાકી ઘુવડ ઊંઘતા શહેરથી ઊંચે નકશીદાર લોખંડની બાલ્કની પર બેઠું હતું.
     setting-a-scene.5:
       say: S ભરતી=tide | V ઓસરતી=ebb@imperfective-for-ongoing હતી=PAST , | L2 અને=and | P2 ખાલી=empty બંદરમાં=harbor+in | S2 મીઠાની=salt+of ગંધ=smell-noun>smell | V2 આવતી=come>smell હતી=PAST .
       clauses: 2=main
@@ -480,6 +533,7 @@ literature:
       also:
         - S T C V
         - તેમના પરિવારો વચ્ચેના અણબનાવ પહેલાં એ તેમનો સહિયારો છેલ્લો ઉનાળો બનવાનો હતો.
+        - એ તેમના પરિવારો વચ્ચેના અણબનાવ પહેલાં તેમનો સહિયારો છેલ્લો ઉનાળો બનવાનો હતો.
       not: બનવાનો > બનવાની @verb-agrees-gender / બનશે / બને @foreshadow-with(-વાનો_હતો)
     foreshadowing.5:
       say: S સમય=time | T આખરે=eventually | O મને=i+OBJECT | V સાચી=vindicate ઠેરવવાનો=vindicate+PART@foreshadow-with(-વાનો_હતો) હતો=PAST , | L2 પણ=but | T2 એ=that:એ સાંજે=evening | O2 મારી=my ચેતવણીનો=warning+of | S2 ઉપહાસ=derision | V2 થયો=happen+PAST>receive .
@@ -492,7 +546,7 @@ literature:
       say: S એ=it:એ | C લિયો=leo | V હતો=be+PAST , | S2 જે=RELATIVE | S3 નવ=nine પ્રકાશકોએ=publisher+PLURAL+ERGATIVE | V3 નકારેલી=reject+PARTICIPLE | M2 નવલકથા=novel માટે=for | V2 જીવ=soul:જીવ>brood બાળતો=burn>brood હતો=PAST .
       clauses: 2=in-C 3=in-M2
     story.3:
-      say: S તે=he | O હસ્તપ્રત=manuscript | P બાંકડા=bench પર=on | V મૂકી=leave-behind ગયો=go>PERFECTIVE ; | V2 તેને=he+DATIVE ક્યાં=where>not ખબર=know:ખબર_હોવી હતી=PAST | L3 કે=that-clause | S3 એ=it:એ | T3 અઠવાડિયામાં=week+within | V3 પાછી=back>return ફરશે=return+FUTURE .
+      say: S તે=he | O હસ્તપ્રત=manuscript | P બાંકડા=bench પર=on | V મૂકી=leave-behind ગયો=go>PERFECTIVE ; | E2 તેને=he+DATIVE | X2 ક્યાં=where>not | V2 ખબર=know:ખબર_હોવી હતી=PAST | L3 કે=that-clause | S3 એ=it:એ | T3 અઠવાડિયામાં=week+within | V3 પાછી=back>return ફરશે=return+FUTURE .
       clauses: 2=main 3=O2
     story.4:
       say: S એ=it:એ | E બસના=bus+of ડ્રાઇવરને=driver+DATIVE | V મળી=find+PAST ; | S2 તેણે=he+ERGATIVE>driver | T3 રાતોરાત=overnight | V3 વાંચીને=read+CONVERB | O2 તે=it | R2 પોતાની=own>his સંપાદક=editor દીકરીને=daughter+to | V2 સોંપી=hand-verb+PAST .
@@ -526,7 +580,9 @@ layers:
     nested-clauses.1:
       say: E મને=i+DATIVE | V શંકા=suspect છે=PRESENT | L2 કે=that-clause@nested-clauses | R3 આપણને=we:આપણે+to | O3 આ=this પુરાણી=antique ઘડિયાળ=clock | V3 વેચનાર=sell+PARTICIPLE | S2 માણસે=man+ERGATIVE | O2 તેના=its મૂળની=origin+of આખી=whole વાર્તા=story | V2 ઉપજાવી=fabricate [ કાઢી=fabricate+PART ] છે=PRESENT .
       clauses: 2=O 3=in-S2
-      also: E V L2 O3 R3 V3 S2 O2 V2
+      also:
+        - E V L2 O3 R3 V3 S2 O2 V2
+        - E V L2 O2 R3 O3 V3 S2 V2
       not: વેચનાર > વેચે / વેચવું / વેચશે @relative-by-verb-form(વેચનાર)
     nested-clauses.2:
       say: S ક્યુરેટરે=curator+ERGATIVE | V કબૂલ્યું=admit+PAST | L2 કે=that-clause@nested-clauses | S3 સંગ્રહાલયે=museum+ERGATIVE | V3 ખરીદેલી=buy+PARTICIPLE | S2 ફૂલદાની=vase | C2 નકલ=copy-imitation | V2 હતી=be+PAST .
@@ -538,25 +594,36 @@ layers:
       also:
         - E V L2 (S3 T3) V3 S2 (T2 P2) V2 L2b
         - (S3 T3) V3 S2 T2 P2 V2 L2b , E V
+        - E V L2 S2 , (S3 T3) V3 , (T2 P2) V2 L2b
+        - E V L2 (S3 T3) V3 S2 T2 P2 V2 ~L2b
     nested-clauses.4:
       say: E મને=i+DATIVE | C આનંદ=joy>glad | V છે=be | L2 કે=that-clause@nested-clauses | S3 મારાં=my સંપાદકે=editor+ERGATIVE | O3 જે=RELATIVE પ્રકરણને=chapter+OBJECT | C3 બિનજરૂરી=superfluous | V3 ગણ્યું=consider-regard [ હતું=PAST ] | S2 તે=it>chapter | C2 વાચકોનું=reader+PLURAL+of મનપસંદ=favorite | V2 બન્યું=become+PAST .
       clauses: 2=O 3=in-S2
-      also: E C V L2 O3 S3 C3 V3 S2 C2 V2
+      also:
+        - E C V L2 O3 S3 C3 V3 S2 C2 V2
+        - મને આનંદ છે કે જે પ્રકરણને મારાં સંપાદકે બિનજરૂરી ગણ્યું તે વાચકોનું મનપસંદ બન્યું હતું.
       not: જે > કયા / જ્યાં / જેમ @relative-correlative(જે,તે)
     nested-clauses.5:
       say: S ડૉક્ટરો=doctor+PLURAL | V ચેતવે=warn છે=PRESENT | L2 કે=that-clause@nested-clauses | S3 જે=RELATIVE લોકો=people | M3 બહુ=very>too ઓછું=little-amount | V3 ઊંઘે=sleep છે=PRESENT | E2 તેમને=they+DATIVE>people | M2 ચેપ=infection લાગવાની=catch:લાગવું+of | S2 શક્યતા=possibility>prone | C2 વધારે=more>prone | V2 [ હોય=HABITUAL ] છે=be .
       clauses: 2=O 3=in-E2
-      also: S V L2 S3 M3 V3 E2 M2 C2 S2 V2
+      also:
+        - S V L2 S3 M3 V3 E2 M2 C2 S2 V2
+        - ડૉક્ટરો ચેતવે છે કે જે લોકો બહુ ઓછું ઊંઘે તેમને ચેપ લાગવાની શક્યતા વધારે હોય છે.
+        - ડૉક્ટરો ચેતવે છે કે લોકો જે બહુ ઓછું ઊંઘે છે તેમને ચેપ લાગવાની શક્યતા વધારે હોય છે.
     the-aside.1:
-      say: S [ આ=this ] નિર્ણય=decision , | X@aside-after-phrase કહેવું=say પડે=must , | M બહુ=very>too ઉતાવળે=quickly:ઉતાવળે અને=and કોઈ_પણ=any મસલત=consultation વગર=without | V લેવાયો=take+PASSIVE>make [ હતો=PAST ] .
+      say: S [ આ=this ] નિર્ણય=decision , | X@aside-after-phrase કહેવું=say પડે=must:પડવું , | M બહુ=very>too ઉતાવળે=quickly:ઉતાવળે અને=and કોઈ_પણ=any મસલત=consultation વગર=without | V લેવાયો=take+PASSIVE>make [ હતો=PAST ] .
       also:
         - X , S M V
         - S M V , X
+        - આ નિર્ણય, કહેવું પડે, કોઈ પણ મસલત વગર અને બહુ ઉતાવળે લેવાયો હતો.
+        - કહેવું પડે, આ નિર્ણય કોઈ પણ મસલત વગર અને બહુ ઉતાવળે લેવાયો હતો.
       not: કહેવું પડે > કહે પડે / કહી પડે / કહ્યું પડે @verb-form-before(પડે,INFINITIVE)
     the-aside.2:
       say: S મારો=my મોટો_ભાઈ=older-brother , | S2@relative-word-first જે=RELATIVE@extra-information | X2 આમ_તો=incidentally | O2 લાંબાં=long ભાષણોને=speech+PLURAL+OBJECT | V2 ધિક્કારે=abhor છે=PRESENT , | T લગભગ=almost બે=two કલાક=hour [ સુધી=for-duration ] | V બોલ્યો=speak+PAST .
       clauses: 2=in-S
-      also: S , (S2 X2 O2) V2 , T V
+      also:
+        - S , (S2 X2 O2) V2 , T V
+        - S T V , S2 X2 O2 V2
       not: જે > કોણ @word-for-this-sense(જે,કોણ) / જેણે / જેનો @relative-word-form
     the-aside.3:
       say: S પહાડનો=mountain+of રસ્તો=road , | X@aside-after-phrase તમને=you+DATIVE [ કદાચ=perhaps>probably ] યાદ=remember હશે=PRESUMPTIVE [ તેમ=thus>as ] , | T શિયાળામાં=winter+in | M જોખમી=treacherous હોવા=be માટે=for | C કુખ્યાત=notoriously:કુખ્યાત | V છે=be .
@@ -567,20 +634,24 @@ layers:
         - S C V , X
         - તેની મા સાથેનું તેનું સામ્ય, અને હું અતિશયોક્તિ કરતો નથી, ખરેખર અજબ છે.
         - તેનું તેની મા સાથેનું સામ્ય, અને હું અતિશયોક્તિ નથી કરતો, ખરેખર અજબ છે.
+        - તેનું તેની મા સાથેનું સામ્ય, અને હું અતિશયોક્તિ કરતો નથી, ખરેખર અજબ છે.
+        - તેની મા સાથેનું તેનું સામ્ય ખરેખર અજબ છે, અને હું અતિશયોક્તિ કરતો નથી.
+        - તેનું તેની મા સાથેનું સામ્ય ખરેખર અજબ છે, અને હું અતિશયોક્તિ કરતો નથી.
+        - તેનું તેની મા સાથેનું સામ્ય ખરેખર અજબ છે, અને હું અતિશયોક્તિ નથી કરતો.
     the-aside.5:
       say: S અમારી=our પદ્ધતિ=method , | L2 [ જો=if ] | O2 તેને=it+OBJECT | C2 પદ્ધતિ=method | V2 કહી=call-name શકાય=can+PASSIVE@extra-information | L2b તો=then:તો , | T શરૂઆતમાં=at-first | C ખાસ્સી=rather અવ્યવસ્થિત=haphazard:અવ્યવસ્થિત | V હતી=be+PAST .
       also:
-        - T S , L2 O2 C2 V2 L2b , C V
-        - L2 O2 C2 V2 L2b , (S T) C V
-        - (S T) C V , L2 O2 C2 V2 L2b
+        - (S , (L2 O2) C2 V2 L2b , T / T S , (L2 O2) C2 V2 L2b ,) C V
+        - (L2 O2) C2 V2 L2b , (S T) C V
+        - (S T) C V , (L2 O2) C2 V2 L2b
       not: કહી શકાય > કહેવું શકાય / કહે શકાય / કહ્યું શકાય @form-of-word(કહેવું,કહી)
     story.1:
       say: E લિયોને=leo+DATIVE | V ડર=fear>fear-verb હતો=PAST | L2 કે=that-clause | O3 તેનાં=his પાત્રોની=character-story+PLURAL+of | V3 પ્રેરણા=inspire બનેલા=become+PARTICIPLE>inspire | S2 મિત્રો=friend+PLURAL | M2 પોતાના=own>their ચિત્રણથી=portrait+from | V2 નારાજ=resent થશે=happen+FUTURE>resent .
       clauses: 2=O 3=in-S2
     story.2:
-      say: P નવલકથામાં=novel+in , | X@aside-after-phrase કબૂલવું=admit પડે=must , | O તેમની=their બધી=all ખાસિયતો=idiosyncrasy+PLURAL | M વિગતવાર=in-detail | V વર્ણવી=describe હતી=PAST .
+      say: P નવલકથામાં=novel+in , | X@aside-after-phrase કબૂલવું=admit પડે=must:પડવું , | O તેમની=their બધી=all ખાસિયતો=idiosyncrasy+PLURAL | M વિગતવાર=in-detail | V વર્ણવી=describe હતી=PAST .
     story.3:
-      say: S નોવાક_મેડમે=ms-novak+ERGATIVE , | S2 જે=RELATIVE | C2 તેની=his ઘમંડી=haughty રાણીની=queen+of પ્રેરણા=model-original | V2 હતાં=be+PAST , | O તેને=he+OBJECT | M મળવા=meet>see | V બોલાવ્યો=invite+PAST>ask-request , | L3 અને=and | V3 તે=he ગભરાઈ=consternation:ગભરાવું ગયો=go>PERFECTIVE .
+      say: S નોવાક_મેડમે=ms-novak+ERGATIVE , | S2 જે=RELATIVE | C2 તેની=his ઘમંડી=haughty રાણીની=queen+of પ્રેરણા=model-original | V2 હતાં=be+PAST , | O તેને=he+OBJECT | M મળવા=meet>see | V બોલાવ્યો=invite+PAST>ask-request , | L3 અને=and | S3 તે=he | V3 ગભરાઈ=consternation:ગભરાવું ગયો=go>PERFECTIVE .
       clauses: 2=in-S 3=main
     story.4:
       say: E મને=i+DATIVE | V લાગે=seem>think છે=PRESENT | L2 કે=that-clause | S2 રાણી=queen , | O3@relative-word-first જેને=RELATIVE+OBJECT | S3 બધા=everyone | C3 આકરી=difficult:આકરું | V3 કહે=call-name છે=PRESENT , | C2 તમારું=your એકમાત્ર=sole સમજદાર=sensible પાત્ર=character-story | V2 છે=be .
@@ -608,17 +679,23 @@ near-misses:
   sentences:
     deciding-factor.1:
       say: L2 [ જો=if ] | S2 વાર્ષિક=annual અનુદાન=subsidy | V2 ન=not:ન હોત=be+CONDITIONAL@were-it-not-with(ન_હોત_તો) | L તો=then:તો+LINKER | S નાટ્યગૃહ=theater | T ક્યારનું=long-ago | V બંધ=close:બંધ_થવું થઈ=happen>close ગયું=go>PERFECTIVE હોત=CONDITIONAL .
-      also: (L2 S2) V2 L (S T) V
+      also:
+        - (L2 S2) V2 L (S T) V
+        - (S T) V , L2 S2 V2 L
       not: ન હોત > નથી હોત @negation-with(ન) / ન હશે / નહોતું @were-it-not-with(ન_હોત_તો)
     deciding-factor.2:
       say: L2 [ જો=if ] | S2 તમારી=your શાણી=wise સલાહ=counsel | V2 ન=not:ન હોત=be+CONDITIONAL@were-it-not-with(ન_હોત_તો) | L તો=then:તો+LINKER | S મેં=i+ERGATIVE | O એ=that:એ કરાર=contract પર=on | V સહી=sign કરી=do>sign [ દીધી=PERFECTIVE ] હોત=CONDITIONAL .
-      also: (L2 S2) V2 L (S O) V
+      also:
+        - (L2 S2) V2 L (S O) V
+        - S O V , L2 S2 V2 L
       not: દીધી હોત > દીધી છે / દીધી હશે / દઈશ @unreal-result-with(હોત)
     deciding-factor.3:
       say: L2 [ જો=if ] | S2 વાસણ=dishes ધોવાનું=wash+of રોજનું=daily વૈતરું=drudgery | V2 ન=not:ન હોત=be+CONDITIONAL@were-it-not-with(ન_હોત_તો) | L તો=then:તો+LINKER | S મારી=my નોકરી=job | C ઉત્તમ=perfect | V હોત=be+CONDITIONAL .
       also:
         - S2 L2 V2 L S C V
         - જો રોજનું વાસણ ધોવાનું વૈતરું ન હોત તો મારી નોકરી ઉત્તમ હોત.
+        - S C V , L2 S2 V2 L
+        - રોજનું વાસણ ધોવાનું વૈતરું જો ન હોત તો મારી નોકરી ઉત્તમ હોત.
     deciding-factor.4:
       say: M અમારી=our ગોલકીપરની=goalkeeper+of નોંધપાત્ર=remarkable ચપળતા=agility વગર=without@were-it-not-with(વગર) | S અમે=we | O ફાઇનલ=final-match | V હારી=lose-game ગયાં=go>PERFECTIVE હોત=CONDITIONAL .
       also:
@@ -629,15 +706,22 @@ near-misses:
       also:
         - (L2 S2) V2 L (S M) V
         - જો તેનું શરમાળપણું ન હોત તો બધા સંગીતની તેની આવડત વિશે જાણતા હોત.
+        - (S M) V , L2 S2 V2 L
+        - જો તેનું શરમાળપણું ન હોત તો સંગીતની તેની આવડત વિશે બધા જાણતા હોત.
       not: ન હોત > નથી હોત @negation-with(ન) / ન હશે / ન હોવું @were-it-not-with(ન_હોત_તો)
     on-the-verge.1:
       say: S2 કંપની=company | C2 પતનની=collapse-noun+of અણી=verge@on-the-verge-with(અણી_પર) પર=on | V2 હતી=be+PAST | L ત્યારે=then:ત્યારે+LINKER>when-link | S [ એક=INDEFINITE ] દાનવીરે=philanthropist+ERGATIVE | O તેનું=its દેવું=debt | V ચૂકવ્યું=pay+PAST .
       also: S2 C2 V2 L O S V
       not: પતનની > પતનનો / પતનનું @noun-gender(અણી,FEMININE) / પતનથી @possession-with(-ની)
     on-the-verge.2:
-      say: S આ=this નદીઓ=river+PLURAL | T અગાઉ=formerly | M [ એવી=such:એવું ] માછલીઓથી=fish+PLURAL+with | V ઊભરાતી=teem હતી=PAST | S2 જે=RELATIVE | T2 હવે=now | C2 લુપ્ત=extinction:લુપ્ત_થવું થવાની=happen+of>extinction અણી=verge@on-the-verge-with(અણી_પર) પર=on | V2 છે=be .
+      say: S આ=this નદીઓ=river+PLURAL | T અગાઉ=formerly | M એવી=such:એવું માછલીઓથી=fish+PLURAL+with | V ઊભરાતી=teem હતી=PAST | S2 જે=RELATIVE | T2 હવે=now | C2 લુપ્ત=extinction:લુપ્ત_થવું થવાની=happen+of>extinction અણી=verge@on-the-verge-with(અણી_પર) પર=on | V2 છે=be .
       clauses: 2=in-M
-      also: T S M V S2 T2 C2 V2
+      also:
+        - T S M V S2 T2 C2 V2
+        - S2 T2 C2 V2 M (S T) V
+        - આ નદીઓ અગાઉ માછલીઓથી ઊભરાતી હતી જે હવે લુપ્ત થવાની અણી પર છે.
+        - અગાઉ આ નદીઓ માછલીઓથી ઊભરાતી હતી જે હવે લુપ્ત થવાની અણી પર છે.
+        - T2 C2 V2 M (S T) V ~S2
     on-the-verge.3:
       say: S2 હું=i | R2 [ મારા=my ] મદદનીશને=assistant+to | V2 ઠપકો=reproach>rebuke આપવાની=give+about-to>rebuke+verge@on-the-verge-with(-વાની_જ_હતી) [ જ=EMPHASIS ] હતી=be+PAST | L ત્યાં=when-link:ત્યાં+LINKER | E મને=i+DATIVE | S મારી=my [ પોતાની=own ] ભૂલ=mistake | V દેખાઈ=appear+PAST>notice .
       also: (S2 R2) V2 L (E S) V
@@ -721,7 +805,7 @@ economy:
       say: P મુખ્ય=main મકાન=building અને=and ઉપભવનમાં=annex+in | M અનુક્રમે=respectively@respectively-with(અનુક્રમે) | S વીસ=twenty અને=and બાર=twelve ઓરડા=room+PLURAL | V છે=be>have .
       not: અનુક્રમે > અનુક્રમ / અનુક્રમને / અનુક્રમનું @respectively-with(અનુક્રમે)
     former-and-latter.3:
-      say: L2 [ જો=if ] | E2 [ મારે=i ] | M2 ખુશામત=flattery અને=and નિખાલસ=candid ટીકા=criticism વચ્ચે=between | V2 પસંદગી=choose:પસંદગી_કરવી કરવી=do>choose | V2b પડે=must | L તો=then:તો+LINKER | S હું=i | O બીજીને=latter+OBJECT@former-latter-with(પહેલી,બીજી) | V પસંદ=prefer કરું=do>prefer .
+      say: L2 [ જો=if ] | E2 [ મારે=i ] | M2 ખુશામત=flattery અને=and નિખાલસ=candid ટીકા=criticism વચ્ચે=between | V2 પસંદગી=choose:પસંદગી_કરવી કરવી=do>choose | V2b પડે=must:પડવું | L તો=then:તો+LINKER | S હું=i | O બીજો=latter@former-latter-with(પહેલો,બીજો) વિકલ્પ=option>latter | V પસંદ=prefer કરું=do>prefer .
       also: (L2 E2 M2) V2 V2b L (S O) V
     former-and-latter.4:
       say: S તેમનો=their દીકરો=son અને=and દીકરી=daughter | M અનુક્રમે=respectively@respectively-with(અનુક્રમે) | O પ્રાણીશાસ્ત્ર=zoology અને=and માનવશાસ્ત્ર=anthropology | V ભણે=study છે=PRESENT .
@@ -770,11 +854,15 @@ the-last-word:
     conceding-then-returning.1:
       say: X કબૂલ=admittedly@concede-return-with(કબૂલ_કે,પણ) [ કે=that-clause ] | S પદ્ધતિ=method | C જૂનવાણી=outmoded | V છે=be , | L2 પણ=but | S2 [ તે=it ] | T2 હજી=still | M2 બીજી=other કોઈ_પણ=any [ પદ્ધતિ=method>other ] કરતાં=than | M2b સારી_રીતે=well | V2 ચાલે=work-function છે=PRESENT .
       clauses: 2=main
-      also: X S C V , L2 (S2 T2 M2) M2b V2
+      also:
+        - X S C V , L2 (S2 T2 M2) M2b V2
+        - કબૂલ કે પદ્ધતિ જૂનવાણી છે, પણ તે હજી કોઈ પણ બીજી પદ્ધતિ કરતાં સારી રીતે ચાલે છે.
+        - કબૂલ કે પદ્ધતિ જૂનવાણી છે, પણ હજી તે કોઈ પણ બીજી પદ્ધતિ કરતાં સારી રીતે ચાલે છે.
       not: પણ > વગર / સિવાય / જેથી @concede-return-with(કબૂલ_કે,પણ)
     conceding-then-returning.2:
-      say: C [ એ=that:એ ] સાચું=true@concede-return-with(સાચું_છે_કે,છતાં) | V [ છે=be ] | L2 કે=that-clause | S2 ઘણાં=many કામ=task | V2 સ્વચાલિત=automate કરી=do>automate શકાય=can+PASSIVE છે=PRESENT , | L3 છતાં=nevertheless>but | S3 માનવીય=human વિવેકબુદ્ધિ=judgment | C3 સર્વોપરી=paramount | V3 રહે=remain છે=PRESENT .
+      say: C [ એ=that:એ ] સાચું=true@concede-return-with(સાચું_છે_કે,છતાં) | V [ છે=be ] | L2 કે=that-clause | S2 ઘણાં=many કામ=task | V2 સ્વચાલિત=automate કરી=do>automate શકાય=can+PASSIVE [ છે=PRESENT ] , | L3 છતાં=nevertheless>but | S3 માનવીય=human વિવેકબુદ્ધિ=judgment | C3 સર્વોપરી=paramount | V3 રહે=remain છે=PRESENT .
       clauses: 2=S 3=main
+      also: S2 V2 C V , L3 S3 C3 V3 ~L2
     conceding-then-returning.3:
       say: S તે=he | X ભલે=may:ભલે@concede-return-with(ભલે,પણ) | C એકાંતવાસી=recluse | V હોય=be+SUBJUNCTIVE , | L2 પણ=but | S2 તેણે=he+ERGATIVE | R3 પડોશીને=neighbor+to | V3 મદદ=help કરવાની=do+of>help | T2 ક્યારેય=ever>never | O2 ના=no>refuse | V2 પાડી=refuse+PART | V2b નથી=not .
       clauses: 2=main 3=in-O2
@@ -783,7 +871,9 @@ the-last-word:
     conceding-then-returning.4:
       say: S [ હું=i ] | V માનું=concede@concede-return-with(માનું_છું,પણ) છું=PRESENT | L2 [ કે=that-clause ] | S2 તું=you:તું | C2 થાકેલો=tired | V2 હતો=be+PAST , | L3 પણ=but | M3 તેનાથી=that:તે+by | S3 તારી=your:તારું અપમાનજનક=disparaging ટિપ્પણીઓ=remark+PLURAL | C3 વાજબી=reasonable>excuse-verb | V3 ઠરતી=excuse-verb:વાજબી_ઠરવું | V3b નથી=not .
       clauses: 2=O 3=main
-      also: S V L2 S2 C2 V2 , L3 (M3 S3) C3 (V3 V3b)
+      also:
+        - S V L2 S2 C2 V2 , L3 (M3 S3) C3 (V3 V3b)
+        - S2 C2 V2 , S V , L3 M3 S3 C3 (V3 V3b)
     conceding-then-returning.5:
       say: X અલબત્ત=of-course@concede-return-with(અલબત્ત,પણ) | E અમને=we+DATIVE | S ખચકાટ=qualm [ તો=EMPHASIS ] | V હતો=be+PAST>have , | L2 પણ=but | S2 હકીકત=fact | V2 એ=that:એ છે=be>remain | L3 કે=that-clause | S3 યોજના=plan | V3 સફળ=succeed થઈ=happen+PAST>succeed .
       clauses: 2=main 3=C2
@@ -791,7 +881,11 @@ the-last-word:
       not: પણ > વગર / સિવાય / જેથી @concede-return-with(અલબત્ત,પણ)
     all-the-more.1:
       say: S તેની=her સફળતા=success | M એટલા_માટે=so:એટલા_માટે>because@all-the-more-with(એટલા_માટે_વધારે) | C વધારે=all-the-more નોંધપાત્ર=remarkable | V છે=be | L2 કે=that-clause>because | E2 તેની=she સામે=in-front:સામે | M2 અનુસરવા=emulate જેવું=like-similar | S2 કોઈ=anyone:કોઈ>nobody | V2 નહોતું=be+not+PAST>have .
-      also: (S M C / S C M / M S C) V L2 (E2 M2) S2 V2
+      also:
+        - (S M C / S C M / M S C) V L2 (E2 M2) S2 V2
+        - (E2 M2) S2 V2 , (M S) C V ~L2
+        - તેની સામે અનુસરવા જેવું કોઈ નહોતું, એટલા માટે તો તેની સફળતા વધારે નોંધપાત્ર છે.
+        - S M C V L2 E2 S2 M2 V2
       not: કે > જે / જો / તો @fixed-pair(એટલા_માટે,કે)
     all-the-more.2:
       say: S2 ઘર=house | C2 બાળકોથી=child+PLURAL+with ભરેલું=full | V2 હતું=be+PAST | L એટલે=so+LINKER>because [ તો=EMPHASIS ] | S શાંતિ=silence | C વધારે=all-the-more@all-the-more-with(એટલે_તો_…_વધારે) બિહામણી=unnerving | V [ લાગતી=seem>be ] હતી=be+PAST .
@@ -803,13 +897,22 @@ the-last-word:
         - (S O M) Mb V L2 S2 C2 V2
         - હું તમારી મુલાકાતની કદર એટલા માટે વધારે કરું છું કે તમે આટલાં વ્યસ્ત છો.
         - હું તમારી મુલાકાતની વધારે કદર એટલા માટે કરું છું કે તમે આટલાં વ્યસ્ત છો.
+        - S2 C2 V2 , (M S O) Mb V ~L2
+        - તમે આટલાં વ્યસ્ત છો, એટલા માટે હું તમારી મુલાકાતની કદર વધારે કરું છું.
     all-the-more.4:
-      say: S [ આ=this ] ભૂલ=mistake | M એટલા_માટે=so:એટલા_માટે>because@all-the-more-with(એટલા_માટે_વધારે) | C વધારે=all-the-more વિડંબનાભરી=ironic | V છે=be | L2 કે=that-clause>because | S2 તે=it | P2 ચોકસાઈ=accuracy વિશેના=about પુસ્તકમાં=book+in | V2 આવે=come>appear છે=PRESENT .
-      also: (S C M / M S C) V L2 S2 P2 V2
+      say: S [ આ=this ] ભૂલ=mistake | M એટલા_માટે=so:એટલા_માટે>because@all-the-more-with(એટલા_માટે_વધારે) | C વધારે=all-the-more વિડંબનાભરી=ironic | V છે=be | L2 કે=that-clause>because | S2 [ તે=it ] | P2 ચોકસાઈ=accuracy વિશેના=about પુસ્તકમાં=book+in | V2 આવે=come>appear છે=PRESENT .
+      also:
+        - (S C M / M S C) V L2 S2 P2 V2
+        - (S P2) V2 , (M S2) C V ~L2
+        - S2 P2 V2 , (M S) C V ~L2
+        - આ ભૂલ ચોકસાઈ વિશેના પુસ્તકમાં આવે છે, એટલા માટે તો તે વધારે વિડંબનાભરી છે.
       not: કે > જે / જો / તો @fixed-pair(એટલા_માટે,કે)
     all-the-more.5:
       say: P2 આસપાસમાં=around+in>vicinity | S2 બીજું=other [ કોઈ=any:કોઈ ] પુસ્તકાલય=library>other | V2 નથી=exist+not | L એટલે=so+LINKER>because [ તો=EMPHASIS ] | E આપણને=we:આપણે+DATIVE | O આ=this પુસ્તકાલયની=library+of | M વધારે=all-the-more@all-the-more-with(એટલે_તો_…_વધારે) | S જરૂર=need | V છે=be>need .
-      also: (P2 S2) V2 L (E O) (M S) V
+      also:
+        - (P2 S2) V2 L (E O) (M S) V
+        - આસપાસમાં કોઈ બીજું પુસ્તકાલય નથી એટલે તો આપણને આ પુસ્તકાલયની વધારે જરૂર છે.
+        - આસપાસમાં કોઈ બીજું પુસ્તકાલય નથી એટલે તો આ પુસ્તકાલયની આપણને વધારે જરૂર છે.
     story.1:
       say: P2 શહેરમાં=town+in | V2 આવ્યાનાં=come+of>arrive | T દસ=ten વર્ષ=year પછી=after | S મિયાએ=mia+ERGATIVE | O પોતાના=own>her બધા=all મિત્રોને=friend+PLURAL+OBJECT | M જમવા=dine>dinner | V બોલાવ્યા=invite+PAST .
       clauses: 2=in-T

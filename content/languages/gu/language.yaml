@@ -8,11 +8,12 @@ quotes: “ ”
 readings: written
 accepted-words: Anki MB
 draft: true
+reviews: 1
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place question-word-before-verb
   S: thing-after-experiencer subject-first subject-before-verb subject-before-complement subject-after-verb subject-after-complement
   V=CONVERB: converb-before-main
-  V: relative-before-noun content-before-verb verb-last verb-before-clause verb-after-object verbs-together verb-after-subject verb-after-experiencer verb-first-no-subject verb-after-linker
+  V: relative-before-noun content-before-verb verb-last verb-after-object verbs-together verb-after-subject verb-after-experiencer verb-before-clause verb-first-no-subject verb-after-linker
   Vb=not: negation-before-verb helper-after-verb
   Vb=can,must,should,may,must-deduction,let: helper-after-verb
   Vb: verb-last verbs-together second-verb-follows
@@ -30,7 +31,7 @@ order:
   L=that-clause: linker-first
   L: linker-between-clauses linker-first linker-last linker-after-subject linker-before-verb linker-after-verb
   X=QUESTION: question-particle-first(શું)
-  X=not: negation-before-verb negation-last negation-after-denied
+  X=not: negation-before-verb negation-last negation-before-denied negation-after-denied
   X=please: courtesy-before-verb courtesy-last
   X=yes,no,sorry,thank-you,excuse-me,congratulations: response-first
   X=mia,nina,sara,leo,omar,tom,mr-silva,ms-novak,dear: address-first address-last

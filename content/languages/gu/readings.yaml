@@ -297,7 +297,7 @@
 ઉપયોગી: upyogi
 ઉપર: upar
 ઉપરના: uparnā
-ઉપહાસ: uphās
+ઉપહાસ: upahās
 ઉપાડવું: upāḍvũ
 ઉપાડ્યો: upāḍyo
 ઉપેક્ષા: upekshā
@@ -718,6 +718,7 @@
 ખસી: khasi
 ખાંડ: khānḍ
 ખાંડનું: khānḍnũ
+ખાંસતી: khãsti
 ખાંસવાનું: khãsvānũ
 ખાંસવું: khãsvũ
 ખાઈ: khāi
@@ -787,6 +788,7 @@
 ખોલવા: kholvā
 ખોલવું: kholvũ
 ખોલી: kholi
+ખોલીને: kholine
 ખોલે: khole
 ખોલો: kholo
 ખોલ્યું: kholyũ
@@ -920,6 +922,7 @@
 ઘટાડવા: ghaṭāḍvā
 ઘટાડવું: ghaṭāḍvũ
 ઘટાડી: ghaṭāḍi
+ઘટાડીને: ghaṭāḍine
 ઘટાડું: ghaṭāḍũ
 ઘટાડે: ghaṭāḍe
 ઘટાડો: ghaṭāḍo
@@ -1525,6 +1528,7 @@
 તેમ: tem
 તેમણે: temṇe
 તેમના: temnā
+તેમનાથી: temnāthi
 તેમની: temni
 તેમનું: temnũ
 તેમને: temne
@@ -1712,6 +1716,7 @@
 ધસી: dhasi
 ધાબળો: dhābḷo
 ધારદાર: dhārdār
+ધારે: dhāre
 ધિક્કારવું: dhikkārvũ
 ધિક્કારે: dhikkāre
 ધિરાણ: dhirāṇ
@@ -2058,6 +2063,7 @@
 પાત્ર: pātra
 પાત્રોની: pātroni
 પાનું: pānũ
+પામેલું: pāmelũ
 પાર: pār
 પાર્ટી: pārṭi
 પાર્ટીમાં: pārṭimã
@@ -2105,8 +2111,8 @@
 પુરવાર: purvār
 પુરાણી: purāṇi
 પુરાણું: purāṇũ
-પુરાવશેષ: purāvshesh
-પુરાવશેષો: purāvshesho
+પુરાવશેષ: purāvashesh
+પુરાવશેષો: purāvashesho
 પુરાવા: purāvā
 પુરાવો: purāvo
 પુરોગામી: purogāmi
@@ -2852,6 +2858,7 @@
 મેદાન: medān
 મેનુ: menu
 મેળવવા: meḷavvā
+મેળવવી: meḷavvi
 મેળવવું: meḷavvũ
 મોં: mõ
 મોંઘા: monghā
@@ -3071,6 +3078,7 @@
 લાગવાની: lāgvāni
 લાગવી: lāgvi
 લાગવું: lāgvũ
+લાગવો: lāgvo
 લાગશે: lāgshe
 લાગી: lāgi
 લાગીને: lāgine
@@ -3326,7 +3334,7 @@
 વિશે: vishe
 વિશેના: vishenā
 વિશ્લેષણ: vishleshaṇ
-વિશ્વસનીય: vishvasniya
+વિશ્વસનીય: vishvasaniya
 વિશ્વાસ: vishvās
 વિસ્તાર: vistār
 વિસ્તૃત: vistrut
@@ -3505,8 +3513,8 @@
 સંપાદક: sampādak
 સંપાદકે: sampādake
 સંપાદન: sampādan
-સંભળાય: sambhḷāy
-સંભળાવું: sambhḷāvũ
+સંભળાય: sambhaḷāy
+સંભળાવું: sambhaḷāvũ
 સંભવતઃ: sambhavatah
 સંભવિત: sambhavit
 સંભારણાં: sambhārṇã
@@ -3647,10 +3655,10 @@
 સાંભળતાં: sāmbhaḷtã
 સાંભળતી: sāmbhaḷti
 સાંભળવું: sāmbhaḷvũ
-સાંભળી: sāmbhḷi
-સાંભળું: sāmbhḷũ
-સાંભળે: sāmbhḷe
-સાંભળો: sāmbhḷo
+સાંભળી: sāmbhaḷi
+સાંભળું: sāmbhaḷũ
+સાંભળે: sāmbhaḷe
+સાંભળો: sāmbhaḷo
 સાંભળ્યા: sāmbhaḷyā
 સાંભળ્યું: sāmbhaḷyũ
 સાંભળ્યો: sāmbhaḷyo
@@ -3724,6 +3732,7 @@
 સુધી: sudhi
 સુધીમાં: sudhimã
 સુધ્ધાં: suddhã
+સુન્ન: sunna
 સૂકી: suki
 સૂકું: sukũ
 સૂચન: suchan

@@ -78,7 +78,7 @@ placement.other: બીજું સ્તર પસંદ કરો
 
 path.power: વાક્યરચના શક્તિ
 path.due: પુનરાવર્તન બાકી
-path.growing: "શીખવાની ચાલુ રચનાઓ: {{number}}"
+path.growing: "શિખાઈ રહેલી રચનાઓ: {{number}}"
 path.level-share: "{{level}} ની પાકી રચનાઓ: {{total}} માંથી {{done}}"
 path.resume: આગળ વધો · પગલું {{step}} / {{total}}
 path.free-units: A1 ના પહેલા ત્રણ એકમ મફત છે.
@@ -176,7 +176,7 @@ story.reread: વાર્તા ફરી વાંચો
 speak.title: મોટેથી બોલો
 speak.record: રેકોર્ડ કરો
 speak.stop: રોકો
-speak.play: સાંભળો
+speak.play: ફરી સાંભળો
 speak.recording: રેકોર્ડિંગ ચાલુ… 15 સેકન્ડ સુધી
 speak.private: તમારું રેકોર્ડિંગ આ ડિવાઇસમાં જ રહે છે અને ઍપ છોડો ત્યારે ભૂંસાઈ જાય છે.
 speak.reason: માઇક્રોફોનથી તમે વાક્ય રેકોર્ડ કરીને પોતાનો અવાજ સાંભળી શકો છો. રેકોર્ડિંગ ક્યારેય ડિવાઇસની બહાર જતું નથી.

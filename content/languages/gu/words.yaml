@@ -20,7 +20,7 @@ after: પછી
 against: સામે
 ago: પહેલાં
 all: બધું
-along: સમાંતર
+along: ધારે ધારે
 also: પણ
 although: જોકે
 among: વચ્ચે
@@ -434,7 +434,7 @@ influence-verb: પ્રભાવિત કરવું
 inherit: વારસામાં મળવું
 insist: આગ્રહ રાખવો
 inspire: પ્રેરણા આપવી
-interrupt: ટોકવું
+interrupt: વચ્ચે બોલવું
 interview-verb: ઇન્ટરવ્યૂ લેવો
 invite: બોલાવવું
 iron-verb: ઇસ્ત્રી કરવી
@@ -456,7 +456,7 @@ leave: નીકળવું
 leave-behind: મૂકવું
 leave-in-state: કરી મૂકવું
 lend: ઉછીનું આપવું
-let: દેવું
+let: કરવા દેવું
 lie: પડ્યું હોવું
 like: ગમવું
 listen: સાંભળવું
@@ -487,7 +487,7 @@ miss-event: ચૂકવું
 misunderstand: ખોટું સમજવું
 move: હલવું
 multiply: વધવું
-must: પડવું
+must: કરવું પડવું
 must-deduction: હશે
 need: જરૂર હોવી
 neglect: ઉપેક્ષા કરવી
@@ -510,7 +510,7 @@ pay: ચૂકવવું
 peel: છોલવું
 perch: બેસવું
 pin-verb: ટાંકવું
-plan-verb: વિચારવું
+plan-verb: યોજના કરવી
 play: રમવું
 play-music: વગાડવું
 plummet: ગગડવું
@@ -597,7 +597,7 @@ seem: લાગવું
 sell: વેચવું
 send: મોકલવું
 serve: પીરસવું
-set-clock: મેળવવું
+set-clock: ઘડિયાળ મેળવવી
 share: વહેંચવું
 shave: દાઢી કરવી
 shimmer: ઝગમગવું
@@ -656,7 +656,7 @@ take-medicine: લેવું
 take-out: કાઢવું
 take-part: ભાગ લેવો
 take-somewhere: લઈ જવું
-take-time: લાગવું
+take-time: સમય લાગવો
 take-transport: પકડવું
 talk: વાત કરવી
 taste-verb: ચાખવું
@@ -1693,7 +1693,7 @@ conscientious: નિષ્ઠાભર્યું
 contemporary: સમકાલીન
 contractual: કરાર મુજબનું
 convenient: અનુકૂળ
-convinced: સહમત
+convinced: ખાતરી પામેલું
 correct: સાચું
 counterproductive: નુકસાનકારક
 cozy: હૂંફાળું
@@ -1786,7 +1786,7 @@ hungry: ભૂખ્યું
 icy: ઠંડુંગાર
 immense: અપાર
 impeccable: અફલાતૂન
-imperceptible: અકળ
+imperceptible: ન વરતાય એવું
 impossible: અશક્ય
 independent: સ્વતંત્ર
 indignant: છંછેડાયેલું
@@ -1841,7 +1841,7 @@ new: નવું
 next: આવતું
 nice: સરસ
 noisy: ઘોંઘાટિયું
-numb: બહેરું
+numb: સુન્ન
 obliged: બંધાયેલું
 offended: નારાજ
 old: જૂનું
