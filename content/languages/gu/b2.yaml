@@ -259,7 +259,7 @@ getting-things-done:
       say: P તેના=his જૅકેટ=jacket પર=on | S લાલ=red ડાઘ=stain | V પડે=fall>appear છે=PRESENT , | L2 અને=and | S2 સારા=sara | O2 તેને=he+OBJECT | C2 સ્થિર=still-motionless | V2 ઊભો=stand રાખે=keep>CAUSATIVE છે=PRESENT .
       clauses: 2=main
     story.4:
-      say: S તે=she | M શાંતિથી=calmly | P ડાઘ=stain ઉપર=over | O ટ્યૂલિપનું=tulip+of ફૂલ=flower | V ટાંકી=pin-verb દે=PERFECTIVE છે=PRESENT .
+      say: S તે=she | M શાંતિથી=calmly | P ડાઘ=stain ઉપર=over | O ટ્યૂલિપનું=tulip+of ફૂલ=flower | V પિનથી_લગાવી=pin-verb દે=PERFECTIVE છે=PRESENT .
     story.5:
       say: P કૉન્સર્ટમાં=concert+in | S તેના=his સહકર્મીઓ=colleague+PLURAL | V કહે=say છે=PRESENT | L2 કે=that-clause | S2 તે=he | C2 આટલો=so-degree:આટલું છટાદાર=elegant | T2 ક્યારેય=ever>never | V2 દેખાયો=look-seem નથી=not .
       clauses: 2=O

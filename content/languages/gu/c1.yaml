@@ -422,7 +422,7 @@ reports:
       say: M આ=this પરિણામો=result+PLURAL જોતાં=in-view-of | S હું=i | O2 એવું=such:એવું ઘાસનું_મેદાન=meadow | V2 બનાવવાની=create+of | V ભલામણ=recommend કરું=do>recommend છું=PRESENT | P3 જ્યાં=where-link>where | S3 જંગલી_ફૂલો=wildflower+PLURAL | V3 ફાલી=flourish શકે=can .
       clauses: 2=O 3=in-O2
     story.3:
-      say: M આર્થિક=financial મર્યાદાઓને=constraint+PLURAL લીધે=owing-to | S નગરપાલિકા=town:નગરપાલિકા | R સૌથી_વધારે=most મધમાખીવાળા=bee+with બગીચા=garden માટે=for | O ફક્ત=only એક=one ઇનામ=prize | V રાખી=keep>offer | Vb શકી=can+PAST .
+      say: M આર્થિક=financial મર્યાદાઓને=constraint+PLURAL લીધે=owing-to | S નગરપાલિકા=town:નગરપાલિકા | R સૌથી_વધારે=most મધમાખીવાળા=bee+with બગીચા=garden માટે=for | O ફક્ત=only ઇનામ=prize જ=EMPHASIS | V રાખી=keep>offer | Vb શકી=can+PAST .
     story.4:
       say: T ચાળીસ=forty બગીચાની=garden+of પદ્ધતિસર=methodical તપાસ=inspection પછી=after | S નિર્ણાયકોએ=judge-contest+PLURAL+ERGATIVE | O પોતાનો=own>their નિર્ણય=decision | V જાહેર=announce કર્યો=do+PAST>announce .
     story.5:
@@ -824,7 +824,7 @@ degrees:
         - E X , S (V Vb)
         - E S (V Vb) , X
     even-less-likely.4:
-      say: X શિખાઉ=amateur તો_શું=let-alone:તો_શું@let-alone-with(તો_શું) , | S [ કોઈ=INDEFINITE ] વ્યાવસાયિક=professional-noun પણ=also>even | M આવી=such ચોકસાઈથી=precision+with | O કામ=work | Xb ન=not:ન | V કરી=do>work | Vb શકે=can .
+      say: X બિનવ્યાવસાયિક=amateur તો_શું=let-alone:તો_શું@let-alone-with(તો_શું) , | S [ કોઈ=INDEFINITE ] વ્યાવસાયિક=professional-noun પણ=also>even | M આવી=such ચોકસાઈથી=precision+with | O કામ=work | Xb ન=not:ન | V કરી=do>work | Vb શકે=can .
       also:
         - X , (S M) O (Xb V) Vb
         - M X , S O (Xb V) Vb

@@ -7,8 +7,7 @@ alphabet: Gujarati
 quotes: “ ”
 readings: written
 accepted-words: Anki MB
-draft: true
-reviews: 1
+reviews: 2
 order:
   any=who,what,which,whose,where,where-to,where-from,when,why,how,how-many,how-much,how-long: question-word-in-place question-word-before-verb
   S: thing-after-experiencer subject-first subject-before-verb subject-before-complement subject-after-verb subject-after-complement

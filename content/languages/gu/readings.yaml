@@ -1312,8 +1312,6 @@
 ટચૂકડો: ṭachukḍo
 ટમટમતી: ṭamṭamti
 ટમટમવું: ṭamṭamvũ
-ટાંકવું: ṭānkvũ
-ટાંકી: ṭānki
 ટાપુ: ṭāpu
 ટામેટાં: ṭāmeṭã
 ટામેટું: ṭāmeṭũ
@@ -2086,6 +2084,7 @@
 પિઝા: pizā
 પિતા: pitā
 પિતાને: pitāne
+પિનથી: pinthi
 પિયાનો: piyāno
 પીઉં: piũ
 પીએ: pie
@@ -2449,6 +2448,7 @@
 બાળી: bāḷi
 બાળ્યો: bāḷyo
 બિનજરૂરી: binjaruri
+બિનવ્યાવસાયિક: binvyāvsāyik
 બિનહાનિકારક: binhānikārak
 બિલ: bil
 બિલના: bilnā
@@ -3045,6 +3045,8 @@
 લખે: lakhe
 લગભગ: lagbhag
 લગાડે: lagāḍe
+લગાવવું: lagāvvũ
+લગાવી: lagāvi
 લગ્ન: lagna
 લગ્નજીવન: lagnajivan
 લગ્નની: lagnani

@@ -509,7 +509,7 @@ pass-exam: પાસ થવું
 pay: ચૂકવવું
 peel: છોલવું
 perch: બેસવું
-pin-verb: ટાંકવું
+pin-verb: પિનથી લગાવવું
 plan-verb: યોજના કરવી
 play: રમવું
 play-music: વગાડવું
@@ -729,7 +729,7 @@ agreement: કરાર
 airline: એરલાઇન
 airport: એરપોર્ટ
 alarm-clock: એલાર્મ ઘડિયાળ
-amateur: શિખાઉ
+amateur: બિનવ્યાવસાયિક
 amazement: આશ્ચર્ય
 amount: પ્રમાણ
 animal: પ્રાણી
